@@ -1,0 +1,66 @@
+import * as z from 'zod/mini';
+import {LIMITS} from '../domain/limits';
+import {cleanLine, cleanText, readColor, readDate, readTime, type Reading} from '../domain/typed';
+
+type Text = z.ZodMiniString<string>;
+
+/** One line of text, trimmed and NFC-normalised. Pass 0 as `min` where it may be empty. */
+export const line = (max: number, min = 1): Text =>
+  z.string().check(z.overwrite(cleanLine), z.minLength(min), z.maxLength(max));
+
+/** Like `line`, but keeps line breaks. */
+export const text = (max: number, min = 1): Text =>
+  z.string().check(z.overwrite(cleanText), z.minLength(min), z.maxLength(max));
+
+export const whole = (min: number, max: number): z.ZodMiniInt => z.int().check(z.gte(min), z.lte(max));
+
+export const list = <Item extends z.ZodMiniType>(item: Item): z.ZodMiniObject<{items: z.ZodMiniArray<Item>}> =>
+  z.object({items: z.array(item)});
+
+/** Text that is read as people type it, and refused with the reader's doubt. */
+const typed = (read: (input: string) => Reading<string, string>): Text =>
+  z.string().check(
+    z.overwrite(input => read(input).value ?? input),
+    z.superRefine((input, context) => {
+      const {doubt} = read(input);
+      if (doubt) context.addIssue({code: 'custom', message: input.trim() ? doubt : 'required', input});
+    }),
+  );
+
+/** An optional field of a form, where an empty text means none. */
+export const optionalInput = (
+  schema: Text,
+): z.ZodMiniOptional<
+  z.ZodMiniPipe<
+    z.ZodMiniPipe<z.ZodMiniNullable<Text>, z.ZodMiniTransform<string | null, string | null>>,
+    z.ZodMiniNullable<Text>
+  >
+> =>
+  z.optional(
+    z.pipe(
+      z.pipe(
+        z.nullable(z.string()),
+        z.transform(input => (input === null || cleanText(input) === '' ? null : input)),
+      ),
+      z.nullable(schema),
+    ),
+  );
+
+export const Id = z.string().check(z.regex(/^[\w-]{1,100}$/));
+/** ISO 8601 in UTC. */
+export const InstantText = z.string().register(z.globalRegistry, {format: 'date-time'});
+export const InstantInput = z.iso.datetime({offset: true});
+export const DayInput = typed(readDate);
+export const TimeInput = typed(readTime);
+export const ColorInput = typed(readColor);
+export const PersonName = line(LIMITS.name);
+export const Phone = line(30).check(
+  z.refine(phone => /^\+?[\d\s()/.\u2010-\u2015-]{3,}$/.test(phone), 'invalid_phone'),
+);
+export const Email = line(254).check(
+  z.toLowerCase(),
+  z.refine(
+    email => /^[^\s@,;<>"()\\:[\]]+@[^\s@,;<>"()\\:[\].]+(\.[^\s@,;<>"()\\:[\].]+)+$/.test(email),
+    'invalid_email',
+  ),
+);

@@ -1,0 +1,82 @@
+import type * as z from 'zod/mini';
+import type {Problem} from './problems';
+
+/** `account` is anyone signed in, with or without a practice; `staff` includes admins; `display` is a paired TV. */
+export type Who = 'anyone' | 'patient' | 'account' | 'staff' | 'admin' | 'display';
+
+export interface Route {
+  method: 'GET' | 'POST' | 'PUT' | 'PATCH' | 'DELETE';
+  /** `/tickets/:id` */
+  path: string;
+  summary: string;
+  who: readonly [Who, ...Who[]];
+  query?: z.ZodMiniType;
+  body?: z.ZodMiniType;
+  /** The body is one file of at most this many bytes, instead of JSON. */
+  upload?: number;
+  /** Without `answer` or `file`, the route answers 204. */
+  answer?: z.ZodMiniType;
+  /** What staff get instead, where patients may call the route too. */
+  staffAnswer?: z.ZodMiniType;
+  /** The answer is a file of this media type. */
+  file?: string;
+  /** Answers 201. */
+  creates?: true;
+  /** Refusals beyond those that every route has. */
+  problems?: readonly Problem[];
+  /** This GET is also a live topic, named by its URL without the first slash. */
+  live?: true;
+}
+
+export const route = <const R extends Route>(declared: R): R => declared;
+
+type ParamNames<Path extends string> = Path extends `${string}:${infer Name}/${infer Rest}`
+  ? Name | ParamNames<Rest>
+  : Path extends `${string}:${infer Name}`
+    ? Name
+    : never;
+
+export type Params<R extends Route> = Record<ParamNames<R['path']>, string>;
+
+/** What a client hands over to call the route. */
+export type Input<R extends Route> = ([ParamNames<R['path']>] extends [never]
+  ? {params?: never}
+  : {params: Params<R>}) &
+  (R extends {query: infer Query} ? {query: z.input<Query>} : {query?: never}) &
+  (R extends {body: infer Body}
+    ? {body: z.input<Body>}
+    : R extends {upload: number}
+      ? {body: Blob | ArrayBuffer}
+      : {body?: never});
+
+export type Answer<R extends Route> = R extends {answer: infer Schema}
+  ? z.output<Schema>
+  : R extends {file: string}
+    ? ArrayBuffer
+    : undefined;
+
+export type StaffAnswer<R extends Route> = R extends {staffAnswer: infer Schema} ? z.output<Schema> : Answer<R>;
+
+export const PARAM = /:(\w+)/g;
+
+/** The route's URL without its first slash, which is also the name of its live topic. */
+export function addressOf(declared: Route, input: {params?: object; query?: unknown}): string {
+  const params = (input.params ?? {}) as Record<string, string>;
+  const path = declared.path.slice(1).replace(PARAM, (_, name: string) => encodeURIComponent(params[name] ?? ''));
+  const query = Object.entries(input.query ?? {})
+    .filter(([, value]) => value !== undefined)
+    .map(([name, value]) => `${name}=${encodeURIComponent(String(value))}`)
+    .join('&');
+  return query ? `${path}?${query}` : path;
+}
+
+export const HEADERS = {
+  device: 'x-device-id',
+  idempotencyKey: 'idempotency-key',
+  /** The practice's revision that an answer was built from. */
+  revision: 'x-revision',
+  /** Changes when the database is restored, which makes revisions start lower. */
+  epoch: 'x-epoch',
+  /** The server's clock, so that a device's wrong clock does no harm. */
+  now: 'x-now',
+} as const;

@@ -1,0 +1,22 @@
+/** Text is counted in code points. */
+export const LIMITS = {
+  name: 40,
+  title: 80,
+  message: 1000,
+  medication: 200,
+  note: 500,
+  reason: 200,
+  queues: 10,
+  rooms: 50,
+  waitingInQueue: 200,
+  persons: 4,
+  travelMinutes: 180,
+  futureBookings: 3,
+  bookingHorizonDays: 365,
+  slotsInSeries: 20_000,
+  formFields: 50,
+  workflows: 50,
+  jsonBytes: 64 * 1024,
+  logoBytes: 10 * 1024 * 1024,
+  logoPixels: 50_000_000,
+} as const;

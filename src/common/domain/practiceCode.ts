@@ -1,0 +1,12 @@
+/** No 0/O, 1/I/L or U/V: a code is read off a door and over the phone. */
+export const CODE_ALPHABET = 'ABCDEFGHJKMNPQRSTWXYZ23456789';
+export const CODE_LENGTH = 6;
+
+/** Reads a code as people type or paste it: any letter case, with spaces or a dash, or as the whole link. */
+export function readPracticeCode(typed: string): string | null {
+  const inLink = /\/p\/([^/?#]+)/i.exec(typed)?.[1];
+  const code = (inLink ?? typed).replace(/%20|[\s\u200b\u2010-\u2015-]/g, '').toUpperCase();
+  return code.length === CODE_LENGTH && /^[A-Z0-9]+$/.test(code) ? code : null;
+}
+
+export const practiceLink = (serverUrl: string, code: string): string => `${serverUrl}/p/${code}`;

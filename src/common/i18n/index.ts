@@ -1,0 +1,106 @@
+import {createInstance} from 'i18next';
+import {create} from 'zustand';
+import type {Country} from '../domain/countries';
+import {pickLanguage, STAFF_LANGUAGES, type Language, type StaffLanguage} from '../domain/languages';
+import type {words as patientWords} from './patient/en';
+import type {words as staffWords} from './staff/en';
+import type {KeyOf, Translate, Values} from './words';
+
+export type PatientKey = KeyOf<typeof patientWords>;
+export type StaffKey = KeyOf<typeof staffWords>;
+export type {Translate, Values};
+
+type Bundle = Promise<{words: Record<string, object>}>;
+
+const PATIENT_BUNDLES: Record<Language, () => Bundle> = {
+  de: () => import('./patient/de'),
+  en: () => import('./patient/en'),
+  fr: () => import('./patient/fr'),
+  it: () => import('./patient/it'),
+  tr: () => import('./patient/tr'),
+  uk: () => import('./patient/uk'),
+};
+
+const STAFF_BUNDLES: Record<StaffLanguage, () => Bundle> = {
+  de: () => import('./staff/de'),
+  en: () => import('./staff/en'),
+  fr: () => import('./staff/fr'),
+  it: () => import('./staff/it'),
+};
+
+const i18next = createInstance();
+// React shows text as text, so escaping here would show the entities.
+void i18next.init({resources: {}, fallbackLng: false, initAsync: false, interpolation: {escapeValue: false}});
+
+interface Speech {
+  language: Language;
+  country: Country;
+  patient: Translate<PatientKey>;
+  staff: Translate<StaffKey>;
+  /** Undefined for a code that has no words. */
+  problem: (code: string, values?: Values) => string | undefined;
+}
+
+function speech(language: Language, country: Country): Speech {
+  const patientWord = i18next.getFixedT(language, 'patient');
+  const countryWords = {
+    card: patientWord(`common.country.${country}.card`),
+    referral: patientWord(`common.country.${country}.referral`),
+  };
+  const translator =
+    (ns: string): Translate<string> =>
+    (key, values) =>
+      i18next.t(key, {
+        lng: language,
+        ns,
+        count: values?.count as number | undefined,
+        replace: {...countryWords, ...values},
+      });
+  const problem: Speech['problem'] = (code, values) =>
+    i18next.exists(code, {lng: language, ns: 'problems'}) ? translator('problems')(code, values) : undefined;
+  return {language, country, patient: translator('patient'), staff: translator('staff'), problem};
+}
+
+export const useSpeech = create<Speech>(() => speech('en', 'DE'));
+
+const loaded = new Map<string, Record<string, object>>();
+let withStaffWords = false;
+
+/** Swiss German writes ss for ß. Done on our own words, before any name is filled in. */
+const spelled = <T>(words: T, country: Country): T =>
+  country === 'CH' ? (JSON.parse(JSON.stringify(words).replace(/ß/g, 'ss')) as T) : words;
+
+function speak(language: Language, country: Country): void {
+  for (const ns of ['patient', 'staff']) {
+    const words = spelled(loaded.get(`${language}/${ns}`) ?? {}, country);
+    i18next.addResourceBundle(language, ns, words, false, true);
+    // Each feature keeps the words for its own refusals under `problems`.
+    for (const section of [words, ...Object.values(words)]) {
+      if ('problems' in section) i18next.addResourceBundle(language, 'problems', section.problems, true, true);
+    }
+  }
+  useSpeech.setState(speech(language, country));
+}
+
+/** Downloads the language, then shows it. On staff screens a patients-only language becomes German. */
+export async function showLanguage(wanted: Language, forStaff = withStaffWords): Promise<void> {
+  const staffLanguage = forStaff ? (pickLanguage([wanted], STAFF_LANGUAGES) ?? 'de') : undefined;
+  const language = staffLanguage ?? wanted;
+  const [patient, staff] = await Promise.all([
+    PATIENT_BUNDLES[language](),
+    staffLanguage && STAFF_BUNDLES[staffLanguage](),
+  ]);
+  loaded.set(`${language}/patient`, patient.words);
+  if (staff) loaded.set(`${language}/staff`, staff.words);
+  withStaffWords = forStaff;
+  speak(language, useSpeech.getState().country);
+}
+
+/** Every sentence may use `{{card}}` and `{{referral}}`, which follow the practice's country. */
+export function showCountry(country: Country): void {
+  if (country !== useSpeech.getState().country) speak(useSpeech.getState().language, country);
+}
+
+export const useWords = (): Translate<PatientKey> => useSpeech(state => state.patient);
+export const useStaffWords = (): Translate<StaffKey> => useSpeech(state => state.staff);
+export const useLanguage = (): Language => useSpeech(state => state.language);

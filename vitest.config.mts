@@ -1,0 +1,18 @@
+import {defineConfig} from 'vitest/config';
+
+const SERVER_TESTS = ['server/**/*.test.ts', 'test/server/**/*.test.ts'];
+const onServer = {include: SERVER_TESTS, testTimeout: 120_000, hookTimeout: 120_000};
+
+export default defineConfig({
+  test: {
+    env: {METADATA_SERVER_DETECTION: 'none'},
+    projects: [
+      {
+        extends: true,
+        test: {name: 'unit', include: ['{src,bench,web,test/native}/**/*.test.ts'], testTimeout: 120_000},
+      },
+      {extends: true, test: {name: 'sqlite', ...onServer}},
+      {extends: true, test: {name: 'postgres', ...onServer, globalSetup: 'test/support/postgresSetup.ts'}},
+    ],
+  },
+});
