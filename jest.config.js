@@ -1,0 +1,19 @@
+/** Component tests only: vitest runs the `.test.ts` files. */
+module.exports = {
+  preset: '@react-native/jest-preset',
+  roots: ['<rootDir>/src', '<rootDir>/test'],
+  testMatch: ['**/*.test.tsx'],
+  resolver: 'react-native-reanimated/jest/resolver',
+  setupFiles: ['react-native-gesture-handler/jestSetup', '<rootDir>/test/mocks/nativeModules.js'],
+  transform: {
+    '\\.[jt]sx?$': [
+      'babel-jest',
+      {plugins: ['@babel/plugin-transform-dynamic-import', '@babel/plugin-transform-modules-commonjs']},
+    ],
+  },
+  transformIgnorePatterns: [
+    'node_modules/(?!(@?react-native|@react-navigation|@noble|@sayem314|@bugsnag|@sentry|culori|uqr))',
+  ],
+  moduleNameMapper: {'\\.ttf$': '<rootDir>/test/mocks/font.js'},
+  testTimeout: 120_000,
+};

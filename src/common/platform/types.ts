@@ -1,0 +1,21 @@
+/** What the phone's and the browser's modules have in common. */
+
+export interface Store {
+  getItem(key: string): Promise<string | null>;
+  setItem(key: string, value: string): Promise<void>;
+  removeItem(key: string): Promise<void>;
+}
+
+export type Chime = 'call' | 'message';
+export type Urgency = 'polite' | 'assertive';
+
+export interface FileToSave {
+  name: string;
+  type: string;
+  bytes: ArrayBuffer;
+}
+
+export interface PrintableDocument {
+  title: string;
+  sections: {heading?: string; lines: string[]}[];
+}

@@ -1,0 +1,26 @@
+// Stand-ins for native code, which cannot run in Node. Where a library ships its own, that is the one used.
+jest.mock('@react-native-community/netinfo', () => require('@react-native-community/netinfo/jest/netinfo-mock'));
+jest.mock('@react-native-clipboard/clipboard', () => require('@react-native-clipboard/clipboard/jest/clipboard-mock'));
+jest.mock('@react-native-async-storage/async-storage', () => require('@react-native-async-storage/async-storage/jest'));
+jest.mock('react-native-keyboard-controller', () => require('react-native-keyboard-controller/jest'));
+jest.mock('react-native-safe-area-context', () => require('react-native-safe-area-context/jest/mock').default);
+
+// Node has its own crypto.getRandomValues.
+jest.mock('react-native-get-random-values', () => ({}));
+jest.mock('react-native-localize', () => ({getLocales: jest.fn(() => [{languageTag: 'en-GB'}])}));
+jest.mock('react-native-share', () => ({open: jest.fn(async () => ({success: true}))}));
+jest.mock('react-native-image-crop-picker', () => ({openPicker: jest.fn(), clean: jest.fn(async () => {})}));
+jest.mock('@sayem314/react-native-keep-awake', () => ({activateKeepAwake: jest.fn(), deactivateKeepAwake: jest.fn()}));
+jest.mock('react-native-sound', () => Object.assign(jest.fn(), {setCategory: jest.fn(), MAIN_BUNDLE: ''}));
+
+jest.mock('react-native-keychain', () => {
+  const secrets = new Map();
+  return {
+    ACCESSIBLE: {AFTER_FIRST_UNLOCK_THIS_DEVICE_ONLY: 'AccessibleAfterFirstUnlockThisDeviceOnly'},
+    getGenericPassword: jest.fn(async ({service}) => secrets.get(service) ?? false),
+    setGenericPassword: jest.fn(async (username, password, {service}) => {
+      secrets.set(service, {username, password});
+      return {service};
+    }),
+  };
+});
