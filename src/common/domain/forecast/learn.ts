@@ -1,0 +1,109 @@
+import {MINUTE} from '../time';
+import {CLICK_SLACK, findLanes, type Lanes, type Setting, type Visit} from './lanes';
+import {median, sum} from './maths';
+import {expectedDoctors, habitualOpening, paceOf, type Pace} from './pace';
+import {merged, minutesWithin, without} from './spans';
+import type {Blocked, DayLesson, QueueDay} from './types';
+
+/** Shorter than this, somebody was tidying the board. */
+const SHORTEST_MINUTES = 0.5;
+/** This many times the usual length is a forgotten click or a lunch, not a visit. */
+const LONGEST_MULTIPLE = 5;
+const LONGEST_CHANGEOVER_MINUTES = 15;
+
+interface Measure {
+  minutes: number;
+  changeover: number | null;
+}
+
+/** From this call to the same doctor's next, without the time in which nobody waited or could be called. */
+function measure({ticket, calledAt, freeAt, next}: Visit, setting: Setting): Measure | null {
+  if (ticket.state === 'no_show' || ticket.state === 'left') return null;
+  const nextHadWaited = next !== null && next.calledAt - next.ticket.createdAt >= MINUTE;
+  // A click just as the next patient walks in after a lull may be long overdue.
+  const trustedUntil = next ? next.calledAt + (nextHadWaited ? CLICK_SLACK : -CLICK_SLACK) : Infinity;
+  if (freeAt !== null && freeAt <= trustedUntil) {
+    const endedAt = Math.min(freeAt, next?.calledAt ?? Infinity);
+    const gap = next && nextHadWaited ? minutesWithin(setting.demand, endedAt, next.calledAt) : Infinity;
+    const minutes = (endedAt - calledAt) / MINUTE;
+    // Some desks click Done as soon as they have called: then the gap is the visit.
+    const changeover = gap <= LONGEST_CHANGEOVER_MINUTES || (minutes < 1 && gap < Infinity) ? gap : null;
+    return {minutes: (minutes + (changeover ?? setting.changeoverMinutes)) / ticket.persons, changeover};
+  }
+  if (!next || !nextHadWaited || minutesWithin(setting.blocked, calledAt, next.calledAt) > 0) return null;
+  return {minutes: (next.calledAt - calledAt) / MINUTE / ticket.persons, changeover: null};
+}
+
+function lessonOf(day: QueueDay, {visits, servingAtCalls}: Lanes, setting: Setting): DayLesson {
+  const all = visits.flatMap(visit => measure(visit, setting) ?? []).filter(({minutes}) => minutes >= SHORTEST_MINUTES);
+  const usual = median([setting.visitMinutes, setting.visitMinutes, ...all.map(({minutes}) => minutes)]) ?? 0;
+  const kept = all.filter(({minutes}) => minutes <= LONGEST_MULTIPLE * usual);
+  const changeovers = kept.flatMap(({changeover}) => changeover ?? []);
+  const turns = day.tickets.filter(({state}) => state !== 'waiting' && state !== 'left');
+  const [first] = visits;
+  const awaited = first && first.calledAt - first.ticket.createdAt >= 2 * MINUTE;
+  return {
+    visits: kept.length,
+    minutes: sum(kept.map(({minutes}) => minutes)),
+    squares: sum(kept.map(({minutes}) => minutes ** 2)),
+    changeovers: changeovers.length,
+    changeoverMinutes: sum(changeovers),
+    turns: turns.length,
+    noShows: turns.filter(({state}) => state === 'no_show').length,
+    urgent: turns.filter(({urgent}) => urgent).length,
+    doneClicks: turns.filter(({state, endedByCall}) => state === 'done' && !endedByCall).length,
+    serving: median(servingAtCalls) ?? setting.expectedDoctors,
+    firstCallMinute: awaited ? Math.round((first.calledAt - day.dayStartsAt) / MINUTE) : null,
+  };
+}
+
+function clicksDone({tickets, history}: QueueDay, visitMinutes: number): boolean {
+  if (tickets.some(({state, endedByCall}) => state === 'done' && !endedByCall)) return true;
+  const calls = tickets.flatMap(({calledAt}) => calledAt ?? []);
+  const tooSoonToTell = Math.max(...calls) - Math.min(...calls) < 2 * visitMinutes * MINUTE;
+  return tooSoonToTell && history[0]?.doneClicks !== 0;
+}
+
+export interface DayReading {
+  blocked: Blocked[];
+  setting: Setting;
+  lanes: Lanes;
+  lesson: DayLesson;
+  pace: Pace;
+}
+
+export function readDay(day: QueueDay): DayReading {
+  const blocked = [...day.blocked, ...habitualOpening(day)];
+  const closed = merged(blocked);
+  const waits = day.tickets.flatMap(({state, createdAt, calledAt}) => {
+    const until = state === 'waiting' ? day.now : calledAt;
+    return until === null ? [] : [{from: createdAt, until}];
+  });
+  const demand = without(merged(waits), closed);
+
+  function read({visitMinutes, changeoverMinutes}: Pace): DayReading {
+    const setting: Setting = {
+      demand,
+      blocked: closed,
+      visitMinutes,
+      changeoverMinutes,
+      expectedDoctors: expectedDoctors(day),
+      clicksDone: clicksDone(day, visitMinutes),
+    };
+    const lanes = findLanes(day.tickets, setting);
+    const lesson = lessonOf(day, lanes, setting);
+    return {blocked, setting, lanes, lesson, pace: paceOf(day, lesson)};
+  }
+
+  // Lanes are found with a pace and the pace is measured on lanes, so a bad first guess needs a second look.
+  const guess = paceOf(day);
+  const reading = read(guess);
+  const wasClose = Math.abs(Math.log(reading.pace.visitMinutes / guess.visitMinutes)) < 0.2;
+  return wasClose && reading.pace.changeoverMinutes - guess.changeoverMinutes < 2 ? reading : read(reading.pace);
+}
+
+/** What the day adds to the history; null when nobody's turn came. */
+export function learnFromDay(day: QueueDay): DayLesson | null {
+  const {lesson} = readDay(day);
+  return lesson.turns > 0 ? lesson : null;
+}

@@ -1,0 +1,37 @@
+import {MINUTE, type Instant} from '../time';
+import {minutesWithin} from './spans';
+import type {Blocked, ForecastInput, ForecastReason} from './types';
+
+const NOTICEABLE_MINUTES = 10;
+
+export interface Circumstances {
+  input: ForecastInput;
+  blocked: readonly Blocked[];
+  /** When the bookings are due that go before this patient's turn, if it comes later. */
+  bookings: readonly Instant[];
+  serving: number;
+  visitMinutes: number;
+  /** Until the first doctor is free; 0 unless all are in a visit. */
+  busyMinutes: number;
+}
+
+/** The largest cause of a gap between the headline and the likely call. */
+export function reasonFor(likely: Instant, personsAhead: number, circumstances: Circumstances): ForecastReason | null {
+  const {input, blocked, bookings, serving, visitMinutes, busyMinutes} = circumstances;
+  const gap = (likely - input.now) / MINUTE - Math.round(personsAhead * input.headlineMinutes);
+  if (Math.abs(gap) <= NOTICEABLE_MINUTES) return null;
+  if (gap < 0) return serving > input.doctors ? {kind: 'doctors', count: serving} : {kind: 'faster'};
+
+  const count = bookings.filter(due => due <= likely).length;
+  const causes: [number, ForecastReason][] = [
+    [personsAhead * (visitMinutes / serving - input.headlineMinutes), {kind: 'slower'}],
+    [busyMinutes, {kind: 'visit'}],
+    [(count * visitMinutes) / serving, {kind: 'bookings', count}],
+    ...blocked.map(({kind, from, until}): [number, ForecastReason] => [
+      minutesWithin([{from, until}], input.now, likely),
+      {kind, until},
+    ]),
+  ];
+  const [minutes, reason] = causes.reduce((largest, cause) => (cause[0] > largest[0] ? cause : largest));
+  return minutes > 0 ? reason : {kind: 'slower'};
+}

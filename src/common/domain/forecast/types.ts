@@ -1,0 +1,107 @@
+import type {Instant} from '../time';
+
+export type Presence = 'home' | 'on_way' | 'here';
+
+/** Where a waiting patient is, and what they have been told. */
+export interface Journey {
+  presence: Presence;
+  travelMinutes: number | null;
+  /** When the leave-now alert fired. */
+  alertedAt: Instant | null;
+  /** When they said "On my way". */
+  setOffAt: Instant | null;
+}
+
+export interface ForecastTicket extends Journey {
+  id: string;
+  state: 'waiting' | 'called' | 'in_room' | 'done' | 'no_show' | 'left';
+  persons: number;
+  urgent: boolean;
+  roomId: string | null;
+  createdAt: Instant;
+  calledAt: Instant | null;
+  doneAt: Instant | null;
+  /** Nobody clicked Done: a later call into the room ended the visit. */
+  endedByCall: boolean;
+  /** The time of the booking that this ticket was checked in from. */
+  bookedFor: Instant | null;
+}
+
+export interface Span {
+  from: Instant;
+  until: Instant;
+}
+
+/** A time in which nobody is called. A pause counts as a break. */
+export interface Blocked extends Span {
+  kind: 'opening' | 'break';
+}
+
+/** All that outlives a queue's day: sums and counts, with no name, ticket or device. */
+export interface DayLesson {
+  /** Visits whose length could be measured, with the sum and the sum of squares of their call-to-call minutes. */
+  visits: number;
+  minutes: number;
+  squares: number;
+  /** Times that a doctor went from Done to the next call while someone waited, and their minutes together. */
+  changeovers: number;
+  changeoverMinutes: number;
+  /** Tickets whose turn came, and how many of them were no-shows, urgent, or ended by a click on Done. */
+  turns: number;
+  noShows: number;
+  urgent: number;
+  doneClicks: number;
+  /** How many doctors were calling for most of the day. */
+  serving: number;
+  /** Minutes from the start of the queue's day to its first call; null when nobody had been waiting for it. */
+  firstCallMinute: number | null;
+}
+
+/** One queue's day so far. */
+export interface QueueDay {
+  now: Instant;
+  /** 04:00 practice time. */
+  dayStartsAt: Instant;
+  avgMinutes: number;
+  doctors: number;
+  /** Today's tickets in every state. The waiting ones come in the order in which they stand now. */
+  tickets: readonly ForecastTicket[];
+  /** Today's, past ones included; they may overlap. */
+  blocked: readonly Blocked[];
+  /** Earlier days, the latest first. */
+  history: readonly DayLesson[];
+}
+
+export interface ForecastInput extends QueueDay {
+  /** When today's bookings start that are not yet checked in. */
+  bookings: readonly Instant[];
+  /** What the headline counts for each person ahead: its mean, divided by the doctors that staff set. */
+  headlineMinutes: number;
+}
+
+/** Why the forecast is over 10 minutes away from the headline. */
+export type ForecastReason =
+  | {kind: 'doctors' | 'bookings'; count: number}
+  | {kind: 'opening' | 'break'; until: Instant}
+  | {kind: 'visit' | 'faster' | 'slower'};
+
+export interface Forecast {
+  /** The call falls between `earliest` and `latest` 8 times in 10. */
+  earliest: Instant;
+  likely: Instant;
+  latest: Instant;
+  /** Null without travel minutes. Once the alert has fired, its time. */
+  leaveAt: Instant | null;
+  /** When the leave-now alert is due if nothing changes; null once it has fired, or the patient has left home. */
+  alertAt: Instant | null;
+  reason: ForecastReason | null;
+}
+
+export interface QueueForecast {
+  /** The waiting tickets, by id. */
+  tickets: Map<string, Forecast>;
+  /** For one person who joins now. */
+  newcomer: Forecast;
+  /** How many doctors seem to be calling. */
+  serving: number;
+}
