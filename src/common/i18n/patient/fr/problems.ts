@@ -1,4 +1,32 @@
 import type {Words} from '../../words';
 import type {problems as english} from '../en/problems';
 
-export const problems: Words<typeof english> = {};
+export const problems: Words<typeof english> = {
+  offline: 'Vous êtes hors ligne. Connectez-vous à Internet et réessayez.',
+  network: 'Le serveur est injoignable. Vérifiez votre connexion et réessayez.',
+  unknown: 'Cela n’a pas fonctionné. Veuillez réessayer.',
+  invalid_input: 'Une saisie est incorrecte. Vérifiez-la et réessayez.',
+  unauthorized: 'Votre session a pris fin. Reconnectez-vous.',
+  forbidden: 'Vous n’avez pas ce droit. Adressez-vous à la direction du cabinet.',
+  practice_suspended: 'Ce cabinet n’est pas disponible en ligne pour le moment. Veuillez lui téléphoner.',
+  not_found: 'Cet élément n’existe plus. Il a peut-être expiré ou été supprimé.',
+  too_large: 'C’est trop volumineux. Raccourcissez ou réduisez votre envoi.',
+  key_reused: 'Cela a déjà été envoyé avec d’autres données. Vérifiez ce qui est enregistré, puis réessayez.',
+  too_many_requests: 'Trop de tentatives. Attendez quelques minutes et réessayez.',
+  server_error: 'Une erreur s’est produite de notre côté. Veuillez réessayer.',
+  unavailable: 'Le service est indisponible pour le moment. Réessayez dans un instant.',
+  required: 'Remplissez ce champ pour continuer.',
+  invalid: 'Cette saisie semble incorrecte. Veuillez la vérifier.',
+  too_long: 'Utilisez {{limit}} caractères au maximum.',
+  too_many: 'Le maximum est de {{limit}}.',
+  too_high: 'Saisissez {{limit}} au maximum.',
+  too_low: 'Saisissez {{limit}} au minimum.',
+  not_a_number: 'Saisissez un nombre entier, par exemple 15.',
+  invalid_phone: 'Saisissez un numéro de téléphone, par exemple 022 123 45 67.',
+  invalid_email: 'Saisissez une adresse e-mail, par exemple nom@example.com.',
+  invalid_date: 'Saisissez une date valide, par exemple 14.03.1948.',
+  ambiguous_date: 'Le jour et le mois peuvent être confondus. Écrivez jour.mois.année, par exemple 14.03.1948.',
+  short_year: 'Écrivez l’année avec quatre chiffres, par exemple 1948.',
+  invalid_time: 'Saisissez une heure, par exemple 08:30.',
+  invalid_color: 'Saisissez un code couleur, par exemple #00AA77.',
+};

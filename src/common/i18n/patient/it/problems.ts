@@ -1,4 +1,32 @@
 import type {Words} from '../../words';
 import type {problems as english} from '../en/problems';
 
-export const problems: Words<typeof english> = {};
+export const problems: Words<typeof english> = {
+  offline: 'È offline. Si colleghi a Internet e riprovi.',
+  network: 'Il server non è raggiungibile. Controlli la connessione e riprovi.',
+  unknown: 'Non ha funzionato. Riprovi.',
+  invalid_input: 'Un dato inserito non è corretto. Lo controlli e riprovi.',
+  unauthorized: 'La sessione è terminata. Acceda di nuovo.',
+  forbidden: 'Non ha questa autorizzazione. Si rivolga a chi gestisce lo studio.',
+  practice_suspended: 'Questo studio al momento non è disponibile online. Telefoni allo studio.',
+  not_found: 'Non esiste più. Potrebbe essere scaduto o essere stato eliminato.',
+  too_large: 'È troppo grande da inviare. Lo accorci o lo riduca.',
+  key_reused: 'È già stato inviato con altri dati. Controlli cosa è stato salvato e riprovi.',
+  too_many_requests: 'Troppi tentativi. Attenda qualche minuto e riprovi.',
+  server_error: 'Si è verificato un errore da parte nostra. Riprovi.',
+  unavailable: 'Il servizio non è disponibile in questo momento. Riprovi tra poco.',
+  required: 'Compili questo campo per continuare.',
+  invalid: 'Questo dato non sembra corretto. Lo controlli.',
+  too_long: 'Usi al massimo {{limit}} caratteri.',
+  too_many: 'Il massimo è {{limit}}.',
+  too_high: 'Inserisca al massimo {{limit}}.',
+  too_low: 'Inserisca almeno {{limit}}.',
+  not_a_number: 'Inserisca un numero intero, ad esempio 15.',
+  invalid_phone: 'Inserisca un numero di telefono, ad esempio 091 123 45 67.',
+  invalid_email: 'Inserisca un indirizzo e-mail, ad esempio nome@example.com.',
+  invalid_date: 'Inserisca una data valida, ad esempio 14.03.1948.',
+  ambiguous_date: 'Non è chiaro quale sia il giorno e quale il mese. Scriva giorno.mese.anno, ad esempio 14.03.1948.',
+  short_year: 'Scriva l’anno con quattro cifre, ad esempio 1948.',
+  invalid_time: 'Inserisca un orario, ad esempio 08:30.',
+  invalid_color: 'Inserisca un codice colore, ad esempio #00AA77.',
+};

@@ -1,4 +1,32 @@
 import type {Words} from '../../words';
 import type {problems as english} from '../en/problems';
 
-export const problems: Words<typeof english> = {};
+export const problems: Words<typeof english> = {
+  offline: 'Çevrimdışısınız. İnternete bağlanıp tekrar deneyin.',
+  network: 'Sunucuya ulaşılamıyor. Bağlantınızı kontrol edip tekrar deneyin.',
+  unknown: 'İşlem gerçekleşmedi. Lütfen tekrar deneyin.',
+  invalid_input: 'Girdiğiniz bir bilgi hatalı. Kontrol edip tekrar deneyin.',
+  unauthorized: 'Oturumunuz sona erdi. Tekrar giriş yapın.',
+  forbidden: 'Bunun için yetkiniz yok. Muayenehane yönetimine başvurun.',
+  practice_suspended: 'Bu muayenehane şu anda çevrimiçi hizmet vermiyor. Lütfen telefonla arayın.',
+  not_found: 'Bu kayıt artık yok. Süresi dolmuş veya silinmiş olabilir.',
+  too_large: 'Göndermek için çok büyük. Kısaltın veya küçültün.',
+  key_reused: 'Bu, farklı bilgilerle zaten gönderildi. Kaydedileni kontrol edip tekrar deneyin.',
+  too_many_requests: 'Çok fazla deneme yapıldı. Birkaç dakika bekleyip tekrar deneyin.',
+  server_error: 'Bizden kaynaklanan bir hata oluştu. Lütfen tekrar deneyin.',
+  unavailable: 'Hizmet şu anda kullanılamıyor. Biraz sonra tekrar deneyin.',
+  required: 'Devam etmek için bu alanı doldurun.',
+  invalid: 'Bu bilgi doğru görünmüyor. Lütfen kontrol edin.',
+  too_long: 'En fazla {{limit}} karakter kullanın.',
+  too_many: 'En fazla {{limit}} tane olabilir.',
+  too_high: 'En fazla {{limit}} girin.',
+  too_low: 'En az {{limit}} girin.',
+  not_a_number: 'Bir tam sayı girin, örneğin 15.',
+  invalid_phone: 'Bir telefon numarası girin, örneğin 040 123456.',
+  invalid_email: 'Bir e-posta adresi girin, örneğin ad@example.com.',
+  invalid_date: 'Geçerli bir tarih girin, örneğin 14.03.1948.',
+  ambiguous_date: 'Hangisinin gün, hangisinin ay olduğu belli değil. Gün.ay.yıl olarak yazın, örneğin 14.03.1948.',
+  short_year: 'Yılı dört rakamla yazın, örneğin 1948.',
+  invalid_time: 'Bir saat girin, örneğin 08:30.',
+  invalid_color: 'Bir renk kodu girin, örneğin #00AA77.',
+};

@@ -1,0 +1,43 @@
+import {create} from 'zustand';
+
+export interface Question {
+  title: string;
+  body?: string;
+  confirmLabel: string;
+  /** Where "Cancel" would be unclear, as beside "Cancel appointment". */
+  cancelLabel?: string;
+  destructive?: boolean;
+}
+
+export interface Toast {
+  text: string;
+  action?: {label: string; onPress: () => void};
+}
+
+interface Overlays {
+  question: (Question & {answer: (yes: boolean) => void}) | null;
+  toast: Toast | null;
+}
+
+export const useOverlays = create<Overlays>(() => ({question: null, toast: null}));
+
+/** Asks before something that cannot be undone. A second question answers the first with no. */
+export function confirm(question: Question): Promise<boolean> {
+  useOverlays.getState().question?.answer(false);
+  return new Promise(resolve => {
+    const answer = (yes: boolean): void => {
+      useOverlays.setState({question: null});
+      resolve(yes);
+    };
+    useOverlays.setState({question: {...question, answer}});
+  });
+}
+
+/** A passing note that replaces the one before. Nothing important may live only here. */
+export function toast(text: string, {action}: Pick<Toast, 'action'> = {}): void {
+  useOverlays.setState({toast: {text, action}});
+}
+
+export function dismissToast(): void {
+  useOverlays.setState({toast: null});
+}

@@ -1,0 +1,65 @@
+import {createContext, use, useMemo, type ReactElement, type ReactNode} from 'react';
+import {StyleSheet, useColorScheme, useWindowDimensions} from 'react-native';
+import {colorsFor, DEFAULT_BRAND_COLOR, type Colors, type Scheme} from './colors';
+import {radius, SCALES, space, type Density, type Scale} from './tokens';
+
+export {DEFAULT_BRAND_COLOR, type Colors, type Scheme, type Tone} from './colors';
+export {font, radius, space, type Density, type Space, type TextVariant} from './tokens';
+
+export interface Theme extends Scale {
+  scheme: Scheme;
+  density: Density;
+  brandColor: string;
+  colors: Colors;
+  space: typeof space;
+  radius: typeof radius;
+}
+
+function themeFor(scheme: Scheme, density: Density, brandColor: string): Theme {
+  return {scheme, density, brandColor, colors: colorsFor(scheme, brandColor), space, radius, ...SCALES[density]};
+}
+
+const ThemeContext = createContext<Theme | null>(null);
+const PLAIN_THEME = themeFor('light', 'patient', DEFAULT_BRAND_COLOR);
+
+interface Props {
+  brandColor?: string | null;
+  density?: Density;
+  /** For previews. Otherwise the device decides. */
+  scheme?: Scheme;
+  children: ReactNode;
+}
+
+/** Can be nested: what is not set is inherited. */
+export function ThemeProvider({children, ...own}: Props): ReactElement {
+  const outer = use(ThemeContext);
+  const deviceScheme = useColorScheme() === 'dark' ? 'dark' : 'light';
+  const scheme = own.scheme ?? outer?.scheme ?? deviceScheme;
+  const density = own.density ?? outer?.density ?? 'patient';
+  const brandColor = own.brandColor ?? outer?.brandColor ?? DEFAULT_BRAND_COLOR;
+  const theme = useMemo(() => themeFor(scheme, density, brandColor), [scheme, density, brandColor]);
+  return <ThemeContext value={theme}>{children}</ThemeContext>;
+}
+
+export const useTheme = (): Theme => use(ThemeContext) ?? PLAIN_THEME;
+
+/** Makes a hook for a component's styles. They are built once for each theme, however many rows use them. */
+export function makeStyles<Styles extends StyleSheet.NamedStyles<Styles>>(
+  build: (theme: Theme) => Styles & StyleSheet.NamedStyles<Record<string, unknown>>,
+): () => Styles {
+  const built = new WeakMap<Theme, Styles>();
+  const stylesFor = (theme: Theme): Styles => {
+    const styles = built.get(theme) ?? StyleSheet.create<Styles>(build(theme));
+    built.set(theme, styles);
+    return styles;
+  };
+  return function useStyles(): Styles {
+    return stylesFor(useTheme());
+  };
+}
+
+const WIDE_FROM = 768;
+
+export function useLayout(): 'phone' | 'wide' {
+  return useWindowDimensions().width >= WIDE_FROM ? 'wide' : 'phone';
+}

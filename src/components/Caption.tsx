@@ -1,0 +1,17 @@
+import type {ReactElement} from 'react';
+import {Stack} from './Stack';
+import {Text} from './Text';
+
+/** The words beside a radio button, tick box or switch. */
+export function Caption({label, hint, bold}: {label: string; hint?: string; bold?: boolean}): ReactElement {
+  return (
+    <Stack gap="none" grow>
+      <Text bold={bold}>{label}</Text>
+      {hint ? (
+        <Text variant="small" color="quiet">
+          {hint}
+        </Text>
+      ) : null}
+    </Stack>
+  );
+}

@@ -1,0 +1,33 @@
+import type {ReactElement, ReactNode} from 'react';
+import {space} from '../common/theme';
+import type {IconName} from './Icon';
+import {IconTile} from './IconTile';
+import {Stack} from './Stack';
+import {Text} from './Text';
+
+interface Props {
+  title: string;
+  /** What to do next. */
+  hint?: string;
+  icon?: IconName;
+  action?: ReactNode;
+}
+
+export function Empty({title, hint, icon = 'inbox', action}: Props): ReactElement {
+  return (
+    <Stack gap="m" align="center" style={{paddingVertical: space.xxl, paddingHorizontal: space.l}}>
+      <IconTile name={icon} tone="neutral" large />
+      <Stack gap="xs" style={{width: '100%', maxWidth: 420}}>
+        <Text variant="subheading" center>
+          {title}
+        </Text>
+        {hint ? (
+          <Text color="quiet" center>
+            {hint}
+          </Text>
+        ) : null}
+      </Stack>
+      {action}
+    </Stack>
+  );
+}

@@ -1,0 +1,23 @@
+import type {ReactElement} from 'react';
+import {View, type ViewProps, type ViewStyle} from 'react-native';
+import {space, type Space} from '../common/theme';
+
+interface Props extends ViewProps {
+  gap?: Space;
+  align?: ViewStyle['alignItems'];
+  justify?: ViewStyle['justifyContent'];
+  wrap?: boolean;
+  grow?: boolean;
+}
+
+export function Row({gap = 's', align = 'center', justify, wrap, grow, style, ...rest}: Props): ReactElement {
+  const layout: ViewStyle = {
+    flexDirection: 'row',
+    flexWrap: wrap ? 'wrap' : 'nowrap',
+    gap: space[gap],
+    alignItems: align,
+    justifyContent: justify,
+    maxWidth: '100%',
+  };
+  return <View style={[layout, grow && {flex: 1}, style]} {...rest} />;
+}

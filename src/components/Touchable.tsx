@@ -1,0 +1,49 @@
+import type {ReactElement, ReactNode, Ref} from 'react';
+import {Pressable, type PressableProps, type StyleProp, type View, type ViewStyle} from 'react-native';
+import {useTheme} from '../common/theme';
+import {webProps, type KeyEvent} from './webProps';
+
+export interface TouchableProps extends Omit<PressableProps, 'style' | 'children' | 'onPress' | 'onKeyDown'> {
+  onPress: () => void;
+  onKeyDown?: (event: KeyEvent) => void;
+  style?: StyleProp<ViewStyle>;
+  /** The ground under the pointer and under a press; grey unless given. */
+  feedback?: {hover: string; pressed: string};
+  children?: ReactNode;
+  ref?: Ref<View>;
+}
+
+/** react-native-web presses only buttons with the space bar. */
+const TICKED_BY_SPACE = ['checkbox', 'radio', 'switch', 'tab', 'menuitem'];
+
+/** The base of everything that can be pressed. */
+export function Touchable({
+  role = 'button',
+  onPress,
+  onKeyDown,
+  style,
+  feedback,
+  ...rest
+}: TouchableProps): ReactElement {
+  const {colors} = useTheme();
+  const {hover, pressed} = feedback ?? colors;
+  const handleKey = (event: KeyEvent): void => {
+    onKeyDown?.(event);
+    if (event.key !== ' ' || rest.disabled || !TICKED_BY_SPACE.includes(role)) return;
+    event.preventDefault();
+    onPress();
+  };
+  return (
+    <Pressable
+      role={role}
+      onPress={() => onPress()}
+      {...webProps({onKeyDown: handleKey})}
+      style={(state: {pressed: boolean; hovered?: boolean}) => [
+        style,
+        !rest.disabled && state.hovered && {backgroundColor: hover},
+        state.pressed && {backgroundColor: pressed},
+      ]}
+      {...rest}
+    />
+  );
+}

@@ -1,0 +1,60 @@
+@font-face {
+  font-family: Feather;
+  src: url('@react-native-vector-icons/feather/fonts/Feather.ttf') format('truetype');
+  font-display: block;
+}
+
+html,
+body,
+#root {
+  height: 100%;
+  margin: 0;
+}
+
+body {
+  overflow: hidden;
+  background: #f0f3f5;
+  font-family: system-ui, sans-serif;
+  -webkit-font-smoothing: antialiased;
+  -webkit-tap-highlight-color: transparent;
+  text-size-adjust: 100%;
+}
+
+#root {
+  display: flex;
+  flex-direction: column;
+}
+
+/* Yellow shows on dark grounds and the dark edge on light ones, whatever the practice's colour. */
+:focus-visible {
+  z-index: 1 !important;
+  outline: 3px solid #ffdd00 !important;
+  box-shadow: 0 0 0 5px #1c2733 !important;
+}
+
+/* A heading takes focus only so that a screen reader starts there. */
+[role='heading']:focus-visible {
+  outline: none !important;
+  box-shadow: none !important;
+}
+
+@media (prefers-color-scheme: dark) {
+  body {
+    background: #11171d;
+  }
+}
+
+/* Narrower than 20 letters of the reader's own size: long German words must break somewhere. */
+@media (max-width: 20em) {
+  body {
+    hyphens: auto;
+  }
+}
+
+@media (prefers-reduced-motion: reduce) {
+  * {
+    animation: none !important;
+    transition: none !important;
+    scroll-behavior: auto !important;
+  }
+}
