@@ -24,3 +24,14 @@ jest.mock('react-native-keychain', () => {
     }),
   };
 });
+
+jest.mock('react-native-vision-camera', () => ({
+  Camera: () => null,
+  isScannedCode: object => 'value' in object,
+  useObjectOutput: jest.fn(() => ({})),
+  VisionCamera: {
+    cameraPermissionStatus: 'not-determined',
+    requestCameraPermission: jest.fn(async () => true),
+    createDeviceFactory: jest.fn(async () => ({getDefaultCamera: () => ({id: 'back'})})),
+  },
+}));

@@ -19,3 +19,10 @@ export interface PrintableDocument {
   title: string;
   sections: {heading?: string; lines: string[]}[];
 }
+
+export interface ScannerProps {
+  /** Called once for each different code that the camera sees. */
+  onCode: (text: string) => void;
+  /** The camera was refused, is missing or has failed. */
+  onUnavailable: () => void;
+}

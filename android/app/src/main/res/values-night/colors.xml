@@ -1,0 +1,3 @@
+<resources>
+    <color name="ground">#11171D</color>
+</resources>

@@ -1,0 +1,61 @@
+// Remakes the phone apps' icons from assets/icon.svg, and their sounds from the browser's notes.
+// Run with: npx tsx scripts/draw-assets.mjs
+import {mkdir, readFile, writeFile} from 'node:fs/promises';
+import path from 'node:path';
+import sharp from 'sharp';
+import {CHIME_NOTES, NOTE_FADES_TO, NOTE_GAP_SECONDS, NOTE_SECONDS, NOTE_VOLUME} from '../src/common/platform/chimes';
+
+const ANDROID = 'android/app/src/main/res';
+const IOS = 'ios/WaitingRoom';
+const DENSITIES = {mdpi: 1, hdpi: 1.5, xhdpi: 2, xxhdpi: 3, xxxhdpi: 4};
+const SAMPLES_A_SECOND = 22_050;
+
+const icon = await readFile('assets/icon.svg', 'utf8');
+const rounded = icon.replace('<rect ', '<rect rx="16" ');
+const mark = viewBox => icon.replace(/<rect id="ground".*?>/, '').replace(/viewBox=".*?"/, `viewBox="${viewBox}"`);
+const picture = (svg, size) => sharp(Buffer.from(svg), {density: 1200}).resize(size, size).png();
+
+async function save(file, content) {
+  await mkdir(path.dirname(file), {recursive: true});
+  await writeFile(file, content);
+}
+
+function wav(notes) {
+  const seconds = (notes.length - 1) * NOTE_GAP_SECONDS + NOTE_SECONDS;
+  const samples = Int16Array.from({length: Math.ceil(seconds * SAMPLES_A_SECOND)}, (_, index) => {
+    const levels = notes.map((hertz, position) => {
+      const age = index / SAMPLES_A_SECOND - position * NOTE_GAP_SECONDS;
+      const volume = NOTE_VOLUME * (NOTE_FADES_TO / NOTE_VOLUME) ** (age / NOTE_SECONDS);
+      return age < 0 ? 0 : volume * Math.sin(2 * Math.PI * hertz * age);
+    });
+    // Twice as loud as in the browser: the phone may be in a pocket.
+    return 2 * 32_767 * levels.reduce((sum, level) => sum + level);
+  });
+  const bytes = (Type, ...numbers) => Buffer.from(Type.from(numbers).buffer);
+  const chunk = (name, ...parts) => {
+    const body = Buffer.concat(parts);
+    return Buffer.concat([Buffer.from(name), bytes(Uint32Array, body.length), body]);
+  };
+  const monoPcm16 = [
+    bytes(Uint16Array, 1, 1),
+    bytes(Uint32Array, SAMPLES_A_SECOND, 2 * SAMPLES_A_SECOND),
+    bytes(Uint16Array, 2, 16),
+  ];
+  return chunk('RIFF', Buffer.from('WAVE'), chunk('fmt ', ...monoPcm16), chunk('data', Buffer.from(samples.buffer)));
+}
+
+for (const [density, scale] of Object.entries(DENSITIES)) {
+  await save(`${ANDROID}/mipmap-${density}/ic_launcher.png`, picture(rounded, 48 * scale));
+  await save(`${ANDROID}/mipmap-${density}/ic_launcher_foreground.png`, picture(mark('-18 -18 108 108'), 108 * scale));
+  await save(`${ANDROID}/drawable-${density}/ic_notification.png`, picture(mark('10 10 51 51'), 24 * scale));
+}
+
+// The App Store refuses an icon with an alpha channel.
+await save(`${IOS}/Images.xcassets/AppIcon.appiconset/icon.png`, picture(icon, 1024).removeAlpha());
+for (const scale of [2, 3]) {
+  await save(`${IOS}/Images.xcassets/Mark.imageset/mark@${scale}x.png`, picture(mark('0 0 72 72'), 144 * scale));
+}
+
+for (const [kind, notes] of Object.entries(CHIME_NOTES)) {
+  for (const folder of [`${ANDROID}/raw`, IOS]) await save(`${folder}/chime_${kind}.wav`, wav(notes));
+}
