@@ -25,6 +25,22 @@ body {
   flex-direction: column;
 }
 
+dialog[open] {
+  display: flex;
+  flex-direction: column;
+  width: 100%;
+  max-width: none;
+  height: 100%;
+  max-height: none;
+  padding: 0;
+  border: 0;
+  overflow: hidden;
+}
+
+dialog::backdrop {
+  background: none;
+}
+
 /* Yellow shows on dark grounds and the dark edge on light ones, whatever the practice's colour. */
 :focus-visible {
   z-index: 1 !important;

@@ -1,21 +1,18 @@
 import type {ReactElement, ReactNode} from 'react';
-import {Modal, StyleSheet, View} from 'react-native';
-import {useReturnFocus} from '../common/platform/focus';
+import {Modal, Pressable, StyleSheet} from 'react-native';
 import {useTheme} from '../common/theme';
 
-interface Props {
+export interface LayerProps {
   label: string;
   onClose: () => void;
-  /** Called for a press beside the content. */
   onPressOutside?: () => void;
   dimmed?: boolean;
   children: ReactNode;
 }
 
 /** Lies over the screen and holds the focus until Escape or the back button closes it. */
-export function Layer({label, onClose, onPressOutside, dimmed, children}: Props): ReactElement {
+export function Layer({label, onClose, onPressOutside, dimmed, children}: LayerProps): ReactElement {
   const {colors} = useTheme();
-  useReturnFocus();
   return (
     <Modal
       transparent
@@ -25,10 +22,10 @@ export function Layer({label, onClose, onPressOutside, dimmed, children}: Props)
       aria-label={label}
       onRequestClose={onClose}
     >
-      <View
+      <Pressable
+        accessible={false}
+        onPress={onPressOutside}
         style={[StyleSheet.absoluteFill, dimmed && {backgroundColor: colors.scrim}]}
-        onStartShouldSetResponder={() => true}
-        onResponderRelease={onPressOutside}
       />
       {children}
     </Modal>

@@ -78,7 +78,11 @@ function Header({title, subtitle, onBack, actions, mode}: Props): ReactElement |
               </Text>
             </Touchable>
           )}
-          {actions ? <Row wrap>{actions}</Row> : null}
+          {actions ? (
+            <Row wrap style={styles.barActions}>
+              {actions}
+            </Row>
+          ) : null}
         </Row>
       ) : null}
       {words}
@@ -141,6 +145,7 @@ const useStyles = makeStyles(({colors, size, space, radius, density}) => ({
     paddingRight: space.m,
     borderRadius: radius.control,
   },
+  barActions: {marginRight: -space.s},
   backIcon: {marginLeft: -space.s},
   footer: {backgroundColor: colors.card, borderTopWidth: 1, borderColor: colors.hairline},
   footerContent: {gap: space.s, paddingVertical: space.m},

@@ -4,6 +4,3 @@ import {AccessibilityInfo, type HostInstance} from 'react-native';
 export function startReadingAt(heading: HostInstance | null): void {
   if (heading) AccessibilityInfo.sendAccessibilityEvent(heading, 'focus');
 }
-
-/** A phone returns its screen reader's focus by itself when a dialog closes. */
-export function useReturnFocus(): void {}
