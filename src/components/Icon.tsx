@@ -1,10 +1,10 @@
-import {Feather, type FeatherIconName} from '@react-native-vector-icons/feather/static';
 import type {ReactElement} from 'react';
 import {View} from 'react-native';
+import {Glyph, type GlyphName} from '../common/platform/glyph';
 import {useTheme} from '../common/theme';
 import {textColor, type TextColor} from './Text';
 
-export type IconName = FeatherIconName;
+export type IconName = GlyphName;
 
 interface Props {
   name: IconName;
@@ -18,7 +18,7 @@ export function Icon({name, size, color = 'text', label}: Props): ReactElement {
   const theme = useTheme();
   const side = size ?? theme.size.icon;
   const glyph = (
-    <Feather
+    <Glyph
       aria-hidden
       name={name}
       size={side}

@@ -1,4 +1,32 @@
 import type {Words} from '../../words';
 import type {cards as english} from '../en/cards';
 
-export const cards: Words<typeof english> = {};
+export const cards: Words<typeof english> = {
+  list: 'Hinweise der Praxis',
+  dismiss: 'Ausblenden: {{title}}',
+  insurance_card: 'Bitte bringen Sie Ihre {{card}} mit',
+  insurance_card_and_referral: 'Bitte bringen Sie Ihre {{card}} und Ihre {{referral}} mit',
+  leave_now: 'Zeit loszugehen',
+  leaveNowText: 'Sie sind bald dran.',
+  forAppointment: 'Für Ihren Termin {{when}}',
+  fill_in: 'Bitte füllen Sie ein Formular aus',
+  openForm: 'Formular ausfüllen',
+  ready: 'Ihr Rezept ist fertig',
+  declined: 'Ihre Rezeptanfrage wurde abgelehnt',
+  card_needed: 'Für Ihr Rezept braucht die Praxis Ihre {{card}}',
+  reopened: 'Die Praxis prüft Ihre Rezeptanfrage noch einmal',
+  openRequest: 'Anfrage ansehen',
+  cancelled: 'Die Praxis hat Ihren Termin abgesagt',
+  cancelledText: 'Betroffen ist der Termin {{when}}.',
+  moved: 'Die Praxis hat Ihren Termin verschoben',
+  movedText: 'Neuer Termin: {{when}}.',
+  earlier_slot: 'Ein früherer Termin ist frei',
+  earlierText: 'Sie könnten {{when}} kommen.',
+  broadcast: 'Nachricht der Praxis',
+  moved_queue: 'Die Praxis hat Sie in eine andere Warteschlange gesetzt',
+  queue_cleared: 'Die Praxis musste diese Warteschlange beenden',
+  day_closed: 'Die Praxis hat für heute geschlossen',
+  day_ended: 'Der Tag ging zu Ende, bevor Sie dran waren',
+  removed: 'Die Praxis hat Sie aus der Warteschlange genommen',
+  placeLost: 'Sie stehen nicht mehr in der Warteschlange. Rufen Sie die Praxis an, wenn Sie heute Hilfe brauchen.',
+};

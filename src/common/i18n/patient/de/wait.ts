@@ -1,4 +1,96 @@
 import type {Words} from '../../words';
 import type {wait as english} from '../en/wait';
 
-export const wait: Words<typeof english> = {};
+export const wait: Words<typeof english> = {
+  title: 'Meine Wartezeit',
+  join: {
+    name: 'Wie heißen Sie?',
+    nameHint: 'Die Praxis speichert den Namen höchstens 24 Stunden.',
+    nameMissing: 'Geben Sie Ihren Namen ein, damit die Praxis Sie aufrufen kann.',
+    queue: 'Welche Warteschlange?',
+    queueMissing: 'Wählen Sie eine Warteschlange.',
+    persons: 'Wie viele Personen werden behandelt?',
+    joining: 'Einen Moment…',
+  },
+  travel: {
+    question: 'Wie viele Minuten brauchen Sie zur Praxis?',
+    hint: 'Wir sagen Ihnen, wann Sie losmüssen. Ihren Standort nutzen wir nie.',
+    title: 'Wegzeit',
+    add: 'Wegzeit angeben',
+    change: 'Wegzeit: {{minutes}} Min.',
+  },
+  number: 'Ihre Nummer',
+  you: 'Sie',
+  next: 'Sie sind als Nächstes dran',
+  ahead: '{{count}} vor Ihnen,',
+  about: 'etwa {{minutes}} Min.',
+  advice: {
+    leaveAt: 'Sie können zu Hause bleiben. Gehen Sie um {{time}} los.',
+    beThereBy: 'Seien Sie bis {{time}} in der Praxis.',
+    leaveNow: 'Gehen Sie jetzt los.',
+    onWay: 'Die Praxis weiß, dass Sie unterwegs sind.',
+    here: 'Die Praxis weiß, dass Sie da sind. Bitte nehmen Sie Platz.',
+    hold: 'Ihr Platz bleibt erhalten. Bitte fragen Sie in der Praxis nach, bevor Sie losgehen.',
+  },
+  window: {
+    show: 'Wann bin ich dran?',
+    span: 'Voraussichtlich {{from}} bis {{until}}',
+    around: 'Voraussichtlich gegen {{time}}',
+    hint: 'Das ist eine Vorhersage. Sie soll in 8 von 10 Fällen zutreffen.',
+  },
+  reason: {
+    doctors: 'Es wird in {{count}} Zimmern gleichzeitig behandelt',
+    bookings_one: '{{count}} fester Termin ist vor Ihnen dran',
+    bookings_other: '{{count}} feste Termine sind vor Ihnen dran',
+    visit: 'Eine Behandlung läuft noch',
+    faster: 'Es geht gerade schneller voran',
+    slower: 'Es geht gerade langsamer voran',
+  },
+  passedOver: 'Jemand, der schon da war, kam vor Ihnen dran. Ihr Platz bleibt erhalten.',
+  onWay: 'Bin unterwegs',
+  here: 'Bin da',
+  notHere: 'Bin noch nicht da',
+  options: 'Während Sie warten',
+  letAhead: {
+    action: 'Eine Person vorlassen',
+    hint: 'Wenn Sie mehr Zeit brauchen',
+    question: 'Eine Person vorlassen?',
+    body: 'Sie tauschen den Platz mit der Person hinter Ihnen.',
+  },
+  fetch: 'Bitte holen Sie mich ab',
+  fetchHint: 'Falls Sie den Aufruf nicht sehen oder hören, kommt das Team im Wartezimmer zu Ihnen.',
+  leave: {
+    action: 'Warteschlange verlassen',
+    question: 'Warteschlange verlassen?',
+    body: 'Sie verlieren Ihren Platz. Wenn Sie sich neu anstellen, beginnen Sie am Ende.',
+    confirm: 'Ja, verlassen',
+    stay: 'Platz behalten',
+  },
+  called: {
+    title: 'Sie sind dran',
+    room: 'Bitte kommen Sie in {{room}}',
+    reception: 'Bitte kommen Sie zum Empfang',
+    coming: 'Ich komme',
+    seen: 'Die Praxis weiß, dass Sie den Aufruf gesehen haben.',
+  },
+  end: {
+    in_room: {title: 'Ihr Besuch hat begonnen', text: 'Sie können Ihr Handy weglegen.'},
+    done: {title: 'Ihr Besuch ist beendet', text: 'Danke für Ihren Besuch. Alles Gute.'},
+    no_show: {
+      title: 'Sie haben Ihren Aufruf verpasst',
+      text: 'Die Praxis hat Sie nicht angetroffen. Fragen Sie am Empfang oder stellen Sie sich neu an.',
+    },
+    left: {title: 'Sie haben die Warteschlange verlassen', text: 'Die Praxis erwartet Sie nicht mehr.'},
+    none: {
+      title: 'Sie stehen in keiner Warteschlange',
+      text: 'Ein Platz gilt einen Tag lang und nur auf dem Gerät, mit dem Sie sich angestellt haben.',
+    },
+    home: 'Zurück zur Praxis',
+  },
+  claim: {
+    title: 'Wartezeit auf diesem Handy verfolgen',
+    text: 'Dann können Sie draußen warten, und Ihr Handy meldet, wenn Sie dran sind. Der Code auf Ihrem Zettel gilt einmal.',
+    action: 'Meine Wartezeit anzeigen',
+    used: 'Dieser Code wurde schon benutzt oder ist abgelaufen. Die Nummer auf Ihrem Zettel gilt weiter. Fragen Sie im Zweifel am Empfang.',
+  },
+};

@@ -1,4 +1,32 @@
 import type {Words} from '../../words';
 import type {cards as english} from '../en/cards';
 
-export const cards: Words<typeof english> = {};
+export const cards: Words<typeof english> = {
+  list: 'Messages du cabinet',
+  dismiss: 'Masquer\u00a0: {{title}}',
+  insurance_card: 'Pensez à apporter votre {{card}}',
+  insurance_card_and_referral: 'Pensez à apporter votre {{card}} et votre {{referral}}',
+  leave_now: 'Il est temps de partir',
+  leaveNowText: 'Votre tour approche.',
+  forAppointment: 'Pour votre rendez-vous {{when}}',
+  fill_in: 'Veuillez remplir un formulaire',
+  openForm: 'Remplir le formulaire',
+  ready: 'Votre ordonnance est prête',
+  declined: 'Votre demande d’ordonnance a été refusée',
+  card_needed: 'Le cabinet a besoin de votre {{card}} pour l’ordonnance',
+  reopened: 'Le cabinet réexamine votre demande d’ordonnance',
+  openRequest: 'Voir la demande',
+  cancelled: 'Le cabinet a annulé votre rendez-vous',
+  cancelledText: 'Il était prévu {{when}}.',
+  moved: 'Le cabinet a déplacé votre rendez-vous',
+  movedText: 'Nouveau rendez-vous\u00a0: {{when}}.',
+  earlier_slot: 'Un rendez-vous plus tôt s’est libéré',
+  earlierText: 'Vous pourriez venir {{when}}.',
+  broadcast: 'Message du cabinet',
+  moved_queue: 'Le cabinet vous a inscrit dans une autre file',
+  queue_cleared: 'Le cabinet a dû fermer cette file',
+  day_closed: 'Le cabinet a fermé pour aujourd’hui',
+  day_ended: 'La journée s’est terminée avant votre tour',
+  removed: 'Le cabinet vous a retiré de la file',
+  placeLost: 'Vous n’êtes plus dans la file. Téléphonez au cabinet s’il vous faut de l’aide aujourd’hui.',
+};

@@ -1,4 +1,32 @@
 import type {Words} from '../../words';
 import type {cards as english} from '../en/cards';
 
-export const cards: Words<typeof english> = {};
+export const cards: Words<typeof english> = {
+  list: 'Avvisi dello studio',
+  dismiss: 'Nascondi: {{title}}',
+  insurance_card: 'Porti con sé la {{card}}',
+  insurance_card_and_referral: 'Porti con sé: {{card}} e {{referral}}',
+  leave_now: 'È ora di partire',
+  leaveNowText: 'Tra poco è il Suo turno.',
+  forAppointment: 'Per il Suo appuntamento {{when}}',
+  fill_in: 'Compili un modulo',
+  openForm: 'Compila il modulo',
+  ready: 'La Sua ricetta è pronta',
+  declined: 'La Sua richiesta di ricetta è stata rifiutata',
+  card_needed: 'Per la ricetta lo studio ha bisogno della Sua {{card}}',
+  reopened: 'Lo studio sta riesaminando la Sua richiesta di ricetta',
+  openRequest: 'Vedi la richiesta',
+  cancelled: 'Lo studio ha annullato il Suo appuntamento',
+  cancelledText: 'Era previsto {{when}}.',
+  moved: 'Lo studio ha spostato il Suo appuntamento',
+  movedText: 'Nuovo appuntamento: {{when}}.',
+  earlier_slot: 'Si è liberato un appuntamento prima',
+  earlierText: 'Potrebbe venire {{when}}.',
+  broadcast: 'Messaggio dello studio',
+  moved_queue: 'Lo studio L’ha spostata in un’altra coda',
+  queue_cleared: 'Lo studio ha dovuto chiudere questa coda',
+  day_closed: 'Lo studio ha chiuso per oggi',
+  day_ended: 'La giornata è finita prima del Suo turno',
+  removed: 'Lo studio L’ha tolta dalla coda',
+  placeLost: 'Non è più in coda. Telefoni allo studio se ha bisogno di aiuto oggi.',
+};

@@ -1,4 +1,32 @@
 import type {Words} from '../../words';
 import type {cards as english} from '../en/cards';
 
-export const cards: Words<typeof english> = {};
+export const cards: Words<typeof english> = {
+  list: 'Muayenehaneden bildirimler',
+  dismiss: 'Gizle: {{title}}',
+  insurance_card: 'Lütfen yanınızda getirin: {{card}}',
+  insurance_card_and_referral: 'Lütfen yanınızda getirin: {{card}} ve {{referral}}',
+  leave_now: 'Yola çıkma zamanı',
+  leaveNowText: 'Sıranız yaklaşıyor.',
+  forAppointment: 'Randevunuz için: {{when}}',
+  fill_in: 'Lütfen bir form doldurun',
+  openForm: 'Formu doldur',
+  ready: 'Reçeteniz hazır',
+  declined: 'Reçete isteğiniz reddedildi',
+  card_needed: 'Reçeteniz için gerekli: {{card}}',
+  reopened: 'Reçete isteğiniz yeniden inceleniyor',
+  openRequest: 'İsteği gör',
+  cancelled: 'Muayenehane randevunuzu iptal etti',
+  cancelledText: 'İptal edilen: {{when}}.',
+  moved: 'Muayenehane randevunuzu değiştirdi',
+  movedText: 'Yeni randevu: {{when}}.',
+  earlier_slot: 'Daha erken bir randevu boşaldı',
+  earlierText: 'Boş saat: {{when}}.',
+  broadcast: 'Muayenehaneden mesaj',
+  moved_queue: 'Başka bir sıraya alındınız',
+  queue_cleared: 'Muayenehane bu sırayı kapatmak zorunda kaldı',
+  day_closed: 'Muayenehane bugünlük kapandı',
+  day_ended: 'Sıranız gelmeden gün sona erdi',
+  removed: 'Muayenehane sizi sıradan çıkardı',
+  placeLost: 'Artık sırada değilsiniz. Bugün yardıma ihtiyacınız varsa muayenehaneyi arayın.',
+};

@@ -1,4 +1,32 @@
 import type {Words} from '../../words';
 import type {cards as english} from '../en/cards';
 
-export const cards: Words<typeof english> = {};
+export const cards: Words<typeof english> = {
+  list: 'Повідомлення від практики',
+  dismiss: 'Сховати: {{title}}',
+  insurance_card: 'Вам знадобиться {{card}}',
+  insurance_card_and_referral: 'Вам знадобляться {{card}} та {{referral}}',
+  leave_now: 'Час виходити',
+  leaveNowText: 'Скоро ваша черга.',
+  forAppointment: 'Для вашого запису {{when}}',
+  fill_in: 'Будь ласка, заповніть анкету',
+  openForm: 'Заповнити анкету',
+  ready: 'Ваш рецепт готовий',
+  declined: 'Ваш запит на рецепт відхилено',
+  card_needed: 'Для рецепта потрібна ваша {{card}}',
+  reopened: 'Практика знову розглядає ваш запит на рецепт',
+  openRequest: 'Переглянути запит',
+  cancelled: 'Практика скасувала ваш запис',
+  cancelledText: 'Його було призначено: {{when}}.',
+  moved: 'Практика перенесла ваш запис',
+  movedText: 'Новий час: {{when}}.',
+  earlier_slot: 'Звільнився раніший час',
+  earlierText: 'Можна прийти {{when}}.',
+  broadcast: 'Повідомлення від практики',
+  moved_queue: 'Вас переведено до іншої черги',
+  queue_cleared: 'Практика мусила закрити цю чергу',
+  day_closed: 'Практика на сьогодні зачинилася',
+  day_ended: 'День закінчився до вашої черги',
+  removed: 'Практика вилучила вас із черги',
+  placeLost: 'Ви більше не в черзі. Якщо допомога потрібна сьогодні, зателефонуйте до практики.',
+};
