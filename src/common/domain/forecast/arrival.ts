@@ -6,11 +6,17 @@ export const DEFAULT_TRAVEL_MINUTES = 15;
 
 export const isAlertDue = ({alertAt}: Forecast, now: Instant): boolean => alertAt !== null && alertAt <= now;
 
-/** True for someone who gave travel minutes and has not had that long since the alert, or since setting off. */
-export function cannotBeHereYet({presence, travelMinutes, alertedAt, setOffAt}: Journey, now: Instant): boolean {
-  if (presence === 'here' || !travelMinutes) return false;
-  return now < Math.min(alertedAt ?? Infinity, setOffAt ?? Infinity) + travelMinutes * MINUTE;
+/** When the patient is in the practice, if they set off at `now` at the latest. Without travel minutes: already. */
+export function earliestArrival(journey: Journey, now: Instant): Instant {
+  const {presence, travelMinutes, alertedAt, setOffAt, arrivedAt} = journey;
+  if (!travelMinutes) return -Infinity;
+  const expected = Math.min(alertedAt ?? now, setOffAt ?? now, now) + travelMinutes * MINUTE;
+  return presence === 'here' ? Math.min(expected, arrivedAt ?? -Infinity) : expected;
 }
+
+/** True for someone who gave travel minutes and has not had that long since the alert, or since setting off. */
+export const cannotBeHereYet = (journey: Journey, now: Instant): boolean =>
+  journey.presence !== 'here' && earliestArrival(journey, now) > now;
 
 export interface NextCall<Ticket> {
   ticket: Ticket;

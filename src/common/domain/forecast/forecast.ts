@@ -1,17 +1,22 @@
 import {MINUTE, type Instant} from '../time';
-import {DEFAULT_TRAVEL_MINUTES} from './arrival';
-import {RUNS} from './draws';
+import {DEFAULT_TRAVEL_MINUTES, earliestArrival} from './arrival';
 import {PATIENCE_MINUTES, stalledMinutes} from './lanes';
 import {readDay, type DayReading} from './learn';
-import {play, type Doctor} from './play';
+import {clamp} from './maths';
+import {minutesAt, play, type Doctor} from './play';
 import {reasonFor, type Circumstances} from './reason';
 import {minutesWithin} from './spans';
 import type {Forecast, ForecastInput, ForecastTicket, Journey, QueueForecast} from './types';
 
-/** The chance of being called before each of these times. */
-const CHANCE = {arrival: 0.05, earliest: 0.1, likely: 0.5, latest: 0.9};
+/**
+ * The chance of being called before arriving, and before the earliest, likely and latest time. The first is under 5%
+ * because a short visit can make it jump: an alert at 3% leaves about 5% late.
+ */
+const CHANCES = [0.03, 0.1, 0.5, 0.9];
 /** A booking that has not checked in this long after its time is not coming. */
 const BOOKING_GRACE = 10 * MINUTE;
+/** A visit that is this many visits overdue ended without a click. */
+const FORGOTTEN_VISITS = 2.5;
 
 type Waiting = Journey & Pick<ForecastTicket, 'persons' | 'bookedFor'>;
 
@@ -22,76 +27,75 @@ const NEWCOMER: Waiting = {
   travelMinutes: null,
   alertedAt: null,
   setOffAt: null,
+  arrivedAt: null,
 };
 
 function doctorsAt(start: Instant, {lanes, setting, pace}: DayReading): Doctor[] {
   const firstCall = lanes.visits[0]?.calledAt ?? -Infinity;
-  const doctors = lanes.current.map((last): Doctor => {
-    const pausedSince = last && setting.blocked.some(({from, until}) => from > last.calledAt && until <= start);
+  const minutesSince = (instant: Instant): number => (start - instant) / MINUTE;
+  return lanes.current.map(last => {
+    const open = last?.freeAt === null && {sinceMinutes: minutesSince(last.beganAt), persons: last.ticket.persons};
     const stalled = last ? stalledMinutes(last, start, setting) : minutesWithin(setting.demand, firstCall, start);
-    if (last && last.freeAt === null && stalled === 0 && !(pausedSince && last.ticket.state === 'called')) {
-      return {busy: true, sinceMinutes: Math.max(0, start - last.calledAt) / MINUTE, persons: last.ticket.persons};
-    }
-    const freeFor = Math.max(0, start - (last?.freeAt ?? -Infinity)) / MINUTE;
     return {
-      busy: false,
-      changeoverLeft: Math.max(0, pace.changeoverMinutes - freeFor),
+      visit: open && open.sinceMinutes < (open.persons + FORGOTTEN_VISITS) * pace.visitMinutes ? open : null,
+      changeoverLeft: Math.max(0, pace.changeoverMinutes - Math.max(0, minutesSince(last?.freeAt ?? -Infinity))),
       stalledMinutes: Math.min(stalled, PATIENCE_MINUTES),
       sure: lanes.visits.length === 0 || last === lanes.visits.at(-1),
     };
   });
-  return doctors;
 }
 
 export function forecastQueue(input: ForecastInput): QueueForecast {
   const {now} = input;
-  // Within a minute the clock stands still, so that asking twice gives the same answer.
+  // Within a minute the clock moves only with a click, so that asking twice gives the same answer.
   const minute = Math.floor(now / MINUTE) * MINUTE;
-  const start = input.tickets.reduce(
-    (latest, {calledAt, doneAt}) => Math.max(latest, calledAt ?? 0, doneAt ?? 0),
-    minute,
-  );
-  const fromStart = (instant: Instant): number => (instant - start) / MINUTE;
+  const lastClick = input.tickets.reduce((last, {calledAt, doneAt}) => Math.max(last, calledAt ?? 0, doneAt ?? 0), 0);
+  const start = clamp(lastClick, minute, now);
+  const inMinutes = (instant: Instant): number => (instant - minute) / MINUTE;
   const reading = readDay({...input, now: start});
+  const {pace, setting} = reading;
   const tickets = input.tickets.filter(({state}) => state === 'waiting');
   const waiting: Waiting[] = [...tickets, NEWCOMER];
   const bookings = input.bookings.filter(due => due > minute - BOOKING_GRACE);
+  const dueAt = ({bookedFor}: Waiting): Instant => (bookedFor !== null && bookedFor > now ? bookedFor : Infinity);
   const doctors = doctorsAt(start, reading);
-  const laterBooking = ({bookedFor}: Waiting): Instant[] =>
-    bookedFor !== null && bookedFor > minute ? [bookedFor] : [];
+  // With someone present, Call next passes over those on the way instead of waiting for them.
+  const someoneIsHere = tickets.some(({presence}) => presence === 'here');
 
   const calls = play({
-    pace: reading.pace,
+    start: inMinutes(start),
+    pace,
     doctors,
-    waiting: waiting.map(party => ({persons: party.persons, dueIn: fromStart(laterBooking(party)[0] ?? Infinity)})),
-    bookings: bookings.map(fromStart),
-    blocked: reading.setting.blocked.map(({from, until}) => ({from: fromStart(from), until: fromStart(until)})),
-  });
-  const sortedCalls = waiting.map((_, place) => calls.subarray(place * RUNS, (place + 1) * RUNS).sort());
-  const minutesAt = (place: number, chance: number): number => sortedCalls[place]?.[Math.floor(chance * RUNS)] ?? 0;
+    waiting: waiting.map(party => ({
+      persons: party.persons,
+      dueIn: inMinutes(dueAt(party)),
+      arrivesIn: someoneIsHere ? 0 : inMinutes(earliestArrival(party, start)),
+    })),
+    bookings: bookings.map(inMinutes),
+    blocked: setting.blocked.map(({from, until}) => ({from: inMinutes(from), until: inMinutes(until)})),
+  }).map(runs => minutesAt(runs, CHANCES));
 
   const circumstances: Circumstances = {
     input,
     blocked: reading.blocked,
-    bookings: [...bookings, ...waiting.flatMap(laterBooking)],
+    bookings: [...bookings, ...waiting.map(dueAt).filter(Number.isFinite)],
     serving: doctors.length,
-    visitMinutes: reading.pace.visitMinutes,
-    busyMinutes: doctors.every(({busy}) => busy) ? Math.min(minutesAt(0, CHANCE.likely), reading.pace.visitMinutes) : 0,
+    visitMinutes: pace.visitMinutes,
+    busyMinutes: doctors.every(({visit}) => visit) ? Math.min(calls[0]?.[2] ?? 0, pace.visitMinutes) : 0,
   };
+  const at = (minutes: number): Instant => Math.max(now, minute + minutes * MINUTE);
 
   let personsAhead = 0;
   function forecastFor({persons, presence, travelMinutes, alertedAt}: Waiting, place: number): Forecast {
-    const at = (chance: number, earlierBy = 0): Instant =>
-      Math.max(now, Math.round(start / MINUTE + minutesAt(place, chance) - earlierBy) * MINUTE);
-    const likely = at(CHANCE.likely);
-    const leaveAt = alertedAt ?? at(CHANCE.arrival, travelMinutes ?? DEFAULT_TRAVEL_MINUTES);
-    const reason = reasonFor(likely, personsAhead, circumstances);
+    const [arriveBy = 0, earliest = 0, likely = 0, latest = 0] = calls[place] ?? [];
+    const leaveAt = alertedAt ?? at(arriveBy - (travelMinutes ?? DEFAULT_TRAVEL_MINUTES));
+    const reason = reasonFor(at(likely), personsAhead, circumstances);
     personsAhead += persons;
     return {
-      earliest: at(CHANCE.earliest),
-      likely,
+      earliest: at(earliest),
+      likely: at(likely),
       // Even a free doctor takes a moment to call.
-      latest: Math.max(at(CHANCE.latest), minute + 2 * MINUTE),
+      latest: at(Math.max(latest, 2)),
       leaveAt: travelMinutes === null ? null : leaveAt,
       alertAt: alertedAt === null && presence === 'home' ? leaveAt : null,
       reason,

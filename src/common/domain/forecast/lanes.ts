@@ -1,12 +1,15 @@
 // A lane is one doctor's run of visits. Nobody tells us who saw whom, so lanes are pieced together from calls, rooms
 // and clicks on Done, any of which a practice may leave out.
 import {MINUTE, type Instant} from '../time';
+import {earliestArrival} from './arrival';
 import {minutesWithin} from './spans';
 import type {ForecastTicket, Span} from './types';
 
 export interface Visit {
   ticket: ForecastTicket;
   calledAt: Instant;
+  /** Later than the call where the doctor had to wait for the patient to arrive. */
+  beganAt: Instant;
   /** When the doctor became free, if anyone said so. */
   freeAt: Instant | null;
   /** The same doctor's next visit. */
@@ -47,16 +50,21 @@ function visitsOf(tickets: readonly ForecastTicket[]): Visit[] {
     if (calledAt === null || state === 'waiting') continue;
     const missed = state === 'no_show' || state === 'left';
     const clickedAt = state === 'done' && !endedByCall ? doneAt : null;
-    visits.push({ticket, calledAt, freeAt: missed ? calledAt : clickedAt, next: null});
+    const beganAt = Math.max(calledAt, earliestArrival(ticket, calledAt));
+    visits.push({ticket, calledAt, beganAt, freeAt: missed ? calledAt : clickedAt, next: null});
   }
   return visits.sort((a, b) => a.calledAt - b.calledAt);
 }
 
-/** Visits whose Done was clicked on time: a call followed at once, or nobody was waiting. */
-function punctualVisits(visits: readonly Visit[], {demand}: Setting): Set<Visit> {
+/** Visits whose Done was clicked on time: a call followed at once, or nobody was waiting and the length is ordinary. */
+function punctualVisits(visits: readonly Visit[], {demand, visitMinutes}: Setting): Set<Visit> {
   const ends = visits.flatMap(visit => (visit.freeAt === null ? [] : [{visit, at: visit.freeAt}]));
   ends.sort((a, b) => a.at - b.at);
-  const punctual = new Set(ends.filter(({at}) => minutesWithin(demand, at, at + HANDOVER) < 1).map(end => end.visit));
+  const punctual = new Set<Visit>();
+  for (const {visit, at} of ends) {
+    const plausible = at - visit.beganAt <= (visit.ticket.persons + 1) * visitMinutes * MINUTE;
+    if (plausible && minutesWithin(demand, at, at + HANDOVER) < 1) punctual.add(visit);
+  }
   let oldest = 0;
   for (const {calledAt} of visits) {
     while ((ends[oldest]?.at ?? Infinity) < calledAt - HANDOVER) oldest++;
@@ -72,12 +80,11 @@ const isFree = (visit: Visit, at: Instant): boolean =>
   visit.freeAt !== null && visit.freeAt <= at + (at - visit.calledAt > 2 * CLICK_SLACK ? CLICK_SLACK : 0);
 
 /** For how many minutes beyond the usual this doctor has let patients wait. */
-export function stalledMinutes(last: Visit | null, at: Instant, setting: Setting): number {
-  if (!last) return minutesWithin(setting.demand, -Infinity, at);
+export function stalledMinutes(last: Visit, at: Instant, setting: Setting): number {
   if (last.freeAt !== null && last.freeAt <= at) {
     return Math.max(0, minutesWithin(setting.demand, last.freeAt, at) - setting.changeoverMinutes);
   }
-  const overdueAt = last.calledAt + (last.ticket.persons + 1.5) * setting.visitMinutes * MINUTE;
+  const overdueAt = last.beganAt + (last.ticket.persons + 1.5) * setting.visitMinutes * MINUTE;
   return minutesWithin(setting.demand, overdueAt, at);
 }
 
@@ -113,7 +120,7 @@ export function findLanes(tickets: readonly ForecastTicket[], setting: Setting):
   }
 
   for (const visit of visits) {
-    const hasGone = (last: Visit | null): boolean => stalledMinutes(last, visit.calledAt, setting) > PATIENCE_MINUTES;
+    const hasGone = (last: Visit): boolean => stalledMinutes(last, visit.calledAt, setting) > PATIENCE_MINUTES;
     // A late start or a break that everybody took says nothing about who has gone.
     const active = atWork.filter(last => !hasGone(last));
     if (active.length > 0) atWork = active;

@@ -1,4 +1,4 @@
-import {MINUTE} from '../time';
+import {MINUTE, type Instant} from '../time';
 import {CLICK_SLACK, findLanes, type Lanes, type Setting, type Visit} from './lanes';
 import {median, sum} from './maths';
 import {expectedDoctors, habitualOpening, paceOf, type Pace} from './pace';
@@ -10,6 +10,7 @@ const SHORTEST_MINUTES = 0.5;
 /** This many times the usual length is a forgotten click or a lunch, not a visit. */
 const LONGEST_MULTIPLE = 5;
 const LONGEST_CHANGEOVER_MINUTES = 15;
+const LONGEST_PAUSE_MINUTES = 30;
 
 interface Measure {
   minutes: number;
@@ -17,21 +18,23 @@ interface Measure {
 }
 
 /** From this call to the same doctor's next, without the time in which nobody waited or could be called. */
-function measure({ticket, calledAt, freeAt, next}: Visit, setting: Setting): Measure | null {
+function measure({ticket, calledAt, beganAt, freeAt, next}: Visit, setting: Setting): Measure | null {
   if (ticket.state === 'no_show' || ticket.state === 'left') return null;
+  // A visit that ended before the patient was expected began with the call after all.
+  const minutesUntil = (end: Instant): number => (end - (end > beganAt + MINUTE ? beganAt : calledAt)) / MINUTE;
   const nextHadWaited = next !== null && next.calledAt - next.ticket.createdAt >= MINUTE;
   // A click just as the next patient walks in after a lull may be long overdue.
   const trustedUntil = next ? next.calledAt + (nextHadWaited ? CLICK_SLACK : -CLICK_SLACK) : Infinity;
   if (freeAt !== null && freeAt <= trustedUntil) {
     const endedAt = Math.min(freeAt, next?.calledAt ?? Infinity);
     const gap = next && nextHadWaited ? minutesWithin(setting.demand, endedAt, next.calledAt) : Infinity;
-    const minutes = (endedAt - calledAt) / MINUTE;
+    const minutes = minutesUntil(endedAt);
     // Some desks click Done as soon as they have called: then the gap is the visit.
     const changeover = gap <= LONGEST_CHANGEOVER_MINUTES || (minutes < 1 && gap < Infinity) ? gap : null;
     return {minutes: (minutes + (changeover ?? setting.changeoverMinutes)) / ticket.persons, changeover};
   }
   if (!next || !nextHadWaited || minutesWithin(setting.blocked, calledAt, next.calledAt) > 0) return null;
-  return {minutes: (next.calledAt - calledAt) / MINUTE / ticket.persons, changeover: null};
+  return {minutes: minutesUntil(next.calledAt) / ticket.persons, changeover: null};
 }
 
 function lessonOf(day: QueueDay, {visits, servingAtCalls}: Lanes, setting: Setting): DayLesson {
@@ -40,6 +43,9 @@ function lessonOf(day: QueueDay, {visits, servingAtCalls}: Lanes, setting: Setti
   const kept = all.filter(({minutes}) => minutes <= LONGEST_MULTIPLE * usual);
   const changeovers = kept.flatMap(({changeover}) => changeover ?? []);
   const turns = day.tickets.filter(({state}) => state !== 'waiting' && state !== 'left');
+  const serving = median(servingAtCalls) ?? setting.expectedDoctors;
+  const pauses = merged(day.blocked.filter(({kind, until}) => kind === 'pause' && until <= day.now));
+  const pauseMinutes = sum(pauses.map(({from, until}) => Math.min(LONGEST_PAUSE_MINUTES, (until - from) / MINUTE)));
   const [first] = visits;
   const awaited = first && first.calledAt - first.ticket.createdAt >= 2 * MINUTE;
   return {
@@ -50,9 +56,9 @@ function lessonOf(day: QueueDay, {visits, servingAtCalls}: Lanes, setting: Setti
     changeoverMinutes: sum(changeovers),
     turns: turns.length,
     noShows: turns.filter(({state}) => state === 'no_show').length,
-    urgent: turns.filter(({urgent}) => urgent).length,
+    interruptions: turns.filter(({urgent}) => urgent).length + (pauseMinutes * serving) / setting.visitMinutes,
     doneClicks: turns.filter(({state, endedByCall}) => state === 'done' && !endedByCall).length,
-    serving: median(servingAtCalls) ?? setting.expectedDoctors,
+    serving,
     firstCallMinute: awaited ? Math.round((first.calledAt - day.dayStartsAt) / MINUTE) : null,
   };
 }

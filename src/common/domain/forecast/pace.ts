@@ -25,7 +25,7 @@ export interface Pace {
   spread: number;
   changeoverMinutes: number;
   noShowRate: number;
-  urgentRate: number;
+  interruptionRate: number;
 }
 
 /** A mean, and its variance relative to it. */
@@ -78,7 +78,7 @@ export function paceOf({avgMinutes, history}: QueueDay, today?: DayLesson): Pace
     spread: Math.sqrt(variance),
     changeoverMinutes: total('changeoverMinutes') / (total('changeovers') + GUESS.changeovers),
     noShowRate: total('noShows') / (total('turns') + GUESS.turns),
-    urgentRate: total('urgent') / (total('turns') + GUESS.turns),
+    interruptionRate: total('interruptions') / (total('turns') + GUESS.turns),
   };
 }
 

@@ -1,20 +1,29 @@
-// Plays the rest of the queue many times over. Times here are minutes from the forecast's start.
-import {NORMALS, rankIn, RUNS, SHARES} from './draws';
+// Plays the rest of the queue many times over. Times here are minutes from the start of the current minute.
+import {luck, NORMALS, RUNS, SHARES, TURNS} from './draws';
 import {normalQuantile, normalTail} from './maths';
 import type {Pace} from './pace';
 import type {Span} from './types';
 
-export type Doctor =
-  | {busy: true; sinceMinutes: number; persons: number}
-  | {busy: false; changeoverLeft: number; stalledMinutes: number; sure: boolean};
+export interface Doctor {
+  /** `sinceMinutes` is negative while the called patient is still on the way. */
+  visit: {sinceMinutes: number; persons: number} | null;
+  changeoverLeft: number;
+  stalledMinutes: number;
+  /** The others may have gone home; this one will be back. */
+  sure: boolean;
+}
 
 export interface Party {
   persons: number;
   /** A booking goes next from this time on. */
   dueIn: number;
+  /** If called before this, the doctor waits. */
+  arrivesIn: number;
 }
 
 export interface Scene {
+  /** Now, which is under a minute after 0. */
+  start: number;
   pace: Pace;
   doctors: readonly Doctor[];
   waiting: readonly Party[];
@@ -27,6 +36,9 @@ const NO_SHOW_MINUTES = 1;
 /** How long the queue's last doctor can be expected to stay away unannounced. */
 const LONGEST_ABSENCE_MINUTES = 30;
 
+const HORIZON_MINUTES = 3 * 24 * 60;
+const NOT_CALLED = -1;
+
 const sigmaOf = (spread: number): number => Math.sqrt(Math.log(1 + spread ** 2));
 
 /** Log-normal values by rank. */
@@ -35,45 +47,53 @@ function lengths(mean: number, spread: number): Float64Array {
   return NORMALS.map(z => mean * Math.exp(sigma * z - sigma ** 2 / 2));
 }
 
-/** Minutes until the doctor's next call, by rank. */
-function freeIn(doctor: Doctor, pace: Pace): Float64Array {
-  if (!doctor.busy) {
-    // The longer somebody has been away, the longer they will stay away.
-    const longest = doctor.sure ? LONGEST_ABSENCE_MINUTES : Infinity;
-    return SHARES.map(
-      share => doctor.changeoverLeft * 2 * share + Math.min(longest, (doctor.stalledMinutes * share) / (1 - share)),
-    );
-  }
-  const sigma = sigmaOf(Math.hypot(pace.spread / Math.sqrt(doctor.persons), pace.doubt));
-  const middle = doctor.persons * pace.visitMinutes * Math.exp(-(sigma ** 2) / 2);
+/** The minutes that a visit still takes, by the share of such visits that are over sooner. */
+function restOfVisit({sinceMinutes, persons}: NonNullable<Doctor['visit']>, pace: Pace): (share: number) => number {
+  const sigma = sigmaOf(Math.hypot(pace.spread / Math.sqrt(persons), pace.doubt));
+  const middle = persons * pace.visitMinutes * Math.exp(-(sigma ** 2) / 2);
   // Beyond the distribution's far end, a visit keeps the time to go that it had there.
-  const since = Math.min(doctor.sinceMinutes, middle * Math.exp(2.5 * sigma));
-  const stillGoing = normalTail(Math.log(since / middle) / sigma);
-  return SHARES.map(share => Math.max(0, middle * Math.exp(-sigma * normalQuantile(stillGoing * (1 - share))) - since));
+  const since = Math.min(sinceMinutes, middle * Math.exp(2.5 * sigma));
+  const stillGoing = since > 0 ? normalTail(Math.log(since / middle) / sigma) : 1;
+  return share => Math.max(0, middle * Math.exp(-sigma * normalQuantile(stillGoing * (1 - share))) - since);
 }
 
-/** For each waiting party, RUNS times at which it is called, side by side. */
-export function play({pace, doctors, waiting, bookings, blocked}: Scene): Float32Array {
+/** Minutes until the doctor's next call, by rank. */
+function freeIn({visit, changeoverLeft, stalledMinutes, sure}: Doctor, pace: Pace): Float64Array {
+  const rest = visit ? restOfVisit(visit, pace) : (share: number): number => 2 * share * changeoverLeft;
+  // The longer somebody has been away, the longer they will stay away.
+  const away = (share: number): number =>
+    Math.min(sure ? LONGEST_ABSENCE_MINUTES : Infinity, (stalledMinutes * share) / (1 - share));
+  return SHARES.map(share => Math.max(rest(share), away(share)));
+}
+
+/** For each waiting party, the whole minute at which it is called in each run. */
+export function play({start, pace, doctors, waiting, bookings, blocked}: Scene): Int16Array[] {
+  const [runs, turns] = [RUNS, TURNS];
+  const {firstFree, visit, surprise} = luck();
   const visitLengths = lengths(pace.visitMinutes, pace.spread);
   const dayPaces = lengths(1, pace.doubt);
-  const firstFree = doctors.map(doctor => freeIn(doctor, pace));
-  const noShowRanks = pace.noShowRate * RUNS - 0.5;
-  const urgentRanks = pace.urgentRate * RUNS - 0.5;
+  const freeIns = doctors.map(doctor => freeIn(doctor, pace));
+  const noShowBelow = pace.noShowRate * runs - 0.5;
+  const interruptedAbove = (1 - Math.min(0.5, pace.interruptionRate)) * runs - 0.5;
   const due = [...bookings.map(dueIn => ({dueIn, place: -1})), ...waiting.map(({dueIn}, place) => ({dueIn, place}))]
     .filter(({dueIn}) => dueIn < Infinity)
     .sort((a, b) => a.dueIn - b.dueIn);
   const persons = Uint8Array.from(waiting, party => party.persons);
-  const calls = new Float32Array(waiting.length * RUNS).fill(-1);
+  const arrivals = Float64Array.from(waiting, party => party.arrivesIn);
+  const calls = new Int16Array(waiting.length * runs).fill(NOT_CALLED);
   const free = new Float64Array(doctors.length);
 
-  for (let run = 0; run < RUNS; run++) {
-    const dayPace = dayPaces[rankIn(run, 0)] ?? 1;
-    for (let doctor = 0; doctor < free.length; doctor++)
-      free[doctor] = firstFree[doctor]?.[rankIn(run, 1 + doctor)] ?? 0;
+  for (let run = 0; run < runs; run++) {
+    const row = run * turns;
+    const dayPace = dayPaces[run] ?? 1;
+    for (let doctor = 0; doctor < free.length; doctor++) {
+      free[doctor] = start + (freeIns[doctor]?.[firstFree[row + doctor] ?? 0] ?? 0);
+    }
+    let first = 0;
+    let turn = 0;
     let nextDue = 0;
     let nextBlock = 0;
-    let first = 0;
-    for (let deck = 20; first < persons.length; deck += 3) {
+    while (first < persons.length) {
       let doctor = 0;
       for (let other = 1; other < free.length; other++) if ((free[other] ?? 0) < (free[doctor] ?? 0)) doctor = other;
       let time = free[doctor] ?? 0;
@@ -81,24 +101,48 @@ export function play({pace, doctors, waiting, bookings, blocked}: Scene): Float3
       const block = nextBlock < blocked.length ? blocked[nextBlock] : undefined;
       if (block && block.from <= time) time = block.until;
 
-      let place = first;
+      const chance = surprise[row + (turn & (turns - 1))] ?? 0;
       const booking = nextDue < due.length ? due[nextDue] : undefined;
+      let place = time > start && chance > interruptedAbove ? -1 : first;
       if (booking && booking.dueIn <= time) {
-        place = booking.place;
         nextDue++;
-        if (place >= 0 && (calls[place * RUNS + run] ?? 0) >= 0) continue;
-      } else if (time > 0 && rankIn(run, deck + 1) < urgentRanks) place = -1;
-
-      if (place >= 0) calls[place * RUNS + run] = time;
-      if (rankIn(run, deck + 2) < noShowRanks) time += NO_SHOW_MINUTES;
-      else {
-        const count = place >= 0 ? (persons[place] ?? 1) : 1;
-        for (let person = 0; person < count; person++)
-          time += dayPace * (visitLengths[rankIn(run, deck + 100 * person)] ?? 0);
+        place = booking.place;
+        if (place >= 0 && calls[place * runs + run] !== NOT_CALLED) continue;
       }
-      free[doctor] = time;
-      while (first < persons.length && (calls[first * RUNS + run] ?? 0) >= 0) first++;
+      if (place >= 0) {
+        calls[place * runs + run] = Math.min(time + 0.5, HORIZON_MINUTES);
+        time = Math.max(time, arrivals[place] ?? 0);
+      }
+
+      let minutes = 0;
+      for (let left = place >= 0 ? (persons[place] ?? 1) : 1; left > 0; left--) {
+        minutes += dayPace * (visitLengths[visit[row + (turn++ & (turns - 1))] ?? 0] ?? 0);
+      }
+      free[doctor] = time + (chance < noShowBelow ? NO_SHOW_MINUTES : minutes);
+      while (first < persons.length && calls[first * runs + run] !== NOT_CALLED) first++;
     }
   }
-  return calls;
+  return waiting.map((_, place) => calls.subarray(place * runs, (place + 1) * runs));
+}
+
+const tally = new Uint8Array(HORIZON_MINUTES + 1);
+
+/** The minutes by which these rising shares of the runs have called. Counting is ten times faster than sorting. */
+export function minutesAt(calls: Int16Array, shares: readonly number[]): number[] {
+  let least = HORIZON_MINUTES;
+  let most = 0;
+  for (let run = 0; run < calls.length; run++) {
+    const minute = calls[run] ?? 0;
+    tally[minute] = (tally[minute] ?? 0) + 1;
+    least = Math.min(least, minute);
+    most = Math.max(most, minute);
+  }
+  let minute = least - 1;
+  let called = 0;
+  const minutes = shares.map(share => {
+    while (called <= share * calls.length) called += tally[++minute] ?? 0;
+    return minute;
+  });
+  tally.fill(0, least, most + 1);
+  return minutes;
 }

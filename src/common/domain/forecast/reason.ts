@@ -29,7 +29,7 @@ export function reasonFor(likely: Instant, personsAhead: number, circumstances: 
     [(count * visitMinutes) / serving, {kind: 'bookings', count}],
     ...blocked.map(({kind, from, until}): [number, ForecastReason] => [
       minutesWithin([{from, until}], input.now, likely),
-      {kind, until},
+      {kind: kind === 'opening' ? kind : 'break', until},
     ]),
   ];
   const [minutes, reason] = causes.reduce((largest, cause) => (cause[0] > largest[0] ? cause : largest));

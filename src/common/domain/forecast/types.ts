@@ -10,6 +10,8 @@ export interface Journey {
   alertedAt: Instant | null;
   /** When they said "On my way". */
   setOffAt: Instant | null;
+  /** When they said "I'm here". */
+  arrivedAt: Instant | null;
 }
 
 export interface ForecastTicket extends Journey {
@@ -32,9 +34,9 @@ export interface Span {
   until: Instant;
 }
 
-/** A time in which nobody is called. A pause counts as a break. */
+/** A time in which nobody is called. Opening and breaks follow from the hours; a pause comes unplanned. */
 export interface Blocked extends Span {
-  kind: 'opening' | 'break';
+  kind: 'opening' | 'break' | 'pause';
 }
 
 /** All that outlives a queue's day: sums and counts, with no name, ticket or device. */
@@ -46,11 +48,12 @@ export interface DayLesson {
   /** Times that a doctor went from Done to the next call while someone waited, and their minutes together. */
   changeovers: number;
   changeoverMinutes: number;
-  /** Tickets whose turn came, and how many of them were no-shows, urgent, or ended by a click on Done. */
+  /** Tickets whose turn came, and how many of them were no-shows or ended by a click on Done. */
   turns: number;
   noShows: number;
-  urgent: number;
   doneClicks: number;
+  /** Urgent cases, and the visits that would have fitted into pauses. */
+  interruptions: number;
   /** How many doctors were calling for most of the day. */
   serving: number;
   /** Minutes from the start of the queue's day to its first call; null when nobody had been waiting for it. */
