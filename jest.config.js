@@ -5,12 +5,7 @@ module.exports = {
   testMatch: ['**/*.test.tsx'],
   resolver: 'react-native-reanimated/jest/resolver',
   setupFiles: ['react-native-gesture-handler/jestSetup', '<rootDir>/test/mocks/nativeModules.js'],
-  transform: {
-    '\\.[jt]sx?$': [
-      'babel-jest',
-      {plugins: ['@babel/plugin-transform-dynamic-import', '@babel/plugin-transform-modules-commonjs']},
-    ],
-  },
+  transform: {'\\.[jt]sx?$': ['babel-jest', {plugins: ['@babel/plugin-transform-dynamic-import']}]},
   transformIgnorePatterns: [
     'node_modules/(?!(@?react-native|@react-navigation|@noble|@sayem314|@bugsnag|@sentry|culori|uqr))',
   ],

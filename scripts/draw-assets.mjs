@@ -1,4 +1,4 @@
-// Remakes the phone apps' icons from assets/icon.svg, and their sounds from the browser's notes.
+// Remakes the phone apps' icons from web/public/icon.svg, and their sounds from the browser's notes.
 // Run with: npx tsx scripts/draw-assets.mjs
 import {mkdir, readFile, writeFile} from 'node:fs/promises';
 import path from 'node:path';
@@ -10,9 +10,9 @@ const IOS = 'ios/WaitingRoom';
 const DENSITIES = {mdpi: 1, hdpi: 1.5, xhdpi: 2, xxhdpi: 3, xxxhdpi: 4};
 const SAMPLES_A_SECOND = 22_050;
 
-const icon = await readFile('assets/icon.svg', 'utf8');
-const rounded = icon.replace('<rect ', '<rect rx="16" ');
-const mark = viewBox => icon.replace(/<rect id="ground".*?>/, '').replace(/viewBox=".*?"/, `viewBox="${viewBox}"`);
+const icon = await readFile('web/public/icon.svg', 'utf8');
+const square = icon.replace(/ rx=".*?"/, '');
+const mark = viewBox => icon.replace(/<rect .*?>/, '').replace(/viewBox=".*?"/, `viewBox="${viewBox}"`);
 const picture = (svg, size) => sharp(Buffer.from(svg), {density: 1200}).resize(size, size).png();
 
 async function save(file, content) {
@@ -45,15 +45,15 @@ function wav(notes) {
 }
 
 for (const [density, scale] of Object.entries(DENSITIES)) {
-  await save(`${ANDROID}/mipmap-${density}/ic_launcher.png`, picture(rounded, 48 * scale));
-  await save(`${ANDROID}/mipmap-${density}/ic_launcher_foreground.png`, picture(mark('-18 -18 108 108'), 108 * scale));
-  await save(`${ANDROID}/drawable-${density}/ic_notification.png`, picture(mark('10 10 51 51'), 24 * scale));
+  await save(`${ANDROID}/mipmap-${density}/ic_launcher.png`, picture(icon, 48 * scale));
+  await save(`${ANDROID}/mipmap-${density}/ic_launcher_foreground.png`, picture(mark('-20 -20 104 104'), 108 * scale));
+  await save(`${ANDROID}/drawable-${density}/ic_notification.png`, picture(mark('7 7 50 50'), 24 * scale));
 }
 
 // The App Store refuses an icon with an alpha channel.
-await save(`${IOS}/Images.xcassets/AppIcon.appiconset/icon.png`, picture(icon, 1024).removeAlpha());
+await save(`${IOS}/Images.xcassets/AppIcon.appiconset/icon.png`, picture(square, 1024).removeAlpha());
 for (const scale of [2, 3]) {
-  await save(`${IOS}/Images.xcassets/Mark.imageset/mark@${scale}x.png`, picture(mark('0 0 72 72'), 144 * scale));
+  await save(`${IOS}/Images.xcassets/Mark.imageset/mark@${scale}x.png`, picture(mark('0 0 64 64'), 144 * scale));
 }
 
 for (const [kind, notes] of Object.entries(CHIME_NOTES)) {

@@ -1,4 +1,11 @@
 import type {Words} from '../../words';
 import type {device as english} from '../en/device';
 
-export const device: Words<typeof english> = {};
+export const device: Words<typeof english> = {
+  crashed: {
+    title: 'Etwas ist schiefgelaufen',
+    body: 'Diese Seite konnte nicht angezeigt werden. Ihr Platz in der Warteschlange und alles, was Sie schon gesendet haben, bleiben erhalten.',
+    tryAgain: 'Erneut versuchen',
+    startOver: 'Zurück zum Anfang',
+  },
+};

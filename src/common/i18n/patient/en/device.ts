@@ -1,1 +1,8 @@
-export const device = {};
+export const device = {
+  crashed: {
+    title: 'Something went wrong',
+    body: 'This page could not be shown. Your place in the queue and everything you have already sent are safe.',
+    tryAgain: 'Try again',
+    startOver: 'Back to the start',
+  },
+};

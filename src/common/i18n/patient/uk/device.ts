@@ -1,4 +1,11 @@
 import type {Words} from '../../words';
 import type {device as english} from '../en/device';
 
-export const device: Words<typeof english> = {};
+export const device: Words<typeof english> = {
+  crashed: {
+    title: 'Щось пішло не так',
+    body: 'Не вдалося показати цю сторінку. Ваше місце в черзі й усе, що ви вже надіслали, збережено.',
+    tryAgain: 'Спробувати ще раз',
+    startOver: 'Повернутися на початок',
+  },
+};

@@ -1,4 +1,4 @@
 <resources>
-    <color name="brand">#005EB8</color>
+    <color name="brand">#00668C</color>
     <color name="ground">#F0F3F5</color>
 </resources>
