@@ -75,8 +75,6 @@ export const HEADERS = {
   idempotencyKey: 'idempotency-key',
   /** The practice's revision that an answer was built from. */
   revision: 'x-revision',
-  /** Changes when the database is restored, which makes revisions start lower. */
-  epoch: 'x-epoch',
   /** The server's clock, so that a device's wrong clock does no harm. */
   now: 'x-now',
 } as const;

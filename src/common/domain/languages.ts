@@ -10,3 +10,6 @@ export function pickLanguage<L extends Language>(wanted: readonly string[], offe
     .map(tag => offered.find(language => language === tag.trim().toLowerCase().split(/[-_;]/)[0]))
     .find(language => language !== undefined);
 }
+
+/** Staff screens and mail fall back to German. */
+export const staffLanguageFor = (language: Language): StaffLanguage => pickLanguage([language], STAFF_LANGUAGES) ?? 'de';

@@ -1,7 +1,7 @@
 import {createInstance} from 'i18next';
 import {create} from 'zustand';
 import type {Country} from '../domain/countries';
-import {pickLanguage, STAFF_LANGUAGES, type Language, type StaffLanguage} from '../domain/languages';
+import {staffLanguageFor, type Language, type StaffLanguage} from '../domain/languages';
 import type {words as patientWords} from './patient/en';
 import type {words as staffWords} from './staff/en';
 import type {KeyOf, Translate, Values} from './words';
@@ -84,7 +84,7 @@ function speak(language: Language, country: Country): void {
 
 /** Downloads the language, then shows it. On staff screens a patients-only language becomes German. */
 export async function showLanguage(wanted: Language, forStaff = withStaffWords): Promise<void> {
-  const staffLanguage = forStaff ? (pickLanguage([wanted], STAFF_LANGUAGES) ?? 'de') : undefined;
+  const staffLanguage = forStaff ? staffLanguageFor(wanted) : undefined;
   const language = staffLanguage ?? wanted;
   const [patient, staff] = await Promise.all([
     PATIENT_BUNDLES[language](),

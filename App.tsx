@@ -1,0 +1,31 @@
+import {useEffect, useState, type ReactElement} from 'react';
+import {SafeAreaProvider} from 'react-native-safe-area-context';
+import {keepDataCurrent, loadData} from './src/common/data/startData';
+import {startCrashReports} from './src/common/platform/crashReports';
+import {KeyboardProvider} from './src/common/platform/keyboard';
+import {ThemeProvider} from './src/common/theme';
+import {ErrorBoundary} from './src/components/ErrorBoundary';
+import {Overlays} from './src/components/Overlays';
+import {RootNavigator} from './src/screens/RootNavigator';
+
+startCrashReports();
+
+export default function App(): ReactElement {
+  const [ready, setReady] = useState(false);
+  useEffect(() => void loadData().then(() => setReady(true)), []);
+  useEffect(() => (ready ? keepDataCurrent() : undefined), [ready]);
+  return (
+    <SafeAreaProvider>
+      <KeyboardProvider>
+        <ThemeProvider>
+          {ready && (
+            <ErrorBoundary>
+              <RootNavigator />
+              <Overlays />
+            </ErrorBoundary>
+          )}
+        </ThemeProvider>
+      </KeyboardProvider>
+    </SafeAreaProvider>
+  );
+}

@@ -1,0 +1,17 @@
+import {availableParallelism} from 'node:os';
+import {defineConfig} from '@playwright/test';
+import {launchOptions} from './scripts/chromium.mjs';
+
+process.env.METADATA_SERVER_DETECTION = 'none';
+
+export default defineConfig({
+  testDir: 'test',
+  testMatch: '**/*.spec.ts',
+  fullyParallel: true,
+  workers: Math.max(1, Math.min(4, availableParallelism() - 1)),
+  forbidOnly: true,
+  timeout: 180_000,
+  expect: {timeout: 15_000},
+  reporter: 'list',
+  use: {launchOptions: launchOptions(), actionTimeout: 20_000},
+});

@@ -1,0 +1,40 @@
+import type {Db, Tables} from './tables';
+
+export interface Change {
+  practiceId: string;
+  rev: number;
+  tables: string[];
+}
+
+/** All that differs between SQLite and PostgreSQL. */
+export interface Engine {
+  /** For single statements outside any transaction. */
+  db: Db;
+  /** PostgreSQL's schema; SQLite has none. */
+  schema?: string;
+  read<T>(work: (db: Db) => Promise<T>): Promise<T>;
+  write<T>(work: (db: Db) => Promise<T>): Promise<T>;
+  /** Inside a write: keeps out every other write that names the same lock, until this one ends. */
+  lock(db: Db, name: string): Promise<void>;
+  /** Inside a write: tells the other processes, once it commits. */
+  announce(db: Db, change: Change): Promise<void>;
+  listen(onChange: (change: Change) => void, onMissed: () => void): Promise<void>;
+  /** Removes what deleted rows left behind in the files. */
+  scrub(): Promise<void>;
+  close(): Promise<void>;
+}
+
+export type TableName = keyof Tables;
+
+/** Read from the database itself, so that a new table cannot be forgotten. */
+export interface Catalog {
+  all: TableName[];
+  expiring: ReadonlySet<TableName>;
+  /** Every row belongs to a practice. */
+  ofPractice: ReadonlySet<TableName>;
+  ofDevice: ReadonlySet<TableName>;
+}
+
+export interface Database extends Engine {
+  catalog: Catalog;
+}

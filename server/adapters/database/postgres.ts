@@ -1,0 +1,57 @@
+import {randomUUID} from 'node:crypto';
+import {Kysely, PostgresDialect, sql} from 'kysely';
+import pg from 'pg';
+import {SECOND} from '../../../src/common/domain/time';
+import type {Log} from '../../core/log';
+import {messageOf, SetupError} from '../../core/setupError';
+import type {Change, Engine} from './database';
+import {listenForever} from './postgresListener';
+import type {Tables} from './tables';
+
+const CHANNEL = 'waiting_room_changes';
+
+export async function openPostgres(connectionString: string, log: Log): Promise<Engine> {
+  // Instants and counts fit a number.
+  const types = new pg.TypeOverrides();
+  types.setTypeParser(pg.types.builtins.INT8, Number);
+  types.setTypeParser(pg.types.builtins.NUMERIC, Number);
+  const settings = {connectionString, types, connectionTimeoutMillis: 10 * SECOND, keepAlive: true};
+  const pool = new pg.Pool(settings);
+  // A connection that breaks fails its query too; unheard, the event would end the process.
+  pool.on('error', () => {});
+  pool.on('connect', client => client.on('error', err => log.warn({task: 'database', err}, 'connection lost')));
+  const db = new Kysely<Tables>({dialect: new PostgresDialect({pool})});
+
+  const {rows} = await sql<{schema: string}>`select current_schema() as schema`
+    .execute(db)
+    .catch(async (error: unknown) => {
+      await db.destroy();
+      throw new SetupError(
+        `Cannot reach PostgreSQL (${messageOf(error)}). Check DATABASE_URL, and that the database exists and is running.`,
+      );
+    });
+
+  const sender = randomUUID();
+  let stopListening: (() => Promise<void>) | undefined;
+  return {
+    db,
+    schema: rows[0]?.schema,
+    read: work => db.transaction().setIsolationLevel('repeatable read').setAccessMode('read only').execute(work),
+    write: work => db.transaction().execute(work),
+    lock: async (within, name) => void (await sql`select pg_advisory_xact_lock(hashtext(${name}))`.execute(within)),
+    announce: async (within, change) =>
+      void (await sql`select pg_notify(${CHANNEL}, ${JSON.stringify({sender, change})})`.execute(within)),
+    async listen(onChange, onMissed) {
+      const onMessage = (payload: string): void => {
+        const heard = JSON.parse(payload) as {sender: string; change: Change};
+        if (heard.sender !== sender) onChange(heard.change);
+      };
+      stopListening = await listenForever(settings, CHANNEL, onMessage, onMissed);
+    },
+    scrub: async () => {},
+    async close() {
+      await stopListening?.();
+      await db.destroy();
+    },
+  };
+}

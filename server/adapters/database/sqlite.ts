@@ -1,0 +1,103 @@
+import {mkdirSync} from 'node:fs';
+import {join} from 'node:path';
+import Sqlite from 'better-sqlite3';
+import {Kysely, sql, SqliteDialect, type SqliteDatabase} from 'kysely';
+import {LRUCache} from 'lru-cache';
+import {messageOf, SetupError} from '../../core/setupError';
+import type {Engine} from './database';
+import type {Tables} from './tables';
+
+type Statement = ReturnType<SqliteDatabase['prepare']>;
+
+const READERS: Record<string, (stored: unknown) => unknown> = {
+  boolean: stored => stored === 1,
+  json: stored => JSON.parse(stored as string),
+};
+
+const bindable = (values: readonly unknown[]): unknown[] =>
+  values.map(value => (typeof value === 'boolean' ? Number(value) : value));
+
+/** Gives booleans and JSON the way PostgreSQL does, by each column's declared type. */
+function prepare(file: Sqlite.Database, text: string): Statement {
+  // A deferred transaction would fail, not wait, if an operator's command wrote in between.
+  const statement = file.prepare(text === 'begin' ? 'begin immediate' : text);
+  const typed = (statement.reader ? statement.columns() : []).flatMap(({name, type}) => {
+    const read = READERS[type?.toLowerCase() ?? ''];
+    return read ? [{name, read}] : [];
+  });
+  return {
+    reader: statement.reader,
+    run: values => statement.run(bindable(values)),
+    iterate: values => statement.iterate(bindable(values)),
+    all(values) {
+      const rows = statement.all(bindable(values)) as Record<string, unknown>[];
+      for (const {name, read} of typed) for (const row of rows) if (row[name] !== null) row[name] = read(row[name]);
+      return rows;
+    },
+  };
+}
+
+/** The system frees a file lock when its process dies, however it dies. */
+function claimFolder(dataDir: string): Sqlite.Database {
+  const lock = new Sqlite(join(dataDir, 'server.lock'), {timeout: 0});
+  try {
+    return lock.exec('pragma journal_mode = memory; begin exclusive');
+  } catch {
+    lock.close();
+    throw new SetupError(
+      `Another server is using ${dataDir}. Stop it, choose another DATA_DIR, or set DATABASE_URL to run several.`,
+    );
+  }
+}
+
+export function openSqlite(dataDir: string, exclusive: boolean): Engine {
+  let lock: Sqlite.Database | undefined;
+  let file: Sqlite.Database;
+  try {
+    mkdirSync(dataDir, {recursive: true, mode: 0o700});
+    lock = exclusive ? claimFolder(dataDir) : undefined;
+    file = new Sqlite(join(dataDir, 'waiting-room.sqlite'));
+    for (const pragma of ['journal_mode = WAL', 'synchronous = FULL', 'secure_delete = ON']) file.pragma(pragma);
+  } catch (error) {
+    lock?.close();
+    if (error instanceof SetupError) throw error;
+    throw new SetupError(
+      `Cannot open the database in ${dataDir} (${messageOf(error)}). Set DATA_DIR to a folder that this user may write.`,
+    );
+  }
+
+  const statements = new LRUCache<string, Statement>({
+    maxSize: 500_000,
+    sizeCalculation: (_, text) => text.length + 200,
+    memoMethod: text => prepare(file, text),
+  });
+  const database = {prepare: (text: string) => statements.memo(text), close: () => void file.close()};
+  const db = new Kysely<Tables>({dialect: new SqliteDialect({database})});
+
+  // One connection in one process: whoever holds it is alone, and there is nobody to tell.
+  return {
+    db,
+    read: work => db.connection().execute(work),
+    write: work =>
+      db.connection().execute(async connection => {
+        statements.memo('begin').run([]);
+        try {
+          const result = await work(connection);
+          statements.memo('commit').run([]);
+          return result;
+        } finally {
+          // A full disk rolls back by itself, and a second rollback would hide that cause.
+          if (file.inTransaction) statements.memo('rollback').run([]);
+        }
+      }),
+    lock: async () => {},
+    announce: async () => {},
+    listen: async () => {},
+    scrub: async () => void (await sql`pragma wal_checkpoint(truncate)`.execute(db)),
+    async close() {
+      await db.connection().execute(async () => {});
+      await db.destroy();
+      lock?.close();
+    },
+  };
+}

@@ -1,0 +1,71 @@
+import type {Generated, JSONColumnType, Kysely, Selectable} from 'kysely';
+import type {Role} from '../../../src/common/contract/accounts';
+import type {ClosedDays} from '../../../src/common/contract/practices';
+import type {Country} from '../../../src/common/domain/countries';
+import type {Instant} from '../../../src/common/domain/time';
+import type {Event} from '../../core/events';
+import type {Sealed} from '../crypto/seal';
+
+/**
+ * The tables that the core reads. Each feature adds its own by augmenting this interface.
+ * Three column names carry meaning: `practiceId` scopes a row, `expiresAt` hides and sweeps it,
+ * and `deviceRef` lets its patient erase it.
+ */
+export interface Tables {
+  serverSettings: {name: string; value: string};
+  practices: {
+    id: string;
+    code: string;
+    name: string;
+    country: Country;
+    city: string;
+    timeZone: string;
+    wrappedKey: string;
+    rev: number;
+    primaryColor: string;
+    logoId: string | null;
+    address: string | null;
+    phone: string | null;
+    email: string | null;
+    onCallPhone: string | null;
+    imprint: string | null;
+    region: string | null;
+    closedDays: JSONColumnType<ClosedDays, string | undefined>;
+    chatEnabled: Generated<boolean>;
+    bookingNoticeMinutes: Generated<number>;
+    bookingHorizonDays: Generated<number>;
+    requireSecondFactor: Generated<boolean>;
+    suspendedAt: Instant | null;
+    createdAt: Instant;
+  };
+  accounts: {id: string; email: string; lastPracticeId: string | null; createdAt: Instant};
+  sessions: {id: string; accountId: string; trusted: boolean; createdAt: Instant; expiresAt: Instant};
+  members: {id: string; practiceId: string; accountId: string; role: Role; joined: boolean; createdAt: Instant};
+  displays: {id: string; practiceId: string; name: string; createdAt: Instant};
+  idempotencyKeys: {
+    id: string;
+    practiceId: string | null;
+    deviceRef: string | null;
+    subjectId: string | null;
+    fingerprint: string;
+    answer: Sealed<unknown> | null;
+    expiresAt: Instant;
+  };
+  outbox: {
+    id: string;
+    practiceId: string | null;
+    consumer: string;
+    event: JSONColumnType<Event>;
+    attempts: number;
+    createdAt: Instant;
+    dueAt: Instant;
+    expiresAt: Instant;
+  };
+}
+
+export type Db = Kysely<Tables>;
+export type Row<Table extends keyof Tables> = Selectable<Tables[Table]>;
+export type PracticeRow = Row<'practices'>;
+export type PracticeTable = {
+  [Table in keyof Tables]: Tables[Table] extends {practiceId: string} ? Table : never;
+}[keyof Tables];

@@ -1,0 +1,48 @@
+import type {Transporter} from 'nodemailer';
+import {SECOND} from '../../src/common/domain/time';
+import {isLoopback, type Config} from '../config';
+
+export interface Mail {
+  to: string;
+  subject: string;
+  /** Plain text only, so a practice's name cannot become markup. */
+  text: string;
+}
+
+export interface Mailer {
+  send(mail: Mail): Promise<void>;
+  /** Connects and signs in without sending. */
+  verify(): Promise<void>;
+}
+
+const PATIENCE = 10 * SECOND;
+
+const terminalMailer: Mailer = {
+  send: async ({to, subject, text}) => void process.stdout.write(`\nMail to ${to}: ${subject}\n\n${text}\n\n`),
+  verify: async () => {},
+};
+
+async function connect(smtpUrl: string): Promise<Transporter> {
+  const {createTransport} = await import('nodemailer');
+  const url = new URL(smtpUrl);
+  const local = isLoopback(url.hostname);
+  return createTransport({
+    host: url.hostname.replace(/^\[|\]$/g, ''),
+    port: url.port ? Number(url.port) : undefined,
+    secure: url.protocol === 'smtps:',
+    auth: url.username ? {user: decodeURIComponent(url.username), pass: decodeURIComponent(url.password)} : undefined,
+    ignoreTLS: local,
+    requireTLS: !local,
+    connectionTimeout: PATIENCE,
+    greetingTimeout: PATIENCE,
+    socketTimeout: PATIENCE,
+  });
+}
+
+export function createMailer({smtpUrl, mailFrom}: Config): Mailer {
+  if (!smtpUrl) return terminalMailer;
+  return {
+    send: async mail => void (await (await connect(smtpUrl)).sendMail({...mail, from: mailFrom})),
+    verify: async () => void (await (await connect(smtpUrl)).verify()),
+  };
+}

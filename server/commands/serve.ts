@@ -1,0 +1,19 @@
+import {fileURLToPath} from 'node:url';
+import {startServer} from '../app';
+import {readConfig} from '../config';
+
+export async function serve(): Promise<void> {
+  const config = readConfig(process.env);
+  // The build puts this code in dist/server, beside dist/web.
+  const server = await startServer(config, {webRoot: fileURLToPath(new URL('../web', import.meta.url))});
+  const {publicUrl} = server.services;
+  const lines = [
+    `Waiting Room is running at ${server.url}`,
+    `  Practices: open ${publicUrl}/staff, sign in with your email address and create a practice.`,
+    `  Patients:  open ${publicUrl} and enter the practice's code.`,
+    ...(config.smtpUrl ? [] : ['  No SMTP_URL is set, so sign-in codes are printed here.']),
+  ];
+  process.stdout.write(`${lines.join('\n')}\n`);
+  for (const signal of ['SIGINT', 'SIGTERM'])
+    process.once(signal, () => void server.close().then(() => process.exit()));
+}

@@ -1,0 +1,6 @@
+import type {Instant} from '../../src/common/domain/time';
+
+/** The only source of the time. SQL never asks the database for it. */
+export type Clock = () => Instant;
+
+export const systemClock: Clock = () => Date.now();

@@ -1,0 +1,27 @@
+type Nothing = Record<never, never>;
+
+/**
+ * What features tell each other. An event holds ids only, because it may wait in the outbox.
+ * A feature adds events that only it uses by augmenting this interface.
+ */
+export interface Events {
+  /** Raised by the store for every write to a practice. */
+  changed: {tables: string[]};
+  /** The sweep is about to delete `scope.expired(table)`. */
+  expiring: {table: string};
+  practice_created: Nothing;
+  /** A listener may refuse. */
+  queue_deleting: {queueId: string};
+  form_deleting: {formId: string};
+  ticket_created: {ticketId: string; queueId: string};
+  ticket_called: {ticketId: string; queueId: string};
+  slot_booked: {bookingId: string; queueId: string};
+  slot_tomorrow: {bookingId: string; queueId: string};
+  card_added: {cardId: string};
+  message_to_patient: {messageId: string};
+  /** Every row that names this device is about to be deleted. */
+  device_erasing: {deviceRef: string};
+}
+
+export type EventType = keyof Events;
+export type Event<Type extends EventType = EventType> = {[T in Type]: {type: T} & Events[T]}[Type];

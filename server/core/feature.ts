@@ -1,0 +1,137 @@
+import type * as z from 'zod/mini';
+import type {Answer, Params, Route, StaffAnswer} from '../../src/common/contract/route';
+import type {Language} from '../../src/common/domain/languages';
+import type {Instant} from '../../src/common/domain/time';
+import type {PracticeTable} from '../adapters/database/tables';
+import type {Caller, CallerFor} from './caller';
+import type {Event, EventType} from './events';
+import type {Scope} from './scope';
+import type {Services} from './services';
+import type {Transaction} from './store';
+
+export interface FileAnswer {
+  bytes: Buffer | string;
+  /** Offered as a download under this name. */
+  name?: string;
+  /** The URL changes with the content, and the content is public. */
+  immutable?: true;
+}
+
+export interface Request<R extends Route> {
+  caller: CallerFor[R['who'][number]];
+  params: Params<R>;
+  query: R extends {query: infer Query} ? z.output<Query> : undefined;
+  body: R extends {body: infer Body} ? z.output<Body> : R extends {upload: number} ? Buffer : undefined;
+  language: Language;
+  /** The client's network address. */
+  address: string;
+  services: Services;
+}
+
+type Result<R extends Route> = R extends {file: string}
+  ? FileAnswer
+  : R extends {answer: unknown}
+    ? Answer<R> | StaffAnswer<R>
+    : void;
+
+type ScopedHandler<R extends Route> = (request: Request<R> & {scope: Scope}) => Result<R> | Promise<Result<R>>;
+
+/** Both honour the request's Idempotency-Key, so a handler calls one of them once, for its whole answer. */
+interface OwnTransactions<R extends Route> {
+  transaction: (work: (transaction: Transaction) => Promise<Result<R>>) => Promise<Result<R>>;
+  write: (practiceId: string, work: (scope: Scope) => Promise<Result<R>>) => Promise<Result<R>>;
+}
+
+/**
+ * A function runs in the practice of the caller's token, or else of `:code`.
+ * `{via, run}` finds a patient's practice through a row. `{unscoped}` opens its own transactions.
+ */
+export type Handler<R extends Route> =
+  | ScopedHandler<R>
+  | {via: (request: Request<R>) => [table: PracticeTable | 'practices', id: string]; run: ScopedHandler<R>}
+  | {unscoped: (request: Request<R> & OwnTransactions<R>) => Result<R> | Promise<Result<R>>};
+
+/** A request once its route's own types no longer matter. */
+export interface AnyRequest {
+  caller: Caller;
+  params: Record<string, string>;
+  query: unknown;
+  body: unknown;
+  language: Language;
+  address: string;
+  services: Services;
+}
+
+export interface ScopedEndpoint {
+  route: Route;
+  via?: (request: AnyRequest) => [table: PracticeTable | 'practices', id: string];
+  run: (request: AnyRequest & {scope: Scope}) => unknown;
+}
+
+export interface UnscopedEndpoint {
+  route: Route;
+  unscoped: (
+    request: AnyRequest & {
+      transaction: (work: (transaction: Transaction) => Promise<unknown>) => Promise<unknown>;
+      write: (practiceId: string, work: (scope: Scope) => Promise<unknown>) => Promise<unknown>;
+    },
+  ) => unknown;
+}
+
+export type Endpoint = ScopedEndpoint | UnscopedEndpoint;
+
+/** Pairs a contract's routes with their handlers. A missing handler or a wrong answer is a compile error. */
+export function implement<Routes extends Record<string, Route>>(
+  routes: Routes,
+  handlers: NoInfer<{[Name in keyof Routes]: Handler<Routes[Name]>}>,
+): Endpoint[] {
+  return Object.entries(routes).map(([name, route]) => {
+    const handler: unknown = handlers[name];
+    return {route, ...(typeof handler === 'function' ? {run: handler} : (handler as object))} as Endpoint;
+  });
+}
+
+export interface Delivery {
+  practiceId: string | null;
+  createdAt: Instant;
+  attempts: number;
+}
+
+/** Takes events from the outbox, apart from every other consumer. */
+export type Consumer<Type extends EventType = EventType> = {name: string; events: readonly Type[]} & (
+  | {
+      /** Runs in the transaction that takes the event out of the outbox, so exactly once. */
+      apply(scope: Scope, event: Event<Type>): Promise<void>;
+    }
+  | {
+      /** Talks to the outside, at least once, and gives up within 20 seconds. Throw to be tried again. */
+      deliver(event: Event<Type>, delivery: Delivery): Promise<void>;
+    }
+);
+
+export const consumer = <Type extends EventType>(declared: Consumer<Type>): Consumer => declared as unknown as Consumer;
+
+/** Thrown by a consumer that was told how long to wait. */
+export class RetryLater extends Error {
+  constructor(readonly delay: number) {
+    super('retry later');
+  }
+}
+
+/** Runs at start-up and then regularly, in every process, so it must be safe to run twice. */
+export interface Job {
+  name: string;
+  every: number;
+  run: (services: Services) => Promise<void>;
+}
+
+export type Listeners = {[Type in EventType]?: (scope: Scope, event: Event<Type>) => Promise<unknown>};
+
+export interface Feature {
+  endpoints?: Endpoint[];
+  /** Run inside the transaction that raised the event. */
+  listeners?: Listeners;
+  /** Called once at start-up. */
+  consumers?: (services: Services) => Consumer[];
+  jobs?: Job[];
+}

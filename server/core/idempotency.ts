@@ -1,0 +1,81 @@
+import {commonProblems} from '../../src/common/contract/problems';
+import type {Route} from '../../src/common/contract/route';
+import {HOUR, RETENTION, type Instant} from '../../src/common/domain/time';
+import type {Opened, Sealed} from '../adapters/crypto/seal';
+import type {Db} from '../adapters/database/tables';
+import {callerKey} from './caller';
+import type {AnyRequest} from './feature';
+import {notFound, Refusal} from './refusal';
+import type {Scope} from './scope';
+
+/** Where a key is kept: in a practice under its key, or outside under the server's. */
+export interface KeyPlace {
+  db: Db;
+  now: Instant;
+  practiceId: string | null;
+  sealer: {
+    seal<Value>(rowId: string, field: string, value: Value): Sealed<Value>;
+    open<Row extends {id: string}, Field extends keyof Row & string>(row: Row, field: Field): Opened<Row[Field]>;
+  };
+}
+
+/** A patient's chat may be resent after hours offline. Staff retry at once, and their answers hold others' data. */
+function keptUntil({caller}: AnyRequest, now: Instant, answer: {expiresAt?: string} | undefined): Instant {
+  const usual = now + (caller.kind === 'patient' ? RETENTION : HOUR);
+  return answer?.expiresAt ? Math.min(usual, Date.parse(answer.expiresAt)) : usual;
+}
+
+/** Runs `work` once per caller and key, in the write's own transaction; a replay gets the first answer. */
+export async function once(
+  {db, now, practiceId, sealer}: KeyPlace,
+  route: Route,
+  request: AnyRequest,
+  key: string | undefined,
+  work: () => unknown,
+): Promise<unknown> {
+  const {caller, services, params, body} = request;
+  if (key === undefined || caller.kind === 'anyone' || route.path.startsWith('/auth/')) return work();
+
+  const id = services.keys.hash('idempotency', `${callerKey(caller)} ${key}`);
+  const content = JSON.stringify([route.method, route.path, params, Buffer.isBuffer(body) ? body.length : body]);
+  const fingerprint = services.keys.hash('idempotency', content);
+  // Outside a practice there is no row to lock, so two first tries at once need a lock of their own.
+  if (practiceId === null) await services.database.lock(db, id);
+  const earlier = await db
+    .selectFrom('idempotencyKeys')
+    .select(['id', 'fingerprint', 'answer', 'expiresAt'])
+    .where('id', '=', id)
+    .executeTakeFirst();
+  if (earlier && earlier.expiresAt > now) {
+    if (earlier.fingerprint !== fingerprint) throw new Refusal(commonProblems.key_reused);
+    if (earlier.answer === null) throw notFound();
+    return sealer.open(earlier, 'answer');
+  }
+  if (earlier) await db.deleteFrom('idempotencyKeys').where('id', '=', id).execute();
+
+  const answer = (await work()) as {id?: string; expiresAt?: string} | undefined;
+  await db
+    .insertInto('idempotencyKeys')
+    .values({
+      id,
+      practiceId,
+      deviceRef: caller.kind === 'patient' ? caller.deviceRef : null,
+      subjectId: answer?.id ?? null,
+      fingerprint,
+      answer: sealer.seal<unknown>(id, 'answer', answer ?? null),
+      expiresAt: keptUntil(request, now, answer),
+    })
+    .execute();
+  return answer;
+}
+
+/** For records erased before their time: drops the stored answers whose `id` they are. A replay then gets 404. */
+export async function forgetAnswersAbout(scope: Scope, ids: readonly string[]): Promise<void> {
+  if (ids.length === 0) return;
+  await scope.shared
+    .updateTable('idempotencyKeys')
+    .set({answer: null})
+    .where('practiceId', '=', scope.practice.id)
+    .where('subjectId', 'in', ids)
+    .execute();
+}

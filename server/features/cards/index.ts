@@ -1,0 +1,14 @@
+import {cardRoutes} from '../../../src/common/contract/cards';
+import {implement, type Feature} from '../../core/feature';
+import {found} from '../../core/refusal';
+import {listCards} from './cards';
+
+export const cards: Feature = {
+  endpoints: implement(cardRoutes, {
+    list: async ({scope, caller}) => ({items: await listCards(scope, caller.deviceRef)}),
+    async dismiss({scope, caller, params}) {
+      const own = scope.delete('cards').where('id', '=', params.id).where('deviceRef', '=', caller.deviceRef);
+      found(await own.returning('id').executeTakeFirst());
+    },
+  }),
+};

@@ -1,0 +1,16 @@
+import type {Practice, PracticeSettings} from '../../../src/common/contract/practices';
+import {practiceLink} from '../../../src/common/domain/practiceCode';
+import type {Scope} from '../../core/scope';
+import type {Services} from '../../core/services';
+import {publicQueues} from '../queues/views';
+
+export const settingsView = ({practice}: Scope, {publicUrl}: Services): PracticeSettings => ({
+  ...practice,
+  logoUrl: practice.logoId && `${publicUrl}/logos/${practice.logoId}`,
+  link: practiceLink(publicUrl, practice.code),
+});
+
+export const practiceView = async (scope: Scope, services: Services): Promise<Practice> => ({
+  ...settingsView(scope, services),
+  queues: await publicQueues(scope),
+});

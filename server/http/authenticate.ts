@@ -1,0 +1,69 @@
+import {commonProblems} from '../../src/common/contract/problems';
+import type {Route, Who} from '../../src/common/contract/route';
+import type {Instant} from '../../src/common/domain/time';
+import type {Claims} from '../adapters/crypto/tokens';
+import type {Db} from '../adapters/database/tables';
+import type {Caller, Patient} from '../core/caller';
+import {Refusal} from '../core/refusal';
+import type {Services} from '../core/services';
+
+/** What a client showed, checked for form and signature but not yet against the database. */
+export interface Credentials {
+  patient?: Patient;
+  claims?: Claims;
+}
+
+const UUID = /^[\da-f]{8}(-[\da-f]{4}){3}-[\da-f]{12}$/i;
+const unauthorized = (): Refusal => new Refusal(commonProblems.unauthorized);
+
+export const deviceRefOf = ({keys}: Services, deviceId: string): string => keys.hash('device', deviceId.toLowerCase());
+
+export async function readCredentials(services: Services, deviceId: unknown, token: unknown): Promise<Credentials> {
+  const isDevice = typeof deviceId === 'string' && UUID.test(deviceId);
+  const claims = typeof token === 'string' ? await services.tokens.verify(token) : undefined;
+  if (token !== undefined && !claims) return {};
+  return {patient: isDevice ? {kind: 'patient', deviceRef: deviceRefOf(services, deviceId)} : undefined, claims};
+}
+
+async function holderOf(db: Db, now: Instant, claims: Claims, needsPractice: boolean): Promise<Caller> {
+  if ('displayId' in claims) {
+    const display = await db.selectFrom('displays').select('id').where('id', '=', claims.displayId).executeTakeFirst();
+    if (!display) throw unauthorized();
+    return {kind: 'display', practiceId: claims.practiceId, displayId: display.id};
+  }
+  const session = await db
+    .selectFrom('sessions')
+    .innerJoin('accounts', 'accounts.id', 'sessions.accountId')
+    .leftJoin('members', join =>
+      join.onRef('members.accountId', '=', 'accounts.id').on('members.practiceId', '=', claims.practiceId ?? ''),
+    )
+    .select(['sessions.accountId', 'accounts.email', 'members.practiceId', 'members.role'])
+    .where('sessions.id', '=', claims.sid)
+    .where('sessions.expiresAt', '>', now)
+    .executeTakeFirst();
+  if (!session) throw unauthorized();
+  const {accountId, email, practiceId, role} = session;
+  if (practiceId && role) return {kind: 'staff', accountId, email, sessionId: claims.sid, practiceId, role};
+  if (claims.practiceId && needsPractice) throw unauthorized();
+  return {kind: 'account', accountId, email, sessionId: claims.sid};
+}
+
+function isOneOf(caller: Caller, who: Who): boolean {
+  if (who === 'admin') return caller.kind === 'staff' && caller.role === 'admin';
+  return caller.kind === who || (who === 'account' && caller.kind === 'staff');
+}
+
+/** Who is calling this route. Session and membership are read each time, so a removal takes effect at once. */
+export async function authenticate(
+  db: Db,
+  now: Instant,
+  {who}: Route,
+  {patient, claims}: Credentials,
+): Promise<Caller> {
+  if (who.includes('anyone')) return {kind: 'anyone'};
+  const asPatient = patient && (!claims || who.every(kind => kind === 'patient'));
+  const caller = asPatient ? patient : claims && (await holderOf(db, now, claims, !who.includes('account')));
+  if (!caller) throw unauthorized();
+  if (!who.some(kind => isOneOf(caller, kind))) throw new Refusal(commonProblems.forbidden);
+  return caller;
+}

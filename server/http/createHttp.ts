@@ -1,0 +1,80 @@
+import {readFileSync} from 'node:fs';
+import {fastify, type FastifyInstance, type FastifyReply, type FastifyRequest} from 'fastify';
+import {version} from '../../package.json';
+import {HEADERS} from '../../src/common/contract/route';
+import {LIMITS} from '../../src/common/domain/limits';
+import {SECOND} from '../../src/common/domain/time';
+import type {Config} from '../config';
+import type {Endpoint} from '../core/feature';
+import {notFound} from '../core/refusal';
+import type {Services} from '../core/services';
+import {messageOf, SetupError} from '../core/setupError';
+import {asRefusal} from './errors';
+import type {Hub} from './hub';
+import {mountContract} from './mount';
+import {describeApi} from './openapi';
+import {servePages} from './pages';
+import {serveLive} from './socket';
+
+function createFastify({tls, trustProxy}: Config, options: object): FastifyInstance {
+  try {
+    const https = tls && {cert: readFileSync(tls.certFile), key: readFileSync(tls.keyFile)};
+    return fastify({...options, trustProxy, ...(https && {https})}) as FastifyInstance;
+  } catch (error) {
+    throw new SetupError(`Cannot use the TLS certificate (${messageOf(error)}). Check TLS_CERT_FILE and TLS_KEY_FILE.`);
+  }
+}
+
+export async function createHttp(
+  services: Services,
+  endpoints: Endpoint[],
+  hub: Hub,
+  webRoot: string,
+): Promise<FastifyInstance> {
+  const {config, log, clock} = services;
+  const refuse = (error: unknown, request: FastifyRequest, reply: FastifyReply): FastifyReply => {
+    const {status, body} = asRefusal(error, log, request.routeOptions?.url ?? 'http');
+    return reply.code(status).header('cache-control', 'no-store').send(body);
+  };
+  // Fastify's own logger stays off: its lines quote URLs, which hold ids.
+  const app = createFastify(config, {
+    bodyLimit: LIMITS.jsonBytes,
+    requestTimeout: 120 * SECOND,
+    routerOptions: {maxParamLength: 300},
+    frameworkErrors: refuse,
+  });
+  app.setErrorHandler(refuse);
+  app.setNotFoundHandler((request, reply) => refuse(notFound(), request, reply));
+
+  const isTls = config.tls !== undefined || config.publicUrl?.startsWith('https:');
+  const headers = {
+    'cache-control': 'no-store',
+    'x-content-type-options': 'nosniff',
+    ...(isTls && {'strict-transport-security': 'max-age=31536000; includeSubDomains'}),
+  };
+  app.addHook('onRequest', (_request, reply, done) => {
+    reply.headers(headers).header(HEADERS.now, clock());
+    done();
+  });
+  app.addHook('onResponse', ({method, routeOptions}, {statusCode: status, elapsedTime}, done) => {
+    log[status < 400 ? 'debug' : 'info'](
+      {method, route: routeOptions.url, status, ms: Math.round(elapsedTime)},
+      'request',
+    );
+    done();
+  });
+
+  let document: object | undefined;
+  app.get(
+    '/openapi.json',
+    async () =>
+      (document ??= describeApi(
+        endpoints.map(({route}) => route),
+        version,
+      )),
+  );
+  await mountContract(app, endpoints, services);
+  await serveLive(app, endpoints, hub, services);
+  await servePages(app, webRoot);
+  return app;
+}

@@ -1,0 +1,19 @@
+import {commonProblems} from '../../src/common/contract/problems';
+import type {Log} from '../core/log';
+import {invalidInput, Refusal} from '../core/refusal';
+
+/** A full disk, or a database that is down or restarting: nothing was saved, and trying again may work. */
+const PASSING_CODES = /^(SQLITE_(FULL|IOERR|BUSY)|ECONN|EPIPE|ETIMEDOUT|ENOENT|ENOSPC|08|53|57P|40001|40P01)/;
+const PASSING_MESSAGES =
+  /^(Connection terminated|timeout exceeded when trying to connect|Client has encountered a connection error)/;
+
+export function asRefusal(error: unknown, log: Log, task: string): Refusal {
+  if (error instanceof Refusal) return error;
+  const {statusCode = 500, code = '', message = ''} = error as {statusCode?: number; code?: string; message?: string};
+  if (statusCode === 413) return new Refusal(commonProblems.too_large);
+  if (statusCode === 403 || statusCode === 404 || statusCode === 414) return new Refusal(commonProblems.not_found);
+  if (statusCode < 500) return invalidInput({'': {code: 'unreadable'}});
+  log.error({task, err: error}, 'request failed');
+  const passing = PASSING_CODES.test(code) || PASSING_MESSAGES.test(message);
+  return new Refusal(passing ? commonProblems.unavailable : commonProblems.server_error);
+}

@@ -1,0 +1,170 @@
+import {setTimeout as sleep} from 'node:timers/promises';
+import {SECOND} from '../../src/common/domain/time';
+import {callerKey} from '../core/caller';
+import type {AnyRequest, ScopedEndpoint} from '../core/feature';
+import type {Refusal} from '../core/refusal';
+import type {Scope} from '../core/scope';
+import type {Services} from '../core/services';
+import {authenticate, type Credentials} from './authenticate';
+import {refuseSuspended, shapeAnswer} from './dispatch';
+import {asRefusal} from './errors';
+
+export interface Subscriber {
+  send(message: string): void;
+  /** The topic has ended for this subscriber, and is already unsubscribed. */
+  refuse(topic: string, refusal: Refusal): void;
+}
+
+export interface Subscription {
+  topic: string;
+  practiceId: string;
+  endpoint: ScopedEndpoint;
+  request: AnyRequest;
+  credentials: Credentials;
+}
+
+/** One topic as one caller sees it. A public topic has one feed for everybody. */
+interface Feed extends Subscription {
+  key: string;
+  /** Each with whether it has had a first view. */
+  subscribers: Map<Subscriber, boolean>;
+  due: boolean;
+  sent?: {rev: number; content: string};
+  tables?: ReadonlySet<string>;
+}
+
+interface Watched {
+  id: string;
+  feeds: Map<string, Feed>;
+  changed: Set<string>;
+  again: boolean;
+  refreshing?: Promise<void>;
+}
+
+/** Every view reads the practice's own row. */
+const EVERYTHING = ['practices'];
+
+/** Keeps subscribers current: rebuilds the views that read a changed table, and sends those that differ. */
+export class Hub {
+  private readonly watched = new Map<string, Watched>();
+
+  constructor(private readonly services: Services) {
+    services.store.on('changed', ({practiceId, tables}) => void this.refresh(practiceId, tables));
+    services.store.on('resync', () => void this.refreshAll());
+  }
+
+  /** Returns the way to unsubscribe. */
+  subscribe(subscriber: Subscriber, subscription: Subscription): () => void {
+    const {practiceId: id, topic, request} = subscription;
+    const practice: Watched = this.watched.get(id) ?? {id, feeds: new Map(), changed: new Set(), again: false};
+    this.watched.set(id, practice);
+    const key = `${callerKey(request.caller)} ${topic}`;
+    const feed: Feed = practice.feeds.get(key) ?? {...subscription, key, subscribers: new Map(), due: true};
+    practice.feeds.set(key, feed);
+    feed.subscribers.set(subscriber, false);
+    feed.due = true;
+    void this.refresh(id, []);
+    return () => {
+      if (feed.subscribers.delete(subscriber) && feed.subscribers.size === 0) this.drop(practice, feed);
+    };
+  }
+
+  /** For what changes with the clock alone: a forecast, an opening time, a session's end. */
+  async refreshAll(): Promise<void> {
+    for (const practiceId of [...this.watched.keys()]) {
+      await this.refresh(practiceId, EVERYTHING);
+      await new Promise(setImmediate);
+    }
+  }
+
+  private drop(practice: Watched, feed: Feed): void {
+    practice.feeds.delete(feed.key);
+    if (practice.feeds.size === 0) this.watched.delete(practice.id);
+  }
+
+  private refresh(practiceId: string, tables: string[]): Promise<void> | undefined {
+    const practice = this.watched.get(practiceId);
+    if (!practice) return undefined;
+    for (const table of tables) practice.changed.add(table);
+    practice.again = true;
+    return (practice.refreshing ??= this.refreshWhileDue(practice));
+  }
+
+  private async refreshWhileDue(practice: Watched): Promise<void> {
+    // Yields once, so that `refreshing` is set before this can end.
+    await Promise.resolve();
+    while (practice.again) {
+      practice.again = false;
+      const changed = [...practice.changed];
+      practice.changed.clear();
+      const due = [...practice.feeds.values()].filter(
+        feed => feed.due || changed.some(table => feed.tables?.has(table)),
+      );
+      if (due.length > 0) await this.rebuild(practice, due);
+    }
+    practice.refreshing = undefined;
+  }
+
+  private async rebuild(practice: Watched, feeds: Feed[]): Promise<void> {
+    const {store, log} = this.services;
+    for (const feed of feeds) feed.due = false;
+    // Patients first: theirs are small, and the call is for them.
+    feeds.sort((a, b) => Number(b.request.caller.kind === 'patient') - Number(a.request.caller.kind === 'patient'));
+    try {
+      const held = await store.read(practice.id, async scope => {
+        const heldBack: Feed[] = [];
+        for (const feed of feeds) if (!(await this.publish(practice, feed, scope.fork()))) heldBack.push(feed);
+        return heldBack;
+      });
+      // The clock changed these views. They need a revision of their own, which an empty write gives.
+      for (const feed of held) feed.due = true;
+      if (held.length > 0) await store.write(practice.id, async () => {});
+    } catch (error) {
+      const refusal = asRefusal(error, log, 'live');
+      if (refusal.status !== 503) return feeds.forEach(feed => this.end(practice, feed, refusal));
+      await sleep(SECOND, undefined, {ref: false});
+      for (const feed of feeds) feed.due = true;
+      practice.again = true;
+    }
+  }
+
+  /** False when the view has changed but the revision has not. */
+  private async publish(practice: Watched, feed: Feed, scope: Scope): Promise<boolean> {
+    const {topic, endpoint, request, credentials} = feed;
+    const subscribers = [...feed.subscribers];
+    let view: object;
+    try {
+      refuseSuspended(scope);
+      const caller = await authenticate(scope.shared, scope.now, endpoint.route, credentials);
+      view = shapeAnswer(endpoint.route, caller, await endpoint.run({...request, caller, scope})) as object;
+      if ('practiceId' in caller) scope.tablesRead.add(caller.kind === 'staff' ? 'members' : 'displays');
+    } catch (error) {
+      const refusal = asRefusal(error, this.services.log, endpoint.route.path);
+      if (refusal.status === 503) throw error;
+      this.end(practice, feed, refusal);
+      return true;
+    }
+    feed.tables = scope.tablesRead;
+
+    const json = JSON.stringify(view);
+    const content = 'rev' in view ? JSON.stringify({...view, rev: 0}) : json;
+    const differs = content !== feed.sent?.content;
+    if (differs && scope.rev === feed.sent?.rev) return false;
+
+    const message = `{"topic":${JSON.stringify(topic)},"rev":${scope.rev},"view":${json}}`;
+    for (const [subscriber, hasView] of subscribers) {
+      if ((hasView && !differs) || !feed.subscribers.has(subscriber)) continue;
+      feed.subscribers.set(subscriber, true);
+      feed.sent = {rev: scope.rev, content};
+      subscriber.send(message);
+    }
+    return true;
+  }
+
+  private end(practice: Watched, feed: Feed, refusal: Refusal): void {
+    if (practice.feeds.get(feed.key) === feed) this.drop(practice, feed);
+    const subscribers = [...feed.subscribers.keys()];
+    feed.subscribers.clear();
+    for (const subscriber of subscribers) subscriber.refuse(feed.topic, refusal);
+  }
+}

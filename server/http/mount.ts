@@ -1,0 +1,85 @@
+import type {FastifyInstance, FastifyReply, FastifyRequest} from 'fastify';
+import {HEADERS, type Route} from '../../src/common/contract/route';
+import {LANGUAGES, pickLanguage} from '../../src/common/domain/languages';
+import type {Caller} from '../core/caller';
+import type {Endpoint, FileAnswer} from '../core/feature';
+import {invalidInput} from '../core/refusal';
+import type {Services} from '../core/services';
+import {authenticate, readCredentials} from './authenticate';
+import {dispatch, parseInput, parseParams, shapeAnswer} from './dispatch';
+
+declare module 'fastify' {
+  interface FastifyRequest {
+    caller: Caller;
+  }
+}
+
+const LONGEST_KEY = 255;
+
+function idempotencyKeyOf({headers}: FastifyRequest): string | undefined {
+  const key = headers[HEADERS.idempotencyKey] as string | undefined;
+  if (key && key.length > LONGEST_KEY) throw invalidInput({'Idempotency-Key': {code: 'too_long', limit: LONGEST_KEY}});
+  return key || undefined;
+}
+
+function sendFile(reply: FastifyReply, type: string, {bytes, name, immutable}: FileAnswer): FastifyReply {
+  if (name) reply.header('content-disposition', `attachment; filename="${name.replace(/[^\w.-]/g, '_')}"`);
+  if (immutable) reply.header('cache-control', 'public, max-age=31536000, immutable');
+  return reply.type(type).send(bytes);
+}
+
+export const statusOf = (route: Route): number => (route.creates ? 201 : route.answer || route.file ? 200 : 204);
+
+function mount(app: FastifyInstance, endpoint: Endpoint, services: Services): void {
+  const {route} = endpoint;
+  app.route({
+    method: route.method,
+    url: route.path,
+    bodyLimit: route.upload,
+    // Before the body is read, so that a stranger cannot make us read one.
+    async onRequest(request) {
+      const token = request.headers.authorization?.replace(/^bearer\s+/i, '');
+      const credentials = await readCredentials(services, request.headers[HEADERS.device], token);
+      request.caller = await authenticate(services.database.db, services.clock(), route, credentials);
+    },
+    async handler(request, reply) {
+      const {caller} = request;
+      const checked = {
+        caller,
+        services,
+        params: parseParams(request.params as Record<string, string>),
+        query: parseInput(route.query, request.query),
+        body: route.upload ? (request.body ?? Buffer.alloc(0)) : parseInput(route.body, request.body),
+        language: pickLanguage(request.headers['accept-language']?.split(',') ?? [], LANGUAGES) ?? 'de',
+        address: request.ip,
+      };
+      const {value, rev} = await dispatch(endpoint, checked, idempotencyKeyOf(request));
+      if (rev !== undefined) reply.header(HEADERS.revision, rev);
+      reply.code(statusOf(route));
+      return route.file
+        ? sendFile(reply, route.file, value as FileAnswer)
+        : reply.send(shapeAnswer(route, caller, value));
+    },
+  });
+}
+
+export async function mountContract(app: FastifyInstance, endpoints: Endpoint[], services: Services): Promise<void> {
+  app.decorateRequest('caller');
+  await app.register(async json => {
+    // Clients that always send the JSON content type may still leave the body out.
+    const parse = json.getDefaultJsonParser('error', 'error');
+    json.removeAllContentTypeParsers();
+    json.addContentTypeParser<string>('application/json', {parseAs: 'string'}, (request, text, done) =>
+      text === '' ? done(null, undefined) : void parse(request, text, done),
+    );
+    json.addContentTypeParser<string>('*', {parseAs: 'string'}, (_request, text, done) =>
+      done(text === '' ? null : invalidInput({'Content-Type': {code: 'not_json'}})),
+    );
+    for (const endpoint of endpoints) if (!endpoint.route.upload) mount(json, endpoint, services);
+  });
+  await app.register(async uploads => {
+    uploads.removeAllContentTypeParsers();
+    uploads.addContentTypeParser('*', {parseAs: 'buffer'}, (_request, bytes, done) => done(null, bytes));
+    for (const endpoint of endpoints) if (endpoint.route.upload) mount(uploads, endpoint, services);
+  });
+}

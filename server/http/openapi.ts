@@ -1,0 +1,86 @@
+import * as z from 'zod/mini';
+import {commonProblems, ProblemBody, type Problem} from '../../src/common/contract/problems';
+import {PARAM, type Route, type Who} from '../../src/common/contract/route';
+import {statusOf} from './mount';
+
+const BINARY = {schema: {type: 'string', format: 'binary'}};
+const SCHEMES: Record<Who, object> = {
+  anyone: {},
+  patient: {device: []},
+  account: {token: []},
+  staff: {token: []},
+  admin: {token: []},
+  display: {token: []},
+};
+
+function jsonSchema(schema: z.ZodMiniType, io: 'input' | 'output'): z.core.JSONSchema.BaseSchema {
+  return {...z.toJSONSchema(schema, {io, unrepresentable: 'any'}), $schema: undefined};
+}
+
+const json = (schema: object): object => ({'application/json': {schema}});
+
+function parameters({path, query, method}: Route): object[] {
+  const {properties = {}, required = []} = query ? jsonSchema(query, 'input') : {};
+  return [
+    ...[...path.matchAll(PARAM)].map(([, name]) => ({name, in: 'path', required: true, schema: {type: 'string'}})),
+    ...Object.entries(properties).map(([name, schema]) => ({
+      name,
+      in: 'query',
+      required: required.includes(name),
+      schema,
+    })),
+    ...(method === 'GET' ? [] : [{name: 'Idempotency-Key', in: 'header', schema: {type: 'string'}}]),
+  ];
+}
+
+function success({answer, staffAnswer, file}: Route): object {
+  if (file) return {description: 'The file', content: {[file]: BINARY}};
+  if (!answer) return {description: 'Done'};
+  if (!staffAnswer) return {description: 'The answer', content: json(jsonSchema(answer, 'output'))};
+  const anyOf = [answer, staffAnswer].map(schema => jsonSchema(schema, 'output'));
+  return {description: 'Patients get the first form, staff the second', content: json({anyOf})};
+}
+
+function refusal(problems: readonly Problem[]): object {
+  const description = problems.map(({code, status, message}) => `- ${status} \`${code}\`: ${message}`).join('\n');
+  return {description, content: json({$ref: '#/components/schemas/Problem'})};
+}
+
+function operation(route: Route): object {
+  const {summary, who, body, upload, live, problems = []} = route;
+  const statuses = [...new Set(problems.map(({status}) => status))];
+  return {
+    summary,
+    description: `For: ${who.join(', ')}.${live ? ' Also a topic of the WebSocket /live.' : ''}`,
+    tags: [route.path.split('/')[1]],
+    security: [...new Set(who.map(kind => JSON.stringify(SCHEMES[kind])))].map(scheme => JSON.parse(scheme) as object),
+    parameters: parameters(route),
+    requestBody: upload ? {content: {'*/*': BINARY}} : body && {content: json(jsonSchema(body, 'input'))},
+    responses: {
+      [statusOf(route)]: success(route),
+      ...Object.fromEntries(statuses.map(status => [status, refusal(problems.filter(p => p.status === status))])),
+      default: {$ref: '#/components/responses/Refusal'},
+    },
+  };
+}
+
+export function describeApi(routes: Route[], version: string): object {
+  const paths: Record<string, object> = {};
+  for (const route of routes) {
+    const path = route.path.replace(PARAM, '{$1}');
+    paths[path] = {...paths[path], [route.method.toLowerCase()]: operation(route)};
+  }
+  return {
+    openapi: '3.1.0',
+    info: {title: 'Waiting Room', version},
+    paths,
+    components: {
+      schemas: {Problem: jsonSchema(ProblemBody, 'output')},
+      responses: {Refusal: refusal(Object.values(commonProblems))},
+      securitySchemes: {
+        token: {type: 'http', scheme: 'bearer'},
+        device: {type: 'apiKey', in: 'header', name: 'X-Device-Id'},
+      },
+    },
+  };
+}

@@ -1,0 +1,157 @@
+import websocket from '@fastify/websocket';
+import type {FastifyInstance} from 'fastify';
+import Router from 'find-my-way';
+import type {WebSocket} from 'ws';
+import {ClientMessage, LIVE_LIMITS, LIVE_PATH} from '../../src/common/contract/live';
+import {commonProblems} from '../../src/common/contract/problems';
+import {SECOND} from '../../src/common/domain/time';
+import type {Endpoint, ScopedEndpoint} from '../core/feature';
+import {found, invalidInput, Refusal} from '../core/refusal';
+import type {Services} from '../core/services';
+import {authenticate, readCredentials, type Credentials} from './authenticate';
+import {parseInput, parseParams, practiceOf} from './dispatch';
+import {asRefusal} from './errors';
+import type {Hub, Subscriber} from './hub';
+
+const HEARTBEAT = 30 * SECOND;
+const MOST_UNREAD_BYTES = 4 * 1024 * 1024;
+const MOST_WAITING_MESSAGES = 4 * LIVE_LIMITS.topics;
+const POLICY_VIOLATION = 1008;
+
+interface Surroundings {
+  services: Services;
+  hub: Hub;
+  topics: Router.Instance<Router.HTTPVersion.V1>;
+}
+
+function parseMessage(text: string): ClientMessage {
+  try {
+    return parseInput(ClientMessage, JSON.parse(text)) as ClientMessage;
+  } catch {
+    throw invalidInput({'': {code: 'unreadable'}});
+  }
+}
+
+class Connection implements Subscriber {
+  private credentials?: Credentials;
+  private readonly subscriptions = new Map<string, () => void>();
+  /** Messages are handled in the order in which they came. */
+  private handled: Promise<void> = Promise.resolve();
+  private waiting = 0;
+  private silentBeats = 0;
+
+  constructor(
+    private readonly socket: WebSocket,
+    private readonly address: string,
+    private readonly around: Surroundings,
+  ) {
+    socket.on('message', data => this.receive(String(data)));
+    socket.on('pong', () => this.credentials && (this.silentBeats = 0));
+    socket.on('close', () => this.subscriptions.forEach(unsubscribe => unsubscribe()));
+  }
+
+  send(message: string): void {
+    if (this.socket.bufferedAmount > MOST_UNREAD_BYTES) this.socket.terminate();
+    else this.socket.send(message);
+  }
+
+  refuse(topic: string | null, {body, status}: Refusal): void {
+    if (topic !== null) this.subscriptions.delete(topic);
+    this.send(JSON.stringify({topic, error: {...body, status}}));
+  }
+
+  /** Ends a socket that is dead, or that never said who it is. */
+  beat(): void {
+    if (this.silentBeats++ >= 2) this.socket.terminate();
+    else this.socket.ping();
+  }
+
+  private get isOpen(): boolean {
+    return this.socket.readyState === this.socket.OPEN;
+  }
+
+  private receive(text: string): void {
+    if (++this.waiting > MOST_WAITING_MESSAGES) return this.socket.terminate();
+    this.handled = this.handled
+      .then(() => (this.isOpen ? this.handle(parseMessage(text)) : undefined))
+      .catch((error: unknown) => {
+        this.refuse(null, asRefusal(error, this.around.services.log, 'live'));
+        this.socket.close(POLICY_VIOLATION);
+      })
+      .finally(() => this.waiting--);
+  }
+
+  private async handle({deviceId, token, subscribe, unsubscribe, ping}: ClientMessage): Promise<void> {
+    const {services} = this.around;
+    if (!this.credentials) {
+      const credentials = await readCredentials(services, deviceId, token);
+      if (!credentials.patient && !credentials.claims) throw new Refusal(commonProblems.unauthorized);
+      this.credentials = credentials;
+    }
+    if (ping) this.send('{"pong":true}');
+    if (unsubscribe !== undefined) this.unsubscribe(unsubscribe);
+    if (subscribe !== undefined) {
+      await this.subscribe(subscribe, this.credentials).catch((error: unknown) =>
+        this.refuse(subscribe, asRefusal(error, services.log, 'live')),
+      );
+    }
+  }
+
+  private unsubscribe(topic: string): void {
+    this.subscriptions.get(topic)?.();
+    this.subscriptions.delete(topic);
+  }
+
+  private async subscribe(topic: string, credentials: Credentials): Promise<void> {
+    const {services, hub, topics} = this.around;
+    this.unsubscribe(topic);
+    if (this.subscriptions.size >= LIVE_LIMITS.topics) throw new Refusal(commonProblems.too_many_requests);
+    const match = found(topics.find('GET', `/${topic}`));
+    const endpoint = match.store as ScopedEndpoint;
+    const request = {
+      caller: await authenticate(services.database.db, services.clock(), endpoint.route, credentials),
+      params: parseParams(match.params),
+      query: parseInput(endpoint.route.query, match.searchParams),
+      body: undefined,
+      language: 'de' as const,
+      address: this.address,
+      services,
+    };
+    const practiceId = await practiceOf(endpoint, request);
+    if (this.isOpen)
+      this.subscriptions.set(topic, hub.subscribe(this, {topic, practiceId, endpoint, request, credentials}));
+  }
+}
+
+export async function serveLive(
+  app: FastifyInstance,
+  endpoints: Endpoint[],
+  hub: Hub,
+  services: Services,
+): Promise<void> {
+  const topics = Router();
+  for (const endpoint of endpoints) {
+    if (endpoint.route.live && 'run' in endpoint) topics.on('GET', endpoint.route.path, () => {}, endpoint);
+  }
+  const around = {services, hub, topics};
+  const connections = new Set<Connection>();
+  const heartbeat = setInterval(() => connections.forEach(connection => connection.beat()), HEARTBEAT).unref();
+  services.onClose(() => clearInterval(heartbeat));
+
+  await app.register(async live => {
+    await live.register(websocket, {
+      options: {maxPayload: LIVE_LIMITS.messageBytes},
+      errorHandler: (_error, socket) => socket.terminate(),
+      // Clients reconnect by themselves, and one that never reads would hold up the shutdown.
+      preClose(done) {
+        for (const socket of live.websocketServer.clients) socket.terminate();
+        live.websocketServer.close(() => done());
+      },
+    });
+    live.get(LIVE_PATH, {websocket: true}, (socket, request) => {
+      const connection = new Connection(socket, request.ip, around);
+      connections.add(connection);
+      socket.on('close', () => connections.delete(connection));
+    });
+  });
+}

@@ -1,0 +1,135 @@
+import {MINUTE, SECOND} from '../../src/common/domain/time';
+import type {Row} from '../adapters/database/tables';
+import {RetryLater, type Consumer} from '../core/feature';
+import type {Services} from '../core/services';
+
+type Applier = Extract<Consumer, {apply: unknown}>;
+type Deliverer = Extract<Consumer, {deliver: unknown}>;
+
+const AT_ONCE = 50;
+/** How long a delivery is left to the process that took it. */
+const LEASE = 30 * SECOND;
+/** Lets the answer and the live update leave first, and gathers a burst into one transaction. */
+const GATHER = 10;
+
+const backoff = (attempts: number): number => Math.min(SECOND * 2 ** attempts, 5 * MINUTE) * (0.75 + Math.random() / 4);
+
+/** Feeds one consumer, so that slow mail cannot delay a call. */
+export class OutboxWorker {
+  private readonly underWay = new Set<Promise<void>>();
+  private working?: Promise<void>;
+  private timer?: NodeJS.Timeout;
+  private again = false;
+  private stopped = false;
+
+  constructor(
+    readonly consumer: Consumer,
+    private readonly services: Services,
+  ) {}
+
+  wake(): void {
+    if (!this.stopped) this.timer ??= setTimeout(() => void this.work(), GATHER);
+  }
+
+  /** Resolves once all that is due now has been tried. */
+  async drain(): Promise<void> {
+    do {
+      await Promise.all(this.underWay);
+      await this.work();
+    } while (this.underWay.size > 0);
+  }
+
+  async stop(): Promise<void> {
+    this.stopped = true;
+    clearTimeout(this.timer);
+    await this.working;
+    await Promise.all(this.underWay);
+  }
+
+  private work(): Promise<void> {
+    clearTimeout(this.timer);
+    this.timer = undefined;
+    this.again = true;
+    return (this.working ??= this.workWhileDue()
+      .catch((error: unknown) => this.report(error))
+      .finally(() => (this.working = undefined)));
+  }
+
+  private async workWhileDue(): Promise<void> {
+    while (this.again && !this.stopped && this.underWay.size < AT_ONCE) {
+      this.again = false;
+      const now = this.services.clock();
+      const due = await this.services.database.db
+        .selectFrom('outbox')
+        .selectAll()
+        .where('consumer', '=', this.consumer.name)
+        .where('dueAt', '<=', now)
+        .where('expiresAt', '>', now)
+        .orderBy('dueAt')
+        .limit(AT_ONCE)
+        .execute();
+      if (due.length === 0) continue;
+      await ('apply' in this.consumer ? this.applyAll(this.consumer, due) : this.deliverAll(this.consumer, due));
+      if (due.length === AT_ONCE) this.again = true;
+    }
+  }
+
+  private async applyAll(consumer: Applier, due: Row<'outbox'>[]): Promise<void> {
+    for (const practiceId of new Set(due.map(row => row.practiceId ?? ''))) {
+      const rows = due.filter(row => row.practiceId === practiceId);
+      try {
+        await this.apply(consumer, practiceId, rows);
+      } catch {
+        // One at a time, so that one bad event does not hold up the others.
+        for (const row of rows) await this.apply(consumer, practiceId, [row]).catch(error => this.postpone(row, error));
+      }
+      await new Promise(setImmediate);
+    }
+  }
+
+  private apply(consumer: Applier, practiceId: string, rows: Row<'outbox'>[]): Promise<void> {
+    return this.services.store.write(practiceId, async scope => {
+      const ids = rows.map(row => row.id);
+      const taken = await scope.shared.deleteFrom('outbox').where('id', 'in', ids).returning('id').execute();
+      for (const row of rows) if (taken.some(({id}) => id === row.id)) await consumer.apply(scope, row.event);
+    });
+  }
+
+  private async deliverAll(consumer: Deliverer, due: Row<'outbox'>[]): Promise<void> {
+    const {database, clock} = this.services;
+    const ids = due.map(row => row.id);
+    const leased = await database.db
+      .updateTable('outbox')
+      .set({dueAt: clock() + LEASE})
+      .where('id', 'in', ids)
+      .where('dueAt', '<=', clock())
+      .returning('id')
+      .execute();
+    for (const row of due.filter(({id}) => leased.some(taken => taken.id === id))) {
+      const delivery: Promise<void> = consumer
+        .deliver(row.event, row)
+        .then(() => database.db.deleteFrom('outbox').where('id', '=', row.id).execute())
+        .then(undefined, error => this.postpone(row, error))
+        .catch((error: unknown) => this.report(error))
+        .then(() => {
+          this.underWay.delete(delivery);
+          if (this.again) this.wake();
+        });
+      this.underWay.add(delivery);
+    }
+  }
+
+  private async postpone(row: Row<'outbox'>, error: unknown): Promise<void> {
+    this.report(error);
+    const delay = Math.ceil(error instanceof RetryLater ? error.delay : backoff(row.attempts));
+    await this.services.database.db
+      .updateTable('outbox')
+      .set({attempts: row.attempts + 1, dueAt: this.services.clock() + delay})
+      .where('id', '=', row.id)
+      .execute();
+  }
+
+  private report(err: unknown): void {
+    this.services.log.warn({task: `outbox/${this.consumer.name}`, err}, 'will be tried again');
+  }
+}

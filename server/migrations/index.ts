@@ -1,0 +1,19 @@
+import type {Migration} from 'kysely';
+import {core} from './010-core';
+import {accounts} from './020-accounts';
+import {queues} from './030-queues';
+import {cards} from './040-cards';
+import type {Step} from './columns';
+
+/** Run in the order of their names. */
+const STEPS: Record<string, Step> = {
+  '010-core': core,
+  '020-accounts': accounts,
+  '030-queues': queues,
+  '040-cards': cards,
+  // A later release adds its steps here, and never changes one that was released.
+};
+
+export const migrations: Record<string, Migration> = Object.fromEntries(
+  Object.entries(STEPS).map(([name, step]): [string, Migration] => [name, {up: db => step(db.schema)}]),
+);

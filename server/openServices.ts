@@ -1,0 +1,63 @@
+import type {DestinationStream} from 'pino';
+import {openServerKeys} from './adapters/crypto/serverKeys';
+import {Tokens} from './adapters/crypto/tokens';
+import {openDatabase} from './adapters/database/open';
+import {createMailer} from './adapters/mail';
+import type {Config} from './config';
+import {systemClock, type Clock} from './core/clock';
+import type {Consumer} from './core/feature';
+import {createLog} from './core/log';
+import type {Services} from './core/services';
+import {Store} from './core/store';
+import {features} from './features';
+
+export interface ServiceOptions {
+  clock?: Clock;
+  logTo?: DestinationStream;
+  /** A server claims its SQLite folder; an operator's command does not. */
+  exclusive?: boolean;
+}
+
+export interface OpenServices {
+  services: Services;
+  consumers: Consumer[];
+  close: () => Promise<void>;
+}
+
+export const ownUrl = ({host, tls}: Config, port: number): string =>
+  `${tls ? 'https' : 'http'}://${host.includes(':') ? `[${host}]` : host}:${port}`;
+
+/** The database, keys and features, without HTTP or background work. */
+export async function openServices(config: Config, options: ServiceOptions = {}): Promise<OpenServices> {
+  const {clock = systemClock, logTo, exclusive = false} = options;
+  const log = createLog(config.logLevel, logTo);
+  const database = await openDatabase(config, log, exclusive);
+  const closers: (() => unknown)[] = [() => database.close()];
+  const close = async (): Promise<void> => {
+    for (const closer of closers.splice(0)) await closer();
+  };
+  try {
+    const keys = await openServerKeys(database.db, config.masterKeyFile);
+    const services: Services = {
+      config,
+      clock,
+      log,
+      database,
+      keys,
+      store: new Store(database, keys, clock),
+      tokens: new Tokens(keys.derive('tokens')),
+      mailer: createMailer(config),
+      publicUrl: config.publicUrl ?? ownUrl(config, config.port),
+      onClose: closer => closers.unshift(closer),
+    };
+    const consumers = features.flatMap(feature => feature.consumers?.(services) ?? []);
+    services.store.wire(
+      features.flatMap(feature => feature.listeners ?? []),
+      consumers,
+    );
+    return {services, consumers, close};
+  } catch (error) {
+    await close();
+    throw error;
+  }
+}

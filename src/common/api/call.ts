@@ -1,0 +1,94 @@
+import axios, {type AxiosError, type AxiosRequestConfig} from 'axios';
+import type {ProblemBody} from '../contract/problems';
+import {addressOf, HEADERS, type Answer, type Input, type Route, type StaffAnswer} from '../contract/route';
+import {SECOND} from '../domain/time';
+import {useSpeech} from '../i18n';
+import {reportApiError} from '../platform/crashReports';
+import {newId} from '../platform/ids';
+import {serverUrl} from '../platform/settings';
+import {ApiProblem} from './ApiProblem';
+import {heardFromServer, isOnline, useConnection} from './connection';
+import {credentialOf, dropToken, type Identity} from './identity';
+
+export type AnswerFor<I extends Identity, R extends Route> = I extends 'staff' ? StaffAnswer<R> : Answer<R>;
+
+export interface Reply<Body> {
+  answer: Body;
+  /** The practice's revision that the answer shows. */
+  rev?: number;
+}
+
+export interface CallOptions {
+  /** For a write that outlives this call, such as a queued chat message. Otherwise each call gets its own. */
+  idempotencyKey?: string;
+  signal?: AbortSignal;
+  retries?: number;
+}
+
+const RETRIES = 3;
+const FIRST_BACKOFF = 400;
+
+const client = axios.create({baseURL: serverUrl});
+
+const isUnanswered = ({response}: AxiosError): boolean =>
+  !response || (response.status >= 502 && response.status <= 504);
+
+// The only place that retries. The request goes again as it is, with the same idempotency key.
+client.interceptors.response.use(undefined, async (error: AxiosError) => {
+  const config = error.config as (AxiosRequestConfig & {retries: number; tried?: number}) | undefined;
+  const tried = config?.tried ?? 0;
+  if (!config || config.signal?.aborted || !isUnanswered(error) || tried >= config.retries) throw error;
+  await new Promise(resolve => setTimeout(resolve, FIRST_BACKOFF * 2 ** tried * (0.5 + Math.random())));
+  return client.request({...config, tried: tried + 1} as AxiosRequestConfig);
+});
+
+function problemOf(route: Route, error: AxiosError<ProblemBody>): ApiProblem {
+  const {status = 0, data} = error.response ?? {};
+  if (status) reportApiError({method: route.method, route: route.path, status});
+  if (isUnanswered(error) && !data?.code) {
+    if (!axios.isCancel(error)) useConnection.setState({serverAnswers: false});
+    return new ApiProblem(0, {code: 'network'});
+  }
+  return new ApiProblem(status, data?.code ? data : {code: {404: 'not_found', 413: 'too_large'}[status]});
+}
+
+/** Calls any route of the contract. Rejects with an `ApiProblem`. */
+export async function call<I extends Identity, R extends Route>(
+  identity: I,
+  route: R,
+  input: Input<R>,
+  {idempotencyKey, signal, retries = RETRIES}: CallOptions = {},
+): Promise<Reply<AnswerFor<I, R>>> {
+  const writes = route.method !== 'GET';
+  if (writes ? !isOnline() : !useConnection.getState().hasNetwork) throw new ApiProblem(0, {code: 'offline'});
+  const {deviceId, token} = credentialOf(identity);
+  const request = {
+    method: route.method,
+    url: addressOf(route, input),
+    data: input.body,
+    responseType: route.file ? 'arraybuffer' : 'json',
+    timeout: (route.upload ? 120 : 10) * SECOND,
+    signal,
+    retries,
+    headers: {
+      'accept-language': useSpeech.getState().language,
+      'content-type': route.upload ? 'application/octet-stream' : 'application/json',
+      authorization: token && `Bearer ${token}`,
+      [HEADERS.device]: deviceId,
+      [HEADERS.idempotencyKey]: writes ? (idempotencyKey ?? newId()) : undefined,
+    },
+  } as const;
+  try {
+    const {data, headers, status} = await client.request<AnswerFor<I, R>>(request);
+    heardFromServer(Number(headers[HEADERS.now]) || undefined);
+    return {
+      answer: (status === 204 ? undefined : data) as AnswerFor<I, R>,
+      rev: Number(headers[HEADERS.revision]) || undefined,
+    };
+  } catch (error) {
+    const problem = problemOf(route, error as AxiosError<ProblemBody>);
+    if (problem.status !== 0) heardFromServer();
+    if (problem.code === 'unauthorized') dropToken(identity, token);
+    throw problem;
+  }
+}

@@ -1,0 +1,48 @@
+import * as z from 'zod/mini';
+import {InstantText, list} from './fields';
+import {route} from './route';
+
+export const TRIGGERS = ['ticket_created', 'ticket_called', 'slot_booked', 'slot_tomorrow'] as const;
+export type Trigger = (typeof TRIGGERS)[number];
+
+/** Each type's kinds. `refId` is the form, request, slot or ticket that a card is about. */
+export const CARD_KINDS = {
+  reminder: ['insurance_card', 'insurance_card_and_referral', 'leave_now'],
+  /** `text` is the form's title. */
+  form: ['fill_in'],
+  prescription: ['ready', 'declined', 'card_needed', 'reopened'],
+  /** `at` is the start of the slot in question. */
+  booking: ['cancelled', 'moved', 'earlier_slot'],
+  /** A broadcast has `text`, or a `preset` that the device puts into its own language. */
+  notice: ['broadcast', 'moved_queue', 'queue_cleared', 'day_closed', 'day_ended', 'removed'],
+} as const;
+
+export type CardType = keyof typeof CARD_KINDS;
+export type CardKind = (typeof CARD_KINDS)[CardType][number];
+
+export const Card = z.object({
+  id: z.string(),
+  type: z.enum(Object.keys(CARD_KINDS) as CardType[]),
+  kind: z.enum(Object.values(CARD_KINDS).flat()),
+  createdAt: InstantText,
+  expiresAt: InstantText,
+  trigger: z.optional(z.enum(TRIGGERS)),
+  refId: z.optional(z.string()),
+  text: z.optional(z.string()),
+  at: z.optional(InstantText),
+  preset: z.optional(z.string()),
+  minutes: z.optional(z.number()),
+});
+export type Card = z.infer<typeof Card>;
+
+export const cardRoutes = {
+  list: route({
+    method: 'GET',
+    path: '/practices/:code/cards',
+    summary: "This device's reminders and notices, oldest first",
+    who: ['patient'],
+    answer: list(Card),
+    live: true,
+  }),
+  dismiss: route({method: 'DELETE', path: '/practices/:code/cards/:id', summary: 'Puts a card away', who: ['patient']}),
+};

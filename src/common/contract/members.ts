@@ -1,0 +1,57 @@
+import * as z from 'zod/mini';
+import {Role} from './accounts';
+import {Email, InstantText, list} from './fields';
+import {problems} from './problems';
+import {route} from './route';
+
+export const Member = z.object({
+  id: z.string(),
+  email: z.string(),
+  role: Role,
+  /** False until the invited person has worked in this practice. */
+  joined: z.boolean(),
+  createdAt: InstantText,
+});
+export type Member = z.infer<typeof Member>;
+
+export const memberProblems = problems({
+  already_member: [409, 'This address is already on the team'],
+  last_admin: [409, 'A practice keeps at least one admin'],
+});
+
+export const memberRoutes = {
+  list: route({
+    method: 'GET',
+    path: '/members',
+    summary: "The practice's staff",
+    who: ['admin'],
+    answer: list(Member),
+    live: true,
+  }),
+  invite: route({
+    method: 'POST',
+    path: '/members',
+    summary: 'Adds someone to the team and mails them an invitation',
+    who: ['admin'],
+    body: z.object({email: Email, role: z.optional(Role)}),
+    answer: Member,
+    creates: true,
+    problems: [memberProblems.already_member],
+  }),
+  changeRole: route({
+    method: 'PATCH',
+    path: '/members/:id',
+    summary: "Changes a member's role",
+    who: ['admin'],
+    body: z.object({role: Role}),
+    answer: Member,
+    problems: [memberProblems.last_admin],
+  }),
+  remove: route({
+    method: 'DELETE',
+    path: '/members/:id',
+    summary: 'Removes a member, at once',
+    who: ['admin'],
+    problems: [memberProblems.last_admin],
+  }),
+};

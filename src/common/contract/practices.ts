@@ -1,0 +1,99 @@
+import * as z from 'zod/mini';
+import {COUNTRIES} from '../domain/countries';
+import {LIMITS} from '../domain/limits';
+import {ColorInput, DayInput, Email, line, optionalInput, Phone, text, whole} from './fields';
+import {PublicQueue} from './queues';
+import {route} from './route';
+
+const optionalText = z.nullable(z.string());
+const Country = z.enum(COUNTRIES);
+
+/** What anyone who knows the code may see. */
+export const Practice = z.object({
+  id: z.string(),
+  name: z.string(),
+  code: z.string(),
+  country: Country,
+  city: z.string(),
+  timeZone: z.string(),
+  logoUrl: optionalText,
+  primaryColor: z.string(),
+  address: optionalText,
+  phone: optionalText,
+  onCallPhone: optionalText,
+  chatEnabled: z.boolean(),
+  queues: z.array(PublicQueue),
+});
+export type Practice = z.infer<typeof Practice>;
+
+/** Holidays of the practice's own, both ends included. */
+export const ClosedDays = z
+  .array(
+    z
+      .object({from: DayInput, until: DayInput})
+      .check(z.refine(({from, until}) => from <= until, {error: 'ends_before_start', path: ['until']})),
+  )
+  .check(z.maxLength(100));
+export type ClosedDays = z.infer<typeof ClosedDays>;
+
+export const PracticeSettings = z.extend(z.omit(Practice, {queues: true}), {
+  /** Where patients land: for the practice's website. */
+  link: z.string(),
+  email: optionalText,
+  imprint: optionalText,
+  /** The state or canton whose public holidays apply. */
+  region: optionalText,
+  closedDays: z.array(z.object({from: z.string(), until: z.string()})),
+  bookingNoticeMinutes: z.number(),
+  bookingHorizonDays: z.number(),
+  requireSecondFactor: z.boolean(),
+});
+export type PracticeSettings = z.infer<typeof PracticeSettings>;
+
+export const practiceRoutes = {
+  create: route({
+    method: 'POST',
+    path: '/practices',
+    summary: 'Creates a practice with one queue and the default workflows; the new token is its admin’s',
+    who: ['account'],
+    body: z.object({name: line(LIMITS.title), country: Country, city: line(LIMITS.title)}),
+    answer: z.object({practice: Practice, token: z.string()}),
+    creates: true,
+  }),
+  lookUp: route({
+    method: 'GET',
+    path: '/practices/:code',
+    summary: 'A practice and its queues, by its code',
+    who: ['anyone'],
+    answer: Practice,
+    live: true,
+  }),
+  settings: route({
+    method: 'GET',
+    path: '/practice',
+    summary: "The settings of the token's practice",
+    who: ['staff'],
+    answer: PracticeSettings,
+    live: true,
+  }),
+  change: route({
+    method: 'PATCH',
+    path: '/practice',
+    summary: "Changes the practice's details, colour and settings",
+    who: ['admin'],
+    body: z.object({
+      name: z.optional(line(LIMITS.title)),
+      city: z.optional(line(LIMITS.title)),
+      primaryColor: z.optional(ColorInput),
+      address: optionalInput(text(200)),
+      phone: optionalInput(Phone),
+      onCallPhone: optionalInput(Phone),
+      email: optionalInput(Email),
+      imprint: optionalInput(text(4000)),
+      chatEnabled: z.optional(z.boolean()),
+      bookingNoticeMinutes: z.optional(whole(0, 14 * 24 * 60)),
+      bookingHorizonDays: z.optional(whole(1, LIMITS.bookingHorizonDays)),
+    }),
+    answer: PracticeSettings,
+  }),
+};

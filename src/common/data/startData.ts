@@ -1,0 +1,73 @@
+import {AppState} from 'react-native';
+import {call} from '../api/call';
+import {isOnline, useConnection} from '../api/connection';
+import {loadIdentity, onCredentialChange, useDevice, type Identity} from '../api/identity';
+import {healthRoutes} from '../contract/health';
+import {LANGUAGES, pickLanguage, type Language} from '../domain/languages';
+import {SECOND} from '../domain/time';
+import {showLanguage} from '../i18n';
+import {deviceLanguages} from '../platform/locale';
+import {watchNetwork} from '../platform/network';
+import {forgetExpired, queryClient, refetch} from './cache';
+import {keepSavingViews, loadViews} from './savedViews';
+import {closeTransport, isLive, reconnect, wakeTransports} from './subscriptions';
+
+const IDENTITIES: Identity[] = ['patient', 'staff', 'display'];
+const POLL_EVERY = 2.5 * SECOND;
+
+export const chosenLanguage = (): Language =>
+  useDevice.getState().language ?? pickLanguage(deviceLanguages(), LANGUAGES) ?? 'en';
+
+export async function chooseLanguage(language: Language): Promise<void> {
+  await showLanguage(language);
+  useDevice.setState({language});
+}
+
+// Nothing of one person or practice may show under the next.
+onCredentialChange(identity => {
+  queryClient.removeQueries({queryKey: [identity], type: 'inactive'});
+  void queryClient.resetQueries({queryKey: [identity]});
+  reconnect(identity);
+});
+
+/** Reads what the device has stored. A store that cannot be read leaves the app as new, rather than unusable. */
+export async function loadData(): Promise<void> {
+  await loadIdentity()
+    .then(loadViews)
+    .catch(() => {});
+  await showLanguage(chosenLanguage());
+}
+
+function catchUp(): void {
+  forgetExpired();
+  wakeTransports();
+  void refetch({type: 'active'});
+}
+
+function poll(): void {
+  forgetExpired();
+  if (!isOnline()) return void call('patient', healthRoutes.ready, {}, {retries: 0}).catch(() => {});
+  for (const identity of IDENTITIES.filter(one => !isLive(one))) {
+    void queryClient.refetchQueries(
+      {queryKey: [identity], type: 'active', predicate: query => query.meta?.live === true},
+      {cancelRefetch: false},
+    );
+  }
+}
+
+/** Follows the network and the app's life. Returns the way to stop. */
+export function keepDataCurrent(): () => void {
+  const timer = setInterval(poll, POLL_EVERY);
+  const appState = AppState.addEventListener('change', state => state === 'active' && catchUp());
+  const stops = [
+    keepSavingViews(),
+    watchNetwork(hasNetwork => useConnection.setState({hasNetwork, ...(hasNetwork && {serverAnswers: true})})),
+    useConnection.subscribe((now, before) => isOnline(now) && !isOnline(before) && catchUp()),
+  ];
+  return () => {
+    clearInterval(timer);
+    appState.remove();
+    stops.forEach(stop => stop());
+    IDENTITIES.forEach(closeTransport);
+  };
+}

@@ -1,0 +1,52 @@
+import moment from 'moment-timezone';
+import {use, useEffect, useMemo, useState} from 'react';
+import {serverNow} from '../api/connection';
+import {wallTimeOf, type Day, type Instant} from '../domain/time';
+import {useLanguage} from '../i18n';
+import {TimeZoneContext} from './practice';
+
+/** An instant as a number or as the API's text, or a `Day`. */
+type When = Instant | string;
+
+export interface Times {
+  timeZone: string;
+  /** `09:05` */
+  time: (instant: When) => string;
+  /** `Monday, 1 February 2027` */
+  day: (when: When) => string;
+  /** `Monday, 1 February 2027 09:05` */
+  dayAndTime: (instant: When) => string;
+  /** `14.03.1948`, the form that a date field reads back in every language. */
+  date: (day: Day) => string;
+  /** For any other format: a moment in the practice's zone and the reader's language. */
+  moment: (when: When) => moment.Moment;
+}
+
+/** Every screen shows the practice's time, whatever the device's zone. */
+export function useTimes(): Times {
+  const timeZone = use(TimeZoneContext);
+  const language = useLanguage();
+  return useMemo(() => {
+    const at = (when: When): moment.Moment => moment.tz(when, timeZone).locale(language === 'en' ? 'en-gb' : language);
+    const time = (instant: When): string => wallTimeOf(new Date(instant).getTime(), timeZone);
+    const day = (when: When): string => at(when).format('dddd, LL');
+    return {
+      timeZone,
+      time,
+      day,
+      dayAndTime: instant => `${day(instant)}, ${time(instant)}`,
+      date: value => value.split('-').reverse().join('.'),
+      moment: at,
+    };
+  }, [timeZone, language]);
+}
+
+/** The server's time, read anew every `step` milliseconds. */
+export function useNow(step: number): Instant {
+  const [now, setNow] = useState(serverNow);
+  useEffect(() => {
+    const timer = setInterval(() => setNow(serverNow()), step);
+    return () => clearInterval(timer);
+  }, [step]);
+  return now;
+}

@@ -1,0 +1,107 @@
+import {ApiProblem} from '../api/ApiProblem';
+import {heardFromServer} from '../api/connection';
+import {LIVE_PATH, type ClientMessage, type ServerMessage} from '../contract/live';
+import {SECOND} from '../domain/time';
+import {serverUrl} from '../platform/settings';
+import {nextMoment, type Transport} from './transport';
+
+type Listener = Parameters<Transport['subscribe']>[1];
+
+const PING_EVERY = 15 * SECOND;
+const PATIENCE = 5 * SECOND;
+const LONGEST_BACKOFF = 3 * SECOND;
+
+/** Owns one WebSocket: opens it while there are topics, pings it, and subscribes again after every reconnect. */
+export class SocketTransport implements Transport {
+  private readonly topics = new Map<string, {listener: Listener; askedAt: number}>();
+  private socket?: WebSocket;
+  private timer?: ReturnType<typeof setTimeout>;
+  private failures = 0;
+  connected = false;
+
+  constructor(
+    private readonly credential: ClientMessage,
+    private readonly onLost: () => void,
+  ) {}
+
+  subscribe(topic: string, listener: Listener): () => void {
+    this.topics.set(topic, {listener, askedAt: 0});
+    if (this.connected) this.ask(topic);
+    else if (!this.socket && !this.timer) this.open();
+    return () => {
+      this.topics.delete(topic);
+      if (this.connected) this.send({unsubscribe: topic});
+    };
+  }
+
+  wake(): void {
+    if (this.connected) this.ping();
+    else if (!this.socket && this.topics.size > 0) this.open();
+  }
+
+  close(): void {
+    clearTimeout(this.timer);
+    this.timer = undefined;
+    this.connected = false;
+    if (this.socket) Object.assign(this.socket, {onopen: null, onmessage: null, onclose: null}).close();
+    this.socket = undefined;
+  }
+
+  private open(): void {
+    const socket = new WebSocket(serverUrl.replace(/^http/, 'ws') + LIVE_PATH);
+    this.socket = socket;
+    this.after(2 * PATIENCE, () => this.lose());
+    socket.onopen = () => {
+      this.connected = true;
+      this.send(this.credential);
+      for (const topic of this.topics.keys()) this.ask(topic);
+      this.ping();
+    };
+    socket.onmessage = ({data}) => this.receive(JSON.parse(data as string) as ServerMessage);
+    socket.onclose = () => this.lose();
+  }
+
+  private receive(message: ServerMessage): void {
+    heardFromServer();
+    this.after(PING_EVERY, () => this.ping());
+    if ('pong' in message || message.topic === null) return;
+    const subscription = this.topics.get(message.topic);
+    if ('view' in message) {
+      this.failures = 0;
+      return subscription?.listener(message, subscription);
+    }
+    const problem = new ApiProblem(message.error.status, message.error);
+    // The server has dropped the topic without a verdict, so start over.
+    if (problem.isPassing) this.lose();
+    else subscription?.listener({problem}, {askedAt: nextMoment()});
+  }
+
+  private lose(): void {
+    const wasConnected = this.connected;
+    this.close();
+    if (wasConnected) this.onLost();
+    // Spread out, so that a restarted server is not met by everybody at once.
+    const backoff = Math.min(250 * 2 ** this.failures++, LONGEST_BACKOFF) * (0.5 + Math.random() / 2);
+    if (this.topics.size > 0) this.after(backoff, () => this.open());
+  }
+
+  private ask(topic: string): void {
+    const subscription = this.topics.get(topic);
+    if (subscription) subscription.askedAt = nextMoment();
+    this.send({subscribe: topic});
+  }
+
+  private ping(): void {
+    this.send({ping: true});
+    this.after(PATIENCE, () => this.lose());
+  }
+
+  private send(message: ClientMessage): void {
+    this.socket?.send(JSON.stringify(message));
+  }
+
+  private after(delay: number, action: () => void): void {
+    clearTimeout(this.timer);
+    this.timer = setTimeout(action, delay);
+  }
+}

@@ -1,0 +1,109 @@
+import type {NavigatorScreenParams, PathConfigMap} from '@react-navigation/native';
+import type {StackScreenProps} from '@react-navigation/stack';
+
+type InPractice<More = unknown> = {code: string} & More;
+
+export type PatientRoutes = {
+  PracticeHome: InPractice;
+  JoinQueue: InPractice<{queueId?: string}>;
+  MyWait: InPractice<{ticketId: string}>;
+  ClaimTicket: InPractice<{token: string}>;
+  Chat: InPractice;
+  /** With `moveFrom`, the slot of the booking that is being moved. */
+  Book: InPractice<{moveFrom?: string}>;
+  MyAppointments: InPractice;
+  Prescription: InPractice;
+  Forms: InPractice;
+  FillForm: InPractice<{formId: string}>;
+  Privacy: InPractice;
+};
+
+export type SettingsRoutes = {
+  SettingsHome: undefined;
+  Setup: undefined;
+  Practice: undefined;
+  Queues: undefined;
+  Rooms: undefined;
+  Hours: undefined;
+  BookingRules: undefined;
+  ChatSettings: undefined;
+  FormList: undefined;
+  /** `new` for a new one. */
+  FormEditor: {formId: string};
+  Workflows: undefined;
+  Branding: undefined;
+  Displays: undefined;
+  Statistics: undefined;
+  Team: undefined;
+  Security: undefined;
+  Account: undefined;
+};
+
+export type StaffRoutes = {
+  Board: undefined;
+  /** With `ticketId`, opens or starts the chat with that ticket's patient. */
+  StaffChat: {threadId?: string; ticketId?: string} | undefined;
+  Appointments: {day?: string} | undefined;
+  Prescriptions: undefined;
+  Submissions: undefined;
+  Settings: NavigatorScreenParams<SettingsRoutes> | undefined;
+};
+
+export type RootRoutes = PatientRoutes & {
+  FindPractice: undefined;
+  Staff: NavigatorScreenParams<StaffRoutes> | undefined;
+  Display: undefined;
+};
+
+export type PatientScreenProps<Name extends keyof RootRoutes> = StackScreenProps<RootRoutes, Name>;
+export type SettingsScreenProps<Name extends keyof SettingsRoutes> = StackScreenProps<SettingsRoutes, Name>;
+
+/** Every screen's URL. The server answers `/`, `/p/*`, `/staff/*` and `/tv` with the app. */
+export const SCREEN_PATHS: PathConfigMap<RootRoutes> = {
+  FindPractice: '',
+  PracticeHome: 'p/:code',
+  JoinQueue: 'p/:code/join',
+  MyWait: 'p/:code/wait/:ticketId',
+  ClaimTicket: 'p/:code/claim/:token',
+  Chat: 'p/:code/chat',
+  Book: 'p/:code/book',
+  MyAppointments: 'p/:code/appointments',
+  Prescription: 'p/:code/prescription',
+  Forms: 'p/:code/forms',
+  FillForm: 'p/:code/forms/:formId',
+  Privacy: 'p/:code/privacy',
+  Display: 'tv',
+  Staff: {
+    path: 'staff',
+    screens: {
+      Board: 'board',
+      StaffChat: 'chat/:threadId?',
+      Appointments: 'appointments',
+      Prescriptions: 'prescriptions',
+      Submissions: 'forms',
+      Settings: {
+        path: 'settings',
+        initialRouteName: 'SettingsHome',
+        screens: {
+          SettingsHome: '',
+          Setup: 'setup',
+          Practice: 'practice',
+          Queues: 'queues',
+          Rooms: 'rooms',
+          Hours: 'hours',
+          BookingRules: 'booking',
+          ChatSettings: 'chat',
+          FormList: 'forms',
+          FormEditor: 'forms/:formId',
+          Workflows: 'workflows',
+          Branding: 'branding',
+          Displays: 'tv',
+          Statistics: 'statistics',
+          Team: 'team',
+          Security: 'security',
+          Account: 'account',
+        },
+      },
+    },
+  },
+};

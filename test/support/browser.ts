@@ -1,0 +1,76 @@
+import {test as base, expect, type BrowserContext, type BrowserContextOptions, type Page} from '@playwright/test';
+import axe from 'axe-core';
+import {startTestServer, type TestServer} from './server';
+
+export {expect};
+
+export const PHONE = {viewport: {width: 390, height: 844}, hasTouch: true};
+export const DESK = {viewport: {width: 1440, height: 900}};
+
+/** Each call is another browser, with its own storage. */
+interface Browsers {
+  /** A patient's phone; with `deviceId`, the device that an API client also uses. */
+  phone(path: string, options?: BrowserContextOptions & {deviceId?: string}): Promise<Page>;
+  /** A desk; with `token`, already signed in. */
+  desk(path: string, options?: BrowserContextOptions & {token?: string}): Promise<Page>;
+}
+
+export const test = base.extend<{serverEnv: Record<string, string>; server: TestServer; open: Browsers}>({
+  serverEnv: [{}, {option: true}],
+
+  async server({serverEnv}, provide) {
+    const server = await startTestServer({env: serverEnv});
+    await provide(server);
+    await server.close();
+    expect(server.errors()).toEqual([]);
+  },
+
+  // A crash, or anything that the content security policy blocks, fails the test.
+  async open({browser, server}, provide) {
+    const contexts: BrowserContext[] = [];
+    const faults: string[] = [];
+    async function openPage(path: string, options: BrowserContextOptions, stored: Record<string, object | undefined>) {
+      const localStorage = Object.entries(stored).flatMap(([name, state]) =>
+        state ? [{name, value: JSON.stringify({state, version: 0})}] : [],
+      );
+      const storageState = {cookies: [], origins: [{origin: server.url, localStorage}]};
+      const context = await browser.newContext({baseURL: server.url, locale: 'en-GB', storageState, ...options});
+      contexts.push(context);
+      context.on('weberror', error => faults.push(String(error.error().stack)));
+      context.on('console', message => /Content Security Policy/.test(message.text()) && faults.push(message.text()));
+      const page = await context.newPage();
+      await page.goto(path);
+      return page;
+    }
+    await provide({
+      phone: (path, {deviceId, ...options} = {}) =>
+        openPage(path, {...PHONE, ...options}, {device: deviceId && {deviceId}}),
+      desk: (path, {token, ...options} = {}) =>
+        openPage(path, {...DESK, ...options}, {tokens: token && {staff: token}}),
+    });
+    await Promise.all(contexts.map(context => context.close()));
+    expect(faults).toEqual([]);
+  },
+});
+
+/** axe-core's WCAG 2.2 AA rules and best practices, on the page as it is now. */
+export async function expectAccessible(page: Page) {
+  await page.evaluate(axe.source);
+  await page.evaluate(() =>
+    Promise.allSettled(
+      document
+        .getAnimations()
+        .filter(one => one.effect.getComputedTiming().iterations !== Infinity)
+        .map(one => one.finished),
+    ),
+  );
+  const violations = await page.evaluate(async () => {
+    const tags = ['wcag2a', 'wcag2aa', 'wcag21a', 'wcag21aa', 'wcag22aa', 'best-practice'];
+    const result = await (window as unknown as {axe: typeof axe}).axe.run({runOnly: tags});
+    return result.violations.map(({id, nodes}) => ({
+      id,
+      nodes: nodes.slice(0, 3).map(node => `${node.html.slice(0, 200)} ${node.failureSummary}`),
+    }));
+  });
+  expect(violations).toEqual([]);
+}

@@ -1,0 +1,38 @@
+import {simpleParser} from 'mailparser';
+import {SMTPServer} from 'smtp-server';
+import {eventually} from './eventually';
+
+/** A real SMTP server on loopback. */
+export async function startMailbox() {
+  const unread: {to: string; subject: string; text: string}[] = [];
+  const smtp = new SMTPServer({
+    authOptional: true,
+    disableReverseLookup: true,
+    disabledCommands: ['STARTTLS'],
+    closeTimeout: 100,
+    onData(stream, session, done) {
+      simpleParser(stream).then(({subject, text}) => {
+        unread.push({to: session.envelope.rcptTo[0].address, subject, text});
+        done();
+      }, done);
+    },
+  });
+  smtp.on('error', () => {});
+  await new Promise(resolve => smtp.listen(0, '127.0.0.1', resolve));
+
+  /** Waits for the next mail to this address whose text matches, and takes it out. */
+  async function take(to: string, pattern = /./) {
+    const mail = await eventually(() => unread.find(one => one.to === to && pattern.test(one.text)), `mail to ${to}`);
+    return unread.splice(unread.indexOf(mail), 1)[0];
+  }
+
+  return {
+    url: `smtp://127.0.0.1:${smtp.server.address().port}`,
+    unread,
+    take,
+    takeCode: async (to: string) => /\b\d{8}\b/.exec((await take(to, /\b\d{8}\b/)).text)[0],
+    close: () => new Promise(resolve => smtp.close(resolve)),
+  };
+}
+
+export type Mailbox = Awaited<ReturnType<typeof startMailbox>>;

@@ -1,0 +1,31 @@
+import {expect, inject, onTestFinished} from 'vitest';
+import {createDatabase} from './postgres';
+import {startTestServer, type TestServer, type TestServerOptions} from './server';
+
+declare module 'vitest' {
+  interface ProvidedContext {
+    postgresUrl?: string;
+  }
+}
+
+/** Every server test runs twice: once with this false, once true. */
+export const onPostgres = inject('postgresUrl') !== undefined;
+
+export const newDatabaseUrl = async () => (onPostgres ? createDatabase(inject('postgresUrl')) : undefined);
+
+/** A server for this test alone. An error in its log fails the test, unless `logsErrors` expects one. */
+export async function testServer({logsErrors = false, ...options}: TestServerOptions & {logsErrors?: boolean} = {}) {
+  const DATABASE_URL = options.env?.DATABASE_URL ?? (await newDatabaseUrl());
+  const server = await startTestServer({...options, env: {DATABASE_URL, ...options.env}});
+  onTestFinished(async () => {
+    await server.close();
+    if (!logsErrors) expect(server.errors()).toEqual([]);
+  });
+  return server;
+}
+
+/** On PostgreSQL a second server on the same database, sharing nothing in memory. SQLite has only the one. */
+export async function secondServer(first: TestServer) {
+  const {DATABASE_URL, MASTER_KEY_FILE, SMTP_URL} = first.env as Record<string, string>;
+  return onPostgres ? testServer({clock: first.clock, env: {DATABASE_URL, MASTER_KEY_FILE, SMTP_URL}}) : first;
+}

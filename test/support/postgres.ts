@@ -1,0 +1,78 @@
+import {execFileSync} from 'node:child_process';
+import {randomUUID} from 'node:crypto';
+import {chownSync, existsSync, mkdtempSync, readdirSync, rmSync} from 'node:fs';
+import {createServer} from 'node:net';
+import {tmpdir} from 'node:os';
+import {delimiter, join} from 'node:path';
+import pg from 'pg';
+
+const DEBIAN = '/usr/lib/postgresql';
+
+/** The folder that holds initdb and pg_ctl, if PostgreSQL is installed. */
+export function findPostgres() {
+  const versions = existsSync(DEBIAN) ? readdirSync(DEBIAN).sort((a, b) => Number(b) - Number(a)) : [];
+  const folders = [
+    ...(process.env.PATH ?? '').split(delimiter),
+    ...versions.map(version => join(DEBIAN, version, 'bin')),
+  ];
+  return folders.find(folder => ['initdb', 'pg_ctl', 'postgres'].every(name => existsSync(join(folder, name))));
+}
+
+export function freePort() {
+  return new Promise<number>(resolve => {
+    const server = createServer().listen(0, '127.0.0.1', () => {
+      const {port} = server.address() as {port: number};
+      server.close(() => resolve(port));
+    });
+  });
+}
+
+/** PostgreSQL refuses to run as root. */
+function postgresUser() {
+  const id = (flag: string) => Number(execFileSync('id', [flag, 'postgres']));
+  return process.getuid?.() === 0 ? {uid: id('-u'), gid: id('-g')} : undefined;
+}
+
+/** A throw-away cluster on loopback. Only a `durable` one syncs to disk. */
+export async function startCluster({durable = false} = {}) {
+  const bin = findPostgres();
+  if (!bin) throw new Error('PostgreSQL is not installed');
+  const dir = mkdtempSync(join(tmpdir(), 'waiting-room-pg-'));
+  const user = postgresUser();
+  if (user) chownSync(dir, user.uid, user.gid);
+  const run = (program: string, ...args: string[]) =>
+    void execFileSync(join(bin, program), args, {...user, cwd: dir, stdio: 'ignore'});
+  const port = await freePort();
+  const options = `-p ${port} -h 127.0.0.1 -k ${dir} -c max_connections=300 -c fsync=${durable ? 'on' : 'off'}`;
+  const start = () => run('pg_ctl', '-D', 'data', '-l', 'log', '-o', options, '-w', 'start');
+  const stop = () => run('pg_ctl', '-D', 'data', '-m', 'fast', '-w', 'stop');
+  run('initdb', '-D', 'data', '-U', 'postgres', '-A', 'trust', '-E', 'UTF8', '--locale=C', '--no-sync');
+  start();
+  return {
+    url: `postgres://postgres@127.0.0.1:${port}/postgres`,
+    dataDir: join(dir, 'data'),
+    start,
+    stop,
+    remove() {
+      stop();
+      rmSync(dir, {recursive: true, force: true});
+    },
+  };
+}
+
+export async function query(url: string, text: string) {
+  const client = new pg.Client(url);
+  await client.connect();
+  try {
+    return (await client.query(text)).rows;
+  } finally {
+    await client.end();
+  }
+}
+
+/** A new, empty database in the cluster; returns its URL. */
+export async function createDatabase(clusterUrl: string) {
+  const name = `test_${randomUUID().replaceAll('-', '')}`;
+  await query(clusterUrl, `create database ${name}`);
+  return new URL(name, clusterUrl).href;
+}

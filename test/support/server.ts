@@ -1,0 +1,85 @@
+import {mkdtempSync, rmSync} from 'node:fs';
+import {tmpdir} from 'node:os';
+import {join, resolve} from 'node:path';
+import {startServer} from '../../server/app';
+import {readConfig} from '../../server/config';
+import {peopleOf} from './client';
+import {startMailbox} from './mailbox';
+
+/** Monday, 09:00 in Berlin. */
+export const MONDAY_MORNING = '2027-02-01T08:00:00Z';
+
+/** Runs at the usual speed from wherever it is set. */
+export function movableClock(start: string | number = MONDAY_MORNING) {
+  let offset = new Date(start).getTime() - Date.now();
+  return {
+    now: () => Date.now() + offset,
+    advance: (milliseconds: number) => void (offset += milliseconds),
+    set: (instant: string | number) => void (offset = new Date(instant).getTime() - Date.now()),
+  };
+}
+
+export interface TestServerOptions {
+  env?: Record<string, string | undefined>;
+  clock?: ReturnType<typeof movableClock>;
+  webRoot?: string;
+}
+
+/** The real server in this process, on loopback, with a mailbox and a clock that can be moved. */
+export async function startTestServer({
+  env: given = {},
+  clock = movableClock(),
+  webRoot = resolve('dist/web'),
+}: TestServerOptions = {}) {
+  const folder = mkdtempSync(join(tmpdir(), 'waiting-room-'));
+  const mailbox = await startMailbox();
+  const env = {
+    PORT: '0',
+    DATA_DIR: join(folder, 'data'),
+    MASTER_KEY_FILE: join(folder, 'master.key'),
+    LOG_LEVEL: 'debug',
+    SMTP_URL: mailbox.url,
+    ...given,
+  };
+  const log: string[] = [];
+  const start = (more = {}) =>
+    startServer(readConfig({...env, ...more}), {clock: clock.now, webRoot, logTo: {write: line => log.push(line)}});
+  const cleanUp = async () => {
+    await mailbox.close();
+    rmSync(folder, {recursive: true, force: true});
+  };
+  let server = await start().catch(async error => {
+    await cleanUp();
+    throw error;
+  });
+  const {url} = server;
+
+  return {
+    url,
+    env,
+    clock,
+    mailbox,
+    log,
+    ...peopleOf(url, mailbox),
+    get services() {
+      return server.services;
+    },
+    /** Runs every job now and empties the outbox: call it after moving the clock. */
+    catchUp: () => server.background.catchUp(),
+    /** Empties the outbox only. */
+    drainOutbox: () => server.background.drainOutbox(),
+    stop: () => server.close(),
+    /** On the same port and data. */
+    async restart() {
+      await server.close();
+      server = await start({PORT: new URL(url).port});
+    },
+    errors: () => log.filter(line => JSON.parse(line).level >= 50),
+    async close() {
+      await server.close();
+      await cleanUp();
+    },
+  };
+}
+
+export type TestServer = Awaited<ReturnType<typeof startTestServer>>;
