@@ -1,6 +1,8 @@
 import type {Feature} from '../core/feature';
 import {accounts} from './accounts';
+import {appLinks} from './appLinks';
 import {cards} from './cards';
+import {crashReports} from './crashReports';
 import {health} from './health';
 import {members} from './members';
 import {practices} from './practices';
@@ -10,6 +12,8 @@ import {rooms} from './rooms';
 // prettier-ignore
 export const features: Feature[] = [
   health,
+  appLinks,
+  crashReports,
   accounts,
   members,
   practices,

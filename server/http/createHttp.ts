@@ -75,6 +75,6 @@ export async function createHttp(
   );
   await mountContract(app, endpoints, services);
   await serveLive(app, endpoints, hub, services);
-  await servePages(app, webRoot);
+  await servePages(app, webRoot, config);
   return app;
 }

@@ -2,13 +2,15 @@ import {createHash} from 'node:crypto';
 import helmet from '@fastify/helmet';
 import fastifyStatic from '@fastify/static';
 import type {FastifyInstance} from 'fastify';
+import type {Config} from '../config';
+import {collectorOrigins} from '../features/crashReports/settings';
 
 /** The URLs that the browser app answers itself. */
 const SCREEN_PATHS = ['/', '/p/*', '/staff', '/staff/*', '/tv'];
 /** react-native-web makes an empty style element, then fills it through the CSS object model. */
 const EMPTY_STYLE = `'sha256-${createHash('sha256').digest('base64')}'`;
 
-export async function servePages(app: FastifyInstance, webRoot: string): Promise<void> {
+export async function servePages(app: FastifyInstance, webRoot: string, {env}: Config): Promise<void> {
   await app.register(async pages => {
     await pages.register(helmet, {
       strictTransportSecurity: false,
@@ -17,6 +19,7 @@ export async function servePages(app: FastifyInstance, webRoot: string): Promise
         useDefaults: false,
         directives: {
           defaultSrc: ["'self'"],
+          connectSrc: ["'self'", ...collectorOrigins(env)],
           styleSrc: ["'self'", EMPTY_STYLE],
           imgSrc: ["'self'", 'data:', 'blob:'],
           frameSrc: ['blob:'],

@@ -1,3 +1,4 @@
+import {readdirSync} from 'node:fs';
 import {expect, test} from 'vitest';
 import {readJson} from './project';
 
@@ -25,4 +26,8 @@ test('every Bugsnag package is version 8', () => {
 
 test('phone and browser share one Sentry core', () => {
   expect(locked.filter(([name]) => name === '@sentry/core')).toHaveLength(1);
+});
+
+test('src holds exactly its three folders', () => {
+  expect(readdirSync('src').filter(name => !name.startsWith('.'))).toEqual(['common', 'components', 'screens']);
 });

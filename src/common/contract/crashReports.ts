@@ -8,10 +8,12 @@ const crashReporting = z.object({
 
 export type CrashReporting = z.output<typeof crashReporting>;
 
-export const getCrashReporting = route({
-  method: 'GET',
-  path: '/crash-reporting',
-  summary: 'Where browsers send crash reports; empty when they send none',
-  who: ['anyone'],
-  answer: crashReporting,
-});
+export const crashReportRoutes = {
+  reporter: route({
+    method: 'GET',
+    path: '/crash-reporting',
+    summary: 'Where browsers send crash reports; empty when they send none',
+    who: ['anyone'],
+    answer: crashReporting,
+  }),
+};
