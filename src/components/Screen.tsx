@@ -4,6 +4,7 @@ import {SafeAreaView} from 'react-native-safe-area-context';
 import {useWords} from '../common/i18n';
 import {startReadingAt} from '../common/platform/focus';
 import {KeyboardAvoidingView, KeyboardAwareScrollView} from '../common/platform/keyboard';
+import {usePageTitle} from '../common/platform/pageTitle';
 import {makeStyles, useTheme} from '../common/theme';
 import {Icon} from './Icon';
 import {IconButton} from './IconButton';
@@ -15,8 +16,14 @@ import {Touchable} from './Touchable';
 interface Props {
   /** The page's one first-level heading. Leave it out only where the content brings its own. */
   title?: string;
+  /** For the browser's tab and history, where `title` is missing or holds a patient's name. */
+  pageTitle?: string;
   subtitle?: string;
   onBack?: () => void;
+  /** Where Back does not return to the screen before. */
+  backLabel?: string;
+  /** On a patient's first screen, where Back would be. */
+  leading?: ReactNode;
   actions?: ReactNode;
   /** Above everything, and never scrolled away: the offline banner. */
   banner?: ReactNode;
@@ -27,7 +34,7 @@ interface Props {
   children?: ReactNode;
 }
 
-function Header({title, subtitle, onBack, actions, mode}: Props): ReactElement | null {
+function Header({title, subtitle, onBack, backLabel, leading, actions, mode}: Props): ReactElement | null {
   const t = useWords();
   const styles = useStyles();
   const forPatient = useTheme().density === 'patient';
@@ -69,12 +76,13 @@ function Header({title, subtitle, onBack, actions, mode}: Props): ReactElement |
   return (
     <Stack gap="s">
       {onBack || actions ? (
-        <Row wrap justify={onBack ? 'space-between' : 'flex-end'}>
+        <Row wrap justify={onBack || leading ? 'space-between' : 'flex-end'}>
+          {leading}
           {onBack && (
             <Touchable onPress={onBack} style={styles.back}>
               <Icon name="chevron-left" color="brand" />
               <Text color="brand" bold variant="small">
-                {t('common.back')}
+                {backLabel ?? t('common.back')}
               </Text>
             </Touchable>
           )}
@@ -91,7 +99,9 @@ function Header({title, subtitle, onBack, actions, mode}: Props): ReactElement |
 }
 
 export function Screen(props: Props): ReactElement {
-  const {banner, footer, mode = 'page', children} = props;
+  const {title, pageTitle = title, banner, footer, mode = 'page', children} = props;
+  const appName = useWords()('common.appName');
+  usePageTitle(pageTitle && pageTitle !== appName ? `${pageTitle} – ${appName}` : appName);
   const styles = useStyles();
   const column = [styles.column, mode === 'page' && styles.readable];
   // With a footer the whole screen shrinks above the keyboard; without one, the scroll view makes the room.

@@ -1,35 +1,55 @@
-import {DefaultTheme, NavigationContainer, type LinkingOptions} from '@react-navigation/native';
-import {createStackNavigator} from '@react-navigation/stack';
-import {Suspense, type ComponentType, type ReactElement} from 'react';
-import {serverUrl} from '../common/platform/settings';
-import {SCREEN_PATHS, type PatientRoutes, type RootRoutes} from '../common/routes';
+import {DefaultTheme, NavigationContainer} from '@react-navigation/native';
+import {createStackNavigator, type StackNavigationProp} from '@react-navigation/stack';
+import {Suspense, useMemo, type ComponentType, type ReactElement, type ReactNode} from 'react';
+import type {PatientRoutes, RootRoutes} from '../common/routes';
 import {useTheme} from '../common/theme';
+import {ErrorBoundary} from '../components/ErrorBoundary';
 import {Loading} from '../components/Loading';
+import {Screen} from '../components/Screen';
+import {linking} from './linking';
+import {FindPractice} from './patient/FindPractice/FindPractice';
+import {inFrontOnly} from './patient/inFrontOnly';
 import {PATIENT_SCREENS} from './patient/patientScreens';
 import {PracticeFrame} from './patient/PracticeFrame';
 
 const Stack = createStackNavigator<RootRoutes>();
 
-const linking: LinkingOptions<RootRoutes> = {prefixes: [serverUrl], config: {screens: SCREEN_PATHS}};
+const FirstScreen = inFrontOnly(FindPractice);
+
+/** A screen that is still loading, or has failed, leaves the others as they are. */
+function guarded(navigation: Pick<StackNavigationProp<RootRoutes>, 'reset'>, screen: ReactNode): ReactElement {
+  const loading = (
+    <Screen>
+      <Loading />
+    </Screen>
+  );
+  return (
+    <ErrorBoundary onStartOver={() => navigation.reset({routes: [{name: 'FindPractice'}]})}>
+      <Suspense fallback={loading}>{screen}</Suspense>
+    </ErrorBoundary>
+  );
+}
 
 export function RootNavigator(): ReactElement {
-  const {colors} = useTheme();
-  const theme = {...DefaultTheme, colors: {...DefaultTheme.colors, background: colors.ground}};
+  const {colors, scheme} = useTheme();
+  const theme = useMemo(
+    () => ({...DefaultTheme, dark: scheme === 'dark', colors: {...DefaultTheme.colors, background: colors.ground}}),
+    [colors, scheme],
+  );
   return (
     <NavigationContainer linking={linking} theme={theme} documentTitle={{enabled: false}}>
       <Stack.Navigator
         screenOptions={{headerShown: false, cardStyle: {flex: 1}}}
-        screenLayout={({children}) => <Suspense fallback={<Loading />}>{children}</Suspense>}
+        screenLayout={({navigation, children}) => guarded(navigation, children)}
       >
+        <Stack.Screen name="FindPractice" component={FirstScreen} />
         {Object.entries(PATIENT_SCREENS).map(([name, screen]) => (
           <Stack.Screen
             key={name}
             name={name as keyof PatientRoutes}
             component={screen as ComponentType}
-            layout={({route, children}) => (
-              <PracticeFrame code={route.params.code}>
-                <Suspense fallback={<Loading />}>{children}</Suspense>
-              </PracticeFrame>
+            layout={({route, navigation, children}) => (
+              <PracticeFrame code={route.params.code}>{guarded(navigation, children)}</PracticeFrame>
             )}
           />
         ))}

@@ -1,0 +1,22 @@
+import {getStateFromPath, type LinkingOptions} from '@react-navigation/native';
+import {readPracticeCode} from '../common/domain/practiceCode';
+import {serverUrl} from '../common/platform/settings';
+import {SCREEN_PATHS, type RootRoutes} from '../common/routes';
+
+export const linking: LinkingOptions<RootRoutes> = {
+  prefixes: [serverUrl],
+  config: {screens: SCREEN_PATHS},
+  /** A link into a practice gets the practice's home underneath, so that Back has somewhere to go. */
+  getStateFromPath(path, config) {
+    const state = getStateFromPath(path, config);
+    const route = state?.routes[0];
+    const typed =
+      path.startsWith('/p/') || path.startsWith('p/')
+        ? (route?.params as {code?: string} | undefined)?.code
+        : undefined;
+    if (!route || !typed) return state;
+    const code = readPracticeCode(typed) ?? typed;
+    const home = {name: 'PracticeHome', params: {code}};
+    return {routes: route.name === home.name ? [home] : [home, {name: route.name, params: {...route.params, code}}]};
+  },
+};

@@ -1,0 +1,46 @@
+import type {ReactElement} from 'react';
+import type {SavedPractice} from '../../../common/api/identity';
+import {forgetPractice, savePractice} from '../../../common/data/savedPractices';
+import {useWords} from '../../../common/i18n';
+import {toast} from '../../../common/overlays';
+import {IconButton} from '../../../components/IconButton';
+import {List} from '../../../components/List';
+import {ListRow} from '../../../components/ListRow';
+import {Section} from '../../../components/Section';
+
+interface Props {
+  practices: SavedPractice[];
+  onOpen: (code: string) => void;
+}
+
+export function SavedPractices({practices, onOpen}: Props): ReactElement {
+  const t = useWords();
+  const forget = (practice: SavedPractice): void => {
+    forgetPractice(practice.code);
+    toast(t('home.find.forgotten', {name: practice.name}), {
+      action: {label: t('common.undo'), onPress: () => savePractice(practice)},
+    });
+  };
+  return (
+    <Section title={t('home.find.saved')}>
+      <List>
+        {practices.map(practice => (
+          <ListRow
+            key={practice.code}
+            icon="map-pin"
+            title={practice.name}
+            detail={practice.city}
+            onPress={() => onOpen(practice.code)}
+            actions={
+              <IconButton
+                icon="x"
+                label={t('home.find.forget', {name: practice.name})}
+                onPress={() => forget(practice)}
+              />
+            }
+          />
+        ))}
+      </List>
+    </Section>
+  );
+}
