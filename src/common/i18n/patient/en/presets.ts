@@ -1,1 +1,16 @@
-export const presets = {};
+export const presets = {
+  noted: 'Thank you, we have noted that.',
+  come_now: 'Please come to the practice now.',
+  asking_doctor: 'We are asking the doctor and will write again.',
+  please_phone: 'Please phone us about this.',
+  book_appointment: 'Please book an appointment for this.',
+  bring_card: 'Please bring your {{card}}.',
+  ready_to_collect: 'It is ready to collect at reception.',
+  emergency_delay: 'We have an emergency. Your wait will be about {{minutes}} min longer.',
+  running_late: 'We are running about {{minutes}} min late. Thank you for your patience.',
+  back_on_time: 'The delay is over. Please check your waiting time.',
+  wear_mask: 'Please wear a mask in the practice.',
+  see_doctor_first: 'The doctor needs to see you first. Please book an appointment.',
+  ask_specialist: 'Please ask your specialist for this prescription.',
+  too_early: 'It is too early for a new prescription.',
+};

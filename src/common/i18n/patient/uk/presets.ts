@@ -1,4 +1,19 @@
 import type {Words} from '../../words';
 import type {presets as english} from '../en/presets';
 
-export const presets: Words<typeof english> = {};
+export const presets: Words<typeof english> = {
+  noted: 'Дякуємо, ми це записали.',
+  come_now: 'Будь ласка, приходьте до амбулаторії зараз.',
+  asking_doctor: 'Ми запитаємо лікаря й напишемо вам знову.',
+  please_phone: 'Будь ласка, зателефонуйте нам щодо цього.',
+  book_appointment: 'Будь ласка, запишіться для цього на прийом.',
+  bring_card: 'Вам знадобиться {{card}}.',
+  ready_to_collect: 'Усе готово, можна забрати в реєстратурі.',
+  emergency_delay: 'У нас невідкладний випадок. Чекати доведеться приблизно на {{minutes}} хв довше.',
+  running_late: 'Ми затримуємося приблизно на {{minutes}} хв. Дякуємо за терпіння.',
+  back_on_time: 'Затримки більше немає. Перевірте, будь ласка, свій час очікування.',
+  wear_mask: 'Будь ласка, носіть маску в амбулаторії.',
+  see_doctor_first: 'Спершу вас має оглянути лікар. Будь ласка, запишіться на прийом.',
+  ask_specialist: 'Будь ласка, зверніться по цей рецепт до свого лікаря-спеціаліста.',
+  too_early: 'Для нового рецепта ще зарано.',
+};
