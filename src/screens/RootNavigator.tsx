@@ -1,18 +1,19 @@
 import {DefaultTheme, NavigationContainer} from '@react-navigation/native';
-import {createStackNavigator, type StackNavigationProp} from '@react-navigation/stack';
+import type {StackNavigationProp} from '@react-navigation/stack';
 import {Suspense, useMemo, type ComponentType, type ReactElement, type ReactNode} from 'react';
 import type {PatientRoutes, RootRoutes} from '../common/routes';
 import {useTheme} from '../common/theme';
 import {ErrorBoundary} from '../components/ErrorBoundary';
 import {Loading} from '../components/Loading';
 import {Screen} from '../components/Screen';
+import {createStack} from './createStack';
 import {linking} from './linking';
 import {FindPractice} from './patient/FindPractice/FindPractice';
 import {inFrontOnly} from './patient/inFrontOnly';
 import {PATIENT_SCREENS} from './patient/patientScreens';
 import {PracticeFrame} from './patient/PracticeFrame';
 
-const Stack = createStackNavigator<RootRoutes>();
+const Stack = createStack<RootRoutes>();
 
 const FirstScreen = inFrontOnly(FindPractice);
 
