@@ -1,22 +1,11 @@
 import {execFileSync} from 'node:child_process';
 import {randomUUID} from 'node:crypto';
-import {chownSync, existsSync, mkdtempSync, readdirSync, rmSync} from 'node:fs';
+import {chownSync, mkdtempSync, rmSync} from 'node:fs';
 import {createServer} from 'node:net';
 import {tmpdir} from 'node:os';
-import {delimiter, join} from 'node:path';
+import {join} from 'node:path';
 import pg from 'pg';
-
-const DEBIAN = '/usr/lib/postgresql';
-
-/** The folder that holds initdb and pg_ctl, if PostgreSQL is installed. */
-export function findPostgres() {
-  const versions = existsSync(DEBIAN) ? readdirSync(DEBIAN).sort((a, b) => Number(b) - Number(a)) : [];
-  const folders = [
-    ...(process.env.PATH ?? '').split(delimiter),
-    ...versions.map(version => join(DEBIAN, version, 'bin')),
-  ];
-  return folders.find(folder => ['initdb', 'pg_ctl', 'postgres'].every(name => existsSync(join(folder, name))));
-}
+import {findPostgres} from '../../scripts/postgres.mjs';
 
 export function freePort() {
   return new Promise<number>(resolve => {

@@ -12,7 +12,8 @@ export const cleanText = (typed: string): string =>
     .normalize('NFC')
     .trim();
 
-export const cleanLine = (typed: string): string => cleanText(typed).replace(/\s*[\n\t]\s*/g, ' ');
+export const cleanLine = (typed: string): string =>
+  cleanText(typed).replace(/\s+/g, gap => (/[\n\t]/.test(gap) ? ' ' : gap));
 
 function realDay(year: string, month: string, day: string): Reading<Day, 'invalid_date'> {
   const value = `${year}-${twoDigits(month)}-${twoDigits(day)}`;
@@ -21,10 +22,14 @@ function realDay(year: string, month: string, day: string): Reading<Day, 'invali
   return exists && Number(year) >= 1900 && Number(year) < 2200 ? {value} : {doubt: 'invalid_date'};
 }
 
-/** `14.03.1948`, `14.3.1948`, `1948-03-14`. Slashes are read only where day and month cannot be confused. */
+/**
+ * `14.03.1948`, `14.3.1948`, `1948-03-14`, and `14031948` from a keypad without a dot.
+ * Slashes are read only where day and month cannot be confused.
+ */
 export function readDate(typed: string): Reading<Day, 'invalid_date' | 'ambiguous_date' | 'short_year'> {
+  const dotted = cleanLine(typed).replace(/^(\d\d)(\d\d)(\d{4})$/, '$1.$2.$3');
   const [, first = '', separator, second = '', third = ''] =
-    /^(\d{1,4}) ?([./, -]) ?(\d{1,2}) ?[./, -] ?(\d{1,4})\.?$/.exec(cleanLine(typed)) ?? [];
+    /^(\d{1,4}) ?([./, -]) ?(\d{1,2}) ?[./, -] ?(\d{1,4})\.?$/.exec(dotted) ?? [];
   if (first.length === 4) return realDay(first, second, third);
   const eitherOrder = separator === '/' && Number(first) <= 12 && Number(second) <= 12;
   if (eitherOrder && Number(first) !== Number(second)) return {doubt: 'ambiguous_date'};

@@ -1,0 +1,76 @@
+import js from '@eslint/js';
+import {defineConfig} from 'eslint/config';
+import reactHooks from 'eslint-plugin-react-hooks';
+import globals from 'globals';
+import typescript from 'typescript-eslint';
+
+const TESTS = ['**/*.test.{ts,tsx}', 'test/**'];
+const SOURCE = ['App.tsx', '{src,server,web,demo,bench/simulation}/**/*.{ts,tsx}'];
+
+export default defineConfig(
+  {ignores: ['dist', 'build', 'android', 'ios', 'test-results', 'screenshots']},
+  js.configs.recommended,
+  typescript.configs.recommended,
+  {
+    languageOptions: {globals: {...globals.node, ...globals.browser}},
+    linterOptions: {reportUnusedDisableDirectives: 'error'},
+    rules: {
+      eqeqeq: 'error',
+      '@typescript-eslint/no-unused-vars': ['error', {argsIgnorePattern: '^_', ignoreRestSiblings: true}],
+    },
+  },
+  {files: ['**/*.{js,cjs}', '**/*.test.tsx'], rules: {'@typescript-eslint/no-require-imports': 'off'}},
+  {files: ['test/mocks/**'], languageOptions: {globals: globals.jest}},
+  {
+    files: SOURCE,
+    ignores: TESTS,
+    languageOptions: {parserOptions: {project: './tsconfig.json', tsconfigRootDir: import.meta.dirname}},
+    rules: {
+      'no-console': 'error',
+      '@typescript-eslint/consistent-type-imports': ['error', {disallowTypeAnnotations: false}],
+      '@typescript-eslint/explicit-function-return-type': ['error', {allowExpressions: true}],
+      '@typescript-eslint/no-floating-promises': 'error',
+      '@typescript-eslint/await-thenable': 'error',
+    },
+  },
+  {files: ['demo/**', 'bench/**'], rules: {'no-console': 'off'}},
+  {
+    files: ['App.tsx', 'src/**'],
+    plugins: {'react-hooks': reactHooks},
+    rules: {'react-hooks/rules-of-hooks': 'error', 'react-hooks/exhaustive-deps': 'error'},
+  },
+  {
+    files: ['src/common/domain/**', 'server/**'],
+    ignores: [...TESTS, 'server/core/clock.ts'],
+    rules: {
+      'no-restricted-syntax': [
+        'error',
+        {
+          selector: "MemberExpression[object.name='Date'][property.name='now']",
+          message: 'Use the clock that is passed in.',
+        },
+        {
+          selector: "NewExpression[callee.name='Date'][arguments.length=0]",
+          message: 'Use the clock that is passed in.',
+        },
+      ],
+    },
+  },
+  {
+    files: ['src/common/domain/**'],
+    ignores: TESTS,
+    rules: {
+      'no-restricted-properties': ['error', {object: 'Math', property: 'random', message: 'The domain is pure.'}],
+    },
+  },
+  {
+    files: ['src/{screens,components}/**'],
+    ignores: TESTS,
+    rules: {
+      'no-restricted-syntax': [
+        'error',
+        {selector: 'Property > Literal[value=/^(#[0-9a-fA-F]{3,8}$|rgba?\\()/]', message: 'Colours live in the theme.'},
+      ],
+    },
+  },
+);
