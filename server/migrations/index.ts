@@ -2,6 +2,7 @@ import type {Migration} from 'kysely';
 import {core} from './010-core';
 import {accounts} from './020-accounts';
 import {queues} from './030-queues';
+import {arrival} from './037-arrival';
 import {cards} from './040-cards';
 import type {Step} from './columns';
 
@@ -10,6 +11,7 @@ const STEPS: Record<string, Step> = {
   '010-core': core,
   '020-accounts': accounts,
   '030-queues': queues,
+  '037-arrival': arrival,
   '040-cards': cards,
   // A later release adds its steps here, and never changes one that was released.
 };

@@ -50,7 +50,7 @@ function lengths(mean: number, spread: number): Float64Array {
 /** The minutes that a visit still takes, by the share of such visits that are over sooner. */
 function restOfVisit({sinceMinutes, persons}: NonNullable<Doctor['visit']>, pace: Pace): (share: number) => number {
   const sigma = sigmaOf(Math.hypot(pace.spread / Math.sqrt(persons), pace.doubt));
-  const middle = persons * pace.visitMinutes * Math.exp(-(sigma ** 2) / 2);
+  const middle = persons * pace.visitMinutes * Math.exp((pace.doubt ** 2 - sigma ** 2) / 2);
   // Beyond the distribution's far end, a visit keeps the time to go that it had there.
   const since = Math.min(sinceMinutes, middle * Math.exp(2.5 * sigma));
   const stillGoing = since > 0 ? normalTail(Math.log(since / middle) / sigma) : 1;
@@ -71,7 +71,7 @@ export function play({start, pace, doctors, waiting, bookings, blocked}: Scene):
   const [runs, turns] = [RUNS, TURNS];
   const {firstFree, visit, surprise} = luck();
   const visitLengths = lengths(pace.visitMinutes, pace.spread);
-  const dayPaces = lengths(1, pace.doubt);
+  const dayPaces = NORMALS.map(z => Math.exp(pace.doubt * z));
   const freeIns = doctors.map(doctor => freeIn(doctor, pace));
   const noShowBelow = pace.noShowRate * runs - 0.5;
   const interruptedAbove = (1 - Math.min(0.5, pace.interruptionRate)) * runs - 0.5;

@@ -1,0 +1,36 @@
+import type {JSONColumnType} from 'kysely';
+import {HISTORY_DAYS, type DayLesson} from '../../../src/common/domain/forecast';
+import type {HourCounts} from '../../../src/common/domain/statistics';
+import type {Day, Instant} from '../../../src/common/domain/time';
+import type {Scope} from '../../core/scope';
+
+declare module '../../adapters/database/tables' {
+  interface Tables {
+    /** A queue's finished day. It outlives the tickets, so it holds sums only: no name, ticket or device. */
+    queueDays: {
+      id: string;
+      practiceId: string;
+      queueId: string;
+      queueName: string;
+      day: Day;
+      lesson: JSONColumnType<DayLesson | null, string | null>;
+      hours: JSONColumnType<HourCounts[]>;
+      expiresAt: Instant;
+    };
+  }
+}
+
+/** What the queue's working days before `day` taught, the latest first. */
+export const historyOf = (scope: Scope, queueId: string, day: Day): Promise<DayLesson[]> =>
+  scope.remember(`history/${queueId}/${day}`, async fresh => {
+    const rows = await fresh
+      .from('queueDays')
+      .select('lesson')
+      .where('queueId', '=', queueId)
+      .where('day', '<', day)
+      .where('lesson', 'is not', null)
+      .orderBy('day', 'desc')
+      .limit(HISTORY_DAYS)
+      .execute();
+    return rows.flatMap(({lesson}) => lesson ?? []);
+  });
