@@ -1,4 +1,115 @@
 import * as z from 'zod/mini';
+import {LIMITS} from '../domain/limits';
+import {faultsIn} from '../domain/queue/hours';
+import {InstantText, line, list, TimeInput, whole} from './fields';
+import {problems} from './problems';
+import {route} from './route';
 
-export const PublicQueue = z.object({id: z.string(), name: z.string(), open: z.boolean(), length: z.number()});
+/** `switched_off` by staff; outside the `hours`; a newcomer's turn would fall `after_closing`; `full` to its cap. */
+const ClosedReason = z.enum(['switched_off', 'day_closed', 'holiday', 'hours', 'after_closing', 'full']);
+export type ClosedReason = z.infer<typeof ClosedReason>;
+
+export const PublicQueue = z.object({
+  id: z.string(),
+  name: z.string(),
+  /** A patient can join now. */
+  open: z.boolean(),
+  /** The persons who are waiting. */
+  length: z.number(),
+  closedReason: z.nullable(ClosedReason),
+  /** While closed: when the hours next allow joining. */
+  opensAt: z.nullable(InstantText),
+  hasHours: z.boolean(),
+  withinHours: z.boolean(),
+  /** Outside the hours: when they next begin. Someone who joins early reads this. */
+  startsAt: z.nullable(InstantText),
+  pausedUntil: z.nullable(InstantText),
+  /** False shows "The practice is not calling patients right now". */
+  calling: z.boolean(),
+  /** What someone who joins now would read as `etaMinutes`. */
+  etaMinutes: z.number(),
+  /** The forecast of that person's call; null while closed. */
+  likelyAt: z.nullable(InstantText),
+});
 export type PublicQueue = z.infer<typeof PublicQueue>;
+
+export const Queue = z.extend(PublicQueue, {
+  /** The staff's switch. Whether patients can join is told by `closedReason`. */
+  open: z.boolean(),
+  /** Its tickets' numbers start with this. */
+  letter: z.string(),
+  avgMinutes: z.number(),
+  doctors: z.number(),
+  /** Patients cannot join once this many persons wait. */
+  maxLength: z.nullable(z.number()),
+  /** Empty: the switch alone decides. */
+  hours: z.array(z.object({weekday: z.number(), from: z.string(), until: z.string()})),
+  earlyJoinMinutes: z.number(),
+  autoClose: z.boolean(),
+  /** The room of its latest call. */
+  lastRoomId: z.nullable(z.string()),
+});
+export type Queue = z.infer<typeof Queue>;
+
+export const QueueDetails = z.object({
+  name: line(LIMITS.name),
+  avgMinutes: z.optional(whole(1, LIMITS.visitMinutes)),
+  doctors: z.optional(whole(1, LIMITS.doctors)),
+  maxLength: z.optional(z.nullable(whole(1, LIMITS.waitingInQueue))),
+});
+
+export const QueueHours = z.object({
+  hours: z.array(z.object({weekday: whole(1, 7), from: TimeInput, until: TimeInput})).check(
+    z.maxLength(7 * LIMITS.openingTimesADay),
+    z.superRefine((hours, context) => {
+      for (const {index, field, code} of faultsIn(hours)) {
+        context.addIssue({code: 'custom', message: code, path: [index, field], input: hours});
+      }
+    }),
+  ),
+  /** How long before each opening time patients may join. */
+  earlyJoinMinutes: whole(0, LIMITS.earlyJoinMinutes),
+  /** Close once a newcomer's turn would fall after the day's last opening time. */
+  autoClose: z.boolean(),
+});
+
+export const queueProblems = problems({
+  queue_limit: [422, `A practice can have at most ${LIMITS.queues} queues`],
+  queue_not_empty: [409, 'The queue still has patients or future bookings'],
+});
+
+export const queueRoutes = {
+  list: route({
+    method: 'GET',
+    path: '/queues',
+    summary: "The practice's queues",
+    who: ['staff'],
+    answer: list(Queue),
+    live: true,
+  }),
+  add: route({
+    method: 'POST',
+    path: '/queues',
+    summary: 'Adds an open queue',
+    who: ['admin'],
+    body: QueueDetails,
+    answer: Queue,
+    creates: true,
+    problems: [queueProblems.queue_limit],
+  }),
+  change: route({
+    method: 'PATCH',
+    path: '/queues/:id',
+    summary: "Changes a queue's settings or hours, or opens or closes it",
+    who: ['staff'],
+    body: z.partial(z.object({...QueueDetails.shape, ...QueueHours.shape, open: z.boolean()})),
+    answer: Queue,
+  }),
+  remove: route({
+    method: 'DELETE',
+    path: '/queues/:id',
+    summary: 'Deletes a queue',
+    who: ['admin'],
+    problems: [queueProblems.queue_not_empty],
+  }),
+};
