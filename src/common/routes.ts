@@ -1,3 +1,4 @@
+import type {BottomTabScreenProps} from '@react-navigation/bottom-tabs';
 import type {NavigatorScreenParams, PathConfigMap} from '@react-navigation/native';
 import type {StackScreenProps} from '@react-navigation/stack';
 
@@ -56,6 +57,7 @@ export type RootRoutes = PatientRoutes & {
 };
 
 export type PatientScreenProps<Name extends keyof RootRoutes> = StackScreenProps<RootRoutes, Name>;
+export type StaffTabProps<Name extends keyof StaffRoutes> = BottomTabScreenProps<StaffRoutes, Name>;
 export type SettingsScreenProps<Name extends keyof SettingsRoutes> = StackScreenProps<SettingsRoutes, Name>;
 
 /** Every screen's URL. The server answers `/`, `/p/*`, `/staff/*` and `/tv` with the app. */

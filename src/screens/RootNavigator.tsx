@@ -1,6 +1,6 @@
 import {DefaultTheme, NavigationContainer} from '@react-navigation/native';
 import type {StackNavigationProp} from '@react-navigation/stack';
-import {Suspense, useMemo, type ComponentType, type ReactElement, type ReactNode} from 'react';
+import {lazy, Suspense, useMemo, type ComponentType, type ReactElement, type ReactNode} from 'react';
 import type {PatientRoutes, RootRoutes} from '../common/routes';
 import {useTheme} from '../common/theme';
 import {ErrorBoundary} from '../components/ErrorBoundary';
@@ -16,6 +16,7 @@ import {PracticeFrame} from './patient/PracticeFrame';
 const Stack = createStack<RootRoutes>();
 
 const FirstScreen = inFrontOnly(FindPractice);
+const StaffNavigator = lazy(() => import('./staff/StaffNavigator').then(m => ({default: m.StaffNavigator})));
 
 /** A screen that is still loading, or has failed, leaves the others as they are. */
 function guarded(navigation: Pick<StackNavigationProp<RootRoutes>, 'reset'>, screen: ReactNode): ReactElement {
@@ -44,6 +45,7 @@ export function RootNavigator(): ReactElement {
         screenLayout={({navigation, children}) => guarded(navigation, children)}
       >
         <Stack.Screen name="FindPractice" component={FirstScreen} />
+        <Stack.Screen name="Staff" component={StaffNavigator} />
         {Object.entries(PATIENT_SCREENS).map(([name, screen]) => (
           <Stack.Screen
             key={name}

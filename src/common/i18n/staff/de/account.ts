@@ -1,4 +1,41 @@
 import type {Words} from '../../words';
 import type {account as english} from '../en/account';
 
-export const account: Words<typeof english> = {};
+export const account: Words<typeof english> = {
+  signIn: {
+    title: 'Anmelden',
+    lead: 'Für das Praxisteam. Sie erhalten einen Code per E-Mail und brauchen kein Passwort.',
+    email: 'E-Mail-Adresse',
+    sendCode: 'Code senden',
+    newHere:
+      'Neu hier? Melden Sie sich genauso an und legen Sie dann kostenlos Ihre Praxis an. Patienten brauchen kein Konto.',
+    checkMail: 'Sehen Sie in Ihr Postfach',
+    sentTo: 'Wir haben einen Code an {{email}} gesendet. Er gilt 10 Minuten.',
+    code: '8-stelliger Code',
+    trusted: 'Dies ist ein Computer der Praxis',
+    trustedHint: '30 Tage statt 12 Stunden angemeldet bleiben.',
+    sendAgain: 'Neuen Code senden',
+    sentAgain: 'Ein neuer Code ist unterwegs. Verwenden Sie die neueste E-Mail.',
+  },
+  countries: {DE: 'Deutschland', AT: 'Österreich', CH: 'Schweiz'},
+  create: {
+    title: 'Praxis anlegen',
+    lead: 'Es ist kostenlos, und in einer Minute können sich Patienten einreihen.',
+    name: 'Name der Praxis',
+    country: 'Land',
+    countryHint: 'Bestimmt Notrufnummern und Feiertage. Lässt sich später nicht ändern.',
+    city: 'Ort',
+  },
+  created: {
+    title: '{{name}} ist startklar',
+    code: 'Ihr Praxiscode',
+    codeHint: 'Mit diesem Code finden Patienten Ihre Praxis.',
+    ready:
+      'Eine Warteschlange ist geöffnet, und die Erinnerungen an Versichertenkarte und Überweisung sind eingeschaltet.',
+    goOn: 'Weiter zur Einrichtung',
+  },
+  problems: {
+    wrong_code: 'Der Code ist falsch, verbraucht oder zu alt. Prüfen Sie ihn oder fordern Sie einen neuen an.',
+    invalid_code: 'Geben Sie die 8 Ziffern aus der E-Mail ein.',
+  },
+};

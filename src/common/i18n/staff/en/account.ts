@@ -1,1 +1,36 @@
-export const account = {};
+export const account = {
+  signIn: {
+    title: 'Sign in',
+    lead: 'For practice staff. We email you a code, so there is no password to remember.',
+    email: 'Email address',
+    sendCode: 'Send code',
+    newHere: 'New here? Sign in the same way, then create your practice for free. Patients need no account.',
+    checkMail: 'Check your email',
+    sentTo: 'We sent a code to {{email}}. It works for 10 minutes.',
+    code: '8-digit code',
+    trusted: 'This is the practice’s computer',
+    trustedHint: 'Stay signed in for 30 days instead of 12 hours.',
+    sendAgain: 'Send a new code',
+    sentAgain: 'A new code is on its way. Use the newest email.',
+  },
+  countries: {DE: 'Germany', AT: 'Austria', CH: 'Switzerland'},
+  create: {
+    title: 'Create practice',
+    lead: 'It is free, and patients can join a minute from now.',
+    name: 'Practice name',
+    country: 'Country',
+    countryHint: 'Sets emergency numbers and holidays. It cannot be changed later.',
+    city: 'City',
+  },
+  created: {
+    title: '{{name}} is ready',
+    code: 'Your practice code',
+    codeHint: 'Patients find you with this code.',
+    ready: 'One queue is open, and reminders to bring the insurance card and referral are switched on.',
+    goOn: 'Continue to setup',
+  },
+  problems: {
+    wrong_code: 'This code is wrong, used or too old. Check it, or ask for a new one.',
+    invalid_code: 'Enter the 8 digits from the email.',
+  },
+};

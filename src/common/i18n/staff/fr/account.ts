@@ -1,4 +1,40 @@
 import type {Words} from '../../words';
 import type {account as english} from '../en/account';
 
-export const account: Words<typeof english> = {};
+export const account: Words<typeof english> = {
+  signIn: {
+    title: 'Se connecter',
+    lead: 'Pour l’équipe du cabinet. Vous recevez un code par e-mail : aucun mot de passe à retenir.',
+    email: 'Adresse e-mail',
+    sendCode: 'Envoyer le code',
+    newHere:
+      'Première visite ? Connectez-vous de la même façon, puis créez gratuitement votre cabinet. Les patients n’ont pas besoin de compte.',
+    checkMail: 'Consultez vos e-mails',
+    sentTo: 'Nous avons envoyé un code à {{email}}. Il est valable 10 minutes.',
+    code: 'Code à 8 chiffres',
+    trusted: 'C’est un ordinateur du cabinet',
+    trustedHint: 'Garder la connexion 30 jours au lieu de 12 heures.',
+    sendAgain: 'Envoyer un nouveau code',
+    sentAgain: 'Un nouveau code arrive. Utilisez l’e-mail le plus récent.',
+  },
+  countries: {DE: 'Allemagne', AT: 'Autriche', CH: 'Suisse'},
+  create: {
+    title: 'Créer le cabinet',
+    lead: 'C’est gratuit, et les patients pourront s’inscrire dans une minute.',
+    name: 'Nom du cabinet',
+    country: 'Pays',
+    countryHint: 'Détermine les numéros d’urgence et les jours fériés. Non modifiable ensuite.',
+    city: 'Ville',
+  },
+  created: {
+    title: '{{name}} : tout est prêt',
+    code: 'Le code de votre cabinet',
+    codeHint: 'Les patients vous trouvent grâce à ce code.',
+    ready: 'Une file est ouverte, et les rappels pour la carte d’assurance et le bon de délégation sont activés.',
+    goOn: 'Passer à la configuration',
+  },
+  problems: {
+    wrong_code: 'Ce code est faux, déjà utilisé ou trop ancien. Vérifiez-le ou demandez-en un nouveau.',
+    invalid_code: 'Saisissez les 8 chiffres de l’e-mail.',
+  },
+};

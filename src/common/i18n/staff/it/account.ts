@@ -1,4 +1,40 @@
 import type {Words} from '../../words';
 import type {account as english} from '../en/account';
 
-export const account: Words<typeof english> = {};
+export const account: Words<typeof english> = {
+  signIn: {
+    title: 'Accedi',
+    lead: 'Per il team dello studio. Riceverà un codice via e-mail: non serve una password.',
+    email: 'Indirizzo e-mail',
+    sendCode: 'Invia il codice',
+    newHere:
+      'È la prima volta? Acceda allo stesso modo, poi crei gratuitamente il Suo studio. Ai pazienti non serve un account.',
+    checkMail: 'Controlli la Sua e-mail',
+    sentTo: 'Abbiamo inviato un codice a {{email}}. Vale 10 minuti.',
+    code: 'Codice di 8 cifre',
+    trusted: 'Questo è un computer dello studio',
+    trustedHint: 'L’accesso dura 30 giorni anziché 12 ore.',
+    sendAgain: 'Invia un nuovo codice',
+    sentAgain: 'Un nuovo codice è in arrivo. Usi l’e-mail più recente.',
+  },
+  countries: {DE: 'Germania', AT: 'Austria', CH: 'Svizzera'},
+  create: {
+    title: 'Crea lo studio',
+    lead: 'È gratuito e tra un minuto i pazienti potranno mettersi in coda.',
+    name: 'Nome dello studio',
+    country: 'Paese',
+    countryHint: 'Determina numeri di emergenza e festivi. Non si può cambiare in seguito.',
+    city: 'Località',
+  },
+  created: {
+    title: '{{name}}: è tutto pronto',
+    code: 'Il codice del Suo studio',
+    codeHint: 'Con questo codice i pazienti trovano il Suo studio.',
+    ready: 'Una coda è aperta e i promemoria per la tessera d’assicurato e l’impegnativa sono attivi.',
+    goOn: 'Vai alla configurazione',
+  },
+  problems: {
+    wrong_code: 'Il codice è errato, già usato o scaduto. Lo controlli o ne chieda uno nuovo.',
+    invalid_code: 'Inserisca le 8 cifre dell’e-mail.',
+  },
+};

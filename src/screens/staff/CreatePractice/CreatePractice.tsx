@@ -1,0 +1,51 @@
+import type {ReactElement} from 'react';
+import {useTokens} from '../../../common/api/identity';
+import type {Account} from '../../../common/contract/accounts';
+import {practiceRoutes} from '../../../common/contract/practices';
+import {useAction} from '../../../common/data/useAction';
+import {useFields} from '../../../common/data/useFields';
+import {useOffline} from '../../../common/data/useOffline';
+import {COUNTRIES, type Country} from '../../../common/domain/countries';
+import {useStaffWords} from '../../../common/i18n';
+import {Button} from '../../../components/Button';
+import {ChoiceGroup} from '../../../components/ChoiceGroup';
+import {TextField} from '../../../components/TextField';
+import {DoorScreen} from '../DoorScreen';
+import {useNewPractice} from '../useNewPractice';
+
+export function CreatePractice({account}: {account: Account}): ReactElement {
+  const t = useStaffWords();
+  const offline = useOffline();
+  const fields = useFields(practiceRoutes.create.body, {name: '', country: 'DE' as Country, city: ''});
+  const create = useAction('staff', practiceRoutes.create);
+
+  async function submit(): Promise<void> {
+    const outcome = await fields.submit(body => create.run({body}));
+    if (!outcome?.ok) return;
+    useNewPractice.setState({adding: false, created: outcome.answer.practice});
+    useTokens.setState({staff: outcome.answer.token});
+  }
+
+  return (
+    <DoorScreen
+      title={t('account.create.title')}
+      subtitle={t('account.create.lead')}
+      onBack={account.role ? () => useNewPractice.setState({adding: false}) : undefined}
+    >
+      <TextField label={t('account.create.name')} {...fields.text('name')} />
+      <ChoiceGroup
+        label={t('account.create.country')}
+        hint={t('account.create.countryHint')}
+        options={COUNTRIES.map(value => ({value, label: t(`account.countries.${value}`)}))}
+        {...fields.choice('country')}
+      />
+      <TextField label={t('account.create.city')} onSubmitEditing={() => void submit()} {...fields.text('city')} />
+      <Button
+        label={t('account.create.title')}
+        onPress={() => void submit()}
+        busy={create.busy}
+        disabledReason={offline?.reason}
+      />
+    </DoorScreen>
+  );
+}

@@ -1,0 +1,36 @@
+import {useNavigation, type NavigationProp} from '@react-navigation/native';
+import type {ReactElement} from 'react';
+import type {Practice} from '../../../common/contract/practices';
+import {useStaffWords} from '../../../common/i18n';
+import type {RootRoutes} from '../../../common/routes';
+import {Button} from '../../../components/Button';
+import {Card} from '../../../components/Card';
+import {Text} from '../../../components/Text';
+import {DoorScreen} from '../DoorScreen';
+import {useNewPractice} from '../useNewPractice';
+
+export function PracticeCreated({practice}: {practice: Practice}): ReactElement {
+  const t = useStaffWords();
+  const navigation = useNavigation<NavigationProp<RootRoutes>>();
+
+  function goOn(): void {
+    navigation.navigate('Staff', {screen: 'Settings', params: {screen: 'Setup', initial: false}});
+    useNewPractice.setState({created: null});
+  }
+
+  return (
+    <DoorScreen title={t('account.created.title', {name: practice.name})}>
+      <Card tinted gap="s">
+        <Text center variant="label">
+          {t('account.created.code')}
+        </Text>
+        <Text center selectable variant="hero" testID="practice-code" adjustsFontSizeToFit>
+          {practice.code}
+        </Text>
+        <Text center>{t('account.created.codeHint')}</Text>
+      </Card>
+      <Text>{t('account.created.ready')}</Text>
+      <Button label={t('account.created.goOn')} onPress={goOn} />
+    </DoorScreen>
+  );
+}

@@ -1,0 +1,54 @@
+import {use, type ReactElement} from 'react';
+import {View} from 'react-native';
+import {useStaff} from '../../../common/data/practice';
+import {useStaffWords} from '../../../common/i18n';
+import type {SettingsScreenProps} from '../../../common/routes';
+import {makeStyles} from '../../../common/theme';
+import type {IconName} from '../../../components/Icon';
+import {List} from '../../../components/List';
+import {ListRow} from '../../../components/ListRow';
+import {Row} from '../../../components/Row';
+import {Section} from '../../../components/Section';
+import {OpenPagesContext, SETTINGS_GROUPS, type SettingsTopic} from '../places';
+import {StaffScreen} from '../StaffScreen';
+
+export function SettingsHome({navigation}: SettingsScreenProps<'SettingsHome'>): ReactElement {
+  const t = useStaffWords();
+  const styles = useStyles();
+  const {practice} = useStaff();
+  const openPages = use(OpenPagesContext);
+  const groups = Object.entries(SETTINGS_GROUPS)
+    .map(([group, icons]) => ({
+      title: t(`shell.groups.${group as keyof typeof SETTINGS_GROUPS}`),
+      topics: (Object.entries(icons) as [SettingsTopic, IconName][]).filter(([name]) => openPages.includes(name)),
+    }))
+    .filter(({topics}) => topics.length > 0);
+  return (
+    <StaffScreen
+      title={t('shell.tabs.Settings')}
+      subtitle={t('shell.practiceAndCode', {name: practice.name, code: practice.code})}
+    >
+      <Row wrap gap="xl" align="flex-start">
+        {groups.map(({title, topics}) => (
+          <View key={title} style={styles.group}>
+            <Section title={title}>
+              <List label={title}>
+                {topics.map(([name, icon]) => (
+                  <ListRow
+                    key={name}
+                    icon={icon}
+                    title={t(`shell.pages.${name}`)}
+                    detail={t(`shell.pageHints.${name}`)}
+                    onPress={() => navigation.navigate(name)}
+                  />
+                ))}
+              </List>
+            </Section>
+          </View>
+        ))}
+      </Row>
+    </StaffScreen>
+  );
+}
+
+const useStyles = makeStyles(() => ({group: {flexGrow: 1, flexShrink: 1, flexBasis: 340}}));

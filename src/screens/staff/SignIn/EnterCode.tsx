@@ -1,0 +1,66 @@
+import type {ReactElement} from 'react';
+import {useTokens} from '../../../common/api/identity';
+import {accountRoutes} from '../../../common/contract/accounts';
+import {useAction} from '../../../common/data/useAction';
+import {useFields} from '../../../common/data/useFields';
+import {useOffline} from '../../../common/data/useOffline';
+import {useStaffWords} from '../../../common/i18n';
+import {toast} from '../../../common/overlays';
+import {Button} from '../../../components/Button';
+import {Checkbox} from '../../../components/Checkbox';
+import {Stack} from '../../../components/Stack';
+import {TextField} from '../../../components/TextField';
+import {DoorScreen} from '../DoorScreen';
+
+export function EnterCode({email, onBack}: {email: string; onBack: () => void}): ReactElement {
+  const t = useStaffWords();
+  const offline = useOffline();
+  const fields = useFields(accountRoutes.verify.body, {email, code: '', trusted: false});
+  const verify = useAction('staff', accountRoutes.verify, {inline: true});
+  const resend = useAction('staff', accountRoutes.requestCode);
+  const code = fields.text('code');
+
+  async function signIn(): Promise<void> {
+    const outcome = await fields.submit(body => verify.run({body}));
+    if (outcome?.ok) useTokens.setState({staff: outcome.answer.token});
+  }
+
+  async function sendAgain(): Promise<void> {
+    if (!(await resend.run({body: {email}})).ok) return;
+    fields.set({code: ''});
+    toast(t('account.signIn.sentAgain'));
+  }
+
+  return (
+    <DoorScreen title={t('account.signIn.checkMail')} subtitle={t('account.signIn.sentTo', {email})} onBack={onBack}>
+      <TextField
+        label={t('account.signIn.code')}
+        keypad="number"
+        autoComplete="one-time-code"
+        autoFocus
+        onSubmitEditing={() => void signIn()}
+        {...code}
+        error={code.error ?? (verify.problem?.fields ? undefined : verify.errorText)}
+      />
+      <Checkbox
+        label={t('account.signIn.trusted')}
+        hint={t('account.signIn.trustedHint')}
+        {...fields.choice('trusted')}
+      />
+      <Stack gap="s">
+        <Button
+          label={t('account.signIn.title')}
+          onPress={() => void signIn()}
+          busy={verify.busy}
+          disabledReason={offline?.reason}
+        />
+        <Button
+          variant="quiet"
+          label={t('account.signIn.sendAgain')}
+          onPress={() => void sendAgain()}
+          busy={resend.busy}
+        />
+      </Stack>
+    </DoorScreen>
+  );
+}

@@ -1,0 +1,42 @@
+import {useState, type ReactElement} from 'react';
+import {accountRoutes} from '../../../common/contract/accounts';
+import {useAction} from '../../../common/data/useAction';
+import {useFields} from '../../../common/data/useFields';
+import {useOffline} from '../../../common/data/useOffline';
+import {useStaffWords} from '../../../common/i18n';
+import {Button} from '../../../components/Button';
+import {Text} from '../../../components/Text';
+import {TextField} from '../../../components/TextField';
+import {DoorScreen} from '../DoorScreen';
+import {EnterCode} from './EnterCode';
+
+export function SignIn(): ReactElement {
+  const t = useStaffWords();
+  const offline = useOffline();
+  const [sentTo, setSentTo] = useState<string | null>(null);
+  const fields = useFields(accountRoutes.requestCode.body, {email: ''});
+  const request = useAction('staff', accountRoutes.requestCode);
+
+  const send = (): void =>
+    void fields.submit(async body => {
+      const outcome = await request.run({body});
+      if (outcome.ok) setSentTo(body.email);
+      return outcome;
+    });
+
+  if (sentTo) return <EnterCode email={sentTo} onBack={() => setSentTo(null)} />;
+  return (
+    <DoorScreen title={t('account.signIn.title')} subtitle={t('account.signIn.lead')}>
+      <TextField label={t('account.signIn.email')} keypad="email" onSubmitEditing={send} {...fields.text('email')} />
+      <Button
+        label={t('account.signIn.sendCode')}
+        onPress={send}
+        busy={request.busy}
+        disabledReason={offline?.reason}
+      />
+      <Text variant="small" color="quiet">
+        {t('account.signIn.newHere')}
+      </Text>
+    </DoorScreen>
+  );
+}

@@ -1,0 +1,35 @@
+import {useIsFocused} from '@react-navigation/native';
+import {useEffect, useState, type ReactElement} from 'react';
+import {StyleSheet} from 'react-native';
+import {GestureHandlerRootView} from 'react-native-gesture-handler';
+import {chosenLanguage} from '../../common/data/startData';
+import {showLanguage, useWords} from '../../common/i18n';
+import {Failed} from '../../components/Failed';
+import {Loading} from '../../components/Loading';
+import {StaffGate} from './StaffGate';
+
+/** Everything under /staff. A patient's start never loads this file. */
+export function StaffNavigator(): ReactElement {
+  const t = useWords();
+  const focused = useIsFocused();
+  const [words, setWords] = useState<'loading' | 'ready' | 'failed'>('loading');
+  const [tries, setTries] = useState(0);
+  useEffect(() => {
+    if (!focused) return;
+    showLanguage(chosenLanguage(), true).then(
+      () => setWords('ready'),
+      () => setWords('failed'),
+    );
+    return () => void showLanguage(chosenLanguage(), false).catch(() => {});
+  }, [focused, tries]);
+
+  if (words === 'failed') return <Failed text={t('problems.network')} onRetry={() => setTries(tries + 1)} />;
+  if (words === 'loading') return <Loading />;
+  return (
+    <GestureHandlerRootView style={styles.fill}>
+      <StaffGate />
+    </GestureHandlerRootView>
+  );
+}
+
+const styles = StyleSheet.create({fill: {flex: 1}});

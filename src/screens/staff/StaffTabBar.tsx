@@ -1,0 +1,93 @@
+import type {BottomTabBarProps} from '@react-navigation/bottom-tabs';
+import type {ReactElement} from 'react';
+import {ScrollView, View} from 'react-native';
+import {useStaff} from '../../common/data/practice';
+import {useStaffWords} from '../../common/i18n';
+import type {StaffRoutes} from '../../common/routes';
+import {makeStyles, useLayout} from '../../common/theme';
+import {PracticeMark} from '../../components/PracticeHeader';
+import {TabButton} from '../../components/staff/TabButton';
+import {TAB_ICONS} from './places';
+
+export interface TabEntry {
+  name: keyof StaffRoutes;
+  useBadge?: () => number;
+}
+
+const useNoBadge = (): number => 0;
+
+function Tab({
+  name,
+  useBadge = useNoBadge,
+  ...rest
+}: TabEntry & {selected: boolean; onPress: () => void}): ReactElement {
+  const t = useStaffWords();
+  const count = useBadge();
+  const title = t(`shell.tabs.${name}`);
+  return (
+    <TabButton
+      icon={TAB_ICONS[name]}
+      text={t(`shell.shortTabs.${name}`)}
+      label={count > 0 ? t('shell.tabWithBadge', {title, count}) : title}
+      count={count}
+      {...rest}
+    />
+  );
+}
+
+/** Tabs along the bottom of a phone, a narrow rail on a desk, where ten queues need the width. */
+export function StaffTabBar({tabs, state, navigation, insets}: BottomTabBarProps & {tabs: TabEntry[]}): ReactElement {
+  const t = useStaffWords();
+  const styles = useStyles();
+  const {practice} = useStaff();
+  const wide = useLayout() === 'wide';
+
+  function open(index: number): void {
+    const route = state.routes[index];
+    if (!route) return;
+    // On the open tab, this event takes the settings back to their first page.
+    navigation.emit({type: 'tabPress', target: route.key, canPreventDefault: true});
+    if (index !== state.index) navigation.navigate(route.name, route.params);
+  }
+
+  // One tree for both layouts, so that turning a tablet does not restart the badges' hooks.
+  return (
+    <View
+      role="navigation"
+      aria-label={t('shell.navigation')}
+      style={
+        wide
+          ? [styles.rail, {paddingTop: insets.top, paddingLeft: insets.left}]
+          : [styles.bar, {paddingBottom: insets.bottom}]
+      }
+    >
+      <ScrollView scrollEnabled={wide} contentContainerStyle={wide && styles.inRail}>
+        {wide && (
+          <View accessible role="img" aria-label={practice.name} style={styles.mark}>
+            <PracticeMark name={practice.name} logoUri={practice.logoUrl} compact />
+          </View>
+        )}
+        <View role="tablist" aria-label={t('shell.navigation')} style={wide ? styles.column : styles.row}>
+          {tabs.map(({name, useBadge}, index) => (
+            <Tab
+              key={name}
+              name={name}
+              useBadge={useBadge}
+              selected={index === state.index}
+              onPress={() => open(index)}
+            />
+          ))}
+        </View>
+      </ScrollView>
+    </View>
+  );
+}
+
+const useStyles = makeStyles(({colors, space}) => ({
+  bar: {backgroundColor: colors.card, borderTopWidth: 1, borderColor: colors.hairline},
+  rail: {backgroundColor: colors.card, borderRightWidth: 1, borderColor: colors.hairline},
+  inRail: {padding: space.xs, gap: space.s},
+  mark: {alignSelf: 'center', marginVertical: space.s},
+  row: {flexDirection: 'row'},
+  column: {gap: space.xs, minWidth: 80},
+}));

@@ -1,0 +1,39 @@
+import {createBottomTabNavigator} from '@react-navigation/bottom-tabs';
+import {type ComponentType, type ReactElement} from 'react';
+import {SafeAreaInsetsContext, useSafeAreaInsets} from 'react-native-safe-area-context';
+import type {StaffRoutes} from '../../common/routes';
+import {useLayout} from '../../common/theme';
+import {Guarded} from './Guarded';
+import {TAB_ICONS} from './places';
+import {SettingsNavigator} from './SettingsNavigator';
+import {STAFF_TABS} from './staffScreens';
+import {StaffTabBar, type TabEntry} from './StaffTabBar';
+
+const Tabs = createBottomTabNavigator<StaffRoutes>();
+
+const TABS = (Object.keys(TAB_ICONS) as (keyof StaffRoutes)[]).flatMap(name => {
+  const tab = name === 'Settings' ? {screen: SettingsNavigator} : STAFF_TABS[name];
+  return tab ? [{name, ...tab} as TabEntry & {screen: ComponentType}] : [];
+});
+
+export function StaffTabs(): ReactElement {
+  const wide = useLayout() === 'wide';
+  const insets = useSafeAreaInsets();
+  return (
+    <Tabs.Navigator
+      backBehavior="history"
+      screenOptions={{headerShown: false, tabBarPosition: wide ? 'left' : 'bottom'}}
+      tabBar={props => <StaffTabBar tabs={TABS} {...props} />}
+      screenLayout={({children}) => (
+        // The bar has taken the inset on its side.
+        <SafeAreaInsetsContext value={{...insets, ...(wide ? {left: 0} : {bottom: 0})}}>
+          <Guarded>{children}</Guarded>
+        </SafeAreaInsetsContext>
+      )}
+    >
+      {TABS.map(({name, screen}) => (
+        <Tabs.Screen key={name} name={name} component={screen} />
+      ))}
+    </Tabs.Navigator>
+  );
+}

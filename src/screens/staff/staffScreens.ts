@@ -1,0 +1,23 @@
+import {lazy, type ComponentType} from 'react';
+import type {SettingsRoutes, SettingsScreenProps, StaffRoutes, StaffTabProps} from '../../common/routes';
+
+export interface StaffTab<Name extends keyof StaffRoutes> {
+  screen: ComponentType<StaffTabProps<Name>>;
+  /** The number on the tab. Runs for as long as the staff screens are open, whichever tab shows. */
+  useBadge?: () => number;
+}
+
+export interface SettingsPage<Name extends keyof SettingsRoutes> {
+  screen: ComponentType<SettingsScreenProps<Name>>;
+  adminOnly?: true;
+}
+
+/** Their order, icons and titles are in `places.ts`. */
+// prettier-ignore
+export const STAFF_TABS: {[Name in Exclude<keyof StaffRoutes, 'Settings'>]?: StaffTab<Name>} = {
+};
+
+// prettier-ignore
+export const SETTINGS_PAGES: {[Name in keyof SettingsRoutes]?: SettingsPage<Name>} = {
+  SettingsHome: {screen: lazy(() => import('./SettingsHome/SettingsHome').then(m => ({default: m.SettingsHome})))},
+};
