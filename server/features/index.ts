@@ -1,7 +1,9 @@
 import type {Feature} from '../core/feature';
 import {accounts} from './accounts';
 import {appLinks} from './appLinks';
+import {appointments} from './appointments';
 import {cards} from './cards';
+import {holidays} from './holidays';
 import {crashReports} from './crashReports';
 import {health} from './health';
 import {members} from './members';
@@ -20,4 +22,6 @@ export const features: Feature[] = [
   queues,
   rooms,
   cards,
+  holidays,
+  appointments,
 ];

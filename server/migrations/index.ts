@@ -4,6 +4,7 @@ import {accounts} from './020-accounts';
 import {queues} from './030-queues';
 import {arrival} from './037-arrival';
 import {cards} from './040-cards';
+import {appointments} from './050-appointments';
 import type {Step} from './columns';
 
 /** Run in the order of their names. */
@@ -13,6 +14,7 @@ const STEPS: Record<string, Step> = {
   '030-queues': queues,
   '037-arrival': arrival,
   '040-cards': cards,
+  '050-appointments': appointments,
   // A later release adds its steps here, and never changes one that was released.
 };
 

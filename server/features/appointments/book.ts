@@ -1,0 +1,128 @@
+import {randomUUID} from 'node:crypto';
+import {bookingProblems} from '../../../src/common/contract/bookings';
+import {endOf, reminderTime} from '../../../src/common/domain/booking';
+import type {Language} from '../../../src/common/domain/languages';
+import {LIMITS} from '../../../src/common/domain/limits';
+import {dayOf, RETENTION} from '../../../src/common/domain/time';
+import type {Sealed} from '../../adapters/crypto/seal';
+import {invalidInput, Refusal} from '../../core/refusal';
+import type {Scope} from '../../core/scope';
+import {moveCards, tellPatient} from './bookingCards';
+import {freeSlotOf} from './cancel';
+import {withdrawLostOffers, withdrawOffer} from './earlierSlots';
+import {slotsOnOffer} from './freeSlots';
+import {bookingsOfDevice, findSlot, updateBooking, type Booker} from './queries';
+import type {BookingRow, SlotRow} from './tables';
+
+interface Details {
+  name: string;
+  reason?: string | null;
+  birthDate?: string | null;
+  phone?: string | null;
+}
+
+async function mayBook(scope: Scope, caller: Booker, slot: SlotRow): Promise<boolean> {
+  if (caller.kind === 'staff') return endOf(slot) > scope.now;
+  const offer = await slotsOnOffer(scope);
+  return (await offer({}).select('id').where('id', '=', slot.id).executeTakeFirst()) !== undefined;
+}
+
+/** The compare-and-set from free to booked. A later refusal rolls it back. */
+async function takeSlot(scope: Scope, caller: Booker, slotId: string): Promise<SlotRow> {
+  const slot = await findSlot(scope, slotId);
+  if (slot.state === 'free' && !(await mayBook(scope, caller, slot))) {
+    throw new Refusal(bookingProblems.slot_not_bookable);
+  }
+  const taking = scope.update('slots').set({state: 'booked'}).where('id', '=', slotId).where('state', '=', 'free');
+  if (!(await taking.returning('id').executeTakeFirst())) throw new Refusal(bookingProblems.slot_taken);
+  await withdrawLostOffers(scope, slot.queueId);
+  return slot;
+}
+
+type Placement = Pick<BookingRow, 'slotId' | 'queueId' | 'start' | 'minutes' | 'expiresAt'>;
+
+const placeIn = (slot: SlotRow): Placement => ({
+  slotId: slot.id,
+  queueId: slot.queueId,
+  start: slot.start,
+  minutes: slot.minutes,
+  expiresAt: endOf(slot) + RETENTION,
+});
+
+function reminderFor({now, practice}: Scope, {start}: SlotRow): Pick<BookingRow, 'remindAt' | 'reminded'> {
+  return {remindAt: reminderTime(start, now, practice.timeZone), reminded: false};
+}
+
+export async function book(
+  scope: Scope,
+  caller: Booker,
+  slotId: string,
+  details: Details,
+  language: Language,
+): Promise<BookingRow> {
+  if (details.birthDate && details.birthDate > dayOf(scope.now, scope.practice.timeZone)) {
+    throw invalidInput({birthDate: {code: 'born_in_future'}});
+  }
+  const slot = await takeSlot(scope, caller, slotId);
+  const deviceRef = caller.kind === 'patient' ? caller.deviceRef : null;
+  const held = deviceRef ? await bookingsOfDevice(scope, deviceRef) : [];
+  if (held.filter(({state, start}) => state !== 'cancelled' && start > scope.now).length >= LIMITS.futureBookings) {
+    throw new Refusal(bookingProblems.booking_limit, {details: {limit: LIMITS.futureBookings}});
+  }
+
+  const id = randomUUID();
+  const sealIfGiven = (field: keyof Details): Sealed<string> | null =>
+    details[field] ? scope.seal(id, field, details[field]) : null;
+  const booking: BookingRow = {
+    id,
+    practiceId: scope.practice.id,
+    ...placeIn(slot),
+    ...reminderFor(scope, slot),
+    state: 'booked',
+    deviceRef,
+    language: deviceRef ? language : null,
+    name: scope.seal(id, 'name', details.name),
+    reason: sealIfGiven('reason'),
+    birthDate: sealIfGiven('birthDate'),
+    phone: sealIfGiven('phone'),
+    sequence: 0,
+    wantsEarlier: false,
+    offeredSlotId: null,
+    ticketId: null,
+    ticketOnDevice: false,
+  };
+  await scope.insert('bookings', booking).execute();
+  await scope.emit({type: 'slot_booked', bookingId: id, queueId: slot.queueId});
+  return booking;
+}
+
+/** Takes the new slot before it frees the old one, so a refusal leaves the booking where it was. */
+async function move(scope: Scope, caller: Booker, booking: BookingRow, slotId: string): Promise<BookingRow> {
+  const slot = await takeSlot(scope, caller, slotId);
+  const moved = await updateBooking(scope, booking, {
+    ...placeIn(slot),
+    ...(slot.day !== dayOf(booking.start, scope.practice.timeZone) && reminderFor(scope, slot)),
+    sequence: booking.sequence + 1,
+    offeredSlotId: null,
+  });
+  await moveCards(scope, booking, moved);
+  if (caller.kind === 'staff') await tellPatient(scope, moved, 'moved');
+  await freeSlotOf(scope, booking);
+  return moved;
+}
+
+export async function changeBooking(
+  scope: Scope,
+  caller: Booker,
+  booking: BookingRow,
+  {slotId = booking.slotId, wantsEarlier = booking.wantsEarlier}: {slotId?: string; wantsEarlier?: boolean},
+): Promise<BookingRow> {
+  if (booking.state === 'cancelled') throw new Refusal(bookingProblems.booking_cancelled);
+  // Moving a missed booking into the future would get a device past its limit.
+  if (booking.state === 'checked_in' || (caller.kind === 'patient' && booking.start <= scope.now)) {
+    throw new Refusal(bookingProblems.booking_begun);
+  }
+  const placed = slotId === booking.slotId ? booking : await move(scope, caller, booking, slotId);
+  if (wantsEarlier === booking.wantsEarlier) return placed;
+  return updateBooking(scope, await withdrawOffer(scope, placed), {wantsEarlier});
+}

@@ -1,0 +1,47 @@
+import {endOf, type Timed} from '../../../src/common/domain/booking';
+import type {Language} from '../../../src/common/domain/languages';
+import {practiceLink} from '../../../src/common/domain/practiceCode';
+import {HOUR, SECOND} from '../../../src/common/domain/time';
+import type {FileAnswer} from '../../core/feature';
+import type {Scope} from '../../core/scope';
+
+interface Entry extends Timed {
+  id: string;
+  sequence: number;
+  state: string;
+}
+
+const APPOINTMENT: Record<Language, string> = {
+  en: 'Appointment',
+  de: 'Termin',
+  fr: 'Rendez-vous',
+  it: 'Appuntamento',
+  tr: 'Randevu',
+  uk: 'Прийом',
+};
+
+/** Calendars are often shared, so the entry names the practice and nothing about the patient or the visit. */
+export async function calendarFile(
+  {practice, now}: Scope,
+  entry: Entry,
+  language: Language,
+  publicUrl: string,
+): Promise<FileAnswer> {
+  const {ICalCalendar, ICalCalendarMethod, ICalEventStatus, ICalAlarmType} = await import('ical-generator');
+  const cancelled = entry.state === 'cancelled';
+  const calendar = new ICalCalendar({prodId: '//waiting-room//appointments//EN', method: ICalCalendarMethod.PUBLISH});
+  calendar.createEvent({
+    id: `${entry.id}@waiting-room`,
+    sequence: entry.sequence,
+    stamp: new Date(now),
+    start: new Date(entry.start),
+    end: new Date(endOf(entry)),
+    summary: `${APPOINTMENT[language]}: ${practice.name}`,
+    location: practice.address ?? practice.city,
+    description: practice.phone,
+    url: `${practiceLink(publicUrl, practice.code)}/appointments`,
+    status: cancelled ? ICalEventStatus.CANCELLED : ICalEventStatus.CONFIRMED,
+    alarms: cancelled ? [] : [{type: ICalAlarmType.display, trigger: HOUR / SECOND}],
+  });
+  return {bytes: `${calendar.toString()}\r\n`, name: 'appointment.ics'};
+}

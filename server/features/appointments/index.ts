@@ -1,0 +1,95 @@
+import {bookingRoutes} from '../../../src/common/contract/bookings';
+import {reminderRoutes, slotRoutes} from '../../../src/common/contract/slots';
+import {implement, type Feature} from '../../core/feature';
+import {found} from '../../core/refusal';
+import {book, changeBooking} from './book';
+import {calendarFile} from './calendarFile';
+import {cancelBooking, eraseBooking} from './cancel';
+import {listFreeDays, listFreeSlots, slotView} from './freeSlots';
+import {bookingInSlot, bookingsOfDevice, bookingView, findBooking, reachable, standingBookings} from './queries';
+import {reminders, remindNow} from './reminders';
+import {addSeries, cancelDays, changeSlot, clearDays, listCalendar} from './slots';
+
+const viaSlot = ({params}: {params: {id: string}}): ['slots', string] => ['slots', params.id];
+const viaBooking = ({params}: {params: {id: string}}): ['bookings', string] => ['bookings', params.id];
+
+const slotEndpoints = implement(slotRoutes, {
+  free: async ({scope, query}) => ({items: await listFreeSlots(scope, query)}),
+  freeDays: ({scope, query}) => listFreeDays(scope, query),
+  calendar: async ({scope, query}) => ({items: await listCalendar(scope, query)}),
+  addSeries: async ({scope, body}) => ({
+    items: (await addSeries(scope, body)).map(slot => ({...slotView(slot), state: slot.state})),
+  }),
+  async change({scope, params, body}) {
+    const slot = await changeSlot(scope, params.id, body.state);
+    return {...slotView(slot), state: slot.state};
+  },
+  async cancelDays({scope, body}) {
+    const {slots, bookings} = await cancelDays(scope, body);
+    return {slots, bookings: bookings.length, unreachable: bookings.filter(row => !row.deviceRef).map(({id}) => id)};
+  },
+  clearDays: async ({scope, body}) => ({slots: await clearDays(scope, body)}),
+});
+
+const bookingEndpoints = implement(bookingRoutes, {
+  book: {
+    via: viaSlot,
+    run: async ({scope, caller, params, body, language}) =>
+      bookingView(scope, await book(scope, caller, params.id, body, language)),
+  },
+  cancel: {
+    via: viaSlot,
+    run: async ({scope, caller, params}) =>
+      cancelBooking(scope, caller.kind, reachable(caller, await bookingInSlot(scope, params.id))),
+  },
+  mine: async ({scope, caller}) => ({
+    items: (await bookingsOfDevice(scope, caller.deviceRef)).map(row => bookingView(scope, row, caller.kind)),
+  }),
+  list: async ({scope, query}) => ({
+    items: (await standingBookings(scope, query.day)).map(row => bookingView(scope, row)),
+  }),
+  async untold({scope}) {
+    const rows = await scope.from('bookings').selectAll().where('state', '=', 'cancelled').execute();
+    return {items: rows.sort((a, b) => a.start - b.start).map(row => bookingView(scope, row))};
+  },
+  told: {
+    via: viaBooking,
+    async run({scope, caller, params}) {
+      const booking = reachable(caller, await findBooking(scope, params.id));
+      await eraseBooking(scope, found(booking.state === 'cancelled' ? booking : undefined));
+    },
+  },
+  change: {
+    via: viaBooking,
+    async run({scope, caller, params, body}) {
+      const booking = reachable(caller, await findBooking(scope, params.id));
+      return bookingView(scope, await changeBooking(scope, caller, booking, body));
+    },
+  },
+  calendarFile: {
+    via: viaBooking,
+    run: async ({scope, caller, params, language, services}) =>
+      calendarFile(scope, reachable(caller, await findBooking(scope, params.id)), language, services.publicUrl),
+  },
+  cancellationFile({scope, query, language, services}) {
+    const entry = {...query, start: Date.parse(query.start), sequence: query.sequence + 1, state: 'cancelled'};
+    return calendarFile(scope, entry, language, services.publicUrl);
+  },
+});
+
+export const appointments: Feature = {
+  endpoints: [
+    ...slotEndpoints,
+    ...bookingEndpoints,
+    ...implement(reminderRoutes, {run: ({scope}) => remindNow(scope)}),
+  ],
+  listeners: {
+    async device_erasing(scope, {deviceRef}) {
+      for (const booking of await bookingsOfDevice(scope, deviceRef)) {
+        if (booking.state === 'booked') await cancelBooking(scope, 'patient', booking);
+        else await eraseBooking(scope, booking);
+      }
+    },
+  },
+  jobs: [reminders],
+};

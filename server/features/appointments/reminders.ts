@@ -1,0 +1,56 @@
+import {isNight} from '../../../src/common/domain/booking';
+import {dayOf, instantOf, MINUTE, type Instant} from '../../../src/common/domain/time';
+import type {Job} from '../../core/feature';
+import type {Scope} from '../../core/scope';
+
+/** The workflow engine keeps the record of what it has sent, so a booking may safely be announced twice. */
+async function announce(scope: Scope, dueBy: Instant, again: boolean): Promise<void> {
+  const bookings = await scope
+    .update('bookings')
+    .set({reminded: true})
+    .where('remindAt', '<=', dueBy)
+    .where('start', '>', scope.now)
+    .where('state', '=', 'booked')
+    .$if(!again, due => due.where('reminded', '=', false))
+    .returning(['id', 'queueId', 'deviceRef'])
+    .execute();
+  for (const {id, queueId, deviceRef} of bookings) {
+    if (deviceRef) await scope.emit({type: 'slot_tomorrow', bookingId: id, queueId});
+  }
+}
+
+/** A run by staff ignores the hour: it takes all that would be due by the end of today. */
+export function remindNow(scope: Scope): Promise<void> {
+  const {timeZone} = scope.practice;
+  return announce(scope, instantOf(dayOf(scope.now, timeZone), '24:00', timeZone), true);
+}
+
+/** For a `slot_tomorrow` workflow that is added or switched on after today's reminders went out. */
+export async function remindAgain(scope: Scope): Promise<void> {
+  await scope.update('bookings').set({reminded: false}).where('reminded', '=', true).execute();
+}
+
+export const reminders: Job = {
+  name: 'reminders',
+  every: MINUTE,
+  async run({database, store, clock, log}) {
+    const now = clock();
+    const practices = await database.db
+      .selectFrom('bookings')
+      .innerJoin('practices', 'practices.id', 'bookings.practiceId')
+      .select(['practices.id', 'practices.timeZone'])
+      .distinct()
+      .where('bookings.reminded', '=', false)
+      .where('bookings.remindAt', '<=', now)
+      .where('bookings.start', '>', now)
+      .where('bookings.state', '=', 'booked')
+      .where('practices.suspendedAt', 'is', null)
+      .execute();
+    for (const {id, timeZone} of practices) {
+      if (isNight(now, timeZone)) continue;
+      await store
+        .write(id, scope => announce(scope, scope.now, false))
+        .catch((err: unknown) => log.error({task: 'reminders', err}, 'a practice was not reminded'));
+    }
+  },
+};

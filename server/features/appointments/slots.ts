@@ -1,0 +1,143 @@
+import {randomUUID} from 'node:crypto';
+import {setImmediate as letOthersRun} from 'node:timers/promises';
+import {slotProblems, type CalendarSlot} from '../../../src/common/contract/slots';
+import {endOf} from '../../../src/common/domain/booking';
+import {LIMITS} from '../../../src/common/domain/limits';
+import {overlapping, planSeries, seriesSpan, type Series} from '../../../src/common/domain/series';
+import {DAY, dayOf, iso, MINUTE, wallTimeOf, type Day} from '../../../src/common/domain/time';
+import {found, Refusal} from '../../core/refusal';
+import type {Scope} from '../../core/scope';
+import {closedDaysOf} from '../holidays/closedDays';
+import {cancelByPractice} from './cancel';
+import {offerEarlier, withdrawLostOffers} from './earlierSlots';
+import {slotView} from './freeSlots';
+import {bookingInSlot, bookingView, findSlot, spanOfDays, standingBookings} from './queries';
+import type {BookingRow, SlotRow} from './tables';
+
+interface QueueDays {
+  queueId: string;
+  from: Day;
+  until: Day;
+}
+
+/** How far back the calendar shows which slots were booked. */
+const SLOTS_KEPT = 31 * DAY;
+const ROWS_AT_ONCE = 500;
+
+async function inBatches<Item>(items: readonly Item[], work: (batch: Item[]) => Promise<unknown>): Promise<void> {
+  for (let first = 0; first < items.length; first += ROWS_AT_ONCE) {
+    if (first > 0) await letOthersRun();
+    await work(items.slice(first, first + ROWS_AT_ONCE));
+  }
+}
+
+async function requireQueue(scope: Scope, id: string): Promise<void> {
+  found(await scope.from('queues').select('id').where('id', '=', id).executeTakeFirst());
+}
+
+function slotsOfDays(
+  scope: Scope,
+  {queueId, from, until}: Omit<QueueDays, 'queueId'> & {queueId?: string},
+): Promise<SlotRow[]> {
+  const span = spanOfDays(scope, from, until);
+  const slots = scope.from('slots').selectAll().where('start', '>=', span.from).where('start', '<', span.before);
+  return (queueId ? slots.where('queueId', '=', queueId) : slots).orderBy('start').orderBy('queueId').execute();
+}
+
+export async function listCalendar(scope: Scope, days: Parameters<typeof slotsOfDays>[1]): Promise<CalendarSlot[]> {
+  const bookings = new Map((await standingBookings(scope, days.from, days.until)).map(row => [row.slotId, row]));
+  return (await slotsOfDays(scope, days)).map(slot => {
+    const booking = bookings.get(slot.id);
+    return {...slotView(slot), state: slot.state, booking: booking ? bookingView(scope, booking) : null};
+  });
+}
+
+function overlapRefusal({practice: {timeZone}}: Scope, clash: SlotRow): Refusal {
+  const [from, until] = [wallTimeOf(clash.start, timeZone), wallTimeOf(endOf(clash), timeZone)];
+  return new Refusal(slotProblems.slot_overlap, {
+    message: `${slotProblems.slot_overlap.message}: ${clash.day}, ${from}-${until}`,
+    details: {slotId: clash.id, start: iso(clash.start), day: clash.day, from, until},
+  });
+}
+
+export async function addSeries(scope: Scope, series: Series & {queueId: string}): Promise<SlotRow[]> {
+  const {practice, now} = scope;
+  const {queueId} = series;
+  await requireQueue(scope, queueId);
+  const span = seriesSpan(series, dayOf(now, practice.timeZone));
+  const closed = await closedDaysOf(practice, span.from, span.until);
+  const plan = planSeries(series, closed, practice.timeZone, now);
+  if (plan.fault) throw new Refusal(slotProblems[plan.fault], {details: {limit: LIMITS.slotsInSeries}});
+
+  const inTheWay = overlapping(await slotsOfDays(scope, {queueId, ...span}), plan.slots);
+  const clash = inTheWay.find(({state}) => state !== 'cancelled');
+  if (clash) throw overlapRefusal(scope, clash);
+  // Cancelled slots give way for good, so a queue's slots never overlap, also when one is offered again.
+  await inBatches(
+    inTheWay.map(({id}) => id),
+    ids => scope.delete('slots').where('id', 'in', ids).execute(),
+  );
+
+  const slots = plan.slots.map((slot): SlotRow => ({
+    ...slot,
+    id: randomUUID(),
+    practiceId: practice.id,
+    queueId,
+    state: 'free',
+    evenIfClosed: closed.has(slot.day),
+    expiresAt: endOf(slot) + SLOTS_KEPT,
+  }));
+  await inBatches(slots, batch => scope.insert('slots', batch).execute());
+  await offerEarlier(scope, slots);
+  return slots;
+}
+
+/** Offering a booked slot again changes nothing: its booking is cancelled by its own route. */
+export async function changeSlot(scope: Scope, id: string, state: 'cancelled' | 'free'): Promise<SlotRow> {
+  const slot = await findSlot(scope, id);
+  if (slot.state === state || (state === 'free' && slot.state === 'booked')) return slot;
+  await scope.update('slots').set({state}).where('id', '=', id).execute();
+  const booking = await bookingInSlot(scope, id);
+  if (booking) await cancelByPractice(scope, booking);
+  if (state === 'free') await offerEarlier(scope, [slot]);
+  else await withdrawLostOffers(scope, slot.queueId);
+  return {...slot, state};
+}
+
+/** Leaves what is over, and those who have checked in: they are in the queue now. */
+export async function cancelDays(scope: Scope, days: QueueDays): Promise<{slots: number; bookings: BookingRow[]}> {
+  await requireQueue(scope, days.queueId);
+  const standing = (await standingBookings(scope, days.from, days.until)).filter(
+    booking => booking.queueId === days.queueId && endOf(booking) > scope.now,
+  );
+  const arrived = standing.filter(({state}) => state === 'checked_in').map(({slotId}) => slotId);
+  const span = spanOfDays(scope, days.from, days.until);
+  const {numUpdatedRows} = await scope
+    .update('slots')
+    .set({state: 'cancelled'})
+    .where('queueId', '=', days.queueId)
+    .where('start', '>=', span.from)
+    .where('start', '<', span.before)
+    .where('state', '!=', 'cancelled')
+    .where(eb => eb(eb('start', '+', eb('minutes', '*', MINUTE)), '>', scope.now))
+    .$if(arrived.length > 0, slots => slots.where('id', 'not in', arrived))
+    .executeTakeFirstOrThrow();
+  const bookings: BookingRow[] = [];
+  for (const booking of standing) if (booking.state === 'booked') bookings.push(await cancelByPractice(scope, booking));
+  await withdrawLostOffers(scope, days.queueId);
+  return {slots: Number(numUpdatedRows), bookings};
+}
+
+export async function clearDays(scope: Scope, {queueId, from, until}: QueueDays): Promise<number> {
+  await requireQueue(scope, queueId);
+  const span = spanOfDays(scope, from, until);
+  const {numDeletedRows} = await scope
+    .delete('slots')
+    .where('queueId', '=', queueId)
+    .where('start', '>=', span.from)
+    .where('start', '<', span.before)
+    .where('state', '!=', 'booked')
+    .executeTakeFirstOrThrow();
+  await withdrawLostOffers(scope, queueId);
+  return Number(numDeletedRows);
+}

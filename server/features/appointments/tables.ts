@@ -1,0 +1,49 @@
+import type {Language} from '../../../src/common/domain/languages';
+import type {Day, Instant} from '../../../src/common/domain/time';
+import type {Sealed} from '../../adapters/crypto/seal';
+import type {Row} from '../../adapters/database/tables';
+
+declare module '../../adapters/database/tables' {
+  interface Tables {
+    /** Holds nothing personal, so a slot stays booked when its booking has expired. */
+    slots: {
+      id: string;
+      practiceId: string;
+      queueId: string;
+      day: Day;
+      start: Instant;
+      minutes: number;
+      state: 'free' | 'booked' | 'cancelled';
+      /** Put on a closed day on purpose. Other slots are not offered while their day is closed. */
+      evenIfClosed: boolean;
+      expiresAt: Instant;
+    };
+    bookings: {
+      id: string;
+      practiceId: string;
+      slotId: string;
+      queueId: string;
+      start: Instant;
+      minutes: number;
+      state: 'booked' | 'checked_in' | 'cancelled';
+      deviceRef: string | null;
+      language: Language | null;
+      name: Sealed<string>;
+      reason: Sealed<string> | null;
+      birthDate: Sealed<Day> | null;
+      phone: Sealed<string> | null;
+      sequence: number;
+      wantsEarlier: boolean;
+      /** The earlier slot that the patient has a card about. */
+      offeredSlotId: string | null;
+      remindAt: Instant | null;
+      reminded: boolean;
+      ticketId: string | null;
+      ticketOnDevice: boolean;
+      expiresAt: Instant;
+    };
+  }
+}
+
+export type SlotRow = Row<'slots'>;
+export type BookingRow = Row<'bookings'>;

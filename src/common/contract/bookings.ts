@@ -1,0 +1,141 @@
+import * as z from 'zod/mini';
+import {CHECK_IN_MINUTES} from '../domain/booking';
+import {LIMITS} from '../domain/limits';
+import {DayInput, Id, InstantInput, InstantText, list, optionalInput, PersonName, Phone, text, whole} from './fields';
+import {problems} from './problems';
+import {route} from './route';
+
+/** `id` stays the same when the booking moves to another slot. */
+export const Booking = z.object({
+  id: z.string(),
+  slotId: z.string(),
+  queueId: z.string(),
+  start: InstantText,
+  minutes: z.number(),
+  /** `cancelled` by the practice, and the patient has not yet seen or been told so. */
+  state: z.enum(['booked', 'checked_in', 'cancelled']),
+  name: z.string(),
+  reason: z.nullable(z.string()),
+  wantsEarlier: z.boolean(),
+  /** The ticket that the check-in made. A patient gets it only if it is on their device. */
+  ticketId: z.nullable(z.string()),
+  /** Rises with each move or cancellation, as in the calendar file. */
+  sequence: z.number(),
+  expiresAt: InstantText,
+});
+export type Booking = z.infer<typeof Booking>;
+
+export const StaffBooking = z.extend(Booking, {
+  birthDate: z.nullable(z.string()),
+  phone: z.nullable(z.string()),
+  /** Without a device, only a phone call reaches the patient. */
+  hasDevice: z.boolean(),
+});
+export type StaffBooking = z.infer<typeof StaffBooking>;
+
+export const bookingProblems = problems({
+  slot_taken: [409, 'Slot just taken'],
+  slot_not_bookable: [409, 'This slot is over, too soon, too far ahead or on a closed day'],
+  booking_limit: [429, `A device can hold at most ${LIMITS.futureBookings} future bookings in a practice`],
+  booking_cancelled: [409, 'The practice has cancelled this booking'],
+  booking_begun: [409, 'This booking has begun or is checked in'],
+  check_in_early: [409, `Check-in opens ${CHECK_IN_MINUTES} minutes before the slot, and for staff on its day`],
+  check_in_late: [409, 'It is too late to check in for this booking'],
+});
+const {slot_taken, slot_not_bookable, booking_limit, booking_cancelled, booking_begun} = bookingProblems;
+
+export const queryNumber = (min: number, max: number): z.ZodMiniPipe<z.ZodMiniNumber<number>, z.ZodMiniInt> =>
+  z.pipe(z.coerce.number<number>(), whole(min, max));
+
+export const bookingRoutes = {
+  book: route({
+    method: 'POST',
+    path: '/slots/:id/book',
+    summary: 'Books a free slot. Staff book for a caller, and are not held to the notice and the horizon',
+    who: ['patient', 'staff'],
+    body: z.object({
+      name: PersonName,
+      reason: optionalInput(text(LIMITS.reason)),
+      birthDate: optionalInput(DayInput),
+      phone: optionalInput(Phone),
+    }),
+    answer: Booking,
+    staffAnswer: StaffBooking,
+    creates: true,
+    problems: [slot_taken, slot_not_bookable, booking_limit],
+  }),
+  cancel: route({
+    method: 'DELETE',
+    path: '/slots/:id/booking',
+    summary: 'Cancels the booking and frees the slot. When staff cancel, the patient gets a card',
+    who: ['patient', 'staff'],
+  }),
+  mine: route({
+    method: 'GET',
+    path: '/practices/:code/bookings',
+    summary: "This device's bookings, earliest first",
+    who: ['patient'],
+    answer: list(Booking),
+    live: true,
+  }),
+  list: route({
+    method: 'GET',
+    path: '/bookings',
+    summary: 'The bookings of one day, or all that are kept, earliest first; without cancelled ones',
+    who: ['staff'],
+    query: z.object({day: z.optional(DayInput)}),
+    answer: list(StaffBooking),
+    live: true,
+  }),
+  untold: route({
+    method: 'GET',
+    path: '/cancellations',
+    summary: 'Bookings that staff cancelled, whose patients have not yet seen or been told so',
+    who: ['staff'],
+    answer: list(StaffBooking),
+    live: true,
+  }),
+  told: route({
+    method: 'DELETE',
+    path: '/cancellations/:id',
+    summary: 'The patient knows of the cancellation, so what is left of the booking is erased',
+    who: ['patient', 'staff'],
+  }),
+  change: route({
+    method: 'PATCH',
+    path: '/bookings/:id',
+    summary: 'Moves a booking to a free slot in one step, or asks to hear of an earlier slot',
+    who: ['patient', 'staff'],
+    body: z.partial(z.object({slotId: Id, wantsEarlier: z.boolean()})),
+    answer: Booking,
+    staffAnswer: StaffBooking,
+    problems: [slot_taken, slot_not_bookable, booking_cancelled, booking_begun],
+  }),
+  calendarFile: route({
+    method: 'GET',
+    path: '/bookings/:id/calendar',
+    summary: 'The booking as a calendar file, without name or reason',
+    who: ['patient'],
+    file: 'text/calendar; charset=utf-8',
+  }),
+  cancellationFile: route({
+    method: 'GET',
+    path: '/practices/:code/calendar-cancellation',
+    summary: 'A calendar file that withdraws an entry. A cancelled booking is erased, so the caller describes it',
+    who: ['patient'],
+    query: z.object({id: Id, start: InstantInput, minutes: queryNumber(1, 1440), sequence: queryNumber(0, 1_000_000)}),
+    file: 'text/calendar; charset=utf-8',
+  }),
+};
+
+export const checkInRoutes = {
+  checkIn: route({
+    method: 'POST',
+    path: '/bookings/:id/check-in',
+    summary: 'Turns a booking into a ticket: behind those who wait until its time, then next',
+    who: ['patient', 'staff'],
+    answer: Booking,
+    staffAnswer: StaffBooking,
+    problems: [bookingProblems.check_in_early, bookingProblems.check_in_late, booking_cancelled],
+  }),
+};

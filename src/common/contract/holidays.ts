@@ -1,0 +1,57 @@
+import * as z from 'zod/mini';
+import {SERIES_YEARS_AHEAD} from '../domain/series';
+import {DAY, type Day} from '../domain/time';
+import {DayInput, line, list} from './fields';
+import {ClosedDays, PracticeSettings} from './practices';
+import {route} from './route';
+
+export const inOrder = z.refine<{from?: Day; until?: Day}>(({from, until}) => !from || !until || from <= until, {
+  error: 'ends_before_start',
+  path: ['until'],
+});
+
+type DayRange = {from: typeof DayInput; until: typeof DayInput};
+
+/** Both ends are included. */
+export function dayRange<More extends z.core.$ZodShape>(
+  mostDays: number,
+  more: More,
+): z.ZodMiniObject<DayRange & More> {
+  const shortEnough = z.refine<{from: Day; until: Day}>(
+    ({from, until}) => !(Date.parse(until) - Date.parse(from) >= mostDays * DAY),
+    {error: 'too_many_days', path: ['until']},
+  );
+  const range = z.object({from: DayInput, until: DayInput, ...more}) as z.ZodMiniObject<DayRange>;
+  return range.check(inOrder, shortEnough) as z.ZodMiniObject<DayRange & More>;
+}
+
+/** `holiday` is a public holiday's name, and null on a closed day of the practice's own. */
+export const ClosedDay = z.object({day: z.string(), holiday: z.nullable(z.string())});
+export type ClosedDay = z.infer<typeof ClosedDay>;
+
+export const holidayRoutes = {
+  closedDays: route({
+    method: 'GET',
+    path: '/closed-days',
+    summary: "The public holidays of the practice's region and its own closed days, earliest first",
+    who: ['staff'],
+    query: dayRange((SERIES_YEARS_AHEAD + 1) * 366, {language: z.optional(z.enum(['en', 'de', 'fr', 'it']))}),
+    answer: list(ClosedDay),
+    live: true,
+  }),
+  regions: route({
+    method: 'GET',
+    path: '/regions',
+    summary: "The states or cantons of the practice's country",
+    who: ['staff'],
+    answer: list(z.object({code: z.string(), name: z.string()})),
+  }),
+  change: route({
+    method: 'PATCH',
+    path: '/practice/holidays',
+    summary: 'Sets the state or canton, and the closed days. Free slots on such days are no longer offered',
+    who: ['admin'],
+    body: z.partial(z.object({region: z.nullable(line(10)), closedDays: ClosedDays})),
+    answer: PracticeSettings,
+  }),
+};

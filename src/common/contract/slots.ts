@@ -1,0 +1,134 @@
+import * as z from 'zod/mini';
+import {LIMITS} from '../domain/limits';
+import {SERIES_YEARS_AHEAD} from '../domain/series';
+import {queryNumber, StaffBooking} from './bookings';
+import {DayInput, Id, InstantText, list, TimeInput, whole} from './fields';
+import {dayRange, inOrder} from './holidays';
+import {problems} from './problems';
+import {route} from './route';
+
+export const FreeSlot = z.object({id: z.string(), queueId: z.string(), start: InstantText, minutes: z.number()});
+export type FreeSlot = z.infer<typeof FreeSlot>;
+
+const Slot = z.extend(FreeSlot, {state: z.enum(['free', 'booked', 'cancelled'])});
+
+export const CalendarSlot = z.extend(Slot, {
+  /** Null also for a booked slot whose personal data has expired. */
+  booking: z.nullable(StaffBooking),
+});
+export type CalendarSlot = z.infer<typeof CalendarSlot>;
+
+export const FreeDays = z.object({
+  days: z.array(z.object({day: z.string(), slots: z.array(FreeSlot)})),
+  /** The next day with a free slot after these, and the very last. */
+  nextDay: z.nullable(z.string()),
+  lastDay: z.nullable(z.string()),
+  /** The queues that have any free slot, whatever was asked for. */
+  queueIds: z.array(z.string()),
+});
+export type FreeDays = z.infer<typeof FreeDays>;
+
+export const MOST_FREE_DAYS = 24;
+const MOST_CALENDAR_DAYS = 31;
+
+export const SeriesInput = z
+  .object({
+    queueId: Id,
+    from: DayInput,
+    until: DayInput,
+    weekdays: z.array(whole(1, 7)).check(z.minLength(1), z.maxLength(7)),
+    startTime: TimeInput,
+    endTime: TimeInput,
+    minutes: whole(1, 1440),
+    includeHolidays: z.optional(z.boolean()),
+  })
+  .check(
+    inOrder,
+    z.refine(({startTime, endTime}) => startTime < endTime, {error: 'ends_before_start', path: ['endTime']}),
+  );
+
+const QueueDays = z.object({queueId: Id, from: DayInput, until: DayInput}).check(inOrder);
+
+export const slotProblems = problems({
+  slot_overlap: [409, 'The series overlaps a slot of this queue'],
+  series_empty: [422, 'The series makes no slot: none of its weekdays falls on these dates, or no slot fits the hours'],
+  series_past: [422, 'The series makes no slot: its times are over'],
+  series_closed: [422, 'The series makes no slot: its days are public holidays or closed days'],
+  series_limit: [422, `A series can have at most ${LIMITS.slotsInSeries} slots`],
+  series_too_far: [422, `A series can reach at most ${SERIES_YEARS_AHEAD} years ahead`],
+});
+
+export const slotRoutes = {
+  free: route({
+    method: 'GET',
+    path: '/practices/:code/slots',
+    summary: 'The free slots that a patient can book, earliest first',
+    who: ['anyone'],
+    query: z.partial(z.object({from: DayInput, until: DayInput, queueId: Id})).check(inOrder),
+    answer: list(FreeSlot),
+    live: true,
+  }),
+  freeDays: route({
+    method: 'GET',
+    path: '/practices/:code/free-days',
+    summary: 'The next few days that have a free slot, however far away they are',
+    who: ['anyone'],
+    query: z.partial(z.object({from: DayInput, queueId: Id, days: queryNumber(1, MOST_FREE_DAYS)})),
+    answer: FreeDays,
+    live: true,
+  }),
+  calendar: route({
+    method: 'GET',
+    path: '/slots',
+    summary: `Every slot of up to ${MOST_CALENDAR_DAYS} days, with its booking`,
+    who: ['staff'],
+    query: dayRange(MOST_CALENDAR_DAYS, {queueId: z.optional(Id)}),
+    answer: list(CalendarSlot),
+    live: true,
+  }),
+  addSeries: route({
+    method: 'POST',
+    path: '/slots/series',
+    summary: 'Adds slots by weekday and wall-clock time, skipping holidays, closed days and times that are over',
+    who: ['staff'],
+    body: SeriesInput,
+    answer: list(Slot),
+    creates: true,
+    problems: Object.values(slotProblems),
+  }),
+  change: route({
+    method: 'PATCH',
+    path: '/slots/:id',
+    summary: 'Cancels a slot together with its booking, or offers a cancelled slot again',
+    who: ['staff'],
+    body: z.object({state: z.enum(['cancelled', 'free'])}),
+    answer: Slot,
+  }),
+  cancelDays: route({
+    method: 'POST',
+    path: '/slots/cancel',
+    summary: "Cancels a queue's remaining slots and bookings on these days; each patient gets a card",
+    who: ['staff'],
+    body: QueueDays,
+    /** `unreachable` are the bookings without a device. `GET /cancellations` has their names and phone numbers. */
+    answer: z.object({slots: z.number(), bookings: z.number(), unreachable: z.array(z.string())}),
+  }),
+  clearDays: route({
+    method: 'POST',
+    path: '/slots/clear',
+    summary: "Deletes a queue's slots on these days, except the booked ones",
+    who: ['staff'],
+    body: QueueDays,
+    answer: z.object({slots: z.number()}),
+  }),
+};
+
+export const reminderRoutes = {
+  run: route({
+    method: 'POST',
+    path: '/workflows/run',
+    summary: "Sends the reminders for tomorrow's bookings now; nobody gets one twice",
+    who: ['staff'],
+    body: z.object({trigger: z.literal('slot_tomorrow')}),
+  }),
+};

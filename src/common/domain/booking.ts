@@ -1,0 +1,55 @@
+import {addDays, dayOf, instantOf, MINUTE, queueDayOf, wallTimeOf, type Instant} from './time';
+
+export interface Timed {
+  start: Instant;
+  minutes: number;
+}
+
+export interface BookingRules {
+  timeZone: string;
+  bookingNoticeMinutes: number;
+  bookingHorizonDays: number;
+}
+
+export const CHECK_IN_MINUTES = 30;
+
+export const endOf = ({start, minutes}: Timed): Instant => start + minutes * MINUTE;
+
+/** Patients may book slots that start from `from` and before `before`. The horizon's last day counts whole. */
+export function bookableSpan(rules: BookingRules, now: Instant): {from: Instant; before: Instant} {
+  const lastDay = addDays(dayOf(now, rules.timeZone), rules.bookingHorizonDays);
+  return {from: now + rules.bookingNoticeMinutes * MINUTE, before: instantOf(lastDay, '24:00', rules.timeZone)};
+}
+
+/** A ticket whose time has come goes next, so somebody who is very late has to ask at reception. */
+export function ownCheckIn(slot: Timed, now: Instant): 'early' | 'open' | 'late' {
+  if (now < slot.start - CHECK_IN_MINUTES * MINUTE) return 'early';
+  return now > Math.max(endOf(slot), slot.start + CHECK_IN_MINUTES * MINUTE) ? 'late' : 'open';
+}
+
+export const staffMayCheckIn = (slot: Timed, now: Instant, timeZone: string): boolean =>
+  ownCheckIn(slot, now) === 'open' || queueDayOf(slot.start, timeZone) === queueDayOf(now, timeZone);
+
+/** 17:00 on the day before. Null for a booking made on the day itself, which has only just had its reminder. */
+export function reminderTime(start: Instant, bookedAt: Instant, timeZone: string): Instant | null {
+  const day = dayOf(start, timeZone);
+  return day > dayOf(bookedAt, timeZone) ? instantOf(addDays(day, -1), '17:00', timeZone) : null;
+}
+
+export function isNight(now: Instant, timeZone: string): boolean {
+  const time = wallTimeOf(now, timeZone);
+  return time >= '21:00' || time < '07:00';
+}
+
+/** The slots that start closest to `wanted`, in the order of time. */
+export const nearestTo = <Slot extends {start: string}>(
+  wanted: string,
+  slots: readonly Slot[],
+  count: number,
+): Slot[] =>
+  [...slots]
+    .sort((a, b) => distance(a.start, wanted) - distance(b.start, wanted))
+    .slice(0, count)
+    .sort((a, b) => a.start.localeCompare(b.start));
+
+const distance = (a: string, b: string): number => Math.abs(Date.parse(a) - Date.parse(b));
