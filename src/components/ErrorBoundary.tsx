@@ -1,6 +1,7 @@
 import {Component, type ReactElement, type ReactNode} from 'react';
 import {useWords} from '../common/i18n';
 import {reportCrash} from '../common/platform/crashReports';
+import {reloadPage} from '../common/platform/reload';
 import {Button} from './Button';
 import {Screen} from './Screen';
 import {Stack} from './Stack';
@@ -35,11 +36,14 @@ export class ErrorBoundary extends Component<Props, {crashed: boolean}> {
     reportCrash(error);
   }
 
-  private tryAgain = (): void => this.setState({crashed: false});
+  private tryAgain = (): void => {
+    reloadPage();
+    this.setState({crashed: false});
+  };
 
   private startOver = (): void => {
     this.props.onStartOver?.();
-    this.tryAgain();
+    this.setState({crashed: false});
   };
 
   override render(): ReactNode {
