@@ -41,3 +41,9 @@ export function toast(text: string, {action}: Pick<Toast, 'action'> = {}): void 
 export function dismissToast(): void {
   useOverlays.setState({toast: null});
 }
+
+/** Answers an open question with no, and takes a toast away. */
+export function clearOverlays(): void {
+  useOverlays.getState().question?.answer(false);
+  dismissToast();
+}

@@ -6,7 +6,7 @@ import {Text, type TextColor} from './Text';
 import {Touchable, type TouchableProps} from './Touchable';
 import {webProps} from './webProps';
 
-type Variant = 'primary' | 'secondary' | 'quiet' | 'danger' | 'quietDanger' | 'onCalled';
+type Variant = 'primary' | 'secondary' | 'quiet' | 'danger' | 'quietDanger' | 'quietOnCalled';
 
 export interface ButtonProps extends Omit<TouchableProps, 'children' | 'feedback'> {
   label: string;
@@ -28,9 +28,12 @@ interface Look {
   pressed: string;
 }
 
+const mutedText = (variant: Variant): TextColor => (variant === 'quietOnCalled' ? 'onCalled' : 'quiet');
+
 function lookOf(variant: Variant, disabled: boolean, colors: Colors): Look {
   const grey = {hover: colors.hover, pressed: colors.pressed};
-  if (disabled) return {...grey, text: 'quiet', ground: variant.startsWith('quiet') ? undefined : colors.pressed};
+  if (disabled)
+    return {...grey, text: mutedText(variant), ground: variant.startsWith('quiet') ? undefined : colors.pressed};
   const tinted = {hover: colors.brandTint, pressed: colors.brandTintPressed};
   const looks: Record<Variant, Look> = {
     primary: {text: 'onBrand', ground: colors.brand, hover: colors.brandPressed, pressed: colors.brandPressed},
@@ -38,7 +41,7 @@ function lookOf(variant: Variant, disabled: boolean, colors: Colors): Look {
     quiet: {...grey, text: 'brand'},
     danger: {text: 'onDanger', ground: colors.danger, hover: colors.dangerPressed, pressed: colors.dangerPressed},
     quietDanger: {...grey, text: 'error'},
-    onCalled: {...grey, text: 'success', ground: colors.card},
+    quietOnCalled: {text: 'onCalled', hover: colors.calledPressed, pressed: colors.calledPressed},
   };
   return looks[variant];
 }
@@ -74,7 +77,7 @@ export function Button(props: ButtonProps): ReactElement {
         </Text>
       </Touchable>
       {disabledReason ? (
-        <Text id={reasonId} variant="small" color="quiet" center>
+        <Text id={reasonId} variant="small" color={mutedText(variant)} center>
           {disabledReason}
         </Text>
       ) : null}

@@ -1,5 +1,6 @@
-import type {ReactElement} from 'react';
-import {Image, View} from 'react-native';
+import {useEffect, useRef, type ReactElement, type ReactNode} from 'react';
+import {Image, View, type Text as NativeText} from 'react-native';
+import {startReadingAt} from '../common/platform/focus';
 import {font, makeStyles} from '../common/theme';
 import {Row} from './Row';
 import {Stack} from './Stack';
@@ -14,6 +15,8 @@ interface Props {
   compact?: boolean;
   /** Makes the name a heading. */
   level?: 1 | 2 | 3;
+  /** Under the detail. */
+  children?: ReactNode;
 }
 
 const initialsOf = (name: string): string =>
@@ -41,13 +44,15 @@ export function PracticeMark({name, logoUri, compact}: Pick<Props, 'name' | 'log
   );
 }
 
-export function PracticeHeader({name, logoUri, detail, compact, level}: Props): ReactElement {
+export function PracticeHeader({name, logoUri, detail, compact, level, children}: Props): ReactElement {
+  const heading = useRef<NativeText>(null);
+  useEffect(() => startReadingAt(level === 1 ? heading.current : null), [level]);
   const styles = useStyles();
   return (
-    <Row gap={compact ? 'm' : 'l'} wrap>
+    <Row gap={compact ? 'm' : 'l'} align={children ? 'flex-start' : 'center'} wrap>
       <PracticeMark name={name} logoUri={logoUri} compact={compact} />
       <Stack gap="none" style={styles.words}>
-        <Text variant="label" level={level} style={!compact && styles.name}>
+        <Text ref={heading} variant="label" level={level} style={!compact && styles.name}>
           {name}
         </Text>
         {detail ? (
@@ -55,6 +60,7 @@ export function PracticeHeader({name, logoUri, detail, compact, level}: Props): 
             {detail}
           </Text>
         ) : null}
+        {children}
       </Stack>
     </Row>
   );

@@ -31,6 +31,8 @@ interface Props {
   footer?: ReactNode;
   /** `page` scrolls in a readable column, `wide` scrolls at full width, `full` leaves scrolling and padding to the content. */
   mode?: 'page' | 'wide' | 'full';
+  /** The whole screen turns green, and its content fills the height. */
+  called?: boolean;
   children?: ReactNode;
 }
 
@@ -99,7 +101,7 @@ function Header({title, subtitle, onBack, backLabel, leading, actions, mode}: Pr
 }
 
 export function Screen(props: Props): ReactElement {
-  const {title, pageTitle = title, banner, footer, mode = 'page', children} = props;
+  const {title, pageTitle = title, banner, footer, mode = 'page', called, children} = props;
   const appName = useWords()('common.appName');
   usePageTitle(pageTitle && pageTitle !== appName ? `${pageTitle} – ${appName}` : appName);
   const styles = useStyles();
@@ -109,7 +111,7 @@ export function Screen(props: Props): ReactElement {
   const Frame = shrinks ? KeyboardAvoidingView : View;
   const Scroller = shrinks ? ScrollView : KeyboardAwareScrollView;
   return (
-    <SafeAreaView role="main" style={styles.screen}>
+    <SafeAreaView role="main" style={[styles.screen, called && styles.called]}>
       <Frame style={styles.fill}>
         {banner}
         {mode === 'full' ? (
@@ -120,7 +122,7 @@ export function Screen(props: Props): ReactElement {
         ) : (
           <Scroller
             style={styles.fill}
-            contentContainerStyle={[column, styles.content]}
+            contentContainerStyle={[column, styles.content, called && styles.tall]}
             keyboardShouldPersistTaps="handled"
           >
             <Header {...props} />
@@ -139,6 +141,8 @@ export function Screen(props: Props): ReactElement {
 
 const useStyles = makeStyles(({colors, size, space, radius, density}) => ({
   screen: {flex: 1, backgroundColor: colors.ground},
+  called: {backgroundColor: colors.called},
+  tall: {flexGrow: 1},
   fill: {flex: 1},
   column: {width: '100%', alignSelf: 'center', paddingHorizontal: space.l},
   readable: {maxWidth: size.page + 2 * space.l},

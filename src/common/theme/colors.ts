@@ -13,6 +13,7 @@ type Tones = Record<Tone, {text: string; tint: string; line: string}>;
 
 const SHARED = {
   called: '#00703C',
+  calledPressed: '#005A30',
   onCalled: '#FFFFFF',
   focus: '#FFDD00',
   /** QR codes and logos need white behind them in the dark too. */

@@ -1,27 +1,62 @@
-import {useNavigation} from '@react-navigation/native';
+import {useIsFocused, useNavigation, useRoute} from '@react-navigation/native';
 import type {StackNavigationProp} from '@react-navigation/stack';
 import {useEffect, type ReactElement, type ReactNode} from 'react';
 import {practiceRoutes} from '../../common/contract/practices';
-import {PracticeContext, TimeZoneContext} from '../../common/data/practice';
+import {useCurrentTicket} from '../../common/data/myTicket';
+import {PracticeContext, TimeZoneContext, usePractice} from '../../common/data/practice';
 import {useView} from '../../common/data/useView';
 import {showCountry, useWords} from '../../common/i18n';
+import {toast} from '../../common/overlays';
 import type {RootRoutes} from '../../common/routes';
 import {ThemeProvider} from '../../common/theme';
+import {Button} from '../../components/Button';
 import {Loaded} from '../../components/Loaded';
+import {Overlays} from '../../components/Overlays';
 import {Screen} from '../../components/Screen';
+import {useTicketAlerts} from './useTicketAlerts';
+
+type Navigation = StackNavigationProp<RootRoutes>;
+
+/** What only the screen in front does. A call reaches the patient on any screen, and leaves what they typed underneath. */
+function InFront(): ReactElement {
+  const t = useWords();
+  const {code, country} = usePractice();
+  const navigation = useNavigation<Navigation>();
+  const route = useRoute();
+  const ticket = useCurrentTicket();
+  useEffect(() => showCountry(country), [country]);
+
+  const onMyWait = route.name === 'MyWait' && (route.params as RootRoutes['MyWait']).ticketId === ticket?.id;
+  // These two go on to My wait by themselves as soon as there is a ticket.
+  const goesThere = onMyWait || route.name === 'JoinQueue' || route.name === 'ClaimTicket';
+  const openMyWait = (): void => {
+    if (ticket) navigation.navigate('MyWait', {code, ticketId: ticket.id});
+  };
+  useTicketAlerts(ticket, {
+    onCall: () => goesThere || openMyWait(),
+    onTimeToLeave: () =>
+      goesThere || toast(t('cards.leave_now'), {action: {label: t('wait.title'), onPress: openMyWait}}),
+  });
+  return <Overlays nested />;
+}
 
 /** Loads the practice of a patient's screen, and gives the screen its colours, country and time. */
-export function PracticeFrame({code, children}: {code: string; children: ReactNode}): ReactElement {
+export function PracticeFrame({code, children}: {code: string; children: ReactNode}): ReactElement | null {
   const t = useWords();
-  const navigation = useNavigation<StackNavigationProp<RootRoutes>>();
+  const navigation = useNavigation<Navigation>();
+  const inFront = useIsFocused();
   const view = useView('patient', practiceRoutes.lookUp, {params: {code}});
   const practice = view.data;
-  const country = practice?.country;
-  useEffect(() => country && showCountry(country), [country]);
 
   if (!practice) {
-    return (
-      <Screen title={t('common.appName')} onBack={() => navigation.navigate('FindPractice')}>
+    const findPractice = (): void => navigation.reset({routes: [{name: 'FindPractice'}]});
+    if (!inFront) return null;
+    return view.problem?.status === 404 ? (
+      <Screen key="missing" title={t('home.notFound.title')} subtitle={t('home.notFound.text')}>
+        <Button label={t('home.notFound.action')} onPress={findPractice} />
+      </Screen>
+    ) : (
+      <Screen title={t('common.appName')} onBack={findPractice}>
         <Loaded view={view}>{() => null}</Loaded>
       </Screen>
     );
@@ -29,7 +64,10 @@ export function PracticeFrame({code, children}: {code: string; children: ReactNo
   return (
     <PracticeContext value={practice}>
       <TimeZoneContext value={practice.timeZone}>
-        <ThemeProvider brandColor={practice.primaryColor}>{children}</ThemeProvider>
+        <ThemeProvider brandColor={practice.primaryColor}>
+          {children}
+          {inFront && <InFront />}
+        </ThemeProvider>
       </TimeZoneContext>
     </PracticeContext>
   );

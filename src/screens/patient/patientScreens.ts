@@ -1,7 +1,13 @@
-import type {ComponentType} from 'react';
+import {lazy, type ComponentType} from 'react';
 import type {PatientRoutes, PatientScreenProps} from '../../common/routes';
+import {inFrontOnly} from './inFrontOnly';
+import {PracticeHome} from './PracticeHome/PracticeHome';
 
 /** All but the first page's screens are `lazy`, to keep that page small. */
 // prettier-ignore
 export const PATIENT_SCREENS: {[Name in keyof PatientRoutes]?: ComponentType<PatientScreenProps<Name>>} = {
+  PracticeHome: inFrontOnly(PracticeHome),
+  JoinQueue: lazy(() => import('./JoinQueue/JoinQueue')),
+  MyWait: lazy(() => import('./MyWait/MyWait')),
+  ClaimTicket: lazy(() => import('./ClaimTicket/ClaimTicket')),
 };

@@ -15,8 +15,7 @@ const ScanDialog = lazy(() => import('./ScanDialog'));
 const CODE_TYPE = {...font(24, 30, '600'), letterSpacing: 2};
 
 interface Props {
-  /** `text` is what was typed or scanned, which may be a whole link. */
-  onFound: (code: string, text: string) => void;
+  onFound: (code: string, claimToken?: string) => void;
   offlineReason?: string;
 }
 
@@ -33,14 +32,14 @@ export function CodeForm({onFound, offlineReason}: Props): ReactElement {
     if (error) field.current?.focus();
   }, [error]);
 
-  async function find(text: string): Promise<void> {
+  async function find(text: string, claimToken?: string): Promise<void> {
     const code = readPracticeCode(text);
     if (!code) return setError(t('home.find.badCode'));
     setError(undefined);
     const outcome = await lookUp.run({params: {code}});
     if (!outcome.ok) return setError(outcome.problem.status === 404 ? t('home.find.notFound') : outcome.errorText);
     showReply('patient', practiceRoutes.lookUp, {params: {code}}, outcome);
-    onFound(code, text);
+    onFound(code, claimToken);
   }
 
   function scan(): void {
@@ -78,10 +77,10 @@ export function CodeForm({onFound, offlineReason}: Props): ReactElement {
         <Suspense>
           <ScanDialog
             onClose={() => setScanning(false)}
-            onFound={text => {
+            onFound={({code, claimToken}) => {
               setScanning(false);
-              setTyped(readPracticeCode(text) ?? '');
-              void find(text);
+              setTyped(code);
+              void find(code, claimToken);
             }}
             onUnavailable={() => {
               setScanning(false);

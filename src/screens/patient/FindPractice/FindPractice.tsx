@@ -36,10 +36,9 @@ export function FindPractice({navigation}: PatientScreenProps<'FindPractice'>): 
   const offline = useOffline();
   const saved = useDevice(device => device.savedPractices);
 
-  function open(code: string, link = ''): void {
+  function open(code: string, token?: string): void {
     navigation.navigate('PracticeHome', {code});
     // The code on a walk-in's slip leads on to their ticket.
-    const token = /\/claim\/([^/?#\s]+)/.exec(link)?.[1];
     if (token) navigation.navigate('ClaimTicket', {code, token});
   }
 

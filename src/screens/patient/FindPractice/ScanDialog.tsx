@@ -1,16 +1,16 @@
 import {useState, type ReactElement} from 'react';
 import {View} from 'react-native';
-import {readPracticeCode} from '../../../common/domain/practiceCode';
+import {readScannedCode, type ScannedCode} from '../../../common/domain/scannedCode';
 import {useWords} from '../../../common/i18n';
 import {Scanner} from '../../../common/platform/scanner';
+import {serverUrl} from '../../../common/platform/settings';
 import {radius, useTheme} from '../../../common/theme';
 import {Dialog} from '../../../components/Dialog';
 import {Notice} from '../../../components/Notice';
 import {Text} from '../../../components/Text';
 
 interface Props {
-  /** Gets only what holds a practice's code. */
-  onFound: (text: string) => void;
+  onFound: (scanned: ScannedCode) => void;
   onUnavailable: () => void;
   onClose: () => void;
 }
@@ -19,14 +19,16 @@ export default function ScanDialog({onFound, onUnavailable, onClose}: Props): Re
   const t = useWords();
   const {colors} = useTheme();
   const [sawOther, setSawOther] = useState(false);
+  const read = (text: string): void => {
+    const scanned = readScannedCode(text, serverUrl);
+    if (scanned) onFound(scanned);
+    else setSawOther(true);
+  };
   return (
     <Dialog title={t('home.find.scan')} onClose={onClose}>
       <Text color="quiet">{t('home.find.scanHint')}</Text>
       <View style={{borderRadius: radius.card, overflow: 'hidden', backgroundColor: colors.ink}}>
-        <Scanner
-          onCode={text => (readPracticeCode(text) ? onFound(text) : setSawOther(true))}
-          onUnavailable={onUnavailable}
-        />
+        <Scanner onCode={read} onUnavailable={onUnavailable} />
       </View>
       {sawOther && <Notice tone="warning" text={t('home.find.scanOther')} />}
     </Dialog>

@@ -22,6 +22,7 @@ export const cards: Words<typeof english> = {
   movedText: 'Neuer Termin: {{when}}.',
   earlier_slot: 'Ein früherer Termin ist frei',
   earlierText: 'Sie könnten {{when}} kommen.',
+  openAppointments: 'Details ansehen',
   broadcast: 'Nachricht der Praxis',
   moved_queue: 'Die Praxis hat Sie in eine andere Warteschlange gesetzt',
   queue_cleared: 'Die Praxis musste diese Warteschlange beenden',

@@ -1,0 +1,33 @@
+import {expect, test} from 'vitest';
+import {adviceFor, readTravelMinutes} from './waitAdvice';
+
+const at = (time: string) => `2027-02-01T${time}:00Z`;
+const forecast = {earliest: at('09:30'), leaveAt: at('09:07')};
+const atHome = {presence: 'home', calling: true, alertedAt: null, forecast};
+
+test.each([
+  ['with travel minutes', {}, '09:00', {kind: 'leaveAt', at: Date.parse(at('09:07'))}],
+  ['without them', {forecast: {...forecast, leaveAt: null}}, '09:00', {kind: 'beThereBy', at: Date.parse(at('09:30'))}],
+  ['once the time has come, with no word from the server', {}, '09:07', {kind: 'leaveNow'}],
+  ['after the alert, though the queue has slowed', {alertedAt: at('08:55')}, '09:00', {kind: 'leaveNow'}],
+  ['while nobody is calling', {calling: false}, '09:20', {kind: 'hold'}],
+  ['on the way', {presence: 'on_way', alertedAt: at('08:55')}, '09:00', {kind: 'onWay'}],
+  ['in the practice', {presence: 'here', calling: false}, '09:00', {kind: 'here'}],
+])('the advice %s', (_, changes, now, advice) => {
+  expect(adviceFor({...atHome, ...changes}, Date.parse(at(now)))).toEqual(advice);
+});
+
+test.each([
+  [' 15 ', 15],
+  ['0', 0],
+  ['15min', 15],
+  ['15 Min.', 15],
+  ['20 Minuten', 20],
+  ['10 хв', 10],
+  ['-5', -5],
+  ['  ', null],
+  ['1 h', '1 h'],
+  ['7,5', '7,5'],
+])('travel minutes typed as "%s"', (typed, read) => {
+  expect(readTravelMinutes(typed)).toBe(read);
+});

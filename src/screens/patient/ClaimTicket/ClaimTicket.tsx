@@ -1,0 +1,66 @@
+import type {ReactElement} from 'react';
+import {ticketRoutes} from '../../../common/contract/tickets';
+import {showTicket} from '../../../common/data/myTicket';
+import {usePractice} from '../../../common/data/practice';
+import {useAction} from '../../../common/data/useAction';
+import {useOffline} from '../../../common/data/useOffline';
+import {useWords} from '../../../common/i18n';
+import {unlockSound} from '../../../common/platform/attention';
+import type {PatientScreenProps} from '../../../common/routes';
+import {Button} from '../../../components/Button';
+import {Card} from '../../../components/Card';
+import {IconTile} from '../../../components/IconTile';
+import {LinkText} from '../../../components/LinkText';
+import {Notice} from '../../../components/Notice';
+import {OfflineBanner} from '../../../components/OfflineBanner';
+import {PracticeHeader} from '../../../components/PracticeHeader';
+import {Screen} from '../../../components/Screen';
+import {Text} from '../../../components/Text';
+import {PatientLanguage} from '../PatientLanguage';
+import {useOnToMyWait} from '../useOnToMyWait';
+
+/** It takes a tap, so that a scanner's preview cannot use the slip up, and so that the browser may chime later. */
+export default function ClaimTicket({navigation, route}: PatientScreenProps<'ClaimTicket'>): ReactElement {
+  const t = useWords();
+  const offline = useOffline();
+  const {code, name, logoUrl} = usePractice();
+  const claim = useAction('patient', ticketRoutes.claim, {inline: true});
+  useOnToMyWait();
+
+  async function take(): Promise<void> {
+    unlockSound();
+    const outcome = await claim.run({params: {code}, body: {token: route.params.token}});
+    if (outcome.ok) showTicket(code, outcome);
+  }
+
+  const spent = claim.problem?.code === 'claim_used' || claim.problem?.status === 404;
+  return (
+    <Screen
+      title={t('wait.claim.title')}
+      onBack={navigation.goBack}
+      actions={<PatientLanguage />}
+      banner={offline && <OfflineBanner time={offline.since} />}
+    >
+      <PracticeHeader compact name={name} logoUri={logoUrl} />
+      {spent ? (
+        <>
+          <Notice tone="warning" text={t('problems.claim_used')} />
+          <Button variant="secondary" label={t('wait.end.home')} onPress={navigation.goBack} />
+        </>
+      ) : (
+        <Card gap="l">
+          <IconTile name="smartphone" large />
+          <Text>{t('wait.claim.text')}</Text>
+          {claim.errorText ? <Notice tone="error" text={claim.errorText} /> : null}
+          <Button
+            label={t('wait.claim.action')}
+            busy={claim.busy}
+            disabledReason={offline?.reason}
+            onPress={() => void take()}
+          />
+        </Card>
+      )}
+      <LinkText small icon="shield" label={t('home.privacy')} onPress={() => navigation.navigate('Privacy', {code})} />
+    </Screen>
+  );
+}

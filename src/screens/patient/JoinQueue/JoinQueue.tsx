@@ -1,0 +1,133 @@
+import type {ReactElement} from 'react';
+import {useDevice} from '../../../common/api/identity';
+import {NewTicket, ticketRoutes} from '../../../common/contract/tickets';
+import {showTicket} from '../../../common/data/myTicket';
+import {usePractice} from '../../../common/data/practice';
+import {useAction} from '../../../common/data/useAction';
+import {useFields} from '../../../common/data/useFields';
+import {useOffline} from '../../../common/data/useOffline';
+import {LIMITS} from '../../../common/domain/limits';
+import {readTravelMinutes} from '../../../common/domain/waitAdvice';
+import {useWords} from '../../../common/i18n';
+import {unlockSound} from '../../../common/platform/attention';
+import type {PatientScreenProps} from '../../../common/routes';
+import {Button} from '../../../components/Button';
+import {ChoiceGroup} from '../../../components/ChoiceGroup';
+import {EmergencyNotice} from '../../../components/EmergencyNotice';
+import {FieldError} from '../../../components/Field';
+import {LinkText} from '../../../components/LinkText';
+import {Notice} from '../../../components/Notice';
+import {OfflineBanner} from '../../../components/OfflineBanner';
+import {Screen} from '../../../components/Screen';
+import {Segmented} from '../../../components/Segmented';
+import {Stack} from '../../../components/Stack';
+import {TextField} from '../../../components/TextField';
+import {HoldUpNotice} from '../HoldUp';
+import {lengthSentence} from '../ticketWords';
+import {TravelField} from '../TravelField';
+import {useOnToMyWait} from '../useOnToMyWait';
+
+const PARTY_SIZES = Array.from({length: LIMITS.persons}, (_, index) => ({value: index + 1, label: String(index + 1)}));
+
+export default function JoinQueue({navigation, route}: PatientScreenProps<'JoinQueue'>): ReactElement {
+  const t = useWords();
+  const offline = useOffline();
+  const practice = usePractice();
+  const {code} = practice;
+  const open = practice.queues.filter(queue => queue.open);
+  const join = useAction('patient', ticketRoutes.join, {inline: true});
+  const fields = useFields(
+    NewTicket,
+    {
+      patientName: useDevice.getState().lastName,
+      queueId: route.params.queueId ?? (open.length === 1 ? open[0]?.id : undefined),
+      persons: 1,
+      travelMinutes: '',
+    },
+    values => ({
+      ...values,
+      queueId: open.find(({id}) => id === values.queueId)?.id,
+      travelMinutes: readTravelMinutes(values.travelMinutes),
+    }),
+  );
+  useOnToMyWait();
+
+  const chosen = open.find(({id}) => id === fields.values.queueId);
+  // If the chosen queue closes, the patient is asked again rather than put into another.
+  const only = open.length === 1 ? chosen : undefined;
+  const name = fields.text('patientName');
+  const queue = fields.choice('queueId');
+
+  async function submit(): Promise<void> {
+    unlockSound();
+    await fields.submit(async body => {
+      const outcome = await join.run({body});
+      if (outcome.ok) {
+        useDevice.setState({lastName: body.patientName});
+        showTicket(code, outcome);
+      }
+      return outcome;
+    });
+  }
+
+  const footer = open.length > 0 && (
+    <>
+      {join.errorText && !offline && !join.problem?.fields ? <FieldError text={join.errorText} /> : null}
+      <Button
+        label={t('home.join')}
+        busy={join.busy}
+        busyLabel={t('wait.join.joining')}
+        disabledReason={offline?.reason}
+        onPress={() => void submit()}
+      />
+    </>
+  );
+
+  return (
+    <Screen
+      title={t('home.join')}
+      subtitle={only ? `${only.name}: ${lengthSentence(t, only)}` : practice.name}
+      onBack={navigation.goBack}
+      banner={offline && <OfflineBanner time={offline.since} />}
+      footer={footer}
+    >
+      {only && <HoldUpNotice queue={only} />}
+      {open.length === 0 ? (
+        <Notice tone="neutral" icon="lock" title={t('home.closed')} text={t('home.allClosed')} />
+      ) : (
+        <>
+          <TextField
+            {...name}
+            label={t('wait.join.name')}
+            hint={t('wait.join.nameHint')}
+            error={name.error && !name.value.trim() ? t('wait.join.nameMissing') : name.error}
+            keypad="name"
+            autoComplete="name"
+            enterKeyHint="done"
+            onSubmitEditing={() => void submit()}
+          />
+          {!only && (
+            <ChoiceGroup
+              {...queue}
+              label={t('wait.join.queue')}
+              error={queue.error && t('wait.join.queueMissing')}
+              options={open.map(one => ({value: one.id, label: one.name, hint: lengthSentence(t, one)}))}
+            />
+          )}
+          {!only && chosen && <HoldUpNotice queue={chosen} />}
+          <TravelField {...fields.text('travelMinutes')} onSubmitEditing={() => void submit()} />
+          <Segmented {...fields.choice('persons')} label={t('wait.join.persons')} options={PARTY_SIZES} fill />
+        </>
+      )}
+      <Stack gap="s">
+        <EmergencyNotice practice={practice} />
+        <LinkText
+          small
+          icon="shield"
+          label={t('home.privacy')}
+          onPress={() => navigation.navigate('Privacy', {code})}
+        />
+      </Stack>
+    </Screen>
+  );
+}

@@ -1,0 +1,104 @@
+import {useState, type ReactElement} from 'react';
+import {View} from 'react-native';
+import type {Ticket, TicketForecast} from '../../../common/contract/tickets';
+import {useNow, useTimes} from '../../../common/data/useTimes';
+import {SECOND} from '../../../common/domain/time';
+import {adviceFor, type Advice as AdviceOf} from '../../../common/domain/waitAdvice';
+import {useWords} from '../../../common/i18n';
+import {makeStyles, type Tone} from '../../../common/theme';
+import {Icon, type IconName} from '../../../components/Icon';
+import {IconTile} from '../../../components/IconTile';
+import {Row} from '../../../components/Row';
+import {Stack} from '../../../components/Stack';
+import {Text} from '../../../components/Text';
+import {Touchable} from '../../../components/Touchable';
+
+const LOOKS: Record<AdviceOf['kind'], {name: IconName; tone: Tone}> = {
+  leaveAt: {name: 'home', tone: 'success'},
+  beThereBy: {name: 'clock', tone: 'info'},
+  leaveNow: {name: 'navigation', tone: 'warning'},
+  onWay: {name: 'navigation', tone: 'info'},
+  here: {name: 'map-pin', tone: 'success'},
+  hold: {name: 'home', tone: 'neutral'},
+};
+
+function Reason({reason}: {reason: NonNullable<TicketForecast['reason']>}): ReactElement {
+  const t = useWords();
+  const {time} = useTimes();
+  return (
+    <Text variant="small" color="quiet">
+      {'until' in reason
+        ? t(`wait.reason.${reason.kind}`, {time: time(reason.until)})
+        : t(`wait.reason.${reason.kind}`, reason)}
+    </Text>
+  );
+}
+
+function LikelyWindow({forecast}: {forecast: TicketForecast}): ReactElement {
+  const t = useWords();
+  const styles = useStyles();
+  const {time} = useTimes();
+  const [shown, setShown] = useState(false);
+  const [from, until] = [time(forecast.earliest), time(forecast.latest)];
+  return (
+    <View style={styles.window}>
+      <Touchable aria-expanded={shown} onPress={() => setShown(!shown)} style={styles.opener}>
+        <Text variant="small" bold color="brand">
+          {t('wait.window.show')}
+        </Text>
+        <Icon name={shown ? 'chevron-up' : 'chevron-down'} color="brand" />
+      </Touchable>
+      {shown && (
+        <Stack gap="none" style={styles.span}>
+          <Text variant="label">
+            {from === until ? t('wait.window.around', {time: from}) : t('wait.window.span', {from, until})}
+          </Text>
+          <Text variant="small" color="quiet">
+            {t('wait.window.hint')}
+          </Text>
+        </Stack>
+      )}
+    </View>
+  );
+}
+
+/** The forecast as an instruction with a clock time, never as a second number of minutes. */
+export function Advice({ticket}: {ticket: Ticket}): ReactElement {
+  const t = useWords();
+  const styles = useStyles();
+  const {time} = useTimes();
+  const advice = adviceFor(ticket, useNow(10 * SECOND));
+  const forecast = ticket.calling ? ticket.forecast : null;
+  const urgent = advice.kind === 'leaveNow';
+  return (
+    <View style={[styles.panel, urgent && styles.urgent]}>
+      <Row gap="m" wrap style={styles.instruction}>
+        <IconTile {...LOOKS[advice.kind]} />
+        <Stack gap="none" style={styles.words}>
+          <Text variant={urgent ? 'heading' : 'subheading'}>
+            {t(`wait.advice.${advice.kind}`, 'at' in advice ? {time: time(advice.at)} : {})}
+          </Text>
+          {forecast?.reason && <Reason reason={forecast.reason} />}
+        </Stack>
+      </Row>
+      {forecast && <LikelyWindow forecast={forecast} />}
+    </View>
+  );
+}
+
+const useStyles = makeStyles(({colors, radius, size, space}) => ({
+  panel: {borderRadius: radius.control, borderWidth: 2, borderColor: colors.card, backgroundColor: colors.card},
+  urgent: {borderColor: colors.warning.text},
+  instruction: {padding: space.m},
+  words: {flexGrow: 1, flexShrink: 1, flexBasis: 200},
+  window: {borderTopWidth: 1, borderColor: colors.hairline},
+  opener: {
+    minHeight: size.small,
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    paddingHorizontal: space.m,
+    borderRadius: radius.control,
+  },
+  span: {paddingHorizontal: space.m, paddingBottom: space.m},
+}));

@@ -1,0 +1,34 @@
+import type {ReactElement} from 'react';
+import {useTicketChange} from '../../../common/data/myTicket';
+import {useOffline} from '../../../common/data/useOffline';
+import {useWords} from '../../../common/i18n';
+import {confirm} from '../../../common/overlays';
+import {Button} from '../../../components/Button';
+
+export function Leave({ticketId, variant}: {ticketId: string; variant: 'quietDanger' | 'quietOnCalled'}): ReactElement {
+  const t = useWords();
+  const offline = useOffline();
+  const change = useTicketChange(ticketId);
+
+  async function leave(): Promise<void> {
+    const sure = await confirm({
+      title: t('wait.leave.question'),
+      body: t('wait.leave.body'),
+      confirmLabel: t('wait.leave.confirm'),
+      cancelLabel: t('wait.leave.stay'),
+      destructive: true,
+    });
+    if (sure) await change.run({state: 'left'});
+  }
+
+  return (
+    <Button
+      variant={variant}
+      icon="log-out"
+      label={t('wait.leave.action')}
+      busy={change.busy}
+      disabledReason={offline?.reason}
+      onPress={() => void leave()}
+    />
+  );
+}

@@ -1,0 +1,72 @@
+import {useState, type ReactElement} from 'react';
+import {View} from 'react-native';
+import {ticketRoutes, type Ticket} from '../../../common/contract/tickets';
+import {showTicket, useTicketChange} from '../../../common/data/myTicket';
+import {usePractice} from '../../../common/data/practice';
+import {useAction} from '../../../common/data/useAction';
+import {useOffline} from '../../../common/data/useOffline';
+import {useWords} from '../../../common/i18n';
+import {confirm} from '../../../common/overlays';
+import {space} from '../../../common/theme';
+import {List} from '../../../components/List';
+import {ListRow} from '../../../components/ListRow';
+import {Section} from '../../../components/Section';
+import {Toggle} from '../../../components/Toggle';
+import {TravelDialog} from './TravelDialog';
+
+export function Options({ticket, onChat}: {ticket: Ticket; onChat?: () => void}): ReactElement {
+  const t = useWords();
+  const offline = useOffline();
+  const {code} = usePractice();
+  const change = useTicketChange(ticket.id);
+  const letOneAhead = useAction('patient', ticketRoutes.letOneAhead);
+  const [askingTravel, setAskingTravel] = useState(false);
+  const {travelMinutes} = ticket;
+
+  async function swap(): Promise<void> {
+    const question = {
+      title: t('wait.letAhead.question'),
+      body: t('wait.letAhead.body'),
+      confirmLabel: t('wait.letAhead.action'),
+    };
+    if (!(await confirm(question))) return;
+    const outcome = await letOneAhead.run({params: {id: ticket.id}});
+    if (outcome.ok) showTicket(code, outcome);
+  }
+
+  return (
+    <Section title={t('wait.options')}>
+      <List>
+        {ticket.presence !== 'here' && (
+          <ListRow
+            icon="clock"
+            title={travelMinutes === null ? t('wait.travel.add') : t('wait.travel.change', {minutes: travelMinutes})}
+            detail={offline?.reason ?? t('wait.travel.why')}
+            onPress={offline ? undefined : () => setAskingTravel(true)}
+          />
+        )}
+        {ticket.canLetOneAhead && (
+          <ListRow
+            icon="repeat"
+            title={t('wait.letAhead.action')}
+            detail={offline?.reason ?? t('wait.letAhead.hint')}
+            onPress={offline ? undefined : () => void swap()}
+          />
+        )}
+        {onChat && (
+          <ListRow icon="message-circle" title={t('home.chat')} detail={t('home.chatHint')} onPress={onChat} />
+        )}
+        <View style={{paddingHorizontal: space.m, paddingVertical: space.xs}}>
+          <Toggle
+            label={t('wait.fetch')}
+            hint={offline?.reason ?? t('wait.fetchHint')}
+            value={ticket.wantsFetching}
+            disabled={Boolean(offline)}
+            onChange={wantsFetching => void change.run({wantsFetching})}
+          />
+        </View>
+      </List>
+      {askingTravel && <TravelDialog ticket={ticket} onClose={() => setAskingTravel(false)} />}
+    </Section>
+  );
+}

@@ -1,0 +1,31 @@
+import type {ReactElement} from 'react';
+import type {Ticket} from '../../../common/contract/tickets';
+import {useWords} from '../../../common/i18n';
+import {Notice} from '../../../components/Notice';
+import {Stack} from '../../../components/Stack';
+import {WaitHero} from '../../../components/WaitHero';
+import {HoldUpNotice} from '../HoldUp';
+import {PatientCards} from '../PatientCards';
+import {Advice} from './Advice';
+import {Leave} from './Leave';
+import {Options} from './Options';
+import {Whereabouts} from './Whereabouts';
+
+export function Waiting({ticket, onChat}: {ticket: Ticket; onChat?: () => void}): ReactElement {
+  const t = useWords();
+  return (
+    <>
+      <Stack gap="m">
+        <WaitHero {...ticket}>
+          <Advice ticket={ticket} />
+        </WaitHero>
+        <HoldUpNotice queue={ticket} />
+        {ticket.passedOver && ticket.presence !== 'here' && <Notice text={t('wait.passedOver')} />}
+        <Whereabouts ticket={ticket} />
+      </Stack>
+      <PatientCards ticket={ticket} except="leave_now" />
+      <Options ticket={ticket} onChat={onChat} />
+      <Leave ticketId={ticket.id} variant="quietDanger" />
+    </>
+  );
+}

@@ -1,0 +1,22 @@
+import type {ReactElement} from 'react';
+import type {CurrentTicket} from '../../../common/data/myTicket';
+import {useWords} from '../../../common/i18n';
+import {Button} from '../../../components/Button';
+import {Card} from '../../../components/Card';
+import {Text} from '../../../components/Text';
+import {WaitHero} from '../../../components/WaitHero';
+import {callSentence} from '../ticketWords';
+
+export function MyTicket({ticket, onOpen}: {ticket: CurrentTicket; onOpen: () => void}): ReactElement {
+  const t = useWords();
+  const open = <Button label={t('wait.title')} onPress={onOpen} />;
+  if (ticket.state === 'waiting') return <WaitHero {...ticket}>{open}</WaitHero>;
+  return (
+    <Card tinted gap="l">
+      <Text variant="heading">
+        {ticket.state === 'called' ? callSentence(t, ticket.roomName) : t('wait.end.in_room.title')}
+      </Text>
+      {open}
+    </Card>
+  );
+}

@@ -1,0 +1,87 @@
+import type {ReactElement} from 'react';
+import {useCurrentTicket} from '../../../common/data/myTicket';
+import {usePractice} from '../../../common/data/practice';
+import {useSavePractice} from '../../../common/data/savedPractices';
+import {useOffline} from '../../../common/data/useOffline';
+import {useWords} from '../../../common/i18n';
+import type {PatientScreenProps} from '../../../common/routes';
+import {EmergencyNotice} from '../../../components/EmergencyNotice';
+import {LinkText} from '../../../components/LinkText';
+import {List} from '../../../components/List';
+import {ListRow} from '../../../components/ListRow';
+import {OfflineBanner} from '../../../components/OfflineBanner';
+import {PhoneLink} from '../../../components/PhoneLink';
+import {PracticeHeader} from '../../../components/PracticeHeader';
+import {Screen} from '../../../components/Screen';
+import {Section} from '../../../components/Section';
+import {Stack} from '../../../components/Stack';
+import {PatientCards} from '../PatientCards';
+import {PatientLanguage} from '../PatientLanguage';
+import {MyTicket} from './MyTicket';
+import {Queues} from './Queues';
+
+const SERVICES = [
+  {screen: 'Book', word: 'book', icon: 'calendar'},
+  {screen: 'MyAppointments', word: 'appointments', icon: 'clock'},
+  {screen: 'Prescription', word: 'prescription', icon: 'file-text'},
+  {screen: 'Forms', word: 'forms', icon: 'clipboard'},
+  {screen: 'Chat', word: 'chat', icon: 'message-circle'},
+] as const;
+
+export function PracticeHome({navigation}: PatientScreenProps<'PracticeHome'>): ReactElement {
+  const t = useWords();
+  const offline = useOffline();
+  const practice = usePractice();
+  const ticket = useCurrentTicket() ?? null;
+  const {code} = practice;
+  const closed = !ticket && !practice.queues.some(queue => queue.open);
+  useSavePractice();
+
+  return (
+    <Screen
+      pageTitle={practice.name}
+      onBack={() => navigation.popTo('FindPractice')}
+      backLabel={t('home.otherPractice')}
+      actions={<PatientLanguage />}
+      banner={offline && <OfflineBanner time={offline.since} />}
+    >
+      <PracticeHeader
+        level={1}
+        name={practice.name}
+        logoUri={practice.logoUrl}
+        detail={practice.address ?? practice.city}
+      >
+        {practice.phone && <PhoneLink small number={practice.phone} />}
+      </PracticeHeader>
+      {ticket ? (
+        <MyTicket ticket={ticket} onOpen={() => navigation.navigate('MyWait', {code, ticketId: ticket.id})} />
+      ) : (
+        <Queues onJoin={() => navigation.navigate('JoinQueue', {code})} />
+      )}
+      {closed && <EmergencyNotice practice={practice} />}
+      <PatientCards ticket={ticket} />
+      <Section title={t('home.services')}>
+        <List>
+          {SERVICES.filter(({screen}) => screen !== 'Chat' || practice.chatEnabled).map(({screen, word, icon}) => (
+            <ListRow
+              key={screen}
+              icon={icon}
+              title={t(`home.${word}`)}
+              detail={t(`home.${word}Hint`)}
+              onPress={() => navigation.navigate(screen, {code})}
+            />
+          ))}
+        </List>
+      </Section>
+      <Stack gap="s">
+        {!closed && <EmergencyNotice practice={practice} />}
+        <LinkText
+          small
+          icon="shield"
+          label={t('home.privacy')}
+          onPress={() => navigation.navigate('Privacy', {code})}
+        />
+      </Stack>
+    </Screen>
+  );
+}

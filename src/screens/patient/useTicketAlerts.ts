@@ -1,0 +1,52 @@
+import {useEffect, useEffectEvent, useRef} from 'react';
+import {serverNow} from '../../common/api/connection';
+import type {CurrentTicket} from '../../common/data/myTicket';
+import {MINUTE} from '../../common/domain/time';
+import {useWords} from '../../common/i18n';
+import {announce, chime, vibrate} from '../../common/platform/attention';
+import {placeSentence} from '../../components/WaitHero';
+import {callSentence} from './ticketWords';
+
+/** Older than this, it comes from the device's cache and is no news. */
+const NEWS_FOR = 30 * MINUTE;
+
+/** Outlives the screens, so that moving between them repeats no alert. */
+const raised = new Set<string>();
+
+function isNews(kind: string, at: string | null | undefined): boolean {
+  if (!at || raised.has(kind + at) || serverNow() - Date.parse(at) > NEWS_FOR) return false;
+  raised.add(kind + at);
+  return true;
+}
+
+interface Listeners {
+  onCall: () => void;
+  onTimeToLeave: () => void;
+}
+
+/** One chime, one vibration and one announcement for each call, and for the time to leave. */
+export function useTicketAlerts(ticket: CurrentTicket | null | undefined, {onCall, onTimeToLeave}: Listeners): void {
+  const t = useWords();
+  const waiting = ticket?.state === 'waiting' ? ticket : undefined;
+  const calledAt = ticket?.state === 'called' && !ticket.callSeen ? ticket.lastCalledAt : null;
+  const alertedAt = waiting?.presence === 'home' ? waiting.alertedAt : null;
+  const ahead = waiting?.ahead;
+
+  const raise = useEffectEvent((kind: 'call' | 'message') => {
+    chime(kind);
+    vibrate();
+    announce(kind === 'call' ? callSentence(t, ticket?.roomName ?? null) : t('wait.advice.leaveNow'), 'assertive');
+    (kind === 'call' ? onCall : onTimeToLeave)();
+  });
+  useEffect(() => {
+    if (isNews('call', calledAt)) raise('call');
+    if (isNews('leave', alertedAt)) raise('message');
+  }, [calledAt, alertedAt]);
+
+  const tellPlace = useEffectEvent(() => waiting && announce(placeSentence(t, waiting)));
+  const told = useRef(ahead);
+  useEffect(() => {
+    if (told.current !== undefined && told.current !== ahead) tellPlace();
+    told.current = ahead;
+  }, [ahead]);
+}
