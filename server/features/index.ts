@@ -10,6 +10,7 @@ import {members} from './members';
 import {practices} from './practices';
 import {queues} from './queues';
 import {rooms} from './rooms';
+import {tickets} from './tickets';
 
 // prettier-ignore
 export const features: Feature[] = [
@@ -21,6 +22,7 @@ export const features: Feature[] = [
   practices,
   queues,
   rooms,
+  tickets,
   cards,
   holidays,
   appointments,

@@ -2,6 +2,7 @@ import type {Migration} from 'kysely';
 import {core} from './010-core';
 import {accounts} from './020-accounts';
 import {queues} from './030-queues';
+import {tickets} from './035-tickets';
 import {arrival} from './037-arrival';
 import {cards} from './040-cards';
 import {appointments} from './050-appointments';
@@ -12,6 +13,7 @@ const STEPS: Record<string, Step> = {
   '010-core': core,
   '020-accounts': accounts,
   '030-queues': queues,
+  '035-tickets': tickets,
   '037-arrival': arrival,
   '040-cards': cards,
   '050-appointments': appointments,

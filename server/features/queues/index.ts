@@ -1,11 +1,23 @@
-import {randomUUID} from 'node:crypto';
-import type {Feature} from '../../core/feature';
+import {queueRoutes, type Queue} from '../../../src/common/contract/queues';
+import {implement, type Feature} from '../../core/feature';
+import type {Scope} from '../../core/scope';
+import {loadQueueToday, loadToday} from '../tickets/today';
+import {addQueue, changeQueue, removeQueue} from './settings';
+import {staffQueue} from './views';
+
+export {findQueue, listQueues, type QueueRow} from './queues';
+
+const viewOf = async (scope: Scope, id: string): Promise<Queue> => staffQueue(scope, await loadQueueToday(scope, id));
 
 export const queues: Feature = {
-  listeners: {
-    practice_created: scope =>
-      scope
-        .insert('queues', {id: randomUUID(), name: 'Sprechstunde', avgMinutes: 10, open: true, sortIndex: scope.rev})
-        .execute(),
-  },
+  endpoints: implement(queueRoutes, {
+    list: async ({scope}) => ({items: (await loadToday(scope)).queues.map(today => staffQueue(scope, today))}),
+    add: async ({scope, body}) => viewOf(scope, await addQueue(scope, body)),
+    async change({scope, params, body}) {
+      await changeQueue(scope, params.id, body);
+      return viewOf(scope, params.id);
+    },
+    remove: ({scope, params}) => removeQueue(scope, params.id),
+  }),
+  listeners: {practice_created: scope => addQueue(scope, {name: 'Sprechstunde'})},
 };

@@ -1,7 +1,36 @@
-import type {PublicQueue} from '../../../src/common/contract/queues';
+import type {PublicQueue, Queue} from '../../../src/common/contract/queues';
+import {iso, isoOrNull} from '../../../src/common/domain/time';
 import type {Scope} from '../../core/scope';
+import type {QueueToday} from '../tickets/queueToday';
+import {loadToday} from '../tickets/today';
+import {pauseEnd} from './queues';
 
-export async function publicQueues(scope: Scope): Promise<PublicQueue[]> {
-  const queues = await scope.from('queues').selectAll().orderBy('sortIndex').execute();
-  return queues.map(queue => ({...queue, length: 0, closedReason: null, opensAt: null, hasHours: false, withinHours: false, startsAt: null, pausedUntil: null, calling: false, etaMinutes: 0, likelyAt: null}));
+function publicQueue(scope: Scope, today: QueueToday): PublicQueue {
+  const {queue, opening, length} = today;
+  const open = opening.closedReason === null;
+  return {
+    id: queue.id,
+    name: queue.name,
+    open,
+    length,
+    closedReason: opening.closedReason,
+    opensAt: isoOrNull(opening.opensAt),
+    hasHours: queue.hours.length > 0,
+    withinHours: opening.withinHours,
+    startsAt: isoOrNull(opening.startsAt),
+    pausedUntil: isoOrNull(pauseEnd(queue, scope.now)),
+    calling: today.calling,
+    etaMinutes: today.etaMinutes(length),
+    likelyAt: open ? iso(today.forecast.newcomer.likely) : null,
+  };
 }
+
+export const publicQueues = async (scope: Scope): Promise<PublicQueue[]> =>
+  (await loadToday(scope)).queues.map(today => publicQueue(scope, today));
+
+export const staffQueue = (scope: Scope, today: QueueToday): Queue => ({
+  ...today.queue,
+  ...publicQueue(scope, today),
+  open: today.queue.open && today.opening.closedReason !== 'day_closed',
+  lastRoomId: today.lastRoomId,
+});

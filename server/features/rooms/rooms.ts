@@ -1,34 +1,51 @@
 import {randomUUID} from 'node:crypto';
 import {roomProblems, type Room} from '../../../src/common/contract/rooms';
 import {LIMITS} from '../../../src/common/domain/limits';
+import type {Instant} from '../../../src/common/domain/time';
+import type {Row} from '../../adapters/database/tables';
 import {found, Refusal} from '../../core/refusal';
 import type {Scope} from '../../core/scope';
 
 declare module '../../adapters/database/tables' {
   interface Tables {
-    rooms: Room & {practiceId: string; sortIndex: number};
+    /** A call holds a room until the day's end at most, so that no room is still busy the next morning. */
+    rooms: {id: string; practiceId: string; name: string; busyUntil: Instant; sortIndex: number};
   }
 }
 
-export const listRooms = (scope: Scope): Promise<Room[]> =>
-  scope.remember('rooms', fresh => fresh.from('rooms').select(['id', 'name', 'status']).orderBy('sortIndex').execute());
+export const FREE = 0;
+export const BUSY_BY_HAND = Number.MAX_SAFE_INTEGER;
+
+export const roomRows = (scope: Scope): Promise<Row<'rooms'>[]> =>
+  scope.remember('rooms', fresh => fresh.from('rooms').selectAll().orderBy('sortIndex').execute());
+
+export const listRooms = async (scope: Scope): Promise<Room[]> =>
+  (await roomRows(scope)).map(({id, name, busyUntil}) => ({id, name, status: busyUntil > scope.now ? 'busy' : 'free'}));
 
 export const findRoom = async (scope: Scope, id: string): Promise<Room> =>
   found((await listRooms(scope)).find(room => room.id === id));
 
 export async function addRoom(scope: Scope, name: string): Promise<Room> {
-  if ((await listRooms(scope)).length >= LIMITS.rooms) throw new Refusal(roomProblems.room_limit);
-  const room: Room = {id: randomUUID(), name, status: 'free'};
-  await scope.insert('rooms', {...room, sortIndex: scope.rev}).execute();
-  return room;
+  if ((await roomRows(scope)).length >= LIMITS.rooms) throw new Refusal(roomProblems.room_limit);
+  const id = randomUUID();
+  await scope.insert('rooms', {id, name, busyUntil: FREE, sortIndex: scope.rev}).execute();
+  return {id, name, status: 'free'};
 }
 
-export async function changeRoom(scope: Scope, id: string, changes: Partial<Omit<Room, 'id'>>): Promise<Room> {
-  const room = {...(await findRoom(scope, id)), ...changes};
-  await scope.update('rooms').set({name: room.name, status: room.status}).where('id', '=', id).execute();
-  return room;
+/** Does nothing to a room that has been deleted. */
+export async function holdRoom(scope: Scope, id: string, busyUntil: Instant): Promise<void> {
+  const room = (await roomRows(scope)).find(each => each.id === id);
+  if (room && room.busyUntil !== busyUntil) await scope.update('rooms').set({busyUntil}).where('id', '=', id).execute();
 }
 
+export async function changeRoom(scope: Scope, id: string, {name, status}: Partial<Omit<Room, 'id'>>): Promise<Room> {
+  const room = await findRoom(scope, id);
+  if (name) await scope.update('rooms').set({name}).where('id', '=', id).execute();
+  if (status && status !== room.status) await holdRoom(scope, id, status === 'busy' ? BUSY_BY_HAND : FREE);
+  return findRoom(scope, id);
+}
+
+/** Whoever was called there now reads "Please come to reception". */
 export async function removeRoom(scope: Scope, id: string): Promise<void> {
   found(await scope.delete('rooms').where('id', '=', id).returning('id').executeTakeFirst());
 }

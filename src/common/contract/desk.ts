@@ -1,5 +1,6 @@
 import * as z from 'zod/mini';
 import {LIMITS} from '../domain/limits';
+import {BROADCAST_PRESETS, takesMinutes} from '../domain/presets';
 import {Id, InstantInput, list, text, whole} from './fields';
 import {problems} from './problems';
 import {Queue} from './queues';
@@ -28,10 +29,16 @@ export const Broadcast = z
     queueId: z.optional(Id),
     text: z.optional(text(LIMITS.note)),
     /** A built-in broadcast, which each patient reads in their own language. */
-    preset: z.optional(Id),
+    preset: z.optional(z.enum(BROADCAST_PRESETS)),
     minutes: z.optional(whole(1, 24 * 60)),
   })
-  .check(z.refine(body => Boolean(body.text) !== Boolean(body.preset), {error: 'required', path: ['text']}));
+  .check(
+    z.refine(body => Boolean(body.text) !== Boolean(body.preset), {error: 'required', path: ['text']}),
+    z.refine(({preset, minutes}) => !preset || !takesMinutes(preset) || minutes !== undefined, {
+      error: 'required',
+      path: ['minutes'],
+    }),
+  );
 
 export const deskProblems = problems({
   queue_empty: [409, 'Nobody is waiting in this queue'],

@@ -1,13 +1,11 @@
 import * as z from 'zod/mini';
 import {LIMITS} from '../domain/limits';
-import {faultsIn} from '../domain/queue/hours';
+import {CLOSED_REASONS, faultsIn} from '../domain/queue/hours';
 import {InstantText, line, list, TimeInput, whole} from './fields';
 import {problems} from './problems';
 import {route} from './route';
 
-/** `switched_off` by staff; outside the `hours`; a newcomer's turn would fall `after_closing`; `full` to its cap. */
-const ClosedReason = z.enum(['switched_off', 'day_closed', 'holiday', 'hours', 'after_closing', 'full']);
-export type ClosedReason = z.infer<typeof ClosedReason>;
+export type {ClosedReason} from '../domain/queue/hours';
 
 export const PublicQueue = z.object({
   id: z.string(),
@@ -16,7 +14,7 @@ export const PublicQueue = z.object({
   open: z.boolean(),
   /** The persons who are waiting. */
   length: z.number(),
-  closedReason: z.nullable(ClosedReason),
+  closedReason: z.nullable(z.enum(CLOSED_REASONS)),
   /** While closed: when the hours next allow joining. */
   opensAt: z.nullable(InstantText),
   hasHours: z.boolean(),

@@ -1,0 +1,42 @@
+import type {JSONColumnType} from 'kysely';
+import type {OpeningTime} from '../../../src/common/domain/queue/hours';
+import type {Instant} from '../../../src/common/domain/time';
+import type {Row} from '../../adapters/database/tables';
+import {found} from '../../core/refusal';
+import type {Scope} from '../../core/scope';
+
+declare module '../../adapters/database/tables' {
+  interface Tables {
+    queues: {
+      id: string;
+      practiceId: string;
+      name: string;
+      letter: string;
+      avgMinutes: number;
+      doctors: number;
+      maxLength: number | null;
+      open: boolean;
+      /** Set by closing the day. */
+      closedUntil: Instant | null;
+      hours: JSONColumnType<OpeningTime[]>;
+      earlyJoinMinutes: number;
+      autoClose: boolean;
+      /** The latest pause, also after it has ended: the forecast must not take it for a long visit. */
+      pausedFrom: Instant | null;
+      pausedUntil: Instant | null;
+      staffActedAt: Instant | null;
+      sortIndex: number;
+    };
+  }
+}
+
+export type QueueRow = Row<'queues'>;
+
+export const listQueues = (scope: Scope): Promise<QueueRow[]> =>
+  scope.remember('queues', fresh => fresh.from('queues').selectAll().orderBy('sortIndex').execute());
+
+export const findQueue = async (scope: Scope, id: string): Promise<QueueRow> =>
+  found((await listQueues(scope)).find(queue => queue.id === id));
+
+export const pauseEnd = ({pausedUntil}: QueueRow, now: Instant): Instant | null =>
+  pausedUntil !== null && pausedUntil > now ? pausedUntil : null;

@@ -1,0 +1,48 @@
+import {randomUUID} from 'node:crypto';
+import type * as z from 'zod/mini';
+import {queueProblems, type QueueDetails, type queueRoutes} from '../../../src/common/contract/queues';
+import {LIMITS} from '../../../src/common/domain/limits';
+import {isActive} from '../../../src/common/domain/queue/states';
+import {Refusal} from '../../core/refusal';
+import type {Scope} from '../../core/scope';
+import {loadQueueToday} from '../tickets/today';
+import {findQueue, listQueues} from './queues';
+
+/** Without I and J, which are read as 1 and as each other across a waiting room. */
+const LETTERS = [...'ABCDEFGHKL'];
+
+export async function addQueue(scope: Scope, details: z.output<typeof QueueDetails>): Promise<string> {
+  const queues = await listQueues(scope);
+  const letter = LETTERS.find(each => !queues.some(queue => queue.letter === each));
+  if (!letter || queues.length >= LIMITS.queues) throw new Refusal(queueProblems.queue_limit);
+  const {name, avgMinutes = 10, doctors = 1, maxLength = null} = details;
+  const id = randomUUID();
+  const alwaysOpen = {open: true, hours: '[]', earlyJoinMinutes: 0, autoClose: true};
+  await scope
+    .insert('queues', {id, name, letter, avgMinutes, doctors, maxLength, ...alwaysOpen, sortIndex: scope.rev})
+    .execute();
+  return id;
+}
+
+export async function changeQueue(
+  scope: Scope,
+  id: string,
+  {hours, ...changes}: z.output<typeof queueRoutes.change.body>,
+): Promise<void> {
+  const queue = await findQueue(scope, id);
+  const reopens = changes.open && (!queue.open || (queue.closedUntil ?? 0) > scope.now);
+  const sorted = hours?.sort((a, b) => a.weekday - b.weekday || a.from.localeCompare(b.from)) ?? queue.hours;
+  await scope
+    .update('queues')
+    .set({...changes, hours: JSON.stringify(sorted), ...(reopens && {closedUntil: null, staffActedAt: scope.now})})
+    .where('id', '=', id)
+    .execute();
+}
+
+export async function removeQueue(scope: Scope, id: string): Promise<void> {
+  const {tickets} = await loadQueueToday(scope, id);
+  if (tickets.some(isActive)) throw new Refusal(queueProblems.queue_not_empty);
+  await scope.emit({type: 'queue_deleting', queueId: id});
+  await scope.delete('tickets').where('queueId', '=', id).execute();
+  await scope.delete('queues').where('id', '=', id).execute();
+}

@@ -1,0 +1,29 @@
+import {randomUUID} from 'node:crypto';
+import {ticketProblems} from '../../../src/common/contract/tickets';
+import {RETENTION, type Instant} from '../../../src/common/domain/time';
+import {Refusal} from '../../core/refusal';
+import type {Scope} from '../../core/scope';
+
+declare module '../../adapters/database/tables' {
+  interface Tables {
+    /** The column is not called `deviceRef`, so that "Delete my data" does not lift the block. */
+    deviceBlocks: {id: string; practiceId: string; blockedRef: string; expiresAt: Instant};
+  }
+}
+
+export async function blockDevice(scope: Scope, deviceRef: string): Promise<string> {
+  const id = randomUUID();
+  await scope.insert('deviceBlocks', {id, blockedRef: deviceRef, expiresAt: scope.now + RETENTION}).execute();
+  return id;
+}
+
+export async function liftBlock(scope: Scope, id: string): Promise<void> {
+  await scope.delete('deviceBlocks').where('id', '=', id).execute();
+}
+
+export async function refuseBlocked(scope: Scope, deviceRef: string): Promise<void> {
+  const blocks = await scope.remember('deviceBlocks', fresh => fresh.from('deviceBlocks').selectAll().execute());
+  if (blocks.some(({blockedRef, expiresAt}) => blockedRef === deviceRef && expiresAt > scope.now)) {
+    throw new Refusal(ticketProblems.device_blocked);
+  }
+}

@@ -1,0 +1,65 @@
+import {deskProblems} from '../../../src/common/contract/desk';
+import {pickNext} from '../../../src/common/domain/forecast';
+import {Refusal} from '../../core/refusal';
+import type {Scope} from '../../core/scope';
+import {findQueue, pauseEnd} from '../queues/queues';
+import {findRoom} from '../rooms/rooms';
+import type {DayEdit} from './dayEdit';
+import {requireMove} from './guards';
+import {lookUpTicket} from './today';
+
+export interface Call {
+  ticketId: string;
+  callRev: number;
+}
+
+declare module '../../core/events' {
+  interface Events {
+    /** The first call, Call again, and a change of room. `ticket_called` is raised for the first only. */
+    call_announced: Call;
+  }
+}
+
+/** False for a call that was undone, answered or repeated since: it must not be pushed late. */
+export async function callStands(scope: Scope, {ticketId, callRev}: Call): Promise<boolean> {
+  const ticket = await lookUpTicket(scope, ticketId);
+  return ticket?.state === 'called' && ticket.callRev === callRev;
+}
+
+function announce(edit: DayEdit, ticketId: string): void {
+  const {now, rev} = edit.scope;
+  edit.change(ticketId, {lastCalledAt: now, callRev: rev});
+  edit.announce({type: 'call_announced', ticketId, callRev: rev});
+}
+
+/** The next call into a room shows that the visit there is over, even if nobody clicked Done. */
+export function callInto(edit: DayEdit, ticketId: string, roomId: string | null): void {
+  const visits = edit.tickets.filter(other => roomId && other.roomId === roomId && other.state === 'in_room');
+  for (const {id} of visits) edit.change(id, {state: 'done', doneAt: edit.scope.now, endedByCall: true});
+  edit.change(ticketId, {roomId});
+  announce(edit, ticketId);
+}
+
+export function callTicket(edit: DayEdit, ticketId: string, roomId: string | null): void {
+  edit.change(ticketId, {state: 'called', calledAt: edit.scope.now, passedOver: false});
+  edit.announce({type: 'ticket_called', ticketId, queueId: edit.ticket(ticketId).queueId});
+  callInto(edit, ticketId, roomId);
+}
+
+export async function callNext(edit: DayEdit, queueId: string, roomId: string | null): Promise<string> {
+  const {scope} = edit;
+  const queue = await findQueue(scope, queueId);
+  if (roomId) await findRoom(scope, roomId);
+  const next = pickNext(edit.waitingIn(queueId), scope.now);
+  if (!next) throw new Refusal(deskProblems.queue_empty);
+
+  for (const {id} of next.passedOver) edit.note(id, {passedOver: true});
+  if (pauseEnd(queue, scope.now)) edit.changeQueue(queue, {pausedUntil: scope.now});
+  callTicket(edit, next.ticket.id, roomId);
+  return next.ticket.id;
+}
+
+export function callAgain(edit: DayEdit, ticketId: string): void {
+  requireMove(edit.ticket(ticketId).state === 'called');
+  announce(edit, ticketId);
+}

@@ -1,0 +1,82 @@
+import type * as z from 'zod/mini';
+import {commonProblems} from '../../../src/common/contract/problems';
+import {PatientChanges, ticketProblems, type TicketChanges} from '../../../src/common/contract/tickets';
+import {isActive, mayMove, type TicketState} from '../../../src/common/domain/queue/states';
+import type {Instant} from '../../../src/common/domain/time';
+import {Refusal} from '../../core/refusal';
+import {findRoom} from '../rooms/rooms';
+import {callInto, callTicket} from './calls';
+import {difference, type DayEdit} from './dayEdit';
+import {requireMove} from './guards';
+import {reorder, setUrgent} from './places';
+import {endedFor, type TicketRow} from './rows';
+
+type Changes = z.output<typeof TicketChanges>;
+
+function presenceFields(ticket: TicketRow, {arrived, presence}: Changes, now: Instant): Partial<TicketRow> {
+  const hasLeftAgain = arrived === false && ticket.presence === 'here';
+  const wanted = presence ?? (arrived ? 'here' : hasLeftAgain ? 'home' : ticket.presence);
+  if (wanted === ticket.presence) return {};
+  if (wanted === 'here') return {presence: wanted, arrivedAt: now};
+  return {presence: wanted, arrivedAt: null, setOffAt: wanted === 'on_way' ? now : null};
+}
+
+/** What patient and staff may both say. */
+function journeyFields(ticket: TicketRow, changes: Changes, now: Instant): Partial<TicketRow> {
+  const {travelMinutes, wantsFetching} = changes;
+  const fields = difference(ticket, {...presenceFields(ticket, changes, now), travelMinutes, wantsFetching});
+  requireMove(isActive(ticket) || Object.keys(fields).length === 0);
+  return fields;
+}
+
+export function changeAsPatient(edit: DayEdit, ticket: TicketRow, changes: Changes): void {
+  const {state, callSeen} = changes;
+  if ((state && state !== 'left') || Object.keys(changes).some(name => !(name in PatientChanges.shape))) {
+    throw new Refusal(commonProblems.forbidden);
+  }
+  const {now} = edit.scope;
+  edit.note(ticket.id, {...journeyFields(ticket, changes, now), ...(callSeen && {seenCallRev: ticket.callRev})});
+  if (!state || state === ticket.state) return;
+  requireMove(mayMove('patient', ticket.state, state));
+  edit.change(ticket.id, endedFor('by_patient', now));
+}
+
+function changeState(edit: DayEdit, ticket: TicketRow, state: TicketState, roomId: Changes['roomId']): void {
+  requireMove(mayMove('staff', ticket.state, state));
+  if (state === 'called') callTicket(edit, ticket.id, roomId ?? null);
+  else if (state === 'in_room') edit.change(ticket.id, {state, roomId, presence: 'here'});
+  else edit.change(ticket.id, {state, doneAt: edit.scope.now});
+}
+
+function changeRoom(edit: DayEdit, ticket: TicketRow, roomId: string | null): void {
+  requireMove(ticket.state === 'called' || ticket.state === 'in_room');
+  if (ticket.state === 'called') callInto(edit, ticket.id, roomId);
+  else edit.change(ticket.id, {roomId});
+}
+
+function changeDetails(edit: DayEdit, ticket: TicketRow, changes: Changes): void {
+  const {scope} = edit;
+  const {patientName, phone, birthDate, note, infectious, needsFetching} = changes;
+  if (patientName && patientName !== scope.open(ticket, 'patientName')) {
+    edit.change(ticket.id, {patientName: scope.seal(ticket.id, 'patientName', patientName)});
+  }
+  const details = scope.open(ticket, 'details');
+  const changed = difference(details, {phone, birthDate, note, infectious, needsFetching});
+  if (Object.keys(changed).length > 0) {
+    edit.change(ticket.id, {details: scope.seal(ticket.id, 'details', {...details, ...changed})});
+  }
+}
+
+export async function changeAsStaff(edit: DayEdit, id: string, changes: Changes): Promise<void> {
+  const {state, roomId, beforeId, urgent, ifState, persons, rung} = changes;
+  const ticket = edit.ticket(id);
+  if (roomId) await findRoom(edit.scope, roomId);
+  if (ifState && ifState !== ticket.state) throw new Refusal(ticketProblems.ticket_changed);
+
+  edit.change(id, {...journeyFields(ticket, changes, edit.scope.now), persons, rung});
+  changeDetails(edit, ticket, changes);
+  if (urgent !== undefined) setUrgent(edit, id, urgent);
+  if (beforeId !== undefined) reorder(edit, id, beforeId);
+  if (state && state !== ticket.state) changeState(edit, ticket, state, roomId);
+  else if (roomId !== undefined && roomId !== ticket.roomId) changeRoom(edit, ticket, roomId);
+}

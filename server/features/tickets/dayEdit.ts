@@ -1,0 +1,194 @@
+import {queueDaySpan} from '../../../src/common/domain/queue/opening';
+import {inOrder, type Positions} from '../../../src/common/domain/queue/order';
+import {isActive, isWaiting} from '../../../src/common/domain/queue/states';
+import {queueDayOf, type Day, type Instant} from '../../../src/common/domain/time';
+import type {Event} from '../../core/events';
+import {found} from '../../core/refusal';
+import type {Scope} from '../../core/scope';
+import {addCard, type NewCard} from '../cards/cards';
+import type {QueueRow} from '../queues/queues';
+import {FREE, holdRoom} from '../rooms/rooms';
+import {asOf, rememberTickets, roomUsedBy, storedTickets, type TicketRow} from './rows';
+import {loadQueueToday} from './today';
+
+export type Notice = Pick<Extract<NewCard, {type: 'notice'}>, 'kind' | 'content'>;
+export type QueueChanges = Partial<Pick<QueueRow, 'closedUntil' | 'pausedFrom' | 'pausedUntil'>>;
+
+/** The fields of `after` that differ from `before`. */
+export const difference = <Fields extends object>(before: Fields, after: Partial<Fields>): Partial<Fields> =>
+  Object.fromEntries(
+    Object.entries(after).filter(([name, value]) => value !== undefined && value !== before[name as keyof Fields]),
+  ) as Partial<Fields>;
+
+const byId = (rows: readonly TicketRow[]): Map<string, TicketRow> => new Map(rows.map(row => [row.id, row]));
+
+/**
+ * One action's changes to a practice's tickets. Rules change it in memory; `save` writes the rows that differ,
+ * and keeps rooms, cards and events in step with them.
+ */
+export class DayEdit {
+  readonly day: Day;
+  readonly dayEndsAt: Instant;
+  /** The tickets as the action found them. */
+  readonly before: ReadonlyMap<string, TicketRow>;
+  readonly queueChanges: {queue: QueueRow; changes: QueueChanges}[] = [];
+  /** Filled by `save`. */
+  readonly cardIds: string[] = [];
+  blockId?: string;
+  private readonly current: Map<string, TicketRow>;
+  private readonly notices: [TicketRow, Notice][] = [];
+  private readonly events: Event[] = [];
+
+  private constructor(
+    readonly scope: Scope,
+    readonly by: 'staff' | 'patient' | 'clock',
+    private readonly stored: ReadonlyMap<string, TicketRow>,
+  ) {
+    this.day = queueDayOf(scope.now, scope.practice.timeZone);
+    this.dayEndsAt = queueDaySpan(this.day, scope.practice.timeZone).until;
+    this.before = byId(asOf(scope.now, [...stored.values()]));
+    this.current = new Map(this.before);
+  }
+
+  static async begin(scope: Scope, by: DayEdit['by']): Promise<DayEdit> {
+    return new DayEdit(scope, by, byId(await storedTickets(scope)));
+  }
+
+  /** Today's, in every state and no order. */
+  get tickets(): TicketRow[] {
+    return [...this.current.values()].filter(({day}) => day === this.day);
+  }
+
+  get changed(): TicketRow[] {
+    return [...this.current.values()].filter(ticket => ticket !== this.before.get(ticket.id));
+  }
+
+  ticket(id: string): TicketRow {
+    return found(this.current.get(id));
+  }
+
+  inQueue(queueId: string): TicketRow[] {
+    return this.tickets.filter(ticket => ticket.queueId === queueId);
+  }
+
+  waitingIn(queueId: string): TicketRow[] {
+    return inOrder(this.inQueue(queueId).filter(isWaiting));
+  }
+
+  add(ticket: TicketRow): void {
+    this.current.set(ticket.id, ticket);
+  }
+
+  remove(id: string): void {
+    this.current.delete(id);
+  }
+
+  /** A change after which earlier actions on the ticket can no longer be undone. */
+  change(id: string, fields: Partial<TicketRow>): void {
+    if (!this.note(id, fields)) return;
+    this.note(id, {changedRev: this.scope.rev, staffActedAt: this.by === 'staff' ? this.scope.now : undefined});
+  }
+
+  /** A change that stands in no undo's way. Undefined fields are left alone. False if nothing differed. */
+  note(id: string, fields: Partial<TicketRow>): boolean {
+    const ticket = this.ticket(id);
+    const changes = difference(ticket, fields);
+    const differs = Object.keys(changes).length > 0;
+    if (differs) this.current.set(id, {...ticket, ...changes});
+    return differs;
+  }
+
+  place(positions: Positions): void {
+    for (const [id, position] of positions) this.change(id, {position});
+  }
+
+  changeQueue(queue: QueueRow, fields: QueueChanges): void {
+    const changes = difference<QueueChanges>(queue, fields);
+    if (Object.keys(changes).length > 0) this.queueChanges.push({queue, changes});
+  }
+
+  /** Leaves a card for the ticket's patient, if they have a device. */
+  tell(ticket: TicketRow, notice: Notice): void {
+    this.notices.push([ticket, notice]);
+  }
+
+  /** Raised once everything is written. */
+  announce(event: Event): void {
+    this.events.push(event);
+  }
+
+  async save(): Promise<void> {
+    const {scope} = this;
+    await this.writeTickets(this.stored);
+    await this.writeRooms();
+    for (const {queue, changes} of this.queueChanges) {
+      await scope
+        .update('queues')
+        .set({...changes, staffActedAt: scope.now})
+        .where('id', '=', queue.id)
+        .execute();
+    }
+    await this.notePromises();
+    for (const ticket of this.before.values()) {
+      const endedNow = ticket.endReason === 'day_ended' && isActive(this.stored.get(ticket.id) ?? ticket);
+      if (endedNow) await this.writeCard(ticket, {kind: 'day_ended'});
+    }
+    for (const [ticket, notice] of this.notices) this.cardIds.push(...(await this.writeCard(ticket, notice)));
+    for (const event of this.events) await scope.emit(event);
+  }
+
+  private async writeTickets(stored: ReadonlyMap<string, TicketRow>): Promise<void> {
+    const {scope} = this;
+    for (const ticket of this.current.values()) {
+      const old = stored.get(ticket.id);
+      if (!old) await scope.insert('tickets', ticket).execute();
+      const changes = old && old !== ticket ? difference(old, ticket) : {};
+      if (Object.keys(changes).length > 0)
+        await scope.update('tickets').set(changes).where('id', '=', ticket.id).execute();
+    }
+    for (const id of stored.keys())
+      if (!this.current.has(id)) await scope.delete('tickets').where('id', '=', id).execute();
+    await rememberTickets(scope, [...this.current.values()]);
+  }
+
+  /** A room is busy from a call until nobody is called to it or in it. */
+  private async writeRooms(): Promise<void> {
+    const holds = new Map<string, Instant>();
+    for (const ticket of this.changed) {
+      const old = this.before.get(ticket.id);
+      const [left, entered] = [old && roomUsedBy(old), roomUsedBy(ticket)];
+      if (left === entered) continue;
+      if (entered) holds.set(entered, this.dayEndsAt);
+      if (left && !this.tickets.some(other => roomUsedBy(other) === left)) holds.set(left, FREE);
+    }
+    for (const [roomId, busyUntil] of holds) await holdRoom(this.scope, roomId, busyUntil);
+  }
+
+  /** Keeps the window that a ticket is first shown, for the statistics on how often it held. */
+  private async notePromises(): Promise<void> {
+    const unpromised = this.changed.filter(ticket => isWaiting(ticket) && ticket.promisedFrom === null);
+    if (unpromised.length === 0) return;
+    const written = new Map(this.current);
+    for (const {id, queueId} of unpromised) {
+      const forecast = (await loadQueueToday(this.scope, queueId)).forecast.tickets.get(id);
+      this.note(id, {promisedFrom: forecast?.earliest, promisedUntil: forecast?.latest});
+    }
+    await this.writeTickets(written);
+  }
+
+  private async writeCard({id, deviceRef}: TicketRow, notice: Notice): Promise<string[]> {
+    return deviceRef ? [await addCard(this.scope, {type: 'notice', deviceRef, refId: id, ...notice})] : [];
+  }
+}
+
+/** For an action that cannot be undone. */
+export async function editDay<Result>(
+  scope: Scope,
+  by: DayEdit['by'],
+  action: (edit: DayEdit) => Result | Promise<Result>,
+): Promise<Result> {
+  const edit = await DayEdit.begin(scope, by);
+  const result = await action(edit);
+  await edit.save();
+  return result;
+}

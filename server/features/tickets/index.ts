@@ -1,0 +1,84 @@
+import {ticketRoutes, type Ticket} from '../../../src/common/contract/tickets';
+import type {Patient} from '../../core/caller';
+import {implement, type Feature} from '../../core/feature';
+import {notFound} from '../../core/refusal';
+import type {Scope} from '../../core/scope';
+import {changeAsPatient, changeAsStaff} from './changes';
+import {editDay, type DayEdit} from './dayEdit';
+import {deskEndpoints, onTicket, yieldingTicket} from './desk';
+import {endDays, releaseDevice} from './endings';
+import {addWalkIn, claim, join} from './join';
+import {letOneAhead} from './places';
+import type {TicketRow} from './rows';
+import {activeTicketOf, findTicket, loadToday} from './today';
+import {patientTicket, patientView, staffTicket, staffView} from './views';
+
+export {callStands} from './calls';
+export {checkIn} from './join';
+export type {TicketRow} from './rows';
+export {findTicket, loadToday, lookUpTicket} from './today';
+export {boardTicket, ticketView} from './views';
+
+async function ownTicket(scope: Scope, {deviceRef}: Patient, id: string): Promise<TicketRow> {
+  const ticket = await findTicket(scope, id);
+  if (ticket.deviceRef !== deviceRef) throw notFound();
+  return ticket;
+}
+
+/** The action gives the id of the ticket to answer with. */
+const asPatient = async (scope: Scope, action: (edit: DayEdit) => Promise<string>): Promise<Ticket> =>
+  patientView(scope, await editDay(scope, 'patient', action));
+
+const viaTicket = ({params}: {params: {id: string}}): ['tickets', string] => ['tickets', params.id];
+
+const ticketEndpoints = implement(ticketRoutes, {
+  join: {
+    via: ({body}) => ['queues', body.queueId],
+    run: ({scope, caller, language, body}) =>
+      caller.kind === 'staff'
+        ? yieldingTicket(scope, edit => addWalkIn(edit, body))
+        : asPatient(scope, edit => join(edit, {deviceRef: caller.deviceRef, language}, body)),
+  },
+  async list({scope}) {
+    const today = await loadToday(scope);
+    return {items: today.tickets.map(row => staffTicket(today, scope, row))};
+  },
+  get: {
+    via: viaTicket,
+    run: async ({scope, caller, params}) =>
+      caller.kind === 'staff'
+        ? staffView(scope, params.id)
+        : patientView(scope, (await ownTicket(scope, caller, params.id)).id),
+  },
+  async current({scope, caller}) {
+    const today = await loadToday(scope);
+    const ticket = activeTicketOf(today.tickets, caller.deviceRef);
+    return {ticket: ticket ? patientTicket(today, scope, ticket) : null};
+  },
+  change: {
+    via: viaTicket,
+    run: ({scope, caller, params, body}) =>
+      caller.kind === 'staff'
+        ? onTicket(scope, params.id, (edit, id) => changeAsStaff(edit, id, body))
+        : asPatient(scope, async edit => {
+            changeAsPatient(edit, await ownTicket(scope, caller, params.id), body);
+            return params.id;
+          }),
+  },
+  letOneAhead: {
+    via: viaTicket,
+    run: ({scope, caller, params}) =>
+      asPatient(scope, async edit => {
+        letOneAhead(edit, (await ownTicket(scope, caller, params.id)).id);
+        return params.id;
+      }),
+  },
+  claim: ({scope, caller, language, body}) =>
+    asPatient(scope, edit => claim(edit, {deviceRef: caller.deviceRef, language}, body.token)),
+});
+
+export const tickets: Feature = {
+  endpoints: [...ticketEndpoints, ...deskEndpoints],
+  listeners: {device_erasing: (scope, {deviceRef}) => releaseDevice(scope, deviceRef)},
+  jobs: [endDays],
+};

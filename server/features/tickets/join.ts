@@ -1,0 +1,140 @@
+import {randomBytes, randomUUID, timingSafeEqual} from 'node:crypto';
+import type * as z from 'zod/mini';
+import {commonProblems} from '../../../src/common/contract/problems';
+import {ticketProblems, type NewTicket} from '../../../src/common/contract/tickets';
+import type {Presence} from '../../../src/common/domain/forecast';
+import type {Language} from '../../../src/common/domain/languages';
+import {lastPosition} from '../../../src/common/domain/queue/order';
+import {isActive} from '../../../src/common/domain/queue/states';
+import {RETENTION, type Instant} from '../../../src/common/domain/time';
+import {found, notFound, Refusal} from '../../core/refusal';
+import type {Scope} from '../../core/scope';
+import {findQueue} from '../queues/queues';
+import {refuseBlocked} from './blocks';
+import {editDay, type DayEdit} from './dayEdit';
+import {refuseOverflow, refuseSecondTicket} from './guards';
+import {WAITING} from './places';
+import type {Details, TicketRow} from './rows';
+import {activeTicketOf, findTicket, loadQueueToday} from './today';
+
+type Joining = z.output<typeof NewTicket>;
+
+export interface Device {
+  deviceRef: string;
+  language: Language;
+}
+
+interface Newcomer extends Omit<Joining, 'evenIfClosed'> {
+  presence: Presence;
+  deviceRef?: string | null;
+  language?: Language | null;
+  bookedFor?: Instant;
+}
+
+function nextNumber(letter: string, today: readonly TicketRow[]): string {
+  const taken = today.filter(({number}) => number.startsWith(letter)).map(({number}) => Number(number.slice(1)));
+  return letter + String(Math.max(0, ...taken) + 1).padStart(2, '0');
+}
+
+async function addTicket(edit: DayEdit, newcomer: Newcomer): Promise<string> {
+  const {scope} = edit;
+  const {now, rev} = scope;
+  const {queueId, presence, deviceRef = null, bookedFor = null, phone = null, birthDate = null, note = null} = newcomer;
+  const id = randomUUID();
+  const claimSecret = deviceRef ? null : randomBytes(12).toString('base64url');
+  const details: Details = {phone, birthDate, note, infectious: false, needsFetching: false, claimSecret};
+  edit.add({
+    ...WAITING,
+    id,
+    practiceId: scope.practice.id,
+    queueId,
+    day: edit.day,
+    dayEndsAt: edit.dayEndsAt,
+    number: nextNumber((await findQueue(scope, queueId)).letter, edit.tickets),
+    deviceRef,
+    language: newcomer.language ?? null,
+    patientName: scope.seal(id, 'patientName', newcomer.patientName),
+    details: scope.seal(id, 'details', details),
+    persons: newcomer.persons ?? 1,
+    position: lastPosition(edit.inQueue(queueId)),
+    formerPosition: null,
+    urgent: false,
+    bookedFor,
+    dueAt: bookedFor,
+    presence,
+    travelMinutes: newcomer.travelMinutes ?? null,
+    alertedAt: null,
+    setOffAt: presence === 'on_way' ? now : null,
+    arrivedAt: presence === 'here' ? now : null,
+    rung: false,
+    wantsFetching: newcomer.wantsFetching ?? false,
+    promisedFrom: null,
+    promisedUntil: null,
+    seenCallRev: null,
+    joinedRev: rev,
+    changedRev: rev,
+    staffActedAt: edit.by === 'staff' ? now : null,
+    createdAt: now,
+    expiresAt: now + RETENTION,
+  });
+  refuseOverflow(edit, queueId);
+  // Workflows speak to a device, so a walk-in's event waits until a phone claims the ticket.
+  if (deviceRef) edit.announce({type: 'ticket_created', ticketId: id, queueId});
+  return id;
+}
+
+async function refuseClosed(scope: Scope, queueId: string): Promise<void> {
+  const {closedReason} = (await loadQueueToday(scope, queueId)).opening;
+  if (closedReason === 'full') throw new Refusal(ticketProblems.queue_full);
+  if (closedReason) throw new Refusal(ticketProblems.queue_closed, {details: {reason: closedReason}});
+}
+
+export async function join(edit: DayEdit, device: Device, body: Joining): Promise<string> {
+  if (body.evenIfClosed || body.phone || body.birthDate || body.note) throw new Refusal(commonProblems.forbidden);
+  await refuseBlocked(edit.scope, device.deviceRef);
+  refuseSecondTicket(edit, device.deviceRef);
+  await refuseClosed(edit.scope, body.queueId);
+  return addTicket(edit, {...body, ...device, presence: body.presence ?? 'home'});
+}
+
+export async function addWalkIn(edit: DayEdit, body: Joining): Promise<string> {
+  if (!body.evenIfClosed) await refuseClosed(edit.scope, body.queueId);
+  return addTicket(edit, {...body, presence: body.presence ?? (body.travelMinutes ? 'home' : 'here')});
+}
+
+export interface CheckIn extends Omit<Newcomer, 'presence'> {
+  bookedFor: Instant;
+  byStaff: boolean;
+  presence?: Presence;
+}
+
+/** Turns a booking into a ticket, whether or not the queue is open to newcomers. */
+export async function checkIn(scope: Scope, {byStaff, deviceRef = null, ...booking}: CheckIn): Promise<TicketRow> {
+  const id = await editDay(scope, byStaff ? 'staff' : 'patient', edit =>
+    addTicket(edit, {
+      ...booking,
+      presence: booking.presence ?? (byStaff ? 'here' : 'home'),
+      deviceRef: activeTicketOf(edit.tickets, deviceRef) ? null : deviceRef,
+    }),
+  );
+  return findTicket(scope, id);
+}
+
+function isSameSecret(given: string, secret: string): boolean {
+  const [a, b] = [Buffer.from(given), Buffer.from(secret)];
+  return a.length === b.length && timingSafeEqual(a, b);
+}
+
+/** The token is the ticket's number and its secret. */
+export async function claim(edit: DayEdit, device: Device, token: string): Promise<string> {
+  const ticket = found(edit.tickets.find(({number}) => token.startsWith(`${number}-`)));
+  const {claimSecret} = edit.scope.open(ticket, 'details');
+  if (!claimSecret || !isSameSecret(token, `${ticket.number}-${claimSecret}`)) throw notFound();
+  if (ticket.deviceRef === device.deviceRef) return ticket.id;
+  if (ticket.deviceRef || !isActive(ticket)) throw new Refusal(ticketProblems.claim_used);
+  await refuseBlocked(edit.scope, device.deviceRef);
+  refuseSecondTicket(edit, device.deviceRef);
+  edit.change(ticket.id, device);
+  edit.announce({type: 'ticket_created', ticketId: ticket.id, queueId: ticket.queueId});
+  return ticket.id;
+}

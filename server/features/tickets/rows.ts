@@ -1,0 +1,91 @@
+import type {EndReason} from '../../../src/common/contract/tickets';
+import type {ForecastTicket} from '../../../src/common/domain/forecast';
+import type {Language} from '../../../src/common/domain/languages';
+import {withBookingsDue, type Placed} from '../../../src/common/domain/queue/order';
+import {isActive} from '../../../src/common/domain/queue/states';
+import {queueDayOf, type Day, type Instant} from '../../../src/common/domain/time';
+import type {Sealed} from '../../adapters/crypto/seal';
+import type {Scope} from '../../core/scope';
+
+/** What only staff see. */
+export interface Details {
+  phone: string | null;
+  birthDate: string | null;
+  note: string | null;
+  infectious: boolean;
+  needsFetching: boolean;
+  /** The slip's secret, on a ticket that was made without a device. */
+  claimSecret: string | null;
+}
+
+export interface TicketRow extends ForecastTicket, Placed {
+  practiceId: string;
+  queueId: string;
+  day: Day;
+  dayEndsAt: Instant;
+  number: string;
+  deviceRef: string | null;
+  language: Language | null;
+  patientName: Sealed<string>;
+  details: Sealed<Details>;
+  endReason: EndReason | null;
+  /** Where it stood before it became urgent. */
+  formerPosition: number | null;
+  passedOver: boolean;
+  rung: boolean;
+  wantsFetching: boolean;
+  /** The forecast's window as first shown in this queue. */
+  promisedFrom: Instant | null;
+  promisedUntil: Instant | null;
+  lastCalledAt: Instant | null;
+  /** The revision of its latest call, which names that call and orders all calls. */
+  callRev: number | null;
+  seenCallRev: number | null;
+  /** The revision of the latest change that an undo must not run over. */
+  changedRev: number;
+  staffActedAt: Instant | null;
+  expiresAt: Instant;
+}
+
+declare module '../../adapters/database/tables' {
+  interface Tables {
+    tickets: TicketRow;
+  }
+}
+
+const keyOf = (scope: Scope): string => `tickets/${queueDayOf(scope.now, scope.practice.timeZone)}`;
+
+/** As the database holds them. */
+export async function storedTickets(scope: Scope): Promise<TicketRow[]> {
+  const rows = await scope.remember(keyOf(scope), fresh => fresh.from('tickets').selectAll().execute());
+  return rows.filter(({expiresAt}) => expiresAt > scope.now);
+}
+
+/** A write knows its result, so nobody has to read the day again, and unchanged rows stay the same objects. */
+export async function rememberTickets(scope: Scope, rows: TicketRow[]): Promise<void> {
+  await scope.remember(keyOf(scope), async fresh => {
+    fresh.tablesRead.add('tickets');
+    return rows;
+  });
+}
+
+export const endedFor = (endReason: EndReason, doneAt: Instant): Partial<TicketRow> => ({
+  state: 'left',
+  endReason,
+  doneAt,
+});
+
+/** Applies what the clock alone changes. Reads see it at once, and the next write stores it. */
+export function asOf(now: Instant, rows: readonly TicketRow[]): TicketRow[] {
+  const queues = new Map<string, TicketRow[]>();
+  const earlier: TicketRow[] = [];
+  for (const row of rows) {
+    if (row.dayEndsAt <= now) earlier.push(isActive(row) ? {...row, ...endedFor('day_ended', row.dayEndsAt)} : row);
+    else if (!queues.get(row.queueId)?.push(row)) queues.set(row.queueId, [row]);
+  }
+  return earlier.concat(...[...queues.values()].map(queue => withBookingsDue(queue, now)));
+}
+
+/** The room that a ticket is using now. */
+export const roomUsedBy = ({state, roomId}: TicketRow): string | null =>
+  state === 'called' || state === 'in_room' ? roomId : null;

@@ -1,0 +1,95 @@
+import {LOOK_AHEAD_DAYS, queueDaySpan, type Calendar} from '../../../src/common/domain/queue/opening';
+import {isActive} from '../../../src/common/domain/queue/states';
+import {addDays, MINUTE, queueDayOf, type Day} from '../../../src/common/domain/time';
+import {found} from '../../core/refusal';
+import type {Scope} from '../../core/scope';
+import {bookingsDue} from '../appointments/queries';
+import {historyOf} from '../arrival/history';
+import {closedDaysOf} from '../holidays/closedDays';
+import {listQueues} from '../queues/queues';
+import {roomRows} from '../rooms/rooms';
+import {QueueToday} from './queueToday';
+import {asOf, storedTickets, type TicketRow} from './rows';
+
+/** A practice's queues as they stand. It is shared between requests: never change it. */
+export interface Today {
+  day: Day;
+  queues: QueueToday[];
+  /** Today's, in every state, queue by queue. */
+  tickets: TicketRow[];
+  /** Yesterday's too. */
+  byId: Map<string, TicketRow>;
+  roomNames: Map<string, string>;
+  /** The ticket of the latest call into each room. */
+  lastCalls: Map<string, TicketRow>;
+}
+
+/** For the hours from `day` on. */
+export async function calendarFrom(scope: Scope, day: Day): Promise<Calendar> {
+  const {timeZone} = scope.practice;
+  const needed = (await listQueues(scope)).some(({hours}) => hours.length > 0);
+  if (!needed) return {timeZone, closedDays: new Set()};
+  return {timeZone, closedDays: await closedDaysOf(scope.practice, day, addDays(day, LOOK_AHEAD_DAYS + 1))};
+}
+
+async function workOutToday(scope: Scope): Promise<Today> {
+  const {now, practice} = scope;
+  const day = queueDayOf(now, practice.timeZone);
+  const rows = asOf(now, await storedTickets(scope));
+  const queueRows = await listQueues(scope);
+  const roomNames = new Map((await roomRows(scope)).map(({id, name}) => [id, name]));
+  const calendar = await calendarFrom(scope, day);
+  const bookings = await bookingsDue(scope, day);
+
+  const lastAct = [...rows, ...queueRows].reduce((last, row) => Math.max(last, row.staffActedAt ?? 0), 0);
+  const staffActedAt = lastAct >= queueDaySpan(day, practice.timeZone).from ? lastAct : null;
+  const calls = rows.filter(({callRev}) => callRev !== null).sort((a, b) => Number(a.callRev) - Number(b.callRev));
+  const lastRooms = new Map(
+    calls.map(({queueId, roomId}) => [queueId, roomId && roomNames.has(roomId) ? roomId : null]),
+  );
+
+  const queues: QueueToday[] = [];
+  for (const queue of queueRows) {
+    const tickets = rows.filter(row => row.queueId === queue.id && row.day === day);
+    queues.push(
+      new QueueToday(queue, tickets, {
+        now,
+        day,
+        calendar,
+        staffActedAt,
+        lastRoomId: lastRooms.get(queue.id) ?? null,
+        history: await historyOf(scope, queue.id, day),
+        bookings: bookings.filter(({queueId}) => queueId === queue.id).map(({start}) => start),
+      }),
+    );
+  }
+  return {
+    day,
+    queues,
+    tickets: queues.flatMap(({tickets}) => tickets),
+    byId: new Map(rows.map(row => [row.id, row])),
+    roomNames,
+    lastCalls: new Map(calls.flatMap(row => (row.roomId ? [[row.roomId, row]] : []))),
+  };
+}
+
+/** Days, opening times and bookings all begin on a whole minute, so once a minute is exact. */
+export const loadToday = (scope: Scope): Promise<Today> =>
+  scope.remember(`today/${Math.floor(scope.now / MINUTE)}`, workOutToday);
+
+export const queueIn = ({queues}: Today, queueId: string): QueueToday =>
+  found(queues.find(({queue}) => queue.id === queueId));
+
+export const loadQueueToday = async (scope: Scope, queueId: string): Promise<QueueToday> =>
+  queueIn(await loadToday(scope), queueId);
+
+/** Undefined once it has expired or was erased. */
+export async function lookUpTicket(scope: Scope, id: string): Promise<TicketRow | undefined> {
+  const ticket = (await loadToday(scope)).byId.get(id);
+  return ticket && ticket.expiresAt > scope.now ? ticket : undefined;
+}
+
+export const findTicket = async (scope: Scope, id: string): Promise<TicketRow> => found(await lookUpTicket(scope, id));
+
+export const activeTicketOf = (tickets: readonly TicketRow[], deviceRef: string | null): TicketRow | undefined =>
+  deviceRef === null ? undefined : tickets.find(ticket => ticket.deviceRef === deviceRef && isActive(ticket));

@@ -1,0 +1,126 @@
+import {randomUUID} from 'node:crypto';
+import type {JSONColumnType} from 'kysely';
+import {deskProblems} from '../../../src/common/contract/desk';
+import {isActive} from '../../../src/common/domain/queue/states';
+import {MINUTE, type Instant} from '../../../src/common/domain/time';
+import {found, Refusal} from '../../core/refusal';
+import type {Scope} from '../../core/scope';
+import {listQueues} from '../queues/queues';
+import {BUSY_BY_HAND, holdRoom, roomRows} from '../rooms/rooms';
+import {liftBlock} from './blocks';
+import {DayEdit, difference, type QueueChanges} from './dayEdit';
+import {refuseOverflow} from './guards';
+import {roomUsedBy, type TicketRow} from './rows';
+import {activeTicketOf} from './today';
+
+/** How to take one action back. */
+interface UndoStep {
+  rev: number;
+  /** The former values of the fields that changed; null for a ticket that the action made. */
+  tickets: {id: string; former: Partial<TicketRow> | null}[];
+  queues: {id: string; former: QueueChanges; changes: QueueChanges}[];
+  /** Rooms that had been marked busy by hand. */
+  heldRoomIds: string[];
+  cardIds: string[];
+  blockId?: string;
+}
+
+declare module '../../adapters/database/tables' {
+  interface Tables {
+    undoSteps: {id: string; practiceId: string; step: JSONColumnType<UndoStep>; expiresAt: Instant};
+  }
+}
+
+const UNDO_FOR = 30 * MINUTE;
+
+/** Runs a board action, and keeps the way back. */
+export async function undoable<Result>(
+  scope: Scope,
+  action: (edit: DayEdit) => Result | Promise<Result>,
+): Promise<{result: Result; undoId: string | null}> {
+  const edit = await DayEdit.begin(scope, 'staff');
+  const result = await action(edit);
+  const heldRooms = (await roomRows(scope)).filter(({busyUntil}) => busyUntil === BUSY_BY_HAND);
+  await edit.save();
+
+  const {changed, cardIds, blockId} = edit;
+  const step: UndoStep = {
+    rev: scope.rev,
+    tickets: changed.map(ticket => {
+      const old = edit.before.get(ticket.id);
+      return {id: ticket.id, former: old ? difference(ticket, {...old, staffActedAt: undefined}) : null};
+    }),
+    queues: edit.queueChanges.map(({queue, changes}) => {
+      const {closedUntil, pausedFrom, pausedUntil} = queue;
+      return {
+        id: queue.id,
+        changes,
+        former: difference({...queue, ...changes}, {closedUntil, pausedFrom, pausedUntil}),
+      };
+    }),
+    heldRoomIds: heldRooms.map(({id}) => id).filter(id => changed.some(ticket => roomUsedBy(ticket) === id)),
+    cardIds,
+    blockId,
+  };
+  if (changed.length + step.queues.length + cardIds.length === 0 && !blockId) return {result, undoId: null};
+
+  const undoId = randomUUID();
+  const expiresAt = Math.min(scope.now + UNDO_FOR, edit.dayEndsAt);
+  await scope.insert('undoSteps', {id: undoId, step: JSON.stringify(step), expiresAt}).execute();
+  return {result, undoId};
+}
+
+const cannotUndo = (): Refusal => new Refusal(deskProblems.cannot_undo);
+
+function restoreTickets(edit: DayEdit, {rev, tickets}: UndoStep, queueIds: string[]): void {
+  for (const {id, former} of tickets) {
+    const ticket = edit.before.get(id);
+    // A mere mark, such as "passed over", is taken off whatever has happened since.
+    if (former && former.changedRev === undefined) {
+      if (ticket) edit.note(id, former);
+      continue;
+    }
+    if (ticket?.changedRev !== rev) throw cannotUndo();
+    const restored = {...ticket, ...former};
+    if (!queueIds.includes(restored.queueId)) throw cannotUndo();
+
+    const hasJoinedAgain = !isActive(ticket) && isActive(restored) && activeTicketOf(edit.tickets, ticket.deviceRef);
+    // One quick patient must not keep a whole cleared queue from coming back.
+    if (hasJoinedAgain && tickets.length > 1) continue;
+    if (hasJoinedAgain) throw cannotUndo();
+    if (former) edit.note(id, former);
+    else edit.remove(id);
+  }
+}
+
+export async function undo(scope: Scope, id: string): Promise<void> {
+  const {step} = found(await scope.from('undoSteps').select('step').where('id', '=', id).executeTakeFirst());
+  const edit = await DayEdit.begin(scope, 'staff');
+  const queues = await listQueues(scope);
+  restoreTickets(
+    edit,
+    step,
+    queues.map(queue => queue.id),
+  );
+  for (const queue of queues) refuseOverflow(edit, queue.id);
+  for (const {id: queueId, former, changes} of step.queues) {
+    const queue = queues.find(each => each.id === queueId);
+    if (!queue) continue;
+    if (Object.keys(difference<QueueChanges>(queue, changes)).length > 0) throw cannotUndo();
+    edit.changeQueue(queue, former);
+  }
+  await edit.save();
+
+  for (const roomId of step.heldRoomIds) await holdRoom(scope, roomId, BUSY_BY_HAND);
+  if (step.cardIds.length > 0) await scope.delete('cards').where('id', 'in', step.cardIds).execute();
+  if (step.blockId) await liftBlock(scope, step.blockId);
+  await scope.delete('undoSteps').where('id', '=', id).execute();
+}
+
+/** A step may hold a ticket's former name or note. */
+export async function forgetUndoOf(scope: Scope, ticketIds: readonly string[]): Promise<void> {
+  for (const {id, step} of await scope.from('undoSteps').select(['id', 'step']).execute()) {
+    const isAboutThem = step.tickets.some(ticket => ticketIds.includes(ticket.id));
+    if (isAboutThem) await scope.delete('undoSteps').where('id', '=', id).execute();
+  }
+}

@@ -1,0 +1,148 @@
+import type {Board} from '../../../src/common/contract/desk';
+import type {BoardTicket, StaffTicket, Ticket, TicketForecast} from '../../../src/common/contract/tickets';
+import {cannotBeHereYet, type Forecast} from '../../../src/common/domain/forecast';
+import {isActive, isWaiting, UNANSWERED_CALL_MINUTES} from '../../../src/common/domain/queue/states';
+import {iso, isoOrNull, MINUTE} from '../../../src/common/domain/time';
+import type {Scope} from '../../core/scope';
+import {pauseEnd} from '../queues/queues';
+import {staffQueue} from '../queues/views';
+import {listRooms} from '../rooms/rooms';
+import type {Details, TicketRow} from './rows';
+import {findTicket, loadToday, queueIn, type Today} from './today';
+
+type Shared = Omit<Pick<Ticket, keyof Ticket & keyof BoardTicket>, 'roomName'>;
+type Place = Omit<StaffTicket, keyof BoardTicket>;
+
+const sharedFields = (row: TicketRow): Shared => ({
+  id: row.id,
+  queueId: row.queueId,
+  number: row.number,
+  state: row.state,
+  endReason: row.endReason,
+  persons: row.persons,
+  presence: row.presence,
+  arrived: row.presence === 'here',
+  travelMinutes: row.travelMinutes,
+  alertedAt: isoOrNull(row.alertedAt),
+  wantsFetching: row.wantsFetching,
+  passedOver: isWaiting(row) && row.passedOver,
+  bookedFor: isoOrNull(row.bookedFor),
+  createdAt: iso(row.createdAt),
+  calledAt: isoOrNull(row.calledAt),
+  lastCalledAt: isoOrNull(row.lastCalledAt),
+  callSeen: row.callRev !== null && row.callRev === row.seenCallRev,
+  doneAt: isoOrNull(row.doneAt),
+  expiresAt: iso(row.expiresAt),
+});
+
+const roomNameOf = (today: Today, {roomId}: TicketRow): string | null => today.roomNames.get(roomId ?? '') ?? null;
+
+const forecastView = ({earliest, likely, latest, leaveAt, reason}: Forecast): TicketForecast => ({
+  earliest: iso(earliest),
+  likely: iso(likely),
+  latest: iso(latest),
+  leaveAt: isoOrNull(leaveAt),
+  reason: reason && ('until' in reason ? {...reason, until: iso(reason.until)} : reason),
+});
+
+function placeOf(today: Today, scope: Scope, row: TicketRow): Place {
+  const queue = queueIn(today, row.queueId);
+  const ahead = queue.aheadOf(row.id);
+  const forecast = isWaiting(row) ? queue.forecast.tickets.get(row.id) : undefined;
+  return {
+    ahead,
+    etaMinutes: queue.etaMinutes(ahead),
+    forecast: forecast ? forecastView(forecast) : null,
+    rev: scope.rev,
+  };
+}
+
+export function patientTicket(today: Today, scope: Scope, row: TicketRow): Ticket {
+  const {queue, opening, calling, waiting} = queueIn(today, row.queueId);
+  return {
+    ...sharedFields(row),
+    ...placeOf(today, scope, row),
+    roomName: roomNameOf(today, row),
+    queueName: queue.name,
+    calling,
+    pausedUntil: isoOrNull(pauseEnd(queue, scope.now)),
+    // Someone who still waits after closing time is not waiting for tomorrow.
+    startsAt: isoOrNull((opening.startsAt ?? Infinity) < row.dayEndsAt ? opening.startsAt : null),
+    canLetOneAhead: isWaiting(row) && waiting.at(-1)?.id !== row.id,
+  };
+}
+
+type OwnFields = Shared & Details & Pick<BoardTicket, 'patientName' | 'language' | 'roomId' | 'urgent'>;
+
+/** A row that has not changed is the same object, so the board decrypts it once. */
+const openedRows = new WeakMap<TicketRow, OwnFields>();
+
+function ownFields(scope: Scope, row: TicketRow): OwnFields {
+  const {language, roomId, urgent} = row;
+  const fields = openedRows.get(row) ?? {
+    ...sharedFields(row),
+    ...scope.open(row, 'details'),
+    patientName: scope.open(row, 'patientName'),
+    language,
+    roomId,
+    urgent,
+  };
+  openedRows.set(row, fields);
+  return fields;
+}
+
+export function boardTicket(today: Today, scope: Scope, row: TicketRow): BoardTicket {
+  const {claimSecret, ...own} = ownFields(scope, row);
+  const reach = row.deviceRef ? 'screen' : own.phone ? 'phone' : 'none';
+  const waiting = isWaiting(row);
+  const called = row.state === 'called';
+  return {
+    ...own,
+    roomName: roomNameOf(today, row),
+    reach,
+    claimToken: claimSecret && isActive(row) && !row.deviceRef ? `${row.number}-${claimSecret}` : null,
+    cannotBeHereYet: waiting && cannotBeHereYet(row, scope.now),
+    ringNow: waiting && reach === 'phone' && row.presence === 'home' && row.alertedAt !== null && !row.rung,
+    unanswered: called && scope.now - Number(row.lastCalledAt) >= UNANSWERED_CALL_MINUTES * MINUTE,
+    overtaken: called && row.roomId !== null && today.lastCalls.get(row.roomId)?.id !== row.id,
+  };
+}
+
+export const staffTicket = (today: Today, scope: Scope, row: TicketRow): StaffTicket => ({
+  ...boardTicket(today, scope, row),
+  ...placeOf(today, scope, row),
+});
+
+export const patientView = async (scope: Scope, id: string): Promise<Ticket> =>
+  patientTicket(await loadToday(scope), scope, await findTicket(scope, id));
+
+export const staffView = async (scope: Scope, id: string): Promise<StaffTicket> =>
+  staffTicket(await loadToday(scope), scope, await findTicket(scope, id));
+
+export const ticketView = (scope: Scope, id: string, who: 'patient' | 'staff'): Promise<Ticket | StaffTicket> =>
+  who === 'staff' ? staffView(scope, id) : patientView(scope, id);
+
+export async function boardView(scope: Scope): Promise<Board> {
+  const today = await loadToday(scope);
+  const rowOf = (row: TicketRow): BoardTicket => boardTicket(today, scope, row);
+  return {
+    day: today.day,
+    rooms: await listRooms(scope),
+    queues: today.queues.map(queue => ({
+      ...staffQueue(scope, queue),
+      called: queue.tickets
+        .filter(row => isActive(row) && !isWaiting(row))
+        .sort((a, b) => Number(a.calledAt) - Number(b.calledAt))
+        .map(rowOf),
+      waiting: queue.waiting.map(rowOf),
+    })),
+  };
+}
+
+export async function finishedView(scope: Scope): Promise<BoardTicket[]> {
+  const today = await loadToday(scope);
+  return today.tickets
+    .filter(row => !isActive(row))
+    .sort((a, b) => Number(b.doneAt) - Number(a.doneAt))
+    .map(row => boardTicket(today, scope, row));
+}

@@ -1,0 +1,128 @@
+import type {Blocked, Span} from '../forecast/types';
+import {LIMITS} from '../limits';
+import {addDays, HOUR, instantOf, MINUTE, queueDayEnd, queueDayOf, weekdayOf, type Day, type Instant} from '../time';
+import type {ClosedReason, OpeningTime} from './hours';
+
+export interface Calendar {
+  timeZone: string;
+  /** Public holidays and the practice's own closed days. */
+  closedDays: ReadonlySet<Day>;
+}
+
+export interface OpeningSettings {
+  open: boolean;
+  /** Set by closing the day. */
+  closedUntil: Instant | null;
+  hours: readonly OpeningTime[];
+  earlyJoinMinutes: number;
+  autoClose: boolean;
+  maxLength: number | null;
+}
+
+export interface Opening {
+  closedReason: ClosedReason | null;
+  opensAt: Instant | null;
+  withinHours: boolean;
+  startsAt: Instant | null;
+}
+
+export interface Demand {
+  tickets: number;
+  persons: number;
+  /** When a newcomer would be called. It is costly, so only asked where it decides. */
+  newcomerTurn: () => Instant;
+}
+
+/** How far ahead the next opening is looked for. */
+export const LOOK_AHEAD_DAYS = 60;
+const DESK_QUIET_AFTER = 2 * HOUR;
+
+export const queueDaySpan = (day: Day, timeZone: string): Span => ({
+  from: queueDayEnd(addDays(day, -1), timeZone),
+  until: queueDayEnd(day, timeZone),
+});
+
+function spansOn(day: Day, hours: readonly OpeningTime[], {timeZone, closedDays}: Calendar): Span[] {
+  if (closedDays.has(day)) return [];
+  const weekday = weekdayOf(day);
+  return hours
+    .filter(time => time.weekday === weekday)
+    .map(({from, until}) => ({from: instantOf(day, from, timeZone), until: instantOf(day, until, timeZone)}))
+    .sort((a, b) => a.from - b.from);
+}
+
+/** The opening times inside one queue day, which reaches into the next date. */
+export function spansOfDay(day: Day, hours: readonly OpeningTime[], calendar: Calendar): Span[] {
+  if (hours.length === 0) return [];
+  const bounds = queueDaySpan(day, calendar.timeZone);
+  return [day, addDays(day, 1)]
+    .flatMap(date => spansOn(date, hours, calendar))
+    .map(({from, until}) => ({from: Math.max(from, bounds.from), until: Math.min(until, bounds.until)}))
+    .filter(({from, until}) => from < until);
+}
+
+/** The time before the first opening, and the breaks. */
+export function gapsBefore(spans: readonly Span[], dayStartsAt: Instant): Blocked[] {
+  return spans
+    .map(({from}, index): Blocked => {
+      const earlier = spans[index - 1];
+      return {kind: earlier ? 'break' : 'opening', from: earlier?.until ?? dayStartsAt, until: from};
+    })
+    .filter(({from, until}) => from < until);
+}
+
+interface NextOpening extends Span {
+  joinFrom: Instant;
+  /** The end of that day's last opening time. */
+  closingAt: Instant;
+}
+
+/** The first opening time that ends after `after`. */
+function nextOpening(settings: OpeningSettings, calendar: Calendar, after: Instant): NextOpening | null {
+  if (settings.hours.length === 0) return null;
+  const firstDay = queueDayOf(after, calendar.timeZone);
+  for (let ahead = 0; ahead < LOOK_AHEAD_DAYS; ahead++) {
+    const day = addDays(firstDay, ahead);
+    const left = spansOfDay(day, settings.hours, calendar).filter(({until}) => until > after);
+    const [span] = left;
+    if (!span) continue;
+    // A ticket from before the day's start would end with the day before.
+    const joinFrom = Math.max(
+      span.from - settings.earlyJoinMinutes * MINUTE,
+      queueDaySpan(day, calendar.timeZone).from,
+    );
+    return {...span, joinFrom, closingAt: (left.at(-1) ?? span).until};
+  }
+  return null;
+}
+
+/** Whether a patient can join now, and if not, why and when again. */
+export function openingAt(now: Instant, settings: OpeningSettings, calendar: Calendar, demand: Demand): Opening {
+  const closedUntil = Math.max(now, settings.closedUntil ?? now);
+  const next = nextOpening(settings, calendar, closedUntil);
+  const withinHours = next !== null && next.from <= now;
+  const result = (closedReason: ClosedReason | null, opening?: NextOpening | null): Opening => ({
+    closedReason,
+    opensAt: opening?.joinFrom ?? null,
+    withinHours,
+    startsAt: withinHours ? null : (next?.from ?? null),
+  });
+
+  if (!settings.open) return result('switched_off');
+  if (closedUntil > now) return result('day_closed', next);
+  if (settings.hours.length > 0 && (!next || next.joinFrom > now)) {
+    return result(calendar.closedDays.has(queueDayOf(now, calendar.timeZone)) ? 'holiday' : 'hours', next);
+  }
+  if (demand.tickets >= LIMITS.waitingInQueue || demand.persons >= (settings.maxLength ?? Infinity)) {
+    return result('full');
+  }
+  if (next && settings.autoClose && demand.newcomerTurn() > next.closingAt) {
+    return result('after_closing', nextOpening(settings, calendar, next.closingAt));
+  }
+  return result(null);
+}
+
+/** Nobody is sent to a locked door: either today's hours are not over, or staff have lately been at work. */
+export const isCalling = (now: Instant, todaysHours: readonly Span[], staffActedTodayAt: Instant | null): boolean =>
+  todaysHours.some(({until}) => until > now) ||
+  (staffActedTodayAt !== null && now - staffActedTodayAt < DESK_QUIET_AFTER);
