@@ -14,7 +14,8 @@ export function Row({gap = 's', align = 'center', justify, wrap, grow, style, ..
   const layout: ViewStyle = {
     flexDirection: 'row',
     flexWrap: wrap ? 'wrap' : 'nowrap',
-    gap: space[gap],
+    rowGap: space[gap],
+    columnGap: space[gap],
     alignItems: align,
     justifyContent: justify,
     maxWidth: '100%',

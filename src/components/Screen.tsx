@@ -36,10 +36,12 @@ interface Props {
   children?: ReactNode;
 }
 
-function Header({title, subtitle, onBack, backLabel, leading, actions, mode}: Props): ReactElement | null {
+function Header({title, subtitle, onBack, backLabel, leading, actions, mode, called}: Props): ReactElement | null {
   const t = useWords();
   const styles = useStyles();
-  const forPatient = useTheme().density === 'patient';
+  const {colors, density} = useTheme();
+  const forPatient = density === 'patient';
+  const backColor = called ? 'onCalled' : 'brand';
   const roomy = forPatient && mode !== 'full';
   const heading = useRef<NativeText>(null);
   useEffect(() => startReadingAt(heading.current), []);
@@ -81,9 +83,13 @@ function Header({title, subtitle, onBack, backLabel, leading, actions, mode}: Pr
         <Row wrap justify={onBack || leading ? 'space-between' : 'flex-end'}>
           {leading}
           {onBack && (
-            <Touchable onPress={onBack} style={styles.back}>
-              <Icon name="chevron-left" color="brand" />
-              <Text color="brand" bold variant="small">
+            <Touchable
+              onPress={onBack}
+              feedback={called ? {hover: colors.calledPressed, pressed: colors.calledPressed} : undefined}
+              style={styles.back}
+            >
+              <Icon name="chevron-left" color={backColor} />
+              <Text color={backColor} bold variant="small">
                 {backLabel ?? t('common.back')}
               </Text>
             </Touchable>

@@ -26,7 +26,7 @@ export function Status({label, tone = 'neutral', icon = TONE_ICONS[tone], plain}
   return (
     // The outer row keeps the tag as wide as its word, in a row and in a column alike.
     <Row>
-      <Row style={[{gap: 6, flexShrink: 1}, !plain && tag]}>
+      <Row style={[{columnGap: 6, flexShrink: 1}, !plain && tag]}>
         <Icon name={icon} color={tone} size={Math.round(size.icon * 0.78)} />
         <Text variant="small" bold color={tone}>
           {label}

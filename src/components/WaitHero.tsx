@@ -1,8 +1,9 @@
 import type {ReactElement, ReactNode} from 'react';
-import {Platform, type TextStyle} from 'react-native';
+import {Platform} from 'react-native';
 import {useWords, type PatientKey, type Translate} from '../common/i18n';
 import {makeStyles} from '../common/theme';
 import {Card} from './Card';
+import {LINE_BREAK, OWN_LINE} from './ownLine';
 import {QueueDots} from './QueueDots';
 import {Row} from './Row';
 import {Text} from './Text';
@@ -21,10 +22,6 @@ interface Props extends Place {
 /** "3 ahead, about 36 min" */
 export const placeSentence = (t: Translate<PatientKey>, {ahead, etaMinutes}: Place): string =>
   ahead === 0 ? t('wait.next') : `${t('wait.ahead', {count: ahead})} ${t('wait.about', {minutes: etaMinutes})}`;
-
-// The sentence takes two lines, yet stays one text for screen readers and for copying.
-const LINE_BREAK = Platform.OS === 'web' ? ' ' : '\n';
-const OWN_LINE = (Platform.OS === 'web' ? {display: 'inline-block', width: '100%'} : {}) as TextStyle;
 
 export function WaitHero({queueName, number, ahead, etaMinutes, children}: Props): ReactElement {
   const t = useWords();

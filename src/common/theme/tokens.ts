@@ -9,7 +9,7 @@ export const radius = {control: 8, card: 12, round: 999} as const;
 
 export type TextVariant = 'hero' | 'title' | 'heading' | 'subheading' | 'body' | 'label' | 'small';
 
-const LARGE_TEXT = 26;
+const LARGE_TEXT = 22;
 
 /** Type that follows the reader's text size. Phones scale it themselves; a browser needs rem. */
 export function font(size: number, lineHeight: number, fontWeight: TextStyle['fontWeight'] = '400'): TextStyle {
@@ -17,7 +17,7 @@ export function font(size: number, lineHeight: number, fontWeight: TextStyle['fo
   if (Platform.OS !== 'web') return {fontSize: size, lineHeight, fontWeight, letterSpacing};
   const scaled = `${size / 16}rem`;
   // Large type stops growing where one word would no longer fit the screen.
-  const fontSize = size >= LARGE_TEXT ? `min(${scaled}, max(${size}px, ${size / 2.4}vw))` : scaled;
+  const fontSize = size >= LARGE_TEXT ? `min(${scaled}, max(${size}px, 1.25rem, ${size / 2.4}vw))` : scaled;
   return {fontSize, lineHeight: String(lineHeight / size), fontWeight, letterSpacing} as unknown as TextStyle;
 }
 

@@ -70,13 +70,16 @@ export function PatientCards({ticket, except}: Props): ReactElement | null {
   const shown = cardsToShow(cards, ticket).filter(({card}) => card.kind !== except);
   if (shown.length === 0) return null;
 
-  const actionsFor = ({refId}: Card): Partial<Record<CardType, MessageCardProps['action']>> => ({
+  const actionsFor = ({kind, refId}: Card): Partial<Record<CardType, MessageCardProps['action']>> => ({
     form: {
       label: t('cards.openForm'),
       onPress: () => (refId ? navigate('FillForm', {code, formId: refId}) : navigate('Forms', {code})),
     },
     prescription: {label: t('cards.openRequest'), onPress: () => navigate('Prescription', {code})},
-    booking: {label: t('cards.openAppointments'), onPress: () => navigate('MyAppointments', {code})},
+    booking:
+      kind === 'earlier_slot'
+        ? {label: t('cards.openEarlier'), onPress: () => navigate('Book', {code, moveFrom: refId})}
+        : {label: t('cards.openAppointments'), onPress: () => navigate('MyAppointments', {code})},
   });
   async function dismiss(ids: string[]): Promise<void> {
     for (const id of ids) if (!(await act('patient', cardRoutes.dismiss, {params: {code, id}})).ok) return;

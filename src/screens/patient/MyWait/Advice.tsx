@@ -8,6 +8,7 @@ import {useWords} from '../../../common/i18n';
 import {makeStyles, type Tone} from '../../../common/theme';
 import {Icon, type IconName} from '../../../components/Icon';
 import {IconTile} from '../../../components/IconTile';
+import {LINE_BREAK, OWN_LINE} from '../../../components/ownLine';
 import {Row} from '../../../components/Row';
 import {Stack} from '../../../components/Stack';
 import {Text} from '../../../components/Text';
@@ -21,6 +22,23 @@ const LOOKS: Record<AdviceOf['kind'], {name: IconName; tone: Tone}> = {
   here: {name: 'map-pin', tone: 'success'},
   hold: {name: 'home', tone: 'neutral'},
 };
+
+function Instruction({advice}: {advice: AdviceOf}): ReactElement {
+  const t = useWords();
+  const {time} = useTimes();
+  const sentence = t(`wait.advice.${advice.kind}`, 'at' in advice ? {time: time(advice.at)} : {});
+  if (advice.kind !== 'leaveAt')
+    return <Text variant={advice.kind === 'leaveNow' ? 'heading' : 'label'}>{sentence}</Text>;
+  return (
+    <Text>
+      {t('wait.advice.stayHome')}
+      {LINE_BREAK}
+      <Text variant="heading" style={OWN_LINE}>
+        {sentence}
+      </Text>
+    </Text>
+  );
+}
 
 function Reason({reason}: {reason: NonNullable<TicketForecast['reason']>}): ReactElement {
   const t = useWords();
@@ -66,7 +84,6 @@ function LikelyWindow({forecast}: {forecast: TicketForecast}): ReactElement {
 export function Advice({ticket}: {ticket: Ticket}): ReactElement {
   const t = useWords();
   const styles = useStyles();
-  const {time} = useTimes();
   const advice = adviceFor(ticket, useNow(10 * SECOND));
   const forecast = ticket.calling ? ticket.forecast : null;
   const urgent = advice.kind === 'leaveNow';
@@ -75,9 +92,7 @@ export function Advice({ticket}: {ticket: Ticket}): ReactElement {
       <Row gap="m" wrap style={styles.instruction}>
         <IconTile {...LOOKS[advice.kind]} />
         <Stack gap="none" style={styles.words}>
-          <Text variant={urgent ? 'heading' : 'subheading'}>
-            {t(`wait.advice.${advice.kind}`, 'at' in advice ? {time: time(advice.at)} : {})}
-          </Text>
+          <Instruction advice={advice} />
           {forecast?.reason && <Reason reason={forecast.reason} />}
         </Stack>
       </Row>

@@ -32,7 +32,13 @@ function useReportSeen({id, callSeen, lastCalledAt}: Ticket): void {
   }, [id, due, lastCalledAt]);
 }
 
-export function Called({ticket, banner}: {ticket: Ticket; banner: ReactNode}): ReactElement {
+interface Props {
+  ticket: Ticket;
+  banner: ReactNode;
+  onBack: () => void;
+}
+
+export function Called({ticket, banner, onBack}: Props): ReactElement {
   const t = useWords();
   const styles = useStyles();
   const sentence = callSentence(t, ticket.roomName);
@@ -40,12 +46,12 @@ export function Called({ticket, banner}: {ticket: Ticket; banner: ReactNode}): R
   // Nothing may cover the call.
   useEffect(clearOverlays, [ticket.lastCalledAt]);
   return (
-    <Screen called pageTitle={t('wait.called.title')} banner={banner}>
+    <Screen called onBack={onBack} pageTitle={t('wait.called.title')} banner={banner}>
       <Stack gap="xl" align="center" style={styles.call}>
         <View style={styles.bell}>
           <Icon name="bell" size={48} color="onCalled" />
         </View>
-        <Stack gap="s">
+        <Stack gap="s" style={styles.words}>
           <Text variant="heading" color="onCalled" center>
             {t('wait.called.title')}
           </Text>
@@ -73,6 +79,7 @@ export function Called({ticket, banner}: {ticket: Ticket; banner: ReactNode}): R
 
 const useStyles = makeStyles(({colors, radius, space}) => ({
   call: {flexGrow: 1, justifyContent: 'center', paddingVertical: space.xxl},
+  words: {alignSelf: 'stretch'},
   bell: {padding: space.xl, borderRadius: radius.round, backgroundColor: colors.calledPressed},
   sentence: font(44, 50, '700'),
   number: {

@@ -24,7 +24,7 @@ function MyWait({navigation, route}: PatientScreenProps<'MyWait'>): ReactElement
   useSavePractice();
 
   const banner = offline && <OfflineBanner time={offline.since} />;
-  if (ticket?.state === 'called') return <Called ticket={ticket} banner={banner} />;
+  if (ticket?.state === 'called') return <Called ticket={ticket} banner={banner} onBack={navigation.goBack} />;
 
   const goHome = (): void => navigation.popTo('PracticeHome', {code});
   const ended = {onHome: goHome, onJoin: () => navigation.replace('JoinQueue', {code})};

@@ -18,6 +18,7 @@ import {Stack} from '../../../components/Stack';
 import {PatientCards} from '../PatientCards';
 import {PatientLanguage} from '../PatientLanguage';
 import {MyTicket} from './MyTicket';
+import {NextAppointment} from './NextAppointment';
 import {Queues} from './Queues';
 
 const SERVICES = [
@@ -59,6 +60,7 @@ export function PracticeHome({navigation}: PatientScreenProps<'PracticeHome'>): 
         <Queues onJoin={() => navigation.navigate('JoinQueue', {code})} />
       )}
       {closed && <EmergencyNotice practice={practice} />}
+      <NextAppointment onOpen={() => navigation.navigate('MyAppointments', {code})} />
       <PatientCards ticket={ticket} />
       <Section title={t('home.services')}>
         <List>

@@ -22,6 +22,7 @@ export const cards: Words<typeof english> = {
   movedText: 'Neuer Termin: {{when}}.',
   earlier_slot: 'Ein früherer Termin ist frei',
   earlierText: 'Sie könnten {{when}} kommen.',
+  openEarlier: 'Freie Zeiten ansehen',
   openAppointments: 'Details ansehen',
   broadcast: 'Nachricht der Praxis',
   moved_queue: 'Die Praxis hat Sie in eine andere Warteschlange gesetzt',

@@ -17,7 +17,7 @@ export const wait: Words<typeof english> = {
     hint: 'Wir sagen Ihnen, wann Sie losmüssen. Ihren Standort nutzen wir nie.',
     title: 'Wegzeit',
     add: 'Wegzeit angeben',
-    why: 'Damit wir Ihnen sagen, wann Sie losmüssen',
+    why: 'Wir sagen, wann Sie losmüssen',
     change: 'Wegzeit: {{minutes}} Min.',
   },
   number: 'Ihre Nummer',
@@ -26,7 +26,8 @@ export const wait: Words<typeof english> = {
   ahead: '{{count}} vor Ihnen,',
   about: 'etwa {{minutes}} Min.',
   advice: {
-    leaveAt: 'Sie können zu Hause bleiben. Gehen Sie um {{time}} los.',
+    stayHome: 'Sie können daheim bleiben.',
+    leaveAt: 'Um {{time}} losgehen.',
     beThereBy: 'Seien Sie bis {{time}} in der Praxis.',
     leaveNow: 'Gehen Sie jetzt los.',
     onWay: 'Die Praxis weiß, dass Sie unterwegs sind.',
@@ -40,7 +41,7 @@ export const wait: Words<typeof english> = {
     hint: 'Das ist eine Vorhersage. Sie soll in 8 von 10 Fällen zutreffen.',
   },
   reason: {
-    doctors: 'Es wird in {{count}} Zimmern gleichzeitig behandelt',
+    doctors: '{{count}} Behandelnde rufen auf',
     bookings_one: '{{count}} fester Termin ist vor Ihnen dran',
     bookings_other: '{{count}} feste Termine sind vor Ihnen dran',
     visit: 'Eine Behandlung läuft noch',

@@ -19,6 +19,7 @@ export const cards = {
   movedText: 'It is now {{when}}.',
   earlier_slot: 'An earlier appointment is free',
   earlierText: 'You could come {{when}}.',
+  openEarlier: 'See free times',
   openAppointments: 'See details',
   broadcast: 'Message from the practice',
   moved_queue: 'The practice has moved you to another queue',

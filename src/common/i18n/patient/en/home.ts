@@ -40,6 +40,7 @@ export const home = {
   notCalling: 'The practice is not calling patients right now',
   allClosed: 'You cannot join a queue right now.',
   join: 'Join queue',
+  nextAppointment: 'Your next appointment',
   services: 'What else do you need?',
   book: 'Book',
   bookHint: 'Choose a free appointment',

@@ -14,7 +14,7 @@ export const wait = {
     hint: 'We tell you when to leave. We never use your location.',
     title: 'Travel time',
     add: 'Add travel time',
-    why: 'So that we can tell you when to set off',
+    why: 'We tell you when to set off',
     change: 'Travel time: {{minutes}} min',
   },
   number: 'Your number',
@@ -23,7 +23,8 @@ export const wait = {
   ahead: '{{count}} ahead,',
   about: 'about {{minutes}} min',
   advice: {
-    leaveAt: 'You can stay home. Leave at {{time}}.',
+    stayHome: 'You can stay home.',
+    leaveAt: 'Leave at {{time}}.',
     beThereBy: 'Be at the practice by {{time}}.',
     leaveNow: 'Leave now.',
     onWay: 'The practice knows you are on your way.',

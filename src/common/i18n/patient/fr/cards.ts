@@ -22,6 +22,7 @@ export const cards: Words<typeof english> = {
   movedText: 'Nouveau rendez-vous\u00a0: {{when}}.',
   earlier_slot: 'Un rendez-vous plus tôt s’est libéré',
   earlierText: 'Vous pourriez venir {{when}}.',
+  openEarlier: 'Voir les créneaux libres',
   openAppointments: 'Voir les détails',
   broadcast: 'Message du cabinet',
   moved_queue: 'Le cabinet vous a inscrit dans une autre file',

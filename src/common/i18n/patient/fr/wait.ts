@@ -26,7 +26,8 @@ export const wait: Words<typeof english> = {
   ahead: '{{count}} devant vous,',
   about: 'environ {{minutes}} min',
   advice: {
-    leaveAt: 'Vous pouvez rester chez vous. Partez à {{time}}.',
+    stayHome: 'Vous pouvez rester chez vous.',
+    leaveAt: 'Partez à {{time}}.',
     beThereBy: 'Soyez au cabinet à {{time}} au plus tard.',
     leaveNow: 'Partez maintenant.',
     onWay: 'Le cabinet sait que vous êtes en route.',

@@ -22,6 +22,7 @@ export const cards: Words<typeof english> = {
   movedText: 'Nuovo appuntamento: {{when}}.',
   earlier_slot: 'Si è liberato un appuntamento prima',
   earlierText: 'Potrebbe venire {{when}}.',
+  openEarlier: 'Vedi gli orari liberi',
   openAppointments: 'Vedi i dettagli',
   broadcast: 'Messaggio dello studio',
   moved_queue: 'Lo studio L’ha spostata in un’altra coda',

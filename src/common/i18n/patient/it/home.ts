@@ -43,6 +43,7 @@ export const home: Words<typeof english> = {
   notCalling: 'Al momento lo studio non sta chiamando pazienti',
   allClosed: 'Al momento non è possibile mettersi in coda.',
   join: 'Mettiti in coda',
+  nextAppointment: 'Il Suo prossimo appuntamento',
   services: 'Di cos’altro ha bisogno?',
   book: 'Prenota',
   bookHint: 'Scelga un orario libero',

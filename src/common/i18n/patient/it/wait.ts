@@ -26,7 +26,8 @@ export const wait: Words<typeof english> = {
   ahead: '{{count}} prima di Lei,',
   about: 'circa {{minutes}} min',
   advice: {
-    leaveAt: 'Può restare a casa. Parta alle {{time}}.',
+    stayHome: 'Può restare a casa.',
+    leaveAt: 'Parta alle {{time}}.',
     beThereBy: 'Sia in studio entro le {{time}}.',
     leaveNow: 'Parta adesso.',
     onWay: 'Lo studio sa che sta arrivando.',

@@ -22,6 +22,7 @@ export const cards: Words<typeof english> = {
   movedText: 'Yeni randevu: {{when}}.',
   earlier_slot: 'Daha erken bir randevu boşaldı',
   earlierText: 'Boş saat: {{when}}.',
+  openEarlier: 'Boş saatleri gör',
   openAppointments: 'Ayrıntıları gör',
   broadcast: 'Muayenehaneden mesaj',
   moved_queue: 'Başka bir sıraya alındınız',

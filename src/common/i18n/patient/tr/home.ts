@@ -43,6 +43,7 @@ export const home: Words<typeof english> = {
   notCalling: 'Muayenehane şu anda hasta çağırmıyor',
   allClosed: 'Şu anda sıraya giremezsiniz.',
   join: 'Sıraya gir',
+  nextAppointment: 'Sonraki randevunuz',
   services: 'Başka neye ihtiyacınız var?',
   book: 'Randevu al',
   bookHint: 'Boş bir saat seçin',

@@ -26,7 +26,8 @@ export const wait: Words<typeof english> = {
   ahead: 'Önünüzde {{count}} kişi,',
   about: 'yaklaşık {{minutes}} dk',
   advice: {
-    leaveAt: 'Evde kalabilirsiniz. Yola çıkış saatiniz {{time}}.',
+    stayHome: 'Evde kalabilirsiniz.',
+    leaveAt: 'Yola çıkış: {{time}}.',
     beThereBy: 'En geç {{time}} itibarıyla muayenehanede olun.',
     leaveNow: 'Şimdi yola çıkın.',
     onWay: 'Muayenehane yolda olduğunuzu biliyor.',

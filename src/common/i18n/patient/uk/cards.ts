@@ -22,6 +22,7 @@ export const cards: Words<typeof english> = {
   movedText: 'Новий час: {{when}}.',
   earlier_slot: 'Звільнився раніший час',
   earlierText: 'Можна прийти {{when}}.',
+  openEarlier: 'Переглянути вільний час',
   openAppointments: 'Переглянути',
   broadcast: 'Повідомлення від практики',
   moved_queue: 'Вас переведено до іншої черги',

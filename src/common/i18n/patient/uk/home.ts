@@ -45,6 +45,7 @@ export const home: Words<typeof english> = {
   notCalling: 'Практика зараз не викликає пацієнтів',
   allClosed: 'Зараз не можна стати в чергу.',
   join: 'Стати в чергу',
+  nextAppointment: 'Ваш наступний запис',
   services: 'Що вам ще потрібно?',
   book: 'Записатися',
   bookHint: 'Оберіть вільний час',

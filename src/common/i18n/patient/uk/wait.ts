@@ -26,7 +26,8 @@ export const wait: Words<typeof english> = {
   ahead: 'Перед вами {{count}},',
   about: 'близько {{minutes}} хв',
   advice: {
-    leaveAt: 'Можете лишатися вдома. Виходьте о {{time}}.',
+    stayHome: 'Можете лишатися вдома.',
+    leaveAt: 'Виходьте о {{time}}.',
     beThereBy: 'Будьте в практиці до {{time}}.',
     leaveNow: 'Виходьте зараз.',
     onWay: 'Практика знає, що ви в дорозі.',

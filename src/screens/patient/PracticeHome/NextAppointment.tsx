@@ -1,0 +1,26 @@
+import type {ReactElement} from 'react';
+import {bookingRoutes} from '../../../common/contract/bookings';
+import {usePractice} from '../../../common/data/practice';
+import {useNow} from '../../../common/data/useTimes';
+import {useView} from '../../../common/data/useView';
+import {MINUTE} from '../../../common/domain/time';
+import {useWords} from '../../../common/i18n';
+import {List} from '../../../components/List';
+import {ListRow} from '../../../components/ListRow';
+import {useWhen} from '../useWhen';
+
+export function NextAppointment({onOpen}: {onOpen: () => void}): ReactElement | null {
+  const t = useWords();
+  const when = useWhen();
+  const now = useNow(MINUTE);
+  const {code} = usePractice();
+  const next = useView('patient', bookingRoutes.mine, {params: {code}}).data?.items.find(
+    ({state, start, minutes}) => state === 'booked' && Date.parse(start) + minutes * MINUTE > now,
+  );
+  if (!next) return null;
+  return (
+    <List>
+      <ListRow icon="calendar" title={t('home.nextAppointment')} detail={when(next.start)} onPress={onOpen} />
+    </List>
+  );
+}

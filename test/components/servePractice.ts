@@ -1,0 +1,12 @@
+// Run as a child process: jest's React Native environment cannot hold the server.
+import {practiceWithQueue} from '../support/patientScreens';
+import {startTestServer} from '../support/server';
+
+async function serve() {
+  const server = await startTestServer();
+  const {code, queueId, admin} = await practiceWithQueue(server, 3);
+  process.once('disconnect', () => void server.close());
+  process.send({url: server.url, code, queueId, token: admin.token});
+}
+
+void serve();
