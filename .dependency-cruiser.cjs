@@ -27,7 +27,7 @@ module.exports = {
     forbid(
       'domain-is-pure',
       {path: '^src/common/domain/'},
-      {pathNot: ['^src/common/domain/', library('moment|moment-timezone')]},
+      {pathNot: ['^src/common/domain/', library('moment|moment-timezone|culori')]},
     ),
     forbid(
       'contract-needs-only-domain',

@@ -35,7 +35,7 @@ async function listen(app: FastifyInstance, config: Config): Promise<string> {
 }
 
 export async function startServer(config: Config, options: ServiceOptions & {webRoot: string}): Promise<Server> {
-  const {services, consumers, close} = await openServices(config, {...options, exclusive: true});
+  const {services, consumers, close} = await openServices(config, {...options, use: 'server'});
   try {
     const hub = new Hub(services);
     const liveRefresh: Job = {name: 'live', every: 20 * SECOND, run: () => hub.refreshAll()};
@@ -46,6 +46,7 @@ export async function startServer(config: Config, options: ServiceOptions & {web
 
     const app = await createHttp(services, endpoints, hub, options.webRoot);
     services.onClose(() => app.close());
+    if (config.metrics) await (await import('./http/metrics')).serveMetrics(app, services, background, config.metrics);
     const url = await listen(app, config);
     services.publicUrl = config.publicUrl ?? url;
     background.start();

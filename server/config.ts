@@ -17,6 +17,7 @@ export interface Config {
   trustProxy?: string[];
   publicUrl?: string;
   tls?: {certFile: string; keyFile: string};
+  metrics?: {host: string; port: number};
   logLevel: string;
   /** For the features that have settings of their own; see `readSettings`. */
   env: Env;
@@ -73,6 +74,8 @@ const SETTINGS = {
   ),
   TLS_CERT_FILE: anyText,
   TLS_KEY_FILE: anyText,
+  METRICS_HOST: anyText,
+  METRICS_PORT: setting(isPort, 'a number from 0 to 65535'),
   LOG_LEVEL: setting(
     value => ['debug', 'info', 'warn', 'error', 'silent'].includes(value),
     'debug, info, warn, error or silent',
@@ -118,6 +121,9 @@ export function readConfig(env: Env): Config {
     trustProxy: given.TRUST_PROXY ? listed(given.TRUST_PROXY) : undefined,
     publicUrl: publicUrl?.origin,
     tls: certFile && keyFile ? {certFile, keyFile} : undefined,
+    metrics: given.METRICS_PORT
+      ? {host: given.METRICS_HOST ?? '127.0.0.1', port: Number(given.METRICS_PORT)}
+      : undefined,
     logLevel: given.LOG_LEVEL ?? 'info',
     env,
   };

@@ -1,6 +1,7 @@
 import type {DestinationStream} from 'pino';
 import {openServerKeys} from './adapters/crypto/serverKeys';
 import {Tokens} from './adapters/crypto/tokens';
+import type {Use} from './adapters/database/database';
 import {openDatabase} from './adapters/database/open';
 import {createMailer} from './adapters/mail';
 import type {Config} from './config';
@@ -14,8 +15,7 @@ import {features} from './features';
 export interface ServiceOptions {
   clock?: Clock;
   logTo?: DestinationStream;
-  /** A server claims its SQLite folder; an operator's command does not. */
-  exclusive?: boolean;
+  use?: Use;
 }
 
 export interface OpenServices {
@@ -29,9 +29,9 @@ export const ownUrl = ({host, tls}: Config, port: number): string =>
 
 /** The database, keys and features, without HTTP or background work. */
 export async function openServices(config: Config, options: ServiceOptions = {}): Promise<OpenServices> {
-  const {clock = systemClock, logTo, exclusive = false} = options;
+  const {clock = systemClock, logTo, use = 'beside'} = options;
   const log = createLog(config.logLevel, logTo);
-  const database = await openDatabase(config, log, exclusive);
+  const database = await openDatabase(config, log, use);
   const closers: (() => unknown)[] = [() => database.close()];
   const close = async (): Promise<void> => {
     for (const closer of closers.splice(0)) await closer();

@@ -1,12 +1,13 @@
 import * as z from 'zod/mini';
 import {check, commonProblems} from '../../src/common/contract/problems';
 import type {Route} from '../../src/common/contract/route';
-import {readPracticeCode} from '../../src/common/domain/practiceCode';
 import type {Caller} from '../core/caller';
 import type {AnyRequest, Endpoint, ScopedEndpoint} from '../core/feature';
-import {once} from '../core/idempotency';
-import {found, invalidInput, notFound, Refusal} from '../core/refusal';
+import {once, type KeyPlace} from '../core/idempotency';
+import {invalidInput, notFound, Refusal} from '../core/refusal';
 import type {Scope} from '../core/scope';
+import {practiceOfCode} from './codeGuessing';
+import {enforceLimits} from './limits';
 
 export function parseInput(schema: z.ZodMiniType | undefined, input: unknown): unknown {
   if (!schema) return undefined;
@@ -27,10 +28,10 @@ export function shapeAnswer(route: Route, caller: Caller, value: unknown): unkno
 }
 
 export async function practiceOf({via}: ScopedEndpoint, request: AnyRequest): Promise<string> {
-  const {caller, params, services} = request;
+  const {caller, services} = request;
   if ('practiceId' in caller) return caller.practiceId;
   if (via) return services.store.ownerOf(...via(request));
-  return services.store.practiceWithCode(found(readPracticeCode(params.code ?? '')));
+  return practiceOfCode(request);
 }
 
 export function refuseSuspended(scope: Scope): void {
@@ -48,16 +49,22 @@ export async function dispatch(endpoint: Endpoint, request: AnyRequest, key: str
   const {route} = endpoint;
   let rev: number | undefined;
 
+  /** What every write passes, inside its own transaction. A replay passes none of it again. */
+  const guarded = (place: KeyPlace, work: () => unknown): Promise<unknown> =>
+    once(place, route, request, key, async () => {
+      const value = await work();
+      await enforceLimits(place, route, request);
+      return value;
+    });
+
   const write = (practiceId: string, work: (scope: Scope) => unknown): Promise<unknown> =>
     store.write(practiceId, scope => {
       refuseSuspended(scope);
-      let replayed = true;
-      const place = {db: scope.shared, now: scope.now, practiceId, sealer: scope};
-      return once(place, route, request, key, () => {
-        replayed = false;
+      return guarded({db: scope.shared, now: scope.now, practiceId, sealer: scope}, () => {
+        // Not for a replay, which is as old as the first answer.
+        rev = scope.rev;
         return work(scope);
-        // A replay is as old as the first answer, so it may not claim this revision.
-      }).finally(() => (rev = replayed ? undefined : scope.rev));
+      });
     });
 
   if ('unscoped' in endpoint) {
@@ -66,7 +73,7 @@ export async function dispatch(endpoint: Endpoint, request: AnyRequest, key: str
       write,
       transaction: work =>
         store.transaction(transaction =>
-          once({...transaction, practiceId: null, sealer: keys}, route, request, key, () => work(transaction)),
+          guarded({...transaction, practiceId: null, sealer: keys}, () => work(transaction)),
         ),
     });
     return {value, rev};

@@ -6,6 +6,7 @@ import type {Endpoint, FileAnswer} from '../core/feature';
 import {invalidInput} from '../core/refusal';
 import type {Services} from '../core/services';
 import {authenticate, readCredentials} from './authenticate';
+import {clientAddress} from './clientAddress';
 import {dispatch, parseInput, parseParams, shapeAnswer} from './dispatch';
 
 declare module 'fastify' {
@@ -51,7 +52,7 @@ function mount(app: FastifyInstance, endpoint: Endpoint, services: Services): vo
         query: parseInput(route.query, request.query),
         body: route.upload ? (request.body ?? Buffer.alloc(0)) : parseInput(route.body, request.body),
         language: pickLanguage(request.headers['accept-language']?.split(',') ?? [], LANGUAGES) ?? 'de',
-        address: request.ip,
+        address: clientAddress(request.ip),
       };
       const {value, rev} = await dispatch(endpoint, checked, idempotencyKeyOf(request));
       if (rev !== undefined) reply.header(HEADERS.revision, rev);

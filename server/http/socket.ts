@@ -5,10 +5,12 @@ import type {WebSocket} from 'ws';
 import {ClientMessage, LIVE_LIMITS, LIVE_PATH} from '../../src/common/contract/live';
 import {commonProblems} from '../../src/common/contract/problems';
 import {SECOND} from '../../src/common/domain/time';
+import {isLoopback} from '../config';
 import type {Endpoint, ScopedEndpoint} from '../core/feature';
 import {found, invalidInput, Refusal} from '../core/refusal';
 import type {Services} from '../core/services';
 import {authenticate, readCredentials, type Credentials} from './authenticate';
+import {clientAddress} from './clientAddress';
 import {parseInput, parseParams, practiceOf} from './dispatch';
 import {asRefusal} from './errors';
 import type {Hub, Subscriber} from './hub';
@@ -16,7 +18,10 @@ import type {Hub, Subscriber} from './hub';
 const HEARTBEAT = 30 * SECOND;
 const MOST_UNREAD_BYTES = 4 * 1024 * 1024;
 const MOST_WAITING_MESSAGES = 4 * LIVE_LIMITS.topics;
+const MOST_SOCKETS = 50_000;
+const MOST_SOCKETS_OF_AN_ADDRESS = 500;
 const POLICY_VIOLATION = 1008;
+const TRY_AGAIN_LATER = 1013;
 
 interface Surroundings {
   services: Services;
@@ -135,6 +140,7 @@ export async function serveLive(
   }
   const around = {services, hub, topics};
   const connections = new Set<Connection>();
+  const socketsOf = new Map<string, number>();
   const heartbeat = setInterval(() => connections.forEach(connection => connection.beat()), HEARTBEAT).unref();
   services.onClose(() => clearInterval(heartbeat));
 
@@ -149,9 +155,20 @@ export async function serveLive(
       },
     });
     live.get(LIVE_PATH, {websocket: true}, (socket, request) => {
-      const connection = new Connection(socket, request.ip, around);
+      const address = clientAddress(request.ip);
+      const open = socketsOf.get(address) ?? 0;
+      if (connections.size >= MOST_SOCKETS || (open >= MOST_SOCKETS_OF_AN_ADDRESS && !isLoopback(address))) {
+        return socket.close(TRY_AGAIN_LATER);
+      }
+      const connection = new Connection(socket, address, around);
       connections.add(connection);
-      socket.on('close', () => connections.delete(connection));
+      socketsOf.set(address, open + 1);
+      socket.on('close', () => {
+        connections.delete(connection);
+        const left = (socketsOf.get(address) ?? 1) - 1;
+        if (left > 0) socketsOf.set(address, left);
+        else socketsOf.delete(address);
+      });
     });
   });
 }

@@ -26,6 +26,10 @@ export class Background {
     services.store.on('enqueued', name => this.workers.find(worker => worker.consumer.name === name)?.wake());
   }
 
+  get consumerNames(): string[] {
+    return this.workers.map(worker => worker.consumer.name);
+  }
+
   start(): void {
     this.timer = setInterval(() => this.tick(), SECOND);
     this.tick();

@@ -49,6 +49,12 @@ export async function core(schema: Schema): Promise<void> {
   await index(schema, 'idempotencyKeys', ['practiceId', 'subjectId']);
   await index(schema, 'idempotencyKeys', ['expiresAt']);
 
+  await table(schema, 'counters')
+    .addColumn('count', 'integer', required)
+    .addColumn('expiresAt', 'bigint', required)
+    .execute();
+  await index(schema, 'counters', ['expiresAt']);
+
   await table(schema, 'outbox')
     .addColumn('practiceId', 'text', partOf('practices'))
     .addColumn('consumer', 'text', required)

@@ -26,6 +26,5 @@ export async function testServer({logsErrors = false, ...options}: TestServerOpt
 
 /** On PostgreSQL a second server on the same database, sharing nothing in memory. SQLite has only the one. */
 export async function secondServer(first: TestServer) {
-  const {DATABASE_URL, MASTER_KEY_FILE, SMTP_URL} = first.env as Record<string, string>;
-  return onPostgres ? testServer({clock: first.clock, env: {DATABASE_URL, MASTER_KEY_FILE, SMTP_URL}}) : first;
+  return onPostgres ? testServer({clock: first.clock, env: first.env}) : first;
 }

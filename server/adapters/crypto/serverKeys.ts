@@ -52,9 +52,26 @@ export class ServerKeys {
   }
 }
 
+const storedServerKey = async (db: Db): Promise<string | undefined> =>
+  (await db.selectFrom('serverSettings').select('value').where('name', '=', SERVER_KEY).executeTakeFirst())?.value;
+
+/** False while the data is new. */
+export const hasServerKey = async (db: Db): Promise<boolean> => (await storedServerKey(db)) !== undefined;
+
+/** Proves that the master key belongs to this data. */
+export async function readServerKey(db: Db, master: Buffer, masterKeyFile: string): Promise<Buffer> {
+  const wrapped = (await storedServerKey(db)) ?? '';
+  try {
+    return unwrapKey(master, SERVER_KEY, wrapped);
+  } catch {
+    throw new SetupError(
+      `The master key ${masterKeyFile} does not fit this data. Point MASTER_KEY_FILE at the key that the data was made with.`,
+    );
+  }
+}
+
 export async function openServerKeys(db: Db, masterKeyFile: string): Promise<ServerKeys> {
-  const stored = db.selectFrom('serverSettings').select('value').where('name', '=', SERVER_KEY);
-  const dataIsNew = !(await stored.executeTakeFirst());
+  const dataIsNew = !(await hasServerKey(db));
   if (dataIsNew && !existsSync(masterKeyFile)) createMasterKey(masterKeyFile);
   const master = readMasterKey(masterKeyFile);
   if (dataIsNew) {
@@ -64,12 +81,5 @@ export async function openServerKeys(db: Db, masterKeyFile: string): Promise<Ser
       .onConflict(conflict => conflict.doNothing())
       .execute();
   }
-  const {value} = await stored.executeTakeFirstOrThrow();
-  try {
-    return new ServerKeys(master, unwrapKey(master, SERVER_KEY, value));
-  } catch {
-    throw new SetupError(
-      `The master key ${masterKeyFile} does not fit this data. Point MASTER_KEY_FILE at the key that the data was made with.`,
-    );
-  }
+  return new ServerKeys(master, await readServerKey(db, master, masterKeyFile));
 }

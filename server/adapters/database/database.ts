@@ -1,3 +1,4 @@
+import type {RawBuilder} from 'kysely';
 import type {Db, Tables} from './tables';
 
 export interface Change {
@@ -6,13 +7,20 @@ export interface Change {
   tables: string[];
 }
 
+/** A SQLite folder has one `server`. An operator's command runs `beside` the servers, or needs to be `alone`. */
+export type Use = 'server' | 'beside' | 'alone';
+
 /** All that differs between SQLite and PostgreSQL. */
 export interface Engine {
   /** For single statements outside any transaction. */
   db: Db;
   /** PostgreSQL's schema; SQLite has none. */
   schema?: string;
+  /** In the order of their creation, so that a row's owner comes before it. */
+  tableNames: RawBuilder<{name: string}>;
   read<T>(work: (db: Db) => Promise<T>): Promise<T>;
+  /** A long read, which also stays consistent beside a server in another process. */
+  snapshot<T>(work: (db: Db) => Promise<T>): Promise<T>;
   write<T>(work: (db: Db) => Promise<T>): Promise<T>;
   /** Inside a write: keeps out every other write that names the same lock, until this one ends. */
   lock(db: Db, name: string): Promise<void>;
@@ -28,7 +36,10 @@ export type TableName = keyof Tables;
 
 /** Read from the database itself, so that a new table cannot be forgotten. */
 export interface Catalog {
+  /** Owners first. */
   all: TableName[];
+  /** Each table's columns, with their types in lower case. */
+  columns: Record<string, Record<string, string>>;
   expiring: ReadonlySet<TableName>;
   /** Every row belongs to a practice. */
   ofPractice: ReadonlySet<TableName>;

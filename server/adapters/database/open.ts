@@ -3,7 +3,7 @@ import type {Config} from '../../config';
 import type {Log} from '../../core/log';
 import {messageOf, SetupError} from '../../core/setupError';
 import {migrations} from '../../migrations';
-import type {Catalog, Database, Engine, TableName} from './database';
+import type {Catalog, Database, Engine, TableName, Use} from './database';
 
 const MIGRATOR_TABLES = [DEFAULT_MIGRATION_TABLE, DEFAULT_MIGRATION_LOCK_TABLE];
 
@@ -39,19 +39,26 @@ async function readCatalog(engine: Engine): Promise<Catalog> {
         .filter(table => table.columns.some(column => column.name === name && !(required && column.isNullable)))
         .map(table => table.name as TableName),
     );
+  const columns = Object.fromEntries(
+    tables.map(table => [
+      table.name,
+      Object.fromEntries(table.columns.map(({name, dataType}) => [name, dataType.toLowerCase()])),
+    ]),
+  );
+  const {rows} = await engine.tableNames.execute(engine.db);
   return {
-    all: tables.map(table => table.name as TableName),
+    all: rows.map(({name}) => name as TableName).filter(name => name in columns),
+    columns,
     expiring: having('expiresAt'),
     ofPractice: having('practiceId', true),
     ofDevice: having('deviceRef'),
   };
 }
 
-/** `exclusive` refuses a second server on one SQLite folder; an operator's command may run beside the first. */
-export async function openDatabase(config: Config, log: Log, exclusive: boolean): Promise<Database> {
+export async function openDatabase(config: Config, log: Log, use: Use): Promise<Database> {
   const engine = config.databaseUrl
-    ? await (await import('./postgres')).openPostgres(config.databaseUrl, log)
-    : (await import('./sqlite')).openSqlite(config.dataDir, exclusive);
+    ? await (await import('./postgres')).openPostgres(config.databaseUrl, log, use)
+    : (await import('./sqlite')).openSqlite(config.dataDir, use);
   try {
     await migrate(engine);
     return {...engine, catalog: await readCatalog(engine)};

@@ -4,18 +4,24 @@ import pg from 'pg';
 import {SECOND} from '../../../src/common/domain/time';
 import type {Log} from '../../core/log';
 import {messageOf, SetupError} from '../../core/setupError';
-import type {Change, Engine} from './database';
+import type {Change, Engine, Use} from './database';
 import {listenForever} from './postgresListener';
 import type {Tables} from './tables';
 
 const CHANNEL = 'waiting_room_changes';
 
-export async function openPostgres(connectionString: string, log: Log): Promise<Engine> {
+export async function openPostgres(connectionString: string, log: Log, use: Use): Promise<Engine> {
   // Instants and counts fit a number.
   const types = new pg.TypeOverrides();
   types.setTypeParser(pg.types.builtins.INT8, Number);
   types.setTypeParser(pg.types.builtins.NUMERIC, Number);
-  const settings = {connectionString, types, connectionTimeoutMillis: 10 * SECOND, keepAlive: true};
+  const settings = {
+    connectionString,
+    types,
+    connectionTimeoutMillis: 10 * SECOND,
+    keepAlive: true,
+    application_name: `waiting-room ${use}`,
+  };
   const pool = new pg.Pool(settings);
   // A connection that breaks fails its query too; unheard, the event would end the process.
   pool.on('error', () => {});
@@ -31,12 +37,25 @@ export async function openPostgres(connectionString: string, log: Log): Promise<
       );
     });
 
+  if (use === 'alone') {
+    const servers = sql`select 1 from pg_stat_activity where datname = current_database() and application_name = 'waiting-room server'`;
+    if ((await servers.execute(db)).rows.length > 0) {
+      await db.destroy();
+      throw new SetupError('Another server is using this database. Stop every server first.');
+    }
+  }
+
+  const read: Engine['read'] = work =>
+    db.transaction().setIsolationLevel('repeatable read').setAccessMode('read only').execute(work);
   const sender = randomUUID();
   let stopListening: (() => Promise<void>) | undefined;
   return {
     db,
     schema: rows[0]?.schema,
-    read: work => db.transaction().setIsolationLevel('repeatable read').setAccessMode('read only').execute(work),
+    tableNames: sql`select c.relname as name from pg_class c join pg_namespace n on n.oid = c.relnamespace
+      where n.nspname = current_schema() and c.relkind = 'r' order by c.oid`,
+    read,
+    snapshot: read,
     write: work => db.transaction().execute(work),
     lock: async (within, name) => void (await sql`select pg_advisory_xact_lock(hashtext(${name}))`.execute(within)),
     announce: async (within, change) =>

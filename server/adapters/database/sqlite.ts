@@ -4,10 +4,12 @@ import Sqlite from 'better-sqlite3';
 import {Kysely, sql, SqliteDialect, type SqliteDatabase} from 'kysely';
 import {LRUCache} from 'lru-cache';
 import {messageOf, SetupError} from '../../core/setupError';
-import type {Engine} from './database';
-import type {Tables} from './tables';
+import type {Engine, Use} from './database';
+import type {Db, Tables} from './tables';
 
 type Statement = ReturnType<SqliteDatabase['prepare']>;
+
+const BUSY_TIMEOUT = 5000;
 
 const READERS: Record<string, (stored: unknown) => unknown> = {
   boolean: stored => stored === 1,
@@ -19,8 +21,7 @@ const bindable = (values: readonly unknown[]): unknown[] =>
 
 /** Gives booleans and JSON the way PostgreSQL does, by each column's declared type. */
 function prepare(file: Sqlite.Database, text: string): Statement {
-  // A deferred transaction would fail, not wait, if an operator's command wrote in between.
-  const statement = file.prepare(text === 'begin' ? 'begin immediate' : text);
+  const statement = file.prepare(text);
   const typed = (statement.reader ? statement.columns() : []).flatMap(({name, type}) => {
     const read = READERS[type?.toLowerCase() ?? ''];
     return read ? [{name, read}] : [];
@@ -45,18 +46,18 @@ function claimFolder(dataDir: string): Sqlite.Database {
   } catch {
     lock.close();
     throw new SetupError(
-      `Another server is using ${dataDir}. Stop it, choose another DATA_DIR, or set DATABASE_URL to run several.`,
+      `Another server is using ${dataDir}. Stop it first, or choose another DATA_DIR. To run several, use PostgreSQL.`,
     );
   }
 }
 
-export function openSqlite(dataDir: string, exclusive: boolean): Engine {
+export function openSqlite(dataDir: string, use: Use): Engine {
   let lock: Sqlite.Database | undefined;
   let file: Sqlite.Database;
   try {
     mkdirSync(dataDir, {recursive: true, mode: 0o700});
-    lock = exclusive ? claimFolder(dataDir) : undefined;
-    file = new Sqlite(join(dataDir, 'waiting-room.sqlite'));
+    lock = use === 'beside' ? undefined : claimFolder(dataDir);
+    file = new Sqlite(join(dataDir, 'waiting-room.sqlite'), {timeout: BUSY_TIMEOUT});
     for (const pragma of ['journal_mode = WAL', 'synchronous = FULL', 'secure_delete = ON']) file.pragma(pragma);
   } catch (error) {
     lock?.close();
@@ -74,26 +75,40 @@ export function openSqlite(dataDir: string, exclusive: boolean): Engine {
   const database = {prepare: (text: string) => statements.memo(text), close: () => void file.close()};
   const db = new Kysely<Tables>({dialect: new SqliteDialect({database})});
 
+  const transaction = <T>(begin: string, work: (db: Db) => Promise<T>): Promise<T> =>
+    db.connection().execute(async connection => {
+      statements.memo(begin).run([]);
+      try {
+        const result = await work(connection);
+        statements.memo('commit').run([]);
+        return result;
+      } finally {
+        // A full disk rolls back by itself, and a second rollback would hide that cause.
+        if (file.inTransaction) statements.memo('rollback').run([]);
+      }
+    });
+
   // One connection in one process: whoever holds it is alone, and there is nobody to tell.
   return {
     db,
     read: work => db.connection().execute(work),
-    write: work =>
-      db.connection().execute(async connection => {
-        statements.memo('begin').run([]);
-        try {
-          const result = await work(connection);
-          statements.memo('commit').run([]);
-          return result;
-        } finally {
-          // A full disk rolls back by itself, and a second rollback would hide that cause.
-          if (file.inTransaction) statements.memo('rollback').run([]);
-        }
-      }),
+    snapshot: work => transaction('begin', work),
+    // A deferred transaction would fail, not wait, if an operator's command wrote in between.
+    write: work => transaction('begin immediate', work),
+    tableNames: sql`select name from sqlite_master where type = 'table' order by rowid`,
     lock: async () => {},
     announce: async () => {},
     listen: async () => {},
-    scrub: async () => void (await sql`pragma wal_checkpoint(truncate)`.execute(db)),
+    // Waiting for a running backup would stall every request; the next sweep tries again.
+    scrub: () =>
+      db.connection().execute(async () => {
+        file.pragma('busy_timeout = 0');
+        try {
+          file.pragma('wal_checkpoint(truncate)');
+        } finally {
+          file.pragma(`busy_timeout = ${BUSY_TIMEOUT}`);
+        }
+      }),
     async close() {
       await db.connection().execute(async () => {});
       await db.destroy();

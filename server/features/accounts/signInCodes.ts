@@ -2,6 +2,7 @@ import {randomInt, randomUUID, timingSafeEqual} from 'node:crypto';
 import {commonProblems} from '../../../src/common/contract/problems';
 import type {StaffLanguage} from '../../../src/common/domain/languages';
 import {DAY, MINUTE} from '../../../src/common/domain/time';
+import {countUse} from '../../core/counters';
 import {Refusal} from '../../core/refusal';
 import type {Services} from '../../core/services';
 import type {Transaction} from '../../core/store';
@@ -32,6 +33,8 @@ export async function issueCode(
   const id = randomUUID();
   const letter: CodeLetter = {email: asker.email, code: String(randomInt(1e8)).padStart(8, '0'), language};
   await services.database.lock(db, emailRef);
+  // A flood from many addresses is dropped without a word. It locks nobody out: the codes already mailed work from anywhere.
+  if (await countUse(db, services.keys, now, [{key: `mails ${emailRef}`, most: 20, window: CODE_LIFETIME}])) return;
   await db.deleteFrom('signInCodes').where('emailRef', '=', emailRef).where('clientRef', '=', clientRef).execute();
   await db
     .insertInto('signInCodes')
@@ -64,15 +67,16 @@ export async function redeemCode(
     .where('expiresAt', '>', now)
     .orderBy('expiresAt', 'desc')
     .execute();
-  // A phone may change networks between asking and typing.
-  const code = codes.find(row => row.clientRef === clientRef) ?? codes[0];
+  // A phone may change networks between asking and typing; then any code in the mailbox will do.
+  const own = codes.find(row => row.clientRef === clientRef);
+  const candidates = own ? [own] : codes;
+  const [code] = candidates;
   const onCode = code && tries?.codeId === code.id ? tries.onCode : 0;
-  if (
-    code &&
-    onCode < TRIES_ON_A_CODE &&
-    timingSafeEqual(Buffer.from(services.keys.open(code, 'letter').code), Buffer.from(typed))
-  ) {
-    await db.deleteFrom('signInCodes').where('id', '=', code.id).execute();
+  const right = candidates.find(row =>
+    timingSafeEqual(Buffer.from(services.keys.open(row, 'letter').code), Buffer.from(typed)),
+  );
+  if (right && onCode < TRIES_ON_A_CODE) {
+    await db.deleteFrom('signInCodes').where('id', '=', right.id).execute();
     return true;
   }
 

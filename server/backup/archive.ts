@@ -1,0 +1,82 @@
+import {randomBytes} from 'node:crypto';
+import {createReadStream} from 'node:fs';
+import {open, rename, rm} from 'node:fs/promises';
+import {createInterface} from 'node:readline';
+import {gunzipSync, gzipSync} from 'node:zlib';
+import type {Instant} from '../../src/common/domain/time';
+import {decrypt, encrypt, KEY_BYTES} from '../adapters/crypto/seal';
+import {unwrapKey, wrapKey} from '../adapters/crypto/serverKeys';
+import {messageOf, SetupError} from '../core/setupError';
+
+/**
+ * A backup is lines of text. The first is MAGIC, a space, and the file's own key wrapped by the master key.
+ * Each further line is one `Part`: JSON, gzipped, encrypted for its line number, in base64. So lines cannot be
+ * changed or swapped, and a file without its `end` was cut short.
+ */
+const MAGIC = 'waiting-room-backup-1';
+
+export type StoredRow = Record<string, unknown>;
+export type Part = {madeAt: Instant; migration: string} | {table: string; rows: StoredRow[]} | {end: true};
+
+/** The file appears only once it is whole and on disk. */
+export async function writeArchive(
+  file: string,
+  master: Buffer,
+  fill: (add: (part: Part) => Promise<void>) => Promise<void>,
+): Promise<void> {
+  const draft = `${file}.unfinished`;
+  const key = randomBytes(KEY_BYTES);
+  const handle = await open(draft, 'w', 0o600).catch((error: unknown) => {
+    throw new SetupError(
+      `Cannot write ${file} (${messageOf(error)}). Choose a folder that exists and that this user may write.`,
+    );
+  });
+  let line = 0;
+  const add = (part: Part): Promise<void> =>
+    handle.appendFile(`${encrypt(key, String(line++), gzipSync(JSON.stringify(part))).toString('base64')}\n`);
+  try {
+    await handle.appendFile(`${MAGIC} ${wrapKey(master, MAGIC, key)}\n`);
+    await fill(add);
+    await add({end: true});
+    await handle.sync();
+    await rename(draft, file);
+  } finally {
+    await handle.close();
+    await rm(draft, {force: true});
+  }
+}
+
+function keyFrom(file: string, firstLine: string, master: Buffer): Buffer {
+  const [magic, wrapped = ''] = firstLine.split(' ');
+  if (magic !== MAGIC) throw new SetupError(`${file} is not a backup that this release can read.`);
+  try {
+    return unwrapKey(master, MAGIC, wrapped);
+  } catch {
+    throw new SetupError(
+      `The master key does not fit ${file}. Point MASTER_KEY_FILE at the key that was in use when it was made.`,
+    );
+  }
+}
+
+export async function* readArchive(file: string, master: Buffer): AsyncGenerator<Exclude<Part, {end: true}>> {
+  const input = createReadStream(file);
+  let key: Buffer | undefined;
+  let line = 0;
+  try {
+    for await (const text of createInterface({input, crlfDelay: Infinity})) {
+      if (!key) {
+        key = keyFrom(file, text, master);
+        continue;
+      }
+      const part = JSON.parse(gunzipSync(decrypt(key, String(line++), Buffer.from(text, 'base64'))).toString()) as Part;
+      if ('end' in part) return;
+      yield part;
+    }
+  } catch (error) {
+    if (error instanceof SetupError) throw error;
+    if (!key) throw new SetupError(`Cannot read ${file} (${messageOf(error)}).`);
+  } finally {
+    input.destroy();
+  }
+  throw new SetupError(`${file} is damaged or cut short, so nothing was restored. Use another copy.`);
+}

@@ -1,0 +1,57 @@
+import type {Kysely} from 'kysely';
+import {RETENTION, type Instant} from '../../src/common/domain/time';
+import type {Catalog, TableName} from '../adapters/database/database';
+import type {Db} from '../adapters/database/tables';
+import type {StoredRow} from './archive';
+
+const ROWS_AT_ONCE = 500;
+/** A restore must not bring back a session that was ended since. */
+const LEFT_OUT: TableName[] = ['sessions'];
+
+const anyTable = (db: Db): Kysely<Record<string, StoredRow>> => db as unknown as Kysely<Record<string, StoredRow>>;
+
+type Convert = Record<string, (value: unknown) => unknown>;
+const TO_FILE: Convert = {json: value => JSON.stringify(value), bytea: value => (value as Buffer).toString('base64')};
+const FROM_FILE: Convert = {bytea: value => Buffer.from(value as string, 'base64')};
+
+function converted(rows: StoredRow[], types: Record<string, string>, by: Convert): StoredRow[] {
+  const convert = ([column, value]: [string, unknown]): [string, unknown] => [
+    column,
+    value === null ? null : (by[types[column] ?? '']?.(value) ?? value),
+  ];
+  return rows.map(row => Object.fromEntries(Object.entries(row).map(convert)));
+}
+
+/**
+ * Every row that lives longer than the next 24 hours. That leaves out all 24-hour records, of whatever table,
+ * and keeps a booking exactly while its slot has not ended.
+ */
+export async function* lastingRows(
+  db: Db,
+  catalog: Catalog,
+  now: Instant,
+): AsyncGenerator<{table: string; rows: StoredRow[]}> {
+  for (const table of catalog.all.filter(name => !LEFT_OUT.includes(name))) {
+    const types = catalog.columns[table] ?? {};
+    const everything = anyTable(db)
+      .selectFrom(table as string)
+      .selectAll();
+    const lasting = catalog.expiring.has(table) ? everything.where('expiresAt', '>', now + RETENTION) : everything;
+    // Pictures are large, so they go a few at a time.
+    const atOnce = Object.values(types).includes('bytea') ? 10 : ROWS_AT_ONCE;
+    const after = (id: unknown): Promise<StoredRow[]> =>
+      lasting.where('id', '>', id).orderBy('id').limit(atOnce).execute();
+    let rows = await ('id' in types ? after('') : lasting.execute());
+    while (rows.length > 0) {
+      yield {table, rows: converted(rows, types, TO_FILE)};
+      rows = 'id' in types ? await after(rows.at(-1)?.id) : [];
+    }
+  }
+}
+
+export async function insertRows(db: Db, catalog: Catalog, table: string, rows: StoredRow[]): Promise<void> {
+  for (let first = 0; first < rows.length; first += ROWS_AT_ONCE) {
+    const some = converted(rows.slice(first, first + ROWS_AT_ONCE), catalog.columns[table] ?? {}, FROM_FILE);
+    await anyTable(db).insertInto(table).values(some).execute();
+  }
+}

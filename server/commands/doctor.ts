@@ -1,0 +1,97 @@
+import {X509Certificate} from 'node:crypto';
+import {existsSync, readFileSync, statSync} from 'node:fs';
+import {createSecureContext} from 'node:tls';
+import {DAY} from '../../src/common/domain/time';
+import {readMasterKey} from '../adapters/crypto/masterKey';
+import {hasServerKey, readServerKey} from '../adapters/crypto/serverKeys';
+import {createMailer} from '../adapters/mail';
+import {isLoopback, readConfig, type Config} from '../config';
+import {systemClock} from '../core/clock';
+import {messageOf, SetupError} from '../core/setupError';
+import {say, withDatabase} from './withDatabase';
+
+/** Says what it found, or throws what to mend. */
+type Check = (config: Config) => string | Promise<string>;
+
+const RENEW_WITHIN_DAYS = 14;
+const hasNoData = ({databaseUrl, dataDir}: Config): boolean => !databaseUrl && !existsSync(dataDir);
+
+const database: Check = config => {
+  if (hasNoData(config)) return `SQLite; the first start makes ${config.dataDir}`;
+  return withDatabase(config, 'beside', async ({db}) => {
+    const {count} = await db
+      .selectFrom('practices')
+      .select(eb => eb.fn.countAll<number>().as('count'))
+      .executeTakeFirstOrThrow();
+    return `${config.databaseUrl ? 'PostgreSQL' : `SQLite in ${config.dataDir}`}; practices: ${count}`;
+  });
+};
+
+const key: Check = async config => {
+  const file = config.masterKeyFile;
+  const isInUse =
+    !hasNoData(config) &&
+    (await withDatabase(
+      config,
+      'beside',
+      async ({db}) => (await hasServerKey(db)) && readServerKey(db, readMasterKey(file), file),
+    ));
+  if (!existsSync(file)) return `the first start makes ${file}`;
+  readMasterKey(file);
+  if (process.platform !== 'win32' && statSync(file).mode & 0o077)
+    throw new SetupError(`Other users can read ${file}. Run: chmod 600 ${file}`);
+  return isInUse ? `${file} fits the data` : `${file} is ready for the first start`;
+};
+
+const mail: Check = async config => {
+  if (!config.smtpUrl) return 'printed in the terminal; set SMTP_URL before others use this server';
+  await createMailer(config)
+    .verify()
+    .catch((error: unknown) => {
+      throw new SetupError(`The mail server does not let us in (${messageOf(error)}). Check SMTP_URL.`);
+    });
+  return `${new URL(config.smtpUrl).host} answers; mail goes out from ${config.mailFrom}`;
+};
+
+function readCertificate({certFile, keyFile}: NonNullable<Config['tls']>): X509Certificate {
+  try {
+    createSecureContext({cert: readFileSync(certFile), key: readFileSync(keyFile)});
+    return new X509Certificate(readFileSync(certFile));
+  } catch (error) {
+    throw new SetupError(`Cannot use the certificate (${messageOf(error)}). Check TLS_CERT_FILE and TLS_KEY_FILE.`);
+  }
+}
+
+const tls: Check = ({tls: files, publicUrl, trustProxy, host}) => {
+  const name = publicUrl ? new URL(publicUrl).hostname : host;
+  if (!files) {
+    if (isLoopback(name)) return 'none, which is right for this machine alone';
+    if (!trustProxy)
+      throw new SetupError(
+        "Behind a proxy, all clients look like one and escape the rate limits. Set TRUST_PROXY to the proxy's address.",
+      );
+    return `by the proxy in front of ${publicUrl}`;
+  }
+  const certificate = readCertificate(files);
+  const daysLeft = Math.floor((Date.parse(certificate.validTo) - systemClock()) / DAY);
+  if (daysLeft < RENEW_WITHIN_DAYS)
+    throw new SetupError(`The certificate is valid until ${certificate.validTo}. Renew it, and restart the server.`);
+  if (!(/^[\d.]+$/.test(name) ? certificate.checkIP(name) : certificate.checkHost(name))) {
+    throw new SetupError(`The certificate is not for ${name}. Get one for that name, or correct PUBLIC_URL.`);
+  }
+  return `the certificate for ${name} is valid for ${daysLeft} more days`;
+};
+
+const CHECKS: Record<string, Check> = {Database: database, 'Master key': key, Mail: mail, TLS: tls};
+
+export async function doctor(): Promise<void> {
+  const config = readConfig(process.env);
+  for (const [name, check] of Object.entries(CHECKS)) {
+    try {
+      say(`ok    ${name}: ${await check(config)}`);
+    } catch (error) {
+      say(`MEND  ${name}: ${messageOf(error)}`);
+      process.exitCode = 1;
+    }
+  }
+}

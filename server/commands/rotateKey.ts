@@ -1,0 +1,51 @@
+import {copyFileSync, existsSync, renameSync} from 'node:fs';
+import {iso} from '../../src/common/domain/time';
+import {createMasterKey, readMasterKey} from '../adapters/crypto/masterKey';
+import {readServerKey, SERVER_KEY, unwrapKey, wrapKey} from '../adapters/crypto/serverKeys';
+import type {Db} from '../adapters/database/tables';
+import {readConfig} from '../config';
+import {systemClock} from '../core/clock';
+import {refuseMissingData, say, withDatabase} from './withDatabase';
+
+const PRACTICES_A_LINE = 1000;
+
+async function rewrap(db: Db, serverKey: Buffer, old: Buffer, next: Buffer): Promise<void> {
+  await db
+    .updateTable('serverSettings')
+    .set({value: wrapKey(next, SERVER_KEY, serverKey)})
+    .where('name', '=', SERVER_KEY)
+    .execute();
+  const practices = await db.selectFrom('practices').select(['id', 'wrappedKey']).execute();
+  for (const [index, {id, wrappedKey}] of practices.entries()) {
+    const rewrapped = wrapKey(next, id, unwrapKey(old, id, wrappedKey));
+    await db.updateTable('practices').set({wrappedKey: rewrapped}).where('id', '=', id).execute();
+    const done = index + 1;
+    if (done % PRACTICES_A_LINE === 0 || done === practices.length) say(`  ${done} of ${practices.length} practices`);
+  }
+}
+
+/** The new key is on disk before the data depends on it, and a run that was cut off is finished by the next. */
+export async function rotateKey(): Promise<void> {
+  const config = readConfig(process.env);
+  refuseMissingData(config);
+  const file = config.masterKeyFile;
+  const nextFile = `${file}.next`;
+  const oldFile = `${file}.until-${iso(systemClock()).replace(/\D/g, '')}`;
+  const old = readMasterKey(file);
+
+  await withDatabase(config, 'alone', async database => {
+    await database.write(async db => {
+      const fitsNext = (): Promise<boolean> =>
+        readServerKey(db, readMasterKey(nextFile), nextFile).then(Boolean, () => false);
+      if (existsSync(nextFile) && (await fitsNext())) return;
+      const serverKey = await readServerKey(db, old, file);
+      createMasterKey(nextFile);
+      await rewrap(db, serverKey, old, readMasterKey(nextFile));
+    });
+    copyFileSync(file, oldFile);
+    renameSync(nextFile, file);
+    await database.scrub();
+  });
+  say(`${file} holds the new master key. Give it to every server, and make a new backup.`);
+  say(`${oldFile} opens only older backups. Delete it with the last of them.`);
+}

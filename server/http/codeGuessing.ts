@@ -1,0 +1,35 @@
+import {LRUCache} from 'lru-cache';
+import {readPracticeCode} from '../../src/common/domain/practiceCode';
+import {MINUTE, type Instant} from '../../src/common/domain/time';
+import {isLoopback} from '../config';
+import {countUse} from '../core/counters';
+import type {AnyRequest} from '../core/feature';
+import {found, Refusal} from '../core/refusal';
+import {tooManyUntil} from './limits';
+
+const MISSES = {most: 100, window: 10 * MINUTE};
+
+const blockedUntil = new LRUCache<string, Instant>({max: 10_000});
+/** Address and code: one prankster on the Wi-Fi must not shut the others out of their own practice. */
+const known = new LRUCache<string, true>({max: 50_000});
+
+/** Finds the practice of `:code`. An address that keeps missing may only use the codes that it already knew. */
+export async function practiceOfCode({services, address, params}: AnyRequest): Promise<string> {
+  const {store, keys, clock} = services;
+  const code = found(readPracticeCode(params.code ?? ''));
+  if (isLoopback(address)) return store.practiceWithCode(code);
+
+  const until = blockedUntil.get(address) ?? 0;
+  if (until > clock() && !known.has(`${address} ${code}`)) throw tooManyUntil(until, clock());
+  try {
+    const practiceId = await store.practiceWithCode(code);
+    known.set(`${address} ${code}`, true);
+    return practiceId;
+  } catch (error) {
+    if (error instanceof Refusal) {
+      const allowance = {key: `misses ${address}`, ...MISSES};
+      blockedUntil.set(address, await store.transaction(({db, now}) => countUse(db, keys, now, [allowance])));
+    }
+    throw error;
+  }
+}
