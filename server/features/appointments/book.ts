@@ -1,6 +1,6 @@
 import {randomUUID} from 'node:crypto';
 import {bookingProblems} from '../../../src/common/contract/bookings';
-import {endOf, reminderTime} from '../../../src/common/domain/booking';
+import {endOf, holdsMostBookings, reminderTime} from '../../../src/common/domain/booking';
 import type {Language} from '../../../src/common/domain/languages';
 import {LIMITS} from '../../../src/common/domain/limits';
 import {dayOf, RETENTION} from '../../../src/common/domain/time';
@@ -66,7 +66,7 @@ export async function book(
   const slot = await takeSlot(scope, caller, slotId);
   const deviceRef = caller.kind === 'patient' ? caller.deviceRef : null;
   const held = deviceRef ? await bookingsOfDevice(scope, deviceRef) : [];
-  if (held.filter(({state, start}) => state !== 'cancelled' && start > scope.now).length >= LIMITS.futureBookings) {
+  if (holdsMostBookings(held, scope.now)) {
     throw new Refusal(bookingProblems.booking_limit, {details: {limit: LIMITS.futureBookings}});
   }
 

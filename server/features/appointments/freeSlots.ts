@@ -1,5 +1,5 @@
 import type {SelectQueryBuilder} from 'kysely';
-import type {FreeDays, FreeSlot} from '../../../src/common/contract/slots';
+import {FIRST_FREE_DAYS, type FreeDays, type FreeSlot} from '../../../src/common/contract/slots';
 import {bookableSpan} from '../../../src/common/domain/booking';
 import {addDays, dayOf, instantOf, iso, type Day} from '../../../src/common/domain/time';
 import type {Tables} from '../../adapters/database/tables';
@@ -14,8 +14,6 @@ export interface SlotFilter {
 }
 
 type Offer = (filter: SlotFilter) => SelectQueryBuilder<Tables, 'slots', object>;
-
-const USUAL_DAYS = 3;
 
 /** The one definition of what a patient may book: free, within notice and horizon, and not on a closed day. */
 export async function slotsOnOffer(scope: Scope): Promise<Offer> {
@@ -53,7 +51,7 @@ export const listFreeSlots = async (scope: Scope, filter: SlotFilter): Promise<F
 /** Hops from day to day along the index, so the cost does not grow with the number of slots in the year. */
 export async function listFreeDays(
   scope: Scope,
-  {from, queueId, days: wanted = USUAL_DAYS}: SlotFilter & {days?: number},
+  {from, queueId, days: wanted = FIRST_FREE_DAYS}: SlotFilter & {days?: number},
 ): Promise<FreeDays> {
   const offer = await slotsOnOffer(scope);
   const edgeDay = async (filter: SlotFilter, order: 'asc' | 'desc' = 'asc'): Promise<Day | null> =>

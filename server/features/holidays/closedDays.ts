@@ -1,6 +1,6 @@
 import type {ClosedDay} from '../../../src/common/contract/holidays';
 import type {ClosedDays} from '../../../src/common/contract/practices';
-import {daysBetween} from '../../../src/common/domain/series';
+import {daysBetween} from '../../../src/common/domain/calendar';
 import type {Day} from '../../../src/common/domain/time';
 import {publicHolidays, type Place} from './publicHolidays';
 

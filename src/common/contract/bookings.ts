@@ -44,6 +44,10 @@ export const bookingProblems = problems({
 });
 const {slot_taken, slot_not_bookable, booking_limit, booking_cancelled, booking_begun} = bookingProblems;
 
+/** Whether a refusal to book or move means that another slot has to be chosen. */
+export const isSlotLost = (code?: string): boolean =>
+  code === slot_taken.code || code === slot_not_bookable.code || code === 'not_found';
+
 export const queryNumber = (min: number, max: number): z.ZodMiniPipe<z.ZodMiniNumber<number>, z.ZodMiniInt> =>
   z.pipe(z.coerce.number<number>(), whole(min, max));
 

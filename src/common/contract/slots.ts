@@ -28,6 +28,7 @@ export const FreeDays = z.object({
 });
 export type FreeDays = z.infer<typeof FreeDays>;
 
+export const FIRST_FREE_DAYS = 3;
 export const MOST_FREE_DAYS = 24;
 const MOST_CALENDAR_DAYS = 31;
 

@@ -1,3 +1,4 @@
+import {LIMITS} from './limits';
 import {addDays, dayOf, instantOf, MINUTE, queueDayOf, wallTimeOf, type Instant} from './time';
 
 export interface Timed {
@@ -20,6 +21,9 @@ export function bookableSpan(rules: BookingRules, now: Instant): {from: Instant;
   const lastDay = addDays(dayOf(now, rules.timeZone), rules.bookingHorizonDays);
   return {from: now + rules.bookingNoticeMinutes * MINUTE, before: instantOf(lastDay, '24:00', rules.timeZone)};
 }
+
+export const holdsMostBookings = (held: readonly {state: string; start: Instant}[], now: Instant): boolean =>
+  held.filter(({state, start}) => state !== 'cancelled' && start > now).length >= LIMITS.futureBookings;
 
 /** A ticket whose time has come goes next, so somebody who is very late has to ask at reception. */
 export function ownCheckIn(slot: Timed, now: Instant): 'early' | 'open' | 'late' {

@@ -1,4 +1,5 @@
 import {endOf, type Timed} from './booking';
+import {daysBetween} from './calendar';
 import {LIMITS} from './limits';
 import {
   addDays,
@@ -36,12 +37,6 @@ export const SERIES_YEARS_AHEAD = 5;
 export function seriesSpan(series: Pick<Series, 'from' | 'until'>, today: Day): {from: Day; until: Day} {
   const furthest = addDays(today, SERIES_YEARS_AHEAD * 366);
   return {from: series.from > today ? series.from : today, until: series.until < furthest ? series.until : furthest};
-}
-
-export function daysBetween(from: Day, until: Day): Day[] {
-  const days: Day[] = [];
-  for (let day = from; day <= until; day = addDays(day, 1)) days.push(day);
-  return days;
 }
 
 function slotsOn(day: Day, {startTime, endTime, minutes}: Series, timeZone: string): PlannedSlot[] {

@@ -1,0 +1,88 @@
+import {useState, type ReactElement} from 'react';
+import type {FreeSlot} from '../../common/contract/slots';
+import {useTimes} from '../../common/data/useTimes';
+import {addDays, type Day} from '../../common/domain/time';
+import {useWords} from '../../common/i18n';
+import {makeStyles} from '../../common/theme';
+import {Button} from '../Button';
+import {Card} from '../Card';
+import {Chip} from '../Chip';
+import {Row} from '../Row';
+import {Stack} from '../Stack';
+import {Text} from '../Text';
+
+interface Props {
+  day: Day;
+  today: Day;
+  slots: FreeSlot[];
+  /** In the practice's order. Without names where only one queue is shown. */
+  queues: {id: string; name?: string}[];
+  onChoose: (slot: FreeSlot) => void;
+}
+
+const IN_A_ROW = 4;
+
+/** One day's free times. A long day starts folded, so that the next day stays within reach. */
+export function DaySlots({day, today, slots, queues, onChoose}: Props): ReactElement {
+  const t = useWords();
+  const times = useTimes();
+  const styles = useStyles();
+  const [unfolded, setUnfolded] = useState(false);
+  const groups = queues
+    .map(queue => ({...queue, slots: slots.filter(({queueId}) => queueId === queue.id)}))
+    .filter(group => group.slots.length > 0);
+  const folded = groups.length > 1 ? IN_A_ROW : 2 * IN_A_ROW;
+  const nearby = {[today]: t('common.today'), [addDays(today, 1)]: t('common.tomorrow')}[day];
+  const more = unfolded ? t('booking.fewerTimes') : t('booking.allTimes', {count: slots.length});
+  return (
+    <Card>
+      <Row wrap justify="space-between" gap="xs">
+        <Text variant="subheading" level={3}>
+          {times.day(day)}
+        </Text>
+        {nearby && (
+          <Text variant="small" bold color="brand">
+            {nearby}
+          </Text>
+        )}
+      </Row>
+      {groups.map(group => (
+        <Stack key={group.id} gap="xs">
+          {group.name && (
+            <Text variant="small" color="quiet">
+              {group.name}
+            </Text>
+          )}
+          <Row wrap>
+            {(unfolded ? group.slots : group.slots.slice(0, folded)).map(slot => (
+              <Chip
+                key={slot.id}
+                label={times.time(slot.start)}
+                aria-label={[times.dayAndTime(slot.start), group.name].filter(Boolean).join(', ')}
+                onPress={() => onChoose(slot)}
+                style={styles.time}
+              />
+            ))}
+          </Row>
+        </Stack>
+      ))}
+      {groups.some(group => group.slots.length > folded) && (
+        <Button
+          small
+          variant="quiet"
+          icon={unfolded ? 'chevron-up' : 'chevron-down'}
+          label={more}
+          aria-label={`${more}, ${times.day(day)}`}
+          aria-expanded={unfolded}
+          onPress={() => setUnfolded(!unfolded)}
+          style={styles.more}
+        />
+      )}
+    </Card>
+  );
+}
+
+const useStyles = makeStyles(({colors, space}) => ({
+  time: {minWidth: '23%', paddingHorizontal: space.xs, borderColor: colors.brandLine},
+  more: {marginBottom: -space.s, marginTop: -space.xs},
+}));

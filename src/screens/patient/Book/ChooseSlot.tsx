@@ -1,0 +1,150 @@
+import type {ReactElement} from 'react';
+import type {Booking} from '../../../common/contract/bookings';
+import {FIRST_FREE_DAYS, MOST_FREE_DAYS, type FreeDays, type FreeSlot} from '../../../common/contract/slots';
+import {useFreeDays, useQueueName} from '../../../common/data/bookings';
+import {usePractice} from '../../../common/data/practice';
+import {useOffline} from '../../../common/data/useOffline';
+import {useNow, useTimes} from '../../../common/data/useTimes';
+import {holdsMostBookings} from '../../../common/domain/booking';
+import {LIMITS} from '../../../common/domain/limits';
+import {dayOf, MINUTE, type Day} from '../../../common/domain/time';
+import {useWords} from '../../../common/i18n';
+import {DaySlots} from '../../../components/booking/DaySlots';
+import {SlotSummary} from '../../../components/booking/SlotSummary';
+import {Button} from '../../../components/Button';
+import {Card} from '../../../components/Card';
+import {Empty} from '../../../components/Empty';
+import {Loaded} from '../../../components/Loaded';
+import {Notice} from '../../../components/Notice';
+import {OfflineBanner} from '../../../components/OfflineBanner';
+import {PhoneLink} from '../../../components/PhoneLink';
+import {Screen} from '../../../components/Screen';
+import {Section} from '../../../components/Section';
+import {Select} from '../../../components/Select';
+import {Text} from '../../../components/Text';
+import {MonthSelect} from './MonthSelect';
+
+export interface SlotSearch {
+  queueId?: string;
+  from?: Day;
+  days?: number;
+}
+
+interface Props {
+  mine: Booking[];
+  moving?: Booking;
+  search: SlotSearch;
+  onSearch: (changes: SlotSearch) => void;
+  onChoose: (slot: FreeSlot) => void;
+  onBack: () => void;
+  onShowMine: () => void;
+}
+
+const MORE_DAYS = 7;
+
+/** The list grows up to what one answer holds, and then turns the page. */
+const widened = ({days = FIRST_FREE_DAYS}: SlotSearch, {nextDay}: FreeDays): SlotSearch =>
+  days + MORE_DAYS <= MOST_FREE_DAYS ? {days: days + MORE_DAYS} : {from: nextDay ?? undefined, days: undefined};
+
+function NextFree({slot, onChoose}: {slot: FreeSlot; onChoose: () => void}): ReactElement {
+  const t = useWords();
+  const times = useTimes();
+  const queueName = useQueueName()(slot.queueId);
+  return (
+    <Card tinted>
+      <Text variant="label" level={2} color="brand">
+        {t('booking.nextFree')}
+      </Text>
+      <SlotSummary slot={slot} queueName={queueName} />
+      <Button
+        label={t('booking.takeNext')}
+        aria-label={`${t('booking.takeNext')}: ${times.dayAndTime(slot.start)}`}
+        onPress={onChoose}
+      />
+    </Card>
+  );
+}
+
+export function ChooseSlot({mine, moving, search, onSearch, onChoose, onBack, onShowMine}: Props): ReactElement {
+  const t = useWords();
+  const times = useTimes();
+  const {name, phone, queues} = usePractice();
+  const offline = useOffline();
+  const now = useNow(MINUTE);
+  const today = dayOf(now, times.timeZone);
+  const view = useFreeDays({queueId: search.queueId, from: search.from, days: search.days});
+  const doctors = queues.filter(({id}) => id === search.queueId || view.data?.queueIds.includes(id));
+  const named = doctors.length > 1 && !search.queueId;
+  const next = search.from ? undefined : view.data?.days[0]?.slots[0];
+  const held = mine.map(({state, start}) => ({state, start: Date.parse(start)}));
+
+  return (
+    <Screen
+      title={t(moving ? 'booking.moveTitle' : 'booking.title')}
+      subtitle={moving ? t('booking.keptUntilMoved', {when: times.dayAndTime(moving.start)}) : name}
+      onBack={onBack}
+      banner={offline && <OfflineBanner time={offline.since} />}
+    >
+      {!moving && holdsMostBookings(held, now) && (
+        <Notice tone="warning" text={t('booking.problems.booking_limit', {limit: LIMITS.futureBookings})}>
+          <Button small variant="secondary" label={t('booking.mine')} onPress={onShowMine} />
+        </Notice>
+      )}
+      {doctors.length > 1 && (
+        <Select
+          label={t('booking.withWhom')}
+          options={[
+            {value: '', label: t('booking.anyone')},
+            ...doctors.map(({id, name}) => ({value: id, label: name})),
+          ]}
+          value={search.queueId ?? ''}
+          onChange={queueId => onSearch({queueId: queueId || undefined, from: undefined, days: undefined})}
+        />
+      )}
+      <Loaded view={view}>
+        {free =>
+          free.lastDay === null ? (
+            <Empty
+              icon="calendar"
+              title={t('booking.none')}
+              hint={t(doctors.length > 1 ? 'booking.noneWithThem' : 'booking.noneHint')}
+              action={phone && <PhoneLink number={phone} />}
+            />
+          ) : (
+            <>
+              {next && <NextFree slot={next} onChoose={() => onChoose(next)} />}
+              <Section title={t('booking.allFree')}>
+                <MonthSelect
+                  today={today}
+                  lastDay={free.lastDay}
+                  value={search.from}
+                  onChange={from => onSearch({from, days: undefined})}
+                />
+                {free.days.map(({day, slots}) => (
+                  <DaySlots
+                    key={day}
+                    {...{day, today, slots, onChoose}}
+                    queues={queues.map(queue => ({id: queue.id, name: named ? queue.name : undefined}))}
+                  />
+                ))}
+                {free.nextDay ? (
+                  <Button
+                    variant="secondary"
+                    label={t('booking.moreDays')}
+                    busy={view.stale}
+                    disabledReason={offline?.reason}
+                    onPress={() => onSearch(widened(search, free))}
+                  />
+                ) : (
+                  <Text variant="small" color="quiet" center>
+                    {t('booking.noLater')}
+                  </Text>
+                )}
+              </Section>
+            </>
+          )
+        }
+      </Loaded>
+    </Screen>
+  );
+}

@@ -1,0 +1,149 @@
+import type {ReactElement} from 'react';
+import type * as z from 'zod/mini';
+import {useDevice} from '../../../common/api/identity';
+import {bookingRoutes, isSlotLost, type Booking} from '../../../common/contract/bookings';
+import type {FreeSlot} from '../../../common/contract/slots';
+import {useFreeDays, useQueueName} from '../../../common/data/bookings';
+import {useAction} from '../../../common/data/useAction';
+import type {Fields} from '../../../common/data/useFields';
+import {useOffline} from '../../../common/data/useOffline';
+import {useTimes} from '../../../common/data/useTimes';
+import {dayOf} from '../../../common/domain/time';
+import {useWords} from '../../../common/i18n';
+import {NearestSlots} from '../../../components/booking/NearestSlots';
+import {SlotSummary} from '../../../components/booking/SlotSummary';
+import {Button} from '../../../components/Button';
+import {Card} from '../../../components/Card';
+import {LinkText} from '../../../components/LinkText';
+import {Loaded} from '../../../components/Loaded';
+import {Notice} from '../../../components/Notice';
+import {OfflineBanner} from '../../../components/OfflineBanner';
+import {Screen} from '../../../components/Screen';
+import {Stack} from '../../../components/Stack';
+import {Text} from '../../../components/Text';
+import {TextField} from '../../../components/TextField';
+
+type Details = Fields<{name: string; reason: string; birthDate: string}, z.output<typeof bookingRoutes.book.body>>;
+
+interface Props {
+  slot: FreeSlot;
+  moving?: Booking;
+  fields: Details;
+  /** Without a slot: back to the list. */
+  onChoose: (slot?: FreeSlot) => void;
+  onBooked: (booking: Booking) => void;
+  onPrivacy: () => void;
+}
+
+function Instead({slot, moving, onChoose}: Props): ReactElement {
+  const t = useWords();
+  const {timeZone} = useTimes();
+  const view = useFreeDays({queueId: slot.queueId, from: dayOf(Date.parse(slot.start), timeZone), days: 2});
+  return (
+    <Card>
+      <Text>{t(moving ? 'booking.lostMove' : 'booking.lostKept')}</Text>
+      <Loaded view={view}>
+        {({days}) =>
+          days.length > 0 && (
+            <>
+              <Text variant="label" level={2}>
+                {t('booking.nearest')}
+              </Text>
+              <NearestSlots lost={slot} free={days.flatMap(({slots}) => slots)} onChoose={onChoose} />
+            </>
+          )
+        }
+      </Loaded>
+      <Button variant="quiet" label={t('booking.seeAll')} onPress={() => onChoose()} />
+    </Card>
+  );
+}
+
+function Questions({fields, onSubmit, onPrivacy}: Props & {onSubmit: () => void}): ReactElement {
+  const t = useWords();
+  return (
+    <>
+      <TextField
+        label={t('booking.name')}
+        keypad="name"
+        autoComplete="name"
+        onSubmitEditing={onSubmit}
+        {...fields.text('name')}
+      />
+      <TextField label={t('booking.reason')} optional onSubmitEditing={onSubmit} {...fields.text('reason')} />
+      <TextField
+        label={t('booking.birthDate')}
+        hint={t('booking.birthDateHint')}
+        optional
+        keypad="date"
+        width={220}
+        onSubmitEditing={onSubmit}
+        {...fields.text('birthDate')}
+      />
+      <Stack gap="none">
+        <Text variant="small" color="quiet">
+          {t('booking.keptShort')}
+        </Text>
+        <LinkText small label={t('booking.privacy')} onPress={onPrivacy} />
+      </Stack>
+    </>
+  );
+}
+
+export function ConfirmSlot(props: Props): ReactElement {
+  const {slot, moving, fields, onChoose, onBooked} = props;
+  const t = useWords();
+  const times = useTimes();
+  const offline = useOffline();
+  const queueName = useQueueName()(slot.queueId);
+  const book = useAction('patient', bookingRoutes.book, {inline: true});
+  const move = useAction('patient', bookingRoutes.change, {inline: true});
+  const {busy, problem, errorText} = moving ? move : book;
+  const lost = isSlotLost(problem?.code);
+
+  async function submit(): Promise<void> {
+    const outcome = moving
+      ? await move.run({params: {id: moving.id}, body: {slotId: slot.id}})
+      : await fields.submit(body => book.run({params: {id: slot.id}, body}));
+    if (!outcome?.ok) return;
+    if (!moving) useDevice.setState({lastName: outcome.answer.name});
+    onBooked(outcome.answer);
+  }
+
+  const footer = (
+    <>
+      {problem && problem.status !== 0 && !problem.fields && <Notice tone="error" text={errorText} />}
+      <Button
+        label={t(moving ? 'booking.move' : 'booking.confirm')}
+        busy={busy}
+        busyLabel={t('common.saving')}
+        disabledReason={offline?.reason}
+        onPress={() => void submit()}
+      />
+    </>
+  );
+  const lostTitle = t(problem?.code === 'slot_taken' ? 'booking.problems.slot_taken' : 'booking.lostOther');
+  return (
+    <Screen
+      // A new screen starts at the top, and its heading is read out.
+      key={String(lost)}
+      title={lost ? lostTitle : t(moving ? 'booking.confirmMove' : 'booking.confirmTitle')}
+      onBack={() => onChoose()}
+      banner={offline && <OfflineBanner time={offline.since} />}
+      footer={!lost && footer}
+    >
+      {lost ? (
+        <Instead {...props} />
+      ) : (
+        <Card tinted>
+          <SlotSummary slot={slot} queueName={queueName} />
+        </Card>
+      )}
+      {moving ? (
+        !lost && <Text>{t('booking.givesUp', {when: times.dayAndTime(moving.start)})}</Text>
+      ) : (
+        <Questions {...props} onSubmit={() => !lost && void submit()} />
+      )}
+    </Screen>
+  );
+}

@@ -1,0 +1,57 @@
+import type {ReactElement} from 'react';
+import type {Booking} from '../../../common/contract/bookings';
+import {useQueueName} from '../../../common/data/bookings';
+import {usePractice} from '../../../common/data/practice';
+import {useOffline} from '../../../common/data/useOffline';
+import {useTimes} from '../../../common/data/useTimes';
+import {useWords} from '../../../common/i18n';
+import {SlotSummary} from '../../../components/booking/SlotSummary';
+import {Button} from '../../../components/Button';
+import {Card} from '../../../components/Card';
+import {Divider} from '../../../components/Divider';
+import {Notice} from '../../../components/Notice';
+import {OfflineBanner} from '../../../components/OfflineBanner';
+import {Screen} from '../../../components/Screen';
+import {Stack} from '../../../components/Stack';
+import {Text} from '../../../components/Text';
+import {CalendarButton, EarlierSwitch} from '../BookingExtras';
+
+interface Props {
+  booking: Booking;
+  onShowMine: () => void;
+  onDone: () => void;
+}
+
+export function Confirmation({booking, onShowMine, onDone}: Props): ReactElement {
+  const t = useWords();
+  const times = useTimes();
+  const practice = usePractice();
+  const offline = useOffline();
+  const queueName = useQueueName()(booking.queueId);
+  return (
+    <Screen
+      title={t(booking.sequence === 0 ? 'booking.booked' : 'booking.moved')}
+      actions={<Button small variant="quiet" label={t('booking.mine')} onPress={onShowMine} />}
+      banner={offline && <OfflineBanner time={offline.since} />}
+      footer={<Button label={t('common.done')} onPress={onDone} />}
+    >
+      <Notice
+        tone="success"
+        text={t('booking.expected', {name: booking.name, when: times.dayAndTime(booking.start)})}
+      />
+      <Card gap="l">
+        <SlotSummary slot={booking} queueName={queueName} />
+        <Stack gap="none">
+          <Text variant="label">{practice.name}</Text>
+          <Text color="quiet">{practice.address ?? practice.city}</Text>
+        </Stack>
+        <CalendarButton booking={booking} />
+        <Divider />
+        <EarlierSwitch booking={booking} />
+      </Card>
+      <Text variant="small" color="quiet">
+        {t('booking.keptUntil', {when: times.dayAndTime(booking.expiresAt)})}
+      </Text>
+    </Screen>
+  );
+}

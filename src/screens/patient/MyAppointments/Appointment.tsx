@@ -1,0 +1,140 @@
+import type {ReactElement} from 'react';
+import {bookingRoutes, checkInRoutes, type Booking} from '../../../common/contract/bookings';
+import {useQueueName} from '../../../common/data/bookings';
+import {useAction} from '../../../common/data/useAction';
+import {useOffline} from '../../../common/data/useOffline';
+import {useNow, useTimes} from '../../../common/data/useTimes';
+import {CHECK_IN_MINUTES, ownCheckIn} from '../../../common/domain/booking';
+import {MINUTE, SECOND} from '../../../common/domain/time';
+import {useWords} from '../../../common/i18n';
+import {confirm} from '../../../common/overlays';
+import {unlockSound} from '../../../common/platform/attention';
+import {SlotSummary} from '../../../components/booking/SlotSummary';
+import {Button} from '../../../components/Button';
+import {Card} from '../../../components/Card';
+import {Divider} from '../../../components/Divider';
+import {Row} from '../../../components/Row';
+import {Stack} from '../../../components/Stack';
+import {Status} from '../../../components/Status';
+import {Text} from '../../../components/Text';
+import {CalendarButton, EarlierSwitch} from '../BookingExtras';
+
+interface Props {
+  booking: Booking;
+  onMove: () => void;
+  onTicket: (ticketId: string) => void;
+  onCancelled: () => void;
+}
+
+function CheckIn({booking, now, onTicket}: Props & {now: number}): ReactElement {
+  const t = useWords();
+  const times = useTimes();
+  const offline = useOffline();
+  const checkIn = useAction('patient', checkInRoutes.checkIn);
+  const {id, ticketId, minutes} = booking;
+  const start = Date.parse(booking.start);
+  const phase = ownCheckIn({start, minutes}, now);
+
+  async function enterQueue(): Promise<void> {
+    unlockSound();
+    const outcome = await checkIn.run({params: {id}});
+    if (outcome.ok && outcome.answer.ticketId) onTicket(outcome.answer.ticketId);
+  }
+
+  if (booking.state === 'checked_in') {
+    return (
+      <Stack gap="m">
+        <Status tone="success" label={t('booking.checkedIn')} />
+        {ticketId ? (
+          <Button label={t('booking.showWait')} onPress={() => onTicket(ticketId)} />
+        ) : (
+          <Text color="quiet">{t('booking.calledByName')}</Text>
+        )}
+      </Stack>
+    );
+  }
+  if (phase === 'open') {
+    return (
+      <Stack gap="s">
+        <Button
+          icon="log-in"
+          label={t('booking.checkIn')}
+          busy={checkIn.busy}
+          disabledReason={offline?.reason}
+          onPress={() => void enterQueue()}
+        />
+        <Text variant="small" color="quiet">
+          {t('booking.checkInHint')}
+        </Text>
+      </Stack>
+    );
+  }
+  return (
+    <Text variant="small" color="quiet">
+      {phase === 'early'
+        ? t('booking.checkInFrom', {time: times.time(start - CHECK_IN_MINUTES * MINUTE)})
+        : t('booking.problems.check_in_late')}
+    </Text>
+  );
+}
+
+export function Appointment(props: Props): ReactElement {
+  const {booking, onMove, onCancelled} = props;
+  const t = useWords();
+  const times = useTimes();
+  const offline = useOffline();
+  const now = useNow(5 * SECOND);
+  const queueName = useQueueName()(booking.queueId);
+  const cancel = useAction('patient', bookingRoutes.cancel);
+  const when = times.dayAndTime(booking.start);
+  const ahead = Date.parse(booking.start) > now;
+
+  async function askAndCancel(): Promise<void> {
+    const sure = await confirm({
+      title: t('booking.cancelQuestion'),
+      body: t('booking.cancelBody', {when}),
+      confirmLabel: t('booking.cancelAppointment'),
+      cancelLabel: t('booking.keep'),
+      destructive: true,
+    });
+    if (sure && (await cancel.run({params: {id: booking.slotId}})).ok) onCancelled();
+  }
+
+  return (
+    <Card gap="l" role="group" aria-label={when}>
+      <SlotSummary slot={booking} queueName={queueName} />
+      <Stack gap="none">
+        <Text variant="label">{booking.name}</Text>
+        {booking.reason && <Text color="quiet">{booking.reason}</Text>}
+      </Stack>
+      <CheckIn {...props} now={now} />
+      {booking.state === 'booked' && (
+        <>
+          {ahead && <CalendarButton booking={booking} />}
+          {ahead && <EarlierSwitch booking={booking} />}
+          <Divider />
+          <Row wrap justify="space-between" gap="xs">
+            {ahead && (
+              <Button
+                small
+                variant="quiet"
+                icon="repeat"
+                label={t('booking.moveShort')}
+                disabled={Boolean(offline)}
+                onPress={onMove}
+              />
+            )}
+            <Button
+              small
+              variant="quietDanger"
+              label={t('booking.cancelAppointment')}
+              busy={cancel.busy}
+              disabledReason={offline?.reason}
+              onPress={() => void askAndCancel()}
+            />
+          </Row>
+        </>
+      )}
+    </Card>
+  );
+}

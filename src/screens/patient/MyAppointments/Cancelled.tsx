@@ -1,0 +1,32 @@
+import type {ReactElement} from 'react';
+import type {Booking} from '../../../common/contract/bookings';
+import {useQueueName} from '../../../common/data/bookings';
+import {useWords} from '../../../common/i18n';
+import {SlotSummary} from '../../../components/booking/SlotSummary';
+import {Button} from '../../../components/Button';
+import {Card} from '../../../components/Card';
+import {Notice} from '../../../components/Notice';
+import {CalendarButton} from '../BookingExtras';
+
+interface Props {
+  booking: Booking;
+  byPractice?: boolean;
+  onSeen: () => void;
+}
+
+export function Cancelled({booking, byPractice, onSeen}: Props): ReactElement {
+  const t = useWords();
+  const queueName = useQueueName()(booking.queueId);
+  return (
+    <Card gap="l">
+      {byPractice ? (
+        <Notice tone="warning" title={t('cards.cancelled')} />
+      ) : (
+        <Notice tone="success" title={t('booking.cancelled')} text={t('booking.erased')} />
+      )}
+      <SlotSummary slot={booking} queueName={queueName} struck />
+      <CalendarButton booking={booking} />
+      <Button variant={byPractice ? 'primary' : 'quiet'} label={t('booking.understood')} onPress={onSeen} />
+    </Card>
+  );
+}

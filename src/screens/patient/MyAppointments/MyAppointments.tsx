@@ -1,0 +1,69 @@
+import {useState, type ReactElement} from 'react';
+import {bookingRoutes, type Booking} from '../../../common/contract/bookings';
+import {useMyBookings} from '../../../common/data/bookings';
+import {act} from '../../../common/data/useAction';
+import {useOffline} from '../../../common/data/useOffline';
+import {useWords} from '../../../common/i18n';
+import type {PatientScreenProps} from '../../../common/routes';
+import {Button} from '../../../components/Button';
+import {Empty} from '../../../components/Empty';
+import {Loaded} from '../../../components/Loaded';
+import {OfflineBanner} from '../../../components/OfflineBanner';
+import {Screen} from '../../../components/Screen';
+import {Appointment} from './Appointment';
+import {Cancelled} from './Cancelled';
+
+export function MyAppointments({navigation, route}: PatientScreenProps<'MyAppointments'>): ReactElement {
+  const {code} = route.params;
+  const t = useWords();
+  const offline = useOffline();
+  const view = useMyBookings();
+  // The server has erased it by now, so this is the last chance to take it out of the calendar.
+  const [justCancelled, setJustCancelled] = useState<Booking>();
+  const book = (): void => navigation.push('Book', {code});
+
+  return (
+    <Screen
+      key={justCancelled?.id}
+      title={t('booking.mine')}
+      onBack={navigation.goBack}
+      banner={offline && <OfflineBanner time={offline.since} />}
+    >
+      {justCancelled && <Cancelled booking={justCancelled} onSeen={() => setJustCancelled(undefined)} />}
+      <Loaded view={view}>
+        {({items}) =>
+          items.length === 0 ? (
+            <Empty
+              icon="calendar"
+              title={t('booking.noneBooked')}
+              hint={t('booking.noneBookedHint')}
+              action={<Button label={t('booking.title')} onPress={book} />}
+            />
+          ) : (
+            <>
+              {items.map(booking =>
+                booking.state === 'cancelled' ? (
+                  <Cancelled
+                    key={booking.id}
+                    booking={booking}
+                    byPractice
+                    onSeen={() => void act('patient', bookingRoutes.told, {params: {id: booking.id}})}
+                  />
+                ) : (
+                  <Appointment
+                    key={booking.id}
+                    booking={booking}
+                    onMove={() => navigation.push('Book', {code, moveFrom: booking.id})}
+                    onTicket={ticketId => navigation.navigate('MyWait', {code, ticketId})}
+                    onCancelled={() => setJustCancelled({...booking, state: 'cancelled'})}
+                  />
+                ),
+              )}
+              <Button variant="secondary" icon="plus" label={t('booking.bookAnother')} onPress={book} />
+            </>
+          )
+        }
+      </Loaded>
+    </Screen>
+  );
+}
