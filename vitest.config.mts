@@ -11,6 +11,7 @@ export default defineConfig({
         extends: true,
         test: {name: 'unit', include: ['{src,bench,web,test/native}/**/*.test.ts'], testTimeout: 120_000},
       },
+      {extends: true, test: {name: 'install', include: ['test/install/*.test.ts'], testTimeout: 30 * 60_000}},
       {extends: true, test: {name: 'sqlite', ...onServer}},
       {extends: true, test: {name: 'postgres', ...onServer, globalSetup: 'test/support/postgresSetup.ts'}},
     ],

@@ -1,8 +1,10 @@
-// With `acceptance` as its argument, runs only the acceptance checks.
+// With `acceptance` or `install` as its argument, runs only those tests.
 import {existsSync} from 'node:fs';
 import {run, setUp, stop} from './setUp.mjs';
 
 setUp();
+if (process.argv[2] === 'install') process.exit(run('npx vitest run --project install') ? 0 : 1);
+
 const {findChromium} = await import('./chromium.mjs');
 const {findPostgres} = await import('./postgres.mjs');
 
@@ -14,7 +16,7 @@ if (!findChromium()) {
     stop('The browser tests need Chromium. Install it, or set CHROMIUM_PATH to a Chromium or Chrome.');
 }
 
-if (process.argv[2] === 'acceptance') process.exit(run('npx playwright test test/acceptance') ? 0 : 1);
+if (process.argv[2] === 'acceptance') process.exit(run('npx playwright test test/acceptance --workers 1') ? 0 : 1);
 
 const hasPostgres = findPostgres() !== undefined;
 if (!hasPostgres && process.env.CI === 'true') stop('CI may not skip the PostgreSQL tests. Install PostgreSQL.');

@@ -3,7 +3,7 @@ import {openServerKeys} from './adapters/crypto/serverKeys';
 import {Tokens} from './adapters/crypto/tokens';
 import type {Use} from './adapters/database/database';
 import {openDatabase} from './adapters/database/open';
-import {createMailer} from './adapters/mail';
+import {createMailer, type Mailer} from './adapters/mail';
 import type {Config} from './config';
 import {systemClock, type Clock} from './core/clock';
 import type {Consumer} from './core/feature';
@@ -15,6 +15,7 @@ import {features} from './features';
 export interface ServiceOptions {
   clock?: Clock;
   logTo?: DestinationStream;
+  mailer?: Mailer;
   use?: Use;
 }
 
@@ -46,7 +47,7 @@ export async function openServices(config: Config, options: ServiceOptions = {})
       keys,
       store: new Store(database, keys, clock),
       tokens: new Tokens(keys.derive('tokens')),
-      mailer: createMailer(config),
+      mailer: options.mailer ?? createMailer(config),
       publicUrl: config.publicUrl ?? ownUrl(config, config.port),
       onClose: closer => closers.unshift(closer),
     };
