@@ -3,14 +3,19 @@ import {accounts} from './accounts';
 import {appLinks} from './appLinks';
 import {appointments} from './appointments';
 import {cards} from './cards';
+import {chat} from './chat';
 import {holidays} from './holidays';
 import {crashReports} from './crashReports';
 import {health} from './health';
 import {members} from './members';
 import {practices} from './practices';
+import {prescriptions} from './prescriptions';
 import {queues} from './queues';
 import {rooms} from './rooms';
+import {savedReplies} from './savedReplies';
 import {tickets} from './tickets';
+import {unanswered} from './unanswered';
+import {workflows} from './workflows';
 
 // prettier-ignore
 export const features: Feature[] = [
@@ -26,4 +31,9 @@ export const features: Feature[] = [
   cards,
   holidays,
   appointments,
+  chat,
+  savedReplies,
+  prescriptions,
+  unanswered,
+  workflows,
 ];

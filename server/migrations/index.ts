@@ -6,6 +6,9 @@ import {tickets} from './035-tickets';
 import {arrival} from './037-arrival';
 import {cards} from './040-cards';
 import {appointments} from './050-appointments';
+import {chat} from './060-chat';
+import {prescriptions} from './065-prescriptions';
+import {workflows} from './075-workflows';
 import type {Step} from './columns';
 
 /** Run in the order of their names. */
@@ -17,6 +20,9 @@ const STEPS: Record<string, Step> = {
   '037-arrival': arrival,
   '040-cards': cards,
   '050-appointments': appointments,
+  '060-chat': chat,
+  '065-prescriptions': prescriptions,
+  '075-workflows': workflows,
   // A later release adds its steps here, and never changes one that was released.
 };
 

@@ -1,0 +1,37 @@
+import {prescriptionRoutes} from '../../../src/common/contract/prescriptions';
+import {statusOf} from '../../../src/common/domain/prescriptions';
+import {implement, type Feature} from '../../core/feature';
+import {notFound} from '../../core/refusal';
+import {refuseBlocked} from '../tickets/blocks';
+import {countUnanswered} from '../unanswered/counts';
+import {answerPrescription, findPrescription, listPrescriptions, requestPrescription, viewOf} from './prescriptions';
+
+export const prescriptions: Feature = {
+  endpoints: implement(prescriptionRoutes, {
+    request: {
+      via: ({body}) => ['practices', body.practiceId],
+      async run({scope, caller: {deviceRef}, language, body}) {
+        await refuseBlocked(scope, deviceRef);
+        return requestPrescription(scope, {deviceRef, language}, body);
+      },
+    },
+    own: async ({scope, caller}) => ({items: await listPrescriptions(scope, caller.deviceRef)}),
+    list: async ({scope}) => ({items: await listPrescriptions(scope)}),
+    one: {
+      via: ({params}) => ['prescriptions', params.id],
+      async run({scope, caller, params}) {
+        const row = await findPrescription(scope, params.id);
+        if (caller.kind === 'patient' && caller.deviceRef !== row.deviceRef) throw notFound();
+        return viewOf(scope, row);
+      },
+    },
+    answer: ({scope, params, body}) => answerPrescription(scope, params.id, body),
+  }),
+  listeners: {
+    async expiring(scope, {table}) {
+      if (table !== 'prescriptions') return;
+      const rows = await scope.expired(table).select(['state', 'cardNeeded']).execute();
+      await countUnanswered(scope, 'prescription', rows.filter(row => statusOf(row) === 'open').length);
+    },
+  },
+};

@@ -1,0 +1,119 @@
+import {randomUUID} from 'node:crypto';
+import {isDeepStrictEqual} from 'node:util';
+import {
+  prescriptionProblems,
+  type NewPrescription,
+  type PrescriptionAnswer,
+  type StaffPrescription,
+} from '../../../src/common/contract/prescriptions';
+import type {Language} from '../../../src/common/domain/languages';
+import {LIMITS} from '../../../src/common/domain/limits';
+import {statusOf, type PrescriptionState} from '../../../src/common/domain/prescriptions';
+import {dayOf, iso, RETENTION, type Instant} from '../../../src/common/domain/time';
+import type {Sealed} from '../../adapters/crypto/seal';
+import type {Row} from '../../adapters/database/tables';
+import {found, invalidInput, Refusal} from '../../core/refusal';
+import type {Scope} from '../../core/scope';
+import {addCard} from '../cards/cards';
+
+type Details = Pick<StaffPrescription, 'pickup' | 'reason' | 'reasonPreset'>;
+
+declare module '../../adapters/database/tables' {
+  interface Tables {
+    prescriptions: {
+      id: string;
+      practiceId: string;
+      deviceRef: string;
+      language: Language;
+      request: Sealed<Pick<StaffPrescription, 'patientName' | 'birthDate' | 'medication' | 'note'>>;
+      state: PrescriptionState;
+      cardNeeded: boolean;
+      /** Of the practice's answer. */
+      details: Sealed<Details>;
+      rev: number;
+      createdAt: Instant;
+      expiresAt: Instant;
+    };
+  }
+}
+
+const NO_DETAILS: Details = {pickup: null, reason: null, reasonPreset: null};
+
+export const viewOf = (scope: Scope, row: Row<'prescriptions'>): StaffPrescription => ({
+  id: row.id,
+  state: row.state,
+  cardNeeded: row.cardNeeded,
+  language: row.language,
+  ...scope.open(row, 'request'),
+  ...scope.open(row, 'details'),
+  createdAt: iso(row.createdAt),
+  expiresAt: iso(row.expiresAt),
+});
+
+export const findPrescription = async (scope: Scope, id: string): Promise<Row<'prescriptions'>> =>
+  found(await scope.from('prescriptions').selectAll().where('id', '=', id).executeTakeFirst());
+
+export async function listPrescriptions(scope: Scope, deviceRef?: string): Promise<StaffPrescription[]> {
+  const all = scope.from('prescriptions').selectAll().orderBy('rev');
+  const rows = await (deviceRef ? all.where('deviceRef', '=', deviceRef) : all).execute();
+  return rows.map(row => viewOf(scope, row));
+}
+
+export async function requestPrescription(
+  scope: Scope,
+  sender: {deviceRef: string; language: Language},
+  {patientName, medication, note = null, birthDate = null}: NewPrescription,
+): Promise<StaffPrescription> {
+  if (birthDate && birthDate > dayOf(scope.now, scope.practice.timeZone)) {
+    throw invalidInput({birthDate: {code: 'born_in_future'}});
+  }
+  const own = scope.from('prescriptions').select('id').where('deviceRef', '=', sender.deviceRef);
+  if ((await own.where('state', '=', 'open').execute()).length >= LIMITS.openPrescriptions) {
+    throw new Refusal(prescriptionProblems.prescription_limit);
+  }
+  const id = randomUUID();
+  const added = scope.insert('prescriptions', {
+    ...sender,
+    id,
+    request: scope.seal(id, 'request', {patientName, birthDate, medication, note}),
+    state: 'open',
+    cardNeeded: false,
+    details: scope.seal(id, 'details', NO_DETAILS),
+    rev: scope.rev,
+    createdAt: scope.now,
+    expiresAt: scope.now + RETENTION,
+  });
+  return viewOf(scope, await added.returningAll().executeTakeFirstOrThrow());
+}
+
+function detailsOf({state, pickup = null, reason = null, reasonPreset = null}: PrescriptionAnswer): Details {
+  return {...NO_DETAILS, ...(state === 'ready' && {pickup}), ...(state === 'declined' && {reason, reasonPreset})};
+}
+
+export async function answerPrescription(
+  scope: Scope,
+  id: string,
+  answer: PrescriptionAnswer,
+): Promise<StaffPrescription> {
+  const before = await findPrescription(scope, id);
+  const details = detailsOf(answer);
+  const changes = {state: answer.state, cardNeeded: answer.state === 'open' && answer.cardNeeded === true};
+  const status = statusOf(changes);
+  if (status === statusOf(before) && isDeepStrictEqual(details, scope.open(before, 'details'))) {
+    return viewOf(scope, before);
+  }
+
+  const sealed = {...changes, details: scope.seal(id, 'details', details)};
+  await scope.update('prescriptions').set(sealed).where('id', '=', id).execute();
+  // A "ready" that was taken back must not go on sending the patient to the pharmacy.
+  await scope.delete('cards').where('deviceRef', '=', before.deviceRef).where('refId', '=', id).execute();
+  const kind = status === 'open' ? 'reopened' : status;
+  await addCard(scope, {
+    type: 'prescription',
+    kind,
+    deviceRef: before.deviceRef,
+    refId: id,
+    ...(kind === 'reopened' && {expiresAt: before.expiresAt}),
+  });
+  return viewOf(scope, {...before, ...sealed});
+}

@@ -1,0 +1,64 @@
+import type {Trigger} from '../../../src/common/contract/cards';
+import type {Workflow} from '../../../src/common/contract/workflows';
+import {dayOf, iso} from '../../../src/common/domain/time';
+import {isWorkflowReminder, type WorkflowAction} from '../../../src/common/domain/workflows';
+import type {Event} from '../../core/events';
+import type {Scope} from '../../core/scope';
+import {addCard, type NewCard} from '../cards/cards';
+import {openThread, sendToPatient} from '../chat/messages';
+import {recipientOf, type Recipient} from './recipients';
+import {listWorkflows} from './rules';
+
+declare module '../../adapters/database/tables' {
+  interface Tables {
+    /** The id names the rule, the booking and its day. */
+    workflowRuns: {id: string; practiceId: string; workflowId: string; bookingId: string};
+  }
+}
+
+type Action = (scope: Scope, workflow: Workflow, recipient: Recipient) => Promise<unknown>;
+
+function cardFor({trigger}: Workflow, recipient: Recipient, text?: string): Omit<NewCard, 'type' | 'kind'> {
+  const {deviceRef, refId, slot} = recipient;
+  const content = {text, at: slot && iso(slot.start)};
+  return {deviceRef, refId, trigger, expiresAt: slot?.end, content: (text ?? slot) ? content : undefined};
+}
+
+const ACTIONS: Record<WorkflowAction, Action> = {
+  async send_reminder(scope, workflow, recipient) {
+    const kind = workflow.payload;
+    if (isWorkflowReminder(kind)) await addCard(scope, {...cardFor(workflow, recipient), type: 'reminder', kind});
+  },
+  async send_chat(scope, workflow, recipient) {
+    const body = workflow.payload;
+    if (scope.practice.chatEnabled)
+      await sendToPatient(scope, await openThread(scope, recipient), {body, automatic: true});
+    else await addCard(scope, {...cardFor(workflow, recipient, body), type: 'notice', kind: 'broadcast'});
+  },
+};
+
+/** `slot_tomorrow` is raised by the clock and by staff. A booking that is moved to another day is reminded again. */
+async function isFirstRun(
+  scope: Scope,
+  workflow: Workflow,
+  event: Event<Trigger>,
+  {slot}: Recipient,
+): Promise<boolean> {
+  if (event.type !== 'slot_tomorrow' || !slot) return true;
+  const id = [workflow.id, event.bookingId, dayOf(slot.start, scope.practice.timeZone)].join('/');
+  const run = scope.insert('workflowRuns', {id, workflowId: workflow.id, bookingId: event.bookingId});
+  const added = run.onConflict(conflict => conflict.column('id').doNothing()).returning('id');
+  return (await added.executeTakeFirst()) !== undefined;
+}
+
+export async function runWorkflows(scope: Scope, event: Event<Trigger>): Promise<void> {
+  const due = (await listWorkflows(scope)).filter(
+    ({enabled, trigger, conditionQueueId}) =>
+      enabled && trigger === event.type && (conditionQueueId ?? event.queueId) === event.queueId,
+  );
+  const recipient = due.length > 0 && (await recipientOf(scope, event));
+  if (!recipient) return;
+  for (const workflow of due) {
+    if (await isFirstRun(scope, workflow, event, recipient)) await ACTIONS[workflow.action](scope, workflow, recipient);
+  }
+}

@@ -1,0 +1,32 @@
+import type {Trigger} from '../../../src/common/contract/cards';
+import {endOf} from '../../../src/common/domain/booking';
+import type {Instant} from '../../../src/common/domain/time';
+import type {Event} from '../../core/events';
+import type {Scope} from '../../core/scope';
+import {findBooking} from '../appointments/queries';
+import type {Correspondent} from '../chat/messages';
+
+export interface Recipient extends Correspondent {
+  /** The ticket or the booking. */
+  refId: string;
+  slot?: {start: Instant; end: Instant};
+}
+
+async function patientOfTicket(scope: Scope, id: string, trigger: Trigger): Promise<Recipient | undefined> {
+  const query = scope.from('tickets').select(['deviceRef', 'language', 'state', 'calledAt']).where('id', '=', id);
+  const ticket = await query.executeTakeFirst();
+  if (!ticket?.deviceRef || ticket.state === 'left') return undefined;
+  const undone = trigger === 'ticket_called' && ticket.calledAt === null;
+  return undone ? undefined : {deviceRef: ticket.deviceRef, language: ticket.language, refId: id};
+}
+
+async function patientOfBooking(scope: Scope, id: string): Promise<Recipient | undefined> {
+  const booking = await findBooking(scope, id);
+  if (!booking?.deviceRef || booking.state === 'cancelled' || endOf(booking) <= scope.now) return undefined;
+  const {deviceRef, language, start} = booking;
+  return {deviceRef, language, refId: id, slot: {start, end: endOf(booking)}};
+}
+
+/** Nobody, where there is no device, or where the event was taken back while it waited in the outbox. */
+export const recipientOf = (scope: Scope, event: Event<Trigger>): Promise<Recipient | undefined> =>
+  'ticketId' in event ? patientOfTicket(scope, event.ticketId, event.type) : patientOfBooking(scope, event.bookingId);

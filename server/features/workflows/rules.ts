@@ -1,0 +1,71 @@
+import {randomUUID} from 'node:crypto';
+import {check} from '../../../src/common/contract/problems';
+import {Rule, workflowProblems, type Workflow} from '../../../src/common/contract/workflows';
+import {LIMITS} from '../../../src/common/domain/limits';
+import {DEFAULT_WORKFLOWS} from '../../../src/common/domain/workflows';
+import {found, invalidInput, Refusal} from '../../core/refusal';
+import type {Scope} from '../../core/scope';
+import {remindAgain} from '../appointments/reminders';
+import {findQueue} from '../queues/queues';
+
+declare module '../../adapters/database/tables' {
+  interface Tables {
+    workflows: Workflow & {practiceId: string; sortIndex: number};
+  }
+}
+
+export const listWorkflows = (scope: Scope): Promise<Workflow[]> =>
+  scope.remember('workflows', fresh => fresh.from('workflows').selectAll().orderBy('sortIndex').execute());
+
+const workflowOf = (
+  id: string,
+  {trigger, conditionQueueId = null, action, payload, enabled = true}: Rule,
+): Workflow => ({id, trigger, conditionQueueId, action, payload, enabled, disabledBecause: null});
+
+async function requireWhatItNames(scope: Scope, {conditionQueueId}: Workflow): Promise<void> {
+  if (conditionQueueId) await findQueue(scope, conditionQueueId);
+}
+
+/** A rule that starts after 17:00 still reaches tomorrow's bookings. */
+async function catchUp(scope: Scope, {enabled, trigger}: Workflow): Promise<void> {
+  if (enabled && trigger === 'slot_tomorrow') await remindAgain(scope);
+}
+
+export async function addDefaultWorkflows(scope: Scope): Promise<void> {
+  const rows = DEFAULT_WORKFLOWS.map((rule, index) => ({
+    ...workflowOf(randomUUID(), rule),
+    sortIndex: index - DEFAULT_WORKFLOWS.length,
+  }));
+  await scope.insert('workflows', rows).execute();
+}
+
+export async function addWorkflow(scope: Scope, rule: Rule): Promise<Workflow> {
+  const workflow = workflowOf(randomUUID(), rule);
+  await requireWhatItNames(scope, workflow);
+  if ((await listWorkflows(scope)).length >= LIMITS.workflows) {
+    throw new Refusal(workflowProblems.workflow_limit, {details: {limit: LIMITS.workflows}});
+  }
+  await scope.insert('workflows', {...workflow, sortIndex: scope.rev}).execute();
+  await catchUp(scope, workflow);
+  return workflow;
+}
+
+export async function changeWorkflow(scope: Scope, id: string, changes: Partial<Rule>): Promise<Workflow> {
+  const before = found((await listWorkflows(scope)).find(workflow => workflow.id === id));
+  const {value, fields} = check(Rule, {...before, ...changes});
+  if (fields) throw invalidInput(fields);
+  const workflow = workflowOf(id, value);
+  // Switching off always works, whatever has become of its queue or form.
+  const onlySwitchedOff = Object.entries(changes).every(([name, given]) => name === 'enabled' && !given);
+  if (onlySwitchedOff) workflow.disabledBecause = before.disabledBecause;
+  else await requireWhatItNames(scope, workflow);
+  await scope.update('workflows').set(workflow).where('id', '=', id).execute();
+  await catchUp(scope, workflow);
+  return workflow;
+}
+
+/** The rule keeps the id: without it, it would speak to every queue once it is switched on again. */
+export async function disableRulesOfQueue(scope: Scope, queueId: string): Promise<void> {
+  const disabled = scope.update('workflows').set({enabled: false, disabledBecause: 'queue_deleted'});
+  await disabled.where('conditionQueueId', '=', queueId).execute();
+}

@@ -1,0 +1,106 @@
+import * as z from 'zod/mini';
+import {LANGUAGES} from '../domain/languages';
+import {LIMITS} from '../domain/limits';
+import {PICKUPS, PRESCRIPTION_STATES} from '../domain/prescriptions';
+import {DECLINE_PRESETS} from '../domain/presets';
+import {DayInput, Id, InstantText, list, optionalInput, PersonName, text} from './fields';
+import {problems} from './problems';
+import {route} from './route';
+import {ticketProblems} from './tickets';
+
+const State = z.enum(PRESCRIPTION_STATES);
+const Pickup = z.nullable(z.enum(PICKUPS));
+const ReasonPreset = z.nullable(z.enum(DECLINE_PRESETS));
+
+export const Prescription = z.object({
+  id: z.string(),
+  state: State,
+  medication: z.string(),
+  note: z.nullable(z.string()),
+  /** Where to go once it is ready. */
+  pickup: Pickup,
+  /** Why it was declined: in the practice's words, as a built-in sentence, or both. */
+  reason: z.nullable(z.string()),
+  reasonPreset: ReasonPreset,
+  /** Still open, until the patient has brought the insurance card. */
+  cardNeeded: z.boolean(),
+  createdAt: InstantText,
+  expiresAt: InstantText,
+});
+export type Prescription = z.infer<typeof Prescription>;
+
+export const StaffPrescription = z.extend(Prescription, {
+  patientName: z.string(),
+  birthDate: z.nullable(z.string()),
+  language: z.enum(LANGUAGES),
+});
+export type StaffPrescription = z.infer<typeof StaffPrescription>;
+
+export const NewPrescription = z.object({
+  practiceId: Id,
+  patientName: PersonName,
+  medication: text(LIMITS.medication),
+  note: optionalInput(text(LIMITS.note)),
+  birthDate: optionalInput(DayInput),
+});
+export type NewPrescription = z.infer<typeof NewPrescription>;
+
+/** The whole answer: what does not belong to the state is dropped. */
+export const PrescriptionAnswer = z.object({
+  state: State,
+  pickup: z.optional(Pickup),
+  reason: optionalInput(text(LIMITS.reason)),
+  reasonPreset: z.optional(ReasonPreset),
+  cardNeeded: z.optional(z.boolean()),
+});
+export type PrescriptionAnswer = z.infer<typeof PrescriptionAnswer>;
+
+export const prescriptionProblems = problems({
+  prescription_limit: [422, `A device can have at most ${LIMITS.openPrescriptions} open requests`],
+});
+
+export const prescriptionRoutes = {
+  request: route({
+    method: 'POST',
+    path: '/prescriptions',
+    summary: 'Asks for a prescription',
+    who: ['patient'],
+    body: NewPrescription,
+    answer: Prescription,
+    creates: true,
+    problems: [prescriptionProblems.prescription_limit, ticketProblems.device_blocked],
+  }),
+  own: route({
+    method: 'GET',
+    path: '/practices/:code/prescriptions',
+    summary: "This device's requests, oldest first",
+    who: ['patient'],
+    answer: list(Prescription),
+    live: true,
+  }),
+  list: route({
+    method: 'GET',
+    path: '/prescriptions',
+    summary: "The practice's requests, oldest first",
+    who: ['staff'],
+    answer: list(StaffPrescription),
+    live: true,
+  }),
+  one: route({
+    method: 'GET',
+    path: '/prescriptions/:id',
+    summary: 'One request',
+    who: ['patient', 'staff'],
+    answer: Prescription,
+    staffAnswer: StaffPrescription,
+    live: true,
+  }),
+  answer: route({
+    method: 'PATCH',
+    path: '/prescriptions/:id',
+    summary: 'Answers a request, or opens it again. The patient gets a card for each change',
+    who: ['staff'],
+    body: PrescriptionAnswer,
+    answer: StaffPrescription,
+  }),
+};
