@@ -10,4 +10,6 @@ export const PATIENT_SCREENS: {[Name in keyof PatientRoutes]?: ComponentType<Pat
   JoinQueue: lazy(() => import('./JoinQueue/JoinQueue')),
   MyWait: lazy(() => import('./MyWait/MyWait')),
   ClaimTicket: lazy(() => import('./ClaimTicket/ClaimTicket')),
+  Chat: lazy(() => import('./Chat/Chat').then(m => ({default: m.Chat}))),
+  Prescription: lazy(() => import('./Prescription/Prescription').then(m => ({default: m.Prescription}))),
 };

@@ -1,4 +1,5 @@
 import {lazy, type ComponentType} from 'react';
+import {useOpenPrescriptions, useUnreadMessages} from '../../common/data/deskInbox';
 import type {SettingsRoutes, SettingsScreenProps, StaffRoutes, StaffTabProps} from '../../common/routes';
 
 export interface StaffTab<Name extends keyof StaffRoutes> {
@@ -15,9 +16,13 @@ export interface SettingsPage<Name extends keyof SettingsRoutes> {
 /** Their order, icons and titles are in `places.ts`. */
 // prettier-ignore
 export const STAFF_TABS: {[Name in Exclude<keyof StaffRoutes, 'Settings'>]?: StaffTab<Name>} = {
+  StaffChat: {screen: lazy(() => import('./StaffChat/StaffChat').then(m => ({default: m.StaffChat}))), useBadge: useUnreadMessages},
+  Prescriptions: {screen: lazy(() => import('./Prescriptions/Prescriptions').then(m => ({default: m.Prescriptions}))), useBadge: useOpenPrescriptions},
 };
 
 // prettier-ignore
 export const SETTINGS_PAGES: {[Name in keyof SettingsRoutes]?: SettingsPage<Name>} = {
+  ChatSettings: {screen: lazy(() => import('./ChatSettings/ChatSettings').then(m => ({default: m.ChatSettings})))},
+  Workflows: {screen: lazy(() => import('./Workflows/Workflows').then(m => ({default: m.Workflows})))},
   SettingsHome: {screen: lazy(() => import('./SettingsHome/SettingsHome').then(m => ({default: m.SettingsHome})))},
 };

@@ -1,1 +1,27 @@
-export const chat = {};
+export const chat = {
+  title: 'Chat',
+  messages: 'Messages',
+  message: 'Your message',
+  name: 'What is your name?',
+  changeName: 'Not {{name}}?',
+  empty: 'No messages yet',
+  emptyHint: 'Write instead of phoning. The answer appears here.',
+  you: 'You',
+  sent: 'Sent',
+  read: 'Read',
+  automatic: 'Automatic',
+  waiting: 'Waiting to send',
+  notSent: 'Not sent',
+  stale: 'You wrote this over an hour ago. Do you still want to send it?',
+  sendNow: 'Send now',
+  deleteUnsent: 'Delete this message?',
+  earlier: 'Show earlier messages',
+  unread_one: 'New message from the practice',
+  unread_other: '{{count}} new messages from the practice',
+  held: 'Your message has not been sent',
+  open: 'Open chat',
+  problems: {
+    chat_off: 'This practice has switched chat off. Please phone instead.',
+    thread_full: 'This chat is full for today. Please phone the practice.',
+  },
+};

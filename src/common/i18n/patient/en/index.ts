@@ -4,6 +4,7 @@ import {cards} from './cards';
 import {chat} from './chat';
 import {common} from './common';
 import {device} from './device';
+import {expiry} from './expiry';
 import {forms} from './forms';
 import {home} from './home';
 import {prescriptions} from './prescriptions';
@@ -19,6 +20,7 @@ export const words = {
   chat,
   common,
   device,
+  expiry,
   forms,
   home,
   prescriptions,

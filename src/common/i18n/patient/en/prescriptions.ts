@@ -1,1 +1,30 @@
-export const prescriptions = {};
+export const prescriptions = {
+  title: 'Ask for a prescription',
+  yours: 'Your prescriptions',
+  medication: 'Which medicine do you need?',
+  medicationHint: 'Name and strength, as on the pack.',
+  name: 'What is the patient’s name?',
+  birthDate: 'Date of birth',
+  birthDateHint: 'For example 14.03.1948.',
+  note: 'Note for the practice',
+  send: 'Send request',
+  sent: 'Your request has been sent.',
+  sentAt: 'Requested {{when}}',
+  another: 'Ask for another',
+  continueDraft: 'Continue your draft',
+  next: {
+    open: 'The practice has your request. Its answer will appear here.',
+    card_needed: 'Please bring your {{card}} to the practice first.',
+    declined: 'Please ask the practice if you have questions.',
+  },
+  pickup: {
+    e_prescription: 'It is an e-prescription. Go straight to a pharmacy with your {{card}}.',
+    paper: 'Collect the paper prescription at the practice’s reception.',
+    medicine: 'Collect the medicine at the practice’s reception.',
+    unknown: 'Please ask at the practice’s reception.',
+  },
+  problems: {
+    born_in_future: 'A date of birth cannot be in the future. Check the year.',
+    prescription_limit: 'You have too many open requests. Wait for the practice to answer.',
+  },
+};

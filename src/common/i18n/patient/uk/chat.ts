@@ -1,4 +1,32 @@
 import type {Words} from '../../words';
 import type {chat as english} from '../en/chat';
 
-export const chat: Words<typeof english> = {};
+export const chat: Words<typeof english> = {
+  title: 'Чат',
+  messages: 'Повідомлення',
+  message: 'Ваше повідомлення',
+  name: 'Як вас звати?',
+  changeName: 'Ви не {{name}}?',
+  empty: 'Повідомлень ще немає',
+  emptyHint: 'Напишіть замість того, щоб телефонувати. Відповідь з’явиться тут.',
+  you: 'Ви',
+  sent: 'Надіслано',
+  read: 'Прочитано',
+  automatic: 'Автоматично',
+  waiting: 'Очікує надсилання',
+  notSent: 'Не надіслано',
+  stale: 'Ви написали це понад годину тому. Усе одно надіслати?',
+  sendNow: 'Надіслати зараз',
+  deleteUnsent: 'Видалити це повідомлення?',
+  earlier: 'Показати попередні повідомлення',
+  unread_one: '{{count}} нове повідомлення від практики',
+  unread_few: '{{count}} нові повідомлення від практики',
+  unread_many: '{{count}} нових повідомлень від практики',
+  unread_other: '{{count}} нового повідомлення від практики',
+  held: 'Ваше повідомлення не надіслано',
+  open: 'Відкрити чат',
+  problems: {
+    chat_off: 'Ця практика вимкнула чат. Будь ласка, зателефонуйте.',
+    thread_full: 'Цей чат на сьогодні заповнений. Будь ласка, зателефонуйте до практики.',
+  },
+};

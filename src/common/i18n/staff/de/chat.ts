@@ -1,4 +1,56 @@
 import type {Words} from '../../words';
 import type {chat as english} from '../en/chat';
 
-export const chat: Words<typeof english> = {};
+export const chat: Words<typeof english> = {
+  threads: 'Offene Chats',
+  arrived: 'Neue Chat-Nachricht',
+  none: 'Keine offenen Chats',
+  noneHint: 'Nachrichten erscheinen hier. Um selbst zu schreiben, öffnen Sie ein Ticket in der Warteschlange.',
+  choose: 'Wählen Sie einen Chat',
+  chooseHint: 'Jede Nachricht wird 24 Stunden nach dem Senden gelöscht.',
+  emptyHint: 'Was Sie schreiben, erscheint auf dem Handy der Person.',
+  nameless: 'Person ohne gespeicherten Namen',
+  fromPractice: 'Praxis: {{text}}',
+  unread_one: '{{count}} ungelesen',
+  unread_other: '{{count}} ungelesen',
+  automaticOnly: 'Nur automatische Nachrichten ({{count}})',
+  reply: 'Ihre Antwort',
+  willBeTranslated: 'Die Person liest das auf {{language}}.',
+  notTranslated: 'Nur unveränderte mitgelieferte Vorlagen kommen auf {{language}} an.',
+  off: 'Der Chat ist ausgeschaltet. Niemand kann schreiben, bis ihn ein Admin in den Chat-Einstellungen einschaltet.',
+  enabled: 'Chat mit der Praxis anbieten',
+  enabledHint: 'Ist er aus, fehlt die Chat-Schaltfläche, und wir bitten um einen Anruf.',
+  adminsOnly: 'Das kann nur ein Admin ändern.',
+  languages: {de: 'Deutsch', en: 'Englisch', fr: 'Französisch', it: 'Italienisch', tr: 'Türkisch', uk: 'Ukrainisch'},
+  replies: {
+    title: 'Antwortvorlagen',
+    hint: 'Mitgelieferte Vorlagen liest jede Person in ihrer eigenen Sprache.',
+    translated: 'Mitgeliefert, in sechs Sprachen',
+    none: 'Keine Antwortvorlagen',
+    add: 'Vorlage hinzufügen',
+    edit: 'Vorlage bearbeiten',
+    delete: 'Diese Vorlage löschen?',
+    restore: 'Mitgelieferte Vorlagen zurückholen',
+    text: 'Wie soll die Antwort lauten?',
+    ownHint: 'Der Text wird so gesendet, ohne Übersetzung.',
+    losesTranslation: 'Sobald Sie den Text ändern, wird er nicht mehr übersetzt.',
+  },
+  ticket: {
+    title: 'Ticket',
+    none: 'Diese Person hat heute kein Ticket.',
+    place: '{{ahead}} davor, etwa {{minutes}} Min.',
+    states: {
+      waiting: 'Wartet',
+      called: 'Aufgerufen',
+      in_room: 'Im Zimmer',
+      done: 'Fertig',
+      no_show: 'Nicht erschienen',
+      left: 'Ausgetreten',
+    },
+    presence: {home: 'Zu Hause', on_way: 'Unterwegs', here: 'In der Praxis'},
+  },
+  problems: {
+    ticket_without_device: 'Mit diesem Ticket ist kein Handy verbunden, daher gibt es keinen Chat.',
+    saved_reply_limit: 'Mehr als {{limit}} eigene Vorlagen sind nicht möglich. Löschen Sie zuerst eine.',
+  },
+};

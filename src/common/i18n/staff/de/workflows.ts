@@ -1,4 +1,56 @@
 import type {Words} from '../../words';
 import type {workflows as english} from '../en/workflows';
 
-export const workflows: Words<typeof english> = {};
+export const workflows: Words<typeof english> = {
+  intro: 'Jede Regel schickt von selbst etwas aufs Handy. Erinnerungen für morgen gehen ab 17:00 Uhr hinaus.',
+  none: 'Keine Abläufe',
+  noneHint: 'Legen Sie einen an, zum Beispiel eine Erinnerung an die {{card}}.',
+  add: 'Ablauf hinzufügen',
+  edit: 'Ablauf bearbeiten',
+  delete: 'Diesen Ablauf löschen?',
+  sentence: '{{when}}: {{then}}.',
+  when: {
+    ticket_created: 'Wenn sich jemand anstellt',
+    ticket_called: 'Wenn jemand aufgerufen wird',
+    slot_booked: 'Wenn jemand einen Termin bucht',
+    slot_tomorrow: 'Am Tag vor einem Termin',
+  },
+  whenIn: {
+    ticket_created: 'Wenn sich jemand bei „{{queue}}“ anstellt',
+    ticket_called: 'Wenn jemand bei „{{queue}}“ aufgerufen wird',
+    slot_booked: 'Wenn jemand einen Termin bei „{{queue}}“ bucht',
+    slot_tomorrow: 'Am Tag vor einem Termin bei „{{queue}}“',
+  },
+  then: {
+    insurance_card: 'an die {{card}} erinnern',
+    insurance_card_and_referral: 'an {{card}} und {{referral}} erinnern',
+    send_chat: 'die Nachricht „{{text}}“ senden',
+    send_form: 'das Formular „{{form}}“ senden',
+  },
+  deleted: 'gelöscht',
+  trigger: 'Wann soll es geschehen?',
+  queue: 'Für welche Warteschlange?',
+  allQueues: 'Alle Warteschlangen',
+  chooseQueue: 'Wählen Sie eine Warteschlange oder alle.',
+  action: 'Was soll gesendet werden?',
+  actions: {send_reminder: 'Erinnerung', send_chat: 'Nachricht', send_form: 'Formular'},
+  reminder: 'Was soll die Person mitbringen?',
+  reminders: {insurance_card: 'Die {{card}}', insurance_card_and_referral: 'Die {{card}} und eine {{referral}}'},
+  text: 'Wie soll die Nachricht lauten?',
+  form: 'Welches Formular?',
+  chooseForm: 'Wählen Sie ein veröffentlichtes Formular.',
+  noForms: 'Kein Formular veröffentlicht. Das geht unter Einstellungen, Formulare.',
+  off: 'Aus',
+  asCard: 'Der Chat ist aus, daher kommt das als Hinweis an',
+  unpublished: 'Wird nicht gesendet, solange das Formular unveröffentlicht ist',
+  disabledBecause: {
+    queue_deleted: 'Ausgeschaltet, weil die Warteschlange gelöscht wurde',
+    form_deleted: 'Ausgeschaltet, weil das Formular gelöscht wurde',
+  },
+  switchedOff_one: '{{count}} Ablauf verweist darauf und wird ausgeschaltet.',
+  switchedOff_other: '{{count}} Abläufe verweisen darauf und werden ausgeschaltet.',
+  problems: {
+    workflow_limit: 'Mehr als {{limit}} Abläufe sind nicht möglich. Löschen Sie zuerst einen.',
+    unknown_reminder: 'Wählen Sie eine Erinnerung.',
+  },
+};

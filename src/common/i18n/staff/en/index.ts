@@ -4,6 +4,7 @@ import {board} from './board';
 import {branding} from './branding';
 import {chat} from './chat';
 import {display} from './display';
+import {expiry} from './expiry';
 import {forms} from './forms';
 import {hours} from './hours';
 import {prescriptions} from './prescriptions';
@@ -23,6 +24,7 @@ export const words = {
   branding,
   chat,
   display,
+  expiry,
   forms,
   hours,
   prescriptions,

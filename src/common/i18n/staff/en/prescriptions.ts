@@ -1,1 +1,28 @@
-export const prescriptions = {};
+export const prescriptions = {
+  arrived: 'New prescription request',
+  none: 'No open requests',
+  noneHint: 'New ones appear here with a sound, and are kept for 24 hours.',
+  groups: {open: 'Open', cardNeeded: 'Waiting for the card', answered: 'Answered'},
+  born: 'Born {{date}}',
+  asked: 'Asked at {{time}}',
+  copy: 'Copy for your practice software',
+  ready: 'Ready',
+  decline: 'Decline',
+  askForCard: 'Card first',
+  pickup: {
+    e_prescription: 'E-prescription, at the pharmacy',
+    paper: 'Paper, at the desk',
+    medicine: 'Medicine, at the desk',
+  },
+  declineTitle: 'Decline this request',
+  why: 'What should the patient be told?',
+  whyHint: 'These sentences arrive in the patient’s language.',
+  otherReason: 'Only my own words',
+  ownWords: 'In your own words',
+  told: {
+    open: '{{name}}: open again',
+    card_needed: '{{name}}: asked to bring the card first',
+    ready: '{{name}}: marked ready',
+    declined: '{{name}}: declined',
+  },
+};

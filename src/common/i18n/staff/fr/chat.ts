@@ -1,4 +1,56 @@
 import type {Words} from '../../words';
 import type {chat as english} from '../en/chat';
 
-export const chat: Words<typeof english> = {};
+export const chat: Words<typeof english> = {
+  threads: 'Conversations en cours',
+  arrived: 'Nouveau message dans le chat',
+  none: 'Aucune conversation en cours',
+  noneHint: 'Les messages des patients s’affichent ici. Pour écrire en premier, ouvrez un ticket de la file.',
+  choose: 'Choisissez une conversation',
+  chooseHint: 'Chaque message est supprimé 24 heures après son envoi.',
+  emptyHint: 'Ce que vous écrivez s’affiche sur le téléphone du patient.',
+  nameless: 'Patient (nom non conservé)',
+  fromPractice: 'Cabinet : {{text}}',
+  unread_one: '{{count}} non lu',
+  unread_other: '{{count}} non lus',
+  automaticOnly: 'Messages automatiques seulement ({{count}})',
+  reply: 'Votre réponse',
+  willBeTranslated: 'Le patient lira ce message en {{language}}.',
+  notTranslated: 'Seules les réponses intégrées, non modifiées, arrivent en {{language}}.',
+  off: 'Le chat est désactivé. Personne ne peut écrire tant qu’un administrateur ne l’active pas dans les réglages du chat.',
+  enabled: 'Les patients peuvent écrire au cabinet',
+  enabledHint: 'S’il est désactivé, le bouton Chat disparaît et les patients sont invités à téléphoner.',
+  adminsOnly: 'Seul un administrateur peut modifier ce réglage.',
+  languages: {de: 'allemand', en: 'anglais', fr: 'français', it: 'italien', tr: 'turc', uk: 'ukrainien'},
+  replies: {
+    title: 'Réponses types',
+    hint: 'Les patients lisent les réponses intégrées dans leur propre langue.',
+    translated: 'Intégrée, en six langues',
+    none: 'Aucune réponse type',
+    add: 'Ajouter une réponse',
+    edit: 'Modifier la réponse',
+    delete: 'Supprimer cette réponse ?',
+    restore: 'Rétablir les réponses intégrées',
+    text: 'Que doit dire la réponse ?',
+    ownHint: 'Le texte est envoyé tel quel, sans traduction.',
+    losesTranslation: 'Une fois modifiée, elle n’est plus traduite pour les patients.',
+  },
+  ticket: {
+    title: 'Ticket',
+    none: 'Ce patient n’a pas de ticket aujourd’hui.',
+    place: '{{ahead}} devant, environ {{minutes}} min',
+    states: {
+      waiting: 'En attente',
+      called: 'Appelé',
+      in_room: 'En salle',
+      done: 'Terminé',
+      no_show: 'Absent',
+      left: 'Parti',
+    },
+    presence: {home: 'À la maison', on_way: 'En route', here: 'Au cabinet'},
+  },
+  problems: {
+    ticket_without_device: 'Aucun téléphone n’est lié à ce ticket : le chat n’est pas possible.',
+    saved_reply_limit: 'La limite est de {{limit}} réponses personnelles. Supprimez-en une d’abord.',
+  },
+};

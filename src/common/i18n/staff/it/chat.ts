@@ -1,4 +1,56 @@
 import type {Words} from '../../words';
 import type {chat as english} from '../en/chat';
 
-export const chat: Words<typeof english> = {};
+export const chat: Words<typeof english> = {
+  threads: 'Chat aperte',
+  arrived: 'Nuovo messaggio in chat',
+  none: 'Nessuna chat aperta',
+  noneHint: 'I messaggi dei pazienti compaiono qui. Per scrivere per primi, apra un biglietto della coda.',
+  choose: 'Scelga una chat',
+  chooseHint: 'Ogni messaggio viene eliminato 24 ore dopo l’invio.',
+  emptyHint: 'Ciò che scrive compare sul telefono del paziente.',
+  nameless: 'Paziente (nome non conservato)',
+  fromPractice: 'Studio: {{text}}',
+  unread_one: '{{count}} non letto',
+  unread_other: '{{count}} non letti',
+  automaticOnly: 'Solo messaggi automatici ({{count}})',
+  reply: 'La Sua risposta',
+  willBeTranslated: 'Il paziente lo leggerà in {{language}}.',
+  notTranslated: 'Solo le risposte predefinite, non modificate, arrivano in {{language}}.',
+  off: 'La chat è disattivata. Nessuno può scrivere finché un amministratore non la attiva nelle impostazioni della chat.',
+  enabled: 'I pazienti possono scrivere allo studio',
+  enabledHint: 'Se è disattivata, il pulsante Chat scompare e i pazienti sono invitati a telefonare.',
+  adminsOnly: 'Solo un amministratore può modificarlo.',
+  languages: {de: 'tedesco', en: 'inglese', fr: 'francese', it: 'italiano', tr: 'turco', uk: 'ucraino'},
+  replies: {
+    title: 'Risposte salvate',
+    hint: 'I pazienti leggono le risposte predefinite nella propria lingua.',
+    translated: 'Predefinita, in sei lingue',
+    none: 'Nessuna risposta salvata',
+    add: 'Aggiungi risposta',
+    edit: 'Modifica risposta',
+    delete: 'Eliminare questa risposta?',
+    restore: 'Ripristina le risposte predefinite',
+    text: 'Che cosa deve dire la risposta?',
+    ownHint: 'Il testo viene inviato così com’è, senza traduzione.',
+    losesTranslation: 'Una volta modificata, non viene più tradotta per i pazienti.',
+  },
+  ticket: {
+    title: 'Biglietto',
+    none: 'Questo paziente oggi non ha un biglietto.',
+    place: '{{ahead}} davanti, circa {{minutes}} min',
+    states: {
+      waiting: 'In attesa',
+      called: 'Chiamato',
+      in_room: 'In ambulatorio',
+      done: 'Concluso',
+      no_show: 'Assente',
+      left: 'Uscito',
+    },
+    presence: {home: 'A casa', on_way: 'In arrivo', here: 'In studio'},
+  },
+  problems: {
+    ticket_without_device: 'A questo biglietto non è collegato un telefono, quindi non c’è chat.',
+    saved_reply_limit: 'Il limite è di {{limit}} risposte proprie. Ne elimini prima una.',
+  },
+};

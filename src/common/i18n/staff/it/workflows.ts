@@ -1,4 +1,56 @@
 import type {Words} from '../../words';
 import type {workflows as english} from '../en/workflows';
 
-export const workflows: Words<typeof english> = {};
+export const workflows: Words<typeof english> = {
+  intro: 'Ogni regola invia da sola qualcosa al telefono del paziente. I promemoria per domani partono dalle 17:00.',
+  none: 'Nessuna automazione',
+  noneHint: 'Ne aggiunga una, per esempio un promemoria per la {{card}}.',
+  add: 'Aggiungi automazione',
+  edit: 'Modifica automazione',
+  delete: 'Eliminare questa automazione?',
+  sentence: '{{when}}, {{then}}.',
+  when: {
+    ticket_created: 'Quando un paziente si mette in coda',
+    ticket_called: 'Quando un paziente viene chiamato',
+    slot_booked: 'Quando un paziente prenota un appuntamento',
+    slot_tomorrow: 'Il giorno prima di un appuntamento',
+  },
+  whenIn: {
+    ticket_created: 'Quando un paziente si mette in coda per «{{queue}}»',
+    ticket_called: 'Quando un paziente di «{{queue}}» viene chiamato',
+    slot_booked: 'Quando un paziente prenota un appuntamento per «{{queue}}»',
+    slot_tomorrow: 'Il giorno prima di un appuntamento per «{{queue}}»',
+  },
+  then: {
+    insurance_card: 'ricordare di portare la {{card}}',
+    insurance_card_and_referral: 'ricordare di portare {{card}} e {{referral}}',
+    send_chat: 'inviare il messaggio «{{text}}»',
+    send_form: 'chiedere di compilare «{{form}}»',
+  },
+  deleted: 'eliminato',
+  trigger: 'Quando deve scattare?',
+  queue: 'Per quale coda?',
+  allQueues: 'Tutte le code',
+  chooseQueue: 'Scelga una coda o tutte le code.',
+  action: 'Che cosa inviare?',
+  actions: {send_reminder: 'Promemoria', send_chat: 'Messaggio', send_form: 'Modulo'},
+  reminder: 'Che cosa deve portare il paziente?',
+  reminders: {insurance_card: 'La {{card}}', insurance_card_and_referral: 'Entrambe: {{card}} e {{referral}}'},
+  text: 'Che cosa deve dire il messaggio?',
+  form: 'Quale modulo?',
+  chooseForm: 'Scelga un modulo pubblicato.',
+  noForms: 'Nessun modulo pubblicato. Ne pubblichi uno in Impostazioni, Moduli.',
+  off: 'Disattivata',
+  asCard: 'La chat è disattivata: i pazienti lo ricevono come avviso',
+  unpublished: 'Non viene inviato finché il modulo non è pubblicato',
+  disabledBecause: {
+    queue_deleted: 'Disattivata perché la sua coda è stata eliminata',
+    form_deleted: 'Disattivata perché il suo modulo è stato eliminato',
+  },
+  switchedOff_one: '{{count}} automazione vi fa riferimento e sarà disattivata.',
+  switchedOff_other: '{{count}} automazioni vi fanno riferimento e saranno disattivate.',
+  problems: {
+    workflow_limit: 'Il limite è di {{limit}} automazioni. Ne elimini prima una.',
+    unknown_reminder: 'Scelga un promemoria.',
+  },
+};

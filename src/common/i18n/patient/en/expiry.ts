@@ -1,0 +1,30 @@
+export const expiry = {
+  kept: 'What you send is kept for 24 hours.',
+  closed: 'The practice is closed for now.',
+  closedUntil: 'The practice is closed until {{when}}.',
+  deletedUnread: 'What you send now is deleted after 24 hours, probably before anyone reads it.',
+  ask: 'Send it although the practice is closed?',
+  sendAnyway: 'Send anyway',
+  keepDraft: 'Keep as draft',
+  draftKept: 'Kept on this device. Send it once the practice is open.',
+  expired: 'Expired, please send again',
+  lastStatus: 'Last status: {{status}}',
+  sendAgain: 'Send again',
+  deleted: 'The details were deleted after 24 hours.',
+  sent: {
+    message: 'Your message of {{when}}.',
+    prescription: 'Your prescription request of {{when}}.',
+    form: 'Your form of {{when}}.',
+  },
+  lost: {
+    open: 'It was deleted after 24 hours, and no answer has reached this device.',
+    unsent: 'It could not be sent within 24 hours.',
+  },
+  status: {
+    open: 'Sent',
+    read: 'Read by the practice',
+    card_needed: 'Card needed',
+    ready: 'Ready',
+    declined: 'Declined',
+  },
+};

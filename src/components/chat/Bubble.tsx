@@ -1,0 +1,57 @@
+import type {ReactElement, ReactNode} from 'react';
+import {View} from 'react-native';
+import {makeStyles} from '../../common/theme';
+import {Icon, type IconName} from '../Icon';
+import {Row} from '../Row';
+import {Text} from '../Text';
+
+interface Props {
+  /** Who wrote it, for a screen reader: the eye sees it by the side. */
+  author: string;
+  own: boolean;
+  text: string;
+  /** The time, and how it stands. */
+  note: string;
+  icon?: IconName;
+  /** Buttons under the text. */
+  children?: ReactNode;
+}
+
+export function Bubble({author, own, text, note, icon, children}: Props): ReactElement {
+  const styles = useStyles();
+  return (
+    <View role="group" aria-label={author} style={[styles.bubble, own ? styles.own : styles.theirs]}>
+      <Text selectable>{text}</Text>
+      <Row gap="xs" justify="flex-end">
+        {icon && <Icon name={icon} color="quiet" size={14} />}
+        <Text variant="small" color="quiet">
+          {note}
+        </Text>
+      </Row>
+      {children}
+    </View>
+  );
+}
+
+const useStyles = makeStyles(({colors, space, radius, density}) => ({
+  bubble: {
+    maxWidth: density === 'staff' ? '80%' : '88%',
+    gap: 2,
+    paddingHorizontal: space.m,
+    paddingVertical: space.s,
+    borderWidth: 1,
+    borderRadius: radius.card,
+  },
+  own: {
+    alignSelf: 'flex-end',
+    backgroundColor: colors.brandTint,
+    borderColor: colors.brandLine,
+    borderBottomRightRadius: space.xs,
+  },
+  theirs: {
+    alignSelf: 'flex-start',
+    backgroundColor: colors.card,
+    borderColor: colors.hairline,
+    borderBottomLeftRadius: space.xs,
+  },
+}));

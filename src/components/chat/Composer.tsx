@@ -1,0 +1,84 @@
+import type {ReactElement, ReactNode} from 'react';
+import {Platform, View, type TextInputKeyPressEvent, type TextStyle} from 'react-native';
+import {useWords} from '../../common/i18n';
+import {makeStyles, useLayout, useTheme} from '../../common/theme';
+import {Icon} from '../Icon';
+import {Row} from '../Row';
+import {Stack} from '../Stack';
+import {TextField, type TextFieldProps} from '../TextField';
+import {Touchable} from '../Touchable';
+import {webProps} from '../webProps';
+
+interface Props extends Pick<TextFieldProps, 'label' | 'value' | 'onChangeText' | 'error' | 'ref' | 'autoFocus'> {
+  onSend: () => void;
+  busy?: boolean;
+  /** Above the field. */
+  children?: ReactNode;
+}
+
+/** A phone's field grows with its text by itself. */
+const GROWING = (Platform.OS === 'web' ? {fieldSizing: 'content'} : {}) as TextStyle;
+
+/** The field at the foot of a chat. On a desk Enter sends, and Shift+Enter starts a new line. */
+export function Composer({onSend, busy, children, ...field}: Props): ReactElement {
+  const t = useWords();
+  const styles = useStyles();
+  const {colors} = useTheme();
+  const enterSends = useLayout() === 'wide';
+
+  function handleKey(event: TextInputKeyPressEvent): void {
+    const {key, shiftKey, isComposing} = event.nativeEvent as KeyboardEvent;
+    if (!enterSends || key !== 'Enter' || shiftKey || isComposing) return;
+    event.preventDefault();
+    onSend();
+  }
+
+  return (
+    <View style={styles.bar}>
+      <Stack gap="s" style={styles.column}>
+        {children}
+        <Row align="flex-end">
+          <Stack grow>
+            <TextField
+              {...field}
+              hideLabel
+              multiline
+              placeholder={field.label}
+              style={[styles.field, GROWING]}
+              {...webProps({onKeyPress: handleKey, rows: 1})}
+            />
+          </Stack>
+          <Touchable
+            aria-label={t('common.send')}
+            aria-busy={busy}
+            onPress={onSend}
+            feedback={{hover: colors.brandPressed, pressed: colors.brandPressed}}
+            style={styles.send}
+          >
+            <Icon name={busy ? 'loader' : 'send'} color="onBrand" />
+          </Touchable>
+        </Row>
+      </Stack>
+    </View>
+  );
+}
+
+const useStyles = makeStyles(({colors, space, size, radius, density}) => ({
+  bar: {backgroundColor: colors.card, borderTopWidth: 1, borderColor: colors.hairline},
+  column: {
+    width: '100%',
+    maxWidth: size.page + 2 * space.l,
+    alignSelf: 'center',
+    paddingHorizontal: space.l,
+    paddingVertical: space.m,
+  },
+  field: {minHeight: size.control, maxHeight: 140, paddingVertical: density === 'patient' ? 13 : size.control / 2 - 12},
+  send: {
+    width: size.control,
+    height: size.control,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: radius.control,
+    backgroundColor: colors.brand,
+  },
+}));

@@ -1,0 +1,109 @@
+import {useIsFocused} from '@react-navigation/native';
+import {useCallback, type ReactElement} from 'react';
+import {ScrollView} from 'react-native';
+import {call} from '../../../common/api/call';
+import {chatRoutes} from '../../../common/contract/chat';
+import {useOwnChat} from '../../../common/data/chat';
+import {usePractice} from '../../../common/data/practice';
+import {useMarkRead} from '../../../common/data/useMarkRead';
+import {useOffline} from '../../../common/data/useOffline';
+import {useWords} from '../../../common/i18n';
+import type {PatientScreenProps} from '../../../common/routes';
+import {makeStyles} from '../../../common/theme';
+import {Composer} from '../../../components/chat/Composer';
+import {Conversation} from '../../../components/chat/Conversation';
+import {EmergencyNotice} from '../../../components/EmergencyNotice';
+import {Empty} from '../../../components/Empty';
+import {RetentionNotice} from '../../../components/expiry/RetentionNotice';
+import {LinkText} from '../../../components/LinkText';
+import {Loaded} from '../../../components/Loaded';
+import {Notice} from '../../../components/Notice';
+import {OfflineBanner} from '../../../components/OfflineBanner';
+import {Row} from '../../../components/Row';
+import {Screen} from '../../../components/Screen';
+import {Stack} from '../../../components/Stack';
+import {TextField} from '../../../components/TextField';
+import {Receipts} from '../Receipts';
+import {UnsentBubble} from './UnsentBubble';
+import {useWriting} from './useWriting';
+
+export function Chat({navigation}: PatientScreenProps<'Chat'>): ReactElement {
+  const t = useWords();
+  const styles = useStyles();
+  const practice = usePractice();
+  const {code, chatEnabled} = practice;
+  const offline = useOffline();
+  const {view, unsent, unread} = useOwnChat(code);
+  const {fields, warning, asksName, changeName, sends, send} = useWriting();
+  useMarkRead(
+    useIsFocused() ? unread.at(-1)?.id : undefined,
+    useCallback(messageId => call('patient', chatRoutes.readOwn, {params: {code}, body: {messageId}}), [code]),
+  );
+
+  const messages = view.data?.items ?? [];
+  const empty = chatEnabled && <Empty icon="message-circle" title={t('chat.empty')} hint={t('chat.emptyHint')} />;
+  const above = (
+    <>
+      <Stack gap="none">
+        <RetentionNotice />
+        <Row wrap gap="none" style={styles.links}>
+          <LinkText small label={t('home.privacy')} onPress={() => navigation.navigate('Privacy', {code})} />
+          {chatEnabled && !asksName && (
+            <LinkText small label={t('chat.changeName', {name: fields.values.patientName})} onPress={changeName} />
+          )}
+        </Row>
+      </Stack>
+      {messages.length + unsent.length === 0 && (offline ? empty : <Loaded view={view}>{() => empty}</Loaded>)}
+    </>
+  );
+  const below = (
+    <>
+      <Receipts kind="message" />
+      {unsent.map(message => (
+        <UnsentBubble key={message.id} message={message} />
+      ))}
+      {!chatEnabled && <Notice text={t('chat.problems.chat_off')} />}
+      {chatEnabled && warning && <RetentionNotice warning={warning} />}
+      {chatEnabled && asksName && (
+        <TextField {...fields.text('patientName')} label={t('chat.name')} keypad="name" autoComplete="name" />
+      )}
+    </>
+  );
+
+  return (
+    <Screen
+      mode="full"
+      title={t('chat.title')}
+      subtitle={practice.name}
+      onBack={navigation.goBack}
+      banner={offline && <OfflineBanner time={offline.since} />}
+    >
+      <ScrollView style={styles.emergency} contentContainerStyle={styles.inEmergency}>
+        <EmergencyNotice practice={practice} compact />
+      </ScrollView>
+      <Conversation side="patient" otherName={practice.name} {...{messages, sends, above, below}} />
+      {chatEnabled && <Composer {...fields.text('body')} label={t('chat.message')} onSend={send} />}
+    </Screen>
+  );
+}
+
+const useStyles = makeStyles(({colors, space, size}) => ({
+  // With large text or an open keyboard it scrolls, rather than push the chat off the screen.
+  emergency: {
+    flexGrow: 0,
+    flexShrink: 0,
+    maxHeight: '30%',
+    backgroundColor: colors.card,
+    borderTopWidth: 1,
+    borderBottomWidth: 1,
+    borderColor: colors.hairline,
+  },
+  inEmergency: {
+    width: '100%',
+    maxWidth: size.page + 2 * space.l,
+    alignSelf: 'center',
+    paddingHorizontal: space.l,
+    paddingTop: space.s,
+  },
+  links: {columnGap: space.xl},
+}));

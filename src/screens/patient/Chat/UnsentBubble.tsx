@@ -1,0 +1,59 @@
+import type {ReactElement} from 'react';
+import {ApiProblem} from '../../../common/api/ApiProblem';
+import {deleteUnsent, sendAfterAll} from '../../../common/data/chatOutbox';
+import type {UnsentMessage} from '../../../common/data/kept';
+import {problemText} from '../../../common/data/problemText';
+import {useOffline} from '../../../common/data/useOffline';
+import {useNow, useTimes} from '../../../common/data/useTimes';
+import {isStale} from '../../../common/domain/expiry';
+import {SECOND} from '../../../common/domain/time';
+import {useWords} from '../../../common/i18n';
+import {confirm} from '../../../common/overlays';
+import {Button} from '../../../components/Button';
+import {Bubble} from '../../../components/chat/Bubble';
+import {Row} from '../../../components/Row';
+import {Stack} from '../../../components/Stack';
+import {Text} from '../../../components/Text';
+
+/** A message in the outbox: waiting for the network, or for the patient's word. */
+export function UnsentBubble({message}: {message: UnsentMessage}): ReactElement {
+  const t = useWords();
+  const {time} = useTimes();
+  const offline = useOffline();
+  const stale = isStale(message.wantedAt, useNow(2 * SECOND));
+  const {id, body, refusal, writtenAt} = message;
+  const question = refusal ? problemText(new ApiProblem(400, {code: refusal})) : stale && t('chat.stale');
+
+  async function remove(): Promise<void> {
+    const sure = await confirm({
+      title: t('chat.deleteUnsent'),
+      body,
+      confirmLabel: t('common.delete'),
+      destructive: true,
+    });
+    if (sure) await deleteUnsent(id);
+  }
+
+  const state = question ? t('chat.notSent') : offline ? t('chat.waiting') : t('common.sending');
+  return (
+    <Bubble
+      own
+      author={t('chat.you')}
+      text={body}
+      note={`${time(writtenAt)} · ${state}`}
+      icon={refusal ? 'alert-circle' : 'clock'}
+    >
+      {question ? (
+        <Stack gap="s">
+          <Text role="alert" variant="small" bold>
+            {question}
+          </Text>
+          <Row wrap>
+            <Button small label={t(refusal ? 'common.retry' : 'chat.sendNow')} onPress={() => void sendAfterAll(id)} />
+            <Button small variant="secondary" label={t('common.delete')} onPress={() => void remove()} />
+          </Row>
+        </Stack>
+      ) : null}
+    </Bubble>
+  );
+}

@@ -1,0 +1,50 @@
+import {useRef, useState} from 'react';
+import {useDevice} from '../../../common/api/identity';
+import {chatRoutes} from '../../../common/contract/chat';
+import {queueMessage} from '../../../common/data/chatOutbox';
+import {checkFields} from '../../../common/data/checkFields';
+import {usePractice} from '../../../common/data/practice';
+import {useKeepDraft, useSavedDraft} from '../../../common/data/useDraft';
+import {useFields, type Fields} from '../../../common/data/useFields';
+import {useRetention} from '../../../common/data/useRetention';
+
+interface Values {
+  patientName: string;
+  body: string;
+}
+
+interface Writing {
+  fields: Fields<Values, Values>;
+  warning: string | undefined;
+  asksName: boolean;
+  changeName: () => void;
+  sends: number;
+  send: () => void;
+}
+
+/** The message that is being written. It is kept as a draft until it goes into the outbox. */
+export function useWriting(): Writing {
+  const {code} = usePractice();
+  const lastName = useDevice(device => device.lastName);
+  const {warning, maySend} = useRetention();
+  const draft = useSavedDraft<Values>('chat');
+  const fields = useFields(chatRoutes.send.body, draft ?? {patientName: lastName, body: ''});
+  useKeepDraft('chat', fields.values.body ? fields.values : null);
+  const [asksName, setAsksName] = useState(!lastName || fields.values.patientName !== lastName);
+  const [sends, setSends] = useState(0);
+  // One answer to the warning holds for the rest of the conversation.
+  const warned = useRef(false);
+
+  async function send(): Promise<void> {
+    const message = await checkFields(fields);
+    if (!message || (warning && !warned.current && !(await maySend()))) return;
+    warned.current = warning !== undefined;
+    fields.set({patientName: message.patientName, body: ''});
+    useDevice.setState({lastName: message.patientName});
+    setAsksName(false);
+    setSends(sends + 1);
+    await queueMessage(code, message);
+  }
+
+  return {fields, warning, asksName, changeName: () => setAsksName(true), sends, send: () => void send()};
+}

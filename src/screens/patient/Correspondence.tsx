@@ -1,0 +1,25 @@
+import {useNavigation} from '@react-navigation/native';
+import type {StackNavigationProp} from '@react-navigation/stack';
+import type {ReactElement} from 'react';
+import {useKept} from '../../common/data/kept';
+import {useOwnPrescriptions} from '../../common/data/ownPrescriptions';
+import {usePractice} from '../../common/data/practice';
+import type {RootRoutes} from '../../common/routes';
+import {ChatNotice} from './ChatNotice';
+import {Receipts} from './Receipts';
+
+const SCREEN_OF = {message: 'Chat', prescription: 'Prescription', form: 'Forms'} as const;
+
+/** What has become of the patient's messages and requests. It follows them, so that receipts hold the last status. */
+export function Correspondence(): ReactElement {
+  const {code} = usePractice();
+  const {navigate} = useNavigation<StackNavigationProp<RootRoutes>>();
+  const asked = useKept(({receipts}) => receipts.some(sent => sent.code === code && sent.kind === 'prescription'));
+  useOwnPrescriptions(asked ? code : null);
+  return (
+    <>
+      <ChatNotice />
+      <Receipts onSendAgain={kind => navigate(SCREEN_OF[kind], {code})} />
+    </>
+  );
+}

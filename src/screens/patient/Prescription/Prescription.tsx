@@ -1,0 +1,67 @@
+import {useState, type ReactElement} from 'react';
+import {useOwnPrescriptions} from '../../../common/data/ownPrescriptions';
+import {usePractice} from '../../../common/data/practice';
+import {useHasDraft} from '../../../common/data/useDraft';
+import {useOffline} from '../../../common/data/useOffline';
+import {useWords} from '../../../common/i18n';
+import {announce} from '../../../common/platform/attention';
+import type {PatientScreenProps} from '../../../common/routes';
+import {Button} from '../../../components/Button';
+import {Loaded} from '../../../components/Loaded';
+import {OfflineBanner} from '../../../components/OfflineBanner';
+import {OwnRequest} from '../../../components/prescriptions/OwnRequest';
+import {Screen} from '../../../components/Screen';
+import {Stack} from '../../../components/Stack';
+import {Receipts} from '../Receipts';
+import {DRAFT, RequestForm} from './RequestForm';
+
+/** The device's requests with their live status or, where there is none, the form. */
+export function Prescription({navigation}: PatientScreenProps<'Prescription'>): ReactElement {
+  const t = useWords();
+  const {code} = usePractice();
+  const offline = useOffline();
+  const view = useOwnPrescriptions(code);
+  const hasDraft = useHasDraft(DRAFT);
+  const [wantsForm, setWantsForm] = useState(false);
+  const requests = view.data?.items ?? [];
+  const asking = wantsForm || (requests.length === 0 && (view.data !== undefined || offline !== undefined));
+
+  function showRequests(): void {
+    setWantsForm(false);
+    announce(t('prescriptions.sent'));
+  }
+
+  return (
+    <Screen
+      // A new page starts at its top, for the eye and for a screen reader.
+      key={String(asking)}
+      title={t(asking ? 'prescriptions.title' : 'prescriptions.yours')}
+      onBack={asking && requests.length > 0 ? () => setWantsForm(false) : navigation.goBack}
+      banner={offline && <OfflineBanner time={offline.since} />}
+    >
+      {asking ? (
+        <>
+          <Receipts kind="prescription" />
+          <RequestForm onSent={showRequests} onPrivacy={() => navigation.navigate('Privacy', {code})} />
+        </>
+      ) : (
+        <Loaded view={view}>
+          {() => (
+            <Stack>
+              {[...requests].reverse().map(request => (
+                <OwnRequest key={request.id} request={request} />
+              ))}
+              <Receipts kind="prescription" />
+              <Button
+                variant="secondary"
+                icon={hasDraft ? 'edit-2' : 'plus'}
+                label={t(hasDraft ? 'prescriptions.continueDraft' : 'prescriptions.another')}
+                onPress={() => setWantsForm(true)}
+              />
+            </Stack>
+          )}
+        </Loaded>
+      )}
+    </Screen>
+  );
+}

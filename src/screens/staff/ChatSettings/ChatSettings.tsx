@@ -1,0 +1,96 @@
+import {useState, type ReactElement} from 'react';
+import {practiceRoutes} from '../../../common/contract/practices';
+import {savedReplyRoutes, type SavedReply} from '../../../common/contract/savedReplies';
+import {useStaff} from '../../../common/data/practice';
+import {act} from '../../../common/data/useAction';
+import {useView} from '../../../common/data/useView';
+import {REPLY_PRESETS} from '../../../common/domain/presets';
+import {useStaffWords, useWords} from '../../../common/i18n';
+import {confirm} from '../../../common/overlays';
+import {Button} from '../../../components/Button';
+import {Card} from '../../../components/Card';
+import {replyText} from '../../../components/chat/messageText';
+import {Empty} from '../../../components/Empty';
+import {IconButton} from '../../../components/IconButton';
+import {List} from '../../../components/List';
+import {ListRow} from '../../../components/ListRow';
+import {Loaded} from '../../../components/Loaded';
+import {Row} from '../../../components/Row';
+import {Section} from '../../../components/Section';
+import {Toggle} from '../../../components/Toggle';
+import {StaffScreen} from '../StaffScreen';
+import {ReplyDialog} from './ReplyDialog';
+
+function ReplyRow({reply, onEdit}: {reply: SavedReply; onEdit: () => void}): ReactElement {
+  const t = useStaffWords();
+  const words = useWords();
+  const text = replyText(words, reply);
+  async function remove(): Promise<void> {
+    const question = {title: t('chat.replies.delete'), body: text, confirmLabel: words('common.delete')};
+    if (await confirm({...question, destructive: true})) await act('staff', savedReplyRoutes.remove, {params: reply});
+  }
+  return (
+    <ListRow
+      title={text}
+      detail={reply.preset && t('chat.replies.translated')}
+      actions={
+        <>
+          <IconButton icon="edit-2" label={`${words('common.edit')}: ${text}`} onPress={onEdit} />
+          <IconButton icon="trash-2" label={`${words('common.delete')}: ${text}`} onPress={() => void remove()} />
+        </>
+      }
+    />
+  );
+}
+
+export function ChatSettings(): ReactElement {
+  const t = useStaffWords();
+  const {practice, role} = useStaff();
+  const view = useView('staff', savedReplyRoutes.list, {});
+  const [editing, setEditing] = useState<{reply?: SavedReply}>();
+  const builtIn = view.data?.items.filter(reply => reply.preset).length ?? REPLY_PRESETS.length;
+
+  return (
+    <StaffScreen title={t('shell.pages.ChatSettings')}>
+      <Card>
+        <Toggle
+          label={t('chat.enabled')}
+          hint={t(role === 'admin' ? 'chat.enabledHint' : 'chat.adminsOnly')}
+          value={practice.chatEnabled}
+          disabled={role !== 'admin'}
+          onChange={chatEnabled => void act('staff', practiceRoutes.change, {body: {chatEnabled}})}
+        />
+      </Card>
+      <Section
+        title={t('chat.replies.title')}
+        hint={t('chat.replies.hint')}
+        action={<Button icon="plus" label={t('chat.replies.add')} onPress={() => setEditing({})} />}
+      >
+        <Loaded view={view}>
+          {({items}) =>
+            items.length === 0 ? (
+              <Empty icon="zap" title={t('chat.replies.none')} />
+            ) : (
+              <List label={t('chat.replies.title')}>
+                {items.map(reply => (
+                  <ReplyRow key={reply.id} reply={reply} onEdit={() => setEditing({reply})} />
+                ))}
+              </List>
+            )
+          }
+        </Loaded>
+        {builtIn < REPLY_PRESETS.length && (
+          <Row>
+            <Button
+              variant="secondary"
+              icon="rotate-ccw"
+              label={t('chat.replies.restore')}
+              onPress={() => void act('staff', savedReplyRoutes.restore, {})}
+            />
+          </Row>
+        )}
+      </Section>
+      {editing && <ReplyDialog reply={editing.reply} onClose={() => setEditing(undefined)} />}
+    </StaffScreen>
+  );
+}

@@ -1,0 +1,129 @@
+import {memo, type ReactElement} from 'react';
+import type {StaffPrescription} from '../../../common/contract/prescriptions';
+import {useTimes} from '../../../common/data/useTimes';
+import {PICKUPS, statusOf} from '../../../common/domain/prescriptions';
+import {useStaffWords, useWords} from '../../../common/i18n';
+import {toast} from '../../../common/overlays';
+import {copyText} from '../../../common/platform/files';
+import {makeStyles} from '../../../common/theme';
+import {Button} from '../../../components/Button';
+import {LanguageTag} from '../../../components/chat/LanguageTag';
+import {TimeLeft} from '../../../components/expiry/TimeLeft';
+import {IconButton} from '../../../components/IconButton';
+import {Menu} from '../../../components/Menu';
+import {declineReason, PrescriptionStatus} from '../../../components/prescriptions/PrescriptionStatus';
+import {Row} from '../../../components/Row';
+import {Stack} from '../../../components/Stack';
+import {Text} from '../../../components/Text';
+import {answerRequest} from './answerRequest';
+
+const PICKUP_ICONS = {e_prescription: 'credit-card', paper: 'file-text', medicine: 'package'} as const;
+
+interface Props {
+  request: StaffPrescription;
+  onDecline: (request: StaffPrescription) => void;
+}
+
+function Actions({request, onDecline}: Props): ReactElement {
+  const t = useStaffWords();
+  const words = useWords();
+  const status = statusOf(request);
+  const ready = t('prescriptions.ready');
+  return (
+    <>
+      {request.state === 'open' && (
+        <>
+          <Menu
+            variant="primary"
+            icon="check"
+            label={ready}
+            text={ready}
+            items={PICKUPS.map(pickup => ({
+              label: t(`prescriptions.pickup.${pickup}`),
+              icon: PICKUP_ICONS[pickup],
+              onPress: () => void answerRequest(request, {state: 'ready', pickup}),
+            }))}
+          />
+          <Button variant="secondary" label={t('prescriptions.decline')} onPress={() => onDecline(request)} />
+        </>
+      )}
+      {status === 'open' ? (
+        <Button
+          variant="secondary"
+          label={t('prescriptions.askForCard')}
+          onPress={() => void answerRequest(request, {state: 'open', cardNeeded: true})}
+        />
+      ) : (
+        <Button
+          variant="quiet"
+          icon="rotate-ccw"
+          label={words('common.undo')}
+          onPress={() => void answerRequest(request, {state: 'open'})}
+        />
+      )}
+    </>
+  );
+}
+
+export const RequestRow = memo(function RequestRow({request, onDecline}: Props): ReactElement {
+  const t = useStaffWords();
+  const words = useWords();
+  const styles = useStyles();
+  const {date, time} = useTimes();
+  const {patientName, birthDate, medication, note, pickup} = request;
+  const waiting = statusOf(request) === 'open';
+  const born = birthDate && date(birthDate);
+  const answer = pickup ? t(`prescriptions.pickup.${pickup}`) : declineReason(words, request);
+
+  const copy = (): Promise<void> =>
+    copyText([[patientName, born].filter(Boolean).join(', '), medication, note].filter(Boolean).join('\n')).then(
+      () => toast(words('common.copied')),
+      () => toast(words('problems.unknown')),
+    );
+
+  return (
+    <Row wrap gap="l" align="flex-start" role="article" aria-label={patientName} style={styles.row}>
+      <Stack gap="xs" style={styles.who}>
+        <Row wrap>
+          <Text variant="subheading" level={3} selectable>
+            {patientName}
+          </Text>
+          <LanguageTag language={request.language} />
+        </Row>
+        <Text variant="small" color="quiet" selectable>
+          {[born && t('prescriptions.born', {date: born}), t('prescriptions.asked', {time: time(request.createdAt)})]
+            .filter(Boolean)
+            .join(' · ')}
+        </Text>
+        <TimeLeft expiresAt={request.expiresAt} waiting={waiting} />
+      </Stack>
+      <Stack gap="xs" style={styles.what}>
+        <Text variant="subheading" selectable>
+          {medication}
+        </Text>
+        {note ? <Text selectable>{note}</Text> : null}
+        {!waiting && (
+          <Row wrap>
+            <PrescriptionStatus request={request} />
+            {answer ? (
+              <Text variant="small" color="quiet">
+                {answer}
+              </Text>
+            ) : null}
+          </Row>
+        )}
+      </Stack>
+      <Row wrap style={styles.actions}>
+        <IconButton icon="copy" label={t('prescriptions.copy')} onPress={() => void copy()} />
+        <Actions request={request} onDecline={onDecline} />
+      </Row>
+    </Row>
+  );
+});
+
+const useStyles = makeStyles(({space}) => ({
+  row: {padding: space.m, rowGap: space.s},
+  who: {flexBasis: 260, flexShrink: 1},
+  what: {flexBasis: 260, flexGrow: 1, flexShrink: 1},
+  actions: {flexShrink: 1},
+}));

@@ -1,0 +1,104 @@
+import {memo, useState, type ReactElement} from 'react';
+import {View} from 'react-native';
+import type {Thread} from '../../../common/contract/chat';
+import {useTimes} from '../../../common/data/useTimes';
+import {useStaffWords, useWords} from '../../../common/i18n';
+import {makeStyles} from '../../../common/theme';
+import {Badge} from '../../../components/Badge';
+import {Button} from '../../../components/Button';
+import {messageText} from '../../../components/chat/messageText';
+import {Empty} from '../../../components/Empty';
+import {TimeLeft} from '../../../components/expiry/TimeLeft';
+import {List} from '../../../components/List';
+import {Row} from '../../../components/Row';
+import {Text} from '../../../components/Text';
+import {Touchable} from '../../../components/Touchable';
+import {webProps} from '../../../components/webProps';
+
+interface RowProps {
+  thread: Thread;
+  selected: boolean;
+  onOpen: (threadId: string) => void;
+}
+
+const ThreadRow = memo(function ThreadRow({thread, selected, onOpen}: RowProps): ReactElement {
+  const t = useStaffWords();
+  const words = useWords();
+  const styles = useStyles();
+  const {time} = useTimes();
+  const {last, unread, unreadExpiresAt} = thread;
+  const text = last ? messageText(words, last).replace(/\s+/g, ' ') : words('chat.empty');
+  return (
+    <Touchable
+      onPress={() => onOpen(thread.id)}
+      style={[styles.row, selected && styles.selected]}
+      accessibilityState={{selected}}
+      {...webProps({'aria-current': selected || undefined})}
+    >
+      <Row align="flex-start">
+        <Text variant="label" style={styles.grow}>
+          {thread.patientName ?? t('chat.nameless')}
+        </Text>
+        {last && (
+          <Text variant="small" color="quiet" style={styles.time}>
+            {time(last.sentAt)}
+          </Text>
+        )}
+      </Row>
+      <Row>
+        <Text variant="small" color={unread > 0 ? 'text' : 'quiet'} numberOfLines={1} style={styles.grow}>
+          {last?.from === 'staff' ? t('chat.fromPractice', {text}) : text}
+        </Text>
+        <Badge count={unread} label={t('chat.unread', {count: unread})} />
+      </Row>
+      {unreadExpiresAt && <TimeLeft expiresAt={unreadExpiresAt} waiting onlyWarning />}
+    </Touchable>
+  );
+});
+
+interface Props extends Pick<RowProps, 'onOpen'> {
+  threads: readonly Thread[];
+  selectedId: string | undefined;
+}
+
+/** A workflow may write to every patient. Those chats stay folded away until somebody answers. */
+export function ThreadList({threads, selectedId, onOpen}: Props): ReactElement {
+  const t = useStaffWords();
+  const [showsAll, setShowsAll] = useState(false);
+  const isFolded = (thread: Thread): boolean => thread.automatic && thread.id !== selectedId;
+  const shown = threads.filter(thread => !isFolded(thread));
+  const folded = threads.filter(thread => isFolded(thread) && thread.last);
+  const rows = showsAll ? [...shown, ...folded] : shown;
+  return (
+    <>
+      {rows.length === 0 ? (
+        <Empty icon="message-circle" title={t('chat.none')} hint={t('chat.noneHint')} />
+      ) : (
+        <List label={t('chat.threads')}>
+          {rows.map(thread => (
+            <ThreadRow key={thread.id} thread={thread} selected={thread.id === selectedId} onOpen={onOpen} />
+          ))}
+        </List>
+      )}
+      {folded.length > 0 && (
+        <View>
+          <Button
+            small
+            variant="quiet"
+            icon={showsAll ? 'chevron-up' : 'chevron-down'}
+            label={t('chat.automaticOnly', {count: folded.length})}
+            aria-expanded={showsAll}
+            onPress={() => setShowsAll(!showsAll)}
+          />
+        </View>
+      )}
+    </>
+  );
+}
+
+const useStyles = makeStyles(({colors, space, radius}) => ({
+  row: {gap: 2, paddingHorizontal: space.m, paddingVertical: space.s, borderRadius: radius.control},
+  selected: {backgroundColor: colors.brandTint},
+  grow: {flex: 1},
+  time: {flexShrink: 0},
+}));

@@ -1,0 +1,62 @@
+import type {ReactElement} from 'react';
+import {ticketRoutes} from '../../../common/contract/tickets';
+import {queueRoutes} from '../../../common/contract/queues';
+import {useView} from '../../../common/data/useView';
+import {useStaffWords} from '../../../common/i18n';
+import {Card} from '../../../components/Card';
+import {Row} from '../../../components/Row';
+import {Status} from '../../../components/Status';
+import {Text} from '../../../components/Text';
+
+const LOOKS = {
+  waiting: {tone: 'info', icon: 'clock'},
+  called: {tone: 'success', icon: 'bell'},
+  in_room: {tone: 'success', icon: 'log-in'},
+  done: {tone: 'neutral', icon: 'check'},
+  no_show: {tone: 'warning', icon: 'user-x'},
+  left: {tone: 'neutral', icon: 'log-out'},
+} as const;
+
+/** The patient's ticket, live: a card beside the chat, or a line above it. */
+export function ThreadTicket({ticketId, asLine}: {ticketId: string; asLine?: boolean}): ReactElement | null {
+  const t = useStaffWords();
+  const ticket = useView('staff', ticketRoutes.get, {params: {id: ticketId}}).data;
+  const queues = useView('staff', queueRoutes.list, {}).data?.items;
+  if (!ticket) return null;
+
+  const {number, state, ahead, etaMinutes, roomName, presence} = ticket;
+  const queue = queues?.find(({id}) => id === ticket.queueId)?.name;
+  const status = <Status label={t(`chat.ticket.states.${state}`)} {...LOOKS[state]} />;
+  const facts =
+    state === 'waiting'
+      ? [t('chat.ticket.place', {ahead, minutes: etaMinutes}), t(`chat.ticket.presence.${presence}`)]
+      : [roomName];
+  if (asLine) {
+    return (
+      <Row wrap role="group" aria-label={t('chat.ticket.title')}>
+        <Text bold>{number}</Text>
+        {status}
+        <Text variant="small" color="quiet">
+          {[queue, ...facts].filter(Boolean).join(' · ')}
+        </Text>
+      </Row>
+    );
+  }
+  return (
+    <Card gap="xs" role="group" aria-label={t('chat.ticket.title')}>
+      <Row wrap justify="space-between">
+        <Text variant="title">{number}</Text>
+        {status}
+      </Row>
+      <Text bold>{queue}</Text>
+      {facts.map(
+        fact =>
+          fact && (
+            <Text key={fact} color="quiet">
+              {fact}
+            </Text>
+          ),
+      )}
+    </Card>
+  );
+}

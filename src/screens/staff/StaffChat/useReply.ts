@@ -1,0 +1,71 @@
+import {useEffect, useRef, useState} from 'react';
+import type {TextInput} from 'react-native';
+import {chatRoutes} from '../../../common/contract/chat';
+import {savedReplyRoutes} from '../../../common/contract/savedReplies';
+import {useAction} from '../../../common/data/useAction';
+import {useFields} from '../../../common/data/useFields';
+import {useView} from '../../../common/data/useView';
+import type {ReplyPreset} from '../../../common/domain/presets';
+import {useWords} from '../../../common/i18n';
+import {replyText} from '../../../components/chat/messageText';
+import type {TextFieldProps} from '../../../components/TextField';
+
+export interface ReplyChoice {
+  id: string;
+  text: string;
+  preset: ReplyPreset | null;
+}
+
+export interface Reply {
+  field: Pick<TextFieldProps, 'value' | 'onChangeText' | 'error' | 'ref'>;
+  choices: ReplyChoice[];
+  choose: (choice: ReplyChoice) => void;
+  /** The text is a built-in reply, so the patient will read it in their own language. */
+  translated: boolean;
+  busy: boolean;
+  sends: number;
+  send: () => void;
+}
+
+/** `drafts` keeps what was typed for each thread while another is open; in memory only. */
+export function useReply(threadId: string, drafts: Map<string, string>): Reply {
+  const words = useWords();
+  const saved = useView('staff', savedReplyRoutes.list, {}).data?.items ?? [];
+  const choices = saved.map(reply => ({...reply, text: replyText(words, reply)}));
+  const reply = useAction('staff', chatRoutes.reply, {inline: true});
+  const fields = useFields(chatRoutes.reply.body, {body: drafts.get(threadId) ?? ''});
+  const input = useRef<TextInput>(null);
+  const [sends, setSends] = useState(0);
+  const {body} = fields.values;
+  const preset = choices.find(choice => choice.text === body.trim())?.preset ?? undefined;
+  useEffect(() => void drafts.set(threadId, body), [drafts, threadId, body]);
+
+  async function send(): Promise<void> {
+    if (reply.busy || body.trim() === '') return input.current?.focus();
+    const outcome = await fields.submit(valid => reply.run({params: {id: threadId}, body: {...valid, preset}}));
+    if (!outcome?.ok) return;
+    // Whatever was typed while it was on its way stays.
+    const typed = drafts.get(threadId) ?? '';
+    const rest = typed.startsWith(body) ? typed.slice(body.length) : typed;
+    drafts.set(threadId, rest);
+    fields.set({body: rest});
+    setSends(count => count + 1);
+  }
+
+  function choose({text}: ReplyChoice): void {
+    const replaces = body.trim() === '' || choices.some(choice => choice.text === body.trim());
+    fields.set({body: replaces ? text : `${body.trimEnd()} ${text}`});
+    input.current?.focus();
+  }
+
+  const field = fields.text('body');
+  return {
+    field: {...field, ref: input, error: field.error ?? reply.errorText},
+    choices,
+    choose,
+    translated: preset !== undefined,
+    busy: reply.busy,
+    sends,
+    send: () => void send(),
+  };
+}

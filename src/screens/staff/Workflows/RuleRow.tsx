@@ -1,0 +1,56 @@
+import type {ReactElement} from 'react';
+import {workflowRoutes, type Workflow} from '../../../common/contract/workflows';
+import {useStaff} from '../../../common/data/practice';
+import {act} from '../../../common/data/useAction';
+import {useStaffWords, useWords} from '../../../common/i18n';
+import {confirm} from '../../../common/overlays';
+import {useLayout} from '../../../common/theme';
+import {IconButton} from '../../../components/IconButton';
+import {ListRow} from '../../../components/ListRow';
+import {Status} from '../../../components/Status';
+import {Toggle} from '../../../components/Toggle';
+import type {Names} from './useNames';
+
+const ICONS = {send_reminder: 'bell', send_chat: 'message-circle', send_form: 'clipboard'} as const;
+
+interface Props {
+  workflow: Workflow;
+  names: Names;
+  onEdit: () => void;
+}
+
+export function RuleRow({workflow, names, onEdit}: Props): ReactElement {
+  const t = useStaffWords();
+  const words = useWords();
+  const {chatEnabled} = useStaff().practice;
+  const {id, action, enabled, disabledBecause} = workflow;
+  const sentence = names.sentence(workflow);
+
+  function switchTo(on: boolean): void {
+    if (disabledBecause) onEdit();
+    else void act('staff', workflowRoutes.change, {params: {id}, body: {enabled: on}});
+  }
+
+  async function remove(): Promise<void> {
+    const question = {title: t('workflows.delete'), body: sentence, confirmLabel: words('common.delete')};
+    if (await confirm({...question, destructive: true})) await act('staff', workflowRoutes.remove, {params: {id}});
+  }
+
+  return (
+    <ListRow
+      icon={useLayout() === 'wide' ? ICONS[action] : undefined}
+      title={sentence}
+      actions={
+        <>
+          <IconButton icon="edit-2" label={`${words('common.edit')}: ${sentence}`} onPress={onEdit} />
+          <IconButton icon="trash-2" label={`${words('common.delete')}: ${sentence}`} onPress={() => void remove()} />
+          <Toggle hideLabel label={sentence} value={enabled} onChange={switchTo} />
+        </>
+      }
+    >
+      {disabledBecause && <Status plain tone="warning" label={t(`workflows.disabledBecause.${disabledBecause}`)} />}
+      {!enabled && !disabledBecause && <Status plain label={t('workflows.off')} />}
+      {enabled && action === 'send_chat' && !chatEnabled && <Status plain tone="info" label={t('workflows.asCard')} />}
+    </ListRow>
+  );
+}

@@ -1,0 +1,50 @@
+import {useState, type ReactElement} from 'react';
+import {workflowRoutes, type Workflow} from '../../../common/contract/workflows';
+import {useView} from '../../../common/data/useView';
+import {LIMITS} from '../../../common/domain/limits';
+import {useStaffWords} from '../../../common/i18n';
+import {Button} from '../../../components/Button';
+import {Empty} from '../../../components/Empty';
+import {List} from '../../../components/List';
+import {Loaded} from '../../../components/Loaded';
+import {Text} from '../../../components/Text';
+import {StaffScreen} from '../StaffScreen';
+import {RuleDialog} from './RuleDialog';
+import {RuleRow} from './RuleRow';
+import {useNames} from './useNames';
+
+export function Workflows(): ReactElement {
+  const t = useStaffWords();
+  const view = useView('staff', workflowRoutes.list, {});
+  const names = useNames();
+  const [editing, setEditing] = useState<{workflow?: Workflow}>();
+  const full = (view.data?.items.length ?? 0) >= LIMITS.workflows;
+
+  const add = (
+    <Button
+      icon="plus"
+      label={t('workflows.add')}
+      disabledReason={full && t('workflows.problems.workflow_limit', {limit: LIMITS.workflows})}
+      onPress={() => setEditing({})}
+    />
+  );
+  return (
+    <StaffScreen title={t('shell.pages.Workflows')} actions={add}>
+      <Text color="quiet">{t('workflows.intro')}</Text>
+      <Loaded view={view}>
+        {({items}) =>
+          items.length === 0 ? (
+            <Empty icon="zap" title={t('workflows.none')} hint={t('workflows.noneHint')} />
+          ) : (
+            <List label={t('shell.pages.Workflows')}>
+              {items.map(workflow => (
+                <RuleRow key={workflow.id} workflow={workflow} names={names} onEdit={() => setEditing({workflow})} />
+              ))}
+            </List>
+          )
+        }
+      </Loaded>
+      {editing && <RuleDialog workflow={editing.workflow} names={names} onClose={() => setEditing(undefined)} />}
+    </StaffScreen>
+  );
+}
