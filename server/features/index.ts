@@ -2,6 +2,7 @@ import type {Feature} from '../core/feature';
 import {accounts} from './accounts';
 import {appLinks} from './appLinks';
 import {appointments} from './appointments';
+import {arrival} from './arrival';
 import {cards} from './cards';
 import {chat} from './chat';
 import {holidays} from './holidays';
@@ -13,6 +14,7 @@ import {prescriptions} from './prescriptions';
 import {queues} from './queues';
 import {rooms} from './rooms';
 import {savedReplies} from './savedReplies';
+import {statistics} from './statistics';
 import {tickets} from './tickets';
 import {unanswered} from './unanswered';
 import {workflows} from './workflows';
@@ -28,6 +30,8 @@ export const features: Feature[] = [
   queues,
   rooms,
   tickets,
+  arrival,
+  statistics,
   cards,
   holidays,
   appointments,

@@ -38,10 +38,11 @@ export function totalsBy<Item extends Counts, Key>(all: readonly Item[], keyOf: 
 const waitBegan = ({createdAt, bookedFor}: CountedTicket): Instant => Math.max(createdAt, bookedFor ?? 0);
 
 /** The journey does not count: they would have made it anyway. */
-function leftHomeAt({presence, arrivedAt, setOffAt, alertedAt, travelMinutes}: CountedTicket): Instant {
+function leftHomeAt({arrivedAt, setOffAt, alertedAt, travelMinutes}: CountedTicket): Instant {
   if (setOffAt !== null) return setOffAt;
-  if (presence === 'here') return (arrivedAt ?? 0) - (travelMinutes ?? DEFAULT_TRAVEL_MINUTES) * MINUTE;
-  return alertedAt ?? 0;
+  if (arrivedAt === null) return alertedAt ?? 0;
+  // "Here" may be said long after arriving, so an earlier alert counts instead.
+  return Math.min(alertedAt ?? Infinity, arrivedAt - (travelMinutes ?? DEFAULT_TRAVEL_MINUTES) * MINUTE);
 }
 
 function countsOf(ticket: CountedTicket): Counts | null {

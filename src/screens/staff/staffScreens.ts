@@ -24,5 +24,6 @@ export const STAFF_TABS: {[Name in Exclude<keyof StaffRoutes, 'Settings'>]?: Sta
 export const SETTINGS_PAGES: {[Name in keyof SettingsRoutes]?: SettingsPage<Name>} = {
   ChatSettings: {screen: lazy(() => import('./ChatSettings/ChatSettings').then(m => ({default: m.ChatSettings})))},
   Workflows: {screen: lazy(() => import('./Workflows/Workflows').then(m => ({default: m.Workflows})))},
+  Statistics: {screen: lazy(() => import('./Statistics/StatisticsScreen').then(m => ({default: m.StatisticsScreen}))), adminOnly: true},
   SettingsHome: {screen: lazy(() => import('./SettingsHome/SettingsHome').then(m => ({default: m.SettingsHome})))},
 };

@@ -45,6 +45,11 @@ describe('the forecast', () => {
     });
   });
 
+  it('follows a pause from the second in which it begins, and in which it is ended', () => {
+    expect(likely(0.5, [], {blocked: [{kind: 'pause', from: at(0.4), until: at(30)}]})).toBe(30);
+    expect(likely(0.9, [], {blocked: [{kind: 'pause', from: at(-9), until: at(0.8)}]})).toBeLessThanOrEqual(1);
+  });
+
   it('lets bookings go first from their time on', () => {
     expect(newcomer(0, line(3), {bookings: [at(5), at(20), at(400), at(-30)]}).reason).toEqual({
       kind: 'bookings',
@@ -169,6 +174,7 @@ describe('on any day', () => {
   it('asking again seconds later moves only what would be past', () =>
     holds(day => {
       const now = day.now + 20_000;
+      fc.pre(!day.blocked.some(({from, until}) => [from, until].some(edge => edge > day.now && edge <= now)));
       const expected = all(day).map(({likely}) => Math.max(now, likely));
       expect(all({...day, now}).map(({likely}) => likely)).toEqual(expected);
     }));

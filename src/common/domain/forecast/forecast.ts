@@ -2,7 +2,6 @@ import {MINUTE, type Instant} from '../time';
 import {DEFAULT_TRAVEL_MINUTES, earliestArrival} from './arrival';
 import {PATIENCE_MINUTES, stalledMinutes} from './lanes';
 import {readDay, type DayReading} from './learn';
-import {clamp} from './maths';
 import {minutesAt, play, type Doctor} from './play';
 import {reasonFor, type Circumstances} from './reason';
 import {minutesWithin} from './spans';
@@ -49,8 +48,11 @@ export function forecastQueue(input: ForecastInput): QueueForecast {
   const {now} = input;
   // Within a minute the clock moves only with a click, so that asking twice gives the same answer.
   const minute = Math.floor(now / MINUTE) * MINUTE;
-  const lastClick = input.tickets.reduce((last, {calledAt, doneAt}) => Math.max(last, calledAt ?? 0, doneAt ?? 0), 0);
-  const start = clamp(lastClick, minute, now);
+  const clicks = [
+    ...input.tickets.map(({calledAt, doneAt}) => Math.max(calledAt ?? 0, doneAt ?? 0)),
+    ...input.blocked.flatMap(({from, until}) => [from, until]),
+  ];
+  const start = Math.max(minute, ...clicks.filter(click => click <= now));
   const inMinutes = (instant: Instant): number => (instant - minute) / MINUTE;
   const reading = readDay({...input, now: start});
   const {pace, setting} = reading;

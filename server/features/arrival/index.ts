@@ -1,0 +1,11 @@
+import type {Feature} from '../../core/feature';
+import {leaveNowAlerts} from './alerts';
+import {keepDays, keepDaysOfQueue, keepFinishedDays} from './queueDays';
+
+export const arrival: Feature = {
+  jobs: [keepDays, leaveNowAlerts],
+  listeners: {
+    expiring: async (scope, {table}) => table === 'tickets' && keepFinishedDays(scope),
+    queue_deleting: (scope, {queueId}) => keepDaysOfQueue(scope, queueId),
+  },
+};

@@ -1,0 +1,101 @@
+import {randomUUID} from 'node:crypto';
+import {setImmediate as letRequestsIn} from 'node:timers/promises';
+import {STATISTICS_DAYS} from '../../../src/common/contract/statistics';
+import {learnFromDay} from '../../../src/common/domain/forecast';
+import {queueDaySpan} from '../../../src/common/domain/queue/opening';
+import {countByHour} from '../../../src/common/domain/statistics';
+import {DAY, MINUTE, type Day} from '../../../src/common/domain/time';
+import type {Job} from '../../core/feature';
+import type {Scope} from '../../core/scope';
+import {listQueues, type QueueRow} from '../queues/queues';
+import {blockedOn} from '../tickets/queueToday';
+import {asOf, storedTickets, type TicketRow} from '../tickets/rows';
+import {calendarFrom} from '../tickets/today';
+import {historyOf} from './history';
+
+export interface OpenDay {
+  queue: QueueRow;
+  day: Day;
+  tickets: TicketRow[];
+}
+
+/** The day's end also ends the visits for which nobody clicked Done. Those patients were seen all the same. */
+const asItHappened = (ticket: TicketRow): TicketRow =>
+  ticket.endReason === 'day_ended' && ticket.calledAt !== null ? {...ticket, state: 'called', doneAt: null} : ticket;
+
+/** The days that still exist only as tickets, the earliest first. */
+export async function openDays(scope: Scope): Promise<OpenDay[]> {
+  const rows = [...(await scope.expired('tickets').selectAll().execute()), ...(await storedTickets(scope))];
+  const days = [...new Set(rows.map(({day}) => day))].sort();
+  if (days.length === 0) return [];
+  const kept = await scope.from('queueDays').select(['queueId', 'day']).where('day', 'in', days).execute();
+  const all = asOf(scope.now, rows).map(asItHappened);
+  const queues = await listQueues(scope);
+  return days
+    .flatMap(day =>
+      queues.map(queue => ({queue, day, tickets: all.filter(row => row.queueId === queue.id && row.day === day)})),
+    )
+    .filter(
+      ({queue, day, tickets}) => tickets.length > 0 && !kept.some(row => row.queueId === queue.id && row.day === day),
+    );
+}
+
+async function keep(scope: Scope, {queue, day, tickets}: OpenDay): Promise<void> {
+  const {timeZone} = scope.practice;
+  const {from, until} = queueDaySpan(day, timeZone);
+  const lesson = learnFromDay({
+    now: Math.min(scope.now, until),
+    dayStartsAt: from,
+    avgMinutes: queue.avgMinutes,
+    doctors: queue.doctors,
+    tickets,
+    blocked: blockedOn(day, queue, await calendarFrom(scope, day)),
+    history: await historyOf(scope, queue.id, day),
+  });
+  await scope
+    .insert('queueDays', {
+      id: randomUUID(),
+      queueId: queue.id,
+      queueName: queue.name,
+      day,
+      lesson: lesson && JSON.stringify(lesson),
+      hours: JSON.stringify(countByHour(tickets, timeZone)),
+      expiresAt: until + STATISTICS_DAYS * DAY,
+    })
+    .execute();
+}
+
+export async function keepFinishedDays(scope: Scope): Promise<void> {
+  for (const open of await openDays(scope)) {
+    if (queueDaySpan(open.day, scope.practice.timeZone).until <= scope.now) await keep(scope, open);
+  }
+}
+
+/** Its tickets are about to go with it, today's too. */
+export async function keepDaysOfQueue(scope: Scope, queueId: string): Promise<void> {
+  for (const open of await openDays(scope)) if (open.queue.id === queueId) await keep(scope, open);
+}
+
+/** The sweep would get to yesterday only as its first ticket expires, which is after this morning's first forecast. */
+export const keepDays: Job = {
+  name: 'keepDays',
+  every: MINUTE,
+  async run({database: {db}, store, clock, log}) {
+    const due = await db
+      .selectFrom('tickets')
+      .leftJoin('queueDays', join =>
+        join.onRef('queueDays.queueId', '=', 'tickets.queueId').onRef('queueDays.day', '=', 'tickets.day'),
+      )
+      .select('tickets.practiceId')
+      .where('tickets.dayEndsAt', '<=', clock())
+      .where('queueDays.id', 'is', null)
+      .groupBy('tickets.practiceId')
+      .execute();
+    for (const {practiceId} of due) {
+      await store
+        .write(practiceId, keepFinishedDays)
+        .catch((err: unknown) => log.warn({task: 'keepDays', err}, 'will be tried again'));
+      await letRequestsIn();
+    }
+  },
+};

@@ -1,0 +1,83 @@
+import {expect, test} from 'vitest';
+import {planDay, seeded} from '../../../bench/simulation/plan';
+import {DAY, MINUTE} from '../../../src/common/domain/time';
+import {openWaitingRoom} from '../../support/waitingRoom';
+
+const TUESDAY = Date.parse('2027-02-02T03:00Z');
+const mean = values => values.reduce((total, value) => total + value, 0) / values.length;
+
+/** Plays a day through the API alone. Returns what each patient read on joining, and when they were called. */
+async function replay(room, roomIds, {opensAt, patients}) {
+  const {server} = room;
+  const doctors = roomIds.map(roomId => ({roomId, freeAt: opensAt, ticket: null}));
+  const told = new Map();
+  const toJoin = [...patients];
+  const calls = [];
+  for (let now = toJoin[0].joinsAt; now < Infinity;) {
+    server.clock.set(Math.max(now, server.clock.now()));
+    while (toJoin[0]?.joinsAt <= now) {
+      const {visitMinutes} = toJoin.shift();
+      const {ticket} = await room.join('Anna Berg');
+      told.set(ticket.id, {...ticket, visitMinutes, joinedAt: now});
+    }
+    for (const doctor of doctors.filter(({freeAt}) => freeAt <= now)) {
+      if (doctor.ticket) await room.change(doctor.ticket, {state: 'done'});
+      doctor.ticket = calls.length < told.size ? await room.callNext(doctor.roomId) : null;
+      if (!doctor.ticket) continue;
+      calls.push({...told.get(doctor.ticket.id), calledAt: Date.parse(doctor.ticket.calledAt)});
+      doctor.freeAt = now + Math.round(calls.at(-1).visitMinutes * MINUTE);
+    }
+    now = Math.min(toJoin[0]?.joinsAt ?? Infinity, ...doctors.map(({freeAt}) => (freeAt > now ? freeAt : Infinity)));
+  }
+  return calls;
+}
+
+test('with no set-up at all, two doctors are forecast far better than by the formula', async () => {
+  const room = await openWaitingRoom();
+  const roomIds = [await room.addRoom('Raum 1'), await room.addRoom('Raum 2')];
+  const random = seeded(11);
+  const days = [];
+  for (let day = 0; day < 6; day++) {
+    const plan = planDay({name: 'Two doctors', doctors: 2}, 13.4, TUESDAY + day * DAY, random);
+    room.server.clock.set(plan.dayStartsAt + MINUTE);
+    await room.server.catchUp();
+    days.push(await replay(room, roomIds, plan));
+  }
+
+  const calls = days.slice(2).flat();
+  const error = mean(calls.map(({forecast, calledAt}) => Math.abs(Date.parse(forecast.likely) - calledAt)));
+  const formulaError = mean(calls.map(call => Math.abs(call.joinedAt + call.etaMinutes * MINUTE - call.calledAt)));
+  expect(error / formulaError).toBeLessThan(0.4);
+  expect(calls.some(({forecast}) => forecast.reason?.kind === 'doctors' && forecast.reason.count === 2)).toBe(true);
+
+  const {total, days: counted} = await room.admin.get('/statistics?days=6');
+  expect(counted.map(({seen}) => seen)).toEqual(days.map(({length}) => length));
+  expect(total.windows).toBe(days.flat().length);
+  const held = mean(counted.slice(2).map(({windowsHeld, windows}) => windowsHeld / windows));
+  expect(held).toBeGreaterThan(0.7);
+  expect(held).toBeLessThan(0.95);
+});
+
+test.each([
+  ['the next morning', DAY - 2 * 60 * MINUTE],
+  ['after a weekend in which the server was off', 3 * DAY],
+])('a day without Done clicks is still learned from, %s', async (_, later) => {
+  const room = await openWaitingRoom();
+  const {server} = room;
+  await room.walkIns(...'ABCDEFGHIJ');
+  for (let calls = 0; calls < 10; calls++) {
+    await room.callNext();
+    server.clock.advance(20 * MINUTE);
+  }
+  server.clock.set(Date.parse('2027-02-01T08:00Z') + later);
+  await server.restart();
+  await server.catchUp();
+
+  await room.walkIns(...'ABCD');
+  const {ticket} = await room.join('Anna');
+  expect(ticket.etaMinutes).toBe(40);
+  const minutes = (Date.parse(ticket.forecast.likely) - server.clock.now()) / MINUTE;
+  expect(minutes).toBeGreaterThan(70);
+  expect(minutes).toBeLessThan(85);
+  expect((await room.admin.get('/statistics')).total).toMatchObject({seen: 10, left: 0});
+});
