@@ -5,6 +5,9 @@ import {appointments} from './appointments';
 import {arrival} from './arrival';
 import {cards} from './cards';
 import {chat} from './chat';
+import {displays} from './displays';
+import {print} from './print';
+import {setup} from './setup';
 import {holidays} from './holidays';
 import {crashReports} from './crashReports';
 import {health} from './health';
@@ -32,6 +35,9 @@ export const features: Feature[] = [
   tickets,
   arrival,
   statistics,
+  displays,
+  print,
+  setup,
   cards,
   holidays,
   appointments,

@@ -9,6 +9,8 @@ import {appointments} from './050-appointments';
 import {chat} from './060-chat';
 import {prescriptions} from './065-prescriptions';
 import {workflows} from './075-workflows';
+import {displays} from './085-displays';
+import {setup} from './087-setup';
 import type {Step} from './columns';
 
 /** Run in the order of their names. */
@@ -23,6 +25,8 @@ const STEPS: Record<string, Step> = {
   '060-chat': chat,
   '065-prescriptions': prescriptions,
   '075-workflows': workflows,
+  '085-displays': displays,
+  '087-setup': setup,
   // A later release adds its steps here, and never changes one that was released.
 };
 

@@ -16,6 +16,7 @@ import {PracticeFrame} from './patient/PracticeFrame';
 const Stack = createStack<RootRoutes>();
 
 const FirstScreen = inFrontOnly(FindPractice);
+const Display = lazy(() => import('./display/Display').then(m => ({default: m.Display})));
 const StaffNavigator = lazy(() => import('./staff/StaffNavigator').then(m => ({default: m.StaffNavigator})));
 
 /** A screen that is still loading, or has failed, leaves the others as they are. */
@@ -46,6 +47,7 @@ export function RootNavigator(): ReactElement {
       >
         <Stack.Screen name="FindPractice" component={FirstScreen} />
         <Stack.Screen name="Staff" component={StaffNavigator} />
+        <Stack.Screen name="Display" component={Display} />
         {Object.entries(PATIENT_SCREENS).map(([name, screen]) => (
           <Stack.Screen
             key={name}

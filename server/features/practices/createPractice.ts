@@ -6,7 +6,7 @@ import type {Transaction} from '../../core/store';
 
 const DEFAULT_COLOR = '#005EB8';
 
-const randomCode = (): string =>
+export const randomCode = (): string =>
   Array.from({length: CODE_LENGTH}, () => CODE_ALPHABET[randomInt(CODE_ALPHABET.length)]).join('');
 
 export async function insertPractice(

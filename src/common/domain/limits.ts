@@ -8,6 +8,7 @@ export const LIMITS = {
   reason: 200,
   queues: 10,
   rooms: 50,
+  displays: 20,
   waitingInQueue: 200,
   persons: 4,
   visitMinutes: 120,

@@ -16,12 +16,15 @@ export interface SettingsPage<Name extends keyof SettingsRoutes> {
 /** Their order, icons and titles are in `places.ts`. */
 // prettier-ignore
 export const STAFF_TABS: {[Name in Exclude<keyof StaffRoutes, 'Settings'>]?: StaffTab<Name>} = {
+  Board: {screen: lazy(() => import('./board/Board').then(m => ({default: m.Board})))},
   StaffChat: {screen: lazy(() => import('./StaffChat/StaffChat').then(m => ({default: m.StaffChat}))), useBadge: useUnreadMessages},
   Prescriptions: {screen: lazy(() => import('./Prescriptions/Prescriptions').then(m => ({default: m.Prescriptions}))), useBadge: useOpenPrescriptions},
 };
 
 // prettier-ignore
 export const SETTINGS_PAGES: {[Name in keyof SettingsRoutes]?: SettingsPage<Name>} = {
+  Setup: {screen: lazy(() => import('./Setup/Setup').then(m => ({default: m.Setup})))},
+  Displays: {screen: lazy(() => import('./Displays/Displays').then(m => ({default: m.Displays})))},
   ChatSettings: {screen: lazy(() => import('./ChatSettings/ChatSettings').then(m => ({default: m.ChatSettings})))},
   Workflows: {screen: lazy(() => import('./Workflows/Workflows').then(m => ({default: m.Workflows})))},
   Statistics: {screen: lazy(() => import('./Statistics/StatisticsScreen').then(m => ({default: m.StatisticsScreen}))), adminOnly: true},

@@ -1,4 +1,45 @@
 import type {Words} from '../../words';
 import type {display as english} from '../en/display';
 
-export const display: Words<typeof english> = {};
+export const display: Words<typeof english> = {
+  pairing: {
+    title: 'Colleghi questo televisore',
+    how: 'All’accettazione apra le impostazioni, poi la pagina del televisore, e inserisca questo codice.',
+    noServer: 'Nessuna connessione. Nuovo tentativo…',
+  },
+  now: 'Chiamata in corso',
+  last: 'Ultima chiamata',
+  earlier: 'Altre chiamate',
+  reception: 'Accettazione',
+  spoken: 'Numero {{number}}, si accomodi in {{room}}.',
+  spokenReception: 'Numero {{number}}, si presenti all’accettazione.',
+  welcome: 'Benvenuti',
+  welcomeHint: 'Il Suo numero compare qui quando è il Suo turno.',
+  next: 'Prossimi numeri',
+  nobody: 'Nessuno in attesa',
+  pausedUntil: 'Pausa fino alle {{time}}',
+  scan: 'Inquadri e attenda dove preferisce',
+  stale: 'Nessuna connessione. I numeri potrebbero non essere aggiornati: ascolti l’accettazione.',
+  staleSince: 'Aggiornato alle {{time}}',
+  sound: {start: 'Attiva l’audio', chime: 'Segnale', speech: 'Segnale e voce', off: 'Muto'},
+  settings: {
+    intro: 'Il televisore mostra numeri e stanze, mai nomi. Basta un televisore o un tablet con un browser.',
+    connect: 'Collega un televisore',
+    open: 'Sul televisore apra questo indirizzo:',
+    code: 'Quale codice mostra il televisore?',
+    name: 'Dove si trova?',
+    defaultName: 'Sala d’attesa',
+    pair: 'Collega',
+    paired: 'Collegato. Segnale, voce e lingua si scelgono sul televisore.',
+    list: 'Televisori collegati',
+    none: 'Nessun televisore collegato',
+    since: 'Collegato il giorno {{day}}',
+    revoke: 'Scollega',
+    revokeNamed: 'Scollega {{name}}',
+    revokeBody: 'Smette subito di mostrare le chiamate. Può ricollegarlo con un nuovo codice.',
+  },
+  problems: {
+    unknown_pairing_code: 'Nessun televisore mostra questo codice. Controlli i 6 caratteri: cambia ogni 10 minuti.',
+    display_limit: 'Il limite è di 20 televisori. Ne scolleghi prima uno.',
+  },
+};

@@ -1,0 +1,71 @@
+import {randomUUID} from 'node:crypto';
+import {displayProblems, type Display} from '../../../src/common/contract/displays';
+import {LIMITS} from '../../../src/common/domain/limits';
+import {iso, MINUTE, type Instant} from '../../../src/common/domain/time';
+import {found, invalidInput, Refusal} from '../../core/refusal';
+import type {Scope} from '../../core/scope';
+import type {Services} from '../../core/services';
+import type {Transaction} from '../../core/store';
+import {randomCode} from '../practices/createPractice';
+
+declare module '../../adapters/database/tables' {
+  interface Tables {
+    /** `id` is a hash of the TV's secret: the code is on show, so it alone must not yield the token. */
+    pairings: {id: string; code: string; displayId: string | null; expiresAt: Instant};
+  }
+}
+
+const PAIRING_LASTS = 10 * MINUTE;
+
+export async function startPairing({keys}: Services, {db, now}: Transaction): Promise<{code: string; secret: string}> {
+  const secret = randomUUID();
+  for (;;) {
+    const code = randomCode();
+    const made = await db
+      .insertInto('pairings')
+      .values({id: keys.hash('pairing', secret), code, displayId: null, expiresAt: now + PAIRING_LASTS})
+      .onConflict(conflict => conflict.doNothing())
+      .returning('id')
+      .executeTakeFirst();
+    if (made) return {code, secret};
+  }
+}
+
+export async function collectToken({database, keys, tokens, clock}: Services, secret: string): Promise<string | null> {
+  const {displayId, practiceId} = found(
+    await database.db
+      .selectFrom('pairings')
+      .leftJoin('displays', 'displays.id', 'pairings.displayId')
+      .select(['pairings.displayId', 'displays.practiceId'])
+      .where('pairings.id', '=', keys.hash('pairing', secret))
+      .where('pairings.expiresAt', '>', clock())
+      .executeTakeFirst(),
+  );
+  return displayId && practiceId ? tokens.sign({displayId, practiceId}) : null;
+}
+
+export async function listDisplays(scope: Scope): Promise<Display[]> {
+  const rows = await scope.from('displays').selectAll().orderBy('createdAt').execute();
+  return rows.map(row => ({...row, createdAt: iso(row.createdAt)}));
+}
+
+export async function pairDisplay(scope: Scope, code: string, name: string): Promise<Display> {
+  if ((await listDisplays(scope)).length >= LIMITS.displays) throw new Refusal(displayProblems.display_limit);
+  const display = {id: randomUUID(), name, createdAt: scope.now};
+  await scope.insert('displays', display).execute();
+  const paired = await scope.shared
+    .updateTable('pairings')
+    // A code entered in its last second still leaves the TV time to collect its token.
+    .set({displayId: display.id, expiresAt: scope.now + PAIRING_LASTS})
+    .where('code', '=', code)
+    .where('displayId', 'is', null)
+    .where('expiresAt', '>', scope.now)
+    .returning('id')
+    .executeTakeFirst();
+  if (!paired) throw invalidInput({code: {code: 'unknown_pairing_code'}});
+  return {...display, createdAt: iso(display.createdAt)};
+}
+
+export async function revokeDisplay(scope: Scope, id: string): Promise<void> {
+  found(await scope.delete('displays').where('id', '=', id).returning('id').executeTakeFirst());
+}

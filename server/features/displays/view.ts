@@ -1,0 +1,33 @@
+import type {DisplayView} from '../../../src/common/contract/displays';
+import {isActive, isWaiting} from '../../../src/common/domain/queue/states';
+import {isoOrNull} from '../../../src/common/domain/time';
+import type {Scope} from '../../core/scope';
+import type {Services} from '../../core/services';
+import {settingsView} from '../practices/views';
+import {pauseEnd} from '../queues/queues';
+import {loadToday} from '../tickets';
+
+const NEXT_NUMBERS = 12;
+
+export async function displayView(scope: Scope, services: Services): Promise<DisplayView> {
+  const {tickets, queues, roomNames} = await loadToday(scope);
+  return {
+    practice: settingsView(scope, services),
+    calls: tickets
+      .filter(ticket => isActive(ticket) && !isWaiting(ticket))
+      .sort((a, b) => Number(a.callRev) - Number(b.callRev))
+      .map(({number, callRev, roomId, state}) => ({
+        key: `${number}/${callRev}`,
+        number,
+        roomName: roomNames.get(roomId ?? '') ?? null,
+        goneIn: state === 'in_room',
+      })),
+    queues: queues.map(({queue, waiting}) => ({
+      id: queue.id,
+      name: queue.name,
+      length: waiting.length,
+      next: waiting.slice(0, NEXT_NUMBERS).map(({number}) => number),
+      pausedUntil: isoOrNull(pauseEnd(queue, scope.now)),
+    })),
+  };
+}

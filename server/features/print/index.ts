@@ -1,0 +1,55 @@
+import {printRoutes} from '../../../src/common/contract/print';
+import {practiceLink} from '../../../src/common/domain/practiceCode';
+import {dayOf, wallTimeOf} from '../../../src/common/domain/time';
+import {implement, type Feature, type Request} from '../../core/feature';
+import type {Scope} from '../../core/scope';
+import {findQueue} from '../queues';
+import {boardTicket, findTicket, loadToday} from '../tickets';
+import type {Poster} from './poster';
+import type {Slip} from './slip';
+
+async function posterOf({practice}: Scope, request: Request<typeof printRoutes.poster>): Promise<Poster> {
+  return {
+    practice,
+    link: practiceLink(request.services.publicUrl, practice.code),
+    language: request.query.language ?? request.language,
+  };
+}
+
+async function slipOf(
+  scope: Scope,
+  {params, query, services, language}: Request<typeof printRoutes.slip>,
+): Promise<Slip> {
+  const {name, code, timeZone} = scope.practice;
+  const row = await findTicket(scope, params.id);
+  const {number, patientName, claimToken} = boardTicket(await loadToday(scope), scope, row);
+  const day = dayOf(row.createdAt, timeZone).split('-').reverse().join('.');
+  return {
+    practiceName: name,
+    patientName,
+    number,
+    detail: `${(await findQueue(scope, row.queueId)).name} · ${day}, ${wallTimeOf(row.createdAt, timeZone)}`,
+    link: claimToken && `${practiceLink(services.publicUrl, code)}/claim/${claimToken}`,
+    language: query.language ?? row.language ?? language,
+  };
+}
+
+/** pdfkit is large and slow, so it loads on first use, and draws after the transaction has ended. */
+export const print: Feature = {
+  endpoints: implement(printRoutes, {
+    poster: {
+      async unscoped(request) {
+        const poster = await request.services.store.read(request.caller.practiceId, scope => posterOf(scope, request));
+        const {drawPoster} = await import('./poster');
+        return {bytes: await drawPoster(poster), name: `poster-${poster.practice.code}.pdf`};
+      },
+    },
+    slip: {
+      async unscoped(request) {
+        const slip = await request.services.store.read(request.caller.practiceId, scope => slipOf(scope, request));
+        const {drawSlip} = await import('./slip');
+        return {bytes: await drawSlip(slip), name: `${slip.number}.pdf`};
+      },
+    },
+  }),
+};

@@ -1,0 +1,100 @@
+import * as z from 'zod/mini';
+import {LIMITS} from '../domain/limits';
+import {readPracticeCode} from '../domain/practiceCode';
+import {InstantText, line, list} from './fields';
+import {PracticeSettings} from './practices';
+import {problems} from './problems';
+import {route} from './route';
+
+export const Display = z.object({id: z.string(), name: z.string(), createdAt: InstantText});
+export type Display = z.infer<typeof Display>;
+
+export const DisplayCall = z.object({
+  /** Another one for each call, also of the same ticket. */
+  key: z.string(),
+  number: z.string(),
+  roomName: z.nullable(z.string()),
+  goneIn: z.boolean(),
+});
+export type DisplayCall = z.infer<typeof DisplayCall>;
+
+export const DisplayQueue = z.object({
+  id: z.string(),
+  name: z.string(),
+  length: z.number(),
+  /** The numbers at the front. */
+  next: z.array(z.string()),
+  pausedUntil: z.nullable(InstantText),
+});
+export type DisplayQueue = z.infer<typeof DisplayQueue>;
+
+/** All that a TV ever learns: numbers and rooms. */
+export const DisplayView = z.object({
+  practice: z.pick(PracticeSettings, {
+    name: true,
+    code: true,
+    link: true,
+    country: true,
+    timeZone: true,
+    logoUrl: true,
+    primaryColor: true,
+  }),
+  /** The earliest first. */
+  calls: z.array(DisplayCall),
+  queues: z.array(DisplayQueue),
+});
+export type DisplayView = z.infer<typeof DisplayView>;
+
+/** Has the letters and length of a practice code, and is typed as freely. */
+const PairingCode = line(40).check(
+  z.overwrite(typed => readPracticeCode(typed) ?? typed),
+  z.refine(code => readPracticeCode(code) !== null, 'unknown_pairing_code'),
+);
+
+export const displayProblems = problems({display_limit: [422, `A practice can have at most ${LIMITS.displays} TVs`]});
+
+export const displayRoutes = {
+  startPairing: route({
+    method: 'POST',
+    path: '/pairings',
+    summary: 'Gives a TV a code to show for ten minutes, and a secret to collect its token with',
+    who: ['anyone'],
+    answer: z.object({code: z.string(), secret: z.string()}),
+    creates: true,
+  }),
+  collectToken: route({
+    method: 'POST',
+    path: '/pairings/token',
+    summary: "The TV's token once staff have entered its code, and null before; 404 when the code has expired",
+    who: ['anyone'],
+    body: z.object({secret: line(100)}),
+    answer: z.object({token: z.nullable(z.string())}),
+  }),
+  list: route({
+    method: 'GET',
+    path: '/displays',
+    summary: "The practice's TVs",
+    who: ['staff'],
+    answer: list(Display),
+    live: true,
+  }),
+  pair: route({
+    method: 'POST',
+    path: '/displays',
+    summary: 'Pairs the TV that shows this code',
+    who: ['staff'],
+    body: z.object({code: PairingCode, name: line(LIMITS.name)}),
+    answer: Display,
+    creates: true,
+    problems: [displayProblems.display_limit],
+  }),
+  revoke: route({method: 'DELETE', path: '/displays/:id', summary: 'Disconnects a TV at once', who: ['staff']}),
+  view: route({
+    method: 'GET',
+    path: '/display',
+    summary: 'What a paired TV shows',
+    who: ['display'],
+    answer: DisplayView,
+    live: true,
+  }),
+};

@@ -1,0 +1,31 @@
+import {useEffect, useEffectEvent} from 'react';
+import type {ShortcutHandler} from './shortcuts';
+
+function nameOf({key, ctrlKey, metaKey, shiftKey}: KeyboardEvent): string {
+  // Shift is part of typing a character, and which ones need it depends on the keyboard.
+  const name = key.length === 1 ? key.toLowerCase() : shiftKey ? `Shift+${key}` : key;
+  return ctrlKey || metaKey ? `Ctrl+${name}` : name;
+}
+
+/** Hears keys that are typed into no field and no dialog. */
+export function useShortcuts(handle: ShortcutHandler): void {
+  const onKey = useEffectEvent((event: KeyboardEvent) => {
+    const typing = (event.target as Element).closest('input, textarea, select');
+    if (typing || event.altKey || event.defaultPrevented || document.querySelector('dialog[open]')) return;
+    // A key that is held down must not call a whole queue.
+    if (event.repeat && !event.key.startsWith('Arrow')) return;
+    if (handle(nameOf(event))) event.preventDefault();
+  });
+  useEffect(() => {
+    document.addEventListener('keydown', onKey);
+    return () => document.removeEventListener('keydown', onKey);
+  }, []);
+}
+
+export function focusById(id: string): void {
+  const element = document.getElementById(id);
+  element?.focus({preventScroll: true});
+  element?.scrollIntoView({block: 'nearest', inline: 'nearest'});
+}
+
+export const isFocusLost = (): boolean => document.activeElement === document.body;

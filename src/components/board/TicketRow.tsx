@@ -1,0 +1,106 @@
+import {memo, type ReactElement} from 'react';
+import {View, type ViewStyle} from 'react-native';
+import {shallow} from 'zustand/shallow';
+import type {BoardTicket} from '../../common/contract/tickets';
+import {font, makeStyles} from '../../common/theme';
+import {Icon} from '../Icon';
+import {Text} from '../Text';
+import {Touchable} from '../Touchable';
+import {webProps} from '../webProps';
+import {Tags, useWording} from './Tags';
+import {REACH_ICONS} from './ticketTags';
+
+/** Must be the same object for every draw, or every row is drawn again. */
+export interface RowEvents {
+  open: (ticket: BoardTicket) => void;
+  focus: (ticket: BoardTicket) => void;
+  blur: () => void;
+}
+
+/** `narrow` is one of many columns, `wide` has room for a row on one line. */
+export type RowWidth = 'narrow' | 'medium' | 'wide';
+
+interface Props {
+  ticket: BoardTicket;
+  events: RowEvents;
+  width: RowWidth;
+  /** Tab stops at one row of a list; the arrow keys reach the others. */
+  tabStop?: boolean;
+  /** Something was pressed, and the server has not answered yet. */
+  pending?: boolean;
+  /** Shows where a finger can drag it. */
+  grip?: boolean;
+}
+
+export const GRIP_WIDTH = 36;
+
+export const rowId = (ticketId: string): string => `ticket-${ticketId}`;
+
+/** The cache shares structure by position, so a row that moved up comes as a new object with the same content. */
+export const sameTicketProps = <Given extends {ticket: BoardTicket}>(before: Given, after: Given): boolean =>
+  shallow(before.ticket, after.ticket) && shallow({...before, ticket: null}, {...after, ticket: null});
+
+export const TicketRow = memo(function TicketRow({ticket, events, width, tabStop, pending, grip}: Props): ReactElement {
+  const {t, time} = useWording();
+  const styles = useStyles();
+  const wide = width === 'wide';
+  const waits = ticket.state === 'waiting';
+  return (
+    <Touchable
+      id={rowId(ticket.id)}
+      testID={`${ticket.state}-${ticket.number}`}
+      aria-busy={pending}
+      tabIndex={tabStop ? 0 : -1}
+      onPress={() => events.open(ticket)}
+      onFocus={() => events.focus(ticket)}
+      onBlur={events.blur}
+      style={[styles.row, width !== 'narrow' && styles.padded, waits && ticket.urgent && styles.urgent]}
+    >
+      {grip && <Icon name="menu" color="quiet" size={16} />}
+      <View style={[styles.words, wide && styles.inLine]}>
+        <Text numberOfLines={width === 'narrow' ? 1 : undefined} style={[styles.name, wide && styles.nameInLine]}>
+          <Text bold color="quiet" style={styles.number}>
+            {`${ticket.number}\u2002`}
+          </Text>
+          {ticket.patientName}
+        </Text>
+        <Tags ticket={ticket} large={width !== 'narrow'} />
+      </View>
+      {wide && (
+        <Text variant="small" color="quiet" style={styles.time}>
+          {time(ticket.doneAt ?? ticket.calledAt ?? ticket.createdAt)}
+        </Text>
+      )}
+      {(pending || waits) && (
+        <Icon
+          name={pending ? 'loader' : REACH_ICONS[ticket.reach]}
+          label={pending ? undefined : t(`board.reach.${ticket.reach}`)}
+          color="quiet"
+          size={13}
+        />
+      )}
+    </Touchable>
+  );
+}, sameTicketProps);
+
+const useStyles = makeStyles(({colors, size, space}) => ({
+  row: {
+    minHeight: size.row,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.xs,
+    paddingHorizontal: space.s,
+    paddingVertical: 1,
+    borderRadius: 6,
+    // The browser then neither lays out nor restyles the rows that are scrolled away.
+    ...(webProps({contentVisibility: 'auto', containIntrinsicSize: `auto ${size.row - 2}px`}) as ViewStyle),
+  },
+  padded: {gap: space.m, paddingVertical: space.xs},
+  urgent: {backgroundColor: colors.error.tint},
+  words: {flex: 1},
+  inLine: {flexDirection: 'row', alignItems: 'center', gap: space.m},
+  name: font(14, 18, '500'),
+  nameInLine: {width: '42%', flexShrink: 0},
+  number: font(13, 18, '700'),
+  time: {flexShrink: 0},
+}));

@@ -1,0 +1,68 @@
+import type {BoardTicket} from '../../common/contract/tickets';
+import type {Language} from '../../common/domain/languages';
+import {UNANSWERED_CALL_MINUTES} from '../../common/domain/queue/states';
+import type {StaffKey, Translate} from '../../common/i18n';
+import type {Tone} from '../../common/theme';
+import type {IconName} from '../Icon';
+
+export interface Tag {
+  label: string;
+  icon: IconName;
+  tone: Tone;
+}
+
+export interface Wording {
+  t: Translate<StaffKey>;
+  time: (instant: string) => string;
+  language: Language;
+}
+
+const PRESENCE = {
+  home: {icon: 'home', tone: 'neutral'},
+  on_way: {icon: 'navigation', tone: 'info'},
+  here: {icon: 'map-pin', tone: 'success'},
+} as const;
+
+export const REACH_ICONS = {push: 'bell', screen: 'smartphone', phone: 'phone', none: 'bell-off'} as const;
+
+export const hasDevice = ({reach}: BoardTicket): boolean => reach === 'push' || reach === 'screen';
+
+const tag = (label: string, icon: IconName, tone: Tone = 'neutral'): Tag => ({label, icon, tone});
+
+function progressOf(ticket: BoardTicket, {t}: Wording): Tag[] {
+  const {state, presence} = ticket;
+  const place = {label: t(`board.presence.${presence}`), ...PRESENCE[presence]};
+  if (state === 'waiting') return [place];
+  if (state === 'in_room') return [tag(t('board.state.in_room'), 'log-in', 'info')];
+  if (state === 'done') return [tag(t('board.state.done'), 'check', 'success')];
+  if (state === 'no_show') return [tag(t('board.state.no_show'), 'user-x', 'warning')];
+  if (state === 'left') return [tag(t(`board.left.${ticket.endReason ?? 'by_patient'}`), 'log-out')];
+  const away = presence === 'here' ? [] : [place];
+  if (ticket.callSeen) return [tag(t('board.tag.seen'), 'eye', 'success'), ...away];
+  return [hasDevice(ticket) ? tag(t('board.tag.unseen'), 'eye-off') : tag(t('board.tag.callOut'), 'volume-2'), ...away];
+}
+
+/** What reception must know of a ticket, each as an icon and a word. */
+export function tagsOf(ticket: BoardTicket, wording: Wording): Tag[] {
+  const {t, time} = wording;
+  const {persons, bookedFor, language} = ticket;
+  const late = ticket.state === 'waiting' && ticket.presence !== 'here';
+  return [
+    ticket.unanswered &&
+      tag(t('board.tag.unanswered', {minutes: UNANSWERED_CALL_MINUTES}), 'alert-triangle', 'warning'),
+    ...progressOf(ticket, wording),
+    ticket.urgent && tag(t('board.tag.urgent'), 'zap', 'error'),
+    ticket.infectious && tag(t('board.tag.infectious'), 'thermometer', 'error'),
+    ticket.ringNow && tag(t('board.tag.ringNow'), 'phone-call', 'warning'),
+    ticket.wantsFetching
+      ? tag(t('board.tag.wantsFetching'), 'user-check', 'warning')
+      : ticket.needsFetching && tag(t('board.tag.needsFetching'), 'user-check', 'warning'),
+    late && ticket.passedOver
+      ? tag(t('board.tag.passedOver'), 'corner-down-right', 'warning')
+      : late && ticket.cannotBeHereYet && tag(t('board.tag.travel', {minutes: ticket.travelMinutes}), 'clock'),
+    bookedFor !== null && tag(t('board.tag.booked', {time: time(bookedFor)}), 'calendar', 'info'),
+    persons > 1 && tag(t('board.tag.persons', {persons}), 'users'),
+    language !== null && language !== wording.language && tag(t(`chat.languages.${language}`), 'globe'),
+    ticket.note !== null && tag(t('board.tag.note'), 'file-text'),
+  ].filter(one => one !== false);
+}

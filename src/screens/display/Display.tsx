@@ -1,0 +1,58 @@
+import {useEffect, useState, type ReactElement} from 'react';
+import {useTokens} from '../../common/api/identity';
+import {displayRoutes} from '../../common/contract/displays';
+import {TimeZoneContext} from '../../common/data/practice';
+import {chosenLanguage} from '../../common/data/startData';
+import {useView} from '../../common/data/useView';
+import {SECOND} from '../../common/domain/time';
+import {showCountry, showLanguage} from '../../common/i18n';
+import {keepAwake} from '../../common/platform/attention';
+import {ThemeProvider} from '../../common/theme';
+import {Stage} from '../../components/display/Stage';
+import {Loaded} from '../../components/Loaded';
+import {Loading} from '../../components/Loading';
+import {CallBoard} from './CallBoard';
+import {Pairing} from './Pairing';
+
+const TRY_AGAIN_AFTER = 5 * SECOND;
+
+function Paired(): ReactElement {
+  const view = useView('display', displayRoutes.view, {});
+  const {data} = view;
+  const country = data?.practice.country;
+  useEffect(() => country && showCountry(country), [country]);
+  if (!data) {
+    return (
+      <Stage>
+        <Loaded view={view}>{() => null}</Loaded>
+      </Stage>
+    );
+  }
+  return (
+    <TimeZoneContext value={data.practice.timeZone}>
+      <ThemeProvider brandColor={data.practice.primaryColor}>
+        <CallBoard {...data} />
+      </ThemeProvider>
+    </TimeZoneContext>
+  );
+}
+
+/** Nobody stands by a TV, so it mends everything by itself: a failed download, a lost connection, a revoked token. */
+export function Display(): ReactElement {
+  const paired = useTokens(tokens => tokens.display !== null);
+  const [hasWords, setHasWords] = useState(false);
+  useEffect(keepAwake, []);
+  useEffect(() => {
+    if (hasWords) return;
+    const load = (): Promise<void> =>
+      showLanguage(chosenLanguage(), true).then(
+        () => setHasWords(true),
+        () => {},
+      );
+    void load();
+    const timer = setInterval(load, TRY_AGAIN_AFTER);
+    return () => clearInterval(timer);
+  }, [hasWords]);
+
+  return <ThemeProvider density="tv">{!hasWords ? <Loading /> : paired ? <Paired /> : <Pairing />}</ThemeProvider>;
+}

@@ -1,0 +1,46 @@
+import type {ReactElement} from 'react';
+import {chooseLanguage} from '../../common/data/startData';
+import {STAFF_LANGUAGES} from '../../common/domain/languages';
+import {useLanguage, useStaffWords} from '../../common/i18n';
+import {chime, unlockSound} from '../../common/platform/attention';
+import {Button} from '../../components/Button';
+import {LANGUAGE_NAMES} from '../../components/LanguageSwitch';
+import {Row} from '../../components/Row';
+import {SOUNDS, useSound} from './useSound';
+
+const after = <Value,>(values: readonly Value[], value: Value): Value =>
+  values[(values.indexOf(value) + 1) % values.length] ?? value;
+
+/** Each button steps through its choices, which a remote control manages better than a menu. */
+export function TvControls(): ReactElement {
+  const t = useStaffWords();
+  const language = useLanguage();
+  const {sound, unlocked} = useSound();
+  const waitsForPress = !unlocked && sound !== 'off';
+
+  function changeSound(): void {
+    const next = waitsForPress ? sound : after(SOUNDS, sound);
+    unlockSound();
+    useSound.setState({sound: next, unlocked: true});
+    if (next !== 'off') chime('call');
+  }
+
+  return (
+    <Row>
+      <Button
+        small
+        variant={waitsForPress ? 'secondary' : 'quiet'}
+        icon={sound === 'off' || waitsForPress ? 'volume-x' : 'volume-2'}
+        label={t(`display.sound.${waitsForPress ? 'start' : sound}`)}
+        onPress={changeSound}
+      />
+      <Button
+        small
+        variant="quiet"
+        icon="globe"
+        label={LANGUAGE_NAMES[language]}
+        onPress={() => void chooseLanguage(after(STAFF_LANGUAGES, language)).catch(() => {})}
+      />
+    </Row>
+  );
+}

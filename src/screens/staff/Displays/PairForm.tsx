@@ -1,0 +1,61 @@
+import type {ReactElement} from 'react';
+import {displayRoutes} from '../../../common/contract/displays';
+import {useStaff} from '../../../common/data/practice';
+import {useAction} from '../../../common/data/useAction';
+import {useFields} from '../../../common/data/useFields';
+import {useOffline} from '../../../common/data/useOffline';
+import {useStaffWords} from '../../../common/i18n';
+import {toast} from '../../../common/overlays';
+import {Button} from '../../../components/Button';
+import {Card} from '../../../components/Card';
+import {Notice} from '../../../components/Notice';
+import {Row} from '../../../components/Row';
+import {Section} from '../../../components/Section';
+import {Stack} from '../../../components/Stack';
+import {Text} from '../../../components/Text';
+import {TextField} from '../../../components/TextField';
+
+export function PairForm(): ReactElement {
+  const t = useStaffWords();
+  const offline = useOffline();
+  const address = useStaff().practice.link.replace(/\/p\/\w+$/, '/tv');
+  const pair = useAction('staff', displayRoutes.pair, {inline: true});
+  const fields = useFields(displayRoutes.pair.body, {code: '', name: t('display.settings.defaultName')});
+
+  async function submit(): Promise<void> {
+    if (!(await fields.submit(body => pair.run({body})))?.ok) return;
+    fields.set({code: ''});
+    toast(t('display.settings.paired'));
+  }
+
+  return (
+    <Section title={t('display.settings.connect')}>
+      <Card gap="l">
+        <Stack gap="xs">
+          <Text>{t('display.settings.open')}</Text>
+          <Text variant="heading" color="brand" selectable>
+            {address}
+          </Text>
+        </Stack>
+        <TextField
+          label={t('display.settings.code')}
+          keypad="code"
+          width={160}
+          autoComplete="off"
+          onSubmitEditing={submit}
+          {...fields.text('code')}
+        />
+        <TextField label={t('display.settings.name')} width={320} onSubmitEditing={submit} {...fields.text('name')} />
+        {pair.problem && !pair.problem.fields && <Notice tone="error" text={pair.errorText} />}
+        <Row>
+          <Button
+            label={t('display.settings.pair')}
+            busy={pair.busy}
+            disabledReason={offline?.reason}
+            onPress={submit}
+          />
+        </Row>
+      </Card>
+    </Section>
+  );
+}

@@ -1,0 +1,66 @@
+import type {ReactElement} from 'react';
+import {setupRoutes, type Setup as SetupState} from '../../../common/contract/setup';
+import {useStaff} from '../../../common/data/practice';
+import {useView} from '../../../common/data/useView';
+import {useStaffWords} from '../../../common/i18n';
+import type {SettingsScreenProps} from '../../../common/routes';
+import {Button} from '../../../components/Button';
+import {IconTile} from '../../../components/IconTile';
+import {List} from '../../../components/List';
+import {ListRow} from '../../../components/ListRow';
+import {Loaded} from '../../../components/Loaded';
+import {Row} from '../../../components/Row';
+import {Section} from '../../../components/Section';
+import {Status} from '../../../components/Status';
+import {StaffScreen} from '../StaffScreen';
+import {PosterCard} from './PosterCard';
+import {usePoster} from './usePoster';
+import {WebsiteLink} from './WebsiteLink';
+
+const STEPS = [
+  {name: 'rooms', icon: 'grid', page: 'Rooms'},
+  {name: 'hours', icon: 'clock', page: 'Hours'},
+  {name: 'details', icon: 'home', page: 'Practice'},
+  {name: 'poster', icon: 'printer', page: null},
+] as const;
+
+export function Setup({navigation}: SettingsScreenProps<'Setup'>): ReactElement {
+  const t = useStaffWords();
+  const {practice} = useStaff();
+  const view = useView('staff', setupRoutes.view, {});
+  const poster = usePoster();
+  const steps = STEPS.filter(({page}) => !page || navigation.getState().routeNames.includes(page));
+
+  const checklist = ({steps: done}: SetupState): ReactElement => (
+    <Section title={t('setup.progress', {done: steps.filter(({name}) => done[name]).length, all: steps.length})}>
+      <List label={t('shell.pages.Setup')}>
+        {steps.map(({name, icon, page}) => (
+          <ListRow
+            key={name}
+            title={t(`setup.steps.${name}.title`)}
+            detail={t(`setup.steps.${name}.hint`)}
+            leading={done[name] ? <IconTile name="check" tone="success" /> : <IconTile name={icon} />}
+            trailing={done[name] && <Status tone="success" label={t('setup.done')} />}
+            onPress={page ? () => navigation.navigate(page) : poster.print}
+          />
+        ))}
+      </List>
+    </Section>
+  );
+
+  return (
+    <StaffScreen title={t('shell.pages.Setup')} subtitle={t('setup.intro')}>
+      <Loaded view={view}>{checklist}</Loaded>
+      <PosterCard link={practice.link} poster={poster} />
+      <WebsiteLink link={practice.link} />
+      <Row>
+        <Button
+          variant="secondary"
+          icon="columns"
+          label={t('setup.toBoard')}
+          onPress={() => navigation.getParent()?.navigate('Board')}
+        />
+      </Row>
+    </StaffScreen>
+  );
+}

@@ -1,0 +1,39 @@
+import type {ReactElement} from 'react';
+import {useStaffWords, useWords} from '../../../common/i18n';
+import {toast} from '../../../common/overlays';
+import {copyText} from '../../../common/platform/files';
+import {Button} from '../../../components/Button';
+import {Card} from '../../../components/Card';
+import {Row} from '../../../components/Row';
+import {Section} from '../../../components/Section';
+import {Text} from '../../../components/Text';
+
+export function WebsiteLink({link}: {link: string}): ReactElement {
+  const t = useStaffWords();
+  const common = useWords();
+  const copy = (text: string) => () =>
+    void copyText(text).then(
+      () => toast(common('common.copied')),
+      () => toast(t('setup.link.notCopied')),
+    );
+  return (
+    <Section title={t('setup.link.title')} hint={t('setup.link.hint')}>
+      <Card>
+        <Row wrap justify="space-between" gap="m">
+          <Text variant="subheading" selectable>
+            {link}
+          </Text>
+          <Row wrap>
+            <Button variant="secondary" icon="copy" label={t('setup.link.copy')} onPress={copy(link)} />
+            <Button
+              variant="quiet"
+              icon="code"
+              label={t('setup.link.copyHtml')}
+              onPress={copy(`<a href="${link}">${t('setup.link.text')}</a>`)}
+            />
+          </Row>
+        </Row>
+      </Card>
+    </Section>
+  );
+}

@@ -1,0 +1,88 @@
+import {memo, type ReactElement} from 'react';
+import {View} from 'react-native';
+import type {BoardTicket} from '../../../common/contract/tickets';
+import {useStaffWords} from '../../../common/i18n';
+import {makeStyles} from '../../../common/theme';
+import {sameTicketProps, TicketRow, type RowWidth} from '../../../components/board/TicketRow';
+import {Button} from '../../../components/Button';
+import {Icon} from '../../../components/Icon';
+import {IconButton} from '../../../components/IconButton';
+import {Row} from '../../../components/Row';
+import {Text} from '../../../components/Text';
+import {ROW_EVENTS} from './deskState';
+import {backToWaiting, callAgain, markAs, nameOf} from './ticketActions';
+
+interface Props {
+  ticket: BoardTicket;
+  width: RowWidth;
+  pending: boolean;
+  offline: boolean;
+}
+
+/** Someone who was called or has gone in, with the next steps one click away. */
+export const CalledCard = memo(function CalledCard({ticket, width, pending, offline}: Props): ReactElement {
+  const t = useStaffWords();
+  const styles = useStyles();
+  const called = ticket.state === 'called';
+  const room = ticket.roomName ?? t('board.reception');
+  const actions = {
+    in_room: {icon: 'log-in', run: () => markAs(ticket, 'in_room')},
+    done: {icon: 'check', run: () => markAs(ticket, 'done')},
+    callAgain: {icon: 'bell', run: () => callAgain(ticket)},
+    no_show: {icon: 'user-x', run: () => markAs(ticket, 'no_show')},
+    seen: {icon: 'check', run: () => markAs(ticket, 'done')},
+    backToWaiting: {icon: 'rotate-ccw', run: () => backToWaiting(ticket)},
+  } as const;
+  const offered = ticket.overtaken
+    ? (['seen', 'backToWaiting', 'no_show'] as const)
+    : called
+      ? (['in_room', 'done', 'callAgain', 'no_show'] as const)
+      : (['done'] as const);
+  const inWords = width === 'wide' || ticket.overtaken ? offered.length : width === 'medium' ? 2 : 1;
+
+  return (
+    <View
+      role="group"
+      aria-label={nameOf(ticket)}
+      style={[styles.card, called && styles.called, (ticket.unanswered || ticket.overtaken) && styles.warned]}
+    >
+      <Row gap="xs" style={styles.room}>
+        <Icon name={called ? 'arrow-right' : 'user'} size={13} />
+        <Text variant="small" bold numberOfLines={1}>
+          {room}
+        </Text>
+      </Row>
+      <TicketRow ticket={ticket} events={ROW_EVENTS} width={width} pending={pending} tabStop />
+      {ticket.overtaken && (
+        <Text variant="small" bold color="warning" style={styles.room}>
+          {t('board.overtaken', {room})}
+        </Text>
+      )}
+      <Row wrap gap={width === 'narrow' && !ticket.overtaken ? 'none' : 'xs'} style={styles.actions}>
+        {offered.map((name, index) => {
+          const label = t(`board.do.${name}`);
+          const common = {small: true, disabled: offline, onPress: actions[name].run};
+          return index < inWords ? (
+            <Button key={name} variant="secondary" label={label} {...common} />
+          ) : (
+            <IconButton key={name} icon={actions[name].icon} label={label} color="text" {...common} />
+          );
+        })}
+      </Row>
+    </View>
+  );
+}, sameTicketProps);
+
+const useStyles = makeStyles(({colors, space, radius}) => ({
+  card: {
+    marginBottom: space.xs,
+    borderRadius: radius.control,
+    borderWidth: 1,
+    borderColor: colors.hairline,
+    backgroundColor: colors.ground,
+  },
+  called: {borderColor: colors.success.line, backgroundColor: colors.success.tint},
+  warned: {borderColor: colors.warning.line, backgroundColor: colors.warning.tint},
+  room: {paddingHorizontal: space.s, paddingTop: space.xs},
+  actions: {padding: space.xs},
+}));

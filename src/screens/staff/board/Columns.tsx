@@ -1,0 +1,132 @@
+import {useMemo, type ReactElement} from 'react';
+import {ScrollView, useWindowDimensions, View} from 'react-native';
+import type {StaffBooking} from '../../../common/contract/bookings';
+import type {Board} from '../../../common/contract/desk';
+import {useStaffWords} from '../../../common/i18n';
+import {makeStyles, useLayout} from '../../../common/theme';
+import type {RowWidth} from '../../../components/board/TicketRow';
+import {Chip} from '../../../components/Chip';
+import {Row} from '../../../components/Row';
+import {Stack} from '../../../components/Stack';
+import {Text} from '../../../components/Text';
+import type {QueueName} from './ColumnHeader';
+import {useDesk} from './deskState';
+import {Finished} from './Finished';
+import {foundIn, rowsOf} from './found';
+import {NARROWEST_COLUMN, QueueColumn} from './QueueColumn';
+import {RoomStrip} from './RoomStrip';
+import {SetupHint} from './SetupHint';
+
+interface Props {
+  board: Board;
+  bookings: readonly StaffBooking[];
+  search: string;
+  offline: boolean;
+}
+
+const RAIL_AND_MARGINS = 120;
+const SIDE_LIST = 320;
+const GAP = 6;
+const COLUMN_FROM = {wide: 560, medium: 290};
+
+/** The same array until a queue is added or renamed, so that an update draws only the columns that changed. */
+function useQueueNames({queues}: Board): QueueName[] {
+  const names = JSON.stringify(queues.map(({id, name}) => ({id, name})));
+  return useMemo(() => JSON.parse(names) as QueueName[], [names]);
+}
+
+function SideBySide({board, ...shared}: Props): ReactElement {
+  const t = useStaffWords();
+  const styles = useStyles();
+  const queueNames = useQueueNames(board);
+  const {queues, rooms} = board;
+  const currentId = useDesk(desk => desk.queueId) ?? queues[0]?.id;
+  const room = useWindowDimensions().width - RAIL_AND_MARGINS;
+  const withFinished = (room - SIDE_LIST) / queues.length >= 400;
+  const each = (room - (withFinished ? SIDE_LIST : 0)) / queues.length;
+  const width: RowWidth = each >= COLUMN_FROM.wide ? 'wide' : each >= COLUMN_FROM.medium ? 'medium' : 'narrow';
+  return (
+    <Stack gap="s" grow style={styles.desk}>
+      <SetupHint />
+      <RoomStrip board={board} offline={shared.offline} />
+      <ScrollView
+        horizontal
+        contentContainerStyle={[styles.columns, {minWidth: queues.length * (NARROWEST_COLUMN + GAP) - GAP}]}
+      >
+        {queues.map(queue => (
+          <QueueColumn
+            key={queue.id}
+            {...{queue, queueNames, rooms, width}}
+            {...shared}
+            current={queues.length > 1 && queue.id === currentId}
+          />
+        ))}
+        {withFinished && (
+          <View role="region" aria-label={t('board.finished.title')} style={styles.finished}>
+            <Text variant="subheading" level={2} color="quiet" style={styles.finishedTitle}>
+              {t('board.finished.title')}
+            </Text>
+            <ScrollView contentContainerStyle={styles.inFinished}>
+              <Finished search={shared.search} width="medium" />
+            </ScrollView>
+          </View>
+        )}
+      </ScrollView>
+    </Stack>
+  );
+}
+
+function OneAtATime({board, ...shared}: Props): ReactElement | null {
+  const t = useStaffWords();
+  const styles = useStyles();
+  const queueNames = useQueueNames(board);
+  const chosenId = useDesk(desk => desk.queueId);
+  const withMatches = board.queues.filter(one => {
+    const found = foundIn(one, shared.bookings, shared.search);
+    return rowsOf(found).length + found.bookings.length > 0;
+  });
+  const offered = shared.search && withMatches.length > 0 ? withMatches : board.queues;
+  const queue = offered.find(({id}) => id === chosenId) ?? offered[0];
+  if (!queue) return null;
+  const above = (
+    <>
+      <SetupHint />
+      <RoomStrip board={board} offline={shared.offline} />
+    </>
+  );
+  return (
+    <>
+      {board.queues.length > 1 && (
+        <ScrollView horizontal keyboardShouldPersistTaps="handled" style={styles.tabs}>
+          <Row role="tablist" aria-label={t('shell.pages.Queues')} style={styles.inTabs}>
+            {offered.map(({id, name, length}) => (
+              <Chip
+                key={id}
+                role="tab"
+                label={`${name} · ${length}`}
+                chosen={id === queue.id}
+                aria-selected={id === queue.id}
+                onPress={() => useDesk.setState({queueId: id})}
+              />
+            ))}
+          </Row>
+        </ScrollView>
+      )}
+      <QueueColumn key={queue.id} {...{queue, queueNames, above}} {...shared} rooms={board.rooms} width="medium" />
+    </>
+  );
+}
+
+export function Columns(props: Props): ReactElement {
+  return useLayout() === 'wide' ? <SideBySide {...props} /> : <OneAtATime {...props} />;
+}
+
+const useStyles = makeStyles(({space}) => ({
+  desk: {paddingHorizontal: space.l, paddingBottom: space.m},
+  columns: {flex: 1, gap: GAP},
+  finished: {width: SIDE_LIST, paddingLeft: space.s},
+  finishedTitle: {padding: space.m, paddingBottom: 0},
+  inFinished: {padding: space.xs},
+  tabs: {flexGrow: 0, flexShrink: 0},
+  inTabs: {maxWidth: undefined, paddingHorizontal: space.m, paddingTop: space.xs, paddingBottom: space.s},
+}));

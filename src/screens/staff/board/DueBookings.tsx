@@ -1,0 +1,76 @@
+import {useState, type ReactElement} from 'react';
+import {View} from 'react-native';
+import type {StaffBooking} from '../../../common/contract/bookings';
+import {useTimes} from '../../../common/data/useTimes';
+import {useStaffWords} from '../../../common/i18n';
+import {makeStyles} from '../../../common/theme';
+import {Button} from '../../../components/Button';
+import {IconButton} from '../../../components/IconButton';
+import {Row} from '../../../components/Row';
+import {Text} from '../../../components/Text';
+import {checkIn} from './queueActions';
+
+interface Props {
+  bookings: readonly StaffBooking[];
+  narrow: boolean;
+  pending: readonly string[];
+  offline: boolean;
+}
+
+const SHOWN_AT_FIRST = 3;
+
+/** Today's appointments whose patients have not checked in. */
+export function DueBookings({bookings, narrow, pending, offline}: Props): ReactElement | null {
+  const t = useStaffWords();
+  const styles = useStyles();
+  const {time} = useTimes();
+  const [all, setAll] = useState(false);
+  if (bookings.length === 0) return null;
+  return (
+    <View role="group" aria-label={t('board.bookings.title')} style={styles.bookings}>
+      <Text variant="small" bold color="quiet" level={3}>
+        {t('board.bookings.title')}
+      </Text>
+      {(all ? bookings : bookings.slice(0, SHOWN_AT_FIRST)).map(booking => {
+        const label = t('board.bookings.checkInNamed', {who: booking.name});
+        const common = {small: true, disabled: offline, onPress: () => checkIn(booking)};
+        const busy = pending.includes(booking.id);
+        return (
+          <Row key={booking.id} wrap={!narrow} gap="xs" style={styles.booking}>
+            <Text numberOfLines={narrow ? 1 : 2} style={styles.words}>
+              <Text variant="small" bold color="info">{`${time(booking.start)}\u2002`}</Text>
+              {booking.name}
+              {!narrow && booking.reason ? <Text color="quiet">{` · ${booking.reason}`}</Text> : null}
+            </Text>
+            {narrow ? (
+              <IconButton icon={busy ? 'loader' : 'user-check'} color="brand" label={label} {...common} />
+            ) : (
+              <Button
+                variant="secondary"
+                label={t('board.bookings.checkIn')}
+                aria-label={label}
+                busy={busy}
+                {...common}
+              />
+            )}
+          </Row>
+        );
+      })}
+      {bookings.length > SHOWN_AT_FIRST && (
+        <Button
+          small
+          variant="quiet"
+          aria-expanded={all}
+          label={all ? t('board.bookings.fewer') : t('board.bookings.all', {total: bookings.length})}
+          onPress={() => setAll(!all)}
+        />
+      )}
+    </View>
+  );
+}
+
+const useStyles = makeStyles(({colors, space}) => ({
+  bookings: {padding: space.s, paddingLeft: space.m, borderTopWidth: 1, borderColor: colors.hairline},
+  booking: {paddingVertical: 2},
+  words: {flexGrow: 1, flexBasis: 100},
+}));

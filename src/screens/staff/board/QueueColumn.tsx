@@ -1,0 +1,102 @@
+import {memo, type ReactElement, type ReactNode} from 'react';
+import {ScrollView, View} from 'react-native';
+import {useShallow} from 'zustand/react/shallow';
+import type {StaffBooking} from '../../../common/contract/bookings';
+import type {Board, BoardQueue} from '../../../common/contract/desk';
+import {useStaffWords} from '../../../common/i18n';
+import {makeStyles} from '../../../common/theme';
+import type {RowWidth} from '../../../components/board/TicketRow';
+import {Text} from '../../../components/Text';
+import {webProps} from '../../../components/webProps';
+import {CalledCard} from './CalledCard';
+import {ColumnHeader, type QueueName} from './ColumnHeader';
+import {useDesk} from './deskState';
+import {DueBookings} from './DueBookings';
+import {foundIn} from './found';
+import {useScroller} from './useScroller';
+import {WaitingList} from './WaitingList';
+
+interface Props {
+  queue: BoardQueue;
+  queueNames: readonly QueueName[];
+  rooms: Board['rooms'];
+  /** Of all queues. */
+  bookings: readonly StaffBooking[];
+  search: string;
+  width: RowWidth;
+  offline: boolean;
+  /** The keys act on this queue, among several. */
+  current?: boolean;
+  /** On a phone everything scrolls as one page, with this at its top. */
+  above?: ReactNode;
+}
+
+export const QueueColumn = memo(function QueueColumn(props: Props): ReactElement {
+  const {queue, queueNames, rooms, search, width, offline, current, above} = props;
+  const t = useStaffWords();
+  const styles = useStyles();
+  const {scroller, props: scrolling} = useScroller();
+  const {called, waiting, bookings} = foundIn(queue, props.bookings, search);
+  const pending = useDesk(
+    useShallow(desk => desk.pending.filter(id => [called, waiting, bookings].flat().some(row => row.id === id))),
+  );
+  const narrow = width === 'narrow';
+
+  const header = <ColumnHeader {...{queue, queueNames, rooms, narrow, offline}} />;
+  const due = <DueBookings {...{bookings, narrow, pending, offline}} />;
+  const tickets = (
+    <View style={[styles.tickets, !narrow && styles.roomy]}>
+      {called.map(ticket => (
+        <CalledCard key={ticket.id} {...{ticket, width, offline}} pending={pending.includes(ticket.id)} />
+      ))}
+      <WaitingList {...{waiting, width, pending, scroller}} canDrag={!offline && !search} />
+      {waiting.length === 0 && !(search && called.length + bookings.length > 0) && (
+        <Text color="quiet" center style={styles.empty}>
+          {t(search ? 'board.noMatch' : 'board.empty')}
+        </Text>
+      )}
+    </View>
+  );
+  const region = {
+    role: 'region',
+    'aria-label': queue.name,
+    ...webProps({onFocus: () => useDesk.setState({queueId: queue.id})}),
+  } as const;
+
+  if (above !== undefined) {
+    return (
+      <ScrollView {...scrolling} keyboardShouldPersistTaps="handled" contentContainerStyle={styles.page}>
+        {above}
+        <View {...region} style={styles.card}>
+          {header}
+          {tickets}
+          {due}
+        </View>
+      </ScrollView>
+    );
+  }
+  return (
+    <View {...region} style={[styles.card, styles.column, current && styles.current]}>
+      {header}
+      <ScrollView {...scrolling} style={styles.rows}>
+        {tickets}
+      </ScrollView>
+      {bookings.length > 0 && <ScrollView style={styles.due}>{due}</ScrollView>}
+    </View>
+  );
+});
+
+/** Ten of them fit 1920 px. */
+export const NARROWEST_COLUMN = 172;
+
+const useStyles = makeStyles(({colors, radius, space}) => ({
+  page: {padding: space.m, paddingTop: 0, gap: space.s},
+  card: {backgroundColor: colors.card, borderRadius: radius.card, borderWidth: 1, borderColor: colors.hairline},
+  column: {flex: 1, minWidth: NARROWEST_COLUMN},
+  current: {borderColor: colors.brand},
+  rows: {flex: 1, ...webProps({scrollbarWidth: 'thin'})},
+  tickets: {padding: space.xs},
+  roomy: {paddingHorizontal: space.m},
+  due: {flexGrow: 0, maxHeight: '45%'},
+  empty: {paddingVertical: space.xl},
+}));

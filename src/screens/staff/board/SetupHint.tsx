@@ -1,0 +1,40 @@
+import {useNavigation} from '@react-navigation/native';
+import type {ReactElement} from 'react';
+import {setupRoutes} from '../../../common/contract/setup';
+import {act} from '../../../common/data/useAction';
+import {useView} from '../../../common/data/useView';
+import {useStaffWords, useWords} from '../../../common/i18n';
+import type {StaffTabProps} from '../../../common/routes';
+import {space} from '../../../common/theme';
+import {Button} from '../../../components/Button';
+import {Card} from '../../../components/Card';
+import {IconButton} from '../../../components/IconButton';
+import {Row} from '../../../components/Row';
+import {Text} from '../../../components/Text';
+
+export function SetupHint(): ReactElement | null {
+  const t = useStaffWords();
+  const common = useWords();
+  const navigation = useNavigation<StaffTabProps<'Board'>['navigation']>();
+  if (!useView('staff', setupRoutes.view, {}).data?.showHint) return null;
+  return (
+    <Card tinted style={{padding: space.s, paddingLeft: space.m}}>
+      <Row align="flex-start">
+        <Row wrap grow justify="space-between">
+          <Text>{t('setup.hint.text')}</Text>
+          <Button
+            small
+            label={t('setup.hint.open')}
+            onPress={() => navigation.navigate('Settings', {screen: 'Setup', initial: false})}
+          />
+        </Row>
+        <IconButton
+          small
+          icon="x"
+          label={common('common.dismiss')}
+          onPress={() => act('staff', setupRoutes.mark, {body: {mark: 'hintDismissed'}})}
+        />
+      </Row>
+    </Card>
+  );
+}

@@ -1,0 +1,43 @@
+import type {ReactElement} from 'react';
+import type {BoardTicket} from '../../../common/contract/tickets';
+import {useTimes} from '../../../common/data/useTimes';
+import {useStaffWords, useWords} from '../../../common/i18n';
+import {Tags} from '../../../components/board/Tags';
+import {Row} from '../../../components/Row';
+import {Stack} from '../../../components/Stack';
+import {Text} from '../../../components/Text';
+
+export function TicketFacts({ticket, queueName}: {ticket: BoardTicket; queueName?: string}): ReactElement {
+  const t = useStaffWords();
+  const common = useWords();
+  const {time, date} = useTimes();
+  const {lastCalledAt, travelMinutes, birthDate, language} = ticket;
+  const facts = [
+    ['queue', queueName],
+    ['joined', time(ticket.createdAt)],
+    ['called', lastCalledAt && `${time(lastCalledAt)} → ${ticket.roomName ?? t('board.reception')}`],
+    ['travel', travelMinutes !== null && common('common.min', {count: travelMinutes})],
+    ['phone', ticket.phone],
+    ['birthDate', birthDate && date(birthDate)],
+    ['language', language && t(`chat.languages.${language}`)],
+    ['reach', t(`board.reach.${ticket.reach}`)],
+  ] as const;
+  return (
+    <Stack gap="m">
+      <Tags ticket={ticket} large />
+      <Row wrap align="flex-start" style={{columnGap: 24}}>
+        {facts.map(([name, value]) =>
+          value ? (
+            <Stack key={name} gap="none" style={{flexShrink: 1}}>
+              <Text variant="small" color="quiet">
+                {t(`board.ticket.${name}`)}
+              </Text>
+              <Text selectable>{value}</Text>
+            </Stack>
+          ) : null,
+        )}
+      </Row>
+      {ticket.note ? <Text selectable>{ticket.note}</Text> : null}
+    </Stack>
+  );
+}

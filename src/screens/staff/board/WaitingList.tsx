@@ -1,0 +1,54 @@
+import type {ReactElement} from 'react';
+import type {BoardTicket} from '../../../common/contract/tickets';
+import {useStaffWords} from '../../../common/i18n';
+import {useTheme} from '../../../common/theme';
+import {DragList, type Scroller} from '../../../components/board/DragList';
+import {TicketRow, type RowWidth} from '../../../components/board/TicketRow';
+import {ROW_EVENTS, useDesk} from './deskState';
+import {moveToGap} from './ticketActions';
+
+interface Props {
+  waiting: readonly BoardTicket[];
+  width: RowWidth;
+  pending: readonly string[];
+  canDrag: boolean;
+  scroller: Scroller;
+}
+
+/** Long enough for the click that ends a drag to pass. */
+const CLICK_PASSES = 50;
+const TOUCH_TARGET = 44;
+
+export function WaitingList({waiting, width, pending, canDrag, scroller}: Props): ReactElement {
+  const t = useStaffWords();
+  const byGrip = useTheme().size.row >= TOUCH_TARGET;
+  const grip = byGrip && canDrag && waiting.length > 1;
+  return (
+    <DragList
+      label={t('board.waiting')}
+      enabled={canDrag}
+      byGrip={byGrip}
+      scroller={scroller}
+      onLift={() => useDesk.setState({dragging: true})}
+      onDrop={move => {
+        if (move) void moveToGap(waiting, move.index, move.gap);
+        setTimeout(() => useDesk.setState({dragging: false}), CLICK_PASSES);
+      }}
+      drawLifted={index =>
+        waiting[index] && <TicketRow ticket={waiting[index]} events={ROW_EVENTS} width={width} grip={grip} />
+      }
+    >
+      {waiting.map((ticket, index) => (
+        <TicketRow
+          key={ticket.id}
+          ticket={ticket}
+          events={ROW_EVENTS}
+          width={width}
+          grip={grip}
+          tabStop={index === 0}
+          pending={pending.includes(ticket.id)}
+        />
+      ))}
+    </DragList>
+  );
+}

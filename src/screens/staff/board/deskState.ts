@@ -1,0 +1,71 @@
+import {create} from 'zustand';
+import {createJSONStorage, persist} from 'zustand/middleware';
+import {onCredentialChange} from '../../../common/api/identity';
+import type {BoardQueue} from '../../../common/contract/desk';
+import type {Room} from '../../../common/contract/rooms';
+import type {BoardTicket} from '../../../common/contract/tickets';
+import {storage} from '../../../common/platform/storage';
+import type {RowEvents} from '../../../components/board/TicketRow';
+
+export type OpenDialog =
+  | {kind: 'ticket' | 'edit'; ticket: BoardTicket}
+  | {kind: 'walkIn' | 'pause'; queueId: string}
+  | {kind: 'broadcast'; queueId?: string}
+  | {kind: 'finished' | 'help'};
+
+export interface Step {
+  text: string;
+  /** False when it could not be tried, and so is still there to be undone. */
+  undo: () => Promise<boolean>;
+}
+
+interface DeskState {
+  /** The queue that the keys act on, and the one that a phone shows. */
+  queueId: string | null;
+  /** The row that has the focus. */
+  ticketId: string | null;
+  dialog: OpenDialog | null;
+  /** The ids of tickets, queues, rooms and bookings with a press under way. */
+  pending: readonly string[];
+  /** This desk's own actions, the latest last. */
+  steps: readonly Step[];
+  dragging: boolean;
+}
+
+/** Holds names, so it stays in memory and goes with the sign-in. */
+export const useDesk = create<DeskState>(() => ({
+  queueId: null,
+  ticketId: null,
+  dialog: null,
+  pending: [],
+  steps: [],
+  dragging: false,
+}));
+onCredentialChange(identity => identity === 'staff' && useDesk.setState(useDesk.getInitialState()));
+
+export const openDialog = (dialog: OpenDialog): void => useDesk.setState({dialog});
+export const closeDialog = (): void => useDesk.setState({dialog: null});
+
+export const ROW_EVENTS: RowEvents = {
+  // Letting go of a dragged row is also a click on it.
+  open: ticket => void (useDesk.getState().dragging || openDialog({kind: 'ticket', ticket})),
+  focus: ({id, queueId}) => useDesk.setState({ticketId: id, queueId}),
+  blur: () => useDesk.setState({ticketId: null}),
+};
+
+interface Habits {
+  /** By queue; null is reception. Kept for each computer, so that a doctor's own always calls into their room. */
+  rooms: Record<string, string | null>;
+  letterKeys: boolean;
+}
+
+export const useHabits = create<Habits>()(
+  persist((): Habits => ({rooms: {}, letterKeys: true}), {name: 'desk', storage: createJSONStorage(() => storage)}),
+);
+
+/** Null is reception. */
+export function usualRoom(queue: BoardQueue, rooms: readonly Room[], habits = useHabits.getState()): Room | null {
+  const own = habits.rooms[queue.id];
+  if (own === null) return null;
+  return rooms.find(({id}) => id === own) ?? rooms.find(({id}) => id === queue.lastRoomId) ?? null;
+}

@@ -1,0 +1,64 @@
+import {checkInRoutes, type StaffBooking} from '../../../common/contract/bookings';
+import {deskRoutes, type BoardQueue} from '../../../common/contract/desk';
+import {queueRoutes} from '../../../common/contract/queues';
+import {roomRoutes, type Room} from '../../../common/contract/rooms';
+import {act, type Outcome} from '../../../common/data/useAction';
+import {confirm, toast} from '../../../common/overlays';
+import {noteStep, remember, say, whilePending} from './steps';
+import {callText} from './ticketActions';
+
+/** The server answers faster than a finger lifts, so a double click would otherwise call two patients. */
+const DOUBLE_CLICK = 400;
+
+export const callNext = ({id}: BoardQueue, room: Room | null): Promise<void> =>
+  whilePending(id, async () => {
+    const held = new Promise(resolve => setTimeout(resolve, DOUBLE_CLICK));
+    noteStep(await act('staff', deskRoutes.callNext, {params: {id}, body: {roomId: room?.id ?? null}}), callText);
+    await held;
+  });
+
+export async function setOpen({id, name}: BoardQueue, open: boolean): Promise<void> {
+  const send = (value: boolean): Promise<Outcome<unknown>> =>
+    act('staff', queueRoutes.change, {params: {id}, body: {open: value}});
+  if ((await send(open)).ok)
+    remember(say(open ? 'board.did.open' : 'board.did.close', {queue: name}), () => send(!open));
+}
+
+export async function endPause({id, name}: BoardQueue): Promise<void> {
+  const outcome = await act('staff', deskRoutes.pause, {params: {id}, body: {until: null}});
+  noteStep(outcome, () => say('board.did.endPause', {queue: name}));
+}
+
+export async function moveAll({id}: BoardQueue, to: {id: string; name: string}): Promise<void> {
+  const outcome = await act('staff', deskRoutes.moveAll, {params: {id}, body: {queueId: to.id}});
+  noteStep(outcome, ({count}) => say('board.did.moveAll', {total: count, queue: to.name}));
+}
+
+export async function clearQueue({id, name}: BoardQueue): Promise<void> {
+  const title = say('board.clear.title', {queue: name});
+  if (
+    !(await confirm({title, body: say('board.clear.body'), confirmLabel: say('board.clear.label'), destructive: true}))
+  )
+    return;
+  noteStep(await act('staff', deskRoutes.clear, {params: {id}}), () => say('board.did.clear', {queue: name}));
+}
+
+export async function closeDay(waiting: number): Promise<void> {
+  const body = say('board.closeDay.body') + (waiting > 0 ? ` ${say('board.closeDay.waiting', {count: waiting})}` : '');
+  const question = {title: say('board.closeDay.title'), body, confirmLabel: say('board.closeDay.label')};
+  if (!(await confirm({...question, destructive: true}))) return;
+  noteStep(await act('staff', deskRoutes.closeDay, {}), () => say('board.did.closeDay'));
+}
+
+export async function toggleRoom({id, name, status}: Room): Promise<void> {
+  const send = (value: Room['status']): Promise<Outcome<unknown>> =>
+    act('staff', roomRoutes.change, {params: {id}, body: {status: value}});
+  const next = status === 'free' ? 'busy' : 'free';
+  if ((await send(next)).ok) remember(say(`board.did.${next}`, {room: name}), () => send(status));
+}
+
+export const checkIn = ({id, name}: StaffBooking): Promise<void> =>
+  whilePending(id, async () => {
+    const outcome = await act('staff', checkInRoutes.checkIn, {params: {id}});
+    if (outcome.ok) toast(say('board.did.checkIn', {who: name}));
+  });

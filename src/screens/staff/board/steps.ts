@@ -1,0 +1,49 @@
+import {deskRoutes} from '../../../common/contract/desk';
+import {act, type Outcome} from '../../../common/data/useAction';
+import {useSpeech, type StaffKey, type Values} from '../../../common/i18n';
+import {toast} from '../../../common/overlays';
+import {useDesk, type Step} from './deskState';
+
+const MOST_STEPS = 20;
+
+export const say = (key: StaffKey, values?: Values): string => useSpeech.getState().staff(key, values);
+
+/** Shows a press at once, and ignores a second one on the same thing until the first is answered. */
+export async function whilePending(id: string, work: () => Promise<unknown>): Promise<void> {
+  if (useDesk.getState().pending.includes(id)) return;
+  useDesk.setState(({pending}) => ({pending: [...pending, id]}));
+  await work().finally(() => useDesk.setState(({pending}) => ({pending: pending.filter(other => other !== id)})));
+}
+
+export function undoStep(step = useDesk.getState().steps.at(-1)): void {
+  if (!step) return;
+  void whilePending('undo', async () => {
+    if (await step.undo()) useDesk.setState(({steps}) => ({steps: steps.filter(other => other !== step)}));
+  });
+}
+
+/** Tells what was done, and keeps the way back. */
+export function remember(text: string, reverse: () => Promise<Outcome<unknown>>): void {
+  const step: Step = {
+    text,
+    async undo() {
+      const outcome = await reverse();
+      if (outcome.ok) toast(say('board.undone', {text}));
+      return outcome.ok || !outcome.problem.isPassing;
+    },
+  };
+  useDesk.setState(({steps}) => ({steps: [...steps, step].slice(-MOST_STEPS)}));
+  toast(text, {action: {label: say('board.undo'), onPress: () => undoStep(step)}});
+}
+
+/** `remember` for the actions that the server itself can take back. */
+export function noteStep<Body extends {undoId: string | null}>(
+  outcome: Outcome<Body> | undefined,
+  describe: (answer: Body) => string,
+): outcome is Extract<Outcome<Body>, {ok: true}> {
+  if (!outcome?.ok) return false;
+  const {undoId: id} = outcome.answer;
+  if (id === null) toast(describe(outcome.answer));
+  else remember(describe(outcome.answer), () => act('staff', deskRoutes.undo, {params: {id}}));
+  return true;
+}

@@ -1,0 +1,18 @@
+import {useState} from 'react';
+import {bookingRoutes, type StaffBooking} from '../../../common/contract/bookings';
+import {deskRoutes, type Board} from '../../../common/contract/desk';
+import {useView, type View} from '../../../common/data/useView';
+import {useDesk} from './deskState';
+
+const NO_BOOKINGS: StaffBooking[] = [];
+
+/** The live board, held still during a drag so that no row shifts under the pointer. */
+export function useBoard(): View<Board> & {bookings: readonly StaffBooking[]} {
+  const view = useView('staff', deskRoutes.board, {});
+  const day = view.data?.day;
+  const bookings = useView('staff', bookingRoutes.list, day ? {query: {day}} : null).data?.items ?? NO_BOOKINGS;
+  const dragging = useDesk(desk => desk.dragging);
+  const [shown, setShown] = useState(view.data);
+  if (!dragging && shown !== view.data) setShown(view.data);
+  return {...view, data: shown, bookings};
+}
