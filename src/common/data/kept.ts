@@ -1,6 +1,6 @@
 import {create} from 'zustand';
 import {serverNow} from '../api/connection';
-import {onCredentialChange} from '../api/identity';
+import {onCredentialChange, useDevice} from '../api/identity';
 import type {RequestKind} from '../domain/expiry';
 import type {PrescriptionStatus} from '../domain/prescriptions';
 import type {Instant} from '../domain/time';
@@ -81,4 +81,7 @@ export function dropExpiredKept(): void {
   if (withoutExpired(kept, serverNow()) !== kept) void changeKept();
 }
 
-onCredentialChange(identity => identity === 'patient' && void changeKept(() => NOTHING));
+onCredentialChange(identity => {
+  // Reading the stored id at the start is a change too, but not of the person.
+  if (identity === 'patient' && useDevice.persist.hasHydrated()) void changeKept(() => NOTHING);
+});

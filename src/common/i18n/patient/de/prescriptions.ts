@@ -26,8 +26,5 @@ export const prescriptions: Words<typeof english> = {
     medicine: 'Holen Sie das Medikament am Empfang der Praxis ab.',
     unknown: 'Bitte melden Sie sich am Empfang der Praxis.',
   },
-  problems: {
-    born_in_future: 'Ein Geburtsdatum kann nicht in der Zukunft liegen. Prüfen Sie das Jahr.',
-    prescription_limit: 'Sie haben zu viele offene Anfragen. Warten Sie die Antwort der Praxis ab.',
-  },
+  problems: {prescription_limit: 'Sie haben zu viele offene Anfragen. Warten Sie die Antwort der Praxis ab.'},
 };

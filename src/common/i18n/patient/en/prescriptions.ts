@@ -23,8 +23,5 @@ export const prescriptions = {
     medicine: 'Collect the medicine at the practice’s reception.',
     unknown: 'Please ask at the practice’s reception.',
   },
-  problems: {
-    born_in_future: 'A date of birth cannot be in the future. Check the year.',
-    prescription_limit: 'You have too many open requests. Wait for the practice to answer.',
-  },
+  problems: {prescription_limit: 'You have too many open requests. Wait for the practice to answer.'},
 };

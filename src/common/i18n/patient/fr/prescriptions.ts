@@ -26,8 +26,5 @@ export const prescriptions: Words<typeof english> = {
     medicine: 'Retirez le médicament à l’accueil du cabinet.',
     unknown: 'Veuillez vous adresser à l’accueil du cabinet.',
   },
-  problems: {
-    born_in_future: 'Une date de naissance ne peut pas être dans le futur. Vérifiez l’année.',
-    prescription_limit: 'Vous avez trop de demandes en cours. Attendez la réponse du cabinet.',
-  },
+  problems: {prescription_limit: 'Vous avez trop de demandes en cours. Attendez la réponse du cabinet.'},
 };

@@ -26,8 +26,5 @@ export const prescriptions: Words<typeof english> = {
     medicine: 'Ritiri il farmaco all’accettazione dello studio.',
     unknown: 'Si rivolga all’accettazione dello studio.',
   },
-  problems: {
-    born_in_future: 'Una data di nascita non può essere nel futuro. Controlli l’anno.',
-    prescription_limit: 'Ha troppe richieste aperte. Attenda la risposta dello studio.',
-  },
+  problems: {prescription_limit: 'Ha troppe richieste aperte. Attenda la risposta dello studio.'},
 };

@@ -26,8 +26,5 @@ export const prescriptions: Words<typeof english> = {
     medicine: 'İlacı muayenehanenin danışmasından alın.',
     unknown: 'Lütfen muayenehanenin danışmasına başvurun.',
   },
-  problems: {
-    born_in_future: 'Doğum tarihi gelecekte olamaz. Yılı kontrol edin.',
-    prescription_limit: 'Çok fazla açık talebiniz var. Muayenehanenin yanıtını bekleyin.',
-  },
+  problems: {prescription_limit: 'Çok fazla açık talebiniz var. Muayenehanenin yanıtını bekleyin.'},
 };
