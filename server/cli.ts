@@ -1,4 +1,4 @@
-import {program} from 'commander';
+import {Argument, program} from 'commander';
 import {description, version} from '../package.json';
 import {SetupError} from './core/setupError';
 
@@ -28,6 +28,38 @@ program
   .command('rotate-key')
   .description('replace the master key, while no server is running')
   .action(async () => (await import('./commands/rotateKey')).rotateKey());
+
+const operator = (): Promise<typeof import('./commands/operator')> => import('./commands/operator');
+
+program
+  .command('sign-up')
+  .description('let anyone create a practice, or nobody')
+  .addArgument(new Argument('<state>').choices(['open', 'close']))
+  .action(async (state: string) => (await operator()).signUp(state === 'open'));
+
+const practices = program.command('practices').description('list, suspend, resume or delete practices');
+practices
+  .command('list')
+  .description('list every practice with its admins')
+  .action(async () => (await operator()).list());
+practices
+  .command('suspend <code>')
+  .description('shut patients and staff out of a practice, keeping its data')
+  .action(async (code: string) => (await operator()).suspend(code, true));
+practices
+  .command('resume <code>')
+  .description('end a suspension')
+  .action(async (code: string) => (await operator()).suspend(code, false));
+practices
+  .command('delete <code>')
+  .description('delete a practice and destroy its key')
+  .option('--yes', 'confirm that this cannot be undone')
+  .action(async (code: string, {yes}: {yes?: true}) => (await operator()).remove(code, yes === true));
+
+program
+  .command('reset-second-factor <email>')
+  .description('for someone who has lost both their authenticator and their recovery codes')
+  .action(async (email: string) => (await operator()).resetSecondFactor(email));
 
 program.parseAsync().catch((error: unknown) => {
   if (!(error instanceof SetupError)) throw error;

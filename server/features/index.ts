@@ -3,6 +3,7 @@ import {accounts} from './accounts';
 import {appLinks} from './appLinks';
 import {appointments} from './appointments';
 import {arrival} from './arrival';
+import {audit} from './audit';
 import {cards} from './cards';
 import {chat} from './chat';
 import {displays} from './displays';
@@ -21,6 +22,10 @@ import {statistics} from './statistics';
 import {tickets} from './tickets';
 import {unanswered} from './unanswered';
 import {workflows} from './workflows';
+import {privacy} from './privacy';
+import {queues} from './queues';
+import {rooms} from './rooms';
+import {secondFactor} from './secondFactor';
 
 // prettier-ignore
 export const features: Feature[] = [
@@ -28,6 +33,9 @@ export const features: Feature[] = [
   appLinks,
   crashReports,
   accounts,
+  secondFactor,
+  audit,
+  privacy,
   members,
   practices,
   queues,

@@ -1,5 +1,7 @@
+import {accountRoutes} from '../../src/common/contract/accounts';
 import {commonProblems} from '../../src/common/contract/problems';
 import type {Route, Who} from '../../src/common/contract/route';
+import {secondFactorProblems, secondFactorRoutes} from '../../src/common/contract/secondFactor';
 import type {Instant} from '../../src/common/domain/time';
 import type {Claims} from '../adapters/crypto/tokens';
 import type {Db} from '../adapters/database/tables';
@@ -14,6 +16,9 @@ export interface Credentials {
 }
 
 const UUID = /^[\da-f]{8}(-[\da-f]{4}){3}-[\da-f]{12}$/i;
+/** All that a session may do until it has proved its account's second factor. */
+const BEFORE_SECOND_FACTOR: readonly Route[] = [secondFactorRoutes.prove, accountRoutes.signOut];
+
 const unauthorized = (): Refusal => new Refusal(commonProblems.unauthorized);
 
 export const deviceRefOf = ({keys}: Services, deviceId: string): string => keys.hash('device', deviceId.toLowerCase());
@@ -25,7 +30,7 @@ export async function readCredentials(services: Services, deviceId: unknown, tok
   return {patient: isDevice ? {kind: 'patient', deviceRef: deviceRefOf(services, deviceId)} : undefined, claims};
 }
 
-async function holderOf(db: Db, now: Instant, claims: Claims, needsPractice: boolean): Promise<Caller> {
+async function holderOf(db: Db, now: Instant, claims: Claims, route: Route): Promise<Caller> {
   if ('displayId' in claims) {
     const display = await db.selectFrom('displays').select('id').where('id', '=', claims.displayId).executeTakeFirst();
     if (!display) throw unauthorized();
@@ -37,12 +42,23 @@ async function holderOf(db: Db, now: Instant, claims: Claims, needsPractice: boo
     .leftJoin('members', join =>
       join.onRef('members.accountId', '=', 'accounts.id').on('members.practiceId', '=', claims.practiceId ?? ''),
     )
+    .leftJoin('practices', 'practices.id', 'members.practiceId')
+    .leftJoin('secondFactors', 'secondFactors.id', 'accounts.id')
     .select(['sessions.accountId', 'accounts.email', 'members.practiceId', 'members.role'])
+    .select(['sessions.secondFactorAt', 'secondFactors.confirmedAt', 'practices.requireSecondFactor'])
     .where('sessions.id', '=', claims.sid)
     .where('sessions.expiresAt', '>', now)
     .executeTakeFirst();
   if (!session) throw unauthorized();
   const {accountId, email, practiceId, role} = session;
+  const needsPractice = !route.who.includes('account');
+  const hasSecondFactor = session.confirmedAt !== null;
+  if (hasSecondFactor && session.secondFactorAt === null && !BEFORE_SECOND_FACTOR.includes(route)) {
+    throw new Refusal(secondFactorProblems.second_factor_needed);
+  }
+  if (!hasSecondFactor && session.requireSecondFactor && needsPractice) {
+    throw new Refusal(secondFactorProblems.second_factor_required);
+  }
   if (practiceId && role) return {kind: 'staff', accountId, email, sessionId: claims.sid, practiceId, role};
   if (claims.practiceId && needsPractice) throw unauthorized();
   return {kind: 'account', accountId, email, sessionId: claims.sid};
@@ -53,16 +69,17 @@ function isOneOf(caller: Caller, who: Who): boolean {
   return caller.kind === who || (who === 'account' && caller.kind === 'staff');
 }
 
-/** Who is calling this route. Session and membership are read each time, so a removal takes effect at once. */
+/** Who is calling this route. Session, second factor and membership are read each time, so a removal takes effect at once. */
 export async function authenticate(
   db: Db,
   now: Instant,
-  {who}: Route,
+  route: Route,
   {patient, claims}: Credentials,
 ): Promise<Caller> {
+  const {who} = route;
   if (who.includes('anyone')) return {kind: 'anyone'};
   const asPatient = patient && (!claims || who.every(kind => kind === 'patient'));
-  const caller = asPatient ? patient : claims && (await holderOf(db, now, claims, !who.includes('account')));
+  const caller = asPatient ? patient : claims && (await holderOf(db, now, claims, route));
   if (!caller) throw unauthorized();
   if (!who.some(kind => isOneOf(caller, kind))) throw new Refusal(commonProblems.forbidden);
   return caller;

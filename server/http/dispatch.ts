@@ -6,6 +6,7 @@ import type {AnyRequest, Endpoint, ScopedEndpoint} from '../core/feature';
 import {once, type KeyPlace} from '../core/idempotency';
 import {invalidInput, notFound, Refusal} from '../core/refusal';
 import type {Scope} from '../core/scope';
+import {auditAdminWrite} from '../features/audit/adminWrites';
 import {practiceOfCode} from './codeGuessing';
 import {enforceLimits} from './limits';
 
@@ -60,9 +61,10 @@ export async function dispatch(endpoint: Endpoint, request: AnyRequest, key: str
   const write = (practiceId: string, work: (scope: Scope) => unknown): Promise<unknown> =>
     store.write(practiceId, scope => {
       refuseSuspended(scope);
-      return guarded({db: scope.shared, now: scope.now, practiceId, sealer: scope}, () => {
+      return guarded({db: scope.shared, now: scope.now, practiceId, sealer: scope}, async () => {
         // Not for a replay, which is as old as the first answer.
         rev = scope.rev;
+        await auditAdminWrite(scope, route, request);
         return work(scope);
       });
     });

@@ -10,6 +10,8 @@ export async function accounts(schema: Schema): Promise<void> {
   await table(schema, 'sessions')
     .addColumn('accountId', 'text', requiredPartOf('accounts'))
     .addColumn('trusted', 'boolean', required)
+    .addColumn('device', 'text')
+    .addColumn('secondFactorAt', 'bigint')
     .addColumn('createdAt', 'bigint', required)
     .addColumn('expiresAt', 'bigint', required)
     .execute();
@@ -32,6 +34,7 @@ export async function accounts(schema: Schema): Promise<void> {
     .addColumn('expiresAt', 'bigint', required)
     .execute();
   await index(schema, 'signInCodes', ['emailRef']);
+  await index(schema, 'signInCodes', ['expiresAt']);
 
   await table(schema, 'wrongTries')
     .addColumn('total', 'integer', required)
@@ -39,4 +42,5 @@ export async function accounts(schema: Schema): Promise<void> {
     .addColumn('onCode', 'integer', required)
     .addColumn('expiresAt', 'bigint', required)
     .execute();
+  await index(schema, 'wrongTries', ['expiresAt']);
 }

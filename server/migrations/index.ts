@@ -11,6 +11,7 @@ import {prescriptions} from './065-prescriptions';
 import {workflows} from './075-workflows';
 import {displays} from './085-displays';
 import {setup} from './087-setup';
+import {security} from './095-security';
 import type {Step} from './columns';
 
 /** Run in the order of their names. */
@@ -27,6 +28,7 @@ const STEPS: Record<string, Step> = {
   '075-workflows': workflows,
   '085-displays': displays,
   '087-setup': setup,
+  '095-security': security,
   // A later release adds its steps here, and never changes one that was released.
 };
 

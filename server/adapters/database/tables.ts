@@ -39,7 +39,16 @@ export interface Tables {
     createdAt: Instant;
   };
   accounts: {id: string; email: string; lastPracticeId: string | null; createdAt: Instant};
-  sessions: {id: string; accountId: string; trusted: boolean; createdAt: Instant; expiresAt: Instant};
+  sessions: {
+    id: string;
+    accountId: string;
+    trusted: boolean;
+    device: string | null;
+    /** When it last proved the account's second factor. */
+    secondFactorAt: Instant | null;
+    createdAt: Instant;
+    expiresAt: Instant;
+  };
   members: {id: string; practiceId: string; accountId: string; role: Role; joined: boolean; createdAt: Instant};
   displays: {id: string; practiceId: string; name: string; createdAt: Instant};
   idempotencyKeys: {

@@ -1,32 +1,13 @@
 import {randomUUID} from 'node:crypto';
-import type {Account} from '../../../src/common/contract/accounts';
-import {DAY, HOUR, type Instant} from '../../../src/common/domain/time';
-import type {Db, Row} from '../../adapters/database/tables';
-import {found} from '../../core/refusal';
+import type {Session} from '../../../src/common/contract/accounts';
+import {DAY, HOUR, iso} from '../../../src/common/domain/time';
+import {found, notFound} from '../../core/refusal';
 import type {Services} from '../../core/services';
 import type {Transaction} from '../../core/store';
+import {record} from '../audit/log';
+import {accountFor, lockAccount, practicesOf, tellPractices} from './accounts';
 
-export function accountFor(db: Db, now: Instant, email: string): Promise<Row<'accounts'>> {
-  return db
-    .insertInto('accounts')
-    .values({id: randomUUID(), email, createdAt: now})
-    .onConflict(conflict => conflict.column('email').doUpdateSet({email}))
-    .returningAll()
-    .executeTakeFirstOrThrow();
-}
-
-export function practicesOf(db: Db, accountId: string): Promise<Account['practices']> {
-  return db
-    .selectFrom('members')
-    .innerJoin('practices', 'practices.id', 'members.practiceId')
-    .select(['practices.id', 'practices.name', 'members.role'])
-    .where('members.accountId', '=', accountId)
-    .orderBy('members.createdAt')
-    .orderBy('practices.id')
-    .execute();
-}
-
-export interface Session {
+export interface SignedIn {
   accountId: string;
   sessionId: string;
 }
@@ -34,11 +15,11 @@ export interface Session {
 /** A token for one of the account's practices, which its next sign-in will pick too. */
 export async function enterPractice(
   services: Services,
-  transaction: Transaction,
-  {accountId, sessionId}: Session,
+  {db, inPractice}: Transaction,
+  {accountId, sessionId}: SignedIn,
   practiceId: string,
 ): Promise<string> {
-  const {db} = transaction;
+  const {email} = await lockAccount(db, accountId);
   const member = found(
     await db
       .selectFrom('members')
@@ -47,43 +28,73 @@ export async function enterPractice(
       .where('practiceId', '=', practiceId)
       .executeTakeFirst(),
   );
-  if (!member.joined) {
-    await transaction.inPractice(practiceId, scope =>
-      scope.update('members').set({joined: true}).where('id', '=', member.id).execute(),
-    );
-  }
+  const session = await db.selectFrom('sessions').select('device').where('id', '=', sessionId).executeTakeFirst();
+  await inPractice(practiceId, async scope => {
+    if (!member.joined) await scope.update('members').set({joined: true}).where('id', '=', member.id).execute();
+    await record(scope, {actor: email, action: 'signed_in', subject: session?.device ?? undefined});
+  });
   await db.updateTable('accounts').set({lastPracticeId: practiceId}).where('id', '=', accountId).execute();
   return services.tokens.sign({sid: sessionId, practiceId, role: member.role});
 }
 
-export async function startSession(
+/** A token for the practice last used, else for the account's first, else for none. */
+export async function enterLastPractice(
   services: Services,
   transaction: Transaction,
-  email: string,
-  trusted: boolean,
+  session: SignedIn,
 ): Promise<string> {
-  const {db, now} = transaction;
-  const account = await accountFor(db, now, email);
-  const session = {accountId: account.id, sessionId: randomUUID()};
-  await db
-    .insertInto('sessions')
-    .values({
-      id: session.sessionId,
-      accountId: account.id,
-      trusted,
-      createdAt: now,
-      expiresAt: now + (trusted ? 30 * DAY : 12 * HOUR),
-    })
-    .execute();
-  const practices = await practicesOf(db, account.id);
-  const practice = practices.find(({id}) => id === account.lastPracticeId) ?? practices[0];
+  const {lastPracticeId} = await lockAccount(transaction.db, session.accountId);
+  const practices = await practicesOf(transaction.db, session.accountId);
+  const practice = practices.find(({id}) => id === lastPracticeId) ?? practices[0];
   return practice
     ? enterPractice(services, transaction, session, practice.id)
     : services.tokens.sign({sid: session.sessionId, practiceId: null, role: null});
 }
 
-export async function endSession({db, inPractice}: Transaction, {accountId, sessionId}: Session): Promise<void> {
-  await db.deleteFrom('sessions').where('id', '=', sessionId).where('accountId', '=', accountId).execute();
-  // Makes the session's open sockets check their token again.
-  for (const {id} of await practicesOf(db, accountId)) await inPractice(id, async scope => scope.touch('members'));
+export async function startSession(
+  services: Services,
+  transaction: Transaction,
+  {email, trusted = false, device}: {email: string; trusted?: boolean; device?: string},
+): Promise<string> {
+  const {db, now} = transaction;
+  const {id: accountId} = await accountFor(db, now, email);
+  const id = randomUUID();
+  const expiresAt = now + (trusted ? 30 * DAY : 12 * HOUR);
+  await db.insertInto('sessions').values({id, accountId, trusted, device, createdAt: now, expiresAt}).execute();
+  return enterLastPractice(services, transaction, {accountId, sessionId: id});
+}
+
+export async function listSessions({database, clock}: Services, {accountId, sessionId}: SignedIn): Promise<Session[]> {
+  const rows = await database.db
+    .selectFrom('sessions')
+    .selectAll()
+    .where('accountId', '=', accountId)
+    .where('expiresAt', '>', clock())
+    .orderBy('createdAt', 'desc')
+    .execute();
+  return rows.map(row => ({
+    ...row,
+    current: row.id === sessionId,
+    createdAt: iso(row.createdAt),
+    expiresAt: iso(row.expiresAt),
+  }));
+}
+
+export async function endSession(transaction: Transaction, accountId: string, id: string): Promise<void> {
+  const {db} = transaction;
+  const {email} = await lockAccount(db, accountId);
+  const ended = await db
+    .deleteFrom('sessions')
+    .where('id', '=', id)
+    .where('accountId', '=', accountId)
+    .returning('device')
+    .executeTakeFirst();
+  if (!ended) throw notFound();
+  await tellPractices(transaction, accountId, {actor: email, action: 'signed_out', subject: ended.device ?? undefined});
+}
+
+export async function endOtherSessions(transaction: Transaction, {accountId, sessionId}: SignedIn): Promise<void> {
+  const {email} = await lockAccount(transaction.db, accountId);
+  await transaction.db.deleteFrom('sessions').where('id', '!=', sessionId).where('accountId', '=', accountId).execute();
+  await tellPractices(transaction, accountId, {actor: email, action: 'signed_out_elsewhere'});
 }

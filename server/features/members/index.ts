@@ -7,6 +7,7 @@ import {changeRole, invite, listMembers, removeMember} from './members';
 export const members: Feature = {
   consumers: services => [invitationMail(services)],
   endpoints: implement(memberRoutes, {
+    mine: ({caller}) => ({role: caller.role}),
     list: async ({scope}) => ({items: await listMembers(scope)}),
     invite: ({scope, body, language}) => invite(scope, body.email, body.role ?? 'staff', staffLanguageFor(language)),
     changeRole: ({scope, params, body}) => changeRole(scope, params.id, body.role),

@@ -2,20 +2,27 @@ import {randomUUID} from 'node:crypto';
 import type {Role} from '../../../src/common/contract/accounts';
 import {memberProblems, type Member} from '../../../src/common/contract/members';
 import type {StaffLanguage} from '../../../src/common/domain/languages';
+import {LIMITS} from '../../../src/common/domain/limits';
 import {iso} from '../../../src/common/domain/time';
 import {found, Refusal} from '../../core/refusal';
 import type {Scope} from '../../core/scope';
-import {accountFor} from '../accounts/sessions';
+import {accountFor} from '../accounts/accounts';
 
 export async function listMembers(scope: Scope): Promise<Member[]> {
   const rows = await scope
     .from('members')
     .innerJoin('accounts', 'accounts.id', 'members.accountId')
-    .select(['members.id', 'email', 'role', 'joined', 'members.createdAt'])
+    .leftJoin('secondFactors', 'secondFactors.id', 'members.accountId')
+    .select(['members.id', 'email', 'role', 'joined', 'members.createdAt', 'confirmedAt'])
     .orderBy('members.createdAt')
     .orderBy('email')
     .execute();
-  return rows.map(row => ({...row, createdAt: iso(row.createdAt)}));
+  // Inviting an address must tell nothing about its account.
+  return rows.map(({confirmedAt, ...row}) => ({
+    ...row,
+    hasSecondFactor: row.joined && confirmedAt !== null,
+    createdAt: iso(row.createdAt),
+  }));
 }
 
 export async function addMember(scope: Scope, accountId: string, role: Role, joined: boolean): Promise<string> {
@@ -25,20 +32,25 @@ export async function addMember(scope: Scope, accountId: string, role: Role, joi
 }
 
 export async function invite(scope: Scope, email: string, role: Role, language: StaffLanguage): Promise<Member> {
-  if ((await listMembers(scope)).some(member => member.email === email))
-    throw new Refusal(memberProblems.already_member);
+  const members = await listMembers(scope);
+  if (members.some(member => member.email === email)) throw new Refusal(memberProblems.already_member);
+  if (members.length >= LIMITS.members)
+    throw new Refusal(memberProblems.member_limit, {details: {limit: LIMITS.members}});
   const account = await accountFor(scope.shared, scope.now, email);
   const id = await addMember(scope, account.id, role, false);
   await scope.emit({type: 'member_invited', memberId: id, language});
-  return {id, email, role, joined: false, createdAt: iso(scope.now)};
+  return {id, email, role, joined: false, hasSecondFactor: false, createdAt: iso(scope.now)};
 }
 
-/** The member, provided that the practice has an admin without them. One who was only invited does not count. */
+/** An admin who was only invited does not count: the address may be mistyped. */
+export const hasAdminWithout = (members: Member[], id: string): boolean =>
+  members.some(other => other.id !== id && other.role === 'admin' && other.joined);
+
+/** The member, provided that the practice has an admin without them. */
 async function dispensable(scope: Scope, id: string, staysAdmin = false): Promise<Member> {
   const members = await listMembers(scope);
   const member = found(members.find(candidate => candidate.id === id));
-  const otherAdmin = members.some(other => other !== member && other.role === 'admin' && other.joined);
-  if (!staysAdmin && !otherAdmin) throw new Refusal(memberProblems.last_admin);
+  if (!staysAdmin && !hasAdminWithout(members, id)) throw new Refusal(memberProblems.last_admin);
   return member;
 }
 

@@ -4,7 +4,7 @@ import {CODE_ALPHABET, CODE_LENGTH} from '../../../src/common/domain/practiceCod
 import type {Services} from '../../core/services';
 import type {Transaction} from '../../core/store';
 
-const DEFAULT_COLOR = '#005EB8';
+const DEFAULT_COLOR = '#00668C';
 
 export const randomCode = (): string =>
   Array.from({length: CODE_LENGTH}, () => CODE_ALPHABET[randomInt(CODE_ALPHABET.length)]).join('');

@@ -1,8 +1,12 @@
-import {practiceRoutes} from '../../../src/common/contract/practices';
+import {practiceProblems, practiceRoutes} from '../../../src/common/contract/practices';
+import {readPracticeCode} from '../../../src/common/domain/practiceCode';
 import {implement, type Feature} from '../../core/feature';
-import {enterPractice} from '../accounts/sessions';
+import {invalidInput, Refusal} from '../../core/refusal';
+import {enterLastPractice, enterPractice} from '../accounts/sessions';
 import {addMember} from '../members/members';
 import {insertPractice} from './createPractice';
+import {deletePractice} from './deletePractice';
+import {isSignUpOpen} from './signUp';
 import {practiceView, settingsView} from './views';
 
 export const practices: Feature = {
@@ -10,6 +14,7 @@ export const practices: Feature = {
     create: {
       unscoped: ({services, transaction, caller, body}) =>
         transaction(async within => {
+          if (!(await isSignUpOpen(within.db))) throw new Refusal(practiceProblems.sign_up_closed);
           const id = await insertPractice(services, within, body);
           const practice = await within.inPractice(id, async scope => {
             await addMember(scope, caller.accountId, 'admin', true);
@@ -24,6 +29,14 @@ export const practices: Feature = {
     async change({scope, services, body}) {
       await scope.updatePractice(body);
       return settingsView(scope, services);
+    },
+    delete: {
+      async unscoped({services, caller, query}) {
+        const code = await services.store.read(caller.practiceId, scope => scope.practice.code);
+        if (readPracticeCode(query.code) !== code) throw invalidInput({code: {code: 'not_this_practice'}});
+        await deletePractice(services, caller.practiceId);
+        return {token: await services.store.transaction(within => enterLastPractice(services, within, caller))};
+      },
     },
   }),
 };

@@ -1,5 +1,6 @@
 import * as z from 'zod/mini';
-import {Email, Id} from './fields';
+import {LIMITS} from '../domain/limits';
+import {Email, Id, InstantText, line, list} from './fields';
 import {problems} from './problems';
 import {route} from './route';
 
@@ -19,10 +20,26 @@ export const Account = z.object({
   practiceId: z.nullable(z.string()),
   role: z.nullable(Role),
   practices: z.array(z.object({id: z.string(), name: z.string(), role: Role})),
+  /** False while the operator has closed sign-up. */
+  canCreatePractice: z.boolean(),
 });
 export type Account = z.infer<typeof Account>;
 
-export const accountProblems = problems({wrong_code: [401, 'The code is wrong, used or too old']});
+export const Session = z.object({
+  id: z.string(),
+  device: z.nullable(z.string()),
+  trusted: z.boolean(),
+  /** The session that is asking. */
+  current: z.boolean(),
+  createdAt: InstantText,
+  expiresAt: InstantText,
+});
+export type Session = z.infer<typeof Session>;
+
+export const accountProblems = problems({
+  wrong_code: [401, 'The code is wrong, used or too old'],
+  last_admin_of: [409, 'This account is the last admin of a practice'],
+});
 
 export const accountRoutes = {
   requestCode: route({
@@ -37,7 +54,13 @@ export const accountRoutes = {
     path: '/auth/verify',
     summary: "Signs in for 12 hours, or for 30 days on a computer that is `trusted` as the practice's",
     who: ['anyone'],
-    body: z.object({email: Email, code: SignInCode, trusted: z.optional(z.boolean())}),
+    body: z.object({
+      email: Email,
+      code: SignInCode,
+      trusted: z.optional(z.boolean()),
+      /** Names the session in the account's list. */
+      device: z.optional(line(LIMITS.title)),
+    }),
     answer: Token,
     problems: [accountProblems.wrong_code],
   }),
@@ -51,4 +74,30 @@ export const accountRoutes = {
   }),
   signOut: route({method: 'POST', path: '/auth/sign-out', summary: 'Ends this session', who: ['account']}),
   me: route({method: 'GET', path: '/account', summary: 'The signed-in account', who: ['account'], answer: Account}),
+  delete: route({
+    method: 'DELETE',
+    path: '/account',
+    summary: 'Deletes the account, with its sessions and memberships',
+    who: ['account'],
+    problems: [accountProblems.last_admin_of],
+  }),
+  sessions: route({
+    method: 'GET',
+    path: '/account/sessions',
+    summary: 'Where this account is signed in, newest first',
+    who: ['account'],
+    answer: list(Session),
+  }),
+  endSession: route({
+    method: 'DELETE',
+    path: '/account/sessions/:id',
+    summary: 'Signs one session out, at once',
+    who: ['account'],
+  }),
+  endOtherSessions: route({
+    method: 'DELETE',
+    path: '/account/sessions',
+    summary: 'Signs every other session out, at once',
+    who: ['account'],
+  }),
 };

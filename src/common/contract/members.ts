@@ -10,6 +10,7 @@ export const Member = z.object({
   role: Role,
   /** False until the invited person has worked in this practice. */
   joined: z.boolean(),
+  hasSecondFactor: z.boolean(),
   createdAt: InstantText,
 });
 export type Member = z.infer<typeof Member>;
@@ -17,9 +18,18 @@ export type Member = z.infer<typeof Member>;
 export const memberProblems = problems({
   already_member: [409, 'This address is already on the team'],
   last_admin: [409, 'A practice keeps at least one admin'],
+  member_limit: [422, 'The team is at its limit'],
 });
 
 export const memberRoutes = {
+  mine: route({
+    method: 'GET',
+    path: '/membership',
+    summary: "The caller's role in the token's practice",
+    who: ['staff'],
+    answer: z.object({role: Role}),
+    live: true,
+  }),
   list: route({
     method: 'GET',
     path: '/members',
@@ -36,7 +46,7 @@ export const memberRoutes = {
     body: z.object({email: Email, role: z.optional(Role)}),
     answer: Member,
     creates: true,
-    problems: [memberProblems.already_member],
+    problems: [memberProblems.already_member, memberProblems.member_limit],
   }),
   changeRole: route({
     method: 'PATCH',

@@ -2,6 +2,7 @@ import * as z from 'zod/mini';
 import {COUNTRIES} from '../domain/countries';
 import {LIMITS} from '../domain/limits';
 import {ColorInput, DayInput, Email, line, optionalInput, Phone, text, whole} from './fields';
+import {problems} from './problems';
 import {PublicQueue} from './queues';
 import {route} from './route';
 
@@ -50,6 +51,8 @@ export const PracticeSettings = z.extend(z.omit(Practice, {queues: true}), {
 });
 export type PracticeSettings = z.infer<typeof PracticeSettings>;
 
+export const practiceProblems = problems({sign_up_closed: [403, 'This server takes no new practices']});
+
 export const practiceRoutes = {
   create: route({
     method: 'POST',
@@ -59,6 +62,7 @@ export const practiceRoutes = {
     body: z.object({name: line(LIMITS.title), country: Country, city: line(LIMITS.title)}),
     answer: z.object({practice: Practice, token: z.string()}),
     creates: true,
+    problems: [practiceProblems.sign_up_closed],
   }),
   lookUp: route({
     method: 'GET',
@@ -95,5 +99,14 @@ export const practiceRoutes = {
       bookingHorizonDays: z.optional(whole(1, LIMITS.bookingHorizonDays)),
     }),
     answer: PracticeSettings,
+  }),
+  delete: route({
+    method: 'DELETE',
+    path: '/practice',
+    summary:
+      "Deletes the practice and destroys its key; `code` confirms which one. The new token is for the account's next practice, if any",
+    who: ['admin'],
+    query: z.object({code: line(200)}),
+    answer: z.object({token: z.string()}),
   }),
 };

@@ -6,6 +6,7 @@ export const LIMITS = {
   medication: 200,
   note: 500,
   reason: 200,
+  members: 200,
   queues: 10,
   rooms: 50,
   displays: 20,

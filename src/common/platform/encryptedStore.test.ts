@@ -11,6 +11,7 @@ function diskWith(beforeWrite = async () => {}) {
     getItem: async (name: string) => values.get(name) ?? null,
     setItem: async (name: string, value: string) => beforeWrite().then(() => void values.set(name, value)),
     removeItem: async (name: string) => void values.delete(name),
+    getAllKeys: async () => [...values.keys()],
   };
 }
 

@@ -48,5 +48,6 @@ export function encryptedStore(disk: Store, loadKey: () => Promise<Uint8Array>):
     getItem: name => inTurn(name, () => read(name)),
     setItem: (name, value) => inTurn(name, () => write(name, value)),
     removeItem: name => inTurn(name, () => disk.removeItem(name)),
+    getAllKeys: () => Promise.allSettled(lastCall.values()).then(() => disk.getAllKeys()),
   };
 }

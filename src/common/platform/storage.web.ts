@@ -5,6 +5,7 @@ const storeIn = (area: 'localStorage' | 'sessionStorage'): Store => ({
   getItem: async key => window[area].getItem(key),
   setItem: async (key, value) => window[area].setItem(key, value),
   removeItem: async key => window[area].removeItem(key),
+  getAllKeys: async () => Object.keys(window[area]),
 });
 
 export const storage: Store = storeIn('localStorage');

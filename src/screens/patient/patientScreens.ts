@@ -7,6 +7,7 @@ import {PracticeHome} from './PracticeHome/PracticeHome';
 // prettier-ignore
 export const PATIENT_SCREENS: {[Name in keyof PatientRoutes]?: ComponentType<PatientScreenProps<Name>>} = {
   PracticeHome: inFrontOnly(PracticeHome),
+  Privacy: lazy(() => import('./Privacy/Privacy')),
   JoinQueue: lazy(() => import('./JoinQueue/JoinQueue')),
   MyWait: lazy(() => import('./MyWait/MyWait')),
   ClaimTicket: lazy(() => import('./ClaimTicket/ClaimTicket')),

@@ -1,67 +1,64 @@
-import {useIsFocused} from '@react-navigation/native';
-import {useEffect, useMemo, type ReactElement} from 'react';
+import {useEffect, useEffectEvent, useState, type ReactElement} from 'react';
+import type {ApiProblem} from '../../common/api/ApiProblem';
 import {useTokens} from '../../common/api/identity';
-import {accountRoutes, type Role} from '../../common/contract/accounts';
-import {practiceRoutes} from '../../common/contract/practices';
-import {StaffContext, TimeZoneContext} from '../../common/data/practice';
-import {useView, type View} from '../../common/data/useView';
-import {showCountry, useStaffWords} from '../../common/i18n';
-import {ThemeProvider} from '../../common/theme';
-import {Button} from '../../components/Button';
-import {Loaded} from '../../components/Loaded';
-import {Overlays} from '../../components/Overlays';
+import {accountRoutes} from '../../common/contract/accounts';
+import {forgetStaffViews} from '../../common/data/account';
+import {problemText} from '../../common/data/problemText';
+import {useView} from '../../common/data/useView';
+import {useStaffWords} from '../../common/i18n';
 import {CreatePractice} from './CreatePractice/CreatePractice';
 import {PracticeCreated} from './CreatePractice/PracticeCreated';
 import {DoorScreen} from './DoorScreen';
+import {InPractice} from './InPractice';
+import {NotYet} from './NotYet';
+import {ProofForm} from './Security/ProofForm';
+import {SetUpSecondFactor} from './Security/SetUpSecondFactor';
 import {SignIn} from './SignIn/SignIn';
-import {signOut} from './signOut';
-import {StaffTabs} from './StaffTabs';
 import {useNewPractice} from './useNewPractice';
-
-function NotYet({view}: {view: View<unknown>}): ReactElement {
-  const t = useStaffWords();
-  return (
-    <DoorScreen>
-      <Loaded view={view}>{() => null}</Loaded>
-      {view.problem && <Button variant="quiet" label={t('shell.signOut')} onPress={signOut} />}
-    </DoorScreen>
-  );
-}
-
-function InPractice({role}: {role: Role}): ReactElement {
-  const focused = useIsFocused();
-  const view = useView('staff', practiceRoutes.settings, {});
-  const practice = view.data;
-  const staff = useMemo(() => practice && {practice, role}, [practice, role]);
-  const country = practice?.country;
-  useEffect(() => (focused && country ? showCountry(country) : undefined), [focused, country]);
-
-  if (!staff) return <NotYet view={view} />;
-  return (
-    <StaffContext value={staff}>
-      <TimeZoneContext value={staff.practice.timeZone}>
-        <ThemeProvider density="staff" brandColor={staff.practice.primaryColor}>
-          <StaffTabs />
-          {focused && <Overlays nested />}
-        </ThemeProvider>
-      </TimeZoneContext>
-    </StaffContext>
-  );
-}
+import {WaysOut} from './WaysOut';
 
 function SignedIn(): ReactElement {
+  const t = useStaffWords();
   const {adding, created} = useNewPractice();
   const view = useView('staff', accountRoutes.me, {});
   const account = view.data;
+  // Held until `tryAgain`, so that recovery codes stay on the screen after the refusal has ended.
+  const [refusal, setRefusal] = useState<ApiProblem | null>(null);
+  const reloadAccount = useEffectEvent(view.retry);
+  useEffect(() => (refusal ? reloadAccount() : undefined), [refusal]);
+
+  function tryAgain(): void {
+    forgetStaffViews();
+    setRefusal(null);
+  }
+
   if (created) return <PracticeCreated practice={created} />;
-  if (!account) return <NotYet view={view} />;
+  if (view.problem?.code === 'second_factor_needed') {
+    return (
+      <DoorScreen title={t('security.proof.title')}>
+        <ProofForm onProved={tryAgain} />
+        <WaysOut />
+      </DoorScreen>
+    );
+  }
+  if (!account) return <NotYet {...view} />;
   if (adding || !account.role) return <CreatePractice account={account} />;
-  return <InPractice key={account.practiceId} role={account.role} />;
+  if (!refusal) return <InPractice onRefused={setRefusal} />;
+  if (refusal.code === 'second_factor_required') {
+    return (
+      <DoorScreen title={t('security.factor.setUp')} subtitle={t('security.problems.second_factor_required')}>
+        <SetUpSecondFactor onDone={tryAgain} />
+        <WaysOut account={account} />
+      </DoorScreen>
+    );
+  }
+  const errorText = refusal.code === 'practice_suspended' ? t('shell.suspended') : problemText(refusal);
+  return <NotYet errorText={errorText} retry={tryAgain} account={account} />;
 }
 
-/** Shows the first thing that is missing: a sign-in, a practice, or nothing. */
+/** Shows the first thing that is missing: a sign-in, a second factor, a practice. */
 export function StaffGate(): ReactElement {
-  const signedIn = useTokens(tokens => tokens.staff !== null);
-  useEffect(() => useNewPractice.setState(useNewPractice.getInitialState()), [signedIn]);
-  return signedIn ? <SignedIn /> : <SignIn />;
+  const token = useTokens(tokens => tokens.staff);
+  useEffect(() => (token ? undefined : useNewPractice.setState(useNewPractice.getInitialState())), [token]);
+  return token ? <SignedIn key={token} /> : <SignIn />;
 }

@@ -29,4 +29,8 @@ export const SETTINGS_PAGES: {[Name in keyof SettingsRoutes]?: SettingsPage<Name
   Workflows: {screen: lazy(() => import('./Workflows/Workflows').then(m => ({default: m.Workflows})))},
   Statistics: {screen: lazy(() => import('./Statistics/StatisticsScreen').then(m => ({default: m.StatisticsScreen}))), adminOnly: true},
   SettingsHome: {screen: lazy(() => import('./SettingsHome/SettingsHome').then(m => ({default: m.SettingsHome})))},
+  Practice: {screen: lazy(() => import('./Practice/Practice')), adminOnly: true},
+  Team: {screen: lazy(() => import('./Team/Team')), adminOnly: true},
+  Security: {screen: lazy(() => import('./Security/Security'))},
+  Account: {screen: lazy(() => import('./Account/Account'))},
 };

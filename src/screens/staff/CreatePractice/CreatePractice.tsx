@@ -1,7 +1,7 @@
 import type {ReactElement} from 'react';
-import {useTokens} from '../../../common/api/identity';
 import type {Account} from '../../../common/contract/accounts';
 import {practiceRoutes} from '../../../common/contract/practices';
+import {enterWith} from '../../../common/data/account';
 import {useAction} from '../../../common/data/useAction';
 import {useFields} from '../../../common/data/useFields';
 import {useOffline} from '../../../common/data/useOffline';
@@ -9,9 +9,11 @@ import {COUNTRIES, type Country} from '../../../common/domain/countries';
 import {useStaffWords} from '../../../common/i18n';
 import {Button} from '../../../components/Button';
 import {ChoiceGroup} from '../../../components/ChoiceGroup';
+import {Notice} from '../../../components/Notice';
 import {TextField} from '../../../components/TextField';
 import {DoorScreen} from '../DoorScreen';
 import {useNewPractice} from '../useNewPractice';
+import {WaysOut} from '../WaysOut';
 
 export function CreatePractice({account}: {account: Account}): ReactElement {
   const t = useStaffWords();
@@ -23,15 +25,20 @@ export function CreatePractice({account}: {account: Account}): ReactElement {
     const outcome = await fields.submit(body => create.run({body}));
     if (!outcome?.ok) return;
     useNewPractice.setState({adding: false, created: outcome.answer.practice});
-    useTokens.setState({staff: outcome.answer.token});
+    enterWith(outcome.answer.token);
   }
 
+  const onBack = account.role ? () => useNewPractice.setState({adding: false}) : undefined;
+  if (!account.canCreatePractice) {
+    return (
+      <DoorScreen title={t('account.create.title')} onBack={onBack}>
+        <Notice silent title={t('account.problems.sign_up_closed')} text={t('account.create.askForInvitation')} />
+        <WaysOut account={account} />
+      </DoorScreen>
+    );
+  }
   return (
-    <DoorScreen
-      title={t('account.create.title')}
-      subtitle={t('account.create.lead')}
-      onBack={account.role ? () => useNewPractice.setState({adding: false}) : undefined}
-    >
+    <DoorScreen title={t('account.create.title')} subtitle={t('account.create.lead')} onBack={onBack}>
       <TextField label={t('account.create.name')} {...fields.text('name')} />
       <ChoiceGroup
         label={t('account.create.country')}
@@ -46,6 +53,7 @@ export function CreatePractice({account}: {account: Account}): ReactElement {
         busy={create.busy}
         disabledReason={offline?.reason}
       />
+      {!account.role && <WaysOut account={account} />}
     </DoorScreen>
   );
 }

@@ -1,11 +1,12 @@
 import type {ReactElement} from 'react';
-import {useTokens} from '../../../common/api/identity';
 import {accountRoutes} from '../../../common/contract/accounts';
+import {enterWith} from '../../../common/data/account';
 import {useAction} from '../../../common/data/useAction';
 import {useFields} from '../../../common/data/useFields';
 import {useOffline} from '../../../common/data/useOffline';
 import {useStaffWords} from '../../../common/i18n';
 import {toast} from '../../../common/overlays';
+import {deviceName} from '../../../common/platform/deviceName';
 import {Button} from '../../../components/Button';
 import {Checkbox} from '../../../components/Checkbox';
 import {Stack} from '../../../components/Stack';
@@ -21,8 +22,8 @@ export function EnterCode({email, onBack}: {email: string; onBack: () => void}):
   const code = fields.text('code');
 
   async function signIn(): Promise<void> {
-    const outcome = await fields.submit(body => verify.run({body}));
-    if (outcome?.ok) useTokens.setState({staff: outcome.answer.token});
+    const outcome = await fields.submit(body => verify.run({body: {...body, device: deviceName()}}));
+    if (outcome?.ok) enterWith(outcome.answer.token);
   }
 
   async function sendAgain(): Promise<void> {

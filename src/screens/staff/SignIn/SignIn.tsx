@@ -27,7 +27,13 @@ export function SignIn(): ReactElement {
   if (sentTo) return <EnterCode email={sentTo} onBack={() => setSentTo(null)} />;
   return (
     <DoorScreen title={t('account.signIn.title')} subtitle={t('account.signIn.lead')}>
-      <TextField label={t('account.signIn.email')} keypad="email" onSubmitEditing={send} {...fields.text('email')} />
+      <TextField
+        label={t('account.signIn.email')}
+        keypad="email"
+        autoComplete="email"
+        onSubmitEditing={send}
+        {...fields.text('email')}
+      />
       <Button
         label={t('account.signIn.sendCode')}
         onPress={send}

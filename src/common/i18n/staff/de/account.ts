@@ -25,6 +25,7 @@ export const account: Words<typeof english> = {
     country: 'Land',
     countryHint: 'Bestimmt Notrufnummern und Feiertage. Lässt sich später nicht ändern.',
     city: 'Ort',
+    askForInvitation: 'Ist Ihre Praxis schon dabei, lassen Sie sich von einem Admin mit Ihrer E-Mail-Adresse einladen.',
   },
   created: {
     title: '{{name}} ist startklar',
@@ -37,5 +38,23 @@ export const account: Words<typeof english> = {
   problems: {
     wrong_code: 'Der Code ist falsch, verbraucht oder zu alt. Prüfen Sie ihn oder fordern Sie einen neuen an.',
     invalid_code: 'Geben Sie die 8 Ziffern aus der E-Mail ein.',
+    sign_up_closed: 'Dieser Dienst nimmt keine neuen Praxen auf.',
+    last_admin_of:
+      'Sie sind der letzte Admin von {{practice}}. Ernennen Sie jemand anderen zum Admin oder löschen Sie zuerst die Praxis.',
+  },
+  signedInAs: 'Angemeldet als {{email}}',
+  practices: {
+    title: 'Ihre Praxen',
+    current: 'Ausgewählt',
+    switch: 'Wechseln',
+    switchTo: 'Zu {{name}} wechseln',
+    add: 'Weitere Praxis anlegen',
+  },
+  delete: {
+    title: 'Endgültig verlassen',
+    hint: 'Mit dem Löschen Ihres Kontos verlassen Sie alle Teams und werden überall abgemeldet. Die Praxen behalten ihre Daten, und Ihre Einträge bleiben bis zum Ablauf im Protokoll.',
+    button: 'Konto löschen',
+    question: 'Ihr Konto löschen?',
+    done: 'Ihr Konto ist gelöscht.',
   },
 };

@@ -62,4 +62,5 @@ export const shell: Words<typeof english> = {
     Security: 'Zweiter Faktor, angemeldete Geräte',
     Account: 'Sprache, Praxen, Abmelden',
   },
+  suspended: 'Der Betreiber dieses Dienstes hat die Praxis gesperrt. Bitte wenden Sie sich an den Betreiber.',
 };

@@ -21,6 +21,7 @@ export const account = {
     country: 'Country',
     countryHint: 'Sets emergency numbers and holidays. It cannot be changed later.',
     city: 'City',
+    askForInvitation: 'If your practice is already here, ask its admin to invite your email address.',
   },
   created: {
     title: '{{name}} is ready',
@@ -32,5 +33,22 @@ export const account = {
   problems: {
     wrong_code: 'This code is wrong, used or too old. Check it, or ask for a new one.',
     invalid_code: 'Enter the 8 digits from the email.',
+    sign_up_closed: 'This service is not taking new practices.',
+    last_admin_of: 'You are the last admin of {{practice}}. Make someone else an admin, or delete the practice first.',
+  },
+  signedInAs: 'Signed in as {{email}}',
+  practices: {
+    title: 'Your practices',
+    current: 'Selected',
+    switch: 'Switch',
+    switchTo: 'Switch to {{name}}',
+    add: 'Add a practice',
+  },
+  delete: {
+    title: 'Leave for good',
+    hint: 'Deleting your account takes you off every team and signs you out everywhere. The practices keep their data, and their logs keep your entries until these expire.',
+    button: 'Delete account',
+    question: 'Delete your account?',
+    done: 'Your account is deleted.',
   },
 };

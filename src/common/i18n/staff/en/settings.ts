@@ -1,1 +1,55 @@
-export const settings = {};
+export const settings = {
+  practice: {
+    lead: 'Patients see these details.',
+    address: 'Address',
+    addressHint: 'Street, postcode and town, as on a letter.',
+    phone: 'Phone',
+    onCallPhone: 'On-call number',
+    onCallInstead: 'Left empty, patients see {{number}}.',
+    onCallRegional: 'Your region’s number for when you are closed.',
+    legal: 'Privacy notice and imprint',
+    legalHint: 'The notice names your practice as responsible for patients’ data, with the address and phone above.',
+    imprint: 'Imprint',
+    imprintHint:
+      'For example the owner, professional title, chamber, supervisory authority and data protection officer.',
+  },
+  delete: {
+    title: 'Stop using this service',
+    hint: 'Deleting the practice removes all its data and destroys the key that encrypts it.',
+    button: 'Delete practice',
+    question: 'Delete {{name}}?',
+    warning:
+      'Queues, booked appointments, messages and settings go at once. Patients are not notified. This cannot be undone.',
+    typeCode: 'Type the practice code {{code}} to confirm',
+    confirm: 'Delete for good',
+    done: '{{name}} is deleted.',
+  },
+  roles: {admin: 'Admin', staff: 'Staff'},
+  roleHints: {
+    admin: 'Also manages the team, the number of queues, branding and the practice.',
+    staff: 'Runs queues, chat, appointments and prescriptions.',
+  },
+  team: {
+    you: 'You',
+    invited: 'Invited',
+    actions: 'Actions for {{email}}',
+    make: {admin: 'Make admin', staff: 'Remove admin rights'},
+    stepDown: 'Give up your admin rights?',
+    stepDownHint: 'Only another admin can give them back.',
+    remove: 'Remove from team',
+    removeQuestion: 'Remove {{email}}?',
+    removeHint: 'Access to this practice ends at once, on every device.',
+    removed: '{{email}} is no longer on the team.',
+    invite: 'Invite someone',
+    inviteHint: 'Whoever reads this mailbox can then see your patients, so check the address.',
+    role: 'Role',
+    send: 'Send invitation',
+    sent: 'An invitation is on its way to {{email}}.',
+  },
+  problems: {
+    already_member: 'This address is already on the team.',
+    last_admin: 'A practice needs an admin who has signed in. Make someone else an admin first.',
+    member_limit: 'A team can have at most {{limit}} people.',
+    not_this_practice: 'This is not the code of this practice.',
+  },
+};

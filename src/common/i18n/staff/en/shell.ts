@@ -59,4 +59,5 @@ export const shell = {
     Security: 'Second factor and signed-in devices',
     Account: 'Language, practices, sign out',
   },
+  suspended: 'The operator of this service has suspended the practice. Please contact the operator.',
 };

@@ -1,4 +1,59 @@
 import type {Words} from '../../words';
 import type {settings as english} from '../en/settings';
 
-export const settings: Words<typeof english> = {};
+export const settings: Words<typeof english> = {
+  practice: {
+    lead: 'Les patients voient ces informations.',
+    address: 'Adresse',
+    addressHint: 'Rue, code postal et localité, comme sur une lettre.',
+    phone: 'Téléphone',
+    onCallPhone: 'Numéro de garde',
+    onCallInstead: 'Sans indication, les patients voient le {{number}}.',
+    onCallRegional: 'Le numéro de votre région en dehors des heures d’ouverture.',
+    legal: 'Confidentialité et mentions légales',
+    legalHint:
+      'La déclaration désigne votre cabinet comme responsable des données des patients, avec l’adresse et le téléphone ci-dessus.',
+    imprint: 'Mentions légales',
+    imprintHint:
+      'Par exemple titulaire, titre professionnel, ordre, autorité de surveillance et délégué à la protection des données.',
+  },
+  delete: {
+    title: 'Cesser d’utiliser ce service',
+    hint: 'Supprimer le cabinet efface toutes ses données et détruit la clé qui les chiffre.',
+    button: 'Supprimer le cabinet',
+    question: 'Supprimer {{name}} ?',
+    warning:
+      'Files, rendez-vous, messages et réglages disparaissent aussitôt. Les patients ne sont pas prévenus. Cette action est irréversible.',
+    typeCode: 'Saisissez le code du cabinet {{code}} pour confirmer',
+    confirm: 'Supprimer définitivement',
+    done: 'Cabinet supprimé : {{name}}.',
+  },
+  roles: {admin: 'Admin', staff: 'Membre de l’équipe'},
+  roleHints: {
+    admin: 'Gère aussi l’équipe, le nombre de files, l’identité visuelle et le cabinet.',
+    staff: 'S’occupe des files, du chat, des rendez-vous et des ordonnances.',
+  },
+  team: {
+    you: 'Vous',
+    invited: 'Invitation envoyée',
+    actions: 'Actions pour {{email}}',
+    make: {admin: 'Nommer admin', staff: 'Retirer les droits d’admin'},
+    stepDown: 'Renoncer à vos droits d’admin ?',
+    stepDownHint: 'Seul un autre admin pourra vous les rendre.',
+    remove: 'Retirer de l’équipe',
+    removeQuestion: 'Retirer {{email}} ?',
+    removeHint: 'L’accès à ce cabinet prend fin aussitôt, sur tous les appareils.',
+    removed: '{{email}} ne fait plus partie de l’équipe.',
+    invite: 'Inviter quelqu’un',
+    inviteHint: 'Quiconque lit cette boîte pourra voir vos patients : vérifiez bien l’adresse.',
+    role: 'Rôle',
+    send: 'Envoyer l’invitation',
+    sent: 'L’invitation part pour {{email}}.',
+  },
+  problems: {
+    already_member: 'Cette adresse fait déjà partie de l’équipe.',
+    last_admin: 'Un cabinet a besoin d’un admin qui s’est déjà connecté. Nommez d’abord quelqu’un d’autre.',
+    member_limit: 'Une équipe compte au plus {{limit}} personnes.',
+    not_this_practice: 'Ce n’est pas le code de ce cabinet.',
+  },
+};

@@ -62,4 +62,5 @@ export const shell: Words<typeof english> = {
     Security: 'Second facteur et appareils connectés',
     Account: 'Langue, cabinets, déconnexion',
   },
+  suspended: 'L’exploitant de ce service a suspendu le cabinet. Veuillez le contacter.',
 };

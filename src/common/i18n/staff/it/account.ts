@@ -25,6 +25,7 @@ export const account: Words<typeof english> = {
     country: 'Paese',
     countryHint: 'Determina numeri di emergenza e festivi. Non si può cambiare in seguito.',
     city: 'Località',
+    askForInvitation: 'Se il Suo studio è già registrato, chieda a un admin di invitare il Suo indirizzo e-mail.',
   },
   created: {
     title: '{{name}}: è tutto pronto',
@@ -36,5 +37,22 @@ export const account: Words<typeof english> = {
   problems: {
     wrong_code: 'Il codice è errato, già usato o scaduto. Lo controlli o ne chieda uno nuovo.',
     invalid_code: 'Inserisca le 8 cifre dell’e-mail.',
+    sign_up_closed: 'Questo servizio non accetta nuovi studi.',
+    last_admin_of: 'È l’ultimo admin di {{practice}}. Nomini un altro admin oppure elimini prima lo studio.',
+  },
+  signedInAs: 'Accesso come {{email}}',
+  practices: {
+    title: 'I Suoi studi',
+    current: 'Selezionato',
+    switch: 'Passa',
+    switchTo: 'Passa a {{name}}',
+    add: 'Aggiungi uno studio',
+  },
+  delete: {
+    title: 'Uscire definitivamente',
+    hint: 'Eliminando l’account esce da tutti i team e da tutti i dispositivi. Gli studi conservano i loro dati e le Sue voci restano nel registro fino alla scadenza.',
+    button: 'Elimina l’account',
+    question: 'Eliminare il Suo account?',
+    done: 'Il Suo account è stato eliminato.',
   },
 };

@@ -62,4 +62,5 @@ export const shell: Words<typeof english> = {
     Security: 'Secondo fattore e dispositivi connessi',
     Account: 'Lingua, studi, uscita',
   },
+  suspended: 'Il gestore di questo servizio ha sospeso lo studio. Si rivolga al gestore.',
 };

@@ -1,0 +1,49 @@
+import {accountProblems} from '../../../src/common/contract/accounts';
+import {HOUR} from '../../../src/common/domain/time';
+import type {Db} from '../../adapters/database/tables';
+import type {Job} from '../../core/feature';
+import {Refusal} from '../../core/refusal';
+import type {Transaction} from '../../core/store';
+import {record} from '../audit/log';
+import {hasAdminWithout, listMembers} from '../members/members';
+import {inEachPractice, lockAccount} from './accounts';
+
+export async function deleteAccount(transaction: Transaction, accountId: string): Promise<void> {
+  const {email} = await lockAccount(transaction.db, accountId);
+  await inEachPractice(transaction, accountId, async (scope, member) => {
+    if (!hasAdminWithout(await listMembers(scope), member.id)) {
+      throw new Refusal(accountProblems.last_admin_of, {details: {practice: scope.practice.name}});
+    }
+    await scope.delete('members').where('id', '=', member.id).execute();
+    if (member.joined) await record(scope, {actor: email, action: 'account_deleted'});
+  });
+  await transaction.db.deleteFrom('accounts').where('id', '=', accountId).execute();
+}
+
+function unusedAccounts(db: Db, only?: string): Promise<{id: string}[]> {
+  const unused = db
+    .selectFrom('accounts')
+    .select('id')
+    .where(({not, exists, selectFrom}) =>
+      not(exists(selectFrom('members').select('id').whereRef('accountId', '=', 'accounts.id'))),
+    )
+    .where(({not, exists, selectFrom}) =>
+      not(exists(selectFrom('sessions').select('id').whereRef('accountId', '=', 'accounts.id'))),
+    );
+  return (only ? unused.where('id', '=', only) : unused).execute();
+}
+
+/** An address with neither a practice nor a session, such as a mistyped invitation, has no reason to be kept. */
+export const forgetUnusedAccounts: Job = {
+  name: 'unused-accounts',
+  every: HOUR,
+  async run({database}) {
+    for (const {id} of await unusedAccounts(database.db)) {
+      await database.write(async db => {
+        // Waits for an invitation or sign-in that is under way, and then looks again.
+        await db.updateTable('accounts').set({lastPracticeId: null}).where('id', '=', id).execute();
+        if ((await unusedAccounts(db, id)).length > 0) await db.deleteFrom('accounts').where('id', '=', id).execute();
+      });
+    }
+  },
+};

@@ -1,0 +1,24 @@
+import {found} from '../../core/refusal';
+import type {Services} from '../../core/services';
+
+declare module '../../core/events' {
+  interface Events {
+    /** Its rows are gone by then, so this one reaches consumers with no practice of its own. */
+    practice_deleted: {practiceId: string};
+  }
+}
+
+/** The practice's row holds the only copy of its key, and every other row goes with it. */
+export async function deletePractice({store, database}: Services, practiceId: string): Promise<void> {
+  const change = await store.transaction(async ({db, enqueue}) => {
+    const {rev} = found(
+      await db.deleteFrom('practices').where('id', '=', practiceId).returning('rev').executeTakeFirst(),
+    );
+    const last = {practiceId, rev: rev + 1, tables: ['practices']};
+    await database.announce(db, last);
+    enqueue({type: 'practice_deleted', practiceId});
+    return last;
+  });
+  store.emit('changed', change);
+  await database.scrub();
+}

@@ -1,0 +1,37 @@
+import {privacyRoutes, type Provider} from '../../../src/common/contract/privacy';
+import type {PracticeRow} from '../../adapters/database/tables';
+import {anyText, readSettings, type Env} from '../../config';
+import {implement, type Feature} from '../../core/feature';
+import {eraseDevice} from './eraseDevice';
+
+const SETTINGS = {
+  OPERATOR_NAME: anyText,
+  OPERATOR_ADDRESS: anyText,
+  OPERATOR_PHONE: anyText,
+  OPERATOR_EMAIL: anyText,
+  OPERATOR_IMPRINT: anyText,
+};
+
+function operatorOf(env: Env): Provider | null {
+  const given = readSettings(env, SETTINGS);
+  if (!given.OPERATOR_NAME) return null;
+  return {
+    name: given.OPERATOR_NAME,
+    address: given.OPERATOR_ADDRESS ?? null,
+    phone: given.OPERATOR_PHONE ?? null,
+    email: given.OPERATOR_EMAIL ?? null,
+    imprint: given.OPERATOR_IMPRINT ?? null,
+  };
+}
+
+const providerOf = (practice: PracticeRow): Provider => ({...practice, address: practice.address ?? practice.city});
+
+export const privacy: Feature = {
+  endpoints: implement(privacyRoutes, {
+    providers: ({scope, services}) => ({
+      practice: providerOf(scope.practice),
+      operator: operatorOf(services.config.env),
+    }),
+    erase: {unscoped: ({services, caller}) => eraseDevice(services, caller.deviceRef)},
+  }),
+};

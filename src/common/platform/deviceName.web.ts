@@ -1,0 +1,3 @@
+import {deviceNameOf} from '../domain/deviceName';
+
+export const deviceName = (): string | undefined => deviceNameOf(navigator.userAgent);

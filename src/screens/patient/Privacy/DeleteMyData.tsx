@@ -1,0 +1,45 @@
+import {useEffect, useRef, type ReactElement} from 'react';
+import {privacyRoutes} from '../../../common/contract/privacy';
+import {forgetDevice, forgetPatientViews} from '../../../common/data/forgetDevice';
+import {useAction} from '../../../common/data/useAction';
+import {useOffline} from '../../../common/data/useOffline';
+import {useWords} from '../../../common/i18n';
+import {confirm, toast} from '../../../common/overlays';
+import {Button} from '../../../components/Button';
+
+export function DeleteMyData({onDeleted}: {onDeleted: () => void}): ReactElement {
+  const t = useWords();
+  const offline = useOffline();
+  const erase = useAction('patient', privacyRoutes.erase);
+  const deleted = useRef(false);
+  // The screens that are closing still hold this practice, and would save it again.
+  useEffect(() => () => void (deleted.current && setTimeout(forgetPatientViews)), []);
+
+  async function ask(): Promise<void> {
+    const question = {
+      title: t('privacy.delete.question'),
+      body: t('privacy.delete.warning'),
+      confirmLabel: t('privacy.delete.confirm'),
+    };
+    // The server comes first: without the old device id, nothing there could be found again.
+    if (!(await confirm({...question, destructive: true})) || !(await erase.run({})).ok) return;
+    deleted.current = true;
+    const said = await forgetDevice().then(
+      () => t('privacy.delete.done'),
+      () => t('privacy.delete.onlyOnServer'),
+    );
+    onDeleted();
+    toast(said);
+  }
+
+  return (
+    <Button
+      variant="secondary"
+      icon="trash-2"
+      label={t('privacy.delete.button')}
+      onPress={() => void ask()}
+      busy={erase.busy}
+      disabledReason={offline?.reason}
+    />
+  );
+}

@@ -1,0 +1,86 @@
+import type {ReactElement} from 'react';
+import {accountRoutes} from '../../../common/contract/accounts';
+import {signOut, switchPractice} from '../../../common/data/account';
+import {chooseLanguage} from '../../../common/data/startData';
+import {useView} from '../../../common/data/useView';
+import {STAFF_LANGUAGES, staffLanguageFor} from '../../../common/domain/languages';
+import {useLanguage, useStaffWords, useWords} from '../../../common/i18n';
+import {Button} from '../../../components/Button';
+import {Card} from '../../../components/Card';
+import {LANGUAGE_NAMES} from '../../../components/LanguageSwitch';
+import {List} from '../../../components/List';
+import {ListRow} from '../../../components/ListRow';
+import {Loaded} from '../../../components/Loaded';
+import {Row} from '../../../components/Row';
+import {Section} from '../../../components/Section';
+import {Segmented} from '../../../components/Segmented';
+import {Status} from '../../../components/Status';
+import {Text} from '../../../components/Text';
+import {DeleteAccountButton} from '../DeleteAccountButton';
+import {StaffScreen} from '../StaffScreen';
+import {useNewPractice} from '../useNewPractice';
+
+export default function Account(): ReactElement {
+  const t = useStaffWords();
+  const common = useWords();
+  const language = staffLanguageFor(useLanguage());
+  const view = useView('staff', accountRoutes.me, {});
+  return (
+    <StaffScreen title={t('shell.pages.Account')}>
+      <Loaded view={view}>
+        {({email, practices, practiceId, canCreatePractice}) => (
+          <>
+            <Card>
+              <Row wrap justify="space-between">
+                <Text variant="label">{t('account.signedInAs', {email})}</Text>
+                <Button variant="secondary" icon="log-out" label={t('shell.signOut')} onPress={signOut} />
+              </Row>
+            </Card>
+            <Segmented
+              label={common('common.language')}
+              options={STAFF_LANGUAGES.map(value => ({value, label: LANGUAGE_NAMES[value]}))}
+              value={language}
+              onChange={next => void chooseLanguage(next)}
+            />
+            <Section title={t('account.practices.title')}>
+              <List label={t('account.practices.title')}>
+                {practices.map(({id, name, role}) => (
+                  <ListRow
+                    key={id}
+                    icon="home"
+                    title={name}
+                    detail={t(`settings.roles.${role}`)}
+                    trailing={id === practiceId && <Status tone="success" label={t('account.practices.current')} />}
+                    actions={
+                      id !== practiceId && (
+                        <Button
+                          small
+                          variant="secondary"
+                          label={t('account.practices.switch')}
+                          aria-label={t('account.practices.switchTo', {name})}
+                          onPress={() => void switchPractice(id)}
+                        />
+                      )
+                    }
+                  />
+                ))}
+              </List>
+              <Row wrap>
+                <Button
+                  variant="secondary"
+                  icon="plus"
+                  label={t('account.practices.add')}
+                  onPress={() => useNewPractice.setState({adding: true})}
+                  disabledReason={!canCreatePractice && t('account.problems.sign_up_closed')}
+                />
+              </Row>
+            </Section>
+            <Section title={t('account.delete.title')} hint={t('account.delete.hint')}>
+              <DeleteAccountButton />
+            </Section>
+          </>
+        )}
+      </Loaded>
+    </StaffScreen>
+  );
+}

@@ -1,0 +1,39 @@
+import {useIsFocused} from '@react-navigation/native';
+import {useEffect, useMemo, type ReactElement} from 'react';
+import type {ApiProblem} from '../../common/api/ApiProblem';
+import {memberRoutes} from '../../common/contract/members';
+import {practiceRoutes} from '../../common/contract/practices';
+import {StaffContext, TimeZoneContext} from '../../common/data/practice';
+import {useView} from '../../common/data/useView';
+import {showCountry} from '../../common/i18n';
+import {ThemeProvider} from '../../common/theme';
+import {Overlays} from '../../components/Overlays';
+import {NotYet} from './NotYet';
+import {StaffTabs} from './StaffTabs';
+
+/** Gives the tabs their practice, role, time and colours, all live. */
+export function InPractice({onRefused}: {onRefused: (problem: ApiProblem) => void}): ReactElement {
+  const focused = useIsFocused();
+  const settings = useView('staff', practiceRoutes.settings, {});
+  const membership = useView('staff', memberRoutes.mine, {});
+  const practice = settings.data;
+  const role = membership.data?.role;
+  const staff = useMemo(() => practice && role && {practice, role}, [practice, role]);
+
+  const country = practice?.country;
+  useEffect(() => (focused && country ? showCountry(country) : undefined), [focused, country]);
+  const {problem} = settings;
+  useEffect(() => (problem && !problem.isPassing ? onRefused(problem) : undefined), [problem, onRefused]);
+
+  if (!staff) return <NotYet {...(practice ? membership : settings)} />;
+  return (
+    <StaffContext value={staff}>
+      <TimeZoneContext value={staff.practice.timeZone}>
+        <ThemeProvider density="staff" brandColor={staff.practice.primaryColor}>
+          <StaffTabs />
+          {focused && <Overlays nested />}
+        </ThemeProvider>
+      </TimeZoneContext>
+    </StaffContext>
+  );
+}

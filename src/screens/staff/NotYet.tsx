@@ -1,0 +1,32 @@
+import type {ReactElement} from 'react';
+import type {Account} from '../../common/contract/accounts';
+import {useWords} from '../../common/i18n';
+import {Failed} from '../../components/Failed';
+import {Loading} from '../../components/Loading';
+import {Screen} from '../../components/Screen';
+import {DoorScreen} from './DoorScreen';
+import {WaysOut} from './WaysOut';
+
+interface Props {
+  /** Without it, the screen is still loading. */
+  errorText?: string;
+  retry: () => void;
+  account?: Account;
+}
+
+export function NotYet({errorText, retry, account}: Props): ReactElement {
+  const t = useWords();
+  if (!errorText) {
+    return (
+      <Screen>
+        <Loading />
+      </Screen>
+    );
+  }
+  return (
+    <DoorScreen title={t('common.appName')}>
+      <Failed text={errorText} onRetry={retry} />
+      <WaysOut account={account} />
+    </DoorScreen>
+  );
+}

@@ -1,0 +1,78 @@
+import {useState, type ReactElement} from 'react';
+import {practiceRoutes} from '../../../common/contract/practices';
+import {enterWith} from '../../../common/data/account';
+import {useStaff} from '../../../common/data/practice';
+import {useAction} from '../../../common/data/useAction';
+import {useFields} from '../../../common/data/useFields';
+import {useOffline} from '../../../common/data/useOffline';
+import {useStaffWords, useWords} from '../../../common/i18n';
+import {toast} from '../../../common/overlays';
+import {Button} from '../../../components/Button';
+import {Dialog} from '../../../components/Dialog';
+import {Notice} from '../../../components/Notice';
+import {Row} from '../../../components/Row';
+import {Section} from '../../../components/Section';
+import {TextField} from '../../../components/TextField';
+
+function Question({onClose}: {onClose: () => void}): ReactElement {
+  const t = useStaffWords();
+  const common = useWords();
+  const {name, code} = useStaff().practice;
+  const fields = useFields(practiceRoutes.delete.query, {code: ''});
+  const remove = useAction('staff', practiceRoutes.delete, {inline: true});
+  const typed = fields.text('code');
+
+  async function submit(): Promise<void> {
+    const outcome = await fields.submit(query => remove.run({query}));
+    if (!outcome?.ok) return;
+    enterWith(outcome.answer.token);
+    toast(t('settings.delete.done', {name}));
+  }
+
+  return (
+    <Dialog
+      title={t('settings.delete.question', {name})}
+      onClose={onClose}
+      actions={
+        <>
+          <Button
+            variant="danger"
+            label={t('settings.delete.confirm')}
+            onPress={() => void submit()}
+            busy={remove.busy}
+          />
+          <Button variant="secondary" label={common('common.cancel')} onPress={onClose} />
+        </>
+      }
+    >
+      <Notice silent tone="warning" text={t('settings.delete.warning')} />
+      <TextField
+        label={t('settings.delete.typeCode', {code})}
+        keypad="code"
+        width={180}
+        {...typed}
+        error={typed.error ?? (remove.problem?.fields ? undefined : remove.errorText)}
+      />
+    </Dialog>
+  );
+}
+
+export function DeletePractice(): ReactElement {
+  const t = useStaffWords();
+  const offline = useOffline();
+  const [asking, setAsking] = useState(false);
+  return (
+    <Section title={t('settings.delete.title')} hint={t('settings.delete.hint')}>
+      <Row wrap>
+        <Button
+          variant="quietDanger"
+          icon="trash-2"
+          label={t('settings.delete.button')}
+          onPress={() => setAsking(true)}
+          disabledReason={offline?.reason}
+        />
+      </Row>
+      {asking && <Question onClose={() => setAsking(false)} />}
+    </Section>
+  );
+}

@@ -1,0 +1,42 @@
+import type {ReactElement} from 'react';
+import {secondFactorRoutes} from '../../../common/contract/secondFactor';
+import {useAction} from '../../../common/data/useAction';
+import {useFields} from '../../../common/data/useFields';
+import {useOffline} from '../../../common/data/useOffline';
+import {useStaffWords, useWords} from '../../../common/i18n';
+import {Button} from '../../../components/Button';
+import {TextField} from '../../../components/TextField';
+
+export function ProofForm({onProved}: {onProved: () => void}): ReactElement {
+  const t = useStaffWords();
+  const common = useWords();
+  const offline = useOffline();
+  const fields = useFields(secondFactorRoutes.prove.body, {code: ''});
+  const prove = useAction('staff', secondFactorRoutes.prove, {inline: true});
+  const code = fields.text('code');
+
+  async function submit(): Promise<void> {
+    if ((await fields.submit(body => prove.run({body})))?.ok) onProved();
+  }
+
+  return (
+    <>
+      <TextField
+        label={t('security.proof.code')}
+        hint={t('security.proof.hint')}
+        keypad="code"
+        autoComplete="one-time-code"
+        autoFocus
+        onSubmitEditing={() => void submit()}
+        {...code}
+        error={code.error ?? prove.errorText}
+      />
+      <Button
+        label={common('common.continue')}
+        onPress={() => void submit()}
+        busy={prove.busy}
+        disabledReason={offline?.reason}
+      />
+    </>
+  );
+}

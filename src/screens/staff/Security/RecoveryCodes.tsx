@@ -1,0 +1,44 @@
+import {useState, type ReactElement} from 'react';
+import {useStaffWords, useWords} from '../../../common/i18n';
+import {copyText, printDocument} from '../../../common/platform/files';
+import {toast} from '../../../common/overlays';
+import {Button} from '../../../components/Button';
+import {Card} from '../../../components/Card';
+import {Notice} from '../../../components/Notice';
+import {Row} from '../../../components/Row';
+import {Text} from '../../../components/Text';
+
+export function RecoveryCodes({codes, onDone}: {codes: string[]; onDone: () => void}): ReactElement {
+  const t = useStaffWords();
+  const common = useWords();
+  const [copied, setCopied] = useState(false);
+  const title = t('security.recovery.title');
+  const failed = (): void => toast(common('problems.unknown'));
+  return (
+    <>
+      <Notice tone="warning" icon="key" title={title} text={t('security.recovery.hint')} />
+      <Card>
+        <Text center selectable variant="label" testID="recovery-codes">
+          {codes.join('\n')}
+        </Text>
+      </Card>
+      <Row wrap>
+        <Button
+          variant="secondary"
+          icon={copied ? 'check' : 'copy'}
+          label={common(copied ? 'common.copied' : 'common.copy')}
+          onPress={() => void copyText(codes.join('\n')).then(() => setCopied(true), failed)}
+        />
+        <Button
+          variant="secondary"
+          icon="printer"
+          label={common('common.print')}
+          onPress={() =>
+            void printDocument({title, sections: [{heading: common('common.appName'), lines: codes}]}).catch(failed)
+          }
+        />
+      </Row>
+      <Button label={t('security.recovery.saved')} onPress={onDone} />
+    </>
+  );
+}

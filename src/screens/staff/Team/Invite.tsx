@@ -1,0 +1,65 @@
+import type {ReactElement} from 'react';
+import type {Role} from '../../../common/contract/accounts';
+import {memberRoutes} from '../../../common/contract/members';
+import {useAction} from '../../../common/data/useAction';
+import {useFields} from '../../../common/data/useFields';
+import {useOffline} from '../../../common/data/useOffline';
+import {useStaffWords} from '../../../common/i18n';
+import {toast} from '../../../common/overlays';
+import {Button} from '../../../components/Button';
+import {Card} from '../../../components/Card';
+import {ChoiceGroup} from '../../../components/ChoiceGroup';
+import {Row} from '../../../components/Row';
+import {Section} from '../../../components/Section';
+import {TextField} from '../../../components/TextField';
+
+const ROLES: Role[] = ['staff', 'admin'];
+const EMPTY = {email: '', role: 'staff' as Role};
+
+export function Invite(): ReactElement {
+  const t = useStaffWords();
+  const offline = useOffline();
+  const fields = useFields(memberRoutes.invite.body, EMPTY);
+  const invite = useAction('staff', memberRoutes.invite, {inline: true});
+  const email = fields.text('email');
+
+  async function submit(): Promise<void> {
+    const outcome = await fields.submit(body => invite.run({body}));
+    if (!outcome?.ok) return;
+    fields.set(EMPTY);
+    toast(t('settings.team.sent', {email: outcome.answer.email}));
+  }
+
+  return (
+    <Section title={t('settings.team.invite')} hint={t('settings.team.inviteHint')}>
+      <Card>
+        <TextField
+          label={t('account.signIn.email')}
+          keypad="email"
+          autoComplete="off"
+          onSubmitEditing={() => void submit()}
+          {...email}
+          error={email.error ?? invite.errorText}
+        />
+        <ChoiceGroup
+          label={t('settings.team.role')}
+          options={ROLES.map(value => ({
+            value,
+            label: t(`settings.roles.${value}`),
+            hint: t(`settings.roleHints.${value}`),
+          }))}
+          {...fields.choice('role')}
+        />
+        <Row wrap>
+          <Button
+            icon="send"
+            label={t('settings.team.send')}
+            onPress={() => void submit()}
+            busy={invite.busy}
+            disabledReason={offline?.reason}
+          />
+        </Row>
+      </Card>
+    </Section>
+  );
+}

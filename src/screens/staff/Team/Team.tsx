@@ -1,0 +1,31 @@
+import type {ReactElement} from 'react';
+import {accountRoutes} from '../../../common/contract/accounts';
+import {memberRoutes} from '../../../common/contract/members';
+import {useView} from '../../../common/data/useView';
+import {useStaffWords} from '../../../common/i18n';
+import {List} from '../../../components/List';
+import {Loaded} from '../../../components/Loaded';
+import {StaffScreen} from '../StaffScreen';
+import {Invite} from './Invite';
+import {MemberRow} from './MemberRow';
+
+export default function Team(): ReactElement {
+  const t = useStaffWords();
+  const view = useView('staff', memberRoutes.list, {});
+  const ownEmail = useView('staff', accountRoutes.me, {}).data?.email;
+  const title = t('shell.pages.Team');
+  return (
+    <StaffScreen title={title}>
+      <Loaded view={view}>
+        {({items}) => (
+          <List label={title}>
+            {items.map(member => (
+              <MemberRow key={member.id} member={member} isMe={member.email === ownEmail} />
+            ))}
+          </List>
+        )}
+      </Loaded>
+      <Invite />
+    </StaffScreen>
+  );
+}

@@ -1,0 +1,149 @@
+import {decodeJwt} from 'jose';
+import {expect, test} from 'vitest';
+import {DAY, HOUR, MINUTE} from '../../src/common/domain/time';
+import {clientOf} from '../support/client';
+import {secondServer, testServer} from '../support/onBothDatabases';
+import {tablesHolding} from '../support/rows';
+
+const email = 'empfang@praxis.example';
+const RECEPTION = '192.0.2.1';
+const STRANGER = '192.0.2.2';
+const otherThan = (code: string) => (code === '00000000' ? '00000001' : '00000000');
+
+/** Behind a proxy, so that one test can be several client addresses. */
+async function door() {
+  const server = await testServer({env: {TRUST_PROXY: 'loopback'}});
+  async function ask(from = RECEPTION) {
+    await server.nobody.post('/auth/code', {email}, {'x-forwarded-for': from});
+    return server.mailbox.takeCode(email);
+  }
+  const verify = async (code: string, from = RECEPTION) =>
+    (await server.nobody.request('POST', '/auth/verify', {email, code}, {'x-forwarded-for': from})).status;
+  async function guess(times: number, code: string, from = RECEPTION) {
+    for (let tried = 0; tried < times; tried++) expect(await verify(otherThan(code), from)).toBe(401);
+  }
+  return {server, ask, verify, guess};
+}
+
+test('a code has 8 digits, works once, and is neither stored readably nor logged', async () => {
+  const {server, ask, verify} = await door();
+  const code = await ask();
+  expect(await tablesHolding(server, `"${code}`)).toEqual([]);
+  expect(await tablesHolding(server, email)).toEqual([]);
+
+  const statuses = await Promise.all(Array.from({length: 5}, () => verify(code)));
+  expect(statuses.sort()).toEqual([200, 401, 401, 401, 401]);
+  expect(server.log.join()).not.toMatch(new RegExp(`\\b${code}\\b|${email}`));
+});
+
+test('a code lasts ten minutes, and a new one replaces it', async () => {
+  const {server, ask, verify} = await door();
+  const replaced = await ask();
+  const code = await ask();
+  expect(await verify(replaced)).toBe(401);
+  server.clock.advance(9 * MINUTE);
+  expect(await verify(code)).toBe(200);
+
+  const late = await ask();
+  server.clock.advance(10 * MINUTE);
+  expect(await verify(late)).toBe(401);
+});
+
+test('the fifth try may be right; after five wrong ones it is too late', async () => {
+  const {ask, verify, guess} = await door();
+  const first = await ask();
+  await guess(4, first);
+  expect(await verify(first)).toBe(200);
+
+  const second = await ask();
+  await guess(5, second);
+  expect(await verify(second)).toBe(401);
+});
+
+test('twenty wrong tries across resends stop that client for a day, and nobody else', async () => {
+  const {server, ask, verify, guess} = await door();
+  const code = await ask();
+  for (let round = 0; round < 4; round++) await guess(5, await ask(STRANGER), STRANGER);
+  expect(await verify(await ask(STRANGER), STRANGER)).toBe(429);
+  expect(await verify(code)).toBe(200);
+
+  server.clock.advance(DAY);
+  expect(await verify(await ask(STRANGER), STRANGER)).toBe(200);
+});
+
+test("a phone may change networks between asking and typing, whatever a stranger has tried", async () => {
+  const {ask, verify, guess} = await door();
+  const code = await ask();
+  await guess(5, code, '192.0.2.4');
+  await ask(STRANGER);
+  expect(await verify(code, '192.0.2.3')).toBe(200);
+});
+
+test('a known and an unknown address get the same replies', async () => {
+  const server = await testServer();
+  const {admin} = await server.createPractice();
+  const repliesTo = async (address: string) =>
+    [
+      await server.nobody.request('POST', '/auth/code', {email: address}),
+      await server.nobody.request('POST', '/auth/verify', {email: address, code: '00000000'}),
+    ].map(({status, body}) => ({status, body}));
+  const known = await repliesTo(admin.email);
+  expect(known).toMatchObject([{status: 204}, {status: 401, body: {code: 'wrong_code'}}]);
+  expect(await repliesTo(email)).toEqual(known);
+});
+
+test('email and code are read as people type them, on any server', async () => {
+  const server = await testServer();
+  await server.nobody.post('/auth/code', {email: ' Empfang@Praxis.EXAMPLE '});
+  const code = await server.mailbox.takeCode(email);
+  const typed = {email: 'EMPFANG@praxis.example ', code: `${code.slice(0, 4)} ${code.slice(4)}\n`};
+  const {token} = await (await secondServer(server)).nobody.post('/auth/verify', typed);
+
+  expect(decodeJwt(token)).toEqual({sid: expect.any(String), practiceId: null, role: null});
+  expect(await clientOf(server.url, {token}).get('/account')).toMatchObject({email, practices: []});
+  expect((await clientOf(server.url, {token}).request('GET', '/practice')).status).toBe(403);
+});
+
+test("a session lasts 12 hours, or 30 days on the practice's computer", async () => {
+  const server = await testServer();
+  const sessions = [await server.signIn(email, false), await server.signIn(email, true)];
+  const statusesAfter = (time: number) => {
+    server.clock.advance(time);
+    return Promise.all(sessions.map(async session => (await session.request('GET', '/account')).status));
+  };
+  expect(await statusesAfter(12 * HOUR - 5 * MINUTE)).toEqual([200, 200]);
+  expect(await statusesAfter(5 * MINUTE)).toEqual([401, 200]);
+  expect(await statusesAfter(29 * DAY)).toEqual([401, 200]);
+  expect(await statusesAfter(12 * HOUR)).toEqual([401, 401]);
+});
+
+test('signing in picks the practice last used, and staff can switch only among their own', async () => {
+  const server = await testServer();
+  const [north, foreign] = [await server.createPractice(), await server.createPractice()];
+  const {practice: south} = await north.admin.post('/practices', {name: 'Praxis Süd', country: 'AT', city: 'Graz'});
+  const picked = async () => decodeJwt((await server.signIn(north.admin.email)).token);
+  expect(await picked()).toMatchObject({practiceId: south.id, role: 'admin'});
+
+  await north.admin.post('/auth/switch', {practiceId: north.id});
+  expect(await picked()).toMatchObject({practiceId: north.id});
+  expect((await north.admin.request('POST', '/auth/switch', {practiceId: foreign.id})).status).toBe(404);
+});
+
+test('sessions are listed, and ending one reaches its open socket on another server', async () => {
+  const server = await testServer();
+  const {admin} = await server.createPractice();
+  const [laptop, phone] = [await server.signIn(admin.email, false), await server.signIn(admin.email)];
+  const socket = await clientOf((await secondServer(server)).url, {token: laptop.token}).watch('practice');
+  const {items} = await admin.get('/account/sessions');
+  expect(items).toMatchObject([{current: false}, {current: false, trusted: false}, {current: true}]);
+
+  expect((await (await server.signIn()).request('DELETE', `/account/sessions/${items[1].id}`)).status).toBe(404);
+  await admin.delete(`/account/sessions/${items[1].id}`);
+  expect(await socket.refusal()).toMatchObject({status: 401});
+  await phone.get('/practice');
+
+  await admin.delete('/account/sessions');
+  expect((await phone.request('GET', '/practice')).status).toBe(401);
+  await admin.post('/auth/sign-out');
+  expect((await admin.request('GET', '/account')).status).toBe(401);
+});
