@@ -9,12 +9,15 @@ import {deletePractice} from '../features/practices/deletePractice';
 import {isSignUpOpen, setSignUpOpen} from '../features/practices/signUp';
 import {resetFactor} from '../features/secondFactor/manage';
 import {openServices} from '../openServices';
+import {refuseMissingData, say} from './withDatabase';
 
 /** Works beside a running server, and prints what the command returns. */
 async function run(command: (services: Services) => Promise<string>): Promise<void> {
-  const {services, close} = await openServices(readConfig(process.env));
+  const config = readConfig(process.env);
+  refuseMissingData(config);
+  const {services, close} = await openServices(config);
   try {
-    process.stdout.write(`${await command(services)}\n`);
+    say(await command(services));
   } finally {
     await close();
   }

@@ -22,5 +22,7 @@ export async function security(schema: Schema): Promise<void> {
   await index(schema, 'auditEntries', ['expiresAt']);
 
   // "Delete my data" looks for a device in every practice.
-  await index(schema, 'idempotencyKeys', ['deviceRef']);
+  for (const name of ['idempotencyKeys', 'cards', 'bookings', 'threads', 'messages', 'prescriptions']) {
+    await index(schema, name, ['deviceRef']);
+  }
 }

@@ -4,7 +4,7 @@ import {accountRoutes} from '../contract/accounts';
 import {queryClient} from './cache';
 import {act} from './useAction';
 
-export const enterWith = (token: string | null): void => useTokens.setState({staff: token});
+export const enterWith = (token: string | null): void => void useTokens.setState({staff: token});
 
 /** Forgets the token at once, offline too: a shared computer must never stay signed in for want of a network. */
 export function signOut(): void {

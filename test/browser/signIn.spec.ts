@@ -1,0 +1,104 @@
+import type {Page} from '@playwright/test';
+import {STEP, totpAt, turnOnSecondFactor} from '../support/authenticator';
+import {expect, expectAccessible, PHONE, test} from '../support/browser';
+import {button} from '../support/patientScreens';
+import type {TestServer} from '../support/server';
+
+const heading = (page: Page, name: string) => page.getByRole('heading', {name, exact: true});
+
+async function typeAndEnter(page: Page, label: string, text: string) {
+  await page.getByLabel(label).fill(text);
+  await page.keyboard.press('Enter');
+}
+
+async function signIn(page: Page, server: TestServer, email: string) {
+  await typeAndEnter(page, 'Email address', email);
+  await typeAndEnter(page, '8-digit code', await server.mailbox.takeCode(email));
+}
+
+async function setUpOnScreen(page: Page, server: TestServer) {
+  const secret = (await page.getByTestId('second-factor-key').textContent()).replaceAll(' ', '');
+  await expectAccessible(page);
+  await typeAndEnter(page, '6-digit code', totpAt(secret, server.clock.now()));
+  const recoveryCodes = (await page.getByTestId('recovery-codes').textContent()).split('\n');
+  await expectAccessible(page);
+  await button(page, 'I have saved them').click();
+  return {secret, recoveryCodes};
+}
+
+test('staff sign in as they type and paste, land on the page they asked for, and sign out', async ({server, open}) => {
+  const {admin} = await server.createPractice();
+  const page = await open.desk('/staff/settings/account');
+  await typeAndEnter(page, 'Email address', 'nobody');
+  await expect(page.getByText('Enter an email address')).toBeVisible();
+  await expectAccessible(page);
+  await typeAndEnter(page, 'Email address', ` ${admin.email.toUpperCase()} `);
+  const code = await server.mailbox.takeCode(admin.email);
+
+  await typeAndEnter(page, '8-digit code', code === '00000000' ? '00000001' : '00000000');
+  await expect(page.getByText('This code is wrong')).toBeVisible();
+  await expectAccessible(page);
+  await page.getByRole('checkbox', {name: 'This is the practice’s computer'}).click();
+  await typeAndEnter(page, '8-digit code', `${code.slice(0, 4)} ${code.slice(4)}\n`);
+
+  await expect(heading(page, 'Account')).toBeVisible();
+  await expectAccessible(page);
+  const sessions = async () => (await admin.get('/account/sessions')).items;
+  expect((await sessions())[0]).toMatchObject({trusted: true, device: expect.stringContaining('Chrome')});
+  await button(page, 'Sign out').click();
+  await expect(heading(page, 'Sign in')).toBeVisible();
+  await expect.poll(sessions).toHaveLength(1);
+});
+
+test('a second factor is set up, asked for at sign-in, and turned off with a fresh code', async ({server, open}) => {
+  const {admin} = await server.createPractice();
+  const desk = await open.desk('/staff/settings/security', {token: admin.token});
+  await button(desk, 'Set up second factor').click();
+  const {secret, recoveryCodes} = await setUpOnScreen(desk, server);
+  await expect(desk.getByText('10 recovery codes left')).toBeVisible();
+  await expect(desk.getByText('Second factor turned on')).toBeVisible();
+  await expectAccessible(desk);
+
+  const phone = await open.phone('/staff/settings');
+  await signIn(phone, server, admin.email);
+  await expect(heading(phone, 'One more step')).toBeVisible();
+  await expectAccessible(phone);
+  await typeAndEnter(phone, 'Code from your authenticator app', recoveryCodes[0]);
+  await expect(heading(phone, 'Settings')).toBeVisible();
+
+  server.clock.advance(20 * STEP);
+  await button(desk, 'Turn off').click();
+  await desk.getByRole('dialog').getByRole('button', {name: 'Turn off'}).click();
+  await typeAndEnter(desk, 'Code from your authenticator app', totpAt(secret, server.clock.now()));
+  await expect(button(desk, 'Set up second factor')).toBeVisible();
+});
+
+test('once an admin requires it, an open screen asks for a second factor and then goes on, live', async ({
+  server,
+  open,
+}) => {
+  const {admin, addStaff} = await server.createPractice();
+  await turnOnSecondFactor(server, admin);
+  const phone = await open.desk('/staff/settings', {...PHONE, token: (await addStaff()).token});
+  await expect(heading(phone, 'Settings')).toBeVisible();
+
+  const desk = await open.desk('/staff/settings/security', {token: admin.token});
+  await desk.getByRole('switch', {name: 'Require it of the whole team'}).click();
+  await button(desk, 'Require it').click();
+  await setUpOnScreen(phone, server);
+
+  await phone.getByRole('tab', {name: 'Settings'}).click();
+  await admin.patch('/practice', {name: 'Praxis am Hafen'});
+  await expect(phone.getByText(/^Praxis am Hafen ·/)).toBeVisible();
+});
+
+test('signing another device out takes it to Sign in at once', async ({server, open}) => {
+  const {admin} = await server.createPractice();
+  const laptop = await open.desk('/staff/settings', {token: (await server.signIn(admin.email)).token});
+  await expect(heading(laptop, 'Settings')).toBeVisible();
+  const desk = await open.desk('/staff/settings/security', {token: admin.token});
+  await button(desk, 'Sign out: Unknown device').click();
+  await button(desk, 'Sign out').click();
+  await expect(heading(laptop, 'Sign in')).toBeVisible();
+  await expect(button(desk, 'Sign out: Unknown device')).toBeHidden();
+});

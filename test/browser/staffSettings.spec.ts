@@ -1,0 +1,130 @@
+import type {Page} from '@playwright/test';
+import {expect, expectAccessible, test} from '../support/browser';
+import {button} from '../support/patientScreens';
+
+const heading = (page: Page, name: string) => page.getByRole('heading', {name, exact: true});
+const inDialog = (page: Page, name: string) => page.getByRole('dialog').getByRole('button', {name, exact: true});
+
+test("practice details are checked, saved and guarded, and another admin's change stays", async ({server, open}) => {
+  const {admin} = await server.createPractice();
+  const page = await open.desk('/staff/settings', {token: admin.token});
+  await button(page, /^Practice details/).click();
+  await page.getByLabel(/^Phone/).fill('call us');
+  await button(page, 'Save').click();
+  await expect(page.getByLabel(/^Phone/)).toBeFocused();
+  await expectAccessible(page);
+
+  await button(page, 'Back').click();
+  await page.getByRole('dialog').getByRole('button', {name: /^Keep/}).click();
+  await admin.patch('/practice', {city: 'Altona'});
+  await page.getByLabel(/^Phone/).fill('040 123456');
+  await button(page, 'Save').click();
+  await expect(page.getByText('Saved', {exact: true})).toBeVisible();
+  expect(await admin.get('/practice')).toMatchObject({phone: '040 123456', city: 'Altona'});
+  await button(page, 'Back').click();
+  await expect(heading(page, 'Settings')).toBeVisible();
+});
+
+test("an admin invites, promotes and removes; the member's open screen follows", async ({server, open}) => {
+  const {admin} = await server.createPractice();
+  const email = 'mia@praxis.example';
+  const page = await open.desk('/staff/settings/team', {token: admin.token});
+  await page.getByLabel('Email address').fill(email);
+  await button(page, 'Send invitation').click();
+  await expect(page.getByText('Invited', {exact: true})).toBeVisible();
+  await expectAccessible(page);
+
+  const mia = await open.desk('/staff/settings', {token: (await server.signIn(email)).token});
+  await expect(button(mia, /^Account/)).toBeVisible();
+  await expect(button(mia, /^Team/)).toBeHidden();
+  await button(page, `Actions for ${email}`).click();
+  await page.getByRole('menuitem', {name: 'Make admin'}).click();
+  await expect(button(mia, /^Team/)).toBeVisible();
+
+  await button(page, `Actions for ${email}`).click();
+  await page.getByRole('menuitem', {name: 'Remove from team'}).click();
+  await inDialog(page, 'Remove').click();
+  await expect(heading(mia, 'Sign in')).toBeVisible();
+  await page.goto('/staff/settings/security');
+  await expect(page.getByText(`Role changed: ${email}, Admin`)).toBeVisible();
+});
+
+test('an account adds a second practice and switches back', async ({server, open}) => {
+  const {admin} = await server.createPractice();
+  const page = await open.desk('/staff/settings/account', {token: admin.token});
+  await button(page, 'Add a practice').click();
+  await page.getByLabel('Practice name').fill('Praxis Süd');
+  await page.getByLabel('City').fill('München');
+  await button(page, 'Create practice').click();
+  await button(page, 'Continue to setup').click();
+  await page.getByRole('tab', {name: 'Settings'}).click();
+  await expect(page.getByText(/^Praxis Süd ·/)).toBeVisible();
+
+  await button(page, /^Account/).click();
+  await button(page, 'Switch to Praxis Nord').click();
+  await expect(page.getByRole('navigation').getByRole('img', {name: 'Praxis Nord'})).toBeVisible();
+});
+
+test('the last admin deletes the practice first, then the account', async ({server, open}) => {
+  const {admin, code, addStaff} = await server.createPractice();
+  const colleague = await open.desk('/staff/settings', {token: (await addStaff()).token});
+  await expect(heading(colleague, 'Settings')).toBeVisible();
+  const page = await open.desk('/staff/settings/account', {token: admin.token});
+  await button(page, 'Delete account').click();
+  await inDialog(page, 'Delete account').click();
+  await expect(page.getByText('You are the last admin of Praxis Nord')).toBeVisible();
+
+  await page.goto('/staff/settings/practice');
+  await button(page, 'Delete practice').click();
+  await page.getByLabel('Type the practice code').fill('no');
+  await button(page, 'Delete for good').click();
+  await expect(page.getByText('This is not the code of this practice')).toBeVisible();
+  await expectAccessible(page);
+  await page.getByLabel('Type the practice code').fill(code);
+  await button(page, 'Delete for good').click();
+  await expect(heading(page, 'Create practice')).toBeVisible();
+  await expect(colleague.getByRole('heading', {name: /^(Create practice|Sign in)$/})).toBeVisible();
+
+  await button(page, 'Delete account').click();
+  await inDialog(page, 'Delete account').click();
+  await expect(heading(page, 'Sign in')).toBeVisible();
+  expect((await admin.request('GET', '/account')).status).toBe(401);
+});
+
+test('a suspended practice says so, and is live again after a retry', async ({server, open}) => {
+  const {admin, id} = await server.createPractice();
+  const suspend = (suspendedAt: number | null) =>
+    server.services.store.write(id, scope => scope.updatePractice({suspendedAt}));
+  const page = await open.desk('/staff/settings', {token: admin.token});
+  await expect(heading(page, 'Settings')).toBeVisible();
+  await suspend(1);
+  await expect(page.getByText('has suspended the practice')).toBeVisible();
+  await expectAccessible(page);
+
+  await suspend(null);
+  await button(page, 'Try again').click();
+  await page.getByRole('tab', {name: 'Settings'}).click();
+  await admin.patch('/practice', {name: 'Praxis am Hafen'});
+  await expect(page.getByText(/^Praxis am Hafen ·/)).toBeVisible();
+});
+
+test('in German, dark, at 320 px and with 200% text, every tab and page fits', async ({server, open}) => {
+  const {admin} = await server.createPractice({name: 'Gemeinschaftspraxis Dres. Müller-Lüdenscheidt und Kolleginnen'});
+  const small = {viewport: {width: 320, height: 640}, hasTouch: true, locale: 'de-DE', colorScheme: 'dark'} as const;
+  const page = await open.desk('/staff', {...small, token: admin.token});
+  const titles = {'': 'Einstellungen', practice: 'Praxisdaten', team: 'Team', security: 'Sicherheit', account: 'Konto'};
+  for (const [path, title] of Object.entries(titles)) {
+    await page.goto(`/staff/settings/${path}`);
+    await page.evaluate(() => (document.documentElement.style.fontSize = '200%'));
+    await expect(heading(page, title)).toBeVisible();
+    await expect(page.getByRole('progressbar')).toBeHidden();
+    await expectAccessible(page);
+    const cutOff = await page.locator('[role=tab] [dir], main [dir], main button').evaluateAll(elements =>
+      elements
+        .filter(one => one.getBoundingClientRect().right > innerWidth + 1 || one.scrollWidth > one.clientWidth + 1)
+        .filter(one => !one.closest('[aria-hidden=true]') && !one.matches('input, textarea'))
+        .map(one => one.textContent),
+    );
+    expect(cutOff, title).toEqual([]);
+  }
+});
