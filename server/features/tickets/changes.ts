@@ -42,10 +42,12 @@ export function changeAsPatient(edit: DayEdit, ticket: TicketRow, changes: Chang
 }
 
 function changeState(edit: DayEdit, ticket: TicketRow, state: TicketState, roomId: Changes['roomId']): void {
+  const {now} = edit.scope;
   requireMove(mayMove('staff', ticket.state, state));
   if (state === 'called') callTicket(edit, ticket.id, roomId ?? null);
-  else if (state === 'in_room') edit.change(ticket.id, {state, roomId, presence: 'here'});
-  else edit.change(ticket.id, {state, doneAt: edit.scope.now});
+  else if (state === 'in_room')
+    edit.change(ticket.id, {state, roomId, presence: 'here', arrivedAt: ticket.arrivedAt ?? now});
+  else edit.change(ticket.id, {state, doneAt: now});
 }
 
 function changeRoom(edit: DayEdit, ticket: TicketRow, roomId: string | null): void {

@@ -1,7 +1,7 @@
 import {deskRoutes, type BulkResult} from '../../../src/common/contract/desk';
 import type {ChangedTicket} from '../../../src/common/contract/tickets';
 import {isActive, isWaiting} from '../../../src/common/domain/queue/states';
-import type {Instant} from '../../../src/common/domain/time';
+import {MINUTE, type Instant} from '../../../src/common/domain/time';
 import {implement} from '../../core/feature';
 import {invalidInput} from '../../core/refusal';
 import type {Scope} from '../../core/scope';
@@ -54,7 +54,8 @@ function pause(edit: DayEdit, queue: QueueRow, until: Instant | null): void {
   const isPaused = pauseEnd(queue, now) !== null;
   if (until === null) return edit.changeQueue(queue, isPaused ? {pausedUntil: now} : {});
   if (until <= now || until > edit.dayEndsAt) throw invalidInput({until: {code: 'pause_not_today'}});
-  edit.changeQueue(queue, {pausedFrom: isPaused ? queue.pausedFrom : now, pausedUntil: until});
+  // The forecast starts on the whole minute, and would fit a call in before a pause that began later.
+  edit.changeQueue(queue, {pausedFrom: isPaused ? queue.pausedFrom : now - (now % MINUTE), pausedUntil: until});
 }
 
 export const deskEndpoints = implement(deskRoutes, {

@@ -60,6 +60,8 @@ export const QueueHours = z.object({
   hours: z.array(z.object({weekday: whole(1, 7), from: TimeInput, until: TimeInput})).check(
     z.maxLength(7 * LIMITS.openingTimesADay),
     z.superRefine((hours, context) => {
+      // A time that could not be read cannot be compared.
+      if (context.issues.length > 0) return;
       for (const {index, field, code} of faultsIn(hours)) {
         context.addIssue({code: 'custom', message: code, path: [index, field], input: hours});
       }

@@ -33,4 +33,7 @@ export const SETTINGS_PAGES: {[Name in keyof SettingsRoutes]?: SettingsPage<Name
   Team: {screen: lazy(() => import('./Team/Team')), adminOnly: true},
   Security: {screen: lazy(() => import('./Security/Security'))},
   Account: {screen: lazy(() => import('./Account/Account'))},
+  Queues: {screen: lazy(() => import('./Queues/Queues').then(m => ({default: m.Queues})))},
+  Rooms: {screen: lazy(() => import('./Rooms/Rooms').then(m => ({default: m.Rooms})))},
+  Hours: {screen: lazy(() => import('./Hours/Hours').then(m => ({default: m.Hours})))},
 };

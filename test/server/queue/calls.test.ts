@@ -100,7 +100,8 @@ test('the desk is prompted to ring a caller whose time to leave has come', async
 test('a call that was undone no longer stands, also once the patient is called again', async () => {
   const {server, id, admin, walkIns, callNext} = await openWaitingRoom();
   await walkIns('Anna');
-  const stands = call => server.services.store.read(id, scope => callStands(scope, {ticketId: call.id, callRev: call.rev}));
+  const stands = call =>
+    server.services.store.read(id, scope => callStands(scope, {ticketId: call.id, callRev: call.rev}));
   const first = await callNext();
   expect(await stands(first)).toBe(true);
   await admin.post(`/undo/${first.undoId}`);

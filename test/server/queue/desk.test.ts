@@ -52,7 +52,14 @@ test('from the lab to the doctor, a patient keeps ticket and number', async () =
   await change(ben, {state: 'in_room'});
 
   await admin.post(`${ben.path}/move`, {queueId});
-  expect(await ben.view()).toMatchObject({number: 'B01', queueId, state: 'waiting', ahead: 1, roomName: null, arrived: true});
+  expect(await ben.view()).toMatchObject({
+    number: 'B01',
+    queueId,
+    state: 'waiting',
+    ahead: 1,
+    roomName: null,
+    arrived: true,
+  });
   expect(await roomStates()).toEqual(['free']);
   expect(await ben.notices()).toMatchObject([{kind: 'moved_queue', text: 'Sprechstunde'}]);
   expect((await join('Cem', {queueId: lab})).ticket.number).toBe('B02');
@@ -74,7 +81,11 @@ test('a whole queue is moved in its order, or cleared', async () => {
 
 test('a broadcast reaches those who wait, as text or as a preset', async () => {
   const {admin, queueId, join, walkIns, addQueue, callNext} = await openWaitingRoom();
-  const [called, ben, inLab] = [await join('Anna'), await join('Ben'), await join('Cem', {queueId: await addQueue('Labor')})];
+  const [called, ben, inLab] = [
+    await join('Anna'),
+    await join('Ben'),
+    await join('Cem', {queueId: await addQueue('Labor')}),
+  ];
   await walkIns('Dora');
   await callNext();
   expect((await admin.post('/broadcasts', {queueId, text: 'Bitte <Maske> tragen'})).count).toBe(1);
@@ -103,7 +114,8 @@ test('a pause holds back the forecast, and ends by time, by hand or by a call', 
     expect(await publicQueue()).toMatchObject({pausedUntil: null, open: true});
     await pause(inMinutes(30));
   }
-  for (const minutes of [-1, 24 * 60]) expect((await pause(inMinutes(minutes))).body.fields.until.code).toBe('pause_not_today');
+  for (const minutes of [-1, 24 * 60])
+    expect((await pause(inMinutes(minutes))).body.fields.until.code).toBe('pause_not_today');
 });
 
 test('closing the day sends away those who wait, and the queues open again tomorrow', async () => {

@@ -9,10 +9,22 @@ const NAMES = ["Zoë D'Angelo-Weiß", 'Mia & Ben <Kind>', 'Олена Ковал
 
 /** SQLite's files byte by byte; on PostgreSQL, every row of every table. */
 async function everythingStored({env, services}: TestServer) {
-  if (!onPostgres) return readdirSync(env.DATA_DIR).map(file => readFileSync(joinPath(env.DATA_DIR, file), 'utf8')).join();
+  if (!onPostgres)
+    return readdirSync(env.DATA_DIR)
+      .map(file => readFileSync(joinPath(env.DATA_DIR, file), 'utf8'))
+      .join();
   const {db} = services.database;
   const tables = await db.introspection.getTables();
-  return JSON.stringify(await Promise.all(tables.map(({name}) => db.selectFrom(name as 'tickets').selectAll().execute())));
+  return JSON.stringify(
+    await Promise.all(
+      tables.map(({name}) =>
+        db
+          .selectFrom(name as 'tickets')
+          .selectAll()
+          .execute(),
+      ),
+    ),
+  );
 }
 
 test('names arrive unchanged, however they were composed', async () => {
@@ -33,6 +45,13 @@ test('nothing personal can be found in the database or the log', async () => {
 
   const stored = (await everythingStored(server)) + server.log.join();
   expect(stored).toContain(walkIn.id);
-  const secrets = [...NAMES, ...Object.values(details), 'infectious', 'Notfall', patient.device.deviceId, walkIn.claimToken.slice(4)];
+  const secrets = [
+    ...NAMES,
+    ...Object.values(details),
+    'infectious',
+    'Notfall',
+    patient.device.deviceId,
+    walkIn.claimToken.slice(4),
+  ];
   expect(secrets.filter(secret => stored.includes(secret))).toEqual([]);
 });

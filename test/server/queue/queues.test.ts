@@ -10,7 +10,11 @@ const WEEKDAYS = [1, 2, 3, 4, 5].flatMap(weekday => [
 test('a new practice has one open queue without hours; only admins add and delete', async () => {
   const {admin, queueId, addStaff} = await openWaitingRoom();
   expect((await admin.get('/queues')).items).toMatchObject([{avgMinutes: 10, open: true, length: 0, hours: []}]);
-  expect(await admin.post('/queues', {name: 'Labor', avgMinutes: 5})).toMatchObject({avgMinutes: 5, open: true, letter: 'B'});
+  expect(await admin.post('/queues', {name: 'Labor', avgMinutes: 5})).toMatchObject({
+    avgMinutes: 5,
+    open: true,
+    letter: 'B',
+  });
 
   const staff = await addStaff();
   expect(await outcome(staff.request('POST', '/queues', {name: 'EKG'}))).toBe('403 forbidden');
@@ -54,7 +58,9 @@ test('nobody can make more than 200 wait in a queue', {timeout: 120_000}, async 
   const tickets = await walkIns(...Array<string>(200).fill('Anna'));
   expect(tickets.at(-1)).toMatchObject({number: 'A200', ahead: 199});
   const inLab = await join('Ben', {queueId: await addQueue('Labor')});
-  expect(await outcome(admin.request('POST', '/tickets', {queueId, patientName: 'Cem', evenIfClosed: true}))).toBe('422 queue_full');
+  expect(await outcome(admin.request('POST', '/tickets', {queueId, patientName: 'Cem', evenIfClosed: true}))).toBe(
+    '422 queue_full',
+  );
   expect(await outcome(admin.request('POST', `${inLab.path}/move`, {queueId}))).toBe('422 queue_full');
   expect((await inLab.view()).queueName).toBe('Labor');
 });
@@ -79,8 +85,15 @@ test('the hours open and close a queue, and someone who joins early reads when i
 
   server.clock.set('2027-02-01T11:00:00Z');
   const startsAt = '2027-02-01T14:00:00.000Z';
-  expect(await publicQueue()).toMatchObject({open: false, closedReason: 'hours', opensAt: '2027-02-01T13:30:00.000Z', startsAt});
-  expect(await outcome(server.patient().request('POST', '/tickets', {queueId, patientName: 'A'}))).toBe('409 queue_closed');
+  expect(await publicQueue()).toMatchObject({
+    open: false,
+    closedReason: 'hours',
+    opensAt: '2027-02-01T13:30:00.000Z',
+    startsAt,
+  });
+  expect(await outcome(server.patient().request('POST', '/tickets', {queueId, patientName: 'A'}))).toBe(
+    '409 queue_closed',
+  );
 
   server.clock.set('2027-02-01T13:30:00Z');
   const anna = await join('Anna');
@@ -95,7 +108,11 @@ test('on Good Friday the next opening is the Tuesday after Easter, in summer tim
   const {server, admin, queueId, publicQueue} = await openWaitingRoom();
   await admin.patch(`/queues/${queueId}`, {hours: WEEKDAYS});
   server.clock.set('2027-03-26T08:00:00Z');
-  expect(await publicQueue()).toMatchObject({closedReason: 'holiday', opensAt: '2027-03-30T06:00:00.000Z', calling: false});
+  expect(await publicQueue()).toMatchObject({
+    closedReason: 'holiday',
+    opensAt: '2027-03-30T06:00:00.000Z',
+    calling: false,
+  });
 });
 
 test("a queue closes by itself when a newcomer's turn would fall after closing", async () => {

@@ -7,8 +7,16 @@ import {openWaitingRoom, outcome} from '../../support/waitingRoom';
 async function racing() {
   const practice = await openWaitingRoom();
   const urls = [practice.server.url, (await secondServer(practice.server)).url];
-  const atOnce = (times: number, {token, deviceId}: {token?: string; deviceId?: string}, path: string, body = {}, headers = {}) =>
-    Array.from({length: times}, (_, index) => clientOf(urls[index % 2], {token, deviceId}).request('POST', path, body, headers));
+  const atOnce = (
+    times: number,
+    {token, deviceId}: {token?: string; deviceId?: string},
+    path: string,
+    body = {},
+    headers = {},
+  ) =>
+    Array.from({length: times}, (_, index) =>
+      clientOf(urls[index % 2], {token, deviceId}).request('POST', path, body, headers),
+    );
   return {...practice, atOnce};
 }
 
@@ -25,7 +33,9 @@ test('20 simultaneous presses of Call next call 20 different patients', async ()
 test('one press that is retried calls one patient', async () => {
   const {admin, queueId, walkIns, waiting, atOnce} = await racing();
   await walkIns(...names(5));
-  const answers = await Promise.all(atOnce(4, admin, `/queues/${queueId}/call-next`, {}, {'idempotency-key': 'one-press'}));
+  const answers = await Promise.all(
+    atOnce(4, admin, `/queues/${queueId}/call-next`, {}, {'idempotency-key': 'one-press'}),
+  );
   expect(answers.map(({body}) => body.patientName)).toEqual(Array(4).fill('Patient 0'));
   expect(await waiting()).toHaveLength(4);
 });
@@ -39,7 +49,9 @@ test('racing makes no 11th queue', async () => {
 
 test('racing makes no second ticket', async () => {
   const {server, queueId, atOnce} = await racing();
-  const answers = await Promise.all(atOnce(10, server.patient(), '/tickets', {queueId, patientName: 'Anna'}).map(outcome));
+  const answers = await Promise.all(
+    atOnce(10, server.patient(), '/tickets', {queueId, patientName: 'Anna'}).map(outcome),
+  );
   expect(answers.sort()).toEqual(['201', ...Array(9).fill('409 active_ticket')]);
 });
 

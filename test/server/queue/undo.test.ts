@@ -26,7 +26,8 @@ async function midMorning() {
 }
 
 test('every board action can be undone, and leaves no trace', async () => {
-  const {server, admin, queueId, rooms, lab, anna, ben, cem, dora, change, callNext, everything, undo} = await midMorning();
+  const {server, admin, queueId, rooms, lab, anna, ben, cem, dora, change, callNext, everything, undo} =
+    await midMorning();
   const actions = {
     'walk-in': () => admin.post('/tickets', {queueId, patientName: 'Emil'}),
     'call that ends a visit': () => callNext(rooms[0]),

@@ -5,8 +5,16 @@ import {faultsIn, opensWithinRetention} from './hours';
 import {openingAt, type OpeningSettings} from './opening';
 
 const calendar = {timeZone: 'Europe/Berlin', closedDays: new Set(['2027-02-03'])};
-const daily = (from: string, until: string, weekdays = [1, 2, 3, 4, 5]) => weekdays.map(weekday => ({weekday, from, until}));
-const usual = {open: true, closedUntil: null, hours: daily('08:00', '12:00'), earlyJoinMinutes: 0, autoClose: true, maxLength: null};
+const daily = (from: string, until: string, weekdays = [1, 2, 3, 4, 5]) =>
+  weekdays.map(weekday => ({weekday, from, until}));
+const usual = {
+  open: true,
+  closedUntil: null,
+  hours: daily('08:00', '12:00'),
+  earlyJoinMinutes: 0,
+  autoClose: true,
+  maxLength: null,
+};
 
 function opening(now: number, more: Partial<OpeningSettings> = {}) {
   return openingAt(now, {...usual, ...more}, calendar, {tickets: 0, persons: 0, newcomerTurn: () => now});
@@ -30,7 +38,9 @@ test.each([
 });
 
 test('a closed queue is open at the time it names, across both clock changes', () => {
-  const instant = fc.constantFrom('2027-03-26', '2027-10-29').chain(day => fc.nat(4 * 86_400_000).map(ms => Date.parse(day) + ms));
+  const instant = fc
+    .constantFrom('2027-03-26', '2027-10-29')
+    .chain(day => fc.nat(4 * 86_400_000).map(ms => Date.parse(day) + ms));
   const hours = fc.constantFrom(daily('08:00', '12:00'), daily('01:30', '05:00', [7]), daily('02:30', '03:00', [6, 7]));
   fc.assert(
     fc.property(instant, hours, fc.nat(240), (now, times, earlyJoinMinutes) => {
@@ -50,7 +60,12 @@ test('what is sent on Friday evening would expire unread', () => {
     const {withinHours, startsAt} = opening(now);
     return opensWithinRetention([{hasHours: true, withinHours, startsAt: isoOrNull(startsAt)}], now);
   };
-  expect(['04T18:00', '05T11:00', '05T18:00', '07T09:00'].map(berlin).map(willBeRead)).toEqual([true, true, false, true]);
+  expect(['04T18:00', '05T11:00', '05T18:00', '07T09:00'].map(berlin).map(willBeRead)).toEqual([
+    true,
+    true,
+    false,
+    true,
+  ]);
   expect(opensWithinRetention([{hasHours: false, withinHours: false, startsAt: null}], 0)).toBeNull();
 });
 

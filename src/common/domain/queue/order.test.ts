@@ -3,10 +3,22 @@ import {expect, test} from 'vitest';
 import {inOrder, placeBefore, placeUrgent, withBookingsDue, type Placed, type Positions} from './order';
 
 const queueOf = (ids: string, more: Record<string, Partial<Placed>> = {}): Placed[] =>
-  [...ids].map((id, index) => ({id, state: 'waiting', position: index + 1, joinedRev: index, urgent: false, bookedFor: null, dueAt: null, ...more[id]}));
+  [...ids].map((id, index) => ({
+    id,
+    state: 'waiting',
+    position: index + 1,
+    joinedRev: index,
+    urgent: false,
+    bookedFor: null,
+    dueAt: null,
+    ...more[id],
+  }));
 const moved = (queue: Placed[], positions: Positions) =>
   queue.map(ticket => ({...ticket, position: positions.get(ticket.id) ?? ticket.position}));
-const idsOf = (queue: readonly Placed[]) => inOrder(queue).map(({id}) => id).join('');
+const idsOf = (queue: readonly Placed[]) =>
+  inOrder(queue)
+    .map(({id}) => id)
+    .join('');
 const booked = (at: number) => ({bookedFor: at, dueAt: at});
 
 test('any series of moves gives the order that a list would', () => {

@@ -1,1 +1,26 @@
-export const hours = {};
+export const hours = {
+  intro: 'A queue opens and closes by itself at these times. The gap between two times is a break.',
+  queue: 'For which queue?',
+  empty: 'No opening hours set',
+  emptyHint: 'Patients can join whenever the queue is switched on, also at night.',
+  start: 'Set opening hours',
+  closed: 'Closed',
+  from: '{{name}} from',
+  until: '{{name}} until',
+  addTime: 'Add a time on {{day}}',
+  removeTime: 'Remove time: {{name}}',
+  copy: 'Copy {{day}} to',
+  workdays: 'Monday to Friday',
+  early: 'How many minutes before opening may patients join?',
+  earlyHint: 'They wait at home, and read when the queue starts.',
+  autoClose: 'Close early when the day is full',
+  autoCloseHint: 'Nobody can join whose turn would come after closing time.',
+  holidays: 'On public holidays and your closed days, the queue stays closed.',
+  setHolidays: 'Set holidays and closed days',
+  forAll: 'Use for all queues',
+  removeAll: 'Remove opening hours',
+  problems: {
+    hours_backwards: 'The end must be later than the start.',
+    hours_overlap: 'This overlaps another time on this day. Start later.',
+  },
+};

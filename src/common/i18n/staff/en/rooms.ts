@@ -1,1 +1,17 @@
-export const rooms = {};
+export const rooms = {
+  intro: 'A call marks its room busy, and the end of the visit frees it.',
+  empty: 'No rooms yet',
+  emptyHint: 'Until you add one, patients are called to reception.',
+  free: 'Free',
+  busy: 'Busy',
+  mark: {free: 'Mark free', busy: 'Mark busy'},
+  add: 'Add room',
+  newName: 'Name of the new room',
+  name: 'Room name',
+  nameHint: 'As it is written on the door. Patients read it when they are called.',
+  rename: 'Rename {{name}}',
+  delete: 'Delete {{name}}',
+  deleteTitle: 'Delete the room {{name}}?',
+  deleteBody: 'Anyone who is called there now is asked to come to reception.',
+  problems: {room_limit: '50 rooms is the limit. Delete one to add another.'},
+};

@@ -1,4 +1,41 @@
 import type {Words} from '../../words';
 import type {queues as english} from '../en/queues';
 
-export const queues: Words<typeof english> = {};
+export const queues: Words<typeof english> = {
+  intro: 'Una coda per ogni medico o servizio. I pazienti ne scelgono una quando si mettono in coda.',
+  empty: 'Ancora nessuna coda',
+  emptyHint: 'I pazienti potranno mettersi in coda appena un amministratore ne avrà aggiunta una.',
+  add: 'Aggiungi coda',
+  used: '{{used}} su {{limit}} in uso',
+  adminsOnly: 'Solo gli amministratori possono aggiungere ed eliminare code.',
+  edit: 'Modifica {{name}}',
+  delete: 'Elimina {{name}}',
+  deleteTitle: 'Eliminare la coda {{name}}?',
+  deleteBody: 'Saranno eliminati anche i suoi orari e gli appuntamenti liberi. L’operazione non si può annullare.',
+  switch: 'Consenti di mettersi in coda per {{name}}',
+  open: 'Aperta',
+  closed: {
+    switched_off: 'Chiusa',
+    day_closed: 'Chiusa per oggi',
+    holiday: 'Giorno di chiusura',
+    hours: 'Fuori orario',
+    after_closing: 'Piena fino alla chiusura',
+    full: 'Piena',
+  },
+  numbers: 'Numeri da {{letter}}01',
+  perVisit: '{{minutes}} min a visita',
+  doctorCount: '{{doctors}} medici',
+  atMost: 'al massimo {{limit}} in attesa',
+  name: 'Nome della coda',
+  nameHint: 'I pazienti lo vedono. Per esempio Dott. Weber, Laboratorio o Casi acuti.',
+  minutes: 'Quanti minuti dura una visita?',
+  minutesHint: 'Una media approssimativa. Dopo tre visite si usano i tempi reali della giornata.',
+  doctors: 'Quanti medici chiamano da questa coda?',
+  doctorsHint: 'Il tempo di attesa viene diviso per questo numero.',
+  cap: 'Quante persone possono attendere al massimo?',
+  capHint: 'Oltre, nessuno può mettersi in coda online. L’accettazione può ancora aggiungere pazienti.',
+  problems: {
+    queue_limit: 'Il limite è di 10 code. Ne elimini una per aggiungerne un’altra.',
+    queue_not_empty: 'Questa coda ha ancora pazienti o appuntamenti futuri. Prima li concluda, li sposti o li annulli.',
+  },
+};

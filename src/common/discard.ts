@@ -1,0 +1,17 @@
+import {useSpeech} from './i18n';
+import {confirm} from './overlays';
+
+/** True at once where nothing was typed; otherwise it asks. */
+export async function mayDiscard(typed: boolean): Promise<boolean> {
+  const t = useSpeech.getState().patient;
+  return (
+    !typed ||
+    confirm({
+      title: t('common.discard.title'),
+      body: t('common.discard.body'),
+      confirmLabel: t('common.discard.confirm'),
+      cancelLabel: t('common.discard.keep'),
+      destructive: true,
+    })
+  );
+}

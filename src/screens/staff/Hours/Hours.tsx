@@ -1,0 +1,24 @@
+import {useState, type ReactElement} from 'react';
+import {queueRoutes} from '../../../common/contract/queues';
+import {useView} from '../../../common/data/useView';
+import {useStaffWords} from '../../../common/i18n';
+import {Empty} from '../../../components/Empty';
+import {Loaded} from '../../../components/Loaded';
+import {StaffScreen} from '../StaffScreen';
+import {HoursForm} from './HoursForm';
+
+export function Hours(): ReactElement {
+  const t = useStaffWords();
+  const queues = useView('staff', queueRoutes.list, {});
+  const [chosenId, choose] = useState<string>();
+  const items = queues.data?.items ?? [];
+  const queue = items.find(({id}) => id === chosenId) ?? items[0];
+  if (queue) return <HoursForm queue={queue} queues={items} onChoose={choose} />;
+  return (
+    <StaffScreen title={t('shell.pages.Hours')} subtitle={t('hours.intro')}>
+      <Loaded view={queues}>
+        {() => <Empty icon="list" title={t('queues.empty')} hint={t('queues.emptyHint')} />}
+      </Loaded>
+    </StaffScreen>
+  );
+}

@@ -1,0 +1,84 @@
+import {useState, type ReactElement} from 'react';
+import {queueRoutes, type Queue} from '../../../common/contract/queues';
+import {useStaff} from '../../../common/data/practice';
+import {act} from '../../../common/data/useAction';
+import {useOffline} from '../../../common/data/useOffline';
+import {useView} from '../../../common/data/useView';
+import {useWorkflowWarning} from '../../../common/data/workflows';
+import {LIMITS} from '../../../common/domain/limits';
+import {useStaffWords, useWords} from '../../../common/i18n';
+import {confirm} from '../../../common/overlays';
+import {Button} from '../../../components/Button';
+import {Empty} from '../../../components/Empty';
+import {List} from '../../../components/List';
+import {Loaded} from '../../../components/Loaded';
+import {Notice} from '../../../components/Notice';
+import {QueueSettingsRow} from '../../../components/queue/QueueSettingsRow';
+import {Row} from '../../../components/Row';
+import {Text} from '../../../components/Text';
+import {StaffScreen} from '../StaffScreen';
+import {QueueDialog} from './QueueDialog';
+
+export function Queues(): ReactElement {
+  const t = useStaffWords();
+  const words = useWords();
+  const offline = useOffline();
+  const isAdmin = useStaff().role === 'admin';
+  const queues = useView('staff', queueRoutes.list, {});
+  const workflowWarning = useWorkflowWarning();
+  const [editing, setEditing] = useState<Queue | 'new' | null>(null);
+  const [triedPastLimit, setTriedPastLimit] = useState(false);
+  const isAtLimit = (queues.data?.items.length ?? 0) >= LIMITS.queues;
+
+  function add(): void {
+    setTriedPastLimit(isAtLimit);
+    if (!isAtLimit) setEditing('new');
+  }
+
+  async function remove({id, name}: Queue): Promise<void> {
+    const sure = await confirm({
+      title: t('queues.deleteTitle', {name}),
+      body: [t('queues.deleteBody'), workflowWarning(id)].filter(Boolean).join(' '),
+      confirmLabel: words('common.delete'),
+      destructive: true,
+    });
+    if (sure) await act('staff', queueRoutes.remove, {params: {id}});
+  }
+
+  return (
+    <StaffScreen title={t('shell.pages.Queues')} subtitle={t('queues.intro')}>
+      <Loaded view={queues}>
+        {({items}) => (
+          <>
+            {items.length === 0 ? (
+              <Empty icon="list" title={t('queues.empty')} hint={t('queues.emptyHint')} />
+            ) : (
+              <List label={t('shell.pages.Queues')}>
+                {items.map(queue => (
+                  <QueueSettingsRow
+                    key={queue.id}
+                    queue={queue}
+                    disabled={Boolean(offline)}
+                    onSwitch={open => void act('staff', queueRoutes.change, {params: {id: queue.id}, body: {open}})}
+                    onEdit={() => setEditing(queue)}
+                    onDelete={isAdmin ? () => void remove(queue) : undefined}
+                  />
+                ))}
+              </List>
+            )}
+            {isAdmin ? (
+              <Row wrap gap="m">
+                <Button icon="plus" label={t('queues.add')} onPress={add} disabledReason={offline?.reason} />
+                <Text color="quiet">{t('queues.used', {used: items.length, limit: LIMITS.queues})}</Text>
+              </Row>
+            ) : (
+              <Text color="quiet">{t('queues.adminsOnly')}</Text>
+            )}
+            {triedPastLimit && isAtLimit && <Notice tone="error" text={t('queues.problems.queue_limit')} />}
+          </>
+        )}
+      </Loaded>
+      {editing && <QueueDialog queue={editing === 'new' ? undefined : editing} onClose={() => setEditing(null)} />}
+    </StaffScreen>
+  );
+}

@@ -1,0 +1,46 @@
+import type {ReactElement} from 'react';
+import {roomRoutes} from '../../../common/contract/rooms';
+import {useAction} from '../../../common/data/useAction';
+import {useFields} from '../../../common/data/useFields';
+import {useOffline} from '../../../common/data/useOffline';
+import {useStaffWords} from '../../../common/i18n';
+import {Button} from '../../../components/Button';
+import {Row} from '../../../components/Row';
+import {TextField} from '../../../components/TextField';
+import {useKeepTyped} from '../useKeepTyped';
+
+/** Stays open, so that a name and Enter add one room after another. */
+export function AddRoom(): ReactElement {
+  const t = useStaffWords();
+  const offline = useOffline();
+  const {run, busy, errorText} = useAction('staff', roomRoutes.add, {inline: true});
+  const fields = useFields(roomRoutes.add.body, {name: ''});
+  const name = fields.text('name');
+  useKeepTyped(name.value.trim() !== '');
+
+  async function add(): Promise<void> {
+    const outcome = await fields.submit(body => run({body}));
+    if (outcome?.ok) fields.set({name: ''});
+  }
+
+  return (
+    <>
+      <TextField
+        label={t('rooms.newName')}
+        hint={t('rooms.nameHint')}
+        onSubmitEditing={() => void add()}
+        {...name}
+        error={name.error ?? errorText}
+      />
+      <Row wrap>
+        <Button
+          icon="plus"
+          label={t('rooms.add')}
+          onPress={() => void add()}
+          busy={busy}
+          disabledReason={offline?.reason}
+        />
+      </Row>
+    </>
+  );
+}

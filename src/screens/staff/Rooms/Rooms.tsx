@@ -1,0 +1,96 @@
+import {useState, type ReactElement} from 'react';
+import {roomRoutes, type Room} from '../../../common/contract/rooms';
+import {act} from '../../../common/data/useAction';
+import {useOffline} from '../../../common/data/useOffline';
+import {useView} from '../../../common/data/useView';
+import {useStaffWords, useWords} from '../../../common/i18n';
+import {confirm} from '../../../common/overlays';
+import {Button} from '../../../components/Button';
+import {Card} from '../../../components/Card';
+import {Empty} from '../../../components/Empty';
+import {IconButton} from '../../../components/IconButton';
+import {List} from '../../../components/List';
+import {ListRow} from '../../../components/ListRow';
+import {Loaded} from '../../../components/Loaded';
+import {Status} from '../../../components/Status';
+import {StaffScreen} from '../StaffScreen';
+import {AddRoom} from './AddRoom';
+import {RenameRoom} from './RenameRoom';
+
+function RoomRow({room: {id, name, status}, onRename}: {room: Room; onRename: () => void}): ReactElement {
+  const t = useStaffWords();
+  const words = useWords();
+  const disabled = Boolean(useOffline());
+  const other = status === 'busy' ? 'free' : 'busy';
+
+  async function remove(): Promise<void> {
+    const sure = await confirm({
+      title: t('rooms.deleteTitle', {name}),
+      body: t('rooms.deleteBody'),
+      confirmLabel: words('common.delete'),
+      destructive: true,
+    });
+    if (sure) await act('staff', roomRoutes.remove, {params: {id}});
+  }
+
+  return (
+    <ListRow
+      title={name}
+      trailing={
+        status === 'busy' ? (
+          <Status tone="warning" icon="user" label={t('rooms.busy')} />
+        ) : (
+          <Status tone="success" label={t('rooms.free')} />
+        )
+      }
+      actions={
+        <>
+          <Button
+            small
+            variant="quiet"
+            label={t(`rooms.mark.${other}`)}
+            aria-label={`${t(`rooms.mark.${other}`)}: ${name}`}
+            disabled={disabled}
+            onPress={() => void act('staff', roomRoutes.change, {params: {id}, body: {status: other}})}
+          />
+          <IconButton icon="edit-2" label={t('rooms.rename', {name})} onPress={onRename} />
+          <IconButton
+            icon="trash-2"
+            label={t('rooms.delete', {name})}
+            onPress={() => void remove()}
+            disabled={disabled}
+          />
+        </>
+      }
+    />
+  );
+}
+
+export function Rooms(): ReactElement {
+  const t = useStaffWords();
+  const rooms = useView('staff', roomRoutes.list, {});
+  const [renaming, setRenaming] = useState<Room | null>(null);
+  return (
+    <StaffScreen title={t('shell.pages.Rooms')} subtitle={t('rooms.intro')}>
+      <Loaded view={rooms}>
+        {({items}) => (
+          <>
+            {items.length === 0 ? (
+              <Empty icon="grid" title={t('rooms.empty')} hint={t('rooms.emptyHint')} />
+            ) : (
+              <List label={t('shell.pages.Rooms')}>
+                {items.map(room => (
+                  <RoomRow key={room.id} room={room} onRename={() => setRenaming(room)} />
+                ))}
+              </List>
+            )}
+            <Card>
+              <AddRoom />
+            </Card>
+          </>
+        )}
+      </Loaded>
+      {renaming && <RenameRoom room={renaming} onClose={() => setRenaming(null)} />}
+    </StaffScreen>
+  );
+}
