@@ -12,7 +12,6 @@ import {setup} from './setup';
 import {holidays} from './holidays';
 import {crashReports} from './crashReports';
 import {health} from './health';
-import {holidays} from './holidays';
 import {members} from './members';
 import {practices} from './practices';
 import {prescriptions} from './prescriptions';
@@ -24,13 +23,7 @@ import {tickets} from './tickets';
 import {unanswered} from './unanswered';
 import {workflows} from './workflows';
 import {privacy} from './privacy';
-import {queues} from './queues';
-import {rooms} from './rooms';
-import {savedReplies} from './savedReplies';
 import {secondFactor} from './secondFactor';
-import {tickets} from './tickets';
-import {unanswered} from './unanswered';
-import {workflows} from './workflows';
 
 // prettier-ignore
 export const features: Feature[] = [
