@@ -1,7 +1,7 @@
 import {randomUUID} from 'node:crypto';
 import {EventEmitter} from 'node:events';
 import {LRUCache} from 'lru-cache';
-import {RETENTION, type Instant} from '../../src/common/domain/time';
+import {MINUTE, RETENTION, type Instant} from '../../src/common/domain/time';
 import type {ServerKeys} from '../adapters/crypto/serverKeys';
 import type {Change, Database} from '../adapters/database/database';
 import type {Db, PracticeRow, PracticeTable} from '../adapters/database/tables';
@@ -35,7 +35,8 @@ const OUTBOX_ROWS_AT_ONCE = 500;
 /** Opens every transaction, and tells the process what was committed. */
 export class Store extends EventEmitter<Signals> {
   private readonly memory = new Memory();
-  private readonly practiceKeys = new LRUCache<string, Buffer>({max: 5000});
+  /** Not for long, so that a deleted practice's key leaves memory too. */
+  private readonly practiceKeys = new LRUCache<string, Buffer, PracticeRow>({max: 5000, ttl: 5 * MINUTE, ttlAutopurge: true, memoMethod: (_id, _old, {context}) => this.keys.unwrapPracticeKey(context)});
   private readonly owners = new LRUCache<string, string>({max: 50_000});
   private featureListeners: Listeners[] = [];
   private consumers: Consumer[] = [];
@@ -171,11 +172,7 @@ export class Store extends EventEmitter<Signals> {
   }
 
   private sitting(db: Db, practice: PracticeRow, memos: Memos): Sitting {
-    const key = (): Buffer => {
-      const unwrapped = this.practiceKeys.get(practice.id) ?? this.keys.unwrapPracticeKey(practice);
-      this.practiceKeys.set(practice.id, unwrapped);
-      return unwrapped;
-    };
+    const key = (): Buffer => this.practiceKeys.memo(practice.id, {context: practice});
     return {db, practice, memos, key, now: this.clock(), expiringTables: this.database.catalog.expiring};
   }
 
