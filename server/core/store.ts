@@ -36,7 +36,12 @@ const OUTBOX_ROWS_AT_ONCE = 500;
 export class Store extends EventEmitter<Signals> {
   private readonly memory = new Memory();
   /** Not for long, so that a deleted practice's key leaves memory too. */
-  private readonly practiceKeys = new LRUCache<string, Buffer, PracticeRow>({max: 5000, ttl: 5 * MINUTE, ttlAutopurge: true, memoMethod: (_id, _old, {context}) => this.keys.unwrapPracticeKey(context)});
+  private readonly practiceKeys = new LRUCache<string, Buffer, PracticeRow>({
+    max: 5000,
+    ttl: 5 * MINUTE,
+    ttlAutopurge: true,
+    memoMethod: (_id, _old, {context}) => this.keys.unwrapPracticeKey(context),
+  });
   private readonly owners = new LRUCache<string, string>({max: 50_000});
   private featureListeners: Listeners[] = [];
   private consumers: Consumer[] = [];

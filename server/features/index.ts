@@ -4,6 +4,8 @@ import {appLinks} from './appLinks';
 import {appointments} from './appointments';
 import {arrival} from './arrival';
 import {audit} from './audit';
+import {branding} from './branding';
+import {forms} from './forms';
 import {cards} from './cards';
 import {chat} from './chat';
 import {displays} from './displays';
@@ -45,6 +47,8 @@ export const features: Feature[] = [
   print,
   setup,
   cards,
+  forms,
+  branding,
   holidays,
   appointments,
   chat,

@@ -8,6 +8,8 @@ import {cards} from './040-cards';
 import {appointments} from './050-appointments';
 import {chat} from './060-chat';
 import {prescriptions} from './065-prescriptions';
+import {forms} from './070-forms';
+import {branding} from './080-branding';
 import {workflows} from './075-workflows';
 import {displays} from './085-displays';
 import {setup} from './087-setup';
@@ -25,7 +27,9 @@ const STEPS: Record<string, Step> = {
   '050-appointments': appointments,
   '060-chat': chat,
   '065-prescriptions': prescriptions,
+  '070-forms': forms,
   '075-workflows': workflows,
+  '080-branding': branding,
   '085-displays': displays,
   '087-setup': setup,
   '095-security': security,

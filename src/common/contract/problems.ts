@@ -54,7 +54,7 @@ function describe(issue: z.core.$ZodIssue): FieldProblem {
       ? {code: 'required'}
       : {code: 'too_low', limit: Number(issue.minimum)};
   }
-  if (issue.input === undefined) return {code: 'required'};
+  if (issue.input === undefined || issue.input === null) return {code: 'required'};
   return {
     code: issue.code === 'invalid_type' && ['number', 'int'].includes(issue.expected) ? 'not_a_number' : 'invalid',
   };

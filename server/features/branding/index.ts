@@ -1,0 +1,28 @@
+import {brandingRoutes} from '../../../src/common/contract/branding';
+import {implement, type Feature} from '../../core/feature';
+import {found} from '../../core/refusal';
+import {settingsView} from '../practices/views';
+import {logoOf, replaceLogo} from './logos';
+
+export const branding: Feature = {
+  endpoints: implement(brandingRoutes, {
+    setLogo: {
+      // The picture is worked on before the practice is locked, so that it holds up no call.
+      async unscoped({caller, body, query, write, services}) {
+        const png = await (await import('./toLogo')).toLogo(body, query.crop);
+        return write(caller.practiceId, async scope => {
+          await replaceLogo(scope, png);
+          return settingsView(scope, services);
+        });
+      },
+    },
+    removeLogo: ({scope}) => replaceLogo(scope, null),
+    logo: {
+      via: ({params}) => ['logos', params.id],
+      run: async ({scope, params}) => ({
+        bytes: found(scope.practice.logoId === params.id ? await logoOf(scope) : null),
+        immutable: true,
+      }),
+    },
+  }),
+};

@@ -1,0 +1,35 @@
+import {formRoutes, submissionRoutes} from '../../../src/common/contract/forms';
+import {implement, type Feature} from '../../core/feature';
+import {countUnanswered} from '../unanswered/counts';
+import {addForm, changeForm, listForms, publishedForms, removeForm} from './forms';
+import {findSubmission, listSubmissions, markSubmission, submit} from './submissions';
+
+export const forms: Feature = {
+  endpoints: [
+    ...implement(formRoutes, {
+      list: async ({scope}) => ({items: await listForms(scope)}),
+      add: ({scope, body}) => addForm(scope, body),
+      change: ({scope, params, body}) => changeForm(scope, params.id, body),
+      remove: ({scope, params}) => removeForm(scope, params.id),
+      published: async ({scope}) => ({items: await publishedForms(scope)}),
+    }),
+    ...implement(submissionRoutes, {
+      submit: {
+        via: ({params}) => ['forms', params.id],
+        run: ({scope, params, caller, language, body}) =>
+          submit(scope, params.id, {deviceRef: caller.deviceRef, language}, body),
+      },
+      own: async ({scope, caller}) => ({items: await listSubmissions(scope, caller.deviceRef)}),
+      inbox: async ({scope}) => ({items: await listSubmissions(scope)}),
+      one: ({scope, params}) => findSubmission(scope, params.id),
+      mark: ({scope, params, body}) => markSubmission(scope, params.id, body.read),
+    }),
+  ],
+  listeners: {
+    async expiring(scope, {table}) {
+      if (table !== 'submissions') return;
+      const unread = await scope.expired(table).select('id').where('read', '=', false).execute();
+      await countUnanswered(scope, 'form', unread.length);
+    },
+  },
+};

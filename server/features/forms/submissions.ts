@@ -1,0 +1,71 @@
+import {randomUUID} from 'node:crypto';
+import {
+  filledIn,
+  formProblems,
+  type AnswerValue,
+  type Submission,
+  type SubmissionSummary,
+} from '../../../src/common/contract/forms';
+import {check} from '../../../src/common/contract/problems';
+import type {Language} from '../../../src/common/domain/languages';
+import {LIMITS} from '../../../src/common/domain/limits';
+import {iso, RETENTION} from '../../../src/common/domain/time';
+import type {Row} from '../../adapters/database/tables';
+import {found, invalidInput, Refusal} from '../../core/refusal';
+import type {Scope} from '../../core/scope';
+import {formAsSeen} from './forms';
+
+const SUMMARY = ['id', 'formId', 'language', 'heading', 'read', 'submittedAt', 'expiresAt'] as const;
+
+const summaryOf = (scope: Scope, row: Pick<Row<'submissions'>, (typeof SUMMARY)[number]>): SubmissionSummary => ({
+  ...row,
+  ...scope.open(row, 'heading'),
+  submittedAt: iso(row.submittedAt),
+  expiresAt: iso(row.expiresAt),
+});
+
+export async function listSubmissions(scope: Scope, deviceRef?: string): Promise<SubmissionSummary[]> {
+  const all = scope.from('submissions').select(SUMMARY).orderBy('rev');
+  const rows = await (deviceRef ? all.where('deviceRef', '=', deviceRef) : all).execute();
+  return rows.map(row => summaryOf(scope, row));
+}
+
+export async function findSubmission(scope: Scope, id: string): Promise<Submission> {
+  const row = found(await scope.from('submissions').selectAll().where('id', '=', id).executeTakeFirst());
+  return {...summaryOf(scope, row), answers: scope.open(row, 'answers')};
+}
+
+export async function markSubmission(scope: Scope, id: string, read: boolean): Promise<SubmissionSummary> {
+  const marked = scope.update('submissions').set({read}).where('id', '=', id).returning(SUMMARY);
+  return summaryOf(scope, found(await marked.executeTakeFirst()));
+}
+
+export async function submit(
+  scope: Scope,
+  formId: string,
+  sender: {deviceRef: string; language: Language},
+  {version, ...sent}: {patientName: string; answers: Record<string, AnswerValue>; version?: number},
+): Promise<SubmissionSummary> {
+  const {title, fields} = await formAsSeen(scope, formId, version);
+  const {value, fields: problems} = check(filledIn(fields), sent);
+  if (problems) throw invalidInput(problems);
+  if ((await listSubmissions(scope, sender.deviceRef)).length >= LIMITS.submissions)
+    throw new Refusal(formProblems.submission_limit);
+
+  const id = randomUUID();
+  const answers = fields.map(({key, label, type}) => ({key, label, type, value: value.answers[key] ?? null}));
+  const row = {
+    ...sender,
+    id,
+    formId,
+    heading: scope.seal(id, 'heading', {patientName: value.patientName, title}),
+    answers: scope.seal(id, 'answers', answers),
+    read: false,
+    rev: scope.rev,
+    submittedAt: scope.now,
+    expiresAt: scope.now + RETENTION,
+  };
+  await scope.insert('submissions', row).execute();
+  await scope.delete('cards').where('deviceRef', '=', sender.deviceRef).where('refId', '=', formId).execute();
+  return summaryOf(scope, row);
+}
