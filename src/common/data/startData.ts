@@ -9,8 +9,10 @@ import {showLanguage} from '../i18n';
 import {deviceLanguages} from '../platform/locale';
 import {watchNetwork} from '../platform/network';
 import {forgetExpired, queryClient, refetch} from './cache';
+import {changeKept} from './kept';
 import {keepSavingViews, loadViews} from './savedViews';
 import {closeTransport, isLive, reconnect, wakeTransports} from './subscriptions';
+import {tendKept} from './tendKept';
 
 const IDENTITIES: Identity[] = ['patient', 'staff', 'display'];
 const POLL_EVERY = 2.5 * SECOND;
@@ -34,18 +36,21 @@ onCredentialChange(identity => {
 export async function loadData(): Promise<void> {
   await loadIdentity()
     .then(loadViews)
+    .then(() => changeKept())
     .catch(() => {});
   await showLanguage(chosenLanguage());
 }
 
 function catchUp(): void {
   forgetExpired();
+  tendKept();
   wakeTransports();
   void refetch({type: 'active'});
 }
 
 function poll(): void {
   forgetExpired();
+  tendKept();
   if (!isOnline()) return void call('patient', healthRoutes.ready, {}, {retries: 0}).catch(() => {});
   for (const identity of IDENTITIES.filter(one => !isLive(one))) {
     void queryClient.refetchQueries(
