@@ -81,6 +81,11 @@ describe('history', () => {
     });
   });
 
+  it('is not misled by an evening of trying the board out', () => {
+    const trial = learn(['a', 'b', 'c'].map(roomId => visit(0, 0.2, {roomId})));
+    expect(forecastQueue(dayAt(0, queue(), {history: [trial]})).serving).toBe(1);
+  });
+
   it('gives way to a day that is clearly different', () => {
     const today = starts(10, 8).map(start => visit(start, start + 8));
     const {newcomer} = forecastQueue(dayAt(80, [...today, ...queue()], {history}));

@@ -83,9 +83,12 @@ export function paceOf({avgMinutes, history}: QueueDay, today?: DayLesson): Pace
 }
 
 const RECENT_DAYS = 5;
+/** With fewer, somebody was trying the board out. */
+const VISITS_OF_A_REAL_DAY = 5;
 
 export function expectedDoctors({doctors, history}: QueueDay): number {
-  return doctors > 1 ? doctors : (median(history.slice(0, RECENT_DAYS).map(day => day.serving)) ?? 1);
+  const realDays = history.filter(({visits}) => visits >= VISITS_OF_A_REAL_DAY).slice(0, RECENT_DAYS);
+  return doctors > 1 ? doctors : (median(realDays.map(day => day.serving)) ?? 1);
 }
 
 /** Where no opening hours say when calling starts, the practice's habit does, if it has one. */

@@ -74,7 +74,7 @@ export function BarChart({label, bars, chosen, onChoose}: Props): ReactElement {
             const top = HEIGHT - 1 - heightOf(value);
             return [
               <Rect key={index} {...shape} y={top} height={heightOf(value)} fill={colors.brand} />,
-              // Hollow, so that it differs from the bar in more than colour.
+              // Outlined, so that it differs from the bar in more than colour.
               extra > 0 && (
                 <Rect
                   key={`extra${index}`}

@@ -33,7 +33,7 @@ function ByHour({hours}: Props): ReactElement {
     return {tick: hourLabel(hour), value: meanWait(counts) ?? 0, cells};
   });
   const head = [t('statistics.hour'), t('statistics.wait'), t('statistics.seen')];
-  return <ChartCard title={t('statistics.waitByHour')} hint={t('statistics.waitByHourHint')} head={head} bars={bars} />;
+  return <ChartCard title={t('statistics.waitByHour')} hint={t('statistics.byHourJoined')} head={head} bars={bars} />;
 }
 
 function ByWeekday({hours}: Props): ReactElement {
@@ -66,7 +66,7 @@ function ByWeekday({hours}: Props): ReactElement {
   const title = t('statistics.waitByWeekday');
   return (
     <Card style={{flexGrow: 1}}>
-      <Section title={title} hint={t('statistics.waitByWeekdayHint')}>
+      <Section title={title} hint={t('statistics.byHourJoined')}>
         <Table
           label={title}
           head={[{text: t('statistics.hour')}, ...head]}

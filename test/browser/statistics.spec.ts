@@ -1,0 +1,85 @@
+import {readFileSync} from 'node:fs';
+import {planDay, seeded} from '../../bench/simulation/plan';
+import {playDay} from '../../bench/simulation/day';
+import {countByHour} from '../../src/common/domain/statistics';
+import {addDays, DAY, weekdayOf} from '../../src/common/domain/time';
+import {expect, expectAccessible, PHONE, test} from '../support/browser';
+import {button} from '../support/patientScreens';
+
+const PATH = '/staff/settings/statistics';
+
+/** Simulated working days before today, stored as the server stores them. */
+async function addEarlierDays({services}, {id, queueId}, count) {
+  const scenario = {name: 'Two doctors', doctors: 2, noShows: 0.05};
+  const random = seeded(3);
+  const days = Array.from({length: count}, (_, back) => addDays('2027-01-31', -back)).filter(
+    day => weekdayOf(day) <= 5,
+  );
+  const rows = days.map(day => {
+    const {outcomes} = playDay(scenario, planDay(scenario, 13.4, Date.parse(`${day}T03:00Z`), random), [], true);
+    const tickets = outcomes.map(({ticket, forecast}) => ({
+      ...ticket,
+      promisedFrom: forecast.earliest,
+      promisedUntil: forecast.latest,
+    }));
+    const hours = JSON.stringify(countByHour(tickets, 'Europe/Berlin'));
+    return {id: day, queueId, queueName: 'Sprechstunde', day, hours, expiresAt: Date.parse(day) + 700 * DAY};
+  });
+  await services.store.write(id, scope => scope.insert('queueDays', rows).execute());
+}
+
+test('the owner reads today’s figures and takes them to a spreadsheet', async ({server, open}) => {
+  const {admin, queueId} = await server.createPractice();
+  const desk = await open.desk(PATH, {token: admin.token});
+  await expect(desk.getByText('No patients in this period')).toBeVisible();
+  await expectAccessible(desk);
+
+  for (const patientName of ['Anna', 'Ben']) await admin.post('/tickets', {queueId, patientName});
+  server.clock.advance(20 * 60_000);
+  await admin.post(`/queues/${queueId}/call-next`, {});
+  const absent = await admin.post(`/queues/${queueId}/call-next`, {});
+  await admin.patch(`/tickets/${absent.id}`, {state: 'no_show'});
+  await desk.getByRole('radio', {name: '7 days'}).click();
+
+  await expect(desk.getByRole('group', {name: 'Average wait', exact: true})).toContainText('20 min');
+  await expect(desk.getByRole('group', {name: 'No-shows'})).toContainText('50%');
+  await expect(desk.getByRole('img', {name: 'Bar chart: Patients a day. Highest: 1 (Mon, 1 Feb)'})).toBeVisible();
+  await button(desk, 'Show as table').first().press('Enter');
+  await expect(desk.getByRole('row', {name: 'Mon, 1 Feb 1 1 20 min'})).toBeVisible();
+  await expectAccessible(desk);
+
+  const [download] = await Promise.all([desk.waitForEvent('download'), button(desk, 'Download CSV').click()]);
+  expect(readFileSync(await download.path(), 'utf8')).toMatch(/^\ufeffDate;.*\r\n2027-02-01;Monday;.*;9;1;1;0;20;/);
+});
+
+test('months of figures fit a desk, a dark phone, and large German text', async ({server, open}) => {
+  const practice = await server.createPractice();
+  const {token} = practice.admin;
+  await practice.admin.post('/queues', {name: 'Labor'});
+  await addEarlierDays(server, practice, 45);
+
+  const desk = await open.desk(PATH, {token});
+  await expect(desk.getByRole('table', {name: 'Average wait by weekday'}).getByRole('columnheader')).toHaveCount(6);
+  await expectAccessible(desk);
+  await desk.getByRole('radio', {name: '90 days'}).click();
+  await expect(desk.getByRole('heading', {name: 'Patients a week'})).toBeVisible();
+  await desk.getByRole('radio', {name: '12 months'}).click();
+  await expect(desk.getByRole('heading', {name: 'Patients a month'})).toBeVisible();
+  await desk.getByLabel('Queue', {exact: true}).selectOption({label: 'Labor'});
+  await expect(desk.getByText('No patients in this period')).toBeVisible();
+
+  const phone = await open.desk(PATH, {token, ...PHONE, colorScheme: 'dark'});
+  await expect(phone.getByRole('heading', {name: 'Patients a day'})).toBeVisible();
+  await expectAccessible(phone);
+
+  const small = await open.desk(PATH, {token, locale: 'de-DE', viewport: {width: 320, height: 640}});
+  await expect(small.getByRole('heading', {name: 'Patienten pro Tag'})).toBeVisible();
+  await small.evaluate(() => (document.documentElement.style.fontSize = '200%'));
+  const cutOff = () =>
+    small.evaluate(() =>
+      [...document.querySelectorAll('[role=main] [dir]')]
+        .filter(text => !text.closest('[role=table]') && text.getBoundingClientRect().right > innerWidth)
+        .map(text => text.textContent),
+    );
+  await expect.poll(cutOff).toEqual([]);
+});
