@@ -21,7 +21,7 @@ const slotEndpoints = implement(slotRoutes, {
     items: (await addSeries(scope, body)).map(slot => ({...slotView(slot), state: slot.state})),
   }),
   async change({scope, params, body}) {
-    const slot = await changeSlot(scope, params.id, body.state);
+    const slot = await changeSlot(scope, params.id, body);
     return {...slotView(slot), state: slot.state};
   },
   async cancelDays({scope, body}) {

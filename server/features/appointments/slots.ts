@@ -1,5 +1,6 @@
 import {randomUUID} from 'node:crypto';
 import {setImmediate as letOthersRun} from 'node:timers/promises';
+import {bookingProblems} from '../../../src/common/contract/bookings';
 import {slotProblems, type CalendarSlot} from '../../../src/common/contract/slots';
 import {endOf} from '../../../src/common/domain/booking';
 import {LIMITS} from '../../../src/common/domain/limits';
@@ -92,10 +93,10 @@ export async function addSeries(scope: Scope, series: Series & {queueId: string}
   return slots;
 }
 
-/** Offering a booked slot again changes nothing: its booking is cancelled by its own route. */
-export async function changeSlot(scope: Scope, id: string, state: 'cancelled' | 'free'): Promise<SlotRow> {
+export async function changeSlot(scope: Scope, id: string, {state, keepBooked}: {state: 'cancelled' | 'free'; keepBooked?: boolean}): Promise<SlotRow> {
   const slot = await findSlot(scope, id);
-  if (slot.state === state || (state === 'free' && slot.state === 'booked')) return slot;
+  if (slot.state === 'booked' && (keepBooked || state === 'free')) throw new Refusal(bookingProblems.slot_taken);
+  if (slot.state === state) return slot;
   await scope.update('slots').set({state}).where('id', '=', id).execute();
   const booking = await bookingInSlot(scope, id);
   if (booking) await cancelByPractice(scope, booking);

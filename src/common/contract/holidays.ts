@@ -1,4 +1,5 @@
 import * as z from 'zod/mini';
+import {STAFF_LANGUAGES} from '../domain/languages';
 import {SERIES_YEARS_AHEAD} from '../domain/series';
 import {DAY, type Day} from '../domain/time';
 import {DayInput, line, list} from './fields';
@@ -35,7 +36,7 @@ export const holidayRoutes = {
     path: '/closed-days',
     summary: "The public holidays of the practice's region and its own closed days, earliest first",
     who: ['staff'],
-    query: dayRange((SERIES_YEARS_AHEAD + 1) * 366, {language: z.optional(z.enum(['en', 'de', 'fr', 'it']))}),
+    query: dayRange((SERIES_YEARS_AHEAD + 1) * 366, {language: z.optional(z.enum(STAFF_LANGUAGES))}),
     answer: list(ClosedDay),
     live: true,
   }),

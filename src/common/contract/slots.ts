@@ -1,7 +1,7 @@
 import * as z from 'zod/mini';
 import {LIMITS} from '../domain/limits';
 import {SERIES_YEARS_AHEAD} from '../domain/series';
-import {queryNumber, StaffBooking} from './bookings';
+import {bookingProblems, queryNumber, StaffBooking} from './bookings';
 import {DayInput, Id, InstantText, list, TimeInput, whole} from './fields';
 import {dayRange, inOrder} from './holidays';
 import {problems} from './problems';
@@ -100,10 +100,11 @@ export const slotRoutes = {
   change: route({
     method: 'PATCH',
     path: '/slots/:id',
-    summary: 'Cancels a slot together with its booking, or offers a cancelled slot again',
+    summary: 'Cancels a slot together with its booking (refused with `keepBooked`), or offers a cancelled one again',
     who: ['staff'],
-    body: z.object({state: z.enum(['cancelled', 'free'])}),
+    body: z.object({state: z.enum(['cancelled', 'free']), keepBooked: z.optional(z.boolean())}),
     answer: Slot,
+    problems: [bookingProblems.slot_taken],
   }),
   cancelDays: route({
     method: 'POST',

@@ -16,6 +16,9 @@ export const CHECK_IN_MINUTES = 30;
 
 export const endOf = ({start, minutes}: Timed): Instant => start + minutes * MINUTE;
 
+export const isOver = ({start, minutes}: {start: string; minutes: number}, now: Instant): boolean =>
+  endOf({start: Date.parse(start), minutes}) <= now;
+
 /** Patients may book slots that start from `from` and before `before`. The horizon's last day counts whole. */
 export function bookableSpan(rules: BookingRules, now: Instant): {from: Instant; before: Instant} {
   const lastDay = addDays(dayOf(now, rules.timeZone), rules.bookingHorizonDays);

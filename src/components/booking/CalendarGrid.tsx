@@ -1,0 +1,75 @@
+import type {ReactElement} from 'react';
+import {ScrollView, View} from 'react-native';
+import type {CalendarSlot} from '../../common/contract/slots';
+import {useTimes} from '../../common/data/useTimes';
+import {isOver} from '../../common/domain/booking';
+import {makeStyles} from '../../common/theme';
+import {Text} from '../Text';
+import type {CalendarProps} from './calendarColumns';
+import {ColumnTitle} from './ColumnTitle';
+import {SlotTile} from './SlotTile';
+import {useGridKeys} from './useGridKeys';
+
+const HOURS_WIDTH = 56;
+const LEAST_COLUMN_WIDTH = 124;
+
+/** Columns side by side, a band for each hour that has slots. A band is as high as its fullest cell needs. */
+export function CalendarGrid({columns, now, onPress}: CalendarProps): ReactElement {
+  const {time} = useTimes();
+  const styles = useStyles();
+  const keysFor = useGridKeys(columns.map(({slots}) => slots));
+  const hourOf = (slot: CalendarSlot): string => time(slot.start).slice(0, 2);
+  const hours = [...new Set(columns.flatMap(({slots}) => slots.map(hourOf)))].sort();
+  return (
+    <ScrollView
+      horizontal
+      style={styles.frame}
+      contentContainerStyle={{flex: 1, minWidth: HOURS_WIDTH + columns.length * LEAST_COLUMN_WIDTH}}
+    >
+      <ScrollView stickyHeaderIndices={[0]}>
+        <View>
+          <View style={[styles.band, styles.head]}>
+            <View style={styles.hour} />
+            {columns.map(column => (
+              <View key={column.key} style={[styles.cell, styles.title, column.today && styles.today]}>
+                <ColumnTitle column={column} />
+              </View>
+            ))}
+          </View>
+        </View>
+        {hours.map((hour, index) => (
+          <View key={hour} style={[styles.band, Number(hours[index + 1]) > Number(hour) + 1 && styles.beforeBreak]}>
+            <Text aria-hidden variant="small" color="quiet" style={styles.hour}>{`${hour}:00`}</Text>
+            {columns.map(({key, slots, place, closed}) => (
+              <View key={key} style={[styles.cell, Boolean(closed) && styles.closed]}>
+                {slots
+                  .filter(slot => hourOf(slot) === hour)
+                  .map(slot => (
+                    <SlotTile
+                      key={slot.id}
+                      {...{slot, place}}
+                      {...keysFor(slot)}
+                      over={isOver(slot, now)}
+                      onPress={() => onPress(slot)}
+                    />
+                  ))}
+              </View>
+            ))}
+          </View>
+        ))}
+      </ScrollView>
+    </ScrollView>
+  );
+}
+
+const useStyles = makeStyles(({colors, space}) => ({
+  frame: {flex: 1, borderTopWidth: 1, borderColor: colors.hairline, backgroundColor: colors.card},
+  band: {flexDirection: 'row', borderBottomWidth: 1, borderColor: colors.hairline},
+  beforeBreak: {borderBottomWidth: space.m, borderColor: colors.ground},
+  head: {backgroundColor: colors.card},
+  hour: {width: HOURS_WIDTH, paddingTop: space.s, paddingRight: space.s, textAlign: 'right'},
+  cell: {flex: 1, gap: 2, padding: space.xs, borderLeftWidth: 1, borderColor: colors.hairline},
+  title: {padding: space.s},
+  today: {backgroundColor: colors.brandTint},
+  closed: {backgroundColor: colors.ground},
+}));

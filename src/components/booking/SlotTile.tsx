@@ -1,0 +1,78 @@
+import type {ReactElement} from 'react';
+import type {CalendarSlot} from '../../common/contract/slots';
+import {useTimes} from '../../common/data/useTimes';
+import {useStaffWords} from '../../common/i18n';
+import {makeStyles, useTheme, type Tone} from '../../common/theme';
+import {Icon, type IconName} from '../Icon';
+import {Text} from '../Text';
+import {Touchable, type TouchableProps} from '../Touchable';
+
+interface Props extends Omit<TouchableProps, 'children'> {
+  slot: CalendarSlot;
+  /** For a screen reader, which cannot see the column. */
+  place: string;
+  over: boolean;
+  /** Without the word "Free". */
+  compact?: boolean;
+}
+
+type Look = 'free' | 'booked' | 'checked_in' | 'cancelled';
+
+const LOOKS: Record<Exclude<Look, 'free'>, {tone: Tone; icon: IconName}> = {
+  booked: {tone: 'info', icon: 'user'},
+  checked_in: {tone: 'success', icon: 'check-circle'},
+  cancelled: {tone: 'neutral', icon: 'slash'},
+};
+
+export function SlotTile({slot, place, over, compact, style, ...rest}: Props): ReactElement {
+  const t = useStaffWords();
+  const {colors} = useTheme();
+  const styles = useStyles();
+  const time = useTimes().time(slot.start);
+  const look: Look = slot.booking?.state ?? slot.state;
+  const filled = look === 'free' ? undefined : LOOKS[look];
+  const state = t(`appointments.states.${look}`);
+  const ground = filled && {backgroundColor: colors[filled.tone].tint, borderColor: colors[filled.tone].line};
+  return (
+    <Touchable
+      aria-label={[`${time} ${slot.booking?.name ?? state}`, slot.booking && state, place].filter(Boolean).join(', ')}
+      style={[styles.tile, ground, !filled && over && styles.over, style]}
+      {...rest}
+    >
+      <Text
+        variant="small"
+        bold={look !== 'cancelled' && !over}
+        color={over || look === 'cancelled' ? 'quiet' : 'text'}
+        style={[styles.time, look === 'cancelled' && styles.struck]}
+      >
+        {time}
+      </Text>
+      {(filled || !compact) && (
+        <Text variant="small" numberOfLines={1} color={slot.booking ? 'text' : 'quiet'} style={styles.words}>
+          {slot.booking?.name ?? (over && !filled ? '' : state)}
+        </Text>
+      )}
+      {filled && <Icon name={filled.icon} color={filled.tone} size={13} />}
+    </Touchable>
+  );
+}
+
+const useStyles = makeStyles(({colors, size, space}) => ({
+  tile: {
+    minHeight: size.small,
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: 6,
+    paddingHorizontal: 6,
+    paddingVertical: space.xs,
+    borderWidth: 1,
+    borderRadius: 6,
+    borderColor: colors.hairline,
+    backgroundColor: colors.card,
+  },
+  over: {borderStyle: 'dashed', backgroundColor: 'transparent'},
+  time: {flexShrink: 0},
+  struck: {textDecorationLine: 'line-through'},
+  words: {flex: 1},
+}));

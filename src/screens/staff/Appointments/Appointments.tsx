@@ -1,0 +1,165 @@
+import {useState, type ReactElement} from 'react';
+import {ScrollView} from 'react-native';
+import {bookingRoutes, type StaffBooking} from '../../../common/contract/bookings';
+import {reminderRoutes, slotRoutes, type CalendarSlot} from '../../../common/contract/slots';
+import {useStaff} from '../../../common/data/practice';
+import {act} from '../../../common/data/useAction';
+import {useOffline} from '../../../common/data/useOffline';
+import {useTimes} from '../../../common/data/useTimes';
+import {useView} from '../../../common/data/useView';
+import {dayOf, type Day} from '../../../common/domain/time';
+import {useStaffWords, useWords} from '../../../common/i18n';
+import {confirm, toast} from '../../../common/overlays';
+import type {StaffTabProps} from '../../../common/routes';
+import {space, useLayout} from '../../../common/theme';
+import {CalendarAgenda} from '../../../components/booking/CalendarAgenda';
+import {CalendarGrid} from '../../../components/booking/CalendarGrid';
+import {Button} from '../../../components/Button';
+import {Empty} from '../../../components/Empty';
+import {IconButton} from '../../../components/IconButton';
+import {Loaded} from '../../../components/Loaded';
+import {Menu} from '../../../components/Menu';
+import {Notice} from '../../../components/Notice';
+import {Row} from '../../../components/Row';
+import {Stack} from '../../../components/Stack';
+import {StaffScreen} from '../StaffScreen';
+import {CalendarDialogs, type OpenDialog} from './CalendarDialogs';
+import {Toolbar} from './Toolbar';
+import {UntoldNotice} from './Untold';
+import {useCalendar} from './useCalendar';
+
+export function Appointments({navigation, route}: StaffTabProps<'Appointments'>): ReactElement {
+  const t = useStaffWords();
+  const words = useWords();
+  const times = useTimes();
+  const {practice, role} = useStaff();
+  const offline = useOffline();
+  const wide = useLayout() === 'wide';
+  const calendar = useCalendar(route.params?.day);
+  const [dialog, setDialog] = useState<OpenDialog>();
+  const [moving, setMoving] = useState<StaffBooking>();
+  const nextFree = useView('staff', slotRoutes.freeDays, {
+    params: {code: practice.code},
+    query: {queueId: calendar.queueId, days: 1},
+  }).data?.days[0]?.day;
+  const showDay = (day: Day): void => navigation.setParams({day: day === calendar.today ? undefined : day});
+
+  async function moveTo(booking: StaffBooking, slot: CalendarSlot): Promise<void> {
+    const when = times.dayAndTime(slot.start);
+    const sure = await confirm({
+      title: t('appointments.moveQuestion', {name: booking.name}),
+      body: t(booking.hasDevice ? 'appointments.moveWithCard' : 'appointments.moveWithoutCard', {when}),
+      confirmLabel: t('appointments.move'),
+    });
+    if (!sure || !(await act('staff', bookingRoutes.change, {params: {id: booking.id}, body: {slotId: slot.id}})).ok) return;
+    setMoving(undefined);
+    toast(t('appointments.moved', {when}));
+  }
+
+  function press(slot: CalendarSlot): void {
+    if (moving && slot.state === 'free') void moveTo(moving, slot);
+    else setDialog({kind: slot.state === 'free' ? 'book' : 'slot', slot});
+  }
+
+  async function remind(): Promise<void> {
+    const outcome = await act('staff', reminderRoutes.run, {body: {trigger: 'slot_tomorrow'}});
+    if (outcome.ok) toast(t('appointments.reminded'));
+  }
+
+  const addSlots = (
+    <Button
+      icon="plus"
+      label={t('appointments.addSlots')}
+      disabledReason={offline?.reason}
+      onPress={() => setDialog({kind: 'series'})}
+    />
+  );
+  const actions = (
+    <>
+      {wide ? (
+        <>
+          <Button variant="secondary" icon="search" label={t('appointments.find')} onPress={() => setDialog({kind: 'find'})} />
+          {addSlots}
+        </>
+      ) : (
+        <>
+          <IconButton icon="search" label={t('appointments.find')} onPress={() => setDialog({kind: 'find'})} />
+          <IconButton icon="plus" label={t('appointments.addSlots')} onPress={() => setDialog({kind: 'series'})} />
+        </>
+      )}
+      <Menu
+        label={t('appointments.more')}
+        items={[
+          {label: t('appointments.remind'), icon: 'bell', onPress: () => void remind()},
+          role === 'admin' && {
+            label: t('shell.pages.BookingRules'),
+            icon: 'sliders',
+            onPress: () => navigation.navigate('Settings', {screen: 'BookingRules', initial: false}),
+          },
+          {label: t('appointments.clear.title'), icon: 'trash-2', divided: true, onPress: () => setDialog({kind: 'clear'})},
+          {label: t('appointments.cancelDay.title'), icon: 'slash', destructive: true, onPress: () => setDialog({kind: 'cancelDay'})},
+        ]}
+      />
+    </>
+  );
+
+  const head = (
+    <>
+      <Toolbar calendar={calendar} nextFree={nextFree} onDay={showDay} />
+      {moving && (
+        <Notice icon="repeat" text={t('appointments.moving', {name: moving.name, when: times.dayAndTime(moving.start)})}>
+          <Row>
+            <Button small variant="secondary" label={words('common.cancel')} onPress={() => setMoving(undefined)} />
+          </Row>
+        </Notice>
+      )}
+      <UntoldNotice onOpen={() => setDialog({kind: 'untold'})} />
+    </>
+  );
+  const Slots = wide ? CalendarGrid : CalendarAgenda;
+  const slots = (
+    <Loaded view={calendar.columns}>
+      {columns =>
+        columns.some(column => column.slots.length > 0) ? (
+          <Slots columns={columns} now={calendar.now} onPress={press} />
+        ) : (
+          <Empty
+            icon="calendar"
+            title={(calendar.span === 'day' && columns[0]?.closed) || t('appointments.noSlots')}
+            hint={t('appointments.noSlotsHint')}
+            action={addSlots}
+          />
+        )
+      }
+    </Loaded>
+  );
+
+  return (
+    <StaffScreen mode="full" title={t('shell.tabs.Appointments')} actions={actions}>
+      {wide ? (
+        <>
+          <Stack gap="m" style={{paddingHorizontal: space.l, paddingBottom: space.m}}>
+            {head}
+          </Stack>
+          {slots}
+        </>
+      ) : (
+        <ScrollView contentContainerStyle={{gap: space.m, padding: space.l, paddingTop: 0}}>
+          {head}
+          {slots}
+        </ScrollView>
+      )}
+      {dialog && (
+        <CalendarDialogs
+          {...{dialog, calendar}}
+          onOpen={setDialog}
+          onMove={setMoving}
+          onShow={({start, queueId}) => {
+            showDay(dayOf(Date.parse(start), times.timeZone));
+            if (calendar.queueId) calendar.setQueueId(queueId);
+          }}
+        />
+      )}
+    </StaffScreen>
+  );
+}

@@ -1,0 +1,54 @@
+import type {ReactElement} from 'react';
+import type {StaffBooking} from '../../../common/contract/bookings';
+import type {CalendarSlot} from '../../../common/contract/slots';
+import {BookForCaller} from './BookForCaller';
+import {DaysDialog} from './DaysDialog';
+import {FindBooking} from './FindBooking';
+import {SeriesDialog} from './SeriesDialog';
+import {SlotDialog} from './SlotDialog';
+import {UntoldDialog} from './Untold';
+import type {Calendar} from './useCalendar';
+
+export type OpenDialog =
+  | {kind: 'book' | 'slot'; slot: CalendarSlot}
+  | {kind: 'series' | 'find' | 'untold' | 'clear' | 'cancelDay'};
+
+interface Props {
+  dialog: OpenDialog;
+  calendar: Calendar;
+  /** With nothing: closes. */
+  onOpen: (dialog?: OpenDialog) => void;
+  onMove: (booking: StaffBooking) => void;
+  /** Turns the calendar to a slot. */
+  onShow: (slot: {start: string; queueId: string}) => void;
+}
+
+export function CalendarDialogs({dialog, calendar, onOpen, onMove, onShow}: Props): ReactElement {
+  const onClose = (): void => onOpen();
+  const onTell = (): void => onOpen({kind: 'untold'});
+  const shared = {calendar, onClose};
+  switch (dialog.kind) {
+    case 'book':
+      return <BookForCaller {...shared} slot={dialog.slot} />;
+    case 'slot': {
+      const live = calendar.columns.data?.flatMap(({slots}) => slots).find(({id}) => id === dialog.slot.id);
+      return <SlotDialog {...shared} {...{onMove, onTell}} slot={live ?? dialog.slot} />;
+    }
+    case 'series':
+      return <SeriesDialog {...shared} onAdded={onShow} />;
+    case 'find':
+      return (
+        <FindBooking
+          {...shared}
+          onFound={booking => {
+            onShow(booking);
+            onOpen({kind: 'slot', slot: {...booking, id: booking.slotId, state: 'booked', booking}});
+          }}
+        />
+      );
+    case 'untold':
+      return <UntoldDialog {...shared} />;
+    default:
+      return <DaysDialog {...shared} kind={dialog.kind} onTell={onTell} />;
+  }
+}

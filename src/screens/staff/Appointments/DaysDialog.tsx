@@ -1,0 +1,94 @@
+import type {ReactElement} from 'react';
+import {slotRoutes} from '../../../common/contract/slots';
+import {useAction} from '../../../common/data/useAction';
+import {useFields} from '../../../common/data/useFields';
+import {useOffline} from '../../../common/data/useOffline';
+import {useTimes} from '../../../common/data/useTimes';
+import {useView} from '../../../common/data/useView';
+import {bookingRoutes} from '../../../common/contract/bookings';
+import {check} from '../../../common/contract/problems';
+import {dayOf} from '../../../common/domain/time';
+import {isOver} from '../../../common/domain/booking';
+import {useStaffWords, useWords} from '../../../common/i18n';
+import {toast} from '../../../common/overlays';
+import {Button} from '../../../components/Button';
+import {Dialog} from '../../../components/Dialog';
+import {Notice} from '../../../components/Notice';
+import {Text} from '../../../components/Text';
+import {QueueAndDays} from './QueueAndDays';
+import type {Calendar} from './useCalendar';
+
+interface Props {
+  kind: 'cancelDay' | 'clear';
+  calendar: Calendar;
+  onClose: () => void;
+  onTell: () => void;
+}
+
+/** Cancels a doctor's days, or deletes their free slots. It says whom that affects before anything happens. */
+export function DaysDialog({kind, calendar: {day, now, queues, queueId}, onClose, onTell}: Props): ReactElement {
+  const t = useStaffWords();
+  const words = useWords();
+  const times = useTimes();
+  const offline = useOffline();
+  const schema = slotRoutes.cancelDays.body;
+  const fields = useFields(schema, {queueId: queueId ?? queues[0]?.id ?? '', from: times.date(day), until: times.date(day)});
+  const cancel = useAction('staff', slotRoutes.cancelDays);
+  const clear = useAction('staff', slotRoutes.clearDays);
+  const days = check(schema, fields.values).value;
+  const bookings = useView('staff', bookingRoutes.list, kind === 'cancelDay' ? {query: {}} : null, {memoryOnly: true});
+  const affected =
+    days &&
+    bookings.data?.items.filter(booking => {
+      const onDay = dayOf(Date.parse(booking.start), times.timeZone);
+      const inRange = booking.queueId === days.queueId && onDay >= days.from && onDay <= days.until;
+      return inRange && booking.state === 'booked' && !isOver(booking, now);
+    });
+
+  async function cancelDays(): Promise<void> {
+    const outcome = await fields.submit(body => cancel.run({body}));
+    if (!outcome?.ok) return;
+    toast(t('appointments.cancelDay.done', {count: outcome.answer.slots}));
+    (outcome.answer.bookings > 0 ? onTell : onClose)();
+  }
+
+  async function clearDays(): Promise<void> {
+    const outcome = await fields.submit(body => clear.run({body}));
+    if (!outcome?.ok) return;
+    toast(t('appointments.clear.done', {count: outcome.answer.slots}));
+    onClose();
+  }
+
+  return (
+    <Dialog
+      title={t(`appointments.${kind}.title`)}
+      onClose={onClose}
+      actions={
+        <>
+          <Button
+            variant="danger"
+            label={t(`appointments.${kind}.confirm`)}
+            busy={cancel.busy || clear.busy}
+            disabledReason={offline?.reason}
+            onPress={() => void (kind === 'clear' ? clearDays() : cancelDays())}
+          />
+          <Button variant="quiet" label={words('common.back')} onPress={onClose} />
+        </>
+      }
+    >
+      <Text>{t(`appointments.${kind}.hint`)}</Text>
+      <QueueAndDays fields={fields} queues={queues} />
+      {affected && (
+        <Notice
+          tone={affected.length > 0 ? 'warning' : 'neutral'}
+          icon="users"
+          text={
+            affected.length > 0
+              ? t('appointments.cancelDay.affects', {count: affected.length})
+              : t('appointments.cancelDay.affectsNobody')
+          }
+        />
+      )}
+    </Dialog>
+  );
+}

@@ -1,0 +1,68 @@
+import {useState, type ReactElement} from 'react';
+import {bookingRoutes, type StaffBooking} from '../../../common/contract/bookings';
+import {useTimes} from '../../../common/data/useTimes';
+import {useView} from '../../../common/data/useView';
+import {isOver} from '../../../common/domain/booking';
+import {matchesSearch} from '../../../common/domain/search';
+import {useStaffWords} from '../../../common/i18n';
+import {Dialog} from '../../../components/Dialog';
+import {Empty} from '../../../components/Empty';
+import {List} from '../../../components/List';
+import {ListRow} from '../../../components/ListRow';
+import {Loaded} from '../../../components/Loaded';
+import {TextField} from '../../../components/TextField';
+import type {Calendar} from './useCalendar';
+
+interface Props {
+  calendar: Calendar;
+  onFound: (booking: StaffBooking) => void;
+  onClose: () => void;
+}
+
+const MOST_SHOWN = 20;
+
+/** Searches on this device, so that no name travels in a URL. */
+export function FindBooking({calendar: {now, queues}, onFound, onClose}: Props): ReactElement {
+  const t = useStaffWords();
+  const times = useTimes();
+  const [search, setSearch] = useState('');
+  const view = useView('staff', bookingRoutes.list, {query: {}}, {memoryOnly: true});
+  const matches = (view.data?.items ?? [])
+    .filter(booking =>
+      search.trim()
+        ? matchesSearch(search, [booking.name, booking.phone, booking.birthDate && times.date(booking.birthDate)])
+        : !isOver(booking, now),
+    )
+    .slice(0, MOST_SHOWN);
+  return (
+    <Dialog title={t('appointments.find')} onClose={onClose}>
+      <TextField
+        label={t('appointments.findBy')}
+        keypad="search"
+        autoComplete="off"
+        autoFocus
+        value={search}
+        onChangeText={setSearch}
+        onSubmitEditing={() => matches[0] && onFound(matches[0])}
+      />
+      <Loaded view={view}>
+        {() =>
+          matches.length === 0 ? (
+            <Empty icon="search" title={t('appointments.notFound')} />
+          ) : (
+            <List>
+              {matches.map(booking => (
+                <ListRow
+                  key={booking.id}
+                  title={booking.name}
+                  detail={`${times.dayAndTime(booking.start)} · ${queues.find(({id}) => id === booking.queueId)?.name}`}
+                  onPress={() => onFound(booking)}
+                />
+              ))}
+            </List>
+          )
+        }
+      </Loaded>
+    </Dialog>
+  );
+}

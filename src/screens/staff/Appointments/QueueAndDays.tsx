@@ -1,0 +1,29 @@
+import type {ReactElement} from 'react';
+import type {Fields} from '../../../common/data/useFields';
+import {useStaffWords} from '../../../common/i18n';
+import {DayRangeFields} from '../../../components/booking/DayRangeFields';
+import {Select} from '../../../components/Select';
+import type {Calendar} from './useCalendar';
+
+interface Props {
+  fields: Pick<Fields<{queueId: string; from: string; until: string}, unknown>, 'text' | 'at' | 'values' | 'set'>;
+  queues: Calendar['queues'];
+}
+
+export function QueueAndDays({fields, queues}: Props): ReactElement {
+  const t = useStaffWords();
+  return (
+    <>
+      {queues.length > 1 && (
+        <Select
+          label={t('appointments.queue')}
+          options={queues.map(({id, name}) => ({value: id, label: name}))}
+          value={fields.values.queueId}
+          onChange={queueId => fields.set({queueId})}
+          {...fields.at('queueId')}
+        />
+      )}
+      <DayRangeFields from={fields.text('from')} until={fields.text('until')} />
+    </>
+  );
+}

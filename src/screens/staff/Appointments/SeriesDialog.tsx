@@ -1,0 +1,119 @@
+import {useState, type ReactElement} from 'react';
+import {check} from '../../../common/contract/problems';
+import {SeriesInput, slotRoutes, type FreeSlot} from '../../../common/contract/slots';
+import {useAction} from '../../../common/data/useAction';
+import {useFields} from '../../../common/data/useFields';
+import {useOffline} from '../../../common/data/useOffline';
+import {useTimes} from '../../../common/data/useTimes';
+import {daysBetween, mondayOf} from '../../../common/domain/calendar';
+import {addDays, weekdayOf} from '../../../common/domain/time';
+import {useStaffWords, useWords} from '../../../common/i18n';
+import {toast} from '../../../common/overlays';
+import {SHARED_LINE} from '../../../components/booking/DayRangeFields';
+import {Button} from '../../../components/Button';
+import {Checkbox} from '../../../components/Checkbox';
+import {Chips} from '../../../components/Chips';
+import {Dialog} from '../../../components/Dialog';
+import {Notice} from '../../../components/Notice';
+import {Row} from '../../../components/Row';
+import {Stack} from '../../../components/Stack';
+import {TextField} from '../../../components/TextField';
+import {mayDiscard} from './mayDiscard';
+import {QueueAndDays} from './QueueAndDays';
+import {SeriesPreview} from './SeriesPreview';
+import type {Calendar} from './useCalendar';
+
+interface Props {
+  calendar: Calendar;
+  onAdded: (first: FreeSlot) => void;
+  onClose: () => void;
+}
+
+const FOUR_WEEKS = 27;
+
+const withMinutes = <Values extends {minutes: string}>(values: Values): object => ({
+  ...values,
+  minutes: values.minutes.trim() ? Number(values.minutes) : undefined,
+});
+
+export function SeriesDialog({calendar: {day, today, now, queues, queueId}, onAdded, onClose}: Props): ReactElement {
+  const t = useStaffWords();
+  const words = useWords();
+  const times = useTimes();
+  const offline = useOffline();
+  const first = day > today ? day : today;
+  const [initial] = useState({
+    queueId: queueId ?? queues[0]?.id ?? '',
+    from: times.date(first),
+    until: times.date(addDays(first, FOUR_WEEKS)),
+    weekdays: [1, 2, 3, 4, 5],
+    startTime: '08:00',
+    endTime: '12:00',
+    minutes: '15',
+    includeHolidays: false,
+  });
+  const fields = useFields(SeriesInput, initial, withMinutes);
+  const add = useAction('staff', slotRoutes.addSeries, {inline: true});
+  const [refused, setRefused] = useState<typeof initial>();
+  const series = check(SeriesInput, withMinutes(fields.values)).value;
+  const weekdays = daysBetween(mondayOf(today), addDays(mondayOf(today), 6)).map(each => ({
+    value: weekdayOf(each),
+    label: times.moment(each).format('dd'),
+    spokenLabel: times.moment(each).format('dddd'),
+  }));
+
+  async function submit(): Promise<void> {
+    const outcome = await fields.submit(body => add.run({body}));
+    if (!outcome?.ok) return setRefused(outcome && fields.values);
+    const {items} = outcome.answer;
+    toast(t('appointments.added', {count: items.length}));
+    if (items[0]) onAdded(items[0]);
+    onClose();
+  }
+
+  async function close(): Promise<void> {
+    if (fields.values === initial || (await mayDiscard(words))) onClose();
+  }
+
+  const clash = add.problem?.code === 'slot_overlap' ? add.problem.details : undefined;
+  const refusal = clash ? t('appointments.clash', {...clash, day: times.day(String(clash.day))}) : add.errorText;
+  const clockField = (name: 'startTime' | 'endTime' | 'minutes'): ReactElement => (
+    <Stack style={[SHARED_LINE, {flexBasis: 90}]}>
+      <TextField
+        label={t(`appointments.${name}`)}
+        keypad={name === 'minutes' ? 'number' : 'date'}
+        autoComplete="off"
+        onSubmitEditing={() => void submit()}
+        {...fields.text(name)}
+      />
+    </Stack>
+  );
+  return (
+    <Dialog
+      title={t('appointments.addSlots')}
+      onClose={() => void close()}
+      actions={
+        <Stack gap="s" style={{width: '100%'}}>
+          {refused === fields.values && refusal && <Notice tone="error" text={refusal} />}
+          <Button
+            label={t('appointments.addSlots')}
+            busy={add.busy}
+            busyLabel={words('common.saving')}
+            disabledReason={offline?.reason}
+            onPress={() => void submit()}
+          />
+        </Stack>
+      }
+    >
+      <QueueAndDays fields={fields} queues={queues} />
+      <Chips label={t('appointments.weekdays')} options={weekdays} {...fields.choice('weekdays')} />
+      <Row wrap gap="m" align="flex-start">
+        {clockField('startTime')}
+        {clockField('endTime')}
+        {clockField('minutes')}
+      </Row>
+      <Checkbox label={t('appointments.includeHolidays')} {...fields.choice('includeHolidays')} />
+      <SeriesPreview series={series} now={now} today={today} />
+    </Dialog>
+  );
+}

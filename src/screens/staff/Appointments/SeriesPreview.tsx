@@ -1,0 +1,68 @@
+import type {ReactElement} from 'react';
+import {holidayRoutes} from '../../../common/contract/holidays';
+import {useTimes} from '../../../common/data/useTimes';
+import {useView} from '../../../common/data/useView';
+import {LIMITS} from '../../../common/domain/limits';
+import {planSeries, seriesSpan, type Series} from '../../../common/domain/series';
+import type {Day, Instant} from '../../../common/domain/time';
+import {useStaffWords} from '../../../common/i18n';
+import {Card} from '../../../components/Card';
+import {Notice} from '../../../components/Notice';
+import {Text} from '../../../components/Text';
+
+interface Props {
+  /** Missing while a field is incomplete. */
+  series?: Series;
+  now: Instant;
+  today: Day;
+}
+
+const NAMED = 6;
+
+/** The first few, and the last. */
+const abridged = (items: string[], separator: string): string =>
+  (items.length > NAMED ? [...items.slice(0, NAMED - 2), '…', items.at(-1)] : items).join(separator);
+
+/** What the server will make, by the same rule, while the fields are being typed. */
+export function SeriesPreview({series, now, today}: Props): ReactElement {
+  const t = useStaffWords();
+  const times = useTimes();
+  const span = series && seriesSpan(series, today);
+  const query = span && span.from <= span.until ? {from: today, until: span.until} : {from: today, until: today};
+  const closed = useView('staff', holidayRoutes.closedDays, {query}, {memoryOnly: true}).data?.items;
+  if (!series || !closed) {
+    return (
+      <Card tinted>
+        <Text color="quiet">{t('appointments.previewPending')}</Text>
+      </Card>
+    );
+  }
+
+  const holidays = new Map(closed.map(({day, holiday}) => [day, holiday ?? t('appointments.closed')]));
+  const plan = planSeries(series, new Set(holidays.keys()), times.timeZone, now);
+  if (plan.fault) {
+    return <Notice tone="warning" text={t(`appointments.problems.${plan.fault}`, {limit: LIMITS.slotsInSeries})} />;
+  }
+  const days = [...new Set(plan.slots.map(({day}) => day))];
+  const starts = plan.slots.filter(({day}) => day === days.at(-1)).map(({start}) => times.time(start));
+  const short = (day: Day): string => times.moment(day).format('ddd D MMM');
+  return (
+    <Card tinted gap="xs" role="status" aria-live="polite">
+      <Text variant="label">
+        {`${t('appointments.slotCount', {count: plan.slots.length})} ${t('appointments.onDays', {count: days.length})}`}
+      </Text>
+      <Text>{abridged(starts, ', ')}</Text>
+      <Text>{abridged(days.map(short), ', ')}</Text>
+      {plan.skipped.length > 0 && (
+        <Text color="quiet">
+          {t('appointments.skipped', {
+            days: abridged(
+              plan.skipped.map(day => `${short(day)} (${holidays.get(day)})`),
+              ', ',
+            ),
+          })}
+        </Text>
+      )}
+    </Card>
+  );
+}

@@ -1,0 +1,136 @@
+import {useState, type ReactElement} from 'react';
+import {useTimes} from '../../../common/data/useTimes';
+import {addDays, type Day} from '../../../common/domain/time';
+import {useStaffWords, useWords} from '../../../common/i18n';
+import {makeStyles, useLayout} from '../../../common/theme';
+import {MonthGrid} from '../../../components/booking/MonthGrid';
+import {Button} from '../../../components/Button';
+import {Dialog} from '../../../components/Dialog';
+import {Icon} from '../../../components/Icon';
+import {IconButton} from '../../../components/IconButton';
+import {Row} from '../../../components/Row';
+import {Segmented} from '../../../components/Segmented';
+import {Select} from '../../../components/Select';
+import {Stack} from '../../../components/Stack';
+import {Text} from '../../../components/Text';
+import {Touchable} from '../../../components/Touchable';
+import type {Calendar} from './useCalendar';
+
+interface Props {
+  calendar: Calendar;
+  /** The first day on which a patient could book. */
+  nextFree?: Day;
+  onDay: (day: Day) => void;
+}
+
+export function Toolbar({calendar, nextFree, onDay}: Props): ReactElement {
+  const {day, today, span, from, until, queues, queueId} = calendar;
+  const t = useStaffWords();
+  const words = useWords();
+  const times = useTimes();
+  const styles = useStyles();
+  const wide = useLayout() === 'wide';
+  const [picking, setPicking] = useState(false);
+  const step = span === 'week' ? 7 : 1;
+  const dayTitle = wide ? times.day(day) : times.moment(day).format('ddd, ll');
+  const title = span === 'week' ? `${times.moment(from).format('D MMM')} – ${times.moment(until).format('ll')}` : dayTitle;
+  const allQueues = span === 'day' ? [{value: '', label: t('appointments.allQueues')}] : [];
+
+  const before = <IconButton icon="chevron-left" label={t(`appointments.before.${span}`)} onPress={() => onDay(addDays(day, -step))} />;
+  const after = <IconButton icon="chevron-right" label={t(`appointments.after.${span}`)} onPress={() => onDay(addDays(day, step))} />;
+  const date = (
+    <Touchable aria-label={`${title}, ${t('appointments.goTo')}`} onPress={() => setPicking(true)} style={styles.date}>
+      <Text variant="heading" aria-live="polite">
+        {title}
+      </Text>
+      <Icon name="chevron-down" color="quiet" />
+    </Touchable>
+  );
+  const toToday = <Button variant="secondary" label={words('common.today')} onPress={() => onDay(today)} />;
+  const toFree = nextFree && (nextFree < from || nextFree > until) && (
+    <Button
+      variant="quiet"
+      icon="corner-down-right"
+      label={t('appointments.nextFree', {day: times.moment(nextFree).format('ddd D MMM')})}
+      onPress={() => onDay(nextFree)}
+    />
+  );
+  const spans = (
+    <Segmented
+      label={t('appointments.view')}
+      hideLabel
+      options={(['day', 'week'] as const).map(value => ({value, label: t(`appointments.spans.${value}`)}))}
+      value={span}
+      onChange={calendar.setSpan}
+    />
+  );
+  const filter = queues.length > 1 && (
+    <Select
+      label={t('appointments.queue')}
+      hideLabel
+      options={[...allQueues, ...queues.map(({id, name}) => ({value: id, label: name}))]}
+      value={queueId ?? ''}
+      onChange={calendar.setQueueId}
+    />
+  );
+
+  return (
+    <Stack gap="s">
+      {wide ? (
+        <Row wrap>
+          {toToday}
+          <Row gap="none">
+            {before}
+            {after}
+          </Row>
+          {date}
+          <Row wrap justify="flex-end" style={styles.rest}>
+            {toFree}
+            {filter && <Stack style={styles.filter}>{filter}</Stack>}
+            {spans}
+          </Row>
+        </Row>
+      ) : (
+        <>
+          <Row gap="none" justify="space-between">
+            {before}
+            {date}
+            {after}
+          </Row>
+          <Row wrap justify="space-between">
+            {toToday}
+            {spans}
+          </Row>
+          {filter}
+          {toFree}
+        </>
+      )}
+      {picking && (
+        <Dialog title={t('appointments.goTo')} onClose={() => setPicking(false)}>
+          <MonthGrid
+            value={day}
+            today={today}
+            onChange={picked => {
+              setPicking(false);
+              onDay(picked);
+            }}
+          />
+        </Dialog>
+      )}
+    </Stack>
+  );
+}
+
+const useStyles = makeStyles(({size, space, radius}) => ({
+  date: {
+    flexShrink: 1,
+    minHeight: size.control,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.xs,
+    paddingHorizontal: space.s,
+    borderRadius: radius.control,
+  },
+  rest: {flexGrow: 1},
+  filter: {width: 220},
+}));

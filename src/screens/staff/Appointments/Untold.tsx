@@ -1,0 +1,100 @@
+import type {ReactElement} from 'react';
+import {bookingRoutes, type StaffBooking} from '../../../common/contract/bookings';
+import {act} from '../../../common/data/useAction';
+import {useOffline} from '../../../common/data/useOffline';
+import {useTimes} from '../../../common/data/useTimes';
+import {useView} from '../../../common/data/useView';
+import {useStaffWords} from '../../../common/i18n';
+import {confirm} from '../../../common/overlays';
+import {Button} from '../../../components/Button';
+import {Dialog} from '../../../components/Dialog';
+import {Empty} from '../../../components/Empty';
+import {List} from '../../../components/List';
+import {ListRow} from '../../../components/ListRow';
+import {Loaded} from '../../../components/Loaded';
+import {Notice} from '../../../components/Notice';
+import {PhoneLink} from '../../../components/PhoneLink';
+import {Row} from '../../../components/Row';
+import {Section} from '../../../components/Section';
+import {Text} from '../../../components/Text';
+import type {Calendar} from './useCalendar';
+
+export function UntoldNotice({onOpen}: {onOpen: () => void}): ReactElement | null {
+  const t = useStaffWords();
+  const untold = useView('staff', bookingRoutes.untold, {}).data?.items ?? [];
+  if (untold.length === 0) return null;
+  return (
+    <Notice tone={untold.every(({hasDevice}) => hasDevice) ? 'info' : 'warning'} icon="phone">
+      <Row wrap justify="space-between">
+        <Text>{t('appointments.untold.count', {count: untold.length})}</Text>
+        <Button small variant="secondary" label={t('appointments.untold.show')} onPress={onOpen} />
+      </Row>
+    </Notice>
+  );
+}
+
+export function UntoldDialog({calendar, onClose}: {calendar: Calendar; onClose: () => void}): ReactElement {
+  const t = useStaffWords();
+  const times = useTimes();
+  const offline = useOffline();
+  const view = useView('staff', bookingRoutes.untold, {});
+
+  async function tick({id, name}: StaffBooking): Promise<void> {
+    const sure = await confirm({
+      title: t('appointments.untold.question', {name}),
+      body: t('appointments.untold.erases'),
+      confirmLabel: t('appointments.untold.told'),
+    });
+    if (sure) await act('staff', bookingRoutes.told, {params: {id}});
+  }
+
+  const group = (key: 'toPhone' | 'unseen', bookings: StaffBooking[]): ReactElement | false =>
+    bookings.length > 0 && (
+      <Section level={3} title={t(`appointments.untold.${key}`)} hint={t(`appointments.untold.${key}Hint`)}>
+        <List label={t(`appointments.untold.${key}`)}>
+          {bookings.map(booking => (
+            <ListRow
+              key={booking.id}
+              title={booking.name}
+              detail={`${times.dayAndTime(booking.start)} · ${calendar.queues.find(({id}) => id === booking.queueId)?.name}`}
+              actions={
+                <Button
+                  small
+                  variant="secondary"
+                  icon="check"
+                  label={t('appointments.untold.told')}
+                  aria-label={`${t('appointments.untold.told')}: ${booking.name}`}
+                  disabled={Boolean(offline)}
+                  onPress={() => void tick(booking)}
+                />
+              }
+            >
+              {booking.phone && <PhoneLink number={booking.phone} />}
+              {!booking.phone && !booking.hasDevice && (
+                <Text variant="small" color="warning">
+                  {t('appointments.untold.noPhone')}
+                </Text>
+              )}
+            </ListRow>
+          ))}
+        </List>
+      </Section>
+    );
+
+  return (
+    <Dialog title={t('appointments.untold.title')} onClose={onClose}>
+      <Loaded view={view}>
+        {({items}) =>
+          items.length === 0 ? (
+            <Empty icon="check" title={t('appointments.untold.none')} />
+          ) : (
+            <>
+              {group('toPhone', items.filter(({hasDevice}) => !hasDevice))}
+              {group('unseen', items.filter(({hasDevice}) => hasDevice))}
+            </>
+          )
+        }
+      </Loaded>
+    </Dialog>
+  );
+}

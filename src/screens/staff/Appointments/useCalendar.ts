@@ -1,0 +1,73 @@
+import {useState} from 'react';
+import {holidayRoutes} from '../../../common/contract/holidays';
+import {queueRoutes, type Queue} from '../../../common/contract/queues';
+import {slotRoutes} from '../../../common/contract/slots';
+import {useNow, useTimes} from '../../../common/data/useTimes';
+import {useView, type View} from '../../../common/data/useView';
+import {daysBetween, mondayOf} from '../../../common/domain/calendar';
+import {addDays, dayOf, MINUTE, weekdayOf, type Day, type Instant} from '../../../common/domain/time';
+import {readDate} from '../../../common/domain/typed';
+import {useStaffWords} from '../../../common/i18n';
+import type {CalendarColumn} from '../../../components/booking/calendarColumns';
+
+export interface Calendar {
+  now: Instant;
+  today: Day;
+  day: Day;
+  span: 'day' | 'week';
+  setSpan: (span: 'day' | 'week') => void;
+  from: Day;
+  until: Day;
+  queues: Queue[];
+  /** A day shows all queues unless one is chosen; a week always shows one. */
+  queueId?: string;
+  setQueueId: (queueId?: string) => void;
+  columns: View<CalendarColumn[]>;
+}
+
+const FRIDAY = 5;
+
+/** What the calendar shows around the day that its URL names. */
+export function useCalendar(dayInUrl = ''): Calendar {
+  const t = useStaffWords();
+  const times = useTimes();
+  const now = useNow(MINUTE);
+  const today = dayOf(now, times.timeZone);
+  const day = readDate(dayInUrl).value ?? today;
+  const [span, setSpan] = useState<Calendar['span']>('day');
+  const [chosenId, setQueueId] = useState<string>();
+
+  const queuesView = useView('staff', queueRoutes.list, {});
+  const queues = queuesView.data?.items ?? [];
+  const queueId = queues.find(({id}) => id === chosenId)?.id ?? (span === 'week' ? queues[0]?.id : undefined);
+  const from = span === 'week' ? mondayOf(day) : day;
+  const until = span === 'week' ? addDays(from, 6) : day;
+  const slotsView = useView('staff', slotRoutes.calendar, {query: {from, until, queueId}}, {memoryOnly: true});
+  const closedDays = useView('staff', holidayRoutes.closedDays, {query: {from, until}}).data?.items;
+
+  function column(onDay: Day, queue: Queue): CalendarColumn {
+    const closed = closedDays?.find(each => each.day === onDay);
+    return {
+      key: `${onDay} ${queue.id}`,
+      title: span === 'week' ? times.moment(onDay).format('ddd D MMM') : queue.name,
+      place: `${times.day(onDay)}, ${queue.name}`,
+      closed: closed && (closed.holiday ?? t('appointments.closed')),
+      today: span === 'week' && onDay === today,
+      slots: (slotsView.data?.items ?? []).filter(
+        slot => slot.queueId === queue.id && dayOf(Date.parse(slot.start), times.timeZone) === onDay,
+      ),
+    };
+  }
+
+  const shownQueues = queues.filter(({id}) => !queueId || id === queueId);
+  const columns = daysBetween(from, until).flatMap(onDay =>
+    shownQueues
+      .map(queue => column(onDay, queue))
+      .filter(({slots}) => span === 'day' || slots.length > 0 || weekdayOf(onDay) <= FRIDAY),
+  );
+  const waitingFor = queuesView.data ? slotsView : queuesView;
+  return {
+    ...{now, today, day, span, setSpan, from, until, queues, queueId, setQueueId},
+    columns: {...waitingFor, data: waitingFor.data && columns},
+  };
+}

@@ -1,0 +1,32 @@
+import type {ReactElement} from 'react';
+import {bookingRoutes} from '../../../common/contract/bookings';
+import {holidayRoutes} from '../../../common/contract/holidays';
+import {useTimes} from '../../../common/data/useTimes';
+import {useView} from '../../../common/data/useView';
+import {LIMITS} from '../../../common/domain/limits';
+import {addDays, dayOf, type Day} from '../../../common/domain/time';
+import {useStaffWords} from '../../../common/i18n';
+import {Button} from '../../../components/Button';
+import {Notice} from '../../../components/Notice';
+import {Row} from '../../../components/Row';
+
+/** Closing a day cancels nobody's booking, so staff must hear of those who would stand at a locked door. */
+export function BookedWhileClosed({today, onShow}: {today: Day; onShow: (day: Day) => void}): ReactElement | null {
+  const t = useStaffWords();
+  const times = useTimes();
+  const query = {from: today, until: addDays(today, LIMITS.bookingHorizonDays)};
+  const closed = new Set(useView('staff', holidayRoutes.closedDays, {query}).data?.items.map(({day}) => day));
+  const days = (useView('staff', bookingRoutes.list, {query: {}}, {memoryOnly: true}).data?.items ?? [])
+    .map(({start}) => dayOf(Date.parse(start), times.timeZone))
+    .filter(day => closed.has(day));
+  if (days.length === 0) return null;
+  return (
+    <Notice tone="warning" text={t('appointments.rules.bookedWhileClosed', {count: days.length})}>
+      <Row wrap>
+        {[...new Set(days)].map(day => (
+          <Button key={day} small variant="secondary" label={times.moment(day).format('ddd, ll')} onPress={() => onShow(day)} />
+        ))}
+      </Row>
+    </Notice>
+  );
+}

@@ -1,0 +1,62 @@
+import type {ReactElement} from 'react';
+import {holidayRoutes} from '../../../common/contract/holidays';
+import {useStaff} from '../../../common/data/practice';
+import {act} from '../../../common/data/useAction';
+import {useTimes} from '../../../common/data/useTimes';
+import {useView} from '../../../common/data/useView';
+import {LIMITS} from '../../../common/domain/limits';
+import {addDays, type Day} from '../../../common/domain/time';
+import {useStaffWords, useWords} from '../../../common/i18n';
+import {toast} from '../../../common/overlays';
+import {Card} from '../../../components/Card';
+import {Loaded} from '../../../components/Loaded';
+import {Row} from '../../../components/Row';
+import {Section} from '../../../components/Section';
+import {Select} from '../../../components/Select';
+import {Stack} from '../../../components/Stack';
+import {Text} from '../../../components/Text';
+
+export function PublicHolidays({today}: {today: Day}): ReactElement {
+  const t = useStaffWords();
+  const words = useWords();
+  const times = useTimes();
+  const {practice} = useStaff();
+  const regions = useView('staff', holidayRoutes.regions, {});
+  const closed = useView('staff', holidayRoutes.closedDays, {
+    query: {from: today, until: addDays(today, LIMITS.bookingHorizonDays)},
+  });
+
+  async function choose(region: string): Promise<void> {
+    if ((await act('staff', holidayRoutes.change, {body: {region: region || null}})).ok) toast(words('common.saved'));
+  }
+
+  return (
+    <Section title={t('appointments.rules.holidays')} hint={t('appointments.rules.holidaysHint')}>
+      <Card gap="l">
+        <Loaded view={regions}>
+          {({items}) => (
+            <Select
+              label={t(practice.country === 'CH' ? 'appointments.rules.canton' : 'appointments.rules.state')}
+              options={[
+                {value: '', label: t('appointments.rules.national')},
+                ...items.map(({code, name}) => ({value: code, label: name})),
+              ]}
+              value={practice.region ?? ''}
+              onChange={region => void choose(region)}
+            />
+          )}
+        </Loaded>
+        <Stack gap="s" role="list" aria-label={t('appointments.rules.holidays')}>
+          {closed.data?.items
+            .filter(({holiday}) => holiday)
+            .map(({day, holiday}) => (
+              <Row key={day} role="listitem" wrap justify="space-between" gap="xs">
+                <Text>{holiday}</Text>
+                <Text color="quiet">{times.moment(day).format('ddd, ll')}</Text>
+              </Row>
+            ))}
+        </Stack>
+      </Card>
+    </Section>
+  );
+}
