@@ -18,6 +18,7 @@ export interface Events {
   slot_booked: {bookingId: string; queueId: string};
   slot_tomorrow: {bookingId: string; queueId: string};
   card_added: {cardId: string};
+  card_dismissed: {kind: string; refId: string | null};
   message_to_patient: {messageId: string};
   /** Every row that names this device is about to be deleted. */
   device_erasing: {deviceRef: string};

@@ -10,7 +10,7 @@ export type PatientRoutes = {
   MyWait: InPractice<{ticketId: string}>;
   ClaimTicket: InPractice<{token: string}>;
   Chat: InPractice;
-  /** With `moveFrom`, the slot of the booking that is being moved. */
+  /** With `moveFrom`, the booking that is being moved. */
   Book: InPractice<{moveFrom?: string}>;
   MyAppointments: InPractice;
   Prescription: InPractice;

@@ -7,6 +7,7 @@ import {dayOf, RETENTION} from '../../../src/common/domain/time';
 import type {Sealed} from '../../adapters/crypto/seal';
 import {invalidInput, Refusal} from '../../core/refusal';
 import type {Scope} from '../../core/scope';
+import {refuseBlocked} from '../tickets/blocks';
 import {moveCards, tellPatient} from './bookingCards';
 import {freeSlotOf} from './cancel';
 import {withdrawLostOffers, withdrawOffer} from './earlierSlots';
@@ -63,8 +64,9 @@ export async function book(
   if (details.birthDate && details.birthDate > dayOf(scope.now, scope.practice.timeZone)) {
     throw invalidInput({birthDate: {code: 'born_in_future'}});
   }
-  const slot = await takeSlot(scope, caller, slotId);
   const deviceRef = caller.kind === 'patient' ? caller.deviceRef : null;
+  if (deviceRef) await refuseBlocked(scope, deviceRef);
+  const slot = await takeSlot(scope, caller, slotId);
   const held = deviceRef ? await bookingsOfDevice(scope, deviceRef) : [];
   if (holdsMostBookings(held, scope.now)) {
     throw new Refusal(bookingProblems.booking_limit, {details: {limit: LIMITS.futureBookings}});

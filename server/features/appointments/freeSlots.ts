@@ -5,6 +5,7 @@ import {addDays, dayOf, instantOf, iso, type Day} from '../../../src/common/doma
 import type {Tables} from '../../adapters/database/tables';
 import type {Scope} from '../../core/scope';
 import {closedDaysOf} from '../holidays/closedDays';
+import {listQueues} from '../queues/queues';
 import type {SlotRow} from './tables';
 
 export interface SlotFilter {
@@ -64,7 +65,7 @@ export async function listFreeDays(
     nextDay = await edgeDay({from: addDays(nextDay, 1), queueId});
   }
   const queueIds: string[] = [];
-  for (const {id} of await scope.from('queues').select('id').orderBy('sortIndex').execute()) {
+  for (const {id} of await listQueues(scope)) {
     if (await edgeDay({queueId: id})) queueIds.push(id);
   }
   return {days, nextDay, lastDay: await edgeDay({queueId}, 'desc'), queueIds};

@@ -1,10 +1,13 @@
-import {bookingRoutes} from '../../../src/common/contract/bookings';
+import {bookingRoutes, checkInRoutes} from '../../../src/common/contract/bookings';
+import {queueProblems} from '../../../src/common/contract/queues';
 import {reminderRoutes, slotRoutes} from '../../../src/common/contract/slots';
+import {endOf} from '../../../src/common/domain/booking';
 import {implement, type Feature} from '../../core/feature';
-import {found} from '../../core/refusal';
+import {found, Refusal} from '../../core/refusal';
 import {book, changeBooking} from './book';
 import {calendarFile} from './calendarFile';
 import {cancelBooking, eraseBooking} from './cancel';
+import {checkInBooking} from './checkIn';
 import {listFreeDays, listFreeSlots, slotView} from './freeSlots';
 import {bookingInSlot, bookingsOfDevice, bookingView, findBooking, reachable, standingBookings} from './queries';
 import {reminders, remindNow} from './reminders';
@@ -77,13 +80,37 @@ const bookingEndpoints = implement(bookingRoutes, {
   },
 });
 
+const checkInEndpoints = implement(checkInRoutes, {
+  checkIn: {
+    via: viaBooking,
+    async run({scope, caller, params}) {
+      const booking = reachable(caller, await findBooking(scope, params.id));
+      return bookingView(scope, await checkInBooking(scope, caller, booking), caller.kind);
+    },
+  },
+});
+
 export const appointments: Feature = {
   endpoints: [
     ...slotEndpoints,
     ...bookingEndpoints,
+    ...checkInEndpoints,
     ...implement(reminderRoutes, {run: ({scope}) => remindNow(scope)}),
   ],
   listeners: {
+    async card_dismissed(scope, {kind, refId}) {
+      const booking = kind === 'cancelled' && refId ? await findBooking(scope, refId) : undefined;
+      if (booking) await eraseBooking(scope, booking);
+    },
+    // A patient who has still to be told of a cancellation keeps the queue too.
+    async queue_deleting(scope, {queueId}) {
+      const bookings = await scope.from('bookings').selectAll().where('queueId', '=', queueId).execute();
+      if (bookings.some(booking => booking.state !== 'checked_in' && endOf(booking) > scope.now)) {
+        throw new Refusal(queueProblems.queue_not_empty);
+      }
+      for (const booking of bookings) await eraseBooking(scope, booking);
+      await scope.delete('slots').where('queueId', '=', queueId).execute();
+    },
     async device_erasing(scope, {deviceRef}) {
       for (const booking of await bookingsOfDevice(scope, deviceRef)) {
         if (booking.state === 'booked') await cancelBooking(scope, 'patient', booking);

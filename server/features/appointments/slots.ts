@@ -6,9 +6,10 @@ import {endOf} from '../../../src/common/domain/booking';
 import {LIMITS} from '../../../src/common/domain/limits';
 import {overlapping, planSeries, seriesSpan, type Series} from '../../../src/common/domain/series';
 import {DAY, dayOf, iso, MINUTE, wallTimeOf, type Day} from '../../../src/common/domain/time';
-import {found, Refusal} from '../../core/refusal';
+import {Refusal} from '../../core/refusal';
 import type {Scope} from '../../core/scope';
 import {closedDaysOf} from '../holidays/closedDays';
+import {findQueue} from '../queues/queues';
 import {cancelByPractice} from './cancel';
 import {offerEarlier, withdrawLostOffers} from './earlierSlots';
 import {slotView} from './freeSlots';
@@ -30,10 +31,6 @@ async function inBatches<Item>(items: readonly Item[], work: (batch: Item[]) => 
     if (first > 0) await letOthersRun();
     await work(items.slice(first, first + ROWS_AT_ONCE));
   }
-}
-
-async function requireQueue(scope: Scope, id: string): Promise<void> {
-  found(await scope.from('queues').select('id').where('id', '=', id).executeTakeFirst());
 }
 
 function slotsOfDays(
@@ -64,7 +61,7 @@ function overlapRefusal({practice: {timeZone}}: Scope, clash: SlotRow): Refusal 
 export async function addSeries(scope: Scope, series: Series & {queueId: string}): Promise<SlotRow[]> {
   const {practice, now} = scope;
   const {queueId} = series;
-  await requireQueue(scope, queueId);
+  await findQueue(scope, queueId);
   const span = seriesSpan(series, dayOf(now, practice.timeZone));
   const closed = await closedDaysOf(practice, span.from, span.until);
   const plan = planSeries(series, closed, practice.timeZone, now);
@@ -93,7 +90,11 @@ export async function addSeries(scope: Scope, series: Series & {queueId: string}
   return slots;
 }
 
-export async function changeSlot(scope: Scope, id: string, {state, keepBooked}: {state: 'cancelled' | 'free'; keepBooked?: boolean}): Promise<SlotRow> {
+export async function changeSlot(
+  scope: Scope,
+  id: string,
+  {state, keepBooked}: {state: 'cancelled' | 'free'; keepBooked?: boolean},
+): Promise<SlotRow> {
   const slot = await findSlot(scope, id);
   if (slot.state === 'booked' && (keepBooked || state === 'free')) throw new Refusal(bookingProblems.slot_taken);
   if (slot.state === state) return slot;
@@ -107,7 +108,7 @@ export async function changeSlot(scope: Scope, id: string, {state, keepBooked}: 
 
 /** Leaves what is over, and those who have checked in: they are in the queue now. */
 export async function cancelDays(scope: Scope, days: QueueDays): Promise<{slots: number; bookings: BookingRow[]}> {
-  await requireQueue(scope, days.queueId);
+  await findQueue(scope, days.queueId);
   const standing = (await standingBookings(scope, days.from, days.until)).filter(
     booking => booking.queueId === days.queueId && endOf(booking) > scope.now,
   );
@@ -130,7 +131,7 @@ export async function cancelDays(scope: Scope, days: QueueDays): Promise<{slots:
 }
 
 export async function clearDays(scope: Scope, {queueId, from, until}: QueueDays): Promise<number> {
-  await requireQueue(scope, queueId);
+  await findQueue(scope, queueId);
   const span = spanOfDays(scope, from, until);
   const {numDeletedRows} = await scope
     .delete('slots')

@@ -8,7 +8,7 @@ export const cards: Feature = {
     list: async ({scope, caller}) => ({items: await listCards(scope, caller.deviceRef)}),
     async dismiss({scope, caller, params}) {
       const own = scope.delete('cards').where('id', '=', params.id).where('deviceRef', '=', caller.deviceRef);
-      found(await own.returning('id').executeTakeFirst());
+      await scope.emit({type: 'card_dismissed', ...found(await own.returning(['kind', 'refId']).executeTakeFirst())});
     },
   }),
 };

@@ -1,9 +1,21 @@
 import * as z from 'zod/mini';
 import {CHECK_IN_MINUTES} from '../domain/booking';
 import {LIMITS} from '../domain/limits';
-import {DayInput, Id, InstantInput, InstantText, list, optionalInput, PersonName, Phone, text, whole} from './fields';
+import {
+  DayInput,
+  Id,
+  InstantInput,
+  InstantText,
+  list,
+  optionalInput,
+  PersonName,
+  Phone,
+  queryNumber,
+  text,
+} from './fields';
 import {problems} from './problems';
 import {route} from './route';
+import {ticketProblems} from './tickets';
 
 /** `id` stays the same when the booking moves to another slot. */
 export const Booking = z.object({
@@ -48,9 +60,6 @@ const {slot_taken, slot_not_bookable, booking_limit, booking_cancelled, booking_
 export const isSlotLost = (code?: string): boolean =>
   code === slot_taken.code || code === slot_not_bookable.code || code === 'not_found';
 
-export const queryNumber = (min: number, max: number): z.ZodMiniPipe<z.ZodMiniNumber<number>, z.ZodMiniInt> =>
-  z.pipe(z.coerce.number<number>(), whole(min, max));
-
 export const bookingRoutes = {
   book: route({
     method: 'POST',
@@ -66,7 +75,7 @@ export const bookingRoutes = {
     answer: Booking,
     staffAnswer: StaffBooking,
     creates: true,
-    problems: [slot_taken, slot_not_bookable, booking_limit],
+    problems: [slot_taken, slot_not_bookable, booking_limit, ticketProblems.device_blocked],
   }),
   cancel: route({
     method: 'DELETE',
@@ -140,6 +149,12 @@ export const checkInRoutes = {
     who: ['patient', 'staff'],
     answer: Booking,
     staffAnswer: StaffBooking,
-    problems: [bookingProblems.check_in_early, bookingProblems.check_in_late, booking_cancelled],
+    problems: [
+      bookingProblems.check_in_early,
+      bookingProblems.check_in_late,
+      booking_cancelled,
+      ticketProblems.device_blocked,
+      ticketProblems.queue_full,
+    ],
   }),
 };

@@ -14,6 +14,10 @@ export const text = (max: number, min = 1): Text =>
 
 export const whole = (min: number, max: number): z.ZodMiniInt => z.int().check(z.gte(min), z.lte(max));
 
+/** A whole number in a URL's query. */
+export const queryNumber = (min: number, max: number): z.ZodMiniPipe<z.ZodMiniNumber<number>, z.ZodMiniInt> =>
+  z.pipe(z.coerce.number<number>(), whole(min, max));
+
 export const list = <Item extends z.ZodMiniType>(item: Item): z.ZodMiniObject<{items: z.ZodMiniArray<Item>}> =>
   z.object({items: z.array(item)});
 

@@ -6,9 +6,13 @@ import {DayInput, line, list} from './fields';
 import {ClosedDays, PracticeSettings} from './practices';
 import {route} from './route';
 
+/** Values are compared only once each of them could be read. */
+export const allRead = ({issues}: {issues: unknown[]}): boolean => issues.length === 0;
+
 export const inOrder = z.refine<{from?: Day; until?: Day}>(({from, until}) => !from || !until || from <= until, {
   error: 'ends_before_start',
   path: ['until'],
+  when: allRead,
 });
 
 type DayRange = {from: typeof DayInput; until: typeof DayInput};

@@ -1,9 +1,9 @@
 import * as z from 'zod/mini';
 import {LIMITS} from '../domain/limits';
 import {SERIES_YEARS_AHEAD} from '../domain/series';
-import {bookingProblems, queryNumber, StaffBooking} from './bookings';
-import {DayInput, Id, InstantText, list, TimeInput, whole} from './fields';
-import {dayRange, inOrder} from './holidays';
+import {bookingProblems, StaffBooking} from './bookings';
+import {DayInput, Id, InstantText, list, queryNumber, TimeInput, whole} from './fields';
+import {allRead, dayRange, inOrder} from './holidays';
 import {problems} from './problems';
 import {route} from './route';
 
@@ -45,7 +45,11 @@ export const SeriesInput = z
   })
   .check(
     inOrder,
-    z.refine(({startTime, endTime}) => startTime < endTime, {error: 'ends_before_start', path: ['endTime']}),
+    z.refine(({startTime, endTime}) => startTime < endTime, {
+      error: 'ends_before_start',
+      path: ['endTime'],
+      when: allRead,
+    }),
   );
 
 const QueueDays = z.object({queueId: Id, from: DayInput, until: DayInput}).check(inOrder);

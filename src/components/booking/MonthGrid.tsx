@@ -29,11 +29,19 @@ export function MonthGrid({value, today, onChange}: Props): ReactElement {
   return (
     <Stack gap="s">
       <Row justify="space-between">
-        <IconButton icon="chevron-left" label={t('appointments.monthBefore')} onPress={() => setMonth(addMonths(month, -1))} />
+        <IconButton
+          icon="chevron-left"
+          label={t('appointments.monthBefore')}
+          onPress={() => setMonth(addMonths(month, -1))}
+        />
         <Text variant="subheading" aria-live="polite">
           {times.moment(month).format('MMMM YYYY')}
         </Text>
-        <IconButton icon="chevron-right" label={t('appointments.monthAfter')} onPress={() => setMonth(addMonths(month, 1))} />
+        <IconButton
+          icon="chevron-right"
+          label={t('appointments.monthAfter')}
+          onPress={() => setMonth(addMonths(month, 1))}
+        />
       </Row>
       <Row wrap gap="none">
         {days.slice(0, 7).map(day => (

@@ -13,4 +13,6 @@ export const PATIENT_SCREENS: {[Name in keyof PatientRoutes]?: ComponentType<Pat
   ClaimTicket: lazy(() => import('./ClaimTicket/ClaimTicket')),
   Chat: lazy(() => import('./Chat/Chat').then(m => ({default: m.Chat}))),
   Prescription: lazy(() => import('./Prescription/Prescription').then(m => ({default: m.Prescription}))),
+  Book: lazy(() => import('./Book/Book')),
+  MyAppointments: lazy(() => import('./MyAppointments/MyAppointments')),
 };

@@ -1,5 +1,6 @@
 import {lazy, type ComponentType} from 'react';
 import {useOpenPrescriptions, useUnreadMessages} from '../../common/data/deskInbox';
+import {usePatientsToPhone} from '../../common/data/bookingCancellations';
 import type {SettingsRoutes, SettingsScreenProps, StaffRoutes, StaffTabProps} from '../../common/routes';
 
 export interface StaffTab<Name extends keyof StaffRoutes> {
@@ -19,6 +20,7 @@ export const STAFF_TABS: {[Name in Exclude<keyof StaffRoutes, 'Settings'>]?: Sta
   Board: {screen: lazy(() => import('./board/Board').then(m => ({default: m.Board})))},
   StaffChat: {screen: lazy(() => import('./StaffChat/StaffChat').then(m => ({default: m.StaffChat}))), useBadge: useUnreadMessages},
   Prescriptions: {screen: lazy(() => import('./Prescriptions/Prescriptions').then(m => ({default: m.Prescriptions}))), useBadge: useOpenPrescriptions},
+  Appointments: {screen: lazy(() => import('./Appointments/Appointments').then(m => ({default: m.Appointments}))), useBadge: usePatientsToPhone},
 };
 
 // prettier-ignore
@@ -36,4 +38,5 @@ export const SETTINGS_PAGES: {[Name in keyof SettingsRoutes]?: SettingsPage<Name
   Queues: {screen: lazy(() => import('./Queues/Queues').then(m => ({default: m.Queues})))},
   Rooms: {screen: lazy(() => import('./Rooms/Rooms').then(m => ({default: m.Rooms})))},
   Hours: {screen: lazy(() => import('./Hours/Hours').then(m => ({default: m.Hours})))},
+  BookingRules: {screen: lazy(() => import('./BookingRules/BookingRules').then(m => ({default: m.BookingRules}))), adminOnly: true},
 };

@@ -11,7 +11,7 @@ import {Confirmation} from './Confirmation';
 import {ConfirmSlot} from './ConfirmSlot';
 
 /** Three steps on one route, so that what was typed outlives a change of slot. */
-export function Book({navigation, route}: PatientScreenProps<'Book'>): ReactElement {
+export default function Book({navigation, route}: PatientScreenProps<'Book'>): ReactElement {
   const {code, moveFrom} = route.params;
   const mine = useMyBookings().data?.items ?? [];
   const [search, setSearch] = useState<SlotSearch>({});

@@ -13,7 +13,7 @@ import {Screen} from '../../../components/Screen';
 import {Appointment} from './Appointment';
 import {Cancelled} from './Cancelled';
 
-export function MyAppointments({navigation, route}: PatientScreenProps<'MyAppointments'>): ReactElement {
+export default function MyAppointments({navigation, route}: PatientScreenProps<'MyAppointments'>): ReactElement {
   const {code} = route.params;
   const t = useWords();
   const offline = useOffline();

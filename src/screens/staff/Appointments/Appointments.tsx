@@ -51,7 +51,8 @@ export function Appointments({navigation, route}: StaffTabProps<'Appointments'>)
       body: t(booking.hasDevice ? 'appointments.moveWithCard' : 'appointments.moveWithoutCard', {when}),
       confirmLabel: t('appointments.move'),
     });
-    if (!sure || !(await act('staff', bookingRoutes.change, {params: {id: booking.id}, body: {slotId: slot.id}})).ok) return;
+    if (!sure || !(await act('staff', bookingRoutes.change, {params: {id: booking.id}, body: {slotId: slot.id}})).ok)
+      return;
     setMoving(undefined);
     toast(t('appointments.moved', {when}));
   }
@@ -78,7 +79,12 @@ export function Appointments({navigation, route}: StaffTabProps<'Appointments'>)
     <>
       {wide ? (
         <>
-          <Button variant="secondary" icon="search" label={t('appointments.find')} onPress={() => setDialog({kind: 'find'})} />
+          <Button
+            variant="secondary"
+            icon="search"
+            label={t('appointments.find')}
+            onPress={() => setDialog({kind: 'find'})}
+          />
           {addSlots}
         </>
       ) : (
@@ -96,8 +102,18 @@ export function Appointments({navigation, route}: StaffTabProps<'Appointments'>)
             icon: 'sliders',
             onPress: () => navigation.navigate('Settings', {screen: 'BookingRules', initial: false}),
           },
-          {label: t('appointments.clear.title'), icon: 'trash-2', divided: true, onPress: () => setDialog({kind: 'clear'})},
-          {label: t('appointments.cancelDay.title'), icon: 'slash', destructive: true, onPress: () => setDialog({kind: 'cancelDay'})},
+          {
+            label: t('appointments.clear.title'),
+            icon: 'trash-2',
+            divided: true,
+            onPress: () => setDialog({kind: 'clear'}),
+          },
+          {
+            label: t('appointments.cancelDay.title'),
+            icon: 'slash',
+            destructive: true,
+            onPress: () => setDialog({kind: 'cancelDay'}),
+          },
         ]}
       />
     </>
@@ -107,7 +123,10 @@ export function Appointments({navigation, route}: StaffTabProps<'Appointments'>)
     <>
       <Toolbar calendar={calendar} nextFree={nextFree} onDay={showDay} />
       {moving && (
-        <Notice icon="repeat" text={t('appointments.moving', {name: moving.name, when: times.dayAndTime(moving.start)})}>
+        <Notice
+          icon="repeat"
+          text={t('appointments.moving', {name: moving.name, when: times.dayAndTime(moving.start)})}
+        >
           <Row>
             <Button small variant="secondary" label={words('common.cancel')} onPress={() => setMoving(undefined)} />
           </Row>

@@ -63,8 +63,18 @@ export function BookForCaller({slot: pressed, calendar, onClose}: Props): ReactE
       onClose={() => void close()}
       actions={
         <>
-          <Button label={t('appointments.book')} busy={book.busy} disabledReason={offline?.reason} onPress={onSubmitEditing} />
-          <Button variant="quietDanger" label={t('appointments.cancelSlot')} disabled={Boolean(offline)} onPress={() => void cancelSlot()} />
+          <Button
+            label={t('appointments.book')}
+            busy={book.busy}
+            disabledReason={offline?.reason}
+            onPress={onSubmitEditing}
+          />
+          <Button
+            variant="quietDanger"
+            label={t('appointments.cancelSlot')}
+            disabled={Boolean(offline)}
+            onPress={() => void cancelSlot()}
+          />
         </>
       }
     >
@@ -74,10 +84,40 @@ export function BookForCaller({slot: pressed, calendar, onClose}: Props): ReactE
           {isSlotLost(book.problem?.code) && <NearestSlots lost={slot} free={free} onChoose={setSlot} />}
         </Notice>
       )}
-      <TextField label={words('booking.name')} keypad="name" autoComplete="off" autoFocus {...fields.text('name')} {...{onSubmitEditing}} />
-      <TextField label={t('appointments.phone')} hint={t('appointments.phoneHint')} optional keypad="phone" autoComplete="off" width={240} {...fields.text('phone')} {...{onSubmitEditing}} />
-      <TextField label={words('booking.birthDate')} optional keypad="date" autoComplete="off" width={160} {...fields.text('birthDate')} {...{onSubmitEditing}} />
-      <TextField label={words('booking.reason')} optional autoComplete="off" {...fields.text('reason')} {...{onSubmitEditing}} />
+      <TextField
+        label={words('booking.name')}
+        keypad="name"
+        autoComplete="off"
+        autoFocus
+        {...fields.text('name')}
+        {...{onSubmitEditing}}
+      />
+      <TextField
+        label={t('appointments.phone')}
+        hint={t('appointments.phoneHint')}
+        optional
+        keypad="phone"
+        autoComplete="off"
+        width={240}
+        {...fields.text('phone')}
+        {...{onSubmitEditing}}
+      />
+      <TextField
+        label={words('booking.birthDate')}
+        optional
+        keypad="date"
+        autoComplete="off"
+        width={160}
+        {...fields.text('birthDate')}
+        {...{onSubmitEditing}}
+      />
+      <TextField
+        label={words('booking.reason')}
+        optional
+        autoComplete="off"
+        {...fields.text('reason')}
+        {...{onSubmitEditing}}
+      />
     </Dialog>
   );
 }

@@ -10,8 +10,7 @@ import {UntoldDialog} from './Untold';
 import type {Calendar} from './useCalendar';
 
 export type OpenDialog =
-  | {kind: 'book' | 'slot'; slot: CalendarSlot}
-  | {kind: 'series' | 'find' | 'untold' | 'clear' | 'cancelDay'};
+  {kind: 'book' | 'slot'; slot: CalendarSlot} | {kind: 'series' | 'find' | 'untold' | 'clear' | 'cancelDay'};
 
 interface Props {
   dialog: OpenDialog;

@@ -32,7 +32,11 @@ export function DaysDialog({kind, calendar: {day, now, queues, queueId}, onClose
   const times = useTimes();
   const offline = useOffline();
   const schema = slotRoutes.cancelDays.body;
-  const fields = useFields(schema, {queueId: queueId ?? queues[0]?.id ?? '', from: times.date(day), until: times.date(day)});
+  const fields = useFields(schema, {
+    queueId: queueId ?? queues[0]?.id ?? '',
+    from: times.date(day),
+    until: times.date(day),
+  });
   const cancel = useAction('staff', slotRoutes.cancelDays);
   const clear = useAction('staff', slotRoutes.clearDays);
   const days = check(schema, fields.values).value;

@@ -1,7 +1,6 @@
 import type {ReactElement} from 'react';
-import {holidayRoutes} from '../../../common/contract/holidays';
+import {useClosedDays} from '../../../common/data/closedDays';
 import {useTimes} from '../../../common/data/useTimes';
-import {useView} from '../../../common/data/useView';
 import {LIMITS} from '../../../common/domain/limits';
 import {planSeries, seriesSpan, type Series} from '../../../common/domain/series';
 import type {Day, Instant} from '../../../common/domain/time';
@@ -27,9 +26,7 @@ const abridged = (items: string[], separator: string): string =>
 export function SeriesPreview({series, now, today}: Props): ReactElement {
   const t = useStaffWords();
   const times = useTimes();
-  const span = series && seriesSpan(series, today);
-  const query = span && span.from <= span.until ? {from: today, until: span.until} : {from: today, until: today};
-  const closed = useView('staff', holidayRoutes.closedDays, {query}, {memoryOnly: true}).data?.items;
+  const closed = useClosedDays(today, series && series.until > today ? seriesSpan(series, today).until : today);
   if (!series || !closed) {
     return (
       <Card tinted>

@@ -83,7 +83,13 @@ function BookedSlot({slot, booking, calendar, onClose, onMove, onTell}: Props & 
   const actions = waiting && (
     <>
       {staffMayCheckIn({start: Date.parse(slot.start), minutes}, calendar.now, times.timeZone) && (
-        <Button icon="log-in" label={t('appointments.checkIn')} busy={checkIn.busy} disabledReason={offline?.reason} onPress={() => void enterQueue()} />
+        <Button
+          icon="log-in"
+          label={t('appointments.checkIn')}
+          busy={checkIn.busy}
+          disabledReason={offline?.reason}
+          onPress={() => void enterQueue()}
+        />
       )}
       <Button
         variant="secondary"
@@ -105,8 +111,20 @@ function BookedSlot({slot, booking, calendar, onClose, onMove, onTell}: Props & 
         <>
           <Divider />
           <Row wrap>
-            <Button small variant="quietDanger" label={t('appointments.cancelBooking')} disabled={Boolean(offline)} onPress={() => void cancel(false)} />
-            <Button small variant="quietDanger" label={t('appointments.cancelBoth')} disabled={Boolean(offline)} onPress={() => void cancel(true)} />
+            <Button
+              small
+              variant="quietDanger"
+              label={t('appointments.cancelBooking')}
+              disabled={Boolean(offline)}
+              onPress={() => void cancel(false)}
+            />
+            <Button
+              small
+              variant="quietDanger"
+              label={t('appointments.cancelBoth')}
+              disabled={Boolean(offline)}
+              onPress={() => void cancel(true)}
+            />
           </Row>
         </>
       )}
@@ -128,13 +146,22 @@ export function SlotDialog(props: Props): ReactElement {
 
   const cancelled = slot.state === 'cancelled';
   const action = cancelled ? (
-    <Button label={t('appointments.offerAgain')} busy={change.busy} disabledReason={offline?.reason} onPress={() => void offerAgain()} />
+    <Button
+      label={t('appointments.offerAgain')}
+      busy={change.busy}
+      disabledReason={offline?.reason}
+      onPress={() => void offerAgain()}
+    />
   ) : (
     <Button variant="secondary" label={words('common.done')} onPress={onClose} />
   );
   return (
     <Dialog title={t(`appointments.states.${slot.state}`)} onClose={onClose} actions={action}>
-      <SlotSummary slot={slot} queueName={calendar.queues.find(({id}) => id === slot.queueId)?.name} struck={cancelled} />
+      <SlotSummary
+        slot={slot}
+        queueName={calendar.queues.find(({id}) => id === slot.queueId)?.name}
+        struck={cancelled}
+      />
       {slot.state === 'booked' && <Text color="quiet">{t('appointments.expired')}</Text>}
     </Dialog>
   );

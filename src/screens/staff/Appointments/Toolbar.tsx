@@ -33,11 +33,24 @@ export function Toolbar({calendar, nextFree, onDay}: Props): ReactElement {
   const [picking, setPicking] = useState(false);
   const step = span === 'week' ? 7 : 1;
   const dayTitle = wide ? times.day(day) : times.moment(day).format('ddd, ll');
-  const title = span === 'week' ? `${times.moment(from).format('D MMM')} – ${times.moment(until).format('ll')}` : dayTitle;
+  const title =
+    span === 'week' ? `${times.moment(from).format('D MMM')} – ${times.moment(until).format('ll')}` : dayTitle;
   const allQueues = span === 'day' ? [{value: '', label: t('appointments.allQueues')}] : [];
 
-  const before = <IconButton icon="chevron-left" label={t(`appointments.before.${span}`)} onPress={() => onDay(addDays(day, -step))} />;
-  const after = <IconButton icon="chevron-right" label={t(`appointments.after.${span}`)} onPress={() => onDay(addDays(day, step))} />;
+  const before = (
+    <IconButton
+      icon="chevron-left"
+      label={t(`appointments.before.${span}`)}
+      onPress={() => onDay(addDays(day, -step))}
+    />
+  );
+  const after = (
+    <IconButton
+      icon="chevron-right"
+      label={t(`appointments.after.${span}`)}
+      onPress={() => onDay(addDays(day, step))}
+    />
+  );
   const date = (
     <Touchable aria-label={`${title}, ${t('appointments.goTo')}`} onPress={() => setPicking(true)} style={styles.date}>
       <Text variant="heading" aria-live="polite">

@@ -89,8 +89,14 @@ export function UntoldDialog({calendar, onClose}: {calendar: Calendar; onClose: 
             <Empty icon="check" title={t('appointments.untold.none')} />
           ) : (
             <>
-              {group('toPhone', items.filter(({hasDevice}) => !hasDevice))}
-              {group('unseen', items.filter(({hasDevice}) => hasDevice))}
+              {group(
+                'toPhone',
+                items.filter(({hasDevice}) => !hasDevice),
+              )}
+              {group(
+                'unseen',
+                items.filter(({hasDevice}) => hasDevice),
+              )}
             </>
           )
         }

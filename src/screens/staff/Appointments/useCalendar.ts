@@ -1,7 +1,7 @@
 import {useState} from 'react';
-import {holidayRoutes} from '../../../common/contract/holidays';
 import {queueRoutes, type Queue} from '../../../common/contract/queues';
 import {slotRoutes} from '../../../common/contract/slots';
+import {useClosedDays} from '../../../common/data/closedDays';
 import {useNow, useTimes} from '../../../common/data/useTimes';
 import {useView, type View} from '../../../common/data/useView';
 import {daysBetween, mondayOf} from '../../../common/domain/calendar';
@@ -43,7 +43,7 @@ export function useCalendar(dayInUrl = ''): Calendar {
   const from = span === 'week' ? mondayOf(day) : day;
   const until = span === 'week' ? addDays(from, 6) : day;
   const slotsView = useView('staff', slotRoutes.calendar, {query: {from, until, queueId}}, {memoryOnly: true});
-  const closedDays = useView('staff', holidayRoutes.closedDays, {query: {from, until}}).data?.items;
+  const closedDays = useClosedDays(from, until);
 
   function column(onDay: Day, queue: Queue): CalendarColumn {
     const closed = closedDays?.find(each => each.day === onDay);

@@ -1,6 +1,6 @@
 import type {ReactElement} from 'react';
 import {bookingRoutes} from '../../../common/contract/bookings';
-import {holidayRoutes} from '../../../common/contract/holidays';
+import {useClosedDays} from '../../../common/data/closedDays';
 import {useTimes} from '../../../common/data/useTimes';
 import {useView} from '../../../common/data/useView';
 import {LIMITS} from '../../../common/domain/limits';
@@ -14,8 +14,7 @@ import {Row} from '../../../components/Row';
 export function BookedWhileClosed({today, onShow}: {today: Day; onShow: (day: Day) => void}): ReactElement | null {
   const t = useStaffWords();
   const times = useTimes();
-  const query = {from: today, until: addDays(today, LIMITS.bookingHorizonDays)};
-  const closed = new Set(useView('staff', holidayRoutes.closedDays, {query}).data?.items.map(({day}) => day));
+  const closed = new Set(useClosedDays(today, addDays(today, LIMITS.bookingHorizonDays))?.map(({day}) => day));
   const days = (useView('staff', bookingRoutes.list, {query: {}}, {memoryOnly: true}).data?.items ?? [])
     .map(({start}) => dayOf(Date.parse(start), times.timeZone))
     .filter(day => closed.has(day));
@@ -24,7 +23,13 @@ export function BookedWhileClosed({today, onShow}: {today: Day; onShow: (day: Da
     <Notice tone="warning" text={t('appointments.rules.bookedWhileClosed', {count: days.length})}>
       <Row wrap>
         {[...new Set(days)].map(day => (
-          <Button key={day} small variant="secondary" label={times.moment(day).format('ddd, ll')} onPress={() => onShow(day)} />
+          <Button
+            key={day}
+            small
+            variant="secondary"
+            label={times.moment(day).format('ddd, ll')}
+            onPress={() => onShow(day)}
+          />
         ))}
       </Row>
     </Notice>

@@ -41,21 +41,24 @@ export function BookingRules({navigation}: SettingsScreenProps<'BookingRules'>):
 
   return (
     <StaffScreen title={t('shell.pages.BookingRules')}>
-      <BookedWhileClosed
-        today={today}
-        onShow={day => navigation.getParent()?.navigate('Appointments', {day})}
-      />
+      <BookedWhileClosed today={today} onShow={day => navigation.getParent()?.navigate('Appointments', {day})} />
       <Section title={t('appointments.rules.online')} hint={t('appointments.rules.onlineHint')}>
         <Card gap="l">
           <Select
             label={t('appointments.rules.notice')}
-            options={including(practice.bookingNoticeMinutes, NOTICE_MINUTES).map(value => ({value, label: duration(value)}))}
+            options={including(practice.bookingNoticeMinutes, NOTICE_MINUTES).map(value => ({
+              value,
+              label: duration(value),
+            }))}
             value={practice.bookingNoticeMinutes}
             onChange={bookingNoticeMinutes => void save({bookingNoticeMinutes})}
           />
           <Select
             label={t('appointments.rules.horizon')}
-            options={including(practice.bookingHorizonDays, HORIZON_DAYS).map(value => ({value, label: t('appointments.rules.days', {count: value})}))}
+            options={including(practice.bookingHorizonDays, HORIZON_DAYS).map(value => ({
+              value,
+              label: t('appointments.rules.days', {count: value}),
+            }))}
             value={practice.bookingHorizonDays}
             onChange={bookingHorizonDays => void save({bookingHorizonDays})}
           />

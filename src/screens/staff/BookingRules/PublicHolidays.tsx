@@ -1,5 +1,6 @@
 import type {ReactElement} from 'react';
 import {holidayRoutes} from '../../../common/contract/holidays';
+import {useClosedDays} from '../../../common/data/closedDays';
 import {useStaff} from '../../../common/data/practice';
 import {act} from '../../../common/data/useAction';
 import {useTimes} from '../../../common/data/useTimes';
@@ -22,9 +23,7 @@ export function PublicHolidays({today}: {today: Day}): ReactElement {
   const times = useTimes();
   const {practice} = useStaff();
   const regions = useView('staff', holidayRoutes.regions, {});
-  const closed = useView('staff', holidayRoutes.closedDays, {
-    query: {from: today, until: addDays(today, LIMITS.bookingHorizonDays)},
-  });
+  const closed = useClosedDays(today, addDays(today, LIMITS.bookingHorizonDays));
 
   async function choose(region: string): Promise<void> {
     if ((await act('staff', holidayRoutes.change, {body: {region: region || null}})).ok) toast(words('common.saved'));
@@ -47,8 +46,8 @@ export function PublicHolidays({today}: {today: Day}): ReactElement {
           )}
         </Loaded>
         <Stack gap="s" role="list" aria-label={t('appointments.rules.holidays')}>
-          {closed.data?.items
-            .filter(({holiday}) => holiday)
+          {closed
+            ?.filter(({holiday}) => holiday)
             .map(({day, holiday}) => (
               <Row key={day} role="listitem" wrap justify="space-between" gap="xs">
                 <Text>{holiday}</Text>
