@@ -28,9 +28,12 @@ export function publicHolidays(place: Place, year: number, language = 'de'): Pro
   return holidays;
 }
 
+/** People look for Zürich under Z, not under "Kanton". */
+const TITLE = /^(Hansestadt|[KC]anton( de| du)?) /;
+
 export async function regionsOf(country: Country): Promise<{code: string; name: string}[]> {
   const states = (await rulesOf({country, region: null})).getStates(country);
   return Object.entries(states)
-    .map(([code, name]) => ({code, name}))
+    .map(([code, name]) => ({code, name: name.replace(TITLE, '')}))
     .sort((a, b) => a.name.localeCompare(b.name, 'de'));
 }

@@ -84,7 +84,7 @@ function Questions({fields, onSubmit, onPrivacy}: Props & {onSubmit: () => void}
         <Text variant="small" color="quiet">
           {t('booking.keptShort')}
         </Text>
-        <LinkText small label={t('booking.privacy')} onPress={onPrivacy} />
+        <LinkText small label={t('home.privacy')} onPress={onPrivacy} />
       </Stack>
     </>
   );

@@ -24,7 +24,6 @@ export const booking: Words<typeof english> = {
   birthDate: 'Geburtsdatum',
   birthDateHint: 'Zum Beispiel 14.03.1948',
   keptShort: 'Ihre Angaben werden 24 Stunden nach dem Termin gelöscht.',
-  privacy: 'So werden Ihre Daten verwendet',
   confirm: 'Verbindlich buchen',
   lostOther: 'Diese Zeit ist nicht mehr frei',
   lostKept: 'Es wurde nichts gebucht. Wählen Sie eine andere Zeit: Ihre Angaben bleiben erhalten.',

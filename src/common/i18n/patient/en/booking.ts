@@ -21,7 +21,6 @@ export const booking = {
   birthDate: 'Date of birth',
   birthDateHint: 'For example 14.03.1948',
   keptShort: 'Your details are deleted 24 hours after the appointment.',
-  privacy: 'How your data is used',
   confirm: 'Confirm booking',
   lostOther: 'This time is no longer free',
   lostKept: 'Nothing has been booked. Choose another time: what you typed is kept.',

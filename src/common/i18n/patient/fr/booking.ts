@@ -24,7 +24,6 @@ export const booking: Words<typeof english> = {
   birthDate: 'Date de naissance',
   birthDateHint: 'Par exemple 14.03.1948',
   keptShort: 'Vos données sont effacées 24 heures après le rendez-vous.',
-  privacy: 'Utilisation de vos données',
   confirm: 'Confirmer le rendez-vous',
   lostOther: 'Cet horaire n’est plus libre',
   lostKept: 'Rien n’a été réservé. Choisissez un autre horaire : votre saisie est conservée.',

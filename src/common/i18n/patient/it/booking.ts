@@ -24,7 +24,6 @@ export const booking: Words<typeof english> = {
   birthDate: 'Data di nascita',
   birthDateHint: 'Ad esempio 14.03.1948',
   keptShort: 'I Suoi dati vengono cancellati 24 ore dopo l’appuntamento.',
-  privacy: 'Come vengono usati i Suoi dati',
   confirm: 'Conferma la prenotazione',
   lostOther: 'Questo orario non è più libero',
   lostKept: 'Non è stato prenotato nulla. Scelga un altro orario: i dati inseriti restano.',

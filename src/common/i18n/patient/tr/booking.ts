@@ -24,7 +24,6 @@ export const booking: Words<typeof english> = {
   birthDate: 'Doğum tarihi',
   birthDateHint: 'Örneğin 14.03.1948',
   keptShort: 'Bilgileriniz randevudan 24 saat sonra silinir.',
-  privacy: 'Verileriniz nasıl kullanılır',
   confirm: 'Randevuyu onayla',
   lostOther: 'Bu saat artık boş değil',
   lostKept: 'Randevu alınmadı. Başka bir saat seçin; yazdıklarınız duruyor.',

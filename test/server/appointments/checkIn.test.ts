@@ -1,0 +1,49 @@
+import {expect, test} from 'vitest';
+import {openCalendar} from '../../support/appointments';
+import {testServer} from '../../support/onBothDatabases';
+import {outcome} from '../../support/waitingRoom';
+
+const waiting = async admin =>
+  (await admin.get('/tickets')).items.filter(({state}) => state === 'waiting').map(ticket => ticket.patientName);
+
+test('a patient checks in from 30 minutes before: behind those who wait until the time, then next', async () => {
+  const {server, admin, queueId, addSlots, book} = await openCalendar(await testServer());
+  const {device, path} = await book((await addSlots())[0]);
+  server.clock.set('2027-02-02T07:29:00Z');
+  expect(await outcome(device.request('POST', `${path}/check-in`))).toBe('409 check_in_early');
+  for (const patientName of ['Anna', 'Ben']) await admin.post('/tickets', {queueId, patientName});
+
+  server.clock.set('2027-02-02T07:30:00Z');
+  const {state, ticketId} = await device.post(`${path}/check-in`);
+  expect(state).toBe('checked_in');
+  expect(await device.get(`/tickets/${ticketId}`)).toMatchObject({state: 'waiting', ahead: 2});
+  expect((await admin.post(`${path}/check-in`)).ticketId).toBe(ticketId);
+  expect(await waiting(admin)).toEqual(['Anna', 'Ben', 'Ayşe Yılmaz']);
+
+  server.clock.set('2027-02-02T08:00:00Z');
+  expect((await admin.post(`/queues/${queueId}/call-next`)).id).toBe(ticketId);
+});
+
+test('if the device already holds a ticket, the new one has no device', async () => {
+  const {server, admin, queueId, addSlots, book} = await openCalendar(await testServer());
+  const {device, path} = await book((await addSlots())[0]);
+  server.clock.set('2027-02-02T07:45:00Z');
+  await device.post('/tickets', {queueId, patientName: 'Mutter'});
+  expect(await device.post(`${path}/check-in`)).toMatchObject({state: 'checked_in', ticketId: null});
+  const [{ticketId}] = (await admin.get('/bookings')).items;
+  expect(await outcome(device.request('GET', `/tickets/${ticketId}`))).toBe('404 not_found');
+  expect(await waiting(admin)).toEqual(['Mutter', 'Ayşe Yılmaz']);
+});
+
+test('staff check in all day, also into a closed queue; a very late patient has to ask them', async () => {
+  const {server, admin, queueId, addSlots, book} = await openCalendar(await testServer());
+  const slots = await addSlots();
+  const {device, path} = await book(slots[0]);
+  expect(await outcome(admin.request('POST', `${path}/check-in`))).toBe('409 check_in_early');
+  await admin.patch(`/queues/${queueId}`, {open: false});
+  server.clock.set('2027-02-02T08:31:00Z');
+  expect(await outcome(device.request('POST', `${path}/check-in`))).toBe('409 check_in_late');
+  const {ticketId} = await admin.post(`${path}/check-in`);
+  expect(await device.get(`/tickets/${ticketId}`)).toMatchObject({state: 'waiting'});
+  expect(await outcome(admin.request('PATCH', path, {slotId: slots[3].id}))).toBe('409 booking_begun');
+});
