@@ -3,6 +3,7 @@ import {ownCheckIn, staffMayCheckIn} from '../../../src/common/domain/booking';
 import {Refusal} from '../../core/refusal';
 import type {Scope} from '../../core/scope';
 import {refuseBlocked} from '../tickets/blocks';
+import {editDay} from '../tickets/dayEdit';
 import {checkIn} from '../tickets/join';
 import {withdrawOffer} from './earlierSlots';
 import {updateBooking, type Booker} from './queries';
@@ -23,7 +24,6 @@ export async function checkInBooking(scope: Scope, caller: Booker, booking: Book
   const arrived = await updateBooking(scope, await withdrawOffer(scope, booking), {
     state: 'checked_in',
     wantsEarlier: false,
-    remindAt: null,
   });
   const ticket = await checkIn(scope, {
     queueId: booking.queueId,
@@ -37,4 +37,16 @@ export async function checkInBooking(scope: Scope, caller: Booker, booking: Book
     byStaff,
   });
   return updateBooking(scope, arrived, {ticketId: ticket.id, ticketOnDevice: ticket.deviceRef !== null});
+}
+
+export async function undoCheckIn(scope: Scope, booking: BookingRow): Promise<void> {
+  const {ticketId} = booking;
+  if (!ticketId) return;
+  await updateBooking(scope, booking, {state: 'booked', ticketId: null, ticketOnDevice: false});
+  await editDay(scope, 'staff', edit => {
+    const isWaiting = edit.tickets.some(({id, state}) => id === ticketId && state === 'waiting');
+    if (!isWaiting) throw new Refusal(bookingProblems.booking_begun);
+    edit.remove(ticketId);
+  });
+  await scope.delete('cards').where('refId', '=', ticketId).execute();
 }

@@ -7,7 +7,7 @@ import {found, Refusal} from '../../core/refusal';
 import {book, changeBooking} from './book';
 import {calendarFile} from './calendarFile';
 import {cancelBooking, eraseBooking} from './cancel';
-import {checkInBooking} from './checkIn';
+import {checkInBooking, undoCheckIn} from './checkIn';
 import {listFreeDays, listFreeSlots, slotView} from './freeSlots';
 import {bookingInSlot, bookingsOfDevice, bookingView, findBooking, reachable, standingBookings} from './queries';
 import {reminders, remindNow} from './reminders';
@@ -88,6 +88,7 @@ const checkInEndpoints = implement(checkInRoutes, {
       return bookingView(scope, await checkInBooking(scope, caller, booking), caller.kind);
     },
   },
+  undo: async ({scope, params}) => undoCheckIn(scope, found(await findBooking(scope, params.id))),
 });
 
 export const appointments: Feature = {

@@ -29,7 +29,7 @@ export function publicHolidays(place: Place, year: number, language = 'de'): Pro
 }
 
 /** People look for Zürich under Z, not under "Kanton". */
-const TITLE = /^(Hansestadt|[KC]anton( de| du)?) /;
+const TITLE = /^(Hansestadt|Land|[KC]anton( de| du)?) /;
 
 export async function regionsOf(country: Country): Promise<{code: string; name: string}[]> {
   const states = (await rulesOf({country, region: null})).getStates(country);

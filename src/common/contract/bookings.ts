@@ -157,4 +157,11 @@ export const checkInRoutes = {
       ticketProblems.queue_full,
     ],
   }),
+  undo: route({
+    method: 'DELETE',
+    path: '/bookings/:id/check-in',
+    summary: 'Takes a check-in back, as long as its ticket is still waiting',
+    who: ['staff'],
+    problems: [bookingProblems.booking_begun],
+  }),
 };

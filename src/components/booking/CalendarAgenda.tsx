@@ -19,7 +19,7 @@ export function CalendarAgenda({columns, now, onPress}: CalendarProps): ReactEle
               compact
               slot={slot}
               place={column.place}
-              over={isOver(slot, now)}
+              dimmed={isOver(slot, now) || Boolean(column.closed)}
               onPress={() => onPress(slot)}
               style={slot.state === 'free' ? {minWidth: '24%'} : {width: '100%', paddingHorizontal: 12}}
             />

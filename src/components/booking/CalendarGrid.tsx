@@ -5,7 +5,7 @@ import {useTimes} from '../../common/data/useTimes';
 import {isOver} from '../../common/domain/booking';
 import {makeStyles} from '../../common/theme';
 import {Text} from '../Text';
-import type {CalendarProps} from './calendarColumns';
+import type {CalendarColumn, CalendarProps} from './calendarColumns';
 import {ColumnTitle} from './ColumnTitle';
 import {SlotTile} from './SlotTile';
 import {useGridKeys} from './useGridKeys';
@@ -20,6 +20,30 @@ export function CalendarGrid({columns, now, onPress}: CalendarProps): ReactEleme
   const keysFor = useGridKeys(columns.map(({slots}) => slots));
   const hourOf = (slot: CalendarSlot): string => time(slot.start).slice(0, 2);
   const hours = [...new Set(columns.flatMap(({slots}) => slots.map(hourOf)))].sort();
+
+  /** Spare height is shared out by minutes, so that a time lies about level in all columns. */
+  function cell({key, slots, place, closed}: CalendarColumn, hour: string): ReactElement {
+    const inHour = slots.filter(slot => hourOf(slot) === hour);
+    const begins = Number(inHour[0] ? time(inHour[0].start).slice(3) : 0);
+    const unused = inHour.reduce((left, {minutes}) => left - minutes, 60 - begins);
+    return (
+      <View key={key} style={[styles.cell, Boolean(closed) && styles.closed]}>
+        <View style={{flexGrow: begins}} />
+        {inHour.map(slot => (
+          <SlotTile
+            key={slot.id}
+            {...{slot, place}}
+            {...keysFor(slot)}
+            dimmed={isOver(slot, now) || Boolean(closed)}
+            onPress={() => onPress(slot)}
+            style={[styles.tile, {flexGrow: slot.minutes}]}
+          />
+        ))}
+        <View style={{flexGrow: Math.max(0, unused)}} />
+      </View>
+    );
+  }
+
   return (
     <ScrollView
       horizontal
@@ -40,21 +64,7 @@ export function CalendarGrid({columns, now, onPress}: CalendarProps): ReactEleme
         {hours.map((hour, index) => (
           <View key={hour} style={[styles.band, Number(hours[index + 1]) > Number(hour) + 1 && styles.beforeBreak]}>
             <Text aria-hidden variant="small" color="quiet" style={styles.hour}>{`${hour}:00`}</Text>
-            {columns.map(({key, slots, place, closed}) => (
-              <View key={key} style={[styles.cell, Boolean(closed) && styles.closed]}>
-                {slots
-                  .filter(slot => hourOf(slot) === hour)
-                  .map(slot => (
-                    <SlotTile
-                      key={slot.id}
-                      {...{slot, place}}
-                      {...keysFor(slot)}
-                      over={isOver(slot, now)}
-                      onPress={() => onPress(slot)}
-                    />
-                  ))}
-              </View>
-            ))}
+            {columns.map(column => cell(column, hour))}
           </View>
         ))}
       </ScrollView>
@@ -68,7 +78,8 @@ const useStyles = makeStyles(({colors, space}) => ({
   beforeBreak: {borderBottomWidth: space.m, borderColor: colors.ground},
   head: {backgroundColor: colors.card},
   hour: {width: HOURS_WIDTH, paddingTop: space.s, paddingRight: space.s, textAlign: 'right'},
-  cell: {flex: 1, gap: 2, padding: space.xs, borderLeftWidth: 1, borderColor: colors.hairline},
+  cell: {flex: 1, padding: space.xs, borderLeftWidth: 1, borderColor: colors.hairline},
+  tile: {marginVertical: 1},
   title: {padding: space.s},
   today: {backgroundColor: colors.brandTint},
   closed: {backgroundColor: colors.ground},

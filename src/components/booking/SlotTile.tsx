@@ -11,7 +11,8 @@ interface Props extends Omit<TouchableProps, 'children'> {
   slot: CalendarSlot;
   /** For a screen reader, which cannot see the column. */
   place: string;
-  over: boolean;
+  /** It is over, or on a closed day. */
+  dimmed: boolean;
   /** Without the word "Free". */
   compact?: boolean;
 }
@@ -24,7 +25,7 @@ const LOOKS: Record<Exclude<Look, 'free'>, {tone: Tone; icon: IconName}> = {
   cancelled: {tone: 'neutral', icon: 'slash'},
 };
 
-export function SlotTile({slot, place, over, compact, style, ...rest}: Props): ReactElement {
+export function SlotTile({slot, place, dimmed, compact, style, ...rest}: Props): ReactElement {
   const t = useStaffWords();
   const {colors} = useTheme();
   const styles = useStyles();
@@ -36,20 +37,20 @@ export function SlotTile({slot, place, over, compact, style, ...rest}: Props): R
   return (
     <Touchable
       aria-label={[`${time} ${slot.booking?.name ?? state}`, slot.booking && state, place].filter(Boolean).join(', ')}
-      style={[styles.tile, ground, !filled && over && styles.over, style]}
+      style={[styles.tile, ground, !filled && dimmed && styles.dimmed, style]}
       {...rest}
     >
       <Text
         variant="small"
-        bold={look !== 'cancelled' && !over}
-        color={over || look === 'cancelled' ? 'quiet' : 'text'}
+        bold={look !== 'cancelled' && !dimmed}
+        color={dimmed || look === 'cancelled' ? 'quiet' : 'text'}
         style={[styles.time, look === 'cancelled' && styles.struck]}
       >
         {time}
       </Text>
       {(filled || !compact) && (
         <Text variant="small" numberOfLines={1} color={slot.booking ? 'text' : 'quiet'} style={styles.words}>
-          {slot.booking?.name ?? (over && !filled ? '' : state)}
+          {slot.booking?.name ?? (dimmed && !filled ? '' : state)}
         </Text>
       )}
       {filled && <Icon name={filled.icon} color={filled.tone} size={13} />}
@@ -71,7 +72,7 @@ const useStyles = makeStyles(({colors, size, space}) => ({
     borderColor: colors.hairline,
     backgroundColor: colors.card,
   },
-  over: {borderStyle: 'dashed', backgroundColor: 'transparent'},
+  dimmed: {borderStyle: 'dashed', backgroundColor: 'transparent'},
   time: {flexShrink: 0},
   struck: {textDecorationLine: 'line-through'},
   words: {flex: 1},

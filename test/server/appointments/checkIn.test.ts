@@ -47,3 +47,21 @@ test('staff check in all day, also into a closed queue; a very late patient has 
   expect(await device.get(`/tickets/${ticketId}`)).toMatchObject({state: 'waiting'});
   expect(await outcome(admin.request('PATCH', path, {slotId: slots[3].id}))).toBe('409 booking_begun');
 });
+
+test('staff take a check-in back, until the ticket is called', async () => {
+  const {server, admin, queueId, addSlots, book} = await openCalendar(await testServer());
+  const {path, mine, cards} = await book((await addSlots())[0]);
+  await server.drainOutbox();
+  server.clock.set('2027-02-02T07:45:00Z');
+  await admin.post(`${path}/check-in`);
+  await server.drainOutbox();
+  await admin.delete(`${path}/check-in`);
+  expect(await waiting(admin)).toEqual([]);
+  expect(await mine()).toMatchObject([{state: 'booked', ticketId: null}]);
+  expect((await cards()).map(card => card.trigger)).not.toContain('ticket_created');
+
+  await admin.post(`${path}/check-in`);
+  await admin.post(`/queues/${queueId}/call-next`);
+  expect(await outcome(admin.request('DELETE', `${path}/check-in`))).toBe('409 booking_begun');
+  expect(await mine()).toMatchObject([{state: 'checked_in'}]);
+});

@@ -31,9 +31,9 @@ export function Confirmation({booking, onShowMine, onDone}: Props): ReactElement
   return (
     <Screen
       title={t(booking.sequence === 0 ? 'booking.booked' : 'booking.moved')}
-      actions={<Button small variant="quiet" label={t('booking.mine')} onPress={onShowMine} />}
+      onBack={onDone}
+      backLabel={practice.name}
       banner={offline && <OfflineBanner time={offline.since} />}
-      footer={<Button label={t('common.done')} onPress={onDone} />}
     >
       <Notice
         tone="success"
@@ -52,6 +52,8 @@ export function Confirmation({booking, onShowMine, onDone}: Props): ReactElement
       <Text variant="small" color="quiet">
         {t('booking.keptUntil', {when: times.dayAndTime(booking.expiresAt)})}
       </Text>
+      {/* Not in a footer, where a double tap on the last step's button would land. */}
+      <Button variant="quiet" label={t('booking.mine')} onPress={onShowMine} />
     </Screen>
   );
 }

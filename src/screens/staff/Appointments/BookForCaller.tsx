@@ -5,6 +5,7 @@ import {act, useAction} from '../../../common/data/useAction';
 import {useFields} from '../../../common/data/useFields';
 import {useOffline} from '../../../common/data/useOffline';
 import {useTimes} from '../../../common/data/useTimes';
+import {mayDiscard} from '../../../common/discard';
 import {isOver} from '../../../common/domain/booking';
 import {useStaffWords, useWords} from '../../../common/i18n';
 import {toast} from '../../../common/overlays';
@@ -14,7 +15,6 @@ import {Button} from '../../../components/Button';
 import {Dialog} from '../../../components/Dialog';
 import {Notice} from '../../../components/Notice';
 import {TextField} from '../../../components/TextField';
-import {mayDiscard} from './mayDiscard';
 import type {Calendar} from './useCalendar';
 
 interface Props {
@@ -32,6 +32,7 @@ export function BookForCaller({slot: pressed, calendar, onClose}: Props): ReactE
   const [refusedId, setRefusedId] = useState<string>();
   const fields = useFields(bookingRoutes.book.body, {name: '', phone: '', birthDate: '', reason: ''});
   const book = useAction('staff', bookingRoutes.book, {inline: true});
+  const closed = calendar.columns.data?.find(({slots}) => slots.some(({id}) => id === slot.id))?.closed;
   const free = (calendar.columns.data ?? [])
     .flatMap(({slots}) => slots)
     .filter(each => each.state === 'free' && !isOver(each, calendar.now));
@@ -53,7 +54,7 @@ export function BookForCaller({slot: pressed, calendar, onClose}: Props): ReactE
   }
 
   async function close(): Promise<void> {
-    if (!Object.values(fields.values).some(Boolean) || (await mayDiscard(words))) onClose();
+    if (await mayDiscard(Object.values(fields.values).some(Boolean))) onClose();
   }
 
   const onSubmitEditing = (): void => void submit();
@@ -78,7 +79,8 @@ export function BookForCaller({slot: pressed, calendar, onClose}: Props): ReactE
         </>
       }
     >
-      <SlotSummary slot={slot} queueName={calendar.queues.find(({id}) => id === slot.queueId)?.name} />
+      <SlotSummary slot={slot} queueName={calendar.queueName(slot.queueId)} />
+      {closed && <Notice tone="warning" silent text={t('appointments.onClosedDay', {reason: closed})} />}
       {refusedId === slot.id && book.errorText && (
         <Notice tone="error" title={book.errorText}>
           {isSlotLost(book.problem?.code) && <NearestSlots lost={slot} free={free} onChoose={setSlot} />}

@@ -3,7 +3,7 @@ import {bookingRoutes, type StaffBooking} from '../../../common/contract/booking
 import {useTimes} from '../../../common/data/useTimes';
 import {useView} from '../../../common/data/useView';
 import {isOver} from '../../../common/domain/booking';
-import {matchesSearch} from '../../../common/domain/search';
+import {searchFor} from '../../../common/domain/search';
 import {useStaffWords} from '../../../common/i18n';
 import {Dialog} from '../../../components/Dialog';
 import {Empty} from '../../../components/Empty';
@@ -22,15 +22,16 @@ interface Props {
 const MOST_SHOWN = 20;
 
 /** Searches on this device, so that no name travels in a URL. */
-export function FindBooking({calendar: {now, queues}, onFound, onClose}: Props): ReactElement {
+export function FindBooking({calendar: {now, queueName}, onFound, onClose}: Props): ReactElement {
   const t = useStaffWords();
   const times = useTimes();
   const [search, setSearch] = useState('');
   const view = useView('staff', bookingRoutes.list, {query: {}}, {memoryOnly: true});
+  const isSought = searchFor(search);
   const matches = (view.data?.items ?? [])
     .filter(booking =>
       search.trim()
-        ? matchesSearch(search, [booking.name, booking.phone, booking.birthDate && times.date(booking.birthDate)])
+        ? isSought(booking.name, booking.phone, booking.birthDate && times.date(booking.birthDate))
         : !isOver(booking, now),
     )
     .slice(0, MOST_SHOWN);
@@ -55,7 +56,7 @@ export function FindBooking({calendar: {now, queues}, onFound, onClose}: Props):
                 <ListRow
                   key={booking.id}
                   title={booking.name}
-                  detail={`${times.dayAndTime(booking.start)} · ${queues.find(({id}) => id === booking.queueId)?.name}`}
+                  detail={`${times.dayAndTime(booking.start)} · ${queueName(booking.queueId)}`}
                   onPress={() => onFound(booking)}
                 />
               ))}

@@ -5,6 +5,7 @@ import {useAction} from '../../../common/data/useAction';
 import {useFields} from '../../../common/data/useFields';
 import {useOffline} from '../../../common/data/useOffline';
 import {useTimes} from '../../../common/data/useTimes';
+import {mayDiscard} from '../../../common/discard';
 import {daysBetween, mondayOf} from '../../../common/domain/calendar';
 import {addDays, weekdayOf} from '../../../common/domain/time';
 import {useStaffWords, useWords} from '../../../common/i18n';
@@ -18,7 +19,6 @@ import {Notice} from '../../../components/Notice';
 import {Row} from '../../../components/Row';
 import {Stack} from '../../../components/Stack';
 import {TextField} from '../../../components/TextField';
-import {mayDiscard} from './mayDiscard';
 import {QueueAndDays} from './QueueAndDays';
 import {SeriesPreview} from './SeriesPreview';
 import type {Calendar} from './useCalendar';
@@ -72,7 +72,7 @@ export function SeriesDialog({calendar: {day, today, now, queues, queueId}, onAd
   }
 
   async function close(): Promise<void> {
-    if (fields.values === initial || (await mayDiscard(words))) onClose();
+    if (await mayDiscard(fields.values !== initial)) onClose();
   }
 
   const clash = add.problem?.code === 'slot_overlap' ? add.problem.details : undefined;

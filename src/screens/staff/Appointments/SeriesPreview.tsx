@@ -5,6 +5,7 @@ import {LIMITS} from '../../../common/domain/limits';
 import {planSeries, seriesSpan, type Series} from '../../../common/domain/series';
 import type {Day, Instant} from '../../../common/domain/time';
 import {useStaffWords} from '../../../common/i18n';
+import {shortDay} from '../../../components/booking/shortDay';
 import {Card} from '../../../components/Card';
 import {Notice} from '../../../components/Notice';
 import {Text} from '../../../components/Text';
@@ -19,8 +20,8 @@ interface Props {
 const NAMED = 6;
 
 /** The first few, and the last. */
-const abridged = (items: string[], separator: string): string =>
-  (items.length > NAMED ? [...items.slice(0, NAMED - 2), '…', items.at(-1)] : items).join(separator);
+const abridged = (items: string[]): string =>
+  (items.length > NAMED ? [...items.slice(0, NAMED - 2), '…', items.at(-1)] : items).join(', ');
 
 /** What the server will make, by the same rule, while the fields are being typed. */
 export function SeriesPreview({series, now, today}: Props): ReactElement {
@@ -42,22 +43,17 @@ export function SeriesPreview({series, now, today}: Props): ReactElement {
   }
   const days = [...new Set(plan.slots.map(({day}) => day))];
   const starts = plan.slots.filter(({day}) => day === days.at(-1)).map(({start}) => times.time(start));
-  const short = (day: Day): string => times.moment(day).format('ddd D MMM');
+  const short = (day: Day): string => shortDay(times, day);
   return (
     <Card tinted gap="xs" role="status" aria-live="polite">
       <Text variant="label">
         {`${t('appointments.slotCount', {count: plan.slots.length})} ${t('appointments.onDays', {count: days.length})}`}
       </Text>
-      <Text>{abridged(starts, ', ')}</Text>
-      <Text>{abridged(days.map(short), ', ')}</Text>
+      <Text>{abridged(starts)}</Text>
+      <Text>{abridged(days.map(short))}</Text>
       {plan.skipped.length > 0 && (
         <Text color="quiet">
-          {t('appointments.skipped', {
-            days: abridged(
-              plan.skipped.map(day => `${short(day)} (${holidays.get(day)})`),
-              ', ',
-            ),
-          })}
+          {t('appointments.skipped', {days: abridged(plan.skipped.map(day => `${short(day)} (${holidays.get(day)})`))})}
         </Text>
       )}
     </Card>

@@ -51,6 +51,7 @@ function BookedSlot({slot, booking, calendar, onClose, onMove, onTell}: Props & 
   const t = useStaffWords();
   const times = useTimes();
   const offline = useOffline();
+  const words = useWords();
   const checkIn = useAction('staff', checkInRoutes.checkIn);
   const {name, hasDevice, minutes} = booking;
   const waiting = booking.state === 'booked';
@@ -76,7 +77,8 @@ function BookedSlot({slot, booking, calendar, onClose, onMove, onTell}: Props & 
 
   async function enterQueue(): Promise<void> {
     if (!(await checkIn.run({params: {id: booking.id}})).ok) return;
-    toast(t('appointments.checkedIn', {name}));
+    const onPress = (): void => void act('staff', checkInRoutes.undo, {params: {id: booking.id}});
+    toast(t('appointments.checkedIn', {name}), {action: {label: words('common.undo'), onPress}});
     onClose();
   }
 
@@ -105,7 +107,7 @@ function BookedSlot({slot, booking, calendar, onClose, onMove, onTell}: Props & 
   );
   return (
     <Dialog title={name} onClose={onClose} actions={actions}>
-      <SlotSummary slot={slot} queueName={calendar.queues.find(({id}) => id === slot.queueId)?.name} />
+      <SlotSummary slot={slot} queueName={calendar.queueName(slot.queueId)} />
       <Patient booking={booking} />
       {waiting && (
         <>
@@ -157,11 +159,7 @@ export function SlotDialog(props: Props): ReactElement {
   );
   return (
     <Dialog title={t(`appointments.states.${slot.state}`)} onClose={onClose} actions={action}>
-      <SlotSummary
-        slot={slot}
-        queueName={calendar.queues.find(({id}) => id === slot.queueId)?.name}
-        struck={cancelled}
-      />
+      <SlotSummary slot={slot} queueName={calendar.queueName(slot.queueId)} struck={cancelled} />
       {slot.state === 'booked' && <Text color="quiet">{t('appointments.expired')}</Text>}
     </Dialog>
   );

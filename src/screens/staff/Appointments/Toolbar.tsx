@@ -4,6 +4,7 @@ import {addDays, type Day} from '../../../common/domain/time';
 import {useStaffWords, useWords} from '../../../common/i18n';
 import {makeStyles, useLayout} from '../../../common/theme';
 import {MonthGrid} from '../../../components/booking/MonthGrid';
+import {shortDay} from '../../../components/booking/shortDay';
 import {Button} from '../../../components/Button';
 import {Dialog} from '../../../components/Dialog';
 import {Icon} from '../../../components/Icon';
@@ -33,8 +34,7 @@ export function Toolbar({calendar, nextFree, onDay}: Props): ReactElement {
   const [picking, setPicking] = useState(false);
   const step = span === 'week' ? 7 : 1;
   const dayTitle = wide ? times.day(day) : times.moment(day).format('ddd, ll');
-  const title =
-    span === 'week' ? `${times.moment(from).format('D MMM')} – ${times.moment(until).format('ll')}` : dayTitle;
+  const title = span === 'week' ? `${times.moment(from).format('ll')} – ${times.moment(until).format('ll')}` : dayTitle;
   const allQueues = span === 'day' ? [{value: '', label: t('appointments.allQueues')}] : [];
 
   const before = (
@@ -64,7 +64,7 @@ export function Toolbar({calendar, nextFree, onDay}: Props): ReactElement {
     <Button
       variant="quiet"
       icon="corner-down-right"
-      label={t('appointments.nextFree', {day: times.moment(nextFree).format('ddd D MMM')})}
+      label={t('appointments.nextFree', {day: shortDay(times, nextFree)})}
       onPress={() => onDay(nextFree)}
     />
   );

@@ -56,7 +56,7 @@ export function UntoldDialog({calendar, onClose}: {calendar: Calendar; onClose: 
             <ListRow
               key={booking.id}
               title={booking.name}
-              detail={`${times.dayAndTime(booking.start)} · ${calendar.queues.find(({id}) => id === booking.queueId)?.name}`}
+              detail={`${times.dayAndTime(booking.start)} · ${calendar.queueName(booking.queueId)}`}
               actions={
                 <Button
                   small

@@ -9,6 +9,7 @@ import {addDays, dayOf, MINUTE, weekdayOf, type Day, type Instant} from '../../.
 import {readDate} from '../../../common/domain/typed';
 import {useStaffWords} from '../../../common/i18n';
 import type {CalendarColumn} from '../../../components/booking/calendarColumns';
+import {shortDay} from '../../../components/booking/shortDay';
 
 export interface Calendar {
   now: Instant;
@@ -19,6 +20,7 @@ export interface Calendar {
   from: Day;
   until: Day;
   queues: Queue[];
+  queueName: (queueId: string) => string;
   /** A day shows all queues unless one is chosen; a week always shows one. */
   queueId?: string;
   setQueueId: (queueId?: string) => void;
@@ -49,7 +51,7 @@ export function useCalendar(dayInUrl = ''): Calendar {
     const closed = closedDays?.find(each => each.day === onDay);
     return {
       key: `${onDay} ${queue.id}`,
-      title: span === 'week' ? times.moment(onDay).format('ddd D MMM') : queue.name,
+      title: span === 'week' ? shortDay(times, onDay) : queue.name,
       place: `${times.day(onDay)}, ${queue.name}`,
       closed: closed && (closed.holiday ?? t('appointments.closed')),
       today: span === 'week' && onDay === today,
@@ -68,6 +70,7 @@ export function useCalendar(dayInUrl = ''): Calendar {
   const waitingFor = queuesView.data ? slotsView : queuesView;
   return {
     ...{now, today, day, span, setSpan, from, until, queues, queueId, setQueueId},
+    queueName: wanted => queues.find(({id}) => id === wanted)?.name ?? '',
     columns: {...waitingFor, data: waitingFor.data && columns},
   };
 }

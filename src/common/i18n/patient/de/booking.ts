@@ -24,7 +24,7 @@ export const booking: Words<typeof english> = {
   birthDate: 'Geburtsdatum',
   birthDateHint: 'Zum Beispiel 14.03.1948',
   keptShort: 'Ihre Angaben werden 24 Stunden nach dem Termin gelöscht.',
-  confirm: 'Verbindlich buchen',
+  confirm: 'Jetzt buchen',
   lostOther: 'Diese Zeit ist nicht mehr frei',
   lostKept: 'Es wurde nichts gebucht. Wählen Sie eine andere Zeit: Ihre Angaben bleiben erhalten.',
   lostMove: 'Ihr Termin bleibt, wie er war. Sie können eine andere Zeit wählen.',

@@ -37,6 +37,7 @@ export const appointments: Words<typeof english> = {
   added_one: '{{count}} créneau ajouté',
   added_other: '{{count}} créneaux ajoutés',
   bookForCaller: 'Réserver pour un patient',
+  onClosedDay: 'Le cabinet n’ouvre pas ce jour-là ({{reason}}).',
   book: 'Réserver',
   phone: 'Téléphone',
   phoneHint: 'Le seul moyen de joindre la personne en cas de changement.',

@@ -37,6 +37,7 @@ export const appointments: Words<typeof english> = {
   added_one: '{{count}} orario aggiunto',
   added_other: '{{count}} orari aggiunti',
   bookForCaller: 'Prenota per un paziente',
+  onClosedDay: 'Lo studio non apre in questo giorno ({{reason}}).',
   book: 'Prenota',
   phone: 'Telefono',
   phoneHint: 'L’unico modo per avvisare la persona in caso di modifiche.',
