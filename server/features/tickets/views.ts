@@ -7,7 +7,7 @@ import type {Scope} from '../../core/scope';
 import {pauseEnd} from '../queues/queues';
 import {staffQueue} from '../queues/views';
 import {listRooms} from '../rooms/rooms';
-import type {Details, TicketRow} from './rows';
+import type {TicketRow} from './rows';
 import {findTicket, loadToday, queueIn, type Today} from './today';
 
 type Shared = Omit<Pick<Ticket, keyof Ticket & keyof BoardTicket>, 'roomName'>;
@@ -72,40 +72,39 @@ export function patientTicket(today: Today, scope: Scope, row: TicketRow): Ticke
   };
 }
 
-type OwnFields = Shared & Details & Pick<BoardTicket, 'patientName' | 'language' | 'roomId' | 'urgent'>;
-
-/** A row that has not changed is the same object, so the board decrypts it once. */
-const openedRows = new WeakMap<TicketRow, OwnFields>();
+/** What can change while the ticket's own row does not. */
+type Marks = Pick<BoardTicket, 'roomName' | 'reach' | 'cannotBeHereYet' | 'ringNow' | 'unanswered' | 'overtaken'>;
+type OwnFields = Omit<BoardTicket, keyof Marks>;
 
 function ownFields(scope: Scope, row: TicketRow): OwnFields {
   const {language, roomId, urgent} = row;
-  const fields = openedRows.get(row) ?? {
-    ...sharedFields(row),
-    ...scope.open(row, 'details'),
-    patientName: scope.open(row, 'patientName'),
-    language,
-    roomId,
-    urgent,
-  };
-  openedRows.set(row, fields);
-  return fields;
+  const {claimSecret, ...details} = scope.open(row, 'details');
+  const claimToken = claimSecret && isActive(row) && !row.deviceRef ? `${row.number}-${claimSecret}` : null;
+  const patientName = scope.open(row, 'patientName');
+  return {...sharedFields(row), ...details, patientName, claimToken, language, roomId, urgent};
 }
 
+/** A row that has not changed is the same object, so the board decrypts and builds it once. */
+const builtRows = new WeakMap<TicketRow, BoardTicket>();
+
 export function boardTicket(today: Today, scope: Scope, row: TicketRow): BoardTicket {
-  const {claimSecret, ...own} = ownFields(scope, row);
+  const built = builtRows.get(row);
+  const own = built ?? ownFields(scope, row);
   const reach = row.deviceRef ? 'screen' : own.phone ? 'phone' : 'none';
   const waiting = isWaiting(row);
   const called = row.state === 'called';
-  return {
-    ...own,
+  const marks: Marks = {
     roomName: roomNameOf(today, row),
     reach,
-    claimToken: claimSecret && isActive(row) && !row.deviceRef ? `${row.number}-${claimSecret}` : null,
     cannotBeHereYet: waiting && cannotBeHereYet(row, scope.now),
     ringNow: waiting && reach === 'phone' && row.presence === 'home' && row.alertedAt !== null && !row.rung,
     unanswered: called && scope.now - Number(row.lastCalledAt) >= UNANSWERED_CALL_MINUTES * MINUTE,
     overtaken: called && row.roomId !== null && today.lastCalls.get(row.roomId)?.id !== row.id,
   };
+  if (built && (Object.keys(marks) as (keyof Marks)[]).every(name => marks[name] === built[name])) return built;
+  const fresh = {...own, ...marks};
+  builtRows.set(row, fresh);
+  return fresh;
 }
 
 export const staffTicket = (today: Today, scope: Scope, row: TicketRow): StaffTicket => ({

@@ -1,4 +1,5 @@
 import {expect, test} from 'vitest';
+import {checkIn} from '../../../server/features/tickets';
 import {HOUR, iso, MINUTE} from '../../../src/common/domain/time';
 import {openWaitingRoom, outcome} from '../../support/waitingRoom';
 
@@ -153,4 +154,17 @@ test('a call changes only its own row of the board', async () => {
   const after = await board.until(view => view.queues[0].called.length === 1);
   expect(after.queues[0].waiting).toEqual(before.queues[0].waiting.slice(1));
   expect(after.queues[1].waiting).toEqual(before.queues[1].waiting);
+});
+
+test('a checked-in booking becomes next at its time, with nothing written in between', async () => {
+  const {server, id, queueId, walkIns, waiting, callNext} = await openWaitingRoom();
+  await walkIns('Anna', 'Ben');
+  const bookedFor = Date.parse('2027-02-01T08:20:00Z');
+  await server.services.store.write(id, scope =>
+    checkIn(scope, {queueId, bookedFor, patientName: 'Cem', byStaff: true}),
+  );
+  expect(await waiting()).toEqual(['Anna', 'Ben', 'Cem']);
+  server.clock.set(bookedFor);
+  expect(await waiting()).toEqual(['Cem', 'Anna', 'Ben']);
+  expect((await callNext()).patientName).toBe('Cem');
 });

@@ -55,8 +55,8 @@ function spansOn(day: Day, hours: readonly OpeningTime[], {timeZone, closedDays}
 export function spansOfDay(day: Day, hours: readonly OpeningTime[], calendar: Calendar): Span[] {
   if (hours.length === 0) return [];
   const bounds = queueDaySpan(day, calendar.timeZone);
-  return [day, addDays(day, 1)]
-    .flatMap(date => spansOn(date, hours, calendar))
+  const smallHours = hours.filter(({from}) => from < '04:00');
+  return [...spansOn(day, hours, calendar), ...spansOn(addDays(day, 1), smallHours, calendar)]
     .map(({from, until}) => ({from: Math.max(from, bounds.from), until: Math.min(until, bounds.until)}))
     .filter(({from, until}) => from < until);
 }
