@@ -57,12 +57,27 @@ test('an account adds a second practice and switches back', async ({server, open
   await page.getByLabel('City').fill('München');
   await button(page, 'Create practice').click();
   await button(page, 'Continue to setup').click();
-  await page.getByRole('tab', {name: 'Settings'}).click();
+  await button(page, 'Back').click();
   await expect(page.getByText(/^Praxis Süd ·/)).toBeVisible();
 
   await button(page, /^Account/).click();
   await button(page, 'Switch to Praxis Nord').click();
   await expect(page.getByRole('navigation').getByRole('img', {name: 'Praxis Nord'})).toBeVisible();
+  await expect(page).toHaveURL(/\/staff\/board$/);
+});
+
+test('the tabs work by keyboard, and a tab that was left is out of reach', async ({server, open}) => {
+  const {admin} = await server.createPractice();
+  const page = await open.desk('/staff', {token: admin.token});
+  await expect(page.getByRole('tab', {name: 'Queue board', selected: true})).toBeVisible();
+  for (const name of ['Chat', 'Settings']) {
+    await page.getByRole('tab', {name}).press('Enter');
+    await expect(heading(page, name)).toBeVisible();
+  }
+  await expect(page.locator('main:visible')).toHaveCount(1);
+  await expectAccessible(page);
+  await page.goBack();
+  await expect(heading(page, 'Chat')).toBeVisible();
 });
 
 test('the last admin deletes the practice first, then the account', async ({server, open}) => {

@@ -6,8 +6,8 @@ import type {Transaction} from '../../core/store';
 
 const DEFAULT_COLOR = '#00668C';
 
-export const randomCode = (): string =>
-  Array.from({length: CODE_LENGTH}, () => CODE_ALPHABET[randomInt(CODE_ALPHABET.length)]).join('');
+export const randomCode = (length = CODE_LENGTH): string =>
+  Array.from({length}, () => CODE_ALPHABET[randomInt(CODE_ALPHABET.length)]).join('');
 
 export async function insertPractice(
   {keys}: Services,

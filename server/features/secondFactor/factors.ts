@@ -1,12 +1,11 @@
-import {randomInt} from 'node:crypto';
 import type {JSONColumnType} from 'kysely';
 import {Secret, TOTP} from 'otpauth';
 import {RECOVERY_CODE_LENGTH} from '../../../src/common/contract/secondFactor';
-import {CODE_ALPHABET} from '../../../src/common/domain/practiceCode';
 import type {Instant} from '../../../src/common/domain/time';
 import type {Sealed} from '../../adapters/crypto/seal';
 import type {ServerKeys} from '../../adapters/crypto/serverKeys';
 import type {Db, Row} from '../../adapters/database/tables';
+import {randomCode} from '../practices/createPractice';
 
 declare module '../../adapters/database/tables' {
   interface Tables {
@@ -55,9 +54,7 @@ export const recoveryHash = (keys: ServerKeys, accountId: string, code: string):
   keys.hash('recovery', `${accountId} ${code}`);
 
 export async function replaceRecoveryCodes(keys: ServerKeys, db: Db, accountId: string): Promise<string[]> {
-  const codes = Array.from({length: RECOVERY_CODES}, () =>
-    Array.from({length: RECOVERY_CODE_LENGTH}, () => CODE_ALPHABET[randomInt(CODE_ALPHABET.length)]).join(''),
-  );
+  const codes = Array.from({length: RECOVERY_CODES}, () => randomCode(RECOVERY_CODE_LENGTH));
   const recoveryHashes = JSON.stringify(codes.map(code => recoveryHash(keys, accountId, code)));
   await db.updateTable('secondFactors').set({recoveryHashes}).where('id', '=', accountId).execute();
   return codes.map(code => code.replace(/.{4}(?!$)/g, '$&-'));

@@ -21,6 +21,8 @@ const ACTIONS: Record<string, StaffKey> = {
   'DELETE /queues/:id': 'security.log.queueDeleted',
   'PATCH /practice': 'security.log.practiceChanged',
   'PATCH /practice/holidays': 'security.log.holidaysChanged',
+  'PUT /practice/logo': 'security.log.logoChanged',
+  'DELETE /practice/logo': 'security.log.logoRemoved',
   'PUT /practice/second-factor': 'security.log.requirementChanged',
 };
 

@@ -83,6 +83,8 @@ export const security: Words<typeof english> = {
     chatOn: 'Chat an',
     chatOff: 'Chat aus',
     other: 'Einstellung geändert ({{action}})',
+    logoChanged: 'Logo geändert',
+    logoRemoved: 'Logo entfernt',
   },
   problems: {
     second_factor_needed: 'Geben Sie den Code aus Ihrer Authenticator-App ein, um fortzufahren.',

@@ -79,6 +79,8 @@ export const security = {
     chatOn: 'Chat on',
     chatOff: 'Chat off',
     other: 'Setting changed ({{action}})',
+    logoChanged: 'Logo changed',
+    logoRemoved: 'Logo removed',
   },
   problems: {
     second_factor_needed: 'Enter the code from your authenticator app to go on.',

@@ -83,6 +83,8 @@ export const security: Words<typeof english> = {
     chatOn: 'Chat activé',
     chatOff: 'Chat désactivé',
     other: 'Réglage modifié ({{action}})',
+    logoChanged: 'Logo modifié',
+    logoRemoved: 'Logo supprimé',
   },
   problems: {
     second_factor_needed: 'Saisissez le code de votre application d’authentification pour continuer.',

@@ -82,6 +82,8 @@ export const security: Words<typeof english> = {
     chatOn: 'Chat attiva',
     chatOff: 'Chat disattivata',
     other: 'Impostazione modificata ({{action}})',
+    logoChanged: 'Logo modificato',
+    logoRemoved: 'Logo rimosso',
   },
   problems: {
     second_factor_needed: 'Inserisca il codice dell’app di autenticazione per continuare.',
