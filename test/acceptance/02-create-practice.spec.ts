@@ -18,7 +18,7 @@ test('2. Create practice', async ({server, open}) => {
 
   await page.getByRole('button', {name: 'Continue to setup'}).click();
   await expect(page.getByRole('tab', {name: 'Settings'})).toHaveAttribute('aria-selected', 'true');
-  await expect(page.getByRole('heading', {level: 1})).toBeVisible();
+  await expect(page.getByRole('heading', {name: 'Setup checklist'})).toBeVisible();
   await expect(page).toHaveURL(/\/staff\/settings\/setup$/);
   await expectAccessible(page);
   const admin = clientOf(server.url, await account.post('/auth/switch', {practiceId: practice.id}));

@@ -143,3 +143,17 @@ test('in German, dark, at 320 px and with 200% text, every tab and page fits', a
     expect(cutOff, title).toEqual([]);
   }
 });
+
+test('a settings page opened from another tab has its URL, and a way back that stays', async ({server, open}) => {
+  const {admin} = await server.createPractice();
+  const page = await open.desk('/staff/board', {token: admin.token});
+  await button(page, 'Finish setting up').click();
+  await expect(heading(page, 'Setup checklist')).toBeVisible();
+  await expect(page).toHaveURL(/\/settings\/setup$/);
+  await button(page, 'Back').click();
+  await expect(heading(page, 'Settings')).toBeVisible();
+  for (const name of ['Chat', 'Settings']) {
+    await page.getByRole('tab', {name}).click();
+    await expect(heading(page, name)).toBeVisible();
+  }
+});

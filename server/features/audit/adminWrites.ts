@@ -16,12 +16,8 @@ async function subjectOf(scope: Scope, kind: string | undefined, id = '', body: 
       .executeTakeFirst();
     return member?.email ?? (body.email as string | undefined);
   }
-  if (kind !== 'queues' && kind !== 'displays') return undefined;
-  const row = await scope
-    .from(kind as 'displays')
-    .select('name')
-    .where('id', '=', id)
-    .executeTakeFirst();
+  if (kind !== 'queues') return undefined;
+  const row = await scope.from('queues').select('name').where('id', '=', id).executeTakeFirst();
   return row?.name ?? (body.name as string | undefined);
 }
 

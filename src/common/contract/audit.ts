@@ -11,7 +11,7 @@ export const AuditEntry = z.object({
   actor: z.nullable(z.string()),
   /** An event such as `signed_in`, or an admin's route such as `DELETE /members/:id`. */
   action: z.string(),
-  /** The member, queue, TV or device that it was about. */
+  /** The member, queue or device that it was about. */
   subject: z.optional(z.string()),
   /** The names of the fields that were sent; a role or a switch with its value: `role=admin`. */
   fields: z.optional(z.array(z.string())),

@@ -1,7 +1,6 @@
 import type {ReactElement} from 'react';
 import {useWindowDimensions, View} from 'react-native';
 import {font, makeStyles, useLayout} from '../../common/theme';
-import {Badge} from '../Badge';
 import {Icon, type IconName} from '../Icon';
 import {Text} from '../Text';
 import {Touchable} from '../Touchable';
@@ -17,6 +16,7 @@ interface Props {
 }
 
 const NARROW_BELOW = 360;
+const MOST_SHOWN = 99;
 
 export function TabButton({icon, text, label, count, selected, onPress}: Props): ReactElement {
   const styles = useStyles();
@@ -34,9 +34,13 @@ export function TabButton({icon, text, label, count, selected, onPress}: Props):
     >
       <View aria-hidden style={[styles.pill, selected && styles.selected]}>
         <Icon name={icon} size={20} color={selected ? 'onBrand' : 'quiet'} />
-        <View style={styles.badge}>
-          <Badge count={count} />
-        </View>
+        {count > 0 && (
+          <View style={styles.badge}>
+            <Text center color="onDanger" allowFontScaling={false} style={styles.count}>
+              {count > MOST_SHOWN ? `${MOST_SHOWN}+` : count}
+            </Text>
+          </View>
+        )}
       </View>
       <Text
         numberOfLines={1}
@@ -57,7 +61,16 @@ const useStyles = makeStyles(({colors, radius, space}) => ({
   inRail: {paddingHorizontal: space.xs},
   pill: {width: 40, paddingVertical: space.xs, alignItems: 'center', borderRadius: radius.round},
   selected: {backgroundColor: colors.brand},
-  badge: {position: 'absolute', top: -5, right: -6},
+  badge: {
+    position: 'absolute',
+    top: -4,
+    right: -4,
+    minWidth: 18,
+    paddingHorizontal: space.xs,
+    borderRadius: radius.round,
+    backgroundColor: colors.danger,
+  },
+  count: {fontSize: 12, lineHeight: 18, fontWeight: '700'},
   railText: font(12, 16, '500'),
   // As in the system's own tab bars, these words do not grow: a long press enlarges them.
   barText: {fontSize: 11, lineHeight: 14, fontWeight: '500'},

@@ -1,5 +1,7 @@
 import {createBottomTabNavigator} from '@react-navigation/bottom-tabs';
-import {type ComponentType, type ReactElement} from 'react';
+import {useIsFocused} from '@react-navigation/native';
+import type {ComponentType, ReactElement, ReactNode} from 'react';
+import {Platform, StyleSheet, View, type ViewStyle} from 'react-native';
 import {SafeAreaInsetsContext, useSafeAreaInsets} from 'react-native-safe-area-context';
 import type {StaffRoutes} from '../../common/routes';
 import {useLayout} from '../../common/theme';
@@ -16,6 +18,17 @@ const TABS = (Object.keys(TAB_ICONS) as (keyof StaffRoutes)[]).flatMap(name => {
   return tab ? [{name, ...tab} as TabEntry & {screen: ComponentType}] : [];
 });
 
+// A browser only stacks the tabs that were left behind, where the keyboard would still reach them.
+const BEHIND = Platform.select({web: {visibility: 'hidden'}}) as ViewStyle | undefined;
+
+function Scene({children}: {children: ReactNode}): ReactElement {
+  return (
+    <View style={[StyleSheet.absoluteFill, !useIsFocused() && BEHIND]}>
+      <Guarded>{children}</Guarded>
+    </View>
+  );
+}
+
 export function StaffTabs(): ReactElement {
   const wide = useLayout() === 'wide';
   const insets = useSafeAreaInsets();
@@ -27,7 +40,7 @@ export function StaffTabs(): ReactElement {
       screenLayout={({children}) => (
         // The bar has taken the inset on its side.
         <SafeAreaInsetsContext value={{...insets, ...(wide ? {left: 0} : {bottom: 0})}}>
-          <Guarded>{children}</Guarded>
+          <Scene>{children}</Scene>
         </SafeAreaInsetsContext>
       )}
     >

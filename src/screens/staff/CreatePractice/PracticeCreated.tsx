@@ -14,7 +14,9 @@ export function PracticeCreated({practice}: {practice: Practice}): ReactElement 
   const navigation = useNavigation<NavigationProp<RootRoutes>>();
 
   function goOn(): void {
-    navigation.navigate('Staff', {screen: 'Settings', params: {screen: 'Setup', initial: false}});
+    // The tabs are not there yet, so they get a whole state to start from, as they do from a link.
+    const settings = {name: 'Settings', state: {routes: [{name: 'SettingsHome'}, {name: 'Setup'}]}};
+    navigation.reset({routes: [{name: 'Staff', state: {routes: [settings]}}]});
     useNewPractice.setState({created: null});
   }
 
