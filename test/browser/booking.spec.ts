@@ -195,3 +195,20 @@ test('checking in leads to My wait', async ({open, server}) => {
   await page.waitForURL('**/wait/*');
   await expect(page.getByRole('main').getByText('A01')).toBeVisible();
 });
+
+test("the browser's Back returns to the times, and keeps what was typed", async ({open, server}) => {
+  const {code, addSlots} = await openCalendar(server);
+  await addSlots();
+  const page = await open.phone(`/p/${code}`);
+  await button(page, /^Book/).click();
+  await chooseAndName(page, '09:15', 'Ben Roth');
+  await page.evaluate(() => history.back());
+  await expect(heading(page, 'Book appointment')).toBeVisible();
+  await expect(page).toHaveURL(/\/book$/);
+  await tuesdayAt(page, '09:30').click();
+  await expect(page.getByLabel('Name', {exact: true})).toHaveValue('Ben Roth');
+  await button(page, 'Confirm booking').click();
+  await button(page, 'Praxis Nord').click();
+  await expect(page).toHaveURL(`/p/${code}`);
+  await expect(page.getByText('tomorrow at 09:30').first()).toBeVisible();
+});

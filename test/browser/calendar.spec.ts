@@ -40,7 +40,9 @@ for (const [size, device] of Object.entries({desk: DESK, phone: PHONE})) {
     const page = await open.desk(ON_TUESDAY, {token: admin.token, ...device});
     await button(page, /^14:15 Free/).click();
     await expect(page.getByLabel('Name', {exact: true})).toBeFocused();
-    await page.keyboard.type('Ayşe Yılmaz\t040 123456\n');
+    await page.keyboard.type('Ayşe Yılmaz');
+    await page.keyboard.press('Tab');
+    await page.keyboard.type('040 123456\n');
     await expect(button(page, /^14:15 Ayşe Yılmaz, Booked/)).toBeVisible();
     await expectAccessible(page);
 

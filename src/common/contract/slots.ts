@@ -67,11 +67,10 @@ export const slotRoutes = {
   free: route({
     method: 'GET',
     path: '/practices/:code/slots',
-    summary: 'The free slots that a patient can book, earliest first',
+    summary: 'The free slots that a patient can book, earliest first. To follow them live, use `free-days`',
     who: ['anyone'],
     query: z.partial(z.object({from: DayInput, until: DayInput, queueId: Id})).check(inOrder),
     answer: list(FreeSlot),
-    live: true,
   }),
   freeDays: route({
     method: 'GET',

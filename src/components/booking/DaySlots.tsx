@@ -3,13 +3,12 @@ import type {FreeSlot} from '../../common/contract/slots';
 import {useTimes} from '../../common/data/useTimes';
 import {addDays, type Day} from '../../common/domain/time';
 import {useWords} from '../../common/i18n';
-import {makeStyles} from '../../common/theme';
+import {space} from '../../common/theme';
 import {Button} from '../Button';
 import {Card} from '../Card';
-import {Chip} from '../Chip';
 import {Row} from '../Row';
-import {Stack} from '../Stack';
 import {Text} from '../Text';
+import {TimeChips} from './TimeChips';
 
 interface Props {
   day: Day;
@@ -26,7 +25,6 @@ const IN_A_ROW = 4;
 export function DaySlots({day, today, slots, queues, onChoose}: Props): ReactElement {
   const t = useWords();
   const times = useTimes();
-  const styles = useStyles();
   const [unfolded, setUnfolded] = useState(false);
   const groups = queues
     .map(queue => ({...queue, slots: slots.filter(({queueId}) => queueId === queue.id)}))
@@ -47,24 +45,13 @@ export function DaySlots({day, today, slots, queues, onChoose}: Props): ReactEle
         )}
       </Row>
       {groups.map(group => (
-        <Stack key={group.id} gap="xs">
-          {group.name && (
-            <Text variant="small" color="quiet">
-              {group.name}
-            </Text>
-          )}
-          <Row wrap>
-            {(unfolded ? group.slots : group.slots.slice(0, folded)).map(slot => (
-              <Chip
-                key={slot.id}
-                label={times.time(slot.start)}
-                aria-label={[times.dayAndTime(slot.start), group.name].filter(Boolean).join(', ')}
-                onPress={() => onChoose(slot)}
-                style={styles.time}
-              />
-            ))}
-          </Row>
-        </Stack>
+        <TimeChips
+          key={group.id}
+          caption={group.name}
+          queueName={group.name}
+          slots={unfolded ? group.slots : group.slots.slice(0, folded)}
+          onChoose={onChoose}
+        />
       ))}
       {groups.some(group => group.slots.length > folded) && (
         <Button
@@ -75,14 +62,9 @@ export function DaySlots({day, today, slots, queues, onChoose}: Props): ReactEle
           aria-label={`${more}, ${times.day(day)}`}
           aria-expanded={unfolded}
           onPress={() => setUnfolded(!unfolded)}
-          style={styles.more}
+          style={{marginTop: -space.xs, marginBottom: -space.s}}
         />
       )}
     </Card>
   );
 }
-
-const useStyles = makeStyles(({colors, space}) => ({
-  time: {minWidth: '23%', paddingHorizontal: space.xs, borderColor: colors.brandLine},
-  more: {marginBottom: -space.s, marginTop: -space.xs},
-}));

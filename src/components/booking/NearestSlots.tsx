@@ -2,10 +2,7 @@ import type {ReactElement} from 'react';
 import type {FreeSlot} from '../../common/contract/slots';
 import {useTimes} from '../../common/data/useTimes';
 import {nearestTo} from '../../common/domain/booking';
-import {useTheme} from '../../common/theme';
-import {Chip} from '../Chip';
-import {Row} from '../Row';
-import {shortDay} from './shortDay';
+import {TimeChips} from './TimeChips';
 
 interface Props {
   lost: FreeSlot;
@@ -16,21 +13,16 @@ interface Props {
 const OFFERED = 4;
 
 /** What to take instead of a slot that somebody else got first. */
-export function NearestSlots({lost, free, onChoose}: Props): ReactElement {
+export function NearestSlots({lost, free, onChoose}: Props): ReactElement[] {
   const times = useTimes();
-  const {colors} = useTheme();
   const others = free.filter(({id, queueId}) => id !== lost.id && queueId === lost.queueId);
-  return (
-    <Row wrap>
-      {nearestTo(lost.start, others, OFFERED).map(slot => (
-        <Chip
-          key={slot.id}
-          label={`${shortDay(times, slot.start)}, ${times.time(slot.start)}`}
-          aria-label={times.dayAndTime(slot.start)}
-          onPress={() => onChoose(slot)}
-          style={{flexGrow: 1, borderColor: colors.brandLine}}
-        />
-      ))}
-    </Row>
-  );
+  const nearest = nearestTo(lost.start, others, OFFERED);
+  return [...new Set(nearest.map(({start}) => times.day(start)))].map(day => (
+    <TimeChips
+      key={day}
+      caption={day}
+      slots={nearest.filter(({start}) => times.day(start) === day)}
+      onChoose={onChoose}
+    />
+  ));
 }

@@ -46,7 +46,8 @@ export function SlotTile({slot, place, dimmed, compact, style, ...rest}: Props):
         color={dimmed || look === 'cancelled' ? 'quiet' : 'text'}
         style={[styles.time, look === 'cancelled' && styles.struck]}
       >
-        {time}
+        {/* The space keeps time and name apart for voice control. */}
+        {filled || !compact ? `${time} ` : time}
       </Text>
       {(filled || !compact) && (
         <Text variant="small" numberOfLines={1} color={slot.booking ? 'text' : 'quiet'} style={styles.words}>
@@ -64,7 +65,7 @@ const useStyles = makeStyles(({colors, size, space}) => ({
     flexDirection: 'row',
     alignItems: 'center',
     justifyContent: 'center',
-    gap: 6,
+    gap: 2,
     paddingHorizontal: 6,
     paddingVertical: space.xs,
     borderWidth: 1,

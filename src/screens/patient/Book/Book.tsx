@@ -22,9 +22,7 @@ export default function Book({navigation, route}: PatientScreenProps<'Book'>): R
   const moving = mine.find(({id, state}) => id === moveFrom && state === 'booked');
   // The live list also confirms a booking whose answer was lost on the way.
   const booked = mine.find(({slotId, state}) => slotId === slot?.id && state !== 'cancelled') ?? answer;
-  usePreventRemove(Boolean(slot && !booked), ({data: {action}}) =>
-    action.type === 'GO_BACK' ? setSlot(undefined) : navigation.dispatch(action),
-  );
+  usePreventRemove(Boolean(slot && !booked), () => setSlot(undefined));
 
   const showMine = (): void => navigation.popTo('MyAppointments', {code});
   if (booked) {
