@@ -1,3 +1,4 @@
+import {encode} from 'uqr';
 import {expect, expectAccessible, test} from '../support/browser';
 import {button, joinOnScreen, practiceWithQueue} from '../support/patientScreens';
 
@@ -176,4 +177,44 @@ test('the language is named in itself, and stays', async ({open, server}) => {
   await page.reload();
   await expect(button(page, 'Стати в чергу')).toBeVisible();
   await expect(page.locator('html')).toHaveAttribute('lang', 'uk');
+});
+
+test("scanning a slip leads to its ticket, and another site's code leads nowhere", async ({open, server}) => {
+  const {code, walkIns} = await practiceWithQueue(server, 1);
+  const page = await open.phone('/');
+  // The camera is a canvas, on which the test holds up a code.
+  const canvas = await page.evaluateHandle(() => {
+    const picture = Object.assign(document.createElement('canvas'), {width: 640, height: 640});
+    const pen = picture.getContext('2d');
+    setInterval(() => pen.drawImage(picture, 0, 0), 50);
+    navigator.mediaDevices.getUserMedia = async () => picture.captureStream();
+    return picture;
+  });
+  const holdUp = (text: string) =>
+    canvas.evaluate((picture, rows) => {
+      const pen = picture.getContext('2d');
+      pen.fillStyle = 'white';
+      pen.fillRect(0, 0, 640, 640);
+      pen.fillStyle = 'black';
+      rows.forEach((row, y) => row.forEach((dark, x) => dark && pen.fillRect(40 + x * 10, 40 + y * 10, 10, 10)));
+    }, encode(text).data);
+
+  await holdUp(`https://sticker.example/p/${code}`);
+  await button(page, 'Scan QR code').click();
+  await expect(page.getByText("This is not a practice's code")).toBeVisible();
+  await expectAccessible(page);
+  await holdUp(`${server.url}/p/${code}/claim/${walkIns[0].claimToken}`);
+  await button(page, 'Show my wait').click();
+  await expect(page.getByText(`Your number ${walkIns[0].number}`)).toBeVisible();
+});
+
+test('a menu works by keyboard, and gives the focus back', async ({open}) => {
+  const page = await open.desk('/');
+  await button(page, 'Language: English').press('Enter');
+  await expect(page.getByRole('menuitem', {name: 'English'})).toBeFocused();
+  await expectAccessible(page);
+  await page.keyboard.press('ArrowDown');
+  await page.keyboard.press('Enter');
+  await expect(button(page, 'Langue: Français')).toBeFocused();
+  await expect(page).toHaveTitle(/^Trouver un cabinet/);
 });

@@ -1,7 +1,5 @@
-import {clampChroma, formatHex, modeOklch, modeRgb, useMode as addMode} from 'culori/fn';
-
-addMode(modeRgb);
-const toOklch = addMode(modeOklch);
+import {brandShade} from '../domain/brandShade';
+import {readColor} from '../domain/typed';
 
 export type Scheme = 'light' | 'dark';
 export type Tone = 'neutral' | 'info' | 'success' | 'warning' | 'error';
@@ -90,12 +88,11 @@ const BRAND_SHADES: Record<Scheme, Record<BrandRole, [lightness: number, chroma:
 
 export type Colors = typeof LIGHT & Record<BrandRole | 'onBrand', string>;
 
-/** Keeps the practice's hue and sets the lightness, so that text is readable whatever colour it chose. */
 export function colorsFor(scheme: Scheme, brandColor: string): Colors {
-  const {c = 0, h} = toOklch(brandColor) ?? toOklch(DEFAULT_BRAND_COLOR) ?? {};
+  const color = readColor(brandColor).value ?? DEFAULT_BRAND_COLOR;
   const shades = Object.entries(BRAND_SHADES[scheme]).map(([role, [l, chroma]]) => [
     role,
-    formatHex(clampChroma({mode: 'oklch', l, c: Math.min(c, chroma), h}, 'oklch')),
+    brandShade(color, l, chroma),
   ]);
   return {
     ...(scheme === 'dark' ? DARK : LIGHT),

@@ -82,7 +82,6 @@ function LikelyWindow({forecast}: {forecast: TicketForecast}): ReactElement {
 
 /** The forecast as an instruction with a clock time, never as a second number of minutes. */
 export function Advice({ticket}: {ticket: Ticket}): ReactElement {
-  const t = useWords();
   const styles = useStyles();
   const advice = adviceFor(ticket, useNow(10 * SECOND));
   const forecast = ticket.calling ? ticket.forecast : null;

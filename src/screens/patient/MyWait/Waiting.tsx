@@ -4,6 +4,7 @@ import {useWords} from '../../../common/i18n';
 import {Notice} from '../../../components/Notice';
 import {Stack} from '../../../components/Stack';
 import {WaitHero} from '../../../components/WaitHero';
+import {ChatNotice} from '../ChatNotice';
 import {HoldUpNotice} from '../HoldUp';
 import {PatientCards} from '../PatientCards';
 import {Advice} from './Advice';
@@ -23,6 +24,7 @@ export function Waiting({ticket, onChat}: {ticket: Ticket; onChat?: () => void})
         {ticket.passedOver && ticket.presence !== 'here' && <Notice text={t('wait.passedOver')} />}
         <Whereabouts ticket={ticket} />
       </Stack>
+      <ChatNotice />
       <PatientCards ticket={ticket} except="leave_now" />
       <Options ticket={ticket} onChat={onChat} />
       <Leave ticketId={ticket.id} variant="quietDanger" />

@@ -15,6 +15,7 @@ import {PracticeHeader} from '../../../components/PracticeHeader';
 import {Screen} from '../../../components/Screen';
 import {Section} from '../../../components/Section';
 import {Stack} from '../../../components/Stack';
+import {Correspondence} from '../Correspondence';
 import {PatientCards} from '../PatientCards';
 import {PatientLanguage} from '../PatientLanguage';
 import {MyTicket} from './MyTicket';
@@ -61,6 +62,7 @@ export function PracticeHome({navigation}: PatientScreenProps<'PracticeHome'>): 
       )}
       {closed && <EmergencyNotice practice={practice} />}
       <NextAppointment onOpen={() => navigation.navigate('MyAppointments', {code})} />
+      <Correspondence />
       <PatientCards ticket={ticket} />
       <Section title={t('home.services')}>
         <List>

@@ -1,0 +1,51 @@
+import {addCard} from '../../server/features/cards/cards';
+import {CARD_KINDS} from '../../src/common/contract/cards';
+import {expect, expectAccessible, test} from '../support/browser';
+import {button, practiceWithQueue, ticketFor} from '../support/patientScreens';
+
+const at = '2027-02-02T08:30:00Z';
+
+const SHOWN = {
+  insurance_card: [{}, 'Please bring your insurance card'],
+  insurance_card_and_referral: [{at}, /insurance card and referral.*For your appointment tomorrow at 09:30/],
+  leave_now: [{}, 'Time to leave'],
+  fill_in: [{text: 'Anamnese <neu>'}, /Please fill in a form.*Anamnese <neu>/],
+  ready: [{}, 'Your prescription is ready'],
+  declined: [{}, 'request was declined'],
+  card_needed: [{}, 'needs your insurance card'],
+  reopened: [{}, 'looking at your prescription request again'],
+  cancelled: [{at}, /cancelled your appointment.*It was tomorrow at 09:30/],
+  moved: [{at: '2027-02-08T07:00:00Z'}, 'It is now Monday, 8 February 2027 at 08:00'],
+  earlier_slot: [{at}, 'You could come tomorrow at 09:30'],
+  broadcast: [{text: 'Bitte Hintereingang benutzen'}, 'Bitte Hintereingang benutzen'],
+  moved_queue: [{text: 'Labor'}, /moved you to another queue.*Labor/],
+  queue_cleared: [{}, 'had to end this queue'],
+  day_closed: [{}, 'closed for today'],
+  day_ended: [{}, 'The day ended before your turn came'],
+  removed: [{}, /removed you from the queue.*phone the practice/],
+};
+
+test('every kind of card shows in words on Practice home, and can be put away', async ({open, server}) => {
+  const practice = await practiceWithQueue(server, 5);
+  const {deviceId} = await ticketFor(server, practice);
+  const kinds = Object.entries(CARD_KINDS).flatMap(([type, ofType]) => ofType.map(kind => ({type, kind})));
+  await server.services.store.write(practice.id, async scope => {
+    const {deviceRef} = await scope
+      .from('tickets')
+      .select('deviceRef')
+      .where('deviceRef', 'is not', null)
+      .executeTakeFirst();
+    for (const card of kinds) await addCard(scope, {...card, deviceRef, content: SHOWN[card.kind][0]});
+  });
+
+  const page = await open.phone(`/p/${practice.code}`, {deviceId, timezoneId: 'Europe/Istanbul'});
+  const cards = page.getByRole('list', {name: 'Messages from the practice'}).getByRole('listitem');
+  await expect(cards).toHaveCount(kinds.length);
+  for (const {kind} of kinds) await expect(cards.filter({hasText: SHOWN[kind][1]}).first()).toBeVisible();
+  await expectAccessible(page);
+
+  await button(page, 'Dismiss: Please bring your insurance card').click();
+  await expect(cards).toHaveCount(kinds.length - 1);
+  await button(page, 'See request').first().click();
+  await expect(page).toHaveURL(/\/prescription$/);
+});
