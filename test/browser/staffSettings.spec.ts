@@ -67,13 +67,17 @@ test('an account adds a second practice and switches back', async ({server, open
 });
 
 test('the tabs work by keyboard, and a tab that was left is out of reach', async ({server, open}) => {
-  const {admin} = await server.createPractice();
+  const {admin, id} = await server.createPractice();
+  await server
+    .patient()
+    .post('/prescriptions', {practiceId: id, patientName: 'Anna Berg', medication: 'Ibuprofen 400'});
   const page = await open.desk('/staff', {token: admin.token});
   await expect(page.getByRole('tab', {name: 'Queue board', selected: true})).toBeVisible();
   for (const name of ['Chat', 'Settings']) {
     await page.getByRole('tab', {name}).press('Enter');
     await expect(heading(page, name)).toBeVisible();
   }
+  await expect(page.getByRole('tab', {name: 'Prescriptions, 1 to do'})).toBeVisible();
   await expect(page.locator('main:visible')).toHaveCount(1);
   await expectAccessible(page);
   await page.goBack();

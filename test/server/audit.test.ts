@@ -1,3 +1,4 @@
+import sharp from 'sharp';
 import {expect, test} from 'vitest';
 import {endpoints} from '../../server/app';
 import {AUDIT_DAYS} from '../../src/common/contract/audit';
@@ -27,11 +28,21 @@ test('the log holds sign-ins and admin changes: once each, without their values,
   expect(JSON.stringify(items)).not.toContain('Weiß');
 });
 
-test("every admin's write runs in its practice, where the log sees it, except deleting the practice", () => {
-  const unseen = endpoints.filter(
+test('the admin writes that open their own transaction are known, and a logo upload is logged', async () => {
+  const ownTransaction = endpoints.filter(
     ({route, ...handler}) => route.method !== 'GET' && route.who.every(who => who === 'admin') && 'unscoped' in handler,
   );
-  expect(unseen.map(({route}) => `${route.method} ${route.path}`)).toEqual(['DELETE /practice']);
+  expect(ownTransaction.map(({route}) => `${route.method} ${route.path}`).sort()).toEqual([
+    'DELETE /practice',
+    'PUT /practice/logo',
+  ]);
+
+  const {admin} = await (await testServer()).createPractice();
+  const logo = await sharp({create: {width: 128, height: 128, channels: 3, background: 'teal'}})
+    .png()
+    .toBuffer();
+  await admin.put('/practice/logo', logo, {'content-type': 'image/png'});
+  expect((await admin.get('/audit')).items[0]).toMatchObject({action: 'PUT /practice/logo', fields: []});
 });
 
 test('the log comes in pages, and ends after its retention', async () => {

@@ -8,7 +8,7 @@ import {Touchable} from '../Touchable';
 interface Props {
   icon: IconName;
   text: string;
-  /** The whole title, with what the count means. */
+  /** Starts with what is seen, so that voice control finds it. */
   label: string;
   count: number;
   selected: boolean;
@@ -16,7 +16,6 @@ interface Props {
 }
 
 const NARROW_BELOW = 360;
-const MOST_SHOWN = 99;
 
 export function TabButton({icon, text, label, count, selected, onPress}: Props): ReactElement {
   const styles = useStyles();
@@ -34,13 +33,6 @@ export function TabButton({icon, text, label, count, selected, onPress}: Props):
     >
       <View aria-hidden style={[styles.pill, selected && styles.selected]}>
         <Icon name={icon} size={20} color={selected ? 'onBrand' : 'quiet'} />
-        {count > 0 && (
-          <View style={styles.badge}>
-            <Text center color="onDanger" allowFontScaling={false} style={styles.count}>
-              {count > MOST_SHOWN ? `${MOST_SHOWN}+` : count}
-            </Text>
-          </View>
-        )}
       </View>
       <Text
         numberOfLines={1}
@@ -48,8 +40,16 @@ export function TabButton({icon, text, label, count, selected, onPress}: Props):
         color={selected ? 'text' : 'quiet'}
         style={wide ? styles.railText : [styles.barText, narrow && styles.narrowText]}
       >
-        {text}
+        {count > 0 ? `${text} ` : text}
       </Text>
+      {/* After the word, so that what is seen reads in the order of the name. */}
+      {count > 0 && (
+        <View aria-hidden style={styles.badge}>
+          <Text center color="onDanger" allowFontScaling={false} style={styles.count}>
+            {count}
+          </Text>
+        </View>
+      )}
     </Touchable>
   );
 }
@@ -63,8 +63,9 @@ const useStyles = makeStyles(({colors, radius, space}) => ({
   selected: {backgroundColor: colors.brand},
   badge: {
     position: 'absolute',
-    top: -4,
-    right: -4,
+    top: 2,
+    left: '50%',
+    marginLeft: 6,
     minWidth: 18,
     paddingHorizontal: space.xs,
     borderRadius: radius.round,

@@ -23,12 +23,12 @@ function Tab({
 }: TabEntry & {selected: boolean; onPress: () => void}): ReactElement {
   const t = useStaffWords();
   const count = useBadge();
-  const title = t(`shell.tabs.${name}`);
+  const title = t(`shell.shortTabs.${name}`);
   return (
     <TabButton
       icon={TAB_ICONS[name]}
-      text={t(`shell.shortTabs.${name}`)}
-      label={count > 0 ? t('shell.tabWithBadge', {title, count}) : title}
+      text={title}
+      label={count > 0 ? t('shell.tabWithBadge', {title, count}) : t(`shell.tabs.${name}`)}
       count={count}
       {...rest}
     />
