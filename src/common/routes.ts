@@ -29,8 +29,8 @@ export type SettingsRoutes = {
   BookingRules: undefined;
   ChatSettings: undefined;
   FormList: undefined;
-  /** `new` for a new one. */
-  FormEditor: {formId: string};
+  /** `new` for a new one, which may copy a starter form. */
+  FormEditor: {formId: string; starter?: string};
   Workflows: undefined;
   Branding: undefined;
   Displays: undefined;

@@ -1,6 +1,7 @@
 import {useEffect, useRef, type ReactElement, type ReactNode} from 'react';
 import {Image, View, type Text as NativeText} from 'react-native';
 import {startReadingAt} from '../common/platform/focus';
+import {serverUrl} from '../common/platform/settings';
 import {font, makeStyles} from '../common/theme';
 import {Row} from './Row';
 import {Stack} from './Stack';
@@ -8,7 +9,7 @@ import {Text} from './Text';
 
 interface Props {
   name: string;
-  /** An address that the device can load. Without one, the practice's initials stand in. */
+  /** A path on the server, or a picture on this device. Without one, the practice's initials stand in. */
   logoUri?: string | null;
   detail?: string | null;
   /** One line, for screens that are about something else. */
@@ -34,7 +35,12 @@ export function PracticeMark({name, logoUri, compact}: Pick<Props, 'name' | 'log
   return (
     <View aria-hidden style={[frame, logoUri ? styles.logo : styles.monogram]}>
       {logoUri ? (
-        <Image source={{uri: logoUri}} resizeMode="contain" style={styles.picture} accessibilityIgnoresInvertColors />
+        <Image
+          source={{uri: logoUri.startsWith('/') ? serverUrl + logoUri : logoUri}}
+          resizeMode="contain"
+          style={styles.picture}
+          accessibilityIgnoresInvertColors
+        />
       ) : (
         <Text color="onBrand" bold allowFontScaling={false} style={{fontSize: side * 0.38, lineHeight: side / 2}}>
           {initialsOf(name)}

@@ -6,7 +6,7 @@ import {publicQueues} from '../queues/views';
 
 export const settingsView = ({practice}: Scope, {publicUrl}: Services): PracticeSettings => ({
   ...practice,
-  logoUrl: practice.logoId && `${publicUrl}/logos/${practice.logoId}`,
+  logoUrl: practice.logoId && `/logos/${practice.logoId}`,
   link: practiceLink(publicUrl, practice.code),
 });
 

@@ -17,6 +17,7 @@ export const Practice = z.object({
   country: Country,
   city: z.string(),
   timeZone: z.string(),
+  /** A path on this server. */
   logoUrl: optionalText,
   primaryColor: z.string(),
   address: optionalText,

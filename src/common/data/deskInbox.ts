@@ -1,5 +1,6 @@
 import {useEffect, useRef} from 'react';
 import {chatRoutes} from '../contract/chat';
+import {submissionRoutes} from '../contract/forms';
 import {prescriptionRoutes} from '../contract/prescriptions';
 import {statusOf} from '../domain/prescriptions';
 import {useStaffWords} from '../i18n';
@@ -37,4 +38,14 @@ export function useOpenPrescriptions(): number {
     t('prescriptions.arrived'),
   );
   return requests?.filter(request => statusOf(request) === 'open').length ?? 0;
+}
+
+export function useUnreadForms(): number {
+  const t = useStaffWords();
+  const sent = useView('staff', submissionRoutes.inbox, {}).data?.items;
+  useChimeOnNew(
+    sent?.map(submission => submission.id),
+    t('forms.arrived'),
+  );
+  return sent?.filter(submission => !submission.read).length ?? 0;
 }

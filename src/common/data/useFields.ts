@@ -43,7 +43,9 @@ export function useFields<Schema extends z.ZodMiniType, Values extends object>(
   function set(changes: Partial<Values>): void {
     setValues(before => ({...before, ...changes}));
     setProblems(before =>
-      Object.fromEntries(Object.entries(before).filter(([path]) => !((path.split('.')[0] ?? '') in changes))),
+      Object.fromEntries(
+        Object.entries(before).filter(([path]) => !(path in changes || (path.split('.')[0] ?? '') in changes)),
+      ),
     );
   }
 

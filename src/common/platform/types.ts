@@ -27,3 +27,9 @@ export interface ScannerProps {
   /** The camera was refused, is missing or has failed. */
   onUnavailable: () => void;
 }
+
+export interface PickedPicture {
+  file: Blob;
+  /** A phone crops while picking; a browser leaves that to us. */
+  isCropped: boolean;
+}

@@ -3,7 +3,9 @@ import type {StackNavigationProp} from '@react-navigation/stack';
 import type {ReactElement} from 'react';
 import {useKept} from '../../common/data/kept';
 import {useOwnPrescriptions} from '../../common/data/ownPrescriptions';
+import {useOwnSubmissions} from '../../common/data/ownSubmissions';
 import {usePractice} from '../../common/data/practice';
+import type {RequestKind} from '../../common/domain/expiry';
 import type {RootRoutes} from '../../common/routes';
 import {ChatNotice} from './ChatNotice';
 import {Receipts} from './Receipts';
@@ -14,8 +16,11 @@ const SCREEN_OF = {message: 'Chat', prescription: 'Prescription', form: 'Forms'}
 export function Correspondence(): ReactElement {
   const {code} = usePractice();
   const {navigate} = useNavigation<StackNavigationProp<RootRoutes>>();
-  const asked = useKept(({receipts}) => receipts.some(sent => sent.code === code && sent.kind === 'prescription'));
-  useOwnPrescriptions(asked ? code : null);
+  const receipts = useKept(kept => kept.receipts);
+  const codeIfSent = (kind: RequestKind): string | null =>
+    receipts.some(sent => sent.code === code && sent.kind === kind) ? code : null;
+  useOwnPrescriptions(codeIfSent('prescription'));
+  useOwnSubmissions(codeIfSent('form'));
   return (
     <>
       <ChatNotice />

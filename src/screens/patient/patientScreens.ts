@@ -10,6 +10,8 @@ export const PATIENT_SCREENS: {[Name in keyof PatientRoutes]?: ComponentType<Pat
   Privacy: lazy(() => import('./Privacy/Privacy')),
   JoinQueue: lazy(() => import('./JoinQueue/JoinQueue')),
   MyWait: lazy(() => import('./MyWait/MyWait')),
+  Forms: lazy(() => import('./Forms/Forms')),
+  FillForm: lazy(() => import('./FillForm/FillForm')),
   ClaimTicket: lazy(() => import('./ClaimTicket/ClaimTicket')),
   Chat: lazy(() => import('./Chat/Chat').then(m => ({default: m.Chat}))),
   Prescription: lazy(() => import('./Prescription/Prescription').then(m => ({default: m.Prescription}))),

@@ -1,6 +1,7 @@
 import {lazy, type ComponentType} from 'react';
 import {useOpenPrescriptions, useUnreadMessages} from '../../common/data/deskInbox';
 import {usePatientsToPhone} from '../../common/data/bookingCancellations';
+import {useOpenPrescriptions, useUnreadForms, useUnreadMessages} from '../../common/data/deskInbox';
 import type {SettingsRoutes, SettingsScreenProps, StaffRoutes, StaffTabProps} from '../../common/routes';
 
 export interface StaffTab<Name extends keyof StaffRoutes> {
@@ -18,6 +19,7 @@ export interface SettingsPage<Name extends keyof SettingsRoutes> {
 // prettier-ignore
 export const STAFF_TABS: {[Name in Exclude<keyof StaffRoutes, 'Settings'>]?: StaffTab<Name>} = {
   Board: {screen: lazy(() => import('./board/Board').then(m => ({default: m.Board})))},
+  Submissions: {screen: lazy(() => import('./Submissions/Submissions')), useBadge: useUnreadForms},
   StaffChat: {screen: lazy(() => import('./StaffChat/StaffChat').then(m => ({default: m.StaffChat}))), useBadge: useUnreadMessages},
   Prescriptions: {screen: lazy(() => import('./Prescriptions/Prescriptions').then(m => ({default: m.Prescriptions}))), useBadge: useOpenPrescriptions},
   Appointments: {screen: lazy(() => import('./Appointments/Appointments').then(m => ({default: m.Appointments}))), useBadge: usePatientsToPhone},
@@ -27,6 +29,9 @@ export const STAFF_TABS: {[Name in Exclude<keyof StaffRoutes, 'Settings'>]?: Sta
 export const SETTINGS_PAGES: {[Name in keyof SettingsRoutes]?: SettingsPage<Name>} = {
   Setup: {screen: lazy(() => import('./Setup/Setup').then(m => ({default: m.Setup})))},
   Displays: {screen: lazy(() => import('./Displays/Displays').then(m => ({default: m.Displays})))},
+  FormList: {screen: lazy(() => import('./FormList/FormList'))},
+  FormEditor: {screen: lazy(() => import('./FormEditor/FormEditor'))},
+  Branding: {screen: lazy(() => import('./Branding/Branding')), adminOnly: true},
   ChatSettings: {screen: lazy(() => import('./ChatSettings/ChatSettings').then(m => ({default: m.ChatSettings})))},
   Workflows: {screen: lazy(() => import('./Workflows/Workflows').then(m => ({default: m.Workflows})))},
   Statistics: {screen: lazy(() => import('./Statistics/StatisticsScreen').then(m => ({default: m.StatisticsScreen}))), adminOnly: true},

@@ -1,1 +1,20 @@
-export const forms = {};
+export const forms = {
+  none: 'No forms published',
+  noneHint: 'There is nothing to fill in for this practice.',
+  questions_one: '{{count}} question',
+  questions_other: '{{count}} questions',
+  draft: 'Draft',
+  yours: 'What you have sent',
+  sent: 'Sent',
+  read: 'Read by the practice',
+  name: 'What is the patient’s name?',
+  dateHint: 'For example 14.03.1948.',
+  chooseOne: 'Choose Yes or No.',
+  noAnswer: 'No answer',
+  send: 'Send form',
+  thanks: 'Your form has been sent',
+  thanksHint: 'Under Forms you can see when the practice has read it.',
+  gone: 'This form is no longer offered',
+  goneHint: 'Ask the practice whether it still needs your answers.',
+  problems: {submission_limit: 'You have sent too many forms today. Please ask at reception.'},
+};

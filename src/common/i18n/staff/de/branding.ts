@@ -1,4 +1,44 @@
 import type {Words} from '../../words';
 import type {branding as english} from '../en/branding';
 
-export const branding: Words<typeof english> = {};
+export const branding: Words<typeof english> = {
+  logo: 'Logo',
+  logoHint: 'Ein PNG-, JPEG- oder WebP-Bild mit höchstens 10 MB. Ohne Logo erscheinen Ihre Initialen.',
+  choose: 'Bild auswählen',
+  uploading: 'Wird hochgeladen …',
+  remove: 'Logo entfernen',
+  removeTitle: 'Logo entfernen?',
+  crop: 'Logo zuschneiden',
+  cropHint: 'Ziehen Sie das Bild oder verschieben Sie es mit den Pfeiltasten.',
+  shape: 'Form',
+  whole: 'Unverändert',
+  square: 'Quadrat',
+  zoom: 'Zoom',
+  use: 'Als Logo verwenden',
+  color: 'Farbe',
+  colorHint: 'Wir behalten den Farbton und passen die Helligkeit an, damit Text lesbar bleibt.',
+  suggestions: 'Farbvorschläge',
+  colorCode: 'Oder Farbcode eingeben',
+  saveColor: 'Farbe speichern',
+  colors: {
+    blue: 'Blau',
+    teal: 'Petrol',
+    green: 'Grün',
+    amber: 'Ocker',
+    red: 'Rot',
+    berry: 'Beere',
+    violet: 'Violett',
+    slate: 'Schiefer',
+  },
+  details: 'Adresse und Telefon',
+  preview: 'So sehen es Patienten',
+  scheme: 'Darstellung der Vorschau',
+  light: 'Hell',
+  dark: 'Dunkel',
+  problems: {
+    logo_svg: 'Ein SVG kann nicht verwendet werden. Speichern Sie das Logo als PNG und wählen Sie dieses.',
+    logo_no_picture: 'Diese Datei ist kein lesbares Bild. Wählen Sie ein PNG, JPEG oder WebP.',
+    logo_too_many_pixels: 'Dieses Bild hat über 50 Megapixel. Wählen Sie ein kleineres.',
+  },
+  tooLarge: 'Diese Datei ist größer als 10 MB. Wählen Sie eine kleinere.',
+};

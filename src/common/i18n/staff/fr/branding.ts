@@ -1,4 +1,44 @@
 import type {Words} from '../../words';
 import type {branding as english} from '../en/branding';
 
-export const branding: Words<typeof english> = {};
+export const branding: Words<typeof english> = {
+  logo: 'Logo',
+  logoHint: 'Une image PNG, JPEG ou WebP de 10 Mo au plus. Sans logo, vos initiales s’affichent.',
+  choose: 'Choisir une image',
+  uploading: 'Envoi…',
+  remove: 'Retirer le logo',
+  removeTitle: 'Retirer le logo ?',
+  crop: 'Recadrer le logo',
+  cropHint: 'Faites glisser l’image ou déplacez-la avec les flèches.',
+  shape: 'Forme',
+  whole: 'Telle quelle',
+  square: 'Carré',
+  zoom: 'Zoom',
+  use: 'Utiliser comme logo',
+  color: 'Couleur',
+  colorHint: 'Nous gardons la teinte et ajustons la luminosité pour que le texte reste lisible.',
+  suggestions: 'Couleurs proposées',
+  colorCode: 'Ou saisissez un code couleur',
+  saveColor: 'Enregistrer la couleur',
+  colors: {
+    blue: 'Bleu',
+    teal: 'Bleu-vert',
+    green: 'Vert',
+    amber: 'Ocre',
+    red: 'Rouge',
+    berry: 'Framboise',
+    violet: 'Violet',
+    slate: 'Ardoise',
+  },
+  details: 'Adresse et téléphone',
+  preview: 'Ce que voient les patients',
+  scheme: 'Apparence de l’aperçu',
+  light: 'Clair',
+  dark: 'Sombre',
+  problems: {
+    logo_svg: 'Un SVG ne peut pas être utilisé. Enregistrez le logo en PNG et choisissez ce fichier.',
+    logo_no_picture: 'Ce fichier n’est pas une image lisible. Choisissez un PNG, JPEG ou WebP.',
+    logo_too_many_pixels: 'Cette image dépasse 50 mégapixels. Choisissez-en une plus petite.',
+  },
+  tooLarge: 'Ce fichier dépasse 10 Mo. Choisissez-en un plus petit.',
+};

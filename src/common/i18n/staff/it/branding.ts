@@ -1,4 +1,44 @@
 import type {Words} from '../../words';
 import type {branding as english} from '../en/branding';
 
-export const branding: Words<typeof english> = {};
+export const branding: Words<typeof english> = {
+  logo: 'Logo',
+  logoHint: 'Un’immagine PNG, JPEG o WebP di al massimo 10 MB. Senza logo appaiono le Sue iniziali.',
+  choose: 'Scegli un’immagine',
+  uploading: 'Caricamento…',
+  remove: 'Rimuovi il logo',
+  removeTitle: 'Rimuovere il logo?',
+  crop: 'Ritaglia il logo',
+  cropHint: 'Trascini l’immagine o la sposti con i tasti freccia.',
+  shape: 'Forma',
+  whole: 'Così com’è',
+  square: 'Quadrato',
+  zoom: 'Zoom',
+  use: 'Usa come logo',
+  color: 'Colore',
+  colorHint: 'Manteniamo la tonalità e regoliamo la luminosità, così il testo resta leggibile.',
+  suggestions: 'Colori suggeriti',
+  colorCode: 'Oppure inserisca un codice colore',
+  saveColor: 'Salva il colore',
+  colors: {
+    blue: 'Blu',
+    teal: 'Verde acqua',
+    green: 'Verde',
+    amber: 'Ocra',
+    red: 'Rosso',
+    berry: 'Lampone',
+    violet: 'Viola',
+    slate: 'Ardesia',
+  },
+  details: 'Indirizzo e telefono',
+  preview: 'Che cosa vedono i pazienti',
+  scheme: 'Aspetto dell’anteprima',
+  light: 'Chiaro',
+  dark: 'Scuro',
+  problems: {
+    logo_svg: 'Un SVG non può essere usato. Salvi il logo come PNG e scelga quello.',
+    logo_no_picture: 'Questo file non è un’immagine leggibile. Scelga un PNG, JPEG o WebP.',
+    logo_too_many_pixels: 'Questa immagine supera i 50 megapixel. Ne scelga una più piccola.',
+  },
+  tooLarge: 'Questo file supera i 10 MB. Ne scelga uno più piccolo.',
+};

@@ -1,0 +1,58 @@
+import {useState, type ReactElement} from 'react';
+import {formRoutes} from '../../../common/contract/forms';
+import {formDraft} from '../../../common/data/ownSubmissions';
+import {usePractice} from '../../../common/data/practice';
+import {useSavedDraft} from '../../../common/data/useDraft';
+import {useOffline} from '../../../common/data/useOffline';
+import {useView} from '../../../common/data/useView';
+import {useWords} from '../../../common/i18n';
+import type {PatientScreenProps} from '../../../common/routes';
+import {Button} from '../../../components/Button';
+import {Empty} from '../../../components/Empty';
+import {Loaded} from '../../../components/Loaded';
+import {Notice} from '../../../components/Notice';
+import {OfflineBanner} from '../../../components/OfflineBanner';
+import {Screen} from '../../../components/Screen';
+import {Questions, type Draft} from './Questions';
+
+export default function FillForm({navigation, route}: PatientScreenProps<'FillForm'>): ReactElement {
+  const t = useWords();
+  const {code} = usePractice();
+  const {formId} = route.params;
+  const offline = useOffline();
+  const view = useView('patient', formRoutes.published, {params: {code}});
+  const [draft, setDraft] = useState(useSavedDraft<Draft>(formDraft(formId)));
+  const [sent, setSent] = useState(false);
+  const form = view.data?.items.find(({id}) => id === formId);
+  // The form follows the practice's edits until the first answer, and then stays as it is.
+  const shown = draft ?? (form && {form});
+
+  if (sent) {
+    return (
+      <Screen key="sent" title={t('forms.thanks')}>
+        <Notice silent tone="success" title={shown?.form.title} text={t('forms.thanksHint')} />
+        <Button label={t('common.done')} onPress={navigation.goBack} />
+      </Screen>
+    );
+  }
+  return (
+    <Screen
+      title={shown?.form.title ?? t('home.forms')}
+      onBack={navigation.goBack}
+      banner={offline && <OfflineBanner time={offline.since} />}
+    >
+      {shown ? (
+        <Questions
+          draft={shown}
+          onBegin={() => setDraft(shown)}
+          onSent={() => setSent(true)}
+          onPrivacy={() => navigation.navigate('Privacy', {code})}
+        />
+      ) : (
+        <Loaded view={view}>
+          {() => <Empty icon="clipboard" title={t('forms.gone')} hint={t('forms.goneHint')} />}
+        </Loaded>
+      )}
+    </Screen>
+  );
+}

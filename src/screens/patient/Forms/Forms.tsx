@@ -1,0 +1,85 @@
+import type {ReactElement} from 'react';
+import {formRoutes, type Form} from '../../../common/contract/forms';
+import {formDraft, useOwnSubmissions} from '../../../common/data/ownSubmissions';
+import {usePractice} from '../../../common/data/practice';
+import {useHasDraft} from '../../../common/data/useDraft';
+import {useOffline} from '../../../common/data/useOffline';
+import {useTimes} from '../../../common/data/useTimes';
+import {useView} from '../../../common/data/useView';
+import {useWords} from '../../../common/i18n';
+import type {PatientScreenProps} from '../../../common/routes';
+import {Empty} from '../../../components/Empty';
+import {List} from '../../../components/List';
+import {ListRow} from '../../../components/ListRow';
+import {Loaded} from '../../../components/Loaded';
+import {OfflineBanner} from '../../../components/OfflineBanner';
+import {Screen} from '../../../components/Screen';
+import {Section} from '../../../components/Section';
+import {Status} from '../../../components/Status';
+import {Receipts} from '../Receipts';
+
+function FormRow({form, onPress}: {form: Form; onPress: () => void}): ReactElement {
+  const t = useWords();
+  const hasDraft = useHasDraft(formDraft(form.id));
+  return (
+    <ListRow
+      icon="clipboard"
+      title={form.title}
+      detail={t('forms.questions', {count: form.fields.length})}
+      onPress={onPress}
+    >
+      {hasDraft && <Status plain icon="edit-2" label={t('forms.draft')} />}
+    </ListRow>
+  );
+}
+
+export default function Forms({navigation}: PatientScreenProps<'Forms'>): ReactElement {
+  const t = useWords();
+  const {code} = usePractice();
+  const offline = useOffline();
+  const {dayAndTime} = useTimes();
+  const view = useView('patient', formRoutes.published, {params: {code}});
+  const sent = useOwnSubmissions(code).data?.items ?? [];
+  return (
+    <Screen
+      title={t('home.forms')}
+      onBack={navigation.goBack}
+      banner={offline && <OfflineBanner time={offline.since} />}
+    >
+      <Receipts kind="form" />
+      <Loaded view={view}>
+        {({items}) =>
+          items.length === 0 ? (
+            <Empty icon="clipboard" title={t('forms.none')} hint={t('forms.noneHint')} />
+          ) : (
+            <List label={t('home.forms')}>
+              {items.map(form => (
+                <FormRow
+                  key={form.id}
+                  form={form}
+                  onPress={() => navigation.navigate('FillForm', {code, formId: form.id})}
+                />
+              ))}
+            </List>
+          )
+        }
+      </Loaded>
+      {sent.length > 0 && (
+        <Section title={t('forms.yours')}>
+          <List label={t('forms.yours')}>
+            {[...sent].reverse().map(({id, title, submittedAt, read}) => (
+              <ListRow key={id} title={title} detail={dayAndTime(submittedAt)}>
+                <Status
+                  plain
+                  tone={read ? 'success' : 'info'}
+                  icon={read ? 'check-circle' : 'send'}
+                  label={t(read ? 'forms.read' : 'forms.sent')}
+                />
+              </ListRow>
+            ))}
+          </List>
+        </Section>
+      )}
+    </Screen>
+  );
+}

@@ -1,0 +1,106 @@
+import {useState, type ReactElement} from 'react';
+import {practiceRoutes} from '../../../common/contract/practices';
+import {useStaff} from '../../../common/data/practice';
+import {useAction} from '../../../common/data/useAction';
+import {useFields} from '../../../common/data/useFields';
+import {useOffline} from '../../../common/data/useOffline';
+import {readColor} from '../../../common/domain/typed';
+import {useStaffWords, useWords} from '../../../common/i18n';
+import {toast} from '../../../common/overlays';
+import type {SettingsScreenProps} from '../../../common/routes';
+import type {Scheme} from '../../../common/theme';
+import {Button} from '../../../components/Button';
+import {Card} from '../../../components/Card';
+import {List} from '../../../components/List';
+import {ListRow} from '../../../components/ListRow';
+import {PatientPreview} from '../../../components/PatientPreview';
+import {PracticeHeader} from '../../../components/PracticeHeader';
+import {Row} from '../../../components/Row';
+import {Section} from '../../../components/Section';
+import {Segmented} from '../../../components/Segmented';
+import {Stack} from '../../../components/Stack';
+import {TextField} from '../../../components/TextField';
+import {WaitHero} from '../../../components/WaitHero';
+import {webProps} from '../../../components/webProps';
+import {StaffScreen} from '../StaffScreen';
+import {useKeepTyped} from '../useKeepTyped';
+import {LogoSection} from './LogoSection';
+import {Swatches} from './Swatches';
+
+const SCHEMES = ['light', 'dark'] as const;
+
+function Sample(): ReactElement {
+  const words = useWords();
+  const {name, logoUrl, address, city, phone} = useStaff().practice;
+  return (
+    <>
+      <PracticeHeader name={name} logoUri={logoUrl} detail={[address ?? city, phone].filter(Boolean).join('\n')} />
+      <WaitHero number="A07" ahead={3} etaMinutes={36} />
+      <Stack aria-hidden pointerEvents="none" {...webProps({inert: true})}>
+        <Button label={words('home.join')} onPress={() => {}} />
+      </Stack>
+    </>
+  );
+}
+
+export default function Branding({navigation}: SettingsScreenProps<'Branding'>): ReactElement {
+  const t = useStaffWords();
+  const words = useWords();
+  const offline = useOffline();
+  const {primaryColor, address, phone} = useStaff().practice;
+  const change = useAction('staff', practiceRoutes.change);
+  const fields = useFields(practiceRoutes.change.body, {primaryColor});
+  const color = readColor(fields.values.primaryColor).value;
+  const [scheme, setScheme] = useState<Scheme>('light');
+  useKeepTyped(color !== primaryColor);
+
+  async function save(): Promise<void> {
+    if ((await fields.submit(body => change.run({body})))?.ok) toast(words('common.saved'));
+  }
+
+  const schemes = SCHEMES.map(value => ({value, label: t(`branding.${value}`)}));
+  return (
+    <StaffScreen mode="wide" title={t('shell.pages.Branding')}>
+      <PatientPreview
+        title={t('branding.preview')}
+        brandColor={color}
+        scheme={scheme}
+        action={
+          <Segmented hideLabel label={t('branding.scheme')} options={schemes} value={scheme} onChange={setScheme} />
+        }
+        preview={<Sample />}
+      >
+        <LogoSection />
+        <Section title={t('branding.color')} hint={t('branding.colorHint')}>
+          <Card gap="l">
+            <Swatches value={color} onChange={chosen => fields.set({primaryColor: chosen})} />
+            <TextField
+              {...fields.text('primaryColor')}
+              label={t('branding.colorCode')}
+              keypad="code"
+              width={160}
+              onSubmitEditing={() => void save()}
+            />
+            <Row wrap>
+              <Button
+                label={t('branding.saveColor')}
+                busy={change.busy}
+                busyLabel={words('common.saving')}
+                disabledReason={offline?.reason}
+                onPress={() => void save()}
+              />
+            </Row>
+          </Card>
+        </Section>
+        <List>
+          <ListRow
+            icon="map-pin"
+            title={t('branding.details')}
+            detail={[address?.replace(/\n/g, ', '), phone].filter(Boolean).join(' · ')}
+            onPress={() => navigation.navigate('Practice')}
+          />
+        </List>
+      </PatientPreview>
+    </StaffScreen>
+  );
+}

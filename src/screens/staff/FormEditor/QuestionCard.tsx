@@ -1,0 +1,57 @@
+import type {ReactElement} from 'react';
+import {FIELD_TYPES, type FormField} from '../../../common/contract/forms';
+import type {Fields} from '../../../common/data/useFields';
+import {useStaffWords} from '../../../common/i18n';
+import {Card} from '../../../components/Card';
+import {Checkbox} from '../../../components/Checkbox';
+import {IconButton} from '../../../components/IconButton';
+import {Row} from '../../../components/Row';
+import {Segmented} from '../../../components/Segmented';
+import {TextField} from '../../../components/TextField';
+
+interface Props {
+  field: FormField;
+  number: number;
+  isLast: boolean;
+  isNew: boolean;
+  marked: ReturnType<Fields<unknown, unknown>['at']>;
+  onChange: (changes: Partial<FormField>) => void;
+  onMove: (by: -1 | 1) => void;
+  onRemove: () => void;
+}
+
+export function QuestionCard({field, number, isLast, isNew, marked, onChange, onMove, onRemove}: Props): ReactElement {
+  const t = useStaffWords();
+  const name = t('forms.question', {number});
+  return (
+    <Card gap="m" role="group" aria-label={name}>
+      <TextField
+        {...marked}
+        label={name}
+        autoFocus={isNew}
+        value={field.label}
+        onChangeText={label => onChange({label})}
+      />
+      <Row wrap gap="l" justify="space-between">
+        <Segmented
+          hideLabel
+          label={t('forms.answerKind', {number})}
+          options={FIELD_TYPES.map(value => ({value, label: t(`forms.types.${value}`)}))}
+          value={field.type}
+          onChange={type => onChange({type})}
+        />
+        <Checkbox label={t('forms.required')} value={field.required} onChange={required => onChange({required})} />
+        <Row gap="none">
+          <IconButton
+            icon="arrow-up"
+            label={t('forms.up', {number})}
+            disabled={number === 1}
+            onPress={() => onMove(-1)}
+          />
+          <IconButton icon="arrow-down" label={t('forms.down', {number})} disabled={isLast} onPress={() => onMove(1)} />
+          <IconButton icon="trash-2" label={t('forms.removeQuestion', {number})} onPress={onRemove} />
+        </Row>
+      </Row>
+    </Card>
+  );
+}

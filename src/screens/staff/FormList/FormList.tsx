@@ -1,0 +1,107 @@
+import type {ReactElement} from 'react';
+import {formRoutes, type Form} from '../../../common/contract/forms';
+import {act} from '../../../common/data/useAction';
+import {useView} from '../../../common/data/useView';
+import {useWorkflowWarning} from '../../../common/data/workflows';
+import {STARTER_FORMS, STARTER_NAMES} from '../../../common/domain/starterForms';
+import {useStaffWords, useWords} from '../../../common/i18n';
+import {confirm} from '../../../common/overlays';
+import type {SettingsScreenProps} from '../../../common/routes';
+import {Button} from '../../../components/Button';
+import {Card} from '../../../components/Card';
+import {Empty} from '../../../components/Empty';
+import {IconButton} from '../../../components/IconButton';
+import {List} from '../../../components/List';
+import {ListRow} from '../../../components/ListRow';
+import {Loaded} from '../../../components/Loaded';
+import {Section} from '../../../components/Section';
+import {Status} from '../../../components/Status';
+import {StaffScreen} from '../StaffScreen';
+
+function FormRow({form: {id, title, fields, published}, onEdit}: {form: Form; onEdit: () => void}): ReactElement {
+  const t = useStaffWords();
+  const words = useWords();
+  const workflowWarning = useWorkflowWarning();
+  const turn = t(published ? 'forms.unpublish' : 'forms.publish');
+
+  async function remove(): Promise<void> {
+    const body = [t('forms.deleteBody'), workflowWarning(id)].filter(Boolean).join(' ');
+    const question = {
+      title: t('forms.deleteTitle', {title}),
+      body,
+      confirmLabel: words('common.delete'),
+      destructive: true,
+    };
+    if (await confirm(question)) await act('staff', formRoutes.remove, {params: {id}});
+  }
+
+  const actions = (
+    <>
+      <Button
+        small
+        variant="secondary"
+        label={turn}
+        aria-label={t('forms.actionFor', {action: turn, title})}
+        onPress={() => void act('staff', formRoutes.change, {params: {id}, body: {published: !published}})}
+      />
+      <IconButton
+        icon="trash-2"
+        label={t('forms.actionFor', {action: words('common.delete'), title})}
+        onPress={() => void remove()}
+      />
+    </>
+  );
+  return (
+    <ListRow title={title} detail={words('forms.questions', {count: fields.length})} onPress={onEdit} actions={actions}>
+      <Status
+        plain
+        tone={published ? 'success' : 'neutral'}
+        icon={published ? 'eye' : 'eye-off'}
+        label={t(published ? 'forms.published' : 'forms.unpublished')}
+      />
+    </ListRow>
+  );
+}
+
+export default function FormList({navigation}: SettingsScreenProps<'FormList'>): ReactElement {
+  const t = useStaffWords();
+  const words = useWords();
+  const view = useView('staff', formRoutes.list, {});
+  const edit = (formId: string, starter?: string): void =>
+    navigation.navigate('FormEditor', starter ? {formId, starter} : {formId});
+  return (
+    <StaffScreen
+      title={t('shell.pages.FormList')}
+      actions={<Button icon="plus" label={t('forms.add')} onPress={() => edit('new')} />}
+    >
+      <Loaded view={view}>
+        {({items}) =>
+          items.length === 0 ? (
+            <Card>
+              <Empty icon="clipboard" title={t('forms.none')} hint={t('forms.noneHint')} />
+            </Card>
+          ) : (
+            <List label={t('shell.pages.FormList')}>
+              {items.map(form => (
+                <FormRow key={form.id} form={form} onEdit={() => edit(form.id)} />
+              ))}
+            </List>
+          )
+        }
+      </Loaded>
+      <Section title={t('forms.starters')} hint={t('forms.startersHint')}>
+        <List label={t('forms.starters')}>
+          {STARTER_NAMES.map(name => (
+            <ListRow
+              key={name}
+              icon="copy"
+              title={t(`forms.starter.${name}`)}
+              detail={words('forms.questions', {count: STARTER_FORMS[name].length})}
+              onPress={() => edit('new', name)}
+            />
+          ))}
+        </List>
+      </Section>
+    </StaffScreen>
+  );
+}

@@ -1,0 +1,65 @@
+import {useState, type ReactElement} from 'react';
+import {submissionRoutes, type SubmissionSummary} from '../../../common/contract/forms';
+import {useTimes} from '../../../common/data/useTimes';
+import {useView} from '../../../common/data/useView';
+import {useStaffWords} from '../../../common/i18n';
+import type {StaffTabProps} from '../../../common/routes';
+import {Button} from '../../../components/Button';
+import {Card} from '../../../components/Card';
+import {LanguageTag} from '../../../components/chat/LanguageTag';
+import {Empty} from '../../../components/Empty';
+import {TimeLeft} from '../../../components/expiry/TimeLeft';
+import {ListRow} from '../../../components/ListRow';
+import {Loaded} from '../../../components/Loaded';
+import {PagedGroup} from '../PagedGroup';
+import {StaffScreen} from '../StaffScreen';
+import {UnansweredNotice} from '../UnansweredNotice';
+import {SubmissionDialog} from './SubmissionDialog';
+
+/** Unread forms come oldest first, as they expire. */
+export default function Submissions({navigation}: StaffTabProps<'Submissions'>): ReactElement {
+  const t = useStaffWords();
+  const {time} = useTimes();
+  const view = useView('staff', submissionRoutes.inbox, {});
+  const [openId, setOpenId] = useState<string>();
+  const open = view.data?.items.find(({id}) => id === openId);
+
+  const row = ({id, patientName, title, submittedAt, expiresAt, read, language}: SubmissionSummary): ReactElement => (
+    <ListRow
+      key={id}
+      title={patientName}
+      detail={`${title} · ${time(submittedAt)}`}
+      trailing={<LanguageTag language={language} />}
+      onPress={() => setOpenId(id)}
+    >
+      <TimeLeft expiresAt={expiresAt} waiting={!read} />
+    </ListRow>
+  );
+  const toForms = (): void => navigation.navigate('Settings', {screen: 'FormList', initial: false});
+  return (
+    <StaffScreen
+      title={t('shell.tabs.Submissions')}
+      actions={<Button variant="secondary" icon="edit-2" label={t('forms.inbox.manage')} onPress={toForms} />}
+    >
+      <UnansweredNotice kind="form" />
+      <Loaded view={view}>
+        {({items}) => (
+          <>
+            {items.length === 0 && (
+              <Card>
+                <Empty icon="inbox" title={t('forms.inbox.none')} hint={t('forms.inbox.noneHint')} />
+              </Card>
+            )}
+            <PagedGroup title={t('forms.inbox.unread')} items={items.filter(({read}) => !read)}>
+              {row}
+            </PagedGroup>
+            <PagedGroup title={t('forms.inbox.read')} items={items.filter(({read}) => read).reverse()}>
+              {row}
+            </PagedGroup>
+          </>
+        )}
+      </Loaded>
+      {open && <SubmissionDialog key={open.id} summary={open} onClose={() => setOpenId(undefined)} />}
+    </StaffScreen>
+  );
+}

@@ -1,0 +1,67 @@
+import {DESK, expect, expectAccessible, test} from '../support/browser';
+
+const button = (page, name) => page.getByRole('button', {name, exact: true});
+
+test('a starter form is copied, published, filled in, read, copied and printed', async ({open, server}) => {
+  const {admin, code} = await server.createPractice();
+  const phone = await open.phone(`/p/${code}/forms`);
+  await expect(phone.getByText('No forms published')).toBeVisible();
+
+  const desk = await open.desk('/staff/settings/forms', {
+    token: admin.token,
+    ...DESK,
+    permissions: ['clipboard-read', 'clipboard-write'],
+  });
+  await desk.getByRole('button', {name: /^Request for a sick note/}).click();
+  await button(desk, 'Add a question').click();
+  await button(desk, 'Save').click();
+  await expect(desk.getByRole('textbox', {name: 'Question 6', exact: true})).toBeFocused();
+  await desk.keyboard.type('<b>Anything else?</b>');
+  await button(desk, 'Move question 6 up').click();
+  await button(desk, 'Remove question 3').click();
+  await button(desk, 'Undo').click();
+  await expectAccessible(desk);
+  await desk.screenshot({path: '/tmp/shots/editor.png'});
+  await button(desk, 'Save').click();
+  await button(desk, 'Publish: Request for a sick note').click();
+  await expectAccessible(desk);
+  await desk.screenshot({path: '/tmp/shots/list.png'});
+
+  await phone.getByRole('button', {name: /^Request for a sick note/}).click();
+  await phone.getByLabel('What is the patient’s name?').fill('Mia & Ben <Kind>');
+  await phone.getByLabel('What is your date of birth?').fill('03/04/48');
+  await phone.getByLabel('Since when').fill('1.2.2027');
+  await phone.getByLabel('<b>Anything else?</b>').fill('<script>no</script>');
+  await button(phone, 'Send form').click();
+  await expect(phone.getByLabel('What is your date of birth?')).toBeFocused();
+  await expect(phone.getByText('Choose Yes or No.')).toHaveCount(2);
+  await expectAccessible(phone);
+  await phone.screenshot({path: '/tmp/shots/fill.png'});
+
+  // Neither an edit nor a reload changes the questions under the patient's answers.
+  const [form] = (await admin.get('/forms')).items;
+  await admin.patch(`/forms/${form.id}`, {fields: [{key: 'job', label: 'Changed', type: 'text'}]});
+  await phone.reload();
+  await phone.getByLabel('What is your date of birth?').fill('14.3.1948');
+  for (const no of await phone.getByRole('radio', {name: 'No', exact: true}).all()) await no.click();
+  await button(phone, 'Send form').click();
+  await expect(phone.getByRole('heading', {name: 'Your form has been sent'})).toBeVisible();
+  await phone.goto(`/p/${code}/forms`);
+
+  await desk.getByRole('tab', {name: 'Forms inbox, 1 to do'}).click();
+  await desk.screenshot({path: '/tmp/shots/inbox.png'});
+  await desk.getByRole('button', {name: /^Mia & Ben <Kind>/}).click();
+  await expect(phone.getByText('Read by the practice')).toBeVisible();
+  await expectAccessible(desk);
+  await desk.screenshot({path: '/tmp/shots/sub.png'});
+  await phone.screenshot({path: '/tmp/shots/forms.png'});
+  await button(desk, 'Copy').click();
+  const copied = await desk.evaluate(() => navigator.clipboard.readText());
+  expect(copied).toMatch(
+    /birth\?\n14\.03\.1948[^]*your work\?\nNo answer[^]*<b>Anything else\?<\/b>\n<script>no<\/script>\n\nWas it an accident at work\?\nNo$/,
+  );
+  await desk.evaluate(() => (window.print = () => {}));
+  await button(desk, 'Print').click();
+  await expect(desk.locator('#paper')).toContainText('<script>no</script>');
+  await expect(desk.locator('#paper script, #paper b')).toHaveCount(0);
+});

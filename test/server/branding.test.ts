@@ -1,0 +1,98 @@
+import sharp from 'sharp';
+import {expect, test} from 'vitest';
+import {testServer} from '../support/onBothDatabases';
+
+const plain = (width: number, height: number, background: string) =>
+  sharp({create: {width, height, channels: 4, background}});
+
+/** Red on the left, blue on the right. */
+const halves = async (width: number, height: number) =>
+  plain(width, height, 'red').composite([
+    {
+      input: await plain(width / 2, height, 'blue')
+        .png()
+        .toBuffer(),
+      gravity: 'east',
+    },
+  ]);
+
+async function practice() {
+  const server = await testServer();
+  const {admin, code} = await server.createPractice();
+  const upload = (file: Buffer, query = '') => admin.request('PUT', `/practice/logo${query}`, file);
+  async function served() {
+    const {body, headers} = await server.nobody.request('GET', (await server.nobody.get(`/practices/${code}`)).logoUrl);
+    const {data, info} = await sharp(body).ensureAlpha().raw().toBuffer({resolveWithObject: true});
+    return {
+      bytes: body,
+      headers,
+      size: [info.width, info.height],
+      first: [...data.subarray(0, 4)],
+      last: [...data.subarray(-4)],
+    };
+  }
+  return {server, admin, upload, served};
+}
+
+const hue = ([red, , blue]: number[]) => (red > 150 && blue < 100 ? 'red' : blue > 120 && red < 100 ? 'blue' : 'other');
+
+test('a 12-megapixel photo is turned upright, made small and stripped of its metadata', async () => {
+  const {upload, served} = await practice();
+  const photo = await (
+    await halves(4000, 3000)
+  )
+    .withMetadata({orientation: 6})
+    .withExifMerge({IFD0: {Artist: 'Dr. Geheim'}})
+    .jpeg()
+    .toBuffer();
+  expect(photo.includes('Dr. Geheim')).toBe(true);
+  await upload(photo);
+  const logo = await served();
+  expect([logo.size, hue(logo.first), hue(logo.last)]).toEqual([[288, 384], 'red', 'blue']);
+  expect(logo.bytes.includes('Geheim')).toBe(false);
+  expect((await sharp(logo.bytes).metadata()).exif).toBeUndefined();
+  expect(logo.headers.get('content-type')).toBe('image/png');
+
+  await upload(photo, '?crop=0,60,100,40');
+  const cropped = await served();
+  expect([cropped.size, hue(cropped.first), hue(cropped.last)]).toEqual([[384, 205], 'blue', 'blue']);
+});
+
+test('a transparent PNG, a CMYK JPEG and a WebP keep their look', async () => {
+  const {upload, served} = await practice();
+  await upload(await plain(50, 50, '#00000000').png().toBuffer());
+  expect((await served()).first[3]).toBe(0);
+  await upload(await plain(50, 50, 'red').removeAlpha().toColourspace('cmyk').jpeg().toBuffer());
+  expect(hue((await served()).first)).toBe('red');
+  await upload(await plain(50, 50, 'blue').webp().toBuffer(), '?crop=100,100,500,0');
+  expect(hue((await served()).first)).toBe('blue');
+});
+
+test('what cannot be a logo is refused with its cause, and the old logo stays', async () => {
+  const {upload, served} = await practice();
+  const good = await (await halves(400, 400)).png().toBuffer();
+  await upload(good);
+  const refusal = async (file: Buffer) => upload(file).then(({status, body}) => `${status} ${body.code}`);
+  expect(
+    await refusal(Buffer.from('<?xml version="1.0"?><svg xmlns="http://www.w3.org/2000/svg" width="9" height="9"/>')),
+  ).toBe('400 logo_svg');
+  expect(await refusal(Buffer.from('%PDF-1.7'))).toBe('400 logo_no_picture');
+  expect(await refusal(Buffer.alloc(0))).toBe('400 logo_no_picture');
+  expect(await refusal(good.subarray(0, 200))).toBe('400 logo_no_picture');
+  expect(await refusal(await plain(7100, 7100, 'red').png({compressionLevel: 1}).toBuffer())).toBe(
+    '413 logo_too_many_pixels',
+  );
+  expect(await refusal(Buffer.alloc(10 * 1024 * 1024 + 1))).toBe('413 too_large');
+  expect((await served()).size).toEqual([384, 384]);
+});
+
+test('a removed logo is no longer served, and colours are read as typed', async () => {
+  const {server, admin, upload} = await practice();
+  const {logoUrl} = (await upload(await plain(9, 9, 'red').png().toBuffer())).body;
+  await server.nobody.get(logoUrl);
+  await admin.delete('/practice/logo');
+  expect((await server.nobody.request('GET', logoUrl)).status).toBe(404);
+  for (const primaryColor of ['#0a7', '00AA77']) {
+    expect(await admin.patch('/practice', {primaryColor})).toMatchObject({primaryColor: '#00AA77', logoUrl: null});
+  }
+});
