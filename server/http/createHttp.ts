@@ -34,6 +34,7 @@ export async function createHttp(
   const {config, log, clock} = services;
   const refuse = (error: unknown, request: FastifyRequest, reply: FastifyReply): FastifyReply => {
     const {status, body} = asRefusal(error, log, request.routeOptions?.url ?? 'http');
+    if (body.code === 'too_large') body.message += `: at most ${request.routeOptions.bodyLimit} bytes`;
     if (body.details?.retryAfter) reply.header('retry-after', body.details.retryAfter);
     return reply.code(status).header('cache-control', 'no-store').send(body);
   };

@@ -30,7 +30,6 @@ test('a logo is cropped and a colour previewed, and the patient sees both at onc
   await expect(desk.getByRole('application')).toBeVisible();
   await desk.getByRole('radio', {name: 'Square'}).click();
   await expectAccessible(desk);
-  await desk.screenshot({path: '/tmp/shots/crop.png'});
   await desk.getByRole('button', {name: 'Use as logo'}).click();
   const logo = phone.locator('img[src*="/logos/"]');
   await expect
@@ -49,5 +48,4 @@ test('a logo is cropped and a colour previewed, and the patient sees both at onc
   await desk.getByRole('button', {name: 'Save colour'}).click();
   await expect.poll(() => colorOf(phone)).toBe(previewed);
   await expectAccessible(desk);
-  await desk.screenshot({path: '/tmp/shots/brand.png'});
 });

@@ -21,11 +21,9 @@ test('a starter form is copied, published, filled in, read, copied and printed',
   await button(desk, 'Remove question 3').click();
   await button(desk, 'Undo').click();
   await expectAccessible(desk);
-  await desk.screenshot({path: '/tmp/shots/editor.png'});
   await button(desk, 'Save').click();
   await button(desk, 'Publish: Request for a sick note').click();
   await expectAccessible(desk);
-  await desk.screenshot({path: '/tmp/shots/list.png'});
 
   await phone.getByRole('button', {name: /^Request for a sick note/}).click();
   await phone.getByLabel('What is the patient’s name?').fill('Mia & Ben <Kind>');
@@ -36,7 +34,6 @@ test('a starter form is copied, published, filled in, read, copied and printed',
   await expect(phone.getByLabel('What is your date of birth?')).toBeFocused();
   await expect(phone.getByText('Choose Yes or No.')).toHaveCount(2);
   await expectAccessible(phone);
-  await phone.screenshot({path: '/tmp/shots/fill.png'});
 
   // Neither an edit nor a reload changes the questions under the patient's answers.
   const [form] = (await admin.get('/forms')).items;
@@ -49,12 +46,9 @@ test('a starter form is copied, published, filled in, read, copied and printed',
   await phone.goto(`/p/${code}/forms`);
 
   await desk.getByRole('tab', {name: 'Forms inbox, 1 to do'}).click();
-  await desk.screenshot({path: '/tmp/shots/inbox.png'});
   await desk.getByRole('button', {name: /^Mia & Ben <Kind>/}).click();
   await expect(phone.getByText('Read by the practice')).toBeVisible();
   await expectAccessible(desk);
-  await desk.screenshot({path: '/tmp/shots/sub.png'});
-  await phone.screenshot({path: '/tmp/shots/forms.png'});
   await button(desk, 'Copy').click();
   const copied = await desk.evaluate(() => navigator.clipboard.readText());
   expect(copied).toMatch(

@@ -1,5 +1,4 @@
 import {lazy, type ComponentType} from 'react';
-import {useOpenPrescriptions, useUnreadMessages} from '../../common/data/deskInbox';
 import {usePatientsToPhone} from '../../common/data/bookingCancellations';
 import {useOpenPrescriptions, useUnreadForms, useUnreadMessages} from '../../common/data/deskInbox';
 import type {SettingsRoutes, SettingsScreenProps, StaffRoutes, StaffTabProps} from '../../common/routes';
