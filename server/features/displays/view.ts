@@ -10,7 +10,7 @@ import {loadToday} from '../tickets';
 const NEXT_NUMBERS = 12;
 
 export async function displayView(scope: Scope, services: Services): Promise<DisplayView> {
-  const {tickets, queues, roomNames} = await loadToday(scope);
+  const {tickets, queues, roomNames, lastCalls} = await loadToday(scope);
   return {
     practice: settingsView(scope, services),
     calls: tickets
@@ -20,7 +20,7 @@ export async function displayView(scope: Scope, services: Services): Promise<Dis
         key: `${number}/${callRev}`,
         number,
         roomName: roomNames.get(roomId ?? '') ?? null,
-        goneIn: state === 'in_room',
+        over: state === 'in_room' || (roomId !== null && lastCalls.get(roomId)?.number !== number),
       })),
     queues: queues.map(({queue, waiting}) => ({
       id: queue.id,

@@ -14,7 +14,8 @@ export const DisplayCall = z.object({
   key: z.string(),
   number: z.string(),
   roomName: z.nullable(z.string()),
-  goneIn: z.boolean(),
+  /** The patient has gone in, or someone else has been called to the room since. */
+  over: z.boolean(),
 });
 export type DisplayCall = z.infer<typeof DisplayCall>;
 

@@ -54,7 +54,12 @@ export const TicketRow = memo(function TicketRow({ticket, events, width, tabStop
       onPress={() => events.open(ticket)}
       onFocus={() => events.focus(ticket)}
       onBlur={events.blur}
-      style={[styles.row, width !== 'narrow' && styles.padded, waits && ticket.urgent && styles.urgent]}
+      style={[
+        styles.row,
+        width !== 'narrow' && styles.padded,
+        waits && styles.ruled,
+        waits && ticket.urgent && styles.urgent,
+      ]}
     >
       {grip && <Icon name="menu" color="quiet" size={16} />}
       <View style={[styles.words, wide && styles.inLine]}>
@@ -71,7 +76,7 @@ export const TicketRow = memo(function TicketRow({ticket, events, width, tabStop
           {time(ticket.doneAt ?? ticket.calledAt ?? ticket.createdAt)}
         </Text>
       )}
-      {(pending || waits) && (
+      {(pending || (waits && (wide || ticket.reach !== 'none' || ticket.presence !== 'here'))) && (
         <Icon
           name={pending ? 'loader' : REACH_ICONS[ticket.reach]}
           label={pending ? undefined : t(`board.reach.${ticket.reach}`)}
@@ -96,6 +101,7 @@ const useStyles = makeStyles(({colors, size, space}) => ({
     ...(webProps({contentVisibility: 'auto', containIntrinsicSize: `auto ${size.row - 2}px`}) as ViewStyle),
   },
   padded: {gap: space.m, paddingVertical: space.xs},
+  ruled: {borderRadius: 0, borderBottomWidth: 1, borderColor: colors.hover},
   urgent: {backgroundColor: colors.error.tint},
   words: {flex: 1},
   inLine: {flexDirection: 'row', alignItems: 'center', gap: space.m},

@@ -6,20 +6,22 @@ import {Card} from '../Card';
 import {Row} from '../Row';
 import {Text} from '../Text';
 
-const MOST_TILES = 3;
+const LARGE_TILES = 3;
+const SMALL_TILES = 6;
 
 export function CallTiles({calls}: {calls: readonly DisplayCall[]}): ReactElement | null {
   const t = useStaffWords();
   const styles = useStyles();
   if (calls.length === 0) return null;
+  const crowded = calls.filter(call => !call.over).length > LARGE_TILES;
   return (
-    <Row role="list" aria-label={t('display.earlier')} gap="xl" align="stretch">
-      {calls.slice(0, MOST_TILES).map(({key, number, roomName, goneIn}) => (
+    <Row role="list" aria-label={t('display.earlier')} gap={crowded ? 'm' : 'xl'} align="stretch">
+      {calls.slice(0, crowded ? SMALL_TILES : LARGE_TILES).map(({key, number, roomName, over}) => (
         <Card key={key} role="listitem" gap="none" style={styles.tile}>
-          <Text variant="hero" color={goneIn ? 'quiet' : 'text'} numberOfLines={1}>
+          <Text variant={crowded ? 'title' : 'hero'} color={over ? 'quiet' : 'text'} numberOfLines={1}>
             {number}
           </Text>
-          <Text variant="subheading" color={goneIn ? 'quiet' : 'text'} center numberOfLines={2}>
+          <Text variant={crowded ? 'small' : 'subheading'} color={over ? 'quiet' : 'text'} center numberOfLines={2}>
             {roomName ?? t('display.reception')}
           </Text>
         </Card>

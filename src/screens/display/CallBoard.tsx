@@ -31,8 +31,8 @@ export function CallBoard({practice, calls, queues}: DisplayView): ReactElement 
   const upright = useIsUpright();
   const offline = useOffline();
   const announcing = useAnnouncements(calls);
-  // Those who have not gone in yet come first, then the latest.
-  const ranked = [...calls].reverse().sort((a, b) => Number(a.goneIn) - Number(b.goneIn));
+  // Calls that still stand come first, then the latest.
+  const ranked = [...calls].reverse().sort((a, b) => Number(a.over) - Number(b.over));
   const foremost = announcing ?? ranked[0];
   usePageTitle(practice.name);
 
@@ -63,7 +63,7 @@ export function CallBoard({practice, calls, queues}: DisplayView): ReactElement 
           <NextNumbers queues={queues} />
           <Card>
             <Row gap="xl">
-              <QrCode value={practice.link} label={t('display.scan')} size={150} />
+              <QrCode value={practice.link} label={t('display.scan')} size={200} />
               <Text bold>{t('display.scan')}</Text>
             </Row>
           </Card>

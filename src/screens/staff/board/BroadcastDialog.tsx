@@ -5,14 +5,12 @@ import {useFields} from '../../../common/data/useFields';
 import {BROADCAST_PRESETS, takesMinutes, type BroadcastPreset} from '../../../common/domain/presets';
 import {useStaffWords, useWords} from '../../../common/i18n';
 import {hasDevice} from '../../../components/board/ticketTags';
-import {Button} from '../../../components/Button';
 import {ChoiceGroup} from '../../../components/ChoiceGroup';
-import {Dialog} from '../../../components/Dialog';
+import {FormDialog} from '../../../components/FormDialog';
 import {Notice} from '../../../components/Notice';
 import {Select} from '../../../components/Select';
 import {Stepper} from '../../../components/Stepper';
 import {TextField} from '../../../components/TextField';
-import {closeUnlessTyped} from './closeUnlessTyped';
 import {closeDialog} from './deskState';
 import {noteStep} from './steps';
 
@@ -43,10 +41,11 @@ export function BroadcastDialog({queues, queueId}: {queues: readonly BoardQueue[
   }
 
   return (
-    <Dialog
+    <FormDialog
       title={t('board.broadcast.open')}
-      onClose={() => closeUnlessTyped(text !== '')}
-      actions={<Button icon="send" label={patientWords('common.send')} busy={send.busy} onPress={submit} />}
+      changed={text !== ''}
+      onClose={closeDialog}
+      submit={{icon: 'send', label: patientWords('common.send'), busy: send.busy, onPress: submit}}
     >
       {queues.length > 1 && (
         <Select
@@ -79,6 +78,6 @@ export function BroadcastDialog({queues, queueId}: {queues: readonly BoardQueue[
         />
       )}
       {send.problem && !send.problem.fields && <Notice tone="error" text={send.errorText} />}
-    </Dialog>
+    </FormDialog>
   );
 }

@@ -38,36 +38,46 @@ export const CalledCard = memo(function CalledCard({ticket, width, pending, offl
     : called
       ? (['in_room', 'done', 'callAgain', 'no_show'] as const)
       : (['done'] as const);
-  const inWords = width === 'wide' || ticket.overtaken ? offered.length : width === 'medium' ? 2 : 1;
+  const inWords = ticket.overtaken ? offered.length : width === 'narrow' ? 1 : 2;
+  const inLine = width === 'wide' && !ticket.overtaken;
 
   return (
     <View
       role="group"
       aria-label={nameOf(ticket)}
-      style={[styles.card, called && styles.called, (ticket.unanswered || ticket.overtaken) && styles.warned]}
+      style={[
+        styles.card,
+        inLine && styles.inLine,
+        called && styles.called,
+        (ticket.unanswered || ticket.overtaken) && styles.warned,
+      ]}
     >
-      <Row gap="xs" style={styles.room}>
-        <Icon name={called ? 'arrow-right' : 'user'} size={13} />
-        <Text variant="small" bold numberOfLines={1}>
-          {room}
-        </Text>
-      </Row>
-      <TicketRow ticket={ticket} events={ROW_EVENTS} width={width} pending={pending} tabStop />
+      <View style={inLine && styles.fill}>
+        <TicketRow ticket={ticket} events={ROW_EVENTS} width={inLine ? 'medium' : width} pending={pending} tabStop />
+      </View>
       {ticket.overtaken && (
-        <Text variant="small" bold color="warning" style={styles.room}>
+        <Text variant="small" bold color="warning" style={styles.question}>
           {t('board.overtaken', {room})}
         </Text>
       )}
-      <Row wrap gap={width === 'narrow' && !ticket.overtaken ? 'none' : 'xs'} style={styles.actions}>
-        {offered.map((name, index) => {
-          const label = t(`board.do.${name}`);
-          const common = {small: true, disabled: offline, onPress: actions[name].run};
-          return index < inWords ? (
-            <Button key={name} variant="secondary" label={label} {...common} />
-          ) : (
-            <IconButton key={name} icon={actions[name].icon} label={label} color="text" {...common} />
-          );
-        })}
+      <Row wrap gap="xs" justify="space-between" style={[styles.below, inLine && styles.beside]}>
+        {!ticket.overtaken && (
+          <Row gap="xs" style={styles.room}>
+            <Icon name={called ? 'arrow-right' : 'user'} size={13} />
+            <Text bold>{room}</Text>
+          </Row>
+        )}
+        <Row wrap gap={width === 'narrow' && !ticket.overtaken ? 'none' : 'xs'}>
+          {offered.map((name, index) => {
+            const label = t(`board.do.${name}`);
+            const common = {small: true, disabled: offline, onPress: actions[name].run};
+            return index < inWords ? (
+              <Button key={name} variant="secondary" label={label} {...common} />
+            ) : (
+              <IconButton key={name} icon={actions[name].icon} label={label} color="text" {...common} />
+            );
+          })}
+        </Row>
       </Row>
     </View>
   );
@@ -83,6 +93,10 @@ const useStyles = makeStyles(({colors, space, radius}) => ({
   },
   called: {borderColor: colors.success.line, backgroundColor: colors.success.tint},
   warned: {borderColor: colors.warning.line, backgroundColor: colors.warning.tint},
-  room: {paddingHorizontal: space.s, paddingTop: space.xs},
-  actions: {padding: space.xs},
+  inLine: {flexDirection: 'row', alignItems: 'center'},
+  fill: {flex: 1},
+  question: {paddingHorizontal: space.s, paddingBottom: space.xs},
+  below: {paddingHorizontal: space.xs, paddingBottom: space.xs},
+  beside: {width: '56%', paddingVertical: space.xs, paddingRight: space.s},
+  room: {paddingLeft: space.xs},
 }));

@@ -3,6 +3,7 @@ import type {Board, BoardQueue} from '../../../common/contract/desk';
 import {useTimes} from '../../../common/data/useTimes';
 import {useStaffWords} from '../../../common/i18n';
 import {makeStyles} from '../../../common/theme';
+import type {RowWidth} from '../../../components/board/TicketRow';
 import {IconButton} from '../../../components/IconButton';
 import {Button} from '../../../components/Button';
 import {Menu} from '../../../components/Menu';
@@ -20,7 +21,7 @@ interface Props {
   queue: BoardQueue;
   queueNames: readonly QueueName[];
   rooms: Board['rooms'];
-  narrow: boolean;
+  width: RowWidth;
   offline: boolean;
 }
 
@@ -74,7 +75,8 @@ function QueueMenu({queue, queueNames, offline}: Props): ReactElement {
 }
 
 export function ColumnHeader(props: Props): ReactElement {
-  const {queue, rooms, narrow, offline} = props;
+  const {queue, rooms, width, offline} = props;
+  const narrow = width === 'narrow';
   const t = useStaffWords();
   const styles = useStyles();
   const {time} = useTimes();
@@ -83,33 +85,50 @@ export function ColumnHeader(props: Props): ReactElement {
     id: walkInId(queue.id),
     icon: 'user-plus',
     label: t('board.walkIn.open'),
-    small: true,
+    small: width !== 'wide',
     disabled: offline,
     onPress: () => openDialog({kind: 'walkIn', queueId: queue.id}),
   } as const;
+  const name = (
+    <Text variant={narrow ? 'subheading' : 'heading'} level={2} numberOfLines={narrow ? 1 : undefined}>
+      {queue.name}
+    </Text>
+  );
+  const count = (
+    <Text variant="small" color="quiet">
+      {t('board.waitingCount', {count: length})}
+      {!narrow && length > 0 && ` · ${t('board.newcomer', {minutes: queue.etaMinutes})}`}
+    </Text>
+  );
+  const add = narrow ? <IconButton color="brand" {...walkIn} /> : <Button variant="secondary" {...walkIn} />;
+  const call = <CallNext queue={queue} rooms={rooms} offline={offline} />;
   return (
     <Stack gap="s" style={[styles.header, narrow && styles.tight]}>
-      <Stack gap="none">
-        <Row gap="xs">
-          <Text
-            variant={narrow ? 'subheading' : 'heading'}
-            level={2}
-            numberOfLines={narrow ? 1 : undefined}
-            style={styles.fill}
-          >
-            {queue.name}
-          </Text>
+      {width === 'wide' ? (
+        <Row wrap justify="flex-end">
+          <Stack gap="none" style={styles.words}>
+            {name}
+            {count}
+          </Stack>
+          {add}
+          <Stack style={styles.call}>{call}</Stack>
           <QueueMenu {...props} />
         </Row>
-        <Row wrap={!narrow} gap="xs" justify="space-between">
-          <Text variant="small" color="quiet">
-            {t('board.waitingCount', {count: length})}
-            {!narrow && length > 0 && ` · ${t('board.newcomer', {minutes: queue.etaMinutes})}`}
-          </Text>
-          {narrow ? <IconButton color="brand" {...walkIn} /> : <Button variant="secondary" {...walkIn} />}
-        </Row>
-      </Stack>
-      <CallNext queue={queue} rooms={rooms} offline={offline} />
+      ) : (
+        <>
+          <Stack gap="none">
+            <Row gap="xs" justify="space-between">
+              {name}
+              <QueueMenu {...props} />
+            </Row>
+            <Row wrap={!narrow} gap="xs" justify="space-between">
+              {count}
+              {add}
+            </Row>
+          </Stack>
+          {call}
+        </>
+      )}
       {(pausedUntil || closedReason) && (
         <Row wrap gap="xs">
           {pausedUntil && (
@@ -125,5 +144,6 @@ export function ColumnHeader(props: Props): ReactElement {
 const useStyles = makeStyles(({space}) => ({
   header: {padding: space.m, paddingBottom: space.s},
   tight: {padding: space.s, paddingTop: space.xs},
-  fill: {flex: 1},
+  words: {flexGrow: 1, flexBasis: 120, paddingLeft: space.s},
+  call: {width: 240},
 }));

@@ -27,7 +27,7 @@ interface Props {
 const RAIL_AND_MARGINS = 120;
 const SIDE_LIST = 320;
 const GAP = 6;
-const COLUMN_FROM = {wide: 560, medium: 290};
+const COLUMN_FROM = {wide: 700, medium: 290};
 
 /** The same array until a queue is added or renamed, so that an update draws only the columns that changed. */
 function useQueueNames({queues}: Board): QueueName[] {

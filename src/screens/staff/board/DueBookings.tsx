@@ -27,7 +27,7 @@ export function DueBookings({bookings, narrow, pending, offline}: Props): ReactE
   const [all, setAll] = useState(false);
   if (bookings.length === 0) return null;
   return (
-    <View role="group" aria-label={t('board.bookings.title')} style={styles.bookings}>
+    <View role="group" aria-label={t('board.bookings.title')} style={[styles.bookings, !narrow && styles.roomy]}>
       <Text variant="small" bold color="quiet" level={3}>
         {t('board.bookings.title')}
       </Text>
@@ -71,6 +71,7 @@ export function DueBookings({bookings, narrow, pending, offline}: Props): ReactE
 
 const useStyles = makeStyles(({colors, space}) => ({
   bookings: {padding: space.s, paddingLeft: space.m, borderTopWidth: 1, borderColor: colors.hairline},
+  roomy: {paddingHorizontal: space.m + space.s},
   booking: {paddingVertical: 2},
   words: {flexGrow: 1, flexBasis: 100},
 }));

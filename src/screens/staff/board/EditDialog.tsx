@@ -3,11 +3,9 @@ import {TicketChanges, ticketRoutes, type BoardTicket} from '../../../common/con
 import {useAction} from '../../../common/data/useAction';
 import {useFields} from '../../../common/data/useFields';
 import {useTimes} from '../../../common/data/useTimes';
-import {useStaffWords, useWords} from '../../../common/i18n';
-import {Button} from '../../../components/Button';
-import {Dialog} from '../../../components/Dialog';
+import {useStaffWords} from '../../../common/i18n';
+import {FormDialog} from '../../../components/FormDialog';
 import {Notice} from '../../../components/Notice';
-import {closeUnlessTyped} from './closeUnlessTyped';
 import {closeDialog} from './deskState';
 import {PatientFields, type PatientValues} from './PatientFields';
 import {noteStep} from './steps';
@@ -15,7 +13,7 @@ import {nameOf} from './ticketActions';
 
 export function EditDialog({ticket}: {ticket: BoardTicket}): ReactElement {
   const t = useStaffWords();
-  const common = useWords();
+
   const {date} = useTimes();
   const [before] = useState<PatientValues>({
     patientName: ticket.patientName,
@@ -37,13 +35,14 @@ export function EditDialog({ticket}: {ticket: BoardTicket}): ReactElement {
   }
 
   return (
-    <Dialog
+    <FormDialog
       title={nameOf(ticket)}
-      onClose={() => closeUnlessTyped(changesIn(fields.values).length > 0)}
-      actions={<Button label={common('common.save')} busy={change.busy} onPress={save} />}
+      changed={changesIn(fields.values).length > 0}
+      onClose={closeDialog}
+      submit={{busy: change.busy, onPress: save}}
     >
       <PatientFields fields={fields} onSubmit={save} />
       {change.problem && !change.problem.fields && <Notice tone="error" text={change.errorText} />}
-    </Dialog>
+    </FormDialog>
   );
 }

@@ -42,7 +42,7 @@ export const QueueColumn = memo(function QueueColumn(props: Props): ReactElement
   );
   const narrow = width === 'narrow';
 
-  const header = <ColumnHeader {...{queue, queueNames, rooms, narrow, offline}} />;
+  const header = <ColumnHeader {...{queue, queueNames, rooms, width, offline}} />;
   const due = <DueBookings {...{bookings, narrow, pending, offline}} />;
   const tickets = (
     <View style={[styles.tickets, !narrow && styles.roomy]}>

@@ -81,7 +81,8 @@ const useStyles = makeStyles(({colors, radius, space}) => ({
   strip: {flexGrow: 0, flexShrink: 0, margin: -space.xs},
   tiles: {maxWidth: undefined, padding: space.xs},
   tile: {
-    width: 172,
+    minWidth: 172,
+    maxWidth: 280,
     flexDirection: 'row',
     alignItems: 'center',
     borderWidth: 1,

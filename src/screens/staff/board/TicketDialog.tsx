@@ -1,11 +1,12 @@
 import {useNavigation} from '@react-navigation/native';
-import type {ReactElement} from 'react';
+import {useRef, type ReactElement} from 'react';
 import type {Board} from '../../../common/contract/desk';
 import type {BoardTicket} from '../../../common/contract/tickets';
 import {useStaff} from '../../../common/data/practice';
 import {isActive} from '../../../common/domain/queue/states';
 import {useStaffWords} from '../../../common/i18n';
 import type {StaffTabProps} from '../../../common/routes';
+import {useLayout} from '../../../common/theme';
 import {Button} from '../../../components/Button';
 import {Dialog} from '../../../components/Dialog';
 import {Divider} from '../../../components/Divider';
@@ -25,15 +26,22 @@ interface Props {
 
 function ChoiceButton({choice, offline}: {choice: Choice; offline: boolean}): ReactElement {
   const {label, icon, variant = 'secondary', on, stays, run, disabled} = choice;
+  // The second half of a double click on the row lands on whichever button has appeared under the pointer.
+  const clicks = useRef({here: 0, stray: false});
+  const onMouseDown = ({detail}: {detail: number}): void => {
+    clicks.current = {here: clicks.current.here + 1, stray: detail > 1 && clicks.current.here === 0};
+  };
   return (
     <Button
+      small={useLayout() === 'phone'}
       label={label}
       icon={on ? 'check' : icon}
       variant={on ? 'primary' : variant}
       disabled={offline || disabled}
       accessibilityState={{selected: on}}
-      {...webProps({'aria-pressed': on})}
+      {...webProps({'aria-pressed': on, onMouseDown})}
       onPress={() => {
+        if (clicks.current.stray) return void (clicks.current.stray = false);
         if (!stays) closeDialog();
         run();
       }}

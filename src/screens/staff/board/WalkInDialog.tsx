@@ -6,13 +6,11 @@ import {useFields} from '../../../common/data/useFields';
 import {DEFAULT_TRAVEL_MINUTES} from '../../../common/domain/forecast';
 import {LIMITS} from '../../../common/domain/limits';
 import {useStaffWords} from '../../../common/i18n';
-import {Button} from '../../../components/Button';
 import {Checkbox} from '../../../components/Checkbox';
-import {Dialog} from '../../../components/Dialog';
+import {FormDialog} from '../../../components/FormDialog';
 import {Notice} from '../../../components/Notice';
 import {Stepper} from '../../../components/Stepper';
-import {closeUnlessTyped} from './closeUnlessTyped';
-import {closeDialog} from './deskState';
+import {closeDialog, useHabits} from './deskState';
 import {PatientFields} from './PatientFields';
 import {noteStep} from './steps';
 import {nameOf, printSlip} from './ticketActions';
@@ -29,6 +27,7 @@ const BLANK = {
 
 export function WalkInDialog({queue}: {queue: BoardQueue}): ReactElement {
   const t = useStaffWords();
+  const withSlip = useHabits(habits => habits.printSlips);
   const join = useAction('staff', ticketRoutes.join, {inline: true});
   const fields = useFields(NewTicket, BLANK, ({caller, travel, ...details}) => ({
     ...details,
@@ -38,7 +37,7 @@ export function WalkInDialog({queue}: {queue: BoardQueue}): ReactElement {
   }));
   const {patientName, phone, birthDate, note, caller} = fields.values;
 
-  async function add(withSlip: boolean): Promise<void> {
+  async function add(): Promise<void> {
     if (join.busy) return;
     const outcome = await fields.submit(body => join.run({body}));
     if (!noteStep(outcome, ticket => t('board.did.add', {who: nameOf(ticket)}))) return;
@@ -47,18 +46,14 @@ export function WalkInDialog({queue}: {queue: BoardQueue}): ReactElement {
   }
 
   return (
-    <Dialog
+    <FormDialog
       title={t('board.walkIn.title', {queue: queue.name})}
-      onClose={() => closeUnlessTyped(Boolean(patientName || phone || birthDate || note))}
-      actions={
-        <>
-          <Button label={t('board.walkIn.add')} busy={join.busy} onPress={() => add(false)} />
-          <Button variant="secondary" icon="printer" label={t('board.walkIn.addAndPrint')} onPress={() => add(true)} />
-        </>
-      }
+      changed={Boolean(patientName || phone || birthDate || note)}
+      onClose={closeDialog}
+      submit={{label: t('board.walkIn.add'), busy: join.busy, onPress: add}}
     >
       {queue.closedReason && <Notice silent icon="lock" text={t('board.walkIn.closed')} />}
-      <PatientFields fields={fields} onSubmit={() => add(false)} />
+      <PatientFields fields={fields} onSubmit={add} />
       <Checkbox label={t('board.walkIn.caller')} hint={t('board.walkIn.callerHint')} {...fields.choice('caller')} />
       {caller && (
         <Stepper
@@ -69,7 +64,13 @@ export function WalkInDialog({queue}: {queue: BoardQueue}): ReactElement {
           {...fields.choice('travel')}
         />
       )}
+      <Checkbox
+        label={t('board.do.slip')}
+        hint={t('board.walkIn.slipHint')}
+        value={withSlip}
+        onChange={printSlips => useHabits.setState({printSlips})}
+      />
       {join.problem && !join.problem.fields && <Notice tone="error" text={join.errorText} />}
-    </Dialog>
+    </FormDialog>
   );
 }

@@ -57,10 +57,14 @@ interface Habits {
   /** By queue; null is reception. Kept for each computer, so that a doctor's own always calls into their room. */
   rooms: Record<string, string | null>;
   letterKeys: boolean;
+  printSlips: boolean;
 }
 
 export const useHabits = create<Habits>()(
-  persist((): Habits => ({rooms: {}, letterKeys: true}), {name: 'desk', storage: createJSONStorage(() => storage)}),
+  persist((): Habits => ({rooms: {}, letterKeys: true, printSlips: false}), {
+    name: 'desk',
+    storage: createJSONStorage(() => storage),
+  }),
 );
 
 /** Null is reception. */

@@ -150,7 +150,7 @@ export const board: Words<typeof english> = {
     callerHint: 'Mit einer Telefonnummer sagt Ihnen die Warteliste, wann Sie anrufen sollen.',
     travel: 'Minuten bis zur Praxis',
     add: 'Einreihen',
-    addAndPrint: 'Einreihen und Zettel drucken',
+    slipHint: 'Sein QR-Code holt die Nummer auf ein beliebiges Handy.',
     closed: 'Patienten können sich gerade nicht einreihen. Sie können trotzdem jemanden aufnehmen.',
   },
   pause: {

@@ -147,7 +147,7 @@ export const board = {
     callerHint: 'With a phone number, the board tells you when to ring.',
     travel: 'Minutes to get here',
     add: 'Add',
-    addAndPrint: 'Add and print slip',
+    slipHint: 'Its QR code takes the ticket onto any phone.',
     closed: 'Patients cannot join this queue now. You can still add someone.',
   },
   pause: {

@@ -150,7 +150,7 @@ export const board: Words<typeof english> = {
     callerHint: 'Avec un numéro, le tableau vous dit quand téléphoner.',
     travel: 'Minutes de trajet',
     add: 'Ajouter',
-    addAndPrint: 'Ajouter et imprimer le ticket',
+    slipHint: 'Son code QR transfère le ticket sur n’importe quel téléphone.',
     closed: 'Les patients ne peuvent pas rejoindre cette file. Vous pouvez tout de même ajouter quelqu’un.',
   },
   pause: {

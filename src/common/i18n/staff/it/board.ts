@@ -150,7 +150,7 @@ export const board: Words<typeof english> = {
     callerHint: 'Con un numero, la lista Le dice quando telefonare.',
     travel: 'Minuti di tragitto',
     add: 'Aggiungi',
-    addAndPrint: 'Aggiungi e stampa il biglietto',
+    slipHint: 'Il suo codice QR porta il numero su qualsiasi telefono.',
     closed: 'Ora i pazienti non possono mettersi in coda. Lei può comunque aggiungere qualcuno.',
   },
   pause: {

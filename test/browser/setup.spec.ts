@@ -1,0 +1,34 @@
+import {readFile} from 'node:fs/promises';
+import {expect, expectAccessible, test} from '../support/browser';
+import {readPdf} from '../support/pdf';
+
+test("the checklist takes an owner from a new practice's board to the poster", async ({server, open}) => {
+  const {admin, code} = await server.createPractice();
+  const link = `${server.url}/p/${code}`;
+  const desk = await open.desk('/staff/board', {
+    token: admin.token,
+    permissions: ['clipboard-read', 'clipboard-write'],
+  });
+  await desk.getByRole('button', {name: 'Finish setting up'}).click();
+  await expect(desk.getByRole('heading', {name: '0 of 4 steps done'})).toBeVisible();
+  await expectAccessible(desk);
+
+  await desk.getByRole('button', {name: 'Add your rooms'}).click();
+  await expect(desk).toHaveURL(/settings\/rooms/);
+  await admin.post('/rooms', {name: 'Raum 1'});
+  await desk.getByRole('button', {name: 'Back'}).click();
+  await expect(desk.getByRole('heading', {name: '1 of 4 steps done'})).toBeVisible();
+
+  await desk.getByLabel('Language of the poster').selectOption('de');
+  const saved = desk.waitForEvent('download');
+  await desk.getByRole('button', {name: 'Save as PDF'}).click();
+  const poster = await readPdf(await readFile(await (await saved).path()));
+  expect(poster).toMatchObject({link, text: expect.stringContaining('Warten Sie, wo Sie möchten.')});
+  await expect(desk.getByRole('heading', {name: '2 of 4 steps done'})).toBeVisible();
+
+  await desk.getByRole('button', {name: 'Copy link'}).click();
+  expect(await desk.evaluate(() => navigator.clipboard.readText())).toBe(link);
+  await desk.getByRole('button', {name: 'Go to the queue board'}).click();
+  await expect(desk.getByText('No patients waiting')).toBeVisible();
+  await expect(desk.getByRole('button', {name: 'Finish setting up'})).toBeHidden();
+});

@@ -1,0 +1,69 @@
+import type {Page} from '@playwright/test';
+import {expect} from './browser';
+import type {TestServer} from './server';
+
+/** A practice with three rooms, and these walk-ins in its first queue. */
+export async function practiceWith(server: TestServer, ...names: string[]) {
+  const practice = await server.createPractice();
+  const {admin, queueId} = practice;
+  await admin.patch(`/queues/${queueId}`, {name: 'Sprechstunde'});
+  const rooms = [];
+  for (const name of ['Raum 1', 'Raum 2', 'Raum 3']) rooms.push((await admin.post('/rooms', {name})).id);
+  const walkIn = (patientName: string, more = {}) => admin.post('/tickets', {queueId, patientName, ...more});
+  const tickets = [];
+  for (const name of names) tickets.push(await walkIn(name));
+  const addQueue = async (name: string) => (await admin.post('/queues', {name})).id;
+  const callNext = (roomId?: string, queue = queueId) => admin.post(`/queues/${queue}/call-next`, {roomId});
+  return {...practice, token: admin.token, rooms, tickets, walkIn, addQueue, callNext};
+}
+
+/** The queue board as reception uses it. */
+export function boardOn(page: Page) {
+  const column = (name = 'Sprechstunde') => page.getByRole('region', {name, exact: true});
+  const row = (number: string) => page.getByTestId(new RegExp(`^(waiting|called|in_room)-${number}$`)).first();
+  const dialog = page.getByRole('dialog').last();
+  /** `called-A01`, `waiting-A02`, from top to bottom. */
+  const rows = (queue?: string) =>
+    column(queue)
+      .getByTestId(/^(waiting|called|in_room)-/)
+      .evaluateAll(all => all.map(one => one.dataset.testid));
+  async function fromMenu(menu: string, item: string | RegExp, within = page.getByRole('main')) {
+    await within.getByRole('button', {name: menu}).click();
+    await page.getByRole('menuitem', {name: item}).click();
+  }
+  return {
+    page,
+    column,
+    row,
+    rows,
+    dialog,
+    fromMenu,
+    shows: (expected: string, queue?: string) => expect.poll(async () => (await rows(queue)).join(' ')).toBe(expected),
+    callNext: (queue?: string) => column(queue).getByRole('button', {name: 'Call next'}).click(),
+    async callInto(room: string, queue?: string) {
+      await expect(column(queue).getByRole('button', {name: 'Call next'})).toBeVisible();
+      await fromMenu('Call into another room', room, column(queue));
+    },
+    /** A button on a called patient's card. */
+    quickly: (number: string, name: string) =>
+      page.getByRole('group', {name: number}).getByRole('button', {name, exact: true}).click(),
+    /** A button in a ticket's dialog. */
+    async choose(number: string, name: string) {
+      await expect(row(number)).toHaveAttribute('aria-busy', 'false');
+      await row(number).click();
+      await dialog.getByRole('button', {name, exact: true}).click();
+    },
+    undo: (what: string) => page.getByRole('button', {name: new RegExp(`^Undo: .*${what}`)}).click(),
+    async addWalkIn(name: string) {
+      await page.keyboard.press('w');
+      await page.keyboard.type(name);
+      await page.keyboard.press('Enter');
+      await expect(page.getByRole('dialog')).toBeHidden();
+    },
+  };
+}
+
+export async function pairTv(tv: Page, admin: {post: (path: string, body: unknown) => Promise<unknown>}) {
+  await admin.post('/displays', {code: await tv.getByTestId('pairing-code').textContent(), name: 'Wartezimmer'});
+  await expect(tv.getByTestId('next-numbers')).toBeVisible();
+}

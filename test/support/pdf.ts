@@ -1,0 +1,22 @@
+import {PDFiumLibrary} from '@hyzyla/pdfium';
+import jsQR from 'jsqr';
+
+/** Reads a PDF with Chrome's own engine, and scans its first page as a camera would. */
+export async function readPdf(bytes: Buffer) {
+  const library = await PDFiumLibrary.init();
+  const document = await library.loadDocument(bytes);
+  try {
+    const {originalWidth, originalHeight} = document.getPage(0).getOriginalSize();
+    const text = document.getPage(0).getText().replace(/\s+/g, ' ');
+    const {data, width, height} = await document.getPage(0).render({scale: 2, render: 'bitmap'});
+    return {
+      pages: document.getPageCount(),
+      millimetres: [originalWidth, originalHeight].map(points => Math.round((points / 72) * 25.4)),
+      text,
+      link: jsQR(new Uint8ClampedArray(data), width, height)?.data,
+    };
+  } finally {
+    document.destroy();
+    library.destroy();
+  }
+}
