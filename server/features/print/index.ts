@@ -3,14 +3,19 @@ import {practiceLink} from '../../../src/common/domain/practiceCode';
 import {dayOf, wallTimeOf} from '../../../src/common/domain/time';
 import {implement, type Feature, type Request} from '../../core/feature';
 import type {Scope} from '../../core/scope';
+import {refuseSuspended} from '../../http/dispatch';
+import {logoOf} from '../branding/logos';
 import {findQueue} from '../queues';
 import {boardTicket, findTicket, loadToday} from '../tickets';
 import type {Poster} from './poster';
 import type {Slip} from './slip';
 
-async function posterOf({practice}: Scope, request: Request<typeof printRoutes.poster>): Promise<Poster> {
+async function posterOf(scope: Scope, request: Request<typeof printRoutes.poster>): Promise<Poster> {
+  refuseSuspended(scope);
+  const {practice} = scope;
   return {
     practice,
+    logo: await logoOf(scope),
     link: practiceLink(request.services.publicUrl, practice.code),
     language: request.query.language ?? request.language,
   };
@@ -20,6 +25,7 @@ async function slipOf(
   scope: Scope,
   {params, query, services, language}: Request<typeof printRoutes.slip>,
 ): Promise<Slip> {
+  refuseSuspended(scope);
   const {name, code, timeZone} = scope.practice;
   const row = await findTicket(scope, params.id);
   const {number, patientName, claimToken} = boardTicket(await loadToday(scope), scope, row);

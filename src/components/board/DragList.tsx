@@ -29,6 +29,19 @@ interface Props {
 
 const NUDGE_EVERY = 16;
 
+interface Press {
+  /** From the top of the list. */
+  y: number;
+  pointerY: number;
+  offset: number;
+}
+
+/** How far the pointer has moved along the list, scrolling included. */
+function travelled(press: Press, pointerY: number, offset: number): number {
+  'worklet';
+  return pointerY - press.pointerY + offset - press.offset;
+}
+
 function nearestGap(edges: number[], y: number): number {
   'worklet';
   let gap = 0;
@@ -52,14 +65,9 @@ export function DragList({
   const liftedIndex = useRef<number>(null);
   const [lifted, setLifted] = useState<{index: number; top: number; height: number} | null>(null);
   const edges = useSharedValue<number[]>([]);
-  const pressedAt = useSharedValue({y: 0, pointerY: 0, offset: 0});
+  const pressedAt = useSharedValue<Press>({y: 0, pointerY: 0, offset: 0});
   const pointerY = useSharedValue(0);
   const {offset, nudge} = scroller;
-
-  const travelled = (): number => {
-    'worklet';
-    return pointerY.value - pressedAt.value.pointerY + offset.value - pressedAt.value.offset;
-  };
 
   function lift(): void {
     if (!list.current) return;
@@ -77,7 +85,7 @@ export function DragList({
 
   function drop(canceled: boolean): void {
     const index = liftedIndex.current;
-    const gap = nearestGap(edges.value, pressedAt.value.y + travelled());
+    const gap = nearestGap(edges.value, pressedAt.value.y + travelled(pressedAt.value, pointerY.value, offset.value));
     liftedIndex.current = null;
     setLifted(null);
     onDrop(canceled || index === null ? null : {index, gap});
@@ -114,10 +122,26 @@ export function DragList({
 
   const following = useAnimatedStyle(() => {
     const lowest = (edges.value.at(-1) ?? 0) - (lifted?.height ?? 0);
-    return {transform: [{translateY: Math.max(0, Math.min((lifted?.top ?? 0) + travelled(), lowest))}]};
+    return {
+      transform: [
+        {
+          translateY: Math.max(
+            0,
+            Math.min((lifted?.top ?? 0) + travelled(pressedAt.value, pointerY.value, offset.value), lowest),
+          ),
+        },
+      ],
+    };
   });
   const landing = useAnimatedStyle(() => ({
-    transform: [{translateY: edges.value[nearestGap(edges.value, pressedAt.value.y + travelled())] ?? 0}],
+    transform: [
+      {
+        translateY:
+          edges.value[
+            nearestGap(edges.value, pressedAt.value.y + travelled(pressedAt.value, pointerY.value, offset.value))
+          ] ?? 0,
+      },
+    ],
   }));
 
   const rows = (

@@ -17,7 +17,7 @@ export function CallTiles({calls}: {calls: readonly DisplayCall[]}): ReactElemen
   return (
     <Row role="list" aria-label={t('display.earlier')} gap={crowded ? 'm' : 'xl'} align="stretch">
       {calls.slice(0, crowded ? SMALL_TILES : LARGE_TILES).map(({key, number, roomName, over}) => (
-        <Card key={key} role="listitem" gap="none" style={styles.tile}>
+        <Card key={key} role="listitem" testID="other-call" gap="none" style={styles.tile}>
           <Text variant={crowded ? 'title' : 'hero'} color={over ? 'quiet' : 'text'} numberOfLines={1}>
             {number}
           </Text>

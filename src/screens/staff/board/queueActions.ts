@@ -3,7 +3,7 @@ import {deskRoutes, type BoardQueue} from '../../../common/contract/desk';
 import {queueRoutes} from '../../../common/contract/queues';
 import {roomRoutes, type Room} from '../../../common/contract/rooms';
 import {act, type Outcome} from '../../../common/data/useAction';
-import {confirm, toast} from '../../../common/overlays';
+import {confirm} from '../../../common/overlays';
 import {noteStep, remember, say, whilePending} from './steps';
 import {callText} from './ticketActions';
 
@@ -60,5 +60,6 @@ export async function toggleRoom({id, name, status}: Room): Promise<void> {
 export const checkIn = ({id, name}: StaffBooking): Promise<void> =>
   whilePending(id, async () => {
     const outcome = await act('staff', checkInRoutes.checkIn, {params: {id}});
-    if (outcome.ok) toast(say('board.did.checkIn', {who: name}));
+    if (outcome.ok)
+      remember(say('board.did.checkIn', {who: name}), () => act('staff', checkInRoutes.undo, {params: {id}}));
   });
