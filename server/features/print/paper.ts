@@ -2,7 +2,12 @@ import {buffer} from 'node:stream/consumers';
 import PdfDocument from 'pdfkit';
 import {encode} from 'uqr';
 import type {Language} from '../../../src/common/domain/languages';
-import {FONTS} from './fonts.mjs';
+
+/** The PDF's built-in fonts lack Turkish and Cyrillic letters. */
+const FONTS = {
+  regular: require.resolve('@expo-google-fonts/inter/400Regular/Inter_400Regular.ttf'),
+  bold: require.resolve('@expo-google-fonts/inter/700Bold/Inter_700Bold.ttf'),
+};
 
 export const INK = {text: '#1C2733', quiet: '#4C5B69', hairline: '#D5DCE2', white: '#FFFFFF', black: '#000000'};
 

@@ -6,6 +6,7 @@ import {useStaffWords} from '../../../common/i18n';
 import {makeStyles} from '../../../common/theme';
 import {Icon} from '../../../components/Icon';
 import {IconButton} from '../../../components/IconButton';
+import {Menu} from '../../../components/Menu';
 import {Row} from '../../../components/Row';
 import {Text} from '../../../components/Text';
 import {Touchable} from '../../../components/Touchable';
@@ -26,6 +27,7 @@ function RoomTile({room, board: {queues}, offline}: Props & {room: Room}): React
   const served =
     queues.find(({id}) => id === ticket?.queueId) ??
     queues.find(({lastRoomId}) => lastRoomId === room.id || queues.length === 1);
+  const withPatients = queues.filter(({waiting}) => waiting.length > 0);
   const free = room.status === 'free';
   return (
     <View role="listitem" style={styles.tile}>
@@ -49,13 +51,20 @@ function RoomTile({room, board: {queues}, offline}: Props & {room: Room}): React
           </Text>
         </Row>
       </Touchable>
-      {served && (
+      {served ? (
         <IconButton
           icon="skip-forward"
           color="brand"
           label={t('board.room.next', {queue: served.name, room: room.name})}
           disabled={offline || served.waiting.length === 0}
           onPress={() => callNext(served, room)}
+        />
+      ) : (
+        <Menu
+          icon="skip-forward"
+          label={t('board.room.nextFrom', {room: room.name})}
+          disabled={offline || withPatients.length === 0}
+          items={withPatients.map(queue => ({label: queue.name, onPress: () => callNext(queue, room)}))}
         />
       )}
     </View>

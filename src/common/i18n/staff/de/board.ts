@@ -74,6 +74,7 @@ export const board: Words<typeof english> = {
     markBusy: 'Markiert ihn als belegt',
     markFree: 'Markiert ihn als frei',
     next: 'Nächsten aus {{queue}} in {{room}} rufen',
+    nextFrom: 'In {{room}} rufen aus …',
   },
   ticket: {
     queue: 'Warteschlange',

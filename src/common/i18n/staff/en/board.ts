@@ -71,6 +71,7 @@ export const board = {
     markBusy: 'Marks it busy',
     markFree: 'Marks it free',
     next: 'Next from {{queue}} into {{room}}',
+    nextFrom: 'Call into {{room}} from…',
   },
   ticket: {
     queue: 'Queue',

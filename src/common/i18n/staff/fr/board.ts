@@ -74,6 +74,7 @@ export const board: Words<typeof english> = {
     markBusy: 'La marque comme occupée',
     markFree: 'La marque comme libre',
     next: 'Suivant de {{queue}} en {{room}}',
+    nextFrom: 'Appeler en {{room}} depuis…',
   },
   ticket: {
     queue: 'File',

@@ -74,6 +74,7 @@ export const board: Words<typeof english> = {
     markBusy: 'La segna come occupata',
     markFree: 'La segna come libera',
     next: 'Prossimo di {{queue}} in {{room}}',
+    nextFrom: 'Chiama in {{room}} da…',
   },
   ticket: {
     queue: 'Coda',
