@@ -72,10 +72,10 @@ test('the tabs work by keyboard, and a tab that was left is out of reach', async
     .patient()
     .post('/prescriptions', {practiceId: id, patientName: 'Anna Berg', medication: 'Ibuprofen 400'});
   const page = await open.desk('/staff', {token: admin.token});
-  await expect(page.getByRole('tab', {name: 'Queue board', selected: true})).toBeVisible();
+  await expect(heading(page, 'Queue board')).toBeFocused();
   for (const name of ['Chat', 'Settings']) {
     await page.getByRole('tab', {name}).press('Enter');
-    await expect(heading(page, name)).toBeVisible();
+    await expect(heading(page, name)).toBeFocused();
   }
   await expect(page.getByRole('tab', {name: 'Prescriptions, 1 to do'})).toBeVisible();
   await expect(page.locator('main:visible')).toHaveCount(1);
