@@ -44,7 +44,7 @@ async function expectToInstallAndRun(source: string) {
   const script = /<script[^>]* src="([^"]+)"/.exec(page)[1];
   expect((await nobody.request('GET', script)).headers.get('content-type')).toContain('javascript');
   // The poster needs the late-loaded libraries and the font.
-  expect(String(await admin.get('/poster'))).toMatch(/^%PDF/);
+  expect(String(await admin.get('/practice/poster'))).toMatch(/^%PDF/);
 }
 
 test("installs from npm pack's tarball, and runs the main job", async () => {

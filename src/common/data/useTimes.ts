@@ -1,7 +1,7 @@
 import moment from 'moment-timezone';
 import {use, useEffect, useMemo, useState} from 'react';
-import {serverNow} from '../api/connection';
-import {wallTimeOf, type Day, type Instant} from '../domain/time';
+import {useConnection} from '../api/connection';
+import {SECOND, wallTimeOf, type Day, type Instant} from '../domain/time';
 import {useLanguage} from '../i18n';
 import {TimeZoneContext} from './practice';
 
@@ -43,10 +43,11 @@ export function useTimes(): Times {
 
 /** The server's time, read anew every `step` milliseconds. */
 export function useNow(step: number): Instant {
-  const [now, setNow] = useState(serverNow);
+  const [now, setNow] = useState(Date.now);
   useEffect(() => {
-    const timer = setInterval(() => setNow(serverNow()), step);
+    const timer = setInterval(() => setNow(Date.now()), step);
     return () => clearInterval(timer);
   }, [step]);
-  return now;
+  // The offset wavers with each answer's travel time, which is no reason to draw again.
+  return now + useConnection(({clockOffset}) => Math.round(clockOffset / SECOND) * SECOND);
 }
