@@ -1,6 +1,6 @@
 import type {ReactElement, ReactNode} from 'react';
+import {mayDiscard} from '../common/discard';
 import {useWords} from '../common/i18n';
-import {confirm} from '../common/overlays';
 import {Button, type ButtonProps} from './Button';
 import {Dialog} from './Dialog';
 
@@ -18,14 +18,7 @@ interface Props {
 export function FormDialog({title, submit, changed, onClose, children}: Props): ReactElement {
   const t = useWords();
   async function close(): Promise<void> {
-    const question = {
-      title: t('common.discard.title'),
-      body: t('common.discard.body'),
-      confirmLabel: t('common.discard.confirm'),
-      cancelLabel: t('common.discard.keep'),
-      destructive: true,
-    };
-    if (!changed || (await confirm(question))) onClose();
+    if (await mayDiscard(changed)) onClose();
   }
   const actions = (
     <>

@@ -4,6 +4,7 @@ import {join, resolve} from 'node:path';
 import {startServer} from '../../server/app';
 import {readConfig} from '../../server/config';
 import {peopleOf} from './client';
+import {eventually} from './eventually';
 import {startMailbox} from './mailbox';
 
 /** Monday, 09:00 in Berlin. */
@@ -73,6 +74,13 @@ export async function startTestServer({
     async restart() {
       await server.close();
       server = await start({PORT: new URL(url).port});
+      // The first request may still meet a kept-alive connection to the old server.
+      await eventually(() =>
+        fetch(`${url}/health`).then(
+          answer => answer.text(),
+          () => false,
+        ),
+      );
     },
     errors: () => log.filter(line => JSON.parse(line).level >= 50),
     async close() {

@@ -7,7 +7,7 @@ import type {Scope} from '../../core/scope';
 import {addCard, type NewCard} from '../cards/cards';
 import {openThread, sendToPatient} from '../chat/messages';
 import {recipientOf, type Recipient} from './recipients';
-import {listWorkflows} from './rules';
+import {listWorkflows, publishedForm} from './rules';
 
 declare module '../../adapters/database/tables' {
   interface Tables {
@@ -34,6 +34,11 @@ const ACTIONS: Record<WorkflowAction, Action> = {
     if (scope.practice.chatEnabled)
       await sendToPatient(scope, await openThread(scope, recipient), {body, automatic: true});
     else await addCard(scope, {...cardFor(workflow, recipient, body), type: 'notice', kind: 'broadcast'});
+  },
+  async send_form(scope, workflow, recipient) {
+    const form = await publishedForm(scope, workflow.payload);
+    if (!form) return;
+    await addCard(scope, {...cardFor(workflow, recipient, form.title), type: 'form', kind: 'fill_in', refId: form.id});
   },
 };
 

@@ -3,7 +3,14 @@ import {workflowRoutes} from '../../../src/common/contract/workflows';
 import {consumer, implement, type Feature} from '../../core/feature';
 import {found} from '../../core/refusal';
 import {runWorkflows} from './engine';
-import {addDefaultWorkflows, addWorkflow, changeWorkflow, disableRulesOfQueue, listWorkflows} from './rules';
+import {
+  addDefaultWorkflows,
+  addWorkflow,
+  changeWorkflow,
+  disableRulesOfForm,
+  disableRulesOfQueue,
+  listWorkflows,
+} from './rules';
 
 export const workflows: Feature = {
   endpoints: implement(workflowRoutes, {
@@ -17,6 +24,7 @@ export const workflows: Feature = {
   listeners: {
     practice_created: addDefaultWorkflows,
     queue_deleting: (scope, {queueId}) => disableRulesOfQueue(scope, queueId),
+    form_deleting: (scope, {formId}) => disableRulesOfForm(scope, formId),
   },
   consumers: () => [consumer({name: 'workflows', events: TRIGGERS, apply: runWorkflows})],
 };

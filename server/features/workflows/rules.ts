@@ -1,4 +1,5 @@
 import {randomUUID} from 'node:crypto';
+import type {Form} from '../../../src/common/contract/forms';
 import {check} from '../../../src/common/contract/problems';
 import {Rule, workflowProblems, type Workflow} from '../../../src/common/contract/workflows';
 import {LIMITS} from '../../../src/common/domain/limits';
@@ -6,6 +7,7 @@ import {DEFAULT_WORKFLOWS} from '../../../src/common/domain/workflows';
 import {found, invalidInput, Refusal} from '../../core/refusal';
 import type {Scope} from '../../core/scope';
 import {remindAgain} from '../appointments/reminders';
+import {publishedForms} from '../forms/forms';
 import {findQueue} from '../queues/queues';
 
 declare module '../../adapters/database/tables' {
@@ -22,8 +24,12 @@ const workflowOf = (
   {trigger, conditionQueueId = null, action, payload, enabled = true}: Rule,
 ): Workflow => ({id, trigger, conditionQueueId, action, payload, enabled, disabledBecause: null});
 
-async function requireWhatItNames(scope: Scope, {conditionQueueId}: Workflow): Promise<void> {
+export const publishedForm = async (scope: Scope, id: string): Promise<Form | undefined> =>
+  (await publishedForms(scope)).find(form => form.id === id);
+
+async function requireWhatItNames(scope: Scope, {conditionQueueId, action, payload}: Workflow): Promise<void> {
   if (conditionQueueId) await findQueue(scope, conditionQueueId);
+  if (action === 'send_form') found(await publishedForm(scope, payload));
 }
 
 /** A rule that starts after 17:00 still reaches tomorrow's bookings. */
@@ -68,4 +74,9 @@ export async function changeWorkflow(scope: Scope, id: string, changes: Partial<
 export async function disableRulesOfQueue(scope: Scope, queueId: string): Promise<void> {
   const disabled = scope.update('workflows').set({enabled: false, disabledBecause: 'queue_deleted'});
   await disabled.where('conditionQueueId', '=', queueId).execute();
+}
+
+export async function disableRulesOfForm(scope: Scope, formId: string): Promise<void> {
+  const disabled = scope.update('workflows').set({enabled: false, disabledBecause: 'form_deleted'});
+  await disabled.where('action', '=', 'send_form').where('payload', '=', formId).execute();
 }

@@ -1,4 +1,4 @@
-export const WORKFLOW_ACTIONS = ['send_reminder', 'send_chat'] as const;
+export const WORKFLOW_ACTIONS = ['send_reminder', 'send_chat', 'send_form'] as const;
 export type WorkflowAction = (typeof WORKFLOW_ACTIONS)[number];
 
 export const WORKFLOW_REMINDERS = ['insurance_card', 'insurance_card_and_referral'] as const;

@@ -1,5 +1,5 @@
 import type {ReactElement, ReactNode} from 'react';
-import {View} from 'react-native';
+import {Platform, View} from 'react-native';
 import {makeStyles} from '../../common/theme';
 import {Icon, type IconName} from '../Icon';
 import {Row} from '../Row';
@@ -19,8 +19,11 @@ interface Props {
 
 export function Bubble({author, own, text, note, icon, children}: Props): ReactElement {
   const styles = useStyles();
+  // A phone's screen reader skips a group's name, so there the bubble is read as one.
+  const asOne = Platform.OS !== 'web' && !children;
+  const label = asOne ? `${author}: ${text}, ${note}` : author;
   return (
-    <View role="group" aria-label={author} style={[styles.bubble, own ? styles.own : styles.theirs]}>
+    <View role="group" accessible={asOne} aria-label={label} style={[styles.bubble, own ? styles.own : styles.theirs]}>
       <Text selectable>{text}</Text>
       <Row gap="xs" justify="flex-end">
         {icon && <Icon name={icon} color="quiet" size={14} />}

@@ -4,7 +4,7 @@ import {useTimes} from '../../common/data/useTimes';
 import {useWords} from '../../common/i18n';
 import {Button} from '../Button';
 import {Notice} from '../Notice';
-import {Row} from '../Row';
+import {NoticeButtons} from '../NoticeButtons';
 
 interface Props {
   receipt: Receipt;
@@ -27,12 +27,12 @@ export function ExpiredNotice({receipt: {kind, status, sentAt}, onDismiss, onSen
       title={lost ? t('expiry.expired') : t('expiry.lastStatus', {status: t(`expiry.status.${status}`)})}
       text={`${what} ${t(lost ? `expiry.lost.${status}` : 'expiry.deleted')}`}
     >
-      <Row wrap>
+      <NoticeButtons>
         {lost && onSendAgain && (
           <Button small variant="secondary" label={t('expiry.sendAgain')} onPress={onSendAgain} />
         )}
         <Button small variant="secondary" label={t('common.dismiss')} onPress={onDismiss} />
-      </Row>
+      </NoticeButtons>
     </Notice>
   );
 }

@@ -12,7 +12,7 @@ import type {RootRoutes} from '../../common/routes';
 import {Button} from '../../components/Button';
 import {messageText} from '../../components/chat/messageText';
 import {Notice} from '../../components/Notice';
-import {Row} from '../../components/Row';
+import {NoticeButtons} from '../../components/NoticeButtons';
 import {Text} from '../../components/Text';
 
 /** Outside the chat: the practice has written, or a message in the outbox waits for the patient's word. */
@@ -39,9 +39,9 @@ export function ChatNotice(): ReactElement | null {
       title={latest ? t('chat.unread', {count}) : t('chat.held')}
     >
       <Text numberOfLines={4}>{latest ? messageText(t, latest) : held?.body}</Text>
-      <Row>
+      <NoticeButtons>
         <Button small variant="secondary" label={t('chat.open')} onPress={() => navigate('Chat', {code})} />
-      </Row>
+      </NoticeButtons>
     </Notice>
   );
 }

@@ -7,7 +7,7 @@ import type {RequestKind} from '../../common/domain/expiry';
 import {useStaffWords} from '../../common/i18n';
 import {Button} from '../../components/Button';
 import {Notice} from '../../components/Notice';
-import {Row} from '../../components/Row';
+import {NoticeButtons} from '../../components/NoticeButtons';
 
 /** How many requests of a kind expired before anyone dealt with them, until staff have taken note. */
 export function UnansweredNotice({kind}: {kind: RequestKind}): ReactElement | null {
@@ -19,7 +19,7 @@ export function UnansweredNotice({kind}: {kind: RequestKind}): ReactElement | nu
   const {count, since} = unanswered;
   return (
     <Notice tone="warning" title={t(`expiry.unanswered.${kind}`, {count})} text={t('expiry.since', {day: day(since)})}>
-      <Row>
+      <NoticeButtons>
         <Button
           small
           variant="secondary"
@@ -27,7 +27,7 @@ export function UnansweredNotice({kind}: {kind: RequestKind}): ReactElement | nu
           busy={acknowledge.busy}
           onPress={() => void acknowledge.run({body: {kind, count}})}
         />
-      </Row>
+      </NoticeButtons>
     </Notice>
   );
 }

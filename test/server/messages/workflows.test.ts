@@ -3,19 +3,12 @@ import {describe, expect, test} from 'vitest';
 import {TRIGGERS} from '../../../src/common/contract/cards';
 import {LIMITS} from '../../../src/common/domain/limits';
 import {clientOf} from '../../support/client';
-import {eventually} from '../../support/eventually';
 import {secondServer} from '../../support/onBothDatabases';
-import type {TestServer} from '../../support/server';
 import {openWaitingRoom, outcome} from '../../support/waitingRoom';
 
 const TOMORROW = {from: '2027-02-02', until: '2027-02-02', weekdays: [2], startTime: '14:00', endTime: '14:15'};
+const FORM = {title: 'Anamnese', fields: [{key: 'allergies', label: 'Allergien?', type: 'text'}]};
 const SLOT = {start: '2027-02-02T13:00:00.000Z', end: '2027-02-02T13:15:00.000Z'};
-
-async function restart(server: TestServer) {
-  await server.restart();
-  // The first request may still meet a kept-alive connection to the old one.
-  await eventually(() => server.nobody.get('/health').catch(() => false));
-}
 
 async function openWorkflows({keepDefaults = false} = {}) {
   const room = await openWaitingRoom();
@@ -40,6 +33,7 @@ async function openWorkflows({keepDefaults = false} = {}) {
     rules,
     book,
     run,
+    addForm: (published = true) => admin.post('/forms', {...FORM, published}),
     addRule: (rule = {}) =>
       admin.post('/workflows', {trigger: 'ticket_created', action: 'send_chat', payload: 'Willkommen', ...rule}),
     /** Raises each of the four triggers once. */
@@ -94,6 +88,14 @@ describe.each(TRIGGERS)('%s', trigger => {
     expect((await admin.get('/threads')).items).toMatchObject([{automatic: true, unread: 0}]);
   });
 
+  test('sends a form', async () => {
+    const {addForm, addRule, visit, cards} = await openWorkflows();
+    const form = await addForm();
+    await addRule({trigger, action: 'send_form', payload: form.id});
+    await visit();
+    expect(await cards()).toMatchObject([{type: 'form', refId: form.id, text: 'Anamnese', trigger, ...ofBooking}]);
+  });
+
   test('heeds the queue and the switch', async () => {
     const {queueId, addQueue, addRule, visit, messages} = await openWorkflows();
     const lab = await addQueue('Labor');
@@ -121,7 +123,7 @@ test("tomorrow's reminder goes once per rule and booking, however often it is ru
   await book();
   server.clock.set('2027-02-01T16:00:30Z');
   await server.catchUp();
-  await restart(server);
+  await server.restart();
   await run();
   await server.catchUp();
   expect(await messages()).toMatchObject([{body: 'Erste'}]);
@@ -153,7 +155,7 @@ test('an event whose rules failed halfway is taken up after a restart, and nothi
   expect(await cards()).toEqual([]);
 
   await rename('outOfReach', 'threads');
-  await restart(server);
+  await server.restart();
   server.clock.advance(600_000);
   expect([(await cards()).length, (await messages()).length]).toEqual([1, 1]);
 });
@@ -186,6 +188,20 @@ test('deleting a queue switches its rules off and says why, until they name anot
   });
 });
 
+test('only a published form is sent, and deleting it switches its rules off', async () => {
+  const {admin, addForm, addRule, rules, visit, cards} = await openWorkflows();
+  const ruleFor = ({id}) => ({trigger: 'ticket_created', action: 'send_form', payload: id});
+  expect(await outcome(admin.request('POST', '/workflows', ruleFor(await addForm(false))))).toBe('404 not_found');
+
+  const form = await addForm();
+  await addRule(ruleFor(form));
+  await admin.patch(`/forms/${form.id}`, {published: false});
+  await visit();
+  expect(await cards()).toEqual([]);
+  await admin.delete(`/forms/${form.id}`);
+  expect(await rules()).toMatchObject([{enabled: false, disabledBecause: 'form_deleted'}]);
+});
+
 test("a payload must fit its action, and a rule may name only the practice's own things", async () => {
   const {server, admin, addRule} = await openWorkflows();
   const other = await server.createPractice();
@@ -193,6 +209,9 @@ test("a payload must fit its action, and a rule may name only the practice's own
   expect(await add({action: 'send_reminder', payload: 'leave_now'})).toBe('400 invalid_input');
   expect(await add({action: 'send_chat', payload: ' '})).toBe('400 invalid_input');
   expect(await add({action: 'send_chat', payload: 'Hallo', conditionQueueId: other.queueId})).toBe('404 not_found');
+
+  const foreignForm = await other.admin.post('/forms', {...FORM, published: true});
+  expect(await add({action: 'send_form', payload: foreignForm.id})).toBe('404 not_found');
 
   const path = `/workflows/${(await addRule()).id}`;
   expect(await outcome(admin.request('PATCH', path, {action: 'send_reminder'}))).toBe('400 invalid_input');

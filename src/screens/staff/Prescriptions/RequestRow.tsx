@@ -8,6 +8,7 @@ import {copyText} from '../../../common/platform/files';
 import {makeStyles} from '../../../common/theme';
 import {Button} from '../../../components/Button';
 import {LanguageTag} from '../../../components/chat/LanguageTag';
+import {useRecentTime} from '../../../components/chat/useRecentTime';
 import {TimeLeft} from '../../../components/expiry/TimeLeft';
 import {IconButton} from '../../../components/IconButton';
 import {Menu} from '../../../components/Menu';
@@ -69,7 +70,8 @@ export const RequestRow = memo(function RequestRow({request, onDecline}: Props):
   const t = useStaffWords();
   const words = useWords();
   const styles = useStyles();
-  const {date, time} = useTimes();
+  const {date} = useTimes();
+  const time = useRecentTime(request.createdAt);
   const {patientName, birthDate, medication, note, pickup} = request;
   const waiting = statusOf(request) === 'open';
   const born = birthDate && date(birthDate);
@@ -91,30 +93,32 @@ export const RequestRow = memo(function RequestRow({request, onDecline}: Props):
           <LanguageTag language={request.language} />
         </Row>
         <Text variant="small" color="quiet" selectable>
-          {[born && t('prescriptions.born', {date: born}), t('prescriptions.asked', {time: time(request.createdAt)})]
+          {[born && t('prescriptions.born', {date: born}), t('prescriptions.asked', {time})]
             .filter(Boolean)
             .join(' · ')}
         </Text>
         <TimeLeft expiresAt={request.expiresAt} waiting={waiting} />
       </Stack>
-      <Stack gap="xs" style={styles.what}>
-        <Text variant="subheading" selectable>
-          {medication}
-        </Text>
-        {note ? <Text selectable>{note}</Text> : null}
-        {!waiting && (
-          <Row wrap>
-            <PrescriptionStatus request={request} />
-            {answer ? (
-              <Text variant="small" color="quiet">
-                {answer}
-              </Text>
-            ) : null}
-          </Row>
-        )}
-      </Stack>
-      <Row wrap style={styles.actions}>
+      <Row align="flex-start" style={styles.what}>
+        <Stack gap="xs" grow>
+          <Text variant="subheading" selectable>
+            {medication}
+          </Text>
+          {note ? <Text selectable>{note}</Text> : null}
+          {!waiting && (
+            <Row wrap>
+              <PrescriptionStatus request={request} />
+              {answer ? (
+                <Text variant="small" color="quiet">
+                  {answer}
+                </Text>
+              ) : null}
+            </Row>
+          )}
+        </Stack>
         <IconButton icon="copy" label={t('prescriptions.copy')} onPress={() => void copy()} />
+      </Row>
+      <Row wrap style={styles.actions}>
         <Actions request={request} onDecline={onDecline} />
       </Row>
     </Row>

@@ -1,12 +1,12 @@
 import {memo, useState, type ReactElement} from 'react';
 import {View} from 'react-native';
 import type {Thread} from '../../../common/contract/chat';
-import {useTimes} from '../../../common/data/useTimes';
 import {useStaffWords, useWords} from '../../../common/i18n';
 import {makeStyles} from '../../../common/theme';
 import {Badge} from '../../../components/Badge';
 import {Button} from '../../../components/Button';
 import {messageText} from '../../../components/chat/messageText';
+import {useRecentTime} from '../../../components/chat/useRecentTime';
 import {Empty} from '../../../components/Empty';
 import {TimeLeft} from '../../../components/expiry/TimeLeft';
 import {List} from '../../../components/List';
@@ -25,8 +25,8 @@ const ThreadRow = memo(function ThreadRow({thread, selected, onOpen}: RowProps):
   const t = useStaffWords();
   const words = useWords();
   const styles = useStyles();
-  const {time} = useTimes();
   const {last, unread, unreadExpiresAt} = thread;
+  const time = useRecentTime(last?.sentAt);
   const text = last ? messageText(words, last).replace(/\s+/g, ' ') : words('chat.empty');
   return (
     <Touchable
@@ -41,7 +41,7 @@ const ThreadRow = memo(function ThreadRow({thread, selected, onOpen}: RowProps):
         </Text>
         {last && (
           <Text variant="small" color="quiet" style={styles.time}>
-            {time(last.sentAt)}
+            {time}
           </Text>
         )}
       </Row>

@@ -24,12 +24,16 @@ export function ThreadTicket({ticketId, asLine}: {ticketId: string; asLine?: boo
   const queues = useView('staff', queueRoutes.list, {}).data?.items;
   if (!ticket) return null;
 
-  const {number, state, ahead, etaMinutes, roomName, presence} = ticket;
+  const {number, state, ahead, etaMinutes, roomName, presence, endReason} = ticket;
   const queue = queues?.find(({id}) => id === ticket.queueId)?.name;
-  const status = <Status label={t(`chat.ticket.states.${state}`)} {...LOOKS[state]} />;
+  const label =
+    state === 'left'
+      ? t(`board.left.${endReason ?? 'by_patient'}`)
+      : t(state === 'waiting' || state === 'called' ? `chat.ticket.${state}` : `board.state.${state}`);
+  const status = <Status label={label} {...LOOKS[state]} />;
   const facts =
     state === 'waiting'
-      ? [t('chat.ticket.place', {ahead, minutes: etaMinutes}), t(`chat.ticket.presence.${presence}`)]
+      ? [t('chat.ticket.place', {ahead, minutes: etaMinutes}), t(`board.presence.${presence}`)]
       : [roomName];
   if (asLine) {
     return (

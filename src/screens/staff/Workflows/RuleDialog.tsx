@@ -15,7 +15,11 @@ import {Text} from '../../../components/Text';
 import {TextField} from '../../../components/TextField';
 import type {Names, RuleValues} from './useNames';
 
-const FIRST_PAYLOADS: Record<WorkflowAction, string> = {send_reminder: WORKFLOW_REMINDERS[0], send_chat: ''};
+const FIRST_PAYLOADS: Record<WorkflowAction, string> = {
+  send_reminder: WORKFLOW_REMINDERS[0],
+  send_chat: '',
+  send_form: '',
+};
 const NEW_RULE: RuleValues = {trigger: 'ticket_created', conditionQueueId: null, action: 'send_chat', payload: ''};
 
 interface Props {
@@ -33,10 +37,13 @@ export function RuleDialog({workflow, names, onClose}: Props): ReactElement {
   const [initial] = useState<RuleValues>(workflow ?? NEW_RULE);
   // A rule that was switched off for what it named goes back on once it is mended.
   const enabled = !workflow || workflow.enabled || workflow.disabledBecause !== null;
-  const fields = useFields(Rule, initial, values => {
-    const queueIsGone = values.conditionQueueId && !names.queues.some(({value}) => value === values.conditionQueueId);
-    return {...values, enabled, ...(queueIsGone && {conditionQueueId: ''})};
-  });
+  // What is gone counts as not chosen.
+  const fields = useFields(Rule, initial, values => ({
+    ...values,
+    enabled,
+    ...(names.lacksQueue(values) && {conditionQueueId: ''}),
+    ...(names.lacksForm(values) && {payload: ''}),
+  }));
   const {action, payload} = fields.values;
   // Each action keeps its own payload, so that a look at another loses no text.
   const [payloads, setPayloads] = useState(FIRST_PAYLOADS);
@@ -55,6 +62,7 @@ export function RuleDialog({workflow, names, onClose}: Props): ReactElement {
   }
 
   const queue = fields.choice('conditionQueueId');
+  const form = fields.choice('payload');
   return (
     <FormDialog
       title={t(workflow ? 'workflows.edit' : 'workflows.add')}
@@ -89,6 +97,15 @@ export function RuleDialog({workflow, names, onClose}: Props): ReactElement {
       )}
       {action === 'send_chat' && (
         <TextField {...fields.text('payload')} label={t('workflows.text')} hint={t('chat.replies.ownHint')} multiline />
+      )}
+      {action === 'send_form' && (
+        <Select
+          {...form}
+          error={form.error && t('workflows.chooseForm')}
+          label={t('workflows.form')}
+          hint={names.forms.length === 0 ? t('workflows.noForms') : undefined}
+          options={names.forms}
+        />
       )}
       <Card tinted>
         <Text>{names.sentence(fields.values)}</Text>

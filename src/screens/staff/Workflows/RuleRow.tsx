@@ -1,10 +1,11 @@
 import type {ReactElement} from 'react';
+import {View} from 'react-native';
 import {workflowRoutes, type Workflow} from '../../../common/contract/workflows';
 import {useStaff} from '../../../common/data/practice';
 import {act} from '../../../common/data/useAction';
 import {useStaffWords, useWords} from '../../../common/i18n';
 import {confirm} from '../../../common/overlays';
-import {useLayout} from '../../../common/theme';
+import {space, useLayout} from '../../../common/theme';
 import {IconButton} from '../../../components/IconButton';
 import {ListRow} from '../../../components/ListRow';
 import {Status} from '../../../components/Status';
@@ -27,7 +28,7 @@ export function RuleRow({workflow, names, onEdit}: Props): ReactElement {
   const sentence = names.sentence(workflow);
 
   function switchTo(on: boolean): void {
-    if (disabledBecause) onEdit();
+    if (on && (disabledBecause ?? names.lacksForm(workflow))) onEdit();
     else void act('staff', workflowRoutes.change, {params: {id}, body: {enabled: on}});
   }
 
@@ -44,13 +45,16 @@ export function RuleRow({workflow, names, onEdit}: Props): ReactElement {
         <>
           <IconButton icon="edit-2" label={`${words('common.edit')}: ${sentence}`} onPress={onEdit} />
           <IconButton icon="trash-2" label={`${words('common.delete')}: ${sentence}`} onPress={() => void remove()} />
-          <Toggle hideLabel label={sentence} value={enabled} onChange={switchTo} />
+          <View style={{paddingHorizontal: space.s}}>
+            <Toggle hideLabel label={sentence} value={enabled} onChange={switchTo} />
+          </View>
         </>
       }
     >
       {disabledBecause && <Status plain tone="warning" label={t(`workflows.disabledBecause.${disabledBecause}`)} />}
       {!enabled && !disabledBecause && <Status plain label={t('workflows.off')} />}
       {enabled && action === 'send_chat' && !chatEnabled && <Status plain tone="info" label={t('workflows.asCard')} />}
+      {enabled && names.lacksForm(workflow) && <Status plain tone="warning" label={t('workflows.unpublished')} />}
     </ListRow>
   );
 }

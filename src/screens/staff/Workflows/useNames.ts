@@ -1,5 +1,6 @@
-import type {Workflow} from '../../../common/contract/workflows';
+import {formRoutes} from '../../../common/contract/forms';
 import {queueRoutes} from '../../../common/contract/queues';
+import type {Workflow} from '../../../common/contract/workflows';
 import {useView} from '../../../common/data/useView';
 import {isWorkflowReminder} from '../../../common/domain/workflows';
 import {useStaffWords} from '../../../common/i18n';
@@ -9,6 +10,10 @@ export type RuleValues = Pick<Workflow, 'trigger' | 'conditionQueueId' | 'action
 
 export interface Names {
   queues: Option<string>[];
+  /** The published ones. */
+  forms: Option<string>[];
+  lacksQueue: (rule: RuleValues) => boolean;
+  lacksForm: (rule: RuleValues) => boolean;
   sentence: (rule: RuleValues) => string;
 }
 
@@ -16,6 +21,8 @@ export interface Names {
 export function useNames(): Names {
   const t = useStaffWords();
   const queues = useView('staff', queueRoutes.list, {}).data?.items;
+  const forms = useView('staff', formRoutes.list, {}).data?.items;
+  const published = forms?.filter(form => form.published);
 
   function when({trigger, conditionQueueId}: RuleValues): string {
     if (!conditionQueueId) return t(`workflows.when.${trigger}`);
@@ -25,11 +32,16 @@ export function useNames(): Names {
 
   function then({action, payload}: RuleValues): string {
     if (action === 'send_reminder' && isWorkflowReminder(payload)) return t(`workflows.then.${payload}`);
-    return t('workflows.then.send_chat', {text: payload.trim() || '…'});
+    if (action === 'send_chat') return t('workflows.then.send_chat', {text: payload.trim() || '…'});
+    const form = forms?.find(({id}) => id === payload)?.title ?? (forms && payload ? t('workflows.deleted') : '…');
+    return t('workflows.then.send_form', {form});
   }
 
   return {
     queues: queues?.map(({id, name}) => ({value: id, label: name})) ?? [],
+    forms: published?.map(({id, title}) => ({value: id, label: title})) ?? [],
+    lacksQueue: ({conditionQueueId}) => conditionQueueId !== null && !!queues?.every(({id}) => id !== conditionQueueId),
+    lacksForm: ({action, payload}) => action === 'send_form' && !!published?.every(({id}) => id !== payload),
     sentence: rule => t('workflows.sentence', {when: when(rule), then: then(rule)}),
   };
 }

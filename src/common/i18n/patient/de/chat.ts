@@ -4,7 +4,7 @@ import type {chat as english} from '../en/chat';
 export const chat: Words<typeof english> = {
   title: 'Chat',
   messages: 'Nachrichten',
-  message: 'Ihre Nachricht',
+  message: 'Nachricht',
   name: 'Wie heißen Sie?',
   changeName: 'Nicht {{name}}?',
   empty: 'Noch keine Nachrichten',

@@ -4,7 +4,7 @@ import type {chat as english} from '../en/chat';
 export const chat: Words<typeof english> = {
   title: 'Chat',
   messages: 'Conversation',
-  message: 'Votre message',
+  message: 'Message',
   name: 'Quel est votre nom ?',
   changeName: 'Vous n’êtes pas {{name}} ?',
   empty: 'Pas encore de message',

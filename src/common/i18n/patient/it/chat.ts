@@ -4,7 +4,7 @@ import type {chat as english} from '../en/chat';
 export const chat: Words<typeof english> = {
   title: 'Chat',
   messages: 'Messaggi',
-  message: 'Il Suo messaggio',
+  message: 'Messaggio',
   name: 'Come si chiama?',
   changeName: 'Non è {{name}}?',
   empty: 'Ancora nessun messaggio',

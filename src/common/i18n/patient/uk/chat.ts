@@ -4,7 +4,7 @@ import type {chat as english} from '../en/chat';
 export const chat: Words<typeof english> = {
   title: 'Чат',
   messages: 'Повідомлення',
-  message: 'Ваше повідомлення',
+  message: 'Повідомлення',
   name: 'Як вас звати?',
   changeName: 'Ви не {{name}}?',
   empty: 'Повідомлень ще немає',

@@ -7,7 +7,7 @@ export const prescriptions: Words<typeof english> = {
   noneHint: 'Neue erscheinen hier mit einem Ton und bleiben 24 Stunden gespeichert.',
   groups: {open: 'Offen', cardNeeded: 'Wartet auf die Karte', answered: 'Beantwortet'},
   born: 'Geb. {{date}}',
-  asked: 'Angefragt um {{time}}',
+  asked: 'Angefragt {{time}}',
   copy: 'Für die Praxissoftware kopieren',
   ready: 'Fertig',
   decline: 'Ablehnen',

@@ -4,7 +4,7 @@ export const prescriptions = {
   noneHint: 'New ones appear here with a sound, and are kept for 24 hours.',
   groups: {open: 'Open', cardNeeded: 'Waiting for the card', answered: 'Answered'},
   born: 'Born {{date}}',
-  asked: 'Asked at {{time}}',
+  asked: 'Asked {{time}}',
   copy: 'Copy for your practice software',
   ready: 'Ready',
   decline: 'Decline',

@@ -7,7 +7,7 @@ export const prescriptions: Words<typeof english> = {
   noneHint: 'Les nouvelles s’affichent ici avec un son et sont conservées 24 heures.',
   groups: {open: 'En attente', cardNeeded: 'En attente de la carte', answered: 'Traitées'},
   born: 'Naissance : {{date}}',
-  asked: 'Demandée à {{time}}',
+  asked: 'Demande : {{time}}',
   copy: 'Copier pour le logiciel du cabinet',
   ready: 'Prête',
   decline: 'Refuser',

@@ -7,7 +7,7 @@ export const prescriptions: Words<typeof english> = {
   noneHint: 'Le nuove compaiono qui con un suono e restano per 24 ore.',
   groups: {open: 'Aperte', cardNeeded: 'In attesa della tessera', answered: 'Evase'},
   born: 'Nascita: {{date}}',
-  asked: 'Richiesta alle {{time}}',
+  asked: 'Richiesta: {{time}}',
   copy: 'Copia per il gestionale dello studio',
   ready: 'Pronta',
   decline: 'Rifiuta',
