@@ -218,3 +218,23 @@ test('an admin switches chat off, and staff edit the saved replies', async ({ope
   await expect(replies).not.toContainText('Got it.');
   await expectAccessible(desk);
 });
+
+test('"Delete my data" takes the chat, the outbox, drafts and receipts', async ({open, server}) => {
+  const {code, admin} = await server.createPractice();
+  const phone = await open.phone(`/p/${code}/chat`);
+  await writeOnScreen(phone, 'Delivered', 'Anna Berg');
+  await expect(phone.getByText(/· Sent$/)).toBeVisible();
+  await phone.route('**/messages', route =>
+    route.request().method() === 'POST' ? route.fulfill({status: 500}) : route.continue(),
+  );
+  await writeOnScreen(phone, 'Undelivered');
+  await phone.getByLabel('Your message').fill('Half-written');
+  await expect.poll(() => storedOn(phone)).toMatch(/Undelivered.*Half-written/);
+
+  await phone.getByRole('link', {name: 'Privacy and your data'}).click();
+  await button(phone, 'Delete my data').click();
+  await button(phone, 'Delete everything').click();
+  await expect(phone.getByText('Your data is deleted.').first()).toBeVisible();
+  await expect.poll(() => storedOn(phone)).not.toMatch(/elivered|Half-written|Anna|sentAt/);
+  expect((await admin.get('/threads')).items).toEqual([]);
+});
