@@ -53,7 +53,7 @@ export function Chat({navigation}: PatientScreenProps<'Chat'>): ReactElement {
           )}
         </Row>
       </Stack>
-      {messages.length + unsent.length === 0 && (offline ? empty : <Loaded view={view}>{() => empty}</Loaded>)}
+      {messages.length + unsent.length === 0 && <Loaded view={view}>{() => empty}</Loaded>}
     </>
   );
   const below = (

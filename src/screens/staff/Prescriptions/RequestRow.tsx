@@ -5,7 +5,7 @@ import {PICKUPS, statusOf} from '../../../common/domain/prescriptions';
 import {useStaffWords, useWords} from '../../../common/i18n';
 import {toast} from '../../../common/overlays';
 import {copyText} from '../../../common/platform/files';
-import {makeStyles} from '../../../common/theme';
+import {makeStyles, useLayout} from '../../../common/theme';
 import {Button} from '../../../components/Button';
 import {LanguageTag} from '../../../components/chat/LanguageTag';
 import {useRecentTime} from '../../../components/chat/useRecentTime';
@@ -29,12 +29,14 @@ function Actions({request, onDecline}: Props): ReactElement {
   const t = useStaffWords();
   const words = useWords();
   const status = statusOf(request);
+  const small = useLayout() === 'phone';
   const ready = t('prescriptions.ready');
   return (
     <>
       {request.state === 'open' && (
         <>
           <Menu
+            small={small}
             variant="primary"
             icon="check"
             label={ready}
@@ -45,11 +47,17 @@ function Actions({request, onDecline}: Props): ReactElement {
               onPress: () => void answerRequest(request, {state: 'ready', pickup}),
             }))}
           />
-          <Button variant="secondary" label={t('prescriptions.decline')} onPress={() => onDecline(request)} />
+          <Button
+            small={small}
+            variant="secondary"
+            label={t('prescriptions.decline')}
+            onPress={() => onDecline(request)}
+          />
         </>
       )}
       {status === 'open' ? (
         <Button
+          small={small}
           variant="secondary"
           label={t('prescriptions.askForCard')}
           onPress={() => void answerRequest(request, {state: 'open', cardNeeded: true})}
