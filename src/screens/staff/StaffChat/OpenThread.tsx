@@ -18,12 +18,19 @@ import {Notice} from '../../../components/Notice';
 import {Row} from '../../../components/Row';
 import {Text} from '../../../components/Text';
 import {SavedReplies} from './SavedReplies';
+import {ThreadHeader} from './ThreadHeader';
 import {ThreadTicket} from './ThreadTicket';
 import {useReply} from './useReply';
 
 const THREE_COLUMNS = 1180;
 
-export function OpenThread({thread, drafts}: {thread: Thread; drafts: Map<string, string>}): ReactElement {
+interface Props {
+  thread: Thread;
+  drafts: Map<string, string>;
+  onBack: () => void;
+}
+
+export function OpenThread({thread, drafts, onBack}: Props): ReactElement {
   const t = useStaffWords();
   const words = useWords();
   const styles = useStyles();
@@ -46,17 +53,10 @@ export function OpenThread({thread, drafts}: {thread: Thread; drafts: Map<string
   return (
     <View style={styles.columns}>
       <View style={styles.fill}>
-        {(wide || foreign || ticketId) && (
-          <Row wrap style={styles.header}>
-            {wide && (
-              <Text variant="heading" level={2}>
-                {name}
-              </Text>
-            )}
-            <LanguageTag language={language} />
-            {ticketId && !hasSide && <ThreadTicket ticketId={ticketId} asLine />}
-          </Row>
-        )}
+        <ThreadHeader name={name} onBack={wide ? undefined : onBack}>
+          <LanguageTag language={language} />
+          {ticketId && !hasSide && <ThreadTicket ticketId={ticketId} asLine />}
+        </ThreadHeader>
         <Conversation
           side="staff"
           otherName={name}
@@ -105,13 +105,6 @@ export function OpenThread({thread, drafts}: {thread: Thread; drafts: Map<string
 const useStyles = makeStyles(({colors, space}) => ({
   columns: {flex: 1, flexDirection: 'row'},
   fill: {flex: 1},
-  header: {
-    paddingHorizontal: space.l,
-    paddingVertical: space.m,
-    backgroundColor: colors.card,
-    borderBottomWidth: 1,
-    borderColor: colors.hairline,
-  },
   side: {flexGrow: 0, width: 300, borderLeftWidth: 1, borderColor: colors.hairline},
   inSide: {padding: space.l, gap: space.xl},
 }));

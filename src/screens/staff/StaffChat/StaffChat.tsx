@@ -47,13 +47,7 @@ export function StaffChat({navigation, route}: StaffTabProps<'StaffChat'>): Reac
     />
   );
   return (
-    <StaffScreen
-      mode="full"
-      title={alone ? (alone.patientName ?? t('chat.nameless')) : title}
-      pageTitle={title}
-      onBack={alone ? () => open() : undefined}
-      actions={!alone && settings}
-    >
+    <StaffScreen mode="full" title={alone ? undefined : title} pageTitle={title} actions={!alone && settings}>
       <View style={styles.columns}>
         {!alone && (
           <ScrollView style={wide && styles.list} contentContainerStyle={styles.inList}>
@@ -64,7 +58,7 @@ export function StaffChat({navigation, route}: StaffTabProps<'StaffChat'>): Reac
             </Loaded>
           </ScrollView>
         )}
-        {thread && <OpenThread key={thread.id} thread={thread} drafts={drafts} />}
+        {thread && <OpenThread key={thread.id} thread={thread} drafts={drafts} onBack={() => open()} />}
         {wide && !thread && (
           <View style={styles.nothingOpen}>
             {view.data?.items.some(({automatic}) => !automatic) && (

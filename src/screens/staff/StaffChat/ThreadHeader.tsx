@@ -1,0 +1,51 @@
+import {useEffect, useRef, type ReactElement, type ReactNode} from 'react';
+import {ScrollView, type Text as NativeText} from 'react-native';
+import {useWords} from '../../../common/i18n';
+import {startReadingAt} from '../../../common/platform/focus';
+import {makeStyles} from '../../../common/theme';
+import {IconButton} from '../../../components/IconButton';
+import {Row} from '../../../components/Row';
+import {Text} from '../../../components/Text';
+
+interface Props {
+  name: string;
+  /** On a phone, where the chat is the whole page. */
+  onBack?: () => void;
+  children: ReactNode;
+}
+
+/** With large text it scrolls, rather than push the messages off the screen. */
+export function ThreadHeader({name, onBack, children}: Props): ReactElement {
+  const words = useWords();
+  const styles = useStyles();
+  const heading = useRef<NativeText>(null);
+  const isPage = onBack !== undefined;
+  useEffect(() => (isPage ? startReadingAt(heading.current) : undefined), [isPage]);
+  return (
+    <ScrollView style={styles.header} contentContainerStyle={styles.content}>
+      {onBack && (
+        <IconButton icon="arrow-left" color="text" label={words('common.back')} onPress={onBack} style={styles.back} />
+      )}
+      <Row grow wrap style={styles.facts}>
+        <Text ref={heading} variant="heading" level={isPage ? 1 : 2}>
+          {name}
+        </Text>
+        {children}
+      </Row>
+    </ScrollView>
+  );
+}
+
+const useStyles = makeStyles(({colors, space}) => ({
+  header: {
+    flexGrow: 0,
+    flexShrink: 0,
+    maxHeight: '30%',
+    backgroundColor: colors.card,
+    borderBottomWidth: 1,
+    borderColor: colors.hairline,
+  },
+  content: {flexDirection: 'row', paddingHorizontal: space.l},
+  back: {marginLeft: -space.m},
+  facts: {paddingVertical: space.m},
+}));
