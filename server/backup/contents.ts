@@ -36,7 +36,15 @@ export async function* lastingRows(
     const everything = anyTable(db)
       .selectFrom(table as string)
       .selectAll();
-    const lasting = catalog.expiring.has(table) ? everything.where('expiresAt', '>', now + RETENTION) : everything;
+    let lasting = catalog.expiring.has(table) ? everything.where('expiresAt', '>', now + RETENTION) : everything;
+    // An address has no end of its own: it lives as long as its device's records.
+    if (table === 'pushAddresses') {
+      const booked = anyTable(db)
+        .selectFrom('bookings')
+        .select('deviceRef')
+        .where('expiresAt', '>', now + RETENTION);
+      lasting = lasting.where('deviceRef', 'in', booked);
+    }
     // Pictures are large, so they go a few at a time.
     const atOnce = Object.values(types).includes('bytea') ? 10 : ROWS_AT_ONCE;
     const after = (id: unknown): Promise<StoredRow[]> =>

@@ -8,6 +8,8 @@ import {createMailer} from '../adapters/mail';
 import {isLoopback, readConfig, type Config} from '../config';
 import {systemClock} from '../core/clock';
 import {messageOf, SetupError} from '../core/setupError';
+import {checkFirestore} from '../features/firestore/check';
+import {checkPush} from '../features/push/check';
 import {say, withDatabase} from './withDatabase';
 
 /** Says what it found, or throws what to mend. */
@@ -82,7 +84,14 @@ const tls: Check = ({tls: files, publicUrl, trustProxy, host}) => {
   return `the certificate for ${name} is valid for ${daysLeft} more days`;
 };
 
-const CHECKS: Record<string, Check> = {Database: database, 'Master key': key, Mail: mail, TLS: tls};
+const CHECKS: Record<string, Check> = {
+  Database: database,
+  'Master key': key,
+  Mail: mail,
+  TLS: tls,
+  Push: checkPush,
+  Firestore: checkFirestore,
+};
 
 export async function doctor(): Promise<void> {
   const config = readConfig(process.env);

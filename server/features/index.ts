@@ -13,10 +13,12 @@ import {print} from './print';
 import {setup} from './setup';
 import {holidays} from './holidays';
 import {crashReports} from './crashReports';
+import {firestore} from './firestore';
 import {health} from './health';
 import {members} from './members';
 import {practices} from './practices';
 import {prescriptions} from './prescriptions';
+import {push} from './push';
 import {queues} from './queues';
 import {rooms} from './rooms';
 import {savedReplies} from './savedReplies';
@@ -56,4 +58,6 @@ export const features: Feature[] = [
   prescriptions,
   unanswered,
   workflows,
+  push,
+  firestore,
 ];

@@ -13,6 +13,7 @@ import {branding} from './080-branding';
 import {workflows} from './075-workflows';
 import {displays} from './085-displays';
 import {setup} from './087-setup';
+import {push} from './090-push';
 import {security} from './095-security';
 import type {Step} from './columns';
 
@@ -32,6 +33,7 @@ const STEPS: Record<string, Step> = {
   '080-branding': branding,
   '085-displays': displays,
   '087-setup': setup,
+  '090-push': push,
   '095-security': security,
   // A later release adds its steps here, and never changes one that was released.
 };

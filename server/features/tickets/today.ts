@@ -6,6 +6,7 @@ import type {Scope} from '../../core/scope';
 import {bookingsDue} from '../appointments/queries';
 import {historyOf} from '../arrival/history';
 import {closedDaysOf} from '../holidays/closedDays';
+import {devicesWithPush} from '../push/reach';
 import {listQueues} from '../queues/queues';
 import {roomRows} from '../rooms/rooms';
 import {QueueToday} from './queueToday';
@@ -22,6 +23,7 @@ export interface Today {
   roomNames: Map<string, string>;
   /** The ticket of the latest call into each room. */
   lastCalls: Map<string, TicketRow>;
+  devicesWithPush: ReadonlySet<string>;
 }
 
 /** For the hours from `day` on. */
@@ -69,6 +71,7 @@ async function workOutToday(scope: Scope): Promise<Today> {
     tickets: queues.flatMap(({tickets}) => tickets),
     byId: new Map(rows.map(row => [row.id, row])),
     roomNames,
+    devicesWithPush: await devicesWithPush(scope),
     lastCalls: new Map(calls.flatMap(row => (row.roomId ? [[row.roomId, row]] : []))),
   };
 }

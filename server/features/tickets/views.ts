@@ -90,7 +90,8 @@ const builtRows = new WeakMap<TicketRow, BoardTicket>();
 export function boardTicket(today: Today, scope: Scope, row: TicketRow): BoardTicket {
   const built = builtRows.get(row);
   const own = built ?? ownFields(scope, row);
-  const reach = row.deviceRef ? 'screen' : own.phone ? 'phone' : 'none';
+  const onDevice = today.devicesWithPush.has(row.deviceRef ?? '') ? 'push' : 'screen';
+  const reach = row.deviceRef ? onDevice : own.phone ? 'phone' : 'none';
   const waiting = isWaiting(row);
   const called = row.state === 'called';
   const marks: Marks = {

@@ -1,0 +1,19 @@
+import type {WebPushBody} from '../../../src/common/contract/push';
+import {SECOND, type Instant} from '../../../src/common/domain/time';
+
+export interface Push extends WebPushBody {
+  /** The service drops it if the device is not reached by then. */
+  endsAt: Instant;
+}
+
+/** `gone`: the address is dead. `busy`: try again. `refused`: trying again would not help. */
+export type Receipt =
+  | {outcome: 'sent' | 'gone'}
+  | {outcome: 'refused'; code: string}
+  | {outcome: 'busy'; status: number; retryAfter?: string};
+
+export const SEND_TIMEOUT = 10 * SECOND;
+
+export const isBusy = (status: number): boolean => status === 429 || status >= 500;
+
+export const secondsLeft = ({endsAt}: Push, now: Instant): number => Math.max(0, Math.ceil((endsAt - now) / SECOND));

@@ -1,0 +1,104 @@
+import {randomUUID} from 'node:crypto';
+import {setImmediate as letRequestsIn} from 'node:timers/promises';
+import type {PushAddress} from '../../../src/common/contract/push';
+import type {Language} from '../../../src/common/domain/languages';
+import {MINUTE, type Instant} from '../../../src/common/domain/time';
+import type {Sealed} from '../../adapters/crypto/seal';
+import type {Db} from '../../adapters/database/tables';
+import type {Job} from '../../core/feature';
+import type {Services} from '../../core/services';
+import type {Transaction} from '../../core/store';
+import {reachChanged} from './reach';
+
+declare module '../../adapters/database/tables' {
+  interface Tables {
+    pushAddresses: {
+      /** New with every registration, so that the verdict on an old token cannot delete its successor. */
+      id: string;
+      deviceRef: string;
+      address: Sealed<PushAddress>;
+      language: Language;
+      /** Kept until then even without a record. */
+      keptUntil: Instant;
+    };
+  }
+}
+
+/** A client may register first and join afterwards. */
+const AHEAD_OF_FIRST_RECORD = 10 * MINUTE;
+const DEVICES_AT_ONCE = 500;
+
+/** Stands for any table of patients' records, since the real name is only known at run time. */
+type AnyRecords = 'cards';
+
+async function withoutRecords({database, clock}: Services, db: Db, deviceRefs: string[]): Promise<string[]> {
+  const {ofDevice, ofPractice, expiring} = database.catalog;
+  const left = new Set(deviceRefs);
+  for (const table of [...ofDevice].filter(name => ofPractice.has(name) && expiring.has(name)) as AnyRecords[]) {
+    if (left.size === 0) break;
+    const records = db.selectFrom(table).select('deviceRef').distinct().where('expiresAt', '>', clock());
+    for (const {deviceRef} of await records.where('deviceRef', 'in', [...left]).execute()) left.delete(deviceRef);
+  }
+  return [...left];
+}
+
+export async function saveAddress(
+  services: Services,
+  transaction: Transaction,
+  {deviceRef, language}: {deviceRef: string; language: Language},
+  address: PushAddress,
+): Promise<void> {
+  const {db, now} = transaction;
+  const id = randomUUID();
+  const isEarly = (await withoutRecords(services, db, [deviceRef])).length > 0;
+  const before = await db
+    .selectFrom('pushAddresses')
+    .select('id')
+    .where('deviceRef', '=', deviceRef)
+    .executeTakeFirst();
+  const row = {
+    id,
+    language,
+    address: services.keys.seal(id, 'address', address),
+    keptUntil: isEarly ? now + AHEAD_OF_FIRST_RECORD : now,
+  };
+  await db
+    .insertInto('pushAddresses')
+    .values({...row, deviceRef})
+    .onConflict(conflict => conflict.column('deviceRef').doUpdateSet(row))
+    .execute();
+  if (!before) await reachChanged(transaction, deviceRef);
+}
+
+export async function dropAddress(transaction: Transaction, by: 'id' | 'deviceRef', value: string): Promise<void> {
+  const dropped = transaction.db.deleteFrom('pushAddresses').where(by, '=', value).returning('deviceRef');
+  for (const {deviceRef} of await dropped.execute()) await reachChanged(transaction, deviceRef);
+}
+
+/** Asks the records themselves, so that a cancelled booking ends an address just as an expired ticket does. */
+export const dropUnneededAddresses: Job = {
+  name: 'push addresses',
+  every: MINUTE,
+  async run(services) {
+    const {db} = services.database;
+    const startedAt = services.clock();
+    const due = db.selectFrom('pushAddresses').select(['id', 'deviceRef']).where('keptUntil', '<=', startedAt);
+    for (let after: string | undefined = ''; after !== undefined; await letRequestsIn()) {
+      const rows: {id: string; deviceRef: string}[] = await due
+        .where('deviceRef', '>', after)
+        .orderBy('deviceRef')
+        .limit(DEVICES_AT_ONCE)
+        .execute();
+      const unneeded = new Set(
+        await withoutRecords(
+          services,
+          db,
+          rows.map(row => row.deviceRef),
+        ),
+      );
+      const ids = rows.filter(row => unneeded.has(row.deviceRef)).map(row => row.id);
+      if (ids.length > 0) await db.deleteFrom('pushAddresses').where('id', 'in', ids).execute();
+      after = rows.at(-1)?.deviceRef;
+    }
+  },
+};

@@ -1,0 +1,65 @@
+import {pushRoutes, type PushAddress} from '../../../src/common/contract/push';
+import {areSubscriptionKeys, isPushEndpoint} from '../../adapters/push/pushHosts';
+import type {Patient} from '../../core/caller';
+import {consumer, implement, type Feature} from '../../core/feature';
+import {invalidInput, notFound} from '../../core/refusal';
+import type {Services} from '../../core/services';
+import {deviceRefOf} from '../../http/authenticate';
+import {dropAddress, dropUnneededAddresses, saveAddress} from './addresses';
+import {deliverNews} from './deliver';
+import {newsOfCall, newsOfCard, newsOfMessage} from './news';
+import {sendersOf} from './senders';
+
+function ownDevice(services: Services, {deviceRef}: Patient, deviceId: string): string {
+  if (deviceId !== 'me' && deviceRefOf(services, deviceId) !== deviceRef) throw notFound();
+  return deviceRef;
+}
+
+function checkSubscription({token, keys}: PushAddress): void {
+  if (keys && !isPushEndpoint(token)) throw invalidInput({token: {code: 'unknown_push_service'}});
+  if (keys && !areSubscriptionKeys(keys)) throw invalidInput({keys: {code: 'invalid'}});
+}
+
+export const push: Feature = {
+  endpoints: implement(pushRoutes, {
+    offer: {unscoped: ({services}) => sendersOf(services).offer},
+    register: {
+      unscoped({services, transaction, caller, params, language, body}) {
+        const deviceRef = ownDevice(services, caller, params.deviceId);
+        checkSubscription(body);
+        // A token that this server could never use is not kept, and the board does not count on it.
+        const usable = body.keys !== undefined || sendersOf(services).offer.fcm;
+        return transaction(within =>
+          usable
+            ? saveAddress(services, within, {deviceRef, language}, body)
+            : dropAddress(within, 'deviceRef', deviceRef),
+        );
+      },
+    },
+    withdraw: {
+      unscoped: ({services, transaction, caller, params}) =>
+        transaction(within => dropAddress(within, 'deviceRef', ownDevice(services, caller, params.deviceId))),
+    },
+  }),
+  consumers(services) {
+    // A wrong setting stops the start, and not the first call.
+    sendersOf(services);
+    // Apart, so that a broadcast to a full waiting room cannot delay a call.
+    return [
+      consumer({
+        name: 'push-calls',
+        events: ['call_announced'],
+        deliver: (call, delivery) => deliverNews(services, delivery, scope => newsOfCall(scope, call)),
+      }),
+      consumer({
+        name: 'push-news',
+        events: ['card_added', 'message_to_patient'],
+        deliver: (event, delivery) =>
+          deliverNews(services, delivery, scope =>
+            event.type === 'card_added' ? newsOfCard(scope, event.cardId) : newsOfMessage(scope, event.messageId),
+          ),
+      }),
+    ];
+  },
+  jobs: [dropUnneededAddresses],
+};

@@ -1,0 +1,93 @@
+import type {PushData} from '../../../src/common/contract/push';
+import {isWaiting} from '../../../src/common/domain/queue/states';
+import {MINUTE, RETENTION, type Instant} from '../../../src/common/domain/time';
+import type {Row} from '../../adapters/database/tables';
+import type {Scope} from '../../core/scope';
+import {callStands, type Call} from '../tickets/calls';
+import {activeTicketOf, findTicket, loadToday} from '../tickets/today';
+import {CARD_NAMES, type PushWords} from './words';
+
+/** What there is to tell a device. It is worked out anew for each try, so nothing that was taken back goes out. */
+export interface News {
+  deviceRef: string;
+  data: PushData;
+  tag: string;
+  /** It is about the patient's turn: it rings louder, and is worthless after ten minutes. */
+  urgent: boolean;
+  /** Of the record that it is about. */
+  expiresAt: Instant;
+  say: (words: PushWords) => {title?: string; body: string};
+}
+
+const URGENT_LIFETIME = 10 * MINUTE;
+
+export const endOfNews = ({urgent, expiresAt}: News, happenedAt: Instant): Instant =>
+  Math.min(expiresAt, happenedAt + (urgent ? URGENT_LIFETIME : RETENTION));
+
+const screen = ({practice}: Scope, ...parts: string[]): string => ['/p', practice.code, ...parts].join('/');
+
+/** The call takes the place of "Time to leave". */
+const aboutTurn = (ticketId: string): Pick<News, 'tag' | 'urgent'> => ({tag: `turn-${ticketId}`, urgent: true});
+
+export async function newsOfCall(scope: Scope, call: Call): Promise<News | undefined> {
+  if (!(await callStands(scope, call))) return undefined;
+  const {id, deviceRef, roomId, expiresAt} = await findTicket(scope, call.ticketId);
+  if (!deviceRef) return undefined;
+  const roomName = (await loadToday(scope)).roomNames.get(roomId ?? '') ?? '';
+  return {
+    ...aboutTurn(id),
+    deviceRef,
+    expiresAt,
+    data: {type: 'called', roomName, path: screen(scope, 'wait', id)},
+    say: words => ({title: words.yourTurn, body: roomName ? words.room(roomName) : words.reception}),
+  };
+}
+
+async function newsOfLeaving(scope: Scope, {deviceRef, kind, expiresAt}: Row<'cards'>): Promise<News | undefined> {
+  const ticket = activeTicketOf((await loadToday(scope)).tickets, deviceRef);
+  if (!ticket || !isWaiting(ticket)) return undefined;
+  return {
+    ...aboutTurn(ticket.id),
+    deviceRef,
+    expiresAt,
+    data: {type: 'reminder', kind, path: screen(scope, 'wait', ticket.id)},
+    say: words => ({body: words.leave_now}),
+  };
+}
+
+function screenOfCard(scope: Scope, {type, refId}: Row<'cards'>): string {
+  if (type === 'form' && refId) return screen(scope, 'forms', refId);
+  if (type === 'prescription') return screen(scope, 'prescription');
+  return type === 'booking' ? screen(scope, 'appointments') : screen(scope);
+}
+
+export async function newsOfCard(scope: Scope, cardId: string): Promise<News | undefined> {
+  const card = await scope.from('cards').selectAll().where('id', '=', cardId).executeTakeFirst();
+  // The day ends at 04:00, when nobody wants to be woken.
+  if (!card || card.kind === 'day_ended') return undefined;
+  const {type, kind, deviceRef, expiresAt} = card;
+  if (kind === 'leave_now') return newsOfLeaving(scope, card);
+  const path = screenOfCard(scope, card);
+  const news = {deviceRef, expiresAt, urgent: false, tag: `${type}-${card.refId ?? card.id}`};
+  // Only a reminder tells its kind: that a request was declined is not the push service's business.
+  if (type !== 'reminder') return {...news, data: {type, path}, say: words => ({body: words[type]})};
+  const sentence = kind === 'insurance_card' ? kind : 'insurance_card_and_referral';
+  return {
+    ...news,
+    data: {type, kind, path},
+    say: words => ({body: words[sentence](CARD_NAMES[scope.practice.country])}),
+  };
+}
+
+export async function newsOfMessage(scope: Scope, messageId: string): Promise<News | undefined> {
+  const message = await scope.from('messages').selectAll().where('id', '=', messageId).executeTakeFirst();
+  if (!message || message.read) return undefined;
+  return {
+    deviceRef: message.deviceRef,
+    expiresAt: message.expiresAt,
+    urgent: false,
+    tag: `chat-${message.threadId}`,
+    data: {type: 'chat', path: screen(scope, 'chat')},
+    say: words => ({body: words.chat}),
+  };
+}

@@ -1,0 +1,27 @@
+import type {Scope} from '../../core/scope';
+import type {Transaction} from '../../core/store';
+
+/** The devices with a ticket in this practice that a push can reach. */
+export function devicesWithPush(scope: Scope): Promise<ReadonlySet<string>> {
+  scope.tablesRead.add('pushAddresses');
+  return scope.shared
+    .selectFrom('pushAddresses')
+    .select('deviceRef')
+    .where('deviceRef', 'in', scope.from('tickets').select('deviceRef'))
+    .execute()
+    .then(rows => new Set(rows.map(row => row.deviceRef)));
+}
+
+/** An address belongs to no practice, so the boards that show its device have to be told. */
+export async function reachChanged({db, now, inPractice}: Transaction, deviceRef: string): Promise<void> {
+  const practices = await db
+    .selectFrom('tickets')
+    .select('practiceId')
+    .distinct()
+    .where('deviceRef', '=', deviceRef)
+    .where('expiresAt', '>', now)
+    // Always in the same order, since each takes a lock.
+    .orderBy('practiceId')
+    .execute();
+  for (const {practiceId} of practices) await inPractice(practiceId, async scope => scope.touch('pushAddresses'));
+}
