@@ -1,4 +1,4 @@
-// Remakes the phone apps' icons from web/public/icon.svg, and their sounds from the browser's notes.
+// Remakes the apps' icons from web/public/icon.svg, and their sounds from the browser's notes.
 // Run with: npx tsx scripts/draw-assets.mjs
 import {mkdir, readFile, writeFile} from 'node:fs/promises';
 import path from 'node:path';
@@ -55,6 +55,11 @@ await save(`${IOS}/Images.xcassets/AppIcon.appiconset/icon.png`, picture(square,
 for (const scale of [2, 3]) {
   await save(`${IOS}/Images.xcassets/Mark.imageset/mark@${scale}x.png`, picture(mark('0 0 64 64'), 144 * scale));
 }
+
+for (const size of [192, 512]) await save(`web/public/icon-${size}.png`, picture(icon, size));
+await save('web/public/icon-touch.png', picture(square, 180));
+await save('web/public/icon-maskable.png', picture(square, 512));
+await save('web/public/badge.png', picture(mark('7 7 50 50'), 96));
 
 for (const [kind, notes] of Object.entries(CHIME_NOTES)) {
   for (const folder of [`${ANDROID}/raw`, IOS]) await save(`${folder}/chime_${kind}.wav`, wav(notes));

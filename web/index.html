@@ -11,6 +11,8 @@
     <meta name="theme-color" content="#11171D" media="(prefers-color-scheme: dark)" />
     <title>Wartezimmer</title>
     <link rel="icon" href="/icon.svg" type="image/svg+xml" />
+    <link rel="apple-touch-icon" href="/icon-touch.png" />
+    <link rel="manifest" href="/manifest.webmanifest" />
     <link rel="stylesheet" href="./global.css" />
     <script type="module" src="./main.tsx"></script>
   </head>

@@ -1,6 +1,7 @@
 import {createRoot} from 'react-dom/client';
 import App from '../App';
 import {useSpeech} from '../src/common/i18n';
+import {startServiceWorker} from './startServiceWorker';
 
 // Screen readers and hyphenation follow the page's language.
 useSpeech.subscribe(({language}) => {
@@ -8,3 +9,5 @@ useSpeech.subscribe(({language}) => {
 });
 
 createRoot(document.getElementById('root') as HTMLElement).render(<App />);
+
+window.addEventListener('load', () => void startServiceWorker().catch(() => {}));

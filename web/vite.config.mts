@@ -92,10 +92,21 @@ function practiceTimeZones(): Plugin {
   };
 }
 
+/** At the root and under a fixed name, since its address sets its scope. It may import only types. */
+function serviceWorker(): Plugin {
+  return {
+    name: 'service-worker',
+    apply: 'build',
+    buildStart() {
+      this.emitFile({type: 'chunk', id: require.resolve('./serviceWorker.ts'), fileName: 'serviceWorker.js'});
+    },
+  };
+}
+
 export default defineConfig(({mode}) => ({
   root: import.meta.dirname,
   base: '/',
-  plugins: [worklets(), practiceTimeZones(), react(), importPartsDirectly()],
+  plugins: [worklets(), practiceTimeZones(), serviceWorker(), react(), importPartsDirectly()],
   define: {__DEV__: JSON.stringify(mode !== 'production'), global: 'globalThis'},
   resolve: {
     extensions: EXTENSIONS,

@@ -12,6 +12,7 @@ import {FindPractice} from './patient/FindPractice/FindPractice';
 import {inFrontOnly} from './patient/inFrontOnly';
 import {PATIENT_SCREENS} from './patient/patientScreens';
 import {PracticeFrame} from './patient/PracticeFrame';
+import {usePushes} from './usePushes';
 
 const Stack = createStack<RootRoutes>();
 
@@ -35,12 +36,13 @@ function guarded(navigation: Pick<StackNavigationProp<RootRoutes>, 'reset'>, scr
 
 export function RootNavigator(): ReactElement {
   const {colors, scheme} = useTheme();
+  const pushes = usePushes();
   const theme = useMemo(
     () => ({...DefaultTheme, dark: scheme === 'dark', colors: {...DefaultTheme.colors, background: colors.ground}}),
     [colors, scheme],
   );
   return (
-    <NavigationContainer linking={linking} theme={theme} documentTitle={{enabled: false}}>
+    <NavigationContainer {...pushes} linking={linking} theme={theme} documentTitle={{enabled: false}}>
       <Stack.Navigator
         screenOptions={{headerShown: false, cardStyle: {flex: 1}}}
         screenLayout={({navigation, children}) => guarded(navigation, children)}

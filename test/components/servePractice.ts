@@ -3,7 +3,7 @@ import {practiceWithQueue} from '../support/patientScreens';
 import {startTestServer} from '../support/server';
 
 async function serve() {
-  const server = await startTestServer();
+  const server = await startTestServer({env: JSON.parse(process.argv[2] ?? '{}')});
   const {code, queueId, admin} = await practiceWithQueue(server, 3);
   process.once('disconnect', () => void server.close());
   process.send({url: server.url, code, queueId, token: admin.token});

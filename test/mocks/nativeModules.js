@@ -35,3 +35,27 @@ jest.mock('react-native-vision-camera', () => ({
     createDeviceFactory: jest.fn(async () => ({getDefaultCamera: () => ({id: 'back'})})),
   },
 }));
+
+// A build without the Firebase files, unless a test gives `getApps` an app.
+jest.mock('@react-native-firebase/app', () => ({
+  getApps: jest.fn(() => []),
+  getApp: jest.fn(),
+  initializeApp: jest.fn(),
+}));
+jest.mock('@react-native-firebase/auth', () => ({}));
+jest.mock('@react-native-firebase/firestore', () => ({}));
+jest.mock('@react-native-firebase/messaging', () => {
+  const listening = () => jest.fn(() => () => {});
+  return {
+    getMessaging: jest.fn(() => ({})),
+    getToken: jest.fn(async () => 'fcm-token'),
+    deleteToken: jest.fn(async () => {}),
+    setAutoInitEnabled: jest.fn(async () => {}),
+    setBackgroundMessageHandler: jest.fn(),
+    getInitialNotification: jest.fn(async () => null),
+    onMessage: listening(),
+    onNotificationOpenedApp: listening(),
+    onTokenRefresh: listening(),
+  };
+});
+jest.mock('react-native-notify-kit', () => require('react-native-notify-kit/jest-mock'));

@@ -9,6 +9,7 @@ import {serverUrl} from '../platform/settings';
 import {ApiProblem} from './ApiProblem';
 import {heardFromServer, isOnline, useConnection} from './connection';
 import {credentialOf, dropToken, type Identity} from './identity';
+import {noteSend} from './sends';
 
 export type AnswerFor<I extends Identity, R extends Route> = I extends 'staff' ? StaffAnswer<R> : Answer<R>;
 
@@ -81,6 +82,7 @@ export async function call<I extends Identity, R extends Route>(
   try {
     const {data, headers, status} = await client.request<AnswerFor<I, R>>(request);
     heardFromServer(Number(headers[HEADERS.now]) || undefined);
+    if (identity === 'patient') noteSend(route);
     return {
       answer: (status === 204 ? undefined : data) as AnswerFor<I, R>,
       rev: Number(headers[HEADERS.revision]) || undefined,

@@ -1,6 +1,7 @@
 import {credentialOf, dropToken, type Identity} from '../api/identity';
 import {SocketTransport} from '../live/socket';
 import type {Transport} from '../live/transport';
+import {withMirror} from '../live/withMirror';
 import {applyUpdate, refetch} from './cache';
 
 interface Watched {
@@ -21,7 +22,8 @@ function listen(identity: Identity, topic: string): () => void {
   const credential = credentialOf(identity);
   if (!credential.deviceId && !credential.token) return () => {};
   const transport =
-    transports.get(identity) ?? new SocketTransport(credential, () => void refetch({queryKey: [identity]}));
+    transports.get(identity) ??
+    withMirror(identity, new SocketTransport(credential, () => void refetch({queryKey: [identity]})));
   transports.set(identity, transport);
   return transport.subscribe(topic, (update, fresh) => {
     if ('problem' in update && update.problem.code === 'unauthorized') dropToken(identity, credential.token);

@@ -1,3 +1,5 @@
+import type {PushData} from '../contract/push';
+
 /** What the phone's and the browser's modules have in common. */
 
 export interface Store {
@@ -32,4 +34,15 @@ export interface PickedPicture {
   file: Blob;
   /** A phone crops while picking; a browser leaves that to us. */
   isCropped: boolean;
+}
+
+/** `unavailable`: this browser or build cannot get pushes at all. */
+export type PushPermission = 'granted' | 'undecided' | 'denied' | 'unavailable';
+
+export interface PushListeners {
+  /** While the app is open. `unshownText` is given where the system has displayed nothing. */
+  onPush: (data: PushData, unshownText?: string) => void;
+  /** Also for the tap that started the app. */
+  onTap: (data: PushData) => void;
+  onNewAddress: () => void;
 }

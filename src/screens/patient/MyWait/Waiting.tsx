@@ -10,6 +10,7 @@ import {PatientCards} from '../PatientCards';
 import {Advice} from './Advice';
 import {Leave} from './Leave';
 import {Options} from './Options';
+import {RingNotice} from './RingNotice';
 import {Whereabouts} from './Whereabouts';
 
 export function Waiting({ticket, onChat}: {ticket: Ticket; onChat?: () => void}): ReactElement {
@@ -23,6 +24,7 @@ export function Waiting({ticket, onChat}: {ticket: Ticket; onChat?: () => void})
         <HoldUpNotice queue={ticket} />
         {ticket.passedOver && ticket.presence !== 'here' && <Notice text={t('wait.passedOver')} />}
         <Whereabouts ticket={ticket} />
+        <RingNotice />
       </Stack>
       <ChatNotice />
       <PatientCards ticket={ticket} except="leave_now" />

@@ -1,4 +1,11 @@
 import type {Words} from '../../words';
 import type {push as english} from '../en/push';
 
-export const push: Words<typeof english> = {};
+export const push: Words<typeof english> = {
+  keepOpen: 'Lassen Sie diese Seite geöffnet',
+  why: 'Sonst können wir Ihnen nicht sagen, wann Sie an der Reihe sind.',
+  turnOn: 'Mitteilungen einschalten',
+  blocked: 'Oder erlauben Sie Mitteilungen in Ihren Einstellungen.',
+  open: 'Öffnen',
+  channels: {calls: 'Aufrufe', updates: 'Nachrichten und Erinnerungen'},
+};

@@ -1,4 +1,11 @@
 import type {Words} from '../../words';
 import type {push as english} from '../en/push';
 
-export const push: Words<typeof english> = {};
+export const push: Words<typeof english> = {
+  keepOpen: 'Не закривайте цю сторінку',
+  why: 'Інакше ми не зможемо повідомити, коли настане ваша черга.',
+  turnOn: 'Увімкнути сповіщення',
+  blocked: 'Або дозвольте сповіщення в налаштуваннях.',
+  open: 'Відкрити',
+  channels: {calls: 'Ваша черга', updates: 'Повідомлення та нагадування'},
+};

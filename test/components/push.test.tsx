@@ -1,0 +1,107 @@
+import {fork} from 'node:child_process';
+import {once} from 'node:events';
+import {getApps} from '@react-native-firebase/app';
+import * as messaging from '@react-native-firebase/messaging';
+import {act, configure, fireEvent, render, screen, waitFor} from '@testing-library/react-native';
+import {AppState, Linking} from 'react-native';
+import notifee, {AuthorizationStatus} from 'react-native-notify-kit';
+import {clientOf} from '../support/client';
+import {startPushService} from '../support/pushService';
+
+let mockServer;
+let serverProcess;
+let service;
+
+jest.mock('../../src/common/platform/settings', () => ({serverUrl: mockServer.url}));
+
+// It seems connected and brings nothing, so only a push can change the screen.
+jest.mock('../../src/common/live/socket', () => ({
+  SocketTransport: jest.fn(() => ({connected: true, subscribe: () => () => {}, wake() {}, close() {}})),
+}));
+
+configure({asyncUtilTimeout: 30_000});
+
+beforeAll(async () => {
+  service = await startPushService();
+  serverProcess = fork('test/components/servePractice.ts', [JSON.stringify(service.env)], {
+    execArgv: ['--import', 'tsx'],
+  });
+  [mockServer] = await once(serverProcess, 'message');
+  AppState.currentState = 'active';
+});
+
+afterAll(async () => {
+  serverProcess.disconnect();
+  await once(serverProcess, 'exit');
+  service.close();
+});
+
+async function press(name) {
+  const button = await screen.findByRole('button', {name});
+  await act(async () => fireEvent.press(button));
+}
+
+/** Calls the listener that the app gave to messaging, as the native side would. */
+const emit = (event, ...values) => act(async () => jest.mocked(event).mock.lastCall[1](...values));
+
+test('a phone asks after joining, and follows the very messages that the server sent to FCM', async () => {
+  const {url, code, token} = mockServer;
+  const desk = clientOf(url, {token});
+  const own = async () => (await desk.get('/tickets')).items.find(ticket => ticket.patientName === 'Anna Berg');
+  let authorizationStatus = AuthorizationStatus.NOT_DETERMINED;
+  jest.mocked(getApps).mockReturnValue([{}] as never);
+  jest.mocked(notifee.getNotificationSettings).mockImplementation(async () => ({authorizationStatus}) as never);
+  jest
+    .mocked(notifee.requestPermission)
+    .mockImplementation(async () => (authorizationStatus = AuthorizationStatus.AUTHORIZED) as never);
+  jest.mocked(Linking.getInitialURL).mockResolvedValueOnce(`${url}/p/${code}/join`);
+  const {default: App} = await import('../../App');
+  const {chooseLanguage} = await import('../../src/common/data/startData');
+  const {useDevice} = await import('../../src/common/api/identity');
+  const firstRun = render(<App />);
+
+  fireEvent.changeText(await screen.findByLabelText('What is your name?'), 'Anna Berg');
+  expect(notifee.requestPermission).not.toHaveBeenCalled();
+  expect(messaging.getToken).not.toHaveBeenCalled();
+  await press('Join queue');
+  await screen.findByText('3 ahead, about 36 min');
+  await waitFor(async () => expect((await own()).reach).toBe('push'));
+  await waitFor(() => expect(screen.queryByText('Keep this page open')).toBeNull());
+  expect(notifee.requestPermission).toHaveBeenCalledTimes(1);
+
+  // A message shows as a note that leads to the chat.
+  const thread = await desk.post('/threads', {ticketId: (await own()).id});
+  await desk.post(`/threads/${thread.id}/messages`, {body: 'Good morning'});
+  await emit(messaging.onMessage, await service.message('fcm-token', 'chat'));
+  await screen.findByText('You have a new message.');
+
+  // A new token takes the place of the old one, and gets the call.
+  const {checkRinging} = await import('../../src/common/data/push');
+  jest.mocked(messaging.getToken).mockResolvedValue('fresh-token');
+  await emit(messaging.onTokenRefresh, 'fresh-token');
+  const room = await desk.post('/rooms', {name: 'Raum 2'});
+  await desk.patch(`/tickets/${(await own()).id}`, {state: 'called', roomId: room.id});
+  const call = await service.message('fresh-token', 'called');
+  expect(screen.queryByText('Please come to Raum 2')).toBeNull();
+  await emit(messaging.onMessage, call);
+  await screen.findByRole('heading', {name: 'Please come to Raum 2'});
+  const channels = jest.mocked(notifee.createChannels).mock.lastCall[0];
+  expect(channels.map(({id}) => id)).toContain(call.android.notification.channel_id);
+
+  // A tap starts the app at the same screen.
+  firstRun.unmount();
+  jest.mocked(messaging.getInitialNotification).mockResolvedValueOnce(call);
+  render(<App />);
+  await screen.findByRole('heading', {name: 'Please come to Raum 2'});
+
+  // Channels and pushes follow the language.
+  await act(() => chooseLanguage('de'));
+  await waitFor(() => expect(jest.mocked(notifee.createChannels).mock.lastCall[0][0].name).toBe('Aufrufe'));
+  await act(checkRinging);
+  await desk.post(`/threads/${thread.id}/messages`, {body: 'Guten Morgen'});
+  expect((await service.message('fresh-token', 'chat')).notification.body).toBe('Sie haben eine neue Nachricht.');
+
+  await act(async () => useDevice.setState({deviceId: crypto.randomUUID()}));
+  await waitFor(() => expect(messaging.deleteToken).toHaveBeenCalledTimes(1));
+  expect(notifee.requestPermission).toHaveBeenCalledTimes(1);
+});
