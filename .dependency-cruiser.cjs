@@ -2,7 +2,7 @@ const forbid = (name, from, to) => ({name, severity: 'error', from, to});
 const library = names => `(^|/)node_modules/(${names})(/|$)`;
 const onlyIn = (names, home) => forbid(`one-home-for-${names}`, {pathNot: home}, {path: library(names)});
 
-const SCREEN_FOLDER = '^src/screens/(patient|staff)/([^/]+)/';
+const SCREEN_FOLDER = '^src/screens/(patient|staff)/([A-Z][^/]*)/';
 
 module.exports = {
   forbidden: [
@@ -19,6 +19,7 @@ module.exports = {
       },
     ),
     forbid('no-screen-imports-another', {path: SCREEN_FOLDER}, {path: SCREEN_FOLDER, pathNot: '^src/screens/$1/$2/'}),
+    forbid('shared-knows-no-screen', {path: '^src/screens/[^/]+/shared/'}, {path: SCREEN_FOLDER}),
     forbid(
       'areas-stay-apart',
       {path: '^src/screens/([^/]+)/'},

@@ -5,7 +5,7 @@ import {startCrashReports} from './src/common/platform/crashReports';
 import {KeyboardProvider} from './src/common/platform/keyboard';
 import {ThemeProvider} from './src/common/theme';
 import {ErrorBoundary} from './src/components/ErrorBoundary';
-import {Overlays} from './src/components/Overlays';
+import {Overlays} from './src/components/overlays/Overlays';
 import {RootNavigator} from './src/screens/RootNavigator';
 
 startCrashReports();

@@ -1,7 +1,7 @@
 import type {ReactElement} from 'react';
 import type {Language} from '../common/domain/languages';
 import {useWords} from '../common/i18n';
-import {Menu} from './Menu';
+import {Menu} from './overlays/Menu';
 
 /** Each in itself, so that a reader finds theirs whatever the screen shows. */
 export const LANGUAGE_NAMES: Record<Language, string> = {

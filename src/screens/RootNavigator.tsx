@@ -9,7 +9,7 @@ import {Screen} from '../components/Screen';
 import {createStack} from './createStack';
 import {linking} from './linking';
 import {FindPractice} from './patient/FindPractice/FindPractice';
-import {inFrontOnly} from './patient/inFrontOnly';
+import {inFrontOnly} from './patient/shared/inFrontOnly';
 import {PATIENT_SCREENS} from './patient/patientScreens';
 import {PracticeFrame} from './patient/PracticeFrame';
 import {usePushes} from './usePushes';

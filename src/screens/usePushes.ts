@@ -1,7 +1,7 @@
 import {StackActions, useNavigationContainerRef, type NavigationContainerRef} from '@react-navigation/native';
 import {useEffect, useState, type RefObject} from 'react';
 import type {PushData} from '../common/contract/push';
-import {keepPushCurrent} from '../common/data/push';
+import {keepPushCurrent} from '../common/data/patient/push';
 import {useSpeech} from '../common/i18n';
 import {toast} from '../common/overlays';
 import type {RootRoutes} from '../common/routes';

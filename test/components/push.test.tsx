@@ -76,7 +76,7 @@ test('a phone asks after joining, and follows the very messages that the server 
   await screen.findByText('You have a new message.');
 
   // A new token takes the place of the old one, and gets the call.
-  const {checkRinging} = await import('../../src/common/data/push');
+  const {checkRinging} = await import('../../src/common/data/patient/push');
   jest.mocked(messaging.getToken).mockResolvedValue('fresh-token');
   await emit(messaging.onTokenRefresh, 'fresh-token');
   const room = await desk.post('/rooms', {name: 'Raum 2'});

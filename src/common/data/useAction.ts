@@ -4,9 +4,9 @@ import {call, type AnswerFor, type CallOptions, type Reply} from '../api/call';
 import type {Identity} from '../api/identity';
 import type {Input, Route} from '../contract/route';
 import {toast} from '../overlays';
-import {refetch} from './cache';
+import {refetch} from './views/cache';
 import {problemText} from './problemText';
-import {isLive} from './subscriptions';
+import {isLive} from './views/subscriptions';
 
 export type Outcome<Body> = ({ok: true} & Reply<Body>) | {ok: false; problem: ApiProblem; errorText: string};
 

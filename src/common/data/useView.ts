@@ -5,10 +5,10 @@ import {call, type AnswerFor, type Reply} from '../api/call';
 import type {Identity} from '../api/identity';
 import {addressOf, type Input, type Route} from '../contract/route';
 import {nextMoment} from '../live/transport';
-import {applyUpdate, queryClient} from './cache';
+import {applyUpdate, queryClient} from './views/cache';
 import {problemText} from './problemText';
-import type {Snapshot} from './snapshot';
-import {watch} from './subscriptions';
+import type {Snapshot} from './views/snapshot';
+import {watch} from './views/subscriptions';
 
 /** Fits the `Loaded` component. With neither data nor a problem, it is loading. */
 export interface View<Data> {

@@ -5,7 +5,7 @@ import {useStaffWords} from '../../common/i18n';
 import {Row} from '../Row';
 import {Stack} from '../Stack';
 import {Text} from '../Text';
-import {TextField, type TextFieldProps} from '../TextField';
+import {TextField, type TextFieldProps} from '../fields/TextField';
 
 type DayField = Omit<TextFieldProps, 'label'>;
 

@@ -5,7 +5,7 @@ import {makeStyles, useLayout, useTheme} from '../../common/theme';
 import {Icon} from '../Icon';
 import {Row} from '../Row';
 import {Stack} from '../Stack';
-import {TextField, type TextFieldProps} from '../TextField';
+import {TextField, type TextFieldProps} from '../fields/TextField';
 import {Touchable} from '../Touchable';
 import {webProps} from '../webProps';
 

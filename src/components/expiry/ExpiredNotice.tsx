@@ -1,5 +1,5 @@
 import type {ReactElement} from 'react';
-import type {Receipt} from '../../common/data/kept';
+import type {Receipt} from '../../common/data/patient/kept';
 import {useTimes} from '../../common/data/useTimes';
 import {useWords} from '../../common/i18n';
 import {Button} from '../Button';

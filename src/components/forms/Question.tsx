@@ -1,8 +1,8 @@
 import type {ReactElement} from 'react';
 import type {AnswerValue, FormField} from '../../common/contract/forms';
 import {useWords} from '../../common/i18n';
-import {Segmented} from '../Segmented';
-import {TextField} from '../TextField';
+import {Segmented} from '../fields/Segmented';
+import {TextField} from '../fields/TextField';
 import type {Focusable} from '../useArrowKeys';
 
 interface Props {

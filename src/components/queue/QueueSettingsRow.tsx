@@ -4,7 +4,7 @@ import {useStaffWords} from '../../common/i18n';
 import {IconButton} from '../IconButton';
 import {ListRow} from '../ListRow';
 import {Status} from '../Status';
-import {Toggle} from '../Toggle';
+import {Toggle} from '../fields/Toggle';
 
 interface Props {
   queue: Queue;

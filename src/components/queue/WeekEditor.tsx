@@ -6,15 +6,15 @@ import {LIMITS} from '../../common/domain/limits';
 import type {OpeningTime} from '../../common/domain/queue/hours';
 import {useStaffWords} from '../../common/i18n';
 import {makeStyles, useLayout} from '../../common/theme';
-import {useBoxStyles} from '../boxStyles';
-import {FieldError} from '../Field';
+import {useBoxStyles} from '../fields/boxStyles';
+import {FieldError} from '../fields/Field';
 import {IconButton} from '../IconButton';
 import {List} from '../List';
-import {Menu} from '../Menu';
+import {Menu} from '../overlays/Menu';
 import {Row} from '../Row';
 import {Stack} from '../Stack';
 import {Text} from '../Text';
-import {TextField} from '../TextField';
+import {TextField} from '../fields/TextField';
 import {webProps} from '../webProps';
 
 interface Props {

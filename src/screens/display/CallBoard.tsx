@@ -13,7 +13,7 @@ import {CallTiles} from '../../components/display/CallTiles';
 import {NextNumbers} from '../../components/display/NextNumbers';
 import {Stage, useIsUpright} from '../../components/display/Stage';
 import {Notice} from '../../components/Notice';
-import {PracticeMark} from '../../components/PracticeHeader';
+import {PracticeMark} from '../../components/patient/PracticeHeader';
 import {QrCode} from '../../components/QrCode';
 import {Row} from '../../components/Row';
 import {Stack} from '../../components/Stack';

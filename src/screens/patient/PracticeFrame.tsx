@@ -2,7 +2,7 @@ import {useIsFocused, useNavigation, useRoute} from '@react-navigation/native';
 import type {StackNavigationProp} from '@react-navigation/stack';
 import {useEffect, type ReactElement, type ReactNode} from 'react';
 import {practiceRoutes} from '../../common/contract/practices';
-import {useCurrentTicket} from '../../common/data/myTicket';
+import {useCurrentTicket} from '../../common/data/patient/myTicket';
 import {PracticeContext, TimeZoneContext, usePractice} from '../../common/data/practice';
 import {useView} from '../../common/data/useView';
 import {showCountry, useWords} from '../../common/i18n';
@@ -11,7 +11,7 @@ import type {RootRoutes} from '../../common/routes';
 import {ThemeProvider} from '../../common/theme';
 import {Button} from '../../components/Button';
 import {Loaded} from '../../components/Loaded';
-import {Overlays} from '../../components/Overlays';
+import {Overlays} from '../../components/overlays/Overlays';
 import {Screen} from '../../components/Screen';
 import {useTicketAlerts} from './useTicketAlerts';
 

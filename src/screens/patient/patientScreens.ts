@@ -1,6 +1,6 @@
 import {lazy, type ComponentType} from 'react';
 import type {PatientRoutes, PatientScreenProps} from '../../common/routes';
-import {inFrontOnly} from './inFrontOnly';
+import {inFrontOnly} from './shared/inFrontOnly';
 import {PracticeHome} from './PracticeHome/PracticeHome';
 
 /** All but the first page's screens are `lazy`, to keep that page small. */

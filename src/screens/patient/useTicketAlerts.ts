@@ -1,11 +1,11 @@
 import {useEffect, useEffectEvent, useRef} from 'react';
 import {serverNow} from '../../common/api/connection';
-import type {CurrentTicket} from '../../common/data/myTicket';
+import type {CurrentTicket} from '../../common/data/patient/myTicket';
 import {MINUTE} from '../../common/domain/time';
 import {useWords} from '../../common/i18n';
 import {announce, chime, vibrate} from '../../common/platform/attention';
-import {placeSentence} from '../../components/WaitHero';
-import {callSentence} from './ticketWords';
+import {placeSentence} from '../../components/patient/WaitHero';
+import {callSentence} from './shared/ticketWords';
 
 /** Older than this, it comes from the device's cache and is no news. */
 const NEWS_FOR = 30 * MINUTE;

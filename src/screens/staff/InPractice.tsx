@@ -7,7 +7,7 @@ import {StaffContext, TimeZoneContext} from '../../common/data/practice';
 import {useView} from '../../common/data/useView';
 import {showCountry} from '../../common/i18n';
 import {ThemeProvider} from '../../common/theme';
-import {Overlays} from '../../components/Overlays';
+import {Overlays} from '../../components/overlays/Overlays';
 import {NotYet} from './NotYet';
 import {StaffTabs} from './StaffTabs';
 

@@ -4,8 +4,8 @@ import {useWords} from '../../common/i18n';
 import {Failed} from '../../components/Failed';
 import {Loading} from '../../components/Loading';
 import {Screen} from '../../components/Screen';
-import {DoorScreen} from './DoorScreen';
-import {WaysOut} from './WaysOut';
+import {DoorScreen} from './shared/DoorScreen';
+import {WaysOut} from './shared/WaysOut';
 
 interface Props {
   /** Without it, the screen is still loading. */

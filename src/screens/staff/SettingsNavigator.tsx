@@ -3,7 +3,7 @@ import {useStaff} from '../../common/data/practice';
 import type {SettingsRoutes} from '../../common/routes';
 import {createStack} from '../createStack';
 import {Guarded} from './Guarded';
-import {OpenPagesContext} from './places';
+import {OpenPagesContext} from './shared/places';
 import {SETTINGS_PAGES} from './staffScreens';
 
 const Stack = createStack<SettingsRoutes>();

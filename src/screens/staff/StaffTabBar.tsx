@@ -5,9 +5,9 @@ import {useStaff} from '../../common/data/practice';
 import {useStaffWords} from '../../common/i18n';
 import type {StaffRoutes} from '../../common/routes';
 import {makeStyles, useLayout} from '../../common/theme';
-import {PracticeMark} from '../../components/PracticeHeader';
+import {PracticeMark} from '../../components/patient/PracticeHeader';
 import {TabButton} from '../../components/staff/TabButton';
-import {TAB_ICONS} from './places';
+import {TAB_ICONS} from './shared/places';
 
 export interface TabEntry {
   name: keyof StaffRoutes;

@@ -6,7 +6,7 @@ import {SafeAreaInsetsContext, useSafeAreaInsets} from 'react-native-safe-area-c
 import type {StaffRoutes} from '../../common/routes';
 import {useLayout} from '../../common/theme';
 import {Guarded} from './Guarded';
-import {TAB_ICONS} from './places';
+import {TAB_ICONS} from './shared/places';
 import {SettingsNavigator} from './SettingsNavigator';
 import {STAFF_TABS} from './staffScreens';
 import {StaffTabBar, type TabEntry} from './StaffTabBar';

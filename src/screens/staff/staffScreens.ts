@@ -1,6 +1,6 @@
 import {lazy, type ComponentType} from 'react';
-import {usePatientsToPhone} from '../../common/data/bookingCancellations';
-import {useOpenPrescriptions, useUnreadForms, useUnreadMessages} from '../../common/data/deskInbox';
+import {usePatientsToPhone} from '../../common/data/staff/bookingCancellations';
+import {useOpenPrescriptions, useUnreadForms, useUnreadMessages} from '../../common/data/staff/deskInbox';
 import type {SettingsRoutes, SettingsScreenProps, StaffRoutes, StaffTabProps} from '../../common/routes';
 
 export interface StaffTab<Name extends keyof StaffRoutes> {
@@ -17,7 +17,7 @@ export interface SettingsPage<Name extends keyof SettingsRoutes> {
 /** Their order, icons and titles are in `places.ts`. */
 // prettier-ignore
 export const STAFF_TABS: {[Name in Exclude<keyof StaffRoutes, 'Settings'>]?: StaffTab<Name>} = {
-  Board: {screen: lazy(() => import('./board/Board').then(m => ({default: m.Board})))},
+  Board: {screen: lazy(() => import('./Board/Board').then(m => ({default: m.Board})))},
   Submissions: {screen: lazy(() => import('./Submissions/Submissions')), useBadge: useUnreadForms},
   StaffChat: {screen: lazy(() => import('./StaffChat/StaffChat').then(m => ({default: m.StaffChat}))), useBadge: useUnreadMessages},
   Prescriptions: {screen: lazy(() => import('./Prescriptions/Prescriptions').then(m => ({default: m.Prescriptions}))), useBadge: useOpenPrescriptions},
@@ -33,7 +33,7 @@ export const SETTINGS_PAGES: {[Name in keyof SettingsRoutes]?: SettingsPage<Name
   Branding: {screen: lazy(() => import('./Branding/Branding')), adminOnly: true},
   ChatSettings: {screen: lazy(() => import('./ChatSettings/ChatSettings').then(m => ({default: m.ChatSettings})))},
   Workflows: {screen: lazy(() => import('./Workflows/Workflows').then(m => ({default: m.Workflows})))},
-  Statistics: {screen: lazy(() => import('./Statistics/StatisticsScreen').then(m => ({default: m.StatisticsScreen}))), adminOnly: true},
+  Statistics: {screen: lazy(() => import('./Statistics/Statistics').then(m => ({default: m.StatisticsScreen}))), adminOnly: true},
   SettingsHome: {screen: lazy(() => import('./SettingsHome/SettingsHome').then(m => ({default: m.SettingsHome})))},
   Practice: {screen: lazy(() => import('./Practice/Practice')), adminOnly: true},
   Team: {screen: lazy(() => import('./Team/Team')), adminOnly: true},

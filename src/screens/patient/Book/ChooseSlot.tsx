@@ -1,7 +1,7 @@
 import type {ReactElement} from 'react';
 import type {Booking} from '../../../common/contract/bookings';
 import {FIRST_FREE_DAYS, MOST_FREE_DAYS, type FreeDays, type FreeSlot} from '../../../common/contract/slots';
-import {useFreeDays, useQueueName} from '../../../common/data/bookings';
+import {useFreeDays, useQueueName} from '../../../common/data/patient/bookings';
 import {usePractice} from '../../../common/data/practice';
 import {useOffline} from '../../../common/data/useOffline';
 import {useNow, useTimes} from '../../../common/data/useTimes';
@@ -17,10 +17,10 @@ import {Empty} from '../../../components/Empty';
 import {Loaded} from '../../../components/Loaded';
 import {Notice} from '../../../components/Notice';
 import {OfflineBanner} from '../../../components/OfflineBanner';
-import {PhoneLink} from '../../../components/PhoneLink';
+import {PhoneLink} from '../../../components/patient/PhoneLink';
 import {Screen} from '../../../components/Screen';
 import {Section} from '../../../components/Section';
-import {Select} from '../../../components/Select';
+import {Select} from '../../../components/fields/Select';
 import {Text} from '../../../components/Text';
 import {MonthSelect} from './MonthSelect';
 

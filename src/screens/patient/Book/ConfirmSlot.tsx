@@ -3,7 +3,7 @@ import type * as z from 'zod/mini';
 import {useDevice} from '../../../common/api/identity';
 import {bookingRoutes, isSlotLost, type Booking} from '../../../common/contract/bookings';
 import type {FreeSlot} from '../../../common/contract/slots';
-import {useFreeDays, useQueueName} from '../../../common/data/bookings';
+import {useFreeDays, useQueueName} from '../../../common/data/patient/bookings';
 import {useAction} from '../../../common/data/useAction';
 import type {Fields} from '../../../common/data/useFields';
 import {useOffline} from '../../../common/data/useOffline';
@@ -21,7 +21,7 @@ import {OfflineBanner} from '../../../components/OfflineBanner';
 import {Screen} from '../../../components/Screen';
 import {Stack} from '../../../components/Stack';
 import {Text} from '../../../components/Text';
-import {TextField} from '../../../components/TextField';
+import {TextField} from '../../../components/fields/TextField';
 
 type Details = Fields<{name: string; reason: string; birthDate: string}, z.output<typeof bookingRoutes.book.body>>;
 

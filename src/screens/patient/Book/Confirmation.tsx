@@ -1,6 +1,6 @@
 import type {ReactElement} from 'react';
 import type {Booking} from '../../../common/contract/bookings';
-import {useQueueName} from '../../../common/data/bookings';
+import {useQueueName} from '../../../common/data/patient/bookings';
 import {usePractice} from '../../../common/data/practice';
 import {useOffline} from '../../../common/data/useOffline';
 import {useTimes} from '../../../common/data/useTimes';
@@ -14,7 +14,7 @@ import {OfflineBanner} from '../../../components/OfflineBanner';
 import {Screen} from '../../../components/Screen';
 import {Stack} from '../../../components/Stack';
 import {Text} from '../../../components/Text';
-import {CalendarButton, EarlierSwitch} from '../BookingExtras';
+import {CalendarButton, EarlierSwitch} from '../shared/BookingExtras';
 
 interface Props {
   booking: Booking;

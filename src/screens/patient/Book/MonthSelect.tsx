@@ -3,7 +3,7 @@ import {useTimes} from '../../../common/data/useTimes';
 import {addMonths} from '../../../common/domain/calendar';
 import type {Day} from '../../../common/domain/time';
 import {useWords} from '../../../common/i18n';
-import {Select} from '../../../components/Select';
+import {Select} from '../../../components/fields/Select';
 
 interface Props {
   today: Day;

@@ -1,7 +1,7 @@
 import type {ReactElement} from 'react';
 import {ApiProblem} from '../../../common/api/ApiProblem';
-import {deleteUnsent, sendAfterAll} from '../../../common/data/chatOutbox';
-import type {UnsentMessage} from '../../../common/data/kept';
+import {deleteUnsent, sendAfterAll} from '../../../common/data/patient/chatOutbox';
+import type {UnsentMessage} from '../../../common/data/patient/kept';
 import {problemText} from '../../../common/data/problemText';
 import {useOffline} from '../../../common/data/useOffline';
 import {useNow, useTimes} from '../../../common/data/useTimes';

@@ -1,12 +1,12 @@
 import {useRef, useState} from 'react';
 import {useDevice} from '../../../common/api/identity';
 import {chatRoutes} from '../../../common/contract/chat';
-import {queueMessage} from '../../../common/data/chatOutbox';
+import {queueMessage} from '../../../common/data/patient/chatOutbox';
 import {checkFields} from '../../../common/data/checkFields';
 import {usePractice} from '../../../common/data/practice';
-import {useKeepDraft, useSavedDraft} from '../../../common/data/useDraft';
+import {useKeepDraft, useSavedDraft} from '../../../common/data/patient/useDraft';
 import {useFields, type Fields} from '../../../common/data/useFields';
-import {useRetention} from '../../../common/data/useRetention';
+import {useRetention} from '../../../common/data/patient/useRetention';
 
 interface Values {
   patientName: string;

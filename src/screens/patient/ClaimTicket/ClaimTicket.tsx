@@ -1,6 +1,6 @@
 import type {ReactElement} from 'react';
 import {ticketRoutes} from '../../../common/contract/tickets';
-import {showTicket} from '../../../common/data/myTicket';
+import {showTicket} from '../../../common/data/patient/myTicket';
 import {usePractice} from '../../../common/data/practice';
 import {useAction} from '../../../common/data/useAction';
 import {useOffline} from '../../../common/data/useOffline';
@@ -13,11 +13,11 @@ import {IconTile} from '../../../components/IconTile';
 import {LinkText} from '../../../components/LinkText';
 import {Notice} from '../../../components/Notice';
 import {OfflineBanner} from '../../../components/OfflineBanner';
-import {PracticeHeader} from '../../../components/PracticeHeader';
+import {PracticeHeader} from '../../../components/patient/PracticeHeader';
 import {Screen} from '../../../components/Screen';
 import {Text} from '../../../components/Text';
-import {PatientLanguage} from '../PatientLanguage';
-import {useOnToMyWait} from '../useOnToMyWait';
+import {PatientLanguage} from '../shared/PatientLanguage';
+import {useOnToMyWait} from '../shared/useOnToMyWait';
 
 /** It takes a tap, so that a scanner's preview cannot use the slip up, and so that the browser may chime later. */
 export default function ClaimTicket({navigation, route}: PatientScreenProps<'ClaimTicket'>): ReactElement {

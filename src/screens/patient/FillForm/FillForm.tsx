@@ -1,8 +1,8 @@
 import {useState, type ReactElement} from 'react';
 import {formRoutes} from '../../../common/contract/forms';
-import {formDraft} from '../../../common/data/ownSubmissions';
+import {formDraft} from '../../../common/data/patient/ownSubmissions';
 import {usePractice} from '../../../common/data/practice';
-import {useSavedDraft} from '../../../common/data/useDraft';
+import {useSavedDraft} from '../../../common/data/patient/useDraft';
 import {useOffline} from '../../../common/data/useOffline';
 import {useView} from '../../../common/data/useView';
 import {useWords} from '../../../common/i18n';

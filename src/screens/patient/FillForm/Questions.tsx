@@ -2,14 +2,14 @@ import type {ReactElement} from 'react';
 import {useDevice} from '../../../common/api/identity';
 import {filledIn, submissionRoutes, type AnswerValue, type Form} from '../../../common/contract/forms';
 import {checkFields} from '../../../common/data/checkFields';
-import {formDraft} from '../../../common/data/ownSubmissions';
+import {formDraft} from '../../../common/data/patient/ownSubmissions';
 import {usePractice} from '../../../common/data/practice';
-import {keepReceipt} from '../../../common/data/receipts';
+import {keepReceipt} from '../../../common/data/patient/receipts';
 import {useAction} from '../../../common/data/useAction';
-import {dropDraft, useKeepDraft} from '../../../common/data/useDraft';
+import {dropDraft, useKeepDraft} from '../../../common/data/patient/useDraft';
 import {useFields} from '../../../common/data/useFields';
 import {useOffline} from '../../../common/data/useOffline';
-import {useRetention} from '../../../common/data/useRetention';
+import {useRetention} from '../../../common/data/patient/useRetention';
 import {useWords} from '../../../common/i18n';
 import {Button} from '../../../components/Button';
 import {RetentionNotice} from '../../../components/expiry/RetentionNotice';
@@ -17,7 +17,7 @@ import {Question} from '../../../components/forms/Question';
 import {LinkText} from '../../../components/LinkText';
 import {Notice} from '../../../components/Notice';
 import {Stack} from '../../../components/Stack';
-import {TextField} from '../../../components/TextField';
+import {TextField} from '../../../components/fields/TextField';
 
 /** Named as their problems are, so that each finds its field. */
 type Values = {patientName: string} & Record<`answers.${string}`, AnswerValue | undefined>;

@@ -8,7 +8,7 @@ import {useWords} from '../../../common/i18n';
 import {font} from '../../../common/theme';
 import {Button} from '../../../components/Button';
 import {Card} from '../../../components/Card';
-import {TextField} from '../../../components/TextField';
+import {TextField} from '../../../components/fields/TextField';
 
 const ScanDialog = lazy(() => import('./ScanDialog'));
 

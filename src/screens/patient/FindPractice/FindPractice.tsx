@@ -11,7 +11,7 @@ import {Row} from '../../../components/Row';
 import {Screen} from '../../../components/Screen';
 import {Stack} from '../../../components/Stack';
 import {Text} from '../../../components/Text';
-import {PatientLanguage} from '../PatientLanguage';
+import {PatientLanguage} from '../shared/PatientLanguage';
 import {CodeForm} from './CodeForm';
 import {SavedPractices} from './SavedPractices';
 

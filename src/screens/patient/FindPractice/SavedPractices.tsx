@@ -1,6 +1,6 @@
 import type {ReactElement} from 'react';
 import type {SavedPractice} from '../../../common/api/identity';
-import {forgetPractice, savePractice} from '../../../common/data/savedPractices';
+import {forgetPractice, savePractice} from '../../../common/data/patient/savedPractices';
 import {useWords} from '../../../common/i18n';
 import {toast} from '../../../common/overlays';
 import {IconButton} from '../../../components/IconButton';

@@ -1,8 +1,8 @@
 import type {ReactElement} from 'react';
 import {formRoutes, type Form} from '../../../common/contract/forms';
-import {formDraft, useOwnSubmissions} from '../../../common/data/ownSubmissions';
+import {formDraft, useOwnSubmissions} from '../../../common/data/patient/ownSubmissions';
 import {usePractice} from '../../../common/data/practice';
-import {useHasDraft} from '../../../common/data/useDraft';
+import {useHasDraft} from '../../../common/data/patient/useDraft';
 import {useOffline} from '../../../common/data/useOffline';
 import {useTimes} from '../../../common/data/useTimes';
 import {useView} from '../../../common/data/useView';
@@ -16,7 +16,7 @@ import {OfflineBanner} from '../../../components/OfflineBanner';
 import {Screen} from '../../../components/Screen';
 import {Section} from '../../../components/Section';
 import {Status} from '../../../components/Status';
-import {Receipts} from '../Receipts';
+import {Receipts} from '../shared/Receipts';
 
 function FormRow({form, onPress}: {form: Form; onPress: () => void}): ReactElement {
   const t = useWords();

@@ -1,7 +1,7 @@
 import type {ReactElement} from 'react';
 import {useDevice} from '../../../common/api/identity';
 import {NewTicket, ticketRoutes} from '../../../common/contract/tickets';
-import {showTicket} from '../../../common/data/myTicket';
+import {showTicket} from '../../../common/data/patient/myTicket';
 import {usePractice} from '../../../common/data/practice';
 import {useAction} from '../../../common/data/useAction';
 import {useFields} from '../../../common/data/useFields';
@@ -12,20 +12,20 @@ import {useWords} from '../../../common/i18n';
 import {unlockSound} from '../../../common/platform/attention';
 import type {PatientScreenProps} from '../../../common/routes';
 import {Button} from '../../../components/Button';
-import {ChoiceGroup} from '../../../components/ChoiceGroup';
-import {EmergencyNotice} from '../../../components/EmergencyNotice';
-import {FieldError} from '../../../components/Field';
+import {ChoiceGroup} from '../../../components/fields/ChoiceGroup';
+import {EmergencyNotice} from '../../../components/patient/EmergencyNotice';
+import {FieldError} from '../../../components/fields/Field';
 import {LinkText} from '../../../components/LinkText';
 import {Notice} from '../../../components/Notice';
 import {OfflineBanner} from '../../../components/OfflineBanner';
 import {Screen} from '../../../components/Screen';
-import {Segmented} from '../../../components/Segmented';
+import {Segmented} from '../../../components/fields/Segmented';
 import {Stack} from '../../../components/Stack';
-import {TextField} from '../../../components/TextField';
-import {HoldUpNotice} from '../HoldUp';
-import {lengthSentence} from '../ticketWords';
-import {TravelField} from '../TravelField';
-import {useOnToMyWait} from '../useOnToMyWait';
+import {TextField} from '../../../components/fields/TextField';
+import {HoldUpNotice} from '../shared/HoldUp';
+import {lengthSentence} from '../shared/ticketWords';
+import {TravelField} from '../shared/TravelField';
+import {useOnToMyWait} from '../shared/useOnToMyWait';
 
 const PARTY_SIZES = Array.from({length: LIMITS.persons}, (_, index) => ({value: index + 1, label: String(index + 1)}));
 

@@ -1,6 +1,6 @@
 import type {ReactElement} from 'react';
 import {bookingRoutes, checkInRoutes, type Booking} from '../../../common/contract/bookings';
-import {useQueueName} from '../../../common/data/bookings';
+import {useQueueName} from '../../../common/data/patient/bookings';
 import {useAction} from '../../../common/data/useAction';
 import {useOffline} from '../../../common/data/useOffline';
 import {useNow, useTimes} from '../../../common/data/useTimes';
@@ -17,7 +17,7 @@ import {Row} from '../../../components/Row';
 import {Stack} from '../../../components/Stack';
 import {Status} from '../../../components/Status';
 import {Text} from '../../../components/Text';
-import {CalendarButton, EarlierSwitch} from '../BookingExtras';
+import {CalendarButton, EarlierSwitch} from '../shared/BookingExtras';
 
 interface Props {
   booking: Booking;

@@ -1,12 +1,12 @@
 import type {ReactElement} from 'react';
 import type {Booking} from '../../../common/contract/bookings';
-import {useQueueName} from '../../../common/data/bookings';
+import {useQueueName} from '../../../common/data/patient/bookings';
 import {useWords} from '../../../common/i18n';
 import {SlotSummary} from '../../../components/booking/SlotSummary';
 import {Button} from '../../../components/Button';
 import {Card} from '../../../components/Card';
 import {Notice} from '../../../components/Notice';
-import {CalendarButton} from '../BookingExtras';
+import {CalendarButton} from '../shared/BookingExtras';
 
 interface Props {
   booking: Booking;

@@ -1,6 +1,6 @@
 import {useState, type ReactElement} from 'react';
 import {bookingRoutes, type Booking} from '../../../common/contract/bookings';
-import {useMyBookings} from '../../../common/data/bookings';
+import {useMyBookings} from '../../../common/data/patient/bookings';
 import {act} from '../../../common/data/useAction';
 import {useOffline} from '../../../common/data/useOffline';
 import {useWords} from '../../../common/i18n';

@@ -8,7 +8,7 @@ import {useWords} from '../../../common/i18n';
 import {makeStyles, type Tone} from '../../../common/theme';
 import {Icon, type IconName} from '../../../components/Icon';
 import {IconTile} from '../../../components/IconTile';
-import {LINE_BREAK, OWN_LINE} from '../../../components/ownLine';
+import {LINE_BREAK, OWN_LINE} from '../../../components/patient/ownLine';
 import {Row} from '../../../components/Row';
 import {Stack} from '../../../components/Stack';
 import {Text} from '../../../components/Text';

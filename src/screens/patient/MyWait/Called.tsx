@@ -11,8 +11,8 @@ import {Icon} from '../../../components/Icon';
 import {Screen} from '../../../components/Screen';
 import {Stack} from '../../../components/Stack';
 import {Text} from '../../../components/Text';
-import {PatientCards} from '../PatientCards';
-import {callSentence} from '../ticketWords';
+import {PatientCards} from '../shared/PatientCards';
+import {callSentence} from '../shared/ticketWords';
 import {Leave} from './Leave';
 
 /** Tells the desk once the call is really before the patient's eyes, not in a pocket or a background tab. */

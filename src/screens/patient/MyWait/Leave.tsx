@@ -1,5 +1,5 @@
 import type {ReactElement} from 'react';
-import {useTicketChange} from '../../../common/data/myTicket';
+import {useTicketChange} from '../../../common/data/patient/myTicket';
 import {useOffline} from '../../../common/data/useOffline';
 import {useWords} from '../../../common/i18n';
 import {confirm} from '../../../common/overlays';

@@ -1,7 +1,7 @@
 import {useState, type ReactElement} from 'react';
 import {View} from 'react-native';
 import {ticketRoutes, type Ticket} from '../../../common/contract/tickets';
-import {showTicket, useTicketChange} from '../../../common/data/myTicket';
+import {showTicket, useTicketChange} from '../../../common/data/patient/myTicket';
 import {usePractice} from '../../../common/data/practice';
 import {useAction} from '../../../common/data/useAction';
 import {useOffline} from '../../../common/data/useOffline';
@@ -11,7 +11,7 @@ import {space} from '../../../common/theme';
 import {List} from '../../../components/List';
 import {ListRow} from '../../../components/ListRow';
 import {Section} from '../../../components/Section';
-import {Toggle} from '../../../components/Toggle';
+import {Toggle} from '../../../components/fields/Toggle';
 import {TravelDialog} from './TravelDialog';
 
 export function Options({ticket, onChat}: {ticket: Ticket; onChat?: () => void}): ReactElement {

@@ -1,5 +1,5 @@
 import {useEffect, type ReactElement} from 'react';
-import {checkRinging, turnOnRinging, useRinging} from '../../../common/data/push';
+import {checkRinging, turnOnRinging, useRinging} from '../../../common/data/patient/push';
 import {useWords} from '../../../common/i18n';
 import {keepAwake} from '../../../common/platform/attention';
 import {Button} from '../../../components/Button';

@@ -1,13 +1,13 @@
 import type {ReactElement} from 'react';
 import {PatientChanges, type Ticket} from '../../../common/contract/tickets';
-import {useTicketChange} from '../../../common/data/myTicket';
+import {useTicketChange} from '../../../common/data/patient/myTicket';
 import {useFields} from '../../../common/data/useFields';
 import {useOffline} from '../../../common/data/useOffline';
 import {readTravelMinutes} from '../../../common/domain/waitAdvice';
 import {useWords} from '../../../common/i18n';
 import {Button} from '../../../components/Button';
-import {Dialog} from '../../../components/Dialog';
-import {TravelField} from '../TravelField';
+import {Dialog} from '../../../components/overlays/Dialog';
+import {TravelField} from '../shared/TravelField';
 
 export function TravelDialog({ticket, onClose}: {ticket: Ticket; onClose: () => void}): ReactElement {
   const t = useWords();

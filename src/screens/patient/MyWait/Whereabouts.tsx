@@ -1,6 +1,6 @@
 import type {ReactElement} from 'react';
 import type {Ticket} from '../../../common/contract/tickets';
-import {useTicketChange} from '../../../common/data/myTicket';
+import {useTicketChange} from '../../../common/data/patient/myTicket';
 import {useOffline} from '../../../common/data/useOffline';
 import {useWords} from '../../../common/i18n';
 import {Button} from '../../../components/Button';

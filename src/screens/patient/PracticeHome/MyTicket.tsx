@@ -1,11 +1,11 @@
 import type {ReactElement} from 'react';
-import type {CurrentTicket} from '../../../common/data/myTicket';
+import type {CurrentTicket} from '../../../common/data/patient/myTicket';
 import {useWords} from '../../../common/i18n';
 import {Button} from '../../../components/Button';
 import {Card} from '../../../components/Card';
 import {Text} from '../../../components/Text';
-import {WaitHero} from '../../../components/WaitHero';
-import {callSentence} from '../ticketWords';
+import {WaitHero} from '../../../components/patient/WaitHero';
+import {callSentence} from '../shared/ticketWords';
 
 export function MyTicket({ticket, onOpen}: {ticket: CurrentTicket; onOpen: () => void}): ReactElement {
   const t = useWords();

@@ -7,7 +7,7 @@ import {MINUTE} from '../../../common/domain/time';
 import {useWords} from '../../../common/i18n';
 import {List} from '../../../components/List';
 import {ListRow} from '../../../components/ListRow';
-import {useWhen} from '../useWhen';
+import {useWhen} from '../shared/useWhen';
 
 export function NextAppointment({onOpen}: {onOpen: () => void}): ReactElement | null {
   const t = useWords();

@@ -11,9 +11,9 @@ import {Row} from '../../../components/Row';
 import {Stack} from '../../../components/Stack';
 import {Status} from '../../../components/Status';
 import {Text} from '../../../components/Text';
-import {useHoldUp} from '../HoldUp';
-import {lengthSentence} from '../ticketWords';
-import {useWhen} from '../useWhen';
+import {useHoldUp} from '../shared/HoldUp';
+import {lengthSentence} from '../shared/ticketWords';
+import {useWhen} from '../shared/useWhen';
 
 function QueueLine({queue}: {queue: PublicQueue}): ReactElement {
   const t = useWords();

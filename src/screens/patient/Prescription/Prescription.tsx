@@ -1,7 +1,7 @@
 import {useState, type ReactElement} from 'react';
-import {useOwnPrescriptions} from '../../../common/data/ownPrescriptions';
+import {useOwnPrescriptions} from '../../../common/data/patient/ownPrescriptions';
 import {usePractice} from '../../../common/data/practice';
-import {useHasDraft} from '../../../common/data/useDraft';
+import {useHasDraft} from '../../../common/data/patient/useDraft';
 import {useOffline} from '../../../common/data/useOffline';
 import {useWords} from '../../../common/i18n';
 import {announce} from '../../../common/platform/attention';
@@ -12,7 +12,7 @@ import {OfflineBanner} from '../../../components/OfflineBanner';
 import {OwnRequest} from '../../../components/prescriptions/OwnRequest';
 import {Screen} from '../../../components/Screen';
 import {Stack} from '../../../components/Stack';
-import {Receipts} from '../Receipts';
+import {Receipts} from '../shared/Receipts';
 import {DRAFT, RequestForm} from './RequestForm';
 
 /** The device's requests with their live status or, where there is none, the form. */

@@ -2,21 +2,21 @@ import {useState, type ReactElement} from 'react';
 import {useDevice} from '../../../common/api/identity';
 import {NewPrescription, prescriptionRoutes} from '../../../common/contract/prescriptions';
 import {checkFields} from '../../../common/data/checkFields';
-import {showRequest} from '../../../common/data/ownPrescriptions';
+import {showRequest} from '../../../common/data/patient/ownPrescriptions';
 import {usePractice} from '../../../common/data/practice';
-import {keepReceipt} from '../../../common/data/receipts';
+import {keepReceipt} from '../../../common/data/patient/receipts';
 import {useAction} from '../../../common/data/useAction';
-import {dropDraft, useKeepDraft, useSavedDraft} from '../../../common/data/useDraft';
+import {dropDraft, useKeepDraft, useSavedDraft} from '../../../common/data/patient/useDraft';
 import {useFields} from '../../../common/data/useFields';
 import {useOffline} from '../../../common/data/useOffline';
-import {useRetention} from '../../../common/data/useRetention';
+import {useRetention} from '../../../common/data/patient/useRetention';
 import {useWords} from '../../../common/i18n';
 import {Button} from '../../../components/Button';
 import {RetentionNotice} from '../../../components/expiry/RetentionNotice';
 import {LinkText} from '../../../components/LinkText';
 import {Notice} from '../../../components/Notice';
 import {Stack} from '../../../components/Stack';
-import {TextField} from '../../../components/TextField';
+import {TextField} from '../../../components/fields/TextField';
 
 export const DRAFT = 'prescription';
 

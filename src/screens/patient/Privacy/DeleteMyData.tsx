@@ -1,6 +1,6 @@
 import {useEffect, useRef, type ReactElement} from 'react';
 import {privacyRoutes} from '../../../common/contract/privacy';
-import {forgetDevice, forgetPatientViews} from '../../../common/data/forgetDevice';
+import {forgetDevice, forgetPatientViews} from '../../../common/data/patient/forgetDevice';
 import {useAction} from '../../../common/data/useAction';
 import {useOffline} from '../../../common/data/useOffline';
 import {useWords} from '../../../common/i18n';

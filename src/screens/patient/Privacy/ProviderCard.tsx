@@ -2,7 +2,7 @@ import type {ReactElement} from 'react';
 import type {Provider} from '../../../common/contract/privacy';
 import {Card} from '../../../components/Card';
 import {LinkText} from '../../../components/LinkText';
-import {PhoneLink} from '../../../components/PhoneLink';
+import {PhoneLink} from '../../../components/patient/PhoneLink';
 import {Text} from '../../../components/Text';
 
 export function ProviderCard({title, provider}: {title: string; provider: Provider}): ReactElement {

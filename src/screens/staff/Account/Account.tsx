@@ -1,6 +1,6 @@
 import type {ReactElement} from 'react';
 import {accountRoutes} from '../../../common/contract/accounts';
-import {signOut, switchPractice} from '../../../common/data/account';
+import {signOut, switchPractice} from '../../../common/data/staff/account';
 import {chooseLanguage} from '../../../common/data/startData';
 import {useView} from '../../../common/data/useView';
 import {STAFF_LANGUAGES, staffLanguageFor} from '../../../common/domain/languages';
@@ -13,12 +13,12 @@ import {ListRow} from '../../../components/ListRow';
 import {Loaded} from '../../../components/Loaded';
 import {Row} from '../../../components/Row';
 import {Section} from '../../../components/Section';
-import {Segmented} from '../../../components/Segmented';
+import {Segmented} from '../../../components/fields/Segmented';
 import {Status} from '../../../components/Status';
 import {Text} from '../../../components/Text';
-import {DeleteAccountButton} from '../DeleteAccountButton';
-import {StaffScreen} from '../StaffScreen';
-import {useNewPractice} from '../useNewPractice';
+import {DeleteAccountButton} from '../shared/DeleteAccountButton';
+import {StaffScreen} from '../shared/StaffScreen';
+import {useNewPractice} from '../shared/useNewPractice';
 
 export default function Account(): ReactElement {
   const t = useStaffWords();

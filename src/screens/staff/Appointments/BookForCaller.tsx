@@ -12,9 +12,9 @@ import {toast} from '../../../common/overlays';
 import {NearestSlots} from '../../../components/booking/NearestSlots';
 import {SlotSummary} from '../../../components/booking/SlotSummary';
 import {Button} from '../../../components/Button';
-import {Dialog} from '../../../components/Dialog';
+import {Dialog} from '../../../components/overlays/Dialog';
 import {Notice} from '../../../components/Notice';
-import {TextField} from '../../../components/TextField';
+import {TextField} from '../../../components/fields/TextField';
 import type {Calendar} from './useCalendar';
 
 interface Props {

@@ -12,7 +12,7 @@ import {isOver} from '../../../common/domain/booking';
 import {useStaffWords, useWords} from '../../../common/i18n';
 import {toast} from '../../../common/overlays';
 import {Button} from '../../../components/Button';
-import {Dialog} from '../../../components/Dialog';
+import {Dialog} from '../../../components/overlays/Dialog';
 import {Notice} from '../../../components/Notice';
 import {Text} from '../../../components/Text';
 import {QueueAndDays} from './QueueAndDays';

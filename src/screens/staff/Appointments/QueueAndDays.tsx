@@ -2,7 +2,7 @@ import type {ReactElement} from 'react';
 import type {Fields} from '../../../common/data/useFields';
 import {useStaffWords} from '../../../common/i18n';
 import {DayRangeFields} from '../../../components/booking/DayRangeFields';
-import {Select} from '../../../components/Select';
+import {Select} from '../../../components/fields/Select';
 import type {Calendar} from './useCalendar';
 
 interface Props {

@@ -1,5 +1,5 @@
 import type {ReactElement} from 'react';
-import {useClosedDays} from '../../../common/data/closedDays';
+import {useClosedDays} from '../../../common/data/staff/closedDays';
 import {useTimes} from '../../../common/data/useTimes';
 import {LIMITS} from '../../../common/domain/limits';
 import {planSeries, seriesSpan, type Series} from '../../../common/domain/series';

@@ -1,7 +1,7 @@
 import {useState} from 'react';
 import {queueRoutes, type Queue} from '../../../common/contract/queues';
 import {slotRoutes} from '../../../common/contract/slots';
-import {useClosedDays} from '../../../common/data/closedDays';
+import {useClosedDays} from '../../../common/data/staff/closedDays';
 import {useNow, useTimes} from '../../../common/data/useTimes';
 import {useView, type View} from '../../../common/data/useView';
 import {daysBetween, mondayOf} from '../../../common/domain/calendar';

@@ -1,6 +1,6 @@
 import type {ReactElement} from 'react';
 import {bookingRoutes} from '../../../common/contract/bookings';
-import {useClosedDays} from '../../../common/data/closedDays';
+import {useClosedDays} from '../../../common/data/staff/closedDays';
 import {useTimes} from '../../../common/data/useTimes';
 import {useView} from '../../../common/data/useView';
 import {LIMITS} from '../../../common/domain/limits';

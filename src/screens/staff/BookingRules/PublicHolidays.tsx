@@ -1,6 +1,6 @@
 import type {ReactElement} from 'react';
 import {holidayRoutes} from '../../../common/contract/holidays';
-import {useClosedDays} from '../../../common/data/closedDays';
+import {useClosedDays} from '../../../common/data/staff/closedDays';
 import {useStaff} from '../../../common/data/practice';
 import {act} from '../../../common/data/useAction';
 import {useTimes} from '../../../common/data/useTimes';
@@ -13,7 +13,7 @@ import {Card} from '../../../components/Card';
 import {Loaded} from '../../../components/Loaded';
 import {Row} from '../../../components/Row';
 import {Section} from '../../../components/Section';
-import {Select} from '../../../components/Select';
+import {Select} from '../../../components/fields/Select';
 import {Stack} from '../../../components/Stack';
 import {Text} from '../../../components/Text';
 

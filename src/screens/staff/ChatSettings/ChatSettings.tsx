@@ -17,8 +17,8 @@ import {ListRow} from '../../../components/ListRow';
 import {Loaded} from '../../../components/Loaded';
 import {Row} from '../../../components/Row';
 import {Section} from '../../../components/Section';
-import {Toggle} from '../../../components/Toggle';
-import {StaffScreen} from '../StaffScreen';
+import {Toggle} from '../../../components/fields/Toggle';
+import {StaffScreen} from '../shared/StaffScreen';
 import {ReplyDialog} from './ReplyDialog';
 
 function ReplyRow({reply, onEdit}: {reply: SavedReply; onEdit: () => void}): ReactElement {

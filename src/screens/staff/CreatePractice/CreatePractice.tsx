@@ -1,19 +1,19 @@
 import type {ReactElement} from 'react';
 import type {Account} from '../../../common/contract/accounts';
 import {practiceRoutes} from '../../../common/contract/practices';
-import {enterWith} from '../../../common/data/account';
+import {enterWith} from '../../../common/data/staff/account';
 import {useAction} from '../../../common/data/useAction';
 import {useFields} from '../../../common/data/useFields';
 import {useOffline} from '../../../common/data/useOffline';
 import {COUNTRIES, type Country} from '../../../common/domain/countries';
 import {useStaffWords} from '../../../common/i18n';
 import {Button} from '../../../components/Button';
-import {ChoiceGroup} from '../../../components/ChoiceGroup';
+import {ChoiceGroup} from '../../../components/fields/ChoiceGroup';
 import {Notice} from '../../../components/Notice';
-import {TextField} from '../../../components/TextField';
-import {DoorScreen} from '../DoorScreen';
-import {useNewPractice} from '../useNewPractice';
-import {WaysOut} from '../WaysOut';
+import {TextField} from '../../../components/fields/TextField';
+import {DoorScreen} from '../shared/DoorScreen';
+import {useNewPractice} from '../shared/useNewPractice';
+import {WaysOut} from '../shared/WaysOut';
 
 export function CreatePractice({account}: {account: Account}): ReactElement {
   const t = useStaffWords();

@@ -6,8 +6,8 @@ import type {RootRoutes} from '../../../common/routes';
 import {Button} from '../../../components/Button';
 import {Card} from '../../../components/Card';
 import {Text} from '../../../components/Text';
-import {DoorScreen} from '../DoorScreen';
-import {useNewPractice} from '../useNewPractice';
+import {DoorScreen} from '../shared/DoorScreen';
+import {useNewPractice} from '../shared/useNewPractice';
 
 export function PracticeCreated({practice}: {practice: Practice}): ReactElement {
   const t = useStaffWords();

@@ -12,7 +12,7 @@ import {List} from '../../../components/List';
 import {ListRow} from '../../../components/ListRow';
 import {Loaded} from '../../../components/Loaded';
 import {Section} from '../../../components/Section';
-import {StaffScreen} from '../StaffScreen';
+import {StaffScreen} from '../shared/StaffScreen';
 import {PairForm} from './PairForm';
 
 function DisplayRow({display: {id, name, createdAt}}: {display: Display}): ReactElement {

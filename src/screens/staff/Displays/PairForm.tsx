@@ -13,7 +13,7 @@ import {Row} from '../../../components/Row';
 import {Section} from '../../../components/Section';
 import {Stack} from '../../../components/Stack';
 import {Text} from '../../../components/Text';
-import {TextField} from '../../../components/TextField';
+import {TextField} from '../../../components/fields/TextField';
 
 export function PairForm(): ReactElement {
   const t = useStaffWords();

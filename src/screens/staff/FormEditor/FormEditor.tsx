@@ -6,7 +6,7 @@ import {useStaffWords, useWords} from '../../../common/i18n';
 import type {SettingsScreenProps} from '../../../common/routes';
 import {Failed} from '../../../components/Failed';
 import {Loaded} from '../../../components/Loaded';
-import {StaffScreen} from '../StaffScreen';
+import {StaffScreen} from '../shared/StaffScreen';
 import {blankField, Editor} from './Editor';
 
 export default function FormEditor({navigation, route}: SettingsScreenProps<'FormEditor'>): ReactElement {

@@ -3,11 +3,11 @@ import {FIELD_TYPES, type FormField} from '../../../common/contract/forms';
 import type {Fields} from '../../../common/data/useFields';
 import {useStaffWords} from '../../../common/i18n';
 import {Card} from '../../../components/Card';
-import {Checkbox} from '../../../components/Checkbox';
+import {Checkbox} from '../../../components/fields/Checkbox';
 import {IconButton} from '../../../components/IconButton';
 import {Row} from '../../../components/Row';
-import {Segmented} from '../../../components/Segmented';
-import {TextField} from '../../../components/TextField';
+import {Segmented} from '../../../components/fields/Segmented';
+import {TextField} from '../../../components/fields/TextField';
 
 interface Props {
   field: FormField;

@@ -2,7 +2,7 @@ import type {ReactElement} from 'react';
 import {formRoutes, type Form} from '../../../common/contract/forms';
 import {act} from '../../../common/data/useAction';
 import {useView} from '../../../common/data/useView';
-import {useWorkflowWarning} from '../../../common/data/workflows';
+import {useWorkflowWarning} from '../../../common/data/staff/workflows';
 import {STARTER_FORMS, STARTER_NAMES} from '../../../common/domain/starterForms';
 import {useStaffWords, useWords} from '../../../common/i18n';
 import {confirm} from '../../../common/overlays';
@@ -16,7 +16,7 @@ import {ListRow} from '../../../components/ListRow';
 import {Loaded} from '../../../components/Loaded';
 import {Section} from '../../../components/Section';
 import {Status} from '../../../components/Status';
-import {StaffScreen} from '../StaffScreen';
+import {StaffScreen} from '../shared/StaffScreen';
 
 function FormRow({form: {id, title, fields, published}, onEdit}: {form: Form; onEdit: () => void}): ReactElement {
   const t = useStaffWords();

@@ -4,7 +4,7 @@ import {useView} from '../../../common/data/useView';
 import {useStaffWords} from '../../../common/i18n';
 import {Empty} from '../../../components/Empty';
 import {Loaded} from '../../../components/Loaded';
-import {StaffScreen} from '../StaffScreen';
+import {StaffScreen} from '../shared/StaffScreen';
 import {HoursForm} from './HoursForm';
 
 export function Hours(): ReactElement {

@@ -11,18 +11,18 @@ import {toast} from '../../../common/overlays';
 import type {SettingsRoutes} from '../../../common/routes';
 import {Button} from '../../../components/Button';
 import {Card} from '../../../components/Card';
-import {Checkbox} from '../../../components/Checkbox';
+import {Checkbox} from '../../../components/fields/Checkbox';
 import {Empty} from '../../../components/Empty';
 import {LinkText} from '../../../components/LinkText';
 import {WeekEditor} from '../../../components/queue/WeekEditor';
 import {Row} from '../../../components/Row';
-import {Select} from '../../../components/Select';
+import {Select} from '../../../components/fields/Select';
 import {Stack} from '../../../components/Stack';
 import {Text} from '../../../components/Text';
-import {TextField} from '../../../components/TextField';
-import {OpenPagesContext} from '../places';
-import {StaffScreen} from '../StaffScreen';
-import {useKeepTyped} from '../useKeepTyped';
+import {TextField} from '../../../components/fields/TextField';
+import {OpenPagesContext} from '../shared/places';
+import {StaffScreen} from '../shared/StaffScreen';
+import {useKeepTyped} from '../shared/useKeepTyped';
 
 interface Props {
   queue: Queue;

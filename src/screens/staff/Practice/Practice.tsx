@@ -11,9 +11,9 @@ import {Button} from '../../../components/Button';
 import {Card} from '../../../components/Card';
 import {Row} from '../../../components/Row';
 import {Section} from '../../../components/Section';
-import {TextField} from '../../../components/TextField';
-import {StaffScreen} from '../StaffScreen';
-import {useKeepTyped} from '../useKeepTyped';
+import {TextField} from '../../../components/fields/TextField';
+import {StaffScreen} from '../shared/StaffScreen';
+import {useKeepTyped} from '../shared/useKeepTyped';
 import {DeletePractice} from './DeletePractice';
 
 const DETAILS = ['name', 'city', 'address', 'phone', 'onCallPhone', 'email', 'imprint'] as const;

@@ -4,10 +4,10 @@ import {useFields} from '../../../common/data/useFields';
 import {useOffline} from '../../../common/data/useOffline';
 import {DECLINE_PRESETS, type DeclinePreset} from '../../../common/domain/presets';
 import {useStaffWords, useWords} from '../../../common/i18n';
-import {ChoiceGroup} from '../../../components/ChoiceGroup';
-import {FormDialog} from '../../../components/FormDialog';
+import {ChoiceGroup} from '../../../components/fields/ChoiceGroup';
+import {FormDialog} from '../../../components/overlays/FormDialog';
 import {Text} from '../../../components/Text';
-import {TextField} from '../../../components/TextField';
+import {TextField} from '../../../components/fields/TextField';
 import {answerRequest} from './answerRequest';
 
 interface Values {

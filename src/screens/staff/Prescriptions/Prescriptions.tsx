@@ -10,8 +10,8 @@ import {Empty} from '../../../components/Empty';
 import {List} from '../../../components/List';
 import {Loaded} from '../../../components/Loaded';
 import {Section} from '../../../components/Section';
-import {StaffScreen} from '../StaffScreen';
-import {UnansweredNotice} from '../UnansweredNotice';
+import {StaffScreen} from '../shared/StaffScreen';
+import {UnansweredNotice} from '../shared/UnansweredNotice';
 import {DeclineDialog} from './DeclineDialog';
 import {RequestRow} from './RequestRow';
 

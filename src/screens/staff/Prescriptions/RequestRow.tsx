@@ -11,7 +11,7 @@ import {LanguageTag} from '../../../components/chat/LanguageTag';
 import {useRecentTime} from '../../../components/chat/useRecentTime';
 import {TimeLeft} from '../../../components/expiry/TimeLeft';
 import {IconButton} from '../../../components/IconButton';
-import {Menu} from '../../../components/Menu';
+import {Menu} from '../../../components/overlays/Menu';
 import {declineReason, PrescriptionStatus} from '../../../components/prescriptions/PrescriptionStatus';
 import {Row} from '../../../components/Row';
 import {Stack} from '../../../components/Stack';

@@ -4,7 +4,7 @@ import {useStaff} from '../../../common/data/practice';
 import {act} from '../../../common/data/useAction';
 import {useOffline} from '../../../common/data/useOffline';
 import {useView} from '../../../common/data/useView';
-import {useWorkflowWarning} from '../../../common/data/workflows';
+import {useWorkflowWarning} from '../../../common/data/staff/workflows';
 import {LIMITS} from '../../../common/domain/limits';
 import {useStaffWords, useWords} from '../../../common/i18n';
 import {confirm} from '../../../common/overlays';
@@ -16,7 +16,7 @@ import {Notice} from '../../../components/Notice';
 import {QueueSettingsRow} from '../../../components/queue/QueueSettingsRow';
 import {Row} from '../../../components/Row';
 import {Text} from '../../../components/Text';
-import {StaffScreen} from '../StaffScreen';
+import {StaffScreen} from '../shared/StaffScreen';
 import {QueueDialog} from './QueueDialog';
 
 export function Queues(): ReactElement {

@@ -6,8 +6,8 @@ import {useOffline} from '../../../common/data/useOffline';
 import {useStaffWords} from '../../../common/i18n';
 import {Button} from '../../../components/Button';
 import {Row} from '../../../components/Row';
-import {TextField} from '../../../components/TextField';
-import {useKeepTyped} from '../useKeepTyped';
+import {TextField} from '../../../components/fields/TextField';
+import {useKeepTyped} from '../shared/useKeepTyped';
 
 /** Stays open, so that a name and Enter add one room after another. */
 export function AddRoom(): ReactElement {

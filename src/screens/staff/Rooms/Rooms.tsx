@@ -13,7 +13,7 @@ import {List} from '../../../components/List';
 import {ListRow} from '../../../components/ListRow';
 import {Loaded} from '../../../components/Loaded';
 import {Status} from '../../../components/Status';
-import {StaffScreen} from '../StaffScreen';
+import {StaffScreen} from '../shared/StaffScreen';
 import {AddRoom} from './AddRoom';
 import {RenameRoom} from './RenameRoom';
 

@@ -8,7 +8,7 @@ import {useStaffWords} from '../../../common/i18n';
 import {confirm, toast} from '../../../common/overlays';
 import {Button} from '../../../components/Button';
 import {Card} from '../../../components/Card';
-import {Dialog} from '../../../components/Dialog';
+import {Dialog} from '../../../components/overlays/Dialog';
 import {Divider} from '../../../components/Divider';
 import {Loaded} from '../../../components/Loaded';
 import {Row} from '../../../components/Row';

@@ -5,7 +5,7 @@ import {useFields} from '../../../common/data/useFields';
 import {useOffline} from '../../../common/data/useOffline';
 import {useStaffWords, useWords} from '../../../common/i18n';
 import {Button} from '../../../components/Button';
-import {TextField} from '../../../components/TextField';
+import {TextField} from '../../../components/fields/TextField';
 
 export function ProofForm({onProved}: {onProved: () => void}): ReactElement {
   const t = useStaffWords();

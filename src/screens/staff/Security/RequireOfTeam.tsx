@@ -4,7 +4,7 @@ import {useStaff} from '../../../common/data/practice';
 import {act} from '../../../common/data/useAction';
 import {useStaffWords} from '../../../common/i18n';
 import {confirm} from '../../../common/overlays';
-import {Toggle} from '../../../components/Toggle';
+import {Toggle} from '../../../components/fields/Toggle';
 
 export function RequireOfTeam({ownIsOn}: {ownIsOn: boolean}): ReactElement {
   const t = useStaffWords();

@@ -1,7 +1,7 @@
 import type {ReactElement} from 'react';
 import {useStaff} from '../../../common/data/practice';
 import {useStaffWords} from '../../../common/i18n';
-import {StaffScreen} from '../StaffScreen';
+import {StaffScreen} from '../shared/StaffScreen';
 import {AuditLog} from './AuditLog';
 import {MySecondFactor} from './MySecondFactor';
 import {Sessions} from './Sessions';

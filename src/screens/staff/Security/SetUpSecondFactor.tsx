@@ -13,7 +13,7 @@ import {Loading} from '../../../components/Loading';
 import {QrCode} from '../../../components/QrCode';
 import {Stack} from '../../../components/Stack';
 import {Text} from '../../../components/Text';
-import {TextField} from '../../../components/TextField';
+import {TextField} from '../../../components/fields/TextField';
 import {RecoveryCodes} from './RecoveryCodes';
 
 export function SetUpSecondFactor({onDone}: {onDone: () => void}): ReactElement {

@@ -9,8 +9,8 @@ import {List} from '../../../components/List';
 import {ListRow} from '../../../components/ListRow';
 import {Row} from '../../../components/Row';
 import {Section} from '../../../components/Section';
-import {OpenPagesContext, SETTINGS_GROUPS, type SettingsTopic} from '../places';
-import {StaffScreen} from '../StaffScreen';
+import {OpenPagesContext, SETTINGS_GROUPS, type SettingsTopic} from '../shared/places';
+import {StaffScreen} from '../shared/StaffScreen';
 
 export function SettingsHome({navigation}: SettingsScreenProps<'SettingsHome'>): ReactElement {
   const t = useStaffWords();

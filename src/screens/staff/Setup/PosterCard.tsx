@@ -8,7 +8,7 @@ import {LANGUAGE_NAMES} from '../../../components/LanguageSwitch';
 import {QrCode} from '../../../components/QrCode';
 import {Row} from '../../../components/Row';
 import {Section} from '../../../components/Section';
-import {Select} from '../../../components/Select';
+import {Select} from '../../../components/fields/Select';
 import {Stack} from '../../../components/Stack';
 import {Text} from '../../../components/Text';
 import type {Poster} from './usePoster';

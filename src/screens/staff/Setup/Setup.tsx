@@ -12,7 +12,7 @@ import {Loaded} from '../../../components/Loaded';
 import {Row} from '../../../components/Row';
 import {Section} from '../../../components/Section';
 import {Status} from '../../../components/Status';
-import {StaffScreen} from '../StaffScreen';
+import {StaffScreen} from '../shared/StaffScreen';
 import {PosterCard} from './PosterCard';
 import {usePoster} from './usePoster';
 import {WebsiteLink} from './WebsiteLink';

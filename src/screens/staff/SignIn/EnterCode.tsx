@@ -1,6 +1,6 @@
 import type {ReactElement} from 'react';
 import {accountRoutes} from '../../../common/contract/accounts';
-import {enterWith} from '../../../common/data/account';
+import {enterWith} from '../../../common/data/staff/account';
 import {useAction} from '../../../common/data/useAction';
 import {useFields} from '../../../common/data/useFields';
 import {useOffline} from '../../../common/data/useOffline';
@@ -8,10 +8,10 @@ import {useStaffWords} from '../../../common/i18n';
 import {toast} from '../../../common/overlays';
 import {deviceName} from '../../../common/platform/deviceName';
 import {Button} from '../../../components/Button';
-import {Checkbox} from '../../../components/Checkbox';
+import {Checkbox} from '../../../components/fields/Checkbox';
 import {Stack} from '../../../components/Stack';
-import {TextField} from '../../../components/TextField';
-import {DoorScreen} from '../DoorScreen';
+import {TextField} from '../../../components/fields/TextField';
+import {DoorScreen} from '../shared/DoorScreen';
 
 export function EnterCode({email, onBack}: {email: string; onBack: () => void}): ReactElement {
   const t = useStaffWords();

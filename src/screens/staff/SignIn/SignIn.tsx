@@ -6,8 +6,8 @@ import {useOffline} from '../../../common/data/useOffline';
 import {useStaffWords} from '../../../common/i18n';
 import {Button} from '../../../components/Button';
 import {Text} from '../../../components/Text';
-import {TextField} from '../../../components/TextField';
-import {DoorScreen} from '../DoorScreen';
+import {TextField} from '../../../components/fields/TextField';
+import {DoorScreen} from '../shared/DoorScreen';
 import {EnterCode} from './EnterCode';
 
 export function SignIn(): ReactElement {

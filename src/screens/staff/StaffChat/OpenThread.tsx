@@ -13,7 +13,7 @@ import {Conversation} from '../../../components/chat/Conversation';
 import {LanguageTag} from '../../../components/chat/LanguageTag';
 import {Empty} from '../../../components/Empty';
 import {Loaded} from '../../../components/Loaded';
-import {Menu} from '../../../components/Menu';
+import {Menu} from '../../../components/overlays/Menu';
 import {Notice} from '../../../components/Notice';
 import {Row} from '../../../components/Row';
 import {Text} from '../../../components/Text';

@@ -11,8 +11,8 @@ import {Empty} from '../../../components/Empty';
 import {IconButton} from '../../../components/IconButton';
 import {Loaded} from '../../../components/Loaded';
 import {Notice} from '../../../components/Notice';
-import {StaffScreen} from '../StaffScreen';
-import {UnansweredNotice} from '../UnansweredNotice';
+import {StaffScreen} from '../shared/StaffScreen';
+import {UnansweredNotice} from '../shared/UnansweredNotice';
 import {OpenThread} from './OpenThread';
 import {ThreadList} from './ThreadList';
 

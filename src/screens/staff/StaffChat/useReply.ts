@@ -8,7 +8,7 @@ import {useView} from '../../../common/data/useView';
 import type {ReplyPreset} from '../../../common/domain/presets';
 import {useWords} from '../../../common/i18n';
 import {replyText} from '../../../components/chat/messageText';
-import type {TextFieldProps} from '../../../components/TextField';
+import type {TextFieldProps} from '../../../components/fields/TextField';
 
 export interface ReplyChoice {
   id: string;

@@ -6,12 +6,12 @@ import {useView} from '../../../common/data/useView';
 import {useStaffWords, useWords} from '../../../common/i18n';
 import {printDocument} from '../../../common/platform/files';
 import {Button} from '../../../components/Button';
-import {Dialog} from '../../../components/Dialog';
+import {Dialog} from '../../../components/overlays/Dialog';
 import {TimeLeft} from '../../../components/expiry/TimeLeft';
 import {Loaded} from '../../../components/Loaded';
 import {Stack} from '../../../components/Stack';
 import {Text} from '../../../components/Text';
-import {copyWithToast} from '../copyWithToast';
+import {copyWithToast} from '../shared/copyWithToast';
 
 const mark = (id: string, read: boolean): void =>
   void act('staff', submissionRoutes.mark, {params: {id}, body: {read}});

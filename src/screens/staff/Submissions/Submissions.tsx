@@ -11,9 +11,9 @@ import {Empty} from '../../../components/Empty';
 import {TimeLeft} from '../../../components/expiry/TimeLeft';
 import {ListRow} from '../../../components/ListRow';
 import {Loaded} from '../../../components/Loaded';
-import {PagedGroup} from '../PagedGroup';
-import {StaffScreen} from '../StaffScreen';
-import {UnansweredNotice} from '../UnansweredNotice';
+import {PagedGroup} from '../shared/PagedGroup';
+import {StaffScreen} from '../shared/StaffScreen';
+import {UnansweredNotice} from '../shared/UnansweredNotice';
 import {SubmissionDialog} from './SubmissionDialog';
 
 /** Unread forms come oldest first, as they expire. */

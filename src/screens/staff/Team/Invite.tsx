@@ -8,10 +8,10 @@ import {useStaffWords} from '../../../common/i18n';
 import {toast} from '../../../common/overlays';
 import {Button} from '../../../components/Button';
 import {Card} from '../../../components/Card';
-import {ChoiceGroup} from '../../../components/ChoiceGroup';
+import {ChoiceGroup} from '../../../components/fields/ChoiceGroup';
 import {Row} from '../../../components/Row';
 import {Section} from '../../../components/Section';
-import {TextField} from '../../../components/TextField';
+import {TextField} from '../../../components/fields/TextField';
 
 const ROLES: Role[] = ['staff', 'admin'];
 const EMPTY = {email: '', role: 'staff' as Role};

@@ -5,7 +5,7 @@ import {act} from '../../../common/data/useAction';
 import {useStaffWords, useWords} from '../../../common/i18n';
 import {confirm, toast} from '../../../common/overlays';
 import {ListRow} from '../../../components/ListRow';
-import {Menu} from '../../../components/Menu';
+import {Menu} from '../../../components/overlays/Menu';
 import {Status} from '../../../components/Status';
 
 export function MemberRow({member, isMe}: {member: Member; isMe: boolean}): ReactElement {

@@ -5,7 +5,7 @@ import {useView} from '../../../common/data/useView';
 import {useStaffWords} from '../../../common/i18n';
 import {List} from '../../../components/List';
 import {Loaded} from '../../../components/Loaded';
-import {StaffScreen} from '../StaffScreen';
+import {StaffScreen} from '../shared/StaffScreen';
 import {Invite} from './Invite';
 import {MemberRow} from './MemberRow';
 

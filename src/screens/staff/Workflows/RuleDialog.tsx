@@ -7,12 +7,12 @@ import {useOffline} from '../../../common/data/useOffline';
 import {WORKFLOW_ACTIONS, WORKFLOW_REMINDERS, type WorkflowAction} from '../../../common/domain/workflows';
 import {useStaffWords} from '../../../common/i18n';
 import {Card} from '../../../components/Card';
-import {ChoiceGroup} from '../../../components/ChoiceGroup';
-import {FormDialog} from '../../../components/FormDialog';
-import {Segmented} from '../../../components/Segmented';
-import {Select} from '../../../components/Select';
+import {ChoiceGroup} from '../../../components/fields/ChoiceGroup';
+import {FormDialog} from '../../../components/overlays/FormDialog';
+import {Segmented} from '../../../components/fields/Segmented';
+import {Select} from '../../../components/fields/Select';
 import {Text} from '../../../components/Text';
-import {TextField} from '../../../components/TextField';
+import {TextField} from '../../../components/fields/TextField';
 import type {Names, RuleValues} from './useNames';
 
 const FIRST_PAYLOADS: Record<WorkflowAction, string> = {

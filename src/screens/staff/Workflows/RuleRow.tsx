@@ -9,7 +9,7 @@ import {space, useLayout} from '../../../common/theme';
 import {IconButton} from '../../../components/IconButton';
 import {ListRow} from '../../../components/ListRow';
 import {Status} from '../../../components/Status';
-import {Toggle} from '../../../components/Toggle';
+import {Toggle} from '../../../components/fields/Toggle';
 import type {Names} from './useNames';
 
 const ICONS = {send_reminder: 'bell', send_chat: 'message-circle', send_form: 'clipboard'} as const;

@@ -8,7 +8,7 @@ import {Empty} from '../../../components/Empty';
 import {List} from '../../../components/List';
 import {Loaded} from '../../../components/Loaded';
 import {Text} from '../../../components/Text';
-import {StaffScreen} from '../StaffScreen';
+import {StaffScreen} from '../shared/StaffScreen';
 import {RuleDialog} from './RuleDialog';
 import {RuleRow} from './RuleRow';
 import {useNames} from './useNames';

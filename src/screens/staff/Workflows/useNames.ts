@@ -4,7 +4,7 @@ import type {Workflow} from '../../../common/contract/workflows';
 import {useView} from '../../../common/data/useView';
 import {isWorkflowReminder} from '../../../common/domain/workflows';
 import {useStaffWords} from '../../../common/i18n';
-import type {Option} from '../../../components/Field';
+import type {Option} from '../../../components/fields/Field';
 
 export type RuleValues = Pick<Workflow, 'trigger' | 'conditionQueueId' | 'action' | 'payload'>;
 

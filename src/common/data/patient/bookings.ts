@@ -1,0 +1,45 @@
+import {useState} from 'react';
+import {asApiProblem} from '../../api/ApiProblem';
+import {call} from '../../api/call';
+import {bookingRoutes, type Booking} from '../../contract/bookings';
+import type {Input} from '../../contract/route';
+import {slotRoutes, type FreeDays} from '../../contract/slots';
+import {toast} from '../../overlays';
+import {saveFile} from '../../platform/files';
+import {usePractice} from '../practice';
+import {problemText} from '../problemText';
+import {useView, type View} from '../useView';
+
+export function useMyBookings(): View<{items: Booking[]}> {
+  const {code} = usePractice();
+  return useView('patient', bookingRoutes.mine, {params: {code}});
+}
+
+/** While more days or another doctor's load, the days that were shown stay. Only the first page is kept for offline. */
+export function useFreeDays(query: Input<typeof slotRoutes.freeDays>['query']): View<FreeDays> & {stale: boolean} {
+  const {code} = usePractice();
+  const memoryOnly = Object.values(query).some(value => value !== undefined);
+  const view = useView('patient', slotRoutes.freeDays, {params: {code}, query}, {memoryOnly});
+  const [shown, setShown] = useState(view.data);
+  if (view.data && view.data !== shown) setShown(view.data);
+  return {...view, data: view.data ?? (view.problem ? undefined : shown), stale: !view.data};
+}
+
+/** The queue's name, where there is more than one to tell apart. */
+export function useQueueName(): (queueId: string) => string | undefined {
+  const {queues} = usePractice();
+  return queueId => (queues.length > 1 ? queues.find(({id}) => id === queueId)?.name : undefined);
+}
+
+/** Hands the booking to the device's calendar; for a cancelled one, the file that withdraws the entry. */
+export async function saveToCalendar(code: string, booking: Booking): Promise<void> {
+  const {id, start, minutes, sequence} = booking;
+  try {
+    const {answer} = await (booking.state === 'cancelled'
+      ? call('patient', bookingRoutes.cancellationFile, {params: {code}, query: {id, start, minutes, sequence}})
+      : call('patient', bookingRoutes.calendarFile, {params: {id}}));
+    await saveFile({name: 'appointment.ics', type: 'text/calendar', bytes: answer});
+  } catch (error) {
+    toast(problemText(asApiProblem(error)));
+  }
+}

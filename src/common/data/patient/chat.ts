@@ -1,0 +1,28 @@
+import {chatRoutes, type Message} from '../../contract/chat';
+import {useKept, type UnsentMessage} from './kept';
+import {useReceiptStatuses} from './receipts';
+import {useView, type View} from '../useView';
+
+export interface OwnChat {
+  view: View<{items: Message[]}>;
+  /** Written on this device, and not yet in the view. */
+  unsent: UnsentMessage[];
+  /** The practice's messages that the patient has not seen. */
+  unread: Message[];
+}
+
+/** A patient's chat with a practice. */
+export function useOwnChat(code: string): OwnChat {
+  const view = useView('patient', chatRoutes.own, {params: {code}});
+  const messages = view.data?.items ?? [];
+  const arrived = new Map(messages.map(message => [message.clientId, message]));
+  // A reply outlives the message that it answers.
+  const lastReply = messages.filter(message => message.from === 'staff' && !message.automatic).at(-1);
+  const unsent = useKept(kept => kept.unsent).filter(message => message.code === code && !arrived.has(message.id));
+  useReceiptStatuses(receipt => {
+    if (receipt.kind !== 'message' || receipt.code !== code || receipt.status === 'unsent') return undefined;
+    const answered = lastReply && Date.parse(lastReply.sentAt) > receipt.sentAt;
+    return (arrived.get(receipt.id)?.read ?? answered) ? 'read' : undefined;
+  });
+  return {view, unsent, unread: messages.filter(message => message.from === 'staff' && !message.read)};
+}

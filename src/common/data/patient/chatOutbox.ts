@@ -1,0 +1,87 @@
+import {asApiProblem} from '../../api/ApiProblem';
+import {call} from '../../api/call';
+import {isOnline, serverNow} from '../../api/connection';
+import {chatRoutes, type Message} from '../../contract/chat';
+import {addressOf} from '../../contract/route';
+import {isStale} from '../../domain/expiry';
+import {iso, RETENTION} from '../../domain/time';
+import {newId} from '../../platform/ids';
+import type {ViewKey} from '../views/cache';
+import {appendToView, heldItems} from '../views/heldList';
+import {changeKept, useKept, without, type UnsentMessage} from './kept';
+import {receiptFor} from './receipts';
+
+const keyOf = (code: string): ViewKey => ['patient', addressOf(chatRoutes.own, {params: {code}})];
+
+const heldCopy = ({code, id}: UnsentMessage): Message | undefined =>
+  heldItems<Message>(keyOf(code)).find(message => message.clientId === id);
+
+const amend = (id: string, changes: Partial<UnsentMessage>): Promise<void> =>
+  changeKept(({unsent}) => ({unsent: unsent.map(message => (message.id === id ? {...message, ...changes} : message))}));
+
+/** It joins the held chat before it leaves the outbox, so that it is never out of sight. */
+function arrived(message: UnsentMessage, sent: Message): Promise<void> {
+  const {id, code} = message;
+  if (useKept.getState().unsent.some(other => other.id === id)) appendToView(keyOf(code), sent);
+  return changeKept(({unsent, receipts}) => ({
+    unsent: without(unsent, id),
+    receipts: receipts.map(old => (old.id === id ? receiptFor('message', code, id, Date.parse(sent.sentAt)) : old)),
+  }));
+}
+
+/** False where it has to wait for the network. */
+async function send(message: UnsentMessage): Promise<boolean> {
+  const {id, code, patientName, body} = message;
+  const input = {params: {code}, body: {patientName, body, clientId: id}};
+  try {
+    const sent = heldCopy(message) ?? (await call('patient', chatRoutes.send, input, {idempotencyKey: id})).answer;
+    await arrived(message, sent);
+  } catch (error) {
+    const problem = asApiProblem(error);
+    if (problem.isPassing) return false;
+    await amend(id, {refusal: problem.code});
+  }
+  return true;
+}
+
+/** Only each practice's first message can go: one that waits for the patient holds up those behind it. */
+function nextToSend(): UnsentMessage | undefined {
+  const {unsent} = useKept.getState();
+  return unsent
+    .filter(message => message === unsent.find(({code}) => code === message.code))
+    .find(message => heldCopy(message) ?? (!message.refusal && !isStale(message.wantedAt, serverNow())));
+}
+
+let sending: Promise<void> | undefined;
+
+async function sendInOrder(): Promise<void> {
+  for (;;) {
+    // Another tab may have sent or deleted some.
+    await changeKept();
+    const next = nextToSend();
+    if (!next || !isOnline() || !(await send(next))) return;
+  }
+}
+
+export const sendUnsent = (): Promise<void> => (sending ??= sendInOrder().finally(() => (sending = undefined)));
+
+/** It waits no longer than the server remembers its key, so no try can ever be a second copy. */
+export async function queueMessage(code: string, content: Pick<UnsentMessage, 'patientName' | 'body'>): Promise<void> {
+  const now = serverNow();
+  const message = {...content, id: newId(), code, writtenAt: now, wantedAt: now, expiresAt: iso(now + RETENTION)};
+  await changeKept(({unsent, receipts}) => ({
+    unsent: [...unsent, message],
+    receipts: [...receipts, {...receiptFor('message', code, message.id, now), status: 'unsent'}],
+  }));
+  void sendUnsent();
+}
+
+export async function sendAfterAll(id: string): Promise<void> {
+  await amend(id, {wantedAt: serverNow(), refusal: undefined});
+  void sendUnsent();
+}
+
+export async function deleteUnsent(id: string): Promise<void> {
+  await changeKept(({unsent, receipts}) => ({unsent: without(unsent, id), receipts: without(receipts, id)}));
+  void sendUnsent();
+}

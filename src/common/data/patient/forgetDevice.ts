@@ -1,0 +1,13 @@
+import {newDevice, useDevice, useTokens} from '../../api/identity';
+import {storage} from '../../platform/storage';
+import {queryClient} from '../views/cache';
+
+export const forgetPatientViews = (): void => queryClient.removeQueries({queryKey: ['patient'], type: 'inactive'});
+
+/** Goes by what is on disk, so it also reaches features whose code is not loaded. Staff and a TV stay signed in. */
+export async function forgetDevice(): Promise<void> {
+  useDevice.setState(newDevice());
+  const kept = [useDevice, useTokens].map(store => store.persist.getOptions().name);
+  const names = await storage.getAllKeys();
+  await Promise.all(names.filter(name => !kept.includes(name)).map(name => storage.removeItem(name)));
+}

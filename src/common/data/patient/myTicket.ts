@@ -1,0 +1,46 @@
+import type * as z from 'zod/mini';
+import type {Reply} from '../../api/call';
+import type {Answer} from '../../contract/route';
+import {ticketRoutes, type PatientChanges, type Ticket} from '../../contract/tickets';
+import {isActive} from '../../domain/queue/states';
+import {usePractice} from '../practice';
+import {useAction, type Outcome} from '../useAction';
+import {showReply, useView} from '../useView';
+
+export type CurrentTicket = NonNullable<Answer<typeof ticketRoutes.current>['ticket']>;
+
+/** This device's active ticket in the practice; null when it has none, undefined until that is known. */
+export function useCurrentTicket(): CurrentTicket | null | undefined {
+  const {code} = usePractice();
+  return useView('patient', ticketRoutes.current, {params: {code}}).data?.ticket;
+}
+
+/** Shows a write's answer at once, on My wait and on Practice home. */
+export function showTicket(code: string, reply: Reply<Ticket>): void {
+  const {answer: ticket, rev} = reply;
+  showReply('patient', ticketRoutes.get, {params: {id: ticket.id}}, reply);
+  showReply(
+    'patient',
+    ticketRoutes.current,
+    {params: {code}},
+    {answer: {ticket: isActive(ticket) ? ticket : null}, rev},
+  );
+}
+
+export interface TicketChange {
+  run: (changes: z.input<typeof PatientChanges>) => Promise<Outcome<Ticket>>;
+  busy: boolean;
+}
+
+export function useTicketChange(id: string): TicketChange {
+  const {code} = usePractice();
+  const {run, busy} = useAction('patient', ticketRoutes.change);
+  return {
+    busy,
+    async run(body) {
+      const outcome = await run({params: {id}, body});
+      if (outcome.ok) showTicket(code, outcome);
+      return outcome;
+    },
+  };
+}

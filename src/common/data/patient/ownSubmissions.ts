@@ -1,0 +1,12 @@
+import {submissionRoutes, type OwnSubmission} from '../../contract/forms';
+import {useReceiptStatuses} from './receipts';
+import {useView, type View} from '../useView';
+
+/** The forms that this device has sent. Their receipts follow, so that one that was read is never called lost. */
+export function useOwnSubmissions(code: string | null): View<{items: OwnSubmission[]}> {
+  const view = useView('patient', submissionRoutes.own, code === null ? null : {params: {code}});
+  useReceiptStatuses(receipt => (view.data?.items.find(({id}) => id === receipt.id)?.read ? 'read' : undefined));
+  return view;
+}
+
+export const formDraft = (formId: string): string => `form/${formId}`;

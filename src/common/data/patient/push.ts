@@ -1,0 +1,100 @@
+import {AppState} from 'react-native';
+import {create} from 'zustand';
+import {call} from '../../api/call';
+import {isOnline, useConnection} from '../../api/connection';
+import {useDevice} from '../../api/identity';
+import {useSends} from '../../api/sends';
+import {pushRoutes} from '../../contract/push';
+import {SECOND} from '../../domain/time';
+import {useSpeech} from '../../i18n';
+import {askForPush, forgetPushAddress, isOffered, listenToPushes, pushAddress, pushPermission} from '../../platform/push';
+import {storage} from '../../platform/storage';
+import type {PushListeners} from '../../platform/types';
+import {refetch} from '../views/cache';
+
+/** Whether this device rings with the app closed. `undecided`: it could, if the patient allows it. */
+export type Ringing = 'unknown' | 'on' | 'undecided' | 'denied' | 'unavailable';
+
+export const useRinging = create<Ringing>(() => 'unknown');
+
+/** Stored once the device has asked. Until then it tells the server and the push service nothing. */
+const ASKED = 'askedForPush';
+const PATIENCE = 10 * SECOND;
+const ME = {params: {deviceId: 'me'}};
+
+async function register(): Promise<Ringing> {
+  const permission = await pushPermission();
+  if (permission === 'unavailable') return permission;
+  const {answer: offer} = await call('patient', pushRoutes.offer, {});
+  if (!isOffered(offer)) return 'unavailable';
+  if (permission === 'granted') await call('patient', pushRoutes.register, {...ME, body: await pushAddress(offer)});
+  if (permission === 'denied') await call('patient', pushRoutes.withdraw, ME);
+  return permission === 'granted' ? 'on' : permission;
+}
+
+let turn = Promise.resolve();
+
+/** Offline, the server still has what it had. */
+function failed(): void {
+  if (isOnline() || useRinging.getState() === 'unknown') useRinging.setState('unavailable');
+}
+
+/** One at a time, so that an older token or language cannot arrive last. */
+function inTurn(step: () => Promise<Ringing>): Promise<void> {
+  return (turn = turn.then(() => {
+    // A browser that cannot reach its push service may never answer, and the patient must not rely on it meanwhile.
+    const timer = setTimeout(failed, PATIENCE);
+    return step()
+      .then(useRinging.setState, failed)
+      .finally(() => clearTimeout(timer));
+  }));
+}
+
+export const checkRinging = (): Promise<void> => inTurn(register);
+
+/** Some browsers show their question only straight after a tap. */
+export async function turnOnRinging(): Promise<void> {
+  await Promise.allSettled([askForPush(), storage.setItem(ASKED, 'yes')]);
+  await checkRinging();
+}
+
+const hasAsked = (): Promise<unknown> => storage.getItem(ASKED).catch(() => null);
+
+/** Every send registers again, because the server keeps an address only as long as the device's last record. */
+async function afterSend(): Promise<void> {
+  await checkRinging();
+  if (useRinging.getState() !== 'unavailable' && !(await hasAsked())) await turnOnRinging();
+}
+
+async function renew(): Promise<void> {
+  if (useRinging.getState() !== 'unknown' || (await hasAsked())) await checkRinging();
+}
+
+/** A new device id starts with a new address, so that nothing links it to the erased one. */
+async function startOver(): Promise<Ringing> {
+  await Promise.all([storage.removeItem(ASKED), forgetPushAddress()]);
+  return 'unknown';
+}
+
+/** Asks for permission after the first send, and keeps the server's address of this device right. Returns the way to stop. */
+export function keepPushCurrent({onPush, onTap}: Omit<PushListeners, 'onNewAddress'>): () => void {
+  void renew();
+  const appState = AppState.addEventListener('change', state => state === 'active' && void renew());
+  const stops = [
+    () => appState.remove(),
+    useSends.subscribe(afterSend),
+    useSpeech.subscribe((now, before) => now.language !== before.language && renew()),
+    useDevice.subscribe((now, before) => now.deviceId !== before.deviceId && inTurn(startOver)),
+    useConnection.subscribe((now, before) => isOnline(now) && !isOnline(before) && renew()),
+    listenToPushes({
+      onTap,
+      onNewAddress: renew,
+      onPush(data, unshownText) {
+        // A push is only a hint: what the screen shows comes from the server.
+        void refetch({queryKey: ['patient']});
+        onPush(data, unshownText);
+      },
+    }),
+  ];
+  return () => stops.forEach(stop => stop());
+}

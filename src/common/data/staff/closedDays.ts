@@ -1,0 +1,11 @@
+import {holidayRoutes, type ClosedDay} from '../../contract/holidays';
+import {staffLanguageFor} from '../../domain/languages';
+import type {Day} from '../../domain/time';
+import {useLanguage} from '../../i18n';
+import {useView} from '../useView';
+
+/** For staff: public holidays, named in their language, and the practice's own closed days. Undefined while loading. */
+export function useClosedDays(from: Day, until: Day): ClosedDay[] | undefined {
+  const language = staffLanguageFor(useLanguage());
+  return useView('staff', holidayRoutes.closedDays, {query: {from, until, language}}).data?.items;
+}

@@ -1,0 +1,51 @@
+import {useEffect, useRef} from 'react';
+import {chatRoutes} from '../../contract/chat';
+import {submissionRoutes} from '../../contract/forms';
+import {prescriptionRoutes} from '../../contract/prescriptions';
+import {statusOf} from '../../domain/prescriptions';
+import {useStaffWords} from '../../i18n';
+import {announce, chime} from '../../platform/attention';
+import {useView} from '../useView';
+
+/** Sounds once for ids that were not there before. What the first view holds is not news. */
+export function useChimeOnNew(ids: readonly string[] | undefined, announcement: string): void {
+  const known = useRef<Set<string>>(undefined);
+  useEffect(() => {
+    if (!ids) return;
+    const before = known.current;
+    known.current = new Set(ids);
+    if (!before || ids.every(id => before.has(id))) return;
+    chime('message');
+    announce(announcement);
+  }, [ids, announcement]);
+}
+
+export function useUnreadMessages(): number {
+  const t = useStaffWords();
+  const threads = useView('staff', chatRoutes.threads, {}).data?.items;
+  useChimeOnNew(
+    threads?.flatMap(({last}) => (last?.from === 'patient' ? last.id : [])),
+    t('chat.arrived'),
+  );
+  return threads?.reduce((sum, thread) => sum + thread.unread, 0) ?? 0;
+}
+
+export function useOpenPrescriptions(): number {
+  const t = useStaffWords();
+  const requests = useView('staff', prescriptionRoutes.list, {}).data?.items;
+  useChimeOnNew(
+    requests?.map(request => request.id),
+    t('prescriptions.arrived'),
+  );
+  return requests?.filter(request => statusOf(request) === 'open').length ?? 0;
+}
+
+export function useUnreadForms(): number {
+  const t = useStaffWords();
+  const sent = useView('staff', submissionRoutes.inbox, {}).data?.items;
+  useChimeOnNew(
+    sent?.map(submission => submission.id),
+    t('forms.arrived'),
+  );
+  return sent?.filter(submission => !submission.read).length ?? 0;
+}

@@ -1,0 +1,13 @@
+import {workflowRoutes} from '../../contract/workflows';
+import {useStaffWords} from '../../i18n';
+import {useView} from '../useView';
+
+/** For the question before a queue or form is deleted: says how many workflows that switches off, if any. */
+export function useWorkflowWarning(): (queueOrFormId: string) => string | undefined {
+  const t = useStaffWords();
+  const workflows = useView('staff', workflowRoutes.list, {}).data?.items ?? [];
+  return id => {
+    const {length} = workflows.filter(rule => rule.enabled && [rule.conditionQueueId, rule.payload].includes(id));
+    return length > 0 ? t('workflows.switchedOff', {count: length}) : undefined;
+  };
+}

@@ -1,0 +1,42 @@
+import {useImperativeHandle, useRef, type ReactElement, type Ref} from 'react';
+import type {View} from 'react-native';
+import {Chip} from '../Chip';
+import {Field, type FieldProps, type Option} from './Field';
+import {Row} from '../Row';
+import type {Focusable} from '../useArrowKeys';
+
+interface Props<Value> extends FieldProps {
+  options: readonly (Option<Value> & {spokenLabel?: string})[];
+  value: readonly Value[];
+  /** Gets the chosen values in the options' order. */
+  onChange: (value: Value[]) => void;
+  ref?: Ref<Focusable>;
+}
+
+/** Any number out of a few short answers, such as weekdays. */
+export function Chips<Value>({options, value, onChange, ref, ...field}: Props<Value>): ReactElement {
+  const first = useRef<View>(null);
+  useImperativeHandle(ref, () => ({focus: () => first.current?.focus()}));
+  const toggle = (toggled: Value): void =>
+    onChange(options.map(option => option.value).filter(each => value.includes(each) !== (each === toggled)));
+  return (
+    <Field {...field}>
+      {described => (
+        <Row wrap role="group" {...described}>
+          {options.map((option, index) => (
+            <Chip
+              key={String(option.value)}
+              ref={index === 0 ? first : undefined}
+              role="checkbox"
+              label={option.label}
+              aria-label={option.spokenLabel}
+              aria-checked={value.includes(option.value)}
+              chosen={value.includes(option.value)}
+              onPress={() => toggle(option.value)}
+            />
+          ))}
+        </Row>
+      )}
+    </Field>
+  );
+}

@@ -1,0 +1,59 @@
+import type {ReactElement} from 'react';
+import {useWords} from '../../common/i18n';
+import {makeStyles} from '../../common/theme';
+import {Field, type FieldProps} from './Field';
+import {IconButton} from '../IconButton';
+import {Row} from '../Row';
+import {Text} from '../Text';
+
+interface Props extends FieldProps {
+  value: number;
+  onChange: (value: number) => void;
+  min: number;
+  max: number;
+  step?: number;
+  /** Shows the value with its unit. */
+  format?: (value: number) => string;
+}
+
+export function Stepper({value, onChange, min, max, step = 1, format = String, ...field}: Props): ReactElement {
+  const t = useWords();
+  const styles = useStyles();
+  const moveBy = (change: number): void => onChange(Math.min(max, Math.max(min, value + change)));
+  return (
+    <Field {...field}>
+      {described => (
+        <Row role="group" style={styles.frame} {...described}>
+          <IconButton
+            icon="minus"
+            label={t('common.fewer')}
+            color="brand"
+            disabled={value <= min}
+            onPress={() => moveBy(-step)}
+          />
+          <Text variant="label" center aria-live="polite" style={styles.value}>
+            {format(value)}
+          </Text>
+          <IconButton
+            icon="plus"
+            label={t('common.more')}
+            color="brand"
+            disabled={value >= max}
+            onPress={() => moveBy(step)}
+          />
+        </Row>
+      )}
+    </Field>
+  );
+}
+
+const useStyles = makeStyles(({colors, radius, space}) => ({
+  frame: {
+    alignSelf: 'flex-start',
+    borderWidth: 1,
+    borderColor: colors.outline,
+    borderRadius: radius.control,
+    backgroundColor: colors.card,
+  },
+  value: {minWidth: space.xxl},
+}));

@@ -1,0 +1,34 @@
+import type {ReactElement, ReactNode} from 'react';
+import {mayDiscard} from '../../common/discard';
+import {useWords} from '../../common/i18n';
+import {Button, type ButtonProps} from '../Button';
+import {Dialog} from './Dialog';
+
+interface Props {
+  title: string;
+  /** The main button; Save unless it has a label. */
+  submit: Omit<ButtonProps, 'label'> & {label?: string};
+  /** Closing then asks first. */
+  changed: boolean;
+  onClose: () => void;
+  children: ReactNode;
+}
+
+/** A dialog around a form, which never loses what was typed without a question. */
+export function FormDialog({title, submit, changed, onClose, children}: Props): ReactElement {
+  const t = useWords();
+  async function close(): Promise<void> {
+    if (await mayDiscard(changed)) onClose();
+  }
+  const actions = (
+    <>
+      <Button label={t('common.save')} {...submit} />
+      <Button variant="secondary" label={t('common.cancel')} onPress={() => void close()} />
+    </>
+  );
+  return (
+    <Dialog title={title} onClose={() => void close()} actions={actions}>
+      {children}
+    </Dialog>
+  );
+}

@@ -1,0 +1,63 @@
+import {
+  useEffect,
+  useLayoutEffect,
+  useRef,
+  useState,
+  type KeyboardEvent,
+  type ReactElement,
+  type SyntheticEvent,
+} from 'react';
+import {createPortal} from 'react-dom';
+import {useTheme} from '../../common/theme';
+import type {LayerProps} from './Layer';
+
+/** The browser's own dialog: it makes the page behind it inert, and gives the focus back when it closes. */
+export function Layer({label, onClose, onPressOutside, dimmed, children}: LayerProps): ReactElement {
+  const {colors} = useTheme();
+  const dialog = useRef<HTMLDialogElement>(null);
+  // The content comes once the dialog is open: before that, `autoFocus` would do nothing.
+  const [open, setOpen] = useState(false);
+
+  useLayoutEffect(() => {
+    const element = dialog.current;
+    element?.showModal();
+    setOpen(Boolean(element?.open));
+    return () => element?.close();
+  }, []);
+
+  useEffect(() => {
+    if (document.activeElement === dialog.current)
+      dialog.current?.querySelector<HTMLElement>('[tabindex="0"]')?.focus();
+  }, [open]);
+
+  const askToClose = (event: SyntheticEvent): void => {
+    // React passes a nested dialog's events through this one too.
+    if ((event.target as HTMLElement).closest('dialog') !== dialog.current) return;
+    event.preventDefault();
+    event.stopPropagation();
+    onClose();
+  };
+
+  return createPortal(
+    <dialog
+      ref={dialog}
+      role="dialog"
+      aria-modal
+      aria-label={label}
+      style={{background: dimmed ? colors.scrim : 'none'}}
+      onKeyDownCapture={(event: KeyboardEvent) => event.key === 'Escape' && askToClose(event)}
+      onCancel={event => event.target === dialog.current && askToClose(event)}
+      onClose={event => {
+        // A second press on Android's back button cannot be refused, but the caller decides when this closes.
+        if (event.target === dialog.current && !dialog.current.open) dialog.current.showModal();
+      }}
+      onClick={event => {
+        event.stopPropagation();
+        if (event.target === dialog.current) onPressOutside?.();
+      }}
+    >
+      {open && children}
+    </dialog>,
+    document.body,
+  );
+}

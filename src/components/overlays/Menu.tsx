@@ -1,0 +1,173 @@
+import {useRef, useState, type ReactElement} from 'react';
+import {ScrollView, useWindowDimensions, View, type LayoutRectangle, type ViewStyle} from 'react-native';
+import {makeStyles, space, useLayout} from '../../common/theme';
+import {Button, type ButtonProps} from '../Button';
+import {Divider} from '../Divider';
+import {Icon, type IconName} from '../Icon';
+import {IconButton} from '../IconButton';
+import {Layer} from './Layer';
+import {Sheet} from './Sheet';
+import {Text} from '../Text';
+import {Touchable} from '../Touchable';
+import {useArrowKeys} from '../useArrowKeys';
+import {webProps} from '../webProps';
+
+export interface MenuItem {
+  label: string;
+  onPress: () => void;
+  icon?: IconName;
+  destructive?: boolean;
+  /** Set on every item of a menu that chooses one of them. */
+  checked?: boolean;
+  /** Draws a line above the item. */
+  divided?: boolean;
+  /** A key that does the same. */
+  shortcut?: string;
+  lang?: string;
+}
+
+interface Props {
+  label: string;
+  items: readonly (MenuItem | false | null | undefined)[];
+  icon?: IconName;
+  /** Words on the button; without them it shows only its icon. */
+  text?: string;
+  variant?: ButtonProps['variant'];
+  small?: boolean;
+  disabled?: boolean;
+}
+
+const WIDTH = 264;
+
+function Items({label, items, onClose}: {label: string; items: MenuItem[]; onClose: () => void}): ReactElement {
+  const styles = useStyles();
+  const keysFor = useArrowKeys({count: items.length, current: items.findIndex(item => item.checked)});
+  return (
+    <View role="menu" aria-label={label} style={styles.items}>
+      {items.map((item, index) => (
+        <View key={index} style={styles.items}>
+          {item.divided && index > 0 && <Divider />}
+          <Touchable
+            role="menuitem"
+            accessibilityState={{selected: item.checked}}
+            {...webProps({'aria-current': item.checked || undefined})}
+            style={styles.item}
+            onPress={() => {
+              onClose();
+              item.onPress();
+            }}
+            {...keysFor(index)}
+          >
+            {item.icon && <Icon name={item.icon} color={item.destructive ? 'error' : 'quiet'} />}
+            <Text lang={item.lang} bold={item.checked} color={item.destructive ? 'error' : 'text'} style={styles.label}>
+              {item.label}
+            </Text>
+            {item.shortcut ? (
+              <Text aria-hidden variant="small" color="quiet">
+                {item.shortcut}
+              </Text>
+            ) : null}
+            {item.checked && <Icon name="check" color="brand" />}
+          </Touchable>
+        </View>
+      ))}
+    </View>
+  );
+}
+
+/** Beside the button, on the side that has more room. */
+function placeBy(anchor: LayoutRectangle, window: {width: number; height: number}): ViewStyle {
+  const left = Math.max(space.s, Math.min(anchor.x + anchor.width, window.width - space.s) - WIDTH);
+  const below = window.height - anchor.y - anchor.height;
+  return below >= anchor.y
+    ? {left, top: anchor.y + anchor.height + space.xs, maxHeight: below - space.l}
+    : {left, bottom: window.height - anchor.y + space.xs, maxHeight: anchor.y - space.l};
+}
+
+function Popover({anchor, ...list}: Parameters<typeof Items>[0] & {anchor: LayoutRectangle | null}): ReactElement {
+  const styles = useStyles();
+  const window = useWindowDimensions();
+  if (useLayout() === 'phone' || !anchor) {
+    return (
+      <Sheet title={list.label} onClose={list.onClose} closesOutside>
+        <View style={styles.inSheet}>
+          <Items {...list} />
+        </View>
+      </Sheet>
+    );
+  }
+  return (
+    <Layer label={list.label} onClose={list.onClose} onPressOutside={list.onClose}>
+      <ScrollView style={[styles.popover, placeBy(anchor, window)]} contentContainerStyle={styles.inPopover}>
+        <Items {...list} />
+      </ScrollView>
+    </Layer>
+  );
+}
+
+/** A button that opens a list of actions: beside it on a wide screen, as a sheet on a phone. */
+export function Menu({
+  label,
+  items,
+  icon = 'more-horizontal',
+  text,
+  variant = 'secondary',
+  ...rest
+}: Props): ReactElement {
+  const button = useRef<View>(null);
+  const [open, setOpen] = useState<{anchor: LayoutRectangle | null} | null>(null);
+  const trigger = {
+    ...rest,
+    ...webProps({'aria-haspopup': 'menu'}),
+    ref: button,
+    icon,
+    'aria-expanded': open !== null,
+    onPress: () => setOpen({anchor: button.current?.getBoundingClientRect?.() ?? null}),
+  };
+  return (
+    <>
+      {text ? (
+        <Button
+          {...trigger}
+          variant={variant}
+          label={text}
+          aria-label={text === label ? undefined : `${label}: ${text}`}
+        />
+      ) : (
+        <IconButton {...trigger} label={label} />
+      )}
+      {open && (
+        <Popover
+          label={label}
+          anchor={open.anchor}
+          items={items.filter(item => !!item)}
+          onClose={() => setOpen(null)}
+        />
+      )}
+    </>
+  );
+}
+
+const useStyles = makeStyles(({colors, radius, size}) => ({
+  popover: {
+    position: 'absolute',
+    width: WIDTH,
+    borderWidth: 1,
+    borderColor: colors.outline,
+    borderRadius: radius.card,
+    backgroundColor: colors.card,
+  },
+  inPopover: {padding: 6},
+  inSheet: {marginHorizontal: -space.s},
+  items: {gap: 2},
+  item: {
+    minHeight: size.control,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.m,
+    paddingHorizontal: space.s,
+    paddingVertical: space.xs,
+    borderRadius: radius.control,
+  },
+  label: {flex: 1},
+}));

@@ -1,0 +1,85 @@
+import {use, useEffect, useState, type ReactElement} from 'react';
+import {AccessibilityInfo, Platform, View} from 'react-native';
+import {SafeAreaInsetsContext} from 'react-native-safe-area-context';
+import {useWords} from '../../common/i18n';
+import {dismissToast, useOverlays} from '../../common/overlays';
+import {makeStyles, space, useLayout, useTheme} from '../../common/theme';
+import {IconButton} from '../IconButton';
+import {Row} from '../Row';
+import {Text} from '../Text';
+import {Touchable} from '../Touchable';
+
+const SHOWN_FOR = 6000;
+const SHOWN_WITH_ACTION_FOR = 12_000;
+/** Clears a tab bar or a footer's button. */
+const ABOVE_BARS = 88;
+
+export function Toast(): ReactElement {
+  const t = useWords();
+  const styles = useStyles();
+  const {colors} = useTheme();
+  const toast = useOverlays(state => state.toast);
+  const bottom = (use(SafeAreaInsetsContext)?.bottom ?? 0) + (useLayout() === 'phone' ? ABOVE_BARS : space.xl);
+  const [held, setHeld] = useState<typeof toast>(null);
+
+  useEffect(() => {
+    // iOS has no live regions.
+    if (toast && Platform.OS === 'ios') AccessibilityInfo.announceForAccessibility(toast.text);
+  }, [toast]);
+
+  useEffect(() => {
+    if (!toast || held === toast) return;
+    const timer = setTimeout(dismissToast, toast.action ? SHOWN_WITH_ACTION_FOR : SHOWN_FOR);
+    return () => clearTimeout(timer);
+  }, [toast, held]);
+
+  const feedback = {hover: colors.quiet, pressed: colors.quiet};
+  const hold = {
+    onFocus: () => setHeld(toast),
+    onHoverIn: () => setHeld(toast),
+    onBlur: () => setHeld(null),
+    onHoverOut: () => setHeld(null),
+  };
+  return (
+    <View aria-live="polite" pointerEvents="box-none" style={[styles.region, {bottom}]}>
+      {toast && (
+        <Row wrap justify="flex-end" gap="xs" pointerEvents="box-none" style={styles.toast}>
+          <View pointerEvents="none" style={styles.text}>
+            <Text color="onInverse">{toast.text}</Text>
+          </View>
+          {toast.action && (
+            <Touchable
+              {...hold}
+              feedback={feedback}
+              style={styles.action}
+              onPress={() => {
+                dismissToast();
+                toast.action?.onPress();
+              }}
+            >
+              <Text variant="label" color="onInverse" style={styles.actionLabel}>
+                {toast.action.label}
+              </Text>
+            </Touchable>
+          )}
+          <IconButton
+            {...hold}
+            icon="x"
+            label={t('common.dismiss')}
+            color="onInverse"
+            feedback={feedback}
+            onPress={dismissToast}
+          />
+        </Row>
+      )}
+    </View>
+  );
+}
+
+const useStyles = makeStyles(({colors, radius, size}) => ({
+  region: {position: 'absolute', left: space.l, right: space.l, alignItems: 'center'},
+  toast: {width: '100%', maxWidth: 480, padding: space.xs, borderRadius: radius.card, backgroundColor: colors.inverse},
+  text: {flexGrow: 1, flexShrink: 1, flexBasis: 160, paddingLeft: space.m, paddingVertical: space.s},
+  action: {minHeight: size.small, justifyContent: 'center', paddingHorizontal: space.m, borderRadius: radius.control},
+  actionLabel: {textDecorationLine: 'underline'},
+}));

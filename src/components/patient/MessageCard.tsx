@@ -1,0 +1,45 @@
+import type {ReactElement} from 'react';
+import {useWords} from '../../common/i18n';
+import {space, type Tone} from '../../common/theme';
+import {Button} from '../Button';
+import {Card} from '../Card';
+import type {IconName} from '../Icon';
+import {IconButton} from '../IconButton';
+import {IconTile} from '../IconTile';
+import {Row} from '../Row';
+import {Stack} from '../Stack';
+import {Text} from '../Text';
+
+export interface MessageCardProps {
+  icon: IconName;
+  tone: Tone;
+  title: string;
+  text?: string;
+  action?: {label: string; onPress: () => void};
+  onDismiss?: () => void;
+}
+
+/** A reminder or a notice from the practice. */
+export function MessageCard({icon, tone, title, text, action, onDismiss}: MessageCardProps): ReactElement {
+  const t = useWords();
+  return (
+    <Card role="listitem">
+      <Row gap="m" align="flex-start">
+        <IconTile name={icon} tone={tone} />
+        <Stack gap="xs" grow style={{alignSelf: 'center'}}>
+          <Text variant="label">{title}</Text>
+          {text ? <Text color="quiet">{text}</Text> : null}
+        </Stack>
+        {onDismiss && (
+          <IconButton
+            icon="x"
+            label={t('cards.dismiss', {title})}
+            onPress={onDismiss}
+            style={{marginHorizontal: -space.s}}
+          />
+        )}
+      </Row>
+      {action && <Button variant="secondary" small label={action.label} onPress={action.onPress} />}
+    </Card>
+  );
+}

@@ -1,0 +1,81 @@
+import {useEffect, useRef, type ReactElement, type ReactNode} from 'react';
+import {Image, View, type Text as NativeText} from 'react-native';
+import {startReadingAt} from '../../common/platform/focus';
+import {serverUrl} from '../../common/platform/settings';
+import {font, makeStyles} from '../../common/theme';
+import {Row} from '../Row';
+import {Stack} from '../Stack';
+import {Text} from '../Text';
+
+interface Props {
+  name: string;
+  /** A path on the server, or a picture on this device. Without one, the practice's initials stand in. */
+  logoUri?: string | null;
+  detail?: string | null;
+  /** One line, for screens that are about something else. */
+  compact?: boolean;
+  /** Makes the name a heading. */
+  level?: 1 | 2 | 3;
+  /** Under the detail. */
+  children?: ReactNode;
+}
+
+const initialsOf = (name: string): string =>
+  name
+    .split(/\s+/)
+    .filter(word => /^\p{Lu}/u.test(word) && !word.endsWith('.'))
+    .slice(0, 2)
+    .map(word => [...word][0])
+    .join('') || ([...name][0] ?? '').toUpperCase();
+
+export function PracticeMark({name, logoUri, compact}: Pick<Props, 'name' | 'logoUri' | 'compact'>): ReactElement {
+  const styles = useStyles();
+  const side = compact ? 40 : 64;
+  const frame = {width: side, height: side, borderRadius: side / 5};
+  return (
+    <View aria-hidden style={[frame, logoUri ? styles.logo : styles.monogram]}>
+      {logoUri ? (
+        <Image
+          source={{uri: logoUri.startsWith('/') ? serverUrl + logoUri : logoUri}}
+          resizeMode="contain"
+          style={styles.picture}
+          accessibilityIgnoresInvertColors
+        />
+      ) : (
+        <Text color="onBrand" bold allowFontScaling={false} style={{fontSize: side * 0.38, lineHeight: side / 2}}>
+          {initialsOf(name)}
+        </Text>
+      )}
+    </View>
+  );
+}
+
+export function PracticeHeader({name, logoUri, detail, compact, level, children}: Props): ReactElement {
+  const heading = useRef<NativeText>(null);
+  useEffect(() => startReadingAt(level === 1 ? heading.current : null), [level]);
+  const styles = useStyles();
+  return (
+    <Row gap={compact ? 'm' : 'l'} align={children ? 'flex-start' : 'center'} wrap>
+      <PracticeMark name={name} logoUri={logoUri} compact={compact} />
+      <Stack gap="none" style={styles.words}>
+        <Text ref={heading} variant="label" level={level} style={!compact && styles.name}>
+          {name}
+        </Text>
+        {detail ? (
+          <Text variant="small" color="quiet">
+            {detail}
+          </Text>
+        ) : null}
+        {children}
+      </Stack>
+    </Row>
+  );
+}
+
+const useStyles = makeStyles(({colors, space}) => ({
+  logo: {padding: space.xs, borderWidth: 1, borderColor: colors.hairline, backgroundColor: colors.paper},
+  picture: {width: '100%', height: '100%'},
+  monogram: {alignItems: 'center', justifyContent: 'center', backgroundColor: colors.brand},
+  words: {flexGrow: 1, flexShrink: 1, flexBasis: 216},
+  name: font(26, 31, '700'),
+}));

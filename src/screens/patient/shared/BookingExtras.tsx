@@ -1,0 +1,39 @@
+import type {ReactElement} from 'react';
+import {bookingRoutes, type Booking} from '../../../common/contract/bookings';
+import {saveToCalendar} from '../../../common/data/patient/bookings';
+import {usePractice} from '../../../common/data/practice';
+import {useAction} from '../../../common/data/useAction';
+import {useOffline} from '../../../common/data/useOffline';
+import {useWords} from '../../../common/i18n';
+import {Button} from '../../../components/Button';
+import {Toggle} from '../../../components/fields/Toggle';
+
+export function CalendarButton({booking}: {booking: Booking}): ReactElement {
+  const t = useWords();
+  const {code} = usePractice();
+  const offline = useOffline();
+  const adds = booking.sequence === 0 ? 'booking.addToCalendar' : 'booking.updateCalendar';
+  return (
+    <Button
+      variant="secondary"
+      icon="calendar"
+      label={t(booking.state === 'cancelled' ? 'booking.removeFromCalendar' : adds)}
+      disabledReason={offline?.reason}
+      onPress={() => void saveToCalendar(code, booking)}
+    />
+  );
+}
+
+export function EarlierSwitch({booking}: {booking: Booking}): ReactElement {
+  const t = useWords();
+  const offline = useOffline();
+  const change = useAction('patient', bookingRoutes.change);
+  return (
+    <Toggle
+      label={t('booking.tellEarlier')}
+      value={booking.wantsEarlier}
+      disabled={Boolean(offline)}
+      onChange={wantsEarlier => void change.run({params: {id: booking.id}, body: {wantsEarlier}})}
+    />
+  );
+}

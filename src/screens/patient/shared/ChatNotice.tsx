@@ -1,0 +1,47 @@
+import {useNavigation} from '@react-navigation/native';
+import type {StackNavigationProp} from '@react-navigation/stack';
+import {useEffect, useRef, type ReactElement} from 'react';
+import {useOwnChat} from '../../../common/data/patient/chat';
+import {usePractice} from '../../../common/data/practice';
+import {useNow} from '../../../common/data/useTimes';
+import {isStale} from '../../../common/domain/expiry';
+import {SECOND} from '../../../common/domain/time';
+import {useWords} from '../../../common/i18n';
+import {chime} from '../../../common/platform/attention';
+import type {RootRoutes} from '../../../common/routes';
+import {Button} from '../../../components/Button';
+import {messageText} from '../../../components/chat/messageText';
+import {Notice} from '../../../components/Notice';
+import {NoticeButtons} from '../../../components/NoticeButtons';
+import {Text} from '../../../components/Text';
+
+/** Outside the chat: the practice has written, or a message in the outbox waits for the patient's word. */
+export function ChatNotice(): ReactElement | null {
+  const t = useWords();
+  const {code} = usePractice();
+  const {navigate} = useNavigation<StackNavigationProp<RootRoutes>>();
+  const {view, unread, unsent} = useOwnChat(code);
+  const now = useNow(5 * SECOND);
+  const count = view.data && unread.length;
+  const counted = useRef(count);
+  useEffect(() => {
+    if ((count ?? 0) > (counted.current ?? Infinity)) chime('message');
+    counted.current = count;
+  }, [count]);
+
+  const latest = unread.at(-1);
+  const held = unsent.find(message => message.refusal ?? isStale(message.wantedAt, now));
+  if (!latest && !held) return null;
+  return (
+    <Notice
+      tone={latest ? 'info' : 'warning'}
+      icon="message-circle"
+      title={latest ? t('chat.unread', {count}) : t('chat.held')}
+    >
+      <Text numberOfLines={4}>{latest ? messageText(t, latest) : held?.body}</Text>
+      <NoticeButtons>
+        <Button small variant="secondary" label={t('chat.open')} onPress={() => navigate('Chat', {code})} />
+      </NoticeButtons>
+    </Notice>
+  );
+}

@@ -1,0 +1,102 @@
+import {useNavigation} from '@react-navigation/native';
+import type {StackNavigationProp} from '@react-navigation/stack';
+import type {ReactElement} from 'react';
+import {cardRoutes, type Card, type CardKind, type CardType} from '../../../common/contract/cards';
+import type {CurrentTicket} from '../../../common/data/patient/myTicket';
+import {usePractice} from '../../../common/data/practice';
+import {act} from '../../../common/data/useAction';
+import {useOffline} from '../../../common/data/useOffline';
+import {useView} from '../../../common/data/useView';
+import {cardsToShow} from '../../../common/domain/cardsToShow';
+import {BROADCAST_PRESETS} from '../../../common/domain/presets';
+import {useWords, type PatientKey, type Translate} from '../../../common/i18n';
+import type {RootRoutes} from '../../../common/routes';
+import {MessageCard, type MessageCardProps} from '../../../components/patient/MessageCard';
+import {Stack} from '../../../components/Stack';
+import {useWhen} from './useWhen';
+
+const PLACE_LOST = {icon: 'slash', tone: 'warning'} as const;
+
+const LOOKS: Record<CardKind, Pick<MessageCardProps, 'icon' | 'tone'>> = {
+  insurance_card: {icon: 'credit-card', tone: 'info'},
+  insurance_card_and_referral: {icon: 'credit-card', tone: 'info'},
+  leave_now: {icon: 'navigation', tone: 'warning'},
+  fill_in: {icon: 'clipboard', tone: 'info'},
+  ready: {icon: 'check-circle', tone: 'success'},
+  declined: {icon: 'x-circle', tone: 'error'},
+  card_needed: {icon: 'credit-card', tone: 'warning'},
+  reopened: {icon: 'rotate-ccw', tone: 'neutral'},
+  cancelled: {icon: 'x-circle', tone: 'error'},
+  moved: {icon: 'calendar', tone: 'warning'},
+  earlier_slot: {icon: 'calendar', tone: 'success'},
+  broadcast: {icon: 'volume-2', tone: 'warning'},
+  moved_queue: {icon: 'corner-up-right', tone: 'info'},
+  queue_cleared: PLACE_LOST,
+  day_closed: PLACE_LOST,
+  day_ended: PLACE_LOST,
+  removed: PLACE_LOST,
+};
+
+const DATED_TEXTS: Partial<Record<CardKind, PatientKey>> = {
+  insurance_card: 'cards.forAppointment',
+  insurance_card_and_referral: 'cards.forAppointment',
+  cancelled: 'cards.cancelledText',
+  moved: 'cards.movedText',
+  earlier_slot: 'cards.earlierText',
+};
+
+function textOf(card: Card, t: Translate<PatientKey>, when: (instant: string) => string): string | undefined {
+  const dated = DATED_TEXTS[card.kind];
+  if (dated && card.at) return t(dated, {when: when(card.at)});
+  if (card.kind === 'leave_now') return t('cards.leaveNowText');
+  const preset = BROADCAST_PRESETS.find(key => key === card.preset);
+  if (preset) return t(`presets.${preset}`, {minutes: card.minutes});
+  return card.text ?? (LOOKS[card.kind] === PLACE_LOST ? t('cards.placeLost') : undefined);
+}
+
+interface Props {
+  ticket: CurrentTicket | null;
+  /** What the screen already says in its own way. */
+  except?: CardKind;
+}
+
+export function PatientCards({ticket, except}: Props): ReactElement | null {
+  const t = useWords();
+  const when = useWhen();
+  const offline = useOffline();
+  const {code} = usePractice();
+  const {navigate} = useNavigation<StackNavigationProp<RootRoutes>>();
+  const cards = useView('patient', cardRoutes.list, {params: {code}}).data?.items ?? [];
+  const shown = cardsToShow(cards, ticket).filter(({card}) => card.kind !== except);
+  if (shown.length === 0) return null;
+
+  const actionsFor = ({kind, refId}: Card): Partial<Record<CardType, MessageCardProps['action']>> => ({
+    form: {
+      label: t('cards.openForm'),
+      onPress: () => (refId ? navigate('FillForm', {code, formId: refId}) : navigate('Forms', {code})),
+    },
+    prescription: {label: t('cards.openRequest'), onPress: () => navigate('Prescription', {code})},
+    booking:
+      kind === 'earlier_slot'
+        ? {label: t('cards.openEarlier'), onPress: () => navigate('Book', {code, moveFrom: refId})}
+        : {label: t('cards.openAppointments'), onPress: () => navigate('MyAppointments', {code})},
+  });
+  async function dismiss(ids: string[]): Promise<void> {
+    for (const id of ids) if (!(await act('patient', cardRoutes.dismiss, {params: {code, id}})).ok) return;
+  }
+
+  return (
+    <Stack gap="m" role="list" aria-label={t('cards.list')} aria-live="polite">
+      {shown.map(({card, ids}) => (
+        <MessageCard
+          key={card.id}
+          {...LOOKS[card.kind]}
+          title={t(`cards.${card.kind}`)}
+          text={textOf(card, t, when)}
+          action={actionsFor(card)[card.type]}
+          onDismiss={offline ? undefined : () => void dismiss(ids)}
+        />
+      ))}
+    </Stack>
+  );
+}

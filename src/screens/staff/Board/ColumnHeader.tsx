@@ -1,0 +1,149 @@
+import type {ReactElement} from 'react';
+import type {Board, BoardQueue} from '../../../common/contract/desk';
+import {useTimes} from '../../../common/data/useTimes';
+import {useStaffWords} from '../../../common/i18n';
+import {makeStyles} from '../../../common/theme';
+import type {RowWidth} from '../../../components/board/TicketRow';
+import {IconButton} from '../../../components/IconButton';
+import {Button} from '../../../components/Button';
+import {Menu} from '../../../components/overlays/Menu';
+import {Row} from '../../../components/Row';
+import {Stack} from '../../../components/Stack';
+import {Status} from '../../../components/Status';
+import {Text} from '../../../components/Text';
+import {CallNext} from './CallNext';
+import {openDialog} from './deskState';
+import {clearQueue, endPause, moveAll, setOpen} from './queueActions';
+
+export type QueueName = Pick<BoardQueue, 'id' | 'name'>;
+
+interface Props {
+  queue: BoardQueue;
+  queueNames: readonly QueueName[];
+  rooms: Board['rooms'];
+  width: RowWidth;
+  offline: boolean;
+}
+
+export const walkInId = (queueId: string): string => `walk-in-${queueId}`;
+
+function QueueMenu({queue, queueNames, offline}: Props): ReactElement {
+  const t = useStaffWords();
+  const queueId = queue.id;
+  const anyone = queue.waiting.length > 0;
+  const others = anyone ? queueNames.filter(({id}) => id !== queueId) : [];
+  const shut = !queue.open || queue.closedReason === 'day_closed';
+  return (
+    <Menu
+      small
+      label={t('board.queueMenu', {queue: queue.name})}
+      disabled={offline}
+      items={[
+        queue.pausedUntil !== null && {label: t('board.pause.end'), icon: 'play', onPress: () => endPause(queue)},
+        {
+          label: t('board.pause.open'),
+          icon: 'pause',
+          shortcut: 'P',
+          onPress: () => openDialog({kind: 'pause', queueId}),
+        },
+        anyone && {
+          label: t('board.broadcast.open'),
+          icon: 'message-square',
+          onPress: () => openDialog({kind: 'broadcast', queueId}),
+        },
+        {
+          label: t(shut ? 'board.openQueue' : 'board.closeQueue'),
+          icon: shut ? 'unlock' : 'lock',
+          onPress: () => setOpen(queue, shut),
+        },
+        ...others.map((other, index) => ({
+          label: t('board.moveAll', {queue: other.name}),
+          icon: 'corner-up-right' as const,
+          divided: index === 0,
+          onPress: () => moveAll(queue, other),
+        })),
+        anyone && {
+          label: t('board.clear.label'),
+          icon: 'trash-2',
+          destructive: true,
+          divided: true,
+          onPress: () => clearQueue(queue),
+        },
+      ]}
+    />
+  );
+}
+
+export function ColumnHeader(props: Props): ReactElement {
+  const {queue, rooms, width, offline} = props;
+  const narrow = width === 'narrow';
+  const t = useStaffWords();
+  const styles = useStyles();
+  const {time} = useTimes();
+  const {length, closedReason, pausedUntil} = queue;
+  const walkIn = {
+    id: walkInId(queue.id),
+    icon: 'user-plus',
+    label: t('board.walkIn.open'),
+    small: width !== 'wide',
+    disabled: offline,
+    onPress: () => openDialog({kind: 'walkIn', queueId: queue.id}),
+  } as const;
+  const name = (
+    <Text variant={narrow ? 'subheading' : 'heading'} level={2} numberOfLines={narrow ? 1 : undefined}>
+      {queue.name}
+    </Text>
+  );
+  const count = (
+    <Text variant="small" color="quiet">
+      {t('board.waitingCount', {count: length})}
+      {!narrow && length > 0 && ` · ${t('board.newcomer', {minutes: queue.etaMinutes})}`}
+    </Text>
+  );
+  const add = narrow ? <IconButton color="brand" {...walkIn} /> : <Button variant="secondary" {...walkIn} />;
+  const call = <CallNext queue={queue} rooms={rooms} offline={offline} />;
+  return (
+    <Stack gap="s" style={[styles.header, narrow && styles.tight]}>
+      {width === 'wide' ? (
+        <Row wrap justify="flex-end">
+          <Stack gap="none" style={styles.words}>
+            {name}
+            {count}
+          </Stack>
+          {add}
+          <Stack style={styles.call}>{call}</Stack>
+          <QueueMenu {...props} />
+        </Row>
+      ) : (
+        <>
+          <Stack gap="none">
+            <Row gap="xs" justify="space-between">
+              {name}
+              <QueueMenu {...props} />
+            </Row>
+            <Row wrap={!narrow} gap="xs" justify="space-between">
+              {count}
+              {add}
+            </Row>
+          </Stack>
+          {call}
+        </>
+      )}
+      {(pausedUntil || closedReason) && (
+        <Row wrap gap="xs">
+          {pausedUntil && (
+            <Status tone="warning" icon="pause" label={t('board.pause.until', {time: time(pausedUntil)})} />
+          )}
+          {closedReason && <Status icon="lock" label={t(`board.closed.${closedReason}`)} />}
+        </Row>
+      )}
+    </Stack>
+  );
+}
+
+const useStyles = makeStyles(({space}) => ({
+  header: {padding: space.m, paddingBottom: space.s},
+  tight: {padding: space.s, paddingTop: space.xs},
+  words: {flexGrow: 1, flexBasis: 120, paddingLeft: space.s},
+  call: {width: 240},
+}));

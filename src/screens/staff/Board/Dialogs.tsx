@@ -1,0 +1,50 @@
+import {useEffect, type ReactElement} from 'react';
+import type {Board} from '../../../common/contract/desk';
+import {isActive} from '../../../common/domain/queue/states';
+import {useStaffWords} from '../../../common/i18n';
+import {useLayout} from '../../../common/theme';
+import {Dialog} from '../../../components/overlays/Dialog';
+import {BroadcastDialog} from './BroadcastDialog';
+import {closeDialog, useDesk} from './deskState';
+import {EditDialog} from './EditDialog';
+import {Finished} from './Finished';
+import {rowsOf} from './found';
+import {HelpDialog} from './HelpDialog';
+import {PauseDialog} from './PauseDialog';
+import {TicketDialog} from './TicketDialog';
+import {WalkInDialog} from './WalkInDialog';
+
+export function Dialogs({board, offline}: {board: Board; offline: boolean}): ReactElement | null {
+  const t = useStaffWords();
+  const wide = useLayout() === 'wide';
+  const dialog = useDesk(desk => desk.dialog);
+  const queue = dialog && 'queueId' in dialog ? board.queues.find(({id}) => id === dialog.queueId) : undefined;
+  const opened = dialog?.kind === 'ticket' ? dialog.ticket : undefined;
+  const ticket = opened && isActive(opened) ? board.queues.flatMap(rowsOf).find(({id}) => id === opened.id) : opened;
+  // Another desk has ended this ticket, or its patient has left.
+  const gone = Boolean(opened && !ticket);
+  useEffect(() => void (gone && closeDialog()), [gone]);
+
+  switch (dialog?.kind) {
+    case 'ticket':
+      return ticket ? <TicketDialog {...{ticket, board, offline}} /> : null;
+    case 'edit':
+      return <EditDialog ticket={dialog.ticket} />;
+    case 'walkIn':
+      return queue ? <WalkInDialog queue={queue} /> : null;
+    case 'pause':
+      return queue ? <PauseDialog queue={queue} /> : null;
+    case 'broadcast':
+      return <BroadcastDialog queues={board.queues} queueId={dialog.queueId} />;
+    case 'help':
+      return <HelpDialog />;
+    case 'finished':
+      return (
+        <Dialog wide title={t('board.finished.title')} onClose={closeDialog}>
+          <Finished width={wide ? 'wide' : 'medium'} />
+        </Dialog>
+      );
+    default:
+      return null;
+  }
+}

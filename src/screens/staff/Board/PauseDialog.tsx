@@ -1,0 +1,66 @@
+import type {ReactElement} from 'react';
+import * as z from 'zod/mini';
+import {serverNow} from '../../../common/api/connection';
+import {deskRoutes, type BoardQueue} from '../../../common/contract/desk';
+import {TimeInput} from '../../../common/contract/fields';
+import {useAction, type Outcome} from '../../../common/data/useAction';
+import {useFields} from '../../../common/data/useFields';
+import {useTimes} from '../../../common/data/useTimes';
+import {dayOf, instantOf, iso, MINUTE, type Instant} from '../../../common/domain/time';
+import {useStaffWords, useWords} from '../../../common/i18n';
+import {Button} from '../../../components/Button';
+import {Chip} from '../../../components/Chip';
+import {Dialog} from '../../../components/overlays/Dialog';
+import {Notice} from '../../../components/Notice';
+import {Row} from '../../../components/Row';
+import {Text} from '../../../components/Text';
+import {TextField} from '../../../components/fields/TextField';
+import {closeDialog} from './deskState';
+import {noteStep} from './steps';
+
+const USUAL_MINUTES = [10, 15, 30, 45, 60];
+const PauseForm = z.object({until: TimeInput});
+
+export function PauseDialog({queue}: {queue: BoardQueue}): ReactElement {
+  const t = useStaffWords();
+  const common = useWords();
+  const {time, timeZone} = useTimes();
+  const pause = useAction('staff', deskRoutes.pause, {inline: true});
+  const fields = useFields(PauseForm, {until: ''});
+
+  async function pauseUntil(until: Instant): Promise<Outcome<unknown>> {
+    const outcome = await pause.run({params: {id: queue.id}, body: {until: iso(until)}});
+    if (noteStep(outcome, () => t('board.did.pause', {queue: queue.name, time: time(until)}))) closeDialog();
+    return outcome;
+  }
+  const submit = (): unknown =>
+    fields.submit(({until}) => pauseUntil(instantOf(dayOf(serverNow(), timeZone), until, timeZone)));
+
+  return (
+    <Dialog
+      title={t('board.pause.title', {queue: queue.name})}
+      onClose={closeDialog}
+      actions={<Button label={t('board.pause.start')} busy={pause.busy} onPress={submit} />}
+    >
+      <Text color="quiet">{t('board.pause.hint')}</Text>
+      <Row wrap>
+        {USUAL_MINUTES.map(count => (
+          <Chip
+            key={count}
+            label={common('common.min', {count})}
+            onPress={() => pauseUntil(serverNow() + count * MINUTE)}
+          />
+        ))}
+      </Row>
+      <TextField
+        label={t('board.pause.field')}
+        keypad="date"
+        width={120}
+        autoFocus
+        onSubmitEditing={submit}
+        {...fields.text('until')}
+      />
+      {pause.problem && !pause.problem.fields && <Notice tone="error" text={pause.errorText} />}
+    </Dialog>
+  );
+}

@@ -1,0 +1,79 @@
+import {useNavigation} from '@react-navigation/native';
+import {useRef, type ReactElement} from 'react';
+import type {Board} from '../../../common/contract/desk';
+import type {BoardTicket} from '../../../common/contract/tickets';
+import {useStaff} from '../../../common/data/practice';
+import {isActive} from '../../../common/domain/queue/states';
+import {useStaffWords} from '../../../common/i18n';
+import type {StaffTabProps} from '../../../common/routes';
+import {useLayout} from '../../../common/theme';
+import {Button} from '../../../components/Button';
+import {Dialog} from '../../../components/overlays/Dialog';
+import {Divider} from '../../../components/Divider';
+import {Row} from '../../../components/Row';
+import {Text} from '../../../components/Text';
+import {closeDialog} from './deskState';
+import {nameOf} from './ticketActions';
+import {choicesFor, type Choice} from './ticketChoices';
+import {TicketFacts} from './TicketFacts';
+import {webProps} from '../../../components/webProps';
+
+interface Props {
+  ticket: BoardTicket;
+  board: Board;
+  offline: boolean;
+}
+
+function ChoiceButton({choice, offline}: {choice: Choice; offline: boolean}): ReactElement {
+  const {label, icon, variant = 'secondary', on, stays, run, disabled} = choice;
+  // The second half of a double click on the row lands on whichever button has appeared under the pointer.
+  const clicks = useRef({here: 0, stray: false});
+  const onMouseDown = ({detail}: {detail: number}): void => {
+    clicks.current = {here: clicks.current.here + 1, stray: detail > 1 && clicks.current.here === 0};
+  };
+  return (
+    <Button
+      small={useLayout() === 'phone'}
+      label={label}
+      icon={on ? 'check' : icon}
+      variant={on ? 'primary' : variant}
+      disabled={offline || disabled}
+      accessibilityState={{selected: on}}
+      {...webProps({'aria-pressed': on, onMouseDown})}
+      onPress={() => {
+        if (clicks.current.stray) return void (clicks.current.stray = false);
+        if (!stays) closeDialog();
+        run();
+      }}
+    />
+  );
+}
+
+/** Everything about one ticket, and everything that can be done with it, each in one more click. */
+export function TicketDialog({ticket, board, offline}: Props): ReactElement {
+  const t = useStaffWords();
+  const {chatEnabled} = useStaff().practice;
+  const navigation = useNavigation<StaffTabProps<'Board'>['navigation']>();
+  const queue = board.queues.find(({id}) => id === ticket.queueId);
+  const openChat =
+    chatEnabled && isActive(ticket) ? () => navigation.navigate('StaffChat', {ticketId: ticket.id}) : undefined;
+  return (
+    <Dialog wide title={nameOf(ticket)} onClose={closeDialog}>
+      <TicketFacts ticket={ticket} queueName={queue?.name} />
+      <Divider />
+      {offline && <Text color="warning">{t('board.offlineHint')}</Text>}
+      {choicesFor(ticket, board, openChat).map(({title, choices}) => (
+        <Row key={title} role="group" aria-label={title} wrap align="flex-start">
+          <Text variant="label" color="quiet" style={{minWidth: 128, paddingTop: 8}}>
+            {title}
+          </Text>
+          <Row wrap style={{flexGrow: 1, flexShrink: 1, flexBasis: 300}}>
+            {choices.map((choice, index) => (
+              <ChoiceButton key={index} choice={choice} offline={offline} />
+            ))}
+          </Row>
+        </Row>
+      ))}
+    </Dialog>
+  );
+}

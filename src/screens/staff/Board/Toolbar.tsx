@@ -1,0 +1,62 @@
+import type {ReactElement, ReactNode} from 'react';
+import {useStaffWords, useWords} from '../../../common/i18n';
+import {useLayout} from '../../../common/theme';
+import {Button} from '../../../components/Button';
+import {IconButton} from '../../../components/IconButton';
+import {Menu} from '../../../components/overlays/Menu';
+import {openDialog, useDesk} from './deskState';
+import {closeDay} from './queueActions';
+import {undoStep} from './steps';
+
+interface Props {
+  /** The search field, or the button that shows it. */
+  search: ReactNode;
+  waiting: number;
+  offline: boolean;
+  onPrint: () => void;
+}
+
+export function Toolbar({search, waiting, offline, onPrint}: Props): ReactElement {
+  const t = useStaffWords();
+  const common = useWords();
+  const wide = useLayout() === 'wide';
+  const last = useDesk(({steps}) => steps.at(-1));
+  const undoLabel = last ? t('board.undoNamed', {text: last.text}) : t('board.undo');
+  const undo = {icon: 'corner-up-left', disabled: offline || !last, onPress: () => undoStep()} as const;
+  const broadcast = {
+    label: t('board.broadcast.open'),
+    icon: 'message-square',
+    onPress: () => openDialog({kind: 'broadcast'}),
+  } as const;
+  const help = {label: t('board.help.title'), icon: 'help-circle', onPress: () => openDialog({kind: 'help'})} as const;
+  return (
+    <>
+      {search}
+      {wide ? (
+        <>
+          <Button variant="secondary" label={t('board.undo')} aria-label={undoLabel} {...undo} />
+          <Button variant="secondary" disabled={offline} {...broadcast} />
+          <IconButton {...help} />
+        </>
+      ) : (
+        <IconButton label={undoLabel} color="brand" {...undo} />
+      )}
+      <Menu
+        label={t('board.menu')}
+        items={[
+          !wide && !offline && broadcast,
+          {label: t('board.finished.title'), icon: 'check-square', onPress: () => openDialog({kind: 'finished'})},
+          {label: common('common.print'), icon: 'printer', onPress: onPrint},
+          !wide && help,
+          !offline && {
+            label: t('board.closeDay.label'),
+            icon: 'moon',
+            divided: true,
+            destructive: true,
+            onPress: () => closeDay(waiting),
+          },
+        ]}
+      />
+    </>
+  );
+}

@@ -1,0 +1,88 @@
+import {useState, type ReactElement} from 'react';
+import {queueRoutes} from '../../../common/contract/queues';
+import {statisticsRoutes, type Statistics} from '../../../common/contract/statistics';
+import {useAction} from '../../../common/data/useAction';
+import {useOffline} from '../../../common/data/useOffline';
+import {useView} from '../../../common/data/useView';
+import {useStaffWords} from '../../../common/i18n';
+import {saveFile} from '../../../common/platform/files';
+import {Button} from '../../../components/Button';
+import {Card} from '../../../components/Card';
+import {Empty} from '../../../components/Empty';
+import {Loaded} from '../../../components/Loaded';
+import {Row} from '../../../components/Row';
+import {Segmented} from '../../../components/fields/Segmented';
+import {Select} from '../../../components/fields/Select';
+import {Stack} from '../../../components/Stack';
+import {StaffScreen} from '../shared/StaffScreen';
+import {Headlines} from './Headlines';
+import {PatientsChart} from './PatientsChart';
+import {Waits} from './Waits';
+
+const YEAR = 365;
+const PERIODS = [7, 30, 90, YEAR];
+const ALL_QUEUES = '';
+
+function Figures({total, days, hours}: Statistics): ReactElement {
+  const t = useStaffWords();
+  if (total.seen + total.noShows === 0) {
+    return (
+      <Card>
+        <Empty icon="bar-chart-2" title={t('statistics.empty')} hint={t('statistics.emptyHint')} />
+      </Card>
+    );
+  }
+  return (
+    <Stack>
+      <Headlines total={total} days={days} />
+      <PatientsChart days={days} />
+      {hours.length > 0 && <Waits hours={hours} />}
+    </Stack>
+  );
+}
+
+export function StatisticsScreen(): ReactElement {
+  const t = useStaffWords();
+  const offline = useOffline();
+  const [days, setDays] = useState(30);
+  const [queueId, setQueueId] = useState(ALL_QUEUES);
+  const query = {days, queueId: queueId || undefined};
+  const statistics = useView('staff', statisticsRoutes.summary, {query});
+  const queues = useView('staff', queueRoutes.list, {}).data?.items ?? [];
+  const csv = useAction('staff', statisticsRoutes.csv);
+
+  async function download(): Promise<void> {
+    const outcome = await csv.run({query});
+    if (outcome.ok) await saveFile({name: `${t('statistics.fileName')}.csv`, type: 'text/csv', bytes: outcome.answer});
+  }
+
+  const periods = PERIODS.map(value => ({
+    value,
+    label: value === YEAR ? t('statistics.lastYear') : t('statistics.lastDays', {days: value}),
+  }));
+  const queueOptions = [
+    {value: ALL_QUEUES, label: t('statistics.allQueues')},
+    ...queues.map(({id, name}) => ({value: id, label: name})),
+  ];
+  return (
+    <StaffScreen mode="wide" title={t('statistics.title')} subtitle={t('statistics.subtitle')}>
+      <Row wrap gap="l" align="flex-end" justify="space-between">
+        <Row wrap gap="l" align="flex-end">
+          <Segmented label={t('statistics.period')} options={periods} value={days} onChange={setDays} />
+          {queues.length > 1 && (
+            <Select label={t('statistics.queue')} options={queueOptions} value={queueId} onChange={setQueueId} />
+          )}
+        </Row>
+        <Button
+          variant="secondary"
+          icon="download"
+          label={t('statistics.download')}
+          busy={csv.busy}
+          disabledReason={offline?.reason}
+          onPress={download}
+        />
+      </Row>
+      <Loaded view={statistics}>{figures => <Figures {...figures} />}</Loaded>
+    </StaffScreen>
+  );
+}

@@ -1,0 +1,19 @@
+import type {ComponentProps, ReactElement} from 'react';
+import {chooseLanguage} from '../../../common/data/startData';
+import {STAFF_LANGUAGES, staffLanguageFor} from '../../../common/domain/languages';
+import {useLanguage} from '../../../common/i18n';
+import {LanguageSwitch} from '../../../components/LanguageSwitch';
+import {StaffScreen} from './StaffScreen';
+
+/** A step on the way in, before there is a practice to take colours and tabs from. */
+export function DoorScreen(props: ComponentProps<typeof StaffScreen>): ReactElement {
+  const language = staffLanguageFor(useLanguage());
+  return (
+    <StaffScreen
+      actions={
+        <LanguageSwitch languages={STAFF_LANGUAGES} value={language} onChange={next => void chooseLanguage(next)} />
+      }
+      {...props}
+    />
+  );
+}

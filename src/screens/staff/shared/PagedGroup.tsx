@@ -1,0 +1,29 @@
+import {useState, type ReactElement} from 'react';
+import {useWords} from '../../../common/i18n';
+import {Badge} from '../../../components/Badge';
+import {Button} from '../../../components/Button';
+import {List} from '../../../components/List';
+import {Section} from '../../../components/Section';
+
+const PAGE = 50;
+
+interface Props<Item> {
+  title: string;
+  items: Item[];
+  children: (item: Item) => ReactElement;
+}
+
+/** A counted part of an inbox. It is left out while empty, and draws a long list a page at a time. */
+export function PagedGroup<Item>({title, items, children}: Props<Item>): ReactElement | null {
+  const words = useWords();
+  const [most, setMost] = useState(PAGE);
+  if (items.length === 0) return null;
+  return (
+    <Section title={title} action={<Badge quiet count={items.length} />}>
+      <List label={title}>{items.slice(0, most).map(children)}</List>
+      {items.length > most && (
+        <Button variant="quiet" label={words('common.more')} onPress={() => setMost(most + PAGE)} />
+      )}
+    </Section>
+  );
+}

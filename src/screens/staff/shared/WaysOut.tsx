@@ -1,0 +1,44 @@
+import type {ReactElement} from 'react';
+import type {Account} from '../../../common/contract/accounts';
+import {signOut, switchPractice} from '../../../common/data/staff/account';
+import {useStaffWords} from '../../../common/i18n';
+import {Button} from '../../../components/Button';
+import {Divider} from '../../../components/Divider';
+import {List} from '../../../components/List';
+import {ListRow} from '../../../components/ListRow';
+import {Row} from '../../../components/Row';
+import {Stack} from '../../../components/Stack';
+import {Text} from '../../../components/Text';
+import {DeleteAccountButton} from './DeleteAccountButton';
+
+/** What the Account page offers, for someone who cannot reach it. */
+export function WaysOut({account}: {account?: Account}): ReactElement {
+  const t = useStaffWords();
+  const others = account?.practices.filter(({id}) => id !== account.practiceId) ?? [];
+  return (
+    <Stack gap="m">
+      <Divider />
+      {account && (
+        <Text variant="small" color="quiet">
+          {t('account.signedInAs', {email: account.email})}
+        </Text>
+      )}
+      {others.length > 0 && (
+        <List label={t('account.practices.title')}>
+          {others.map(({id, name}) => (
+            <ListRow
+              key={id}
+              icon="home"
+              title={t('account.practices.switchTo', {name})}
+              onPress={() => void switchPractice(id)}
+            />
+          ))}
+        </List>
+      )}
+      <Row wrap>
+        <Button variant="quiet" icon="log-out" label={t('shell.signOut')} onPress={signOut} />
+      </Row>
+      {account?.practices.length === 0 && <DeleteAccountButton />}
+    </Stack>
+  );
+}

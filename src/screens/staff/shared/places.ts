@@ -1,0 +1,25 @@
+import {createContext} from 'react';
+import type {SettingsRoutes, StaffRoutes} from '../../../common/routes';
+import type {IconName} from '../../../components/Icon';
+
+/** In the order of the bar. */
+export const TAB_ICONS: Record<keyof StaffRoutes, IconName> = {
+  Board: 'columns',
+  StaffChat: 'message-circle',
+  Appointments: 'calendar',
+  Prescriptions: 'file-plus',
+  Submissions: 'inbox',
+  Settings: 'settings',
+};
+
+export type SettingsTopic = Exclude<keyof SettingsRoutes, 'SettingsHome' | 'FormEditor'>;
+
+export const SETTINGS_GROUPS = {
+  practice: {Setup: 'check-circle', Practice: 'home', Hours: 'clock', Branding: 'droplet'},
+  waiting: {Queues: 'list', Rooms: 'grid', Displays: 'tv', Statistics: 'bar-chart-2'},
+  patients: {BookingRules: 'calendar', ChatSettings: 'message-circle', FormList: 'clipboard', Workflows: 'zap'},
+  people: {Team: 'users', Security: 'shield', Account: 'user'},
+} satisfies Record<string, Partial<Record<SettingsTopic, IconName>>>;
+
+/** The settings pages that this member may open. */
+export const OpenPagesContext = createContext<readonly string[]>([]);
