@@ -8,7 +8,7 @@ import {Loading} from '../components/Loading';
 import {Screen} from '../components/Screen';
 import {createStack} from './createStack';
 import {linking} from './linking';
-import {FindPractice} from './patient/FindPractice/FindPractice';
+import FindPractice from './patient/FindPractice/FindPractice';
 import {inFrontOnly} from './patient/shared/inFrontOnly';
 import {PATIENT_SCREENS} from './patient/patientScreens';
 import {PracticeFrame} from './patient/PracticeFrame';
@@ -17,8 +17,8 @@ import {usePushes} from './usePushes';
 const Stack = createStack<RootRoutes>();
 
 const FirstScreen = inFrontOnly(FindPractice);
-const Display = lazy(() => import('./display/Display').then(m => ({default: m.Display})));
-const StaffNavigator = lazy(() => import('./staff/StaffNavigator').then(m => ({default: m.StaffNavigator})));
+const Display = lazy(() => import('./display/Display'));
+const StaffNavigator = lazy(() => import('./staff/StaffNavigator'));
 
 /** A screen that is still loading, or has failed, leaves the others as they are. */
 function guarded(navigation: Pick<StackNavigationProp<RootRoutes>, 'reset'>, screen: ReactNode): ReactElement {

@@ -38,7 +38,7 @@ function Paired(): ReactElement {
 }
 
 /** Nobody stands by a TV, so it mends everything by itself: a failed download, a lost connection, a revoked token. */
-export function Display(): ReactElement {
+export default function Display(): ReactElement {
   const paired = useTokens(tokens => tokens.display !== null);
   const [hasWords, setHasWords] = useState(false);
   useEffect(keepAwake, []);

@@ -1,7 +1,7 @@
 import {lazy, type ComponentType} from 'react';
 import type {PatientRoutes, PatientScreenProps} from '../../common/routes';
 import {inFrontOnly} from './shared/inFrontOnly';
-import {PracticeHome} from './PracticeHome/PracticeHome';
+import PracticeHome from './PracticeHome/PracticeHome';
 
 /** All but the first page's screens are `lazy`, to keep that page small. */
 // prettier-ignore
@@ -13,8 +13,8 @@ export const PATIENT_SCREENS: {[Name in keyof PatientRoutes]?: ComponentType<Pat
   Forms: lazy(() => import('./Forms/Forms')),
   FillForm: lazy(() => import('./FillForm/FillForm')),
   ClaimTicket: lazy(() => import('./ClaimTicket/ClaimTicket')),
-  Chat: lazy(() => import('./Chat/Chat').then(m => ({default: m.Chat}))),
-  Prescription: lazy(() => import('./Prescription/Prescription').then(m => ({default: m.Prescription}))),
+  Chat: lazy(() => import('./Chat/Chat')),
+  Prescription: lazy(() => import('./Prescription/Prescription')),
   Book: lazy(() => import('./Book/Book')),
   MyAppointments: lazy(() => import('./MyAppointments/MyAppointments')),
 };

@@ -6,14 +6,14 @@ import {forgetStaffViews} from '../../common/data/staff/account';
 import {problemText} from '../../common/data/problemText';
 import {useView} from '../../common/data/useView';
 import {useStaffWords} from '../../common/i18n';
-import {CreatePractice} from './CreatePractice/CreatePractice';
+import CreatePractice from './CreatePractice/CreatePractice';
 import {PracticeCreated} from './CreatePractice/PracticeCreated';
 import {DoorScreen} from './shared/DoorScreen';
 import {InPractice} from './InPractice';
 import {NotYet} from './NotYet';
 import {ProofForm} from './Security/ProofForm';
 import {SetUpSecondFactor} from './Security/SetUpSecondFactor';
-import {SignIn} from './SignIn/SignIn';
+import SignIn from './SignIn/SignIn';
 import {useNewPractice} from './shared/useNewPractice';
 import {WaysOut} from './shared/WaysOut';
 

@@ -9,7 +9,7 @@ import {Loading} from '../../components/Loading';
 import {StaffGate} from './StaffGate';
 
 /** Everything under /staff. A patient's start never loads this file. */
-export function StaffNavigator(): ReactElement {
+export default function StaffNavigator(): ReactElement {
   const t = useWords();
   const focused = useIsFocused();
   const [words, setWords] = useState<'loading' | 'ready' | 'failed'>('loading');

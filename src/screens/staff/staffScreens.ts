@@ -17,30 +17,30 @@ export interface SettingsPage<Name extends keyof SettingsRoutes> {
 /** Their order, icons and titles are in `places.ts`. */
 // prettier-ignore
 export const STAFF_TABS: {[Name in Exclude<keyof StaffRoutes, 'Settings'>]?: StaffTab<Name>} = {
-  Board: {screen: lazy(() => import('./Board/Board').then(m => ({default: m.Board})))},
+  Board: {screen: lazy(() => import('./Board/Board'))},
   Submissions: {screen: lazy(() => import('./Submissions/Submissions')), useBadge: useUnreadForms},
-  StaffChat: {screen: lazy(() => import('./StaffChat/StaffChat').then(m => ({default: m.StaffChat}))), useBadge: useUnreadMessages},
-  Prescriptions: {screen: lazy(() => import('./Prescriptions/Prescriptions').then(m => ({default: m.Prescriptions}))), useBadge: useOpenPrescriptions},
-  Appointments: {screen: lazy(() => import('./Appointments/Appointments').then(m => ({default: m.Appointments}))), useBadge: usePatientsToPhone},
+  StaffChat: {screen: lazy(() => import('./StaffChat/StaffChat')), useBadge: useUnreadMessages},
+  Prescriptions: {screen: lazy(() => import('./Prescriptions/Prescriptions')), useBadge: useOpenPrescriptions},
+  Appointments: {screen: lazy(() => import('./Appointments/Appointments')), useBadge: usePatientsToPhone},
 };
 
 // prettier-ignore
 export const SETTINGS_PAGES: {[Name in keyof SettingsRoutes]?: SettingsPage<Name>} = {
-  Setup: {screen: lazy(() => import('./Setup/Setup').then(m => ({default: m.Setup})))},
-  Displays: {screen: lazy(() => import('./Displays/Displays').then(m => ({default: m.Displays})))},
+  Setup: {screen: lazy(() => import('./Setup/Setup'))},
+  Displays: {screen: lazy(() => import('./Displays/Displays'))},
   FormList: {screen: lazy(() => import('./FormList/FormList'))},
   FormEditor: {screen: lazy(() => import('./FormEditor/FormEditor'))},
   Branding: {screen: lazy(() => import('./Branding/Branding')), adminOnly: true},
-  ChatSettings: {screen: lazy(() => import('./ChatSettings/ChatSettings').then(m => ({default: m.ChatSettings})))},
-  Workflows: {screen: lazy(() => import('./Workflows/Workflows').then(m => ({default: m.Workflows})))},
-  Statistics: {screen: lazy(() => import('./Statistics/Statistics').then(m => ({default: m.StatisticsScreen}))), adminOnly: true},
-  SettingsHome: {screen: lazy(() => import('./SettingsHome/SettingsHome').then(m => ({default: m.SettingsHome})))},
+  ChatSettings: {screen: lazy(() => import('./ChatSettings/ChatSettings'))},
+  Workflows: {screen: lazy(() => import('./Workflows/Workflows'))},
+  Statistics: {screen: lazy(() => import('./Statistics/Statistics')), adminOnly: true},
+  SettingsHome: {screen: lazy(() => import('./SettingsHome/SettingsHome'))},
   Practice: {screen: lazy(() => import('./Practice/Practice')), adminOnly: true},
   Team: {screen: lazy(() => import('./Team/Team')), adminOnly: true},
   Security: {screen: lazy(() => import('./Security/Security'))},
   Account: {screen: lazy(() => import('./Account/Account'))},
-  Queues: {screen: lazy(() => import('./Queues/Queues').then(m => ({default: m.Queues})))},
-  Rooms: {screen: lazy(() => import('./Rooms/Rooms').then(m => ({default: m.Rooms})))},
-  Hours: {screen: lazy(() => import('./Hours/Hours').then(m => ({default: m.Hours})))},
-  BookingRules: {screen: lazy(() => import('./BookingRules/BookingRules').then(m => ({default: m.BookingRules}))), adminOnly: true},
+  Queues: {screen: lazy(() => import('./Queues/Queues'))},
+  Rooms: {screen: lazy(() => import('./Rooms/Rooms'))},
+  Hours: {screen: lazy(() => import('./Hours/Hours'))},
+  BookingRules: {screen: lazy(() => import('./BookingRules/BookingRules')), adminOnly: true},
 };

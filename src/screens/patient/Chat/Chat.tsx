@@ -27,7 +27,7 @@ import {Receipts} from '../shared/Receipts';
 import {UnsentBubble} from './UnsentBubble';
 import {useWriting} from './useWriting';
 
-export function Chat({navigation}: PatientScreenProps<'Chat'>): ReactElement {
+export default function Chat({navigation}: PatientScreenProps<'Chat'>): ReactElement {
   const t = useWords();
   const styles = useStyles();
   const practice = usePractice();

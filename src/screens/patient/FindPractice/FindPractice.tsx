@@ -31,7 +31,7 @@ function Wordmark(): ReactElement {
   );
 }
 
-export function FindPractice({navigation}: PatientScreenProps<'FindPractice'>): ReactElement {
+export default function FindPractice({navigation}: PatientScreenProps<'FindPractice'>): ReactElement {
   const t = useWords();
   const offline = useOffline();
   const saved = useDevice(device => device.savedPractices);

@@ -30,7 +30,7 @@ const SERVICES = [
   {screen: 'Chat', word: 'chat', icon: 'message-circle'},
 ] as const;
 
-export function PracticeHome({navigation}: PatientScreenProps<'PracticeHome'>): ReactElement {
+export default function PracticeHome({navigation}: PatientScreenProps<'PracticeHome'>): ReactElement {
   const t = useWords();
   const offline = useOffline();
   const practice = usePractice();

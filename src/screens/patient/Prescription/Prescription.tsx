@@ -16,7 +16,7 @@ import {Receipts} from '../shared/Receipts';
 import {DRAFT, RequestForm} from './RequestForm';
 
 /** The device's requests with their live status or, where there is none, the form. */
-export function Prescription({navigation}: PatientScreenProps<'Prescription'>): ReactElement {
+export default function Prescription({navigation}: PatientScreenProps<'Prescription'>): ReactElement {
   const t = useWords();
   const {code} = usePractice();
   const offline = useOffline();

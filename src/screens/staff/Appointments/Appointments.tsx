@@ -28,7 +28,7 @@ import {Toolbar} from './Toolbar';
 import {UntoldNotice} from './Untold';
 import {useCalendar} from './useCalendar';
 
-export function Appointments({navigation, route}: StaffTabProps<'Appointments'>): ReactElement {
+export default function Appointments({navigation, route}: StaffTabProps<'Appointments'>): ReactElement {
   const t = useStaffWords();
   const words = useWords();
   const times = useTimes();

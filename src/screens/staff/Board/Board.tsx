@@ -23,7 +23,7 @@ import {goToRow, handleShortcut} from './shortcuts';
 import {Toolbar} from './Toolbar';
 import {useBoard} from './useBoard';
 
-export function Board(): ReactElement {
+export default function Board(): ReactElement {
   const wording = useWording();
   const {t} = wording;
   const {dayAndTime} = useTimes();

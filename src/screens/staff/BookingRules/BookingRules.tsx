@@ -22,7 +22,7 @@ const HORIZON_DAYS = [7, 14, 28, 60, 90, 180, 365];
 /** A value that was set through the API is among the choices too. */
 const including = (value: number, usual: number[]): number[] => [...new Set([...usual, value])].sort((a, b) => a - b);
 
-export function BookingRules({navigation}: SettingsScreenProps<'BookingRules'>): ReactElement {
+export default function BookingRules({navigation}: SettingsScreenProps<'BookingRules'>): ReactElement {
   const t = useStaffWords();
   const words = useWords();
   const {practice} = useStaff();

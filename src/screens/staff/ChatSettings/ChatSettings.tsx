@@ -43,7 +43,7 @@ function ReplyRow({reply, onEdit}: {reply: SavedReply; onEdit: () => void}): Rea
   );
 }
 
-export function ChatSettings(): ReactElement {
+export default function ChatSettings(): ReactElement {
   const t = useStaffWords();
   const {practice, role} = useStaff();
   const view = useView('staff', savedReplyRoutes.list, {});

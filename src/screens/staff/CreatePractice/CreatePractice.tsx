@@ -15,7 +15,7 @@ import {DoorScreen} from '../shared/DoorScreen';
 import {useNewPractice} from '../shared/useNewPractice';
 import {WaysOut} from '../shared/WaysOut';
 
-export function CreatePractice({account}: {account: Account}): ReactElement {
+export default function CreatePractice({account}: {account: Account}): ReactElement {
   const t = useStaffWords();
   const offline = useOffline();
   const fields = useFields(practiceRoutes.create.body, {name: '', country: 'DE' as Country, city: ''});

@@ -39,7 +39,7 @@ function DisplayRow({display: {id, name, createdAt}}: {display: Display}): React
   );
 }
 
-export function Displays(): ReactElement {
+export default function Displays(): ReactElement {
   const t = useStaffWords();
   const view = useView('staff', displayRoutes.list, {});
   return (

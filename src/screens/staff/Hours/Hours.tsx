@@ -7,7 +7,7 @@ import {Loaded} from '../../../components/Loaded';
 import {StaffScreen} from '../shared/StaffScreen';
 import {HoursForm} from './HoursForm';
 
-export function Hours(): ReactElement {
+export default function Hours(): ReactElement {
   const t = useStaffWords();
   const queues = useView('staff', queueRoutes.list, {});
   const [chosenId, choose] = useState<string>();

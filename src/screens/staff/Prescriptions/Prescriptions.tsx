@@ -42,7 +42,7 @@ function Group({title, requests, onDecline}: GroupProps): ReactElement | null {
 }
 
 /** Open requests come oldest first, as they expire; a new one never moves the rows above it. */
-export function Prescriptions(): ReactElement {
+export default function Prescriptions(): ReactElement {
   const t = useStaffWords();
   const view = useView('staff', prescriptionRoutes.list, {});
   const [declining, setDeclining] = useState<StaffPrescription>();

@@ -19,7 +19,7 @@ import {Text} from '../../../components/Text';
 import {StaffScreen} from '../shared/StaffScreen';
 import {QueueDialog} from './QueueDialog';
 
-export function Queues(): ReactElement {
+export default function Queues(): ReactElement {
   const t = useStaffWords();
   const words = useWords();
   const offline = useOffline();

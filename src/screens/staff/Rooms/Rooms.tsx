@@ -66,7 +66,7 @@ function RoomRow({room: {id, name, status}, onRename}: {room: Room; onRename: ()
   );
 }
 
-export function Rooms(): ReactElement {
+export default function Rooms(): ReactElement {
   const t = useStaffWords();
   const rooms = useView('staff', roomRoutes.list, {});
   const [renaming, setRenaming] = useState<Room | null>(null);

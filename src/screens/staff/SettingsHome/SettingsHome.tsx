@@ -12,7 +12,7 @@ import {Section} from '../../../components/Section';
 import {OpenPagesContext, SETTINGS_GROUPS, type SettingsTopic} from '../shared/places';
 import {StaffScreen} from '../shared/StaffScreen';
 
-export function SettingsHome({navigation}: SettingsScreenProps<'SettingsHome'>): ReactElement {
+export default function SettingsHome({navigation}: SettingsScreenProps<'SettingsHome'>): ReactElement {
   const t = useStaffWords();
   const styles = useStyles();
   const {practice} = useStaff();

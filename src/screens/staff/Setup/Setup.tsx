@@ -24,7 +24,7 @@ const STEPS = [
   {name: 'poster', icon: 'printer', page: null},
 ] as const;
 
-export function Setup({navigation}: SettingsScreenProps<'Setup'>): ReactElement {
+export default function Setup({navigation}: SettingsScreenProps<'Setup'>): ReactElement {
   const t = useStaffWords();
   const {practice} = useStaff();
   const view = useView('staff', setupRoutes.view, {});

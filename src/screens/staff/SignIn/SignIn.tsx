@@ -10,7 +10,7 @@ import {TextField} from '../../../components/fields/TextField';
 import {DoorScreen} from '../shared/DoorScreen';
 import {EnterCode} from './EnterCode';
 
-export function SignIn(): ReactElement {
+export default function SignIn(): ReactElement {
   const t = useStaffWords();
   const offline = useOffline();
   const [sentTo, setSentTo] = useState<string | null>(null);

@@ -16,7 +16,7 @@ import {UnansweredNotice} from '../shared/UnansweredNotice';
 import {OpenThread} from './OpenThread';
 import {ThreadList} from './ThreadList';
 
-export function StaffChat({navigation, route}: StaffTabProps<'StaffChat'>): ReactElement {
+export default function StaffChat({navigation, route}: StaffTabProps<'StaffChat'>): ReactElement {
   const t = useStaffWords();
   const styles = useStyles();
   const wide = useLayout() === 'wide';

@@ -1,6 +1,6 @@
 import {useState, type ReactElement} from 'react';
 import {queueRoutes} from '../../../common/contract/queues';
-import {statisticsRoutes, type Statistics} from '../../../common/contract/statistics';
+import {statisticsRoutes, type Statistics as Counted} from '../../../common/contract/statistics';
 import {useAction} from '../../../common/data/useAction';
 import {useOffline} from '../../../common/data/useOffline';
 import {useView} from '../../../common/data/useView';
@@ -23,7 +23,7 @@ const YEAR = 365;
 const PERIODS = [7, 30, 90, YEAR];
 const ALL_QUEUES = '';
 
-function Figures({total, days, hours}: Statistics): ReactElement {
+function Figures({total, days, hours}: Counted): ReactElement {
   const t = useStaffWords();
   if (total.seen + total.noShows === 0) {
     return (
@@ -41,7 +41,7 @@ function Figures({total, days, hours}: Statistics): ReactElement {
   );
 }
 
-export function StatisticsScreen(): ReactElement {
+export default function Statistics(): ReactElement {
   const t = useStaffWords();
   const offline = useOffline();
   const [days, setDays] = useState(30);

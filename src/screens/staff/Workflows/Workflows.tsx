@@ -13,7 +13,7 @@ import {RuleDialog} from './RuleDialog';
 import {RuleRow} from './RuleRow';
 import {useNames} from './useNames';
 
-export function Workflows(): ReactElement {
+export default function Workflows(): ReactElement {
   const t = useStaffWords();
   const view = useView('staff', workflowRoutes.list, {});
   const names = useNames();
