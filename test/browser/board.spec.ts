@@ -271,6 +271,15 @@ test('a phone shows one queue at a time, and a finger drags by the grip', async 
   await desk.shows(ALL_WAIT);
   await expect(desk.column('Labor')).toBeHidden();
 
+  await desk.page.getByRole('button', {name: 'Search'}).tap();
+  await expect(desk.page.getByRole('textbox')).toBeFocused();
+  await desk.page.keyboard.type('krause');
+  await desk.shows('waiting-B01', 'Labor');
+  await expectAccessible(desk.page);
+  await desk.page.getByRole('button', {name: 'End search'}).tap();
+  await desk.page.getByRole('tab', {name: 'Sprechstunde'}).tap();
+  await desk.shows(ALL_WAIT);
+
   const {x, y, height} = await desk.row('A01').boundingBox();
   const finger = await desk.page.context().newCDPSession(desk.page);
   const touch = (type, rows: number) =>
@@ -278,19 +287,8 @@ test('a phone shows one queue at a time, and a finger drags by the grip', async 
   await touch('touchStart', 0.5);
   for (const rows of [1, 1.5, 2, 2.5, 3]) await touch('touchMove', rows);
   await expect(desk.page.getByTestId('lifted')).toBeVisible();
-  // A finger that is lifted in motion is a fling, and the browser spends the next tap on stopping it.
-  await finger.send('Input.dispatchTouchEvent', {
-    type: 'touchEnd',
-    touchPoints: [],
-    timestamp: Date.now() / 1000 + 0.2,
-  });
+  await finger.send('Input.dispatchTouchEvent', {type: 'touchEnd', touchPoints: []});
   await desk.shows('waiting-A02 waiting-A03 waiting-A01 waiting-A04');
-
-  await desk.page.getByRole('button', {name: 'Search'}).tap();
-  await expect(desk.page.getByRole('textbox')).toBeFocused();
-  await desk.page.keyboard.type('krause');
-  await desk.shows('waiting-B01', 'Labor');
-  await expectAccessible(desk.page);
 });
 
 test('offline, the board stays readable and printable', async ({server, open}) => {

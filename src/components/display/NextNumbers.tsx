@@ -27,11 +27,11 @@ export function NextNumbers({queues}: {queues: readonly DisplayQueue[]}): ReactE
       </Text>
       {busy.length === 0 && <Text color="quiet">{t('display.nobody')}</Text>}
       {busy.map(({id, name, next, length, pausedUntil}) => {
-        const shown = next.slice(0, numbers);
+        const shown = next.slice(0, oneLine && pausedUntil ? 0 : numbers);
         return (
           <View key={id} style={oneLine && styles.line}>
             <Row gap="l" justify="space-between" grow={oneLine}>
-              {queues.length > 1 && !(oneLine && pausedUntil) && (
+              {queues.length > 1 && (
                 <Text color="brand" bold variant={oneLine ? 'small' : 'body'} numberOfLines={1}>
                   {name}
                 </Text>
@@ -48,7 +48,7 @@ export function NextNumbers({queues}: {queues: readonly DisplayQueue[]}): ReactE
                   {number}
                 </Text>
               ))}
-              {length > shown.length && <Text color="quiet">+{length - shown.length}</Text>}
+              {shown.length > 0 && length > shown.length && <Text color="quiet">+{length - shown.length}</Text>}
             </Row>
           </View>
         );

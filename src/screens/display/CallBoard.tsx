@@ -55,18 +55,20 @@ export function CallBoard({practice, calls, queues}: DisplayView): ReactElement 
         />
       )}
       <View style={[styles.halves, !upright && styles.sideBySide]}>
-        <Stack gap="xl" style={styles.calls}>
+        <Stack gap="xl" style={upright ? styles.fill : styles.calls}>
           <CallHero call={foremost} announcing={Boolean(announcing)} />
           <CallTiles calls={ranked.filter(call => call !== foremost)} />
         </Stack>
         <Stack gap="xl" style={styles.fill}>
           <NextNumbers queues={queues} />
-          <Card>
-            <Row gap="xl">
-              <QrCode value={practice.link} label={t('display.scan')} size={200} />
-              <Text bold>{t('display.scan')}</Text>
-            </Row>
-          </Card>
+          {!offline && (
+            <Card>
+              <Row gap="xl">
+                <QrCode value={practice.link} label={t('display.scan')} size={200} />
+                <Text bold>{t('display.scan')}</Text>
+              </Row>
+            </Card>
+          )}
         </Stack>
       </View>
     </Stage>

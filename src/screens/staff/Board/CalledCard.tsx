@@ -9,7 +9,7 @@ import {Icon} from '../../../components/Icon';
 import {IconButton} from '../../../components/IconButton';
 import {Row} from '../../../components/Row';
 import {Text} from '../../../components/Text';
-import {ROW_EVENTS} from './deskState';
+import {ROW_EVENTS} from './rowEvents';
 import {backToWaiting, callAgain, markAs, nameOf} from './ticketActions';
 
 interface Props {
@@ -97,6 +97,6 @@ const useStyles = makeStyles(({colors, space, radius}) => ({
   fill: {flex: 1},
   question: {paddingHorizontal: space.s, paddingBottom: space.xs},
   below: {paddingHorizontal: space.xs, paddingBottom: space.xs},
-  beside: {width: '56%', paddingVertical: space.xs, paddingRight: space.s},
+  beside: {width: '60%', paddingVertical: space.xs, paddingRight: space.s},
   room: {paddingLeft: space.xs},
 }));

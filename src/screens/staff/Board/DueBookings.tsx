@@ -71,7 +71,7 @@ export function DueBookings({bookings, narrow, pending, offline}: Props): ReactE
 
 const useStyles = makeStyles(({colors, space}) => ({
   bookings: {padding: space.s, paddingLeft: space.m, borderTopWidth: 1, borderColor: colors.hairline},
-  roomy: {paddingHorizontal: space.m + space.s},
+  roomy: {paddingLeft: space.m + space.s, paddingRight: space.m + space.s},
   booking: {paddingVertical: 2},
   words: {flexGrow: 1, flexBasis: 100},
 }));

@@ -90,8 +90,8 @@ const useStyles = makeStyles(({colors, radius, space}) => ({
   strip: {flexGrow: 0, flexShrink: 0, margin: -space.xs},
   tiles: {maxWidth: undefined, padding: space.xs},
   tile: {
-    minWidth: 172,
-    maxWidth: 280,
+    // Fixed, so that a change of patient moves no button from under the pointer.
+    width: 216,
     flexDirection: 'row',
     alignItems: 'center',
     borderWidth: 1,

@@ -4,7 +4,8 @@ import {useStaffWords} from '../../../common/i18n';
 import {useTheme} from '../../../common/theme';
 import {DragList, type Scroller} from '../../../components/board/DragList';
 import {TicketRow, type RowWidth} from '../../../components/board/TicketRow';
-import {ROW_EVENTS, useDesk} from './deskState';
+import {useDesk} from './deskState';
+import {ROW_EVENTS} from './rowEvents';
 import {moveToGap} from './ticketActions';
 
 interface Props {

@@ -5,7 +5,6 @@ import type {BoardQueue} from '../../../common/contract/desk';
 import type {Room} from '../../../common/contract/rooms';
 import type {BoardTicket} from '../../../common/contract/tickets';
 import {storage} from '../../../common/platform/storage';
-import type {RowEvents} from '../../../components/board/TicketRow';
 
 export type OpenDialog =
   | {kind: 'ticket' | 'edit'; ticket: BoardTicket}
@@ -45,13 +44,6 @@ onCredentialChange(identity => identity === 'staff' && useDesk.setState(useDesk.
 
 export const openDialog = (dialog: OpenDialog): void => useDesk.setState({dialog});
 export const closeDialog = (): void => useDesk.setState({dialog: null});
-
-export const ROW_EVENTS: RowEvents = {
-  // Letting go of a dragged row is also a click on it.
-  open: ticket => void (useDesk.getState().dragging || openDialog({kind: 'ticket', ticket})),
-  focus: ({id, queueId}) => useDesk.setState({ticketId: id, queueId}),
-  blur: () => useDesk.setState({ticketId: null}),
-};
 
 interface Habits {
   /** By queue; null is reception. Kept for each computer, so that a doctor's own always calls into their room. */
