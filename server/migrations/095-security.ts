@@ -22,7 +22,7 @@ export async function security(schema: Schema): Promise<void> {
   await index(schema, 'auditEntries', ['expiresAt']);
 
   // "Delete my data" looks for a device in every practice.
-  for (const name of ['idempotencyKeys', 'cards', 'bookings', 'threads', 'messages', 'prescriptions']) {
+  for (const name of ['idempotencyKeys', 'cards', 'bookings', 'threads', 'messages', 'prescriptions', 'submissions']) {
     await index(schema, name, ['deviceRef']);
   }
 }

@@ -54,13 +54,14 @@ describe.each(['WebSocket', 'Firestore'])('%s', kind => {
       const {FirestoreTransport} = await import('../../../src/common/live/firestore');
 
       /** One person's app. A topic's latest answer is kept as the cache would keep it. */
-      function appOf(person) {
+      function appOf(person, {withSocket = false} = {}) {
         const {deviceId, token} = person;
         if (token) useTokens.setState({staff: token});
         else useDevice.setState({deviceId});
+        const socket = new SocketTransport({deviceId, token}, () => {});
         const transport = viaFirestore
-          ? new FirestoreTransport(token ? 'staff' : 'patient', NO_SOCKET)
-          : new SocketTransport({deviceId, token}, () => {});
+          ? new FirestoreTransport(token ? 'staff' : 'patient', withSocket ? socket : NO_SOCKET)
+          : socket;
         onTestFinished(() => transport.close());
 
         function watch(topic: string) {
@@ -76,7 +77,7 @@ describe.each(['WebSocket', 'Firestore'])('%s', kind => {
         }
         return {transport, watch};
       }
-      return {...room, appOf, signIns, tellTime: () => heardFromServer(room.server.clock.now())};
+      return {...room, project, appOf, signIns, tellTime: () => heardFromServer(room.server.clock.now())};
     }
 
     test('a ticket: at once, moving up, and called', async () => {
@@ -141,6 +142,19 @@ describe.each(['WebSocket', 'Firestore'])('%s', kind => {
       await practice.shows({queues: [{length: 0}]});
       expect(ticket.seen.at(-1).state).toBe('waiting');
     });
+
+    if (viaFirestore) {
+      test('a mirror that the server cannot reach does not hold back the call', async () => {
+        const {project, join, callNext, appOf, signIns} = await setting();
+        const anna = await join('Anna');
+        const ticket = appOf(anna.device, {withSocket: true}).watch(`tickets/${anna.id}`);
+        await eventually(async () => signIns[0] && (await project.everything())[`tickets/${anna.id}`]);
+        project.line.cut();
+        await callNext();
+        await ticket.shows({state: 'called'});
+        expect((await project.everything())[`tickets/${anna.id}`].state).toBe('waiting');
+      });
+    }
 
     test('it goes on after a restart of the server, and after a long sleep', async () => {
       const {server, join, callNext, appOf, signIns, tellTime} = await setting();
