@@ -1,6 +1,6 @@
 import type {BottomTabScreenProps} from '@react-navigation/bottom-tabs';
 import type {NavigatorScreenParams, PathConfigMap} from '@react-navigation/native';
-import type {StackScreenProps} from '@react-navigation/stack';
+import type {StackNavigationProp, StackScreenProps} from '@react-navigation/stack';
 
 type InPractice<More = unknown> = {code: string} & More;
 
@@ -56,6 +56,7 @@ export type RootRoutes = PatientRoutes & {
   Display: undefined;
 };
 
+export type RootNavigation = StackNavigationProp<RootRoutes>;
 export type PatientScreenProps<Name extends keyof RootRoutes> = StackScreenProps<RootRoutes, Name>;
 export type StaffTabProps<Name extends keyof StaffRoutes> = BottomTabScreenProps<StaffRoutes, Name>;
 export type SettingsScreenProps<Name extends keyof SettingsRoutes> = StackScreenProps<SettingsRoutes, Name>;

@@ -1,10 +1,7 @@
 import {useImperativeHandle, useRef, type Ref} from 'react';
 import type {View} from 'react-native';
+import type {Focusable} from '../common/data/useFields';
 import type {KeyEvent} from './webProps';
-
-export interface Focusable {
-  focus(): void;
-}
 
 interface ItemProps {
   ref: (item: View | null) => void;

@@ -1,7 +1,6 @@
 import {DefaultTheme, NavigationContainer} from '@react-navigation/native';
-import type {StackNavigationProp} from '@react-navigation/stack';
 import {lazy, Suspense, useMemo, type ComponentType, type ReactElement, type ReactNode} from 'react';
-import type {PatientRoutes, RootRoutes} from '../common/routes';
+import type {PatientRoutes, RootNavigation, RootRoutes} from '../common/routes';
 import {useTheme} from '../common/theme';
 import {ErrorBoundary} from '../components/ErrorBoundary';
 import {Loading} from '../components/Loading';
@@ -21,7 +20,7 @@ const Display = lazy(() => import('./display/Display'));
 const StaffNavigator = lazy(() => import('./staff/StaffNavigator'));
 
 /** A screen that is still loading, or has failed, leaves the others as they are. */
-function guarded(navigation: Pick<StackNavigationProp<RootRoutes>, 'reset'>, screen: ReactNode): ReactElement {
+function guarded(navigation: Pick<RootNavigation, 'reset'>, screen: ReactNode): ReactElement {
   const loading = (
     <Screen>
       <Loading />

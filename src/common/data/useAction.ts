@@ -41,6 +41,8 @@ export interface Action<R extends Route, Body> {
   /** Of the last run, until the next. */
   problem?: ApiProblem;
   errorText?: string;
+  /** `errorText`, unless the problem belongs beside the fields. */
+  formError?: string;
 }
 
 /** `act` for a button or form, with its state. */
@@ -68,5 +70,5 @@ export function useAction<I extends Identity, R extends Route>(
     },
     [identity, route, inline],
   );
-  return {run, ...state};
+  return {run, ...state, formError: state.problem?.fields ? undefined : state.errorText};
 }

@@ -4,17 +4,19 @@ import {check, type FieldProblem} from '../contract/problems';
 import {fieldProblemText} from './problemText';
 import type {Outcome} from './useAction';
 
-interface Focusable {
+export interface Focusable {
   focus(): void;
 }
 
-interface Marked {
+export interface Marked {
   error: string | undefined;
   ref: (control: Focusable | null) => void;
 }
 
 export interface Fields<Values, Valid> {
   values: Values;
+  /** The values differ from those that the form opened with. */
+  changed: boolean;
   set: (changes: Partial<Values>) => void;
   /** Props for a `TextField`. */
   text: (
@@ -26,6 +28,8 @@ export interface Fields<Values, Valid> {
   ) => Marked & {value: Values[Name]; onChange: (value: Values[Name]) => void};
   /** The error and focus target of a nested value, by its path: `fields.2.label`. */
   at: (path: string) => Marked;
+  /** Shows each problem beside its field. For where a question or the outbox comes before the sending. */
+  check: () => Valid | undefined;
   /** Checks the values, sends them if they are valid, and puts each problem, ours or the server's, beside its field. */
   submit: <Body>(send: (valid: Valid) => Promise<Outcome<Body>>) => Promise<Outcome<Body> | undefined>;
 }
@@ -36,7 +40,8 @@ export function useFields<Schema extends z.ZodMiniType, Values extends object>(
   initial: Values,
   toInput: (values: Values) => unknown = values => values,
 ): Fields<Values, z.output<Schema>> {
-  const [values, setValues] = useState(initial);
+  const [first] = useState(initial);
+  const [values, setValues] = useState(first);
   const [problems, setProblems] = useState<Record<string, FieldProblem>>({});
   const [controls] = useState(() => new Map<string, Focusable | null>());
 
@@ -54,6 +59,12 @@ export function useFields<Schema extends z.ZodMiniType, Values extends object>(
     [...controls].find(([path, control]) => control && path in fields)?.[1]?.focus();
   }
 
+  function checkValues(): z.output<Schema> | undefined {
+    const checked = check(schema, toInput(values));
+    show(checked.fields);
+    return checked.value;
+  }
+
   const at = (path: string): Marked => ({
     error: problems[path] && fieldProblemText(problems[path]),
     ref: control => void controls.set(path, control),
@@ -62,15 +73,16 @@ export function useFields<Schema extends z.ZodMiniType, Values extends object>(
 
   return {
     values,
+    changed: JSON.stringify(values) !== JSON.stringify(first),
     set,
     at,
+    check: checkValues,
     text: name => ({...at(name), value: values[name] as string, onChangeText: setter(name)}),
     choice: name => ({...at(name), value: values[name], onChange: setter(name)}),
     async submit(send) {
-      const checked = check(schema, toInput(values));
-      show(checked.fields);
-      if (checked.fields) return undefined;
-      const outcome = await send(checked.value);
+      const valid = checkValues();
+      if (valid === undefined) return undefined;
+      const outcome = await send(valid);
       if (!outcome.ok) show(outcome.problem.fields);
       return outcome;
     },

@@ -1,11 +1,12 @@
 import type {ReactElement, Ref} from 'react';
+import type {Focusable} from '../../common/data/useFields';
 import {makeStyles, useTheme} from '../../common/theme';
 import {Caption} from '../Caption';
 import {Field, type FieldProps, type Option} from './Field';
 import {Stack} from '../Stack';
 import {Tick} from './Tick';
 import {Touchable} from '../Touchable';
-import {useArrowKeys, type Focusable} from '../useArrowKeys';
+import {useArrowKeys} from '../useArrowKeys';
 
 interface Props<Value> extends FieldProps {
   options: readonly (Option<Value> & {hint?: string})[];

@@ -1,8 +1,9 @@
 import type {ReactElement, Ref} from 'react';
+import type {Focusable} from '../../common/data/useFields';
 import {Chip} from '../Chip';
 import {Field, type FieldProps, type Option} from './Field';
 import {Row} from '../Row';
-import {useArrowKeys, type Focusable} from '../useArrowKeys';
+import {useArrowKeys} from '../useArrowKeys';
 
 interface Props<Value> extends FieldProps {
   options: readonly (Option<Value> & {spokenLabel?: string})[];

@@ -1,9 +1,9 @@
 import type {ReactElement} from 'react';
 import type {AnswerValue, FormField} from '../../common/contract/forms';
+import type {Focusable} from '../../common/data/useFields';
 import {useWords} from '../../common/i18n';
 import {Segmented} from '../fields/Segmented';
 import {TextField} from '../fields/TextField';
-import type {Focusable} from '../useArrowKeys';
 
 interface Props {
   field: FormField;

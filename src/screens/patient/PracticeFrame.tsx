@@ -1,5 +1,4 @@
 import {useIsFocused, useNavigation, useRoute} from '@react-navigation/native';
-import type {StackNavigationProp} from '@react-navigation/stack';
 import {useEffect, type ReactElement, type ReactNode} from 'react';
 import {practiceRoutes} from '../../common/contract/practices';
 import {useCurrentTicket} from '../../common/data/patient/myTicket';
@@ -7,7 +6,7 @@ import {PracticeContext, TimeZoneContext, usePractice} from '../../common/data/p
 import {useView} from '../../common/data/useView';
 import {showCountry, useWords} from '../../common/i18n';
 import {toast} from '../../common/overlays';
-import type {RootRoutes} from '../../common/routes';
+import type {RootNavigation, RootRoutes} from '../../common/routes';
 import {ThemeProvider} from '../../common/theme';
 import {Button} from '../../components/Button';
 import {Loaded} from '../../components/Loaded';
@@ -15,13 +14,11 @@ import {Overlays} from '../../components/overlays/Overlays';
 import {Screen} from '../../components/Screen';
 import {useTicketAlerts} from './useTicketAlerts';
 
-type Navigation = StackNavigationProp<RootRoutes>;
-
 /** What only the screen in front does. A call reaches the patient on any screen, and leaves what they typed underneath. */
 function InFront(): ReactElement {
   const t = useWords();
   const {code, country} = usePractice();
-  const navigation = useNavigation<Navigation>();
+  const navigation = useNavigation<RootNavigation>();
   const route = useRoute();
   const ticket = useCurrentTicket();
   useEffect(() => showCountry(country), [country]);
@@ -43,7 +40,7 @@ function InFront(): ReactElement {
 /** Loads the practice of a patient's screen, and gives the screen its colours, country and time. */
 export function PracticeFrame({code, children}: {code: string; children: ReactNode}): ReactElement | null {
   const t = useWords();
-  const navigation = useNavigation<Navigation>();
+  const navigation = useNavigation<RootNavigation>();
   const inFront = useIsFocused();
   const view = useView('patient', practiceRoutes.lookUp, {params: {code}});
   const practice = view.data;

@@ -31,15 +31,7 @@ export default function Book({navigation, route}: PatientScreenProps<'Book'>): R
     );
   }
   if (slot) {
-    return (
-      <ConfirmSlot
-        key={slot.id}
-        {...{slot, moving, fields}}
-        onChoose={setSlot}
-        onBooked={setAnswer}
-        onPrivacy={() => navigation.navigate('Privacy', {code})}
-      />
-    );
+    return <ConfirmSlot key={slot.id} {...{slot, moving, fields}} onChoose={setSlot} onBooked={setAnswer} />;
   }
   return (
     <ChooseSlot
@@ -47,7 +39,7 @@ export default function Book({navigation, route}: PatientScreenProps<'Book'>): R
       search={{queueId: moving?.queueId, ...search}}
       onSearch={changes => setSearch({...search, ...changes})}
       onChoose={setSlot}
-      onBack={navigation.goBack}
+
       onShowMine={showMine}
     />
   );

@@ -16,12 +16,11 @@ import {Card} from '../../../components/Card';
 import {Empty} from '../../../components/Empty';
 import {Loaded} from '../../../components/Loaded';
 import {Notice} from '../../../components/Notice';
-import {OfflineBanner} from '../../../components/OfflineBanner';
 import {PhoneLink} from '../../../components/patient/PhoneLink';
-import {Screen} from '../../../components/Screen';
 import {Section} from '../../../components/Section';
 import {Select} from '../../../components/fields/Select';
 import {Text} from '../../../components/Text';
+import {PatientScreen} from '../shared/PatientScreen';
 import {MonthSelect} from './MonthSelect';
 
 export interface SlotSearch {
@@ -36,7 +35,7 @@ interface Props {
   search: SlotSearch;
   onSearch: (changes: SlotSearch) => void;
   onChoose: (slot: FreeSlot) => void;
-  onBack: () => void;
+
   onShowMine: () => void;
 }
 
@@ -65,7 +64,7 @@ function NextFree({slot, onChoose}: {slot: FreeSlot; onChoose: () => void}): Rea
   );
 }
 
-export function ChooseSlot({mine, moving, search, onSearch, onChoose, onBack, onShowMine}: Props): ReactElement {
+export function ChooseSlot({mine, moving, search, onSearch, onChoose, onShowMine}: Props): ReactElement {
   const t = useWords();
   const times = useTimes();
   const {name, phone, queues} = usePractice();
@@ -79,11 +78,9 @@ export function ChooseSlot({mine, moving, search, onSearch, onChoose, onBack, on
   const held = mine.map(({state, start}) => ({state, start: Date.parse(start)}));
 
   return (
-    <Screen
+    <PatientScreen
       title={t(moving ? 'booking.moveTitle' : 'booking.title')}
       subtitle={moving ? t('booking.keptUntilMoved', {when: times.dayAndTime(moving.start)}) : name}
-      onBack={onBack}
-      banner={offline && <OfflineBanner time={offline.since} />}
     >
       {!moving && holdsMostBookings(held, now) && (
         <Notice tone="warning" text={t('booking.problems.booking_limit', {limit: LIMITS.futureBookings})}>
@@ -145,6 +142,6 @@ export function ChooseSlot({mine, moving, search, onSearch, onChoose, onBack, on
           )
         }
       </Loaded>
-    </Screen>
+    </PatientScreen>
   );
 }

@@ -14,14 +14,13 @@ import {NearestSlots} from '../../../components/booking/NearestSlots';
 import {SlotSummary} from '../../../components/booking/SlotSummary';
 import {Button} from '../../../components/Button';
 import {Card} from '../../../components/Card';
-import {LinkText} from '../../../components/LinkText';
 import {Loaded} from '../../../components/Loaded';
 import {Notice} from '../../../components/Notice';
-import {OfflineBanner} from '../../../components/OfflineBanner';
-import {Screen} from '../../../components/Screen';
 import {Stack} from '../../../components/Stack';
 import {Text} from '../../../components/Text';
 import {TextField} from '../../../components/fields/TextField';
+import {PatientScreen} from '../shared/PatientScreen';
+import {PrivacyLink} from '../shared/PrivacyLink';
 
 type Details = Fields<{name: string; reason: string; birthDate: string}, z.output<typeof bookingRoutes.book.body>>;
 
@@ -32,7 +31,6 @@ interface Props {
   /** Without a slot: back to the list. */
   onChoose: (slot?: FreeSlot) => void;
   onBooked: (booking: Booking) => void;
-  onPrivacy: () => void;
 }
 
 function Instead({slot, moving, onChoose}: Props): ReactElement {
@@ -59,7 +57,7 @@ function Instead({slot, moving, onChoose}: Props): ReactElement {
   );
 }
 
-function Questions({fields, onSubmit, onPrivacy}: Props & {onSubmit: () => void}): ReactElement {
+function Questions({fields, onSubmit}: Props & {onSubmit: () => void}): ReactElement {
   const t = useWords();
   return (
     <>
@@ -84,7 +82,7 @@ function Questions({fields, onSubmit, onPrivacy}: Props & {onSubmit: () => void}
         <Text variant="small" color="quiet">
           {t('booking.keptShort')}
         </Text>
-        <LinkText small label={t('home.privacy')} onPress={onPrivacy} />
+        <PrivacyLink />
       </Stack>
     </>
   );
@@ -98,7 +96,7 @@ export function ConfirmSlot(props: Props): ReactElement {
   const queueName = useQueueName()(slot.queueId);
   const book = useAction('patient', bookingRoutes.book, {inline: true});
   const move = useAction('patient', bookingRoutes.change, {inline: true});
-  const {busy, problem, errorText} = moving ? move : book;
+  const {busy, problem, formError} = moving ? move : book;
   const lost = isSlotLost(problem?.code);
 
   async function submit(): Promise<void> {
@@ -112,7 +110,7 @@ export function ConfirmSlot(props: Props): ReactElement {
 
   const footer = (
     <>
-      {problem && problem.status !== 0 && !problem.fields && <Notice tone="error" text={errorText} />}
+      {formError && problem?.status !== 0 && <Notice tone="error" text={formError} />}
       <Button
         label={t(moving ? 'booking.move' : 'booking.confirm')}
         busy={busy}
@@ -124,12 +122,11 @@ export function ConfirmSlot(props: Props): ReactElement {
   );
   const lostTitle = t(problem?.code === 'slot_taken' ? 'booking.problems.slot_taken' : 'booking.lostOther');
   return (
-    <Screen
+    <PatientScreen
       // A new screen starts at the top, and its heading is read out.
       key={String(lost)}
       title={lost ? lostTitle : t(moving ? 'booking.confirmMove' : 'booking.confirmTitle')}
       onBack={() => onChoose()}
-      banner={offline && <OfflineBanner time={offline.since} />}
       footer={!lost && footer}
     >
       {lost ? (
@@ -144,6 +141,6 @@ export function ConfirmSlot(props: Props): ReactElement {
       ) : (
         <Questions {...props} onSubmit={() => !lost && void submit()} />
       )}
-    </Screen>
+    </PatientScreen>
   );
 }

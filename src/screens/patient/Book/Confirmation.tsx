@@ -2,7 +2,6 @@ import type {ReactElement} from 'react';
 import type {Booking} from '../../../common/contract/bookings';
 import {useQueueName} from '../../../common/data/patient/bookings';
 import {usePractice} from '../../../common/data/practice';
-import {useOffline} from '../../../common/data/useOffline';
 import {useTimes} from '../../../common/data/useTimes';
 import {useWords} from '../../../common/i18n';
 import {SlotSummary} from '../../../components/booking/SlotSummary';
@@ -10,11 +9,10 @@ import {Button} from '../../../components/Button';
 import {Card} from '../../../components/Card';
 import {Divider} from '../../../components/Divider';
 import {Notice} from '../../../components/Notice';
-import {OfflineBanner} from '../../../components/OfflineBanner';
-import {Screen} from '../../../components/Screen';
 import {Stack} from '../../../components/Stack';
 import {Text} from '../../../components/Text';
 import {CalendarButton, EarlierSwitch} from '../shared/BookingExtras';
+import {PatientScreen} from '../shared/PatientScreen';
 
 interface Props {
   booking: Booking;
@@ -26,14 +24,13 @@ export function Confirmation({booking, onShowMine, onDone}: Props): ReactElement
   const t = useWords();
   const times = useTimes();
   const practice = usePractice();
-  const offline = useOffline();
+
   const queueName = useQueueName()(booking.queueId);
   return (
-    <Screen
+    <PatientScreen
       title={t(booking.sequence === 0 ? 'booking.booked' : 'booking.moved')}
       onBack={onDone}
       backLabel={practice.name}
-      banner={offline && <OfflineBanner time={offline.since} />}
     >
       <Notice
         tone="success"
@@ -54,6 +51,6 @@ export function Confirmation({booking, onShowMine, onDone}: Props): ReactElement
       </Text>
       {/* Not in a footer, where a double tap on the last step's button would land. */}
       <Button variant="quiet" label={t('booking.mine')} onPress={onShowMine} />
-    </Screen>
+    </PatientScreen>
   );
 }

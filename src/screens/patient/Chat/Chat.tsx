@@ -6,7 +6,6 @@ import {chatRoutes} from '../../../common/contract/chat';
 import {useOwnChat} from '../../../common/data/patient/chat';
 import {usePractice} from '../../../common/data/practice';
 import {useMarkRead} from '../../../common/data/useMarkRead';
-import {useOffline} from '../../../common/data/useOffline';
 import {useWords} from '../../../common/i18n';
 import type {PatientScreenProps} from '../../../common/routes';
 import {makeStyles} from '../../../common/theme';
@@ -18,11 +17,11 @@ import {RetentionNotice} from '../../../components/expiry/RetentionNotice';
 import {LinkText} from '../../../components/LinkText';
 import {Loaded} from '../../../components/Loaded';
 import {Notice} from '../../../components/Notice';
-import {OfflineBanner} from '../../../components/OfflineBanner';
 import {Row} from '../../../components/Row';
-import {Screen} from '../../../components/Screen';
 import {Stack} from '../../../components/Stack';
 import {TextField} from '../../../components/fields/TextField';
+import {PatientScreen} from '../shared/PatientScreen';
+import {PrivacyLink} from '../shared/PrivacyLink';
 import {Receipts} from '../shared/Receipts';
 import {UnsentBubble} from './UnsentBubble';
 import {useWriting} from './useWriting';
@@ -32,7 +31,7 @@ export default function Chat({navigation}: PatientScreenProps<'Chat'>): ReactEle
   const styles = useStyles();
   const practice = usePractice();
   const {code, chatEnabled} = practice;
-  const offline = useOffline();
+
   const {view, unsent, unread} = useOwnChat(code);
   const {fields, warning, asksName, changeName, sends, send} = useWriting();
   useMarkRead(
@@ -47,7 +46,7 @@ export default function Chat({navigation}: PatientScreenProps<'Chat'>): ReactEle
       <Stack gap="none">
         <RetentionNotice />
         <Row wrap gap="none" style={styles.links}>
-          <LinkText small label={t('home.privacy')} onPress={() => navigation.navigate('Privacy', {code})} />
+          <PrivacyLink />
           {chatEnabled && !asksName && (
             <LinkText small label={t('chat.changeName', {name: fields.values.patientName})} onPress={changeName} />
           )}
@@ -71,19 +70,13 @@ export default function Chat({navigation}: PatientScreenProps<'Chat'>): ReactEle
   );
 
   return (
-    <Screen
-      mode="full"
-      title={t('chat.title')}
-      subtitle={practice.name}
-      onBack={navigation.goBack}
-      banner={offline && <OfflineBanner time={offline.since} />}
-    >
+    <PatientScreen mode="full" title={t('chat.title')} subtitle={practice.name}>
       <ScrollView style={styles.emergency} contentContainerStyle={styles.inEmergency}>
         <EmergencyNotice practice={practice} compact />
       </ScrollView>
       <Conversation side="patient" otherName={practice.name} {...{messages, sends, above, below}} />
       {chatEnabled && <Composer {...fields.text('body')} label={t('chat.message')} onSend={send} />}
-    </Screen>
+    </PatientScreen>
   );
 }
 

@@ -2,7 +2,6 @@ import {useRef, useState} from 'react';
 import {useDevice} from '../../../common/api/identity';
 import {chatRoutes} from '../../../common/contract/chat';
 import {queueMessage} from '../../../common/data/patient/chatOutbox';
-import {checkFields} from '../../../common/data/checkFields';
 import {usePractice} from '../../../common/data/practice';
 import {useKeepDraft, useSavedDraft} from '../../../common/data/patient/useDraft';
 import {useFields, type Fields} from '../../../common/data/useFields';
@@ -36,7 +35,7 @@ export function useWriting(): Writing {
   const warned = useRef(false);
 
   async function send(): Promise<void> {
-    const message = await checkFields(fields);
+    const message = fields.check();
     if (!message || (warning && !warned.current && !(await maySend()))) return;
     warned.current = warning !== undefined;
     fields.set({patientName: message.patientName, body: ''});

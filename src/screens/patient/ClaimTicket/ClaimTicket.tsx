@@ -10,13 +10,12 @@ import type {PatientScreenProps} from '../../../common/routes';
 import {Button} from '../../../components/Button';
 import {Card} from '../../../components/Card';
 import {IconTile} from '../../../components/IconTile';
-import {LinkText} from '../../../components/LinkText';
 import {Notice} from '../../../components/Notice';
-import {OfflineBanner} from '../../../components/OfflineBanner';
 import {PracticeHeader} from '../../../components/patient/PracticeHeader';
-import {Screen} from '../../../components/Screen';
 import {Text} from '../../../components/Text';
 import {PatientLanguage} from '../shared/PatientLanguage';
+import {PatientScreen} from '../shared/PatientScreen';
+import {PrivacyLink} from '../shared/PrivacyLink';
 import {useOnToMyWait} from '../shared/useOnToMyWait';
 
 /** It takes a tap, so that a scanner's preview cannot use the slip up, and so that the browser may chime later. */
@@ -35,12 +34,7 @@ export default function ClaimTicket({navigation, route}: PatientScreenProps<'Cla
 
   const spent = claim.problem?.code === 'claim_used' || claim.problem?.status === 404;
   return (
-    <Screen
-      title={t('wait.claim.title')}
-      onBack={navigation.goBack}
-      actions={<PatientLanguage />}
-      banner={offline && <OfflineBanner time={offline.since} />}
-    >
+    <PatientScreen title={t('wait.claim.title')} actions={<PatientLanguage />}>
       <PracticeHeader compact name={name} logoUri={logoUrl} />
       {spent ? (
         <>
@@ -60,7 +54,7 @@ export default function ClaimTicket({navigation, route}: PatientScreenProps<'Cla
           />
         </Card>
       )}
-      <LinkText small icon="shield" label={t('home.privacy')} onPress={() => navigation.navigate('Privacy', {code})} />
-    </Screen>
+      <PrivacyLink withIcon />
+    </PatientScreen>
   );
 }

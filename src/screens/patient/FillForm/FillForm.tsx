@@ -3,7 +3,6 @@ import {formRoutes} from '../../../common/contract/forms';
 import {formDraft} from '../../../common/data/patient/ownSubmissions';
 import {usePractice} from '../../../common/data/practice';
 import {useSavedDraft} from '../../../common/data/patient/useDraft';
-import {useOffline} from '../../../common/data/useOffline';
 import {useView} from '../../../common/data/useView';
 import {useWords} from '../../../common/i18n';
 import type {PatientScreenProps} from '../../../common/routes';
@@ -11,15 +10,15 @@ import {Button} from '../../../components/Button';
 import {Empty} from '../../../components/Empty';
 import {Loaded} from '../../../components/Loaded';
 import {Notice} from '../../../components/Notice';
-import {OfflineBanner} from '../../../components/OfflineBanner';
 import {Screen} from '../../../components/Screen';
+import {PatientScreen} from '../shared/PatientScreen';
 import {Questions, type Draft} from './Questions';
 
 export default function FillForm({navigation, route}: PatientScreenProps<'FillForm'>): ReactElement {
   const t = useWords();
   const {code} = usePractice();
   const {formId} = route.params;
-  const offline = useOffline();
+
   const view = useView('patient', formRoutes.published, {params: {code}});
   const [draft, setDraft] = useState(useSavedDraft<Draft>(formDraft(formId)));
   const [sent, setSent] = useState(false);
@@ -36,23 +35,14 @@ export default function FillForm({navigation, route}: PatientScreenProps<'FillFo
     );
   }
   return (
-    <Screen
-      title={shown?.form.title ?? t('home.forms')}
-      onBack={navigation.goBack}
-      banner={offline && <OfflineBanner time={offline.since} />}
-    >
+    <PatientScreen title={shown?.form.title ?? t('home.forms')}>
       {shown ? (
-        <Questions
-          draft={shown}
-          onBegin={() => setDraft(shown)}
-          onSent={() => setSent(true)}
-          onPrivacy={() => navigation.navigate('Privacy', {code})}
-        />
+        <Questions draft={shown} onBegin={() => setDraft(shown)} onSent={() => setSent(true)} />
       ) : (
         <Loaded view={view}>
           {() => <Empty icon="clipboard" title={t('forms.gone')} hint={t('forms.goneHint')} />}
         </Loaded>
       )}
-    </Screen>
+    </PatientScreen>
   );
 }

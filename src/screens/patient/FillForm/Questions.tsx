@@ -1,23 +1,18 @@
 import type {ReactElement} from 'react';
 import {useDevice} from '../../../common/api/identity';
 import {filledIn, submissionRoutes, type AnswerValue, type Form} from '../../../common/contract/forms';
-import {checkFields} from '../../../common/data/checkFields';
 import {formDraft} from '../../../common/data/patient/ownSubmissions';
-import {usePractice} from '../../../common/data/practice';
-import {keepReceipt} from '../../../common/data/patient/receipts';
+import {useRequest} from '../../../common/data/patient/useRequest';
 import {useAction} from '../../../common/data/useAction';
-import {dropDraft, useKeepDraft} from '../../../common/data/patient/useDraft';
+import {useKeepDraft} from '../../../common/data/patient/useDraft';
 import {useFields} from '../../../common/data/useFields';
-import {useOffline} from '../../../common/data/useOffline';
-import {useRetention} from '../../../common/data/patient/useRetention';
 import {useWords} from '../../../common/i18n';
-import {Button} from '../../../components/Button';
 import {RetentionNotice} from '../../../components/expiry/RetentionNotice';
 import {Question} from '../../../components/forms/Question';
-import {LinkText} from '../../../components/LinkText';
 import {Notice} from '../../../components/Notice';
 import {Stack} from '../../../components/Stack';
 import {TextField} from '../../../components/fields/TextField';
+import {SendRequest} from '../shared/SendRequest';
 
 /** Named as their problems are, so that each finds its field. */
 type Values = {patientName: string} & Record<`answers.${string}`, AnswerValue | undefined>;
@@ -32,14 +27,11 @@ interface Props {
   draft: Draft;
   onBegin: () => void;
   onSent: () => void;
-  onPrivacy: () => void;
 }
 
-export function Questions({draft, onBegin, onSent, onPrivacy}: Props): ReactElement {
+export function Questions({draft, onBegin, onSent}: Props): ReactElement {
   const t = useWords();
-  const {code} = usePractice();
-  const offline = useOffline();
-  const {warning, maySend} = useRetention();
+
   const {form} = draft;
   const submit = useAction('patient', submissionRoutes.submit, {inline: true});
   const answersOf = (values: Values): Record<string, AnswerValue> =>
@@ -53,21 +45,15 @@ export function Questions({draft, onBegin, onSent, onPrivacy}: Props): ReactElem
   const hasAnswers = Object.values(answers).some(answer => answer !== null && answer !== '');
   useKeepDraft(formDraft(form.id), hasAnswers ? {form, values: fields.values} : null);
 
-  async function send(): Promise<void> {
-    const valid = await checkFields(fields);
-    if (!valid || !(await maySend())) return;
-    const body = {patientName: valid.patientName, answers, version: form.version};
-    const outcome = await fields.submit(() => submit.run({params: {id: form.id}, body}));
-    if (!outcome?.ok) return;
-    useDevice.setState({lastName: valid.patientName});
-    await Promise.all([
-      keepReceipt('form', code, outcome.answer.id, outcome.answer.submittedAt),
-      dropDraft(code, formDraft(form.id)),
-    ]);
-    onSent();
-  }
+  const {warning, send} = useRequest({
+    kind: 'form',
+    draftName: formDraft(form.id),
+    fields,
+    post: ({patientName}) => submit.run({params: {id: form.id}, body: {patientName, answers, version: form.version}}),
+    sentAt: sent => sent.submittedAt,
+  });
 
-  const refused = submit.problem && submit.problem.status !== 0 && !submit.problem.fields;
+  const refused = submit.formError && submit.problem?.status !== 0;
   return (
     <Stack gap="xl">
       {warning && <RetentionNotice warning={warning} />}
@@ -83,19 +69,11 @@ export function Questions({draft, onBegin, onSent, onPrivacy}: Props): ReactElem
       {refused && (
         <Notice tone="error" text={submit.problem?.code === 'not_found' ? t('forms.gone') : submit.errorText} />
       )}
-      <Stack gap="m">
-        <Button
-          label={t('forms.send')}
-          busy={submit.busy}
-          busyLabel={t('common.sending')}
-          disabledReason={offline?.reason}
-          onPress={() => void send()}
-        />
-        <Stack gap="none">
-          <RetentionNotice />
-          <LinkText small label={t('home.privacy')} onPress={onPrivacy} />
-        </Stack>
-      </Stack>
+      <SendRequest
+        label={t('forms.send')}
+        busy={submit.busy}
+        onSend={() => void send().then(sent => sent && onSent())}
+      />
     </Stack>
   );
 }

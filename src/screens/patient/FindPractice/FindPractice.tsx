@@ -6,12 +6,11 @@ import {useWords} from '../../../common/i18n';
 import type {PatientScreenProps} from '../../../common/routes';
 import {makeStyles} from '../../../common/theme';
 import {LinkText} from '../../../components/LinkText';
-import {OfflineBanner} from '../../../components/OfflineBanner';
 import {Row} from '../../../components/Row';
-import {Screen} from '../../../components/Screen';
 import {Stack} from '../../../components/Stack';
 import {Text} from '../../../components/Text';
 import {PatientLanguage} from '../shared/PatientLanguage';
+import {PatientScreen} from '../shared/PatientScreen';
 import {CodeForm} from './CodeForm';
 import {SavedPractices} from './SavedPractices';
 
@@ -43,12 +42,12 @@ export default function FindPractice({navigation}: PatientScreenProps<'FindPract
   }
 
   return (
-    <Screen
+    <PatientScreen
       title={t('home.find.title')}
       subtitle={t('home.find.lead')}
+      onBack={undefined}
       leading={<Wordmark />}
       actions={<PatientLanguage />}
-      banner={offline && <OfflineBanner time={offline.since} />}
     >
       {saved.length > 0 && <SavedPractices practices={saved} onOpen={open} />}
       <CodeForm onFound={open} offlineReason={offline?.reason} />
@@ -60,7 +59,7 @@ export default function FindPractice({navigation}: PatientScreenProps<'FindPract
         )}
         <LinkText small icon="log-in" label={t('home.find.staff')} onPress={() => navigation.navigate('Staff')} />
       </Stack>
-    </Screen>
+    </PatientScreen>
   );
 }
 

@@ -3,7 +3,6 @@ import {formRoutes, type Form} from '../../../common/contract/forms';
 import {formDraft, useOwnSubmissions} from '../../../common/data/patient/ownSubmissions';
 import {usePractice} from '../../../common/data/practice';
 import {useHasDraft} from '../../../common/data/patient/useDraft';
-import {useOffline} from '../../../common/data/useOffline';
 import {useTimes} from '../../../common/data/useTimes';
 import {useView} from '../../../common/data/useView';
 import {useWords} from '../../../common/i18n';
@@ -12,10 +11,9 @@ import {Empty} from '../../../components/Empty';
 import {List} from '../../../components/List';
 import {ListRow} from '../../../components/ListRow';
 import {Loaded} from '../../../components/Loaded';
-import {OfflineBanner} from '../../../components/OfflineBanner';
-import {Screen} from '../../../components/Screen';
 import {Section} from '../../../components/Section';
 import {Status} from '../../../components/Status';
+import {PatientScreen} from '../shared/PatientScreen';
 import {Receipts} from '../shared/Receipts';
 
 function FormRow({form, onPress}: {form: Form; onPress: () => void}): ReactElement {
@@ -36,16 +34,12 @@ function FormRow({form, onPress}: {form: Form; onPress: () => void}): ReactEleme
 export default function Forms({navigation}: PatientScreenProps<'Forms'>): ReactElement {
   const t = useWords();
   const {code} = usePractice();
-  const offline = useOffline();
+
   const {dayAndTime} = useTimes();
   const view = useView('patient', formRoutes.published, {params: {code}});
   const sent = useOwnSubmissions(code).data?.items ?? [];
   return (
-    <Screen
-      title={t('home.forms')}
-      onBack={navigation.goBack}
-      banner={offline && <OfflineBanner time={offline.since} />}
-    >
+    <PatientScreen title={t('home.forms')}>
       <Receipts kind="form" />
       <Loaded view={view}>
         {({items}) =>
@@ -80,6 +74,6 @@ export default function Forms({navigation}: PatientScreenProps<'Forms'>): ReactE
           </List>
         </Section>
       )}
-    </Screen>
+    </PatientScreen>
   );
 }

@@ -15,14 +15,13 @@ import {Button} from '../../../components/Button';
 import {ChoiceGroup} from '../../../components/fields/ChoiceGroup';
 import {EmergencyNotice} from '../../../components/patient/EmergencyNotice';
 import {FieldError} from '../../../components/fields/Field';
-import {LinkText} from '../../../components/LinkText';
 import {Notice} from '../../../components/Notice';
-import {OfflineBanner} from '../../../components/OfflineBanner';
-import {Screen} from '../../../components/Screen';
 import {Segmented} from '../../../components/fields/Segmented';
 import {Stack} from '../../../components/Stack';
 import {TextField} from '../../../components/fields/TextField';
 import {HoldUpNotice} from '../shared/HoldUp';
+import {PatientScreen} from '../shared/PatientScreen';
+import {PrivacyLink} from '../shared/PrivacyLink';
 import {lengthSentence} from '../shared/ticketWords';
 import {TravelField} from '../shared/TravelField';
 import {useOnToMyWait} from '../shared/useOnToMyWait';
@@ -72,7 +71,7 @@ export default function JoinQueue({navigation, route}: PatientScreenProps<'JoinQ
 
   const footer = open.length > 0 && (
     <>
-      {join.errorText && !offline && !join.problem?.fields ? <FieldError text={join.errorText} /> : null}
+      {join.formError && !offline ? <FieldError text={join.formError} /> : null}
       <Button
         label={t('home.join')}
         busy={join.busy}
@@ -84,11 +83,9 @@ export default function JoinQueue({navigation, route}: PatientScreenProps<'JoinQ
   );
 
   return (
-    <Screen
+    <PatientScreen
       title={t('home.join')}
       subtitle={only ? `${only.name}: ${lengthSentence(t, only)}` : practice.name}
-      onBack={navigation.goBack}
-      banner={offline && <OfflineBanner time={offline.since} />}
       footer={footer}
     >
       {only && <HoldUpNotice queue={only} />}
@@ -121,13 +118,8 @@ export default function JoinQueue({navigation, route}: PatientScreenProps<'JoinQ
       )}
       <Stack gap="s">
         <EmergencyNotice practice={practice} />
-        <LinkText
-          small
-          icon="shield"
-          label={t('home.privacy')}
-          onPress={() => navigation.navigate('Privacy', {code})}
-        />
+        <PrivacyLink withIcon />
       </Stack>
-    </Screen>
+    </PatientScreen>
   );
 }

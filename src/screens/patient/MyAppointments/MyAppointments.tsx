@@ -2,33 +2,26 @@ import {useState, type ReactElement} from 'react';
 import {bookingRoutes, type Booking} from '../../../common/contract/bookings';
 import {useMyBookings} from '../../../common/data/patient/bookings';
 import {act} from '../../../common/data/useAction';
-import {useOffline} from '../../../common/data/useOffline';
 import {useWords} from '../../../common/i18n';
 import type {PatientScreenProps} from '../../../common/routes';
 import {Button} from '../../../components/Button';
 import {Empty} from '../../../components/Empty';
 import {Loaded} from '../../../components/Loaded';
-import {OfflineBanner} from '../../../components/OfflineBanner';
-import {Screen} from '../../../components/Screen';
+import {PatientScreen} from '../shared/PatientScreen';
 import {Appointment} from './Appointment';
 import {Cancelled} from './Cancelled';
 
 export default function MyAppointments({navigation, route}: PatientScreenProps<'MyAppointments'>): ReactElement {
   const {code} = route.params;
   const t = useWords();
-  const offline = useOffline();
+
   const view = useMyBookings();
   // The server has erased it by now, so this is the last chance to take it out of the calendar.
   const [justCancelled, setJustCancelled] = useState<Booking>();
   const book = (): void => navigation.push('Book', {code});
 
   return (
-    <Screen
-      key={justCancelled?.id}
-      title={t('booking.mine')}
-      onBack={navigation.goBack}
-      banner={offline && <OfflineBanner time={offline.since} />}
-    >
+    <PatientScreen key={justCancelled?.id} title={t('booking.mine')}>
       {justCancelled && <Cancelled booking={justCancelled} onSeen={() => setJustCancelled(undefined)} />}
       <Loaded view={view}>
         {({items}) =>
@@ -64,6 +57,6 @@ export default function MyAppointments({navigation, route}: PatientScreenProps<'
           )
         }
       </Loaded>
-    </Screen>
+    </PatientScreen>
   );
 }

@@ -1,5 +1,5 @@
 import {useIsFocused} from '@react-navigation/native';
-import {useEffect, type ReactElement, type ReactNode} from 'react';
+import {useEffect, type ReactElement} from 'react';
 import {AppState, View} from 'react-native';
 import {call} from '../../../common/api/call';
 import {ticketRoutes, type Ticket} from '../../../common/contract/tickets';
@@ -8,10 +8,10 @@ import {useWords} from '../../../common/i18n';
 import {clearOverlays} from '../../../common/overlays';
 import {font, makeStyles} from '../../../common/theme';
 import {Icon} from '../../../components/Icon';
-import {Screen} from '../../../components/Screen';
 import {Stack} from '../../../components/Stack';
 import {Text} from '../../../components/Text';
 import {PatientCards} from '../shared/PatientCards';
+import {PatientScreen} from '../shared/PatientScreen';
 import {callSentence} from '../shared/ticketWords';
 import {Leave} from './Leave';
 
@@ -32,13 +32,7 @@ function useReportSeen({id, callSeen, lastCalledAt}: Ticket): void {
   }, [id, due, lastCalledAt]);
 }
 
-interface Props {
-  ticket: Ticket;
-  banner: ReactNode;
-  onBack: () => void;
-}
-
-export function Called({ticket, banner, onBack}: Props): ReactElement {
+export function Called({ticket}: {ticket: Ticket}): ReactElement {
   const t = useWords();
   const styles = useStyles();
   const sentence = callSentence(t, ticket.roomName);
@@ -46,7 +40,7 @@ export function Called({ticket, banner, onBack}: Props): ReactElement {
   // Nothing may cover the call.
   useEffect(clearOverlays, [ticket.lastCalledAt]);
   return (
-    <Screen called onBack={onBack} pageTitle={t('wait.called.title')} banner={banner}>
+    <PatientScreen called pageTitle={t('wait.called.title')}>
       <Stack gap="xl" align="center" style={styles.call}>
         <View style={styles.bell}>
           <Icon name="bell" size={48} color="onCalled" />
@@ -73,7 +67,7 @@ export function Called({ticket, banner, onBack}: Props): ReactElement {
       </Stack>
       <PatientCards ticket={ticket} />
       <Leave ticketId={ticket.id} variant="quietOnCalled" />
-    </Screen>
+    </PatientScreen>
   );
 }
 

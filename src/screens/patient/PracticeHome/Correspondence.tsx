@@ -1,12 +1,11 @@
 import {useNavigation} from '@react-navigation/native';
-import type {StackNavigationProp} from '@react-navigation/stack';
 import type {ReactElement} from 'react';
 import {useKept} from '../../../common/data/patient/kept';
 import {useOwnPrescriptions} from '../../../common/data/patient/ownPrescriptions';
 import {useOwnSubmissions} from '../../../common/data/patient/ownSubmissions';
 import {usePractice} from '../../../common/data/practice';
 import type {RequestKind} from '../../../common/domain/expiry';
-import type {RootRoutes} from '../../../common/routes';
+import type {RootNavigation} from '../../../common/routes';
 import {ChatNotice} from '../shared/ChatNotice';
 import {Receipts} from '../shared/Receipts';
 
@@ -15,7 +14,7 @@ const SCREEN_OF = {message: 'Chat', prescription: 'Prescription', form: 'Forms'}
 /** What has become of the patient's messages and requests. It follows them, so that receipts hold the last status. */
 export function Correspondence(): ReactElement {
   const {code} = usePractice();
-  const {navigate} = useNavigation<StackNavigationProp<RootRoutes>>();
+  const {navigate} = useNavigation<RootNavigation>();
   const receipts = useKept(kept => kept.receipts);
   const codeIfSent = (kind: RequestKind): string | null =>
     receipts.some(sent => sent.code === code && sent.kind === kind) ? code : null;

@@ -2,19 +2,17 @@ import type {ReactElement} from 'react';
 import {useCurrentTicket} from '../../../common/data/patient/myTicket';
 import {usePractice} from '../../../common/data/practice';
 import {useSavePractice} from '../../../common/data/patient/savedPractices';
-import {useOffline} from '../../../common/data/useOffline';
 import {useWords} from '../../../common/i18n';
 import type {PatientScreenProps} from '../../../common/routes';
 import {EmergencyNotice} from '../../../components/patient/EmergencyNotice';
-import {LinkText} from '../../../components/LinkText';
 import {List} from '../../../components/List';
 import {ListRow} from '../../../components/ListRow';
-import {OfflineBanner} from '../../../components/OfflineBanner';
 import {PhoneLink} from '../../../components/patient/PhoneLink';
 import {PracticeHeader} from '../../../components/patient/PracticeHeader';
-import {Screen} from '../../../components/Screen';
 import {Section} from '../../../components/Section';
 import {Stack} from '../../../components/Stack';
+import {PatientScreen} from '../shared/PatientScreen';
+import {PrivacyLink} from '../shared/PrivacyLink';
 import {Correspondence} from './Correspondence';
 import {PatientCards} from '../shared/PatientCards';
 import {PatientLanguage} from '../shared/PatientLanguage';
@@ -32,7 +30,7 @@ const SERVICES = [
 
 export default function PracticeHome({navigation}: PatientScreenProps<'PracticeHome'>): ReactElement {
   const t = useWords();
-  const offline = useOffline();
+
   const practice = usePractice();
   const ticket = useCurrentTicket() ?? null;
   const {code} = practice;
@@ -40,12 +38,11 @@ export default function PracticeHome({navigation}: PatientScreenProps<'PracticeH
   useSavePractice();
 
   return (
-    <Screen
+    <PatientScreen
       pageTitle={practice.name}
       onBack={() => navigation.popTo('FindPractice')}
       backLabel={t('home.otherPractice')}
       actions={<PatientLanguage />}
-      banner={offline && <OfflineBanner time={offline.since} />}
     >
       <PracticeHeader
         level={1}
@@ -79,13 +76,8 @@ export default function PracticeHome({navigation}: PatientScreenProps<'PracticeH
       </Section>
       <Stack gap="s">
         {!closed && <EmergencyNotice practice={practice} />}
-        <LinkText
-          small
-          icon="shield"
-          label={t('home.privacy')}
-          onPress={() => navigation.navigate('Privacy', {code})}
-        />
+        <PrivacyLink withIcon />
       </Stack>
-    </Screen>
+    </PatientScreen>
   );
 }

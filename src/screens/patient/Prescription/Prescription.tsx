@@ -8,10 +8,9 @@ import {announce} from '../../../common/platform/attention';
 import type {PatientScreenProps} from '../../../common/routes';
 import {Button} from '../../../components/Button';
 import {Loaded} from '../../../components/Loaded';
-import {OfflineBanner} from '../../../components/OfflineBanner';
 import {OwnRequest} from '../../../components/prescriptions/OwnRequest';
-import {Screen} from '../../../components/Screen';
 import {Stack} from '../../../components/Stack';
+import {PatientScreen} from '../shared/PatientScreen';
 import {Receipts} from '../shared/Receipts';
 import {DRAFT, RequestForm} from './RequestForm';
 
@@ -32,17 +31,16 @@ export default function Prescription({navigation}: PatientScreenProps<'Prescript
   }
 
   return (
-    <Screen
+    <PatientScreen
       // A new page starts at its top, for the eye and for a screen reader.
       key={String(asking)}
       title={t(asking ? 'prescriptions.title' : 'prescriptions.yours')}
       onBack={asking && requests.length > 0 ? () => setWantsForm(false) : navigation.goBack}
-      banner={offline && <OfflineBanner time={offline.since} />}
     >
       {asking ? (
         <>
           <Receipts kind="prescription" />
-          <RequestForm onSent={showRequests} onPrivacy={() => navigation.navigate('Privacy', {code})} />
+          <RequestForm onSent={showRequests} />
         </>
       ) : (
         <Loaded view={view}>
@@ -62,6 +60,6 @@ export default function Prescription({navigation}: PatientScreenProps<'Prescript
           )}
         </Loaded>
       )}
-    </Screen>
+    </PatientScreen>
   );
 }

@@ -1,16 +1,14 @@
 import type {ReactElement} from 'react';
 import {privacyRoutes} from '../../../common/contract/privacy';
 import {usePractice} from '../../../common/data/practice';
-import {useOffline} from '../../../common/data/useOffline';
 import {useView} from '../../../common/data/useView';
 import {useWords} from '../../../common/i18n';
 import type {PatientScreenProps} from '../../../common/routes';
 import {Card} from '../../../components/Card';
 import {Loaded} from '../../../components/Loaded';
-import {OfflineBanner} from '../../../components/OfflineBanner';
-import {Screen} from '../../../components/Screen';
 import {Section} from '../../../components/Section';
 import {Text} from '../../../components/Text';
+import {PatientScreen} from '../shared/PatientScreen';
 import {DeleteMyData} from './DeleteMyData';
 import {ProviderCard} from './ProviderCard';
 
@@ -18,7 +16,7 @@ const TOPICS = ['what', 'why', 'kept', 'readers', 'others', 'device', 'rights'] 
 
 export default function Privacy({navigation}: PatientScreenProps<'Privacy'>): ReactElement {
   const t = useWords();
-  const offline = useOffline();
+
   const {code, name, country} = usePractice();
   const view = useView('patient', privacyRoutes.providers, {params: {code}});
   const values = {
@@ -27,11 +25,7 @@ export default function Privacy({navigation}: PatientScreenProps<'Privacy'>): Re
     authority: t(`privacy.authority.${country}`),
   };
   return (
-    <Screen
-      title={t('privacy.title')}
-      onBack={() => navigation.goBack()}
-      banner={offline && <OfflineBanner time={offline.since} />}
-    >
+    <PatientScreen title={t('privacy.title')}>
       <Card tinted>
         <Text>{t('privacy.inShort', values)}</Text>
       </Card>
@@ -55,6 +49,6 @@ export default function Privacy({navigation}: PatientScreenProps<'Privacy'>): Re
           )}
         </Loaded>
       </Section>
-    </Screen>
+    </PatientScreen>
   );
 }

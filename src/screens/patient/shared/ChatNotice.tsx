@@ -1,5 +1,4 @@
 import {useNavigation} from '@react-navigation/native';
-import type {StackNavigationProp} from '@react-navigation/stack';
 import {useEffect, useRef, type ReactElement} from 'react';
 import {useOwnChat} from '../../../common/data/patient/chat';
 import {usePractice} from '../../../common/data/practice';
@@ -8,7 +7,7 @@ import {isStale} from '../../../common/domain/expiry';
 import {SECOND} from '../../../common/domain/time';
 import {useWords} from '../../../common/i18n';
 import {chime} from '../../../common/platform/attention';
-import type {RootRoutes} from '../../../common/routes';
+import type {RootNavigation} from '../../../common/routes';
 import {Button} from '../../../components/Button';
 import {messageText} from '../../../components/chat/messageText';
 import {Notice} from '../../../components/Notice';
@@ -19,7 +18,7 @@ import {Text} from '../../../components/Text';
 export function ChatNotice(): ReactElement | null {
   const t = useWords();
   const {code} = usePractice();
-  const {navigate} = useNavigation<StackNavigationProp<RootRoutes>>();
+  const {navigate} = useNavigation<RootNavigation>();
   const {view, unread, unsent} = useOwnChat(code);
   const now = useNow(5 * SECOND);
   const count = view.data && unread.length;

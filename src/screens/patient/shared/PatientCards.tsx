@@ -1,5 +1,4 @@
 import {useNavigation} from '@react-navigation/native';
-import type {StackNavigationProp} from '@react-navigation/stack';
 import type {ReactElement} from 'react';
 import {cardRoutes, type Card, type CardKind, type CardType} from '../../../common/contract/cards';
 import type {CurrentTicket} from '../../../common/data/patient/myTicket';
@@ -10,7 +9,7 @@ import {useView} from '../../../common/data/useView';
 import {cardsToShow} from '../../../common/domain/cardsToShow';
 import {BROADCAST_PRESETS} from '../../../common/domain/presets';
 import {useWords, type PatientKey, type Translate} from '../../../common/i18n';
-import type {RootRoutes} from '../../../common/routes';
+import type {RootNavigation} from '../../../common/routes';
 import {MessageCard, type MessageCardProps} from '../../../components/patient/MessageCard';
 import {Stack} from '../../../components/Stack';
 import {useWhen} from './useWhen';
@@ -65,7 +64,7 @@ export function PatientCards({ticket, except}: Props): ReactElement | null {
   const when = useWhen();
   const offline = useOffline();
   const {code} = usePractice();
-  const {navigate} = useNavigation<StackNavigationProp<RootRoutes>>();
+  const {navigate} = useNavigation<RootNavigation>();
   const cards = useView('patient', cardRoutes.list, {params: {code}}).data?.items ?? [];
   const shown = cardsToShow(cards, ticket).filter(({card}) => card.kind !== except);
   if (shown.length === 0) return null;

@@ -1,0 +1,41 @@
+import {useDevice} from '../../api/identity';
+import type {RequestKind} from '../../domain/expiry';
+import {usePractice} from '../practice';
+import type {Outcome} from '../useAction';
+import type {Fields} from '../useFields';
+import {keepReceipt} from './receipts';
+import {dropDraft} from './useDraft';
+import {useRetention, type Retention} from './useRetention';
+
+interface Request<Values, Valid, Sent> {
+  kind: RequestKind;
+  draftName: string;
+  fields: Fields<Values, Valid>;
+  post: (valid: Valid) => Promise<Outcome<Sent>>;
+  sentAt: (sent: Sent) => string;
+}
+
+/** Checks the fields, asks if the practice stays closed, sends, and leaves a receipt in place of the draft. */
+export function useRequest<Values, Valid extends {patientName: string}, Sent extends {id: string}>({
+  kind,
+  draftName,
+  fields,
+  post,
+  sentAt,
+}: Request<Values, Valid, Sent>): {warning: Retention['warning']; send: () => Promise<Sent | undefined>} {
+  const {code} = usePractice();
+  const {warning, maySend} = useRetention();
+
+  async function send(): Promise<Sent | undefined> {
+    const valid = fields.check();
+    if (!valid || !(await maySend())) return undefined;
+    const outcome = await fields.submit(post);
+    if (!outcome?.ok) return undefined;
+    const sent = outcome.answer;
+    useDevice.setState({lastName: valid.patientName});
+    await Promise.all([keepReceipt(kind, code, sent.id, sentAt(sent)), dropDraft(code, draftName)]);
+    return sent;
+  }
+
+  return {warning, send};
+}
