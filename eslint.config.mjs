@@ -70,6 +70,11 @@ export default defineConfig(
       'no-restricted-syntax': [
         'error',
         {selector: 'Property > Literal[value=/^(#[0-9a-fA-F]{3,8}$|rgba?\\()/]', message: 'Colours live in the theme.'},
+        {
+          selector:
+            "JSXElement[openingElement.name.name!='Text'] > :matches(JSXText[value=/\\S/], JSXExpressionContainer[expression.type='Literal'])",
+          message: 'Outside a Text, a string crashes the phone app.',
+        },
       ],
     },
   },

@@ -94,7 +94,6 @@ export function HoursForm({queue, queues, onChoose}: Props): ReactElement {
     <StaffScreen title={t('shell.pages.Hours')} subtitle={t('hours.intro')} footer={footer}>
       {queues.length > 1 && (
         <Stack gap="xs">
-          {' '}
           <Select
             label={t('hours.queue')}
             options={queues.map(({id, name}) => ({value: id, label: name}))}
