@@ -7,7 +7,6 @@ import {useOwnChat} from '../../../common/data/patient/chat';
 import {usePractice} from '../../../common/data/practice';
 import {useMarkRead} from '../../../common/data/useMarkRead';
 import {useWords} from '../../../common/i18n';
-import type {PatientScreenProps} from '../../../common/routes';
 import {makeStyles} from '../../../common/theme';
 import {Composer} from '../../../components/chat/Composer';
 import {Conversation} from '../../../components/chat/Conversation';
@@ -26,7 +25,7 @@ import {Receipts} from '../shared/Receipts';
 import {UnsentBubble} from './UnsentBubble';
 import {useWriting} from './useWriting';
 
-export default function Chat({navigation}: PatientScreenProps<'Chat'>): ReactElement {
+export default function Chat(): ReactElement {
   const t = useWords();
   const styles = useStyles();
   const practice = usePractice();

@@ -28,7 +28,7 @@ import {useOnToMyWait} from '../shared/useOnToMyWait';
 
 const PARTY_SIZES = Array.from({length: LIMITS.persons}, (_, index) => ({value: index + 1, label: String(index + 1)}));
 
-export default function JoinQueue({navigation, route}: PatientScreenProps<'JoinQueue'>): ReactElement {
+export default function JoinQueue({route}: PatientScreenProps<'JoinQueue'>): ReactElement {
   const t = useWords();
   const offline = useOffline();
   const practice = usePractice();
