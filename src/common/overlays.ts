@@ -1,4 +1,5 @@
 import {create} from 'zustand';
+import {useSpeech} from './i18n';
 
 export interface Question {
   title: string;
@@ -36,6 +37,10 @@ export function confirm(question: Question): Promise<boolean> {
 /** A passing note that replaces the one before. Nothing important may live only here. */
 export function toast(text: string, {action}: Pick<Toast, 'action'> = {}): void {
   useOverlays.setState({toast: {text, action}});
+}
+
+export function toastWithUndo(text: string, undo: () => unknown): void {
+  toast(text, {action: {label: useSpeech.getState().patient('common.undo'), onPress: () => void undo()}});
 }
 
 export function dismissToast(): void {

@@ -1,10 +1,8 @@
 import {DefaultTheme, NavigationContainer} from '@react-navigation/native';
-import {lazy, Suspense, useMemo, type ComponentType, type ReactElement, type ReactNode} from 'react';
+import {lazy, useMemo, type ComponentType, type ReactElement, type ReactNode} from 'react';
 import type {PatientRoutes, RootNavigation, RootRoutes} from '../common/routes';
 import {useTheme} from '../common/theme';
-import {ErrorBoundary} from '../components/ErrorBoundary';
-import {Loading} from '../components/Loading';
-import {Screen} from '../components/Screen';
+import {Guarded} from '../components/Guarded';
 import {createStack} from './createStack';
 import {linking} from './linking';
 import FindPractice from './patient/FindPractice/FindPractice';
@@ -19,19 +17,9 @@ const FirstScreen = inFrontOnly(FindPractice);
 const Display = lazy(() => import('./display/Display'));
 const StaffNavigator = lazy(() => import('./staff/StaffNavigator'));
 
-/** A screen that is still loading, or has failed, leaves the others as they are. */
-function guarded(navigation: Pick<RootNavigation, 'reset'>, screen: ReactNode): ReactElement {
-  const loading = (
-    <Screen>
-      <Loading />
-    </Screen>
-  );
-  return (
-    <ErrorBoundary onStartOver={() => navigation.reset({routes: [{name: 'FindPractice'}]})}>
-      <Suspense fallback={loading}>{screen}</Suspense>
-    </ErrorBoundary>
-  );
-}
+const guarded = (navigation: Pick<RootNavigation, 'reset'>, screen: ReactNode): ReactElement => (
+  <Guarded onStartOver={() => navigation.reset({routes: [{name: 'FindPractice'}]})}>{screen}</Guarded>
+);
 
 export function RootNavigator(): ReactElement {
   const {colors, scheme} = useTheme();

@@ -1,7 +1,8 @@
 import moment from 'moment-timezone';
 import {use, useEffect, useMemo, useState} from 'react';
 import {useConnection} from '../api/connection';
-import {SECOND, wallTimeOf, type Day, type Instant} from '../domain/time';
+import {dayOf, MINUTE, SECOND, wallTimeOf, type Day, type Instant} from '../domain/time';
+import {writeDate} from '../domain/typed';
 import {useLanguage} from '../i18n';
 import {TimeZoneContext} from './practice';
 
@@ -14,10 +15,16 @@ export interface Times {
   time: (instant: When) => string;
   /** `Monday, 1 February 2027` */
   day: (when: When) => string;
-  /** `Monday, 1 February 2027 09:05` */
+  /** `Monday, 1 February 2027, 09:05` */
   dayAndTime: (instant: When) => string;
-  /** `14.03.1948`, the form that a date field reads back in every language. */
+  /** `14.03.1948` */
   date: (day: Day) => string;
+  /** `Mon, 1 Feb 2027` */
+  briefDay: (when: When) => string;
+  /** `Mon 1 Feb`, `Mo. 1. Feb.` */
+  shortDay: (when: When) => string;
+  /** The practice's date at that instant. */
+  dayOf: (instant: When) => Day;
   /** For any other format: a moment in the practice's zone and the reader's language. */
   moment: (when: When) => moment.Moment;
 }
@@ -35,7 +42,16 @@ export function useTimes(): Times {
       time,
       day,
       dayAndTime: instant => `${day(instant)}, ${time(instant)}`,
-      date: value => value.split('-').reverse().join('.'),
+      date: writeDate,
+      briefDay: when => at(when).format('ddd, ll'),
+      shortDay: when =>
+        at(when).format(
+          `ddd ${at(when)
+            .localeData()
+            .longDateFormat('ll')
+            .replace(/ YYYY.*/, '')}`,
+        ),
+      dayOf: instant => dayOf(new Date(instant).getTime(), timeZone),
       moment: at,
     };
   }, [timeZone, language]);
@@ -51,3 +67,5 @@ export function useNow(step: number): Instant {
   // The offset wavers with each answer's travel time, which is no reason to draw again.
   return now + useConnection(({clockOffset}) => Math.round(clockOffset / SECOND) * SECOND);
 }
+
+export const useToday = (): Day => useTimes().dayOf(useNow(MINUTE));

@@ -1,3 +1,6 @@
+import type {Day} from './time';
+import {writeDate} from './typed';
+
 /** Letters that Unicode does not take apart into a plain letter and a mark. */
 const PLAIN: Record<string, string> = {ı: 'i', ß: 'ss', ø: 'o', ł: 'l', đ: 'd', ð: 'd', þ: 'th', æ: 'ae', œ: 'oe'};
 
@@ -17,4 +20,17 @@ export function searchFor(typed: string): (...texts: (string | null)[]) => boole
     const spellings = texts.flatMap(text => (text ? [fold(text), fold(umlautsSpelledOut(text))] : [])).join(' ');
     return words.every(forms => forms.some(form => spellings.includes(form)));
   };
+}
+
+interface Patient {
+  number?: string;
+  name: string;
+  phone: string | null;
+  birthDate: Day | null;
+}
+
+/** How the desk finds anyone: by ticket number, name, phone, or date of birth as it is written. */
+export function searchForPatient(typed: string): (patient: Patient) => boolean {
+  const matches = searchFor(typed);
+  return ({number, name, phone, birthDate}) => matches(number ?? null, name, phone, birthDate && writeDate(birthDate));
 }

@@ -1,6 +1,7 @@
 // The owner's statistics. Only sums are kept, so that they can outlive the tickets they were counted from.
+import {daysBetween} from './calendar';
 import {DEFAULT_TRAVEL_MINUTES, type ForecastTicket} from './forecast';
-import {addDays, MINUTE, wallTimeOf, weekdayOf, type Day, type Instant} from './time';
+import {MINUTE, wallTimeOf, weekdayOf, type Day, type Instant} from './time';
 
 export const NO_COUNTS = {
   /** Persons who were called and came. */
@@ -84,10 +85,9 @@ export interface Summary {
 }
 
 export function summarise(counted: readonly {day: Day; hours: HourCounts[]}[], from: Day, until: Day): Summary {
-  const days: Summary['days'] = [];
   const all = counted.flatMap(({day, hours}) => hours.map(counts => ({...counts, day, weekday: weekdayOf(day)})));
   const byDay = new Map(totalsBy(all, ({day}) => day));
-  for (let day = from; day <= until; day = addDays(day, 1)) days.push({day, ...(byDay.get(day) ?? NO_COUNTS)});
+  const days = daysBetween(from, until).map(day => ({day, ...(byDay.get(day) ?? NO_COUNTS)}));
   const hours = totalsBy(all, ({weekday, hour}) => weekday * 24 + hour)
     .filter(([, {seen}]) => seen > 0)
     .sort(([a], [b]) => a - b)

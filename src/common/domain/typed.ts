@@ -37,6 +37,9 @@ export function readDate(typed: string): Reading<Day, 'invalid_date' | 'ambiguou
   return separator === '/' && Number(second) > 12 ? realDay(third, first, second) : realDay(third, second, first);
 }
 
+/** `14.03.1948`, the form that `readDate` reads back in every language. */
+export const writeDate = (day: Day): string => day.split('-').reverse().join('.');
+
 /** `8:00`, `08.00`, `8`, `0830`, `8h30`, `8 Uhr`. */
 export function readTime(typed: string): Reading<WallTime, 'invalid_time'> {
   const [, hour, minute = '00'] = /^(\d{1,2})(?: ?[:.,h]? ?(\d{2}))? ?(?:uhr|h)?$/i.exec(cleanLine(typed)) ?? [];

@@ -2,7 +2,6 @@ import {Fragment, memo, useEffect, useRef, useState, type ReactElement, type Rea
 import {ScrollView, View, type NativeScrollEvent} from 'react-native';
 import type {Message} from '../../common/contract/chat';
 import {useTimes} from '../../common/data/useTimes';
-import {dayOf} from '../../common/domain/time';
 import {useWords} from '../../common/i18n';
 import {makeStyles} from '../../common/theme';
 import {Button} from '../Button';
@@ -47,7 +46,7 @@ const Line = memo(function Line({message, side, otherName}: Sides & {message: Me
 export function Conversation({messages, sends, above, below, ...sides}: Props): ReactElement {
   const t = useWords();
   const styles = useStyles();
-  const {day, timeZone} = useTimes();
+  const times = useTimes();
   const [most, setMost] = useState(PAGE);
   const scroller = useRef<ScrollView>(null);
   const position = useRef({atEnd: true, y: 0});
@@ -64,7 +63,7 @@ export function Conversation({messages, sends, above, below, ...sides}: Props): 
   }
 
   const shown = messages.slice(-most);
-  const days = shown.map(message => dayOf(Date.parse(message.sentAt), timeZone));
+  const days = shown.map(message => times.dayOf(message.sentAt));
   return (
     <ScrollView
       ref={scroller}
@@ -88,7 +87,7 @@ export function Conversation({messages, sends, above, below, ...sides}: Props): 
           <Fragment key={message.id}>
             {days[index] !== days[index - 1] && (
               <Text variant="small" color="quiet" center style={styles.day}>
-                {day(message.sentAt)}
+                {times.day(message.sentAt)}
               </Text>
             )}
             <Line message={message} {...sides} />

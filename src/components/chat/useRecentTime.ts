@@ -1,11 +1,10 @@
-import {useNow, useTimes} from '../../common/data/useTimes';
-import {dayOf, MINUTE} from '../../common/domain/time';
+import {useTimes, useToday} from '../../common/data/useTimes';
 
 /** `09:05` for today, otherwise `Mon 17:40`: enough for what is kept for a day. */
 export function useRecentTime(instant: string | undefined): string | undefined {
-  const {time, moment, timeZone} = useTimes();
-  const today = dayOf(useNow(MINUTE), timeZone);
+  const times = useTimes();
+  const today = useToday();
   if (!instant) return undefined;
-  const isToday = dayOf(Date.parse(instant), timeZone) === today;
-  return isToday ? time(instant) : `${moment(instant).format('ddd')} ${time(instant)}`;
+  const time = times.time(instant);
+  return times.dayOf(instant) === today ? time : `${times.moment(instant).format('ddd')} ${time}`;
 }

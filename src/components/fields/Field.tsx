@@ -22,6 +22,9 @@ export interface Option<Value> {
   label: string;
 }
 
+export const optionsOf = (named: readonly {id: string; name: string}[]): Option<string>[] =>
+  named.map(({id, name}) => ({value: id, label: name}));
+
 export function FieldError({id, text}: {id?: string; text: string}): ReactElement {
   return (
     <Row role="alert" aria-live="assertive" accessible>

@@ -1,6 +1,6 @@
 import {useId, type ReactElement} from 'react';
 import {View} from 'react-native';
-import type {Fields} from '../../common/data/useFields';
+import type {Marked} from '../../common/data/useFields';
 import {useTimes} from '../../common/data/useTimes';
 import {LIMITS} from '../../common/domain/limits';
 import type {OpeningTime} from '../../common/domain/queue/hours';
@@ -21,7 +21,7 @@ interface Props {
   /** As typed, so not yet checked. */
   hours: OpeningTime[];
   onChange: (hours: OpeningTime[]) => void;
-  at: Fields<unknown, unknown>['at'];
+  at: (path: string) => Marked;
 }
 
 const WEEK = [1, 2, 3, 4, 5, 6, 7];

@@ -4,8 +4,7 @@ import {inFrontOnly} from './shared/inFrontOnly';
 import PracticeHome from './PracticeHome/PracticeHome';
 
 /** All but the first page's screens are `lazy`, to keep that page small. */
-// prettier-ignore
-export const PATIENT_SCREENS: {[Name in keyof PatientRoutes]?: ComponentType<PatientScreenProps<Name>>} = {
+export const PATIENT_SCREENS: {[Name in keyof PatientRoutes]: ComponentType<PatientScreenProps<Name>>} = {
   PracticeHome: inFrontOnly(PracticeHome),
   Privacy: lazy(() => import('./Privacy/Privacy')),
   JoinQueue: lazy(() => import('./JoinQueue/JoinQueue')),

@@ -2,8 +2,7 @@ import type {ReactElement} from 'react';
 import type {Account} from '../../common/contract/accounts';
 import {useWords} from '../../common/i18n';
 import {Failed} from '../../components/Failed';
-import {Loading} from '../../components/Loading';
-import {Screen} from '../../components/Screen';
+import {LoadingScreen} from '../../components/Guarded';
 import {DoorScreen} from './shared/DoorScreen';
 import {WaysOut} from './shared/WaysOut';
 
@@ -16,13 +15,7 @@ interface Props {
 
 export function NotYet({errorText, retry, account}: Props): ReactElement {
   const t = useWords();
-  if (!errorText) {
-    return (
-      <Screen>
-        <Loading />
-      </Screen>
-    );
-  }
+  if (!errorText) return <LoadingScreen />;
   return (
     <DoorScreen title={t('common.appName')}>
       <Failed text={errorText} onRetry={retry} />

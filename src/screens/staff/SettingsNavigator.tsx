@@ -1,8 +1,8 @@
 import {type ComponentType, type ReactElement} from 'react';
 import {useStaff} from '../../common/data/practice';
 import type {SettingsRoutes} from '../../common/routes';
+import {Guarded} from '../../components/Guarded';
 import {createStack} from '../createStack';
-import {Guarded} from './Guarded';
 import {OpenPagesContext} from './shared/places';
 import {SETTINGS_PAGES} from './staffScreens';
 

@@ -5,7 +5,7 @@ import {Platform, StyleSheet, View, type ViewStyle} from 'react-native';
 import {SafeAreaInsetsContext, useSafeAreaInsets} from 'react-native-safe-area-context';
 import type {StaffRoutes} from '../../common/routes';
 import {useLayout} from '../../common/theme';
-import {Guarded} from './Guarded';
+import {Guarded} from '../../components/Guarded';
 import {TAB_ICONS} from './shared/places';
 import {SettingsNavigator} from './SettingsNavigator';
 import {STAFF_TABS} from './staffScreens';
@@ -13,10 +13,12 @@ import {StaffTabBar, type TabEntry} from './StaffTabBar';
 
 const Tabs = createBottomTabNavigator<StaffRoutes>();
 
-const TABS = (Object.keys(TAB_ICONS) as (keyof StaffRoutes)[]).flatMap(name => {
-  const tab = name === 'Settings' ? {screen: SettingsNavigator} : STAFF_TABS[name];
-  return tab ? [{name, ...tab} as TabEntry & {screen: ComponentType}] : [];
-});
+const TABS = (Object.keys(TAB_ICONS) as (keyof StaffRoutes)[]).map(
+  name =>
+    ({name, ...(name === 'Settings' ? {screen: SettingsNavigator} : STAFF_TABS[name])}) as TabEntry & {
+      screen: ComponentType;
+    },
+);
 
 // A browser only stacks the tabs that were left behind, where the keyboard would still reach them.
 const BEHIND = Platform.select({web: {visibility: 'hidden'}}) as ViewStyle | undefined;

@@ -15,8 +15,7 @@ export interface SettingsPage<Name extends keyof SettingsRoutes> {
 }
 
 /** Their order, icons and titles are in `places.ts`. */
-// prettier-ignore
-export const STAFF_TABS: {[Name in Exclude<keyof StaffRoutes, 'Settings'>]?: StaffTab<Name>} = {
+export const STAFF_TABS: {[Name in Exclude<keyof StaffRoutes, 'Settings'>]: StaffTab<Name>} = {
   Board: {screen: lazy(() => import('./Board/Board'))},
   Submissions: {screen: lazy(() => import('./Submissions/Submissions')), useBadge: useUnreadForms},
   StaffChat: {screen: lazy(() => import('./StaffChat/StaffChat')), useBadge: useUnreadMessages},
@@ -24,8 +23,7 @@ export const STAFF_TABS: {[Name in Exclude<keyof StaffRoutes, 'Settings'>]?: Sta
   Appointments: {screen: lazy(() => import('./Appointments/Appointments')), useBadge: usePatientsToPhone},
 };
 
-// prettier-ignore
-export const SETTINGS_PAGES: {[Name in keyof SettingsRoutes]?: SettingsPage<Name>} = {
+export const SETTINGS_PAGES: {[Name in keyof SettingsRoutes]: SettingsPage<Name>} = {
   Setup: {screen: lazy(() => import('./Setup/Setup'))},
   Displays: {screen: lazy(() => import('./Displays/Displays'))},
   FormList: {screen: lazy(() => import('./FormList/FormList'))},

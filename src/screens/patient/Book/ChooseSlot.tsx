@@ -7,13 +7,14 @@ import {useOffline} from '../../../common/data/useOffline';
 import {useNow, useTimes} from '../../../common/data/useTimes';
 import {holdsMostBookings} from '../../../common/domain/booking';
 import {LIMITS} from '../../../common/domain/limits';
-import {dayOf, MINUTE, type Day} from '../../../common/domain/time';
+import {MINUTE, type Day} from '../../../common/domain/time';
 import {useWords} from '../../../common/i18n';
 import {DaySlots} from '../../../components/booking/DaySlots';
 import {SlotSummary} from '../../../components/booking/SlotSummary';
 import {Button} from '../../../components/Button';
 import {Card} from '../../../components/Card';
 import {Empty} from '../../../components/Empty';
+import {optionsOf} from '../../../components/fields/Field';
 import {Loaded} from '../../../components/Loaded';
 import {Notice} from '../../../components/Notice';
 import {PhoneLink} from '../../../components/patient/PhoneLink';
@@ -70,7 +71,7 @@ export function ChooseSlot({mine, moving, search, onSearch, onChoose, onShowMine
   const {name, phone, queues} = usePractice();
   const offline = useOffline();
   const now = useNow(MINUTE);
-  const today = dayOf(now, times.timeZone);
+  const today = times.dayOf(now);
   const view = useFreeDays({queueId: search.queueId, from: search.from, days: search.days});
   const doctors = queues.filter(({id}) => id === search.queueId || view.data?.queueIds.includes(id));
   const named = doctors.length > 1 && !search.queueId;
@@ -90,10 +91,7 @@ export function ChooseSlot({mine, moving, search, onSearch, onChoose, onShowMine
       {doctors.length > 1 && (
         <Select
           label={t('booking.withWhom')}
-          options={[
-            {value: '', label: t('booking.anyone')},
-            ...doctors.map(({id, name}) => ({value: id, label: name})),
-          ]}
+          options={[{value: '', label: t('booking.anyone')}, ...optionsOf(doctors)]}
           value={search.queueId ?? ''}
           onChange={queueId => onSearch({queueId: queueId || undefined, from: undefined, days: undefined})}
         />

@@ -8,7 +8,6 @@ import {useAction} from '../../../common/data/useAction';
 import type {Fields} from '../../../common/data/useFields';
 import {useOffline} from '../../../common/data/useOffline';
 import {useTimes} from '../../../common/data/useTimes';
-import {dayOf} from '../../../common/domain/time';
 import {useWords} from '../../../common/i18n';
 import {NearestSlots} from '../../../components/booking/NearestSlots';
 import {SlotSummary} from '../../../components/booking/SlotSummary';
@@ -35,8 +34,8 @@ interface Props {
 
 function Instead({slot, moving, onChoose}: Props): ReactElement {
   const t = useWords();
-  const {timeZone} = useTimes();
-  const view = useFreeDays({queueId: slot.queueId, from: dayOf(Date.parse(slot.start), timeZone), days: 2});
+  const times = useTimes();
+  const view = useFreeDays({queueId: slot.queueId, from: times.dayOf(slot.start), days: 2});
   return (
     <Card>
       <Text>{t(moving ? 'booking.lostMove' : 'booking.lostKept')}</Text>

@@ -2,7 +2,7 @@ import type {ReactElement} from 'react';
 import type {SavedPractice} from '../../../common/api/identity';
 import {forgetPractice, savePractice} from '../../../common/data/patient/savedPractices';
 import {useWords} from '../../../common/i18n';
-import {toast} from '../../../common/overlays';
+import {toastWithUndo} from '../../../common/overlays';
 import {IconButton} from '../../../components/IconButton';
 import {List} from '../../../components/List';
 import {ListRow} from '../../../components/ListRow';
@@ -17,9 +17,7 @@ export function SavedPractices({practices, onOpen}: Props): ReactElement {
   const t = useWords();
   const forget = (practice: SavedPractice): void => {
     forgetPractice(practice.code);
-    toast(t('home.find.forgotten', {name: practice.name}), {
-      action: {label: t('common.undo'), onPress: () => savePractice(practice)},
-    });
+    toastWithUndo(t('home.find.forgotten', {name: practice.name}), () => savePractice(practice));
   };
   return (
     <Section title={t('home.find.saved')}>

@@ -1,14 +1,14 @@
-import {useNow, useTimes} from '../../../common/data/useTimes';
-import {addDays, dayOf, MINUTE} from '../../../common/domain/time';
+import {useTimes, useToday} from '../../../common/data/useTimes';
+import {addDays} from '../../../common/domain/time';
 import {useWords} from '../../../common/i18n';
 
 /** "today at 14:00", "tomorrow at 08:00", or with the whole date, in the practice's time. */
 export function useWhen(): (instant: string) => string {
   const t = useWords();
   const times = useTimes();
-  const today = dayOf(useNow(MINUTE), times.timeZone);
+  const today = useToday();
   return instant => {
-    const day = dayOf(Date.parse(instant), times.timeZone);
+    const day = times.dayOf(instant);
     const time = times.time(instant);
     if (day === today) return t('home.todayAt', {time});
     if (day === addDays(today, 1)) return t('home.tomorrowAt', {time});

@@ -22,7 +22,7 @@ import {useNewPractice} from '../shared/useNewPractice';
 
 export default function Account(): ReactElement {
   const t = useStaffWords();
-  const common = useWords();
+  const words = useWords();
   const language = staffLanguageFor(useLanguage());
   const view = useView('staff', accountRoutes.me, {});
   return (
@@ -37,7 +37,7 @@ export default function Account(): ReactElement {
               </Row>
             </Card>
             <Segmented
-              label={common('common.language')}
+              label={words('common.language')}
               options={STAFF_LANGUAGES.map(value => ({value, label: LANGUAGE_NAMES[value]}))}
               value={language}
               onChange={next => void chooseLanguage(next)}

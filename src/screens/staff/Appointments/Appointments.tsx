@@ -7,7 +7,7 @@ import {act} from '../../../common/data/useAction';
 import {useOffline} from '../../../common/data/useOffline';
 import {useTimes} from '../../../common/data/useTimes';
 import {useView} from '../../../common/data/useView';
-import {dayOf, type Day} from '../../../common/domain/time';
+import type {Day} from '../../../common/domain/time';
 import {useStaffWords, useWords} from '../../../common/i18n';
 import {confirm, toast} from '../../../common/overlays';
 import type {StaffTabProps} from '../../../common/routes';
@@ -174,7 +174,7 @@ export default function Appointments({navigation, route}: StaffTabProps<'Appoint
           onOpen={setDialog}
           onMove={setMoving}
           onShow={({start, queueId}) => {
-            showDay(dayOf(Date.parse(start), times.timeZone));
+            showDay(times.dayOf(start));
             if (calendar.queueId) calendar.setQueueId(queueId);
           }}
         />

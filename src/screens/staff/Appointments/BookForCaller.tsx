@@ -8,7 +8,7 @@ import {useTimes} from '../../../common/data/useTimes';
 import {mayDiscard} from '../../../common/discard';
 import {isOver} from '../../../common/domain/booking';
 import {useStaffWords, useWords} from '../../../common/i18n';
-import {toast} from '../../../common/overlays';
+import {toast, toastWithUndo} from '../../../common/overlays';
 import {NearestSlots} from '../../../components/booking/NearestSlots';
 import {SlotSummary} from '../../../components/booking/SlotSummary';
 import {Button} from '../../../components/Button';
@@ -48,13 +48,14 @@ export function BookForCaller({slot: pressed, calendar, onClose}: Props): ReactE
     const params = {id: slot.id};
     // Should somebody book it in this moment, their booking stays.
     if (!(await act('staff', slotRoutes.change, {params, body: {state: 'cancelled', keepBooked: true}})).ok) return;
-    const onPress = (): void => void act('staff', slotRoutes.change, {params, body: {state: 'free'}});
-    toast(t('appointments.slotCancelled'), {action: {label: words('common.undo'), onPress}});
+    toastWithUndo(t('appointments.slotCancelled'), () =>
+      act('staff', slotRoutes.change, {params, body: {state: 'free'}}),
+    );
     onClose();
   }
 
   async function close(): Promise<void> {
-    if (await mayDiscard(Object.values(fields.values).some(Boolean))) onClose();
+    if (await mayDiscard(fields.changed)) onClose();
   }
 
   const onSubmitEditing = (): void => void submit();

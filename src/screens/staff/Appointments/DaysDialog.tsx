@@ -7,7 +7,6 @@ import {useTimes} from '../../../common/data/useTimes';
 import {useView} from '../../../common/data/useView';
 import {bookingRoutes} from '../../../common/contract/bookings';
 import {check} from '../../../common/contract/problems';
-import {dayOf} from '../../../common/domain/time';
 import {isOver} from '../../../common/domain/booking';
 import {useStaffWords, useWords} from '../../../common/i18n';
 import {toast} from '../../../common/overlays';
@@ -44,7 +43,7 @@ export function DaysDialog({kind, calendar: {day, now, queues, queueId}, onClose
   const affected =
     days &&
     bookings.data?.items.filter(booking => {
-      const onDay = dayOf(Date.parse(booking.start), times.timeZone);
+      const onDay = times.dayOf(booking.start);
       const inRange = booking.queueId === days.queueId && onDay >= days.from && onDay <= days.until;
       return inRange && booking.state === 'booked' && !isOver(booking, now);
     });

@@ -3,7 +3,7 @@ import {bookingRoutes, type StaffBooking} from '../../../common/contract/booking
 import {useTimes} from '../../../common/data/useTimes';
 import {useView} from '../../../common/data/useView';
 import {isOver} from '../../../common/domain/booking';
-import {searchFor} from '../../../common/domain/search';
+import {searchForPatient} from '../../../common/domain/search';
 import {useStaffWords} from '../../../common/i18n';
 import {Dialog} from '../../../components/overlays/Dialog';
 import {Empty} from '../../../components/Empty';
@@ -27,13 +27,9 @@ export function FindBooking({calendar: {now, queueName}, onFound, onClose}: Prop
   const times = useTimes();
   const [search, setSearch] = useState('');
   const view = useView('staff', bookingRoutes.list, {query: {}}, {memoryOnly: true});
-  const isSought = searchFor(search);
+  const isSought = searchForPatient(search);
   const matches = (view.data?.items ?? [])
-    .filter(booking =>
-      search.trim()
-        ? isSought(booking.name, booking.phone, booking.birthDate && times.date(booking.birthDate))
-        : !isOver(booking, now),
-    )
+    .filter(booking => (search.trim() ? isSought(booking) : !isOver(booking, now)))
     .slice(0, MOST_SHOWN);
   return (
     <Dialog title={t('appointments.find')} onClose={onClose}>

@@ -2,6 +2,7 @@ import type {ReactElement} from 'react';
 import type {Fields} from '../../../common/data/useFields';
 import {useStaffWords} from '../../../common/i18n';
 import {DayRangeFields} from '../../../components/booking/DayRangeFields';
+import {optionsOf} from '../../../components/fields/Field';
 import {Select} from '../../../components/fields/Select';
 import type {Calendar} from './useCalendar';
 
@@ -17,7 +18,7 @@ export function QueueAndDays({fields, queues}: Props): ReactElement {
       {queues.length > 1 && (
         <Select
           label={t('appointments.queue')}
-          options={queues.map(({id, name}) => ({value: id, label: name}))}
+          options={optionsOf(queues)}
           value={fields.values.queueId}
           onChange={queueId => fields.set({queueId})}
           {...fields.at('queueId')}

@@ -42,7 +42,7 @@ export function SeriesDialog({calendar: {day, today, now, queues, queueId}, onAd
   const times = useTimes();
   const offline = useOffline();
   const first = day > today ? day : today;
-  const [initial] = useState({
+  const initial = {
     queueId: queueId ?? queues[0]?.id ?? '',
     from: times.date(first),
     until: times.date(addDays(first, FOUR_WEEKS)),
@@ -51,7 +51,7 @@ export function SeriesDialog({calendar: {day, today, now, queues, queueId}, onAd
     endTime: '12:00',
     minutes: '15',
     includeHolidays: false,
-  });
+  };
   const fields = useFields(SeriesInput, initial, withMinutes);
   const add = useAction('staff', slotRoutes.addSeries, {inline: true});
   const [refused, setRefused] = useState<typeof initial>();
@@ -72,7 +72,7 @@ export function SeriesDialog({calendar: {day, today, now, queues, queueId}, onAd
   }
 
   async function close(): Promise<void> {
-    if (await mayDiscard(fields.values !== initial)) onClose();
+    if (await mayDiscard(fields.changed)) onClose();
   }
 
   const clash = add.problem?.code === 'slot_overlap' ? add.problem.details : undefined;

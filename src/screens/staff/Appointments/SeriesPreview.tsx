@@ -5,7 +5,6 @@ import {LIMITS} from '../../../common/domain/limits';
 import {planSeries, seriesSpan, type Series} from '../../../common/domain/series';
 import type {Day, Instant} from '../../../common/domain/time';
 import {useStaffWords} from '../../../common/i18n';
-import {shortDay} from '../../../components/booking/shortDay';
 import {Card} from '../../../components/Card';
 import {Notice} from '../../../components/Notice';
 import {Text} from '../../../components/Text';
@@ -43,17 +42,19 @@ export function SeriesPreview({series, now, today}: Props): ReactElement {
   }
   const days = [...new Set(plan.slots.map(({day}) => day))];
   const starts = plan.slots.filter(({day}) => day === days.at(-1)).map(({start}) => times.time(start));
-  const short = (day: Day): string => shortDay(times, day);
+
   return (
     <Card tinted gap="xs" role="status" aria-live="polite">
       <Text variant="label">
         {`${t('appointments.slotCount', {count: plan.slots.length})} ${t('appointments.onDays', {count: days.length})}`}
       </Text>
       <Text>{abridged(starts)}</Text>
-      <Text>{abridged(days.map(short))}</Text>
+      <Text>{abridged(days.map(times.shortDay))}</Text>
       {plan.skipped.length > 0 && (
         <Text color="quiet">
-          {t('appointments.skipped', {days: abridged(plan.skipped.map(day => `${short(day)} (${holidays.get(day)})`))})}
+          {t('appointments.skipped', {
+            days: abridged(plan.skipped.map(day => `${times.shortDay(day)} (${holidays.get(day)})`)),
+          })}
         </Text>
       )}
     </Card>

@@ -6,7 +6,7 @@ import {useOffline} from '../../../common/data/useOffline';
 import {useTimes} from '../../../common/data/useTimes';
 import {staffMayCheckIn} from '../../../common/domain/booking';
 import {useStaffWords, useWords} from '../../../common/i18n';
-import {confirm, toast} from '../../../common/overlays';
+import {confirm, toast, toastWithUndo} from '../../../common/overlays';
 import {SlotSummary} from '../../../components/booking/SlotSummary';
 import {Button} from '../../../components/Button';
 import {Dialog} from '../../../components/overlays/Dialog';
@@ -51,7 +51,6 @@ function BookedSlot({slot, booking, calendar, onClose, onMove, onTell}: Props & 
   const t = useStaffWords();
   const times = useTimes();
   const offline = useOffline();
-  const words = useWords();
   const checkIn = useAction('staff', checkInRoutes.checkIn);
   const {name, hasDevice, minutes} = booking;
   const waiting = booking.state === 'booked';
@@ -77,8 +76,9 @@ function BookedSlot({slot, booking, calendar, onClose, onMove, onTell}: Props & 
 
   async function enterQueue(): Promise<void> {
     if (!(await checkIn.run({params: {id: booking.id}})).ok) return;
-    const onPress = (): void => void act('staff', checkInRoutes.undo, {params: {id: booking.id}});
-    toast(t('appointments.checkedIn', {name}), {action: {label: words('common.undo'), onPress}});
+    toastWithUndo(t('appointments.checkedIn', {name}), () =>
+      act('staff', checkInRoutes.undo, {params: {id: booking.id}}),
+    );
     onClose();
   }
 

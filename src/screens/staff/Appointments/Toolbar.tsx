@@ -4,8 +4,8 @@ import {addDays, type Day} from '../../../common/domain/time';
 import {useStaffWords, useWords} from '../../../common/i18n';
 import {makeStyles, useLayout} from '../../../common/theme';
 import {MonthGrid} from '../../../components/booking/MonthGrid';
-import {shortDay} from '../../../components/booking/shortDay';
 import {Button} from '../../../components/Button';
+import {optionsOf} from '../../../components/fields/Field';
 import {Dialog} from '../../../components/overlays/Dialog';
 import {Icon} from '../../../components/Icon';
 import {IconButton} from '../../../components/IconButton';
@@ -33,7 +33,7 @@ export function Toolbar({calendar, nextFree, onDay}: Props): ReactElement {
   const wide = useLayout() === 'wide';
   const [picking, setPicking] = useState(false);
   const step = span === 'week' ? 7 : 1;
-  const dayTitle = wide ? times.day(day) : times.moment(day).format('ddd, ll');
+  const dayTitle = wide ? times.day(day) : times.briefDay(day);
   const title = span === 'week' ? `${times.moment(from).format('ll')} – ${times.moment(until).format('ll')}` : dayTitle;
   const allQueues = span === 'day' ? [{value: '', label: t('appointments.allQueues')}] : [];
 
@@ -64,7 +64,7 @@ export function Toolbar({calendar, nextFree, onDay}: Props): ReactElement {
     <Button
       variant="quiet"
       icon="corner-down-right"
-      label={t('appointments.nextFree', {day: shortDay(times, nextFree)})}
+      label={t('appointments.nextFree', {day: times.shortDay(nextFree)})}
       onPress={() => onDay(nextFree)}
     />
   );
@@ -81,7 +81,7 @@ export function Toolbar({calendar, nextFree, onDay}: Props): ReactElement {
     <Select
       label={t('appointments.queue')}
       hideLabel
-      options={[...allQueues, ...queues.map(({id, name}) => ({value: id, label: name}))]}
+      options={[...allQueues, ...optionsOf(queues)]}
       value={queueId ?? ''}
       onChange={calendar.setQueueId}
     />

@@ -5,11 +5,10 @@ import {useClosedDays} from '../../../common/data/staff/closedDays';
 import {useNow, useTimes} from '../../../common/data/useTimes';
 import {useView, type View} from '../../../common/data/useView';
 import {daysBetween, mondayOf} from '../../../common/domain/calendar';
-import {addDays, dayOf, MINUTE, weekdayOf, type Day, type Instant} from '../../../common/domain/time';
+import {addDays, MINUTE, weekdayOf, type Day, type Instant} from '../../../common/domain/time';
 import {readDate} from '../../../common/domain/typed';
 import {useStaffWords} from '../../../common/i18n';
 import type {CalendarColumn} from '../../../components/booking/calendarColumns';
-import {shortDay} from '../../../components/booking/shortDay';
 
 export interface Calendar {
   now: Instant;
@@ -34,7 +33,7 @@ export function useCalendar(dayInUrl = ''): Calendar {
   const t = useStaffWords();
   const times = useTimes();
   const now = useNow(MINUTE);
-  const today = dayOf(now, times.timeZone);
+  const today = times.dayOf(now);
   const day = readDate(dayInUrl).value ?? today;
   const [span, setSpan] = useState<Calendar['span']>('day');
   const [chosenId, setQueueId] = useState<string>();
@@ -51,12 +50,12 @@ export function useCalendar(dayInUrl = ''): Calendar {
     const closed = closedDays?.find(each => each.day === onDay);
     return {
       key: `${onDay} ${queue.id}`,
-      title: span === 'week' ? shortDay(times, onDay) : queue.name,
+      title: span === 'week' ? times.shortDay(onDay) : queue.name,
       place: `${times.day(onDay)}, ${queue.name}`,
       closed: closed && (closed.holiday ?? t('appointments.closed')),
       today: span === 'week' && onDay === today,
       slots: (slotsView.data?.items ?? []).filter(
-        slot => slot.queueId === queue.id && dayOf(Date.parse(slot.start), times.timeZone) === onDay,
+        slot => slot.queueId === queue.id && times.dayOf(slot.start) === onDay,
       ),
     };
   }

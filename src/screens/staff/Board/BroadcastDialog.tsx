@@ -6,6 +6,7 @@ import {BROADCAST_PRESETS, takesMinutes, type BroadcastPreset} from '../../../co
 import {useStaffWords, useWords} from '../../../common/i18n';
 import {hasDevice} from '../../../components/board/ticketTags';
 import {ChoiceGroup} from '../../../components/fields/ChoiceGroup';
+import {optionsOf} from '../../../components/fields/Field';
 import {FormDialog} from '../../../components/overlays/FormDialog';
 import {Notice} from '../../../components/Notice';
 import {Select} from '../../../components/fields/Select';
@@ -18,7 +19,7 @@ const EVERY_QUEUE = 'all';
 
 export function BroadcastDialog({queues, queueId}: {queues: readonly BoardQueue[]; queueId?: string}): ReactElement {
   const t = useStaffWords();
-  const patientWords = useWords();
+  const words = useWords();
   const send = useAction('staff', deskRoutes.broadcast, {inline: true});
   const initial = {
     to: queueId ?? EVERY_QUEUE,
@@ -45,15 +46,12 @@ export function BroadcastDialog({queues, queueId}: {queues: readonly BoardQueue[
       title={t('board.broadcast.open')}
       changed={text !== ''}
       onClose={closeDialog}
-      submit={{icon: 'send', label: patientWords('common.send'), busy: send.busy, onPress: submit}}
+      submit={{icon: 'send', label: words('common.send'), busy: send.busy, onPress: submit}}
     >
       {queues.length > 1 && (
         <Select
           label={t('board.broadcast.to')}
-          options={[
-            {value: EVERY_QUEUE, label: t('board.broadcast.all')},
-            ...queues.map(({id, name}) => ({value: id, label: name})),
-          ]}
+          options={[{value: EVERY_QUEUE, label: t('board.broadcast.all')}, ...optionsOf(queues)]}
           {...fields.choice('to')}
         />
       )}
@@ -61,7 +59,7 @@ export function BroadcastDialog({queues, queueId}: {queues: readonly BoardQueue[
         label={t('board.broadcast.what')}
         hint={t('board.broadcast.hint')}
         options={[
-          ...BROADCAST_PRESETS.map(value => ({value, label: patientWords(`presets.${value}`, {minutes})})),
+          ...BROADCAST_PRESETS.map(value => ({value, label: words(`presets.${value}`, {minutes})})),
           {value: 'own' as const, label: t('board.broadcast.own')},
         ]}
         {...fields.choice('kind')}
@@ -77,7 +75,7 @@ export function BroadcastDialog({queues, queueId}: {queues: readonly BoardQueue[
           text={t('board.broadcast.unreached', {numbers: unreached.map(({number}) => number).join(', ')})}
         />
       )}
-      {send.problem && !send.problem.fields && <Notice tone="error" text={send.errorText} />}
+      {send.formError ? <Notice tone="error" text={send.formError} /> : null}
     </FormDialog>
   );
 }

@@ -37,12 +37,12 @@ export function EditDialog({ticket}: {ticket: BoardTicket}): ReactElement {
   return (
     <FormDialog
       title={nameOf(ticket)}
-      changed={changesIn(fields.values).length > 0}
+      changed={fields.changed}
       onClose={closeDialog}
       submit={{busy: change.busy, onPress: save}}
     >
       <PatientFields fields={fields} onSubmit={save} />
-      {change.problem && !change.problem.fields && <Notice tone="error" text={change.errorText} />}
+      {change.formError ? <Notice tone="error" text={change.formError} /> : null}
     </FormDialog>
   );
 }

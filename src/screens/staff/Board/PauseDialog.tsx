@@ -23,7 +23,7 @@ const PauseForm = z.object({until: TimeInput});
 
 export function PauseDialog({queue}: {queue: BoardQueue}): ReactElement {
   const t = useStaffWords();
-  const common = useWords();
+  const words = useWords();
   const {time, timeZone} = useTimes();
   const pause = useAction('staff', deskRoutes.pause, {inline: true});
   const fields = useFields(PauseForm, {until: ''});
@@ -47,7 +47,7 @@ export function PauseDialog({queue}: {queue: BoardQueue}): ReactElement {
         {USUAL_MINUTES.map(count => (
           <Chip
             key={count}
-            label={common('common.min', {count})}
+            label={words('common.min', {count})}
             onPress={() => pauseUntil(serverNow() + count * MINUTE)}
           />
         ))}
@@ -60,7 +60,7 @@ export function PauseDialog({queue}: {queue: BoardQueue}): ReactElement {
         onSubmitEditing={submit}
         {...fields.text('until')}
       />
-      {pause.problem && !pause.problem.fields && <Notice tone="error" text={pause.errorText} />}
+      {pause.formError ? <Notice tone="error" text={pause.formError} /> : null}
     </Dialog>
   );
 }

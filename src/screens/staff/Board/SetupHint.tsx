@@ -14,7 +14,7 @@ import {Text} from '../../../components/Text';
 
 export function SetupHint(): ReactElement | null {
   const t = useStaffWords();
-  const common = useWords();
+  const words = useWords();
   const navigation = useNavigation<StaffTabProps<'Board'>['navigation']>();
   if (!useView('staff', setupRoutes.view, {}).data?.showHint) return null;
   return (
@@ -31,7 +31,7 @@ export function SetupHint(): ReactElement | null {
         <IconButton
           small
           icon="x"
-          label={common('common.dismiss')}
+          label={words('common.dismiss')}
           onPress={() => act('staff', setupRoutes.mark, {body: {mark: 'hintDismissed'}})}
         />
       </Row>

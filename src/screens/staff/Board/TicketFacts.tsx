@@ -9,14 +9,14 @@ import {Text} from '../../../components/Text';
 
 export function TicketFacts({ticket, queueName}: {ticket: BoardTicket; queueName?: string}): ReactElement {
   const t = useStaffWords();
-  const common = useWords();
+  const words = useWords();
   const {time, date} = useTimes();
   const {lastCalledAt, travelMinutes, birthDate, language} = ticket;
   const facts = [
     ['queue', queueName],
     ['joined', time(ticket.createdAt)],
     ['called', lastCalledAt && `${time(lastCalledAt)} → ${ticket.roomName ?? t('board.reception')}`],
-    ['travel', travelMinutes !== null && common('common.min', {count: travelMinutes})],
+    ['travel', travelMinutes !== null && words('common.min', {count: travelMinutes})],
     ['phone', ticket.phone],
     ['birthDate', birthDate && date(birthDate)],
     ['language', language && t(`chat.languages.${language}`)],

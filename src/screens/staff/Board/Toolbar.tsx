@@ -18,7 +18,7 @@ interface Props {
 
 export function Toolbar({search, waiting, offline, onPrint}: Props): ReactElement {
   const t = useStaffWords();
-  const common = useWords();
+  const words = useWords();
   const wide = useLayout() === 'wide';
   const last = useDesk(({steps}) => steps.at(-1));
   const undoLabel = last ? t('board.undoNamed', {text: last.text}) : t('board.undo');
@@ -46,7 +46,7 @@ export function Toolbar({search, waiting, offline, onPrint}: Props): ReactElemen
         items={[
           !wide && !offline && broadcast,
           {label: t('board.finished.title'), icon: 'check-square', onPress: () => openDialog({kind: 'finished'})},
-          {label: common('common.print'), icon: 'printer', onPress: onPrint},
+          {label: words('common.print'), icon: 'printer', onPress: onPrint},
           !wide && help,
           !offline && {
             label: t('board.closeDay.label'),

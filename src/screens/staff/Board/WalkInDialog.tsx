@@ -70,7 +70,7 @@ export function WalkInDialog({queue}: {queue: BoardQueue}): ReactElement {
         value={withSlip}
         onChange={printSlips => useHabits.setState({printSlips})}
       />
-      {join.problem && !join.problem.fields && <Notice tone="error" text={join.errorText} />}
+      {join.formError ? <Notice tone="error" text={join.formError} /> : null}
     </FormDialog>
   );
 }

@@ -1,7 +1,7 @@
 import type {StaffBooking} from '../../../common/contract/bookings';
 import type {BoardQueue} from '../../../common/contract/desk';
 import type {BoardTicket} from '../../../common/contract/tickets';
-import {searchFor} from '../../../common/domain/search';
+import {searchForPatient} from '../../../common/domain/search';
 
 export interface Found {
   called: readonly BoardTicket[];
@@ -9,25 +9,20 @@ export interface Found {
   bookings: readonly StaffBooking[];
 }
 
-const asTyped = (day: string | null): string | null => day && day.split('-').reverse().join('.');
-
 export function ticketsFound(tickets: readonly BoardTicket[], search: string): readonly BoardTicket[] {
   if (!search) return tickets;
-  const matches = searchFor(search);
-  return tickets.filter(({number, patientName, phone, birthDate}) =>
-    matches(number, patientName, phone, asTyped(birthDate)),
-  );
+  const matches = searchForPatient(search);
+  return tickets.filter(ticket => matches({...ticket, name: ticket.patientName}));
 }
 
 /** What a queue's column shows: everything, or what the search finds by name, number, phone or date of birth. */
 export function foundIn(queue: BoardQueue, bookings: readonly StaffBooking[], search: string): Found {
-  const matches = searchFor(search);
+  const matches = searchForPatient(search);
   return {
     called: ticketsFound(queue.called, search),
     waiting: ticketsFound(queue.waiting, search),
     bookings: bookings.filter(
-      ({queueId, state, name, phone, birthDate}) =>
-        queueId === queue.id && state === 'booked' && (!search || matches(name, phone, asTyped(birthDate))),
+      booking => booking.queueId === queue.id && booking.state === 'booked' && (!search || matches(booking)),
     ),
   };
 }

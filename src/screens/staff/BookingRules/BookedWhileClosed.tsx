@@ -4,7 +4,7 @@ import {useClosedDays} from '../../../common/data/staff/closedDays';
 import {useTimes} from '../../../common/data/useTimes';
 import {useView} from '../../../common/data/useView';
 import {LIMITS} from '../../../common/domain/limits';
-import {addDays, dayOf, type Day} from '../../../common/domain/time';
+import {addDays, type Day} from '../../../common/domain/time';
 import {useStaffWords} from '../../../common/i18n';
 import {Button} from '../../../components/Button';
 import {Notice} from '../../../components/Notice';
@@ -16,20 +16,14 @@ export function BookedWhileClosed({today, onShow}: {today: Day; onShow: (day: Da
   const times = useTimes();
   const closed = new Set(useClosedDays(today, addDays(today, LIMITS.bookingHorizonDays))?.map(({day}) => day));
   const days = (useView('staff', bookingRoutes.list, {query: {}}, {memoryOnly: true}).data?.items ?? [])
-    .map(({start}) => dayOf(Date.parse(start), times.timeZone))
+    .map(({start}) => times.dayOf(start))
     .filter(day => closed.has(day));
   if (days.length === 0) return null;
   return (
     <Notice tone="warning" text={t('appointments.rules.bookedWhileClosed', {count: days.length})}>
       <Row wrap>
         {[...new Set(days)].map(day => (
-          <Button
-            key={day}
-            small
-            variant="secondary"
-            label={times.moment(day).format('ddd, ll')}
-            onPress={() => onShow(day)}
-          />
+          <Button key={day} small variant="secondary" label={times.briefDay(day)} onPress={() => onShow(day)} />
         ))}
       </Row>
     </Notice>

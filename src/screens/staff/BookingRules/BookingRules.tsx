@@ -3,8 +3,7 @@ import {practiceRoutes} from '../../../common/contract/practices';
 import type {Input} from '../../../common/contract/route';
 import {useStaff} from '../../../common/data/practice';
 import {act} from '../../../common/data/useAction';
-import {useNow, useTimes} from '../../../common/data/useTimes';
-import {dayOf, MINUTE} from '../../../common/domain/time';
+import {useToday} from '../../../common/data/useTimes';
 import {useStaffWords, useWords} from '../../../common/i18n';
 import {toast} from '../../../common/overlays';
 import type {SettingsScreenProps} from '../../../common/routes';
@@ -26,7 +25,7 @@ export default function BookingRules({navigation}: SettingsScreenProps<'BookingR
   const t = useStaffWords();
   const words = useWords();
   const {practice} = useStaff();
-  const today = dayOf(useNow(MINUTE), useTimes().timeZone);
+  const today = useToday();
 
   async function save(body: Input<typeof practiceRoutes.change>['body']): Promise<void> {
     if ((await act('staff', practiceRoutes.change, {body})).ok) toast(words('common.saved'));

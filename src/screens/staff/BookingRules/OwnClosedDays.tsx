@@ -8,7 +8,7 @@ import {useOffline} from '../../../common/data/useOffline';
 import {useTimes} from '../../../common/data/useTimes';
 import type {Day} from '../../../common/domain/time';
 import {useStaffWords, useWords} from '../../../common/i18n';
-import {toast} from '../../../common/overlays';
+import {toast, toastWithUndo} from '../../../common/overlays';
 import {DayRangeFields} from '../../../components/booking/DayRangeFields';
 import {Button} from '../../../components/Button';
 import {Card} from '../../../components/Card';
@@ -40,8 +40,9 @@ export function OwnClosedDays({today}: {today: Day}): ReactElement {
 
   async function remove(index: number): Promise<void> {
     if (!(await change.run({body: {closedDays: coming.filter((_, each) => each !== index)}})).ok) return;
-    const onPress = (): void => void act('staff', holidayRoutes.change, {body: {closedDays: coming}});
-    toast(t('appointments.rules.openAgain'), {action: {label: words('common.undo'), onPress}});
+    toastWithUndo(t('appointments.rules.openAgain'), () =>
+      act('staff', holidayRoutes.change, {body: {closedDays: coming}}),
+    );
   }
 
   const onSubmitEditing = (): void => void add();

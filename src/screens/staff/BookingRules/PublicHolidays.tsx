@@ -51,7 +51,7 @@ export function PublicHolidays({today}: {today: Day}): ReactElement {
             .map(({day, holiday}) => (
               <Row key={day} role="listitem" wrap justify="space-between" gap="xs">
                 <Text>{holiday}</Text>
-                <Text color="quiet">{times.moment(day).format('ddd, ll')}</Text>
+                <Text color="quiet">{times.briefDay(day)}</Text>
               </Row>
             ))}
         </Stack>

@@ -15,12 +15,10 @@ export function ReplyDialog({reply, onClose}: {reply?: SavedReply; onClose: () =
   const offline = useOffline();
   const add = useAction('staff', savedReplyRoutes.add);
   const change = useAction('staff', savedReplyRoutes.change);
-  const text = reply ? replyText(words, reply) : '';
-  const fields = useFields(OwnReply, {text});
-  const changed = fields.values.text !== text;
+  const fields = useFields(OwnReply, {text: reply ? replyText(words, reply) : ''});
 
   async function save(): Promise<void> {
-    if (reply && !changed) return onClose();
+    if (reply && !fields.changed) return onClose();
     const outcome = await fields.submit(body => (reply ? change.run({params: {id: reply.id}, body}) : add.run({body})));
     if (outcome?.ok) onClose();
   }
@@ -29,7 +27,7 @@ export function ReplyDialog({reply, onClose}: {reply?: SavedReply; onClose: () =
     <FormDialog
       title={t(reply ? 'chat.replies.edit' : 'chat.replies.add')}
       submit={{busy: add.busy || change.busy, disabledReason: offline?.reason, onPress: () => void save()}}
-      changed={changed}
+      changed={fields.changed}
       onClose={onClose}
     >
       <TextField

@@ -46,7 +46,7 @@ export function PairForm(): ReactElement {
           {...fields.text('code')}
         />
         <TextField label={t('display.settings.name')} width={320} onSubmitEditing={submit} {...fields.text('name')} />
-        {pair.problem && !pair.problem.fields && <Notice tone="error" text={pair.errorText} />}
+        {pair.formError ? <Notice tone="error" text={pair.formError} /> : null}
         <Row>
           <Button
             label={t('display.settings.pair')}

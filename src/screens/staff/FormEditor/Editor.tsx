@@ -5,7 +5,7 @@ import {useFields} from '../../../common/data/useFields';
 import {useOffline} from '../../../common/data/useOffline';
 import {LIMITS} from '../../../common/domain/limits';
 import {useStaffWords, useWords} from '../../../common/i18n';
-import {toast} from '../../../common/overlays';
+import {toastWithUndo} from '../../../common/overlays';
 import {newId} from '../../../common/platform/ids';
 import {Button} from '../../../components/Button';
 import {Card} from '../../../components/Card';
@@ -50,10 +50,10 @@ export function Editor({id, initial, onSaved}: Props): ReactElement {
   const action = id ? change : add;
   const form = useFields(FormDetails, initial);
   const {title, fields} = form.values;
-  const [unchanged] = useState(form.values);
+
   const [addedKey, setAddedKey] = useState<string>();
   const [saved, setSaved] = useState(false);
-  useKeepTyped(!saved && form.values !== unchanged);
+  useKeepTyped(!saved && form.changed);
   // After a render, so that leaving no longer asks about unsaved changes.
   useEffect(() => void (saved && onSaved()), [saved, onSaved]);
   // For Undo, which may be pressed after further edits.
@@ -68,8 +68,8 @@ export function Editor({id, initial, onSaved}: Props): ReactElement {
 
   function remove(field: FormField, index: number): void {
     form.set({fields: fields.filter(other => other !== field)});
-    const onPress = (): void => form.set({fields: withInserted(latest.current, index, field)});
-    if (field.label) toast(t('forms.removed'), {action: {label: words('common.undo'), onPress}});
+    if (field.label)
+      toastWithUndo(t('forms.removed'), () => form.set({fields: withInserted(latest.current, index, field)}));
   }
 
   async function save(): Promise<void> {
@@ -102,7 +102,7 @@ export function Editor({id, initial, onSaved}: Props): ReactElement {
   );
   return (
     <StaffScreen mode="wide" title={t(id ? 'forms.edit' : 'forms.add')} footer={footer}>
-      {action.problem?.status && !action.problem.fields ? <Notice tone="error" text={action.errorText} /> : null}
+      {action.formError && action.problem?.status !== 0 ? <Notice tone="error" text={action.formError} /> : null}
       <PatientPreview title={t('forms.preview')} preview={preview}>
         <Card gap="m">
           <TextField {...form.text('title')} label={t('forms.title')} />

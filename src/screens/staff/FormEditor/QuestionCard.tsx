@@ -1,6 +1,6 @@
 import type {ReactElement} from 'react';
 import {FIELD_TYPES, type FormField} from '../../../common/contract/forms';
-import type {Fields} from '../../../common/data/useFields';
+import type {Marked} from '../../../common/data/useFields';
 import {useStaffWords} from '../../../common/i18n';
 import {Card} from '../../../components/Card';
 import {Checkbox} from '../../../components/fields/Checkbox';
@@ -14,7 +14,7 @@ interface Props {
   number: number;
   isLast: boolean;
   isNew: boolean;
-  marked: ReturnType<Fields<unknown, unknown>['at']>;
+  marked: Marked;
   onChange: (changes: Partial<FormField>) => void;
   onMove: (by: -1 | 1) => void;
   onRemove: () => void;

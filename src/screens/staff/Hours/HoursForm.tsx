@@ -13,6 +13,7 @@ import {Button} from '../../../components/Button';
 import {Card} from '../../../components/Card';
 import {Checkbox} from '../../../components/fields/Checkbox';
 import {Empty} from '../../../components/Empty';
+import {optionsOf} from '../../../components/fields/Field';
 import {LinkText} from '../../../components/LinkText';
 import {WeekEditor} from '../../../components/queue/WeekEditor';
 import {Row} from '../../../components/Row';
@@ -96,7 +97,7 @@ export function HoursForm({queue, queues, onChoose}: Props): ReactElement {
         <Stack gap="xs">
           <Select
             label={t('hours.queue')}
-            options={queues.map(({id, name}) => ({value: id, label: name}))}
+            options={optionsOf(queues)}
             value={queue.id}
             onChange={id => void switchTo(id)}
           />

@@ -16,7 +16,7 @@ import {TextField} from '../../../components/fields/TextField';
 
 function Question({onClose}: {onClose: () => void}): ReactElement {
   const t = useStaffWords();
-  const common = useWords();
+  const words = useWords();
   const {name, code} = useStaff().practice;
   const fields = useFields(practiceRoutes.delete.query, {code: ''});
   const remove = useAction('staff', practiceRoutes.delete, {inline: true});
@@ -41,7 +41,7 @@ function Question({onClose}: {onClose: () => void}): ReactElement {
             onPress={() => void submit()}
             busy={remove.busy}
           />
-          <Button variant="secondary" label={common('common.cancel')} onPress={onClose} />
+          <Button variant="secondary" label={words('common.cancel')} onPress={onClose} />
         </>
       }
     >
@@ -51,7 +51,7 @@ function Question({onClose}: {onClose: () => void}): ReactElement {
         keypad="code"
         width={180}
         {...typed}
-        error={typed.error ?? (remove.problem?.fields ? undefined : remove.errorText)}
+        error={typed.error ?? remove.formError}
       />
     </Dialog>
   );

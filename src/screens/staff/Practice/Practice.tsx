@@ -28,7 +28,7 @@ const changesIn = (typed: Details, saved: Details): Partial<Details> =>
 
 export default function Practice(): ReactElement {
   const t = useStaffWords();
-  const common = useWords();
+  const words = useWords();
   const offline = useOffline();
   const {practice} = useStaff();
   const [saved, setSaved] = useState(detailsOf(practice));
@@ -41,7 +41,7 @@ export default function Practice(): ReactElement {
     const sent = fields.values;
     if (unsaved && !(await fields.submit(body => change.run({body})))?.ok) return;
     setSaved(sent);
-    toast(common('common.saved'));
+    toast(words('common.saved'));
   }
 
   const line = (name: keyof Details): ReturnType<typeof fields.text> & {onSubmitEditing: () => void} => ({
@@ -56,7 +56,7 @@ export default function Practice(): ReactElement {
       footer={
         <Row wrap>
           <Button
-            label={common('common.save')}
+            label={words('common.save')}
             onPress={() => void save()}
             busy={change.busy}
             disabledReason={offline?.reason}

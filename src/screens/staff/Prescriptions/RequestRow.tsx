@@ -3,8 +3,6 @@ import type {StaffPrescription} from '../../../common/contract/prescriptions';
 import {useTimes} from '../../../common/data/useTimes';
 import {PICKUPS, statusOf} from '../../../common/domain/prescriptions';
 import {useStaffWords, useWords} from '../../../common/i18n';
-import {toast} from '../../../common/overlays';
-import {copyText} from '../../../common/platform/files';
 import {makeStyles, useLayout} from '../../../common/theme';
 import {Button} from '../../../components/Button';
 import {LanguageTag} from '../../../components/chat/LanguageTag';
@@ -16,6 +14,7 @@ import {declineReason, PrescriptionStatus} from '../../../components/prescriptio
 import {Row} from '../../../components/Row';
 import {Stack} from '../../../components/Stack';
 import {Text} from '../../../components/Text';
+import {copyWithToast} from '../shared/copyWithToast';
 import {answerRequest} from './answerRequest';
 
 const PICKUP_ICONS = {e_prescription: 'credit-card', paper: 'file-text', medicine: 'package'} as const;
@@ -86,10 +85,7 @@ export const RequestRow = memo(function RequestRow({request, onDecline}: Props):
   const answer = pickup ? t(`prescriptions.pickup.${pickup}`) : declineReason(words, request);
 
   const copy = (): Promise<void> =>
-    copyText([[patientName, born].filter(Boolean).join(', '), medication, note].filter(Boolean).join('\n')).then(
-      () => toast(words('common.copied')),
-      () => toast(words('problems.unknown')),
-    );
+    copyWithToast([[patientName, born].filter(Boolean).join(', '), medication, note].filter(Boolean).join('\n'));
 
   return (
     <Row wrap gap="l" align="flex-start" role="article" aria-label={patientName} style={styles.row}>

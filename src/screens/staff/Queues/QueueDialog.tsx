@@ -23,7 +23,7 @@ export function QueueDialog({queue, onClose}: Props): ReactElement {
   const offline = useOffline();
   const add = useAction('staff', queueRoutes.add, {inline: true});
   const change = useAction('staff', queueRoutes.change, {inline: true});
-  const {busy, problem, errorText} = queue ? change : add;
+  const {busy, formError} = queue ? change : add;
   const initial = {
     name: queue?.name ?? '',
     avgMinutes: String(queue?.avgMinutes ?? 10),
@@ -48,9 +48,9 @@ export function QueueDialog({queue, onClose}: Props): ReactElement {
       title={queue ? t('queues.edit', {name: queue.name}) : t('queues.add')}
       submit={{onPress: save, busy, disabledReason: offline?.reason}}
       onClose={onClose}
-      changed={JSON.stringify(fields.values) !== JSON.stringify(initial)}
+      changed={fields.changed}
     >
-      {errorText && !problem?.fields ? <Notice tone="error" text={errorText} /> : null}
+      {formError ? <Notice tone="error" text={formError} /> : null}
       <TextField
         label={t('queues.name')}
         hint={t('queues.nameHint')}

@@ -24,7 +24,7 @@ export function RenameRoom({room, onClose}: {room: Room; onClose: () => void}): 
       title={t('rooms.rename', {name: room.name})}
       submit={{onPress: save, busy, disabledReason: offline?.reason}}
       onClose={onClose}
-      changed={fields.values.name !== room.name}
+      changed={fields.changed}
     >
       <TextField
         label={t('rooms.name')}

@@ -9,7 +9,7 @@ import {TextField} from '../../../components/fields/TextField';
 
 export function ProofForm({onProved}: {onProved: () => void}): ReactElement {
   const t = useStaffWords();
-  const common = useWords();
+  const words = useWords();
   const offline = useOffline();
   const fields = useFields(secondFactorRoutes.prove.body, {code: ''});
   const prove = useAction('staff', secondFactorRoutes.prove, {inline: true});
@@ -32,7 +32,7 @@ export function ProofForm({onProved}: {onProved: () => void}): ReactElement {
         error={code.error ?? prove.errorText}
       />
       <Button
-        label={common('common.continue')}
+        label={words('common.continue')}
         onPress={() => void submit()}
         busy={prove.busy}
         disabledReason={offline?.reason}

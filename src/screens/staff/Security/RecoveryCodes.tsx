@@ -10,10 +10,10 @@ import {Text} from '../../../components/Text';
 
 export function RecoveryCodes({codes, onDone}: {codes: string[]; onDone: () => void}): ReactElement {
   const t = useStaffWords();
-  const common = useWords();
+  const words = useWords();
   const [copied, setCopied] = useState(false);
   const title = t('security.recovery.title');
-  const failed = (): void => toast(common('problems.unknown'));
+  const failed = (): void => toast(words('problems.unknown'));
   return (
     <>
       <Notice tone="warning" icon="key" title={title} text={t('security.recovery.hint')} />
@@ -26,15 +26,15 @@ export function RecoveryCodes({codes, onDone}: {codes: string[]; onDone: () => v
         <Button
           variant="secondary"
           icon={copied ? 'check' : 'copy'}
-          label={common(copied ? 'common.copied' : 'common.copy')}
+          label={words(copied ? 'common.copied' : 'common.copy')}
           onPress={() => void copyText(codes.join('\n')).then(() => setCopied(true), failed)}
         />
         <Button
           variant="secondary"
           icon="printer"
-          label={common('common.print')}
+          label={words('common.print')}
           onPress={() =>
-            void printDocument({title, sections: [{heading: common('common.appName'), lines: codes}]}).catch(failed)
+            void printDocument({title, sections: [{heading: words('common.appName'), lines: codes}]}).catch(failed)
           }
         />
       </Row>

@@ -1,4 +1,4 @@
-import type {ReactElement} from 'react';
+import {use, type ReactElement} from 'react';
 import {setupRoutes, type Setup as SetupState} from '../../../common/contract/setup';
 import {useStaff} from '../../../common/data/practice';
 import {useView} from '../../../common/data/useView';
@@ -12,6 +12,7 @@ import {Loaded} from '../../../components/Loaded';
 import {Row} from '../../../components/Row';
 import {Section} from '../../../components/Section';
 import {Status} from '../../../components/Status';
+import {OpenPagesContext} from '../shared/places';
 import {StaffScreen} from '../shared/StaffScreen';
 import {PosterCard} from './PosterCard';
 import {usePoster} from './usePoster';
@@ -29,7 +30,8 @@ export default function Setup({navigation}: SettingsScreenProps<'Setup'>): React
   const {practice} = useStaff();
   const view = useView('staff', setupRoutes.view, {});
   const poster = usePoster();
-  const steps = STEPS.filter(({page}) => !page || navigation.getState().routeNames.includes(page));
+  const openPages = use(OpenPagesContext);
+  const steps = STEPS.filter(({page}) => !page || openPages.includes(page));
 
   const checklist = ({steps: done}: SetupState): ReactElement => (
     <Section title={t('setup.progress', {done: steps.filter(({name}) => done[name]).length, all: steps.length})}>

@@ -1,21 +1,16 @@
 import type {ReactElement} from 'react';
-import {useStaffWords, useWords} from '../../../common/i18n';
-import {toast} from '../../../common/overlays';
-import {copyText} from '../../../common/platform/files';
+import {useStaffWords} from '../../../common/i18n';
 import {Button} from '../../../components/Button';
 import {Card} from '../../../components/Card';
 import {Row} from '../../../components/Row';
 import {Section} from '../../../components/Section';
 import {Text} from '../../../components/Text';
+import {copyWithToast} from '../shared/copyWithToast';
 
 export function WebsiteLink({link}: {link: string}): ReactElement {
   const t = useStaffWords();
-  const common = useWords();
-  const copy = (text: string) => () =>
-    void copyText(text).then(
-      () => toast(common('common.copied')),
-      () => toast(t('setup.link.notCopied')),
-    );
+
+  const copy = (text: string) => () => void copyWithToast(text, t('setup.link.notCopied'));
   return (
     <Section title={t('setup.link.title')} hint={t('setup.link.hint')}>
       <Card>

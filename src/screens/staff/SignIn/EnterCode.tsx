@@ -41,7 +41,7 @@ export function EnterCode({email, onBack}: {email: string; onBack: () => void}):
         autoFocus
         onSubmitEditing={() => void signIn()}
         {...code}
-        error={code.error ?? (verify.problem?.fields ? undefined : verify.errorText)}
+        error={code.error ?? verify.formError}
       />
       <Checkbox
         label={t('account.signIn.trusted')}

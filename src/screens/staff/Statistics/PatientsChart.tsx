@@ -2,8 +2,9 @@ import type {ReactElement} from 'react';
 import {View} from 'react-native';
 import type {Statistics} from '../../../common/contract/statistics';
 import {useTimes} from '../../../common/data/useTimes';
+import {addMonths, mondayOf} from '../../../common/domain/calendar';
 import {meanWait, totalsBy} from '../../../common/domain/statistics';
-import {addDays, weekdayOf, type Day} from '../../../common/domain/time';
+import type {Day} from '../../../common/domain/time';
 import {useStaffWords} from '../../../common/i18n';
 import {makeStyles} from '../../../common/theme';
 import {Row} from '../../../components/Row';
@@ -14,19 +15,13 @@ import {useFigures} from './useFigures';
 /** A long period gets wider bars, so that they stay readable on a phone. */
 const STEPS = [
   {upToDays: 31, title: 'statistics.patientsByDay', tick: 'DD.MM.', name: 'ddd, D MMM', start: (day: Day) => day},
-  {
-    upToDays: 120,
-    title: 'statistics.patientsByWeek',
-    tick: 'DD.MM.',
-    name: 'D MMM',
-    start: (day: Day) => addDays(day, 1 - weekdayOf(day)),
-  },
+  {upToDays: 120, title: 'statistics.patientsByWeek', tick: 'DD.MM.', name: 'D MMM', start: mondayOf},
   {
     upToDays: Infinity,
     title: 'statistics.patientsByMonth',
     tick: 'MMM',
     name: 'MMMM YYYY',
-    start: (day: Day) => `${day.slice(0, 8)}01`,
+    start: (day: Day) => addMonths(day, 0),
   },
 ] as const;
 

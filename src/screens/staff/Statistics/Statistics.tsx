@@ -9,6 +9,7 @@ import {saveFile} from '../../../common/platform/files';
 import {Button} from '../../../components/Button';
 import {Card} from '../../../components/Card';
 import {Empty} from '../../../components/Empty';
+import {optionsOf} from '../../../components/fields/Field';
 import {Loaded} from '../../../components/Loaded';
 import {Row} from '../../../components/Row';
 import {Segmented} from '../../../components/fields/Segmented';
@@ -60,10 +61,7 @@ export default function Statistics(): ReactElement {
     value,
     label: value === YEAR ? t('statistics.lastYear') : t('statistics.lastDays', {days: value}),
   }));
-  const queueOptions = [
-    {value: ALL_QUEUES, label: t('statistics.allQueues')},
-    ...queues.map(({id, name}) => ({value: id, label: name})),
-  ];
+  const queueOptions = [{value: ALL_QUEUES, label: t('statistics.allQueues')}, ...optionsOf(queues)];
   return (
     <StaffScreen mode="wide" title={t('statistics.title')} subtitle={t('statistics.subtitle')}>
       <Row wrap gap="l" align="flex-end" justify="space-between">

@@ -10,7 +10,7 @@ import {Status} from '../../../components/Status';
 
 export function MemberRow({member, isMe}: {member: Member; isMe: boolean}): ReactElement {
   const t = useStaffWords();
-  const common = useWords();
+  const words = useWords();
   const {id, email, role, joined, hasSecondFactor} = member;
   const otherRole: Role = role === 'admin' ? 'staff' : 'admin';
   const changeLabel = t(`settings.team.make.${otherRole}`);
@@ -28,7 +28,7 @@ export function MemberRow({member, isMe}: {member: Member; isMe: boolean}): Reac
 
   async function remove(): Promise<void> {
     const question = {title: t('settings.team.removeQuestion', {email}), body: t('settings.team.removeHint')};
-    if (!(await confirm({...question, confirmLabel: common('common.remove'), destructive: true}))) return;
+    if (!(await confirm({...question, confirmLabel: words('common.remove'), destructive: true}))) return;
     if ((await act('staff', memberRoutes.remove, {params: {id}})).ok) toast(t('settings.team.removed', {email}));
   }
 

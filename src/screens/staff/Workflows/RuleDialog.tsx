@@ -34,7 +34,7 @@ export function RuleDialog({workflow, names, onClose}: Props): ReactElement {
   const offline = useOffline();
   const add = useAction('staff', workflowRoutes.add);
   const change = useAction('staff', workflowRoutes.change);
-  const [initial] = useState<RuleValues>(workflow ?? NEW_RULE);
+  const initial: RuleValues = workflow ?? NEW_RULE;
   // A rule that was switched off for what it named goes back on once it is mended.
   const enabled = !workflow || workflow.enabled || workflow.disabledBecause !== null;
   // What is gone counts as not chosen.
@@ -67,7 +67,7 @@ export function RuleDialog({workflow, names, onClose}: Props): ReactElement {
     <FormDialog
       title={t(workflow ? 'workflows.edit' : 'workflows.add')}
       submit={{busy: add.busy || change.busy, disabledReason: offline?.reason, onPress: () => void save()}}
-      changed={JSON.stringify(fields.values) !== JSON.stringify(initial)}
+      changed={fields.changed}
       onClose={onClose}
     >
       <Select

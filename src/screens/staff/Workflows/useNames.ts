@@ -4,7 +4,7 @@ import type {Workflow} from '../../../common/contract/workflows';
 import {useView} from '../../../common/data/useView';
 import {isWorkflowReminder} from '../../../common/domain/workflows';
 import {useStaffWords} from '../../../common/i18n';
-import type {Option} from '../../../components/fields/Field';
+import {optionsOf, type Option} from '../../../components/fields/Field';
 
 export type RuleValues = Pick<Workflow, 'trigger' | 'conditionQueueId' | 'action' | 'payload'>;
 
@@ -38,7 +38,7 @@ export function useNames(): Names {
   }
 
   return {
-    queues: queues?.map(({id, name}) => ({value: id, label: name})) ?? [],
+    queues: optionsOf(queues ?? []),
     forms: published?.map(({id, title}) => ({value: id, label: title})) ?? [],
     lacksQueue: ({conditionQueueId}) => conditionQueueId !== null && !!queues?.every(({id}) => id !== conditionQueueId),
     lacksForm: ({action, payload}) => action === 'send_form' && !!published?.every(({id}) => id !== payload),
