@@ -1,6 +1,6 @@
 import * as z from 'zod/mini';
 import {LIMITS} from '../domain/limits';
-import {Email, Id, InstantText, line, list} from './fields';
+import {Email, Id, InstantText, line, list, TextOrNull, typedCode} from './fields';
 import {problems} from './problems';
 import {route} from './route';
 
@@ -9,15 +9,12 @@ export type Role = z.infer<typeof Role>;
 
 export const Token = z.object({token: z.string()});
 
-const SignInCode = z.string().check(
-  z.overwrite(typed => typed.replace(/[\s-]/g, '')),
-  z.refine(code => /^\d{8}$/.test(code), 'invalid_code'),
-);
+const SignInCode = typedCode(/^\d{8}$/, 'invalid_code');
 
 export const Account = z.object({
   email: z.string(),
   /** The practice that this token works in. */
-  practiceId: z.nullable(z.string()),
+  practiceId: TextOrNull,
   role: z.nullable(Role),
   practices: z.array(z.object({id: z.string(), name: z.string(), role: Role})),
   /** False while the operator has closed sign-up. */
@@ -27,7 +24,7 @@ export type Account = z.infer<typeof Account>;
 
 export const Session = z.object({
   id: z.string(),
-  device: z.nullable(z.string()),
+  device: TextOrNull,
   trusted: z.boolean(),
   /** The session that is asking. */
   current: z.boolean(),

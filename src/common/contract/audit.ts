@@ -1,5 +1,5 @@
 import * as z from 'zod/mini';
-import {InstantText} from './fields';
+import {InstantText, TextOrNull} from './fields';
 import {route} from './route';
 
 export const AUDIT_DAYS = 180;
@@ -8,7 +8,7 @@ export const AuditEntry = z.object({
   id: z.string(),
   at: InstantText,
   /** An email address, or null for the server's operator. */
-  actor: z.nullable(z.string()),
+  actor: TextOrNull,
   /** An event such as `signed_in`, or an admin's route such as `DELETE /members/:id`. */
   action: z.string(),
   /** The member, queue or device that it was about. */
@@ -25,7 +25,7 @@ export const auditRoutes = {
     summary: `Sign-ins and admin changes of ${AUDIT_DAYS} days, newest first; pass \`older\` as \`before\` for the next page`,
     who: ['admin'],
     query: z.object({before: z.optional(z.string().check(z.regex(/^\d{1,15}$/)))}),
-    answer: z.object({items: z.array(AuditEntry), older: z.nullable(z.string())}),
+    answer: z.object({items: z.array(AuditEntry), older: TextOrNull}),
     live: true,
   }),
 };

@@ -12,6 +12,7 @@ import {
   Phone,
   queryNumber,
   text,
+  TextOrNull,
 } from './fields';
 import {problems} from './problems';
 import {route} from './route';
@@ -27,10 +28,10 @@ export const Booking = z.object({
   /** `cancelled` by the practice, and the patient has not yet seen or been told so. */
   state: z.enum(['booked', 'checked_in', 'cancelled']),
   name: z.string(),
-  reason: z.nullable(z.string()),
+  reason: TextOrNull,
   wantsEarlier: z.boolean(),
   /** The ticket that the check-in made. A patient gets it only if it is on their device. */
-  ticketId: z.nullable(z.string()),
+  ticketId: TextOrNull,
   /** Rises with each move or cancellation, as in the calendar file. */
   sequence: z.number(),
   expiresAt: InstantText,
@@ -38,8 +39,8 @@ export const Booking = z.object({
 export type Booking = z.infer<typeof Booking>;
 
 export const StaffBooking = z.extend(Booking, {
-  birthDate: z.nullable(z.string()),
-  phone: z.nullable(z.string()),
+  birthDate: TextOrNull,
+  phone: TextOrNull,
   /** Without a device, only a phone call reaches the patient. */
   hasDevice: z.boolean(),
 });

@@ -2,7 +2,7 @@ import * as z from 'zod/mini';
 import {LANGUAGES} from '../domain/languages';
 import {LIMITS} from '../domain/limits';
 import {REPLY_PRESETS} from '../domain/presets';
-import {Id, InstantText, list, PersonName, text} from './fields';
+import {Id, InstantOrNull, InstantText, list, PersonName, text, TextOrNull} from './fields';
 import {problems} from './problems';
 import {route} from './route';
 import {ticketProblems} from './tickets';
@@ -21,7 +21,7 @@ export const Message = z.object({
   /** By the other side. */
   read: z.boolean(),
   /** The id that the patient's device gave the message before sending it. */
-  clientId: z.nullable(z.string()),
+  clientId: TextOrNull,
   sentAt: InstantText,
   expiresAt: InstantText,
 });
@@ -30,13 +30,13 @@ export type Message = z.infer<typeof Message>;
 export const Thread = z.object({
   id: z.string(),
   /** Null once the patient has not sent it for 24 hours. */
-  patientName: z.nullable(z.string()),
+  patientName: TextOrNull,
   unread: z.number(),
   /** When the oldest unread message will be deleted. */
-  unreadExpiresAt: z.nullable(InstantText),
+  unreadExpiresAt: InstantOrNull,
   language: z.nullable(z.enum(LANGUAGES)),
   /** The patient's latest ticket of the day. */
-  ticketId: z.nullable(z.string()),
+  ticketId: TextOrNull,
   /** Only workflows have written so far. */
   automatic: z.boolean(),
   last: z.nullable(Message),

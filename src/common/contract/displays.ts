@@ -1,7 +1,7 @@
 import * as z from 'zod/mini';
 import {LIMITS} from '../domain/limits';
 import {readPracticeCode} from '../domain/practiceCode';
-import {InstantText, line, list} from './fields';
+import {InstantOrNull, InstantText, line, list, TextOrNull} from './fields';
 import {PracticeSettings} from './practices';
 import {problems} from './problems';
 import {route} from './route';
@@ -13,7 +13,7 @@ export const DisplayCall = z.object({
   /** Another one for each call, also of the same ticket. */
   key: z.string(),
   number: z.string(),
-  roomName: z.nullable(z.string()),
+  roomName: TextOrNull,
   /** The patient has gone in, or someone else has been called to the room since. */
   over: z.boolean(),
 });
@@ -25,7 +25,7 @@ export const DisplayQueue = z.object({
   length: z.number(),
   /** The numbers at the front. */
   next: z.array(z.string()),
-  pausedUntil: z.nullable(InstantText),
+  pausedUntil: InstantOrNull,
 });
 export type DisplayQueue = z.infer<typeof DisplayQueue>;
 
@@ -69,7 +69,7 @@ export const displayRoutes = {
     summary: "The TV's token once staff have entered its code, and null before; 404 when the code has expired",
     who: ['anyone'],
     body: z.object({secret: line(100)}),
-    answer: z.object({token: z.nullable(z.string())}),
+    answer: z.object({token: TextOrNull}),
   }),
   list: route({
     method: 'GET',

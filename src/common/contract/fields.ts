@@ -31,6 +31,13 @@ const typed = (read: (input: string) => Reading<string, string>): Text =>
     }),
   );
 
+/** A code that may be typed in groups, and in either letter case. */
+export const typedCode = (form: RegExp, problem: string): Text =>
+  z.string().check(
+    z.overwrite(input => input.replace(/[\s-]/g, '').toUpperCase()),
+    z.refine(code => form.test(code), problem),
+  );
+
 /** An optional field of a form, where an empty text means none. */
 export const optionalInput = (
   schema: Text,
@@ -53,6 +60,8 @@ export const optionalInput = (
 export const Id = z.string().check(z.regex(/^[\w-]{1,100}$/));
 /** ISO 8601 in UTC. */
 export const InstantText = z.string().register(z.globalRegistry, {format: 'date-time'});
+export const TextOrNull = z.nullable(z.string());
+export const InstantOrNull = z.nullable(InstantText);
 export const InstantInput = z.iso.datetime({offset: true});
 export const DayInput = typed(readDate);
 export const TimeInput = typed(readTime);

@@ -1,5 +1,5 @@
 import * as z from 'zod/mini';
-import {InstantText} from './fields';
+import {InstantText, TextOrNull} from './fields';
 import {route} from './route';
 
 /** Where the mirror keeps things. `firestore.rules` names the same paths. */
@@ -16,7 +16,7 @@ export const FirestoreSession = z.object({
   /** The rules refuse the session from then on. */
   endsAt: InstantText,
   /** Of staff. */
-  practiceId: z.nullable(z.string()),
+  practiceId: TextOrNull,
 });
 export type FirestoreSession = z.infer<typeof FirestoreSession>;
 

@@ -1,12 +1,12 @@
 import * as z from 'zod/mini';
 import {COUNTRIES} from '../domain/countries';
 import {LIMITS} from '../domain/limits';
-import {ColorInput, DayInput, Email, line, optionalInput, Phone, text, whole} from './fields';
+import {inOrder} from './dayRange';
+import {ColorInput, DayInput, Email, line, optionalInput, Phone, text, TextOrNull, whole} from './fields';
 import {problems} from './problems';
 import {PublicQueue} from './queues';
 import {route} from './route';
 
-const optionalText = z.nullable(z.string());
 const Country = z.enum(COUNTRIES);
 
 /** What anyone who knows the code may see. */
@@ -18,33 +18,27 @@ export const Practice = z.object({
   city: z.string(),
   timeZone: z.string(),
   /** A path on this server. */
-  logoUrl: optionalText,
+  logoUrl: TextOrNull,
   primaryColor: z.string(),
-  address: optionalText,
-  phone: optionalText,
-  onCallPhone: optionalText,
+  address: TextOrNull,
+  phone: TextOrNull,
+  onCallPhone: TextOrNull,
   chatEnabled: z.boolean(),
   queues: z.array(PublicQueue),
 });
 export type Practice = z.infer<typeof Practice>;
 
 /** Holidays of the practice's own, both ends included. */
-export const ClosedDays = z
-  .array(
-    z
-      .object({from: DayInput, until: DayInput})
-      .check(z.refine(({from, until}) => from <= until, {error: 'ends_before_start', path: ['until']})),
-  )
-  .check(z.maxLength(100));
+export const ClosedDays = z.array(z.object({from: DayInput, until: DayInput}).check(inOrder)).check(z.maxLength(100));
 export type ClosedDays = z.infer<typeof ClosedDays>;
 
 export const PracticeSettings = z.extend(z.omit(Practice, {queues: true}), {
   /** Where patients land: for the practice's website. */
   link: z.string(),
-  email: optionalText,
-  imprint: optionalText,
+  email: TextOrNull,
+  imprint: TextOrNull,
   /** The state or canton whose public holidays apply. */
-  region: optionalText,
+  region: TextOrNull,
   closedDays: z.array(z.object({from: z.string(), until: z.string()})),
   bookingNoticeMinutes: z.number(),
   bookingHorizonDays: z.number(),

@@ -3,7 +3,7 @@ import {LANGUAGES} from '../domain/languages';
 import {LIMITS} from '../domain/limits';
 import {PICKUPS, PRESCRIPTION_STATES} from '../domain/prescriptions';
 import {DECLINE_PRESETS} from '../domain/presets';
-import {DayInput, Id, InstantText, list, optionalInput, PersonName, text} from './fields';
+import {DayInput, Id, InstantText, list, optionalInput, PersonName, text, TextOrNull} from './fields';
 import {problems} from './problems';
 import {route} from './route';
 import {ticketProblems} from './tickets';
@@ -16,11 +16,11 @@ export const Prescription = z.object({
   id: z.string(),
   state: State,
   medication: z.string(),
-  note: z.nullable(z.string()),
+  note: TextOrNull,
   /** Where to go once it is ready. */
   pickup: Pickup,
   /** Why it was declined: in the practice's words, as a built-in sentence, or both. */
-  reason: z.nullable(z.string()),
+  reason: TextOrNull,
   reasonPreset: ReasonPreset,
   /** Still open, until the patient has brought the insurance card. */
   cardNeeded: z.boolean(),
@@ -31,7 +31,7 @@ export type Prescription = z.infer<typeof Prescription>;
 
 export const StaffPrescription = z.extend(Prescription, {
   patientName: z.string(),
-  birthDate: z.nullable(z.string()),
+  birthDate: TextOrNull,
   language: z.enum(LANGUAGES),
 });
 export type StaffPrescription = z.infer<typeof StaffPrescription>;

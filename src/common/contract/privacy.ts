@@ -1,14 +1,13 @@
 import * as z from 'zod/mini';
+import {TextOrNull} from './fields';
 import {route} from './route';
-
-const optionalText = z.nullable(z.string());
 
 export const Provider = z.object({
   name: z.string(),
-  address: optionalText,
-  phone: optionalText,
-  email: optionalText,
-  imprint: optionalText,
+  address: TextOrNull,
+  phone: TextOrNull,
+  email: TextOrNull,
+  imprint: TextOrNull,
 });
 export type Provider = z.infer<typeof Provider>;
 

@@ -1,7 +1,7 @@
 import * as z from 'zod/mini';
 import {LIMITS} from '../domain/limits';
 import {CLOSED_REASONS, faultsIn} from '../domain/queue/hours';
-import {InstantText, line, list, TimeInput, whole} from './fields';
+import {InstantOrNull, line, list, TextOrNull, TimeInput, whole} from './fields';
 import {problems} from './problems';
 import {route} from './route';
 
@@ -16,18 +16,18 @@ export const PublicQueue = z.object({
   length: z.number(),
   closedReason: z.nullable(z.enum(CLOSED_REASONS)),
   /** While closed: when the hours next allow joining. */
-  opensAt: z.nullable(InstantText),
+  opensAt: InstantOrNull,
   hasHours: z.boolean(),
   withinHours: z.boolean(),
   /** Outside the hours: when they next begin. Someone who joins early reads this. */
-  startsAt: z.nullable(InstantText),
-  pausedUntil: z.nullable(InstantText),
+  startsAt: InstantOrNull,
+  pausedUntil: InstantOrNull,
   /** False shows "The practice is not calling patients right now". */
   calling: z.boolean(),
   /** What someone who joins now would read as `etaMinutes`. */
   etaMinutes: z.number(),
   /** The forecast of that person's call; null while closed. */
-  likelyAt: z.nullable(InstantText),
+  likelyAt: InstantOrNull,
 });
 export type PublicQueue = z.infer<typeof PublicQueue>;
 
@@ -45,7 +45,7 @@ export const Queue = z.extend(PublicQueue, {
   earlyJoinMinutes: z.number(),
   autoClose: z.boolean(),
   /** The room of its latest call. */
-  lastRoomId: z.nullable(z.string()),
+  lastRoomId: TextOrNull,
 });
 export type Queue = z.infer<typeof Queue>;
 

@@ -2,16 +2,12 @@ import * as z from 'zod/mini';
 import {LIMITS} from '../domain/limits';
 import {REPLY_PRESETS} from '../domain/presets';
 import {MessageBody} from './chat';
-import {list} from './fields';
+import {list, TextOrNull} from './fields';
 import {problems} from './problems';
 import {route} from './route';
 
 /** Has either the key of a built-in sentence or the practice's own text. */
-export const SavedReply = z.object({
-  id: z.string(),
-  preset: z.nullable(z.enum(REPLY_PRESETS)),
-  text: z.nullable(z.string()),
-});
+export const SavedReply = z.object({id: z.string(), preset: z.nullable(z.enum(REPLY_PRESETS)), text: TextOrNull});
 export type SavedReply = z.infer<typeof SavedReply>;
 
 export const OwnReply = z.object({text: MessageBody});

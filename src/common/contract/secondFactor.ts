@@ -1,14 +1,9 @@
 import * as z from 'zod/mini';
+import {typedCode} from './fields';
 import {problems} from './problems';
 import {route} from './route';
 
 export const RECOVERY_CODE_LENGTH = 16;
-
-const typedCode = (form: RegExp, problem: string): z.ZodMiniString<string> =>
-  z.string().check(
-    z.overwrite(typed => typed.replace(/[\s-]/g, '').toUpperCase()),
-    z.refine(code => form.test(code), problem),
-  );
 
 const RecoveryCodes = z.object({recoveryCodes: z.array(z.string())});
 

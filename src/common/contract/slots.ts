@@ -2,8 +2,8 @@ import * as z from 'zod/mini';
 import {LIMITS} from '../domain/limits';
 import {SERIES_YEARS_AHEAD} from '../domain/series';
 import {bookingProblems, StaffBooking} from './bookings';
-import {DayInput, Id, InstantText, list, queryNumber, TimeInput, whole} from './fields';
-import {allRead, dayRange, inOrder} from './holidays';
+import {allRead, dayRange, inOrder} from './dayRange';
+import {DayInput, Id, InstantText, list, queryNumber, TextOrNull, TimeInput, whole} from './fields';
 import {problems} from './problems';
 import {route} from './route';
 
@@ -21,8 +21,8 @@ export type CalendarSlot = z.infer<typeof CalendarSlot>;
 export const FreeDays = z.object({
   days: z.array(z.object({day: z.string(), slots: z.array(FreeSlot)})),
   /** The next day with a free slot after these, and the very last. */
-  nextDay: z.nullable(z.string()),
-  lastDay: z.nullable(z.string()),
+  nextDay: TextOrNull,
+  lastDay: TextOrNull,
   /** The queues that have any free slot, whatever was asked for. */
   queueIds: z.array(z.string()),
 });

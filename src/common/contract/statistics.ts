@@ -1,5 +1,5 @@
 import * as z from 'zod/mini';
-import {Id} from './fields';
+import {Id, queryNumber} from './fields';
 import {route} from './route';
 
 /** How far back statistics reach. */
@@ -24,7 +24,7 @@ export type Statistics = z.infer<typeof Statistics>;
 
 const Period = z.object({
   /** The last so many days, today included. */
-  days: z._default(z.coerce.number<number>().check(z.gte(1), z.lte(STATISTICS_DAYS), z.multipleOf(1)), 30),
+  days: z._default(queryNumber(1, STATISTICS_DAYS), 30),
   queueId: z.optional(Id),
 });
 

@@ -2,12 +2,23 @@ import * as z from 'zod/mini';
 import {LANGUAGES} from '../domain/languages';
 import {LIMITS} from '../domain/limits';
 import {TICKET_STATES} from '../domain/queue/states';
-import {DayInput, Id, InstantText, line, list, optionalInput, PersonName, Phone, text, whole} from './fields';
+import {
+  DayInput,
+  Id,
+  InstantOrNull,
+  InstantText,
+  line,
+  list,
+  optionalInput,
+  PersonName,
+  Phone,
+  text,
+  TextOrNull,
+  whole,
+} from './fields';
 import {problems} from './problems';
 import {route} from './route';
 
-const optionalText = z.nullable(z.string());
-const optionalInstant = z.nullable(InstantText);
 const State = z.enum(TICKET_STATES);
 const Presence = z.enum(['home', 'on_way', 'here']);
 const Persons = whole(1, LIMITS.persons);
@@ -23,7 +34,7 @@ const TicketForecast = z.object({
   likely: InstantText,
   latest: InstantText,
   /** Null without travel minutes. */
-  leaveAt: optionalInstant,
+  leaveAt: InstantOrNull,
   /** Why `likely` is over 10 minutes away from `etaMinutes`. */
   reason: z.nullable(
     z.union([
@@ -44,26 +55,26 @@ const shared = {
   endReason: z.nullable(EndReason),
   persons: z.number(),
   /** Null in a call means reception. */
-  roomName: optionalText,
+  roomName: TextOrNull,
   presence: Presence,
   /** `presence` is `here`. */
   arrived: z.boolean(),
   travelMinutes: z.nullable(z.number()),
   /** When the leave-now alert fired. */
-  alertedAt: optionalInstant,
+  alertedAt: InstantOrNull,
   /** The patient asked to be fetched. */
   wantsFetching: z.boolean(),
   /** Call next took someone else, because this patient could not be here yet. They keep their place. */
   passedOver: z.boolean(),
   /** The time of the booking that it was checked in from. */
-  bookedFor: optionalInstant,
+  bookedFor: InstantOrNull,
   createdAt: InstantText,
-  calledAt: optionalInstant,
+  calledAt: InstantOrNull,
   /** Moves with Call again and with a change of room, so a new value is a new alert. */
-  lastCalledAt: optionalInstant,
+  lastCalledAt: InstantOrNull,
   /** The patient's screen has shown the latest call. */
   callSeen: z.boolean(),
-  doneAt: optionalInstant,
+  doneAt: InstantOrNull,
   expiresAt: InstantText,
 };
 
@@ -83,8 +94,8 @@ export const Ticket = z.object({
   queueName: z.string(),
   /** These three are the queue's. */
   calling: z.boolean(),
-  pausedUntil: optionalInstant,
-  startsAt: optionalInstant,
+  pausedUntil: InstantOrNull,
+  startsAt: InstantOrNull,
   /** It waits, and so does someone behind it. */
   canLetOneAhead: z.boolean(),
 });
@@ -94,19 +105,19 @@ export type Ticket = z.infer<typeof Ticket>;
 export const BoardTicket = z.object({
   ...shared,
   patientName: z.string(),
-  phone: optionalText,
-  birthDate: optionalText,
-  note: optionalText,
+  phone: TextOrNull,
+  birthDate: TextOrNull,
+  note: TextOrNull,
   /** Of the patient's device. */
   language: z.nullable(z.enum(LANGUAGES)),
-  roomId: optionalText,
+  roomId: TextOrNull,
   urgent: z.boolean(),
   infectious: z.boolean(),
   needsFetching: z.boolean(),
   /** `push` rings in a pocket; `screen` only while My wait is open; the other two have no device. */
   reach: z.enum(['push', 'screen', 'phone', 'none']),
   /** For the slip's QR code, while the ticket is active and has no device. */
-  claimToken: optionalText,
+  claimToken: TextOrNull,
   /** Call next would pass them over for someone who is here. */
   cannotBeHereYet: z.boolean(),
   /** It is time for them to leave home, and only a phone call can tell them. */
@@ -122,7 +133,7 @@ export const StaffTicket = z.extend(BoardTicket, place);
 export type StaffTicket = z.infer<typeof StaffTicket>;
 
 /** For `POST /undo/{id}`. Null when the action changed nothing. */
-export const UndoId = z.nullable(z.string());
+export const UndoId = TextOrNull;
 
 export const ChangedTicket = z.extend(StaffTicket, {undoId: UndoId});
 export type ChangedTicket = z.infer<typeof ChangedTicket>;

@@ -2,7 +2,7 @@ import * as z from 'zod/mini';
 import {LIMITS} from '../domain/limits';
 import {isWorkflowReminder, WORKFLOW_ACTIONS} from '../domain/workflows';
 import {TRIGGERS} from './cards';
-import {Id, list, text} from './fields';
+import {Id, list, text, TextOrNull} from './fields';
 import {problems} from './problems';
 import {route} from './route';
 
@@ -12,7 +12,7 @@ const Action = z.enum(WORKFLOW_ACTIONS);
 export const Workflow = z.object({
   id: z.string(),
   trigger: Trigger,
-  conditionQueueId: z.nullable(z.string()),
+  conditionQueueId: TextOrNull,
   action: Action,
   /** By the action: a reminder's kind, plain text, or the id of a published form. */
   payload: z.string(),

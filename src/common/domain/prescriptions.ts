@@ -3,7 +3,6 @@ export type PrescriptionState = (typeof PRESCRIPTION_STATES)[number];
 
 /** To the pharmacy with the card, paper at the desk, or the medicine itself at the desk. */
 export const PICKUPS = ['e_prescription', 'paper', 'medicine'] as const;
-export type Pickup = (typeof PICKUPS)[number];
 
 export type PrescriptionStatus = PrescriptionState | 'card_needed';
 
