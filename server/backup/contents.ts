@@ -31,20 +31,18 @@ export async function* lastingRows(
   catalog: Catalog,
   now: Instant,
 ): AsyncGenerator<{table: string; rows: StoredRow[]}> {
+  const bookings = anyTable(db)
+    .selectFrom('bookings')
+    .where('expiresAt', '>', now + RETENTION);
   for (const table of catalog.all.filter(name => !LEFT_OUT.includes(name))) {
     const types = catalog.columns[table] ?? {};
     const everything = anyTable(db)
       .selectFrom(table as string)
       .selectAll();
     let lasting = catalog.expiring.has(table) ? everything.where('expiresAt', '>', now + RETENTION) : everything;
-    // An address has no end of its own: it lives as long as its device's records.
-    if (table === 'pushAddresses') {
-      const booked = anyTable(db)
-        .selectFrom('bookings')
-        .select('deviceRef')
-        .where('expiresAt', '>', now + RETENTION);
-      lasting = lasting.where('deviceRef', 'in', booked);
-    }
+    // These have no end of their own: they live as long as a booking.
+    if (table === 'pushAddresses') lasting = lasting.where('deviceRef', 'in', bookings.select('deviceRef'));
+    if ('bookingId' in types) lasting = lasting.where('bookingId', 'in', bookings.select('id'));
     // Pictures are large, so they go a few at a time.
     const atOnce = Object.values(types).includes('bytea') ? 10 : ROWS_AT_ONCE;
     const after = (id: unknown): Promise<StoredRow[]> =>
