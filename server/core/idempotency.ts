@@ -33,11 +33,19 @@ export async function once(
   key: string | undefined,
   work: () => unknown,
 ): Promise<unknown> {
-  const {caller, services, params, body} = request;
+  const {caller, services, params, query, body} = request;
   if (key === undefined || caller.kind === 'anyone' || route.path.startsWith('/auth/')) return work();
 
   const id = services.keys.hash('idempotency', `${callerKey(caller)} ${key}`);
-  const content = JSON.stringify([route.method, route.path, params, Buffer.isBuffer(body) ? body.length : body]);
+  // With the key in it, which is not stored, the fingerprint confirms no guess at what was sent.
+  const content = JSON.stringify([
+    key,
+    route.method,
+    route.path,
+    params,
+    query,
+    Buffer.isBuffer(body) ? body.length : body,
+  ]);
   const fingerprint = services.keys.hash('idempotency', content);
   // Outside a practice there is no row to lock, so two first tries at once need a lock of their own.
   if (practiceId === null) await services.database.lock(db, id);
@@ -59,7 +67,7 @@ export async function once(
     .values({
       id,
       practiceId,
-      deviceRef: caller.kind === 'patient' ? caller.deviceRef : null,
+      deviceRef: caller.kind === 'patient' && answer ? caller.deviceRef : null,
       subjectId: answer?.id ?? null,
       fingerprint,
       answer: sealer.seal<unknown>(id, 'answer', answer ?? null),
@@ -74,7 +82,7 @@ export async function forgetAnswersAbout(scope: Scope, ids: readonly string[]): 
   if (ids.length === 0) return;
   await scope.shared
     .updateTable('idempotencyKeys')
-    .set({answer: null})
+    .set({answer: null, subjectId: null, deviceRef: null})
     .where('practiceId', '=', scope.practice.id)
     .where('subjectId', 'in', ids)
     .execute();

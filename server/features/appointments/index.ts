@@ -4,6 +4,7 @@ import {reminderRoutes, slotRoutes} from '../../../src/common/contract/slots';
 import {endOf} from '../../../src/common/domain/booking';
 import {implement, type Feature} from '../../core/feature';
 import {found, Refusal} from '../../core/refusal';
+import {eraseTickets} from '../tickets';
 import {book, changeBooking} from './book';
 import {calendarFile} from './calendarFile';
 import {cancelBooking, eraseBooking} from './cancel';
@@ -116,6 +117,8 @@ export const appointments: Feature = {
       for (const booking of await bookingsOfDevice(scope, deviceRef)) {
         if (booking.state === 'booked') await cancelBooking(scope, 'patient', booking);
         else await eraseBooking(scope, booking);
+        // A check-in beside another ticket copies the booking's details into one that has no device.
+        await eraseTickets(scope, ticket => ticket.id === booking.ticketId && ticket.deviceRef === null);
       }
     },
   },

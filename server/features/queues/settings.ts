@@ -5,6 +5,7 @@ import {LIMITS} from '../../../src/common/domain/limits';
 import {isActive} from '../../../src/common/domain/queue/states';
 import {Refusal} from '../../core/refusal';
 import type {Scope} from '../../core/scope';
+import {forgetTickets} from '../tickets/forget';
 import {loadQueueToday} from '../tickets/today';
 import {findQueue, listQueues} from './queues';
 
@@ -43,6 +44,10 @@ export async function removeQueue(scope: Scope, id: string): Promise<void> {
   const {tickets} = await loadQueueToday(scope, id);
   if (tickets.some(isActive)) throw new Refusal(queueProblems.queue_not_empty);
   await scope.emit({type: 'queue_deleting', queueId: id});
-  await scope.delete('tickets').where('queueId', '=', id).execute();
+  const deleted = await scope.delete('tickets').where('queueId', '=', id).returning('id').execute();
+  await forgetTickets(
+    scope,
+    deleted.map(ticket => ticket.id),
+  );
   await scope.delete('queues').where('id', '=', id).execute();
 }

@@ -8,10 +8,11 @@ import type {Scope} from '../../core/scope';
 import {addCard, type NewCard} from '../cards/cards';
 import type {QueueRow} from '../queues/queues';
 import {FREE, holdRoom} from '../rooms/rooms';
+import {forgetTickets} from './forget';
 import {asOf, rememberTickets, roomUsedBy, storedTickets, type TicketRow} from './rows';
 import {loadQueueToday} from './today';
 
-export type Notice = Pick<Extract<NewCard, {type: 'notice'}>, 'kind' | 'content'>;
+export type Notice = Pick<Extract<NewCard, {type: 'notice'}>, 'kind' | 'content' | 'expiresAt'>;
 export type QueueChanges = Partial<Pick<QueueRow, 'closedUntil' | 'pausedFrom' | 'pausedUntil'>>;
 
 /** The fields of `after` that differ from `before`. */
@@ -131,7 +132,8 @@ export class DayEdit {
     await this.notePromises();
     for (const ticket of this.before.values()) {
       const endedNow = ticket.endReason === 'day_ended' && isActive(this.stored.get(ticket.id) ?? ticket);
-      if (endedNow) await this.writeCard(ticket, {kind: 'day_ended'});
+      // Made in the night, it would otherwise name the device for almost two days.
+      if (endedNow) await this.writeCard(ticket, {kind: 'day_ended', expiresAt: ticket.expiresAt});
     }
     for (const [ticket, notice] of this.notices) this.cardIds.push(...(await this.writeCard(ticket, notice)));
     for (const event of this.events) await scope.emit(event);
@@ -146,8 +148,9 @@ export class DayEdit {
       if (Object.keys(changes).length > 0)
         await scope.update('tickets').set(changes).where('id', '=', ticket.id).execute();
     }
-    for (const id of stored.keys())
-      if (!this.current.has(id)) await scope.delete('tickets').where('id', '=', id).execute();
+    const removed = [...stored.keys()].filter(id => !this.current.has(id));
+    for (const id of removed) await scope.delete('tickets').where('id', '=', id).execute();
+    await forgetTickets(scope, removed);
     await rememberTickets(scope, [...this.current.values()]);
   }
 

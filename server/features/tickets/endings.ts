@@ -1,11 +1,9 @@
 import {ACTIVE_STATES, isActive} from '../../../src/common/domain/queue/states';
 import {SECOND} from '../../../src/common/domain/time';
 import type {Job} from '../../core/feature';
-import {forgetAnswersAbout} from '../../core/idempotency';
 import type {Scope} from '../../core/scope';
 import {editDay} from './dayEdit';
-import {endedFor} from './rows';
-import {forgetUndoOf} from './undo';
+import {endedFor, storedTickets, type TicketRow} from './rows';
 
 /** Reads already show yesterday's tickets as ended. This stores it, and so tells their owners why. */
 export const endDays: Job = {
@@ -24,13 +22,12 @@ export const endDays: Job = {
   },
 };
 
-/** The rows themselves are deleted by whoever raised the event. */
-export async function releaseDevice(scope: Scope, deviceRef: string): Promise<void> {
-  const ids = await editDay(scope, 'patient', edit => {
-    const own = [...edit.before.values()].filter(ticket => ticket.deviceRef === deviceRef);
-    for (const {id} of own.filter(isActive)) edit.change(id, endedFor('by_patient', scope.now));
-    return own.map(({id}) => id);
+/** Ends them first, which frees their rooms. */
+export async function eraseTickets(scope: Scope, isMeant: (ticket: TicketRow) => boolean): Promise<void> {
+  const meant = (await storedTickets(scope)).filter(isMeant).map(({id}) => id);
+  if (meant.length === 0) return;
+  await editDay(scope, 'patient', edit => {
+    for (const id of meant) if (isActive(edit.ticket(id))) edit.change(id, endedFor('by_patient', scope.now));
   });
-  await forgetUndoOf(scope, ids);
-  await forgetAnswersAbout(scope, ids);
+  await editDay(scope, 'patient', edit => meant.forEach(id => edit.remove(id)));
 }

@@ -6,7 +6,7 @@ import type {Scope} from '../../core/scope';
 import {changeAsPatient, changeAsStaff} from './changes';
 import {editDay, type DayEdit} from './dayEdit';
 import {deskEndpoints, onTicket, yieldingTicket} from './desk';
-import {endDays, releaseDevice} from './endings';
+import {endDays, eraseTickets} from './endings';
 import {addWalkIn, claim, join} from './join';
 import {letOneAhead} from './places';
 import type {TicketRow} from './rows';
@@ -14,6 +14,7 @@ import {activeTicketOf, findTicket, loadToday} from './today';
 import {patientTicket, patientView, staffTicket, staffView} from './views';
 
 export {callStands} from './calls';
+export {eraseTickets} from './endings';
 export {checkIn} from './join';
 export type {TicketRow} from './rows';
 export {findTicket, loadToday, lookUpTicket} from './today';
@@ -79,6 +80,6 @@ const ticketEndpoints = implement(ticketRoutes, {
 
 export const tickets: Feature = {
   endpoints: [...ticketEndpoints, ...deskEndpoints],
-  listeners: {device_erasing: (scope, {deviceRef}) => releaseDevice(scope, deviceRef)},
+  listeners: {device_erasing: (scope, {deviceRef}) => eraseTickets(scope, ticket => ticket.deviceRef === deviceRef)},
   jobs: [endDays],
 };

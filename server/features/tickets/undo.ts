@@ -65,7 +65,7 @@ export async function undoable<Result>(
   if (changed.length + step.queues.length + cardIds.length === 0 && !blockId) return {result, undoId: null};
 
   const undoId = randomUUID();
-  const expiresAt = Math.min(scope.now + UNDO_FOR, edit.dayEndsAt);
+  const expiresAt = Math.min(scope.now + UNDO_FOR, edit.dayEndsAt, ...changed.map(ticket => ticket.expiresAt));
   await scope.insert('undoSteps', {id: undoId, step: JSON.stringify(step), expiresAt}).execute();
   return {result, undoId};
 }
@@ -115,12 +115,4 @@ export async function undo(scope: Scope, id: string): Promise<void> {
   if (step.cardIds.length > 0) await scope.delete('cards').where('id', 'in', step.cardIds).execute();
   if (step.blockId) await liftBlock(scope, step.blockId);
   await scope.delete('undoSteps').where('id', '=', id).execute();
-}
-
-/** A step may hold a ticket's former name or note. */
-export async function forgetUndoOf(scope: Scope, ticketIds: readonly string[]): Promise<void> {
-  for (const {id, step} of await scope.from('undoSteps').select(['id', 'step']).execute()) {
-    const isAboutThem = step.tickets.some(ticket => ticketIds.includes(ticket.id));
-    if (isAboutThem) await scope.delete('undoSteps').where('id', '=', id).execute();
-  }
 }

@@ -1,0 +1,13 @@
+import {forgetAnswersAbout} from '../../core/idempotency';
+import type {Scope} from '../../core/scope';
+
+/** For tickets that are deleted before their time. An undo step or a stored answer may hold their name or note. */
+export async function forgetTickets(scope: Scope, ids: readonly string[]): Promise<void> {
+  if (ids.length === 0) return;
+  const gone = new Set(ids);
+  for (const {id, step} of await scope.from('undoSteps').select(['id', 'step']).execute()) {
+    if (step.tickets.some(ticket => gone.has(ticket.id)))
+      await scope.delete('undoSteps').where('id', '=', id).execute();
+  }
+  await forgetAnswersAbout(scope, ids);
+}
