@@ -103,6 +103,14 @@ test('a mailbox cannot be flooded, and its owner still signs in', async () => {
   expect((await verify(codes.at(-1))).status).toBe(200);
 });
 
+test('one address cannot try sign-in codes on one email after another', async () => {
+  const {device} = await behindProxy();
+  const guess = (turn: number, headers) =>
+    device(turn).request('POST', '/auth/verify', {email: `desk${turn}@praxis.example`, code: '00000000'}, headers);
+  expect(await statuses(305, turn => guess(turn, WIFI))).toEqual({401: 300, 429: 5});
+  expect((await guess(0, ELSEWHERE)).status).toBe(401);
+});
+
 test('X-Forwarded-For is believed only from a trusted proxy', async () => {
   const server = await testServer();
   const ask = (turn: number) =>

@@ -1,7 +1,8 @@
 import {randomInt, randomUUID, timingSafeEqual} from 'node:crypto';
 import {commonProblems} from '../../../src/common/contract/problems';
 import type {StaffLanguage} from '../../../src/common/domain/languages';
-import {DAY, MINUTE} from '../../../src/common/domain/time';
+import {DAY, HOUR, MINUTE} from '../../../src/common/domain/time';
+import {isLoopback} from '../../config';
 import {countUse} from '../../core/counters';
 import {Refusal} from '../../core/refusal';
 import type {Services} from '../../core/services';
@@ -11,6 +12,8 @@ import type {CodeLetter} from './tables';
 export const CODE_LIFETIME = 10 * MINUTE;
 const TRIES_ON_A_CODE = 5;
 const WRONG_TRIES_A_DAY = 20;
+/** For any emails together. Each try may write a row. */
+const TRIES_OF_AN_ADDRESS = {most: 300, window: HOUR};
 
 /** Codes and wrong tries are kept per email and client address, so a stranger can neither replace nor use up reception's. */
 export interface Asker {
@@ -52,6 +55,8 @@ export async function redeemCode(
 ): Promise<boolean> {
   const {emailRef, clientRef} = refsOf(services, asker);
   await services.database.lock(db, emailRef);
+  const allowances = isLoopback(asker.address) ? [] : [{key: `tries ${asker.address}`, ...TRIES_OF_AN_ADDRESS}];
+  if (await countUse(db, services.keys, now, allowances)) throw new Refusal(commonProblems.too_many_requests);
   const tries = await db
     .selectFrom('wrongTries')
     .selectAll()
