@@ -4,6 +4,8 @@ import {readConfig} from '../config';
 
 export async function serve(): Promise<void> {
   const config = readConfig(process.env);
+  // A log on a full disk costs its lines, not the server.
+  process.stdout.on('error', () => {});
   // The build puts this code in dist/server, beside dist/web.
   const server = await startServer(config, {webRoot: fileURLToPath(new URL('../web', import.meta.url))});
   const {publicUrl} = server.services;

@@ -14,6 +14,6 @@ function withoutMessage(error: unknown): object {
 }
 
 /** Log an error as `{task, err}` with a fixed text. */
-export function createLog(level: string, destination?: DestinationStream): Log {
+export function createLog(level: string, destination: DestinationStream = process.stdout): Log {
   return pino({level, serializers: {err: withoutMessage}}, destination);
 }

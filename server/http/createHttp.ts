@@ -9,6 +9,7 @@ import type {Endpoint} from '../core/feature';
 import {notFound} from '../core/refusal';
 import type {Services} from '../core/services';
 import {messageOf, SetupError} from '../core/setupError';
+import {drain, refuseUnreadable} from './connections';
 import {asRefusal} from './errors';
 import type {Hub} from './hub';
 import {mountContract} from './mount';
@@ -32,11 +33,18 @@ export async function createHttp(
   webRoot: string,
 ): Promise<FastifyInstance> {
   const {config, log, clock} = services;
+  const isTls = config.tls !== undefined || config.publicUrl?.startsWith('https:');
+  const headers = {
+    'cache-control': 'no-store',
+    'content-security-policy': "default-src 'none'; frame-ancestors 'none'",
+    'x-content-type-options': 'nosniff',
+    ...(isTls && {'strict-transport-security': 'max-age=31536000; includeSubDomains'}),
+  };
   const refuse = (error: unknown, request: FastifyRequest, reply: FastifyReply): FastifyReply => {
     const {status, body} = asRefusal(error, log, request.routeOptions?.url ?? 'http');
     if (body.code === 'too_large') body.message += `: at most ${request.routeOptions.bodyLimit} bytes`;
     if (body.details?.retryAfter) reply.header('retry-after', body.details.retryAfter);
-    return reply.code(status).header('cache-control', 'no-store').send(body);
+    return reply.code(status).headers(headers).send(body);
   };
   // Fastify's own logger stays off: its lines quote URLs, which hold ids.
   const app = createFastify(config, {
@@ -44,16 +52,12 @@ export async function createHttp(
     requestTimeout: 120 * SECOND,
     routerOptions: {maxParamLength: 300},
     frameworkErrors: refuse,
+    clientErrorHandler: refuseUnreadable,
   });
   app.setErrorHandler(refuse);
   app.setNotFoundHandler((request, reply) => refuse(notFound(), request, reply));
 
-  const isTls = config.tls !== undefined || config.publicUrl?.startsWith('https:');
-  const headers = {
-    'cache-control': 'no-store',
-    'x-content-type-options': 'nosniff',
-    ...(isTls && {'strict-transport-security': 'max-age=31536000; includeSubDomains'}),
-  };
+  app.addHook('preClose', async () => drain(app.server));
   app.addHook('onRequest', (_request, reply, done) => {
     reply.headers(headers).header(HEADERS.now, clock());
     done();

@@ -12,6 +12,8 @@ const EMPTY_STYLE = `'sha256-${createHash('sha256').digest('base64')}'`;
 
 export async function servePages(app: FastifyInstance, webRoot: string, {env}: Config): Promise<void> {
   await app.register(async pages => {
+    // The API's policy allows nothing at all.
+    pages.addHook('onRequest', async (_request, reply) => void reply.removeHeader('content-security-policy'));
     await pages.register(helmet, {
       strictTransportSecurity: false,
       xFrameOptions: {action: 'deny'},

@@ -77,8 +77,8 @@ test.each([
 ])('the practice code %j is K7M2PX', typed => expect(readPracticeCode(typed)).toBe('K7M2PX'));
 
 test('names keep their letters, and lose only what cannot be seen', () => {
-  for (const name of ["Zoë D'Angelo-Weiß", 'Mia & Ben <Kind>', 'Олена Коваленко', 'Ayşe Yılmaz']) {
-    expect(cleanLine(` ${name.normalize('NFD')}\u0000\u202e\r\n`)).toBe(name);
+  for (const name of ["Zoë D'Angelo-Weiß", 'Mia & Ben <Kind>', 'Олена Коваленко', 'Ayşe Yılmaz', 'Mia 🌷']) {
+    expect(cleanLine(` ${name.normalize('NFD')}\u0000\ud83d\u202e\r\n`)).toBe(name);
   }
   expect(cleanText('one\r\ntwo')).toBe('one\ntwo');
 });

@@ -4,11 +4,11 @@ export type Reading<T, Doubt extends string> = {value: T; doubt?: undefined} | {
 
 const twoDigits = (value: number | string): string => String(value).padStart(2, '0');
 
-/** One form for equal text: NFC, plain line breaks, no control or direction-override characters, trimmed. */
+/** One form for equal text: NFC, plain line breaks, no control, direction-override or half characters, trimmed. */
 export const cleanText = (typed: string): string =>
   typed
     .replace(/\r\n?/g, '\n')
-    .replace(/(?![\n\t])\p{Cc}|[\u200b\u202a-\u202e\u2066-\u2069\ufeff]/gu, '')
+    .replace(/(?![\n\t])\p{Cc}|[\u200b\u202a-\u202e\u2066-\u2069\ud800-\udfff\ufeff]/gu, '')
     .normalize('NFC')
     .trim();
 
