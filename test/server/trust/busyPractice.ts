@@ -1,0 +1,146 @@
+import {randomUUID} from 'node:crypto';
+import sharp from 'sharp';
+import {EVERY_DAY, TUESDAY} from '../../support/appointments';
+import {totpAt, turnOnSecondFactor} from '../../support/authenticator';
+import {clientOf, type Client} from '../../support/client';
+import {MONDAY_MORNING, type TestServer} from '../../support/server';
+
+export const MONDAY = '2027-02-01';
+export const FRIDAY = '2027-02-05';
+
+/** Moves only when told to, so no job runs between two looks at the database. */
+export function stoppedClock() {
+  let now = Date.parse(MONDAY_MORNING);
+  return {
+    now: () => now,
+    advance: (milliseconds: number) => void (now += milliseconds),
+    set: (instant: string | number) => void (now = new Date(instant).getTime()),
+  };
+}
+
+/** Sends a key with every write, as the app does, so that the answers are stored. */
+function likeTheApp<Person extends Client>(client: Person): Person {
+  const keyed = (method: string) => (path: string, body?: unknown) =>
+    client[method](path, body, {'idempotency-key': randomUUID()});
+  return {...client, post: keyed('post'), put: keyed('put'), patch: keyed('patch'), delete: keyed('delete')};
+}
+
+let people = 0;
+
+/** What one person types, and staff type about them: unlike anybody else's. */
+export function newCanaries() {
+  const number = ++people;
+  const words = `Kanarie${number}vogel`;
+  return {words, phone: `0471108154${number}99`, birthDate: `${1900 + number}-07-23`};
+}
+
+export const picture = () =>
+  sharp({create: {width: 8, height: 8, channels: 3, background: 'teal'}})
+    .png()
+    .toBuffer();
+
+export async function pairTv(server: TestServer, staff: Client) {
+  const {code, secret} = await server.nobody.post('/pairings');
+  const {id} = await staff.post('/displays', {code, name: 'Wartezimmer'});
+  return {id, ...clientOf(server.url, await server.nobody.post('/pairings/token', {secret}))};
+}
+
+async function withTeam(server: TestServer) {
+  const practice = await server.createPractice();
+  const admin = likeTheApp(practice.admin);
+  const staff = likeTheApp(await practice.addStaff());
+  const {recoveryCodes} = await turnOnSecondFactor(server, admin);
+  const unproved = await server.signIn(admin.email);
+  const {secret} = await staff.post('/account/second-factor');
+  await server.nobody.post('/auth/code', {email: staff.email});
+  return {
+    ...practice,
+    admin,
+    staff,
+    /** The admin on another computer, before the second factor. */
+    unproved,
+    otherSessionId: (await admin.get('/account/sessions')).items.find(session => !session.current).id,
+    recoveryCode: recoveryCodes[0],
+    enrolmentCode: totpAt(secret, server.clock.now()),
+    mailedCode: await server.mailbox.takeCode(staff.email),
+  };
+}
+
+export const QUESTIONS = [
+  {key: 'allergies', label: 'Allergien', type: 'text', required: true},
+  {key: 'since', label: 'Seit wann', type: 'date'},
+  {key: 'smokes', label: 'Rauchen Sie', type: 'bool'},
+];
+
+/** A practice on Monday at 09:00 with a record of every kind, and two patients who have each used everything. */
+export async function busyPractice(server: TestServer) {
+  const practice = await withTeam(server);
+  const {admin, staff, code, queueId} = practice;
+  const spareQueue = await admin.post('/queues', {name: 'Labor'});
+  const room = await staff.post('/rooms', {name: 'Raum 2'});
+  const form = await staff.post('/forms', {title: 'Anamnese', fields: QUESTIONS, published: true});
+  const rule = {trigger: 'ticket_called', action: 'send_chat', payload: 'Bitte Maske tragen'};
+  const workflow = await staff.post('/workflows', rule);
+  const savedReply = await staff.post('/saved-replies', {text: 'Danke'});
+  const {logoUrl} = await admin.put('/practice/logo', await picture());
+  const times = {queueId, weekdays: EVERY_DAY, startTime: '09:10', endTime: '10:10', minutes: 5};
+  const slotsOn = async (day: string) => (await staff.post('/slots/series', {...times, from: day, until: day})).items;
+  const [today, tomorrow, later] = [await slotsOn(MONDAY), await slotsOn(TUESDAY), await slotsOn(FRIDAY)];
+
+  async function newPatient() {
+    const canaries = newCanaries();
+    const {words, phone, birthDate} = canaries;
+    const device = likeTheApp(server.patient());
+    const patientName = `${words} Name`;
+    const book = (slots: {id: string}[]) =>
+      device.post(`/slots/${slots.shift().id}/book`, {name: patientName, reason: `${words} reason`, phone, birthDate});
+
+    const ticket = await device.post('/tickets', {queueId, patientName, presence: 'here'});
+    await device.put(`/devices/${device.deviceId}/push`, {token: `token-of-${ticket.id}`});
+    await staff.patch(`/tickets/${ticket.id}`, {patientName: `${words} corrected`, note: words, phone, birthDate});
+    const cancelled = await book(later);
+    await staff.delete(`/slots/${cancelled.slotId}/booking`);
+    // The device has a ticket already, so this one is made without it.
+    const checkedIn = await staff.post(`/bookings/${(await book(today)).id}/check-in`);
+    const [booking, nextBooking] = [await book(today), await book(tomorrow)];
+    const message = await device.post(`/practices/${code}/messages`, {patientName, body: `${words} asks`});
+    const thread = await staff.post('/threads', {ticketId: ticket.id});
+    const reply = await staff.post(`/threads/${thread.id}/messages`, {body: `${words} is answered`});
+    const request = {practiceId: practice.id, patientName, medication: `${words} 400`, note: words, birthDate};
+    const prescription = await device.post('/prescriptions', request);
+    await staff.patch(`/prescriptions/${prescription.id}`, {state: 'declined', reason: `${words} must come in`});
+    const answers = {allergies: words, since: birthDate, smokes: true};
+    const submission = await device.post(`/forms/${form.id}/submissions`, {patientName, answers});
+    await staff.patch(`/submissions/${submission.id}`, {read: true});
+    await server.drainOutbox();
+    const card = (await device.get(`/practices/${code}/cards`)).items[0];
+    const records = {ticket, cancelled, checkedIn, booking, nextBooking, message, thread, reply, prescription};
+    return {canaries, device, records: {...records, submission, card}};
+  }
+
+  const patients = [await newPatient(), await newPatient()];
+  const deskCanaries = newCanaries();
+  const {words, ...details} = deskCanaries;
+  const walkIn = await staff.post('/tickets', {queueId, patientName: words, note: words, ...details});
+  await staff.post(`/slots/${today.shift().id}/book`, {name: words, reason: words, ...details});
+  const seen = await staff.post('/tickets', {queueId, patientName: words});
+  const call = await staff.patch(`/tickets/${seen.id}`, {state: 'called', roomId: room.id});
+  await staff.post('/broadcasts', {text: `${words} fainted`});
+  await staff.post('/workflows/run', {trigger: 'slot_tomorrow'});
+  const tv = await pairTv(server, staff);
+  const pairing = await server.nobody.post('/pairings');
+  await server.catchUp();
+
+  return {
+    ...practice,
+    ...{spareQueue, room, form, workflow, savedReply, walkIn, call, tv, pairing, patients},
+    logoId: logoUrl.split('/').at(-1),
+    freeSlot: later.at(-1),
+    /** Has a slip, and no ticket yet. */
+    newcomer: likeTheApp(server.patient()),
+    canaries: [deskCanaries, ...patients.map(patient => patient.canaries)].flatMap(Object.values) as string[],
+  };
+}
+
+export type BusyPractice = Awaited<ReturnType<typeof busyPractice>>;
+export type BusyPatient = BusyPractice['patients'][number];

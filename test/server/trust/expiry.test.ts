@@ -1,0 +1,136 @@
+import {describe, expect, onTestFinished, test} from 'vitest';
+import {deviceRefOf} from '../../../server/http/authenticate';
+import {HOUR, MINUTE, RETENTION} from '../../../src/common/domain/time';
+import {testServer} from '../../support/onBothDatabases';
+import {startPushService} from '../../support/pushService';
+import {busyPractice, FRIDAY, MONDAY, stoppedClock, type BusyPatient} from './busyPractice';
+import {allRows, rowsWhere, tablesQuoting} from './tables';
+
+/** A table that is not named here counts as holding patients' records. */
+const ABOUT_NO_PATIENT = [
+  ...['serverSettings', 'practices', 'logos', 'setupMarks', 'displays', 'queues', 'rooms', 'slots'],
+  ...['accounts', 'sessions', 'members', 'secondFactors', 'auditEntries'],
+  ...['forms', 'earlierForms', 'savedReplies', 'workflows', 'queueDays', 'unanswered'],
+];
+/** Empty at most times, also on a busy day. */
+const SHORT_LIVED = ['counters', 'outbox', 'pairings', 'signInCodes', 'wrongTries'];
+
+async function busyMonday() {
+  const pushes = await startPushService();
+  onTestFinished(pushes.close);
+  const server = await testServer({clock: stoppedClock(), env: pushes.env});
+  const practice = await busyPractice(server);
+  const refOf = ({device}: BusyPatient) => deviceRefOf(server.services, device.deviceId);
+  return {
+    ...practice,
+    server,
+    refOf,
+    tracesOf: (patient: BusyPatient) => [
+      refOf(patient),
+      ...Object.values(patient.canaries),
+      ...Object.values(patient.records).map(({id}) => id),
+    ],
+    /** With the jobs running on the way, as on a server that stays up. */
+    async liveUntil(instant: number) {
+      while (server.clock.now() < instant) {
+        server.clock.advance(Math.min(HOUR, instant - server.clock.now()));
+        await server.catchUp();
+      }
+      // Once more, for what follows from the sweep.
+      await server.catchUp();
+    },
+  };
+}
+
+test('24 hours and a minute after a busy day only bookings are left, and a day after their slots nothing', async () => {
+  const {server, staff, patients, walkIn, canaries, liveUntil, refOf, tracesOf} = await busyMonday();
+  const evening = Date.parse(`${MONDAY}T17:00:00Z`);
+  await liveUntil(evening);
+  await staff.post(`/tickets/${patients[1].records.ticket.id}/remove`, {block: true});
+  await staff.patch(`/tickets/${walkIn.id}`, {patientName: 'Last of the day'});
+  const ofPatients = async () => rowsWhere(await allRows(server), (_, table) => !ABOUT_NO_PATIENT.includes(table));
+  const filled = [...ABOUT_NO_PATIENT, ...SHORT_LIVED, ...Object.keys(await ofPatients())];
+  const {all} = server.services.database.catalog;
+  expect(
+    all.filter(table => !filled.includes(table)),
+    'tables that this day does not fill',
+  ).toEqual([]);
+
+  await liveUntil(evening + RETENTION + MINUTE);
+  const living = patients.flatMap(({records}) => [records.nextBooking.id, records.cancelled.id]);
+  const livesWithBooking = {
+    bookings: row => living.includes(row.id),
+    cards: row => living.includes(row.refId),
+    workflowRuns: row => living.includes(row.bookingId),
+    pushAddresses: row => patients.map(refOf).includes(row.deviceRef),
+  };
+  const left = await ofPatients();
+  expect(left.bookings).toHaveLength(living.length);
+  expect(rowsWhere(left, (row, table) => !livesWithBooking[table]?.(row))).toEqual({});
+  expect(await tablesQuoting(server, canaries)).toEqual(['bookings']);
+
+  server.clock.set(`${FRIDAY}T08:20:00Z`);
+  await liveUntil(server.clock.now() + RETENTION + MINUTE);
+  expect(await ofPatients()).toEqual({});
+  expect(await tablesQuoting(server, [...canaries, walkIn.id, ...patients.flatMap(tracesOf)])).toEqual([]);
+});
+
+test('"Delete my data" leaves no trace under any key, also in what staff did about the patient', async () => {
+  const {server, patients, tracesOf} = await busyMonday();
+  const [patient, neighbour] = patients;
+  const neighboursTables = await tablesQuoting(server, tracesOf(neighbour));
+  expect(neighboursTables).toEqual(expect.arrayContaining(['idempotencyKeys', 'undoSteps', 'pushAddresses']));
+
+  await patient.device.delete('/devices/me');
+  await server.drainOutbox();
+  expect(await tablesQuoting(server, [...tracesOf(patient), patient.records.checkedIn.ticketId])).toEqual([]);
+  expect(await tablesQuoting(server, tracesOf(neighbour))).toEqual(neighboursTables);
+});
+
+describe('no stored answer or undo step outlives the record that it quotes', () => {
+  const patientName = 'Eintagsfliege';
+
+  test('a walk-in that is undone', async () => {
+    const {server, staff, queueId} = await busyMonday();
+    const ticket = await staff.post('/tickets', {queueId, patientName});
+    await staff.post(`/undo/${(await staff.patch(`/tickets/${ticket.id}`, {note: 'Husten'})).undoId}`);
+    await staff.post(`/undo/${ticket.undoId}`);
+    expect(await tablesQuoting(server, [patientName, ticket.id])).toEqual([]);
+  });
+
+  test('a check-in that is taken back', async () => {
+    const {server, staff, patients} = await busyMonday();
+    const {id, ticketId} = patients[0].records.checkedIn;
+    await staff.patch(`/tickets/${ticketId}`, {patientName});
+    await staff.patch(`/tickets/${ticketId}`, {urgent: true});
+    await staff.delete(`/bookings/${id}/check-in`);
+    expect(await tablesQuoting(server, [patientName])).toEqual([]);
+    expect(await tablesQuoting(server, [ticketId])).not.toContain('undoSteps');
+  });
+
+  test('the tickets of a deleted queue', async () => {
+    const {server, admin, newcomer, spareQueue} = await busyMonday();
+    const {id} = await newcomer.post('/tickets', {queueId: spareQueue.id, patientName});
+    await admin.patch(`/tickets/${id}`, {state: 'no_show'});
+    await admin.delete(`/queues/${spareQueue.id}`);
+    await server.drainOutbox();
+    expect((await tablesQuoting(server, [patientName, id])).filter(table => table !== 'cards')).toEqual([]);
+  });
+
+  test('a booking that its patient cancels', async () => {
+    const {server, newcomer, freeSlot} = await busyMonday();
+    const {id} = await newcomer.post(`/slots/${freeSlot.id}/book`, {name: patientName});
+    await newcomer.patch(`/bookings/${id}`, {wantsEarlier: true});
+    await newcomer.delete(`/slots/${freeSlot.id}/booking`);
+    await server.drainOutbox();
+    expect(await tablesQuoting(server, [patientName, id, deviceRefOf(server.services, newcomer.deviceId)])).toEqual([]);
+  });
+
+  test('a ticket that is corrected in its last minute', async () => {
+    const {server, staff, walkIn, liveUntil} = await busyMonday();
+    await liveUntil(Date.parse(walkIn.expiresAt) - MINUTE);
+    await staff.patch(`/tickets/${walkIn.id}`, {patientName});
+    await liveUntil(Date.parse(walkIn.expiresAt));
+    expect(await tablesQuoting(server, [patientName, walkIn.id])).toEqual([]);
+  });
+});

@@ -1,0 +1,103 @@
+import {randomUUID} from 'node:crypto';
+import {expect, onTestFinished, test, vi} from 'vitest';
+import WebSocket from 'ws';
+import {SocketTransport} from '../../../src/common/live/socket';
+import {clientOf} from '../../support/client';
+import {eventually} from '../../support/eventually';
+import {onPostgres, testServer} from '../../support/onBothDatabases';
+import {query, startCluster} from '../../support/postgres';
+import {portOf, spawnOn, startProxy} from './processes';
+
+const settings = vi.hoisted(() => ({serverUrl: ''}));
+vi.mock('../../../src/common/platform/settings', () => settings);
+
+/** A browser's socket does not throw when nobody listens for its errors. */
+class BrowserSocket extends WebSocket {
+  constructor(url: string) {
+    super(url);
+    this.on('error', () => {});
+  }
+}
+vi.stubGlobal('WebSocket', BrowserSocket);
+
+const PATIENTS = 8;
+
+test.runIf(onPostgres)(
+  'clients of two servers are right again after each outage, with no tap',
+  {timeout: 300_000},
+  async ({annotate}) => {
+    const cluster = await startCluster();
+    onTestFinished(cluster.remove);
+    const setUp = await testServer({env: {DATABASE_URL: cluster.url}});
+    const {admin, queueId} = await setUp.createPractice();
+    const tickets = [];
+    for (let place = 0; place < PATIENTS; place++) {
+      const {deviceId, post} = setUp.patient();
+      tickets.push({deviceId, ...(await post('/tickets', {queueId, patientName: 'Anna Berg'}))});
+    }
+    await setUp.stop();
+
+    const line = await startProxy(() => portOf(cluster.url));
+    const env = {PORT: '0', DATABASE_URL: `postgres://postgres@127.0.0.1:${line.port}/postgres`};
+    const servers = [await spawnOn(setUp, env), await spawnOn(setUp, env)];
+    let turn = 0;
+    // It never learns that a server is dead, so clients keep meeting that one.
+    const proxy = await startProxy(() => portOf(servers[turn++ % 2].url));
+    settings.serverUrl = `http://127.0.0.1:${proxy.port}`;
+
+    const shown = [];
+    for (const [place, {id, deviceId}] of tickets.entries()) {
+      const transport = new SocketTransport({deviceId}, () => {});
+      onTestFinished(() => transport.close());
+      transport.subscribe(`tickets/${id}`, update => (shown[place] = 'view' in update ? update.view : update));
+    }
+    const serversInUse = () => new Set([...proxy.links].map(({port}) => port)).size;
+
+    let calls = 0;
+    /** Calls on the first server, and tells how long after that every screen was right. */
+    async function callAndSee(outage: string) {
+      const since = performance.now();
+      const desk = clientOf(servers[0].url, {token: admin.token});
+      const headers = {'idempotency-key': randomUUID()};
+      await eventually(async () => {
+        const {status} = await desk.request('POST', `/queues/${queueId}/call-next`, {}, headers);
+        expect([200, 503]).toContain(status);
+        return status === 200;
+      });
+      calls++;
+      const right = tickets.map((_, place) =>
+        place < calls ? {state: 'called'} : {state: 'waiting', ahead: place - calls},
+      );
+      // Shorter than the 20 seconds after which a server rebuilds every view anyway.
+      await expect.poll(() => shown, {timeout: 15_000, interval: 10}).toMatchObject(right);
+      await annotate(`${outage}: right after ${Math.round(performance.now() - since)} ms`);
+    }
+
+    await callAndSee('no outage');
+    expect(serversInUse()).toBe(2);
+
+    const cut = await query(
+      cluster.url,
+      "select pg_terminate_backend(pid) from pg_stat_activity where query like 'listen %'",
+    );
+    expect(cut).toHaveLength(2);
+    await callAndSee('LISTEN ended by the database');
+
+    const listening = () => [...line.links].filter(({listens}) => listens);
+    await eventually(() => listening().length === 2);
+    for (const {near, far} of listening()) far.unpipe(near);
+    await callAndSee('LISTEN silently dead');
+
+    cluster.stop();
+    const refused = await clientOf(servers[1].url, {token: admin.token}).request('POST', '/close-day');
+    expect([refused.status, refused.body.code]).toEqual([503, 'unavailable']);
+    expect((await clientOf(servers[0].url).request('GET', '/health')).status).toBe(503);
+    cluster.start();
+    await callAndSee('database restarted');
+
+    expect(serversInUse()).toBe(2);
+    await servers[1].stop('SIGKILL');
+    await callAndSee('one server killed');
+    expect(serversInUse()).toBe(1);
+  },
+);

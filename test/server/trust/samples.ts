@@ -1,0 +1,157 @@
+import * as z from 'zod/mini';
+import {endpoints} from '../../../server/app';
+import {addressOf, PARAM, type Route, type Who} from '../../../src/common/contract/route';
+import {EVERY_DAY} from '../../support/appointments';
+import type {Client} from '../../support/client';
+import {FRIDAY, MONDAY, picture, QUESTIONS, type BusyPatient, type BusyPractice} from './busyPractice';
+
+export interface Sample {
+  params?: Record<string, string>;
+  query?: Record<string, unknown>;
+  body?: Record<string, unknown>;
+  /** Where the usual caller of this kind would be refused for another reason. */
+  as?: Client;
+}
+
+export const ROUTES = endpoints.map(({route}) => route);
+export const nameOf = ({method, path}: Route) => `${method} ${path}`;
+
+/** Settings without which a route has nothing to answer. */
+export const SAMPLE_ENV = {
+  APPLE_APP_ID: 'A1B2C3D4E5.de.example.app',
+  ANDROID_APP_ID: 'de.example.app',
+  ANDROID_CERT_SHA256: 'ab'.repeat(32),
+};
+
+const PICTURE = await picture();
+
+/** By the part of the path in front of the parameter. */
+const idsOf = (practice: BusyPractice, {records}: BusyPatient) => ({
+  bookings: records.booking.id,
+  cancellations: records.cancelled.id,
+  cards: records.card.id,
+  devices: 'me',
+  displays: practice.tv.id,
+  forms: practice.form.id,
+  logos: practice.logoId,
+  members: practice.staff.memberId,
+  practices: practice.code,
+  prescriptions: records.prescription.id,
+  queues: practice.queueId,
+  rooms: practice.room.id,
+  'saved-replies': practice.savedReply.id,
+  sessions: practice.otherSessionId,
+  slots: records.booking.slotId,
+  submissions: records.submission.id,
+  threads: records.thread.id,
+  tickets: records.ticket.id,
+  undo: practice.call.undoId,
+  workflows: practice.workflow.id,
+});
+
+/** A route that takes input needs a line here. Several samples are for ids that do not go together. */
+function inputsOf(practice: BusyPractice, patient: BusyPatient, who: Who): Record<string, Sample | Sample[]> {
+  const {queueId, staff, newcomer, walkIn} = practice;
+  const {records} = patient;
+  const [roomId, spareId, patientName] = [practice.room.id, practice.spareQueue.id, 'Anna Berg'];
+  const days = {queueId, from: FRIDAY, until: FRIDAY};
+  const rule = {trigger: 'ticket_created', conditionQueueId: queueId};
+  const rules = [
+    {body: {...rule, action: 'send_chat', payload: 'Willkommen'}},
+    {body: {...rule, action: 'send_form', payload: practice.form.id}},
+  ];
+  const asNewcomer = who === 'patient' ? newcomer : undefined;
+  return {
+    'POST /auth/code': {body: {email: 'new@praxis.example'}},
+    'POST /auth/verify': {body: {email: staff.email, code: practice.mailedCode}},
+    'POST /auth/switch': {body: {practiceId: practice.id}},
+    'POST /auth/second-factor': {body: {code: practice.recoveryCode}},
+    'DELETE /account': {as: staff},
+    'POST /account/second-factor': {as: staff},
+    'POST /account/second-factor/confirm': {as: staff, body: {code: practice.enrolmentCode}},
+    'PUT /practice/second-factor': {body: {required: true}},
+    'POST /members': {body: {email: 'new@praxis.example'}},
+    'PATCH /members/:id': {body: {role: 'admin'}},
+    'POST /practices': {body: {name: 'Praxis Süd', country: 'AT', city: 'Graz'}},
+    'PATCH /practice': {body: {name: 'Praxis West'}},
+    'DELETE /practice': {query: {code: practice.code}},
+    'PATCH /practice/holidays': {body: {region: 'HH', closedDays: [{from: FRIDAY, until: FRIDAY}]}},
+    'GET /closed-days': {query: {from: MONDAY, until: FRIDAY}},
+    'POST /setup/marks': {body: {mark: 'posterPrinted'}},
+    'POST /queues': {body: {name: 'Impfung'}},
+    'PATCH /queues/:id': {body: {hours: [{weekday: 1, from: '08:00', until: '18:00'}]}},
+    'DELETE /queues/:id': {params: {id: spareId}},
+    'POST /queues/:id/call-next': {body: {roomId}},
+    'POST /queues/:id/pause': {body: {until: `${MONDAY}T09:00:00Z`}},
+    'POST /queues/:id/move': {body: {queueId: spareId}},
+    'POST /broadcasts': {body: {queueId, text: 'Es dauert länger'}},
+    'POST /rooms': {body: {name: 'Raum 3'}},
+    'PATCH /rooms/:id': {body: {name: 'Raum 4'}},
+    'POST /tickets': {as: asNewcomer, body: {queueId, patientName}},
+    'PATCH /tickets/:id':
+      who === 'patient'
+        ? {body: {travelMinutes: 10}}
+        : [{body: {beforeId: walkIn.id}}, {body: {state: 'called', roomId}}],
+    'POST /tickets/:id/call-again': {params: {id: practice.call.id}},
+    'POST /tickets/:id/move': {body: {queueId: spareId, beforeId: records.ticket.id}},
+    'POST /tickets/:id/remove': {body: {block: true}},
+    'POST /practices/:code/claims': {as: newcomer, body: {token: walkIn.claimToken}},
+    'GET /statistics': {query: {queueId}},
+    'GET /statistics.csv': {query: {queueId}},
+    'POST /pairings/token': {body: {secret: practice.pairing.secret}},
+    'POST /displays': {body: {code: practice.pairing.code, name: 'Flur'}},
+    'POST /forms': {body: {title: 'Impfung', fields: QUESTIONS, published: true}},
+    'PATCH /forms/:id': {body: {title: 'Neu', fields: QUESTIONS}},
+    'POST /forms/:id/submissions': {body: {patientName, answers: {allergies: 'Keine', since: '2001-01-01'}}},
+    'PATCH /submissions/:id': {body: {read: false}},
+    'GET /practices/:code/slots': {query: days},
+    'GET /practices/:code/free-days': {query: {queueId}},
+    'GET /slots': {query: days},
+    'POST /slots/series': {body: {...days, weekdays: EVERY_DAY, startTime: '14:00', endTime: '15:00', minutes: 20}},
+    'PATCH /slots/:id': {body: {state: 'cancelled'}},
+    'POST /slots/cancel': {body: days},
+    'POST /slots/clear': {body: days},
+    'POST /slots/:id/book': {as: asNewcomer, params: {id: practice.freeSlot.id}, body: {name: patientName}},
+    'PATCH /bookings/:id': {body: {slotId: practice.freeSlot.id}},
+    'DELETE /bookings/:id/check-in': {params: {id: records.checkedIn.id}},
+    'GET /practices/:code/calendar-cancellation': {
+      query: {id: 'an-erased-booking', start: `${FRIDAY}T09:00:00Z`, minutes: 15, sequence: 0},
+    },
+    'POST /practices/:code/messages': {body: {patientName, body: 'Hallo', clientId: 'one'}},
+    'POST /practices/:code/messages/read': {body: {messageId: records.reply.id}},
+    'POST /threads': {body: {ticketId: records.ticket.id}},
+    'POST /threads/:id/messages': {body: {body: 'Hallo'}},
+    'POST /threads/:id/read': {body: {messageId: records.message.id}},
+    'POST /saved-replies': {body: {text: 'Bis gleich'}},
+    'PATCH /saved-replies/:id': {body: {text: 'Bis bald'}},
+    'POST /prescriptions': {body: {practiceId: practice.id, patientName, medication: 'Ibuprofen 400'}},
+    'PATCH /prescriptions/:id': {body: {state: 'ready'}},
+    'POST /unanswered/seen': {body: {kind: 'message', count: 1}},
+    'POST /workflows': rules,
+    'PATCH /workflows/:id': rules,
+    'POST /workflows/run': {body: {trigger: 'slot_tomorrow'}},
+    'PUT /devices/:deviceId/push': {params: {deviceId: patient.device.deviceId}, body: {token: 'another'}},
+    'DELETE /devices/:deviceId/push': {params: {deviceId: patient.device.deviceId}},
+  };
+}
+
+/** Requests that succeed for a caller of this kind, and that name the records of this practice and patient. */
+export function samplesOf(route: Route, who: Who, practice: BusyPractice, patient = practice.patients[0]): Sample[] {
+  const ids = idsOf(practice, patient);
+  const parts = route.path.split('/');
+  const params = Object.fromEntries(
+    [...route.path.matchAll(PARAM)].map(([part, name]) => [name, ids[parts[parts.indexOf(part) - 1]]]),
+  );
+  const {admin, staff, tv} = practice;
+  const usual = {anyone: undefined, patient: patient.device, account: admin, staff, admin, display: tv}[who];
+  return [inputsOf(practice, patient, who)[nameOf(route)] ?? {}]
+    .flat()
+    .map(sample => ({...sample, as: sample.as ?? usual, params: {...params, ...sample.params}}));
+}
+
+export const send = (client: Client, route: Route, sample: Sample) =>
+  client.request(route.method, `/${addressOf(route, sample)}`, route.upload ? PICTURE : sample.body);
+
+/** The JSON schema of each field that the route reads from its query or body. */
+export const fieldsOf = (route: Route, part: 'query' | 'body') =>
+  route[part] ? z.toJSONSchema(route[part], {io: 'input', unrepresentable: 'any'}).properties : {};
