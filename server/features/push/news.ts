@@ -5,7 +5,7 @@ import type {Row} from '../../adapters/database/tables';
 import type {Scope} from '../../core/scope';
 import {callStands, type Call} from '../tickets/calls';
 import {activeTicketOf, findTicket, loadToday} from '../tickets/today';
-import {CARD_NAMES, type PushWords} from './words';
+import {GERMAN_PAPERS, type PushWords} from './words';
 
 /** What there is to tell a device. It is worked out anew for each try, so nothing that was taken back goes out. */
 export interface News {
@@ -75,7 +75,7 @@ export async function newsOfCard(scope: Scope, cardId: string): Promise<News | u
   return {
     ...news,
     data: {type, kind, path},
-    say: words => ({body: words[sentence](CARD_NAMES[scope.practice.country])}),
+    say: words => ({body: words[sentence](GERMAN_PAPERS[scope.practice.country])}),
   };
 }
 

@@ -1,6 +1,11 @@
 import type {Country} from '../../../src/common/domain/countries';
 import type {Language} from '../../../src/common/domain/languages';
 
+interface Papers {
+  card: string;
+  referral: string;
+}
+
 /** A locked phone shows these to whoever looks, so none names a person, a practice or a matter. */
 export interface PushWords {
   title: string;
@@ -8,8 +13,8 @@ export interface PushWords {
   room: (name: string) => string;
   reception: string;
   leave_now: string;
-  insurance_card: (card: string) => string;
-  insurance_card_and_referral: (card: string) => string;
+  insurance_card: (papers: Papers) => string;
+  insurance_card_and_referral: (papers: Papers) => string;
   chat: string;
   form: string;
   prescription: string;
@@ -17,7 +22,11 @@ export interface PushWords {
   notice: string;
 }
 
-export const CARD_NAMES: Record<Country, string> = {DE: 'Gesundheitskarte', AT: 'e-card', CH: 'Versichertenkarte'};
+export const GERMAN_PAPERS: Record<Country, Papers> = {
+  DE: {card: 'Gesundheitskarte', referral: 'Überweisung'},
+  AT: {card: 'e-card', referral: 'Überweisung oder Zuweisung'},
+  CH: {card: 'Versichertenkarte', referral: 'Überweisung'},
+};
 
 export const PUSH_WORDS: Record<Language, PushWords> = {
   en: {
@@ -41,8 +50,8 @@ export const PUSH_WORDS: Record<Language, PushWords> = {
     room: name => `Bitte kommen Sie in ${name}`,
     reception: 'Bitte kommen Sie zum Empfang',
     leave_now: 'Zeit loszugehen. Sie sind bald an der Reihe.',
-    insurance_card: card => `Bitte bringen Sie Ihre ${card} mit.`,
-    insurance_card_and_referral: card => `Bitte bringen Sie Ihre ${card} und Ihre Überweisung mit.`,
+    insurance_card: ({card}) => `Bitte bringen Sie Ihre ${card} mit.`,
+    insurance_card_and_referral: ({card, referral}) => `Bitte bringen Sie Ihre ${card} und Ihre ${referral} mit.`,
     chat: 'Sie haben eine neue Nachricht.',
     form: 'Bitte füllen Sie ein Formular aus.',
     prescription: 'Es gibt Neues zu Ihrer Anfrage.',

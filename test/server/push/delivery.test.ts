@@ -69,6 +69,18 @@ test('messages, requests and bookings ring, and no push holds anything that was 
   for (const secret of ['CANARY', 'Anna', patient.deviceId]) expect(sent).not.toContain(secret);
 });
 
+test.each([
+  ['DE', 'Gesundheitskarte und Ihre Überweisung'],
+  ['AT', 'e-card und Ihre Überweisung oder Zuweisung'],
+  ['CH', 'Versichertenkarte und Ihre Überweisung'],
+])('in %s a reminder asks for the %s', async (country, papers) => {
+  const {service, server, bookSlot} = await pushing({details: {country}});
+  const patient = server.patient();
+  await patient.put('/devices/me/push', {token: 'phone'}, {'accept-language': 'de'});
+  await bookSlot(patient, '2027-02-10');
+  expect((await service.message('phone', 'reminder')).notification.body).toBe(`Bitte bringen Sie Ihre ${papers} mit.`);
+});
+
 test('a booking made weeks ago still gets its reminder pushed', async () => {
   const {service, server, bookSlot} = await pushing();
   const patient = server.patient();

@@ -7,7 +7,14 @@ import {useSends} from '../../api/sends';
 import {pushRoutes} from '../../contract/push';
 import {SECOND} from '../../domain/time';
 import {useSpeech} from '../../i18n';
-import {askForPush, forgetPushAddress, isOffered, listenToPushes, pushAddress, pushPermission} from '../../platform/push';
+import {
+  askForPush,
+  forgetPushAddress,
+  isOffered,
+  listenToPushes,
+  pushAddress,
+  pushPermission,
+} from '../../platform/push';
 import {storage} from '../../platform/storage';
 import type {PushListeners} from '../../platform/types';
 import {refetch} from '../views/cache';
