@@ -10,9 +10,10 @@ import {RootNavigator} from './src/screens/RootNavigator';
 
 startCrashReports();
 
-export default function App(): ReactElement {
+/** `start` has what the first screen needs ready. */
+export default function App({start = loadData}: {start?: () => Promise<void>}): ReactElement {
   const [ready, setReady] = useState(false);
-  useEffect(() => void loadData().then(() => setReady(true)), []);
+  useEffect(() => void start().then(() => setReady(true)), [start]);
   useEffect(() => (ready ? keepDataCurrent() : undefined), [ready]);
   return (
     <SafeAreaProvider>

@@ -1,8 +1,7 @@
 // Compresses the web screens once, at build time, so that the server only has to pick a file.
 import {readdir, readFile, writeFile} from 'node:fs/promises';
 import {join} from 'node:path';
-import {promisify} from 'node:util';
-import {brotliCompress, gzip} from 'node:zlib';
+import {ENCODINGS} from './encodings.mjs';
 
 const folder = process.argv[2];
 const names = (await readdir(folder, {recursive: true})).filter(name =>
@@ -13,7 +12,6 @@ await Promise.all(
   names.map(async name => {
     const path = join(folder, name);
     const bytes = await readFile(path);
-    await writeFile(`${path}.gz`, await promisify(gzip)(bytes, {level: 9}));
-    await writeFile(`${path}.br`, await promisify(brotliCompress)(bytes));
+    for (const [ending, encode] of Object.entries(ENCODINGS)) await writeFile(`${path}.${ending}`, await encode(bytes));
   }),
 );

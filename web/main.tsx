@@ -1,6 +1,11 @@
+import './loadIconFont';
 import {createRoot} from 'react-dom/client';
 import App from '../App';
+import {practiceRoutes} from '../src/common/contract/practices';
+import {loadData} from '../src/common/data/startData';
+import {showReply} from '../src/common/data/useView';
 import {useSpeech} from '../src/common/i18n';
+import {lookedUp} from './headStart';
 import {startServiceWorker} from './startServiceWorker';
 
 // Screen readers and hyphenation follow the page's language.
@@ -8,6 +13,13 @@ useSpeech.subscribe(({language}) => {
   document.documentElement.lang = language;
 });
 
-createRoot(document.getElementById('root') as HTMLElement).render(<App />);
+async function start(): Promise<void> {
+  await loadData();
+  void lookedUp.then(
+    found => found && showReply('patient', practiceRoutes.lookUp, {params: {code: found.code}}, found),
+  );
+}
+
+createRoot(document.getElementById('root') as HTMLElement).render(<App start={start} />);
 
 window.addEventListener('load', () => void startServiceWorker().catch(() => {}));

@@ -1,9 +1,10 @@
 import {DefaultTheme, NavigationContainer} from '@react-navigation/native';
-import {lazy, useMemo, type ComponentType, type ReactElement, type ReactNode} from 'react';
+import {useMemo, type ComponentType, type ReactElement, type ReactNode} from 'react';
 import type {PatientRoutes, RootNavigation, RootRoutes} from '../common/routes';
 import {useTheme} from '../common/theme';
-import {Guarded} from '../components/Guarded';
+import {ErrorBoundary} from '../components/ErrorBoundary';
 import {createStack} from './createStack';
+import {lateScreen} from './lateScreen';
 import {linking} from './linking';
 import FindPractice from './patient/FindPractice/FindPractice';
 import {inFrontOnly} from './patient/shared/inFrontOnly';
@@ -14,11 +15,11 @@ import {usePushes} from './usePushes';
 const Stack = createStack<RootRoutes>();
 
 const FirstScreen = inFrontOnly(FindPractice);
-const Display = lazy(() => import('./display/Display'));
-const StaffNavigator = lazy(() => import('./staff/StaffNavigator'));
+const Display = lateScreen(() => import('./display/Display'));
+const StaffNavigator = lateScreen(() => import('./staff/StaffNavigator'));
 
 const guarded = (navigation: Pick<RootNavigation, 'reset'>, screen: ReactNode): ReactElement => (
-  <Guarded onStartOver={() => navigation.reset({routes: [{name: 'FindPractice'}]})}>{screen}</Guarded>
+  <ErrorBoundary onStartOver={() => navigation.reset({routes: [{name: 'FindPractice'}]})}>{screen}</ErrorBoundary>
 );
 
 export function RootNavigator(): ReactElement {

@@ -1,6 +1,7 @@
 import {test as base, expect, type BrowserContext, type BrowserContextOptions, type Page} from '@playwright/test';
 import axe from 'axe-core';
 import {startTestServer, type TestServer} from './server';
+import {storedIn} from './stored';
 
 export {expect};
 
@@ -29,11 +30,8 @@ export const test = base.extend<{serverEnv: Record<string, string>; server: Test
   async open({browser, server}, provide) {
     const contexts: BrowserContext[] = [];
     const faults: string[] = [];
-    async function openPage(path: string, options: BrowserContextOptions, stored: Record<string, object | undefined>) {
-      const localStorage = Object.entries(stored).flatMap(([name, state]) =>
-        state ? [{name, value: JSON.stringify({state, version: 0})}] : [],
-      );
-      const storageState = {cookies: [], origins: [{origin: server.url, localStorage}]};
+    async function openPage(path: string, options: BrowserContextOptions, stored: Parameters<typeof storedIn>[1]) {
+      const storageState = storedIn(server.url, stored);
       const context = await browser.newContext({baseURL: server.url, locale: 'en-GB', storageState, ...options});
       contexts.push(context);
       context.on('weberror', error => faults.push(String(error.error().stack)));
@@ -43,10 +41,8 @@ export const test = base.extend<{serverEnv: Record<string, string>; server: Test
       return page;
     }
     await provide({
-      phone: (path, {deviceId, ...options} = {}) =>
-        openPage(path, {...PHONE, ...options}, {device: deviceId && {deviceId}}),
-      desk: (path, {token, ...options} = {}) =>
-        openPage(path, {...DESK, ...options}, {tokens: token && {staff: token}}),
+      phone: (path, {deviceId, ...options} = {}) => openPage(path, {...PHONE, ...options}, {deviceId}),
+      desk: (path, {token, ...options} = {}) => openPage(path, {...DESK, ...options}, {token}),
     });
     await Promise.all(contexts.map(context => context.close()));
     expect(faults).toEqual([]);

@@ -1,7 +1,8 @@
 import {createInstance} from 'i18next';
 import {create} from 'zustand';
 import type {Country} from '../domain/countries';
-import {staffLanguageFor, type Language, type StaffLanguage} from '../domain/languages';
+import {staffLanguageFor, type Language} from '../domain/languages';
+import {PATIENT_BUNDLES, STAFF_BUNDLES} from './bundles';
 import type {words as patientWords} from './patient/en';
 import type {words as staffWords} from './staff/en';
 import type {KeyOf, Translate, Values} from './words';
@@ -9,24 +10,6 @@ import type {KeyOf, Translate, Values} from './words';
 export type PatientKey = KeyOf<typeof patientWords>;
 export type StaffKey = KeyOf<typeof staffWords>;
 export type {Translate, Values};
-
-type Bundle = Promise<{words: Record<string, object>}>;
-
-const PATIENT_BUNDLES: Record<Language, () => Bundle> = {
-  de: () => import('./patient/de'),
-  en: () => import('./patient/en'),
-  fr: () => import('./patient/fr'),
-  it: () => import('./patient/it'),
-  tr: () => import('./patient/tr'),
-  uk: () => import('./patient/uk'),
-};
-
-const STAFF_BUNDLES: Record<StaffLanguage, () => Bundle> = {
-  de: () => import('./staff/de'),
-  en: () => import('./staff/en'),
-  fr: () => import('./staff/fr'),
-  it: () => import('./staff/it'),
-};
 
 const i18next = createInstance();
 // React shows text as text, so escaping here would show the entities.

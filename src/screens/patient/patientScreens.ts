@@ -1,19 +1,23 @@
-import {lazy, type ComponentType} from 'react';
+import type {ComponentType} from 'react';
 import type {PatientRoutes, PatientScreenProps} from '../../common/routes';
-import {inFrontOnly} from './shared/inFrontOnly';
+import {lateScreen, leadingTo} from '../lateScreen';
+import JoinQueue from './JoinQueue/JoinQueue';
 import PracticeHome from './PracticeHome/PracticeHome';
+import {inFrontOnly} from './shared/inFrontOnly';
 
-/** All but the first page's screens are `lazy`, to keep that page small. */
+const MyWait = lateScreen(() => import('./MyWait/MyWait'));
+
+/** Only the way from a QR code to Join is part of the first page, to keep that page small. */
 export const PATIENT_SCREENS: {[Name in keyof PatientRoutes]: ComponentType<PatientScreenProps<Name>>} = {
   PracticeHome: inFrontOnly(PracticeHome),
-  Privacy: lazy(() => import('./Privacy/Privacy')),
-  JoinQueue: lazy(() => import('./JoinQueue/JoinQueue')),
-  MyWait: lazy(() => import('./MyWait/MyWait')),
-  Forms: lazy(() => import('./Forms/Forms')),
-  FillForm: lazy(() => import('./FillForm/FillForm')),
-  ClaimTicket: lazy(() => import('./ClaimTicket/ClaimTicket')),
-  Chat: lazy(() => import('./Chat/Chat')),
-  Prescription: lazy(() => import('./Prescription/Prescription')),
-  Book: lazy(() => import('./Book/Book')),
-  MyAppointments: lazy(() => import('./MyAppointments/MyAppointments')),
+  Privacy: lateScreen(() => import('./Privacy/Privacy')),
+  JoinQueue: leadingTo(MyWait, JoinQueue),
+  MyWait,
+  Forms: lateScreen(() => import('./Forms/Forms')),
+  FillForm: lateScreen(() => import('./FillForm/FillForm')),
+  ClaimTicket: lateScreen(() => import('./ClaimTicket/ClaimTicket')),
+  Chat: lateScreen(() => import('./Chat/Chat')),
+  Prescription: lateScreen(() => import('./Prescription/Prescription')),
+  Book: lateScreen(() => import('./Book/Book')),
+  MyAppointments: lateScreen(() => import('./MyAppointments/MyAppointments')),
 };

@@ -2,7 +2,7 @@ import type {ReactElement} from 'react';
 import type {Account} from '../../common/contract/accounts';
 import {useWords} from '../../common/i18n';
 import {Failed} from '../../components/Failed';
-import {LoadingScreen} from '../../components/Guarded';
+import {LoadingScreen} from '../../components/LoadingScreen';
 import {DoorScreen} from './shared/DoorScreen';
 import {WaysOut} from './shared/WaysOut';
 

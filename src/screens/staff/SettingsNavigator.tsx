@@ -1,7 +1,7 @@
 import {type ComponentType, type ReactElement} from 'react';
 import {useStaff} from '../../common/data/practice';
 import type {SettingsRoutes} from '../../common/routes';
-import {Guarded} from '../../components/Guarded';
+import {ErrorBoundary} from '../../components/ErrorBoundary';
 import {createStack} from '../createStack';
 import {OpenPagesContext} from './shared/places';
 import {SETTINGS_PAGES} from './staffScreens';
@@ -16,7 +16,7 @@ export function SettingsNavigator(): ReactElement {
       <Stack.Navigator
         initialRouteName="SettingsHome"
         screenOptions={{headerShown: false, cardStyle: {flex: 1}}}
-        screenLayout={({children}) => <Guarded>{children}</Guarded>}
+        screenLayout={({children}) => <ErrorBoundary>{children}</ErrorBoundary>}
       >
         {pages.map(([name, {screen}]) => (
           <Stack.Screen key={name} name={name as keyof SettingsRoutes} component={screen as ComponentType} />

@@ -5,7 +5,7 @@ import {Platform, StyleSheet, View, type ViewStyle} from 'react-native';
 import {SafeAreaInsetsContext, useSafeAreaInsets} from 'react-native-safe-area-context';
 import type {StaffRoutes} from '../../common/routes';
 import {useLayout} from '../../common/theme';
-import {Guarded} from '../../components/Guarded';
+import {ErrorBoundary} from '../../components/ErrorBoundary';
 import {TAB_ICONS} from './shared/places';
 import {SettingsNavigator} from './SettingsNavigator';
 import {STAFF_TABS} from './staffScreens';
@@ -26,7 +26,7 @@ const BEHIND = Platform.select({web: {visibility: 'hidden'}}) as ViewStyle | und
 function Scene({children}: {children: ReactNode}): ReactElement {
   return (
     <View style={[StyleSheet.absoluteFill, !useIsFocused() && BEHIND]}>
-      <Guarded>{children}</Guarded>
+      <ErrorBoundary>{children}</ErrorBoundary>
     </View>
   );
 }

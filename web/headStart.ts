@@ -1,0 +1,22 @@
+// Runs while the app's script is still on its way, and asks for what the first screen would otherwise wait for.
+// It may import nothing large. Whatever fails here, the app asks for again.
+import type {Reply} from '../src/common/api/call';
+import type {Practice} from '../src/common/contract/practices';
+import {HEADERS} from '../src/common/contract/route';
+import {LANGUAGES, pickLanguage} from '../src/common/domain/languages';
+import {readPracticeCode} from '../src/common/domain/practiceCode';
+import {PATIENT_BUNDLES} from '../src/common/i18n/bundles';
+import {deviceLanguages} from '../src/common/platform/locale';
+
+// Whoever has chosen another language has been here before, and holds its words already.
+PATIENT_BUNDLES[pickLanguage(deviceLanguages(), LANGUAGES) ?? 'en']().catch(() => {});
+
+async function lookUp(): Promise<(Reply<Practice> & {code: string}) | null> {
+  const code = readPracticeCode(location.pathname);
+  if (!code) return null;
+  const response = await fetch(`/practices/${code}`);
+  if (!response.ok) return null;
+  return {code, answer: (await response.json()) as Practice, rev: Number(response.headers.get(HEADERS.revision))};
+}
+
+export const lookedUp = lookUp().catch(() => null);

@@ -1,0 +1,34 @@
+import {createRequire} from 'node:module';
+import type {Plugin, Rolldown} from 'vite';
+
+const require = createRequire(import.meta.url);
+
+/** At the root and under a fixed name, since its address sets its scope. It may import only types. */
+export function serviceWorker(): Plugin {
+  return {
+    name: 'service-worker',
+    apply: 'build',
+    buildStart() {
+      this.emitFile({type: 'chunk', id: require.resolve('../serviceWorker.ts'), fileName: 'serviceWorker.js'});
+    },
+  };
+}
+
+/** Makes headStart.ts a script of its own, which runs as soon as it has arrived. The app imports the same one. */
+export function headStart(): Plugin {
+  const name = 'headStart';
+  const groups: Rolldown.CodeSplittingGroup[] = [
+    {name, test: /web\/headStart\.ts$/, priority: 1},
+    // The rest of the first page stays one file.
+    {name: 'app', tags: ['$initial'], test: id => !id.endsWith('serviceWorker.ts')},
+  ];
+  return {
+    name: 'head-start',
+    apply: 'build',
+    config: () => ({build: {rolldownOptions: {output: {codeSplitting: {groups}}}}}),
+    transformIndexHtml: (_, {bundle = {}}) =>
+      Object.values(bundle)
+        .filter(file => file.name === name)
+        .map(({fileName}) => ({tag: 'script', attrs: {type: 'module', async: true, src: `/${fileName}`}})),
+  };
+}
