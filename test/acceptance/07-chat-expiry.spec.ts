@@ -1,6 +1,6 @@
 import {HOUR, MINUTE} from '../../src/common/domain/time';
 import {expect, test} from '../support/browser';
-import {conversation, cutOffApi, letTimePass, storedOn, writeOnScreen} from '../support/chatScreens';
+import {conversation, letTimePass, storedOn, writeOnScreen} from '../support/chatScreens';
 
 const TEXT = 'Are my blood results back?';
 
@@ -17,24 +17,5 @@ test('7. Chat expiry', async ({open, server}) => {
   await expect(desk.getByText('No open chats')).toBeVisible();
   await expect(phone.getByText('No messages yet')).toBeVisible();
   for (const side of [phone, desk]) await expect(side.getByText(TEXT)).toHaveCount(0);
-  await expect.poll(() => storedOn(phone)).not.toContain(TEXT);
-});
-
-test('7. Chat expiry, on a device that stayed offline with the message cached', async ({open, server}) => {
-  const {code} = await server.createPractice();
-  const phone = await open.phone(`/p/${code}/chat`);
-  await writeOnScreen(phone, TEXT, 'Anna Berg');
-  await expect(conversation(phone).getByText(/· Sent$/)).toBeVisible();
-  await expect.poll(() => phone.evaluate(() => localStorage.views)).toContain(TEXT);
-
-  await cutOffApi(phone);
-  await phone.reload();
-  await letTimePass(server, [phone], 23 * HOUR);
-  await expect(phone.getByText(/^Offline, updated/)).toBeVisible();
-  await expect(conversation(phone).getByText(TEXT)).toBeVisible();
-
-  await letTimePass(server, [phone], HOUR + MINUTE);
-  await expect(phone.getByText('Expired, please send again')).toBeVisible();
-  await expect(phone.getByText(TEXT)).toHaveCount(0);
   await expect.poll(() => storedOn(phone)).not.toContain(TEXT);
 });

@@ -1,0 +1,24 @@
+import {HOUR, MINUTE} from '../../src/common/domain/time';
+import {expect, test} from '../support/browser';
+import {conversation, cutOffApi, letTimePass, storedOn, writeOnScreen} from '../support/chatScreens';
+
+const TEXT = 'Are my blood results back?';
+
+test('a cached message expires on a device that stayed offline', async ({open, server}) => {
+  const {code} = await server.createPractice();
+  const phone = await open.phone(`/p/${code}/chat`);
+  await writeOnScreen(phone, TEXT, 'Anna Berg');
+  await expect(conversation(phone).getByText(/· Sent$/)).toBeVisible();
+  await expect.poll(() => phone.evaluate(() => localStorage.views)).toContain(TEXT);
+
+  await cutOffApi(phone);
+  await phone.reload();
+  await letTimePass(server, [phone], 23 * HOUR);
+  await expect(phone.getByText(/^Offline, updated/)).toBeVisible();
+  await expect(conversation(phone).getByText(TEXT)).toBeVisible();
+
+  await letTimePass(server, [phone], HOUR + MINUTE);
+  await expect(phone.getByText('Expired, please send again')).toBeVisible();
+  await expect(phone.getByText(TEXT)).toHaveCount(0);
+  await expect.poll(() => storedOn(phone)).not.toContain(TEXT);
+});
