@@ -39,7 +39,7 @@ const TicketForecast = z.object({
   reason: z.nullable(
     z.union([
       z.object({kind: z.enum(['doctors', 'bookings']), count: z.number()}),
-      z.object({kind: z.enum(['opening', 'break']), until: InstantText}),
+      z.object({kind: z.enum(['opening', 'break', 'appointment']), until: InstantText}),
       z.object({kind: z.enum(['visit', 'faster', 'slower'])}),
     ]),
   ),

@@ -59,6 +59,7 @@ describe('the forecast', () => {
     const forecast = forecastQueue(dayAt(0, [...line(10), booked])).tickets.get(booked.id);
     expect(minutesOf(forecast.earliest)).toBeGreaterThanOrEqual(20);
     expect(minutesOf(forecast.latest)).toBeLessThan(45);
+    expect(forecast.reason).toEqual({kind: 'appointment', until: at(20)});
   });
 
   it('counts a family as its persons', () => {
@@ -77,6 +78,26 @@ describe('the alert', () => {
     expect(alertAt).toBe(leaveAt);
     expect(leaveAt).toBeGreaterThan(at(0));
     expect(leaveAt + 20 * MINUTE).toBeLessThan(earliest);
+  });
+
+  it.each([
+    ['a visit that never ends', [visit(0, null)]],
+    ['no call at all', []],
+  ])('keeps its time in a silent queue: %s', (_, visits) => {
+    const ticket = waiting({travelMinutes: 10});
+    const tickets = [...visits, ...line(6), ticket];
+    const forecastAt = minutes => forecastQueue(dayAt(minutes, tickets)).tickets.get(ticket.id);
+    const {leaveAt} = forecastAt(0);
+    const due = minutesOf(leaveAt);
+    for (let minutes = 1; minutes <= due; minutes++) expect(forecastAt(minutes).leaveAt).toBe(leaveAt);
+    expect([due - 1, due].map(minutes => isAlertDue(forecastAt(minutes), at(minutes)))).toEqual([false, true]);
+  });
+
+  it('moves with a visit that runs a little long', () => {
+    const ticket = waiting({travelMinutes: 10});
+    const tickets = [visit(0, null), ...line(2), ticket];
+    const leaveAt = minutes => forecastQueue(dayAt(minutes, tickets)).tickets.get(ticket.id).leaveAt;
+    expect(leaveAt(12)).toBeGreaterThan(leaveAt(0));
   });
 
   it('is timed for 15 minutes where none were given', () => {

@@ -16,6 +16,8 @@ const CHANCES = [0.03, 0.1, 0.5, 0.9];
 const BOOKING_GRACE = 10 * MINUTE;
 /** A visit that is this many visits overdue ended without a click. */
 const FORGOTTEN_VISITS = 2.5;
+/** For this many usual visits, a visit in progress explains why the queue is silent. */
+const LONG_VISIT = 2;
 
 type Waiting = Journey & Pick<ForecastTicket, 'persons' | 'bookedFor'>;
 
@@ -44,15 +46,18 @@ function doctorsAt(start: Instant, {lanes, setting, pace}: DayReading): Doctor[]
   });
 }
 
-export function forecastQueue(input: ForecastInput): QueueForecast {
+function clicksOf({tickets, blocked, now}: ForecastInput): Instant[] {
+  return [
+    ...tickets.map(({calledAt, doneAt}) => Math.max(calledAt ?? 0, doneAt ?? 0)),
+    ...blocked.flatMap(({from, until}) => [from, until]),
+  ].filter(click => click <= now);
+}
+
+function playForward(input: ForecastInput): QueueForecast & {silentMinutes: number} {
   const {now} = input;
   // Within a minute the clock moves only with a click, so that asking twice gives the same answer.
   const minute = Math.floor(now / MINUTE) * MINUTE;
-  const clicks = [
-    ...input.tickets.map(({calledAt, doneAt}) => Math.max(calledAt ?? 0, doneAt ?? 0)),
-    ...input.blocked.flatMap(({from, until}) => [from, until]),
-  ];
-  const start = Math.max(minute, ...clicks.filter(click => click <= now));
+  const start = Math.max(minute, ...clicksOf(input));
   const inMinutes = (instant: Instant): number => (instant - minute) / MINUTE;
   const reading = readDay({...input, now: start});
   const {pace, setting} = reading;
@@ -88,10 +93,11 @@ export function forecastQueue(input: ForecastInput): QueueForecast {
   const at = (minutes: number): Instant => Math.max(now, minute + minutes * MINUTE);
 
   let personsAhead = 0;
-  function forecastFor({persons, presence, travelMinutes, alertedAt}: Waiting, place: number): Forecast {
+  function forecastFor(party: Waiting, place: number): Forecast {
+    const {persons, presence, travelMinutes, alertedAt} = party;
     const [arriveBy = 0, earliest = 0, likely = 0, latest = 0] = calls[place] ?? [];
     const leaveAt = alertedAt ?? at(arriveBy - (travelMinutes ?? DEFAULT_TRAVEL_MINUTES));
-    const reason = reasonFor(at(likely), personsAhead, circumstances);
+    const reason = reasonFor(at(likely), personsAhead, dueAt(party), circumstances);
     personsAhead += persons;
     return {
       earliest: at(earliest),
@@ -108,5 +114,31 @@ export function forecastQueue(input: ForecastInput): QueueForecast {
     tickets: new Map(tickets.map((ticket, place) => [ticket.id, forecastFor(ticket, place)])),
     newcomer: forecastFor(NEWCOMER, tickets.length),
     serving: doctors.length,
+    silentMinutes: doctors.some(({visit}) => visit) ? LONG_VISIT * pace.visitMinutes : 0,
   };
+}
+
+/**
+ * A visit that runs long moves the time to leave, but not for ever: a silent queue may only mean that nobody clicks.
+ * Past one long visit, or with no visit in progress, the time that the last click gave is kept.
+ */
+export function forecastQueue(input: ForecastInput): QueueForecast {
+  const {silentMinutes, ...current} = playForward(input);
+  const since = Math.max(...clicksOf(input), Math.min(input.now, ...input.tickets.map(({createdAt}) => createdAt)));
+  const minutesAfter = (instant: Instant): number =>
+    Math.max(0, Math.floor(instant / MINUTE) - Math.floor(since / MINUTE));
+  if (minutesAfter(input.now) === 0) return current;
+  const movesUntil = Math.max(input.now, Math.ceil(since / MINUTE + silentMinutes) * MINUTE);
+
+  let then: QueueForecast | undefined;
+  for (const {id, createdAt} of input.tickets) {
+    const forecast = current.tickets.get(id);
+    if (!forecast?.alertAt || forecast.alertAt <= movesUntil) continue;
+    then ??= playForward({...input, now: since});
+    // Someone who joined during the silence was told a time that much later.
+    const told = (then.tickets.get(id)?.alertAt ?? Infinity) + minutesAfter(createdAt) * MINUTE;
+    forecast.alertAt = Math.min(forecast.alertAt, Math.max(told, movesUntil));
+    forecast.leaveAt &&= forecast.alertAt;
+  }
+  return current;
 }

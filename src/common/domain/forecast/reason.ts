@@ -16,10 +16,16 @@ export interface Circumstances {
 }
 
 /** The largest cause of a gap between the headline and the likely call. */
-export function reasonFor(likely: Instant, personsAhead: number, circumstances: Circumstances): ForecastReason | null {
+export function reasonFor(
+  likely: Instant,
+  personsAhead: number,
+  ownBookingAt: Instant,
+  circumstances: Circumstances,
+): ForecastReason | null {
   const {input, blocked, bookings, serving, visitMinutes, busyMinutes} = circumstances;
   const gap = (likely - input.now) / MINUTE - Math.round(personsAhead * input.headlineMinutes);
   if (Math.abs(gap) <= NOTICEABLE_MINUTES) return null;
+  if (gap < 0 && ownBookingAt <= likely) return {kind: 'appointment', until: ownBookingAt};
   if (gap < 0) return serving > input.doctors ? {kind: 'doctors', count: serving} : {kind: 'faster'};
 
   const count = bookings.filter(due => due <= likely).length;

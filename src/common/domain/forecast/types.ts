@@ -85,7 +85,7 @@ export interface ForecastInput extends QueueDay {
 /** Why the forecast is over 10 minutes away from the headline. */
 export type ForecastReason =
   | {kind: 'doctors' | 'bookings'; count: number}
-  | {kind: 'opening' | 'break'; until: Instant}
+  | {kind: 'opening' | 'break' | 'appointment'; until: Instant}
   | {kind: 'visit' | 'faster' | 'slower'};
 
 export interface Forecast {

@@ -45,6 +45,7 @@ export const wait: Words<typeof english> = {
     bookings_one: '{{count}} fester Termin ist vor Ihnen dran',
     bookings_other: '{{count}} feste Termine sind vor Ihnen dran',
     visit: 'Eine Behandlung läuft noch',
+    appointment: 'Mit Ihrem Termin sind Sie ab {{time}} als Nächstes dran',
     opening: 'Aufrufe beginnen um {{time}}',
     break: 'Eine Pause bis {{time}} ist eingerechnet',
     faster: 'Es geht gerade schneller voran',

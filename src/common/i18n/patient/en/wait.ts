@@ -42,6 +42,7 @@ export const wait = {
     bookings_one: '{{count}} booked appointment comes first',
     bookings_other: '{{count}} booked appointments come first',
     visit: 'A visit is still in progress',
+    appointment: 'With your appointment, you are next from {{time}}',
     opening: 'Calls start at {{time}}',
     break: 'This allows for a break until {{time}}',
     faster: 'The queue is moving faster than that',

@@ -45,6 +45,7 @@ export const wait: Words<typeof english> = {
     bookings_one: '{{count}} rendez-vous passe avant vous',
     bookings_other: '{{count}} rendez-vous passent avant vous',
     visit: 'Une consultation est encore en cours',
+    appointment: 'Avec votre rendez-vous, vous êtes prioritaire dès {{time}}',
     opening: 'Les appels commencent à {{time}}',
     break: 'Une pause jusqu’à {{time}} est prise en compte',
     faster: 'La file avance plus vite que cela',

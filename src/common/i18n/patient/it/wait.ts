@@ -45,6 +45,7 @@ export const wait: Words<typeof english> = {
     bookings_one: 'C’è prima {{count}} appuntamento',
     bookings_other: 'Ci sono prima {{count}} appuntamenti',
     visit: 'Una visita è ancora in corso',
+    appointment: 'Con il Suo appuntamento ha la precedenza dalle {{time}}',
     opening: 'Le chiamate iniziano alle {{time}}',
     break: 'È inclusa una pausa fino alle {{time}}',
     faster: 'La coda scorre più in fretta',

@@ -45,6 +45,7 @@ export const wait: Words<typeof english> = {
     bookings_one: 'Sizden önce {{count}} randevu var',
     bookings_other: 'Sizden önce {{count}} randevu var',
     visit: 'Bir muayene hâlâ sürüyor',
+    appointment: 'Randevunuz olduğu için {{time}} itibarıyla öncelik sizde',
     opening: 'Çağrıların başlangıcı: {{time}}',
     break: 'Bitişi {{time}} olan mola hesaba katıldı',
     faster: 'Sıra daha hızlı ilerliyor',

@@ -47,6 +47,7 @@ export const wait: Words<typeof english> = {
     bookings_many: 'Перед вами {{count}} записів на прийом',
     bookings_other: 'Перед вами {{count}} запису на прийом',
     visit: 'Ще триває прийом',
+    appointment: 'За вашим записом з {{time}} ви йдете наступними',
     opening: 'Виклики почнуться о {{time}}',
     break: 'Враховано перерву до {{time}}',
     faster: 'Черга рухається швидше',
