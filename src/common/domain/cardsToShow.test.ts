@@ -32,3 +32,13 @@ test('why a ticket ended stays until the patient joins again', () => {
   expect(idsOf(cards, null)).toEqual([['a']]);
   expect(idsOf(cards, waiting)).toEqual([]);
 });
+
+test("a visit's reminders show as the fullest, and a ticket's go with it", () => {
+  const cards = [
+    {id: 'a', type: 'reminder', kind: 'insurance_card_and_referral', refId: 'booking', at: 'Monday'},
+    {id: 'b', type: 'reminder', kind: 'insurance_card', refId: 'now'},
+  ];
+  expect(cardsToShow(cards, {...waiting, bookedFor: 'Monday'})).toEqual([{card: cards[0], ids: ['b', 'a']}]);
+  expect(idsOf(cards, waiting)).toEqual([['b'], ['a']]);
+  expect(idsOf(cards, null)).toEqual([['a']]);
+});
