@@ -47,6 +47,13 @@ export async function tickets(schema: Schema): Promise<void> {
   await index(schema, 'tickets', ['state', 'dayEndsAt']);
   await index(schema, 'tickets', ['expiresAt']);
 
+  await practiceTable(schema, 'retiredNumbers')
+    .addColumn('number', 'text', required)
+    .addColumn('expiresAt', 'bigint', required)
+    .execute();
+  await index(schema, 'retiredNumbers', ['practiceId']);
+  await index(schema, 'retiredNumbers', ['expiresAt']);
+
   await practiceTable(schema, 'undoSteps')
     .addColumn('step', 'json', required)
     .addColumn('expiresAt', 'bigint', required)

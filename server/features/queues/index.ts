@@ -14,8 +14,8 @@ export const queues: Feature = {
     list: async ({scope}) => ({items: (await loadToday(scope)).queues.map(today => staffQueue(scope, today))}),
     add: async ({scope, body}) => viewOf(scope, await addQueue(scope, body)),
     async change({scope, params, body}) {
-      await changeQueue(scope, params.id, body);
-      return viewOf(scope, params.id);
+      const undoId = await changeQueue(scope, params.id, body);
+      return {...(await viewOf(scope, params.id)), undoId};
     },
     remove: ({scope, params}) => removeQueue(scope, params.id),
   }),

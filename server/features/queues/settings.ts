@@ -6,7 +6,9 @@ import {isActive} from '../../../src/common/domain/queue/states';
 import {Refusal} from '../../core/refusal';
 import type {Scope} from '../../core/scope';
 import {forgetTickets} from '../tickets/forget';
+import {retireNumbers} from '../tickets/numbers';
 import {loadQueueToday} from '../tickets/today';
+import {undoable} from '../tickets/undo';
 import {findQueue, listQueues} from './queues';
 
 /** Without I and J, which are read as 1 and as each other across a waiting room. */
@@ -25,25 +27,28 @@ export async function addQueue(scope: Scope, details: z.output<typeof QueueDetai
   return id;
 }
 
+/** Gives the way back for the switch, which is an action of the board. */
 export async function changeQueue(
   scope: Scope,
   id: string,
-  {hours, ...changes}: z.output<typeof queueRoutes.change.body>,
-): Promise<void> {
+  {hours, open, ...changes}: z.output<typeof queueRoutes.change.body>,
+): Promise<string | null> {
   const queue = await findQueue(scope, id);
-  const reopens = changes.open && (!queue.open || (queue.closedUntil ?? 0) > scope.now);
   const sorted = hours?.sort((a, b) => a.weekday - b.weekday || a.from.localeCompare(b.from)) ?? queue.hours;
   await scope
     .update('queues')
-    .set({...changes, hours: JSON.stringify(sorted), ...(reopens && {closedUntil: null, staffActedAt: scope.now})})
+    .set({...changes, hours: JSON.stringify(sorted)})
     .where('id', '=', id)
     .execute();
+  if (open === undefined) return null;
+  return (await undoable(scope, edit => edit.changeQueue(queue, {open, ...(open && {closedUntil: null})}))).undoId;
 }
 
 export async function removeQueue(scope: Scope, id: string): Promise<void> {
   const {tickets} = await loadQueueToday(scope, id);
   if (tickets.some(isActive)) throw new Refusal(queueProblems.queue_not_empty);
   await scope.emit({type: 'queue_deleting', queueId: id});
+  await retireNumbers(scope, tickets);
   const deleted = await scope.delete('tickets').where('queueId', '=', id).returning('id').execute();
   await forgetTickets(
     scope,

@@ -9,11 +9,12 @@ import {addCard, type NewCard} from '../cards/cards';
 import type {QueueRow} from '../queues/queues';
 import {FREE, holdRoom} from '../rooms/rooms';
 import {forgetTickets} from './forget';
+import {retireNumbers} from './numbers';
 import {asOf, rememberTickets, roomUsedBy, storedTickets, type TicketRow} from './rows';
 import {loadQueueToday} from './today';
 
 export type Notice = Pick<Extract<NewCard, {type: 'notice'}>, 'kind' | 'content' | 'expiresAt'>;
-export type QueueChanges = Partial<Pick<QueueRow, 'closedUntil' | 'pausedFrom' | 'pausedUntil'>>;
+export type QueueChanges = Partial<Pick<QueueRow, 'open' | 'closedUntil' | 'pausedFrom' | 'pausedUntil'>>;
 
 /** The fields of `after` that differ from `before`. */
 export const difference = <Fields extends object>(before: Fields, after: Partial<Fields>): Partial<Fields> =>
@@ -151,6 +152,10 @@ export class DayEdit {
     const removed = [...stored.keys()].filter(id => !this.current.has(id));
     for (const id of removed) await scope.delete('tickets').where('id', '=', id).execute();
     await forgetTickets(scope, removed);
+    await retireNumbers(
+      scope,
+      removed.flatMap(id => stored.get(id) ?? []),
+    );
     await rememberTickets(scope, [...this.current.values()]);
   }
 

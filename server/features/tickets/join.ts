@@ -1,4 +1,4 @@
-import {randomBytes, randomUUID, timingSafeEqual} from 'node:crypto';
+import {randomBytes, randomUUID} from 'node:crypto';
 import type * as z from 'zod/mini';
 import {commonProblems} from '../../../src/common/contract/problems';
 import {ticketProblems, type NewTicket} from '../../../src/common/contract/tickets';
@@ -7,12 +7,14 @@ import type {Language} from '../../../src/common/domain/languages';
 import {lastPosition} from '../../../src/common/domain/queue/order';
 import {isActive} from '../../../src/common/domain/queue/states';
 import {RETENTION, type Instant} from '../../../src/common/domain/time';
+import {isSameSecret} from '../../adapters/crypto/isSameSecret';
 import {found, notFound, Refusal} from '../../core/refusal';
 import type {Scope} from '../../core/scope';
 import {findQueue} from '../queues/queues';
 import {refuseBlocked} from './blocks';
 import {editDay, type DayEdit} from './dayEdit';
 import {refuseOverflow, refuseSecondTicket} from './guards';
+import {nextNumber} from './numbers';
 import {WAITING} from './places';
 import type {Details, TicketRow} from './rows';
 import {activeTicketOf, findTicket, loadQueueToday} from './today';
@@ -31,11 +33,6 @@ interface Newcomer extends Omit<Joining, 'evenIfClosed'> {
   bookedFor?: Instant;
 }
 
-function nextNumber(letter: string, today: readonly TicketRow[]): string {
-  const taken = today.filter(({number}) => number.startsWith(letter)).map(({number}) => Number(number.slice(1)));
-  return letter + String(Math.max(0, ...taken) + 1).padStart(2, '0');
-}
-
 async function addTicket(edit: DayEdit, newcomer: Newcomer): Promise<string> {
   const {scope} = edit;
   const {now, rev} = scope;
@@ -50,7 +47,7 @@ async function addTicket(edit: DayEdit, newcomer: Newcomer): Promise<string> {
     queueId,
     day: edit.day,
     dayEndsAt: edit.dayEndsAt,
-    number: nextNumber((await findQueue(scope, queueId)).letter, edit.tickets),
+    number: await nextNumber(scope, (await findQueue(scope, queueId)).letter, edit.tickets),
     deviceRef,
     language: newcomer.language ?? null,
     patientName: scope.seal(id, 'patientName', newcomer.patientName),
@@ -118,11 +115,6 @@ export async function checkIn(scope: Scope, {byStaff, deviceRef = null, ...booki
     }),
   );
   return findTicket(scope, id);
-}
-
-function isSameSecret(given: string, secret: string): boolean {
-  const [a, b] = [Buffer.from(given), Buffer.from(secret)];
-  return a.length === b.length && timingSafeEqual(a, b);
 }
 
 /** The token is the ticket's number and its secret. */

@@ -51,11 +51,11 @@ export async function undoable<Result>(
       return {id: ticket.id, former: old ? difference(ticket, {...old, staffActedAt: undefined}) : null};
     }),
     queues: edit.queueChanges.map(({queue, changes}) => {
-      const {closedUntil, pausedFrom, pausedUntil} = queue;
+      const {open, closedUntil, pausedFrom, pausedUntil} = queue;
       return {
         id: queue.id,
         changes,
-        former: difference({...queue, ...changes}, {closedUntil, pausedFrom, pausedUntil}),
+        former: difference({...queue, ...changes}, {open, closedUntil, pausedFrom, pausedUntil}),
       };
     }),
     heldRoomIds: heldRooms.map(({id}) => id).filter(id => changed.some(ticket => roomUsedBy(ticket) === id)),
@@ -93,6 +93,16 @@ function restoreTickets(edit: DayEdit, {rev, tickets}: UndoStep, queueIds: strin
   }
 }
 
+/** Workflows make their cards after the call, so its step does not list them. */
+async function withdrawCallCards({scope, changed, before}: DayEdit): Promise<void> {
+  for (const {id, deviceRef, calledAt} of changed) {
+    const undoneCallAt = calledAt === null && before.get(id)?.calledAt;
+    if (!deviceRef || !undoneCallAt) continue;
+    const ofCalls = scope.delete('cards').where('deviceRef', '=', deviceRef).where('trigger', '=', 'ticket_called');
+    await ofCalls.where('createdAt', '>=', undoneCallAt).execute();
+  }
+}
+
 export async function undo(scope: Scope, id: string): Promise<void> {
   const {step} = found(await scope.from('undoSteps').select('step').where('id', '=', id).executeTakeFirst());
   const edit = await DayEdit.begin(scope, 'staff');
@@ -113,6 +123,7 @@ export async function undo(scope: Scope, id: string): Promise<void> {
 
   for (const roomId of step.heldRoomIds) await holdRoom(scope, roomId, BUSY_BY_HAND);
   if (step.cardIds.length > 0) await scope.delete('cards').where('id', 'in', step.cardIds).execute();
+  await withdrawCallCards(edit);
   if (step.blockId) await liftBlock(scope, step.blockId);
   await scope.delete('undoSteps').where('id', '=', id).execute();
 }

@@ -103,7 +103,8 @@ export const queueRoutes = {
     summary: "Changes a queue's settings or hours, or opens or closes it",
     who: ['staff'],
     body: z.partial(z.object({...QueueDetails.shape, ...QueueHours.shape, open: z.boolean()})),
-    answer: Queue,
+    /** `undoId` takes back the opening or closing alone. */
+    answer: z.extend(Queue, {undoId: z.nullable(z.string())}),
   }),
   remove: route({
     method: 'DELETE',

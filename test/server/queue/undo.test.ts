@@ -50,6 +50,7 @@ test('every board action can be undone, and leaves no trace', async () => {
     'move all': () => admin.post(`/queues/${queueId}/move`, {queueId: lab}),
     clear: () => admin.post(`/queues/${queueId}/clear`),
     broadcast: () => admin.post('/broadcasts', {text: 'Es dauert'}),
+    'close for joining': () => admin.patch(`/queues/${queueId}`, {open: false}),
     'close the day': () => admin.post('/close-day'),
   };
   const before = await everything();
@@ -106,4 +107,42 @@ test('nothing returns to a deleted queue, and nothing after 30 minutes', async (
   const call = await callNext();
   server.clock.advance(30 * MINUTE);
   expect(await undo(call)).toBe('404 not_found');
+});
+
+test('a queue that was reopened by mistake after closing the day is open again tomorrow', async () => {
+  const {server, admin, queueId, publicQueue, undo} = await midMorning();
+  await admin.post('/close-day');
+  expect(await undo(await admin.patch(`/queues/${queueId}`, {open: true}))).toBe('204');
+  expect(await publicQueue()).toMatchObject({open: false, closedReason: 'day_closed'});
+  server.clock.advance(24 * HOUR);
+  expect(await publicQueue()).toMatchObject({open: true});
+});
+
+test("an undone call takes its workflows' cards with it", async () => {
+  const {server, admin, code, cem, callNext, undo} = await midMorning();
+  await server.drainOutbox();
+  await admin.post('/workflows', {trigger: 'ticket_called', action: 'send_reminder', payload: 'insurance_card'});
+  const triggers = async () =>
+    (await cem.device.get(`/practices/${code}/cards`)).items.flatMap(card => card.trigger ?? []);
+  const call = await callNext();
+  await server.drainOutbox();
+  expect(await triggers()).toEqual(['ticket_created', 'ticket_called']);
+  await undo(call);
+  expect(await triggers()).toEqual(['ticket_created']);
+});
+
+test('the number of a ticket that was undone, erased or deleted with its queue is not given again that day', async () => {
+  const {server, admin, join, walkIns, addQueue, change} = await openWaitingRoom();
+  const [undone] = await walkIns('Anna');
+  await admin.post(`/undo/${undone.undoId}`);
+  const erased = await join('Ben');
+  await erased.device.delete('/devices/me');
+  const queueId = await addQueue('Labor');
+  const deleted = await change(await join('Cem', {queueId}), {state: 'no_show'});
+  await admin.delete(`/queues/${queueId}`);
+  const later = [await join('Dora'), await join('Emil', {queueId: await addQueue('Impfen')})];
+  const tickets = [undone, erased.ticket, deleted, ...later.map(({ticket}) => ticket)];
+  expect(tickets.map(ticket => ticket.number)).toEqual(['A01', 'A02', 'B01', 'A03', 'B02']);
+  server.clock.advance(20 * HOUR);
+  expect((await join('Finn')).ticket.number).toBe('A01');
 });

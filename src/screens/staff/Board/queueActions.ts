@@ -18,10 +18,8 @@ export const callNext = ({id}: BoardQueue, room: Room | null): Promise<void> =>
   });
 
 export async function setOpen({id, name}: BoardQueue, open: boolean): Promise<void> {
-  const send = (value: boolean): Promise<Outcome<unknown>> =>
-    act('staff', queueRoutes.change, {params: {id}, body: {open: value}});
-  if ((await send(open)).ok)
-    remember(say(open ? 'board.did.open' : 'board.did.close', {queue: name}), () => send(!open));
+  const outcome = await act('staff', queueRoutes.change, {params: {id}, body: {open}});
+  noteStep(outcome, () => say(open ? 'board.did.open' : 'board.did.close', {queue: name}));
 }
 
 export async function endPause({id, name}: BoardQueue): Promise<void> {
