@@ -15,8 +15,9 @@ export async function appointments(schema: Schema): Promise<void> {
   await index(schema, 'slots', ['expiresAt']);
 
   await practiceTable(schema, 'bookings')
+    // A cancelled booking outlives its slot and queue until the patient has been told.
     .addColumn('slotId', 'text', required)
-    .addColumn('queueId', 'text', requiredPartOf('queues'))
+    .addColumn('queueId', 'text', required)
     .addColumn('start', 'bigint', required)
     .addColumn('minutes', 'integer', required)
     .addColumn('state', 'text', required)

@@ -1,7 +1,8 @@
-import {randomInt, randomUUID, timingSafeEqual} from 'node:crypto';
+import {randomInt, randomUUID} from 'node:crypto';
 import {commonProblems} from '../../../src/common/contract/problems';
 import type {StaffLanguage} from '../../../src/common/domain/languages';
 import {DAY, HOUR, MINUTE} from '../../../src/common/domain/time';
+import {isSameSecret} from '../../adapters/crypto/isSameSecret';
 import {isLoopback} from '../../config';
 import {countUse} from '../../core/counters';
 import {Refusal} from '../../core/refusal';
@@ -77,9 +78,7 @@ export async function redeemCode(
   const candidates = own ? [own] : codes;
   const [code] = candidates;
   const onCode = code && tries?.codeId === code.id ? tries.onCode : 0;
-  const right = candidates.find(row =>
-    timingSafeEqual(Buffer.from(services.keys.open(row, 'letter').code), Buffer.from(typed)),
-  );
+  const right = candidates.find(row => isSameSecret(typed, services.keys.open(row, 'letter').code));
   if (right && onCode < TRIES_ON_A_CODE) {
     await db.deleteFrom('signInCodes').where('id', '=', right.id).execute();
     return true;

@@ -104,10 +104,9 @@ export const appointments: Feature = {
       const booking = kind === 'cancelled' && refId ? await findBooking(scope, refId) : undefined;
       if (booking) await eraseBooking(scope, booking);
     },
-    // A patient who has still to be told of a cancellation keeps the queue too.
     async queue_deleting(scope, {queueId}) {
-      const bookings = await scope.from('bookings').selectAll().where('queueId', '=', queueId).execute();
-      if (bookings.some(booking => booking.state !== 'checked_in' && endOf(booking) > scope.now)) {
+      const bookings = (await standingBookings(scope)).filter(booking => booking.queueId === queueId);
+      if (bookings.some(booking => booking.state === 'booked' && endOf(booking) > scope.now)) {
         throw new Refusal(queueProblems.queue_not_empty);
       }
       for (const booking of bookings) await eraseBooking(scope, booking);

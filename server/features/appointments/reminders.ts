@@ -1,5 +1,5 @@
 import {isNight} from '../../../src/common/domain/booking';
-import {dayOf, instantOf, MINUTE, type Instant} from '../../../src/common/domain/time';
+import {dayOf, instantOf, SECOND, type Instant} from '../../../src/common/domain/time';
 import type {Job} from '../../core/feature';
 import type {Scope} from '../../core/scope';
 
@@ -32,7 +32,7 @@ export async function remindAgain(scope: Scope): Promise<void> {
 
 export const reminders: Job = {
   name: 'reminders',
-  every: MINUTE,
+  every: 5 * SECOND,
   async run({database, store, clock, log}) {
     const now = clock();
     const practices = await database.db

@@ -9,7 +9,8 @@ export type Role = z.infer<typeof Role>;
 
 export const Token = z.object({token: z.string()});
 
-const SignInCode = typedCode(/^\d{8}$/, 'invalid_code');
+/** The form names a code of the wrong shape; to the server it is one more wrong code. */
+export const SignInCode = typedCode(/^\d{8}$/, 'invalid_code');
 
 export const Account = z.object({
   email: z.string(),
@@ -53,7 +54,7 @@ export const accountRoutes = {
     who: ['anyone'],
     body: z.object({
       email: Email,
-      code: SignInCode,
+      code: typedCode(/./, 'invalid_code'),
       trusted: z.optional(z.boolean()),
       /** Names the session in the account's list. */
       device: z.optional(line(LIMITS.title)),

@@ -48,7 +48,7 @@ export type StaffBooking = z.infer<typeof StaffBooking>;
 
 export const bookingProblems = problems({
   slot_taken: [409, 'Slot just taken'],
-  slot_not_bookable: [409, 'This slot is over, too soon, too far ahead or on a closed day'],
+  slot_not_bookable: [422, 'This slot is over, too soon, too far ahead or on a closed day'],
   booking_limit: [429, `A device can hold at most ${LIMITS.futureBookings} future bookings in a practice`],
   booking_cancelled: [409, 'The practice has cancelled this booking'],
   booking_begun: [409, 'This booking has begun or is checked in'],

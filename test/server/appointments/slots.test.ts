@@ -105,7 +105,7 @@ test('slots are not offered while their day is closed, unless they were put ther
   await admin.patch('/practice/holidays', {closedDays: [{from: TUESDAY, until: '2027-02-03'}]});
   expect(await free()).toEqual([]);
   expect(await outcome(server.patient().request('POST', `/slots/${slot.id}/book`, {name: 'Ben'}))).toBe(
-    '409 slot_not_bookable',
+    '422 slot_not_bookable',
   );
 
   expect(await addSlots({until: '2027-02-04', startTime: '11:00', endTime: '11:15'})).toHaveLength(1);
@@ -123,7 +123,7 @@ test('notice and horizon bind patients, but not staff', async () => {
   expect(starts(await free())).toEqual(starts(slots.slice(1, 3)));
   for (const {id} of [slots[0], slots[3]]) {
     expect(await outcome(server.patient().request('POST', `/slots/${id}/book`, {name: 'Ben'}))).toBe(
-      '409 slot_not_bookable',
+      '422 slot_not_bookable',
     );
     expect(await outcome(admin.request('POST', `/slots/${id}/book`, {name: 'Ben'}))).toBe('201');
   }
@@ -190,4 +190,15 @@ test('a queue with a future booking cannot be deleted; with free slots it can', 
   await device.delete(`/slots/${slot.id}/booking`);
   await admin.delete(`/queues/${lab}`);
   expect(await free()).toEqual([]);
+});
+
+test('a patient who has still to be told of a cancellation stays on the list when the queue is deleted', async () => {
+  const {admin, addSlots, addQueue, book, untold} = await openCalendar(await testServer());
+  const lab = await addQueue('Labor');
+  const [slot] = await addSlots({queueId: lab});
+  const {id, cards, mine} = await book(slot);
+  await admin.delete(`/slots/${slot.id}/booking`);
+  await admin.delete(`/queues/${lab}`);
+  for (const list of [await untold(), await mine()]) expect(list).toMatchObject([{id, state: 'cancelled'}]);
+  expect(await cards()).toMatchObject([{kind: 'cancelled'}]);
 });

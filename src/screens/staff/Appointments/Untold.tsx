@@ -56,7 +56,9 @@ export function UntoldDialog({calendar, onClose}: {calendar: Calendar; onClose: 
             <ListRow
               key={booking.id}
               title={booking.name}
-              detail={`${times.dayAndTime(booking.start)} · ${calendar.queueName(booking.queueId)}`}
+              detail={[times.dayAndTime(booking.start), calendar.queueName(booking.queueId)]
+                .filter(Boolean)
+                .join(' · ')}
               actions={
                 <Button
                   small

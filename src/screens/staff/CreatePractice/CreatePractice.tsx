@@ -6,7 +6,7 @@ import {useAction} from '../../../common/data/useAction';
 import {useFields} from '../../../common/data/useFields';
 import {useOffline} from '../../../common/data/useOffline';
 import {COUNTRIES, type Country} from '../../../common/domain/countries';
-import {useStaffWords} from '../../../common/i18n';
+import {showCountry, useStaffWords} from '../../../common/i18n';
 import {Button} from '../../../components/Button';
 import {ChoiceGroup} from '../../../components/fields/ChoiceGroup';
 import {Notice} from '../../../components/Notice';
@@ -24,6 +24,7 @@ export default function CreatePractice({account}: {account: Account}): ReactElem
   async function submit(): Promise<void> {
     const outcome = await fields.submit(body => create.run({body}));
     if (!outcome?.ok) return;
+    showCountry(outcome.answer.practice.country);
     useNewPractice.setState({adding: false, created: outcome.answer.practice});
     enterWith(outcome.answer.token);
   }

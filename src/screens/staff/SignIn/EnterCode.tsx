@@ -1,5 +1,6 @@
 import type {ReactElement} from 'react';
-import {accountRoutes} from '../../../common/contract/accounts';
+import * as z from 'zod/mini';
+import {accountRoutes, SignInCode} from '../../../common/contract/accounts';
 import {enterWith} from '../../../common/data/staff/account';
 import {useAction} from '../../../common/data/useAction';
 import {useFields} from '../../../common/data/useFields';
@@ -13,10 +14,12 @@ import {Stack} from '../../../components/Stack';
 import {TextField} from '../../../components/fields/TextField';
 import {DoorScreen} from '../shared/DoorScreen';
 
+const Form = z.extend(accountRoutes.verify.body, {code: SignInCode});
+
 export function EnterCode({email, onBack}: {email: string; onBack: () => void}): ReactElement {
   const t = useStaffWords();
   const offline = useOffline();
-  const fields = useFields(accountRoutes.verify.body, {email, code: '', trusted: false});
+  const fields = useFields(Form, {email, code: '', trusted: false});
   const verify = useAction('staff', accountRoutes.verify, {inline: true});
   const resend = useAction('staff', accountRoutes.requestCode);
   const code = fields.text('code');

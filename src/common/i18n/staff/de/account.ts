@@ -31,8 +31,7 @@ export const account: Words<typeof english> = {
     title: '{{name}} ist startklar',
     code: 'Ihr Praxiscode',
     codeHint: 'Mit diesem Code finden Patienten Ihre Praxis.',
-    ready:
-      'Eine Warteschlange ist geöffnet, und die Erinnerungen an Versichertenkarte und Überweisung sind eingeschaltet.',
+    ready: 'Eine Warteschlange ist geöffnet, und die Erinnerungen an {{card}} und {{referral}} sind eingeschaltet.',
     goOn: 'Weiter zur Einrichtung',
   },
   problems: {
