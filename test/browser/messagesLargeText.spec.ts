@@ -1,4 +1,5 @@
 import {expect, expectAccessible, test} from '../support/browser';
+import {cutOffOn, doubleTextSize} from '../support/largeText';
 
 const SMALL_AND_GERMAN = {
   viewport: {width: 320, height: 640},
@@ -27,15 +28,9 @@ test('chat, prescriptions and workflows fit 320 px with 200% text in German', as
     [desk, '/staff/settings/workflows', 'Am Tag vor einem Termin'],
   ] as const) {
     await page.goto(path);
-    await page.evaluate(() => (document.documentElement.style.fontSize = '200%'));
-    const screen = page.getByRole('main');
-    await expect(screen).toContainText(text);
-    const cutOff = await screen.evaluate(main =>
-      [...main.querySelectorAll('*')]
-        .filter(part => part.getBoundingClientRect().right > window.innerWidth + 1)
-        .map(part => part.textContent),
-    );
-    expect(cutOff, path).toEqual([]);
+    await doubleTextSize(page);
+    await expect(page.getByRole('main')).toContainText(text);
+    expect(await cutOffOn(page), path).toEqual([]);
     await expectAccessible(page);
   }
 });

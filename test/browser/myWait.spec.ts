@@ -1,4 +1,5 @@
 import {expect, expectAccessible, test} from '../support/browser';
+import {cutOffOn, doubleTextSize} from '../support/largeText';
 import {button, joinOnScreen, practiceWithQueue, ticketFor} from '../support/patientScreens';
 
 const onScreen = (page, text) => page.getByRole('main').getByText(text);
@@ -216,13 +217,8 @@ test('at 320 px with 200% text in German, nothing is cut off', async ({open, ser
   async function check(page, url, text) {
     await page.goto(url);
     await expect(onScreen(page, text)).toBeVisible();
-    const cutOff = await page.evaluate(() => {
-      document.documentElement.style.fontSize = '200%';
-      return [...document.querySelectorAll('main *')]
-        .filter(part => part.getBoundingClientRect().right > 320.5 || part.getBoundingClientRect().left < -0.5)
-        .map(part => part.textContent);
-    });
-    expect(cutOff).toEqual([]);
+    await doubleTextSize(page);
+    expect(await cutOffOn(page)).toEqual([]);
   }
   await check(stranger, `/p/${practice.code}`, '13 warten');
   await check(stranger, `/p/${practice.code}/join`, 'Wie heißen Sie?');

@@ -1,5 +1,6 @@
 import type {Page} from '@playwright/test';
 import {expect, expectAccessible, test} from '../support/browser';
+import {doubleTextSize} from '../support/largeText';
 import {button} from '../support/patientScreens';
 
 const heading = (page: Page, name: string) => page.getByRole('heading', {name, exact: true});
@@ -134,7 +135,7 @@ test('in German, dark, at 320 px and with 200% text, every tab and page fits', a
   const titles = {'': 'Einstellungen', practice: 'Praxisdaten', team: 'Team', security: 'Sicherheit', account: 'Konto'};
   for (const [path, title] of Object.entries(titles)) {
     await page.goto(`/staff/settings/${path}`);
-    await page.evaluate(() => (document.documentElement.style.fontSize = '200%'));
+    await doubleTextSize(page);
     await expect(heading(page, title)).toBeVisible();
     await expect(page.getByRole('progressbar')).toBeHidden();
     await expectAccessible(page);

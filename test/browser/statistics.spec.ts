@@ -4,6 +4,7 @@ import {playDay} from '../../bench/simulation/day';
 import {countByHour} from '../../src/common/domain/statistics';
 import {addDays, DAY, weekdayOf} from '../../src/common/domain/time';
 import {expect, expectAccessible, PHONE, test} from '../support/browser';
+import {doubleTextSize} from '../support/largeText';
 import {button} from '../support/patientScreens';
 
 const PATH = '/staff/settings/statistics';
@@ -74,7 +75,7 @@ test('months of figures fit a desk, a dark phone, and large German text', async 
 
   const small = await open.desk(PATH, {token, locale: 'de-DE', viewport: {width: 320, height: 640}});
   await expect(small.getByRole('heading', {name: 'Patienten pro Tag'})).toBeVisible();
-  await small.evaluate(() => (document.documentElement.style.fontSize = '200%'));
+  await doubleTextSize(small);
   const cutOff = () =>
     small.evaluate(() =>
       [...document.querySelectorAll('[role=main] [dir]')]

@@ -1,33 +1,14 @@
-import {fork} from 'node:child_process';
-import {once} from 'node:events';
-import {act, configure, fireEvent, render, screen, waitFor} from '@testing-library/react-native';
-import {AccessibilityInfo, AppState, Vibration} from 'react-native';
-import {WebSocket} from 'ws';
+import {render, screen, waitFor} from '@testing-library/react-native';
+import {AccessibilityInfo, Vibration} from 'react-native';
 import {clientOf} from '../support/client';
+import {fill, press, startPractice} from './phone';
 
 let mockServer;
-let serverProcess;
 
 jest.mock('../../src/common/platform/settings', () => ({serverUrl: mockServer.url}));
 
-configure({asyncUtilTimeout: 30_000});
-
-beforeAll(async () => {
-  serverProcess = fork('test/components/servePractice.ts', {execArgv: ['--import', 'tsx']});
-  [mockServer] = await once(serverProcess, 'message');
-  Object.assign(globalThis, {WebSocket});
-  AppState.currentState = 'active';
-});
-
-afterAll(async () => {
-  serverProcess.disconnect();
-  await once(serverProcess, 'exit');
-});
-
-async function press(name) {
-  const button = await screen.findByRole('button', {name});
-  await act(async () => fireEvent.press(button));
-}
+beforeAll(async () => (mockServer = await startPractice()));
+afterAll(() => mockServer.stop());
 
 test('on a phone, a patient finds the practice, joins, moves up and is called', async () => {
   const {url, code, queueId, token} = mockServer;
@@ -38,10 +19,10 @@ test('on a phone, a patient finds the practice, joins, moves up and is called', 
   const vibrate = jest.spyOn(Vibration, 'vibrate').mockImplementation();
   render(<App />);
 
-  fireEvent.changeText(await screen.findByLabelText('What is your practice code?'), code.toLowerCase());
+  await fill('What is your practice code?', code.toLowerCase());
   await press('Continue');
   await press('Join queue');
-  fireEvent.changeText(await screen.findByLabelText('What is your name?'), 'Олена Коваленко');
+  await fill('What is your name?', 'Олена Коваленко');
   await press('Join queue');
   await screen.findByRole('heading', {name: 'My wait'});
   await screen.findByText('3 ahead, about 36 min');

@@ -1,15 +1,14 @@
-import {fork} from 'node:child_process';
-import {once} from 'node:events';
 import {getApps} from '@react-native-firebase/app';
 import * as messaging from '@react-native-firebase/messaging';
-import {act, configure, fireEvent, render, screen, waitFor} from '@testing-library/react-native';
-import {AppState, Linking} from 'react-native';
+import {act, render, screen, waitFor} from '@testing-library/react-native';
+import {Linking} from 'react-native';
 import notifee, {AuthorizationStatus} from 'react-native-notify-kit';
 import {clientOf} from '../support/client';
 import {startPushService} from '../support/pushService';
+import {fill, press, startPractice} from './phone';
 
 let mockServer;
-let serverProcess;
+
 let service;
 
 jest.mock('../../src/common/platform/settings', () => ({serverUrl: mockServer.url}));
@@ -19,27 +18,15 @@ jest.mock('../../src/common/live/socket', () => ({
   SocketTransport: jest.fn(() => ({connected: true, subscribe: () => () => {}, wake() {}, close() {}})),
 }));
 
-configure({asyncUtilTimeout: 30_000});
-
 beforeAll(async () => {
   service = await startPushService();
-  serverProcess = fork('test/components/servePractice.ts', [JSON.stringify(service.env)], {
-    execArgv: ['--import', 'tsx'],
-  });
-  [mockServer] = await once(serverProcess, 'message');
-  AppState.currentState = 'active';
+  mockServer = await startPractice(service.env);
 });
 
 afterAll(async () => {
-  serverProcess.disconnect();
-  await once(serverProcess, 'exit');
+  await mockServer.stop();
   service.close();
 });
-
-async function press(name) {
-  const button = await screen.findByRole('button', {name});
-  await act(async () => fireEvent.press(button));
-}
 
 /** Calls the listener that the app gave to messaging, as the native side would. */
 const emit = (event, ...values) => act(async () => jest.mocked(event).mock.lastCall[1](...values));
@@ -60,7 +47,7 @@ test('a phone asks after joining, and follows the very messages that the server 
   const {useDevice} = await import('../../src/common/api/identity');
   const firstRun = render(<App />);
 
-  fireEvent.changeText(await screen.findByLabelText('What is your name?'), 'Anna Berg');
+  await fill('What is your name?', 'Anna Berg');
   expect(notifee.requestPermission).not.toHaveBeenCalled();
   expect(messaging.getToken).not.toHaveBeenCalled();
   await press('Join queue');

@@ -8,13 +8,12 @@ export async function practiceWith(server: TestServer, ...names: string[]) {
   const {admin, queueId} = practice;
   await admin.patch(`/queues/${queueId}`, {name: 'Sprechstunde'});
   const rooms = [];
-  for (const name of ['Raum 1', 'Raum 2', 'Raum 3']) rooms.push((await admin.post('/rooms', {name})).id);
-  const walkIn = (patientName: string, more = {}) => admin.post('/tickets', {queueId, patientName, ...more});
+  for (const name of ['Raum 1', 'Raum 2', 'Raum 3']) rooms.push(await practice.addRoom(name));
+
   const tickets = [];
-  for (const name of names) tickets.push(await walkIn(name));
-  const addQueue = async (name: string) => (await admin.post('/queues', {name})).id;
-  const callNext = (roomId?: string, queue = queueId) => admin.post(`/queues/${queue}/call-next`, {roomId});
-  return {...practice, token: admin.token, rooms, tickets, walkIn, addQueue, callNext};
+  for (const name of names) tickets.push(await practice.walkIn(name));
+
+  return {...practice, token: admin.token, rooms, tickets};
 }
 
 /** The queue board as reception uses it. */

@@ -91,7 +91,18 @@ export function peopleOf(url: string, mailbox: Pick<Mailbox, 'takeCode'>) {
       const member = await admin.post('/members', {email: `${randomUUID()}@praxis.example`, role});
       return {...(await signIn(member.email)), memberId: member.id};
     }
-    return {id: practice.id, code: practice.code, queueId: practice.queues[0].id, admin, addStaff};
+    const queueId = practice.queues[0].id;
+    return {
+      id: practice.id,
+      code: practice.code,
+      queueId,
+      admin,
+      addStaff,
+      addQueue: async (name: string) => (await admin.post('/queues', {name})).id,
+      addRoom: async (name: string) => (await admin.post('/rooms', {name})).id,
+      walkIn: (patientName: string, more = {}) => admin.post('/tickets', {queueId, patientName, ...more}),
+      callNext: (roomId?: string, queue = queueId) => admin.post(`/queues/${queue}/call-next`, {roomId}),
+    };
   }
 
   return {nobody, signIn, createPractice, patient: (deviceId: string = randomUUID()) => clientOf(url, {deviceId})};

@@ -9,10 +9,8 @@ export async function practiceWithQueue(server: TestServer, waiting: number, det
   const {admin, queueId} = practice;
   await admin.patch(`/queues/${queueId}`, {avgMinutes: 12});
   const walkIns = [];
-  for (let place = 1; place <= waiting; place++) {
-    walkIns.push(await admin.post('/tickets', {queueId, patientName: `Walk-in ${place}`}));
-  }
-  return {...practice, walkIns, callNext: (roomId?: string) => admin.post(`/queues/${queueId}/call-next`, {roomId})};
+  for (let place = 1; place <= waiting; place++) walkIns.push(await practice.walkIn(`Walk-in ${place}`));
+  return {...practice, walkIns};
 }
 
 export const button = (page: Page, name: string | RegExp) => page.getByRole('button', {name, exact: true});

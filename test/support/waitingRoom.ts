@@ -22,7 +22,7 @@ export async function openWaitingRoom(options: Parameters<typeof testServer>[0] 
 
   async function walkIns(...names: string[]) {
     const tickets = [];
-    for (const patientName of names) tickets.push(await admin.post('/tickets', {queueId, patientName}));
+    for (const name of names) tickets.push(await practice.walkIn(name));
     return tickets;
   }
 
@@ -31,9 +31,7 @@ export async function openWaitingRoom(options: Parameters<typeof testServer>[0] 
     server,
     join,
     walkIns,
-    addQueue: async (name: string) => (await admin.post('/queues', {name})).id,
-    addRoom: async (name: string) => (await admin.post('/rooms', {name})).id,
-    callNext: (roomId?: string, queue = queueId) => admin.post(`/queues/${queue}/call-next`, {roomId}),
+
     change: (ticket: {id: string}, changes) => admin.patch(`/tickets/${ticket.id}`, changes),
     row: (ticket: {id: string}) => admin.get(`/tickets/${ticket.id}`),
     /** The names of those who wait, in order. */

@@ -1,0 +1,28 @@
+import {fork} from 'node:child_process';
+import {once} from 'node:events';
+import {act, configure, fireEvent, screen} from '@testing-library/react-native';
+import {AppState} from 'react-native';
+import {WebSocket} from 'ws';
+
+configure({asyncUtilTimeout: 30_000});
+
+/** A real server with one practice, and a phone that is awake and can reach it. */
+export async function startPractice(env = {}) {
+  const child = fork('test/components/servePractice.ts', [JSON.stringify(env)], {execArgv: ['--import', 'tsx']});
+  const [practice] = await once(child, 'message');
+  Object.assign(globalThis, {WebSocket});
+  AppState.currentState = 'active';
+  async function stop() {
+    child.disconnect();
+    await once(child, 'exit');
+  }
+  return {...practice, stop};
+}
+
+export async function press(name: string | RegExp) {
+  const button = await screen.findByRole('button', {name});
+  await act(async () => fireEvent.press(button));
+}
+
+export const fill = async (label: string, text: string) =>
+  fireEvent.changeText(await screen.findByLabelText(label), text);
