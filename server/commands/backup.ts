@@ -8,7 +8,8 @@ import {readConfig} from '../config';
 import {systemClock} from '../core/clock';
 import {SetupError} from '../core/setupError';
 import {migrations} from '../migrations';
-import {refuseMissingData, say, withDatabase} from './withDatabase';
+import {say} from './say';
+import {refuseMissingData, withDatabase} from './withDatabase';
 
 const LATEST_MIGRATION = Object.keys(migrations).sort().at(-1) ?? '';
 

@@ -10,7 +10,8 @@ import {systemClock} from '../core/clock';
 import {messageOf, SetupError} from '../core/setupError';
 import {checkFirestore} from '../features/firestore/check';
 import {checkPush} from '../features/push/check';
-import {say, withDatabase} from './withDatabase';
+import {say} from './say';
+import {withDatabase} from './withDatabase';
 
 /** Says what it found, or throws what to mend. */
 type Check = (config: Config) => string | Promise<string>;

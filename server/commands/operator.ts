@@ -9,7 +9,8 @@ import {deletePractice} from '../features/practices/deletePractice';
 import {isSignUpOpen, setSignUpOpen} from '../features/practices/signUp';
 import {resetFactor} from '../features/secondFactor/manage';
 import {openServices} from '../openServices';
-import {refuseMissingData, say} from './withDatabase';
+import {say} from './say';
+import {refuseMissingData} from './withDatabase';
 
 /** Works beside a running server, and prints what the command returns. */
 async function run(command: (services: Services) => Promise<string>): Promise<void> {

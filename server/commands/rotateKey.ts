@@ -5,7 +5,8 @@ import {readServerKey, SERVER_KEY, unwrapKey, wrapKey} from '../adapters/crypto/
 import type {Db} from '../adapters/database/tables';
 import {readConfig} from '../config';
 import {systemClock} from '../core/clock';
-import {refuseMissingData, say, withDatabase} from './withDatabase';
+import {say} from './say';
+import {refuseMissingData, withDatabase} from './withDatabase';
 
 const PRACTICES_A_LINE = 1000;
 

@@ -5,8 +5,6 @@ import type {Config} from '../config';
 import {createLog} from '../core/log';
 import {SetupError} from '../core/setupError';
 
-export const say = (line: string): void => void process.stdout.write(`${line}\n`);
-
 /** A mistyped DATA_DIR must not pass for an empty server. */
 export function refuseMissingData({databaseUrl, dataDir}: Config): void {
   if (!databaseUrl && !existsSync(dataDir)) {

@@ -29,7 +29,6 @@ import {workflows} from './workflows';
 import {privacy} from './privacy';
 import {secondFactor} from './secondFactor';
 
-// prettier-ignore
 export const features: Feature[] = [
   health,
   appLinks,

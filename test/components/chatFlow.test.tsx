@@ -11,7 +11,6 @@ afterAll(() => mockServer.stop());
 
 test('on a phone, a patient chats and asks for a prescription', async () => {
   const desk = clientOf(mockServer.url, {token: mockServer.token});
-
   const {default: App} = await import('../../App');
   render(<App />);
   await fill('What is your practice code?', mockServer.code);

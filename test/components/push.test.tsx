@@ -8,7 +8,6 @@ import {startPushService} from '../support/pushService';
 import {fill, press, startPractice} from './phone';
 
 let mockServer;
-
 let service;
 
 jest.mock('../../src/common/platform/settings', () => ({serverUrl: mockServer.url}));

@@ -39,7 +39,6 @@ export async function openCalendar(server: TestServer, details = {}) {
     series,
     book,
     addSlots: async (more?: Record<string, unknown>) => (await admin.post('/slots/series', series(more))).items,
-
     free: async (query = '') => (await server.nobody.get(`/practices/${code}/slots?${query}`)).items,
     calendar: async (day = TUESDAY) => (await admin.get(`/slots?from=${day}&until=${day}`)).items,
     untold: async () => (await admin.get('/cancellations')).items,

@@ -9,10 +9,8 @@ export async function practiceWith(server: TestServer, ...names: string[]) {
   await admin.patch(`/queues/${queueId}`, {name: 'Sprechstunde'});
   const rooms = [];
   for (const name of ['Raum 1', 'Raum 2', 'Raum 3']) rooms.push(await practice.addRoom(name));
-
   const tickets = [];
   for (const name of names) tickets.push(await practice.walkIn(name));
-
   return {...practice, token: admin.token, rooms, tickets};
 }
 

@@ -31,7 +31,6 @@ export async function openWaitingRoom(options: Parameters<typeof testServer>[0] 
     server,
     join,
     walkIns,
-
     change: (ticket: {id: string}, changes) => admin.patch(`/tickets/${ticket.id}`, changes),
     row: (ticket: {id: string}) => admin.get(`/tickets/${ticket.id}`),
     /** The names of those who wait, in order. */

@@ -2,6 +2,7 @@ import {setImmediate as letRequestsIn} from 'node:timers/promises';
 import {isAlertDue} from '../../../src/common/domain/forecast';
 import {MINUTE, SECOND} from '../../../src/common/domain/time';
 import type {Job} from '../../core/feature';
+import {perServer} from '../../core/perServer';
 import type {Scope} from '../../core/scope';
 import type {Services} from '../../core/services';
 import {addCard} from '../cards/cards';
@@ -64,7 +65,7 @@ class Watch {
   }
 }
 
-const watches = new WeakMap<Services, Watch>();
+const watchOf = perServer(services => new Watch(services));
 
 /** Apart from the writes that make an alert due, so that Call next never waits for one. */
 export const leaveNowAlerts: Job = {
@@ -72,9 +73,7 @@ export const leaveNowAlerts: Job = {
   every: SECOND,
   async run(services) {
     const {store, log} = services;
-    const watch = watches.get(services) ?? new Watch(services);
-    watches.set(services, watch);
-    for (const practiceId of await watch.takePractices()) {
+    for (const practiceId of await watchOf(services).takePractices()) {
       try {
         // The write looks again under the practice's lock, so two processes fire one alert.
         if ((await store.read(practiceId, dueTickets)).length > 0) await store.write(practiceId, fireAlerts);

@@ -2,11 +2,11 @@ import {randomUUID} from 'node:crypto';
 import {displayProblems, type Display} from '../../../src/common/contract/displays';
 import {LIMITS} from '../../../src/common/domain/limits';
 import {iso, MINUTE, type Instant} from '../../../src/common/domain/time';
+import {randomCode} from '../../adapters/crypto/randomCode';
 import {found, invalidInput, Refusal} from '../../core/refusal';
 import type {Scope} from '../../core/scope';
 import type {Services} from '../../core/services';
 import type {Transaction} from '../../core/store';
-import {randomCode} from '../practices/createPractice';
 
 declare module '../../adapters/database/tables' {
   interface Tables {

@@ -6,11 +6,13 @@ import type {Services} from '../../core/services';
 import {settingsView} from '../practices/views';
 import {pauseEnd} from '../queues/queues';
 import {loadToday} from '../tickets';
+import {roomNameOf} from '../tickets/today';
 
 const NEXT_NUMBERS = 12;
 
 export async function displayView(scope: Scope, services: Services): Promise<DisplayView> {
-  const {tickets, queues, roomNames, lastCalls} = await loadToday(scope);
+  const today = await loadToday(scope);
+  const {tickets, queues, lastCalls} = today;
   return {
     practice: settingsView(scope, services),
     calls: tickets
@@ -19,7 +21,7 @@ export async function displayView(scope: Scope, services: Services): Promise<Dis
       .map(({number, callRev, roomId, state}) => ({
         key: `${number}/${callRev}`,
         number,
-        roomName: roomNames.get(roomId ?? '') ?? null,
+        roomName: roomNameOf(today, roomId),
         over: state === 'in_room' || (roomId !== null && lastCalls.get(roomId)?.number !== number),
       })),
     queues: queues.map(({queue, waiting}) => ({

@@ -17,6 +17,9 @@ export const listForms = (scope: Scope): Promise<Form[]> =>
 export const publishedForms = async (scope: Scope): Promise<Form[]> =>
   (await listForms(scope)).filter(form => form.published);
 
+export const publishedForm = async (scope: Scope, id: string): Promise<Form | undefined> =>
+  (await publishedForms(scope)).find(form => form.id === id);
+
 const findForm = async (scope: Scope, id: string): Promise<Form> =>
   found((await listForms(scope)).find(form => form.id === id));
 
@@ -26,7 +29,7 @@ export async function formAsSeen(
   id: string,
   version: number | undefined,
 ): Promise<Pick<Form, 'title' | 'fields'>> {
-  const form = found((await publishedForms(scope)).find(candidate => candidate.id === id));
+  const form = found(await publishedForm(scope, id));
   if (version === undefined || version === form.version) return form;
   const earlier = scope
     .from('earlierForms')

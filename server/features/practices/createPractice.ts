@@ -1,13 +1,9 @@
-import {randomInt, randomUUID} from 'node:crypto';
+import {randomUUID} from 'node:crypto';
+import {DEFAULT_BRAND_COLOR} from '../../../src/common/domain/brandColor';
 import {COUNTRY_FACTS, type Country} from '../../../src/common/domain/countries';
-import {CODE_ALPHABET, CODE_LENGTH} from '../../../src/common/domain/practiceCode';
+import {randomCode} from '../../adapters/crypto/randomCode';
 import type {Services} from '../../core/services';
 import type {Transaction} from '../../core/store';
-
-const DEFAULT_COLOR = '#00668C';
-
-export const randomCode = (length = CODE_LENGTH): string =>
-  Array.from({length}, () => CODE_ALPHABET[randomInt(CODE_ALPHABET.length)]).join('');
 
 export async function insertPractice(
   {keys}: Services,
@@ -21,7 +17,7 @@ export async function insertPractice(
     timeZone: COUNTRY_FACTS[details.country].timeZone,
     wrappedKey: keys.newPracticeKey(id),
     rev: 0,
-    primaryColor: DEFAULT_COLOR,
+    primaryColor: DEFAULT_BRAND_COLOR,
     createdAt: now,
   };
   for (;;) {

@@ -1,6 +1,7 @@
 import {printRoutes} from '../../../src/common/contract/print';
 import {practiceLink} from '../../../src/common/domain/practiceCode';
 import {dayOf, wallTimeOf} from '../../../src/common/domain/time';
+import {writeDate} from '../../../src/common/domain/typed';
 import {implement, type Feature, type Request} from '../../core/feature';
 import type {Scope} from '../../core/scope';
 import {refuseSuspended} from '../../http/dispatch';
@@ -29,7 +30,7 @@ async function slipOf(
   const {name, code, timeZone} = scope.practice;
   const row = await findTicket(scope, params.id);
   const {number, patientName, claimToken} = boardTicket(await loadToday(scope), scope, row);
-  const day = dayOf(row.createdAt, timeZone).split('-').reverse().join('.');
+  const day = writeDate(dayOf(row.createdAt, timeZone));
   return {
     practiceName: name,
     patientName,

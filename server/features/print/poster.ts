@@ -2,8 +2,8 @@ import {brandShade} from '../../../src/common/domain/brandShade';
 import {COUNTRY_FACTS} from '../../../src/common/domain/countries';
 import {LANGUAGES, type Language} from '../../../src/common/domain/languages';
 import type {PracticeRow} from '../../adapters/database/tables';
-import {INK, Paper} from './paper';
-import {paperWords} from './words';
+import {INK, Paper, type Box} from './paper';
+import {PAPER_WORDS} from './words';
 
 export interface Poster {
   practice: Pick<PracticeRow, 'name' | 'code' | 'country' | 'primaryColor'>;
@@ -19,12 +19,12 @@ const LOGO_SIDE = 64;
 const QR_SIDE = 216;
 
 export function drawPoster({practice, logo, link, language}: Poster): Promise<Buffer> {
-  const words = paperWords(language);
+  const words = PAPER_WORDS[language];
   const paper = new Paper('A4', practice.name, language);
   const {pdf} = paper;
   const brand = brandShade(practice.primaryColor, 0.48, 0.17);
   const width = paper.width - 2 * MARGIN;
-  const across = (y: number, height: number, inset = 0): Parameters<Paper['write']>[1] => ({
+  const across = (y: number, height: number, inset = 0): Box => ({
     x: MARGIN + inset,
     y,
     width: width - 2 * inset,
@@ -60,7 +60,7 @@ export function drawPoster({practice, logo, link, language}: Poster): Promise<Bu
   paper.write(`${words.noAccount} ${words.noPhone}`, across(694, 18), {size: 13, align: 'center'});
 
   paper.rule(MARGIN, 726, width);
-  const others = LANGUAGES.filter(other => other !== language).map(other => paperWords(other).inShort);
+  const others = LANGUAGES.filter(other => other !== language).map(other => PAPER_WORDS[other].inShort);
   [others.slice(0, 3), others.slice(3)].forEach((line, index) =>
     paper.write(line.join('  ·  '), across(737 + index * 16, 14), {size: 10, color: INK.quiet, align: 'center'}),
   );

@@ -14,7 +14,7 @@ export interface PaperWords {
   scanSlip: string;
 }
 
-const WORDS: Record<Language, PaperWords> = {
+export const PAPER_WORDS: Record<Language, PaperWords> = {
   de: {
     headline: 'Warten Sie, wo Sie möchten.',
     lead: 'Ihr Handy sagt Ihnen, wann Sie an der Reihe sind.',
@@ -88,5 +88,3 @@ const WORDS: Record<Language, PaperWords> = {
     scanSlip: 'Відскануйте код, щоб стежити за чергою в телефоні. Він діє лише один раз.',
   },
 };
-
-export const paperWords = (language: Language): PaperWords => WORDS[language];

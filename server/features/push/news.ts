@@ -4,7 +4,7 @@ import {MINUTE, RETENTION, type Instant} from '../../../src/common/domain/time';
 import type {Row} from '../../adapters/database/tables';
 import type {Scope} from '../../core/scope';
 import {callStands, type Call} from '../tickets/calls';
-import {activeTicketOf, findTicket, loadToday} from '../tickets/today';
+import {activeTicketOf, findTicket, loadToday, roomNameOf} from '../tickets/today';
 import {GERMAN_PAPERS, type PushWords} from './words';
 
 /** What there is to tell a device. It is worked out anew for each try, so nothing that was taken back goes out. */
@@ -33,7 +33,7 @@ export async function newsOfCall(scope: Scope, call: Call): Promise<News | undef
   if (!(await callStands(scope, call))) return undefined;
   const {id, deviceRef, roomId, expiresAt} = await findTicket(scope, call.ticketId);
   if (!deviceRef) return undefined;
-  const roomName = (await loadToday(scope)).roomNames.get(roomId ?? '') ?? '';
+  const roomName = roomNameOf(await loadToday(scope), roomId) ?? '';
   return {
     ...aboutTurn(id),
     deviceRef,

@@ -1,7 +1,6 @@
 import {savedReplyRoutes} from '../../../src/common/contract/savedReplies';
 import {implement, type Feature} from '../../core/feature';
-import {found} from '../../core/refusal';
-import {addBuiltInReplies, addReply, changeReply, listReplies} from './savedReplies';
+import {addBuiltInReplies, addReply, changeReply, listReplies, removeReply} from './savedReplies';
 
 export const savedReplies: Feature = {
   endpoints: implement(savedReplyRoutes, {
@@ -9,9 +8,7 @@ export const savedReplies: Feature = {
     add: ({scope, body}) => addReply(scope, body.text),
     restore: ({scope}) => addBuiltInReplies(scope),
     change: ({scope, params, body}) => changeReply(scope, params.id, body.text),
-    async remove({scope, params}) {
-      found(await scope.delete('savedReplies').where('id', '=', params.id).returning('id').executeTakeFirst());
-    },
+    remove: ({scope, params}) => removeReply(scope, params.id),
   }),
   listeners: {practice_created: addBuiltInReplies},
 };

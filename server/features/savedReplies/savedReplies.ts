@@ -46,3 +46,7 @@ export async function changeReply(scope: Scope, id: string, text: string): Promi
   await makeRoomFor(scope, id);
   return reply;
 }
+
+export async function removeReply(scope: Scope, id: string): Promise<void> {
+  found(await scope.delete('savedReplies').where('id', '=', id).returning('id').executeTakeFirst());
+}

@@ -2,10 +2,10 @@ import type {JSONColumnType} from 'kysely';
 import {Secret, TOTP} from 'otpauth';
 import {RECOVERY_CODE_LENGTH} from '../../../src/common/contract/secondFactor';
 import type {Instant} from '../../../src/common/domain/time';
+import {randomCode} from '../../adapters/crypto/randomCode';
 import type {Sealed} from '../../adapters/crypto/seal';
 import type {ServerKeys} from '../../adapters/crypto/serverKeys';
 import type {Db, Row} from '../../adapters/database/tables';
-import {randomCode} from '../practices/createPractice';
 
 declare module '../../adapters/database/tables' {
   interface Tables {

@@ -18,7 +18,7 @@ export {eraseTickets} from './endings';
 export {checkIn} from './join';
 export type {TicketRow} from './rows';
 export {findTicket, loadToday, lookUpTicket} from './today';
-export {boardTicket, ticketView} from './views';
+export {boardTicket} from './views';
 
 async function ownTicket(scope: Scope, {deviceRef}: Patient, id: string): Promise<TicketRow> {
   const ticket = await findTicket(scope, id);

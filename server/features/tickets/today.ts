@@ -83,6 +83,10 @@ export const loadToday = (scope: Scope): Promise<Today> =>
 export const queueIn = ({queues}: Today, queueId: string): QueueToday =>
   found(queues.find(({queue}) => queue.id === queueId));
 
+/** Null is reception, as is a room that has been deleted. */
+export const roomNameOf = ({roomNames}: Today, roomId: string | null): string | null =>
+  roomNames.get(roomId ?? '') ?? null;
+
 export const loadQueueToday = async (scope: Scope, queueId: string): Promise<QueueToday> =>
   queueIn(await loadToday(scope), queueId);
 

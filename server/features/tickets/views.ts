@@ -8,7 +8,7 @@ import {pauseEnd} from '../queues/queues';
 import {staffQueue} from '../queues/views';
 import {listRooms} from '../rooms/rooms';
 import type {TicketRow} from './rows';
-import {findTicket, loadToday, queueIn, type Today} from './today';
+import {findTicket, loadToday, queueIn, roomNameOf, type Today} from './today';
 
 type Shared = Omit<Pick<Ticket, keyof Ticket & keyof BoardTicket>, 'roomName'>;
 type Place = Omit<StaffTicket, keyof BoardTicket>;
@@ -35,8 +35,6 @@ const sharedFields = (row: TicketRow): Shared => ({
   expiresAt: iso(row.expiresAt),
 });
 
-const roomNameOf = (today: Today, {roomId}: TicketRow): string | null => today.roomNames.get(roomId ?? '') ?? null;
-
 const forecastView = ({earliest, likely, latest, leaveAt, reason}: Forecast): TicketForecast => ({
   earliest: iso(earliest),
   likely: iso(likely),
@@ -62,7 +60,7 @@ export function patientTicket(today: Today, scope: Scope, row: TicketRow): Ticke
   return {
     ...sharedFields(row),
     ...placeOf(today, scope, row),
-    roomName: roomNameOf(today, row),
+    roomName: roomNameOf(today, row.roomId),
     queueName: queue.name,
     calling,
     pausedUntil: isoOrNull(pauseEnd(queue, scope.now)),
@@ -95,7 +93,7 @@ export function boardTicket(today: Today, scope: Scope, row: TicketRow): BoardTi
   const waiting = isWaiting(row);
   const called = row.state === 'called';
   const marks: Marks = {
-    roomName: roomNameOf(today, row),
+    roomName: roomNameOf(today, row.roomId),
     reach,
     cannotBeHereYet: waiting && cannotBeHereYet(row, scope.now),
     ringNow: waiting && reach === 'phone' && row.presence === 'home' && row.alertedAt !== null && !row.rung,
@@ -118,9 +116,6 @@ export const patientView = async (scope: Scope, id: string): Promise<Ticket> =>
 
 export const staffView = async (scope: Scope, id: string): Promise<StaffTicket> =>
   staffTicket(await loadToday(scope), scope, await findTicket(scope, id));
-
-export const ticketView = (scope: Scope, id: string, who: 'patient' | 'staff'): Promise<Ticket | StaffTicket> =>
-  who === 'staff' ? staffView(scope, id) : patientView(scope, id);
 
 export async function boardView(scope: Scope): Promise<Board> {
   const today = await loadToday(scope);

@@ -6,8 +6,9 @@ import type {Event} from '../../core/events';
 import type {Scope} from '../../core/scope';
 import {addCard, type NewCard} from '../cards/cards';
 import {openThread, sendToPatient} from '../chat/messages';
+import {publishedForm} from '../forms/forms';
 import {recipientOf, type Recipient} from './recipients';
-import {listWorkflows, publishedForm} from './rules';
+import {listWorkflows} from './rules';
 
 declare module '../../adapters/database/tables' {
   interface Tables {

@@ -1,7 +1,6 @@
 import {TRIGGERS} from '../../../src/common/contract/cards';
 import {workflowRoutes} from '../../../src/common/contract/workflows';
 import {consumer, implement, type Feature} from '../../core/feature';
-import {found} from '../../core/refusal';
 import {runWorkflows} from './engine';
 import {
   addDefaultWorkflows,
@@ -10,6 +9,7 @@ import {
   disableRulesOfForm,
   disableRulesOfQueue,
   listWorkflows,
+  removeWorkflow,
 } from './rules';
 
 export const workflows: Feature = {
@@ -17,9 +17,7 @@ export const workflows: Feature = {
     list: async ({scope}) => ({items: await listWorkflows(scope)}),
     add: ({scope, body}) => addWorkflow(scope, body),
     change: ({scope, params, body}) => changeWorkflow(scope, params.id, body),
-    async remove({scope, params}) {
-      found(await scope.delete('workflows').where('id', '=', params.id).returning('id').executeTakeFirst());
-    },
+    remove: ({scope, params}) => removeWorkflow(scope, params.id),
   }),
   listeners: {
     practice_created: addDefaultWorkflows,

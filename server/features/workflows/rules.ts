@@ -1,5 +1,4 @@
 import {randomUUID} from 'node:crypto';
-import type {Form} from '../../../src/common/contract/forms';
 import {check} from '../../../src/common/contract/problems';
 import {Rule, workflowProblems, type Workflow} from '../../../src/common/contract/workflows';
 import {LIMITS} from '../../../src/common/domain/limits';
@@ -7,7 +6,7 @@ import {DEFAULT_WORKFLOWS} from '../../../src/common/domain/workflows';
 import {found, invalidInput, Refusal} from '../../core/refusal';
 import type {Scope} from '../../core/scope';
 import {remindAgain} from '../appointments/reminders';
-import {publishedForms} from '../forms/forms';
+import {publishedForm} from '../forms/forms';
 import {findQueue} from '../queues/queues';
 
 declare module '../../adapters/database/tables' {
@@ -23,9 +22,6 @@ const workflowOf = (
   id: string,
   {trigger, conditionQueueId = null, action, payload, enabled = true}: Rule,
 ): Workflow => ({id, trigger, conditionQueueId, action, payload, enabled, disabledBecause: null});
-
-export const publishedForm = async (scope: Scope, id: string): Promise<Form | undefined> =>
-  (await publishedForms(scope)).find(form => form.id === id);
 
 async function requireWhatItNames(scope: Scope, {conditionQueueId, action, payload}: Workflow): Promise<void> {
   if (conditionQueueId) await findQueue(scope, conditionQueueId);
@@ -68,6 +64,10 @@ export async function changeWorkflow(scope: Scope, id: string, changes: Partial<
   await scope.update('workflows').set(workflow).where('id', '=', id).execute();
   await catchUp(scope, workflow);
   return workflow;
+}
+
+export async function removeWorkflow(scope: Scope, id: string): Promise<void> {
+  found(await scope.delete('workflows').where('id', '=', id).returning('id').executeTakeFirst());
 }
 
 /** The rule keeps the id: without it, it would speak to every queue once it is switched on again. */

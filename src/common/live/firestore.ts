@@ -4,9 +4,7 @@ import {firestoreRoutes, MIRROR_PATHS, type FirestoreSession} from '../contract/
 import {practiceRoutes} from '../contract/practices';
 import {MINUTE, SECOND} from '../domain/time';
 import {signInToMirror, signOutOfMirror, type MirrorSession} from '../platform/firestore';
-import type {Transport} from './transport';
-
-type Listener = Parameters<Transport['subscribe']>[1];
+import type {Listener, Transport} from './transport';
 
 interface Followed {
   listener: Listener;

@@ -3,9 +3,7 @@ import {heardFromServer} from '../api/connection';
 import {LIVE_PATH, type ClientMessage, type ServerMessage} from '../contract/live';
 import {SECOND} from '../domain/time';
 import {serverUrl} from '../platform/settings';
-import {nextMoment, type Transport} from './transport';
-
-type Listener = Parameters<Transport['subscribe']>[1];
+import {nextMoment, type Listener, type Transport} from './transport';
 
 const PING_EVERY = 15 * SECOND;
 const PATIENCE = 5 * SECOND;

@@ -3,9 +3,12 @@ import type {ApiProblem} from '../api/ApiProblem';
 /** A whole view, the refusal of it, or only the word that it has changed and must be fetched. */
 export type Update = {rev: number; view: unknown} | {problem: ApiProblem} | {changed: true};
 
+/** `fresh` marks a view that the server built after this subscription reached it. */
+export type Listener = (update: Update, fresh?: {askedAt: number}) => void;
+
 export interface Transport {
-  /** `fresh` marks a view that the server built after this subscription reached it. Returns the way to unsubscribe. */
-  subscribe(topic: string, onUpdate: (update: Update, fresh?: {askedAt: number}) => void): () => void;
+  /** Returns the way to unsubscribe. */
+  subscribe(topic: string, listener: Listener): () => void;
   /** While false, screens poll. */
   readonly connected: boolean;
   /** The network is back, or the app is in front again: what is held may be dead. */

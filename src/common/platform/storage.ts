@@ -21,6 +21,3 @@ async function deviceKey(): Promise<Uint8Array> {
 }
 
 export const storage: Store = encryptedStore(createAsyncStorage('waiting-room'), deviceKey);
-
-/** A phone has no tabs, so a session lasts until it expires. */
-export const sessionStorage: Store = storage;

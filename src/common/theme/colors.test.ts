@@ -1,7 +1,8 @@
 import {oklch, wcagContrast} from 'culori';
 import fc from 'fast-check';
 import {describe, expect, test} from 'vitest';
-import {colorsFor, DEFAULT_BRAND_COLOR} from './colors';
+import {DEFAULT_BRAND_COLOR} from '../domain/brandColor';
+import {colorsFor} from './colors';
 
 const anyColor = fc.nat(0xffffff).map(value => `#${value.toString(16).padStart(6, '0')}`);
 const extremes = ['#000000', '#FFFFFF', '#FFFF00', '#00FF00', '#00FFFF', '#0000FF', '#FF0000', '#FF00FF'];

@@ -1,10 +1,9 @@
+import {DEFAULT_BRAND_COLOR} from '../domain/brandColor';
 import {brandShade} from '../domain/brandShade';
 import {readColor} from '../domain/typed';
 
 export type Scheme = 'light' | 'dark';
 export type Tone = 'neutral' | 'info' | 'success' | 'warning' | 'error';
-
-export const DEFAULT_BRAND_COLOR = '#00668C';
 
 /** `text` reads on `tint`, on a card and on the ground. */
 type Tones = Record<Tone, {text: string; tint: string; line: string}>;

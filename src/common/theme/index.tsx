@@ -1,9 +1,10 @@
 import {createContext, use, useMemo, type ReactElement, type ReactNode} from 'react';
 import {StyleSheet, useColorScheme, useWindowDimensions} from 'react-native';
-import {colorsFor, DEFAULT_BRAND_COLOR, type Colors, type Scheme} from './colors';
+import {DEFAULT_BRAND_COLOR} from '../domain/brandColor';
+import {colorsFor, type Colors, type Scheme} from './colors';
 import {radius, SCALES, space, type Density, type Scale} from './tokens';
 
-export {DEFAULT_BRAND_COLOR, type Colors, type Scheme, type Tone} from './colors';
+export {type Colors, type Scheme, type Tone} from './colors';
 export {font, radius, space, type Density, type Space, type TextVariant} from './tokens';
 
 export interface Theme extends Scale {

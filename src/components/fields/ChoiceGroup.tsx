@@ -1,27 +1,19 @@
-import type {ReactElement, Ref} from 'react';
-import type {Focusable} from '../../common/data/useFields';
+import type {ReactElement} from 'react';
 import {makeStyles, useTheme} from '../../common/theme';
 import {Caption} from '../Caption';
-import {Field, type FieldProps, type Option} from './Field';
+import {Field, type FieldProps} from './Field';
 import {Stack} from '../Stack';
 import {Tick} from './Tick';
 import {Touchable} from '../Touchable';
-import {useArrowKeys} from '../useArrowKeys';
+import {useRadios, type RadioProps} from './useRadios';
 
-interface Props<Value> extends FieldProps {
-  options: readonly (Option<Value> & {hint?: string})[];
-  value: Value | null | undefined;
-  onChange: (value: Value) => void;
-  ref?: Ref<Focusable>;
-}
+type Props<Value> = FieldProps & RadioProps<Value, {hint?: string}>;
 
 /** One answer out of a few, each on a card of its own. */
 export function ChoiceGroup<Value>({options, value, onChange, ref, ...field}: Props<Value>): ReactElement {
   const styles = useStyles();
   const {colors} = useTheme();
-  const current = options.findIndex(option => option.value === value);
-  const choose = (index: number): void => options[index] && onChange(options[index].value);
-  const keysFor = useArrowKeys({count: options.length, current, onMove: choose, ref});
+  const radio = useRadios({options, value, onChange, ref});
   return (
     <Field {...field}>
       {described => (
@@ -29,14 +21,11 @@ export function ChoiceGroup<Value>({options, value, onChange, ref, ...field}: Pr
           {options.map((option, index) => (
             <Touchable
               key={String(option.value)}
-              role="radio"
-              aria-checked={index === current}
-              onPress={() => choose(index)}
               feedback={{hover: colors.brandTint, pressed: colors.brandTintPressed}}
-              style={[styles.choice, index === current && styles.chosen]}
-              {...keysFor(index)}
+              style={[styles.choice, option.value === value && styles.chosen]}
+              {...radio(index)}
             >
-              <Tick round checked={index === current} />
+              <Tick round checked={option.value === value} />
               <Caption label={option.label} hint={option.hint} bold />
             </Touchable>
           ))}

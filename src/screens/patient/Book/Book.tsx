@@ -39,7 +39,6 @@ export default function Book({navigation, route}: PatientScreenProps<'Book'>): R
       search={{queueId: moving?.queueId, ...search}}
       onSearch={changes => setSearch({...search, ...changes})}
       onChoose={setSlot}
-
       onShowMine={showMine}
     />
   );

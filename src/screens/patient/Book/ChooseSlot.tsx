@@ -36,7 +36,6 @@ interface Props {
   search: SlotSearch;
   onSearch: (changes: SlotSearch) => void;
   onChoose: (slot: FreeSlot) => void;
-
   onShowMine: () => void;
 }
 

@@ -24,7 +24,6 @@ export function Confirmation({booking, onShowMine, onDone}: Props): ReactElement
   const t = useWords();
   const times = useTimes();
   const practice = usePractice();
-
   const queueName = useQueueName()(booking.queueId);
   return (
     <PatientScreen

@@ -30,7 +30,6 @@ export default function Chat(): ReactElement {
   const styles = useStyles();
   const practice = usePractice();
   const {code, chatEnabled} = practice;
-
   const {view, unsent, unread} = useOwnChat(code);
   const {fields, warning, asksName, changeName, sends, send} = useWriting();
   useMarkRead(

@@ -18,7 +18,6 @@ export default function FillForm({navigation, route}: PatientScreenProps<'FillFo
   const t = useWords();
   const {code} = usePractice();
   const {formId} = route.params;
-
   const view = useView('patient', formRoutes.published, {params: {code}});
   const [draft, setDraft] = useState(useSavedDraft<Draft>(formDraft(formId)));
   const [sent, setSent] = useState(false);

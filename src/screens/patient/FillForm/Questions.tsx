@@ -31,7 +31,6 @@ interface Props {
 
 export function Questions({draft, onBegin, onSent}: Props): ReactElement {
   const t = useWords();
-
   const {form} = draft;
   const submit = useAction('patient', submissionRoutes.submit, {inline: true});
   const answersOf = (values: Values): Record<string, AnswerValue> =>

@@ -34,7 +34,6 @@ function FormRow({form, onPress}: {form: Form; onPress: () => void}): ReactEleme
 export default function Forms({navigation}: PatientScreenProps<'Forms'>): ReactElement {
   const t = useWords();
   const {code} = usePractice();
-
   const {dayAndTime} = useTimes();
   const view = useView('patient', formRoutes.published, {params: {code}});
   const sent = useOwnSubmissions(code).data?.items ?? [];

@@ -14,7 +14,6 @@ import {Cancelled} from './Cancelled';
 export default function MyAppointments({navigation, route}: PatientScreenProps<'MyAppointments'>): ReactElement {
   const {code} = route.params;
   const t = useWords();
-
   const view = useMyBookings();
   // The server has erased it by now, so this is the last chance to take it out of the calendar.
   const [justCancelled, setJustCancelled] = useState<Booking>();

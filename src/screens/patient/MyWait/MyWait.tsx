@@ -15,7 +15,6 @@ import {Waiting} from './Waiting';
 
 function MyWait({navigation, route}: PatientScreenProps<'MyWait'>): ReactElement {
   const t = useWords();
-
   const {code, name, chatEnabled} = usePractice();
   const view = useView('patient', ticketRoutes.get, {params: {id: route.params.ticketId}});
   const ticket = view.data;

@@ -30,7 +30,6 @@ const SERVICES = [
 
 export default function PracticeHome({navigation}: PatientScreenProps<'PracticeHome'>): ReactElement {
   const t = useWords();
-
   const practice = usePractice();
   const ticket = useCurrentTicket() ?? null;
   const {code} = practice;

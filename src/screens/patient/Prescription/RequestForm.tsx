@@ -21,7 +21,6 @@ type Values = Record<'patientName' | 'medication' | 'note' | 'birthDate', string
 export function RequestForm({onSent}: {onSent: () => void}): ReactElement {
   const t = useWords();
   const {id: practiceId, code} = usePractice();
-
   const request = useAction('patient', prescriptionRoutes.request, {inline: true});
   const [blank] = useState(() => ({
     patientName: useDevice.getState().lastName,

@@ -16,7 +16,6 @@ const TOPICS = ['what', 'why', 'kept', 'readers', 'others', 'device', 'rights'] 
 
 export default function Privacy({navigation}: PatientScreenProps<'Privacy'>): ReactElement {
   const t = useWords();
-
   const {code, name, country} = usePractice();
   const view = useView('patient', privacyRoutes.providers, {params: {code}});
   const values = {

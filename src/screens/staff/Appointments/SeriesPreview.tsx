@@ -42,7 +42,6 @@ export function SeriesPreview({series, now, today}: Props): ReactElement {
   }
   const days = [...new Set(plan.slots.map(({day}) => day))];
   const starts = plan.slots.filter(({day}) => day === days.at(-1)).map(({start}) => times.time(start));
-
   return (
     <Card tinted gap="xs" role="status" aria-live="polite">
       <Text variant="label">

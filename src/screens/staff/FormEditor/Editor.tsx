@@ -50,7 +50,6 @@ export function Editor({id, initial, onSaved}: Props): ReactElement {
   const action = id ? change : add;
   const form = useFields(FormDetails, initial);
   const {title, fields} = form.values;
-
   const [addedKey, setAddedKey] = useState<string>();
   const [saved, setSaved] = useState(false);
   useKeepTyped(!saved && form.changed);

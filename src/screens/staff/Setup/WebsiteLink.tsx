@@ -9,7 +9,6 @@ import {copyWithToast} from '../shared/copyWithToast';
 
 export function WebsiteLink({link}: {link: string}): ReactElement {
   const t = useStaffWords();
-
   const copy = (text: string) => () => void copyWithToast(text, t('setup.link.notCopied'));
   return (
     <Section title={t('setup.link.title')} hint={t('setup.link.hint')}>
