@@ -1,7 +1,9 @@
 import {defineConfig} from 'vite';
+import {fastSpreads} from './fastSpreads.mjs';
 
 export default defineConfig({
   root: import.meta.dirname,
+  plugins: [fastSpreads],
   build: {
     ssr: 'cli.ts',
     target: 'node20',

@@ -1,6 +1,7 @@
 import type {Instant} from '../../src/common/domain/time';
 import type {ServerKeys} from '../adapters/crypto/serverKeys';
-import type {Db} from '../adapters/database/tables';
+import {prepared} from '../adapters/database/prepared';
+import type {Db, Row} from '../adapters/database/tables';
 
 declare module '../adapters/database/tables' {
   interface Tables {
@@ -14,6 +15,27 @@ export interface Allowance {
   most: number;
   window: number;
 }
+
+const raise = prepared((db, {now, firsts}: {now: Instant; firsts: Row<'counters'>[]}) =>
+  db
+    .insertInto('counters')
+    .values(firsts)
+    .onConflict(conflict =>
+      conflict.column('id').doUpdateSet(eb => {
+        const isOver = eb('counters.expiresAt', '<=', now);
+        return {
+          count: eb
+            .case()
+            .when(isOver)
+            .then(eb.lit(1))
+            .else(eb('counters.count', '+', 1))
+            .end(),
+          expiresAt: eb.case().when(isOver).then(eb.ref('excluded.expiresAt')).else(eb.ref('counters.expiresAt')).end(),
+        };
+      }),
+    )
+    .returningAll(),
+);
 
 /**
  * Counts one use of each allowance, and tells until when one of them is used up.
@@ -31,24 +53,6 @@ export async function countUse(
     most,
     expiresAt: now + window,
   }));
-  const counted = await db
-    .insertInto('counters')
-    .values(wanted.map(({id, expiresAt}) => ({id, expiresAt, count: 1})))
-    .onConflict(conflict =>
-      conflict.column('id').doUpdateSet(eb => {
-        const isOver = eb('counters.expiresAt', '<=', now);
-        return {
-          count: eb
-            .case()
-            .when(isOver)
-            .then(eb.lit(1))
-            .else(eb('counters.count', '+', 1))
-            .end(),
-          expiresAt: eb.case().when(isOver).then(eb.ref('excluded.expiresAt')).else(eb.ref('counters.expiresAt')).end(),
-        };
-      }),
-    )
-    .returningAll()
-    .execute();
+  const counted = await raise(db, {now, firsts: wanted.map(({id, expiresAt}) => ({id, expiresAt, count: 1}))});
   return counted.find(({id, count}) => wanted.some(one => one.id === id && count > one.most))?.expiresAt;
 }

@@ -8,6 +8,11 @@ export interface Remembered {
 
 export type Memos = Map<string, Remembered>;
 
+export interface Revision {
+  rev: number;
+  memos: Memos;
+}
+
 const MOST_PRACTICES = 2000;
 export const MOST_MEMOS = 500;
 
@@ -19,7 +24,7 @@ export function forgetTables(memos: Memos, tables: Iterable<string>): void {
 
 /** What was read from each practice, valid for exactly one revision of it. */
 export class Memory {
-  private readonly practices = new LRUCache<string, {rev: number; memos: Memos}>({
+  private readonly practices = new LRUCache<string, Revision>({
     max: MOST_PRACTICES,
     ttl: 5 * MINUTE,
     ttlAutopurge: true,
@@ -34,9 +39,9 @@ export class Memory {
     return memos;
   }
 
-  /** A private copy for the write that makes `rev`. */
-  before(practiceId: string, rev: number): Memos {
-    const held = this.practices.get(practiceId);
+  /** A private copy for the write that makes `rev`. An `earlier` write in the same commit knows more than is held. */
+  before(practiceId: string, rev: number, earlier?: Revision): Memos {
+    const held = earlier ?? this.practices.get(practiceId);
     return new Map(held?.rev === rev - 1 ? held.memos : []);
   }
 

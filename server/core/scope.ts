@@ -1,4 +1,5 @@
 import type {
+  Compilable,
   DeleteQueryBuilder,
   DeleteResult,
   Insertable,
@@ -11,13 +12,15 @@ import type {
 } from 'kysely';
 import type {Instant} from '../../src/common/domain/time';
 import {openField, sealField, type Opened, type Sealed} from '../adapters/crypto/seal';
-import type {Db, PracticeRow, PracticeTable, Tables} from '../adapters/database/tables';
+import {preparedByTable, Statement} from '../adapters/database/prepared';
+import type {Db, PracticeRow, PracticeTable, Row, Tables} from '../adapters/database/tables';
 import type {Event} from './events';
 import {forgetTables, MOST_MEMOS, type Memos} from './memory';
 
 /** What all scopes of one transaction share. */
 export interface Sitting {
-  db: Db;
+  /** Missing while a read is tried from memory alone. */
+  db: Db | undefined;
   now: Instant;
   practice: PracticeRow;
   key: () => Buffer;
@@ -27,8 +30,14 @@ export interface Sitting {
   writing?: {touched: Set<string>; emit: (scope: Scope, event: Event) => Promise<void>};
 }
 
+/** Thrown at the first query of a read that has no transaction. */
+export const NOT_IN_MEMORY = new Error('Not in memory');
+
 export type NewRow<Table extends PracticeTable> = Omit<Insertable<Tables[Table]>, 'practiceId'>;
 type Select<Table extends PracticeTable> = SelectQueryBuilder<Tables, Table, object>;
+
+/** Stands for any table, since the real name is only known at run time. */
+type AnyTable = 'cards';
 
 /** Kysely cannot type a query on a table that is itself a type parameter, so these are built untyped and cast. */
 interface Narrowable {
@@ -50,6 +59,30 @@ export class Scope {
 
   constructor(private readonly sitting: Sitting) {}
 
+  /** `prepared` for a query on a scope. In `build`, the practice has only its id, and that and `now` are blanks too. */
+  static prepared<Values, Result>(
+    build: (scope: Scope, values: Values) => Compilable<Result>,
+  ): (scope: Scope, values: Values) => Promise<Result[]> {
+    const statement = new Statement();
+    const [read, touched] = [new Set<string>(), new Set<string>()];
+    return async (scope, values) => {
+      const query = statement.bind(scope.shared, {id: scope.practice.id, now: scope.now, values}, blanks => {
+        const standIn = new Scope({
+          ...scope.sitting,
+          now: blanks.now,
+          practice: {id: blanks.id} as PracticeRow,
+          writing: scope.sitting.writing && {...scope.writing, touched},
+        });
+        const built = build(standIn, blanks.values);
+        for (const table of standIn.tablesRead) read.add(table);
+        return built;
+      });
+      for (const table of read) scope.tablesRead.add(table);
+      for (const table of touched) scope.touch(table as keyof Tables);
+      return (await scope.shared.executeQuery(query)).rows;
+    };
+  }
+
   get now(): Instant {
     return this.sitting.now;
   }
@@ -65,6 +98,7 @@ export class Scope {
 
   /** The same transaction, for the tables that belong to no practice. */
   get shared(): Db {
+    if (!this.sitting.db) throw NOT_IN_MEMORY;
     return this.sitting.db;
   }
 
@@ -100,6 +134,26 @@ export class Scope {
     return this.narrow(this.untyped.deleteFrom(table), table) as DeleteQueryBuilder<Tables, Table, DeleteResult>;
   }
 
+  async findRow<Table extends PracticeTable>(table: Table, id: string): Promise<Row<Table> | undefined> {
+    return (await selectRow(table as AnyTable)(this, id))[0] as Row<Table> | undefined;
+  }
+
+  async rowsOfDevice<Table extends PracticeTable>(table: Table, deviceRef: string): Promise<Row<Table>[]> {
+    return (await selectOfDevice(table as AnyTable)(this, deviceRef)) as Row<Table>[];
+  }
+
+  async insertRow<Table extends PracticeTable>(table: Table, row: NewRow<Table>): Promise<void> {
+    await insertRow(table as AnyTable)(this, row as NewRow<AnyTable>);
+  }
+
+  async updateRow<Table extends PracticeTable>(
+    table: Table,
+    id: string,
+    changes: Updateable<Tables[Table]>,
+  ): Promise<void> {
+    await updateRow(table as AnyTable)(this, {id, changes});
+  }
+
   async updatePractice(changes: Updateable<Tables['practices']>): Promise<void> {
     this.touch('practices');
     this.sitting.practice = await this.shared
@@ -115,7 +169,10 @@ export class Scope {
     return sealField(this.sitting.key(), rowId, field, value);
   }
 
-  open<Row extends {id: string}, Field extends keyof Row & string>(row: Row, field: Field): Opened<Row[Field]> {
+  open<Holder extends {id: string}, Field extends keyof Holder & string>(
+    row: Holder,
+    field: Field,
+  ): Opened<Holder[Field]> {
     return openField(this.sitting.key(), row, field);
   }
 
@@ -159,7 +216,7 @@ export class Scope {
   }
 
   private get untyped(): UntypedDb {
-    return this.sitting.db as unknown as UntypedDb;
+    return this.shared as unknown as UntypedDb;
   }
 
   private narrow(query: Narrowable, table: string, expiry?: '>' | '<='): unknown {
@@ -168,3 +225,21 @@ export class Scope {
     return expires ? owned.where(`${table}.expiresAt`, expiry, this.now) : owned;
   }
 }
+
+const selectRow = preparedByTable((table: AnyTable) =>
+  Scope.prepared((scope, id: string) => scope.from(table).selectAll().where('id', '=', id)),
+);
+
+const selectOfDevice = preparedByTable((table: AnyTable) =>
+  Scope.prepared((scope, deviceRef: string) => scope.from(table).selectAll().where('deviceRef', '=', deviceRef)),
+);
+
+const insertRow = preparedByTable((table: AnyTable) =>
+  Scope.prepared((scope, row: NewRow<AnyTable>) => scope.insert(table, row)),
+);
+
+const updateRow = preparedByTable((table: AnyTable) =>
+  Scope.prepared((scope, {id, changes}: {id: string; changes: object}) =>
+    scope.update(table).set(changes).where('id', '=', id),
+  ),
+);

@@ -1,16 +1,18 @@
 import {randomUUID} from 'node:crypto';
 import {EventEmitter} from 'node:events';
+import type {Insertable} from 'kysely';
 import {LRUCache} from 'lru-cache';
 import {MINUTE, RETENTION, type Instant} from '../../src/common/domain/time';
 import type {ServerKeys} from '../adapters/crypto/serverKeys';
 import type {Change, Database} from '../adapters/database/database';
-import type {Db, PracticeRow, PracticeTable} from '../adapters/database/tables';
+import {prepared, preparedByTable} from '../adapters/database/prepared';
+import type {Db, PracticeRow, PracticeTable, Tables} from '../adapters/database/tables';
 import type {Clock} from './clock';
 import type {Event} from './events';
 import type {Consumer, Listeners} from './feature';
-import {forgetTables, Memory, type Memos} from './memory';
+import {forgetTables, Memory, type Memos, type Revision} from './memory';
 import {found} from './refusal';
-import {Scope, type Sitting} from './scope';
+import {NOT_IN_MEMORY, Scope, type Sitting} from './scope';
 
 /** A write to what belongs to no practice: accounts, sessions, the list of practices. */
 export interface Transaction {
@@ -32,6 +34,23 @@ interface Signals {
 
 const OUTBOX_ROWS_AT_ONCE = 500;
 
+const selectPractice = prepared((db, id: string) => db.selectFrom('practices').selectAll().where('id', '=', id));
+
+/** Raising the revision takes the practice's row lock, on both databases. */
+const lockPractice = prepared((db, id: string) =>
+  db
+    .updateTable('practices')
+    .set(eb => ({rev: eb('rev', '+', 1)}))
+    .where('id', '=', id)
+    .returningAll(),
+);
+
+const addToOutbox = prepared((db, rows: Insertable<Tables['outbox']>[]) => db.insertInto('outbox').values(rows));
+
+const selectOwner = preparedByTable((table: 'members') =>
+  prepared((db, id: string) => db.selectFrom(table).select('practiceId').where('id', '=', id)),
+);
+
 /** Opens every transaction, and tells the process what was committed. */
 export class Store extends EventEmitter<Signals> {
   private readonly memory = new Memory();
@@ -43,6 +62,8 @@ export class Store extends EventEmitter<Signals> {
     memoMethod: (_id, _old, {context}) => this.keys.unwrapPracticeKey(context),
   });
   private readonly owners = new LRUCache<string, string>({max: 50_000});
+  /** By transaction and practice: what the last write knew, while it waits for a commit that it shares. */
+  private readonly uncommitted = new WeakMap<Db, Map<string, Revision>>();
   private featureListeners: Listeners[] = [];
   private consumers: Consumer[] = [];
 
@@ -77,11 +98,24 @@ export class Store extends EventEmitter<Signals> {
   /** One consistent view of a practice. */
   read<T>(practiceId: string, work: (scope: Scope) => T | Promise<T>): Promise<T> {
     return this.database.read(async db => {
-      const practice = found(
-        await db.selectFrom('practices').selectAll().where('id', '=', practiceId).executeTakeFirst(),
-      );
+      const practice = found((await selectPractice(db, practiceId))[0]);
       return work(new Scope(this.sitting(db, practice, this.memory.at(practiceId, practice.rev))));
     });
+  }
+
+  /**
+   * Like `read`, but opens no transaction where what is remembered is enough and its revision is still the latest.
+   * `work` may be started twice, and must let every error through.
+   */
+  async recall<T>(practiceId: string, work: (scope: Scope) => T | Promise<T>): Promise<T> {
+    if (!this.database.remote) return this.read(practiceId, work);
+    const practice = found((await selectPractice(this.database.db, practiceId))[0]);
+    try {
+      return await work(new Scope(this.sitting(undefined, practice, this.memory.at(practiceId, practice.rev))));
+    } catch (error) {
+      if (error !== NOT_IN_MEMORY) throw error;
+      return this.read(practiceId, work);
+    }
   }
 
   /** Writes to one practice run one after another, across processes, so a count that was read stays true. */
@@ -100,18 +134,22 @@ export class Store extends EventEmitter<Signals> {
 
     const result = await this.database.write(async db => {
       const now = this.clock();
+      const earlier = this.uncommitted.get(db) ?? new Map<string, Revision>();
+      this.uncommitted.set(db, earlier);
       const inPractice: Transaction['inPractice'] = async (practiceId, scopedWork) => {
         const touched = new Set<string>();
-        const sitting = await this.lock(db, practiceId);
+        const practice = found((await lockPractice(db, practiceId))[0]);
+        const memos = this.memory.before(practiceId, practice.rev, earlier.get(practiceId));
+        const sitting = this.sitting(db, practice, memos);
         const emit = async (scope: Scope, event: Event): Promise<void> => {
           for (const listeners of this.featureListeners) await listeners[event.type]?.(scope, event as never);
           enqueue(event, practiceId);
         };
         const value = await scopedWork(new Scope({...sitting, writing: {touched, emit}}));
-        const change = {practiceId, rev: sitting.practice.rev, tables: [...touched]};
+        const change = {practiceId, rev: practice.rev, tables: [...touched]};
         if (touched.size > 0) enqueue({type: 'changed', tables: change.tables}, practiceId);
         await this.database.announce(db, change);
-        written.push([change, sitting.memos]);
+        written.push([change, memos]);
         return value;
       };
       const value = await work({db, now, enqueue, inPractice});
@@ -127,8 +165,9 @@ export class Store extends EventEmitter<Signals> {
             dueAt: now,
             expiresAt: now + RETENTION,
           }));
-        await db.insertInto('outbox').values(rows).execute();
+        await addToOutbox(db, rows);
       }
+      for (const [{practiceId, rev}, memos] of written) earlier.set(practiceId, {rev, memos});
       return value;
     });
 
@@ -140,13 +179,7 @@ export class Store extends EventEmitter<Signals> {
   /** The practice that a row belongs to, which never changes. */
   async ownerOf(table: PracticeTable | 'practices', id: string): Promise<string> {
     if (table === 'practices') return id;
-    return this.owner(`${table}/${id}`, db =>
-      db
-        .selectFrom(table as 'members')
-        .select('practiceId')
-        .where('id', '=', id)
-        .executeTakeFirst(),
-    );
+    return this.owner(`${table}/${id}`, async db => (await selectOwner(table as 'members')(db, id))[0]);
   }
 
   practiceWithCode(code: string): Promise<string> {
@@ -163,20 +196,7 @@ export class Store extends EventEmitter<Signals> {
     return practiceId;
   }
 
-  /** Raising the revision takes the practice's row lock, on both databases. */
-  private async lock(db: Db, practiceId: string): Promise<Sitting> {
-    const practice = found(
-      await db
-        .updateTable('practices')
-        .set(eb => ({rev: eb('rev', '+', 1)}))
-        .where('id', '=', practiceId)
-        .returningAll()
-        .executeTakeFirst(),
-    );
-    return this.sitting(db, practice, this.memory.before(practiceId, practice.rev));
-  }
-
-  private sitting(db: Db, practice: PracticeRow, memos: Memos): Sitting {
+  private sitting(db: Db | undefined, practice: PracticeRow, memos: Memos): Sitting {
     const key = (): Buffer => this.practiceKeys.memo(practice.id, {context: practice});
     return {db, practice, memos, key, now: this.clock(), expiringTables: this.database.catalog.expiring};
   }

@@ -4,6 +4,7 @@ import type {Route, Who} from '../../src/common/contract/route';
 import {secondFactorProblems, secondFactorRoutes} from '../../src/common/contract/secondFactor';
 import type {Instant} from '../../src/common/domain/time';
 import type {Claims} from '../adapters/crypto/tokens';
+import {prepared} from '../adapters/database/prepared';
 import type {Db} from '../adapters/database/tables';
 import type {Caller, Patient} from '../core/caller';
 import {Refusal} from '../core/refusal';
@@ -30,25 +31,28 @@ export async function readCredentials(services: Services, deviceId: unknown, tok
   return {patient: isDevice ? {kind: 'patient', deviceRef: deviceRefOf(services, deviceId)} : undefined, claims};
 }
 
+const selectSession = prepared((db, {sid, practiceId, now}: {sid: string; practiceId: string; now: Instant}) =>
+  db
+    .selectFrom('sessions')
+    .innerJoin('accounts', 'accounts.id', 'sessions.accountId')
+    .leftJoin('members', join =>
+      join.onRef('members.accountId', '=', 'accounts.id').on('members.practiceId', '=', practiceId),
+    )
+    .leftJoin('practices', 'practices.id', 'members.practiceId')
+    .leftJoin('secondFactors', 'secondFactors.id', 'accounts.id')
+    .select(['sessions.accountId', 'accounts.email', 'members.practiceId', 'members.role'])
+    .select(['sessions.secondFactorAt', 'secondFactors.confirmedAt', 'practices.requireSecondFactor'])
+    .where('sessions.id', '=', sid)
+    .where('sessions.expiresAt', '>', now),
+);
+
 async function holderOf(db: Db, now: Instant, claims: Claims, route: Route): Promise<Caller> {
   if ('displayId' in claims) {
     const display = await db.selectFrom('displays').select('id').where('id', '=', claims.displayId).executeTakeFirst();
     if (!display) throw unauthorized();
     return {kind: 'display', practiceId: claims.practiceId, displayId: display.id};
   }
-  const session = await db
-    .selectFrom('sessions')
-    .innerJoin('accounts', 'accounts.id', 'sessions.accountId')
-    .leftJoin('members', join =>
-      join.onRef('members.accountId', '=', 'accounts.id').on('members.practiceId', '=', claims.practiceId ?? ''),
-    )
-    .leftJoin('practices', 'practices.id', 'members.practiceId')
-    .leftJoin('secondFactors', 'secondFactors.id', 'accounts.id')
-    .select(['sessions.accountId', 'accounts.email', 'members.practiceId', 'members.role'])
-    .select(['sessions.secondFactorAt', 'secondFactors.confirmedAt', 'practices.requireSecondFactor'])
-    .where('sessions.id', '=', claims.sid)
-    .where('sessions.expiresAt', '>', now)
-    .executeTakeFirst();
+  const [session] = await selectSession(db, {sid: claims.sid, practiceId: claims.practiceId ?? '', now});
   if (!session) throw unauthorized();
   const {accountId, email, practiceId, role} = session;
   const needsPractice = !route.who.includes('account');

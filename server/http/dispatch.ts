@@ -10,9 +10,18 @@ import {auditAdminWrite} from '../features/audit/adminWrites';
 import {practiceOfCode} from './codeGuessing';
 import {enforceLimits} from './limits';
 
+const compiledSchemas = new WeakMap<z.ZodMiniType, z.ZodMiniType>();
+
+/** On first use, so that start-up does not pay for it. */
+function compiled(schema: z.ZodMiniType): z.ZodMiniType {
+  const fast = compiledSchemas.get(schema) ?? z.compile(schema);
+  compiledSchemas.set(schema, fast);
+  return fast;
+}
+
 export function parseInput(schema: z.ZodMiniType | undefined, input: unknown): unknown {
   if (!schema) return undefined;
-  const {value, fields} = check(schema, input ?? {});
+  const {value, fields} = check(compiled(schema), input ?? {});
   if (fields) throw invalidInput(fields);
   return value;
 }
@@ -25,7 +34,7 @@ export function parseParams(params: Record<string, string | undefined>): Record<
 /** Only what the caller's schema declares leaves the server. */
 export function shapeAnswer(route: Route, caller: Caller, value: unknown): unknown {
   const schema = (caller.kind === 'staff' && route.staffAnswer) || route.answer;
-  return schema ? z.parse(schema, value) : undefined;
+  return schema ? z.parse(compiled(schema), value) : undefined;
 }
 
 export async function practiceOf({via}: ScopedEndpoint, request: AnyRequest): Promise<string> {
@@ -86,7 +95,7 @@ export async function dispatch(endpoint: Endpoint, request: AnyRequest, key: str
     const value = await write(practiceId, scope => endpoint.run({...request, scope}));
     return {value, rev};
   }
-  return store.read(practiceId, async scope => {
+  return store.recall(practiceId, async scope => {
     refuseSuspended(scope);
     return {value: await endpoint.run({...request, scope}), rev: scope.rev};
   });

@@ -147,7 +147,7 @@ export class Hub {
     feed.tables = scope.tablesRead;
 
     const json = JSON.stringify(view);
-    const content = 'rev' in view ? JSON.stringify({...view, rev: 0}) : json;
+    const content = 'rev' in view ? json.replace(`"rev":${scope.rev}`, '') : json;
     const differs = content !== feed.sent?.content;
     if (differs && scope.rev === feed.sent?.rev) return false;
 

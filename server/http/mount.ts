@@ -39,6 +39,7 @@ function mount(app: FastifyInstance, endpoint: Endpoint, services: Services): vo
     bodyLimit: route.upload,
     // Before the body is read, so that a stranger cannot make us read one.
     async onRequest(request) {
+      if (route.who.includes('anyone')) return void (request.caller = {kind: 'anyone'});
       const token = request.headers.authorization?.replace(/^bearer\s+/i, '');
       const credentials = await readCredentials(services, request.headers[HEADERS.device], token);
       request.caller = await authenticate(services.database.db, services.clock(), route, credentials);

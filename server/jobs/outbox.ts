@@ -1,4 +1,5 @@
-import {MINUTE, SECOND} from '../../src/common/domain/time';
+import {MINUTE, SECOND, type Instant} from '../../src/common/domain/time';
+import {prepared} from '../adapters/database/prepared';
 import type {Row} from '../adapters/database/tables';
 import {RetryLater, type Consumer} from '../core/feature';
 import type {Services} from '../core/services';
@@ -7,12 +8,31 @@ type Applier = Extract<Consumer, {apply: unknown}>;
 type Deliverer = Extract<Consumer, {deliver: unknown}>;
 
 const AT_ONCE = 50;
+/** They share a commit, and leave half of PostgreSQL's connections to requests. */
+const PRACTICES_AT_ONCE = 5;
 /** How long a delivery is left to the process that took it. */
 const LEASE = 30 * SECOND;
 /** Lets the answer and the live update leave first, and gathers a burst into one transaction. */
 const GATHER = 10;
 
 const backoff = (attempts: number): number => Math.min(SECOND * 2 ** attempts, 5 * MINUTE) * (0.75 + Math.random() / 4);
+
+const selectDue = prepared((db, {consumer, now}: {consumer: string; now: Instant}) =>
+  db
+    .selectFrom('outbox')
+    .selectAll()
+    .where('consumer', '=', consumer)
+    .where('dueAt', '<=', now)
+    .where('expiresAt', '>', now)
+    .orderBy('dueAt')
+    .limit(AT_ONCE),
+);
+
+const lease = prepared((db, {ids, now, until}: {ids: string[]; now: Instant; until: Instant}) =>
+  db.updateTable('outbox').set({dueAt: until}).where('id', 'in', ids).where('dueAt', '<=', now).returning('id'),
+);
+
+const take = prepared((db, ids: string[]) => db.deleteFrom('outbox').where('id', 'in', ids).returning('id'));
 
 /** Feeds one consumer, so that slow mail cannot delay a call. */
 export class OutboxWorker {
@@ -58,16 +78,10 @@ export class OutboxWorker {
   private async workWhileDue(): Promise<void> {
     while (this.again && !this.stopped && this.underWay.size < AT_ONCE) {
       this.again = false;
-      const now = this.services.clock();
-      const due = await this.services.database.db
-        .selectFrom('outbox')
-        .selectAll()
-        .where('consumer', '=', this.consumer.name)
-        .where('dueAt', '<=', now)
-        .where('expiresAt', '>', now)
-        .orderBy('dueAt')
-        .limit(AT_ONCE)
-        .execute();
+      const due = await selectDue(this.services.database.db, {
+        consumer: this.consumer.name,
+        now: this.services.clock(),
+      });
       if (due.length === 0) continue;
       await ('apply' in this.consumer ? this.applyAll(this.consumer, due) : this.deliverAll(this.consumer, due));
       if (due.length === AT_ONCE) this.again = true;
@@ -75,22 +89,26 @@ export class OutboxWorker {
   }
 
   private async applyAll(consumer: Applier, due: Row<'outbox'>[]): Promise<void> {
-    for (const practiceId of new Set(due.map(row => row.practiceId ?? ''))) {
-      const rows = due.filter(row => row.practiceId === practiceId);
-      try {
-        await this.apply(consumer, practiceId, rows);
-      } catch {
-        // One at a time, so that one bad event does not hold up the others.
-        for (const row of rows) await this.apply(consumer, practiceId, [row]).catch(error => this.postpone(row, error));
-      }
-      await new Promise(setImmediate);
+    const practiceIds = [...new Set(due.map(row => row.practiceId ?? ''))];
+    while (practiceIds.length > 0) {
+      const applying = practiceIds.splice(0, PRACTICES_AT_ONCE).map(async practiceId => {
+        const rows = due.filter(row => row.practiceId === practiceId);
+        try {
+          await this.apply(consumer, practiceId, rows);
+        } catch {
+          // One at a time, so that one bad event does not hold up the others.
+          for (const row of rows)
+            await this.apply(consumer, practiceId, [row]).catch(error => this.postpone(row, error));
+        }
+      });
+      await Promise.all(applying);
     }
   }
 
   private apply(consumer: Applier, practiceId: string, rows: Row<'outbox'>[]): Promise<void> {
     return this.services.store.write(practiceId, async scope => {
       const ids = rows.map(row => row.id);
-      const taken = await scope.shared.deleteFrom('outbox').where('id', 'in', ids).returning('id').execute();
+      const taken = await take(scope.shared, ids);
       for (const row of rows) if (taken.some(({id}) => id === row.id)) await consumer.apply(scope, row.event);
     });
   }
@@ -98,17 +116,11 @@ export class OutboxWorker {
   private async deliverAll(consumer: Deliverer, due: Row<'outbox'>[]): Promise<void> {
     const {database, clock} = this.services;
     const ids = due.map(row => row.id);
-    const leased = await database.db
-      .updateTable('outbox')
-      .set({dueAt: clock() + LEASE})
-      .where('id', 'in', ids)
-      .where('dueAt', '<=', clock())
-      .returning('id')
-      .execute();
+    const leased = await database.write(db => lease(db, {ids, now: clock(), until: clock() + LEASE}));
     for (const row of due.filter(({id}) => leased.some(taken => taken.id === id))) {
       const delivery: Promise<void> = consumer
         .deliver(row.event, row)
-        .then(() => database.db.deleteFrom('outbox').where('id', '=', row.id).execute())
+        .then(() => database.write(db => take(db, [row.id])))
         .then(undefined, error => this.postpone(row, error))
         .catch((error: unknown) => this.report(error))
         .then(() => {

@@ -14,6 +14,8 @@ export type Use = 'server' | 'beside' | 'alone';
 export interface Engine {
   /** For single statements outside any transaction. */
   db: Db;
+  /** Each statement costs a round trip. */
+  remote: boolean;
   /** PostgreSQL's schema; SQLite has none. */
   schema?: string;
   /** In the order of their creation, so that a row's owner comes before it. */
@@ -21,6 +23,7 @@ export interface Engine {
   read<T>(work: (db: Db) => Promise<T>): Promise<T>;
   /** A long read, which also stays consistent beside a server in another process. */
   snapshot<T>(work: (db: Db) => Promise<T>): Promise<T>;
+  /** Writes that are given the same `db` are committed together. */
   write<T>(work: (db: Db) => Promise<T>): Promise<T>;
   /** Inside a write: keeps out every other write that names the same lock, until this one ends. */
   lock(db: Db, name: string): Promise<void>;

@@ -5,6 +5,7 @@ import {SECOND} from '../../../src/common/domain/time';
 import type {Log} from '../../core/log';
 import {messageOf, SetupError} from '../../core/setupError';
 import type {Change, Engine, Use} from './database';
+import {withNamedStatements} from './namedStatements';
 import {listenForever} from './postgresListener';
 import type {Tables} from './tables';
 
@@ -26,7 +27,7 @@ export async function openPostgres(connectionString: string, log: Log, use: Use)
   // A connection that breaks fails its query too; unheard, the event would end the process.
   pool.on('error', () => {});
   pool.on('connect', client => client.on('error', err => log.warn({task: 'database', err}, 'connection lost')));
-  const db = new Kysely<Tables>({dialect: new PostgresDialect({pool})});
+  const db = new Kysely<Tables>({dialect: new PostgresDialect({pool: withNamedStatements(pool)})});
 
   const {rows} = await sql<{schema: string}>`select current_schema() as schema`
     .execute(db)
@@ -51,6 +52,7 @@ export async function openPostgres(connectionString: string, log: Log, use: Use)
   let stopListening: (() => Promise<void>) | undefined;
   return {
     db,
+    remote: true,
     schema: rows[0]?.schema,
     tableNames: sql`select c.relname as name from pg_class c join pg_namespace n on n.oid = c.relnamespace
       where n.nspname = current_schema() and c.relkind = 'r' order by c.oid`,

@@ -5,11 +5,14 @@ import {Kysely, sql, SqliteDialect, type SqliteDatabase} from 'kysely';
 import {LRUCache} from 'lru-cache';
 import {messageOf, SetupError} from '../../core/setupError';
 import type {Engine, Use} from './database';
+import {SharedCommits} from './sharedCommits';
 import type {Db, Tables} from './tables';
 
 type Statement = ReturnType<SqliteDatabase['prepare']>;
 
 const BUSY_TIMEOUT = 5000;
+/** A savepoint keeps copies of pages, which must not reach a temporary file. */
+const PRAGMAS = ['journal_mode = WAL', 'synchronous = FULL', 'secure_delete = ON', 'temp_store = MEMORY'];
 
 const READERS: Record<string, (stored: unknown) => unknown> = {
   boolean: stored => stored === 1,
@@ -19,21 +22,33 @@ const READERS: Record<string, (stored: unknown) => unknown> = {
 const bindable = (values: readonly unknown[]): unknown[] =>
   values.map(value => (typeof value === 'boolean' ? Number(value) : value));
 
-/** Gives booleans and JSON the way PostgreSQL does, by each column's declared type. */
+/**
+ * Gives booleans and JSON the way PostgreSQL does, by each column's declared type.
+ * The driver's own row objects are hash tables, slower to make and to read than copies of one blank row.
+ */
+function rowMaker(columns: Sqlite.ColumnDefinition[]): (values: unknown[]) => object {
+  const blank = Object.fromEntries(columns.map(({name}) => [name, null]));
+  const fields = columns.map(({name, type}, place) => ({name, place, read: READERS[type?.toLowerCase() ?? '']}));
+  return values => {
+    const row: Record<string, unknown> = {...blank};
+    for (const {name, place, read} of fields) {
+      const value = values[place];
+      row[name] = read && value !== null ? read(value) : value;
+    }
+    return row;
+  };
+}
+
 function prepare(file: Sqlite.Database, text: string): Statement {
-  const statement = file.prepare(text);
-  const typed = (statement.reader ? statement.columns() : []).flatMap(({name, type}) => {
-    const read = READERS[type?.toLowerCase() ?? ''];
-    return read ? [{name, read}] : [];
-  });
+  const statement = file.prepare<unknown[], unknown[]>(text);
+  const {reader} = statement;
+  const toRow = rowMaker(reader ? statement.raw().columns() : []);
   return {
-    reader: statement.reader,
+    reader,
     run: values => statement.run(bindable(values)),
-    iterate: values => statement.iterate(bindable(values)),
-    all(values) {
-      const rows = statement.all(bindable(values)) as Record<string, unknown>[];
-      for (const {name, read} of typed) for (const row of rows) if (row[name] !== null) row[name] = read(row[name]);
-      return rows;
+    all: values => statement.all(bindable(values)).map(toRow),
+    *iterate(values) {
+      for (const row of statement.iterate(bindable(values))) yield toRow(row);
     },
   };
 }
@@ -58,7 +73,7 @@ export function openSqlite(dataDir: string, use: Use): Engine {
     mkdirSync(dataDir, {recursive: true, mode: 0o700});
     lock = use === 'beside' ? undefined : claimFolder(dataDir);
     file = new Sqlite(join(dataDir, 'waiting-room.sqlite'), {timeout: BUSY_TIMEOUT});
-    for (const pragma of ['journal_mode = WAL', 'synchronous = FULL', 'secure_delete = ON']) file.pragma(pragma);
+    for (const pragma of PRAGMAS) file.pragma(pragma);
   } catch (error) {
     lock?.close();
     if (error instanceof SetupError) throw error;
@@ -88,13 +103,28 @@ export function openSqlite(dataDir: string, use: Use): Engine {
       }
     });
 
+  const commits = new SharedCommits({
+    // A deferred transaction would fail, not wait, if an operator's command wrote in between.
+    transaction: work => transaction('begin immediate', work),
+    async savepoint(work) {
+      statements.memo('savepoint write').run([]);
+      const [outcome] = await Promise.allSettled([work()]);
+      if (outcome.status === 'rejected') {
+        if (!file.inTransaction) throw outcome.reason;
+        statements.memo('rollback to write').run([]);
+      }
+      statements.memo('release write').run([]);
+      return outcome;
+    },
+  });
+
   // One connection in one process: whoever holds it is alone, and there is nobody to tell.
   return {
     db,
+    remote: false,
     read: work => db.connection().execute(work),
     snapshot: work => transaction('begin', work),
-    // A deferred transaction would fail, not wait, if an operator's command wrote in between.
-    write: work => transaction('begin immediate', work),
+    write: work => commits.write(work),
     tableNames: sql`select name from sqlite_master where type = 'table' order by rowid`,
     lock: async () => {},
     announce: async () => {},
@@ -110,6 +140,7 @@ export function openSqlite(dataDir: string, use: Use): Engine {
         }
       }),
     async close() {
+      await commits.idle();
       await db.connection().execute(async () => {});
       await db.destroy();
       lock?.close();

@@ -6,12 +6,12 @@ import {LIMITS} from '../../../src/common/domain/limits';
 import {dayOf, RETENTION} from '../../../src/common/domain/time';
 import type {Sealed} from '../../adapters/crypto/seal';
 import {invalidInput, Refusal} from '../../core/refusal';
-import type {Scope} from '../../core/scope';
+import {Scope} from '../../core/scope';
 import {refuseBlocked} from '../tickets/blocks';
 import {moveCards, tellPatient} from './bookingCards';
 import {freeSlotOf} from './cancel';
 import {withdrawLostOffers, withdrawOffer} from './earlierSlots';
-import {slotsOnOffer} from './freeSlots';
+import {findOffered} from './freeSlots';
 import {bookingsOfDevice, findSlot, updateBooking, type Booker} from './queries';
 import type {BookingRow, SlotRow} from './tables';
 
@@ -24,9 +24,12 @@ interface Details {
 
 async function mayBook(scope: Scope, caller: Booker, slot: SlotRow): Promise<boolean> {
   if (caller.kind === 'staff') return endOf(slot) > scope.now;
-  const offer = await slotsOnOffer(scope);
-  return (await offer({}).select('id').where('id', '=', slot.id).executeTakeFirst()) !== undefined;
+  return (await findOffered(scope, slot.id)) !== undefined;
 }
+
+const markBooked = Scope.prepared((scope, id: string) =>
+  scope.update('slots').set({state: 'booked'}).where('id', '=', id).where('state', '=', 'free').returning('id'),
+);
 
 /** The compare-and-set from free to booked. A later refusal rolls it back. */
 async function takeSlot(scope: Scope, caller: Booker, slotId: string): Promise<SlotRow> {
@@ -34,8 +37,7 @@ async function takeSlot(scope: Scope, caller: Booker, slotId: string): Promise<S
   if (slot.state === 'free' && !(await mayBook(scope, caller, slot))) {
     throw new Refusal(bookingProblems.slot_not_bookable);
   }
-  const taking = scope.update('slots').set({state: 'booked'}).where('id', '=', slotId).where('state', '=', 'free');
-  if (!(await taking.returning('id').executeTakeFirst())) throw new Refusal(bookingProblems.slot_taken);
+  if ((await markBooked(scope, slotId)).length === 0) throw new Refusal(bookingProblems.slot_taken);
   await withdrawLostOffers(scope, slot.queueId);
   return slot;
 }
@@ -93,7 +95,7 @@ export async function book(
     ticketId: null,
     ticketOnDevice: false,
   };
-  await scope.insert('bookings', booking).execute();
+  await scope.insertRow('bookings', booking);
   await scope.emit({type: 'slot_booked', bookingId: id, queueId: slot.queueId});
   return booking;
 }

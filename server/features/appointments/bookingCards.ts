@@ -10,7 +10,7 @@ type CardRow = Row<'cards'>;
 /** A form card names its form instead of the booking, and is known by living until the slot ends. */
 async function cardsOf(scope: Scope, booking: BookingRow): Promise<CardRow[]> {
   if (!booking.deviceRef) return [];
-  const cards = await scope.from('cards').selectAll().where('deviceRef', '=', booking.deviceRef).execute();
+  const cards = await scope.rowsOfDevice('cards', booking.deviceRef);
   return cards.filter(
     ({refId, type, trigger, expiresAt}) =>
       refId === booking.id || (type === 'form' && trigger?.startsWith('slot_') && expiresAt === endOf(booking)),

@@ -1,11 +1,12 @@
-import type {Scope} from '../../core/scope';
+import {Scope} from '../../core/scope';
 import {removeCards, tellPatient} from './bookingCards';
-import {slotsOnOffer} from './freeSlots';
+import {findOffered, listFreeSlots} from './freeSlots';
 import {updateBooking} from './queries';
 import type {BookingRow, SlotRow} from './tables';
 
-const wishing = (scope: Scope, queueId: string): Promise<BookingRow[]> =>
-  scope.from('bookings').selectAll().where('wantsEarlier', '=', true).where('queueId', '=', queueId).execute();
+const wishing = Scope.prepared((scope, queueId: string) =>
+  scope.from('bookings').selectAll().where('wantsEarlier', '=', true).where('queueId', '=', queueId),
+);
 
 export async function withdrawOffer(scope: Scope, booking: BookingRow): Promise<BookingRow> {
   await removeCards(scope, booking, ({kind}) => kind === 'earlier_slot');
@@ -31,19 +32,14 @@ export async function offerEarlier(scope: Scope, opened: readonly SlotRow[], lef
   const [first] = opened;
   const bookings = first ? await wishing(scope, first.queueId) : [];
   if (!first || bookings.length === 0) return;
-  const offer = await slotsOnOffer(scope);
-  const bookable = await offer({queueId: first.queueId, from: first.day, until: opened.at(-1)?.day})
-    .select('id')
-    .execute();
+  const bookable = await listFreeSlots(scope, {queueId: first.queueId, from: first.day, until: opened.at(-1)?.day});
   const bookableIds = new Set(bookable.map(({id}) => id));
   const slot = opened.find(({id}) => bookableIds.has(id));
   if (!slot) return;
 
   for (const booking of bookings) {
     if (booking.id === leftBy || booking.start <= slot.start) continue;
-    const known =
-      booking.offeredSlotId &&
-      (await offer({}).select('start').where('id', '=', booking.offeredSlotId).executeTakeFirst());
+    const known = booking.offeredSlotId && (await findOffered(scope, booking.offeredSlotId));
     if (known && known.start <= slot.start) continue;
     await withdrawOffer(scope, booking);
     await updateBooking(scope, booking, {offeredSlotId: slot.id});

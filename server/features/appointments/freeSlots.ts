@@ -1,9 +1,9 @@
 import type {SelectQueryBuilder} from 'kysely';
 import {FIRST_FREE_DAYS, type FreeDays, type FreeSlot} from '../../../src/common/contract/slots';
 import {bookableSpan} from '../../../src/common/domain/booking';
-import {addDays, dayOf, instantOf, iso, type Day} from '../../../src/common/domain/time';
+import {addDays, dayOf, instantOf, iso, type Day, type Instant} from '../../../src/common/domain/time';
 import type {Tables} from '../../adapters/database/tables';
-import type {Scope} from '../../core/scope';
+import {Scope} from '../../core/scope';
 import {closedDaysOf} from '../holidays/closedDays';
 import {listQueues} from '../queues/queues';
 import type {SlotRow} from './tables';
@@ -14,25 +14,53 @@ export interface SlotFilter {
   queueId?: string;
 }
 
-type Offer = (filter: SlotFilter) => SelectQueryBuilder<Tables, 'slots', object>;
+interface Bounds {
+  from: Instant;
+  before: Instant;
+  queueId?: string;
+  closed: Day[];
+}
 
-/** The one definition of what a patient may book: free, within notice and horizon, and not on a closed day. */
-export async function slotsOnOffer(scope: Scope): Promise<Offer> {
+type Offer = (filter: SlotFilter) => Bounds;
+
+/** With `within`, the one definition of what a patient may book: free, within notice and horizon, not on a closed day. */
+async function slotsOnOffer(scope: Scope): Promise<Offer> {
   const {practice, now} = scope;
   const {timeZone} = practice;
   const span = bookableSpan(practice, now);
-  const closed = [...(await closedDaysOf(practice, dayOf(now, timeZone), dayOf(span.before, timeZone)))];
-  return ({from, until, queueId}) => {
-    let slots = scope
-      .from('slots')
-      .where('state', '=', 'free')
-      .where('start', '>=', Math.max(span.from, from ? instantOf(from, '00:00', timeZone) : 0))
-      .where('start', '<', Math.min(span.before, until ? instantOf(until, '24:00', timeZone) : Infinity));
-    if (queueId) slots = slots.where('queueId', '=', queueId);
-    if (closed.length > 0) slots = slots.where(eb => eb.or([eb('day', 'not in', closed), eb.ref('evenIfClosed')]));
-    return slots;
-  };
+  const [today, lastDay] = [dayOf(now, timeZone), dayOf(span.before, timeZone)];
+  const closed = await scope.remember(`closedDays ${today}`, async () => [
+    ...(await closedDaysOf(practice, today, lastDay)),
+  ]);
+  return ({from, until, queueId}) => ({
+    from: Math.max(span.from, from ? instantOf(from, '00:00', timeZone) : 0),
+    before: Math.min(span.before, until ? instantOf(until, '24:00', timeZone) : Infinity),
+    queueId,
+    closed: closed.filter(day => day >= (from ?? day) && day <= (until ?? day)),
+  });
 }
+
+function within(scope: Scope, {from, before, queueId, closed}: Bounds): SelectQueryBuilder<Tables, 'slots', object> {
+  let slots = scope.from('slots').where('state', '=', 'free').where('start', '>=', from).where('start', '<', before);
+  if (queueId) slots = slots.where('queueId', '=', queueId);
+  if (closed.length > 0) slots = slots.where(eb => eb.or([eb('day', 'not in', closed), eb.ref('evenIfClosed')]));
+  return slots;
+}
+
+const selectOffered = Scope.prepared((scope, bounds: Bounds) =>
+  within(scope, bounds).select(['id', 'queueId', 'start', 'minutes']).orderBy('start').orderBy('queueId'),
+);
+
+const selectIfOffered = Scope.prepared((scope, {id, bounds}: {id: string; bounds: Bounds}) =>
+  within(scope, bounds).select('start').where('id', '=', id),
+);
+
+const edgeQuery = (order: 'asc' | 'desc'): ((scope: Scope, bounds: Bounds) => Promise<{day: Day}[]>) =>
+  Scope.prepared((scope, bounds: Bounds) => within(scope, bounds).select('day').orderBy('start', order).limit(1));
+const selectEdge = {asc: edgeQuery('asc'), desc: edgeQuery('desc')};
+
+export const findOffered = async (scope: Scope, id: string): Promise<{start: Instant} | undefined> =>
+  (await selectIfOffered(scope, {id, bounds: (await slotsOnOffer(scope))({})}))[0];
 
 export const slotView = ({id, queueId, start, minutes}: Pick<SlotRow, keyof FreeSlot>): FreeSlot => ({
   id,
@@ -41,13 +69,8 @@ export const slotView = ({id, queueId, start, minutes}: Pick<SlotRow, keyof Free
   minutes,
 });
 
-async function read(offer: Offer, filter: SlotFilter): Promise<FreeSlot[]> {
-  const slots = offer(filter).select(['id', 'queueId', 'start', 'minutes']).orderBy('start').orderBy('queueId');
-  return (await slots.execute()).map(slotView);
-}
-
 export const listFreeSlots = async (scope: Scope, filter: SlotFilter): Promise<FreeSlot[]> =>
-  read(await slotsOnOffer(scope), filter);
+  (await selectOffered(scope, (await slotsOnOffer(scope))(filter))).map(slotView);
 
 /** Hops from day to day along the index, so the cost does not grow with the number of slots in the year. */
 export async function listFreeDays(
@@ -56,12 +79,12 @@ export async function listFreeDays(
 ): Promise<FreeDays> {
   const offer = await slotsOnOffer(scope);
   const edgeDay = async (filter: SlotFilter, order: 'asc' | 'desc' = 'asc'): Promise<Day | null> =>
-    (await offer(filter).select('day').orderBy('start', order).limit(1).executeTakeFirst())?.day ?? null;
+    (await selectEdge[order](scope, offer(filter)))[0]?.day ?? null;
 
   const days: FreeDays['days'] = [];
   let nextDay = await edgeDay({from, queueId});
   while (nextDay && days.length < wanted) {
-    days.push({day: nextDay, slots: await read(offer, {from: nextDay, until: nextDay, queueId})});
+    days.push({day: nextDay, slots: await listFreeSlots(scope, {from: nextDay, until: nextDay, queueId})});
     nextDay = await edgeDay({from: addDays(nextDay, 1), queueId});
   }
   const queueIds: string[] = [];

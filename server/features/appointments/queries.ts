@@ -12,12 +12,10 @@ export const spanOfDays = ({practice}: Scope, from: Day, until: Day): {from: Ins
   before: instantOf(until, '24:00', practice.timeZone),
 });
 
-export const findSlot = async (scope: Scope, id: string): Promise<SlotRow> =>
-  found(await scope.from('slots').selectAll().where('id', '=', id).executeTakeFirst());
+export const findSlot = async (scope: Scope, id: string): Promise<SlotRow> => found(await scope.findRow('slots', id));
 
 /** Undefined once the booking is erased. One that staff cancelled is still here for a while: look at `state`. */
-export const findBooking = (scope: Scope, id: string): Promise<BookingRow | undefined> =>
-  scope.from('bookings').selectAll().where('id', '=', id).executeTakeFirst();
+export const findBooking = (scope: Scope, id: string): Promise<BookingRow | undefined> => scope.findRow('bookings', id);
 
 export const bookingInSlot = (scope: Scope, slotId: string): Promise<BookingRow | undefined> =>
   scope.from('bookings').selectAll().where('slotId', '=', slotId).where('state', '!=', 'cancelled').executeTakeFirst();
@@ -26,8 +24,8 @@ export const bookingInSlot = (scope: Scope, slotId: string): Promise<BookingRow 
 export const reachable = (caller: Booker, booking: BookingRow | undefined): BookingRow =>
   found(caller.kind === 'staff' || booking?.deviceRef === caller.deviceRef ? booking : undefined);
 
-export const bookingsOfDevice = (scope: Scope, deviceRef: string): Promise<BookingRow[]> =>
-  scope.from('bookings').selectAll().where('deviceRef', '=', deviceRef).orderBy('start').execute();
+export const bookingsOfDevice = async (scope: Scope, deviceRef: string): Promise<BookingRow[]> =>
+  (await scope.rowsOfDevice('bookings', deviceRef)).sort((a, b) => a.start - b.start);
 
 /** Without cancelled ones, earliest first. With no days given, all that are kept. */
 export function standingBookings(scope: Scope, from?: Day, until = from): Promise<BookingRow[]> {
@@ -62,6 +60,6 @@ export const bookingView = (scope: Scope, row: BookingRow, viewer: Booker['kind'
 });
 
 export async function updateBooking(scope: Scope, row: BookingRow, changes: Partial<BookingRow>): Promise<BookingRow> {
-  await scope.update('bookings').set(changes).where('id', '=', row.id).execute();
+  await scope.updateRow('bookings', row.id, changes);
   return {...row, ...changes};
 }

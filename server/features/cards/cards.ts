@@ -40,21 +40,14 @@ export async function addCard(
 ): Promise<string> {
   const id = randomUUID();
   const sealed = content ? scope.seal(id, 'content', content) : null;
-  await scope
-    .insert('cards', {...card, id, content: sealed, rev: scope.rev, createdAt: scope.now, expiresAt})
-    .execute();
+  await scope.insertRow('cards', {...card, id, content: sealed, rev: scope.rev, createdAt: scope.now, expiresAt});
   await scope.emit({type: 'card_added', cardId: id});
   return id;
 }
 
 export async function listCards(scope: Scope, deviceRef: string): Promise<Card[]> {
-  const rows = await scope
-    .from('cards')
-    .selectAll()
-    .where('deviceRef', '=', deviceRef)
-    .orderBy('rev')
-    .orderBy('id')
-    .execute();
+  const rows = await scope.rowsOfDevice('cards', deviceRef);
+  rows.sort((a, b) => a.rev - b.rev || (a.id < b.id ? -1 : 1));
   return rows.map(row => ({
     ...row,
     ...scope.open(row, 'content'),

@@ -6,7 +6,7 @@ import type {ReplyPreset} from '../../../src/common/domain/presets';
 import {iso, RETENTION} from '../../../src/common/domain/time';
 import type {Row} from '../../adapters/database/tables';
 import {found, Refusal} from '../../core/refusal';
-import type {Scope} from '../../core/scope';
+import {Scope} from '../../core/scope';
 
 type ThreadRow = Row<'threads'>;
 export interface Correspondent {
@@ -26,10 +26,10 @@ export const messageView = (scope: Scope, row: Omit<Row<'messages'>, 'practiceId
 });
 
 export const findThread = async (scope: Scope, id: string): Promise<ThreadRow> =>
-  found(await scope.from('threads').selectAll().where('id', '=', id).executeTakeFirst());
+  found(await scope.findRow('threads', id));
 
-export const threadOfDevice = (scope: Scope, deviceRef: string): Promise<ThreadRow | undefined> =>
-  scope.from('threads').selectAll().where('deviceRef', '=', deviceRef).executeTakeFirst();
+export const threadOfDevice = async (scope: Scope, deviceRef: string): Promise<ThreadRow | undefined> =>
+  (await scope.rowsOfDevice('threads', deviceRef))[0];
 
 export function requireChat(scope: Scope): void {
   if (!scope.practice.chatEnabled) throw new Refusal(chatProblems.chat_off);
@@ -39,17 +39,29 @@ export async function openThread(scope: Scope, {deviceRef, language}: Correspond
   requireChat(scope);
   const existing = await threadOfDevice(scope, deviceRef);
   if (existing) return existing;
-  const empty = {automatic: true, lastPosition: 0, rev: scope.rev, expiresAt: scope.now + RETENTION};
-  return scope
-    .insert('threads', {...empty, id: randomUUID(), deviceRef, language})
-    .returningAll()
-    .executeTakeFirstOrThrow();
+  const thread = {
+    id: randomUUID(),
+    practiceId: scope.practice.id,
+    deviceRef,
+    language,
+    automatic: true,
+    lastPosition: 0,
+    lastMessageId: null,
+    namingMessageId: null,
+    rev: scope.rev,
+    expiresAt: scope.now + RETENTION,
+  };
+  await scope.insertRow('threads', thread);
+  return thread;
 }
+
+const messagesIn = Scope.prepared((scope, threadId: string) =>
+  scope.from('messages').selectAll().where('threadId', '=', threadId).orderBy('position'),
+);
 
 export async function listMessages(scope: Scope, thread: ThreadRow | undefined): Promise<Message[]> {
   if (!thread) return [];
-  const rows = await scope.from('messages').selectAll().where('threadId', '=', thread.id).orderBy('position').execute();
-  return rows.map(row => messageView(scope, row));
+  return (await messagesIn(scope, thread.id)).map(row => messageView(scope, row));
 }
 
 interface NewMessage {
@@ -78,27 +90,24 @@ async function append(scope: Scope, thread: ThreadRow, message: NewMessage): Pro
     sentAt: scope.now,
     expiresAt: scope.now + RETENTION,
   };
-  await scope.insert('messages', row).execute();
-  await scope
-    .update('threads')
-    .set({
-      language: thread.language,
-      automatic: thread.automatic && automatic,
-      lastPosition: row.position,
-      lastMessageId: id,
-      namingMessageId: patientName ? id : thread.namingMessageId,
-      rev: scope.rev,
-      expiresAt: Math.max(thread.expiresAt, row.expiresAt),
-    })
-    .where('id', '=', thread.id)
-    .execute();
+  await scope.insertRow('messages', row);
+  await scope.updateRow('threads', thread.id, {
+    language: thread.language,
+    automatic: thread.automatic && automatic,
+    lastPosition: row.position,
+    lastMessageId: id,
+    namingMessageId: patientName ? id : thread.namingMessageId,
+    rev: scope.rev,
+    expiresAt: Math.max(thread.expiresAt, row.expiresAt),
+  });
   return messageView(scope, row);
 }
 
 async function isFull(scope: Scope, thread: ThreadRow): Promise<boolean> {
   const oldestAllowed = thread.lastPosition - LIMITS.messagesInThread + 1;
+  if (oldestAllowed <= 0) return false;
   const own = scope.from('messages').select('id').where('threadId', '=', thread.id);
-  return oldestAllowed > 0 && (await own.where('position', '=', oldestAllowed).executeTakeFirst()) !== undefined;
+  return (await own.where('position', '=', oldestAllowed).executeTakeFirst()) !== undefined;
 }
 
 export async function sendToPractice(

@@ -35,7 +35,7 @@ export async function addRoom(scope: Scope, name: string): Promise<Room> {
 /** Does nothing to a room that has been deleted. */
 export async function holdRoom(scope: Scope, id: string, busyUntil: Instant): Promise<void> {
   const room = (await roomRows(scope)).find(each => each.id === id);
-  if (room && room.busyUntil !== busyUntil) await scope.update('rooms').set({busyUntil}).where('id', '=', id).execute();
+  if (room && room.busyUntil !== busyUntil) await scope.updateRow('rooms', id, {busyUntil});
 }
 
 export async function changeRoom(scope: Scope, id: string, {name, status}: Partial<Omit<Room, 'id'>>): Promise<Room> {

@@ -17,10 +17,11 @@ export type Notice = Pick<Extract<NewCard, {type: 'notice'}>, 'kind' | 'content'
 export type QueueChanges = Partial<Pick<QueueRow, 'open' | 'closedUntil' | 'pausedFrom' | 'pausedUntil'>>;
 
 /** The fields of `after` that differ from `before`. */
-export const difference = <Fields extends object>(before: Fields, after: Partial<Fields>): Partial<Fields> =>
-  Object.fromEntries(
-    Object.entries(after).filter(([name, value]) => value !== undefined && value !== before[name as keyof Fields]),
-  ) as Partial<Fields>;
+export function difference<Fields extends object>(before: Fields, after: Partial<Fields>): Partial<Fields> {
+  const changes: Partial<Fields> = {};
+  for (const name in after) if (after[name] !== undefined && after[name] !== before[name]) changes[name] = after[name];
+  return changes;
+}
 
 const byId = (rows: readonly TicketRow[]): Map<string, TicketRow> => new Map(rows.map(row => [row.id, row]));
 
@@ -121,7 +122,6 @@ export class DayEdit {
 
   async save(): Promise<void> {
     const {scope} = this;
-    await this.writeTickets(this.stored);
     await this.writeRooms();
     for (const {queue, changes} of this.queueChanges) {
       await scope
@@ -131,6 +131,7 @@ export class DayEdit {
         .execute();
     }
     await this.notePromises();
+    await this.writeTickets();
     for (const ticket of this.before.values()) {
       const endedNow = ticket.endReason === 'day_ended' && isActive(this.stored.get(ticket.id) ?? ticket);
       // Made in the night, it would otherwise name the device for almost two days.
@@ -140,14 +141,13 @@ export class DayEdit {
     for (const event of this.events) await scope.emit(event);
   }
 
-  private async writeTickets(stored: ReadonlyMap<string, TicketRow>): Promise<void> {
-    const {scope} = this;
+  private async writeTickets(): Promise<void> {
+    const {scope, stored} = this;
     for (const ticket of this.current.values()) {
       const old = stored.get(ticket.id);
-      if (!old) await scope.insert('tickets', ticket).execute();
+      if (!old) await scope.insertRow('tickets', ticket);
       const changes = old && old !== ticket ? difference(old, ticket) : {};
-      if (Object.keys(changes).length > 0)
-        await scope.update('tickets').set(changes).where('id', '=', ticket.id).execute();
+      if (Object.keys(changes).length > 0) await scope.updateRow('tickets', ticket.id, changes);
     }
     const removed = [...stored.keys()].filter(id => !this.current.has(id));
     for (const id of removed) await scope.delete('tickets').where('id', '=', id).execute();
@@ -176,12 +176,13 @@ export class DayEdit {
   private async notePromises(): Promise<void> {
     const unpromised = this.changed.filter(ticket => isWaiting(ticket) && ticket.promisedFrom === null);
     if (unpromised.length === 0) return;
-    const written = new Map(this.current);
+    // The forecast sees the tickets before they are written, so that each is written once.
+    this.scope.touch('tickets');
+    await rememberTickets(this.scope, [...this.current.values()]);
     for (const {id, queueId} of unpromised) {
       const forecast = (await loadQueueToday(this.scope, queueId)).forecast.tickets.get(id);
       this.note(id, {promisedFrom: forecast?.earliest, promisedUntil: forecast?.latest});
     }
-    await this.writeTickets(written);
   }
 
   private async writeCard({id, deviceRef}: TicketRow, notice: Notice): Promise<string[]> {

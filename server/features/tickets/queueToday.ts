@@ -33,13 +33,23 @@ export function blockedOn(day: Day, {hours, pausedFrom, pausedUntil}: QueueRow, 
 }
 
 /** A change in one queue makes the whole day anew, but the other queues keep their forecasts. */
-const latestForecasts = new WeakMap<QueueRow, {asked: ForecastInput; forecast: QueueForecast}>();
+const latestForecasts = new WeakMap<QueueRow, {tickets: TicketRow[]; asked: object; forecast: QueueForecast}>();
 
-function forecastOf(queue: QueueRow, input: ForecastInput): QueueForecast {
-  const asked = {...input, now: Math.floor(input.now / MINUTE)};
+/** A promise is copied from the forecast, so it changes nothing in it. */
+const isSameTicket = (a: TicketRow, b: TicketRow | undefined): boolean =>
+  a === b ||
+  (Object.keys(a) as (keyof TicketRow)[]).every(name => a[name] === b?.[name] || name.startsWith('promised'));
+
+function forecastOf(queue: QueueRow, input: Omit<ForecastInput, 'tickets'> & {tickets: TicketRow[]}): QueueForecast {
+  const {tickets} = input;
+  const asked = {...input, now: Math.floor(input.now / MINUTE), tickets: tickets.length};
   const latest = latestForecasts.get(queue);
-  const forecast = latest && isDeepStrictEqual(latest.asked, asked) ? latest.forecast : forecastQueue(input);
-  latestForecasts.set(queue, {asked, forecast});
+  const holds =
+    latest &&
+    tickets.every((row, place) => isSameTicket(row, latest.tickets[place])) &&
+    isDeepStrictEqual(latest.asked, asked);
+  const forecast = holds ? latest.forecast : forecastQueue(input);
+  latestForecasts.set(queue, {tickets, asked, forecast});
   return forecast;
 }
 

@@ -66,7 +66,7 @@ export async function undoable<Result>(
 
   const undoId = randomUUID();
   const expiresAt = Math.min(scope.now + UNDO_FOR, edit.dayEndsAt, ...changed.map(ticket => ticket.expiresAt));
-  await scope.insert('undoSteps', {id: undoId, step: JSON.stringify(step), expiresAt}).execute();
+  await scope.insertRow('undoSteps', {id: undoId, step: JSON.stringify(step), expiresAt});
   return {result, undoId};
 }
 

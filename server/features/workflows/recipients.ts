@@ -13,8 +13,7 @@ export interface Recipient extends Correspondent {
 }
 
 async function patientOfTicket(scope: Scope, id: string, trigger: Trigger): Promise<Recipient | undefined> {
-  const query = scope.from('tickets').select(['deviceRef', 'language', 'state', 'calledAt']).where('id', '=', id);
-  const ticket = await query.executeTakeFirst();
+  const ticket = await scope.findRow('tickets', id);
   if (!ticket?.deviceRef || ticket.state === 'left') return undefined;
   const undone = trigger === 'ticket_called' && ticket.calledAt === null;
   return undone ? undefined : {deviceRef: ticket.deviceRef, language: ticket.language, refId: id};
