@@ -8,7 +8,7 @@ export async function readPdf(bytes: Buffer) {
   try {
     const {originalWidth, originalHeight} = document.getPage(0).getOriginalSize();
     const text = document.getPage(0).getText().replace(/\s+/g, ' ');
-    const {data, width, height} = await document.getPage(0).render({scale: 2, render: 'bitmap'});
+    const {data, width, height} = await document.getPage(0).render({scale: 1000 / originalHeight, render: 'bitmap'});
     return {
       pages: document.getPageCount(),
       millimetres: [originalWidth, originalHeight].map(points => Math.round((points / 72) * 25.4)),
