@@ -11,6 +11,10 @@ import type {Tables} from './tables';
 
 const CHANNEL = 'waiting_room_changes';
 
+/** A server whose machine dies says no goodbye, and would keep a practice locked for hours. */
+const limitSilence = (client: pg.ClientBase): Promise<unknown> =>
+  client.query("set idle_in_transaction_session_timeout = '15s'");
+
 export async function openPostgres(connectionString: string, log: Log, use: Use): Promise<Engine> {
   // Instants and counts fit a number.
   const types = new pg.TypeOverrides();
@@ -23,7 +27,7 @@ export async function openPostgres(connectionString: string, log: Log, use: Use)
     keepAlive: true,
     application_name: `waiting-room ${use}`,
   };
-  const pool = new pg.Pool(settings);
+  const pool = new pg.Pool({...settings, onConnect: use === 'server' ? limitSilence : undefined});
   // A connection that breaks fails its query too; unheard, the event would end the process.
   pool.on('error', () => {});
   pool.on('connect', client => client.on('error', err => log.warn({task: 'database', err}, 'connection lost')));

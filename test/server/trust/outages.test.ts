@@ -4,7 +4,7 @@ import WebSocket from 'ws';
 import {SocketTransport} from '../../../src/common/live/socket';
 import {clientOf} from '../../support/client';
 import {eventually} from '../../support/eventually';
-import {onPostgres, testServer} from '../../support/onBothDatabases';
+import {onPostgres, secondServer, testServer} from '../../support/onBothDatabases';
 import {query, startCluster} from '../../support/postgres';
 import {portOf, spawnOn, startProxy} from './processes';
 
@@ -101,3 +101,19 @@ test.runIf(onPostgres)(
     expect(serversInUse()).toBe(1);
   },
 );
+
+test.runIf(onPostgres)('a server that freezes in the middle of a write does not keep its practice locked', async () => {
+  const frozen = await testServer();
+  const {id, admin} = await frozen.createPractice();
+  const other = await secondServer(frozen);
+  let thaw: () => void;
+  const stuck = frozen.services.store.write(id, async scope => {
+    await scope.updatePractice({city: 'Half done'});
+    await new Promise<void>(resolve => (thaw = resolve));
+  });
+  await eventually(() => thaw);
+
+  await clientOf(other.url, {token: admin.token}).patch('/practice', {name: 'Praxis West'}).finally(thaw);
+  await expect(stuck).rejects.toThrow();
+  expect(await admin.get('/practice')).toMatchObject({name: 'Praxis West', city: 'Hamburg'});
+});
