@@ -37,6 +37,13 @@ test('a sent form reaches the inbox, and the patient sees it read', async () => 
   expect((await server.patient().get(`/practices/${code}/submissions`)).items).toEqual([]);
 });
 
+test('a blocked device cannot send a form', async () => {
+  const {admin, queueId, patient, send} = await practiceWithForm();
+  const {id} = await patient.post('/tickets', {queueId, patientName: 'Donald Duck'});
+  await admin.post(`/tickets/${id}/remove`, {block: true});
+  expect(await send()).toMatchObject({status: 403, body: {code: 'device_blocked'}});
+});
+
 test('each bad answer is named', async () => {
   const {send} = await practiceWithForm();
   expect((await send({born: '03/04/48', smokes: null, note: 'x'.repeat(501)})).body.fields).toEqual({

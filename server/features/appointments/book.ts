@@ -5,7 +5,8 @@ import type {Language} from '../../../src/common/domain/languages';
 import {LIMITS} from '../../../src/common/domain/limits';
 import {dayOf, RETENTION} from '../../../src/common/domain/time';
 import type {Sealed} from '../../adapters/crypto/seal';
-import {invalidInput, Refusal} from '../../core/refusal';
+import {refuseFutureBirth} from '../../core/birthDate';
+import {Refusal} from '../../core/refusal';
 import {Scope} from '../../core/scope';
 import {refuseBlocked} from '../tickets/blocks';
 import {moveCards, tellPatient} from './bookingCards';
@@ -63,9 +64,7 @@ export async function book(
   details: Details,
   language: Language,
 ): Promise<BookingRow> {
-  if (details.birthDate && details.birthDate > dayOf(scope.now, scope.practice.timeZone)) {
-    throw invalidInput({birthDate: {code: 'born_in_future'}});
-  }
+  refuseFutureBirth(scope, details.birthDate);
   const deviceRef = caller.kind === 'patient' ? caller.deviceRef : null;
   if (deviceRef) await refuseBlocked(scope, deviceRef);
   const slot = await takeSlot(scope, caller, slotId);

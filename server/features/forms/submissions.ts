@@ -13,6 +13,7 @@ import {iso, RETENTION} from '../../../src/common/domain/time';
 import type {Row} from '../../adapters/database/tables';
 import {found, invalidInput, Refusal} from '../../core/refusal';
 import type {Scope} from '../../core/scope';
+import {refuseBlocked} from '../tickets/blocks';
 import {formAsSeen} from './forms';
 
 const SUMMARY = ['id', 'formId', 'language', 'heading', 'read', 'submittedAt', 'expiresAt'] as const;
@@ -46,6 +47,7 @@ export async function submit(
   sender: {deviceRef: string; language: Language},
   {version, ...sent}: {patientName: string; answers: Record<string, AnswerValue>; version?: number},
 ): Promise<SubmissionSummary> {
+  await refuseBlocked(scope, sender.deviceRef);
   const {title, fields} = await formAsSeen(scope, formId, version);
   const {value, fields: problems} = check(filledIn(fields), sent);
   if (problems) throw invalidInput(problems);

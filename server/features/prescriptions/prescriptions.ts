@@ -9,10 +9,11 @@ import {
 import type {Language} from '../../../src/common/domain/languages';
 import {LIMITS} from '../../../src/common/domain/limits';
 import {statusOf, type PrescriptionState} from '../../../src/common/domain/prescriptions';
-import {dayOf, iso, RETENTION, type Instant} from '../../../src/common/domain/time';
+import {iso, RETENTION, type Instant} from '../../../src/common/domain/time';
 import type {Sealed} from '../../adapters/crypto/seal';
 import type {Row} from '../../adapters/database/tables';
-import {found, invalidInput, Refusal} from '../../core/refusal';
+import {refuseFutureBirth} from '../../core/birthDate';
+import {found, Refusal} from '../../core/refusal';
 import type {Scope} from '../../core/scope';
 import {addCard} from '../cards/cards';
 
@@ -64,9 +65,7 @@ export async function requestPrescription(
   sender: {deviceRef: string; language: Language},
   {patientName, medication, note = null, birthDate = null}: NewPrescription,
 ): Promise<StaffPrescription> {
-  if (birthDate && birthDate > dayOf(scope.now, scope.practice.timeZone)) {
-    throw invalidInput({birthDate: {code: 'born_in_future'}});
-  }
+  refuseFutureBirth(scope, birthDate);
   const own = scope.from('prescriptions').select('id').where('deviceRef', '=', sender.deviceRef);
   if ((await own.where('state', '=', 'open').execute()).length >= LIMITS.openPrescriptions) {
     throw new Refusal(prescriptionProblems.prescription_limit);

@@ -3,6 +3,7 @@ import {commonProblems} from '../../../src/common/contract/problems';
 import {PatientChanges, ticketProblems, type TicketChanges} from '../../../src/common/contract/tickets';
 import {isActive, mayMove, type TicketState} from '../../../src/common/domain/queue/states';
 import type {Instant} from '../../../src/common/domain/time';
+import {refuseFutureBirth} from '../../core/birthDate';
 import {Refusal} from '../../core/refusal';
 import {findRoom} from '../rooms/rooms';
 import {callInto, callTicket} from './calls';
@@ -59,6 +60,7 @@ function changeRoom(edit: DayEdit, ticket: TicketRow, roomId: string | null): vo
 function changeDetails(edit: DayEdit, ticket: TicketRow, changes: Changes): void {
   const {scope} = edit;
   const {patientName, phone, birthDate, note, infectious, needsFetching} = changes;
+  refuseFutureBirth(scope, birthDate);
   if (patientName && patientName !== scope.open(ticket, 'patientName')) {
     edit.change(ticket.id, {patientName: scope.seal(ticket.id, 'patientName', patientName)});
   }

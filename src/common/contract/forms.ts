@@ -4,6 +4,7 @@ import {LIMITS} from '../domain/limits';
 import {DayInput, InstantText, line, list, optionalInput, PersonName, text, whole} from './fields';
 import {problems} from './problems';
 import {route} from './route';
+import {ticketProblems} from './tickets';
 
 export const FIELD_TYPES = ['text', 'bool', 'date'] as const;
 
@@ -137,7 +138,7 @@ export const submissionRoutes = {
     }),
     answer: OwnSubmission,
     creates: true,
-    problems: [formProblems.submission_limit],
+    problems: [formProblems.submission_limit, ticketProblems.device_blocked],
   }),
   own: route({
     method: 'GET',

@@ -144,6 +144,18 @@ test('a blocked device is refused for 24 hours', async () => {
   expect(await joinAgain()).toBe('201');
 });
 
+test('a date of birth in the future is refused, on a new ticket and on an edited one', async () => {
+  const {admin, queueId, walkIn} = await openWaitingRoom();
+  const birthDate = '14.03.2048';
+  const {id} = await walkIn('Anna');
+  for (const {body} of [
+    await admin.request('POST', '/tickets', {queueId, patientName: 'Ben', birthDate}),
+    await admin.request('PATCH', `/tickets/${id}`, {birthDate}),
+  ]) {
+    expect(body.fields).toEqual({birthDate: {code: 'born_in_future'}});
+  }
+});
+
 test('a call changes only its own row of the board', async () => {
   const {admin, join, walkIns, addQueue, callNext} = await openWaitingRoom();
   await walkIns('Anna', 'Ben', 'Cem');
