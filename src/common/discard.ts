@@ -15,3 +15,7 @@ export async function mayDiscard(typed: boolean): Promise<boolean> {
     })
   );
 }
+
+/** For a dialog's `onClose`. */
+export const unlessTyped = (typed: boolean, close: () => void) => (): void =>
+  void mayDiscard(typed).then(may => may && close());

@@ -6,7 +6,6 @@ import {IconTile} from './IconTile';
 import {Row} from './Row';
 import {Text} from './Text';
 import {Touchable} from './Touchable';
-import {webProps} from './webProps';
 
 interface Props {
   title: string;
@@ -19,23 +18,11 @@ interface Props {
   /** Buttons, kept outside the part that `onPress` belongs to. */
   actions?: ReactNode;
   onPress?: () => void;
-  /** The row whose content is open beside the list. */
-  selected?: boolean;
   /** More lines under the detail. */
   children?: ReactNode;
 }
 
-export function ListRow({
-  title,
-  detail,
-  icon,
-  leading,
-  trailing,
-  actions,
-  onPress,
-  selected,
-  children,
-}: Props): ReactElement {
+export function ListRow({title, detail, icon, leading, trailing, actions, onPress, children}: Props): ReactElement {
   const styles = useStyles();
   const content = (
     <>
@@ -58,12 +45,7 @@ export function ListRow({
   return (
     <Row wrap gap="none" justify="flex-end">
       {onPress ? (
-        <Touchable
-          onPress={onPress}
-          style={[styles.row, selected && styles.selected]}
-          accessibilityState={{selected}}
-          {...webProps({'aria-current': selected || undefined})}
-        >
+        <Touchable onPress={onPress} style={styles.row}>
           {content}
         </Touchable>
       ) : (
@@ -78,7 +60,7 @@ export function ListRow({
   );
 }
 
-const useStyles = makeStyles(({size, space, radius, colors}) => ({
+const useStyles = makeStyles(({size, space, radius}) => ({
   row: {
     flexGrow: 1,
     flexShrink: 1,
@@ -91,7 +73,6 @@ const useStyles = makeStyles(({size, space, radius, colors}) => ({
     paddingVertical: space.s,
     borderRadius: radius.control,
   },
-  selected: {backgroundColor: colors.brandTint},
   words: {flexGrow: 1, flexShrink: 1, flexBasis: 120},
   actions: {padding: space.xs},
 }));

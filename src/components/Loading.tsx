@@ -8,12 +8,12 @@ import {Text} from './Text';
 const LINE_WIDTHS = ['45%', '90%', '70%'] as const;
 
 /** The outline of what is coming. It stands still: nothing here moves in a loop. */
-export function Loading({label}: {label?: string}): ReactElement {
+export function Loading(): ReactElement {
   const t = useWords();
   const styles = useStyles();
   return (
     <Stack gap="m" role="status" aria-busy accessible style={styles.frame}>
-      <Text color="quiet">{label ?? t('common.loading')}</Text>
+      <Text color="quiet">{t('common.loading')}</Text>
       {LINE_WIDTHS.map(width => (
         <View key={width} style={[styles.line, {width}]} />
       ))}

@@ -5,10 +5,9 @@ import {ticketProblems, type NewTicket} from '../../../src/common/contract/ticke
 import type {Presence} from '../../../src/common/domain/forecast';
 import type {Language} from '../../../src/common/domain/languages';
 import {lastPosition} from '../../../src/common/domain/queue/order';
-import {isActive} from '../../../src/common/domain/queue/states';
 import {RETENTION, type Instant} from '../../../src/common/domain/time';
-import {isSameSecret} from '../../adapters/crypto/isSameSecret';
-import {found, notFound, Refusal} from '../../core/refusal';
+import {refuseFutureBirth} from '../../core/birthDate';
+import {Refusal} from '../../core/refusal';
 import type {Scope} from '../../core/scope';
 import {findQueue} from '../queues/queues';
 import {refuseBlocked} from './blocks';
@@ -95,6 +94,7 @@ export async function join(edit: DayEdit, device: Device, body: Joining): Promis
 }
 
 export async function addWalkIn(edit: DayEdit, body: Joining): Promise<string> {
+  refuseFutureBirth(edit.scope, body.birthDate);
   if (!body.evenIfClosed) await refuseClosed(edit.scope, body.queueId);
   return addTicket(edit, {...body, presence: body.presence ?? (body.travelMinutes ? 'home' : 'here')});
 }
@@ -115,18 +115,4 @@ export async function checkIn(scope: Scope, {byStaff, deviceRef = null, ...booki
     }),
   );
   return findTicket(scope, id);
-}
-
-/** The token is the ticket's number and its secret. */
-export async function claim(edit: DayEdit, device: Device, token: string): Promise<string> {
-  const ticket = found(edit.tickets.find(({number}) => token.startsWith(`${number}-`)));
-  const {claimSecret} = edit.scope.open(ticket, 'details');
-  if (!claimSecret || !isSameSecret(token, `${ticket.number}-${claimSecret}`)) throw notFound();
-  if (ticket.deviceRef === device.deviceRef) return ticket.id;
-  if (ticket.deviceRef || !isActive(ticket)) throw new Refusal(ticketProblems.claim_used);
-  await refuseBlocked(edit.scope, device.deviceRef);
-  refuseSecondTicket(edit, device.deviceRef);
-  edit.change(ticket.id, device);
-  edit.announce({type: 'ticket_created', ticketId: ticket.id, queueId: ticket.queueId});
-  return ticket.id;
 }

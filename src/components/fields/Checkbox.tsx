@@ -1,5 +1,5 @@
 import type {ReactElement} from 'react';
-import {Caption} from '../Caption';
+import {Caption} from './Caption';
 import {SwitchRow, type SwitchProps} from './SwitchRow';
 import {Tick} from './Tick';
 

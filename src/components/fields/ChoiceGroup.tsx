@@ -1,6 +1,6 @@
 import type {ReactElement} from 'react';
 import {makeStyles, useTheme} from '../../common/theme';
-import {Caption} from '../Caption';
+import {Caption} from './Caption';
 import {Field, type FieldProps} from './Field';
 import {Stack} from '../Stack';
 import {Tick} from './Tick';

@@ -13,23 +13,15 @@ export interface SelectProps<Value> extends FieldProps {
   options: readonly Option<Value>[];
   value: Value | null | undefined;
   onChange: (value: Value) => void;
-  placeholder?: string;
   ref?: Ref<Pick<View, 'focus'>>;
 }
 
 /** One answer out of a long list. */
-export function Select<Value>({
-  options,
-  value,
-  onChange,
-  placeholder,
-  ref,
-  ...field
-}: SelectProps<Value>): ReactElement {
+export function Select<Value>({options, value, onChange, ref, ...field}: SelectProps<Value>): ReactElement {
   const t = useWords();
   const styles = useBoxStyles();
   const [open, setOpen] = useState(false);
-  const shown = options.find(option => option.value === value)?.label ?? placeholder ?? t('common.choose');
+  const shown = options.find(option => option.value === value)?.label ?? t('common.choose');
   const choose = (chosen: Value): void => {
     setOpen(false);
     onChange(chosen);

@@ -14,14 +14,7 @@ const BrowserSelect: ComponentType<Record<string, unknown> & {children: ReactNod
   createElement('select', props);
 
 /** The browser's own list: it has type-ahead, and on a phone the system's picker. */
-export function Select<Value>({
-  options,
-  value,
-  onChange,
-  placeholder,
-  ref,
-  ...field
-}: SelectProps<Value>): ReactElement {
+export function Select<Value>({options, value, onChange, ref, ...field}: SelectProps<Value>): ReactElement {
   const t = useWords();
   const styles = useBoxStyles();
   const current = options.findIndex(option => option.value === value);
@@ -44,7 +37,7 @@ export function Select<Value>({
           >
             {current < 0 && (
               <option value="" disabled>
-                {placeholder ?? t('common.choose')}
+                {t('common.choose')}
               </option>
             )}
             {options.map(option => (

@@ -16,7 +16,6 @@ const KEYPADS = {
   // A number pad has no dot or colon on many phones.
   date: {...EXACT, keyboardType: 'numbers-and-punctuation'},
   code: {...EXACT, autoCapitalize: 'characters'},
-  url: {...EXACT, inputMode: 'url'},
   search: {...EXACT, inputMode: 'search'},
 } satisfies Record<string, TextInputProps>;
 
@@ -52,7 +51,6 @@ export function TextField(props: TextFieldProps): ReactElement {
             styles.text,
             {width: width ?? '100%', maxWidth: '100%'},
             input.multiline && {minHeight: size.control * 2, paddingVertical: space.s, textAlignVertical: 'top'},
-            input.readOnly && styles.locked,
             Boolean(error) && styles.invalid,
             style,
           ]}

@@ -1,7 +1,7 @@
 import type {ReactElement} from 'react';
 import {View} from 'react-native';
 import {makeStyles, useTheme} from '../../common/theme';
-import {Caption} from '../Caption';
+import {Caption} from './Caption';
 import {Icon} from '../Icon';
 import {SwitchRow, type SwitchProps} from './SwitchRow';
 

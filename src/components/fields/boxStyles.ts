@@ -13,5 +13,4 @@ export const useBoxStyles = makeStyles(({colors, size, space, radius, type, dens
   },
   text: {...type.input, color: colors.text},
   invalid: {borderColor: colors.error.text, borderWidth: 2},
-  locked: {backgroundColor: colors.hover, borderColor: colors.hairline},
 }));

@@ -1,5 +1,5 @@
 import type {ReactElement, ReactNode} from 'react';
-import {mayDiscard} from '../../common/discard';
+import {unlessTyped} from '../../common/discard';
 import {useWords} from '../../common/i18n';
 import {Button, type ButtonProps} from '../Button';
 import {Dialog} from './Dialog';
@@ -17,17 +17,15 @@ interface Props {
 /** A dialog around a form, which never loses what was typed without a question. */
 export function FormDialog({title, submit, changed, onClose, children}: Props): ReactElement {
   const t = useWords();
-  async function close(): Promise<void> {
-    if (await mayDiscard(changed)) onClose();
-  }
+  const close = unlessTyped(changed, onClose);
   const actions = (
     <>
       <Button label={t('common.save')} {...submit} />
-      <Button variant="secondary" label={t('common.cancel')} onPress={() => void close()} />
+      <Button variant="secondary" label={t('common.cancel')} onPress={close} />
     </>
   );
   return (
-    <Dialog title={title} onClose={() => void close()} actions={actions}>
+    <Dialog title={title} onClose={close} actions={actions}>
       {children}
     </Dialog>
   );

@@ -5,7 +5,7 @@ import {act, useAction} from '../../../common/data/useAction';
 import {useFields} from '../../../common/data/useFields';
 import {useOffline} from '../../../common/data/useOffline';
 import {useTimes} from '../../../common/data/useTimes';
-import {mayDiscard} from '../../../common/discard';
+import {unlessTyped} from '../../../common/discard';
 import {isOver} from '../../../common/domain/booking';
 import {useStaffWords, useWords} from '../../../common/i18n';
 import {toast, toastWithUndo} from '../../../common/overlays';
@@ -54,15 +54,11 @@ export function BookForCaller({slot: pressed, calendar, onClose}: Props): ReactE
     onClose();
   }
 
-  async function close(): Promise<void> {
-    if (await mayDiscard(fields.changed)) onClose();
-  }
-
   const onSubmitEditing = (): void => void submit();
   return (
     <Dialog
       title={t('appointments.bookForCaller')}
-      onClose={() => void close()}
+      onClose={unlessTyped(fields.changed, onClose)}
       actions={
         <>
           <Button

@@ -5,7 +5,7 @@ import {useAction} from '../../../common/data/useAction';
 import {useFields} from '../../../common/data/useFields';
 import {useOffline} from '../../../common/data/useOffline';
 import {useTimes} from '../../../common/data/useTimes';
-import {mayDiscard} from '../../../common/discard';
+import {unlessTyped} from '../../../common/discard';
 import {daysBetween, mondayOf} from '../../../common/domain/calendar';
 import {addDays, weekdayOf} from '../../../common/domain/time';
 import {useStaffWords, useWords} from '../../../common/i18n';
@@ -71,10 +71,6 @@ export function SeriesDialog({calendar: {day, today, now, queues, queueId}, onAd
     onClose();
   }
 
-  async function close(): Promise<void> {
-    if (await mayDiscard(fields.changed)) onClose();
-  }
-
   const clash = add.problem?.code === 'slot_overlap' ? add.problem.details : undefined;
   const refusal = clash ? t('appointments.clash', {...clash, day: times.day(String(clash.day))}) : add.errorText;
   const clockField = (name: 'startTime' | 'endTime' | 'minutes'): ReactElement => (
@@ -91,7 +87,7 @@ export function SeriesDialog({calendar: {day, today, now, queues, queueId}, onAd
   return (
     <Dialog
       title={t('appointments.addSlots')}
-      onClose={() => void close()}
+      onClose={unlessTyped(fields.changed, onClose)}
       actions={
         <Stack gap="s" style={{width: '100%'}}>
           {refused === fields.values && refusal && <Notice tone="error" text={refusal} />}

@@ -1,140 +1,15 @@
 import type {ReactElement} from 'react';
-import {bookingRoutes, checkInRoutes, type StaffBooking} from '../../../common/contract/bookings';
-import {slotRoutes, type CalendarSlot} from '../../../common/contract/slots';
-import {act, useAction} from '../../../common/data/useAction';
+import {slotRoutes} from '../../../common/contract/slots';
+import {useAction} from '../../../common/data/useAction';
 import {useOffline} from '../../../common/data/useOffline';
-import {useTimes} from '../../../common/data/useTimes';
-import {staffMayCheckIn} from '../../../common/domain/booking';
 import {useStaffWords, useWords} from '../../../common/i18n';
-import {confirm, toast, toastWithUndo} from '../../../common/overlays';
 import {SlotSummary} from '../../../components/booking/SlotSummary';
 import {Button} from '../../../components/Button';
 import {Dialog} from '../../../components/overlays/Dialog';
-import {Divider} from '../../../components/Divider';
-import {PhoneLink} from '../../../components/patient/PhoneLink';
-import {Row} from '../../../components/Row';
-import {Stack} from '../../../components/Stack';
-import {Status} from '../../../components/Status';
 import {Text} from '../../../components/Text';
-import type {Calendar} from './useCalendar';
+import {BookedSlot, type SlotProps} from './BookedSlot';
 
-interface Props {
-  slot: CalendarSlot;
-  calendar: Calendar;
-  onClose: () => void;
-  onMove: (booking: StaffBooking) => void;
-  /** A patient has to be phoned. */
-  onTell: () => void;
-}
-
-function Patient({booking}: {booking: StaffBooking}): ReactElement {
-  const t = useStaffWords();
-  const {date} = useTimes();
-  return (
-    <Stack gap="xs">
-      {booking.birthDate && <Text>{t('appointments.born', {date: date(booking.birthDate)})}</Text>}
-      {booking.reason && <Text>{booking.reason}</Text>}
-      {booking.phone && <PhoneLink number={booking.phone} />}
-      <Row wrap>
-        {booking.state === 'checked_in' && <Status tone="success" label={t('appointments.states.checked_in')} />}
-        <Status
-          icon={booking.hasDevice ? 'smartphone' : 'phone'}
-          label={t(booking.hasDevice ? 'appointments.inApp' : 'appointments.byPhone')}
-        />
-        {booking.wantsEarlier && <Status icon="fast-forward" label={t('appointments.wantsEarlier')} />}
-      </Row>
-    </Stack>
-  );
-}
-
-function BookedSlot({slot, booking, calendar, onClose, onMove, onTell}: Props & {booking: StaffBooking}): ReactElement {
-  const t = useStaffWords();
-  const times = useTimes();
-  const offline = useOffline();
-  const checkIn = useAction('staff', checkInRoutes.checkIn);
-  const {name, hasDevice, minutes} = booking;
-  const waiting = booking.state === 'booked';
-
-  async function cancel(withSlot: boolean): Promise<void> {
-    const sure = await confirm({
-      title: t('appointments.cancelQuestion', {name}),
-      body: `${t(withSlot ? 'appointments.slotGoes' : 'appointments.slotStays')} ${t(hasDevice ? 'appointments.getsCard' : 'appointments.getsNoCard')}`,
-      confirmLabel: t('appointments.cancelBooking'),
-      cancelLabel: t('appointments.keepBooking'),
-      destructive: true,
-    });
-    if (!sure) return;
-    const params = {id: slot.id};
-    const outcome = await (withSlot
-      ? act('staff', slotRoutes.change, {params, body: {state: 'cancelled'}})
-      : act('staff', bookingRoutes.cancel, {params}));
-    if (!outcome.ok) return;
-    if (!hasDevice) return onTell();
-    toast(t('appointments.bookingCancelled'));
-    onClose();
-  }
-
-  async function enterQueue(): Promise<void> {
-    if (!(await checkIn.run({params: {id: booking.id}})).ok) return;
-    toastWithUndo(t('appointments.checkedIn', {name}), () =>
-      act('staff', checkInRoutes.undo, {params: {id: booking.id}}),
-    );
-    onClose();
-  }
-
-  const actions = waiting && (
-    <>
-      {staffMayCheckIn({start: Date.parse(slot.start), minutes}, calendar.now, times.timeZone) && (
-        <Button
-          icon="log-in"
-          label={t('appointments.checkIn')}
-          busy={checkIn.busy}
-          disabledReason={offline?.reason}
-          onPress={() => void enterQueue()}
-        />
-      )}
-      <Button
-        variant="secondary"
-        icon="repeat"
-        label={t('appointments.move')}
-        disabled={Boolean(offline)}
-        onPress={() => {
-          onMove(booking);
-          onClose();
-        }}
-      />
-    </>
-  );
-  return (
-    <Dialog title={name} onClose={onClose} actions={actions}>
-      <SlotSummary slot={slot} queueName={calendar.queueName(slot.queueId)} />
-      <Patient booking={booking} />
-      {waiting && (
-        <>
-          <Divider />
-          <Row wrap>
-            <Button
-              small
-              variant="quietDanger"
-              label={t('appointments.cancelBooking')}
-              disabled={Boolean(offline)}
-              onPress={() => void cancel(false)}
-            />
-            <Button
-              small
-              variant="quietDanger"
-              label={t('appointments.cancelBoth')}
-              disabled={Boolean(offline)}
-              onPress={() => void cancel(true)}
-            />
-          </Row>
-        </>
-      )}
-    </Dialog>
-  );
-}
-
-export function SlotDialog(props: Props): ReactElement {
+export function SlotDialog(props: SlotProps): ReactElement {
   const {slot, calendar, onClose} = props;
   const t = useStaffWords();
   const words = useWords();
