@@ -135,3 +135,8 @@ export interface Feature {
   consumers?: (services: Services) => Consumer[];
   jobs?: Job[];
 }
+
+/** The `via` of a route whose `:id` names a row of this table. */
+export const idIn =
+  (table: PracticeTable) =>
+  ({params}: {params: {id: string}}): [PracticeTable, string] => [table, params.id];

@@ -2,7 +2,7 @@ import {bookingRoutes, checkInRoutes} from '../../../src/common/contract/booking
 import {queueProblems} from '../../../src/common/contract/queues';
 import {reminderRoutes, slotRoutes} from '../../../src/common/contract/slots';
 import {endOf} from '../../../src/common/domain/booking';
-import {implement, type Feature} from '../../core/feature';
+import {idIn, implement, type Feature} from '../../core/feature';
 import {found, Refusal} from '../../core/refusal';
 import {eraseTickets} from '../tickets';
 import {book, changeBooking} from './book';
@@ -13,9 +13,6 @@ import {listFreeDays, listFreeSlots, slotView} from './freeSlots';
 import {bookingInSlot, bookingsOfDevice, bookingView, findBooking, reachable, standingBookings} from './queries';
 import {reminders, remindNow} from './reminders';
 import {addSeries, cancelDays, changeSlot, clearDays, listCalendar} from './slots';
-
-const viaSlot = ({params}: {params: {id: string}}): ['slots', string] => ['slots', params.id];
-const viaBooking = ({params}: {params: {id: string}}): ['bookings', string] => ['bookings', params.id];
 
 const slotEndpoints = implement(slotRoutes, {
   free: async ({scope, query}) => ({items: await listFreeSlots(scope, query)}),
@@ -37,12 +34,12 @@ const slotEndpoints = implement(slotRoutes, {
 
 const bookingEndpoints = implement(bookingRoutes, {
   book: {
-    via: viaSlot,
+    via: idIn('slots'),
     run: async ({scope, caller, params, body, language}) =>
       bookingView(scope, await book(scope, caller, params.id, body, language)),
   },
   cancel: {
-    via: viaSlot,
+    via: idIn('slots'),
     run: async ({scope, caller, params}) =>
       cancelBooking(scope, caller.kind, reachable(caller, await bookingInSlot(scope, params.id))),
   },
@@ -57,21 +54,21 @@ const bookingEndpoints = implement(bookingRoutes, {
     return {items: rows.sort((a, b) => a.start - b.start).map(row => bookingView(scope, row))};
   },
   told: {
-    via: viaBooking,
+    via: idIn('bookings'),
     async run({scope, caller, params}) {
       const booking = reachable(caller, await findBooking(scope, params.id));
       await eraseBooking(scope, found(booking.state === 'cancelled' ? booking : undefined));
     },
   },
   change: {
-    via: viaBooking,
+    via: idIn('bookings'),
     async run({scope, caller, params, body}) {
       const booking = reachable(caller, await findBooking(scope, params.id));
       return bookingView(scope, await changeBooking(scope, caller, booking, body));
     },
   },
   calendarFile: {
-    via: viaBooking,
+    via: idIn('bookings'),
     run: async ({scope, caller, params, language, services}) =>
       calendarFile(scope, reachable(caller, await findBooking(scope, params.id)), language, services.publicUrl),
   },
@@ -83,7 +80,7 @@ const bookingEndpoints = implement(bookingRoutes, {
 
 const checkInEndpoints = implement(checkInRoutes, {
   checkIn: {
-    via: viaBooking,
+    via: idIn('bookings'),
     async run({scope, caller, params}) {
       const booking = reachable(caller, await findBooking(scope, params.id));
       return bookingView(scope, await checkInBooking(scope, caller, booking), caller.kind);

@@ -2,6 +2,7 @@ import {isNight} from '../../../src/common/domain/booking';
 import {dayOf, instantOf, SECOND, type Instant} from '../../../src/common/domain/time';
 import type {Job} from '../../core/feature';
 import type {Scope} from '../../core/scope';
+import {forEachPractice} from '../../jobs/eachPractice';
 
 /** The workflow engine keeps the record of what it has sent, so a booking may safely be announced twice. */
 async function announce(scope: Scope, dueBy: Instant, again: boolean): Promise<void> {
@@ -33,7 +34,8 @@ export async function remindAgain(scope: Scope): Promise<void> {
 export const reminders: Job = {
   name: 'reminders',
   every: 5 * SECOND,
-  async run({database, store, clock, log}) {
+  async run(services) {
+    const {database, store, clock} = services;
     const now = clock();
     const practices = await database.db
       .selectFrom('bookings')
@@ -46,11 +48,9 @@ export const reminders: Job = {
       .where('bookings.state', '=', 'booked')
       .where('practices.suspendedAt', 'is', null)
       .execute();
-    for (const {id, timeZone} of practices) {
-      if (isNight(now, timeZone)) continue;
-      await store
-        .write(id, scope => announce(scope, scope.now, false))
-        .catch((err: unknown) => log.error({task: 'reminders', err}, 'a practice was not reminded'));
-    }
+    const ids = practices.filter(({timeZone}) => !isNight(now, timeZone)).map(({id}) => id);
+    await forEachPractice(services, 'reminders', ids, id =>
+      store.write(id, scope => announce(scope, scope.now, false)),
+    );
   },
 };

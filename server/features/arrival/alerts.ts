@@ -1,10 +1,10 @@
-import {setImmediate as letRequestsIn} from 'node:timers/promises';
 import {isAlertDue} from '../../../src/common/domain/forecast';
 import {MINUTE, SECOND} from '../../../src/common/domain/time';
 import type {Job} from '../../core/feature';
 import {perServer} from '../../core/perServer';
 import type {Scope} from '../../core/scope';
 import type {Services} from '../../core/services';
+import {forEachPractice} from '../../jobs/eachPractice';
 import {addCard} from '../cards/cards';
 import {editDay} from '../tickets/dayEdit';
 import type {TicketRow} from '../tickets/rows';
@@ -72,15 +72,10 @@ export const leaveNowAlerts: Job = {
   name: 'leaveNowAlerts',
   every: SECOND,
   async run(services) {
-    const {store, log} = services;
-    for (const practiceId of await watchOf(services).takePractices()) {
-      try {
-        // The write looks again under the practice's lock, so two processes fire one alert.
-        if ((await store.read(practiceId, dueTickets)).length > 0) await store.write(practiceId, fireAlerts);
-      } catch (err) {
-        log.warn({task: 'leaveNowAlerts', err}, 'will be tried again');
-      }
-      await letRequestsIn();
-    }
+    const {store} = services;
+    await forEachPractice(services, 'leaveNowAlerts', await watchOf(services).takePractices(), async id => {
+      // The write looks again under the practice's lock, so two processes fire one alert.
+      if ((await store.read(id, dueTickets)).length > 0) await store.write(id, fireAlerts);
+    });
   },
 };

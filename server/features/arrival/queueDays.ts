@@ -1,5 +1,4 @@
 import {randomUUID} from 'node:crypto';
-import {setImmediate as letRequestsIn} from 'node:timers/promises';
 import {STATISTICS_DAYS} from '../../../src/common/contract/statistics';
 import {learnFromDay} from '../../../src/common/domain/forecast';
 import {queueDaySpan} from '../../../src/common/domain/queue/opening';
@@ -7,6 +6,7 @@ import {countByHour} from '../../../src/common/domain/statistics';
 import {DAY, MINUTE, type Day} from '../../../src/common/domain/time';
 import type {Job} from '../../core/feature';
 import type {Scope} from '../../core/scope';
+import {forEachPractice} from '../../jobs/eachPractice';
 import {listQueues, type QueueRow} from '../queues/queues';
 import {blockedOn} from '../tickets/queueToday';
 import {asOf, storedTickets, type TicketRow} from '../tickets/rows';
@@ -80,8 +80,9 @@ export async function keepDaysOfQueue(scope: Scope, queueId: string): Promise<vo
 export const keepDays: Job = {
   name: 'keepDays',
   every: MINUTE,
-  async run({database: {db}, store, clock, log}) {
-    const due = await db
+  async run(services) {
+    const {database, store, clock} = services;
+    const due = await database.db
       .selectFrom('tickets')
       .leftJoin('queueDays', join =>
         join.onRef('queueDays.queueId', '=', 'tickets.queueId').onRef('queueDays.day', '=', 'tickets.day'),
@@ -91,11 +92,7 @@ export const keepDays: Job = {
       .where('queueDays.id', 'is', null)
       .groupBy('tickets.practiceId')
       .execute();
-    for (const {practiceId} of due) {
-      await store
-        .write(practiceId, keepFinishedDays)
-        .catch((err: unknown) => log.warn({task: 'keepDays', err}, 'will be tried again'));
-      await letRequestsIn();
-    }
+    const ids = due.map(({practiceId}) => practiceId);
+    await forEachPractice(services, 'keepDays', ids, id => store.write(id, keepFinishedDays));
   },
 };

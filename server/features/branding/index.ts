@@ -1,5 +1,5 @@
 import {brandingRoutes} from '../../../src/common/contract/branding';
-import {implement, type Feature} from '../../core/feature';
+import {idIn, implement, type Feature} from '../../core/feature';
 import {found} from '../../core/refusal';
 import {settingsView} from '../practices/views';
 import {logoOf, replaceLogo} from './logos';
@@ -18,7 +18,7 @@ export const branding: Feature = {
     },
     removeLogo: ({scope}) => replaceLogo(scope, null),
     logo: {
-      via: ({params}) => ['logos', params.id],
+      via: idIn('logos'),
       run: async ({scope, params}) => ({
         bytes: found(scope.practice.logoId === params.id ? await logoOf(scope) : null),
         immutable: true,

@@ -1,5 +1,5 @@
 import {formRoutes, submissionRoutes} from '../../../src/common/contract/forms';
-import {implement, type Feature} from '../../core/feature';
+import {idIn, implement, type Feature} from '../../core/feature';
 import {countUnanswered} from '../unanswered/counts';
 import {addForm, changeForm, listForms, publishedForms, removeForm} from './forms';
 import {findSubmission, listSubmissions, markSubmission, submit} from './submissions';
@@ -15,7 +15,7 @@ export const forms: Feature = {
     }),
     ...implement(submissionRoutes, {
       submit: {
-        via: ({params}) => ['forms', params.id],
+        via: idIn('forms'),
         run: ({scope, params, caller, language, body}) =>
           submit(scope, params.id, {deviceRef: caller.deviceRef, language}, body),
       },

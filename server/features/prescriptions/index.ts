@@ -1,6 +1,6 @@
 import {prescriptionRoutes} from '../../../src/common/contract/prescriptions';
 import {statusOf} from '../../../src/common/domain/prescriptions';
-import {implement, type Feature} from '../../core/feature';
+import {idIn, implement, type Feature} from '../../core/feature';
 import {notFound} from '../../core/refusal';
 import {refuseBlocked} from '../tickets/blocks';
 import {countUnanswered} from '../unanswered/counts';
@@ -18,7 +18,7 @@ export const prescriptions: Feature = {
     own: async ({scope, caller}) => ({items: await listPrescriptions(scope, caller.deviceRef)}),
     list: async ({scope}) => ({items: await listPrescriptions(scope)}),
     one: {
-      via: ({params}) => ['prescriptions', params.id],
+      via: idIn('prescriptions'),
       async run({scope, caller, params}) {
         const row = await findPrescription(scope, params.id);
         if (caller.kind === 'patient' && caller.deviceRef !== row.deviceRef) throw notFound();

@@ -2,6 +2,7 @@ import {ACTIVE_STATES, isActive} from '../../../src/common/domain/queue/states';
 import {SECOND} from '../../../src/common/domain/time';
 import type {Job} from '../../core/feature';
 import type {Scope} from '../../core/scope';
+import {forEachPractice} from '../../jobs/eachPractice';
 import {editDay} from './dayEdit';
 import {endedFor, storedTickets, type TicketRow} from './rows';
 
@@ -9,7 +10,8 @@ import {endedFor, storedTickets, type TicketRow} from './rows';
 export const endDays: Job = {
   name: 'endDays',
   every: 10 * SECOND,
-  async run({database, store, clock}) {
+  async run(services) {
+    const {database, store, clock} = services;
     const due = await database.db
       .selectFrom('tickets')
       .select('practiceId')
@@ -18,7 +20,8 @@ export const endDays: Job = {
       .where('expiresAt', '>', clock())
       .groupBy('practiceId')
       .execute();
-    for (const {practiceId} of due) await store.write(practiceId, scope => editDay(scope, 'clock', () => {}));
+    const ids = due.map(({practiceId}) => practiceId);
+    await forEachPractice(services, 'endDays', ids, id => store.write(id, scope => editDay(scope, 'clock', () => {})));
   },
 };
 

@@ -1,6 +1,6 @@
 import {ticketRoutes, type Ticket} from '../../../src/common/contract/tickets';
 import type {Patient} from '../../core/caller';
-import {implement, type Feature} from '../../core/feature';
+import {idIn, implement, type Feature} from '../../core/feature';
 import {notFound} from '../../core/refusal';
 import type {Scope} from '../../core/scope';
 import {changeAsPatient, changeAsStaff} from './changes';
@@ -31,8 +31,6 @@ async function ownTicket(scope: Scope, {deviceRef}: Patient, id: string): Promis
 const asPatient = async (scope: Scope, action: (edit: DayEdit) => Promise<string>): Promise<Ticket> =>
   patientView(scope, await editDay(scope, 'patient', action));
 
-const viaTicket = ({params}: {params: {id: string}}): ['tickets', string] => ['tickets', params.id];
-
 const ticketEndpoints = implement(ticketRoutes, {
   join: {
     via: ({body}) => ['queues', body.queueId],
@@ -46,7 +44,7 @@ const ticketEndpoints = implement(ticketRoutes, {
     return {items: today.tickets.map(row => staffTicket(today, scope, row))};
   },
   get: {
-    via: viaTicket,
+    via: idIn('tickets'),
     run: async ({scope, caller, params}) =>
       caller.kind === 'staff'
         ? staffView(scope, params.id)
@@ -58,7 +56,7 @@ const ticketEndpoints = implement(ticketRoutes, {
     return {ticket: ticket ? patientTicket(today, scope, ticket) : null};
   },
   change: {
-    via: viaTicket,
+    via: idIn('tickets'),
     run: ({scope, caller, params, body}) =>
       caller.kind === 'staff'
         ? onTicket(scope, params.id, (edit, id) => changeAsStaff(edit, id, body))
@@ -68,7 +66,7 @@ const ticketEndpoints = implement(ticketRoutes, {
           }),
   },
   letOneAhead: {
-    via: viaTicket,
+    via: idIn('tickets'),
     run: ({scope, caller, params}) =>
       asPatient(scope, async edit => {
         letOneAhead(edit, (await ownTicket(scope, caller, params.id)).id);
