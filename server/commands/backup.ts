@@ -1,9 +1,9 @@
 import {existsSync} from 'node:fs';
 import {readMasterKey} from '../adapters/crypto/masterKey';
-import {readServerKey} from '../adapters/crypto/serverKeys';
-import {readArchive, writeArchive} from '../backup/archive';
-import {insertRows, lastingRows} from '../backup/contents';
+import {readArchive} from '../backup/archive';
+import {insertRows} from '../backup/contents';
 import {Progress} from '../backup/progress';
+import {saveBackup} from '../backup/saveBackup';
 import {readConfig} from '../config';
 import {systemClock} from '../core/clock';
 import {SetupError} from '../core/setupError';
@@ -11,30 +11,14 @@ import {migrations} from '../migrations';
 import {say} from './say';
 import {refuseMissingData, withDatabase} from './withDatabase';
 
-const LATEST_MIGRATION = Object.keys(migrations).sort().at(-1) ?? '';
-
 export async function backUp(file: string): Promise<void> {
   const config = readConfig(process.env);
   refuseMissingData(config);
   if (existsSync(file)) throw new SetupError(`${file} exists already. Choose another name.`);
-  const master = readMasterKey(config.masterKeyFile);
-  const progress = new Progress(say);
-  await withDatabase(config, 'beside', database =>
-    database.snapshot(async db => {
-      await readServerKey(db, master, config.masterKeyFile);
-      const madeAt = systemClock();
-      await writeArchive(file, master, async add => {
-        await add({madeAt, migration: LATEST_MIGRATION});
-        for await (const part of lastingRows(db, database.catalog, madeAt)) {
-          await add(part);
-          progress.add(part.table, part.rows.length);
-        }
-      });
-    }),
+  const rows = await withDatabase(config, 'beside', database =>
+    saveBackup(database, config.masterKeyFile, file, systemClock(), say),
   );
-  say(
-    `Saved ${progress.rows} rows in ${file}. It opens only with ${config.masterKeyFile}: keep a copy of that, apart.`,
-  );
+  say(`Saved ${rows} rows in ${file}. It opens only with ${config.masterKeyFile}: keep a copy of that, apart.`);
 }
 
 export async function restore(file: string): Promise<void> {

@@ -1,0 +1,33 @@
+import type {Instant} from '../../src/common/domain/time';
+import {readMasterKey} from '../adapters/crypto/masterKey';
+import {readServerKey} from '../adapters/crypto/serverKeys';
+import type {Database} from '../adapters/database/database';
+import {migrations} from '../migrations';
+import {writeArchive} from './archive';
+import {lastingRows} from './contents';
+import {Progress} from './progress';
+
+const LATEST_MIGRATION = Object.keys(migrations).sort().at(-1) ?? '';
+
+/** Returns the number of rows. */
+export async function saveBackup(
+  database: Database,
+  masterKeyFile: string,
+  file: string,
+  madeAt: Instant,
+  say: (line: string) => void,
+): Promise<number> {
+  const master = readMasterKey(masterKeyFile);
+  const progress = new Progress(say);
+  await database.snapshot(async db => {
+    await readServerKey(db, master, masterKeyFile);
+    await writeArchive(file, master, async add => {
+      await add({madeAt, migration: LATEST_MIGRATION});
+      for await (const part of lastingRows(db, database.catalog, madeAt)) {
+        await add(part);
+        progress.add(part.table, part.rows.length);
+      }
+    });
+  });
+  return progress.rows;
+}

@@ -1,0 +1,25 @@
+import {jsonOf, releases, TYPED} from './fixture';
+
+test.each(releases())('what release %s stored on a phone opens whole', async release => {
+  jest.resetModules();
+  const {now, deviceId, key, disk} = jsonOf(release, 'phone.json');
+  jest.spyOn(Date, 'now').mockReturnValue(now);
+  await require('react-native-keychain').setGenericPassword('key', key, {service: 'waiting-room.storage'});
+  await require('@react-native-async-storage/async-storage').createAsyncStorage('waiting-room').setMany(disk);
+
+  await require('../../src/common/data/startData').loadData();
+
+  expect(require('../../src/common/api/identity').useDevice.getState()).toMatchObject({
+    deviceId,
+    lastName: TYPED.name,
+    savedPractices: [{name: 'Praxis Nord'}],
+  });
+  expect(require('../../src/common/data/patient/kept').useKept.getState()).toMatchObject({
+    unsent: [{body: TYPED.unsent}],
+    drafts: [{values: {medication: TYPED.draft}}],
+  });
+  const {queryClient} = require('../../src/common/data/views/cache');
+  const {views} = JSON.parse(jsonOf(release, 'browser.json').views);
+  expect(views.length).toBeGreaterThan(2);
+  for (const {address, view} of views) expect(queryClient.getQueryData(['patient', address]).view).toEqual(view);
+});

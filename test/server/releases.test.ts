@@ -1,0 +1,48 @@
+import {join} from 'node:path';
+import {describe, expect, onTestFinished, test} from 'vitest';
+import {dataOf, fileOf, jsonOf, releases, rowCounts, sqliteFolderOf, stored} from '../release/fixture';
+import {clientOf} from '../support/client';
+import {newDatabaseUrl, onPostgres, testServer} from '../support/onBothDatabases';
+import {query} from '../support/postgres';
+import {runCommand} from '../support/process';
+
+const stoppedAt = (now: number) => ({now: () => now}) as never;
+
+describe.each(releases())('what release %s stored', release => {
+  async function places() {
+    const {folder, remove} = sqliteFolderOf(release);
+    onTestFinished(remove);
+    return {DATA_DIR: folder, DATABASE_URL: await newDatabaseUrl()};
+  }
+
+  test('opens whole: every row, and every answer to the credentials of that day', async () => {
+    const kind = onPostgres ? 'postgres' : 'sqlite';
+    const {now, answers, rows} = jsonOf(release, `${kind}.json`);
+    const env = {...(await places()), MASTER_KEY_FILE: fileOf(release, `${kind}.throw-away-key`)};
+    if (onPostgres) await query(env.DATABASE_URL, String(dataOf(release, kind)));
+    const server = await testServer({clock: stoppedAt(now), env});
+
+    expect(await rowCounts(server)).toMatchObject(rows);
+    expect(answers.length).toBeGreaterThan(20);
+    for (const {credential, path, answer} of answers) {
+      expect(stored(await clientOf(server.url, credential).get(path)), path).toMatchObject(answer);
+    }
+  });
+
+  test('is restored from its backup', async () => {
+    const {now, answers, code} = jsonOf(release, 'sqlite.json');
+    const {DATA_DIR, DATABASE_URL} = await places();
+    const env = {
+      DATA_DIR: join(DATA_DIR, 'empty'),
+      DATABASE_URL,
+      MASTER_KEY_FILE: fileOf(release, 'sqlite.throw-away-key'),
+    };
+    expect(await runCommand(['restore', fileOf(release, 'backup')], env)).toMatchObject({status: 0, stderr: ''});
+
+    const server = await testServer({clock: stoppedAt(now), env});
+    const {credential, path, answer} = answers.find(one => one.path === `/practices/${code}/bookings`);
+    const shown = ({id, name, reason, start}) => ({id, name, reason, start});
+    expect(answer.items.length).toBeGreaterThan(1);
+    expect((await clientOf(server.url, credential).get(path)).items.map(shown)).toEqual(answer.items.map(shown));
+  });
+});
