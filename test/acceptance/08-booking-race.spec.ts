@@ -1,7 +1,7 @@
 import {openCalendar} from '../support/appointments';
-import {chooseAndName, heading} from '../support/bookingScreens';
+import {chooseAndName} from '../support/bookingScreens';
 import {expect, test} from '../support/browser';
-import {button} from '../support/patientScreens';
+import {button, heading} from '../support/locators';
 
 test('8. Booking race', async ({open, server}) => {
   const {code, addSlots, calendar} = await openCalendar(server);

@@ -1,6 +1,6 @@
 import {expect, test} from '../support/browser';
 import {askOnScreen} from '../support/chatScreens';
-import {button} from '../support/patientScreens';
+import {button} from '../support/locators';
 
 test('10. Prescription flow', async ({open, server}) => {
   const {code, admin} = await server.createPractice();

@@ -1,5 +1,6 @@
 import {expect, test} from '../support/browser';
-import {button, joinOnScreen, practiceWithQueue} from '../support/patientScreens';
+import {button} from '../support/locators';
+import {joinOnScreen, practiceWithQueue} from '../support/patientScreens';
 
 test('11. Offline', async ({open, server}) => {
   const {code} = await practiceWithQueue(server, 3);

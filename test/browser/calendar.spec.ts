@@ -1,11 +1,8 @@
-import type {Page} from '@playwright/test';
 import {openCalendar, TUESDAY} from '../support/appointments';
 import {DESK, expect, expectAccessible, PHONE, test} from '../support/browser';
-import {button} from '../support/patientScreens';
+import {button, inDialog} from '../support/locators';
 
 const ON_TUESDAY = `/staff/appointments?day=${TUESDAY}`;
-const inDialog = (page: Page, name: string | RegExp) =>
-  page.getByRole('dialog').last().getByRole('button', {name, exact: true});
 
 test('a series is previewed, refused where it clashes, and added', async ({open, server}) => {
   const {admin, addSlots, free} = await openCalendar(server);

@@ -1,7 +1,8 @@
 import {addCard} from '../../server/features/cards/cards';
 import {CARD_KINDS} from '../../src/common/contract/cards';
 import {expect, expectAccessible, test} from '../support/browser';
-import {button, practiceWithQueue, ticketFor} from '../support/patientScreens';
+import {button} from '../support/locators';
+import {practiceWithQueue, ticketFor} from '../support/patientScreens';
 
 const at = '2027-02-02T08:30:00Z';
 

@@ -1,7 +1,8 @@
 import {HOUR, MINUTE} from '../../src/common/domain/time';
 import {expect, expectAccessible, PHONE, test} from '../support/browser';
 import {conversation, cutOffApi, letTimePass, storedOn, writeOnScreen} from '../support/chatScreens';
-import {button, ticketFor} from '../support/patientScreens';
+import {button} from '../support/locators';
+import {ticketFor} from '../support/patientScreens';
 
 async function receivedBy(admin) {
   const [thread] = (await admin.get('/threads')).items;

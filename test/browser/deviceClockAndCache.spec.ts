@@ -1,10 +1,11 @@
 import type {Page} from '@playwright/test';
 import {DAY, HOUR, MINUTE, RETENTION} from '../../src/common/domain/time';
 import {openCalendar} from '../support/appointments';
-import {chooseAndName, heading} from '../support/bookingScreens';
+import {chooseAndName} from '../support/bookingScreens';
 import {expect, test} from '../support/browser';
 import {askOnScreen, conversation, cutOffApi, letTimePass, storedOn, writeOnScreen} from '../support/chatScreens';
-import {button, joinOnScreen, practiceWithQueue} from '../support/patientScreens';
+import {button, heading} from '../support/locators';
+import {joinOnScreen, practiceWithQueue} from '../support/patientScreens';
 
 /** Every store that a page has: web storage, cookies, IndexedDB and the service worker's caches. */
 async function everythingOn(page: Page) {

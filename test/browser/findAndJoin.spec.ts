@@ -1,6 +1,7 @@
 import {encode} from 'uqr';
 import {expect, expectAccessible, test} from '../support/browser';
-import {button, joinOnScreen, practiceWithQueue} from '../support/patientScreens';
+import {button} from '../support/locators';
+import {joinOnScreen, practiceWithQueue} from '../support/patientScreens';
 
 const heading = (page, name) => page.getByRole('heading', {name, level: 1});
 

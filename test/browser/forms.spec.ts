@@ -1,6 +1,5 @@
 import {DESK, expect, expectAccessible, test} from '../support/browser';
-
-const button = (page, name) => page.getByRole('button', {name, exact: true});
+import {button} from '../support/locators';
 
 test('a starter form is copied, published, filled in, read, copied and printed', async ({open, server}) => {
   const {admin, code} = await server.createPractice();

@@ -1,6 +1,7 @@
 import {expect, expectAccessible, test} from '../support/browser';
 import {cutOffOn, doubleTextSize} from '../support/largeText';
-import {button, joinOnScreen, practiceWithQueue, ticketFor} from '../support/patientScreens';
+import {button} from '../support/locators';
+import {joinOnScreen, practiceWithQueue, ticketFor} from '../support/patientScreens';
 
 const onScreen = (page, text) => page.getByRole('main').getByText(text);
 const callTo = (page, room) => page.getByRole('heading', {name: `Please come to ${room}`});

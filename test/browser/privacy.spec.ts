@@ -1,5 +1,6 @@
 import {expect, expectAccessible, test} from '../support/browser';
-import {button, joinOnScreen} from '../support/patientScreens';
+import {button} from '../support/locators';
+import {joinOnScreen} from '../support/patientScreens';
 
 test.use({serverEnv: {OPERATOR_NAME: 'Betrieb GmbH', OPERATOR_ADDRESS: 'Kai 1, 20457 Hamburg'}});
 

@@ -3,7 +3,8 @@ import {tmpdir} from 'node:os';
 import {join} from 'node:path';
 import type {Page} from '@playwright/test';
 import {expect, expectAccessible} from '../support/browser';
-import {button, joinOnScreen, practiceWithQueue} from '../support/patientScreens';
+import {button} from '../support/locators';
+import {joinOnScreen, practiceWithQueue} from '../support/patientScreens';
 import {allowPushes, test} from '../support/pushInBrowser';
 import {startTestServer} from '../support/server';
 

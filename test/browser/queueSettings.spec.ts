@@ -1,4 +1,5 @@
 import {expect, expectAccessible, test} from '../support/browser';
+import {inDialog} from '../support/locators';
 
 test('an admin adds, edits, closes and deletes a queue', async ({server, open}) => {
   const {admin, queueId} = await server.createPractice();
@@ -28,7 +29,7 @@ test('an admin adds, edits, closes and deletes a queue', async ({server, open}) 
 
   for (const name of ['Sprechstunde', 'Labor']) {
     await page.getByRole('button', {name: `Delete ${name}`}).click();
-    await page.getByRole('dialog').getByRole('button', {name: 'Delete', exact: true}).click();
+    await inDialog(page, 'Delete').click();
     if (name === 'Sprechstunde') await expect(page.getByText('This queue still has patients')).toBeVisible();
   }
   await expect(page.getByText('1 of 10 in use')).toBeVisible();
@@ -52,7 +53,7 @@ test('rooms are added by name and Enter, marked, renamed and deleted', async ({s
   await page.getByLabel('Room name').fill('EKG');
   await page.keyboard.press('Enter');
   await page.getByRole('button', {name: 'Delete Raum 2'}).click();
-  await page.getByRole('dialog').getByRole('button', {name: 'Delete', exact: true}).click();
+  await inDialog(page, 'Delete').click();
   await expect.poll(async () => (await admin.get('/rooms')).items).toMatchObject([{name: 'EKG', status: 'busy'}]);
 });
 

@@ -1,10 +1,8 @@
 import type {Page} from '@playwright/test';
 import {STEP, totpAt, turnOnSecondFactor} from '../support/authenticator';
 import {expect, expectAccessible, PHONE, test} from '../support/browser';
-import {button} from '../support/patientScreens';
+import {button, heading} from '../support/locators';
 import type {TestServer} from '../support/server';
-
-const heading = (page: Page, name: string) => page.getByRole('heading', {name, exact: true});
 
 async function typeAndEnter(page: Page, label: string, text: string) {
   await page.getByLabel(label).fill(text);

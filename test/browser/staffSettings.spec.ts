@@ -1,10 +1,6 @@
-import type {Page} from '@playwright/test';
 import {expect, expectAccessible, test} from '../support/browser';
 import {doubleTextSize} from '../support/largeText';
-import {button} from '../support/patientScreens';
-
-const heading = (page: Page, name: string) => page.getByRole('heading', {name, exact: true});
-const inDialog = (page: Page, name: string) => page.getByRole('dialog').getByRole('button', {name, exact: true});
+import {button, heading, inDialog} from '../support/locators';
 
 test("practice details are checked, saved and guarded, and another admin's change stays", async ({server, open}) => {
   const {admin} = await server.createPractice();

@@ -5,7 +5,7 @@ import {countByHour} from '../../src/common/domain/statistics';
 import {addDays, DAY, weekdayOf} from '../../src/common/domain/time';
 import {expect, expectAccessible, PHONE, test} from '../support/browser';
 import {doubleTextSize} from '../support/largeText';
-import {button} from '../support/patientScreens';
+import {button} from '../support/locators';
 
 const PATH = '/staff/settings/statistics';
 

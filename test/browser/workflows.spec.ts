@@ -1,5 +1,6 @@
 import {expect, expectAccessible, test} from '../support/browser';
-import {button, joinOnScreen} from '../support/patientScreens';
+import {button} from '../support/locators';
+import {joinOnScreen} from '../support/patientScreens';
 
 test('staff read each rule as a sentence, switch one off and add one that reaches the patient', async ({
   open,

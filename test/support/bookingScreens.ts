@@ -1,7 +1,5 @@
 import type {Page} from '@playwright/test';
-import {button} from './patientScreens';
-
-export const heading = (page: Page, name: string) => page.getByRole('heading', {name, exact: true});
+import {button} from './locators';
 
 /** A free time on Tuesday, in the list of Book. */
 export const tuesdayAt = (page: Page, time: string) => button(page, `Tuesday, 2 February 2027, ${time}`);

@@ -1,5 +1,5 @@
 import type {Page} from '@playwright/test';
-import {button} from './patientScreens';
+import {button} from './locators';
 import type {TestServer} from './server';
 
 export const conversation = (page: Page) => page.getByRole('region', {name: 'Messages'});

@@ -1,4 +1,5 @@
 import type {Page} from '@playwright/test';
+import {button} from './locators';
 import type {TestServer} from './server';
 
 type Practice = Awaited<ReturnType<TestServer['createPractice']>>;
@@ -12,8 +13,6 @@ export async function practiceWithQueue(server: TestServer, waiting: number, det
   for (let place = 1; place <= waiting; place++) walkIns.push(await practice.walkIn(`Walk-in ${place}`));
   return {...practice, walkIns};
 }
-
-export const button = (page: Page, name: string | RegExp) => page.getByRole('button', {name, exact: true});
 
 /** From Practice home to My wait. Returns the ticket's id. */
 export async function joinOnScreen(page: Page, name = 'Anna Berg', travelMinutes?: string) {

@@ -1,0 +1,9 @@
+import type {Page} from '@playwright/test';
+
+export const button = (page: Page, name: string | RegExp) => page.getByRole('button', {name, exact: true});
+
+export const heading = (page: Page, name: string) => page.getByRole('heading', {name, exact: true});
+
+/** A button in the dialog on top. */
+export const inDialog = (page: Page, name: string | RegExp) =>
+  page.getByRole('dialog').last().getByRole('button', {name, exact: true});
