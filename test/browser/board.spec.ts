@@ -272,7 +272,7 @@ test('a phone shows one queue at a time, and a finger drags by the grip', async 
   await expect(desk.column('Labor')).toBeHidden();
 
   await desk.page.getByRole('button', {name: 'Search'}).tap();
-  await expect(desk.page.getByRole('textbox')).toBeFocused();
+  await expect(desk.page.getByPlaceholder('Search name or number')).toBeFocused();
   await desk.page.keyboard.type('krause');
   await desk.shows('waiting-B01', 'Labor');
   await expectAccessible(desk.page);

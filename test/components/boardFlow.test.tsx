@@ -1,0 +1,31 @@
+import {fireEvent, render, screen} from '@testing-library/react-native';
+import {Linking} from 'react-native';
+import {fill, press, startPractice} from './phone';
+
+let mockServer;
+
+jest.mock('../../src/common/platform/settings', () => ({serverUrl: mockServer.url}));
+
+afterAll(async () => {
+  await mockServer.stop();
+  // Staff views are kept for ten minutes, and their timers would keep jest running.
+  (await import('../../src/common/data/views/cache')).queryClient.clear();
+});
+
+test('on a phone, reception adds a walk-in, calls them and takes the call back', async () => {
+  mockServer = await startPractice();
+  Linking.getInitialURL = async () => `${mockServer.url}/staff/board`;
+  const {useTokens} = await import('../../src/common/api/identity');
+  useTokens.setState({staff: mockServer.token});
+  const {default: App} = await import('../../App');
+  render(<App />);
+
+  await press('Add walk-in');
+  await fill('Name', 'Ayşe Yılmaz');
+  await press('Add');
+  fireEvent.press(await screen.findByTestId('waiting-A04'));
+  await press('Reception');
+  expect(await screen.findByTestId('called-A04')).toHaveTextContent(/Ayşe Yılmaz/);
+  await press(/^Undo: A04 Ayşe Yılmaz called/);
+  await screen.findByTestId('waiting-A04');
+});
