@@ -56,7 +56,7 @@ module.exports = {
   ],
   options: {
     doNotFollow: {path: 'node_modules'},
-    exclude: {path: '(\\.test\\.tsx?|vite\\.config\\.mts)$'},
+    exclude: {path: '(\\.test\\.tsx?|\\.mts)$'},
     tsPreCompilationDeps: true,
     preserveSymlinks: true,
     enhancedResolveOptions: {exportsFields: ['exports'], conditionNames: ['import', 'require', 'node', 'default']},

@@ -1,2 +1,2 @@
 #!/usr/bin/env node
-import "../dist/server/cli.mjs";
+import '../dist/server/cli.mjs';

@@ -71,7 +71,7 @@ test('twenty wrong tries across resends stop that client for a day, and nobody e
   expect(await verify(await ask(STRANGER), STRANGER)).toBe(200);
 });
 
-test("a phone may change networks between asking and typing, whatever a stranger has tried", async () => {
+test('a phone may change networks between asking and typing, whatever a stranger has tried', async () => {
   const {ask, verify, guess} = await door();
   const code = await ask();
   await guess(5, code, '192.0.2.4');

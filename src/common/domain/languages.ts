@@ -12,4 +12,5 @@ export function pickLanguage<L extends Language>(wanted: readonly string[], offe
 }
 
 /** Staff screens and mail fall back to German. */
-export const staffLanguageFor = (language: Language): StaffLanguage => pickLanguage([language], STAFF_LANGUAGES) ?? 'de';
+export const staffLanguageFor = (language: Language): StaffLanguage =>
+  pickLanguage([language], STAFF_LANGUAGES) ?? 'de';
