@@ -7,9 +7,9 @@ import {createStack} from './createStack';
 import {lateScreen} from './lateScreen';
 import {linking} from './linking';
 import FindPractice from './patient/FindPractice/FindPractice';
-import {inFrontOnly} from './patient/shared/inFrontOnly';
 import {PATIENT_SCREENS} from './patient/patientScreens';
 import {PracticeFrame} from './patient/PracticeFrame';
+import {inFrontOnly} from './patient/shared/inFrontOnly';
 import {usePushes} from './usePushes';
 
 const Stack = createStack<RootRoutes>();

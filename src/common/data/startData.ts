@@ -8,11 +8,11 @@ import {SECOND} from '../domain/time';
 import {showLanguage} from '../i18n';
 import {deviceLanguages} from '../platform/locale';
 import {watchNetwork} from '../platform/network';
-import {forgetExpired, queryClient, refetch} from './views/cache';
 import {changeKept} from './patient/kept';
+import {tendKept} from './patient/tendKept';
+import {forgetExpired, queryClient, refetch} from './views/cache';
 import {keepSavingViews, loadViews} from './views/savedViews';
 import {closeTransport, isLive, reconnect, wakeTransports} from './views/subscriptions';
-import {tendKept} from './patient/tendKept';
 
 const IDENTITIES: Identity[] = ['patient', 'staff', 'display'];
 const POLL_EVERY = 2.5 * SECOND;

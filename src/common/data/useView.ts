@@ -5,8 +5,8 @@ import {call, type AnswerFor, type Reply} from '../api/call';
 import type {Identity} from '../api/identity';
 import {addressOf, type Input, type Route} from '../contract/route';
 import {nextMoment} from '../live/transport';
-import {applyUpdate, queryClient} from './views/cache';
 import {problemText} from './problemText';
+import {applyUpdate, queryClient} from './views/cache';
 import type {Snapshot} from './views/snapshot';
 import {watch} from './views/subscriptions';
 

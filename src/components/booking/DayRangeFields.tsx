@@ -2,10 +2,10 @@ import type {ReactElement} from 'react';
 import {useTimes} from '../../common/data/useTimes';
 import {readDate} from '../../common/domain/typed';
 import {useStaffWords} from '../../common/i18n';
+import {TextField, type TextFieldProps} from '../fields/TextField';
 import {Row} from '../Row';
 import {Stack} from '../Stack';
 import {Text} from '../Text';
-import {TextField, type TextFieldProps} from '../fields/TextField';
 
 type DayField = Omit<TextFieldProps, 'label'>;
 

@@ -2,10 +2,10 @@ import type {ReactElement, ReactNode} from 'react';
 import {Platform, View, type TextInputKeyPressEvent, type TextStyle} from 'react-native';
 import {useWords} from '../../common/i18n';
 import {makeStyles, useLayout, useTheme} from '../../common/theme';
+import {TextField, type TextFieldProps} from '../fields/TextField';
 import {Icon} from '../Icon';
 import {Row} from '../Row';
 import {Stack} from '../Stack';
-import {TextField, type TextFieldProps} from '../fields/TextField';
 import {Touchable} from '../Touchable';
 import {webProps} from '../webProps';
 

@@ -1,10 +1,10 @@
 import type {ReactElement} from 'react';
 import {makeStyles, useTheme} from '../../common/theme';
+import {Stack} from '../Stack';
+import {Touchable} from '../Touchable';
 import {Caption} from './Caption';
 import {Field, type FieldProps} from './Field';
-import {Stack} from '../Stack';
 import {Tick} from './Tick';
-import {Touchable} from '../Touchable';
 import {useRadios, type RadioProps} from './useRadios';
 
 type Props<Value> = FieldProps & RadioProps<Value, {hint?: string}>;

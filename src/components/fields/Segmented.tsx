@@ -1,7 +1,7 @@
 import type {ReactElement} from 'react';
 import {Chip} from '../Chip';
-import {Field, type FieldProps} from './Field';
 import {Row} from '../Row';
+import {Field, type FieldProps} from './Field';
 import {useRadios, type RadioProps} from './useRadios';
 
 interface Props<Value> extends FieldProps, RadioProps<Value, {spokenLabel?: string}> {

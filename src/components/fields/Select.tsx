@@ -1,13 +1,13 @@
 import {useState, type ReactElement, type Ref} from 'react';
 import type {View} from 'react-native';
 import {useWords} from '../../common/i18n';
-import {useBoxStyles} from './boxStyles';
-import {ChoiceGroup} from './ChoiceGroup';
-import {Field, type FieldProps, type Option} from './Field';
 import {Icon} from '../Icon';
 import {Sheet} from '../overlays/Sheet';
 import {Text} from '../Text';
 import {Touchable} from '../Touchable';
+import {useBoxStyles} from './boxStyles';
+import {ChoiceGroup} from './ChoiceGroup';
+import {Field, type FieldProps, type Option} from './Field';
 
 export interface SelectProps<Value> extends FieldProps {
   options: readonly Option<Value>[];

@@ -3,9 +3,9 @@ import type {ComponentType, ReactElement, ReactNode} from 'react';
 import {unstable_createElement, View} from 'react-native';
 import {useWords} from '../../common/i18n';
 import {space} from '../../common/theme';
+import {Icon} from '../Icon';
 import {useBoxStyles} from './boxStyles';
 import {Field} from './Field';
-import {Icon} from '../Icon';
 import type {SelectProps} from './Select';
 
 const createElement = unstable_createElement as (tag: string, props: object) => ReactElement;

@@ -1,10 +1,10 @@
 import type {ReactElement} from 'react';
 import {useWords} from '../../common/i18n';
 import {makeStyles} from '../../common/theme';
-import {Field, type FieldProps} from './Field';
 import {IconButton} from '../IconButton';
 import {Row} from '../Row';
 import {Text} from '../Text';
+import {Field, type FieldProps} from './Field';
 
 interface Props extends FieldProps {
   value: number;

@@ -1,9 +1,9 @@
 import type {ReactElement, ReactNode, Ref} from 'react';
 import type {View} from 'react-native';
 import {makeStyles} from '../../common/theme';
-import {FieldError} from './Field';
 import {Stack} from '../Stack';
 import {Touchable} from '../Touchable';
+import {FieldError} from './Field';
 
 export interface SwitchProps {
   label: string;

@@ -1,9 +1,9 @@
 import {useImperativeHandle, useRef, type ReactElement, type Ref} from 'react';
 import {TextInput, type TextInputProps} from 'react-native';
 import {useTheme} from '../../common/theme';
+import {webProps} from '../webProps';
 import {useBoxStyles} from './boxStyles';
 import {Field, type FieldProps} from './Field';
-import {webProps} from '../webProps';
 
 const EXACT = {autoCapitalize: 'none', autoCorrect: false, spellCheck: false} as const;
 

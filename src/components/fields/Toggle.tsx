@@ -1,8 +1,8 @@
 import type {ReactElement} from 'react';
 import {View} from 'react-native';
 import {makeStyles, useTheme} from '../../common/theme';
-import {Caption} from './Caption';
 import {Icon} from '../Icon';
+import {Caption} from './Caption';
 import {SwitchRow, type SwitchProps} from './SwitchRow';
 
 /** For a setting that takes effect at once. */

@@ -5,12 +5,12 @@ import {Button, type ButtonProps} from '../Button';
 import {Divider} from '../Divider';
 import {Icon, type IconName} from '../Icon';
 import {IconButton} from '../IconButton';
-import {Layer} from './Layer';
-import {Sheet} from './Sheet';
 import {Text} from '../Text';
 import {Touchable} from '../Touchable';
 import {useArrowKeys} from '../useArrowKeys';
 import {webProps} from '../webProps';
+import {Layer} from './Layer';
+import {Sheet} from './Sheet';
 
 export interface MenuItem {
   label: string;

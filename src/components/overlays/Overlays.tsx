@@ -3,8 +3,8 @@ import {create} from 'zustand';
 import {useWords} from '../../common/i18n';
 import {useOverlays} from '../../common/overlays';
 import {Button} from '../Button';
-import {Sheet} from './Sheet';
 import {Text} from '../Text';
+import {Sheet} from './Sheet';
 import {Toast} from './Toast';
 
 const useNestedHosts = create<{ids: string[]}>(() => ({ids: []}));

@@ -3,10 +3,10 @@ import {COUNTRY_FACTS, type Country} from '../../common/domain/countries';
 import {useWords} from '../../common/i18n';
 import {makeStyles} from '../../common/theme';
 import {Icon} from '../Icon';
-import {PhoneLink} from './PhoneLink';
 import {Row} from '../Row';
 import {Stack} from '../Stack';
 import {Text} from '../Text';
+import {PhoneLink} from './PhoneLink';
 
 interface Props {
   practice: {country: Country; phone?: string | null; onCallPhone?: string | null};

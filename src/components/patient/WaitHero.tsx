@@ -3,10 +3,10 @@ import {Platform} from 'react-native';
 import {useWords, type PatientKey, type Translate} from '../../common/i18n';
 import {makeStyles} from '../../common/theme';
 import {Card} from '../Card';
-import {LINE_BREAK, OWN_LINE} from './ownLine';
-import {QueueDots} from './QueueDots';
 import {Row} from '../Row';
 import {Text} from '../Text';
+import {LINE_BREAK, OWN_LINE} from './ownLine';
+import {QueueDots} from './QueueDots';
 
 interface Place {
   ahead: number;

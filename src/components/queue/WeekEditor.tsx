@@ -8,13 +8,13 @@ import {useStaffWords} from '../../common/i18n';
 import {makeStyles, useLayout} from '../../common/theme';
 import {useBoxStyles} from '../fields/boxStyles';
 import {FieldError} from '../fields/Field';
+import {TextField} from '../fields/TextField';
 import {IconButton} from '../IconButton';
 import {List} from '../List';
 import {Menu} from '../overlays/Menu';
 import {Row} from '../Row';
 import {Stack} from '../Stack';
 import {Text} from '../Text';
-import {TextField} from '../fields/TextField';
 import {webProps} from '../webProps';
 
 interface Props {

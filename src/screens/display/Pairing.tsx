@@ -6,6 +6,7 @@ import {displayRoutes} from '../../common/contract/displays';
 import {useOffline} from '../../common/data/useOffline';
 import {SECOND} from '../../common/domain/time';
 import {useStaffWords} from '../../common/i18n';
+import {usePageTitle} from '../../common/platform/pageTitle';
 import {font} from '../../common/theme';
 import {Card} from '../../components/Card';
 import {Stage} from '../../components/display/Stage';
@@ -15,7 +16,6 @@ import {Row} from '../../components/Row';
 import {Stack} from '../../components/Stack';
 import {Text} from '../../components/Text';
 import {TvControls} from './TvControls';
-import {usePageTitle} from '../../common/platform/pageTitle';
 
 const ASK_EVERY = 2 * SECOND;
 

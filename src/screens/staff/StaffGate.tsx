@@ -2,20 +2,20 @@ import {useEffect, useEffectEvent, useState, type ReactElement} from 'react';
 import type {ApiProblem} from '../../common/api/ApiProblem';
 import {useTokens} from '../../common/api/identity';
 import {accountRoutes} from '../../common/contract/accounts';
-import {forgetStaffViews} from '../../common/data/staff/account';
 import {problemText} from '../../common/data/problemText';
+import {forgetStaffViews} from '../../common/data/staff/account';
 import {useView} from '../../common/data/useView';
 import {useStaffWords} from '../../common/i18n';
 import CreatePractice from './CreatePractice/CreatePractice';
 import {PracticeCreated} from './CreatePractice/PracticeCreated';
-import {DoorScreen} from './shared/DoorScreen';
 import {InPractice} from './InPractice';
 import {NotYet} from './NotYet';
 import {ProofForm} from './Security/ProofForm';
 import {SetUpSecondFactor} from './Security/SetUpSecondFactor';
-import SignIn from './SignIn/SignIn';
+import {DoorScreen} from './shared/DoorScreen';
 import {useNewPractice} from './shared/useNewPractice';
 import {WaysOut} from './shared/WaysOut';
+import SignIn from './SignIn/SignIn';
 
 function SignedIn(): ReactElement {
   const t = useStaffWords();

@@ -6,8 +6,8 @@ import {SafeAreaInsetsContext, useSafeAreaInsets} from 'react-native-safe-area-c
 import type {StaffRoutes} from '../../common/routes';
 import {useLayout} from '../../common/theme';
 import {ErrorBoundary} from '../../components/ErrorBoundary';
-import {TAB_ICONS} from './shared/places';
 import {SettingsNavigator} from './SettingsNavigator';
+import {TAB_ICONS} from './shared/places';
 import {STAFF_TABS} from './staffScreens';
 import {StaffTabBar, type TabEntry} from './StaffTabBar';
 

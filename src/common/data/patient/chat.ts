@@ -1,7 +1,7 @@
 import {chatRoutes, type Message} from '../../contract/chat';
+import {useView, type View} from '../useView';
 import {useKept, type UnsentMessage} from './kept';
 import {useReceiptStatuses} from './receipts';
-import {useView, type View} from '../useView';
 
 export interface OwnChat {
   view: View<{items: Message[]}>;

@@ -2,9 +2,9 @@ import {cardRoutes} from '../../contract/cards';
 import {prescriptionRoutes, type Prescription} from '../../contract/prescriptions';
 import {addressOf} from '../../contract/route';
 import {statusOf} from '../../domain/prescriptions';
+import {useView, type View} from '../useView';
 import {appendToView} from '../views/heldList';
 import {useReceiptStatuses} from './receipts';
-import {useView, type View} from '../useView';
 
 const STATUS_OF_CARD = {ready: 'ready', declined: 'declined', card_needed: 'card_needed', reopened: 'open'} as const;
 

@@ -1,6 +1,6 @@
 import {submissionRoutes, type OwnSubmission} from '../../contract/forms';
-import {useReceiptStatuses} from './receipts';
 import {useView, type View} from '../useView';
+import {useReceiptStatuses} from './receipts';
 
 /** The forms that this device has sent. Their receipts follow, so that one that was read is never called lost. */
 export function useOwnSubmissions(code: string | null): View<{items: OwnSubmission[]}> {

@@ -1,8 +1,8 @@
 import {useEffect} from 'react';
 import {receiptExpiry, type RequestKind} from '../../domain/expiry';
 import {iso, RETENTION, SECOND, type Instant} from '../../domain/time';
-import {changeKept, useKept, without, type Receipt, type ReceiptStatus} from './kept';
 import {useNow} from '../useTimes';
+import {changeKept, useKept, without, type Receipt, type ReceiptStatus} from './kept';
 
 export const receiptFor = (kind: RequestKind, code: string, id: string, sentAt: Instant): Receipt => ({
   id,

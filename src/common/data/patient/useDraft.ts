@@ -3,8 +3,8 @@ import {serverNow} from '../../api/connection';
 import {draftExpiry} from '../../domain/expiry';
 import {nextStartOf} from '../../domain/queue/hours';
 import {iso} from '../../domain/time';
-import {changeKept, useKept, without} from './kept';
 import {usePractice} from '../practice';
+import {changeKept, useKept, without} from './kept';
 
 const idOf = (code: string, name: string): string => `${code}/${name}`;
 

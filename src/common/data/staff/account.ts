@@ -1,8 +1,8 @@
 import {call} from '../../api/call';
 import {useTokens} from '../../api/identity';
 import {accountRoutes} from '../../contract/accounts';
-import {queryClient} from '../views/cache';
 import {act} from '../useAction';
+import {queryClient} from '../views/cache';
 
 export const enterWith = (token: string | null): void => void useTokens.setState({staff: token});
 

@@ -13,11 +13,11 @@ import {NearestSlots} from '../../../components/booking/NearestSlots';
 import {SlotSummary} from '../../../components/booking/SlotSummary';
 import {Button} from '../../../components/Button';
 import {Card} from '../../../components/Card';
+import {TextField} from '../../../components/fields/TextField';
 import {Loaded} from '../../../components/Loaded';
 import {Notice} from '../../../components/Notice';
 import {Stack} from '../../../components/Stack';
 import {Text} from '../../../components/Text';
-import {TextField} from '../../../components/fields/TextField';
 import {PatientScreen} from '../shared/PatientScreen';
 import {PrivacyLink} from '../shared/PrivacyLink';
 

@@ -5,8 +5,8 @@ import {useWords} from '../../../common/i18n';
 import {Scanner} from '../../../common/platform/scanner';
 import {serverUrl} from '../../../common/platform/settings';
 import {radius, useTheme} from '../../../common/theme';
-import {Dialog} from '../../../components/overlays/Dialog';
 import {Notice} from '../../../components/Notice';
+import {Dialog} from '../../../components/overlays/Dialog';
 import {Text} from '../../../components/Text';
 
 interface Props {

@@ -5,9 +5,9 @@ import {useWords, type PatientKey} from '../../../common/i18n';
 import {space, type Tone} from '../../../common/theme';
 import {Button} from '../../../components/Button';
 import {Card} from '../../../components/Card';
-import {EmergencyNotice} from '../../../components/patient/EmergencyNotice';
 import type {IconName} from '../../../components/Icon';
 import {IconTile} from '../../../components/IconTile';
+import {EmergencyNotice} from '../../../components/patient/EmergencyNotice';
 import {Stack} from '../../../components/Stack';
 import {Text} from '../../../components/Text';
 

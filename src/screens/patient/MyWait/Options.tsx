@@ -8,10 +8,10 @@ import {useOffline} from '../../../common/data/useOffline';
 import {useWords} from '../../../common/i18n';
 import {confirm} from '../../../common/overlays';
 import {space} from '../../../common/theme';
+import {Toggle} from '../../../components/fields/Toggle';
 import {List} from '../../../components/List';
 import {ListRow} from '../../../components/ListRow';
 import {Section} from '../../../components/Section';
-import {Toggle} from '../../../components/fields/Toggle';
 import {TravelDialog} from './TravelDialog';
 
 export function Options({ticket, onChat}: {ticket: Ticket; onChat?: () => void}): ReactElement {

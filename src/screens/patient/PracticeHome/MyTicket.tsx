@@ -3,8 +3,8 @@ import type {CurrentTicket} from '../../../common/data/patient/myTicket';
 import {useWords} from '../../../common/i18n';
 import {Button} from '../../../components/Button';
 import {Card} from '../../../components/Card';
-import {Text} from '../../../components/Text';
 import {WaitHero} from '../../../components/patient/WaitHero';
+import {Text} from '../../../components/Text';
 import {callSentence} from '../shared/ticketWords';
 
 export function MyTicket({ticket, onOpen}: {ticket: CurrentTicket; onOpen: () => void}): ReactElement {

@@ -1,7 +1,7 @@
 import {useState, type ReactElement} from 'react';
 import {useOwnPrescriptions} from '../../../common/data/patient/ownPrescriptions';
-import {usePractice} from '../../../common/data/practice';
 import {useHasDraft} from '../../../common/data/patient/useDraft';
+import {usePractice} from '../../../common/data/practice';
 import {useOffline} from '../../../common/data/useOffline';
 import {useWords} from '../../../common/i18n';
 import {announce} from '../../../common/platform/attention';

@@ -2,16 +2,16 @@ import {useState, type ReactElement} from 'react';
 import {useDevice} from '../../../common/api/identity';
 import {NewPrescription, prescriptionRoutes} from '../../../common/contract/prescriptions';
 import {showRequest} from '../../../common/data/patient/ownPrescriptions';
+import {useKeepDraft, useSavedDraft} from '../../../common/data/patient/useDraft';
 import {useRequest} from '../../../common/data/patient/useRequest';
 import {usePractice} from '../../../common/data/practice';
 import {useAction} from '../../../common/data/useAction';
-import {useKeepDraft, useSavedDraft} from '../../../common/data/patient/useDraft';
 import {useFields} from '../../../common/data/useFields';
 import {useWords} from '../../../common/i18n';
 import {RetentionNotice} from '../../../components/expiry/RetentionNotice';
+import {TextField} from '../../../components/fields/TextField';
 import {Notice} from '../../../components/Notice';
 import {Stack} from '../../../components/Stack';
-import {TextField} from '../../../components/fields/TextField';
 import {SendRequest} from '../shared/SendRequest';
 
 export const DRAFT = 'prescription';

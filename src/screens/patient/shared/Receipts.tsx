@@ -1,7 +1,7 @@
 import type {ReactElement} from 'react';
 import type {Receipt} from '../../../common/data/patient/kept';
-import {usePractice} from '../../../common/data/practice';
 import {dismissReceipts, useExpiredReceipts} from '../../../common/data/patient/receipts';
+import {usePractice} from '../../../common/data/practice';
 import type {RequestKind} from '../../../common/domain/expiry';
 import {ExpiredNotice} from '../../../components/expiry/ExpiredNotice';
 

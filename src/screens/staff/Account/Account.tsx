@@ -7,13 +7,13 @@ import {STAFF_LANGUAGES, staffLanguageFor} from '../../../common/domain/language
 import {useLanguage, useStaffWords, useWords} from '../../../common/i18n';
 import {Button} from '../../../components/Button';
 import {Card} from '../../../components/Card';
+import {Segmented} from '../../../components/fields/Segmented';
 import {LANGUAGE_NAMES} from '../../../components/LanguageSwitch';
 import {List} from '../../../components/List';
 import {ListRow} from '../../../components/ListRow';
 import {Loaded} from '../../../components/Loaded';
 import {Row} from '../../../components/Row';
 import {Section} from '../../../components/Section';
-import {Segmented} from '../../../components/fields/Segmented';
 import {Status} from '../../../components/Status';
 import {Text} from '../../../components/Text';
 import {DeleteAccountButton} from '../shared/DeleteAccountButton';

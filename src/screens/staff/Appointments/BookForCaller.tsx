@@ -12,9 +12,9 @@ import {toast, toastWithUndo} from '../../../common/overlays';
 import {NearestSlots} from '../../../components/booking/NearestSlots';
 import {SlotSummary} from '../../../components/booking/SlotSummary';
 import {Button} from '../../../components/Button';
-import {Dialog} from '../../../components/overlays/Dialog';
-import {Notice} from '../../../components/Notice';
 import {TextField} from '../../../components/fields/TextField';
+import {Notice} from '../../../components/Notice';
+import {Dialog} from '../../../components/overlays/Dialog';
 import type {Calendar} from './useCalendar';
 
 interface Props {

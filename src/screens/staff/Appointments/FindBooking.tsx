@@ -5,12 +5,12 @@ import {useView} from '../../../common/data/useView';
 import {isOver} from '../../../common/domain/booking';
 import {searchForPatient} from '../../../common/domain/search';
 import {useStaffWords} from '../../../common/i18n';
-import {Dialog} from '../../../components/overlays/Dialog';
 import {Empty} from '../../../components/Empty';
+import {TextField} from '../../../components/fields/TextField';
 import {List} from '../../../components/List';
 import {ListRow} from '../../../components/ListRow';
 import {Loaded} from '../../../components/Loaded';
-import {TextField} from '../../../components/fields/TextField';
+import {Dialog} from '../../../components/overlays/Dialog';
 import type {Calendar} from './useCalendar';
 
 interface Props {

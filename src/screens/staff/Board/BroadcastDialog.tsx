@@ -7,11 +7,11 @@ import {useStaffWords, useWords} from '../../../common/i18n';
 import {hasDevice} from '../../../components/board/ticketTags';
 import {ChoiceGroup} from '../../../components/fields/ChoiceGroup';
 import {optionsOf} from '../../../components/fields/Field';
-import {FormDialog} from '../../../components/overlays/FormDialog';
-import {Notice} from '../../../components/Notice';
 import {Select} from '../../../components/fields/Select';
 import {Stepper} from '../../../components/fields/Stepper';
 import {TextField} from '../../../components/fields/TextField';
+import {Notice} from '../../../components/Notice';
+import {FormDialog} from '../../../components/overlays/FormDialog';
 import {closeDialog} from './deskState';
 import {noteStep} from './steps';
 

@@ -7,8 +7,8 @@ import {space} from '../../../common/theme';
 import {TicketRow, type RowWidth} from '../../../components/board/TicketRow';
 import {Loaded} from '../../../components/Loaded';
 import {Text} from '../../../components/Text';
-import {ROW_EVENTS} from './rowEvents';
 import {ticketsFound} from './found';
+import {ROW_EVENTS} from './rowEvents';
 
 const OPEN_ONLY = {...ROW_EVENTS, focus: () => {}};
 

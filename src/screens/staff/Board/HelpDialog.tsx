@@ -3,12 +3,12 @@ import {View} from 'react-native';
 import {useStaffWords, type StaffKey} from '../../../common/i18n';
 import {makeStyles} from '../../../common/theme';
 import {REACH_ICONS} from '../../../components/board/ticketTags';
-import {Dialog} from '../../../components/overlays/Dialog';
+import {Toggle} from '../../../components/fields/Toggle';
 import {Icon} from '../../../components/Icon';
+import {Dialog} from '../../../components/overlays/Dialog';
 import {Row} from '../../../components/Row';
 import {Stack} from '../../../components/Stack';
 import {Text} from '../../../components/Text';
-import {Toggle} from '../../../components/fields/Toggle';
 import {closeDialog, useHabits} from './deskState';
 
 const GROUPS: [title: StaffKey, keys: [keys: string, does: StaffKey][]][] = [

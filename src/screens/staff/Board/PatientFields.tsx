@@ -3,9 +3,9 @@ import {View} from 'react-native';
 import type {Fields} from '../../../common/data/useFields';
 import {LIMITS} from '../../../common/domain/limits';
 import {useStaffWords} from '../../../common/i18n';
-import {Row} from '../../../components/Row';
 import {Stepper} from '../../../components/fields/Stepper';
 import {TextField} from '../../../components/fields/TextField';
+import {Row} from '../../../components/Row';
 
 export interface PatientValues {
   patientName: string;

@@ -10,11 +10,11 @@ import {dayOf, instantOf, iso, MINUTE, type Instant} from '../../../common/domai
 import {useStaffWords, useWords} from '../../../common/i18n';
 import {Button} from '../../../components/Button';
 import {Chip} from '../../../components/Chip';
-import {Dialog} from '../../../components/overlays/Dialog';
+import {TextField} from '../../../components/fields/TextField';
 import {Notice} from '../../../components/Notice';
+import {Dialog} from '../../../components/overlays/Dialog';
 import {Row} from '../../../components/Row';
 import {Text} from '../../../components/Text';
-import {TextField} from '../../../components/fields/TextField';
 import {closeDialog} from './deskState';
 import {noteStep} from './steps';
 

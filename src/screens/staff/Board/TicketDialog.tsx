@@ -8,15 +8,15 @@ import {useStaffWords} from '../../../common/i18n';
 import type {StaffTabProps} from '../../../common/routes';
 import {useLayout} from '../../../common/theme';
 import {Button} from '../../../components/Button';
-import {Dialog} from '../../../components/overlays/Dialog';
 import {Divider} from '../../../components/Divider';
+import {Dialog} from '../../../components/overlays/Dialog';
 import {Row} from '../../../components/Row';
 import {Text} from '../../../components/Text';
+import {webProps} from '../../../components/webProps';
 import {closeDialog} from './deskState';
 import {nameOf} from './ticketActions';
 import {choicesFor, type Choice} from './ticketChoices';
 import {TicketFacts} from './TicketFacts';
-import {webProps} from '../../../components/webProps';
 
 interface Props {
   ticket: BoardTicket;

@@ -1,7 +1,7 @@
 import type {ReactElement} from 'react';
 import {holidayRoutes} from '../../../common/contract/holidays';
-import {useClosedDays} from '../../../common/data/staff/closedDays';
 import {useStaff} from '../../../common/data/practice';
+import {useClosedDays} from '../../../common/data/staff/closedDays';
 import {act} from '../../../common/data/useAction';
 import {useTimes} from '../../../common/data/useTimes';
 import {useView} from '../../../common/data/useView';
@@ -10,10 +10,10 @@ import {addDays, type Day} from '../../../common/domain/time';
 import {useStaffWords, useWords} from '../../../common/i18n';
 import {toast} from '../../../common/overlays';
 import {Card} from '../../../components/Card';
+import {Select} from '../../../components/fields/Select';
 import {Loaded} from '../../../components/Loaded';
 import {Row} from '../../../components/Row';
 import {Section} from '../../../components/Section';
-import {Select} from '../../../components/fields/Select';
 import {Stack} from '../../../components/Stack';
 import {Text} from '../../../components/Text';
 

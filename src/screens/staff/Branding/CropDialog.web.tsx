@@ -5,10 +5,10 @@ import {View} from 'react-native';
 import {useStaffWords, useWords} from '../../../common/i18n';
 import {makeStyles} from '../../../common/theme';
 import {Button} from '../../../components/Button';
-import {Dialog} from '../../../components/overlays/Dialog';
-import {Row} from '../../../components/Row';
 import {Segmented} from '../../../components/fields/Segmented';
 import {Stepper} from '../../../components/fields/Stepper';
+import {Dialog} from '../../../components/overlays/Dialog';
+import {Row} from '../../../components/Row';
 import {Text} from '../../../components/Text';
 import type {CropProps} from './CropDialog';
 

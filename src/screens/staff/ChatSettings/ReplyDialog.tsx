@@ -5,8 +5,8 @@ import {useFields} from '../../../common/data/useFields';
 import {useOffline} from '../../../common/data/useOffline';
 import {useStaffWords, useWords} from '../../../common/i18n';
 import {replyText} from '../../../components/chat/messageText';
-import {FormDialog} from '../../../components/overlays/FormDialog';
 import {TextField} from '../../../components/fields/TextField';
+import {FormDialog} from '../../../components/overlays/FormDialog';
 
 /** Without `reply`, it adds one. */
 export function ReplyDialog({reply, onClose}: {reply?: SavedReply; onClose: () => void}): ReactElement {

@@ -8,12 +8,12 @@ import {useStaffWords} from '../../../common/i18n';
 import {toast} from '../../../common/overlays';
 import {Button} from '../../../components/Button';
 import {Card} from '../../../components/Card';
+import {TextField} from '../../../components/fields/TextField';
 import {Notice} from '../../../components/Notice';
 import {Row} from '../../../components/Row';
 import {Section} from '../../../components/Section';
 import {Stack} from '../../../components/Stack';
 import {Text} from '../../../components/Text';
-import {TextField} from '../../../components/fields/TextField';
 
 export function PairForm(): ReactElement {
   const t = useStaffWords();

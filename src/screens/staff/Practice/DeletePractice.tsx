@@ -1,18 +1,18 @@
 import {useState, type ReactElement} from 'react';
 import {practiceRoutes} from '../../../common/contract/practices';
-import {enterWith} from '../../../common/data/staff/account';
 import {useStaff} from '../../../common/data/practice';
+import {enterWith} from '../../../common/data/staff/account';
 import {useAction} from '../../../common/data/useAction';
 import {useFields} from '../../../common/data/useFields';
 import {useOffline} from '../../../common/data/useOffline';
 import {useStaffWords, useWords} from '../../../common/i18n';
 import {toast} from '../../../common/overlays';
 import {Button} from '../../../components/Button';
-import {Dialog} from '../../../components/overlays/Dialog';
+import {TextField} from '../../../components/fields/TextField';
 import {Notice} from '../../../components/Notice';
+import {Dialog} from '../../../components/overlays/Dialog';
 import {Row} from '../../../components/Row';
 import {Section} from '../../../components/Section';
-import {TextField} from '../../../components/fields/TextField';
 
 function Question({onClose}: {onClose: () => void}): ReactElement {
   const t = useStaffWords();

@@ -5,9 +5,9 @@ import {useOffline} from '../../../common/data/useOffline';
 import {DECLINE_PRESETS, type DeclinePreset} from '../../../common/domain/presets';
 import {useStaffWords, useWords} from '../../../common/i18n';
 import {ChoiceGroup} from '../../../components/fields/ChoiceGroup';
+import {TextField} from '../../../components/fields/TextField';
 import {FormDialog} from '../../../components/overlays/FormDialog';
 import {Text} from '../../../components/Text';
-import {TextField} from '../../../components/fields/TextField';
 import {answerRequest} from './answerRequest';
 
 interface Values {

@@ -5,10 +5,10 @@ import {useFields} from '../../../common/data/useFields';
 import {useOffline} from '../../../common/data/useOffline';
 import {LIMITS} from '../../../common/domain/limits';
 import {useStaffWords} from '../../../common/i18n';
-import {FormDialog} from '../../../components/overlays/FormDialog';
-import {Notice} from '../../../components/Notice';
 import {Stepper} from '../../../components/fields/Stepper';
 import {TextField} from '../../../components/fields/TextField';
+import {Notice} from '../../../components/Notice';
+import {FormDialog} from '../../../components/overlays/FormDialog';
 
 interface Props {
   /** Missing for a new one. */

@@ -5,8 +5,8 @@ import {useFields} from '../../../common/data/useFields';
 import {useOffline} from '../../../common/data/useOffline';
 import {useStaffWords} from '../../../common/i18n';
 import {Button} from '../../../components/Button';
-import {Row} from '../../../components/Row';
 import {TextField} from '../../../components/fields/TextField';
+import {Row} from '../../../components/Row';
 import {useKeepTyped} from '../shared/useKeepTyped';
 
 /** Stays open, so that a name and Enter add one room after another. */

@@ -4,8 +4,8 @@ import {useAction} from '../../../common/data/useAction';
 import {useFields} from '../../../common/data/useFields';
 import {useOffline} from '../../../common/data/useOffline';
 import {useStaffWords} from '../../../common/i18n';
-import {FormDialog} from '../../../components/overlays/FormDialog';
 import {TextField} from '../../../components/fields/TextField';
+import {FormDialog} from '../../../components/overlays/FormDialog';
 
 export function RenameRoom({room, onClose}: {room: Room; onClose: () => void}): ReactElement {
   const t = useStaffWords();

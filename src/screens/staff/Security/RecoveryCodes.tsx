@@ -1,7 +1,7 @@
 import {useState, type ReactElement} from 'react';
 import {useStaffWords, useWords} from '../../../common/i18n';
-import {copyText, printDocument} from '../../../common/platform/files';
 import {toast} from '../../../common/overlays';
+import {copyText, printDocument} from '../../../common/platform/files';
 import {Button} from '../../../components/Button';
 import {Card} from '../../../components/Card';
 import {Notice} from '../../../components/Notice';

@@ -1,6 +1,6 @@
 import {useEffect, useState, type ReactElement} from 'react';
-import {secondFactorRoutes} from '../../../common/contract/secondFactor';
 import type {Answer} from '../../../common/contract/route';
+import {secondFactorRoutes} from '../../../common/contract/secondFactor';
 import {useAction} from '../../../common/data/useAction';
 import {useFields} from '../../../common/data/useFields';
 import {useOffline} from '../../../common/data/useOffline';
@@ -8,12 +8,12 @@ import {useStaffWords} from '../../../common/i18n';
 import {useLayout} from '../../../common/theme';
 import {Button} from '../../../components/Button';
 import {Failed} from '../../../components/Failed';
+import {TextField} from '../../../components/fields/TextField';
 import {LinkText} from '../../../components/LinkText';
 import {Loading} from '../../../components/Loading';
 import {QrCode} from '../../../components/QrCode';
 import {Stack} from '../../../components/Stack';
 import {Text} from '../../../components/Text';
-import {TextField} from '../../../components/fields/TextField';
 import {RecoveryCodes} from './RecoveryCodes';
 
 export function SetUpSecondFactor({onDone}: {onDone: () => void}): ReactElement {

@@ -10,8 +10,8 @@ import {toast} from '../../../common/overlays';
 import {deviceName} from '../../../common/platform/deviceName';
 import {Button} from '../../../components/Button';
 import {Checkbox} from '../../../components/fields/Checkbox';
-import {Stack} from '../../../components/Stack';
 import {TextField} from '../../../components/fields/TextField';
+import {Stack} from '../../../components/Stack';
 import {DoorScreen} from '../shared/DoorScreen';
 
 const Form = z.extend(accountRoutes.verify.body, {code: SignInCode});

@@ -1,6 +1,6 @@
 import type {ReactElement} from 'react';
-import {ticketRoutes} from '../../../common/contract/tickets';
 import {queueRoutes} from '../../../common/contract/queues';
+import {ticketRoutes} from '../../../common/contract/tickets';
 import {useView} from '../../../common/data/useView';
 import {useStaffWords} from '../../../common/i18n';
 import {Card} from '../../../components/Card';

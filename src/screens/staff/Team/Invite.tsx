@@ -9,9 +9,9 @@ import {toast} from '../../../common/overlays';
 import {Button} from '../../../components/Button';
 import {Card} from '../../../components/Card';
 import {ChoiceGroup} from '../../../components/fields/ChoiceGroup';
+import {TextField} from '../../../components/fields/TextField';
 import {Row} from '../../../components/Row';
 import {Section} from '../../../components/Section';
-import {TextField} from '../../../components/fields/TextField';
 
 const ROLES: Role[] = ['staff', 'admin'];
 const EMPTY = {email: '', role: 'staff' as Role};

@@ -8,11 +8,11 @@ import {WORKFLOW_ACTIONS, WORKFLOW_REMINDERS, type WorkflowAction} from '../../.
 import {useStaffWords} from '../../../common/i18n';
 import {Card} from '../../../components/Card';
 import {ChoiceGroup} from '../../../components/fields/ChoiceGroup';
-import {FormDialog} from '../../../components/overlays/FormDialog';
 import {Segmented} from '../../../components/fields/Segmented';
 import {Select} from '../../../components/fields/Select';
-import {Text} from '../../../components/Text';
 import {TextField} from '../../../components/fields/TextField';
+import {FormDialog} from '../../../components/overlays/FormDialog';
+import {Text} from '../../../components/Text';
 import type {Names, RuleValues} from './useNames';
 
 const FIRST_PAYLOADS: Record<WorkflowAction, string> = {

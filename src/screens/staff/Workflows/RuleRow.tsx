@@ -6,10 +6,10 @@ import {act} from '../../../common/data/useAction';
 import {useStaffWords, useWords} from '../../../common/i18n';
 import {confirm} from '../../../common/overlays';
 import {space, useLayout} from '../../../common/theme';
+import {Toggle} from '../../../components/fields/Toggle';
 import {IconButton} from '../../../components/IconButton';
 import {ListRow} from '../../../components/ListRow';
 import {Status} from '../../../components/Status';
-import {Toggle} from '../../../components/fields/Toggle';
 import type {Names} from './useNames';
 
 const ICONS = {send_reminder: 'bell', send_chat: 'message-circle', send_form: 'clipboard'} as const;
