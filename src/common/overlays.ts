@@ -13,6 +13,8 @@ export interface Question {
 export interface Toast {
   text: string;
   action?: {label: string; onPress: () => void};
+  /** What failed. Such news stays until it is put away or replaced, or the same thing succeeds. */
+  failed?: object;
 }
 
 interface Overlays {
@@ -35,8 +37,8 @@ export function confirm(question: Question): Promise<boolean> {
 }
 
 /** A passing note that replaces the one before. Nothing important may live only here. */
-export function toast(text: string, {action}: Pick<Toast, 'action'> = {}): void {
-  useOverlays.setState({toast: {text, action}});
+export function toast(text: string, more: Omit<Toast, 'text'> = {}): void {
+  useOverlays.setState({toast: {text, ...more}});
 }
 
 export function toastWithUndo(text: string, undo: () => unknown): void {
@@ -45,6 +47,10 @@ export function toastWithUndo(text: string, undo: () => unknown): void {
 
 export function dismissToast(): void {
   useOverlays.setState({toast: null});
+}
+
+export function dismissFailure(succeeded: object): void {
+  if (useOverlays.getState().toast?.failed === succeeded) dismissToast();
 }
 
 /** Answers an open question with no, and takes a toast away. */

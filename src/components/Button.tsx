@@ -85,7 +85,9 @@ export function Button(props: ButtonProps): ReactElement {
   );
 }
 
-const useStyles = makeStyles(({size, space, radius, density}) => ({
+const THUMB = 44;
+
+const useStyles = makeStyles(({size, space, radius}) => ({
   frame: {gap: space.xs, maxWidth: '100%'},
   button: {
     minHeight: size.control,
@@ -98,10 +100,5 @@ const useStyles = makeStyles(({size, space, radius, density}) => ({
     borderRadius: radius.control,
     borderWidth: 1,
   },
-  small: {
-    minHeight: size.small,
-    paddingHorizontal: density === 'staff' ? space.s : space.m,
-    paddingVertical: 2,
-    gap: 6,
-  },
+  small: {minHeight: size.small, paddingHorizontal: size.small < THUMB ? space.s : space.m, paddingVertical: 2, gap: 6},
 }));

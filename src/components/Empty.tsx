@@ -1,5 +1,6 @@
 import type {ReactElement, ReactNode} from 'react';
 import {space} from '../common/theme';
+import {Card} from './Card';
 import type {IconName} from './Icon';
 import {IconTile} from './IconTile';
 import {Stack} from './Stack';
@@ -11,10 +12,12 @@ interface Props {
   hint?: string;
   icon?: IconName;
   action?: ReactNode;
+  /** In a card, where a page's list would be. */
+  framed?: boolean;
 }
 
-export function Empty({title, hint, icon = 'inbox', action}: Props): ReactElement {
-  return (
+export function Empty({title, hint, icon = 'inbox', action, framed}: Props): ReactElement {
+  const content = (
     <Stack gap="m" align="center" style={{paddingVertical: space.xxl, paddingHorizontal: space.l}}>
       <IconTile name={icon} tone="neutral" large />
       <Stack gap="xs" style={{width: '100%', maxWidth: 420}}>
@@ -30,4 +33,5 @@ export function Empty({title, hint, icon = 'inbox', action}: Props): ReactElemen
       {action}
     </Stack>
   );
+  return framed ? <Card flush>{content}</Card> : content;
 }

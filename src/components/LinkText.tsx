@@ -25,16 +25,7 @@ export function LinkText({label, href, onPress, icon, small}: Props): ReactEleme
   };
   const hrefAttrs = href?.startsWith('http') ? {target: '_blank', rel: 'noreferrer'} : undefined;
   return (
-    <Touchable
-      role="link"
-      onPress={follow}
-      style={styles.link}
-      {...webProps({href, hrefAttrs})}
-      onKeyDown={event => {
-        // react-native-web leaves Enter on a link to the browser, which knows only links with an address.
-        if (event.key === 'Enter' && !href) follow();
-      }}
-    >
+    <Touchable role="link" onPress={follow} style={styles.link} {...webProps({href, hrefAttrs})}>
       {icon && <Icon name={icon} color="brand" size={small ? 16 : undefined} />}
       <Text variant={small ? 'small' : 'body'} color="brand" style={styles.label}>
         {label}

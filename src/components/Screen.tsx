@@ -1,117 +1,35 @@
-import {useEffect, useRef, type ReactElement, type ReactNode} from 'react';
-import {ScrollView, View, type Text as NativeText} from 'react-native';
+import type {ReactElement, ReactNode} from 'react';
+import {ScrollView, View} from 'react-native';
 import {SafeAreaView} from 'react-native-safe-area-context';
 import {useWords} from '../common/i18n';
-import {startReadingAt} from '../common/platform/focus';
 import {KeyboardAvoidingView, KeyboardAwareScrollView} from '../common/platform/keyboard';
 import {usePageTitle} from '../common/platform/pageTitle';
 import {makeStyles, useTheme} from '../common/theme';
-import {Icon} from './Icon';
-import {IconButton} from './IconButton';
-import {Row} from './Row';
-import {Stack} from './Stack';
-import {Text} from './Text';
-import {Touchable} from './Touchable';
+import {HeaderBar, PageHeader, type HeaderProps} from './ScreenHeader';
 
-interface Props {
-  /** The page's one first-level heading. Leave it out only where the content brings its own. */
-  title?: string;
+interface Props extends HeaderProps {
   /** For the browser's tab and history, where `title` is missing or holds a patient's name. */
   pageTitle?: string;
-  subtitle?: string;
-  onBack?: () => void;
-  /** Where Back does not return to the screen before. */
-  backLabel?: string;
-  /** On a patient's first screen, where Back would be. */
-  leading?: ReactNode;
-  actions?: ReactNode;
   /** Above everything, and never scrolled away: the offline banner. */
   banner?: ReactNode;
   /** Stays at the bottom, above the keyboard. */
   footer?: ReactNode;
   /** `page` scrolls in a readable column, `wide` scrolls at full width, `full` leaves scrolling and padding to the content. */
   mode?: 'page' | 'wide' | 'full';
-  /** The whole screen turns green, and its content fills the height. */
-  called?: boolean;
   children?: ReactNode;
 }
 
-function Header({title, subtitle, onBack, backLabel, leading, actions, mode, called}: Props): ReactElement | null {
-  const t = useWords();
-  const styles = useStyles();
-  const {colors, density} = useTheme();
-  const forPatient = density === 'patient';
-  const backColor = called ? 'onCalled' : 'brand';
-  const roomy = forPatient && mode !== 'full';
-  const heading = useRef<NativeText>(null);
-  useEffect(() => startReadingAt(heading.current), []);
-  if (!title && !onBack && !actions) return null;
-
-  const words = title ? (
-    <Stack gap={roomy ? 's' : 'none'} style={!roomy && styles.titleInBar}>
-      <Text ref={heading} level={1} variant={forPatient && !roomy ? 'heading' : 'title'}>
-        {title}
-      </Text>
-      {subtitle ? (
-        <Text color="quiet" variant={mode === 'full' ? 'small' : 'body'}>
-          {subtitle}
-        </Text>
-      ) : null}
-    </Stack>
-  ) : null;
-
-  if (!roomy) {
-    return (
-      <Row wrap style={mode === 'full' && styles.bar}>
-        {onBack && (
-          <IconButton
-            icon="arrow-left"
-            label={t('common.back')}
-            color="text"
-            onPress={onBack}
-            style={styles.backIcon}
-          />
-        )}
-        {words}
-        {actions ? <Row wrap>{actions}</Row> : null}
-      </Row>
-    );
-  }
-  return (
-    <Stack gap="s">
-      {onBack || actions ? (
-        <Row wrap justify={onBack || leading ? 'space-between' : 'flex-end'}>
-          {leading}
-          {onBack && (
-            <Touchable
-              onPress={onBack}
-              feedback={called ? {hover: colors.calledPressed, pressed: colors.calledPressed} : undefined}
-              style={styles.back}
-            >
-              <Icon name="chevron-left" color={backColor} />
-              <Text color={backColor} bold variant="small">
-                {backLabel ?? t('common.back')}
-              </Text>
-            </Touchable>
-          )}
-          {actions ? (
-            <Row wrap style={styles.barActions}>
-              {actions}
-            </Row>
-          ) : null}
-        </Row>
-      ) : null}
-      {words}
-    </Stack>
-  );
-}
+/** Wider than this, a row's two ends no longer read as one. */
+const WIDEST = 1360;
 
 export function Screen(props: Props): ReactElement {
   const {title, pageTitle = title, banner, footer, mode = 'page', called, children} = props;
   const appName = useWords()('common.appName');
   usePageTitle(pageTitle && pageTitle !== appName ? `${pageTitle} – ${appName}` : appName);
   const styles = useStyles();
-  const column = [styles.column, mode === 'page' && styles.readable];
+  const forPatient = useTheme().density === 'patient';
+  const Header = forPatient ? PageHeader : HeaderBar;
+  const column = [styles.column, mode === 'page' && styles.readable, mode === 'wide' && styles.wide];
   // With a footer the whole screen shrinks above the keyboard; without one, the scroll view makes the room.
   const shrinks = Boolean(footer) || mode === 'full';
   const Frame = shrinks ? KeyboardAvoidingView : View;
@@ -122,7 +40,11 @@ export function Screen(props: Props): ReactElement {
         {banner}
         {mode === 'full' ? (
           <>
-            <Header {...props} />
+            {title || props.onBack || props.actions ? (
+              <View style={[column, forPatient && styles.readable, styles.bar]}>
+                <HeaderBar {...props} />
+              </View>
+            ) : null}
             <View style={styles.fill}>{children}</View>
           </>
         ) : (
@@ -145,28 +67,17 @@ export function Screen(props: Props): ReactElement {
   );
 }
 
-const useStyles = makeStyles(({colors, size, space, radius, density}) => ({
+const useStyles = makeStyles(({colors, size, space, density}) => ({
   screen: {flex: 1, backgroundColor: colors.ground},
   called: {backgroundColor: colors.called},
   tall: {flexGrow: 1},
   fill: {flex: 1},
-  column: {width: '100%', alignSelf: 'center', paddingHorizontal: space.l},
+  // Staff pages all start at the rail, so that the title stays put from one to the next.
+  column: {width: '100%', alignSelf: density === 'staff' ? 'flex-start' : 'center', paddingHorizontal: space.l},
   readable: {maxWidth: size.page + 2 * space.l},
-  content: {gap: space.xl, paddingTop: density === 'patient' ? space.m : space.xl, paddingBottom: space.xxl},
-  bar: {paddingHorizontal: space.l, paddingVertical: space.m},
-  titleInBar: {flexGrow: 1, flexShrink: 1, flexBasis: 140},
-  back: {
-    minHeight: size.small,
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: 2,
-    marginLeft: -space.s,
-    paddingLeft: 2,
-    paddingRight: space.m,
-    borderRadius: radius.control,
-  },
-  barActions: {marginRight: -space.s},
-  backIcon: {marginLeft: -space.s},
+  wide: {maxWidth: WIDEST},
+  content: {gap: space.xl, paddingTop: space.m, paddingBottom: space.xxl},
+  bar: {paddingVertical: space.m},
   footer: {backgroundColor: colors.card, borderTopWidth: 1, borderColor: colors.hairline},
   footerContent: {gap: space.s, paddingVertical: space.m},
 }));

@@ -29,7 +29,10 @@ export function Touchable({
   const {hover, pressed} = feedback ?? colors;
   const handleKey = (event: KeyEvent): void => {
     onKeyDown?.(event);
-    if (event.key !== ' ' || rest.disabled || !TICKED_BY_SPACE.includes(role)) return;
+    // It also leaves Enter on a link to the browser, which knows only links with an address.
+    const followsLink = event.key === 'Enter' && role === 'link' && !(rest as {href?: string}).href;
+    const ticks = event.key === ' ' && TICKED_BY_SPACE.includes(role);
+    if (rest.disabled || !(ticks || followsLink)) return;
     event.preventDefault();
     onPress();
   };

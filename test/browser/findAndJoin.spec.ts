@@ -64,11 +64,16 @@ test('from the link to a place: a name and three taps, and a returning patient t
   await admin.post('/queues', {name: 'Labor'});
   const page = await open.phone(`/p/${code}`);
   const taps = async (name?: string) => {
-    await button(page, 'Join queue').tap();
-    if (name) await page.getByLabel('What is your name?').fill(name);
-    await page.getByRole('radio', {name: 'Labor'}).tap();
+    await page.evaluate("taps = 0; addEventListener('touchstart', () => taps++, true)");
+    await button(page, /^Labor/).tap();
+    if (name) {
+      await page.getByLabel('What is your name?').tap();
+      await page.keyboard.type(name);
+    }
+    await expect(page.getByRole('radio', {name: 'Labor'})).toBeChecked();
     await button(page, 'Join queue').tap();
     await expect(page.getByRole('main').getByText('You are next')).toBeVisible();
+    expect(await page.evaluate('taps')).toBe(name ? 3 : 2);
   };
   await taps("Zoë D'Angelo-Weiß");
   await button(page, 'Leave').tap();

@@ -1,33 +1,10 @@
 import {readFileSync} from 'node:fs';
-import {planDay, seeded} from '../../bench/simulation/plan';
-import {playDay} from '../../bench/simulation/day';
-import {countByHour} from '../../src/common/domain/statistics';
-import {addDays, DAY, weekdayOf} from '../../src/common/domain/time';
 import {expect, expectAccessible, PHONE, test} from '../support/browser';
+import {addEarlierDays} from '../support/earlierDays';
 import {doubleTextSize} from '../support/largeText';
 import {button} from '../support/locators';
 
 const PATH = '/staff/settings/statistics';
-
-/** Simulated working days before today, stored as the server stores them. */
-async function addEarlierDays({services}, {id, queueId}, count) {
-  const scenario = {name: 'Two doctors', doctors: 2, noShows: 0.05};
-  const random = seeded(3);
-  const days = Array.from({length: count}, (_, back) => addDays('2027-01-31', -back)).filter(
-    day => weekdayOf(day) <= 5,
-  );
-  const rows = days.map(day => {
-    const {outcomes} = playDay(scenario, planDay(scenario, 13.4, Date.parse(`${day}T03:00Z`), random), [], true);
-    const tickets = outcomes.map(({ticket, forecast}) => ({
-      ...ticket,
-      promisedFrom: forecast.earliest,
-      promisedUntil: forecast.latest,
-    }));
-    const hours = JSON.stringify(countByHour(tickets, 'Europe/Berlin'));
-    return {id: day, queueId, queueName: 'Sprechstunde', day, hours, expiresAt: Date.parse(day) + 700 * DAY};
-  });
-  await services.store.write(id, scope => scope.insert('queueDays', rows).execute());
-}
 
 test('the owner reads today’s figures and takes them to a spreadsheet', async ({server, open}) => {
   const {admin, queueId} = await server.createPractice();

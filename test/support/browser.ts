@@ -49,9 +49,11 @@ export const test = base.extend<{serverEnv: Record<string, string>; server: Test
   },
 });
 
-/** axe-core's WCAG 2.2 AA rules and best practices, on the page as it is now. */
-export async function expectAccessible(page: Page) {
-  await page.evaluate(axe.source);
+const AXE_TAGS = ['wcag2a', 'wcag2aa', 'wcag21a', 'wcag21aa', 'wcag22aa', 'best-practice'];
+
+/** What axe-core finds on the page as it is now: by WCAG 2.2 AA and its best practices, or by the given rules. */
+export async function violationsOn(page: Page, runOnly = AXE_TAGS) {
+  if (!(await page.evaluate(() => 'axe' in window))) await page.evaluate(axe.source);
   await page.evaluate(() =>
     Promise.allSettled(
       document
@@ -60,13 +62,13 @@ export async function expectAccessible(page: Page) {
         .map(one => one.finished),
     ),
   );
-  const violations = await page.evaluate(async () => {
-    const tags = ['wcag2a', 'wcag2aa', 'wcag21a', 'wcag21aa', 'wcag22aa', 'best-practice'];
-    const result = await (window as unknown as {axe: typeof axe}).axe.run({runOnly: tags});
+  return page.evaluate(async runOnly => {
+    const result = await (window as unknown as {axe: typeof axe}).axe.run({runOnly, resultTypes: ['violations']});
     return result.violations.map(({id, nodes}) => ({
       id,
       nodes: nodes.slice(0, 3).map(node => `${node.html.slice(0, 200)} ${node.failureSummary}`),
     }));
-  });
-  expect(violations).toEqual([]);
+  }, runOnly);
 }
+
+export const expectAccessible = async (page: Page) => expect(await violationsOn(page)).toEqual([]);

@@ -3,7 +3,7 @@ import {asApiProblem, type ApiProblem} from '../api/ApiProblem';
 import {call, type AnswerFor, type CallOptions, type Reply} from '../api/call';
 import type {Identity} from '../api/identity';
 import type {Input, Route} from '../contract/route';
-import {toast} from '../overlays';
+import {dismissFailure, toast} from '../overlays';
 import {refetch} from './views/cache';
 import {problemText} from './problemText';
 import {isLive} from './views/subscriptions';
@@ -24,12 +24,13 @@ export async function act<I extends Identity, R extends Route>(
 ): Promise<Outcome<AnswerFor<I, R>>> {
   try {
     const reply = await call(identity, route, input, options);
+    dismissFailure(route);
     void refetch({queryKey: [identity], predicate: query => !(query.meta?.live && isLive(identity))});
     return {ok: true, ...reply};
   } catch (error) {
     const problem = asApiProblem(error);
     const errorText = problemText(problem);
-    if (!inline || problem.status === 0) toast(errorText);
+    if (!inline || problem.status === 0) toast(errorText, {failed: route});
     return {ok: false, problem, errorText};
   }
 }

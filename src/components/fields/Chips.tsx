@@ -22,7 +22,7 @@ export function Chips<Value>({options, value, onChange, ref, ...field}: Props<Va
   return (
     <Field {...field}>
       {described => (
-        <Row wrap role="group" {...described}>
+        <Row wrap gap="xs" role="group" {...described}>
           {options.map((option, index) => (
             <Chip
               key={String(option.value)}

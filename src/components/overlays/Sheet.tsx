@@ -31,7 +31,7 @@ function Title({title, onClose}: SheetProps): ReactElement {
   const heading = useRef<NativeText>(null);
   useEffect(() => startReadingAt(heading.current), []);
   return (
-    <Row align="flex-start">
+    <Row>
       <Text ref={heading} variant="heading" level={2} style={styles.title}>
         {title}
       </Text>
@@ -89,7 +89,7 @@ const useStyles = makeStyles(({colors, radius}) => ({
   scroller: {flexGrow: 0},
   content: {gap: space.l, padding: space.l},
   roomy: {paddingHorizontal: space.xl, paddingBottom: space.xl},
-  title: {flex: 1, paddingTop: space.s},
+  title: {flex: 1},
   close: {marginRight: -space.s},
   actions: {gap: space.s, padding: space.l, borderTopWidth: 1, borderColor: colors.hairline},
   actionsInRow: {flexDirection: 'row', flexWrap: 'wrap', alignItems: 'flex-start', paddingHorizontal: space.xl},

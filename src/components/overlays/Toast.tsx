@@ -28,7 +28,7 @@ export function Toast(): ReactElement {
   }, [toast]);
 
   useEffect(() => {
-    if (!toast || held === toast) return;
+    if (!toast || toast.failed || held === toast) return;
     const timer = setTimeout(dismissToast, toast.action ? SHOWN_WITH_ACTION_FOR : SHOWN_FOR);
     return () => clearTimeout(timer);
   }, [toast, held]);

@@ -12,8 +12,6 @@ interface Props {
   /** A path on the server, or a picture on this device. Without one, the practice's initials stand in. */
   logoUri?: string | null;
   detail?: string | null;
-  /** One line, for screens that are about something else. */
-  compact?: boolean;
   /** Makes the name a heading. */
   level?: 1 | 2 | 3;
   /** Under the detail. */
@@ -28,7 +26,11 @@ const initialsOf = (name: string): string =>
     .map(word => [...word][0])
     .join('') || ([...name][0] ?? '').toUpperCase();
 
-export function PracticeMark({name, logoUri, compact}: Pick<Props, 'name' | 'logoUri' | 'compact'>): ReactElement {
+export function PracticeMark({
+  name,
+  logoUri,
+  compact,
+}: Pick<Props, 'name' | 'logoUri'> & {compact?: boolean}): ReactElement {
   const styles = useStyles();
   const side = compact ? 40 : 64;
   const frame = {width: side, height: side, borderRadius: side / 5};
@@ -50,15 +52,15 @@ export function PracticeMark({name, logoUri, compact}: Pick<Props, 'name' | 'log
   );
 }
 
-export function PracticeHeader({name, logoUri, detail, compact, level, children}: Props): ReactElement {
+export function PracticeHeader({name, logoUri, detail, level, children}: Props): ReactElement {
   const heading = useRef<NativeText>(null);
   useEffect(() => startReadingAt(level === 1 ? heading.current : null), [level]);
   const styles = useStyles();
   return (
-    <Row gap={compact ? 'm' : 'l'} align={children ? 'flex-start' : 'center'} wrap>
-      <PracticeMark name={name} logoUri={logoUri} compact={compact} />
+    <Row gap="l" align={children ? 'flex-start' : 'center'} wrap>
+      <PracticeMark name={name} logoUri={logoUri} />
       <Stack gap="none" style={styles.words}>
-        <Text ref={heading} variant="label" level={level} style={!compact && styles.name}>
+        <Text ref={heading} variant="label" level={level} style={styles.name}>
           {name}
         </Text>
         {detail ? (

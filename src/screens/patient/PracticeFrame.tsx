@@ -12,6 +12,7 @@ import {Button} from '../../components/Button';
 import {Loaded} from '../../components/Loaded';
 import {Overlays} from '../../components/overlays/Overlays';
 import {Screen} from '../../components/Screen';
+import {Wordmark} from '../../components/Wordmark';
 import {useTicketAlerts} from './useTicketAlerts';
 
 /** What only the screen in front does. A call reaches the patient on any screen, and leaves what they typed underneath. */
@@ -49,7 +50,7 @@ export function PracticeFrame({code, children}: {code: string; children: ReactNo
     const findPractice = (): void => navigation.reset({routes: [{name: 'FindPractice'}]});
     if (!inFront) return null;
     return view.problem?.status === 404 ? (
-      <Screen key="missing" title={t('home.notFound.title')} subtitle={t('home.notFound.text')}>
+      <Screen key="missing" leading={<Wordmark />} title={t('home.notFound.title')} subtitle={t('home.notFound.text')}>
         <Button label={t('home.notFound.action')} onPress={findPractice} />
       </Screen>
     ) : (

@@ -3,10 +3,14 @@ import {useStaff} from '../../common/data/practice';
 import type {SettingsRoutes} from '../../common/routes';
 import {ErrorBoundary} from '../../components/ErrorBoundary';
 import {createStack} from '../createStack';
-import {OpenPagesContext} from './shared/places';
+import {SettingsMenu} from './SettingsMenu';
+import {OpenPagesContext, type SettingsTopic} from './shared/places';
 import {SETTINGS_PAGES} from './staffScreens';
 
 const Stack = createStack<SettingsRoutes>();
+
+const topicOf = (page?: keyof SettingsRoutes): SettingsTopic | undefined =>
+  page === 'SettingsHome' ? undefined : page === 'FormEditor' ? 'FormList' : page;
 
 export function SettingsNavigator(): ReactElement {
   const {role} = useStaff();
@@ -16,6 +20,14 @@ export function SettingsNavigator(): ReactElement {
       <Stack.Navigator
         initialRouteName="SettingsHome"
         screenOptions={{headerShown: false, cardStyle: {flex: 1}}}
+        layout={({state, navigation, children}) => (
+          <SettingsMenu
+            current={topicOf(state.routes.at(-1)?.name)}
+            onChoose={name => navigation.reset({routes: [{name: 'SettingsHome', key: state.routes[0]?.key}, {name}]})}
+          >
+            {children}
+          </SettingsMenu>
+        )}
         screenLayout={({children}) => <ErrorBoundary>{children}</ErrorBoundary>}
       >
         {pages.map(([name, {screen}]) => (

@@ -99,6 +99,7 @@ export function ChooseSlot({mine, moving, search, onSearch, onChoose, onShowMine
         {free =>
           free.lastDay === null ? (
             <Empty
+              framed
               icon="calendar"
               title={t('booking.none')}
               hint={t(doctors.length > 1 ? 'booking.noneWithThem' : 'booking.noneHint')}

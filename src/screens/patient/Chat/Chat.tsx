@@ -68,7 +68,7 @@ export default function Chat(): ReactElement {
   );
 
   return (
-    <PatientScreen mode="full" title={t('chat.title')} subtitle={practice.name}>
+    <PatientScreen mode="full" title={t('chat.title')}>
       <ScrollView style={styles.emergency} contentContainerStyle={styles.inEmergency}>
         <EmergencyNotice practice={practice} compact />
       </ScrollView>

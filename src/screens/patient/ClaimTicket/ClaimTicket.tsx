@@ -11,7 +11,6 @@ import {Button} from '../../../components/Button';
 import {Card} from '../../../components/Card';
 import {IconTile} from '../../../components/IconTile';
 import {Notice} from '../../../components/Notice';
-import {PracticeHeader} from '../../../components/patient/PracticeHeader';
 import {Text} from '../../../components/Text';
 import {PatientLanguage} from '../shared/PatientLanguage';
 import {PatientScreen} from '../shared/PatientScreen';
@@ -22,7 +21,7 @@ import {useOnToMyWait} from '../shared/useOnToMyWait';
 export default function ClaimTicket({navigation, route}: PatientScreenProps<'ClaimTicket'>): ReactElement {
   const t = useWords();
   const offline = useOffline();
-  const {code, name, logoUrl} = usePractice();
+  const {code} = usePractice();
   const claim = useAction('patient', ticketRoutes.claim, {inline: true});
   useOnToMyWait();
 
@@ -35,7 +34,6 @@ export default function ClaimTicket({navigation, route}: PatientScreenProps<'Cla
   const spent = claim.problem?.code === 'claim_used' || claim.problem?.status === 404;
   return (
     <PatientScreen title={t('wait.claim.title')} actions={<PatientLanguage />}>
-      <PracticeHeader compact name={name} logoUri={logoUrl} />
       {spent ? (
         <>
           <Notice tone="warning" text={t('problems.claim_used')} />

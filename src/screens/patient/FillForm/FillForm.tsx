@@ -39,7 +39,7 @@ export default function FillForm({navigation, route}: PatientScreenProps<'FillFo
         <Questions draft={shown} onBegin={() => setDraft(shown)} onSent={() => setSent(true)} />
       ) : (
         <Loaded view={view}>
-          {() => <Empty icon="clipboard" title={t('forms.gone')} hint={t('forms.goneHint')} />}
+          {() => <Empty framed icon="clipboard" title={t('forms.gone')} hint={t('forms.goneHint')} />}
         </Loaded>
       )}
     </PatientScreen>

@@ -1,34 +1,16 @@
 import type {ReactElement} from 'react';
-import {View} from 'react-native';
 import {useDevice} from '../../../common/api/identity';
 import {useOffline} from '../../../common/data/useOffline';
 import {useWords} from '../../../common/i18n';
 import type {PatientScreenProps} from '../../../common/routes';
-import {makeStyles} from '../../../common/theme';
 import {LinkText} from '../../../components/LinkText';
-import {Row} from '../../../components/Row';
 import {Stack} from '../../../components/Stack';
 import {Text} from '../../../components/Text';
+import {Wordmark} from '../../../components/Wordmark';
 import {PatientLanguage} from '../shared/PatientLanguage';
 import {PatientScreen} from '../shared/PatientScreen';
 import {CodeForm} from './CodeForm';
 import {SavedPractices} from './SavedPractices';
-
-/** The row of dots that ends in you, as on My wait. */
-function Wordmark(): ReactElement {
-  const t = useWords();
-  const styles = useStyles();
-  return (
-    <Row style={styles.wordmark}>
-      <View style={styles.mark}>
-        <View style={[styles.dot, {opacity: 0.55}]} />
-        <View style={[styles.dot, {opacity: 0.75}]} />
-        <View style={[styles.dot, styles.you]} />
-      </View>
-      <Text variant="label">{t('common.appName')}</Text>
-    </Row>
-  );
-}
 
 export default function FindPractice({navigation}: PatientScreenProps<'FindPractice'>): ReactElement {
   const t = useWords();
@@ -62,19 +44,3 @@ export default function FindPractice({navigation}: PatientScreenProps<'FindPract
     </PatientScreen>
   );
 }
-
-const useStyles = makeStyles(({colors, radius, space}) => ({
-  wordmark: {paddingVertical: space.l, flexShrink: 1},
-  mark: {
-    width: 36,
-    height: 36,
-    flexDirection: 'row',
-    alignItems: 'center',
-    justifyContent: 'center',
-    gap: 3,
-    borderRadius: radius.control,
-    backgroundColor: colors.brand,
-  },
-  dot: {width: 4.5, height: 4.5, borderRadius: radius.round, backgroundColor: colors.onBrand},
-  you: {width: 11, height: 11},
-}));

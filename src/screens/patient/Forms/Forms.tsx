@@ -43,7 +43,7 @@ export default function Forms({navigation}: PatientScreenProps<'Forms'>): ReactE
       <Loaded view={view}>
         {({items}) =>
           items.length === 0 ? (
-            <Empty icon="clipboard" title={t('forms.none')} hint={t('forms.noneHint')} />
+            <Empty framed icon="clipboard" title={t('forms.none')} hint={t('forms.noneHint')} />
           ) : (
             <List label={t('home.forms')}>
               {items.map(form => (

@@ -26,6 +26,7 @@ export default function MyAppointments({navigation, route}: PatientScreenProps<'
         {({items}) =>
           items.length === 0 ? (
             <Empty
+              framed
               icon="calendar"
               title={t('booking.noneBooked')}
               hint={t('booking.noneBookedHint')}

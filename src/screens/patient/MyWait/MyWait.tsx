@@ -15,7 +15,7 @@ import {Waiting} from './Waiting';
 
 function MyWait({navigation, route}: PatientScreenProps<'MyWait'>): ReactElement {
   const t = useWords();
-  const {code, name, chatEnabled} = usePractice();
+  const {code, chatEnabled} = usePractice();
   const view = useView('patient', ticketRoutes.get, {params: {id: route.params.ticketId}});
   const ticket = view.data;
   useSavePractice();
@@ -26,7 +26,7 @@ function MyWait({navigation, route}: PatientScreenProps<'MyWait'>): ReactElement
   const ended = {onHome: goHome, onJoin: () => navigation.replace('JoinQueue', {code})};
   const openChat = chatEnabled ? () => navigation.navigate('Chat', {code}) : undefined;
   return (
-    <PatientScreen title={t('wait.title')} subtitle={name} actions={<PatientLanguage />}>
+    <PatientScreen title={t('wait.title')} actions={<PatientLanguage />}>
       {view.problem?.status === 404 ? (
         <Ended ticket={null} {...ended} />
       ) : (

@@ -54,7 +54,7 @@ export default function PracticeHome({navigation}: PatientScreenProps<'PracticeH
       {ticket ? (
         <MyTicket ticket={ticket} onOpen={() => navigation.navigate('MyWait', {code, ticketId: ticket.id})} />
       ) : (
-        <Queues onJoin={() => navigation.navigate('JoinQueue', {code})} />
+        <Queues onJoin={queueId => navigation.navigate('JoinQueue', {code, queueId})} />
       )}
       {closed && <EmergencyNotice practice={practice} />}
       <NextAppointment onOpen={() => navigation.navigate('MyAppointments', {code})} />

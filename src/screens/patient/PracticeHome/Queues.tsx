@@ -4,40 +4,41 @@ import {usePractice} from '../../../common/data/practice';
 import {useOffline} from '../../../common/data/useOffline';
 import {useTimes} from '../../../common/data/useTimes';
 import {useWords} from '../../../common/i18n';
+import {makeStyles} from '../../../common/theme';
 import {Button} from '../../../components/Button';
 import {Card} from '../../../components/Card';
 import {Divider} from '../../../components/Divider';
+import {Icon} from '../../../components/Icon';
 import {Row} from '../../../components/Row';
 import {Stack} from '../../../components/Stack';
 import {Status} from '../../../components/Status';
 import {Text} from '../../../components/Text';
+import {Touchable} from '../../../components/Touchable';
 import {useHoldUp} from '../shared/HoldUp';
 import {lengthSentence} from '../shared/ticketWords';
 import {useWhen} from '../shared/useWhen';
 
-function QueueLine({queue}: {queue: PublicQueue}): ReactElement {
+/** With `compact`, one of several: the numbers are smaller, and the chevron says that it is open. */
+function QueueLine({queue, compact}: {queue: PublicQueue; compact?: boolean}): ReactElement {
   const t = useWords();
   const when = useWhen();
   const {time} = useTimes();
   const holdUp = useHoldUp()(queue);
   const full = queue.closedReason === 'full' || queue.closedReason === 'after_closing';
   return (
-    <Stack gap="xs">
+    <Stack gap={compact ? 'none' : 'xs'} grow={compact}>
       <Row wrap justify="space-between">
         <Text variant="label">{queue.name}</Text>
-        {queue.open ? (
-          <Status tone="success" label={t('home.open')} />
-        ) : (
-          <Status icon={full ? 'users' : 'lock'} label={t(full ? 'home.full' : 'home.closed')} />
-        )}
+        {queue.open && !compact && <Status tone="success" label={t('home.open')} />}
+        {!queue.open && <Status icon={full ? 'users' : 'lock'} label={t(full ? 'home.full' : 'home.closed')} />}
       </Row>
       {queue.open && (
-        <Text variant="heading" color="brand">
+        <Text variant={compact ? 'body' : 'heading'} color="brand">
           {lengthSentence(t, queue)}
         </Text>
       )}
       {queue.open && holdUp && <Status plain tone="warning" icon="pause-circle" label={holdUp} />}
-      {queue.open && queue.calling && queue.likelyAt && queue.length > 0 && (
+      {queue.open && !compact && queue.calling && queue.likelyAt && queue.length > 0 && (
         <Text variant="small" color="quiet">
           {t('home.likelyAt', {time: time(queue.likelyAt)})}
         </Text>
@@ -47,14 +48,36 @@ function QueueLine({queue}: {queue: PublicQueue}): ReactElement {
   );
 }
 
-export function Queues({onJoin}: {onJoin: () => void}): ReactElement {
+/** Where several queues are open, a tap on one joins that one, which saves choosing it again. */
+export function Queues({onJoin}: {onJoin: (queueId?: string) => void}): ReactElement {
   const t = useWords();
+  const styles = useStyles();
   const offline = useOffline();
   const {queues} = usePractice();
   const open = queues.filter(queue => queue.open);
+  const choices = open.length > 1 ? open : [];
+  const lines = [...open, ...queues.filter(queue => !queue.open)].slice(choices.length);
   return (
     <Card tinted={open.length > 0} gap="l" role="region" aria-label={t('home.queues')}>
-      {[...open, ...queues.filter(queue => !queue.open)].map((queue, index) => (
+      {choices.length > 0 && (
+        <Stack gap="s">
+          <Text variant="heading" level={2}>
+            {t('home.queues')}
+          </Text>
+          {choices.map(queue => (
+            <Touchable
+              key={queue.id}
+              disabled={Boolean(offline)}
+              onPress={() => onJoin(queue.id)}
+              style={styles.choice}
+            >
+              <QueueLine queue={queue} compact />
+              <Icon name="chevron-right" color="brand" />
+            </Touchable>
+          ))}
+        </Stack>
+      )}
+      {lines.map((queue, index) => (
         <Fragment key={queue.id}>
           {index > 0 && <Divider />}
           <QueueLine queue={queue} />
@@ -63,8 +86,20 @@ export function Queues({onJoin}: {onJoin: () => void}): ReactElement {
       {open.length === 0 ? (
         <Text color="quiet">{t('home.allClosed')}</Text>
       ) : (
-        <Button label={t('home.join')} disabledReason={offline?.reason} onPress={onJoin} />
+        <Button label={t('home.join')} disabledReason={offline?.reason} onPress={() => onJoin()} />
       )}
     </Card>
   );
 }
+
+const useStyles = makeStyles(({colors, radius, space}) => ({
+  choice: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.s,
+    paddingHorizontal: space.m,
+    paddingVertical: space.s,
+    borderRadius: radius.control,
+    backgroundColor: colors.card,
+  },
+}));

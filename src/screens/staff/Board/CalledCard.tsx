@@ -64,7 +64,9 @@ export const CalledCard = memo(function CalledCard({ticket, width, pending, offl
         {!ticket.overtaken && (
           <Row gap="xs" style={styles.room}>
             <Icon name={called ? 'arrow-right' : 'user'} size={13} />
-            <Text bold>{room}</Text>
+            <Text bold numberOfLines={1}>
+              {room}
+            </Text>
           </Row>
         )}
         <Row wrap gap={width === 'narrow' && !ticket.overtaken ? 'none' : 'xs'}>

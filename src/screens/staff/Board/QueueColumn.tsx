@@ -6,7 +6,7 @@ import type {Board, BoardQueue} from '../../../common/contract/desk';
 import {useStaffWords} from '../../../common/i18n';
 import {makeStyles} from '../../../common/theme';
 import type {RowWidth} from '../../../components/board/TicketRow';
-import {Text} from '../../../components/Text';
+import {Empty} from '../../../components/Empty';
 import {webProps} from '../../../components/webProps';
 import {CalledCard} from './CalledCard';
 import {ColumnHeader, type QueueName} from './ColumnHeader';
@@ -51,9 +51,11 @@ export const QueueColumn = memo(function QueueColumn(props: Props): ReactElement
       ))}
       <WaitingList {...{waiting, width, pending, scroller}} canDrag={!offline && !search} />
       {waiting.length === 0 && !(search && called.length + bookings.length > 0) && (
-        <Text color="quiet" center style={styles.empty}>
-          {t(search ? 'board.noMatch' : 'board.empty')}
-        </Text>
+        <Empty
+          icon={search ? 'search' : 'coffee'}
+          title={t(search ? 'board.noMatch' : 'board.empty')}
+          hint={search || narrow ? undefined : t('board.emptyHint')}
+        />
       )}
     </View>
   );
@@ -98,5 +100,4 @@ const useStyles = makeStyles(({colors, radius, space}) => ({
   tickets: {padding: space.xs},
   roomy: {paddingHorizontal: space.m},
   due: {flexGrow: 0, maxHeight: '45%'},
-  empty: {paddingVertical: space.xl},
 }));

@@ -69,7 +69,7 @@ export default function ChatSettings(): ReactElement {
         <Loaded view={view}>
           {({items}) =>
             items.length === 0 ? (
-              <Empty icon="zap" title={t('chat.replies.none')} />
+              <Empty framed icon="zap" title={t('chat.replies.none')} />
             ) : (
               <List label={t('chat.replies.title')}>
                 {items.map(reply => (

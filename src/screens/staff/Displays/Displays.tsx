@@ -49,7 +49,7 @@ export default function Displays(): ReactElement {
         <Loaded view={view}>
           {({items}) =>
             items.length === 0 ? (
-              <Empty icon="tv" title={t('display.settings.none')} />
+              <Empty framed icon="tv" title={t('display.settings.none')} />
             ) : (
               <List label={t('display.settings.list')}>
                 {items.map(display => (

@@ -8,7 +8,6 @@ import {useStaffWords, useWords} from '../../../common/i18n';
 import {confirm} from '../../../common/overlays';
 import type {SettingsScreenProps} from '../../../common/routes';
 import {Button} from '../../../components/Button';
-import {Card} from '../../../components/Card';
 import {Empty} from '../../../components/Empty';
 import {IconButton} from '../../../components/IconButton';
 import {List} from '../../../components/List';
@@ -77,9 +76,7 @@ export default function FormList({navigation}: SettingsScreenProps<'FormList'>):
       <Loaded view={view}>
         {({items}) =>
           items.length === 0 ? (
-            <Card>
-              <Empty icon="clipboard" title={t('forms.none')} hint={t('forms.noneHint')} />
-            </Card>
+            <Empty framed icon="clipboard" title={t('forms.none')} hint={t('forms.noneHint')} />
           ) : (
             <List label={t('shell.pages.FormList')}>
               {items.map(form => (

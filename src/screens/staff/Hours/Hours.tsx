@@ -17,7 +17,7 @@ export default function Hours(): ReactElement {
   return (
     <StaffScreen title={t('shell.pages.Hours')} subtitle={t('hours.intro')}>
       <Loaded view={queues}>
-        {() => <Empty icon="list" title={t('queues.empty')} hint={t('queues.emptyHint')} />}
+        {() => <Empty framed icon="list" title={t('queues.empty')} hint={t('queues.emptyHint')} />}
       </Loaded>
     </StaffScreen>
   );

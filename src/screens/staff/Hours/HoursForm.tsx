@@ -130,20 +130,19 @@ export function HoursForm({queue, queues, onChoose}: Props): ReactElement {
           </Card>
         </>
       ) : (
-        <Card>
-          <Empty
-            icon="clock"
-            title={t('hours.empty')}
-            hint={t('hours.emptyHint')}
-            action={
-              <Button
-                label={t('hours.start')}
-                variant={unsaved ? 'secondary' : 'primary'}
-                onPress={() => fields.set({hours: MORNINGS})}
-              />
-            }
-          />
-        </Card>
+        <Empty
+          framed
+          icon="clock"
+          title={t('hours.empty')}
+          hint={t('hours.emptyHint')}
+          action={
+            <Button
+              label={t('hours.start')}
+              variant={unsaved ? 'secondary' : 'primary'}
+              onPress={() => fields.set({hours: MORNINGS})}
+            />
+          }
+        />
       )}
       {hasHours && (
         <Row wrap>

@@ -3,7 +3,6 @@ import {prescriptionRoutes, type StaffPrescription} from '../../../common/contra
 import {useView} from '../../../common/data/useView';
 import {statusOf} from '../../../common/domain/prescriptions';
 import {useStaffWords} from '../../../common/i18n';
-import {Card} from '../../../components/Card';
 import {Empty} from '../../../components/Empty';
 import {Loaded} from '../../../components/Loaded';
 import {PagedGroup} from '../shared/PagedGroup';
@@ -32,9 +31,7 @@ export default function Prescriptions(): ReactElement {
         {() => (
           <>
             {open.length === 0 && (
-              <Card>
-                <Empty icon="file-text" title={t('prescriptions.none')} hint={t('prescriptions.noneHint')} />
-              </Card>
+              <Empty framed icon="file-text" title={t('prescriptions.none')} hint={t('prescriptions.noneHint')} />
             )}
             <PagedGroup title={t('prescriptions.groups.open')} items={open}>
               {row}

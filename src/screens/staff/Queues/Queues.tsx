@@ -14,7 +14,6 @@ import {List} from '../../../components/List';
 import {Loaded} from '../../../components/Loaded';
 import {Notice} from '../../../components/Notice';
 import {QueueSettingsRow} from '../../../components/queue/QueueSettingsRow';
-import {Row} from '../../../components/Row';
 import {Text} from '../../../components/Text';
 import {StaffScreen} from '../shared/StaffScreen';
 import {QueueDialog} from './QueueDialog';
@@ -46,12 +45,20 @@ export default function Queues(): ReactElement {
   }
 
   return (
-    <StaffScreen title={t('shell.pages.Queues')} subtitle={t('queues.intro')}>
+    <StaffScreen
+      title={t('shell.pages.Queues')}
+      subtitle={t('queues.intro')}
+      actions={
+        isAdmin &&
+        queues.data && <Button icon="plus" label={t('queues.add')} onPress={add} disabledReason={offline?.reason} />
+      }
+    >
+      {triedPastLimit && isAtLimit && <Notice tone="error" text={t('queues.problems.queue_limit')} />}
       <Loaded view={queues}>
         {({items}) => (
           <>
             {items.length === 0 ? (
-              <Empty icon="list" title={t('queues.empty')} hint={t('queues.emptyHint')} />
+              <Empty framed icon="list" title={t('queues.empty')} hint={t('queues.emptyHint')} />
             ) : (
               <List label={t('shell.pages.Queues')}>
                 {items.map(queue => (
@@ -66,15 +73,9 @@ export default function Queues(): ReactElement {
                 ))}
               </List>
             )}
-            {isAdmin ? (
-              <Row wrap gap="m">
-                <Button icon="plus" label={t('queues.add')} onPress={add} disabledReason={offline?.reason} />
-                <Text color="quiet">{t('queues.used', {used: items.length, limit: LIMITS.queues})}</Text>
-              </Row>
-            ) : (
-              <Text color="quiet">{t('queues.adminsOnly')}</Text>
-            )}
-            {triedPastLimit && isAtLimit && <Notice tone="error" text={t('queues.problems.queue_limit')} />}
+            <Text color="quiet">
+              {isAdmin ? t('queues.used', {used: items.length, limit: LIMITS.queues}) : t('queues.adminsOnly')}
+            </Text>
           </>
         )}
       </Loaded>

@@ -76,7 +76,7 @@ export default function Rooms(): ReactElement {
         {({items}) => (
           <>
             {items.length === 0 ? (
-              <Empty icon="grid" title={t('rooms.empty')} hint={t('rooms.emptyHint')} />
+              <Empty framed icon="grid" title={t('rooms.empty')} hint={t('rooms.emptyHint')} />
             ) : (
               <List label={t('shell.pages.Rooms')}>
                 {items.map(room => (

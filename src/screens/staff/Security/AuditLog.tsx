@@ -24,7 +24,7 @@ export function AuditLog(): ReactElement {
       <Loaded view={view}>
         {({items}) =>
           items.length === 0 ? (
-            <Empty icon="list" title={t('security.log.empty')} />
+            <Empty framed icon="list" title={t('security.log.empty')} />
           ) : (
             <List label={title}>
               {items.map(entry => (

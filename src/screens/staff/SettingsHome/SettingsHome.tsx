@@ -1,30 +1,24 @@
-import {use, type ReactElement} from 'react';
+import type {ReactElement} from 'react';
 import {View} from 'react-native';
 import {useStaff} from '../../../common/data/practice';
 import {useStaffWords} from '../../../common/i18n';
 import type {SettingsScreenProps} from '../../../common/routes';
 import {makeStyles} from '../../../common/theme';
-import type {IconName} from '../../../components/Icon';
 import {List} from '../../../components/List';
 import {ListRow} from '../../../components/ListRow';
 import {Row} from '../../../components/Row';
 import {Section} from '../../../components/Section';
-import {OpenPagesContext, SETTINGS_GROUPS, type SettingsTopic} from '../shared/places';
+import {useSettingsGroups} from '../shared/places';
 import {StaffScreen} from '../shared/StaffScreen';
 
 export default function SettingsHome({navigation}: SettingsScreenProps<'SettingsHome'>): ReactElement {
   const t = useStaffWords();
   const styles = useStyles();
   const {practice} = useStaff();
-  const openPages = use(OpenPagesContext);
-  const groups = Object.entries(SETTINGS_GROUPS)
-    .map(([group, icons]) => ({
-      title: t(`shell.groups.${group as keyof typeof SETTINGS_GROUPS}`),
-      topics: (Object.entries(icons) as [SettingsTopic, IconName][]).filter(([name]) => openPages.includes(name)),
-    }))
-    .filter(({topics}) => topics.length > 0);
+  const groups = useSettingsGroups();
   return (
     <StaffScreen
+      mode="wide"
       title={t('shell.tabs.Settings')}
       subtitle={t('shell.practiceAndCode', {name: practice.name, code: practice.code})}
     >
@@ -51,4 +45,4 @@ export default function SettingsHome({navigation}: SettingsScreenProps<'Settings
   );
 }
 
-const useStyles = makeStyles(() => ({group: {flexGrow: 1, flexShrink: 1, flexBasis: 340}}));
+const useStyles = makeStyles(() => ({group: {flexGrow: 1, flexShrink: 1, flexBasis: 300}}));

@@ -5,6 +5,7 @@ import {useFields} from '../../../common/data/useFields';
 import {useOffline} from '../../../common/data/useOffline';
 import {useStaffWords} from '../../../common/i18n';
 import {Button} from '../../../components/Button';
+import {Card} from '../../../components/Card';
 import {Text} from '../../../components/Text';
 import {TextField} from '../../../components/fields/TextField';
 import {DoorScreen} from '../shared/DoorScreen';
@@ -27,19 +28,21 @@ export default function SignIn(): ReactElement {
   if (sentTo) return <EnterCode email={sentTo} onBack={() => setSentTo(null)} />;
   return (
     <DoorScreen title={t('account.signIn.title')} subtitle={t('account.signIn.lead')}>
-      <TextField
-        label={t('account.signIn.email')}
-        keypad="email"
-        autoComplete="email"
-        onSubmitEditing={send}
-        {...fields.text('email')}
-      />
-      <Button
-        label={t('account.signIn.sendCode')}
-        onPress={send}
-        busy={request.busy}
-        disabledReason={offline?.reason}
-      />
+      <Card gap="l">
+        <TextField
+          label={t('account.signIn.email')}
+          keypad="email"
+          autoComplete="email"
+          onSubmitEditing={send}
+          {...fields.text('email')}
+        />
+        <Button
+          label={t('account.signIn.sendCode')}
+          onPress={send}
+          busy={request.busy}
+          disabledReason={offline?.reason}
+        />
+      </Card>
       <Text variant="small" color="quiet">
         {t('account.signIn.newHere')}
       </Text>

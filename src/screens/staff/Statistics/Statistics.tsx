@@ -7,7 +7,6 @@ import {useView} from '../../../common/data/useView';
 import {useStaffWords} from '../../../common/i18n';
 import {saveFile} from '../../../common/platform/files';
 import {Button} from '../../../components/Button';
-import {Card} from '../../../components/Card';
 import {Empty} from '../../../components/Empty';
 import {optionsOf} from '../../../components/fields/Field';
 import {Loaded} from '../../../components/Loaded';
@@ -27,11 +26,7 @@ const ALL_QUEUES = '';
 function Figures({total, days, hours}: Counted): ReactElement {
   const t = useStaffWords();
   if (total.seen + total.noShows === 0) {
-    return (
-      <Card>
-        <Empty icon="bar-chart-2" title={t('statistics.empty')} hint={t('statistics.emptyHint')} />
-      </Card>
-    );
+    return <Empty framed icon="bar-chart-2" title={t('statistics.empty')} hint={t('statistics.emptyHint')} />;
   }
   return (
     <Stack>

@@ -5,7 +5,6 @@ import {useView} from '../../../common/data/useView';
 import {useStaffWords} from '../../../common/i18n';
 import type {StaffTabProps} from '../../../common/routes';
 import {Button} from '../../../components/Button';
-import {Card} from '../../../components/Card';
 import {LanguageTag} from '../../../components/chat/LanguageTag';
 import {Empty} from '../../../components/Empty';
 import {TimeLeft} from '../../../components/expiry/TimeLeft';
@@ -38,6 +37,7 @@ export default function Submissions({navigation}: StaffTabProps<'Submissions'>):
   const toForms = (): void => navigation.navigate('Settings', {screen: 'FormList', initial: false});
   return (
     <StaffScreen
+      mode="wide"
       title={t('shell.tabs.Submissions')}
       actions={<Button variant="secondary" icon="edit-2" label={t('forms.inbox.manage')} onPress={toForms} />}
     >
@@ -46,9 +46,7 @@ export default function Submissions({navigation}: StaffTabProps<'Submissions'>):
         {({items}) => (
           <>
             {items.length === 0 && (
-              <Card>
-                <Empty icon="inbox" title={t('forms.inbox.none')} hint={t('forms.inbox.noneHint')} />
-              </Card>
+              <Empty framed icon="inbox" title={t('forms.inbox.none')} hint={t('forms.inbox.noneHint')} />
             )}
             <PagedGroup title={t('forms.inbox.unread')} items={items.filter(({read}) => !read)}>
               {row}

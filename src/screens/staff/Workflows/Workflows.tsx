@@ -7,7 +7,6 @@ import {Button} from '../../../components/Button';
 import {Empty} from '../../../components/Empty';
 import {List} from '../../../components/List';
 import {Loaded} from '../../../components/Loaded';
-import {Text} from '../../../components/Text';
 import {StaffScreen} from '../shared/StaffScreen';
 import {RuleDialog} from './RuleDialog';
 import {RuleRow} from './RuleRow';
@@ -29,12 +28,11 @@ export default function Workflows(): ReactElement {
     />
   );
   return (
-    <StaffScreen title={t('shell.pages.Workflows')} actions={add}>
-      <Text color="quiet">{t('workflows.intro')}</Text>
+    <StaffScreen title={t('shell.pages.Workflows')} subtitle={t('workflows.intro')} actions={add}>
       <Loaded view={view}>
         {({items}) =>
           items.length === 0 ? (
-            <Empty icon="zap" title={t('workflows.none')} hint={t('workflows.noneHint')} />
+            <Empty framed icon="zap" title={t('workflows.none')} hint={t('workflows.noneHint')} />
           ) : (
             <List label={t('shell.pages.Workflows')}>
               {items.map(workflow => (

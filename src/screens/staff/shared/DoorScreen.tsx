@@ -3,6 +3,7 @@ import {chooseLanguage} from '../../../common/data/startData';
 import {STAFF_LANGUAGES, staffLanguageFor} from '../../../common/domain/languages';
 import {useLanguage} from '../../../common/i18n';
 import {LanguageSwitch} from '../../../components/LanguageSwitch';
+import {Wordmark} from '../../../components/Wordmark';
 import {StaffScreen} from './StaffScreen';
 
 /** A step on the way in, before there is a practice to take colours and tabs from. */
@@ -10,6 +11,7 @@ export function DoorScreen(props: ComponentProps<typeof StaffScreen>): ReactElem
   const language = staffLanguageFor(useLanguage());
   return (
     <StaffScreen
+      leading={<Wordmark />}
       actions={
         <LanguageSwitch languages={STAFF_LANGUAGES} value={language} onChange={next => void chooseLanguage(next)} />
       }

@@ -1,4 +1,5 @@
-import {createContext} from 'react';
+import {createContext, use} from 'react';
+import {useStaffWords} from '../../../common/i18n';
 import type {SettingsRoutes, StaffRoutes} from '../../../common/routes';
 import type {IconName} from '../../../components/Icon';
 
@@ -14,7 +15,7 @@ export const TAB_ICONS: Record<keyof StaffRoutes, IconName> = {
 
 export type SettingsTopic = Exclude<keyof SettingsRoutes, 'SettingsHome' | 'FormEditor'>;
 
-export const SETTINGS_GROUPS = {
+const SETTINGS_GROUPS = {
   practice: {Setup: 'check-circle', Practice: 'home', Hours: 'clock', Branding: 'droplet'},
   waiting: {Queues: 'list', Rooms: 'grid', Displays: 'tv', Statistics: 'bar-chart-2'},
   patients: {BookingRules: 'calendar', ChatSettings: 'message-circle', FormList: 'clipboard', Workflows: 'zap'},
@@ -23,3 +24,14 @@ export const SETTINGS_GROUPS = {
 
 /** The settings pages that this member may open. */
 export const OpenPagesContext = createContext<readonly string[]>([]);
+
+export function useSettingsGroups(): {title: string; topics: [SettingsTopic, IconName][]}[] {
+  const t = useStaffWords();
+  const openPages = use(OpenPagesContext);
+  return Object.entries(SETTINGS_GROUPS)
+    .map(([group, icons]) => ({
+      title: t(`shell.groups.${group as keyof typeof SETTINGS_GROUPS}`),
+      topics: (Object.entries(icons) as [SettingsTopic, IconName][]).filter(([name]) => openPages.includes(name)),
+    }))
+    .filter(({topics}) => topics.length > 0);
+}

@@ -6,7 +6,7 @@ export const cards: Words<typeof english> = {
   dismiss: 'Ausblenden: {{title}}',
   insurance_card: 'Bitte bringen Sie Ihre {{card}} mit',
   insurance_card_and_referral: 'Bitte bringen Sie Ihre {{card}} und Ihre {{referral}} mit',
-  leave_now: 'Zeit loszugehen',
+  leave_now: 'Zeit, loszugehen',
   leaveNowText: 'Sie sind bald dran.',
   forAppointment: 'Für Ihren Termin {{when}}',
   fill_in: 'Bitte füllen Sie ein Formular aus',

@@ -21,7 +21,7 @@ export const expiry: Words<typeof english> = {
   },
   lost: {
     open: 'Nach 24 Stunden gelöscht, ohne dass eine Antwort dieses Gerät erreicht hat.',
-    unsent: 'Sie konnte 24 Stunden lang nicht gesendet werden.',
+    unsent: 'Das Senden war 24 Stunden lang nicht möglich.',
   },
   status: {
     open: 'Gesendet',

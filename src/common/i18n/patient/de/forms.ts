@@ -11,7 +11,7 @@ export const forms: Words<typeof english> = {
   sent: 'Gesendet',
   read: 'Von der Praxis gelesen',
   name: 'Wie heißt die Patientin oder der Patient?',
-  dateHint: 'Zum Beispiel 14.03.1948.',
+  dateHint: 'Zum Beispiel 14.03.1948',
   chooseOne: 'Wählen Sie Ja oder Nein.',
   noAnswer: 'Keine Angabe',
   send: 'Formular senden',

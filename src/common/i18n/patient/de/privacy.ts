@@ -7,7 +7,7 @@ export const privacy: Words<typeof english> = {
     'Sie brauchen kein Konto. Was Sie senden, geht an {{practice}} und wird nach 24 Stunden gelöscht, ein Termin 24 Stunden nach seinem Ende. Es gibt keine Werbung und kein Tracking.',
   what: {
     title: 'Was erhoben wird',
-    text: 'Nur, was Sie eingeben: Ihr Name und, soweit Sie sie angeben, Wegezeit, Nachrichten, Medikament, Geburtsdatum, Telefonnummer, Besuchsgrund und Formularantworten. Eine Zufallszahl steht für Ihr Gerät, und Ihre Sprache wird vermerkt. Ihre IP-Adresse dient dem Betrieb und dem Schutz vor Missbrauch. Ihr Standort wird nie abgefragt.',
+    text: 'Nur, was Sie eingeben: Ihr Name und, soweit Sie sie angeben, Wegzeit, Nachrichten, Medikament, Geburtsdatum, Telefonnummer, Besuchsgrund und Formularantworten. Eine Zufallszahl steht für Ihr Gerät, und Ihre Sprache wird vermerkt. Ihre IP-Adresse dient dem Betrieb und dem Schutz vor Missbrauch. Ihr Standort wird nie abgefragt.',
   },
   why: {
     title: 'Wozu die Daten dienen',
@@ -15,11 +15,11 @@ export const privacy: Words<typeof english> = {
   },
   kept: {
     title: 'Wie lange sie bleiben',
-    text: 'Wartenummern, Nachrichten, Rezeptanfragen und Formulare werden nach 24 Stunden gelöscht, Termine 24 Stunden nach ihrem Ende. Es bleiben nur anonyme Zahlen und Dauern. Verschlüsselte Sicherungen des Betreibers können einen Termin länger enthalten. Was die Praxis in Ihre Patientenakte übernimmt, wird nach den Regeln dafür aufbewahrt.',
+    text: 'Wartenummern, Nachrichten, Rezeptanfragen und Formulare werden nach 24 Stunden gelöscht, Termine 24 Stunden nach ihrem Ende. Es bleiben nur anonyme Zahlen und Zeiten. Verschlüsselte Sicherungen des Betreibers können einen Termin länger enthalten. Was die Praxis in Ihre Patientenakte übernimmt, wird nach den Regeln dafür aufbewahrt.',
   },
   readers: {
     title: 'Wer sie lesen kann',
-    text: 'Das Team der Praxis. Der Bildschirm im Wartezimmer zeigt Nummern, nie Namen. Ihr Name und was Sie schreiben, wird verschlüsselt übertragen und gespeichert. Der Server entschlüsselt es, um es Ihnen und der Praxis anzuzeigen. Sein Betreiber, der im Auftrag der Praxis arbeitet, könnte es daher technisch lesen.',
+    text: 'Das Team der Praxis. Der Bildschirm im Wartezimmer zeigt Nummern, nie Namen. Ihr Name und Ihre Texte werden verschlüsselt übertragen und gespeichert. Der Server entschlüsselt sie, um sie Ihnen und der Praxis anzuzeigen. Sein Betreiber, der im Auftrag der Praxis arbeitet, könnte sie daher technisch lesen.',
   },
   others: {
     title: 'Weitere Dienste',

@@ -3,7 +3,7 @@ import type {push as english} from '../en/push';
 
 export const push: Words<typeof english> = {
   keepOpen: 'Lassen Sie diese Seite geöffnet',
-  why: 'Sonst können wir Ihnen nicht sagen, wann Sie an der Reihe sind.',
+  why: 'Sonst können wir Ihnen nicht sagen, wann Sie dran sind.',
   turnOn: 'Mitteilungen einschalten',
   blocked: 'Oder erlauben Sie Mitteilungen in Ihren Einstellungen.',
   open: 'Öffnen',

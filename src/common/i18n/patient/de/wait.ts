@@ -9,8 +9,8 @@ export const wait: Words<typeof english> = {
     nameMissing: 'Geben Sie Ihren Namen ein, damit die Praxis Sie aufrufen kann.',
     queue: 'Welche Warteschlange?',
     queueMissing: 'Wählen Sie eine Warteschlange.',
-    persons: 'Wie viele Personen werden behandelt?',
-    joining: 'Einen Moment…',
+    persons: 'Wie viele Personen möchten behandelt werden?',
+    joining: 'Einen Moment …',
   },
   travel: {
     question: 'Wie viele Minuten brauchen Sie zur Praxis?',
@@ -26,8 +26,8 @@ export const wait: Words<typeof english> = {
   ahead: '{{count}} vor Ihnen,',
   about: 'etwa {{minutes}} Min.',
   advice: {
-    stayHome: 'Sie können daheim bleiben.',
-    leaveAt: 'Um {{time}} losgehen.',
+    stayHome: 'Sie können zu Hause bleiben.',
+    leaveAt: 'Gehen Sie um {{time}} los.',
     beThereBy: 'Seien Sie bis {{time}} in der Praxis.',
     leaveNow: 'Gehen Sie jetzt los.',
     onWay: 'Die Praxis weiß, dass Sie unterwegs sind.',
@@ -38,7 +38,7 @@ export const wait: Words<typeof english> = {
     show: 'Wann bin ich dran?',
     span: 'Voraussichtlich {{from}} bis {{until}}',
     around: 'Voraussichtlich gegen {{time}}',
-    hint: 'Das ist eine Vorhersage. Sie soll in 8 von 10 Fällen zutreffen.',
+    hint: 'Das ist eine Prognose. Sie soll in 8 von 10 Fällen zutreffen.',
   },
   reason: {
     doctors: '{{count}} Behandelnde rufen auf',
@@ -63,8 +63,8 @@ export const wait: Words<typeof english> = {
     question: 'Eine Person vorlassen?',
     body: 'Sie tauschen den Platz mit der Person hinter Ihnen.',
   },
-  fetch: 'Bitte holen Sie mich ab',
-  fetchHint: 'Falls Sie den Aufruf nicht sehen oder hören, kommt das Team im Wartezimmer zu Ihnen.',
+  fetch: 'Im Wartezimmer abholen lassen',
+  fetchHint: 'Falls Sie den Aufruf schlecht sehen oder hören können, kommt das Team zu Ihnen.',
   leave: {
     action: 'Warteschlange verlassen',
     question: 'Warteschlange verlassen?',

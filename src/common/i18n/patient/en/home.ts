@@ -3,7 +3,7 @@ export const home = {
     title: 'Find practice',
     lead: 'Wait at home and arrive just in time. Free, and with no account.',
     code: 'What is your practice code?',
-    codeHint: "6 letters and digits, on the practice's door or website.",
+    codeHint: '6 letters and digits, on the practice’s door or website.',
     badCode: 'Enter the 6 letters and digits of the code, like K7M 2PX.',
     notFound: 'Practice not found. Check the code and try again.',
     searching: 'Looking…',

@@ -5,7 +5,7 @@ export const prescriptions = {
   medicationHint: 'Name and strength, as on the pack.',
   name: 'What is the patient’s name?',
   birthDate: 'Date of birth',
-  birthDateHint: 'For example 14.03.1948.',
+  birthDateHint: 'For example 14.03.1948',
   note: 'Note for the practice',
   send: 'Send request',
   sent: 'Your request has been sent.',

@@ -11,7 +11,7 @@ export const forms: Words<typeof english> = {
   sent: 'Inviato',
   read: 'Letto dallo studio',
   name: 'Come si chiama il paziente?',
-  dateHint: 'Ad esempio 14.03.1948.',
+  dateHint: 'Ad esempio 14.03.1948',
   chooseOne: 'Scelga Sì o No.',
   noAnswer: 'Nessuna risposta',
   send: 'Invia il modulo',
@@ -19,5 +19,5 @@ export const forms: Words<typeof english> = {
   thanksHint: 'In «Moduli» può vedere quando lo studio lo ha letto.',
   gone: 'Questo modulo non è più disponibile',
   goneHint: 'Chieda allo studio se ha ancora bisogno delle Sue risposte.',
-  problems: {submission_limit: 'Oggi ha inviato troppi moduli. Si rivolga alla reception.'},
+  problems: {submission_limit: 'Oggi ha inviato troppi moduli. Si rivolga all’accettazione.'},
 };

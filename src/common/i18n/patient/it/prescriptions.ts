@@ -8,7 +8,7 @@ export const prescriptions: Words<typeof english> = {
   medicationHint: 'Nome e dosaggio, come sulla confezione.',
   name: 'Come si chiama il paziente?',
   birthDate: 'Data di nascita',
-  birthDateHint: 'Per esempio 14.03.1948.',
+  birthDateHint: 'Per esempio 14.03.1948',
   note: 'Nota per lo studio',
   send: 'Invia la richiesta',
   sent: 'La Sua richiesta è stata inviata.',

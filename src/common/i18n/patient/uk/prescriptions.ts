@@ -8,7 +8,7 @@ export const prescriptions: Words<typeof english> = {
   medicationHint: 'Назва й дозування, як на упаковці.',
   name: 'Як звати пацієнта?',
   birthDate: 'Дата народження',
-  birthDateHint: 'Наприклад, 14.03.1948.',
+  birthDateHint: 'Наприклад, 14.03.1948',
   note: 'Примітка для практики',
   send: 'Надіслати запит',
   sent: 'Ваш запит надіслано.',

@@ -20,7 +20,7 @@ export const account: Words<typeof english> = {
   countries: {DE: 'Deutschland', AT: 'Österreich', CH: 'Schweiz'},
   create: {
     title: 'Praxis anlegen',
-    lead: 'Es ist kostenlos, und in einer Minute können sich Patienten einreihen.',
+    lead: 'Es ist kostenlos, und in einer Minute können sich Patienten anstellen.',
     name: 'Name der Praxis',
     country: 'Land',
     countryHint: 'Bestimmt Notrufnummern und Feiertage. Lässt sich später nicht ändern.',
@@ -50,7 +50,7 @@ export const account: Words<typeof english> = {
     add: 'Weitere Praxis anlegen',
   },
   delete: {
-    title: 'Endgültig verlassen',
+    title: 'Konto aufgeben',
     hint: 'Mit dem Löschen Ihres Kontos verlassen Sie alle Teams und werden überall abgemeldet. Die Praxen behalten ihre Daten, und Ihre Einträge bleiben bis zum Ablauf im Protokoll.',
     button: 'Konto löschen',
     question: 'Ihr Konto löschen?',

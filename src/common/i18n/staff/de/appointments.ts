@@ -9,7 +9,7 @@ export const appointments: Words<typeof english> = {
   monthBefore: 'Vorheriger Monat',
   monthAfter: 'Nächster Monat',
   goTo: 'Datum wählen',
-  nextFree: 'Nächster freier: {{day}}',
+  nextFree: 'Nächster freier Termin: {{day}}',
   queue: 'Arzt, Ärztin oder Leistung',
   allQueues: 'Alle Kalender',
   more: 'Weitere Kalenderaktionen',
@@ -54,7 +54,7 @@ export const appointments: Words<typeof english> = {
   checkedIn: '{{name}} ist in der Warteschlange',
   move: 'Verschieben',
   moving: 'Wählen Sie einen freien Termin für {{name}}. Bisher: {{when}}.',
-  moveQuestion: '{{name}} verschieben?',
+  moveQuestion: 'Termin von {{name}} verschieben?',
   moveWithCard: 'Neue Zeit: {{when}}. Die Person erhält eine Nachricht in der App.',
   moveWithoutCard: 'Neue Zeit: {{when}}. Die Person nutzt die App nicht, bitte sagen Sie ihr selbst Bescheid.',
   moved: 'Verschoben auf {{when}}',
@@ -92,7 +92,7 @@ export const appointments: Words<typeof english> = {
   untold: {
     count_one: '{{count}} Person weiß noch nichts von der Absage ihres Termins.',
     count_other: '{{count}} Personen wissen noch nichts von der Absage ihres Termins.',
-    show: 'Liste zeigen',
+    show: 'Liste anzeigen',
     title: 'Noch zu informieren',
     toPhone: 'Bitte anrufen',
     toPhoneHint: 'Über die App nicht erreichbar.',
@@ -116,7 +116,7 @@ export const appointments: Words<typeof english> = {
     days_other: '{{count}} Tage',
     closedDays: 'Schließtage',
     closedDaysHint:
-      'Urlaub, Fortbildung und Brückentage. Dann kann niemand buchen, und Warteschlangen mit Öffnungszeiten bleiben zu.',
+      'Urlaub, Fortbildung und Brückentage. Dann kann niemand buchen, und Warteschlangen mit Öffnungszeiten bleiben geschlossen.',
     addClosed: 'Schließtage eintragen',
     openAgain: 'Diese Tage sind wieder geöffnet',
     bookedWhileClosed_one:

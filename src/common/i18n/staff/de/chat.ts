@@ -5,7 +5,7 @@ export const chat: Words<typeof english> = {
   threads: 'Offene Chats',
   arrived: 'Neue Chat-Nachricht',
   none: 'Keine offenen Chats',
-  noneHint: 'Nachrichten erscheinen hier. Um selbst zu schreiben, öffnen Sie ein Ticket der Warteliste.',
+  noneHint: 'Nachrichten erscheinen hier. Um selbst zu schreiben, wählen Sie jemanden in der Warteliste.',
   choose: 'Wählen Sie einen Chat',
   chooseHint: 'Jede Nachricht wird 24 Stunden nach dem Senden gelöscht.',
   emptyHint: 'Was Sie schreiben, erscheint auf dem Handy der Person.',
@@ -36,14 +36,14 @@ export const chat: Words<typeof english> = {
     losesTranslation: 'Sobald Sie den Text ändern, wird er nicht mehr übersetzt.',
   },
   ticket: {
-    title: 'Ticket',
-    none: 'Diese Person hat heute kein Ticket.',
+    title: 'Wartenummer',
+    none: 'Diese Person hat heute keine Wartenummer.',
     place: '{{ahead}} davor, etwa {{minutes}} Min.',
     waiting: 'Wartet',
     called: 'Aufgerufen',
   },
   problems: {
-    ticket_without_device: 'Mit diesem Ticket ist kein Handy verbunden, daher gibt es keinen Chat.',
+    ticket_without_device: 'Mit dieser Wartenummer ist kein Handy verbunden, daher gibt es keinen Chat.',
     saved_reply_limit: 'Mehr als {{limit}} eigene Vorlagen sind nicht möglich. Löschen Sie zuerst eine.',
   },
 };

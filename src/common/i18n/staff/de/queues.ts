@@ -2,23 +2,24 @@ import type {Words} from '../../words';
 import type {queues as english} from '../en/queues';
 
 export const queues: Words<typeof english> = {
-  intro: 'Eine Warteschlange pro Arzt oder Angebot. Patienten wählen beim Einreihen eine aus.',
+  intro: 'Eine Warteschlange pro Arzt oder Angebot. Patienten wählen beim Anstellen eine aus.',
   empty: 'Noch keine Warteschlange',
-  emptyHint: 'Patienten können sich einreihen, sobald ein Admin eine Warteschlange angelegt hat.',
+  emptyHint: 'Patienten können sich anstellen, sobald ein Admin eine Warteschlange angelegt hat.',
   add: 'Warteschlange hinzufügen',
   used: '{{used}} von {{limit}} genutzt',
   adminsOnly: 'Nur Admins können Warteschlangen hinzufügen und löschen.',
   edit: '{{name}} bearbeiten',
   delete: '{{name}} löschen',
   deleteTitle: 'Warteschlange {{name}} löschen?',
-  deleteBody: 'Ihre Öffnungszeiten und freien Termine werden mit gelöscht. Das lässt sich nicht rückgängig machen.',
-  switch: 'Einreihen in {{name}} erlauben',
+  deleteBody:
+    'Die Öffnungszeiten und freien Termine dieser Warteschlange werden ebenfalls gelöscht. Das lässt sich nicht rückgängig machen.',
+  switch: 'Anstellen bei {{name}} erlauben',
   open: 'Geöffnet',
   closed: {
     switched_off: 'Geschlossen',
     day_closed: 'Für heute geschlossen',
     holiday: 'Schließtag',
-    hours: 'Außerhalb der Öffnungszeit',
+    hours: 'Außerhalb der Öffnungszeiten',
     after_closing: 'Voll bis Praxisschluss',
     full: 'Voll',
   },
@@ -33,7 +34,7 @@ export const queues: Words<typeof english> = {
   doctors: 'Wie viele Ärzte rufen aus dieser Warteschlange auf?',
   doctorsHint: 'Die Wartezeit wird durch diese Zahl geteilt.',
   cap: 'Wie viele dürfen höchstens warten?',
-  capHint: 'Danach kann sich niemand mehr online einreihen. Der Empfang kann weiter Patienten eintragen.',
+  capHint: 'Danach kann sich niemand mehr online anstellen. Der Empfang kann weiter Patienten einreihen.',
   problems: {
     queue_limit: 'Mehr als 10 Warteschlangen sind nicht möglich. Löschen Sie eine, um eine neue anzulegen.',
     queue_not_empty:

@@ -13,7 +13,7 @@ export const setup: Words<typeof english> = {
   },
   poster: {
     title: 'Plakat für die Tür',
-    hint: 'Probieren Sie es aus: Scannen Sie den Code mit Ihrem Handy und reihen Sie sich ein.',
+    hint: 'Probieren Sie es aus: Scannen Sie den Code mit Ihrem Handy und stellen Sie sich an.',
     qr: 'QR-Code Ihrer Praxisseite',
     language: 'Sprache des Plakats',
     print: 'Plakat drucken',
@@ -21,10 +21,10 @@ export const setup: Words<typeof english> = {
   },
   link: {
     title: 'Link für Ihre Website',
-    hint: 'So reihen sich Patienten von zu Hause ein. Der Link passt auch in eine SMS oder Ihre E-Mail-Signatur.',
+    hint: 'So stellen sich Patienten von zu Hause aus an. Der Link passt auch in eine SMS oder Ihre E-Mail-Signatur.',
     copy: 'Link kopieren',
     copyHtml: 'Als HTML kopieren',
-    text: 'Online einreihen',
+    text: 'Online anstellen',
     notCopied: 'Dieser Browser erlaubt das Kopieren nicht. Markieren und kopieren Sie den Link selbst.',
   },
   toBoard: 'Zur Warteliste',

@@ -48,7 +48,7 @@ export const shell: Words<typeof english> = {
   pageHints: {
     Setup: 'Bereit für den ersten Patienten',
     Practice: 'Adresse, Telefon und Impressum',
-    Hours: 'Wann sich Patienten einreihen können',
+    Hours: 'Wann sich Patienten anstellen können',
     Branding: 'Logo und Farbe',
     Queues: 'Namen und Minuten pro Besuch',
     Rooms: 'Wohin Patienten gerufen werden',

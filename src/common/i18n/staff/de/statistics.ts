@@ -3,7 +3,7 @@ import type {statistics as english} from '../en/statistics';
 
 export const statistics: Words<typeof english> = {
   title: 'Statistik',
-  subtitle: 'Anonyme Zahlen. Dafür wird kein Name und kein Ticket aufbewahrt.',
+  subtitle: 'Anonyme Zahlen. Dafür wird kein Name und keine Wartenummer aufbewahrt.',
   period: 'Zeitraum',
   lastDays: '{{days}} Tage',
   lastYear: '12 Monate',
@@ -35,8 +35,8 @@ export const statistics: Words<typeof english> = {
   date: 'Datum',
   hour: 'Uhrzeit',
   allDay: 'Ganztags',
-  showTable: 'Als Tabelle zeigen',
-  showChart: 'Als Diagramm zeigen',
+  showTable: 'Als Tabelle anzeigen',
+  showChart: 'Als Diagramm anzeigen',
   highest: 'Höchster Wert: {{value}} ({{label}})',
   chart: 'Säulendiagramm: {{title}}. {{highest}}',
   none: 'Keine Patienten',

@@ -2,7 +2,7 @@ import type {Words} from '../../words';
 import type {workflows as english} from '../en/workflows';
 
 export const workflows: Words<typeof english> = {
-  intro: 'Jede Regel schickt von selbst etwas aufs Handy. Erinnerungen für morgen gehen ab 17:00 Uhr hinaus.',
+  intro: 'Jede Regel schickt von selbst etwas aufs Handy. Erinnerungen für morgen werden ab 17:00 Uhr gesendet.',
   none: 'Keine Abläufe',
   noneHint: 'Legen Sie einen an, zum Beispiel eine Erinnerung an die {{card}}.',
   add: 'Ablauf hinzufügen',

@@ -11,6 +11,7 @@ export const board = {
   waitingCount_other: '{{count}} waiting',
   newcomer: 'about {{minutes}} min',
   empty: 'No patients waiting',
+  emptyHint: 'Whoever joins on their phone appears here at once.',
   noMatch: 'No match',
   noQueues: 'No queues',
   noQueuesHint: 'Add one under Settings, Queues.',

@@ -14,6 +14,7 @@ export const board: Words<typeof english> = {
   waitingCount_other: '{{count}} en attente',
   newcomer: 'environ {{minutes}} min',
   empty: 'Aucun patient en attente',
+  emptyHint: 'Qui rejoint la file avec son téléphone apparaît aussitôt ici.',
   noMatch: 'Aucun résultat',
   noQueues: 'Aucune file',
   noQueuesHint: 'Ajoutez-en une dans les réglages.',
@@ -188,8 +189,8 @@ export const board: Words<typeof english> = {
   },
   bookings: {
     title: 'Rendez-vous attendus',
-    checkIn: 'Enregistrer',
-    checkInNamed: 'Enregistrer {{who}}',
+    checkIn: 'Arrivée',
+    checkInNamed: 'Arrivée de {{who}}',
     all: 'Afficher les {{total}}',
     fewer: 'Afficher moins',
   },

@@ -18,7 +18,7 @@ export const hours: Words<typeof english> = {
   earlyHint: 'I pazienti attendono a casa e leggono quando inizia la coda.',
   autoClose: 'Chiudi prima quando la giornata è piena',
   autoCloseHint: 'Non può mettersi in coda chi avrebbe il turno dopo la chiusura.',
-  holidays: 'Nei giorni festivi e nei suoi giorni di chiusura la coda resta chiusa.',
+  holidays: 'Nei giorni festivi e nei Suoi giorni di chiusura la coda resta chiusa.',
   setHolidays: 'Imposta festivi e giorni di chiusura',
   forAll: 'Usa per tutte le code',
   removeAll: 'Rimuovi gli orari',

@@ -1,0 +1,96 @@
+import {describe, expect, test} from 'vitest';
+import {commonProblems} from '../contract/problems';
+import {LANGUAGES, STAFF_LANGUAGES} from '../domain/languages';
+
+const bundles = import.meta.glob('./*/*/index.ts', {eager: true, import: 'words'});
+const contract = import.meta.glob(['../contract/*.ts', '!**/*.test.ts'], {eager: true});
+const source = Object.values(
+  import.meta.glob(['/App.tsx', '/{src,server,web}/**/*.{ts,tsx}', '!**/*.test.*', '!**/i18n/{patient,staff}/**'], {
+    eager: true,
+    query: '?raw',
+    import: 'default',
+  }),
+).join('\n');
+
+const flat = (words: object, above = ''): [key: string, text: string][] =>
+  Object.entries(words).flatMap(([key, value]) =>
+    typeof value === 'string' ? [[above + key, value]] : flat(value, `${above}${key}.`),
+  );
+const wordsOf = (audience: string, language = 'en') => new Map(flat(bundles[`./${audience}/${language}/index.ts`]));
+
+const FORM = /_(one|few|many|other)$/;
+const codeOf = (key: string) => /(?:^|\.)problems\.(\w+)$/.exec(key)?.[1];
+const placeholders = (text = '') => [...new Set(text.match(/\{\{.*?}}/g))].sort();
+
+const TRANSLATIONS = [
+  ...LANGUAGES.map(language => ['patient', language]),
+  ...STAFF_LANGUAGES.map(language => ['staff', language]),
+];
+
+describe.each(TRANSLATIONS)('the %s words in %s', (audience, language) => {
+  const english = wordsOf(audience);
+  const words = wordsOf(audience, language);
+
+  test('have the placeholders of the English ones', () => {
+    const differing = [...words].filter(([key, text]) => {
+      const wanted = placeholders(english.get(key.replace(FORM, '_other')) ?? english.get(key));
+      // "A new message" needs no number, unless the same form also serves 21.
+      const optional = key.endsWith('_one') && new Intl.PluralRules(language).select(21) !== 'one' ? '{{count}}' : '';
+      const without = (all: string[]) => all.filter(one => one !== optional).join();
+      return !text.trim() || without(placeholders(text)) !== without(wanted);
+    });
+    expect(differing).toEqual([]);
+  });
+
+  test('have a plural form for every count', () => {
+    const rules = new Intl.PluralRules(language);
+    const forms = new Set(Array.from({length: 1000}, (_, count) => rules.select(count)));
+    const plurals = [...english.keys()].filter(key => key.endsWith('_other')).map(key => key.replace(FORM, ''));
+    expect(plurals.length).toBeGreaterThan(0);
+    expect(plurals.flatMap(key => [...forms].map(form => `${key}_${form}`)).filter(key => !words.has(key))).toEqual([]);
+  });
+});
+
+describe('refusals', () => {
+  const routes = Object.values(contract)
+    .flatMap(file => Object.entries(file).filter(([name]) => name.endsWith('Routes')))
+    .flatMap(([, group]) => Object.values(group));
+  const codesIn = (audience: string) => [...wordsOf(audience).keys()].map(codeOf).filter(Boolean);
+  const unworded = (met, worded: string[]) =>
+    [...Object.values(commonProblems), ...met.flatMap(route => route.problems ?? [])]
+      .map(problem => problem.code)
+      .filter(code => !worded.includes(code));
+
+  test('that a patient can meet have words without the staff’s', () => {
+    const met = routes.filter(route => route.who.includes('patient'));
+    expect(met.length).toBeGreaterThan(20);
+    // It answers `ifState`, which only a desk may send.
+    expect(unworded(met, codesIn('patient'))).toEqual(['ticket_changed']);
+  });
+
+  test('that staff can meet have words', () => {
+    expect(unworded(routes, [...codesIn('patient'), ...codesIn('staff')])).toEqual([]);
+  });
+
+  test.each(['patient', 'staff'])('are worded once for the %s, or one wording would hide the other', audience => {
+    expect(codesIn(audience).filter((code, index, all) => all.indexOf(code) !== index)).toEqual([]);
+  });
+});
+
+test.each(['patient', 'staff'])('no %s word is unused', audience => {
+  const names = new Set(source.match(/\w+/g));
+  const templates = [...source.matchAll(/`(\w+\.[\w.]*\$\{[^`]*)`/g)].map(
+    ([, template]) => new RegExp(`^${template.replaceAll('.', '\\.').replace(/\$\{.*?}/g, '([\\w.]+)')}$`),
+  );
+  /** Whatever fills a template's gaps must be named somewhere too. */
+  const fits = (key: string, template: RegExp) =>
+    template
+      .exec(key)
+      ?.slice(1)
+      .every(gap => gap.split('.').every(name => names.has(name)));
+  const isUsed = (key: string) =>
+    source.includes(`'${key}'`) || source.includes(`"${key}"`) || templates.some(template => fits(key, template));
+  expect(
+    [...wordsOf(audience).keys()].filter(key => !names.has(codeOf(key)) && !isUsed(key.replace(FORM, ''))),
+  ).toEqual([]);
+});

@@ -1,0 +1,126 @@
+import {useEffect, useRef, type ReactElement, type ReactNode} from 'react';
+import {View, type Text as NativeText} from 'react-native';
+import {useWords} from '../common/i18n';
+import {startReadingAt} from '../common/platform/focus';
+import {makeStyles, useTheme} from '../common/theme';
+import {Icon} from './Icon';
+import {IconButton} from './IconButton';
+import {Row} from './Row';
+import {Stack} from './Stack';
+import {Text} from './Text';
+import {Touchable} from './Touchable';
+
+export interface HeaderProps {
+  /** The page's one first-level heading. Leave it out only where the content brings its own. */
+  title?: string;
+  subtitle?: string;
+  onBack?: () => void;
+  /** Where Back does not return to the screen before. */
+  backLabel?: string;
+  /** On a first screen, where Back would be. */
+  leading?: ReactNode;
+  actions?: ReactNode;
+  /** The whole screen turns green, and its content fills the height. */
+  called?: boolean;
+}
+
+function Title({title, small}: {title?: string; small?: boolean}): ReactElement | null {
+  const heading = useRef<NativeText>(null);
+  useEffect(() => startReadingAt(heading.current), []);
+  return title ? (
+    <Text ref={heading} level={1} variant={small ? 'heading' : 'title'}>
+      {title}
+    </Text>
+  ) : null;
+}
+
+/** One line, in the same place on every staff screen; also above a patient's chat, which needs the room. */
+export function HeaderBar({title, subtitle, onBack, actions}: HeaderProps): ReactElement | null {
+  const t = useWords();
+  const styles = useStyles();
+  const forPatient = useTheme().density === 'patient';
+  if (!title && !onBack && !actions) return null;
+  const below = subtitle ? (
+    <Text color="quiet" variant={forPatient ? 'small' : 'body'} numberOfLines={forPatient ? 1 : undefined}>
+      {subtitle}
+    </Text>
+  ) : null;
+  return (
+    <View>
+      <Row wrap style={styles.bar}>
+        {onBack && (
+          <IconButton
+            icon="arrow-left"
+            label={t('common.back')}
+            color="text"
+            onPress={onBack}
+            style={styles.backIcon}
+          />
+        )}
+        <View style={styles.titleInBar}>
+          <Title title={title} small={forPatient} />
+          {forPatient && below}
+        </View>
+        {actions ? <Row wrap>{actions}</Row> : null}
+      </Row>
+      {!forPatient && below}
+    </View>
+  );
+}
+
+/** Back in words, and the title under it. */
+export function PageHeader(props: HeaderProps): ReactElement | null {
+  const {title, subtitle, onBack, backLabel, leading, actions, called} = props;
+  const t = useWords();
+  const styles = useStyles();
+  const {colors} = useTheme();
+  const backColor = called ? 'onCalled' : 'brand';
+  if (!title && !onBack && !actions) return null;
+  return (
+    <Stack gap="xs">
+      {onBack || actions || leading ? (
+        <Row wrap justify={onBack || leading ? 'space-between' : 'flex-end'}>
+          {onBack ? (
+            <Touchable
+              onPress={onBack}
+              feedback={called ? {hover: colors.calledPressed, pressed: colors.calledPressed} : undefined}
+              style={styles.back}
+            >
+              <Icon name="chevron-left" color={backColor} />
+              <Text color={backColor} bold variant="small">
+                {backLabel ?? t('common.back')}
+              </Text>
+            </Touchable>
+          ) : (
+            leading
+          )}
+          {actions ? (
+            <Row wrap style={styles.barActions}>
+              {actions}
+            </Row>
+          ) : null}
+        </Row>
+      ) : null}
+      <Title title={title} />
+      {subtitle ? <Text color="quiet">{subtitle}</Text> : null}
+    </Stack>
+  );
+}
+
+const useStyles = makeStyles(({size, space, radius}) => ({
+  bar: {minHeight: size.control, alignContent: 'center'},
+  titleInBar: {flexGrow: 1, flexShrink: 1, flexBasis: 140, minWidth: 0},
+  back: {
+    minHeight: size.small,
+    maxWidth: '100%',
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 2,
+    marginLeft: -space.s,
+    paddingLeft: 2,
+    paddingRight: space.m,
+    borderRadius: radius.control,
+  },
+  barActions: {marginRight: -space.s},
+  backIcon: {marginLeft: -space.s},
+}));

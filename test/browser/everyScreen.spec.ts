@@ -1,0 +1,89 @@
+import type {Page} from '@playwright/test';
+import {DESK, expect, test, violationsOn} from '../support/browser';
+import {CATALOGUE, IN_TROUBLE, USUAL, type Entry} from '../support/catalogue';
+import {practicesOn} from '../support/catalogue/practices';
+import {rawTextOn} from '../support/catalogue/rawText';
+import {stageIn} from '../support/catalogue/stage';
+import {cutOffOn, doubleTextSize} from '../support/largeText';
+
+test.describe.configure({timeout: 15 * 60_000});
+
+const SMALL_AND_GERMAN = {viewport: {width: 320, height: 568}, hasTouch: true, locale: 'de-DE'};
+
+/** `SCENES=Board npx playwright test everyScreen` plays only some. */
+const chosen = (entries: Entry[], area: string) =>
+  entries.filter(entry => entry.area === area && new RegExp(process.env.SCENES ?? '').test(entry.name));
+
+/** Plays the scenes in one browser, and reports the faults of all of them together. */
+async function playAll({open, server}, entries: Entry[], {brandColor = '#0B7A75', ...options}, faultsOn) {
+  const first = await open.desk('/health', options);
+  const language = options.locale?.slice(0, 2) ?? 'en';
+  const stage = await stageIn(first.context(), practicesOn(server, {brandColor, language}), language);
+  const faults = [];
+  for (const entry of entries) {
+    await test.step(entry.name, async () => {
+      const found = await faultsOn(await stage.play(entry), stage, entry);
+      if (found.length) console.log('DBG', entry.name, JSON.stringify(found));
+      faults.push(...found.map(fault => `${entry.name}: ${JSON.stringify(fault)}`));
+    });
+  }
+  expect(faults).toEqual([]);
+}
+
+async function inLightAndDark(page: Page, {settle}) {
+  const light = await violationsOn(page);
+  await page.emulateMedia({colorScheme: 'dark'});
+  await settle();
+  // Only colours differ in the dark.
+  const dark = await violationsOn(page, ['color-contrast', 'link-in-text-block']);
+  await page.emulateMedia({colorScheme: 'light'});
+  return [...light, ...dark.map(violation => ({dark: violation}))];
+}
+
+for (const area of ['patient', 'staff']) {
+  test(`${area} screens, yellow, on a desk: axe finds nothing in light or dark`, ({open, server}) =>
+    playAll({open, server}, chosen(CATALOGUE, area), {...DESK, brandColor: '#FFFF00'}, async (page, stage) => [
+      ...(await inLightAndDark(page, stage)),
+      ...(await rawTextOn(page)),
+    ]));
+
+  test(`${area} screens, black, in German at 320 px: axe finds nothing, and 200% text fits`, ({open, server}) =>
+    playAll(
+      {open, server},
+      chosen(CATALOGUE, area),
+      {...SMALL_AND_GERMAN, brandColor: '#000000'},
+      async (page, stage, {screen}) => {
+        const faults = [...(await inLightAndDark(page, stage)), ...(await rawTextOn(page))];
+        if (screen === 'Display') return faults;
+        await doubleTextSize(page);
+        await stage.settle();
+        return [
+          ...faults,
+          ...(await cutOffOn(page, {mayScrollSideways: screen === 'Board' || screen === 'Statistics'})),
+        ];
+      },
+    ));
+
+  test(`${area} screens open from a link under a title of their own, and survive reload and Back`, ({open, server}) => {
+    const titles = new Map<string, string>();
+    return playAll({open, server}, chosen(USUAL, area), {}, async (page: Page, {settle}, {screen, pattern}) => {
+      const place = async () => [new URL(page.url()).pathname, await page.title()];
+      const [path, title] = await place();
+      const faults = titles.has(title) ? [`the title of ${titles.get(title)}: ${title}`] : [];
+      titles.set(title, screen);
+      const wanted = new RegExp(`^${pattern.replace(/\/:\w+\?|\/$/, '').replace(/:\w+/g, '[^/]+')}/?$`);
+      if (!wanted.test(path)) faults.push(`led to ${path}`);
+      for (const leaveAndReturn of [() => page.reload(), () => page.goto('/health').then(() => page.goBack())]) {
+        await leaveAndReturn();
+        await settle();
+        await expect.poll(place).toEqual([path, title]);
+      }
+      return faults;
+    });
+  });
+
+  test(`${area} screens say in our own words that the server has failed`, ({open, server}) => {
+    const failed = IN_TROUBLE.filter(({condition}) => condition === 'failed');
+    return playAll({open, server}, chosen(failed, area), {locale: 'de-DE'}, rawTextOn);
+  });
+}

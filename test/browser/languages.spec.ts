@@ -1,0 +1,57 @@
+import {LANGUAGES} from '../../src/common/domain/languages';
+import {words as de} from '../../src/common/i18n/patient/de';
+import {words as en} from '../../src/common/i18n/patient/en';
+import {words as fr} from '../../src/common/i18n/patient/fr';
+import {words as it} from '../../src/common/i18n/patient/it';
+import {words as tr} from '../../src/common/i18n/patient/tr';
+import {words as uk} from '../../src/common/i18n/patient/uk';
+import {words as staffWords} from '../../src/common/i18n/staff/de';
+import {expect, test} from '../support/browser';
+import {button} from '../support/patientScreens';
+
+const WORDS = {de, en, fr, it, tr, uk};
+
+test('a patient gets the device’s language, and downloads no other until they choose it', async ({open, server}) => {
+  const {code} = await server.createPractice();
+  for (const language of LANGUAGES) {
+    const page = await open.phone('/health', {locale: language});
+    const scripts: Promise<string>[] = [];
+    page.on('response', response => /\.js$/.test(response.url()) && scripts.push(response.text()));
+    const downloaded = async () => {
+      const text = (await Promise.all(scripts)).join();
+      expect(text).not.toContain(staffWords.board.searchHint);
+      return LANGUAGES.filter(one => text.includes(WORDS[one].home.find.lead));
+    };
+    await page.goto(`/p/${code}`);
+    await expect(button(page, WORDS[language].home.join)).toBeVisible();
+    await expect(page.locator('html')).toHaveAttribute('lang', language);
+    expect(await downloaded()).toEqual([language]);
+    if (language === 'de') {
+      await button(page, /^Sprache/).click();
+      await page.getByRole('menu').getByText('Українська').click();
+      await expect(button(page, uk.home.join)).toBeVisible();
+      expect(await downloaded()).toEqual(['de', 'uk']);
+    }
+    await page.close();
+  }
+});
+
+for (const [country, question, closing] of [
+  ['CH', 'Wie heissen Sie?', 'Schliesstage'],
+  ['DE', 'Wie heißen Sie?', 'Schließtage'],
+]) {
+  test(`German in ${country} asks "${question}", and leaves names as they are`, async ({open, server}) => {
+    const {code, admin} = await server.createPractice({country, name: 'Praxis Weiß'});
+    const patient = await open.phone(`/p/${code}/join`, {locale: 'de-CH'});
+    const desk = await open.desk('/staff/settings', {locale: 'de-CH', token: admin.token});
+    for (const [page, text] of [
+      [patient, question],
+      [desk, closing],
+    ] as const) {
+      const main = page.getByRole('main');
+      await expect(main).toContainText(text);
+      await expect(main).toContainText('Praxis Weiß');
+      expect((await main.innerText()).replaceAll('Weiß', '').includes('ß')).toBe(country === 'DE');
+    }
+  });
+}

@@ -1,0 +1,72 @@
+import type {SettingsRoutes, StaffRoutes} from '../../../src/common/routes';
+import type {Scenes} from './scene';
+
+type StaffScreen = 'Staff' | 'Display' | Exclude<keyof StaffRoutes, 'Settings'> | keyof SettingsRoutes;
+
+/** `Staff` stands for the screens in front of the tabs: Sign in and Create practice. */
+export const STAFF_SCENES: Record<StaffScreen, Scenes> = {
+  Staff: {
+    usual: {as: 'stranger'},
+    code: {
+      as: 'stranger',
+      steps: [{type: 'empfang@praxis.example', into: 'staff.account.signIn.email'}, {key: 'Enter'}],
+    },
+    createPractice: {in: 'fresh', as: 'applicant'},
+  },
+  Display: {
+    usual: {as: 'tv'},
+    pairing: {as: 'stranger'},
+    empty: {in: 'fresh', as: 'tv'},
+    full: {in: 'crowded', as: 'tv'},
+  },
+  Board: {
+    usual: {},
+    empty: {in: 'fresh'},
+    full: {in: 'crowded'},
+    ticket: {steps: [{pressNamed: /Ayşe Yılmaz/}]},
+    walkIn: {steps: [{key: 'w'}]},
+    pause: {steps: [{key: 'p'}]},
+    broadcast: {steps: [{key: 'm'}]},
+    help: {steps: [{key: '?'}]},
+    offline: {condition: 'offline'},
+    failed: {condition: 'failed'},
+  },
+  StaffChat: {
+    usual: {},
+    thread: {withParam: 'threadId'},
+    empty: {in: 'fresh'},
+    full: {in: 'crowded', withParam: 'threadId'},
+  },
+  Appointments: {
+    usual: {},
+    week: {steps: [{press: 'staff.appointments.spans.week'}]},
+    booking: {steps: [{pressNamed: /Renate Vogel/}]},
+    series: {steps: [{press: 'staff.appointments.addSlots'}]},
+    empty: {in: 'fresh'},
+    full: {in: 'crowded'},
+  },
+  Prescriptions: {
+    usual: {},
+    decline: {steps: [{press: 'staff.prescriptions.decline'}]},
+    empty: {in: 'fresh'},
+    full: {in: 'crowded'},
+  },
+  Submissions: {usual: {}, answers: {in: 'crowded', steps: [{pressNamed: /Maximiliane/}]}, empty: {in: 'fresh'}},
+  SettingsHome: {usual: {}},
+  Setup: {usual: {in: 'fresh'}},
+  Practice: {usual: {}, delete: {in: 'crowded', steps: [{press: 'staff.settings.delete.button'}]}},
+  Queues: {usual: {}, add: {steps: [{press: 'staff.queues.add'}]}, full: {in: 'crowded'}},
+  Rooms: {usual: {}, empty: {in: 'fresh'}, full: {in: 'crowded'}},
+  Hours: {usual: {}, empty: {in: 'fresh'}},
+  BookingRules: {usual: {}},
+  ChatSettings: {usual: {}},
+  FormList: {usual: {}, empty: {in: 'fresh'}},
+  FormEditor: {usual: {}},
+  Workflows: {usual: {}, add: {steps: [{press: 'staff.workflows.add'}]}},
+  Branding: {usual: {}},
+  Displays: {usual: {}},
+  Statistics: {usual: {}, empty: {in: 'fresh'}},
+  Team: {usual: {}, full: {in: 'crowded'}},
+  Security: {usual: {}},
+  Account: {usual: {}},
+};

@@ -1,0 +1,114 @@
+import {expect, type BrowserContext, type Page} from '@playwright/test';
+import {words as patientDe} from '../../../src/common/i18n/patient/de';
+import {words as patientEn} from '../../../src/common/i18n/patient/en';
+import {words as staffDe} from '../../../src/common/i18n/staff/de';
+import {words as staffEn} from '../../../src/common/i18n/staff/en';
+import type {Entry} from '.';
+import type {practicesOn} from './practices';
+import type {Step} from './scene';
+
+const WORDS = {en: {...patientEn, staff: staffEn}, de: {...patientDe, staff: staffDe}};
+
+/** What a screen needs before it can show its own title. */
+const FRAME = /^\/?(health|account|membership|practice|practices\/\w+)$/;
+const SERVER_ERROR = {code: 'server_error', message: 'Something went wrong on the server'};
+
+function urlOf({pattern, withParam, params}: Entry, values: Record<string, string>) {
+  const filled = {...values, ...params};
+  return pattern.replace(/\/:(\w+)(\?)?/g, (_, name, optional) =>
+    optional && withParam !== name ? '' : `/${filled[name]}`,
+  );
+}
+
+function storageOf({deviceId, lastName, practiceName, staff, display}: Record<string, string>, code: string) {
+  const device = deviceId && {deviceId, lastName, savedPractices: [{code, name: practiceName, city: 'Hamburg'}]};
+  const stored = Object.entries({device, tokens: {staff, display}}).filter(([, state]) => state);
+  return stored.map(([name, state]) => [name, JSON.stringify({state, version: 0})]);
+}
+
+/** Plays the catalogue's scenes, one after the other, in one tab of this browser. */
+export async function stageIn(context: BrowserContext, practices: ReturnType<typeof practicesOn>, language = 'en') {
+  const unanswered = new Set();
+  let condition: Entry['condition'];
+  let page: Page;
+
+  async function newPage() {
+    await page?.close();
+    page = await context.newPage();
+    page.on('request', request => unanswered.add(request));
+    page.on('requestfinished', request => unanswered.delete(request));
+    page.on('requestfailed', request => unanswered.delete(request));
+  }
+
+  async function withholdViews() {
+    await page.routeWebSocket('**/live', socket => {
+      const server = socket.connectToServer();
+      socket.onMessage(text => FRAME.test(JSON.parse(String(text)).subscribe ?? 'health') && server.send(text));
+    });
+    await page.route('**', route => {
+      const request = route.request();
+      if (request.resourceType() !== 'xhr' || FRAME.test(new URL(request.url()).pathname)) return route.continue();
+      return condition === 'failed' ? route.fulfill({status: 500, json: SERVER_ERROR}) : unanswered.delete(request);
+    });
+  }
+
+  async function settle() {
+    await expect(page.getByRole('heading').first()).toBeAttached();
+    const isLoading = () =>
+      page.evaluate(async () => {
+        await document.fonts.ready;
+        await new Promise(done => requestAnimationFrame(() => requestAnimationFrame(done)));
+        return [...document.querySelectorAll('[role=status][aria-busy=true]')].some(one => one.checkVisibility());
+      });
+    const isBusy = async () => ((await isLoading()) && condition !== 'loading') || unanswered.size > 0;
+    await expect.poll(isBusy, {intervals: [30], timeout: 30_000}).toBe(false);
+  }
+
+  function named(key: string) {
+    const text = key.split('.').reduce((words, part) => words[part], WORDS[language]);
+    return new RegExp(`^${text.replace(/[?.()]/g, '\\$&').replace(/\{\{\w+}}/g, '.*')}`);
+  }
+
+  async function take(step: Step) {
+    if ('key' in step) return page.keyboard.press(step.key);
+    if ('type' in step) return page.getByLabel(named(step.into)).fill(step.type);
+    const name = 'press' in step ? named(step.press) : step.pressNamed;
+    return page.getByRole('button', {name}).or(page.getByRole('radio', {name})).first().click();
+  }
+
+  /** Leaves the scene on the page that it returns. */
+  async function play(entry: Entry) {
+    const {params, visitors} = await practices(entry.in);
+    const visitor = visitors[entry.as ?? (entry.area === 'staff' ? 'admin' : 'stranger')] ?? {};
+    // A tab cannot be rid of a socket's route.
+    if (!page || condition || entry.condition) await newPage();
+    condition = entry.condition;
+    await context.setOffline(false);
+    if (condition && condition !== 'offline') await withholdViews();
+
+    await page.goto('/health');
+    await page.evaluate(
+      stored => {
+        localStorage.clear();
+        sessionStorage.clear();
+        for (const [name, value] of stored) localStorage.setItem(name, value);
+      },
+      storageOf(visitor, params.code),
+    );
+    unanswered.clear();
+    await page.goto(urlOf(entry, {...params, ticketId: visitor.ticketId}));
+    await settle();
+    for (const step of entry.steps ?? []) {
+      await take(step);
+      await settle();
+    }
+    if (condition === 'offline') {
+      await context.setOffline(true);
+      await settle();
+    }
+    await page.mouse.move(0, 0);
+    return page;
+  }
+
+  return {play, settle};
+}
