@@ -27,7 +27,7 @@ export const account = {
     title: '{{name}} is ready',
     code: 'Your practice code',
     codeHint: 'Patients find you with this code.',
-    ready: 'One queue is open, and reminders to bring the insurance card and referral are switched on.',
+    ready: 'One queue is open, and reminders to bring the {{card}} and {{referral}} are switched on.',
     goOn: 'Continue to setup',
   },
   problems: {

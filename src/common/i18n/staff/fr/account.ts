@@ -31,7 +31,7 @@ export const account: Words<typeof english> = {
     title: '{{name}} : tout est prêt',
     code: 'Le code de votre cabinet',
     codeHint: 'Les patients vous trouvent grâce à ce code.',
-    ready: 'Une file est ouverte, et les rappels pour la carte d’assurance et la lettre d’adressage sont activés.',
+    ready: 'Une file est ouverte, et les rappels pour la {{card}} et la {{referral}} sont activés.',
     goOn: 'Passer à la configuration',
   },
   problems: {

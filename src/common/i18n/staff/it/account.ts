@@ -31,7 +31,7 @@ export const account: Words<typeof english> = {
     title: '{{name}}: è tutto pronto',
     code: 'Il codice del Suo studio',
     codeHint: 'Con questo codice i pazienti trovano il Suo studio.',
-    ready: 'Una coda è aperta e i promemoria per la tessera d’assicurato e l’impegnativa sono attivi.',
+    ready: 'Una coda è aperta e i promemoria per {{card}} e {{referral}} sono attivi.',
     goOn: 'Vai alla configurazione',
   },
   problems: {
