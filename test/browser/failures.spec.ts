@@ -1,5 +1,6 @@
 import {expect, test} from '../support/browser';
-import {button, practiceWithQueue, ticketFor} from '../support/patientScreens';
+import {button} from '../support/locators';
+import {practiceWithQueue, ticketFor} from '../support/patientScreens';
 
 test('the news of a failed write stays until the write succeeds', async ({open, server}) => {
   const {deviceId, path} = await ticketFor(server, await practiceWithQueue(server, 2));

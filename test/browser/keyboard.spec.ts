@@ -1,6 +1,7 @@
 import type {Locator, Page} from '@playwright/test';
 import {DESK, expect, test} from '../support/browser';
-import {button, practiceWithQueue, ticketFor} from '../support/patientScreens';
+import {button} from '../support/locators';
+import {practiceWithQueue, ticketFor} from '../support/patientScreens';
 
 /** Reaches each control by Tab alone, and sees a focus ring on it. */
 function keysOn(page: Page) {

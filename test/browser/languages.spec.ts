@@ -7,7 +7,7 @@ import {words as tr} from '../../src/common/i18n/patient/tr';
 import {words as uk} from '../../src/common/i18n/patient/uk';
 import {words as staffWords} from '../../src/common/i18n/staff/de';
 import {expect, test} from '../support/browser';
-import {button} from '../support/patientScreens';
+import {button} from '../support/locators';
 
 const WORDS = {de, en, fr, it, tr, uk};
 

@@ -40,7 +40,8 @@ export const cutOffOn = (page: Page, {mayScrollSideways = false} = {}) =>
       const found = new Set<string>();
       for (let text; (text = texts.nextNode() as Text);) {
         const holder = text.parentElement;
-        const isShown = text.data.trim() && !holder.matches('textarea') && holder.checkVisibility({visibilityProperty: true});
+        const isShown =
+          text.data.trim() && !holder.matches('textarea') && holder.checkVisibility({visibilityProperty: true});
         const fault = isShown && faultOf(text);
         if (fault) found.add(`${fault}: ${text.data.slice(0, 40)}`);
       }
