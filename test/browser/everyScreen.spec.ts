@@ -23,7 +23,6 @@ async function playAll({open, server}, entries: Entry[], {brandColor = '#0B7A75'
   for (const entry of entries) {
     await test.step(entry.name, async () => {
       const found = await faultsOn(await stage.play(entry), stage, entry);
-      if (found.length) console.log('DBG', entry.name, JSON.stringify(found));
       faults.push(...found.map(fault => `${entry.name}: ${JSON.stringify(fault)}`));
     });
   }

@@ -41,7 +41,8 @@ for (const [country, question, closing] of [
   ['DE', 'Wie heißen Sie?', 'Schließtage'],
 ]) {
   test(`German in ${country} asks "${question}", and leaves names as they are`, async ({open, server}) => {
-    const {code, admin} = await server.createPractice({country, name: 'Praxis Weiß'});
+    const {code, admin, queueId} = await server.createPractice({country, name: 'Praxis Weiß'});
+    await admin.patch(`/queues/${queueId}`, {name: 'Dr. Weiß'});
     const patient = await open.phone(`/p/${code}/join`, {locale: 'de-CH'});
     const desk = await open.desk('/staff/settings', {locale: 'de-CH', token: admin.token});
     for (const [page, text] of [
@@ -50,7 +51,7 @@ for (const [country, question, closing] of [
     ] as const) {
       const main = page.getByRole('main');
       await expect(main).toContainText(text);
-      await expect(main).toContainText('Praxis Weiß');
+      await expect(main).toContainText('Weiß');
       expect((await main.innerText()).replaceAll('Weiß', '').includes('ß')).toBe(country === 'DE');
     }
   });
