@@ -17,7 +17,7 @@ const BOOKING_GRACE = 10 * MINUTE;
 /** A visit that is this many visits overdue ended without a click. */
 const FORGOTTEN_VISITS = 2.5;
 /** For this many usual visits, a visit in progress explains why the queue is silent. */
-const LONG_VISIT = 2;
+const LONG_VISIT = 3;
 
 type Waiting = Journey & Pick<ForecastTicket, 'persons' | 'bookedFor'>;
 
