@@ -4,7 +4,7 @@ import {firestoreRoutes, MIRROR_PATHS, type FirestoreSession} from '../contract/
 import {practiceRoutes} from '../contract/practices';
 import {MINUTE, SECOND} from '../domain/time';
 import {signInToMirror, signOutOfMirror, type MirrorSession} from '../platform/firestore';
-import type {Listener, Transport} from './transport';
+import {backoff, type Listener, type Transport} from './transport';
 
 interface Followed {
   listener: Listener;
@@ -128,8 +128,7 @@ export class FirestoreTransport implements Transport {
   }
 
   private startOverLater(): void {
-    const backoff = Math.min(SECOND * 2 ** this.failures++, LONGEST_BACKOFF) * (0.5 + Math.random() / 2);
-    this.timer = setTimeout(() => void this.signIn(), backoff);
+    this.timer = setTimeout(() => void this.signIn(), backoff(this.failures++, SECOND, LONGEST_BACKOFF));
   }
 
   private stopListening(): void {

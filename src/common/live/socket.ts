@@ -3,10 +3,11 @@ import {heardFromServer} from '../api/connection';
 import {LIVE_PATH, type ClientMessage, type ServerMessage} from '../contract/live';
 import {SECOND} from '../domain/time';
 import {serverUrl} from '../platform/settings';
-import {nextMoment, type Listener, type Transport} from './transport';
+import {backoff, nextMoment, type Listener, type Transport} from './transport';
 
 const PING_EVERY = 15 * SECOND;
 const PATIENCE = 5 * SECOND;
+const FIRST_BACKOFF = 250;
 const LONGEST_BACKOFF = 3 * SECOND;
 
 /** Owns one WebSocket: opens it while there are topics, pings it, and subscribes again after every reconnect. */
@@ -78,9 +79,8 @@ export class SocketTransport implements Transport {
     const wasConnected = this.connected;
     this.close();
     if (wasConnected) this.onLost();
-    // Spread out, so that a restarted server is not met by everybody at once.
-    const backoff = Math.min(250 * 2 ** this.failures++, LONGEST_BACKOFF) * (0.5 + Math.random() / 2);
-    if (this.topics.size > 0) this.after(backoff, () => this.open());
+    const wait = backoff(this.failures++, FIRST_BACKOFF, LONGEST_BACKOFF);
+    if (this.topics.size > 0) this.after(wait, () => this.open());
   }
 
   private ask(topic: string): void {

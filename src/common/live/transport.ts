@@ -20,3 +20,7 @@ let moment = 0;
 
 /** Orders what happens on this device, whatever its clock does. */
 export const nextMoment = (): number => ++moment;
+
+/** Doubles with each failure, and is spread out, so that a restarted server is not met by everybody at once. */
+export const backoff = (failures: number, first: number, longest: number): number =>
+  Math.min(first * 2 ** failures, longest) * (0.5 + Math.random() / 2);
