@@ -1,6 +1,5 @@
 import {memo, type ReactElement} from 'react';
 import {View, type ViewStyle} from 'react-native';
-import {shallow} from 'zustand/shallow';
 import type {BoardTicket} from '../../common/contract/tickets';
 import {font, makeStyles} from '../../common/theme';
 import {Icon} from '../Icon';
@@ -35,10 +34,6 @@ interface Props {
 export const GRIP_WIDTH = 36;
 
 export const rowId = (ticketId: string): string => `ticket-${ticketId}`;
-
-/** The cache shares structure by position, so a row that moved up comes as a new object with the same content. */
-export const sameTicketProps = <Given extends {ticket: BoardTicket}>(before: Given, after: Given): boolean =>
-  shallow(before.ticket, after.ticket) && shallow({...before, ticket: null}, {...after, ticket: null});
 
 export const TicketRow = memo(function TicketRow({ticket, events, width, tabStop, pending, grip}: Props): ReactElement {
   const {t, time} = useWording();
@@ -86,7 +81,7 @@ export const TicketRow = memo(function TicketRow({ticket, events, width, tabStop
       )}
     </Touchable>
   );
-}, sameTicketProps);
+});
 
 const useStyles = makeStyles(({colors, size, space}) => ({
   row: {

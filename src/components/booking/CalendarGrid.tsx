@@ -36,7 +36,7 @@ export function CalendarGrid({columns, now, onPress}: CalendarProps): ReactEleme
             {...keysFor(slot)}
             dimmed={isOver(slot, now) || Boolean(closed)}
             onPress={() => onPress(slot)}
-            style={[styles.tile, {flexGrow: slot.minutes}]}
+            style={{marginVertical: 1, flexGrow: slot.minutes}}
           />
         ))}
         <View style={{flexGrow: Math.max(0, unused)}} />
@@ -79,7 +79,6 @@ const useStyles = makeStyles(({colors, space}) => ({
   head: {backgroundColor: colors.card},
   hour: {width: HOURS_WIDTH, paddingTop: space.s, paddingRight: space.s, textAlign: 'right'},
   cell: {flex: 1, padding: space.xs, borderLeftWidth: 1, borderColor: colors.hairline},
-  tile: {marginVertical: 1},
   title: {padding: space.s},
   today: {backgroundColor: colors.brandTint},
   closed: {backgroundColor: colors.ground},

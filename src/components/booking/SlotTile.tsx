@@ -6,6 +6,7 @@ import {makeStyles, useTheme, type Tone} from '../../common/theme';
 import {Icon, type IconName} from '../Icon';
 import {Text} from '../Text';
 import {Touchable, type TouchableProps} from '../Touchable';
+import {steadyRow} from '../steadyRow';
 
 interface Props extends Omit<TouchableProps, 'children'> {
   slot: CalendarSlot;
@@ -25,7 +26,14 @@ const LOOKS: Record<Exclude<Look, 'free'>, {tone: Tone; icon: IconName}> = {
   cancelled: {tone: 'neutral', icon: 'slash'},
 };
 
-export function SlotTile({slot, place, dimmed, compact, style, ...rest}: Props): ReactElement {
+export const SlotTile = steadyRow(function SlotTile({
+  slot,
+  place,
+  dimmed,
+  compact,
+  style,
+  ...rest
+}: Props): ReactElement {
   const t = useStaffWords();
   const {colors} = useTheme();
   const styles = useStyles();
@@ -57,7 +65,7 @@ export function SlotTile({slot, place, dimmed, compact, style, ...rest}: Props):
       {filled && <Icon name={filled.icon} color={filled.tone} size={13} />}
     </Touchable>
   );
-}
+});
 
 const useStyles = makeStyles(({colors, size, space}) => ({
   tile: {

@@ -4,6 +4,7 @@ import type {Focusable} from '../../common/data/useFields';
 import {useWords} from '../../common/i18n';
 import {Segmented} from '../fields/Segmented';
 import {TextField} from '../fields/TextField';
+import {steadyRow} from '../steadyRow';
 
 interface Props {
   field: FormField;
@@ -14,7 +15,13 @@ interface Props {
 }
 
 /** One field of a practice's form, as the patient meets it. */
-export function Question({field: {label, type, required}, value, onChange, error, ref}: Props): ReactElement {
+export const Question = steadyRow(function Question({
+  field: {label, type, required},
+  value,
+  onChange,
+  error,
+  ref,
+}: Props): ReactElement {
   const t = useWords();
   const asked = {label, error, ref, optional: !required};
   if (type === 'bool') {
@@ -40,4 +47,4 @@ export function Question({field: {label, type, required}, value, onChange, error
   ) : (
     <TextField {...typed} multiline />
   );
-}
+});

@@ -1,3 +1,4 @@
+import fc from 'fast-check';
 import {expect, test} from 'vitest';
 import {newer, withoutExpired} from './snapshot';
 
@@ -32,4 +33,32 @@ test('expired records go, at any depth', () => {
   });
   expect(withoutExpired(old, now)).toBeUndefined();
   expect(withoutExpired(fresh, now)).toBe(fresh);
+});
+
+const viewAfter = <View>(held: View, view: View) =>
+  newer({view: held, rev: 1, askedAt: 0, receivedAt: 1}, {view, rev: 2, askedAt: 0, receivedAt: 2}).view as View;
+
+test('a row keeps its identity when its list shifts', () => {
+  const held = ['a', 'b', 'c'].map(id => ({id, last: {body: id}}));
+  const moved = viewAfter(held, structuredClone([held[2], held[1]]));
+  expect(moved.map(row => held.indexOf(row))).toEqual([2, 1]);
+});
+
+test('whatever was held, the view is the one that came, and the held object if nothing changed', () => {
+  const {value} = fc.letrec(tie => ({
+    value: fc.oneof(
+      {maxDepth: 3},
+      fc.constantFrom(null, 0, 'a', 'b'),
+      fc.array(tie('value'), {maxLength: 3}),
+      fc.dictionary(fc.constantFrom('id', 'name', '0'), tie('value'), {noNullPrototype: true}),
+    ),
+  }));
+  fc.assert(
+    fc.property(value, value, (held, incoming) => {
+      expect(viewAfter(held, incoming)).toStrictEqual(incoming);
+    }),
+    {seed: 1, numRuns: 2000},
+  );
+  const held = {items: [{id: 'a', tags: ['urgent']}], rooms: []};
+  expect(viewAfter(held, structuredClone(held))).toBe(held);
 });

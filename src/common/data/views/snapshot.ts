@@ -1,4 +1,3 @@
-import {replaceEqualDeep} from '@tanstack/react-query';
 import type {ApiProblem} from '../../api/ApiProblem';
 import type {Instant} from '../../domain/time';
 
@@ -12,6 +11,24 @@ export interface Snapshot {
   receivedAt: number;
 }
 
+type Parts = Record<string, unknown>;
+
+const hasParts = (value: unknown): value is Parts => typeof value === 'object' && value !== null;
+
+/** Unchanged parts keep their identity, and a record keeps it when its list shifts, so only changed rows are drawn. */
+function keepingUnchanged(held: unknown, incoming: unknown): unknown {
+  if (!hasParts(held) || !hasParts(incoming) || Array.isArray(held) !== Array.isArray(incoming)) return incoming;
+  const idOf = (part: unknown): unknown => (hasParts(part) ? part.id : undefined);
+  const byId = Array.isArray(held) ? new Map(held.map(part => [idOf(part), part])) : undefined;
+  const parts = Object.entries(incoming).map(([key, part]): [string, unknown] => [
+    key,
+    keepingUnchanged(byId && idOf(part) ? byId.get(idOf(part)) : held[key], part),
+  ]);
+  if (parts.length === Object.keys(held).length && parts.every(([key, part]) => key in held && part === held[key]))
+    return held;
+  return byId ? parts.map(([, part]) => part) : Object.fromEntries(parts);
+}
+
 /**
  * The higher revision wins. So does whatever was asked for after the held one arrived: it cannot be older, and
  * after a restore from backup it is the only way forward.
@@ -19,8 +36,7 @@ export interface Snapshot {
 export function newer(held: Snapshot | undefined, incoming: Snapshot): Snapshot {
   if (!held) return incoming;
   const wins = incoming.askedAt > held.receivedAt || (incoming.rev ?? -1) >= (held.rev ?? Infinity);
-  // Unchanged parts keep their identity, so that only changed rows are drawn again.
-  return wins ? {...incoming, view: replaceEqualDeep(held.view, incoming.view)} : held;
+  return wins ? {...incoming, view: keepingUnchanged(held.view, incoming.view)} : held;
 }
 
 const expiryOf = (value: unknown): Instant => Date.parse((value as {expiresAt?: string} | null)?.expiresAt ?? '');

@@ -3,7 +3,7 @@ import {View} from 'react-native';
 import type {BoardTicket} from '../../../common/contract/tickets';
 import {useStaffWords} from '../../../common/i18n';
 import {makeStyles} from '../../../common/theme';
-import {sameTicketProps, TicketRow, type RowWidth} from '../../../components/board/TicketRow';
+import {TicketRow, type RowWidth} from '../../../components/board/TicketRow';
 import {Button} from '../../../components/Button';
 import {Icon} from '../../../components/Icon';
 import {IconButton} from '../../../components/IconButton';
@@ -83,7 +83,7 @@ export const CalledCard = memo(function CalledCard({ticket, width, pending, offl
       </Row>
     </View>
   );
-}, sameTicketProps);
+});
 
 const useStyles = makeStyles(({colors, space, radius}) => ({
   card: {

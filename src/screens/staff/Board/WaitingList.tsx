@@ -4,6 +4,7 @@ import {useStaffWords} from '../../../common/i18n';
 import {useTheme} from '../../../common/theme';
 import {DragList, type Scroller} from '../../../components/board/DragList';
 import {TicketRow, type RowWidth} from '../../../components/board/TicketRow';
+import {useTopFirst} from '../../../components/useTopFirst';
 import {useDesk} from './deskState';
 import {ROW_EVENTS} from './rowEvents';
 import {moveToGap} from './ticketActions';
@@ -23,6 +24,7 @@ const TOUCH_TARGET = 44;
 export function WaitingList({waiting, width, pending, canDrag, scroller}: Props): ReactElement {
   const t = useStaffWords();
   const byGrip = useTheme().size.row >= TOUCH_TARGET;
+  const rows = useTopFirst(waiting);
   const grip = byGrip && canDrag && waiting.length > 1;
   return (
     <DragList
@@ -39,7 +41,7 @@ export function WaitingList({waiting, width, pending, canDrag, scroller}: Props)
         waiting[index] && <TicketRow ticket={waiting[index]} events={ROW_EVENTS} width={width} grip={grip} />
       }
     >
-      {waiting.map((ticket, index) => (
+      {rows.map((ticket, index) => (
         <TicketRow
           key={ticket.id}
           ticket={ticket}

@@ -15,6 +15,7 @@ import {Notice} from '../../../components/Notice';
 import {PatientPreview} from '../../../components/patient/PatientPreview';
 import {Row} from '../../../components/Row';
 import {Stack} from '../../../components/Stack';
+import {steadyRow} from '../../../components/steadyRow';
 import {Text} from '../../../components/Text';
 import {TextField} from '../../../components/fields/TextField';
 import {Toggle} from '../../../components/fields/Toggle';
@@ -29,10 +30,10 @@ function withInserted(fields: FormField[], index: number, field: FormField): For
   return [...others.slice(0, index), field, ...others.slice(index)];
 }
 
-function TriedQuestion({field}: {field: FormField}): ReactElement {
+const TriedQuestion = steadyRow(function TriedQuestion({field}: {field: FormField}): ReactElement {
   const [value, setValue] = useState<AnswerValue>();
   return <Question field={field} value={value} onChange={setValue} />;
-}
+});
 
 interface Props {
   /** Missing for a new form. */
@@ -120,7 +121,7 @@ export function Editor({id, initial, onSaved}: Props): ReactElement {
               number={index + 1}
               isLast={index === fields.length - 1}
               isNew={field.key === addedKey}
-              marked={form.at(`fields.${index}.label`)}
+              {...form.at(`fields.${index}.label`)}
               onChange={changes => form.set({fields: withInserted(fields, index, {...field, ...changes})})}
               onMove={by => form.set({fields: withInserted(fields, index + by, field)})}
               onRemove={() => remove(field, index)}

@@ -8,19 +8,28 @@ import {IconButton} from '../../../components/IconButton';
 import {Row} from '../../../components/Row';
 import {Segmented} from '../../../components/fields/Segmented';
 import {TextField} from '../../../components/fields/TextField';
+import {steadyRow} from '../../../components/steadyRow';
 
-interface Props {
+interface Props extends Marked {
   field: FormField;
   number: number;
   isLast: boolean;
   isNew: boolean;
-  marked: Marked;
   onChange: (changes: Partial<FormField>) => void;
   onMove: (by: -1 | 1) => void;
   onRemove: () => void;
 }
 
-export function QuestionCard({field, number, isLast, isNew, marked, onChange, onMove, onRemove}: Props): ReactElement {
+export const QuestionCard = steadyRow(function QuestionCard({
+  field,
+  number,
+  isLast,
+  isNew,
+  onChange,
+  onMove,
+  onRemove,
+  ...marked
+}: Props): ReactElement {
   const t = useStaffWords();
   const name = t('forms.question', {number});
   return (
@@ -54,4 +63,4 @@ export function QuestionCard({field, number, isLast, isNew, marked, onChange, on
       </Row>
     </Card>
   );
-}
+});

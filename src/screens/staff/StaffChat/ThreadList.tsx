@@ -14,6 +14,7 @@ import {Row} from '../../../components/Row';
 import {Text} from '../../../components/Text';
 import {Touchable} from '../../../components/Touchable';
 import {webProps} from '../../../components/webProps';
+import {useTopFirst} from '../../../components/useTopFirst';
 
 interface RowProps {
   thread: Thread;
@@ -68,7 +69,7 @@ export function ThreadList({threads, selectedId, onOpen}: Props): ReactElement {
   const isFolded = (thread: Thread): boolean => thread.automatic && thread.id !== selectedId;
   const shown = threads.filter(thread => !isFolded(thread));
   const folded = threads.filter(thread => isFolded(thread) && thread.last);
-  const rows = showsAll ? [...shown, ...folded] : shown;
+  const rows = useTopFirst(showsAll ? [...shown, ...folded] : shown);
   return (
     <>
       {rows.length === 0 ? (
