@@ -7,6 +7,15 @@ import typescript from 'typescript-eslint';
 const TESTS = ['**/*.test.{ts,tsx}', 'test/**'];
 const SOURCE = ['App.tsx', '{src,server,web,demo,bench/simulation}/**/*.{ts,tsx}'];
 
+/** TypeScript and Node accept all of these, so nothing else would tell before a phone crashes. */
+const message = 'Not to be relied on in React Native and Hermes.';
+const NOT_ON_PHONES = {
+  globals: 'window document navigator location localStorage crypto structuredClone TextDecoder Intl'
+    .split(' ')
+    .map(name => ({name, message})),
+  properties: ['toSorted', 'groupBy', 'fromAsync', 'withResolvers'].map(property => ({property, message})),
+};
+
 export default defineConfig(
   {ignores: ['dist', 'build', 'android', 'ios', 'test-results', 'screenshots']},
   js.configs.recommended,
@@ -57,10 +66,22 @@ export default defineConfig(
     },
   },
   {
+    files: ['App.tsx', 'src/**'],
+    ignores: [...TESTS, '**/*.web.*'],
+    rules: {
+      'no-restricted-globals': ['error', ...NOT_ON_PHONES.globals],
+      'no-restricted-properties': ['error', ...NOT_ON_PHONES.properties],
+    },
+  },
+  {
     files: ['src/common/domain/**'],
     ignores: TESTS,
     rules: {
-      'no-restricted-properties': ['error', {object: 'Math', property: 'random', message: 'The domain is pure.'}],
+      'no-restricted-properties': [
+        'error',
+        ...NOT_ON_PHONES.properties,
+        {object: 'Math', property: 'random', message: 'The domain is pure.'},
+      ],
     },
   },
   {

@@ -1,7 +1,7 @@
 import {fork} from 'node:child_process';
 import {once} from 'node:events';
 import {act, configure, fireEvent, screen} from '@testing-library/react-native';
-import {AppState} from 'react-native';
+import {AppState, Dimensions} from 'react-native';
 import {WebSocket} from 'ws';
 
 configure({asyncUtilTimeout: 30_000});
@@ -24,5 +24,7 @@ export async function press(name: string | RegExp) {
   await act(async () => fireEvent.press(button));
 }
 
-export const fill = async (label: string, text: string) =>
+export const fill = async (label: string | RegExp, text: string) =>
   fireEvent.changeText(await screen.findByLabelText(label), text);
+
+export const setWindowWidth = (width: number) => Dimensions.set({window: {width, height: 844, scale: 2, fontScale: 1}});

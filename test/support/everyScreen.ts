@@ -1,6 +1,7 @@
+import {randomUUID} from 'node:crypto';
 import {SCREEN_PATHS} from '../../src/common/routes';
 import {addDays, dayOf} from '../../src/common/domain/time';
-import type {peopleOf} from './client';
+import {clientOf} from './client';
 
 export const SMALL = {queues: 1, waiting: 3, threads: 3, messages: 4, fields: 3, requests: 3, rooms: 2};
 export const LARGE = {queues: 10, waiting: 60, threads: 200, messages: 500, fields: 50, requests: 200, rooms: 20};
@@ -11,13 +12,16 @@ async function inTurn<Made>(count: number, make: (index: number) => Promise<Made
   return made;
 }
 
-/** A practice with something on every screen, and a patient of it who has used everything. */
-export async function filledPractice({createPractice, patient}: ReturnType<typeof peopleOf>, size: typeof SMALL) {
-  const {id: practiceId, code, queueId: first, admin} = await createPractice();
+/** Puts something on every screen of a practice, and returns a patient of it who has used everything. */
+export async function fillPractice(url: string, {code, token}: {code: string; token: string}, size: typeof SMALL) {
+  const admin = clientOf(url, {token});
+  const patient = () => clientOf(url, {deviceId: randomUUID()});
+  const {body: practice, headers} = await admin.request('GET', `/practices/${code}`);
+  const [practiceId, first] = [practice.id, practice.queues[0].id];
   const device = patient();
   const patientName = 'Anna Berg';
   const more = await inTurn(size.queues - 1, index => admin.post('/queues', {name: `Dr. ${index + 2}`}));
-  const today = dayOf(Date.now(), 'Europe/Berlin');
+  const today = dayOf(Number(headers.get('x-now')), practice.timeZone);
   const week = {from: today, until: addDays(today, 13), weekdays: [1, 2, 3, 4, 5, 6, 7], includeHolidays: true};
   for (const queueId of [first, ...more.map(({id}) => id)]) {
     await inTurn(size.waiting, index => admin.post('/tickets', {queueId, patientName: `Patient ${index}`}));
@@ -52,7 +56,7 @@ export async function filledPractice({createPractice, patient}: ReturnType<typeo
   );
 
   const params = {code, ticketId: ticket.id, formId: form.id, threadId: thread.id, token: 'used-up'};
-  return {params, token: admin.token, deviceId: device.deviceId};
+  return {params, deviceId: device.deviceId};
 }
 
 /** Each screen's name and URL, from the app's own table. */
