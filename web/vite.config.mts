@@ -2,7 +2,7 @@ import {createRequire} from 'node:module';
 import react from '@vitejs/plugin-react';
 import {defineConfig} from 'vite';
 import {axiosWithoutFetch, importPartsDirectly, practiceTimeZones, routesForScreens} from './plugins/leaveOut.mjs';
-import {headStart, serviceWorker} from './plugins/scripts.mjs';
+import {compileEarly, headStart, serviceWorker} from './plugins/scripts.mjs';
 import {worklets} from './plugins/worklets.mjs';
 
 const require = createRequire(import.meta.url);
@@ -19,6 +19,7 @@ export default defineConfig(({mode}) => ({
     routesForScreens(),
     serviceWorker(),
     headStart(),
+    compileEarly(),
     react(),
     importPartsDirectly(),
   ],
