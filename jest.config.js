@@ -10,5 +10,6 @@ module.exports = {
     'node_modules/(?!(@?react-native|@react-navigation|@noble|@sayem314|@bugsnag|@sentry|culori|uqr))',
   ],
   moduleNameMapper: {'\\.ttf$': '<rootDir>/test/mocks/font.js'},
-  testTimeout: 120_000,
+  // With a cold cache, the first test of a file also compiles React Native and the app.
+  testTimeout: 600_000,
 };
