@@ -43,11 +43,12 @@ async function busyMonday() {
 }
 
 test('24 hours and a minute after a busy day only bookings are left, and a day after their slots nothing', async () => {
-  const {server, staff, patients, walkIn, canaries, liveUntil, refOf, tracesOf} = await busyMonday();
+  const {server, staff, queueId, patients, walkIn, canaries, liveUntil, refOf, tracesOf} = await busyMonday();
   const evening = Date.parse(`${MONDAY}T17:00:00Z`);
   await liveUntil(evening);
   await staff.post(`/tickets/${patients[1].records.ticket.id}/remove`, {block: true});
   await staff.patch(`/tickets/${walkIn.id}`, {patientName: 'Last of the day'});
+  await staff.post(`/undo/${(await staff.post('/tickets', {queueId, patientName: 'By mistake'})).undoId}`);
   const ofPatients = async () => rowsWhere(await allRows(server), (_, table) => !ABOUT_NO_PATIENT.includes(table));
   const filled = [...ABOUT_NO_PATIENT, ...SHORT_LIVED, ...Object.keys(await ofPatients())];
   const {all} = server.services.database.catalog;

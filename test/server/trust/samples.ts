@@ -23,7 +23,7 @@ export const SAMPLE_ENV = {
   ANDROID_CERT_SHA256: 'ab'.repeat(32),
 };
 
-const PICTURE = await picture();
+const PICTURE = picture();
 
 /** By the part of the path in front of the parameter. */
 const idsOf = (practice: BusyPractice, {records}: BusyPatient) => ({
@@ -149,8 +149,8 @@ export function samplesOf(route: Route, who: Who, practice: BusyPractice, patien
     .map(sample => ({...sample, as: sample.as ?? usual, params: {...params, ...sample.params}}));
 }
 
-export const send = (client: Client, route: Route, sample: Sample) =>
-  client.request(route.method, `/${addressOf(route, sample)}`, route.upload ? PICTURE : sample.body);
+export const send = async (client: Client, route: Route, sample: Sample) =>
+  client.request(route.method, `/${addressOf(route, sample)}`, route.upload ? await PICTURE : sample.body);
 
 /** The JSON schema of each field that the route reads from its query or body. */
 export const fieldsOf = (route: Route, part: 'query' | 'body') =>
