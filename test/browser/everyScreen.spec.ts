@@ -86,3 +86,16 @@ for (const area of ['patient', 'staff']) {
     return playAll({open, server}, chosen(failed, area), {locale: 'de-DE'}, rawTextOn);
   });
 }
+
+test('the checks find what they look for', async ({page}) => {
+  await page.setContent(`<div id="root" style="width: 100px; height: 100px; overflow: hidden">
+    <p style="white-space: nowrap">Arbeitsunfähigkeitsbescheinigung</p>
+    <p style="width: 20px; overflow: hidden; text-overflow: ellipsis">Speichern</p>
+    <p style="margin-top: 200px">chat.send {{name}} queue_full</p>`);
+  expect(await cutOffOn(page)).toEqual([
+    'too wide: Arbeitsunfähigkeitsbescheinigung',
+    'too wide: Speichern',
+    'too tall: chat.send {{name}} queue_full',
+  ]);
+  expect(await rawTextOn(page)).toEqual(['chat.send', '{{', '}}', 'queue_full']);
+});

@@ -13,7 +13,7 @@ async function save(name: string, picture: Buffer, width: number) {
 }
 
 async function sideBySide({browser}: Camera, phone: Buffer, desk: Buffer) {
-  const page = await browser.newPage({viewport: {width: 1590, height: 760}, deviceScaleFactor: 2});
+  const page = await browser.newPage({viewport: {width: 1612, height: 760}, deviceScaleFactor: 2});
   await page.setContent(`<body style="margin:0;height:760px;display:flex;gap:32px;align-items:center;justify-content:center">
     <img src="${inline(phone)}" style="height:720px;border:10px solid #1c2733;border-radius:40px">
     <img src="${inline(desk)}" style="width:1170px;border:10px solid #1c2733;border-radius:18px">`);
@@ -23,8 +23,10 @@ async function sideBySide({browser}: Camera, phone: Buffer, desk: Buffer) {
 /** The few pictures that the docs show. */
 export async function drawDocsPictures(camera: Camera) {
   mkdirSync('docs/pictures', {recursive: true});
-  const desk = {viewport: {width: 1280, height: 760}, deviceScaleFactor: 2};
-  const wait = await (await camera.at('phone', {deviceScaleFactor: 2}))(scene('MyWait-usual'));
+  const desk = {viewport: {width: 1440, height: 860}, deviceScaleFactor: 2};
+  const wait = await (
+    await camera.at('phone', {viewport: {width: 390, height: 796}, deviceScaleFactor: 2})
+  )(scene('MyWait-usual'));
   const board = await (await camera.at('desk', desk))(scene('Board-usual'));
   await save('overview', await sideBySide(camera, wait, board), 1800);
   await save('board', board, 1600);

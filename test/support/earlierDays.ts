@@ -18,7 +18,14 @@ export async function addEarlierDays({services}, {id, queueId}, count) {
       promisedUntil: forecast.latest,
     }));
     const hours = JSON.stringify(countByHour(tickets, 'Europe/Berlin'));
-    return {id: day, queueId, queueName: 'Sprechstunde', day, hours, expiresAt: Date.parse(day) + 700 * DAY};
+    return {
+      id: `${queueId}-${day}`,
+      queueId,
+      queueName: 'Sprechstunde',
+      day,
+      hours,
+      expiresAt: Date.parse(day) + 700 * DAY,
+    };
   });
   await services.store.write(id, scope => scope.insert('queueDays', rows).execute());
 }

@@ -40,7 +40,7 @@ export function DueBookings({bookings, narrow, pending, offline}: Props): ReactE
             <Text numberOfLines={narrow ? 1 : 2} style={styles.words}>
               <Text variant="small" bold color="info">{`${time(booking.start)}\u2002`}</Text>
               {booking.name}
-              {!narrow && booking.reason ? <Text color="quiet">{` · ${booking.reason}`}</Text> : null}
+              {!narrow && booking.reason ? <Text color="quiet">{` ·\u00A0${booking.reason}`}</Text> : null}
             </Text>
             {narrow ? (
               <IconButton icon={busy ? 'loader' : 'user-check'} color="brand" label={label} {...common} />
