@@ -1,5 +1,5 @@
 import {create} from 'zustand';
-import type {Instant} from '../domain/time';
+import {SECOND, type Instant} from '../domain/time';
 
 export interface Connection {
   hasNetwork: boolean;
@@ -23,6 +23,14 @@ export const isOnline = ({hasNetwork, serverAnswers}: Connection = useConnection
 /** A device's own clock may be a day off. */
 export const serverNow = (): Instant => Date.now() + useConnection.getState().clockOffset;
 
+/** The offset wavers with each answer's travel time, and every change draws all that shows a time. */
+const WAVERS_BY = 2 * SECOND;
+
 export function heardFromServer(itsClock: Instant = serverNow()): void {
-  useConnection.setState({serverAnswers: true, lastContact: itsClock, clockOffset: itsClock - Date.now()});
+  const moved = Math.abs(itsClock - serverNow()) > WAVERS_BY;
+  useConnection.setState({
+    serverAnswers: true,
+    lastContact: itsClock,
+    ...(moved && {clockOffset: itsClock - Date.now()}),
+  });
 }

@@ -1,7 +1,7 @@
 import moment from 'moment-timezone';
 import {use, useEffect, useMemo, useState} from 'react';
 import {useConnection} from '../api/connection';
-import {dayOf, MINUTE, SECOND, wallTimeOf, type Day, type Instant} from '../domain/time';
+import {dayOf, MINUTE, wallTimeOf, type Day, type Instant} from '../domain/time';
 import {writeDate} from '../domain/typed';
 import {useLanguage} from '../i18n';
 import {TimeZoneContext} from './practice';
@@ -64,8 +64,7 @@ export function useNow(step: number): Instant {
     const timer = setInterval(() => setNow(Date.now()), step);
     return () => clearInterval(timer);
   }, [step]);
-  // The offset wavers with each answer's travel time, which is no reason to draw again.
-  return now + useConnection(({clockOffset}) => Math.round(clockOffset / SECOND) * SECOND);
+  return now + useConnection(({clockOffset}) => clockOffset);
 }
 
 export const useToday = (): Day => useTimes().dayOf(useNow(MINUTE));

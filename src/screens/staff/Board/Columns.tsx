@@ -40,7 +40,6 @@ function SideBySide({board, ...shared}: Props): ReactElement {
   const styles = useStyles();
   const queueNames = useQueueNames(board);
   const {queues, rooms} = board;
-  const currentId = useDesk(desk => desk.queueId) ?? queues[0]?.id;
   const room = useWindowDimensions().width - RAIL_AND_MARGINS;
   const withFinished = (room - SIDE_LIST) / queues.length >= 400;
   const each = (room - (withFinished ? SIDE_LIST : 0)) / queues.length;
@@ -54,12 +53,7 @@ function SideBySide({board, ...shared}: Props): ReactElement {
         contentContainerStyle={[styles.columns, {minWidth: queues.length * (NARROWEST_COLUMN + GAP) - GAP}]}
       >
         {queues.map(queue => (
-          <QueueColumn
-            key={queue.id}
-            {...{queue, queueNames, rooms, width}}
-            {...shared}
-            current={queues.length > 1 && queue.id === currentId}
-          />
+          <QueueColumn key={queue.id} {...{queue, queueNames, rooms, width}} {...shared} />
         ))}
         {withFinished && (
           <View role="region" aria-label={t('board.finished.title')} style={styles.finished}>

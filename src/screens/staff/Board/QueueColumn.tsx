@@ -1,5 +1,5 @@
 import {memo, type ReactElement, type ReactNode} from 'react';
-import {ScrollView, View} from 'react-native';
+import {ScrollView, View, type ViewProps} from 'react-native';
 import {useShallow} from 'zustand/react/shallow';
 import type {StaffBooking} from '../../../common/contract/bookings';
 import type {Board, BoardQueue} from '../../../common/contract/desk';
@@ -25,14 +25,19 @@ interface Props {
   search: string;
   width: RowWidth;
   offline: boolean;
-  /** The keys act on this queue, among several. */
-  current?: boolean;
   /** On a phone everything scrolls as one page, with this at its top. */
   above?: ReactNode;
 }
 
+/** Marks the queue that the keys act on. Apart from the column, so that a press in another queue draws no rows. */
+function Frame({queue, queueNames, ...rest}: Pick<Props, 'queue' | 'queueNames'> & ViewProps): ReactElement {
+  const styles = useStyles();
+  const current = useDesk(desk => queueNames.length > 1 && (desk.queueId ?? queueNames[0]?.id) === queue.id);
+  return <View {...rest} style={[styles.card, styles.column, current && styles.current]} />;
+}
+
 export const QueueColumn = memo(function QueueColumn(props: Props): ReactElement {
-  const {queue, queueNames, rooms, search, width, offline, current, above} = props;
+  const {queue, queueNames, rooms, search, width, offline, above} = props;
   const t = useStaffWords();
   const styles = useStyles();
   const {scroller, props: scrolling} = useScroller();
@@ -78,13 +83,13 @@ export const QueueColumn = memo(function QueueColumn(props: Props): ReactElement
     );
   }
   return (
-    <View {...region} style={[styles.card, styles.column, current && styles.current]}>
+    <Frame {...region} {...{queue, queueNames}}>
       {header}
       <ScrollView {...scrolling} style={styles.rows}>
         {tickets}
       </ScrollView>
       {bookings.length > 0 && <ScrollView style={styles.due}>{due}</ScrollView>}
-    </View>
+    </Frame>
   );
 });
 
