@@ -15,6 +15,7 @@ import {openField, sealField, type Opened, type Sealed} from '../adapters/crypto
 import {preparedByTable, Statement} from '../adapters/database/prepared';
 import type {Db, PracticeRow, PracticeTable, Row, Tables} from '../adapters/database/tables';
 import type {Event} from './events';
+import {isWholeTable, readMarks, writeMarks} from './marks';
 import {forgetTables, MOST_MEMOS, type Memos} from './memory';
 
 /** What all scopes of one transaction share. */
@@ -55,9 +56,11 @@ interface UntypedDb {
  * It notes the tables that were read and written, which is all that live updates need.
  */
 export class Scope {
-  readonly tablesRead = new Set<string>(['practices']);
-
-  constructor(private readonly sitting: Sitting) {}
+  constructor(
+    private readonly sitting: Sitting,
+    readonly tablesRead = new Set<string>(['practices']),
+    private readonly deviceRef?: string,
+  ) {}
 
   /** `prepared` for a query on a scope. In `build`, the practice has only its id, and that and `now` are blanks too. */
   static prepared<Values, Result>(
@@ -69,16 +72,17 @@ export class Scope {
       const query = statement.bind(scope.shared, {id: scope.practice.id, now: scope.now, values}, blanks => {
         const standIn = new Scope({
           ...scope.sitting,
+          memos: new Map(),
           now: blanks.now,
           practice: {id: blanks.id} as PracticeRow,
           writing: scope.sitting.writing && {...scope.writing, touched},
         });
         const built = build(standIn, blanks.values);
-        for (const table of standIn.tablesRead) read.add(table);
+        for (const table of standIn.tablesRead) if (table !== 'practices') read.add(table);
         return built;
       });
-      for (const table of read) scope.tablesRead.add(table);
-      for (const table of touched) scope.touch(table as keyof Tables);
+      for (const table of read) scope.noteRead(table);
+      for (const table of touched) if (isWholeTable(table)) scope.touch(table as keyof Tables);
       return (await scope.shared.executeQuery(query)).rows;
     };
   }
@@ -104,7 +108,7 @@ export class Scope {
 
   /** To join a second table, join `scope.from(other).selectAll().as(name)`, so that it is filtered and noted too. */
   from<Table extends PracticeTable>(table: Table): Select<Table> {
-    this.tablesRead.add(table);
+    this.noteRead(table);
     return this.narrow(this.untyped.selectFrom(table), table, '>') as Select<Table>;
   }
 
@@ -139,11 +143,12 @@ export class Scope {
   }
 
   async rowsOfDevice<Table extends PracticeTable>(table: Table, deviceRef: string): Promise<Row<Table>[]> {
-    return (await selectOfDevice(table as AnyTable)(this, deviceRef)) as Row<Table>[];
+    return (await selectOfDevice(table as AnyTable)(this.onlyFor(deviceRef), deviceRef)) as Row<Table>[];
   }
 
   async insertRow<Table extends PracticeTable>(table: Table, row: NewRow<Table>): Promise<void> {
-    await insertRow(table as AnyTable)(this, row as NewRow<AnyTable>);
+    const {deviceRef} = row as {deviceRef?: string | null};
+    await insertRow(table as AnyTable)(this.onlyFor(deviceRef ?? undefined), row as NewRow<AnyTable>);
   }
 
   async updateRow<Table extends PracticeTable>(
@@ -201,13 +206,23 @@ export class Scope {
 
   /** Marks a table as written. `insert`, `update` and `delete` do so themselves. */
   touch(table: keyof Tables): void {
-    this.writing.touched.add(table);
-    forgetTables(this.sitting.memos, [table]);
+    const marks = writeMarks(table, this.deviceRef);
+    for (const mark of marks) this.writing.touched.add(mark);
+    forgetTables(this.sitting.memos, marks);
   }
 
   /** The same transaction, noting its reads apart. */
   fork(): Scope {
     return new Scope(this.sitting);
+  }
+
+  /** For queries that keep to one device's rows by themselves. Other patients' views are then not rebuilt for them. */
+  onlyFor(deviceRef: string | undefined): Scope {
+    return new Scope(this.sitting, this.tablesRead, deviceRef);
+  }
+
+  private noteRead(table: string): void {
+    for (const mark of readMarks(table, this.deviceRef)) this.tablesRead.add(mark);
   }
 
   private get writing(): NonNullable<Sitting['writing']> {

@@ -1,5 +1,6 @@
+import {setImmediate as letRequestsIn} from 'node:timers/promises';
 import websocket from '@fastify/websocket';
-import type {FastifyInstance} from 'fastify';
+import type {FastifyInstance, preHandlerHookHandler} from 'fastify';
 import Router from 'find-my-way';
 import type {WebSocket} from 'ws';
 import {ClientMessage, LIVE_LIMITS, LIVE_PATH} from '../../src/common/contract/live';
@@ -16,6 +17,7 @@ import {asRefusal} from './errors';
 import type {Hub, Subscriber} from './hub';
 
 const HEARTBEAT = 30 * SECOND;
+const PINGS_AT_ONCE = 50;
 const MOST_UNREAD_BYTES = 4 * 1024 * 1024;
 const MOST_WAITING_MESSAGES = 4 * LIVE_LIMITS.topics;
 const MOST_SOCKETS = 50_000;
@@ -128,6 +130,19 @@ class Connection implements Subscriber {
   }
 }
 
+/** Or the reply, and the request with it, would stay in memory for as long as the socket lives. */
+const dropReply: preHandlerHookHandler = (request, reply, done) => {
+  if (request.ws) reply.raw.detachSocket(request.raw.socket);
+  done();
+};
+
+async function beatAll(connections: Set<Connection>): Promise<void> {
+  for (const [place, connection] of [...connections].entries()) {
+    connection.beat();
+    if (place % PINGS_AT_ONCE === PINGS_AT_ONCE - 1) await letRequestsIn();
+  }
+}
+
 export async function serveLive(
   app: FastifyInstance,
   endpoints: Endpoint[],
@@ -141,20 +156,21 @@ export async function serveLive(
   const around = {services, hub, topics};
   const connections = new Set<Connection>();
   const socketsOf = new Map<string, number>();
-  const heartbeat = setInterval(() => connections.forEach(connection => connection.beat()), HEARTBEAT).unref();
+  const heartbeat = setInterval(() => void beatAll(connections), HEARTBEAT).unref();
   services.onClose(() => clearInterval(heartbeat));
 
   await app.register(async live => {
     await live.register(websocket, {
       options: {maxPayload: LIVE_LIMITS.messageBytes},
-      errorHandler: (_error, socket) => socket.terminate(),
       // Clients reconnect by themselves, and one that never reads would hold up the shutdown.
       preClose(done) {
         for (const socket of live.websocketServer.clients) socket.terminate();
         live.websocketServer.close(() => done());
       },
     });
-    live.get(LIVE_PATH, {websocket: true}, (socket, request) => {
+    live.get(LIVE_PATH, {websocket: true, preHandler: dropReply}, (socket, request) => {
+      // The plugin's own listener holds on to the request.
+      socket.removeAllListeners('error').on('error', socket.terminate);
       const address = clientAddress(request.ip);
       const open = socketsOf.get(address) ?? 0;
       if (connections.size >= MOST_SOCKETS || (open >= MOST_SOCKETS_OF_AN_ADDRESS && !isLoopback(address))) {

@@ -1,9 +1,11 @@
-import {MINUTE} from '../../src/common/domain/time';
+import {MINUTE, type Instant} from '../../src/common/domain/time';
 import type {TableName} from '../adapters/database/database';
+import type {Db} from '../adapters/database/tables';
 import type {Job} from '../core/feature';
 import type {Services} from '../core/services';
 
-const ROWS_AT_ONCE = 500;
+const ROWS_READ_AT_ONCE = 2000;
+const ROWS_DELETED_AT_ONCE = 100;
 
 /** Stand for any table with `id` and `expiresAt`, since the real name is only known at run time. */
 type AnyPracticeTable = 'cards';
@@ -11,18 +13,32 @@ type AnyOtherTable = 'sessions';
 
 const letRequestsIn = (): Promise<void> => new Promise(resolve => setImmediate(resolve));
 
+/** Walks along the index in steps. Asked for all of them at once, SQLite reads the whole table. */
+async function ownersOfExpired(db: Db, table: AnyPracticeTable, now: Instant): Promise<Set<string>> {
+  const owners = new Set<string>();
+  for (let after = -1; after < now; await letRequestsIn()) {
+    const expired = db.selectFrom(table).where('expiresAt', '>', after).where('expiresAt', '<=', now);
+    const last = await expired
+      .select('expiresAt')
+      .orderBy('expiresAt')
+      .limit(1)
+      .offset(ROWS_READ_AT_ONCE)
+      .executeTakeFirst();
+    const upTo = last?.expiresAt ?? now;
+    const step = db.selectFrom(table).where('expiresAt', '>', after).where('expiresAt', '<=', upTo);
+    for (const {practiceId} of await step.select('practiceId').execute()) owners.add(practiceId);
+    after = upTo;
+  }
+  return owners;
+}
+
 /** Goes through the practice's own transaction, so that features can count what expires and screens follow. */
 async function sweepPractices({database, store, clock, log}: Services, tables: TableName[]): Promise<void> {
   const due = new Map<string, AnyPracticeTable[]>();
+  const now = clock();
   for (const table of tables as AnyPracticeTable[]) {
-    const owners = await database.db
-      .selectFrom(table)
-      .select('practiceId')
-      .where('expiresAt', '<=', clock())
-      .groupBy('practiceId')
-      .execute();
-    for (const {practiceId} of owners) due.set(practiceId, [...(due.get(practiceId) ?? []), table]);
-    await letRequestsIn();
+    for (const practiceId of await ownersOfExpired(database.db, table, now))
+      due.set(practiceId, [...(due.get(practiceId) ?? []), table]);
   }
   for (const [practiceId, dueTables] of due) {
     await store
@@ -35,10 +51,18 @@ async function sweepPractices({database, store, clock, log}: Services, tables: T
   }
 }
 
-async function sweepTable({database: {db}, clock}: Services, table: AnyOtherTable): Promise<void> {
-  const expired = db.selectFrom(table).select('id').where('expiresAt', '<=', clock()).limit(ROWS_AT_ONCE);
-  while ((await db.deleteFrom(table).where('id', 'in', expired).executeTakeFirst()).numDeletedRows > 0) {
-    await letRequestsIn();
+async function sweepTable({database, clock}: Services, table: AnyOtherTable): Promise<void> {
+  const now = clock();
+  const expired = database.db
+    .selectFrom(table)
+    .select('id')
+    .where('expiresAt', '<=', now)
+    .orderBy('expiresAt')
+    .limit(ROWS_DELETED_AT_ONCE);
+  for (let rows = await expired.execute(); rows.length > 0; rows = await expired.execute()) {
+    const ids = rows.map(({id}) => id);
+    // A counter may have begun anew meanwhile.
+    await database.write(db => db.deleteFrom(table).where('id', 'in', ids).where('expiresAt', '<=', now).execute());
   }
 }
 

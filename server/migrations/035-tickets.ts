@@ -42,7 +42,7 @@ export async function tickets(schema: Schema): Promise<void> {
     .addColumn('expiresAt', 'bigint', required)
     .execute();
   await index(schema, 'tickets', ['practiceId']);
-  await index(schema, 'tickets', ['queueId']);
+  await index(schema, 'tickets', ['queueId', 'dayEndsAt']);
   await index(schema, 'tickets', ['deviceRef']);
   await index(schema, 'tickets', ['state', 'dayEndsAt']);
   await index(schema, 'tickets', ['expiresAt']);

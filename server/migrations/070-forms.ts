@@ -17,6 +17,7 @@ export async function forms(schema: Schema): Promise<void> {
     .addColumn('fields', 'json', required)
     .addColumn('expiresAt', 'bigint', required)
     .execute();
+  await index(schema, 'earlierForms', ['practiceId']);
   await index(schema, 'earlierForms', ['formId', 'version']);
   await index(schema, 'earlierForms', ['expiresAt']);
 

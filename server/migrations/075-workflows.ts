@@ -16,6 +16,7 @@ export async function workflows(schema: Schema): Promise<void> {
     .addColumn('workflowId', 'text', requiredPartOf('workflows'))
     .addColumn('bookingId', 'text', requiredPartOf('bookings'))
     .execute();
+  await index(schema, 'workflowRuns', ['practiceId']);
   await index(schema, 'workflowRuns', ['workflowId']);
   await index(schema, 'workflowRuns', ['bookingId']);
 }

@@ -1,4 +1,5 @@
 import {expect, test} from 'vitest';
+import {addCard} from '../../server/features/cards/cards';
 import {addRoom, listRooms} from '../../server/features/rooms/rooms';
 import {testServer} from '../support/onBothDatabases';
 
@@ -52,4 +53,22 @@ test('a read may not use a write that is already compiled', async () => {
 
   await expect(store.read(id, insert('B'))).rejects.toThrow('A read may not write');
   expect(await stored()).toEqual(['A']);
+});
+
+test("a write for one device leaves another's view alone, and a write for all does not", async () => {
+  const {id, store} = await practiceStore();
+  const loads: string[] = [];
+  const cardsOf = (deviceRef: string) =>
+    store.read(id, scope =>
+      scope.remember(deviceRef, fresh => (loads.push(deviceRef), fresh.rowsOfDevice('cards', deviceRef))),
+    );
+  const counts = async () => [(await cardsOf('01')).length, (await cardsOf('02')).length];
+  await counts();
+
+  await store.write(id, scope => addCard(scope, {type: 'notice', kind: 'broadcast', deviceRef: '02'}));
+  expect(await counts()).toEqual([0, 1]);
+  expect(loads).toEqual(['01', '02', '02']);
+
+  await store.write(id, scope => scope.delete('cards').execute());
+  expect(await counts()).toEqual([0, 0]);
 });

@@ -82,15 +82,30 @@ export const keepDays: Job = {
   every: MINUTE,
   async run(services) {
     const {database, store, clock} = services;
+    // A practice keeps all its finished days at once, so each queue's latest one tells.
+    const latest = database.db
+      .selectFrom('queues')
+      .select(eb => [
+        'id',
+        'practiceId',
+        eb
+          .selectFrom('tickets')
+          .select('day')
+          .whereRef('queueId', '=', 'queues.id')
+          .where('dayEndsAt', '<=', clock())
+          .orderBy('dayEndsAt', 'desc')
+          .limit(1)
+          .as('day'),
+      ]);
     const due = await database.db
-      .selectFrom('tickets')
+      .selectFrom(latest.as('latest'))
       .leftJoin('queueDays', join =>
-        join.onRef('queueDays.queueId', '=', 'tickets.queueId').onRef('queueDays.day', '=', 'tickets.day'),
+        join.onRef('queueDays.queueId', '=', 'latest.id').onRef('queueDays.day', '=', 'latest.day'),
       )
-      .select('tickets.practiceId')
-      .where('tickets.dayEndsAt', '<=', clock())
+      .select('latest.practiceId')
+      .distinct()
+      .where('latest.day', 'is not', null)
       .where('queueDays.id', 'is', null)
-      .groupBy('tickets.practiceId')
       .execute();
     const ids = due.map(({practiceId}) => practiceId);
     await forEachPractice(services, 'keepDays', ids, id => store.write(id, keepFinishedDays));

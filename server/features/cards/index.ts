@@ -7,7 +7,11 @@ export const cards: Feature = {
   endpoints: implement(cardRoutes, {
     list: async ({scope, caller}) => ({items: await listCards(scope, caller.deviceRef)}),
     async dismiss({scope, caller, params}) {
-      const own = scope.delete('cards').where('id', '=', params.id).where('deviceRef', '=', caller.deviceRef);
+      const own = scope
+        .onlyFor(caller.deviceRef)
+        .delete('cards')
+        .where('id', '=', params.id)
+        .where('deviceRef', '=', caller.deviceRef);
       await scope.emit({type: 'card_dismissed', ...found(await own.returning(['kind', 'refId']).executeTakeFirst())});
     },
   }),

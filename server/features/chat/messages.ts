@@ -61,7 +61,7 @@ const messagesIn = Scope.prepared((scope, threadId: string) =>
 
 export async function listMessages(scope: Scope, thread: ThreadRow | undefined): Promise<Message[]> {
   if (!thread) return [];
-  return (await messagesIn(scope, thread.id)).map(row => messageView(scope, row));
+  return (await messagesIn(scope.onlyFor(thread.deviceRef), thread.id)).map(row => messageView(scope, row));
 }
 
 interface NewMessage {
@@ -91,15 +91,17 @@ async function append(scope: Scope, thread: ThreadRow, message: NewMessage): Pro
     expiresAt: scope.now + RETENTION,
   };
   await scope.insertRow('messages', row);
-  await scope.updateRow('threads', thread.id, {
-    language: thread.language,
-    automatic: thread.automatic && automatic,
-    lastPosition: row.position,
-    lastMessageId: id,
-    namingMessageId: patientName ? id : thread.namingMessageId,
-    rev: scope.rev,
-    expiresAt: Math.max(thread.expiresAt, row.expiresAt),
-  });
+  await scope
+    .onlyFor(thread.deviceRef)
+    .updateRow('threads', thread.id, {
+      language: thread.language,
+      automatic: thread.automatic && automatic,
+      lastPosition: row.position,
+      lastMessageId: id,
+      namingMessageId: patientName ? id : thread.namingMessageId,
+      rev: scope.rev,
+      expiresAt: Math.max(thread.expiresAt, row.expiresAt),
+    });
   return messageView(scope, row);
 }
 
@@ -135,6 +137,7 @@ export async function markRead(scope: Scope, thread: ThreadRow, sender: Message[
   const seen = scope.from('messages').select('position').where('threadId', '=', thread.id).where('id', '=', upTo);
   const {position} = found(await seen.executeTakeFirst());
   await scope
+    .onlyFor(thread.deviceRef)
     .update('messages')
     .set({read: true})
     .where('threadId', '=', thread.id)

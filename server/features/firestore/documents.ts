@@ -6,7 +6,7 @@ import type {Scope} from '../../core/scope';
 import type {Services} from '../../core/services';
 import {settingsView} from '../practices/views';
 import {staffQueue} from '../queues/views';
-import {loadToday} from '../tickets/today';
+import {loadTodayAtDesk} from '../tickets/today';
 import {boardTicket, patientTicket} from '../tickets/views';
 
 /**
@@ -22,7 +22,7 @@ export async function documentsOf(scope: Scope, services: Services): Promise<Doc
     documents.set(path, {...fields, practiceId, version, rev: scope.rev});
   };
 
-  const today = await loadToday(scope);
+  const today = await loadTodayAtDesk(scope);
   const practice = z.parse(practiceRoutes.lookUp.answer, {...settingsView(scope, services), queues: []});
   for (const queue of today.queues) {
     const view = staffQueue(scope, queue);

@@ -74,8 +74,9 @@ export class Mirror {
     const existing = await database.db.selectFrom('practices').select('id').execute();
     for (const id of new Set([...mirrored, ...this.written.keys(), ...existing.map(row => row.id)])) {
       if (!this.isOpen) return;
-      // One practice that keeps failing must not hold up the review of the others.
-      if (!this.copying.has(id) && (await this.isBehind(id))) {
+      // One practice that keeps failing must not hold up the review of the others. A copy under way may be old already.
+      if (this.copying.has(id)) this.due.add(id);
+      else if (await this.isBehind(id)) {
         await Promise.race([this.copy(id), sleep(SECOND, undefined, {ref: false})]);
       }
       await letRequestsIn();

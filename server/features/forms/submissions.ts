@@ -26,7 +26,7 @@ const summaryOf = (scope: Scope, row: Pick<Row<'submissions'>, (typeof SUMMARY)[
 });
 
 export async function listSubmissions(scope: Scope, deviceRef?: string): Promise<SubmissionSummary[]> {
-  const all = scope.from('submissions').select(SUMMARY).orderBy('rev');
+  const all = scope.onlyFor(deviceRef).from('submissions').select(SUMMARY).orderBy('rev');
   const rows = await (deviceRef ? all.where('deviceRef', '=', deviceRef) : all).execute();
   return rows.map(row => summaryOf(scope, row));
 }
@@ -67,7 +67,12 @@ export async function submit(
     submittedAt: scope.now,
     expiresAt: scope.now + RETENTION,
   };
-  await scope.insert('submissions', row).execute();
-  await scope.delete('cards').where('deviceRef', '=', sender.deviceRef).where('refId', '=', formId).execute();
+  await scope.insertRow('submissions', row);
+  await scope
+    .onlyFor(sender.deviceRef)
+    .delete('cards')
+    .where('deviceRef', '=', sender.deviceRef)
+    .where('refId', '=', formId)
+    .execute();
   return summaryOf(scope, row);
 }

@@ -7,7 +7,7 @@ import type {Scope} from '../../core/scope';
 import {refuseSuspended} from '../../http/dispatch';
 import {logoOf} from '../branding/logos';
 import {findQueue} from '../queues';
-import {boardTicket, findTicket, loadToday} from '../tickets';
+import {boardTicket, findTicket, loadTodayAtDesk} from '../tickets';
 import type {Poster} from './poster';
 import type {Slip} from './slip';
 
@@ -29,7 +29,7 @@ async function slipOf(
   refuseSuspended(scope);
   const {name, code, timeZone} = scope.practice;
   const row = await findTicket(scope, params.id);
-  const {number, patientName, claimToken} = boardTicket(await loadToday(scope), scope, row);
+  const {number, patientName, claimToken} = boardTicket(await loadTodayAtDesk(scope), scope, row);
   const day = writeDate(dayOf(row.createdAt, timeZone));
   return {
     practiceName: name,

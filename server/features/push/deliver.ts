@@ -1,4 +1,5 @@
 import {MINUTE, RETENTION, SECOND, type Instant} from '../../../src/common/domain/time';
+import {prepared} from '../../adapters/database/prepared';
 import type {Receipt} from '../../adapters/push/push';
 import {RetryLater, type Delivery} from '../../core/feature';
 import type {Scope} from '../../core/scope';
@@ -10,6 +11,10 @@ import {PUSH_WORDS} from './words';
 
 const FIRST_WAIT = 10 * SECOND;
 const LONGEST_WAIT = 15 * MINUTE;
+
+const selectAddress = prepared((db, deviceRef: string) =>
+  db.selectFrom('pushAddresses').selectAll().where('deviceRef', '=', deviceRef),
+);
 
 /** As FCM asks: Retry-After in seconds or as a date; else a minute after a 429, and a growing wait from ten seconds. */
 function waitAfter(
@@ -32,11 +37,7 @@ export async function deliverNews(
   const news = practiceId && (await store.read(practiceId, workOut));
   if (!news) return;
   const {deviceRef, data, tag, urgent} = news;
-  const row = await database.db
-    .selectFrom('pushAddresses')
-    .selectAll()
-    .where('deviceRef', '=', deviceRef)
-    .executeTakeFirst();
+  const [row] = await selectAddress(database.db, deviceRef);
   const endsAt = endOfNews(news, createdAt);
   if (!row || endsAt <= clock()) return;
 

@@ -62,7 +62,7 @@ function screenOfCard(scope: Scope, {type, refId}: Row<'cards'>): string {
 }
 
 export async function newsOfCard(scope: Scope, cardId: string): Promise<News | undefined> {
-  const card = await scope.from('cards').selectAll().where('id', '=', cardId).executeTakeFirst();
+  const card = await scope.findRow('cards', cardId);
   // The day ends at 04:00, when nobody wants to be woken.
   if (!card || card.kind === 'day_ended') return undefined;
   const {type, kind, deviceRef, expiresAt} = card;
@@ -80,7 +80,7 @@ export async function newsOfCard(scope: Scope, cardId: string): Promise<News | u
 }
 
 export async function newsOfMessage(scope: Scope, messageId: string): Promise<News | undefined> {
-  const message = await scope.from('messages').selectAll().where('id', '=', messageId).executeTakeFirst();
+  const message = await scope.findRow('messages', messageId);
   if (!message || message.read) return undefined;
   return {
     deviceRef: message.deviceRef,

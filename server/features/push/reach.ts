@@ -1,16 +1,17 @@
-import type {Scope} from '../../core/scope';
+import {Scope} from '../../core/scope';
 import type {Transaction} from '../../core/store';
 
-/** The devices with a ticket in this practice that a push can reach. */
-export function devicesWithPush(scope: Scope): Promise<ReadonlySet<string>> {
+const selectWithPush = Scope.prepared((scope, _: void) => {
   scope.tablesRead.add('pushAddresses');
   return scope.shared
     .selectFrom('pushAddresses')
     .select('deviceRef')
-    .where('deviceRef', 'in', scope.from('tickets').select('deviceRef'))
-    .execute()
-    .then(rows => new Set(rows.map(row => row.deviceRef)));
-}
+    .where('deviceRef', 'in', scope.from('tickets').select('deviceRef'));
+});
+
+/** The devices with a ticket in this practice that a push can reach. */
+export const devicesWithPush = async (scope: Scope): Promise<ReadonlySet<string>> =>
+  new Set((await selectWithPush(scope)).map(row => row.deviceRef));
 
 /** An address belongs to no practice, so the boards that show its device have to be told. */
 export async function reachChanged({db, now, inPractice}: Transaction, deviceRef: string): Promise<void> {

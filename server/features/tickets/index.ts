@@ -11,14 +11,14 @@ import {endDays, eraseTickets} from './endings';
 import {addWalkIn, join} from './join';
 import {letOneAhead} from './places';
 import type {TicketRow} from './rows';
-import {activeTicketOf, findTicket, loadToday} from './today';
+import {activeTicketOf, findTicket, loadToday, loadTodayAtDesk} from './today';
 import {patientTicket, patientView, staffTicket, staffView} from './views';
 
 export {callStands} from './calls';
 export {eraseTickets} from './endings';
 export {checkIn} from './join';
 export type {TicketRow} from './rows';
-export {findTicket, loadToday, lookUpTicket} from './today';
+export {findTicket, loadToday, loadTodayAtDesk, lookUpTicket} from './today';
 export {boardTicket} from './views';
 
 async function ownTicket(scope: Scope, {deviceRef}: Patient, id: string): Promise<TicketRow> {
@@ -40,7 +40,7 @@ const ticketEndpoints = implement(ticketRoutes, {
         : asPatient(scope, edit => join(edit, {deviceRef: caller.deviceRef, language}, body)),
   },
   async list({scope}) {
-    const today = await loadToday(scope);
+    const today = await loadTodayAtDesk(scope);
     return {items: today.tickets.map(row => staffTicket(today, scope, row))};
   },
   get: {

@@ -5,7 +5,7 @@ import {withBookingsDue, type Placed} from '../../../src/common/domain/queue/ord
 import {isActive} from '../../../src/common/domain/queue/states';
 import {queueDayOf, type Day, type Instant} from '../../../src/common/domain/time';
 import type {Sealed} from '../../adapters/crypto/seal';
-import type {Scope} from '../../core/scope';
+import {Scope} from '../../core/scope';
 
 /** What only staff see. */
 export interface Details {
@@ -55,9 +55,11 @@ declare module '../../adapters/database/tables' {
 
 const keyOf = (scope: Scope): string => `tickets/${queueDayOf(scope.now, scope.practice.timeZone)}`;
 
+const selectTickets = Scope.prepared((scope, _: void) => scope.from('tickets').selectAll());
+
 /** As the database holds them. */
 export async function storedTickets(scope: Scope): Promise<TicketRow[]> {
-  const rows = await scope.remember(keyOf(scope), fresh => fresh.from('tickets').selectAll().execute());
+  const rows = await scope.remember(keyOf(scope), selectTickets);
   return rows.filter(({expiresAt}) => expiresAt > scope.now);
 }
 

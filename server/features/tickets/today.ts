@@ -23,6 +23,10 @@ export interface Today {
   roomNames: Map<string, string>;
   /** The ticket of the latest call into each room. */
   lastCalls: Map<string, TicketRow>;
+}
+
+/** With what only staff's views need. */
+export interface TodayAtDesk extends Today {
   devicesWithPush: ReadonlySet<string>;
 }
 
@@ -71,7 +75,6 @@ async function workOutToday(scope: Scope): Promise<Today> {
     tickets: queues.flatMap(({tickets}) => tickets),
     byId: new Map(rows.map(row => [row.id, row])),
     roomNames,
-    devicesWithPush: await devicesWithPush(scope),
     lastCalls: new Map(calls.flatMap(row => (row.roomId ? [[row.roomId, row]] : []))),
   };
 }
@@ -79,6 +82,12 @@ async function workOutToday(scope: Scope): Promise<Today> {
 /** Days, opening times and bookings all begin on a whole minute, so once a minute is exact. */
 export const loadToday = (scope: Scope): Promise<Today> =>
   scope.remember(`today/${Math.floor(scope.now / MINUTE)}`, workOutToday);
+
+export const loadTodayAtDesk = (scope: Scope): Promise<TodayAtDesk> =>
+  scope.remember(`desk/${Math.floor(scope.now / MINUTE)}`, async fresh => ({
+    ...(await loadToday(fresh)),
+    devicesWithPush: await devicesWithPush(fresh),
+  }));
 
 export const queueIn = ({queues}: Today, queueId: string): QueueToday =>
   found(queues.find(({queue}) => queue.id === queueId));

@@ -8,7 +8,7 @@ import {pauseEnd} from '../queues/queues';
 import {staffQueue} from '../queues/views';
 import {listRooms} from '../rooms/rooms';
 import type {TicketRow} from './rows';
-import {findTicket, loadToday, queueIn, roomNameOf, type Today} from './today';
+import {findTicket, loadToday, loadTodayAtDesk, queueIn, roomNameOf, type Today, type TodayAtDesk} from './today';
 
 type Shared = Omit<Pick<Ticket, keyof Ticket & keyof BoardTicket>, 'roomName'>;
 type Place = Omit<StaffTicket, keyof BoardTicket>;
@@ -85,7 +85,7 @@ function ownFields(scope: Scope, row: TicketRow): OwnFields {
 /** A row that has not changed is the same object, so the board decrypts and builds it once. */
 const builtRows = new WeakMap<TicketRow, BoardTicket>();
 
-export function boardTicket(today: Today, scope: Scope, row: TicketRow): BoardTicket {
+export function boardTicket(today: TodayAtDesk, scope: Scope, row: TicketRow): BoardTicket {
   const built = builtRows.get(row);
   const own = built ?? ownFields(scope, row);
   const onDevice = today.devicesWithPush.has(row.deviceRef ?? '') ? 'push' : 'screen';
@@ -106,7 +106,7 @@ export function boardTicket(today: Today, scope: Scope, row: TicketRow): BoardTi
   return fresh;
 }
 
-export const staffTicket = (today: Today, scope: Scope, row: TicketRow): StaffTicket => ({
+export const staffTicket = (today: TodayAtDesk, scope: Scope, row: TicketRow): StaffTicket => ({
   ...boardTicket(today, scope, row),
   ...placeOf(today, scope, row),
 });
@@ -115,10 +115,10 @@ export const patientView = async (scope: Scope, id: string): Promise<Ticket> =>
   patientTicket(await loadToday(scope), scope, await findTicket(scope, id));
 
 export const staffView = async (scope: Scope, id: string): Promise<StaffTicket> =>
-  staffTicket(await loadToday(scope), scope, await findTicket(scope, id));
+  staffTicket(await loadTodayAtDesk(scope), scope, await findTicket(scope, id));
 
 export async function boardView(scope: Scope): Promise<Board> {
-  const today = await loadToday(scope);
+  const today = await loadTodayAtDesk(scope);
   const rowOf = (row: TicketRow): BoardTicket => boardTicket(today, scope, row);
   return {
     day: today.day,
@@ -135,7 +135,7 @@ export async function boardView(scope: Scope): Promise<Board> {
 }
 
 export async function finishedView(scope: Scope): Promise<BoardTicket[]> {
-  const today = await loadToday(scope);
+  const today = await loadTodayAtDesk(scope);
   return today.tickets
     .filter(row => !isActive(row))
     .sort((a, b) => Number(b.doneAt) - Number(a.doneAt))

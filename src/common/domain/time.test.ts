@@ -1,7 +1,7 @@
 import fc from 'fast-check';
 import moment from 'moment-timezone';
 import {expect, test} from 'vitest';
-import {dayOf, existingInstant, instantOf, iso, queueDayEnd, queueDayOf, wallTimeOf} from './time';
+import {DAY, dayOf, existingInstant, instantOf, iso, queueDayEnd, queueDayOf, wallTimeOf} from './time';
 
 const BERLIN = 'Europe/Berlin';
 const instants = fc.integer({min: Date.parse('2027-01-01'), max: Date.parse('2029-01-01')});
@@ -33,4 +33,13 @@ test("a queue's day ends at the next 04:00", () => {
     }),
     {seed: 2027, numRuns: 500},
   );
+});
+
+test('an instant is written just as a Date writes it', () => {
+  const any = fc.oneof(instants, fc.double({min: -1e6 * DAY, max: 1e7 * DAY, noNaN: true}));
+  fc.assert(
+    fc.property(any, instant => iso(instant) === new Date(instant).toISOString()),
+    {seed: 1, numRuns: 5000},
+  );
+  expect(() => iso(NaN)).toThrow(RangeError);
 });

@@ -16,7 +16,29 @@ export const RETENTION = DAY;
 
 const QUEUE_DAY_STARTS = 4 * HOUR;
 
-export const iso = (instant: Instant): string => new Date(instant).toISOString();
+const MOST_DATES_KEPT = 2000;
+const dates = new Map<number, Day>();
+const TWO_DIGITS = Array.from({length: 100}, (_, number) => String(number).padStart(2, '0'));
+
+function utcDateOf(instant: Instant): Day {
+  const days = Math.floor(instant / DAY);
+  let date = dates.get(days);
+  if (!date) {
+    if (dates.size >= MOST_DATES_KEPT) dates.clear();
+    date = new Date(days * DAY).toISOString().slice(0, -'T00:00:00.000Z'.length);
+    dates.set(days, date);
+  }
+  return date;
+}
+
+/** What `toISOString` gives, which is slow enough to show in every list. */
+export function iso(instant: Instant): string {
+  const whole = Math.trunc(instant);
+  const time = whole - Math.floor(whole / DAY) * DAY;
+  const digits = (unit: number, below: number): string | undefined => TWO_DIGITS[Math.floor(time / unit) % below];
+  return `${utcDateOf(whole)}T${digits(HOUR, 24)}:${digits(MINUTE, 60)}:${digits(SECOND, 60)}.${digits(10, 100)}${time % 10}Z`;
+}
+
 export const isoOrNull = (instant: Instant | null): string | null => (instant === null ? null : iso(instant));
 
 function offsetAt(instant: Instant, timeZone: string): number {
@@ -28,12 +50,12 @@ function offsetAt(instant: Instant, timeZone: string): number {
 /** The wall clock, written as if it were UTC. Far cheaper than building a moment. */
 const wallClock = (instant: Instant, timeZone: string): number => instant + offsetAt(instant, timeZone);
 
-export const dayOf = (instant: Instant, timeZone: string): Day => iso(wallClock(instant, timeZone)).slice(0, 10);
+export const dayOf = (instant: Instant, timeZone: string): Day => utcDateOf(wallClock(instant, timeZone));
 
 export const wallTimeOf = (instant: Instant, timeZone: string): WallTime =>
   iso(wallClock(instant, timeZone)).slice(11, 16);
 
-export const addDays = (day: Day, days: number): Day => iso(Date.parse(day) + days * DAY).slice(0, 10);
+export const addDays = (day: Day, days: number): Day => utcDateOf(Date.parse(day) + days * DAY);
 
 /** 1 is Monday, 7 is Sunday. */
 export const weekdayOf = (day: Day): number => new Date(day).getUTCDay() || 7;
@@ -55,6 +77,6 @@ export function instantOf(day: Day, time: WallTime, timeZone: string): Instant {
 
 /** A queue's day runs from 04:00 to 04:00, so that a late evening is not cut at midnight. */
 export const queueDayOf = (instant: Instant, timeZone: string): Day =>
-  iso(wallClock(instant, timeZone) - QUEUE_DAY_STARTS).slice(0, 10);
+  utcDateOf(wallClock(instant, timeZone) - QUEUE_DAY_STARTS);
 
 export const queueDayEnd = (day: Day, timeZone: string): Instant => instantOf(addDays(day, 1), '04:00', timeZone);
