@@ -148,7 +148,7 @@ test('staff open a chat from a ticket and click German, and the waiting patient 
   const phone = await open.phone(`/p/${code}/wait/${ticket.id}`, {deviceId: patient.deviceId, locale: 'uk'});
   const desk = await open.desk(`/staff/chat?ticketId=${ticket.id}`, {token: admin.token, locale: 'de'});
   await expect(desk.getByRole('heading', {name: 'Олена Коваленко'})).toBeVisible();
-  await expect(desk.getByRole('group', {name: 'Ticket'})).toContainText(ticket.number);
+  await expect(desk.getByRole('group', {name: 'Wartenummer'})).toContainText(ticket.number);
   await expect(desk.getByText('Ukrainisch', {exact: true})).toBeVisible();
 
   await desk.getByRole('button', {name: /^Bitte kommen Sie jetzt/}).click();
