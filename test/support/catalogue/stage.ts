@@ -1,4 +1,4 @@
-import {expect, type BrowserContext, type Page} from '@playwright/test';
+import {expect, type BrowserContext, type Page, type Request} from '@playwright/test';
 import {words as patientDe} from '../../../src/common/i18n/patient/de';
 import {words as patientEn} from '../../../src/common/i18n/patient/en';
 import {words as staffDe} from '../../../src/common/i18n/staff/de';
@@ -28,7 +28,7 @@ function storageOf({deviceId, lastName, practiceName, staff, display}: Record<st
 
 /** Plays the catalogue's scenes, one after the other, in one tab of this browser. */
 export async function stageIn(context: BrowserContext, practices: ReturnType<typeof practicesOn>, language = 'en') {
-  const unanswered = new Set();
+  const unanswered = new Set<Request>();
   let condition: Entry['condition'];
   let page: Page;
 
@@ -37,6 +37,8 @@ export async function stageIn(context: BrowserContext, practices: ReturnType<typ
     page = await context.newPage();
     page.on('request', request => unanswered.add(request));
     page.on('requestfinished', request => unanswered.delete(request));
+    // A refusal whose body nobody reads never finishes.
+    page.on('response', response => response.ok() || unanswered.delete(response.request()));
     page.on('requestfailed', request => unanswered.delete(request));
   }
 
@@ -60,8 +62,11 @@ export async function stageIn(context: BrowserContext, practices: ReturnType<typ
         await new Promise(done => requestAnimationFrame(() => requestAnimationFrame(done)));
         return [...document.querySelectorAll('[role=status][aria-busy=true]')].some(one => one.checkVisibility());
       });
-    const isBusy = async () => ((await isLoading()) && condition !== 'loading') || unanswered.size > 0;
-    await expect.poll(isBusy, {intervals: [30], timeout: 30_000}).toBe(false);
+    const awaited = async () => [
+      ...((await isLoading()) && condition !== 'loading' ? [page.url()] : []),
+      ...[...unanswered].map(request => request.url()),
+    ];
+    await expect.poll(awaited, {intervals: [30], timeout: 30_000}).toEqual([]);
   }
 
   function named(key: string) {
