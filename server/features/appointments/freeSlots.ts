@@ -1,7 +1,7 @@
 import type {SelectQueryBuilder} from 'kysely';
 import {FIRST_FREE_DAYS, type FreeDays, type FreeSlot} from '../../../src/common/contract/slots';
 import {bookableSpan} from '../../../src/common/domain/booking';
-import {addDays, dayOf, instantOf, iso, type Day, type Instant} from '../../../src/common/domain/time';
+import {addDays, dayOf, instantOf, iso, MINUTE, type Day, type Instant} from '../../../src/common/domain/time';
 import type {Tables} from '../../adapters/database/tables';
 import {Scope} from '../../core/scope';
 import {closedDaysOf} from '../holidays/closedDays';
@@ -73,7 +73,7 @@ export const listFreeSlots = async (scope: Scope, filter: SlotFilter): Promise<F
   (await selectOffered(scope, (await slotsOnOffer(scope))(filter))).map(slotView);
 
 /** Hops from day to day along the index, so the cost does not grow with the number of slots in the year. */
-export async function listFreeDays(
+async function findFreeDays(
   scope: Scope,
   {from, queueId, days: wanted = FIRST_FREE_DAYS}: SlotFilter & {days?: number},
 ): Promise<FreeDays> {
@@ -92,4 +92,11 @@ export async function listFreeDays(
     if (await edgeDay({queueId: id})) queueIds.push(id);
   }
   return {days, nextDay, lastDay: await edgeDay({queueId}, 'desc'), queueIds};
+}
+
+/** Every patient starts on the first page. Slots begin on whole minutes, so once a minute is exact. */
+export function listFreeDays(scope: Scope, query: Parameters<typeof findFreeDays>[1]): Promise<FreeDays> {
+  if (query.from || (query.days ?? 0) > FIRST_FREE_DAYS) return findFreeDays(scope, query);
+  const key = `freeDays/${query.queueId}/${query.days}/${Math.ceil(scope.now / MINUTE)}`;
+  return scope.remember(key, fresh => findFreeDays(fresh, query));
 }

@@ -25,6 +25,7 @@ interface QueueDays {
 /** How far back the calendar shows which slots were booked. */
 const SLOTS_KEPT = 31 * DAY;
 const ROWS_AT_ONCE = 500;
+const PLACE_DIGITS = LIMITS.slotsInSeries.toString(16).length;
 
 async function inBatches<Item>(items: readonly Item[], work: (batch: Item[]) => Promise<unknown>): Promise<void> {
   for (let first = 0; first < items.length; first += ROWS_AT_ONCE) {
@@ -76,9 +77,11 @@ export async function addSeries(scope: Scope, series: Series & {queueId: string}
     ids => scope.delete('slots').where('id', 'in', ids).execute(),
   );
 
-  const slots = plan.slots.map((slot): SlotRow => ({
+  // Ids that follow each other fill a few pages of their index; random ones would each rewrite another.
+  const idStart = randomUUID().slice(0, -PLACE_DIGITS);
+  const slots = plan.slots.map((slot, place): SlotRow => ({
     ...slot,
-    id: randomUUID(),
+    id: idStart + place.toString(16).padStart(PLACE_DIGITS, '0'),
     practiceId: practice.id,
     queueId,
     state: 'free',
