@@ -25,7 +25,7 @@ const selectDue = prepared((db, {consumer, now}: {consumer: string; now: Instant
     .where('dueAt', '<=', now)
     .where('expiresAt', '>', now)
     .orderBy('dueAt')
-    .limit(AT_ONCE),
+    .limit(eb => eb.lit(AT_ONCE)),
 );
 
 const lease = prepared((db, {ids, now, until}: {ids: string[]; now: Instant; until: Instant}) =>

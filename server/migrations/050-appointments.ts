@@ -10,8 +10,9 @@ export async function appointments(schema: Schema): Promise<void> {
     .addColumn('evenIfClosed', 'boolean', required)
     .addColumn('expiresAt', 'bigint', required)
     .execute();
-  await index(schema, 'slots', ['practiceId', 'start']);
+  // In this order: SQLite rates both alike for one queue's slots, and then takes the older.
   await index(schema, 'slots', ['queueId', 'practiceId', 'start'], true);
+  await index(schema, 'slots', ['practiceId', 'start']);
   await index(schema, 'slots', ['expiresAt']);
 
   await practiceTable(schema, 'bookings')

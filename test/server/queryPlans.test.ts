@@ -22,18 +22,20 @@ function recordQueries() {
     );
 }
 
-function scansOnSqlite({env}: TestServer, queries) {
+function planOnSqlite({env}: TestServer, text: string): string[] {
   const file = new Sqlite(`${env.DATA_DIR}/waiting-room.sqlite`, {readonly: true});
-  onTestFinished(() => void file.close());
-  return queries.flatMap(([text]) =>
-    file
-      .prepare(`explain query plan ${text}`)
-      .all(text.match(/\?/g).map(() => null))
-      .map(({detail}) => /^SCAN (\w+)/.exec(detail)?.[1] ?? (/\(expiresAt>\?\)/.test(detail) && detail.split(' ')[1]))
-      .filter(Boolean)
-      .map(table => ({table, text})),
-  );
+  const steps = file.prepare(`explain query plan ${text}`).all(text.match(/\?/g).map(() => null));
+  file.close();
+  return steps.map(({detail}) => detail);
 }
+
+/** Every unexpired row is nearly every row. */
+const scansOnSqlite = (server: TestServer, queries) =>
+  queries.flatMap(([text]) =>
+    planOnSqlite(server, text)
+      .filter(step => /^SCAN |\(expiresAt>\?\)/.test(step))
+      .map(step => ({table: step.split(' ')[1], text})),
+  );
 
 /** On tables this small PostgreSQL prefers a scan, so it is told to take an index wherever there is one. */
 async function scansOnPostgres({env}: TestServer, queries) {
@@ -71,6 +73,11 @@ test('no route and no job reads a whole table', {timeout: 300_000}, async () => 
 
   const queries = recorded().filter(([text]) => !/sqlite_master|pragma_|pg_catalog|kysely_/.test(text));
   const scans = await (onPostgres ? scansOnPostgres : scansOnSqlite)(server, queries);
+  const ofOneQueue = queries.filter(([text]) => /from "slots" .*"start" >= .*"queueId" = /.test(text));
+  if (!onPostgres)
+    expect([...new Set(ofOneQueue.map(([text]) => planOnSqlite(server, text)[0].match(/INDEX (\w+)/)[1]))]).toEqual([
+      'slots_queueId_practiceId_start',
+    ]);
   expect(queries.length).toBeGreaterThan(150);
   expect(scans.filter(scan => !mayScan(scan)).map(({table, text}) => `${table}: ${text}`)).toEqual([]);
 });

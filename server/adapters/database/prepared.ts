@@ -55,6 +55,7 @@ export class Statement {
 /**
  * For a query that runs on most requests, where building it costs more than running it.
  * `build` gets blanks in place of the values: it may pass them on, but not look at them or compute with them.
+ * Write a limit as a literal, or SQLite plans the query anew each time.
  */
 export function prepared<Values, Row>(
   build: (db: Db, values: Values) => Compilable<Row>,

@@ -56,7 +56,12 @@ const selectIfOffered = Scope.prepared((scope, {id, bounds}: {id: string; bounds
 );
 
 const edgeQuery = (order: 'asc' | 'desc'): ((scope: Scope, bounds: Bounds) => Promise<{day: Day}[]>) =>
-  Scope.prepared((scope, bounds: Bounds) => within(scope, bounds).select('day').orderBy('start', order).limit(1));
+  Scope.prepared((scope, bounds: Bounds) =>
+    within(scope, bounds)
+      .select('day')
+      .orderBy('start', order)
+      .limit(eb => eb.lit(1)),
+  );
 const selectEdge = {asc: edgeQuery('asc'), desc: edgeQuery('desc')};
 
 export const findOffered = async (scope: Scope, id: string): Promise<{start: Instant} | undefined> =>
