@@ -3,31 +3,40 @@ import {useTokens} from '../../common/api/identity';
 import {displayRoutes} from '../../common/contract/displays';
 import {TimeZoneContext} from '../../common/data/practice';
 import {chosenLanguage} from '../../common/data/startData';
-import {useView} from '../../common/data/useView';
+import {useView, type View} from '../../common/data/useView';
 import {SECOND} from '../../common/domain/time';
-import {showCountry, showLanguage} from '../../common/i18n';
+import {showCountry, showLanguage, useStaffWords} from '../../common/i18n';
 import {keepAwake} from '../../common/platform/attention';
+import {usePageTitle} from '../../common/platform/pageTitle';
 import {ThemeProvider} from '../../common/theme';
 import {Stage} from '../../components/display/Stage';
 import {Loaded} from '../../components/Loaded';
 import {Loading} from '../../components/Loading';
+import {Text} from '../../components/Text';
 import {CallBoard} from './CallBoard';
 import {Pairing} from './Pairing';
 
 const TRY_AGAIN_AFTER = 5 * SECOND;
+
+function NoCallsYet({view}: {view: View<unknown>}): ReactElement {
+  const title = useStaffWords()('shell.pages.Displays');
+  usePageTitle(title);
+  return (
+    <Stage>
+      <Text variant="heading" level={1}>
+        {title}
+      </Text>
+      <Loaded view={view}>{() => null}</Loaded>
+    </Stage>
+  );
+}
 
 function Paired(): ReactElement {
   const view = useView('display', displayRoutes.view, {});
   const {data} = view;
   const country = data?.practice.country;
   useEffect(() => country && showCountry(country), [country]);
-  if (!data) {
-    return (
-      <Stage>
-        <Loaded view={view}>{() => null}</Loaded>
-      </Stage>
-    );
-  }
+  if (!data) return <NoCallsYet view={view} />;
   return (
     <TimeZoneContext value={data.practice.timeZone}>
       <ThemeProvider brandColor={data.practice.primaryColor}>
