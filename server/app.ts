@@ -1,11 +1,12 @@
 import type {AddressInfo} from 'node:net';
 import type {FastifyInstance} from 'fastify';
-import {SECOND} from '../src/common/domain/time';
+import {HOUR, SECOND} from '../src/common/domain/time';
 import type {Config} from './config';
 import type {Endpoint, Job} from './core/feature';
 import type {Services} from './core/services';
 import {messageOf, SetupError} from './core/setupError';
 import {features} from './features';
+import {forgetOldVisitors} from './http/codeGuessing';
 import {createHttp} from './http/createHttp';
 import {Hub} from './http/hub';
 import {Background} from './jobs/background';
@@ -21,6 +22,15 @@ export interface Server {
 }
 
 export const endpoints: Endpoint[] = features.flatMap(feature => feature.endpoints ?? []);
+
+const trimCaches: Job = {
+  name: 'trimCaches',
+  every: HOUR,
+  async run({store, clock}) {
+    store.forgetOwners();
+    forgetOldVisitors(clock());
+  },
+};
 
 async function listen(app: FastifyInstance, config: Config): Promise<string> {
   const {host, port} = config;
@@ -39,7 +49,7 @@ export async function startServer(config: Config, options: ServiceOptions & {web
   try {
     const hub = new Hub(services);
     const liveRefresh: Job = {name: 'live', every: 20 * SECOND, run: () => hub.refreshAll()};
-    const jobs = [...features.flatMap(feature => feature.jobs ?? []), sweep, liveRefresh];
+    const jobs = [...features.flatMap(feature => feature.jobs ?? []), sweep, trimCaches, liveRefresh];
     const background = new Background(services, jobs, consumers);
     services.onClose(() => background.stop());
     await services.store.follow();

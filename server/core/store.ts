@@ -188,6 +188,11 @@ export class Store extends EventEmitter<Signals> {
     );
   }
 
+  /** Most of those rows are gone after a day, and the others are quickly found again. */
+  forgetOwners(): void {
+    this.owners.clear();
+  }
+
   private async owner(key: string, look: (db: Db) => Promise<{practiceId: string} | undefined>): Promise<string> {
     const known = this.owners.get(key);
     if (known) return known;

@@ -1,6 +1,6 @@
 import {LRUCache} from 'lru-cache';
 import {readPracticeCode} from '../../src/common/domain/practiceCode';
-import {MINUTE, type Instant} from '../../src/common/domain/time';
+import {DAY, MINUTE, type Instant} from '../../src/common/domain/time';
 import {isLoopback} from '../config';
 import {countUse} from '../core/counters';
 import type {AnyRequest} from '../core/feature';
@@ -11,7 +11,11 @@ const MISSES = {most: 100, window: 10 * MINUTE};
 
 const blockedUntil = new LRUCache<string, Instant>({max: 10_000});
 /** Address and code: one prankster on the Wi-Fi must not shut the others out of their own practice. */
-const known = new LRUCache<string, true>({max: 50_000});
+const known = new LRUCache<string, Instant>({max: 50_000});
+
+export function forgetOldVisitors(now: Instant): void {
+  for (const [visitor, seenAt] of [...known.entries()]) if (seenAt <= now - DAY) known.delete(visitor);
+}
 
 /** Finds the practice of `:code`. An address that keeps missing may only use the codes that it already knew. */
 export async function practiceOfCode({services, address, params}: AnyRequest): Promise<string> {
@@ -23,7 +27,7 @@ export async function practiceOfCode({services, address, params}: AnyRequest): P
   if (until > clock() && !known.has(`${address} ${code}`)) throw tooManyUntil(until, clock());
   try {
     const practiceId = await store.practiceWithCode(code);
-    known.set(`${address} ${code}`, true);
+    known.set(`${address} ${code}`, clock());
     return practiceId;
   } catch (error) {
     if (error instanceof Refusal) {
