@@ -3,7 +3,7 @@ import {SECOND} from '../../src/common/domain/time';
 import {callerKey} from '../core/caller';
 import type {AnyRequest, ScopedEndpoint} from '../core/feature';
 import type {Refusal} from '../core/refusal';
-import type {Scope} from '../core/scope';
+import {NOT_IN_MEMORY, type Scope} from '../core/scope';
 import type {Services} from '../core/services';
 import {authenticate, type Credentials} from './authenticate';
 import {refuseSuspended, shapeAnswer} from './dispatch';
@@ -100,18 +100,19 @@ export class Hub {
       const due = [...practice.feeds.values()].filter(
         feed => feed.due || changed.some(table => feed.tables?.has(table)),
       );
-      if (due.length > 0) await this.rebuild(practice, due);
+      if (due.length > 0) await this.rebuild(practice, due, changed.length === 0 ? 'recall' : 'read');
     }
     practice.refreshing = undefined;
   }
 
-  private async rebuild(practice: Watched, feeds: Feed[]): Promise<void> {
+  /** New subscribers can mostly be served from memory; after a change, that is not worth trying. */
+  private async rebuild(practice: Watched, feeds: Feed[], how: 'read' | 'recall'): Promise<void> {
     const {store, log} = this.services;
     for (const feed of feeds) feed.due = false;
     // Patients first: theirs are small, and the call is for them.
     feeds.sort((a, b) => Number(b.request.caller.kind === 'patient') - Number(a.request.caller.kind === 'patient'));
     try {
-      const held = await store.read(practice.id, async scope => {
+      const held = await store[how](practice.id, async scope => {
         const heldBack: Feed[] = [];
         for (const feed of feeds) if (!(await this.publish(practice, feed, scope.fork()))) heldBack.push(feed);
         return heldBack;
@@ -139,6 +140,7 @@ export class Hub {
       view = shapeAnswer(endpoint.route, caller, await endpoint.run({...request, caller, scope})) as object;
       if ('practiceId' in caller) scope.tablesRead.add(caller.kind === 'staff' ? 'members' : 'displays');
     } catch (error) {
+      if (error === NOT_IN_MEMORY) throw error;
       const refusal = asRefusal(error, this.services.log, endpoint.route.path);
       if (refusal.status === 503) throw error;
       this.end(practice, feed, refusal);
