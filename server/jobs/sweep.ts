@@ -3,9 +3,10 @@ import type {TableName} from '../adapters/database/database';
 import type {Db} from '../adapters/database/tables';
 import type {Job} from '../core/feature';
 import type {Services} from '../core/services';
+import {gently} from './gently';
 
 const ROWS_READ_AT_ONCE = 2000;
-const ROWS_DELETED_AT_ONCE = 100;
+const ROWS_DELETED_AT_ONCE = 50;
 
 /** Stand for any table with `id` and `expiresAt`, since the real name is only known at run time. */
 type AnyPracticeTable = 'cards';
@@ -41,13 +42,12 @@ async function sweepPractices({database, store, clock, log}: Services, tables: T
       due.set(practiceId, [...(due.get(practiceId) ?? []), table]);
   }
   for (const [practiceId, dueTables] of due) {
-    await store
-      .write(practiceId, async scope => {
+    await gently(database, () =>
+      store.write(practiceId, async scope => {
         for (const table of dueTables) await scope.emit({type: 'expiring', table});
         for (const table of dueTables) await scope.delete(table).where('expiresAt', '<=', scope.now).execute();
-      })
-      .catch((err: unknown) => log.error({task: 'sweep', err}, 'a practice was not swept'));
-    await letRequestsIn();
+      }),
+    ).catch((err: unknown) => log.error({task: 'sweep', err}, 'a practice was not swept'));
   }
 }
 
@@ -62,7 +62,9 @@ async function sweepTable({database, clock}: Services, table: AnyOtherTable): Pr
   for (let rows = await expired.execute(); rows.length > 0; rows = await expired.execute()) {
     const ids = rows.map(({id}) => id);
     // A counter may have begun anew meanwhile.
-    await database.write(db => db.deleteFrom(table).where('id', 'in', ids).where('expiresAt', '<=', now).execute());
+    await gently(database, () =>
+      database.write(db => db.deleteFrom(table).where('id', 'in', ids).where('expiresAt', '<=', now).execute()),
+    );
   }
 }
 

@@ -30,6 +30,8 @@ export interface Engine {
   /** Inside a write: tells the other processes, once it commits. */
   announce(db: Db, change: Change): Promise<void>;
   listen(onChange: (change: Change) => void, onMissed: () => void): Promise<void>;
+  /** Moves the log into the main file now. SQLite does so by itself only in steps large enough to hold requests up. */
+  flush(): Promise<void>;
   /** Removes what deleted rows left behind in the files. */
   scrub(): Promise<void>;
   close(): Promise<void>;

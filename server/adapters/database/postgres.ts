@@ -73,6 +73,7 @@ export async function openPostgres(connectionString: string, log: Log, use: Use)
       };
       stopListening = await listenForever(settings, CHANNEL, onMessage, onMissed);
     },
+    flush: async () => {},
     scrub: async () => {},
     async close() {
       await stopListening?.();

@@ -129,6 +129,7 @@ export function openSqlite(dataDir: string, use: Use): Engine {
     lock: async () => {},
     announce: async () => {},
     listen: async () => {},
+    flush: () => db.connection().execute(async () => void file.pragma('wal_checkpoint(passive)')),
     // Waiting for a running backup would stall every request; the next sweep tries again.
     scrub: () =>
       db.connection().execute(async () => {

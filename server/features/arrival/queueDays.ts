@@ -7,6 +7,7 @@ import {DAY, MINUTE, type Day} from '../../../src/common/domain/time';
 import type {Job} from '../../core/feature';
 import type {Scope} from '../../core/scope';
 import {forEachPractice} from '../../jobs/eachPractice';
+import {gently} from '../../jobs/gently';
 import {listQueues, type QueueRow} from '../queues/queues';
 import {blockedOn} from '../tickets/queueToday';
 import {asOf, storedTickets, type TicketRow} from '../tickets/rows';
@@ -114,6 +115,6 @@ export const keepDays: Job = {
       )
       .execute();
     const ids = due.map(({practiceId}) => practiceId);
-    await forEachPractice(services, 'keepDays', ids, id => store.write(id, keepFinishedDays));
+    await forEachPractice(services, 'keepDays', ids, id => gently(database, () => store.write(id, keepFinishedDays)));
   },
 };

@@ -3,6 +3,7 @@ import {SECOND} from '../../../src/common/domain/time';
 import type {Job} from '../../core/feature';
 import type {Scope} from '../../core/scope';
 import {forEachPractice} from '../../jobs/eachPractice';
+import {gently} from '../../jobs/gently';
 import {editDay} from './dayEdit';
 import {endedFor, storedTickets, type TicketRow} from './rows';
 
@@ -21,7 +22,9 @@ export const endDays: Job = {
       .groupBy('practiceId')
       .execute();
     const ids = due.map(({practiceId}) => practiceId);
-    await forEachPractice(services, 'endDays', ids, id => store.write(id, scope => editDay(scope, 'clock', () => {})));
+    await forEachPractice(services, 'endDays', ids, id =>
+      gently(database, () => store.write(id, scope => editDay(scope, 'clock', () => {}))),
+    );
   },
 };
 

@@ -1,0 +1,12 @@
+import {setTimeout as sleep} from 'node:timers/promises';
+import type {Database} from '../adapters/database/database';
+
+const LONGEST_REST = 50;
+
+/** One step of a bulk job. It writes its own pages out while they are few, then leaves the disk to requests for as long. */
+export async function gently(database: Database, step: () => Promise<unknown>): Promise<void> {
+  const started = performance.now();
+  await step();
+  await database.flush();
+  await sleep(Math.min(performance.now() - started, LONGEST_REST));
+}
