@@ -74,3 +74,8 @@ dialog::backdrop {
     scroll-behavior: auto !important;
   }
 }
+
+/* Otherwise a call can end "Raum" on one line and "2" on the next. */
+h1 {
+  text-wrap-style: balance;
+}
