@@ -103,8 +103,10 @@ test('a booking made weeks ago is reminded once, catches up after the night, and
   const triggers = async device => (await cards(device)).map(card => card.trigger).sort();
   const reminded = device => eventually(async () => (await triggers(device)).includes('slot_tomorrow'), 'a reminder');
 
+  // Before the jump: an event that is still in the outbox would expire with it.
+  for (const device of [tuesday, wednesday])
+    await eventually(async () => (await triggers(device)).length, 'the reminder of the booking');
   server.setClock('2027-02-22T15:30:00Z');
-  await eventually(async () => (await triggers(tuesday)).length, 'the reminder of the booking');
   expect(await triggers(tuesday)).toEqual(['slot_booked']);
   server.advance(HOUR / 2);
   await reminded(tuesday);
