@@ -17,6 +17,8 @@ export async function openApp(link: string, {deviceId, token}: {deviceId?: strin
   // Loaded late, because the app reads the server's address as it loads.
   const {default: App} = await import('../../App');
   const {useDevice, useTokens} = await import('../../src/common/api/identity');
+  // What the last test's device saved is not this one's.
+  await (await import('../../src/common/platform/storage')).storage.removeItem('views');
   if (deviceId) useDevice.setState({deviceId});
   if (token) useTokens.setState({staff: token});
   jest.mocked(Linking.getInitialURL).mockResolvedValueOnce(link);
