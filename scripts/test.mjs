@@ -5,7 +5,7 @@ import {run, setUp, stop} from './setUp.mjs';
 setUp();
 if (process.argv[2] === 'install') process.exit(run('npx vitest run --project install') ? 0 : 1);
 
-const {findChromium} = await import('./chromium.mjs');
+const {findChromium} = await import('./chromium.cjs');
 const {findPostgres} = await import('./postgres.mjs');
 
 if (!findChromium()) {

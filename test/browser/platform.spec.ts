@@ -4,7 +4,7 @@ import {join, resolve} from 'node:path';
 import type {Page} from '@playwright/test';
 import sharp from 'sharp';
 import {renderSVG} from 'uqr';
-import {launchOptions} from '../../scripts/chromium.mjs';
+import {launchOptions} from '../../scripts/chromium.cjs';
 import {test as base, expect} from '../support/browser';
 import {startTestServer} from '../support/server';
 

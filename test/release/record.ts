@@ -6,7 +6,7 @@ import {join} from 'node:path';
 import {gzipSync} from 'node:zlib';
 import {chromium} from '@playwright/test';
 import {version} from '../../package.json';
-import {launchOptions} from '../../scripts/chromium.mjs';
+import {launchOptions} from '../../scripts/chromium.cjs';
 import {saveBackup} from '../../server/backup/saveBackup';
 import {encryptedStore} from '../../src/common/platform/encryptedStore';
 import {busyPractice, stoppedClock} from '../server/trust/busyPractice';

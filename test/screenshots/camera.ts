@@ -1,5 +1,5 @@
 import {chromium, type Page} from '@playwright/test';
-import {launchOptions} from '../../scripts/chromium.mjs';
+import {launchOptions} from '../../scripts/chromium.cjs';
 import type {Entry} from '../support/catalogue';
 import {practicesOn} from '../support/catalogue/practices';
 import {stageIn} from '../support/catalogue/stage';

@@ -24,7 +24,7 @@ test('without a Firebase project there is no session', async () => {
   expect((await server.nobody.request('GET', '/firestore/session')).status).toBe(401);
 });
 
-describe.skipIf(NO_EMULATOR)(NO_EMULATOR ?? "in Google's emulator", () => {
+describe.skipIf(NO_EMULATOR)(NO_EMULATOR ?? "in Google's emulator", {timeout: 300_000}, () => {
   let emulator: Awaited<ReturnType<typeof startFirestoreEmulator>>;
   beforeAll(async () => void (emulator = await startFirestoreEmulator()));
   afterAll(() => emulator?.stop());
@@ -34,7 +34,8 @@ describe.skipIf(NO_EMULATOR)(NO_EMULATOR ?? "in Google's emulator", () => {
     const project = await emulator.project();
     onTestFinished(project.close);
     const room = await openWaitingRoom({env: project.env, clock: movableClock(Date.now())});
-    const patiently = {timeout: 60_000};
+    // A transaction that an outage cuts off keeps its lock in Firestore for a minute.
+    const patiently = {timeout: 240_000};
     return {
       ...room,
       project,

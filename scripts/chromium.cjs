@@ -1,17 +1,20 @@
-import {existsSync} from 'node:fs';
-import {delimiter, join} from 'node:path';
-import {chromium} from '@playwright/test';
+// CommonJS, because on Node 24 Playwright cannot load an ES module from a test.
+const {existsSync} = require('node:fs');
+const {delimiter, join} = require('node:path');
+const {chromium} = require('@playwright/test');
 
 const NAMES = ['chromium', 'chromium-browser', 'google-chrome'];
 
 /** From CHROMIUM_PATH, from PATH, or Playwright's own download. */
-export function findChromium() {
+function findChromium() {
   const onPath = (process.env.PATH ?? '').split(delimiter).flatMap(folder => NAMES.map(name => join(folder, name)));
   return [process.env.CHROMIUM_PATH, ...onPath, chromium.executablePath()].find(path => path && existsSync(path));
 }
 
 /** Keeps the browser's own traffic on this machine. */
-export const launchOptions = () => ({
+const launchOptions = () => ({
   executablePath: findChromium(),
   args: ['--disable-quic', '--host-resolver-rules=MAP * ~NOTFOUND, EXCLUDE 127.0.0.1, EXCLUDE localhost'],
 });
+
+module.exports = {findChromium, launchOptions};
