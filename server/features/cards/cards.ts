@@ -57,3 +57,12 @@ export async function listCards(scope: Scope, deviceRef: string): Promise<Card[]
     expiresAt: iso(row.expiresAt),
   }));
 }
+
+export async function withdrawCardsAbout(scope: Scope, deviceRef: string, refId: string): Promise<void> {
+  await scope
+    .onlyFor(deviceRef)
+    .delete('cards')
+    .where('deviceRef', '=', deviceRef)
+    .where('refId', '=', refId)
+    .execute();
+}

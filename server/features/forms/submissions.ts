@@ -14,6 +14,7 @@ import type {Row} from '../../adapters/database/tables';
 import {found, invalidInput, Refusal} from '../../core/refusal';
 import type {Scope} from '../../core/scope';
 import {refuseBlocked} from '../tickets/blocks';
+import {withdrawCardsAbout} from '../cards/cards';
 import {formAsSeen} from './forms';
 
 const SUMMARY = ['id', 'formId', 'language', 'heading', 'read', 'submittedAt', 'expiresAt'] as const;
@@ -68,11 +69,6 @@ export async function submit(
     expiresAt: scope.now + RETENTION,
   };
   await scope.insertRow('submissions', row);
-  await scope
-    .onlyFor(sender.deviceRef)
-    .delete('cards')
-    .where('deviceRef', '=', sender.deviceRef)
-    .where('refId', '=', formId)
-    .execute();
+  await withdrawCardsAbout(scope, sender.deviceRef, formId);
   return summaryOf(scope, row);
 }

@@ -15,7 +15,7 @@ import type {Row} from '../../adapters/database/tables';
 import {refuseFutureBirth} from '../../core/birthDate';
 import {found, Refusal} from '../../core/refusal';
 import type {Scope} from '../../core/scope';
-import {addCard} from '../cards/cards';
+import {addCard, withdrawCardsAbout} from '../cards/cards';
 
 type Details = Pick<StaffPrescription, 'pickup' | 'reason' | 'reasonPreset'>;
 
@@ -107,12 +107,7 @@ export async function answerPrescription(
   const sealed = {...changes, details: scope.seal(id, 'details', details)};
   await scope.update('prescriptions').set(sealed).where('id', '=', id).execute();
   // A "ready" that was taken back must not go on sending the patient to the pharmacy.
-  await scope
-    .onlyFor(before.deviceRef)
-    .delete('cards')
-    .where('deviceRef', '=', before.deviceRef)
-    .where('refId', '=', id)
-    .execute();
+  await withdrawCardsAbout(scope, before.deviceRef, id);
   const kind = status === 'open' ? 'reopened' : status;
   await addCard(scope, {
     type: 'prescription',
