@@ -31,6 +31,25 @@ test('names are unchanged on the slip, and the longest one fits', async () => {
   }
 });
 
+test('Arabic and emoji print as they are, other scripts in Latin letters, and nothing is left out', async () => {
+  const {admin, walkIns} = await openWaitingRoom();
+  const printed = {
+    'نور مراد': 'نور مراد',
+    'Mia 🌻': 'Mia 🌻',
+    王伟: 'WangWei',
+    'ნინო ተስፋይ': 'nino tesfay',
+    'Ana \u{f0000}': 'Ana ?',
+    ['张'.repeat(40)]: 'Zhang'.repeat(40),
+  };
+  // PDF readers give Arabic words in either order, and its dots as control characters. lines.test.ts checks the order.
+  const lettersIn = (text: string) => [...text.replace(/[ \p{Cc}]/gu, '')].sort();
+  for (const ticket of await walkIns(...Object.keys(printed))) {
+    const {text} = await readPdf(await admin.get(`/tickets/${ticket.id}/slip`));
+    const [, name] = new RegExp(`${ticket.number}(.*) \\S+ · `).exec(text);
+    expect(lettersIn(name)).toEqual(lettersIn(printed[ticket.patientName]));
+  }
+});
+
 test("the slip's QR code attaches one phone, once", async () => {
   const {admin, server, code, walkIns} = await openWaitingRoom();
   const [ticket] = await walkIns('Hans Müller');

@@ -1,23 +1,9 @@
-import {readFileSync} from 'node:fs';
 import {buffer} from 'node:stream/consumers';
-import {create, type Font} from 'fontkit';
 import PdfDocument from 'pdfkit';
 import {encode} from 'uqr';
 import type {Language} from '../../../src/common/domain/languages';
-
-/** Parsed once: that takes longer than drawing a page. */
-function loadFont(file: string): Font {
-  const font = create(readFileSync(file)) as Font;
-  // A glyph keeps the letter that it was first asked for by. One first met as part of another would have none.
-  for (const letter of font.characterSet) font.glyphForCodePoint(letter);
-  return font;
-}
-
-/** The PDF's built-in fonts lack Turkish and Cyrillic letters. */
-const FONTS = {
-  regular: loadFont(require.resolve('@expo-google-fonts/inter/400Regular/Inter_400Regular.ttf')),
-  bold: loadFont(require.resolve('@expo-google-fonts/inter/700Bold/Inter_700Bold.ttf')),
-};
+import {linesOf, runsOf, type Run} from './lines';
+import {FONTS, lettersOf, type Letter} from './typefaces';
 
 export const INK = {text: '#1C2733', quiet: '#4C5B69', hairline: '#D5DCE2', white: '#FFFFFF', black: '#000000'};
 
@@ -39,6 +25,9 @@ export interface Lettering {
 }
 
 const SMALLEST_TYPE = 5;
+/** Of the type's size, as Inter has them. */
+const LINE_HEIGHT = 1.21;
+const ASCENT = 0.97;
 
 /** One page of a PDF. */
 export class Paper {
@@ -53,17 +42,30 @@ export class Paper {
     return this.pdf.page.width;
   }
 
-  /** Shrinks the text until it fits its box with no word broken. */
-  write(text: string, box: Box, {size, bold, color = INK.text, align = 'left', middle, spacing}: Lettering): void {
-    const {pdf} = this;
-    const options = {width: box.width, align, characterSpacing: spacing};
-    const fits = (): boolean =>
-      pdf.heightOfString(text, options) <= box.height &&
-      text.split(/\s|(?<=-)/).every(word => pdf.widthOfString(word, options) <= box.width);
-    pdf.font(bold ? 'bold' : 'regular').fontSize(size);
-    for (let smaller = size - 0.5; !fits() && smaller >= SMALLEST_TYPE; smaller -= 0.5) pdf.fontSize(smaller);
-    const top = box.y + (middle ? (box.height - pdf.heightOfString(text, options)) / 2 : 0);
-    pdf.fillColor(color).text(text, box.x, top, {...options, height: box.height + 1});
+  /** Shrinks the text until it fits its box. Only the smallest type breaks a word. */
+  write(text: string, box: Box, lettering: Lettering): void {
+    const {size, bold, color = INK.text, align = 'left', middle, spacing} = lettering;
+    const options = {lineBreak: false, baseline: 'alphabetic', characterSpacing: spacing} as const;
+    const widthOfRun = (run: Run): number => this.pdf.font(run.face, size).widthOfString(run.text, options);
+    const widthOf = (line: Letter[]): number => runsOf(line).reduce((sum, run) => sum + widthOfRun(run), 0);
+    const fits = (line: Letter[]): boolean => widthOf(line) <= box.width;
+
+    const isSmallest = size <= SMALLEST_TYPE;
+    const lines = linesOf(lettersOf(text, bold ? 'bold' : 'regular'), fits, isSmallest);
+    const spare = box.height - lines.length * size * LINE_HEIGHT;
+    if ((spare < 0 || !lines.every(fits)) && !isSmallest) {
+      return this.write(text, box, {...lettering, size: size - 0.5});
+    }
+
+    this.pdf.fillColor(color);
+    for (const [index, line] of lines.entries()) {
+      const y = box.y + (middle ? spare / 2 : 0) + (index * LINE_HEIGHT + ASCENT) * size;
+      let x = box.x + (align === 'center' ? (box.width - widthOf(line)) / 2 : 0);
+      for (const run of runsOf(line)) {
+        this.pdf.font(run.face, size).text(run.text, x, y, options);
+        x += widthOfRun(run);
+      }
+    }
   }
 
   /** Leave white around it, four modules wide. */
