@@ -7,7 +7,7 @@ import {route} from './route';
 export const Role = z.enum(['admin', 'staff']);
 export type Role = z.infer<typeof Role>;
 
-export const Token = z.object({token: z.string()});
+const Token = z.object({token: z.string()});
 
 /** The form names a code of the wrong shape; to the server it is one more wrong code. */
 export const SignInCode = typedCode(/^\d{8}$/, 'invalid_code');

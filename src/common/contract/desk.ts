@@ -6,7 +6,8 @@ import {problems} from './problems';
 import {Queue} from './queues';
 import {Room} from './rooms';
 import {route} from './route';
-import {BoardTicket, ChangedTicket, ticketProblems, UndoId} from './tickets';
+import {ticketProblems} from './tickets';
+import {BoardTicket, ChangedTicket, UndoId} from './ticketViews';
 
 export const BoardQueue = z.extend(Queue, {
   /** Called or in a room, the earliest call first. */

@@ -5,8 +5,6 @@ import {InstantOrNull, line, list, TextOrNull, TimeInput, whole} from './fields'
 import {problems} from './problems';
 import {route} from './route';
 
-export type {ClosedReason} from '../domain/queue/hours';
-
 export const PublicQueue = z.object({
   id: z.string(),
   name: z.string(),

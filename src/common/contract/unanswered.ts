@@ -5,8 +5,7 @@ import {route} from './route';
 
 const Kind = z.enum(REQUEST_KINDS);
 
-export const Unanswered = z.object({kind: Kind, count: z.number(), since: InstantText});
-export type Unanswered = z.infer<typeof Unanswered>;
+const Unanswered = z.object({kind: Kind, count: z.number(), since: InstantText});
 
 export const unansweredRoutes = {
   list: route({

@@ -28,7 +28,7 @@ function likeTheApp<Person extends Client>(client: Person): Person {
 let people = 0;
 
 /** What one person types, and staff type about them: unlike anybody else's. */
-export function newCanaries() {
+function newCanaries() {
   const number = ++people;
   const words = `Kanarie${number}vogel`;
   return {words, phone: `0471108154${number}99`, birthDate: `${1900 + number}-07-23`};

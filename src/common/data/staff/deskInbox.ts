@@ -8,7 +8,7 @@ import {announce, chime} from '../../platform/attention';
 import {useView} from '../useView';
 
 /** Sounds once for ids that were not there before. What the first view holds is not news. */
-export function useChimeOnNew(ids: readonly string[] | undefined, announcement: string): void {
+function useChimeOnNew(ids: readonly string[] | undefined, announcement: string): void {
   const known = useRef<Set<string>>(undefined);
   useEffect(() => {
     if (!ids) return;

@@ -18,7 +18,7 @@ const isKept = (view: unknown, savedAt: Instant): boolean =>
   serverNow() - savedAt < RETENTION || JSON.stringify(view).includes('"expiresAt":');
 
 /** Only patients' views are written to disk, never staff's. */
-export function saveViews(): Promise<void> {
+function saveViews(): Promise<void> {
   const {lastContact, clockOffset} = useConnection.getState();
   const views: SavedViews['views'] = [];
   for (const query of queryClient.getQueryCache().findAll({queryKey: ['patient']})) {

@@ -1,4 +1,4 @@
-export {cannotBeHereYet, DEFAULT_TRAVEL_MINUTES, isAlertDue, pickNext, type NextCall} from './arrival';
+export {cannotBeHereYet, DEFAULT_TRAVEL_MINUTES, isAlertDue, pickNext} from './arrival';
 export {forecastQueue} from './forecast';
 export {learnFromDay} from './learn';
 export {HISTORY_DAYS} from './pace';
