@@ -68,6 +68,41 @@ test('a transparent PNG, a CMYK JPEG and a WebP keep their look', async () => {
   expect(hue((await served()).first)).toBe('blue');
 });
 
+test('every way of saving one picture gives the same logo', async () => {
+  const {upload, served} = await practice();
+  const original = await (await halves(600, 400)).png().toBuffer();
+  const ways: Record<string, (picture: sharp.Sharp) => sharp.Sharp> = {
+    progressive: picture => picture.jpeg({progressive: true}),
+    upsideDown: picture => picture.rotate(180).withMetadata({orientation: 3}).jpeg(),
+    mirrored: picture => picture.flop().withMetadata({orientation: 2}).jpeg(),
+    sixteenBits: picture => picture.toColourspace('rgb16').png(),
+    palette: picture => picture.png({palette: true, progressive: true}),
+    gif: picture => picture.gif(),
+    avif: picture => picture.avif({effort: 0}),
+    printersTiff: picture => picture.removeAlpha().toColourspace('cmyk').tiff({compression: 'lzw'}),
+    onAWhitePage: picture => picture.extend({top: 300, bottom: 900, left: 500, right: 200, background: 'white'}),
+    onAClearPage: picture => picture.extend({top: 300, bottom: 900, left: 500, right: 200, background: '#0000'}),
+  };
+  for (const [way, save] of Object.entries(ways)) {
+    expect([way, (await upload(await save(sharp(original)).toBuffer())).status]).toEqual([way, 200]);
+    const {size, first, last} = await served();
+    expect([way, size, hue(first), hue(last)]).toEqual([way, [384, 256], 'red', 'blue']);
+  }
+});
+
+test('a white logo on nothing gets a dark ground, and a black one stays as it is', async () => {
+  const {upload, served} = await practice();
+  async function corners(color: string) {
+    const input = await plain(20, 20, color).png().toBuffer();
+    const dots = plain(40, 40, '#0000').composite(['northeast', 'southwest'].map(gravity => ({input, gravity})));
+    await upload(await dots.png().toBuffer());
+    const {first, bytes} = await served();
+    return [first, (await sharp(bytes).stats()).channels[0].max];
+  }
+  expect(await corners('white')).toEqual([[28, 39, 51, 255], 255]);
+  expect(await corners('black')).toEqual([[0, 0, 0, 0], 0]);
+});
+
 test('what cannot be a logo is refused with its cause, and the old logo stays', async () => {
   const {upload, served} = await practice();
   const good = await (await halves(400, 400)).png().toBuffer();
@@ -76,6 +111,7 @@ test('what cannot be a logo is refused with its cause, and the old logo stays', 
   expect(
     await refusal(Buffer.from('<?xml version="1.0"?><svg xmlns="http://www.w3.org/2000/svg" width="9" height="9"/>')),
   ).toBe('400 logo_svg');
+  expect(await refusal(Buffer.from('\0\0\0\x18ftypheic\0\0\0\0mif1heic'))).toBe('400 logo_heic');
   expect(await refusal(Buffer.from('%PDF-1.7'))).toBe('400 logo_no_picture');
   expect(await refusal(Buffer.alloc(0))).toBe('400 logo_no_picture');
   expect(await refusal(good.subarray(0, 200))).toBe('400 logo_no_picture');

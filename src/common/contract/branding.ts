@@ -6,6 +6,7 @@ import {route} from './route';
 
 export const brandingProblems = problems({
   logo_svg: [400, 'An SVG cannot be a logo; send a PNG, JPEG or WebP'],
+  logo_heic: [400, 'A HEIC photo cannot be a logo; send a PNG, JPEG or WebP'],
   logo_no_picture: [400, 'The file is not a PNG, JPEG, WebP, GIF, AVIF or TIFF picture, or it is damaged'],
   logo_too_many_pixels: [413, `A logo can have at most ${LIMITS.logoPixels / 1e6} megapixels`],
 });
@@ -14,7 +15,8 @@ export const brandingRoutes = {
   setLogo: route({
     method: 'PUT',
     path: '/practice/logo',
-    summary: 'Sets the logo from a picture. `crop` is left,top,width,height in percent of the upright picture',
+    summary:
+      'Sets the logo from a picture. `crop` is left,top,width,height in percent of the upright picture; without it, empty margins are cut off',
     who: ['admin'],
     query: z.object({crop: z.optional(z.string().check(z.regex(/^\d{1,3}(\.\d{1,20})?(,\d{1,3}(\.\d{1,20})?){3}$/)))}),
     upload: LIMITS.logoBytes,

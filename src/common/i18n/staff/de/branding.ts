@@ -37,6 +37,8 @@ export const branding: Words<typeof english> = {
   dark: 'Dunkel',
   problems: {
     logo_svg: 'Ein SVG kann nicht verwendet werden. Speichern Sie das Logo als PNG und wählen Sie dieses.',
+    logo_heic:
+      'Dieses Foto hat das Format HEIC, das wir nicht lesen können. Speichern Sie es als JPEG und wählen Sie dieses.',
     logo_no_picture: 'Diese Datei ist kein lesbares Bild. Wählen Sie ein PNG, JPEG oder WebP.',
     logo_too_many_pixels: 'Dieses Bild hat über 50 Megapixel. Wählen Sie ein kleineres.',
   },

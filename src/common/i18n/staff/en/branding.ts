@@ -34,6 +34,7 @@ export const branding = {
   dark: 'Dark',
   problems: {
     logo_svg: 'An SVG cannot be used. Save the logo as a PNG and choose that.',
+    logo_heic: 'This photo is in the HEIC format, which we cannot read. Save it as a JPEG and choose that.',
     logo_no_picture: 'This file is not a picture that we can read. Choose a PNG, JPEG or WebP.',
     logo_too_many_pixels: 'This picture has over 50 megapixels. Choose a smaller one.',
   },

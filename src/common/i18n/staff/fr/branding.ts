@@ -37,6 +37,8 @@ export const branding: Words<typeof english> = {
   dark: 'Sombre',
   problems: {
     logo_svg: 'Un SVG ne peut pas être utilisé. Enregistrez le logo en PNG et choisissez ce fichier.',
+    logo_heic:
+      'Cette photo est au format HEIC, que nous ne pouvons pas lire. Enregistrez-la en JPEG et choisissez ce fichier.',
     logo_no_picture: 'Ce fichier n’est pas une image lisible. Choisissez un PNG, JPEG ou WebP.',
     logo_too_many_pixels: 'Cette image dépasse 50 mégapixels. Choisissez-en une plus petite.',
   },

@@ -37,6 +37,7 @@ export const branding: Words<typeof english> = {
   dark: 'Scuro',
   problems: {
     logo_svg: 'Un SVG non può essere usato. Salvi il logo come PNG e scelga quello.',
+    logo_heic: 'Questa foto è nel formato HEIC, che non possiamo leggere. La salvi come JPEG e scelga quella.',
     logo_no_picture: 'Questo file non è un’immagine leggibile. Scelga un PNG, JPEG o WebP.',
     logo_too_many_pixels: 'Questa immagine supera i 50 megapixel. Ne scelga una più piccola.',
   },
