@@ -3,6 +3,10 @@ import {description, version} from '../package.json';
 import {SetupError} from './core/setupError';
 
 program.name('waiting-room').description(description).version(version).showHelpAfterError();
+program.addHelpText(
+  'afterAll',
+  '\nSettings are environment variables, such as PORT, DATA_DIR and SMTP_URL.\nSee docs/server.md in this package.',
+);
 
 program
   .command('serve')

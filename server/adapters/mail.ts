@@ -1,3 +1,4 @@
+import {unescape} from 'node:querystring';
 import type {Transporter} from 'nodemailer';
 import {SECOND} from '../../src/common/domain/time';
 import {isLoopback, type Config} from '../config';
@@ -30,7 +31,8 @@ async function connect(smtpUrl: string): Promise<Transporter> {
     host: url.hostname.replace(/^\[|\]$/g, ''),
     port: url.port ? Number(url.port) : undefined,
     secure: url.protocol === 'smtps:',
-    auth: url.username ? {user: decodeURIComponent(url.username), pass: decodeURIComponent(url.password)} : undefined,
+    // Unlike decodeURIComponent, this takes a password with a bare % as it stands.
+    auth: url.username ? {user: unescape(url.username), pass: unescape(url.password)} : undefined,
     ignoreTLS: local,
     requireTLS: !local,
     connectionTimeout: PATIENCE,

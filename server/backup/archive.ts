@@ -26,20 +26,22 @@ export async function writeArchive(
 ): Promise<void> {
   const draft = `${file}.unfinished`;
   const key = randomBytes(KEY_BYTES);
-  const handle = await open(draft, 'w', 0o600).catch((error: unknown) => {
+  const refuse = (error: unknown): never => {
     throw new SetupError(
-      `Cannot write ${file} (${messageOf(error)}). Choose a folder that exists and that this user may write.`,
+      `Cannot write "${file}" (${messageOf(error)}). Name a file in a folder that has room and that this user may write.`,
     );
-  });
+  };
+  const handle = await open(draft, 'w', 0o600).catch(refuse);
+  const append = (text: string): Promise<void> => handle.appendFile(`${text}\n`).catch(refuse);
   let line = 0;
   const add = (part: Part): Promise<void> =>
-    handle.appendFile(`${encrypt(key, String(line++), gzipSync(JSON.stringify(part))).toString('base64')}\n`);
+    append(encrypt(key, String(line++), gzipSync(JSON.stringify(part))).toString('base64'));
   try {
-    await handle.appendFile(`${MAGIC} ${wrapKey(master, MAGIC, key)}\n`);
+    await append(`${MAGIC} ${wrapKey(master, MAGIC, key)}`);
     await fill(add);
     await add({end: true});
-    await handle.sync();
-    await rename(draft, file);
+    await handle.sync().catch(refuse);
+    await rename(draft, file).catch(refuse);
   } finally {
     await handle.close();
     await rm(draft, {force: true});

@@ -1,10 +1,12 @@
 import type {Kysely} from 'kysely';
-import {RETENTION, type Instant} from '../../src/common/domain/time';
+import {MINUTE, RETENTION, type Instant} from '../../src/common/domain/time';
 import type {Catalog, TableName} from '../adapters/database/database';
 import type {Db} from '../adapters/database/tables';
 import type {StoredRow} from './archive';
 
 const ROWS_AT_ONCE = 500;
+/** A record made just after the backup began, or by a server whose clock is ahead, ends a little over 24 hours on. */
+const LEEWAY = 5 * MINUTE;
 /** A restore must not bring back a session that was ended since. */
 const LEFT_OUT: TableName[] = ['sessions'];
 
@@ -24,22 +26,21 @@ function converted(rows: StoredRow[], types: Record<string, string>, by: Convert
 
 /**
  * Every row that lives longer than the next 24 hours. That leaves out all 24-hour records, of whatever table,
- * and keeps a booking exactly while its slot has not ended.
+ * and keeps a booking until its slot is about to end.
  */
 export async function* lastingRows(
   db: Db,
   catalog: Catalog,
   now: Instant,
 ): AsyncGenerator<{table: string; rows: StoredRow[]}> {
-  const bookings = anyTable(db)
-    .selectFrom('bookings')
-    .where('expiresAt', '>', now + RETENTION);
+  const beyond = now + RETENTION + LEEWAY;
+  const bookings = anyTable(db).selectFrom('bookings').where('expiresAt', '>', beyond);
   for (const table of catalog.all.filter(name => !LEFT_OUT.includes(name))) {
     const types = catalog.columns[table] ?? {};
     const everything = anyTable(db)
       .selectFrom(table as string)
       .selectAll();
-    let lasting = catalog.expiring.has(table) ? everything.where('expiresAt', '>', now + RETENTION) : everything;
+    let lasting = catalog.expiring.has(table) ? everything.where('expiresAt', '>', beyond) : everything;
     // These have no end of their own: they live as long as a booking.
     if (table === 'pushAddresses') lasting = lasting.where('deviceRef', 'in', bookings.select('deviceRef'));
     if ('bookingId' in types) lasting = lasting.where('bookingId', 'in', bookings.select('id'));

@@ -10,7 +10,7 @@ export class Progress {
   add(table: string, rows: number): void {
     const passedMark = Math.floor(this.rows / ROWS_A_LINE) < Math.floor((this.rows + rows) / ROWS_A_LINE);
     this.rows += rows;
-    if (table !== this.table || passedMark) this.say(`  ${table} (${this.rows} rows so far)`);
+    if (table !== this.table || passedMark) this.say(`  ${table} (rows so far: ${this.rows})`);
     this.table = table;
   }
 }

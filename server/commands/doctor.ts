@@ -1,5 +1,5 @@
 import {X509Certificate} from 'node:crypto';
-import {existsSync, readFileSync, statSync} from 'node:fs';
+import {accessSync, constants, existsSync, readFileSync, statSync} from 'node:fs';
 import {createSecureContext} from 'node:tls';
 import {DAY} from '../../src/common/domain/time';
 import {readMasterKey} from '../adapters/crypto/masterKey';
@@ -8,19 +8,32 @@ import {createMailer} from '../adapters/mail';
 import {isLoopback, readConfig, type Config} from '../config';
 import {systemClock} from '../core/clock';
 import {messageOf, SetupError} from '../core/setupError';
+import {readPhoneApps} from '../features/appLinks/settings';
+import {collectorOrigins} from '../features/crashReports/settings';
 import {checkFirestore} from '../features/firestore/check';
 import {checkPush} from '../features/push/check';
 import {say} from './say';
-import {withDatabase} from './withDatabase';
+import {hasNoData, withDatabase} from './withDatabase';
 
 /** Says what it found, or throws what to mend. */
 type Check = (config: Config) => string | Promise<string>;
 
 const RENEW_WITHIN_DAYS = 14;
-const hasNoData = ({databaseUrl, dataDir}: Config): boolean => !databaseUrl && !existsSync(dataDir);
+
+function newDataFolder(dataDir: string): string {
+  try {
+    // The slash refuses a file. A folder that is missing may yet be made for this user, as systemd does.
+    if (existsSync(dataDir)) accessSync(`${dataDir}/`, constants.W_OK);
+  } catch (error) {
+    throw new SetupError(
+      `Cannot use ${dataDir} (${messageOf(error)}). Set DATA_DIR to a folder that this user may write.`,
+    );
+  }
+  return `SQLite; the first start makes it in ${dataDir}`;
+}
 
 const database: Check = config => {
-  if (hasNoData(config)) return `SQLite; the first start makes ${config.dataDir}`;
+  if (hasNoData(config)) return newDataFolder(config.dataDir);
   return withDatabase(config, 'beside', async ({db}) => {
     const {count} = await db
       .selectFrom('practices')
@@ -85,6 +98,15 @@ const tls: Check = ({tls: files, publicUrl, trustProxy, host}) => {
   return `the certificate for ${name} is valid for ${daysLeft} more days`;
 };
 
+const crashReports: Check = ({env}) =>
+  collectorOrigins(env).map(origin => `browsers send them to ${origin}`)[0] ?? 'off';
+
+const appLinks: Check = ({env}) => {
+  const {appleId, android} = readPhoneApps(env);
+  const apps = [appleId, android?.id].filter(Boolean);
+  return apps.length > 0 ? `they open ${apps.join(' and ')}` : 'they open the browser';
+};
+
 const CHECKS: Record<string, Check> = {
   Database: database,
   'Master key': key,
@@ -92,6 +114,8 @@ const CHECKS: Record<string, Check> = {
   TLS: tls,
   Push: checkPush,
   Firestore: checkFirestore,
+  'Crash reports': crashReports,
+  Links: appLinks,
 };
 
 export async function doctor(): Promise<void> {

@@ -1,14 +1,17 @@
 import {existsSync} from 'node:fs';
-import type {Database, Use} from '../adapters/database/database';
+import {sqliteFileIn, type Database, type Use} from '../adapters/database/database';
 import {openDatabase} from '../adapters/database/open';
 import type {Config} from '../config';
 import {createLog} from '../core/log';
 import {SetupError} from '../core/setupError';
 
-/** A mistyped DATA_DIR must not pass for an empty server. */
-export function refuseMissingData({databaseUrl, dataDir}: Config): void {
-  if (!databaseUrl && !existsSync(dataDir)) {
-    throw new SetupError(`There is no data in ${dataDir}. Run this with the server's DATA_DIR or DATABASE_URL.`);
+export const hasNoData = ({databaseUrl, dataDir}: Config): boolean =>
+  !databaseUrl && !existsSync(sqliteFileIn(dataDir));
+
+/** A mistyped DATA_DIR must not pass for an empty server, nor be given a database. */
+export function refuseMissingData(config: Config): void {
+  if (hasNoData(config)) {
+    throw new SetupError(`There is no data in ${config.dataDir}. Run this with the server's DATA_DIR or DATABASE_URL.`);
   }
 }
 

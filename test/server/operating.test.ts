@@ -1,13 +1,16 @@
 import {once} from 'node:events';
-import {copyFileSync, mkdtempSync, readdirSync, readFileSync, rmSync, writeFileSync} from 'node:fs';
+import {copyFileSync, existsSync, mkdtempSync, readdirSync, readFileSync, rmSync, writeFileSync} from 'node:fs';
 import {get} from 'node:https';
 import {tmpdir} from 'node:os';
 import {dirname, join} from 'node:path';
 import {generate} from 'selfsigned';
 import {expect, onTestFinished, test} from 'vitest';
 import {version} from '../../package.json';
-import {addDays, DAY, dayOf} from '../../src/common/domain/time';
+import {createMailer} from '../../server/adapters/mail';
+import {readConfig} from '../../server/config';
+import {addDays, DAY, dayOf, MINUTE} from '../../src/common/domain/time';
 import {clientOf} from '../support/client';
+import {startMailbox} from '../support/mailbox';
 import {newDatabaseUrl, testServer} from '../support/onBothDatabases';
 import {freePort} from '../support/postgres';
 import {runCommand} from '../support/process';
@@ -15,6 +18,12 @@ import {movableClock} from '../support/server';
 
 // The commands run on the real clock, so these servers do too.
 const realClock = () => movableClock(Date.now());
+
+function scratchFolder() {
+  const folder = mkdtempSync(join(tmpdir(), 'waiting-room-'));
+  onTestFinished(() => rmSync(folder, {recursive: true}));
+  return folder;
+}
 
 async function busyPractice(env = {}) {
   const server = await testServer({clock: realClock(), env});
@@ -68,6 +77,42 @@ test('a backup made on SQLite, beside the running server, restores into either d
   expect(JSON.stringify(await patient.get(mine))).toContain('Ayşe Yılmaz');
 });
 
+test('a backup leaves out a ticket that a server stamped after the backup began', async () => {
+  const {server, queueId, file} = await busyPractice();
+  server.clock.advance(MINUTE);
+  await server.patient().post('/tickets', {queueId, patientName: 'Mia'});
+  const {stdout} = await runCommand(['backup', file], server.env);
+  expect(stdout).toContain(' bookings ');
+  expect(stdout).not.toMatch(/ (tickets|idempotencyKeys) /);
+});
+
+test('a backup that cannot be written says so in one line, and leaves nothing behind', async () => {
+  const {server, folder} = await busyPractice();
+  for (const file of [join(folder, 'missing', 'backup'), '']) {
+    const {status, stderr} = await runCommand(['backup', file], server.env);
+    expect([status, stderr]).toEqual([1, expect.stringMatching(/^Cannot write .*\n$/)]);
+    expect(existsSync(`${file}.unfinished`)).toBe(false);
+  }
+});
+
+test('a folder without a database does not pass for an empty server, and no command but serve fills it', async () => {
+  const folder = scratchFolder();
+  const env = {DATA_DIR: folder, MASTER_KEY_FILE: join(folder, 'master.key')};
+  for (const args of [
+    ['practices', 'list'],
+    ['sign-up', 'close'],
+    ['backup', join(folder, 'backup')],
+    ['rotate-key'],
+  ]) {
+    expect(await runCommand(args, env)).toMatchObject({status: 1, stderr: expect.stringContaining('There is no data')});
+  }
+  expect(await runCommand(['doctor'], env)).toMatchObject({status: 0, stdout: expect.stringContaining('first start')});
+  expect(readdirSync(folder)).toEqual([]);
+  expect((await runCommand(['doctor'], {...env, DATA_DIR: 'package.json'})).stdout).toMatch(
+    /^MEND +Database.*DATA_DIR/,
+  );
+});
+
 test('a restore refuses a cut file, another key and a database in use, and changes nothing', async () => {
   const {server, folder, file, admin} = await busyPractice();
   await runCommand(['backup', file], server.env);
@@ -114,8 +159,7 @@ test('after rotate-key everything opens with the new key, and nothing with the o
 });
 
 async function certificate(days: number) {
-  const folder = mkdtempSync(join(tmpdir(), 'waiting-room-tls-'));
-  onTestFinished(() => rmSync(folder, {recursive: true}));
+  const folder = scratchFolder();
   const pems = await generate([{name: 'commonName', value: 'localhost'}], {
     algorithm: 'sha256',
     notAfterDate: new Date(Date.now() + days * DAY),
@@ -150,18 +194,31 @@ test('doctor passes a sound set-up, and names what to mend in a broken one', asy
     MASTER_KEY_FILE: `${env.MASTER_KEY_FILE}.lost`,
     SMTP_URL: `smtp://127.0.0.1:${await freePort()}`,
     ...(await certificate(3)),
+    SENTRY_DSN: 'key',
+    ANDROID_APP_ID: 'de.example.app',
   });
   expect(broken.status).toBe(1);
   expect(broken.stdout).toMatch(
     /ok +Database.*\nMEND +Master key.*is missing.*\nMEND +Mail.*SMTP_URL.*\nMEND +TLS.*Renew/,
   );
+  expect(broken.stdout).toMatch(/MEND +Crash reports: SENTRY_DSN must be.*\nMEND +Links: Set both/);
+});
+
+test.each([
+  ['100%sure', '100%sure'],
+  ['p%40ss%2Fw%C3%B6rt', 'p@ss/wört'],
+])('the mail password %s is sent as %s', async (inUrl, password) => {
+  const mailbox = await startMailbox();
+  onTestFinished(mailbox.close);
+  await createMailer(readConfig({SMTP_URL: mailbox.url.replace('//', `//anna@praxis.example:${inUrl}@`)})).verify();
+  expect(mailbox.logins).toEqual([['anna@praxis.example', password]]);
 });
 
 test('--help and --version behave as people expect', async () => {
   expect(await runCommand(['--version'])).toMatchObject({status: 0, stdout: `${version}\n`});
   expect(await runCommand(['--help'])).toMatchObject({
     status: 0,
-    stdout: expect.stringMatching(/serve[^]*doctor[^]*backup/),
+    stdout: expect.stringMatching(/serve[^]*doctor[^]*backup[^]*DATA_DIR/),
   });
   expect(await runCommand(['serv'])).toMatchObject({status: 1, stderr: expect.stringContaining('Did you mean serve?')});
 });

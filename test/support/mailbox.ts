@@ -5,11 +5,16 @@ import {eventually} from './eventually';
 /** A real SMTP server on loopback. */
 export async function startMailbox() {
   const unread: {to: string; subject: string; text: string}[] = [];
+  const logins: [user: string, password: string][] = [];
   const smtp = new SMTPServer({
     authOptional: true,
     disableReverseLookup: true,
     disabledCommands: ['STARTTLS'],
     closeTimeout: 100,
+    onAuth({username, password}, _session, done) {
+      logins.push([username, password]);
+      done(null, {user: username});
+    },
     onData(stream, session, done) {
       simpleParser(stream).then(({subject, text}) => {
         unread.push({to: session.envelope.rcptTo[0].address, subject, text});
@@ -29,6 +34,7 @@ export async function startMailbox() {
   return {
     url: `smtp://127.0.0.1:${smtp.server.address().port}`,
     unread,
+    logins,
     take,
     takeCode: async (to: string) => /\b\d{8}\b/.exec((await take(to, /\b\d{8}\b/)).text)[0],
     close: () => new Promise(resolve => smtp.close(resolve)),

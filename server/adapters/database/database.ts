@@ -1,3 +1,4 @@
+import {join} from 'node:path';
 import type {RawBuilder} from 'kysely';
 import type {Db, Tables} from './tables';
 
@@ -9,6 +10,8 @@ export interface Change {
 
 /** A SQLite folder has one `server`. An operator's command runs `beside` the servers, or needs to be `alone`. */
 export type Use = 'server' | 'beside' | 'alone';
+
+export const sqliteFileIn = (dataDir: string): string => join(dataDir, 'waiting-room.sqlite');
 
 /** All that differs between SQLite and PostgreSQL. */
 export interface Engine {

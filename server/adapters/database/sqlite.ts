@@ -4,7 +4,7 @@ import Sqlite from 'better-sqlite3';
 import {Kysely, sql, SqliteDialect, type SqliteDatabase} from 'kysely';
 import {LRUCache} from 'lru-cache';
 import {messageOf, SetupError} from '../../core/setupError';
-import type {Engine, Use} from './database';
+import {sqliteFileIn, type Engine, type Use} from './database';
 import {SharedCommits} from './sharedCommits';
 import type {Db, Tables} from './tables';
 
@@ -72,7 +72,7 @@ export function openSqlite(dataDir: string, use: Use): Engine {
   try {
     mkdirSync(dataDir, {recursive: true, mode: 0o700});
     lock = use === 'beside' ? undefined : claimFolder(dataDir);
-    file = new Sqlite(join(dataDir, 'waiting-room.sqlite'), {timeout: BUSY_TIMEOUT});
+    file = new Sqlite(sqliteFileIn(dataDir), {timeout: BUSY_TIMEOUT});
     for (const pragma of PRAGMAS) file.pragma(pragma);
   } catch (error) {
     lock?.close();
