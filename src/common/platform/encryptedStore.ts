@@ -10,6 +10,8 @@ const utf8 = (bytes: Uint8Array): string => decodeURIComponent(bytesToHex(bytes)
 /** Encrypts each value, bound to its name. Calls for one name take effect in the order they were made. */
 export function encryptedStore(disk: Store, loadKey: () => Promise<Uint8Array>): Store {
   const lastCall = new Map<string, Promise<unknown>>();
+  /** The app went on without these values, and must not replace them: one is the patient's only credential. */
+  const unread = new Set<string>();
   let key: Promise<Uint8Array> | undefined;
 
   async function cipherFor(name: string): Promise<ReturnType<typeof aesGcm>> {
@@ -28,9 +30,11 @@ export function encryptedStore(disk: Store, loadKey: () => Promise<Uint8Array>):
   }
 
   async function read(name: string): Promise<string | null> {
+    unread.add(name);
     const sealed = await disk.getItem(name);
-    if (sealed === null) return null;
-    const cipher = await cipherFor(name);
+    const cipher = sealed !== null && (await cipherFor(name));
+    unread.delete(name);
+    if (!cipher) return null;
     try {
       return utf8(cipher.decrypt(hexToBytes(sealed)) as Uint8Array);
     } catch {
@@ -40,6 +44,7 @@ export function encryptedStore(disk: Store, loadKey: () => Promise<Uint8Array>):
   }
 
   async function write(name: string, value: string): Promise<void> {
+    if (unread.has(name)) throw new Error('A value that could not be read is not replaced');
     const cipher = await cipherFor(name);
     await disk.setItem(name, bytesToHex(cipher.encrypt(utf8ToBytes(value)) as Uint8Array));
   }
@@ -47,7 +52,7 @@ export function encryptedStore(disk: Store, loadKey: () => Promise<Uint8Array>):
   return {
     getItem: name => inTurn(name, () => read(name)),
     setItem: (name, value) => inTurn(name, () => write(name, value)),
-    removeItem: name => inTurn(name, () => disk.removeItem(name)),
+    removeItem: name => inTurn(name, () => disk.removeItem(name).then(() => void unread.delete(name))),
     getAllKeys: () => Promise.allSettled(lastCall.values()).then(() => disk.getAllKeys()),
   };
 }
