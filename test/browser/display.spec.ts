@@ -29,7 +29,10 @@ test('a TV is paired by its code, shows no name, and is revoked from the desk', 
   await expect(tv.getByTestId('pairing-code')).not.toHaveText(code);
 });
 
-test('two calls 300 ms apart are both announced, whole and in order; an undone one is not', async ({server, open}) => {
+test('calls made during an announcement are all announced, whole and in order; an undone one is not', async ({
+  server,
+  open,
+}) => {
   const {admin, rooms, callNext, addQueue, walkIn} = await practiceWith(server, 'Anna', 'Bernd', 'Clara');
   const lab = await addQueue('Labor');
   await walkIn('Doris', {queueId: lab});
@@ -53,7 +56,7 @@ test('two calls 300 ms apart are both announced, whole and in order; an undone o
   });
 
   await callNext(rooms[0]);
-  await tv.waitForTimeout(300);
+  await expect.poll(() => heard).toHaveLength(1);
   await callNext(rooms[2], lab);
   await admin.post(`/undo/${(await callNext(rooms[1])).undoId}`);
   await admin.patch(`/tickets/${(await admin.get('/board')).queues[0].waiting[1].id}`, {state: 'called'});

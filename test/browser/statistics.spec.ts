@@ -1,7 +1,7 @@
 import {readFileSync} from 'node:fs';
 import {expect, expectAccessible, PHONE, test} from '../support/browser';
 import {addEarlierDays} from '../support/earlierDays';
-import {doubleTextSize} from '../support/largeText';
+import {cutOffOn, doubleTextSize} from '../support/largeText';
 import {button} from '../support/locators';
 
 const PATH = '/staff/settings/statistics';
@@ -53,11 +53,5 @@ test('months of figures fit a desk, a dark phone, and large German text', async 
   const small = await open.desk(PATH, {token, locale: 'de-DE', viewport: {width: 320, height: 640}});
   await expect(small.getByRole('heading', {name: 'Patienten pro Tag'})).toBeVisible();
   await doubleTextSize(small);
-  const cutOff = () =>
-    small.evaluate(() =>
-      [...document.querySelectorAll('[role=main] [dir]')]
-        .filter(text => !text.closest('[role=table]') && text.getBoundingClientRect().right > innerWidth)
-        .map(text => text.textContent),
-    );
-  await expect.poll(cutOff).toEqual([]);
+  await expect.poll(() => cutOffOn(small, {mayScrollSideways: true})).toEqual([]);
 });
