@@ -24,7 +24,9 @@ export interface Device {
 
 export const newDevice = (): Device => ({deviceId: newId(), savedPractices: [], lastName: '', language: null});
 
-const onDisk = <State>(name: string): Parameters<typeof persist<State>>[1] => ({
+export const IDENTITY_KEYS = ['device', 'tokens'] as const;
+
+const onDisk = <State>(name: (typeof IDENTITY_KEYS)[number]): Parameters<typeof persist<State>>[1] => ({
   name,
   storage: createJSONStorage(() => storage),
   skipHydration: true,
@@ -36,8 +38,11 @@ export type Tokens = Record<'staff' | 'display', string | null>;
 
 export const useTokens = create<Tokens>()(persist((): Tokens => ({staff: null, display: null}), onDisk('tokens')));
 
+export const readIdentity = (): Promise<unknown> =>
+  Promise.all([useDevice.persist.rehydrate(), useTokens.persist.rehydrate()]);
+
 export async function loadIdentity(): Promise<void> {
-  await Promise.all([useDevice.persist.rehydrate(), useTokens.persist.rehydrate()]);
+  await readIdentity();
   // Saves a new device's id, which would otherwise be lost with the page.
   useDevice.setState({});
 }

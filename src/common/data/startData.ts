@@ -1,13 +1,14 @@
 import {AppState} from 'react-native';
 import {call} from '../api/call';
 import {isOnline, useConnection} from '../api/connection';
-import {loadIdentity, onCredentialChange, useDevice, type Identity} from '../api/identity';
+import {IDENTITY_KEYS, loadIdentity, onCredentialChange, readIdentity, useDevice, type Identity} from '../api/identity';
 import {healthRoutes} from '../contract/health';
 import {LANGUAGES, pickLanguage, type Language} from '../domain/languages';
 import {SECOND} from '../domain/time';
 import {showLanguage} from '../i18n';
 import {deviceLanguages} from '../platform/locale';
 import {watchNetwork} from '../platform/network';
+import {onStoredElsewhere} from '../platform/storage';
 import {changeKept} from './patient/kept';
 import {tendKept} from './patient/tendKept';
 import {forgetExpired, queryClient, refetch} from './views/cache';
@@ -31,6 +32,9 @@ onCredentialChange(identity => {
   void queryClient.resetQueries({queryKey: [identity]});
   reconnect(identity);
 });
+
+// These are written whole, so a tab with an old copy would bring back an erased device id, or unpair a TV.
+onStoredElsewhere(key => IDENTITY_KEYS.some(own => own === key) && readIdentity().then(() => changeKept()));
 
 /** Reads what the device has stored. A store that cannot be read leaves the app as new, rather than unusable. */
 export async function loadData(): Promise<void> {

@@ -7,3 +7,7 @@ export const storage: Store = {
   removeItem: async key => localStorage.removeItem(key),
   getAllKeys: async () => Object.keys(localStorage),
 };
+
+export function onStoredElsewhere(listener: (key: string | null) => void): void {
+  window.addEventListener('storage', ({key}) => listener(key));
+}

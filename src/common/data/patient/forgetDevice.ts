@@ -1,4 +1,4 @@
-import {newDevice, useDevice, useTokens} from '../../api/identity';
+import {IDENTITY_KEYS, newDevice, useDevice} from '../../api/identity';
 import {storage} from '../../platform/storage';
 import {queryClient} from '../views/cache';
 
@@ -7,7 +7,7 @@ export const forgetPatientViews = (): void => queryClient.removeQueries({queryKe
 /** Goes by what is on disk, so it also reaches features whose code is not loaded. Staff and a TV stay signed in. */
 export async function forgetDevice(): Promise<void> {
   useDevice.setState(newDevice());
-  const kept = [useDevice, useTokens].map(store => store.persist.getOptions().name);
+  const kept = new Set<string>(IDENTITY_KEYS);
   const names = await storage.getAllKeys();
-  await Promise.all(names.filter(name => !kept.includes(name)).map(name => storage.removeItem(name)));
+  await Promise.all(names.filter(name => !kept.has(name)).map(name => storage.removeItem(name)));
 }

@@ -55,8 +55,9 @@ let turn = Promise.resolve();
 let storageWorks = true;
 
 async function read(): Promise<Kept> {
-  const stored = storageWorks && (await storage.getItem(KEY));
-  return stored ? (JSON.parse(stored) as Kept) : useKept.getState();
+  if (!storageWorks) return useKept.getState();
+  const stored = await storage.getItem(KEY);
+  return stored ? (JSON.parse(stored) as Kept) : NOTHING;
 }
 
 /** Starts from what is stored, so that a browser's tabs do not undo each other's changes. */
@@ -82,6 +83,6 @@ export function dropExpiredKept(): void {
 }
 
 onCredentialChange(identity => {
-  // Reading the stored id at the start is a change too, but not of the person.
+  // Reading the stored id is a change too, but what is stored beside it belongs to that id.
   if (identity === 'patient' && useDevice.persist.hasHydrated()) void changeKept(() => NOTHING);
 });

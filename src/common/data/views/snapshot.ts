@@ -39,12 +39,10 @@ export function newer(held: Snapshot | undefined, incoming: Snapshot): Snapshot 
   return wins ? {...incoming, view: keepingUnchanged(held.view, incoming.view)} : held;
 }
 
-const expiryOf = (value: unknown): Instant => Date.parse((value as {expiresAt?: string} | null)?.expiresAt ?? '');
-
 /** Drops every record whose `expiresAt` has come; the same value comes back if there is none. */
 export function withoutExpired(value: unknown, now: Instant): unknown {
-  if (typeof value !== 'object' || value === null) return value;
-  if (expiryOf(value) <= now) return undefined;
+  if (!hasParts(value)) return value;
+  if (Date.parse(value.expiresAt as string) <= now) return undefined;
   const before = Object.entries(value);
   const after = before.map(([key, part]): [string, unknown] => [key, withoutExpired(part, now)]);
   if (after.every(([, part], index) => part === before[index]?.[1])) return value;
