@@ -43,6 +43,6 @@ export default defineConfig(({mode}) => ({
     reportCompressedSize: false,
     modulePreload: {polyfill: false},
     // Making a schema or a route does nothing else, so the unused ones can go.
-    rolldownOptions: {treeshake: {manualPureFunctions: ['z', 'route']}},
+    rolldownOptions: {treeshake: {manualPureFunctions: ['z', 'route', 'problems']}},
   },
 }));
