@@ -1,6 +1,5 @@
 import {execFile} from 'node:child_process';
-import {existsSync, mkdtempSync, readFileSync, rmSync, writeFileSync} from 'node:fs';
-import {tmpdir} from 'node:os';
+import {existsSync, readFileSync, writeFileSync} from 'node:fs';
 import {join} from 'node:path';
 import {pathToFileURL} from 'node:url';
 import {promisify} from 'node:util';
@@ -8,18 +7,13 @@ import {expect, onTestFinished, test} from 'vitest';
 import {peopleOf} from '../support/client';
 import {startMailbox} from '../support/mailbox';
 import {spawnServer} from '../support/process';
+import {scratchFolder} from '../support/scratchFolder';
 
 const npm = (cwd: string, ...args: string[]) =>
   promisify(execFile)('npm', [...args, '--loglevel=error'], {cwd, maxBuffer: 1e8});
 
-function emptyFolder() {
-  const folder = mkdtempSync(join(tmpdir(), 'waiting-room-install-'));
-  onTestFinished(() => rmSync(folder, {recursive: true, force: true}));
-  return folder;
-}
-
 async function expectToInstallAndRun(source: string) {
-  const folder = emptyFolder();
+  const folder = scratchFolder();
   writeFileSync(join(folder, 'package.json'), '{}');
   await npm(folder, 'install', '--prefer-offline', source);
   const installed = Object.keys(JSON.parse(readFileSync(join(folder, 'package-lock.json'), 'utf8')).packages);
@@ -48,7 +42,7 @@ async function expectToInstallAndRun(source: string) {
 }
 
 test("installs from npm pack's tarball, and runs the main job", async () => {
-  const folder = emptyFolder();
+  const folder = scratchFolder();
   const {stdout} = await npm('.', 'pack', '--pack-destination', folder);
   await expectToInstallAndRun(join(folder, stdout.trim().split('\n').at(-1)));
 });

@@ -1,9 +1,8 @@
 import {execFileSync, spawnSync} from 'node:child_process';
-import {cpSync, mkdtempSync, readFileSync, realpathSync, rmSync, symlinkSync, writeFileSync} from 'node:fs';
-import {tmpdir} from 'node:os';
+import {cpSync, readFileSync, realpathSync, symlinkSync, writeFileSync} from 'node:fs';
 import path from 'node:path';
 import {XMLParser} from 'fast-xml-parser';
-import {onTestFinished} from 'vitest';
+import {scratchFolder} from '../support/scratchFolder';
 
 export const read = (file: string) => readFileSync(file, 'utf8');
 export const readJson = (file: string) => JSON.parse(read(file));
@@ -30,8 +29,7 @@ const FILES = [
 
 /** A throw-away copy of the build's configuration, with other values in phone.json. */
 export function projectWith(settings: object = {}) {
-  const root = mkdtempSync(path.join(tmpdir(), 'phone-'));
-  onTestFinished(() => rmSync(root, {recursive: true}));
+  const root = scratchFolder();
   for (const file of FILES) cpSync(file, path.join(root, file), {recursive: true});
   symlinkSync(realpathSync('node_modules'), path.join(root, 'node_modules'), 'junction');
   const change = (values: object) =>

@@ -1,7 +1,6 @@
 import {once} from 'node:events';
-import {copyFileSync, existsSync, mkdtempSync, readdirSync, readFileSync, rmSync, writeFileSync} from 'node:fs';
+import {copyFileSync, existsSync, readdirSync, readFileSync, writeFileSync} from 'node:fs';
 import {get} from 'node:https';
-import {tmpdir} from 'node:os';
 import {dirname, join} from 'node:path';
 import {generate} from 'selfsigned';
 import {expect, onTestFinished, test} from 'vitest';
@@ -15,15 +14,10 @@ import {newDatabaseUrl, testServer} from '../support/onBothDatabases';
 import {freePort} from '../support/postgres';
 import {runCommand} from '../support/process';
 import {movableClock} from '../support/server';
+import {scratchFolder} from '../support/scratchFolder';
 
 // The commands run on the real clock, so these servers do too.
 const realClock = () => movableClock(Date.now());
-
-function scratchFolder() {
-  const folder = mkdtempSync(join(tmpdir(), 'waiting-room-'));
-  onTestFinished(() => rmSync(folder, {recursive: true}));
-  return folder;
-}
 
 async function busyPractice(env = {}) {
   const server = await testServer({clock: realClock(), env});
