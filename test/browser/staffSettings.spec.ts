@@ -1,4 +1,5 @@
-import {expect, expectAccessible, test} from '../support/browser';
+import {expect, expectAccessible, PHONE, test} from '../support/browser';
+import {doubleTextSize} from '../support/largeText';
 import {button, heading, inDialog} from '../support/locators';
 
 test("practice details are checked, saved and guarded, and another admin's change stays", async ({server, open}) => {
@@ -78,6 +79,16 @@ test('the tabs work by keyboard, and a tab that was left is out of reach', async
   await expectAccessible(page);
   await page.goBack();
   await expect(heading(page, 'Chat')).toBeVisible();
+});
+
+test("a phone's tab labels grow with the text size, and all stay in view", async ({server, open}) => {
+  const {admin} = await server.createPractice();
+  const page = await open.desk('/staff/settings', {...PHONE, token: admin.token});
+  const label = page.getByRole('tab').getByText('Prescriptions');
+  await expect(label).toHaveCSS('font-size', '11px');
+  await doubleTextSize(page);
+  await expect(label).toHaveCSS('font-size', '20px');
+  for (const tab of await page.getByRole('tab').all()) await expect(tab).toBeInViewport({ratio: 0.99});
 });
 
 test('the last admin deletes the practice first, then the account', async ({server, open}) => {

@@ -1,6 +1,6 @@
 import type {ReactElement} from 'react';
-import {useWindowDimensions, View} from 'react-native';
-import {font, makeStyles, useLayout} from '../../common/theme';
+import {View} from 'react-native';
+import {font, makeStyles, useTheme} from '../../common/theme';
 import {Icon, type IconName} from '../Icon';
 import {Text} from '../Text';
 import {Touchable} from '../Touchable';
@@ -12,39 +12,37 @@ interface Props {
   label: string;
   count: number;
   selected: boolean;
+  look: TabLook;
   onPress: () => void;
 }
 
-const NARROW_BELOW = 360;
+/** `tight` is a narrow phone's bar. Where large text leaves no room even for that, `words` drop their icons and wrap. */
+export type TabLook = 'rail' | 'bar' | 'tight' | 'words';
 
-export function TabButton({icon, text, label, count, selected, onPress}: Props): ReactElement {
+export function TabButton({icon, text, label, count, selected, look, onPress}: Props): ReactElement {
   const styles = useStyles();
-  const wide = useLayout() === 'wide';
-  const narrow = useWindowDimensions().width < NARROW_BELOW;
+  const {colors} = useTheme();
+  const isWord = look === 'words';
   return (
     <Touchable
       role="tab"
       aria-selected={selected}
       aria-label={label}
-      accessibilityShowsLargeContentViewer
-      accessibilityLargeContentTitle={label}
       onPress={onPress}
-      style={[styles.tab, wide ? styles.inRail : styles.inBar]}
+      feedback={isWord && selected ? {hover: colors.brandPressed, pressed: colors.brandPressed} : undefined}
+      style={[styles.tab, styles[look], isWord && selected && styles.selected]}
     >
-      <View aria-hidden style={[styles.pill, selected && styles.selected]}>
-        <Icon name={icon} size={20} color={selected ? 'onBrand' : 'quiet'} />
-      </View>
-      <Text
-        numberOfLines={1}
-        allowFontScaling={wide}
-        color={selected ? 'text' : 'quiet'}
-        style={wide ? styles.railText : [styles.barText, narrow && styles.narrowText]}
-      >
+      {!isWord && (
+        <View aria-hidden style={[styles.pill, selected && styles.selected]}>
+          <Icon name={icon} size={20} color={selected ? 'onBrand' : 'quiet'} />
+        </View>
+      )}
+      <Text color={selected ? (isWord ? 'onBrand' : 'text') : 'quiet'} style={TYPE[look]}>
         {count > 0 ? `${text} ` : text}
       </Text>
       {/* After the word, so that what is seen reads in the order of the name. */}
       {count > 0 && (
-        <View aria-hidden style={styles.badge}>
+        <View aria-hidden style={[styles.badge, isWord ? styles.inCorner : styles.onIcon]}>
           <Text center color="onDanger" allowFontScaling={false} style={styles.count}>
             {count}
           </Text>
@@ -54,26 +52,29 @@ export function TabButton({icon, text, label, count, selected, onPress}: Props):
   );
 }
 
+const SMALLEST = {...font(10, 13, '500'), letterSpacing: -0.2};
+const TYPE = {rail: font(12, 16, '500'), bar: font(11, 14, '500'), tight: SMALLEST, words: SMALLEST};
+
+// Each tab is as wide as its word needs, so that six fit 320 px.
+const IN_BAR = {flexGrow: 1, minWidth: 44, paddingHorizontal: 1};
+
 const useStyles = makeStyles(({colors, radius, space}) => ({
   tab: {alignItems: 'center', gap: 2, paddingVertical: 6, borderRadius: radius.control},
-  // Each tab is as wide as its word needs, so that six fit 320 px.
-  inBar: {flexGrow: 1, flexShrink: 1, minWidth: 44, paddingHorizontal: 1},
-  inRail: {paddingHorizontal: space.xs},
+  rail: {paddingHorizontal: space.xs},
+  bar: IN_BAR,
+  tight: IN_BAR,
+  // At most three in a row.
+  words: {...IN_BAR, minWidth: '26%', minHeight: 44, justifyContent: 'flex-end', paddingBottom: space.xs},
   pill: {width: 40, paddingVertical: space.xs, alignItems: 'center', borderRadius: radius.round},
   selected: {backgroundColor: colors.brand},
   badge: {
     position: 'absolute',
-    top: 2,
-    left: '50%',
-    marginLeft: 6,
     minWidth: 18,
     paddingHorizontal: space.xs,
     borderRadius: radius.round,
     backgroundColor: colors.danger,
   },
+  inCorner: {top: 0, right: 0},
+  onIcon: {top: 2, left: '50%', marginLeft: 6},
   count: {fontSize: 12, lineHeight: 18, fontWeight: '700'},
-  railText: font(12, 16, '500'),
-  // As in the system's own tab bars, these words do not grow: a long press enlarges them.
-  barText: {fontSize: 11, lineHeight: 14, fontWeight: '500'},
-  narrowText: {fontSize: 10, letterSpacing: -0.2},
 }));

@@ -1,12 +1,13 @@
 import type {BottomTabBarProps} from '@react-navigation/bottom-tabs';
 import type {ReactElement} from 'react';
-import {ScrollView, View} from 'react-native';
+import {ScrollView, useWindowDimensions, View} from 'react-native';
 import {useStaff} from '../../common/data/practice';
 import {useStaffWords} from '../../common/i18n';
 import type {StaffRoutes} from '../../common/routes';
 import {makeStyles, useLayout} from '../../common/theme';
 import {PracticeMark} from '../../components/patient/PracticeHeader';
-import {TabButton} from '../../components/staff/TabButton';
+import {TabButton, type TabLook} from '../../components/staff/TabButton';
+import {useTextScale} from '../../components/staff/useTextScale';
 import {TAB_ICONS} from './shared/places';
 
 export interface TabEntry {
@@ -14,13 +15,16 @@ export interface TabEntry {
   useBadge?: () => number;
 }
 
+/** The width that six tabs need side by side, at the usual text size. */
+const ROOM_FOR = {bar: 360, tight: 305};
+
 const useNoBadge = (): number => 0;
 
 function Tab({
   name,
   useBadge = useNoBadge,
   ...rest
-}: TabEntry & {selected: boolean; onPress: () => void}): ReactElement {
+}: TabEntry & {selected: boolean; look: TabLook; onPress: () => void}): ReactElement {
   const t = useStaffWords();
   const count = useBadge();
   const title = t(`shell.shortTabs.${name}`);
@@ -41,6 +45,9 @@ export function StaffTabBar({tabs, state, navigation, insets}: BottomTabBarProps
   const styles = useStyles();
   const {practice} = useStaff();
   const wide = useLayout() === 'wide';
+  const [textScale, probe] = useTextScale();
+  const room = useWindowDimensions().width / textScale;
+  const look = wide ? 'rail' : room >= ROOM_FOR.bar ? 'bar' : room >= ROOM_FOR.tight ? 'tight' : 'words';
 
   function open(index: number): void {
     const route = state.routes[index];
@@ -61,6 +68,7 @@ export function StaffTabBar({tabs, state, navigation, insets}: BottomTabBarProps
           : [styles.bar, {paddingBottom: insets.bottom}]
       }
     >
+      {probe}
       <ScrollView scrollEnabled={wide} contentContainerStyle={wide && styles.inRail}>
         {wide && (
           <View accessible role="img" aria-label={practice.name} style={styles.mark}>
@@ -73,6 +81,7 @@ export function StaffTabBar({tabs, state, navigation, insets}: BottomTabBarProps
               key={name}
               name={name}
               useBadge={useBadge}
+              look={look}
               selected={index === state.index}
               onPress={() => open(index)}
             />
@@ -88,6 +97,6 @@ const useStyles = makeStyles(({colors, space}) => ({
   rail: {backgroundColor: colors.card, borderRightWidth: 1, borderColor: colors.hairline},
   inRail: {padding: space.xs, gap: space.s},
   mark: {alignSelf: 'center', marginVertical: space.s},
-  row: {flexDirection: 'row'},
+  row: {flexDirection: 'row', flexWrap: 'wrap'},
   column: {gap: space.xs, minWidth: 80},
 }));

@@ -3,7 +3,7 @@ import {Pressable, View} from 'react-native';
 import Svg, {Line, Rect} from 'react-native-svg';
 import {makeStyles, useTheme} from '../../../common/theme';
 import {Text} from '../../../components/Text';
-import {useTextScale} from './useTextScale';
+import {useTextScale} from '../../../components/staff/useTextScale';
 
 export interface Bar {
   /** Under the axis. */

@@ -6,7 +6,7 @@ import {Card} from '../../../components/Card';
 import {Row} from '../../../components/Row';
 import {Text} from '../../../components/Text';
 import {useFigures} from './useFigures';
-import {useTextScale} from './useTextScale';
+import {useTextScale} from '../../../components/staff/useTextScale';
 
 const TILE_WIDTH = 160;
 

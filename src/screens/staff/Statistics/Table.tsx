@@ -2,7 +2,7 @@ import type {ReactElement} from 'react';
 import {ScrollView, View} from 'react-native';
 import {makeStyles} from '../../../common/theme';
 import {Text} from '../../../components/Text';
-import {useTextScale} from './useTextScale';
+import {useTextScale} from '../../../components/staff/useTextScale';
 
 export interface Cell {
   text: string;

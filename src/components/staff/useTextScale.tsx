@@ -1,5 +1,5 @@
 import {useState, type ReactElement} from 'react';
-import {Text} from '../../../components/Text';
+import {Text} from '../Text';
 
 const SMALL_LINE_HEIGHT = 18;
 
