@@ -81,10 +81,14 @@ for (const area of ['patient', 'staff']) {
     });
   });
 
-  test(`${area} screens say in our own words that the server has failed`, ({open, server}) => {
-    const failed = IN_TROUBLE.filter(({condition}) => condition === 'failed');
-    return playAll({open, server}, chosen(failed, area), {locale: 'de-DE'}, rawTextOn);
-  });
+  test(`${area} screens while loading, failed and offline: axe finds nothing, and the words are ours`, ({
+    open,
+    server,
+  }) =>
+    playAll({open, server}, chosen(IN_TROUBLE, area), SMALL_AND_GERMAN, async (page, stage) => [
+      ...(await inLightAndDark(page, stage)),
+      ...(await rawTextOn(page)),
+    ]));
 }
 
 test('the checks find what they look for', async ({page}) => {
