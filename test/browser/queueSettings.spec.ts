@@ -14,7 +14,7 @@ test('an admin adds, edits, closes and deletes a queue', async ({server, open}) 
   await minutes.press('Enter');
   await expect(page.getByText('Enter 120 or less.')).toBeVisible();
   await expectAccessible(page);
-  await minutes.fill('5');
+  await minutes.fill('5 min');
   await minutes.press('Enter');
   await expect(page.getByRole('dialog')).toBeHidden();
 

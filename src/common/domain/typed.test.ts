@@ -1,7 +1,7 @@
 import fc from 'fast-check';
 import {expect, test} from 'vitest';
 import {readPracticeCode} from './practiceCode';
-import {cleanLine, cleanText, readColor, readDate, readTime} from './typed';
+import {cleanLine, cleanText, readColor, readDate, readNumber, readTime} from './typed';
 
 const seeded = {seed: 2027};
 
@@ -67,6 +67,20 @@ test.each([
   ['#00aa7', undefined],
   ['green', undefined],
 ])('the colour %j is %s', (typed, value) => expect(readColor(typed).value).toBe(value));
+
+test.each([
+  [' 15 ', 15],
+  ['15 Min.', 15],
+  ['15min', 15],
+  ['15 minutes', 15],
+  ['15,0', 15],
+  ['7,5', 7.5],
+  ['', undefined],
+  ['1 h', NaN],
+  ['10-15', NaN],
+  ['1.000', NaN],
+  ['0x10', NaN],
+])('the number %j is %s', (typed, value) => expect(readNumber(typed)).toBe(value));
 
 test.each([
   'k7m 2px',

@@ -47,6 +47,13 @@ export function readTime(typed: string): Reading<WallTime, 'invalid_time'> {
   return hour !== undefined && Number(minute) < 60 && value <= '24:00' ? {value} : {doubt: 'invalid_time'};
 }
 
+/** `15`, `15 Min.`, `15,0`. Undefined while empty; what is no number is NaN, for the schema to refuse. */
+export function readNumber(typed: string): number | undefined {
+  const line = cleanLine(typed);
+  if (line === '') return undefined;
+  return Number(/^(-?\d+(?:[.,]\d\d?)?) ?(?:min\p{L}*\.?)?$/iu.exec(line)?.[1]?.replace(',', '.'));
+}
+
 /** `#0a7`, `00AA77`. */
 export function readColor(typed: string): Reading<string, 'invalid_color'> {
   const digits = /^#?([\da-f]{3}|[\da-f]{6})$/i.exec(cleanLine(typed))?.[1]?.toUpperCase();

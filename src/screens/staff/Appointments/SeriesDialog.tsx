@@ -8,6 +8,7 @@ import {useTimes} from '../../../common/data/useTimes';
 import {unlessTyped} from '../../../common/discard';
 import {daysBetween, mondayOf} from '../../../common/domain/calendar';
 import {addDays, weekdayOf} from '../../../common/domain/time';
+import {readNumber} from '../../../common/domain/typed';
 import {useStaffWords, useWords} from '../../../common/i18n';
 import {toast} from '../../../common/overlays';
 import {SHARED_LINE} from '../../../components/booking/DayRangeFields';
@@ -33,7 +34,7 @@ const FOUR_WEEKS = 27;
 
 const withMinutes = <Values extends {minutes: string}>(values: Values): object => ({
   ...values,
-  minutes: values.minutes.trim() ? Number(values.minutes) : undefined,
+  minutes: readNumber(values.minutes),
 });
 
 export function SeriesDialog({calendar: {day, today, now, queues, queueId}, onAdded, onClose}: Props): ReactElement {

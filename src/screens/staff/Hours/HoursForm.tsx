@@ -6,6 +6,7 @@ import {useFields} from '../../../common/data/useFields';
 import {useOffline} from '../../../common/data/useOffline';
 import {mayDiscard} from '../../../common/discard';
 import type {OpeningTime} from '../../../common/domain/queue/hours';
+import {readNumber} from '../../../common/domain/typed';
 import {useStaffWords, useWords} from '../../../common/i18n';
 import {toast} from '../../../common/overlays';
 import type {SettingsRoutes} from '../../../common/routes';
@@ -53,7 +54,7 @@ export function HoursForm({queue, queues, onChoose}: Props): ReactElement {
   const {run, busy} = useAction('staff', queueRoutes.change);
   const fields = useFields(QueueHours, valuesOf(queue), values => ({
     ...values,
-    earlyJoinMinutes: Number(values.earlyJoinMinutes),
+    earlyJoinMinutes: readNumber(values.earlyJoinMinutes) ?? 0,
   }));
   const [saved, setSaved] = useState(fields.values);
   const [forAll, setForAll] = useState(false);

@@ -4,6 +4,7 @@ import {useAction} from '../../../common/data/useAction';
 import {useFields} from '../../../common/data/useFields';
 import {useOffline} from '../../../common/data/useOffline';
 import {LIMITS} from '../../../common/domain/limits';
+import {readNumber} from '../../../common/domain/typed';
 import {useStaffWords} from '../../../common/i18n';
 import {Stepper} from '../../../components/fields/Stepper';
 import {TextField} from '../../../components/fields/TextField';
@@ -32,8 +33,8 @@ export function QueueDialog({queue, onClose}: Props): ReactElement {
   };
   const fields = useFields(QueueDetails, initial, values => ({
     ...values,
-    avgMinutes: Number(values.avgMinutes),
-    maxLength: values.maxLength.trim() ? Number(values.maxLength) : null,
+    avgMinutes: readNumber(values.avgMinutes) ?? null,
+    maxLength: readNumber(values.maxLength) ?? null,
   }));
 
   async function submit(): Promise<void> {
