@@ -13,6 +13,9 @@ interface Props<Value> extends FieldProps {
   ref?: Ref<Focusable>;
 }
 
+/** So that a week fits one line on a phone. */
+const NARROW = {minWidth: 44, paddingHorizontal: 8};
+
 /** Any number out of a few short answers, such as weekdays. */
 export function Chips<Value>({options, value, onChange, ref, ...field}: Props<Value>): ReactElement {
   const first = useRef<View>(null);
@@ -33,6 +36,7 @@ export function Chips<Value>({options, value, onChange, ref, ...field}: Props<Va
               aria-checked={value.includes(option.value)}
               chosen={value.includes(option.value)}
               onPress={() => toggle(option.value)}
+              style={NARROW}
             />
           ))}
         </Row>

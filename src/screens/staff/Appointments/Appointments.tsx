@@ -1,7 +1,7 @@
 import {useState, type ReactElement} from 'react';
 import {ScrollView} from 'react-native';
 import {bookingRoutes, type StaffBooking} from '../../../common/contract/bookings';
-import {reminderRoutes, slotRoutes, type CalendarSlot} from '../../../common/contract/slots';
+import {slotRoutes, type CalendarSlot} from '../../../common/contract/slots';
 import {useStaff} from '../../../common/data/practice';
 import {act} from '../../../common/data/useAction';
 import {useOffline} from '../../../common/data/useOffline';
@@ -16,13 +16,12 @@ import {CalendarAgenda} from '../../../components/booking/CalendarAgenda';
 import {CalendarGrid} from '../../../components/booking/CalendarGrid';
 import {Button} from '../../../components/Button';
 import {Empty} from '../../../components/Empty';
-import {IconButton} from '../../../components/IconButton';
 import {Loaded} from '../../../components/Loaded';
 import {Notice} from '../../../components/Notice';
-import {Menu} from '../../../components/overlays/Menu';
 import {Row} from '../../../components/Row';
 import {Stack} from '../../../components/Stack';
 import {StaffScreen} from '../shared/StaffScreen';
+import {CalendarActions} from './CalendarActions';
 import {CalendarDialogs, type OpenDialog} from './CalendarDialogs';
 import {Toolbar} from './Toolbar';
 import {UntoldNotice} from './Untold';
@@ -32,7 +31,7 @@ export default function Appointments({navigation, route}: StaffTabProps<'Appoint
   const t = useStaffWords();
   const words = useWords();
   const times = useTimes();
-  const {practice, role} = useStaff();
+  const {practice} = useStaff();
   const offline = useOffline();
   const wide = useLayout() === 'wide';
   const calendar = useCalendar(route.params?.day);
@@ -62,63 +61,12 @@ export default function Appointments({navigation, route}: StaffTabProps<'Appoint
     else setDialog({kind: slot.state === 'free' ? 'book' : 'slot', slot});
   }
 
-  async function remind(): Promise<void> {
-    const outcome = await act('staff', reminderRoutes.run, {body: {trigger: 'slot_tomorrow'}});
-    if (outcome.ok) toast(t('appointments.reminded'));
-  }
-
-  const addSlots = (
-    <Button
-      icon="plus"
-      label={t('appointments.addSlots')}
-      disabledReason={offline?.reason}
-      onPress={() => setDialog({kind: 'series'})}
+  const actions = (
+    <CalendarActions
+      onOpen={setDialog}
+      onRules={() => navigation.navigate('Settings', {screen: 'BookingRules', initial: false})}
     />
   );
-  const actions = (
-    <>
-      {wide ? (
-        <>
-          <Button
-            variant="secondary"
-            icon="search"
-            label={t('appointments.find')}
-            onPress={() => setDialog({kind: 'find'})}
-          />
-          {addSlots}
-        </>
-      ) : (
-        <>
-          <IconButton icon="search" label={t('appointments.find')} onPress={() => setDialog({kind: 'find'})} />
-          <IconButton icon="plus" label={t('appointments.addSlots')} onPress={() => setDialog({kind: 'series'})} />
-        </>
-      )}
-      <Menu
-        label={t('appointments.more')}
-        items={[
-          {label: t('appointments.remind'), icon: 'bell', onPress: () => void remind()},
-          role === 'admin' && {
-            label: t('shell.pages.BookingRules'),
-            icon: 'sliders',
-            onPress: () => navigation.navigate('Settings', {screen: 'BookingRules', initial: false}),
-          },
-          {
-            label: t('appointments.clear.title'),
-            icon: 'trash-2',
-            divided: true,
-            onPress: () => setDialog({kind: 'clear'}),
-          },
-          {
-            label: t('appointments.cancelDay.title'),
-            icon: 'slash',
-            destructive: true,
-            onPress: () => setDialog({kind: 'cancelDay'}),
-          },
-        ]}
-      />
-    </>
-  );
-
   const head = (
     <>
       <Toolbar calendar={calendar} nextFree={nextFree} onDay={showDay} />
@@ -146,7 +94,14 @@ export default function Appointments({navigation, route}: StaffTabProps<'Appoint
             icon="calendar"
             title={(calendar.span === 'day' && columns[0]?.closed) || t('appointments.noSlots')}
             hint={t('appointments.noSlotsHint')}
-            action={addSlots}
+            action={
+              <Button
+                icon="plus"
+                label={t('appointments.addSlots')}
+                disabledReason={offline?.reason}
+                onPress={() => setDialog({kind: 'series'})}
+              />
+            }
           />
         )
       }

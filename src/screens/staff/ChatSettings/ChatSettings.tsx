@@ -6,7 +6,6 @@ import {act} from '../../../common/data/useAction';
 import {useView} from '../../../common/data/useView';
 import {REPLY_PRESETS} from '../../../common/domain/presets';
 import {useStaffWords, useWords} from '../../../common/i18n';
-import {confirm} from '../../../common/overlays';
 import {Button} from '../../../components/Button';
 import {Card} from '../../../components/Card';
 import {replyText} from '../../../components/chat/messageText';
@@ -18,6 +17,7 @@ import {Loaded} from '../../../components/Loaded';
 import {Row} from '../../../components/Row';
 import {Section} from '../../../components/Section';
 import {Toggle} from '../../../components/fields/Toggle';
+import {confirmDelete} from '../shared/confirmDelete';
 import {StaffScreen} from '../shared/StaffScreen';
 import {ReplyDialog} from './ReplyDialog';
 
@@ -26,8 +26,8 @@ function ReplyRow({reply, onEdit}: {reply: SavedReply; onEdit: () => void}): Rea
   const words = useWords();
   const text = replyText(words, reply);
   async function remove(): Promise<void> {
-    const question = {title: t('chat.replies.delete'), body: text, confirmLabel: words('common.delete')};
-    if (await confirm({...question, destructive: true})) await act('staff', savedReplyRoutes.remove, {params: reply});
+    if (await confirmDelete(t('chat.replies.delete'), text))
+      await act('staff', savedReplyRoutes.remove, {params: reply});
   }
   return (
     <ListRow

@@ -5,7 +5,6 @@ import {useView} from '../../../common/data/useView';
 import {useWorkflowWarning} from '../../../common/data/staff/workflows';
 import {STARTER_FORMS, STARTER_NAMES} from '../../../common/domain/starterForms';
 import {useStaffWords, useWords} from '../../../common/i18n';
-import {confirm} from '../../../common/overlays';
 import type {SettingsScreenProps} from '../../../common/routes';
 import {Button} from '../../../components/Button';
 import {Empty} from '../../../components/Empty';
@@ -14,7 +13,9 @@ import {List} from '../../../components/List';
 import {ListRow} from '../../../components/ListRow';
 import {Loaded} from '../../../components/Loaded';
 import {Section} from '../../../components/Section';
+import {HeaderButton} from '../../../components/staff/HeaderButton';
 import {Status} from '../../../components/Status';
+import {confirmDelete} from '../shared/confirmDelete';
 import {StaffScreen} from '../shared/StaffScreen';
 
 function FormRow({form: {id, title, fields, published}, onEdit}: {form: Form; onEdit: () => void}): ReactElement {
@@ -24,14 +25,8 @@ function FormRow({form: {id, title, fields, published}, onEdit}: {form: Form; on
   const turn = t(published ? 'forms.unpublish' : 'forms.publish');
 
   async function remove(): Promise<void> {
-    const body = [t('forms.deleteBody'), workflowWarning(id)].filter(Boolean).join(' ');
-    const question = {
-      title: t('forms.deleteTitle', {title}),
-      body,
-      confirmLabel: words('common.delete'),
-      destructive: true,
-    };
-    if (await confirm(question)) await act('staff', formRoutes.remove, {params: {id}});
+    if (await confirmDelete(t('forms.deleteTitle', {title}), t('forms.deleteBody'), workflowWarning(id)))
+      await act('staff', formRoutes.remove, {params: {id}});
   }
 
   const actions = (
@@ -71,7 +66,7 @@ export default function FormList({navigation}: SettingsScreenProps<'FormList'>):
   return (
     <StaffScreen
       title={t('shell.pages.FormList')}
-      actions={<Button icon="plus" label={t('forms.add')} onPress={() => edit('new')} />}
+      actions={<HeaderButton icon="plus" label={t('forms.add')} onPress={() => edit('new')} />}
     >
       <Loaded view={view}>
         {({items}) =>

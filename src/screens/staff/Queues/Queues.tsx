@@ -6,21 +6,20 @@ import {useOffline} from '../../../common/data/useOffline';
 import {useView} from '../../../common/data/useView';
 import {useWorkflowWarning} from '../../../common/data/staff/workflows';
 import {LIMITS} from '../../../common/domain/limits';
-import {useStaffWords, useWords} from '../../../common/i18n';
-import {confirm} from '../../../common/overlays';
-import {Button} from '../../../components/Button';
+import {useStaffWords} from '../../../common/i18n';
 import {Empty} from '../../../components/Empty';
 import {List} from '../../../components/List';
 import {Loaded} from '../../../components/Loaded';
 import {Notice} from '../../../components/Notice';
 import {QueueSettingsRow} from '../../../components/queue/QueueSettingsRow';
+import {HeaderButton} from '../../../components/staff/HeaderButton';
 import {Text} from '../../../components/Text';
+import {confirmDelete} from '../shared/confirmDelete';
 import {StaffScreen} from '../shared/StaffScreen';
 import {QueueDialog} from './QueueDialog';
 
 export default function Queues(): ReactElement {
   const t = useStaffWords();
-  const words = useWords();
   const offline = useOffline();
   const isAdmin = useStaff().role === 'admin';
   const queues = useView('staff', queueRoutes.list, {});
@@ -35,13 +34,8 @@ export default function Queues(): ReactElement {
   }
 
   async function remove({id, name}: Queue): Promise<void> {
-    const sure = await confirm({
-      title: t('queues.deleteTitle', {name}),
-      body: [t('queues.deleteBody'), workflowWarning(id)].filter(Boolean).join(' '),
-      confirmLabel: words('common.delete'),
-      destructive: true,
-    });
-    if (sure) await act('staff', queueRoutes.remove, {params: {id}});
+    if (await confirmDelete(t('queues.deleteTitle', {name}), t('queues.deleteBody'), workflowWarning(id)))
+      await act('staff', queueRoutes.remove, {params: {id}});
   }
 
   return (
@@ -50,7 +44,9 @@ export default function Queues(): ReactElement {
       subtitle={t('queues.intro')}
       actions={
         isAdmin &&
-        queues.data && <Button icon="plus" label={t('queues.add')} onPress={add} disabledReason={offline?.reason} />
+        queues.data && (
+          <HeaderButton icon="plus" label={t('queues.add')} onPress={add} disabledReason={offline?.reason} />
+        )
       }
     >
       {triedPastLimit && isAtLimit && <Notice tone="error" text={t('queues.problems.queue_limit')} />}

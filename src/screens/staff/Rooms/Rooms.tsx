@@ -3,8 +3,7 @@ import {roomRoutes, type Room} from '../../../common/contract/rooms';
 import {act} from '../../../common/data/useAction';
 import {useOffline} from '../../../common/data/useOffline';
 import {useView} from '../../../common/data/useView';
-import {useStaffWords, useWords} from '../../../common/i18n';
-import {confirm} from '../../../common/overlays';
+import {useStaffWords} from '../../../common/i18n';
 import {Button} from '../../../components/Button';
 import {Card} from '../../../components/Card';
 import {Empty} from '../../../components/Empty';
@@ -13,24 +12,19 @@ import {List} from '../../../components/List';
 import {ListRow} from '../../../components/ListRow';
 import {Loaded} from '../../../components/Loaded';
 import {Status} from '../../../components/Status';
+import {confirmDelete} from '../shared/confirmDelete';
 import {StaffScreen} from '../shared/StaffScreen';
 import {AddRoom} from './AddRoom';
 import {RenameRoom} from './RenameRoom';
 
 function RoomRow({room: {id, name, status}, onRename}: {room: Room; onRename: () => void}): ReactElement {
   const t = useStaffWords();
-  const words = useWords();
   const disabled = Boolean(useOffline());
   const other = status === 'busy' ? 'free' : 'busy';
 
   async function remove(): Promise<void> {
-    const sure = await confirm({
-      title: t('rooms.deleteTitle', {name}),
-      body: t('rooms.deleteBody'),
-      confirmLabel: words('common.delete'),
-      destructive: true,
-    });
-    if (sure) await act('staff', roomRoutes.remove, {params: {id}});
+    if (await confirmDelete(t('rooms.deleteTitle', {name}), t('rooms.deleteBody')))
+      await act('staff', roomRoutes.remove, {params: {id}});
   }
 
   return (

@@ -34,7 +34,6 @@ function SessionRow({id, device, current, createdAt, expiresAt}: Session): React
       icon={/iPhone|iOS|Android/.test(title) ? 'smartphone' : 'monitor'}
       title={title}
       detail={detail}
-      trailing={current && <Status tone="success" label={t('security.sessions.current')} />}
       actions={
         !current && (
           <Button
@@ -47,7 +46,9 @@ function SessionRow({id, device, current, createdAt, expiresAt}: Session): React
           />
         )
       }
-    />
+    >
+      {current && <Status plain tone="success" label={t('security.sessions.current')} />}
+    </ListRow>
   );
 }
 

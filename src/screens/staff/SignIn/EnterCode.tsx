@@ -9,9 +9,9 @@ import {useStaffWords} from '../../../common/i18n';
 import {toast} from '../../../common/overlays';
 import {deviceName} from '../../../common/platform/deviceName';
 import {Button} from '../../../components/Button';
+import {Card} from '../../../components/Card';
 import {Checkbox} from '../../../components/fields/Checkbox';
 import {TextField} from '../../../components/fields/TextField';
-import {Stack} from '../../../components/Stack';
 import {DoorScreen} from '../shared/DoorScreen';
 
 const Form = z.extend(accountRoutes.verify.body, {code: SignInCode});
@@ -37,34 +37,34 @@ export function EnterCode({email, onBack}: {email: string; onBack: () => void}):
 
   return (
     <DoorScreen title={t('account.signIn.checkMail')} subtitle={t('account.signIn.sentTo', {email})} onBack={onBack}>
-      <TextField
-        label={t('account.signIn.code')}
-        keypad="number"
-        autoComplete="one-time-code"
-        autoFocus
-        onSubmitEditing={() => void signIn()}
-        {...code}
-        error={code.error ?? verify.formError}
-      />
-      <Checkbox
-        label={t('account.signIn.trusted')}
-        hint={t('account.signIn.trustedHint')}
-        {...fields.choice('trusted')}
-      />
-      <Stack gap="s">
+      <Card gap="l">
+        <TextField
+          label={t('account.signIn.code')}
+          keypad="number"
+          autoComplete="one-time-code"
+          autoFocus
+          onSubmitEditing={() => void signIn()}
+          {...code}
+          error={code.error ?? verify.formError}
+        />
+        <Checkbox
+          label={t('account.signIn.trusted')}
+          hint={t('account.signIn.trustedHint')}
+          {...fields.choice('trusted')}
+        />
         <Button
           label={t('account.signIn.title')}
           onPress={() => void signIn()}
           busy={verify.busy}
           disabledReason={offline?.reason}
         />
-        <Button
-          variant="quiet"
-          label={t('account.signIn.sendAgain')}
-          onPress={() => void sendAgain()}
-          busy={resend.busy}
-        />
-      </Stack>
+      </Card>
+      <Button
+        variant="quiet"
+        label={t('account.signIn.sendAgain')}
+        onPress={() => void sendAgain()}
+        busy={resend.busy}
+      />
     </DoorScreen>
   );
 }

@@ -4,12 +4,12 @@ import {useTimes} from '../../../common/data/useTimes';
 import {useView} from '../../../common/data/useView';
 import {useStaffWords} from '../../../common/i18n';
 import type {StaffTabProps} from '../../../common/routes';
-import {Button} from '../../../components/Button';
 import {LanguageTag} from '../../../components/chat/LanguageTag';
 import {Empty} from '../../../components/Empty';
 import {TimeLeft} from '../../../components/expiry/TimeLeft';
 import {ListRow} from '../../../components/ListRow';
 import {Loaded} from '../../../components/Loaded';
+import {HeaderButton} from '../../../components/staff/HeaderButton';
 import {PagedGroup} from '../shared/PagedGroup';
 import {StaffScreen} from '../shared/StaffScreen';
 import {UnansweredNotice} from '../shared/UnansweredNotice';
@@ -39,7 +39,7 @@ export default function Submissions({navigation}: StaffTabProps<'Submissions'>):
     <StaffScreen
       mode="wide"
       title={t('shell.tabs.Submissions')}
-      actions={<Button variant="secondary" icon="edit-2" label={t('forms.inbox.manage')} onPress={toForms} />}
+      actions={<HeaderButton variant="secondary" icon="edit-2" label={t('forms.inbox.manage')} onPress={toForms} />}
     >
       <UnansweredNotice kind="form" />
       <Loaded view={view}>

@@ -36,12 +36,6 @@ export function MemberRow({member, isMe}: {member: Member; isMe: boolean}): Reac
     <ListRow
       title={email}
       detail={[t(`settings.roles.${role}`), isMe && t('settings.team.you')].filter(Boolean).join(' · ')}
-      trailing={
-        <>
-          {!joined && <Status tone="info" icon="mail" label={t('settings.team.invited')} />}
-          {hasSecondFactor && <Status tone="success" icon="shield" label={t('security.factor.title')} />}
-        </>
-      }
       actions={
         <Menu
           label={t('settings.team.actions', {email})}
@@ -51,6 +45,9 @@ export function MemberRow({member, isMe}: {member: Member; isMe: boolean}): Reac
           ]}
         />
       }
-    />
+    >
+      {!joined && <Status plain tone="info" icon="mail" label={t('settings.team.invited')} />}
+      {hasSecondFactor && <Status plain tone="success" icon="shield" label={t('security.factor.title')} />}
+    </ListRow>
   );
 }

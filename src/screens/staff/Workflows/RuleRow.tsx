@@ -4,12 +4,12 @@ import {workflowRoutes, type Workflow} from '../../../common/contract/workflows'
 import {useStaff} from '../../../common/data/practice';
 import {act} from '../../../common/data/useAction';
 import {useStaffWords, useWords} from '../../../common/i18n';
-import {confirm} from '../../../common/overlays';
 import {space, useLayout} from '../../../common/theme';
 import {Toggle} from '../../../components/fields/Toggle';
 import {IconButton} from '../../../components/IconButton';
 import {ListRow} from '../../../components/ListRow';
 import {Status} from '../../../components/Status';
+import {confirmDelete} from '../shared/confirmDelete';
 import type {Names} from './useNames';
 
 const ICONS = {send_reminder: 'bell', send_chat: 'message-circle', send_form: 'clipboard'} as const;
@@ -33,8 +33,7 @@ export function RuleRow({workflow, names, onEdit}: Props): ReactElement {
   }
 
   async function remove(): Promise<void> {
-    const question = {title: t('workflows.delete'), body: sentence, confirmLabel: words('common.delete')};
-    if (await confirm({...question, destructive: true})) await act('staff', workflowRoutes.remove, {params: {id}});
+    if (await confirmDelete(t('workflows.delete'), sentence)) await act('staff', workflowRoutes.remove, {params: {id}});
   }
 
   return (

@@ -3,10 +3,10 @@ import {workflowRoutes, type Workflow} from '../../../common/contract/workflows'
 import {useView} from '../../../common/data/useView';
 import {LIMITS} from '../../../common/domain/limits';
 import {useStaffWords} from '../../../common/i18n';
-import {Button} from '../../../components/Button';
 import {Empty} from '../../../components/Empty';
 import {List} from '../../../components/List';
 import {Loaded} from '../../../components/Loaded';
+import {HeaderButton} from '../../../components/staff/HeaderButton';
 import {StaffScreen} from '../shared/StaffScreen';
 import {RuleDialog} from './RuleDialog';
 import {RuleRow} from './RuleRow';
@@ -20,7 +20,7 @@ export default function Workflows(): ReactElement {
   const full = (view.data?.items.length ?? 0) >= LIMITS.workflows;
 
   const add = (
-    <Button
+    <HeaderButton
       icon="plus"
       label={t('workflows.add')}
       disabledReason={full && t('workflows.problems.workflow_limit', {limit: LIMITS.workflows})}

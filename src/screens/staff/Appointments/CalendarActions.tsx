@@ -1,0 +1,55 @@
+import type {ReactElement} from 'react';
+import {reminderRoutes} from '../../../common/contract/slots';
+import {useStaff} from '../../../common/data/practice';
+import {act} from '../../../common/data/useAction';
+import {useStaffWords} from '../../../common/i18n';
+import {toast} from '../../../common/overlays';
+import {Menu} from '../../../components/overlays/Menu';
+import {HeaderButton} from '../../../components/staff/HeaderButton';
+import type {OpenDialog} from './CalendarDialogs';
+
+interface Props {
+  onOpen: (dialog: OpenDialog) => void;
+  onRules: () => void;
+}
+
+export function CalendarActions({onOpen, onRules}: Props): ReactElement {
+  const t = useStaffWords();
+  const {role} = useStaff();
+
+  async function remind(): Promise<void> {
+    const outcome = await act('staff', reminderRoutes.run, {body: {trigger: 'slot_tomorrow'}});
+    if (outcome.ok) toast(t('appointments.reminded'));
+  }
+
+  return (
+    <>
+      <HeaderButton
+        variant="secondary"
+        icon="search"
+        label={t('appointments.find')}
+        onPress={() => onOpen({kind: 'find'})}
+      />
+      <HeaderButton icon="plus" label={t('appointments.addSlots')} onPress={() => onOpen({kind: 'series'})} />
+      <Menu
+        label={t('appointments.more')}
+        items={[
+          {label: t('appointments.remind'), icon: 'bell', onPress: () => void remind()},
+          role === 'admin' && {label: t('shell.pages.BookingRules'), icon: 'sliders', onPress: onRules},
+          {
+            label: t('appointments.clear.title'),
+            icon: 'trash-2',
+            divided: true,
+            onPress: () => onOpen({kind: 'clear'}),
+          },
+          {
+            label: t('appointments.cancelDay.title'),
+            icon: 'slash',
+            destructive: true,
+            onPress: () => onOpen({kind: 'cancelDay'}),
+          },
+        ]}
+      />
+    </>
+  );
+}
