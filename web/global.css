@@ -26,6 +26,8 @@ body {
 }
 
 dialog[open] {
+  position: fixed;
+  inset: 0;
   display: flex;
   flex-direction: column;
   width: 100%;

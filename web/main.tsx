@@ -1,11 +1,11 @@
 import './loadIconFont';
-import {createRoot} from 'react-dom/client';
+import {lookedUp} from './headStart';
+import {rootOfPage} from './root';
 import App from '../App';
 import {practiceRoutes} from '../src/common/contract/practices';
 import {loadData} from '../src/common/data/startData';
 import {showReply} from '../src/common/data/useView';
 import {useSpeech} from '../src/common/i18n';
-import {lookedUp} from './headStart';
 import {startServiceWorker} from './startServiceWorker';
 
 // Screen readers and hyphenation follow the page's language.
@@ -20,6 +20,6 @@ async function start(): Promise<void> {
   );
 }
 
-createRoot(document.getElementById('root') as HTMLElement).render(<App start={start} />);
+rootOfPage().render(<App start={start} />);
 
 window.addEventListener('load', () => void startServiceWorker().catch(() => {}));

@@ -1,7 +1,7 @@
 import {createRequire} from 'node:module';
 import react from '@vitejs/plugin-react';
 import {defineConfig} from 'vite';
-import {axiosWithoutFetch, importPartsDirectly, practiceTimeZones, routesForScreens} from './plugins/leaveOut.mjs';
+import {axiosWithoutFetch, importPartsDirectly, practiceTimeZones, routesForScreens, withoutObsoleteRules} from './plugins/leaveOut.mjs';
 import {compileEarly, headStart, serviceWorker} from './plugins/scripts.mjs';
 import {worklets} from './plugins/worklets.mjs';
 
@@ -17,6 +17,7 @@ export default defineConfig(({mode}) => ({
     practiceTimeZones(),
     axiosWithoutFetch(),
     routesForScreens(),
+    withoutObsoleteRules(),
     serviceWorker(),
     headStart(),
     compileEarly(),

@@ -1,11 +1,10 @@
 import {memo, type ReactElement} from 'react';
-import {View, type ViewStyle} from 'react-native';
+import {View} from 'react-native';
 import type {BoardTicket} from '../../common/contract/tickets';
 import {font, makeStyles} from '../../common/theme';
 import {Icon} from '../Icon';
 import {Text} from '../Text';
 import {Touchable} from '../Touchable';
-import {webProps} from '../webProps';
 import {Tags, useWording} from './Tags';
 import {REACH_ICONS} from './ticketTags';
 
@@ -92,8 +91,6 @@ const useStyles = makeStyles(({colors, size, space}) => ({
     paddingHorizontal: space.s,
     paddingVertical: 1,
     borderRadius: 6,
-    // The browser then neither lays out nor restyles the rows that are scrolled away.
-    ...(webProps({contentVisibility: 'auto', containIntrinsicSize: `auto ${size.row - 2}px`}) as ViewStyle),
   },
   padded: {gap: space.m, paddingVertical: space.xs},
   ruled: {borderRadius: 0, borderBottomWidth: 1, borderColor: colors.hover},

@@ -11,7 +11,33 @@ import {createPortal} from 'react-dom';
 import {useTheme} from '../../common/theme';
 import type {LayerProps} from './Layer';
 
-/** The browser's own dialog: it makes the page behind it inert, and gives the focus back when it closes. */
+/** Opens it anew as modal. That moves the focus to whatever has `autofocus`, so the focused element gets it. */
+function makeModal(dialog: HTMLDialogElement): void {
+  if (dialog.contains(document.activeElement)) document.activeElement?.setAttribute('autofocus', '');
+  dialog.open = false;
+  dialog.showModal();
+}
+
+/**
+ * A modal dialog has the whole page styled and painted again, which takes long under a full board. So the dialog is
+ * shown first, and turns modal one frame later. Returns the way to close it.
+ */
+function present(dialog: HTMLDialogElement): () => void {
+  const opener = document.activeElement as HTMLElement | null;
+  // Only a modal dialog can lie over another.
+  if (document.querySelector('dialog:modal')) {
+    dialog.showModal();
+  } else {
+    dialog.show();
+    requestAnimationFrame(() => setTimeout(() => dialog.open && makeModal(dialog)));
+  }
+  return () => {
+    dialog.close();
+    opener?.focus({preventScroll: true});
+  };
+}
+
+/** The browser's own dialog: it makes the page behind it inert, and closes on Android's back button. */
 export function Layer({label, onClose, onPressOutside, dimmed, children}: LayerProps): ReactElement {
   const {colors} = useTheme();
   const dialog = useRef<HTMLDialogElement>(null);
@@ -19,10 +45,10 @@ export function Layer({label, onClose, onPressOutside, dimmed, children}: LayerP
   const [open, setOpen] = useState(false);
 
   useLayoutEffect(() => {
-    const element = dialog.current;
-    element?.showModal();
-    setOpen(Boolean(element?.open));
-    return () => element?.close();
+    if (!dialog.current) return undefined;
+    const close = present(dialog.current);
+    setOpen(dialog.current.open);
+    return close;
   }, []);
 
   useEffect(() => {

@@ -1,4 +1,4 @@
-import type {ReactElement} from 'react';
+import {useDeferredValue, type ReactElement} from 'react';
 import {useCurrentTicket} from '../../../common/data/patient/myTicket';
 import {usePractice} from '../../../common/data/practice';
 import {useSavePractice} from '../../../common/data/patient/savedPractices';
@@ -35,6 +35,8 @@ export default function PracticeHome({navigation}: PatientScreenProps<'PracticeH
   const {code} = practice;
   const closed = !ticket && !practice.queues.some(queue => queue.open);
   useSavePractice();
+  // What stands under Join comes a frame later, so that it never holds Join up.
+  const withRest = useDeferredValue(true, false);
 
   return (
     <PatientScreen
@@ -57,7 +59,8 @@ export default function PracticeHome({navigation}: PatientScreenProps<'PracticeH
         <Queues onJoin={queueId => navigation.navigate('JoinQueue', {code, queueId})} />
       )}
       {closed && <EmergencyNotice practice={practice} />}
-      <NextAppointment onOpen={() => navigation.navigate('MyAppointments', {code})} />
+      {withRest && <>
+<NextAppointment onOpen={() => navigation.navigate('MyAppointments', {code})} />
       <Correspondence />
       <PatientCards ticket={ticket} />
       <Section title={t('home.services')}>
@@ -76,7 +79,7 @@ export default function PracticeHome({navigation}: PatientScreenProps<'PracticeH
       <Stack gap="s">
         {!closed && <EmergencyNotice practice={practice} />}
         <PrivacyLink withIcon />
-      </Stack>
+      </Stack></>}
     </PatientScreen>
   );
 }
