@@ -13,7 +13,7 @@ import {refuseMissingData, withDatabase} from './withDatabase';
 
 export async function backUp(file: string): Promise<void> {
   const config = readConfig(process.env);
-  refuseMissingData(config);
+  await refuseMissingData(config);
   if (existsSync(file)) throw new SetupError(`${file} exists already. Choose another name.`);
   const rows = await withDatabase(config, 'beside', database =>
     saveBackup(database, config.masterKeyFile, file, systemClock(), say),

@@ -15,7 +15,7 @@ import {refuseMissingData} from './withDatabase';
 /** Works beside a running server, and prints what the command returns. */
 async function run(command: (services: Services) => Promise<string>): Promise<void> {
   const config = readConfig(process.env);
-  refuseMissingData(config);
+  await refuseMissingData(config);
   const {services, close} = await openServices(config);
   try {
     say(await command(services));

@@ -28,7 +28,7 @@ async function rewrap(db: Db, serverKey: Buffer, old: Buffer, next: Buffer): Pro
 /** The new key is on disk before the data depends on it, and a run that was cut off is finished by the next. */
 export async function rotateKey(): Promise<void> {
   const config = readConfig(process.env);
-  refuseMissingData(config);
+  await refuseMissingData(config);
   const file = config.masterKeyFile;
   const nextFile = `${file}.next`;
   const oldFile = `${file}.until-${iso(systemClock()).replace(/\D/g, '')}`;

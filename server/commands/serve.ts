@@ -1,11 +1,10 @@
 import {fileURLToPath} from 'node:url';
 import {startServer} from '../app';
 import {readConfig} from '../config';
+import {say} from './say';
 
 export async function serve(): Promise<void> {
   const config = readConfig(process.env);
-  // A log on a full disk costs its lines, not the server.
-  process.stdout.on('error', () => {});
   // The build puts this code in dist/server, beside dist/web.
   const server = await startServer(config, {webRoot: fileURLToPath(new URL('../web', import.meta.url))});
   const {publicUrl} = server.services;
@@ -15,7 +14,7 @@ export async function serve(): Promise<void> {
     `  Patients:  open ${publicUrl} and enter the practice's code.`,
     ...(config.smtpUrl ? [] : ['  No SMTP_URL is set, so sign-in codes are printed here.']),
   ];
-  process.stdout.write(`${lines.join('\n')}\n`);
+  say(lines.join('\n'));
   for (const signal of ['SIGINT', 'SIGTERM'])
     process.once(signal, () => void server.close().then(() => process.exit()));
 }
