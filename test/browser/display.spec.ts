@@ -1,5 +1,6 @@
 import {pairTv, practiceWith} from '../support/board';
 import {expect, expectAccessible, test} from '../support/browser';
+import {linesOf} from '../support/linesOf';
 
 const TV = {viewport: {width: 1280, height: 720}};
 
@@ -83,4 +84,18 @@ test('a TV says when it is stale, and catches up by itself', async ({server, ope
   await callNext();
   await expect(tv.getByTestId('last-call')).toContainText('A01');
   await expect(tv.getByText('These numbers may be out of date')).toBeHidden();
+});
+
+test('an everyday German room name stays in one piece, on an upright TV too', async ({server, open}) => {
+  const {admin, addRoom, callNext} = await practiceWith(server, 'Anna', 'Bernd', 'Clara', 'Doris');
+  for (const place of [1, 2, 3, 4]) await callNext(await addRoom(`Behandlungszimmer ${place}`));
+  const tv = await open.desk('/tv', TV);
+  await pairTv(tv, admin);
+  const rooms = tv.getByText(/^Behandlungszimmer/);
+  await expect(rooms).toHaveCount(4);
+  const lines = async () => Promise.all((await rooms.all()).map(room => linesOf('Behandlungszimmer', room)));
+  for (const size of [TV.viewport, {width: 720, height: 1280}]) {
+    await tv.setViewportSize(size);
+    await expect.poll(lines).toEqual([1, 1, 1, 1]);
+  }
 });

@@ -1,4 +1,5 @@
 import {expect, expectAccessible, test} from '../support/browser';
+import {linesOf} from '../support/linesOf';
 import {button} from '../support/locators';
 import {joinOnScreen, practiceWithQueue, ticketFor} from '../support/patientScreens';
 
@@ -173,4 +174,16 @@ test("another device's link shows no ticket", async ({open, server}) => {
   const page = await open.phone(path);
   await expect(onScreen(page, 'You are not in a queue')).toBeVisible();
   await expect(page.getByText(ticket.number)).toHaveCount(0);
+});
+
+test('the call keeps an everyday German room name in one piece, on the smallest phone too', async ({server, open}) => {
+  const practice = await practiceWithQueue(server, 0);
+  const {ticket, deviceId, path} = await ticketFor(server, practice);
+  const room = await practice.admin.post('/rooms', {name: 'Behandlungszimmer 2'});
+  await practice.admin.patch(`/tickets/${ticket.id}`, {state: 'called', roomId: room.id});
+  const page = await open.phone(path, {deviceId});
+  for (const width of [390, 320]) {
+    await page.setViewportSize({width, height: 700});
+    await expect.poll(() => linesOf('Behandlungszimmer', callTo(page, 'Behandlungszimmer 2'))).toBe(1);
+  }
 });

@@ -3,11 +3,14 @@ import type {DisplayCall} from '../../common/contract/displays';
 import {useStaffWords} from '../../common/i18n';
 import {font, makeStyles} from '../../common/theme';
 import {Card} from '../Card';
+import {fittingType} from '../fittingType';
 import {Icon} from '../Icon';
 import {Row} from '../Row';
 import {Text} from '../Text';
 
-const LONG_ROOM_NAME = 18;
+const LONG_ROOM_NAME = 22;
+/** Beside the arrow, on an upright TV too. */
+const ROOM_WIDTH = 820;
 
 export function CallHero({call, announcing}: {call?: DisplayCall; announcing: boolean}): ReactElement {
   const t = useStaffWords();
@@ -24,6 +27,7 @@ export function CallHero({call, announcing}: {call?: DisplayCall; announcing: bo
   }
   const color = announcing ? 'onCalled' : 'text';
   const room = call.roomName ?? t('display.reception');
+  const roomType = fittingType(room, ROOM_WIDTH, {least: 40, most: room.length < LONG_ROOM_NAME ? 96 : 64});
   return (
     <Card testID={announcing ? 'announcing' : 'last-call'} gap="none" style={[styles.hero, announcing && styles.green]}>
       <Text variant="subheading" level={2} color={announcing ? color : 'quiet'}>
@@ -34,7 +38,7 @@ export function CallHero({call, announcing}: {call?: DisplayCall; announcing: bo
       </Text>
       <Row gap="xl">
         <Icon name="arrow-right" size={80} color={color} />
-        <Text color={color} center variant="title" style={room.length < LONG_ROOM_NAME && styles.room}>
+        <Text color={color} center style={roomType}>
           {room}
         </Text>
       </Row>
@@ -46,5 +50,4 @@ const useStyles = makeStyles(({colors}) => ({
   hero: {flex: 1, alignItems: 'center', justifyContent: 'center', overflow: 'hidden'},
   green: {backgroundColor: colors.called, borderColor: colors.called},
   number: font(260, 270, '700'),
-  room: font(96, 108, '700'),
 }));

@@ -3,29 +3,35 @@ import type {DisplayCall} from '../../common/contract/displays';
 import {useStaffWords} from '../../common/i18n';
 import {makeStyles} from '../../common/theme';
 import {Card} from '../Card';
+import {fittingType} from '../fittingType';
 import {Row} from '../Row';
 import {Text} from '../Text';
 
-const LARGE_TILES = 3;
-const SMALL_TILES = 6;
+/** `width` is what a tile leaves for its room's name, on an upright TV too. */
+const LARGE = {count: 3, gap: 'xl', number: 'hero', width: 290, room: {least: 24, most: 40}} as const;
+const SMALL = {count: 6, gap: 'm', number: 'title', width: 136, room: {least: 20, most: 26}} as const;
 
 export function CallTiles({calls}: {calls: readonly DisplayCall[]}): ReactElement | null {
   const t = useStaffWords();
   const styles = useStyles();
   if (calls.length === 0) return null;
-  const crowded = calls.filter(call => !call.over).length > LARGE_TILES;
+  const tiles = calls.filter(call => !call.over).length > LARGE.count ? SMALL : LARGE;
   return (
-    <Row role="list" aria-label={t('display.earlier')} gap={crowded ? 'm' : 'xl'} align="stretch">
-      {calls.slice(0, crowded ? SMALL_TILES : LARGE_TILES).map(({key, number, roomName, over}) => (
-        <Card key={key} role="listitem" testID="other-call" gap="none" style={styles.tile}>
-          <Text variant={crowded ? 'title' : 'hero'} color={over ? 'quiet' : 'text'} numberOfLines={1}>
-            {number}
-          </Text>
-          <Text variant={crowded ? 'small' : 'subheading'} color={over ? 'quiet' : 'text'} center numberOfLines={2}>
-            {roomName ?? t('display.reception')}
-          </Text>
-        </Card>
-      ))}
+    <Row role="list" aria-label={t('display.earlier')} gap={tiles.gap} align="stretch">
+      {calls.slice(0, tiles.count).map(({key, number, roomName, over}) => {
+        const color = over ? 'quiet' : 'text';
+        const room = roomName ?? t('display.reception');
+        return (
+          <Card key={key} role="listitem" testID="other-call" gap="none" style={styles.tile}>
+            <Text variant={tiles.number} color={color} numberOfLines={1}>
+              {number}
+            </Text>
+            <Text color={color} center numberOfLines={3} style={fittingType(room, tiles.width, tiles.room)}>
+              {room}
+            </Text>
+          </Card>
+        );
+      })}
     </Row>
   );
 }

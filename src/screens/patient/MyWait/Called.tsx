@@ -1,12 +1,10 @@
-import {useIsFocused} from '@react-navigation/native';
 import {useEffect, type ReactElement} from 'react';
-import {AppState, View} from 'react-native';
-import {call} from '../../../common/api/call';
-import {ticketRoutes, type Ticket} from '../../../common/contract/tickets';
-import {useOffline} from '../../../common/data/useOffline';
+import {useWindowDimensions, View} from 'react-native';
+import type {Ticket} from '../../../common/contract/tickets';
 import {useWords} from '../../../common/i18n';
 import {clearOverlays} from '../../../common/overlays';
-import {font, makeStyles} from '../../../common/theme';
+import {makeStyles, space, useTheme} from '../../../common/theme';
+import {fittingType} from '../../../components/fittingType';
 import {Icon} from '../../../components/Icon';
 import {Stack} from '../../../components/Stack';
 import {Text} from '../../../components/Text';
@@ -14,28 +12,13 @@ import {PatientCards} from '../shared/PatientCards';
 import {PatientScreen} from '../shared/PatientScreen';
 import {callSentence} from '../shared/ticketWords';
 import {Leave} from './Leave';
-
-/** Tells the desk once the call is really before the patient's eyes, not in a pocket or a background tab. */
-function useReportSeen({id, callSeen, lastCalledAt}: Ticket): void {
-  const online = !useOffline();
-  const due = useIsFocused() && online && !callSeen;
-  useEffect(() => {
-    if (!due) return;
-    const report = (state: string): void => {
-      // If this fails the desk goes on reading "not seen", which is the safe side.
-      if (state === 'active')
-        call('patient', ticketRoutes.change, {params: {id}, body: {callSeen: true}}).catch(() => {});
-    };
-    report(AppState.currentState);
-    const watching = AppState.addEventListener('change', report);
-    return () => watching.remove();
-  }, [id, due, lastCalledAt]);
-}
+import {useReportSeen} from './useReportSeen';
 
 export function Called({ticket}: {ticket: Ticket}): ReactElement {
   const t = useWords();
   const styles = useStyles();
   const sentence = callSentence(t, ticket.roomName);
+  const width = Math.min(useWindowDimensions().width - 2 * space.l, useTheme().size.page);
   useReportSeen(ticket);
   // Nothing may cover the call.
   useEffect(clearOverlays, [ticket.lastCalledAt]);
@@ -49,7 +32,13 @@ export function Called({ticket}: {ticket: Ticket}): ReactElement {
           <Text variant="heading" color="onCalled" center>
             {t('wait.called.title')}
           </Text>
-          <Text level={1} variant="title" color="onCalled" center style={styles.sentence}>
+          <Text
+            level={1}
+            variant="title"
+            color="onCalled"
+            center
+            style={fittingType(sentence, width, {least: 24, most: 44})}
+          >
             {sentence}
           </Text>
         </Stack>
@@ -71,11 +60,10 @@ export function Called({ticket}: {ticket: Ticket}): ReactElement {
   );
 }
 
-const useStyles = makeStyles(({colors, radius, space}) => ({
+const useStyles = makeStyles(({colors, radius}) => ({
   call: {flexGrow: 1, justifyContent: 'center', paddingVertical: space.xxl},
   words: {alignSelf: 'stretch'},
   bell: {padding: space.xl, borderRadius: radius.round, backgroundColor: colors.calledPressed},
-  sentence: font(44, 50, '700'),
   number: {
     paddingHorizontal: space.xl,
     paddingVertical: space.m,

@@ -5,7 +5,7 @@ export const display = {
     noServer: 'No connection. Trying again…',
   },
   now: 'Now calling',
-  last: 'Last call',
+  last: 'Latest call',
   earlier: 'Also called',
   reception: 'Reception',
   spoken: 'Number {{number}}, please come to {{room}}.',
