@@ -8,37 +8,56 @@ import {Stack} from '../Stack';
 import {Text} from '../Text';
 import {PhoneLink} from './PhoneLink';
 
+const KINDS = ['emergency', 'onCall', 'advice', 'practice'] as const;
+
 interface Props {
   practice: {country: Country; phone?: string | null; onCallPhone?: string | null};
-  /** Without the frame, above a chat. */
-  compact?: boolean;
 }
 
-export function EmergencyNotice({practice, compact}: Props): ReactElement {
+function Title(): ReactElement {
+  return (
+    <Row>
+      <Icon name="alert-triangle" color="error" size={18} />
+      <Text variant="small" bold>
+        {useWords()('home.emergency.title')}
+      </Text>
+    </Row>
+  );
+}
+
+export function HelpNumbers({practice, kinds}: Props & {kinds: readonly (typeof KINDS)[number][]}): ReactElement {
   const t = useWords();
   const styles = useStyles();
   const {emergency, onCall, advice} = COUNTRY_FACTS[practice.country];
-  const numbers = [
-    ['emergency', emergency],
-    ['onCall', practice.onCallPhone ?? onCall],
-    ['advice', advice],
-    ['practice', practice.phone],
-  ] as const;
+  const numbers = {emergency, onCall: practice.onCallPhone ?? onCall, advice, practice: practice.phone};
   return (
-    <Stack gap="none" style={!compact && styles.frame}>
-      <Row>
-        <Icon name="alert-triangle" color="error" size={18} />
-        <Text variant="small" bold>
-          {t('home.emergency.title')}
-        </Text>
-      </Row>
-      <Row wrap gap="none" style={styles.numbers}>
-        {numbers.map(
-          ([kind, number]) =>
-            number && <PhoneLink key={kind} small number={number} label={t(`home.emergency.${kind}`, {number})} />,
-        )}
-      </Row>
+    <Row wrap gap="none" style={styles.apart}>
+      {kinds.map(kind => {
+        const number = numbers[kind];
+        return number && <PhoneLink key={kind} small number={number} label={t(`home.emergency.${kind}`, {number})} />;
+      })}
+    </Row>
+  );
+}
+
+export function EmergencyNotice({practice}: Props): ReactElement {
+  return (
+    <Stack gap="none" style={useStyles().frame}>
+      <Title />
+      <HelpNumbers practice={practice} kinds={KINDS} />
     </Stack>
+  );
+}
+
+/** Small enough to stay in sight above a chat, so it has only the number that cannot wait. */
+export function EmergencyLine({practice}: Props): ReactElement {
+  const t = useWords();
+  const number = COUNTRY_FACTS[practice.country].emergency;
+  return (
+    <Row wrap gap="none" justify="space-between" style={useStyles().line}>
+      <Title />
+      <PhoneLink small number={number} label={t('home.emergency.emergency', {number})} />
+    </Row>
   );
 }
 
@@ -50,5 +69,6 @@ const useStyles = makeStyles(({colors, radius, space}) => ({
     borderColor: colors.hairline,
     borderRadius: radius.card,
   },
-  numbers: {columnGap: space.xl},
+  apart: {columnGap: space.xl},
+  line: {columnGap: space.s, paddingVertical: space.xs},
 }));

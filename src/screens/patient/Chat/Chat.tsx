@@ -10,7 +10,7 @@ import {useWords} from '../../../common/i18n';
 import {makeStyles} from '../../../common/theme';
 import {Composer} from '../../../components/chat/Composer';
 import {Conversation} from '../../../components/chat/Conversation';
-import {EmergencyNotice} from '../../../components/patient/EmergencyNotice';
+import {EmergencyLine, HelpNumbers} from '../../../components/patient/EmergencyNotice';
 import {Empty} from '../../../components/Empty';
 import {RetentionNotice} from '../../../components/expiry/RetentionNotice';
 import {LinkText} from '../../../components/LinkText';
@@ -38,11 +38,13 @@ export default function Chat(): ReactElement {
   );
 
   const messages = view.data?.items ?? [];
+  const isNew = messages.length + unsent.length === 0;
   const empty = chatEnabled && <Empty icon="message-circle" title={t('chat.empty')} hint={t('chat.emptyHint')} />;
   const above = (
     <>
-      <Stack gap="none">
-        <RetentionNotice />
+      <Stack gap="none" style={styles.preamble}>
+        <HelpNumbers practice={practice} kinds={['onCall', 'advice', 'practice']} />
+        {!isNew && <RetentionNotice />}
         <Row wrap gap="none" style={styles.links}>
           <PrivacyLink />
           {chatEnabled && !asksName && (
@@ -50,7 +52,7 @@ export default function Chat(): ReactElement {
           )}
         </Row>
       </Stack>
-      {messages.length + unsent.length === 0 && <Loaded view={view}>{() => empty}</Loaded>}
+      {isNew && <Loaded view={view}>{() => empty}</Loaded>}
     </>
   );
   const below = (
@@ -60,7 +62,8 @@ export default function Chat(): ReactElement {
         <UnsentBubble key={message.id} message={message} />
       ))}
       {!chatEnabled && <Notice text={t('chat.problems.chat_off')} />}
-      {chatEnabled && warning && <RetentionNotice warning={warning} />}
+      {/* Before the first message it stands by the field, where a small screen cannot scroll it away. */}
+      {chatEnabled && (warning || isNew) && <RetentionNotice warning={warning} />}
       {chatEnabled && asksName && (
         <TextField {...fields.text('patientName')} label={t('chat.name')} keypad="name" autoComplete="name" />
       )}
@@ -70,7 +73,7 @@ export default function Chat(): ReactElement {
   return (
     <PatientScreen mode="full" title={t('chat.title')}>
       <ScrollView style={styles.emergency} contentContainerStyle={styles.inEmergency}>
-        <EmergencyNotice practice={practice} compact />
+        <EmergencyLine practice={practice} />
       </ScrollView>
       <Conversation side="patient" otherName={practice.name} {...{messages, sends, above, below}} />
       {chatEnabled && <Composer {...fields.text('body')} label={t('chat.message')} onSend={send} />}
@@ -89,12 +92,7 @@ const useStyles = makeStyles(({colors, space, size}) => ({
     borderBottomWidth: 1,
     borderColor: colors.hairline,
   },
-  inEmergency: {
-    width: '100%',
-    maxWidth: size.page + 2 * space.l,
-    alignSelf: 'center',
-    paddingHorizontal: space.l,
-    paddingTop: space.s,
-  },
+  inEmergency: {width: '100%', maxWidth: size.page + 2 * space.l, alignSelf: 'center', paddingHorizontal: space.l},
+  preamble: {marginTop: -space.m},
   links: {columnGap: space.xl},
 }));
