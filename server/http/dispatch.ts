@@ -44,8 +44,9 @@ export async function practiceOf({via}: ScopedEndpoint, request: AnyRequest): Pr
   return practiceOfCode(request);
 }
 
-export function refuseSuspended(scope: Scope): void {
-  if (scope.practice.suspendedAt !== null) throw new Refusal(commonProblems.practice_suspended);
+export function refuseSuspended(scope: Scope, route?: Route): void {
+  if (scope.practice.suspendedAt !== null && !route?.whileSuspended)
+    throw new Refusal(commonProblems.practice_suspended);
 }
 
 export interface Outcome {
@@ -96,7 +97,7 @@ export async function dispatch(endpoint: Endpoint, request: AnyRequest, key: str
     return {value, rev};
   }
   return store.recall(practiceId, async scope => {
-    refuseSuspended(scope);
+    refuseSuspended(scope, route);
     return {value: await endpoint.run({...request, scope}), rev: scope.rev};
   });
 }

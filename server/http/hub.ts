@@ -135,7 +135,7 @@ export class Hub {
     const subscribers = [...feed.subscribers];
     let view: object;
     try {
-      refuseSuspended(scope);
+      refuseSuspended(scope, endpoint.route);
       const caller = await authenticate(scope.shared, scope.now, endpoint.route, credentials);
       view = shapeAnswer(endpoint.route, caller, await endpoint.run({...request, caller, scope})) as object;
       if ('practiceId' in caller) scope.tablesRead.add(caller.kind === 'staff' ? 'members' : 'displays');

@@ -68,7 +68,31 @@ test('the imprint names the practice, and the operator where the settings do', a
   const {admin, code} = await server.createPractice();
   await admin.patch('/practice', {imprint: 'Dr. Weiß'});
   expect(await server.nobody.get(`/practices/${code}/imprint`)).toEqual({
-    practice: {name: 'Praxis Nord', address: 'Hamburg', phone: null, email: null, imprint: 'Dr. Weiß'},
+    practice: {
+      country: 'DE',
+      timeZone: 'Europe/Berlin',
+      onCallPhone: null,
+      name: 'Praxis Nord',
+      address: 'Hamburg',
+      phone: null,
+      email: null,
+      imprint: 'Dr. Weiß',
+    },
     operator: {name: 'Betrieb GmbH', address: null, phone: null, email: 'info@betrieb.example', imprint: null},
   });
+});
+
+test('a suspended practice still shows a patient their own data and its imprint, and nothing else', async () => {
+  const server = await testServer();
+  const patient = server.patient();
+  const {id, code} = await visit(server, patient);
+  await server.services.store.write(id, scope => scope.updatePractice({suspendedAt: scope.now}));
+  const statusOf = async (part: string) => (await patient.request('GET', `/practices/${code}${part}`)).status;
+
+  for (const part of ['/imprint', '/ticket', '/bookings', '/messages', '/prescriptions', '/submissions'])
+    expect([part, await statusOf(part)]).toEqual([part, 200]);
+  for (const part of ['', '/slots', '/forms']) expect([part, await statusOf(part)]).toEqual([part, 403]);
+  const message = {patientName: 'Zoë Weiß', body: 'Hallo'};
+  expect((await patient.request('POST', `/practices/${code}/messages`, message)).status).toBe(403);
+  expect(await server.patient().get(`/practices/${code}/bookings`)).toEqual({items: []});
 });

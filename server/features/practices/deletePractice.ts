@@ -1,5 +1,6 @@
 import {found} from '../../core/refusal';
 import type {Services} from '../../core/services';
+import {sayFarewell} from '../privacy/farewell';
 
 declare module '../../core/events' {
   interface Events {
@@ -10,7 +11,9 @@ declare module '../../core/events' {
 
 /** The practice's row holds the only copy of its key, and every other row goes with it. */
 export async function deletePractice({store, database}: Services, practiceId: string): Promise<void> {
-  const change = await store.transaction(async ({db, enqueue}) => {
+  const change = await store.transaction(async transaction => {
+    const {db, enqueue} = transaction;
+    await sayFarewell(transaction, practiceId);
     const {rev} = found(
       await db.deleteFrom('practices').where('id', '=', practiceId).returning('rev').executeTakeFirst(),
     );

@@ -1,8 +1,8 @@
 import {privacyRoutes, type Provider} from '../../../src/common/contract/privacy';
-import type {PracticeRow} from '../../adapters/database/tables';
 import {anyText, readSettings, type Env} from '../../config';
 import {implement, type Feature} from '../../core/feature';
 import {eraseDevice} from './eraseDevice';
+import {farewellPushes} from './farewell';
 
 const SETTINGS = {
   OPERATOR_NAME: anyText,
@@ -24,14 +24,13 @@ function operatorOf(env: Env): Provider | null {
   };
 }
 
-const providerOf = (practice: PracticeRow): Provider => ({...practice, address: practice.address ?? practice.city});
-
 export const privacy: Feature = {
   endpoints: implement(privacyRoutes, {
-    providers: ({scope, services}) => ({
-      practice: providerOf(scope.practice),
+    providers: ({scope: {practice}, services}) => ({
+      practice: {...practice, address: practice.address ?? practice.city},
       operator: operatorOf(services.config.env),
     }),
     erase: {unscoped: ({services, caller}) => eraseDevice(services, caller.deviceRef)},
   }),
+  consumers: services => [farewellPushes(services)],
 };

@@ -27,15 +27,18 @@ function waitAfter(
   return Math.min((status === 429 ? MINUTE : FIRST_WAIT) * 2 ** attempts, LONGEST_WAIT) * (1 + Math.random() / 4);
 }
 
-/** Throws when the outbox should try again. */
 export async function deliverNews(
   services: Services,
-  {practiceId, createdAt, attempts}: Delivery,
+  delivery: Delivery,
   workOut: (scope: Scope) => Promise<News | undefined>,
 ): Promise<void> {
+  const news = delivery.practiceId && (await services.store.read(delivery.practiceId, workOut));
+  if (news) await sendNews(services, delivery, news);
+}
+
+/** Throws when the outbox should try again. */
+export async function sendNews(services: Services, {createdAt, attempts}: Delivery, news: News): Promise<void> {
   const {store, database, keys, clock, log} = services;
-  const news = practiceId && (await store.read(practiceId, workOut));
-  if (!news) return;
   const {deviceRef, data, tag, urgent} = news;
   const [row] = await selectAddress(database.db, deviceRef);
   const endsAt = endOfNews(news, createdAt);

@@ -11,6 +11,7 @@ export interface SavedPractice {
   code: string;
   name: string;
   city: string;
+  phone?: string | null;
 }
 
 export interface Device {

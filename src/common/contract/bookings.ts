@@ -91,6 +91,7 @@ export const bookingRoutes = {
     who: ['patient'],
     answer: list(Booking),
     live: true,
+    whileSuspended: true,
   }),
   list: route({
     method: 'GET',

@@ -60,6 +60,7 @@ export const chatRoutes = {
     who: ['patient'],
     answer: list(Message),
     live: true,
+    whileSuspended: true,
   }),
   send: route({
     method: 'POST',

@@ -147,6 +147,7 @@ export const submissionRoutes = {
     who: ['patient'],
     answer: list(OwnSubmission),
     live: true,
+    whileSuspended: true,
   }),
   inbox: route({
     method: 'GET',

@@ -77,6 +77,7 @@ export const prescriptionRoutes = {
     who: ['patient'],
     answer: list(Prescription),
     live: true,
+    whileSuspended: true,
   }),
   list: route({
     method: 'GET',

@@ -1,5 +1,6 @@
 import * as z from 'zod/mini';
 import {TextOrNull} from './fields';
+import {Practice} from './practices';
 import {route} from './route';
 
 export const Provider = z.object({
@@ -17,7 +18,11 @@ export const privacyRoutes = {
     path: '/practices/:code/imprint',
     summary: 'Who answers for the data: the practice, and the operator of this server if one is named',
     who: ['anyone'],
-    answer: z.object({practice: Provider, operator: z.nullable(Provider)}),
+    answer: z.object({
+      practice: z.extend(Provider, z.pick(Practice, {country: true, timeZone: true, onCallPhone: true}).shape),
+      operator: z.nullable(Provider),
+    }),
+    whileSuspended: true,
   }),
   erase: route({
     method: 'DELETE',

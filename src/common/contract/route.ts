@@ -26,6 +26,8 @@ export interface Route {
   problems?: readonly Problem[];
   /** This GET is also a live topic, named by its URL without the first slash. */
   live?: true;
+  /** Also answers for a suspended practice, whose patients may still see their own data. */
+  whileSuspended?: true;
 }
 
 export const route = <const R extends Route>(declared: R): R => declared;

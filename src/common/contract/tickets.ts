@@ -113,6 +113,7 @@ export const ticketRoutes = {
     who: ['patient'],
     answer: z.object({ticket: z.nullable(z.omit(Ticket, {rev: true}))}),
     live: true,
+    whileSuspended: true,
   }),
   change: route({
     method: 'PATCH',

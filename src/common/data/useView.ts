@@ -13,6 +13,8 @@ import {watch} from './views/subscriptions';
 /** Fits the `Loaded` component. With neither data nor a problem, it is loading. */
 export interface View<Data> {
   data: Data | undefined;
+  /** The data is what the device had stored, and the server has not confirmed it yet. */
+  fromDisk?: boolean;
   problem?: ApiProblem;
   errorText?: string;
   retry: () => void;
@@ -60,6 +62,7 @@ export function useView<I extends Identity, R extends Route & {method: 'GET'}>(
   const problem = data?.problem ?? (error ? asApiProblem(error) : undefined);
   return {
     data: data?.view as AnswerFor<I, R> | undefined,
+    fromDisk: data?.receivedAt === 0,
     problem,
     errorText: problem && problemText(problem),
     retry: () => void refetch(),

@@ -12,7 +12,7 @@ const LONGEST_BACKOFF = 3 * SECOND;
 
 /** Owns one WebSocket: opens it while there are topics, pings it, and subscribes again after every reconnect. */
 export class SocketTransport implements Transport {
-  private readonly topics = new Map<string, {listener: Listener; askedAt: number}>();
+  private readonly topics = new Map<string, {listener: Listener; askedAt: number; suspended?: boolean}>();
   private socket?: WebSocket;
   private timer?: ReturnType<typeof setTimeout>;
   private failures = 0;
@@ -65,6 +65,7 @@ export class SocketTransport implements Transport {
     this.after(PING_EVERY, () => this.ping());
     if ('pong' in message || message.topic === null) return;
     const subscription = this.topics.get(message.topic);
+    if (subscription) subscription.suspended = 'error' in message && message.error.code === 'practice_suspended';
     if ('view' in message) {
       this.failures = 0;
       return subscription?.listener(message, subscription);
@@ -90,6 +91,8 @@ export class SocketTransport implements Transport {
   }
 
   private ping(): void {
+    // The server drops a refused topic, so it cannot say when a suspension ends.
+    for (const [topic, {suspended}] of this.topics) if (suspended) this.ask(topic);
     this.send({ping: true});
     this.after(PATIENCE, () => this.lose());
   }

@@ -5,7 +5,7 @@ import {Notice} from '../Notice';
 import {Row} from '../Row';
 import {Text} from '../Text';
 
-/** Stands above every Send button. `warning` comes from `useRetention`. */
+/** Stands beside every Send button. `warning` comes from `useRetention`. */
 export function RetentionNotice({warning}: {warning?: string}): ReactElement {
   const t = useWords();
   if (warning) return <Notice silent tone="warning" icon="moon" text={warning} />;

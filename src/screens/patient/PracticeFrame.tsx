@@ -2,18 +2,21 @@ import {useIsFocused, useNavigation, useRoute} from '@react-navigation/native';
 import {useEffect, type ReactElement, type ReactNode} from 'react';
 import {practiceRoutes} from '../../common/contract/practices';
 import {useCurrentTicket} from '../../common/data/patient/myTicket';
+import {useSavePractice} from '../../common/data/patient/savedPractices';
 import {PracticeContext, TimeZoneContext, usePractice} from '../../common/data/practice';
 import {useView} from '../../common/data/useView';
 import {showCountry, useWords} from '../../common/i18n';
 import {toast} from '../../common/overlays';
 import type {RootNavigation, RootRoutes} from '../../common/routes';
 import {ThemeProvider} from '../../common/theme';
-import {Button} from '../../components/Button';
 import {Loaded} from '../../components/Loaded';
 import {Overlays} from '../../components/overlays/Overlays';
 import {Screen} from '../../components/Screen';
-import {Wordmark} from '../../components/Wordmark';
+import {lateScreen} from '../lateScreen';
 import {useTicketAlerts} from './useTicketAlerts';
+
+const Missing = lateScreen(() => import('./NoPractice/Missing'));
+const Suspended = lateScreen(() => import('./NoPractice/Suspended'));
 
 /** What only the screen in front does. A call reaches the patient on any screen, and leaves what they typed underneath. */
 function InFront(): ReactElement {
@@ -23,6 +26,7 @@ function InFront(): ReactElement {
   const route = useRoute();
   const ticket = useCurrentTicket();
   useEffect(() => showCountry(country), [country]);
+  useSavePractice();
 
   const onMyWait = route.name === 'MyWait' && (route.params as RootRoutes['MyWait']).ticketId === ticket?.id;
   // These two go on to My wait by themselves as soon as there is a ticket.
@@ -49,11 +53,15 @@ export function PracticeFrame({code, children}: {code: string; children: ReactNo
   if (!practice) {
     const findPractice = (): void => navigation.reset({routes: [{name: 'FindPractice'}]});
     if (!inFront) return null;
-    return view.problem?.status === 404 ? (
-      <Screen key="missing" leading={<Wordmark />} title={t('home.notFound.title')} subtitle={t('home.notFound.text')}>
-        <Button label={t('home.notFound.action')} onPress={findPractice} />
-      </Screen>
-    ) : (
+    if (view.problem?.status === 404) return <Missing code={code} onLeave={findPractice} />;
+    if (view.problem?.code === 'practice_suspended') {
+      return (
+        <Suspended code={code} onLeave={findPractice} onRetry={view.retry}>
+          {children}
+        </Suspended>
+      );
+    }
+    return (
       <Screen title={t('common.appName')} onBack={findPractice}>
         <Loaded view={view}>{() => null}</Loaded>
       </Screen>

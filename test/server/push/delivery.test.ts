@@ -239,3 +239,28 @@ test('with the push service away, calls succeed and the push waits', async () =>
   const waiting = await server.services.database.db.selectFrom('outbox').select(['consumer', 'attempts']).execute();
   expect(waiting).toEqual([{consumer: 'push-calls', attempts: expect.toSatisfy(attempts => attempts > 0)}]);
 });
+
+test('deleting a practice tells once whoever has an appointment or still waits, and nobody else', async () => {
+  const {service, server, admin, code, waitingPhone, bookSlot, call} = await pushing();
+  const [booked, waiting, seen] = [await waitingPhone(), await waitingPhone(), await waitingPhone()];
+  await bookSlot(booked.patient, '2027-02-08');
+  await bookSlot(booked.patient, '2027-02-09');
+  await call(seen.ticket);
+  await admin.patch(`/tickets/${seen.ticket.id}`, {state: 'done'});
+  await server.drainOutbox();
+  const before = [booked, waiting, seen].map(({token}) => service.acceptedFor(token).length);
+
+  await admin.delete(`/practice?code=${code}`);
+  await server.drainOutbox();
+  const told = [booked, waiting, seen].map(({token}, index) =>
+    service
+      .acceptedFor(token)
+      .slice(before[index])
+      .map(({message}) => [message.notification.body, message.data]),
+  );
+  expect(told).toEqual([
+    [['There is news about your appointment. Please take a look.', {type: 'booking', path: `/p/${code}`}]],
+    [['There is a notice for you. Please take a look.', {type: 'notice', path: `/p/${code}`}]],
+    [],
+  ]);
+});

@@ -38,5 +38,5 @@ export const PATIENT_SCENES: Record<Exclude<keyof RootRoutes, 'Staff' | 'Display
   Prescription: {usual: {}, requests: {as: 'regular'}, full: {in: 'crowded', as: 'regular'}},
   Forms: {usual: {as: 'regular'}, empty: {in: 'fresh'}},
   FillForm: {usual: {}, errors: {in: 'crowded', steps: [{press: 'forms.send'}]}},
-  Privacy: {usual: {}, delete: {steps: [{press: 'privacy.delete.button'}]}},
+  Privacy: {usual: {}, withData: {as: 'regular'}, delete: {steps: [{press: 'privacy.delete.button'}]}},
 };

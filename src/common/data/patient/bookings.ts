@@ -10,11 +10,6 @@ import {usePractice} from '../practice';
 import {problemText} from '../problemText';
 import {useView, type View} from '../useView';
 
-export function useMyBookings(): View<{items: Booking[]}> {
-  const {code} = usePractice();
-  return useView('patient', bookingRoutes.mine, {params: {code}});
-}
-
 /** While more days or another doctor's load, the days that were shown stay. Only the first page is kept for offline. */
 export function useFreeDays(query: Input<typeof slotRoutes.freeDays>['query']): View<FreeDays> & {stale: boolean} {
   const {code} = usePractice();

@@ -38,15 +38,23 @@ export interface Receipt extends Entry {
   sentAt: Instant;
 }
 
+/** When the patient is expected, and no more. It is all there is to show once the practice has been deleted. */
+export interface ExpectedVisit extends Entry {
+  start: string;
+  minutes: number;
+  timeZone: string;
+}
+
 /** What a patient's device keeps of its own, beside the cached views. */
 export interface Kept {
   unsent: UnsentMessage[];
   drafts: Draft[];
   receipts: Receipt[];
+  visits: ExpectedVisit[];
 }
 
 const KEY = 'kept';
-const NOTHING: Kept = {unsent: [], drafts: [], receipts: []};
+const NOTHING: Kept = {unsent: [], drafts: [], receipts: [], visits: []};
 
 export const useKept = create<Kept>(() => NOTHING);
 
@@ -57,7 +65,7 @@ let storageWorks = true;
 async function read(): Promise<Kept> {
   if (!storageWorks) return useKept.getState();
   const stored = await storage.getItem(KEY);
-  return stored ? (JSON.parse(stored) as Kept) : NOTHING;
+  return stored ? {...NOTHING, ...(JSON.parse(stored) as Partial<Kept>)} : NOTHING;
 }
 
 /** Starts from what is stored, so that a browser's tabs do not undo each other's changes. */

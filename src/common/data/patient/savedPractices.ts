@@ -16,6 +16,6 @@ export function savePractice(practice: SavedPractice): void {
 }
 
 export function useSavePractice(): void {
-  const {code, name, city} = usePractice();
-  useEffect(() => savePractice({code, name, city}), [code, name, city]);
+  const {code, name, city, phone} = usePractice();
+  useEffect(() => savePractice({code, name, city, phone}), [code, name, city, phone]);
 }

@@ -3,7 +3,7 @@ import {useState, type ReactElement} from 'react';
 import {useDevice} from '../../../common/api/identity';
 import {bookingRoutes, type Booking} from '../../../common/contract/bookings';
 import type {FreeSlot} from '../../../common/contract/slots';
-import {useMyBookings} from '../../../common/data/patient/bookings';
+import {useMyBookings} from '../../../common/data/patient/myBookings';
 import {useFields} from '../../../common/data/useFields';
 import type {PatientScreenProps} from '../../../common/routes';
 import {ChooseSlot, type SlotSearch} from './ChooseSlot';

@@ -18,6 +18,7 @@ import {Loaded} from '../../../components/Loaded';
 import {Notice} from '../../../components/Notice';
 import {Stack} from '../../../components/Stack';
 import {Text} from '../../../components/Text';
+import {BirthDateField} from '../shared/BirthDateField';
 import {PatientScreen} from '../shared/PatientScreen';
 import {PrivacyLink} from '../shared/PrivacyLink';
 
@@ -68,15 +69,7 @@ function Questions({fields, onSubmit}: Props & {onSubmit: () => void}): ReactEle
         {...fields.text('name')}
       />
       <TextField label={t('booking.reason')} optional onSubmitEditing={onSubmit} {...fields.text('reason')} />
-      <TextField
-        label={t('booking.birthDate')}
-        hint={t('booking.birthDateHint')}
-        optional
-        keypad="date"
-        width={220}
-        onSubmitEditing={onSubmit}
-        {...fields.text('birthDate')}
-      />
+      <BirthDateField onSubmitEditing={onSubmit} {...fields.text('birthDate')} />
       <Stack gap="none">
         <Text variant="small" color="quiet">
           {t('booking.keptShort')}

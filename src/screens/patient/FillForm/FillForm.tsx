@@ -10,7 +10,6 @@ import {Button} from '../../../components/Button';
 import {Empty} from '../../../components/Empty';
 import {Loaded} from '../../../components/Loaded';
 import {Notice} from '../../../components/Notice';
-import {Screen} from '../../../components/Screen';
 import {PatientScreen} from '../shared/PatientScreen';
 import {Questions, type Draft} from './Questions';
 
@@ -27,10 +26,10 @@ export default function FillForm({navigation, route}: PatientScreenProps<'FillFo
 
   if (sent) {
     return (
-      <Screen key="sent" title={t('forms.thanks')}>
+      <PatientScreen key="sent" onBack={undefined} title={t('forms.thanks')}>
         <Notice silent tone="success" title={shown?.form.title} text={t('forms.thanksHint')} />
         <Button label={t('common.done')} onPress={navigation.goBack} />
-      </Screen>
+      </PatientScreen>
     );
   }
   return (

@@ -10,7 +10,6 @@ import {useWords} from '../../../common/i18n';
 import {RetentionNotice} from '../../../components/expiry/RetentionNotice';
 import {TextField} from '../../../components/fields/TextField';
 import {Question} from '../../../components/forms/Question';
-import {Notice} from '../../../components/Notice';
 import {Stack} from '../../../components/Stack';
 import {SendRequest} from '../shared/SendRequest';
 
@@ -52,7 +51,6 @@ export function Questions({draft, onBegin, onSent}: Props): ReactElement {
     sentAt: sent => sent.submittedAt,
   });
 
-  const refused = submit.formError && submit.problem?.status !== 0;
   return (
     <Stack gap="xl">
       {warning && <RetentionNotice warning={warning} />}
@@ -65,12 +63,10 @@ export function Questions({draft, onBegin, onSent}: Props): ReactElement {
         };
         return <Question key={field.key} field={field} {...control} onChange={answer} />;
       })}
-      {refused && (
-        <Notice tone="error" text={submit.problem?.code === 'not_found' ? t('forms.gone') : submit.errorText} />
-      )}
       <SendRequest
         label={t('forms.send')}
-        busy={submit.busy}
+        action={submit}
+        goneText={t('forms.gone')}
         onSend={() => void send().then(sent => sent && onSent())}
       />
     </Stack>

@@ -1,6 +1,6 @@
 import {useState, type ReactElement} from 'react';
 import {bookingRoutes, type Booking} from '../../../common/contract/bookings';
-import {useMyBookings} from '../../../common/data/patient/bookings';
+import {useMyBookings} from '../../../common/data/patient/myBookings';
 import {act} from '../../../common/data/useAction';
 import {useWords} from '../../../common/i18n';
 import type {PatientScreenProps} from '../../../common/routes';

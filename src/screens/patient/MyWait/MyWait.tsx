@@ -1,7 +1,6 @@
 import type {ReactElement} from 'react';
 import {ticketRoutes} from '../../../common/contract/tickets';
 import {usePractice} from '../../../common/data/practice';
-import {useSavePractice} from '../../../common/data/patient/savedPractices';
 import {useView} from '../../../common/data/useView';
 import {useWords} from '../../../common/i18n';
 import type {PatientScreenProps} from '../../../common/routes';
@@ -18,7 +17,6 @@ function MyWait({navigation, route}: PatientScreenProps<'MyWait'>): ReactElement
   const {code, chatEnabled} = usePractice();
   const view = useView('patient', ticketRoutes.get, {params: {id: route.params.ticketId}});
   const ticket = view.data;
-  useSavePractice();
 
   if (ticket?.state === 'called') return <Called ticket={ticket} />;
 

@@ -1,8 +1,6 @@
 import type {ReactElement} from 'react';
-import {bookingRoutes} from '../../../common/contract/bookings';
-import {usePractice} from '../../../common/data/practice';
+import {useMyBookings} from '../../../common/data/patient/myBookings';
 import {useNow} from '../../../common/data/useTimes';
-import {useView} from '../../../common/data/useView';
 import {MINUTE} from '../../../common/domain/time';
 import {useWords} from '../../../common/i18n';
 import {List} from '../../../components/List';
@@ -13,8 +11,7 @@ export function NextAppointment({onOpen}: {onOpen: () => void}): ReactElement | 
   const t = useWords();
   const when = useWhen();
   const now = useNow(MINUTE);
-  const {code} = usePractice();
-  const next = useView('patient', bookingRoutes.mine, {params: {code}}).data?.items.find(
+  const next = useMyBookings().data?.items.find(
     ({state, start, minutes}) => state === 'booked' && Date.parse(start) + minutes * MINUTE > now,
   );
   if (!next) return null;

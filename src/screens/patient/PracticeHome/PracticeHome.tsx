@@ -1,7 +1,6 @@
 import {useDeferredValue, type ReactElement} from 'react';
 import {useCurrentTicket} from '../../../common/data/patient/myTicket';
 import {usePractice} from '../../../common/data/practice';
-import {useSavePractice} from '../../../common/data/patient/savedPractices';
 import {useWords} from '../../../common/i18n';
 import type {PatientScreenProps} from '../../../common/routes';
 import {EmergencyNotice} from '../../../components/patient/EmergencyNotice';
@@ -34,7 +33,6 @@ export default function PracticeHome({navigation}: PatientScreenProps<'PracticeH
   const ticket = useCurrentTicket() ?? null;
   const {code} = practice;
   const closed = !ticket && !practice.queues.some(queue => queue.open);
-  useSavePractice();
   // What stands under Join comes a frame later, so that it never holds Join up.
   const withRest = useDeferredValue(true, false);
 

@@ -10,8 +10,8 @@ import {useFields} from '../../../common/data/useFields';
 import {useWords} from '../../../common/i18n';
 import {RetentionNotice} from '../../../components/expiry/RetentionNotice';
 import {TextField} from '../../../components/fields/TextField';
-import {Notice} from '../../../components/Notice';
 import {Stack} from '../../../components/Stack';
+import {BirthDateField} from '../shared/BirthDateField';
 import {SendRequest} from '../shared/SendRequest';
 
 export const DRAFT = 'prescription';
@@ -47,7 +47,6 @@ export function RequestForm({onSent}: {onSent: () => void}): ReactElement {
     onSent();
   }
 
-  const refused = request.formError && request.problem?.status !== 0;
   return (
     <Stack gap="xl">
       {warning && <RetentionNotice warning={warning} />}
@@ -59,17 +58,9 @@ export function RequestForm({onSent}: {onSent: () => void}): ReactElement {
         multiline
       />
       <TextField {...fields.text('patientName')} label={t('prescriptions.name')} keypad="name" autoComplete="name" />
-      <TextField
-        {...fields.text('birthDate')}
-        label={t('prescriptions.birthDate')}
-        hint={t('prescriptions.birthDateHint')}
-        keypad="date"
-        width={220}
-        optional
-      />
+      <BirthDateField {...fields.text('birthDate')} />
       <TextField {...fields.text('note')} label={t('prescriptions.note')} multiline optional />
-      {refused && <Notice tone="error" text={request.errorText} />}
-      <SendRequest label={t('prescriptions.send')} busy={request.busy} onSend={() => void sendAndShow()} />
+      <SendRequest label={t('prescriptions.send')} action={request} onSend={() => void sendAndShow()} />
     </Stack>
   );
 }

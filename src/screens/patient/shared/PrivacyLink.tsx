@@ -1,13 +1,12 @@
-import {useNavigation} from '@react-navigation/native';
+import {useNavigation, useRoute} from '@react-navigation/native';
 import type {ReactElement} from 'react';
-import {usePractice} from '../../../common/data/practice';
 import {useWords} from '../../../common/i18n';
-import type {RootNavigation} from '../../../common/routes';
+import type {PatientScreenProps, RootNavigation} from '../../../common/routes';
 import {LinkText} from '../../../components/LinkText';
 
 export function PrivacyLink({withIcon}: {withIcon?: boolean}): ReactElement {
   const t = useWords();
-  const {code} = usePractice();
+  const {code} = useRoute<PatientScreenProps<'PracticeHome'>['route']>().params;
   const {navigate} = useNavigation<RootNavigation>();
   return (
     <LinkText

@@ -7,8 +7,6 @@ export const prescriptions: Words<typeof english> = {
   medication: 'Welches Medikament brauchen Sie?',
   medicationHint: 'Name und Stärke, wie auf der Packung.',
   name: 'Wie heißt die Patientin oder der Patient?',
-  birthDate: 'Geburtsdatum',
-  birthDateHint: 'Zum Beispiel 14.03.1948',
   note: 'Hinweis für die Praxis',
   send: 'Anfrage senden',
   sent: 'Ihre Anfrage wurde gesendet.',

@@ -4,8 +4,6 @@ export const prescriptions = {
   medication: 'Which medicine do you need?',
   medicationHint: 'Name and strength, as on the pack.',
   name: 'What is the patient’s name?',
-  birthDate: 'Date of birth',
-  birthDateHint: 'For example 14.03.1948',
   note: 'Note for the practice',
   send: 'Send request',
   sent: 'Your request has been sent.',

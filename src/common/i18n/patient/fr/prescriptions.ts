@@ -7,8 +7,6 @@ export const prescriptions: Words<typeof english> = {
   medication: 'De quel médicament avez-vous besoin ?',
   medicationHint: 'Nom et dosage, comme sur la boîte.',
   name: 'Quel est le nom du patient ?',
-  birthDate: 'Date de naissance',
-  birthDateHint: 'Par exemple 14.03.1948',
   note: 'Remarque pour le cabinet',
   send: 'Envoyer la demande',
   sent: 'Votre demande a été envoyée.',

@@ -5,6 +5,15 @@ export const privacy: Words<typeof english> = {
   title: 'Confidentialité et mentions légales',
   inShort:
     'Aucun compte n’est nécessaire. Ce que vous envoyez va à {{practice}} et est supprimé après 24 heures ; un rendez-vous, 24 heures après sa fin. Il n’y a ni publicité ni pistage.',
+  stored: {
+    title: 'Vos données dans ce cabinet',
+    hint: 'Ceci est un aperçu. Le cabinet peut vous montrer tout ce qu’il conserve.',
+    none: 'Vous n’avez ici ni place dans la file, ni rendez-vous, demande, formulaire ou message.',
+    ticket: 'Place dans la file',
+    booking: 'Rendez-vous',
+    prescription: 'Demande d’ordonnance',
+    form: 'Formulaire',
+  },
   what: {
     title: 'Données collectées',
     text: 'Seulement ce que vous saisissez : votre nom et, si vous les indiquez, temps de trajet, messages, médicament, date de naissance, téléphone, motif de la visite et réponses aux formulaires. Un nombre aléatoire représente votre appareil, et votre langue est notée. Votre adresse IP sert à fournir le service et à empêcher les abus. Votre position n’est jamais lue.',

@@ -7,8 +7,6 @@ export const prescriptions: Words<typeof english> = {
   medication: 'Di quale farmaco ha bisogno?',
   medicationHint: 'Nome e dosaggio, come sulla confezione.',
   name: 'Come si chiama il paziente?',
-  birthDate: 'Data di nascita',
-  birthDateHint: 'Per esempio 14.03.1948',
   note: 'Nota per lo studio',
   send: 'Invia la richiesta',
   sent: 'La Sua richiesta è stata inviata.',

@@ -5,6 +5,15 @@ export const privacy: Words<typeof english> = {
   title: 'Privacy e note legali',
   inShort:
     'Non serve un account. Ciò che invia arriva a {{practice}} e viene cancellato dopo 24 ore; un appuntamento, 24 ore dopo la sua fine. Non ci sono pubblicità né tracciamento.',
+  stored: {
+    title: 'I Suoi dati in questo studio',
+    hint: 'Questa è una panoramica. Lo studio può mostrarLe tutto ciò che conserva.',
+    none: 'Qui non ha posti in coda, appuntamenti, richieste, moduli o messaggi.',
+    ticket: 'Posto in coda',
+    booking: 'Appuntamento',
+    prescription: 'Richiesta di ricetta',
+    form: 'Modulo',
+  },
   what: {
     title: 'Quali dati vengono raccolti',
     text: 'Solo ciò che inserisce: il nome e, se li indica, tempo di viaggio, messaggi, farmaco, data di nascita, telefono, motivo della visita e risposte ai moduli. Un numero casuale rappresenta il dispositivo e viene annotata la lingua. L’indirizzo IP serve a fornire il servizio e a impedire abusi. La posizione non viene mai letta.',

@@ -7,8 +7,6 @@ export const prescriptions: Words<typeof english> = {
   medication: 'Hangi ilaca ihtiyacınız var?',
   medicationHint: 'Kutuda yazdığı gibi adı ve dozu.',
   name: 'Hastanın adı nedir?',
-  birthDate: 'Doğum tarihi',
-  birthDateHint: 'Örneğin 14.03.1948',
   note: 'Muayenehane için not',
   send: 'Talebi gönder',
   sent: 'Talebiniz gönderildi.',

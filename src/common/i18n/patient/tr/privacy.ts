@@ -5,6 +5,15 @@ export const privacy: Words<typeof english> = {
   title: 'Gizlilik ve künye',
   inShort:
     'Hesaba ihtiyacınız yok. Gönderdiklerinizin alıcısı: {{practice}}. Bunlar 24 saat sonra, randevular ise bitiminden 24 saat sonra silinir. Reklam ve izleme yoktur.',
+  stored: {
+    title: 'Bu muayenehanedeki verileriniz',
+    hint: 'Bu bir özettir. Muayenehane, sakladığı her şeyi size gösterebilir.',
+    none: 'Burada sırada yeriniz, randevunuz, talebiniz, formunuz veya mesajınız yok.',
+    ticket: 'Sıradaki yer',
+    booking: 'Randevu',
+    prescription: 'Reçete talebi',
+    form: 'Form',
+  },
   what: {
     title: 'Hangi veriler toplanır',
     text: 'Yalnızca girdikleriniz: adınız ve, belirtirseniz, yol süresi, mesajlar, ilaç, doğum tarihi, telefon numarası, ziyaret nedeni ve form yanıtları. Cihazınızı rastgele bir sayı temsil eder ve diliniz kaydedilir. IP adresiniz hizmeti sunmak ve kötüye kullanımı önlemek için kullanılır. Konumunuz hiçbir zaman okunmaz.',

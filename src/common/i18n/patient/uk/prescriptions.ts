@@ -7,8 +7,6 @@ export const prescriptions: Words<typeof english> = {
   medication: 'Які ліки вам потрібні?',
   medicationHint: 'Назва й дозування, як на упаковці.',
   name: 'Як звати пацієнта?',
-  birthDate: 'Дата народження',
-  birthDateHint: 'Наприклад, 14.03.1948',
   note: 'Примітка для практики',
   send: 'Надіслати запит',
   sent: 'Ваш запит надіслано.',

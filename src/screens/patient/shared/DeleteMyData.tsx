@@ -1,3 +1,4 @@
+import {useNavigation} from '@react-navigation/native';
 import {useEffect, useRef, type ReactElement} from 'react';
 import {privacyRoutes} from '../../../common/contract/privacy';
 import {forgetDevice, forgetPatientViews} from '../../../common/data/patient/forgetDevice';
@@ -5,10 +6,12 @@ import {useAction} from '../../../common/data/useAction';
 import {useOffline} from '../../../common/data/useOffline';
 import {useWords} from '../../../common/i18n';
 import {confirm, toast} from '../../../common/overlays';
+import type {RootNavigation} from '../../../common/routes';
 import {Button} from '../../../components/Button';
 
-export function DeleteMyData({onDeleted}: {onDeleted: () => void}): ReactElement {
+export function DeleteMyData(): ReactElement {
   const t = useWords();
+  const navigation = useNavigation<RootNavigation>();
   const offline = useOffline();
   const erase = useAction('patient', privacyRoutes.erase);
   const deleted = useRef(false);
@@ -28,7 +31,7 @@ export function DeleteMyData({onDeleted}: {onDeleted: () => void}): ReactElement
       () => t('privacy.delete.done'),
       () => t('privacy.delete.onlyOnServer'),
     );
-    onDeleted();
+    navigation.reset({routes: [{name: 'FindPractice'}]});
     toast(said);
   }
 

@@ -1,0 +1,52 @@
+import {RETENTION} from '../../../src/common/domain/time';
+import {consumer, type Consumer} from '../../core/feature';
+import type {Services} from '../../core/services';
+import type {Transaction} from '../../core/store';
+import {sendNews} from '../push/deliver';
+
+declare module '../../core/events' {
+  interface Events {
+    /** A deleted practice took this device's appointment, or its place in a queue, with it. */
+    farewell: {deviceRef: string; code: string; about: 'booking' | 'notice'};
+  }
+}
+
+/** Before a practice's rows go: notes everybody who still counts on it. */
+export async function sayFarewell({db, enqueue, now}: Transaction, practiceId: string): Promise<void> {
+  const practice = await db.selectFrom('practices').select('code').where('id', '=', practiceId).executeTakeFirst();
+  if (!practice) return;
+  const waiting = await db
+    .selectFrom('tickets')
+    .select('deviceRef')
+    .where('practiceId', '=', practiceId)
+    .where('state', '=', 'waiting')
+    .where('expiresAt', '>', now)
+    .execute();
+  const booked = await db
+    .selectFrom('bookings')
+    .select('deviceRef')
+    .where('practiceId', '=', practiceId)
+    .where('start', '>', now)
+    .execute();
+  const withBooking = new Set(booked.map(row => row.deviceRef));
+  for (const deviceRef of new Set([...waiting, ...booked].map(row => row.deviceRef))) {
+    const about = withBooking.has(deviceRef) ? 'booking' : 'notice';
+    if (deviceRef) enqueue({type: 'farewell', deviceRef, code: practice.code, about});
+  }
+}
+
+/** A tap opens the practice's home, where the device says what has gone. */
+export const farewellPushes = (services: Services): Consumer =>
+  consumer({
+    name: 'push-farewells',
+    events: ['farewell'],
+    deliver: ({deviceRef, code, about}, delivery) =>
+      sendNews(services, delivery, {
+        deviceRef,
+        data: {type: about, path: `/p/${code}`},
+        tag: `farewell-${code}`,
+        urgent: false,
+        expiresAt: delivery.createdAt + RETENTION,
+        say: words => ({body: words[about]}),
+      }),
+  });

@@ -1,0 +1,19 @@
+import {useEffect} from 'react';
+import {bookingRoutes, type Booking} from '../../contract/bookings';
+import {usePractice} from '../practice';
+import {useView, type View} from '../useView';
+import {changeKept} from './kept';
+
+/** This device's bookings in the practice. Their times are noted, so that none can vanish with the practice unsaid. */
+export function useMyBookings(): View<{items: Booking[]}> {
+  const {code, timeZone} = usePractice();
+  const view = useView('patient', bookingRoutes.mine, {params: {code}});
+  // Another tab may have stored an older list.
+  const bookings = view.fromDisk ? undefined : view.data?.items;
+  useEffect(() => {
+    if (!bookings) return;
+    const own = bookings.map(({id, start, minutes, expiresAt}) => ({id, code, start, minutes, timeZone, expiresAt}));
+    void changeKept(({visits}) => ({visits: [...visits.filter(visit => visit.code !== code), ...own]}));
+  }, [bookings, code, timeZone]);
+  return view;
+}
