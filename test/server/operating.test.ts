@@ -1,3 +1,4 @@
+import {spawnSync} from 'node:child_process';
 import {once} from 'node:events';
 import {readFileSync, writeFileSync} from 'node:fs';
 import {get} from 'node:https';
@@ -77,6 +78,15 @@ test('--help and --version behave as people expect', async () => {
     stdout: expect.stringMatching(/serve[^]*doctor[^]*backup[^]*DATA_DIR/),
   });
   expect(await runCommand(['serv'])).toMatchObject({status: 1, stderr: expect.stringContaining('Did you mean serve?')});
+});
+
+test('npm start names a Node that is too old', () => {
+  const refuses = (node: string) => {
+    const code = `Object.defineProperty(process.versions, 'node', {value: '${node}'}); import('./scripts/setUp.mjs')`;
+    return spawnSync(process.execPath, ['-e', code]).stderr.includes(`This is Node ${node}. Install`);
+  };
+  const tooOld = ['18.20.5', '20.18.0', '21.7.3', '22.11.0'];
+  expect([...tooOld, '20.19.0', '22.12.0', '24.0.0'].filter(refuses)).toEqual(tooOld);
 });
 
 test('metrics are on a port of their own, by route template, with sweep and outbox lag', async () => {
