@@ -1,6 +1,8 @@
 import {useEffect, useLayoutEffect, useState, type ComponentType, type ReactElement} from 'react';
+import {isOnline} from '../common/api/connection';
 import {SECOND} from '../common/domain/time';
 import {LoadingScreen} from '../components/LoadingScreen';
+import {NotDownloaded} from './NotDownloaded';
 
 /**
  * A screen whose code loads when it is first shown. Not `lazy`: React holds a fallback for at least 300 ms, also where
@@ -14,15 +16,20 @@ export function lateScreen<Props extends object>(
     error?: unknown;
   }
   let loaded: Outcome = {};
+  let failedOffline = false;
   const load = (): Promise<Outcome> =>
     importScreen().then(
       module => (loaded = {Shown: module.default}),
-      (error: unknown) => ({error}),
+      (error: unknown) => {
+        failedOffline ||= !isOnline();
+        return {error};
+      },
     );
 
   function LateScreen(props: Props): ReactElement {
     const [{Shown, error}, setOutcome] = useState(loaded);
     useLayoutEffect(() => void (Shown || load().then(setOutcome)), [Shown]);
+    if (error && failedOffline) return <NotDownloaded />;
     if (error) throw error;
     return Shown ? <Shown {...props} /> : <LoadingScreen />;
   }

@@ -5,19 +5,26 @@ import JoinQueue from './JoinQueue/JoinQueue';
 import PracticeHome from './PracticeHome/PracticeHome';
 import {inFrontOnly} from './shared/inFrontOnly';
 
-const MyWait = lateScreen(() => import('./MyWait/MyWait'));
-
-/** Only the way from a QR code to Join is part of the first page, to keep that page small. */
-export const PATIENT_SCREENS: {[Name in keyof PatientRoutes]: ComponentType<PatientScreenProps<Name>>} = {
-  PracticeHome: inFrontOnly(PracticeHome),
+const LATE = {
   Privacy: lateScreen(() => import('./Privacy/Privacy')),
-  JoinQueue: leadingTo(MyWait, JoinQueue),
-  MyWait,
+  MyWait: lateScreen(() => import('./MyWait/MyWait')),
   Forms: lateScreen(() => import('./Forms/Forms')),
   FillForm: lateScreen(() => import('./FillForm/FillForm')),
   ClaimTicket: lateScreen(() => import('./ClaimTicket/ClaimTicket')),
-  Chat: lateScreen(() => import('./Chat/Chat')),
+  Chat: lateScreen<PatientScreenProps<'Chat'>>(() => import('./Chat/Chat')),
   Prescription: lateScreen(() => import('./Prescription/Prescription')),
   Book: lateScreen(() => import('./Book/Book')),
   MyAppointments: lateScreen(() => import('./MyAppointments/MyAppointments')),
+};
+
+/** Whoever waits or books comes back, perhaps offline, so their browser fetches the other screens beforehand. */
+const THE_REST = {load: () => Promise.all(Object.values(LATE).map(screen => screen.load()))};
+
+/** Only the way from a QR code to Join is part of the first page, to keep that page small. */
+export const PATIENT_SCREENS: {[Name in keyof PatientRoutes]: ComponentType<PatientScreenProps<Name>>} = {
+  ...LATE,
+  PracticeHome: inFrontOnly(PracticeHome),
+  JoinQueue: leadingTo(LATE.MyWait, JoinQueue),
+  MyWait: leadingTo(THE_REST, LATE.MyWait),
+  Book: leadingTo(THE_REST, LATE.Book),
 };

@@ -1,0 +1,26 @@
+import {useIsFocused, useNavigation} from '@react-navigation/native';
+import {useEffect, type ReactElement} from 'react';
+import {useOffline} from '../common/data/useOffline';
+import {useWords} from '../common/i18n';
+import {reloadPage} from '../common/platform/reload';
+import {Empty} from '../components/Empty';
+import {OfflineBanner} from '../components/OfflineBanner';
+import {Screen} from '../components/Screen';
+
+/** Stands in for a screen that a browser could not fetch while offline, and brings it once the connection is back. */
+export function NotDownloaded(): ReactElement {
+  const t = useWords();
+  const navigation = useNavigation();
+  const offline = useOffline();
+  const due = useIsFocused() && !offline;
+  useEffect(() => void (due && reloadPage()), [due]);
+  return (
+    <Screen
+      title={t('common.appName')}
+      onBack={navigation.canGoBack() ? navigation.goBack : undefined}
+      banner={offline && <OfflineBanner time={offline.since} />}
+    >
+      <Empty framed icon="wifi-off" title={t('device.notDownloaded.title')} hint={t('device.notDownloaded.hint')} />
+    </Screen>
+  );
+}
