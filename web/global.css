@@ -43,6 +43,13 @@ dialog::backdrop {
   background: none;
 }
 
+/* react-native-web makes every view and text a layer of its own, and each layer costs time in every frame. */
+[data-one-layer],
+[data-one-layer] * {
+  position: static;
+  z-index: auto;
+}
+
 /* Yellow shows on dark grounds and the dark edge on light ones, whatever the practice's colour. */
 :focus-visible {
   z-index: 1 !important;

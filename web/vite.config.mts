@@ -1,7 +1,13 @@
 import {createRequire} from 'node:module';
 import react from '@vitejs/plugin-react';
 import {defineConfig} from 'vite';
-import {axiosWithoutFetch, importPartsDirectly, practiceTimeZones, routesForScreens, withoutObsoleteRules} from './plugins/leaveOut.mjs';
+import {
+  axiosWithoutFetch,
+  importPartsDirectly,
+  practiceTimeZones,
+  routesForScreens,
+  withoutObsoleteRules,
+} from './plugins/leaveOut.mjs';
 import {compileEarly, headStart, serviceWorker} from './plugins/scripts.mjs';
 import {worklets} from './plugins/worklets.mjs';
 

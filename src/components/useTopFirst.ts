@@ -1,9 +1,18 @@
-import {useDeferredValue} from 'react';
+import {startTransition, useEffect, useState} from 'react';
 
-/** About as many rows as a tall screen shows. */
-const TOP_ROWS = 20;
-
-/** A long list's top rows for its first frame, then all of them, drawn in slices that a press can interrupt. */
-export function useTopFirst<Item>(items: readonly Item[]): readonly Item[] {
-  return useDeferredValue(true, items.length <= TOP_ROWS) ? items : items.slice(0, TOP_ROWS);
+/**
+ * A long list's first `step` items, then that many more in each frame, so that a press never waits for all of them.
+ * Once the list has been whole, it stays so.
+ */
+export function useTopFirst<Item>(items: readonly Item[], step: number): readonly Item[] {
+  const [most, setMost] = useState(items.length <= step ? Infinity : step);
+  const {length} = items;
+  useEffect(() => {
+    if (most === Infinity) return undefined;
+    const frame = requestAnimationFrame(() =>
+      startTransition(() => setMost(most + step < length ? most + step : Infinity)),
+    );
+    return () => cancelAnimationFrame(frame);
+  }, [most, step, length]);
+  return most === Infinity ? items : items.slice(0, most);
 }

@@ -91,6 +91,11 @@ export function peopleOf(url: string, mailbox: Pick<Mailbox, 'takeCode'>) {
       const member = await admin.post('/members', {email: `${randomUUID()}@praxis.example`, role});
       return {...(await signIn(member.email)), memberId: member.id};
     }
+    async function pairTv() {
+      const {code, secret} = await nobody.post('/pairings');
+      await admin.post('/displays', {code, name: 'Wartezimmer'});
+      return (await nobody.post('/pairings/token', {secret})).token;
+    }
     const queueId = practice.queues[0].id;
     return {
       id: practice.id,
@@ -98,6 +103,7 @@ export function peopleOf(url: string, mailbox: Pick<Mailbox, 'takeCode'>) {
       queueId,
       admin,
       addStaff,
+      pairTv,
       addQueue: async (name: string) => (await admin.post('/queues', {name})).id,
       addRoom: async (name: string) => (await admin.post('/rooms', {name})).id,
       walkIn: (patientName: string, more = {}) => admin.post('/tickets', {queueId, patientName, ...more}),

@@ -41,7 +41,7 @@ export function useTimes(): Times {
       timeZone,
       time,
       day,
-      dayAndTime: instant => `${day(instant)}, ${time(instant)}`,
+      dayAndTime: instant => `${day(new Date(instant).getTime())}, ${time(instant)}`,
       date: writeDate,
       briefDay: when => at(when).format('ddd, ll'),
       shortDay: when =>

@@ -30,15 +30,18 @@ function speech(language: Language, country: Country): Speech {
     card: patientWord(`common.country.${country}.card`),
     referral: patientWord(`common.country.${country}.referral`),
   };
-  const translator =
-    (ns: string): Translate<string> =>
-    (key, values) =>
+  function translator(ns: string): Translate<string> {
+    const translate: Translate<string> = (key, values) =>
       i18next.t(key, {
         lng: language,
         ns,
         count: values?.count as number | undefined,
         replace: {...countryWords, ...values},
       });
+    // A board asks for the same few words in each of its 600 rows.
+    const plain: Record<string, string> = {};
+    return (key, values) => (values ? translate(key, values) : (plain[key] ??= translate(key)));
+  }
   const problem: Speech['problem'] = (code, values) =>
     i18next.exists(code, {lng: language, ns: 'problems'}) ? translator('problems')(code, values) : undefined;
   return {language, country, patient: translator('patient'), staff: translator('staff'), problem};

@@ -1,10 +1,9 @@
 import {Children, useEffect, useRef, useState, type ReactElement, type ReactNode} from 'react';
-import {View, type ViewStyle} from 'react-native';
+import {View} from 'react-native';
 import {GestureDetector, usePanGesture} from 'react-native-gesture-handler';
 import Animated, {useAnimatedStyle, useSharedValue, type SharedValue} from 'react-native-reanimated';
 import {scheduleOnRN} from 'react-native-worklets';
 import {makeStyles} from '../../common/theme';
-import {webProps} from '../webProps';
 import {GRIP_WIDTH} from './TicketRow';
 
 /** The scroll view around the list. */
@@ -159,10 +158,10 @@ export function DragList({
       {lifted && (
         <View aria-hidden pointerEvents="none" style={styles.above}>
           <View style={[styles.hole, {top: lifted.top, height: lifted.height}]} />
-          <Animated.View testID="lifted" style={[styles.lifted, styles.moving, following]}>
+          <Animated.View testID="lifted" style={[styles.lifted, following]}>
             {drawLifted(lifted.index)}
           </Animated.View>
-          <Animated.View style={[styles.line, styles.moving, landing]} />
+          <Animated.View style={[styles.line, landing]} />
         </View>
       )}
     </View>
@@ -183,7 +182,5 @@ const useStyles = makeStyles(({colors, radius, space}) => ({
     backgroundColor: colors.brandTint,
     opacity: 0.92,
   },
-  // The browser then moves them without composing the board again.
-  moving: webProps({willChange: 'transform'}) as ViewStyle,
   line: {position: 'absolute', top: -1, left: 0, right: 0, height: 3, borderRadius: 2, backgroundColor: colors.brand},
 }));

@@ -5,6 +5,7 @@ import {font, makeStyles} from '../../common/theme';
 import {Icon} from '../Icon';
 import {Text} from '../Text';
 import {Touchable} from '../Touchable';
+import {webProps} from '../webProps';
 import {Tags, useWording} from './Tags';
 import {REACH_ICONS} from './ticketTags';
 
@@ -43,6 +44,7 @@ export const TicketRow = memo(function TicketRow({ticket, events, width, tabStop
     <Touchable
       id={rowId(ticket.id)}
       testID={`${ticket.state}-${ticket.number}`}
+      {...webProps({dataSet: {oneLayer: true}})}
       aria-busy={pending}
       tabIndex={tabStop ? 0 : -1}
       onPress={() => events.open(ticket)}

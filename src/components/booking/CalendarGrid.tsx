@@ -1,10 +1,10 @@
 import type {ReactElement} from 'react';
 import {ScrollView, View} from 'react-native';
-import type {CalendarSlot} from '../../common/contract/slots';
 import {useTimes} from '../../common/data/useTimes';
 import {isOver} from '../../common/domain/booking';
 import {makeStyles} from '../../common/theme';
 import {Text} from '../Text';
+import {useTopFirst} from '../useTopFirst';
 import type {CalendarColumn, CalendarProps} from './calendarColumns';
 import {ColumnTitle} from './ColumnTitle';
 import {SlotTile} from './SlotTile';
@@ -12,18 +12,22 @@ import {useGridKeys} from './useGridKeys';
 
 const HOURS_WIDTH = 56;
 const LEAST_COLUMN_WIDTH = 124;
+const HOURS_A_FRAME = 3;
 
 /** Columns side by side, a band for each hour that has slots. A band is as high as its fullest cell needs. */
 export function CalendarGrid({columns, now, onPress}: CalendarProps): ReactElement {
   const {time} = useTimes();
   const styles = useStyles();
   const keysFor = useGridKeys(columns.map(({slots}) => slots));
-  const hourOf = (slot: CalendarSlot): string => time(slot.start).slice(0, 2);
-  const hours = [...new Set(columns.flatMap(({slots}) => slots.map(hourOf)))].sort();
+  const hourOf = new Map(
+    columns.flatMap(({slots}) => slots.map(slot => [slot, time(slot.start).slice(0, 2)] as const)),
+  );
+  const hours = [...new Set(hourOf.values())].sort();
+  const drawn = useTopFirst(hours, HOURS_A_FRAME);
 
   /** Spare height is shared out by minutes, so that a time lies about level in all columns. */
   function cell({key, slots, place, closed}: CalendarColumn, hour: string): ReactElement {
-    const inHour = slots.filter(slot => hourOf(slot) === hour);
+    const inHour = slots.filter(slot => hourOf.get(slot) === hour);
     const begins = Number(inHour[0] ? time(inHour[0].start).slice(3) : 0);
     const unused = inHour.reduce((left, {minutes}) => left - minutes, 60 - begins);
     return (
@@ -61,7 +65,7 @@ export function CalendarGrid({columns, now, onPress}: CalendarProps): ReactEleme
             ))}
           </View>
         </View>
-        {hours.map((hour, index) => (
+        {drawn.map((hour, index) => (
           <View key={hour} style={[styles.band, Number(hours[index + 1]) > Number(hour) + 1 && styles.beforeBreak]}>
             <Text aria-hidden variant="small" color="quiet" style={styles.hour}>{`${hour}:00`}</Text>
             {columns.map(column => cell(column, hour))}

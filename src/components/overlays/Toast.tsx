@@ -3,7 +3,7 @@ import {AccessibilityInfo, Platform, View} from 'react-native';
 import {SafeAreaInsetsContext} from 'react-native-safe-area-context';
 import {useWords} from '../../common/i18n';
 import {dismissToast, useOverlays} from '../../common/overlays';
-import {makeStyles, space, useLayout, useTheme} from '../../common/theme';
+import {makeStyles, space, useTheme} from '../../common/theme';
 import {IconButton} from '../IconButton';
 import {Row} from '../Row';
 import {Text} from '../Text';
@@ -11,7 +11,7 @@ import {Touchable} from '../Touchable';
 
 const SHOWN_FOR = 6000;
 const SHOWN_WITH_ACTION_FOR = 12_000;
-/** Clears a tab bar or a footer's button. */
+/** Clears a tab bar, a footer's button or the chat's reply field. */
 const ABOVE_BARS = 88;
 
 export function Toast(): ReactElement {
@@ -19,7 +19,7 @@ export function Toast(): ReactElement {
   const styles = useStyles();
   const {colors} = useTheme();
   const toast = useOverlays(state => state.toast);
-  const bottom = (use(SafeAreaInsetsContext)?.bottom ?? 0) + (useLayout() === 'phone' ? ABOVE_BARS : space.xl);
+  const bottom = (use(SafeAreaInsetsContext)?.bottom ?? 0) + ABOVE_BARS;
   const [held, setHeld] = useState<typeof toast>(null);
 
   useEffect(() => {

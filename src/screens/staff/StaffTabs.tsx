@@ -1,6 +1,6 @@
 import {createBottomTabNavigator} from '@react-navigation/bottom-tabs';
 import {useIsFocused} from '@react-navigation/native';
-import type {ComponentType, ReactElement, ReactNode} from 'react';
+import {memo, type ComponentType, type ReactElement, type ReactNode} from 'react';
 import {Platform, StyleSheet, View, type ViewStyle} from 'react-native';
 import {SafeAreaInsetsContext, useSafeAreaInsets} from 'react-native-safe-area-context';
 import type {StaffRoutes} from '../../common/routes';
@@ -31,7 +31,7 @@ function Scene({children}: {children: ReactNode}): ReactElement {
   );
 }
 
-export function StaffTabs(): ReactElement {
+export const StaffTabs = memo(function StaffTabs(): ReactElement {
   const wide = useLayout() === 'wide';
   const insets = useSafeAreaInsets();
   return (
@@ -51,4 +51,4 @@ export function StaffTabs(): ReactElement {
       ))}
     </Tabs.Navigator>
   );
-}
+});

@@ -14,14 +14,11 @@ const HOURS = WORKDAYS.flatMap(weekday => [
 
 /** A new practice with a paired TV, and shorthands for filling it. */
 async function open(server: TestServer, name: string, {brandColor: primaryColor, language: usual}: Setting) {
-  const {id, code, queueId, admin} = await server.createPractice({name});
+  const {id, code, queueId, admin, pairTv} = await server.createPractice({name});
   await admin.patch('/practice', {primaryColor});
-  const pairing = await server.nobody.post('/pairings');
-  await admin.post('/displays', {code: pairing.code, name: 'Wartezimmer'});
-  const {token} = await server.nobody.post('/pairings/token', {secret: pairing.secret});
   const sample = {
     params: {code} as Record<string, string>,
-    visitors: {admin: {staff: admin.token}, tv: {display: token}} as Record<string, Record<string, string>>,
+    visitors: {admin: {staff: admin.token}, tv: {display: await pairTv()}} as Record<string, Record<string, string>>,
   };
 
   /** With `as`, the patient whom scenes know by that name. */

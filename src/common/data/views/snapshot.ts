@@ -18,15 +18,16 @@ const hasParts = (value: unknown): value is Parts => typeof value === 'object' &
 /** Unchanged parts keep their identity, and a record keeps it when its list shifts, so only changed rows are drawn. */
 function keepingUnchanged(held: unknown, incoming: unknown): unknown {
   if (!hasParts(held) || !hasParts(incoming) || Array.isArray(held) !== Array.isArray(incoming)) return incoming;
-  const idOf = (part: unknown): unknown => (hasParts(part) ? part.id : undefined);
-  const byId = Array.isArray(held) ? new Map(held.map(part => [idOf(part), part])) : undefined;
-  const parts = Object.entries(incoming).map(([key, part]): [string, unknown] => [
-    key,
-    keepingUnchanged(byId && idOf(part) ? byId.get(idOf(part)) : held[key], part),
-  ]);
-  if (parts.length === Object.keys(held).length && parts.every(([key, part]) => key in held && part === held[key]))
-    return held;
-  return byId ? parts.map(([, part]) => part) : Object.fromEntries(parts);
+  const byId = Array.isArray(held) ? new Map(held.map(part => [hasParts(part) && part.id, part])) : undefined;
+  const kept = (Array.isArray(incoming) ? [...incoming] : {...incoming}) as Parts;
+  const keys = Object.keys(kept);
+  for (const key of keys) {
+    const part = kept[key];
+    if (hasParts(part)) kept[key] = keepingUnchanged(byId && part.id ? byId.get(part.id) : held[key], part);
+  }
+  const unchanged =
+    keys.length === Object.keys(held).length && keys.every(key => key in held && kept[key] === held[key]);
+  return unchanged ? held : kept;
 }
 
 /**
@@ -39,13 +40,17 @@ export function newer(held: Snapshot | undefined, incoming: Snapshot): Snapshot 
   return wins ? {...incoming, view: keepingUnchanged(held.view, incoming.view)} : held;
 }
 
+const isExpired = ({expiresAt}: Parts, now: Instant): boolean =>
+  typeof expiresAt === 'string' && Date.parse(expiresAt) <= now;
+
+const holdsExpired = (value: unknown, now: Instant): value is Parts =>
+  hasParts(value) && (isExpired(value, now) || Object.values(value).some(part => holdsExpired(part, now)));
+
 /** Drops every record whose `expiresAt` has come; the same value comes back if there is none. */
 export function withoutExpired(value: unknown, now: Instant): unknown {
-  if (!hasParts(value)) return value;
-  if (Date.parse(value.expiresAt as string) <= now) return undefined;
-  const before = Object.entries(value);
-  const after = before.map(([key, part]): [string, unknown] => [key, withoutExpired(part, now)]);
-  if (after.every(([, part], index) => part === before[index]?.[1])) return value;
+  if (!holdsExpired(value, now)) return value;
+  if (isExpired(value, now)) return undefined;
+  const after = Object.entries(value).map(([key, part]): [string, unknown] => [key, withoutExpired(part, now)]);
   if (Array.isArray(value)) return after.map(([, part]) => part).filter(part => part !== undefined);
   return Object.fromEntries(after.map(([key, part]) => [key, part ?? null]));
 }

@@ -57,27 +57,30 @@ export default function PracticeHome({navigation}: PatientScreenProps<'PracticeH
         <Queues onJoin={queueId => navigation.navigate('JoinQueue', {code, queueId})} />
       )}
       {closed && <EmergencyNotice practice={practice} />}
-      {withRest && <>
-<NextAppointment onOpen={() => navigation.navigate('MyAppointments', {code})} />
-      <Correspondence />
-      <PatientCards ticket={ticket} />
-      <Section title={t('home.services')}>
-        <List>
-          {SERVICES.filter(({screen}) => screen !== 'Chat' || practice.chatEnabled).map(({screen, word, icon}) => (
-            <ListRow
-              key={screen}
-              icon={icon}
-              title={t(`home.${word}`)}
-              detail={t(`home.${word}Hint`)}
-              onPress={() => navigation.navigate(screen, {code})}
-            />
-          ))}
-        </List>
-      </Section>
-      <Stack gap="s">
-        {!closed && <EmergencyNotice practice={practice} />}
-        <PrivacyLink withIcon />
-      </Stack></>}
+      {withRest && (
+        <>
+          <NextAppointment onOpen={() => navigation.navigate('MyAppointments', {code})} />
+          <Correspondence />
+          <PatientCards ticket={ticket} />
+          <Section title={t('home.services')}>
+            <List>
+              {SERVICES.filter(({screen}) => screen !== 'Chat' || practice.chatEnabled).map(({screen, word, icon}) => (
+                <ListRow
+                  key={screen}
+                  icon={icon}
+                  title={t(`home.${word}`)}
+                  detail={t(`home.${word}Hint`)}
+                  onPress={() => navigation.navigate(screen, {code})}
+                />
+              ))}
+            </List>
+          </Section>
+          <Stack gap="s">
+            {!closed && <EmergencyNotice practice={practice} />}
+            <PrivacyLink withIcon />
+          </Stack>
+        </>
+      )}
     </PatientScreen>
   );
 }

@@ -13,6 +13,7 @@ import {Empty} from '../../../components/Empty';
 import {TextField} from '../../../components/fields/TextField';
 import {IconButton} from '../../../components/IconButton';
 import {Loaded} from '../../../components/Loaded';
+import {Loading} from '../../../components/Loading';
 import {StaffScreen} from '../shared/StaffScreen';
 import {Columns} from './Columns';
 import {openDialog, useDesk} from './deskState';
@@ -38,6 +39,8 @@ export default function Board(): ReactElement {
   // Null hides the field on a phone.
   const [typed, setTyped] = useState<string | null>(null);
   const search = useDeferredValue(typed?.trim() ?? '');
+  // Deferred, so that the first draw of ten columns comes in slices which a key can interrupt.
+  const drawn = useDeferredValue(board !== undefined);
 
   function print(): void {
     const title = `${practice.name} · ${dayAndTime(serverNow())}`;
@@ -119,8 +122,10 @@ export default function Board(): ReactElement {
         {loaded =>
           loaded.queues.length === 0 ? (
             <Empty icon="list" title={t('board.noQueues')} hint={t('board.noQueuesHint')} />
-          ) : (
+          ) : drawn ? (
             <Columns board={loaded} {...{bookings, search, offline}} />
+          ) : (
+            <Loading />
           )
         }
       </Loaded>

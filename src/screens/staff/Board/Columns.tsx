@@ -1,4 +1,4 @@
-import {useMemo, type ReactElement} from 'react';
+import {memo, useMemo, type ReactElement} from 'react';
 import {ScrollView, useWindowDimensions, View} from 'react-native';
 import type {StaffBooking} from '../../../common/contract/bookings';
 import type {Board} from '../../../common/contract/desk';
@@ -111,9 +111,9 @@ function OneAtATime({board, ...shared}: Props): ReactElement | null {
   );
 }
 
-export function Columns(props: Props): ReactElement {
+export const Columns = memo(function Columns(props: Props): ReactElement {
   return useLayout() === 'wide' ? <SideBySide {...props} /> : <OneAtATime {...props} />;
-}
+});
 
 const useStyles = makeStyles(({space}) => ({
   desk: {paddingHorizontal: space.l, paddingBottom: space.m},

@@ -24,7 +24,7 @@ interface Props {
   offline: boolean;
 }
 
-function ChoiceButton({choice, offline}: {choice: Choice; offline: boolean}): ReactElement {
+function ChoiceButton({choice, small, offline}: {choice: Choice; small: boolean; offline: boolean}): ReactElement {
   const {label, icon, variant = 'secondary', on, stays, run, disabled} = choice;
   // The second half of a double click on the row lands on whichever button has appeared under the pointer.
   const clicks = useRef({here: 0, stray: false});
@@ -33,7 +33,7 @@ function ChoiceButton({choice, offline}: {choice: Choice; offline: boolean}): Re
   };
   return (
     <Button
-      small={useLayout() === 'phone'}
+      small={small}
       label={label}
       icon={on ? 'check' : icon}
       variant={on ? 'primary' : variant}
@@ -54,6 +54,7 @@ export function TicketDialog({ticket, board, offline}: Props): ReactElement {
   const t = useStaffWords();
   const {chatEnabled} = useStaff().practice;
   const navigation = useNavigation<StaffTabProps<'Board'>['navigation']>();
+  const small = useLayout() === 'phone';
   const queue = board.queues.find(({id}) => id === ticket.queueId);
   const openChat =
     chatEnabled && isActive(ticket) ? () => navigation.navigate('StaffChat', {ticketId: ticket.id}) : undefined;
@@ -69,7 +70,7 @@ export function TicketDialog({ticket, board, offline}: Props): ReactElement {
           </Text>
           <Row wrap style={{flexGrow: 1, flexShrink: 1, flexBasis: 300}}>
             {choices.map((choice, index) => (
-              <ChoiceButton key={index} choice={choice} offline={offline} />
+              <ChoiceButton key={index} {...{choice, small, offline}} />
             ))}
           </Row>
         </Row>

@@ -20,11 +20,12 @@ interface Props {
 /** Long enough for the click that ends a drag to pass. */
 const CLICK_PASSES = 50;
 const TOUCH_TARGET = 44;
+const ROWS_A_FRAME = 10;
 
 export function WaitingList({waiting, width, pending, canDrag, scroller}: Props): ReactElement {
   const t = useStaffWords();
   const byGrip = useTheme().size.row >= TOUCH_TARGET;
-  const rows = useTopFirst(waiting);
+  const rows = useTopFirst(waiting, ROWS_A_FRAME);
   const grip = byGrip && canDrag && waiting.length > 1;
   return (
     <DragList

@@ -19,6 +19,7 @@ import {steadyRow} from '../../../components/steadyRow';
 import {Text} from '../../../components/Text';
 import {TextField} from '../../../components/fields/TextField';
 import {Toggle} from '../../../components/fields/Toggle';
+import {useTopFirst} from '../../../components/useTopFirst';
 import {StaffScreen} from '../shared/StaffScreen';
 import {useKeepTyped} from '../shared/useKeepTyped';
 import {QuestionCard} from './QuestionCard';
@@ -51,6 +52,7 @@ export function Editor({id, initial, onSaved}: Props): ReactElement {
   const action = id ? change : add;
   const form = useFields(FormDetails, initial);
   const {title, fields} = form.values;
+  const drawn = useTopFirst(fields, 6);
   const [addedKey, setAddedKey] = useState<string>();
   const [saved, setSaved] = useState(false);
   useKeepTyped(!saved && form.changed);
@@ -81,7 +83,7 @@ export function Editor({id, initial, onSaved}: Props): ReactElement {
   const preview = (
     <>
       <Text variant="heading">{title || t('forms.add')}</Text>
-      {fields.map((field, index) => (
+      {drawn.map((field, index) => (
         <TriedQuestion
           key={field.key + field.type}
           field={{...field, label: field.label || t('forms.question', {number: index + 1})}}
@@ -114,7 +116,7 @@ export function Editor({id, initial, onSaved}: Props): ReactElement {
           />
         </Card>
         <Stack gap="m">
-          {fields.map((field, index) => (
+          {drawn.map((field, index) => (
             <QuestionCard
               key={field.key}
               field={field}

@@ -69,7 +69,7 @@ export function ThreadList({threads, selectedId, onOpen}: Props): ReactElement {
   const isFolded = (thread: Thread): boolean => thread.automatic && thread.id !== selectedId;
   const shown = threads.filter(thread => !isFolded(thread));
   const folded = threads.filter(thread => isFolded(thread) && thread.last);
-  const rows = useTopFirst(showsAll ? [...shown, ...folded] : shown);
+  const rows = useTopFirst(showsAll ? [...shown, ...folded] : shown, 30);
   return (
     <>
       {rows.length === 0 ? (

@@ -4,6 +4,7 @@ import {Badge} from '../../../components/Badge';
 import {Button} from '../../../components/Button';
 import {List} from '../../../components/List';
 import {Section} from '../../../components/Section';
+import {useTopFirst} from '../../../components/useTopFirst';
 
 const PAGE = 50;
 
@@ -17,10 +18,11 @@ interface Props<Item> {
 export function PagedGroup<Item>({title, items, children}: Props<Item>): ReactElement | null {
   const words = useWords();
   const [most, setMost] = useState(PAGE);
+  const drawn = useTopFirst(items.slice(0, most), 15);
   if (items.length === 0) return null;
   return (
     <Section title={title} action={<Badge quiet count={items.length} />}>
-      <List label={title}>{items.slice(0, most).map(children)}</List>
+      <List label={title}>{drawn.map(children)}</List>
       {items.length > most && (
         <Button variant="quiet" label={words('common.more')} onPress={() => setMost(most + PAGE)} />
       )}
