@@ -2,10 +2,13 @@
 export const CODE_ALPHABET = 'ABCDEFGHJKMNPQRSTWXYZ23456789';
 export const CODE_LENGTH = 6;
 
-/** Reads a code as people type or paste it: any letter case, with spaces or a dash, or as the whole link. */
+/** A code as people type or paste it: any letter case, with spaces or a dash, as the whole link, from a sentence's end. */
 export function readPracticeCode(typed: string): string | null {
   const inLink = /\/p\/([^/?#]+)/i.exec(typed)?.[1];
-  const code = (inLink ?? typed).replace(/%20|[\s\u200b\u2010-\u2015-]/g, '').toUpperCase();
+  const code = (inLink ?? typed)
+    .trim()
+    .replace(/%20|[\s\u200b\u2010-\u2015-]|[.,;!)]{1,3}$/g, '')
+    .toUpperCase();
   return code.length === CODE_LENGTH && /^[A-Z0-9]+$/.test(code) ? code : null;
 }
 

@@ -73,6 +73,11 @@ test.each([
   ['15 Min.', 15],
   ['15min', 15],
   ['15 minutes', 15],
+  ['ca. 15 Minuten', 15],
+  ['10 хв', 10],
+  ['10 dk', 10],
+  ['0', 0],
+  ['-5', -5],
   ['15,0', 15],
   ['7,5', 7.5],
   ['', undefined],
@@ -88,6 +93,8 @@ test.each([
   ' K7M–2PX\n',
   'https://wait.example/p/k7m2px?from=poster',
   'wait.example/p/K7M2PX/join',
+  '(https://wait.example/p/K7M2PX).',
+  'K7M 2PX.',
 ])('the practice code %j is K7M2PX', typed => expect(readPracticeCode(typed)).toBe('K7M2PX'));
 
 test('names keep their letters, and lose only what cannot be seen', () => {

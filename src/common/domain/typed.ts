@@ -47,11 +47,13 @@ export function readTime(typed: string): Reading<WallTime, 'invalid_time'> {
   return hour !== undefined && Number(minute) < 60 && value <= '24:00' ? {value} : {doubt: 'invalid_time'};
 }
 
-/** `15`, `15 Min.`, `15,0`. Undefined while empty; what is no number is NaN, for the schema to refuse. */
+/** `15`, `ca. 15 Min.`, `15,0`. Undefined while empty; what is no number is NaN, for the schema to refuse. */
 export function readNumber(typed: string): number | undefined {
   const line = cleanLine(typed);
   if (line === '') return undefined;
-  return Number(/^(-?\d+(?:[.,]\d\d?)?) ?(?:min\p{L}*\.?)?$/iu.exec(line)?.[1]?.replace(',', '.'));
+  return Number(
+    /^(?:ca\.? ?)?(-?\d+(?:[.,]\d\d?)?) ?(?:m|dk|(?:min|dak|хв)\p{L}*)?\.?$/iu.exec(line)?.[1]?.replace(',', '.'),
+  );
 }
 
 /** `#0a7`, `00AA77`. */

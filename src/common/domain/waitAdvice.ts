@@ -22,9 +22,3 @@ export function adviceFor({presence, calling, alertedAt, forecast}: WaitingTicke
   if (at <= now) return {kind: 'leaveNow'};
   return {kind: forecast.leaveAt ? 'leaveAt' : 'beThereBy', at};
 }
-
-/** `15`, `15 min`, `15 Minuten`; null for nothing. Anything else comes back as typed, for the schema to refuse. */
-export function readTravelMinutes(typed: string): number | null | string {
-  const digits = /^(-?\d+)\s*(?:m|min\p{L}*|dk|dak\p{L}*|хв\p{L}*)?\.?$/iu.exec(typed.trim())?.[1];
-  return digits ? Number(digits) : typed.trim() || null;
-}

@@ -7,7 +7,7 @@ import {useAction} from '../../../common/data/useAction';
 import {useFields} from '../../../common/data/useFields';
 import {useOffline} from '../../../common/data/useOffline';
 import {LIMITS} from '../../../common/domain/limits';
-import {readTravelMinutes} from '../../../common/domain/waitAdvice';
+import {readNumber} from '../../../common/domain/typed';
 import {useWords} from '../../../common/i18n';
 import {unlockSound} from '../../../common/platform/attention';
 import type {PatientScreenProps} from '../../../common/routes';
@@ -46,7 +46,7 @@ export default function JoinQueue({route}: PatientScreenProps<'JoinQueue'>): Rea
     values => ({
       ...values,
       queueId: open.find(({id}) => id === values.queueId)?.id,
-      travelMinutes: readTravelMinutes(values.travelMinutes),
+      travelMinutes: readNumber(values.travelMinutes) ?? null,
     }),
   );
   useOnToMyWait();

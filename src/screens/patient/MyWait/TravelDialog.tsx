@@ -3,7 +3,7 @@ import {PatientChanges, type Ticket} from '../../../common/contract/tickets';
 import {useTicketChange} from '../../../common/data/patient/myTicket';
 import {useFields} from '../../../common/data/useFields';
 import {useOffline} from '../../../common/data/useOffline';
-import {readTravelMinutes} from '../../../common/domain/waitAdvice';
+import {readNumber} from '../../../common/domain/typed';
 import {useWords} from '../../../common/i18n';
 import {Button} from '../../../components/Button';
 import {Dialog} from '../../../components/overlays/Dialog';
@@ -14,7 +14,7 @@ export function TravelDialog({ticket, onClose}: {ticket: Ticket; onClose: () => 
   const offline = useOffline();
   const change = useTicketChange(ticket.id);
   const fields = useFields(PatientChanges, {travelMinutes: String(ticket.travelMinutes ?? '')}, typed => ({
-    travelMinutes: readTravelMinutes(typed.travelMinutes),
+    travelMinutes: readNumber(typed.travelMinutes) ?? null,
   }));
   const save = (): void => void fields.submit(change.run).then(outcome => outcome?.ok && onClose());
   return (

@@ -22,7 +22,7 @@ export const settings: Words<typeof english> = {
     button: 'Praxis löschen',
     question: '{{name}} löschen?',
     warning:
-      'Warteschlangen, gebuchte Termine, Nachrichten und Einstellungen sind sofort weg. Patienten werden nicht benachrichtigt. Das lässt sich nicht rückgängig machen.',
+      'Warteschlangen, gebuchte Termine, Nachrichten und Einstellungen sind sofort weg. Wer die App nutzt, erfährt es dort; alle anderen informieren Sie bitte vorher selbst. Das lässt sich nicht rückgängig machen.',
     typeCode: 'Geben Sie zur Bestätigung den Praxiscode {{code}} ein',
     confirm: 'Endgültig löschen',
     done: '{{name}} ist gelöscht.',

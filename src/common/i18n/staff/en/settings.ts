@@ -19,7 +19,7 @@ export const settings = {
     button: 'Delete practice',
     question: 'Delete {{name}}?',
     warning:
-      'Queues, booked appointments, messages and settings go at once. Patients are not notified. This cannot be undone.',
+      'Queues, booked appointments, messages and settings go at once. Patients who use the app learn of it there; tell the others yourself first. This cannot be undone.',
     typeCode: 'Type the practice code {{code}} to confirm',
     confirm: 'Delete for good',
     done: '{{name}} is deleted.',

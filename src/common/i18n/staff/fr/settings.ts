@@ -23,7 +23,7 @@ export const settings: Words<typeof english> = {
     button: 'Supprimer le cabinet',
     question: 'Supprimer {{name}} ?',
     warning:
-      'Files, rendez-vous, messages et réglages disparaissent aussitôt. Les patients ne sont pas prévenus. Cette action est irréversible.',
+      'Files, rendez-vous, messages et réglages disparaissent aussitôt. Les patients qui utilisent l’application l’y apprennent. Prévenez d’abord les autres vous-même. Cette action est irréversible.',
     typeCode: 'Saisissez le code du cabinet {{code}} pour confirmer',
     confirm: 'Supprimer définitivement',
     done: 'Cabinet supprimé : {{name}}.',

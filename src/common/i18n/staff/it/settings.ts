@@ -23,7 +23,7 @@ export const settings: Words<typeof english> = {
     button: 'Elimina lo studio',
     question: 'Eliminare {{name}}?',
     warning:
-      'Code, appuntamenti, messaggi e impostazioni spariscono subito. I pazienti non vengono avvisati. L’operazione è irreversibile.',
+      'Code, appuntamenti, messaggi e impostazioni spariscono subito. Chi usa l’app lo legge lì; avvisi prima Lei gli altri pazienti. L’operazione è irreversibile.',
     typeCode: 'Digiti il codice dello studio {{code}} per confermare',
     confirm: 'Elimina definitivamente',
     done: 'Studio eliminato: {{name}}.',
