@@ -17,8 +17,6 @@ export const sqliteFileIn = (dataDir: string): string => join(dataDir, 'waiting-
 export interface Engine {
   /** For single statements outside any transaction. */
   db: Db;
-  /** Each statement costs a round trip. */
-  remote: boolean;
   /** PostgreSQL's schema; SQLite has none. */
   schema?: string;
   /** In the order of their creation, so that a row's owner comes before it. */

@@ -1,11 +1,12 @@
 import {randomUUID} from 'node:crypto';
-import {Kysely, PostgresDialect, sql} from 'kysely';
+import {CompiledQuery, Kysely, PostgresAdapter, PostgresIntrospector, PostgresQueryCompiler, sql} from 'kysely';
 import pg from 'pg';
 import {SECOND} from '../../../src/common/domain/time';
 import type {Log} from '../../core/log';
 import {messageOf, SetupError} from '../../core/setupError';
+import {answerless} from './answerless';
 import type {Change, Engine, Use} from './database';
-import {withNamedStatements} from './namedStatements';
+import {pipeliningDriver} from './postgresDriver';
 import {listenForever} from './postgresListener';
 import type {Tables} from './tables';
 
@@ -27,11 +28,18 @@ export async function openPostgres(connectionString: string, log: Log, use: Use)
     keepAlive: true,
     application_name: `waiting-room ${use}`,
   };
-  const pool = new pg.Pool({...settings, onConnect: use === 'server' ? limitSilence : undefined});
+  const pool = new pg.Pool({...settings, pipeline: true, onConnect: use === 'server' ? limitSilence : undefined});
   // A connection that breaks fails its query too; unheard, the event would end the process.
   pool.on('error', () => {});
   pool.on('connect', client => client.on('error', err => log.warn({task: 'database', err}, 'connection lost')));
-  const db = new Kysely<Tables>({dialect: new PostgresDialect({pool: withNamedStatements(pool)})});
+  const db = new Kysely<Tables>({
+    dialect: {
+      createDriver: () => pipeliningDriver(pool),
+      createAdapter: () => new PostgresAdapter(),
+      createQueryCompiler: () => new PostgresQueryCompiler(),
+      createIntrospector: inspected => new PostgresIntrospector(inspected),
+    },
+  });
 
   const {rows} = await sql<{schema: string}>`select current_schema() as schema`
     .execute(db)
@@ -56,7 +64,6 @@ export async function openPostgres(connectionString: string, log: Log, use: Use)
   let stopListening: (() => Promise<void>) | undefined;
   return {
     db,
-    remote: true,
     schema: rows[0]?.schema,
     tableNames: sql`select c.relname as name from pg_class c join pg_namespace n on n.oid = c.relnamespace
       where n.nspname = current_schema() and c.relkind = 'r' order by c.oid`,
@@ -64,8 +71,10 @@ export async function openPostgres(connectionString: string, log: Log, use: Use)
     snapshot: read,
     write: work => db.transaction().execute(work),
     lock: async (within, name) => void (await sql`select pg_advisory_xact_lock(hashtext(${name}))`.execute(within)),
-    announce: async (within, change) =>
-      void (await sql`select pg_notify(${CHANNEL}, ${JSON.stringify({sender, change})})`.execute(within)),
+    async announce(within, change) {
+      const notify = CompiledQuery.raw('select pg_notify($1, $2)', [CHANNEL, JSON.stringify({sender, change})]);
+      await within.executeQuery(answerless(notify));
+    },
     async listen(onChange, onMissed) {
       const onMessage = (payload: string): void => {
         const heard = JSON.parse(payload) as {sender: string; change: Change};

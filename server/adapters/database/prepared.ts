@@ -1,5 +1,6 @@
-import type {Compilable, CompiledQuery} from 'kysely';
+import {DeleteQueryNode, InsertQueryNode, UpdateQueryNode, type Compilable, type CompiledQuery} from 'kysely';
 import {LRUCache} from 'lru-cache';
+import {answerless} from './answerless';
 import type {Db} from './tables';
 
 /** Stands for a value while a query is built. */
@@ -25,6 +26,9 @@ function withBlanks(value: unknown, next: () => Blank): unknown {
   return Object.fromEntries(Object.entries(value).map(([name, part]) => [name, withBlanks(part, next)]));
 }
 
+const givesNoRows = ({query}: CompiledQuery): boolean =>
+  (InsertQueryNode.is(query) || UpdateQueryNode.is(query) || DeleteQueryNode.is(query)) && !query.returning;
+
 /** One query, compiled once for each database and each arrangement of its values. */
 export class Statement {
   private readonly byDialect = new WeakMap<object, LRUCache<string, CompiledQuery>>();
@@ -40,7 +44,8 @@ export class Statement {
       known.set(shape, compiled);
     }
     const parameters = compiled.parameters.map(value => (value instanceof Blank ? found[value.place] : value));
-    return {sql: compiled.sql, query: compiled.query, queryId: compiled.queryId, parameters};
+    const bound = {sql: compiled.sql, query: compiled.query, queryId: compiled.queryId, parameters};
+    return givesNoRows(compiled) ? answerless(bound) : bound;
   }
 
   private compiledFor(db: Db): LRUCache<string, CompiledQuery> {
