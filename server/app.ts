@@ -26,8 +26,8 @@ export const endpoints: Endpoint[] = features.flatMap(feature => feature.endpoin
 const trimCaches: Job = {
   name: 'trimCaches',
   every: HOUR,
-  async run({store, clock}) {
-    store.forgetOwners();
+  async run({owners, clock}) {
+    owners.forget();
     forgetOldVisitors(clock());
   },
 };

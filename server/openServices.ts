@@ -8,6 +8,7 @@ import type {Config} from './config';
 import {systemClock, type Clock} from './core/clock';
 import type {Consumer} from './core/feature';
 import {createLog} from './core/log';
+import {Owners} from './core/owners';
 import type {Services} from './core/services';
 import {Store} from './core/store';
 import {features} from './features';
@@ -46,6 +47,7 @@ export async function openServices(config: Config, options: ServiceOptions = {})
       database,
       keys,
       store: new Store(database, keys, clock),
+      owners: new Owners(database.db),
       tokens: new Tokens(keys.derive('tokens')),
       mailer: options.mailer ?? createMailer(config),
       publicUrl: config.publicUrl ?? ownUrl(config, config.port),

@@ -36,8 +36,12 @@ type Result<R extends Route> = R extends {file: string}
 
 type ScopedHandler<R extends Route> = (request: Request<R> & {scope: Scope}) => Result<R> | Promise<Result<R>>;
 
-/** Both honour the request's Idempotency-Key, so a handler calls one of them once, for its whole answer. */
-interface OwnTransactions<R extends Route> {
+/** In the practice of the caller's token, or else of `:code`. It may be called again, and then sees newer data. */
+type Read = <Value>(work: (scope: Scope) => Promise<Value>) => Promise<Value>;
+
+export interface OwnTransactions<R extends Route> {
+  read: Read;
+  /** This and `write` honour the request's Idempotency-Key, so a handler calls one of them once, for its whole answer. */
   transaction: (work: (transaction: Transaction) => Promise<Result<R>>) => Promise<Result<R>>;
   write: (practiceId: string, work: (scope: Scope) => Promise<Result<R>>) => Promise<Result<R>>;
 }
@@ -72,6 +76,7 @@ export interface UnscopedEndpoint {
   route: Route;
   unscoped: (
     request: AnyRequest & {
+      read: Read;
       transaction: (work: (transaction: Transaction) => Promise<unknown>) => Promise<unknown>;
       write: (practiceId: string, work: (scope: Scope) => Promise<unknown>) => Promise<unknown>;
     },
@@ -98,7 +103,12 @@ export interface Delivery {
 }
 
 /** Takes events from the outbox, apart from every other consumer. */
-export type Consumer<Type extends EventType = EventType> = {name: string; events: readonly Type[]} & (
+export type Consumer<Type extends EventType = EventType> = {
+  name: string;
+  events: readonly Type[];
+  /** Asked as a scope raises the event, so that one with nothing to do costs no row and no second transaction. */
+  wants?: (scope: Scope, event: Event<Type>) => Promise<boolean>;
+} & (
   | {
       /** Runs in the transaction that takes the event out of the outbox, so exactly once. */
       apply(scope: Scope, event: Event<Type>): Promise<void>;

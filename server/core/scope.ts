@@ -1,141 +1,39 @@
-import type {
-  Compilable,
-  DeleteQueryBuilder,
-  DeleteResult,
-  Insertable,
-  InsertQueryBuilder,
-  InsertResult,
-  SelectQueryBuilder,
-  Updateable,
-  UpdateQueryBuilder,
-  UpdateResult,
-} from 'kysely';
-import type {Instant} from '../../src/common/domain/time';
+import type {Updateable} from 'kysely';
 import {openField, sealField, type Opened, type Sealed} from '../adapters/crypto/seal';
-import {preparedByTable, Statement} from '../adapters/database/prepared';
-import type {Db, PracticeRow, PracticeTable, Row, Tables} from '../adapters/database/tables';
+import {preparedByTable} from '../adapters/database/prepared';
+import type {PracticeTable, Row, Tables} from '../adapters/database/tables';
 import type {Event} from './events';
-import {isWholeTable, readMarks, writeMarks} from './marks';
-import {forgetTables, MOST_MEMOS, type Memos} from './memory';
-
-/** What all scopes of one transaction share. */
-export interface Sitting {
-  /** Missing while a read is tried from memory alone. */
-  db: Db | undefined;
-  now: Instant;
-  practice: PracticeRow;
-  key: () => Buffer;
-  expiringTables: ReadonlySet<string>;
-  memos: Memos;
-  /** Missing in a read. */
-  writing?: {touched: Set<string>; emit: (scope: Scope, event: Event) => Promise<void>};
-}
-
-/** Thrown at the first query of a read that has no transaction. */
-export const NOT_IN_MEMORY = new Error('Not in memory');
-
-export type NewRow<Table extends PracticeTable> = Omit<Insertable<Tables[Table]>, 'practiceId'>;
-type Select<Table extends PracticeTable> = SelectQueryBuilder<Tables, Table, object>;
+import {MOST_MEMOS} from './memory';
+import {PracticeQueries, type NewRow} from './practiceQueries';
+import {preparedInPractice} from './preparedInPractice';
+import {writingIn} from './sitting';
 
 /** Stands for any table, since the real name is only known at run time. */
 type AnyTable = 'cards';
 
-/** Kysely cannot type a query on a table that is itself a type parameter, so these are built untyped and cast. */
-interface Narrowable {
-  where(column: string, operator: string, value: unknown): Narrowable;
-}
-interface UntypedDb {
-  selectFrom(table: string): Narrowable;
-  updateTable(table: string): Narrowable;
-  deleteFrom(table: string): Narrowable;
-  insertInto(table: string): {values(rows: object[]): unknown};
-}
+const selectRow = preparedByTable((table: AnyTable) =>
+  preparedInPractice((scope, id: string) => scope.from(table).selectAll().where('id', '=', id)),
+);
 
-/**
- * One practice's data, in one transaction. Its queries see only that practice's unexpired rows.
- * It notes the tables that were read and written, which is all that live updates need.
- */
-export class Scope {
-  constructor(
-    private readonly sitting: Sitting,
-    readonly tablesRead = new Set<string>(['practices']),
-    private readonly deviceRef?: string,
-  ) {}
+const selectOfDevice = preparedByTable((table: AnyTable) =>
+  preparedInPractice((scope, deviceRef: string) => scope.from(table).selectAll().where('deviceRef', '=', deviceRef)),
+);
 
-  /** `prepared` for a query on a scope. In `build`, the practice has only its id, and that and `now` are blanks too. */
-  static prepared<Values, Result>(
-    build: (scope: Scope, values: Values) => Compilable<Result>,
-  ): (scope: Scope, values: Values) => Promise<Result[]> {
-    const statement = new Statement();
-    const [read, touched] = [new Set<string>(), new Set<string>()];
-    return async (scope, values) => {
-      const query = statement.bind(scope.shared, {id: scope.practice.id, now: scope.now, values}, blanks => {
-        const standIn = new Scope({
-          ...scope.sitting,
-          memos: new Map(),
-          now: blanks.now,
-          practice: {id: blanks.id} as PracticeRow,
-          writing: scope.sitting.writing && {...scope.writing, touched},
-        });
-        const built = build(standIn, blanks.values);
-        for (const table of standIn.tablesRead) if (table !== 'practices') read.add(table);
-        return built;
-      });
-      for (const table of read) scope.noteRead(table);
-      for (const table of touched) if (isWholeTable(table)) scope.touch(table as keyof Tables);
-      return (await scope.shared.executeQuery(query)).rows;
-    };
-  }
+const insertRow = preparedByTable((table: AnyTable) =>
+  preparedInPractice((scope, row: NewRow<AnyTable>) => scope.insert(table, row)),
+);
 
-  get now(): Instant {
-    return this.sitting.now;
-  }
+const updateRow = preparedByTable((table: AnyTable) =>
+  preparedInPractice((scope, {id, changes}: {id: string; changes: object}) =>
+    scope.update(table).set(changes).where('id', '=', id),
+  ),
+);
 
-  get practice(): PracticeRow {
-    return this.sitting.practice;
-  }
-
+/** All that a feature has of one practice, in one transaction: its rows, its key, its memory and its events. */
+export class Scope extends PracticeQueries {
   /** Rises with every write to the practice, so it also orders rows made in the same millisecond. */
   get rev(): number {
-    return this.sitting.practice.rev;
-  }
-
-  /** The same transaction, for the tables that belong to no practice. */
-  get shared(): Db {
-    if (!this.sitting.db) throw NOT_IN_MEMORY;
-    return this.sitting.db;
-  }
-
-  /** To join a second table, join `scope.from(other).selectAll().as(name)`, so that it is filtered and noted too. */
-  from<Table extends PracticeTable>(table: Table): Select<Table> {
-    this.noteRead(table);
-    return this.narrow(this.untyped.selectFrom(table), table, '>') as Select<Table>;
-  }
-
-  /** The rows that the sweep is about to delete. */
-  expired<Table extends PracticeTable>(table: Table): Select<Table> {
-    return this.narrow(this.untyped.selectFrom(table), table, '<=') as Select<Table>;
-  }
-
-  insert<Table extends PracticeTable>(
-    table: Table,
-    rows: NewRow<Table> | readonly NewRow<Table>[],
-  ): InsertQueryBuilder<Tables, Table, InsertResult> {
-    this.touch(table);
-    const owned = ([rows].flat() as object[]).map(row => ({...row, practiceId: this.practice.id}));
-    return this.untyped.insertInto(table).values(owned) as InsertQueryBuilder<Tables, Table, InsertResult>;
-  }
-
-  update<Table extends PracticeTable>(table: Table): UpdateQueryBuilder<Tables, Table, Table, UpdateResult> {
-    this.touch(table);
-    const query = this.narrow(this.untyped.updateTable(table), table, '>');
-    return query as UpdateQueryBuilder<Tables, Table, Table, UpdateResult>;
-  }
-
-  /** Reaches expired rows too. */
-  delete<Table extends PracticeTable>(table: Table): DeleteQueryBuilder<Tables, Table, DeleteResult> {
-    this.touch(table);
-    return this.narrow(this.untyped.deleteFrom(table), table) as DeleteQueryBuilder<Tables, Table, DeleteResult>;
+    return this.practice.rev;
   }
 
   async findRow<Table extends PracticeTable>(table: Table, id: string): Promise<Row<Table> | undefined> {
@@ -201,14 +99,7 @@ export class Scope {
 
   /** Runs the event's listeners now, and puts it into the outbox for its consumers. */
   emit(event: Event): Promise<void> {
-    return this.writing.emit(this, event);
-  }
-
-  /** Marks a table as written. `insert`, `update` and `delete` do so themselves. */
-  touch(table: keyof Tables): void {
-    const marks = writeMarks(table, this.deviceRef);
-    for (const mark of marks) this.writing.touched.add(mark);
-    forgetTables(this.sitting.memos, marks);
+    return writingIn(this.sitting).emit(event);
   }
 
   /** The same transaction, noting its reads apart. */
@@ -220,41 +111,4 @@ export class Scope {
   onlyFor(deviceRef: string | undefined): Scope {
     return new Scope(this.sitting, this.tablesRead, deviceRef);
   }
-
-  private noteRead(table: string): void {
-    for (const mark of readMarks(table, this.deviceRef)) this.tablesRead.add(mark);
-  }
-
-  private get writing(): NonNullable<Sitting['writing']> {
-    if (!this.sitting.writing) throw new Error('A read may not write');
-    return this.sitting.writing;
-  }
-
-  private get untyped(): UntypedDb {
-    return this.shared as unknown as UntypedDb;
-  }
-
-  private narrow(query: Narrowable, table: string, expiry?: '>' | '<='): unknown {
-    const owned = query.where(`${table}.practiceId`, '=', this.practice.id);
-    const expires = expiry && this.sitting.expiringTables.has(table);
-    return expires ? owned.where(`${table}.expiresAt`, expiry, this.now) : owned;
-  }
 }
-
-const selectRow = preparedByTable((table: AnyTable) =>
-  Scope.prepared((scope, id: string) => scope.from(table).selectAll().where('id', '=', id)),
-);
-
-const selectOfDevice = preparedByTable((table: AnyTable) =>
-  Scope.prepared((scope, deviceRef: string) => scope.from(table).selectAll().where('deviceRef', '=', deviceRef)),
-);
-
-const insertRow = preparedByTable((table: AnyTable) =>
-  Scope.prepared((scope, row: NewRow<AnyTable>) => scope.insert(table, row)),
-);
-
-const updateRow = preparedByTable((table: AnyTable) =>
-  Scope.prepared((scope, {id, changes}: {id: string; changes: object}) =>
-    scope.update(table).set(changes).where('id', '=', id),
-  ),
-);

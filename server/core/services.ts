@@ -5,6 +5,7 @@ import type {Mailer} from '../adapters/mail';
 import type {Config} from '../config';
 import type {Clock} from './clock';
 import type {Log} from './log';
+import type {Owners} from './owners';
 import type {Store} from './store';
 
 export interface Services {
@@ -14,6 +15,7 @@ export interface Services {
   /** Never use it inside a transaction: SQLite has one connection, and would wait for itself. */
   database: Database;
   store: Store;
+  owners: Owners;
   keys: ServerKeys;
   tokens: Tokens;
   mailer: Mailer;

@@ -1,18 +1,19 @@
-import {randomUUID} from 'node:crypto';
 import {EventEmitter} from 'node:events';
-import type {Insertable} from 'kysely';
 import {LRUCache} from 'lru-cache';
-import {MINUTE, RETENTION, type Instant} from '../../src/common/domain/time';
+import {MINUTE, type Instant} from '../../src/common/domain/time';
 import type {ServerKeys} from '../adapters/crypto/serverKeys';
 import type {Change, Database} from '../adapters/database/database';
-import {prepared, preparedByTable} from '../adapters/database/prepared';
-import type {Db, PracticeRow, PracticeTable, Tables} from '../adapters/database/tables';
+import {prepared} from '../adapters/database/prepared';
+import type {Db, PracticeRow} from '../adapters/database/tables';
 import type {Clock} from './clock';
 import type {Event} from './events';
 import type {Consumer, Listeners} from './feature';
 import {forgetTables, Memory, type Memos, type Revision} from './memory';
+import {addToOutbox, type Queued} from './outboxRows';
 import {found} from './refusal';
-import {NOT_IN_MEMORY, Scope, type Sitting} from './scope';
+import {raiseRevision, readRevision, sharedRevisionReader} from './revisions';
+import {Scope} from './scope';
+import {NOT_IN_MEMORY, type Sitting} from './sitting';
 
 /** A write to what belongs to no practice: accounts, sessions, the list of practices. */
 export interface Transaction {
@@ -32,24 +33,16 @@ interface Signals {
   enqueued: [consumerName: string];
 }
 
-const OUTBOX_ROWS_AT_ONCE = 500;
-
 const selectPractice = prepared((db, id: string) => db.selectFrom('practices').selectAll().where('id', '=', id));
 
-/** Raising the revision takes the practice's row lock, on both databases. */
-const lockPractice = prepared((db, id: string) =>
-  db
-    .updateTable('practices')
-    .set(eb => ({rev: eb('rev', '+', 1)}))
-    .where('id', '=', id)
-    .returningAll(),
-);
-
-const addToOutbox = prepared((db, rows: Insertable<Tables['outbox']>[]) => db.insertInto('outbox').values(rows));
-
-const selectOwner = preparedByTable((table: 'members') =>
-  prepared((db, id: string) => db.selectFrom(table).select('practiceId').where('id', '=', id)),
-);
+/** Remembered like any other result. Only its revision changes with every write. */
+async function loadPractice(db: Db | undefined, id: string, {rev, memos}: Revision): Promise<PracticeRow> {
+  if (!memos.has('practice')) {
+    if (!db) throw NOT_IN_MEMORY;
+    memos.set('practice', {value: found((await selectPractice(db, id))[0]), tables: new Set(['practices'])});
+  }
+  return {...(memos.get('practice')?.value as PracticeRow), rev};
+}
 
 /** Opens every transaction, and tells the process what was committed. */
 export class Store extends EventEmitter<Signals> {
@@ -61,7 +54,7 @@ export class Store extends EventEmitter<Signals> {
     ttlAutopurge: true,
     memoMethod: (_id, _old, {context}) => this.keys.unwrapPracticeKey(context),
   });
-  private readonly owners = new LRUCache<string, string>({max: 50_000});
+  private readonly latestRevision: (practiceId: string) => Promise<number>;
   /** By transaction and practice: what the last write knew, while it waits for a commit that it shares. */
   private readonly uncommitted = new WeakMap<Db, Map<string, Revision>>();
   private featureListeners: Listeners[] = [];
@@ -73,6 +66,7 @@ export class Store extends EventEmitter<Signals> {
     private readonly clock: Clock,
   ) {
     super();
+    this.latestRevision = sharedRevisionReader(database.db);
   }
 
   wire(listeners: Listeners[], consumers: Consumer[]): void {
@@ -97,10 +91,7 @@ export class Store extends EventEmitter<Signals> {
 
   /** One consistent view of a practice. */
   read<T>(practiceId: string, work: (scope: Scope) => T | Promise<T>): Promise<T> {
-    return this.database.read(async db => {
-      const practice = found((await selectPractice(db, practiceId))[0]);
-      return work(new Scope(this.sitting(db, practice, this.memory.at(practiceId, practice.rev))));
-    });
+    return this.database.read(async db => work(await this.reading(db, practiceId, await readRevision(db, practiceId))));
   }
 
   /**
@@ -108,10 +99,9 @@ export class Store extends EventEmitter<Signals> {
    * `work` may be started twice, and must let every error through.
    */
   async recall<T>(practiceId: string, work: (scope: Scope) => T | Promise<T>): Promise<T> {
-    if (!this.database.remote) return this.read(practiceId, work);
-    const practice = found((await selectPractice(this.database.db, practiceId))[0]);
+    const rev = await this.latestRevision(practiceId);
     try {
-      return await work(new Scope(this.sitting(undefined, practice, this.memory.at(practiceId, practice.rev))));
+      return await work(await this.reading(undefined, practiceId, rev));
     } catch (error) {
       if (error !== NOT_IN_MEMORY) throw error;
       return this.read(practiceId, work);
@@ -125,11 +115,10 @@ export class Store extends EventEmitter<Signals> {
 
   async transaction<T>(work: (transaction: Transaction) => Promise<T>): Promise<T> {
     const written: [Change, Memos][] = [];
-    const queued: {consumer: string; event: Event; practiceId: string | null}[] = [];
+    const queued: Queued[] = [];
     const enqueue: Transaction['enqueue'] = (event, practiceId) => {
-      for (const {name, events} of this.consumers) {
-        if (events.includes(event.type)) queued.push({consumer: name, event, practiceId: practiceId ?? null});
-      }
+      for (const {name} of this.consumersOf(event))
+        queued.push({consumer: name, event, practiceId: practiceId ?? null});
     };
 
     const result = await this.database.write(async db => {
@@ -138,35 +127,25 @@ export class Store extends EventEmitter<Signals> {
       this.uncommitted.set(db, earlier);
       const inPractice: Transaction['inPractice'] = async (practiceId, scopedWork) => {
         const touched = new Set<string>();
-        const practice = found((await lockPractice(db, practiceId))[0]);
-        const memos = this.memory.before(practiceId, practice.rev, earlier.get(practiceId));
-        const sitting = this.sitting(db, practice, memos);
-        const emit = async (scope: Scope, event: Event): Promise<void> => {
+        const rev = await raiseRevision(db, practiceId);
+        const memos = this.memory.before(practiceId, rev, earlier.get(practiceId));
+        const emit = async (event: Event): Promise<void> => {
           for (const listeners of this.featureListeners) await listeners[event.type]?.(scope, event as never);
-          enqueue(event, practiceId);
+          for (const {name, wants} of this.consumersOf(event)) {
+            if (!wants || (await wants(scope, event))) queued.push({consumer: name, event, practiceId});
+          }
         };
-        const value = await scopedWork(new Scope({...sitting, writing: {touched, emit}}));
-        const change = {practiceId, rev: practice.rev, tables: [...touched]};
+        const sitting = await this.sitting(db, practiceId, {rev, memos});
+        const scope = new Scope({...sitting, writing: {touched, emit}});
+        const value = await scopedWork(scope);
+        const change = {practiceId, rev, tables: [...touched]};
         if (touched.size > 0) enqueue({type: 'changed', tables: change.tables}, practiceId);
         await this.database.announce(db, change);
         written.push([change, memos]);
         return value;
       };
       const value = await work({db, now, enqueue, inPractice});
-      for (let first = 0; first < queued.length; first += OUTBOX_ROWS_AT_ONCE) {
-        const rows = queued
-          .slice(first, first + OUTBOX_ROWS_AT_ONCE)
-          .map(row => ({
-            ...row,
-            id: randomUUID(),
-            event: JSON.stringify(row.event),
-            attempts: 0,
-            createdAt: now,
-            dueAt: now,
-            expiresAt: now + RETENTION,
-          }));
-        await addToOutbox(db, rows);
-      }
+      await addToOutbox(db, now, queued);
       for (const [{practiceId, rev}, memos] of written) earlier.set(practiceId, {rev, memos});
       return value;
     });
@@ -176,34 +155,25 @@ export class Store extends EventEmitter<Signals> {
     return result;
   }
 
-  /** The practice that a row belongs to, which never changes. */
-  async ownerOf(table: PracticeTable | 'practices', id: string): Promise<string> {
-    if (table === 'practices') return id;
-    return this.owner(`${table}/${id}`, async db => (await selectOwner(table as 'members')(db, id))[0]);
+  private consumersOf({type}: Event): Consumer[] {
+    return this.consumers.filter(({events}) => events.includes(type));
   }
 
-  practiceWithCode(code: string): Promise<string> {
-    return this.owner(code, db =>
-      db.selectFrom('practices').select('id as practiceId').where('code', '=', code).executeTakeFirst(),
-    );
+  private async reading(db: Db | undefined, practiceId: string, rev: number): Promise<Scope> {
+    return new Scope(await this.sitting(db, practiceId, {rev, memos: this.memory.at(practiceId, rev)}));
   }
 
-  /** Most of those rows are gone after a day, and the others are quickly found again. */
-  forgetOwners(): void {
-    this.owners.clear();
-  }
-
-  private async owner(key: string, look: (db: Db) => Promise<{practiceId: string} | undefined>): Promise<string> {
-    const known = this.owners.get(key);
-    if (known) return known;
-    const {practiceId} = found(await look(this.database.db));
-    this.owners.set(key, practiceId);
-    return practiceId;
-  }
-
-  private sitting(db: Db | undefined, practice: PracticeRow, memos: Memos): Sitting {
-    const key = (): Buffer => this.practiceKeys.memo(practice.id, {context: practice});
-    return {db, practice, memos, key, now: this.clock(), expiringTables: this.database.catalog.expiring};
+  private async sitting(db: Db | undefined, practiceId: string, revision: Revision): Promise<Sitting> {
+    const practice = await loadPractice(db, practiceId, revision);
+    const key = (): Buffer => this.practiceKeys.memo(practiceId, {context: practice});
+    return {
+      db,
+      practice,
+      key,
+      memos: revision.memos,
+      now: this.clock(),
+      expiringTables: this.database.catalog.expiring,
+    };
   }
 
   private committed(change: Change, memos: Memos): void {

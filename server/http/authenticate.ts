@@ -75,7 +75,7 @@ function isOneOf(caller: Caller, who: Who): boolean {
 
 /** Who is calling this route. Session, second factor and membership are read each time, so a removal takes effect at once. */
 export async function authenticate(
-  db: Db,
+  db: () => Db,
   now: Instant,
   route: Route,
   {patient, claims}: Credentials,
@@ -83,7 +83,7 @@ export async function authenticate(
   const {who} = route;
   if (who.includes('anyone')) return {kind: 'anyone'};
   const asPatient = patient && (!claims || who.every(kind => kind === 'patient'));
-  const caller = asPatient ? patient : claims && (await holderOf(db, now, claims, route));
+  const caller = asPatient ? patient : claims && (await holderOf(db(), now, claims, route));
   if (!caller) throw unauthorized();
   if (!who.some(kind => isOneOf(caller, kind))) throw new Refusal(commonProblems.forbidden);
   return caller;

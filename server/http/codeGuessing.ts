@@ -19,14 +19,14 @@ export function forgetOldVisitors(now: Instant): void {
 
 /** Finds the practice of `:code`. An address that keeps missing may only use the codes that it already knew. */
 export async function practiceOfCode({services, address, params}: AnyRequest): Promise<string> {
-  const {store, keys, clock} = services;
+  const {store, owners, keys, clock} = services;
   const code = found(readPracticeCode(params.code ?? ''));
-  if (isLoopback(address)) return store.practiceWithCode(code);
+  if (isLoopback(address)) return owners.ofCode(code);
 
   const until = blockedUntil.get(address) ?? 0;
   if (until > clock() && !known.has(`${address} ${code}`)) throw tooManyUntil(until, clock());
   try {
-    const practiceId = await store.practiceWithCode(code);
+    const practiceId = await owners.ofCode(code);
     known.set(`${address} ${code}`, clock());
     return practiceId;
   } catch (error) {

@@ -2,7 +2,7 @@ import * as z from 'zod/mini';
 import {check, commonProblems} from '../../src/common/contract/problems';
 import type {Route} from '../../src/common/contract/route';
 import type {Caller} from '../core/caller';
-import type {AnyRequest, Endpoint, ScopedEndpoint} from '../core/feature';
+import type {AnyRequest, Endpoint} from '../core/feature';
 import {once, type KeyPlace} from '../core/idempotency';
 import {invalidInput, notFound, Refusal} from '../core/refusal';
 import type {Scope} from '../core/scope';
@@ -37,10 +37,10 @@ export function shapeAnswer(route: Route, caller: Caller, value: unknown): unkno
   return schema ? z.parse(compiled(schema), value) : undefined;
 }
 
-export async function practiceOf({via}: ScopedEndpoint, request: AnyRequest): Promise<string> {
+export async function practiceOf(endpoint: Endpoint, request: AnyRequest): Promise<string> {
   const {caller, services} = request;
   if ('practiceId' in caller) return caller.practiceId;
-  if (via) return services.store.ownerOf(...via(request));
+  if ('via' in endpoint && endpoint.via) return services.owners.ofRow(...endpoint.via(request));
   return practiceOfCode(request);
 }
 
@@ -70,7 +70,7 @@ export async function dispatch(endpoint: Endpoint, request: AnyRequest, key: str
 
   const write = (practiceId: string, work: (scope: Scope) => unknown): Promise<unknown> =>
     store.write(practiceId, scope => {
-      refuseSuspended(scope);
+      refuseSuspended(scope, route);
       return guarded({db: scope.shared, now: scope.now, practiceId, sealer: scope}, async () => {
         // Not for a replay, which is as old as the first answer.
         rev = scope.rev;
@@ -79,9 +79,19 @@ export async function dispatch(endpoint: Endpoint, request: AnyRequest, key: str
       });
     });
 
+  const read = async <Value>(work: (scope: Scope) => Value | Promise<Value>): Promise<Value> => {
+    const [value, readAt] = await store.recall(await practiceOf(endpoint, request), async scope => {
+      refuseSuspended(scope, route);
+      return [await work(scope), scope.rev] as const;
+    });
+    rev ??= readAt;
+    return value;
+  };
+
   if ('unscoped' in endpoint) {
     const value = await endpoint.unscoped({
       ...request,
+      read,
       write,
       transaction: work =>
         store.transaction(transaction =>
@@ -91,13 +101,7 @@ export async function dispatch(endpoint: Endpoint, request: AnyRequest, key: str
     return {value, rev};
   }
 
-  const practiceId = await practiceOf(endpoint, request);
-  if (route.method !== 'GET') {
-    const value = await write(practiceId, scope => endpoint.run({...request, scope}));
-    return {value, rev};
-  }
-  return store.recall(practiceId, async scope => {
-    refuseSuspended(scope, route);
-    return {value: await endpoint.run({...request, scope}), rev: scope.rev};
-  });
+  const run = (scope: Scope): unknown => endpoint.run({...request, scope});
+  const value = await (route.method === 'GET' ? read(run) : write(await practiceOf(endpoint, request), run));
+  return {value, rev};
 }

@@ -3,8 +3,9 @@ import {SECOND} from '../../src/common/domain/time';
 import {callerKey} from '../core/caller';
 import type {AnyRequest, ScopedEndpoint} from '../core/feature';
 import type {Refusal} from '../core/refusal';
-import {NOT_IN_MEMORY, type Scope} from '../core/scope';
+import type {Scope} from '../core/scope';
 import type {Services} from '../core/services';
+import {NOT_IN_MEMORY} from '../core/sitting';
 import {authenticate, type Credentials} from './authenticate';
 import {refuseSuspended, shapeAnswer} from './dispatch';
 import {asRefusal} from './errors';
@@ -136,7 +137,7 @@ export class Hub {
     let view: object;
     try {
       refuseSuspended(scope, endpoint.route);
-      const caller = await authenticate(scope.shared, scope.now, endpoint.route, credentials);
+      const caller = await authenticate(() => scope.shared, scope.now, endpoint.route, credentials);
       view = shapeAnswer(endpoint.route, caller, await endpoint.run({...request, caller, scope})) as object;
       if ('practiceId' in caller) scope.tablesRead.add(caller.kind === 'staff' ? 'members' : 'displays');
     } catch (error) {

@@ -65,3 +65,11 @@ export async function enforceLimits({db, now, practiceId}: KeyPlace, route: Rout
   const until = await countUse(db, request.services.keys, now, allowances);
   if (until) throw tooManyUntil(until, now);
 }
+
+/** For the one read that anyone can make expensive. Refuses it past its limit. */
+export async function countLongList({services, address}: Pick<AnyRequest, 'services' | 'address'>): Promise<void> {
+  if (isLoopback(address)) return;
+  const allowance = {key: `long lists ${address}`, most: 30, window: 10 * MINUTE};
+  const until = await services.store.transaction(({db, now}) => countUse(db, services.keys, now, [allowance]));
+  if (until) throw tooManyUntil(until, services.clock());
+}

@@ -140,3 +140,17 @@ test('sockets, their topics and their messages are limited', async () => {
     .poll(() => greedy.messages.filter(({error}) => error).map(({error}) => error.code), {timeout: 30_000})
     .toEqual(['too_many_requests']);
 });
+
+test('one address cannot keep a server busy with whole years of slots, but may go on looking at weeks', async () => {
+  const {server, device, admin, queueId, code} = await behindProxy();
+  const hours = {weekdays: [1, 2, 3, 4, 5, 6, 7], startTime: '06:00', endTime: '20:00', minutes: 5};
+  const {items} = await admin.post('/slots/series', {...hours, queueId, from: '2027-02-02', until: '2027-03-05'});
+  const list = (turn: number, query = '', headers = WIFI) =>
+    device(turn).request('GET', `/practices/${code}/slots${query}`, undefined, headers);
+
+  expect(await statuses(32, list)).toEqual({200: 30, 429: 2});
+  expect((await list(0, '?until=2027-02-08')).status).toBe(200);
+  expect((await list(0, '', ELSEWHERE)).body.items).toHaveLength(items.length);
+  server.clock.advance(10 * MINUTE);
+  expect((await list(0)).status).toBe(200);
+});

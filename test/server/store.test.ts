@@ -1,6 +1,7 @@
-import {expect, test} from 'vitest';
+import {expect, onTestFinished, test} from 'vitest';
 import {addCard} from '../../server/features/cards/cards';
 import {addRoom, listRooms} from '../../server/features/rooms/rooms';
+import {openServices} from '../../server/openServices';
 import {testServer} from '../support/onBothDatabases';
 
 async function practiceStore() {
@@ -71,4 +72,58 @@ test("a write for one device leaves another's view alone, and a write for all do
 
   await store.write(id, scope => scope.delete('cards').execute());
   expect(await counts()).toEqual([0, 0]);
+});
+
+test.each([
+  ['the commit', async () => {}],
+  ['another query', scope => listRooms(scope)],
+])('a statement that fails unseen before %s fails its write with that cause, and harms no other', async (_, goOn) => {
+  const {id, store, stored} = await practiceStore();
+  const room = (name: string) => ({id: name, name, busyUntil: 0, sortIndex: 0});
+  const write = (...names: string[]) =>
+    store.write(id, async scope => {
+      for (const name of names) await scope.insertRow('rooms', room(name));
+      await goOn(scope);
+    });
+
+  await expect(write('A', 'A', 'B')).rejects.toThrow(/unique/i);
+  await write('C');
+
+  expect(await stored()).toEqual(['C']);
+  expect((await store.recall(id, listRooms)).map(({name}) => name)).toEqual(['C']);
+});
+
+test('reads that arrive together each get their own practice, as another server has just left it', async () => {
+  const {server, id, store} = await practiceStore();
+  const other = await server.createPractice({name: 'Praxis Süd'});
+  const elsewhere = await openServices(server.services.config);
+  onTestFinished(elsewhere.close);
+  const names = async () =>
+    (
+      await Promise.allSettled(
+        [id, 'unknown', other.id, id].map(one => store.recall(one, scope => scope.practice.name)),
+      )
+    ).map(outcome => (outcome.status === 'fulfilled' ? outcome.value : outcome.reason.status));
+  expect(await names()).toEqual(['Praxis Nord', 404, 'Praxis Süd', 'Praxis Nord']);
+
+  await elsewhere.services.store.write(id, scope => scope.updatePractice({name: 'Praxis West'}));
+
+  expect(await names()).toEqual(['Praxis West', 404, 'Praxis Süd', 'Praxis West']);
+});
+
+test('a call that no rule and no push is waiting for leaves nothing in the outbox', async () => {
+  const server = await testServer();
+  const {admin, queueId, callNext} = await server.createPractice();
+  for (const patientName of ['Anna', 'Ben']) await server.patient().post('/tickets', {queueId, patientName});
+  await server.drainOutbox();
+  const queued = [];
+  server.services.store.on('enqueued', consumer => queued.push(consumer));
+
+  await callNext();
+  expect(queued).toEqual([]);
+
+  await admin.post('/workflows', {trigger: 'ticket_called', action: 'send_reminder', payload: 'insurance_card'});
+  await callNext();
+  await server.drainOutbox();
+  expect(queued).toEqual(['workflows']);
 });

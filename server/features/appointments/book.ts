@@ -7,7 +7,8 @@ import {dayOf, RETENTION} from '../../../src/common/domain/time';
 import type {Sealed} from '../../adapters/crypto/seal';
 import {refuseFutureBirth} from '../../core/birthDate';
 import {Refusal} from '../../core/refusal';
-import {Scope} from '../../core/scope';
+import {preparedInPractice} from '../../core/preparedInPractice';
+import type {Scope} from '../../core/scope';
 import {refuseBlocked} from '../tickets/blocks';
 import {moveCards, tellPatient} from './bookingCards';
 import {freeSlotOf} from './cancel';
@@ -28,7 +29,7 @@ async function mayBook(scope: Scope, caller: Booker, slot: SlotRow): Promise<boo
   return (await findOffered(scope, slot.id)) !== undefined;
 }
 
-const markBooked = Scope.prepared((scope, id: string) =>
+const markBooked = preparedInPractice((scope, id: string) =>
   scope.update('slots').set({state: 'booked'}).where('id', '=', id).where('state', '=', 'free').returning('id'),
 );
 

@@ -1,10 +1,11 @@
-import {Scope} from '../../core/scope';
+import {preparedInPractice} from '../../core/preparedInPractice';
+import type {Scope} from '../../core/scope';
 import {removeCards, tellPatient} from './bookingCards';
 import {findOffered, listFreeSlots} from './freeSlots';
 import {updateBooking} from './queries';
 import type {BookingRow, SlotRow} from './tables';
 
-const wishing = Scope.prepared((scope, queueId: string) =>
+const wishing = preparedInPractice((scope, queueId: string) =>
   scope.from('bookings').selectAll().where('wantsEarlier', '=', true).where('queueId', '=', queueId),
 );
 

@@ -1,11 +1,15 @@
 import type {SelectQueryBuilder} from 'kysely';
 import {FIRST_FREE_DAYS, type FreeDays, type FreeSlot} from '../../../src/common/contract/slots';
 import {bookableSpan} from '../../../src/common/domain/booking';
-import {addDays, dayOf, instantOf, iso, MINUTE, type Day, type Instant} from '../../../src/common/domain/time';
+import {daysBetween} from '../../../src/common/domain/calendar';
+import {addDays, DAY, dayOf, instantOf, iso, MINUTE, type Day, type Instant} from '../../../src/common/domain/time';
 import type {Tables} from '../../adapters/database/tables';
-import {Scope} from '../../core/scope';
+import type {PracticeQueries} from '../../core/practiceQueries';
+import {preparedInPractice} from '../../core/preparedInPractice';
+import type {Scope} from '../../core/scope';
 import {closedDaysOf} from '../holidays/closedDays';
 import {listQueues} from '../queues/queues';
+import {spanOfDays} from './queries';
 import type {SlotRow} from './tables';
 
 export interface SlotFilter {
@@ -20,6 +24,9 @@ interface Bounds {
   queueId?: string;
   closed: Day[];
 }
+
+/** Nearly every patient looks at these, so their slots are remembered. */
+const NEAR_DAYS = 14;
 
 type Offer = (filter: SlotFilter) => Bounds;
 
@@ -40,23 +47,26 @@ async function slotsOnOffer(scope: Scope): Promise<Offer> {
   });
 }
 
-function within(scope: Scope, {from, before, queueId, closed}: Bounds): SelectQueryBuilder<Tables, 'slots', object> {
+function within(
+  scope: PracticeQueries,
+  {from, before, queueId, closed}: Bounds,
+): SelectQueryBuilder<Tables, 'slots', object> {
   let slots = scope.from('slots').where('state', '=', 'free').where('start', '>=', from).where('start', '<', before);
   if (queueId) slots = slots.where('queueId', '=', queueId);
   if (closed.length > 0) slots = slots.where(eb => eb.or([eb('day', 'not in', closed), eb.ref('evenIfClosed')]));
   return slots;
 }
 
-const selectOffered = Scope.prepared((scope, bounds: Bounds) =>
+const selectOffered = preparedInPractice((scope, bounds: Bounds) =>
   within(scope, bounds).select(['id', 'queueId', 'start', 'minutes']).orderBy('start').orderBy('queueId'),
 );
 
-const selectIfOffered = Scope.prepared((scope, {id, bounds}: {id: string; bounds: Bounds}) =>
+const selectIfOffered = preparedInPractice((scope, {id, bounds}: {id: string; bounds: Bounds}) =>
   within(scope, bounds).select('start').where('id', '=', id),
 );
 
 const edgeQuery = (order: 'asc' | 'desc'): ((scope: Scope, bounds: Bounds) => Promise<{day: Day}[]>) =>
-  Scope.prepared((scope, bounds: Bounds) =>
+  preparedInPractice((scope, bounds: Bounds) =>
     within(scope, bounds)
       .select('day')
       .orderBy('start', order)
@@ -74,8 +84,28 @@ export const slotView = ({id, queueId, start, minutes}: Pick<SlotRow, keyof Free
   minutes,
 });
 
-export const listFreeSlots = async (scope: Scope, filter: SlotFilter): Promise<FreeSlot[]> =>
-  (await selectOffered(scope, (await slotsOnOffer(scope))(filter))).map(slotView);
+/** The whole day, so that what is remembered does not depend on the clock. */
+const freeSlotsOn = (scope: Scope, day: Day, closed: Day[]): Promise<FreeSlot[]> =>
+  scope.remember(`freeSlots/${day}`, async fresh =>
+    (await selectOffered(fresh, {...spanOfDays(scope, day, day), closed})).map(slotView),
+  );
+
+export async function listFreeSlots(scope: Scope, filter: SlotFilter): Promise<FreeSlot[]> {
+  const {timeZone} = scope.practice;
+  const bounds = (await slotsOnOffer(scope))(filter);
+  if (bounds.from >= bounds.before) return [];
+  if (bounds.before > scope.now + NEAR_DAYS * DAY) return (await selectOffered(scope, bounds)).map(slotView);
+
+  const [from, before] = [iso(bounds.from), iso(bounds.before)];
+  const slots: FreeSlot[] = [];
+  for (const day of daysBetween(dayOf(bounds.from, timeZone), dayOf(bounds.before - 1, timeZone))) {
+    for (const slot of await freeSlotsOn(scope, day, bounds.closed)) {
+      if (slot.start >= from && slot.start < before && slot.queueId === (filter.queueId ?? slot.queueId))
+        slots.push(slot);
+    }
+  }
+  return slots;
+}
 
 /** Hops from day to day along the index, so the cost does not grow with the number of slots in the year. */
 async function findFreeDays(

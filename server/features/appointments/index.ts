@@ -9,13 +9,14 @@ import {book, changeBooking} from './book';
 import {calendarFile} from './calendarFile';
 import {cancelBooking, eraseBooking} from './cancel';
 import {checkInBooking, undoCheckIn} from './checkIn';
-import {listFreeDays, listFreeSlots, slotView} from './freeSlots';
+import {listFreeDays, slotView} from './freeSlots';
+import {listInSteps} from './longLists';
 import {bookingInSlot, bookingsOfDevice, bookingView, findBooking, reachable, standingBookings} from './queries';
 import {reminders, remindNow} from './reminders';
 import {addSeries, cancelDays, changeSlot, clearDays, listCalendar} from './slots';
 
 const slotEndpoints = implement(slotRoutes, {
-  free: async ({scope, query}) => ({items: await listFreeSlots(scope, query)}),
+  free: {unscoped: async request => ({items: await listInSteps(request)})},
   freeDays: ({scope, query}) => listFreeDays(scope, query),
   calendar: async ({scope, query}) => ({items: await listCalendar(scope, query)}),
   addSeries: async ({scope, body}) => ({

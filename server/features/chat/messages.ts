@@ -6,7 +6,8 @@ import type {ReplyPreset} from '../../../src/common/domain/presets';
 import {iso, RETENTION} from '../../../src/common/domain/time';
 import type {Row} from '../../adapters/database/tables';
 import {found, Refusal} from '../../core/refusal';
-import {Scope} from '../../core/scope';
+import {preparedInPractice} from '../../core/preparedInPractice';
+import type {Scope} from '../../core/scope';
 
 type ThreadRow = Row<'threads'>;
 export interface Correspondent {
@@ -55,7 +56,7 @@ export async function openThread(scope: Scope, {deviceRef, language}: Correspond
   return thread;
 }
 
-const messagesIn = Scope.prepared((scope, threadId: string) =>
+const messagesIn = preparedInPractice((scope, threadId: string) =>
   scope.from('messages').selectAll().where('threadId', '=', threadId).orderBy('position'),
 );
 

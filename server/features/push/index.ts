@@ -8,6 +8,7 @@ import {deviceRefOf} from '../../http/authenticate';
 import {dropAddress, dropUnneededAddresses, saveAddress} from './addresses';
 import {deliverNews} from './deliver';
 import {newsOfCall, newsOfCard, newsOfMessage} from './news';
+import {canReach} from './reach';
 import {sendersOf} from './senders';
 
 function ownDevice(services: Services, {deviceRef}: Patient, deviceId: string): string {
@@ -49,11 +50,16 @@ export const push: Feature = {
       consumer({
         name: 'push-calls',
         events: ['call_announced'],
+        wants: (scope, {ticketId}) => canReach(scope, 'tickets', ticketId),
         deliver: (call, delivery) => deliverNews(services, delivery, scope => newsOfCall(scope, call)),
       }),
       consumer({
         name: 'push-news',
         events: ['card_added', 'message_to_patient'],
+        wants: (scope, event) =>
+          event.type === 'card_added'
+            ? canReach(scope, 'cards', event.cardId)
+            : canReach(scope, 'messages', event.messageId),
         deliver: (event, delivery) =>
           deliverNews(services, delivery, scope =>
             event.type === 'card_added' ? newsOfCard(scope, event.cardId) : newsOfMessage(scope, event.messageId),

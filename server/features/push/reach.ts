@@ -1,8 +1,10 @@
-import {Scope} from '../../core/scope';
+import {preparedByTable} from '../../adapters/database/prepared';
+import {preparedInPractice} from '../../core/preparedInPractice';
+import type {Scope} from '../../core/scope';
 import type {Transaction} from '../../core/store';
 
-const selectWithPush = Scope.prepared((scope, _: void) => {
-  scope.tablesRead.add('pushAddresses');
+const selectWithPush = preparedInPractice((scope, _: void) => {
+  scope.noteRead('pushAddresses');
   return scope.shared
     .selectFrom('pushAddresses')
     .select('deviceRef')
@@ -12,6 +14,26 @@ const selectWithPush = Scope.prepared((scope, _: void) => {
 /** The devices with a ticket in this practice that a push can reach. */
 export const devicesWithPush = async (scope: Scope): Promise<ReadonlySet<string>> =>
   new Set((await selectWithPush(scope)).map(row => row.deviceRef));
+
+const selectAddressFor = preparedByTable((table: 'cards' | 'messages' | 'tickets') =>
+  preparedInPractice((scope, id: string) =>
+    scope.shared
+      .selectFrom('pushAddresses')
+      .select('id')
+      .where(
+        'deviceRef',
+        'in',
+        scope
+          .from(table as 'cards')
+          .select('deviceRef')
+          .where('id', '=', id),
+      ),
+  ),
+);
+
+/** Whether a push can reach the device that this row belongs to. */
+export const canReach = async (scope: Scope, table: 'cards' | 'messages' | 'tickets', id: string): Promise<boolean> =>
+  (await selectAddressFor(table)(scope, id)).length > 0;
 
 /** An address belongs to no practice, so the boards that show its device have to be told. */
 export async function reachChanged({db, now, inPractice}: Transaction, deviceRef: string): Promise<void> {

@@ -5,7 +5,8 @@ import {withBookingsDue, type Placed} from '../../../src/common/domain/queue/ord
 import {isActive} from '../../../src/common/domain/queue/states';
 import {queueDayOf, type Day, type Instant} from '../../../src/common/domain/time';
 import type {Sealed} from '../../adapters/crypto/seal';
-import {Scope} from '../../core/scope';
+import {preparedInPractice} from '../../core/preparedInPractice';
+import type {Scope} from '../../core/scope';
 
 /** What only staff see. */
 export interface Details {
@@ -55,7 +56,7 @@ declare module '../../adapters/database/tables' {
 
 const keyOf = (scope: Scope): string => `tickets/${queueDayOf(scope.now, scope.practice.timeZone)}`;
 
-const selectTickets = Scope.prepared((scope, _: void) => scope.from('tickets').selectAll());
+const selectTickets = preparedInPractice((scope, _: void) => scope.from('tickets').selectAll());
 
 /** As the database holds them. */
 export async function storedTickets(scope: Scope): Promise<TicketRow[]> {
@@ -66,7 +67,7 @@ export async function storedTickets(scope: Scope): Promise<TicketRow[]> {
 /** A write knows its result, so nobody has to read the day again, and unchanged rows stay the same objects. */
 export async function rememberTickets(scope: Scope, rows: TicketRow[]): Promise<void> {
   await scope.remember(keyOf(scope), async fresh => {
-    fresh.tablesRead.add('tickets');
+    fresh.noteRead('tickets');
     return rows;
   });
 }

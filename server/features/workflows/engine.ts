@@ -57,11 +57,17 @@ async function isFirstRun(
   return (await added.executeTakeFirst()) !== undefined;
 }
 
-export async function runWorkflows(scope: Scope, event: Event<Trigger>): Promise<void> {
-  const due = (await listWorkflows(scope)).filter(
+const rulesFor = async (scope: Scope, event: Event<Trigger>): Promise<Workflow[]> =>
+  (await listWorkflows(scope)).filter(
     ({enabled, trigger, conditionQueueId}) =>
       enabled && trigger === event.type && (conditionQueueId ?? event.queueId) === event.queueId,
   );
+
+export const hasRuleFor = async (scope: Scope, event: Event<Trigger>): Promise<boolean> =>
+  (await rulesFor(scope, event)).length > 0;
+
+export async function runWorkflows(scope: Scope, event: Event<Trigger>): Promise<void> {
+  const due = await rulesFor(scope, event);
   const recipient = due.length > 0 && (await recipientOf(scope, event));
   if (!recipient) return;
   for (const workflow of due) {

@@ -1,7 +1,7 @@
 import {TRIGGERS} from '../../../src/common/contract/cards';
 import {workflowRoutes} from '../../../src/common/contract/workflows';
 import {consumer, implement, type Feature} from '../../core/feature';
-import {runWorkflows} from './engine';
+import {hasRuleFor, runWorkflows} from './engine';
 import {
   addDefaultWorkflows,
   addWorkflow,
@@ -24,5 +24,5 @@ export const workflows: Feature = {
     queue_deleting: (scope, {queueId}) => disableRulesOfQueue(scope, queueId),
     form_deleting: (scope, {formId}) => disableRulesOfForm(scope, formId),
   },
-  consumers: () => [consumer({name: 'workflows', events: TRIGGERS, apply: runWorkflows})],
+  consumers: () => [consumer({name: 'workflows', events: TRIGGERS, wants: hasRuleFor, apply: runWorkflows})],
 };

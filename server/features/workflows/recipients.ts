@@ -5,6 +5,7 @@ import type {Event} from '../../core/events';
 import type {Scope} from '../../core/scope';
 import {findBooking} from '../appointments/queries';
 import type {Correspondent} from '../chat/messages';
+import {lookUpTicket} from '../tickets/today';
 
 export interface Recipient extends Correspondent {
   /** The ticket or the booking. */
@@ -13,7 +14,7 @@ export interface Recipient extends Correspondent {
 }
 
 async function patientOfTicket(scope: Scope, id: string, trigger: Trigger): Promise<Recipient | undefined> {
-  const ticket = await scope.findRow('tickets', id);
+  const ticket = await lookUpTicket(scope, id);
   if (!ticket?.deviceRef || ticket.state === 'left') return undefined;
   const undone = trigger === 'ticket_called' && ticket.calledAt === null;
   return undone ? undefined : {deviceRef: ticket.deviceRef, language: ticket.language, refId: id};

@@ -1,7 +1,10 @@
+import fc from 'fast-check';
 import {expect, test} from 'vitest';
+import {addDays, MINUTE} from '../../../src/common/domain/time';
 import {openCalendar, TUESDAY} from '../../support/appointments';
 import {testServer} from '../../support/onBothDatabases';
 import {outcome} from '../../support/waitingRoom';
+import {stoppedClock} from '../trust/busyPractice';
 
 const starts = slots => slots.map(slot => slot.start);
 
@@ -201,4 +204,32 @@ test('a patient who has still to be told of a cancellation stays on the list whe
   await admin.delete(`/queues/${lab}`);
   for (const list of [await untold(), await mine()]) expect(list).toMatchObject([{id, state: 'cancelled'}]);
   expect(await cards()).toMatchObject([{kind: 'cancelled'}]);
+});
+
+test('any span of days lists what the whole year holds of it, near or far, as slots are booked and time passes', async () => {
+  const {server, admin, addSlots, addQueue, book, free} = await openCalendar(await testServer({clock: stoppedClock()}));
+  const hours = {from: '2027-02-01', until: '2027-05-01', startTime: '10:00', endTime: '11:00', minutes: 30};
+  const lab = await addQueue('Labor');
+  let left = [...(await addSlots(hours)), ...(await addSlots({...hours, queueId: lab}))];
+  await admin.patch('/practice/holidays', {closedDays: [{from: '2027-02-04', until: '2027-02-04'}]});
+  const ids = slots => slots.map(({id}) => id).sort();
+  const spans = fc.record({skipped: fc.nat(20), days: fc.oneof(fc.nat(8), fc.nat(80)), onlyLab: fc.boolean()});
+
+  for (const {skipped, days, onlyLab} of fc.sample(spans, {seed: 7, numRuns: 60})) {
+    const [from, until] = [addDays('2027-01-30', skipped), addDays('2027-01-30', skipped + days)];
+    const expected = left.filter(({start, queueId}) => {
+      const day = start.slice(0, 10);
+      const offered = day !== '2027-02-04' && Date.parse(start) >= server.clock.now();
+      return offered && day >= from && day <= until && (!onlyLab || queueId === lab);
+    });
+    const listed = await free(`from=${from}&until=${until}${onlyLab ? `&queueId=${lab}` : ''}`);
+    expect(ids(listed)).toEqual(ids(expected));
+    expect(starts(listed)).toEqual(starts(listed).toSorted());
+
+    if (days % 3 === 0 && listed[0]) {
+      const {slotId} = await book(listed[0]);
+      left = left.filter(({id}) => id !== slotId);
+    }
+    server.clock.advance(25 * MINUTE);
+  }
 });

@@ -1,0 +1,29 @@
+import {randomUUID} from 'node:crypto';
+import type {Insertable} from 'kysely';
+import {RETENTION, type Instant} from '../../src/common/domain/time';
+import {prepared} from '../adapters/database/prepared';
+import type {Db, Tables} from '../adapters/database/tables';
+import type {Event} from './events';
+
+export interface Queued {
+  consumer: string;
+  event: Event;
+  practiceId: string | null;
+}
+
+const ROWS_AT_ONCE = 500;
+
+const insertRows = prepared((db, rows: Insertable<Tables['outbox']>[]) => db.insertInto('outbox').values(rows));
+
+export async function addToOutbox(db: Db, now: Instant, queued: readonly Queued[]): Promise<void> {
+  const rows = queued.map(row => ({
+    ...row,
+    id: randomUUID(),
+    event: JSON.stringify(row.event),
+    attempts: 0,
+    createdAt: now,
+    dueAt: now,
+    expiresAt: now + RETENTION,
+  }));
+  while (rows.length > 0) await insertRows(db, rows.splice(0, ROWS_AT_ONCE));
+}

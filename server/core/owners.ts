@@ -1,0 +1,41 @@
+import {LRUCache} from 'lru-cache';
+import {prepared, preparedByTable} from '../adapters/database/prepared';
+import type {Db, PracticeTable} from '../adapters/database/tables';
+import {found} from './refusal';
+
+const selectOwner = preparedByTable((table: 'members') =>
+  prepared((db, id: string) => db.selectFrom(table).select('practiceId').where('id', '=', id)),
+);
+
+const selectByCode = prepared((db, code: string) =>
+  db.selectFrom('practices').select('id as practiceId').where('code', '=', code),
+);
+
+/** Finds the practice that a row or a code belongs to, which never changes. */
+export class Owners {
+  private readonly known = new LRUCache<string, string>({max: 50_000});
+
+  constructor(private readonly db: Db) {}
+
+  async ofRow(table: PracticeTable | 'practices', id: string): Promise<string> {
+    if (table === 'practices') return id;
+    return this.find(`${table}/${id}`, () => selectOwner(table as 'members')(this.db, id));
+  }
+
+  ofCode(code: string): Promise<string> {
+    return this.find(code, () => selectByCode(this.db, code));
+  }
+
+  /** Most of those rows are gone after a day, and the others are quickly found again. */
+  forget(): void {
+    this.known.clear();
+  }
+
+  private async find(key: string, look: () => Promise<{practiceId: string}[]>): Promise<string> {
+    const known = this.known.get(key);
+    if (known) return known;
+    const {practiceId} = found((await look())[0]);
+    this.known.set(key, practiceId);
+    return practiceId;
+  }
+}

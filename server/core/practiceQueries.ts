@@ -1,0 +1,109 @@
+import type {
+  DeleteQueryBuilder,
+  DeleteResult,
+  Insertable,
+  InsertQueryBuilder,
+  InsertResult,
+  SelectQueryBuilder,
+  UpdateQueryBuilder,
+  UpdateResult,
+} from 'kysely';
+import type {Instant} from '../../src/common/domain/time';
+import type {Db, PracticeRow, PracticeTable, Tables} from '../adapters/database/tables';
+import {readMarks, writeMarks} from './marks';
+import {forgetTables} from './memory';
+import {NOT_IN_MEMORY, writingIn, type Sitting} from './sitting';
+
+export type NewRow<Table extends PracticeTable> = Omit<Insertable<Tables[Table]>, 'practiceId'>;
+type Select<Table extends PracticeTable> = SelectQueryBuilder<Tables, Table, object>;
+
+/** Kysely cannot type a query on a table that is itself a type parameter, so these are built untyped and cast. */
+interface Narrowable {
+  where(column: string, operator: string, value: unknown): Narrowable;
+}
+interface UntypedDb {
+  selectFrom(table: string): Narrowable;
+  updateTable(table: string): Narrowable;
+  deleteFrom(table: string): Narrowable;
+  insertInto(table: string): {values(rows: object[]): unknown};
+}
+
+/**
+ * Builds queries that see only one practice's unexpired rows.
+ * It notes the tables that were read and written, which is all that live updates need.
+ */
+export class PracticeQueries {
+  constructor(
+    readonly sitting: Sitting,
+    readonly tablesRead = new Set<string>(['practices']),
+    private readonly deviceRef?: string,
+  ) {}
+
+  get now(): Instant {
+    return this.sitting.now;
+  }
+
+  get practice(): PracticeRow {
+    return this.sitting.practice;
+  }
+
+  /** The same transaction, for the tables that belong to no practice. */
+  get shared(): Db {
+    if (!this.sitting.db) throw NOT_IN_MEMORY;
+    return this.sitting.db;
+  }
+
+  /** To join a second table, join `scope.from(other).selectAll().as(name)`, so that it is filtered and noted too. */
+  from<Table extends PracticeTable>(table: Table): Select<Table> {
+    this.noteRead(table);
+    return this.narrow(this.untyped.selectFrom(table), table, '>') as Select<Table>;
+  }
+
+  /** The rows that the sweep is about to delete. */
+  expired<Table extends PracticeTable>(table: Table): Select<Table> {
+    return this.narrow(this.untyped.selectFrom(table), table, '<=') as Select<Table>;
+  }
+
+  insert<Table extends PracticeTable>(
+    table: Table,
+    rows: NewRow<Table> | readonly NewRow<Table>[],
+  ): InsertQueryBuilder<Tables, Table, InsertResult> {
+    this.touch(table);
+    const owned = ([rows].flat() as object[]).map(row => ({...row, practiceId: this.practice.id}));
+    return this.untyped.insertInto(table).values(owned) as InsertQueryBuilder<Tables, Table, InsertResult>;
+  }
+
+  update<Table extends PracticeTable>(table: Table): UpdateQueryBuilder<Tables, Table, Table, UpdateResult> {
+    this.touch(table);
+    const query = this.narrow(this.untyped.updateTable(table), table, '>');
+    return query as UpdateQueryBuilder<Tables, Table, Table, UpdateResult>;
+  }
+
+  /** Reaches expired rows too. */
+  delete<Table extends PracticeTable>(table: Table): DeleteQueryBuilder<Tables, Table, DeleteResult> {
+    this.touch(table);
+    return this.narrow(this.untyped.deleteFrom(table), table) as DeleteQueryBuilder<Tables, Table, DeleteResult>;
+  }
+
+  /** Marks a table as written. `insert`, `update` and `delete` do so themselves. */
+  touch(table: keyof Tables): void {
+    const marks = writeMarks(table, this.deviceRef);
+    for (const mark of marks) writingIn(this.sitting).touched.add(mark);
+    forgetTables(this.sitting.memos, marks);
+  }
+
+  /** Marks a table as read. `from` does so itself. */
+  noteRead(table: keyof Tables): void {
+    for (const mark of readMarks(table, this.deviceRef)) this.tablesRead.add(mark);
+  }
+
+  private get untyped(): UntypedDb {
+    return this.shared as unknown as UntypedDb;
+  }
+
+  private narrow(query: Narrowable, table: string, expiry?: '>' | '<='): unknown {
+    const owned = query.where(`${table}.practiceId`, '=', this.practice.id);
+    const expires = expiry && this.sitting.expiringTables.has(table);
+    return expires ? owned.where(`${table}.expiresAt`, expiry, this.now) : owned;
+  }
+}

@@ -1,0 +1,37 @@
+import type {FreeSlot, slotRoutes} from '../../../src/common/contract/slots';
+import {addDays, dayOf, type Day} from '../../../src/common/domain/time';
+import type {OwnTransactions, Request} from '../../core/feature';
+import type {Scope} from '../../core/scope';
+import {countLongList} from '../../http/limits';
+import {listFreeSlots, type SlotFilter} from './freeSlots';
+
+type Listing = Request<typeof slotRoutes.free> & OwnTransactions<typeof slotRoutes.free>;
+
+const DAYS_AT_ONCE = 31;
+const LONG_LIST = 5000;
+
+async function readStep(scope: Scope, filter: SlotFilter): Promise<{slots: FreeSlot[]; nextDay?: Day}> {
+  const today = dayOf(scope.now, scope.practice.timeZone);
+  const horizon = addDays(today, scope.practice.bookingHorizonDays);
+  const from = filter.from && filter.from > today ? filter.from : today;
+  const last = filter.until && filter.until < horizon ? filter.until : horizon;
+  if (from > last) return {slots: []};
+  const nextDay = addDays(from, DAYS_AT_ONCE);
+  if (nextDay > last) return {slots: await listFreeSlots(scope, {...filter, from, until: last})};
+  return {slots: await listFreeSlots(scope, {...filter, from, until: addDays(nextDay, -1)}), nextDay};
+}
+
+/** Anyone may ask for a whole year. It is read month by month, so that other requests get their turn in between. */
+export async function listInSteps(request: Listing): Promise<FreeSlot[]> {
+  const {read, query} = request;
+  let slots: FreeSlot[] = [];
+  let {from} = query;
+  do {
+    const step = await read(scope => readStep(scope, {...query, from}));
+    const wasShort = slots.length <= LONG_LIST;
+    slots = slots.concat(step.slots);
+    if (wasShort && slots.length > LONG_LIST) await countLongList(request);
+    from = step.nextDay;
+  } while (from);
+  return slots;
+}
