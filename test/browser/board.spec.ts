@@ -42,6 +42,31 @@ test('a double click calls one patient, and presses nothing in the dialog that i
   expect((await admin.get('/board')).queues[0].waiting).toHaveLength(3);
 });
 
+test('a dialog turns modal without moving the focus, and gives the focus back', async ({server, open}) => {
+  const {token} = await practiceWith(server, ...NAMES);
+  const {page, row, dialog} = boardOn(await open.desk('/staff/board', {token}));
+  const modal = page.locator('dialog:modal');
+  await row('A02').focus();
+  await page.evaluate(() =>
+    addEventListener('focusout', ({target}) => target instanceof HTMLInputElement && performance.mark('left')),
+  );
+  await page.keyboard.press('w');
+  await expect(modal).toBeVisible();
+  await expect(dialog.getByRole('textbox').first()).toBeFocused();
+  expect(await page.evaluate(() => performance.getEntriesByName('left').length)).toBe(0);
+  await row('A03').focus();
+  await expect(dialog.getByRole('textbox').first()).toBeFocused();
+  await page.keyboard.press('Escape');
+  await expect(row('A02')).toBeFocused();
+
+  // One dialog that takes another's place returns to where the first began.
+  await page.keyboard.press('Enter');
+  await modal.getByRole('button', {name: 'Edit'}).click();
+  await expect(modal.getByRole('textbox').first()).toBeVisible();
+  await page.keyboard.press('Escape');
+  await expect(row('A02')).toBeFocused();
+});
+
 test('every action on a ticket or a queue can be undone', async ({server, open}) => {
   const {token, addQueue} = await practiceWith(server, ...NAMES);
   await addQueue('Labor');
