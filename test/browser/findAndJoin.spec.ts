@@ -152,6 +152,9 @@ test('nobody is sent to a locked door', async ({open, server}) => {
   await joinOnScreen(page, 'Anna Berg', '10');
   await expect(page.getByText('The practice is not calling patients right now')).toBeVisible();
   await expect(page.getByText('check with the practice before you set off')).toBeVisible();
+  await button(page, 'Back').click();
+  await expect(button(page, 'My wait')).toBeVisible();
+  await expect(page.getByText('The practice is not calling patients right now')).toBeVisible();
 });
 
 test("a walk-in's slip attaches one phone", async ({open, server}) => {

@@ -10,9 +10,11 @@ test('a waiting patient who goes offline can still write, without having opened 
   const practice = await practiceWithQueue(server, 2);
   const {deviceId, path} = await ticketFor(server, practice);
   const page = await open.phone(path, {deviceId});
-  const hasChat = () => performance.getEntriesByType('resource').some(({name}) => name.includes('/assets/Chat-'));
-  await page.waitForFunction(hasChat);
-  await page.waitForLoadState('networkidle');
+  const chatScript = () => performance.getEntriesByType('resource').find(({name}) => /\/Chat-/.test(name))?.name;
+  // The page has asked for it by itself; importing it again only waits until all its parts are there.
+  await page.evaluate(
+    `import(${JSON.stringify(await (await page.waitForFunction(chatScript)).jsonValue())}).then(() => {})`,
+  );
 
   await page.context().setOffline(true);
   await button(page, /^Chat/).click();
@@ -42,4 +44,19 @@ test('a screen that was never fetched says that it needs a connection, and opens
   await expect(page.getByText('This page needs a connection')).toBeVisible();
   await page.context().setOffline(false);
   await expect(heading(page, 'Forms')).toBeVisible();
+});
+
+test('a write that gets no answer is tried three more times, and then a toast says so', async ({open, server}) => {
+  const {deviceId, path} = await ticketFor(server, await practiceWithQueue(server, 2));
+  const page = await open.phone(path, {deviceId});
+  const keys = [];
+  await page.route('**/tickets/*', route => {
+    if (route.request().method() !== 'PATCH') return route.continue();
+    keys.push(route.request().headers()['idempotency-key']);
+    return route.abort();
+  });
+  await button(page, "I'm here").click();
+  await expect(page.getByText('The server cannot be reached')).toBeVisible();
+  expect(keys).toEqual(Array(4).fill(expect.stringMatching(keys[0])));
+  await expect(page.getByRole('main').getByText('2 ahead, about 24 min')).toBeVisible();
 });

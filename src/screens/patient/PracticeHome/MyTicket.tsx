@@ -5,12 +5,20 @@ import {Button} from '../../../components/Button';
 import {Card} from '../../../components/Card';
 import {WaitHero} from '../../../components/patient/WaitHero';
 import {Text} from '../../../components/Text';
+import {HoldUpNotice} from '../shared/HoldUp';
 import {callSentence} from '../shared/ticketWords';
 
 export function MyTicket({ticket, onOpen}: {ticket: CurrentTicket; onOpen: () => void}): ReactElement {
   const t = useWords();
   const open = <Button label={t('wait.title')} onPress={onOpen} />;
-  if (ticket.state === 'waiting') return <WaitHero {...ticket}>{open}</WaitHero>;
+  if (ticket.state === 'waiting') {
+    return (
+      <WaitHero {...ticket}>
+        <HoldUpNotice queue={ticket} />
+        {open}
+      </WaitHero>
+    );
+  }
   return (
     <Card tinted gap="l">
       <Text variant="heading">
