@@ -111,3 +111,11 @@ test('phone and TV come back by themselves when a suspension ends, and are live 
   await expect(phone.getByText('1 waiting')).toBeVisible();
   await expect(tv.getByTestId('next-numbers')).toContainText('A01');
 });
+
+test('the TV of a deleted practice offers to be paired again', async ({server, open}) => {
+  const {admin, code} = await server.createPractice();
+  const tv = await open.desk('/tv');
+  await pairTv(tv, admin);
+  await admin.delete(`/practice?code=${code}`);
+  await expect(tv.getByTestId('pairing-code')).toBeVisible();
+});

@@ -1,4 +1,4 @@
-import {useEffect, useState, type ReactElement} from 'react';
+import {useEffect, useEffectEvent, useState, type ReactElement} from 'react';
 import {useTokens} from '../../common/api/identity';
 import {displayRoutes} from '../../common/contract/displays';
 import {TimeZoneContext} from '../../common/data/practice';
@@ -36,6 +36,10 @@ function Paired(): ReactElement {
   const {data} = view;
   const country = data?.practice.country;
   useEffect(() => country && showCountry(country), [country]);
+  // A deleted practice ends the topic as not found. Asking again has the token refused, which starts a new pairing.
+  const notFound = view.problem?.status === 404;
+  const askAgain = useEffectEvent(view.retry);
+  useEffect(() => void (notFound && askAgain()), [notFound]);
   if (!data) return <NoCallsYet view={view} />;
   return (
     <TimeZoneContext value={data.practice.timeZone}>
