@@ -14,7 +14,7 @@ test('a series is previewed, refused where it clashes, and added', async ({open,
   await inDialog(page, 'Add slots').click();
   await expect(page.getByText('The end must come after the start.')).toBeVisible();
 
-  await page.getByLabel('Last day').fill('5.4.2027');
+  await page.getByLabel('Last day').fill('5.4.');
   for (const name of ['Tuesday', 'Wednesday', 'Thursday', 'Friday']) await page.getByRole('checkbox', {name}).click();
   await page.getByLabel('Until', {exact: true}).fill('9');
   await expect(page.getByText('8 slots on 2 days')).toBeVisible();
@@ -24,7 +24,7 @@ test('a series is previewed, refused where it clashes, and added', async ({open,
   await expectAccessible(page);
 
   await page.getByLabel('Until', {exact: true}).fill('8.30');
-  await inDialog(page, 'Add slots').click();
+  await page.getByLabel('Last day').press('Enter');
   await expect(button(page, /^08:15 Free, Monday, 22 March 2027/)).toBeVisible();
   expect(await free()).toHaveLength(5);
 });
@@ -105,7 +105,7 @@ test('the owner sets state, closed days and notice, and hears of bookings on a c
   await page.getByLabel('In which state is the practice?').selectOption({label: 'Bayern'});
   await expect(page.getByText('Corpus Christi')).toBeVisible();
   await page.getByLabel('How much notice do you need?').selectOption({label: '2 hours'});
-  await page.getByLabel('First day').fill('2.2.2027');
+  await page.getByLabel('First day').fill('2.2.27');
   await button(page, 'Add closed days').click();
   await expect(page.getByText('1 booking falls on a closed day.')).toBeVisible();
   await expectAccessible(page);

@@ -95,11 +95,13 @@ test('the checks find what they look for', async ({page}) => {
   await page.setContent(`<div id="root" style="width: 100px; height: 100px; overflow: hidden">
     <p style="white-space: nowrap">Arbeitsunfähigkeitsbescheinigung</p>
     <p style="width: 20px; overflow: hidden; text-overflow: ellipsis">Speichern</p>
-    <p style="margin-top: 200px">chat.send {{name}} queue_full</p>`);
+    <p style="margin-top: 200px">chat.send {{name}} queue_full</p>
+    <input style="width: 30px" value="01.02.2027">`);
   expect(await cutOffOn(page)).toEqual([
     'too wide: Arbeitsunfähigkeitsbescheinigung',
     'too wide: Speichern',
     'too tall: chat.send {{name}} queue_full',
+    'field too narrow: 01.02.2027',
   ]);
   expect(await rawTextOn(page)).toEqual(['chat.send', '{{', '}}', 'queue_full']);
 });

@@ -13,6 +13,9 @@ test("practice details are checked, saved and guarded, and another admin's chang
 
   await button(page, 'Back').click();
   await page.getByRole('dialog').getByRole('button', {name: /^Keep/}).click();
+  const asked = page.waitForEvent('dialog');
+  await page.close({runBeforeUnload: true});
+  await (await asked).dismiss();
   await admin.patch('/practice', {city: 'Altona'});
   await page.getByLabel(/^Phone/).fill('040 123456');
   await button(page, 'Save').click();

@@ -14,6 +14,7 @@ export const cutOffOn = (page: Page, {mayScrollSideways = false} = {}) =>
     ({ownWords, mayScrollSideways}) => {
       const SLACK = 2;
       const LEAST_ROOM = 96;
+      const LONGEST_DATE = 10;
 
       function faultOf(text: Text) {
         const range = new Range();
@@ -44,6 +45,9 @@ export const cutOffOn = (page: Page, {mayScrollSideways = false} = {}) =>
           text.data.trim() && !holder.matches('textarea') && holder.checkVisibility({visibilityProperty: true});
         const fault = isShown && faultOf(text);
         if (fault) found.add(`${fault}: ${text.data.slice(0, 40)}`);
+      }
+      for (const {value, scrollWidth, clientWidth} of root.querySelectorAll('input')) {
+        if (value.length <= LONGEST_DATE && scrollWidth > clientWidth + SLACK) found.add(`field too narrow: ${value}`);
       }
       return [...found].slice(0, 6);
     },

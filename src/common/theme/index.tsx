@@ -5,7 +5,7 @@ import {colorsFor, type Colors, type Scheme} from './colors';
 import {radius, SCALES, space, type Density, type Scale} from './tokens';
 
 export {type Colors, type Scheme, type Tone} from './colors';
-export {font, radius, space, type Density, type Space, type TextVariant} from './tokens';
+export {font, radius, space, textWidth, type Density, type Space, type TextVariant} from './tokens';
 
 export interface Theme extends Scale {
   scheme: Scheme;

@@ -1,4 +1,4 @@
-import {Platform, type TextStyle} from 'react-native';
+import {PixelRatio, Platform, type TextStyle} from 'react-native';
 
 export type Density = 'patient' | 'staff' | 'tv';
 
@@ -20,6 +20,10 @@ export function font(size: number, lineHeight: number, fontWeight: TextStyle['fo
   const fontSize = size >= LARGE_TEXT ? `min(${scaled}, max(${size}px, 1.25rem, ${size / 2.4}vw))` : scaled;
   return {fontSize, lineHeight: String(lineHeight / size), fontWeight, letterSpacing} as unknown as TextStyle;
 }
+
+/** A width that grows with the reader's text size, for what must hold a date or a code. */
+export const textWidth = (width: number): number =>
+  Platform.OS === 'web' ? (`${width / 16}rem` as unknown as number) : width * PixelRatio.getFontScale();
 
 export interface Scale {
   type: Record<TextVariant | 'input', TextStyle>;

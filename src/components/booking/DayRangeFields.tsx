@@ -1,7 +1,10 @@
 import type {ReactElement} from 'react';
-import {useTimes} from '../../common/data/useTimes';
+import type {ViewStyle} from 'react-native';
+import {useTimes, useToday} from '../../common/data/useTimes';
+import {withYears} from '../../common/domain/plannedDays';
 import {readDate} from '../../common/domain/typed';
 import {useStaffWords} from '../../common/i18n';
+import {textWidth} from '../../common/theme';
 import {TextField, type TextFieldProps} from '../fields/TextField';
 import {Row} from '../Row';
 import {Stack} from '../Stack';
@@ -10,27 +13,34 @@ import {Text} from '../Text';
 type DayField = Omit<TextFieldProps, 'label'>;
 
 /** Shares a line with its neighbours where there is room. */
-export const SHARED_LINE = {flexGrow: 1, flexShrink: 1, flexBasis: 130} as const;
+export const sharedLine = (least: number): ViewStyle => ({flexGrow: 1, flexShrink: 1, flexBasis: textWidth(least)});
 
-/** Two typed dates. Each shows its weekday, which gives a slip of the finger away. */
-export function DayRangeFields({from, until}: {from: DayField; until: DayField}): ReactElement {
+interface Props {
+  from: DayField;
+  until: DayField;
+  onSubmit?: () => void;
+}
+
+/** Two typed dates. Each shows its weekday and year, which gives a slip of the finger away. */
+export function DayRangeFields({from, until, onSubmit}: Props): ReactElement {
   const t = useStaffWords();
   const times = useTimes();
-  const field = (label: string, props: DayField): ReactElement => {
-    const day = readDate(props.value).value;
+  const meant = withYears({from: from.value, until: until.value}, useToday());
+  const field = (label: string, props: DayField, date: string): ReactElement => {
+    const day = readDate(date).value;
     return (
-      <Stack gap="xs" style={SHARED_LINE}>
-        <TextField label={label} keypad="date" autoComplete="off" {...props} />
+      <Stack gap="xs" style={sharedLine(130)}>
+        <TextField label={label} keypad="date" autoComplete="off" onSubmitEditing={onSubmit} {...props} />
         <Text variant="small" color="quiet">
-          {day ? times.moment(day).format('dddd') : t('appointments.dateForm')}
+          {day ? times.briefDay(day) : t('appointments.dateForm')}
         </Text>
       </Stack>
     );
   };
   return (
     <Row wrap gap="m" align="flex-start">
-      {field(t('appointments.firstDay'), from)}
-      {field(t('appointments.lastDay'), until)}
+      {field(t('appointments.firstDay'), from, meant.from)}
+      {field(t('appointments.lastDay'), until, meant.until)}
     </Row>
   );
 }

@@ -1,6 +1,6 @@
 import {useImperativeHandle, useRef, type ReactElement, type Ref} from 'react';
 import {TextInput, type TextInputProps} from 'react-native';
-import {useTheme} from '../../common/theme';
+import {textWidth, useTheme} from '../../common/theme';
 import {webProps} from '../webProps';
 import {useBoxStyles} from './boxStyles';
 import {Field, type FieldProps} from './Field';
@@ -49,7 +49,7 @@ export function TextField(props: TextFieldProps): ReactElement {
           style={[
             styles.box,
             styles.text,
-            {width: width ?? '100%', maxWidth: '100%'},
+            {width: width ? textWidth(width) : '100%', maxWidth: '100%'},
             input.multiline && {minHeight: size.control * 2, paddingVertical: space.s, textAlignVertical: 'top'},
             Boolean(error) && styles.invalid,
             style,

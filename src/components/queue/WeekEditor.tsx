@@ -5,7 +5,7 @@ import {useTimes} from '../../common/data/useTimes';
 import {LIMITS} from '../../common/domain/limits';
 import type {OpeningTime} from '../../common/domain/queue/hours';
 import {useStaffWords} from '../../common/i18n';
-import {makeStyles, useLayout} from '../../common/theme';
+import {makeStyles, textWidth, useLayout} from '../../common/theme';
 import {useBoxStyles} from '../fields/boxStyles';
 import {FieldError} from '../fields/Field';
 import {TextField} from '../fields/TextField';
@@ -22,6 +22,7 @@ interface Props {
   hours: OpeningTime[];
   onChange: (hours: OpeningTime[]) => void;
   at: (path: string) => Marked;
+  onSubmit: () => void;
 }
 
 const WEEK = [1, 2, 3, 4, 5, 6, 7];
@@ -37,7 +38,7 @@ function useWeekdayName(): (weekday: number) => string {
   return weekday => moment(0).isoWeekday(weekday).format('dddd');
 }
 
-function TimeRow({hours, onChange, at, index, name}: Props & {index: number; name: string}): ReactElement {
+function TimeRow({hours, onChange, at, onSubmit, index, name}: Props & {index: number; name: string}): ReactElement {
   const t = useStaffWords();
   const styles = useStyles();
   const {invalid} = useBoxStyles();
@@ -54,6 +55,7 @@ function TimeRow({hours, onChange, at, index, name}: Props & {index: number; nam
         hideLabel
         keypad="date"
         selectTextOnFocus
+        onSubmitEditing={onSubmit}
         value={hours[index]?.[end] ?? ''}
         onChangeText={typed => onChange(hours.map((time, each) => (each === index ? {...time, [end]: typed} : time)))}
         {...(error &&
@@ -67,7 +69,7 @@ function TimeRow({hours, onChange, at, index, name}: Props & {index: number; nam
   );
   return (
     <Stack gap="xs">
-      <Row>
+      <Row wrap>
         {field('from')}
         <Text aria-hidden color="quiet">
           –
@@ -159,5 +161,5 @@ const useStyles = makeStyles(({size, space}) => ({
   day: {paddingHorizontal: space.m, paddingVertical: space.s},
   line: {minHeight: size.control, justifyContent: 'center'},
   name: {minWidth: 110},
-  time: {flex: 1, maxWidth: 120},
+  time: {flexGrow: 1, flexBasis: textWidth(68), maxWidth: textWidth(120)},
 }));

@@ -8,6 +8,7 @@ import {useOffline} from '../../../common/data/useOffline';
 import {useTimes} from '../../../common/data/useTimes';
 import {useView} from '../../../common/data/useView';
 import {isOver} from '../../../common/domain/booking';
+import {withYears} from '../../../common/domain/plannedDays';
 import {useStaffWords, useWords} from '../../../common/i18n';
 import {toast} from '../../../common/overlays';
 import {Button} from '../../../components/Button';
@@ -25,20 +26,17 @@ interface Props {
 }
 
 /** Cancels a doctor's days, or deletes their free slots. It says whom that affects before anything happens. */
-export function DaysDialog({kind, calendar: {day, now, queues, queueId}, onClose, onTell}: Props): ReactElement {
+export function DaysDialog({kind, calendar: {day, today, now, queues, queueId}, onClose, onTell}: Props): ReactElement {
   const t = useStaffWords();
   const words = useWords();
   const times = useTimes();
   const offline = useOffline();
   const schema = slotRoutes.cancelDays.body;
-  const fields = useFields(schema, {
-    queueId: queueId ?? queues[0]?.id ?? '',
-    from: times.date(day),
-    until: times.date(day),
-  });
+  const initial = {queueId: queueId ?? queues[0]?.id ?? '', from: times.date(day), until: times.date(day)};
+  const fields = useFields(schema, initial, values => withYears(values, today));
   const cancel = useAction('staff', slotRoutes.cancelDays);
   const clear = useAction('staff', slotRoutes.clearDays);
-  const days = check(schema, fields.values).value;
+  const days = check(schema, withYears(fields.values, today)).value;
   const bookings = useView('staff', bookingRoutes.list, kind === 'cancelDay' ? {query: {}} : null, {memoryOnly: true});
   const affected =
     days &&

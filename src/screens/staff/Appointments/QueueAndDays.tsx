@@ -9,9 +9,10 @@ import type {Calendar} from './useCalendar';
 interface Props {
   fields: Pick<Fields<{queueId: string; from: string; until: string}, unknown>, 'text' | 'at' | 'values' | 'set'>;
   queues: Calendar['queues'];
+  onSubmit?: () => void;
 }
 
-export function QueueAndDays({fields, queues}: Props): ReactElement {
+export function QueueAndDays({fields, queues, onSubmit}: Props): ReactElement {
   const t = useStaffWords();
   return (
     <>
@@ -24,7 +25,7 @@ export function QueueAndDays({fields, queues}: Props): ReactElement {
           {...fields.at('queueId')}
         />
       )}
-      <DayRangeFields from={fields.text('from')} until={fields.text('until')} />
+      <DayRangeFields from={fields.text('from')} until={fields.text('until')} onSubmit={onSubmit} />
     </>
   );
 }

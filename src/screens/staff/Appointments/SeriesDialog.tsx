@@ -7,11 +7,12 @@ import {useOffline} from '../../../common/data/useOffline';
 import {useTimes} from '../../../common/data/useTimes';
 import {unlessTyped} from '../../../common/discard';
 import {daysBetween, mondayOf} from '../../../common/domain/calendar';
+import {withYears} from '../../../common/domain/plannedDays';
 import {addDays, weekdayOf} from '../../../common/domain/time';
 import {readNumber} from '../../../common/domain/typed';
 import {useStaffWords, useWords} from '../../../common/i18n';
 import {toast} from '../../../common/overlays';
-import {SHARED_LINE} from '../../../components/booking/DayRangeFields';
+import {sharedLine} from '../../../components/booking/DayRangeFields';
 import {Button} from '../../../components/Button';
 import {Checkbox} from '../../../components/fields/Checkbox';
 import {Chips} from '../../../components/fields/Chips';
@@ -32,11 +33,6 @@ interface Props {
 
 const FOUR_WEEKS = 27;
 
-const withMinutes = <Values extends {minutes: string}>(values: Values): object => ({
-  ...values,
-  minutes: readNumber(values.minutes),
-});
-
 export function SeriesDialog({calendar: {day, today, now, queues, queueId}, onAdded, onClose}: Props): ReactElement {
   const t = useStaffWords();
   const words = useWords();
@@ -53,10 +49,14 @@ export function SeriesDialog({calendar: {day, today, now, queues, queueId}, onAd
     minutes: '15',
     includeHolidays: false,
   };
-  const fields = useFields(SeriesInput, initial, withMinutes);
+  const asInput = (values: typeof initial): object => ({
+    ...withYears(values, today),
+    minutes: readNumber(values.minutes),
+  });
+  const fields = useFields(SeriesInput, initial, asInput);
   const add = useAction('staff', slotRoutes.addSeries, {inline: true});
   const [refused, setRefused] = useState<typeof initial>();
-  const series = check(SeriesInput, withMinutes(fields.values)).value;
+  const series = check(SeriesInput, asInput(fields.values)).value;
   const weekdays = daysBetween(mondayOf(today), addDays(mondayOf(today), 6)).map(each => ({
     value: weekdayOf(each),
     label: times.moment(each).format('dd'),
@@ -75,7 +75,7 @@ export function SeriesDialog({calendar: {day, today, now, queues, queueId}, onAd
   const clash = add.problem?.code === 'slot_overlap' ? add.problem.details : undefined;
   const refusal = clash ? t('appointments.clash', {...clash, day: times.day(String(clash.day))}) : add.errorText;
   const clockField = (name: 'startTime' | 'endTime' | 'minutes'): ReactElement => (
-    <Stack style={[SHARED_LINE, {flexBasis: 90}]}>
+    <Stack style={sharedLine(90)}>
       <TextField
         label={t(`appointments.${name}`)}
         keypad={name === 'minutes' ? 'number' : 'date'}
@@ -102,7 +102,7 @@ export function SeriesDialog({calendar: {day, today, now, queues, queueId}, onAd
         </Stack>
       }
     >
-      <QueueAndDays fields={fields} queues={queues} />
+      <QueueAndDays fields={fields} queues={queues} onSubmit={() => void submit()} />
       <Chips label={t('appointments.weekdays')} options={weekdays} {...fields.choice('weekdays')} />
       <Row wrap gap="m" align="flex-start">
         {clockField('startTime')}

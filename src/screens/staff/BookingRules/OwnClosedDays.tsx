@@ -6,6 +6,7 @@ import {act, useAction} from '../../../common/data/useAction';
 import {useFields} from '../../../common/data/useFields';
 import {useOffline} from '../../../common/data/useOffline';
 import {useTimes} from '../../../common/data/useTimes';
+import {withYears} from '../../../common/domain/plannedDays';
 import type {Day} from '../../../common/domain/time';
 import {useStaffWords, useWords} from '../../../common/i18n';
 import {toast, toastWithUndo} from '../../../common/overlays';
@@ -17,6 +18,7 @@ import {List} from '../../../components/List';
 import {ListRow} from '../../../components/ListRow';
 import {Row} from '../../../components/Row';
 import {Section} from '../../../components/Section';
+import {useKeepTyped} from '../shared/useKeepTyped';
 
 const NONE = {from: '', until: ''};
 
@@ -27,7 +29,11 @@ export function OwnClosedDays({today}: {today: Day}): ReactElement {
   const offline = useOffline();
   const coming = useStaff().practice.closedDays.filter(({until}) => until >= today);
   const change = useAction('staff', holidayRoutes.change);
-  const fields = useFields(ClosedDays.def.element, NONE, ({from, until}) => ({from, until: until.trim() || from}));
+  const fields = useFields(ClosedDays.def.element, NONE, ({from, until}) =>
+    withYears({from, until: until.trim() || from}, today),
+  );
+
+  useKeepTyped(fields.changed);
 
   async function add(): Promise<void> {
     const outcome = await fields.submit(range =>
@@ -45,7 +51,6 @@ export function OwnClosedDays({today}: {today: Day}): ReactElement {
     );
   }
 
-  const onSubmitEditing = (): void => void add();
   return (
     <Section title={t('appointments.rules.closedDays')} hint={t('appointments.rules.closedDaysHint')}>
       {coming.length > 0 && (
@@ -66,8 +71,9 @@ export function OwnClosedDays({today}: {today: Day}): ReactElement {
       )}
       <Card>
         <DayRangeFields
-          from={{...fields.text('from'), onSubmitEditing}}
-          until={{...fields.text('until'), onSubmitEditing, optional: true}}
+          from={fields.text('from')}
+          until={{...fields.text('until'), optional: true}}
+          onSubmit={() => void add()}
         />
         <Row wrap>
           <Button
@@ -76,7 +82,7 @@ export function OwnClosedDays({today}: {today: Day}): ReactElement {
             label={t('appointments.rules.addClosed')}
             busy={change.busy}
             disabledReason={offline?.reason}
-            onPress={onSubmitEditing}
+            onPress={() => void add()}
           />
         </Row>
       </Card>

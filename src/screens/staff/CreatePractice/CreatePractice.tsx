@@ -40,7 +40,7 @@ export default function CreatePractice({account}: {account: Account}): ReactElem
   }
   return (
     <DoorScreen title={t('account.create.title')} subtitle={t('account.create.lead')} onBack={onBack}>
-      <TextField label={t('account.create.name')} {...fields.text('name')} />
+      <TextField label={t('account.create.name')} onSubmitEditing={() => void submit()} {...fields.text('name')} />
       <ChoiceGroup
         label={t('account.create.country')}
         hint={t('account.create.countryHint')}

@@ -107,13 +107,19 @@ export function HoursForm({queue, queues, onChoose}: Props): ReactElement {
       )}
       {hasHours ? (
         <>
-          <WeekEditor hours={fields.values.hours} onChange={hours => fields.set({hours})} at={fields.at} />
+          <WeekEditor
+            hours={fields.values.hours}
+            onChange={hours => fields.set({hours})}
+            at={fields.at}
+            onSubmit={() => void save()}
+          />
           <Card>
             <TextField
               label={t('hours.early')}
               hint={t('hours.earlyHint')}
               keypad="number"
               width={96}
+              onSubmitEditing={() => void save()}
               {...fields.text('earlyJoinMinutes')}
             />
             <Checkbox
