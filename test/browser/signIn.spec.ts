@@ -46,6 +46,14 @@ test('staff sign in as they type and paste, land on the page they asked for, and
   await button(page, 'Sign out').click();
   await expect(heading(page, 'Sign in')).toBeVisible();
   await expect.poll(sessions).toHaveLength(1);
+  await expect(page.getByText('Your session ran out')).toBeHidden();
+});
+
+test('a patient who opens Sign in by mistake has a way back', async ({open}) => {
+  const page = await open.phone('/');
+  await page.getByText('Sign in for practice staff').click();
+  await button(page, 'Back').click();
+  await expect(heading(page, 'Find practice')).toBeVisible();
 });
 
 test('a second factor is set up, asked for at sign-in, and turned off with a fresh code', async ({server, open}) => {
@@ -98,5 +106,6 @@ test('signing another device out takes it to Sign in at once', async ({server, o
   await button(desk, 'Sign out: Unknown device').click();
   await button(desk, 'Sign out').click();
   await expect(heading(laptop, 'Sign in')).toBeVisible();
+  await expect(laptop.getByText('was ended from another device')).toBeVisible();
   await expect(button(desk, 'Sign out: Unknown device')).toBeHidden();
 });

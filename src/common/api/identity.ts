@@ -62,7 +62,12 @@ export function onCredentialChange(listener: (identity: Identity) => void): void
   });
 }
 
+/** Staff were signed out by the server, not by their own press. */
+export const useSessionEnded = create<boolean>(() => false);
+
 /** The server no longer accepts this token. A newer one stays. */
 export function dropToken(identity: Identity, token: string | undefined): void {
-  if (identity !== 'patient' && useTokens.getState()[identity] === token) useTokens.setState({[identity]: null});
+  if (identity === 'patient' || useTokens.getState()[identity] !== token) return;
+  if (identity === 'staff') useSessionEnded.setState(true);
+  useTokens.setState({[identity]: null});
 }

@@ -1,10 +1,13 @@
 import {call} from '../../api/call';
-import {useTokens} from '../../api/identity';
+import {useSessionEnded, useTokens} from '../../api/identity';
 import {accountRoutes} from '../../contract/accounts';
 import {act} from '../useAction';
 import {queryClient} from '../views/cache';
 
-export const enterWith = (token: string | null): void => void useTokens.setState({staff: token});
+export function enterWith(token: string | null): void {
+  useSessionEnded.setState(false);
+  useTokens.setState({staff: token});
+}
 
 /** Forgets the token at once, offline too: a shared computer must never stay signed in for want of a network. */
 export function signOut(): void {

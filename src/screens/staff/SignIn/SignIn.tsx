@@ -1,4 +1,6 @@
+import {useNavigation} from '@react-navigation/native';
 import {useState, type ReactElement} from 'react';
+import {useSessionEnded} from '../../../common/api/identity';
 import {accountRoutes} from '../../../common/contract/accounts';
 import {useAction} from '../../../common/data/useAction';
 import {useFields} from '../../../common/data/useFields';
@@ -6,6 +8,7 @@ import {useOffline} from '../../../common/data/useOffline';
 import {useStaffWords} from '../../../common/i18n';
 import {Button} from '../../../components/Button';
 import {Card} from '../../../components/Card';
+import {Notice} from '../../../components/Notice';
 import {Text} from '../../../components/Text';
 import {TextField} from '../../../components/fields/TextField';
 import {DoorScreen} from '../shared/DoorScreen';
@@ -13,6 +16,8 @@ import {EnterCode} from './EnterCode';
 
 export default function SignIn(): ReactElement {
   const t = useStaffWords();
+  const navigation = useNavigation();
+  const sessionEnded = useSessionEnded();
   const offline = useOffline();
   const [sentTo, setSentTo] = useState<string | null>(null);
   const fields = useFields(accountRoutes.requestCode.body, {email: ''});
@@ -27,7 +32,12 @@ export default function SignIn(): ReactElement {
 
   if (sentTo) return <EnterCode email={sentTo} onBack={() => setSentTo(null)} />;
   return (
-    <DoorScreen title={t('account.signIn.title')} subtitle={t('account.signIn.lead')}>
+    <DoorScreen
+      title={t('account.signIn.title')}
+      subtitle={t('account.signIn.lead')}
+      onBack={navigation.canGoBack() ? navigation.goBack : undefined}
+    >
+      {sessionEnded && <Notice text={t('account.signIn.ended')} />}
       <Card gap="l">
         <TextField
           label={t('account.signIn.email')}

@@ -6,6 +6,8 @@ export const account: Words<typeof english> = {
     title: 'Anmelden',
     lead: 'Für das Praxisteam. Sie erhalten einen Code per E-Mail und brauchen kein Passwort.',
     email: 'E-Mail-Adresse',
+    ended:
+      'Ihre Sitzung ist abgelaufen oder wurde von einem anderen Gerät beendet. Melden Sie sich an, um weiterzuarbeiten.',
     sendCode: 'Code senden',
     newHere:
       'Neu hier? Melden Sie sich genauso an und legen Sie dann kostenlos Ihre Praxis an. Patienten brauchen kein Konto.',

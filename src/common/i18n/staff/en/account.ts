@@ -3,6 +3,7 @@ export const account = {
     title: 'Sign in',
     lead: 'For practice staff. We email you a code, so there is no password to remember.',
     email: 'Email address',
+    ended: 'Your session ran out, or was ended from another device. Sign in to go on.',
     sendCode: 'Send code',
     newHere: 'New here? Sign in the same way, then create your practice for free. Patients need no account.',
     checkMail: 'Check your email',

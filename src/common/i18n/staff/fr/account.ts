@@ -6,6 +6,7 @@ export const account: Words<typeof english> = {
     title: 'Se connecter',
     lead: 'Pour l’équipe du cabinet. Vous recevez un code par e-mail : aucun mot de passe à retenir.',
     email: 'Adresse e-mail',
+    ended: 'Votre session a expiré ou a été fermée depuis un autre appareil. Connectez-vous pour continuer.',
     sendCode: 'Envoyer le code',
     newHere:
       'Première visite ? Connectez-vous de la même façon, puis créez gratuitement votre cabinet. Les patients n’ont pas besoin de compte.',

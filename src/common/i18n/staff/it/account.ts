@@ -6,6 +6,7 @@ export const account: Words<typeof english> = {
     title: 'Accedi',
     lead: 'Per il team dello studio. Riceverà un codice via e-mail: non serve una password.',
     email: 'Indirizzo e-mail',
+    ended: 'La sessione è scaduta o è stata chiusa da un altro dispositivo. Acceda per continuare.',
     sendCode: 'Invia il codice',
     newHere:
       'È la prima volta? Acceda allo stesso modo, poi crei gratuitamente il Suo studio. Ai pazienti non serve un account.',
