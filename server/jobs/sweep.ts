@@ -1,18 +1,20 @@
+import {setImmediate as letRequestsIn} from 'node:timers/promises';
 import {MINUTE, type Instant} from '../../src/common/domain/time';
 import type {TableName} from '../adapters/database/database';
+import {prepared, preparedByTable} from '../adapters/database/prepared';
 import type {Db} from '../adapters/database/tables';
 import type {Job} from '../core/feature';
 import type {Services} from '../core/services';
 import {gently} from './gently';
 
 const ROWS_READ_AT_ONCE = 2000;
-const ROWS_DELETED_AT_ONCE = 50;
+const MOST_ROWS_IN_A_STEP = 100;
+/** In milliseconds. Steps go by time, since one stored answer can be as large as thousands of others. */
+const LONGEST_STEP = 3;
 
 /** Stand for any table with `id` and `expiresAt`, since the real name is only known at run time. */
 type AnyPracticeTable = 'cards';
 type AnyOtherTable = 'sessions';
-
-const letRequestsIn = (): Promise<void> => new Promise(resolve => setImmediate(resolve));
 
 /** Walks along the index in steps. Asked for all of them at once, SQLite reads the whole table. */
 async function ownersOfExpired(db: Db, table: AnyPracticeTable, now: Instant): Promise<Set<string>> {
@@ -51,6 +53,13 @@ async function sweepPractices({database, store, clock, log}: Services, tables: T
   }
 }
 
+// A counter may have begun anew since it was found.
+const deleteIfExpired = preparedByTable((table: AnyOtherTable) =>
+  prepared((db, {id, now}: {id: string; now: Instant}) =>
+    db.deleteFrom(table).where('id', '=', id).where('expiresAt', '<=', now),
+  ),
+);
+
 async function sweepTable({database, clock}: Services, table: AnyOtherTable): Promise<void> {
   const now = clock();
   const expired = database.db
@@ -58,13 +67,17 @@ async function sweepTable({database, clock}: Services, table: AnyOtherTable): Pr
     .select('id')
     .where('expiresAt', '<=', now)
     .orderBy('expiresAt')
-    .limit(ROWS_DELETED_AT_ONCE);
+    .limit(MOST_ROWS_IN_A_STEP);
+  const step = (rows: {id: string}[]): Promise<void> =>
+    database.write(async db => {
+      const endsAt = performance.now() + LONGEST_STEP;
+      for (const {id} of rows) {
+        await deleteIfExpired(table)(db, {id, now});
+        if (performance.now() > endsAt) return;
+      }
+    });
   for (let rows = await expired.execute(); rows.length > 0; rows = await expired.execute()) {
-    const ids = rows.map(({id}) => id);
-    // A counter may have begun anew meanwhile.
-    await gently(database, () =>
-      database.write(db => db.deleteFrom(table).where('id', 'in', ids).where('expiresAt', '<=', now).execute()),
-    );
+    await gently(database, () => step(rows));
   }
 }
 
