@@ -3,7 +3,7 @@ import {bookingProblems} from '../../../src/common/contract/bookings';
 import {endOf, holdsMostBookings, reminderTime} from '../../../src/common/domain/booking';
 import type {Language} from '../../../src/common/domain/languages';
 import {LIMITS} from '../../../src/common/domain/limits';
-import {dayOf, RETENTION} from '../../../src/common/domain/time';
+import {dayOf, MINUTE, RETENTION} from '../../../src/common/domain/time';
 import type {Sealed} from '../../adapters/crypto/seal';
 import {refuseFutureBirth} from '../../core/birthDate';
 import {Refusal} from '../../core/refusal';
@@ -13,7 +13,7 @@ import {refuseBlocked} from '../tickets/blocks';
 import {moveCards, tellPatient} from './bookingCards';
 import {freeSlotOf} from './cancel';
 import {withdrawLostOffers, withdrawOffer} from './earlierSlots';
-import {findOffered} from './freeSlots';
+import {takeOffered} from './freeSlots';
 import {bookingsOfDevice, findSlot, updateBooking, type Booker} from './queries';
 import type {BookingRow, SlotRow} from './tables';
 
@@ -24,22 +24,24 @@ interface Details {
   phone?: string | null;
 }
 
-async function mayBook(scope: Scope, caller: Booker, slot: SlotRow): Promise<boolean> {
-  if (caller.kind === 'staff') return endOf(slot) > scope.now;
-  return (await findOffered(scope, slot.id)) !== undefined;
-}
-
-const markBooked = preparedInPractice((scope, id: string) =>
-  scope.update('slots').set({state: 'booked'}).where('id', '=', id).where('state', '=', 'free').returning('id'),
+/** Staff are not bound by notice, horizon or closed days. */
+const markUnlessOver = preparedInPractice((scope, id: string) =>
+  scope
+    .update('slots')
+    .set({state: 'booked'})
+    .where('id', '=', id)
+    .where('state', '=', 'free')
+    .where(eb => eb(eb('start', '+', eb('minutes', '*', MINUTE)), '>', scope.now))
+    .returningAll(),
 );
 
 /** The compare-and-set from free to booked. A later refusal rolls it back. */
 async function takeSlot(scope: Scope, caller: Booker, slotId: string): Promise<SlotRow> {
-  const slot = await findSlot(scope, slotId);
-  if (slot.state === 'free' && !(await mayBook(scope, caller, slot))) {
-    throw new Refusal(bookingProblems.slot_not_bookable);
+  const slot = caller.kind === 'staff' ? (await markUnlessOver(scope, slotId))[0] : await takeOffered(scope, slotId);
+  if (!slot) {
+    const {state} = await findSlot(scope, slotId);
+    throw new Refusal(state === 'free' ? bookingProblems.slot_not_bookable : bookingProblems.slot_taken);
   }
-  if ((await markBooked(scope, slotId)).length === 0) throw new Refusal(bookingProblems.slot_taken);
   await withdrawLostOffers(scope, slot.queueId);
   return slot;
 }

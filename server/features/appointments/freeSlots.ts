@@ -65,6 +65,14 @@ const selectIfOffered = preparedInPractice((scope, {id, bounds}: {id: string; bo
   within(scope, bounds).select('start').where('id', '=', id),
 );
 
+const markIfOffered = preparedInPractice((scope, {id, bounds}: {id: string; bounds: Bounds}) =>
+  scope
+    .update('slots')
+    .set({state: 'booked'})
+    .where('id', 'in', within(scope, bounds).select('id').where('id', '=', id))
+    .returningAll(),
+);
+
 const edgeQuery = (order: 'asc' | 'desc'): ((scope: Scope, bounds: Bounds) => Promise<{day: Day}[]>) =>
   preparedInPractice((scope, bounds: Bounds) =>
     within(scope, bounds)
@@ -76,6 +84,10 @@ const selectEdge = {asc: edgeQuery('asc'), desc: edgeQuery('desc')};
 
 export const findOffered = async (scope: Scope, id: string): Promise<{start: Instant} | undefined> =>
   (await selectIfOffered(scope, {id, bounds: (await slotsOnOffer(scope))({})}))[0];
+
+/** A patient's compare-and-set from free to booked. */
+export const takeOffered = async (scope: Scope, id: string): Promise<SlotRow | undefined> =>
+  (await markIfOffered(scope, {id, bounds: (await slotsOnOffer(scope))({})}))[0];
 
 export const slotView = ({id, queueId, start, minutes}: Pick<SlotRow, keyof FreeSlot>): FreeSlot => ({
   id,
