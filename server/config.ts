@@ -40,7 +40,7 @@ export const setting = (
 ): z.ZodMiniOptional<z.ZodMiniString<string>> => z.optional(z.string().check(z.refine(isValid, mustBe)));
 
 export const anyText = z.optional(z.string());
-export const isPort = (value: string): boolean => /^\d+$/.test(value) && Number(value) <= 65_535;
+const isPort = (value: string): boolean => /^\d+$/.test(value) && Number(value) <= 65_535;
 
 const listed = (value: string): string[] => value.split(/[\s,]+/).filter(Boolean);
 const isUrl = (value: string, start: RegExp): boolean => start.test(value) && URL.canParse(value);

@@ -53,6 +53,7 @@ export async function openServices(config: Config, options: ServiceOptions = {})
       publicUrl: config.publicUrl ?? ownUrl(config, config.port),
       onClose: closer => closers.unshift(closer),
     };
+    for (const feature of features) feature.checkSettings?.(services);
     const consumers = features.flatMap(feature => feature.consumers?.(services) ?? []);
     services.store.wire(
       features.flatMap(feature => feature.listeners ?? []),

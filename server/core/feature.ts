@@ -138,6 +138,8 @@ export interface Job {
 export type Listeners = {[Type in EventType]?: (scope: Scope, event: Event<Type>) => Promise<unknown>};
 
 export interface Feature {
+  /** Throws to stop the start. */
+  checkSettings?: (services: Services) => unknown;
   endpoints?: Endpoint[];
   /** Run inside the transaction that raised the event. */
   listeners?: Listeners;

@@ -54,15 +54,14 @@ function prepare(file: Sqlite.Database, text: string): Statement {
 }
 
 /** The system frees a file lock when its process dies, however it dies. */
-function claimFolder(dataDir: string): Sqlite.Database {
+function claimFolder(dataDir: string, use: Use): Sqlite.Database {
   const lock = new Sqlite(join(dataDir, 'server.lock'), {timeout: 0});
   try {
     return lock.exec('pragma journal_mode = memory; begin exclusive');
   } catch {
     lock.close();
-    throw new SetupError(
-      `Another server is using ${dataDir}. Stop it first, or choose another DATA_DIR. To run several, use PostgreSQL.`,
-    );
+    const otherWays = use === 'server' ? ', or choose another DATA_DIR. To run several, use PostgreSQL' : '';
+    throw new SetupError(`Another server is using ${dataDir}. Stop it first${otherWays}.`);
   }
 }
 
@@ -71,7 +70,7 @@ export function openSqlite(dataDir: string, use: Use): Engine {
   let file: Sqlite.Database;
   try {
     mkdirSync(dataDir, {recursive: true, mode: 0o700});
-    lock = use === 'beside' ? undefined : claimFolder(dataDir);
+    lock = use === 'beside' ? undefined : claimFolder(dataDir, use);
     file = new Sqlite(sqliteFileIn(dataDir), {timeout: BUSY_TIMEOUT});
     for (const pragma of PRAGMAS) file.pragma(pragma);
   } catch (error) {

@@ -4,11 +4,8 @@ import {notFound} from '../../core/refusal';
 import {readPhoneApps} from './settings';
 
 export const appLinks: Feature = {
-  consumers({config}) {
-    // Stops the start on a bad setting, which would otherwise only show when Apple or Google asks.
-    readPhoneApps(config.env);
-    return [];
-  },
+  // A bad setting would otherwise only show when Apple or Google asks.
+  checkSettings: ({config}) => readPhoneApps(config.env),
   endpoints: implement(appLinkRoutes, {
     apple: {
       unscoped({services}) {

@@ -42,30 +42,27 @@ export const push: Feature = {
         transaction(within => dropAddress(within, 'deviceRef', ownDevice(services, caller, params.deviceId))),
     },
   }),
-  consumers(services) {
-    // A wrong setting stops the start, and not the first call.
-    sendersOf(services);
-    // Apart, so that a broadcast to a full waiting room cannot delay a call.
-    return [
-      consumer({
-        name: 'push-calls',
-        events: ['call_announced'],
-        wants: (scope, {ticketId}) => canReach(scope, 'tickets', ticketId),
-        deliver: (call, delivery) => deliverNews(services, delivery, scope => newsOfCall(scope, call)),
-      }),
-      consumer({
-        name: 'push-news',
-        events: ['card_added', 'message_to_patient'],
-        wants: (scope, event) =>
-          event.type === 'card_added'
-            ? canReach(scope, 'cards', event.cardId)
-            : canReach(scope, 'messages', event.messageId),
-        deliver: (event, delivery) =>
-          deliverNews(services, delivery, scope =>
-            event.type === 'card_added' ? newsOfCard(scope, event.cardId) : newsOfMessage(scope, event.messageId),
-          ),
-      }),
-    ];
-  },
+  checkSettings: sendersOf,
+  // Apart, so that a broadcast to a full waiting room cannot delay a call.
+  consumers: services => [
+    consumer({
+      name: 'push-calls',
+      events: ['call_announced'],
+      wants: (scope, {ticketId}) => canReach(scope, 'tickets', ticketId),
+      deliver: (call, delivery) => deliverNews(services, delivery, scope => newsOfCall(scope, call)),
+    }),
+    consumer({
+      name: 'push-news',
+      events: ['card_added', 'message_to_patient'],
+      wants: (scope, event) =>
+        event.type === 'card_added'
+          ? canReach(scope, 'cards', event.cardId)
+          : canReach(scope, 'messages', event.messageId),
+      deliver: (event, delivery) =>
+        deliverNews(services, delivery, scope =>
+          event.type === 'card_added' ? newsOfCard(scope, event.cardId) : newsOfMessage(scope, event.messageId),
+        ),
+    }),
+  ],
   jobs: [dropUnneededAddresses],
 };

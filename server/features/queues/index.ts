@@ -5,7 +5,7 @@ import {loadQueueToday, loadToday} from '../tickets/today';
 import {addQueue, changeQueue, removeQueue} from './settings';
 import {staffQueue} from './views';
 
-export {findQueue, listQueues, type QueueRow} from './queues';
+export {findQueue, listQueues} from './queues';
 
 const viewOf = async (scope: Scope, id: string): Promise<Queue> => staffQueue(scope, await loadQueueToday(scope, id));
 

@@ -17,8 +17,7 @@ import {patientTicket, patientView, staffTicket, staffView} from './views';
 export {callStands} from './calls';
 export {eraseTickets} from './endings';
 export {checkIn} from './join';
-export type {TicketRow} from './rows';
-export {findTicket, loadToday, loadTodayAtDesk, lookUpTicket} from './today';
+export {findTicket, loadToday, loadTodayAtDesk} from './today';
 export {boardTicket} from './views';
 
 async function ownTicket(scope: Scope, {deviceRef}: Patient, id: string): Promise<TicketRow> {
