@@ -1,4 +1,5 @@
 import {readFile} from 'node:fs/promises';
+import {words} from '../../src/common/i18n/patient/en';
 import {expect, expectAccessible, test} from '../support/browser';
 import {readPdf} from '../support/pdf';
 
@@ -18,6 +19,15 @@ test("the checklist takes an owner from a new practice's board to the poster", a
   await admin.post('/rooms', {name: 'Raum 1'});
   await desk.getByRole('button', {name: 'Back'}).click();
   await expect(desk.getByRole('heading', {name: '1 of 4 steps done'})).toBeVisible();
+
+  await desk.evaluate(() => {
+    window.open = () => {
+      throw new Error('Not allowed here');
+    };
+  });
+  await desk.getByRole('button', {name: 'Print poster'}).click();
+  await expect(desk.getByText(words.problems.unknown)).toBeVisible();
+  expect((await admin.get('/setup')).steps.poster).toBe(false);
 
   await desk.getByLabel('Language of the poster').selectOption('de');
   const saved = desk.waitForEvent('download');

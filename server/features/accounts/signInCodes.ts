@@ -10,7 +10,7 @@ import type {Services} from '../../core/services';
 import type {Transaction} from '../../core/store';
 import type {CodeLetter} from './tables';
 
-export const CODE_LIFETIME = 10 * MINUTE;
+const CODE_LIFETIME = 10 * MINUTE;
 const TRIES_ON_A_CODE = 5;
 const WRONG_TRIES_A_DAY = 20;
 /** For any emails together. Each try may write a row. */

@@ -14,6 +14,7 @@ import {TextField} from '../../../components/fields/TextField';
 import {IconButton} from '../../../components/IconButton';
 import {Loaded} from '../../../components/Loaded';
 import {Loading} from '../../../components/Loading';
+import {handOver} from '../shared/handOver';
 import {StaffScreen} from '../shared/StaffScreen';
 import {Columns} from './Columns';
 import {openDialog, useDesk} from './deskState';
@@ -44,7 +45,7 @@ export default function Board(): ReactElement {
 
   function print(): void {
     const title = `${practice.name} · ${dayAndTime(serverNow())}`;
-    if (board) void printDocument(printedBoard(title, board, bookings, wording));
+    if (board) void handOver(printDocument(printedBoard(title, board, bookings, wording)));
   }
 
   function startSearch(): void {

@@ -6,6 +6,7 @@ import {ticketRoutes, type BoardTicket, type ChangedTicket, type TicketChanges} 
 import {act, type Outcome} from '../../../common/data/useAction';
 import type {StaffKey, Values} from '../../../common/i18n';
 import {printPdf} from '../../../common/platform/files';
+import {handOver} from '../shared/handOver';
 import {noteStep, say, whilePending} from './steps';
 
 type Changes = z.input<typeof TicketChanges>;
@@ -76,5 +77,5 @@ export const remove = (ticket: BoardTicket, block: boolean): Promise<void> =>
 
 export async function printSlip({id, number}: BoardTicket): Promise<void> {
   const slip = await act('staff', printRoutes.slip, {params: {id}, query: {}});
-  if (slip.ok) await printPdf({name: `${number}.pdf`, bytes: slip.answer});
+  if (slip.ok) await handOver(printPdf({name: `${number}.pdf`, bytes: slip.answer}));
 }

@@ -1,19 +1,18 @@
 import {useState, type ReactElement} from 'react';
 import {useStaffWords, useWords} from '../../../common/i18n';
-import {toast} from '../../../common/overlays';
 import {copyText, printDocument} from '../../../common/platform/files';
 import {Button} from '../../../components/Button';
 import {Card} from '../../../components/Card';
 import {Notice} from '../../../components/Notice';
 import {Row} from '../../../components/Row';
 import {Text} from '../../../components/Text';
+import {handOver} from '../shared/handOver';
 
 export function RecoveryCodes({codes, onDone}: {codes: string[]; onDone: () => void}): ReactElement {
   const t = useStaffWords();
   const words = useWords();
   const [copied, setCopied] = useState(false);
   const title = t('security.recovery.title');
-  const failed = (): void => toast(words('problems.unknown'));
   return (
     <>
       <Notice tone="warning" icon="key" title={title} text={t('security.recovery.hint')} />
@@ -27,14 +26,14 @@ export function RecoveryCodes({codes, onDone}: {codes: string[]; onDone: () => v
           variant="secondary"
           icon={copied ? 'check' : 'copy'}
           label={words(copied ? 'common.copied' : 'common.copy')}
-          onPress={() => void copyText(codes.join('\n')).then(() => setCopied(true), failed)}
+          onPress={() => void handOver(copyText(codes.join('\n'))).then(setCopied)}
         />
         <Button
           variant="secondary"
           icon="printer"
           label={words('common.print')}
           onPress={() =>
-            void printDocument({title, sections: [{heading: words('common.appName'), lines: codes}]}).catch(failed)
+            void handOver(printDocument({title, sections: [{heading: words('common.appName'), lines: codes}]}))
           }
         />
       </Row>

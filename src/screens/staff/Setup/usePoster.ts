@@ -6,6 +6,7 @@ import {act, useAction} from '../../../common/data/useAction';
 import type {Language} from '../../../common/domain/languages';
 import {useLanguage} from '../../../common/i18n';
 import {printPdf, saveFile} from '../../../common/platform/files';
+import {handOver} from '../shared/handOver';
 
 export interface Poster {
   language: Language;
@@ -23,8 +24,8 @@ export function usePoster(): Poster {
   async function handTo(deliver: typeof saveFile): Promise<void> {
     const poster = await run({query: {language}});
     if (!poster.ok) return;
-    await deliver({name: `poster-${code}.pdf`, type: printRoutes.poster.file, bytes: poster.answer});
-    await act('staff', setupRoutes.mark, {body: {mark: 'posterPrinted'}});
+    const file = {name: `poster-${code}.pdf`, type: printRoutes.poster.file, bytes: poster.answer};
+    if (await handOver(deliver(file))) await act('staff', setupRoutes.mark, {body: {mark: 'posterPrinted'}});
   }
 
   return {language, setLanguage, busy, print: () => void handTo(printPdf), save: () => void handTo(saveFile)};

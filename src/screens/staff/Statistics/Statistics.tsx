@@ -14,6 +14,7 @@ import {Row} from '../../../components/Row';
 import {Segmented} from '../../../components/fields/Segmented';
 import {Select} from '../../../components/fields/Select';
 import {Stack} from '../../../components/Stack';
+import {handOver} from '../shared/handOver';
 import {StaffScreen} from '../shared/StaffScreen';
 import {Headlines} from './Headlines';
 import {PatientsChart} from './PatientsChart';
@@ -49,7 +50,8 @@ export default function Statistics(): ReactElement {
 
   async function download(): Promise<void> {
     const outcome = await csv.run({query});
-    if (outcome.ok) await saveFile({name: `${t('statistics.fileName')}.csv`, type: 'text/csv', bytes: outcome.answer});
+    if (!outcome.ok) return;
+    await handOver(saveFile({name: `${t('statistics.fileName')}.csv`, type: 'text/csv', bytes: outcome.answer}));
   }
 
   const periods = PERIODS.map(value => ({

@@ -12,6 +12,7 @@ import {Dialog} from '../../../components/overlays/Dialog';
 import {Stack} from '../../../components/Stack';
 import {Text} from '../../../components/Text';
 import {copyWithToast} from '../shared/copyWithToast';
+import {handOver} from '../shared/handOver';
 
 const mark = (id: string, read: boolean): void =>
   void act('staff', submissionRoutes.mark, {params: {id}, body: {read}});
@@ -51,7 +52,7 @@ export function SubmissionDialog({summary, onClose}: {summary: SubmissionSummary
         variant="secondary"
         icon="printer"
         label={words('common.print')}
-        onPress={() => void printDocument({title: patientName, sections: [{lines: [about]}, ...answers]})}
+        onPress={() => void handOver(printDocument({title: patientName, sections: [{lines: [about]}, ...answers]}))}
       />
       <Button variant="quiet" label={t('forms.inbox.markUnread')} onPress={markUnread} />
     </>
