@@ -28,7 +28,7 @@ function present(dialog: HTMLDialogElement): () => void {
   if (document.querySelector('dialog:modal')) {
     dialog.showModal();
   } else {
-    dialog.show();
+    dialog.open = true;
     requestAnimationFrame(() => setTimeout(() => dialog.open && makeModal(dialog)));
   }
   return () => {
@@ -52,7 +52,8 @@ export function Layer({label, onClose, onPressOutside, dimmed, children}: LayerP
   }, []);
 
   useEffect(() => {
-    if (document.activeElement === dialog.current)
+    const focused = document.activeElement;
+    if (focused === dialog.current || !dialog.current?.contains(focused))
       dialog.current?.querySelector<HTMLElement>('[tabindex="0"]')?.focus();
   }, [open]);
 

@@ -9,20 +9,21 @@ import {Icon} from '../../../components/Icon';
 import {IconButton} from '../../../components/IconButton';
 import {Row} from '../../../components/Row';
 import {Text} from '../../../components/Text';
+import {usePending} from './deskState';
 import {ROW_EVENTS} from './rowEvents';
 import {backToWaiting, callAgain, markAs, nameOf} from './ticketActions';
 
 interface Props {
   ticket: BoardTicket;
   width: RowWidth;
-  pending: boolean;
   offline: boolean;
 }
 
 /** Someone who was called or has gone in, with the next steps one click away. */
-export const CalledCard = memo(function CalledCard({ticket, width, pending, offline}: Props): ReactElement {
+export const CalledCard = memo(function CalledCard({ticket, width, offline}: Props): ReactElement {
   const t = useStaffWords();
   const styles = useStyles();
+  const pending = usePending([ticket]).length > 0;
   const called = ticket.state === 'called';
   const room = ticket.roomName ?? t('board.reception');
   const actions = {

@@ -8,22 +8,23 @@ import {Button} from '../../../components/Button';
 import {IconButton} from '../../../components/IconButton';
 import {Row} from '../../../components/Row';
 import {Text} from '../../../components/Text';
+import {usePending} from './deskState';
 import {checkIn} from './queueActions';
 
 interface Props {
   bookings: readonly StaffBooking[];
   narrow: boolean;
-  pending: readonly string[];
   offline: boolean;
 }
 
 const SHOWN_AT_FIRST = 3;
 
 /** Today's appointments whose patients have not checked in. */
-export function DueBookings({bookings, narrow, pending, offline}: Props): ReactElement | null {
+export function DueBookings({bookings, narrow, offline}: Props): ReactElement | null {
   const t = useStaffWords();
   const styles = useStyles();
   const {time} = useTimes();
+  const pending = usePending(bookings);
   const [all, setAll] = useState(false);
   if (bookings.length === 0) return null;
   return (

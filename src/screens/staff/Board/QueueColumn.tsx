@@ -1,6 +1,5 @@
 import {memo, type ReactElement, type ReactNode} from 'react';
 import {ScrollView, View, type ViewProps} from 'react-native';
-import {useShallow} from 'zustand/react/shallow';
 import type {StaffBooking} from '../../../common/contract/bookings';
 import type {Board, BoardQueue} from '../../../common/contract/desk';
 import {useStaffWords} from '../../../common/i18n';
@@ -42,19 +41,16 @@ export const QueueColumn = memo(function QueueColumn(props: Props): ReactElement
   const styles = useStyles();
   const {scroller, props: scrolling} = useScroller();
   const {called, waiting, bookings} = foundIn(queue, props.bookings, search);
-  const pending = useDesk(
-    useShallow(desk => desk.pending.filter(id => [called, waiting, bookings].flat().some(row => row.id === id))),
-  );
   const narrow = width === 'narrow';
 
   const header = <ColumnHeader {...{queue, queueNames, rooms, width, offline}} />;
-  const due = <DueBookings {...{bookings, narrow, pending, offline}} />;
+  const due = <DueBookings {...{bookings, narrow, offline}} />;
   const tickets = (
     <View style={[styles.tickets, !narrow && styles.roomy]}>
       {called.map(ticket => (
-        <CalledCard key={ticket.id} {...{ticket, width, offline}} pending={pending.includes(ticket.id)} />
+        <CalledCard key={ticket.id} {...{ticket, width, offline}} />
       ))}
-      <WaitingList {...{waiting, width, pending, scroller}} canDrag={!offline && !search} />
+      <WaitingList {...{waiting, width, scroller}} canDrag={!offline && !search} />
       {waiting.length === 0 && !(search && called.length + bookings.length > 0) && (
         <Empty
           icon={search ? 'search' : 'coffee'}

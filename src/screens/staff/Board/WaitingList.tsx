@@ -5,14 +5,13 @@ import {useTheme} from '../../../common/theme';
 import {DragList, type Scroller} from '../../../components/board/DragList';
 import {TicketRow, type RowWidth} from '../../../components/board/TicketRow';
 import {useTopFirst} from '../../../components/useTopFirst';
-import {useDesk} from './deskState';
+import {useDesk, usePending} from './deskState';
 import {ROW_EVENTS} from './rowEvents';
 import {moveToGap} from './ticketActions';
 
 interface Props {
   waiting: readonly BoardTicket[];
   width: RowWidth;
-  pending: readonly string[];
   canDrag: boolean;
   scroller: Scroller;
 }
@@ -22,9 +21,10 @@ const CLICK_PASSES = 50;
 const TOUCH_TARGET = 44;
 const ROWS_A_FRAME = 10;
 
-export function WaitingList({waiting, width, pending, canDrag, scroller}: Props): ReactElement {
+export function WaitingList({waiting, width, canDrag, scroller}: Props): ReactElement {
   const t = useStaffWords();
   const byGrip = useTheme().size.row >= TOUCH_TARGET;
+  const pending = usePending(waiting);
   const rows = useTopFirst(waiting, ROWS_A_FRAME);
   const grip = byGrip && canDrag && waiting.length > 1;
   return (

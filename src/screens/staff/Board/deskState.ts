@@ -1,5 +1,6 @@
 import {create} from 'zustand';
 import {createJSONStorage, persist} from 'zustand/middleware';
+import {useShallow} from 'zustand/react/shallow';
 import {onCredentialChange} from '../../../common/api/identity';
 import type {BoardQueue} from '../../../common/contract/desk';
 import type {Room} from '../../../common/contract/rooms';
@@ -41,6 +42,10 @@ export const useDesk = create<DeskState>(() => ({
   dragging: false,
 }));
 onCredentialChange(identity => identity === 'staff' && useDesk.setState(useDesk.getInitialState()));
+
+/** The ids among these rows that have a press under way. Only whoever asks for a row is drawn again by its press. */
+export const usePending = (rows: readonly {id: string}[]): readonly string[] =>
+  useDesk(useShallow(desk => desk.pending.filter(id => rows.some(row => row.id === id))));
 
 export const openDialog = (dialog: OpenDialog): void => useDesk.setState({dialog});
 export const closeDialog = (): void => useDesk.setState({dialog: null});
