@@ -11,8 +11,16 @@ import type {Db, Tables} from './tables';
 type Statement = ReturnType<SqliteDatabase['prepare']>;
 
 const BUSY_TIMEOUT = 5000;
-/** A savepoint keeps copies of pages, which must not reach a temporary file. */
-const PRAGMAS = ['journal_mode = WAL', 'synchronous = FULL', 'secure_delete = ON', 'temp_store = MEMORY'];
+const PRAGMAS = [
+  // A write changes a few bytes on each of some twenty pages, and most of its time goes on writing those out.
+  'page_size = 2048',
+  'wal_autocheckpoint = 4000',
+  'journal_mode = WAL',
+  'synchronous = FULL',
+  'secure_delete = ON',
+  // A savepoint keeps copies of pages, which must not reach a temporary file.
+  'temp_store = MEMORY',
+];
 
 const READERS: Record<string, (stored: unknown) => unknown> = {
   boolean: stored => stored === 1,
