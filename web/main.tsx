@@ -1,4 +1,5 @@
 import './loadIconFont';
+// In this order, so that the head start's requests leave before React sets itself up.
 import {lookedUp} from './headStart';
 import {rootOfPage} from './root';
 import App from '../App';
@@ -20,6 +21,8 @@ async function start(): Promise<void> {
   );
 }
 
-rootOfPage().render(<App start={start} />);
+// Before React's first draw, which would only wait for it.
+const started = start();
+rootOfPage().render(<App start={() => started} />);
 
 window.addEventListener('load', () => void startServiceWorker().catch(() => {}));
