@@ -2,6 +2,7 @@ import {RETENTION} from '../../../src/common/domain/time';
 import {consumer, type Consumer} from '../../core/feature';
 import type {Services} from '../../core/services';
 import type {Transaction} from '../../core/store';
+import {holdAddresses, releaseAddress} from '../push/addresses';
 import {sendNews} from '../push/deliver';
 
 declare module '../../core/events' {
@@ -11,7 +12,7 @@ declare module '../../core/events' {
   }
 }
 
-/** Before a practice's rows go: notes everybody who still counts on it. */
+/** Before a practice's rows go: notes everybody who still counts on it and can be reached. */
 export async function sayFarewell({db, enqueue, now}: Transaction, practiceId: string): Promise<void> {
   const practice = await db.selectFrom('practices').select('code').where('id', '=', practiceId).executeTakeFirst();
   if (!practice) return;
@@ -29,9 +30,10 @@ export async function sayFarewell({db, enqueue, now}: Transaction, practiceId: s
     .where('start', '>', now)
     .execute();
   const withBooking = new Set(booked.map(row => row.deviceRef));
-  for (const deviceRef of new Set([...waiting, ...booked].map(row => row.deviceRef))) {
+  const devices = new Set([...waiting, ...booked].flatMap(row => row.deviceRef ?? []));
+  for (const deviceRef of await holdAddresses(db, [...devices], now + RETENTION)) {
     const about = withBooking.has(deviceRef) ? 'booking' : 'notice';
-    if (deviceRef) enqueue({type: 'farewell', deviceRef, code: practice.code, about});
+    enqueue({type: 'farewell', deviceRef, code: practice.code, about});
   }
 }
 
@@ -40,13 +42,16 @@ export const farewellPushes = (services: Services): Consumer =>
   consumer({
     name: 'push-farewells',
     events: ['farewell'],
-    deliver: ({deviceRef, code, about}, delivery) =>
-      sendNews(services, delivery, {
+    async deliver({deviceRef, code, about}, delivery) {
+      const expiresAt = delivery.createdAt + RETENTION;
+      await sendNews(services, delivery, {
         deviceRef,
         data: {type: about, path: `/p/${code}`},
         tag: `farewell-${code}`,
         urgent: false,
-        expiresAt: delivery.createdAt + RETENTION,
+        expiresAt,
         say: words => ({body: words[about]}),
-      }),
+      });
+      await services.store.transaction(transaction => releaseAddress(transaction, deviceRef, expiresAt));
+    },
   });

@@ -75,6 +75,23 @@ export async function dropAddress(transaction: Transaction, by: 'id' | 'deviceRe
   for (const {deviceRef} of await dropped.execute()) await reachChanged(transaction, deviceRef);
 }
 
+/** Keeps addresses for a push that outlives the records it is about. Returns the devices that have one. */
+export async function holdAddresses(db: Db, deviceRefs: string[], until: Instant): Promise<string[]> {
+  const holding = db.updateTable('pushAddresses').set({keptUntil: until}).returning('deviceRef');
+  const held: string[] = [];
+  for (let at = 0; at < deviceRefs.length; at += DEVICES_AT_ONCE) {
+    const rows = await holding.where('deviceRef', 'in', deviceRefs.slice(at, at + DEVICES_AT_ONCE)).execute();
+    held.push(...rows.map(row => row.deviceRef));
+  }
+  return held;
+}
+
+/** Ends the hold that was to last until `heldUntil`, and no later one. */
+export async function releaseAddress({db, now}: Transaction, deviceRef: string, heldUntil: Instant): Promise<void> {
+  const releasing = db.updateTable('pushAddresses').set({keptUntil: now});
+  await releasing.where('deviceRef', '=', deviceRef).where('keptUntil', '=', heldUntil).execute();
+}
+
 /** Asks the records themselves, so that a cancelled booking ends an address just as an expired ticket does. */
 export const dropUnneededAddresses: Job = {
   name: 'push addresses',
@@ -97,7 +114,9 @@ export const dropUnneededAddresses: Job = {
         ),
       );
       const ids = rows.filter(row => unneeded.has(row.deviceRef)).map(row => row.id);
-      if (ids.length > 0) await db.deleteFrom('pushAddresses').where('id', 'in', ids).execute();
+      // An address may have been put on hold since it was found.
+      const stillDue = db.deleteFrom('pushAddresses').where('keptUntil', '<=', startedAt);
+      if (ids.length > 0) await stillDue.where('id', 'in', ids).execute();
       after = rows.at(-1)?.deviceRef;
     }
   },

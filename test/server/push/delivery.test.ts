@@ -264,3 +264,16 @@ test('deleting a practice tells once whoever has an appointment or still waits, 
     [],
   ]);
 });
+
+test('a farewell outlasts a busy push service, and the address goes once it has been said', async () => {
+  const {service, server, admin, code, waitingPhone, after, addresses} = await pushing();
+  const {token} = await waitingPhone();
+  service.answer(token, {status: 429, retryAfter: '1800'});
+  await admin.delete(`/practice?code=${code}`);
+  await after(20 * MINUTE);
+  await after(20 * MINUTE);
+  expect(service.triesTo(token).map(one => one.accepted)).toEqual([false, true]);
+  await after(2 * MINUTE);
+  expect(await addresses()).toEqual([]);
+  expect(await server.services.database.db.selectFrom('outbox').select('id').execute()).toEqual([]);
+});
