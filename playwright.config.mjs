@@ -18,5 +18,5 @@ export default defineConfig({
   timeout: 180_000,
   expect: {timeout: 15_000},
   reporter: 'list',
-  use: {launchOptions: launchOptions(), actionTimeout: 20_000},
+  use: {launchOptions: launchOptions(), actionTimeout: 20_000, navigationTimeout: 30_000},
 });

@@ -8,6 +8,9 @@ import {cutOffOn, doubleTextSize} from '../support/largeText';
 
 test.describe.configure({timeout: 15 * 60_000});
 
+/** A key press and `page.evaluate` have no limit of their own. */
+const SCENE_TIMEOUT = 90_000;
+
 const SMALL_AND_GERMAN = {viewport: {width: 320, height: 568}, hasTouch: true, locale: 'de-DE'};
 
 /** `SCENES=Board npx playwright test everyScreen` plays only some. */
@@ -21,10 +24,14 @@ async function playAll({open, server}, entries: Entry[], {brandColor = '#0B7A75'
   const stage = await stageIn(first.context(), practicesOn(server, {brandColor, language}), language);
   const faults = [];
   for (const entry of entries) {
-    await test.step(entry.name, async () => {
-      const found = await faultsOn(await stage.play(entry), stage, entry);
-      faults.push(...found.map(fault => `${entry.name}: ${JSON.stringify(fault)}`));
-    });
+    await test.step(
+      entry.name,
+      async () => {
+        const found = await faultsOn(await stage.play(entry), stage, entry);
+        faults.push(...found.map(fault => `${entry.name}: ${JSON.stringify(fault)}`));
+      },
+      {timeout: SCENE_TIMEOUT},
+    );
   }
   expect(faults).toEqual([]);
 }
@@ -90,6 +97,12 @@ for (const area of ['patient', 'staff']) {
       ...(await rawTextOn(page)),
     ]));
 }
+
+test('axe does not wait for an animation that never ends', async ({page}) => {
+  await page.setContent('<button></button>');
+  await page.evaluate(() => document.body.animate({opacity: [0, 1]}, 100).pause());
+  expect(await violationsOn(page, ['button-name'])).toMatchObject([{id: 'button-name'}]);
+});
 
 test('the checks find what they look for', async ({page}) => {
   await page.setContent(`<div id="root" style="width: 100px; height: 100px; overflow: hidden">

@@ -51,17 +51,18 @@ export const test = base.extend<{serverEnv: Record<string, string>; server: Test
 
 const AXE_TAGS = ['wcag2a', 'wcag2aa', 'wcag21a', 'wcag21aa', 'wcag22aa', 'best-practice'];
 
+const AXE_TIMEOUT = 60_000;
+
 /** What axe-core finds on the page as it is now: by WCAG 2.2 AA and its best practices, or by the given rules. */
-export async function violationsOn(page: Page, runOnly = AXE_TAGS) {
+export const violationsOn = (page: Page, runOnly = AXE_TAGS) =>
+  base.step('axe', () => runAxe(page, runOnly), {timeout: AXE_TIMEOUT});
+
+async function runAxe(page: Page, runOnly: string[]) {
   if (!(await page.evaluate(() => 'axe' in window))) await page.evaluate(axe.source);
-  await page.evaluate(() =>
-    Promise.allSettled(
-      document
-        .getAnimations()
-        .filter(one => one.effect.getComputedTiming().iterations !== Infinity)
-        .map(one => one.finished),
-    ),
-  );
+  // Ended, not awaited: `finished` never settles for an animation that is paused, or that the browser no longer draws.
+  await page.evaluate(() => {
+    for (const one of document.getAnimations()) if (one.effect.getComputedTiming().endTime !== Infinity) one.finish();
+  });
   return page.evaluate(async runOnly => {
     const result = await (window as unknown as {axe: typeof axe}).axe.run({runOnly, resultTypes: ['violations']});
     return result.violations.map(({id, nodes}) => ({
