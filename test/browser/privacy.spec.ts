@@ -19,6 +19,7 @@ test("the notice names practice and operator, in the reader's language and under
   await expect(page.getByText('Kai 1, 20457 Hamburg')).toBeVisible();
   await expect(page.getByText(/^Praxis Nord is responsible.*Swiss Federal Act/)).toBeVisible();
   await expect(page.getByRole('main')).not.toContainText(/end-to-end/i);
+  await expect(page.getByText(/also held: finished tickets.*date of birth.*form answers/)).toBeVisible();
   await expectAccessible(page);
 
   const ukrainian = await open.phone(`/p/${code}/privacy`, {locale: 'uk', colorScheme: 'dark'});

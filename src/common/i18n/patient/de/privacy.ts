@@ -7,7 +7,7 @@ export const privacy: Words<typeof english> = {
     'Sie brauchen kein Konto. Was Sie senden, geht an {{practice}} und wird nach 24 Stunden gelöscht, ein Termin 24 Stunden nach seinem Ende. Es gibt keine Werbung und kein Tracking.',
   stored: {
     title: 'Ihre Daten bei dieser Praxis',
-    hint: 'Das ist eine Übersicht. Vollständige Auskunft gibt Ihnen die Praxis.',
+    hint: 'Hier nicht aufgeführt, aber auch gespeichert: beendete Tickets, Name, Geburtsdatum, Telefonnummer, Wegzeit, Antworten in Formularen und Notizen der Praxis. Vollständige Auskunft gibt Ihnen die Praxis.',
     none: 'Sie haben hier keinen Platz in der Warteschlange und keine Termine, Anfragen, Formulare oder Nachrichten.',
     ticket: 'Platz in der Warteschlange',
     booking: 'Termin',
@@ -16,7 +16,7 @@ export const privacy: Words<typeof english> = {
   },
   what: {
     title: 'Was erhoben wird',
-    text: 'Nur, was Sie eingeben: Ihr Name und, soweit Sie sie angeben, Wegzeit, Nachrichten, Medikament, Geburtsdatum, Telefonnummer, Besuchsgrund und Formularantworten. Eine Zufallszahl steht für Ihr Gerät, und Ihre Sprache wird vermerkt. Ihre IP-Adresse dient dem Betrieb und dem Schutz vor Missbrauch. Ihr Standort wird nie abgefragt.',
+    text: 'Was Sie eingeben: Ihr Name und, soweit Sie sie angeben, Wegzeit, Nachrichten, Medikament, Geburtsdatum, Telefonnummer, Besuchsgrund und Formularantworten. Dazu kommen die Zeiten Ihres Besuchs, Notizen der Praxis und eine Adresse für Benachrichtigungen. Eine Zufallszahl steht für Ihr Gerät, und Ihre Sprache wird vermerkt. Ihre IP-Adresse dient dem Betrieb und dem Schutz vor Missbrauch. Ihr Standort wird nie abgefragt.',
   },
   why: {
     title: 'Wozu die Daten dienen',

@@ -4,7 +4,7 @@ export const privacy = {
     'You need no account. What you send goes to {{practice}} and is deleted after 24 hours; an appointment, 24 hours after it ends. There is no advertising and no tracking.',
   stored: {
     title: 'Your data at this practice',
-    hint: 'This is an overview. The practice can show you all that it holds.',
+    hint: 'Not listed here, but also held: finished tickets, your name, date of birth, phone number, travel time, form answers and the practice’s notes. The practice can show you all that it holds.',
     none: 'You have no place in the queue, appointment, request, form or message here.',
     ticket: 'Place in the queue',
     booking: 'Appointment',
@@ -13,7 +13,7 @@ export const privacy = {
   },
   what: {
     title: 'What is collected',
-    text: 'Only what you enter: your name and, where you give them, travel time, messages, medication, date of birth, phone number, reason for the visit and form answers. A random number stands for your device, and your language is noted. Your network address is used to deliver the service and to stop misuse. Your location is never read.',
+    text: 'What you enter: your name and, where you give them, travel time, messages, medication, date of birth, phone number, reason for the visit and form answers. The times of your visit, the practice’s notes and an address for notifications are added. A random number stands for your device, and your language is noted. Your network address is used to deliver the service and to stop misuse. Your location is never read.',
   },
   why: {
     title: 'What it is used for',

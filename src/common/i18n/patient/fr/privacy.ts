@@ -7,7 +7,7 @@ export const privacy: Words<typeof english> = {
     'Aucun compte n’est nécessaire. Ce que vous envoyez va à {{practice}} et est supprimé après 24 heures ; un rendez-vous, 24 heures après sa fin. Il n’y a ni publicité ni pistage.',
   stored: {
     title: 'Vos données dans ce cabinet',
-    hint: 'Ceci est un aperçu. Le cabinet peut vous montrer tout ce qu’il conserve.',
+    hint: 'Sont aussi conservés, sans figurer ici : tickets terminés, nom, date de naissance, numéro de téléphone, temps de trajet, réponses aux formulaires et notes du cabinet. Le cabinet peut vous montrer tout ce qu’il conserve.',
     none: 'Vous n’avez ici ni place dans la file, ni rendez-vous, demande, formulaire ou message.',
     ticket: 'Place dans la file',
     booking: 'Rendez-vous',
@@ -16,7 +16,7 @@ export const privacy: Words<typeof english> = {
   },
   what: {
     title: 'Données collectées',
-    text: 'Seulement ce que vous saisissez : votre nom et, si vous les indiquez, temps de trajet, messages, médicament, date de naissance, téléphone, motif de la visite et réponses aux formulaires. Un nombre aléatoire représente votre appareil, et votre langue est notée. Votre adresse IP sert à fournir le service et à empêcher les abus. Votre position n’est jamais lue.',
+    text: 'Ce que vous saisissez : votre nom et, si vous les indiquez, temps de trajet, messages, médicament, date de naissance, téléphone, motif de la visite et réponses aux formulaires. S’y ajoutent les heures de votre visite, les notes du cabinet et une adresse pour les notifications. Un nombre aléatoire représente votre appareil, et votre langue est notée. Votre adresse IP sert à fournir le service et à empêcher les abus. Votre position n’est jamais lue.',
   },
   why: {
     title: 'Finalité',

@@ -7,7 +7,7 @@ export const privacy: Words<typeof english> = {
     'Non serve un account. Ciò che invia arriva a {{practice}} e viene cancellato dopo 24 ore; un appuntamento, 24 ore dopo la sua fine. Non ci sono pubblicità né tracciamento.',
   stored: {
     title: 'I Suoi dati in questo studio',
-    hint: 'Questa è una panoramica. Lo studio può mostrarLe tutto ciò che conserva.',
+    hint: 'Non elencati qui, ma conservati: ticket conclusi, nome, data di nascita, numero di telefono, tempo di viaggio, risposte ai moduli e note dello studio. Lo studio può mostrarLe tutto ciò che conserva.',
     none: 'Qui non ha posti in coda, appuntamenti, richieste, moduli o messaggi.',
     ticket: 'Posto in coda',
     booking: 'Appuntamento',
@@ -16,7 +16,7 @@ export const privacy: Words<typeof english> = {
   },
   what: {
     title: 'Quali dati vengono raccolti',
-    text: 'Solo ciò che inserisce: il nome e, se li indica, tempo di viaggio, messaggi, farmaco, data di nascita, telefono, motivo della visita e risposte ai moduli. Un numero casuale rappresenta il dispositivo e viene annotata la lingua. L’indirizzo IP serve a fornire il servizio e a impedire abusi. La posizione non viene mai letta.',
+    text: 'Ciò che inserisce: il nome e, se li indica, tempo di viaggio, messaggi, farmaco, data di nascita, telefono, motivo della visita e risposte ai moduli. Si aggiungono gli orari della visita, le note dello studio e un indirizzo per le notifiche. Un numero casuale rappresenta il dispositivo e viene annotata la lingua. L’indirizzo IP serve a fornire il servizio e a impedire abusi. La posizione non viene mai letta.',
   },
   why: {
     title: 'A cosa servono',

@@ -7,7 +7,7 @@ export const privacy: Words<typeof english> = {
     'Hesaba ihtiyacınız yok. Gönderdiklerinizin alıcısı: {{practice}}. Bunlar 24 saat sonra, randevular ise bitiminden 24 saat sonra silinir. Reklam ve izleme yoktur.',
   stored: {
     title: 'Bu muayenehanedeki verileriniz',
-    hint: 'Bu bir özettir. Muayenehane, sakladığı her şeyi size gösterebilir.',
+    hint: 'Burada listelenmeyen ama saklananlar: tamamlanan sıra kayıtları, adınız, doğum tarihi, telefon numarası, yol süresi, form yanıtları ve muayenehanenin notları. Muayenehane, sakladığı her şeyi size gösterebilir.',
     none: 'Burada sırada yeriniz, randevunuz, talebiniz, formunuz veya mesajınız yok.',
     ticket: 'Sıradaki yer',
     booking: 'Randevu',
@@ -16,7 +16,7 @@ export const privacy: Words<typeof english> = {
   },
   what: {
     title: 'Hangi veriler toplanır',
-    text: 'Yalnızca girdikleriniz: adınız ve, belirtirseniz, yol süresi, mesajlar, ilaç, doğum tarihi, telefon numarası, ziyaret nedeni ve form yanıtları. Cihazınızı rastgele bir sayı temsil eder ve diliniz kaydedilir. IP adresiniz hizmeti sunmak ve kötüye kullanımı önlemek için kullanılır. Konumunuz hiçbir zaman okunmaz.',
+    text: 'Girdiğiniz bilgiler: adınız ve, belirtirseniz, yol süresi, mesajlar, ilaç, doğum tarihi, telefon numarası, ziyaret nedeni ve form yanıtları. Bunlara ziyaret saatleriniz, muayenehanenin notları ve bildirimler için bir adres eklenir. Cihazınızı rastgele bir sayı temsil eder ve diliniz kaydedilir. IP adresiniz hizmeti sunmak ve kötüye kullanımı önlemek için kullanılır. Konumunuz hiçbir zaman okunmaz.',
   },
   why: {
     title: 'Ne için kullanılır',
