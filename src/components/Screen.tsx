@@ -5,6 +5,7 @@ import {useWords} from '../common/i18n';
 import {KeyboardAvoidingView, KeyboardAwareScrollView} from '../common/platform/keyboard';
 import {usePageTitle} from '../common/platform/pageTitle';
 import {makeStyles, useTheme} from '../common/theme';
+import {BottomBar} from './BottomBar';
 import {HeaderBar, PageHeader, type HeaderProps} from './ScreenHeader';
 
 interface Props extends HeaderProps {
@@ -58,9 +59,9 @@ export function Screen(props: Props): ReactElement {
           </Scroller>
         )}
         {footer ? (
-          <View style={styles.footer}>
+          <BottomBar style={styles.footer}>
             <View style={[column, styles.footerContent]}>{footer}</View>
-          </View>
+          </BottomBar>
         ) : null}
       </Frame>
     </SafeAreaView>

@@ -1,3 +1,4 @@
+import type {Locator} from '@playwright/test';
 import {expect, test} from '../support/browser';
 import {button} from '../support/locators';
 import {practiceWithQueue, ticketFor} from '../support/patientScreens';
@@ -24,3 +25,61 @@ test('the news of a failed write stays until the write succeeds', async ({open, 
   await expect(page.getByText('The practice knows you are here')).toBeVisible();
   await expect(news).toBeHidden();
 });
+
+const STALE = 'Could not update';
+
+test('reads that fail over stored views raise one toast, and none without a network', async ({open, server}) => {
+  const {deviceId, path} = await ticketFor(server, await practiceWithQueue(server, 2));
+  const page = await open.phone(path, {deviceId});
+  await expect(button(page, "I'm here")).toBeVisible();
+  await expect.poll(() => page.evaluate(() => localStorage.getItem('views'))).toContain('"tickets/');
+  await page.context().setOffline(true);
+  await expect(page.getByText(/^Offline/)).toBeVisible();
+  await expect(page.getByText(STALE)).toBeHidden();
+  await page.context().setOffline(false);
+
+  let refused = 0;
+  await page.routeWebSocket('**/live', socket => socket.close());
+  await page.route('**', route => {
+    if (route.request().resourceType() !== 'xhr') return route.continue();
+    refused++;
+    return route.fulfill({status: 500, json: {code: 'server_error', message: 'Broken'}});
+  });
+  await page.reload();
+  await expect(page.getByText(STALE)).toBeVisible();
+  await expect(button(page, "I'm here")).toBeVisible();
+
+  await button(page, 'Dismiss').click();
+  const before = refused;
+  await page.context().setOffline(true);
+  await page.context().setOffline(false);
+  await expect.poll(() => refused).toBeGreaterThan(before);
+  await expect(page.getByText(STALE)).toBeHidden({timeout: 1000});
+});
+
+for (const viewport of [
+  {width: 820, height: 1180},
+  {width: 1024, height: 768},
+  {width: 390, height: 844},
+]) {
+  test(`a toast covers neither Save nor the reply field at ${viewport.width} px`, async ({open, server}) => {
+    const practice = await practiceWithQueue(server, 0);
+    const ticketId = (await ticketFor(server, practice)).path.split('/').at(-1);
+    const thread = await practice.admin.post('/threads', {ticketId});
+    const page = await open.desk('/staff/settings/practice', {token: practice.admin.token, viewport, hasTouch: true});
+    const expectToastAbove = (control: Locator) =>
+      expect(async () => {
+        const toast = await button(page, 'Dismiss').locator('..').boundingBox();
+        expect(toast.y + toast.height).toBeLessThan((await control.boundingBox()).y);
+      }).toPass({timeout: 5000});
+    await button(page, 'Save').click();
+    await expectToastAbove(button(page, 'Save'));
+
+    await page.goto(`/staff/chat/${thread.id}`);
+    await page.route('**/messages', route => (route.request().method() === 'POST' ? route.abort() : route.continue()));
+    await page.getByRole('textbox').fill('One\nTwo\nThree');
+    await button(page, 'Send').click();
+    await expect(button(page, 'Dismiss')).toBeVisible();
+    await expectToastAbove(page.getByRole('textbox'));
+  });
+}

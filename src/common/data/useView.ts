@@ -8,7 +8,8 @@ import {nextMoment} from '../live/transport';
 import {problemText} from './problemText';
 import {applyUpdate, queryClient} from './views/cache';
 import type {Snapshot} from './views/snapshot';
-import {watch} from './views/subscriptions';
+import {isLive, watch} from './views/subscriptions';
+import {useStaleNews} from './views/useStaleNews';
 
 /** Fits the `Loaded` component. With neither data nor a problem, it is loading. */
 export interface View<Data> {
@@ -47,7 +48,7 @@ export function useView<I extends Identity, R extends Route & {method: 'GET'}>(
 ): View<AnswerFor<I, R>> {
   const address = input && addressOf(route, input);
   const live = route.live === true;
-  const {data, error, refetch} = useQuery(
+  const query = useQuery(
     {
       queryKey: [identity, address],
       queryFn: () => fetchSnapshot(identity, route, input as Input<R>),
@@ -57,6 +58,10 @@ export function useView<I extends Identity, R extends Route & {method: 'GET'}>(
     },
     queryClient,
   );
+  const {data, error, refetch} = query;
+  const failedOverHeld = error !== null && data?.view !== undefined && query.isFetchedAfterMount;
+  // Nobody stands at a TV, and a working socket keeps its views current whatever a GET does.
+  useStaleNews(failedOverHeld && identity !== 'display' && !(live && isLive(identity)));
   useEffect(() => (live && address ? watch(identity, address) : undefined), [identity, address, live]);
 
   const problem = data?.problem ?? (error ? asApiProblem(error) : undefined);

@@ -1,7 +1,8 @@
 import type {ReactElement, ReactNode} from 'react';
-import {Platform, View, type TextInputKeyPressEvent, type TextStyle} from 'react-native';
+import {Platform, type TextInputKeyPressEvent, type TextStyle} from 'react-native';
 import {useWords} from '../../common/i18n';
 import {makeStyles, useLayout, useTheme} from '../../common/theme';
+import {BottomBar} from '../BottomBar';
 import {TextField, type TextFieldProps} from '../fields/TextField';
 import {Icon} from '../Icon';
 import {Row} from '../Row';
@@ -34,7 +35,7 @@ export function Composer({onSend, busy, children, ...field}: Props): ReactElemen
   }
 
   return (
-    <View style={styles.bar}>
+    <BottomBar style={styles.bar}>
       <Stack gap="s" style={styles.column}>
         {children}
         <Row align="flex-end">
@@ -59,7 +60,7 @@ export function Composer({onSend, busy, children, ...field}: Props): ReactElemen
           </Touchable>
         </Row>
       </Stack>
-    </View>
+    </BottomBar>
   );
 }
 

@@ -1,9 +1,10 @@
-import {use, useEffect, useState, type ReactElement} from 'react';
-import {AccessibilityInfo, Platform, View} from 'react-native';
+import {use, useEffect, useLayoutEffect, useState, type ReactElement} from 'react';
+import {AccessibilityInfo, Platform, useWindowDimensions, View} from 'react-native';
 import {SafeAreaInsetsContext} from 'react-native-safe-area-context';
 import {useWords} from '../../common/i18n';
 import {dismissToast, useOverlays} from '../../common/overlays';
 import {makeStyles, space, useTheme} from '../../common/theme';
+import {useBottomBars} from '../BottomBar';
 import {IconButton} from '../IconButton';
 import {Row} from '../Row';
 import {Text} from '../Text';
@@ -11,15 +12,29 @@ import {Touchable} from '../Touchable';
 
 const SHOWN_FOR = 6000;
 const SHOWN_WITH_ACTION_FOR = 12_000;
-/** Clears a tab bar, a footer's button or the chat's reply field. */
-const ABOVE_BARS = 88;
+const ABOVE_TABS = 88;
+
+/** How far up the window the bottom bars reach. Measured only while a toast shows. */
+function useBarsHeight(shown: boolean): number {
+  const bars = useBottomBars(state => shown && state.bars);
+  const {height} = useWindowDimensions();
+  const [reach, setReach] = useState(0);
+  useLayoutEffect(() => {
+    if (!bars) return;
+    const boxes = bars.map(bar => bar.getBoundingClientRect?.());
+    // The bar of a hidden screen has no height.
+    setReach(Math.max(0, ...boxes.map(box => (box?.height ? height - box.y : 0))));
+  }, [bars, height]);
+  return reach;
+}
 
 export function Toast(): ReactElement {
   const t = useWords();
   const styles = useStyles();
   const {colors} = useTheme();
   const toast = useOverlays(state => state.toast);
-  const bottom = (use(SafeAreaInsetsContext)?.bottom ?? 0) + ABOVE_BARS;
+  const aboveTabs = (use(SafeAreaInsetsContext)?.bottom ?? 0) + ABOVE_TABS;
+  const bottom = Math.max(aboveTabs, useBarsHeight(toast !== null) + space.s);
   const [held, setHeld] = useState<typeof toast>(null);
 
   useEffect(() => {

@@ -35,6 +35,7 @@ export const common: Words<typeof english> = {
   language: 'Sprache',
   offline: 'Offline',
   offlineSince: 'Offline, Stand {{time}}',
+  notUpdated: 'Nicht aktualisiert. Die Angaben können veraltet sein.',
   needsConnection: 'Ohne Internet nicht möglich',
   min: '{{count}} Min.',
   minutes_one: '{{count}} Minute',

@@ -35,6 +35,7 @@ export const common: Words<typeof english> = {
   language: 'Lingua',
   offline: 'Offline',
   offlineSince: 'Offline, aggiornato alle {{time}}',
+  notUpdated: 'Aggiornamento non riuscito. I dati potrebbero essere vecchi.',
   needsConnection: 'Non è possibile senza connessione',
   min: '{{count}} min',
   minutes_one: '{{count}} minuto',

@@ -35,6 +35,7 @@ export const common: Words<typeof english> = {
   language: 'Мова',
   offline: 'Немає зв’язку',
   offlineSince: 'Немає зв’язку, оновлено о {{time}}',
+  notUpdated: 'Не вдалося оновити. Дані можуть бути застарілі.',
   needsConnection: 'Неможливо без інтернету',
   min: '{{count}} хв',
   minutes_one: '{{count}} хвилина',
