@@ -13,6 +13,7 @@ import {Notice} from '../../../components/Notice';
 import {Dialog} from '../../../components/overlays/Dialog';
 import {Row} from '../../../components/Row';
 import {Section} from '../../../components/Section';
+import {BookingsToTell} from './BookingsToTell';
 
 function Question({onClose}: {onClose: () => void}): ReactElement {
   const t = useStaffWords();
@@ -45,6 +46,7 @@ function Question({onClose}: {onClose: () => void}): ReactElement {
         </>
       }
     >
+      <BookingsToTell onLeave={onClose} />
       <Notice silent tone="warning" text={t('settings.delete.warning')} />
       <TextField
         label={t('settings.delete.typeCode', {code})}

@@ -10,16 +10,18 @@ import {Stepper} from '../../../components/fields/Stepper';
 import {TextField} from '../../../components/fields/TextField';
 import {Notice} from '../../../components/Notice';
 import {FormDialog} from '../../../components/overlays/FormDialog';
+import {withUnusedName} from '../shared/withUnusedName';
 
 interface Props {
   /** Missing for a new one. */
   queue?: Queue;
+  queues: Queue[];
   onClose: () => void;
 }
 
 const NUMBER_WIDTH = 96;
 
-export function QueueDialog({queue, onClose}: Props): ReactElement {
+export function QueueDialog({queue, queues, onClose}: Props): ReactElement {
   const t = useStaffWords();
   const offline = useOffline();
   const add = useAction('staff', queueRoutes.add, {inline: true});
@@ -31,7 +33,7 @@ export function QueueDialog({queue, onClose}: Props): ReactElement {
     doctors: queue?.doctors ?? 1,
     maxLength: String(queue?.maxLength ?? ''),
   };
-  const fields = useFields(QueueDetails, initial, values => ({
+  const fields = useFields(withUnusedName(QueueDetails, queues, queue), initial, values => ({
     ...values,
     avgMinutes: readNumber(values.avgMinutes) ?? null,
     maxLength: readNumber(values.maxLength) ?? null,

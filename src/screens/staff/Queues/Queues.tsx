@@ -75,7 +75,13 @@ export default function Queues(): ReactElement {
           </>
         )}
       </Loaded>
-      {editing && <QueueDialog queue={editing === 'new' ? undefined : editing} onClose={() => setEditing(null)} />}
+      {editing && (
+        <QueueDialog
+          queue={editing === 'new' ? undefined : editing}
+          queues={queues.data?.items ?? []}
+          onClose={() => setEditing(null)}
+        />
+      )}
     </StaffScreen>
   );
 }

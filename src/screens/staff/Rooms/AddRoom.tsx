@@ -1,5 +1,5 @@
 import type {ReactElement} from 'react';
-import {roomRoutes} from '../../../common/contract/rooms';
+import {roomRoutes, type Room} from '../../../common/contract/rooms';
 import {useAction} from '../../../common/data/useAction';
 import {useFields} from '../../../common/data/useFields';
 import {useOffline} from '../../../common/data/useOffline';
@@ -8,13 +8,14 @@ import {Button} from '../../../components/Button';
 import {TextField} from '../../../components/fields/TextField';
 import {Row} from '../../../components/Row';
 import {useKeepTyped} from '../shared/useKeepTyped';
+import {withUnusedName} from '../shared/withUnusedName';
 
 /** Stays open, so that a name and Enter add one room after another. */
-export function AddRoom(): ReactElement {
+export function AddRoom({rooms}: {rooms: Room[]}): ReactElement {
   const t = useStaffWords();
   const offline = useOffline();
   const {run, busy, errorText} = useAction('staff', roomRoutes.add, {inline: true});
-  const fields = useFields(roomRoutes.add.body, {name: ''});
+  const fields = useFields(withUnusedName(roomRoutes.add.body, rooms), {name: ''});
   const name = fields.text('name');
   useKeepTyped(name.value.trim() !== '');
 

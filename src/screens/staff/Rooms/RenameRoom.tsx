@@ -6,12 +6,13 @@ import {useOffline} from '../../../common/data/useOffline';
 import {useStaffWords} from '../../../common/i18n';
 import {TextField} from '../../../components/fields/TextField';
 import {FormDialog} from '../../../components/overlays/FormDialog';
+import {withUnusedName} from '../shared/withUnusedName';
 
-export function RenameRoom({room, onClose}: {room: Room; onClose: () => void}): ReactElement {
+export function RenameRoom({room, rooms, onClose}: {room: Room; rooms: Room[]; onClose: () => void}): ReactElement {
   const t = useStaffWords();
   const offline = useOffline();
   const {run, busy} = useAction('staff', roomRoutes.change);
-  const fields = useFields(roomRoutes.change.body, {name: room.name});
+  const fields = useFields(withUnusedName(roomRoutes.change.body, rooms, room), {name: room.name});
 
   async function submit(): Promise<void> {
     const outcome = await fields.submit(body => run({params: {id: room.id}, body}));

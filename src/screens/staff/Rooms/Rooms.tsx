@@ -79,12 +79,12 @@ export default function Rooms(): ReactElement {
               </List>
             )}
             <Card>
-              <AddRoom />
+              <AddRoom rooms={items} />
             </Card>
           </>
         )}
       </Loaded>
-      {renaming && <RenameRoom room={renaming} onClose={() => setRenaming(null)} />}
+      {renaming && <RenameRoom room={renaming} rooms={rooms.data?.items ?? []} onClose={() => setRenaming(null)} />}
     </StaffScreen>
   );
 }

@@ -16,5 +16,8 @@ export const rooms: Words<typeof english> = {
   delete: '{{name}} löschen',
   deleteTitle: '„{{name}}“ löschen?',
   deleteBody: 'Wer gerade dorthin aufgerufen ist, wird zum Empfang gebeten.',
-  problems: {room_limit: 'Mehr als 50 Räume sind nicht möglich. Löschen Sie einen, um einen neuen anzulegen.'},
+  problems: {
+    name_in_use: 'Diesen Namen gibt es schon. Wählen Sie einen anderen, damit niemand sie verwechselt.',
+    room_limit: 'Mehr als 50 Räume sind nicht möglich. Löschen Sie einen, um einen neuen anzulegen.',
+  },
 };

@@ -22,7 +22,12 @@ export const settings: Words<typeof english> = {
     button: 'Praxis löschen',
     question: '{{name}} löschen?',
     warning:
-      'Warteschlangen, gebuchte Termine, Nachrichten und Einstellungen sind sofort weg. Wer die App nutzt, erfährt es dort; alle anderen informieren Sie bitte vorher selbst. Das lässt sich nicht rückgängig machen.',
+      'Warteschlangen, gebuchte Termine, Nachrichten und Einstellungen sind sofort weg. Das lässt sich nicht rückgängig machen.',
+    bookings_one: '{{count}} Termin steht noch aus',
+    bookings_other: '{{count}} Termine stehen noch aus',
+    tellFirst:
+      'Informieren Sie diese Personen zuerst. Wer telefonisch gebucht hat oder keine Mitteilungen erlaubt, bekommt keine Nachricht. Auch Namen und Rufnummern werden gelöscht.',
+    openBookings: 'Termine öffnen',
     typeCode: 'Geben Sie zur Bestätigung den Praxiscode {{code}} ein',
     confirm: 'Endgültig löschen',
     done: '{{name}} ist gelöscht.',

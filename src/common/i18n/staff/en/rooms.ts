@@ -13,5 +13,8 @@ export const rooms = {
   delete: 'Delete {{name}}',
   deleteTitle: 'Delete the room {{name}}?',
   deleteBody: 'Anyone who is called there now is asked to come to reception.',
-  problems: {room_limit: '50 rooms is the limit. Delete one to add another.'},
+  problems: {
+    name_in_use: 'This name is already in use. Choose another, so that patients can tell them apart.',
+    room_limit: '50 rooms is the limit. Delete one to add another.',
+  },
 };

@@ -18,8 +18,12 @@ export const settings = {
     hint: 'Deleting the practice removes all its data and destroys the key that encrypts it.',
     button: 'Delete practice',
     question: 'Delete {{name}}?',
-    warning:
-      'Queues, booked appointments, messages and settings go at once. Patients who use the app learn of it there; tell the others yourself first. This cannot be undone.',
+    warning: 'Queues, booked appointments, messages and settings go at once. This cannot be undone.',
+    bookings_one: '{{count}} appointment is still to come',
+    bookings_other: '{{count}} appointments are still to come',
+    tellFirst:
+      'Tell these patients first. Anyone who booked by phone or has notifications off gets no message, and their names and phone numbers are deleted too.',
+    openBookings: 'Open appointments',
     typeCode: 'Type the practice code {{code}} to confirm',
     confirm: 'Delete for good',
     done: '{{name}} is deleted.',

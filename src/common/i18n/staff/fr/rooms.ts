@@ -16,5 +16,8 @@ export const rooms: Words<typeof english> = {
   delete: 'Supprimer {{name}}',
   deleteTitle: 'Supprimer « {{name}} » ?',
   deleteBody: 'Toute personne qui y est appelée sera invitée à venir à l’accueil.',
-  problems: {room_limit: 'La limite est de 50 salles. Supprimez-en une pour en ajouter une autre.'},
+  problems: {
+    name_in_use: 'Ce nom est déjà utilisé. Choisissez-en un autre pour éviter toute confusion.',
+    room_limit: 'La limite est de 50 salles. Supprimez-en une pour en ajouter une autre.',
+  },
 };

@@ -22,8 +22,12 @@ export const settings: Words<typeof english> = {
     hint: 'Supprimer le cabinet efface toutes ses données et détruit la clé qui les chiffre.',
     button: 'Supprimer le cabinet',
     question: 'Supprimer {{name}} ?',
-    warning:
-      'Files, rendez-vous, messages et réglages disparaissent aussitôt. Les patients qui utilisent l’application l’y apprennent. Prévenez d’abord les autres vous-même. Cette action est irréversible.',
+    warning: 'Files, rendez-vous, messages et réglages disparaissent aussitôt. Cette action est irréversible.',
+    bookings_one: '{{count}} rendez-vous est encore à venir',
+    bookings_other: '{{count}} rendez-vous sont encore à venir',
+    tellFirst:
+      'Prévenez d’abord ces patients. Ceux qui ont réservé par téléphone ou n’ont pas activé les notifications ne reçoivent aucun message, et leurs noms et numéros sont aussi supprimés.',
+    openBookings: 'Ouvrir les rendez-vous',
     typeCode: 'Saisissez le code du cabinet {{code}} pour confirmer',
     confirm: 'Supprimer définitivement',
     done: 'Cabinet supprimé : {{name}}.',

@@ -16,5 +16,8 @@ export const rooms: Words<typeof english> = {
   delete: 'Elimina {{name}}',
   deleteTitle: 'Eliminare «{{name}}»?',
   deleteBody: 'Chi è stato chiamato lì sarà invitato a venire all’accettazione.',
-  problems: {room_limit: 'Il limite è di 50 stanze. Ne elimini una per aggiungerne un’altra.'},
+  problems: {
+    name_in_use: 'Questo nome è già in uso. Ne scelga un altro per evitare confusione.',
+    room_limit: 'Il limite è di 50 stanze. Ne elimini una per aggiungerne un’altra.',
+  },
 };

@@ -22,8 +22,12 @@ export const settings: Words<typeof english> = {
     hint: 'Eliminare lo studio cancella tutti i suoi dati e distrugge la chiave che li cifra.',
     button: 'Elimina lo studio',
     question: 'Eliminare {{name}}?',
-    warning:
-      'Code, appuntamenti, messaggi e impostazioni spariscono subito. Chi usa l’app lo legge lì; avvisi prima Lei gli altri pazienti. L’operazione è irreversibile.',
+    warning: 'Code, appuntamenti, messaggi e impostazioni spariscono subito. L’operazione è irreversibile.',
+    bookings_one: '{{count}} appuntamento è ancora in programma',
+    bookings_other: '{{count}} appuntamenti sono ancora in programma',
+    tellFirst:
+      'Avvisi prima questi pazienti. Chi ha prenotato per telefono o non ha attivato le notifiche non riceve alcun messaggio, e anche nomi e numeri di telefono vengono eliminati.',
+    openBookings: 'Apri gli appuntamenti',
     typeCode: 'Digiti il codice dello studio {{code}} per confermare',
     confirm: 'Elimina definitivamente',
     done: 'Studio eliminato: {{name}}.',
