@@ -5,10 +5,11 @@ import {consumer, implement, type Feature} from '../../core/feature';
 import {invalidInput, notFound} from '../../core/refusal';
 import type {Services} from '../../core/services';
 import {deviceRefOf} from '../../http/authenticate';
+import {findTicket} from '../tickets/today';
 import {dropAddress, dropUnneededAddresses, saveAddress} from './addresses';
 import {deliverNews} from './deliver';
 import {newsOfCall, newsOfCard, newsOfMessage} from './news';
-import {canReach} from './reach';
+import {canReach, devicesWithPush} from './reach';
 import {sendersOf} from './senders';
 
 function ownDevice(services: Services, {deviceRef}: Patient, deviceId: string): string {
@@ -48,7 +49,8 @@ export const push: Feature = {
     consumer({
       name: 'push-calls',
       events: ['call_announced'],
-      wants: (scope, {ticketId}) => canReach(scope, 'tickets', ticketId),
+      wants: async (scope, {ticketId}) =>
+        (await devicesWithPush(scope)).has((await findTicket(scope, ticketId)).deviceRef ?? ''),
       deliver: (call, delivery) => deliverNews(services, delivery, scope => newsOfCall(scope, call)),
     }),
     consumer({

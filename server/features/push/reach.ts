@@ -12,10 +12,10 @@ const selectWithPush = preparedInPractice((scope, _: void) => {
 });
 
 /** The devices with a ticket in this practice that a push can reach. */
-export const devicesWithPush = async (scope: Scope): Promise<ReadonlySet<string>> =>
-  new Set((await selectWithPush(scope)).map(row => row.deviceRef));
+export const devicesWithPush = (scope: Scope): Promise<ReadonlySet<string>> =>
+  scope.remember('devicesWithPush', async fresh => new Set((await selectWithPush(fresh)).map(row => row.deviceRef)));
 
-const selectAddressFor = preparedByTable((table: 'cards' | 'messages' | 'tickets') =>
+const selectAddressFor = preparedByTable((table: 'cards' | 'messages') =>
   preparedInPractice((scope, id: string) =>
     scope.shared
       .selectFrom('pushAddresses')
@@ -32,7 +32,7 @@ const selectAddressFor = preparedByTable((table: 'cards' | 'messages' | 'tickets
 );
 
 /** Whether a push can reach the device that this row belongs to. */
-export const canReach = async (scope: Scope, table: 'cards' | 'messages' | 'tickets', id: string): Promise<boolean> =>
+export const canReach = async (scope: Scope, table: 'cards' | 'messages', id: string): Promise<boolean> =>
   (await selectAddressFor(table)(scope, id)).length > 0;
 
 /** An address belongs to no practice, so the boards that show its device have to be told. */
