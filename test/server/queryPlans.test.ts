@@ -78,6 +78,9 @@ test('no route and no job reads a whole table', {timeout: 300_000}, async () => 
     expect([...new Set(ofOneQueue.map(([text]) => planOnSqlite(server, text)[0].match(/INDEX (\w+)/)[1]))]).toEqual([
       'slots_queueId_practiceId_start',
     ]);
+  // Without statistics SQLite may rate the practice's index higher, and go through all its rows to find a few.
+  const byId = queries.filter(([text]) => !onPostgres && /where [^(]*"id" (in \(|= \?)/.test(text));
+  expect(byId.map(([text]) => text).filter(text => !/autoindex/.test(planOnSqlite(server, text)[0]))).toEqual([]);
   expect(queries.length).toBeGreaterThan(150);
   expect(scans.filter(scan => !mayScan(scan)).map(({table, text}) => `${table}: ${text}`)).toEqual([]);
 });

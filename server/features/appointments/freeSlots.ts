@@ -1,10 +1,9 @@
-import type {SelectQueryBuilder} from 'kysely';
+import type {Expression, ExpressionBuilder, SqlBool} from 'kysely';
 import {FIRST_FREE_DAYS, type FreeDays, type FreeSlot} from '../../../src/common/contract/slots';
 import {bookableSpan} from '../../../src/common/domain/booking';
 import {daysBetween} from '../../../src/common/domain/calendar';
 import {addDays, DAY, dayOf, instantOf, iso, MINUTE, type Day, type Instant} from '../../../src/common/domain/time';
 import type {Tables} from '../../adapters/database/tables';
-import type {PracticeQueries} from '../../core/practiceQueries';
 import {preparedInPractice} from '../../core/preparedInPractice';
 import type {Scope} from '../../core/scope';
 import {closedDaysOf} from '../holidays/closedDays';
@@ -30,7 +29,7 @@ const NEAR_DAYS = 14;
 
 type Offer = (filter: SlotFilter) => Bounds;
 
-/** With `within`, the one definition of what a patient may book: free, within notice and horizon, not on a closed day. */
+/** With `isOffered`, the one definition of what a patient may book: free, within notice and horizon, not on a closed day. */
 async function slotsOnOffer(scope: Scope): Promise<Offer> {
   const {practice, now} = scope;
   const {timeZone} = practice;
@@ -47,35 +46,39 @@ async function slotsOnOffer(scope: Scope): Promise<Offer> {
   });
 }
 
-function within(
-  scope: PracticeQueries,
-  {from, before, queueId, closed}: Bounds,
-): SelectQueryBuilder<Tables, 'slots', object> {
-  let slots = scope.from('slots').where('state', '=', 'free').where('start', '>=', from).where('start', '<', before);
-  if (queueId) slots = slots.where('queueId', '=', queueId);
-  if (closed.length > 0) slots = slots.where(eb => eb.or([eb('day', 'not in', closed), eb.ref('evenIfClosed')]));
-  return slots;
-}
+const isOffered =
+  ({from, before, queueId, closed}: Bounds) =>
+  (eb: ExpressionBuilder<Tables, 'slots'>): Expression<SqlBool> =>
+    eb.and([
+      eb('state', '=', 'free'),
+      eb('start', '>=', from),
+      eb('start', '<', before),
+      ...(queueId ? [eb('queueId', '=', queueId)] : []),
+      ...(closed.length > 0 ? [eb.or([eb('day', 'not in', closed), eb.ref('evenIfClosed')])] : []),
+    ]);
 
 const selectOffered = preparedInPractice((scope, bounds: Bounds) =>
-  within(scope, bounds).select(['id', 'queueId', 'start', 'minutes']).orderBy('start').orderBy('queueId'),
+  scope
+    .from('slots')
+    .where(isOffered(bounds))
+    .select(['id', 'queueId', 'start', 'minutes'])
+    .orderBy('start')
+    .orderBy('queueId'),
 );
 
 const selectIfOffered = preparedInPractice((scope, {id, bounds}: {id: string; bounds: Bounds}) =>
-  within(scope, bounds).select('start').where('id', '=', id),
+  scope.from('slots').select('start').where('id', '=', id).where(isOffered(bounds)),
 );
 
 const markIfOffered = preparedInPractice((scope, {id, bounds}: {id: string; bounds: Bounds}) =>
-  scope
-    .update('slots')
-    .set({state: 'booked'})
-    .where('id', 'in', within(scope, bounds).select('id').where('id', '=', id))
-    .returningAll(),
+  scope.update('slots').set({state: 'booked'}).where('id', '=', id).where(isOffered(bounds)).returningAll(),
 );
 
 const edgeQuery = (order: 'asc' | 'desc'): ((scope: Scope, bounds: Bounds) => Promise<{day: Day}[]>) =>
   preparedInPractice((scope, bounds: Bounds) =>
-    within(scope, bounds)
+    scope
+      .from('slots')
+      .where(isOffered(bounds))
       .select('day')
       .orderBy('start', order)
       .limit(eb => eb.lit(1)),

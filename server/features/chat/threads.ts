@@ -16,7 +16,10 @@ async function loadInbox(scope: Scope): Promise<Inbox> {
   const threads = await scope.from('threads').selectAll().orderBy('rev', 'desc').orderBy('id').execute();
   const messages: Inbox['messages'] = new Map();
   for (const column of ['lastMessageId', 'namingMessageId'] as const) {
-    const named = scope.from('messages').selectAll().where('id', 'in', scope.from('threads').select(column));
+    const named = scope
+      .from('threads')
+      .innerJoin(scope.from('messages').selectAll().as('named'), 'named.id', `threads.${column}`)
+      .selectAll('named');
     for (const row of await named.execute()) messages.set(row.id, row);
   }
   const unread: Inbox['unread'] = new Map(threads.map(thread => [thread.id, []]));
