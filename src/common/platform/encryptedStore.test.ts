@@ -57,20 +57,21 @@ test('a slow write cannot undo a later removal, and a failed one holds nothing u
   expect(await store.getItem('name')).toBe('kept');
 });
 
-test('a locked keychain is an error, not a missing value, and is asked again', async () => {
+async function storeLockedOnce() {
   const disk = diskWith();
   await encryptedStore(disk, keyOf(1)).setItem('device', 'id');
   const answers = [() => Promise.reject(new Error('locked')), keyOf(1)];
-  const store = encryptedStore(disk, () => answers.shift()!());
+  return encryptedStore(disk, () => answers.shift()!());
+}
+
+test('a locked keychain is an error, not a missing value, and is asked again', async () => {
+  const store = await storeLockedOnce();
   await expect(store.getItem('device')).rejects.toThrow('locked');
   expect(await store.getItem('device')).toBe('id');
 });
 
 test('a value that could not be read is not replaced by what the app made up in its place', async () => {
-  const disk = diskWith();
-  await encryptedStore(disk, keyOf(1)).setItem('device', 'id');
-  const answers = [() => Promise.reject(new Error('locked')), keyOf(1)];
-  const store = encryptedStore(disk, () => answers.shift()!());
+  const store = await storeLockedOnce();
   await expect(store.getItem('device')).rejects.toThrow('locked');
   await expect(store.setItem('device', 'a new id')).rejects.toThrow('not replaced');
   expect(await store.getItem('device')).toBe('id');
