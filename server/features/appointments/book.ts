@@ -3,7 +3,7 @@ import {bookingProblems} from '../../../src/common/contract/bookings';
 import {endOf, holdsMostBookings, reminderTime} from '../../../src/common/domain/booking';
 import type {Language} from '../../../src/common/domain/languages';
 import {LIMITS} from '../../../src/common/domain/limits';
-import {dayOf, MINUTE, RETENTION} from '../../../src/common/domain/time';
+import {dayOf, RETENTION} from '../../../src/common/domain/time';
 import type {Sealed} from '../../adapters/crypto/seal';
 import {refuseFutureBirth} from '../../core/birthDate';
 import {Refusal} from '../../core/refusal';
@@ -14,7 +14,7 @@ import {moveCards, tellPatient} from './bookingCards';
 import {freeSlotOf} from './cancel';
 import {withdrawLostOffers, withdrawOffer} from './earlierSlots';
 import {takeOffered} from './freeSlots';
-import {bookingsOfDevice, findSlot, updateBooking, type Booker} from './queries';
+import {bookingsOfDevice, endsAfter, findSlot, updateBooking, type Booker} from './queries';
 import type {BookingRow, SlotRow} from './tables';
 
 interface Details {
@@ -31,7 +31,7 @@ const markUnlessOver = preparedInPractice((scope, id: string) =>
     .set({state: 'booked'})
     .where('id', '=', id)
     .where('state', '=', 'free')
-    .where(eb => eb(eb('start', '+', eb('minutes', '*', MINUTE)), '>', scope.now))
+    .where(endsAfter(scope.now))
     .returningAll(),
 );
 

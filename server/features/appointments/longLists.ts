@@ -1,4 +1,5 @@
 import type {FreeSlot, slotRoutes} from '../../../src/common/contract/slots';
+import {lastBookableDay} from '../../../src/common/domain/booking';
 import {addDays, dayOf, type Day} from '../../../src/common/domain/time';
 import type {OwnTransactions, Request} from '../../core/feature';
 import type {Scope} from '../../core/scope';
@@ -12,7 +13,7 @@ const LONG_LIST = 5000;
 
 async function readStep(scope: Scope, filter: SlotFilter): Promise<{slots: FreeSlot[]; nextDay?: Day}> {
   const today = dayOf(scope.now, scope.practice.timeZone);
-  const horizon = addDays(today, scope.practice.bookingHorizonDays);
+  const horizon = lastBookableDay(scope.practice, scope.now);
   const from = filter.from && filter.from > today ? filter.from : today;
   const last = filter.until && filter.until < horizon ? filter.until : horizon;
   if (from > last) return {slots: []};

@@ -1,5 +1,7 @@
+import type {Expression, ExpressionBuilder, SqlBool} from 'kysely';
 import type {StaffBooking} from '../../../src/common/contract/bookings';
-import {instantOf, iso, type Day, type Instant} from '../../../src/common/domain/time';
+import {instantOf, iso, MINUTE, type Day, type Instant} from '../../../src/common/domain/time';
+import type {Tables} from '../../adapters/database/tables';
 import type {Patient, Staff} from '../../core/caller';
 import {found} from '../../core/refusal';
 import type {Scope} from '../../core/scope';
@@ -11,6 +13,12 @@ export const spanOfDays = ({practice}: Scope, from: Day, until: Day): {from: Ins
   from: instantOf(from, '00:00', practice.timeZone),
   before: instantOf(until, '24:00', practice.timeZone),
 });
+
+/** `endOf` as a condition on slots. */
+export const endsAfter =
+  (now: Instant) =>
+  (eb: ExpressionBuilder<Tables, 'slots'>): Expression<SqlBool> =>
+    eb(eb('start', '+', eb('minutes', '*', MINUTE)), '>', now);
 
 export const findSlot = async (scope: Scope, id: string): Promise<SlotRow> => found(await scope.findRow('slots', id));
 

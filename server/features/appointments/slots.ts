@@ -5,7 +5,7 @@ import {slotProblems, type CalendarSlot} from '../../../src/common/contract/slot
 import {endOf} from '../../../src/common/domain/booking';
 import {LIMITS} from '../../../src/common/domain/limits';
 import {overlapping, planSeries, seriesSpan, type Series} from '../../../src/common/domain/series';
-import {DAY, dayOf, iso, MINUTE, wallTimeOf, type Day} from '../../../src/common/domain/time';
+import {DAY, dayOf, iso, wallTimeOf, type Day} from '../../../src/common/domain/time';
 import {Refusal} from '../../core/refusal';
 import type {Scope} from '../../core/scope';
 import {closedDaysOf} from '../holidays/closedDays';
@@ -13,7 +13,7 @@ import {findQueue} from '../queues/queues';
 import {cancelByPractice} from './cancel';
 import {offerEarlier, withdrawLostOffers} from './earlierSlots';
 import {slotView} from './freeSlots';
-import {bookingInSlot, bookingView, findSlot, spanOfDays, standingBookings} from './queries';
+import {bookingInSlot, bookingView, endsAfter, findSlot, spanOfDays, standingBookings} from './queries';
 import type {BookingRow, SlotRow} from './tables';
 
 interface QueueDays {
@@ -124,7 +124,7 @@ export async function cancelDays(scope: Scope, days: QueueDays): Promise<{slots:
     .where('start', '>=', span.from)
     .where('start', '<', span.before)
     .where('state', '!=', 'cancelled')
-    .where(eb => eb(eb('start', '+', eb('minutes', '*', MINUTE)), '>', scope.now))
+    .where(endsAfter(scope.now))
     .$if(arrived.length > 0, slots => slots.where('id', 'not in', arrived))
     .executeTakeFirstOrThrow();
   const bookings: BookingRow[] = [];

@@ -1,5 +1,5 @@
 import {LIMITS} from './limits';
-import {addDays, dayOf, instantOf, MINUTE, queueDayOf, wallTimeOf, type Instant} from './time';
+import {addDays, dayOf, instantOf, MINUTE, queueDayOf, wallTimeOf, type Day, type Instant} from './time';
 
 export interface Timed {
   start: Instant;
@@ -21,9 +21,12 @@ export const isOver = ({start, minutes}: {start: string; minutes: number}, now: 
 
 /** Patients may book slots that start from `from` and before `before`. The horizon's last day counts whole. */
 export function bookableSpan(rules: BookingRules, now: Instant): {from: Instant; before: Instant} {
-  const lastDay = addDays(dayOf(now, rules.timeZone), rules.bookingHorizonDays);
+  const lastDay = lastBookableDay(rules, now);
   return {from: now + rules.bookingNoticeMinutes * MINUTE, before: instantOf(lastDay, '24:00', rules.timeZone)};
 }
+
+export const lastBookableDay = (rules: BookingRules, now: Instant): Day =>
+  addDays(dayOf(now, rules.timeZone), rules.bookingHorizonDays);
 
 export const holdsMostBookings = (held: readonly {state: string; start: Instant}[], now: Instant): boolean =>
   held.filter(({state, start}) => state !== 'cancelled' && start > now).length >= LIMITS.futureBookings;

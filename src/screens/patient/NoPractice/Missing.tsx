@@ -3,6 +3,7 @@ import {useDevice} from '../../../common/api/identity';
 import {useKept, type ExpectedVisit} from '../../../common/data/patient/kept';
 import {TimeZoneContext} from '../../../common/data/practice';
 import {useNow} from '../../../common/data/useTimes';
+import {isOver} from '../../../common/domain/booking';
 import {MINUTE} from '../../../common/domain/time';
 import {useWords} from '../../../common/i18n';
 import {SlotSummary} from '../../../components/booking/SlotSummary';
@@ -35,9 +36,7 @@ export default function Missing({code, onLeave}: {code: string; onLeave: () => v
   const t = useWords();
   const saved = useDevice(device => device.savedPractices.find(practice => practice.code === code));
   const now = useNow(MINUTE);
-  const visits = useKept(kept => kept.visits).filter(
-    visit => visit.code === code && Date.parse(visit.start) + visit.minutes * MINUTE > now,
-  );
+  const visits = useKept(kept => kept.visits).filter(visit => visit.code === code && !isOver(visit, now));
   const wasKnown = saved !== undefined || visits.length > 0;
   return (
     <PatientScreen

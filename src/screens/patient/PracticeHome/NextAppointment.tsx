@@ -1,6 +1,7 @@
 import type {ReactElement} from 'react';
 import {useMyBookings} from '../../../common/data/patient/myBookings';
 import {useNow} from '../../../common/data/useTimes';
+import {isOver} from '../../../common/domain/booking';
 import {MINUTE} from '../../../common/domain/time';
 import {useWords} from '../../../common/i18n';
 import {List} from '../../../components/List';
@@ -11,9 +12,7 @@ export function NextAppointment({onOpen}: {onOpen: () => void}): ReactElement | 
   const t = useWords();
   const when = useWhen();
   const now = useNow(MINUTE);
-  const next = useMyBookings().data?.items.find(
-    ({state, start, minutes}) => state === 'booked' && Date.parse(start) + minutes * MINUTE > now,
-  );
+  const next = useMyBookings().data?.items.find(booking => booking.state === 'booked' && !isOver(booking, now));
   if (!next) return null;
   return (
     <List>
