@@ -33,11 +33,15 @@ const STEPS = {
   'Browser tests': 'npx playwright test',
 };
 
-const results = Object.entries(STEPS).map(([name, command]) => {
-  if (!command) return {name, result: 'SKIPPED: PostgreSQL is not installed'};
-  console.log(`\n== ${name}`);
-  return {name, result: run(command) ? 'passed' : 'FAILED'};
-});
-
-console.log(`\n${results.map(({name, result}) => `${name}: ${result}`).join('\n')}`);
-process.exitCode = results.some(({result}) => result === 'FAILED') ? 1 : 0;
+// Stops at the first failure, so that what failed stands at the end of the output.
+const results = [];
+for (const [name, command] of Object.entries(STEPS)) {
+  if (process.exitCode) results.push(`${name}: not run`);
+  else if (!command) results.push(`${name}: SKIPPED: PostgreSQL is not installed`);
+  else {
+    console.log(`\n== ${name}`);
+    process.exitCode = run(command) ? 0 : 1;
+    results.push(`${name}: ${process.exitCode ? 'FAILED' : 'passed'}`);
+  }
+}
+console.log(`\n${results.join('\n')}`);

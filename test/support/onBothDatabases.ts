@@ -1,5 +1,5 @@
 import {expect, inject, onTestFinished} from 'vitest';
-import {createDatabase} from './postgres';
+import {createDatabase, dropDatabase} from './postgres';
 import {startTestServer, type TestServer, type TestServerOptions} from './server';
 
 declare module 'vitest' {
@@ -13,9 +13,16 @@ export const onPostgres = inject('postgresUrl') !== undefined;
 
 export const newDatabaseUrl = async () => (onPostgres ? createDatabase(inject('postgresUrl')) : undefined);
 
+/** Dropped after the test: kept to the end of a run, the databases take gigabytes. */
+async function databaseOfThisTest() {
+  const url = await newDatabaseUrl();
+  if (url) onTestFinished(async () => void (await dropDatabase(inject('postgresUrl'), url)));
+  return url;
+}
+
 /** A server for this test alone. An error in its log fails the test, unless `logsErrors` expects one. */
 export async function testServer({logsErrors = false, ...options}: TestServerOptions & {logsErrors?: boolean} = {}) {
-  const DATABASE_URL = options.env?.DATABASE_URL ?? (await newDatabaseUrl());
+  const DATABASE_URL = options.env?.DATABASE_URL ?? (await databaseOfThisTest());
   const server = await startTestServer({...options, env: {DATABASE_URL, ...options.env}});
   onTestFinished(async () => {
     await server.close();

@@ -65,3 +65,6 @@ export async function createDatabase(clusterUrl: string) {
   await query(clusterUrl, `create database ${name}`);
   return new URL(name, clusterUrl).href;
 }
+
+export const dropDatabase = (clusterUrl: string, url: string) =>
+  query(clusterUrl, `drop database ${new URL(url).pathname.slice(1)} with (force)`);
