@@ -11,7 +11,7 @@ import {readConfig} from '../../server/config';
 import {DAY} from '../../src/common/domain/time';
 import {startMailbox} from '../support/mailbox';
 import {testServer} from '../support/onBothDatabases';
-import {freePort} from '../support/postgres';
+import {reservePort} from '../support/ports';
 import {runCommand} from '../support/process';
 import {scratchFolder} from '../support/scratchFolder';
 
@@ -49,7 +49,7 @@ test('doctor passes a sound set-up, and names what to mend in a broken one', asy
   const broken = await runCommand(['doctor'], {
     ...env,
     MASTER_KEY_FILE: `${env.MASTER_KEY_FILE}.lost`,
-    SMTP_URL: `smtp://127.0.0.1:${await freePort()}`,
+    SMTP_URL: `smtp://127.0.0.1:${await reservePort()}`,
     ...(await certificate(3)),
     SENTRY_DSN: 'key',
     ANDROID_APP_ID: 'de.example.app',
@@ -90,7 +90,7 @@ test('npm start names a Node that is too old', () => {
 });
 
 test('metrics are on a port of their own, by route template, with sweep and outbox lag', async () => {
-  const METRICS_PORT = String(await freePort());
+  const METRICS_PORT = String(await reservePort());
   const server = await testServer({env: {METRICS_PORT}});
   const {code, queueId} = await server.createPractice();
   await server.patient().post('/tickets', {queueId, patientName: 'Olena'});

@@ -2,7 +2,8 @@ import {randomBytes} from 'node:crypto';
 import {rmSync, statSync, writeFileSync} from 'node:fs';
 import {expect, test} from 'vitest';
 import {newDatabaseUrl, onPostgres, testServer} from '../support/onBothDatabases';
-import {freePort, query} from '../support/postgres';
+import {reservePort} from '../support/ports';
+import {query} from '../support/postgres';
 import {runCommand} from '../support/process';
 
 async function expectOneLine(env: Record<string, string>, pattern: RegExp) {
@@ -50,7 +51,7 @@ if (onPostgres) {
   test('a database that is down, or is not ours, stops the server with one line', async () => {
     const env = await stoppedServer();
     await expectOneLine(
-      {...env, DATABASE_URL: `postgres://127.0.0.1:${await freePort()}/x`},
+      {...env, DATABASE_URL: `postgres://127.0.0.1:${await reservePort()}/x`},
       /Cannot reach PostgreSQL/,
     );
     const foreign = await newDatabaseUrl();

@@ -9,6 +9,7 @@ import {connectFirestoreEmulator, getFirestore, setLogLevel} from 'firebase/fire
 import {jwtVerify} from 'jose';
 import {eventually} from './eventually';
 import {throwAwayKey} from './firebase';
+import {reservePort} from './ports';
 
 const onPath = (name: string) =>
   process.env.PATH.split(delimiter)
@@ -26,7 +27,7 @@ function findJar() {
 const JAR = findJar();
 export const NO_EMULATOR = JAR ? undefined : "SKIPPED: needs Java and Google's Firestore emulator; see docs/push.md";
 
-async function listening(onSocket?: (socket: Socket) => void) {
+async function listening(onSocket: (socket: Socket) => void) {
   const server = createServer(onSocket);
   await once(server.listen(0, '127.0.0.1'), 'listening');
   return {server, port: (server.address() as AddressInfo).port};
@@ -50,8 +51,7 @@ async function lineTo(port: number) {
 }
 
 export async function startFirestoreEmulator() {
-  const {server: placeholder, port} = await listening();
-  await once(placeholder.close(), 'close');
+  const port = await reservePort();
   const main = 'com.google.cloud.datastore.emulator.firestore.CloudFirestore';
   const args = ['start', '--host=127.0.0.1', `--port=${port}`, `--rules=${resolve('firestore.rules')}`];
   const java = spawn('java', ['-XX:TieredStopAtLevel=1', '-cp', JAR, main, ...args], {stdio: 'ignore'});

@@ -5,6 +5,7 @@ import {join, resolve} from 'node:path';
 import {clientOf, peopleOf} from './client';
 import {startMailbox} from './mailbox';
 import {newDatabaseUrl} from './onBothDatabases';
+import {reservePort} from './ports';
 import {spawnServer} from './process';
 import {MONDAY_MORNING} from './server';
 
@@ -26,8 +27,8 @@ export async function startOutsideServer() {
     renameSync(join(folder, 'next'), env.CLOCK_OFFSET_FILE);
   }
   setClock(MONDAY_MORNING);
-  const start = (more = {}) =>
-    spawnServer({...env, ...more}, {nodeArgs: ['--require', resolve('test/support/movedClock.cjs')]});
+  const PORT = String(await reservePort());
+  const start = () => spawnServer({...env, PORT}, {nodeArgs: ['--require', resolve('test/support/movedClock.cjs')]});
   let process = await start();
   const {url} = process;
   const {nobody, patient, signIn} = peopleOf(url, mailbox);
@@ -57,7 +58,7 @@ export async function startOutsideServer() {
     async restart(whileDown = () => {}) {
       await process.stop('SIGKILL');
       whileDown();
-      process = await start({PORT: new URL(url).port});
+      process = await start();
     },
     async close() {
       await process.stop();

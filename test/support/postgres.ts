@@ -1,20 +1,11 @@
 import {execFileSync} from 'node:child_process';
 import {randomUUID} from 'node:crypto';
 import {chownSync, mkdtempSync, rmSync} from 'node:fs';
-import {createServer} from 'node:net';
 import {tmpdir} from 'node:os';
 import {join} from 'node:path';
 import pg from 'pg';
 import {findPostgres} from '../../scripts/postgres.mjs';
-
-export function freePort() {
-  return new Promise<number>(resolve => {
-    const server = createServer().listen(0, '127.0.0.1', () => {
-      const {port} = server.address() as {port: number};
-      server.close(() => resolve(port));
-    });
-  });
-}
+import {reservePort} from './ports';
 
 /** PostgreSQL refuses to run as root. */
 function postgresUser() {
@@ -22,7 +13,10 @@ function postgresUser() {
   return process.getuid?.() === 0 ? {uid: id('-u'), gid: id('-g')} : undefined;
 }
 
-/** A throw-away cluster on loopback. Only a `durable` one syncs to disk. */
+/**
+ * A throw-away cluster on loopback. Only a `durable` one syncs to disk, and vacuums by itself: that would change query
+ * plans and remove files in the middle of a test.
+ */
 export async function startCluster({durable = false} = {}) {
   const bin = findPostgres();
   if (!bin) throw new Error('PostgreSQL is not installed');
@@ -31,8 +25,8 @@ export async function startCluster({durable = false} = {}) {
   if (user) chownSync(dir, user.uid, user.gid);
   const run = (program: string, ...args: string[]) =>
     void execFileSync(join(bin, program), args, {...user, cwd: dir, stdio: 'ignore'});
-  const port = await freePort();
-  const options = `-p ${port} -h 127.0.0.1 -k ${dir} -c max_connections=300 -c fsync=${durable ? 'on' : 'off'}`;
+  const port = await reservePort();
+  const options = `-p ${port} -h 127.0.0.1 -k ${dir} -c max_connections=300 -c fsync=${durable} -c autovacuum=${durable}`;
   const start = () => run('pg_ctl', '-D', 'data', '-l', 'log', '-o', options, '-w', 'start');
   const stop = () => run('pg_ctl', '-D', 'data', '-m', 'fast', '-w', 'stop');
   run('initdb', '-D', 'data', '-U', 'postgres', '-A', 'trust', '-E', 'UTF8', '--locale=C', '--no-sync');

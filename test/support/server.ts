@@ -6,6 +6,7 @@ import {readConfig} from '../../server/config';
 import {peopleOf} from './client';
 import {eventually} from './eventually';
 import {startMailbox} from './mailbox';
+import {reservePort} from './ports';
 
 /** Monday, 09:00 in Berlin. */
 export const MONDAY_MORNING = '2027-02-01T08:00:00Z';
@@ -43,8 +44,9 @@ export async function startTestServer({
     ...given,
   };
   const log: string[] = [];
-  const start = (more = {}) =>
-    startServer(readConfig({...env, ...more}), {clock: clock.now, webRoot, logTo: {write: line => log.push(line)}});
+  const config = {...env, PORT: String(await reservePort())};
+  const start = () =>
+    startServer(readConfig(config), {clock: clock.now, webRoot, logTo: {write: line => log.push(line)}});
   const cleanUp = async () => {
     await mailbox.close();
     rmSync(folder, {recursive: true, force: true});
@@ -73,7 +75,7 @@ export async function startTestServer({
     /** On the same port and data. */
     async restart() {
       await server.close();
-      server = await start({PORT: new URL(url).port});
+      server = await start();
       // The first request may still meet a kept-alive connection to the old server.
       await eventually(() =>
         fetch(`${url}/health`).then(

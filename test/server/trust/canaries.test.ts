@@ -8,7 +8,8 @@ import {HOUR, MINUTE, RETENTION} from '../../../src/common/domain/time';
 import {eventually} from '../../support/eventually';
 import {NO_EMULATOR, startFirestoreEmulator} from '../../support/firestoreEmulator';
 import {newDatabaseUrl, onPostgres, testServer} from '../../support/onBothDatabases';
-import {freePort, query, startCluster} from '../../support/postgres';
+import {reservePort} from '../../support/ports';
+import {query, startCluster} from '../../support/postgres';
 import {spawnCommand} from '../../support/process';
 import {browserSubscription, startPushService} from '../../support/pushService';
 import type {TestServer} from '../../support/server';
@@ -52,7 +53,7 @@ test('what patients type, and their device ids, are in no file, log, metric, mai
   const cluster = onPostgres ? await startCluster() : undefined;
   const pushes = await startPushService();
   onTestFinished(() => (pushes.close(), cluster?.remove()));
-  const METRICS_PORT = String(await freePort());
+  const METRICS_PORT = String(await reservePort());
   const env = {...pushes.env, METRICS_PORT, DATABASE_URL: cluster?.url};
   const server = await testServer({clock: stoppedClock(), env});
   const practice = await busyPractice(server);

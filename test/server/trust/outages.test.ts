@@ -5,6 +5,7 @@ import {SocketTransport} from '../../../src/common/live/socket';
 import {clientOf} from '../../support/client';
 import {eventually} from '../../support/eventually';
 import {onPostgres, secondServer, testServer} from '../../support/onBothDatabases';
+import {reservePort} from '../../support/ports';
 import {query, startCluster} from '../../support/postgres';
 import {portOf, spawnOn, startProxy} from './processes';
 
@@ -38,8 +39,9 @@ test.runIf(onPostgres)(
     await setUp.stop();
 
     const line = await startProxy(() => portOf(cluster.url));
-    const env = {PORT: '0', DATABASE_URL: `postgres://postgres@127.0.0.1:${line.port}/postgres`};
-    const servers = [await spawnOn(setUp, env), await spawnOn(setUp, env)];
+    const DATABASE_URL = `postgres://postgres@127.0.0.1:${line.port}/postgres`;
+    const start = async () => spawnOn(setUp, {DATABASE_URL, PORT: String(await reservePort())});
+    const servers = [await start(), await start()];
     let turn = 0;
     // It never learns that a server is dead, so clients keep meeting that one.
     const proxy = await startProxy(() => portOf(servers[turn++ % 2].url));
