@@ -1,4 +1,4 @@
-import {found} from '../../core/refusal';
+import {raiseRevision} from '../../core/revisions';
 import type {Services} from '../../core/services';
 import {sayFarewell} from '../privacy/farewell';
 
@@ -13,11 +13,10 @@ declare module '../../core/events' {
 export async function deletePractice({store, database}: Services, practiceId: string): Promise<void> {
   const change = await store.transaction(async transaction => {
     const {db, enqueue} = transaction;
+    // First, so that nobody joins or books after the farewell.
+    const last = {practiceId, rev: await raiseRevision(db, practiceId), tables: ['practices']};
     await sayFarewell(transaction, practiceId);
-    const {rev} = found(
-      await db.deleteFrom('practices').where('id', '=', practiceId).returning('rev').executeTakeFirst(),
-    );
-    const last = {practiceId, rev: rev + 1, tables: ['practices']};
+    await db.deleteFrom('practices').where('id', '=', practiceId).execute();
     await database.announce(db, last);
     enqueue({type: 'practice_deleted', practiceId});
     return last;

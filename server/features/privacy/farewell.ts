@@ -14,8 +14,11 @@ declare module '../../core/events' {
 
 /** Before a practice's rows go: notes everybody who still counts on it and can be reached. */
 export async function sayFarewell({db, enqueue, now}: Transaction, practiceId: string): Promise<void> {
-  const practice = await db.selectFrom('practices').select('code').where('id', '=', practiceId).executeTakeFirst();
-  if (!practice) return;
+  const practice = await db
+    .selectFrom('practices')
+    .select('code')
+    .where('id', '=', practiceId)
+    .executeTakeFirstOrThrow();
   const waiting = await db
     .selectFrom('tickets')
     .select('deviceRef')

@@ -71,8 +71,12 @@ export async function saveAddress(
 }
 
 export async function dropAddress(transaction: Transaction, by: 'id' | 'deviceRef', value: string): Promise<void> {
-  const dropped = transaction.db.deleteFrom('pushAddresses').where(by, '=', value).returning('deviceRef');
-  for (const {deviceRef} of await dropped.execute()) await reachChanged(transaction, deviceRef);
+  const {db} = transaction;
+  const held = await db.selectFrom('pushAddresses').select('deviceRef').where(by, '=', value).executeTakeFirst();
+  if (!held) return;
+  // Practices are locked before addresses, as when one is deleted.
+  await reachChanged(transaction, held.deviceRef);
+  await db.deleteFrom('pushAddresses').where(by, '=', value).execute();
 }
 
 /** Keeps addresses for a push that outlives the records it is about. Returns the devices that have one. */

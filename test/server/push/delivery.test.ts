@@ -4,6 +4,8 @@ import {describe, expect, test} from 'vitest';
 import {LANGUAGES} from '../../../src/common/domain/languages';
 import {HOUR, MINUTE, SECOND} from '../../../src/common/domain/time';
 import {eventually} from '../../support/eventually';
+import {onPostgres} from '../../support/onBothDatabases';
+import {query} from '../../support/postgres';
 import {browserSubscription} from '../../support/pushService';
 import {pushing} from './pushing';
 
@@ -263,6 +265,27 @@ test('deleting a practice tells once whoever has an appointment or still waits, 
     [['There is a notice for you. Please take a look.', {type: 'notice', path: `/p/${code}`}]],
     [],
   ]);
+});
+
+test.runIf(onPostgres)('whoever joins in the instant before a practice is deleted is told too', async () => {
+  const {service, server, admin, id, code, queueId} = await pushing();
+  const patient = server.patient();
+  await patient.put('/devices/me/push', {token: 'late'});
+  await server.catchUp();
+  const locked = "select 1 from pg_stat_activity where datname = current_database() and wait_event_type = 'Lock'";
+  const inLine = (count: number) =>
+    eventually(async () => (await query(server.env.DATABASE_URL, locked)).length >= count);
+
+  const requests = [];
+  await server.services.store.write(id, async () => {
+    requests.push(patient.post('/tickets', {queueId, patientName: 'Anna'}));
+    await inLine(1);
+    requests.push(admin.delete(`/practice?code=${code}`));
+    await inLine(2);
+  });
+  await Promise.all(requests);
+  await server.drainOutbox();
+  expect(service.acceptedFor('late').map(({message}) => message.data.type)).toContain('notice');
 });
 
 test('a farewell outlasts a busy push service, and the address goes once it has been said', async () => {
