@@ -1,15 +1,18 @@
 import type {
   DeleteQueryBuilder,
   DeleteResult,
+  Expression,
   Insertable,
   InsertQueryBuilder,
   InsertResult,
   SelectQueryBuilder,
+  SqlBool,
   UpdateQueryBuilder,
   UpdateResult,
 } from 'kysely';
 import type {Instant} from '../../src/common/domain/time';
 import type {Db, PracticeRow, PracticeTable, Tables} from '../adapters/database/tables';
+import {unexpired} from '../adapters/database/unexpired';
 import {readMarks, writeMarks} from './marks';
 import {forgetTables} from './memory';
 import {NOT_IN_MEMORY, writingIn, type Sitting} from './sitting';
@@ -20,6 +23,7 @@ type Select<Table extends PracticeTable> = SelectQueryBuilder<Tables, Table, obj
 /** Kysely cannot type a query on a table that is itself a type parameter, so these are built untyped and cast. */
 interface Narrowable {
   where(column: string, operator: string, value: unknown): Narrowable;
+  where(condition: Expression<SqlBool>): Narrowable;
 }
 interface UntypedDb {
   selectFrom(table: string): Narrowable;
@@ -103,7 +107,7 @@ export class PracticeQueries {
 
   private narrow(query: Narrowable, table: string, expiry?: '>' | '<='): unknown {
     const owned = query.where(`${table}.practiceId`, '=', this.practice.id);
-    const expires = expiry && this.sitting.expiringTables.has(table);
-    return expires ? owned.where(`${table}.expiresAt`, expiry, this.now) : owned;
+    if (!expiry || !this.sitting.expiringTables.has(table)) return owned;
+    return expiry === '>' ? owned.where(unexpired(this.now, table)) : owned.where(`${table}.expiresAt`, '<=', this.now);
   }
 }

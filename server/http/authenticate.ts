@@ -6,6 +6,7 @@ import type {Instant} from '../../src/common/domain/time';
 import type {Claims} from '../adapters/crypto/tokens';
 import {prepared} from '../adapters/database/prepared';
 import type {Db} from '../adapters/database/tables';
+import {unexpired} from '../adapters/database/unexpired';
 import type {Caller, Patient} from '../core/caller';
 import {Refusal} from '../core/refusal';
 import type {Services} from '../core/services';
@@ -43,7 +44,7 @@ const selectSession = prepared((db, {sid, practiceId, now}: {sid: string; practi
     .select(['sessions.accountId', 'accounts.email', 'members.practiceId', 'members.role'])
     .select(['sessions.secondFactorAt', 'secondFactors.confirmedAt', 'practices.requireSecondFactor'])
     .where('sessions.id', '=', sid)
-    .where('sessions.expiresAt', '>', now),
+    .where(unexpired(now, 'sessions')),
 );
 
 async function holderOf(db: Db, now: Instant, claims: Claims, route: Route): Promise<Caller> {

@@ -1,6 +1,7 @@
 import {MINUTE, SECOND, type Instant} from '../../src/common/domain/time';
 import {prepared} from '../adapters/database/prepared';
 import type {Row} from '../adapters/database/tables';
+import {unexpired} from '../adapters/database/unexpired';
 import {RetryLater, type Consumer} from '../core/feature';
 import type {Services} from '../core/services';
 
@@ -23,7 +24,7 @@ const selectDue = prepared((db, {consumer, now}: {consumer: string; now: Instant
     .selectAll()
     .where('consumer', '=', consumer)
     .where('dueAt', '<=', now)
-    .where('expiresAt', '>', now)
+    .where(unexpired(now))
     .orderBy('dueAt')
     .limit(eb => eb.lit(AT_ONCE)),
 );

@@ -81,6 +81,9 @@ test('no route and no job reads a whole table', {timeout: 300_000}, async () => 
   // Without statistics SQLite may rate the practice's index higher, and go through all its rows to find a few.
   const byId = queries.filter(([text]) => !onPostgres && /where [^(]*"id" (in \(|= \?)/.test(text));
   expect(byId.map(([text]) => text).filter(text => !/autoindex/.test(planOnSqlite(server, text)[0]))).toEqual([]);
+  // PostgreSQL takes the expiry index only beside many practices, so here it is enough that a query lets it.
+  const mayWalkUnexpired = (text: string) => /"expiresAt" > /.test(text) && !/"expiresAt" <= /.test(text);
+  expect(queries.map(([text]) => text).filter(mayWalkUnexpired)).toEqual([]);
   expect(queries.length).toBeGreaterThan(150);
   expect(scans.filter(scan => !mayScan(scan)).map(({table, text}) => `${table}: ${text}`)).toEqual([]);
 });

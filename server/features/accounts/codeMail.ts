@@ -1,4 +1,5 @@
 import type {StaffLanguage} from '../../../src/common/domain/languages';
+import {unexpired} from '../../adapters/database/unexpired';
 import {consumer, type Consumer} from '../../core/feature';
 import type {Services} from '../../core/services';
 
@@ -34,7 +35,7 @@ export const codeMail = ({database, keys, mailer, clock}: Services): Consumer =>
         .selectFrom('signInCodes')
         .selectAll()
         .where('id', '=', codeId)
-        .where('expiresAt', '>', clock())
+        .where(unexpired(clock()))
         .executeTakeFirst();
       if (!row) return;
       const {email, code, language} = keys.open(row, 'letter');

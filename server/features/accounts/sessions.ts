@@ -1,6 +1,7 @@
 import {randomUUID} from 'node:crypto';
 import type {Session} from '../../../src/common/contract/accounts';
 import {DAY, HOUR, iso} from '../../../src/common/domain/time';
+import {unexpired} from '../../adapters/database/unexpired';
 import {found, notFound} from '../../core/refusal';
 import type {Services} from '../../core/services';
 import type {Transaction} from '../../core/store';
@@ -69,7 +70,7 @@ export async function listSessions({database, clock}: Services, {accountId, sess
     .selectFrom('sessions')
     .selectAll()
     .where('accountId', '=', accountId)
-    .where('expiresAt', '>', clock())
+    .where(unexpired(clock()))
     .orderBy('createdAt', 'desc')
     .execute();
   return rows.map(row => ({

@@ -3,6 +3,7 @@ import {commonProblems} from '../../../src/common/contract/problems';
 import type {StaffLanguage} from '../../../src/common/domain/languages';
 import {DAY, HOUR, MINUTE} from '../../../src/common/domain/time';
 import {isSameSecret} from '../../adapters/crypto/isSameSecret';
+import {unexpired} from '../../adapters/database/unexpired';
 import {isLoopback} from '../../config';
 import {countUse} from '../../core/counters';
 import {Refusal} from '../../core/refusal';
@@ -62,7 +63,7 @@ export async function redeemCode(
     .selectFrom('wrongTries')
     .selectAll()
     .where('id', '=', clientRef)
-    .where('expiresAt', '>', now)
+    .where(unexpired(now))
     .executeTakeFirst();
   if (tries && tries.total >= WRONG_TRIES_A_DAY) throw new Refusal(commonProblems.too_many_requests);
 
@@ -70,7 +71,7 @@ export async function redeemCode(
     .selectFrom('signInCodes')
     .selectAll()
     .where('emailRef', '=', emailRef)
-    .where('expiresAt', '>', now)
+    .where(unexpired(now))
     .orderBy('expiresAt', 'desc')
     .execute();
   // A phone may change networks between asking and typing; then any code in the mailbox will do.

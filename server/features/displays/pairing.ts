@@ -3,6 +3,7 @@ import {displayProblems, type Display} from '../../../src/common/contract/displa
 import {LIMITS} from '../../../src/common/domain/limits';
 import {iso, MINUTE, type Instant} from '../../../src/common/domain/time';
 import {randomCode} from '../../adapters/crypto/randomCode';
+import {unexpired} from '../../adapters/database/unexpired';
 import {found, invalidInput, Refusal} from '../../core/refusal';
 import type {Scope} from '../../core/scope';
 import type {Services} from '../../core/services';
@@ -38,7 +39,7 @@ export async function collectToken({database, keys, tokens, clock}: Services, se
       .leftJoin('displays', 'displays.id', 'pairings.displayId')
       .select(['pairings.displayId', 'displays.practiceId'])
       .where('pairings.id', '=', keys.hash('pairing', secret))
-      .where('pairings.expiresAt', '>', clock())
+      .where(unexpired(clock(), 'pairings'))
       .executeTakeFirst(),
   );
   return displayId && practiceId ? tokens.sign({displayId, practiceId}) : null;
@@ -59,7 +60,7 @@ export async function pairDisplay(scope: Scope, code: string, name: string): Pro
     .set({displayId: display.id, expiresAt: scope.now + PAIRING_LASTS})
     .where('code', '=', code)
     .where('displayId', 'is', null)
-    .where('expiresAt', '>', scope.now)
+    .where(unexpired(scope.now))
     .returning('id')
     .executeTakeFirst();
   if (!paired) throw invalidInput({code: {code: 'unknown_pairing_code'}});

@@ -1,4 +1,5 @@
 import {RETENTION} from '../../../src/common/domain/time';
+import {unexpired} from '../../adapters/database/unexpired';
 import {consumer, type Consumer} from '../../core/feature';
 import type {Services} from '../../core/services';
 import type {Transaction} from '../../core/store';
@@ -24,7 +25,7 @@ export async function sayFarewell({db, enqueue, now}: Transaction, practiceId: s
     .select('deviceRef')
     .where('practiceId', '=', practiceId)
     .where('state', '=', 'waiting')
-    .where('expiresAt', '>', now)
+    .where(unexpired(now))
     .execute();
   const booked = await db
     .selectFrom('bookings')

@@ -5,6 +5,7 @@ import type {Language} from '../../../src/common/domain/languages';
 import {MINUTE, type Instant} from '../../../src/common/domain/time';
 import type {Sealed} from '../../adapters/crypto/seal';
 import type {Db} from '../../adapters/database/tables';
+import {unexpired} from '../../adapters/database/unexpired';
 import type {Job} from '../../core/feature';
 import type {Services} from '../../core/services';
 import type {Transaction} from '../../core/store';
@@ -36,7 +37,7 @@ async function withoutRecords({database, clock}: Services, db: Db, deviceRefs: s
   const left = new Set(deviceRefs);
   for (const table of [...ofDevice].filter(name => ofPractice.has(name) && expiring.has(name)) as AnyRecords[]) {
     if (left.size === 0) break;
-    const records = db.selectFrom(table).select('deviceRef').distinct().where('expiresAt', '>', clock());
+    const records = db.selectFrom(table).select('deviceRef').distinct().where(unexpired(clock()));
     for (const {deviceRef} of await records.where('deviceRef', 'in', [...left]).execute()) left.delete(deviceRef);
   }
   return [...left];

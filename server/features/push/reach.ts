@@ -1,4 +1,5 @@
 import {preparedByTable} from '../../adapters/database/prepared';
+import {unexpired} from '../../adapters/database/unexpired';
 import {preparedInPractice} from '../../core/preparedInPractice';
 import type {Scope} from '../../core/scope';
 import type {Transaction} from '../../core/store';
@@ -42,7 +43,7 @@ export async function reachChanged({db, now, inPractice}: Transaction, deviceRef
     .select('practiceId')
     .distinct()
     .where('deviceRef', '=', deviceRef)
-    .where('expiresAt', '>', now)
+    .where(unexpired(now))
     // Always in the same order, since each takes a lock.
     .orderBy('practiceId')
     .execute();

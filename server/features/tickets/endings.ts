@@ -1,5 +1,6 @@
 import {ACTIVE_STATES, isActive} from '../../../src/common/domain/queue/states';
 import {SECOND} from '../../../src/common/domain/time';
+import {unexpired} from '../../adapters/database/unexpired';
 import type {Job} from '../../core/feature';
 import type {Scope} from '../../core/scope';
 import {forEachPractice} from '../../jobs/eachPractice';
@@ -18,7 +19,7 @@ export const endDays: Job = {
       .select('practiceId')
       .where('state', 'in', ACTIVE_STATES)
       .where('dayEndsAt', '<=', clock())
-      .where('expiresAt', '>', clock())
+      .where(unexpired(clock()))
       .groupBy('practiceId')
       .execute();
     const ids = due.map(({practiceId}) => practiceId);
