@@ -48,6 +48,7 @@ export async function startServer(config: Config, options: ServiceOptions & {web
   const {services, consumers, close} = await openServices(config, {...options, use: 'server'});
   try {
     const hub = new Hub(services);
+    services.onClose(() => hub.idle());
     const liveRefresh: Job = {name: 'live', every: 20 * SECOND, run: () => hub.refreshAll()};
     const jobs = [...features.flatMap(feature => feature.jobs ?? []), sweep, trimCaches, liveRefresh];
     const background = new Background(services, jobs, consumers);

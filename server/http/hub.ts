@@ -42,12 +42,24 @@ interface Watched {
   refreshing?: Promise<void>;
 }
 
+interface Built {
+  feed: Feed;
+  /** Those who were there before the view was made. */
+  subscribers: [Subscriber, hasView: boolean][];
+  json: string;
+  /** Without its revision. */
+  content: string;
+}
+
+const isPatients = ({request}: Feed): boolean => request.caller.kind === 'patient';
+
 /** Every view reads the practice's own row. */
 const EVERYTHING = ['practices'];
 
 /** Keeps subscribers current: rebuilds the views that read a changed table, and sends those that differ. */
 export class Hub {
   private readonly watched = new Map<string, Watched>();
+  private readonly underWay = new Set<Promise<void>>();
 
   constructor(private readonly services: Services) {
     services.store.on('changed', ({practiceId, tables}) => void this.refresh(practiceId, tables));
@@ -78,6 +90,11 @@ export class Hub {
     }
   }
 
+  /** Once the sockets are closed, this is the last of the hub's work with the database. */
+  async idle(): Promise<void> {
+    await Promise.all(this.underWay);
+  }
+
   private drop(practice: Watched, feed: Feed): void {
     practice.feeds.delete(feed.key);
     if (practice.feeds.size === 0) this.watched.delete(practice.id);
@@ -88,7 +105,8 @@ export class Hub {
     if (!practice) return undefined;
     for (const table of tables) practice.changed.add(table);
     practice.again = true;
-    return (practice.refreshing ??= this.refreshWhileDue(practice));
+    if (!practice.refreshing) this.underWay.add((practice.refreshing = this.refreshWhileDue(practice)));
+    return practice.refreshing;
   }
 
   private async refreshWhileDue(practice: Watched): Promise<void> {
@@ -103,6 +121,7 @@ export class Hub {
       );
       if (due.length > 0) await this.rebuild(practice, due, changed.length === 0 ? 'recall' : 'read');
     }
+    this.underWay.delete(practice.refreshing as Promise<void>);
     practice.refreshing = undefined;
   }
 
@@ -110,29 +129,43 @@ export class Hub {
   private async rebuild(practice: Watched, feeds: Feed[], how: 'read' | 'recall'): Promise<void> {
     const {store, log} = this.services;
     for (const feed of feeds) feed.due = false;
-    // Patients first: theirs are small, and the call is for them.
-    feeds.sort((a, b) => Number(b.request.caller.kind === 'patient') - Number(a.request.caller.kind === 'patient'));
     try {
-      const held = await store[how](practice.id, async scope => {
-        const heldBack: Feed[] = [];
-        for (const feed of feeds) if (!(await this.publish(practice, feed, scope.fork()))) heldBack.push(feed);
-        return heldBack;
-      });
+      const held = await store[how](practice.id, async scope => [
+        // Patients first: theirs are small, and the call is for them.
+        ...(await this.publish(practice, feeds.filter(isPatients), scope)),
+        ...(await this.publish(
+          practice,
+          feeds.filter(feed => !isPatients(feed)),
+          scope,
+        )),
+      ]);
       // The clock changed these views. They need a revision of their own, which an empty write gives.
       for (const feed of held) feed.due = true;
       if (held.length > 0) await store.write(practice.id, async () => {});
     } catch (error) {
       const refusal = asRefusal(error, log, 'live');
       if (refusal.status !== 503) return feeds.forEach(feed => this.end(practice, feed, refusal));
-      await sleep(SECOND, undefined, {ref: false});
+      await sleep(SECOND);
       for (const feed of feeds) feed.due = true;
       practice.again = true;
     }
   }
 
-  /** False when the view has changed but the revision has not. */
-  private async publish(practice: Watched, feed: Feed, scope: Scope): Promise<boolean> {
-    const {topic, endpoint, request, credentials} = feed;
+  /** Makes all views and then sends all, which is faster than taking turns. Returns the feeds that were held back. */
+  private async publish(practice: Watched, feeds: Feed[], scope: Scope): Promise<Feed[]> {
+    const views: Built[] = [];
+    for (const feed of feeds) {
+      const built = await this.build(practice, feed, scope.fork());
+      if (built) views.push(built);
+    }
+    const heldBack: Feed[] = [];
+    for (const built of views) if (!this.send(built, scope.rev)) heldBack.push(built.feed);
+    return heldBack;
+  }
+
+  /** Nothing for a feed that has to end. */
+  private async build(practice: Watched, feed: Feed, scope: Scope): Promise<Built | undefined> {
+    const {endpoint, request, credentials} = feed;
     const subscribers = [...feed.subscribers];
     let view: object;
     try {
@@ -144,21 +177,24 @@ export class Hub {
       if (error === NOT_IN_MEMORY) throw error;
       const refusal = asRefusal(error, this.services.log, endpoint.route.path);
       if (refusal.status === 503) throw error;
-      this.end(practice, feed, refusal);
-      return true;
+      return void this.end(practice, feed, refusal);
     }
     feed.tables = scope.tablesRead;
 
     const json = JSON.stringify(view);
-    const content = 'rev' in view ? json.replace(`"rev":${scope.rev}`, '') : json;
-    const differs = content !== feed.sent?.content;
-    if (differs && scope.rev === feed.sent?.rev) return false;
+    return {feed, subscribers, json, content: 'rev' in view ? json.replace(`"rev":${scope.rev}`, '') : json};
+  }
 
-    const message = `{"topic":${JSON.stringify(topic)},"rev":${scope.rev},"view":${json}}`;
+  /** False when the view has changed but the revision has not. */
+  private send({feed, subscribers, json, content}: Built, rev: number): boolean {
+    const differs = content !== feed.sent?.content;
+    if (differs && rev === feed.sent?.rev) return false;
+
+    const message = `{"topic":${JSON.stringify(feed.topic)},"rev":${rev},"view":${json}}`;
     for (const [subscriber, hasView] of subscribers) {
       if ((hasView && !differs) || !feed.subscribers.has(subscriber)) continue;
       feed.subscribers.set(subscriber, true);
-      feed.sent = {rev: scope.rev, content};
+      feed.sent = {rev, content};
       subscriber.send(message);
     }
     return true;

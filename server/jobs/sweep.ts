@@ -1,10 +1,12 @@
 import {setImmediate as letRequestsIn} from 'node:timers/promises';
+import type {SelectQueryBuilder} from 'kysely';
 import {MINUTE, type Instant} from '../../src/common/domain/time';
 import type {TableName} from '../adapters/database/database';
 import {prepared, preparedByTable} from '../adapters/database/prepared';
-import type {Db} from '../adapters/database/tables';
+import type {Db, Tables} from '../adapters/database/tables';
 import type {Job} from '../core/feature';
 import type {Services} from '../core/services';
+import {forEachPractice} from './eachPractice';
 import {gently} from './gently';
 
 const ROWS_READ_AT_ONCE = 2000;
@@ -36,49 +38,47 @@ async function ownersOfExpired(db: Db, table: AnyPracticeTable, now: Instant): P
 }
 
 /** Goes through the practice's own transaction, so that features can count what expires and screens follow. */
-async function sweepPractices({database, store, clock, log}: Services, tables: TableName[]): Promise<void> {
+async function sweepPractices(services: Services, tables: TableName[]): Promise<void> {
+  const {database, store, clock} = services;
   const due = new Map<string, AnyPracticeTable[]>();
   const now = clock();
   for (const table of tables as AnyPracticeTable[]) {
     for (const practiceId of await ownersOfExpired(database.db, table, now))
       due.set(practiceId, [...(due.get(practiceId) ?? []), table]);
   }
-  for (const [practiceId, dueTables] of due) {
-    await gently(database, () =>
+  await forEachPractice(services, 'sweep', [...due.keys()], practiceId =>
+    gently(database, () =>
       store.write(practiceId, async scope => {
+        const dueTables = due.get(practiceId) ?? [];
         for (const table of dueTables) await scope.emit({type: 'expiring', table});
         for (const table of dueTables) await scope.delete(table).where('expiresAt', '<=', scope.now).execute();
       }),
-    ).catch((err: unknown) => log.error({task: 'sweep', err}, 'a practice was not swept'));
-  }
+    ),
+  );
 }
 
-// A counter may have begun anew since it was found.
-const deleteIfExpired = preparedByTable((table: AnyOtherTable) =>
-  prepared((db, {id, now}: {id: string; now: Instant}) =>
-    db.deleteFrom(table).where('id', '=', id).where('expiresAt', '<=', now),
-  ),
+const deleteRow = preparedByTable((table: AnyOtherTable) =>
+  prepared((db, id: string) => db.deleteFrom(table).where('id', '=', id)),
 );
 
 async function sweepTable({database, clock}: Services, table: AnyOtherTable): Promise<void> {
   const now = clock();
-  const expired = database.db
-    .selectFrom(table)
-    .select('id')
-    .where('expiresAt', '<=', now)
-    .orderBy('expiresAt')
-    .limit(MOST_ROWS_IN_A_STEP);
-  const step = (rows: {id: string}[]): Promise<void> =>
+  const expired = (db: Db): SelectQueryBuilder<Tables, AnyOtherTable, {id: string}> =>
+    db.selectFrom(table).select('id').where('expiresAt', '<=', now).orderBy('expiresAt');
+  const step = (): Promise<void> =>
     database.write(async db => {
+      const rows = await expired(db)
+        .limit(MOST_ROWS_IN_A_STEP)
+        // A request that is renewing its counters may hold one and want the next: waiting for it would be a deadlock.
+        .$if(database.locksRows, query => query.forUpdate().skipLocked())
+        .execute();
       const endsAt = performance.now() + LONGEST_STEP;
       for (const {id} of rows) {
-        await deleteIfExpired(table)(db, {id, now});
+        await deleteRow(table)(db, id);
         if (performance.now() > endsAt) return;
       }
     });
-  for (let rows = await expired.execute(); rows.length > 0; rows = await expired.execute()) {
-    await gently(database, () => step(rows));
-  }
+  while (await expired(database.db).limit(1).executeTakeFirst()) await gently(database, step);
 }
 
 export const sweep: Job = {

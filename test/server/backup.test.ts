@@ -5,14 +5,11 @@ import {addDays, dayOf, MINUTE} from '../../src/common/domain/time';
 import {clientOf} from '../support/client';
 import {newDatabaseUrl, testServer} from '../support/onBothDatabases';
 import {runCommand, spawnCommand} from '../support/process';
-import {movableClock} from '../support/server';
+import {realClock} from '../support/server';
 import {scratchFolder} from '../support/scratchFolder';
 
-// The commands run on the real clock, so these servers do too.
-const realClock = () => movableClock(Date.now());
-
 async function busyPractice(env = {}) {
-  const server = await testServer({clock: realClock(), env});
+  const server = await testServer({clock: await realClock(), env});
   const practice = await server.createPractice();
   const {admin, queueId} = practice;
   const day = addDays(dayOf(Date.now(), 'Europe/Berlin'), 7);
@@ -51,7 +48,7 @@ test('a backup made on SQLite, beside the running server, restores into either d
   };
   expect(await runCommand(['restore', file], env)).toMatchObject({status: 0, stderr: ''});
 
-  const restored = await testServer({clock: realClock(), env});
+  const restored = await testServer({clock: await realClock(), env});
   const staff = await restored.signIn(admin.email);
   const rooms = await staff.request('GET', '/rooms');
   expect(rooms.body.items.map(room => room.name)).toEqual(['Raum 2']);

@@ -3,11 +3,11 @@ import {expect, test} from 'vitest';
 import {turnOnSecondFactor} from '../support/authenticator';
 import {testServer} from '../support/onBothDatabases';
 import {runCommand} from '../support/process';
-import {movableClock} from '../support/server';
+import {realClock} from '../support/server';
 
 /** The built command, in its own process, beside a running server on the same clock. */
 async function operated() {
-  const server = await testServer({clock: movableClock(Date.now())});
+  const server = await testServer({clock: await realClock()});
   const run = (...args: string[]) => runCommand(args, server.env);
   return {server, run, ...(await server.createPractice())};
 }

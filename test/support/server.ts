@@ -1,8 +1,11 @@
 import {mkdtempSync, rmSync} from 'node:fs';
 import {tmpdir} from 'node:os';
 import {join, resolve} from 'node:path';
+import {setTimeout as sleep} from 'node:timers/promises';
 import {startServer} from '../../server/app';
 import {readConfig} from '../../server/config';
+import {queueDaySpan} from '../../src/common/domain/queue/opening';
+import {MINUTE, queueDayOf, SECOND} from '../../src/common/domain/time';
 import {peopleOf} from './client';
 import {eventually} from './eventually';
 import {startMailbox} from './mailbox';
@@ -19,6 +22,16 @@ export function movableClock(start: string | number = MONDAY_MORNING) {
     advance: (milliseconds: number) => void (offset += milliseconds),
     set: (instant: string | number) => void (offset = new Date(instant).getTime() - Date.now()),
   };
+}
+
+/**
+ * For tests beside a command or an emulator, which read the real time. Tickets end with the queue's day, in the night,
+ * so just before that this waits for the next.
+ */
+export async function realClock() {
+  const dayEndsIn = queueDaySpan(queueDayOf(Date.now(), 'Europe/Berlin'), 'Europe/Berlin').until - Date.now();
+  if (dayEndsIn < MINUTE) await sleep(dayEndsIn + SECOND);
+  return movableClock(Date.now());
 }
 
 export interface TestServerOptions {

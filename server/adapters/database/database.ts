@@ -19,6 +19,8 @@ export interface Engine {
   db: Db;
   /** PostgreSQL's schema; SQLite has none. */
   schema?: string;
+  /** SQLite has one writer, and no locks on rows. */
+  locksRows: boolean;
   /** In the order of their creation, so that a row's owner comes before it. */
   tableNames: RawBuilder<{name: string}>;
   read<T>(work: (db: Db) => Promise<T>): Promise<T>;

@@ -65,6 +65,7 @@ export async function openPostgres(connectionString: string, log: Log, use: Use)
   return {
     db,
     schema: rows[0]?.schema,
+    locksRows: true,
     tableNames: sql`select c.relname as name from pg_class c join pg_namespace n on n.oid = c.relnamespace
       where n.nspname = current_schema() and c.relkind = 'r' order by c.oid`,
     read,

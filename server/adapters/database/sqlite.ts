@@ -128,6 +128,7 @@ export function openSqlite(dataDir: string, use: Use): Engine {
   // One connection in one process: whoever holds it is alone, and there is nobody to tell.
   return {
     db,
+    locksRows: false,
     read: work => db.connection().execute(work),
     snapshot: work => transaction('begin', work),
     write: work => commits.write(work),

@@ -4,7 +4,7 @@ import {openCalendar} from '../../support/appointments';
 import {clientOf} from '../../support/client';
 import {onPostgres, secondServer, testServer} from '../../support/onBothDatabases';
 import {spawnServer} from '../../support/process';
-import {movableClock} from '../../support/server';
+import {realClock} from '../../support/server';
 import {outcome} from '../../support/waitingRoom';
 
 const tally = (outcomes: string[]) =>
@@ -22,7 +22,7 @@ test("two people confirm at once; the winner's retry gets the same confirmation"
 });
 
 test('50 devices race for one slot, 100 times: one winner each time', {timeout: 900_000}, async () => {
-  const server = await testServer({clock: movableClock(Date.now())});
+  const server = await testServer({clock: await realClock()});
   const {addSlots, calendar} = await openCalendar(server);
   const from = addDays(dayOf(Date.now(), 'Europe/Berlin'), 2);
   const slots = await addSlots({from, startTime: '08:00', endTime: '16:20', minutes: 5, includeHolidays: true});

@@ -277,7 +277,9 @@ test.runIf(onPostgres)('whoever joins in the instant before a practice is delete
     eventually(async () => (await query(server.env.DATABASE_URL, locked)).length >= count);
 
   const requests = [];
-  await server.services.store.write(id, async () => {
+  // Locked but not changed, since only then does PostgreSQL keep those who wait in order.
+  await server.services.database.write(async db => {
+    await db.selectFrom('practices').select('id').where('id', '=', id).forUpdate().execute();
     requests.push(patient.post('/tickets', {queueId, patientName: 'Anna'}));
     await inLine(1);
     requests.push(admin.delete(`/practice?code=${code}`));

@@ -15,7 +15,7 @@ import {checkFirestore} from '../../../server/features/firestore/check';
 import {DAY, HOUR, MINUTE} from '../../../src/common/domain/time';
 import {NO_EMULATOR, startFirestoreEmulator} from '../../support/firestoreEmulator';
 import {onPostgres, testServer} from '../../support/onBothDatabases';
-import {movableClock} from '../../support/server';
+import {realClock} from '../../support/server';
 import {openWaitingRoom} from '../../support/waitingRoom';
 
 test('without a Firebase project there is no session', async () => {
@@ -33,7 +33,7 @@ describe.skipIf(NO_EMULATOR)(NO_EMULATOR ?? "in Google's emulator", {timeout: 30
   async function mirrored() {
     const project = await emulator.project();
     onTestFinished(project.close);
-    const room = await openWaitingRoom({env: project.env, clock: movableClock(Date.now())});
+    const room = await openWaitingRoom({env: project.env, clock: await realClock()});
     // A transaction that an outage cuts off keeps its lock in Firestore for a minute.
     const patiently = {timeout: 240_000};
     return {

@@ -5,7 +5,7 @@ import type {Transport} from '../../../src/common/live/transport';
 import {DAY, MINUTE} from '../../../src/common/domain/time';
 import {eventually} from '../../support/eventually';
 import {NO_EMULATOR, startFirestoreEmulator} from '../../support/firestoreEmulator';
-import {movableClock} from '../../support/server';
+import {realClock} from '../../support/server';
 import {openWaitingRoom} from '../../support/waitingRoom';
 
 // Like a browser's, it throws nothing when it cannot connect.
@@ -32,7 +32,7 @@ describe.each(['WebSocket', 'Firestore'])('%s', kind => {
     async function setting() {
       const project = await emulator?.project();
       onTestFinished(() => project?.close());
-      const room = await openWaitingRoom({env: project?.env, clock: movableClock(Date.now())});
+      const room = await openWaitingRoom({env: project?.env, clock: await realClock()});
       const signIns = [];
       onTestFinished(() => Promise.all(signIns.map(terminate)).then(() => {}));
 
@@ -73,7 +73,11 @@ describe.each(['WebSocket', 'Firestore'])('%s', kind => {
             if ('changed' in update) fetching = fetching.then(fetchView);
             else seen.push('view' in update ? update.view : {code: update.problem.code});
           });
-          return {seen, stop, shows: part => expect.poll(() => seen.at(-1), {timeout: 60_000}).toMatchObject(part)};
+          return {
+            seen,
+            stop: () => (stop(), fetching),
+            shows: part => expect.poll(() => seen.at(-1), {timeout: 60_000}).toMatchObject(part),
+          };
         }
         return {transport, watch};
       }
@@ -137,7 +141,7 @@ describe.each(['WebSocket', 'Firestore'])('%s', kind => {
       const [ticket, practice] = [app.watch(`tickets/${anna.id}`), app.watch(`practices/${code}`)];
       await ticket.shows({state: 'waiting'});
       await practice.shows({queues: [{length: 1}]});
-      ticket.stop();
+      await ticket.stop();
       await callNext();
       await practice.shows({queues: [{length: 0}]});
       expect(ticket.seen.at(-1).state).toBe('waiting');

@@ -102,24 +102,28 @@ test('a backup of a busy practice holds no 24-hour record, and restores whole af
   await run(server, ['restore', file], {DATA_DIR: `${server.env.DATA_DIR}-new`, DATABASE_URL: await newDatabaseUrl()});
 });
 
-test.skipIf(NO_EMULATOR)(NO_EMULATOR ?? 'the mirror holds nothing typed, and a day later no patient', async () => {
-  const emulator = await startFirestoreEmulator();
-  const project = await emulator.project();
-  onTestFinished(() => (project.close(), emulator.stop()));
-  // Its pushes have nowhere to go, and each is logged as refused.
-  const server = await testServer({clock: stoppedClock(), env: project.env, logsErrors: true});
-  const practice = await busyPractice(server);
-  const mirror = async () => JSON.stringify(await project.everything());
-  const mirrored = (text: string) => async () => (await mirror()).includes(text);
+test.skipIf(NO_EMULATOR)(
+  NO_EMULATOR ?? 'the mirror holds nothing typed, and a day later no patient',
+  {timeout: 300_000},
+  async () => {
+    const emulator = await startFirestoreEmulator();
+    const project = await emulator.project();
+    onTestFinished(() => (project.close(), emulator.stop()));
+    // Its pushes have nowhere to go, and each is logged as refused.
+    const server = await testServer({clock: stoppedClock(), env: project.env, logsErrors: true});
+    const practice = await busyPractice(server);
+    const mirror = async () => JSON.stringify(await project.everything());
+    const mirrored = (text: string) => async () => (await mirror()).includes(text);
 
-  await eventually(mirrored(practice.call.id), 'the last ticket in the mirror', 60_000);
-  await eventually(mirrored(practice.patients[1].records.reply.id), 'the last message in the mirror', 60_000);
-  expect(leaked(await mirror(), secretsOf(practice))).toEqual([]);
+    await eventually(mirrored(practice.call.id), 'the last ticket in the mirror', 60_000);
+    await eventually(mirrored(practice.patients[1].records.reply.id), 'the last message in the mirror', 60_000);
+    expect(leaked(await mirror(), secretsOf(practice))).toEqual([]);
 
-  const {tickets, messages} = await allRows(server);
-  const devices = practice.patients.map(({device}) => deviceRefOf(server.services, device.deviceId));
-  const traces = [...devices, ...[...tickets, ...messages].map(({id}) => String(id))];
-  server.clock.advance(RETENTION + MINUTE);
-  await server.catchUp();
-  await expect.poll(async () => leaked(await mirror(), traces), {timeout: 60_000}).toEqual([]);
-});
+    const {tickets, messages} = await allRows(server);
+    const devices = practice.patients.map(({device}) => deviceRefOf(server.services, device.deviceId));
+    const traces = [...devices, ...[...tickets, ...messages].map(({id}) => String(id))];
+    server.clock.advance(RETENTION + MINUTE);
+    await server.catchUp();
+    await expect.poll(async () => leaked(await mirror(), traces), {timeout: 60_000}).toEqual([]);
+  },
+);
