@@ -11,12 +11,14 @@ import {deviceLanguages} from '../src/common/platform/locale';
 // Whoever has chosen another language has been here before, and holds its words already.
 PATIENT_BUNDLES[pickLanguage(deviceLanguages(), LANGUAGES) ?? 'en']().catch(() => {});
 
-async function lookUp(): Promise<(Reply<Practice> & {code: string}) | null> {
+async function lookUp(): Promise<(Reply<Practice> & {code: string; clockOffset: number}) | null> {
   const code = readPracticeCode(location.pathname);
   if (!code) return null;
   const response = await fetch(`/practices/${code}`);
   if (!response.ok) return null;
-  return {code, answer: (await response.json()) as Practice, rev: Number(response.headers.get(HEADERS.revision))};
+  const clockOffset = Number(response.headers.get(HEADERS.now)) - Date.now();
+  const rev = Number(response.headers.get(HEADERS.revision));
+  return {code, clockOffset, rev, answer: (await response.json()) as Practice};
 }
 
 export const lookedUp = lookUp().catch(() => null);

@@ -3,6 +3,7 @@ import './loadIconFont';
 import {lookedUp} from './headStart';
 import {rootOfPage} from './root';
 import App from '../App';
+import {heardFromServer} from '../src/common/api/connection';
 import {practiceRoutes} from '../src/common/contract/practices';
 import {loadData} from '../src/common/data/startData';
 import {showReply} from '../src/common/data/useView';
@@ -16,9 +17,11 @@ useSpeech.subscribe(({language}) => {
 
 async function start(): Promise<void> {
   await loadData();
-  void lookedUp.then(
-    found => found && showReply('patient', practiceRoutes.lookUp, {params: {code: found.code}}, found),
-  );
+  void lookedUp.then(found => {
+    if (!found) return;
+    heardFromServer(Date.now() + found.clockOffset);
+    showReply('patient', practiceRoutes.lookUp, {params: {code: found.code}}, found);
+  });
 }
 
 // Before React's first draw, which would only wait for it.

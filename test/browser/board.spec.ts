@@ -233,6 +233,7 @@ test('the whole board works by keyboard', async ({server, open}) => {
   await page.keyboard.type('10.30');
   await page.keyboard.press('Enter');
   await expect(desk.column('Labor')).toContainText('Pause until 10:30');
+  await expect(page.getByRole('dialog')).toBeHidden();
 
   await page.keyboard.press('?');
   await desk.dialog.getByRole('switch', {name: 'single-key shortcuts'}).press('Space');
@@ -263,6 +264,7 @@ test('a dragged row follows the pointer, and no row shifts while another desk ca
   const other = boardOn(await open.desk('/staff/board', {token}));
   const {page} = desk;
   await desk.shows(ALL_WAIT);
+  await desk.standsStill();
   const [second, last] = [await desk.row('A02').boundingBox(), await desk.row('A04').boundingBox()];
   await page.mouse.move(last.x + 100, last.y + 18);
   await page.mouse.down();
@@ -281,6 +283,7 @@ test('a dragged row follows the pointer, and no row shifts while another desk ca
 test('a drag at the edge scrolls a long queue', async ({server, open}) => {
   const {token} = await practiceWith(server, ...Array.from({length: 30}, (_, index) => `Patient ${index}`));
   const desk = boardOn(await open.desk('/staff/board', {token}));
+  await desk.standsStill();
   await desk.row('A01').hover();
   await desk.page.mouse.down();
   await desk.page.mouse.move(400, 895, {steps: 8});
@@ -305,6 +308,7 @@ test('a phone shows one queue at a time, and a finger drags by the grip', async 
   await desk.page.getByRole('tab', {name: 'Sprechstunde'}).tap();
   await desk.shows(ALL_WAIT);
 
+  await desk.standsStill();
   const {x, y, height} = await desk.row('A01').boundingBox();
   const finger = await desk.page.context().newCDPSession(desk.page);
   const touch = (type, rows: number) =>

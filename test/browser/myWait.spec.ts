@@ -67,6 +67,10 @@ test('stale after reconnecting: the call shows without a tap, and a late answer 
   await expect(callTo(page, 'Raum 2')).toBeVisible();
 
   await expect.poll(() => held.length).toBeGreaterThan(0);
+  // A real answer can only be stale if it was asked for before the newer view came.
+  const overtaken = [...held];
+  await practice.admin.patch(`/tickets/${ticket.id}`, {roomId: null});
+  await expect(callTo(page, 'reception')).toBeVisible();
   await page.evaluate(() => {
     const watcher = new MutationObserver(
       () => /ahead/.test(document.body.innerText) && (document.body.dataset.wentBack = 'yes'),
@@ -77,11 +81,11 @@ test('stale after reconnecting: the call shows without a tap, and a late answer 
     'requestfinished',
     request => request.method() === 'GET' && request.url().endsWith(ticket.id),
   );
-  for (const route of held)
+  for (const route of overtaken)
     await route.fulfill({json: stale.body, headers: {'x-revision': stale.headers.get('x-revision')}});
   await answered;
-  await practice.admin.patch(`/tickets/${ticket.id}`, {roomId: null});
-  await expect(callTo(page, 'reception')).toBeVisible();
+  await practice.admin.patch(`/tickets/${ticket.id}`, {roomId: room.id});
+  await expect(callTo(page, 'Raum 2')).toBeVisible();
   await expect(page.locator('body')).not.toHaveAttribute('data-went-back');
 });
 

@@ -36,6 +36,8 @@ export function boardOn(page: Page) {
     dialog,
     fromMenu,
     shows: (expected: string, queue?: string) => expect.poll(async () => (await rows(queue)).join(' ')).toBe(expected),
+    /** A new practice's hint is the last thing that can move the rows. */
+    standsStill: () => expect(page.getByText('Finish setting up')).toBeVisible(),
     callNext: (queue?: string) => column(queue).getByRole('button', {name: 'Call next'}).click(),
     async callInto(room: string, queue?: string) {
       await expect(column(queue).getByRole('button', {name: 'Call next'})).toBeVisible();

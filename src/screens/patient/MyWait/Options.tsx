@@ -1,4 +1,4 @@
-import {useState, type ReactElement} from 'react';
+import type {ReactElement} from 'react';
 import {View} from 'react-native';
 import {ticketRoutes, type Ticket} from '../../../common/contract/tickets';
 import {showTicket, useTicketChange} from '../../../common/data/patient/myTicket';
@@ -11,6 +11,7 @@ import {space} from '../../../common/theme';
 import {Toggle} from '../../../components/fields/Toggle';
 import {List} from '../../../components/List';
 import {ListRow} from '../../../components/ListRow';
+import {useDialog} from '../../../components/overlays/useDialog';
 import {Section} from '../../../components/Section';
 import {TravelDialog} from './TravelDialog';
 
@@ -20,7 +21,7 @@ export function Options({ticket, onChat}: {ticket: Ticket; onChat?: () => void})
   const {code} = usePractice();
   const change = useTicketChange(ticket.id);
   const letOneAhead = useAction('patient', ticketRoutes.letOneAhead);
-  const [askingTravel, setAskingTravel] = useState(false);
+  const {subject: askingTravel, open, close} = useDialog<true>();
   const {travelMinutes} = ticket;
 
   async function swap(): Promise<void> {
@@ -42,7 +43,7 @@ export function Options({ticket, onChat}: {ticket: Ticket; onChat?: () => void})
             icon="clock"
             title={travelMinutes === null ? t('wait.travel.add') : t('wait.travel.change', {minutes: travelMinutes})}
             detail={offline?.reason ?? t('wait.travel.why')}
-            onPress={offline ? undefined : () => setAskingTravel(true)}
+            onPress={offline ? undefined : () => open(true)}
           />
         )}
         {ticket.canLetOneAhead && (
@@ -66,7 +67,7 @@ export function Options({ticket, onChat}: {ticket: Ticket; onChat?: () => void})
           />
         </View>
       </List>
-      {askingTravel && <TravelDialog ticket={ticket} onClose={() => setAskingTravel(false)} />}
+      {askingTravel && <TravelDialog ticket={ticket} onClose={close} />}
     </Section>
   );
 }

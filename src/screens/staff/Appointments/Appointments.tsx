@@ -18,6 +18,7 @@ import {Button} from '../../../components/Button';
 import {Empty} from '../../../components/Empty';
 import {Loaded} from '../../../components/Loaded';
 import {Notice} from '../../../components/Notice';
+import {useDialog} from '../../../components/overlays/useDialog';
 import {Row} from '../../../components/Row';
 import {Stack} from '../../../components/Stack';
 import {StaffScreen} from '../shared/StaffScreen';
@@ -35,7 +36,7 @@ export default function Appointments({navigation, route}: StaffTabProps<'Appoint
   const offline = useOffline();
   const wide = useLayout() === 'wide';
   const calendar = useCalendar(route.params?.day);
-  const [dialog, setDialog] = useState<OpenDialog>();
+  const {subject: dialog, open, close} = useDialog<OpenDialog>();
   const [moving, setMoving] = useState<StaffBooking>();
   const nextFree = useView('staff', slotRoutes.freeDays, {
     params: {code: practice.code},
@@ -58,12 +59,12 @@ export default function Appointments({navigation, route}: StaffTabProps<'Appoint
 
   function press(slot: CalendarSlot): void {
     if (moving && slot.state === 'free') void moveTo(moving, slot);
-    else setDialog({kind: slot.state === 'free' ? 'book' : 'slot', slot});
+    else open({kind: slot.state === 'free' ? 'book' : 'slot', slot});
   }
 
   const actions = (
     <CalendarActions
-      onOpen={setDialog}
+      onOpen={open}
       onRules={() => navigation.navigate('Settings', {screen: 'BookingRules', initial: false})}
     />
   );
@@ -80,7 +81,7 @@ export default function Appointments({navigation, route}: StaffTabProps<'Appoint
           </Row>
         </Notice>
       )}
-      <UntoldNotice onOpen={() => setDialog({kind: 'untold'})} />
+      <UntoldNotice onOpen={() => open({kind: 'untold'})} />
     </>
   );
   const Slots = wide ? CalendarGrid : CalendarAgenda;
@@ -99,7 +100,7 @@ export default function Appointments({navigation, route}: StaffTabProps<'Appoint
                 icon="plus"
                 label={t('appointments.addSlots')}
                 disabledReason={offline?.reason}
-                onPress={() => setDialog({kind: 'series'})}
+                onPress={() => open({kind: 'series'})}
               />
             }
           />
@@ -126,7 +127,8 @@ export default function Appointments({navigation, route}: StaffTabProps<'Appoint
       {dialog && (
         <CalendarDialogs
           {...{dialog, calendar}}
-          onOpen={setDialog}
+          onOpen={open}
+          onClose={close}
           onMove={setMoving}
           onShow={({start, queueId}) => {
             showDay(times.dayOf(start));

@@ -15,17 +15,18 @@ export type OpenDialog =
 interface Props {
   dialog: OpenDialog;
   calendar: Calendar;
-  /** With nothing: closes. */
-  onOpen: (dialog?: OpenDialog) => void;
+  onOpen: (dialog: OpenDialog) => void;
+  onClose: () => void;
   onMove: (booking: StaffBooking) => void;
   /** Turns the calendar to a slot. */
   onShow: (slot: {start: string; queueId: string}) => void;
 }
 
-export function CalendarDialogs({dialog, calendar, onOpen, onMove, onShow}: Props): ReactElement {
-  const onClose = (): void => onOpen();
+export function CalendarDialogs({dialog, calendar, onOpen, onClose, onMove, onShow}: Props): ReactElement | null {
   const onTell = (): void => onOpen({kind: 'untold'});
   const shared = {calendar, onClose};
+  // A form takes its first queue once, as it opens.
+  if (!calendar.knowsQueues) return null;
   switch (dialog.kind) {
     case 'book':
       return <BookForCaller {...shared} slot={dialog.slot} />;

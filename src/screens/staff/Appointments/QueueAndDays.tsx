@@ -16,7 +16,7 @@ export function QueueAndDays({fields, queues, onSubmit}: Props): ReactElement {
   const t = useStaffWords();
   return (
     <>
-      {queues.length > 1 && (
+      {queues.length !== 1 && (
         <Select
           label={t('appointments.queue')}
           options={optionsOf(queues)}

@@ -19,6 +19,7 @@ export interface Calendar {
   from: Day;
   until: Day;
   queues: Queue[];
+  knowsQueues: boolean;
   queueName: (queueId: string) => string;
   /** A day shows all queues unless one is chosen; a week always shows one. */
   queueId?: string;
@@ -69,6 +70,7 @@ export function useCalendar(dayInUrl = ''): Calendar {
   const waitingFor = queuesView.data ? slotsView : queuesView;
   return {
     ...{now, today, day, span, setSpan, from, until, queues, queueId, setQueueId},
+    knowsQueues: queuesView.data !== undefined,
     queueName: wanted => queues.find(({id}) => id === wanted)?.name ?? '',
     columns: {...waitingFor, data: waitingFor.data && columns},
   };

@@ -34,7 +34,7 @@ export default function Board(): ReactElement {
   const inFront = useIsFocused();
   const offline = Boolean(useOffline());
   const view = useBoard();
-  const {data: board, bookings} = view;
+  const {data: board, bookings, withHint} = view;
   const queues = board?.queues;
   const searchField = useRef<TextInput>(null);
   // Null hides the field on a phone.
@@ -124,7 +124,7 @@ export default function Board(): ReactElement {
           loaded.queues.length === 0 ? (
             <Empty icon="list" title={t('board.noQueues')} hint={t('board.noQueuesHint')} />
           ) : drawn ? (
-            <Columns board={loaded} {...{bookings, search, offline}} />
+            <Columns board={loaded} {...{bookings, search, offline, withHint}} />
           ) : (
             <Loading />
           )

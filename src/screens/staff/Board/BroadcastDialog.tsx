@@ -12,13 +12,14 @@ import {Stepper} from '../../../components/fields/Stepper';
 import {TextField} from '../../../components/fields/TextField';
 import {Notice} from '../../../components/Notice';
 import {FormDialog} from '../../../components/overlays/FormDialog';
-import {closeDialog} from './deskState';
+import {useCloseOwnDialog} from './deskState';
 import {noteStep} from './steps';
 
 const EVERY_QUEUE = 'all';
 
 export function BroadcastDialog({queues, queueId}: {queues: readonly BoardQueue[]; queueId?: string}): ReactElement {
   const t = useStaffWords();
+  const close = useCloseOwnDialog();
   const words = useWords();
   const send = useAction('staff', deskRoutes.broadcast, {inline: true});
   const initial = {
@@ -38,14 +39,14 @@ export function BroadcastDialog({queues, queueId}: {queues: readonly BoardQueue[
 
   async function submit(): Promise<void> {
     const outcome = await fields.submit(body => send.run({body}));
-    if (noteStep(outcome, ({count}) => t('board.did.broadcast', {count}))) closeDialog();
+    if (noteStep(outcome, ({count}) => t('board.did.broadcast', {count}))) close();
   }
 
   return (
     <FormDialog
       title={t('board.broadcast.open')}
       changed={text !== ''}
-      onClose={closeDialog}
+      onClose={close}
       submit={{icon: 'send', label: words('common.send'), busy: send.busy, onPress: submit}}
     >
       {queues.length > 1 && (

@@ -22,6 +22,7 @@ interface Props {
   bookings: readonly StaffBooking[];
   search: string;
   offline: boolean;
+  withHint: boolean;
 }
 
 const RAIL_AND_MARGINS = 120;
@@ -35,7 +36,7 @@ function useQueueNames({queues}: Board): QueueName[] {
   return useMemo(() => JSON.parse(names) as QueueName[], [names]);
 }
 
-function SideBySide({board, ...shared}: Props): ReactElement {
+function SideBySide({board, withHint, ...shared}: Props): ReactElement {
   const t = useStaffWords();
   const styles = useStyles();
   const queueNames = useQueueNames(board);
@@ -46,7 +47,7 @@ function SideBySide({board, ...shared}: Props): ReactElement {
   const width: RowWidth = each >= COLUMN_FROM.wide ? 'wide' : each >= COLUMN_FROM.medium ? 'medium' : 'narrow';
   return (
     <Stack gap="s" grow style={styles.desk}>
-      <SetupHint />
+      {withHint && <SetupHint />}
       <RoomStrip board={board} offline={shared.offline} />
       <ScrollView
         horizontal
@@ -70,7 +71,7 @@ function SideBySide({board, ...shared}: Props): ReactElement {
   );
 }
 
-function OneAtATime({board, ...shared}: Props): ReactElement | null {
+function OneAtATime({board, withHint, ...shared}: Props): ReactElement | null {
   const t = useStaffWords();
   const styles = useStyles();
   const queueNames = useQueueNames(board);
@@ -84,7 +85,7 @@ function OneAtATime({board, ...shared}: Props): ReactElement | null {
   if (!queue) return null;
   const above = (
     <>
-      <SetupHint />
+      {withHint && <SetupHint />}
       <RoomStrip board={board} offline={shared.offline} />
     </>
   );

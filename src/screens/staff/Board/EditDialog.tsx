@@ -6,13 +6,14 @@ import {useTimes} from '../../../common/data/useTimes';
 import {useStaffWords} from '../../../common/i18n';
 import {Notice} from '../../../components/Notice';
 import {FormDialog} from '../../../components/overlays/FormDialog';
-import {closeDialog} from './deskState';
+import {useCloseOwnDialog} from './deskState';
 import {PatientFields, type PatientValues} from './PatientFields';
 import {noteStep} from './steps';
 import {nameOf} from './ticketActions';
 
 export function EditDialog({ticket}: {ticket: BoardTicket}): ReactElement {
   const t = useStaffWords();
+  const close = useCloseOwnDialog();
 
   const {date} = useTimes();
   const [before] = useState<PatientValues>({
@@ -31,14 +32,14 @@ export function EditDialog({ticket}: {ticket: BoardTicket}): ReactElement {
   async function save(): Promise<void> {
     if (change.busy) return;
     const outcome = await fields.submit(body => change.run({params: {id: ticket.id}, body}));
-    if (noteStep(outcome, changed => t('board.did.change', {who: nameOf(changed)}))) closeDialog();
+    if (noteStep(outcome, changed => t('board.did.change', {who: nameOf(changed)}))) close();
   }
 
   return (
     <FormDialog
       title={nameOf(ticket)}
       changed={fields.changed}
-      onClose={closeDialog}
+      onClose={close}
       submit={{busy: change.busy, onPress: save}}
     >
       <PatientFields fields={fields} onSubmit={save} />

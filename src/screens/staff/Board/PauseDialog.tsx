@@ -15,7 +15,7 @@ import {Notice} from '../../../components/Notice';
 import {Dialog} from '../../../components/overlays/Dialog';
 import {Row} from '../../../components/Row';
 import {Text} from '../../../components/Text';
-import {closeDialog} from './deskState';
+import {useCloseOwnDialog} from './deskState';
 import {noteStep} from './steps';
 
 const USUAL_MINUTES = [10, 15, 30, 45, 60];
@@ -23,6 +23,7 @@ const PauseForm = z.object({until: TimeInput});
 
 export function PauseDialog({queue}: {queue: BoardQueue}): ReactElement {
   const t = useStaffWords();
+  const close = useCloseOwnDialog();
   const words = useWords();
   const {time, timeZone} = useTimes();
   const pause = useAction('staff', deskRoutes.pause, {inline: true});
@@ -30,7 +31,7 @@ export function PauseDialog({queue}: {queue: BoardQueue}): ReactElement {
 
   async function pauseUntil(until: Instant): Promise<Outcome<unknown>> {
     const outcome = await pause.run({params: {id: queue.id}, body: {until: iso(until)}});
-    if (noteStep(outcome, () => t('board.did.pause', {queue: queue.name, time: time(until)}))) closeDialog();
+    if (noteStep(outcome, () => t('board.did.pause', {queue: queue.name, time: time(until)}))) close();
     return outcome;
   }
   const submit = (): unknown =>
@@ -39,7 +40,7 @@ export function PauseDialog({queue}: {queue: BoardQueue}): ReactElement {
   return (
     <Dialog
       title={t('board.pause.title', {queue: queue.name})}
-      onClose={closeDialog}
+      onClose={close}
       actions={<Button label={t('board.pause.start')} busy={pause.busy} onPress={submit} />}
     >
       <Text color="quiet">{t('board.pause.hint')}</Text>

@@ -2,7 +2,6 @@ import {useNavigation} from '@react-navigation/native';
 import type {ReactElement} from 'react';
 import {setupRoutes} from '../../../common/contract/setup';
 import {act} from '../../../common/data/useAction';
-import {useView} from '../../../common/data/useView';
 import {useStaffWords, useWords} from '../../../common/i18n';
 import type {StaffTabProps} from '../../../common/routes';
 import {space} from '../../../common/theme';
@@ -12,11 +11,10 @@ import {IconButton} from '../../../components/IconButton';
 import {Row} from '../../../components/Row';
 import {Text} from '../../../components/Text';
 
-export function SetupHint(): ReactElement | null {
+export function SetupHint(): ReactElement {
   const t = useStaffWords();
   const words = useWords();
   const navigation = useNavigation<StaffTabProps<'Board'>['navigation']>();
-  if (!useView('staff', setupRoutes.view, {}).data?.showHint) return null;
   return (
     <Card tinted style={{padding: space.s, paddingLeft: space.m}}>
       <Row align="flex-start">

@@ -6,7 +6,7 @@ import {IconButton} from '../../../components/IconButton';
 import {Menu} from '../../../components/overlays/Menu';
 import {openDialog, useDesk} from './deskState';
 import {closeDay} from './queueActions';
-import {undoStep} from './steps';
+import {undoLast} from './steps';
 
 interface Props {
   /** The search field, or the button that shows it. */
@@ -22,7 +22,7 @@ export function Toolbar({search, waiting, offline, onPrint}: Props): ReactElemen
   const wide = useLayout() === 'wide';
   const last = useDesk(({steps}) => steps.at(-1));
   const undoLabel = last ? t('board.undoNamed', {text: last.text}) : t('board.undo');
-  const undo = {icon: 'corner-up-left', disabled: offline || !last, onPress: () => undoStep()} as const;
+  const undo = {icon: 'corner-up-left', disabled: offline || !last, onPress: undoLast} as const;
   const broadcast = {
     label: t('board.broadcast.open'),
     icon: 'message-square',

@@ -10,7 +10,7 @@ import {Checkbox} from '../../../components/fields/Checkbox';
 import {Stepper} from '../../../components/fields/Stepper';
 import {Notice} from '../../../components/Notice';
 import {FormDialog} from '../../../components/overlays/FormDialog';
-import {closeDialog, useHabits} from './deskState';
+import {useCloseOwnDialog, useHabits} from './deskState';
 import {PatientFields} from './PatientFields';
 import {noteStep} from './steps';
 import {nameOf, printSlip} from './ticketActions';
@@ -27,6 +27,7 @@ const BLANK = {
 
 export function WalkInDialog({queue}: {queue: BoardQueue}): ReactElement {
   const t = useStaffWords();
+  const close = useCloseOwnDialog();
   const withSlip = useHabits(habits => habits.printSlips);
   const join = useAction('staff', ticketRoutes.join, {inline: true});
   const fields = useFields(NewTicket, BLANK, ({caller, travel, ...details}) => ({
@@ -41,7 +42,7 @@ export function WalkInDialog({queue}: {queue: BoardQueue}): ReactElement {
     if (join.busy) return;
     const outcome = await fields.submit(body => join.run({body}));
     if (!noteStep(outcome, ticket => t('board.did.add', {who: nameOf(ticket)}))) return;
-    closeDialog();
+    close();
     if (withSlip) await printSlip(outcome.answer);
   }
 
@@ -49,7 +50,7 @@ export function WalkInDialog({queue}: {queue: BoardQueue}): ReactElement {
     <FormDialog
       title={t('board.walkIn.title', {queue: queue.name})}
       changed={Boolean(patientName || phone || birthDate || note)}
-      onClose={closeDialog}
+      onClose={close}
       submit={{label: t('board.walkIn.add'), busy: join.busy, onPress: add}}
     >
       {queue.closedReason && <Notice silent icon="lock" text={t('board.walkIn.closed')} />}

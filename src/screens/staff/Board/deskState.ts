@@ -50,6 +50,12 @@ export const usePending = (rows: readonly {id: string}[]): readonly string[] =>
 export const openDialog = (dialog: OpenDialog): void => useDesk.setState({dialog});
 export const closeDialog = (): void => useDesk.setState({dialog: null});
 
+/** For a dialog that closes on an answer: if that comes late, another dialog may be open, and stays. */
+export function useCloseOwnDialog(): () => void {
+  const own = useDesk(desk => desk.dialog);
+  return () => void (useDesk.getState().dialog === own && closeDialog());
+}
+
 interface Habits {
   /** By queue; null is reception. Kept for each computer, so that a doctor's own always calls into their room. */
   rooms: Record<string, string | null>;

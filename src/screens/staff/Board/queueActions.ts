@@ -4,7 +4,7 @@ import {queueRoutes} from '../../../common/contract/queues';
 import {roomRoutes, type Room} from '../../../common/contract/rooms';
 import {act, type Outcome} from '../../../common/data/useAction';
 import {confirm} from '../../../common/overlays';
-import {noteStep, remember, say, whilePending} from './steps';
+import {ask, noteStep, remember, say, whilePending} from './steps';
 import {callText} from './ticketActions';
 
 /** The server answers faster than a finger lifts, so a double click would otherwise call two patients. */
@@ -13,22 +13,22 @@ const DOUBLE_CLICK = 400;
 export const callNext = ({id}: BoardQueue, room: Room | null): Promise<void> =>
   whilePending(id, async () => {
     const held = new Promise(resolve => setTimeout(resolve, DOUBLE_CLICK));
-    noteStep(await act('staff', deskRoutes.callNext, {params: {id}, body: {roomId: room?.id ?? null}}), callText);
+    noteStep(await ask(deskRoutes.callNext, {params: {id}, body: {roomId: room?.id ?? null}}), callText);
     await held;
   });
 
 export async function setOpen({id, name}: BoardQueue, open: boolean): Promise<void> {
-  const outcome = await act('staff', queueRoutes.change, {params: {id}, body: {open}});
+  const outcome = await ask(queueRoutes.change, {params: {id}, body: {open}});
   noteStep(outcome, () => say(open ? 'board.did.open' : 'board.did.close', {queue: name}));
 }
 
 export async function endPause({id, name}: BoardQueue): Promise<void> {
-  const outcome = await act('staff', deskRoutes.pause, {params: {id}, body: {until: null}});
+  const outcome = await ask(deskRoutes.pause, {params: {id}, body: {until: null}});
   noteStep(outcome, () => say('board.did.endPause', {queue: name}));
 }
 
 export async function moveAll({id}: BoardQueue, to: {id: string; name: string}): Promise<void> {
-  const outcome = await act('staff', deskRoutes.moveAll, {params: {id}, body: {queueId: to.id}});
+  const outcome = await ask(deskRoutes.moveAll, {params: {id}, body: {queueId: to.id}});
   noteStep(outcome, ({count}) => say('board.did.moveAll', {total: count, queue: to.name}));
 }
 
@@ -38,26 +38,26 @@ export async function clearQueue({id, name}: BoardQueue): Promise<void> {
     !(await confirm({title, body: say('board.clear.body'), confirmLabel: say('board.clear.label'), destructive: true}))
   )
     return;
-  noteStep(await act('staff', deskRoutes.clear, {params: {id}}), () => say('board.did.clear', {queue: name}));
+  noteStep(await ask(deskRoutes.clear, {params: {id}}), () => say('board.did.clear', {queue: name}));
 }
 
 export async function closeDay(waiting: number): Promise<void> {
   const body = say('board.closeDay.body') + (waiting > 0 ? ` ${say('board.closeDay.waiting', {count: waiting})}` : '');
   const question = {title: say('board.closeDay.title'), body, confirmLabel: say('board.closeDay.label')};
   if (!(await confirm({...question, destructive: true}))) return;
-  noteStep(await act('staff', deskRoutes.closeDay, {}), () => say('board.did.closeDay'));
+  noteStep(await ask(deskRoutes.closeDay, {}), () => say('board.did.closeDay'));
 }
 
 export async function toggleRoom({id, name, status}: Room): Promise<void> {
   const send = (value: Room['status']): Promise<Outcome<unknown>> =>
-    act('staff', roomRoutes.change, {params: {id}, body: {status: value}});
+    ask(roomRoutes.change, {params: {id}, body: {status: value}});
   const next = status === 'free' ? 'busy' : 'free';
   if ((await send(next)).ok) remember(say(`board.did.${next}`, {room: name}), () => send(status));
 }
 
 export const checkIn = ({id, name}: StaffBooking): Promise<void> =>
   whilePending(id, async () => {
-    const outcome = await act('staff', checkInRoutes.checkIn, {params: {id}});
+    const outcome = await ask(checkInRoutes.checkIn, {params: {id}});
     if (outcome.ok)
       remember(say('board.did.checkIn', {who: name}), () => act('staff', checkInRoutes.undo, {params: {id}}));
   });

@@ -7,7 +7,7 @@ import {walkInId} from './ColumnHeader';
 import {openDialog, useDesk, useHabits, usualRoom} from './deskState';
 import {rowsOf, ticketsFound} from './found';
 import {callNext} from './queueActions';
-import {undoStep} from './steps';
+import {undoLast} from './steps';
 import {backToWaiting, callAgain, callTo, markAs, moveToGap, setDetails} from './ticketActions';
 
 type Keys = Record<string, () => unknown>;
@@ -75,8 +75,8 @@ export function handleShortcut(key: string, around: Surroundings): boolean {
     w: () => openDialog({kind: 'walkIn', queueId: queue.id}),
     p: () => openDialog({kind: 'pause', queueId: queue.id}),
     m: () => openDialog({kind: 'broadcast'}),
-    z: () => undoStep(),
-    'Ctrl+z': () => undoStep(),
+    z: undoLast,
+    'Ctrl+z': undoLast,
     'Ctrl+p': around.print,
     '/': around.startSearch,
     '?': () => openDialog({kind: 'help'}),

@@ -1,4 +1,6 @@
+import type {AnswerFor} from '../../../common/api/call';
 import {deskRoutes} from '../../../common/contract/desk';
+import type {Input, Route} from '../../../common/contract/route';
 import {act, type Outcome} from '../../../common/data/useAction';
 import {useSpeech, type StaffKey, type Values} from '../../../common/i18n';
 import {toast} from '../../../common/overlays';
@@ -15,7 +17,22 @@ export async function whilePending(id: string, work: () => Promise<unknown>): Pr
   await work().finally(() => useDesk.setState(({pending}) => ({pending: pending.filter(other => other !== id)})));
 }
 
-export function undoStep(step = useDesk.getState().steps.at(-1)): void {
+const unanswered = new Set<Promise<Outcome<unknown>>>();
+
+/** `act` for what becomes a step. */
+export function ask<R extends Route>(route: R, input: Input<R>): Promise<Outcome<AnswerFor<'staff', R>>> {
+  const outcome = act('staff', route, input);
+  unanswered.add(outcome);
+  void outcome.then(() => unanswered.delete(outcome));
+  return outcome;
+}
+
+/** The board can show an action before its answer has made it a step. It is still the one that is meant. */
+export async function undoLast(): Promise<void> {
+  if ((await Promise.all(unanswered)).every(({ok}) => ok)) undoStep(useDesk.getState().steps.at(-1));
+}
+
+function undoStep(step: Step | undefined): void {
   if (!step) return;
   void whilePending('undo', async () => {
     if (await step.undo()) useDesk.setState(({steps}) => ({steps: steps.filter(other => other !== step)}));

@@ -7,7 +7,7 @@ import {act, type Outcome} from '../../../common/data/useAction';
 import type {StaffKey, Values} from '../../../common/i18n';
 import {printPdf} from '../../../common/platform/files';
 import {handOver} from '../shared/handOver';
-import {noteStep, say, whilePending} from './steps';
+import {ask, noteStep, say, whilePending} from './steps';
 
 type Changes = z.input<typeof TicketChanges>;
 
@@ -28,11 +28,7 @@ function perform(
 
 /** Names the state that this desk saw, so that it never overrides what another desk has just done. */
 const change = (ticket: BoardTicket, changes: Changes, describe: (changed: BoardTicket) => string): Promise<void> =>
-  perform(
-    ticket,
-    params => act('staff', ticketRoutes.change, {params, body: {...changes, ifState: ticket.state}}),
-    describe,
-  );
+  perform(ticket, params => ask(ticketRoutes.change, {params, body: {...changes, ifState: ticket.state}}), describe);
 
 /** Calls someone who waits, and changes the room of someone who was called. Null is reception. */
 export function callTo(ticket: BoardTicket, room: Room | null): Promise<void> {
@@ -42,13 +38,13 @@ export function callTo(ticket: BoardTicket, room: Room | null): Promise<void> {
 }
 
 export const callAgain = (ticket: BoardTicket): Promise<void> =>
-  perform(ticket, params => act('staff', deskRoutes.callAgain, {params}), told('board.did.callAgain'));
+  perform(ticket, params => ask(deskRoutes.callAgain, {params}), told('board.did.callAgain'));
 
 export const markAs = (ticket: BoardTicket, state: 'in_room' | 'done' | 'no_show'): Promise<void> =>
   change(ticket, {state}, told(`board.did.${state}`));
 
 export const backToWaiting = (ticket: BoardTicket): Promise<void> =>
-  perform(ticket, params => act('staff', deskRoutes.backToWaiting, {params}), told('board.did.backToWaiting'));
+  perform(ticket, params => ask(deskRoutes.backToWaiting, {params}), told('board.did.backToWaiting'));
 
 export const setDetails = (ticket: BoardTicket, changes: Changes): Promise<void> =>
   change(ticket, changes, told(changes.urgent ? 'board.did.urgent' : 'board.did.change'));
@@ -62,16 +58,12 @@ export async function moveToGap(waiting: readonly BoardTicket[], index: number, 
 }
 
 export const moveToQueue = (ticket: BoardTicket, {id: queueId, name}: BoardQueue): Promise<void> =>
-  perform(
-    ticket,
-    params => act('staff', deskRoutes.move, {params, body: {queueId}}),
-    told('board.did.move', {queue: name}),
-  );
+  perform(ticket, params => ask(deskRoutes.move, {params, body: {queueId}}), told('board.did.move', {queue: name}));
 
 export const remove = (ticket: BoardTicket, block: boolean): Promise<void> =>
   perform(
     ticket,
-    params => act('staff', deskRoutes.remove, {params, body: {block}}),
+    params => ask(deskRoutes.remove, {params, body: {block}}),
     told(block ? 'board.did.block' : 'board.did.remove'),
   );
 

@@ -1,4 +1,4 @@
-import {useState, type ReactElement} from 'react';
+import type {ReactElement} from 'react';
 import {practiceRoutes} from '../../../common/contract/practices';
 import {savedReplyRoutes, type SavedReply} from '../../../common/contract/savedReplies';
 import {useStaff} from '../../../common/data/practice';
@@ -14,6 +14,7 @@ import {IconButton} from '../../../components/IconButton';
 import {List} from '../../../components/List';
 import {ListRow} from '../../../components/ListRow';
 import {Loaded} from '../../../components/Loaded';
+import {useDialog} from '../../../components/overlays/useDialog';
 import {Row} from '../../../components/Row';
 import {Section} from '../../../components/Section';
 import {Toggle} from '../../../components/fields/Toggle';
@@ -47,7 +48,7 @@ export default function ChatSettings(): ReactElement {
   const t = useStaffWords();
   const {practice, role} = useStaff();
   const view = useView('staff', savedReplyRoutes.list, {});
-  const [editing, setEditing] = useState<{reply?: SavedReply}>();
+  const {subject: editing, open, close} = useDialog<{reply?: SavedReply}>();
   const builtIn = view.data?.items.filter(reply => reply.preset).length ?? REPLY_PRESETS.length;
 
   return (
@@ -64,7 +65,7 @@ export default function ChatSettings(): ReactElement {
       <Section
         title={t('chat.replies.title')}
         hint={t('chat.replies.hint')}
-        action={<Button icon="plus" label={t('chat.replies.add')} onPress={() => setEditing({})} />}
+        action={<Button icon="plus" label={t('chat.replies.add')} onPress={() => open({})} />}
       >
         <Loaded view={view}>
           {({items}) =>
@@ -73,7 +74,7 @@ export default function ChatSettings(): ReactElement {
             ) : (
               <List label={t('chat.replies.title')}>
                 {items.map(reply => (
-                  <ReplyRow key={reply.id} reply={reply} onEdit={() => setEditing({reply})} />
+                  <ReplyRow key={reply.id} reply={reply} onEdit={() => open({reply})} />
                 ))}
               </List>
             )
@@ -90,7 +91,7 @@ export default function ChatSettings(): ReactElement {
           </Row>
         )}
       </Section>
-      {editing && <ReplyDialog reply={editing.reply} onClose={() => setEditing(undefined)} />}
+      {editing && <ReplyDialog reply={editing.reply} onClose={close} />}
     </StaffScreen>
   );
 }

@@ -1,10 +1,11 @@
-import {useState, type ReactElement} from 'react';
+import type {ReactElement} from 'react';
 import {prescriptionRoutes, type StaffPrescription} from '../../../common/contract/prescriptions';
 import {useView} from '../../../common/data/useView';
 import {statusOf} from '../../../common/domain/prescriptions';
 import {useStaffWords} from '../../../common/i18n';
 import {Empty} from '../../../components/Empty';
 import {Loaded} from '../../../components/Loaded';
+import {useDialog} from '../../../components/overlays/useDialog';
 import {PagedGroup} from '../shared/PagedGroup';
 import {StaffScreen} from '../shared/StaffScreen';
 import {UnansweredNotice} from '../shared/UnansweredNotice';
@@ -15,13 +16,13 @@ import {RequestRow} from './RequestRow';
 export default function Prescriptions(): ReactElement {
   const t = useStaffWords();
   const view = useView('staff', prescriptionRoutes.list, {});
-  const [declining, setDeclining] = useState<StaffPrescription>();
+  const {subject: declining, open: decline, close} = useDialog<StaffPrescription>();
   const requests = view.data?.items ?? [];
   const open = requests.filter(request => statusOf(request) === 'open');
   const cardNeeded = requests.filter(request => statusOf(request) === 'card_needed');
   const answered = requests.filter(request => request.state !== 'open').reverse();
   const row = (request: StaffPrescription): ReactElement => (
-    <RequestRow key={request.id} request={request} onDecline={setDeclining} />
+    <RequestRow key={request.id} request={request} onDecline={decline} />
   );
 
   return (
@@ -45,7 +46,7 @@ export default function Prescriptions(): ReactElement {
           </>
         )}
       </Loaded>
-      {declining && <DeclineDialog request={declining} onClose={() => setDeclining(undefined)} />}
+      {declining && <DeclineDialog request={declining} onClose={close} />}
     </StaffScreen>
   );
 }

@@ -11,6 +11,7 @@ import {Empty} from '../../../components/Empty';
 import {List} from '../../../components/List';
 import {Loaded} from '../../../components/Loaded';
 import {Notice} from '../../../components/Notice';
+import {useDialog} from '../../../components/overlays/useDialog';
 import {QueueSettingsRow} from '../../../components/queue/QueueSettingsRow';
 import {HeaderButton} from '../../../components/staff/HeaderButton';
 import {Text} from '../../../components/Text';
@@ -24,13 +25,13 @@ export default function Queues(): ReactElement {
   const isAdmin = useStaff().role === 'admin';
   const queues = useView('staff', queueRoutes.list, {});
   const workflowWarning = useWorkflowWarning();
-  const [editing, setEditing] = useState<Queue | 'new' | null>(null);
+  const {subject: editing, open, close} = useDialog<Queue | 'new'>();
   const [triedPastLimit, setTriedPastLimit] = useState(false);
   const isAtLimit = (queues.data?.items.length ?? 0) >= LIMITS.queues;
 
   function add(): void {
     setTriedPastLimit(isAtLimit);
-    if (!isAtLimit) setEditing('new');
+    if (!isAtLimit) open('new');
   }
 
   async function remove({id, name}: Queue): Promise<void> {
@@ -63,7 +64,7 @@ export default function Queues(): ReactElement {
                     queue={queue}
                     disabled={Boolean(offline)}
                     onSwitch={open => void act('staff', queueRoutes.change, {params: {id: queue.id}, body: {open}})}
-                    onEdit={() => setEditing(queue)}
+                    onEdit={() => open(queue)}
                     onDelete={isAdmin ? () => void remove(queue) : undefined}
                   />
                 ))}
@@ -79,7 +80,7 @@ export default function Queues(): ReactElement {
         <QueueDialog
           queue={editing === 'new' ? undefined : editing}
           queues={queues.data?.items ?? []}
-          onClose={() => setEditing(null)}
+          onClose={close}
         />
       )}
     </StaffScreen>

@@ -1,4 +1,4 @@
-import {useState, type ReactElement} from 'react';
+import type {ReactElement} from 'react';
 import {roomRoutes, type Room} from '../../../common/contract/rooms';
 import {act} from '../../../common/data/useAction';
 import {useOffline} from '../../../common/data/useOffline';
@@ -11,6 +11,7 @@ import {IconButton} from '../../../components/IconButton';
 import {List} from '../../../components/List';
 import {ListRow} from '../../../components/ListRow';
 import {Loaded} from '../../../components/Loaded';
+import {useDialog} from '../../../components/overlays/useDialog';
 import {Status} from '../../../components/Status';
 import {confirmDelete} from '../shared/confirmDelete';
 import {StaffScreen} from '../shared/StaffScreen';
@@ -63,7 +64,7 @@ function RoomRow({room: {id, name, status}, onRename}: {room: Room; onRename: ()
 export default function Rooms(): ReactElement {
   const t = useStaffWords();
   const rooms = useView('staff', roomRoutes.list, {});
-  const [renaming, setRenaming] = useState<Room | null>(null);
+  const {subject: renaming, open, close} = useDialog<Room>();
   return (
     <StaffScreen title={t('shell.pages.Rooms')} subtitle={t('rooms.intro')}>
       <Loaded view={rooms}>
@@ -74,7 +75,7 @@ export default function Rooms(): ReactElement {
             ) : (
               <List label={t('shell.pages.Rooms')}>
                 {items.map(room => (
-                  <RoomRow key={room.id} room={room} onRename={() => setRenaming(room)} />
+                  <RoomRow key={room.id} room={room} onRename={() => open(room)} />
                 ))}
               </List>
             )}
@@ -84,7 +85,7 @@ export default function Rooms(): ReactElement {
           </>
         )}
       </Loaded>
-      {renaming && <RenameRoom room={renaming} rooms={rooms.data?.items ?? []} onClose={() => setRenaming(null)} />}
+      {renaming && <RenameRoom room={renaming} rooms={rooms.data?.items ?? []} onClose={close} />}
     </StaffScreen>
   );
 }

@@ -1,4 +1,4 @@
-import {useState, type ReactElement} from 'react';
+import type {ReactElement} from 'react';
 import {submissionRoutes, type SubmissionSummary} from '../../../common/contract/forms';
 import {useTimes} from '../../../common/data/useTimes';
 import {useView} from '../../../common/data/useView';
@@ -9,6 +9,7 @@ import {Empty} from '../../../components/Empty';
 import {TimeLeft} from '../../../components/expiry/TimeLeft';
 import {ListRow} from '../../../components/ListRow';
 import {Loaded} from '../../../components/Loaded';
+import {useDialog} from '../../../components/overlays/useDialog';
 import {HeaderButton} from '../../../components/staff/HeaderButton';
 import {PagedGroup} from '../shared/PagedGroup';
 import {StaffScreen} from '../shared/StaffScreen';
@@ -20,8 +21,8 @@ export default function Submissions({navigation}: StaffTabProps<'Submissions'>):
   const t = useStaffWords();
   const {time} = useTimes();
   const view = useView('staff', submissionRoutes.inbox, {});
-  const [openId, setOpenId] = useState<string>();
-  const open = view.data?.items.find(({id}) => id === openId);
+  const {subject: openId, open, close} = useDialog<string>();
+  const shown = view.data?.items.find(({id}) => id === openId);
 
   const row = ({id, patientName, title, submittedAt, expiresAt, read, language}: SubmissionSummary): ReactElement => (
     <ListRow
@@ -29,7 +30,7 @@ export default function Submissions({navigation}: StaffTabProps<'Submissions'>):
       title={patientName}
       detail={`${title} · ${time(submittedAt)}`}
       trailing={<LanguageTag language={language} />}
-      onPress={() => setOpenId(id)}
+      onPress={() => open(id)}
     >
       <TimeLeft expiresAt={expiresAt} waiting={!read} />
     </ListRow>
@@ -57,7 +58,7 @@ export default function Submissions({navigation}: StaffTabProps<'Submissions'>):
           </>
         )}
       </Loaded>
-      {open && <SubmissionDialog key={open.id} summary={open} onClose={() => setOpenId(undefined)} />}
+      {shown && <SubmissionDialog key={shown.id} summary={shown} onClose={close} />}
     </StaffScreen>
   );
 }

@@ -1,4 +1,4 @@
-import {useState, type ReactElement} from 'react';
+import type {ReactElement} from 'react';
 import {workflowRoutes, type Workflow} from '../../../common/contract/workflows';
 import {useView} from '../../../common/data/useView';
 import {LIMITS} from '../../../common/domain/limits';
@@ -6,6 +6,7 @@ import {useStaffWords} from '../../../common/i18n';
 import {Empty} from '../../../components/Empty';
 import {List} from '../../../components/List';
 import {Loaded} from '../../../components/Loaded';
+import {useDialog} from '../../../components/overlays/useDialog';
 import {HeaderButton} from '../../../components/staff/HeaderButton';
 import {StaffScreen} from '../shared/StaffScreen';
 import {RuleDialog} from './RuleDialog';
@@ -16,7 +17,7 @@ export default function Workflows(): ReactElement {
   const t = useStaffWords();
   const view = useView('staff', workflowRoutes.list, {});
   const names = useNames();
-  const [editing, setEditing] = useState<{workflow?: Workflow}>();
+  const {subject: editing, open, close} = useDialog<{workflow?: Workflow}>();
   const full = (view.data?.items.length ?? 0) >= LIMITS.workflows;
 
   const add = (
@@ -24,7 +25,7 @@ export default function Workflows(): ReactElement {
       icon="plus"
       label={t('workflows.add')}
       disabledReason={full && t('workflows.problems.workflow_limit', {limit: LIMITS.workflows})}
-      onPress={() => setEditing({})}
+      onPress={() => open({})}
     />
   );
   return (
@@ -36,13 +37,13 @@ export default function Workflows(): ReactElement {
           ) : (
             <List label={t('shell.pages.Workflows')}>
               {items.map(workflow => (
-                <RuleRow key={workflow.id} workflow={workflow} names={names} onEdit={() => setEditing({workflow})} />
+                <RuleRow key={workflow.id} workflow={workflow} names={names} onEdit={() => open({workflow})} />
               ))}
             </List>
           )
         }
       </Loaded>
-      {editing && <RuleDialog workflow={editing.workflow} names={names} onClose={() => setEditing(undefined)} />}
+      {editing && <RuleDialog workflow={editing.workflow} names={names} onClose={close} />}
     </StaffScreen>
   );
 }
