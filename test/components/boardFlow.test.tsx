@@ -1,19 +1,17 @@
 import {fireEvent, render, screen} from '@testing-library/react-native';
 import {Linking} from 'react-native';
+import {loadAllScreens} from './openApp';
 import {fill, press, startPractice} from './phone';
 
 let mockServer;
 
 jest.mock('../../src/common/platform/settings', () => ({serverUrl: mockServer.url}));
 
-afterAll(async () => {
-  await mockServer.stop();
-  // Staff views are kept for ten minutes, and their timers would keep jest running.
-  (await import('../../src/common/data/views/cache')).queryClient.clear();
-});
+beforeAll(async () => (mockServer = await startPractice()));
+beforeAll(loadAllScreens, 600_000);
+afterAll(() => mockServer.stop());
 
 test('on a phone, reception adds a walk-in, calls them and takes the call back', async () => {
-  mockServer = await startPractice();
   Linking.getInitialURL = async () => `${mockServer.url}/staff/board`;
   const {useTokens} = await import('../../src/common/api/identity');
   useTokens.setState({staff: mockServer.token});

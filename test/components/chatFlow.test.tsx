@@ -1,5 +1,6 @@
 import {render, screen} from '@testing-library/react-native';
 import {clientOf} from '../support/client';
+import {loadAllScreens} from './openApp';
 import {fill, press, startPractice} from './phone';
 
 let mockServer;
@@ -7,6 +8,7 @@ let mockServer;
 jest.mock('../../src/common/platform/settings', () => ({serverUrl: mockServer.url}));
 
 beforeAll(async () => (mockServer = await startPractice()));
+beforeAll(loadAllScreens, 600_000);
 afterAll(() => mockServer.stop());
 
 test('on a phone, a patient chats and asks for a prescription', async () => {

@@ -1,6 +1,7 @@
 import {render, screen, waitFor} from '@testing-library/react-native';
 import {AccessibilityInfo, Vibration} from 'react-native';
 import {clientOf} from '../support/client';
+import {loadAllScreens} from './openApp';
 import {fill, press, startPractice} from './phone';
 
 let mockServer;
@@ -8,6 +9,7 @@ let mockServer;
 jest.mock('../../src/common/platform/settings', () => ({serverUrl: mockServer.url}));
 
 beforeAll(async () => (mockServer = await startPractice()));
+beforeAll(loadAllScreens, 600_000);
 afterAll(() => mockServer.stop());
 
 test('on a phone, a patient finds the practice, joins, moves up and is called', async () => {

@@ -5,6 +5,7 @@ import {Linking} from 'react-native';
 import notifee, {AuthorizationStatus} from 'react-native-notify-kit';
 import {clientOf} from '../support/client';
 import {startPushService} from '../support/pushService';
+import {loadAllScreens} from './openApp';
 import {fill, press, startPractice} from './phone';
 
 let mockServer;
@@ -21,6 +22,7 @@ beforeAll(async () => {
   service = await startPushService();
   mockServer = await startPractice(service.env);
 });
+beforeAll(loadAllScreens, 600_000);
 
 afterAll(async () => {
   await mockServer.stop();
