@@ -26,3 +26,5 @@ export function found<T>(row: T | null | undefined): T {
   if (row === undefined || row === null) throw notFound();
   return row;
 }
+
+export const isNotFound = (error: unknown): boolean => error instanceof Refusal && error.status === 404;

@@ -1,5 +1,5 @@
 import {setImmediate as letRequestsIn} from 'node:timers/promises';
-import {Refusal} from '../core/refusal';
+import {isNotFound} from '../core/refusal';
 import type {Services} from '../core/services';
 
 /** A job's work, one practice at a time. One that fails holds up no other, and one that was just deleted is no fault. */
@@ -11,7 +11,7 @@ export async function forEachPractice(
 ): Promise<void> {
   for (const practiceId of practiceIds) {
     await work(practiceId).catch((err: unknown) => {
-      if (!(err instanceof Refusal && err.status === 404)) log.error({task, err}, 'job failed in a practice');
+      if (!isNotFound(err)) log.error({task, err}, 'job failed in a practice');
     });
     await letRequestsIn();
   }

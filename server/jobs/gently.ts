@@ -4,9 +4,10 @@ import type {Database} from '../adapters/database/database';
 const LONGEST_REST = 50;
 
 /** One step of a bulk job. It writes its own pages out while they are few, then leaves the disk to requests for as long. */
-export async function gently(database: Database, step: () => Promise<unknown>): Promise<void> {
+export async function gently<Result>(database: Database, step: () => Promise<Result>): Promise<Result> {
   const started = performance.now();
-  await step();
+  const result = await step();
   await database.flush();
   await sleep(Math.min(performance.now() - started, LONGEST_REST));
+  return result;
 }

@@ -65,7 +65,8 @@ async function sweepTable({database, clock}: Services, table: AnyOtherTable): Pr
   const now = clock();
   const expired = (db: Db): SelectQueryBuilder<Tables, AnyOtherTable, {id: string}> =>
     db.selectFrom(table).select('id').where('expiresAt', '<=', now).orderBy('expiresAt');
-  const step = (): Promise<void> =>
+  /** False once all that is left is locked. */
+  const step = (): Promise<boolean> =>
     database.write(async db => {
       const rows = await expired(db)
         .limit(MOST_ROWS_IN_A_STEP)
@@ -75,10 +76,11 @@ async function sweepTable({database, clock}: Services, table: AnyOtherTable): Pr
       const endsAt = performance.now() + LONGEST_STEP;
       for (const {id} of rows) {
         await deleteRow(table)(db, id);
-        if (performance.now() > endsAt) return;
+        if (performance.now() > endsAt) break;
       }
+      return rows.length > 0;
     });
-  while (await expired(database.db).limit(1).executeTakeFirst()) await gently(database, step);
+  while (await expired(database.db).limit(1).executeTakeFirst()) if (!(await gently(database, step))) return;
 }
 
 export const sweep: Job = {

@@ -20,6 +20,8 @@ async function holdAnswers(page: Page, url: string | RegExp) {
     const answered = page.waitForEvent('requestfinished', request => Boolean(request.url().match(url)));
     release();
     await answered;
+    // The page has taken the answer in, and drawn what follows from it.
+    for (const _ of [1, 2]) await page.evaluate(() => new Promise(requestAnimationFrame));
   };
 }
 
@@ -38,6 +40,27 @@ test('Undo takes back the action that the board shows, also before its answer ha
   await desk.page.keyboard.press('Control+z');
   await release();
   await desk.shows('waiting-A03 waiting-A01 waiting-A02');
+});
+
+test('Undo waits for no earlier action, and takes back what a dialog has just sent', async ({server, open}) => {
+  const {token} = await practiceWith(server, 'Anna', 'Ben', 'Cem');
+  const desk = boardOn(await open.desk('/staff/board', {token, ...withoutWorker}));
+  const {page} = desk;
+  await holdAnswers(page, /call-next$/);
+  await desk.callNext();
+  await desk.choose('A03', 'Urgent');
+  await page.keyboard.press('Escape');
+  await desk.undo('Cem');
+  await desk.shows('called-A01 waiting-A02 waiting-A03');
+
+  const release = await holdAnswers(page, /pause$/);
+  await page.keyboard.press('p');
+  await desk.dialog.getByText('10 min').click();
+  await expect(desk.column()).toContainText('Pause until');
+  await page.keyboard.press('Escape');
+  await page.keyboard.press('Control+z');
+  await release();
+  await expect(desk.column()).not.toContainText('Pause until');
 });
 
 test("the late answer to one of the board's dialogs leaves the next one open", async ({server, open}) => {
@@ -75,6 +98,7 @@ test('the late answer to a renamed room leaves the next dialog open', async ({se
   await rename('Raum 2', 'EKG');
 
   await release();
+  await expect(field).toHaveValue('EKG');
   await field.press('Enter');
   await expect(page.getByText('EKG', {exact: true})).toBeVisible();
 });

@@ -28,7 +28,6 @@ test.runIf(onPostgres)('the sweep waits for no counter that a request is renewin
   await database.db.insertInto('counters').values(counters).execute();
   const left = async () => (await database.db.selectFrom('counters').select('id').execute()).map(({id}) => id);
 
-  let sweeping;
   await database.write(async db => {
     await db
       .updateTable('counters')
@@ -36,10 +35,8 @@ test.runIf(onPostgres)('the sweep waits for no counter that a request is renewin
       .where('id', '=', 'renewed')
       .execute();
     clock.advance(2 * DAY);
-    sweeping = sweep.run(services);
-    await eventually(async () => !(await left()).includes('first'), 'the sweep to go on', 10_000);
+    await sweep.run(services);
   });
-  await sweeping;
   expect(await left()).toEqual(['renewed']);
 });
 

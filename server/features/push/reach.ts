@@ -1,6 +1,7 @@
 import {preparedByTable} from '../../adapters/database/prepared';
 import {unexpired} from '../../adapters/database/unexpired';
 import {preparedInPractice} from '../../core/preparedInPractice';
+import {isNotFound} from '../../core/refusal';
 import type {Scope} from '../../core/scope';
 import type {Transaction} from '../../core/store';
 
@@ -47,5 +48,10 @@ export async function reachChanged({db, now, inPractice}: Transaction, deviceRef
     // Always in the same order, since each takes a lock.
     .orderBy('practiceId')
     .execute();
-  for (const {practiceId} of practices) await inPractice(practiceId, async scope => scope.touch('pushAddresses'));
+  for (const {practiceId} of practices) {
+    await inPractice(practiceId, async scope => scope.touch('pushAddresses')).catch((error: unknown) => {
+      // A practice that was deleted meanwhile has no board.
+      if (!isNotFound(error)) throw error;
+    });
+  }
 }

@@ -267,27 +267,48 @@ test('deleting a practice tells once whoever has an appointment or still waits, 
   ]);
 });
 
-test.runIf(onPostgres)('whoever joins in the instant before a practice is deleted is told too', async () => {
-  const {service, server, admin, id, code, queueId} = await pushing();
-  const patient = server.patient();
-  await patient.put('/devices/me/push', {token: 'late'});
-  await server.catchUp();
-  const locked = "select 1 from pg_stat_activity where datname = current_database() and wait_event_type = 'Lock'";
-  const inLine = (count: number) =>
-    eventually(async () => (await query(server.env.DATABASE_URL, locked)).length >= count);
+describe.runIf(onPostgres)('in the instant in which a practice is deleted', () => {
+  /** Lets the requests wait for the practice's lock, and then through in this order. */
+  async function inThisOrder({server, id}, ...requests: (() => Promise<unknown>)[]) {
+    await server.catchUp();
+    const locked = "select 1 from pg_stat_activity where datname = current_database() and wait_event_type = 'Lock'";
+    const answers = [];
+    await server.services.database.write(async db => {
+      // Locked but not changed, since only then does PostgreSQL keep those who wait in order.
+      await db.selectFrom('practices').select('id').where('id', '=', id).forUpdate().execute();
+      for (const request of requests) {
+        answers.push(request());
+        await eventually(async () => (await query(server.env.DATABASE_URL, locked)).length >= answers.length);
+      }
+    });
+    await Promise.all(answers);
+    await server.drainOutbox();
+  }
 
-  const requests = [];
-  // Locked but not changed, since only then does PostgreSQL keep those who wait in order.
-  await server.services.database.write(async db => {
-    await db.selectFrom('practices').select('id').where('id', '=', id).forUpdate().execute();
-    requests.push(patient.post('/tickets', {queueId, patientName: 'Anna'}));
-    await inLine(1);
-    requests.push(admin.delete(`/practice?code=${code}`));
-    await inLine(2);
+  test('whoever has just joined is told too', async () => {
+    const practice = await pushing();
+    const {service, server, admin, code, queueId} = practice;
+    const patient = server.patient();
+    await patient.put('/devices/me/push', {token: 'late'});
+    await inThisOrder(
+      practice,
+      () => patient.post('/tickets', {queueId, patientName: 'Anna'}),
+      () => admin.delete(`/practice?code=${code}`),
+    );
+    expect(service.acceptedFor('late').map(({message}) => message.data.type)).toContain('notice');
   });
-  await Promise.all(requests);
-  await server.drainOutbox();
-  expect(service.acceptedFor('late').map(({message}) => message.data.type)).toContain('notice');
+
+  test('a patient can still withdraw their address', async () => {
+    const practice = await pushing();
+    const {admin, code, waitingPhone, addresses} = practice;
+    const {patient} = await waitingPhone();
+    await inThisOrder(
+      practice,
+      () => admin.delete(`/practice?code=${code}`),
+      () => patient.delete('/devices/me/push'),
+    );
+    expect(await addresses()).toEqual([]);
+  });
 });
 
 test('a farewell outlasts a busy push service, and the address goes once it has been said', async () => {

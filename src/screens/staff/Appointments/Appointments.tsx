@@ -36,7 +36,7 @@ export default function Appointments({navigation, route}: StaffTabProps<'Appoint
   const offline = useOffline();
   const wide = useLayout() === 'wide';
   const calendar = useCalendar(route.params?.day);
-  const {subject: dialog, open, close} = useDialog<OpenDialog>();
+  const {subject: dialog, open, replace, close} = useDialog<OpenDialog>();
   const [moving, setMoving] = useState<StaffBooking>();
   const nextFree = useView('staff', slotRoutes.freeDays, {
     params: {code: practice.code},
@@ -127,7 +127,7 @@ export default function Appointments({navigation, route}: StaffTabProps<'Appoint
       {dialog && (
         <CalendarDialogs
           {...{dialog, calendar}}
-          onOpen={open}
+          onReplace={replace}
           onClose={close}
           onMove={setMoving}
           onShow={({start, queueId}) => {

@@ -15,18 +15,18 @@ export type OpenDialog =
 interface Props {
   dialog: OpenDialog;
   calendar: Calendar;
-  onOpen: (dialog: OpenDialog) => void;
+  onReplace: (dialog: OpenDialog) => void;
   onClose: () => void;
   onMove: (booking: StaffBooking) => void;
   /** Turns the calendar to a slot. */
   onShow: (slot: {start: string; queueId: string}) => void;
 }
 
-export function CalendarDialogs({dialog, calendar, onOpen, onClose, onMove, onShow}: Props): ReactElement | null {
-  const onTell = (): void => onOpen({kind: 'untold'});
+export function CalendarDialogs({dialog, calendar, onReplace, onClose, onMove, onShow}: Props): ReactElement | null {
+  const onTell = (): void => onReplace({kind: 'untold'});
   const shared = {calendar, onClose};
-  // A form takes its first queue once, as it opens.
-  if (!calendar.knowsQueues) return null;
+  // The forms for days and series take their first queue once, as they open.
+  const {knowsQueues} = calendar;
   switch (dialog.kind) {
     case 'book':
       return <BookForCaller {...shared} slot={dialog.slot} />;
@@ -35,20 +35,20 @@ export function CalendarDialogs({dialog, calendar, onOpen, onClose, onMove, onSh
       return <SlotDialog {...shared} {...{onMove, onTell}} slot={live ?? dialog.slot} />;
     }
     case 'series':
-      return <SeriesDialog {...shared} onAdded={onShow} />;
+      return knowsQueues ? <SeriesDialog {...shared} onAdded={onShow} /> : null;
     case 'find':
       return (
         <FindBooking
           {...shared}
           onFound={booking => {
             onShow(booking);
-            onOpen({kind: 'slot', slot: {...booking, id: booking.slotId, state: 'booked', booking}});
+            onReplace({kind: 'slot', slot: {...booking, id: booking.slotId, state: 'booked', booking}});
           }}
         />
       );
     case 'untold':
       return <UntoldDialog {...shared} />;
     default:
-      return <DaysDialog {...shared} kind={dialog.kind} onTell={onTell} />;
+      return knowsQueues ? <DaysDialog {...shared} kind={dialog.kind} onTell={onTell} /> : null;
   }
 }

@@ -13,7 +13,7 @@ import {TextField} from '../../../components/fields/TextField';
 import {Notice} from '../../../components/Notice';
 import {FormDialog} from '../../../components/overlays/FormDialog';
 import {useCloseOwnDialog} from './deskState';
-import {noteStep} from './steps';
+import {asStep, noteStep} from './steps';
 
 const EVERY_QUEUE = 'all';
 
@@ -38,7 +38,7 @@ export function BroadcastDialog({queues, queueId}: {queues: readonly BoardQueue[
     .filter(ticket => !hasDevice(ticket));
 
   async function submit(): Promise<void> {
-    const outcome = await fields.submit(body => send.run({body}));
+    const outcome = await asStep(fields.submit(body => send.run({body})));
     if (noteStep(outcome, ({count}) => t('board.did.broadcast', {count}))) close();
   }
 

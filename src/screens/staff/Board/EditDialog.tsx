@@ -8,7 +8,7 @@ import {Notice} from '../../../components/Notice';
 import {FormDialog} from '../../../components/overlays/FormDialog';
 import {useCloseOwnDialog} from './deskState';
 import {PatientFields, type PatientValues} from './PatientFields';
-import {noteStep} from './steps';
+import {asStep, noteStep} from './steps';
 import {nameOf} from './ticketActions';
 
 export function EditDialog({ticket}: {ticket: BoardTicket}): ReactElement {
@@ -31,7 +31,7 @@ export function EditDialog({ticket}: {ticket: BoardTicket}): ReactElement {
 
   async function save(): Promise<void> {
     if (change.busy) return;
-    const outcome = await fields.submit(body => change.run({params: {id: ticket.id}, body}));
+    const outcome = await asStep(fields.submit(body => change.run({params: {id: ticket.id}, body})));
     if (noteStep(outcome, changed => t('board.did.change', {who: nameOf(changed)}))) close();
   }
 

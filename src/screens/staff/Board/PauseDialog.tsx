@@ -16,7 +16,7 @@ import {Dialog} from '../../../components/overlays/Dialog';
 import {Row} from '../../../components/Row';
 import {Text} from '../../../components/Text';
 import {useCloseOwnDialog} from './deskState';
-import {noteStep} from './steps';
+import {asStep, noteStep} from './steps';
 
 const USUAL_MINUTES = [10, 15, 30, 45, 60];
 const PauseForm = z.object({until: TimeInput});
@@ -30,7 +30,7 @@ export function PauseDialog({queue}: {queue: BoardQueue}): ReactElement {
   const fields = useFields(PauseForm, {until: ''});
 
   async function pauseUntil(until: Instant): Promise<Outcome<unknown>> {
-    const outcome = await pause.run({params: {id: queue.id}, body: {until: iso(until)}});
+    const outcome = await asStep(pause.run({params: {id: queue.id}, body: {until: iso(until)}}));
     if (noteStep(outcome, () => t('board.did.pause', {queue: queue.name, time: time(until)}))) close();
     return outcome;
   }

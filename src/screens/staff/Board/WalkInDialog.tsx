@@ -12,7 +12,7 @@ import {Notice} from '../../../components/Notice';
 import {FormDialog} from '../../../components/overlays/FormDialog';
 import {useCloseOwnDialog, useHabits} from './deskState';
 import {PatientFields} from './PatientFields';
-import {noteStep} from './steps';
+import {asStep, noteStep} from './steps';
 import {nameOf, printSlip} from './ticketActions';
 
 const BLANK = {
@@ -40,7 +40,7 @@ export function WalkInDialog({queue}: {queue: BoardQueue}): ReactElement {
 
   async function add(): Promise<void> {
     if (join.busy) return;
-    const outcome = await fields.submit(body => join.run({body}));
+    const outcome = await asStep(fields.submit(body => join.run({body})));
     if (!noteStep(outcome, ticket => t('board.did.add', {who: nameOf(ticket)}))) return;
     close();
     if (withSlip) await printSlip(outcome.answer);

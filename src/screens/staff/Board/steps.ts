@@ -17,19 +17,23 @@ export async function whilePending(id: string, work: () => Promise<unknown>): Pr
   await work().finally(() => useDesk.setState(({pending}) => ({pending: pending.filter(other => other !== id)})));
 }
 
-const unanswered = new Set<Promise<Outcome<unknown>>>();
+type Answer = Outcome<unknown> | undefined;
 
-/** `act` for what becomes a step. */
-export function ask<R extends Route>(route: R, input: Input<R>): Promise<Outcome<AnswerFor<'staff', R>>> {
-  const outcome = act('staff', route, input);
-  unanswered.add(outcome);
-  void outcome.then(() => unanswered.delete(outcome));
-  return outcome;
+let latestUnanswered: Promise<Answer> | undefined;
+
+/** Around whatever becomes a step once it is answered. */
+export function asStep<Its extends Answer>(answer: Promise<Its>): Promise<Its> {
+  latestUnanswered = answer;
+  void answer.then(() => latestUnanswered === answer && (latestUnanswered = undefined));
+  return answer;
 }
+
+export const ask = <R extends Route>(route: R, input: Input<R>): Promise<Outcome<AnswerFor<'staff', R>>> =>
+  asStep(act('staff', route, input));
 
 /** The board can show an action before its answer has made it a step. It is still the one that is meant. */
 export async function undoLast(): Promise<void> {
-  if ((await Promise.all(unanswered)).every(({ok}) => ok)) undoStep(useDesk.getState().steps.at(-1));
+  if (!latestUnanswered || (await latestUnanswered)?.ok) undoStep(useDesk.getState().steps.at(-1));
 }
 
 function undoStep(step: Step | undefined): void {
