@@ -1,3 +1,4 @@
+import {setImmediate as letRequestsIn} from 'node:timers/promises';
 import {SECOND, type Instant} from '../../src/common/domain/time';
 import type {Consumer, Job} from '../core/feature';
 import type {Services} from '../core/services';
@@ -15,6 +16,7 @@ export class Background {
   readonly scheduled: Scheduled[];
   private readonly workers: OutboxWorker[];
   private timer?: NodeJS.Timeout;
+  private lastStart = Promise.resolve();
 
   constructor(
     private readonly services: Services,
@@ -68,8 +70,10 @@ export class Background {
     if (entry.running) return entry.running;
     const {clock, log} = this.services;
     entry.startedAt = clock();
-    entry.running = entry.job
-      .run(this.services)
+    // Jobs fall due together, and their first queries would add up to one long wait for requests.
+    this.lastStart = this.lastStart.then(() => letRequestsIn());
+    entry.running = this.lastStart
+      .then(() => entry.job.run(this.services))
       .then(() => void (entry.finishedAt = clock()))
       .catch((err: unknown) => log.error({task: entry.job.name, err}, 'job failed'))
       .finally(() => (entry.running = undefined));
