@@ -21,7 +21,7 @@ async function holdAnswers(page: Page, url: string | RegExp) {
     release();
     await answered;
     // The page has taken the answer in, and drawn what follows from it.
-    for (const _ of [1, 2]) await page.evaluate(() => new Promise(requestAnimationFrame));
+    for (let frame = 0; frame < 2; frame++) await page.evaluate(() => new Promise(requestAnimationFrame));
   };
 }
 
