@@ -25,6 +25,17 @@ async function holdAnswers(page: Page, url: string | RegExp) {
   };
 }
 
+/** Pauses the queue, and leaves the dialog once the board shows it, with the answer still held. */
+async function pauseUnanswered(desk: ReturnType<typeof boardOn>) {
+  const {page} = desk;
+  const release = await holdAnswers(page, /pause$/);
+  await page.keyboard.press('p');
+  await desk.dialog.getByText('10 min').click();
+  await expect(desk.column()).toContainText('Pause until');
+  await page.keyboard.press('Escape');
+  return release;
+}
+
 const withoutWorker = {serviceWorkers: 'block'} as const;
 
 test('Undo takes back the action that the board shows, also before its answer has come', async ({server, open}) => {
@@ -53,11 +64,7 @@ test('Undo waits for no earlier action, and takes back what a dialog has just se
   await desk.undo('Cem');
   await desk.shows('called-A01 waiting-A02 waiting-A03');
 
-  const release = await holdAnswers(page, /pause$/);
-  await page.keyboard.press('p');
-  await desk.dialog.getByText('10 min').click();
-  await expect(desk.column()).toContainText('Pause until');
-  await page.keyboard.press('Escape');
+  const release = await pauseUnanswered(desk);
   await page.keyboard.press('Control+z');
   await release();
   await expect(desk.column()).not.toContainText('Pause until');
@@ -68,11 +75,7 @@ test("the late answer to one of the board's dialogs leaves the next one open", a
   const desk = boardOn(await open.desk('/staff/board', {token, ...withoutWorker}));
   const {page} = desk;
   await desk.shows('waiting-A01');
-  const release = await holdAnswers(page, /pause$/);
-  await page.keyboard.press('p');
-  await desk.dialog.getByText('10 min').click();
-  await expect(desk.column()).toContainText('Pause until');
-  await page.keyboard.press('Escape');
+  const release = await pauseUnanswered(desk);
   await page.keyboard.press('w');
   await page.keyboard.type('Erika');
 

@@ -2,7 +2,7 @@ import {setImmediate as letRequestsIn, setTimeout as sleep} from 'node:timers/pr
 import {HOUR, SECOND, type Instant} from '../../../src/common/domain/time';
 import type {Documents, FirestoreMirror} from '../../adapters/firebase/firestore';
 import type {FirebaseSettings} from '../../adapters/firebase/settings';
-import {Refusal} from '../../core/refusal';
+import {isNotFound} from '../../core/refusal';
 import type {Services} from '../../core/services';
 import {documentsOf} from './documents';
 
@@ -118,7 +118,7 @@ export class Mirror {
         return {documents, tables: scope.tablesRead, digest: keys.hash('mirror', `${scope.rev} ${versions.join()}`)};
       });
     } catch (error) {
-      if (exists || !(error instanceof Refusal && error.status === 404)) throw error;
+      if (exists || !isNotFound(error)) throw error;
       return {documents: new Map(), digest: '', tables: new Set()};
     }
   }

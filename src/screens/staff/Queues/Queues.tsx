@@ -25,13 +25,13 @@ export default function Queues(): ReactElement {
   const isAdmin = useStaff().role === 'admin';
   const queues = useView('staff', queueRoutes.list, {});
   const workflowWarning = useWorkflowWarning();
-  const {subject: editing, open, close} = useDialog<Queue | 'new'>();
+  const {subject: editing, open: edit, close} = useDialog<Queue | 'new'>();
   const [triedPastLimit, setTriedPastLimit] = useState(false);
   const isAtLimit = (queues.data?.items.length ?? 0) >= LIMITS.queues;
 
   function add(): void {
     setTriedPastLimit(isAtLimit);
-    if (!isAtLimit) open('new');
+    if (!isAtLimit) edit('new');
   }
 
   async function remove({id, name}: Queue): Promise<void> {
@@ -64,7 +64,7 @@ export default function Queues(): ReactElement {
                     queue={queue}
                     disabled={Boolean(offline)}
                     onSwitch={open => void act('staff', queueRoutes.change, {params: {id: queue.id}, body: {open}})}
-                    onEdit={() => open(queue)}
+                    onEdit={() => edit(queue)}
                     onDelete={isAdmin ? () => void remove(queue) : undefined}
                   />
                 ))}
