@@ -49,10 +49,14 @@ export interface OwnTransactions<R extends Route> {
 /**
  * A function runs in the practice of the caller's token, or else of `:code`.
  * `{via, run}` finds a patient's practice through a row. `{unscoped}` opens its own transactions.
+ * A route with `shown` also needs `current`, which reads the record before the write.
  */
-export type Handler<R extends Route> =
-  | ScopedHandler<R>
-  | {via: (request: Request<R>) => [table: PracticeTable | 'practices', id: string]; run: ScopedHandler<R>}
+export type Handler<R extends Route> = R extends {shown: infer Schema}
+  ? HandlerParts<R> & {current: (request: Request<R> & {scope: Scope}) => z.output<Schema> | Promise<z.output<Schema>>}
+  : ScopedHandler<R> | HandlerParts<R>;
+
+type HandlerParts<R extends Route> =
+  | {via?: (request: Request<R>) => [table: PracticeTable | 'practices', id: string]; run: ScopedHandler<R>}
   | {unscoped: (request: Request<R> & OwnTransactions<R>) => Result<R> | Promise<Result<R>>};
 
 /** A request once its route's own types no longer matter. */
@@ -61,6 +65,7 @@ export interface AnyRequest {
   params: Record<string, string>;
   query: unknown;
   body: unknown;
+  shown?: Record<string, unknown>;
   language: Language;
   address: string;
   services: Services;
@@ -83,7 +88,7 @@ export interface UnscopedEndpoint {
   ) => unknown;
 }
 
-export type Endpoint = ScopedEndpoint | UnscopedEndpoint;
+export type Endpoint = (ScopedEndpoint | UnscopedEndpoint) & {current?: ScopedEndpoint['run']};
 
 /** Pairs a contract's routes with their handlers. A missing handler or a wrong answer is a compile error. */
 export function implement<Routes extends Record<string, Route>>(
@@ -152,3 +157,9 @@ export interface Feature {
 export const idIn =
   (table: PracticeTable) =>
   ({params}: {params: {id: string}}): [PracticeTable, string] => [table, params.id];
+
+/** A handler, or a `current`, that needs only the route's `:id`. */
+export const byId =
+  <Value>(work: (scope: Scope, id: string) => Value) =>
+  ({scope, params}: {scope: Scope; params: {id: string}}): Value =>
+    work(scope, params.id);

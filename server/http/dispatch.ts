@@ -9,6 +9,7 @@ import type {Scope} from '../core/scope';
 import {auditAdminWrite} from '../features/audit/adminWrites';
 import {practiceOfCode} from './codeGuessing';
 import {enforceLimits} from './limits';
+import {refuseIfChanged} from './shown';
 
 const compiledSchemas = new WeakMap<z.ZodMiniType, z.ZodMiniType>();
 
@@ -74,6 +75,7 @@ export async function dispatch(endpoint: Endpoint, request: AnyRequest, key: str
       return guarded({db: scope.shared, now: scope.now, practiceId, sealer: scope}, async () => {
         // Not for a replay, which is as old as the first answer.
         rev = scope.rev;
+        await refuseIfChanged(scope, endpoint, request);
         await auditAdminWrite(scope, route, request);
         return work(scope);
       });

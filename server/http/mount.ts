@@ -8,6 +8,7 @@ import type {Services} from '../core/services';
 import {authenticate, readCredentials} from './authenticate';
 import {clientAddress} from './clientAddress';
 import {dispatch, parseInput, parseParams, shapeAnswer} from './dispatch';
+import {parseShown} from './shown';
 
 declare module 'fastify' {
   interface FastifyRequest {
@@ -52,6 +53,7 @@ function mount(app: FastifyInstance, endpoint: Endpoint, services: Services): vo
         params: parseParams(request.params as Record<string, string>),
         query: parseInput(route.query, request.query),
         body: route.upload ? (request.body ?? Buffer.alloc(0)) : parseInput(route.body, request.body),
+        shown: parseShown(route, request.body),
         language: pickLanguage(request.headers['accept-language']?.split(',') ?? [], LANGUAGES) ?? 'de',
         address: clientAddress(request.ip),
       };

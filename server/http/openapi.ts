@@ -1,5 +1,5 @@
 import * as z from 'zod/mini';
-import {commonProblems, ProblemBody, type Problem} from '../../src/common/contract/problems';
+import {commonProblems, ProblemBody, shownProblems, type Problem} from '../../src/common/contract/problems';
 import {PARAM, type Route, type Who} from '../../src/common/contract/route';
 import {statusOf} from './mount';
 
@@ -46,8 +46,18 @@ function refusal(problems: readonly Problem[]): object {
   return {description, content: json({$ref: '#/components/schemas/Problem'})};
 }
 
+function requestBody({body, upload, shown}: Route): object | undefined {
+  if (upload) return {content: {'*/*': BINARY}};
+  const schema = body && jsonSchema(body, 'input');
+  if (!shown) return schema && {content: json(schema)};
+  const description = `What the person was shown, checked before the write. Any of: ${Object.keys(shown.shape).join(', ')}`;
+  const properties = {...schema?.properties, shown: {type: 'object', description}};
+  return {content: json({type: 'object', ...schema, properties})};
+}
+
 function operation(route: Route): object {
-  const {summary, who, body, upload, live, problems = []} = route;
+  const {summary, who, live, shown} = route;
+  const problems = [...(route.problems ?? []), ...(shown ? [shownProblems.changed_meanwhile] : [])];
   const statuses = [...new Set(problems.map(({status}) => status))];
   return {
     summary,
@@ -55,7 +65,7 @@ function operation(route: Route): object {
     tags: [route.path.split('/')[1]],
     security: [...new Set(who.map(kind => JSON.stringify(SCHEMES[kind])))].map(scheme => JSON.parse(scheme) as object),
     parameters: parameters(route),
-    requestBody: upload ? {content: {'*/*': BINARY}} : body && {content: json(jsonSchema(body, 'input'))},
+    requestBody: requestBody(route),
     responses: {
       [statusOf(route)]: success(route),
       ...Object.fromEntries(statuses.map(status => [status, refusal(problems.filter(p => p.status === status))])),

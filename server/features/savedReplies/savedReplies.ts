@@ -14,6 +14,9 @@ declare module '../../adapters/database/tables' {
 export const listReplies = (scope: Scope): Promise<SavedReply[]> =>
   scope.from('savedReplies').select(['id', 'preset', 'text']).orderBy('sortIndex').orderBy('id').execute();
 
+export const findReply = async (scope: Scope, id: string): Promise<SavedReply> =>
+  found((await listReplies(scope)).find(reply => reply.id === id));
+
 /** They stand in front of the practice's own. */
 export async function addBuiltInReplies(scope: Scope): Promise<void> {
   const present = (await listReplies(scope)).map(reply => reply.preset);

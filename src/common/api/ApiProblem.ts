@@ -5,15 +5,17 @@ export class ApiProblem extends Error {
   readonly code: string;
   readonly fields: ProblemBody['fields'];
   readonly details: ProblemBody['details'];
+  readonly current: ProblemBody['current'];
 
   constructor(
     readonly status: number,
-    {code = 'unknown', fields, details}: Partial<ProblemBody>,
+    {code = 'unknown', fields, details, current}: Partial<ProblemBody>,
   ) {
     super(code);
     this.code = code;
     this.fields = fields;
     this.details = details;
+    this.current = current;
   }
 
   /** No verdict was given: the same request may work later. */

@@ -66,7 +66,7 @@ export async function call<I extends Identity, R extends Route>(
   const request = {
     method: route.method,
     url: addressOf(route, input),
-    data: input.body,
+    data: input.shown ? {...(input.body as object | undefined), shown: input.shown} : input.body,
     responseType: route.file ? 'arraybuffer' : 'json',
     timeout: (route.upload ? 120 : 10) * SECOND,
     signal,

@@ -28,6 +28,11 @@ export const commonProblems = problems({
   unavailable: [503, 'The server cannot save or read right now; try again'],
 });
 
+/** Of every route that takes `shown`. */
+export const shownProblems = /* @__PURE__ */ problems({
+  changed_meanwhile: [409, 'The record is no longer as `shown` says; `current` has what changed'],
+});
+
 export const FieldProblem = z.object({code: z.string(), limit: z.optional(z.number())});
 export type FieldProblem = z.infer<typeof FieldProblem>;
 
@@ -38,6 +43,8 @@ export const ProblemBody = z.object({
   fields: z.optional(z.record(z.string(), FieldProblem)),
   /** Values for the sentence that a screen shows, such as the time of a clash. */
   details: z.optional(z.record(z.string(), z.union([z.string(), z.number()]))),
+  /** With `changed_meanwhile`: the fields that changed, with their present values. */
+  current: z.optional(z.record(z.string(), z.unknown())),
 });
 export type ProblemBody = z.infer<typeof ProblemBody>;
 

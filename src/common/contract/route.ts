@@ -14,6 +14,11 @@ export interface Route {
   body?: z.ZodMiniType;
   /** The body is one file of at most this many bytes, instead of JSON. */
   upload?: number;
+  /**
+   * The record that this write changes, as staff read it. A request may then say which of its values the person
+   * was shown, and is refused with `changed_meanwhile` if one of them is no longer so.
+   */
+  shown?: z.ZodMiniObject;
   /** Without `answer` or `file`, the route answers 204. */
   answer?: z.ZodMiniType;
   /** What staff get instead, where patients may call the route too. */
@@ -40,6 +45,15 @@ type ParamNames<Path extends string> = Path extends `${string}:${infer Name}/${i
 
 export type Params<R extends Route> = Record<ParamNames<R['path']>, string>;
 
+type Some<Value> = Value extends unknown[]
+  ? Value
+  : Value extends object
+    ? {[Key in keyof Value]?: Some<Value[Key]>}
+    : Value;
+
+/** Some of the record's values. Of a nested object, some of its keys are enough. */
+export type Shown<R extends Route> = R extends {shown: infer Schema} ? Some<z.output<Schema>> : never;
+
 /** What a client hands over to call the route. */
 export type Input<R extends Route> = ([ParamNames<R['path']>] extends [never]
   ? {params?: never}
@@ -49,7 +63,7 @@ export type Input<R extends Route> = ([ParamNames<R['path']>] extends [never]
     ? {body: z.input<Body>}
     : R extends {upload: number}
       ? {body: Blob | ArrayBuffer}
-      : {body?: never});
+      : {body?: never}) & {shown?: Shown<R>};
 
 export type Answer<R extends Route> = R extends {answer: infer Schema}
   ? z.output<Schema>

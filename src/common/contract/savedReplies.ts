@@ -47,8 +47,15 @@ export const savedReplyRoutes = {
     summary: 'Changes a reply. A built-in one becomes the practice’s own, and is no longer translated',
     who: ['staff'],
     body: OwnReply,
+    shown: SavedReply,
     answer: SavedReply,
     problems: [savedReplyProblems.saved_reply_limit],
   }),
-  remove: route({method: 'DELETE', path: '/saved-replies/:id', summary: 'Deletes a reply', who: ['staff']}),
+  remove: route({
+    method: 'DELETE',
+    path: '/saved-replies/:id',
+    summary: 'Deletes a reply',
+    who: ['staff'],
+    shown: SavedReply,
+  }),
 };

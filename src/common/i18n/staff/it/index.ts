@@ -7,6 +7,7 @@ import {display} from './display';
 import {expiry} from './expiry';
 import {forms} from './forms';
 import {hours} from './hours';
+import {meanwhile} from './meanwhile';
 import {prescriptions} from './prescriptions';
 import {queues} from './queues';
 import {rooms} from './rooms';
@@ -27,6 +28,7 @@ export const words = {
   expiry,
   forms,
   hours,
+  meanwhile,
   prescriptions,
   queues,
   rooms,

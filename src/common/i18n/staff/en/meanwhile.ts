@@ -1,0 +1,3 @@
+export const meanwhile = {
+  problems: {changed_meanwhile: 'Somebody else has just changed this, so nothing was done. Check how it is now.'},
+};
