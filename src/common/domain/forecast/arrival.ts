@@ -4,6 +4,31 @@ import type {Forecast, Journey} from './types';
 /** The alert is timed as for this journey where the patient gave none. */
 export const DEFAULT_TRAVEL_MINUTES = 15;
 
+/** Visits alone spread a window by less than the wait itself; this much more comes of bookings or a long break. */
+const VAGUE_MINUTES = 90;
+/** Extra room for someone who has been sent off, so that a window at the limit does not flap. */
+const VAGUE_SLACK_MINUTES = 20;
+/** A slim chance of a turn before lunch must not send someone off for one in the afternoon. */
+const LONGEST_HEAD_START_MINUTES = 30;
+
+/** `plainMinutes` is how long the visits ahead and the one in progress take. */
+export const isVague = (windowMinutes: number, plainMinutes: number, {alertedAt}: Journey): boolean =>
+  windowMinutes > plainMinutes + VAGUE_MINUTES + (alertedAt === null ? 0 : VAGUE_SLACK_MINUTES);
+
+/** Minutes until it is time to leave, from those until a call first has a chance, and until the window begins. */
+export const minutesToLeave = (arriveBy: number, earliest: number, {travelMinutes}: Journey): number =>
+  Math.max(arriveBy, earliest - LONGEST_HEAD_START_MINUTES) - (travelMinutes ?? DEFAULT_TRAVEL_MINUTES);
+
+/** The time to leave, and what follows from it for this patient. */
+export const departure = (
+  departAt: Instant | null,
+  {presence, travelMinutes, alertedAt}: Journey,
+): Pick<Forecast, 'departAt' | 'leaveAt' | 'alertAt'> => ({
+  departAt,
+  leaveAt: travelMinutes === null ? null : (alertedAt ?? departAt),
+  alertAt: alertedAt === null && presence === 'home' ? departAt : null,
+});
+
 export const isAlertDue = ({alertAt}: Forecast, now: Instant): boolean => alertAt !== null && alertAt <= now;
 
 /** When the patient is in the practice, if they set off at `now` at the latest. Without travel minutes: already. */

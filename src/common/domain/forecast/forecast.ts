@@ -1,5 +1,5 @@
 import {MINUTE, type Instant} from '../time';
-import {DEFAULT_TRAVEL_MINUTES, earliestArrival} from './arrival';
+import {departure, earliestArrival, isVague, minutesToLeave} from './arrival';
 import {PATIENCE_MINUTES, stalledMinutes} from './lanes';
 import {readDay, type DayReading} from './learn';
 import {minutesAt, play, type Doctor} from './play';
@@ -94,18 +94,17 @@ function playForward(input: ForecastInput): QueueForecast & {silentMinutes: numb
 
   let personsAhead = 0;
   function forecastFor(party: Waiting, place: number): Forecast {
-    const {persons, presence, travelMinutes, alertedAt} = party;
     const [arriveBy = 0, earliest = 0, likely = 0, latest = 0] = calls[place] ?? [];
-    const leaveAt = alertedAt ?? at(arriveBy - (travelMinutes ?? DEFAULT_TRAVEL_MINUTES));
+    const vague = isVague(latest - earliest, ((personsAhead + 1) * pace.visitMinutes) / doctors.length, party);
     const reason = reasonFor(at(likely), personsAhead, dueAt(party), circumstances);
-    personsAhead += persons;
+    personsAhead += party.persons;
     return {
       earliest: at(earliest),
       likely: at(likely),
       // Even a free doctor takes a moment to call.
       latest: at(Math.max(latest, 2)),
-      leaveAt: travelMinutes === null ? null : leaveAt,
-      alertAt: alertedAt === null && presence === 'home' ? leaveAt : null,
+      vague,
+      ...departure(vague ? null : at(minutesToLeave(arriveBy, earliest, party)), party),
       reason,
     };
   }
@@ -131,14 +130,14 @@ export function forecastQueue(input: ForecastInput): QueueForecast {
   const movesUntil = Math.max(input.now, Math.ceil(since / MINUTE + silentMinutes) * MINUTE);
 
   let then: QueueForecast | undefined;
-  for (const {id, createdAt} of input.tickets) {
+  for (const ticket of input.tickets) {
+    const {id, createdAt, presence} = ticket;
     const forecast = current.tickets.get(id);
-    if (!forecast?.alertAt || forecast.alertAt <= movesUntil) continue;
+    if (presence !== 'home' || !forecast?.departAt || forecast.departAt <= movesUntil) continue;
     then ??= playForward({...input, now: since});
     // Someone who joined during the silence was told a time that much later.
-    const told = (then.tickets.get(id)?.alertAt ?? Infinity) + minutesAfter(createdAt) * MINUTE;
-    forecast.alertAt = Math.min(forecast.alertAt, Math.max(told, movesUntil));
-    forecast.leaveAt &&= forecast.alertAt;
+    const told = (then.tickets.get(id)?.departAt ?? Infinity) + minutesAfter(createdAt) * MINUTE;
+    Object.assign(forecast, departure(Math.min(forecast.departAt, Math.max(told, movesUntil)), ticket));
   }
   return current;
 }

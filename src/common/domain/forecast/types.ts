@@ -93,7 +93,11 @@ export interface Forecast {
   earliest: Instant;
   likely: Instant;
   latest: Instant;
-  /** Null without travel minutes. Once the alert has fired, its time. */
+  /** The window is too wide to plan by: there is no telling when the turn comes. */
+  vague: boolean;
+  /** The time to leave as things stand, for an assumed journey where none was given. Null while `vague`. */
+  departAt: Instant | null;
+  /** `departAt`, or the alert's time once it has fired. Null without travel minutes. */
   leaveAt: Instant | null;
   /** When the leave-now alert is due if nothing changes; null once it has fired, or the patient has left home. */
   alertAt: Instant | null;
