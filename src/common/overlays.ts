@@ -1,4 +1,5 @@
 import {create} from 'zustand';
+import {onIdentityEnd} from './api/identity';
 import {useSpeech} from './i18n';
 
 export interface Question {
@@ -58,3 +59,7 @@ export function clearOverlays(): void {
   useOverlays.getState().question?.answer(false);
   dismissToast();
 }
+
+// They name patients, and a question's answer would act under the next identity.
+onIdentityEnd('staff', clearOverlays);
+onIdentityEnd('patient', clearOverlays);

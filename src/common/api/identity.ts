@@ -1,4 +1,4 @@
-import {create} from 'zustand';
+import {create, type StoreApi, type UseBoundStore} from 'zustand';
 import {createJSONStorage, persist} from 'zustand/middleware';
 import type {Language} from '../domain/languages';
 import {newId} from '../platform/ids';
@@ -35,15 +35,26 @@ const onDisk = <State>(name: (typeof IDENTITY_KEYS)[number]): Parameters<typeof 
 
 export const useDevice = create<Device>()(persist(newDevice, onDisk('device')));
 
-export type Tokens = Record<'staff' | 'display', string | null>;
+export interface Tokens {
+  staff: string | null;
+  display: string | null;
+  /** Staff were signed out by the server, not by their own press. */
+  sessionEnded: boolean;
+}
 
-export const useTokens = create<Tokens>()(persist((): Tokens => ({staff: null, display: null}), onDisk('tokens')));
+export const useTokens = create<Tokens>()(
+  persist((): Tokens => ({staff: null, display: null, sessionEnded: false}), onDisk('tokens')),
+);
 
 export const readIdentity = (): Promise<unknown> =>
   Promise.all([useDevice.persist.rehydrate(), useTokens.persist.rehydrate()]);
 
+/** Reading the stored credentials at the start changes them too, but ends nobody. */
+let loaded = false;
+
 export async function loadIdentity(): Promise<void> {
   await readIdentity();
+  loaded = true;
   // Saves a new device's id, which would otherwise be lost with the page.
   useDevice.setState({});
 }
@@ -54,20 +65,38 @@ export function credentialOf(identity: Identity): {deviceId?: string; token?: st
     : {token: useTokens.getState()[identity] ?? undefined};
 }
 
-/** Tells when an identity becomes somebody else: a sign-in, a sign-out, another practice, an erased device. */
-export function onCredentialChange(listener: (identity: Identity) => void): void {
-  useDevice.subscribe((now, before) => now.deviceId !== before.deviceId && listener('patient'));
-  useTokens.subscribe((now, before) => {
-    for (const identity of ['staff', 'display'] as const) if (now[identity] !== before[identity]) listener(identity);
-  });
+/** How often each identity has ended in this tab. As a `key`, it starts that identity's screens afresh. */
+export const useGenerations = create<Record<Identity, number>>(() => ({patient: 0, staff: 0, display: 0}));
+
+/** A change of credential calls this by itself, in every tab: a sign-in or sign-out, another practice, an erased device. */
+export const endIdentity = (identity: Identity): void =>
+  useGenerations.setState(before => ({[identity]: before[identity] + 1}));
+
+useDevice.subscribe((now, before) => loaded && now.deviceId !== before.deviceId && endIdentity('patient'));
+useTokens.subscribe((now, before) => {
+  for (const identity of ['staff', 'display'] as const)
+    if (loaded && now[identity] !== before[identity]) endIdentity(identity);
+});
+
+/** For whatever keeps state outside its screens. Returns the way to stop listening. */
+export const onIdentityEnd = (identity: Identity, listener: () => void): (() => void) =>
+  useGenerations.subscribe((now, before) => now[identity] !== before[identity] && listener());
+
+/** Gives a way to ask later whether the identity of this moment has ended. */
+export function watchIdentity(identity: Identity): () => boolean {
+  const generation = useGenerations.getState()[identity];
+  return () => useGenerations.getState()[identity] !== generation;
 }
 
-/** Staff were signed out by the server, not by their own press. */
-export const useSessionEnded = create<boolean>(() => false);
+/** A store that goes back to its first state when the identity ends. */
+export function identityStore<State>(identity: Identity, initial: () => State): UseBoundStore<StoreApi<State>> {
+  const store = create<State>(initial);
+  onIdentityEnd(identity, () => store.setState(initial(), true));
+  return store;
+}
 
 /** The server no longer accepts this token. A newer one stays. */
 export function dropToken(identity: Identity, token: string | undefined): void {
   if (identity === 'patient' || useTokens.getState()[identity] !== token) return;
-  if (identity === 'staff') useSessionEnded.setState(true);
-  useTokens.setState({[identity]: null});
+  useTokens.setState({[identity]: null, ...(identity === 'staff' && {sessionEnded: true})});
 }

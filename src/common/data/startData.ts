@@ -1,7 +1,7 @@
 import {AppState} from 'react-native';
 import {call} from '../api/call';
 import {isOnline, useConnection} from '../api/connection';
-import {IDENTITY_KEYS, loadIdentity, onCredentialChange, readIdentity, useDevice, type Identity} from '../api/identity';
+import {IDENTITY_KEYS, loadIdentity, onIdentityEnd, readIdentity, useDevice, type Identity} from '../api/identity';
 import {healthRoutes} from '../contract/health';
 import {LANGUAGES, pickLanguage, type Language} from '../domain/languages';
 import {SECOND} from '../domain/time';
@@ -27,11 +27,14 @@ export async function chooseLanguage(language: Language): Promise<void> {
 }
 
 // Nothing of one person or practice may show under the next.
-onCredentialChange(identity => {
-  queryClient.removeQueries({queryKey: [identity], type: 'inactive'});
-  void queryClient.resetQueries({queryKey: [identity]});
-  reconnect(identity);
-});
+for (const identity of IDENTITIES) {
+  onIdentityEnd(identity, () => {
+    // Staff screens all start afresh, so what they showed is not asked for again under the next token.
+    queryClient.removeQueries({queryKey: [identity], type: identity === 'staff' ? 'all' : 'inactive'});
+    void queryClient.resetQueries({queryKey: [identity]});
+    reconnect(identity);
+  });
+}
 
 // These are written whole, so a tab with an old copy would bring back an erased device id, or unpair a TV.
 onStoredElsewhere(key => IDENTITY_KEYS.some(own => own === key) && readIdentity().then(() => changeKept()));

@@ -1,9 +1,8 @@
-import {useEffect, useEffectEvent, useState, type ReactElement} from 'react';
+import type {ReactElement} from 'react';
 import type {ApiProblem} from '../../common/api/ApiProblem';
-import {useTokens} from '../../common/api/identity';
+import {endIdentity, identityStore, useGenerations, useTokens} from '../../common/api/identity';
 import {accountRoutes} from '../../common/contract/accounts';
 import {problemText} from '../../common/data/problemText';
-import {forgetStaffViews} from '../../common/data/staff/account';
 import {useView} from '../../common/data/useView';
 import {useStaffWords} from '../../common/i18n';
 import CreatePractice from './CreatePractice/CreatePractice';
@@ -17,20 +16,23 @@ import {useNewPractice} from './shared/useNewPractice';
 import {WaysOut} from './shared/WaysOut';
 import SignIn from './SignIn/SignIn';
 
+/** Why the practice has shut its member out. Held until `tryAgain`, so that recovery codes stay once the refusal has ended. */
+const useRefusal = identityStore<ApiProblem | null>('staff', () => null);
+
+/** The token stays, but nothing of the practice does. */
+function shutOut(refusal: ApiProblem): void {
+  endIdentity('staff');
+  useRefusal.setState(refusal, true);
+}
+
+const tryAgain = (): void => endIdentity('staff');
+
 function SignedIn(): ReactElement {
   const t = useStaffWords();
   const {adding, created} = useNewPractice();
+  const refusal = useRefusal();
   const view = useView('staff', accountRoutes.me, {});
   const account = view.data;
-  // Held until `tryAgain`, so that recovery codes stay on the screen after the refusal has ended.
-  const [refusal, setRefusal] = useState<ApiProblem | null>(null);
-  const reloadAccount = useEffectEvent(view.retry);
-  useEffect(() => (refusal ? reloadAccount() : undefined), [refusal]);
-
-  function tryAgain(): void {
-    forgetStaffViews();
-    setRefusal(null);
-  }
 
   if (created) return <PracticeCreated practice={created} />;
   if (view.problem?.code === 'second_factor_needed') {
@@ -43,7 +45,7 @@ function SignedIn(): ReactElement {
   }
   if (!account) return <NotYet {...view} />;
   if (adding || !account.role) return <CreatePractice account={account} />;
-  if (!refusal) return <InPractice onRefused={setRefusal} />;
+  if (!refusal) return <InPractice onRefused={shutOut} />;
   if (refusal.code === 'second_factor_required') {
     return (
       <DoorScreen title={t('security.factor.setUp')} subtitle={t('security.problems.second_factor_required')}>
@@ -58,7 +60,7 @@ function SignedIn(): ReactElement {
 
 /** Shows the first thing that is missing: a sign-in, a second factor, a practice. */
 export function StaffGate(): ReactElement {
-  const token = useTokens(tokens => tokens.staff);
-  useEffect(() => (token ? undefined : useNewPractice.setState(useNewPractice.getInitialState())), [token]);
-  return token ? <SignedIn key={token} /> : <SignIn />;
+  const signedIn = useTokens(tokens => tokens.staff !== null);
+  const generation = useGenerations(generations => generations.staff);
+  return signedIn ? <SignedIn key={generation} /> : <SignIn key={generation} />;
 }

@@ -1,6 +1,6 @@
 import {create} from 'zustand';
 import {serverNow} from '../../api/connection';
-import {onCredentialChange, useDevice} from '../../api/identity';
+import {onIdentityEnd, useDevice} from '../../api/identity';
 import type {RequestKind} from '../../domain/expiry';
 import type {PrescriptionStatus} from '../../domain/prescriptions';
 import type {Instant} from '../../domain/time';
@@ -90,7 +90,7 @@ export function dropExpiredKept(): void {
   if (withoutExpired(kept, serverNow()) !== kept) void changeKept();
 }
 
-onCredentialChange(identity => {
-  // Reading the stored id is a change too, but what is stored beside it belongs to that id.
-  if (identity === 'patient' && useDevice.persist.hasHydrated()) void changeKept(() => NOTHING);
+onIdentityEnd('patient', () => {
+  // An id that is being read from another tab comes with what that tab has stored beside it.
+  if (useDevice.persist.hasHydrated()) void changeKept(() => NOTHING);
 });

@@ -1,12 +1,12 @@
 import {call} from '../../api/call';
-import {useSessionEnded, useTokens} from '../../api/identity';
+import {endIdentity, useTokens} from '../../api/identity';
 import {accountRoutes} from '../../contract/accounts';
 import {act} from '../useAction';
-import {queryClient} from '../views/cache';
 
 export function enterWith(token: string | null): void {
-  useSessionEnded.setState(false);
-  useTokens.setState({staff: token});
+  // Someone who was removed and invited again gets the very token that they had.
+  if (token === useTokens.getState().staff) endIdentity('staff');
+  useTokens.setState({staff: token, sessionEnded: false});
 }
 
 /** Forgets the token at once, offline too: a shared computer must never stay signed in for want of a network. */
@@ -19,6 +19,3 @@ export async function switchPractice(practiceId: string): Promise<void> {
   const outcome = await act('staff', accountRoutes.switchPractice, {body: {practiceId}});
   if (outcome.ok) enterWith(outcome.answer.token);
 }
-
-/** Drops what no staff screen shows any more, old refusals included. */
-export const forgetStaffViews = (): void => queryClient.removeQueries({queryKey: ['staff'], type: 'inactive'});

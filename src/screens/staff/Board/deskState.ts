@@ -1,7 +1,7 @@
 import {create} from 'zustand';
 import {createJSONStorage, persist} from 'zustand/middleware';
 import {useShallow} from 'zustand/react/shallow';
-import {onCredentialChange} from '../../../common/api/identity';
+import {identityStore} from '../../../common/api/identity';
 import type {BoardQueue} from '../../../common/contract/desk';
 import type {Room} from '../../../common/contract/rooms';
 import type {BoardTicket} from '../../../common/contract/tickets';
@@ -33,7 +33,7 @@ interface DeskState {
 }
 
 /** Holds names, so it stays in memory and goes with the sign-in. */
-export const useDesk = create<DeskState>(() => ({
+export const useDesk = identityStore<DeskState>('staff', () => ({
   queueId: null,
   ticketId: null,
   dialog: null,
@@ -41,7 +41,6 @@ export const useDesk = create<DeskState>(() => ({
   steps: [],
   dragging: false,
 }));
-onCredentialChange(identity => identity === 'staff' && useDesk.setState(useDesk.getInitialState()));
 
 /** The ids among these rows that have a press under way. Only whoever asks for a row is drawn again by its press. */
 export const usePending = (rows: readonly {id: string}[]): readonly string[] =>

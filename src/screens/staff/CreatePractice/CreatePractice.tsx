@@ -25,8 +25,8 @@ export default function CreatePractice({account}: {account: Account}): ReactElem
     const outcome = await fields.submit(body => create.run({body}));
     if (!outcome?.ok) return;
     showCountry(outcome.answer.practice.country);
-    useNewPractice.setState({adding: false, created: outcome.answer.practice});
     enterWith(outcome.answer.token);
+    useNewPractice.setState({created: outcome.answer.practice});
   }
 
   const onBack = account.role ? () => useNewPractice.setState({adding: false}) : undefined;

@@ -1,6 +1,6 @@
 import {useNavigation} from '@react-navigation/native';
 import {useState, type ReactElement} from 'react';
-import {useSessionEnded} from '../../../common/api/identity';
+import {useTokens} from '../../../common/api/identity';
 import {accountRoutes} from '../../../common/contract/accounts';
 import {useAction} from '../../../common/data/useAction';
 import {useFields} from '../../../common/data/useFields';
@@ -17,7 +17,7 @@ import {EnterCode} from './EnterCode';
 export default function SignIn(): ReactElement {
   const t = useStaffWords();
   const navigation = useNavigation();
-  const sessionEnded = useSessionEnded();
+  const sessionEnded = useTokens(tokens => tokens.sessionEnded);
   const offline = useOffline();
   const [sentTo, setSentTo] = useState<string | null>(null);
   const fields = useFields(accountRoutes.requestCode.body, {email: ''});

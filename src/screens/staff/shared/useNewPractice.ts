@@ -1,8 +1,8 @@
-import {create} from 'zustand';
+import {identityStore} from '../../../common/api/identity';
 import type {Practice} from '../../../common/contract/practices';
 
 /** Kept outside the screens, because the new practice's token starts them afresh. */
-export const useNewPractice = create<{adding: boolean; created: Practice | null}>(() => ({
+export const useNewPractice = identityStore<{adding: boolean; created: Practice | null}>('staff', () => ({
   adding: false,
   created: null,
 }));
