@@ -5,6 +5,7 @@ import type {Language} from '../../../src/common/domain/languages';
 import {LIMITS} from '../../../src/common/domain/limits';
 import {dayOf, RETENTION} from '../../../src/common/domain/time';
 import type {Sealed} from '../../adapters/crypto/seal';
+import type {Row} from '../../adapters/database/tables';
 import {refuseFutureBirth} from '../../core/birthDate';
 import {Refusal} from '../../core/refusal';
 import {preparedInPractice} from '../../core/preparedInPractice';
@@ -14,8 +15,9 @@ import {moveCards, tellPatient} from './bookingCards';
 import {freeSlotOf} from './cancel';
 import {withdrawLostOffers, withdrawOffer} from './earlierSlots';
 import {takeOffered} from './freeSlots';
-import {bookingsOfDevice, endsAfter, findSlot, updateBooking, type Booker} from './queries';
+import {bookingsOfDevice, endsAfter, findSlot, reachableBooking, updateBooking, type Booker} from './queries';
 import type {BookingRow, SlotRow} from './tables';
+import {releaseTicket} from './ticketLink';
 
 interface Details {
   name: string;
@@ -79,7 +81,7 @@ export async function book(
   const id = randomUUID();
   const sealIfGiven = (field: keyof Details): Sealed<string> | null =>
     details[field] ? scope.seal(id, field, details[field]) : null;
-  const booking: BookingRow = {
+  const booking: Row<'bookings'> = {
     id,
     practiceId: scope.practice.id,
     ...placeIn(slot),
@@ -99,13 +101,13 @@ export async function book(
   };
   await scope.insertRow('bookings', booking);
   await scope.emit({type: 'slot_booked', bookingId: id, queueId: slot.queueId});
-  return booking;
+  return {...booking, ticketState: null};
 }
 
 /** Takes the new slot before it frees the old one, so a refusal leaves the booking where it was. */
 async function move(scope: Scope, caller: Booker, booking: BookingRow, slotId: string): Promise<BookingRow> {
   const slot = await takeSlot(scope, caller, slotId);
-  const moved = await updateBooking(scope, booking, {
+  const moved = await updateBooking(scope, await releaseTicket(scope, booking), {
     ...placeIn(slot),
     ...(slot.day !== dayOf(booking.start, scope.practice.timeZone) && reminderFor(scope, slot)),
     sequence: booking.sequence + 1,
@@ -120,9 +122,11 @@ async function move(scope: Scope, caller: Booker, booking: BookingRow, slotId: s
 export async function changeBooking(
   scope: Scope,
   caller: Booker,
-  booking: BookingRow,
-  {slotId = booking.slotId, wantsEarlier = booking.wantsEarlier}: {slotId?: string; wantsEarlier?: boolean},
+  id: string,
+  changes: {slotId?: string; wantsEarlier?: boolean},
 ): Promise<BookingRow> {
+  const booking = await reachableBooking(scope, caller, id);
+  const {slotId = booking.slotId, wantsEarlier = booking.wantsEarlier} = changes;
   if (booking.state === 'cancelled') throw new Refusal(bookingProblems.booking_cancelled);
   // Moving a missed booking into the future would get a device past its limit.
   if (booking.state === 'checked_in' || (caller.kind === 'patient' && booking.start <= scope.now)) {

@@ -45,3 +45,17 @@ export async function calendarFile(
   });
   return {bytes: `${calendar.toString()}\r\n`, name: 'appointment.ics'};
 }
+
+/** A cancelled booking is erased, so the caller describes the entry to withdraw. */
+export const cancellationFile = (
+  scope: Scope,
+  {start, sequence, ...entry}: Omit<Entry, 'start' | 'state'> & {start: string},
+  language: Language,
+  publicUrl: string,
+): Promise<FileAnswer> =>
+  calendarFile(
+    scope,
+    {...entry, start: Date.parse(start), sequence: sequence + 1, state: 'cancelled'},
+    language,
+    publicUrl,
+  );

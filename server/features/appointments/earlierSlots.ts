@@ -4,10 +4,14 @@ import {removeCards, tellPatient} from './bookingCards';
 import {findOffered, listFreeSlots} from './freeSlots';
 import {updateBooking} from './queries';
 import type {BookingRow, SlotRow} from './tables';
+import {withStates} from './ticketLink';
 
-const wishing = preparedInPractice((scope, queueId: string) =>
+const selectWishing = preparedInPractice((scope, queueId: string) =>
   scope.from('bookings').selectAll().where('wantsEarlier', '=', true).where('queueId', '=', queueId),
 );
+
+const wishing = async (scope: Scope, queueId: string): Promise<BookingRow[]> =>
+  withStates(scope, await selectWishing(scope, queueId));
 
 export async function withdrawOffer(scope: Scope, booking: BookingRow): Promise<BookingRow> {
   await removeCards(scope, booking, ({kind}) => kind === 'earlier_slot');

@@ -1,11 +1,12 @@
 import type {Expression, ExpressionBuilder, SqlBool} from 'kysely';
 import type {StaffBooking} from '../../../src/common/contract/bookings';
 import {instantOf, iso, MINUTE, type Day, type Instant} from '../../../src/common/domain/time';
-import type {Tables} from '../../adapters/database/tables';
+import type {Row, Tables} from '../../adapters/database/tables';
 import type {Patient, Staff} from '../../core/caller';
 import {found} from '../../core/refusal';
 import type {Scope} from '../../core/scope';
 import type {BookingRow, SlotRow} from './tables';
+import {withStates} from './ticketLink';
 
 export type Booker = Patient | Staff;
 
@@ -23,31 +24,47 @@ export const endsAfter =
 export const findSlot = async (scope: Scope, id: string): Promise<SlotRow> => found(await scope.findRow('slots', id));
 
 /** Undefined once the booking is erased. One that staff cancelled is still here for a while: look at `state`. */
-export const findBooking = (scope: Scope, id: string): Promise<BookingRow | undefined> => scope.findRow('bookings', id);
+export const findBooking = async (scope: Scope, id: string): Promise<BookingRow | undefined> =>
+  (await withStates(scope, await scope.from('bookings').selectAll().where('id', '=', id).execute()))[0];
 
-export const bookingInSlot = (scope: Scope, slotId: string): Promise<BookingRow | undefined> =>
-  scope.from('bookings').selectAll().where('slotId', '=', slotId).where('state', '!=', 'cancelled').executeTakeFirst();
+export async function bookingInSlot(scope: Scope, slotId: string): Promise<BookingRow | undefined> {
+  const inSlot = scope.from('bookings').selectAll().where('slotId', '=', slotId).where('state', '!=', 'cancelled');
+  return (await withStates(scope, await inSlot.execute()))[0];
+}
 
 /** Another device's booking does not exist for a patient. */
 export const reachable = (caller: Booker, booking: BookingRow | undefined): BookingRow =>
   found(caller.kind === 'staff' || booking?.deviceRef === caller.deviceRef ? booking : undefined);
 
-export const bookingsOfDevice = async (scope: Scope, deviceRef: string): Promise<BookingRow[]> =>
-  (await scope.rowsOfDevice('bookings', deviceRef)).sort((a, b) => a.start - b.start);
+export const reachableBooking = async (scope: Scope, caller: Booker, id: string): Promise<BookingRow> =>
+  reachable(caller, await findBooking(scope, id));
 
-/** Without cancelled ones, earliest first. With no days given, all that are kept. */
-export function standingBookings(scope: Scope, from?: Day, until = from): Promise<BookingRow[]> {
+const byStart = (a: BookingRow, b: BookingRow): number => a.start - b.start;
+
+export const bookingsOfDevice = async (scope: Scope, deviceRef: string): Promise<BookingRow[]> =>
+  (await withStates(scope, await scope.rowsOfDevice('bookings', deviceRef))).sort(byStart);
+
+export async function untoldBookings(scope: Scope): Promise<BookingRow[]> {
+  const rows = await scope.from('bookings').selectAll().where('state', '=', 'cancelled').execute();
+  return (await withStates(scope, rows)).sort(byStart);
+}
+
+function standingRows(scope: Scope, from?: Day, until = from): Promise<Row<'bookings'>[]> {
   const all = scope.from('bookings').selectAll().where('state', '!=', 'cancelled').orderBy('start').orderBy('id');
   if (!from || !until) return all.execute();
   const span = spanOfDays(scope, from, until);
   return all.where('start', '>=', span.from).where('start', '<', span.before).execute();
 }
 
-/** A day's bookings that have not been checked in, earliest first, late ones included. */
-export const bookingsDue = (scope: Scope, day: Day): Promise<BookingRow[]> =>
-  scope.remember(`bookingsDue ${day}`, async fresh =>
-    (await standingBookings(fresh, day)).filter(({state}) => state === 'booked'),
-  );
+/** Without cancelled ones, earliest first. With no days given, all that are kept. */
+export const standingBookings = async (scope: Scope, from?: Day, until = from): Promise<BookingRow[]> =>
+  withStates(scope, await standingRows(scope, from, until));
+
+/** A day's bookings that are not checked in, earliest first, late ones included. */
+export async function bookingsDue(scope: Scope, day: Day): Promise<BookingRow[]> {
+  const rows = await scope.remember(`bookings/${day}`, fresh => standingRows(fresh, day));
+  return (await withStates(scope, rows)).filter(({state}) => state === 'booked');
+}
 
 export const bookingView = (scope: Scope, row: BookingRow, viewer: Booker['kind'] = 'staff'): StaffBooking => ({
   id: row.id,
@@ -62,12 +79,21 @@ export const bookingView = (scope: Scope, row: BookingRow, viewer: Booker['kind'
   phone: scope.open(row, 'phone'),
   hasDevice: row.deviceRef !== null,
   wantsEarlier: row.wantsEarlier,
-  ticketId: viewer === 'staff' || row.ticketOnDevice ? row.ticketId : null,
+  ticketId: row.state === 'checked_in' && (viewer === 'staff' || row.ticketOnDevice) ? row.ticketId : null,
+  visited: row.ticketState === 'done',
   sequence: row.sequence,
   expiresAt: iso(row.expiresAt),
 });
 
-export async function updateBooking(scope: Scope, row: BookingRow, changes: Partial<BookingRow>): Promise<BookingRow> {
+export const bookingViews = (scope: Scope, rows: BookingRow[], viewer?: Booker['kind']): {items: StaffBooking[]} => ({
+  items: rows.map(row => bookingView(scope, row, viewer)),
+});
+
+export async function updateBooking(
+  scope: Scope,
+  row: BookingRow,
+  changes: Partial<Row<'bookings'>>,
+): Promise<BookingRow> {
   await scope.updateRow('bookings', row.id, changes);
   return {...row, ...changes};
 }

@@ -12,6 +12,7 @@ async function announce(scope: Scope, dueBy: Instant, again: boolean): Promise<v
     .where('remindAt', '<=', dueBy)
     .where('start', '>', scope.now)
     .where('state', '=', 'booked')
+    .where('ticketId', 'is', null)
     .$if(!again, due => due.where('reminded', '=', false))
     .returning(['id', 'queueId', 'deviceRef'])
     .execute();
@@ -46,6 +47,7 @@ export const reminders: Job = {
       .where('bookings.remindAt', '<=', now)
       .where('bookings.start', '>', now)
       .where('bookings.state', '=', 'booked')
+      .where('bookings.ticketId', 'is', null)
       .where('practices.suspendedAt', 'is', null)
       .execute();
     const ids = practices.filter(({timeZone}) => !isNight(now, timeZone)).map(({id}) => id);

@@ -1,7 +1,8 @@
 import {randomUUID} from 'node:crypto';
 import {setImmediate as letOthersRun} from 'node:timers/promises';
 import {bookingProblems} from '../../../src/common/contract/bookings';
-import {slotProblems, type CalendarSlot} from '../../../src/common/contract/slots';
+import type {Answer} from '../../../src/common/contract/route';
+import {slotProblems, type CalendarSlot, type slotRoutes} from '../../../src/common/contract/slots';
 import {endOf} from '../../../src/common/domain/booking';
 import {LIMITS} from '../../../src/common/domain/limits';
 import {overlapping, planSeries, seriesSpan, type Series} from '../../../src/common/domain/series';
@@ -43,12 +44,16 @@ function slotsOfDays(
   return (queueId ? slots.where('queueId', '=', queueId) : slots).orderBy('start').orderBy('queueId').execute();
 }
 
+export const staffSlot = (slot: SlotRow): Omit<CalendarSlot, 'booking'> => ({...slotView(slot), state: slot.state});
+
+const calendarSlot = (scope: Scope, slot: SlotRow, booking?: BookingRow): CalendarSlot => ({
+  ...staffSlot(slot),
+  booking: booking ? bookingView(scope, booking) : null,
+});
+
 export async function listCalendar(scope: Scope, days: Parameters<typeof slotsOfDays>[1]): Promise<CalendarSlot[]> {
   const bookings = new Map((await standingBookings(scope, days.from, days.until)).map(row => [row.slotId, row]));
-  return (await slotsOfDays(scope, days)).map(slot => {
-    const booking = bookings.get(slot.id);
-    return {...slotView(slot), state: slot.state, booking: booking ? bookingView(scope, booking) : null};
-  });
+  return (await slotsOfDays(scope, days)).map(slot => calendarSlot(scope, slot, bookings.get(slot.id)));
 }
 
 function overlapRefusal({practice: {timeZone}}: Scope, clash: SlotRow): Refusal {
@@ -110,7 +115,7 @@ export async function changeSlot(
 }
 
 /** Leaves what is over, and those who have checked in: they are in the queue now. */
-export async function cancelDays(scope: Scope, days: QueueDays): Promise<{slots: number; bookings: BookingRow[]}> {
+export async function cancelDays(scope: Scope, days: QueueDays): Promise<Answer<typeof slotRoutes.cancelDays>> {
   await findQueue(scope, days.queueId);
   const standing = (await standingBookings(scope, days.from, days.until)).filter(
     booking => booking.queueId === days.queueId && endOf(booking) > scope.now,
@@ -130,7 +135,8 @@ export async function cancelDays(scope: Scope, days: QueueDays): Promise<{slots:
   const bookings: BookingRow[] = [];
   for (const booking of standing) if (booking.state === 'booked') bookings.push(await cancelByPractice(scope, booking));
   await withdrawLostOffers(scope, days.queueId);
-  return {slots: Number(numUpdatedRows), bookings};
+  const unreachable = bookings.filter(({deviceRef}) => !deviceRef).map(({id}) => id);
+  return {slots: Number(numUpdatedRows), bookings: bookings.length, unreachable};
 }
 
 export async function clearDays(scope: Scope, {queueId, from, until}: QueueDays): Promise<number> {

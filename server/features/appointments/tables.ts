@@ -1,3 +1,4 @@
+import type {BookingState} from '../../../src/common/domain/booking';
 import type {Language} from '../../../src/common/domain/languages';
 import type {Day, Instant} from '../../../src/common/domain/time';
 import type {Sealed} from '../../adapters/crypto/seal';
@@ -25,7 +26,8 @@ declare module '../../adapters/database/tables' {
       queueId: string;
       start: Instant;
       minutes: number;
-      state: 'booked' | 'checked_in' | 'cancelled';
+      /** Only `cancelled` is a fact of its own; the rest follows from the ticket. */
+      state: BookingState['state'];
       deviceRef: string | null;
       language: Language | null;
       name: Sealed<string>;
@@ -46,4 +48,4 @@ declare module '../../adapters/database/tables' {
 }
 
 export type SlotRow = Row<'slots'>;
-export type BookingRow = Row<'bookings'>;
+export type BookingRow = Row<'bookings'> & BookingState;

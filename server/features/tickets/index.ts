@@ -4,6 +4,7 @@ import {idIn, implement, type Feature} from '../../core/feature';
 import {notFound} from '../../core/refusal';
 import type {Scope} from '../../core/scope';
 import {changeAsPatient, changeAsStaff} from './changes';
+import {checkInEndpoints, eraseTicketOfBooking} from './checkIn';
 import {claim} from './claim';
 import {editDay, type DayEdit} from './dayEdit';
 import {deskEndpoints, onTicket, yieldingTicket} from './desk';
@@ -15,8 +16,6 @@ import {activeTicketOf, findTicket, loadToday, loadTodayAtDesk} from './today';
 import {patientTicket, patientView, staffTicket, staffView} from './views';
 
 export {callStands} from './calls';
-export {eraseTickets} from './endings';
-export {checkIn} from './join';
 export {findTicket, loadToday, loadTodayAtDesk} from './today';
 export {boardTicket} from './views';
 
@@ -77,7 +76,10 @@ const ticketEndpoints = implement(ticketRoutes, {
 });
 
 export const tickets: Feature = {
-  endpoints: [...ticketEndpoints, ...deskEndpoints],
-  listeners: {device_erasing: (scope, {deviceRef}) => eraseTickets(scope, ticket => ticket.deviceRef === deviceRef)},
+  endpoints: [...ticketEndpoints, ...deskEndpoints, ...checkInEndpoints],
+  listeners: {
+    check_in_withdrawn: eraseTicketOfBooking,
+    device_erasing: (scope, {deviceRef}) => eraseTickets(scope, ticket => ticket.deviceRef === deviceRef),
+  },
   jobs: [endDays],
 };

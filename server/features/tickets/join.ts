@@ -11,12 +11,12 @@ import {Refusal} from '../../core/refusal';
 import type {Scope} from '../../core/scope';
 import {findQueue} from '../queues/queues';
 import {refuseBlocked} from './blocks';
-import {editDay, type DayEdit} from './dayEdit';
+import type {DayEdit} from './dayEdit';
 import {refuseOverflow, refuseSecondTicket} from './guards';
 import {nextNumber} from './numbers';
 import {WAITING} from './places';
-import type {Details, TicketRow} from './rows';
-import {activeTicketOf, findTicket, loadQueueToday} from './today';
+import type {Details} from './rows';
+import {loadQueueToday} from './today';
 
 type Joining = z.output<typeof NewTicket>;
 
@@ -26,17 +26,18 @@ export interface Device {
 }
 
 interface Newcomer extends Omit<Joining, 'evenIfClosed'> {
+  id?: string;
   presence: Presence;
   deviceRef?: string | null;
   language?: Language | null;
   bookedFor?: Instant;
 }
 
-async function addTicket(edit: DayEdit, newcomer: Newcomer): Promise<string> {
+export async function addTicket(edit: DayEdit, newcomer: Newcomer): Promise<string> {
   const {scope} = edit;
   const {now, rev} = scope;
   const {queueId, presence, deviceRef = null, bookedFor = null, phone = null, birthDate = null, note = null} = newcomer;
-  const id = randomUUID();
+  const id = newcomer.id ?? randomUUID();
   const claimSecret = deviceRef ? null : randomBytes(12).toString('base64url');
   const details: Details = {phone, birthDate, note, infectious: false, needsFetching: false, claimSecret};
   edit.add({
@@ -97,22 +98,4 @@ export async function addWalkIn(edit: DayEdit, body: Joining): Promise<string> {
   refuseFutureBirth(edit.scope, body.birthDate);
   if (!body.evenIfClosed) await refuseClosed(edit.scope, body.queueId);
   return addTicket(edit, {...body, presence: body.presence ?? (body.travelMinutes ? 'home' : 'here')});
-}
-
-export interface CheckIn extends Omit<Newcomer, 'presence'> {
-  bookedFor: Instant;
-  byStaff: boolean;
-  presence?: Presence;
-}
-
-/** Turns a booking into a ticket, whether or not the queue is open to newcomers. */
-export async function checkIn(scope: Scope, {byStaff, deviceRef = null, ...booking}: CheckIn): Promise<TicketRow> {
-  const id = await editDay(scope, byStaff ? 'staff' : 'patient', edit =>
-    addTicket(edit, {
-      ...booking,
-      presence: booking.presence ?? (byStaff ? 'here' : 'home'),
-      deviceRef: activeTicketOf(edit.tickets, deviceRef) ? null : deviceRef,
-    }),
-  );
-  return findTicket(scope, id);
 }

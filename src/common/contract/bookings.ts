@@ -25,13 +25,18 @@ export const Booking = z.object({
   queueId: z.string(),
   start: InstantText,
   minutes: z.number(),
-  /** `cancelled` by the practice, and the patient has not yet seen or been told so. */
+  /**
+   * `checked_in` while its ticket is active or done; `booked` again once that is left, missed or removed.
+   * `cancelled` by the practice, and the patient has not yet seen or been told so.
+   */
   state: z.enum(['booked', 'checked_in', 'cancelled']),
   name: z.string(),
   reason: TextOrNull,
   wantsEarlier: z.boolean(),
   /** The ticket that the check-in made. A patient gets it only if it is on their device. */
   ticketId: TextOrNull,
+  /** Checked in, and the visit is over. */
+  visited: z.boolean(),
   /** Rises with each move or cancellation, as in the calendar file. */
   sequence: z.number(),
   expiresAt: InstantText,
@@ -81,8 +86,10 @@ export const bookingRoutes = {
   cancel: route({
     method: 'DELETE',
     path: '/slots/:id/booking',
-    summary: 'Cancels the booking and frees the slot. When staff cancel, the patient gets a card',
+    summary:
+      'Cancels the booking and frees the slot; a waiting ticket goes with it. When staff cancel, the patient gets a card',
     who: ['patient', 'staff'],
+    problems: [booking_begun],
   }),
   mine: route({
     method: 'GET',

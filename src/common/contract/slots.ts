@@ -107,7 +107,7 @@ export const slotRoutes = {
     who: ['staff'],
     body: z.object({state: z.enum(['cancelled', 'free']), keepBooked: z.optional(z.boolean())}),
     answer: Slot,
-    problems: [bookingProblems.slot_taken],
+    problems: [bookingProblems.slot_taken, bookingProblems.booking_begun],
   }),
   cancelDays: route({
     method: 'POST',

@@ -1,4 +1,5 @@
 import {LIMITS} from './limits';
+import type {TicketState} from './queue/states';
 import {addDays, dayOf, instantOf, MINUTE, queueDayOf, wallTimeOf, type Day, type Instant} from './time';
 
 export interface Timed {
@@ -30,6 +31,38 @@ export const lastBookableDay = (rules: BookingRules, now: Instant): Day =>
 
 export const holdsMostBookings = (held: readonly {state: string; start: Instant}[], now: Instant): boolean =>
   held.filter(({state, start}) => state !== 'cancelled' && start > now).length >= LIMITS.futureBookings;
+
+export interface BookingState {
+  state: 'booked' | 'checked_in' | 'cancelled';
+  /** Of the ticket that a check-in made, while the booking is checked in. */
+  ticketState: TicketState | null;
+}
+
+interface LinkedTicket {
+  state: TicketState;
+  calledAt: Instant | null;
+  endReason: string | null;
+}
+
+const STILL_BOOKED: BookingState = {state: 'booked', ticketState: null};
+const VISITED: BookingState = {state: 'checked_in', ticketState: 'done'};
+
+/** A booking is checked in while its ticket stands or led to a visit. If that is left, missed or lost, it is booked again. */
+export function bookingStateAt(
+  now: Instant,
+  timeZone: string,
+  booking: {state: string; start: Instant; ticketId: string | null},
+  ticket: LinkedTicket | undefined,
+): BookingState {
+  if (booking.state === 'cancelled') return {state: 'cancelled', ticketState: null};
+  if (!booking.ticketId) return STILL_BOOKED;
+  // A ticket expires a little before its booking does, on the next day.
+  if (!ticket) return queueDayOf(booking.start, timeZone) < queueDayOf(now, timeZone) ? VISITED : STILL_BOOKED;
+  // Nobody clicked Done, but the patient had been seen.
+  if (ticket.endReason === 'day_ended' && ticket.calledAt !== null) return VISITED;
+  if (ticket.state === 'left' || ticket.state === 'no_show') return STILL_BOOKED;
+  return {state: 'checked_in', ticketState: ticket.state};
+}
 
 /** A ticket whose time has come goes next, so somebody who is very late has to ask at reception. */
 export function ownCheckIn(slot: Timed, now: Instant): 'early' | 'open' | 'late' {

@@ -1,0 +1,49 @@
+// A check-in only links a booking to a ticket. Whether the booking counts as checked in is read from that ticket.
+import {bookingStateAt} from '../../../src/common/domain/booking';
+import type {Row} from '../../adapters/database/tables';
+import type {Scope} from '../../core/scope';
+import {removeCards} from './bookingCards';
+import type {BookingRow} from './tables';
+
+declare module '../../core/events' {
+  interface Events {
+    /** A booking has let go of the ticket that its check-in made. */
+    check_in_withdrawn: {ticketId: string};
+  }
+}
+
+export async function withStates(scope: Scope, rows: readonly Row<'bookings'>[]): Promise<BookingRow[]> {
+  const ids = rows.flatMap(({ticketId}) => ticketId ?? []);
+  const linked = scope.from('tickets').select(['id', 'state', 'calledAt', 'endReason']).where('id', 'in', ids);
+  const tickets = new Map((ids.length > 0 ? await linked.execute() : []).map(ticket => [ticket.id, ticket]));
+  return rows.map(row => ({
+    ...row,
+    ...bookingStateAt(scope.now, scope.practice.timeZone, row, tickets.get(row.ticketId ?? '')),
+  }));
+}
+
+const UNLINKED = {state: 'booked', ticketId: null, ticketOnDevice: false} as const;
+
+/** Erases the booking's ticket, if it has one, so that no desk can bring it back beside a newer one. */
+export async function releaseTicket(scope: Scope, booking: BookingRow): Promise<BookingRow> {
+  if (!booking.ticketId) return booking;
+  await scope.updateRow('bookings', booking.id, UNLINKED);
+  await scope.emit({type: 'check_in_withdrawn', ticketId: booking.ticketId});
+  return {...booking, ...UNLINKED, ticketState: null};
+}
+
+/** Comes before the ticket is made, so that its forecast no longer expects the booking as well. */
+export async function linkTicket(
+  scope: Scope,
+  booking: BookingRow,
+  ticket: {id: string; deviceRef: string | null},
+): Promise<void> {
+  await releaseTicket(scope, booking);
+  await removeCards(scope, booking, ({kind}) => kind === 'earlier_slot');
+  await scope.updateRow('bookings', booking.id, {
+    ticketId: ticket.id,
+    ticketOnDevice: ticket.deviceRef !== null,
+    wantsEarlier: false,
+    offeredSlotId: null,
+  });
+}

@@ -1,0 +1,71 @@
+import {randomUUID} from 'node:crypto';
+import {bookingProblems, checkInRoutes} from '../../../src/common/contract/bookings';
+import {ownCheckIn, staffMayCheckIn} from '../../../src/common/domain/booking';
+import {idIn, implement} from '../../core/feature';
+import {Refusal} from '../../core/refusal';
+import type {Scope} from '../../core/scope';
+import {bookingView, reachableBooking, type Booker} from '../appointments/queries';
+import type {BookingRow} from '../appointments/tables';
+import {linkTicket, releaseTicket} from '../appointments/ticketLink';
+import {refuseBlocked} from './blocks';
+import {editDay} from './dayEdit';
+import {eraseTickets} from './endings';
+import {addTicket} from './join';
+import {activeTicketOf, loadToday} from './today';
+
+async function refuseCheckIn(scope: Scope, caller: Booker, booking: BookingRow): Promise<void> {
+  if (booking.state === 'cancelled') throw new Refusal(bookingProblems.booking_cancelled);
+  const phase = ownCheckIn(booking, scope.now);
+  if (caller.kind === 'staff' ? !staffMayCheckIn(booking, scope.now, scope.practice.timeZone) : phase !== 'open') {
+    throw new Refusal(phase === 'early' ? bookingProblems.check_in_early : bookingProblems.check_in_late);
+  }
+  if (caller.kind === 'patient') await refuseBlocked(scope, caller.deviceRef);
+}
+
+/**
+ * Turns a booking into a ticket, whether or not the queue is open to newcomers.
+ * A second check-in, as when patient and reception both press, changes nothing.
+ */
+async function checkIn(scope: Scope, caller: Booker, booking: BookingRow): Promise<void> {
+  if (booking.state === 'checked_in') return;
+  await refuseCheckIn(scope, caller, booking);
+  const holdsTicket = activeTicketOf((await loadToday(scope)).tickets, booking.deviceRef) !== undefined;
+  const ticket = {id: randomUUID(), deviceRef: holdsTicket ? null : booking.deviceRef};
+  await linkTicket(scope, booking, ticket);
+  await editDay(scope, caller.kind, edit =>
+    addTicket(edit, {
+      ...ticket,
+      queueId: booking.queueId,
+      bookedFor: booking.start,
+      language: booking.language,
+      patientName: scope.open(booking, 'name'),
+      phone: scope.open(booking, 'phone'),
+      birthDate: scope.open(booking, 'birthDate'),
+      note: scope.open(booking, 'reason'),
+      presence: caller.kind === 'staff' ? 'here' : 'home',
+    }),
+  );
+}
+
+async function undoCheckIn(scope: Scope, booking: BookingRow): Promise<void> {
+  if (booking.state !== 'checked_in') return;
+  if (booking.ticketState !== 'waiting') throw new Refusal(bookingProblems.booking_begun);
+  await releaseTicket(scope, booking);
+}
+
+/** The ticket holds a copy of its booking's details, so it cannot stay behind. */
+export async function eraseTicketOfBooking(scope: Scope, {ticketId}: {ticketId: string}): Promise<void> {
+  await eraseTickets(scope, ({id}) => id === ticketId);
+  await scope.delete('cards').where('refId', '=', ticketId).execute();
+}
+
+export const checkInEndpoints = implement(checkInRoutes, {
+  checkIn: {
+    via: idIn('bookings'),
+    async run({scope, caller, params}) {
+      await checkIn(scope, caller, await reachableBooking(scope, caller, params.id));
+      return bookingView(scope, await reachableBooking(scope, caller, params.id), caller.kind);
+    },
+  },
+  undo: async ({scope, caller, params}) => undoCheckIn(scope, await reachableBooking(scope, caller, params.id)),
+});
