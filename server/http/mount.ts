@@ -53,7 +53,7 @@ function mount(app: FastifyInstance, endpoint: Endpoint, services: Services): vo
         params: parseParams(request.params as Record<string, string>),
         query: parseInput(route.query, request.query),
         body: route.upload ? (request.body ?? Buffer.alloc(0)) : parseInput(route.body, request.body),
-        shown: parseShown(route, request.body),
+        shown: parseShown(route, request),
         language: pickLanguage(request.headers['accept-language']?.split(',') ?? [], LANGUAGES) ?? 'de',
         address: clientAddress(request.ip),
       };

@@ -19,7 +19,12 @@ function jsonSchema(schema: z.ZodMiniType, io: 'input' | 'output'): z.core.JSONS
 
 const json = (schema: object): object => ({'application/json': {schema}});
 
-function parameters({path, query, method}: Route): object[] {
+const shownSchema = ({shape}: z.ZodMiniObject): object => ({
+  type: 'object',
+  description: `What the person was shown, checked before the write. Any of: ${Object.keys(shape).join(', ')}`,
+});
+
+function parameters({path, query, method, upload, shown}: Route): object[] {
   const {properties = {}, required = []} = query ? jsonSchema(query, 'input') : {};
   return [
     ...[...path.matchAll(PARAM)].map(([, name]) => ({name, in: 'path', required: true, schema: {type: 'string'}})),
@@ -29,6 +34,7 @@ function parameters({path, query, method}: Route): object[] {
       required: required.includes(name),
       schema,
     })),
+    ...(upload && shown ? [{name: 'shown', in: 'query', content: json(shownSchema(shown))}] : []),
     ...(method === 'GET' ? [] : [{name: 'Idempotency-Key', in: 'header', schema: {type: 'string'}}]),
   ];
 }
@@ -50,8 +56,7 @@ function requestBody({body, upload, shown}: Route): object | undefined {
   if (upload) return {content: {'*/*': BINARY}};
   const schema = body && jsonSchema(body, 'input');
   if (!shown) return schema && {content: json(schema)};
-  const description = `What the person was shown, checked before the write. Any of: ${Object.keys(shown.shape).join(', ')}`;
-  const properties = {...schema?.properties, shown: {type: 'object', description}};
+  const properties = {...schema?.properties, shown: shownSchema(shown)};
   return {content: json({type: 'object', ...schema, properties})};
 }
 

@@ -11,9 +11,17 @@ type Values = Record<string, unknown>;
 const isObject = (value: unknown): value is Values =>
   typeof value === 'object' && value !== null && !Array.isArray(value);
 
-/** The `shown` of a request's body: what the person saw of the record that they are changing. */
-export function parseShown(route: Route, body: unknown): Values | undefined {
-  const shown = isObject(body) ? body.shown : undefined;
+function readJson(text: unknown): unknown {
+  try {
+    return JSON.parse(text as string);
+  } catch {
+    return text;
+  }
+}
+
+/** What the person saw of the record that they are changing: in the body, or in the query where the body is a file. */
+export function parseShown(route: Route, {body, query}: {body: unknown; query: unknown}): Values | undefined {
+  const shown = route.upload ? readJson((query as Values).shown) : isObject(body) ? body.shown : undefined;
   if (!route.shown || shown === undefined) return undefined;
   const {shape} = route.shown;
   // A misspelt field must not pass for a check.

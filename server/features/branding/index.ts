@@ -1,12 +1,13 @@
 import {brandingRoutes} from '../../../src/common/contract/branding';
 import {idIn, implement, type Feature} from '../../core/feature';
 import {found} from '../../core/refusal';
-import {settingsView} from '../practices/views';
+import {currentSettings, settingsView} from '../practices/views';
 import {logoOf, replaceLogo} from './logos';
 
 export const branding: Feature = {
   endpoints: implement(brandingRoutes, {
     setLogo: {
+      current: currentSettings,
       // The picture is worked on before the practice is locked, so that it holds up no call.
       async unscoped({caller, body, query, write, services}) {
         const png = await (await import('./toLogo')).toLogo(body, query.crop);
@@ -16,7 +17,7 @@ export const branding: Feature = {
         });
       },
     },
-    removeLogo: ({scope}) => replaceLogo(scope, null),
+    removeLogo: {current: currentSettings, run: ({scope}) => replaceLogo(scope, null)},
     logo: {
       via: idIn('logos'),
       run: async ({scope, params}) => ({

@@ -20,7 +20,7 @@ export const publishedForms = async (scope: Scope): Promise<Form[]> =>
 export const publishedForm = async (scope: Scope, id: string): Promise<Form | undefined> =>
   (await publishedForms(scope)).find(form => form.id === id);
 
-const findForm = async (scope: Scope, id: string): Promise<Form> =>
+export const findForm = async (scope: Scope, id: string): Promise<Form> =>
   found((await listForms(scope)).find(form => form.id === id));
 
 /** A published form as the patient saw it. */

@@ -1,7 +1,7 @@
 import {formRoutes, submissionRoutes} from '../../../src/common/contract/forms';
-import {idIn, implement, type Feature} from '../../core/feature';
+import {byId, idIn, implement, type Feature} from '../../core/feature';
 import {countUnanswered} from '../unanswered/counts';
-import {addForm, changeForm, listForms, publishedForms, removeForm} from './forms';
+import {addForm, changeForm, findForm, listForms, publishedForms, removeForm} from './forms';
 import {findSubmission, listSubmissions, markSubmission, submit} from './submissions';
 
 export const forms: Feature = {
@@ -9,8 +9,8 @@ export const forms: Feature = {
     ...implement(formRoutes, {
       list: async ({scope}) => ({items: await listForms(scope)}),
       add: ({scope, body}) => addForm(scope, body),
-      change: ({scope, params, body}) => changeForm(scope, params.id, body),
-      remove: ({scope, params}) => removeForm(scope, params.id),
+      change: {current: byId(findForm), run: ({scope, params, body}) => changeForm(scope, params.id, body)},
+      remove: {current: byId(findForm), run: byId(removeForm)},
       published: async ({scope}) => ({items: await publishedForms(scope)}),
     }),
     ...implement(submissionRoutes, {

@@ -1,7 +1,7 @@
 import {holidayRoutes} from '../../../src/common/contract/holidays';
 import {implement, type Feature} from '../../core/feature';
 import {invalidInput} from '../../core/refusal';
-import {settingsView} from '../practices/views';
+import {currentSettings, settingsView} from '../practices/views';
 import {listClosedDays} from './closedDays';
 import {regionsOf} from './publicHolidays';
 
@@ -11,12 +11,15 @@ export const holidays: Feature = {
       items: await listClosedDays(scope.practice, query.from, query.until, query.language),
     }),
     regions: async ({scope}) => ({items: await regionsOf(scope.practice.country)}),
-    async change({scope, services, body: {region, closedDays}}) {
-      if (region && !(await regionsOf(scope.practice.country)).some(({code}) => code === region)) {
-        throw invalidInput({region: {code: 'invalid'}});
-      }
-      await scope.updatePractice({region, closedDays: closedDays && JSON.stringify(closedDays)});
-      return settingsView(scope, services);
+    change: {
+      current: currentSettings,
+      async run({scope, services, body: {region, closedDays}}) {
+        if (region && !(await regionsOf(scope.practice.country)).some(({code}) => code === region)) {
+          throw invalidInput({region: {code: 'invalid'}});
+        }
+        await scope.updatePractice({region, closedDays: closedDays && JSON.stringify(closedDays)});
+        return settingsView(scope, services);
+      },
     },
   }),
 };

@@ -1,8 +1,8 @@
 import {memberRoutes} from '../../../src/common/contract/members';
 import {staffLanguageFor} from '../../../src/common/domain/languages';
-import {implement, type Feature} from '../../core/feature';
+import {byId, implement, type Feature} from '../../core/feature';
 import {invitationMail} from './invitationMail';
-import {changeRole, invite, listMembers, removeMember} from './members';
+import {changeRole, findMember, invite, listMembers, removeMember} from './members';
 
 export const members: Feature = {
   consumers: services => [invitationMail(services)],
@@ -10,7 +10,7 @@ export const members: Feature = {
     mine: ({caller}) => ({role: caller.role}),
     list: async ({scope}) => ({items: await listMembers(scope)}),
     invite: ({scope, body, language}) => invite(scope, body.email, body.role ?? 'staff', staffLanguageFor(language)),
-    changeRole: ({scope, params, body}) => changeRole(scope, params.id, body.role),
-    remove: ({scope, params}) => removeMember(scope, params.id),
+    changeRole: {current: byId(findMember), run: ({scope, params, body}) => changeRole(scope, params.id, body.role)},
+    remove: {current: byId(findMember), run: byId(removeMember)},
   }),
 };

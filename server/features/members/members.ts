@@ -25,6 +25,9 @@ export async function listMembers(scope: Scope): Promise<Member[]> {
   }));
 }
 
+export const findMember = async (scope: Scope, id: string): Promise<Member> =>
+  found((await listMembers(scope)).find(member => member.id === id));
+
 export async function addMember(scope: Scope, accountId: string, role: Role, joined: boolean): Promise<string> {
   const id = randomUUID();
   await scope.insert('members', {id, accountId, role, joined, createdAt: scope.now}).execute();

@@ -7,7 +7,7 @@ import {addMember} from '../members/members';
 import {insertPractice} from './createPractice';
 import {deletePractice} from './deletePractice';
 import {isSignUpOpen} from './signUp';
-import {practiceView, settingsView} from './views';
+import {currentSettings, practiceView, settingsView} from './views';
 
 export const practices: Feature = {
   endpoints: implement(practiceRoutes, {
@@ -25,10 +25,13 @@ export const practices: Feature = {
         }),
     },
     lookUp: ({scope, services}) => practiceView(scope, services),
-    settings: ({scope, services}) => settingsView(scope, services),
-    async change({scope, services, body}) {
-      await scope.updatePractice(body);
-      return settingsView(scope, services);
+    settings: currentSettings,
+    change: {
+      current: currentSettings,
+      async run({scope, services, body}) {
+        await scope.updatePractice(body);
+        return settingsView(scope, services);
+      },
     },
     delete: {
       async unscoped({services, caller, query}) {

@@ -10,6 +10,9 @@ export const settingsView = ({practice}: Scope, {publicUrl}: Services): Practice
   link: practiceLink(publicUrl, practice.code),
 });
 
+export const currentSettings = ({scope, services}: {scope: Scope; services: Services}): PracticeSettings =>
+  settingsView(scope, services);
+
 export const practiceView = async (scope: Scope, services: Services): Promise<Practice> => ({
   ...settingsView(scope, services),
   queues: await publicQueues(scope),

@@ -25,7 +25,10 @@ export const prescriptions: Feature = {
         return viewOf(scope, row);
       },
     },
-    answer: ({scope, params, body}) => answerPrescription(scope, params.id, body),
+    answer: {
+      current: async ({scope, params}) => viewOf(scope, await findPrescription(scope, params.id)),
+      run: ({scope, params, body}) => answerPrescription(scope, params.id, body),
+    },
   }),
   listeners: {
     async expiring(scope, {table}) {

@@ -1,5 +1,5 @@
 import {queueRoutes, type Queue} from '../../../src/common/contract/queues';
-import {implement, type Feature} from '../../core/feature';
+import {byId, implement, type Feature} from '../../core/feature';
 import type {Scope} from '../../core/scope';
 import {loadQueueToday, loadToday} from '../tickets/today';
 import {addQueue, changeQueue, removeQueue} from './settings';
@@ -13,11 +13,14 @@ export const queues: Feature = {
   endpoints: implement(queueRoutes, {
     list: async ({scope}) => ({items: (await loadToday(scope)).queues.map(today => staffQueue(scope, today))}),
     add: async ({scope, body}) => viewOf(scope, await addQueue(scope, body)),
-    async change({scope, params, body}) {
-      const undoId = await changeQueue(scope, params.id, body);
-      return {...(await viewOf(scope, params.id)), undoId};
+    change: {
+      current: byId(viewOf),
+      async run({scope, params, body}) {
+        const undoId = await changeQueue(scope, params.id, body);
+        return {...(await viewOf(scope, params.id)), undoId};
+      },
     },
-    remove: ({scope, params}) => removeQueue(scope, params.id),
+    remove: {current: byId(viewOf), run: byId(removeQueue)},
   }),
   listeners: {practice_created: scope => addQueue(scope, {name: 'Sprechstunde'})},
 };

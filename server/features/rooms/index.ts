@@ -1,12 +1,12 @@
 import {roomRoutes} from '../../../src/common/contract/rooms';
-import {implement, type Feature} from '../../core/feature';
-import {addRoom, changeRoom, listRooms, removeRoom} from './rooms';
+import {byId, implement, type Feature} from '../../core/feature';
+import {addRoom, changeRoom, findRoom, listRooms, removeRoom} from './rooms';
 
 export const rooms: Feature = {
   endpoints: implement(roomRoutes, {
     list: async ({scope}) => ({items: await listRooms(scope)}),
     add: ({scope, body}) => addRoom(scope, body.name),
-    change: ({scope, params, body}) => changeRoom(scope, params.id, body),
-    remove: ({scope, params}) => removeRoom(scope, params.id),
+    change: {current: byId(findRoom), run: ({scope, params, body}) => changeRoom(scope, params.id, body)},
+    remove: {current: byId(findRoom), run: byId(removeRoom)},
   }),
 };

@@ -1,6 +1,6 @@
 import {TRIGGERS} from '../../../src/common/contract/cards';
 import {workflowRoutes} from '../../../src/common/contract/workflows';
-import {consumer, implement, type Feature} from '../../core/feature';
+import {byId, consumer, implement, type Feature} from '../../core/feature';
 import {hasRuleFor, runWorkflows} from './engine';
 import {
   addDefaultWorkflows,
@@ -8,6 +8,7 @@ import {
   changeWorkflow,
   disableRulesOfForm,
   disableRulesOfQueue,
+  findWorkflow,
   listWorkflows,
   removeWorkflow,
 } from './rules';
@@ -16,8 +17,8 @@ export const workflows: Feature = {
   endpoints: implement(workflowRoutes, {
     list: async ({scope}) => ({items: await listWorkflows(scope)}),
     add: ({scope, body}) => addWorkflow(scope, body),
-    change: ({scope, params, body}) => changeWorkflow(scope, params.id, body),
-    remove: ({scope, params}) => removeWorkflow(scope, params.id),
+    change: {current: byId(findWorkflow), run: ({scope, params, body}) => changeWorkflow(scope, params.id, body)},
+    remove: {current: byId(findWorkflow), run: byId(removeWorkflow)},
   }),
   listeners: {
     practice_created: addDefaultWorkflows,

@@ -18,6 +18,9 @@ declare module '../../adapters/database/tables' {
 export const listWorkflows = (scope: Scope): Promise<Workflow[]> =>
   scope.remember('workflows', fresh => fresh.from('workflows').selectAll().orderBy('sortIndex').execute());
 
+export const findWorkflow = async (scope: Scope, id: string): Promise<Workflow> =>
+  found((await listWorkflows(scope)).find(workflow => workflow.id === id));
+
 const workflowOf = (
   id: string,
   {trigger, conditionQueueId = null, action, payload, enabled = true}: Rule,
@@ -53,7 +56,7 @@ export async function addWorkflow(scope: Scope, rule: Rule): Promise<Workflow> {
 }
 
 export async function changeWorkflow(scope: Scope, id: string, changes: Partial<Rule>): Promise<Workflow> {
-  const before = found((await listWorkflows(scope)).find(workflow => workflow.id === id));
+  const before = await findWorkflow(scope, id);
   const {value, fields} = check(Rule, {...before, ...changes});
   if (fields) throw invalidInput(fields);
   const workflow = workflowOf(id, value);

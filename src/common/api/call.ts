@@ -53,6 +53,11 @@ function problemOf(route: Route, error: AxiosError<ProblemBody>): ApiProblem {
   return new ApiProblem(status, data?.code ? data : {code: {404: 'not_found', 413: 'too_large'}[status]});
 }
 
+function payloadOf(route: Route, {body, shown}: {body?: unknown; shown?: unknown}): AxiosRequestConfig {
+  if (!shown) return {data: body};
+  return route.upload ? {data: body, params: {shown: JSON.stringify(shown)}} : {data: {...(body as object), shown}};
+}
+
 /** Calls any route of the contract. Rejects with an `ApiProblem`. */
 export async function call<I extends Identity, R extends Route>(
   identity: I,
@@ -66,7 +71,7 @@ export async function call<I extends Identity, R extends Route>(
   const request = {
     method: route.method,
     url: addressOf(route, input),
-    data: input.shown ? {...(input.body as object | undefined), shown: input.shown} : input.body,
+    ...payloadOf(route, input),
     responseType: route.file ? 'arraybuffer' : 'json',
     timeout: (route.upload ? 120 : 10) * SECOND,
     signal,

@@ -18,12 +18,19 @@ export const brandingRoutes = {
     summary:
       'Sets the logo from a picture. `crop` is left,top,width,height in percent of the upright picture; without it, empty margins are cut off',
     who: ['admin'],
+    shown: PracticeSettings,
     query: z.object({crop: z.optional(z.string().check(z.regex(/^\d{1,3}(\.\d{1,20})?(,\d{1,3}(\.\d{1,20})?){3}$/)))}),
     upload: LIMITS.logoBytes,
     answer: PracticeSettings,
     problems: Object.values(brandingProblems),
   }),
-  removeLogo: route({method: 'DELETE', path: '/practice/logo', summary: 'Removes the logo', who: ['admin']}),
+  removeLogo: route({
+    method: 'DELETE',
+    path: '/practice/logo',
+    summary: 'Removes the logo',
+    who: ['admin'],
+    shown: PracticeSettings,
+  }),
   logo: route({
     method: 'GET',
     path: '/logos/:id',

@@ -106,6 +106,7 @@ export const formRoutes = {
     path: '/forms/:id',
     summary: 'Edits, publishes or unpublishes a form',
     who: ['staff'],
+    shown: Form,
     body: z.partial(FormDetails),
     answer: Form,
   }),
@@ -114,6 +115,7 @@ export const formRoutes = {
     path: '/forms/:id',
     summary: 'Deletes a form; what was sent stays until it expires',
     who: ['staff'],
+    shown: Form,
   }),
   published: route({
     method: 'GET',

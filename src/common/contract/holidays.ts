@@ -32,6 +32,7 @@ export const holidayRoutes = {
     path: '/practice/holidays',
     summary: 'Sets the state or canton, and the closed days. Free slots on such days are no longer offered',
     who: ['admin'],
+    shown: PracticeSettings,
     body: z.partial(z.object({region: z.nullable(line(10)), closedDays: ClosedDays})),
     answer: PracticeSettings,
   }),

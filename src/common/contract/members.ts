@@ -53,6 +53,7 @@ export const memberRoutes = {
     path: '/members/:id',
     summary: "Changes a member's role",
     who: ['admin'],
+    shown: Member,
     body: z.object({role: Role}),
     answer: Member,
     problems: [memberProblems.last_admin],
@@ -62,6 +63,7 @@ export const memberRoutes = {
     path: '/members/:id',
     summary: 'Removes a member, at once',
     who: ['admin'],
+    shown: Member,
     problems: [memberProblems.last_admin],
   }),
 };

@@ -80,6 +80,7 @@ export const practiceRoutes = {
     path: '/practice',
     summary: "Changes the practice's details, colour and settings",
     who: ['admin'],
+    shown: PracticeSettings,
     body: z.object({
       name: z.optional(line(LIMITS.title)),
       city: z.optional(line(LIMITS.title)),

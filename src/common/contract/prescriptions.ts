@@ -101,6 +101,7 @@ export const prescriptionRoutes = {
     path: '/prescriptions/:id',
     summary: 'Answers a request, or opens it again. The patient gets a card for each change',
     who: ['staff'],
+    shown: StaffPrescription,
     body: PrescriptionAnswer,
     answer: StaffPrescription,
   }),

@@ -100,6 +100,7 @@ export const queueRoutes = {
     path: '/queues/:id',
     summary: "Changes a queue's settings or hours, or opens or closes it",
     who: ['staff'],
+    shown: Queue,
     body: z.partial(z.object({...QueueDetails.shape, ...QueueHours.shape, open: z.boolean()})),
     /** `undoId` takes back the opening or closing alone. */
     answer: z.extend(Queue, {undoId: z.nullable(z.string())}),
@@ -109,6 +110,7 @@ export const queueRoutes = {
     path: '/queues/:id',
     summary: 'Deletes a queue',
     who: ['admin'],
+    shown: Queue,
     problems: [queueProblems.queue_not_empty],
   }),
 };

@@ -36,8 +36,9 @@ export const roomRoutes = {
     path: '/rooms/:id',
     summary: 'Renames a room, or marks it free or busy',
     who: ['staff'],
+    shown: Room,
     body: z.partial(z.object({name: RoomName, status: RoomStatus})),
     answer: Room,
   }),
-  remove: route({method: 'DELETE', path: '/rooms/:id', summary: 'Deletes a room', who: ['staff']}),
+  remove: route({method: 'DELETE', path: '/rooms/:id', summary: 'Deletes a room', who: ['staff'], shown: Room}),
 };

@@ -66,8 +66,15 @@ export const workflowRoutes = {
     path: '/workflows/:id',
     summary: 'Changes a workflow, or switches it on or off',
     who: ['staff'],
+    shown: Workflow,
     body: z.partial(RuleParts),
     answer: Workflow,
   }),
-  remove: route({method: 'DELETE', path: '/workflows/:id', summary: 'Deletes a workflow', who: ['staff']}),
+  remove: route({
+    method: 'DELETE',
+    path: '/workflows/:id',
+    summary: 'Deletes a workflow',
+    who: ['staff'],
+    shown: Workflow,
+  }),
 };

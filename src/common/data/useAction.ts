@@ -30,6 +30,8 @@ export async function act<I extends Identity, R extends Route>(
   } catch (error) {
     const problem = asApiProblem(error);
     const errorText = problemText(problem);
+    // The screen was behind the server, and must not stay so if its live updates have stalled.
+    if (input.shown && !problem.isPassing) void refetch({queryKey: [identity]});
     if (!inline || problem.status === 0) toast(errorText, {failed: route});
     return {ok: false, problem, errorText};
   }

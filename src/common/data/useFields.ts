@@ -34,7 +34,54 @@ export interface Fields<Values, Valid> {
   submit: <Body>(send: (valid: Valid) => Promise<Outcome<Body>>) => Promise<Outcome<Body> | undefined>;
 }
 
-/** A form over the contract's own schema. `toInput` turns what was typed into the schema's input where they differ. */
+interface FieldProblems {
+  at: (path: string) => Marked;
+  /** Replaces those shown, and moves the focus to the first. */
+  show: (problems?: Record<string, FieldProblem>) => void;
+  /** Takes away those of these fields, and of the values nested in them. */
+  clear: (names: string[]) => void;
+}
+
+export function useFieldProblems(): FieldProblems {
+  const [problems, setProblems] = useState<Record<string, FieldProblem>>({});
+  const [controls] = useState(() => new Map<string, Focusable | null>());
+  return {
+    at: path => ({
+      error: problems[path] && fieldProblemText(problems[path]),
+      ref: control => void controls.set(path, control),
+    }),
+    show(fields = {}) {
+      setProblems(fields);
+      [...controls].find(([path, control]) => control && path in fields)?.[1]?.focus();
+    },
+    clear: names =>
+      setProblems(before =>
+        Object.fromEntries(Object.entries(before).filter(([path]) => !names.includes(path.split('.')[0] ?? ''))),
+      ),
+  };
+}
+
+export type Controls<Values> = Pick<Fields<Values, never>, 'values' | 'set' | 'at' | 'text' | 'choice'>;
+
+export function controlsOf<Values>(
+  values: Values,
+  set: (changes: Partial<Values>) => void,
+  at: (path: string) => Marked,
+): Controls<Values> {
+  const setter = (name: keyof Values) => (value: unknown) => set({[name]: value} as Partial<Values>);
+  return {
+    values,
+    set,
+    at,
+    text: name => ({...at(name), value: values[name] as string, onChangeText: setter(name)}),
+    choice: name => ({...at(name), value: values[name], onChange: setter(name)}),
+  };
+}
+
+/**
+ * A form over the contract's own schema. `toInput` turns what was typed into the schema's input where they differ.
+ * A form that changes a stored record takes `useEditor` instead.
+ */
 export function useFields<Schema extends z.ZodMiniType, Values extends object>(
   schema: Schema,
   initial: Values,
@@ -42,21 +89,11 @@ export function useFields<Schema extends z.ZodMiniType, Values extends object>(
 ): Fields<Values, z.output<Schema>> {
   const [first] = useState(initial);
   const [values, setValues] = useState(first);
-  const [problems, setProblems] = useState<Record<string, FieldProblem>>({});
-  const [controls] = useState(() => new Map<string, Focusable | null>());
+  const {at, show, clear} = useFieldProblems();
 
   function set(changes: Partial<Values>): void {
     setValues(before => ({...before, ...changes}));
-    setProblems(before =>
-      Object.fromEntries(
-        Object.entries(before).filter(([path]) => !(path in changes || (path.split('.')[0] ?? '') in changes)),
-      ),
-    );
-  }
-
-  function show(fields: Record<string, FieldProblem> = {}): void {
-    setProblems(fields);
-    [...controls].find(([path, control]) => control && path in fields)?.[1]?.focus();
+    clear(Object.keys(changes));
   }
 
   function checkValues(): z.output<Schema> | undefined {
@@ -65,20 +102,10 @@ export function useFields<Schema extends z.ZodMiniType, Values extends object>(
     return checked.value;
   }
 
-  const at = (path: string): Marked => ({
-    error: problems[path] && fieldProblemText(problems[path]),
-    ref: control => void controls.set(path, control),
-  });
-  const setter = (name: keyof Values) => (value: unknown) => set({[name]: value} as Partial<Values>);
-
   return {
-    values,
+    ...controlsOf(values, set, at),
     changed: JSON.stringify(values) !== JSON.stringify(first),
-    set,
-    at,
     check: checkValues,
-    text: name => ({...at(name), value: values[name] as string, onChangeText: setter(name)}),
-    choice: name => ({...at(name), value: values[name], onChange: setter(name)}),
     async submit(send) {
       const valid = checkValues();
       if (valid === undefined) return undefined;
