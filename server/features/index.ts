@@ -6,6 +6,7 @@ import {arrival} from './arrival';
 import {audit} from './audit';
 import {branding} from './branding';
 import {forms} from './forms';
+import {readFormCard} from './forms/cards';
 import {cards} from './cards';
 import {chat} from './chat';
 import {displays} from './displays';
@@ -24,6 +25,7 @@ import {rooms} from './rooms';
 import {savedReplies} from './savedReplies';
 import {statistics} from './statistics';
 import {tickets} from './tickets';
+import {readTicketCard} from './tickets/cards';
 import {unanswered} from './unanswered';
 import {workflows} from './workflows';
 import {privacy} from './privacy';
@@ -47,7 +49,7 @@ export const features: Feature[] = [
   displays,
   print,
   setup,
-  cards,
+  cards([readTicketCard, readFormCard]),
   forms,
   branding,
   holidays,

@@ -15,6 +15,7 @@ import {displays} from './085-displays';
 import {setup} from './087-setup';
 import {push} from './090-push';
 import {security} from './095-security';
+import {desk} from './125-desk';
 import type {Step} from './columns';
 
 /** Run in the order of their names. */
@@ -35,6 +36,7 @@ const STEPS: Record<string, Step> = {
   '087-setup': setup,
   '090-push': push,
   '095-security': security,
+  '125-desk': desk,
   // A later release adds its steps here, and never changes one that was released.
 };
 

@@ -2,6 +2,8 @@ import {randomUUID} from 'node:crypto';
 import type {Card, CARD_KINDS, CardKind, CardType, Trigger} from '../../../src/common/contract/cards';
 import {iso, RETENTION, type Instant} from '../../../src/common/domain/time';
 import type {Sealed} from '../../adapters/crypto/seal';
+import type {Row} from '../../adapters/database/tables';
+import {found} from '../../core/refusal';
 import type {Scope} from '../../core/scope';
 
 type Content = Pick<Card, 'text' | 'at' | 'preset' | 'minutes'>;
@@ -16,6 +18,8 @@ declare module '../../adapters/database/tables' {
       kind: CardKind;
       trigger: Trigger | null;
       refId: string | null;
+      /** The ticket that it came with. */
+      ticketId: string | null;
       content: Sealed<Content> | null;
       rev: number;
       createdAt: Instant;
@@ -28,6 +32,7 @@ export type NewCard = {[Type in CardType]: {type: Type; kind: (typeof CARD_KINDS
   deviceRef: string;
   trigger?: Trigger;
   refId?: string;
+  ticketId?: string;
   content?: Content;
   /** 24 hours unless given; a booking's cards live until its slot ends. */
   expiresAt?: Instant;
@@ -45,24 +50,52 @@ export async function addCard(
   return id;
 }
 
-export async function listCards(scope: Scope, deviceRef: string): Promise<Card[]> {
-  const rows = await scope.rowsOfDevice('cards', deviceRef);
-  rows.sort((a, b) => a.rev - b.rev || (a.id < b.id ? -1 : 1));
-  return rows.map(row => ({
-    ...row,
-    ...scope.open(row, 'content'),
-    trigger: row.trigger ?? undefined,
-    refId: row.refId ?? undefined,
-    createdAt: iso(row.createdAt),
-    expiresAt: iso(row.expiresAt),
+export type OpenCard = Omit<Row<'cards'>, 'content'> & Content;
+
+/** Words a card by the present state of what it is about. Undefined hides a card whose reason has gone. */
+export type CardReader = (scope: Scope, card: OpenCard) => Promise<OpenCard | undefined>;
+
+export const openCard = (scope: Scope, row: Row<'cards'>): OpenCard => ({...row, ...scope.open(row, 'content')});
+
+/** Oldest first. Remembered, because a device's cards are read again whenever the queue moves. */
+const storedCards = (scope: Scope, deviceRef: string): Promise<OpenCard[]> =>
+  scope.remember(`cards/${deviceRef}`, async fresh => {
+    const rows = await fresh.from('cards').selectAll().where('deviceRef', '=', deviceRef).execute();
+    return rows.sort((a, b) => a.rev - b.rev || (a.id < b.id ? -1 : 1)).map(row => openCard(fresh, row));
+  });
+
+/** Cards that would say the same, such as two invitations to one form, have the same subject. */
+const subjectOf = ({id, type, kind, refId}: OpenCard): string =>
+  refId && (type === 'form' || (type === 'notice' && kind !== 'broadcast')) ? `${kind}/${refId}` : id;
+
+/** Those whose reason still holds, each subject once, oldest first. */
+export async function listCards(scope: Scope, deviceRef: string, readers: readonly CardReader[]): Promise<Card[]> {
+  const bySubject = new Map<string, OpenCard>();
+  for (const stored of await storedCards(scope, deviceRef)) {
+    let card = stored.expiresAt > scope.now ? stored : undefined;
+    for (const read of readers) card &&= await read(scope, card);
+    if (!card) continue;
+    bySubject.delete(subjectOf(card));
+    bySubject.set(subjectOf(card), card);
+  }
+  return [...bySubject.values()].map(card => ({
+    ...card,
+    trigger: card.trigger ?? undefined,
+    refId: card.refId ?? undefined,
+    createdAt: iso(card.createdAt),
+    expiresAt: iso(card.expiresAt),
   }));
 }
 
+/** With the earlier cards on its subject, which would otherwise show in its place. */
+export async function dismissCard(scope: Scope, deviceRef: string, id: string): Promise<void> {
+  const cards = await storedCards(scope, deviceRef);
+  const card = found(cards.find(each => each.id === id && each.expiresAt > scope.now));
+  const ids = cards.filter(other => subjectOf(other) === subjectOf(card)).map(other => other.id);
+  await scope.delete('cards').where('id', 'in', ids).execute();
+  await scope.emit({type: 'card_dismissed', kind: card.kind, refId: card.refId});
+}
+
 export async function withdrawCardsAbout(scope: Scope, deviceRef: string, refId: string): Promise<void> {
-  await scope
-    .onlyFor(deviceRef)
-    .delete('cards')
-    .where('deviceRef', '=', deviceRef)
-    .where('refId', '=', refId)
-    .execute();
+  await scope.delete('cards').where('deviceRef', '=', deviceRef).where('refId', '=', refId).execute();
 }

@@ -1,18 +1,11 @@
 import {cardRoutes} from '../../../src/common/contract/cards';
 import {implement, type Feature} from '../../core/feature';
-import {found} from '../../core/refusal';
-import {listCards} from './cards';
+import {dismissCard, listCards, type CardReader} from './cards';
 
-export const cards: Feature = {
+/** The features that make cards bring the readers: only they know whether a card is still true. */
+export const cards = (readers: readonly CardReader[]): Feature => ({
   endpoints: implement(cardRoutes, {
-    list: async ({scope, caller}) => ({items: await listCards(scope, caller.deviceRef)}),
-    async dismiss({scope, caller, params}) {
-      const own = scope
-        .onlyFor(caller.deviceRef)
-        .delete('cards')
-        .where('id', '=', params.id)
-        .where('deviceRef', '=', caller.deviceRef);
-      await scope.emit({type: 'card_dismissed', ...found(await own.returning(['kind', 'refId']).executeTakeFirst())});
-    },
+    list: async ({scope, caller}) => ({items: await listCards(scope, caller.deviceRef, readers)}),
+    dismiss: ({scope, caller, params}) => dismissCard(scope, caller.deviceRef, params.id),
   }),
-};
+});

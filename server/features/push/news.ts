@@ -3,7 +3,9 @@ import {isWaiting} from '../../../src/common/domain/queue/states';
 import {MINUTE, RETENTION, type Instant} from '../../../src/common/domain/time';
 import type {Row} from '../../adapters/database/tables';
 import type {Scope} from '../../core/scope';
+import {openCard} from '../cards/cards';
 import {callStands, type Call} from '../tickets/calls';
+import {readTicketCard} from '../tickets/cards';
 import {activeTicketOf, findTicket, loadToday, roomNameOf} from '../tickets/today';
 import {GERMAN_PAPERS, type PushWords} from './words';
 
@@ -67,6 +69,7 @@ export async function newsOfCard(scope: Scope, cardId: string): Promise<News | u
   if (!card || card.kind === 'day_ended') return undefined;
   const {type, kind, deviceRef, expiresAt} = card;
   if (kind === 'leave_now') return newsOfLeaving(scope, card);
+  if (!(await readTicketCard(scope, openCard(scope, card)))) return undefined;
   const path = screenOfCard(scope, card);
   const news = {deviceRef, expiresAt, urgent: false, tag: `${type}-${card.refId ?? card.id}`};
   // Only a reminder tells its kind: that a request was declined is not the push service's business.

@@ -1,6 +1,6 @@
 import {queueDaySpan} from '../../../src/common/domain/queue/opening';
 import {inOrder, type Positions} from '../../../src/common/domain/queue/order';
-import {isActive, isWaiting} from '../../../src/common/domain/queue/states';
+import {isWaiting} from '../../../src/common/domain/queue/states';
 import {queueDayOf, type Day, type Instant} from '../../../src/common/domain/time';
 import type {Event} from '../../core/events';
 import {found} from '../../core/refusal';
@@ -133,7 +133,9 @@ export class DayEdit {
     await this.notePromises();
     await this.writeTickets();
     for (const ticket of this.before.values()) {
-      const endedNow = ticket.endReason === 'day_ended' && isActive(this.stored.get(ticket.id) ?? ticket);
+      // Whoever was left in a room has had their visit, and needs no telling.
+      const {state} = this.stored.get(ticket.id) ?? ticket;
+      const endedNow = ticket.endReason === 'day_ended' && (state === 'waiting' || state === 'called');
       // Made in the night, it would otherwise name the device for almost two days.
       if (endedNow) await this.writeCard(ticket, {kind: 'day_ended', expiresAt: ticket.expiresAt});
     }
@@ -186,7 +188,9 @@ export class DayEdit {
   }
 
   private async writeCard({id, deviceRef}: TicketRow, notice: Notice): Promise<string[]> {
-    return deviceRef ? [await addCard(this.scope, {type: 'notice', deviceRef, refId: id, ...notice})] : [];
+    return deviceRef
+      ? [await addCard(this.scope, {type: 'notice', deviceRef, refId: id, ticketId: id, ...notice})]
+      : [];
   }
 }
 

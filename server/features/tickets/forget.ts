@@ -1,6 +1,13 @@
 import {forgetAnswersAbout} from '../../core/idempotency';
 import type {Scope} from '../../core/scope';
 
+declare module '../../core/events' {
+  interface Events {
+    /** Before its time: undone, erased, or deleted with its queue. */
+    ticket_deleted: {ticketId: string};
+  }
+}
+
 /** For tickets that are deleted before their time. An undo step or a stored answer may hold their name or note. */
 export async function forgetTickets(scope: Scope, ids: readonly string[]): Promise<void> {
   if (ids.length === 0) return;
@@ -10,4 +17,5 @@ export async function forgetTickets(scope: Scope, ids: readonly string[]): Promi
       await scope.delete('undoSteps').where('id', '=', id).execute();
   }
   await forgetAnswersAbout(scope, ids);
+  for (const ticketId of ids) await scope.emit({type: 'ticket_deleted', ticketId});
 }

@@ -1,11 +1,19 @@
 import {ticketProblems} from '../../../src/common/contract/tickets';
 import {lastPosition, placeBefore, placeUrgent} from '../../../src/common/domain/queue/order';
 import {isActive, isWaiting} from '../../../src/common/domain/queue/states';
+import type {Instant} from '../../../src/common/domain/time';
 import {Refusal} from '../../core/refusal';
 import type {QueueRow} from '../queues/queues';
 import type {DayEdit} from './dayEdit';
 import {refuseOverflow, refuseSecondTicket, requireMove} from './guards';
 import type {TicketRow} from './rows';
+
+declare module '../../core/events' {
+  interface Events {
+    /** By an undo, or by Back to waiting. */
+    call_withdrawn: {ticketId: string; calledAt: Instant};
+  }
+}
 
 export const WAITING = {
   state: 'waiting',
@@ -49,12 +57,18 @@ export function letOneAhead(edit: DayEdit, id: string): void {
   reorder(edit, id, afterNext?.id ?? null);
 }
 
+/** Whatever was sent because of the ticket's call goes too. */
+export function withdrawCall(edit: DayEdit, {id: ticketId, calledAt}: TicketRow): void {
+  if (calledAt !== null) edit.announce({type: 'call_withdrawn', ticketId, calledAt});
+}
+
 export function backToWaiting(edit: DayEdit, id: string): void {
   const ticket = edit.ticket(id);
   requireMove(ticket.day === edit.day);
   if (isWaiting(ticket)) return;
   if (!isActive(ticket)) refuseSecondTicket(edit, ticket.deviceRef);
   edit.change(id, WAITING);
+  withdrawCall(edit, ticket);
   refuseOverflow(edit, ticket.queueId);
 }
 
@@ -66,7 +80,7 @@ export function moveTo(edit: DayEdit, tickets: readonly TicketRow[], queue: Queu
     const fresh = {urgent: false, formerPosition: null, promisedFrom: null, promisedUntil: null};
     edit.change(ticket.id, {...WAITING, ...fresh, queueId: queue.id, position: position++});
     setUrgent(edit, ticket.id, ticket.urgent);
-    edit.tell(ticket, {kind: 'moved_queue', content: {text: queue.name}});
+    edit.tell(ticket, {kind: 'moved_queue'});
   }
   refuseOverflow(edit, queue.id);
 }

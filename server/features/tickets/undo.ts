@@ -10,6 +10,7 @@ import {BUSY_BY_HAND, holdRoom, roomRows} from '../rooms/rooms';
 import {liftBlock} from './blocks';
 import {DayEdit, difference, type QueueChanges} from './dayEdit';
 import {refuseOverflow} from './guards';
+import {withdrawCall} from './places';
 import {roomUsedBy, type TicketRow} from './rows';
 import {activeTicketOf} from './today';
 
@@ -93,13 +94,13 @@ function restoreTickets(edit: DayEdit, {rev, tickets}: UndoStep, queueIds: strin
   }
 }
 
-/** Workflows make their cards after the call, so its step does not list them. */
-async function withdrawCallCards({scope, changed, before}: DayEdit): Promise<void> {
-  for (const {id, deviceRef, calledAt} of changed) {
-    const undoneCallAt = calledAt === null && before.get(id)?.calledAt;
-    if (!deviceRef || !undoneCallAt) continue;
-    const ofCalls = scope.delete('cards').where('deviceRef', '=', deviceRef).where('trigger', '=', 'ticket_called');
-    await ofCalls.where('createdAt', '>=', undoneCallAt).execute();
+/** An undo can take a call back, and can bring one back. */
+function followCalls(edit: DayEdit): void {
+  for (const {id: ticketId, queueId, calledAt} of edit.changed) {
+    const old = edit.before.get(ticketId);
+    if (!old || old.calledAt === calledAt) continue;
+    withdrawCall(edit, old);
+    if (calledAt !== null) edit.announce({type: 'ticket_called', ticketId, queueId});
   }
 }
 
@@ -119,11 +120,11 @@ export async function undo(scope: Scope, id: string): Promise<void> {
     if (Object.keys(difference<QueueChanges>(queue, changes)).length > 0) throw cannotUndo();
     edit.changeQueue(queue, former);
   }
+  followCalls(edit);
   await edit.save();
 
   for (const roomId of step.heldRoomIds) await holdRoom(scope, roomId, BUSY_BY_HAND);
   if (step.cardIds.length > 0) await scope.delete('cards').where('id', 'in', step.cardIds).execute();
-  await withdrawCallCards(edit);
   if (step.blockId) await liftBlock(scope, step.blockId);
   await scope.delete('undoSteps').where('id', '=', id).execute();
 }

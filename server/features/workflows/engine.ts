@@ -9,6 +9,7 @@ import {openThread, sendToPatient} from '../chat/messages';
 import {publishedForm} from '../forms/forms';
 import {recipientOf, type Recipient} from './recipients';
 import {listWorkflows} from './rules';
+import {sendOnce, type Sent} from './ticketRuns';
 
 declare module '../../adapters/database/tables' {
   interface Tables {
@@ -17,29 +18,34 @@ declare module '../../adapters/database/tables' {
   }
 }
 
-type Action = (scope: Scope, workflow: Workflow, recipient: Recipient) => Promise<unknown>;
+type Action = (scope: Scope, workflow: Workflow, recipient: Recipient) => Promise<Sent>;
 
 function cardFor({trigger}: Workflow, recipient: Recipient, text?: string): Omit<NewCard, 'type' | 'kind'> {
-  const {deviceRef, refId, slot} = recipient;
+  const {deviceRef, refId, slot, occasion} = recipient;
   const content = {text, at: slot && iso(slot.start)};
-  return {deviceRef, refId, trigger, expiresAt: slot?.end, content: (text ?? slot) ? content : undefined};
+  const ticketId = occasion?.ticketId;
+  return {deviceRef, refId, ticketId, trigger, expiresAt: slot?.end, content: (text ?? slot) ? content : undefined};
 }
 
 const ACTIONS: Record<WorkflowAction, Action> = {
   async send_reminder(scope, workflow, recipient) {
     const kind = workflow.payload;
-    if (isWorkflowReminder(kind)) await addCard(scope, {...cardFor(workflow, recipient), type: 'reminder', kind});
+    if (!isWorkflowReminder(kind)) return {};
+    return {cardId: await addCard(scope, {...cardFor(workflow, recipient), type: 'reminder', kind})};
   },
   async send_chat(scope, workflow, recipient) {
     const body = workflow.payload;
-    if (scope.practice.chatEnabled)
-      await sendToPatient(scope, await openThread(scope, recipient), {body, automatic: true});
-    else await addCard(scope, {...cardFor(workflow, recipient, body), type: 'notice', kind: 'broadcast'});
+    if (!scope.practice.chatEnabled) {
+      return {cardId: await addCard(scope, {...cardFor(workflow, recipient, body), type: 'notice', kind: 'broadcast'})};
+    }
+    const message = await sendToPatient(scope, await openThread(scope, recipient), {body, automatic: true});
+    return {messageId: message.id};
   },
   async send_form(scope, workflow, recipient) {
     const form = await publishedForm(scope, workflow.payload);
-    if (!form) return;
-    await addCard(scope, {...cardFor(workflow, recipient, form.title), type: 'form', kind: 'fill_in', refId: form.id});
+    if (!form) return {};
+    const card = cardFor(workflow, recipient, form.title);
+    return {cardId: await addCard(scope, {...card, type: 'form', kind: 'fill_in', refId: form.id})};
   },
 };
 
@@ -71,6 +77,8 @@ export async function runWorkflows(scope: Scope, event: Event<Trigger>): Promise
   const recipient = due.length > 0 && (await recipientOf(scope, event));
   if (!recipient) return;
   for (const workflow of due) {
-    if (await isFirstRun(scope, workflow, event, recipient)) await ACTIONS[workflow.action](scope, workflow, recipient);
+    const send = (): Promise<Sent> => ACTIONS[workflow.action](scope, workflow, recipient);
+    if (recipient.occasion) await sendOnce(scope, workflow.id, recipient.occasion, send);
+    else if (await isFirstRun(scope, workflow, event, recipient)) await send();
   }
 }

@@ -12,6 +12,7 @@ import {
   listWorkflows,
   removeWorkflow,
 } from './rules';
+import {withdrawSent} from './ticketRuns';
 
 export const workflows: Feature = {
   endpoints: implement(workflowRoutes, {
@@ -22,6 +23,8 @@ export const workflows: Feature = {
   }),
   listeners: {
     practice_created: addDefaultWorkflows,
+    call_withdrawn: withdrawSent,
+    ticket_deleted: withdrawSent,
     queue_deleting: (scope, {queueId}) => disableRulesOfQueue(scope, queueId),
     form_deleting: (scope, {formId}) => disableRulesOfForm(scope, formId),
   },

@@ -6,18 +6,22 @@ import type {Scope} from '../../core/scope';
 import {findBooking} from '../appointments/queries';
 import type {Correspondent} from '../chat/messages';
 import {lookUpTicket} from '../tickets/today';
+import type {Occasion} from './ticketRuns';
 
 export interface Recipient extends Correspondent {
   /** The ticket or the booking. */
   refId: string;
+  occasion?: Occasion;
   slot?: {start: Instant; end: Instant};
 }
 
 async function patientOfTicket(scope: Scope, id: string, trigger: Trigger): Promise<Recipient | undefined> {
   const ticket = await lookUpTicket(scope, id);
   if (!ticket?.deviceRef || ticket.state === 'left') return undefined;
-  const undone = trigger === 'ticket_called' && ticket.calledAt === null;
-  return undone ? undefined : {deviceRef: ticket.deviceRef, language: ticket.language, refId: id};
+  if (trigger === 'ticket_called' && ticket.calledAt === null) return undefined;
+  const {deviceRef, language, expiresAt} = ticket;
+  const calledAt = trigger === 'ticket_called' ? ticket.calledAt : null;
+  return {deviceRef, language, refId: id, occasion: {ticketId: id, calledAt, expiresAt}};
 }
 
 async function patientOfBooking(scope: Scope, id: string): Promise<Recipient | undefined> {

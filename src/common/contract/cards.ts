@@ -13,7 +13,10 @@ export const CARD_KINDS = {
   prescription: ['ready', 'declined', 'card_needed', 'reopened'],
   /** `at` is the start of the slot in question. */
   booking: ['cancelled', 'moved', 'earlier_slot'],
-  /** A broadcast has `text`, or a `preset` that the device puts into its own language. */
+  /**
+   * A broadcast has `text`, or a `preset` that the device puts into its own language. `moved_queue` has the queue's
+   * name as `text`, and `day_ended` has `at` if the patient had been called.
+   */
   notice: ['broadcast', 'moved_queue', 'queue_cleared', 'day_closed', 'day_ended', 'removed'],
 } as const;
 
@@ -39,7 +42,7 @@ export const cardRoutes = {
   list: route({
     method: 'GET',
     path: '/practices/:code/cards',
-    summary: "This device's reminders and notices, oldest first",
+    summary: "This device's reminders and notices whose reason still holds, oldest first",
     who: ['patient'],
     answer: list(Card),
     live: true,

@@ -10,6 +10,7 @@ import {IconTile} from '../../../components/IconTile';
 import {EmergencyNotice} from '../../../components/patient/EmergencyNotice';
 import {Stack} from '../../../components/Stack';
 import {Text} from '../../../components/Text';
+import {useOnToMyWait} from '../shared/useOnToMyWait';
 
 interface Ending {
   title: PatientKey;
@@ -30,6 +31,9 @@ function endingOf(ticket: Ticket | null): Ending {
   if (ticket.state === 'done') return own('done', 'check', 'success');
   if (ticket.state === 'no_show') return own('no_show', 'bell-off', 'warning');
   if (!ticket.endReason || ticket.endReason === 'by_patient') return own('left', 'log-out', 'neutral');
+  if (ticket.endReason === 'day_ended' && ticket.calledAt) {
+    return {title: 'cards.endedAfterCall', text: 'cards.endedAfterCallText', icon: 'moon', tone: 'neutral'};
+  }
   return {title: `cards.${ticket.endReason}`, text: 'cards.placeLost', icon: 'slash', tone: 'warning'};
 }
 
@@ -43,6 +47,8 @@ interface Props {
 export function Ended({ticket, onHome, onJoin}: Props): ReactElement {
   const t = useWords();
   const practice = usePractice();
+  // An old tab moves on to the ticket that the device has taken since.
+  useOnToMyWait({except: ticket?.id});
   const {title, text, icon, tone} = endingOf(ticket);
   const canJoin = tone !== 'success' && ticket?.endReason !== 'removed' && practice.queues.some(queue => queue.open);
   return (

@@ -80,6 +80,11 @@ export function PatientCards({ticket, except}: Props): ReactElement | null {
         ? {label: t('cards.openEarlier'), onPress: () => navigate('Book', {code, moveFrom: refId})}
         : {label: t('cards.openAppointments'), onPress: () => navigate('MyAppointments', {code})},
   });
+  const endedAfterCall = {
+    title: t('cards.endedAfterCall'),
+    text: t('cards.endedAfterCallText'),
+    tone: 'neutral',
+  } as const;
   async function dismiss(ids: string[]): Promise<void> {
     for (const id of ids) if (!(await act('patient', cardRoutes.dismiss, {params: {code, id}})).ok) return;
   }
@@ -92,6 +97,7 @@ export function PatientCards({ticket, except}: Props): ReactElement | null {
           {...LOOKS[card.kind]}
           title={t(`cards.${card.kind}`)}
           text={textOf(card, t, when)}
+          {...(card.kind === 'day_ended' && card.at && endedAfterCall)}
           action={actionsFor(card)[card.type]}
           onDismiss={offline ? undefined : () => void dismiss(ids)}
         />

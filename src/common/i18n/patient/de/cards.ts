@@ -29,6 +29,8 @@ export const cards: Words<typeof english> = {
   queue_cleared: 'Die Praxis musste diese Warteschlange beenden',
   day_closed: 'Die Praxis hat für heute geschlossen',
   day_ended: 'Der Tag ging zu Ende, bevor Sie dran waren',
+  endedAfterCall: 'Diese Nummer ist mit dem Tag abgelaufen',
+  endedAfterCallText: 'Sie wurden aufgerufen. Hier ist nichts mehr zu tun.',
   removed: 'Die Praxis hat Sie aus der Warteschlange genommen',
   placeLost: 'Sie stehen nicht mehr in der Warteschlange. Rufen Sie die Praxis an, wenn Sie heute Hilfe brauchen.',
 };

@@ -26,6 +26,8 @@ export const cards = {
   queue_cleared: 'The practice had to end this queue',
   day_closed: 'The practice has closed for today',
   day_ended: 'The day ended before your turn came',
+  endedAfterCall: 'This ticket has ended with the day',
+  endedAfterCallText: 'You had been called. There is nothing more to do here.',
   removed: 'The practice has removed you from the queue',
   placeLost: 'You are no longer in the queue. Please phone the practice if you need help today.',
 };

@@ -29,6 +29,8 @@ export const cards: Words<typeof english> = {
   queue_cleared: 'Le cabinet a dû fermer cette file',
   day_closed: 'Le cabinet a fermé pour aujourd’hui',
   day_ended: 'La journée s’est terminée avant votre tour',
+  endedAfterCall: 'Ce ticket a pris fin avec la journée',
+  endedAfterCallText: 'Votre tour était venu. Il n’y a plus rien à faire ici.',
   removed: 'Le cabinet vous a retiré de la file',
   placeLost: 'Vous n’êtes plus dans la file. Téléphonez au cabinet s’il vous faut de l’aide aujourd’hui.',
 };

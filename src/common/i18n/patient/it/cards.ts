@@ -29,6 +29,8 @@ export const cards: Words<typeof english> = {
   queue_cleared: 'Lo studio ha dovuto chiudere questa coda',
   day_closed: 'Lo studio ha chiuso per oggi',
   day_ended: 'La giornata è finita prima del Suo turno',
+  endedAfterCall: 'Questo numero è scaduto con la giornata',
+  endedAfterCallText: 'Il Suo turno era arrivato. Qui non c’è altro da fare.',
   removed: 'Lo studio L’ha tolta dalla coda',
   placeLost: 'Non è più in coda. Telefoni allo studio se ha bisogno di aiuto oggi.',
 };

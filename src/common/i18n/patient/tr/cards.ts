@@ -29,6 +29,8 @@ export const cards: Words<typeof english> = {
   queue_cleared: 'Muayenehane bu sırayı kapatmak zorunda kaldı',
   day_closed: 'Muayenehane bugünlük kapandı',
   day_ended: 'Sıranız gelmeden gün sona erdi',
+  endedAfterCall: 'Bu sıra numarası günle birlikte sona erdi',
+  endedAfterCallText: 'Çağrılmıştınız. Burada yapılacak başka bir şey yok.',
   removed: 'Muayenehane sizi sıradan çıkardı',
   placeLost: 'Artık sırada değilsiniz. Bugün yardıma ihtiyacınız varsa muayenehaneyi arayın.',
 };
