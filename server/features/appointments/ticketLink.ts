@@ -12,10 +12,17 @@ declare module '../../core/events' {
   }
 }
 
+type LinkedTicket = Pick<Row<'tickets'>, 'id' | 'state' | 'calledAt' | 'endReason' | 'expiresAt'>;
+
+/** Read once for all the bookings and views of a practice. */
+const ticketStates = (scope: Scope): Promise<LinkedTicket[]> =>
+  scope.remember('ticketStates', fresh =>
+    fresh.from('tickets').select(['id', 'state', 'calledAt', 'endReason', 'expiresAt']).execute(),
+  );
+
 export async function withStates(scope: Scope, rows: readonly Row<'bookings'>[]): Promise<BookingRow[]> {
-  const ids = rows.flatMap(({ticketId}) => ticketId ?? []);
-  const linked = scope.from('tickets').select(['id', 'state', 'calledAt', 'endReason']).where('id', 'in', ids);
-  const tickets = new Map((ids.length > 0 ? await linked.execute() : []).map(ticket => [ticket.id, ticket]));
+  const all = rows.some(({ticketId}) => ticketId) ? await ticketStates(scope) : [];
+  const tickets = new Map(all.filter(({expiresAt}) => expiresAt > scope.now).map(ticket => [ticket.id, ticket]));
   return rows.map(row => ({
     ...row,
     ...bookingStateAt(scope.now, scope.practice.timeZone, row, tickets.get(row.ticketId ?? '')),
