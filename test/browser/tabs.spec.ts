@@ -2,7 +2,7 @@ import type {Page} from '@playwright/test';
 import {pairTv} from '../support/board';
 import {expect, test} from '../support/browser';
 import {storedOn} from '../support/chatScreens';
-import {button} from '../support/locators';
+import {button, heading} from '../support/locators';
 import {joinOnScreen} from '../support/patientScreens';
 
 async function tabBeside(page: Page, path: string) {
@@ -25,6 +25,11 @@ test('a second tab brings back nothing that Delete my data took, and loses no la
   await button(first, 'Delete my data').click();
   await button(first, 'Delete everything').click();
   await expect(first.getByText('Your data is deleted.')).toBeVisible();
+  await expect(heading(second, 'Find practice')).toBeVisible();
+  await second.reload();
+  await expect(heading(second, 'Find practice')).toBeVisible();
+  expect(await storedOn(second)).not.toContain(code);
+  await second.goto(`/p/${code}`);
   await first.goto(`/p/${code}`);
   await joinOnScreen(first, 'Anna Berg');
 

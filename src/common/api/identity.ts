@@ -82,12 +82,6 @@ useTokens.subscribe((now, before) => {
 export const onIdentityEnd = (identity: Identity, listener: () => void): (() => void) =>
   useGenerations.subscribe((now, before) => now[identity] !== before[identity] && listener());
 
-/** Gives a way to ask later whether the identity of this moment has ended. */
-export function watchIdentity(identity: Identity): () => boolean {
-  const generation = useGenerations.getState()[identity];
-  return () => useGenerations.getState()[identity] !== generation;
-}
-
 /** A store that goes back to its first state when the identity ends. */
 export function identityStore<State>(identity: Identity, initial: () => State): UseBoundStore<StoreApi<State>> {
   const store = create<State>(initial);

@@ -78,6 +78,7 @@ export const accountRoutes = {
     summary: 'Deletes the account, with its sessions and memberships',
     who: ['account'],
     problems: [accountProblems.last_admin_of],
+    endsAccess: true,
   }),
   sessions: route({
     method: 'GET',

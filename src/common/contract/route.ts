@@ -33,6 +33,8 @@ export interface Route {
   live?: true;
   /** Also answers for a suspended practice, whose patients may still see their own data. */
   whileSuspended?: true;
+  /** Takes the caller's own access away. The app may hear of that first, and still waits for the answer. */
+  endsAccess?: true;
 }
 
 export const route = <const R extends Route>(declared: R): R => declared;

@@ -29,9 +29,7 @@ export async function chooseLanguage(language: Language): Promise<void> {
 // Nothing of one person or practice may show under the next.
 for (const identity of IDENTITIES) {
   onIdentityEnd(identity, () => {
-    // Staff screens all start afresh, so what they showed is not asked for again under the next token.
-    queryClient.removeQueries({queryKey: [identity], type: identity === 'staff' ? 'all' : 'inactive'});
-    void queryClient.resetQueries({queryKey: [identity]});
+    queryClient.removeQueries({queryKey: [identity]});
     reconnect(identity);
   });
 }

@@ -1,6 +1,7 @@
 import {useCallback, useRef, useState} from 'react';
 import {asApiProblem, type ApiProblem} from '../api/ApiProblem';
-import {call, type AnswerFor, type CallOptions, type Reply} from '../api/call';
+import type {AnswerFor, CallOptions, Reply} from '../api/call';
+import {callWhileCurrent} from '../api/callWhileCurrent';
 import type {Identity} from '../api/identity';
 import type {Input, Route} from '../contract/route';
 import {dismissFailure, toast} from '../overlays';
@@ -10,7 +11,7 @@ import {isLive} from './views/subscriptions';
 
 export type Outcome<Body> = ({ok: true} & Reply<Body>) | {ok: false; problem: ApiProblem; errorText: string};
 
-export interface ActionOptions extends CallOptions {
+export interface ActionOptions extends Omit<CallOptions, 'signal'> {
   /** The screen shows refusals itself, from `errorText` or beside its fields. A failure to reach the server is still a toast. */
   inline?: boolean;
 }
@@ -23,7 +24,7 @@ export async function act<I extends Identity, R extends Route>(
   {inline = false, ...options}: ActionOptions = {},
 ): Promise<Outcome<AnswerFor<I, R>>> {
   try {
-    const reply = await call(identity, route, input, options);
+    const reply = await callWhileCurrent(identity, route, input, options);
     dismissFailure(route);
     void refetch({queryKey: [identity], predicate: query => !(query.meta?.live && isLive(identity))});
     return {ok: true, ...reply};

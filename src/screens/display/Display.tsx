@@ -52,7 +52,7 @@ function Paired(): ReactElement {
 
 /** Nobody stands by a TV, so it mends everything by itself: a failed download, a lost connection, a revoked token. */
 export default function Display(): ReactElement {
-  const paired = useTokens(tokens => tokens.display !== null);
+  const token = useTokens(tokens => tokens.display);
   const [hasWords, setHasWords] = useState(false);
   useEffect(keepAwake, []);
   useEffect(() => {
@@ -67,5 +67,7 @@ export default function Display(): ReactElement {
     return () => clearInterval(timer);
   }, [hasWords]);
 
-  return <ThemeProvider density="tv">{!hasWords ? <Loading /> : paired ? <Paired /> : <Pairing />}</ThemeProvider>;
+  return (
+    <ThemeProvider density="tv">{!hasWords ? <Loading /> : token ? <Paired key={token} /> : <Pairing />}</ThemeProvider>
+  );
 }

@@ -1,5 +1,6 @@
 import {useIsFocused, useNavigation, useRoute} from '@react-navigation/native';
-import {useEffect, type ReactElement, type ReactNode} from 'react';
+import {useEffect, useState, type ReactElement, type ReactNode} from 'react';
+import {useGenerations} from '../../common/api/identity';
 import {practiceRoutes} from '../../common/contract/practices';
 import {useCurrentTicket} from '../../common/data/patient/myTicket';
 import {useSavePractice} from '../../common/data/patient/savedPractices';
@@ -17,6 +18,11 @@ import {useTicketAlerts} from './useTicketAlerts';
 
 const Missing = lateScreen(() => import('./NoPractice/Missing'));
 const Suspended = lateScreen(() => import('./NoPractice/Suspended'));
+
+interface Props {
+  code: string;
+  children: ReactNode;
+}
 
 /** What only the screen in front does. A call reaches the patient on any screen, and leaves what they typed underneath. */
 function InFront(): ReactElement {
@@ -43,7 +49,7 @@ function InFront(): ReactElement {
 }
 
 /** Loads the practice of a patient's screen, and gives the screen its colours, country and time. */
-export function PracticeFrame({code, children}: {code: string; children: ReactNode}): ReactElement | null {
+function WithPractice({code, children}: Props): ReactElement | null {
   const t = useWords();
   const navigation = useNavigation<RootNavigation>();
   const inFront = useIsFocused();
@@ -77,4 +83,16 @@ export function PracticeFrame({code, children}: {code: string; children: ReactNo
       </TimeZoneContext>
     </PracticeContext>
   );
+}
+
+/** A patient's screens end with their data, in every tab. One that stayed would show it, and save its practice again. */
+export function PracticeFrame(props: Props): ReactElement | null {
+  const navigation = useNavigation<RootNavigation>();
+  const inFront = useIsFocused();
+  const generation = useGenerations(generations => generations.patient);
+  const ended = useState(generation)[0] !== generation;
+  useEffect(() => {
+    if (ended && inFront) navigation.reset({routes: [{name: 'FindPractice'}]});
+  }, [ended, inFront, navigation]);
+  return ended ? null : <WithPractice {...props} />;
 }

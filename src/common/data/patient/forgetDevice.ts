@@ -1,8 +1,5 @@
 import {IDENTITY_KEYS, newDevice, useDevice} from '../../api/identity';
 import {storage} from '../../platform/storage';
-import {queryClient} from '../views/cache';
-
-export const forgetPatientViews = (): void => queryClient.removeQueries({queryKey: ['patient'], type: 'inactive'});
 
 /** Goes by what is on disk, so it also reaches features whose code is not loaded. Staff and a TV stay signed in. */
 export async function forgetDevice(): Promise<void> {

@@ -1,22 +1,16 @@
-import {useNavigation} from '@react-navigation/native';
-import {useEffect, useRef, type ReactElement} from 'react';
+import type {ReactElement} from 'react';
 import {privacyRoutes} from '../../../common/contract/privacy';
-import {forgetDevice, forgetPatientViews} from '../../../common/data/patient/forgetDevice';
+import {forgetDevice} from '../../../common/data/patient/forgetDevice';
 import {useAction} from '../../../common/data/useAction';
 import {useOffline} from '../../../common/data/useOffline';
 import {useWords} from '../../../common/i18n';
 import {confirm, toast} from '../../../common/overlays';
-import type {RootNavigation} from '../../../common/routes';
 import {Button} from '../../../components/Button';
 
 export function DeleteMyData(): ReactElement {
   const t = useWords();
-  const navigation = useNavigation<RootNavigation>();
   const offline = useOffline();
   const erase = useAction('patient', privacyRoutes.erase);
-  const deleted = useRef(false);
-  // The screens that are closing still hold this practice, and would save it again.
-  useEffect(() => () => void (deleted.current && setTimeout(forgetPatientViews)), []);
 
   async function ask(): Promise<void> {
     const question = {
@@ -26,12 +20,10 @@ export function DeleteMyData(): ReactElement {
     };
     // The server comes first: without the old device id, nothing there could be found again.
     if (!(await confirm({...question, destructive: true})) || !(await erase.run({})).ok) return;
-    deleted.current = true;
     const said = await forgetDevice().then(
       () => t('privacy.delete.done'),
       () => t('privacy.delete.onlyOnServer'),
     );
-    navigation.reset({routes: [{name: 'FindPractice'}]});
     toast(said);
   }
 

@@ -1,4 +1,5 @@
 import type {AnswerFor} from '../../../common/api/call';
+import {onIdentityEnd} from '../../../common/api/identity';
 import {deskRoutes} from '../../../common/contract/desk';
 import type {Input, Route} from '../../../common/contract/route';
 import {act, type Outcome} from '../../../common/data/useAction';
@@ -20,6 +21,7 @@ export async function whilePending(id: string, work: () => Promise<unknown>): Pr
 type Answer = Outcome<unknown> | undefined;
 
 let latestUnanswered: Promise<Answer> | undefined;
+onIdentityEnd('staff', () => (latestUnanswered = undefined));
 
 /** Around whatever becomes a step once it is answered. */
 export function asStep<Its extends Answer>(answer: Promise<Its>): Promise<Its> {
