@@ -15,6 +15,7 @@ import {displays} from './085-displays';
 import {setup} from './087-setup';
 import {push} from './090-push';
 import {security} from './095-security';
+import {visits} from './110-visits';
 import {desk} from './125-desk';
 import type {Step} from './columns';
 
@@ -36,6 +37,7 @@ const STEPS: Record<string, Step> = {
   '087-setup': setup,
   '090-push': push,
   '095-security': security,
+  '110-visits': visits,
   '125-desk': desk,
   // A later release adds its steps here, and never changes one that was released.
 };

@@ -14,13 +14,15 @@ test('the owner reads today’s figures and takes them to a spreadsheet', async 
 
   for (const patientName of ['Anna', 'Ben']) await admin.post('/tickets', {queueId, patientName});
   server.clock.advance(20 * 60_000);
-  await admin.post(`/queues/${queueId}/call-next`, {});
+  const seen = await admin.post(`/queues/${queueId}/call-next`, {});
+  await admin.patch(`/tickets/${seen.id}`, {state: 'in_room'});
   const absent = await admin.post(`/queues/${queueId}/call-next`, {});
   await admin.patch(`/tickets/${absent.id}`, {state: 'no_show'});
-  await desk.getByRole('radio', {name: '7 days'}).click();
 
+  // The open screen follows by itself.
   await expect(desk.getByRole('group', {name: 'Average wait', exact: true})).toContainText('20 min');
   await expect(desk.getByRole('group', {name: 'No-shows'})).toContainText('50%');
+  await desk.getByRole('radio', {name: '7 days'}).click();
   await expect(desk.getByRole('img', {name: 'Bar chart: Patients a day. Highest: 1 (Mon, 1 Feb)'})).toBeVisible();
   await button(desk, 'Show as table').first().press('Enter');
   await expect(desk.getByRole('row', {name: 'Mon, 1 Feb 1 1 20 min'})).toBeVisible();

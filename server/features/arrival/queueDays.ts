@@ -12,6 +12,7 @@ import {listQueues, type QueueRow} from '../queues/queues';
 import {blockedOn} from '../tickets/queueToday';
 import {asOf, storedTickets, type TicketRow} from '../tickets/rows';
 import {calendarFrom} from '../tickets/today';
+import {byVisit} from '../tickets/visits';
 import {historyOf} from './history';
 
 export interface OpenDay {
@@ -20,17 +21,22 @@ export interface OpenDay {
   tickets: TicketRow[];
 }
 
-/** The day's end also ends the visits for which nobody clicked Done. Those patients were seen all the same. */
-const asItHappened = (ticket: TicketRow): TicketRow =>
-  ticket.endReason === 'day_ended' && ticket.calledAt !== null ? {...ticket, state: 'called', doneAt: null} : ticket;
+/**
+ * The day's end also ends the calls that nobody closed. Whoever was in the practice is taken to have gone in;
+ * the call of anybody else stays unanswered.
+ */
+function asItHappened(ticket: TicketRow): TicketRow {
+  if (ticket.endReason !== 'day_ended' || ticket.calledAt === null) return ticket;
+  return {...ticket, state: ticket.presence === 'here' ? 'in_room' : 'called', doneAt: null};
+}
 
 /** The days that still exist only as tickets, the earliest first. */
-export async function openDays(scope: Scope): Promise<OpenDay[]> {
+export async function openDays(scope: Scope, isMeant: (ticket: TicketRow) => boolean = () => true): Promise<OpenDay[]> {
   const rows = [...(await scope.expired('tickets').selectAll().execute()), ...(await storedTickets(scope))];
   const days = [...new Set(rows.map(({day}) => day))].sort();
   if (days.length === 0) return [];
   const kept = await scope.from('queueDays').select(['queueId', 'day']).where('day', 'in', days).execute();
-  const all = asOf(scope.now, rows).map(asItHappened);
+  const all = asOf(scope.now, rows).filter(isMeant).map(asItHappened).flatMap(byVisit);
   const queues = await listQueues(scope);
   return days
     .flatMap(day =>

@@ -1,54 +1,81 @@
 import {statisticsRoutes} from '../../../src/common/contract/statistics';
 import {staffLanguageFor} from '../../../src/common/domain/languages';
-import {countByHour, summarise} from '../../../src/common/domain/statistics';
+import {countByHour, summarise, totalsByHour} from '../../../src/common/domain/statistics';
 import {addDays, queueDayOf, type Day} from '../../../src/common/domain/time';
 import {implement, type Feature} from '../../core/feature';
 import type {Scope} from '../../core/scope';
 import {openDays} from '../arrival/queueDays';
 import {findQueue, listQueues} from '../queues/queues';
 import {csvOf, type CountedDay} from './csv';
+import {countErasedTickets, countVisitsElsewhere} from './erasedCounts';
+
+type QueueDayCounts = CountedDay & {queueId: string};
 
 interface Period {
   from: Day;
   until: Day;
-  counted: CountedDay[];
+  /** Undefined for all queues. */
+  queueId?: string;
+}
+
+async function periodOf(scope: Scope, {days, queueId}: {days: number; queueId?: string}): Promise<Period> {
+  const until = queueDayOf(scope.now, scope.practice.timeZone);
+  if (queueId !== undefined) await findQueue(scope, queueId);
+  return {from: addDays(until, 1 - days), until, queueId};
+}
+
+const within = ({from, queueId}: Period, counted: QueueDayCounts[]): QueueDayCounts[] =>
+  counted.filter(row => row.day >= from && (queueId === undefined || row.queueId === queueId));
+
+async function storedCounts(scope: Scope, period: Period): Promise<QueueDayCounts[]> {
+  const read = (table: 'queueDays' | 'erasedCounts'): Promise<QueueDayCounts[]> =>
+    scope.from(table).select(['queueId', 'queueName', 'day', 'hours']).where('day', '>=', period.from).execute();
+  return within(period, [...(await read('queueDays')), ...(await read('erasedCounts'))]);
 }
 
 /** Days that are not over are counted afresh from their tickets, so an undo corrects them. */
-async function periodOf(scope: Scope, {days, queueId}: {days: number; queueId?: string}): Promise<Period> {
-  const {timeZone} = scope.practice;
-  const until = queueDayOf(scope.now, timeZone);
-  const from = addDays(until, 1 - days);
-  const only = queueId === undefined ? undefined : await findQueue(scope, queueId);
-  const names = new Map((await listQueues(scope)).map(({id, name}) => [id, name]));
-
-  const kept = await scope
-    .from('queueDays')
-    .select(['queueId', 'queueName', 'day', 'hours'])
-    .where('day', '>=', from)
-    .execute();
-  const open = (await openDays(scope)).map(({queue, day, tickets}) => ({
+async function openCounts(scope: Scope, period: Period): Promise<QueueDayCounts[]> {
+  const counted = (await openDays(scope)).map(({queue, day, tickets}) => ({
     queueId: queue.id,
     queueName: queue.name,
     day,
-    hours: countByHour(tickets, timeZone),
+    hours: countByHour(tickets, scope.practice.timeZone),
   }));
-  const counted = [...kept, ...open]
-    .filter(row => row.day >= from && (!only || row.queueId === only.id))
-    .map(row => ({...row, queueName: names.get(row.queueId) ?? row.queueName}))
-    .sort((a, b) => a.day.localeCompare(b.day) || a.queueName.localeCompare(b.queueName));
-  return {from, until, counted};
+  return within(period, counted);
+}
+
+/** One row for all that share a key. */
+function merged(counted: QueueDayCounts[], keyOf: (row: QueueDayCounts) => string): QueueDayCounts[] {
+  const rows = new Map<string, QueueDayCounts>();
+  for (const row of counted) {
+    const earlier = rows.get(keyOf(row));
+    rows.set(keyOf(row), earlier ? {...earlier, hours: totalsByHour([...earlier.hours, ...row.hours])} : row);
+  }
+  return [...rows.values()];
 }
 
 export const statistics: Feature = {
   endpoints: implement(statisticsRoutes, {
     async summary({scope, query}) {
-      const {counted, from, until} = await periodOf(scope, query);
-      return summarise(counted, from, until);
+      const period = await periodOf(scope, query);
+      // An open screen is rebuilt at each change of a ticket, which must not read a year's rows again.
+      const stored = await scope.remember(`statistics/${period.from}/${period.queueId}`, async fresh =>
+        merged(await storedCounts(fresh, period), ({day}) => day),
+      );
+      return summarise([...stored, ...(await openCounts(scope, period))], period.from, period.until);
     },
     async csv({scope, query, language}) {
-      const {counted, from, until} = await periodOf(scope, query);
-      return {bytes: csvOf(counted, staffLanguageFor(language)), name: `statistics_${from}_${until}.csv`};
+      const period = await periodOf(scope, query);
+      const names = new Map((await listQueues(scope)).map(({id, name}) => [id, name]));
+      const all = [...(await storedCounts(scope, period)), ...(await openCounts(scope, period))];
+      const counted = merged(all, ({day, queueId}) => `${day}/${queueId}`)
+        .map(row => ({...row, queueName: names.get(row.queueId) ?? row.queueName}))
+        .sort((a, b) => a.day.localeCompare(b.day) || a.queueName.localeCompare(b.queueName));
+      return {bytes: csvOf(counted, staffLanguageFor(language)), name: `statistics_${period.from}_${period.until}.csv`};
     },
   }),
+  listeners: {
+    tickets_erasing: (scope, {ticketIds}) => countErasedTickets(scope, ticketIds),
+    queue_deleting: (scope, {queueId}) => countVisitsElsewhere(scope, queueId),
+  },
 };

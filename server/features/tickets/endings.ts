@@ -8,6 +8,13 @@ import {gently} from '../../jobs/gently';
 import {editDay} from './dayEdit';
 import {endedFor, storedTickets, type TicketRow} from './rows';
 
+declare module '../../core/events' {
+  interface Events {
+    /** They are still as they were. */
+    tickets_erasing: {ticketIds: string[]};
+  }
+}
+
 /** Reads already show yesterday's tickets as ended. This stores it, and so tells their owners why. */
 export const endDays: Job = {
   name: 'endDays',
@@ -33,6 +40,7 @@ export const endDays: Job = {
 export async function eraseTickets(scope: Scope, isMeant: (ticket: TicketRow) => boolean): Promise<void> {
   const meant = (await storedTickets(scope)).filter(isMeant).map(({id}) => id);
   if (meant.length === 0) return;
+  await scope.emit({type: 'tickets_erasing', ticketIds: meant});
   await editDay(scope, 'patient', edit => {
     for (const id of meant) if (isActive(edit.ticket(id))) edit.change(id, endedFor('by_patient', scope.now));
   });

@@ -67,6 +67,7 @@ export async function addTicket(edit: DayEdit, newcomer: Newcomer): Promise<stri
     wantsFetching: newcomer.wantsFetching ?? false,
     promisedFrom: null,
     promisedUntil: null,
+    earlierVisits: null,
     seenCallRev: null,
     joinedRev: rev,
     changedRev: rev,

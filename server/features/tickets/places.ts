@@ -7,6 +7,7 @@ import type {QueueRow} from '../queues/queues';
 import type {DayEdit} from './dayEdit';
 import {refuseOverflow, refuseSecondTicket, requireMove} from './guards';
 import type {TicketRow} from './rows';
+import {visitsAfterMove} from './visits';
 
 declare module '../../core/events' {
   interface Events {
@@ -78,7 +79,8 @@ export function moveTo(edit: DayEdit, tickets: readonly TicketRow[], queue: Queu
   for (const ticket of tickets) {
     requireMove(isActive(ticket) && ticket.queueId !== queue.id);
     const fresh = {urgent: false, formerPosition: null, promisedFrom: null, promisedUntil: null};
-    edit.change(ticket.id, {...WAITING, ...fresh, queueId: queue.id, position: position++});
+    const earlierVisits = visitsAfterMove(ticket, edit.scope.now);
+    edit.change(ticket.id, {...WAITING, ...fresh, earlierVisits, queueId: queue.id, position: position++});
     setUrgent(edit, ticket.id, ticket.urgent);
     edit.tell(ticket, {kind: 'moved_queue'});
   }

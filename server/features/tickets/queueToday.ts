@@ -22,6 +22,8 @@ export interface Surroundings extends Pick<ForecastInput, 'now' | 'history' | 'b
   /** In any of the practice's queues, today. */
   staffActedAt: Instant | null;
   lastRoomId: string | null;
+  /** The queue's tickets, and the visits of those who have moved on to another. */
+  visits: TicketRow[];
 }
 
 /** The times of a day in which the queue calls nobody. */
@@ -92,14 +94,14 @@ export class QueueToday {
   }
 
   get forecast(): QueueForecast {
-    const {queue, tickets} = this;
-    const {now, day, calendar, history, bookings} = this.around;
+    const {queue} = this;
+    const {now, day, calendar, history, bookings, visits} = this.around;
     return (this.knownForecast ??= forecastOf(queue, {
       now,
       dayStartsAt: queueDaySpan(day, calendar.timeZone).from,
       avgMinutes: queue.avgMinutes,
       doctors: queue.doctors,
-      tickets,
+      tickets: inOrder(visits),
       blocked: blockedOn(day, queue, calendar),
       history,
       bookings,

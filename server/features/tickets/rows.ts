@@ -38,6 +38,8 @@ export interface TicketRow extends ForecastTicket, Placed {
   /** The forecast's window as first shown in this queue. */
   promisedFrom: Instant | null;
   promisedUntil: Instant | null;
+  /** The visits that ended with a move to another queue, as JSON. `visits.ts` reads and writes it. */
+  earlierVisits: string | null;
   lastCalledAt: Instant | null;
   /** The revision of its latest call, which names that call and orders all calls. */
   callRev: number | null;

@@ -11,6 +11,7 @@ import {listQueues} from '../queues/queues';
 import {roomRows} from '../rooms/rooms';
 import {QueueToday} from './queueToday';
 import {asOf, storedTickets, type TicketRow} from './rows';
+import {byVisit} from './visits';
 
 /** A practice's queues as they stand. It is shared between requests: never change it. */
 export interface Today {
@@ -54,6 +55,7 @@ async function workOutToday(scope: Scope): Promise<Today> {
     calls.map(({queueId, roomId}) => [queueId, roomId && roomNames.has(roomId) ? roomId : null]),
   );
 
+  const visits = rows.filter(row => row.day === day).flatMap(byVisit);
   const queues: QueueToday[] = [];
   for (const queue of queueRows) {
     const tickets = rows.filter(row => row.queueId === queue.id && row.day === day);
@@ -63,6 +65,7 @@ async function workOutToday(scope: Scope): Promise<Today> {
         day,
         calendar,
         staffActedAt,
+        visits: visits.filter(({queueId}) => queueId === queue.id),
         lastRoomId: lastRooms.get(queue.id) ?? null,
         history: await historyOf(scope, queue.id, day),
         bookings: bookings.filter(({queueId}) => queueId === queue.id).map(({start}) => start),

@@ -36,6 +36,7 @@ export const statisticsRoutes = {
     who: ['admin'],
     query: Period,
     answer: Statistics,
+    live: true,
   }),
   csv: route({
     method: 'GET',

@@ -4,7 +4,7 @@ import {DEFAULT_TRAVEL_MINUTES, type ForecastTicket} from './forecast';
 import {MINUTE, wallTimeOf, weekdayOf, type Day, type Instant} from './time';
 
 export const NO_COUNTS = {
-  /** Persons who were called and came. */
+  /** Persons who went in. A call alone does not count: it may stay unanswered. */
   seen: 0,
   noShows: 0,
   /** Persons who left, or were sent home, before their call. */
@@ -35,6 +35,11 @@ export function totalsBy<Item extends Counts, Key>(all: readonly Item[], keyOf: 
   return [...totals];
 }
 
+export const totalsByHour = (all: readonly HourCounts[]): HourCounts[] =>
+  totalsBy(all, ({hour}) => hour)
+    .map(([hour, counts]) => ({hour, ...counts}))
+    .sort((a, b) => a.hour - b.hour);
+
 /** Nobody waits for an appointment before its time. */
 const waitBegan = ({createdAt, bookedFor}: CountedTicket): Instant => Math.max(createdAt, bookedFor ?? 0);
 
@@ -50,7 +55,7 @@ function countsOf(ticket: CountedTicket): Counts | null {
   const {state, persons, calledAt, promisedFrom, promisedUntil} = ticket;
   if (state === 'no_show') return {...NO_COUNTS, noShows: persons};
   if (state === 'left') return {...NO_COUNTS, left: persons};
-  if (state === 'waiting' || calledAt === null) return null;
+  if (state === 'waiting' || state === 'called' || calledAt === null) return null;
   const minutesUntil = (end: Instant): number => persons * Math.max(0, Math.round((end - waitBegan(ticket)) / MINUTE));
   const promised = promisedFrom !== null && promisedUntil !== null;
   return {
@@ -71,9 +76,7 @@ export function countByHour(tickets: readonly CountedTicket[], timeZone: string)
     const counts = countsOf(ticket);
     return counts ? [{...counts, hour: Number(wallTimeOf(waitBegan(ticket), timeZone).slice(0, 2))}] : [];
   });
-  return totalsBy(counted, ({hour}) => hour)
-    .map(([hour, counts]) => ({hour, ...counts}))
-    .sort((a, b) => a.hour - b.hour);
+  return totalsByHour(counted);
 }
 
 export interface Summary {

@@ -95,3 +95,96 @@ test('the CSV opens in a German Excel, and a name stays text', async () => {
     expect((await rowNamed(name))[1]).toContain(`;'${name};`);
   expect((await rowNamed('Labor,=1+1'))[1]).toContain(";Labor,'=1+1;");
 });
+
+/** Three patients wait 15 minutes for the lab, are there for 10, and wait 10 for the doctor. */
+async function playLabThenDoctor() {
+  const room = await openWaitingRoom();
+  const {admin, server, queueId} = room;
+  const lab = await room.addQueue('Labor');
+  const patients = [];
+  for (const name of ['Anna', 'Ben', 'Cem']) patients.push(await room.join(name, {queueId: lab}));
+  const all = async (minutes, action) => {
+    server.clock.advance(minutes * MINUTE);
+    const answers = [];
+    for (const patient of patients) answers.push(await action(patient));
+    return answers;
+  };
+  await all(15, patient => room.change(patient, {state: 'called'}));
+  await room.change(patients[0], {state: 'in_room'});
+  const moves = await all(10, ({path}) => admin.post(`${path}/move`, {queueId}));
+  const seeDoctor = async () => {
+    await all(10, patient => room.change(patient, {state: 'called'}));
+    await all(5, patient => room.change(patient, {state: 'done'}));
+  };
+  const totalOf = async id => (await admin.get(`/statistics?queueId=${id}`)).total;
+  return {...room, lab, patients, moves, seeDoctor, totalOf};
+}
+
+async function nextDay({clock, catchUp}) {
+  clock.advance(DAY + 60 * MINUTE);
+  await catchUp();
+}
+
+test('a visit that ends with Move to counts in its queue, and the next wait begins then', async () => {
+  const {server, lab, queueId, seeDoctor, totalOf} = await playLabThenDoctor();
+  await seeDoctor();
+  for (let day = 0; day < 2; day++) {
+    expect(await totalOf(lab)).toMatchObject({seen: 3, waitMinutes: 45, windows: 3});
+    expect(await totalOf(queueId)).toMatchObject({seen: 3, waitMinutes: 30, windows: 3});
+    await nextDay(server);
+  }
+});
+
+test('a move that is undone, or made while waiting, is no visit', async () => {
+  const {admin, lab, queueId, patients, moves, totalOf} = await playLabThenDoctor();
+  await admin.post(`/undo/${moves[2].undoId}`);
+  await admin.post(`${patients[0].path}/move`, {queueId: lab});
+  expect(await totalOf(lab)).toMatchObject({seen: 2, waitMinutes: 30});
+  expect((await totalOf(queueId)).seen).toBe(0);
+});
+
+test('the lab keeps its visits when the doctor’s queue is deleted', async () => {
+  const {admin, lab, queueId, seeDoctor, totalOf} = await playLabThenDoctor();
+  await seeDoctor();
+  await admin.delete(`/queues/${queueId}`);
+  expect(await totalOf(lab)).toMatchObject({seen: 3, waitMinutes: 45});
+  expect((await admin.get('/statistics')).total).toMatchObject({seen: 6, waitMinutes: 75});
+});
+
+test('nothing falls, and nothing doubles, when patients delete their data', async () => {
+  const {admin, server, patients, seeDoctor} = await playLabThenDoctor();
+  await seeDoctor();
+  const figures = async () => [(await admin.get('/statistics')).total, String(await admin.get('/statistics.csv'))];
+  const before = await figures();
+  for (const {device} of patients.slice(0, 2)) await device.delete('/devices/me');
+  expect(await figures()).toEqual(before);
+
+  // The day has been counted by now, and the third ticket is still held.
+  server.clock.advance(20 * 60 * MINUTE);
+  await server.catchUp();
+  await patients[2].device.delete('/devices/me');
+  expect(await figures()).toEqual(before);
+  const held = await server.services.database.db.selectFrom('erasedCounts').selectAll().execute();
+  expect(JSON.stringify(held)).not.toMatch(new RegExp(`Anna|${patients[0].id}|device`));
+});
+
+test('who deletes their data while waiting has left, and in the room has been seen', async () => {
+  const {admin, join, change, callNext} = await openWaitingRoom();
+  const patients = [await join('Anna'), await join('Ben')];
+  await change(await callNext(), {state: 'in_room'});
+  for (const {device} of patients) await device.delete('/devices/me');
+  expect((await admin.get('/statistics')).total).toMatchObject({seen: 1, left: 1});
+});
+
+test('a call that nobody answers is not a patient seen, that day or later', async () => {
+  const {admin, server, join, change, callNext} = await openWaitingRoom();
+  const seen = async () => (await admin.get('/statistics')).total.seen;
+  const [anna] = [await join('Anna'), await join('Ben')];
+  await callNext();
+  await callNext();
+  expect(await seen()).toBe(0);
+  await change(anna, {state: 'in_room'});
+  expect(await seen()).toBe(1);
+  await nextDay(server);
+  expect(await seen()).toBe(1);
+});

@@ -10,7 +10,7 @@ import {allRows, rowsWhere, tablesQuoting} from './tables';
 const ABOUT_NO_PATIENT = [
   ...['serverSettings', 'practices', 'logos', 'setupMarks', 'displays', 'queues', 'rooms', 'slots'],
   ...['accounts', 'sessions', 'members', 'secondFactors', 'auditEntries'],
-  ...['forms', 'earlierForms', 'savedReplies', 'workflows', 'queueDays', 'unanswered'],
+  ...['forms', 'earlierForms', 'savedReplies', 'workflows', 'queueDays', 'erasedCounts', 'unanswered'],
 ];
 /** Empty at most times, also on a busy day. */
 const SHORT_LIVED = ['counters', 'outbox', 'pairings', 'signInCodes', 'wrongTries'];

@@ -12,7 +12,7 @@ export const statistics: Words<typeof english> = {
   download: 'CSV herunterladen',
   fileName: 'statistik',
   empty: 'Keine Patienten in diesem Zeitraum',
-  emptyHint: 'Die Zahlen erscheinen, sobald Sie zum ersten Mal jemanden aufrufen.',
+  emptyHint: 'Die Zahlen erscheinen, sobald die erste Person im Raum oder fertig ist.',
   seen: 'Behandelte Patienten',
   perDay: '{{value}} pro Arbeitstag',
   wait: 'Mittlere Wartezeit',

@@ -9,7 +9,7 @@ export const statistics = {
   download: 'Download CSV',
   fileName: 'statistics',
   empty: 'No patients in this period',
-  emptyHint: 'The figures appear as soon as you call your first patient.',
+  emptyHint: 'The figures appear as soon as your first patient is in the room or done.',
   seen: 'Patients seen',
   perDay: '{{value}} per working day',
   wait: 'Average wait',

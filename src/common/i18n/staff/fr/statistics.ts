@@ -12,7 +12,7 @@ export const statistics: Words<typeof english> = {
   download: 'Télécharger le CSV',
   fileName: 'statistiques',
   empty: 'Aucun patient sur cette période',
-  emptyHint: 'Les chiffres apparaissent dès que vous appelez votre premier patient.',
+  emptyHint: 'Les chiffres apparaissent dès que votre premier patient est en salle ou a terminé.',
   seen: 'Patients reçus',
   perDay: '{{value}} par jour travaillé',
   wait: 'Attente moyenne',

@@ -12,7 +12,7 @@ export const statistics: Words<typeof english> = {
   download: 'Scarica il CSV',
   fileName: 'statistiche',
   empty: 'Nessun paziente in questo periodo',
-  emptyHint: 'I dati compaiono non appena chiama il primo paziente.',
+  emptyHint: 'I dati compaiono non appena il primo paziente è in stanza o ha finito.',
   seen: 'Pazienti visitati',
   perDay: '{{value}} per giorno lavorativo',
   wait: 'Attesa media',
