@@ -1,4 +1,5 @@
 import type {PublicQueue, Queue} from '../../../src/common/contract/queues';
+import {waitMinutes} from '../../../src/common/domain/queue/estimate';
 import {iso, isoOrNull} from '../../../src/common/domain/time';
 import type {Scope} from '../../core/scope';
 import type {QueueToday} from '../tickets/queueToday';
@@ -8,6 +9,8 @@ import {pauseEnd} from './queues';
 function publicQueue(scope: Scope, today: QueueToday): PublicQueue {
   const {queue, opening, length} = today;
   const open = opening.closedReason === null;
+  const {newcomer} = today.forecast;
+  const etaMinutes = today.etaMinutes(length);
   return {
     id: queue.id,
     name: queue.name,
@@ -20,8 +23,11 @@ function publicQueue(scope: Scope, today: QueueToday): PublicQueue {
     startsAt: isoOrNull(opening.startsAt),
     pausedUntil: isoOrNull(pauseEnd(queue, scope.now)),
     calling: today.calling,
-    etaMinutes: today.etaMinutes(length),
-    likelyAt: open ? iso(today.forecast.newcomer.likely) : null,
+    etaMinutes,
+    waitMinutes: waitMinutes(etaMinutes, newcomer, scope.now),
+    likelyAt: open ? iso(newcomer.likely) : null,
+    latestAt: open ? iso(newcomer.latest) : null,
+    vague: newcomer.vague,
   };
 }
 

@@ -4,6 +4,7 @@ import {Refusal} from '../../core/refusal';
 import type {Scope} from '../../core/scope';
 import {findQueue, pauseEnd} from '../queues/queues';
 import {findRoom} from '../rooms/rooms';
+import {awaitsRing} from './callers';
 import type {DayEdit} from './dayEdit';
 import {requireMove} from './guards';
 import {lookUpTicket} from './today';
@@ -50,7 +51,8 @@ export async function callNext(edit: DayEdit, queueId: string, roomId: string | 
   const {scope} = edit;
   const queue = await findQueue(scope, queueId);
   if (roomId) await findRoom(scope, roomId);
-  const next = pickNext(edit.waitingIn(queueId), scope.now);
+  const waiting = edit.waitingIn(queueId).map(ticket => ({...ticket, awaitsRing: awaitsRing(scope, ticket)}));
+  const next = pickNext(waiting, scope.now);
   if (!next) throw new Refusal(deskProblems.queue_empty);
 
   for (const {id} of next.passedOver) edit.note(id, {passedOver: true});

@@ -1,11 +1,12 @@
 import type * as z from 'zod/mini';
 import {commonProblems} from '../../../src/common/contract/problems';
 import {PatientChanges, ticketProblems, type TicketChanges} from '../../../src/common/contract/tickets';
-import {isActive, mayMove, type TicketState} from '../../../src/common/domain/queue/states';
+import {isActive, isWaiting, mayMove, type TicketState} from '../../../src/common/domain/queue/states';
 import type {Instant} from '../../../src/common/domain/time';
 import {refuseFutureBirth} from '../../core/birthDate';
 import {Refusal} from '../../core/refusal';
 import {findRoom} from '../rooms/rooms';
+import {afterRing} from './callers';
 import {callInto, callTicket} from './calls';
 import {difference, type DayEdit} from './dayEdit';
 import {requireMove} from './guards';
@@ -31,12 +32,17 @@ function journeyFields(ticket: TicketRow, changes: Changes, now: Instant): Parti
 }
 
 export function changeAsPatient(edit: DayEdit, ticket: TicketRow, changes: Changes): void {
-  const {state, callSeen} = changes;
+  const {state, callSeen, persons} = changes;
   if ((state && state !== 'left') || Object.keys(changes).some(name => !(name in PatientChanges.shape))) {
     throw new Refusal(commonProblems.forbidden);
   }
   const {now} = edit.scope;
-  edit.note(ticket.id, {...journeyFields(ticket, changes, now), ...(callSeen && {seenCallRev: ticket.callRev})});
+  requireMove(isWaiting(ticket) || (persons ?? ticket.persons) === ticket.persons);
+  edit.note(ticket.id, {
+    ...journeyFields(ticket, changes, now),
+    persons,
+    ...(callSeen && {seenCallRev: ticket.callRev}),
+  });
   if (!state || state === ticket.state) return;
   requireMove(mayMove('patient', ticket.state, state));
   edit.change(ticket.id, endedFor('by_patient', now));
@@ -77,7 +83,11 @@ export async function changeAsStaff(edit: DayEdit, id: string, changes: Changes)
   if (roomId) await findRoom(edit.scope, roomId);
   if (ifState && ifState !== ticket.state) throw new Refusal(ticketProblems.ticket_changed);
 
-  edit.change(id, {...journeyFields(ticket, changes, edit.scope.now), persons, rung});
+  edit.change(id, {
+    ...journeyFields(ticket, changes, edit.scope.now),
+    persons,
+    ...(rung && afterRing(edit.scope, ticket)),
+  });
   changeDetails(edit, ticket, changes);
   if (urgent !== undefined) setUrgent(edit, id, urgent);
   if (beforeId !== undefined) reorder(edit, id, beforeId);

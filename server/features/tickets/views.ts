@@ -1,12 +1,14 @@
 import type {Board} from '../../../src/common/contract/desk';
 import type {BoardTicket, StaffTicket, Ticket, TicketForecast} from '../../../src/common/contract/tickets';
 import {cannotBeHereYet, type Forecast} from '../../../src/common/domain/forecast';
+import {waitMinutes} from '../../../src/common/domain/queue/estimate';
 import {isActive, isWaiting, UNANSWERED_CALL_MINUTES} from '../../../src/common/domain/queue/states';
 import {iso, isoOrNull, MINUTE} from '../../../src/common/domain/time';
 import type {Scope} from '../../core/scope';
 import {pauseEnd} from '../queues/queues';
 import {staffQueue} from '../queues/views';
 import {listRooms} from '../rooms/rooms';
+import {awaitsRing, awaitsRingAboutDelay} from './callers';
 import type {TicketRow} from './rows';
 import {findTicket, loadToday, loadTodayAtDesk, queueIn, roomNameOf, type Today, type TodayAtDesk} from './today';
 
@@ -35,10 +37,11 @@ const sharedFields = (row: TicketRow): Shared => ({
   expiresAt: iso(row.expiresAt),
 });
 
-const forecastView = ({earliest, likely, latest, leaveAt, reason}: Forecast): TicketForecast => ({
+const forecastView = ({earliest, likely, latest, vague, leaveAt, reason}: Forecast): TicketForecast => ({
   earliest: iso(earliest),
   likely: iso(likely),
   latest: iso(latest),
+  vague,
   leaveAt: isoOrNull(leaveAt),
   reason: reason && ('until' in reason ? {...reason, until: iso(reason.until)} : reason),
 });
@@ -47,9 +50,11 @@ function placeOf(today: Today, scope: Scope, row: TicketRow): Place {
   const queue = queueIn(today, row.queueId);
   const ahead = queue.aheadOf(row.id);
   const forecast = isWaiting(row) ? queue.forecast.tickets.get(row.id) : undefined;
+  const etaMinutes = queue.etaMinutes(ahead);
   return {
     ahead,
-    etaMinutes: queue.etaMinutes(ahead),
+    etaMinutes,
+    waitMinutes: forecast ? waitMinutes(etaMinutes, forecast, scope.now) : etaMinutes,
     forecast: forecast ? forecastView(forecast) : null,
     rev: scope.rev,
   };
@@ -71,7 +76,10 @@ export function patientTicket(today: Today, scope: Scope, row: TicketRow): Ticke
 }
 
 /** What can change while the ticket's own row does not. */
-type Marks = Pick<BoardTicket, 'roomName' | 'reach' | 'cannotBeHereYet' | 'ringNow' | 'unanswered' | 'overtaken'>;
+type Marks = Pick<
+  BoardTicket,
+  'roomName' | 'reach' | 'cannotBeHereYet' | 'ringNow' | 'ringAboutDelay' | 'unanswered' | 'overtaken'
+>;
 type OwnFields = Omit<BoardTicket, keyof Marks>;
 
 function ownFields(scope: Scope, row: TicketRow): OwnFields {
@@ -92,11 +100,13 @@ export function boardTicket(today: TodayAtDesk, scope: Scope, row: TicketRow): B
   const reach = row.deviceRef ? onDevice : own.phone ? 'phone' : 'none';
   const waiting = isWaiting(row);
   const called = row.state === 'called';
+  const notRung = awaitsRing(scope, row);
   const marks: Marks = {
     roomName: roomNameOf(today, row.roomId),
     reach,
-    cannotBeHereYet: waiting && cannotBeHereYet(row, scope.now),
-    ringNow: waiting && reach === 'phone' && row.presence === 'home' && row.alertedAt !== null && !row.rung,
+    cannotBeHereYet: waiting && cannotBeHereYet({...row, awaitsRing: notRung}, scope.now),
+    ringNow: notRung && (called || row.alertedAt !== null),
+    ringAboutDelay: awaitsRingAboutDelay(scope, row),
     unanswered: called && scope.now - Number(row.lastCalledAt) >= UNANSWERED_CALL_MINUTES * MINUTE,
     overtaken: called && row.roomId !== null && today.lastCalls.get(row.roomId)?.id !== row.id,
   };

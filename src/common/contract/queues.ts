@@ -24,8 +24,13 @@ export const PublicQueue = z.object({
   calling: z.boolean(),
   /** What someone who joins now would read as `etaMinutes`. */
   etaMinutes: z.number(),
-  /** The forecast of that person's call; null while closed. */
+  /** And as `waitMinutes`, the headline. */
+  waitMinutes: z.number(),
+  /** The forecast of that person's call, and the end of its window; null while closed. */
   likelyAt: InstantOrNull,
+  latestAt: InstantOrNull,
+  /** That window is too wide to plan by: there is no telling. */
+  vague: z.boolean(),
 });
 export type PublicQueue = z.infer<typeof PublicQueue>;
 

@@ -15,7 +15,9 @@ const TicketForecast = z.object({
   earliest: InstantText,
   likely: InstantText,
   latest: InstantText,
-  /** Null without travel minutes. */
+  /** The window is too wide to plan by, so no time is named and nobody is sent off. */
+  vague: z.boolean(),
+  /** Null without travel minutes, and while `vague`. */
   leaveAt: InstantOrNull,
   /** Why `likely` is over 10 minutes away from `etaMinutes`. */
   reason: z.nullable(
@@ -42,7 +44,7 @@ const shared = {
   /** `presence` is `here`. */
   arrived: z.boolean(),
   travelMinutes: z.nullable(z.number()),
-  /** When the leave-now alert fired. */
+  /** When the leave-now alert fired. Null again once it is withdrawn. */
   alertedAt: InstantOrNull,
   /** The patient asked to be fetched. */
   wantsFetching: z.boolean(),
@@ -63,7 +65,10 @@ const shared = {
 const place = {
   /** Persons waiting in front; 0 once the ticket no longer waits. */
   ahead: z.number(),
+  /** The persons ahead times the minutes of a visit. */
   etaMinutes: z.number(),
+  /** The headline: `etaMinutes`, or the forecast's where a known fact puts it over 10 minutes away. */
+  waitMinutes: z.number(),
   /** Null unless it waits. */
   forecast: z.nullable(TicketForecast),
   rev: z.number(),
@@ -104,6 +109,8 @@ export const BoardTicket = z.object({
   cannotBeHereYet: z.boolean(),
   /** It is time for them to leave home, and only a phone call can tell them. */
   ringNow: z.boolean(),
+  /** They were rung, and the time to leave has since moved later. */
+  ringAboutDelay: z.boolean(),
   /** Called 10 minutes ago, and nothing since. */
   unanswered: z.boolean(),
   /** Still `called` to a room that a later call went to: ask whether seen, back to waiting, or no-show. */

@@ -36,6 +36,7 @@ export const PatientChanges = z.partial(
     arrived: z.boolean(),
     presence: Presence,
     travelMinutes: TravelMinutes,
+    persons: Persons,
     wantsFetching: z.boolean(),
     callSeen: z.literal(true),
   }),
@@ -51,10 +52,9 @@ export const TicketChanges = z.partial(
     urgent: z.boolean(),
     infectious: z.boolean(),
     needsFetching: z.boolean(),
-    /** The desk has rung them: ends `ringNow`. */
+    /** The desk has rung them: ends `ringNow` or `ringAboutDelay`. */
     rung: z.literal(true),
     patientName: PersonName,
-    persons: Persons,
     ...walkInDetails,
     /** The state that this desk saw. If another desk was quicker, the answer is `ticket_changed`. */
     ifState: State,

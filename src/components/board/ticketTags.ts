@@ -39,13 +39,15 @@ function progressOf(ticket: BoardTicket, {t}: Wording): Tag[] {
   if (state === 'left') return [tag(t(`board.left.${ticket.endReason ?? 'by_patient'}`), 'log-out')];
   const away = presence === 'here' ? [] : [place];
   if (ticket.callSeen) return [tag(t('board.tag.seen'), 'eye', 'success'), ...away];
-  return [hasDevice(ticket) ? tag(t('board.tag.unseen'), 'eye-off') : tag(t('board.tag.callOut'), 'volume-2'), ...away];
+  if (hasDevice(ticket)) return [tag(t('board.tag.unseen'), 'eye-off'), ...away];
+  // Calling out reaches nobody at home.
+  return ticket.reach === 'phone' && presence !== 'here' ? away : [tag(t('board.tag.callOut'), 'volume-2'), ...away];
 }
 
 /** What reception must know of a ticket, each as an icon and a word. */
 export function tagsOf(ticket: BoardTicket, wording: Wording): Tag[] {
   const {t, time} = wording;
-  const {persons, bookedFor, language} = ticket;
+  const {persons, bookedFor, language, travelMinutes: minutes} = ticket;
   const late = ticket.state === 'waiting' && ticket.presence !== 'here';
   return [
     ticket.unanswered &&
@@ -54,12 +56,13 @@ export function tagsOf(ticket: BoardTicket, wording: Wording): Tag[] {
     ticket.urgent && tag(t('board.tag.urgent'), 'zap', 'error'),
     ticket.infectious && tag(t('board.tag.infectious'), 'thermometer', 'error'),
     ticket.ringNow && tag(t('board.tag.ringNow'), 'phone-call', 'warning'),
+    ticket.ringAboutDelay && tag(t('board.tag.ringAboutDelay'), 'phone-call', 'warning'),
     ticket.wantsFetching
       ? tag(t('board.tag.wantsFetching'), 'user-check', 'warning')
       : ticket.needsFetching && tag(t('board.tag.needsFetching'), 'user-check', 'warning'),
     late && ticket.passedOver
       ? tag(t('board.tag.passedOver'), 'corner-down-right', 'warning')
-      : late && ticket.cannotBeHereYet && tag(t('board.tag.travel', {minutes: ticket.travelMinutes}), 'clock'),
+      : late && ticket.cannotBeHereYet && Boolean(minutes) && tag(t('board.tag.travel', {minutes}), 'clock'),
     bookedFor !== null && tag(t('board.tag.booked', {time: time(bookedFor)}), 'calendar', 'info'),
     persons > 1 && tag(t('board.tag.persons', {persons}), 'users'),
     language !== null && language !== wording.language && tag(t(`chat.languages.${language}`), 'globe'),

@@ -1,16 +1,20 @@
 import type {ReactElement, ReactNode} from 'react';
 import {Platform} from 'react-native';
+import type {TicketForecast} from '../../common/contract/tickets';
+import {useTimes} from '../../common/data/useTimes';
+import {headlineFor, type Wait} from '../../common/domain/waitAdvice';
 import {useWords, type PatientKey, type Translate} from '../../common/i18n';
 import {makeStyles} from '../../common/theme';
 import {Card} from '../Card';
 import {Row} from '../Row';
+import {Stack} from '../Stack';
 import {Text} from '../Text';
 import {LINE_BREAK, OWN_LINE} from './ownLine';
 import {QueueDots} from './QueueDots';
 
-interface Place {
+interface Place extends Wait {
   ahead: number;
-  etaMinutes: number;
+  forecast?: TicketForecast | null;
 }
 
 interface Props extends Place {
@@ -19,14 +23,69 @@ interface Props extends Place {
   children?: ReactNode;
 }
 
-/** "3 ahead, about 36 min" */
-export const placeSentence = (t: Translate<PatientKey>, {ahead, etaMinutes}: Place): string =>
-  ahead === 0 ? t('wait.next') : `${t('wait.ahead', {count: ahead})} ${t('wait.about', {minutes: etaMinutes})}`;
+/** Whoever stands in front, the appointment goes before them. */
+const goesByAppointment = ({forecast}: Place): boolean => forecast?.reason?.kind === 'appointment';
 
-export function WaitHero({queueName, number, ahead, etaMinutes, children}: Props): ReactElement {
+/** "3 ahead," */
+function position(t: Translate<PatientKey>, place: Place): string {
+  if (goesByAppointment(place)) return t('wait.booked');
+  return place.ahead === 0 ? t('wait.first') : t('wait.ahead', {count: place.ahead});
+}
+
+/** "3 ahead, about 36 min" */
+export function placeSentence(t: Translate<PatientKey>, place: Place): string {
+  const {minutes} = headlineFor(place, place.forecast);
+  if (minutes === null) return t('wait.vague.title');
+  return place.ahead === 0 && minutes === 0 ? t('wait.next') : `${position(t, place)} ${t('wait.about', {minutes})}`;
+}
+
+/** A sentence with one figure in it set large. */
+function WithFigure({sentence, figure}: {sentence: string; figure: string}): ReactElement {
+  const styles = useStyles();
+  const [before, after] = sentence.split(figure);
+  return (
+    <Text variant="title" color="brand" style={[OWN_LINE, styles.sentence]}>
+      {before}
+      <Text variant="hero" color="brand" style={styles.sentence}>
+        {figure}
+      </Text>
+      {after}
+    </Text>
+  );
+}
+
+function Headline(place: Place): ReactElement {
   const t = useWords();
   const styles = useStyles();
-  const [before, after] = t('wait.about', {minutes: etaMinutes}).split(String(etaMinutes));
+  const {time} = useTimes();
+  const {minutes, turnAt} = headlineFor(place, place.forecast);
+  if (turnAt) {
+    return (
+      <Stack gap="none">
+        <WithFigure sentence={t('wait.turnAt', {time: time(turnAt)})} figure={time(turnAt)} />
+        <Text variant="label">{placeSentence(t, place)}</Text>
+      </Stack>
+    );
+  }
+  if (minutes === null || (place.ahead === 0 && minutes === 0)) {
+    return (
+      <Text variant="title" color="brand">
+        {placeSentence(t, place)}
+      </Text>
+    );
+  }
+  return (
+    <Text variant="title" style={styles.sentence}>
+      {position(t, place)}
+      {LINE_BREAK}
+      <WithFigure sentence={t('wait.about', {minutes})} figure={String(minutes)} />
+    </Text>
+  );
+}
+
+export function WaitHero({queueName, number, children, ...place}: Props): ReactElement {
+  const t = useWords();
+  const styles = useStyles();
   return (
     <Card tinted gap="l">
       <Row wrap justify="space-between">
@@ -37,24 +96,8 @@ export function WaitHero({queueName, number, ahead, etaMinutes, children}: Props
           {t('wait.number')} <Text variant="subheading">{number}</Text>
         </Text>
       </Row>
-      {ahead === 0 ? (
-        <Text variant="title" color="brand">
-          {t('wait.next')}
-        </Text>
-      ) : (
-        <Text variant="title" style={styles.sentence}>
-          {t('wait.ahead', {count: ahead})}
-          {LINE_BREAK}
-          <Text variant="title" color="brand" style={[OWN_LINE, styles.sentence]}>
-            {before}
-            <Text variant="hero" color="brand" style={styles.sentence}>
-              {etaMinutes}
-            </Text>
-            {after}
-          </Text>
-        </Text>
-      )}
-      <QueueDots ahead={ahead} />
+      <Headline {...place} />
+      {!goesByAppointment(place) && <QueueDots ahead={place.ahead} />}
       {children}
     </Card>
   );

@@ -19,7 +19,12 @@ async function midMorning() {
     const {queues, rooms: roomList} = await admin.get('/board');
     const notices = await Promise.all(patients.map(patient => patient.notices()));
     const {items: finished} = await admin.get('/board/finished');
-    return {queues: queues.map(queue => ({...queue, likelyAt: null})), roomList, notices, finished};
+    return {
+      queues: queues.map(queue => ({...queue, likelyAt: null, latestAt: null, waitMinutes: null})),
+      roomList,
+      notices,
+      finished,
+    };
   }
   const undo = ({undoId}) => outcome(admin.request('POST', `/undo/${undoId}`));
   return {...practice, rooms, anna, ben, cem, dora, lab: await addQueue('Labor'), everything, undo};

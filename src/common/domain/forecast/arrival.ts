@@ -39,9 +39,14 @@ export function earliestArrival(journey: Journey, now: Instant): Instant {
   return presence === 'here' ? Math.min(expected, arrivedAt ?? -Infinity) : expected;
 }
 
-/** True for someone who gave travel minutes and has not had that long since the alert, or since setting off. */
-export const cannotBeHereYet = (journey: Journey, now: Instant): boolean =>
-  journey.presence !== 'here' && earliestArrival(journey, now) > now;
+export interface Traveller extends Journey {
+  /** A caller whom the desk has not yet told to come. */
+  awaitsRing?: boolean;
+}
+
+/** True for someone whom nobody has rung, or who has not had their travel minutes since the alert or setting off. */
+export const cannotBeHereYet = (traveller: Traveller, now: Instant): boolean =>
+  traveller.presence !== 'here' && (traveller.awaitsRing === true || earliestArrival(traveller, now) > now);
 
 export interface NextCall<Ticket> {
   ticket: Ticket;
@@ -50,12 +55,13 @@ export interface NextCall<Ticket> {
 }
 
 /** Whom Call next takes from the waiting tickets, given in order; null when there are none. */
-export function pickNext<Ticket extends Journey & {urgent: boolean}>(
+export function pickNext<Ticket extends Traveller & {urgent: boolean}>(
   waiting: readonly Ticket[],
   now: Instant,
 ): NextCall<Ticket> | null {
   const someoneIsHere = waiting.some(({presence}) => presence === 'here');
-  const place = someoneIsHere ? waiting.findIndex(ticket => ticket.urgent || !cannotBeHereYet(ticket, now)) : 0;
+  const firstInReach = waiting.findIndex(ticket => ticket.urgent || !cannotBeHereYet(ticket, now));
+  const place = someoneIsHere || waiting[0]?.awaitsRing ? Math.max(0, firstInReach) : 0;
   const ticket = waiting[place];
   return ticket ? {ticket, passedOver: waiting.slice(0, place)} : null;
 }

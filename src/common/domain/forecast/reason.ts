@@ -15,7 +15,10 @@ export interface Circumstances {
   busyMinutes: number;
 }
 
-/** The largest cause of a gap between the headline and the likely call. */
+/** With the minutes that it adds. */
+type Cause = [number, ForecastReason];
+
+/** The largest cause of a gap between the formula and the likely call. Known facts go before guesses about the pace. */
 export function reasonFor(
   likely: Instant,
   personsAhead: number,
@@ -28,16 +31,23 @@ export function reasonFor(
   if (gap < 0 && ownBookingAt <= likely) return {kind: 'appointment', until: ownBookingAt};
   if (gap < 0) return serving > input.doctors ? {kind: 'doctors', count: serving} : {kind: 'faster'};
 
-  const count = bookings.filter(due => due <= likely).length;
-  const causes: [number, ForecastReason][] = [
-    [personsAhead * (visitMinutes / serving - input.headlineMinutes), {kind: 'slower'}],
-    [busyMinutes, {kind: 'visit'}],
+  // Their own appointment is among the bookings.
+  const count = bookings.filter(due => due <= likely).length - (ownBookingAt <= likely ? 1 : 0);
+  const minutesAhead = personsAhead * visitMinutes;
+  const facts: Cause[] = [
+    [minutesAhead / serving - minutesAhead / input.doctors, {kind: 'doctors', count: serving}],
     [(count * visitMinutes) / serving, {kind: 'bookings', count}],
-    ...blocked.map(({kind, from, until}): [number, ForecastReason] => [
+    ...blocked.map(({kind, from, until}): Cause => [
       minutesWithin([{from, until}], input.now, likely),
       {kind: kind === 'opening' ? kind : 'break', until},
     ]),
   ];
+  const guesses: Cause[] = [
+    [minutesAhead / Math.max(serving, input.doctors) - personsAhead * input.headlineMinutes, {kind: 'slower'}],
+    [busyMinutes, {kind: 'visit'}],
+  ];
+  const explainedByFacts = facts.reduce((sum, [minutes]) => sum + Math.max(0, minutes), 0);
+  const causes = explainedByFacts > NOTICEABLE_MINUTES ? facts : [...guesses, ...facts];
   const [minutes, reason] = causes.reduce((largest, cause) => (cause[0] > largest[0] ? cause : largest));
   return minutes > 0 ? reason : {kind: 'slower'};
 }

@@ -1,3 +1,4 @@
+import type {Forecast, ForecastReason} from '../forecast/types';
 import {LIMITS} from '../limits';
 import {MINUTE, type Instant} from '../time';
 import type {TicketState} from './states';
@@ -33,3 +34,12 @@ export function visitMinutes(avgMinutes: number, today: readonly Visit[]): numbe
 
 export const etaMinutes = (ahead: number, minutesPerVisit: number, doctors: number): number =>
   Math.round((ahead * minutesPerVisit) / doctors);
+
+const KNOWN_FACTS: readonly ForecastReason['kind'][] = ['opening', 'break', 'appointment', 'bookings', 'doctors'];
+
+/** The headline: the formula's minutes, or the forecast's where a known fact puts it over 10 minutes away. */
+export const waitMinutes = (
+  eta: number,
+  {likely, reason}: Pick<Forecast, 'likely' | 'reason'>,
+  now: Instant,
+): number => (reason && KNOWN_FACTS.includes(reason.kind) ? Math.max(1, Math.ceil((likely - now) / MINUTE)) : eta);

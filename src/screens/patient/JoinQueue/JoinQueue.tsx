@@ -1,12 +1,13 @@
 import type {ReactElement} from 'react';
 import {useDevice} from '../../../common/api/identity';
+import type {PublicQueue} from '../../../common/contract/queues';
 import {NewTicket, ticketRoutes} from '../../../common/contract/tickets';
 import {showTicket} from '../../../common/data/patient/myTicket';
 import {usePractice} from '../../../common/data/practice';
 import {useAction} from '../../../common/data/useAction';
 import {useFields} from '../../../common/data/useFields';
 import {useOffline} from '../../../common/data/useOffline';
-import {LIMITS} from '../../../common/domain/limits';
+import {useTimes} from '../../../common/data/useTimes';
 import {readNumber} from '../../../common/domain/typed';
 import {useWords} from '../../../common/i18n';
 import {unlockSound} from '../../../common/platform/attention';
@@ -14,22 +15,40 @@ import type {PatientScreenProps} from '../../../common/routes';
 import {Button} from '../../../components/Button';
 import {ChoiceGroup} from '../../../components/fields/ChoiceGroup';
 import {FieldError} from '../../../components/fields/Field';
-import {Segmented} from '../../../components/fields/Segmented';
 import {TextField} from '../../../components/fields/TextField';
 import {Notice} from '../../../components/Notice';
 import {EmergencyNotice} from '../../../components/patient/EmergencyNotice';
 import {Stack} from '../../../components/Stack';
 import {HoldUpNotice} from '../shared/HoldUp';
+import {PartySize} from '../shared/PartySize';
 import {PatientScreen} from '../shared/PatientScreen';
 import {PrivacyLink} from '../shared/PrivacyLink';
-import {lengthSentence} from '../shared/ticketWords';
+import {useLengthSentence} from '../shared/ticketWords';
 import {TravelField} from '../shared/TravelField';
 import {useOnToMyWait} from '../shared/useOnToMyWait';
 
-const PARTY_SIZES = Array.from({length: LIMITS.persons}, (_, index) => ({value: index + 1, label: String(index + 1)}));
+/** What to know of a queue before joining it. */
+function Warnings({queue}: {queue: PublicQueue}): ReactElement {
+  const t = useWords();
+  const {time} = useTimes();
+  return (
+    <>
+      <HoldUpNotice queue={queue} />
+      {queue.vague && queue.latestAt && (
+        <Notice
+          tone="warning"
+          icon="clock"
+          title={t('wait.vague.title')}
+          text={t('wait.vague.text', {time: time(queue.latestAt)})}
+        />
+      )}
+    </>
+  );
+}
 
 export default function JoinQueue({route}: PatientScreenProps<'JoinQueue'>): ReactElement {
   const t = useWords();
+  const lengthSentence = useLengthSentence();
   const offline = useOffline();
   const practice = usePractice();
   const {code} = practice;
@@ -85,10 +104,10 @@ export default function JoinQueue({route}: PatientScreenProps<'JoinQueue'>): Rea
   return (
     <PatientScreen
       title={t('home.join')}
-      subtitle={only ? `${only.name}: ${lengthSentence(t, only)}` : practice.name}
+      subtitle={only ? `${only.name}: ${lengthSentence(only)}` : practice.name}
       footer={footer}
     >
-      {only && <HoldUpNotice queue={only} />}
+      {only && <Warnings queue={only} />}
       {open.length === 0 ? (
         <Notice tone="neutral" icon="lock" title={t('home.closed')} text={t('home.allClosed')} />
       ) : (
@@ -108,12 +127,12 @@ export default function JoinQueue({route}: PatientScreenProps<'JoinQueue'>): Rea
               {...queue}
               label={t('wait.join.queue')}
               error={queue.error && t('wait.join.queueMissing')}
-              options={open.map(one => ({value: one.id, label: one.name, hint: lengthSentence(t, one)}))}
+              options={open.map(one => ({value: one.id, label: one.name, hint: lengthSentence(one)}))}
             />
           )}
-          {!only && chosen && <HoldUpNotice queue={chosen} />}
+          {!only && chosen && <Warnings queue={chosen} />}
           <TravelField {...fields.text('travelMinutes')} onSubmitEditing={() => void submit()} />
-          <Segmented {...fields.choice('persons')} label={t('wait.join.persons')} options={PARTY_SIZES} fill />
+          <PartySize {...fields.choice('persons')} />
         </>
       )}
       <Stack gap="s">

@@ -2,6 +2,7 @@ import {useState, type ReactElement} from 'react';
 import {View} from 'react-native';
 import type {Ticket, TicketForecast} from '../../../common/contract/tickets';
 import {useNow, useTimes} from '../../../common/data/useTimes';
+import {DEFAULT_TRAVEL_MINUTES} from '../../../common/domain/forecast/arrival';
 import {SECOND} from '../../../common/domain/time';
 import {adviceFor, type Advice as AdviceOf} from '../../../common/domain/waitAdvice';
 import {useWords} from '../../../common/i18n';
@@ -21,6 +22,7 @@ const LOOKS: Record<AdviceOf['kind'], {name: IconName; tone: Tone}> = {
   onWay: {name: 'navigation', tone: 'info'},
   here: {name: 'map-pin', tone: 'success'},
   hold: {name: 'home', tone: 'neutral'},
+  noTelling: {name: 'home', tone: 'neutral'},
 };
 
 function Instruction({advice}: {advice: AdviceOf}): ReactElement {
@@ -40,16 +42,18 @@ function Instruction({advice}: {advice: AdviceOf}): ReactElement {
   );
 }
 
+const Note = ({text}: {text: string}): ReactElement => (
+  <Text variant="small" color="quiet">
+    {text}
+  </Text>
+);
+
 function Reason({reason}: {reason: NonNullable<TicketForecast['reason']>}): ReactElement {
   const t = useWords();
   const {time} = useTimes();
-  return (
-    <Text variant="small" color="quiet">
-      {'until' in reason
-        ? t(`wait.reason.${reason.kind}`, {time: time(reason.until)})
-        : t(`wait.reason.${reason.kind}`, reason)}
-    </Text>
-  );
+  if ('until' in reason) return <Note text={t(`wait.reason.${reason.kind}`, {time: time(reason.until)})} />;
+  const kind = reason.kind === 'doctors' && reason.count === 1 ? 'oneDoctor' : reason.kind;
+  return <Note text={t(`wait.reason.${kind}`, reason)} />;
 }
 
 function LikelyWindow({forecast}: {forecast: TicketForecast}): ReactElement {
@@ -71,9 +75,7 @@ function LikelyWindow({forecast}: {forecast: TicketForecast}): ReactElement {
           <Text variant="label">
             {from === until ? t('wait.window.around', {time: from}) : t('wait.window.span', {from, until})}
           </Text>
-          <Text variant="small" color="quiet">
-            {t('wait.window.hint')}
-          </Text>
+          <Note text={t('wait.window.hint')} />
         </Stack>
       )}
     </View>
@@ -82,17 +84,25 @@ function LikelyWindow({forecast}: {forecast: TicketForecast}): ReactElement {
 
 /** The forecast as an instruction with a clock time, never as a second number of minutes. */
 export function Advice({ticket}: {ticket: Ticket}): ReactElement {
+  const t = useWords();
+  const {time} = useTimes();
   const styles = useStyles();
   const advice = adviceFor(ticket, useNow(10 * SECOND));
   const forecast = ticket.calling ? ticket.forecast : null;
   const urgent = advice.kind === 'leaveNow';
+  const assumed = ticket.travelMinutes === null && (urgent || advice.kind === 'beThereBy');
   return (
     <View style={[styles.panel, urgent && styles.urgent]}>
       <Row gap="m" wrap style={styles.instruction}>
         <IconTile {...LOOKS[advice.kind]} />
         <Stack gap="none" style={styles.words}>
           <Instruction advice={advice} />
-          {forecast?.reason && <Reason reason={forecast.reason} />}
+          {assumed && <Note text={t('wait.advice.assumed', {minutes: DEFAULT_TRAVEL_MINUTES})} />}
+          {forecast?.vague ? (
+            <Note text={t('wait.vague.text', {time: time(forecast.latest)})} />
+          ) : (
+            forecast?.reason && <Reason reason={forecast.reason} />
+          )}
         </Stack>
       </Row>
       {forecast && <LikelyWindow forecast={forecast} />}

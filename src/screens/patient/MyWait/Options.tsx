@@ -13,6 +13,7 @@ import {List} from '../../../components/List';
 import {ListRow} from '../../../components/ListRow';
 import {useDialog} from '../../../components/overlays/useDialog';
 import {Section} from '../../../components/Section';
+import {PartySize} from '../shared/PartySize';
 import {TravelDialog} from './TravelDialog';
 
 export function Options({ticket, onChat}: {ticket: Ticket; onChat?: () => void}): ReactElement {
@@ -57,6 +58,9 @@ export function Options({ticket, onChat}: {ticket: Ticket; onChat?: () => void})
         {onChat && (
           <ListRow icon="message-circle" title={t('home.chat')} detail={t('home.chatHint')} onPress={onChat} />
         )}
+        <View style={{padding: space.m}}>
+          <PartySize value={ticket.persons} hint={offline?.reason} onChange={persons => void change.run({persons})} />
+        </View>
         <View style={{paddingHorizontal: space.m, paddingVertical: space.xs}}>
           <Toggle
             label={t('wait.fetch')}

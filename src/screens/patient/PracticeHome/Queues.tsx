@@ -3,6 +3,7 @@ import type {PublicQueue} from '../../../common/contract/queues';
 import {usePractice} from '../../../common/data/practice';
 import {useOffline} from '../../../common/data/useOffline';
 import {useTimes} from '../../../common/data/useTimes';
+import {headlineFor} from '../../../common/domain/waitAdvice';
 import {useWords} from '../../../common/i18n';
 import {makeStyles} from '../../../common/theme';
 import {Button} from '../../../components/Button';
@@ -15,7 +16,7 @@ import {Status} from '../../../components/Status';
 import {Text} from '../../../components/Text';
 import {Touchable} from '../../../components/Touchable';
 import {useHoldUp} from '../shared/HoldUp';
-import {lengthSentence} from '../shared/ticketWords';
+import {useLengthSentence} from '../shared/ticketWords';
 import {useWhen} from '../shared/useWhen';
 
 /** With `compact`, one of several: the numbers are smaller, and the chevron says that it is open. */
@@ -23,8 +24,14 @@ function QueueLine({queue, compact}: {queue: PublicQueue; compact?: boolean}): R
   const t = useWords();
   const when = useWhen();
   const {time} = useTimes();
+  const lengthSentence = useLengthSentence();
   const holdUp = useHoldUp()(queue);
   const full = queue.closedReason === 'full' || queue.closedReason === 'after_closing';
+  const {likelyAt, latestAt, vague} = queue;
+  const namesTime = headlineFor(queue, {likely: likelyAt, vague}).turnAt !== null;
+  const outlook = vague
+    ? latestAt && t('wait.vague.text', {time: time(latestAt)})
+    : likelyAt && queue.calling && queue.length > 0 && !namesTime && t('home.likelyAt', {time: time(likelyAt)});
   return (
     <Stack gap={compact ? 'none' : 'xs'} grow={compact}>
       <Row wrap justify="space-between">
@@ -34,13 +41,13 @@ function QueueLine({queue, compact}: {queue: PublicQueue; compact?: boolean}): R
       </Row>
       {queue.open && (
         <Text variant={compact ? 'body' : 'heading'} color="brand">
-          {lengthSentence(t, queue)}
+          {lengthSentence(queue)}
         </Text>
       )}
       {queue.open && holdUp && <Status plain tone="warning" icon="pause-circle" label={holdUp} />}
-      {queue.open && !compact && queue.calling && queue.likelyAt && queue.length > 0 && (
+      {!compact && outlook && (
         <Text variant="small" color="quiet">
-          {t('home.likelyAt', {time: time(queue.likelyAt)})}
+          {outlook}
         </Text>
       )}
       {!queue.open && queue.opensAt && <Text color="quiet">{t('home.opens', {when: when(queue.opensAt)})}</Text>}

@@ -1,11 +1,20 @@
 import type {PublicQueue} from '../../../common/contract/queues';
-import type {PatientKey, Translate} from '../../../common/i18n';
+import {useTimes} from '../../../common/data/useTimes';
+import {headlineFor} from '../../../common/domain/waitAdvice';
+import {useWords, type PatientKey, type Translate} from '../../../common/i18n';
 
 export const callSentence = (t: Translate<PatientKey>, roomName: string | null): string =>
   roomName ? t('wait.called.room', {room: roomName}) : t('wait.called.reception');
 
-/** "3 waiting, about 36 min" */
-export const lengthSentence = (t: Translate<PatientKey>, {length, etaMinutes}: PublicQueue): string =>
-  length === 0
-    ? t('home.nobodyWaiting')
-    : `${t('home.waiting', {count: length})}, ${t('wait.about', {minutes: etaMinutes})}`;
+/** "3 waiting, about 36 min", or past an hour "Your turn at about 16:00. 3 waiting" */
+export function useLengthSentence(): (queue: PublicQueue) => string {
+  const t = useWords();
+  const {time} = useTimes();
+  return queue => {
+    const {minutes, turnAt} = headlineFor(queue, {likely: queue.likelyAt, vague: queue.vague});
+    const length = queue.length === 0 ? t('home.nobodyWaiting') : t('home.waiting', {count: queue.length});
+    if (minutes === null) return t('wait.vague.title');
+    if (turnAt) return `${t('wait.turnAt', {time: time(turnAt)})} · ${length}`;
+    return minutes === 0 ? length : `${length}, ${t('wait.about', {minutes})}`;
+  };
+}

@@ -97,7 +97,7 @@ export function ColumnHeader(props: Props): ReactElement {
   const count = (
     <Text variant="small" color="quiet">
       {t('board.waitingCount', {count: length})}
-      {!narrow && length > 0 && ` · ${t('board.newcomer', {minutes: queue.etaMinutes})}`}
+      {!narrow && length > 0 && ` · ${t('board.newcomer', {minutes: queue.waitMinutes})}`}
     </Text>
   );
   const add = narrow ? <IconButton color="brand" {...walkIn} /> : <Button variant="secondary" {...walkIn} />;

@@ -102,7 +102,7 @@ const flags = (ticket: BoardTicket): Offered =>
   );
 
 const contact = (ticket: BoardTicket, openChat?: () => void): Offered => [
-  ticket.ringNow && {
+  (ticket.ringNow || ticket.ringAboutDelay) && {
     label: say('board.do.rung'),
     icon: 'phone-call',
     variant: 'primary',

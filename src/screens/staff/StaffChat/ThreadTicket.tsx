@@ -24,7 +24,7 @@ export function ThreadTicket({ticketId, asLine}: {ticketId: string; asLine?: boo
   const queues = useView('staff', queueRoutes.list, {}).data?.items;
   if (!ticket) return null;
 
-  const {number, state, ahead, etaMinutes, roomName, presence, endReason} = ticket;
+  const {number, state, ahead, waitMinutes, roomName, presence, endReason} = ticket;
   const queue = queues?.find(({id}) => id === ticket.queueId)?.name;
   const label =
     state === 'left'
@@ -33,7 +33,7 @@ export function ThreadTicket({ticketId, asLine}: {ticketId: string; asLine?: boo
   const status = <Status label={label} {...LOOKS[state]} />;
   const facts =
     state === 'waiting'
-      ? [t('chat.ticket.place', {ahead, minutes: etaMinutes}), t(`board.presence.${presence}`)]
+      ? [t('chat.ticket.place', {ahead, minutes: waitMinutes}), t(`board.presence.${presence}`)]
       : [roomName];
   if (asLine) {
     return (

@@ -25,6 +25,13 @@ export const wait: Words<typeof english> = {
   next: 'Sie sind als Nächstes dran',
   ahead: '{{count}} vor Ihnen,',
   about: 'etwa {{minutes}} Min.',
+  first: 'Niemand vor Ihnen,',
+  booked: 'Mit Ihrem Termin:',
+  turnAt: 'Sie sind gegen {{time}} dran',
+  vague: {
+    title: 'Wartezeit nicht absehbar',
+    text: 'Termine oder eine Pause können vorgehen. Es kann bis {{time}} dauern.',
+  },
   advice: {
     stayHome: 'Sie können zu Hause bleiben.',
     leaveAt: 'Gehen Sie um {{time}} los.',
@@ -33,6 +40,8 @@ export const wait: Words<typeof english> = {
     onWay: 'Die Praxis weiß, dass Sie unterwegs sind.',
     here: 'Die Praxis weiß, dass Sie da sind. Bitte nehmen Sie Platz.',
     hold: 'Ihr Platz bleibt erhalten. Bitte fragen Sie in der Praxis nach, bevor Sie losgehen.',
+    noTelling: 'Ihr Platz bleibt erhalten. Sobald es absehbar ist, sagen wir Ihnen, wann Sie losmüssen.',
+    assumed: 'Wir nehmen {{minutes}} Min. Wegzeit an.',
   },
   window: {
     show: 'Wann bin ich dran?',
@@ -42,6 +51,7 @@ export const wait: Words<typeof english> = {
   },
   reason: {
     doctors: '{{count}} Behandelnde rufen auf',
+    oneDoctor: 'Nur 1 Person behandelt gerade',
     bookings_one: '{{count}} fester Termin ist vor Ihnen dran',
     bookings_other: '{{count}} feste Termine sind vor Ihnen dran',
     visit: 'Eine Behandlung läuft noch',

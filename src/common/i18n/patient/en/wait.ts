@@ -22,6 +22,13 @@ export const wait = {
   next: 'You are next',
   ahead: '{{count}} ahead,',
   about: 'about {{minutes}} min',
+  first: 'First in line,',
+  booked: 'With your appointment,',
+  turnAt: 'Your turn at about {{time}}',
+  vague: {
+    title: 'No telling how long',
+    text: 'Appointments or a break may come first. Your turn could be as late as {{time}}.',
+  },
   advice: {
     stayHome: 'You can stay home.',
     leaveAt: 'Leave at {{time}}.',
@@ -30,6 +37,8 @@ export const wait = {
     onWay: 'The practice knows you are on your way.',
     here: 'The practice knows you are here. Please take a seat.',
     hold: 'You keep your place. Please check with the practice before you set off.',
+    noTelling: 'You keep your place. We will tell you when to leave once it is clearer.',
+    assumed: 'We assume your journey takes {{minutes}} min.',
   },
   window: {
     show: 'When will I be called?',
@@ -39,6 +48,7 @@ export const wait = {
   },
   reason: {
     doctors: '{{count}} doctors are calling',
+    oneDoctor: '1 doctor is calling',
     bookings_one: '{{count}} booked appointment comes first',
     bookings_other: '{{count}} booked appointments come first',
     visit: 'A visit is still in progress',

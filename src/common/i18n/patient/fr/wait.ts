@@ -25,6 +25,13 @@ export const wait: Words<typeof english> = {
   next: 'Vous êtes la prochaine personne',
   ahead: '{{count}} devant vous,',
   about: 'environ {{minutes}} min',
+  first: 'En tête de file,',
+  booked: 'Avec votre rendez-vous,',
+  turnAt: 'Votre tour vers {{time}}',
+  vague: {
+    title: 'Attente imprévisible',
+    text: 'Des rendez-vous ou une pause peuvent passer avant. L’attente peut durer jusqu’à {{time}}.',
+  },
   advice: {
     stayHome: 'Vous pouvez rester chez vous.',
     leaveAt: 'Partez à {{time}}.',
@@ -33,6 +40,8 @@ export const wait: Words<typeof english> = {
     onWay: 'Le cabinet sait que vous êtes en route.',
     here: 'Le cabinet sait que vous êtes là. Prenez place.',
     hold: 'Vous gardez votre place. Renseignez-vous auprès du cabinet avant de partir.',
+    noTelling: 'Vous gardez votre place. Nous vous dirons quand partir dès que ce sera plus clair.',
+    assumed: 'Nous supposons un trajet de {{minutes}} min.',
   },
   window: {
     show: 'Quand viendra mon tour\u00a0?',
@@ -42,6 +51,7 @@ export const wait: Words<typeof english> = {
   },
   reason: {
     doctors: '{{count}} médecins consultent',
+    oneDoctor: '1 seul médecin consulte',
     bookings_one: '{{count}} rendez-vous passe avant vous',
     bookings_other: '{{count}} rendez-vous passent avant vous',
     visit: 'Une consultation est encore en cours',

@@ -25,6 +25,13 @@ export const wait: Words<typeof english> = {
   next: 'Il prossimo turno è il Suo',
   ahead: '{{count}} prima di Lei,',
   about: 'circa {{minutes}} min',
+  first: 'In testa alla coda,',
+  booked: 'Con il Suo appuntamento,',
+  turnAt: 'Il Suo turno verso le {{time}}',
+  vague: {
+    title: 'Attesa non prevedibile',
+    text: 'Appuntamenti o una pausa possono avere la precedenza. L’attesa può durare fino alle {{time}}.',
+  },
   advice: {
     stayHome: 'Può restare a casa.',
     leaveAt: 'Parta alle {{time}}.',
@@ -33,6 +40,8 @@ export const wait: Words<typeof english> = {
     onWay: 'Lo studio sa che sta arrivando.',
     here: 'Lo studio sa che è qui. Si accomodi.',
     hold: 'Mantiene il Suo posto. Senta lo studio prima di partire.',
+    noTelling: 'Mantiene il Suo posto. Le diremo quando partire appena sarà più chiaro.',
+    assumed: 'Supponiamo un viaggio di {{minutes}} min.',
   },
   window: {
     show: 'Quando tocca a me?',
@@ -42,6 +51,7 @@ export const wait: Words<typeof english> = {
   },
   reason: {
     doctors: '{{count}} medici stanno visitando',
+    oneDoctor: 'Sta visitando 1 solo medico',
     bookings_one: 'C’è prima {{count}} appuntamento',
     bookings_other: 'Ci sono prima {{count}} appuntamenti',
     visit: 'Una visita è ancora in corso',

@@ -25,6 +25,13 @@ export const wait: Words<typeof english> = {
   next: 'Sıradaki sizsiniz',
   ahead: 'Önünüzde {{count}} kişi,',
   about: 'yaklaşık {{minutes}} dk',
+  first: 'İlk sıradasınız,',
+  booked: 'Randevunuzla,',
+  turnAt: 'Sıranız {{time}} civarında',
+  vague: {
+    title: 'Bekleme süresi belirsiz',
+    text: 'Randevular veya bir mola önce gelebilir. Sıranız {{time}} saatini bulabilir.',
+  },
   advice: {
     stayHome: 'Evde kalabilirsiniz.',
     leaveAt: 'Yola çıkış: {{time}}.',
@@ -33,6 +40,8 @@ export const wait: Words<typeof english> = {
     onWay: 'Muayenehane yolda olduğunuzu biliyor.',
     here: 'Muayenehane geldiğinizi biliyor. Lütfen oturun.',
     hold: 'Sıranız korunuyor. Yola çıkmadan önce muayenehaneye danışın.',
+    noTelling: 'Sıranız korunuyor. Durum netleşince ne zaman çıkacağınızı söyleriz.',
+    assumed: 'Yolun {{minutes}} dk sürdüğünü varsayıyoruz.',
   },
   window: {
     show: 'Ne zaman çağrılacağım?',
@@ -42,6 +51,7 @@ export const wait: Words<typeof english> = {
   },
   reason: {
     doctors: '{{count}} doktor hasta çağırıyor',
+    oneDoctor: 'Yalnızca 1 doktor hasta çağırıyor',
     bookings_one: 'Sizden önce {{count}} randevu var',
     bookings_other: 'Sizden önce {{count}} randevu var',
     visit: 'Bir muayene hâlâ sürüyor',

@@ -53,6 +53,7 @@ export const board: Words<typeof english> = {
     urgent: 'Dringend',
     infectious: 'Ansteckend',
     ringNow: 'Jetzt anrufen',
+    ringAboutDelay: 'Anrufen: später kommen',
     wantsFetching: 'Bittet um Abholung',
     needsFetching: 'Abholen',
     passedOver: 'Übersprungen',

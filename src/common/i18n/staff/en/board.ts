@@ -50,6 +50,7 @@ export const board = {
     urgent: 'Urgent',
     infectious: 'Infectious',
     ringNow: 'Ring now',
+    ringAboutDelay: 'Ring: come later',
     wantsFetching: 'Asks to be fetched',
     needsFetching: 'Needs fetching',
     passedOver: 'Passed over',

@@ -53,6 +53,7 @@ export const board: Words<typeof english> = {
     urgent: 'Urgent',
     infectious: 'Contagieux',
     ringNow: 'Téléphoner',
+    ringAboutDelay: 'Téléphoner\u00a0: venir plus tard',
     wantsFetching: 'Demande qu’on vienne le chercher',
     needsFetching: 'À aller chercher',
     passedOver: 'Tour reporté',

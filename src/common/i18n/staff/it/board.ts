@@ -53,6 +53,7 @@ export const board: Words<typeof english> = {
     urgent: 'Urgente',
     infectious: 'Contagioso',
     ringNow: 'Telefonare ora',
+    ringAboutDelay: 'Telefonare: venire più tardi',
     wantsFetching: 'Chiede di essere accompagnato',
     needsFetching: 'Da accompagnare',
     passedOver: 'Turno rinviato',
