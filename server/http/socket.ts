@@ -3,7 +3,7 @@ import websocket from '@fastify/websocket';
 import type {FastifyInstance, preHandlerHookHandler} from 'fastify';
 import Router from 'find-my-way';
 import type {WebSocket} from 'ws';
-import {ClientMessage, LIVE_LIMITS, LIVE_PATH} from '../../src/common/contract/live';
+import {ClientMessage, LIVE_LIMITS, LIVE_PATH, type ServerMessage} from '../../src/common/contract/live';
 import {commonProblems} from '../../src/common/contract/problems';
 import {SECOND} from '../../src/common/domain/time';
 import {isLoopback} from '../config';
@@ -12,6 +12,7 @@ import {found, invalidInput, Refusal} from '../core/refusal';
 import type {Services} from '../core/services';
 import {authenticate, readCredentials, type Credentials} from './authenticate';
 import {clientAddress} from './clientAddress';
+import {watchDatabase} from './databaseWatch';
 import {parseInput, parseParams, practiceOf} from './dispatch';
 import {asRefusal} from './errors';
 import type {Hub, Subscriber} from './hub';
@@ -22,6 +23,9 @@ const MOST_UNREAD_BYTES = 4 * 1024 * 1024;
 const MOST_WAITING_MESSAGES = 4 * LIVE_LIMITS.topics;
 const MOST_SOCKETS = 50_000;
 const MOST_SOCKETS_OF_AN_ADDRESS = 500;
+const PING = JSON.stringify({ping: true} satisfies ClientMessage);
+const PONG = JSON.stringify({pong: true} satisfies ServerMessage);
+const STALE_PONG = JSON.stringify({pong: true, stale: true} satisfies ServerMessage);
 const POLICY_VIOLATION = 1008;
 const TRY_AGAIN_LATER = 1013;
 
@@ -29,6 +33,7 @@ interface Surroundings {
   services: Services;
   hub: Hub;
   topics: Router.Instance<Router.HTTPVersion.V1>;
+  databaseAnswers: boolean;
 }
 
 function parseMessage(text: string): ClientMessage {
@@ -46,6 +51,8 @@ class Connection implements Subscriber {
   private handled: Promise<void> = Promise.resolve();
   private waiting = 0;
   private silentBeats = 0;
+  private hasPinged = false;
+  private pingedThisBeat = false;
 
   constructor(
     private readonly socket: WebSocket,
@@ -69,8 +76,21 @@ class Connection implements Subscriber {
 
   /** Ends a socket that is dead, or that never said who it is. */
   beat(): void {
-    if (this.silentBeats++ >= 2) this.socket.terminate();
+    // Its own pings show that it lives, and spare the server one.
+    if (this.pingedThisBeat) this.silentBeats = 0;
+    else if (this.silentBeats++ >= 2) this.socket.terminate();
     else this.socket.ping();
+    this.pingedThisBeat = false;
+  }
+
+  /** Tells whether its views can be trusted. A client that never pings expects no pong. */
+  pong(): void {
+    if (this.hasPinged) this.send(this.around.databaseAnswers ? PONG : STALE_PONG);
+  }
+
+  private answerPing(): void {
+    this.hasPinged = this.pingedThisBeat = true;
+    this.pong();
   }
 
   private get isOpen(): boolean {
@@ -78,6 +98,8 @@ class Connection implements Subscriber {
   }
 
   private receive(text: string): void {
+    // Nearly all messages are this one.
+    if (text === PING && this.credentials && this.waiting === 0) return this.answerPing();
     if (++this.waiting > MOST_WAITING_MESSAGES) return this.socket.terminate();
     this.handled = this.handled
       .then(() => (this.isOpen ? this.handle(parseMessage(text)) : undefined))
@@ -95,7 +117,7 @@ class Connection implements Subscriber {
       if (!credentials.patient && !credentials.claims) throw new Refusal(commonProblems.unauthorized);
       this.credentials = credentials;
     }
-    if (ping) this.send('{"pong":true}');
+    if (ping) this.answerPing();
     if (unsubscribe !== undefined) this.unsubscribe(unsubscribe);
     if (subscribe !== undefined) {
       await this.subscribe(subscribe, this.credentials).catch((error: unknown) =>
@@ -136,9 +158,9 @@ const dropReply: preHandlerHookHandler = (request, reply, done) => {
   done();
 };
 
-async function beatAll(connections: Set<Connection>): Promise<void> {
+async function forAll(connections: Set<Connection>, action: 'beat' | 'pong'): Promise<void> {
   for (const [place, connection] of [...connections].entries()) {
-    connection.beat();
+    connection[action]();
     if (place % PINGS_AT_ONCE === PINGS_AT_ONCE - 1) await letRequestsIn();
   }
 }
@@ -153,11 +175,20 @@ export async function serveLive(
   for (const endpoint of endpoints) {
     if (endpoint.route.live && 'run' in endpoint) topics.on('GET', endpoint.route.path, () => {}, endpoint);
   }
-  const around = {services, hub, topics};
+  const around = {services, hub, topics, databaseAnswers: true};
   const connections = new Set<Connection>();
   const socketsOf = new Map<string, number>();
-  const heartbeat = setInterval(() => void beatAll(connections), HEARTBEAT).unref();
+  const heartbeat = setInterval(() => void forAll(connections, 'beat'), HEARTBEAT).unref();
   services.onClose(() => clearInterval(heartbeat));
+  watchDatabase(
+    services,
+    () => connections.size > 0 || !around.databaseAnswers,
+    answers => {
+      if (answers === around.databaseAnswers) return;
+      around.databaseAnswers = answers;
+      void forAll(connections, 'pong');
+    },
+  );
 
   await app.register(async live => {
     await live.register(websocket, {

@@ -1,19 +1,23 @@
 import type {ReactElement} from 'react';
+import {useStale} from '../common/data/useOffline';
 import {useWords} from '../common/i18n';
 import {makeStyles} from '../common/theme';
 import {Icon} from './Icon';
 import {Row} from './Row';
 import {Text} from './Text';
 
-/** `time` is the last contact with the server, as hh:mm in practice time. */
-export function OfflineBanner({time}: {time?: string | null}): ReactElement {
+/** Marks the screen as old: offline, or for any other reason not confirmed by the server. */
+export function OfflineBanner(): ReactElement | null {
   const t = useWords();
   const styles = useStyles();
+  const stale = useStale();
+  if (!stale) return null;
+  const {offline, since: time} = stale;
   return (
     <Row role="status" aria-live="polite" justify="center" style={styles.banner}>
-      <Icon name="wifi-off" color="onInverse" size={18} />
+      <Icon name={offline ? 'wifi-off' : 'alert-triangle'} color="onInverse" size={18} />
       <Text variant="small" bold color="onInverse">
-        {time ? t('common.offlineSince', {time}) : t('common.offline')}
+        {time ? t(offline ? 'common.offlineSince' : 'common.staleSince', {time}) : t('common.offline')}
       </Text>
     </Row>
   );

@@ -18,7 +18,7 @@ export function NotDownloaded(): ReactElement {
     <Screen
       title={t('common.appName')}
       onBack={navigation.canGoBack() ? navigation.goBack : undefined}
-      banner={offline && <OfflineBanner time={offline.since} />}
+      banner={<OfflineBanner />}
     >
       <Empty framed icon="wifi-off" title={t('device.notDownloaded.title')} hint={t('device.notDownloaded.hint')} />
     </Screen>

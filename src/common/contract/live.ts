@@ -19,4 +19,5 @@ export type ClientMessage = z.infer<typeof ClientMessage>;
 export type ServerMessage =
   | {topic: string; rev: number; view: unknown}
   | {topic: string | null; error: ProblemBody & {status: number}}
-  | {pong: true};
+  /** `stale`: the server cannot reach its database, so views may have changed unseen. */
+  | {pong: true; stale?: true};

@@ -12,6 +12,7 @@ import {onStoredElsewhere} from '../platform/storage';
 import {changeKept} from './patient/kept';
 import {tendKept} from './patient/tendKept';
 import {forgetExpired, queryClient, refetch} from './views/cache';
+import {isStale, watchFreshness} from './views/freshness';
 import {keepSavingViews, loadViews} from './views/savedViews';
 import {closeTransport, isLive, reconnect, wakeTransports} from './views/subscriptions';
 
@@ -57,9 +58,13 @@ function poll(): void {
   forgetExpired();
   tendKept();
   if (!isOnline()) return void call('patient', healthRoutes.ready, {}, {retries: 0}).catch(() => {});
-  for (const identity of IDENTITIES.filter(one => !isLive(one))) {
+  for (const identity of IDENTITIES) {
     void queryClient.refetchQueries(
-      {queryKey: [identity], type: 'active', predicate: query => query.meta?.live === true},
+      {
+        queryKey: [identity],
+        type: 'active',
+        predicate: query => isStale(query) || (query.meta?.live === true && !isLive(identity)),
+      },
       {cancelRefetch: false},
     );
   }
@@ -71,6 +76,7 @@ export function keepDataCurrent(): () => void {
   const appState = AppState.addEventListener('change', state => state === 'active' && catchUp());
   const stops = [
     keepSavingViews(),
+    watchFreshness(wakeTransports),
     watchNetwork(hasNetwork => useConnection.setState({hasNetwork, ...(hasNetwork && {serverAnswers: true})})),
     useConnection.subscribe((now, before) => isOnline(now) && !isOnline(before) && catchUp()),
   ];

@@ -1,12 +1,21 @@
 import {isOnline, useConnection} from '../api/connection';
 import {useWords} from '../i18n';
 import {useTimes} from './useTimes';
+import {useStaleSince} from './views/freshness';
 
-/** Undefined while online. `since` is for `OfflineBanner`, `reason` for a button's `disabledReason`. */
-export function useOffline(): {since: string | undefined; reason: string} | undefined {
-  const lastContact = useConnection(connection => (isOnline(connection) ? 'online' : connection.lastContact));
+/** Undefined while online. `reason` is for a button's `disabledReason`. */
+export function useOffline(): {reason: string} | undefined {
+  const online = useConnection(isOnline);
   const t = useWords();
+  return online ? undefined : {reason: t('common.needsConnection')};
+}
+
+/** Undefined while all that is shown is current. `since` is when it last was, as hh:mm in practice time. */
+export function useStale(): {offline: boolean; since: string | undefined} | undefined {
+  const lastContact = useConnection(connection => (isOnline(connection) ? 'online' : connection.lastContact));
+  const staleSince = useStaleSince();
   const {time} = useTimes();
-  if (lastContact === 'online') return undefined;
-  return {since: lastContact === null ? undefined : time(lastContact), reason: t('common.needsConnection')};
+  const offline = lastContact !== 'online';
+  const since = staleSince ?? (offline ? lastContact : null);
+  return offline || since !== null ? {offline, since: since === null ? undefined : time(since)} : undefined;
 }

@@ -8,8 +8,7 @@ import {nextMoment} from '../live/transport';
 import {problemText} from './problemText';
 import {applyUpdate, queryClient} from './views/cache';
 import type {Snapshot} from './views/snapshot';
-import {isLive, watch} from './views/subscriptions';
-import {useStaleNews} from './views/useStaleNews';
+import {watch} from './views/subscriptions';
 
 /** Fits the `Loaded` component. With neither data nor a problem, it is loading. */
 export interface View<Data> {
@@ -59,9 +58,6 @@ export function useView<I extends Identity, R extends Route & {method: 'GET'}>(
     queryClient,
   );
   const {data, error, refetch} = query;
-  const failedOverHeld = error !== null && data?.view !== undefined && query.isFetchedAfterMount;
-  // Nobody stands at a TV, and a working socket keeps its views current whatever a GET does.
-  useStaleNews(failedOverHeld && identity !== 'display' && !(live && isLive(identity)));
   useEffect(() => (live && address ? watch(identity, address) : undefined), [identity, address, live]);
 
   const problem = data?.problem ?? (error ? asApiProblem(error) : undefined);

@@ -5,14 +5,23 @@ import {SECOND} from '../domain/time';
 import {serverUrl} from '../platform/settings';
 import {backoff, nextMoment, type Listener, type Transport} from './transport';
 
-const PING_EVERY = 15 * SECOND;
+/** Also how long old values can pass for current: see `freshness.ts`. */
+const PING_EVERY = 10 * SECOND;
 const PATIENCE = 5 * SECOND;
 const FIRST_BACKOFF = 250;
 const LONGEST_BACKOFF = 3 * SECOND;
 
+interface Subscription {
+  listener: Listener;
+  askedAt: number;
+  /** This connection has brought its view, and so will bring every change. */
+  answered?: boolean;
+  suspended?: boolean;
+}
+
 /** Owns one WebSocket: opens it while there are topics, pings it, and subscribes again after every reconnect. */
 export class SocketTransport implements Transport {
-  private readonly topics = new Map<string, {listener: Listener; askedAt: number; suspended?: boolean}>();
+  private readonly topics = new Map<string, Subscription>();
   private socket?: WebSocket;
   private timer?: ReturnType<typeof setTimeout>;
   private failures = 0;
@@ -21,6 +30,8 @@ export class SocketTransport implements Transport {
   constructor(
     private readonly credential: ClientMessage,
     private readonly onLost: () => void,
+    /** Whether the view that a topic last brought is known to be current still. */
+    private readonly onFreshness: (topic: string, current: boolean) => void = () => {},
   ) {}
 
   subscribe(topic: string, listener: Listener): () => void {
@@ -63,11 +74,16 @@ export class SocketTransport implements Transport {
   private receive(message: ServerMessage): void {
     heardFromServer();
     this.after(PING_EVERY, () => this.ping());
-    if ('pong' in message || message.topic === null) return;
+    if ('pong' in message) return this.reportFreshness(!message.stale);
+    if (message.topic === null) return;
     const subscription = this.topics.get(message.topic);
-    if (subscription) subscription.suspended = 'error' in message && message.error.code === 'practice_suspended';
+    if (subscription) {
+      subscription.answered = 'view' in message;
+      subscription.suspended = 'error' in message && message.error.code === 'practice_suspended';
+    }
     if ('view' in message) {
       this.failures = 0;
+      this.reportFreshness(true);
       return subscription?.listener(message, subscription);
     }
     const problem = new ApiProblem(message.error.status, message.error);
@@ -76,8 +92,14 @@ export class SocketTransport implements Transport {
     else subscription?.listener({problem}, {askedAt: nextMoment()});
   }
 
+  private reportFreshness(current: boolean): void {
+    for (const [topic, {answered}] of this.topics) if (answered) this.onFreshness(topic, current);
+  }
+
   private lose(): void {
     const wasConnected = this.connected;
+    this.reportFreshness(false);
+    for (const subscription of this.topics.values()) subscription.answered = false;
     this.close();
     if (wasConnected) this.onLost();
     const wait = backoff(this.failures++, FIRST_BACKOFF, LONGEST_BACKOFF);

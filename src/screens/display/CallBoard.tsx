@@ -1,7 +1,7 @@
 import type {ReactElement} from 'react';
 import {View} from 'react-native';
 import type {DisplayView} from '../../common/contract/displays';
-import {useOffline} from '../../common/data/useOffline';
+import {useStale} from '../../common/data/useOffline';
 import {useNow, useTimes} from '../../common/data/useTimes';
 import {SECOND} from '../../common/domain/time';
 import {useStaffWords} from '../../common/i18n';
@@ -29,7 +29,7 @@ export function CallBoard({practice, calls, queues}: DisplayView): ReactElement 
   const t = useStaffWords();
   const styles = useStyles();
   const upright = useIsUpright();
-  const offline = useOffline();
+  const stale = useStale();
   const announcing = useAnnouncements(calls);
   // Calls that still stand come first, then the latest.
   const ranked = [...calls].reverse().sort((a, b) => Number(a.over) - Number(b.over));
@@ -46,12 +46,12 @@ export function CallBoard({practice, calls, queues}: DisplayView): ReactElement 
         <TvControls />
         <Clock />
       </Row>
-      {offline && (
+      {stale && (
         <Notice
           tone="warning"
           icon="wifi-off"
           title={t('display.stale')}
-          text={offline.since && t('display.staleSince', {time: offline.since})}
+          text={stale.since && t('display.staleSince', {time: stale.since})}
         />
       )}
       <View style={[styles.halves, !upright && styles.sideBySide]}>
@@ -61,7 +61,7 @@ export function CallBoard({practice, calls, queues}: DisplayView): ReactElement 
         </Stack>
         <Stack gap="xl" style={styles.fill}>
           <NextNumbers queues={queues} />
-          {!offline && (
+          {!stale && (
             <Card>
               <Row gap="xl">
                 <QrCode value={practice.link} label={t('display.scan')} size={200} />

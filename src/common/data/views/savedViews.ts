@@ -2,6 +2,7 @@ import {serverNow, useConnection} from '../../api/connection';
 import {RETENTION, type Instant} from '../../domain/time';
 import {storage} from '../../platform/storage';
 import {forgetExpired, queryClient} from './cache';
+import {confirmedAt} from './freshness';
 import type {Snapshot} from './snapshot';
 
 interface SavedViews {
@@ -23,7 +24,7 @@ function saveViews(): Promise<void> {
   const views: SavedViews['views'] = [];
   for (const query of queryClient.getQueryCache().findAll({queryKey: ['patient']})) {
     const {view, rev} = (query.state.data as Snapshot | undefined) ?? {};
-    const savedAt = query.state.dataUpdatedAt + clockOffset;
+    const savedAt = confirmedAt(query);
     if (view === undefined || query.meta?.memoryOnly) continue;
     if (isKept(view, savedAt)) views.push({address: String(query.queryKey[1]), view, rev, savedAt});
     else if (!query.isActive()) queryClient.getQueryCache().remove(query);

@@ -3,6 +3,7 @@ import {SocketTransport} from '../../live/socket';
 import type {Transport} from '../../live/transport';
 import {withMirror} from '../../live/withMirror';
 import {applyUpdate, refetch} from './cache';
+import {noteFreshness} from './freshness';
 
 interface Watched {
   identity: Identity;
@@ -23,7 +24,14 @@ function listen(identity: Identity, topic: string): () => void {
   if (!credential.deviceId && !credential.token) return () => {};
   const transport =
     transports.get(identity) ??
-    withMirror(identity, new SocketTransport(credential, () => void refetch({queryKey: [identity]})));
+    withMirror(
+      identity,
+      new SocketTransport(
+        credential,
+        () => void refetch({queryKey: [identity]}),
+        (heard, current) => noteFreshness([identity, heard], current),
+      ),
+    );
   transports.set(identity, transport);
   return transport.subscribe(topic, (update, fresh) => {
     if ('problem' in update && update.problem.code === 'unauthorized') dropToken(identity, credential.token);

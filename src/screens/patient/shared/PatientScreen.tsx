@@ -1,21 +1,12 @@
 import {useNavigation} from '@react-navigation/native';
 import {use, type ComponentProps, type ReactElement} from 'react';
 import {PracticeContext} from '../../../common/data/practice';
-import {useOffline} from '../../../common/data/useOffline';
 import {OfflineBanner} from '../../../components/OfflineBanner';
 import {Screen} from '../../../components/Screen';
 
 /** A `Screen` with the offline banner, the practice's name under its title and, unless `onBack` says otherwise, the way back. */
 export function PatientScreen(props: Omit<ComponentProps<typeof Screen>, 'banner'>): ReactElement {
-  const offline = useOffline();
   const {goBack} = useNavigation();
   const practice = use(PracticeContext);
-  return (
-    <Screen
-      subtitle={props.title && practice?.name}
-      onBack={goBack}
-      banner={offline && <OfflineBanner time={offline.since} />}
-      {...props}
-    />
-  );
+  return <Screen subtitle={props.title && practice?.name} onBack={goBack} banner={<OfflineBanner />} {...props} />;
 }

@@ -35,7 +35,7 @@ export const common: Words<typeof english> = {
   language: 'Sprache',
   offline: 'Offline',
   offlineSince: 'Offline, Stand {{time}}',
-  notUpdated: 'Nicht aktualisiert. Die Angaben können veraltet sein.',
+  staleSince: 'Nicht aktuell, Stand {{time}}',
   needsConnection: 'Ohne Internet nicht möglich',
   min: '{{count}} Min.',
   minutes_one: '{{count}} Minute',

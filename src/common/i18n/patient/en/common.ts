@@ -32,7 +32,7 @@ export const common = {
   language: 'Language',
   offline: 'Offline',
   offlineSince: 'Offline, updated {{time}}',
-  notUpdated: 'Could not update. This may be out of date.',
+  staleSince: 'Not up to date, as of {{time}}',
   needsConnection: 'Not possible while you are offline',
   min: '{{count}} min',
   minutes_one: '{{count}} minute',

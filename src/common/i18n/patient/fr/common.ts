@@ -35,7 +35,7 @@ export const common: Words<typeof english> = {
   language: 'Langue',
   offline: 'Hors ligne',
   offlineSince: 'Hors ligne, mis à jour à {{time}}',
-  notUpdated: 'Mise à jour impossible. Ces données peuvent être anciennes.',
+  staleSince: 'Pas à jour, état à {{time}}',
   needsConnection: 'Impossible hors ligne',
   min: '{{count}} min',
   minutes_one: '{{count}} minute',

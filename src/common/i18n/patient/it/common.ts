@@ -35,7 +35,7 @@ export const common: Words<typeof english> = {
   language: 'Lingua',
   offline: 'Offline',
   offlineSince: 'Offline, aggiornato alle {{time}}',
-  notUpdated: 'Aggiornamento non riuscito. I dati potrebbero essere vecchi.',
+  staleSince: 'Non aggiornato, dati delle {{time}}',
   needsConnection: 'Non è possibile senza connessione',
   min: '{{count}} min',
   minutes_one: '{{count}} minuto',

@@ -35,7 +35,7 @@ export const common: Words<typeof english> = {
   language: 'Dil',
   offline: 'Çevrimdışı',
   offlineSince: 'Çevrimdışı, son güncelleme {{time}}',
-  notUpdated: 'Güncellenemedi. Bilgiler eski olabilir.',
+  staleSince: 'Güncel değil, son durum {{time}}',
   needsConnection: 'Çevrimdışıyken yapılamaz',
   min: '{{count}} dk',
   minutes_one: '{{count}} dakika',

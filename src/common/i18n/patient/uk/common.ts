@@ -35,7 +35,7 @@ export const common: Words<typeof english> = {
   language: 'Мова',
   offline: 'Немає зв’язку',
   offlineSince: 'Немає зв’язку, оновлено о {{time}}',
-  notUpdated: 'Не вдалося оновити. Дані можуть бути застарілі.',
+  staleSince: 'Дані не оновлено, стан на {{time}}',
   needsConnection: 'Неможливо без інтернету',
   min: '{{count}} хв',
   minutes_one: '{{count}} хвилина',
