@@ -212,3 +212,18 @@ test("the browser's Back returns to the times, and keeps what was typed", async 
   await expect(page).toHaveURL(`/p/${code}`);
   await expect(page.getByText('tomorrow at 09:30').first()).toBeVisible();
 });
+
+test('the confirmation follows a move and a cancellation', async ({open, server}) => {
+  const {admin, code, addSlots, calendar} = await openCalendar(server);
+  const slots = await addSlots();
+  const page = await open.phone(`/p/${code}/book`);
+  await chooseAndName(page, '09:00', 'Ben Roth');
+  await button(page, 'Confirm booking').click();
+  await expect(heading(page, 'Appointment booked')).toBeVisible();
+
+  await admin.patch(`/bookings/${(await calendar())[0].booking.id}`, {slotId: slots[2].id});
+  await expect(page.getByText('The practice expects Ben Roth on Tuesday, 2 February 2027, 09:30.')).toBeVisible();
+  await admin.delete(`/slots/${slots[2].id}/booking`);
+  await expect(page.getByText('The practice has cancelled your appointment')).toBeVisible();
+  await expect(page.getByText('The practice expects')).toBeHidden();
+});

@@ -115,3 +115,20 @@ test('the owner sets state, closed days and notice, and hears of bookings on a c
   await button(page, 'Remove: Tuesday, 2 February 2027').click();
   await expect.poll(free).toHaveLength(3);
 });
+
+test('"Cancel the booking of Anna?" never cancels whoever has her slot by then', async ({open, server}) => {
+  const {admin, addSlots, book, calendar} = await openCalendar(server);
+  const [slot] = await addSlots();
+  const anna = await book(slot, {name: 'Anna'});
+  const page = await open.desk('/staff/appointments?day=2027-02-02', {token: admin.token});
+  await button(page, /^09:00 Anna/).click();
+  await button(page, 'Cancel booking').click();
+  const question = page.getByRole('dialog', {name: 'Cancel the booking of Anna?'});
+  await expect(question).toBeVisible();
+
+  await anna.device.delete(`/slots/${slot.id}/booking`);
+  await book(slot, {name: 'Ben'});
+  await question.getByRole('button', {name: 'Cancel booking'}).click();
+  await expect(page.getByText('this slot now belongs to Ben, no longer to Anna')).toBeVisible();
+  expect((await calendar())[0].booking).toMatchObject({name: 'Ben'});
+});

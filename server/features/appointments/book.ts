@@ -12,7 +12,7 @@ import {preparedInPractice} from '../../core/preparedInPractice';
 import type {Scope} from '../../core/scope';
 import {refuseBlocked} from '../tickets/blocks';
 import {moveCards, tellPatient} from './bookingCards';
-import {freeSlotOf} from './cancel';
+import {freeSlotOf, refuseUnlessIn} from './cancel';
 import {withdrawLostOffers, withdrawOffer} from './earlierSlots';
 import {takeOffered} from './freeSlots';
 import {bookingsOfDevice, endsAfter, findSlot, reachableBooking, updateBooking, type Booker} from './queries';
@@ -123,11 +123,11 @@ export async function changeBooking(
   scope: Scope,
   caller: Booker,
   id: string,
-  changes: {slotId?: string; wantsEarlier?: boolean},
+  changes: {slotId?: string; fromSlotId?: string; wantsEarlier?: boolean},
 ): Promise<BookingRow> {
   const booking = await reachableBooking(scope, caller, id);
-  const {slotId = booking.slotId, wantsEarlier = booking.wantsEarlier} = changes;
-  if (booking.state === 'cancelled') throw new Refusal(bookingProblems.booking_cancelled);
+  const {slotId = booking.slotId, fromSlotId = booking.slotId, wantsEarlier = booking.wantsEarlier} = changes;
+  refuseUnlessIn(booking, slotId === booking.slotId ? slotId : fromSlotId);
   // Moving a missed booking into the future would get a device past its limit.
   if (booking.state === 'checked_in' || (caller.kind === 'patient' && booking.start <= scope.now)) {
     throw new Refusal(bookingProblems.booking_begun);

@@ -20,6 +20,12 @@ import {
 import type {BookingRow} from './tables';
 import {releaseTicket} from './ticketLink';
 
+/** For an action that was meant for the booking as it stood in this slot. */
+export function refuseUnlessIn(booking: BookingRow, slotId: string): void {
+  if (booking.state === 'cancelled') throw new Refusal(bookingProblems.booking_cancelled);
+  if (booking.slotId !== slotId) throw new Refusal(bookingProblems.booking_moved);
+}
+
 /** A slot that is over stays booked, as the calendar's record of the day. */
 export async function freeSlotOf(scope: Scope, booking: BookingRow): Promise<void> {
   if (endOf(booking) <= scope.now) return;
@@ -58,8 +64,9 @@ export async function cancelByPractice(scope: Scope, standing: BookingRow): Prom
   });
 }
 
-export async function cancelInSlot(scope: Scope, caller: Booker, slotId: string): Promise<void> {
-  const booking = reachable(caller, await bookingInSlot(scope, slotId));
+export async function cancelInSlot(scope: Scope, caller: Booker, slotId: string, bookingId?: string): Promise<void> {
+  const booking = reachable(caller, await (bookingId ? findBooking(scope, bookingId) : bookingInSlot(scope, slotId)));
+  refuseUnlessIn(booking, slotId);
   if (caller.kind === 'staff') await cancelByPractice(scope, booking);
   else await eraseBooking(scope, await leaveQueue(scope, booking));
   await freeSlotOf(scope, booking);

@@ -1,6 +1,6 @@
 import {bookingRoutes} from '../../../src/common/contract/bookings';
 import {reminderRoutes, slotRoutes} from '../../../src/common/contract/slots';
-import {idIn, implement, type Feature} from '../../core/feature';
+import {byId, idIn, implement, type Feature} from '../../core/feature';
 import {book, changeBooking} from './book';
 import {calendarFile, cancellationFile} from './calendarFile';
 import {cancelInSlot, eraseBookingsOfDevice, eraseCalendarOfQueue, eraseIfSeen, markTold} from './cancel';
@@ -11,18 +11,22 @@ import {
   bookingView,
   bookingViews,
   reachableBooking,
+  staffBooking,
   standingBookings,
   untoldBookings,
 } from './queries';
 import {reminders, remindNow} from './reminders';
-import {addSeries, cancelDays, changeSlot, clearDays, listCalendar, staffSlot} from './slots';
+import {addSeries, cancelDays, changeSlot, clearDays, listCalendar, slotWithBooking, staffSlot} from './slots';
 
 const slotEndpoints = implement(slotRoutes, {
   free: {unscoped: async request => ({items: await listInSteps(request)})},
   freeDays: ({scope, query}) => listFreeDays(scope, query),
   calendar: async ({scope, query}) => ({items: await listCalendar(scope, query)}),
   addSeries: async ({scope, body}) => ({items: (await addSeries(scope, body)).map(staffSlot)}),
-  change: async ({scope, params, body}) => staffSlot(await changeSlot(scope, params.id, body)),
+  change: {
+    current: byId(slotWithBooking),
+    run: async ({scope, params, body}) => staffSlot(await changeSlot(scope, params.id, body)),
+  },
   cancelDays: ({scope, body}) => cancelDays(scope, body),
   clearDays: async ({scope, body}) => ({slots: await clearDays(scope, body)}),
 });
@@ -33,13 +37,18 @@ const bookingEndpoints = implement(bookingRoutes, {
     run: async ({scope, caller, params, body, language}) =>
       bookingView(scope, await book(scope, caller, params.id, body, language)),
   },
-  cancel: {via: idIn('slots'), run: ({scope, caller, params}) => cancelInSlot(scope, caller, params.id)},
+  cancel: {
+    via: idIn('slots'),
+    current: byId(slotWithBooking),
+    run: ({scope, caller, params, query}) => cancelInSlot(scope, caller, params.id, query.bookingId),
+  },
   mine: async ({scope, caller}) => bookingViews(scope, await bookingsOfDevice(scope, caller.deviceRef), caller.kind),
   list: async ({scope, query}) => bookingViews(scope, await standingBookings(scope, query.day)),
   untold: async ({scope}) => bookingViews(scope, await untoldBookings(scope)),
   told: {via: idIn('bookings'), run: ({scope, caller, params}) => markTold(scope, caller, params.id)},
   change: {
     via: idIn('bookings'),
+    current: byId(staffBooking),
     run: async ({scope, caller, params, body}) =>
       bookingView(scope, await changeBooking(scope, caller, params.id, body)),
   },

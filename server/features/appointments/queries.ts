@@ -85,6 +85,9 @@ export const bookingView = (scope: Scope, row: BookingRow, viewer: Booker['kind'
   expiresAt: iso(row.expiresAt),
 });
 
+export const staffBooking = async (scope: Scope, id: string): Promise<StaffBooking> =>
+  bookingView(scope, found(await findBooking(scope, id)));
+
 export const bookingViews = (scope: Scope, rows: BookingRow[], viewer?: Booker['kind']): {items: StaffBooking[]} => ({
   items: rows.map(row => bookingView(scope, row, viewer)),
 });

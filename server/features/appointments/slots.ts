@@ -51,6 +51,9 @@ const calendarSlot = (scope: Scope, slot: SlotRow, booking?: BookingRow): Calend
   booking: booking ? bookingView(scope, booking) : null,
 });
 
+export const slotWithBooking = async (scope: Scope, id: string): Promise<CalendarSlot> =>
+  calendarSlot(scope, await findSlot(scope, id), await bookingInSlot(scope, id));
+
 export async function listCalendar(scope: Scope, days: Parameters<typeof slotsOfDays>[1]): Promise<CalendarSlot[]> {
   const bookings = new Map((await standingBookings(scope, days.from, days.until)).map(row => [row.slotId, row]));
   return (await slotsOfDays(scope, days)).map(slot => calendarSlot(scope, slot, bookings.get(slot.id)));

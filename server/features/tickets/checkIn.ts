@@ -1,10 +1,10 @@
 import {randomUUID} from 'node:crypto';
 import {bookingProblems, checkInRoutes} from '../../../src/common/contract/bookings';
 import {ownCheckIn, staffMayCheckIn} from '../../../src/common/domain/booking';
-import {idIn, implement} from '../../core/feature';
+import {byId, idIn, implement} from '../../core/feature';
 import {Refusal} from '../../core/refusal';
 import type {Scope} from '../../core/scope';
-import {bookingView, reachableBooking, type Booker} from '../appointments/queries';
+import {bookingView, reachableBooking, staffBooking, type Booker} from '../appointments/queries';
 import type {BookingRow} from '../appointments/tables';
 import {linkTicket, releaseTicket} from '../appointments/ticketLink';
 import {refuseBlocked} from './blocks';
@@ -62,10 +62,14 @@ export async function eraseTicketOfBooking(scope: Scope, {ticketId}: {ticketId: 
 export const checkInEndpoints = implement(checkInRoutes, {
   checkIn: {
     via: idIn('bookings'),
+    current: byId(staffBooking),
     async run({scope, caller, params}) {
       await checkIn(scope, caller, await reachableBooking(scope, caller, params.id));
       return bookingView(scope, await reachableBooking(scope, caller, params.id), caller.kind);
     },
   },
-  undo: async ({scope, caller, params}) => undoCheckIn(scope, await reachableBooking(scope, caller, params.id)),
+  undo: {
+    current: byId(staffBooking),
+    run: async ({scope, caller, params}) => undoCheckIn(scope, await reachableBooking(scope, caller, params.id)),
+  },
 });

@@ -63,6 +63,12 @@ async function isFirstRun(
   return (await added.executeTakeFirst()) !== undefined;
 }
 
+/** A practice's own words may say "tomorrow". On the day itself only the built-in reminder goes, which says "today". */
+const comesTooLate = ({now, practice: {timeZone}}: Scope, {trigger, action}: Workflow, {slot}: Recipient): boolean =>
+  trigger === 'slot_tomorrow' &&
+  action !== 'send_reminder' &&
+  dayOf(slot?.start ?? now, timeZone) === dayOf(now, timeZone);
+
 const rulesFor = async (scope: Scope, event: Event<Trigger>): Promise<Workflow[]> =>
   (await listWorkflows(scope)).filter(
     ({enabled, trigger, conditionQueueId}) =>
@@ -77,6 +83,7 @@ export async function runWorkflows(scope: Scope, event: Event<Trigger>): Promise
   const recipient = due.length > 0 && (await recipientOf(scope, event));
   if (!recipient) return;
   for (const workflow of due) {
+    if (comesTooLate(scope, workflow, recipient)) continue;
     const send = (): Promise<Sent> => ACTIONS[workflow.action](scope, workflow, recipient);
     if (recipient.occasion) await sendOnce(scope, workflow.id, recipient.occasion, send);
     else if (await isFirstRun(scope, workflow, event, recipient)) await send();

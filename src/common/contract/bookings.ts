@@ -56,11 +56,12 @@ export const bookingProblems = problems({
   slot_not_bookable: [422, 'This slot is over, too soon, too far ahead or on a closed day'],
   booking_limit: [429, `A device can hold at most ${LIMITS.futureBookings} future bookings in a practice`],
   booking_cancelled: [409, 'The practice has cancelled this booking'],
+  booking_moved: [409, 'This booking has moved to another slot'],
   booking_begun: [409, 'This booking has begun or is checked in'],
   check_in_early: [409, `Check-in opens ${CHECK_IN_MINUTES} minutes before the slot, and for staff on its day`],
   check_in_late: [409, 'It is too late to check in for this booking'],
 });
-const {slot_taken, slot_not_bookable, booking_limit, booking_cancelled, booking_begun} = bookingProblems;
+const {slot_taken, slot_not_bookable, booking_limit, booking_cancelled, booking_moved, booking_begun} = bookingProblems;
 
 /** Whether a refusal to book or move means that another slot has to be chosen. */
 export const isSlotLost = (code?: string): boolean =>
@@ -89,7 +90,10 @@ export const bookingRoutes = {
     summary:
       'Cancels the booking and frees the slot; a waiting ticket goes with it. When staff cancel, the patient gets a card',
     who: ['patient', 'staff'],
-    problems: [booking_begun],
+    /** With `bookingId`, only that booking is cancelled, and only while it is in this slot. */
+    query: z.object({bookingId: z.optional(Id)}),
+    shown: z.object({booking: z.nullable(StaffBooking)}),
+    problems: [booking_cancelled, booking_moved, booking_begun],
   }),
   mine: route({
     method: 'GET',
@@ -128,10 +132,12 @@ export const bookingRoutes = {
     path: '/bookings/:id',
     summary: 'Moves a booking to a free slot in one step, or asks to hear of an earlier slot',
     who: ['patient', 'staff'],
-    body: z.partial(z.object({slotId: Id, wantsEarlier: z.boolean()})),
+    /** With `fromSlotId`, it moves only from that slot. */
+    body: z.partial(z.object({slotId: Id, fromSlotId: Id, wantsEarlier: z.boolean()})),
+    shown: StaffBooking,
     answer: Booking,
     staffAnswer: StaffBooking,
-    problems: [slot_taken, slot_not_bookable, booking_cancelled, booking_begun],
+    problems: [slot_taken, slot_not_bookable, booking_cancelled, booking_moved, booking_begun],
   }),
   calendarFile: route({
     method: 'GET',
@@ -156,6 +162,7 @@ export const checkInRoutes = {
     path: '/bookings/:id/check-in',
     summary: 'Turns a booking into a ticket: behind those who wait until its time, then next',
     who: ['patient', 'staff'],
+    shown: StaffBooking,
     answer: Booking,
     staffAnswer: StaffBooking,
     problems: [
@@ -171,6 +178,7 @@ export const checkInRoutes = {
     path: '/bookings/:id/check-in',
     summary: 'Takes a check-in back, as long as its ticket is still waiting',
     who: ['staff'],
-    problems: [bookingProblems.booking_begun],
+    shown: StaffBooking,
+    problems: [booking_begun],
   }),
 };

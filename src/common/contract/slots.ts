@@ -106,6 +106,7 @@ export const slotRoutes = {
     summary: 'Cancels a slot together with its booking (refused with `keepBooked`), or offers a cancelled one again',
     who: ['staff'],
     body: z.object({state: z.enum(['cancelled', 'free']), keepBooked: z.optional(z.boolean())}),
+    shown: CalendarSlot,
     answer: Slot,
     problems: [bookingProblems.slot_taken, bookingProblems.booking_begun],
   }),

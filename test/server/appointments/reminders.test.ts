@@ -83,3 +83,27 @@ test('a rule that is added in the evening still fires, and the others do not fir
   await admin.post('/workflows', {trigger: 'slot_tomorrow', action: 'send_reminder', payload: 'insurance_card'});
   expect(await remindersAt('02-01T18:00')).toBe(2);
 });
+
+test('on the day itself only the built-in reminder goes, never words that may say "tomorrow"', async () => {
+  const rule = {trigger: 'slot_tomorrow', action: 'send_chat', payload: 'Tomorrow is your appointment'};
+  const chatOf = async ({booking, code}) => (await booking.device.get(`/practices/${code}/messages`)).items;
+
+  const addedThatMorning = await bookedFor();
+  await addedThatMorning.remindersAt('02-01T17:00');
+  await addedThatMorning.remindersAt('02-02T07:30');
+  await addedThatMorning.admin.post('/workflows', rule);
+  await addedThatMorning.remindersAt('02-02T07:31');
+  expect(await addedThatMorning.runByHand()).toBe(1);
+  expect(await chatOf(addedThatMorning)).toEqual([]);
+
+  const {server, admin, code, book, free, booking, remindersAt} = await bookedFor();
+  await admin.post('/workflows', rule);
+  await remindersAt('02-01T17:00');
+  await remindersAt('02-01T21:30');
+  const atNight = await book((await free())[0]);
+  await server.drainOutbox();
+  await remindersAt('02-02T07:00');
+  expect(await chatOf({booking, code})).toMatchObject([{body: rule.payload}]);
+  expect(await chatOf({booking: atNight, code})).toEqual([]);
+  expect((await atNight.cards()).map(card => card.trigger)).toEqual(['slot_booked', 'slot_tomorrow']);
+});

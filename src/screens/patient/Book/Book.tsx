@@ -5,26 +5,42 @@ import {bookingRoutes, type Booking} from '../../../common/contract/bookings';
 import type {FreeSlot} from '../../../common/contract/slots';
 import {useMyBookings} from '../../../common/data/patient/myBookings';
 import {useFields} from '../../../common/data/useFields';
+import {useWords} from '../../../common/i18n';
 import type {PatientScreenProps} from '../../../common/routes';
+import {Cancelled} from '../MyAppointments/Cancelled';
+import {PatientScreen} from '../shared/PatientScreen';
 import {ChooseSlot, type SlotSearch} from './ChooseSlot';
 import {Confirmation} from './Confirmation';
 import {ConfirmSlot} from './ConfirmSlot';
+import {useConfirmed} from './useConfirmed';
 
 /** Three steps on one route, so that what was typed outlives a change of slot. */
 export default function Book({navigation, route}: PatientScreenProps<'Book'>): ReactElement {
   const {code, moveFrom} = route.params;
-  const mine = useMyBookings().data?.items ?? [];
+  const t = useWords();
+  const listed = useMyBookings().data?.items;
+  const mine = listed ?? [];
   const [search, setSearch] = useState<SlotSearch>({});
   const [slot, setSlot] = useState<FreeSlot>();
   const [answer, setAnswer] = useState<Booking>();
   const fields = useFields(bookingRoutes.book.body, {name: useDevice.getState().lastName, reason: '', birthDate: ''});
 
   const moving = mine.find(({id, state}) => id === moveFrom && state === 'booked');
-  // The live list also confirms a booking whose answer was lost on the way.
-  const booked = mine.find(({slotId, state}) => slotId === slot?.id && state !== 'cancelled') ?? answer;
+  const {booking: booked, erased} = useConfirmed(listed, slot?.id, answer) ?? {};
   usePreventRemove(Boolean(slot && !booked), () => setSlot(undefined));
 
   const showMine = (): void => navigation.popTo('MyAppointments', {code});
+  if (booked && (erased || booked.state === 'cancelled')) {
+    return (
+      <PatientScreen key="cancelled" title={t('booking.cancelled')} onBack={showMine}>
+        <Cancelled
+          booking={{...booked, state: 'cancelled'}}
+          byPractice={booked.state === 'cancelled'}
+          onSeen={showMine}
+        />
+      </PatientScreen>
+    );
+  }
   if (booked) {
     return (
       <Confirmation booking={booked} onShowMine={showMine} onDone={() => navigation.popTo('PracticeHome', {code})} />

@@ -41,6 +41,7 @@ function CheckIn({booking, now, onTicket}: Props & {now: number}): ReactElement 
     if (outcome.ok && outcome.answer.ticketId) onTicket(outcome.answer.ticketId);
   }
 
+  if (booking.visited) return <Status label={t('booking.visited')} icon="check" />;
   if (booking.state === 'checked_in') {
     return (
       <Stack gap="m">
@@ -97,7 +98,7 @@ export function Appointment(props: Props): ReactElement {
       cancelLabel: t('booking.keep'),
       destructive: true,
     });
-    if (sure && (await cancel.run({params: {id: booking.slotId}})).ok) onCancelled();
+    if (sure && (await cancel.run({params: {id: booking.slotId}, query: {bookingId: booking.id}})).ok) onCancelled();
   }
 
   return (

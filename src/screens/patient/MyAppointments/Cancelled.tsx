@@ -1,6 +1,7 @@
 import type {ReactElement} from 'react';
-import type {Booking} from '../../../common/contract/bookings';
+import {bookingRoutes, type Booking} from '../../../common/contract/bookings';
 import {useQueueName} from '../../../common/data/patient/bookings';
+import {act} from '../../../common/data/useAction';
 import {useWords} from '../../../common/i18n';
 import {SlotSummary} from '../../../components/booking/SlotSummary';
 import {Button} from '../../../components/Button';
@@ -11,12 +12,17 @@ import {CalendarButton} from '../shared/BookingExtras';
 interface Props {
   booking: Booking;
   byPractice?: boolean;
-  onSeen: () => void;
+  onSeen?: () => void;
 }
 
 export function Cancelled({booking, byPractice, onSeen}: Props): ReactElement {
   const t = useWords();
   const queueName = useQueueName()(booking.queueId);
+
+  async function acknowledge(): Promise<void> {
+    if (!byPractice || (await act('patient', bookingRoutes.told, {params: {id: booking.id}})).ok) onSeen?.();
+  }
+
   return (
     <Card gap="l">
       {byPractice ? (
@@ -26,7 +32,11 @@ export function Cancelled({booking, byPractice, onSeen}: Props): ReactElement {
       )}
       <SlotSummary slot={booking} queueName={queueName} struck />
       <CalendarButton booking={booking} />
-      <Button variant={byPractice ? 'primary' : 'quiet'} label={t('booking.understood')} onPress={onSeen} />
+      <Button
+        variant={byPractice ? 'primary' : 'quiet'}
+        label={t('booking.understood')}
+        onPress={() => void acknowledge()}
+      />
     </Card>
   );
 }

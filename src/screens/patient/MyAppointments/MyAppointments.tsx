@@ -1,7 +1,6 @@
 import {useState, type ReactElement} from 'react';
-import {bookingRoutes, type Booking} from '../../../common/contract/bookings';
+import type {Booking} from '../../../common/contract/bookings';
 import {useMyBookings} from '../../../common/data/patient/myBookings';
-import {act} from '../../../common/data/useAction';
 import {useWords} from '../../../common/i18n';
 import type {PatientScreenProps} from '../../../common/routes';
 import {Button} from '../../../components/Button';
@@ -36,12 +35,7 @@ export default function MyAppointments({navigation, route}: PatientScreenProps<'
             <>
               {items.map(booking =>
                 booking.state === 'cancelled' ? (
-                  <Cancelled
-                    key={booking.id}
-                    booking={booking}
-                    byPractice
-                    onSeen={() => void act('patient', bookingRoutes.told, {params: {id: booking.id}})}
-                  />
+                  <Cancelled key={booking.id} booking={booking} byPractice />
                 ) : (
                   <Appointment
                     key={booking.id}

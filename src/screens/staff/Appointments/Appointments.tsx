@@ -3,7 +3,6 @@ import {ScrollView} from 'react-native';
 import {bookingRoutes, type StaffBooking} from '../../../common/contract/bookings';
 import {slotRoutes, type CalendarSlot} from '../../../common/contract/slots';
 import {useStaff} from '../../../common/data/practice';
-import {act} from '../../../common/data/useAction';
 import {useOffline} from '../../../common/data/useOffline';
 import {useTimes} from '../../../common/data/useTimes';
 import {useView} from '../../../common/data/useView';
@@ -26,6 +25,7 @@ import {CalendarActions} from './CalendarActions';
 import {CalendarDialogs, type OpenDialog} from './CalendarDialogs';
 import {Toolbar} from './Toolbar';
 import {UntoldNotice} from './Untold';
+import {useActOnBooking} from './useActOnBooking';
 import {useCalendar} from './useCalendar';
 
 export default function Appointments({navigation, route}: StaffTabProps<'Appointments'>): ReactElement {
@@ -37,7 +37,11 @@ export default function Appointments({navigation, route}: StaffTabProps<'Appoint
   const wide = useLayout() === 'wide';
   const calendar = useCalendar(route.params?.day);
   const {subject: dialog, open, replace, close} = useDialog<OpenDialog>();
-  const [moving, setMoving] = useState<StaffBooking>();
+  const actOn = useActOnBooking();
+  const [picked, setMoving] = useState<StaffBooking>();
+  // The banner follows the booking, and goes once that is cancelled or checked in elsewhere.
+  const bookings = useView('staff', bookingRoutes.list, picked ? {query: {}} : null, {memoryOnly: true}).data?.items;
+  const moving = bookings ? bookings.find(({id, state}) => id === picked?.id && state === 'booked') : picked;
   const nextFree = useView('staff', slotRoutes.freeDays, {
     params: {code: practice.code},
     query: {queueId: calendar.queueId, days: 1},
@@ -51,8 +55,8 @@ export default function Appointments({navigation, route}: StaffTabProps<'Appoint
       body: t(booking.hasDevice ? 'appointments.moveWithCard' : 'appointments.moveWithoutCard', {when}),
       confirmLabel: t('appointments.move'),
     });
-    if (!sure || !(await act('staff', bookingRoutes.change, {params: {id: booking.id}, body: {slotId: slot.id}})).ok)
-      return;
+    const input = {params: {id: booking.id}, body: {slotId: slot.id}, shown: {start: booking.start}};
+    if (!sure || !(await actOn(booking, bookingRoutes.change, input))) return;
     setMoving(undefined);
     toast(t('appointments.moved', {when}));
   }

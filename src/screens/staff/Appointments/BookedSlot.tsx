@@ -16,6 +16,7 @@ import {Row} from '../../../components/Row';
 import {Stack} from '../../../components/Stack';
 import {Status} from '../../../components/Status';
 import {Text} from '../../../components/Text';
+import {useActOnBooking} from './useActOnBooking';
 import type {Calendar} from './useCalendar';
 
 export interface SlotProps {
@@ -59,8 +60,9 @@ export function BookedSlot({
   const times = useTimes();
   const offline = useOffline();
   const checkIn = useAction('staff', checkInRoutes.checkIn);
-  const {name, hasDevice, minutes} = booking;
-  const waiting = booking.state === 'booked';
+  const actOn = useActOnBooking();
+  const {id, name, state, start, hasDevice, minutes} = booking;
+  const waiting = state === 'booked';
 
   async function cancel(withSlot: boolean): Promise<void> {
     const sure = await confirm({
@@ -71,20 +73,22 @@ export function BookedSlot({
       destructive: true,
     });
     if (!sure) return;
-    const params = {id: slot.id};
-    const outcome = await (withSlot
-      ? act('staff', slotRoutes.change, {params, body: {state: 'cancelled'}})
-      : act('staff', bookingRoutes.cancel, {params}));
-    if (!outcome.ok) return;
+    const asShown = {params: {id: slot.id}, shown: {booking: {id, state}}};
+    const done = await (withSlot
+      ? actOn(booking, slotRoutes.change, {...asShown, body: {state: 'cancelled'}})
+      : actOn(booking, bookingRoutes.cancel, {...asShown, query: {}}));
+    if (!done) return;
     if (!hasDevice) return onTell();
     toast(t('appointments.bookingCancelled'));
     onClose();
   }
 
   async function enterQueue(): Promise<void> {
-    if (!(await checkIn.run({params: {id: booking.id}})).ok) return;
+    const outcome = await checkIn.run({params: {id}, shown: {start}});
+    if (!outcome.ok) return;
+    const {ticketId} = outcome.answer;
     toastWithUndo(t('appointments.checkedIn', {name}), () =>
-      act('staff', checkInRoutes.undo, {params: {id: booking.id}}),
+      act('staff', checkInRoutes.undo, {params: {id}, shown: {ticketId}}),
     );
     onClose();
   }

@@ -60,6 +60,7 @@ export const booking: Words<typeof english> = {
   checkInHint: 'Sie kommen in die Warteschlange und sind zu Ihrer Terminzeit als Nächstes dran.',
   checkInFrom: 'Am Tag des Termins können Sie hier ab {{time}} Uhr einchecken.',
   checkedIn: 'Eingecheckt',
+  visited: 'Dieser Besuch ist beendet',
   showWait: 'Meine Wartezeit anzeigen',
   calledByName:
     'Dieses Gerät hatte schon einen Platz in der Warteschlange. Die Praxis ruft diesen Termin deshalb mit Namen auf.',
@@ -69,6 +70,8 @@ export const booking: Words<typeof english> = {
     booking_limit:
       'Sie haben hier schon {{limit}} Termine, mehr sind nicht möglich. Verschieben Sie einen davon oder sagen Sie ihn ab.',
     booking_cancelled: 'Die Praxis hat diesen Termin abgesagt.',
+    booking_moved:
+      'Dieser Termin wurde gerade verschoben, daher wurde nichts geändert. Bitte prüfen Sie die neue Zeit.',
     booking_begun: 'Dieser Termin hat begonnen oder ist eingecheckt und lässt sich nicht mehr ändern.',
     check_in_early: 'Für diesen Termin ist es noch zu früh zum Einchecken.',
     check_in_late: 'Die Zeit dieses Termins ist vorbei. Bitte fragen Sie am Empfang.',

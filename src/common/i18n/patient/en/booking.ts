@@ -57,6 +57,7 @@ export const booking = {
   checkInHint: 'You join the queue, and are next once your time has come.',
   checkInFrom: 'On the day, you can check in here from {{time}}.',
   checkedIn: 'Checked in',
+  visited: 'This visit is over',
   showWait: 'See my wait',
   calledByName: 'This device already had a place in the queue, so the practice will call this appointment by name.',
   problems: {
@@ -64,6 +65,7 @@ export const booking = {
     slot_not_bookable: 'This time can no longer be booked. Choose another.',
     booking_limit: 'You already have {{limit}} appointments here, which is the limit. Move or cancel one of them.',
     booking_cancelled: 'The practice has cancelled this appointment.',
+    booking_moved: 'This appointment has just been moved, so nothing was done. Check its new time.',
     booking_begun: 'This appointment has begun or is checked in, so it cannot be changed.',
     check_in_early: 'It is too early to check in for this appointment.',
     check_in_late: 'The time of this appointment has passed. Please ask at reception.',

@@ -60,6 +60,7 @@ export const booking: Words<typeof english> = {
   checkInHint: 'Vous entrez dans la file et passez en premier à l’heure de votre rendez-vous.',
   checkInFrom: 'Le jour même, vous pourrez signaler votre arrivée ici dès {{time}}.',
   checkedIn: 'Arrivée enregistrée',
+  visited: 'Cette visite est terminée',
   showWait: 'Voir mon attente',
   calledByName:
     'Cet appareil avait déjà une place dans la file : le cabinet appellera donc ce rendez-vous par son nom.',
@@ -68,6 +69,7 @@ export const booking: Words<typeof english> = {
     slot_not_bookable: 'Cet horaire ne peut plus être réservé. Choisissez-en un autre.',
     booking_limit: 'Vous avez déjà {{limit}} rendez-vous ici, c’est le maximum. Déplacez-en ou annulez-en un.',
     booking_cancelled: 'Le cabinet a annulé ce rendez-vous.',
+    booking_moved: 'Ce rendez-vous vient d’être déplacé, rien n’a donc été fait. Vérifiez son nouvel horaire.',
     booking_begun: 'Ce rendez-vous a commencé ou est enregistré : il ne peut plus être modifié.',
     check_in_early: 'Il est trop tôt pour signaler votre arrivée à ce rendez-vous.',
     check_in_late: 'L’heure de ce rendez-vous est passée. Adressez-vous à l’accueil.',

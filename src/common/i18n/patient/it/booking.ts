@@ -60,6 +60,7 @@ export const booking: Words<typeof english> = {
   checkInHint: 'Entra in coda e, all’ora dell’appuntamento, passa al primo posto.',
   checkInFrom: 'Il giorno stesso potrà fare il check-in qui dalle {{time}}.',
   checkedIn: 'Check-in fatto',
+  visited: 'Questa visita è conclusa',
   showWait: 'Vedi la mia attesa',
   calledByName:
     'Questo dispositivo aveva già un posto in coda, perciò lo studio chiamerà questo appuntamento per nome.',
@@ -68,6 +69,8 @@ export const booking: Words<typeof english> = {
     slot_not_bookable: 'Questo orario non è più prenotabile. Ne scelga un altro.',
     booking_limit: 'Ha già {{limit}} appuntamenti qui, il massimo consentito. Ne sposti o ne disdica uno.',
     booking_cancelled: 'Lo studio ha annullato questo appuntamento.',
+    booking_moved:
+      'Questo appuntamento è appena stato spostato, quindi non è stato fatto nulla. Controlli il nuovo orario.',
     booking_begun: 'Questo appuntamento è iniziato o ha già il check-in, quindi non si può modificare.',
     check_in_early: 'È troppo presto per il check-in di questo appuntamento.',
     check_in_late: 'L’orario di questo appuntamento è passato. Si rivolga all’accettazione.',

@@ -60,6 +60,7 @@ export const booking: Words<typeof english> = {
   checkInHint: 'Sıraya girersiniz; randevu saatiniz geldiğinde sıra sizdedir.',
   checkInFrom: 'Randevu günü saat {{time}} itibarıyla buradan giriş yapabilirsiniz.',
   checkedIn: 'Giriş yapıldı',
+  visited: 'Bu ziyaret sona erdi',
   showWait: 'Bekleme süremi gör',
   calledByName: 'Bu cihazın sırada zaten bir yeri vardı; bu randevu için adınızla çağrılacaksınız.',
   problems: {
@@ -67,6 +68,7 @@ export const booking: Words<typeof english> = {
     slot_not_bookable: 'Bu saat artık alınamıyor. Başka bir saat seçin.',
     booking_limit: 'Burada zaten {{limit}} randevunuz var; daha fazlası alınamaz. Birini değiştirin veya iptal edin.',
     booking_cancelled: 'Muayenehane bu randevuyu iptal etti.',
+    booking_moved: 'Bu randevunun saati az önce değişti, bu yüzden işlem yapılmadı. Yeni saati kontrol edin.',
     booking_begun: 'Bu randevu başladı veya girişi yapıldı; artık değiştirilemez.',
     check_in_early: 'Bu randevuya giriş yapmak için henüz erken.',
     check_in_late: 'Bu randevunun saati geçti. Lütfen danışmaya başvurun.',

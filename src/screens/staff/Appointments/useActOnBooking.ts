@@ -1,0 +1,34 @@
+import type {Input, Route} from '../../../common/contract/route';
+import type {StaffBooking} from '../../../common/contract/bookings';
+import {act} from '../../../common/data/useAction';
+import {useTimes} from '../../../common/data/useTimes';
+import {useStaffWords} from '../../../common/i18n';
+import {toast} from '../../../common/overlays';
+
+/** What a refusal says has changed: a slot's `booking`, or a booking's own fields. */
+type Current = Partial<StaffBooking> & {booking?: StaffBooking | null};
+
+/** Acts on a booking as it was shown, and otherwise says what has become of it. Gives whether it was done. */
+export function useActOnBooking(): <R extends Route>(
+  shown: StaffBooking,
+  route: R,
+  input: Input<R>,
+) => Promise<boolean> {
+  const t = useStaffWords();
+  const times = useTimes();
+
+  function whatChanged({id, name}: StaffBooking, {booking, start}: Current): string | undefined {
+    if (booking === null) return t('appointments.changed.gone', {name});
+    if (booking?.id === id) return t('appointments.changed.checkedIn', {name});
+    if (booking) return t('appointments.changed.other', {name, other: booking.name});
+    return start && t('appointments.changed.moved', {name, when: times.dayAndTime(start)});
+  }
+
+  return async (shown, route, input) => {
+    const outcome = await act('staff', route, input, {inline: true});
+    if (outcome.ok) return true;
+    const {status, current = {}} = outcome.problem;
+    if (status !== 0) toast(whatChanged(shown, current) ?? outcome.errorText, {failed: route});
+    return false;
+  };
+}
