@@ -1,9 +1,7 @@
 import {defineConfig} from 'vite';
-import {fastSpreads} from './fastSpreads.mjs';
 
 export default defineConfig({
   root: import.meta.dirname,
-  plugins: [fastSpreads],
   // Node takes a third of the start-up to load these two from their hundreds of files.
   ssr: {noExternal: ['kysely', 'zod']},
   build: {

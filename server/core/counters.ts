@@ -1,6 +1,5 @@
 import type {Instant} from '../../src/common/domain/time';
 import type {ServerKeys} from '../adapters/crypto/serverKeys';
-import {prepared} from '../adapters/database/prepared';
 import type {Db, Row} from '../adapters/database/tables';
 
 declare module '../adapters/database/tables' {
@@ -16,7 +15,7 @@ export interface Allowance {
   window: number;
 }
 
-const raise = prepared((db, {now, firsts}: {now: Instant; firsts: Row<'counters'>[]}) =>
+const raise = (db: Db, now: Instant, firsts: Row<'counters'>[]): Promise<Row<'counters'>[]> =>
   db
     .insertInto('counters')
     .values(firsts)
@@ -34,8 +33,8 @@ const raise = prepared((db, {now, firsts}: {now: Instant; firsts: Row<'counters'
         };
       }),
     )
-    .returningAll(),
-);
+    .returningAll()
+    .execute();
 
 /**
  * Counts one use of each allowance, and tells until when one of them is used up.
@@ -53,6 +52,10 @@ export async function countUse(
     most,
     expiresAt: now + window,
   }));
-  const counted = await raise(db, {now, firsts: wanted.map(({id, expiresAt}) => ({id, expiresAt, count: 1}))});
+  const counted = await raise(
+    db,
+    now,
+    wanted.map(({id, expiresAt}) => ({id, expiresAt, count: 1})),
+  );
   return counted.find(({id, count}) => wanted.some(one => one.id === id && count > one.most))?.expiresAt;
 }

@@ -36,7 +36,7 @@ type Result<R extends Route> = R extends {file: string}
 
 type ScopedHandler<R extends Route> = (request: Request<R> & {scope: Scope}) => Result<R> | Promise<Result<R>>;
 
-/** In the practice of the caller's token, or else of `:code`. It may be called again, and then sees newer data. */
+/** In the practice of the caller's token, or else of `:code`. Each call is a transaction of its own. */
 type Read = <Value>(work: (scope: Scope) => Promise<Value>) => Promise<Value>;
 
 export interface OwnTransactions<R extends Route> {

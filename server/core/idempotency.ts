@@ -2,8 +2,7 @@ import {commonProblems} from '../../src/common/contract/problems';
 import type {Route} from '../../src/common/contract/route';
 import {HOUR, RETENTION, type Instant} from '../../src/common/domain/time';
 import type {Opened, Sealed} from '../adapters/crypto/seal';
-import {prepared} from '../adapters/database/prepared';
-import type {Db, Row} from '../adapters/database/tables';
+import type {Db} from '../adapters/database/tables';
 import {callerKey} from './caller';
 import type {AnyRequest} from './feature';
 import {notFound, Refusal} from './refusal';
@@ -19,12 +18,6 @@ export interface KeyPlace {
     open<Row extends {id: string}, Field extends keyof Row & string>(row: Row, field: Field): Opened<Row[Field]>;
   };
 }
-
-const selectKey = prepared((db, id: string) =>
-  db.selectFrom('idempotencyKeys').select(['id', 'fingerprint', 'answer', 'expiresAt']).where('id', '=', id),
-);
-
-const insertKey = prepared((db, row: Row<'idempotencyKeys'>) => db.insertInto('idempotencyKeys').values(row));
 
 /** A patient's chat may be resent after hours offline. Staff retry at once, and their answers hold others' data. */
 function keptUntil({caller}: AnyRequest, now: Instant, answer: {expiresAt?: string} | undefined): Instant {
@@ -56,7 +49,7 @@ export async function once(
   const fingerprint = services.keys.hash('idempotency', content);
   // Outside a practice there is no row to lock, so two first tries at once need a lock of their own.
   if (practiceId === null) await services.database.lock(db, id);
-  const [earlier] = await selectKey(db, id);
+  const earlier = await db.selectFrom('idempotencyKeys').selectAll().where('id', '=', id).executeTakeFirst();
   if (earlier && earlier.expiresAt > now) {
     if (earlier.fingerprint !== fingerprint) throw new Refusal(commonProblems.key_reused);
     if (earlier.answer === null) throw notFound();
@@ -65,15 +58,18 @@ export async function once(
   if (earlier) await db.deleteFrom('idempotencyKeys').where('id', '=', id).execute();
 
   const answer = (await work()) as {id?: string; expiresAt?: string} | undefined;
-  await insertKey(db, {
-    id,
-    practiceId,
-    deviceRef: caller.kind === 'patient' && answer ? caller.deviceRef : null,
-    subjectId: answer?.id ?? null,
-    fingerprint,
-    answer: sealer.seal<unknown>(id, 'answer', answer ?? null),
-    expiresAt: keptUntil(request, now, answer),
-  });
+  await db
+    .insertInto('idempotencyKeys')
+    .values({
+      id,
+      practiceId,
+      deviceRef: caller.kind === 'patient' && answer ? caller.deviceRef : null,
+      subjectId: answer?.id ?? null,
+      fingerprint,
+      answer: sealer.seal<unknown>(id, 'answer', answer ?? null),
+      expiresAt: keptUntil(request, now, answer),
+    })
+    .execute();
   return answer;
 }
 

@@ -1,8 +1,6 @@
 import {randomUUID} from 'node:crypto';
-import type {Insertable} from 'kysely';
 import {RETENTION, type Instant} from '../../src/common/domain/time';
-import {prepared} from '../adapters/database/prepared';
-import type {Db, Tables} from '../adapters/database/tables';
+import type {Db} from '../adapters/database/tables';
 import type {Event} from './events';
 
 export interface Queued {
@@ -12,8 +10,6 @@ export interface Queued {
 }
 
 const ROWS_AT_ONCE = 500;
-
-const insertRows = prepared((db, rows: Insertable<Tables['outbox']>[]) => db.insertInto('outbox').values(rows));
 
 export async function addToOutbox(db: Db, now: Instant, queued: readonly Queued[]): Promise<void> {
   const rows = queued.map(row => ({
@@ -25,5 +21,5 @@ export async function addToOutbox(db: Db, now: Instant, queued: readonly Queued[
     dueAt: now,
     expiresAt: now + RETENTION,
   }));
-  while (rows.length > 0) await insertRows(db, rows.splice(0, ROWS_AT_ONCE));
+  while (rows.length > 0) await db.insertInto('outbox').values(rows.splice(0, ROWS_AT_ONCE)).execute();
 }

@@ -1,15 +1,6 @@
 import {LRUCache} from 'lru-cache';
-import {prepared, preparedByTable} from '../adapters/database/prepared';
 import type {Db, PracticeTable} from '../adapters/database/tables';
 import {found} from './refusal';
-
-const selectOwner = preparedByTable((table: 'members') =>
-  prepared((db, id: string) => db.selectFrom(table).select('practiceId').where('id', '=', id)),
-);
-
-const selectByCode = prepared((db, code: string) =>
-  db.selectFrom('practices').select('id as practiceId').where('code', '=', code),
-);
 
 /** Finds the practice that a row or a code belongs to, which never changes. */
 export class Owners {
@@ -19,11 +10,19 @@ export class Owners {
 
   async ofRow(table: PracticeTable | 'practices', id: string): Promise<string> {
     if (table === 'practices') return id;
-    return this.find(`${table}/${id}`, () => selectOwner(table as 'members')(this.db, id));
+    return this.find(`${table}/${id}`, () =>
+      this.db
+        .selectFrom(table as 'members')
+        .select('practiceId')
+        .where('id', '=', id)
+        .execute(),
+    );
   }
 
   ofCode(code: string): Promise<string> {
-    return this.find(code, () => selectByCode(this.db, code));
+    return this.find(code, () =>
+      this.db.selectFrom('practices').select('id as practiceId').where('code', '=', code).execute(),
+    );
   }
 
   /** Most of those rows are gone after a day, and the others are quickly found again. */

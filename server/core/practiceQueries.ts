@@ -5,6 +5,7 @@ import type {
   Insertable,
   InsertQueryBuilder,
   InsertResult,
+  KyselyPlugin,
   SelectQueryBuilder,
   SqlBool,
   UpdateQueryBuilder,
@@ -13,12 +14,42 @@ import type {
 import type {Instant} from '../../src/common/domain/time';
 import type {Db, PracticeRow, PracticeTable, Tables} from '../adapters/database/tables';
 import {unexpired} from '../adapters/database/unexpired';
-import {readMarks, writeMarks} from './marks';
-import {forgetTables} from './memory';
-import {NOT_IN_MEMORY, writingIn, type Sitting} from './sitting';
+import {evictTables, type CacheEntries} from './cache';
+import type {Event} from './events';
 
 export type NewRow<Table extends PracticeTable> = Omit<Insertable<Tables[Table]>, 'practiceId'>;
 type Select<Table extends PracticeTable> = SelectQueryBuilder<Tables, Table, object>;
+
+/** What all scopes of one transaction share. */
+export interface PracticeTransaction {
+  db: Db;
+  now: Instant;
+  practice: PracticeRow;
+  key: () => Buffer;
+  expiringTables: ReadonlySet<string>;
+  cache: CacheEntries;
+  /** Missing in a read. */
+  writing?: {tables: Set<string>; emit: (event: Event) => Promise<void>};
+}
+
+/** What a result was made from, which tells live views and the cache when it is out of date. */
+export class Reads implements KyselyPlugin {
+  readonly tables = new Set<string>(['practices']);
+
+  constructor(public validUntil: Instant = Infinity) {}
+
+  add(tables: Iterable<string>, validUntil: Instant): void {
+    for (const table of tables) this.tables.add(table);
+    this.validUntil = Math.min(this.validUntil, validUntil);
+  }
+
+  transformQuery: KyselyPlugin['transformQuery'] = ({node}) => node;
+
+  transformResult: KyselyPlugin['transformResult'] = async ({result}) => {
+    for (const {expiresAt} of result.rows) if (typeof expiresAt === 'number') this.add([], expiresAt);
+    return result;
+  };
+}
 
 /** Kysely cannot type a query on a table that is itself a type parameter, so these are built untyped and cast. */
 interface Narrowable {
@@ -38,29 +69,27 @@ interface UntypedDb {
  */
 export class PracticeQueries {
   constructor(
-    readonly sitting: Sitting,
-    readonly tablesRead = new Set<string>(['practices']),
-    private readonly deviceRef?: string,
+    readonly transaction: PracticeTransaction,
+    readonly reads = new Reads(),
   ) {}
 
   get now(): Instant {
-    return this.sitting.now;
+    return this.transaction.now;
   }
 
   get practice(): PracticeRow {
-    return this.sitting.practice;
+    return this.transaction.practice;
   }
 
   /** The same transaction, for the tables that belong to no practice. */
   get shared(): Db {
-    if (!this.sitting.db) throw NOT_IN_MEMORY;
-    return this.sitting.db;
+    return this.transaction.db;
   }
 
   /** To join a second table, join `scope.from(other).selectAll().as(name)`, so that it is filtered and noted too. */
   from<Table extends PracticeTable>(table: Table): Select<Table> {
     this.noteRead(table);
-    return this.narrow(this.untyped.selectFrom(table), table, '>') as Select<Table>;
+    return (this.narrow(this.untyped.selectFrom(table), table, '>') as Select<Table>).withPlugin(this.reads);
   }
 
   /** The rows that the sweep is about to delete. */
@@ -91,14 +120,18 @@ export class PracticeQueries {
 
   /** Marks a table as written. `insert`, `update` and `delete` do so themselves. */
   touch(table: keyof Tables): void {
-    const marks = writeMarks(table, this.deviceRef);
-    for (const mark of marks) writingIn(this.sitting).touched.add(mark);
-    forgetTables(this.sitting.memos, marks);
+    this.writing.tables.add(table);
+    evictTables(this.transaction.cache, [table]);
   }
 
   /** Marks a table as read. `from` does so itself. */
   noteRead(table: keyof Tables): void {
-    for (const mark of readMarks(table, this.deviceRef)) this.tablesRead.add(mark);
+    this.reads.tables.add(table);
+  }
+
+  protected get writing(): NonNullable<PracticeTransaction['writing']> {
+    if (!this.transaction.writing) throw new Error('A read may not write');
+    return this.transaction.writing;
   }
 
   private get untyped(): UntypedDb {
@@ -107,7 +140,7 @@ export class PracticeQueries {
 
   private narrow(query: Narrowable, table: string, expiry?: '>' | '<='): unknown {
     const owned = query.where(`${table}.practiceId`, '=', this.practice.id);
-    if (!expiry || !this.sitting.expiringTables.has(table)) return owned;
+    if (!expiry || !this.transaction.expiringTables.has(table)) return owned;
     return expiry === '>' ? owned.where(unexpired(this.now, table)) : owned.where(`${table}.expiresAt`, '<=', this.now);
   }
 }

@@ -4,7 +4,6 @@ import type {Route, Who} from '../../src/common/contract/route';
 import {secondFactorProblems, secondFactorRoutes} from '../../src/common/contract/secondFactor';
 import type {Instant} from '../../src/common/domain/time';
 import type {Claims} from '../adapters/crypto/tokens';
-import {prepared} from '../adapters/database/prepared';
 import type {Db} from '../adapters/database/tables';
 import {unexpired} from '../adapters/database/unexpired';
 import type {Caller, Patient} from '../core/caller';
@@ -32,28 +31,25 @@ export async function readCredentials(services: Services, deviceId: unknown, tok
   return {patient: isDevice ? {kind: 'patient', deviceRef: deviceRefOf(services, deviceId)} : undefined, claims};
 }
 
-const selectSession = prepared((db, {sid, practiceId, now}: {sid: string; practiceId: string; now: Instant}) =>
-  db
-    .selectFrom('sessions')
-    .innerJoin('accounts', 'accounts.id', 'sessions.accountId')
-    .leftJoin('members', join =>
-      join.onRef('members.accountId', '=', 'accounts.id').on('members.practiceId', '=', practiceId),
-    )
-    .leftJoin('practices', 'practices.id', 'members.practiceId')
-    .leftJoin('secondFactors', 'secondFactors.id', 'accounts.id')
-    .select(['sessions.accountId', 'accounts.email', 'members.practiceId', 'members.role'])
-    .select(['sessions.secondFactorAt', 'secondFactors.confirmedAt', 'practices.requireSecondFactor'])
-    .where('sessions.id', '=', sid)
-    .where(unexpired(now, 'sessions')),
-);
-
 async function holderOf(db: Db, now: Instant, claims: Claims, route: Route): Promise<Caller> {
   if ('displayId' in claims) {
     const display = await db.selectFrom('displays').select('id').where('id', '=', claims.displayId).executeTakeFirst();
     if (!display) throw unauthorized();
     return {kind: 'display', practiceId: claims.practiceId, displayId: display.id};
   }
-  const [session] = await selectSession(db, {sid: claims.sid, practiceId: claims.practiceId ?? '', now});
+  const session = await db
+    .selectFrom('sessions')
+    .innerJoin('accounts', 'accounts.id', 'sessions.accountId')
+    .leftJoin('members', join =>
+      join.onRef('members.accountId', '=', 'accounts.id').on('members.practiceId', '=', claims.practiceId ?? ''),
+    )
+    .leftJoin('practices', 'practices.id', 'members.practiceId')
+    .leftJoin('secondFactors', 'secondFactors.id', 'accounts.id')
+    .select(['sessions.accountId', 'accounts.email', 'members.practiceId', 'members.role'])
+    .select(['sessions.secondFactorAt', 'secondFactors.confirmedAt', 'practices.requireSecondFactor'])
+    .where('sessions.id', '=', claims.sid)
+    .where(unexpired(now, 'sessions'))
+    .executeTakeFirst();
   if (!session) throw unauthorized();
   const {accountId, email, practiceId, role} = session;
   const needsPractice = !route.who.includes('account');
@@ -76,7 +72,7 @@ function isOneOf(caller: Caller, who: Who): boolean {
 
 /** Who is calling this route. Session, second factor and membership are read each time, so a removal takes effect at once. */
 export async function authenticate(
-  db: () => Db,
+  db: Db,
   now: Instant,
   route: Route,
   {patient, claims}: Credentials,
@@ -84,7 +80,7 @@ export async function authenticate(
   const {who} = route;
   if (who.includes('anyone')) return {kind: 'anyone'};
   const asPatient = patient && (!claims || who.every(kind => kind === 'patient'));
-  const caller = asPatient ? patient : claims && (await holderOf(db(), now, claims, route));
+  const caller = asPatient ? patient : claims && (await holderOf(db, now, claims, route));
   if (!caller) throw unauthorized();
   if (!who.some(kind => isOneOf(caller, kind))) throw new Refusal(commonProblems.forbidden);
   return caller;

@@ -82,7 +82,7 @@ export async function dispatch(endpoint: Endpoint, request: AnyRequest, key: str
     });
 
   const read = async <Value>(work: (scope: Scope) => Value | Promise<Value>): Promise<Value> => {
-    const [value, readAt] = await store.recall(await practiceOf(endpoint, request), async scope => {
+    const [value, readAt] = await store.read(await practiceOf(endpoint, request), async scope => {
       refuseSuspended(scope, route);
       return [await work(scope), scope.rev] as const;
     });

@@ -5,7 +5,6 @@ import type {AnyRequest, ScopedEndpoint} from '../core/feature';
 import type {Refusal} from '../core/refusal';
 import type {Scope} from '../core/scope';
 import type {Services} from '../core/services';
-import {NOT_IN_MEMORY} from '../core/sitting';
 import {authenticate, type Credentials} from './authenticate';
 import {refuseSuspended, shapeAnswer} from './dispatch';
 import {asRefusal} from './errors';
@@ -119,18 +118,17 @@ export class Hub {
       const due = [...practice.feeds.values()].filter(
         feed => feed.due || changed.some(table => feed.tables?.has(table)),
       );
-      if (due.length > 0) await this.rebuild(practice, due, changed.length === 0 ? 'recall' : 'read');
+      if (due.length > 0) await this.rebuild(practice, due);
     }
     this.underWay.delete(practice.refreshing as Promise<void>);
     practice.refreshing = undefined;
   }
 
-  /** New subscribers can mostly be served from memory; after a change, that is not worth trying. */
-  private async rebuild(practice: Watched, feeds: Feed[], how: 'read' | 'recall'): Promise<void> {
+  private async rebuild(practice: Watched, feeds: Feed[]): Promise<void> {
     const {store, log} = this.services;
     for (const feed of feeds) feed.due = false;
     try {
-      const held = await store[how](practice.id, async scope => [
+      const held = await store.read(practice.id, async scope => [
         // Patients first: theirs are small, and the call is for them.
         ...(await this.publish(practice, feeds.filter(isPatients), scope)),
         ...(await this.publish(
@@ -170,16 +168,15 @@ export class Hub {
     let view: object;
     try {
       refuseSuspended(scope, endpoint.route);
-      const caller = await authenticate(() => scope.shared, scope.now, endpoint.route, credentials);
+      const caller = await authenticate(scope.shared, scope.now, endpoint.route, credentials);
       view = shapeAnswer(endpoint.route, caller, await endpoint.run({...request, caller, scope})) as object;
-      if ('practiceId' in caller) scope.tablesRead.add(caller.kind === 'staff' ? 'members' : 'displays');
+      if ('practiceId' in caller) scope.noteRead(caller.kind === 'staff' ? 'members' : 'displays');
     } catch (error) {
-      if (error === NOT_IN_MEMORY) throw error;
       const refusal = asRefusal(error, this.services.log, endpoint.route.path);
       if (refusal.status === 503) throw error;
       return void this.end(practice, feed, refusal);
     }
-    feed.tables = scope.tablesRead;
+    feed.tables = scope.reads.tables;
 
     const json = JSON.stringify(view);
     return {feed, subscribers, json, content: 'rev' in view ? json.replace(`"rev":${scope.rev}`, '') : json};

@@ -43,7 +43,7 @@ function mount(app: FastifyInstance, endpoint: Endpoint, services: Services): vo
       if (route.who.includes('anyone')) return void (request.caller = {kind: 'anyone'});
       const token = request.headers.authorization?.replace(/^bearer\s+/i, '');
       const credentials = await readCredentials(services, request.headers[HEADERS.device], token);
-      request.caller = await authenticate(() => services.database.db, services.clock(), route, credentials);
+      request.caller = await authenticate(services.database.db, services.clock(), route, credentials);
     },
     async handler(request, reply) {
       const {caller} = request;

@@ -138,7 +138,7 @@ class Connection implements Subscriber {
     const match = found(topics.find('GET', `/${topic}`));
     const endpoint = match.store as ScopedEndpoint;
     const request = {
-      caller: await authenticate(() => services.database.db, services.clock(), endpoint.route, credentials),
+      caller: await authenticate(services.database.db, services.clock(), endpoint.route, credentials),
       params: parseParams(match.params),
       query: parseInput(endpoint.route.query, match.searchParams),
       body: undefined,

@@ -1,6 +1,5 @@
-import {MINUTE, SECOND, type Instant} from '../../src/common/domain/time';
-import {prepared} from '../adapters/database/prepared';
-import type {Row} from '../adapters/database/tables';
+import {MINUTE, SECOND} from '../../src/common/domain/time';
+import type {Db, Row} from '../adapters/database/tables';
 import {unexpired} from '../adapters/database/unexpired';
 import {RetryLater, type Consumer} from '../core/feature';
 import type {Services} from '../core/services';
@@ -18,22 +17,8 @@ const GATHER = 10;
 
 const backoff = (attempts: number): number => Math.min(SECOND * 2 ** attempts, 5 * MINUTE) * (0.75 + Math.random() / 4);
 
-const selectDue = prepared((db, {consumer, now}: {consumer: string; now: Instant}) =>
-  db
-    .selectFrom('outbox')
-    .selectAll()
-    .where('consumer', '=', consumer)
-    .where('dueAt', '<=', now)
-    .where(unexpired(now))
-    .orderBy('dueAt')
-    .limit(eb => eb.lit(AT_ONCE)),
-);
-
-const lease = prepared((db, {ids, now, until}: {ids: string[]; now: Instant; until: Instant}) =>
-  db.updateTable('outbox').set({dueAt: until}).where('id', 'in', ids).where('dueAt', '<=', now).returning('id'),
-);
-
-const take = prepared((db, ids: string[]) => db.deleteFrom('outbox').where('id', 'in', ids).returning('id'));
+const take = (db: Db, ids: string[]): Promise<{id: string}[]> =>
+  db.deleteFrom('outbox').where('id', 'in', ids).returning('id').execute();
 
 /** Feeds one consumer, so that slow mail cannot delay a call. */
 export class OutboxWorker {
@@ -79,10 +64,16 @@ export class OutboxWorker {
   private async workWhileDue(): Promise<void> {
     while (this.again && !this.stopped && this.underWay.size < AT_ONCE) {
       this.again = false;
-      const due = await selectDue(this.services.database.db, {
-        consumer: this.consumer.name,
-        now: this.services.clock(),
-      });
+      const now = this.services.clock();
+      const due = await this.services.database.db
+        .selectFrom('outbox')
+        .selectAll()
+        .where('consumer', '=', this.consumer.name)
+        .where('dueAt', '<=', now)
+        .where(unexpired(now))
+        .orderBy('dueAt')
+        .limit(eb => eb.lit(AT_ONCE))
+        .execute();
       if (due.length === 0) continue;
       await ('apply' in this.consumer ? this.applyAll(this.consumer, due) : this.deliverAll(this.consumer, due));
       if (due.length === AT_ONCE) this.again = true;
@@ -117,7 +108,15 @@ export class OutboxWorker {
   private async deliverAll(consumer: Deliverer, due: Row<'outbox'>[]): Promise<void> {
     const {database, clock} = this.services;
     const ids = due.map(row => row.id);
-    const leased = await database.write(db => lease(db, {ids, now: clock(), until: clock() + LEASE}));
+    const leased = await database.write(db =>
+      db
+        .updateTable('outbox')
+        .set({dueAt: clock() + LEASE})
+        .where('id', 'in', ids)
+        .where('dueAt', '<=', clock())
+        .returning('id')
+        .execute(),
+    );
     for (const row of due.filter(({id}) => leased.some(taken => taken.id === id))) {
       const delivery: Promise<void> = consumer
         .deliver(row.event, row)

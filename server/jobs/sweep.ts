@@ -2,7 +2,6 @@ import {setImmediate as letRequestsIn} from 'node:timers/promises';
 import type {SelectQueryBuilder} from 'kysely';
 import {MINUTE, type Instant} from '../../src/common/domain/time';
 import type {TableName} from '../adapters/database/database';
-import {prepared, preparedByTable} from '../adapters/database/prepared';
 import type {Db, Tables} from '../adapters/database/tables';
 import type {Job} from '../core/feature';
 import type {Services} from '../core/services';
@@ -57,10 +56,6 @@ async function sweepPractices(services: Services, tables: TableName[]): Promise<
   );
 }
 
-const deleteRow = preparedByTable((table: AnyOtherTable) =>
-  prepared((db, id: string) => db.deleteFrom(table).where('id', '=', id)),
-);
-
 async function sweepTable({database, clock}: Services, table: AnyOtherTable): Promise<void> {
   const now = clock();
   const expired = (db: Db): SelectQueryBuilder<Tables, AnyOtherTable, {id: string}> =>
@@ -75,7 +70,7 @@ async function sweepTable({database, clock}: Services, table: AnyOtherTable): Pr
         .execute();
       const endsAt = performance.now() + LONGEST_STEP;
       for (const {id} of rows) {
-        await deleteRow(table)(db, id);
+        await db.deleteFrom(table).where('id', '=', id).execute();
         if (performance.now() > endsAt) break;
       }
       return rows.length > 0;

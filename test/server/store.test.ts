@@ -1,11 +1,13 @@
 import {expect, onTestFinished, test} from 'vitest';
+import {cached} from '../../server/core/cached';
 import {addCard} from '../../server/features/cards/cards';
 import {addRoom, listRooms} from '../../server/features/rooms/rooms';
 import {openServices} from '../../server/openServices';
 import {testServer} from '../support/onBothDatabases';
+import {stoppedClock} from './trust/busyPractice';
 
-async function practiceStore() {
-  const server = await testServer();
+async function practiceStore(options?) {
+  const server = await testServer(options);
   const {id} = await server.createPractice();
   const {store, database} = server.services;
   const stored = async () =>
@@ -29,15 +31,15 @@ test('of writes that arrive together, one that fails takes back only its own wor
   const seen = outcomes.flatMap(outcome => (outcome.status === 'fulfilled' ? [outcome.value.sort().join('')] : []));
   expect(seen).toContain('AC');
   expect(await stored()).toEqual(['A', 'C']);
-  expect((await store.recall(id, listRooms)).map(room => room.name).sort()).toEqual(['A', 'C']);
+  expect((await store.read(id, listRooms)).map(room => room.name).sort()).toEqual(['A', 'C']);
 });
 
-test('a query that is compiled once keeps to each practice, and to the clock', async () => {
+test('a query keeps to each practice, and to the clock', async () => {
   const {server, id, store} = await practiceStore();
   const other = await server.createPractice();
   const expiresAt = server.clock.now() + 60_000;
   await store.write(id, scope => scope.insertRow('deviceBlocks', {id: 'block', blockedRef: 'ref', expiresAt}));
-  const find = (practiceId: string) => store.recall(practiceId, scope => scope.findRow('deviceBlocks', 'block'));
+  const find = (practiceId: string) => store.read(practiceId, scope => scope.findRow('deviceBlocks', 'block'));
 
   await store.write(other.id, scope => scope.updateRow('deviceBlocks', 'block', {blockedRef: 'changed'}));
 
@@ -47,7 +49,7 @@ test('a query that is compiled once keeps to each practice, and to the clock', a
   expect(await find(id)).toBeUndefined();
 });
 
-test('a read may not use a write that is already compiled', async () => {
+test('a read may not write', async () => {
   const {id, store, stored} = await practiceStore();
   const insert = (name: string) => scope => scope.insertRow('rooms', {id: name, name, busyUntil: 0, sortIndex: 0});
   await store.write(id, insert('A'));
@@ -56,28 +58,43 @@ test('a read may not use a write that is already compiled', async () => {
   expect(await stored()).toEqual(['A']);
 });
 
-test("a write for one device leaves another's view alone, and a write for all does not", async () => {
-  const {id, store} = await practiceStore();
+test('a cached result is loaded again after a write to its table, and only then', async () => {
+  const {id, store} = await practiceStore({clock: stoppedClock()});
   const loads: string[] = [];
-  const cardsOf = (deviceRef: string) =>
-    store.read(id, scope =>
-      scope.remember(deviceRef, fresh => (loads.push(deviceRef), fresh.rowsOfDevice('cards', deviceRef))),
-    );
+  const load = cached((scope, deviceRef: string) => (loads.push(deviceRef), scope.rowsOfDevice('cards', deviceRef)));
+  const cardsOf = (deviceRef: string) => store.read(id, scope => load(scope, deviceRef));
   const counts = async () => [(await cardsOf('01')).length, (await cardsOf('02')).length];
   await counts();
+  await store.write(id, scope => addRoom(scope, 'A'));
+  await counts();
+  expect(loads).toEqual(['01', '02']);
 
   await store.write(id, scope => addCard(scope, {type: 'notice', kind: 'broadcast', deviceRef: '02'}));
   expect(await counts()).toEqual([0, 1]);
-  expect(loads).toEqual(['01', '02', '02']);
 
   await store.write(id, scope => scope.delete('cards').execute());
   expect(await counts()).toEqual([0, 0]);
 });
 
+test('a cached result ends with the minute, and with the first of its rows to expire, also inside another', async () => {
+  const {server, id, store} = await practiceStore({clock: stoppedClock()});
+  const start = server.clock.now();
+  await store.write(id, scope => scope.insertRow('deviceBlocks', {id: 'a', blockedRef: 'a', expiresAt: start + 5000}));
+  const blocks = cached(scope => scope.from('deviceBlocks').selectAll().execute());
+  const summary = cached(async scope => [(await blocks(scope)).length, scope.now - start]);
+  const at = (milliseconds: number) => (server.clock.set(start + milliseconds), store.read(id, summary));
+
+  expect(await at(0)).toEqual([1, 0]);
+  expect(await at(4999)).toEqual([1, 0]);
+  expect(await at(5000)).toEqual([0, 5000]);
+  expect(await at(59_999)).toEqual([0, 5000]);
+  expect(await at(60_000)).toEqual([0, 60_000]);
+});
+
 test.each([
   ['the commit', async () => {}],
   ['another query', scope => listRooms(scope)],
-])('a statement that fails unseen before %s fails its write with that cause, and harms no other', async (_, goOn) => {
+])('a statement that fails before %s fails its write with that cause, and harms no other', async (_, goOn) => {
   const {id, store, stored} = await practiceStore();
   const room = (name: string) => ({id: name, name, busyUntil: 0, sortIndex: 0});
   const write = (...names: string[]) =>
@@ -90,7 +107,7 @@ test.each([
   await write('C');
 
   expect(await stored()).toEqual(['C']);
-  expect((await store.recall(id, listRooms)).map(({name}) => name)).toEqual(['C']);
+  expect((await store.read(id, listRooms)).map(({name}) => name)).toEqual(['C']);
 });
 
 test('reads that arrive together each get their own practice, as another server has just left it', async () => {
@@ -100,9 +117,7 @@ test('reads that arrive together each get their own practice, as another server 
   onTestFinished(elsewhere.close);
   const names = async () =>
     (
-      await Promise.allSettled(
-        [id, 'unknown', other.id, id].map(one => store.recall(one, scope => scope.practice.name)),
-      )
+      await Promise.allSettled([id, 'unknown', other.id, id].map(one => store.read(one, scope => scope.practice.name)))
     ).map(outcome => (outcome.status === 'fulfilled' ? outcome.value : outcome.reason.status));
   expect(await names()).toEqual(['Praxis Nord', 404, 'Praxis Süd', 'Praxis Nord']);
 

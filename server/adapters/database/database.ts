@@ -26,12 +26,11 @@ export interface Engine {
   read<T>(work: (db: Db) => Promise<T>): Promise<T>;
   /** A long read, which also stays consistent beside a server in another process. */
   snapshot<T>(work: (db: Db) => Promise<T>): Promise<T>;
-  /** Writes that are given the same `db` are committed together. */
   write<T>(work: (db: Db) => Promise<T>): Promise<T>;
   /** Inside a write: keeps out every other write that names the same lock, until this one ends. */
   lock(db: Db, name: string): Promise<void>;
   /** Inside a write: tells the other processes, once it commits. */
-  announce(db: Db, change: Change): Promise<void>;
+  notify(db: Db, change: Change): Promise<void>;
   listen(onChange: (change: Change) => void, onMissed: () => void): Promise<void>;
   /** Moves the log into the main file now. SQLite does so by itself only in steps large enough to hold requests up. */
   flush(): Promise<void>;

@@ -1,12 +1,10 @@
 import {randomUUID} from 'node:crypto';
-import {CompiledQuery, Kysely, PostgresAdapter, PostgresIntrospector, PostgresQueryCompiler, sql} from 'kysely';
+import {Kysely, PostgresDialect, sql} from 'kysely';
 import pg from 'pg';
 import {SECOND} from '../../../src/common/domain/time';
 import type {Log} from '../../core/log';
 import {messageOf, SetupError} from '../../core/setupError';
-import {answerless} from './answerless';
 import type {Change, Engine, Use} from './database';
-import {pipeliningDriver} from './postgresDriver';
 import {listenForever} from './postgresListener';
 import type {Tables} from './tables';
 
@@ -28,18 +26,11 @@ export async function openPostgres(connectionString: string, log: Log, use: Use)
     keepAlive: true,
     application_name: `waiting-room ${use}`,
   };
-  const pool = new pg.Pool({...settings, pipeline: true, onConnect: use === 'server' ? limitSilence : undefined});
+  const pool = new pg.Pool({...settings, onConnect: use === 'server' ? limitSilence : undefined});
   // A connection that breaks fails its query too; unheard, the event would end the process.
   pool.on('error', () => {});
   pool.on('connect', client => client.on('error', err => log.warn({task: 'database', err}, 'connection lost')));
-  const db = new Kysely<Tables>({
-    dialect: {
-      createDriver: () => pipeliningDriver(pool),
-      createAdapter: () => new PostgresAdapter(),
-      createQueryCompiler: () => new PostgresQueryCompiler(),
-      createIntrospector: inspected => new PostgresIntrospector(inspected),
-    },
-  });
+  const db = new Kysely<Tables>({dialect: new PostgresDialect({pool})});
 
   const {rows} = await sql<{schema: string}>`select current_schema() as schema`
     .execute(db)
@@ -72,9 +63,8 @@ export async function openPostgres(connectionString: string, log: Log, use: Use)
     snapshot: read,
     write: work => db.transaction().execute(work),
     lock: async (within, name) => void (await sql`select pg_advisory_xact_lock(hashtext(${name}))`.execute(within)),
-    async announce(within, change) {
-      const notify = CompiledQuery.raw('select pg_notify($1, $2)', [CHANNEL, JSON.stringify({sender, change})]);
-      await within.executeQuery(answerless(notify));
+    async notify(within, change) {
+      await sql`select pg_notify(${CHANNEL}, ${JSON.stringify({sender, change})})`.execute(within);
     },
     async listen(onChange, onMissed) {
       const onMessage = (payload: string): void => {

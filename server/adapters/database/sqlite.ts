@@ -95,10 +95,23 @@ export function openSqlite(dataDir: string, use: Use): Engine {
     memoMethod: text => prepare(file, text),
   });
   const database = {prepare: (text: string) => statements.memo(text), close: () => void file.close()};
-  const db = new Kysely<Tables>({dialect: new SqliteDialect({database})});
+  const dialect = new SqliteDialect({database});
+  const driver = dialect.createDriver();
+  const db = new Kysely<Tables>({dialect: Object.assign(dialect, {createDriver: () => driver})});
+  // For whoever holds the connection. `db.connection()` would make such an instance anew for every request.
+  const holder = new Kysely<Tables>({dialect: new SqliteDialect({database})});
+
+  async function alone<T>(work: (db: Db) => Promise<T>): Promise<T> {
+    const connection = await driver.acquireConnection();
+    try {
+      return await work(holder);
+    } finally {
+      await driver.releaseConnection(connection);
+    }
+  }
 
   const transaction = <T>(begin: string, work: (db: Db) => Promise<T>): Promise<T> =>
-    db.connection().execute(async connection => {
+    alone(async connection => {
       statements.memo(begin).run([]);
       try {
         const result = await work(connection);
@@ -129,17 +142,17 @@ export function openSqlite(dataDir: string, use: Use): Engine {
   return {
     db,
     locksRows: false,
-    read: work => db.connection().execute(work),
+    read: alone,
     snapshot: work => transaction('begin', work),
     write: work => commits.write(work),
     tableNames: sql`select name from sqlite_master where type = 'table' order by rowid`,
     lock: async () => {},
-    announce: async () => {},
+    notify: async () => {},
     listen: async () => {},
-    flush: () => db.connection().execute(async () => void file.pragma('wal_checkpoint(passive)')),
+    flush: () => alone(async () => void file.pragma('wal_checkpoint(passive)')),
     // Waiting for a running backup would stall every request; the next sweep tries again.
     scrub: () =>
-      db.connection().execute(async () => {
+      alone(async () => {
         file.pragma('busy_timeout = 0');
         try {
           file.pragma('wal_checkpoint(truncate)');
@@ -149,7 +162,7 @@ export function openSqlite(dataDir: string, use: Use): Engine {
       }),
     async close() {
       await commits.idle();
-      await db.connection().execute(async () => {});
+      await alone(async () => {});
       await db.destroy();
       lock?.close();
     },

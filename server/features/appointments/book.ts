@@ -8,7 +8,6 @@ import type {Sealed} from '../../adapters/crypto/seal';
 import type {Row} from '../../adapters/database/tables';
 import {refuseFutureBirth} from '../../core/birthDate';
 import {Refusal} from '../../core/refusal';
-import {preparedInPractice} from '../../core/preparedInPractice';
 import type {Scope} from '../../core/scope';
 import {refuseBlocked} from '../tickets/blocks';
 import {moveCards, tellPatient} from './bookingCards';
@@ -27,19 +26,19 @@ interface Details {
 }
 
 /** Staff are not bound by notice, horizon or closed days. */
-const markUnlessOver = preparedInPractice((scope, id: string) =>
+const markUnlessOver = (scope: Scope, id: string): Promise<SlotRow | undefined> =>
   scope
     .update('slots')
     .set({state: 'booked'})
     .where('id', '=', id)
     .where('state', '=', 'free')
     .where(endsAfter(scope.now))
-    .returningAll(),
-);
+    .returningAll()
+    .executeTakeFirst();
 
 /** The compare-and-set from free to booked. A later refusal rolls it back. */
 async function takeSlot(scope: Scope, caller: Booker, slotId: string): Promise<SlotRow> {
-  const slot = caller.kind === 'staff' ? (await markUnlessOver(scope, slotId))[0] : await takeOffered(scope, slotId);
+  const slot = await (caller.kind === 'staff' ? markUnlessOver : takeOffered)(scope, slotId);
   if (!slot) {
     const {state} = await findSlot(scope, slotId);
     throw new Refusal(state === 'free' ? bookingProblems.slot_not_bookable : bookingProblems.slot_taken);

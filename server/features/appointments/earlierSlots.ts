@@ -1,4 +1,3 @@
-import {preparedInPractice} from '../../core/preparedInPractice';
 import type {Scope} from '../../core/scope';
 import {removeCards, tellPatient} from './bookingCards';
 import {findOffered, listFreeSlots} from './freeSlots';
@@ -6,12 +5,11 @@ import {updateBooking} from './queries';
 import type {BookingRow, SlotRow} from './tables';
 import {withStates} from './ticketLink';
 
-const selectWishing = preparedInPractice((scope, queueId: string) =>
-  scope.from('bookings').selectAll().where('wantsEarlier', '=', true).where('queueId', '=', queueId),
-);
-
 const wishing = async (scope: Scope, queueId: string): Promise<BookingRow[]> =>
-  withStates(scope, await selectWishing(scope, queueId));
+  withStates(
+    scope,
+    await scope.from('bookings').selectAll().where('wantsEarlier', '=', true).where('queueId', '=', queueId).execute(),
+  );
 
 export async function withdrawOffer(scope: Scope, booking: BookingRow): Promise<BookingRow> {
   await removeCards(scope, booking, ({kind}) => kind === 'earlier_slot');

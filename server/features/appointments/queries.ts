@@ -2,6 +2,7 @@ import type {Expression, ExpressionBuilder, SqlBool} from 'kysely';
 import type {StaffBooking} from '../../../src/common/contract/bookings';
 import {instantOf, iso, MINUTE, type Day, type Instant} from '../../../src/common/domain/time';
 import type {Row, Tables} from '../../adapters/database/tables';
+import {cached} from '../../core/cached';
 import type {Patient, Staff} from '../../core/caller';
 import {found} from '../../core/refusal';
 import type {Scope} from '../../core/scope';
@@ -60,9 +61,11 @@ function standingRows(scope: Scope, from?: Day, until = from): Promise<Row<'book
 export const standingBookings = async (scope: Scope, from?: Day, until = from): Promise<BookingRow[]> =>
   withStates(scope, await standingRows(scope, from, until));
 
+const rowsOfDay = cached((scope, day: Day) => standingRows(scope, day));
+
 /** A day's bookings that are not checked in, earliest first, late ones included. */
 export async function bookingsDue(scope: Scope, day: Day): Promise<BookingRow[]> {
-  const rows = await scope.remember(`bookings/${day}`, fresh => standingRows(fresh, day));
+  const rows = await rowsOfDay(scope, day);
   return (await withStates(scope, rows)).filter(({state}) => state === 'booked');
 }
 

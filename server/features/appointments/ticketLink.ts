@@ -1,6 +1,7 @@
 // A check-in only links a booking to a ticket. Whether the booking counts as checked in is read from that ticket.
 import {bookingStateAt} from '../../../src/common/domain/booking';
 import type {Row} from '../../adapters/database/tables';
+import {cached} from '../../core/cached';
 import type {Scope} from '../../core/scope';
 import {removeCards} from './bookingCards';
 import type {BookingRow} from './tables';
@@ -12,17 +13,13 @@ declare module '../../core/events' {
   }
 }
 
-type LinkedTicket = Pick<Row<'tickets'>, 'id' | 'state' | 'calledAt' | 'endReason' | 'expiresAt'>;
-
-/** Read once for all the bookings and views of a practice. */
-const ticketStates = (scope: Scope): Promise<LinkedTicket[]> =>
-  scope.remember('ticketStates', fresh =>
-    fresh.from('tickets').select(['id', 'state', 'calledAt', 'endReason', 'expiresAt']).execute(),
-  );
+const ticketStates = cached(scope =>
+  scope.from('tickets').select(['id', 'state', 'calledAt', 'endReason', 'expiresAt']).execute(),
+);
 
 export async function withStates(scope: Scope, rows: readonly Row<'bookings'>[]): Promise<BookingRow[]> {
   const all = rows.some(({ticketId}) => ticketId) ? await ticketStates(scope) : [];
-  const tickets = new Map(all.filter(({expiresAt}) => expiresAt > scope.now).map(ticket => [ticket.id, ticket]));
+  const tickets = new Map(all.map(ticket => [ticket.id, ticket]));
   return rows.map(row => ({
     ...row,
     ...bookingStateAt(scope.now, scope.practice.timeZone, row, tickets.get(row.ticketId ?? '')),

@@ -2,7 +2,7 @@ import type {JSONColumnType} from 'kysely';
 import {HISTORY_DAYS, type DayLesson} from '../../../src/common/domain/forecast';
 import type {HourCounts} from '../../../src/common/domain/statistics';
 import type {Day, Instant} from '../../../src/common/domain/time';
-import type {Scope} from '../../core/scope';
+import {cached} from '../../core/cached';
 
 declare module '../../adapters/database/tables' {
   interface Tables {
@@ -21,16 +21,15 @@ declare module '../../adapters/database/tables' {
 }
 
 /** What the queue's working days before `day` taught, the latest first. */
-export const historyOf = (scope: Scope, queueId: string, day: Day): Promise<DayLesson[]> =>
-  scope.remember(`history/${queueId}/${day}`, async fresh => {
-    const rows = await fresh
-      .from('queueDays')
-      .select('lesson')
-      .where('queueId', '=', queueId)
-      .where('day', '<', day)
-      .where('lesson', 'is not', null)
-      .orderBy('day', 'desc')
-      .limit(HISTORY_DAYS)
-      .execute();
-    return rows.flatMap(({lesson}) => lesson ?? []);
-  });
+export const historyOf = cached(async (scope, queueId: string, day: Day): Promise<DayLesson[]> => {
+  const rows = await scope
+    .from('queueDays')
+    .select('lesson')
+    .where('queueId', '=', queueId)
+    .where('day', '<', day)
+    .where('lesson', 'is not', null)
+    .orderBy('day', 'desc')
+    .limit(HISTORY_DAYS)
+    .execute();
+  return rows.flatMap(({lesson}) => lesson ?? []);
+});

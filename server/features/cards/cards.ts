@@ -3,6 +3,7 @@ import type {Card, CARD_KINDS, CardKind, CardType, Trigger} from '../../../src/c
 import {iso, RETENTION, type Instant} from '../../../src/common/domain/time';
 import type {Sealed} from '../../adapters/crypto/seal';
 import type {Row} from '../../adapters/database/tables';
+import {cached} from '../../core/cached';
 import {found} from '../../core/refusal';
 import type {Scope} from '../../core/scope';
 
@@ -57,12 +58,11 @@ export type CardReader = (scope: Scope, card: OpenCard) => Promise<OpenCard | un
 
 export const openCard = (scope: Scope, row: Row<'cards'>): OpenCard => ({...row, ...scope.open(row, 'content')});
 
-/** Oldest first. Remembered, because a device's cards are read again whenever the queue moves. */
-const storedCards = (scope: Scope, deviceRef: string): Promise<OpenCard[]> =>
-  scope.remember(`cards/${deviceRef}`, async fresh => {
-    const rows = await fresh.from('cards').selectAll().where('deviceRef', '=', deviceRef).execute();
-    return rows.sort((a, b) => a.rev - b.rev || (a.id < b.id ? -1 : 1)).map(row => openCard(fresh, row));
-  });
+/** Oldest first. Cached, because a device's cards are read again whenever the queue moves. */
+const storedCards = cached(async (scope, deviceRef: string) => {
+  const rows = await scope.rowsOfDevice('cards', deviceRef);
+  return rows.sort((a, b) => a.rev - b.rev || (a.id < b.id ? -1 : 1)).map(row => openCard(scope, row));
+});
 
 /** Cards that would say the same, such as two invitations to one form, have the same subject. */
 const subjectOf = ({id, type, kind, refId}: OpenCard): string =>
@@ -72,7 +72,7 @@ const subjectOf = ({id, type, kind, refId}: OpenCard): string =>
 export async function listCards(scope: Scope, deviceRef: string, readers: readonly CardReader[]): Promise<Card[]> {
   const bySubject = new Map<string, OpenCard>();
   for (const stored of await storedCards(scope, deviceRef)) {
-    let card = stored.expiresAt > scope.now ? stored : undefined;
+    let card: OpenCard | undefined = stored;
     for (const read of readers) card &&= await read(scope, card);
     if (!card) continue;
     bySubject.delete(subjectOf(card));
@@ -90,7 +90,7 @@ export async function listCards(scope: Scope, deviceRef: string, readers: readon
 /** With the earlier cards on its subject, which would otherwise show in its place. */
 export async function dismissCard(scope: Scope, deviceRef: string, id: string): Promise<void> {
   const cards = await storedCards(scope, deviceRef);
-  const card = found(cards.find(each => each.id === id && each.expiresAt > scope.now));
+  const card = found(cards.find(each => each.id === id));
   const ids = cards.filter(other => subjectOf(other) === subjectOf(card)).map(other => other.id);
   await scope.delete('cards').where('id', 'in', ids).execute();
   await scope.emit({type: 'card_dismissed', kind: card.kind, refId: card.refId});

@@ -6,7 +6,6 @@ import type {ReplyPreset} from '../../../src/common/domain/presets';
 import {iso, RETENTION} from '../../../src/common/domain/time';
 import type {Row} from '../../adapters/database/tables';
 import {found, Refusal} from '../../core/refusal';
-import {preparedInPractice} from '../../core/preparedInPractice';
 import type {Scope} from '../../core/scope';
 
 type ThreadRow = Row<'threads'>;
@@ -56,13 +55,10 @@ export async function openThread(scope: Scope, {deviceRef, language}: Correspond
   return thread;
 }
 
-const messagesIn = preparedInPractice((scope, threadId: string) =>
-  scope.from('messages').selectAll().where('threadId', '=', threadId).orderBy('position'),
-);
-
 export async function listMessages(scope: Scope, thread: ThreadRow | undefined): Promise<Message[]> {
   if (!thread) return [];
-  return (await messagesIn(scope.onlyFor(thread.deviceRef), thread.id)).map(row => messageView(scope, row));
+  const rows = await scope.from('messages').selectAll().where('threadId', '=', thread.id).orderBy('position').execute();
+  return rows.map(row => messageView(scope, row));
 }
 
 interface NewMessage {
@@ -92,17 +88,15 @@ async function append(scope: Scope, thread: ThreadRow, message: NewMessage): Pro
     expiresAt: scope.now + RETENTION,
   };
   await scope.insertRow('messages', row);
-  await scope
-    .onlyFor(thread.deviceRef)
-    .updateRow('threads', thread.id, {
-      language: thread.language,
-      automatic: thread.automatic && automatic,
-      lastPosition: row.position,
-      lastMessageId: id,
-      namingMessageId: patientName ? id : thread.namingMessageId,
-      rev: scope.rev,
-      expiresAt: Math.max(thread.expiresAt, row.expiresAt),
-    });
+  await scope.updateRow('threads', thread.id, {
+    language: thread.language,
+    automatic: thread.automatic && automatic,
+    lastPosition: row.position,
+    lastMessageId: id,
+    namingMessageId: patientName ? id : thread.namingMessageId,
+    rev: scope.rev,
+    expiresAt: Math.max(thread.expiresAt, row.expiresAt),
+  });
   return messageView(scope, row);
 }
 
@@ -138,7 +132,6 @@ export async function markRead(scope: Scope, thread: ThreadRow, sender: Message[
   const seen = scope.from('messages').select('position').where('threadId', '=', thread.id).where('id', '=', upTo);
   const {position} = found(await seen.executeTakeFirst());
   await scope
-    .onlyFor(thread.deviceRef)
     .update('messages')
     .set({read: true})
     .where('threadId', '=', thread.id)

@@ -38,30 +38,23 @@ async function latestTickets(scope: Scope): Promise<Map<string | null, Row<'tick
 
 /** A name is never copied into a thread: it is read from the record that the patient sent it with. */
 export async function listThreads(scope: Scope): Promise<Thread[]> {
-  const {threads, messages, unread} = await scope.remember('inbox', loadInbox);
+  const {threads, messages, unread} = await loadInbox(scope);
   const tickets = await latestTickets(scope);
-  const lives = (expiresAt: Instant): boolean => expiresAt > scope.now;
-  const message = (id: string | null): Row<'messages'> | undefined => {
-    const row = id ? messages.get(id) : undefined;
-    return row && lives(row.expiresAt) ? row : undefined;
-  };
-  return threads
-    .filter(thread => lives(thread.expiresAt))
-    .map(thread => {
-      const ticket = tickets.get(thread.deviceRef);
-      const naming = message(thread.namingMessageId) ?? ticket;
-      const last = message(thread.lastMessageId);
-      const waiting = unread.get(thread.id)?.filter(lives) ?? [];
-      return {
-        id: thread.id,
-        patientName: naming ? scope.open(naming, 'patientName') : null,
-        unread: waiting.length,
-        unreadExpiresAt: isoOrNull(waiting[0] ?? null),
-        language: thread.language,
-        ticketId: ticket?.id ?? null,
-        automatic: thread.automatic,
-        last: last ? messageView(scope, last) : null,
-        expiresAt: iso(thread.expiresAt),
-      };
-    });
+  return threads.map(thread => {
+    const ticket = tickets.get(thread.deviceRef);
+    const naming = messages.get(thread.namingMessageId ?? '') ?? ticket;
+    const last = messages.get(thread.lastMessageId ?? '');
+    const waiting = unread.get(thread.id) ?? [];
+    return {
+      id: thread.id,
+      patientName: naming ? scope.open(naming, 'patientName') : null,
+      unread: waiting.length,
+      unreadExpiresAt: isoOrNull(waiting[0] ?? null),
+      language: thread.language,
+      ticketId: ticket?.id ?? null,
+      automatic: thread.automatic,
+      last: last ? messageView(scope, last) : null,
+      expiresAt: iso(thread.expiresAt),
+    };
+  });
 }

@@ -115,7 +115,7 @@ export class Mirror {
         exists = true;
         const documents = await documentsOf(scope, this.services);
         const versions = [...documents.values()].map(({version}) => version);
-        return {documents, tables: scope.tablesRead, digest: keys.hash('mirror', `${scope.rev} ${versions.join()}`)};
+        return {documents, tables: scope.reads.tables, digest: keys.hash('mirror', `${scope.rev} ${versions.join()}`)};
       });
     } catch (error) {
       if (exists || !isNotFound(error)) throw error;

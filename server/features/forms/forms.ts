@@ -10,9 +10,7 @@ import type {Scope} from '../../core/scope';
 const EARLIER_VERSIONS_KEPT = 90 * DAY;
 
 export const listForms = (scope: Scope): Promise<Form[]> =>
-  scope.remember('forms', fresh =>
-    fresh.from('forms').select(['id', 'title', 'fields', 'published', 'version']).orderBy('sortIndex').execute(),
-  );
+  scope.from('forms').select(['id', 'title', 'fields', 'published', 'version']).orderBy('sortIndex').execute();
 
 export const publishedForms = async (scope: Scope): Promise<Form[]> =>
   (await listForms(scope)).filter(form => form.published);

@@ -27,7 +27,7 @@ const summaryOf = (scope: Scope, row: Pick<Row<'submissions'>, (typeof SUMMARY)[
 });
 
 export async function listSubmissions(scope: Scope, deviceRef?: string): Promise<SubmissionSummary[]> {
-  const all = scope.onlyFor(deviceRef).from('submissions').select(SUMMARY).orderBy('rev');
+  const all = scope.from('submissions').select(SUMMARY).orderBy('rev');
   const rows = await (deviceRef ? all.where('deviceRef', '=', deviceRef) : all).execute();
   return rows.map(row => summaryOf(scope, row));
 }

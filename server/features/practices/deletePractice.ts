@@ -17,7 +17,7 @@ export async function deletePractice({store, database}: Services, practiceId: st
     const last = {practiceId, rev: await raiseRevision(db, practiceId), tables: ['practices']};
     await sayFarewell(transaction, practiceId);
     await db.deleteFrom('practices').where('id', '=', practiceId).execute();
-    await database.announce(db, last);
+    await database.notify(db, last);
     enqueue({type: 'practice_deleted', practiceId});
     return last;
   });

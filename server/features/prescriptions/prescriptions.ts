@@ -55,7 +55,7 @@ export const findPrescription = async (scope: Scope, id: string): Promise<Row<'p
   found(await scope.from('prescriptions').selectAll().where('id', '=', id).executeTakeFirst());
 
 export async function listPrescriptions(scope: Scope, deviceRef?: string): Promise<StaffPrescription[]> {
-  const all = scope.onlyFor(deviceRef).from('prescriptions').selectAll().orderBy('rev');
+  const all = scope.from('prescriptions').selectAll().orderBy('rev');
   const rows = await (deviceRef ? all.where('deviceRef', '=', deviceRef) : all).execute();
   return rows.map(row => viewOf(scope, row));
 }
@@ -71,19 +71,17 @@ export async function requestPrescription(
     throw new Refusal(prescriptionProblems.prescription_limit);
   }
   const id = randomUUID();
-  const added = scope
-    .onlyFor(sender.deviceRef)
-    .insert('prescriptions', {
-      ...sender,
-      id,
-      request: scope.seal(id, 'request', {patientName, birthDate, medication, note}),
-      state: 'open',
-      cardNeeded: false,
-      details: scope.seal(id, 'details', NO_DETAILS),
-      rev: scope.rev,
-      createdAt: scope.now,
-      expiresAt: scope.now + RETENTION,
-    });
+  const added = scope.insert('prescriptions', {
+    ...sender,
+    id,
+    request: scope.seal(id, 'request', {patientName, birthDate, medication, note}),
+    state: 'open',
+    cardNeeded: false,
+    details: scope.seal(id, 'details', NO_DETAILS),
+    rev: scope.rev,
+    createdAt: scope.now,
+    expiresAt: scope.now + RETENTION,
+  });
   return viewOf(scope, await added.returningAll().executeTakeFirstOrThrow());
 }
 

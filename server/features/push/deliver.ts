@@ -1,5 +1,4 @@
 import {MINUTE, RETENTION, SECOND, type Instant} from '../../../src/common/domain/time';
-import {prepared} from '../../adapters/database/prepared';
 import type {Receipt} from '../../adapters/push/push';
 import {RetryLater, type Delivery} from '../../core/feature';
 import type {Scope} from '../../core/scope';
@@ -11,10 +10,6 @@ import {PUSH_WORDS} from './words';
 
 const FIRST_WAIT = 10 * SECOND;
 const LONGEST_WAIT = 15 * MINUTE;
-
-const selectAddress = prepared((db, deviceRef: string) =>
-  db.selectFrom('pushAddresses').selectAll().where('deviceRef', '=', deviceRef),
-);
 
 /** As FCM asks: Retry-After in seconds or as a date; else a minute after a 429, and a growing wait from ten seconds. */
 function waitAfter(
@@ -40,7 +35,11 @@ export async function deliverNews(
 export async function sendNews(services: Services, {createdAt, attempts}: Delivery, news: News): Promise<void> {
   const {store, database, keys, clock, log} = services;
   const {deviceRef, data, tag, urgent} = news;
-  const [row] = await selectAddress(database.db, deviceRef);
+  const row = await database.db
+    .selectFrom('pushAddresses')
+    .selectAll()
+    .where('deviceRef', '=', deviceRef)
+    .executeTakeFirst();
   const endsAt = endOfNews(news, createdAt);
   if (!row || endsAt <= clock()) return;
 

@@ -1,41 +1,33 @@
-import {preparedByTable} from '../../adapters/database/prepared';
+import type {SelectQueryBuilder} from 'kysely';
+import type {Tables} from '../../adapters/database/tables';
 import {unexpired} from '../../adapters/database/unexpired';
-import {preparedInPractice} from '../../core/preparedInPractice';
 import {isNotFound} from '../../core/refusal';
 import type {Scope} from '../../core/scope';
 import type {Transaction} from '../../core/store';
 
-const selectWithPush = preparedInPractice((scope, _: void) => {
-  scope.noteRead('pushAddresses');
-  return scope.shared
-    .selectFrom('pushAddresses')
-    .select('deviceRef')
-    .where('deviceRef', 'in', scope.from('tickets').select('deviceRef'));
-});
+const withAddress = (
+  scope: Scope,
+  devices: SelectQueryBuilder<Tables, 'cards' | 'tickets', {deviceRef: string | null}>,
+): Promise<{deviceRef: string}[]> =>
+  scope.shared.selectFrom('pushAddresses').select('deviceRef').where('deviceRef', 'in', devices).execute();
 
 /** The devices with a ticket in this practice that a push can reach. */
-export const devicesWithPush = (scope: Scope): Promise<ReadonlySet<string>> =>
-  scope.remember('devicesWithPush', async fresh => new Set((await selectWithPush(fresh)).map(row => row.deviceRef)));
-
-const selectAddressFor = preparedByTable((table: 'cards' | 'messages') =>
-  preparedInPractice((scope, id: string) =>
-    scope.shared
-      .selectFrom('pushAddresses')
-      .select('id')
-      .where(
-        'deviceRef',
-        'in',
-        scope
-          .from(table as 'cards')
-          .select('deviceRef')
-          .where('id', '=', id),
-      ),
-  ),
-);
+export async function devicesWithPush(scope: Scope): Promise<ReadonlySet<string>> {
+  scope.noteRead('pushAddresses');
+  return new Set((await withAddress(scope, scope.from('tickets').select('deviceRef'))).map(row => row.deviceRef));
+}
 
 /** Whether a push can reach the device that this row belongs to. */
 export const canReach = async (scope: Scope, table: 'cards' | 'messages', id: string): Promise<boolean> =>
-  (await selectAddressFor(table)(scope, id)).length > 0;
+  (
+    await withAddress(
+      scope,
+      scope
+        .from(table as 'cards')
+        .select('deviceRef')
+        .where('id', '=', id),
+    )
+  ).length > 0;
 
 /** An address belongs to no practice, so the boards that show its device have to be told. */
 export async function reachChanged({db, now, inPractice}: Transaction, deviceRef: string): Promise<void> {

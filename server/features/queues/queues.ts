@@ -2,6 +2,7 @@ import type {JSONColumnType} from 'kysely';
 import type {OpeningTime} from '../../../src/common/domain/queue/hours';
 import type {Instant} from '../../../src/common/domain/time';
 import type {Row} from '../../adapters/database/tables';
+import {cached} from '../../core/cached';
 import {found} from '../../core/refusal';
 import type {Scope} from '../../core/scope';
 
@@ -32,8 +33,7 @@ declare module '../../adapters/database/tables' {
 
 export type QueueRow = Row<'queues'>;
 
-export const listQueues = (scope: Scope): Promise<QueueRow[]> =>
-  scope.remember('queues', fresh => fresh.from('queues').selectAll().orderBy('sortIndex').execute());
+export const listQueues = cached(scope => scope.from('queues').selectAll().orderBy('sortIndex').execute());
 
 export const findQueue = async (scope: Scope, id: string): Promise<QueueRow> =>
   found((await listQueues(scope)).find(queue => queue.id === id));

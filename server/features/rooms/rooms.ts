@@ -2,7 +2,7 @@ import {randomUUID} from 'node:crypto';
 import {roomProblems, type Room} from '../../../src/common/contract/rooms';
 import {LIMITS} from '../../../src/common/domain/limits';
 import type {Instant} from '../../../src/common/domain/time';
-import type {Row} from '../../adapters/database/tables';
+import {cached} from '../../core/cached';
 import {found, Refusal} from '../../core/refusal';
 import type {Scope} from '../../core/scope';
 
@@ -16,8 +16,7 @@ declare module '../../adapters/database/tables' {
 export const FREE = 0;
 export const BUSY_BY_HAND = Number.MAX_SAFE_INTEGER;
 
-export const roomRows = (scope: Scope): Promise<Row<'rooms'>[]> =>
-  scope.remember('rooms', fresh => fresh.from('rooms').selectAll().orderBy('sortIndex').execute());
+export const roomRows = cached(scope => scope.from('rooms').selectAll().orderBy('sortIndex').execute());
 
 export const listRooms = async (scope: Scope): Promise<Room[]> =>
   (await roomRows(scope)).map(({id, name, busyUntil}) => ({id, name, status: busyUntil > scope.now ? 'busy' : 'free'}));

@@ -13,7 +13,7 @@ declare module '../../adapters/database/tables' {
 export const setup: Feature = {
   endpoints: implement(setupRoutes, {
     async view({scope}) {
-      const marks = await scope.remember('setupMarks', fresh => fresh.from('setupMarks').select('mark').execute());
+      const marks = await scope.from('setupMarks').select('mark').execute();
       return {
         steps: {
           rooms: (await listRooms(scope)).length > 0,

@@ -2,6 +2,7 @@ import {statisticsRoutes} from '../../../src/common/contract/statistics';
 import {staffLanguageFor} from '../../../src/common/domain/languages';
 import {countByHour, summarise, totalsByHour} from '../../../src/common/domain/statistics';
 import {addDays, queueDayOf, type Day} from '../../../src/common/domain/time';
+import {cached} from '../../core/cached';
 import {implement, type Feature} from '../../core/feature';
 import type {Scope} from '../../core/scope';
 import {openDays} from '../arrival/queueDays';
@@ -54,14 +55,16 @@ function merged(counted: QueueDayCounts[], keyOf: (row: QueueDayCounts) => strin
   return [...rows.values()];
 }
 
+/** An open screen is rebuilt at each change of a ticket, which must not read a year's rows again. */
+const storedByDay = cached(async (scope, from: Day, until: Day, queueId?: string) =>
+  merged(await storedCounts(scope, {from, until, queueId}), ({day}) => day),
+);
+
 export const statistics: Feature = {
   endpoints: implement(statisticsRoutes, {
     async summary({scope, query}) {
       const period = await periodOf(scope, query);
-      // An open screen is rebuilt at each change of a ticket, which must not read a year's rows again.
-      const stored = await scope.remember(`statistics/${period.from}/${period.queueId}`, async fresh =>
-        merged(await storedCounts(fresh, period), ({day}) => day),
-      );
+      const stored = await storedByDay(scope, period.from, period.until, period.queueId);
       return summarise([...stored, ...(await openCounts(scope, period))], period.from, period.until);
     },
     async csv({scope, query, language}) {

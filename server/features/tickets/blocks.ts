@@ -1,6 +1,7 @@
 import {randomUUID} from 'node:crypto';
 import {ticketProblems} from '../../../src/common/contract/tickets';
 import {RETENTION, type Instant} from '../../../src/common/domain/time';
+import {cached} from '../../core/cached';
 import {Refusal} from '../../core/refusal';
 import type {Scope} from '../../core/scope';
 
@@ -21,9 +22,9 @@ export async function liftBlock(scope: Scope, id: string): Promise<void> {
   await scope.delete('deviceBlocks').where('id', '=', id).execute();
 }
 
+const listBlocks = cached(scope => scope.from('deviceBlocks').selectAll().execute());
+
 export async function refuseBlocked(scope: Scope, deviceRef: string): Promise<void> {
-  const blocks = await scope.remember('deviceBlocks', fresh => fresh.from('deviceBlocks').selectAll().execute());
-  if (blocks.some(({blockedRef, expiresAt}) => blockedRef === deviceRef && expiresAt > scope.now)) {
+  if ((await listBlocks(scope)).some(({blockedRef}) => blockedRef === deviceRef))
     throw new Refusal(ticketProblems.device_blocked);
-  }
 }

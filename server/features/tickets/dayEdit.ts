@@ -10,7 +10,7 @@ import type {QueueRow} from '../queues/queues';
 import {FREE, holdRoom} from '../rooms/rooms';
 import {forgetTickets} from './forget';
 import {retireNumbers} from './numbers';
-import {asOf, rememberTickets, roomUsedBy, storedTickets, type TicketRow} from './rows';
+import {asOf, roomUsedBy, storedTickets, type TicketRow} from './rows';
 import {loadQueueToday} from './today';
 
 export type Notice = Pick<Extract<NewCard, {type: 'notice'}>, 'kind' | 'content' | 'expiresAt'>;
@@ -158,7 +158,6 @@ export class DayEdit {
       scope,
       removed.flatMap(id => stored.get(id) ?? []),
     );
-    await rememberTickets(scope, [...this.current.values()]);
   }
 
   /** A room is busy from a call until nobody is called to it or in it. */
@@ -177,13 +176,13 @@ export class DayEdit {
   /** Keeps the window that a ticket is first shown, for the statistics on how often it held. */
   private async notePromises(): Promise<void> {
     const unpromised = this.changed.filter(ticket => isWaiting(ticket) && ticket.promisedFrom === null);
-    if (unpromised.length === 0) return;
-    // The forecast sees the tickets before they are written, so that each is written once.
-    this.scope.touch('tickets');
-    await rememberTickets(this.scope, [...this.current.values()]);
-    for (const {id, queueId} of unpromised) {
-      const forecast = (await loadQueueToday(this.scope, queueId)).forecast.tickets.get(id);
-      this.note(id, {promisedFrom: forecast?.earliest, promisedUntil: forecast?.latest});
+    for (const queueId of new Set(unpromised.map(ticket => ticket.queueId))) {
+      const tickets = asOf(this.scope.now, this.tickets);
+      const {forecast} = (await loadQueueToday(this.scope, queueId)).withTickets(tickets);
+      for (const {id} of unpromised.filter(ticket => ticket.queueId === queueId)) {
+        const window = forecast.tickets.get(id);
+        this.note(id, {promisedFrom: window?.earliest, promisedUntil: window?.latest});
+      }
     }
   }
 

@@ -16,8 +16,8 @@ export async function retireNumbers(scope: Scope, tickets: readonly TicketRow[])
 }
 
 export async function nextNumber(scope: Scope, letter: string, today: readonly TicketRow[]): Promise<string> {
-  const retired = await scope.remember('retiredNumbers', fresh => fresh.from('retiredNumbers').selectAll().execute());
-  const taken = [...today, ...retired.filter(({expiresAt}) => expiresAt > scope.now)]
+  const retired = await scope.from('retiredNumbers').select('number').execute();
+  const taken = [...today, ...retired]
     .filter(({number}) => number.startsWith(letter))
     .map(({number}) => Number(number.slice(1)));
   return letter + String(Math.max(0, ...taken) + 1).padStart(2, '0');

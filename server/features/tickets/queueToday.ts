@@ -1,4 +1,3 @@
-import {isDeepStrictEqual} from 'node:util';
 import {forecastQueue, type Blocked, type ForecastInput, type QueueForecast} from '../../../src/common/domain/forecast';
 import {etaMinutes, visitMinutes} from '../../../src/common/domain/queue/estimate';
 import {
@@ -12,9 +11,10 @@ import {
 } from '../../../src/common/domain/queue/opening';
 import {inOrder} from '../../../src/common/domain/queue/order';
 import {isWaiting} from '../../../src/common/domain/queue/states';
-import {MINUTE, type Day, type Instant} from '../../../src/common/domain/time';
+import {type Day, type Instant} from '../../../src/common/domain/time';
 import type {QueueRow} from '../queues/queues';
 import type {TicketRow} from './rows';
+import {byVisit} from './visits';
 
 export interface Surroundings extends Pick<ForecastInput, 'now' | 'history' | 'bookings'> {
   day: Day;
@@ -32,27 +32,6 @@ export function blockedOn(day: Day, {hours, pausedFrom, pausedUntil}: QueueRow, 
   const gaps = gapsBefore(spansOfDay(day, hours, calendar), bounds.from);
   const paused = pausedFrom !== null && pausedUntil !== null && pausedFrom >= bounds.from && pausedFrom < bounds.until;
   return paused ? [...gaps, {kind: 'pause', from: pausedFrom, until: pausedUntil}] : gaps;
-}
-
-/** A change in one queue makes the whole day anew, but the other queues keep their forecasts. */
-const latestForecasts = new WeakMap<QueueRow, {tickets: TicketRow[]; asked: object; forecast: QueueForecast}>();
-
-/** A promise is copied from the forecast, so it changes nothing in it. */
-const isSameTicket = (a: TicketRow, b: TicketRow | undefined): boolean =>
-  a === b ||
-  (Object.keys(a) as (keyof TicketRow)[]).every(name => a[name] === b?.[name] || name.startsWith('promised'));
-
-function forecastOf(queue: QueueRow, input: Omit<ForecastInput, 'tickets'> & {tickets: TicketRow[]}): QueueForecast {
-  const {tickets} = input;
-  const asked = {...input, now: Math.floor(input.now / MINUTE), tickets: tickets.length};
-  const latest = latestForecasts.get(queue);
-  const holds =
-    latest &&
-    tickets.every((row, place) => isSameTicket(row, latest.tickets[place])) &&
-    isDeepStrictEqual(latest.asked, asked);
-  const forecast = holds ? latest.forecast : forecastQueue(input);
-  latestForecasts.set(queue, {tickets, asked, forecast});
-  return forecast;
 }
 
 /** One queue in one minute, worked out once for all who look at it. */
@@ -85,6 +64,15 @@ export class QueueToday {
     this.lastRoomId = around.lastRoomId;
   }
 
+  /** As it would stand if the practice had these tickets today. */
+  withTickets(tickets: readonly TicketRow[]): QueueToday {
+    const isHere = ({queueId}: TicketRow): boolean => queueId === this.queue.id;
+    return new QueueToday(this.queue, tickets.filter(isHere), {
+      ...this.around,
+      visits: tickets.flatMap(byVisit).filter(isHere),
+    });
+  }
+
   aheadOf(ticketId: string): number {
     return this.personsAhead.get(ticketId) ?? 0;
   }
@@ -96,7 +84,7 @@ export class QueueToday {
   get forecast(): QueueForecast {
     const {queue} = this;
     const {now, day, calendar, history, bookings, visits} = this.around;
-    return (this.knownForecast ??= forecastOf(queue, {
+    return (this.knownForecast ??= forecastQueue({
       now,
       dayStartsAt: queueDaySpan(day, calendar.timeZone).from,
       avgMinutes: queue.avgMinutes,

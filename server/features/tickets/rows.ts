@@ -3,10 +3,9 @@ import type {ForecastTicket} from '../../../src/common/domain/forecast';
 import type {Language} from '../../../src/common/domain/languages';
 import {withBookingsDue, type Placed} from '../../../src/common/domain/queue/order';
 import {isActive} from '../../../src/common/domain/queue/states';
-import {queueDayOf, type Day, type Instant} from '../../../src/common/domain/time';
+import {type Day, type Instant} from '../../../src/common/domain/time';
 import type {Sealed} from '../../adapters/crypto/seal';
-import {preparedInPractice} from '../../core/preparedInPractice';
-import type {Scope} from '../../core/scope';
+import {cached} from '../../core/cached';
 
 /** What only staff see. */
 export interface Details {
@@ -56,23 +55,8 @@ declare module '../../adapters/database/tables' {
   }
 }
 
-const keyOf = (scope: Scope): string => `tickets/${queueDayOf(scope.now, scope.practice.timeZone)}`;
-
-const selectTickets = preparedInPractice((scope, _: void) => scope.from('tickets').selectAll());
-
 /** As the database holds them. */
-export async function storedTickets(scope: Scope): Promise<TicketRow[]> {
-  const rows = await scope.remember(keyOf(scope), selectTickets);
-  return rows.filter(({expiresAt}) => expiresAt > scope.now);
-}
-
-/** A write knows its result, so nobody has to read the day again, and unchanged rows stay the same objects. */
-export async function rememberTickets(scope: Scope, rows: TicketRow[]): Promise<void> {
-  await scope.remember(keyOf(scope), async fresh => {
-    fresh.noteRead('tickets');
-    return rows;
-  });
-}
+export const storedTickets = cached(scope => scope.from('tickets').selectAll().execute());
 
 export const endedFor = (endReason: EndReason, doneAt: Instant): Partial<TicketRow> => ({
   state: 'left',

@@ -1,6 +1,7 @@
 import {LOOK_AHEAD_DAYS, queueDaySpan, type Calendar} from '../../../src/common/domain/queue/opening';
 import {isActive} from '../../../src/common/domain/queue/states';
-import {addDays, MINUTE, queueDayOf, type Day} from '../../../src/common/domain/time';
+import {addDays, queueDayOf, type Day} from '../../../src/common/domain/time';
+import {cached} from '../../core/cached';
 import {found} from '../../core/refusal';
 import type {Scope} from '../../core/scope';
 import {bookingsDue} from '../appointments/queries';
@@ -13,7 +14,7 @@ import {QueueToday} from './queueToday';
 import {asOf, storedTickets, type TicketRow} from './rows';
 import {byVisit} from './visits';
 
-/** A practice's queues as they stand. It is shared between requests: never change it. */
+/** A practice's queues as they stand. */
 export interface Today {
   day: Day;
   queues: QueueToday[];
@@ -82,15 +83,12 @@ async function workOutToday(scope: Scope): Promise<Today> {
   };
 }
 
-/** Days, opening times and bookings all begin on a whole minute, so once a minute is exact. */
-export const loadToday = (scope: Scope): Promise<Today> =>
-  scope.remember(`today/${Math.floor(scope.now / MINUTE)}`, workOutToday);
+export const loadToday = cached(workOutToday);
 
-export const loadTodayAtDesk = (scope: Scope): Promise<TodayAtDesk> =>
-  scope.remember(`desk/${Math.floor(scope.now / MINUTE)}`, async fresh => ({
-    ...(await loadToday(fresh)),
-    devicesWithPush: await devicesWithPush(fresh),
-  }));
+export const loadTodayAtDesk = cached(async (scope): Promise<TodayAtDesk> => ({
+  ...(await loadToday(scope)),
+  devicesWithPush: await devicesWithPush(scope),
+}));
 
 export const queueIn = ({queues}: Today, queueId: string): QueueToday =>
   found(queues.find(({queue}) => queue.id === queueId));
@@ -103,10 +101,8 @@ export const loadQueueToday = async (scope: Scope, queueId: string): Promise<Que
   queueIn(await loadToday(scope), queueId);
 
 /** Undefined once it has expired or was erased. */
-export async function lookUpTicket(scope: Scope, id: string): Promise<TicketRow | undefined> {
-  const ticket = (await loadToday(scope)).byId.get(id);
-  return ticket && ticket.expiresAt > scope.now ? ticket : undefined;
-}
+export const lookUpTicket = async (scope: Scope, id: string): Promise<TicketRow | undefined> =>
+  (await loadToday(scope)).byId.get(id);
 
 export const findTicket = async (scope: Scope, id: string): Promise<TicketRow> => found(await lookUpTicket(scope, id));
 

@@ -75,33 +75,22 @@ export function patientTicket(today: Today, scope: Scope, row: TicketRow): Ticke
   };
 }
 
-/** What can change while the ticket's own row does not. */
-type Marks = Pick<
-  BoardTicket,
-  'roomName' | 'reach' | 'cannotBeHereYet' | 'ringNow' | 'ringAboutDelay' | 'unanswered' | 'overtaken'
->;
-type OwnFields = Omit<BoardTicket, keyof Marks>;
-
-function ownFields(scope: Scope, row: TicketRow): OwnFields {
+export function boardTicket(today: TodayAtDesk, scope: Scope, row: TicketRow): BoardTicket {
   const {language, roomId, urgent} = row;
   const {claimSecret, ...details} = scope.open(row, 'details');
-  const claimToken = claimSecret && isActive(row) && !row.deviceRef ? `${row.number}-${claimSecret}` : null;
-  const patientName = scope.open(row, 'patientName');
-  return {...sharedFields(row), ...details, patientName, claimToken, language, roomId, urgent};
-}
-
-/** A row that has not changed is the same object, so the board decrypts and builds it once. */
-const builtRows = new WeakMap<TicketRow, BoardTicket>();
-
-export function boardTicket(today: TodayAtDesk, scope: Scope, row: TicketRow): BoardTicket {
-  const built = builtRows.get(row);
-  const own = built ?? ownFields(scope, row);
   const onDevice = today.devicesWithPush.has(row.deviceRef ?? '') ? 'push' : 'screen';
-  const reach = row.deviceRef ? onDevice : own.phone ? 'phone' : 'none';
+  const reach = row.deviceRef ? onDevice : details.phone ? 'phone' : 'none';
   const waiting = isWaiting(row);
   const called = row.state === 'called';
   const notRung = awaitsRing(scope, row);
-  const marks: Marks = {
+  return {
+    ...sharedFields(row),
+    ...details,
+    patientName: scope.open(row, 'patientName'),
+    claimToken: claimSecret && isActive(row) && !row.deviceRef ? `${row.number}-${claimSecret}` : null,
+    language,
+    roomId,
+    urgent,
     roomName: roomNameOf(today, row.roomId),
     reach,
     cannotBeHereYet: waiting && cannotBeHereYet({...row, awaitsRing: notRung}, scope.now),
@@ -110,10 +99,6 @@ export function boardTicket(today: TodayAtDesk, scope: Scope, row: TicketRow): B
     unanswered: called && scope.now - Number(row.lastCalledAt) >= UNANSWERED_CALL_MINUTES * MINUTE,
     overtaken: called && row.roomId !== null && today.lastCalls.get(row.roomId)?.id !== row.id,
   };
-  if (built && (Object.keys(marks) as (keyof Marks)[]).every(name => marks[name] === built[name])) return built;
-  const fresh = {...own, ...marks};
-  builtRows.set(row, fresh);
-  return fresh;
 }
 
 export const staffTicket = (today: TodayAtDesk, scope: Scope, row: TicketRow): StaffTicket => ({

@@ -16,7 +16,7 @@ import {withdrawSent} from './ticketRuns';
 
 export const workflows: Feature = {
   endpoints: implement(workflowRoutes, {
-    list: async ({scope}) => ({items: await listWorkflows(scope)}),
+    list: async ({scope}) => ({items: [...(await listWorkflows(scope))]}),
     add: ({scope, body}) => addWorkflow(scope, body),
     change: {current: byId(findWorkflow), run: ({scope, params, body}) => changeWorkflow(scope, params.id, body)},
     remove: {current: byId(findWorkflow), run: byId(removeWorkflow)},

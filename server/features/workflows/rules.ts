@@ -3,6 +3,7 @@ import {check} from '../../../src/common/contract/problems';
 import {Rule, workflowProblems, type Workflow} from '../../../src/common/contract/workflows';
 import {LIMITS} from '../../../src/common/domain/limits';
 import {DEFAULT_WORKFLOWS} from '../../../src/common/domain/workflows';
+import {cached} from '../../core/cached';
 import {found, invalidInput, Refusal} from '../../core/refusal';
 import type {Scope} from '../../core/scope';
 import {remindAgain} from '../appointments/reminders';
@@ -15,8 +16,7 @@ declare module '../../adapters/database/tables' {
   }
 }
 
-export const listWorkflows = (scope: Scope): Promise<Workflow[]> =>
-  scope.remember('workflows', fresh => fresh.from('workflows').selectAll().orderBy('sortIndex').execute());
+export const listWorkflows = cached(scope => scope.from('workflows').selectAll().orderBy('sortIndex').execute());
 
 export const findWorkflow = async (scope: Scope, id: string): Promise<Workflow> =>
   found((await listWorkflows(scope)).find(workflow => workflow.id === id));
