@@ -1,10 +1,15 @@
-import type {ReactElement, ReactNode, Ref} from 'react';
+import {useId, type ReactElement, type ReactNode, type Ref} from 'react';
 import {Pressable, type PressableProps, type StyleProp, type View, type ViewStyle} from 'react-native';
+import {guardPress} from '../common/platform/presses';
 import {useTheme} from '../common/theme';
 import {webProps, type KeyEvent} from './webProps';
 
 export interface TouchableProps extends Omit<PressableProps, 'style' | 'children' | 'onPress' | 'onKeyDown'> {
   onPress: () => void;
+  /** Made for pressing again and again, as a stepper is: a quick second press and a held key count. */
+  repeats?: boolean;
+  /** A browser's `data-` attributes. */
+  dataSet?: object;
   onKeyDown?: (event: KeyEvent) => void;
   style?: StyleProp<ViewStyle>;
   /** The ground under the pointer and under a press; grey unless given. */
@@ -16,16 +21,19 @@ export interface TouchableProps extends Omit<PressableProps, 'style' | 'children
 /** react-native-web presses only buttons with the space bar. */
 const TICKED_BY_SPACE = ['checkbox', 'radio', 'switch', 'tab', 'menuitem'];
 
-/** The base of everything that can be pressed. */
+/** The base of everything that can be pressed. A double press counts once. */
 export function Touchable({
   role = 'button',
   onPress,
+  repeats,
+  dataSet,
   onKeyDown,
   style,
   feedback,
   ...rest
 }: TouchableProps): ReactElement {
   const {colors} = useTheme();
+  const control = useId();
   const {hover, pressed} = feedback ?? colors;
   const handleKey = (event: KeyEvent): void => {
     onKeyDown?.(event);
@@ -39,8 +47,8 @@ export function Touchable({
   return (
     <Pressable
       role={role}
-      onPress={() => onPress()}
-      {...webProps({onKeyDown: handleKey})}
+      onPress={guardPress(onPress, {control, repeats})}
+      {...webProps({onKeyDown: handleKey, dataSet: {...dataSet, press: repeats ? 'repeats' : 'once'}})}
       style={(state: {pressed: boolean; hovered?: boolean}) => [
         style,
         !rest.disabled && state.hovered && {backgroundColor: hover},

@@ -3,6 +3,7 @@ import {launchOptions} from '../../scripts/chromium.cjs';
 import type {Entry} from '../support/catalogue';
 import {practicesOn} from '../support/catalogue/practices';
 import {stageIn} from '../support/catalogue/stage';
+import {atHumanPace} from '../support/pace';
 import {doubleTextSize} from '../support/largeText';
 import {startTestServer} from '../support/server';
 
@@ -29,7 +30,7 @@ async function unroll(page: Page) {
 
 export async function openCamera() {
   const server = await startTestServer();
-  const browser = await chromium.launch(launchOptions());
+  const browser = atHumanPace(await chromium.launch(launchOptions()));
   const practices = {};
 
   async function at(size: string, {language = 'en', dark = false, largeText = false, whole = false, ...more} = {}) {

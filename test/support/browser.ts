@@ -1,5 +1,6 @@
 import {test as base, expect, type BrowserContext, type BrowserContextOptions, type Page} from '@playwright/test';
 import axe from 'axe-core';
+import {atHumanPace} from './pace';
 import {startTestServer, type TestServer} from './server';
 import {storedIn} from './stored';
 
@@ -18,6 +19,8 @@ interface Browsers {
 
 export const test = base.extend<{serverEnv: Record<string, string>; server: TestServer; open: Browsers}>({
   serverEnv: [{}, {option: true}],
+
+  browser: [({browser}, provide) => provide(atHumanPace(browser)), {scope: 'worker'}],
 
   async server({serverEnv}, provide) {
     const server = await startTestServer({env: serverEnv});

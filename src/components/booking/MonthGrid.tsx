@@ -31,6 +31,7 @@ export function MonthGrid({value, today, onChange}: Props): ReactElement {
       <Row justify="space-between">
         <IconButton
           icon="chevron-left"
+          repeats
           label={t('appointments.monthBefore')}
           onPress={() => setMonth(addMonths(month, -1))}
         />
@@ -39,6 +40,7 @@ export function MonthGrid({value, today, onChange}: Props): ReactElement {
         </Text>
         <IconButton
           icon="chevron-right"
+          repeats
           label={t('appointments.monthAfter')}
           onPress={() => setMonth(addMonths(month, 1))}
         />

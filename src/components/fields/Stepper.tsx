@@ -28,6 +28,7 @@ export function Stepper({value, onChange, min, max, step = 1, format = String, .
             icon="minus"
             label={t('common.fewer')}
             color="brand"
+            repeats
             disabled={value <= min}
             onPress={() => moveBy(-step)}
           />
@@ -38,6 +39,7 @@ export function Stepper({value, onChange, min, max, step = 1, format = String, .
             icon="plus"
             label={t('common.more')}
             color="brand"
+            repeats
             disabled={value >= max}
             onPress={() => moveBy(step)}
           />

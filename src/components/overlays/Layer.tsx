@@ -1,5 +1,6 @@
 import type {ReactElement, ReactNode} from 'react';
 import {Modal, Pressable, StyleSheet} from 'react-native';
+import {guardPress} from '../../common/platform/presses';
 import {useTheme} from '../../common/theme';
 
 export interface LayerProps {
@@ -24,7 +25,7 @@ export function Layer({label, onClose, onPressOutside, dimmed, children}: LayerP
     >
       <Pressable
         accessible={false}
-        onPress={onPressOutside}
+        onPress={guardPress(() => onPressOutside?.(), {control: label})}
         style={[StyleSheet.absoluteFill, dimmed && {backgroundColor: colors.scrim}]}
       />
       {children}

@@ -48,7 +48,6 @@ export function Confirmation({booking, onShowMine, onDone}: Props): ReactElement
       <Text variant="small" color="quiet">
         {t('booking.keptUntil', {when: times.dayAndTime(booking.expiresAt)})}
       </Text>
-      {/* Not in a footer, where a double tap on the last step's button would land. */}
       <Button variant="quiet" label={t('booking.mine')} onPress={onShowMine} />
     </PatientScreen>
   );

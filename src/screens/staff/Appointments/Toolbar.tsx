@@ -40,6 +40,7 @@ export function Toolbar({calendar, nextFree, onDay}: Props): ReactElement {
   const before = (
     <IconButton
       icon="chevron-left"
+      repeats
       label={t(`appointments.before.${span}`)}
       onPress={() => onDay(addDays(day, -step))}
     />
@@ -47,6 +48,7 @@ export function Toolbar({calendar, nextFree, onDay}: Props): ReactElement {
   const after = (
     <IconButton
       icon="chevron-right"
+      repeats
       label={t(`appointments.after.${span}`)}
       onPress={() => onDay(addDays(day, step))}
     />

@@ -1,5 +1,5 @@
 import {useNavigation} from '@react-navigation/native';
-import {useRef, type ReactElement} from 'react';
+import type {ReactElement} from 'react';
 import type {Board} from '../../../common/contract/desk';
 import type {BoardTicket} from '../../../common/contract/tickets';
 import {useStaff} from '../../../common/data/practice';
@@ -26,11 +26,6 @@ interface Props {
 
 function ChoiceButton({choice, small, offline}: {choice: Choice; small: boolean; offline: boolean}): ReactElement {
   const {label, icon, variant = 'secondary', on, stays, run, disabled} = choice;
-  // The second half of a double click on the row lands on whichever button has appeared under the pointer.
-  const clicks = useRef({here: 0, stray: false});
-  const onMouseDown = ({detail}: {detail: number}): void => {
-    clicks.current = {here: clicks.current.here + 1, stray: detail > 1 && clicks.current.here === 0};
-  };
   return (
     <Button
       small={small}
@@ -39,9 +34,9 @@ function ChoiceButton({choice, small, offline}: {choice: Choice; small: boolean;
       variant={on ? 'primary' : variant}
       disabled={offline || disabled}
       accessibilityState={{selected: on}}
-      {...webProps({'aria-pressed': on, onMouseDown})}
+      {...webProps({'aria-pressed': on})}
+      repeats={stays && on === undefined}
       onPress={() => {
-        if (clicks.current.stray) return void (clicks.current.stray = false);
         if (!stays) closeDialog();
         run();
       }}

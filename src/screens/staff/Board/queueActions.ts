@@ -7,14 +7,9 @@ import {confirm} from '../../../common/overlays';
 import {ask, noteStep, remember, say, whilePending} from './steps';
 import {callText} from './ticketActions';
 
-/** The server answers faster than a finger lifts, so a double click would otherwise call two patients. */
-const DOUBLE_CLICK = 400;
-
 export const callNext = ({id}: BoardQueue, room: Room | null): Promise<void> =>
   whilePending(id, async () => {
-    const held = new Promise(resolve => setTimeout(resolve, DOUBLE_CLICK));
     noteStep(await ask(deskRoutes.callNext, {params: {id}, body: {roomId: room?.id ?? null}}), callText);
-    await held;
   });
 
 export async function setOpen({id, name}: BoardQueue, open: boolean): Promise<void> {

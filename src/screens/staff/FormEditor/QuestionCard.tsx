@@ -53,11 +53,18 @@ export const QuestionCard = steadyRow(function QuestionCard({
         <Row gap="none">
           <IconButton
             icon="arrow-up"
+            repeats
             label={t('forms.up', {number})}
             disabled={number === 1}
             onPress={() => onMove(-1)}
           />
-          <IconButton icon="arrow-down" label={t('forms.down', {number})} disabled={isLast} onPress={() => onMove(1)} />
+          <IconButton
+            icon="arrow-down"
+            repeats
+            label={t('forms.down', {number})}
+            disabled={isLast}
+            onPress={() => onMove(1)}
+          />
           <IconButton icon="trash-2" label={t('forms.removeQuestion', {number})} onPress={onRemove} />
         </Row>
       </Row>
