@@ -40,7 +40,11 @@ interface FieldProblems {
   show: (problems?: Record<string, FieldProblem>) => void;
   /** Takes away those of these fields, and of the values nested in them. */
   clear: (names: string[]) => void;
+  /** Moves the focus to this field, or to the first value nested in it. */
+  focus: (name: string) => void;
 }
+
+const fieldOf = (path: string): string => path.split('.')[0] ?? '';
 
 export function useFieldProblems(): FieldProblems {
   const [problems, setProblems] = useState<Record<string, FieldProblem>>({});
@@ -56,8 +60,9 @@ export function useFieldProblems(): FieldProblems {
     },
     clear: names =>
       setProblems(before =>
-        Object.fromEntries(Object.entries(before).filter(([path]) => !names.includes(path.split('.')[0] ?? ''))),
+        Object.fromEntries(Object.entries(before).filter(([path]) => !names.includes(fieldOf(path)))),
       ),
+    focus: name => [...controls].find(([path, control]) => control && fieldOf(path) === name)?.[1]?.focus(),
   };
 }
 

@@ -54,3 +54,16 @@ export function mergeList<Item>(versions: Versions<Item[]>, winner: Side, keyOf:
     ),
   );
 }
+
+/** The fields of `next` that are not so in `before`. */
+export const differences = <Next extends object>(next: Next, before: object): Partial<Next> =>
+  Object.fromEntries(
+    Object.entries(next).filter(([name, value]) => !isSame(value, before[name as never])),
+  ) as Partial<Next>;
+
+/** The items that the other list has in another way, or all where only the order differs. */
+export function disputedItems<Item>(items: Item[], others: Item[], keyOf: (item: Item) => unknown): Item[] {
+  const withKeyOf = (item: Item, list: Item[]): Item[] => list.filter(each => keyOf(each) === keyOf(item));
+  const isDisputed = (item: Item): boolean => !isSame(withKeyOf(item, items), withKeyOf(item, others));
+  return [...items, ...others].some(isDisputed) ? items.filter(isDisputed) : items;
+}

@@ -33,7 +33,7 @@ const SUGGESTED = [
   {from: '15:00', until: '18:00'},
 ];
 
-function useWeekdayName(): (weekday: number) => string {
+export function useWeekdayName(): (weekday: number) => string {
   const {moment} = useTimes();
   return weekday => moment(0).isoWeekday(weekday).format('dddd');
 }

@@ -2,10 +2,11 @@ import type {ReactElement} from 'react';
 import {holidayRoutes} from '../../../common/contract/holidays';
 import {ClosedDays} from '../../../common/contract/practices';
 import {useStaff} from '../../../common/data/practice';
-import {act, useAction} from '../../../common/data/useAction';
+import {useAction, type Outcome} from '../../../common/data/useAction';
 import {useFields} from '../../../common/data/useFields';
 import {useOffline} from '../../../common/data/useOffline';
 import {useTimes} from '../../../common/data/useTimes';
+import {isSame} from '../../../common/domain/merge';
 import {withYears} from '../../../common/domain/plannedDays';
 import type {Day} from '../../../common/domain/time';
 import {useStaffWords, useWords} from '../../../common/i18n';
@@ -20,6 +21,8 @@ import {Row} from '../../../components/Row';
 import {Section} from '../../../components/Section';
 import {useKeepTyped} from '../shared/useKeepTyped';
 
+type Range = ClosedDays[number];
+
 const NONE = {from: '', until: ''};
 
 export function OwnClosedDays({today}: {today: Day}): ReactElement {
@@ -27,28 +30,37 @@ export function OwnClosedDays({today}: {today: Day}): ReactElement {
   const words = useWords();
   const times = useTimes();
   const offline = useOffline();
-  const coming = useStaff().practice.closedDays.filter(({until}) => until >= today);
-  const change = useAction('staff', holidayRoutes.change);
+  const {closedDays} = useStaff().practice;
+  const isComing = ({until}: Range): boolean => until >= today;
+  const coming = closedDays.filter(isComing);
+  const change = useAction('staff', holidayRoutes.change, {inline: true});
   const fields = useFields(ClosedDays.def.element, NONE, ({from, until}) =>
     withYears({from, until: until.trim() || from}, today),
   );
 
   useKeepTyped(fields.changed);
 
+  /** One range never clashes with another, so where a colleague was quicker it is applied to their list. */
+  async function setClosed(range: Range, closed: boolean, shown = closedDays): Promise<Outcome<unknown>> {
+    const others = shown.filter(each => isComing(each) && !isSame(each, range));
+    const wanted = closed ? [...others, range].sort((a, b) => a.from.localeCompare(b.from)) : others;
+    const outcome = await change.run({body: {closedDays: wanted}, shown: {closedDays: shown}});
+    if (outcome.ok) return outcome;
+    if (outcome.problem.current) return setClosed(range, closed, outcome.problem.current.closedDays as ClosedDays);
+    if (outcome.problem.status !== 0) toast(outcome.errorText, {failed: holidayRoutes.change});
+    return outcome;
+  }
+
   async function add(): Promise<void> {
-    const outcome = await fields.submit(range =>
-      change.run({body: {closedDays: [...coming, range].sort((a, b) => a.from.localeCompare(b.from))}}),
-    );
+    const outcome = await fields.submit(range => setClosed(range, true));
     if (!outcome?.ok) return;
     fields.set(NONE);
     toast(words('common.saved'));
   }
 
-  async function remove(index: number): Promise<void> {
-    if (!(await change.run({body: {closedDays: coming.filter((_, each) => each !== index)}})).ok) return;
-    toastWithUndo(t('appointments.rules.openAgain'), () =>
-      act('staff', holidayRoutes.change, {body: {closedDays: coming}}),
-    );
+  async function remove(range: Range): Promise<void> {
+    if ((await setClosed(range, false)).ok)
+      toastWithUndo(t('appointments.rules.openAgain'), () => setClosed(range, true));
   }
 
   return (
@@ -62,7 +74,7 @@ export function OwnClosedDays({today}: {today: Day}): ReactElement {
                 icon="trash-2"
                 label={`${words('common.remove')}: ${title}`}
                 disabled={Boolean(offline)}
-                onPress={() => void remove(index)}
+                onPress={() => void remove({from, until})}
               />
             );
             return <ListRow key={index} title={title} actions={actions} />;

@@ -26,7 +26,10 @@ export function PublicHolidays({today}: {today: Day}): ReactElement {
   const closed = useClosedDays(today, addDays(today, LIMITS.bookingHorizonDays));
 
   async function choose(region: string): Promise<void> {
-    if ((await act('staff', holidayRoutes.change, {body: {region: region || null}})).ok) toast(words('common.saved'));
+    if (
+      (await act('staff', holidayRoutes.change, {body: {region: region || null}, shown: {region: practice.region}})).ok
+    )
+      toast(words('common.saved'));
   }
 
   return (

@@ -2,8 +2,7 @@ import {useState, type ReactElement} from 'react';
 import {practiceRoutes} from '../../../common/contract/practices';
 import {useStaff} from '../../../common/data/practice';
 import {useAction} from '../../../common/data/useAction';
-import {useFields} from '../../../common/data/useFields';
-import {useOffline} from '../../../common/data/useOffline';
+import {useEditor} from '../../../common/data/staff/useEditor';
 import {readColor} from '../../../common/domain/typed';
 import {useStaffWords, useWords} from '../../../common/i18n';
 import {toast} from '../../../common/overlays';
@@ -13,6 +12,7 @@ import {Button} from '../../../components/Button';
 import {Card} from '../../../components/Card';
 import {Segmented} from '../../../components/fields/Segmented';
 import {TextField} from '../../../components/fields/TextField';
+import {EditorNotices} from '../../../components/forms/EditorNotices';
 import {List} from '../../../components/List';
 import {ListRow} from '../../../components/ListRow';
 import {PatientPreview} from '../../../components/patient/PatientPreview';
@@ -46,16 +46,22 @@ function Sample(): ReactElement {
 export default function Branding({navigation}: SettingsScreenProps<'Branding'>): ReactElement {
   const t = useStaffWords();
   const words = useWords();
-  const offline = useOffline();
-  const {primaryColor, address, phone} = useStaff().practice;
-  const change = useAction('staff', practiceRoutes.change);
-  const fields = useFields(practiceRoutes.change.body, {primaryColor});
-  const color = readColor(fields.values.primaryColor).value;
+  const {practice} = useStaff();
+  const {address, phone} = practice;
+  const change = useAction('staff', practiceRoutes.change, {inline: true});
+  const editor = useEditor({
+    record: practice,
+    schema: practiceRoutes.change.body,
+    valuesOf: ({primaryColor}) => ({primaryColor}),
+    fields: {primaryColor: {label: t('branding.colorCode')}},
+    change: change.run,
+  });
+  const color = readColor(editor.values.primaryColor).value;
   const [scheme, setScheme] = useState<Scheme>('light');
-  useKeepTyped(color !== primaryColor);
+  useKeepTyped(color !== practice.primaryColor && editor.changed);
 
   async function save(): Promise<void> {
-    if ((await fields.submit(body => change.run({body})))?.ok) toast(words('common.saved'));
+    if (await editor.save()) toast(words('common.saved'));
   }
 
   const schemes = SCHEMES.map(value => ({value, label: t(`branding.${value}`)}));
@@ -72,10 +78,11 @@ export default function Branding({navigation}: SettingsScreenProps<'Branding'>):
       >
         <LogoSection />
         <Section title={t('branding.color')} hint={t('branding.colorHint')}>
+          <EditorNotices editor={editor} />
           <Card gap="l">
-            <Swatches value={color} onChange={chosen => fields.set({primaryColor: chosen})} />
+            <Swatches value={color} onChange={chosen => editor.set({primaryColor: chosen})} />
             <TextField
-              {...fields.text('primaryColor')}
+              {...editor.text('primaryColor')}
               label={t('branding.colorCode')}
               keypad="code"
               width={160}
@@ -83,10 +90,9 @@ export default function Branding({navigation}: SettingsScreenProps<'Branding'>):
             />
             <Row wrap>
               <Button
+                {...editor.saveButton}
                 label={t('branding.saveColor')}
-                busy={change.busy}
                 busyLabel={words('common.saving')}
-                disabledReason={offline?.reason}
                 onPress={() => void save()}
               />
             </Row>

@@ -1,5 +1,6 @@
 import {useState, type ReactElement} from 'react';
 import {brandingRoutes} from '../../../common/contract/branding';
+import type {PracticeSettings} from '../../../common/contract/practices';
 import {useStaff} from '../../../common/data/practice';
 import {act, useAction} from '../../../common/data/useAction';
 import {useOffline} from '../../../common/data/useOffline';
@@ -15,19 +16,30 @@ import {Row} from '../../../components/Row';
 import {Section} from '../../../components/Section';
 import {CropDialog} from './CropDialog';
 
+/** The logo that was there when the person began to choose another. */
+type Shown = Partial<Pick<PracticeSettings, 'logoUrl'>>;
+
 export function LogoSection(): ReactElement {
   const t = useStaffWords();
   const words = useWords();
   const offline = useOffline();
   const {name, logoUrl} = useStaff().practice;
   const setLogo = useAction('staff', brandingRoutes.setLogo, {inline: true});
-  const [uncropped, setUncropped] = useState<Blob>();
+  const [uncropped, setUncropped] = useState<{file: Blob; shown: Shown}>();
   const [error, setError] = useState<string>();
 
-  async function upload(body: Blob, crop?: string): Promise<void> {
+  async function upload(body: Blob, shown: Shown, crop?: string): Promise<void> {
     setUncropped(undefined);
-    const outcome = await setLogo.run({query: {crop}, body});
-    setError(outcome.ok ? undefined : outcome.errorText);
+    const outcome = await setLogo.run({query: {crop}, body, shown});
+    const current = !outcome.ok && outcome.problem.current;
+    if (!current) return setError(outcome.ok ? undefined : outcome.errorText);
+    const question = {
+      title: t('meanwhile.logo.title'),
+      body: t('meanwhile.logo.body'),
+      confirmLabel: t('meanwhile.keep.mine'),
+      cancelLabel: t('meanwhile.keep.theirs'),
+    };
+    if (await confirm(question)) await upload(body, current, crop);
   }
 
   async function choose(): Promise<void> {
@@ -35,13 +47,13 @@ export function LogoSection(): ReactElement {
     const picked = await pickPicture(t('branding.crop')).catch(() => setError(words('problems.unknown')));
     if (!picked) return;
     if (picked.file.size > LIMITS.logoBytes) setError(t('branding.tooLarge'));
-    else if (picked.isCropped || picked.file.type.includes('svg')) await upload(picked.file);
-    else setUncropped(picked.file);
+    else if (picked.isCropped || picked.file.type.includes('svg')) await upload(picked.file, {logoUrl});
+    else setUncropped({file: picked.file, shown: {logoUrl}});
   }
 
   async function remove(): Promise<void> {
     const question = {title: t('branding.removeTitle'), confirmLabel: words('common.remove'), destructive: true};
-    if (await confirm(question)) await act('staff', brandingRoutes.removeLogo, {});
+    if (await confirm(question)) await act('staff', brandingRoutes.removeLogo, {shown: {logoUrl}});
   }
 
   return (
@@ -64,8 +76,8 @@ export function LogoSection(): ReactElement {
       </Card>
       {uncropped && (
         <CropDialog
-          file={uncropped}
-          onDone={crop => void upload(uncropped, crop)}
+          file={uncropped.file}
+          onDone={crop => void upload(uncropped.file, uncropped.shown, crop)}
           onClose={() => setUncropped(undefined)}
         />
       )}

@@ -28,7 +28,7 @@ function ReplyRow({reply, onEdit}: {reply: SavedReply; onEdit: () => void}): Rea
   const text = replyText(words, reply);
   async function remove(): Promise<void> {
     if (await confirmDelete(t('chat.replies.delete'), text))
-      await act('staff', savedReplyRoutes.remove, {params: reply});
+      await act('staff', savedReplyRoutes.remove, {params: {id: reply.id}, shown: {text: reply.text}});
   }
   return (
     <ListRow
@@ -48,7 +48,7 @@ export default function ChatSettings(): ReactElement {
   const t = useStaffWords();
   const {practice, role} = useStaff();
   const view = useView('staff', savedReplyRoutes.list, {});
-  const {subject: editing, open, close} = useDialog<{reply?: SavedReply}>();
+  const {subject: editing, open, close} = useDialog<{id?: string}>();
   const builtIn = view.data?.items.filter(reply => reply.preset).length ?? REPLY_PRESETS.length;
 
   return (
@@ -59,7 +59,9 @@ export default function ChatSettings(): ReactElement {
           hint={t(role === 'admin' ? 'chat.enabledHint' : 'chat.adminsOnly')}
           value={practice.chatEnabled}
           disabled={role !== 'admin'}
-          onChange={chatEnabled => void act('staff', practiceRoutes.change, {body: {chatEnabled}})}
+          onChange={chatEnabled =>
+            void act('staff', practiceRoutes.change, {body: {chatEnabled}, shown: {chatEnabled: practice.chatEnabled}})
+          }
         />
       </Card>
       <Section
@@ -74,7 +76,7 @@ export default function ChatSettings(): ReactElement {
             ) : (
               <List label={t('chat.replies.title')}>
                 {items.map(reply => (
-                  <ReplyRow key={reply.id} reply={reply} onEdit={() => open({reply})} />
+                  <ReplyRow key={reply.id} reply={reply} onEdit={() => open({id: reply.id})} />
                 ))}
               </List>
             )
@@ -91,7 +93,7 @@ export default function ChatSettings(): ReactElement {
           </Row>
         )}
       </Section>
-      {editing && <ReplyDialog reply={editing.reply} onClose={close} />}
+      {editing && <ReplyDialog id={editing.id} replies={view.data?.items ?? []} onClose={close} />}
     </StaffScreen>
   );
 }

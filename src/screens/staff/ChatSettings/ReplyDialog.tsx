@@ -1,41 +1,46 @@
 import type {ReactElement} from 'react';
 import {OwnReply, savedReplyRoutes, type SavedReply} from '../../../common/contract/savedReplies';
 import {useAction} from '../../../common/data/useAction';
-import {useFields} from '../../../common/data/useFields';
-import {useOffline} from '../../../common/data/useOffline';
+import {useEditor} from '../../../common/data/staff/useEditor';
 import {useStaffWords, useWords} from '../../../common/i18n';
 import {replyText} from '../../../components/chat/messageText';
 import {TextField} from '../../../components/fields/TextField';
-import {FormDialog} from '../../../components/overlays/FormDialog';
+import {EditorDialog} from '../../../components/overlays/EditorDialog';
 
-/** Without `reply`, it adds one. */
-export function ReplyDialog({reply, onClose}: {reply?: SavedReply; onClose: () => void}): ReactElement {
+interface Props {
+  /** Missing for a new one. */
+  id?: string;
+  replies: SavedReply[];
+  onClose: () => void;
+}
+
+export function ReplyDialog({id, replies, onClose}: Props): ReactElement {
   const t = useStaffWords();
   const words = useWords();
-  const offline = useOffline();
-  const add = useAction('staff', savedReplyRoutes.add);
-  const change = useAction('staff', savedReplyRoutes.change);
-  const fields = useFields(OwnReply, {text: reply ? replyText(words, reply) : ''});
-
-  async function save(): Promise<void> {
-    if (reply && !fields.changed) return onClose();
-    const outcome = await fields.submit(body => (reply ? change.run({params: {id: reply.id}, body}) : add.run({body})));
-    if (outcome?.ok) onClose();
-  }
+  const add = useAction('staff', savedReplyRoutes.add, {inline: true});
+  const change = useAction('staff', savedReplyRoutes.change, {inline: true});
+  const reply = replies.find(each => each.id === id);
+  const editor = useEditor({
+    record: reply,
+    schema: OwnReply,
+    valuesOf: stored => ({text: stored ? replyText(words, stored) : ''}),
+    fields: {text: {label: t('chat.replies.text')}},
+    change: ({body: {text = ''}, shown}, stored) => change.run({params: {id: stored.id}, body: {text}, shown}),
+    add: body => add.run({body}),
+  });
 
   return (
-    <FormDialog
-      title={t(reply ? 'chat.replies.edit' : 'chat.replies.add')}
-      submit={{busy: add.busy || change.busy, disabledReason: offline?.reason, onPress: () => void save()}}
-      changed={fields.changed}
-      onClose={onClose}
-    >
-      <TextField
-        {...fields.text('text')}
-        label={t('chat.replies.text')}
-        hint={t(reply?.preset ? 'chat.replies.losesTranslation' : 'chat.replies.ownHint')}
-        multiline
-      />
-    </FormDialog>
+    <EditorDialog title={t(id ? 'chat.replies.edit' : 'chat.replies.add')} editor={editor} onClose={onClose}>
+      {() => (
+        <>
+          <TextField
+            {...editor.text('text')}
+            label={t('chat.replies.text')}
+            hint={t(reply?.preset ? 'chat.replies.losesTranslation' : 'chat.replies.ownHint')}
+            multiline
+          />
+        </>
+      )}
+    </EditorDialog>
   );
 }

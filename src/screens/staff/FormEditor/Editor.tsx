@@ -1,8 +1,7 @@
 import {useEffect, useRef, useState, type ReactElement} from 'react';
-import {FormDetails, formRoutes, type AnswerValue, type FormField} from '../../../common/contract/forms';
+import {FormDetails, formRoutes, type AnswerValue, type Form, type FormField} from '../../../common/contract/forms';
 import {useAction} from '../../../common/data/useAction';
-import {useFields} from '../../../common/data/useFields';
-import {useOffline} from '../../../common/data/useOffline';
+import {useEditor} from '../../../common/data/staff/useEditor';
 import {LIMITS} from '../../../common/domain/limits';
 import {useStaffWords, useWords} from '../../../common/i18n';
 import {toastWithUndo} from '../../../common/overlays';
@@ -11,13 +10,13 @@ import {Button} from '../../../components/Button';
 import {Card} from '../../../components/Card';
 import {FieldError} from '../../../components/fields/Field';
 import {Question} from '../../../components/forms/Question';
-import {Notice} from '../../../components/Notice';
 import {PatientPreview} from '../../../components/patient/PatientPreview';
 import {Row} from '../../../components/Row';
 import {Stack} from '../../../components/Stack';
 import {steadyRow} from '../../../components/steadyRow';
 import {Text} from '../../../components/Text';
 import {TextField} from '../../../components/fields/TextField';
+import {EditorNotices} from '../../../components/forms/EditorNotices';
 import {Toggle} from '../../../components/fields/Toggle';
 import {useTopFirst} from '../../../components/useTopFirst';
 import {StaffScreen} from '../shared/StaffScreen';
@@ -37,49 +36,67 @@ const TriedQuestion = steadyRow(function TriedQuestion({field}: {field: FormFiel
 });
 
 interface Props {
-  /** Missing for a new form. */
-  id?: string;
-  initial: Required<FormDetails>;
+  /** Missing for a new form, and once another desk has deleted it. */
+  form?: Form;
+  /** What a new form starts as. */
+  draft: Required<FormDetails>;
   onSaved: () => void;
 }
 
-export function Editor({id, initial, onSaved}: Props): ReactElement {
+export function Editor({form, draft, onSaved}: Props): ReactElement {
   const t = useStaffWords();
   const words = useWords();
-  const offline = useOffline();
   const add = useAction('staff', formRoutes.add, {inline: true});
   const change = useAction('staff', formRoutes.change, {inline: true});
-  const action = id ? change : add;
-  const form = useFields(FormDetails, initial);
-  const {title, fields} = form.values;
+  const describeQuestion = ({label, type, required}: FormField): string =>
+    `${label} (${[t(`forms.types.${type}`), required && t('forms.required')].filter(Boolean).join(', ')})`;
+  const editor = useEditor({
+    record: form,
+    schema: FormDetails,
+    valuesOf(stored: Form | undefined) {
+      const {title, fields, published} = stored ?? draft;
+      return {title, fields, published};
+    },
+    fields: {
+      title: {label: t('forms.title')},
+      published: {label: t('forms.published')},
+      fields: {
+        label: t('meanwhile.questions'),
+        keyOf: ({key}) => key,
+        describe: all => all.map(describeQuestion).join('\n'),
+      },
+    },
+    change: (changes, {id}) => change.run({params: {id}, ...changes}),
+    add: body => add.run({body}),
+  });
+  const {title, fields} = editor.values;
   const drawn = useTopFirst(fields, 6);
   const [addedKey, setAddedKey] = useState<string>();
   const [saved, setSaved] = useState(false);
-  useKeepTyped(!saved && form.changed);
+  useKeepTyped(!saved && editor.changed);
   // After a render, so that leaving no longer asks about unsaved changes.
   useEffect(() => void (saved && onSaved()), [saved, onSaved]);
   // For Undo, which may be pressed after further edits.
-  const latest = useRef(fields);
-  useEffect(() => void (latest.current = fields), [fields]);
+  const latest = useRef(editor);
+  useEffect(() => void (latest.current = editor));
 
   function addQuestion(): void {
     const field = blankField();
     setAddedKey(field.key);
-    form.set({fields: [...fields, field]});
+    editor.set({fields: [...fields, field]});
   }
 
   function remove(field: FormField, index: number): void {
-    form.set({fields: fields.filter(other => other !== field)});
+    editor.set({fields: fields.filter(other => other !== field)});
     if (field.label)
-      toastWithUndo(t('forms.removed'), () => form.set({fields: withInserted(latest.current, index, field)}));
+      toastWithUndo(t('forms.removed'), () =>
+        latest.current.set({fields: withInserted(latest.current.values.fields, index, field)}),
+      );
   }
 
-  async function save(): Promise<void> {
-    const outcome = await form.submit(body => (id ? change.run({params: {id}, body}) : add.run({body})));
-    setSaved(outcome?.ok === true);
-  }
+  const save = async (): Promise<void> => setSaved(Boolean(await editor.save()));
 
-  const listError = form.at('fields').error;
+  const listError = editor.at('fields').error;
   const preview = (
     <>
       <Text variant="heading">{title || t('forms.add')}</Text>
@@ -93,26 +110,20 @@ export function Editor({id, initial, onSaved}: Props): ReactElement {
   );
   const footer = (
     <Row wrap>
-      <Button
-        label={words('common.save')}
-        busy={action.busy}
-        busyLabel={words('common.saving')}
-        disabledReason={offline?.reason}
-        onPress={() => void save()}
-      />
+      <Button {...editor.saveButton} busyLabel={words('common.saving')} onPress={() => void save()} />
     </Row>
   );
   return (
-    <StaffScreen mode="wide" title={t(id ? 'forms.edit' : 'forms.add')} footer={footer}>
-      {action.formError && action.problem?.status !== 0 ? <Notice tone="error" text={action.formError} /> : null}
+    <StaffScreen mode="wide" title={t(form || editor.gone ? 'forms.edit' : 'forms.add')} footer={footer}>
+      <EditorNotices editor={editor} />
       <PatientPreview title={t('forms.preview')} preview={preview}>
         <Card gap="m">
-          <TextField {...form.text('title')} label={t('forms.title')} />
+          <TextField {...editor.text('title')} label={t('forms.title')} />
           <Toggle
             label={t('forms.published')}
             hint={t('forms.publishedHint')}
-            value={form.values.published}
-            onChange={published => form.set({published})}
+            value={editor.values.published}
+            onChange={published => editor.set({published})}
           />
         </Card>
         <Stack gap="m">
@@ -123,9 +134,9 @@ export function Editor({id, initial, onSaved}: Props): ReactElement {
               number={index + 1}
               isLast={index === fields.length - 1}
               isNew={field.key === addedKey}
-              {...form.at(`fields.${index}.label`)}
-              onChange={changes => form.set({fields: withInserted(fields, index, {...field, ...changes})})}
-              onMove={by => form.set({fields: withInserted(fields, index + by, field)})}
+              {...editor.at(`fields.${index}.label`)}
+              onChange={changes => editor.set({fields: withInserted(fields, index, {...field, ...changes})})}
+              onMove={by => editor.set({fields: withInserted(fields, index + by, field)})}
               onRemove={() => remove(field, index)}
             />
           ))}

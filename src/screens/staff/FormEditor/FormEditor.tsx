@@ -1,5 +1,5 @@
 import {useCallback, useState, type ReactElement} from 'react';
-import {formRoutes, type Form} from '../../../common/contract/forms';
+import {formRoutes} from '../../../common/contract/forms';
 import {useView} from '../../../common/data/useView';
 import {STARTER_FORMS, STARTER_NAMES} from '../../../common/domain/starterForms';
 import {useStaffWords, useWords} from '../../../common/i18n';
@@ -15,22 +15,22 @@ export default function FormEditor({navigation, route}: SettingsScreenProps<'For
   const {formId} = route.params;
   const view = useView('staff', formRoutes.list, {});
   const toList = useCallback(() => navigation.popTo('FormList'), [navigation]);
-  // Kept once found, so that what is being typed survives another desk deleting the form.
-  const [form, setForm] = useState<Form>();
-  const listed = view.data?.items.find(({id}) => id === formId);
-  if (listed && !form) setForm(listed);
+  const form = view.data?.items.find(({id}) => id === formId);
+  // The editor stays, so that what is being typed survives another desk deleting the form.
+  const [wasFound, setWasFound] = useState(false);
+  if (form && !wasFound) setWasFound(true);
+  const [firstField] = useState(blankField);
 
-  if (formId === 'new') {
+  if (formId === 'new' || wasFound) {
     const starter = STARTER_NAMES.find(name => name === route.params.starter);
-    const initial = starter
+    const draft = starter
       ? {
           title: t(`forms.starter.${starter}`),
           fields: STARTER_FORMS[starter].map(field => ({...field, label: t(`forms.starter.${field.key}`)})),
         }
-      : {title: '', fields: [blankField()]};
-    return <Editor initial={{...initial, published: false}} onSaved={toList} />;
+      : {title: '', fields: [firstField]};
+    return <Editor key={formId} form={form} draft={{...draft, published: false}} onSaved={toList} />;
   }
-  if (form) return <Editor id={form.id} initial={form} onSaved={toList} />;
   return (
     <StaffScreen title={t('forms.edit')}>
       <Loaded view={view}>{() => <Failed text={words('problems.not_found')} />}</Loaded>

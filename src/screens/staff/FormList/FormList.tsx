@@ -26,7 +26,7 @@ function FormRow({form: {id, title, fields, published}, onEdit}: {form: Form; on
 
   async function remove(): Promise<void> {
     if (await confirmDelete(t('forms.deleteTitle', {title}), t('forms.deleteBody'), workflowWarning(id)))
-      await act('staff', formRoutes.remove, {params: {id}});
+      await act('staff', formRoutes.remove, {params: {id}, shown: {title, fields, published}});
   }
 
   const actions = (
@@ -36,7 +36,9 @@ function FormRow({form: {id, title, fields, published}, onEdit}: {form: Form; on
         variant="secondary"
         label={turn}
         aria-label={t('forms.actionFor', {action: turn, title})}
-        onPress={() => void act('staff', formRoutes.change, {params: {id}, body: {published: !published}})}
+        onPress={() =>
+          void act('staff', formRoutes.change, {params: {id}, body: {published: !published}, shown: {title, published}})
+        }
       />
       <IconButton
         icon="trash-2"

@@ -12,8 +12,9 @@ export default function Hours(): ReactElement {
   const queues = useView('staff', queueRoutes.list, {});
   const [chosenId, choose] = useState<string>();
   const items = queues.data?.items ?? [];
-  const queue = items.find(({id}) => id === chosenId) ?? items[0];
-  if (queue) return <HoursForm queue={queue} queues={items} onChoose={choose} />;
+  // Chosen once, so that what is typed never slides to the next queue when another desk deletes this one.
+  if (!chosenId && items[0]) choose(items[0].id);
+  if (chosenId) return <HoursForm queue={items.find(({id}) => id === chosenId)} queues={items} onChoose={choose} />;
   return (
     <StaffScreen title={t('shell.pages.Hours')} subtitle={t('hours.intro')}>
       <Loaded view={queues}>

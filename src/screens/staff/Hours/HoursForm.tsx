@@ -1,9 +1,9 @@
 import {useNavigation, type NavigationProp} from '@react-navigation/native';
 import {use, useState, type ReactElement} from 'react';
 import {QueueHours, queueRoutes, type Queue} from '../../../common/contract/queues';
+import {shownOf} from '../../../common/data/staff/shownOf';
 import {useAction} from '../../../common/data/useAction';
-import {useFields} from '../../../common/data/useFields';
-import {useOffline} from '../../../common/data/useOffline';
+import {useEditor} from '../../../common/data/staff/useEditor';
 import {mayDiscard} from '../../../common/discard';
 import type {OpeningTime} from '../../../common/domain/queue/hours';
 import {readNumber} from '../../../common/domain/typed';
@@ -16,18 +16,20 @@ import {Checkbox} from '../../../components/fields/Checkbox';
 import {Empty} from '../../../components/Empty';
 import {optionsOf} from '../../../components/fields/Field';
 import {LinkText} from '../../../components/LinkText';
-import {WeekEditor} from '../../../components/queue/WeekEditor';
+import {useWeekdayName, WeekEditor} from '../../../components/queue/WeekEditor';
 import {Row} from '../../../components/Row';
 import {Select} from '../../../components/fields/Select';
 import {Stack} from '../../../components/Stack';
 import {Text} from '../../../components/Text';
 import {TextField} from '../../../components/fields/TextField';
+import {EditorNotices} from '../../../components/forms/EditorNotices';
 import {OpenPagesContext} from '../shared/places';
 import {StaffScreen} from '../shared/StaffScreen';
 import {useKeepTyped} from '../shared/useKeepTyped';
 
 interface Props {
-  queue: Queue;
+  /** Missing once another desk has deleted it. */
+  queue: Queue | undefined;
   queues: Queue[];
   onChoose: (queueId: string) => void;
 }
@@ -40,66 +42,77 @@ interface Values {
 
 const MORNINGS: OpeningTime[] = [1, 2, 3, 4, 5].map(weekday => ({weekday, from: '08:00', until: '12:00'}));
 
-const valuesOf = ({hours, earlyJoinMinutes, autoClose}: Queue): Values => ({
-  hours,
-  earlyJoinMinutes: String(earlyJoinMinutes),
-  autoClose,
+const valuesOf = (queue: Queue | undefined): Values => ({
+  hours: queue?.hours ?? [],
+  earlyJoinMinutes: String(queue?.earlyJoinMinutes ?? 0),
+  autoClose: queue?.autoClose ?? true,
 });
 
 export function HoursForm({queue, queues, onChoose}: Props): ReactElement {
   const t = useStaffWords();
   const words = useWords();
-  const offline = useOffline();
   const navigation = useNavigation<NavigationProp<SettingsRoutes>>();
-  const {run, busy} = useAction('staff', queueRoutes.change);
-  const fields = useFields(QueueHours, valuesOf(queue), values => ({
-    ...values,
-    earlyJoinMinutes: readNumber(values.earlyJoinMinutes) ?? 0,
-  }));
-  const [saved, setSaved] = useState(fields.values);
+  const weekdayName = useWeekdayName();
+  const change = useAction('staff', queueRoutes.change, {inline: true});
+  const copy = useAction('staff', queueRoutes.change);
+  const editor = useEditor({
+    record: queue,
+    schema: QueueHours,
+    valuesOf,
+    toInput: values => ({...values, earlyJoinMinutes: readNumber(values.earlyJoinMinutes) ?? 0}),
+    fields: {
+      hours: {
+        label: t('shell.pages.Hours'),
+        keyOf: ({weekday}) => weekday,
+        describe: hours =>
+          hours.map(({weekday, from, until}) => `${weekdayName(weekday)} ${from}–${until}`).join('\n') ||
+          t('hours.closed'),
+      },
+      earlyJoinMinutes: {label: t('hours.early')},
+      autoClose: {label: t('hours.autoClose')},
+    },
+    change: (changes, {id}) => change.run({params: {id}, ...changes}),
+  });
   const [forAll, setForAll] = useState(false);
-  const unsaved = JSON.stringify(fields.values) !== JSON.stringify(saved);
+  const unsaved = editor.changed;
   useKeepTyped(unsaved);
-  const hasHours = fields.values.hours.length > 0;
-
-  function show(shown: Queue): void {
-    fields.set(valuesOf(shown));
-    setSaved(valuesOf(shown));
-    setForAll(false);
-    onChoose(shown.id);
-  }
+  const hasHours = editor.values.hours.length > 0;
 
   async function switchTo(queueId: string): Promise<void> {
-    if (await mayDiscard(unsaved)) show(queues.find(({id}) => id === queueId) ?? queue);
+    // What was typed for a queue that is gone comes along.
+    if (queue) {
+      if (!(await mayDiscard(unsaved))) return;
+      editor.reset();
+    }
+    setForAll(false);
+    onChoose(queueId);
   }
 
   async function save(): Promise<void> {
-    const outcome = await fields.submit(async body => {
-      for (const {id} of queues.filter(other => forAll && other.id !== queue.id)) {
-        const other = await run({params: {id}, body});
-        if (!other.ok) return other;
-      }
-      return run({params: {id: queue.id}, body});
-    });
-    if (!outcome?.ok) return;
-    show(outcome.answer);
+    const body = await editor.save();
+    if (!body) return;
+    for (const other of queues.filter(({id}) => forAll && id !== queue?.id)) {
+      if (!(await copy.run({params: {id: other.id}, body, shown: shownOf(other, body)})).ok) return;
+    }
+    setForAll(false);
     toast(words('common.saved'));
   }
 
   const footer = (hasHours || unsaved || forAll) && (
     <Row wrap>
-      <Button label={words('common.save')} onPress={() => void save()} busy={busy} disabledReason={offline?.reason} />
+      <Button {...editor.saveButton} busy={editor.saveButton.busy || copy.busy} onPress={() => void save()} />
     </Row>
   );
 
   return (
     <StaffScreen title={t('shell.pages.Hours')} subtitle={t('hours.intro')} footer={footer}>
-      {queues.length > 1 && (
+      <EditorNotices editor={editor} />
+      {queues.some(({id}) => id !== queue?.id) && (
         <Stack gap="xs">
           <Select
             label={t('hours.queue')}
             options={optionsOf(queues)}
-            value={queue.id}
+            value={queue?.id ?? ''}
             onChange={id => void switchTo(id)}
           />
           <Checkbox label={t('hours.forAll')} value={forAll} onChange={setForAll} />
@@ -108,9 +121,9 @@ export function HoursForm({queue, queues, onChoose}: Props): ReactElement {
       {hasHours ? (
         <>
           <WeekEditor
-            hours={fields.values.hours}
-            onChange={hours => fields.set({hours})}
-            at={fields.at}
+            hours={editor.values.hours}
+            onChange={hours => editor.set({hours})}
+            at={editor.at}
             onSubmit={() => void save()}
           />
           <Card>
@@ -120,13 +133,13 @@ export function HoursForm({queue, queues, onChoose}: Props): ReactElement {
               keypad="number"
               width={96}
               onSubmitEditing={() => void save()}
-              {...fields.text('earlyJoinMinutes')}
+              {...editor.text('earlyJoinMinutes')}
             />
             <Checkbox
               label={t('hours.autoClose')}
               hint={t('hours.autoCloseHint')}
-              value={fields.values.autoClose}
-              onChange={autoClose => fields.set({autoClose})}
+              value={editor.values.autoClose}
+              onChange={autoClose => editor.set({autoClose})}
             />
             <Stack gap="xs" align="flex-start">
               <Text color="quiet">{t('hours.holidays')}</Text>
@@ -146,14 +159,14 @@ export function HoursForm({queue, queues, onChoose}: Props): ReactElement {
             <Button
               label={t('hours.start')}
               variant={unsaved ? 'secondary' : 'primary'}
-              onPress={() => fields.set({hours: MORNINGS})}
+              onPress={() => editor.set({hours: MORNINGS})}
             />
           }
         />
       )}
       {hasHours && (
         <Row wrap>
-          <Button label={t('hours.removeAll')} variant="quietDanger" onPress={() => fields.set({hours: []})} />
+          <Button label={t('hours.removeAll')} variant="quietDanger" onPress={() => editor.set({hours: []})} />
         </Row>
       )}
     </StaffScreen>

@@ -1,15 +1,15 @@
-import {useState, type ReactElement} from 'react';
+import type {ReactElement} from 'react';
 import {practiceRoutes, type PracticeSettings} from '../../../common/contract/practices';
 import {useStaff} from '../../../common/data/practice';
 import {useAction} from '../../../common/data/useAction';
-import {useFields} from '../../../common/data/useFields';
-import {useOffline} from '../../../common/data/useOffline';
+import {useEditor} from '../../../common/data/staff/useEditor';
 import {COUNTRY_FACTS} from '../../../common/domain/countries';
 import {useStaffWords, useWords} from '../../../common/i18n';
 import {toast} from '../../../common/overlays';
 import {Button} from '../../../components/Button';
 import {Card} from '../../../components/Card';
 import {TextField} from '../../../components/fields/TextField';
+import {EditorNotices} from '../../../components/forms/EditorNotices';
 import {Row} from '../../../components/Row';
 import {Section} from '../../../components/Section';
 import {StaffScreen} from '../shared/StaffScreen';
@@ -22,30 +22,34 @@ type Details = Record<(typeof DETAILS)[number], string>;
 const detailsOf = (practice: PracticeSettings): Details =>
   Object.fromEntries(DETAILS.map(name => [name, practice[name] ?? ''])) as Details;
 
-/** Only these are sent, so that another admin's change to another field stays. */
-const changesIn = (typed: Details, saved: Details): Partial<Details> =>
-  Object.fromEntries(DETAILS.filter(name => typed[name] !== saved[name]).map(name => [name, typed[name]]));
-
 export default function Practice(): ReactElement {
   const t = useStaffWords();
   const words = useWords();
-  const offline = useOffline();
   const {practice} = useStaff();
-  const [saved, setSaved] = useState(detailsOf(practice));
-  const fields = useFields(practiceRoutes.change.body, saved, typed => changesIn(typed, saved));
-  const change = useAction('staff', practiceRoutes.change);
-  const unsaved = Object.keys(changesIn(fields.values, saved)).length > 0;
-  useKeepTyped(unsaved);
+  const change = useAction('staff', practiceRoutes.change, {inline: true});
+  const editor = useEditor({
+    record: practice,
+    schema: practiceRoutes.change.body,
+    valuesOf: detailsOf,
+    fields: {
+      name: {label: t('account.create.name')},
+      city: {label: t('account.create.city')},
+      address: {label: t('settings.practice.address')},
+      phone: {label: t('settings.practice.phone')},
+      onCallPhone: {label: t('settings.practice.onCallPhone')},
+      email: {label: t('account.signIn.email')},
+      imprint: {label: t('settings.practice.imprint')},
+    },
+    change: change.run,
+  });
+  useKeepTyped(editor.changed);
 
   async function save(): Promise<void> {
-    const sent = fields.values;
-    if (unsaved && !(await fields.submit(body => change.run({body})))?.ok) return;
-    setSaved(sent);
-    toast(words('common.saved'));
+    if (await editor.save()) toast(words('common.saved'));
   }
 
-  const line = (name: keyof Details): ReturnType<typeof fields.text> & {onSubmitEditing: () => void} => ({
-    ...fields.text(name),
+  const line = (name: keyof Details): ReturnType<typeof editor.text> & {onSubmitEditing: () => void} => ({
+    ...editor.text(name),
     onSubmitEditing: () => void save(),
   });
   const {onCall} = COUNTRY_FACTS[practice.country];
@@ -55,15 +59,11 @@ export default function Practice(): ReactElement {
       subtitle={t('settings.practice.lead')}
       footer={
         <Row wrap>
-          <Button
-            label={words('common.save')}
-            onPress={() => void save()}
-            busy={change.busy}
-            disabledReason={offline?.reason}
-          />
+          <Button {...editor.saveButton} onPress={() => void save()} />
         </Row>
       }
     >
+      <EditorNotices editor={editor} />
       <Card>
         <TextField label={t('account.create.name')} {...line('name')} />
         <TextField label={t('account.create.city')} {...line('city')} />
@@ -72,7 +72,7 @@ export default function Practice(): ReactElement {
           hint={t('settings.practice.addressHint')}
           optional
           multiline
-          {...fields.text('address')}
+          {...editor.text('address')}
         />
         <TextField label={t('settings.practice.phone')} keypad="phone" width={260} optional {...line('phone')} />
         <TextField
@@ -93,7 +93,7 @@ export default function Practice(): ReactElement {
             optional
             multiline
             numberOfLines={6}
-            {...fields.text('imprint')}
+            {...editor.text('imprint')}
           />
         </Card>
       </Section>

@@ -1,35 +1,77 @@
 import {useState, type ReactElement} from 'react';
 import {PrescriptionAnswer, type StaffPrescription} from '../../../common/contract/prescriptions';
+import type {Clash} from '../../../common/data/staff/useEditor';
 import {useFields} from '../../../common/data/useFields';
 import {useOffline} from '../../../common/data/useOffline';
+import {unlessTyped} from '../../../common/discard';
+import {isSame, type Side} from '../../../common/domain/merge';
+import {statusOf} from '../../../common/domain/prescriptions';
 import {DECLINE_PRESETS, type DeclinePreset} from '../../../common/domain/presets';
 import {useStaffWords, useWords} from '../../../common/i18n';
 import {ChoiceGroup} from '../../../components/fields/ChoiceGroup';
 import {TextField} from '../../../components/fields/TextField';
+import {EditorNotices} from '../../../components/forms/EditorNotices';
 import {FormDialog} from '../../../components/overlays/FormDialog';
+import {declineReason} from '../../../components/prescriptions/PrescriptionStatus';
 import {Text} from '../../../components/Text';
-import {answerRequest} from './answerRequest';
+import {answerOf, answerRequest} from './answerRequest';
 
 interface Values {
   reasonPreset: DeclinePreset | null;
   reason: string;
 }
 
-export function DeclineDialog({request, onClose}: {request: StaffPrescription; onClose: () => void}): ReactElement {
+interface Props {
+  /** As it was when the dialog opened. */
+  opened: StaffPrescription;
+  requests: StaffPrescription[];
+  onClose: () => void;
+}
+
+export function DeclineDialog({opened, requests, onClose}: Props): ReactElement {
   const t = useStaffWords();
   const words = useWords();
   const offline = useOffline();
   const [busy, setBusy] = useState(false);
+  const [formError, setFormError] = useState<string>();
   const initial: Values = {reasonPreset: DECLINE_PRESETS[0], reason: ''};
   const fields = useFields(PrescriptionAnswer, initial, values => ({...values, state: 'declined'}));
+  const typed = fields.values.reason !== '';
+  const request = requests.find(({id}) => id === opened.id);
+  // The answer that this person means to replace.
+  const [replaced, setReplaced] = useState(opened);
 
   async function decline(): Promise<void> {
     setBusy(true);
-    const outcome = await fields.submit(body => answerRequest(request, body));
+    const outcome = await fields.submit(body => answerRequest(replaced, body, {inline: true}));
     setBusy(false);
     if (outcome?.ok) onClose();
+    else setFormError(outcome?.problem.status && !outcome.problem.fields ? outcome.errorText : undefined);
   }
 
+  const describe = (answer: StaffPrescription): string =>
+    [
+      words(`expiry.status.${statusOf(answer)}`),
+      answer.pickup ? t(`prescriptions.pickup.${answer.pickup}`) : declineReason(words, answer),
+    ]
+      .filter(Boolean)
+      .join('\n');
+
+  /** None where the other answer is this very one, as after a press whose reply was lost. */
+  function clashesWith(other: StaffPrescription): Clash[] {
+    const theirs = describe(other);
+    const mine = describe({...other, ...fields.values, state: 'declined', pickup: null});
+    if (busy || theirs === mine || isSame(answerOf(other), answerOf(replaced))) return [];
+    function keep(side: Side): void {
+      if (side === 'theirs') return unlessTyped(typed, onClose)();
+      setReplaced(other);
+      setFormError(undefined);
+    }
+    return [{label: t('meanwhile.answer'), theirs, mine, keep}];
+  }
+
+  const clashes = request ? clashesWith(request) : [];
+  const obstacle = request ? clashes.length > 0 && t('meanwhile.chooseFirst') : t('meanwhile.cannotSave');
   const presets = DECLINE_PRESETS.map(preset => ({value: preset, label: words(`presets.${preset}`)}));
   return (
     <FormDialog
@@ -38,13 +80,14 @@ export function DeclineDialog({request, onClose}: {request: StaffPrescription; o
         label: t('prescriptions.decline'),
         variant: 'danger',
         busy,
-        disabledReason: offline?.reason,
+        disabledReason: offline?.reason ?? obstacle,
         onPress: () => void decline(),
       }}
-      changed={fields.values.reason !== ''}
+      changed={typed}
       onClose={onClose}
     >
-      <Text>{`${request.patientName}: ${request.medication}`}</Text>
+      {request && <Text>{`${request.patientName}: ${request.medication}`}</Text>}
+      <EditorNotices editor={{clashes, gone: !request, canAdd: false, formError, stops: 0}} />
       <ChoiceGroup
         {...fields.choice('reasonPreset')}
         label={t('prescriptions.why')}

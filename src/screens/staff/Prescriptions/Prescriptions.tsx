@@ -46,7 +46,7 @@ export default function Prescriptions(): ReactElement {
           </>
         )}
       </Loaded>
-      {declining && <DeclineDialog request={declining} onClose={close} />}
+      {declining && <DeclineDialog opened={declining} requests={requests} onClose={close} />}
     </StaffScreen>
   );
 }

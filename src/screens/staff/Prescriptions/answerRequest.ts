@@ -3,23 +3,32 @@ import {
   type PrescriptionAnswer,
   type StaffPrescription,
 } from '../../../common/contract/prescriptions';
-import {act, type Outcome} from '../../../common/data/useAction';
+import {act, type ActionOptions, type Outcome} from '../../../common/data/useAction';
 import {statusOf} from '../../../common/domain/prescriptions';
 import {useSpeech} from '../../../common/i18n';
 import {toastWithUndo} from '../../../common/overlays';
 
-/** Says what the patient was told, and offers to put the answer before it back. */
+/** All that the practice has told the patient about a request. */
+export const answerOf = ({
+  state,
+  pickup,
+  reason,
+  reasonPreset,
+  cardNeeded,
+}: StaffPrescription): Required<PrescriptionAnswer> => ({state, pickup, reason, reasonPreset, cardNeeded});
+
+/** Replaces the answer that was shown, and no other. Says what the patient was told, and offers to take it back. */
 export async function answerRequest(
   before: StaffPrescription,
   body: PrescriptionAnswer,
+  options?: ActionOptions,
 ): Promise<Outcome<StaffPrescription>> {
-  const {id, state, pickup, reason, reasonPreset, cardNeeded, patientName} = before;
-  const outcome = await act('staff', prescriptionRoutes.answer, {params: {id}, body});
+  const params = {id: before.id};
+  const outcome = await act('staff', prescriptionRoutes.answer, {params, body, shown: answerOf(before)}, options);
   if (!outcome.ok) return outcome;
   const t = useSpeech.getState().staff;
-  const earlier = {params: {id}, body: {state, pickup, reason, reasonPreset, cardNeeded}};
-  toastWithUndo(t(`prescriptions.told.${statusOf(outcome.answer)}`, {name: patientName}), () =>
-    act('staff', prescriptionRoutes.answer, earlier),
+  toastWithUndo(t(`prescriptions.told.${statusOf(outcome.answer)}`, {name: before.patientName}), () =>
+    act('staff', prescriptionRoutes.answer, {params, body: answerOf(before), shown: answerOf(outcome.answer)}),
   );
   return outcome;
 }

@@ -36,7 +36,7 @@ export default function Queues(): ReactElement {
 
   async function remove({id, name}: Queue): Promise<void> {
     if (await confirmDelete(t('queues.deleteTitle', {name}), t('queues.deleteBody'), workflowWarning(id)))
-      await act('staff', queueRoutes.remove, {params: {id}});
+      await act('staff', queueRoutes.remove, {params: {id}, shown: {name}});
   }
 
   return (
@@ -63,7 +63,13 @@ export default function Queues(): ReactElement {
                     key={queue.id}
                     queue={queue}
                     disabled={Boolean(offline)}
-                    onSwitch={open => void act('staff', queueRoutes.change, {params: {id: queue.id}, body: {open}})}
+                    onSwitch={open =>
+                      void act('staff', queueRoutes.change, {
+                        params: {id: queue.id},
+                        body: {open},
+                        shown: {open: queue.open},
+                      })
+                    }
                     onEdit={() => edit(queue)}
                     onDelete={isAdmin ? () => void remove(queue) : undefined}
                   />
@@ -78,7 +84,7 @@ export default function Queues(): ReactElement {
       </Loaded>
       {editing && (
         <QueueDialog
-          queue={editing === 'new' ? undefined : editing}
+          opened={editing === 'new' ? undefined : editing}
           queues={queues.data?.items ?? []}
           onClose={close}
         />

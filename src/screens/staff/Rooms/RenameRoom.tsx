@@ -1,40 +1,47 @@
 import type {ReactElement} from 'react';
 import {roomRoutes, type Room} from '../../../common/contract/rooms';
 import {useAction} from '../../../common/data/useAction';
-import {useFields} from '../../../common/data/useFields';
-import {useOffline} from '../../../common/data/useOffline';
+import {useEditor} from '../../../common/data/staff/useEditor';
 import {useStaffWords} from '../../../common/i18n';
 import {TextField} from '../../../components/fields/TextField';
-import {FormDialog} from '../../../components/overlays/FormDialog';
+import {EditorDialog} from '../../../components/overlays/EditorDialog';
 import {withUnusedName} from '../shared/withUnusedName';
 
-export function RenameRoom({room, rooms, onClose}: {room: Room; rooms: Room[]; onClose: () => void}): ReactElement {
-  const t = useStaffWords();
-  const offline = useOffline();
-  const {run, busy} = useAction('staff', roomRoutes.change);
-  const fields = useFields(withUnusedName(roomRoutes.change.body, rooms, room), {name: room.name});
+interface Props {
+  /** As it was when the dialog opened. */
+  opened: Room;
+  rooms: Room[];
+  onClose: () => void;
+}
 
-  async function submit(): Promise<void> {
-    const outcome = await fields.submit(body => run({params: {id: room.id}, body}));
-    if (outcome?.ok) onClose();
-  }
-  const save = (): void => void submit();
+export function RenameRoom({opened, rooms, onClose}: Props): ReactElement {
+  const t = useStaffWords();
+  const add = useAction('staff', roomRoutes.add, {inline: true});
+  const change = useAction('staff', roomRoutes.change, {inline: true});
+  const room = rooms.find(({id}) => id === opened.id);
+  const editor = useEditor({
+    record: room,
+    schema: withUnusedName(roomRoutes.add.body, rooms, room),
+    valuesOf: stored => ({name: stored?.name ?? ''}),
+    fields: {name: {label: t('rooms.name')}},
+    change: (changes, {id}) => change.run({params: {id}, ...changes}),
+    add: body => add.run({body}),
+  });
 
   return (
-    <FormDialog
-      title={t('rooms.rename', {name: room.name})}
-      submit={{onPress: save, busy, disabledReason: offline?.reason}}
-      onClose={onClose}
-      changed={fields.changed}
-    >
-      <TextField
-        label={t('rooms.name')}
-        hint={t('rooms.nameHint')}
-        autoFocus
-        selectTextOnFocus
-        onSubmitEditing={save}
-        {...fields.text('name')}
-      />
-    </FormDialog>
+    <EditorDialog title={t('rooms.rename', {name: (room ?? opened).name})} editor={editor} onClose={onClose}>
+      {save => (
+        <>
+          <TextField
+            label={t('rooms.name')}
+            hint={t('rooms.nameHint')}
+            autoFocus
+            selectTextOnFocus
+            onSubmitEditing={save}
+            {...editor.text('name')}
+          />
+        </>
+      )}
+    </EditorDialog>
   );
 }

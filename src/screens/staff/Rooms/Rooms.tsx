@@ -25,7 +25,7 @@ function RoomRow({room: {id, name, status}, onRename}: {room: Room; onRename: ()
 
   async function remove(): Promise<void> {
     if (await confirmDelete(t('rooms.deleteTitle', {name}), t('rooms.deleteBody')))
-      await act('staff', roomRoutes.remove, {params: {id}});
+      await act('staff', roomRoutes.remove, {params: {id}, shown: {name, status}});
   }
 
   return (
@@ -46,7 +46,7 @@ function RoomRow({room: {id, name, status}, onRename}: {room: Room; onRename: ()
             label={t(`rooms.mark.${other}`)}
             aria-label={`${t(`rooms.mark.${other}`)}: ${name}`}
             disabled={disabled}
-            onPress={() => void act('staff', roomRoutes.change, {params: {id}, body: {status: other}})}
+            onPress={() => void act('staff', roomRoutes.change, {params: {id}, body: {status: other}, shown: {status}})}
           />
           <IconButton icon="edit-2" label={t('rooms.rename', {name})} onPress={onRename} />
           <IconButton
@@ -85,7 +85,7 @@ export default function Rooms(): ReactElement {
           </>
         )}
       </Loaded>
-      {renaming && <RenameRoom room={renaming} rooms={rooms.data?.items ?? []} onClose={close} />}
+      {renaming && <RenameRoom opened={renaming} rooms={rooms.data?.items ?? []} onClose={close} />}
     </StaffScreen>
   );
 }

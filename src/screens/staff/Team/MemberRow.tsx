@@ -23,13 +23,14 @@ export function MemberRow({member, isMe}: {member: Member; isMe: boolean}): Reac
       confirmLabel: changeLabel,
     };
     if (isMe && !(await confirm(question))) return;
-    await act('staff', memberRoutes.changeRole, {params: {id}, body: {role: otherRole}});
+    await act('staff', memberRoutes.changeRole, {params: {id}, body: {role: otherRole}, shown: {role}});
   }
 
   async function remove(): Promise<void> {
     const question = {title: t('settings.team.removeQuestion', {email}), body: t('settings.team.removeHint')};
     if (!(await confirm({...question, confirmLabel: words('common.remove'), destructive: true}))) return;
-    if ((await act('staff', memberRoutes.remove, {params: {id}})).ok) toast(t('settings.team.removed', {email}));
+    if ((await act('staff', memberRoutes.remove, {params: {id}, shown: {role}})).ok)
+      toast(t('settings.team.removed', {email}));
   }
 
   return (

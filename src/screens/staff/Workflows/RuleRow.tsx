@@ -24,16 +24,18 @@ export function RuleRow({workflow, names, onEdit}: Props): ReactElement {
   const t = useStaffWords();
   const words = useWords();
   const {chatEnabled} = useStaff().practice;
-  const {id, action, enabled, disabledBecause} = workflow;
+  const {id, trigger, conditionQueueId, action, payload, enabled, disabledBecause} = workflow;
+  const shown = {trigger, conditionQueueId, action, payload};
   const sentence = names.sentence(workflow);
 
   function switchTo(on: boolean): void {
     if (on && (disabledBecause ?? names.lacksForm(workflow))) onEdit();
-    else void act('staff', workflowRoutes.change, {params: {id}, body: {enabled: on}});
+    else void act('staff', workflowRoutes.change, {params: {id}, body: {enabled: on}, shown});
   }
 
   async function remove(): Promise<void> {
-    if (await confirmDelete(t('workflows.delete'), sentence)) await act('staff', workflowRoutes.remove, {params: {id}});
+    if (await confirmDelete(t('workflows.delete'), sentence))
+      await act('staff', workflowRoutes.remove, {params: {id}, shown});
   }
 
   return (

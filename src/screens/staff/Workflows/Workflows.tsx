@@ -1,5 +1,5 @@
 import type {ReactElement} from 'react';
-import {workflowRoutes, type Workflow} from '../../../common/contract/workflows';
+import {workflowRoutes} from '../../../common/contract/workflows';
 import {useView} from '../../../common/data/useView';
 import {LIMITS} from '../../../common/domain/limits';
 import {useStaffWords} from '../../../common/i18n';
@@ -17,7 +17,7 @@ export default function Workflows(): ReactElement {
   const t = useStaffWords();
   const view = useView('staff', workflowRoutes.list, {});
   const names = useNames();
-  const {subject: editing, open, close} = useDialog<{workflow?: Workflow}>();
+  const {subject: editing, open, close} = useDialog<{id?: string}>();
   const full = (view.data?.items.length ?? 0) >= LIMITS.workflows;
 
   const add = (
@@ -37,13 +37,13 @@ export default function Workflows(): ReactElement {
           ) : (
             <List label={t('shell.pages.Workflows')}>
               {items.map(workflow => (
-                <RuleRow key={workflow.id} workflow={workflow} names={names} onEdit={() => open({workflow})} />
+                <RuleRow key={workflow.id} workflow={workflow} names={names} onEdit={() => open({id: workflow.id})} />
               ))}
             </List>
           )
         }
       </Loaded>
-      {editing && <RuleDialog workflow={editing.workflow} names={names} onClose={close} />}
+      {editing && <RuleDialog id={editing.id} workflows={view.data?.items ?? []} names={names} onClose={close} />}
     </StaffScreen>
   );
 }

@@ -14,6 +14,8 @@ export interface Names {
   forms: Option<string>[];
   lacksQueue: (rule: RuleValues) => boolean;
   lacksForm: (rule: RuleValues) => boolean;
+  /** The second half of the sentence. */
+  sends: (rule: Pick<RuleValues, 'action' | 'payload'>) => string;
   sentence: (rule: RuleValues) => string;
 }
 
@@ -30,7 +32,7 @@ export function useNames(): Names {
     return t(`workflows.whenIn.${trigger}`, {queue});
   }
 
-  function then({action, payload}: RuleValues): string {
+  function sends({action, payload}: Pick<RuleValues, 'action' | 'payload'>): string {
     if (action === 'send_reminder' && isWorkflowReminder(payload)) return t(`workflows.then.${payload}`);
     if (action === 'send_chat') return t('workflows.then.send_chat', {text: payload.trim() || '…'});
     const form = forms?.find(({id}) => id === payload)?.title ?? (forms && payload ? t('workflows.deleted') : '…');
@@ -42,6 +44,7 @@ export function useNames(): Names {
     forms: published?.map(({id, title}) => ({value: id, label: title})) ?? [],
     lacksQueue: ({conditionQueueId}) => conditionQueueId !== null && !!queues?.every(({id}) => id !== conditionQueueId),
     lacksForm: ({action, payload}) => action === 'send_form' && !!published?.every(({id}) => id !== payload),
-    sentence: rule => t('workflows.sentence', {when: when(rule), then: then(rule)}),
+    sends,
+    sentence: rule => t('workflows.sentence', {when: when(rule), then: sends(rule)}),
   };
 }

@@ -1,3 +1,17 @@
 export const meanwhile = {
+  title: 'This was changed while you were editing',
+  version: {theirs: 'Saved now', mine: 'Yours'},
+  keep: {theirs: 'Keep the saved one', mine: 'Use mine'},
+  nothing: '(nothing)',
+  field: 'Changed elsewhere too. Choose a version above.',
+  chooseFirst: 'First choose a version above.',
+  gone: 'This was deleted meanwhile',
+  goneAdd: 'What you entered is still here. You can save it as new.',
+  goneCopy: 'What you entered is still here, in case you need it elsewhere.',
+  cannotSave: 'This no longer exists.',
+  saveAsNew: 'Save as new',
+  questions: 'Questions',
+  answer: 'The answer to this request',
+  logo: {title: 'The logo has just been changed', body: 'Somebody else changed it while you were choosing yours.'},
   problems: {changed_meanwhile: 'Somebody else has just changed this, so nothing was done. Check how it is now.'},
 };

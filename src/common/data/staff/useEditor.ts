@@ -1,0 +1,188 @@
+import {useState} from 'react';
+import type * as z from 'zod/mini';
+import {check} from '../../contract/problems';
+import {differences, disputedItems, isSame, type Side} from '../../domain/merge';
+import {useStaffWords, useWords} from '../../i18n';
+import type {Outcome} from '../useAction';
+import {controlsOf, useFieldProblems, type Controls, type Marked} from '../useFields';
+import {useOffline} from '../useOffline';
+import {shownOf} from './shownOf';
+import {useEdits, type KeyOf} from './useEdits';
+import {useKnownRecord} from './useKnownRecord';
+
+interface EditedField<Value> {
+  /** What a clash calls the field. */
+  label: string;
+  /** Its value in words, where it is not a text, a number or yes and no. */
+  describe?: (value: Value) => string;
+  keyOf?: KeyOf<Value>;
+}
+
+interface Options<Stored, Values, Valid> {
+  /** From a live view. Undefined for a new record, and once it has been deleted. */
+  record: Stored;
+  schema: z.ZodMiniType<Valid>;
+  valuesOf: (record: Stored) => Values;
+  /** Turns what was typed into the schema's input, where they differ. */
+  toInput?: (values: Values) => unknown;
+  fields: NoInfer<{[Name in keyof Values]: EditedField<Values[Name]>}>;
+  /** Gets only what differs from the record, and the record's values for just that. */
+  change: (
+    changes: {body: Partial<Valid>; shown: Partial<NonNullable<Stored>>},
+    record: NonNullable<Stored>,
+  ) => Promise<Outcome<NonNullable<Stored>>>;
+  /** For a new record, and for one that was deleted meanwhile. */
+  add?: (body: Valid) => Promise<Outcome<unknown>>;
+}
+
+/** One field that was changed here and elsewhere. */
+export interface Clash extends Record<Side, string> {
+  label: string;
+  keep: (side: Side) => void;
+}
+
+/** What `EditorNotices` shows. */
+export interface EditorNews {
+  clashes: Clash[];
+  /** The record was deleted meanwhile. */
+  gone: boolean;
+  canAdd: boolean;
+  /** A refusal that belongs beside no field. */
+  formError?: string;
+  /** Rises with each save that one of these stopped. */
+  stops: number;
+}
+
+export interface Editor<Values, Valid> extends Controls<Values>, EditorNews {
+  /** There is something to save. */
+  changed: boolean;
+  /** Props for the button that saves. */
+  saveButton: {label: string; busy: boolean; disabledReason: string | undefined};
+  /** All the values, once they are stored. */
+  save: () => Promise<Valid | undefined>;
+  /** Drops what was typed. */
+  reset: () => void;
+}
+
+/**
+ * A form over a stored record that colleagues may change too. Untouched fields follow the record, only changed ones
+ * are sent, and where both changed the same thing the person chooses. Show it with `EditorNotices`.
+ */
+export function useEditor<Stored extends object | undefined, Values extends object, Valid extends object>({
+  record,
+  schema,
+  valuesOf,
+  toInput = values => values,
+  fields,
+  change,
+  add,
+}: Options<Stored, Values, Valid>): Editor<Values, Valid> {
+  type Name = keyof Values & string;
+  const t = useStaffWords();
+  const words = useWords();
+  const offline = useOffline();
+  const {known, gone, learn} = useKnownRecord(record);
+  const stored = valuesOf(known);
+  const edits = useEdits(stored, fields);
+  const {values} = edits;
+  const fieldProblems = useFieldProblems();
+  const [busy, setBusy] = useState(false);
+  const [formError, setFormError] = useState<string>();
+  const [stops, setStops] = useState(0);
+
+  /** What the server would store: a trailing space, or `8` for `08:00`, is no difference. */
+  function asStored(name: Name, side: Side): unknown {
+    const input = toInput({...values, [name]: edits.versionOf(name, side)});
+    return check(schema, input).value ?? input;
+  }
+  // A save's own live update may arrive before its answer.
+  const clashing = edits.clashing.filter(
+    name => !busy && !gone && !isSame(asStored(name, 'mine'), asStored(name, 'theirs')),
+  );
+
+  function describe(name: Name, side: Side): string {
+    const field = fields[name];
+    const [value, other] = [side, side === 'mine' ? 'theirs' : 'mine'].map(each => edits.versionOf(name, each as Side));
+    const part = (field.keyOf ? disputedItems(value as [], other as [], field.keyOf) : value) as Values[Name];
+    const plain = typeof part === 'boolean' ? words(part ? 'common.yes' : 'common.no') : String(part ?? '');
+    return (field.describe?.(part) ?? plain).trim() || t('meanwhile.nothing');
+  }
+
+  const clashOf = (name: Name): Clash => ({
+    label: fields[name].label,
+    mine: describe(name, 'mine'),
+    theirs: describe(name, 'theirs'),
+    keep(side) {
+      edits.settle(name, side);
+      setFormError(undefined);
+      fieldProblems.clear([name]);
+      fieldProblems.focus(name);
+    },
+  });
+
+  function set(changes: Partial<Values>): void {
+    edits.set(changes);
+    // Problems go by the input's names, which need not be those of the values.
+    fieldProblems.clear(Object.keys(differences(toInput({...values, ...changes}) as object, toInput(values) as object)));
+  }
+
+  function at(path: string): Marked {
+    const {error, ref} = fieldProblems.at(path);
+    return {ref, error: error ?? (clashing.includes(path as Name) ? t('meanwhile.field') : undefined)};
+  }
+
+  const obstacle =
+    clashing.length > 0 ? t('meanwhile.chooseFirst') : gone && !add ? t('meanwhile.cannotSave') : undefined;
+  const changed = !isSame(values, stored);
+
+  async function send(valid: Valid): Promise<Outcome<unknown> | undefined> {
+    if (!known || gone) return add?.(valid);
+    const body = differences(valid, known);
+    if (!changed || Object.keys(body).length === 0) return undefined;
+    const outcome = await change({body, shown: shownOf(known, body)}, known);
+    learn(outcome.ok ? outcome.answer : (outcome.problem.current ?? {}));
+    if (outcome.ok) edits.markSaved(valuesOf(outcome.answer));
+    return outcome;
+  }
+
+  async function save(): Promise<Valid | undefined> {
+    if (busy) return undefined;
+    if (obstacle) return void setStops(count => count + 1);
+    const {value: valid, fields: invalid} = check(schema, toInput(values));
+    fieldProblems.show(invalid);
+    if (!valid) return undefined;
+    setBusy(true);
+    setFormError(undefined);
+    const outcome = await send(valid);
+    setBusy(false);
+    if (!outcome) edits.markSaved(stored);
+    if (outcome?.ok !== false) return valid;
+    fieldProblems.show(outcome.problem.fields);
+    // A failure to reach the server is a toast already.
+    if (outcome.problem.fields || outcome.problem.status === 0) return undefined;
+    setFormError(outcome.errorText);
+    setStops(count => count + 1);
+    return undefined;
+  }
+
+  return {
+    ...controlsOf(values, set, at),
+    changed,
+    clashes: clashing.map(clashOf),
+    gone,
+    canAdd: Boolean(add),
+    formError,
+    stops,
+    saveButton: {
+      label: gone && add ? t('meanwhile.saveAsNew') : words('common.save'),
+      busy,
+      disabledReason: offline?.reason ?? obstacle,
+    },
+    save,
+    reset() {
+      edits.reset();
+      fieldProblems.show();
+      setFormError(undefined);
+    },
+  };
+}

@@ -1,0 +1,53 @@
+import type {ReactElement} from 'react';
+import type {Clash} from '../../common/data/staff/useEditor';
+import type {Side} from '../../common/domain/merge';
+import {useStaffWords} from '../../common/i18n';
+import {makeStyles} from '../../common/theme';
+import {Button} from '../Button';
+import {Notice} from '../Notice';
+import {Row} from '../Row';
+import {Stack} from '../Stack';
+import {Text} from '../Text';
+
+const SIDES: Side[] = ['theirs', 'mine'];
+
+/** The saved version and the person's own, side by side, each with a button that keeps it. */
+export function ClashNotice({clash}: {clash: Clash}): ReactElement {
+  const t = useStaffWords();
+  const styles = useStyles();
+  return (
+    <Notice tone="warning" title={t('meanwhile.title')} text={clash.label}>
+      <Row wrap align="stretch">
+        {SIDES.map(side => (
+          <Stack key={side} gap="s" align="flex-start" style={styles.version}>
+            <Stack gap="none" grow style={styles.text}>
+              <Text variant="small" color="quiet">
+                {t(`meanwhile.version.${side}`)}
+              </Text>
+              <Text selectable>{clash[side]}</Text>
+            </Stack>
+            <Button
+              small
+              variant="secondary"
+              label={t(`meanwhile.keep.${side}`)}
+              aria-label={`${t(`meanwhile.keep.${side}`)}: ${clash.label}`}
+              onPress={() => clash.keep(side)}
+            />
+          </Stack>
+        ))}
+      </Row>
+    </Notice>
+  );
+}
+
+const useStyles = makeStyles(({colors, radius, space}) => ({
+  version: {
+    flexGrow: 1,
+    flexShrink: 1,
+    flexBasis: 170,
+    padding: space.s,
+    borderRadius: radius.control,
+    backgroundColor: colors.card,
+  },
+  text: {alignSelf: 'stretch'},
+}));
