@@ -49,7 +49,8 @@ export default defineConfig(({mode}) => ({
     chunkSizeWarningLimit: 900,
     reportCompressedSize: false,
     modulePreload: {polyfill: false},
-    // Making a schema or a route does nothing else, so the unused ones can go.
+    // Making a schema or a route does nothing else, so the unused ones can go. This goes by name alone:
+    // a call such as `problems.show()` on a variable of one of these names is dropped too.
     rolldownOptions: {treeshake: {manualPureFunctions: ['z', 'route', 'problems']}},
   },
 }));

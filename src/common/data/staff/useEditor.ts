@@ -123,7 +123,9 @@ export function useEditor<Stored extends object | undefined, Values extends obje
   function set(changes: Partial<Values>): void {
     edits.set(changes);
     // Problems go by the input's names, which need not be those of the values.
-    fieldProblems.clear(Object.keys(differences(toInput({...values, ...changes}) as object, toInput(values) as object)));
+    fieldProblems.clear(
+      Object.keys(differences(toInput({...values, ...changes}) as object, toInput(values) as object)),
+    );
   }
 
   function at(path: string): Marked {
