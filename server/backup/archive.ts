@@ -7,6 +7,7 @@ import type {Instant} from '../../src/common/domain/time';
 import {decrypt, encrypt, KEY_BYTES} from '../adapters/crypto/seal';
 import {unwrapKey, wrapKey} from '../adapters/crypto/serverKeys';
 import {messageOf, SetupError} from '../core/setupError';
+import type {StoredRow} from '../migrations/storedData';
 
 /**
  * A backup is lines of text. The first is MAGIC, a space, and the file's own key wrapped by the master key.
@@ -15,7 +16,6 @@ import {messageOf, SetupError} from '../core/setupError';
  */
 const MAGIC = 'waiting-room-backup-1';
 
-export type StoredRow = Record<string, unknown>;
 export type Part = {madeAt: Instant; migration: string} | {table: string; rows: StoredRow[]} | {end: true};
 
 /** The file appears only once it is whole and on disk. */

@@ -1,16 +1,13 @@
-import type {Kysely} from 'kysely';
 import {MINUTE, RETENTION, type Instant} from '../../src/common/domain/time';
 import type {Catalog, TableName} from '../adapters/database/database';
 import type {Db} from '../adapters/database/tables';
-import type {StoredRow} from './archive';
+import {anyTable, type StoredRow} from '../migrations/storedData';
 
 const ROWS_AT_ONCE = 500;
 /** A record made just after the backup began, or by a server whose clock is ahead, ends a little over 24 hours on. */
 const LEEWAY = 5 * MINUTE;
 /** A restore must not bring back a session that was ended since. */
 const LEFT_OUT: TableName[] = ['sessions'];
-
-const anyTable = (db: Db): Kysely<Record<string, StoredRow>> => db as unknown as Kysely<Record<string, StoredRow>>;
 
 type Convert = Record<string, (value: unknown) => unknown>;
 const TO_FILE: Convert = {json: value => JSON.stringify(value), bytea: value => (value as Buffer).toString('base64')};

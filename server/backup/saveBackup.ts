@@ -2,12 +2,10 @@ import type {Instant} from '../../src/common/domain/time';
 import {readMasterKey} from '../adapters/crypto/masterKey';
 import {readServerKey} from '../adapters/crypto/serverKeys';
 import type {Database} from '../adapters/database/database';
-import {migrations} from '../migrations';
+import {latestStep} from '../adapters/database/migrate';
 import {writeArchive} from './archive';
 import {lastingRows} from './contents';
 import {Progress} from './progress';
-
-const LATEST_MIGRATION = Object.keys(migrations).sort().at(-1) ?? '';
 
 /** Returns the number of rows. */
 export async function saveBackup(
@@ -22,7 +20,7 @@ export async function saveBackup(
   await database.snapshot(async db => {
     await readServerKey(db, master, masterKeyFile);
     await writeArchive(file, master, async add => {
-      await add({madeAt, migration: LATEST_MIGRATION});
+      await add({madeAt, migration: latestStep()});
       for await (const part of lastingRows(db, database.catalog, madeAt)) {
         await add(part);
         progress.add(part.table, part.rows.length);

@@ -2,7 +2,6 @@ import type {ColumnDefinitionBuilder, CreateTableBuilder, Kysely} from 'kysely';
 
 /** Migrations describe the tables of their own day, so they do not use today's types. */
 export type Schema = Kysely<unknown>['schema'];
-export type Step = (schema: Schema) => Promise<void>;
 type Table = CreateTableBuilder<string, string>;
 
 /** Both databases accept the types `text`, `integer`, `bigint` (instants), `double precision`, `boolean`, `json` and `bytea`. */

@@ -1,4 +1,3 @@
-import type {Migration} from 'kysely';
 import {core} from './010-core';
 import {accounts} from './020-accounts';
 import {queues} from './030-queues';
@@ -17,10 +16,10 @@ import {push} from './090-push';
 import {security} from './095-security';
 import {visits} from './110-visits';
 import {desk} from './125-desk';
-import type {Step} from './columns';
+import type {Step} from './storedData';
 
 /** Run in the order of their names. */
-const STEPS: Record<string, Step> = {
+export const STEPS: Record<string, Step> = {
   '010-core': core,
   '020-accounts': accounts,
   '030-queues': queues,
@@ -41,7 +40,3 @@ const STEPS: Record<string, Step> = {
   '125-desk': desk,
   // A later release adds its steps here, and never changes one that was released.
 };
-
-export const migrations: Record<string, Migration> = Object.fromEntries(
-  Object.entries(STEPS).map(([name, step]): [string, Migration] => [name, {up: db => step(db.schema)}]),
-);

@@ -94,7 +94,12 @@ export function openSqlite(dataDir: string, use: Use): Engine {
     sizeCalculation: (_, text) => text.length + 200,
     memoMethod: text => prepare(file, text),
   });
-  const database = {prepare: (text: string) => statements.memo(text), close: () => void file.close()};
+  function prepareOnce(text: string): Statement {
+    // A prepared statement knows the columns that its tables had.
+    if (/^(alter|drop) table/.test(text)) statements.clear();
+    return statements.memo(text);
+  }
+  const database = {prepare: prepareOnce, close: () => void file.close()};
   const dialect = new SqliteDialect({database});
   const driver = dialect.createDriver();
   const db = new Kysely<Tables>({dialect: Object.assign(dialect, {createDriver: () => driver})});

@@ -1,0 +1,50 @@
+import type {Instant} from '../../src/common/domain/time';
+import {readMasterKey} from '../adapters/crypto/masterKey';
+import type {Database} from '../adapters/database/database';
+import {migrate} from '../adapters/database/migrate';
+import {readCatalog} from '../adapters/database/open';
+import {SetupError} from '../core/setupError';
+import {STEPS} from '../migrations';
+import {readArchive} from './archive';
+import {insertRows} from './contents';
+import {Progress} from './progress';
+
+/** Builds the tables as they were when the backup was made, fills them, and migrates: all or nothing. Returns the number of rows. */
+export async function restoreBackup(
+  database: Database,
+  masterKeyFile: string,
+  file: string,
+  now: Instant,
+  say: (line: string) => void,
+): Promise<number> {
+  const master = readMasterKey(masterKeyFile);
+  const progress = new Progress(say);
+  await database.write(async db => {
+    if (await db.selectFrom('accounts').select('id').limit(1).executeTakeFirst()) {
+      throw new SetupError('This database is in use. Restore into an empty DATA_DIR or an empty PostgreSQL database.');
+    }
+    let {catalog} = database;
+    let age = 0;
+    for await (const part of readArchive(file, master)) {
+      if ('rows' in part) {
+        await insertRows(db, catalog, part.table, part.rows);
+        progress.add(part.table, part.rows.length);
+        continue;
+      }
+      if (!(part.migration in STEPS))
+        throw new SetupError(`${file} was made by a newer release. Install that release to restore it.`);
+      age = Math.max(1, now - part.madeAt);
+      for (const {name} of (await database.tableNames.execute(db)).rows.reverse())
+        await db.schema.dropTable(name).execute();
+      await migrate(database, db, masterKeyFile, part.migration);
+      catalog = await readCatalog(database, db);
+    }
+    await migrate(database, db, masterKeyFile);
+    // Clients hold revisions from after the backup. No practice writes once a millisecond, so this is above them all.
+    await db
+      .updateTable('practices')
+      .set(eb => ({rev: eb('rev', '+', age)}))
+      .execute();
+  });
+  return progress.rows;
+}
