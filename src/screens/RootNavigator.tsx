@@ -10,6 +10,7 @@ import FindPractice from './patient/FindPractice/FindPractice';
 import {PATIENT_SCREENS} from './patient/patientScreens';
 import {PracticeFrame} from './patient/PracticeFrame';
 import {inFrontOnly} from './patient/shared/inFrontOnly';
+import {TicketWatch} from './patient/TicketWatch';
 import {usePushes} from './usePushes';
 
 const Stack = createStack<RootRoutes>();
@@ -33,6 +34,12 @@ export function RootNavigator(): ReactElement {
     <NavigationContainer {...pushes} linking={linking} theme={theme} documentTitle={{enabled: false}}>
       <Stack.Navigator
         screenOptions={{headerShown: false, cardStyle: {flex: 1}}}
+        layout={({state, navigation, children}) => (
+          <>
+            {children}
+            <TicketWatch front={state.routes[state.index]} dispatch={navigation.dispatch} />
+          </>
+        )}
         screenLayout={({navigation, children}) => guarded(navigation, children)}
       >
         <Stack.Screen name="FindPractice" component={FirstScreen} />

@@ -25,6 +25,8 @@ export const speak: (text: string, language: string) => Promise<void> = async te
 
 /** Only browsers hold sound back until a tap. */
 export function unlockSound(): void {}
+export const keepSoundReady = (): (() => void) => () => {};
+export const unlockSpeech = keepSoundReady;
 
 const keepingAwake = new Set<symbol>();
 

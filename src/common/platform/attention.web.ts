@@ -1,23 +1,51 @@
+import {onTap} from './activity.web';
 import {CHIME_NOTES, NOTE_FADES_TO, NOTE_GAP_SECONDS, NOTE_SECONDS, NOTE_VOLUME, VIBRATION_MS} from './chimes';
+import {reportNeedsTap, useNeedsTap} from './needsTap';
 import type {Chime, Urgency} from './types';
 
 const ANNOUNCEMENT_DELAY_MS = 100;
 const ANNOUNCEMENT_STAYS_MS = 7000;
 const LONGEST_SPEECH_MS = 12_000;
+/** A chime that sound was held back for is dropped, or it would ring at the next tap. */
+const LATEST_CHIME_MS = 1000;
+const CHIME_LASTS_MS = 2000;
 
 let audio: AudioContext | undefined;
 
+const reportSound = (): void => reportNeedsTap('sound', () => audio?.state !== 'running');
+
 /** Call it from a tap: browsers play nothing before one. */
 export function unlockSound(): void {
-  audio ??= new AudioContext();
-  void audio.resume();
+  audio ??= Object.assign(new AudioContext(), {onstatechange: reportSound});
+  audio.resume().catch(() => {});
+}
+
+/** WebKit takes sound away with every reload or phone call, and gives it back only inside a tap. Returns the way to stop. */
+export function keepSoundReady(): () => void {
+  unlockSound();
+  reportSound();
+  return onTap(unlockSound);
 }
 
 export function chime(kind: Chime): void {
-  // Notes scheduled while sound is held back would all ring at the next tap.
-  if (navigator.userActivation?.hasBeenActive === false && (audio ??= new AudioContext()).state !== 'running') return;
   unlockSound();
-  CHIME_NOTES[kind].forEach((frequency, index) => playNote(audio!, frequency, index * NOTE_GAP_SECONDS));
+  const context = audio!;
+  const dueAt = performance.now();
+  const play = (): void => {
+    if (performance.now() - dueAt > LATEST_CHIME_MS) return;
+    if (kind === 'call') ringThroughSilentSwitch();
+    CHIME_NOTES[kind].forEach((frequency, index) => playNote(context, frequency, index * NOTE_GAP_SECONDS));
+  };
+  if (context.state === 'running') play();
+  else context.resume().then(play, () => {});
+}
+
+/** An iPhone's browser cannot vibrate either. Only for the chime, because this kind of sound pauses the patient's music. */
+function ringThroughSilentSwitch(): void {
+  const {audioSession} = navigator as {audioSession?: {type: string}};
+  if (!audioSession) return;
+  audioSession.type = 'playback';
+  setTimeout(() => (audioSession.type = 'auto'), CHIME_LASTS_MS);
 }
 
 function playNote(context: AudioContext, frequency: number, delay: number): void {
@@ -52,6 +80,15 @@ export function announce(text: string, urgency: Urgency = 'polite'): void {
   setTimeout(() => line.remove(), ANNOUNCEMENT_STAYS_MS);
 }
 
+/** A tablet speaks only if its first sentence came from a tap. Returns the way to stop waiting for one. */
+export function unlockSpeech(): () => void {
+  const stop = onTap(() => {
+    stop();
+    void speak('', 'en');
+  });
+  return stop;
+}
+
 /** Settles once the text has been spoken, or could not be. */
 export function speak(text: string, language: string): Promise<void> {
   // Many TVs' browsers have no voice.
@@ -66,17 +103,38 @@ export function speak(text: string, language: string): Promise<void> {
   });
 }
 
-/** Keeps the screen on until the returned function is called. A browser may refuse, to save its battery. */
+/** Keeps the screen on until the returned function is called. WebKit grants that only inside a tap. */
 export function keepAwake(): () => void {
-  let lock: Promise<WakeLockSentinel | undefined> | undefined;
-  const request = (): void => {
-    if (!document.hidden) lock = navigator.wakeLock?.request('screen').catch(() => undefined);
-  };
+  let lock: WakeLockSentinel | undefined;
+  let wanted = true;
+  /** A browser that refuses even a tap is saving its battery, and asking for another would not help. */
+  let refusedATap = false;
+  const isHeld = (): boolean => lock !== undefined && !lock.released;
+  const report = (): void => reportNeedsTap('screen', () => (wanted ? !isHeld() && !refusedATap : undefined));
+
+  async function request(byTap: boolean): Promise<void> {
+    if (document.hidden || isHeld() || !navigator.wakeLock) return;
+    try {
+      const granted = await navigator.wakeLock.request('screen');
+      if (!wanted || isHeld()) return await granted.release();
+      lock = Object.assign(granted, {onrelease: report});
+      refusedATap = false;
+    } catch {
+      refusedATap ||= byTap;
+    }
+    report();
+  }
+
   // Browsers drop the lock whenever the page is hidden.
-  document.addEventListener('visibilitychange', request);
-  request();
+  const requestUnasked = (): void => void request(false);
+  document.addEventListener('visibilitychange', requestUnasked);
+  const stopTaps = onTap(() => void request(true));
+  requestUnasked();
   return () => {
-    document.removeEventListener('visibilitychange', request);
-    void lock?.then(held => held?.release());
+    wanted = false;
+    document.removeEventListener('visibilitychange', requestUnasked);
+    stopTaps();
+    void lock?.release();
+    useNeedsTap.setState({screen: false});
   };
 }

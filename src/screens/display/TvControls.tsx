@@ -1,8 +1,9 @@
-import type {ReactElement} from 'react';
+import {useEffect, type ReactElement} from 'react';
 import {chooseLanguage} from '../../common/data/startData';
 import {STAFF_LANGUAGES} from '../../common/domain/languages';
-import {useLanguage, useStaffWords} from '../../common/i18n';
-import {chime, unlockSound} from '../../common/platform/attention';
+import {useLanguage, useStaffWords, useWords} from '../../common/i18n';
+import {chime, keepSoundReady, unlockSpeech} from '../../common/platform/attention';
+import {useNeedsTap} from '../../common/platform/needsTap';
 import {Button} from '../../components/Button';
 import {LANGUAGE_NAMES} from '../../components/LanguageSwitch';
 import {Row} from '../../components/Row';
@@ -15,18 +16,25 @@ const after = <Value,>(values: readonly Value[], value: Value): Value =>
 export function TvControls(): ReactElement {
   const t = useStaffWords();
   const language = useLanguage();
-  const {sound, unlocked} = useSound();
-  const waitsForPress = !unlocked && sound !== 'off';
+  const words = useWords();
+  const {sound} = useSound();
+  const needsTap = useNeedsTap();
+  const waitsForPress = needsTap.sound && sound !== 'off';
+  useEffect(keepSoundReady, []);
+  useEffect(unlockSpeech, []);
 
   function changeSound(): void {
     const next = waitsForPress ? sound : after(SOUNDS, sound);
-    unlockSound();
-    useSound.setState({sound: next, unlocked: true});
+    useSound.setState({sound: next});
     if (next !== 'off') chime('call');
   }
 
   return (
     <Row>
+      {/* Any press brings the wake lock, so one button that asks is enough. */}
+      {needsTap.screen && !waitsForPress && (
+        <Button small variant="secondary" icon="sun" label={words('push.screenOn')} onPress={() => {}} />
+      )}
       <Button
         small
         variant={waitsForPress ? 'secondary' : 'quiet'}

@@ -7,14 +7,8 @@ export type Sound = (typeof SOUNDS)[number];
 
 interface SoundState {
   sound: Sound;
-  /** A browser plays nothing until somebody has pressed something on the page. */
-  unlocked: boolean;
 }
 
 export const useSound = create<SoundState>()(
-  persist((): SoundState => ({sound: 'chime', unlocked: false}), {
-    name: 'tv',
-    storage: createJSONStorage(() => storage),
-    partialize: ({sound}) => ({sound}),
-  }),
+  persist((): SoundState => ({sound: 'chime'}), {name: 'tv', storage: createJSONStorage(() => storage)}),
 );

@@ -1,20 +1,17 @@
-import {useIsFocused, useNavigation, useRoute} from '@react-navigation/native';
+import {useIsFocused, useNavigation} from '@react-navigation/native';
 import {useEffect, useState, type ReactElement, type ReactNode} from 'react';
 import {useGenerations} from '../../common/api/identity';
 import {practiceRoutes} from '../../common/contract/practices';
-import {useCurrentTicket} from '../../common/data/patient/myTicket';
 import {useSavePractice} from '../../common/data/patient/savedPractices';
-import {PracticeContext, TimeZoneContext, usePractice} from '../../common/data/practice';
+import {usePractice} from '../../common/data/practice';
 import {useView} from '../../common/data/useView';
 import {showCountry, useWords} from '../../common/i18n';
-import {toast} from '../../common/overlays';
-import type {RootNavigation, RootRoutes} from '../../common/routes';
-import {ThemeProvider} from '../../common/theme';
+import type {RootNavigation} from '../../common/routes';
 import {Loaded} from '../../components/Loaded';
 import {Overlays} from '../../components/overlays/Overlays';
 import {Screen} from '../../components/Screen';
 import {lateScreen} from '../lateScreen';
-import {useTicketAlerts} from './useTicketAlerts';
+import {InPractice} from './shared/InPractice';
 
 const Missing = lateScreen(() => import('./NoPractice/Missing'));
 const Suspended = lateScreen(() => import('./NoPractice/Suspended'));
@@ -24,27 +21,11 @@ interface Props {
   children: ReactNode;
 }
 
-/** What only the screen in front does. A call reaches the patient on any screen, and leaves what they typed underneath. */
+/** What only the screen in front does. */
 function InFront(): ReactElement {
-  const t = useWords();
-  const {code, country} = usePractice();
-  const navigation = useNavigation<RootNavigation>();
-  const route = useRoute();
-  const ticket = useCurrentTicket();
+  const {country} = usePractice();
   useEffect(() => showCountry(country), [country]);
   useSavePractice();
-
-  const onMyWait = route.name === 'MyWait' && (route.params as RootRoutes['MyWait']).ticketId === ticket?.id;
-  // These two go on to My wait by themselves as soon as there is a ticket.
-  const goesThere = onMyWait || route.name === 'JoinQueue' || route.name === 'ClaimTicket';
-  const openMyWait = (): void => {
-    if (ticket) navigation.navigate('MyWait', {code, ticketId: ticket.id});
-  };
-  useTicketAlerts(ticket, {
-    onCall: () => goesThere || openMyWait(),
-    onTimeToLeave: () =>
-      goesThere || toast(t('cards.leave_now'), {action: {label: t('wait.title'), onPress: openMyWait}}),
-  });
   return <Overlays nested />;
 }
 
@@ -74,14 +55,10 @@ function WithPractice({code, children}: Props): ReactElement | null {
     );
   }
   return (
-    <PracticeContext value={practice}>
-      <TimeZoneContext value={practice.timeZone}>
-        <ThemeProvider brandColor={practice.primaryColor}>
-          {children}
-          {inFront && <InFront />}
-        </ThemeProvider>
-      </TimeZoneContext>
-    </PracticeContext>
+    <InPractice practice={practice}>
+      {children}
+      {inFront && <InFront />}
+    </InPractice>
   );
 }
 

@@ -1,4 +1,5 @@
 import type * as z from 'zod/mini';
+import {create} from 'zustand';
 import type {Reply} from '../../api/call';
 import type {Answer} from '../../contract/route';
 import {ticketRoutes, type PatientChanges, type Ticket} from '../../contract/tickets';
@@ -8,6 +9,9 @@ import {useAction, type Outcome} from '../useAction';
 import {showReply, useView} from '../useView';
 
 export type CurrentTicket = NonNullable<Answer<typeof ticketRoutes.current>['ticket']>;
+
+/** This device's active tickets in all of its practices, by practice code. `TicketWatch` keeps them current. */
+export const useHeldTickets = create<Record<string, CurrentTicket | null | undefined>>(() => ({}));
 
 /** This device's active ticket in the practice; null when it has none, undefined until that is known. */
 export function useCurrentTicket(): CurrentTicket | null | undefined {

@@ -4,12 +4,13 @@ import {submissionRoutes} from '../../contract/forms';
 import {prescriptionRoutes} from '../../contract/prescriptions';
 import {statusOf} from '../../domain/prescriptions';
 import {useStaffWords} from '../../i18n';
-import {announce, chime} from '../../platform/attention';
+import {announce, chime, keepSoundReady} from '../../platform/attention';
 import {useView} from '../useView';
 
 /** Sounds once for ids that were not there before. What the first view holds is not news. */
 function useChimeOnNew(ids: readonly string[] | undefined, announcement: string): void {
   const known = useRef<Set<string>>(undefined);
+  useEffect(keepSoundReady, []);
   useEffect(() => {
     if (!ids) return;
     const before = known.current;

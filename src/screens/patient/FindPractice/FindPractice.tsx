@@ -10,6 +10,7 @@ import {Wordmark} from '../../../components/Wordmark';
 import {PatientLanguage} from '../shared/PatientLanguage';
 import {PatientScreen} from '../shared/PatientScreen';
 import {CodeForm} from './CodeForm';
+import {HeldTicket} from './HeldTicket';
 import {SavedPractices} from './SavedPractices';
 
 export default function FindPractice({navigation}: PatientScreenProps<'FindPractice'>): ReactElement {
@@ -23,6 +24,11 @@ export default function FindPractice({navigation}: PatientScreenProps<'FindPract
     if (token) navigation.navigate('ClaimTicket', {code, token});
   }
 
+  function openMyWait(code: string, ticketId: string): void {
+    open(code);
+    navigation.navigate('MyWait', {code, ticketId});
+  }
+
   return (
     <PatientScreen
       title={t('home.find.title')}
@@ -31,6 +37,9 @@ export default function FindPractice({navigation}: PatientScreenProps<'FindPract
       leading={<Wordmark />}
       actions={<PatientLanguage />}
     >
+      {saved.map(({code}) => (
+        <HeldTicket key={code} code={code} onOpen={ticketId => openMyWait(code, ticketId)} />
+      ))}
       {saved.length > 0 && <SavedPractices practices={saved} onOpen={open} />}
       <CodeForm onFound={open} offlineReason={offline?.reason} />
       <Stack gap="s">

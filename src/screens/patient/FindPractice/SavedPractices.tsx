@@ -1,5 +1,6 @@
 import type {ReactElement} from 'react';
 import type {SavedPractice} from '../../../common/api/identity';
+import {useHeldTickets} from '../../../common/data/patient/myTicket';
 import {forgetPractice, savePractice} from '../../../common/data/patient/savedPractices';
 import {useWords} from '../../../common/i18n';
 import {toastWithUndo} from '../../../common/overlays';
@@ -15,6 +16,7 @@ interface Props {
 
 export function SavedPractices({practices, onOpen}: Props): ReactElement {
   const t = useWords();
+  const tickets = useHeldTickets();
   const forget = (practice: SavedPractice): void => {
     forgetPractice(practice.code);
     toastWithUndo(t('home.find.forgotten', {name: practice.name}), () => savePractice(practice));
@@ -30,11 +32,14 @@ export function SavedPractices({practices, onOpen}: Props): ReactElement {
             detail={practice.city}
             onPress={() => onOpen(practice.code)}
             actions={
-              <IconButton
-                icon="x"
-                label={t('home.find.forget', {name: practice.name})}
-                onPress={() => forget(practice)}
-              />
+              // Only a saved practice's call is listened for.
+              !tickets[practice.code] && (
+                <IconButton
+                  icon="x"
+                  label={t('home.find.forget', {name: practice.name})}
+                  onPress={() => forget(practice)}
+                />
+              )
             }
           />
         ))}

@@ -1,4 +1,4 @@
-import {useEffect, type ReactElement} from 'react';
+import {useEffect, type ReactElement, type ReactNode} from 'react';
 import {useWindowDimensions, View} from 'react-native';
 import type {Ticket} from '../../../common/contract/tickets';
 import {useWords} from '../../../common/i18n';
@@ -14,7 +14,7 @@ import {callSentence} from '../shared/ticketWords';
 import {Leave} from './Leave';
 import {useReportSeen} from './useReportSeen';
 
-export function Called({ticket}: {ticket: Ticket}): ReactElement {
+export function Called({ticket, chat}: {ticket: Ticket; chat: ReactNode}): ReactElement {
   const t = useWords();
   const styles = useStyles();
   const sentence = callSentence(t, ticket.roomName);
@@ -54,6 +54,7 @@ export function Called({ticket}: {ticket: Ticket}): ReactElement {
           </Text>
         )}
       </Stack>
+      {chat}
       <PatientCards ticket={ticket} />
       <Leave ticketId={ticket.id} variant="quietOnCalled" />
     </PatientScreen>

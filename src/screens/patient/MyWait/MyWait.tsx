@@ -1,10 +1,13 @@
 import type {ReactElement} from 'react';
-import {ticketRoutes} from '../../../common/contract/tickets';
+import {ticketRoutes, type Ticket} from '../../../common/contract/tickets';
 import {usePractice} from '../../../common/data/practice';
 import {useView} from '../../../common/data/useView';
 import {useWords} from '../../../common/i18n';
 import type {PatientScreenProps} from '../../../common/routes';
+import {List} from '../../../components/List';
+import {ListRow} from '../../../components/ListRow';
 import {Loaded} from '../../../components/Loaded';
+import {ChatNotice} from '../shared/ChatNotice';
 import {inFrontOnly} from '../shared/inFrontOnly';
 import {PatientLanguage} from '../shared/PatientLanguage';
 import {PatientScreen} from '../shared/PatientScreen';
@@ -18,24 +21,29 @@ function MyWait({navigation, route}: PatientScreenProps<'MyWait'>): ReactElement
   const view = useView('patient', ticketRoutes.get, {params: {id: route.params.ticketId}});
   const ticket = view.data;
 
-  if (ticket?.state === 'called') return <Called ticket={ticket} />;
+  const openChat = chatEnabled ? () => navigation.navigate('Chat', {code}) : undefined;
+  const chatRow = openChat && (
+    <List>
+      <ListRow icon="message-circle" title={t('home.chat')} detail={t('home.chatHint')} onPress={openChat} />
+    </List>
+  );
+
+  if (ticket?.state === 'called') return <Called ticket={ticket} chat={<ChatNotice otherwise={chatRow} />} />;
 
   const goHome = (): void => navigation.popTo('PracticeHome', {code});
-  const ended = {onHome: goHome, onJoin: () => navigation.replace('JoinQueue', {code})};
-  const openChat = chatEnabled ? () => navigation.navigate('Chat', {code}) : undefined;
+  const ended = (last: Ticket | null): ReactElement => (
+    <>
+      <Ended ticket={last} onHome={goHome} onJoin={() => navigation.replace('JoinQueue', {code})} />
+      <ChatNotice otherwise={chatRow} />
+    </>
+  );
   return (
     <PatientScreen title={t('wait.title')} actions={<PatientLanguage />}>
       {view.problem?.status === 404 ? (
-        <Ended ticket={null} {...ended} />
+        ended(null)
       ) : (
         <Loaded view={view}>
-          {loaded =>
-            loaded.state === 'waiting' ? (
-              <Waiting ticket={loaded} onChat={openChat} />
-            ) : (
-              <Ended ticket={loaded} {...ended} />
-            )
-          }
+          {loaded => (loaded.state === 'waiting' ? <Waiting ticket={loaded} onChat={openChat} /> : ended(loaded))}
         </Loaded>
       )}
     </PatientScreen>

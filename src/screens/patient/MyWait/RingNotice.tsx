@@ -1,14 +1,32 @@
 import {useEffect, type ReactElement} from 'react';
 import {checkRinging, turnOnRinging, useRinging} from '../../../common/data/patient/push';
 import {useWords} from '../../../common/i18n';
-import {keepAwake} from '../../../common/platform/attention';
+import {chime, keepAwake} from '../../../common/platform/attention';
+import {useNeedsTap} from '../../../common/platform/needsTap';
 import {Button} from '../../../components/Button';
 import {Notice} from '../../../components/Notice';
 import {Stack} from '../../../components/Stack';
 import {Text} from '../../../components/Text';
 
+/** After a reload a browser may give neither sound nor a wake lock. Any tap brings both; the button also plays the chime. */
+function AskForTap(): ReactElement | null {
+  const t = useWords();
+  const {sound, screen} = useNeedsTap();
+  if (!sound && !screen) return null;
+  return (
+    <Notice tone="warning" icon={sound ? 'volume-x' : 'sun'} title={t(sound ? 'push.soundOff' : 'push.screenOff')}>
+      <Button
+        small
+        variant="secondary"
+        label={t(sound ? 'push.soundOn' : 'push.screenOn')}
+        onPress={() => sound && chime('message')}
+      />
+    </Notice>
+  );
+}
+
 /** Where no push can bring the call, only this screen can, so it says so and stays on. */
-export function RingNotice(): ReactElement | null {
+function KeepOpen(): ReactElement | null {
   const t = useWords();
   const ringing = useRinging();
   const mustStayOpen = ringing !== 'on' && ringing !== 'unknown';
@@ -26,5 +44,15 @@ export function RingNotice(): ReactElement | null {
         {ringing === 'denied' && <Text color="quiet">{t('push.blocked')}</Text>}
       </Stack>
     </Notice>
+  );
+}
+
+/** All that could keep the call from reaching the patient. */
+export function RingNotice(): ReactElement {
+  return (
+    <>
+      <AskForTap />
+      <KeepOpen />
+    </>
   );
 }

@@ -15,7 +15,7 @@ import {PrivacyLink} from '../shared/PrivacyLink';
 import {Correspondence} from './Correspondence';
 import {PatientCards} from '../shared/PatientCards';
 import {PatientLanguage} from '../shared/PatientLanguage';
-import {MyTicket} from './MyTicket';
+import {MyTicket} from '../shared/MyTicket';
 import {NextAppointment} from './NextAppointment';
 import {Queues} from './Queues';
 

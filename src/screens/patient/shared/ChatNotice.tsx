@@ -1,5 +1,5 @@
 import {useNavigation} from '@react-navigation/native';
-import {useEffect, useRef, type ReactElement} from 'react';
+import {useEffect, useRef, type ReactNode} from 'react';
 import {useOwnChat} from '../../../common/data/patient/chat';
 import {usePractice} from '../../../common/data/practice';
 import {useNow} from '../../../common/data/useTimes';
@@ -15,7 +15,7 @@ import {NoticeButtons} from '../../../components/NoticeButtons';
 import {Text} from '../../../components/Text';
 
 /** Outside the chat: the practice has written, or a message in the outbox waits for the patient's word. */
-export function ChatNotice(): ReactElement | null {
+export function ChatNotice({otherwise}: {otherwise?: ReactNode}): ReactNode {
   const t = useWords();
   const {code} = usePractice();
   const {navigate} = useNavigation<RootNavigation>();
@@ -30,7 +30,7 @@ export function ChatNotice(): ReactElement | null {
 
   const latest = unread.at(-1);
   const held = unsent.find(message => message.refusal ?? isStale(message.wantedAt, now));
-  if (!latest && !held) return null;
+  if (!latest && !held) return otherwise;
   return (
     <Notice
       tone={latest ? 'info' : 'warning'}

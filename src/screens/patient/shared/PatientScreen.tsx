@@ -3,10 +3,23 @@ import {use, type ComponentProps, type ReactElement} from 'react';
 import {PracticeContext} from '../../../common/data/practice';
 import {OfflineBanner} from '../../../components/OfflineBanner';
 import {Screen} from '../../../components/Screen';
+import {CallBanner} from './CallBanner';
 
-/** A `Screen` with the offline banner, the practice's name under its title and, unless `onBack` says otherwise, the way back. */
+/** A `Screen` with the banners for old values and for a call, the practice's name under its title and, unless `onBack` says otherwise, the way back. */
 export function PatientScreen(props: Omit<ComponentProps<typeof Screen>, 'banner'>): ReactElement {
   const {goBack} = useNavigation();
   const practice = use(PracticeContext);
-  return <Screen subtitle={props.title && practice?.name} onBack={goBack} banner={<OfflineBanner />} {...props} />;
+  return (
+    <Screen
+      subtitle={props.title && practice?.name}
+      onBack={goBack}
+      banner={
+        <>
+          <OfflineBanner />
+          <CallBanner />
+        </>
+      }
+      {...props}
+    />
+  );
 }

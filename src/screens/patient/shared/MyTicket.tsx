@@ -5,8 +5,8 @@ import {Button} from '../../../components/Button';
 import {Card} from '../../../components/Card';
 import {WaitHero} from '../../../components/patient/WaitHero';
 import {Text} from '../../../components/Text';
-import {HoldUpNotice} from '../shared/HoldUp';
-import {callSentence} from '../shared/ticketWords';
+import {HoldUpNotice} from './HoldUp';
+import {callSentence} from './ticketWords';
 
 export function MyTicket({ticket, onOpen}: {ticket: CurrentTicket; onOpen: () => void}): ReactElement {
   const t = useWords();
