@@ -1,5 +1,4 @@
 import type {ReactElement} from 'react';
-import {useStale} from '../common/data/useOffline';
 import {useWords} from '../common/i18n';
 import {makeStyles} from '../common/theme';
 import {Icon} from './Icon';
@@ -7,10 +6,9 @@ import {Row} from './Row';
 import {Text} from './Text';
 
 /** Marks the screen as old: offline, or for any other reason not confirmed by the server. */
-export function OfflineBanner(): ReactElement | null {
+export function OfflineBanner({stale}: {stale?: {offline: boolean; since?: string}}): ReactElement | null {
   const t = useWords();
   const styles = useStyles();
-  const stale = useStale();
   if (!stale) return null;
   const {offline, since: time} = stale;
   return (

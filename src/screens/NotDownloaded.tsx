@@ -1,6 +1,6 @@
 import {useIsFocused, useNavigation} from '@react-navigation/native';
 import {useEffect, type ReactElement} from 'react';
-import {useOffline} from '../common/data/useOffline';
+import {useStale} from '../common/data/useOffline';
 import {useWords} from '../common/i18n';
 import {reloadPage} from '../common/platform/reload';
 import {Empty} from '../components/Empty';
@@ -11,14 +11,14 @@ import {Screen} from '../components/Screen';
 export function NotDownloaded(): ReactElement {
   const t = useWords();
   const navigation = useNavigation();
-  const offline = useOffline();
-  const due = useIsFocused() && !offline;
+  const stale = useStale();
+  const due = useIsFocused() && !stale?.offline;
   useEffect(() => void (due && reloadPage()), [due]);
   return (
     <Screen
       title={t('common.appName')}
       onBack={navigation.canGoBack() ? navigation.goBack : undefined}
-      banner={<OfflineBanner />}
+      banner={<OfflineBanner stale={stale} />}
     >
       <Empty framed icon="wifi-off" title={t('device.notDownloaded.title')} hint={t('device.notDownloaded.hint')} />
     </Screen>

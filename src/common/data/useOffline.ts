@@ -10,7 +10,7 @@ export function useOffline(): {reason: string} | undefined {
   return online ? undefined : {reason: t('common.needsConnection')};
 }
 
-/** Undefined while all that is shown is current. `since` is when it last was, as hh:mm in practice time. */
+/** Undefined while all that is shown is current. `since` is when it last was, as hh:mm in practice time. For `OfflineBanner`. */
 export function useStale(): {offline: boolean; since: string | undefined} | undefined {
   const lastContact = useConnection(connection => (isOnline(connection) ? 'online' : connection.lastContact));
   const staleSince = useStaleSince();

@@ -1,12 +1,14 @@
 import {useNavigation} from '@react-navigation/native';
 import {use, type ComponentProps, type ReactElement} from 'react';
 import {PracticeContext} from '../../../common/data/practice';
+import {useStale} from '../../../common/data/useOffline';
 import {OfflineBanner} from '../../../components/OfflineBanner';
 import {Screen} from '../../../components/Screen';
 import {CallBanner} from './CallBanner';
 
 /** A `Screen` with the banners for old values and for a call, the practice's name under its title and, unless `onBack` says otherwise, the way back. */
 export function PatientScreen(props: Omit<ComponentProps<typeof Screen>, 'banner'>): ReactElement {
+  const stale = useStale();
   const {goBack} = useNavigation();
   const practice = use(PracticeContext);
   return (
@@ -15,7 +17,7 @@ export function PatientScreen(props: Omit<ComponentProps<typeof Screen>, 'banner
       onBack={goBack}
       banner={
         <>
-          <OfflineBanner />
+          <OfflineBanner stale={stale} />
           <CallBanner />
         </>
       }
