@@ -1,12 +1,9 @@
-import {createRequire} from 'node:module';
 import {availableParallelism} from 'node:os';
-import {join} from 'node:path';
 import {defineConfig} from '@playwright/test';
 import {launchOptions} from './scripts/chromium.cjs';
 
-// The server loads parts of itself late, and on Node 20 Playwright cannot follow an import() of TypeScript.
-process.env.PW_TEST_SOURCE_TRANSFORM = createRequire(import.meta.url).resolve('@babel/plugin-transform-dynamic-import');
-process.env.PW_TEST_SOURCE_TRANSFORM_SCOPE = join(import.meta.dirname, 'server');
+// Browser tests meet the built server: on Node 20, Playwright cannot follow an import() of TypeScript.
+process.env.SERVER_MODULE = import.meta.resolve('./dist/server/app.mjs');
 process.env.METADATA_SERVER_DETECTION = 'none';
 
 export default defineConfig({

@@ -1,6 +1,8 @@
 // With `acceptance` or `install` as its argument, runs only those tests.
-import {existsSync} from 'node:fs';
+import {existsSync, readFileSync, rmSync} from 'node:fs';
+import {relative} from 'node:path';
 import {run, setUp, stop} from './setUp.mjs';
+import {runSteps} from './steps.mjs';
 
 setUp();
 if (process.argv[2] === 'install') process.exit(run('npx vitest run --project install') ? 0 : 1);
@@ -21,27 +23,34 @@ if (process.argv[2] === 'acceptance') process.exit(run('npx playwright test test
 const hasPostgres = findPostgres() !== undefined;
 if (!hasPostgres && process.env.CI === 'true') stop('CI may not skip the PostgreSQL tests. Install PostgreSQL.');
 
-const STEPS = {
-  Formatting: 'npx prettier --check --log-level warn .',
-  ESLint: 'npx eslint . --max-warnings 0',
-  Types: 'npx tsc',
-  'Import rules': 'npx depcruise App.tsx src server web',
-  'Unit tests': 'npx vitest run --project unit',
-  'Component tests': 'npx jest',
-  'Server tests on SQLite': 'npx vitest run --project sqlite',
-  'Server tests on PostgreSQL': hasPostgres && 'npx vitest run --project postgres',
-  'Browser tests': 'npx playwright test',
-};
+const REPORT = 'build/vitest.json';
+rmSync(REPORT, {force: true});
+const projects = ['unit', 'sqlite', ...(hasPostgres ? ['postgres'] : [])].map(name => `--project ${name}`).join(' ');
 
-// Stops at the first failure, so that what failed stands at the end of the output.
-const results = [];
-for (const [name, command] of Object.entries(STEPS)) {
-  if (process.exitCode) results.push(`${name}: not run`);
-  else if (!command) results.push(`${name}: SKIPPED: PostgreSQL is not installed`);
-  else {
-    console.log(`\n== ${name}`);
-    process.exitCode = run(command) ? 0 : 1;
-    results.push(`${name}: ${process.exitCode ? 'FAILED' : 'passed'}`);
-  }
+// The browser tests wait much of their time, and the rest fills the cores meanwhile.
+const passed = await runSteps([
+  {'Browser tests': 'npx playwright test'},
+  {
+    Formatting: 'npx prettier --check --log-level warn .',
+    Types: 'npx tsc',
+    ESLint: 'npx eslint . --max-warnings 0',
+    'Import rules': 'npx depcruise App.tsx src server web',
+    'Component tests': 'npx jest',
+    'Unit and server tests': `npx vitest run ${projects} --reporter default --reporter json --outputFile.json ${REPORT}`,
+  },
+]);
+
+/** A test that needs one of the two databases is not missed if it ran there. */
+function skippedEverywhere() {
+  const files = existsSync(REPORT) ? JSON.parse(readFileSync(REPORT, 'utf8')).testResults : [];
+  const tests = files.flatMap(({name, assertionResults}) =>
+    assertionResults.map(test => ({...test, file: relative('.', name)})),
+  );
+  const ran = new Set(tests.filter(({status}) => status !== 'skipped').map(({file, fullName}) => file + fullName));
+  const missed = tests.filter(({file, fullName}) => !ran.has(file + fullName));
+  return new Set(missed.map(({file, ancestorTitles, title}) => `${file}: ${ancestorTitles.join(', ') || title}`));
 }
-console.log(`\n${results.join('\n')}`);
+
+if (!hasPostgres) console.log('SKIPPED: the server tests on PostgreSQL, which is not installed');
+for (const suite of skippedEverywhere()) console.log(`SKIPPED: ${suite}`);
+process.exitCode = passed ? 0 : 1;

@@ -5,10 +5,13 @@ export default defineConfig({
   // Node takes a third of the start-up to load these two from their hundreds of files.
   ssr: {noExternal: ['kysely', 'zod']},
   build: {
-    ssr: 'cli.ts',
+    ssr: true,
     target: 'node20',
     outDir: '../dist/server',
     emptyOutDir: true,
-    rolldownOptions: {output: {entryFileNames: '[name].mjs', chunkFileNames: '[name]-[hash].mjs'}},
+    rolldownOptions: {
+      input: ['cli.ts', 'app.ts'],
+      output: {entryFileNames: '[name].mjs', chunkFileNames: '[name]-[hash].mjs'},
+    },
   },
 });

@@ -2,7 +2,7 @@ import {mkdtempSync, rmSync} from 'node:fs';
 import {tmpdir} from 'node:os';
 import {join, resolve} from 'node:path';
 import {setTimeout as sleep} from 'node:timers/promises';
-import {startServer} from '../../server/app';
+import type * as App from '../../server/app';
 import {readConfig} from '../../server/config';
 import {queueDaySpan} from '../../src/common/domain/queue/opening';
 import {MINUTE, queueDayOf, SECOND} from '../../src/common/domain/time';
@@ -46,6 +46,9 @@ export async function startTestServer({
   clock = movableClock(),
   webRoot = resolve('dist/web'),
 }: TestServerOptions = {}) {
+  const {startServer}: typeof App = await (process.env.SERVER_MODULE
+    ? import(process.env.SERVER_MODULE)
+    : import('../../server/app'));
   const folder = mkdtempSync(join(tmpdir(), 'waiting-room-'));
   const mailbox = await startMailbox();
   const env = {
