@@ -1,9 +1,11 @@
-import {useState} from 'react';
+import {useRef, useState} from 'react';
 import type * as z from 'zod/mini';
+import type {ApiProblem} from '../../api/ApiProblem';
 import {check} from '../../contract/problems';
+import type {Route} from '../../contract/route';
 import {differences, disputedItems, isSame, type Side} from '../../domain/merge';
 import {useStaffWords, useWords} from '../../i18n';
-import type {Outcome} from '../useAction';
+import type {Action, Outcome} from '../useAction';
 import {controlsOf, useFieldProblems, type Controls, type Marked} from '../useFields';
 import {useOffline} from '../useOffline';
 import {shownOf} from './shownOf';
@@ -33,6 +35,8 @@ interface Options<Stored, Values, Valid> {
   ) => Promise<Outcome<NonNullable<Stored>>>;
   /** For a new record, and for one that was deleted meanwhile. */
   add?: (body: Valid) => Promise<Outcome<unknown>>;
+  /** The inline actions that those two run. The editor shows their state. */
+  actions: Omit<Action<Route, unknown>, 'run'>[];
 }
 
 /** One field that was changed here and elsewhere. */
@@ -76,6 +80,7 @@ export function useEditor<Stored extends object | undefined, Values extends obje
   fields,
   change,
   add,
+  actions,
 }: Options<Stored, Values, Valid>): Editor<Values, Valid> {
   type Name = keyof Values & string;
   const t = useStaffWords();
@@ -86,8 +91,13 @@ export function useEditor<Stored extends object | undefined, Values extends obje
   const edits = useEdits(stored, fields);
   const {values} = edits;
   const fieldProblems = useFieldProblems();
-  const [busy, setBusy] = useState(false);
-  const [formError, setFormError] = useState<string>();
+  const busy = actions.some(action => action.busy);
+  const [dealtWith, setDealtWith] = useState<ApiProblem>();
+  // A failure to reach the server is a toast already.
+  const refused = actions.find(
+    ({problem}) => problem?.status && problem !== dealtWith && !(gone && problem.status === 404),
+  );
+  const inputs = useRef(0);
   const [stops, setStops] = useState(0);
 
   /** What the server would store: a trailing space, or `8` for `08:00`, is no difference. */
@@ -114,13 +124,14 @@ export function useEditor<Stored extends object | undefined, Values extends obje
     theirs: describe(name, 'theirs'),
     keep(side) {
       edits.settle(name, side);
-      setFormError(undefined);
+      setDealtWith(refused?.problem ?? dealtWith);
       fieldProblems.clear([name]);
       fieldProblems.focus(name);
     },
   });
 
   function set(changes: Partial<Values>): void {
+    inputs.current++;
     edits.set(changes);
     // Problems go by the input's names, which need not be those of the values.
     fieldProblems.clear(
@@ -153,17 +164,13 @@ export function useEditor<Stored extends object | undefined, Values extends obje
     const {value: valid, fields: invalid} = check(schema, toInput(values));
     fieldProblems.show(invalid);
     if (!valid) return undefined;
-    setBusy(true);
-    setFormError(undefined);
+    const inputsBefore = inputs.current;
     const outcome = await send(valid);
-    setBusy(false);
     if (!outcome) edits.markSaved(stored);
-    if (outcome?.ok !== false) return valid;
+    // A late answer must not close a form in which more has been typed, unless saving again would add a twin.
+    if (outcome?.ok !== false) return inputs.current === inputsBefore || !record ? valid : undefined;
     fieldProblems.show(outcome.problem.fields);
-    // A failure to reach the server is a toast already.
-    if (outcome.problem.fields || outcome.problem.status === 0) return undefined;
-    setFormError(outcome.errorText);
-    setStops(count => count + 1);
+    if (outcome.problem.status && !outcome.problem.fields) setStops(count => count + 1);
     return undefined;
   }
 
@@ -173,7 +180,7 @@ export function useEditor<Stored extends object | undefined, Values extends obje
     clashes: clashing.map(clashOf),
     gone,
     canAdd: Boolean(add),
-    formError,
+    formError: refused?.formError,
     stops,
     saveButton: {
       label: gone && add ? t('meanwhile.saveAsNew') : words('common.save'),
@@ -184,7 +191,7 @@ export function useEditor<Stored extends object | undefined, Values extends obje
     reset() {
       edits.reset();
       fieldProblems.show();
-      setFormError(undefined);
+      setDealtWith(refused?.problem ?? dealtWith);
     },
   };
 }

@@ -55,6 +55,7 @@ export default function Branding({navigation}: SettingsScreenProps<'Branding'>):
     valuesOf: ({primaryColor}) => ({primaryColor}),
     fields: {primaryColor: {label: t('branding.colorCode')}},
     change: change.run,
+    actions: [change],
   });
   const color = readColor(editor.values.primaryColor).value;
   const [scheme, setScheme] = useState<Scheme>('light');

@@ -27,6 +27,7 @@ export function ReplyDialog({id, replies, onClose}: Props): ReactElement {
     fields: {text: {label: t('chat.replies.text')}},
     change: ({body: {text = ''}, shown}, stored) => change.run({params: {id: stored.id}, body: {text}, shown}),
     add: body => add.run({body}),
+    actions: [change, add],
   });
 
   return (

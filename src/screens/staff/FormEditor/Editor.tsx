@@ -68,6 +68,7 @@ export function Editor({form, draft, onSaved}: Props): ReactElement {
     },
     change: (changes, {id}) => change.run({params: {id}, ...changes}),
     add: body => add.run({body}),
+    actions: [change, add],
   });
   const {title, fields} = editor.values;
   const drawn = useTopFirst(fields, 6);

@@ -72,6 +72,7 @@ export function HoursForm({queue, queues, onChoose}: Props): ReactElement {
       autoClose: {label: t('hours.autoClose')},
     },
     change: (changes, {id}) => change.run({params: {id}, ...changes}),
+    actions: [change],
   });
   const [forAll, setForAll] = useState(false);
   const unsaved = editor.changed;

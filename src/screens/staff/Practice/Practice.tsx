@@ -41,6 +41,7 @@ export default function Practice(): ReactElement {
       imprint: {label: t('settings.practice.imprint')},
     },
     change: change.run,
+    actions: [change],
   });
   useKeepTyped(editor.changed);
 

@@ -1,6 +1,7 @@
 import {useState, type ReactElement} from 'react';
-import {PrescriptionAnswer, type StaffPrescription} from '../../../common/contract/prescriptions';
+import {PrescriptionAnswer, prescriptionRoutes, type StaffPrescription} from '../../../common/contract/prescriptions';
 import type {Clash} from '../../../common/data/staff/useEditor';
+import {useAction} from '../../../common/data/useAction';
 import {useFields} from '../../../common/data/useFields';
 import {useOffline} from '../../../common/data/useOffline';
 import {unlessTyped} from '../../../common/discard';
@@ -32,8 +33,7 @@ export function DeclineDialog({opened, requests, onClose}: Props): ReactElement 
   const t = useStaffWords();
   const words = useWords();
   const offline = useOffline();
-  const [busy, setBusy] = useState(false);
-  const [formError, setFormError] = useState<string>();
+  const {run, busy, problem, formError} = useAction('staff', prescriptionRoutes.answer, {inline: true});
   const initial: Values = {reasonPreset: DECLINE_PRESETS[0], reason: ''};
   const fields = useFields(PrescriptionAnswer, initial, values => ({...values, state: 'declined'}));
   const typed = fields.values.reason !== '';
@@ -42,11 +42,7 @@ export function DeclineDialog({opened, requests, onClose}: Props): ReactElement 
   const [replaced, setReplaced] = useState(opened);
 
   async function decline(): Promise<void> {
-    setBusy(true);
-    const outcome = await fields.submit(body => answerRequest(replaced, body, {inline: true}));
-    setBusy(false);
-    if (outcome?.ok) onClose();
-    else setFormError(outcome?.problem.status && !outcome.problem.fields ? outcome.errorText : undefined);
+    if ((await fields.submit(body => answerRequest(replaced, body, run)))?.ok) onClose();
   }
 
   const describe = (answer: StaffPrescription): string =>
@@ -62,15 +58,13 @@ export function DeclineDialog({opened, requests, onClose}: Props): ReactElement 
     const theirs = describe(other);
     const mine = describe({...other, ...fields.values, state: 'declined', pickup: null});
     if (busy || theirs === mine || isSame(answerOf(other), answerOf(replaced))) return [];
-    function keep(side: Side): void {
-      if (side === 'theirs') return unlessTyped(typed, onClose)();
-      setReplaced(other);
-      setFormError(undefined);
-    }
+    const keep = (side: Side): void => (side === 'mine' ? setReplaced(other) : unlessTyped(typed, onClose)());
     return [{label: t('meanwhile.answer'), theirs, mine, keep}];
   }
 
   const clashes = request ? clashesWith(request) : [];
+  // A clash, a deletion and a failure to reach the server are each told in their own way.
+  const refusal = request && problem?.status && !problem.current ? formError : undefined;
   const obstacle = request ? clashes.length > 0 && t('meanwhile.chooseFirst') : t('meanwhile.cannotSave');
   const presets = DECLINE_PRESETS.map(preset => ({value: preset, label: words(`presets.${preset}`)}));
   return (
@@ -87,7 +81,7 @@ export function DeclineDialog({opened, requests, onClose}: Props): ReactElement 
       onClose={onClose}
     >
       {request && <Text>{`${request.patientName}: ${request.medication}`}</Text>}
-      <EditorNotices editor={{clashes, gone: !request, canAdd: false, formError, stops: 0}} />
+      <EditorNotices editor={{clashes, gone: !request, canAdd: false, formError: refusal, stops: 0}} />
       <ChoiceGroup
         {...fields.choice('reasonPreset')}
         label={t('prescriptions.why')}

@@ -3,10 +3,14 @@ import {
   type PrescriptionAnswer,
   type StaffPrescription,
 } from '../../../common/contract/prescriptions';
-import {act, type ActionOptions, type Outcome} from '../../../common/data/useAction';
+import {act, type Action, type Outcome} from '../../../common/data/useAction';
 import {statusOf} from '../../../common/domain/prescriptions';
 import {useSpeech} from '../../../common/i18n';
 import {toastWithUndo} from '../../../common/overlays';
+
+type Send = Action<typeof prescriptionRoutes.answer, StaffPrescription>['run'];
+
+const sendWithToast: Send = input => act('staff', prescriptionRoutes.answer, input);
 
 /** All that the practice has told the patient about a request. */
 export const answerOf = ({
@@ -21,14 +25,14 @@ export const answerOf = ({
 export async function answerRequest(
   before: StaffPrescription,
   body: PrescriptionAnswer,
-  options?: ActionOptions,
+  send: Send = sendWithToast,
 ): Promise<Outcome<StaffPrescription>> {
   const params = {id: before.id};
-  const outcome = await act('staff', prescriptionRoutes.answer, {params, body, shown: answerOf(before)}, options);
+  const outcome = await send({params, body, shown: answerOf(before)});
   if (!outcome.ok) return outcome;
   const t = useSpeech.getState().staff;
   toastWithUndo(t(`prescriptions.told.${statusOf(outcome.answer)}`, {name: before.patientName}), () =>
-    act('staff', prescriptionRoutes.answer, {params, body: answerOf(before), shown: answerOf(outcome.answer)}),
+    sendWithToast({params, body: answerOf(before), shown: answerOf(outcome.answer)}),
   );
   return outcome;
 }

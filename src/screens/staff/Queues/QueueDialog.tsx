@@ -48,6 +48,7 @@ export function QueueDialog({opened, queues, onClose}: Props): ReactElement {
     },
     change: (changes, {id}) => change.run({params: {id}, ...changes}),
     add: isAdmin ? body => add.run({body}) : undefined,
+    actions: [change, add],
   });
 
   return (

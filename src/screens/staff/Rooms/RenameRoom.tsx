@@ -26,6 +26,7 @@ export function RenameRoom({opened, rooms, onClose}: Props): ReactElement {
     fields: {name: {label: t('rooms.name')}},
     change: (changes, {id}) => change.run({params: {id}, ...changes}),
     add: body => add.run({body}),
+    actions: [change, add],
   });
 
   return (

@@ -70,6 +70,7 @@ export function RuleDialog({id, workflows, names, onClose}: Props): ReactElement
     },
     change: (changes, stored) => change.run({params: {id: stored.id}, ...changes}),
     add: body => add.run({body}),
+    actions: [change, add],
   });
   const {action, payload} = editor.values.sends;
   // Each action keeps its own payload, so that a look at another loses no text.
