@@ -2,6 +2,7 @@ import {index, practiceTable, required, type Schema} from './columns';
 
 export async function desk(schema: Schema): Promise<void> {
   await schema.alterTable('cards').addColumn('ticketId', 'text').execute();
+  await schema.alterTable('queues').addColumn('joiningClosedUntil', 'bigint').execute();
 
   await practiceTable(schema, 'ticketRuns')
     .addColumn('ticketId', 'text', required)

@@ -1,6 +1,6 @@
 import type {DisplayView} from '../../../src/common/contract/displays';
 import {isActive, isWaiting} from '../../../src/common/domain/queue/states';
-import {isoOrNull} from '../../../src/common/domain/time';
+import {iso, isoOrNull} from '../../../src/common/domain/time';
 import type {Scope} from '../../core/scope';
 import type {Services} from '../../core/services';
 import {settingsView} from '../practices/views';
@@ -18,12 +18,14 @@ export async function displayView(scope: Scope, services: Services): Promise<Dis
     calls: tickets
       .filter(ticket => isActive(ticket) && !isWaiting(ticket))
       .sort((a, b) => Number(a.callRev) - Number(b.callRev))
-      .map(({number, callRev, roomId, state}) => ({
+      .map(({number, callRev, lastCalledAt, roomId, state}) => ({
         key: `${number}/${callRev}`,
         number,
         roomName: roomNameOf(today, roomId),
+        calledAt: iso(Number(lastCalledAt)),
         over: state === 'in_room' || (roomId !== null && lastCalls.get(roomId)?.number !== number),
       })),
+    lastCallAt: isoOrNull(Math.max(0, ...tickets.map(({lastCalledAt}) => lastCalledAt ?? 0)) || null),
     queues: queues.map(({queue, waiting}) => ({
       id: queue.id,
       name: queue.name,

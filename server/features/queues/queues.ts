@@ -19,6 +19,8 @@ declare module '../../adapters/database/tables' {
       open: boolean;
       /** Set by closing the day. */
       closedUntil: Instant | null;
+      /** Set by closing for joining on the board. */
+      joiningClosedUntil: Instant | null;
       hours: JSONColumnType<OpeningTime[]>;
       earlyJoinMinutes: number;
       autoClose: boolean;

@@ -31,7 +31,7 @@ export async function addQueue(scope: Scope, details: z.output<typeof QueueDetai
 export async function changeQueue(
   scope: Scope,
   id: string,
-  {hours, open, ...changes}: z.output<typeof queueRoutes.change.body>,
+  {hours, open, onlyToday, ...changes}: z.output<typeof queueRoutes.change.body>,
 ): Promise<string | null> {
   const queue = await findQueue(scope, id);
   const sorted = hours?.sort((a, b) => a.weekday - b.weekday || a.from.localeCompare(b.from)) ?? queue.hours;
@@ -41,7 +41,11 @@ export async function changeQueue(
     .where('id', '=', id)
     .execute();
   if (open === undefined) return null;
-  return (await undoable(scope, edit => edit.changeQueue(queue, {open, ...(open && {closedUntil: null})}))).undoId;
+  const {undoId} = await undoable(scope, edit => {
+    if (open) edit.changeQueue(queue, {open, closedUntil: null, joiningClosedUntil: null});
+    else edit.changeQueue(queue, onlyToday ? {joiningClosedUntil: edit.dayEndsAt} : {open});
+  });
+  return undoId;
 }
 
 export async function removeQueue(scope: Scope, id: string): Promise<void> {

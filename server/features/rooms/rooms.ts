@@ -1,20 +1,19 @@
 import {randomUUID} from 'node:crypto';
 import {roomProblems, type Room} from '../../../src/common/contract/rooms';
 import {LIMITS} from '../../../src/common/domain/limits';
-import type {Instant} from '../../../src/common/domain/time';
+import {queueDayEnd, queueDayOf, type Instant} from '../../../src/common/domain/time';
 import {cached} from '../../core/cached';
 import {found, Refusal} from '../../core/refusal';
 import type {Scope} from '../../core/scope';
 
 declare module '../../adapters/database/tables' {
   interface Tables {
-    /** A call holds a room until the day's end at most, so that no room is still busy the next morning. */
+    /** A room is held until the day's end at most, by hand too, so that none is still busy the next morning. */
     rooms: {id: string; practiceId: string; name: string; busyUntil: Instant; sortIndex: number};
   }
 }
 
 export const FREE = 0;
-export const BUSY_BY_HAND = Number.MAX_SAFE_INTEGER;
 
 export const roomRows = cached(scope => scope.from('rooms').selectAll().orderBy('sortIndex').execute());
 
@@ -37,10 +36,15 @@ export async function holdRoom(scope: Scope, id: string, busyUntil: Instant): Pr
   if (room && room.busyUntil !== busyUntil) await scope.updateRow('rooms', id, {busyUntil});
 }
 
+export function markBusy(scope: Scope, id: string): Promise<void> {
+  const {timeZone} = scope.practice;
+  return holdRoom(scope, id, queueDayEnd(queueDayOf(scope.now, timeZone), timeZone));
+}
+
 export async function changeRoom(scope: Scope, id: string, {name, status}: Partial<Omit<Room, 'id'>>): Promise<Room> {
   const room = await findRoom(scope, id);
   if (name) await scope.update('rooms').set({name}).where('id', '=', id).execute();
-  if (status && status !== room.status) await holdRoom(scope, id, status === 'busy' ? BUSY_BY_HAND : FREE);
+  if (status && status !== room.status) await (status === 'busy' ? markBusy(scope, id) : holdRoom(scope, id, FREE));
   return findRoom(scope, id);
 }
 

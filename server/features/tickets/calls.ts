@@ -7,6 +7,7 @@ import {findRoom} from '../rooms/rooms';
 import {awaitsRing} from './callers';
 import type {DayEdit} from './dayEdit';
 import {requireMove} from './guards';
+import {endVisitIn} from './occupancy';
 import {lookUpTicket} from './today';
 
 export interface Call {
@@ -33,10 +34,8 @@ function announce(edit: DayEdit, ticketId: string): void {
   edit.announce({type: 'call_announced', ticketId, callRev: rev});
 }
 
-/** The next call into a room shows that the visit there is over, even if nobody clicked Done. */
 export function callInto(edit: DayEdit, ticketId: string, roomId: string | null): void {
-  const visits = edit.tickets.filter(other => roomId && other.roomId === roomId && other.state === 'in_room');
-  for (const {id} of visits) edit.change(id, {state: 'done', doneAt: edit.scope.now, endedByCall: true});
+  endVisitIn(edit, roomId);
   edit.change(ticketId, {roomId});
   announce(edit, ticketId);
 }

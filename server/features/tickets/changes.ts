@@ -10,6 +10,7 @@ import {afterRing} from './callers';
 import {callInto, callTicket} from './calls';
 import {difference, type DayEdit} from './dayEdit';
 import {requireMove} from './guards';
+import {vacateRoom} from './occupancy';
 import {reorder, setUrgent} from './places';
 import {endedFor, type TicketRow} from './rows';
 
@@ -48,19 +49,22 @@ export function changeAsPatient(edit: DayEdit, ticket: TicketRow, changes: Chang
   edit.change(ticket.id, endedFor('by_patient', now));
 }
 
-function changeState(edit: DayEdit, ticket: TicketRow, state: TicketState, roomId: Changes['roomId']): void {
-  const {now} = edit.scope;
-  requireMove(mayMove('staff', ticket.state, state));
-  if (state === 'called') callTicket(edit, ticket.id, roomId ?? null);
-  else if (state === 'in_room')
-    edit.change(ticket.id, {state, roomId, presence: 'here', arrivedAt: ticket.arrivedAt ?? now});
-  else edit.change(ticket.id, {state, doneAt: now});
+async function goIn(edit: DayEdit, ticket: TicketRow, {roomId = ticket.roomId, endsVisitOf}: Changes): Promise<void> {
+  await vacateRoom(edit, roomId, endsVisitOf);
+  edit.change(ticket.id, {state: 'in_room', roomId, presence: 'here', arrivedAt: ticket.arrivedAt ?? edit.scope.now});
 }
 
-function changeRoom(edit: DayEdit, ticket: TicketRow, roomId: string | null): void {
+async function changeState(edit: DayEdit, ticket: TicketRow, state: TicketState, changes: Changes): Promise<void> {
+  requireMove(mayMove('staff', ticket.state, state));
+  if (state === 'called') callTicket(edit, ticket.id, changes.roomId ?? null);
+  else if (state === 'in_room') await goIn(edit, ticket, changes);
+  else edit.change(ticket.id, {state, doneAt: edit.scope.now});
+}
+
+async function changeRoom(edit: DayEdit, ticket: TicketRow, changes: Changes): Promise<void> {
   requireMove(ticket.state === 'called' || ticket.state === 'in_room');
-  if (ticket.state === 'called') callInto(edit, ticket.id, roomId);
-  else edit.change(ticket.id, {roomId});
+  if (ticket.state === 'called') callInto(edit, ticket.id, changes.roomId ?? null);
+  else await goIn(edit, ticket, changes);
 }
 
 function changeDetails(edit: DayEdit, ticket: TicketRow, changes: Changes): void {
@@ -91,6 +95,6 @@ export async function changeAsStaff(edit: DayEdit, id: string, changes: Changes)
   changeDetails(edit, ticket, changes);
   if (urgent !== undefined) setUrgent(edit, id, urgent);
   if (beforeId !== undefined) reorder(edit, id, beforeId);
-  if (state && state !== ticket.state) changeState(edit, ticket, state, roomId);
-  else if (roomId !== undefined && roomId !== ticket.roomId) changeRoom(edit, ticket, roomId);
+  if (state && state !== ticket.state) await changeState(edit, ticket, state, changes);
+  else if (roomId !== undefined && roomId !== ticket.roomId) await changeRoom(edit, ticket, changes);
 }

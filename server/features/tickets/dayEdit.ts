@@ -14,7 +14,9 @@ import {asOf, roomUsedBy, storedTickets, type TicketRow} from './rows';
 import {loadQueueToday} from './today';
 
 export type Notice = Pick<Extract<NewCard, {type: 'notice'}>, 'kind' | 'content' | 'expiresAt'>;
-export type QueueChanges = Partial<Pick<QueueRow, 'open' | 'closedUntil' | 'pausedFrom' | 'pausedUntil'>>;
+export type QueueChanges = Partial<
+  Pick<QueueRow, 'open' | 'closedUntil' | 'joiningClosedUntil' | 'pausedFrom' | 'pausedUntil'>
+>;
 
 /** The fields of `after` that differ from `before`. */
 export function difference<Fields extends object>(before: Fields, after: Partial<Fields>): Partial<Fields> {

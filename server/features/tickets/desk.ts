@@ -1,8 +1,8 @@
-import {deskRoutes, type BulkResult} from '../../../src/common/contract/desk';
+import {deskRoutes, whoWaits, type BulkResult, type WhoWaits} from '../../../src/common/contract/desk';
 import type {ChangedTicket} from '../../../src/common/contract/tickets';
 import {isActive, isWaiting} from '../../../src/common/domain/queue/states';
-import {MINUTE, type Instant} from '../../../src/common/domain/time';
-import {implement} from '../../core/feature';
+import {isoOrNull, MINUTE, type Instant} from '../../../src/common/domain/time';
+import {byId, implement} from '../../core/feature';
 import {invalidInput} from '../../core/refusal';
 import type {Scope} from '../../core/scope';
 import {findQueue, listQueues, pauseEnd, type QueueRow} from '../queues/queues';
@@ -12,6 +12,7 @@ import type {DayEdit} from './dayEdit';
 import {requireMove} from './guards';
 import {backToWaiting, moveTo, reorder} from './places';
 import {endedFor, type TicketRow} from './rows';
+import {loadQueueToday, loadToday} from './today';
 import {undo, undoable} from './undo';
 import {boardView, finishedView, staffView} from './views';
 
@@ -41,6 +42,9 @@ async function waitingIn(edit: DayEdit, queueId: string): Promise<TicketRow[]> {
   return edit.waitingIn((await findQueue(edit.scope, queueId)).id);
 }
 
+const whoWaitsIn = async (scope: Scope, queueId: string): Promise<WhoWaits> =>
+  whoWaits((await loadQueueToday(scope, queueId)).waiting);
+
 function sendAway(edit: DayEdit, tickets: TicketRow[], why: 'removed' | 'queue_cleared' | 'day_closed'): TicketRow[] {
   for (const ticket of tickets) {
     edit.change(ticket.id, endedFor(why, edit.scope.now));
@@ -62,34 +66,51 @@ export const deskEndpoints = implement(deskRoutes, {
   board: ({scope}) => boardView(scope),
   finished: async ({scope}) => ({items: await finishedView(scope)}),
   callNext: ({scope, params, body}) => yieldingTicket(scope, edit => callNext(edit, params.id, body.roomId ?? null)),
-  callAgain: ({scope, params}) => onTicket(scope, params.id, callAgain),
-  backToWaiting: ({scope, params}) => onTicket(scope, params.id, backToWaiting),
-  move: ({scope, params, body}) =>
-    onTicket(scope, params.id, async (edit, id) => {
-      moveTo(edit, [edit.ticket(id)], await findQueue(scope, body.queueId));
-      if (body.beforeId !== undefined) reorder(edit, id, body.beforeId);
+  callAgain: {current: byId(staffView), run: ({scope, params}) => onTicket(scope, params.id, callAgain)},
+  backToWaiting: {current: byId(staffView), run: ({scope, params}) => onTicket(scope, params.id, backToWaiting)},
+  move: {
+    current: byId(staffView),
+    run: ({scope, params, body}) =>
+      onTicket(scope, params.id, async (edit, id) => {
+        moveTo(edit, [edit.ticket(id)], await findQueue(scope, body.queueId));
+        if (body.beforeId !== undefined) reorder(edit, id, body.beforeId);
+      }),
+  },
+  remove: {
+    current: byId(staffView),
+    run: ({scope, params, body}) =>
+      onTicket(scope, params.id, async (edit, id) => {
+        const ticket = edit.ticket(id);
+        // A prankster who has already left can still be blocked.
+        requireMove(isActive(ticket) || body.block === true);
+        sendAway(edit, [ticket].filter(isActive), 'removed');
+        if (body.block && ticket.deviceRef) edit.blockId = await blockDevice(scope, ticket.deviceRef);
+      }),
+  },
+  pause: {
+    current: async ({scope, params}) => ({
+      pausedUntil: isoOrNull(pauseEnd(await findQueue(scope, params.id), scope.now)),
     }),
-  remove: ({scope, params, body}) =>
-    onTicket(scope, params.id, async (edit, id) => {
-      const ticket = edit.ticket(id);
-      // A prankster who has already left can still be blocked.
-      requireMove(isActive(ticket) || body.block === true);
-      sendAway(edit, [ticket].filter(isActive), 'removed');
-      if (body.block && ticket.deviceRef) edit.blockId = await blockDevice(scope, ticket.deviceRef);
-    }),
-  pause: ({scope, params, body}) =>
-    onMany(scope, async edit => {
-      pause(edit, await findQueue(scope, params.id), body.until === null ? null : Date.parse(body.until));
-      return edit.waitingIn(params.id);
-    }),
-  moveAll: ({scope, params, body}) =>
-    onMany(scope, async edit => {
-      const waiting = await waitingIn(edit, params.id);
-      moveTo(edit, waiting, await findQueue(scope, body.queueId));
-      return waiting;
-    }),
-  clear: ({scope, params}) =>
-    onMany(scope, async edit => sendAway(edit, await waitingIn(edit, params.id), 'queue_cleared')),
+    run: ({scope, params, body}) =>
+      onMany(scope, async edit => {
+        pause(edit, await findQueue(scope, params.id), body.until === null ? null : Date.parse(body.until));
+        return edit.waitingIn(params.id);
+      }),
+  },
+  moveAll: {
+    current: byId(whoWaitsIn),
+    run: ({scope, params, body}) =>
+      onMany(scope, async edit => {
+        const waiting = await waitingIn(edit, params.id);
+        moveTo(edit, waiting, await findQueue(scope, body.queueId));
+        return waiting;
+      }),
+  },
+  clear: {
+    current: byId(whoWaitsIn),
+    run: ({scope, params}) =>
+      onMany(scope, async edit => sendAway(edit, await waitingIn(edit, params.id), 'queue_cleared')),
+  },
   broadcast: ({scope, body: {queueId, ...content}}) =>
     onMany(scope, async edit => {
       const waiting = queueId ? await waitingIn(edit, queueId) : edit.tickets.filter(isWaiting);
@@ -97,10 +118,13 @@ export const deskEndpoints = implement(deskRoutes, {
       for (const ticket of reached) edit.tell(ticket, {kind: 'broadcast', content});
       return reached;
     }),
-  closeDay: ({scope}) =>
-    onMany(scope, async edit => {
-      for (const queue of await listQueues(scope)) edit.changeQueue(queue, {closedUntil: edit.dayEndsAt});
-      return sendAway(edit, edit.tickets.filter(isWaiting), 'day_closed');
-    }),
+  closeDay: {
+    current: async ({scope}) => whoWaits((await loadToday(scope)).tickets.filter(isWaiting)),
+    run: ({scope}) =>
+      onMany(scope, async edit => {
+        for (const queue of await listQueues(scope)) edit.changeQueue(queue, {closedUntil: edit.dayEndsAt});
+        return sendAway(edit, edit.tickets.filter(isWaiting), 'day_closed');
+      }),
+  },
   undo: ({scope, params}) => undo(scope, params.id),
 });

@@ -5,6 +5,7 @@ import type {Job} from '../../core/feature';
 import type {Scope} from '../../core/scope';
 import {forEachPractice} from '../../jobs/eachPractice';
 import {gently} from '../../jobs/gently';
+import {markBusy} from '../rooms/rooms';
 import {editDay} from './dayEdit';
 import {endedFor, storedTickets, type TicketRow} from './rows';
 
@@ -36,13 +37,16 @@ export const endDays: Job = {
   },
 };
 
-/** Ends them first, which frees their rooms. */
+/** Ends them first, which frees a room that they were only called to. One that they are in stays busy. */
 export async function eraseTickets(scope: Scope, isMeant: (ticket: TicketRow) => boolean): Promise<void> {
   const meant = (await storedTickets(scope)).filter(isMeant).map(({id}) => id);
   if (meant.length === 0) return;
   await scope.emit({type: 'tickets_erasing', ticketIds: meant});
-  await editDay(scope, 'patient', edit => {
+  const occupiedRoomIds = await editDay(scope, 'patient', edit => {
+    const inRooms = meant.map(id => edit.ticket(id)).filter(({state}) => state === 'in_room');
     for (const id of meant) if (isActive(edit.ticket(id))) edit.change(id, endedFor('by_patient', scope.now));
+    return inRooms.flatMap(({roomId}) => roomId ?? []);
   });
+  for (const roomId of occupiedRoomIds) await markBusy(scope, roomId);
   await editDay(scope, 'patient', edit => meant.forEach(id => edit.remove(id)));
 }

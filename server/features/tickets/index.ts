@@ -1,6 +1,6 @@
 import {ticketRoutes, type Ticket} from '../../../src/common/contract/tickets';
 import type {Patient} from '../../core/caller';
-import {idIn, implement, type Feature} from '../../core/feature';
+import {byId, idIn, implement, type Feature} from '../../core/feature';
 import {notFound} from '../../core/refusal';
 import type {Scope} from '../../core/scope';
 import {changeAsPatient, changeAsStaff} from './changes';
@@ -55,6 +55,7 @@ const ticketEndpoints = implement(ticketRoutes, {
   },
   change: {
     via: idIn('tickets'),
+    current: byId(staffView),
     run: ({scope, caller, params, body}) =>
       caller.kind === 'staff'
         ? onTicket(scope, params.id, (edit, id) => changeAsStaff(edit, id, body))

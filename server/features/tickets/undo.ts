@@ -1,15 +1,16 @@
 import {randomUUID} from 'node:crypto';
 import type {JSONColumnType} from 'kysely';
 import {deskProblems} from '../../../src/common/contract/desk';
-import {isActive} from '../../../src/common/domain/queue/states';
+import {isActive, UNDO_MINUTES} from '../../../src/common/domain/queue/states';
 import {MINUTE, type Instant} from '../../../src/common/domain/time';
 import {found, Refusal} from '../../core/refusal';
 import type {Scope} from '../../core/scope';
 import {listQueues} from '../queues/queues';
-import {BUSY_BY_HAND, holdRoom, roomRows} from '../rooms/rooms';
+import {holdRoom} from '../rooms/rooms';
 import {liftBlock} from './blocks';
 import {DayEdit, difference, type QueueChanges} from './dayEdit';
 import {refuseOverflow} from './guards';
+import {refuseTakenRooms, roomsHeldByHand} from './occupancy';
 import {withdrawCall} from './places';
 import {roomUsedBy, type TicketRow} from './rows';
 import {activeTicketOf} from './today';
@@ -32,8 +33,6 @@ declare module '../../adapters/database/tables' {
   }
 }
 
-const UNDO_FOR = 30 * MINUTE;
-
 /** Runs a board action, and keeps the way back. */
 export async function undoable<Result>(
   scope: Scope,
@@ -41,7 +40,7 @@ export async function undoable<Result>(
 ): Promise<{result: Result; undoId: string | null}> {
   const edit = await DayEdit.begin(scope, 'staff');
   const result = await action(edit);
-  const heldRooms = (await roomRows(scope)).filter(({busyUntil}) => busyUntil === BUSY_BY_HAND);
+  const heldRooms = await roomsHeldByHand(edit);
   await edit.save();
 
   const {changed, cardIds, blockId} = edit;
@@ -51,22 +50,23 @@ export async function undoable<Result>(
       const old = edit.before.get(ticket.id);
       return {id: ticket.id, former: old ? difference(ticket, {...old, staffActedAt: undefined}) : null};
     }),
-    queues: edit.queueChanges.map(({queue, changes}) => {
-      const {open, closedUntil, pausedFrom, pausedUntil} = queue;
-      return {
-        id: queue.id,
-        changes,
-        former: difference({...queue, ...changes}, {open, closedUntil, pausedFrom, pausedUntil}),
-      };
-    }),
-    heldRoomIds: heldRooms.map(({id}) => id).filter(id => changed.some(ticket => roomUsedBy(ticket) === id)),
+    queues: edit.queueChanges.map(({queue, changes}) => ({
+      id: queue.id,
+      changes,
+      former: difference<QueueChanges>({...queue, ...changes}, queue),
+    })),
+    heldRoomIds: heldRooms.filter(id => changed.some(ticket => roomUsedBy(ticket) === id)),
     cardIds,
     blockId,
   };
   if (changed.length + step.queues.length + cardIds.length === 0 && !blockId) return {result, undoId: null};
 
   const undoId = randomUUID();
-  const expiresAt = Math.min(scope.now + UNDO_FOR, edit.dayEndsAt, ...changed.map(ticket => ticket.expiresAt));
+  const expiresAt = Math.min(
+    scope.now + UNDO_MINUTES * MINUTE,
+    edit.dayEndsAt,
+    ...changed.map(ticket => ticket.expiresAt),
+  );
   await scope.insertRow('undoSteps', {id: undoId, step: JSON.stringify(step), expiresAt});
   return {result, undoId};
 }
@@ -113,6 +113,7 @@ export async function undo(scope: Scope, id: string): Promise<void> {
     step,
     queues.map(queue => queue.id),
   );
+  await refuseTakenRooms(edit, step.rev);
   for (const queue of queues) refuseOverflow(edit, queue.id);
   for (const {id: queueId, former, changes} of step.queues) {
     const queue = queues.find(each => each.id === queueId);
@@ -123,7 +124,7 @@ export async function undo(scope: Scope, id: string): Promise<void> {
   followCalls(edit);
   await edit.save();
 
-  for (const roomId of step.heldRoomIds) await holdRoom(scope, roomId, BUSY_BY_HAND);
+  for (const roomId of step.heldRoomIds) await holdRoom(scope, roomId, edit.dayEndsAt);
   if (step.cardIds.length > 0) await scope.delete('cards').where('id', 'in', step.cardIds).execute();
   if (step.blockId) await liftBlock(scope, step.blockId);
   await scope.delete('undoSteps').where('id', '=', id).execute();

@@ -24,6 +24,14 @@ export type Board = z.infer<typeof Board>;
 export const BulkResult = z.object({count: z.number(), undoId: UndoId});
 export type BulkResult = z.infer<typeof BulkResult>;
 
+/** The tickets that an action on all who wait would reach, sorted by id. */
+const WhoWaits = z.object({waitingIds: z.array(z.string())});
+export type WhoWaits = z.infer<typeof WhoWaits>;
+
+export const whoWaits = (waiting: readonly {id: string}[]): WhoWaits => ({
+  waitingIds: waiting.map(({id}) => id).sort(),
+});
+
 export const Broadcast = z
   .object({
     /** Left out: every queue. */
@@ -77,6 +85,7 @@ export const deskRoutes = {
     path: '/tickets/:id/call-again',
     summary: 'Repeats a call',
     who: ['staff'],
+    shown: BoardTicket,
     answer: ChangedTicket,
     problems: [ticketProblems.invalid_move],
   }),
@@ -85,6 +94,7 @@ export const deskRoutes = {
     path: '/tickets/:id/back-to-waiting',
     summary: "Puts one of today's tickets back in its old place, also after it has ended",
     who: ['staff'],
+    shown: BoardTicket,
     answer: ChangedTicket,
     problems: [ticketProblems.invalid_move, ticketProblems.active_ticket, ticketProblems.queue_full],
   }),
@@ -94,6 +104,7 @@ export const deskRoutes = {
     summary: 'Lets an active ticket wait in another queue: last, or in front of `beforeId`',
     who: ['staff'],
     body: z.object({queueId: Id, beforeId: z.optional(z.nullable(Id))}),
+    shown: BoardTicket,
     answer: ChangedTicket,
     problems: [ticketProblems.invalid_move, ticketProblems.queue_full],
   }),
@@ -103,6 +114,7 @@ export const deskRoutes = {
     summary: 'Ends a ticket as `left`; with `block`, its device is refused for 24 hours',
     who: ['staff'],
     body: z.object({block: z.optional(z.boolean())}),
+    shown: BoardTicket,
     answer: ChangedTicket,
     problems: [ticketProblems.invalid_move],
   }),
@@ -112,6 +124,7 @@ export const deskRoutes = {
     summary: 'Pauses a queue until a time later today; null ends the pause',
     who: ['staff'],
     body: z.object({until: z.nullable(InstantInput)}),
+    shown: z.pick(Queue, {pausedUntil: true}),
     answer: BulkResult,
   }),
   moveAll: route({
@@ -120,6 +133,7 @@ export const deskRoutes = {
     summary: 'Moves all who wait to the end of another queue',
     who: ['staff'],
     body: z.object({queueId: Id}),
+    shown: WhoWaits,
     answer: BulkResult,
     problems: [ticketProblems.queue_full],
   }),
@@ -128,6 +142,7 @@ export const deskRoutes = {
     path: '/queues/:id/clear',
     summary: 'Ends every waiting ticket of a queue, and tells the patients',
     who: ['staff'],
+    shown: WhoWaits,
     answer: BulkResult,
   }),
   broadcast: route({
@@ -144,6 +159,7 @@ export const deskRoutes = {
     path: '/close-day',
     summary: 'Closes every queue until the next day, and tells those still waiting',
     who: ['staff'],
+    shown: WhoWaits,
     answer: BulkResult,
   }),
   undo: route({
@@ -151,6 +167,6 @@ export const deskRoutes = {
     path: '/undo/:id',
     summary: 'Takes back a board action of the last 30 minutes, with its rooms, cards and the visit that it ended',
     who: ['staff'],
-    problems: [deskProblems.cannot_undo],
+    problems: [deskProblems.cannot_undo, ticketProblems.room_occupied],
   }),
 };

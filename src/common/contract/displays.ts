@@ -14,6 +14,7 @@ export const DisplayCall = z.object({
   key: z.string(),
   number: z.string(),
   roomName: TextOrNull,
+  calledAt: InstantText,
   /** The patient has gone in, or someone else has been called to the room since. */
   over: z.boolean(),
 });
@@ -42,6 +43,8 @@ export const DisplayView = z.object({
   }),
   /** The earliest first. */
   calls: z.array(DisplayCall),
+  /** Of today's latest call, also if that visit has ended. */
+  lastCallAt: InstantOrNull,
   queues: z.array(DisplayQueue),
 });
 export type DisplayView = z.infer<typeof DisplayView>;

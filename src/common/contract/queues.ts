@@ -106,14 +106,22 @@ export const queueRoutes = {
     summary: "Changes a queue's settings or hours, or opens or closes it",
     who: ['staff'],
     shown: Queue,
-    body: z.partial(z.object({...QueueDetails.shape, ...QueueHours.shape, open: z.boolean()})),
+    body: z.partial(
+      z.object({
+        ...QueueDetails.shape,
+        ...QueueHours.shape,
+        open: z.boolean(),
+        /** With `open: false`: it opens again by itself on the next day. */
+        onlyToday: z.boolean(),
+      }),
+    ),
     /** `undoId` takes back the opening or closing alone. */
     answer: z.extend(Queue, {undoId: z.nullable(z.string())}),
   }),
   remove: route({
     method: 'DELETE',
     path: '/queues/:id',
-    summary: 'Deletes a queue',
+    summary: "Deletes a queue, with today's finished tickets",
     who: ['admin'],
     shown: Queue,
     problems: [queueProblems.queue_not_empty],

@@ -1,6 +1,6 @@
 import * as z from 'zod/mini';
 import {LIMITS} from '../domain/limits';
-import {line, list} from './fields';
+import {line, list, TextOrNull} from './fields';
 import {problems} from './problems';
 import {route} from './route';
 
@@ -34,9 +34,10 @@ export const roomRoutes = {
   change: route({
     method: 'PATCH',
     path: '/rooms/:id',
-    summary: 'Renames a room, or marks it free or busy',
+    summary: 'Renames a room, or marks it free, or busy for the rest of the day',
     who: ['staff'],
-    shown: Room,
+    /** `ticketId` is the patient who is called to it or in it. */
+    shown: z.extend(Room, {ticketId: TextOrNull}),
     body: z.partial(z.object({name: RoomName, status: RoomStatus})),
     answer: Room,
   }),

@@ -3,7 +3,7 @@ import {LIMITS} from '../domain/limits';
 import {DayInput, Id, line, list, optionalInput, PersonName, Phone, text, whole} from './fields';
 import {problems} from './problems';
 import {route} from './route';
-import {ChangedTicket, Presence, StaffTicket, State, Ticket} from './ticketViews';
+import {BoardTicket, ChangedTicket, Presence, StaffTicket, State, Ticket} from './ticketViews';
 
 export type {BoardTicket, ChangedTicket, EndReason, StaffTicket, Ticket, TicketForecast} from './ticketViews';
 
@@ -56,6 +56,11 @@ export const TicketChanges = z.partial(
     rung: z.literal(true),
     patientName: PersonName,
     ...walkInDetails,
+    /**
+     * A patient who goes into a room ends the visit there. With this field only that visit may be ended, with null
+     * none: another is refused with `room_occupied`.
+     */
+    endsVisitOf: z.nullable(Id),
     /** The state that this desk saw. If another desk was quicker, the answer is `ticket_changed`. */
     ifState: State,
   }),
@@ -68,6 +73,7 @@ export const ticketProblems = problems({
   device_blocked: [403, 'The practice has blocked this device for now'],
   invalid_move: [409, 'The ticket is not in a state that allows this'],
   ticket_changed: [409, 'The ticket has changed in the meantime'],
+  room_occupied: [409, 'Somebody else is in that room'],
   nobody_behind: [409, 'Nobody is waiting behind this ticket'],
   claim_used: [409, 'This slip has already been used, or its ticket has ended'],
 });
@@ -121,9 +127,10 @@ export const ticketRoutes = {
     summary: "Changes a ticket's state, room, place or details; a patient leaves, or tells where they are",
     who: ['patient', 'staff'],
     body: TicketChanges,
+    shown: BoardTicket,
     answer: Ticket,
     staffAnswer: ChangedTicket,
-    problems: [ticketProblems.invalid_move, ticketProblems.ticket_changed],
+    problems: [ticketProblems.invalid_move, ticketProblems.ticket_changed, ticketProblems.room_occupied],
   }),
   letOneAhead: route({
     method: 'POST',

@@ -1,20 +1,30 @@
-import {Children, useEffect, useRef, useState, type ReactElement, type ReactNode} from 'react';
+import {useEffect, useEffectEvent, useRef, useState, type ReactElement, type ReactNode} from 'react';
 import {View} from 'react-native';
 import {GestureDetector, usePanGesture} from 'react-native-gesture-handler';
 import Animated, {useAnimatedStyle, useSharedValue, type SharedValue} from 'react-native-reanimated';
 import {scheduleOnRN} from 'react-native-worklets';
 import {makeStyles} from '../../common/theme';
+import {edgesOf, landingIn, nearestGap, targetAt, useDropTarget, useHovering, type Landing} from './dropTargets';
 import {GRIP_WIDTH} from './TicketRow';
 
 /** The scroll view around the list. */
 export interface Scroller {
   offset: SharedValue<number>;
+  /** Where it is in the window. */
+  frame: () => Record<'left' | 'right' | 'top' | 'bottom', number> | undefined;
   /** Scrolls a little if the pointer, at this height in the window, is near an edge. */
   nudge: (pointerY: number) => void;
 }
 
+/** `gap` 0 is above the first row of its own list. */
+export type Drop = {index: number} & ({gap: number} | Landing);
+
 interface Props {
+  id: string;
   label: string;
+  /** What a row that is dropped here from another list is said to have moved to. */
+  name: string;
+  rowIds: readonly string[];
   /** One element a row. They must not change between `onLift` and `onDrop`. */
   children: ReactNode;
   enabled: boolean;
@@ -23,11 +33,13 @@ interface Props {
   scroller: Scroller;
   drawLifted: (index: number) => ReactNode;
   onLift: () => void;
-  /** `gap` 0 is above the first row. Null when the drag was cancelled. */
-  onDrop: (move: {index: number; gap: number} | null) => void;
+  /** Null when the drag was cancelled, or ended beside every list. */
+  onDrop: (drop: Drop | null) => void;
 }
 
 const NUDGE_EVERY = 16;
+/** Further than a hurried click slips. */
+const SIDEWAYS = 16;
 
 interface Press {
   /** From the top of the list. */
@@ -42,16 +54,27 @@ function travelled(press: Press, pointerY: number, offset: number): number {
   return pointerY - press.pointerY + offset - press.offset;
 }
 
-function nearestGap(edges: number[], y: number): number {
-  'worklet';
-  let gap = 0;
-  while (gap < edges.length - 1 && y > ((edges[gap] ?? 0) + (edges[gap + 1] ?? 0)) / 2) gap++;
-  return gap;
+/** A row from another list, drawn where it would land in this one. */
+function Hovering({listId}: {listId: string}): ReactElement | null {
+  const styles = useStyles();
+  const hovering = useHovering(state => (state.hovering?.target.id === listId ? state.hovering : null));
+  if (!hovering) return null;
+  return (
+    <View aria-hidden pointerEvents="none" style={[styles.above, {top: hovering.y}]}>
+      <View testID="hovering" style={[styles.lifted, styles.belowLine]}>
+        {hovering.row}
+      </View>
+      <View style={styles.line} />
+    </View>
+  );
 }
 
 /** One gesture for the whole list. A copy of the row follows the pointer and a line shows where it lands: no row moves. */
 export function DragList({
+  id,
   label,
+  name,
+  rowIds,
   children,
   enabled,
   byGrip,
@@ -66,20 +89,24 @@ export function DragList({
   const [lifted, setLifted] = useState<{index: number; top: number; height: number} | null>(null);
   const edges = useSharedValue<number[]>([]);
   const pressedAt = useSharedValue<Press>({y: 0, pointerY: 0, offset: 0});
+  const [isAway, setIsAway] = useState(false);
+  const pointerX = useSharedValue(0);
   const pointerY = useSharedValue(0);
-  const {offset, nudge} = scroller;
+  const {offset} = scroller;
+  useDropTarget(() => ({id, name, rowIds, scroller, rows: list.current}));
 
   function lift(): void {
     if (!list.current) return;
-    const {top, height} = list.current.getBoundingClientRect();
-    const tops = Array.from(list.current.children, row => row.getBoundingClientRect().top - top);
+    const measured = edgesOf(list.current);
     const index = Math.max(
       0,
-      tops.findLastIndex(edge => edge <= pressedAt.value.y),
+      measured.slice(0, -1).findLastIndex(edge => edge <= pressedAt.value.y),
     );
-    edges.value = [...tops, height];
+    const [top = 0, bottom = top] = measured.slice(index);
+    edges.value = measured;
     liftedIndex.current = index;
-    setLifted({index, top: tops[index] ?? 0, height: (tops[index + 1] ?? height) - (tops[index] ?? 0)});
+    setLifted({index, top, height: bottom - top});
+    setIsAway(false);
     onLift();
   }
 
@@ -88,27 +115,43 @@ export function DragList({
     const gap = nearestGap(edges.value, pressedAt.value.y + travelled(pressedAt.value, pointerY.value, offset.value));
     liftedIndex.current = null;
     setLifted(null);
-    onDrop(canceled || index === null ? null : {index, gap});
+    const target = targetAt(pointerX.value);
+    const place = target && (target.id === id ? {gap} : landingIn(target, pointerY.value));
+    onDrop(canceled || index === null || !place ? null : {index, ...place});
   }
 
+  const followPointer = useEffectEvent((index: number) => {
+    const target = targetAt(pointerX.value);
+    target?.scroller.nudge(pointerY.value);
+    setIsAway(target?.id !== id);
+    const landing = target && target.id !== id ? landingIn(target, pointerY.value) : null;
+    const {hovering} = useHovering.getState();
+    if (landing?.target.id === hovering?.target.id && landing?.y === hovering?.y) return;
+    useHovering.setState({hovering: landing && {...landing, row: drawLifted(index)}});
+  });
+
   const pan = usePanGesture({
-    enabled: enabled && Children.count(children) > 1,
+    enabled,
+    activeOffsetX: [-SIDEWAYS, SIDEWAYS],
     activeOffsetY: [-5, 5],
-    onBegin: ({y, absoluteY}) => {
+    onBegin: ({y, absoluteX, absoluteY}) => {
       'worklet';
       pressedAt.value = {y, pointerY: absoluteY, offset: offset.value};
+      pointerX.value = absoluteX;
       pointerY.value = absoluteY;
     },
     onActivate: () => {
       'worklet';
       scheduleOnRN(lift);
     },
-    onUpdate: ({absoluteY}) => {
+    onUpdate: ({absoluteX, absoluteY}) => {
       'worklet';
+      pointerX.value = absoluteX;
       pointerY.value = absoluteY;
     },
-    onDeactivate: ({absoluteY, canceled}) => {
+    onDeactivate: ({absoluteX, absoluteY, canceled}) => {
       'worklet';
+      pointerX.value = absoluteX;
       pointerY.value = absoluteY;
       scheduleOnRN(drop, canceled);
     },
@@ -116,9 +159,12 @@ export function DragList({
 
   useEffect(() => {
     if (!lifted) return;
-    const timer = setInterval(() => nudge(pointerY.value), NUDGE_EVERY);
-    return () => clearInterval(timer);
-  }, [lifted, nudge, pointerY]);
+    const timer = setInterval(() => followPointer(lifted.index), NUDGE_EVERY);
+    return () => {
+      clearInterval(timer);
+      useHovering.setState({hovering: null});
+    };
+  }, [lifted]);
 
   const following = useAnimatedStyle(() => {
     const lowest = (edges.value.at(-1) ?? 0) - (lifted?.height ?? 0);
@@ -158,12 +204,15 @@ export function DragList({
       {lifted && (
         <View aria-hidden pointerEvents="none" style={styles.above}>
           <View style={[styles.hole, {top: lifted.top, height: lifted.height}]} />
-          <Animated.View testID="lifted" style={[styles.lifted, following]}>
-            {drawLifted(lifted.index)}
-          </Animated.View>
-          <Animated.View style={[styles.line, landing]} />
+          <View style={isAway && styles.hidden}>
+            <Animated.View testID="lifted" style={[styles.lifted, following]}>
+              {drawLifted(lifted.index)}
+            </Animated.View>
+            <Animated.View style={[styles.line, landing]} />
+          </View>
         </View>
       )}
+      <Hovering listId={id} />
     </View>
   );
 }
@@ -182,5 +231,7 @@ const useStyles = makeStyles(({colors, radius, space}) => ({
     backgroundColor: colors.brandTint,
     opacity: 0.92,
   },
+  belowLine: {top: space.xs},
+  hidden: {opacity: 0},
   line: {position: 'absolute', top: -1, left: 0, right: 0, height: 3, borderRadius: 2, backgroundColor: colors.brand},
 }));

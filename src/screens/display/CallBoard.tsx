@@ -25,12 +25,12 @@ function Clock(): ReactElement {
   return <Text variant="title">{useTimes().time(useNow(5 * SECOND))}</Text>;
 }
 
-export function CallBoard({practice, calls, queues}: DisplayView): ReactElement {
+export function CallBoard({practice, calls, lastCallAt, queues}: DisplayView): ReactElement {
   const t = useStaffWords();
   const styles = useStyles();
   const upright = useIsUpright();
   const stale = useStale();
-  const announcing = useAnnouncements(calls);
+  const announcing = useAnnouncements({calls, lastCallAt});
   // Calls that still stand come first, then the latest.
   const ranked = [...calls].reverse().sort((a, b) => Number(a.over) - Number(b.over));
   const foremost = announcing ?? ranked[0];

@@ -1,5 +1,5 @@
 import {useEffect, useEffectEvent, useState} from 'react';
-import type {DisplayCall} from '../../common/contract/displays';
+import type {DisplayCall, DisplayView} from '../../common/contract/displays';
 import {SECOND} from '../../common/domain/time';
 import {useLanguage, useStaffWords} from '../../common/i18n';
 import {announce, chime, speak} from '../../common/platform/attention';
@@ -7,24 +7,30 @@ import {useSound} from './useSound';
 
 const CHIME_LASTS = 1.2 * SECOND;
 const SHOWN_AT_LEAST = 4 * SECOND;
+/** More than a day's, and still a bound for a TV that runs for months. */
+const CALLS_REMEMBERED = 2000;
 
 const pause = (milliseconds: number): Promise<void> => new Promise(resolve => setTimeout(resolve, milliseconds));
 
 /**
  * Announces each new call in turn, whole, and returns the one that is being announced.
- * A call that was undone before its turn is never made, and what was there at the start is not repeated.
+ * A call that was undone before its turn is never made, and none is repeated when an undo brings it back.
  */
-export function useAnnouncements(calls: readonly DisplayCall[]): DisplayCall | undefined {
+export function useAnnouncements({
+  calls,
+  lastCallAt,
+}: Pick<DisplayView, 'calls' | 'lastCallAt'>): DisplayCall | undefined {
   const t = useStaffWords();
   const language = useLanguage();
-  const [made, setMade] = useState(() => calls.map(({key}) => key));
+  // Calls up to this one were made before the TV was switched on.
+  const [startedAfter] = useState(lastCallAt ?? '');
+  const [made, setMade] = useState<string[]>([]);
   const [currentKey, setCurrentKey] = useState<string>();
-  const next = currentKey ? undefined : calls.find(({key}) => !made.includes(key));
+  const next = currentKey ? undefined : calls.find(({key, calledAt}) => calledAt > startedAfter && !made.includes(key));
 
   const make = useEffectEvent(async ({key, number, roomName}: DisplayCall) => {
     setCurrentKey(key);
-    // Forgets calls that have gone, so that days of running use no more memory than the first hour.
-    setMade([...made.filter(known => calls.some(call => call.key === known)), key]);
+    setMade([...made, key].slice(-CALLS_REMEMBERED));
     const {sound} = useSound.getState();
     const text = t(roomName ? 'display.spoken' : 'display.spokenReception', {number, room: roomName});
     announce(text, 'assertive');

@@ -13,6 +13,8 @@ export interface OpeningSettings {
   open: boolean;
   /** Set by closing the day. */
   closedUntil: Instant | null;
+  /** Nobody joins until then, while the day goes on for those who wait. */
+  joiningClosedUntil?: Instant | null;
   hours: readonly OpeningTime[];
   earlyJoinMinutes: number;
   autoClose: boolean;
@@ -110,6 +112,8 @@ export function openingAt(now: Instant, settings: OpeningSettings, calendar: Cal
 
   if (!settings.open) return result('switched_off');
   if (closedUntil > now) return result('day_closed', next);
+  const joinFrom = settings.joiningClosedUntil ?? now;
+  if (joinFrom > now) return result('day_closed', nextOpening(settings, calendar, joinFrom));
   if (settings.hours.length > 0 && (!next || next.joinFrom > now)) {
     return result(calendar.closedDays.has(queueDayOf(now, calendar.timeZone)) ? 'holiday' : 'hours', next);
   }

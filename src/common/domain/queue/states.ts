@@ -14,6 +14,9 @@ const MOVES: Record<'staff' | 'patient', Moves> = {
 /** Staff are warned of a call that has had no answer for this long. */
 export const UNANSWERED_CALL_MINUTES = 10;
 
+/** How long a board action can be undone. */
+export const UNDO_MINUTES = 30;
+
 export const isActive = ({state}: {state: TicketState}): boolean => ACTIVE_STATES.includes(state);
 
 export const isWaiting = ({state}: {state: TicketState}): boolean => state === 'waiting';

@@ -110,13 +110,12 @@ export default function Board(): ReactElement {
       onPress={() => setTyped(typed === null ? '' : null)}
     />
   );
-  const waiting = queues?.reduce((sum, queue) => sum + queue.length, 0) ?? 0;
 
   return (
     <StaffScreen
       mode="full"
       title={t('shell.tabs.Board')}
-      actions={board && <Toolbar search={wide ? field : searchButton} {...{waiting, offline}} onPrint={print} />}
+      actions={board && <Toolbar search={wide ? field : searchButton} {...{board, offline}} onPrint={print} />}
     >
       {!wide && typed !== null && <View style={{paddingHorizontal: space.m, paddingBottom: space.s}}>{field}</View>}
       <Loaded view={view}>

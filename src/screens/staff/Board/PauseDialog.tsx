@@ -1,4 +1,4 @@
-import type {ReactElement} from 'react';
+import {useState, type ReactElement} from 'react';
 import * as z from 'zod/mini';
 import {serverNow} from '../../../common/api/connection';
 import {deskRoutes, type BoardQueue} from '../../../common/contract/desk';
@@ -28,10 +28,13 @@ export function PauseDialog({queue}: {queue: BoardQueue}): ReactElement {
   const {time, timeZone} = useTimes();
   const pause = useAction('staff', deskRoutes.pause, {inline: true});
   const fields = useFields(PauseForm, {until: ''});
+  // As it was when the dialog opened. A refusal has said that it changed, so the next press counts.
+  const [pausedUntil, setPausedUntil] = useState(queue.pausedUntil);
 
   async function pauseUntil(until: Instant): Promise<Outcome<unknown>> {
-    const outcome = await asStep(pause.run({params: {id: queue.id}, body: {until: iso(until)}}));
+    const outcome = await asStep(pause.run({params: {id: queue.id}, body: {until: iso(until)}, shown: {pausedUntil}}));
     if (noteStep(outcome, () => t('board.did.pause', {queue: queue.name, time: time(until)}))) close();
+    else if (outcome.problem.current) setPausedUntil(outcome.problem.current.pausedUntil as string | null);
     return outcome;
   }
   const submit = (): unknown =>

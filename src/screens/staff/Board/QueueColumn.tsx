@@ -43,6 +43,8 @@ export const QueueColumn = memo(function QueueColumn(props: Props): ReactElement
   const {called, waiting, bookings} = foundIn(queue, props.bookings, search);
   const narrow = width === 'narrow';
 
+  const hasPlaceToGo = waiting.length > (above === undefined && queueNames.length > 1 ? 0 : 1);
+
   const header = <ColumnHeader {...{queue, queueNames, rooms, width, offline}} />;
   const due = <DueBookings {...{bookings, narrow, offline}} />;
   const tickets = (
@@ -50,7 +52,7 @@ export const QueueColumn = memo(function QueueColumn(props: Props): ReactElement
       {called.map(ticket => (
         <CalledCard key={ticket.id} {...{ticket, width, offline}} />
       ))}
-      <WaitingList {...{waiting, width, scroller}} canDrag={!offline && !search} />
+      <WaitingList {...{queue, waiting, width, scroller}} canDrag={!offline && !search && hasPlaceToGo} />
       {waiting.length === 0 && !(search && called.length + bookings.length > 0) && (
         <Empty
           icon={search ? 'search' : 'coffee'}

@@ -1,4 +1,5 @@
 import type {ReactElement, ReactNode} from 'react';
+import type {Board} from '../../../common/contract/desk';
 import {useStaffWords, useWords} from '../../../common/i18n';
 import {useLayout} from '../../../common/theme';
 import {Button} from '../../../components/Button';
@@ -7,19 +8,21 @@ import {Menu} from '../../../components/overlays/Menu';
 import {openDialog, useDesk} from './deskState';
 import {closeDay} from './queueActions';
 import {undoLast} from './steps';
+import {useStepExpiry} from './useStepExpiry';
 
 interface Props {
   /** The search field, or the button that shows it. */
   search: ReactNode;
-  waiting: number;
+  board: Board;
   offline: boolean;
   onPrint: () => void;
 }
 
-export function Toolbar({search, waiting, offline, onPrint}: Props): ReactElement {
+export function Toolbar({search, board, offline, onPrint}: Props): ReactElement {
   const t = useStaffWords();
   const words = useWords();
   const wide = useLayout() === 'wide';
+  useStepExpiry(board.day);
   const last = useDesk(({steps}) => steps.at(-1));
   const undoLabel = last ? t('board.undoNamed', {text: last.text}) : t('board.undo');
   const undo = {icon: 'corner-up-left', disabled: offline || !last, onPress: undoLast} as const;
@@ -53,7 +56,7 @@ export function Toolbar({search, waiting, offline, onPrint}: Props): ReactElemen
             icon: 'moon',
             divided: true,
             destructive: true,
-            onPress: () => closeDay(waiting),
+            onPress: () => closeDay(board.queues),
           },
         ]}
       />

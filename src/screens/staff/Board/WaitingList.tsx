@@ -2,14 +2,16 @@ import type {ReactElement} from 'react';
 import type {BoardTicket} from '../../../common/contract/tickets';
 import {useStaffWords} from '../../../common/i18n';
 import {useTheme} from '../../../common/theme';
-import {DragList, type Scroller} from '../../../components/board/DragList';
+import {DragList, type Drop, type Scroller} from '../../../components/board/DragList';
 import {TicketRow, type RowWidth} from '../../../components/board/TicketRow';
 import {useTopFirst} from '../../../components/useTopFirst';
+import type {QueueName} from './ColumnHeader';
 import {useDesk, usePending} from './deskState';
 import {ROW_EVENTS} from './rowEvents';
-import {moveToGap} from './ticketActions';
+import {moveToGap, moveToQueue} from './ticketActions';
 
 interface Props {
+  queue: QueueName;
   waiting: readonly BoardTicket[];
   width: RowWidth;
   canDrag: boolean;
@@ -21,21 +23,31 @@ const CLICK_PASSES = 50;
 const TOUCH_TARGET = 44;
 const ROWS_A_FRAME = 10;
 
-export function WaitingList({waiting, width, canDrag, scroller}: Props): ReactElement {
+export function WaitingList({queue, waiting, width, canDrag, scroller}: Props): ReactElement {
   const t = useStaffWords();
   const byGrip = useTheme().size.row >= TOUCH_TARGET;
   const pending = usePending(waiting);
   const rows = useTopFirst(waiting, ROWS_A_FRAME);
-  const grip = byGrip && canDrag && waiting.length > 1;
+  const grip = byGrip && canDrag;
+
+  function move(drop: Drop): void {
+    const ticket = waiting[drop.index];
+    if ('gap' in drop) void moveToGap(waiting, drop.index, drop.gap);
+    else if (ticket) void moveToQueue(ticket, drop.target, drop.beforeId);
+  }
+
   return (
     <DragList
+      id={queue.id}
+      name={queue.name}
+      rowIds={waiting.map(({id}) => id)}
       label={t('board.waiting')}
       enabled={canDrag}
       byGrip={byGrip}
       scroller={scroller}
       onLift={() => useDesk.setState({dragging: true})}
-      onDrop={move => {
-        if (move) void moveToGap(waiting, move.index, move.gap);
+      onDrop={drop => {
+        if (drop) move(drop);
         setTimeout(() => useDesk.setState({dragging: false}), CLICK_PASSES);
       }}
       drawLifted={index =>

@@ -5,6 +5,7 @@ import {identityStore} from '../../../common/api/identity';
 import type {BoardQueue} from '../../../common/contract/desk';
 import type {Room} from '../../../common/contract/rooms';
 import type {BoardTicket} from '../../../common/contract/tickets';
+import type {Day, Instant} from '../../../common/domain/time';
 import {storage} from '../../../common/platform/storage';
 
 export type OpenDialog =
@@ -15,6 +16,7 @@ export type OpenDialog =
 
 export interface Step {
   text: string;
+  madeAt: Instant;
   /** False when it could not be tried, and so is still there to be undone. */
   undo: () => Promise<boolean>;
 }
@@ -29,6 +31,8 @@ interface DeskState {
   pending: readonly string[];
   /** This desk's own actions, the latest last. */
   steps: readonly Step[];
+  /** The board's day, on which the steps were made. */
+  day: Day | null;
   dragging: boolean;
 }
 
@@ -39,6 +43,7 @@ export const useDesk = identityStore<DeskState>('staff', () => ({
   dialog: null,
   pending: [],
   steps: [],
+  day: null,
   dragging: false,
 }));
 

@@ -1,5 +1,5 @@
 import {checkInRoutes, type StaffBooking} from '../../../common/contract/bookings';
-import {deskRoutes, type BoardQueue} from '../../../common/contract/desk';
+import {deskRoutes, whoWaits, type BoardQueue} from '../../../common/contract/desk';
 import {queueRoutes} from '../../../common/contract/queues';
 import {roomRoutes, type Room} from '../../../common/contract/rooms';
 import {act, type Outcome} from '../../../common/data/useAction';
@@ -13,39 +13,44 @@ export const callNext = ({id}: BoardQueue, room: Room | null): Promise<void> =>
   });
 
 export async function setOpen({id, name}: BoardQueue, open: boolean): Promise<void> {
-  const outcome = await ask(queueRoutes.change, {params: {id}, body: {open}});
+  const outcome = await ask(queueRoutes.change, {params: {id}, body: {open, onlyToday: true}});
   noteStep(outcome, () => say(open ? 'board.did.open' : 'board.did.close', {queue: name}));
 }
 
-export async function endPause({id, name}: BoardQueue): Promise<void> {
-  const outcome = await ask(deskRoutes.pause, {params: {id}, body: {until: null}});
+export async function endPause({id, name, pausedUntil}: BoardQueue): Promise<void> {
+  const outcome = await ask(deskRoutes.pause, {params: {id}, body: {until: null}, shown: {pausedUntil}});
   noteStep(outcome, () => say('board.did.endPause', {queue: name}));
 }
 
-export async function moveAll({id}: BoardQueue, to: {id: string; name: string}): Promise<void> {
-  const outcome = await ask(deskRoutes.moveAll, {params: {id}, body: {queueId: to.id}});
+export async function moveAll({id, waiting}: BoardQueue, to: {id: string; name: string}): Promise<void> {
+  const outcome = await ask(deskRoutes.moveAll, {params: {id}, body: {queueId: to.id}, shown: whoWaits(waiting)});
   noteStep(outcome, ({count}) => say('board.did.moveAll', {total: count, queue: to.name}));
 }
 
-export async function clearQueue({id, name}: BoardQueue): Promise<void> {
+export async function clearQueue({id, name, waiting}: BoardQueue): Promise<void> {
   const title = say('board.clear.title', {queue: name});
   if (
     !(await confirm({title, body: say('board.clear.body'), confirmLabel: say('board.clear.label'), destructive: true}))
   )
     return;
-  noteStep(await ask(deskRoutes.clear, {params: {id}}), () => say('board.did.clear', {queue: name}));
+  noteStep(await ask(deskRoutes.clear, {params: {id}, shown: whoWaits(waiting)}), () =>
+    say('board.did.clear', {queue: name}),
+  );
 }
 
-export async function closeDay(waiting: number): Promise<void> {
+export async function closeDay(queues: readonly BoardQueue[]): Promise<void> {
+  const waiting = queues.reduce((sum, queue) => sum + queue.length, 0);
+  const shown = whoWaits(queues.flatMap(queue => queue.waiting));
   const body = say('board.closeDay.body') + (waiting > 0 ? ` ${say('board.closeDay.waiting', {count: waiting})}` : '');
   const question = {title: say('board.closeDay.title'), body, confirmLabel: say('board.closeDay.label')};
   if (!(await confirm({...question, destructive: true}))) return;
-  noteStep(await ask(deskRoutes.closeDay, {}), () => say('board.did.closeDay'));
+  noteStep(await ask(deskRoutes.closeDay, {shown}), () => say('board.did.closeDay'));
 }
 
+/** Never frees a room that a colleague has called a patient to meanwhile. */
 export async function toggleRoom({id, name, status}: Room): Promise<void> {
   const send = (value: Room['status']): Promise<Outcome<unknown>> =>
-    ask(roomRoutes.change, {params: {id}, body: {status: value}});
+    ask(roomRoutes.change, {params: {id}, body: {status: value}, shown: {ticketId: null}});
   const next = status === 'free' ? 'busy' : 'free';
   if ((await send(next)).ok) remember(say(`board.did.${next}`, {room: name}), () => send(status));
 }

@@ -1,8 +1,9 @@
 import type {AnswerFor} from '../../../common/api/call';
+import {serverNow} from '../../../common/api/connection';
 import {onIdentityEnd} from '../../../common/api/identity';
 import {deskRoutes} from '../../../common/contract/desk';
 import type {Input, Route} from '../../../common/contract/route';
-import {act, type Outcome} from '../../../common/data/useAction';
+import {act, type ActionOptions, type Outcome} from '../../../common/data/useAction';
 import {useSpeech, type StaffKey, type Values} from '../../../common/i18n';
 import {toast} from '../../../common/overlays';
 import {useDesk, type Step} from './deskState';
@@ -30,8 +31,11 @@ export function asStep<Its extends Answer>(answer: Promise<Its>): Promise<Its> {
   return answer;
 }
 
-export const ask = <R extends Route>(route: R, input: Input<R>): Promise<Outcome<AnswerFor<'staff', R>>> =>
-  asStep(act('staff', route, input));
+export const ask = <R extends Route>(
+  route: R,
+  input: Input<R>,
+  options?: ActionOptions,
+): Promise<Outcome<AnswerFor<'staff', R>>> => asStep(act('staff', route, input, options));
 
 /** The board can show an action before its answer has made it a step. It is still the one that is meant. */
 export async function undoLast(): Promise<void> {
@@ -49,6 +53,7 @@ function undoStep(step: Step | undefined): void {
 export function remember(text: string, reverse: () => Promise<Outcome<unknown>>): void {
   const step: Step = {
     text,
+    madeAt: serverNow(),
     async undo() {
       const outcome = await reverse();
       if (outcome.ok) toast(say('board.undone', {text}));

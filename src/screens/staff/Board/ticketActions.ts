@@ -5,6 +5,7 @@ import type {Room} from '../../../common/contract/rooms';
 import {ticketRoutes, type BoardTicket, type ChangedTicket, type TicketChanges} from '../../../common/contract/tickets';
 import {act, type Outcome} from '../../../common/data/useAction';
 import type {StaffKey, Values} from '../../../common/i18n';
+import {confirm, toast} from '../../../common/overlays';
 import {printPdf} from '../../../common/platform/files';
 import {handOver} from '../shared/handOver';
 import {ask, noteStep, say, whilePending} from './steps';
@@ -18,36 +19,67 @@ export const callText = (ticket: BoardTicket): string =>
 
 const told = (key: StaffKey, values?: Values) => (ticket: BoardTicket) => say(key, {who: nameOf(ticket), ...values});
 
+type Shown = Partial<BoardTicket>;
+type Describe = (changed: BoardTicket) => string;
+
+/** Every action names where this desk saw the patient, so that it never overrides what another desk has just done. */
 function perform(
-  {id}: BoardTicket,
-  send: (params: {id: string}) => Promise<Outcome<ChangedTicket>>,
-  describe: (changed: BoardTicket) => string,
+  {id, state, queueId, roomId}: BoardTicket,
+  send: (input: {params: {id: string}; shown: Shown}) => Promise<Outcome<ChangedTicket> | undefined>,
+  describe: Describe,
 ): Promise<void> {
-  return whilePending(id, async () => noteStep(await send({id}), describe));
+  return whilePending(id, async () => noteStep(await send({params: {id}, shown: {state, queueId, roomId}}), describe));
 }
 
-/** Names the state that this desk saw, so that it never overrides what another desk has just done. */
-const change = (ticket: BoardTicket, changes: Changes, describe: (changed: BoardTicket) => string): Promise<void> =>
-  perform(ticket, params => ask(ticketRoutes.change, {params, body: {...changes, ifState: ticket.state}}), describe);
+const change = (ticket: BoardTicket, body: Changes, describe: Describe, alsoShown?: Shown): Promise<void> =>
+  perform(
+    ticket,
+    ({params, shown}) => ask(ticketRoutes.change, {params, body, shown: {...shown, ...alsoShown}}),
+    describe,
+  );
 
-/** Calls someone who waits, and changes the room of someone who was called. Null is reception. */
+/** Asks first if somebody else is still in that room. */
+function letIn(ticket: BoardTicket, changes: Changes, describe: Describe): Promise<void> {
+  return perform(
+    ticket,
+    async input => {
+      const first = await ask(ticketRoutes.change, {...input, body: {...changes, endsVisitOf: null}}, {inline: true});
+      if (first.ok) return first;
+      if (first.problem.code !== 'room_occupied') return void toast(first.errorText, {failed: ticketRoutes.change});
+      const {ticketId, number, room} = first.problem.details ?? {};
+      const agreed = await confirm({
+        title: say('board.occupied.title', {number, room}),
+        body: say('board.occupied.body', {number, who: nameOf(ticket)}),
+        confirmLabel: say('board.occupied.label', {number}),
+      });
+      if (agreed) return ask(ticketRoutes.change, {...input, body: {...changes, endsVisitOf: String(ticketId)}});
+      return undefined;
+    },
+    describe,
+  );
+}
+
+/** Calls someone who waits, and changes the room of someone who was called or has gone in. Null is reception. */
 export function callTo(ticket: BoardTicket, room: Room | null): Promise<void> {
   const roomId = room?.id ?? null;
-  if (ticket.state === 'waiting') return change(ticket, {state: 'called', roomId}, callText);
-  return change(ticket, {roomId}, ticket.state === 'called' ? callText : told('board.did.change'));
+  if (ticket.state === 'in_room') return letIn(ticket, {roomId}, told('board.did.change'));
+  // A colleague's call to reception leaves the room empty, and shows only in the time of the call.
+  return change(ticket, {state: 'called', roomId}, callText, {lastCalledAt: ticket.lastCalledAt});
 }
 
 export const callAgain = (ticket: BoardTicket): Promise<void> =>
-  perform(ticket, params => ask(deskRoutes.callAgain, {params}), told('board.did.callAgain'));
+  perform(ticket, input => ask(deskRoutes.callAgain, input), told('board.did.callAgain'));
 
 export const markAs = (ticket: BoardTicket, state: 'in_room' | 'done' | 'no_show'): Promise<void> =>
-  change(ticket, {state}, told(`board.did.${state}`));
+  (state === 'in_room' ? letIn : change)(ticket, {state}, told(`board.did.${state}`));
 
 export const backToWaiting = (ticket: BoardTicket): Promise<void> =>
-  perform(ticket, params => ask(deskRoutes.backToWaiting, {params}), told('board.did.backToWaiting'));
+  perform(ticket, input => ask(deskRoutes.backToWaiting, input), told('board.did.backToWaiting'));
 
-export const setDetails = (ticket: BoardTicket, changes: Changes): Promise<void> =>
-  change(ticket, changes, told(changes.urgent ? 'board.did.urgent' : 'board.did.change'));
+export function setDetails(ticket: BoardTicket, changes: Changes): Promise<void> {
+  const former = Object.fromEntries(Object.entries(ticket).filter(([name]) => name in changes));
+  return change(ticket, changes, told(changes.urgent ? 'board.did.urgent' : 'board.did.change'), former);
+}
 
 /** `gap` 0 is the front of `waiting`, and its length the end. */
 export async function moveToGap(waiting: readonly BoardTicket[], index: number, gap: number): Promise<void> {
@@ -57,13 +89,22 @@ export async function moveToGap(waiting: readonly BoardTicket[], index: number, 
   await change(ticket, {beforeId: waiting[gap]?.id ?? null}, told('board.did.reorder', {place}));
 }
 
-export const moveToQueue = (ticket: BoardTicket, {id: queueId, name}: BoardQueue): Promise<void> =>
-  perform(ticket, params => ask(deskRoutes.move, {params, body: {queueId}}), told('board.did.move', {queue: name}));
+/** Last, unless `beforeId` is given. */
+export const moveToQueue = (
+  ticket: BoardTicket,
+  {id: queueId, name}: Pick<BoardQueue, 'id' | 'name'>,
+  beforeId?: string | null,
+): Promise<void> =>
+  perform(
+    ticket,
+    input => ask(deskRoutes.move, {...input, body: {queueId, beforeId}}),
+    told('board.did.move', {queue: name}),
+  );
 
 export const remove = (ticket: BoardTicket, block: boolean): Promise<void> =>
   perform(
     ticket,
-    params => ask(deskRoutes.remove, {params, body: {block}}),
+    input => ask(deskRoutes.remove, {...input, body: {block}}),
     told(block ? 'board.did.block' : 'board.did.remove'),
   );
 

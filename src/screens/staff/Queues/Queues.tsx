@@ -1,4 +1,5 @@
 import {useState, type ReactElement} from 'react';
+import {deskRoutes} from '../../../common/contract/desk';
 import {queueRoutes, type Queue} from '../../../common/contract/queues';
 import {useStaff} from '../../../common/data/practice';
 import {act} from '../../../common/data/useAction';
@@ -24,6 +25,7 @@ export default function Queues(): ReactElement {
   const offline = useOffline();
   const isAdmin = useStaff().role === 'admin';
   const queues = useView('staff', queueRoutes.list, {});
+  const finished = useView('staff', deskRoutes.finished, isAdmin ? {} : null);
   const workflowWarning = useWorkflowWarning();
   const {subject: editing, open: edit, close} = useDialog<Queue | 'new'>();
   const [triedPastLimit, setTriedPastLimit] = useState(false);
@@ -35,7 +37,9 @@ export default function Queues(): ReactElement {
   }
 
   async function remove({id, name}: Queue): Promise<void> {
-    if (await confirmDelete(t('queues.deleteTitle', {name}), t('queues.deleteBody'), workflowWarning(id)))
+    const count = finished.data?.items.filter(({queueId}) => queueId === id).length ?? 0;
+    const lost = count > 0 && t('queues.deleteFinished', {count});
+    if (await confirmDelete(t('queues.deleteTitle', {name}), t('queues.deleteBody'), lost, workflowWarning(id)))
       await act('staff', queueRoutes.remove, {params: {id}, shown: {name}});
   }
 

@@ -133,7 +133,7 @@ export const board: Words<typeof english> = {
     block: '{{who}} entfernt, das Gerät für 24 Stunden gesperrt',
     checkIn: '{{who}} eingecheckt',
     open: '{{queue}} geöffnet',
-    close: '{{queue}} für neue Patienten geschlossen',
+    close: '{{queue}} bis morgen für neue Patienten geschlossen',
     pause: '{{queue}} pausiert bis {{time}}',
     endPause: '{{queue}}: Pause beendet',
     moveAll: '{{total}} zu {{queue}} verschoben',
@@ -176,6 +176,11 @@ export const board: Words<typeof english> = {
     minutes: 'Minuten',
     unreached: 'Bitte sagen Sie diesen Patienten selbst Bescheid: {{numbers}}',
   },
+  occupied: {
+    title: '{{number}} ist noch in {{room}}',
+    body: 'Geht {{who}} hinein, wird der Besuch von {{number}} als fertig markiert.',
+    label: '{{number}} ist fertig',
+  },
   clear: {
     label: 'Warteschlange leeren',
     title: '{{queue}} leeren?',
@@ -210,6 +215,7 @@ export const board: Words<typeof english> = {
   problems: {
     queue_empty: 'In dieser Warteschlange wartet niemand.',
     cannot_undo: 'Das lässt sich nicht mehr zurücknehmen: Inzwischen hat sich etwas geändert.',
+    room_occupied: '{{room}} ist inzwischen belegt. Es wurde nichts geändert.',
     ticket_changed: 'Jemand war schneller. Die Warteliste zeigt den aktuellen Stand.',
     pause_not_today: 'Geben Sie eine spätere Uhrzeit von heute ein, etwa 13:30.',
   },

@@ -13,6 +13,8 @@ export const queues: Words<typeof english> = {
   deleteTitle: 'Warteschlange {{name}} löschen?',
   deleteBody:
     'Die Öffnungszeiten und freien Termine dieser Warteschlange werden ebenfalls gelöscht. Das lässt sich nicht rückgängig machen.',
+  deleteFinished_one: 'Auch {{count}} heute beendeter Eintrag wird gelöscht.',
+  deleteFinished_other: 'Auch {{count}} heute beendete Einträge werden gelöscht.',
   switch: 'Anstellen bei {{name}} erlauben',
   open: 'Geöffnet',
   closed: {

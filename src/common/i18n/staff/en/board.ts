@@ -130,7 +130,7 @@ export const board = {
     block: '{{who}} removed, and the device blocked for 24 hours',
     checkIn: '{{who}} checked in',
     open: '{{queue}} opened',
-    close: '{{queue}} closed for joining',
+    close: '{{queue}} closed for joining until tomorrow',
     pause: '{{queue}} paused until {{time}}',
     endPause: '{{queue}}: pause ended',
     moveAll: '{{total}} moved to {{queue}}',
@@ -173,6 +173,11 @@ export const board = {
     minutes: 'Minutes',
     unreached: 'Please tell these patients yourself: {{numbers}}',
   },
+  occupied: {
+    title: '{{number}} is still in {{room}}',
+    body: 'If {{who}} goes in, the visit of {{number}} is marked as done.',
+    label: '{{number}} is done',
+  },
   clear: {
     label: 'Clear queue',
     title: 'Clear {{queue}}?',
@@ -207,6 +212,7 @@ export const board = {
   problems: {
     queue_empty: 'Nobody is waiting in this queue.',
     cannot_undo: 'This can no longer be undone: something has changed since.',
+    room_occupied: '{{room}} is taken now, so nothing was changed.',
     ticket_changed: 'Someone else was quicker. The board shows where this patient is now.',
     pause_not_today: 'Enter a time later today, like 13:30.',
   },

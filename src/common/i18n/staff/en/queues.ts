@@ -9,6 +9,8 @@ export const queues = {
   delete: 'Delete {{name}}',
   deleteTitle: 'Delete the queue {{name}}?',
   deleteBody: 'Its opening hours and free appointment slots are deleted with it. This cannot be undone.',
+  deleteFinished_one: '{{count}} ticket that was finished today is deleted too.',
+  deleteFinished_other: '{{count}} tickets that were finished today are deleted too.',
   switch: 'Let patients join {{name}}',
   open: 'Open',
   closed: {

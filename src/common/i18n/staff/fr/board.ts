@@ -133,7 +133,7 @@ export const board: Words<typeof english> = {
     block: 'Retrait de {{who}}, appareil bloqué 24 heures',
     checkIn: 'Arrivée de {{who}} enregistrée',
     open: '{{queue}}\u00a0: file ouverte',
-    close: '{{queue}}\u00a0: file fermée',
+    close: '{{queue}}\u00a0: file fermée jusqu’à demain',
     pause: '{{queue}}\u00a0: pause jusqu’à {{time}}',
     endPause: '{{queue}}\u00a0: fin de la pause',
     moveAll: 'Déplacés vers {{queue}}\u00a0: {{total}}',
@@ -176,6 +176,11 @@ export const board: Words<typeof english> = {
     minutes: 'Minutes',
     unreached: 'Veuillez prévenir vous-même\u00a0: {{numbers}}',
   },
+  occupied: {
+    title: '{{number}} est encore dans {{room}}',
+    body: 'Si {{who}} entre, la visite de {{number}} est marquée comme terminée.',
+    label: '{{number}} a terminé',
+  },
   clear: {
     label: 'Vider la file',
     title: 'Vider {{queue}}\u00a0?',
@@ -210,6 +215,7 @@ export const board: Words<typeof english> = {
   problems: {
     queue_empty: 'Personne n’attend dans cette file.',
     cannot_undo: 'Impossible d’annuler\u00a0: quelque chose a changé depuis.',
+    room_occupied: 'Il y a maintenant quelqu’un dans {{room}}. Rien n’a été modifié.',
     ticket_changed: 'Quelqu’un a été plus rapide. Le tableau montre l’état actuel.',
     pause_not_today: 'Saisissez une heure plus tard dans la journée, par exemple 13:30.',
   },

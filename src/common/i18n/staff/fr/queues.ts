@@ -12,6 +12,8 @@ export const queues: Words<typeof english> = {
   delete: 'Supprimer {{name}}',
   deleteTitle: 'Supprimer la file {{name}} ?',
   deleteBody: 'Ses horaires et ses créneaux libres seront aussi supprimés. Cette action est définitive.',
+  deleteFinished_one: '{{count}} ticket terminé aujourd’hui sera aussi supprimé.',
+  deleteFinished_other: '{{count}} tickets terminés aujourd’hui seront aussi supprimés.',
   switch: 'Autoriser l’inscription dans {{name}}',
   open: 'Ouverte',
   closed: {

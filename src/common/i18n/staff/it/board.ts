@@ -133,7 +133,7 @@ export const board: Words<typeof english> = {
     block: 'Rimozione di {{who}}, dispositivo bloccato per 24 ore',
     checkIn: 'Check-in di {{who}} fatto',
     open: '{{queue}}: coda aperta',
-    close: '{{queue}}: coda chiusa',
+    close: '{{queue}}: coda chiusa fino a domani',
     pause: '{{queue}}: pausa fino alle {{time}}',
     endPause: '{{queue}}: pausa finita',
     moveAll: 'Spostati in {{queue}}: {{total}}',
@@ -176,6 +176,11 @@ export const board: Words<typeof english> = {
     minutes: 'Minuti',
     unreached: 'Avvisi di persona: {{numbers}}',
   },
+  occupied: {
+    title: '{{number}} è ancora in {{room}}',
+    body: 'Se entra {{who}}, la visita di {{number}} viene segnata come conclusa.',
+    label: '{{number}} ha finito',
+  },
   clear: {
     label: 'Svuota la coda',
     title: 'Svuotare {{queue}}?',
@@ -210,6 +215,7 @@ export const board: Words<typeof english> = {
   problems: {
     queue_empty: 'In questa coda non attende nessuno.',
     cannot_undo: 'Non si può più annullare: nel frattempo è cambiato qualcosa.',
+    room_occupied: 'Ora c’è qualcuno in {{room}}. Non è stato cambiato nulla.',
     ticket_changed: 'Qualcuno è stato più rapido. La lista mostra lo stato attuale.',
     pause_not_today: 'Inserisca un orario successivo di oggi, ad esempio 13:30.',
   },

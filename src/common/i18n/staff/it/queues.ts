@@ -12,6 +12,8 @@ export const queues: Words<typeof english> = {
   delete: 'Elimina {{name}}',
   deleteTitle: 'Eliminare la coda {{name}}?',
   deleteBody: 'Saranno eliminati anche i suoi orari e gli appuntamenti liberi. L’operazione non si può annullare.',
+  deleteFinished_one: 'Verrà eliminato anche {{count}} numero concluso oggi.',
+  deleteFinished_other: 'Verranno eliminati anche {{count}} numeri conclusi oggi.',
   switch: 'Consenti di mettersi in coda per {{name}}',
   open: 'Aperta',
   closed: {

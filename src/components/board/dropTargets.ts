@@ -1,0 +1,68 @@
+import {useEffect, useEffectEvent, type ReactNode} from 'react';
+import type {View} from 'react-native';
+import {create} from 'zustand';
+import type {Scroller} from './DragList';
+
+/** A list that a row can be dropped on. */
+export interface DropTarget {
+  id: string;
+  name: string;
+  rowIds: readonly string[];
+  scroller: Scroller;
+  rows: View | null;
+}
+
+/** Where a row from another list would land. */
+export interface Landing {
+  target: Pick<DropTarget, 'id' | 'name'>;
+  /** Null is last. */
+  beforeId: string | null;
+  /** From the top of the list. */
+  y: number;
+}
+
+/** So that the space between two columns belongs to one of them. */
+const MARGIN = 6;
+
+const targets = new Set<() => DropTarget>();
+
+/** The row that hovers over a list other than its own. */
+export const useHovering = create<{hovering: (Landing & {row: ReactNode}) | null}>(() => ({hovering: null}));
+
+export function useDropTarget(describe: () => DropTarget): void {
+  const current = useEffectEvent(describe);
+  useEffect(() => {
+    const target = (): DropTarget => current();
+    targets.add(target);
+    return () => void targets.delete(target);
+  }, []);
+}
+
+/** The list whose column is at this distance from the window's left edge. */
+export const targetAt = (pointerX: number): DropTarget | undefined =>
+  [...targets]
+    .map(describe => describe())
+    .find(({scroller}) => {
+      const frame = scroller.frame();
+      return frame && pointerX >= frame.left - MARGIN && pointerX <= frame.right + MARGIN;
+    });
+
+/** The top of each row and the bottom of the last, from the top of the list. */
+export function edgesOf(rows: View): number[] {
+  const {top, height} = rows.getBoundingClientRect();
+  return [...Array.from(rows.children, row => row.getBoundingClientRect().top - top), height];
+}
+
+export function nearestGap(edges: number[], y: number): number {
+  'worklet';
+  let gap = 0;
+  while (gap < edges.length - 1 && y > ((edges[gap] ?? 0) + (edges[gap + 1] ?? 0)) / 2) gap++;
+  return gap;
+}
+
+export function landingIn({id, name, rows, rowIds}: DropTarget, pointerY: number): Landing | null {
+  if (!rows) return null;
+  const edges = edgesOf(rows);
+  const gap = nearestGap(edges, pointerY - rows.getBoundingClientRect().top);
+  return {target: {id, name}, beforeId: rowIds[gap] ?? null, y: edges[gap] ?? 0};
+}
