@@ -3,8 +3,6 @@ import {boardOn, pairTv, practiceWith} from '../support/board';
 import {expect, expectAccessible, test} from '../support/browser';
 import {button} from '../support/locators';
 
-const SHOTS = process.env.SHOTS;
-
 test('a row that is dropped on another column moves there, to the place that was shown', async ({server, open}) => {
   const {token, addQueue, walkIn} = await practiceWith(server, 'Anna', 'Bernd');
   const queueId = await addQueue('Labor');
@@ -23,7 +21,6 @@ test('a row that is dropped on another column moves there, to the place that was
   const doris = await desk.row('B02').boundingBox();
   await dragTo('A01', doris.x + 100, doris.y + 2);
   await expect(desk.column('Labor').getByTestId('hovering')).toContainText('Anna');
-  if (SHOTS) await desk.page.screenshot({path: `${SHOTS}/drag.png`});
   await mouse.up();
   await desk.shows('waiting-B01 waiting-A01 waiting-B02', 'Labor');
 
@@ -31,7 +28,6 @@ test('a row that is dropped on another column moves there, to the place that was
   const [empty, bernd] = [await desk.column('Impfen').boundingBox(), await desk.row('A02').boundingBox()];
   await dragTo('A02', empty.x + 100, bernd.y + bernd.height / 2);
   await expect(desk.column('Impfen').getByTestId('hovering')).toBeVisible();
-  if (SHOTS) await desk.page.screenshot({path: `${SHOTS}/drag2.png`});
   await mouse.up();
   await desk.shows('waiting-A02', 'Impfen');
 
@@ -73,7 +69,6 @@ test('Move to and Back to waiting yield to a quicker desk, and an occupied room 
   await desk.choose('A01', 'In room');
   await expect(desk.dialog).toContainText('A02 is still in Raum 1');
   await expectAccessible(page);
-  if (SHOTS) await page.screenshot({path: `${SHOTS}/occupied.png`});
   await button(page, 'A02 is done').click();
   await desk.shows('in_room-A01');
 });
@@ -103,7 +98,6 @@ test("Monday's board has nothing of Friday's, and a queue's finished tickets are
   await page.goto('/staff/settings/queues');
   await button(page, 'Delete Sprechstunde').click();
   await expect(desk.dialog).toContainText('1 ticket that was finished today is deleted too.');
-  if (SHOTS) await page.screenshot({path: `${SHOTS}/delete.png`});
 });
 
 test('the TV does not announce a call again when an undo brings it back', async ({server, open}) => {
@@ -153,5 +147,4 @@ test('an old tab moves on to the new ticket, and a visit left open is not told t
   server.clock.set('2027-02-02T03:00:00Z');
   await server.catchUp();
   await expect(page.getByRole('heading', {name: 'This ticket has ended with the day'})).toBeVisible();
-  if (SHOTS) await page.screenshot({path: `${SHOTS}/ended.png`});
 });

@@ -1,5 +1,4 @@
 import {expect, test} from 'vitest';
-import {checkIn} from '../../../server/features/tickets';
 import {HOUR, iso, MINUTE} from '../../../src/common/domain/time';
 import {openWaitingRoom, outcome} from '../../support/waitingRoom';
 
@@ -169,12 +168,13 @@ test('a call changes only its own row of the board', async () => {
 });
 
 test('a checked-in booking becomes next at its time, with nothing written in between', async () => {
-  const {server, id, queueId, walkIns, waiting, callNext} = await openWaitingRoom();
+  const {server, admin, queueId, walkIns, waiting, callNext} = await openWaitingRoom();
   await walkIns('Anna', 'Ben');
   const bookedFor = Date.parse('2027-02-01T08:20:00Z');
-  await server.services.store.write(id, scope =>
-    checkIn(scope, {queueId, bookedFor, patientName: 'Cem', byStaff: true}),
-  );
+  const series = {from: '2027-02-01', until: '2027-02-01', weekdays: [1], startTime: '09:20', endTime: '09:30'};
+  const [slot] = (await admin.post('/slots/series', {...series, queueId, minutes: 10})).items;
+  const booking = await admin.post(`/slots/${slot.id}/book`, {name: 'Cem'});
+  await admin.post(`/bookings/${booking.id}/check-in`);
   expect(await waiting()).toEqual(['Anna', 'Ben', 'Cem']);
   server.clock.set(bookedFor);
   expect(await waiting()).toEqual(['Cem', 'Anna', 'Ben']);
