@@ -76,10 +76,13 @@ test('the patient of a suspended practice still sees their data, and can erase i
 
   await page.getByRole('link', {name: 'Privacy and your data'}).click();
   await expect(page.getByRole('list', {name: 'Your data at this practice'}).getByRole('listitem')).toHaveText([
-    /Place in the queue\s*A01/,
-    /Appointment.*09:00\s*Zoë Weiß\s*Kontrolle/s,
+    /Place in the queue.*Number: A01/s,
+    /Appointment.*Zoë Weiß.*Kontrolle.*09:00/s,
     /Prescription request.*Ibuprofen 400/s,
-    /Messages\s*Sind die Werte da\?/,
+    /Chat/,
+    /Your message.*Sind die Werte da\?/s,
+    /Notice.*insurance card/,
+    /Notice.*insurance card and referral/,
   ]);
   await expectAccessible(page);
   await button(page, 'Delete my data').click();

@@ -3,6 +3,7 @@ import {anyText, readSettings, type Env} from '../../config';
 import {implement, type Feature} from '../../core/feature';
 import {eraseDevice} from './eraseDevice';
 import {farewellPushes} from './farewell';
+import {heldData} from './heldData';
 
 const SETTINGS = {
   OPERATOR_NAME: anyText,
@@ -26,6 +27,9 @@ function operatorOf(env: Env): Provider | null {
 
 export const privacy: Feature = {
   endpoints: implement(privacyRoutes, {
+    held: async ({scope, services, caller}) => ({
+      items: await heldData(scope, services.database.catalog, caller.deviceRef),
+    }),
     providers: ({scope: {practice}, services}) => ({
       practice: {...practice, address: practice.address ?? practice.city},
       operator: operatorOf(services.config.env),

@@ -1,5 +1,5 @@
 import * as z from 'zod/mini';
-import {TextOrNull} from './fields';
+import {InstantOrNull, list, TextOrNull} from './fields';
 import {Practice} from './practices';
 import {route} from './route';
 
@@ -12,7 +12,80 @@ export const Provider = z.object({
 });
 export type Provider = z.infer<typeof Provider>;
 
+const HELD_KINDS = [
+  'ticket',
+  'booking',
+  'prescription',
+  'form',
+  'chat',
+  'message',
+  'reply',
+  'card',
+  'push',
+  'copies',
+  'block',
+] as const;
+
+/** Each thing that can be held about a patient, with what its value is. */
+export const FACTS = {
+  name: 'text',
+  birthDate: 'day',
+  phone: 'text',
+  language: 'language',
+  number: 'text',
+  queue: 'text',
+  room: 'text',
+  persons: 'text',
+  travelMinutes: 'minutes',
+  createdAt: 'instant',
+  start: 'instant',
+  setOffAt: 'instant',
+  arrivedAt: 'instant',
+  calledAt: 'instant',
+  doneAt: 'instant',
+  expiresAt: 'instant',
+  urgent: 'flag',
+  infectious: 'flag',
+  fetching: 'flag',
+  noShow: 'flag',
+  cancelled: 'flag',
+  wantsEarlier: 'flag',
+  reason: 'text',
+  medication: 'text',
+  note: 'text',
+  practiceNote: 'text',
+  text: 'sentence',
+  answer: 'answer',
+  dateAnswer: 'day',
+  status: 'status',
+  pickup: 'pickup',
+  preset: 'preset',
+  card: 'card',
+} as const;
+export type FactName = keyof typeof FACTS;
+
+const Fact = z.object({
+  name: z.enum(Object.keys(FACTS) as FactName[]),
+  value: z.union([z.string(), z.number(), z.boolean()]),
+  /** What a form's answer was given to. */
+  question: z.optional(z.string()),
+  /** For the gap in a built-in sentence. */
+  minutes: z.optional(z.number()),
+});
+export type Fact = z.infer<typeof Fact>;
+
+export const HeldRecord = z.object({kind: z.enum(HELD_KINDS), facts: z.array(Fact), expiresAt: InstantOrNull});
+export type HeldRecord = z.infer<typeof HeldRecord>;
+
 export const privacyRoutes = {
+  held: route({
+    method: 'GET',
+    path: '/practices/:code/my-data',
+    summary: 'All that the practice holds about this device, decrypted, except for tokens',
+    who: ['patient'],
+    answer: list(HeldRecord),
+    whileSuspended: true,
+  }),
   providers: route({
     method: 'GET',
     path: '/practices/:code/imprint',
