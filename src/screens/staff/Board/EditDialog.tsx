@@ -1,49 +1,53 @@
-import {useState, type ReactElement} from 'react';
+import type {ReactElement} from 'react';
 import {TicketChanges, ticketRoutes, type BoardTicket} from '../../../common/contract/tickets';
+import {useEditor} from '../../../common/data/staff/useEditor';
 import {useAction} from '../../../common/data/useAction';
-import {useFields} from '../../../common/data/useFields';
 import {useTimes} from '../../../common/data/useTimes';
+import {useView} from '../../../common/data/useView';
 import {useStaffWords} from '../../../common/i18n';
-import {Notice} from '../../../components/Notice';
-import {FormDialog} from '../../../components/overlays/FormDialog';
+import {EditorDialog} from '../../../components/overlays/EditorDialog';
 import {useCloseOwnDialog} from './deskState';
 import {PatientFields, type PatientValues} from './PatientFields';
 import {asStep, noteStep} from './steps';
 import {nameOf} from './ticketActions';
 
-export function EditDialog({ticket}: {ticket: BoardTicket}): ReactElement {
+export function EditDialog({ticket: opened}: {ticket: BoardTicket}): ReactElement {
   const t = useStaffWords();
   const close = useCloseOwnDialog();
-
   const {date} = useTimes();
-  const [before] = useState<PatientValues>({
-    patientName: ticket.patientName,
-    phone: ticket.phone ?? '',
-    birthDate: ticket.birthDate ? date(ticket.birthDate) : '',
-    note: ticket.note ?? '',
-    persons: ticket.persons,
-  });
-  // Only what was changed here is sent, so that another desk's note survives a corrected name.
-  const changesIn = (values: PatientValues): [string, unknown][] =>
-    Object.entries(values).filter(([name, value]) => before[name as keyof PatientValues] !== value);
+  const params = {id: opened.id};
+  // Its own view, since a ticket that ends leaves the board and can still be corrected.
+  const view = useView('staff', ticketRoutes.get, {params}, {memoryOnly: true});
+  const ticket: BoardTicket | undefined = view.problem?.code === 'not_found' ? undefined : (view.data ?? opened);
   const change = useAction('staff', ticketRoutes.change, {inline: true});
-  const fields = useFields(TicketChanges, before, values => Object.fromEntries(changesIn(values)));
-
-  async function save(): Promise<void> {
-    if (change.busy) return;
-    const outcome = await asStep(fields.submit(body => change.run({params: {id: ticket.id}, body})));
-    if (noteStep(outcome, changed => t('board.did.change', {who: nameOf(changed)}))) close();
-  }
+  const editor = useEditor({
+    record: ticket,
+    schema: TicketChanges,
+    valuesOf: (stored: BoardTicket | undefined): PatientValues => ({
+      patientName: stored?.patientName ?? '',
+      phone: stored?.phone ?? '',
+      birthDate: stored?.birthDate ? date(stored.birthDate) : '',
+      note: stored?.note ?? '',
+      persons: stored?.persons ?? 1,
+    }),
+    fields: {
+      patientName: {label: t('board.walkIn.name')},
+      phone: {label: t('board.ticket.phone')},
+      birthDate: {label: t('board.ticket.birthDate')},
+      note: {label: t('board.tag.note')},
+      persons: {label: t('board.walkIn.persons')},
+    },
+    async change(changes) {
+      const outcome = await asStep(change.run({params, ...changes}));
+      noteStep(outcome, changed => t('board.did.change', {who: nameOf(changed)}));
+      return outcome;
+    },
+    actions: [change],
+  });
 
   return (
-    <FormDialog
-      title={nameOf(ticket)}
-      changed={fields.changed}
-      onClose={close}
-      submit={{busy: change.busy, onPress: save}}
-    >
-      <PatientFields fields={fields} onSubmit={save} />
-      {change.formError ? <Notice tone="error" text={change.formError} /> : null}
-    </FormDialog>
+    <EditorDialog title={ticket ? nameOf(ticket) : opened.number} editor={editor} onClose={close}>
+      {save => <PatientFields fields={editor} onSubmit={save} />}
+    </EditorDialog>
   );
 }
