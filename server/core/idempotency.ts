@@ -25,6 +25,18 @@ function keptUntil({caller}: AnyRequest, now: Instant, answer: {expiresAt?: stri
   return answer?.expiresAt ? Math.min(usual, Date.parse(answer.expiresAt)) : usual;
 }
 
+type Asker = Pick<AnyRequest, 'caller' | 'services'>;
+
+const idOf = ({caller, services}: Asker, key: string): string =>
+  services.keys.hash('idempotency', `${callerKey(caller)} ${key}`);
+
+/** Whether sending a write again with this key would be a replay. */
+export async function isKeyUsed(asker: Asker, key: string): Promise<boolean> {
+  const {database, clock} = asker.services;
+  const row = database.db.selectFrom('idempotencyKeys').select('expiresAt').where('id', '=', idOf(asker, key));
+  return ((await row.executeTakeFirst())?.expiresAt ?? 0) > clock();
+}
+
 /** Runs `work` once per caller and key, in the write's own transaction; a replay gets the first answer. */
 export async function once(
   {db, now, practiceId, sealer}: KeyPlace,
@@ -36,7 +48,7 @@ export async function once(
   const {caller, services, params, query, body} = request;
   if (key === undefined || caller.kind === 'anyone' || route.path.startsWith('/auth/')) return work();
 
-  const id = services.keys.hash('idempotency', `${callerKey(caller)} ${key}`);
+  const id = idOf(request, key);
   // With the key in it, which is not stored, the fingerprint confirms no guess at what was sent.
   const content = JSON.stringify([
     key,

@@ -21,6 +21,7 @@ import {practices} from './practices';
 import {prescriptions} from './prescriptions';
 import {push} from './push';
 import {queues} from './queues';
+import {resuming} from './resuming';
 import {rooms} from './rooms';
 import {savedReplies} from './savedReplies';
 import {statistics} from './statistics';
@@ -39,6 +40,7 @@ export const features: Feature[] = [
   secondFactor,
   audit,
   privacy,
+  resuming,
   members,
   practices,
   queues,

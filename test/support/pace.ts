@@ -28,7 +28,7 @@ type Point = {x: number; y: number};
 
 export async function middleOf(control: Locator): Promise<Point> {
   // Waits until it stands still and nothing covers it.
-  await control.click({trial: true});
+  await control.hover();
   const {x, y, width, height} = await control.boundingBox();
   return {x: x + width / 2, y: y + height / 2};
 }
@@ -40,6 +40,7 @@ export async function hurriedHandOn(page: Page) {
   const start = Date.now();
   const dated = (at: number) => ({timestamp: (start + at) / 1000});
   return {
+    calmDown: () => page.evaluate(() => delete window['hurried']),
     async click(point: Point, at: number) {
       for (const type of ['mousePressed', 'mouseReleased'] as const)
         await session.send('Input.dispatchMouseEvent', {type, button: 'left', clickCount: 1, ...point, ...dated(at)});

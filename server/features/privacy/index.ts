@@ -34,7 +34,13 @@ export const privacy: Feature = {
       practice: {...practice, address: practice.address ?? practice.city},
       operator: operatorOf(services.config.env),
     }),
-    erase: {unscoped: ({services, caller}) => eraseDevice(services, caller.deviceRef)},
+    erase: {
+      async unscoped({services, caller, transaction}) {
+        await eraseDevice(services, caller.deviceRef);
+        // Saves the idempotency key, so that an app that loses this answer can learn that the data is gone.
+        await transaction(async () => {});
+      },
+    },
   }),
   consumers: services => [farewellPushes(services)],
 };

@@ -1,8 +1,8 @@
 import {useCallback, useRef, useState} from 'react';
 import {asApiProblem, type ApiProblem} from '../api/ApiProblem';
-import type {AnswerFor, CallOptions, Reply} from '../api/call';
-import {callWhileCurrent} from '../api/callWhileCurrent';
+import type {AnswerFor, Reply} from '../api/call';
 import type {Identity} from '../api/identity';
+import {OVERTAKEN, sendIntent, type IntentOptions} from '../api/intents';
 import type {Input, Route} from '../contract/route';
 import {dismissFailure, toast} from '../overlays';
 import {refetch} from './views/cache';
@@ -11,36 +11,54 @@ import {isLive} from './views/subscriptions';
 
 export type Outcome<Body> = ({ok: true} & Reply<Body>) | {ok: false; problem: ApiProblem; errorText: string};
 
-export interface ActionOptions extends Omit<CallOptions, 'signal'> {
+export interface ActionOptions extends Partial<IntentOptions> {
   /** The screen shows refusals itself, from `errorText` or beside its fields. A failure to reach the server is still a toast. */
   inline?: boolean;
 }
 
-/** One write, with one idempotency key. Never rejects: a failure is a toast and an outcome. */
+/**
+ * One write, which happens once however often it is pressed. Never rejects: a failure is a toast and an outcome.
+ * A lost answer is a toast too, and the outcome follows when it is known.
+ */
 export async function act<I extends Identity, R extends Route>(
   identity: I,
   route: R,
   input: Input<R>,
-  {inline = false, ...options}: ActionOptions = {},
+  {inline = false, idempotencyKey, onDoubt}: ActionOptions = {},
 ): Promise<Outcome<AnswerFor<I, R>>> {
+  let told: ApiProblem | undefined;
+
+  function tell(problem: ApiProblem | undefined): void {
+    if (!problem) dismissFailure(route);
+    else if (problem !== told) toast(problemText(problem), {failed: route});
+    told = problem;
+  }
+
   try {
-    const reply = await callWhileCurrent(identity, route, input, options);
-    dismissFailure(route);
+    const reply = await sendIntent(identity, route, input, {
+      idempotencyKey,
+      onDoubt(problem) {
+        tell(problem);
+        onDoubt?.(problem);
+      },
+    });
+    tell(undefined);
     void refetch({queryKey: [identity], predicate: query => !(query.meta?.live && isLive(identity))});
     return {ok: true, ...reply};
   } catch (error) {
     const problem = asApiProblem(error);
-    const errorText = problemText(problem);
+    if (problem === OVERTAKEN) return {ok: false, problem, errorText: ''};
     // The screen was behind the server, and must not stay so if its live updates have stalled.
     if (input.shown && !problem.isPassing) void refetch({queryKey: [identity]});
-    if (!inline || problem.status === 0) toast(errorText, {failed: route});
-    return {ok: false, problem, errorText};
+    tell(inline && problem.status !== 0 ? undefined : problem);
+    return {ok: false, problem, errorText: problemText(problem)};
   }
 }
 
+export type RunOptions = Pick<ActionOptions, 'idempotencyKey'>;
+
 export interface Action<R extends Route, Body> {
-  /** A second press with the same input, while the first is under way, joins the first. */
-  run: (input: Input<R>) => Promise<Outcome<Body>>;
+  run: (input: Input<R> & RunOptions) => Promise<Outcome<Body>>;
   busy: boolean;
   /** Of the last run, until the next. */
   problem?: ApiProblem;
@@ -55,24 +73,27 @@ export function useAction<I extends Identity, R extends Route>(
   route: R,
   {inline}: Pick<ActionOptions, 'inline'> = {},
 ): Action<R, AnswerFor<I, R>> {
-  const [state, setState] = useState<Omit<Action<R, never>, 'run'>>({busy: false});
-  const underWay = useRef(new Map<unknown, Promise<Outcome<AnswerFor<I, R>>>>());
+  const [{busy, problem}, setState] = useState<{busy: boolean; problem?: ApiProblem}>({busy: false});
+  const underWay = useRef(new Set<object>());
   const run = useCallback(
-    (input: Input<R>) => {
-      const runs = underWay.current;
-      const key = route.upload ? input.body : JSON.stringify(input);
-      const running =
-        runs.get(key) ??
-        act(identity, route, input, {inline}).then(outcome => {
-          runs.delete(key);
-          setState({busy: runs.size > 0, ...(!outcome.ok && {problem: outcome.problem, errorText: outcome.errorText})});
-          return outcome;
-        });
-      runs.set(key, running);
+    async (input: Input<R> & RunOptions) => {
+      const [runs, thisRun] = [underWay.current, {}];
+      function stopWaiting(failure?: ApiProblem): void {
+        runs.delete(thisRun);
+        setState(before => ({busy: runs.size > 0, problem: failure === OVERTAKEN ? before.problem : failure}));
+      }
+      runs.add(thisRun);
       setState({busy: true});
-      return running;
+      const outcome = await act(identity, route, input, {
+        idempotencyKey: input.idempotencyKey,
+        inline,
+        onDoubt: () => stopWaiting(),
+      });
+      stopWaiting(outcome.ok ? undefined : outcome.problem);
+      return outcome;
     },
     [identity, route, inline],
   );
-  return {run, ...state, formError: state.problem?.fields ? undefined : state.errorText};
+  const errorText = problem && problemText(problem);
+  return {run, busy, problem, errorText, formError: problem?.fields ? undefined : errorText};
 }

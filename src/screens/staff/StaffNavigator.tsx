@@ -2,6 +2,8 @@ import {useIsFocused} from '@react-navigation/native';
 import {useEffect, useState, type ReactElement} from 'react';
 import {StyleSheet} from 'react-native';
 import {GestureHandlerRootView} from 'react-native-gesture-handler';
+// So that stored drafts end with the sign-in on any page.
+import '../../common/data/staff/drafts';
 import {chosenLanguage} from '../../common/data/startData';
 import {showLanguage, useWords} from '../../common/i18n';
 import {Failed} from '../../components/Failed';

@@ -70,6 +70,7 @@ function inputsOf(practice: BusyPractice, patient: BusyPatient, who: Who): Recor
     'POST /account/second-factor': {as: staff},
     'POST /account/second-factor/confirm': {as: staff, body: {code: practice.enrolmentCode}},
     'PUT /practice/second-factor': {body: {required: true}},
+    'GET /idempotency-keys': {query: {key: 'one'}},
     'POST /members': {body: {email: 'new@praxis.example'}},
     'PATCH /members/:id': {body: {role: 'admin'}},
     'POST /practices': {body: {name: 'Praxis Süd', country: 'AT', city: 'Graz'}},

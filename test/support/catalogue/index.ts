@@ -3,6 +3,8 @@ import {PATIENT_SCENES} from './patientScenes';
 import type {Scene, Scenes} from './scene';
 import {STAFF_SCENES} from './staffScenes';
 
+export {WRITES, type Write} from './writes';
+
 export type Area = 'patient' | 'staff';
 
 export interface Entry extends Scene {

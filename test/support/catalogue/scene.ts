@@ -14,7 +14,12 @@ export type Condition = 'loading' | 'failed' | 'offline';
 export type WordKey = PatientKey | `staff.${StaffKey}`;
 
 /** Names controls by their words' keys, so that a scene can be played in any language. */
-export type Step = {press: WordKey} | {pressNamed: RegExp} | {key: string} | {type: string; into: WordKey};
+export type Step =
+  | {press: WordKey}
+  | {pressNamed: RegExp}
+  | {key: string}
+  | {type: string; into: WordKey}
+  | {type: string; intoNamed: RegExp};
 
 export interface Scene {
   in?: PracticeName;

@@ -74,11 +74,23 @@ export async function stageIn(context: BrowserContext, practices: ReturnType<typ
     return new RegExp(`^${text.replace(/[?.()]/g, '\\$&').replace(/\{\{\w+}}/g, '.*')}`);
   }
 
-  async function take(step: Step) {
-    if ('key' in step) return page.keyboard.press(step.key);
-    if ('type' in step) return page.getByLabel(named(step.into)).fill(step.type);
+  /** In the dialog on top, where one is open. */
+  async function inFront() {
+    const dialog = page.getByRole('dialog').last();
+    return (await dialog.count()) > 0 ? dialog : page;
+  }
+
+  async function controlOf(step: Extract<Step, {press: string} | {pressNamed: RegExp}>) {
     const name = 'press' in step ? named(step.press) : step.pressNamed;
-    return page.getByRole('button', {name}).or(page.getByRole('radio', {name})).first().click();
+    const within = await inFront();
+    return within.getByRole('button', {name}).or(within.getByRole('radio', {name})).first();
+  }
+
+  async function take(step: Step) {
+    if ('key' in step) await page.keyboard.press(step.key);
+    else if (!('type' in step)) await (await controlOf(step)).click();
+    else await (await inFront()).getByLabel('into' in step ? named(step.into) : step.intoNamed).fill(step.type);
+    await settle();
   }
 
   /** Leaves the scene on the page that it returns. */
@@ -103,10 +115,7 @@ export async function stageIn(context: BrowserContext, practices: ReturnType<typ
     unanswered.clear();
     await page.goto(urlOf(entry, {...params, ticketId: visitor.ticketId}));
     await settle();
-    for (const step of entry.steps ?? []) {
-      await take(step);
-      await settle();
-    }
+    for (const step of entry.steps ?? []) await take(step);
     if (condition === 'offline') {
       await context.setOffline(true);
       await settle();
@@ -115,5 +124,5 @@ export async function stageIn(context: BrowserContext, practices: ReturnType<typ
     return page;
   }
 
-  return {play, settle};
+  return {play, settle, take, controlOf};
 }

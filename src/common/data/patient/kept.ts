@@ -4,7 +4,8 @@ import {onIdentityEnd, useDevice} from '../../api/identity';
 import type {RequestKind} from '../../domain/expiry';
 import type {PrescriptionStatus} from '../../domain/prescriptions';
 import type {Instant} from '../../domain/time';
-import {storage} from '../../platform/storage';
+import {onStoredElsewhere, storage} from '../../platform/storage';
+import type {FormDraft} from '../useFormDraft';
 import {withoutExpired} from '../views/snapshot';
 
 interface Entry {
@@ -25,9 +26,7 @@ export interface UnsentMessage extends Entry {
   refusal?: string;
 }
 
-export interface Draft extends Entry {
-  values: unknown;
-}
+export interface Draft extends Entry, FormDraft {}
 
 export type ReceiptStatus = PrescriptionStatus | 'read' | 'unsent';
 
@@ -89,6 +88,8 @@ export function dropExpiredKept(): void {
   const kept = useKept.getState();
   if (withoutExpired(kept, serverNow()) !== kept) void changeKept();
 }
+
+onStoredElsewhere(key => key === KEY && changeKept());
 
 onIdentityEnd('patient', () => {
   // An id that is being read from another tab comes with what that tab has stored beside it.

@@ -1,17 +1,21 @@
-import {useEffect, useState} from 'react';
+import {useState} from 'react';
 import {serverNow} from '../../api/connection';
 import {draftExpiry} from '../../domain/expiry';
 import {nextStartOf} from '../../domain/queue/hours';
 import {iso} from '../../domain/time';
 import {usePractice} from '../practice';
+import {useFormDraft, type FormDraft} from '../useFormDraft';
 import {changeKept, useKept, without} from './kept';
 
 const idOf = (code: string, name: string): string => `${code}/${name}`;
 
+export const draftOf = (code: string, name: string): FormDraft | undefined =>
+  useKept.getState().drafts.find(draft => draft.id === idOf(code, name));
+
 /** What the patient had typed under this name when the form opened. */
 export function useSavedDraft<Values>(name: string): Values | undefined {
-  const id = idOf(usePractice().code, name);
-  return useState(() => useKept.getState().drafts.find(draft => draft.id === id)?.values as Values | undefined)[0];
+  const {code} = usePractice();
+  return useState(() => draftOf(code, name)?.values as Values | undefined)[0];
 }
 
 export function useHasDraft(name: string): boolean {
@@ -22,15 +26,21 @@ export function useHasDraft(name: string): boolean {
 export const dropDraft = (code: string, name: string): Promise<void> =>
   changeKept(({drafts}) => ({drafts: without(drafts, idOf(code, name))}));
 
-/** Saves the values as they change. Pass null while there is nothing to keep. */
-export function useKeepDraft(name: string, values: unknown): void {
+/** Saves the values as they are edited, and follows the browser's other tabs. See `useFormDraft`. */
+export function useKeepDraft<Values>(
+  name: string,
+  values: Values | null,
+  restore: (values: Values | undefined) => void,
+): void {
   const {code, queues} = usePractice();
-  const opensAt = nextStartOf(queues);
-  const text = JSON.stringify(values);
-  useEffect(() => {
-    if (text === 'null') return void dropDraft(code, name);
+
+  function write(draft: FormDraft | undefined): Promise<void> {
+    if (!draft) return dropDraft(code, name);
+    const opensAt = nextStartOf(queues);
     const expiresAt = iso(draftExpiry(serverNow(), opensAt === null ? null : Date.parse(opensAt)));
-    const draft = {id: idOf(code, name), code, expiresAt, values: JSON.parse(text) as unknown};
-    void changeKept(({drafts}) => ({drafts: [...without(drafts, draft.id), draft]}));
-  }, [code, name, opensAt, text]);
+    const id = idOf(code, name);
+    return changeKept(({drafts}) => ({drafts: [...without(drafts, id), {...draft, id, code, expiresAt}]}));
+  }
+
+  useFormDraft({read: () => draftOf(code, name), write, subscribe: useKept.subscribe}, values, restore);
 }

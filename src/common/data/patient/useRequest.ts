@@ -1,17 +1,18 @@
 import {useDevice} from '../../api/identity';
 import type {RequestKind} from '../../domain/expiry';
 import {usePractice} from '../practice';
-import type {Outcome} from '../useAction';
+import type {Outcome, RunOptions} from '../useAction';
 import type {Fields} from '../useFields';
+import {changeKept} from './kept';
 import {keepReceipt} from './receipts';
-import {dropDraft} from './useDraft';
+import {draftOf, dropDraft} from './useDraft';
 import {useRetention, type Retention} from './useRetention';
 
 interface Request<Values, Valid, Sent> {
   kind: RequestKind;
   draftName: string;
   fields: Fields<Values, Valid>;
-  post: (valid: Valid) => Promise<Outcome<Sent>>;
+  post: (valid: Valid, options: RunOptions) => Promise<Outcome<Sent>>;
   sentAt: (sent: Sent) => string;
 }
 
@@ -29,7 +30,10 @@ export function useRequest<Values, Valid extends {patientName: string}, Sent ext
   async function send(): Promise<Sent | undefined> {
     const valid = fields.check();
     if (!valid || !(await maySend())) return undefined;
-    const outcome = await fields.submit(post);
+    // The last edit may still be on its way into the draft.
+    await changeKept();
+    const idempotencyKey = draftOf(code, draftName)?.idempotencyKey;
+    const outcome = await fields.submit(checked => post(checked, {idempotencyKey}));
     if (!outcome?.ok) return undefined;
     const sent = outcome.answer;
     useDevice.setState({lastName: valid.patientName});

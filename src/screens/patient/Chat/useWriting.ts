@@ -28,7 +28,7 @@ export function useWriting(): Writing {
   const {warning, maySend} = useRetention();
   const draft = useSavedDraft<Values>('chat');
   const fields = useFields(chatRoutes.send.body, draft ?? {patientName: lastName, body: ''});
-  useKeepDraft('chat', fields.values.body ? fields.values : null);
+  useKeepDraft('chat', fields.values.body ? fields.values : null, typed => fields.set(typed ?? {body: ''}));
   const [asksName, setAsksName] = useState(!lastName || fields.values.patientName !== lastName);
   const [sends, setSends] = useState(0);
   // One answer to the warning holds for the rest of the conversation.

@@ -41,13 +41,17 @@ export function Questions({draft, onBegin, onSent}: Props): ReactElement {
   }));
   const answers = answersOf(fields.values);
   const hasAnswers = Object.values(answers).some(answer => answer !== null && answer !== '');
-  useKeepDraft(formDraft(form.id), hasAnswers ? {form, values: fields.values} : null);
+  useKeepDraft(formDraft(form.id), hasAnswers ? {form, values: fields.values} : null, other => {
+    const blank = Object.fromEntries(form.fields.map(({key}) => [`answers.${key}`, null]));
+    fields.set({...blank, ...other?.values});
+  });
 
   const {warning, send} = useRequest({
     kind: 'form',
     draftName: formDraft(form.id),
     fields,
-    post: ({patientName}) => submit.run({params: {id: form.id}, body: {patientName, answers, version: form.version}}),
+    post: ({patientName, ...options}) =>
+      submit.run({params: {id: form.id}, body: {patientName, answers, version: form.version}, ...options}),
     sentAt: sent => sent.submittedAt,
   });
 

@@ -30,13 +30,13 @@ export function RequestForm({onSent}: {onSent: () => void}): ReactElement {
   }));
   const fields = useFields(NewPrescription, useSavedDraft<Values>(DRAFT) ?? blank, typed => ({...typed, practiceId}));
   const {medication, note, birthDate} = fields.values;
-  useKeepDraft(DRAFT, medication || note || birthDate ? fields.values : null);
+  useKeepDraft(DRAFT, medication || note || birthDate ? fields.values : null, typed => fields.set(typed ?? blank));
 
   const {warning, send} = useRequest({
     kind: 'prescription',
     draftName: DRAFT,
     fields,
-    post: body => request.run({body}),
+    post: (body, options) => request.run({body, ...options}),
     sentAt: sent => sent.createdAt,
   });
 

@@ -12,7 +12,7 @@ import {rowsOf} from './found';
 import {HelpDialog} from './HelpDialog';
 import {PauseDialog} from './PauseDialog';
 import {TicketDialog} from './TicketDialog';
-import {WalkInDialog} from './WalkInDialog';
+import {useUnfinishedWalkIn, WalkInDialog} from './WalkInDialog';
 
 export function Dialogs({board, offline}: {board: Board; offline: boolean}): ReactElement | null {
   const t = useStaffWords();
@@ -24,6 +24,7 @@ export function Dialogs({board, offline}: {board: Board; offline: boolean}): Rea
   // Another desk has ended this ticket, or its patient has left.
   const gone = Boolean(opened && !ticket);
   useEffect(() => void (gone && closeDialog()), [gone]);
+  useUnfinishedWalkIn(board.queues);
 
   switch (dialog?.kind) {
     case 'ticket':

@@ -1,6 +1,7 @@
-import type {ReactElement} from 'react';
+import {useEffect, useEffectEvent, type ReactElement} from 'react';
 import type {BoardQueue} from '../../../common/contract/desk';
 import {NewTicket, ticketRoutes} from '../../../common/contract/tickets';
+import {loadStaffDrafts, putStaffDraft, staffDraft, useStaffDraft} from '../../../common/data/staff/drafts';
 import {useAction} from '../../../common/data/useAction';
 import {useFields} from '../../../common/data/useFields';
 import {DEFAULT_TRAVEL_MINUTES} from '../../../common/domain/forecast';
@@ -10,7 +11,7 @@ import {Checkbox} from '../../../components/fields/Checkbox';
 import {Stepper} from '../../../components/fields/Stepper';
 import {Notice} from '../../../components/Notice';
 import {FormDialog} from '../../../components/overlays/FormDialog';
-import {useCloseOwnDialog, useHabits} from './deskState';
+import {openDialog, useCloseOwnDialog, useDesk, useHabits} from './deskState';
 import {PatientFields} from './PatientFields';
 import {asStep, noteStep} from './steps';
 import {nameOf, printSlip} from './ticketActions';
@@ -25,22 +26,44 @@ const BLANK = {
   travel: DEFAULT_TRAVEL_MINUTES,
 };
 
+const draftNameOf = (queueId: string): string => `walkIn/${queueId}`;
+
+/** Opens the walk-in that was half typed when the page was left. */
+export function useUnfinishedWalkIn(queues: readonly BoardQueue[]): void {
+  const reopen = useEffectEvent(() => {
+    const queue = queues.find(({id}) => staffDraft(draftNameOf(id)));
+    if (queue && !useDesk.getState().dialog) openDialog({kind: 'walkIn', queueId: queue.id});
+  });
+  useEffect(() => void loadStaffDrafts().then(() => reopen()), []);
+}
+
 export function WalkInDialog({queue}: {queue: BoardQueue}): ReactElement {
   const t = useStaffWords();
-  const close = useCloseOwnDialog();
+  const closeDialog = useCloseOwnDialog();
+  const draftName = draftNameOf(queue.id);
+  const draft = staffDraft(draftName)?.values as typeof BLANK | undefined;
   const withSlip = useHabits(habits => habits.printSlips);
   const join = useAction('staff', ticketRoutes.join, {inline: true});
-  const fields = useFields(NewTicket, BLANK, ({caller, travel, ...details}) => ({
+  const fields = useFields(NewTicket, draft ?? BLANK, ({caller, travel, ...details}) => ({
     ...details,
     ...(caller && {presence: 'home', travelMinutes: travel}),
     queueId: queue.id,
     evenIfClosed: true,
   }));
   const {patientName, phone, birthDate, note, caller} = fields.values;
+  const isBegun = Boolean(patientName || phone || birthDate || note);
+  useStaffDraft(draftName, isBegun ? fields.values : null, typed => fields.set(typed ?? BLANK));
+
+  function close(): void {
+    closeDialog();
+    // After a late answer, the draft may be that of the next walk-in.
+    if (useDesk.getState().dialog?.kind !== 'walkIn') putStaffDraft(draftName, undefined);
+  }
 
   async function add(): Promise<void> {
     if (join.busy) return;
-    const outcome = await asStep(fields.submit(body => join.run({body})));
+    const idempotencyKey = staffDraft(draftName)?.idempotencyKey;
+    const outcome = await asStep(fields.submit(body => join.run({body, idempotencyKey})));
     if (!noteStep(outcome, ticket => t('board.did.add', {who: nameOf(ticket)}))) return;
     close();
     if (withSlip) await printSlip(outcome.answer);
@@ -49,7 +72,7 @@ export function WalkInDialog({queue}: {queue: BoardQueue}): ReactElement {
   return (
     <FormDialog
       title={t('board.walkIn.title', {queue: queue.name})}
-      changed={Boolean(patientName || phone || birthDate || note)}
+      changed={isBegun}
       onClose={close}
       submit={{label: t('board.walkIn.add'), busy: join.busy, onPress: add}}
     >

@@ -35,7 +35,9 @@ export const ask = <R extends Route>(
   route: R,
   input: Input<R>,
   options?: ActionOptions,
-): Promise<Outcome<AnswerFor<'staff', R>>> => asStep(act('staff', route, input, options));
+): Promise<Outcome<AnswerFor<'staff', R>>> =>
+  // After a lost answer, the same thing may be pressed again.
+  asStep(act('staff', route, input, {...options, onDoubt: () => useDesk.setState({pending: []})}));
 
 /** The board can show an action before its answer has made it a step. It is still the one that is meant. */
 export async function undoLast(): Promise<void> {

@@ -26,11 +26,10 @@ const THREE_COLUMNS = 1180;
 
 interface Props {
   thread: Thread;
-  drafts: Map<string, string>;
   onBack: () => void;
 }
 
-export function OpenThread({thread, drafts, onBack}: Props): ReactElement {
+export function OpenThread({thread, onBack}: Props): ReactElement {
   const t = useStaffWords();
   const words = useWords();
   const styles = useStyles();
@@ -40,7 +39,7 @@ export function OpenThread({thread, drafts, onBack}: Props): ReactElement {
   const hasSide = useWindowDimensions().width >= THREE_COLUMNS;
   const view = useView('staff', chatRoutes.messages, {params: {id}});
   const messages = view.data?.items ?? [];
-  const {field, choices, choose, translated, busy, sends, send} = useReply(id, drafts);
+  const {field, choices, choose, translated, busy, sends, send} = useReply(id);
   useMarkRead(
     useIsFocused() ? messages.filter(message => message.from === 'patient' && !message.read).at(-1)?.id : undefined,
     useCallback(messageId => call('staff', chatRoutes.read, {params: {id}, body: {messageId}}), [id]),

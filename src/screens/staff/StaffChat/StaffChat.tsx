@@ -1,4 +1,4 @@
-import {useCallback, useEffect, useState, type ReactElement} from 'react';
+import {useCallback, useEffect, type ReactElement} from 'react';
 import {ScrollView, View} from 'react-native';
 import {chatRoutes} from '../../../common/contract/chat';
 import {useStaff} from '../../../common/data/practice';
@@ -22,7 +22,6 @@ export default function StaffChat({navigation, route}: StaffTabProps<'StaffChat'
   const wide = useLayout() === 'wide';
   const {chatEnabled} = useStaff().practice;
   const view = useView('staff', chatRoutes.threads, {});
-  const [drafts] = useState(() => new Map<string, string>());
   const {threadId, ticketId} = route.params ?? {};
   const open = useCallback((id?: string) => navigation.setParams({threadId: id, ticketId: undefined}), [navigation]);
 
@@ -58,7 +57,7 @@ export default function StaffChat({navigation, route}: StaffTabProps<'StaffChat'
             </Loaded>
           </ScrollView>
         )}
-        {thread && <OpenThread key={thread.id} thread={thread} drafts={drafts} onBack={() => open()} />}
+        {thread && <OpenThread key={thread.id} thread={thread} onBack={() => open()} />}
         {wide && !thread && (
           <View style={styles.nothingOpen}>
             {view.data?.items.some(({automatic}) => !automatic) && (

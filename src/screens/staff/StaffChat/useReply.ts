@@ -1,12 +1,14 @@
-import {useEffect, useRef, useState} from 'react';
+import {useRef, useState} from 'react';
 import type {TextInput} from 'react-native';
 import {chatRoutes} from '../../../common/contract/chat';
 import {savedReplyRoutes} from '../../../common/contract/savedReplies';
+import {putStaffDraft, staffDraft, useStaffDraft} from '../../../common/data/staff/drafts';
 import {useAction} from '../../../common/data/useAction';
 import {useFields} from '../../../common/data/useFields';
 import {useView} from '../../../common/data/useView';
 import type {ReplyPreset} from '../../../common/domain/presets';
 import {useWords} from '../../../common/i18n';
+import {newId} from '../../../common/platform/ids';
 import {replyText} from '../../../components/chat/messageText';
 import type {TextFieldProps} from '../../../components/fields/TextField';
 
@@ -27,28 +29,31 @@ export interface Reply {
   send: () => void;
 }
 
-/** `drafts` keeps what was typed for each thread while another is open; in memory only. */
-export function useReply(threadId: string, drafts: Map<string, string>): Reply {
+/** What is typed stays with its thread until it is sent. */
+export function useReply(threadId: string): Reply {
+  const draftName = `reply/${threadId}`;
+  const typed = (): string => (staffDraft(draftName)?.values as string | undefined) ?? '';
   const words = useWords();
   const saved = useView('staff', savedReplyRoutes.list, {}).data?.items ?? [];
   const choices = saved.map(reply => ({...reply, text: replyText(words, reply)}));
   const reply = useAction('staff', chatRoutes.reply, {inline: true});
-  const fields = useFields(chatRoutes.reply.body, {body: drafts.get(threadId) ?? ''});
+  const fields = useFields(chatRoutes.reply.body, {body: typed()});
   const input = useRef<TextInput>(null);
   const [sends, setSends] = useState(0);
   const {body} = fields.values;
   const preset = choices.find(choice => choice.text === body.trim())?.preset ?? undefined;
-  useEffect(() => void drafts.set(threadId, body), [drafts, threadId, body]);
+  useStaffDraft(draftName, body || null, (text = '') => fields.set({body: text}));
 
   async function send(): Promise<void> {
     if (reply.busy || body.trim() === '') return input.current?.focus();
-    const outcome = await fields.submit(valid => reply.run({params: {id: threadId}, body: {...valid, preset}}));
+    const idempotencyKey = staffDraft(draftName)?.idempotencyKey;
+    const outcome = await fields.submit(valid =>
+      reply.run({params: {id: threadId}, body: {...valid, preset}, idempotencyKey}),
+    );
     if (!outcome?.ok) return;
     // Whatever was typed while it was on its way stays.
-    const typed = drafts.get(threadId) ?? '';
-    const rest = typed.startsWith(body) ? typed.slice(body.length) : typed;
-    drafts.set(threadId, rest);
-    fields.set({body: rest});
+    const rest = typed().startsWith(body) ? typed().slice(body.length) : typed();
+    putStaffDraft(draftName, rest ? {values: rest, idempotencyKey: newId()} : undefined);
     setSends(count => count + 1);
   }
 
