@@ -10,6 +10,8 @@ const SHOWN = {
   insurance_card: [{}, 'Please bring your insurance card'],
   insurance_card_and_referral: [{at}, /insurance card and referral.*For your appointment tomorrow at 09:30/],
   leave_now: [{}, 'Time to leave'],
+  leave_later: [{at, minutes: 15}, /No need to leave yet.*Leave at 09:30\. We assume your journey takes 15 min/],
+  delayed: [{at}, /later than expected.*now at about 09:30/],
   fill_in: [{text: 'Anamnese <neu>'}, /Please fill in a form.*Anamnese <neu>/],
   ready: [{}, 'Your prescription is ready'],
   declined: [{}, 'request was declined'],

@@ -1,37 +1,55 @@
-import {isAlertDue} from '../../../src/common/domain/forecast';
-import {MINUTE, SECOND} from '../../../src/common/domain/time';
+import {MINUTE, SECOND, type Instant} from '../../../src/common/domain/time';
+import {ADVICE_KINDS, type AdviceKind} from '../../../src/common/domain/waitAdvice';
 import type {Job} from '../../core/feature';
 import {perServer} from '../../core/perServer';
 import type {Scope} from '../../core/scope';
 import type {Services} from '../../core/services';
 import {forEachPractice} from '../../jobs/eachPractice';
 import {addCard} from '../cards/cards';
+import {alertStepOf, delayStepOf} from '../tickets/advice';
 import {editDay} from '../tickets/dayEdit';
+import type {QueueToday} from '../tickets/queueToday';
 import type {TicketRow} from '../tickets/rows';
 import {loadToday} from '../tickets/today';
 
-const awaitsAlert = ({presence, alertedAt}: TicketRow): boolean => presence === 'home' && alertedAt === null;
-
-async function dueTickets(scope: Scope): Promise<TicketRow[]> {
-  const {queues} = await loadToday(scope);
-  return queues
-    .filter(({calling}) => calling)
-    .flatMap(queue =>
-      queue.waiting.filter(awaitsAlert).filter(({id}) => {
-        const forecast = queue.forecast.tickets.get(id);
-        return forecast && isAlertDue(forecast, scope.now);
-      }),
-    );
+/** What a patient has not yet been told. */
+interface Update {
+  ticket: TicketRow;
+  marks: Partial<TicketRow>;
+  /** Takes the place of the ticket's earlier advice. */
+  card?: AdviceKind;
 }
 
-/** For a ticket without a device, the mark alone makes the board ask the desk to ring. */
-async function fireAlerts(scope: Scope): Promise<void> {
-  const due = await dueTickets(scope);
-  await editDay(scope, 'clock', edit => due.forEach(({id}) => edit.note(id, {alertedAt: scope.now})));
-  for (const {id, deviceRef} of due) {
-    if (deviceRef) await addCard(scope, {type: 'reminder', kind: 'leave_now', deviceRef, refId: id});
+function updateOf(queue: QueueToday, ticket: TicketRow, now: Instant): Update | null {
+  const alert = alertStepOf(queue, ticket, now);
+  if (alert === 'fire') return {ticket, marks: {alertedAt: now}, card: 'leave_now'};
+  if (alert === 'withdraw') return {ticket, marks: {alertedAt: null}, card: 'leave_later'};
+  const delay = delayStepOf(queue, ticket, now);
+  if (delay !== 'tell') return delay && {ticket, marks: {delayedTo: null}};
+  return {ticket, marks: {delayedTo: queue.forecast.tickets.get(ticket.id)?.likely}, card: 'delayed'};
+}
+
+async function dueUpdates(scope: Scope): Promise<Update[]> {
+  const {queues} = await loadToday(scope);
+  return queues.flatMap(queue => queue.waiting.flatMap(ticket => updateOf(queue, ticket, scope.now) ?? []));
+}
+
+/** For a ticket without a device, the marks alone make the board ask the desk to ring. */
+async function sendUpdates(scope: Scope): Promise<void> {
+  const updates = await dueUpdates(scope);
+  await editDay(scope, 'clock', edit => updates.forEach(({ticket, marks}) => edit.note(ticket.id, marks)));
+  for (const {ticket, card} of updates) {
+    const {deviceRef, id: refId, expiresAt} = ticket;
+    if (!deviceRef) continue;
+    const earlier = scope.delete('cards').where('deviceRef', '=', deviceRef).where('refId', '=', refId);
+    await earlier.where('kind', 'in', ADVICE_KINDS).execute();
+    const about = {deviceRef, refId, ticketId: refId, expiresAt};
+    if (card === 'leave_now') await addCard(scope, {...about, type: 'reminder', kind: card});
+    else if (card) await addCard(scope, {...about, type: 'notice', kind: card});
   }
 }
+
+const FORECAST_TABLES = ['tickets', 'queues', 'bookings'] as const;
 
 /** A forecast moves only when its queue changes or a minute begins, so only then is there anything to look at. */
 class Watch {
@@ -40,7 +58,7 @@ class Watch {
 
   constructor(private readonly services: Services) {
     services.store.on('changed', ({practiceId, tables}) => {
-      if (tables.includes('tickets') || tables.includes('queues')) this.changed.add(practiceId);
+      if (FORECAST_TABLES.some(table => tables.includes(table))) this.changed.add(practiceId);
     });
   }
 
@@ -52,8 +70,7 @@ class Watch {
         .select('practiceId')
         .where('state', '=', 'waiting')
         .where('dayEndsAt', '>', now)
-        .where('presence', '=', 'home')
-        .where('alertedAt', 'is', null)
+        .where('presence', '!=', 'here')
         .groupBy('practiceId')
         .execute();
       for (const {practiceId} of rows) this.changed.add(practiceId);
@@ -75,7 +92,7 @@ export const leaveNowAlerts: Job = {
     const {store} = services;
     await forEachPractice(services, 'leaveNowAlerts', await watchOf(services).takePractices(), async id => {
       // The write looks again under the practice's lock, so two processes fire one alert.
-      if ((await store.read(id, dueTickets)).length > 0) await store.write(id, fireAlerts);
+      if ((await store.read(id, dueUpdates)).length > 0) await store.write(id, sendUpdates);
     });
   },
 };

@@ -1,12 +1,12 @@
 import type {PushData} from '../../../src/common/contract/push';
-import {isWaiting} from '../../../src/common/domain/queue/states';
-import {MINUTE, RETENTION, type Instant} from '../../../src/common/domain/time';
+import {MINUTE, RETENTION, wallTimeOf, type Instant} from '../../../src/common/domain/time';
+import {isAdvice, type AdviceKind} from '../../../src/common/domain/waitAdvice';
 import type {Row} from '../../adapters/database/tables';
 import type {Scope} from '../../core/scope';
-import {openCard} from '../cards/cards';
+import {openCard, type OpenCard} from '../cards/cards';
 import {callStands, type Call} from '../tickets/calls';
 import {readTicketCard} from '../tickets/cards';
-import {activeTicketOf, findTicket, loadToday, roomNameOf} from '../tickets/today';
+import {findTicket, loadToday, roomNameOf} from '../tickets/today';
 import {GERMAN_PAPERS, type PushWords} from './words';
 
 /** What there is to tell a device. It is worked out anew for each try, so nothing that was taken back goes out. */
@@ -45,15 +45,21 @@ export async function newsOfCall(scope: Scope, call: Call): Promise<News | undef
   };
 }
 
-async function newsOfLeaving(scope: Scope, {deviceRef, kind, expiresAt}: Row<'cards'>): Promise<News | undefined> {
-  const ticket = activeTicketOf((await loadToday(scope)).tickets, deviceRef);
-  if (!ticket || !isWaiting(ticket)) return undefined;
+/** Each advice takes the place of the one before, so a locked phone never goes on saying "Time to leave". */
+function newsOfAdvice(scope: Scope, card: OpenCard, kind: AdviceKind): News {
+  const {deviceRef, expiresAt, at, minutes} = card;
+  const ticketId = card.refId ?? '';
+  const path = screen(scope, 'wait', ticketId);
+  const time = at && wallTimeOf(Date.parse(at), scope.practice.timeZone);
   return {
-    ...aboutTurn(ticket.id),
+    ...aboutTurn(ticketId),
     deviceRef,
     expiresAt,
-    data: {type: 'reminder', kind, path: screen(scope, 'wait', ticket.id)},
-    say: words => ({body: words.leave_now}),
+    data: kind === 'leave_now' ? {type: 'reminder', kind, path} : {type: 'notice', path},
+    say(words) {
+      const advice = kind === 'leave_now' ? words.leave_now : words[kind](time);
+      return {body: minutes ? `${advice} ${words.assumedJourney(minutes)}` : advice};
+    },
   };
 }
 
@@ -68,8 +74,9 @@ export async function newsOfCard(scope: Scope, cardId: string): Promise<News | u
   // The day ends at 04:00, when nobody wants to be woken.
   if (!card || card.kind === 'day_ended') return undefined;
   const {type, kind, deviceRef, expiresAt} = card;
-  if (kind === 'leave_now') return newsOfLeaving(scope, card);
-  if (!(await readTicketCard(scope, openCard(scope, card)))) return undefined;
+  const current = await readTicketCard(scope, openCard(scope, card));
+  if (!current) return undefined;
+  if (isAdvice(kind)) return newsOfAdvice(scope, current, kind);
   const path = screenOfCard(scope, card);
   const news = {deviceRef, expiresAt, urgent: false, tag: `${type}-${card.refId ?? card.id}`};
   // Only a reminder tells its kind: that a request was declined is not the push service's business.

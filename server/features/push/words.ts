@@ -13,6 +13,10 @@ export interface PushWords {
   room: (name: string) => string;
   reception: string;
   leave_now: string;
+  /** Both take the new clock time, where one is known. */
+  leave_later: (time?: string) => string;
+  delayed: (time?: string) => string;
+  assumedJourney: (minutes: number) => string;
   insurance_card: (papers: Papers) => string;
   insurance_card_and_referral: (papers: Papers) => string;
   chat: string;
@@ -35,6 +39,10 @@ export const PUSH_WORDS: Record<Language, PushWords> = {
     room: name => `Please come to ${name}`,
     reception: 'Please come to reception',
     leave_now: 'Time to leave. Your turn is coming soon.',
+    leave_later: time =>
+      `No need to leave yet. ${time ? `Leave at about ${time}.` : 'We will tell you when to leave.'}`,
+    delayed: time => `Your turn comes later than expected.${time ? ` It is now at about ${time}.` : ''}`,
+    assumedJourney: minutes => `We assume a journey of ${minutes} min.`,
     insurance_card: () => 'Please bring your insurance card.',
     insurance_card_and_referral: () => 'Please bring your insurance card and referral.',
     chat: 'You have a new message.',
@@ -50,6 +58,10 @@ export const PUSH_WORDS: Record<Language, PushWords> = {
     room: name => `Bitte kommen Sie in ${name}`,
     reception: 'Bitte kommen Sie zum Empfang',
     leave_now: 'Zeit loszugehen. Sie sind bald an der Reihe.',
+    leave_later: time =>
+      `Sie müssen noch nicht los. ${time ? `Gehen Sie gegen ${time} los.` : 'Wir sagen Ihnen, wann Sie losmüssen.'}`,
+    delayed: time => `Sie sind später dran als gedacht.${time ? ` Voraussichtlich gegen ${time}.` : ''}`,
+    assumedJourney: minutes => `Wir nehmen ${minutes} Min. Wegzeit an.`,
     insurance_card: ({card}) => `Bitte bringen Sie Ihre ${card} mit.`,
     insurance_card_and_referral: ({card, referral}) => `Bitte bringen Sie Ihre ${card} und Ihre ${referral} mit.`,
     chat: 'Sie haben eine neue Nachricht.',
@@ -64,6 +76,10 @@ export const PUSH_WORDS: Record<Language, PushWords> = {
     room: name => `Veuillez vous rendre à\u00a0: ${name}`,
     reception: 'Veuillez venir à l’accueil',
     leave_now: 'Il est temps de partir. Votre tour approche.',
+    leave_later: time =>
+      `Inutile de partir maintenant. ${time ? `Partez vers ${time}.` : 'Nous vous dirons quand partir.'}`,
+    delayed: time => `Votre tour viendra plus tard que prévu.${time ? ` Il est prévu vers ${time}.` : ''}`,
+    assumedJourney: minutes => `Nous supposons un trajet de ${minutes} min.`,
     insurance_card: () => 'Pensez à apporter votre carte d’assurance.',
     insurance_card_and_referral: () => 'Pensez à apporter votre carte d’assurance et la lettre de votre médecin.',
     chat: 'Vous avez un nouveau message.',
@@ -78,6 +94,9 @@ export const PUSH_WORDS: Record<Language, PushWords> = {
     room: name => `Si accomodi in: ${name}`,
     reception: 'Si presenti all’accettazione',
     leave_now: 'È ora di partire. Il Suo turno si avvicina.',
+    leave_later: time => `Non serve ancora partire. ${time ? `Parta verso le ${time}.` : 'Le diremo quando partire.'}`,
+    delayed: time => `Il Suo turno è più tardi del previsto.${time ? ` Ora è previsto verso le ${time}.` : ''}`,
+    assumedJourney: minutes => `Supponiamo un viaggio di ${minutes} min.`,
     insurance_card: () => 'Porti con sé la tessera sanitaria.',
     insurance_card_and_referral: () => 'Porti con sé la tessera sanitaria e l’impegnativa.',
     chat: 'Ha un nuovo messaggio.',
@@ -92,6 +111,10 @@ export const PUSH_WORDS: Record<Language, PushWords> = {
     room: name => `Lütfen buraya gelin: ${name}`,
     reception: 'Lütfen danışmaya gelin',
     leave_now: 'Yola çıkma zamanı. Sıranız yaklaşıyor.',
+    leave_later: time =>
+      `Henüz yola çıkmanıza gerek yok. ${time ? `${time} civarında yola çıkın.` : 'Ne zaman çıkacağınızı söyleriz.'}`,
+    delayed: time => `Sıranız beklenenden geç gelecek.${time ? ` Yeni tahmin: ${time} civarı.` : ''}`,
+    assumedJourney: minutes => `Yolun ${minutes} dk sürdüğünü varsayıyoruz.`,
     insurance_card: () => 'Lütfen sağlık kartınızı yanınızda getirin.',
     insurance_card_and_referral: () => 'Lütfen sağlık kartınızı ve sevk belgenizi yanınızda getirin.',
     chat: 'Yeni bir mesajınız var.',
@@ -106,6 +129,10 @@ export const PUSH_WORDS: Record<Language, PushWords> = {
     room: name => `Будь ласка, пройдіть: ${name}`,
     reception: 'Будь ласка, підійдіть до реєстратури',
     leave_now: 'Час виходити. Скоро ваша черга.',
+    leave_later: time =>
+      `Виходити ще не потрібно. ${time ? `Виходьте близько ${time}.` : 'Ми скажемо, коли виходити.'}`,
+    delayed: time => `Ваша черга буде пізніше, ніж очікувалося.${time ? ` Тепер це близько ${time}.` : ''}`,
+    assumedJourney: minutes => `Припускаємо, що дорога займає ${minutes} хв.`,
     insurance_card: () => 'Будь ласка, візьміть страхову картку.',
     insurance_card_and_referral: () => 'Будь ласка, візьміть страхову картку та направлення.',
     chat: 'У вас нове повідомлення.',

@@ -20,8 +20,9 @@ function presenceFields(ticket: TicketRow, {arrived, presence}: Changes, now: In
   const hasLeftAgain = arrived === false && ticket.presence === 'here';
   const wanted = presence ?? (arrived ? 'here' : hasLeftAgain ? 'home' : ticket.presence);
   if (wanted === ticket.presence) return {};
-  if (wanted === 'here') return {presence: wanted, arrivedAt: now};
-  return {presence: wanted, arrivedAt: null, setOffAt: wanted === 'on_way' ? now : null};
+  const moved = {presence: wanted, expectedAt: null, delayedTo: null};
+  if (wanted === 'here') return {...moved, arrivedAt: now};
+  return {...moved, arrivedAt: null, setOffAt: wanted === 'on_way' ? now : null};
 }
 
 /** What patient and staff may both say. */

@@ -10,6 +10,7 @@ import type {QueueRow} from '../queues/queues';
 import {FREE, holdRoom} from '../rooms/rooms';
 import {forgetTickets} from './forget';
 import {retireNumbers} from './numbers';
+import {lacksPromise, promisesOf} from './promises';
 import {asOf, roomUsedBy, storedTickets, type TicketRow} from './rows';
 import {loadQueueToday} from './today';
 
@@ -175,15 +176,14 @@ export class DayEdit {
     for (const [roomId, busyUntil] of holds) await holdRoom(this.scope, roomId, busyUntil);
   }
 
-  /** Keeps the window that a ticket is first shown, for the statistics on how often it held. */
   private async notePromises(): Promise<void> {
-    const unpromised = this.changed.filter(ticket => isWaiting(ticket) && ticket.promisedFrom === null);
+    const unpromised = this.changed.filter(lacksPromise);
     for (const queueId of new Set(unpromised.map(ticket => ticket.queueId))) {
       const tickets = asOf(this.scope.now, this.tickets);
       const {forecast} = (await loadQueueToday(this.scope, queueId)).withTickets(tickets);
       for (const {id} of unpromised.filter(ticket => ticket.queueId === queueId)) {
         const window = forecast.tickets.get(id);
-        this.note(id, {promisedFrom: window?.earliest, promisedUntil: window?.latest});
+        if (window) this.note(id, promisesOf(this.ticket(id), window));
       }
     }
   }

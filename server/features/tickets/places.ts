@@ -78,7 +78,13 @@ export function moveTo(edit: DayEdit, tickets: readonly TicketRow[], queue: Queu
   let position = lastPosition(edit.inQueue(queue.id));
   for (const ticket of tickets) {
     requireMove(isActive(ticket) && ticket.queueId !== queue.id);
-    const fresh = {urgent: false, formerPosition: null, promisedFrom: null, promisedUntil: null};
+    const fresh = {
+      urgent: false,
+      formerPosition: null,
+      promisedFrom: null,
+      promisedUntil: null,
+      movedAt: edit.scope.now,
+    };
     const earlierVisits = visitsAfterMove(ticket, edit.scope.now);
     edit.change(ticket.id, {...WAITING, ...fresh, earlierVisits, queueId: queue.id, position: position++});
     setUrgent(edit, ticket.id, ticket.urgent);

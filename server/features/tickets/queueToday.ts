@@ -34,6 +34,10 @@ export function blockedOn(day: Day, {hours, pausedFrom, pausedUntil}: QueueRow, 
   return paused ? [...gaps, {kind: 'pause', from: pausedFrom, until: pausedUntil}] : gaps;
 }
 
+/** Time spent in another queue must not count as this one standing still, which would bring the alert forward. */
+const sinceItsMove = (ticket: TicketRow): TicketRow =>
+  isWaiting(ticket) && ticket.movedAt !== null ? {...ticket, createdAt: ticket.movedAt} : ticket;
+
 /** One queue in one minute, worked out once for all who look at it. */
 export class QueueToday {
   /** Today's, in every state, in queue order. */
@@ -60,7 +64,10 @@ export class QueueToday {
       this.length += persons;
     }
     this.visitMinutes = visitMinutes(queue.avgMinutes, tickets);
-    this.calling = isCalling(around.now, spansOfDay(around.day, queue.hours, around.calendar), around.staffActedAt);
+    this.calling = isCalling(around.now, spansOfDay(around.day, queue.hours, around.calendar), {
+      inPractice: around.staffActedAt,
+      inQueue: Math.max(...[queue, ...tickets].map(({staffActedAt}) => staffActedAt ?? 0)),
+    });
     this.lastRoomId = around.lastRoomId;
   }
 
@@ -89,7 +96,7 @@ export class QueueToday {
       dayStartsAt: queueDaySpan(day, calendar.timeZone).from,
       avgMinutes: queue.avgMinutes,
       doctors: queue.doctors,
-      tickets: inOrder(visits),
+      tickets: inOrder(visits).map(sinceItsMove),
       blocked: blockedOn(day, queue, calendar),
       history,
       bookings,

@@ -31,7 +31,12 @@ export interface TicketRow extends ForecastTicket, Placed {
   endReason: EndReason | null;
   /** Where it stood before it became urgent. */
   formerPosition: number | null;
+  /** When it came into this queue from another. */
+  movedAt: Instant | null;
   passedOver: boolean;
+  /** Of someone on the way: their turn as forecast on setting off, and when they were last told of a delay. */
+  expectedAt: Instant | null;
+  delayedTo: Instant | null;
   rung: boolean;
   wantsFetching: boolean;
   /** The forecast's window as first shown in this queue. */

@@ -1,6 +1,7 @@
 import type {Board} from '../../../src/common/contract/desk';
 import type {BoardTicket, StaffTicket, Ticket, TicketForecast} from '../../../src/common/contract/tickets';
-import {cannotBeHereYet, type Forecast} from '../../../src/common/domain/forecast';
+import type {Forecast} from '../../../src/common/domain/forecast';
+import {cannotBeHereYet, departure} from '../../../src/common/domain/forecast/arrival';
 import {waitMinutes} from '../../../src/common/domain/queue/estimate';
 import {isActive, isWaiting, UNANSWERED_CALL_MINUTES} from '../../../src/common/domain/queue/states';
 import {iso, isoOrNull, MINUTE} from '../../../src/common/domain/time';
@@ -8,12 +9,13 @@ import type {Scope} from '../../core/scope';
 import {pauseEnd} from '../queues/queues';
 import {staffQueue} from '../queues/views';
 import {listRooms} from '../rooms/rooms';
+import {alertStepOf, isDelayed} from './advice';
 import {awaitsRing, awaitsRingAboutDelay} from './callers';
 import type {TicketRow} from './rows';
 import {findTicket, loadToday, loadTodayAtDesk, queueIn, roomNameOf, type Today, type TodayAtDesk} from './today';
 
 type Shared = Omit<Pick<Ticket, keyof Ticket & keyof BoardTicket>, 'roomName'>;
-type Place = Omit<StaffTicket, keyof BoardTicket>;
+type Place = Omit<StaffTicket, Exclude<keyof BoardTicket, 'alertedAt'>>;
 
 const sharedFields = (row: TicketRow): Shared => ({
   id: row.id,
@@ -51,17 +53,21 @@ function placeOf(today: Today, scope: Scope, row: TicketRow): Place {
   const ahead = queue.aheadOf(row.id);
   const forecast = isWaiting(row) ? queue.forecast.tickets.get(row.id) : undefined;
   const etaMinutes = queue.etaMinutes(ahead);
+  // The job that withdraws an alert is a moment behind, and nobody may read "Leave now" meanwhile.
+  const alertedAt = alertStepOf(queue, row, scope.now) === 'withdraw' ? null : row.alertedAt;
   return {
+    alertedAt: isoOrNull(alertedAt),
     ahead,
     etaMinutes,
     waitMinutes: forecast ? waitMinutes(etaMinutes, forecast, scope.now) : etaMinutes,
-    forecast: forecast ? forecastView(forecast) : null,
+    forecast: forecast ? forecastView({...forecast, ...departure(forecast.departAt, {...row, alertedAt})}) : null,
     rev: scope.rev,
   };
 }
 
 export function patientTicket(today: Today, scope: Scope, row: TicketRow): Ticket {
-  const {queue, opening, calling, waiting} = queueIn(today, row.queueId);
+  const queueToday = queueIn(today, row.queueId);
+  const {queue, opening, calling, waiting} = queueToday;
   return {
     ...sharedFields(row),
     ...placeOf(today, scope, row),
@@ -71,6 +77,7 @@ export function patientTicket(today: Today, scope: Scope, row: TicketRow): Ticke
     pausedUntil: isoOrNull(pauseEnd(queue, scope.now)),
     // Someone who still waits after closing time is not waiting for tomorrow.
     startsAt: isoOrNull((opening.startsAt ?? Infinity) < row.dayEndsAt ? opening.startsAt : null),
+    delayed: isDelayed(queueToday, row, scope.now),
     canLetOneAhead: isWaiting(row) && waiting.at(-1)?.id !== row.id,
   };
 }

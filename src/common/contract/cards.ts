@@ -7,6 +7,7 @@ export type Trigger = (typeof TRIGGERS)[number];
 
 /** Each type's kinds. `refId` is the form, request, slot or ticket that a card is about. */
 export const CARD_KINDS = {
+  /** `leave_now` and `leave_later` have `minutes` where the journey is assumed. */
   reminder: ['insurance_card', 'insurance_card_and_referral', 'leave_now'],
   /** `text` is the form's title. */
   form: ['fill_in'],
@@ -15,9 +16,10 @@ export const CARD_KINDS = {
   booking: ['cancelled', 'moved', 'earlier_slot'],
   /**
    * A broadcast has `text`, or a `preset` that the device puts into its own language. `moved_queue` has the queue's
-   * name as `text`, and `day_ended` has `at` if the patient had been called.
+   * name as `text`, and `day_ended` has `at` if the patient had been called. `leave_later` withdraws `leave_now`,
+   * with the new time to leave as `at`; `delayed` is for someone on the way, with their likely turn as `at`.
    */
-  notice: ['broadcast', 'moved_queue', 'queue_cleared', 'day_closed', 'day_ended', 'removed'],
+  notice: ['broadcast', 'moved_queue', 'queue_cleared', 'day_closed', 'day_ended', 'removed', 'leave_later', 'delayed'],
 } as const;
 
 export type CardType = keyof typeof CARD_KINDS;

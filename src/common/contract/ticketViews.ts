@@ -83,6 +83,8 @@ export const Ticket = z.object({
   calling: z.boolean(),
   pausedUntil: InstantOrNull,
   startsAt: InstantOrNull,
+  /** The patient is on the way, and their turn has since moved over 10 minutes later. */
+  delayed: z.boolean(),
   /** It waits, and so does someone behind it. */
   canLetOneAhead: z.boolean(),
 });

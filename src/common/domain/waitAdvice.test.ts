@@ -1,5 +1,5 @@
 import {expect, test} from 'vitest';
-import {adviceFor, headlineFor} from './waitAdvice';
+import {adviceFor, arrivesEarly, headlineFor} from './waitAdvice';
 
 const at = (time: string) => `2027-02-01T${time}:00Z`;
 const forecast = {earliest: at('09:30'), leaveAt: at('09:07')};
@@ -14,6 +14,7 @@ test.each([
   ['after the alert, once nobody is calling', {calling: false, alertedAt: at('08:55')}, '09:00', {kind: 'hold'}],
   ['where there is no telling', {forecast: {...forecast, leaveAt: null, vague: true}}, '09:40', {kind: 'noTelling'}],
   ['on the way', {presence: 'on_way', alertedAt: at('08:55')}, '09:00', {kind: 'onWay'}],
+  ['on the way to a turn that has moved', {presence: 'on_way', delayed: true}, '09:00', {kind: 'delayed'}],
   ['in the practice', {presence: 'here', calling: false}, '09:00', {kind: 'here'}],
 ])('the advice %s', (_, changes, now, advice) => {
   expect(adviceFor({...atHome, ...changes}, Date.parse(at(now)))).toEqual(advice);
@@ -30,4 +31,9 @@ test.each([
 
 test('a window too wide to plan by has no headline', () => {
   expect(headlineFor({etaMinutes: 20}, {likely: at('11:00'), vague: true})).toEqual({minutes: null, turnAt: null});
+});
+
+test('"Leave now" is explained where it brings the patient over 40 minutes before the window', () => {
+  const now = Date.parse(at('09:00'));
+  expect([20, 19, null].map(travel => arrivesEarly(travel, at('10:00'), now))).toEqual([false, true, true]);
 });

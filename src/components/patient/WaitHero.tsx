@@ -35,7 +35,7 @@ function position(t: Translate<PatientKey>, place: Place): string {
 /** "3 ahead, about 36 min" */
 export function placeSentence(t: Translate<PatientKey>, place: Place): string {
   const {minutes} = headlineFor(place, place.forecast);
-  if (minutes === null) return t('wait.vague.title');
+  if (minutes === null) return `${position(t, place)} ${t('wait.vague.short')}`;
   return place.ahead === 0 && minutes === 0 ? t('wait.next') : `${position(t, place)} ${t('wait.about', {minutes})}`;
 }
 
@@ -67,7 +67,7 @@ function Headline(place: Place): ReactElement {
       </Stack>
     );
   }
-  if (minutes === null || (place.ahead === 0 && minutes === 0)) {
+  if (place.ahead === 0 && minutes === 0) {
     return (
       <Text variant="title" color="brand">
         {placeSentence(t, place)}
@@ -78,7 +78,13 @@ function Headline(place: Place): ReactElement {
     <Text variant="title" style={styles.sentence}>
       {position(t, place)}
       {LINE_BREAK}
-      <WithFigure sentence={t('wait.about', {minutes})} figure={String(minutes)} />
+      {minutes === null ? (
+        <Text variant="title" color="brand" style={OWN_LINE}>
+          {t('wait.vague.short')}
+        </Text>
+      ) : (
+        <WithFigure sentence={t('wait.about', {minutes})} figure={String(minutes)} />
+      )}
     </Text>
   );
 }

@@ -6,6 +6,7 @@ import {useWords} from '../../common/i18n';
 import {announce, chime, vibrate} from '../../common/platform/attention';
 import {placeSentence} from '../../components/patient/WaitHero';
 import {callSentence} from './shared/ticketWords';
+import {useDelayAlert} from './useDelayAlert';
 
 /** Older than this, it comes from the device's cache and is no news. */
 const NEWS_FOR = 30 * MINUTE;
@@ -42,6 +43,8 @@ export function useTicketAlerts(ticket: CurrentTicket | null | undefined, {onCal
     if (isNews('call', calledAt)) raise('call');
     if (isNews('leave', alertedAt)) raise('message');
   }, [calledAt, alertedAt]);
+
+  useDelayAlert(ticket);
 
   const tellPlace = useEffectEvent(() => waiting && announce(placeSentence(t, waiting)));
   const told = useRef(ahead);

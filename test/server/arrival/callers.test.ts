@@ -39,3 +39,16 @@ test('called for want of anyone else, she is still to be rung', async () => {
   expect(await callNext()).toMatchObject({id: caller.id, ringNow: true});
   expect((await change(caller, {rung: true})).ringNow).toBe(false);
 });
+
+test('the desk is asked to ring again about a long pause, and once more when it ends', async () => {
+  const {server, admin, queueId, caller, row, change} = await withCaller({travelMinutes: 20});
+  await change(caller, {rung: true});
+  await admin.post(`/queues/${queueId}/pause`, {until: '2027-02-01T09:30:00Z'});
+  await server.catchUp();
+  expect(await row(caller)).toMatchObject({ringNow: false, ringAboutDelay: true});
+  expect(await change(caller, {rung: true})).toMatchObject({ringNow: false, ringAboutDelay: false});
+
+  server.clock.set('2027-02-01T09:10:00Z');
+  await server.catchUp();
+  expect(await row(caller)).toMatchObject({ringNow: true, ringAboutDelay: false});
+});

@@ -38,6 +38,7 @@ export interface Demand {
 /** How far ahead the next opening is looked for. */
 export const LOOK_AHEAD_DAYS = 60;
 const DESK_QUIET_AFTER = 2 * HOUR;
+const QUIET_AFTER_CLOSING = 30 * MINUTE;
 
 export const queueDaySpan = (day: Day, timeZone: string): Span => ({
   from: queueDayEnd(addDays(day, -1), timeZone),
@@ -126,7 +127,17 @@ export function openingAt(now: Instant, settings: OpeningSettings, calendar: Cal
   return result(null);
 }
 
-/** Nobody is sent to a locked door: either today's hours are not over, or staff have lately been at work. */
-export const isCalling = (now: Instant, todaysHours: readonly Span[], staffActedTodayAt: Instant | null): boolean =>
-  todaysHours.some(({until}) => until > now) ||
-  (staffActedTodayAt !== null && now - staffActedTodayAt < DESK_QUIET_AFTER);
+/** When staff last acted today. */
+export interface StaffActivity {
+  inPractice: Instant | null;
+  inQueue: Instant | null;
+}
+
+/**
+ * Nobody is sent to a locked door. After closing time a queue is calling only while staff go on working it off, and on
+ * a day without hours while they have lately been at work.
+ */
+export function isCalling(now: Instant, todaysHours: readonly Span[], {inPractice, inQueue}: StaffActivity): boolean {
+  if (todaysHours.length === 0) return inPractice !== null && now - inPractice < DESK_QUIET_AFTER;
+  return todaysHours.some(({until}) => until > now) || (inQueue !== null && now - inQueue < QUIET_AFTER_CLOSING);
+}

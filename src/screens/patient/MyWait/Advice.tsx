@@ -3,8 +3,8 @@ import {View} from 'react-native';
 import type {Ticket, TicketForecast} from '../../../common/contract/tickets';
 import {useNow, useTimes} from '../../../common/data/useTimes';
 import {DEFAULT_TRAVEL_MINUTES} from '../../../common/domain/forecast/arrival';
-import {SECOND} from '../../../common/domain/time';
-import {adviceFor, type Advice as AdviceOf} from '../../../common/domain/waitAdvice';
+import {SECOND, type Instant} from '../../../common/domain/time';
+import {adviceFor, arrivesEarly, headlineFor, type Advice as AdviceOf} from '../../../common/domain/waitAdvice';
 import {useWords} from '../../../common/i18n';
 import {makeStyles, type Tone} from '../../../common/theme';
 import {Icon, type IconName} from '../../../components/Icon';
@@ -20,6 +20,7 @@ const LOOKS: Record<AdviceOf['kind'], {name: IconName; tone: Tone}> = {
   beThereBy: {name: 'clock', tone: 'info'},
   leaveNow: {name: 'navigation', tone: 'warning'},
   onWay: {name: 'navigation', tone: 'info'},
+  delayed: {name: 'clock', tone: 'warning'},
   here: {name: 'map-pin', tone: 'success'},
   hold: {name: 'home', tone: 'neutral'},
   noTelling: {name: 'home', tone: 'neutral'},
@@ -28,6 +29,7 @@ const LOOKS: Record<AdviceOf['kind'], {name: IconName; tone: Tone}> = {
 function Instruction({advice}: {advice: AdviceOf}): ReactElement {
   const t = useWords();
   const {time} = useTimes();
+  if (advice.kind === 'delayed') return <Text variant="label">{t('cards.delayed')}</Text>;
   const sentence = t(`wait.advice.${advice.kind}`, 'at' in advice ? {time: time(advice.at)} : {});
   if (advice.kind !== 'leaveAt')
     return <Text variant={advice.kind === 'leaveNow' ? 'heading' : 'label'}>{sentence}</Text>;
@@ -54,6 +56,35 @@ function Reason({reason}: {reason: NonNullable<TicketForecast['reason']>}): Reac
   if ('until' in reason) return <Note text={t(`wait.reason.${reason.kind}`, {time: time(reason.until)})} />;
   const kind = reason.kind === 'doctors' && reason.count === 1 ? 'oneDoctor' : reason.kind;
   return <Note text={t(`wait.reason.${kind}`, reason)} />;
+}
+
+interface NotesProps {
+  ticket: Ticket;
+  forecast: TicketForecast;
+  advice: AdviceOf;
+  now: Instant;
+}
+
+/** What the instruction rests on. */
+function Notes({ticket, forecast, advice: {kind}, now}: NotesProps): ReactElement {
+  const t = useWords();
+  const {time} = useTimes();
+  if (forecast.vague) return <Note text={t('wait.vague.text', {time: time(forecast.latest)})} />;
+  const {travelMinutes} = ticket;
+  const {reason} = forecast;
+  const assumed = travelMinutes === null && (kind === 'leaveNow' || kind === 'beThereBy');
+  const toBeSafe = kind === 'leaveNow' && arrivesEarly(travelMinutes, forecast.earliest, now);
+  // "Slower than that" speaks of the minutes; a clock time has the pace in it already.
+  const namesTurn = kind === 'delayed' || headlineFor(ticket, forecast).turnAt !== null;
+  const isPace = reason?.kind === 'faster' || reason?.kind === 'slower';
+  return (
+    <>
+      {kind === 'delayed' && <Text>{t('cards.delayedText', {time: time(forecast.likely)})}</Text>}
+      {assumed && <Note text={t('wait.advice.assumed', {minutes: DEFAULT_TRAVEL_MINUTES})} />}
+      {toBeSafe && <Note text={t('wait.advice.toBeSafe')} />}
+      {reason && !(isPace && namesTurn) && <Reason reason={reason} />}
+    </>
+  );
 }
 
 function LikelyWindow({forecast}: {forecast: TicketForecast}): ReactElement {
@@ -84,25 +115,18 @@ function LikelyWindow({forecast}: {forecast: TicketForecast}): ReactElement {
 
 /** The forecast as an instruction with a clock time, never as a second number of minutes. */
 export function Advice({ticket}: {ticket: Ticket}): ReactElement {
-  const t = useWords();
-  const {time} = useTimes();
   const styles = useStyles();
-  const advice = adviceFor(ticket, useNow(10 * SECOND));
+  const now = useNow(10 * SECOND);
+  const advice = adviceFor(ticket, now);
   const forecast = ticket.calling ? ticket.forecast : null;
   const urgent = advice.kind === 'leaveNow';
-  const assumed = ticket.travelMinutes === null && (urgent || advice.kind === 'beThereBy');
   return (
     <View style={[styles.panel, urgent && styles.urgent]}>
       <Row gap="m" wrap style={styles.instruction}>
         <IconTile {...LOOKS[advice.kind]} />
         <Stack gap="none" style={styles.words}>
           <Instruction advice={advice} />
-          {assumed && <Note text={t('wait.advice.assumed', {minutes: DEFAULT_TRAVEL_MINUTES})} />}
-          {forecast?.vague ? (
-            <Note text={t('wait.vague.text', {time: time(forecast.latest)})} />
-          ) : (
-            forecast?.reason && <Reason reason={forecast.reason} />
-          )}
+          {forecast && <Notes {...{ticket, forecast, advice, now}} />}
         </Stack>
       </Row>
       {forecast && <LikelyWindow forecast={forecast} />}

@@ -27,7 +27,7 @@ export function Waiting({ticket, onChat}: {ticket: Ticket; onChat?: () => void})
         <RingNotice />
       </Stack>
       <ChatNotice />
-      <PatientCards ticket={ticket} except="leave_now" />
+      <PatientCards ticket={ticket} withoutAdvice />
       <Options ticket={ticket} onChat={onChat} />
       <Leave ticketId={ticket.id} variant="quietDanger" />
     </>

@@ -5,9 +5,11 @@ import type {CurrentTicket} from '../../../common/data/patient/myTicket';
 import {usePractice} from '../../../common/data/practice';
 import {act} from '../../../common/data/useAction';
 import {useOffline} from '../../../common/data/useOffline';
+import {useTimes, type Times} from '../../../common/data/useTimes';
 import {useView} from '../../../common/data/useView';
 import {cardsToShow} from '../../../common/domain/cardsToShow';
 import {BROADCAST_PRESETS} from '../../../common/domain/presets';
+import {isAdvice} from '../../../common/domain/waitAdvice';
 import {useWords, type PatientKey, type Translate} from '../../../common/i18n';
 import type {RootNavigation} from '../../../common/routes';
 import {MessageCard, type MessageCardProps} from '../../../components/patient/MessageCard';
@@ -20,6 +22,8 @@ const LOOKS: Record<CardKind, Pick<MessageCardProps, 'icon' | 'tone'>> = {
   insurance_card: {icon: 'credit-card', tone: 'info'},
   insurance_card_and_referral: {icon: 'credit-card', tone: 'info'},
   leave_now: {icon: 'navigation', tone: 'warning'},
+  leave_later: {icon: 'home', tone: 'info'},
+  delayed: {icon: 'clock', tone: 'warning'},
   fill_in: {icon: 'clipboard', tone: 'info'},
   ready: {icon: 'check-circle', tone: 'success'},
   declined: {icon: 'x-circle', tone: 'error'},
@@ -44,10 +48,18 @@ const DATED_TEXTS: Partial<Record<CardKind, PatientKey>> = {
   earlier_slot: 'cards.earlierText',
 };
 
+/** Undefined for any other card. */
+function adviceOf({kind, at, minutes}: Card, t: Translate<PatientKey>, time: Times['time']): string | undefined {
+  const assumed = minutes ? ` ${t('wait.advice.assumed', {minutes})}` : '';
+  if (kind === 'leave_now') return t('cards.leaveNowText') + assumed;
+  if (kind === 'leave_later')
+    return at ? t('wait.advice.leaveAt', {time: time(at)}) + assumed : t('cards.leaveLaterText');
+  return kind === 'delayed' && at ? t('cards.delayedText', {time: time(at)}) : undefined;
+}
+
 function textOf(card: Card, t: Translate<PatientKey>, when: (instant: string) => string): string | undefined {
   const dated = DATED_TEXTS[card.kind];
   if (dated && card.at) return t(dated, {when: when(card.at)});
-  if (card.kind === 'leave_now') return t('cards.leaveNowText');
   const preset = BROADCAST_PRESETS.find(key => key === card.preset);
   if (preset) return t(`presets.${preset}`, {minutes: card.minutes});
   return card.text ?? (LOOKS[card.kind] === PLACE_LOST ? t('cards.placeLost') : undefined);
@@ -55,18 +67,19 @@ function textOf(card: Card, t: Translate<PatientKey>, when: (instant: string) =>
 
 interface Props {
   ticket: CurrentTicket | null;
-  /** What the screen already says in its own way. */
-  except?: CardKind;
+  /** The screen gives the advice in its own way. */
+  withoutAdvice?: boolean;
 }
 
-export function PatientCards({ticket, except}: Props): ReactElement | null {
+export function PatientCards({ticket, withoutAdvice}: Props): ReactElement | null {
   const t = useWords();
   const when = useWhen();
+  const {time} = useTimes();
   const offline = useOffline();
   const {code} = usePractice();
   const {navigate} = useNavigation<RootNavigation>();
   const cards = useView('patient', cardRoutes.list, {params: {code}}).data?.items ?? [];
-  const shown = cardsToShow(cards, ticket).filter(({card}) => card.kind !== except);
+  const shown = cardsToShow(cards, ticket).filter(({card}) => !(withoutAdvice && isAdvice(card.kind)));
   if (shown.length === 0) return null;
 
   const actionsFor = ({kind, refId}: Card): Partial<Record<CardType, MessageCardProps['action']>> => ({
@@ -96,7 +109,7 @@ export function PatientCards({ticket, except}: Props): ReactElement | null {
           key={card.id}
           {...LOOKS[card.kind]}
           title={t(`cards.${card.kind}`)}
-          text={textOf(card, t, when)}
+          text={adviceOf(card, t, time) ?? textOf(card, t, when)}
           {...(card.kind === 'day_ended' && card.at && endedAfterCall)}
           action={actionsFor(card)[card.type]}
           onDismiss={offline ? undefined : () => void dismiss(ids)}

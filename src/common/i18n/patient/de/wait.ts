@@ -29,6 +29,7 @@ export const wait: Words<typeof english> = {
   booked: 'Mit Ihrem Termin:',
   turnAt: 'Sie sind gegen {{time}} dran',
   vague: {
+    short: 'Dauer nicht absehbar',
     title: 'Wartezeit nicht absehbar',
     text: 'Termine oder eine Pause können vorgehen. Es kann bis {{time}} dauern.',
   },
@@ -42,6 +43,7 @@ export const wait: Words<typeof english> = {
     hold: 'Ihr Platz bleibt erhalten. Bitte fragen Sie in der Praxis nach, bevor Sie losgehen.',
     noTelling: 'Ihr Platz bleibt erhalten. Sobald es absehbar ist, sagen wir Ihnen, wann Sie losmüssen.',
     assumed: 'Wir nehmen {{minutes}} Min. Wegzeit an.',
+    toBeSafe: 'Es wurde länger niemand aufgerufen. Sicherheitshalber bleiben wir bei der genannten Zeit.',
   },
   window: {
     show: 'Wann bin ich dran?',

@@ -26,6 +26,7 @@ export const wait = {
   booked: 'With your appointment,',
   turnAt: 'Your turn at about {{time}}',
   vague: {
+    short: 'no telling how long',
     title: 'No telling how long',
     text: 'Appointments or a break may come first. Your turn could be as late as {{time}}.',
   },
@@ -39,6 +40,7 @@ export const wait = {
     hold: 'You keep your place. Please check with the practice before you set off.',
     noTelling: 'You keep your place. We will tell you when to leave once it is clearer.',
     assumed: 'We assume your journey takes {{minutes}} min.',
+    toBeSafe: 'The queue has not moved for a while. To be safe, we keep to the time we gave you.',
   },
   window: {
     show: 'When will I be called?',

@@ -29,6 +29,7 @@ export const wait: Words<typeof english> = {
   booked: 'Avec votre rendez-vous,',
   turnAt: 'Votre tour vers {{time}}',
   vague: {
+    short: 'durée imprévisible',
     title: 'Attente imprévisible',
     text: 'Des rendez-vous ou une pause peuvent passer avant. L’attente peut durer jusqu’à {{time}}.',
   },
@@ -42,6 +43,7 @@ export const wait: Words<typeof english> = {
     hold: 'Vous gardez votre place. Renseignez-vous auprès du cabinet avant de partir.',
     noTelling: 'Vous gardez votre place. Nous vous dirons quand partir dès que ce sera plus clair.',
     assumed: 'Nous supposons un trajet de {{minutes}} min.',
+    toBeSafe: 'La file n’a pas bougé depuis un moment. Par prudence, nous gardons l’heure annoncée.',
   },
   window: {
     show: 'Quand viendra mon tour\u00a0?',

@@ -29,6 +29,7 @@ export const wait: Words<typeof english> = {
   booked: 'Con il Suo appuntamento,',
   turnAt: 'Il Suo turno verso le {{time}}',
   vague: {
+    short: 'durata non prevedibile',
     title: 'Attesa non prevedibile',
     text: 'Appuntamenti o una pausa possono avere la precedenza. L’attesa può durare fino alle {{time}}.',
   },
@@ -42,6 +43,7 @@ export const wait: Words<typeof english> = {
     hold: 'Mantiene il Suo posto. Senta lo studio prima di partire.',
     noTelling: 'Mantiene il Suo posto. Le diremo quando partire appena sarà più chiaro.',
     assumed: 'Supponiamo un viaggio di {{minutes}} min.',
+    toBeSafe: 'La coda è ferma da un po’. Per prudenza manteniamo l’orario indicato.',
   },
   window: {
     show: 'Quando tocca a me?',

@@ -29,6 +29,7 @@ export const wait: Words<typeof english> = {
   booked: 'Randevunuzla,',
   turnAt: 'Sıranız {{time}} civarında',
   vague: {
+    short: 'süre belirsiz',
     title: 'Bekleme süresi belirsiz',
     text: 'Randevular veya bir mola önce gelebilir. Sıranız {{time}} saatini bulabilir.',
   },
@@ -42,6 +43,7 @@ export const wait: Words<typeof english> = {
     hold: 'Sıranız korunuyor. Yola çıkmadan önce muayenehaneye danışın.',
     noTelling: 'Sıranız korunuyor. Durum netleşince ne zaman çıkacağınızı söyleriz.',
     assumed: 'Yolun {{minutes}} dk sürdüğünü varsayıyoruz.',
+    toBeSafe: 'Sıra bir süredir ilerlemedi. Tedbir olarak size verdiğimiz saati koruyoruz.',
   },
   window: {
     show: 'Ne zaman çağrılacağım?',
