@@ -1,7 +1,7 @@
 import {pairTv, practiceWith} from '../support/board';
 import {expect, expectAccessible, test} from '../support/browser';
 import {conversation} from '../support/chatScreens';
-import {button, heading} from '../support/locators';
+import {button, heading, inDialog} from '../support/locators';
 import {practiceWithQueue, ticketFor} from '../support/patientScreens';
 import {imitateWebKit} from '../support/webKitRules';
 
@@ -80,6 +80,27 @@ test("a patient's call leaves the desk in the same browser alone", async ({open,
   await desk.getByRole('button', {name: 'Call next'}).click();
   await expect(desk.getByTestId('called-A01')).toBeVisible();
   await expect(desk).toHaveURL('/staff/board');
+});
+
+test('a slip that is scanned on a phone with another ticket says so, and can take its place', async ({
+  open,
+  server,
+}) => {
+  const practice = await practiceWithQueue(server, 1);
+  const [slip] = practice.walkIns;
+  const {deviceId, path, ticket} = await ticketFor(server, practice);
+  const link = `/p/${practice.code}/claim/${slip.claimToken}`;
+  const page = await open.phone(link, {deviceId});
+  await expect(page.getByText('This slip is for A01, but this phone follows A02')).toBeVisible();
+  await expectAccessible(page);
+  await button(page, 'Show A02').click();
+  await expect(page).toHaveURL(path);
+
+  await page.goto(link);
+  await button(page, 'Give up A02 and follow A01').click();
+  await inDialog(page, 'Give up A02 and follow A01').click();
+  await expect(page.getByText('Your number A01')).toBeVisible();
+  expect((await practice.admin.get(`/tickets/${ticket.id}`)).state).toBe('left');
 });
 
 test.describe('where only a tap brings sound and a wake lock', () => {

@@ -73,7 +73,7 @@ const ticketEndpoints = implement(ticketRoutes, {
       }),
   },
   claim: ({scope, caller, language, body}) =>
-    asPatient(scope, edit => claim(edit, {deviceRef: caller.deviceRef, language}, body.token)),
+    asPatient(scope, edit => claim(edit, {deviceRef: caller.deviceRef, language}, body)),
 });
 
 export const tickets: Feature = {

@@ -145,7 +145,8 @@ export const ticketRoutes = {
     path: '/practices/:code/claims',
     summary: "Attaches this device to a walk-in's ticket, by the token on its slip",
     who: ['patient'],
-    body: z.object({token: line(100)}),
+    /** `insteadOfId` is the device's own ticket, which leaves the queue if, and only if, the slip is taken. */
+    body: z.object({token: line(100), insteadOfId: z.optional(Id)}),
     answer: Ticket,
     problems: [ticketProblems.claim_used, ticketProblems.active_ticket, ticketProblems.device_blocked],
   }),

@@ -96,7 +96,10 @@ function inputsOf(practice: BusyPractice, patient: BusyPatient, who: Who): Recor
     'POST /tickets/:id/call-again': {params: {id: practice.call.id}},
     'POST /tickets/:id/move': {body: {queueId: spareId, beforeId: records.ticket.id}},
     'POST /tickets/:id/remove': {body: {block: true}},
-    'POST /practices/:code/claims': {as: newcomer, body: {token: walkIn.claimToken}},
+    'POST /practices/:code/claims': [
+      {as: newcomer, body: {token: walkIn.claimToken}},
+      {body: {token: walkIn.claimToken, insteadOfId: records.ticket.id}},
+    ],
     'GET /statistics': {query: {queueId}},
     'GET /statistics.csv': {query: {queueId}},
     'POST /pairings/token': {body: {secret: practice.pairing.secret}},

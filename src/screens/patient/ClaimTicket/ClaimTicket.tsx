@@ -1,6 +1,6 @@
 import type {ReactElement} from 'react';
 import {ticketRoutes} from '../../../common/contract/tickets';
-import {showTicket} from '../../../common/data/patient/myTicket';
+import {showTicket, useCurrentTicket} from '../../../common/data/patient/myTicket';
 import {usePractice} from '../../../common/data/practice';
 import {useAction} from '../../../common/data/useAction';
 import {useOffline} from '../../../common/data/useOffline';
@@ -16,6 +16,7 @@ import {PatientLanguage} from '../shared/PatientLanguage';
 import {PatientScreen} from '../shared/PatientScreen';
 import {PrivacyLink} from '../shared/PrivacyLink';
 import {useOnToMyWait} from '../shared/useOnToMyWait';
+import {OtherTicket} from './OtherTicket';
 
 /** It takes a tap, so that a scanner's preview cannot use the slip up, and so that the browser may chime later. */
 export default function ClaimTicket({navigation, route}: PatientScreenProps<'ClaimTicket'>): ReactElement {
@@ -23,11 +24,15 @@ export default function ClaimTicket({navigation, route}: PatientScreenProps<'Cla
   const offline = useOffline();
   const {code} = usePractice();
   const claim = useAction('patient', ticketRoutes.claim, {inline: true});
-  useOnToMyWait();
+  const {token} = route.params;
+  const held = useCurrentTicket();
+  const slipNumber = token.slice(0, token.indexOf('-'));
+  const other = held && held.number !== slipNumber ? held : undefined;
+  useOnToMyWait({except: other?.id});
 
-  async function take(): Promise<void> {
+  async function take(insteadOfId?: string): Promise<void> {
     unlockSound();
-    const outcome = await claim.run({params: {code}, body: {token: route.params.token}});
+    const outcome = await claim.run({params: {code}, body: {token, insteadOfId}});
     if (outcome.ok) showTicket(code, outcome);
   }
 
@@ -39,6 +44,14 @@ export default function ClaimTicket({navigation, route}: PatientScreenProps<'Cla
           <Notice tone="warning" text={t('problems.claim_used')} />
           <Button variant="secondary" label={t('wait.end.home')} onPress={navigation.goBack} />
         </>
+      ) : other ? (
+        <OtherTicket
+          held={other}
+          slipNumber={slipNumber}
+          claim={claim}
+          onKeep={() => navigation.replace('MyWait', {code, ticketId: other.id})}
+          onSwap={() => void take(other.id)}
+        />
       ) : (
         <Card gap="l">
           <IconTile name="smartphone" large />

@@ -43,7 +43,7 @@ export function PatientFields({fields, onSubmit}: Props): ReactElement {
           />
         </View>
       </Row>
-      <TextField label={t('board.tag.note')} optional {...typing} {...fields.text('note')} />
+      <TextField label={t('board.tag.note')} hint={t('board.noteHint')} optional {...typing} {...fields.text('note')} />
       <Stepper label={t('board.walkIn.persons')} min={1} max={LIMITS.persons} {...fields.choice('persons')} />
     </>
   );

@@ -25,6 +25,13 @@ export const home: Words<typeof english> = {
     text: 'Der Link ist vielleicht veraltet oder unvollständig. Die Praxis nennt Ihnen ihren Code.',
     action: 'Code eingeben',
   },
+  slip: {
+    title: 'Dieser Zettel gilt für {{slip}}, aber dieses Handy zeigt {{held}}',
+    text: 'Ein Handy zeigt nur eine Nummer. {{slip}} behält den Platz, und der Zettel funktioniert auf einem anderen Handy.',
+    keep: '{{held}} anzeigen',
+    swap: '{{held}} aufgeben und {{slip}} übernehmen',
+    warning: '{{held}} verliert den Platz in der Warteschlange.',
+  },
   gone: {
     title: 'Diese Praxis ist nicht mehr dabei',
     who: '{{name}} nutzt diesen Dienst nicht mehr',

@@ -22,6 +22,13 @@ export const home = {
     text: 'The link may be old or incomplete. The practice can tell you its code.',
     action: 'Enter a code',
   },
+  slip: {
+    title: 'This slip is for {{slip}}, but this phone follows {{held}}',
+    text: 'A phone follows one number. {{slip}} keeps its place, and the slip still works on another phone.',
+    keep: 'Show {{held}}',
+    swap: 'Give up {{held}} and follow {{slip}}',
+    warning: '{{held}} loses its place in the queue.',
+  },
   gone: {
     title: 'This practice is no longer here',
     who: '{{name}} no longer uses this service',

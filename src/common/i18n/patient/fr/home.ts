@@ -25,6 +25,13 @@ export const home: Words<typeof english> = {
     text: 'Le lien est peut-être ancien ou incomplet. Le cabinet peut vous donner son code.',
     action: 'Saisir un code',
   },
+  slip: {
+    title: 'Ce ticket porte le {{slip}}, mais ce téléphone suit le {{held}}',
+    text: 'Un téléphone suit un seul numéro. Le {{slip}} garde sa place, et le ticket fonctionne sur un autre téléphone.',
+    keep: 'Afficher le {{held}}',
+    swap: 'Abandonner le {{held}} et suivre le {{slip}}',
+    warning: 'Le {{held}} perd sa place dans la file.',
+  },
   gone: {
     title: 'Ce cabinet a quitté le service',
     who: '{{name}} n’utilise plus ce service',

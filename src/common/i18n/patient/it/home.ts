@@ -25,6 +25,13 @@ export const home: Words<typeof english> = {
     text: 'Il link potrebbe essere vecchio o incompleto. Lo studio può darLe il suo codice.',
     action: 'Inserisci un codice',
   },
+  slip: {
+    title: 'Questo biglietto è per {{slip}}, ma questo telefono segue {{held}}',
+    text: 'Un telefono segue un solo numero. {{slip}} mantiene il posto e il biglietto funziona su un altro telefono.',
+    keep: 'Mostra {{held}}',
+    swap: 'Rinuncia a {{held}} e segui {{slip}}',
+    warning: '{{held}} perde il posto in coda.',
+  },
   gone: {
     title: 'Questo studio ha lasciato il servizio',
     who: '{{name}} non usa più questo servizio',

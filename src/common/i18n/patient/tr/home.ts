@@ -25,6 +25,13 @@ export const home: Words<typeof english> = {
     text: 'Bağlantı eski veya eksik olabilir. Kodu muayenehaneden öğrenebilirsiniz.',
     action: 'Kod gir',
   },
+  slip: {
+    title: 'Bu fiş {{slip}} için, ancak bu telefon {{held}} numarasını izliyor',
+    text: 'Bir telefon tek bir numarayı izler. {{slip}} yerini korur ve fiş başka bir telefonda çalışır.',
+    keep: '{{held}} numarasını göster',
+    swap: '{{held}} numarasını bırak, {{slip}} numarasını izle',
+    warning: '{{held}} sıradaki yerini kaybeder.',
+  },
   gone: {
     title: 'Bu muayenehane artık burada değil',
     who: '{{name}} artık bu hizmeti kullanmıyor',

@@ -45,6 +45,7 @@ export const board: Words<typeof english> = {
     phone: 'Nur per Anruf',
     none: 'Nur persönlich oder am Fernseher',
   },
+  noteHint: 'Auf dem Handy des Patienten unter „Datenschutz“ einsehbar.',
   tag: {
     seen: 'Aufruf gesehen',
     unseen: 'Noch nicht gesehen',

@@ -42,6 +42,7 @@ export const board = {
     phone: 'Only by a phone call',
     none: 'Only in person or on the TV',
   },
+  noteHint: 'The patient can read it on their phone, under Privacy.',
   tag: {
     seen: 'Saw the call',
     unseen: 'Call not seen yet',

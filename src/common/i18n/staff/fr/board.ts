@@ -45,6 +45,7 @@ export const board: Words<typeof english> = {
     phone: 'Seulement par téléphone',
     none: 'Seulement en personne ou à l’écran',
   },
+  noteHint: 'Le patient peut la lire sur son téléphone, sous «\u00a0Confidentialité\u00a0».',
   tag: {
     seen: 'Appel vu',
     unseen: 'Appel pas encore vu',

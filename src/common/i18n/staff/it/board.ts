@@ -45,6 +45,7 @@ export const board: Words<typeof english> = {
     phone: 'Solo per telefono',
     none: 'Solo di persona o sul televisore',
   },
+  noteHint: 'Il paziente può leggerla sul suo telefono, alla voce «Privacy».',
   tag: {
     seen: 'Chiamata vista',
     unseen: 'Non ancora vista',
