@@ -7,7 +7,8 @@ import {stageIn} from '../support/catalogue/stage';
 import {hurriedHandOn, middleOf} from '../support/pace';
 
 /** The only controls that may count a quick second press. */
-const REPEATING = /^(More|Fewer|(Previous|Next) (day|week|month)|Move (up|down)|Move question \d+ (up|down))$/;
+const REPEATING =
+  /^(More|Fewer|Older|Newer|(Previous|Next) (day|week|month)|Move (up|down)|Move question \d+ (up|down))$/;
 const BROKEN = {status: 500, json: {code: 'server_error', message: 'Broken'}};
 const FAILURE = 'Something went wrong on our side';
 

@@ -70,9 +70,28 @@ test('a held key acts once, and types only where it went down', async ({server, 
   const hand = await hurriedHandOn(desk.page);
   const more = await middleOf(desk.dialog.getByRole('button', {name: 'More'}));
   for (const at of [0, 150]) await hand.click(more, at);
-  await hand.enter(300);
+  await hand.strike('Enter', 300);
   await expect(desk.dialog.getByRole('group', {name: 'Persons'})).toContainText('4');
   await desk.shows('waiting-A02 waiting-A03 waiting-A04');
+});
+
+test('a key that is struck twice acts once, and any other key counts at once', async ({server, open}) => {
+  const {token} = await practiceWith(server, ...NAMES);
+  const desk = boardOn(await open.desk('/staff/board', {token}));
+  const callNext = desk.column().getByRole('button', {name: 'Call next'});
+  await callNext.focus();
+  const hand = await hurriedHandOn(desk.page);
+  for (const [at, key, expected] of [
+    [0, 'n', 'called-A01 waiting-A02 waiting-A03 waiting-A04'],
+    [200, 'Enter', 'called-A01 called-A02 waiting-A03 waiting-A04'],
+  ] as const) {
+    await hand.strike(key, at);
+    await desk.shows(expected);
+    await expect(callNext).toBeVisible();
+    await hand.strike(key, at + 150);
+  }
+  await desk.page.reload();
+  await desk.shows('called-A01 called-A02 waiting-A03 waiting-A04');
 });
 
 test('a double tap on "On my way" or "I\'m here" does not undo itself', async ({server, open}) => {

@@ -49,10 +49,9 @@ export async function hurriedHandOn(page: Page) {
       await session.send('Input.dispatchTouchEvent', {type: 'touchStart', touchPoints: [point], ...dated(at)});
       await session.send('Input.dispatchTouchEvent', {type: 'touchEnd', touchPoints: [], ...dated(at)});
     },
-    async enter(at: number) {
-      const key = {key: 'Enter', code: 'Enter', windowsVirtualKeyCode: 13, ...dated(at)};
-      await session.send('Input.dispatchKeyEvent', {type: 'keyDown', text: '\r', ...key});
-      await session.send('Input.dispatchKeyEvent', {type: 'keyUp', ...key});
+    async strike(key: string, at: number) {
+      const event = {key, text: key === 'Enter' ? '\r' : key, ...dated(at)};
+      for (const type of ['keyDown', 'keyUp'] as const) await session.send('Input.dispatchKeyEvent', {type, ...event});
     },
   };
 }

@@ -96,7 +96,8 @@ export async function sendIntent<I extends Identity, R extends Route>(
   while (intent.inDoubt && isUndecided(result)) {
     if (pause > 0 && !happened) onDoubt(result as ApiProblem);
     if (pause > 0) await new Promise(resolve => setTimeout(resolve, pause));
-    happened ||= !hasEnded() && (await hasHappened(identity, intent));
+    // Asked before every replay: under a key that has expired, it would be a new write.
+    happened = !hasEnded() && (await hasHappened(identity, intent));
     if (hasEnded() || turn !== intent.turn) throw OVERTAKEN;
     // The key is kept, since the write may still be on its way.
     if (happened === false) break;

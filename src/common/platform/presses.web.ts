@@ -11,6 +11,7 @@ let byFinger = false;
 let dropsClick = false;
 /** Where the key that is now held first went down. */
 let heldOn: EventTarget | null;
+let doubledKey: KeyboardEvent | undefined;
 
 /** Without a control where text or a field was hit: there a double click selects a word. */
 function pressOf({target, timeStamp: at}: Event): Press {
@@ -53,10 +54,17 @@ function onKeyDown(event: KeyboardEvent): void {
   const press = pressOf(event);
   if (event.repeat) return void (mayRepeat(event, press) || drop(event));
   heldOn = event.target;
-  const presses = press.control && (event.key === 'Enter' || event.key === ' ');
-  if (presses && isSecondPress(previous, press)) drop(event);
-  previous = presses ? press : undefined;
+  const pressesControl = press.control && (event.key === 'Enter' || event.key === ' ');
+  const struck = pressesControl ? press : {control: event.key, at: press.at};
+  if (isSecondPress(previous, struck)) {
+    if (pressesControl) drop(event);
+    else doubledKey = event;
+  }
+  previous = struck;
 }
+
+/** For shortcuts: the key is held, or has been struck twice. In a field, that is only typing. */
+export const isRepeatedKey = (event: KeyboardEvent): boolean => event.repeat || event === doubledKey;
 
 window.addEventListener('pointerdown', ({pointerType}) => (byFinger = pointerType !== 'mouse'), true);
 window.addEventListener('mousedown', onMouseDown, true);

@@ -1,4 +1,5 @@
 import {useEffect, useEffectEvent} from 'react';
+import {isRepeatedKey} from './presses.web';
 import type {ShortcutHandler} from './shortcuts';
 
 function nameOf({key, ctrlKey, metaKey, shiftKey}: KeyboardEvent): string {
@@ -12,8 +13,8 @@ export function useShortcuts(handle: ShortcutHandler): void {
   const onKey = useEffectEvent((event: KeyboardEvent) => {
     const typing = (event.target as Element).closest('input, textarea, select');
     if (typing || event.altKey || event.defaultPrevented || document.querySelector('dialog[open]')) return;
-    // A key that is held down must not call a whole queue.
-    if (event.repeat && !event.key.startsWith('Arrow')) return;
+    // A key that is held down or struck twice must not reach the next patient.
+    if (isRepeatedKey(event) && !event.key.startsWith('Arrow')) return;
     if (handle(nameOf(event))) event.preventDefault();
   });
   useEffect(() => {

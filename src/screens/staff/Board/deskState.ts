@@ -6,7 +6,7 @@ import type {BoardQueue} from '../../../common/contract/desk';
 import type {Room} from '../../../common/contract/rooms';
 import type {BoardTicket} from '../../../common/contract/tickets';
 import type {Day, Instant} from '../../../common/domain/time';
-import {storage} from '../../../common/platform/storage';
+import {onStoredElsewhere, storage} from '../../../common/platform/storage';
 
 export type OpenDialog =
   | {kind: 'ticket' | 'edit'; ticket: BoardTicket}
@@ -73,6 +73,8 @@ export const useHabits = create<Habits>()(
     storage: createJSONStorage(() => storage),
   }),
 );
+// They are written whole, so a tab with an old copy would put another's change back.
+onStoredElsewhere(key => key === 'desk' && useHabits.persist.rehydrate());
 
 /** Null is reception. */
 export function usualRoom(queue: BoardQueue, rooms: readonly Room[], habits = useHabits.getState()): Room | null {

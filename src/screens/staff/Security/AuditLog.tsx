@@ -40,10 +40,20 @@ export function AuditLog(): ReactElement {
       </Loaded>
       <Row wrap>
         {pages.length > 0 && (
-          <Button variant="secondary" label={t('security.log.newer')} onPress={() => setPages(pages.slice(0, -1))} />
+          <Button
+            variant="secondary"
+            repeats
+            label={t('security.log.newer')}
+            onPress={() => setPages(pages.slice(0, -1))}
+          />
         )}
         {older ? (
-          <Button variant="secondary" label={t('security.log.older')} onPress={() => setPages([...pages, older])} />
+          <Button
+            variant="secondary"
+            repeats
+            label={t('security.log.older')}
+            onPress={() => setPages([...pages, older])}
+          />
         ) : null}
       </Row>
     </Section>
