@@ -46,6 +46,7 @@ export async function createSamplePractice(url: string, account: Api): Promise<S
   const desk = withToken(url, token);
   await desk(practiceRoutes.change, {
     body: {address: 'Mühlweg 3\n20095 Hamburg', phone: '040 66969 000', primaryColor: '#0B7A75'},
+    shown: {},
   });
 
   const doctors: SamplePractice['doctors'] = [];
@@ -54,7 +55,7 @@ export async function createSamplePractice(url: string, account: Api): Promise<S
     const body = {name, avgMinutes: 1};
     const existing = practice.queues[index];
     const queue = await (existing
-      ? desk(queueRoutes.change, {params: {id: existing.id}, body})
+      ? desk(queueRoutes.change, {params: {id: existing.id}, body, shown: {}})
       : desk(queueRoutes.add, {body}));
     doctors.push({queueId: queue.id, roomId: (await desk(roomRoutes.add, {body: {name: room}})).id});
     if (name.startsWith('Dr.')) await offerAppointments(url, desk, queue.id, practice.timeZone);

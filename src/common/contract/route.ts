@@ -56,6 +56,11 @@ type Some<Value> = Value extends unknown[]
 /** Some of the record's values. Of a nested object, some of its keys are enough. */
 export type Shown<R extends Route> = R extends {shown: infer Schema} ? Some<z.output<Schema>> : never;
 
+/** Optional in the API, but the screens cannot forget it where only staff call the route. */
+type ShownInput<R extends Route> = R extends {shown: unknown; who: readonly ('staff' | 'admin')[]}
+  ? {shown: Shown<R>}
+  : {shown?: Shown<R>};
+
 /** What a client hands over to call the route. */
 export type Input<R extends Route> = ([ParamNames<R['path']>] extends [never]
   ? {params?: never}
@@ -65,7 +70,8 @@ export type Input<R extends Route> = ([ParamNames<R['path']>] extends [never]
     ? {body: z.input<Body>}
     : R extends {upload: number}
       ? {body: Blob | ArrayBuffer}
-      : {body?: never}) & {shown?: Shown<R>};
+      : {body?: never}) &
+  ShownInput<R>;
 
 export type Answer<R extends Route> = R extends {answer: infer Schema}
   ? z.output<Schema>

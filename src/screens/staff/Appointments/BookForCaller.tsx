@@ -47,9 +47,10 @@ export function BookForCaller({slot: pressed, calendar, onClose}: Props): ReactE
   async function cancelSlot(): Promise<void> {
     const params = {id: slot.id};
     // Should somebody book it in this moment, their booking stays.
-    if (!(await act('staff', slotRoutes.change, {params, body: {state: 'cancelled', keepBooked: true}})).ok) return;
+    if (!(await act('staff', slotRoutes.change, {params, body: {state: 'cancelled'}, shown: {state: 'free'}})).ok)
+      return;
     toastWithUndo(t('appointments.slotCancelled'), () =>
-      act('staff', slotRoutes.change, {params, body: {state: 'free'}}),
+      act('staff', slotRoutes.change, {params, body: {state: 'free'}, shown: {state: 'cancelled'}}),
     );
     onClose();
   }

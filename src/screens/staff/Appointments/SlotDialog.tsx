@@ -18,7 +18,7 @@ export function SlotDialog(props: SlotProps): ReactElement {
   if (slot.booking) return <BookedSlot {...props} booking={slot.booking} />;
 
   async function offerAgain(): Promise<void> {
-    if ((await change.run({params: {id: slot.id}, body: {state: 'free'}})).ok) onClose();
+    if ((await change.run({params: {id: slot.id}, body: {state: 'free'}, shown: {state: slot.state}})).ok) onClose();
   }
 
   const cancelled = slot.state === 'cancelled';

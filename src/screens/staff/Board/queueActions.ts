@@ -13,7 +13,7 @@ export const callNext = ({id}: BoardQueue, room: Room | null): Promise<void> =>
   });
 
 export async function setOpen({id, name}: BoardQueue, open: boolean): Promise<void> {
-  const outcome = await ask(queueRoutes.change, {params: {id}, body: {open, onlyToday: true}});
+  const outcome = await ask(queueRoutes.change, {params: {id}, body: {open, onlyToday: true}, shown: {open: !open}});
   noteStep(outcome, () => say(open ? 'board.did.open' : 'board.did.close', {queue: name}));
 }
 
@@ -55,9 +55,11 @@ export async function toggleRoom({id, name, status}: Room): Promise<void> {
   if ((await send(next)).ok) remember(say(`board.did.${next}`, {room: name}), () => send(status));
 }
 
-export const checkIn = ({id, name}: StaffBooking): Promise<void> =>
+export const checkIn = ({id, name, slotId}: StaffBooking): Promise<void> =>
   whilePending(id, async () => {
     const outcome = await ask(checkInRoutes.checkIn, {params: {id}});
     if (outcome.ok)
-      remember(say('board.did.checkIn', {who: name}), () => act('staff', checkInRoutes.undo, {params: {id}}));
+      remember(say('board.did.checkIn', {who: name}), () =>
+        act('staff', checkInRoutes.undo, {params: {id}, shown: {slotId}}),
+      );
   });
