@@ -1,6 +1,7 @@
 import {useEffect, useState, type ReactElement} from 'react';
 import {SafeAreaProvider} from 'react-native-safe-area-context';
 import {keepDataCurrent, loadData} from './src/common/data/startData';
+import {noteTouch} from './src/common/platform/activity';
 import {startCrashReports} from './src/common/platform/crashReports';
 import {KeyboardProvider} from './src/common/platform/keyboard';
 import {ThemeProvider} from './src/common/theme';
@@ -16,7 +17,7 @@ export default function App({start = loadData}: {start?: () => Promise<void>}): 
   useEffect(() => void start().then(() => setReady(true)), [start]);
   useEffect(() => (ready ? keepDataCurrent() : undefined), [ready]);
   return (
-    <SafeAreaProvider>
+    <SafeAreaProvider onTouchStart={noteTouch}>
       <KeyboardProvider>
         <ThemeProvider>
           {ready && (

@@ -240,3 +240,41 @@ test('"Delete my data" takes the chat, the outbox, drafts and receipts', async (
   await expect.poll(() => storedOn(phone)).not.toMatch(/elivered|Half-written|Anna|sentAt/);
   expect((await admin.get('/threads')).items).toEqual([]);
 });
+
+test('a chat that was left open on an empty desk reads nothing until somebody is back', async ({open, server}) => {
+  const {code, admin} = await server.createPractice();
+  const patient = server.patient();
+  const write = (body: string) => patient.post(`/practices/${code}/messages`, {patientName: 'Anna Berg', body});
+  const read = async () => (await patient.get(`/practices/${code}/messages`)).items.map(message => message.read);
+  await write('In the morning');
+  const desk = await open.desk('/health', {token: admin.token});
+  await desk.clock.install();
+  await desk.goto(`/staff/chat/${(await admin.get('/threads')).items[0].id}`);
+  await expect.poll(read).toEqual([true]);
+
+  await desk.clock.runFor(5000);
+  await write('In the evening');
+  await expect(conversation(desk)).toContainText('In the evening');
+  await write('At night');
+  await expect(desk.getByRole('tab', {name: 'Chat, 2 to do'})).toBeVisible();
+  await expect(conversation(desk)).toContainText('At night');
+  expect(await read()).toEqual([true, false, false]);
+
+  await desk.mouse.move(700, 400);
+  await expect.poll(read).toEqual([true, true, true]);
+});
+
+test('each message stays under the name that it was sent with', async ({open, server}) => {
+  const {code, admin} = await server.createPractice();
+  const phone = await open.phone(`/p/${code}/chat`);
+  await writeOnScreen(phone, 'I have a fever', 'Anna Berg');
+  await expect(conversation(phone)).toContainText('Sent');
+  await phone.getByText('Not Anna Berg?').click();
+  await writeOnScreen(phone, 'She has a rash', 'Mia Berg');
+  const bothNames = /Anna BergI have a fever.*Mia BergShe has a rash/;
+  await expect(conversation(phone)).toContainText(bothNames);
+
+  const desk = await open.desk(`/staff/chat/${(await admin.get('/threads')).items[0].id}`, {token: admin.token});
+  await expect(conversation(desk)).toContainText(bothNames);
+  await expect(desk.getByRole('group', {name: 'Anna Berg'})).toContainText('I have a fever');
+});

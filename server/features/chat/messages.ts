@@ -17,6 +17,7 @@ export interface Correspondent {
 export const messageView = (scope: Scope, row: Omit<Row<'messages'>, 'practiceId'>): Message => ({
   id: row.id,
   from: row.sender,
+  patientName: scope.open(row, 'patientName'),
   ...scope.open(row, 'content'),
   automatic: row.automatic,
   read: row.read,

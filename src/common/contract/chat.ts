@@ -13,6 +13,8 @@ const ReplyPreset = z.enum(REPLY_PRESETS);
 export const Message = z.object({
   id: z.string(),
   from: z.enum(['patient', 'staff']),
+  /** The name that a patient's message was sent under. */
+  patientName: TextOrNull,
   body: z.string(),
   /** A built-in reply, which each reader's device shows in its own language instead of `body`. */
   preset: z.nullable(ReplyPreset),

@@ -1,17 +1,44 @@
-import {useEffect, useState} from 'react';
+import {useEffect, useRef} from 'react';
 import {AppState} from 'react-native';
 import {isOnline, useConnection} from '../api/connection';
+import {SECOND} from '../domain/time';
+import {onActivity} from '../platform/activity';
 
-/** Calls `markRead` once the message can really be seen: not in a hidden tab, and again after being offline. */
-export function useMarkRead(messageId: string | undefined, markRead: (messageId: string) => Promise<unknown>): void {
+/** What arrives this soon after a touch, such as the touch that opened the chat, is seen too. */
+const STILL_THERE = SECOND;
+
+/**
+ * Calls `markRead` once a person has seen the message: they opened the chat, came back to the app, or touched it since.
+ * A chat that was left open reads nothing.
+ */
+export function useMarkRead(
+  messageId: string | undefined,
+  markRead: (messageId: string) => Promise<unknown>,
+  isLoaded: boolean,
+): void {
   const online = useConnection(connection => isOnline(connection));
-  const [inFront, setInFront] = useState(AppState.currentState !== 'background');
+  const activeAt = useRef(-Infinity);
+  // Opening the chat counts for as long as its messages take to come.
+  useEffect(() => void (isLoaded && (activeAt.current = Date.now())), [isLoaded]);
+
   useEffect(() => {
-    const subscription = AppState.addEventListener('change', state => setInFront(state === 'active'));
-    return () => subscription.remove();
-  }, []);
-  useEffect(() => {
-    // After a failure it stays unread, which loses nothing.
-    if (messageId && online && inFront) markRead(messageId).catch(() => {});
-  }, [messageId, online, inFront, markRead]);
+    let due = online ? messageId : undefined;
+    function mark(): void {
+      if (!due || AppState.currentState === 'background') return;
+      // After a failure it stays unread, which loses nothing.
+      markRead(due).catch(() => {});
+      due = undefined;
+    }
+    function noteActivity(): void {
+      activeAt.current = Date.now();
+      mark();
+    }
+    if (Date.now() - activeAt.current < STILL_THERE) mark();
+    const appState = AppState.addEventListener('change', state => state === 'active' && noteActivity());
+    const stop = onActivity(noteActivity);
+    return () => {
+      appState.remove();
+      stop();
+    };
+  }, [messageId, online, markRead]);
 }

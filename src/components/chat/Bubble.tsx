@@ -8,6 +8,8 @@ import {Text} from '../Text';
 interface Props {
   /** Who wrote it, for a screen reader: the eye sees it by the side. */
   author: string;
+  /** Shown above the text, where the side alone does not tell. */
+  name?: string | null;
   own: boolean;
   text: string;
   /** The time, and how it stands. */
@@ -17,13 +19,18 @@ interface Props {
   children?: ReactNode;
 }
 
-export function Bubble({author, own, text, note, icon, children}: Props): ReactElement {
+export function Bubble({author, name, own, text, note, icon, children}: Props): ReactElement {
   const styles = useStyles();
   // A phone's screen reader skips a group's name, so there the bubble is read as one.
   const asOne = Platform.OS !== 'web' && !children;
-  const label = asOne ? `${author}: ${text}, ${note}` : author;
+  const label = asOne ? `${name ?? author}: ${text}, ${note}` : author;
   return (
     <View role="group" accessible={asOne} aria-label={label} style={[styles.bubble, own ? styles.own : styles.theirs]}>
+      {name ? (
+        <Text variant="small" bold color="quiet">
+          {name}
+        </Text>
+      ) : null}
       <Text selectable>{text}</Text>
       <Row gap="xs" justify="flex-end">
         {icon && <Icon name={icon} color="quiet" size={14} />}

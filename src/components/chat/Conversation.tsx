@@ -26,7 +26,12 @@ interface Props extends Sides {
 const PAGE = 100;
 const NEAR_END = 80;
 
-const Line = memo(function Line({message, side, otherName}: Sides & {message: Message}): ReactElement {
+const Line = memo(function Line({
+  message,
+  named,
+  side,
+  otherName,
+}: Sides & {message: Message; named: boolean}): ReactElement {
   const t = useWords();
   const {time} = useTimes();
   const own = message.from === side;
@@ -34,7 +39,8 @@ const Line = memo(function Line({message, side, otherName}: Sides & {message: Me
   return (
     <Bubble
       own={own}
-      author={own ? t('chat.you') : otherName}
+      author={own ? t('chat.you') : (message.patientName ?? otherName)}
+      name={named ? message.patientName : null}
       text={messageText(t, message)}
       note={[time(message.sentAt), message.automatic && t('chat.automatic'), state].filter(Boolean).join(' · ')}
       icon={own ? (message.read ? 'check-circle' : 'check') : undefined}
@@ -63,6 +69,8 @@ export function Conversation({messages, sends, above, below, ...sides}: Props): 
   }
 
   const shown = messages.slice(-most);
+  // One phone may write for a whole family, and then each message says for whom.
+  const named = new Set(messages.flatMap(message => message.patientName ?? [])).size > 1;
   const days = shown.map(message => times.dayOf(message.sentAt));
   return (
     <ScrollView
@@ -90,7 +98,7 @@ export function Conversation({messages, sends, above, below, ...sides}: Props): 
                 {times.day(message.sentAt)}
               </Text>
             )}
-            <Line message={message} {...sides} />
+            <Line message={message} named={named} {...sides} />
           </Fragment>
         ))}
       </View>

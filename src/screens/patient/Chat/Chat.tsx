@@ -35,6 +35,7 @@ export default function Chat(): ReactElement {
   useMarkRead(
     useIsFocused() ? unread.at(-1)?.id : undefined,
     useCallback(messageId => call('patient', chatRoutes.readOwn, {params: {code}, body: {messageId}}), [code]),
+    view.data !== undefined && !view.fromDisk,
   );
 
   const messages = view.data?.items ?? [];

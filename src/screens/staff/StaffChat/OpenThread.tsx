@@ -43,6 +43,7 @@ export function OpenThread({thread, onBack}: Props): ReactElement {
   useMarkRead(
     useIsFocused() ? messages.filter(message => message.from === 'patient' && !message.read).at(-1)?.id : undefined,
     useCallback(messageId => call('staff', chatRoutes.read, {params: {id}, body: {messageId}}), [id]),
+    view.data !== undefined,
   );
 
   const name = thread.patientName ?? t('chat.nameless');
