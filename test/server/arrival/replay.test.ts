@@ -81,3 +81,63 @@ test.each([
   expect(minutes).toBeLessThan(85);
   expect((await room.admin.get('/statistics')).total).toMatchObject({seen: 10, left: 0});
 });
+
+/** Ten people wait from 09:00. Gives the share of all windows shown, after each call, that the call fell into. */
+async function playStreakyMorning(room, day) {
+  const {server, admin} = room;
+  server.clock.set(TUESDAY + day * DAY + 5 * 60 * MINUTE);
+  await server.catchUp();
+  await room.walkIns(...'ABCDEFGHIJ');
+  // Long visits come in a row here, and short ones too. The model takes each visit as a fresh throw of the dice.
+  const lengths = [8, 7, 9, 8, 7, 17, 16, 18, 15, 17];
+  const shown = [];
+  const calls = new Map();
+  for (const minutes of day % 2 === 0 ? lengths : lengths.reverse()) {
+    const ticket = await room.callNext();
+    calls.set(ticket.id, ticket.calledAt);
+    shown.push(...(await admin.get('/tickets')).items.filter(({state}) => state === 'waiting'));
+    server.clock.advance(minutes * MINUTE);
+    await room.change(ticket, {state: 'done'});
+  }
+  return mean(
+    shown.map(({id, forecast}) => Number(forecast.earliest <= calls.get(id) && calls.get(id) <= forecast.latest)),
+  );
+}
+
+test('a queue corrects its windows from its own record, and 1.0’s history without one still serves', async () => {
+  const room = await openWaitingRoom();
+  const {store, database} = room.server.services;
+  for (let day = 0; day < 9; day++) await playStreakyMorning(room, day);
+  const corrected = await playStreakyMorning(room, 9);
+
+  room.server.clock.set(TUESDAY + 10 * DAY + MINUTE);
+  await room.server.catchUp();
+  const kept = await database.db.selectFrom('queueDays').select(['id', 'lesson']).orderBy('day').execute();
+  expect(kept.map(({lesson}) => lesson.windows?.length)).toEqual([undefined, ...Array(9).fill(4)]);
+  // Nothing but numbers, under these two names.
+  expect(new Set(JSON.stringify(kept[1].lesson.windows).match(/[a-z]+/gi))).toEqual(new Set(['shown', 'calledBy']));
+  await store.write(room.id, async scope => {
+    for (const {id, lesson} of kept) {
+      const asOfOld = JSON.stringify({...lesson, windows: undefined});
+      await scope.update('queueDays').set({lesson: asOfOld}).where('id', '=', id).execute();
+    }
+  });
+  const uncorrected = await playStreakyMorning(room, 11);
+  expect(uncorrected).toBeLessThan(0.76);
+  expect(corrected).toBeGreaterThan(0.76);
+  expect(corrected).toBeLessThan(0.9);
+});
+
+test('the lab’s forecast learns from visits that end with Move to', async () => {
+  const room = await openWaitingRoom();
+  const {admin, server} = room;
+  const doctor = await room.addQueue('Ärztin');
+  await room.walkIns(...'ABCDEFGHIJKL');
+  for (let calls = 0; calls < 8; calls++) {
+    const {id} = await room.callNext();
+    server.clock.advance(3 * MINUTE);
+    await admin.post(`/tickets/${id}/move`, {queueId: doctor});
+  }
+  const {ticket} = await room.join('Anna');
+  expect(Math.abs((Date.parse(ticket.forecast.likely) - server.clock.now()) / MINUTE - 4 * 3)).toBeLessThan(5);
+});

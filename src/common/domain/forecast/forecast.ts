@@ -1,17 +1,22 @@
 import {MINUTE, type Instant} from '../time';
 import {departure, earliestArrival, isVague, minutesToLeave} from './arrival';
+import {bandOf, correctedChances} from './correction';
 import {PATIENCE_MINUTES, stalledMinutes} from './lanes';
 import {readDay, type DayReading} from './learn';
-import {minutesAt, play, type Doctor} from './play';
+import {meanOfEarliest, minutesAt, play, type Doctor} from './play';
 import {reasonFor, type Circumstances} from './reason';
 import {minutesWithin} from './spans';
-import type {Forecast, ForecastInput, ForecastTicket, Journey, QueueForecast} from './types';
+import type {Forecast, ForecastInput, ForecastTicket, Journey, QueueDay, QueueForecast} from './types';
 
+/** The chances that the call has come at the window's ends. A little over 8 in 10, since a record has its luck too. */
+const WINDOW = {opens: 0.094, closes: 0.906};
 /**
- * The chance of being called before arriving, and before the earliest, likely and latest time. The first is under 5%
- * because a short visit can make it jump: an alert at 3% leaves about 5% late.
+ * The patient is to be there by the mean call of this share of the runs, the earliest ones, which leaves under 4% late.
+ * With several doctors a turn jumps forward more often, so the share is smaller.
  */
-const CHANCES = [0.03, 0.1, 0.5, 0.9];
+const EARLIEST_SHARE = {oneDoctor: 0.047, several: 0.025};
+/** Even a free doctor takes a moment to call. */
+const SHORTEST_WINDOW_MINUTES = 2;
 /** A booking that has not checked in this long after its time is not coming. */
 const BOOKING_GRACE = 10 * MINUTE;
 /** A visit that is this many visits overdue ended without a click. */
@@ -19,9 +24,10 @@ const FORGOTTEN_VISITS = 2.5;
 /** For this many usual visits, a visit in progress explains why the queue is silent. */
 const LONG_VISIT = 3;
 
-type Waiting = Journey & Pick<ForecastTicket, 'persons' | 'bookedFor'>;
+type Waiting = Journey & Pick<ForecastTicket, 'id' | 'persons' | 'bookedFor'>;
 
 const NEWCOMER: Waiting = {
+  id: 'newcomer',
   persons: 1,
   bookedFor: null,
   presence: 'here',
@@ -46,72 +52,123 @@ function doctorsAt(start: Instant, {lanes, setting, pace}: DayReading): Doctor[]
   });
 }
 
-function clicksOf({tickets, blocked, now}: ForecastInput): Instant[] {
+function clicksOf({tickets, blocked, now}: QueueDay): Instant[] {
   return [
     ...tickets.map(({calledAt, doneAt}) => Math.max(calledAt ?? 0, doneAt ?? 0)),
     ...blocked.flatMap(({from, until}) => [from, until]),
   ].filter(click => click <= now);
 }
 
-function playForward(input: ForecastInput): QueueForecast & {silentMinutes: number} {
+const dueAt = ({bookedFor}: Waiting, now: Instant): Instant =>
+  bookedFor !== null && bookedFor > now ? bookedFor : Infinity;
+
+interface Place {
+  party: Waiting;
+  personsAhead: number;
+  /** The minute of the call in each run. */
+  calls: Int16Array;
+}
+
+interface Played {
+  reading: DayReading;
+  doctors: Doctor[];
+  /** When the bookings are due that are still to come. */
+  bookings: Instant[];
+  /** The waiting tickets in order, and a newcomer behind them. */
+  places: Place[];
+  /** The time of a minute of the runs. */
+  at: (minutes: number) => Instant;
+}
+
+function playQueue(input: QueueDay & Pick<ForecastInput, 'bookings'>): Played {
   const {now} = input;
   // Within a minute the clock moves only with a click, so that asking twice gives the same answer.
   const minute = Math.floor(now / MINUTE) * MINUTE;
   const start = Math.max(minute, ...clicksOf(input));
   const inMinutes = (instant: Instant): number => (instant - minute) / MINUTE;
   const reading = readDay({...input, now: start});
-  const {pace, setting} = reading;
   const tickets = input.tickets.filter(({state}) => state === 'waiting');
   const waiting: Waiting[] = [...tickets, NEWCOMER];
   const bookings = input.bookings.filter(due => due > minute - BOOKING_GRACE);
-  const dueAt = ({bookedFor}: Waiting): Instant => (bookedFor !== null && bookedFor > now ? bookedFor : Infinity);
   const doctors = doctorsAt(start, reading);
   // With someone present, Call next passes over those on the way instead of waiting for them.
   const someoneIsHere = tickets.some(({presence}) => presence === 'here');
 
   const calls = play({
     start: inMinutes(start),
-    pace,
+    pace: reading.pace,
     doctors,
     waiting: waiting.map(party => ({
       persons: party.persons,
-      dueIn: inMinutes(dueAt(party)),
+      dueIn: inMinutes(dueAt(party, now)),
       arrivesIn: someoneIsHere ? 0 : inMinutes(earliestArrival(party, start)),
     })),
     bookings: bookings.map(inMinutes),
-    blocked: setting.blocked.map(({from, until}) => ({from: inMinutes(from), until: inMinutes(until)})),
-  }).map(runs => minutesAt(runs, CHANCES));
+    blocked: reading.setting.blocked.map(({from, until}) => ({from: inMinutes(from), until: inMinutes(until)})),
+  });
 
+  let persons = 0;
+  const places = waiting.map((party, place) => {
+    const personsAhead = persons;
+    persons += party.persons;
+    return {party, personsAhead, calls: calls[place] ?? new Int16Array()};
+  });
+  return {reading, doctors, bookings, places, at: minutes => Math.max(now, minute + minutes * MINUTE)};
+}
+
+/** For each waiting ticket, when the model alone gives its call each of these rising chances. */
+export function uncorrectedTimes(
+  input: QueueDay & Pick<ForecastInput, 'bookings'>,
+  chances: readonly number[],
+): {id: string; personsAhead: number; times: Instant[]}[] {
+  const {places, at} = playQueue(input);
+  return places
+    .slice(0, -1)
+    .map(({party, personsAhead, calls}) => ({
+      id: party.id,
+      personsAhead,
+      times: minutesAt(calls, chances).map((minutes, index) =>
+        at((chances[index] ?? 0) > 0.5 ? Math.max(minutes, SHORTEST_WINDOW_MINUTES) : minutes),
+      ),
+    }));
+}
+
+function playForward(input: ForecastInput): QueueForecast & {silentMinutes: number} {
+  const {now} = input;
+  const {reading, doctors, bookings, places, at} = playQueue(input);
+  const {pace} = reading;
+  const chances = correctedChances([WINDOW.opens, WINDOW.closes], input.history);
+  const earliestShare = doctors.length > 1 ? EARLIEST_SHARE.several : EARLIEST_SHARE.oneDoctor;
+  const [untilFirstCall = 0] = places[0] ? minutesAt(places[0].calls, [0.5]) : [];
   const circumstances: Circumstances = {
     input,
     blocked: reading.blocked,
-    bookings: [...bookings, ...waiting.map(dueAt).filter(Number.isFinite)],
+    bookings: [...bookings, ...places.map(({party}) => dueAt(party, now)).filter(Number.isFinite)],
     serving: doctors.length,
     visitMinutes: pace.visitMinutes,
-    busyMinutes: doctors.every(({visit}) => visit) ? Math.min(calls[0]?.[2] ?? 0, pace.visitMinutes) : 0,
+    busyMinutes: doctors.every(({visit}) => visit) ? Math.min(untilFirstCall, pace.visitMinutes) : 0,
   };
-  const at = (minutes: number): Instant => Math.max(now, minute + minutes * MINUTE);
 
-  let personsAhead = 0;
-  function forecastFor(party: Waiting, place: number): Forecast {
-    const [arriveBy = 0, earliest = 0, likely = 0, latest = 0] = calls[place] ?? [];
+  function forecastFor({party, personsAhead, calls}: Place): Forecast {
+    const [opens = 0, closes = 0] = chances[bandOf(personsAhead)] ?? [];
+    const [earliest = 0, likely = 0, latest = 0] = minutesAt(calls, [opens, 0.5, closes]);
+    const arriveBy = Math.min(earliest, meanOfEarliest(calls, earliestShare));
     const vague = isVague(latest - earliest, ((personsAhead + 1) * pace.visitMinutes) / doctors.length, party);
-    const reason = reasonFor(at(likely), personsAhead, dueAt(party), circumstances);
-    personsAhead += party.persons;
     return {
       earliest: at(earliest),
       likely: at(likely),
-      // Even a free doctor takes a moment to call.
-      latest: at(Math.max(latest, 2)),
+      latest: at(Math.max(latest, SHORTEST_WINDOW_MINUTES)),
       vague,
       ...departure(vague ? null : at(minutesToLeave(arriveBy, earliest, party)), party),
-      reason,
+      reason: reasonFor(at(likely), personsAhead, dueAt(party, now), circumstances),
     };
   }
 
+  const forecasts = places.map((place): [string, Forecast] => [place.party.id, forecastFor(place)]);
+  const [, newcomer] = forecasts.pop() as [string, Forecast];
   return {
-    tickets: new Map(tickets.map((ticket, place) => [ticket.id, forecastFor(ticket, place)])),
-    newcomer: forecastFor(NEWCOMER, tickets.length),
+    tickets: new Map(forecasts),
+    newcomer,
     serving: doctors.length,
     silentMinutes: doctors.some(({visit}) => visit) ? LONG_VISIT * pace.visitMinutes : 0,
   };

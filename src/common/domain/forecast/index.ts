@@ -1,5 +1,5 @@
 export {cannotBeHereYet, DEFAULT_TRAVEL_MINUTES, isAlertDue, pickNext} from './arrival';
 export {forecastQueue} from './forecast';
-export {learnFromDay} from './learn';
 export {HISTORY_DAYS} from './pace';
+export {learnFromDay} from './record';
 export type * from './types';

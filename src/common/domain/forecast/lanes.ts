@@ -43,6 +43,16 @@ const HANDOVER = 2 * MINUTE;
 export const PATIENCE_MINUTES = 10;
 const SHORTEST_SHARE = 0.3;
 
+/**
+ * From when a patient kept the doctor from being idle, as known at `at`. A desk may wait for people to arrive, and that
+ * wait is not the doctor's time. Only the call of someone who is not there yet shows that it did not.
+ */
+export function callableFrom(ticket: ForecastTicket, at: Instant): Instant {
+  const {state, createdAt, arrivedAt} = ticket;
+  const arrival = arrivedAt !== null && arrivedAt <= at ? arrivedAt : earliestArrival(ticket, at);
+  return arrival > at && state !== 'waiting' ? createdAt : Math.max(createdAt, arrival);
+}
+
 function visitsOf(tickets: readonly ForecastTicket[]): Visit[] {
   const visits: Visit[] = [];
   for (const ticket of tickets) {

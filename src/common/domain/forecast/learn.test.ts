@@ -52,6 +52,16 @@ describe('what a day teaches', () => {
     expect(learn([visit(0, 30, {travelMinutes: 20})]).minutes).toBe(10);
   });
 
+  it.each([
+    ['with travel minutes', {travelMinutes: 20}],
+    ['without them', {}],
+  ])('leaves out the doctor’s wait at a desk that calls only who has arrived, %s', (_, journey) => {
+    // Everybody joined at 0, and comes in 6 minutes after the visit before has ended.
+    const onArrival = start => ({...journey, presence: 'here', alertedAt: at(start - 20), arrivedAt: at(start)});
+    const lesson = learn(starts(8, 16, 20).map(start => visit(start, start + 10, onArrival(start))));
+    expect(lesson).toMatchObject({visits: 8, minutes: 80, changeoverMinutes: 0});
+  });
+
   it('counts a family per person, and no-shows apart', () => {
     const lesson = learn([visit(0, 30, {persons: 3}), visit(30, null, {state: 'no_show'}), visit(30, 40)]);
     expect(lesson).toMatchObject({visits: 2, minutes: 20, turns: 3, noShows: 1});

@@ -1,5 +1,5 @@
 import {MINUTE, type Instant} from '../time';
-import {CLICK_SLACK, findLanes, type Lanes, type Setting, type Visit} from './lanes';
+import {callableFrom, CLICK_SLACK, findLanes, type Lanes, type Setting, type Visit} from './lanes';
 import {median, sum} from './maths';
 import {expectedDoctors, habitualOpening, paceOf, type Pace} from './pace';
 import {merged, minutesWithin, without} from './spans';
@@ -22,7 +22,7 @@ function measure({ticket, calledAt, beganAt, freeAt, next}: Visit, setting: Sett
   if (ticket.state === 'no_show' || ticket.state === 'left') return null;
   // A visit that ended before the patient was expected began with the call after all.
   const minutesUntil = (end: Instant): number => (end - (end > beganAt + MINUTE ? beganAt : calledAt)) / MINUTE;
-  const nextHadWaited = next !== null && next.calledAt - next.ticket.createdAt >= MINUTE;
+  const nextHadWaited = next !== null && next.calledAt - callableFrom(next.ticket, next.calledAt) >= MINUTE;
   // A click just as the next patient walks in after a lull may be long overdue.
   const trustedUntil = next ? next.calledAt + (nextHadWaited ? CLICK_SLACK : -CLICK_SLACK) : Infinity;
   if (freeAt !== null && freeAt <= trustedUntil) {
@@ -81,9 +81,9 @@ export interface DayReading {
 export function readDay(day: QueueDay): DayReading {
   const blocked = [...day.blocked, ...habitualOpening(day)];
   const closed = merged(blocked);
-  const waits = day.tickets.flatMap(({state, createdAt, calledAt}) => {
-    const until = state === 'waiting' ? day.now : calledAt;
-    return until === null ? [] : [{from: createdAt, until}];
+  const waits = day.tickets.flatMap(ticket => {
+    const until = ticket.state === 'waiting' ? day.now : ticket.calledAt;
+    return until === null ? [] : [{from: callableFrom(ticket, until), until}];
   });
   const demand = without(merged(waits), closed);
 
@@ -106,10 +106,4 @@ export function readDay(day: QueueDay): DayReading {
   const reading = read(guess);
   const wasClose = Math.abs(Math.log(reading.pace.visitMinutes / guess.visitMinutes)) < 0.2;
   return wasClose && reading.pace.changeoverMinutes - guess.changeoverMinutes < 2 ? reading : read(reading.pace);
-}
-
-/** What the day adds to the history; null when nobody's turn came. */
-export function learnFromDay(day: QueueDay): DayLesson | null {
-  const {lesson} = readDay(day);
-  return lesson.turns > 0 ? lesson : null;
 }

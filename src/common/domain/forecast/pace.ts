@@ -3,7 +3,9 @@ import {MINUTE} from '../time';
 import {clamp, median, sum} from './maths';
 import type {Blocked, DayLesson, QueueDay} from './types';
 
-export const HISTORY_DAYS = 20;
+/** The record of windows needs many days to be steady, while the pace should follow a change sooner. */
+export const HISTORY_DAYS = 60;
+const PACE_DAYS = 20;
 
 /** Spreads are relative to the mean. */
 const GUESS = {
@@ -65,9 +67,10 @@ function usualDay(avgMinutes: number, days: readonly DayLesson[], variance: numb
 }
 
 export function paceOf({avgMinutes, history}: QueueDay, today?: DayLesson): Pace {
-  const past = history.slice(0, HISTORY_DAYS);
+  const past = history.slice(0, PACE_DAYS);
   const days = today ? [today, ...past] : past;
-  const total = (field: Exclude<keyof DayLesson, 'firstCallMinute'>): number => sum(days.map(day => day[field]));
+  const total = (field: Exclude<keyof DayLesson, 'firstCallMinute' | 'windows'>): number =>
+    sum(days.map(day => day[field]));
   const measured = (day: DayLesson): boolean => day.visits > 0;
   const variance = clamp(visitVariance(days.filter(measured)), 0.1 ** 2, 1.2 ** 2);
   const usual = usualDay(avgMinutes, past.filter(measured), variance);

@@ -1,6 +1,6 @@
 // Plays the rest of the queue many times over. Times here are minutes from the start of the current minute.
 import {luck, NORMALS, RUNS, SHARES, TURNS} from './draws';
-import {normalQuantile, normalTail} from './maths';
+import {normalQuantile, normalTail, sum} from './maths';
 import type {Pace} from './pace';
 import type {Span} from './types';
 
@@ -145,4 +145,15 @@ export function minutesAt(calls: Int16Array, shares: readonly number[]): number[
   });
   tally.fill(0, least, most + 1);
   return minutes;
+}
+
+/** The mean minute of the earliest `share` of the runs, rounded up. It is steadier than any one of these few runs. */
+export function meanOfEarliest(calls: Int16Array, share: number): number {
+  const runs = share * calls.length;
+  const minutes = minutesAt(
+    calls,
+    Array.from({length: Math.ceil(runs)}, (_, rank) => rank / calls.length),
+  );
+  const first = minutes[0] ?? 0;
+  return first + Math.ceil(sum(minutes.map((minute, rank) => (minute - first) * Math.min(1, runs - rank))) / runs);
 }

@@ -39,6 +39,13 @@ export interface Blocked extends Span {
   kind: 'opening' | 'break' | 'pause';
 }
 
+/** How the model's windows fared. */
+export interface WindowRecord {
+  shown: number;
+  /** How many of them had been called by the time of each of `RECORDED_CHANCES`. */
+  calledBy: number[];
+}
+
 /** All that outlives a queue's day: sums and counts, with no name, ticket or device. */
 export interface DayLesson {
   /** Visits whose length could be measured, with the sum and the sum of squares of their call-to-call minutes. */
@@ -58,6 +65,8 @@ export interface DayLesson {
   serving: number;
   /** Minutes from the start of the queue's day to its first call; null when nobody had been waiting for it. */
   firstCallMinute: number | null;
+  /** For 0, 1-2, 3-5 and more ahead. A queue's first day has none, and neither have the days of release 1.0. */
+  windows?: WindowRecord[];
 }
 
 /** One queue's day so far. */
