@@ -278,3 +278,15 @@ test('each message stays under the name that it was sent with', async ({open, se
   await expect(conversation(desk)).toContainText(bothNames);
   await expect(desk.getByRole('group', {name: 'Anna Berg'})).toContainText('I have a fever');
 });
+
+test('a reply that the device had stored is read when a link opens the chat', async ({open, server}) => {
+  const {code, admin} = await server.createPractice();
+  const patient = server.patient();
+  await patient.post(`/practices/${code}/messages`, {patientName: 'Anna Berg', body: 'Hello'});
+  const messages = `/threads/${(await admin.get('/threads')).items[0].id}/messages`;
+  await admin.post(messages, {body: 'Good morning'});
+  const phone = await open.phone(`/p/${code}`, {deviceId: patient.deviceId});
+  await expect.poll(() => storedOn(phone)).toContain('Good morning');
+  await phone.goto(`/p/${code}/chat`);
+  await expect.poll(async () => (await admin.get(messages)).items.at(-1).read).toBe(true);
+});

@@ -40,5 +40,5 @@ export function useMarkRead(
       appState.remove();
       stop();
     };
-  }, [messageId, online, markRead]);
+  }, [messageId, online, markRead, isLoaded]);
 }
