@@ -3,11 +3,12 @@ import {create} from 'zustand';
 import type {Country} from '../domain/countries';
 import {staffLanguageFor, type Language} from '../domain/languages';
 import {PATIENT_BUNDLES, STAFF_BUNDLES} from './bundles';
+import type {LATE_WORDS} from './lateWords';
 import type {words as patientWords} from './patient/en';
 import type {words as staffWords} from './staff/en';
 import type {KeyOf, Translate, Values} from './words';
 
-export type PatientKey = KeyOf<typeof patientWords>;
+export type PatientKey = KeyOf<typeof patientWords & typeof LATE_WORDS.en>;
 export type StaffKey = KeyOf<typeof staffWords>;
 export type {Translate, Values};
 
@@ -50,11 +51,22 @@ function speech(language: Language, country: Country): Speech {
 export const useSpeech = create<Speech>(() => speech('en', 'DE'));
 
 const loaded = new Map<string, Record<string, object>>();
+let lateWords: Partial<Record<Language, object>> = {};
 let withStaffWords = false;
 
 /** Swiss German writes ss for ß. Done on our own words, before any name is filled in. */
 const spelled = <T>(words: T, country: Country): T =>
   country === 'CH' ? (JSON.parse(JSON.stringify(words).replace(/ß/g, 'ss')) as T) : words;
+
+const addLateWords = (language: Language, country: Country): unknown =>
+  i18next.addResourceBundle(language, 'patient', spelled(lateWords[language] ?? {}, country), false, true);
+
+/** The screen that needs `LATE_WORDS` hands them over when its code loads. */
+export function bringWords(words: Record<Language, object>): void {
+  lateWords = words;
+  const {language, country} = useSpeech.getState();
+  addLateWords(language, country);
+}
 
 function speak(language: Language, country: Country): void {
   for (const ns of ['patient', 'staff']) {
@@ -65,6 +77,7 @@ function speak(language: Language, country: Country): void {
       if ('problems' in section) i18next.addResourceBundle(language, 'problems', section.problems, true, true);
     }
   }
+  addLateWords(language, country);
   useSpeech.setState(speech(language, country));
 }
 

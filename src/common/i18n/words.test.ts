@@ -1,6 +1,7 @@
 import {describe, expect, test} from 'vitest';
 import {commonProblems} from '../contract/problems';
 import {LANGUAGES, STAFF_LANGUAGES} from '../domain/languages';
+import {LATE_WORDS} from './lateWords';
 
 const bundles = import.meta.glob('./*/*/index.ts', {eager: true, import: 'words'});
 const contract = import.meta.glob(['../contract/*.ts', '!**/*.test.ts'], {eager: true});
@@ -16,7 +17,10 @@ const flat = (words: object, above = ''): [key: string, text: string][] =>
   Object.entries(words).flatMap(([key, value]) =>
     typeof value === 'string' ? [[above + key, value]] : flat(value, `${above}${key}.`),
   );
-const wordsOf = (audience: string, language = 'en') => new Map(flat(bundles[`./${audience}/${language}/index.ts`]));
+const wordsOf = (audience: string, language = 'en') =>
+  new Map(
+    flat({...bundles[`./${audience}/${language}/index.ts`], ...(audience === 'patient' && LATE_WORDS[language])}),
+  );
 
 const FORM = /_(one|few|many|other)$/;
 const codeOf = (key: string) => /(?:^|\.)problems\.(\w+)$/.exec(key)?.[1];

@@ -1,4 +1,3 @@
-import {activateKeepAwake, deactivateKeepAwake} from '@sayem314/react-native-keep-awake';
 import {AccessibilityInfo, Vibration} from 'react-native';
 import Sound from 'react-native-sound';
 import {VIBRATION_MS} from './chimes';
@@ -20,23 +19,6 @@ export function announce(text: string, urgency: Urgency = 'polite'): void {
   AccessibilityInfo.announceForAccessibilityWithOptions(text, {queue: urgency === 'polite'});
 }
 
-/** Spoken calls are for the TV's browser. On a phone only the screen reader says them. */
-export const speak: (text: string, language: string) => Promise<void> = async text => announce(text);
-
 /** Only browsers hold sound back until a tap. */
 export function unlockSound(): void {}
 export const keepSoundReady = (): (() => void) => () => {};
-export const unlockSpeech = keepSoundReady;
-
-const keepingAwake = new Set<symbol>();
-
-/** Keeps the screen on until every caller has let go. */
-export function keepAwake(): () => void {
-  const caller = Symbol();
-  keepingAwake.add(caller);
-  activateKeepAwake();
-  return () => {
-    keepingAwake.delete(caller);
-    if (keepingAwake.size === 0) deactivateKeepAwake();
-  };
-}

@@ -1,11 +1,10 @@
 import {onTap} from './activity.web';
 import {CHIME_NOTES, NOTE_FADES_TO, NOTE_GAP_SECONDS, NOTE_SECONDS, NOTE_VOLUME, VIBRATION_MS} from './chimes';
-import {reportNeedsTap, useNeedsTap} from './needsTap';
+import {reportNeedsTap} from './needsTap';
 import type {Chime, Urgency} from './types';
 
 const ANNOUNCEMENT_DELAY_MS = 100;
 const ANNOUNCEMENT_STAYS_MS = 7000;
-const LONGEST_SPEECH_MS = 12_000;
 /** A chime that sound was held back for is dropped, or it would ring at the next tap. */
 const LATEST_CHIME_MS = 1000;
 const CHIME_LASTS_MS = 2000;
@@ -78,63 +77,4 @@ export function announce(text: string, urgency: Urgency = 'polite'): void {
   // Screen readers miss text that arrives together with its region.
   setTimeout(() => region.append(line), ANNOUNCEMENT_DELAY_MS);
   setTimeout(() => line.remove(), ANNOUNCEMENT_STAYS_MS);
-}
-
-/** A tablet speaks only if its first sentence came from a tap. Returns the way to stop waiting for one. */
-export function unlockSpeech(): () => void {
-  const stop = onTap(() => {
-    stop();
-    void speak('', 'en');
-  });
-  return stop;
-}
-
-/** Settles once the text has been spoken, or could not be. */
-export function speak(text: string, language: string): Promise<void> {
-  // Many TVs' browsers have no voice.
-  if (!window.speechSynthesis) return Promise.resolve();
-  return new Promise(resolve => {
-    const utterance = new SpeechSynthesisUtterance(text);
-    utterance.lang = language;
-    utterance.onend = utterance.onerror = () => resolve();
-    // Some voices never report their end, which would hold up every later call.
-    setTimeout(resolve, LONGEST_SPEECH_MS);
-    window.speechSynthesis.speak(utterance);
-  });
-}
-
-/** Keeps the screen on until the returned function is called. WebKit grants that only inside a tap. */
-export function keepAwake(): () => void {
-  let lock: WakeLockSentinel | undefined;
-  let wanted = true;
-  /** A browser that refuses even a tap is saving its battery, and asking for another would not help. */
-  let refusedATap = false;
-  const isHeld = (): boolean => lock !== undefined && !lock.released;
-  const report = (): void => reportNeedsTap('screen', () => (wanted ? !isHeld() && !refusedATap : undefined));
-
-  async function request(byTap: boolean): Promise<void> {
-    if (document.hidden || isHeld() || !navigator.wakeLock) return;
-    try {
-      const granted = await navigator.wakeLock.request('screen');
-      if (!wanted || isHeld()) return await granted.release();
-      lock = Object.assign(granted, {onrelease: report});
-      refusedATap = false;
-    } catch {
-      refusedATap ||= byTap;
-    }
-    report();
-  }
-
-  // Browsers drop the lock whenever the page is hidden.
-  const requestUnasked = (): void => void request(false);
-  document.addEventListener('visibilitychange', requestUnasked);
-  const stopTaps = onTap(() => void request(true));
-  requestUnasked();
-  return () => {
-    wanted = false;
-    document.removeEventListener('visibilitychange', requestUnasked);
-    stopTaps();
-    void lock?.release();
-    useNeedsTap.setState({screen: false});
-  };
 }

@@ -4,7 +4,7 @@ import {deactivateKeepAwake} from '@sayem314/react-native-keep-awake';
 import {setGenericPassword} from 'react-native-keychain';
 import Share from 'react-native-share';
 import * as z from 'zod/mini';
-import {keepAwake} from './attention';
+import {keepAwake} from './wakeLock';
 import {saveFile} from './files';
 import {newId} from './ids';
 import {watchNetwork} from './network';

@@ -6,7 +6,7 @@ import {chosenLanguage} from '../../common/data/startData';
 import {useView, type View} from '../../common/data/useView';
 import {SECOND} from '../../common/domain/time';
 import {showCountry, showLanguage, useStaffWords} from '../../common/i18n';
-import {keepAwake} from '../../common/platform/attention';
+import {keepAwake} from '../../common/platform/wakeLock';
 import {usePageTitle} from '../../common/platform/pageTitle';
 import {ThemeProvider} from '../../common/theme';
 import {Stage} from '../../components/display/Stage';

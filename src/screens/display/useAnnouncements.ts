@@ -2,7 +2,8 @@ import {useEffect, useEffectEvent, useState} from 'react';
 import type {DisplayCall, DisplayView} from '../../common/contract/displays';
 import {SECOND} from '../../common/domain/time';
 import {useLanguage, useStaffWords} from '../../common/i18n';
-import {announce, chime, speak} from '../../common/platform/attention';
+import {announce, chime} from '../../common/platform/attention';
+import {speak} from '../../common/platform/speech';
 import {useSound} from './useSound';
 
 const CHIME_LASTS = 1.2 * SECOND;

@@ -1,9 +1,10 @@
 import type {Page} from '@playwright/test';
 import {commonProblems} from '../../../src/common/contract/problems';
+import {LATE_WORDS} from '../../../src/common/i18n/lateWords';
 import {words as patientWords} from '../../../src/common/i18n/patient/de';
 import {words as staffWords} from '../../../src/common/i18n/staff/de';
 
-const SECTIONS = Object.keys({...patientWords, ...staffWords}).join('|');
+const SECTIONS = Object.keys({...patientWords, ...LATE_WORDS.de, ...staffWords}).join('|');
 const RAW = new RegExp(
   [
     '\\{\\{|}}',

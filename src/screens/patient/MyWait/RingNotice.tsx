@@ -1,8 +1,9 @@
 import {useEffect, type ReactElement} from 'react';
 import {checkRinging, turnOnRinging, useRinging} from '../../../common/data/patient/push';
 import {useWords} from '../../../common/i18n';
-import {chime, keepAwake} from '../../../common/platform/attention';
+import {chime} from '../../../common/platform/attention';
 import {useNeedsTap} from '../../../common/platform/needsTap';
+import {keepAwake} from '../../../common/platform/wakeLock';
 import {Button} from '../../../components/Button';
 import {Notice} from '../../../components/Notice';
 import {Stack} from '../../../components/Stack';

@@ -2,7 +2,8 @@ import {use, type ReactElement} from 'react';
 import {privacyRoutes} from '../../../common/contract/privacy';
 import {PracticeContext} from '../../../common/data/practice';
 import {useView} from '../../../common/data/useView';
-import {useWords} from '../../../common/i18n';
+import {bringWords, useWords} from '../../../common/i18n';
+import {LATE_WORDS} from '../../../common/i18n/lateWords';
 import type {PatientScreenProps} from '../../../common/routes';
 import {Card} from '../../../components/Card';
 import {Loaded} from '../../../components/Loaded';
@@ -12,6 +13,8 @@ import {DeleteMyData} from '../shared/DeleteMyData';
 import {PatientScreen} from '../shared/PatientScreen';
 import {ProviderCard} from './ProviderCard';
 import {StoredData} from './StoredData';
+
+bringWords(LATE_WORDS);
 
 const TOPICS = ['what', 'why', 'kept', 'readers', 'others', 'device', 'rights'] as const;
 
@@ -25,32 +28,32 @@ export default function Privacy({route}: PatientScreenProps<'Privacy'>): ReactEl
   const {name, country} = known;
   const values = {
     practice: name,
-    law: t(country === 'CH' ? 'privacy.law.CH' : 'privacy.law.EU'),
-    authority: t(`privacy.authority.${country}`),
+    law: t(country === 'CH' ? 'privacyPage.law.CH' : 'privacyPage.law.EU'),
+    authority: t(`privacyPage.authority.${country}`),
   };
   return (
-    <PatientScreen title={t('privacy.title')} subtitle={name}>
+    <PatientScreen title={t('privacyPage.title')} subtitle={name}>
       <Card tinted>
-        <Text>{t('privacy.inShort', values)}</Text>
+        <Text>{t('privacyPage.inShort', values)}</Text>
       </Card>
-      <Section title={t('privacy.stored.title')} hint={t('privacy.stored.hint')}>
+      <Section title={t('privacyPage.stored.title')} hint={t('privacyPage.stored.hint')}>
         <StoredData code={code} />
         <DeleteMyData />
       </Section>
       {TOPICS.map(topic => (
-        <Section key={topic} title={t(`privacy.${topic}.title`)}>
-          <Text>{t(`privacy.${topic}.text`, values)}</Text>
+        <Section key={topic} title={t(`privacyPage.${topic}.title`)}>
+          <Text>{t(`privacyPage.${topic}.text`, values)}</Text>
         </Section>
       ))}
-      <Section title={t('privacy.imprint.title')}>
+      <Section title={t('privacyPage.imprint.title')}>
         <Loaded view={view}>
           {({practice, operator}) => (
             <>
-              <ProviderCard title={t('privacy.imprint.practice')} provider={practice} />
+              <ProviderCard title={t('privacyPage.imprint.practice')} provider={practice} />
               {operator ? (
-                <ProviderCard title={t('privacy.imprint.operator')} provider={operator} />
+                <ProviderCard title={t('privacyPage.imprint.operator')} provider={operator} />
               ) : (
-                <Text color="quiet">{t('privacy.imprint.noOperator')}</Text>
+                <Text color="quiet">{t('privacyPage.imprint.noOperator')}</Text>
               )}
             </>
           )}

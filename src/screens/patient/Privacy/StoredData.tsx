@@ -32,14 +32,14 @@ export function StoredData({code}: {code: string}): ReactElement {
     <Loaded view={view}>
       {({items}) =>
         items.length === 0 ? (
-          <Text>{t('privacy.stored.none')}</Text>
+          <Text>{t('privacyPage.stored.none')}</Text>
         ) : (
-          <List label={t('privacy.stored.title')}>
+          <List label={t('privacyPage.stored.title')}>
             {items.map(({kind, facts, expiresAt}, place) => (
               <ListRow
                 key={place}
                 icon={ICONS[kind]}
-                title={t(`privacy.stored.${kind}`)}
+                title={t(`privacyPage.stored.${kind}`)}
                 detail={[...facts, ...(expiresAt ? [{name: 'expiresAt', value: expiresAt} as const] : [])]
                   .map(factText)
                   .join('\n')}

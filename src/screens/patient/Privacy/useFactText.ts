@@ -14,8 +14,8 @@ export function useFactText(): (fact: Fact) => string {
   return ({name, value, question, minutes}) => {
     const type = FACTS[name];
     const text = String(value);
-    const label = (): string => question ?? t(`privacy.facts.${name}` as PatientKey);
-    const labelled = (shown: string): string => t('privacy.stored.line', {label: label(), value: shown});
+    const label = (): string => question ?? t(`privacyPage.facts.${name}` as PatientKey);
+    const labelled = (shown: string): string => t('privacyPage.stored.line', {label: label(), value: shown});
     switch (type) {
       case 'text':
         return labelled(text);
