@@ -15,6 +15,7 @@ import {setup} from './087-setup';
 import {push} from './090-push';
 import {security} from './095-security';
 import {visits} from './110-visits';
+import {booked} from './115-booked';
 import {advice} from './120-advice';
 import {desk} from './125-desk';
 import type {Step} from './storedData';
@@ -38,6 +39,7 @@ export const STEPS: Record<string, Step> = {
   '090-push': push,
   '095-security': security,
   '110-visits': visits,
+  '115-booked': booked,
   '120-advice': advice,
   '125-desk': desk,
   // A later release adds its steps here, and never changes one that was released.

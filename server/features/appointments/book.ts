@@ -1,6 +1,6 @@
 import {randomUUID} from 'node:crypto';
 import {bookingProblems} from '../../../src/common/contract/bookings';
-import {endOf, holdsMostBookings, reminderTime} from '../../../src/common/domain/booking';
+import {dueAtOf, endOf, holdsMostBookings, reminderTime} from '../../../src/common/domain/booking';
 import type {Language} from '../../../src/common/domain/languages';
 import {LIMITS} from '../../../src/common/domain/limits';
 import {dayOf, RETENTION} from '../../../src/common/domain/time';
@@ -47,7 +47,10 @@ async function takeSlot(scope: Scope, caller: Booker, slotId: string): Promise<S
   return slot;
 }
 
-type Placement = Pick<BookingRow, 'slotId' | 'queueId' | 'start' | 'minutes' | 'expiresAt'>;
+type Placement = Pick<
+  BookingRow,
+  'slotId' | 'queueId' | 'start' | 'minutes' | 'expiresAt' | 'alertedAt' | 'excusedUntil'
+>;
 
 const placeIn = (slot: SlotRow): Placement => ({
   slotId: slot.id,
@@ -55,6 +58,8 @@ const placeIn = (slot: SlotRow): Placement => ({
   start: slot.start,
   minutes: slot.minutes,
   expiresAt: endOf(slot) + RETENTION,
+  alertedAt: null,
+  excusedUntil: null,
 });
 
 function reminderFor({now, practice}: Scope, {start}: SlotRow): Pick<BookingRow, 'remindAt' | 'reminded'> {
@@ -95,6 +100,8 @@ export async function book(
     sequence: 0,
     wantsEarlier: false,
     offeredSlotId: null,
+    // The way is the same as for the device's other bookings here.
+    travelMinutes: held.find(({travelMinutes}) => travelMinutes !== null)?.travelMinutes ?? null,
     ticketId: null,
     ticketOnDevice: false,
   };
@@ -122,16 +129,33 @@ export async function changeBooking(
   scope: Scope,
   caller: Booker,
   id: string,
-  changes: {slotId?: string; fromSlotId?: string; wantsEarlier?: boolean},
+  changes: {slotId?: string; fromSlotId?: string; wantsEarlier?: boolean; travelMinutes?: number | null},
 ): Promise<BookingRow> {
   const booking = await reachableBooking(scope, caller, id);
-  const {slotId = booking.slotId, fromSlotId = booking.slotId, wantsEarlier = booking.wantsEarlier} = changes;
+  const {
+    slotId = booking.slotId,
+    fromSlotId = booking.slotId,
+    wantsEarlier = booking.wantsEarlier,
+    travelMinutes,
+  } = changes;
+  if (fromSlotId !== booking.slotId) await findSlot(scope, fromSlotId);
   refuseUnlessIn(booking, slotId === booking.slotId ? slotId : fromSlotId);
   // Moving a missed booking into the future would get a device past its limit.
-  if (booking.state === 'checked_in' || (caller.kind === 'patient' && booking.start <= scope.now)) {
+  const isMissed =
+    caller.kind === 'patient' &&
+    dueAtOf(booking) <= scope.now &&
+    (slotId !== booking.slotId || wantsEarlier !== booking.wantsEarlier);
+  if (booking.state === 'checked_in' || isMissed) {
     throw new Refusal(bookingProblems.booking_begun);
   }
-  const placed = slotId === booking.slotId ? booking : await move(scope, caller, booking, slotId);
+  let placed = slotId === booking.slotId ? booking : await move(scope, caller, booking, slotId);
+  // Without a device, the advice would reach nobody.
+  if (travelMinutes !== undefined && booking.deviceRef) {
+    placed = await updateBooking(scope, placed, {
+      travelMinutes,
+      alertedAt: travelMinutes === null ? null : placed.alertedAt,
+    });
+  }
   if (wantsEarlier === booking.wantsEarlier) return placed;
   return updateBooking(scope, await withdrawOffer(scope, placed), {wantsEarlier});
 }

@@ -1,5 +1,6 @@
-import {endOf} from '../../../src/common/domain/booking';
+import {awaitedUntil, endOf} from '../../../src/common/domain/booking';
 import {dayOf, iso, type Instant} from '../../../src/common/domain/time';
+import {isAdvice} from '../../../src/common/domain/waitAdvice';
 import type {Row} from '../../adapters/database/tables';
 import type {Scope} from '../../core/scope';
 import {addCard} from '../cards/cards';
@@ -33,7 +34,7 @@ export async function moveCards(scope: Scope, before: BookingRow, after: Booking
   await removeCards(
     scope,
     before,
-    ({type, trigger}) => type === 'booking' || (otherDay && trigger === 'slot_tomorrow'),
+    ({type, kind, trigger}) => type === 'booking' || isAdvice(kind) || (otherDay && trigger === 'slot_tomorrow'),
   );
   for (const card of await cardsOf(scope, before)) {
     const content = scope.seal(card.id, 'content', {...scope.open(card, 'content'), at: iso(after.start)});
@@ -49,7 +50,7 @@ export async function tellPatient(
   scope: Scope,
   booking: BookingRow,
   kind: 'cancelled' | 'moved' | 'earlier_slot',
-  {at, expiresAt}: {at: Instant; expiresAt: Instant} = {at: booking.start, expiresAt: endOf(booking)},
+  {at, expiresAt}: {at: Instant; expiresAt: Instant} = {at: booking.start, expiresAt: awaitedUntil(booking)},
 ): Promise<void> {
   const {deviceRef, id: refId} = booking;
   if (!deviceRef || expiresAt <= scope.now) return;

@@ -1,6 +1,6 @@
 import {bookingProblems} from '../../../src/common/contract/bookings';
 import {queueProblems} from '../../../src/common/contract/queues';
-import {endOf} from '../../../src/common/domain/booking';
+import {awaitedUntil, endOf} from '../../../src/common/domain/booking';
 import type {Events} from '../../core/events';
 import {forgetAnswersAbout} from '../../core/idempotency';
 import {found, Refusal} from '../../core/refusal';
@@ -61,6 +61,7 @@ export async function cancelByPractice(scope: Scope, standing: BookingRow): Prom
     wantsEarlier: false,
     offeredSlotId: null,
     remindAt: null,
+    travelMinutes: null,
   });
 }
 
@@ -85,7 +86,7 @@ export async function eraseIfSeen(scope: Scope, {kind, refId}: Events['card_dism
 
 export async function eraseCalendarOfQueue(scope: Scope, queueId: string): Promise<void> {
   const bookings = (await standingBookings(scope)).filter(booking => booking.queueId === queueId);
-  if (bookings.some(booking => booking.state === 'booked' && endOf(booking) > scope.now)) {
+  if (bookings.some(booking => booking.state === 'booked' && awaitedUntil(booking) > scope.now)) {
     throw new Refusal(queueProblems.queue_not_empty);
   }
   for (const booking of bookings) await eraseBooking(scope, booking);

@@ -6,15 +6,7 @@ import {calendarFile, cancellationFile} from './calendarFile';
 import {cancelInSlot, eraseBookingsOfDevice, eraseCalendarOfQueue, eraseIfSeen, markTold} from './cancel';
 import {listFreeDays} from './freeSlots';
 import {listInSteps} from './longLists';
-import {
-  bookingsOfDevice,
-  bookingView,
-  bookingViews,
-  reachableBooking,
-  staffBooking,
-  standingBookings,
-  untoldBookings,
-} from './queries';
+import {bookingView, bookingViews, reachableBooking, staffBooking, standingBookings, untoldBookings} from './queries';
 import {reminders, remindNow} from './reminders';
 import {addSeries, cancelDays, changeSlot, clearDays, listCalendar, slotWithBooking, staffSlot} from './slots';
 
@@ -31,7 +23,10 @@ const slotEndpoints = implement(slotRoutes, {
   clearDays: async ({scope, body}) => ({slots: await clearDays(scope, body)}),
 });
 
-const bookingEndpoints = implement(bookingRoutes, {
+/** A patient's own list carries the queue's forecast, so the queue answers it. */
+const {mine: _mine, ...calendarRoutes} = bookingRoutes;
+
+const bookingEndpoints = implement(calendarRoutes, {
   book: {
     via: idIn('slots'),
     run: async ({scope, caller, params, body, language}) =>
@@ -42,7 +37,6 @@ const bookingEndpoints = implement(bookingRoutes, {
     current: byId(slotWithBooking),
     run: ({scope, caller, params, query}) => cancelInSlot(scope, caller, params.id, query.bookingId),
   },
-  mine: async ({scope, caller}) => bookingViews(scope, await bookingsOfDevice(scope, caller.deviceRef), caller.kind),
   list: async ({scope, query}) => bookingViews(scope, await standingBookings(scope, query.day)),
   untold: async ({scope}) => bookingViews(scope, await untoldBookings(scope)),
   told: {via: idIn('bookings'), run: ({scope, caller, params}) => markTold(scope, caller, params.id)},

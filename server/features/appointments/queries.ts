@@ -1,6 +1,6 @@
 import type {Expression, ExpressionBuilder, SqlBool} from 'kysely';
 import type {StaffBooking} from '../../../src/common/contract/bookings';
-import {instantOf, iso, MINUTE, type Day, type Instant} from '../../../src/common/domain/time';
+import {instantOf, iso, isoOrNull, MINUTE, type Day, type Instant} from '../../../src/common/domain/time';
 import type {Row, Tables} from '../../adapters/database/tables';
 import {cached} from '../../core/cached';
 import type {Patient, Staff} from '../../core/caller';
@@ -83,6 +83,8 @@ export const bookingView = (scope: Scope, row: BookingRow, viewer: Booker['kind'
   hasDevice: row.deviceRef !== null,
   wantsEarlier: row.wantsEarlier,
   ticketId: row.state === 'checked_in' && (viewer === 'staff' || row.ticketOnDevice) ? row.ticketId : null,
+  travelMinutes: row.travelMinutes,
+  excusedUntil: isoOrNull(row.excusedUntil),
   visited: row.ticketState === 'done',
   sequence: row.sequence,
   expiresAt: iso(row.expiresAt),
@@ -91,8 +93,8 @@ export const bookingView = (scope: Scope, row: BookingRow, viewer: Booker['kind'
 export const staffBooking = async (scope: Scope, id: string): Promise<StaffBooking> =>
   bookingView(scope, found(await findBooking(scope, id)));
 
-export const bookingViews = (scope: Scope, rows: BookingRow[], viewer?: Booker['kind']): {items: StaffBooking[]} => ({
-  items: rows.map(row => bookingView(scope, row, viewer)),
+export const bookingViews = (scope: Scope, rows: BookingRow[]): {items: StaffBooking[]} => ({
+  items: rows.map(row => bookingView(scope, row)),
 });
 
 export async function updateBooking(

@@ -3,7 +3,7 @@ import {setImmediate as letOthersRun} from 'node:timers/promises';
 import {bookingProblems} from '../../../src/common/contract/bookings';
 import type {Answer} from '../../../src/common/contract/route';
 import {slotProblems, type CalendarSlot, type slotRoutes} from '../../../src/common/contract/slots';
-import {endOf} from '../../../src/common/domain/booking';
+import {awaitedUntil, endOf} from '../../../src/common/domain/booking';
 import {LIMITS} from '../../../src/common/domain/limits';
 import {overlapping, planSeries, seriesSpan, type Series} from '../../../src/common/domain/series';
 import {DAY, dayOf, iso, wallTimeOf, type Day} from '../../../src/common/domain/time';
@@ -121,7 +121,7 @@ export async function changeSlot(
 export async function cancelDays(scope: Scope, days: QueueDays): Promise<Answer<typeof slotRoutes.cancelDays>> {
   await findQueue(scope, days.queueId);
   const standing = (await standingBookings(scope, days.from, days.until)).filter(
-    booking => booking.queueId === days.queueId && endOf(booking) > scope.now,
+    booking => booking.queueId === days.queueId && awaitedUntil(booking) > scope.now,
   );
   const arrived = standing.filter(({state}) => state === 'checked_in').map(({slotId}) => slotId);
   const span = spanOfDays(scope, days.from, days.until);

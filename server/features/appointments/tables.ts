@@ -40,6 +40,11 @@ declare module '../../adapters/database/tables' {
       offeredSlotId: string | null;
       remindAt: Instant | null;
       reminded: boolean;
+      travelMinutes: number | null;
+      /** When the leave-now alert fired; null again once it is withdrawn. */
+      alertedAt: Instant | null;
+      /** The latest time at which the patient was advised to come. */
+      excusedUntil: Instant | null;
       ticketId: string | null;
       ticketOnDevice: boolean;
       expiresAt: Instant;

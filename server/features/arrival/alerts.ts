@@ -11,6 +11,7 @@ import {editDay} from '../tickets/dayEdit';
 import type {QueueToday} from '../tickets/queueToday';
 import type {TicketRow} from '../tickets/rows';
 import {loadToday} from '../tickets/today';
+import {dueBookingUpdates, practicesAwaitingBookings, sendBookingUpdates} from './bookingAlerts';
 
 /** What a patient has not yet been told. */
 interface Update {
@@ -73,7 +74,8 @@ class Watch {
         .where('presence', '!=', 'here')
         .groupBy('practiceId')
         .execute();
-      for (const {practiceId} of rows) this.changed.add(practiceId);
+      const booked = await practicesAwaitingBookings(this.services.database.db, now);
+      for (const {practiceId} of [...rows, ...booked]) this.changed.add(practiceId);
       this.minute = Math.floor(now / MINUTE);
     }
     const practiceIds = [...this.changed];
@@ -93,6 +95,7 @@ export const leaveNowAlerts: Job = {
     await forEachPractice(services, 'leaveNowAlerts', await watchOf(services).takePractices(), async id => {
       // The write looks again under the practice's lock, so two processes fire one alert.
       if ((await store.read(id, dueUpdates)).length > 0) await store.write(id, sendUpdates);
+      if ((await store.read(id, dueBookingUpdates)).length > 0) await store.write(id, sendBookingUpdates);
     });
   },
 };

@@ -7,7 +7,7 @@ import {cached} from '../../core/cached';
 import {found} from '../../core/refusal';
 import type {Scope} from '../../core/scope';
 
-type Content = Pick<Card, 'text' | 'at' | 'preset' | 'minutes'>;
+type Content = Pick<Card, 'text' | 'at' | 'preset' | 'minutes' | 'bookingId'>;
 
 declare module '../../adapters/database/tables' {
   interface Tables {

@@ -95,9 +95,9 @@ export const DESCRIPTIONS: {[Table in DeviceTable]: Description<Row<Table>>} = {
     plain: ({kind}) => fact('card', kind),
     sealed: {
       content: content =>
-        parts<typeof content>({text: 'text', at: 'start', preset: 'preset', minutes: null})(content).map(one =>
-          one.name === 'preset' ? {...one, minutes: content.minutes} : one,
-        ),
+        parts<typeof content>({text: 'text', at: 'start', preset: 'preset', minutes: null, bookingId: null})(
+          content,
+        ).map(one => (one.name === 'preset' ? {...one, minutes: content.minutes} : one)),
     },
   },
   pushAddresses: {kind: 'push', sealed: {address: WITHHELD}},

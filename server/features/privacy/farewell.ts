@@ -31,7 +31,7 @@ export async function sayFarewell({db, enqueue, now}: Transaction, practiceId: s
     .selectFrom('bookings')
     .select('deviceRef')
     .where('practiceId', '=', practiceId)
-    .where('start', '>', now)
+    .where(eb => eb.or([eb('start', '>', now), eb('excusedUntil', '>', now)]))
     .execute();
   const withBooking = new Set(booked.map(row => row.deviceRef));
   const devices = new Set([...waiting, ...booked].flatMap(row => row.deviceRef ?? []));

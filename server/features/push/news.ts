@@ -49,7 +49,7 @@ export async function newsOfCall(scope: Scope, call: Call): Promise<News | undef
 function newsOfAdvice(scope: Scope, card: OpenCard, kind: AdviceKind): News {
   const {deviceRef, expiresAt, at, minutes} = card;
   const ticketId = card.refId ?? '';
-  const path = screen(scope, 'wait', ticketId);
+  const path = card.bookingId ? screen(scope, 'appointments') : screen(scope, 'wait', ticketId);
   const time = at && wallTimeOf(Date.parse(at), scope.practice.timeZone);
   return {
     ...aboutTurn(ticketId),

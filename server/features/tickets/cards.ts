@@ -1,6 +1,7 @@
 import {isActive} from '../../../src/common/domain/queue/states';
 import {isoOrNull} from '../../../src/common/domain/time';
 import {isAdvice} from '../../../src/common/domain/waitAdvice';
+import {readBookingAdviceCard} from '../arrival/bookingForecasts';
 import type {CardReader, OpenCard} from '../cards/cards';
 import {readAdviceCard} from './advice';
 import type {TicketRow} from './rows';
@@ -34,7 +35,7 @@ function isTrueOf(ticket: TicketRow, {type, kind, trigger}: OpenCard): boolean {
 
 /** A card about a ticket shows for as long as the ticket bears it out, and so also comes back after an undo. */
 export const readTicketCard: CardReader = async (scope, card) => {
-  if (isAdvice(card.kind)) return readAdviceCard(scope, card);
+  if (isAdvice(card.kind)) return (card.bookingId ? readBookingAdviceCard : readAdviceCard)(scope, card);
   const ticketId = ticketIdOf(card);
   if (!ticketId) return card;
   const today = await loadToday(scope);

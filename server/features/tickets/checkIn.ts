@@ -1,6 +1,8 @@
 import {randomUUID} from 'node:crypto';
 import {bookingProblems, checkInRoutes} from '../../../src/common/contract/bookings';
 import {ownCheckIn, staffMayCheckIn} from '../../../src/common/domain/booking';
+import {goesBeforeBooking, isExpected} from '../../../src/common/domain/forecast/bookings';
+import {placeBefore} from '../../../src/common/domain/queue/order';
 import {byId, idIn, implement} from '../../core/feature';
 import {Refusal} from '../../core/refusal';
 import type {Scope} from '../../core/scope';
@@ -8,7 +10,7 @@ import {bookingView, reachableBooking, staffBooking, type Booker} from '../appoi
 import type {BookingRow} from '../appointments/tables';
 import {linkTicket, releaseTicket} from '../appointments/ticketLink';
 import {refuseBlocked} from './blocks';
-import {editDay} from './dayEdit';
+import {editDay, type DayEdit} from './dayEdit';
 import {eraseTickets} from './endings';
 import {addTicket} from './join';
 import {activeTicketOf, loadToday} from './today';
@@ -22,6 +24,13 @@ async function refuseCheckIn(scope: Scope, caller: Booker, booking: BookingRow):
   if (caller.kind === 'patient') await refuseBlocked(scope, caller.deviceRef);
 }
 
+/** Whoever came when we told them to goes before later bookings, although those have checked in first. */
+function placeByBookedTime(edit: DayEdit, id: string, {queueId, start}: BookingRow): void {
+  const behind = edit.waitingIn(queueId).find(other => !goesBeforeBooking(other, start));
+  edit.note(id, {dueAt: null});
+  edit.place(placeBefore(edit.inQueue(queueId), id, behind?.id ?? null));
+}
+
 /**
  * Turns a booking into a ticket, whether or not the queue is open to newcomers.
  * A second check-in, as when patient and reception both press, changes nothing.
@@ -32,8 +41,8 @@ async function checkIn(scope: Scope, caller: Booker, booking: BookingRow): Promi
   const holdsTicket = activeTicketOf((await loadToday(scope)).tickets, booking.deviceRef) !== undefined;
   const ticket = {id: randomUUID(), deviceRef: holdsTicket ? null : booking.deviceRef};
   await linkTicket(scope, booking, ticket);
-  await editDay(scope, caller.kind, edit =>
-    addTicket(edit, {
+  await editDay(scope, caller.kind, async edit => {
+    await addTicket(edit, {
       ...ticket,
       queueId: booking.queueId,
       bookedFor: booking.start,
@@ -43,13 +52,18 @@ async function checkIn(scope: Scope, caller: Booker, booking: BookingRow): Promi
       birthDate: scope.open(booking, 'birthDate'),
       note: scope.open(booking, 'reason'),
       presence: caller.kind === 'staff' ? 'here' : 'home',
-    }),
-  );
+      travelMinutes: caller.kind === 'staff' ? null : booking.travelMinutes,
+    });
+    if (caller.kind === 'patient') edit.note(ticket.id, {alertedAt: booking.alertedAt});
+    if (booking.start <= scope.now && isExpected(booking, scope.now)) placeByBookedTime(edit, ticket.id, booking);
+  });
 }
 
 async function undoCheckIn(scope: Scope, booking: BookingRow): Promise<void> {
   if (booking.state !== 'checked_in') return;
   if (booking.ticketState !== 'waiting') throw new Refusal(bookingProblems.booking_begun);
+  // Removed, where erasing would leave it in the statistics as a patient who left.
+  await editDay(scope, 'staff', edit => edit.remove(booking.ticketId ?? ''));
   await releaseTicket(scope, booking);
 }
 

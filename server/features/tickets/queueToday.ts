@@ -88,10 +88,10 @@ export class QueueToday {
     return etaMinutes(ahead, this.visitMinutes, this.queue.doctors);
   }
 
-  get forecast(): QueueForecast {
+  get forecastInput(): ForecastInput {
     const {queue} = this;
     const {now, day, calendar, history, bookings, visits} = this.around;
-    return (this.knownForecast ??= forecastQueue({
+    return {
       now,
       dayStartsAt: queueDaySpan(day, calendar.timeZone).from,
       avgMinutes: queue.avgMinutes,
@@ -101,7 +101,11 @@ export class QueueToday {
       history,
       bookings,
       headlineMinutes: this.visitMinutes / queue.doctors,
-    }));
+    };
+  }
+
+  get forecast(): QueueForecast {
+    return (this.knownForecast ??= forecastQueue(this.forecastInput));
   }
 
   get opening(): Opening {

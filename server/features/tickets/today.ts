@@ -1,3 +1,4 @@
+import {dueForOthers} from '../../../src/common/domain/forecast/bookings';
 import {LOOK_AHEAD_DAYS, queueDaySpan, type Calendar} from '../../../src/common/domain/queue/opening';
 import {isActive} from '../../../src/common/domain/queue/states';
 import {addDays, queueDayOf, type Day} from '../../../src/common/domain/time';
@@ -69,7 +70,7 @@ async function workOutToday(scope: Scope): Promise<Today> {
         visits: visits.filter(({queueId}) => queueId === queue.id),
         lastRoomId: lastRooms.get(queue.id) ?? null,
         history: await historyOf(scope, queue.id, day),
-        bookings: bookings.filter(({queueId}) => queueId === queue.id).map(({start}) => start),
+        bookings: bookings.filter(({queueId}) => queueId === queue.id).map(booking => dueForOthers(booking, now)),
       }),
     );
   }

@@ -13,6 +13,7 @@ import {
   queryNumber,
   text,
   TextOrNull,
+  whole,
 } from './fields';
 import {problems} from './problems';
 import {route} from './route';
@@ -35,6 +36,10 @@ export const Booking = z.object({
   wantsEarlier: z.boolean(),
   /** The ticket that the check-in made. A patient gets it only if it is on their device. */
   ticketId: TextOrNull,
+  /** With these, the patient is told when to leave. */
+  travelMinutes: z.nullable(z.number()),
+  /** The latest time at which the patient was advised to come, because of a delay. Until then they are not late. */
+  excusedUntil: z.nullable(InstantText),
   /** Checked in, and the visit is over. */
   visited: z.boolean(),
   /** Rises with each move or cancellation, as in the calendar file. */
@@ -42,6 +47,22 @@ export const Booking = z.object({
   expiresAt: InstantText,
 });
 export type Booking = z.infer<typeof Booking>;
+
+export const OwnBooking = z.extend(Booking, {
+  /** On the day, for as long as the patient has not checked in and still can. */
+  forecast: z.nullable(
+    z.object({
+      /** The likely delay, in steps of 5 minutes. Null where the board gives nothing to go by. */
+      delayMinutes: z.nullable(z.number()),
+      /** `start`, or later where travel minutes were given and the delay is sure enough. */
+      comeAt: InstantText,
+      /** Null without travel minutes. Once the alert has fired, its time. */
+      leaveAt: z.nullable(InstantText),
+      alertedAt: z.nullable(InstantText),
+    }),
+  ),
+});
+export type OwnBooking = z.infer<typeof OwnBooking>;
 
 export const StaffBooking = z.extend(Booking, {
   birthDate: TextOrNull,
@@ -98,9 +119,9 @@ export const bookingRoutes = {
   mine: route({
     method: 'GET',
     path: '/practices/:code/bookings',
-    summary: "This device's bookings, earliest first",
+    summary: "This device's bookings, earliest first; today's with their delay and the time to leave",
     who: ['patient'],
-    answer: list(Booking),
+    answer: list(OwnBooking),
     live: true,
     whileSuspended: true,
   }),
@@ -130,10 +151,17 @@ export const bookingRoutes = {
   change: route({
     method: 'PATCH',
     path: '/bookings/:id',
-    summary: 'Moves a booking to a free slot in one step, or asks to hear of an earlier slot',
+    summary: 'Moves a booking to a free slot in one step, asks to hear of an earlier slot, or gives travel minutes',
     who: ['patient', 'staff'],
     /** With `fromSlotId`, it moves only from that slot. */
-    body: z.partial(z.object({slotId: Id, fromSlotId: Id, wantsEarlier: z.boolean()})),
+    body: z.partial(
+      z.object({
+        slotId: Id,
+        fromSlotId: Id,
+        wantsEarlier: z.boolean(),
+        travelMinutes: z.nullable(whole(0, LIMITS.travelMinutes)),
+      }),
+    ),
     shown: StaffBooking,
     answer: Booking,
     staffAnswer: StaffBooking,

@@ -37,6 +37,8 @@ export const Card = z.object({
   at: z.optional(InstantText),
   preset: z.optional(z.string()),
   minutes: z.optional(z.number()),
+  /** On `leave_now` and `leave_later` for a patient who has not checked in. */
+  bookingId: z.optional(z.string()),
 });
 export type Card = z.infer<typeof Card>;
 

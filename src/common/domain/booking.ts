@@ -17,8 +17,26 @@ export const CHECK_IN_MINUTES = 30;
 
 export const endOf = ({start, minutes}: Timed): Instant => start + minutes * MINUTE;
 
-export const isOver = ({start, minutes}: {start: string; minutes: number}, now: Instant): boolean =>
-  endOf({start: Date.parse(start), minutes}) <= now;
+/** A booking, with the latest time at which its patient was advised to come. */
+export interface Advised extends Timed {
+  excusedUntil?: Instant | null;
+}
+
+/** Nobody who follows our advice is late: they are due when they were told to come. */
+export const dueAtOf = ({start, excusedUntil}: Omit<Advised, 'minutes'>): Instant => excusedUntil ?? start;
+
+/** The end of the visit as it is now planned. Until then a cancellation is still news to the patient. */
+export const awaitedUntil = (booking: Advised): Instant => endOf({...booking, start: dueAtOf(booking)});
+
+/** From a booking as the API gives it. */
+export const timesOf = (booking: {start: string; minutes: number; excusedUntil?: string | null}): Advised => ({
+  start: Date.parse(booking.start),
+  minutes: booking.minutes,
+  excusedUntil: booking.excusedUntil ? Date.parse(booking.excusedUntil) : null,
+});
+
+export const isOver = (slot: Parameters<typeof timesOf>[0], now: Instant): boolean =>
+  awaitedUntil(timesOf(slot)) <= now;
 
 /** Patients may book slots that start from `from` and before `before`. The horizon's last day counts whole. */
 export function bookableSpan(rules: BookingRules, now: Instant): {from: Instant; before: Instant} {
@@ -29,8 +47,10 @@ export function bookableSpan(rules: BookingRules, now: Instant): {from: Instant;
 export const lastBookableDay = (rules: BookingRules, now: Instant): Day =>
   addDays(dayOf(now, rules.timeZone), rules.bookingHorizonDays);
 
-export const holdsMostBookings = (held: readonly {state: string; start: Instant}[], now: Instant): boolean =>
-  held.filter(({state, start}) => state !== 'cancelled' && start > now).length >= LIMITS.futureBookings;
+export const holdsMostBookings = (
+  held: readonly (Omit<Advised, 'minutes'> & {state: string})[],
+  now: Instant,
+): boolean => held.filter(each => each.state !== 'cancelled' && dueAtOf(each) > now).length >= LIMITS.futureBookings;
 
 export interface BookingState {
   state: 'booked' | 'checked_in' | 'cancelled';
@@ -65,12 +85,15 @@ export function bookingStateAt(
 }
 
 /** A ticket whose time has come goes next, so somebody who is very late has to ask at reception. */
-export function ownCheckIn(slot: Timed, now: Instant): 'early' | 'open' | 'late' {
+export const checkInCloses = (booking: Advised): Instant =>
+  Math.max(awaitedUntil(booking), dueAtOf(booking) + CHECK_IN_MINUTES * MINUTE);
+
+export function ownCheckIn(slot: Advised, now: Instant): 'early' | 'open' | 'late' {
   if (now < slot.start - CHECK_IN_MINUTES * MINUTE) return 'early';
-  return now > Math.max(endOf(slot), slot.start + CHECK_IN_MINUTES * MINUTE) ? 'late' : 'open';
+  return now > checkInCloses(slot) ? 'late' : 'open';
 }
 
-export const staffMayCheckIn = (slot: Timed, now: Instant, timeZone: string): boolean =>
+export const staffMayCheckIn = (slot: Advised, now: Instant, timeZone: string): boolean =>
   ownCheckIn(slot, now) === 'open' || queueDayOf(slot.start, timeZone) === queueDayOf(now, timeZone);
 
 /** 17:00 on the day before. Null for a booking made on the day itself, which has only just had its reminder. */

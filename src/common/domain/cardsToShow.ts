@@ -4,6 +4,7 @@ interface Card {
   kind: string;
   refId?: string;
   at?: string;
+  bookingId?: string;
 }
 
 interface Ticket {
@@ -13,7 +14,9 @@ interface Ticket {
   bookedFor?: string | null;
 }
 
-function isCurrent({type, kind, refId, at}: Card, ticket: Ticket | null): boolean {
+function isCurrent({type, kind, refId, at, bookingId}: Card, ticket: Ticket | null): boolean {
+  // The appointment gives its advice itself.
+  if (bookingId) return false;
   if (kind === 'leave_now')
     return ticket?.state === 'waiting' && ticket.presence === 'home' && (refId ?? ticket.id) === ticket.id;
   // A reminder without a date came with a ticket, and is over with that visit.

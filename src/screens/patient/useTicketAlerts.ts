@@ -20,6 +20,20 @@ function isNews(kind: string, at: string | null | undefined): boolean {
   return true;
 }
 
+function ring(kind: 'call' | 'message', sentence: string): void {
+  chime(kind);
+  vibrate();
+  announce(sentence, 'assertive');
+}
+
+/** The same alert for a booked patient, who has no ticket yet. */
+export function useLeaveAlert(alertedAt: string | null): void {
+  const sentence = useWords()('wait.advice.leaveNow');
+  useEffect(() => {
+    if (isNews('leave', alertedAt)) ring('message', sentence);
+  }, [alertedAt, sentence]);
+}
+
 interface Listeners {
   onCall: () => void;
   onTimeToLeave: () => void;
@@ -34,9 +48,7 @@ export function useTicketAlerts(ticket: CurrentTicket | null | undefined, {onCal
   const ahead = waiting?.ahead;
 
   const raise = useEffectEvent((kind: 'call' | 'message') => {
-    chime(kind);
-    vibrate();
-    announce(kind === 'call' ? callSentence(t, ticket?.roomName ?? null) : t('wait.advice.leaveNow'), 'assertive');
+    ring(kind, kind === 'call' ? callSentence(t, ticket?.roomName ?? null) : t('wait.advice.leaveNow'));
     (kind === 'call' ? onCall : onTimeToLeave)();
   });
   useEffect(() => {

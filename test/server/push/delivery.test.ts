@@ -116,6 +116,29 @@ test('the time to leave rings like a call, and the call then takes its place', a
   expect((await service.message('phone', 'called')).android.notification).toEqual(message.android.notification);
 });
 
+test('a booked patient is pushed a delay with the new time to leave, and then the alert', async () => {
+  const {service, server, admin, code, queueId, bookSlot} = await pushing();
+  const patient = server.patient();
+  await bookSlot(patient, '2027-02-02');
+  await server.drainOutbox();
+  await patient.put('/devices/me/push', {token: 'phone'}, {'accept-language': 'en'});
+  const [{id}] = (await admin.get('/bookings')).items;
+  await patient.patch(`/bookings/${id}`, {travelMinutes: 15});
+  server.clock.set('2027-02-02T07:30:00Z');
+  await admin.post(`/queues/${queueId}/pause`, {until: '2027-02-02T08:25:00Z'});
+  await server.catchUp();
+  const path = `/p/${code}/appointments`;
+  expect(await service.message('phone', 'notice')).toMatchObject({
+    data: {path},
+    notification: {body: 'No need to leave yet. Leave at about 09:07.'},
+  });
+
+  server.clock.set('2027-02-02T08:07:00Z');
+  await server.catchUp();
+  const {message} = await eventually(() => service.tries.find(one => one.message.data.kind === 'leave_now'));
+  expect(message.data).toEqual({type: 'reminder', kind: 'leave_now', path});
+});
+
 test('nobody is woken at 04:00 to hear that the day has ended', async () => {
   const {service, server, code, waitingPhone} = await pushing();
   const {patient} = await waitingPhone();

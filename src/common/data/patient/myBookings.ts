@@ -1,11 +1,11 @@
 import {useEffect} from 'react';
-import {bookingRoutes, type Booking} from '../../contract/bookings';
+import {bookingRoutes, type OwnBooking} from '../../contract/bookings';
 import {usePractice} from '../practice';
 import {useView, type View} from '../useView';
 import {changeKept} from './kept';
 
 /** This device's bookings in the practice. Their times are noted, so that none can vanish with the practice unsaid. */
-export function useMyBookings(): View<{items: Booking[]}> {
+export function useMyBookings(): View<{items: OwnBooking[]}> {
   const {code, timeZone} = usePractice();
   const view = useView('patient', bookingRoutes.mine, {params: {code}});
   // Another tab may have stored an older list.

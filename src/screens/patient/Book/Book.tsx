@@ -7,7 +7,7 @@ import {useMyBookings} from '../../../common/data/patient/myBookings';
 import {useFields} from '../../../common/data/useFields';
 import {useWords} from '../../../common/i18n';
 import type {PatientScreenProps} from '../../../common/routes';
-import {Cancelled} from '../MyAppointments/Cancelled';
+import {Cancelled} from '../shared/Cancelled';
 import {PatientScreen} from '../shared/PatientScreen';
 import {ChooseSlot, type SlotSearch} from './ChooseSlot';
 import {Confirmation} from './Confirmation';

@@ -11,6 +11,7 @@ import {Divider} from '../../../components/Divider';
 import {Notice} from '../../../components/Notice';
 import {Stack} from '../../../components/Stack';
 import {Text} from '../../../components/Text';
+import {Journey} from '../shared/Journey';
 import {CalendarButton, EarlierSwitch} from '../shared/BookingExtras';
 import {PatientScreen} from '../shared/PatientScreen';
 
@@ -41,6 +42,7 @@ export function Confirmation({booking, onShowMine, onDone}: Props): ReactElement
           <Text variant="label">{practice.name}</Text>
           <Text color="quiet">{practice.address ?? practice.city}</Text>
         </Stack>
+        {booking.state === 'booked' && <Journey booking={booking} />}
         <CalendarButton booking={booking} />
         <Divider />
         <EarlierSwitch booking={booking} />

@@ -1,10 +1,10 @@
 import type {ReactElement} from 'react';
-import {bookingRoutes, checkInRoutes, type Booking} from '../../../common/contract/bookings';
+import {bookingRoutes, checkInRoutes, type OwnBooking} from '../../../common/contract/bookings';
 import {useQueueName} from '../../../common/data/patient/bookings';
 import {useAction} from '../../../common/data/useAction';
 import {useOffline} from '../../../common/data/useOffline';
 import {useNow, useTimes} from '../../../common/data/useTimes';
-import {CHECK_IN_MINUTES, ownCheckIn} from '../../../common/domain/booking';
+import {CHECK_IN_MINUTES, dueAtOf, ownCheckIn, timesOf} from '../../../common/domain/booking';
 import {MINUTE, SECOND} from '../../../common/domain/time';
 import {useWords} from '../../../common/i18n';
 import {confirm} from '../../../common/overlays';
@@ -18,9 +18,10 @@ import {Stack} from '../../../components/Stack';
 import {Status} from '../../../components/Status';
 import {Text} from '../../../components/Text';
 import {CalendarButton, EarlierSwitch} from '../shared/BookingExtras';
+import {Journey} from '../shared/Journey';
 
 interface Props {
-  booking: Booking;
+  booking: OwnBooking;
   onMove: () => void;
   onTicket: (ticketId: string) => void;
   onCancelled: () => void;
@@ -31,9 +32,9 @@ function CheckIn({booking, now, onTicket}: Props & {now: number}): ReactElement 
   const times = useTimes();
   const offline = useOffline();
   const checkIn = useAction('patient', checkInRoutes.checkIn);
-  const {id, ticketId, minutes} = booking;
+  const {id, ticketId} = booking;
   const start = Date.parse(booking.start);
-  const phase = ownCheckIn({start, minutes}, now);
+  const phase = ownCheckIn(timesOf(booking), now);
 
   async function enterQueue(): Promise<void> {
     unlockSound();
@@ -88,7 +89,7 @@ export function Appointment(props: Props): ReactElement {
   const queueName = useQueueName()(booking.queueId);
   const cancel = useAction('patient', bookingRoutes.cancel);
   const when = times.dayAndTime(booking.start);
-  const ahead = Date.parse(booking.start) > now;
+  const ahead = dueAtOf(timesOf(booking)) > now;
 
   async function askAndCancel(): Promise<void> {
     const sure = await confirm({
@@ -108,6 +109,7 @@ export function Appointment(props: Props): ReactElement {
         <Text variant="label">{booking.name}</Text>
         {booking.reason && <Text color="quiet">{booking.reason}</Text>}
       </Stack>
+      {booking.state === 'booked' && (ahead || booking.forecast) && <Journey booking={booking} />}
       <CheckIn {...props} now={now} />
       {booking.state === 'booked' && (
         <>

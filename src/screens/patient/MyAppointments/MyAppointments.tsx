@@ -8,7 +8,7 @@ import {Empty} from '../../../components/Empty';
 import {Loaded} from '../../../components/Loaded';
 import {PatientScreen} from '../shared/PatientScreen';
 import {Appointment} from './Appointment';
-import {Cancelled} from './Cancelled';
+import {Cancelled} from '../shared/Cancelled';
 
 export default function MyAppointments({navigation, route}: PatientScreenProps<'MyAppointments'>): ReactElement {
   const {code} = route.params;

@@ -14,7 +14,7 @@ import {ListRow} from '../../../components/ListRow';
 import {useDialog} from '../../../components/overlays/useDialog';
 import {Section} from '../../../components/Section';
 import {PartySize} from '../shared/PartySize';
-import {TravelDialog} from './TravelDialog';
+import {TravelDialog} from '../shared/TravelDialog';
 
 export function Options({ticket, onChat}: {ticket: Ticket; onChat?: () => void}): ReactElement {
   const t = useWords();
@@ -71,7 +71,7 @@ export function Options({ticket, onChat}: {ticket: Ticket; onChat?: () => void})
           />
         </View>
       </List>
-      {askingTravel && <TravelDialog ticket={ticket} onClose={close} />}
+      {askingTravel && <TravelDialog minutes={travelMinutes} change={change} onClose={close} />}
     </Section>
   );
 }

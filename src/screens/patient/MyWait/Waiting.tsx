@@ -10,7 +10,7 @@ import {PatientCards} from '../shared/PatientCards';
 import {Advice} from './Advice';
 import {Leave} from './Leave';
 import {Options} from './Options';
-import {RingNotice} from './RingNotice';
+import {RingNotice} from '../shared/RingNotice';
 import {Whereabouts} from './Whereabouts';
 
 export function Waiting({ticket, onChat}: {ticket: Ticket; onChat?: () => void}): ReactElement {

@@ -6,14 +6,32 @@ import {MINUTE} from '../../../common/domain/time';
 import {useWords} from '../../../common/i18n';
 import {List} from '../../../components/List';
 import {ListRow} from '../../../components/ListRow';
+import {BookingForecast} from '../shared/BookingForecast';
 import {useWhen} from '../shared/useWhen';
+
+/** Stands above the queues, whose waits would otherwise read as the patient's own. */
+export function TodaysAppointments({onOpen}: {onOpen: () => void}): ReactElement | null {
+  const t = useWords();
+  const rows = useMyBookings().data?.items.flatMap(({id, start, forecast}) =>
+    forecast ? (
+      <ListRow key={id} title={t('home.nextAppointment')} onPress={onOpen}>
+        <BookingForecast {...{start, forecast}} />
+      </ListRow>
+    ) : (
+      []
+    ),
+  );
+  return rows?.length ? <List>{rows}</List> : null;
+}
 
 export function NextAppointment({onOpen}: {onOpen: () => void}): ReactElement | null {
   const t = useWords();
   const when = useWhen();
   const now = useNow(MINUTE);
-  const next = useMyBookings().data?.items.find(booking => booking.state === 'booked' && !isOver(booking, now));
-  if (!next) return null;
+  const next = useMyBookings().data?.items.find(
+    each => each.state === 'booked' && (each.forecast || !isOver(each, now)),
+  );
+  if (!next || next.forecast) return null;
   return (
     <List>
       <ListRow icon="calendar" title={t('home.nextAppointment')} detail={when(next.start)} onPress={onOpen} />

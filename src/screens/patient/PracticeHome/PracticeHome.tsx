@@ -16,7 +16,7 @@ import {Correspondence} from './Correspondence';
 import {PatientCards} from '../shared/PatientCards';
 import {PatientLanguage} from '../shared/PatientLanguage';
 import {MyTicket} from '../shared/MyTicket';
-import {NextAppointment} from './NextAppointment';
+import {NextAppointment, TodaysAppointments} from './NextAppointment';
 import {Queues} from './Queues';
 
 const SERVICES = [
@@ -35,6 +35,7 @@ export default function PracticeHome({navigation}: PatientScreenProps<'PracticeH
   const closed = !ticket && !practice.queues.some(queue => queue.open);
   // What stands under Join comes a frame later, so that it never holds Join up.
   const withRest = useDeferredValue(true, false);
+  const showAppointments = (): void => navigation.navigate('MyAppointments', {code});
 
   return (
     <PatientScreen
@@ -51,6 +52,7 @@ export default function PracticeHome({navigation}: PatientScreenProps<'PracticeH
       >
         {practice.phone && <PhoneLink small number={practice.phone} />}
       </PracticeHeader>
+      {withRest && <TodaysAppointments onOpen={showAppointments} />}
       {ticket ? (
         <MyTicket ticket={ticket} onOpen={() => navigation.navigate('MyWait', {code, ticketId: ticket.id})} />
       ) : (
@@ -59,7 +61,7 @@ export default function PracticeHome({navigation}: PatientScreenProps<'PracticeH
       {closed && <EmergencyNotice practice={practice} />}
       {withRest && (
         <>
-          <NextAppointment onOpen={() => navigation.navigate('MyAppointments', {code})} />
+          <NextAppointment onOpen={showAppointments} />
           <Correspondence />
           <PatientCards ticket={ticket} />
           <Section title={t('home.services')}>

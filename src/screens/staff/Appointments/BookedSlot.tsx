@@ -4,7 +4,7 @@ import {slotRoutes, type CalendarSlot} from '../../../common/contract/slots';
 import {act, useAction} from '../../../common/data/useAction';
 import {useOffline} from '../../../common/data/useOffline';
 import {useTimes} from '../../../common/data/useTimes';
-import {staffMayCheckIn} from '../../../common/domain/booking';
+import {staffMayCheckIn, timesOf} from '../../../common/domain/booking';
 import {useStaffWords} from '../../../common/i18n';
 import {confirm, toast, toastWithUndo} from '../../../common/overlays';
 import {SlotSummary} from '../../../components/booking/SlotSummary';
@@ -30,7 +30,7 @@ export interface SlotProps {
 
 function Patient({booking}: {booking: StaffBooking}): ReactElement {
   const t = useStaffWords();
-  const {date} = useTimes();
+  const {date, time} = useTimes();
   return (
     <Stack gap="xs">
       {booking.birthDate && <Text>{t('appointments.born', {date: date(booking.birthDate)})}</Text>}
@@ -42,6 +42,9 @@ function Patient({booking}: {booking: StaffBooking}): ReactElement {
           icon={booking.hasDevice ? 'smartphone' : 'phone'}
           label={t(booking.hasDevice ? 'appointments.inApp' : 'appointments.byPhone')}
         />
+        {booking.state === 'booked' && booking.excusedUntil && (
+          <Status tone="info" icon="clock" label={t('appointments.toldOfDelay', {time: time(booking.excusedUntil)})} />
+        )}
         {booking.wantsEarlier && <Status icon="fast-forward" label={t('appointments.wantsEarlier')} />}
       </Row>
     </Stack>
@@ -61,7 +64,7 @@ export function BookedSlot({
   const offline = useOffline();
   const checkIn = useAction('staff', checkInRoutes.checkIn);
   const actOn = useActOnBooking();
-  const {id, name, state, start, hasDevice, minutes} = booking;
+  const {id, name, state, start, hasDevice} = booking;
   const waiting = state === 'booked';
 
   async function cancel(withSlot: boolean): Promise<void> {
@@ -95,7 +98,7 @@ export function BookedSlot({
 
   const actions = waiting && (
     <>
-      {staffMayCheckIn({start: Date.parse(slot.start), minutes}, calendar.now, times.timeZone) && (
+      {staffMayCheckIn(timesOf(booking), calendar.now, times.timeZone) && (
         <Button
           icon="log-in"
           label={t('appointments.checkIn')}

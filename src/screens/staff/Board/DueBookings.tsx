@@ -7,6 +7,7 @@ import {makeStyles} from '../../../common/theme';
 import {Button} from '../../../components/Button';
 import {IconButton} from '../../../components/IconButton';
 import {Row} from '../../../components/Row';
+import {Status} from '../../../components/Status';
 import {Text} from '../../../components/Text';
 import {usePending} from './deskState';
 import {checkIn} from './queueActions';
@@ -38,11 +39,21 @@ export function DueBookings({bookings, narrow, offline}: Props): ReactElement | 
         const busy = pending.includes(booking.id);
         return (
           <Row key={booking.id} wrap={!narrow} gap="xs" style={styles.booking}>
-            <Text numberOfLines={narrow ? 1 : 2} style={styles.words}>
-              <Text variant="small" bold color="info">{`${time(booking.start)}\u2002`}</Text>
-              {booking.name}
-              {!narrow && booking.reason ? <Text color="quiet">{` ·\u00A0${booking.reason}`}</Text> : null}
-            </Text>
+            <View style={styles.words}>
+              <Text numberOfLines={narrow ? 1 : 2}>
+                <Text variant="small" bold color="info">{`${time(booking.start)}\u2002`}</Text>
+                {booking.name}
+                {!narrow && booking.reason ? <Text color="quiet">{` ·\u00A0${booking.reason}`}</Text> : null}
+              </Text>
+              {booking.excusedUntil && (
+                <Status
+                  plain
+                  tone="info"
+                  icon="clock"
+                  label={t('appointments.toldOfDelay', {time: time(booking.excusedUntil)})}
+                />
+              )}
+            </View>
             {narrow ? (
               <IconButton icon={busy ? 'loader' : 'user-check'} color="brand" label={label} {...common} />
             ) : (

@@ -55,11 +55,11 @@ export async function toggleRoom({id, name, status}: Room): Promise<void> {
   if ((await send(next)).ok) remember(say(`board.did.${next}`, {room: name}), () => send(status));
 }
 
-export const checkIn = ({id, name, slotId}: StaffBooking): Promise<void> =>
+export const checkIn = ({id, name, slotId, start}: StaffBooking): Promise<void> =>
   whilePending(id, async () => {
-    const outcome = await ask(checkInRoutes.checkIn, {params: {id}});
+    const outcome = await ask(checkInRoutes.checkIn, {params: {id}, shown: {start}});
     if (outcome.ok)
       remember(say('board.did.checkIn', {who: name}), () =>
-        act('staff', checkInRoutes.undo, {params: {id}, shown: {slotId}}),
+        act('staff', checkInRoutes.undo, {params: {id}, shown: {slotId, ticketId: outcome.answer.ticketId}}),
       );
   });

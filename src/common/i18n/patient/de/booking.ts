@@ -64,6 +64,13 @@ export const booking: Words<typeof english> = {
   showWait: 'Meine Wartezeit anzeigen',
   calledByName:
     'Dieses Gerät hatte schon einen Platz in der Warteschlange. Die Praxis ruft diesen Termin deshalb mit Namen auf.',
+  running: {
+    late: 'Ihr Termin um {{time}} verspätet sich um etwa {{minutes}} Minuten.',
+    onTime: 'Ihr Termin um {{time}} ist voraussichtlich pünktlich.',
+    unknown: 'Für Ihren Termin um {{time}} ist keine Verspätung bekannt.',
+    excused: 'Die Praxis weiß, dass Sie später kommen dürfen. Ihr Platz bleibt erhalten.',
+    why: 'Am Termintag sagen wir Ihnen, wann Sie losmüssen, auch bei Verspätung.',
+  },
   problems: {
     slot_taken: 'Termin soeben vergeben',
     slot_not_bookable: 'Diese Zeit ist nicht mehr buchbar. Wählen Sie eine andere.',

@@ -60,6 +60,13 @@ export const booking = {
   visited: 'This visit is over',
   showWait: 'See my wait',
   calledByName: 'This device already had a place in the queue, so the practice will call this appointment by name.',
+  running: {
+    late: 'Your {{time}} is running about {{minutes}} minutes late.',
+    onTime: 'Your {{time}} is running on time.',
+    unknown: 'No delay is known for your {{time}}.',
+    excused: 'The practice knows that you may come later. You keep your turn.',
+    why: 'On the day we tell you when to leave, also if the doctor runs late.',
+  },
   problems: {
     slot_taken: 'Slot just taken',
     slot_not_bookable: 'This time can no longer be booked. Choose another.',

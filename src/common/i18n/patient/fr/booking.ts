@@ -64,6 +64,13 @@ export const booking: Words<typeof english> = {
   showWait: 'Voir mon attente',
   calledByName:
     'Cet appareil avait déjà une place dans la file : le cabinet appellera donc ce rendez-vous par son nom.',
+  running: {
+    late: 'Votre rendez-vous de {{time}} a environ {{minutes}} minutes de retard.',
+    onTime: 'Votre rendez-vous de {{time}} devrait être à l’heure.',
+    unknown: 'Aucun retard connu pour votre rendez-vous de {{time}}.',
+    excused: 'Le cabinet sait que vous pouvez venir plus tard. Vous gardez votre tour.',
+    why: 'Le jour même, nous vous disons quand partir, même en cas de retard.',
+  },
   problems: {
     slot_taken: 'Cet horaire vient d’être pris',
     slot_not_bookable: 'Cet horaire ne peut plus être réservé. Choisissez-en un autre.',

@@ -64,6 +64,13 @@ export const booking: Words<typeof english> = {
   showWait: 'Vedi la mia attesa',
   calledByName:
     'Questo dispositivo aveva già un posto in coda, perciò lo studio chiamerà questo appuntamento per nome.',
+  running: {
+    late: 'Il Suo appuntamento delle {{time}} ha circa {{minutes}} minuti di ritardo.',
+    onTime: 'Il Suo appuntamento delle {{time}} dovrebbe essere puntuale.',
+    unknown: 'Nessun ritardo noto per il Suo appuntamento delle {{time}}.',
+    excused: 'Lo studio sa che può arrivare più tardi. Mantiene il Suo turno.',
+    why: 'Il giorno stesso Le diciamo quando partire, anche in caso di ritardo.',
+  },
   problems: {
     slot_taken: 'Orario appena prenotato da altri',
     slot_not_bookable: 'Questo orario non è più prenotabile. Ne scelga un altro.',

@@ -63,6 +63,13 @@ export const booking: Words<typeof english> = {
   visited: 'Bu ziyaret sona erdi',
   showWait: 'Bekleme süremi gör',
   calledByName: 'Bu cihazın sırada zaten bir yeri vardı; bu randevu için adınızla çağrılacaksınız.',
+  running: {
+    late: '{{time}} randevunuz yaklaşık {{minutes}} dakika gecikiyor.',
+    onTime: '{{time}} randevunuzun zamanında olması bekleniyor.',
+    unknown: '{{time}} randevunuz için bilinen bir gecikme yok.',
+    excused: 'Muayenehane daha geç gelebileceğinizi biliyor. Sıranız korunur.',
+    why: 'Randevu günü, gecikme olsa da ne zaman yola çıkacağınızı söyleriz.',
+  },
   problems: {
     slot_taken: 'Bu saat az önce doldu',
     slot_not_bookable: 'Bu saat artık alınamıyor. Başka bir saat seçin.',

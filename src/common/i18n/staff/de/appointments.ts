@@ -49,6 +49,7 @@ export const appointments: Words<typeof english> = {
   born: 'Geboren am {{date}}',
   inApp: 'In der App gebucht',
   byPhone: 'Von der Praxis gebucht',
+  toldOfDelay: 'Über Verspätung informiert, kommt bis {{time}}',
   wantsEarlier: 'Käme gern früher',
   checkIn: 'Einchecken',
   checkedIn: '{{name}} ist in der Warteschlange',

@@ -46,6 +46,7 @@ export const appointments = {
   born: 'Born {{date}}',
   inApp: 'Booked in the app',
   byPhone: 'Booked by the practice',
+  toldOfDelay: 'Told of the delay, due by {{time}}',
   wantsEarlier: 'Would come earlier',
   checkIn: 'Check in',
   checkedIn: '{{name}} is in the queue',

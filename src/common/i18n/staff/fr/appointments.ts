@@ -49,6 +49,7 @@ export const appointments: Words<typeof english> = {
   born: 'Date de naissance : {{date}}',
   inApp: 'Réservé dans l’app',
   byPhone: 'Réservé par le cabinet',
+  toldOfDelay: 'Retard signalé, arrivée d’ici {{time}}',
   wantsEarlier: 'Viendrait plus tôt',
   checkIn: 'Enregistrer l’arrivée',
   checkedIn: '{{name}} est dans la file',

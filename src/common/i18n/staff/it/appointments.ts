@@ -49,6 +49,7 @@ export const appointments: Words<typeof english> = {
   born: 'Data di nascita: {{date}}',
   inApp: 'Prenotato nell’app',
   byPhone: 'Prenotato dallo studio',
+  toldOfDelay: 'Ritardo comunicato, arriva entro le {{time}}',
   wantsEarlier: 'Verrebbe prima',
   checkIn: 'Fai il check-in',
   checkedIn: '{{name}} è in coda',

@@ -1,19 +1,25 @@
 import type {ReactElement} from 'react';
-import {PatientChanges, type Ticket} from '../../../common/contract/tickets';
-import {useTicketChange} from '../../../common/data/patient/myTicket';
+import {PatientChanges} from '../../../common/contract/tickets';
+import type {Outcome} from '../../../common/data/useAction';
 import {useFields} from '../../../common/data/useFields';
 import {useOffline} from '../../../common/data/useOffline';
 import {readNumber} from '../../../common/domain/typed';
 import {useWords} from '../../../common/i18n';
 import {Button} from '../../../components/Button';
 import {Dialog} from '../../../components/overlays/Dialog';
-import {TravelField} from '../shared/TravelField';
+import {TravelField} from './TravelField';
 
-export function TravelDialog({ticket, onClose}: {ticket: Ticket; onClose: () => void}): ReactElement {
+interface Props {
+  minutes: number | null;
+  /** Saves them on a ticket or a booking. */
+  change: {busy: boolean; run: (body: {travelMinutes?: number | null}) => Promise<Outcome<unknown>>};
+  onClose: () => void;
+}
+
+export function TravelDialog({minutes, change, onClose}: Props): ReactElement {
   const t = useWords();
   const offline = useOffline();
-  const change = useTicketChange(ticket.id);
-  const fields = useFields(PatientChanges, {travelMinutes: String(ticket.travelMinutes ?? '')}, typed => ({
+  const fields = useFields(PatientChanges, {travelMinutes: String(minutes ?? '')}, typed => ({
     travelMinutes: readNumber(typed.travelMinutes) ?? null,
   }));
   const save = (): void => void fields.submit(change.run).then(outcome => outcome?.ok && onClose());

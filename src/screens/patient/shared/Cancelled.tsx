@@ -7,7 +7,7 @@ import {SlotSummary} from '../../../components/booking/SlotSummary';
 import {Button} from '../../../components/Button';
 import {Card} from '../../../components/Card';
 import {Notice} from '../../../components/Notice';
-import {CalendarButton} from '../shared/BookingExtras';
+import {CalendarButton} from './BookingExtras';
 
 interface Props {
   booking: Booking;

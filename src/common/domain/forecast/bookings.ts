@@ -1,0 +1,133 @@
+// The delay of bookings that are not checked in. They join the queue's forecast as if they were, so both share one model.
+import {dueAtOf} from '../booking';
+import {alertStep} from '../leaveAlert';
+import {MINUTE, type Instant} from '../time';
+import {forecastQueue} from './forecast';
+import type {Forecast, ForecastInput, ForecastTicket} from './types';
+
+/** Nobody is told to come later unless the turn is nearly sure to be at least this late. */
+const SURE_DELAY = 5 * MINUTE;
+/** An appointment is a promise, so its patient gets a little more room than a walk-in does. */
+const MARGIN = 3 * MINUTE;
+/** Further ahead of the usual time to leave, a delay may well melt away. */
+export const ADVICE_AHEAD = 60 * MINUTE;
+/** A desk that has been silent for this long, or for three visits, may just not be using the board. */
+const SILENT_MINUTES = 45;
+/** How long after it was due a patient is still counted on. */
+const GRACE = 10 * MINUTE;
+const DELAY_STEP_MINUTES = 5;
+
+/** What has been said to a booked patient. */
+export interface Told {
+  /** When the leave-now alert fired; null again once it is withdrawn. */
+  alertedAt: Instant | null;
+  /** The latest time at which they were ever advised to come; null while that is their booked time. */
+  excusedUntil: Instant | null;
+}
+
+export interface AwaitedBooking extends Told {
+  id: string;
+  start: Instant;
+  travelMinutes: number | null;
+}
+
+export interface BookingForecast {
+  /** The likely delay, in steps of 5 minutes. Null where the board gives nothing to go by. */
+  delayMinutes: number | null;
+  /** The booked time, or later where the delay is sure enough. */
+  comeAt: Instant;
+  /** The time to leave as things stand. Null without travel minutes. */
+  departAt: Instant | null;
+}
+
+const asTicket = ({id, start}: AwaitedBooking, now: Instant): ForecastTicket => ({
+  ...{id, state: 'waiting', persons: 1, urgent: false, bookedFor: start, createdAt: now},
+  ...{roomId: null, calledAt: null, doneAt: null, endedByCall: false},
+  ...{presence: 'home', travelMinutes: 0, alertedAt: null, setOffAt: null, arrivedAt: null},
+});
+
+/** Whether a waiting ticket stays in front of a booking whose time has come. */
+export const goesBeforeBooking = (
+  {urgent, bookedFor}: Pick<ForecastTicket, 'urgent' | 'bookedFor'>,
+  start: Instant,
+): boolean => urgent || (bookedFor !== null && bookedFor <= start);
+
+/** False once a patient has missed their time, or the one that they were advised. */
+export const isExpected = (booking: AwaitedBooking, now: Instant): boolean =>
+  now <= dueAtOf(booking) + (booking.excusedUntil ? GRACE : 0);
+
+/** For the forecast of those who wait: a patient whom we keep at home is due, but has not missed their time. */
+export const dueForOthers = (booking: AwaitedBooking, now: Instant): Instant =>
+  Math.max(booking.start, Math.min(dueAtOf(booking), now - (now % MINUTE)));
+
+function turnsOf(input: ForecastInput, bookings: readonly AwaitedBooking[]): Map<string, Forecast> {
+  const line = input.tickets.filter(({state}) => state === 'waiting');
+  for (const booking of bookings) {
+    const place = booking.start <= input.now ? line.findIndex(each => !goesBeforeBooking(each, booking.start)) : -1;
+    line.splice(place < 0 ? line.length : place, 0, asTicket(booking, input.now));
+  }
+  // Those whose time has already come stay in front of bookings that fall due later.
+  for (const [place, ticket] of line.entries()) {
+    if (!goesBeforeBooking(ticket, input.now)) break;
+    line[place] = {...ticket, bookedFor: input.now + 1};
+  }
+  const tickets = [...input.tickets.filter(({state}) => state !== 'waiting'), ...line];
+  return forecastQueue({...input, tickets, bookings: []}).tickets;
+}
+
+function isBoardInUse({now, tickets, blocked, avgMinutes}: ForecastInput): boolean {
+  const since = now - Math.max(SILENT_MINUTES, 3 * avgMinutes) * MINUTE;
+  return (
+    tickets.some(({createdAt, calledAt, doneAt}) => Math.max(createdAt, calledAt ?? 0, doneAt ?? 0) > since) ||
+    blocked.some(({kind, until}) => kind === 'pause' && until > since)
+  );
+}
+
+/** `sure` is the time before which a call is unlikely. */
+function adviceFor(
+  {start, travelMinutes, excusedUntil}: AwaitedBooking,
+  sure: Instant,
+  now: Instant,
+): Omit<BookingForecast, 'delayMinutes'> {
+  if (travelMinutes === null) return {comeAt: start, departAt: null};
+  const travel = travelMinutes * MINUTE;
+  const isNews = sure >= start + SURE_DELAY && sure - travel > now && start - travel <= now + ADVICE_AHEAD;
+  // Whoever has been told follows the forecast from then on, so that the advice does not flap at the threshold.
+  const comeAt = isNews || excusedUntil !== null ? Math.max(start, sure) : start;
+  return {comeAt, departAt: comeAt - travel};
+}
+
+/** `bookings` are the queue's bookings of the day that are not checked in, earliest first. */
+export function forecastBookings(
+  input: ForecastInput,
+  bookings: readonly AwaitedBooking[],
+): Map<string, BookingForecast> {
+  const {now} = input;
+  // Someone who has missed their time must not keep others at home.
+  const expected = bookings.filter(booking => isExpected(booking, now));
+  const inUse = bookings.length > 0 && isBoardInUse(input);
+  const turns = inUse ? turnsOf(input, expected) : undefined;
+  const turnsOfAll = inUse && expected.length < bookings.length ? turnsOf(input, bookings) : undefined;
+  return new Map(
+    bookings.map(booking => {
+      const {id, start} = booking;
+      const turn = turns?.get(id) ?? turnsOfAll?.get(id);
+      const steps = turn && Math.round(Math.max(0, turn.likely - start) / MINUTE / DELAY_STEP_MINUTES);
+      const delayMinutes = steps === undefined ? null : steps * DELAY_STEP_MINUTES;
+      const sure = turn?.departAt ? turn.departAt - MARGIN : start;
+      return [id, {delayMinutes, ...adviceFor(booking, sure, now)}];
+    }),
+  );
+}
+
+/** What the patient has been told once this forecast has reached them. The alert follows a walk-in's rule. */
+export function toldAfter(
+  booking: AwaitedBooking,
+  {comeAt, departAt}: Omit<BookingForecast, 'delayMinutes'>,
+  now: Instant,
+): Told {
+  const step = alertStep(booking.alertedAt !== null, departAt, now);
+  const alertedAt = step ? (step === 'fire' ? now : null) : booking.alertedAt;
+  const isAdvisedLater = comeAt > booking.start && (alertedAt === null || step === 'fire');
+  return {alertedAt, excusedUntil: isAdvisedLater ? Math.max(comeAt, dueAtOf(booking)) : booking.excusedUntil};
+}

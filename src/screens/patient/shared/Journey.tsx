@@ -1,0 +1,54 @@
+import type {ReactElement} from 'react';
+import {bookingRoutes, type OwnBooking} from '../../../common/contract/bookings';
+import {useAction} from '../../../common/data/useAction';
+import {useWords} from '../../../common/i18n';
+import {Button} from '../../../components/Button';
+import {Card} from '../../../components/Card';
+import {useDialog} from '../../../components/overlays/useDialog';
+import {Stack} from '../../../components/Stack';
+import {Text} from '../../../components/Text';
+import {RingNotice} from './RingNotice';
+import {TravelDialog} from './TravelDialog';
+import {BookingForecast} from './BookingForecast';
+
+/** The travel time, which can be given from the day of booking, and on the day itself when to leave. */
+export function Journey({booking}: {booking: Omit<OwnBooking, 'forecast'> & Partial<OwnBooking>}): ReactElement {
+  const {id, start, travelMinutes, excusedUntil, forecast} = booking;
+  const t = useWords();
+  const change = useAction('patient', bookingRoutes.change);
+  const dialog = useDialog<true>();
+  const isGiven = typeof travelMinutes === 'number';
+  return (
+    <Stack gap="s">
+      {forecast && (
+        <Card tinted gap="xs">
+          <BookingForecast {...{start, forecast}} />
+          {excusedUntil && (
+            <Text variant="small" color="quiet">
+              {t('booking.running.excused')}
+            </Text>
+          )}
+        </Card>
+      )}
+      <Button
+        variant="secondary"
+        icon="navigation"
+        label={isGiven ? t('wait.travel.change', {minutes: travelMinutes}) : t('wait.travel.add')}
+        onPress={() => dialog.open(true)}
+      />
+      {!isGiven && (
+        <Text variant="small" color="quiet">
+          {t('booking.running.why')}
+        </Text>
+      )}
+      {isGiven && forecast && !forecast.alertedAt && <RingNotice />}
+      {dialog.subject && (
+        <TravelDialog
+          minutes={travelMinutes}
+          change={{busy: change.busy, run: body => change.run({params: {id}, body})}}
+          onClose={dialog.close}
+        />
+      )}
+    </Stack>
+  );
+}
