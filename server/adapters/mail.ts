@@ -1,7 +1,9 @@
 import {unescape} from 'node:querystring';
 import type {Transporter} from 'nodemailer';
+import type {MailState} from '../../src/common/contract/accounts';
 import {SECOND} from '../../src/common/domain/time';
 import {isLoopback, type Config} from '../config';
+import type {Log} from '../core/log';
 
 export interface Mail {
   to: string;
@@ -47,4 +49,26 @@ export function createMailer({smtpUrl, mailFrom}: Config): Mailer {
     send: async mail => void (await (await connect(smtpUrl)).sendMail({...mail, from: mailFrom})),
     verify: async () => void (await (await connect(smtpUrl)).verify()),
   };
+}
+
+/** SMTP's 5xx is final. A refused login is not about this mail, and the operator can mend it. */
+function isRefusal(error: unknown): boolean {
+  const {code, responseCode} = error as {code?: string; responseCode?: number};
+  return responseCode === undefined ? code === 'EENVELOPE' : responseCode >= 500 && code !== 'EAUTH';
+}
+
+/** For a consumer of the outbox: notes what became of the mail, and throws only where another try may help. */
+export async function deliverMail(
+  {mailer, log}: {mailer: Mailer; log: Log},
+  mail: Mail,
+  note: (state: MailState) => Promise<unknown>,
+): Promise<void> {
+  try {
+    await mailer.send(mail);
+  } catch (err) {
+    await note(isRefusal(err) ? 'refused' : 'delayed');
+    if (isRefusal(err)) return log.warn({task: 'mail', err}, 'the mail server refused a mail');
+    throw err;
+  }
+  await note('sent');
 }

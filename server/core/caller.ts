@@ -19,6 +19,8 @@ interface SignedIn {
 /** Signed in, but working in no practice. */
 export interface Account extends SignedIn {
   kind: 'account';
+  /** The token's practice, of which the account is no longer a member. */
+  lostPracticeId?: string;
 }
 
 export interface Staff extends SignedIn {

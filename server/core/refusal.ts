@@ -1,4 +1,5 @@
 import {commonProblems, type FieldProblem, type Problem, type ProblemBody} from '../../src/common/contract/problems';
+import {SECOND, type Instant} from '../../src/common/domain/time';
 
 /** Thrown to answer with one of the contract's problems. It rolls the transaction back. */
 export class Refusal extends Error {
@@ -13,6 +14,9 @@ export class Refusal extends Error {
 }
 
 export const notFound = (): Refusal => new Refusal(commonProblems.not_found);
+
+export const tooManyUntil = (until: Instant, now: Instant): Refusal =>
+  new Refusal(commonProblems.too_many_requests, {details: {retryAfter: Math.ceil((until - now) / SECOND)}});
 
 export function invalidInput(fields: Record<string, FieldProblem>): Refusal {
   const causes = Object.entries(fields)

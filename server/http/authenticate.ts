@@ -1,4 +1,4 @@
-import {accountRoutes} from '../../src/common/contract/accounts';
+import {accountProblems, accountRoutes} from '../../src/common/contract/accounts';
 import {commonProblems} from '../../src/common/contract/problems';
 import type {Route, Who} from '../../src/common/contract/route';
 import {secondFactorProblems, secondFactorRoutes} from '../../src/common/contract/secondFactor';
@@ -41,7 +41,10 @@ async function holderOf(db: Db, now: Instant, claims: Claims, route: Route): Pro
     .selectFrom('sessions')
     .innerJoin('accounts', 'accounts.id', 'sessions.accountId')
     .leftJoin('members', join =>
-      join.onRef('members.accountId', '=', 'accounts.id').on('members.practiceId', '=', claims.practiceId ?? ''),
+      join
+        .onRef('members.accountId', '=', 'accounts.id')
+        .on('members.joined', '=', true)
+        .on('members.practiceId', '=', claims.practiceId ?? ''),
     )
     .leftJoin('practices', 'practices.id', 'members.practiceId')
     .leftJoin('secondFactors', 'secondFactors.id', 'accounts.id')
@@ -61,8 +64,8 @@ async function holderOf(db: Db, now: Instant, claims: Claims, route: Route): Pro
     throw new Refusal(secondFactorProblems.second_factor_required);
   }
   if (practiceId && role) return {kind: 'staff', accountId, email, sessionId: claims.sid, practiceId, role};
-  if (claims.practiceId && needsPractice) throw unauthorized();
-  return {kind: 'account', accountId, email, sessionId: claims.sid};
+  if (claims.practiceId && needsPractice) throw new Refusal(accountProblems.membership_ended);
+  return {kind: 'account', accountId, email, sessionId: claims.sid, lostPracticeId: claims.practiceId ?? undefined};
 }
 
 function isOneOf(caller: Caller, who: Who): boolean {

@@ -4,8 +4,7 @@ import {DAY, MINUTE, type Instant} from '../../src/common/domain/time';
 import {isLoopback} from '../config';
 import {countUse} from '../core/counters';
 import type {AnyRequest} from '../core/feature';
-import {found, Refusal} from '../core/refusal';
-import {tooManyUntil} from './limits';
+import {found, Refusal, tooManyUntil} from '../core/refusal';
 
 const MISSES = {most: 100, window: 10 * MINUTE};
 

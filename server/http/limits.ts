@@ -2,16 +2,15 @@ import {accountRoutes} from '../../src/common/contract/accounts';
 import {bookingRoutes} from '../../src/common/contract/bookings';
 import {memberRoutes} from '../../src/common/contract/members';
 import {practiceRoutes} from '../../src/common/contract/practices';
-import {commonProblems} from '../../src/common/contract/problems';
 import type {Route} from '../../src/common/contract/route';
 import {ticketRoutes} from '../../src/common/contract/tickets';
-import {DAY, HOUR, MINUTE, SECOND, type Instant} from '../../src/common/domain/time';
+import {DAY, HOUR, MINUTE} from '../../src/common/domain/time';
 import {isLoopback} from '../config';
 import type {Caller} from '../core/caller';
 import {countUse} from '../core/counters';
 import type {AnyRequest} from '../core/feature';
 import type {KeyPlace} from '../core/idempotency';
-import {Refusal} from '../core/refusal';
+import {tooManyUntil} from '../core/refusal';
 
 interface Limit {
   name: string;
@@ -41,6 +40,8 @@ const LIMITS: Limit[] = [
   {name: 'codes', route: accountRoutes.requestCode, by: ['anyone'], per: 'address', most: 60, window: HOUR},
   {name: 'invitations', route: memberRoutes.invite, by: ['staff'], per: 'account', most: 50, window: DAY},
   {name: 'invitations', route: memberRoutes.invite, by: ['staff'], per: 'address', most: 100, window: DAY},
+  {name: 'invitations', route: memberRoutes.inviteAgain, by: ['staff'], per: 'account', most: 50, window: DAY},
+  {name: 'invitations', route: memberRoutes.inviteAgain, by: ['staff'], per: 'address', most: 100, window: DAY},
   {name: 'practices', route: practiceRoutes.create, by: ['account', 'staff'], per: 'address', most: 20, window: DAY},
 ];
 
@@ -51,9 +52,6 @@ function subjectOf({per}: Limit, {caller, address, body}: AnyRequest, practiceId
   if (per === 'address and email') return `${address} ${(body as {email: string}).email}`;
   return !isLoopback(address) && (per === 'address' ? address : `${address} ${practiceId}`);
 }
-
-export const tooManyUntil = (until: Instant, now: Instant): Refusal =>
-  new Refusal(commonProblems.too_many_requests, {details: {retryAfter: Math.ceil((until - now) / SECOND)}});
 
 /** Counts a write that is about to be committed, and refuses it past a limit. */
 export async function enforceLimits({db, now, practiceId}: KeyPlace, route: Route, request: AnyRequest): Promise<void> {

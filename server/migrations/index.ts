@@ -18,6 +18,7 @@ import {visits} from './110-visits';
 import {booked} from './115-booked';
 import {advice} from './120-advice';
 import {desk} from './125-desk';
+import {signIn} from './135-sign-in';
 import type {Step} from './storedData';
 
 /** Run in the order of their names. */
@@ -42,5 +43,6 @@ export const STEPS: Record<string, Step> = {
   '115-booked': booked,
   '120-advice': advice,
   '125-desk': desk,
+  '135-sign-in': signIn,
   // A later release adds its steps here, and never changes one that was released.
 };

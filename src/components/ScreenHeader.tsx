@@ -14,6 +14,8 @@ export interface HeaderProps {
   /** The page's one first-level heading. Leave it out only where the content brings its own. */
   title?: string;
   subtitle?: string;
+  /** In a staff screen's bar: after the title, or under it where there is no room. */
+  besideTitle?: ReactNode;
   onBack?: () => void;
   /** Where Back does not return to the screen before. */
   backLabel?: string;
@@ -35,7 +37,7 @@ function Title({title, small}: {title?: string; small?: boolean}): ReactElement 
 }
 
 /** One line, in the same place on every staff screen; also above a patient's chat, which needs the room. */
-export function HeaderBar({title, subtitle, onBack, actions}: HeaderProps): ReactElement | null {
+export function HeaderBar({title, subtitle, besideTitle, onBack, actions}: HeaderProps): ReactElement | null {
   const t = useWords();
   const styles = useStyles();
   const forPatient = useTheme().density === 'patient';
@@ -57,8 +59,9 @@ export function HeaderBar({title, subtitle, onBack, actions}: HeaderProps): Reac
             style={styles.backIcon}
           />
         )}
-        <View style={styles.titleInBar}>
+        <View style={[styles.titleInBar, Boolean(besideTitle) && styles.titleAndMore]}>
           <Title title={title} small={forPatient} />
+          {besideTitle}
           {forPatient && below}
         </View>
         {actions ? <Row wrap>{actions}</Row> : null}
@@ -110,6 +113,7 @@ export function PageHeader(props: HeaderProps): ReactElement | null {
 const useStyles = makeStyles(({size, space, radius}) => ({
   bar: {minHeight: size.control, alignContent: 'center'},
   titleInBar: {flexGrow: 1, flexShrink: 1, flexBasis: 140, minWidth: 0},
+  titleAndMore: {flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: space.m},
   back: {
     minHeight: size.small,
     maxWidth: '100%',

@@ -55,7 +55,7 @@ test('signing out reaches every tab, and leaves a TV of the same browser paired'
   await pairTv(tv, admin);
 
   // The server never hears of it, so only the browser can tell the other tab.
-  await desk.route('/auth/sign-out', route => route.abort());
+  await desk.route('/auth/signed-out', route => route.abort());
   await button(desk, 'Sign out').click();
   await expect(button(desk, 'Send code')).toBeVisible();
   await tv.reload();

@@ -1,6 +1,6 @@
 import {expect, test} from 'vitest';
 import {endpoints} from '../../server/app';
-import {MINUTE} from '../../src/common/domain/time';
+import {HOUR, MINUTE} from '../../src/common/domain/time';
 import {STEP, totpAt, turnOnSecondFactor} from '../support/authenticator';
 import {clientOf, type Client} from '../support/client';
 import {secondServer, testServer} from '../support/onBothDatabases';
@@ -127,4 +127,33 @@ test('an admin with a second factor can require one: others are out, sockets too
   await staff.get('/rooms');
   await staff.delete('/account/second-factor');
   expect((await staff.request('GET', '/rooms')).body.code).toBe('second_factor_required');
+});
+
+test('two devices that set it up get one key, until that has been left alone for 12 hours', async () => {
+  const server = await testServer();
+  const {admin} = await server.createPractice();
+  const phone = await server.signIn(admin.email);
+  const stale = await admin.post('/account/second-factor');
+  server.clock.advance(12 * HOUR);
+  const made = await admin.post('/account/second-factor');
+  expect(made.secret).not.toBe(stale.secret);
+  expect(await phone.post('/account/second-factor')).toEqual(made);
+  await admin.post('/account/second-factor/confirm', {code: totpAt(made.secret, server.clock.now())});
+  expect(await prove(phone, totpAt(made.secret, server.clock.now() + STEP))).toBe(204);
+});
+
+test('a proof whose answer got lost is right again for its retry, and for nobody else', async () => {
+  const {server, signIn, nextCode, recoveryCodes} = await protectedAdmin();
+  const [session, other] = [await signIn(), await signIn()];
+  for (const code of [nextCode(), recoveryCodes[0]]) {
+    const send = async (client: Client, attempt: string) =>
+      (await client.request('POST', '/auth/second-factor', {code, attempt})).status;
+    expect([await send(session, 'one'), await send(session, 'one')]).toEqual([204, 204]);
+    expect([await send(session, 'two'), await send(other, 'one')]).toEqual([422, 422]);
+  }
+  expect((await session.get('/account/second-factor')).recoveryCodesLeft).toBe(9);
+
+  server.clock.advance(5 * MINUTE);
+  await session.post('/auth/second-factor', {code: recoveryCodes[0], attempt: 'one'});
+  expect((await session.request('DELETE', '/account/second-factor')).body.code).toBe('second_factor_stale');
 });

@@ -147,3 +147,79 @@ test('sessions are listed, and ending one reaches its open socket on another ser
   await admin.post('/auth/sign-out');
   expect((await admin.request('GET', '/account')).status).toBe(401);
 });
+
+test('a sign-in whose answer got lost gives its retry the same session, and the code alone nothing', async () => {
+  const server = await testServer();
+  const {admin} = await server.createPractice();
+  await server.nobody.post('/auth/code', {email: admin.email});
+  const code = await server.mailbox.takeCode(admin.email);
+  const verify = (more: object) => server.nobody.request('POST', '/auth/verify', {email: admin.email, code, ...more});
+
+  const answers = await Promise.all([verify({attempt: 'one'}), verify({attempt: 'one'})]);
+  expect(answers.map(({status}) => status)).toEqual([200, 200]);
+  expect(answers[1].body).toEqual(answers[0].body);
+  expect((await admin.get('/account/sessions')).items).toHaveLength(2);
+  expect((await admin.get('/audit')).items.filter(({action}) => action === 'signed_in')).toHaveLength(2);
+
+  for (const other of [{}, {attempt: 'two'}, {attempt: 'one', code: otherThan(code)}, {attempt: 'one', email}])
+    expect((await verify(other)).status).toBe(401);
+  server.clock.advance(10 * MINUTE);
+  expect((await verify({attempt: 'one'})).status).toBe(401);
+});
+
+test('retries neither replace the mailed code nor use up its tries', async () => {
+  const server = await testServer();
+  for (let tried = 0; tried < 3; tried++) await server.nobody.post('/auth/code', {email, attempt: 'asked'});
+  await server.drainOutbox();
+  expect(server.mailbox.triesTo(email)).toBe(1);
+
+  const code = await server.mailbox.takeCode(email);
+  const verify = async (typed: string) =>
+    (await server.nobody.request('POST', '/auth/verify', {email, code: typed, attempt: 'one'})).status;
+  for (let tried = 0; tried < 8; tried++) expect(await verify(otherThan(code))).toBe(401);
+  expect(await verify(code)).toBe(200);
+});
+
+test('different guesses count, whatever attempt they name', async () => {
+  const server = await testServer();
+  await server.nobody.post('/auth/code', {email});
+  const code = await server.mailbox.takeCode(email);
+  const verify = async (typed: string) =>
+    (await server.nobody.request('POST', '/auth/verify', {email, code: typed, attempt: 'one'})).status;
+  for (const guess of '12345') await verify(guess);
+  expect(await verify(code)).toBe(401);
+});
+
+test("a code's mail is known as sent, delayed or refused, and a refused one is not tried again", async () => {
+  const server = await testServer();
+  const states = {sent: undefined, delayed: 451, refused: 550};
+  const stateOf = async (attempt: string) => (await server.nobody.get(`/auth/code/${attempt}`)).mail;
+  for (const [attempt, answer] of Object.entries(states)) {
+    server.mailbox.refusing.set(`${attempt}@praxis.example`, answer);
+    const asked = await server.nobody.request('POST', '/auth/code', {email: `${attempt}@praxis.example`, attempt});
+    expect(asked.status).toBe(204);
+    await server.drainOutbox();
+    expect(await stateOf(attempt)).toBe(attempt);
+  }
+
+  server.mailbox.refusing.clear();
+  server.clock.advance(6 * MINUTE);
+  await server.drainOutbox();
+  expect([await stateOf('delayed'), await stateOf('refused')]).toEqual(['sent', 'refused']);
+  expect(server.mailbox.triesTo('refused@praxis.example')).toBe(1);
+  expect(server.log.join()).not.toContain('refused@');
+  server.clock.advance(4 * MINUTE);
+  expect([await stateOf('sent'), await stateOf('never-asked')]).toEqual([null, null]);
+});
+
+test('a sign-out that is reported later ends that session and no other', async () => {
+  const server = await testServer();
+  const {admin} = await server.createPractice();
+  const laptop = await server.signIn(admin.email);
+  const report = async (session: unknown) =>
+    (await server.nobody.request('POST', '/auth/signed-out', {session})).status;
+  const {sid} = decodeJwt(laptop.token);
+  expect(await Promise.all([report(sid), report(sid), report('unknown')])).toEqual([204, 204, 204]);
+  expect((await laptop.request('GET', '/account')).status).toBe(401);
+  expect((await admin.get('/audit')).items.filter(({action}) => action === 'signed_out')).toHaveLength(1);
+});

@@ -1,5 +1,5 @@
 import {expect, test} from 'vitest';
-import {DAY} from '../../src/common/domain/time';
+import {DAY, HOUR} from '../../src/common/domain/time';
 import {clientOf} from '../support/client';
 import {secondServer, testServer} from '../support/onBothDatabases';
 import {tablesHolding} from '../support/rows';
@@ -132,4 +132,100 @@ test('deleting a practice removes every row and its key, tells sockets, and spar
   await server.drainOutbox();
   expect(await tablesHolding(server, `"practiceId":"${id}"`)).toEqual([]);
   expect(await tablesHolding(server, wrappedKey)).toEqual([]);
+});
+
+test('an invitation shows what became of its mail, and can be sent again', async () => {
+  const server = await testServer();
+  const {admin} = await server.createPractice();
+  const email = 'mia@praxis.example';
+  const team = await admin.watch('members');
+  const shows = (state: string) => team.until(({items}) => items[1]?.invitation.state === state);
+  server.mailbox.refusing.set(email, 550);
+  const {id, invitation} = await admin.post('/members', {email});
+  expect(invitation.state).toBe('sending');
+  await shows('refused');
+  server.clock.advance(HOUR);
+  await server.drainOutbox();
+  expect(server.mailbox.triesTo(email)).toBe(1);
+
+  server.mailbox.refusing.set(email, 451);
+  await admin.post(`/members/${id}/invitation`);
+  await shows('delayed');
+  await server.drainOutbox();
+  server.mailbox.refusing.clear();
+  await admin.post(`/members/${id}/invitation`);
+  await shows('sent');
+  server.clock.advance(HOUR);
+  await server.drainOutbox();
+  expect(server.mailbox.unread.filter(({to}) => to === email)).toHaveLength(1);
+
+  await server.signIn(email);
+  expect((await admin.get('/members')).items[1].invitation).toBeNull();
+  expect((await admin.request('POST', `/members/${id}/invitation`)).body.code).toBe('already_joined');
+});
+
+test('an invitation that cannot be mailed for a day has failed, and any runs out after 14 days', async () => {
+  const server = await testServer();
+  const {admin, id: practiceId} = await server.createPractice();
+  const email = 'mia@praxis.example';
+  server.mailbox.refusing.set(email, 451);
+  const {id} = await admin.post('/members', {email});
+  await server.drainOutbox();
+  async function stateAfter(time: number) {
+    server.clock.advance(time);
+    return (await admin.get('/members')).items[1].invitation.state;
+  }
+  expect([await stateAfter(0), await stateAfter(DAY), await stateAfter(12 * DAY), await stateAfter(DAY)]).toEqual([
+    'delayed',
+    'failed',
+    'failed',
+    'expired',
+  ]);
+
+  server.mailbox.refusing.clear();
+  const mia = await server.signIn(email);
+  expect(await mia.get('/account')).toMatchObject({practiceId: null, practices: []});
+  expect((await mia.request('POST', '/auth/switch', {practiceId})).status).toBe(404);
+  await admin.post(`/members/${id}/invitation`);
+  await mia.post('/auth/switch', {practiceId});
+});
+
+test('a removed colleague learns why, and keeps the session and their other practice', async () => {
+  const server = await testServer();
+  const {admin, addStaff} = await server.createPractice();
+  const staff = await addStaff();
+  const {practice: south} = await staff.post('/practices', {name: 'Praxis Süd', country: 'AT', city: 'Graz'});
+  await admin.delete(`/members/${staff.memberId}`);
+
+  expect(await staff.request('GET', '/rooms')).toMatchObject({status: 401, body: {code: 'membership_ended'}});
+  expect(await staff.get('/account')).toMatchObject({
+    lost: {name: 'Praxis Nord', reason: 'removed'},
+    practices: [{id: south.id}],
+  });
+  const {token} = await staff.post('/auth/switch', {practiceId: south.id});
+  expect(await clientOf(server.url, {token}).get('/account')).toMatchObject({role: 'admin', lost: null});
+
+  // A new invitation has to be taken up: the old token does not slip in on it.
+  await admin.post('/members', {email: staff.email});
+  expect((await staff.request('GET', '/rooms')).status).toBe(401);
+  expect((await staff.get('/account')).lost).toBeNull();
+});
+
+test('the team of a deleted practice is told for 30 days, also at a later sign-in', async () => {
+  const server = await testServer();
+  const {admin, code, addStaff} = await server.createPractice();
+  const staff = await addStaff();
+  await admin.delete(`/practice?code=${code}`);
+  const lost = {name: 'Praxis Nord', reason: 'deleted'};
+  expect((await staff.get('/account')).lost).toEqual(lost);
+  expect(await tablesHolding(server, 'Praxis Nord')).toEqual([]);
+
+  await staff.post('/auth/sign-out');
+  await admin.delete('/account');
+  await server.catchUp();
+  expect(await tablesHolding(server, staff.email)).toEqual([]);
+  const lostOf = async ({email}) => (await (await server.signIn(email)).get('/account')).lost;
+  expect([await lostOf(staff), await lostOf(admin)]).toEqual([lost, null]);
+  server.clock.advance(30 * DAY);
+  expect(await lostOf(staff)).toBeNull();
 });

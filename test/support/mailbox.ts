@@ -6,6 +6,9 @@ import {eventually} from './eventually';
 export async function startMailbox() {
   const unread: {to: string; subject: string; text: string}[] = [];
   const logins: [user: string, password: string][] = [];
+  /** Addresses that are answered with this SMTP code. */
+  const refusing = new Map<string, number>();
+  const tries: string[] = [];
   const smtp = new SMTPServer({
     authOptional: true,
     disableReverseLookup: true,
@@ -14,6 +17,11 @@ export async function startMailbox() {
     onAuth({username, password}, _session, done) {
       logins.push([username, password]);
       done(null, {user: username});
+    },
+    onRcptTo({address}, _session, done) {
+      tries.push(address);
+      const responseCode = refusing.get(address);
+      done(responseCode ? Object.assign(new Error('Not taken'), {responseCode}) : undefined);
     },
     onData(stream, session, done) {
       simpleParser(stream).then(({subject, text}) => {
@@ -35,6 +43,8 @@ export async function startMailbox() {
     url: `smtp://127.0.0.1:${smtp.server.address().port}`,
     unread,
     logins,
+    refusing,
+    triesTo: (to: string) => tries.filter(one => one === to).length,
     take,
     takeCode: async (to: string) => /\b\d{8}\b/.exec((await take(to, /\b\d{8}\b/)).text)[0],
     close: () => new Promise(resolve => smtp.close(resolve)),

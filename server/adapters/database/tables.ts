@@ -1,5 +1,5 @@
 import type {Generated, JSONColumnType, Kysely, Selectable} from 'kysely';
-import type {Role} from '../../../src/common/contract/accounts';
+import type {MailState, Role} from '../../../src/common/contract/accounts';
 import type {ClosedDays} from '../../../src/common/contract/practices';
 import type {Country} from '../../../src/common/domain/countries';
 import type {Instant} from '../../../src/common/domain/time';
@@ -46,10 +46,23 @@ export interface Tables {
     device: string | null;
     /** When it last proved the account's second factor. */
     secondFactorAt: Instant | null;
+    /** Keyed hashes of the attempts that began it and last proved it, by which a retry is known. */
+    signInRef: string | null;
+    proofRef: string | null;
     createdAt: Instant;
     expiresAt: Instant;
   };
-  members: {id: string; practiceId: string; accountId: string; role: Role; joined: boolean; createdAt: Instant};
+  members: {
+    id: string;
+    practiceId: string;
+    accountId: string;
+    role: Role;
+    joined: boolean;
+    /** When the latest invitation was asked for, if not at `createdAt`, and what became of its mail. */
+    invitedAt: Instant | null;
+    mail: MailState | null;
+    createdAt: Instant;
+  };
   displays: {id: string; practiceId: string; name: string; createdAt: Instant};
   idempotencyKeys: {
     id: string;

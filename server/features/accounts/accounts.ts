@@ -1,8 +1,10 @@
 import {randomUUID} from 'node:crypto';
+import type {ExpressionBuilder, Expression, SqlBool} from 'kysely';
 import type {Account} from '../../../src/common/contract/accounts';
+import {INVITATION_DAYS} from '../../../src/common/contract/members';
 import {commonProblems} from '../../../src/common/contract/problems';
-import type {Instant} from '../../../src/common/domain/time';
-import type {Db, Row} from '../../adapters/database/tables';
+import {DAY, type Instant} from '../../../src/common/domain/time';
+import type {Db, Row, Tables} from '../../adapters/database/tables';
 import {Refusal} from '../../core/refusal';
 import type {Scope} from '../../core/scope';
 import type {Transaction} from '../../core/store';
@@ -27,12 +29,22 @@ export function lockAccount(db: Db, accountId: string): Promise<Row<'accounts'>>
     .executeTakeFirstOrThrow(() => new Refusal(commonProblems.unauthorized));
 }
 
-export function practicesOf(db: Db, accountId: string): Promise<Account['practices']> {
+/** A member who has joined, or whose invitation has not run out. */
+export const mayEnter =
+  (now: Instant) =>
+  (eb: ExpressionBuilder<Tables, 'members'>): Expression<SqlBool> =>
+    eb.or([
+      eb('members.joined', '=', true),
+      eb(eb.fn.coalesce('members.invitedAt', 'members.createdAt'), '>', now - INVITATION_DAYS * DAY),
+    ]);
+
+export function practicesOf(db: Db, now: Instant, accountId: string): Promise<Account['practices']> {
   return db
     .selectFrom('members')
     .innerJoin('practices', 'practices.id', 'members.practiceId')
     .select(['practices.id', 'practices.name', 'members.role'])
     .where('members.accountId', '=', accountId)
+    .where(mayEnter(now))
     .orderBy('members.createdAt')
     .orderBy('practices.id')
     .execute();

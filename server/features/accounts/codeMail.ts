@@ -1,5 +1,6 @@
 import type {StaffLanguage} from '../../../src/common/domain/languages';
 import {unexpired} from '../../adapters/database/unexpired';
+import {deliverMail} from '../../adapters/mail';
 import {consumer, type Consumer} from '../../core/feature';
 import type {Services} from '../../core/services';
 
@@ -26,7 +27,7 @@ const WORDS: Record<StaffLanguage, {subject: string; lead: string; rest: string}
   },
 };
 
-export const codeMail = ({database, keys, mailer, clock}: Services): Consumer =>
+export const codeMail = ({database, keys, mailer, log, clock}: Services): Consumer =>
   consumer({
     name: 'code-mail',
     events: ['code_requested'],
@@ -40,6 +41,8 @@ export const codeMail = ({database, keys, mailer, clock}: Services): Consumer =>
       if (!row) return;
       const {email, code, language} = keys.open(row, 'letter');
       const {subject, lead, rest} = WORDS[language];
-      await mailer.send({to: email, subject, text: `${lead}\n\n${code}\n\n${rest}`});
+      await deliverMail({mailer, log}, {to: email, subject, text: `${lead}\n\n${code}\n\n${rest}`}, mail =>
+        database.write(db => db.updateTable('signInCodes').set({mail}).where('id', '=', codeId).execute()),
+      );
     },
   });

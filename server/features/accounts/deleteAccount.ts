@@ -3,12 +3,14 @@ import {HOUR} from '../../../src/common/domain/time';
 import type {Db} from '../../adapters/database/tables';
 import type {Job} from '../../core/feature';
 import {Refusal} from '../../core/refusal';
+import type {Services} from '../../core/services';
 import type {Transaction} from '../../core/store';
 import {record} from '../audit/log';
 import {hasAdminWithout, listMembers} from '../members/members';
 import {inEachPractice, lockAccount} from './accounts';
+import {forgetLosses} from './lostPractices';
 
-export async function deleteAccount(transaction: Transaction, accountId: string): Promise<void> {
+export async function deleteAccount({keys}: Services, transaction: Transaction, accountId: string): Promise<void> {
   const {email} = await lockAccount(transaction.db, accountId);
   await inEachPractice(transaction, accountId, async (scope, member) => {
     if (!hasAdminWithout(await listMembers(scope), member.id)) {
@@ -17,6 +19,7 @@ export async function deleteAccount(transaction: Transaction, accountId: string)
     await scope.delete('members').where('id', '=', member.id).execute();
     if (member.joined) await record(scope, {actor: email, action: 'account_deleted'});
   });
+  await forgetLosses(keys, transaction.db, email);
   await transaction.db.deleteFrom('accounts').where('id', '=', accountId).execute();
 }
 

@@ -1,56 +1,70 @@
-import {accountProblems, accountRoutes} from '../../../src/common/contract/accounts';
+import {accountProblems, accountRoutes, type Account} from '../../../src/common/contract/accounts';
+import {signOutRoutes} from '../../../src/common/contract/signOut';
 import {staffLanguageFor} from '../../../src/common/domain/languages';
+import type {CallerFor} from '../../core/caller';
 import {implement, type Feature} from '../../core/feature';
-import {Refusal} from '../../core/refusal';
+import {notFound, Refusal} from '../../core/refusal';
+import type {Services} from '../../core/services';
 import {isSignUpOpen} from '../practices/signUp';
 import {practicesOf} from './accounts';
 import {codeMail} from './codeMail';
 import {deleteAccount, forgetUnusedAccounts} from './deleteAccount';
-import {endOtherSessions, endSession, enterPractice, listSessions, startSession} from './sessions';
-import {issueCode, redeemCode} from './signInCodes';
+import {latestLoss} from './lostPractices';
+import {endOtherSessions, endReportedSession, endSession, enterPractice, listSessions} from './sessions';
+import {signIn} from './signIn';
+import {issueCode, mailStateOf} from './signInCodes';
+
+async function accountView(services: Services, caller: CallerFor['account']): Promise<Account> {
+  const {db} = services.database;
+  const practices = await practicesOf(db, services.clock(), caller.accountId);
+  const account = {email: caller.email, practices, canCreatePractice: await isSignUpOpen(db)};
+  if (caller.kind === 'staff') return {...account, practiceId: caller.practiceId, role: caller.role, lost: null};
+  const isBack = practices.some(({id}) => id === caller.lostPracticeId);
+  const isTold = caller.lostPracticeId ? !isBack : practices.length === 0;
+  const lost = isTold ? await latestLoss(services, caller.email, caller.lostPracticeId) : null;
+  return {...account, practiceId: null, role: null, lost};
+}
 
 export const accounts: Feature = {
   consumers: services => [codeMail(services)],
   jobs: [forgetUnusedAccounts],
-  endpoints: implement(accountRoutes, {
-    requestCode: {
-      unscoped: ({services, transaction, body: {email}, address, language}) =>
-        transaction(within => issueCode(services, within, {email, address}, staffLanguageFor(language))),
-    },
-    verify: {
-      async unscoped({services, body, address}) {
-        const token = await services.store.transaction(async within =>
-          (await redeemCode(services, within, {email: body.email, address}, body.code))
-            ? startSession(services, within, body)
-            : null,
-        );
-        if (!token) throw new Refusal(accountProblems.wrong_code);
-        return {token};
+  endpoints: implement(
+    {...accountRoutes, ...signOutRoutes},
+    {
+      requestCode: {
+        unscoped: ({services, transaction, body: {email, attempt}, address, language}) =>
+          transaction(within => issueCode(services, within, {email, address}, staffLanguageFor(language), attempt)),
       },
+      codeMail: {unscoped: async ({services, params}) => ({mail: await mailStateOf(services, params.attempt)})},
+      verify: {
+        async unscoped({services, body, address}) {
+          const token = await services.store.transaction(within => signIn(services, within, {...body, address}));
+          if (!token) throw new Refusal(accountProblems.wrong_code);
+          return {token};
+        },
+      },
+      switchPractice: {
+        unscoped: ({services, transaction, caller, body}) =>
+          transaction(async within => ({token: await enterPractice(services, within, caller, body.practiceId)})),
+      },
+      signOut: {
+        unscoped: ({transaction, caller}) =>
+          transaction(async within => void (await endSession(within, caller.accountId, caller.sessionId))),
+      },
+      report: {unscoped: ({transaction, body}) => transaction(within => endReportedSession(within, body.session))},
+      me: {unscoped: ({services, caller}) => accountView(services, caller)},
+      delete: {
+        unscoped: ({services, transaction, caller}) =>
+          transaction(within => deleteAccount(services, within, caller.accountId)),
+      },
+      sessions: {unscoped: async ({services, caller}) => ({items: await listSessions(services, caller)})},
+      endSession: {
+        unscoped: ({transaction, caller, params}) =>
+          transaction(async within => {
+            if (!(await endSession(within, caller.accountId, params.id))) throw notFound();
+          }),
+      },
+      endOtherSessions: {unscoped: ({transaction, caller}) => transaction(within => endOtherSessions(within, caller))},
     },
-    switchPractice: {
-      unscoped: ({services, transaction, caller, body}) =>
-        transaction(async within => ({token: await enterPractice(services, within, caller, body.practiceId)})),
-    },
-    signOut: {
-      unscoped: ({transaction, caller}) =>
-        transaction(within => endSession(within, caller.accountId, caller.sessionId)),
-    },
-    me: {
-      unscoped: async ({services: {database}, caller}) => ({
-        practiceId: null,
-        role: null,
-        ...caller,
-        practices: await practicesOf(database.db, caller.accountId),
-        canCreatePractice: await isSignUpOpen(database.db),
-      }),
-    },
-    delete: {unscoped: ({transaction, caller}) => transaction(within => deleteAccount(within, caller.accountId))},
-    sessions: {unscoped: async ({services, caller}) => ({items: await listSessions(services, caller)})},
-    endSession: {
-      unscoped: ({transaction, caller, params}) =>
-        transaction(within => endSession(within, caller.accountId, params.id)),
-    },
-    endOtherSessions: {unscoped: ({transaction, caller}) => transaction(within => endOtherSessions(within, caller))},
-  }),
+  ),
 };

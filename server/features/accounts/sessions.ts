@@ -2,21 +2,28 @@ import {randomUUID} from 'node:crypto';
 import type {Session} from '../../../src/common/contract/accounts';
 import {DAY, HOUR, iso} from '../../../src/common/domain/time';
 import {unexpired} from '../../adapters/database/unexpired';
-import {found, notFound} from '../../core/refusal';
+import {found} from '../../core/refusal';
 import type {Services} from '../../core/services';
 import type {Transaction} from '../../core/store';
 import {record} from '../audit/log';
-import {accountFor, lockAccount, practicesOf, tellPractices} from './accounts';
+import {accountFor, lockAccount, mayEnter, practicesOf, tellPractices} from './accounts';
 
 export interface SignedIn {
   accountId: string;
   sessionId: string;
 }
 
+export interface NewSession {
+  email: string;
+  trusted?: boolean;
+  device?: string;
+  signInRef: string | null;
+}
+
 /** A token for one of the account's practices, which its next sign-in will pick too. */
 export async function enterPractice(
   services: Services,
-  {db, inPractice}: Transaction,
+  {db, now, inPractice}: Transaction,
   {accountId, sessionId}: SignedIn,
   practiceId: string,
 ): Promise<string> {
@@ -27,6 +34,7 @@ export async function enterPractice(
       .selectAll()
       .where('accountId', '=', accountId)
       .where('practiceId', '=', practiceId)
+      .where(mayEnter(now))
       .executeTakeFirst(),
   );
   const session = await db.selectFrom('sessions').select('device').where('id', '=', sessionId).executeTakeFirst();
@@ -38,30 +46,34 @@ export async function enterPractice(
   return services.tokens.sign({sid: sessionId, practiceId, role: member.role});
 }
 
-/** A token for the practice last used, else for the account's first, else for none. */
+/** A token for the practice last used, else for the account's first, else for none. `again` logs no second sign-in. */
 export async function enterLastPractice(
   services: Services,
   transaction: Transaction,
   session: SignedIn,
+  {again = false} = {},
 ): Promise<string> {
   const {lastPracticeId} = await lockAccount(transaction.db, session.accountId);
-  const practices = await practicesOf(transaction.db, session.accountId);
+  const practices = await practicesOf(transaction.db, transaction.now, session.accountId);
   const practice = practices.find(({id}) => id === lastPracticeId) ?? practices[0];
-  return practice
+  return practice && !again
     ? enterPractice(services, transaction, session, practice.id)
-    : services.tokens.sign({sid: session.sessionId, practiceId: null, role: null});
+    : services.tokens.sign({sid: session.sessionId, practiceId: practice?.id ?? null, role: practice?.role ?? null});
 }
 
 export async function startSession(
   services: Services,
   transaction: Transaction,
-  {email, trusted = false, device}: {email: string; trusted?: boolean; device?: string},
+  {email, trusted = false, device, signInRef}: NewSession,
 ): Promise<string> {
   const {db, now} = transaction;
   const {id: accountId} = await accountFor(db, now, email);
   const id = randomUUID();
   const expiresAt = now + (trusted ? 30 * DAY : 12 * HOUR);
-  await db.insertInto('sessions').values({id, accountId, trusted, device, createdAt: now, expiresAt}).execute();
+  await db
+    .insertInto('sessions')
+    .values({id, accountId, trusted, device, signInRef, createdAt: now, expiresAt})
+    .execute();
   return enterLastPractice(services, transaction, {accountId, sessionId: id});
 }
 
@@ -81,7 +93,8 @@ export async function listSessions({database, clock}: Services, {accountId, sess
   }));
 }
 
-export async function endSession(transaction: Transaction, accountId: string, id: string): Promise<void> {
+/** False where the account has no such session. */
+export async function endSession(transaction: Transaction, accountId: string, id: string): Promise<boolean> {
   const {db} = transaction;
   const {email} = await lockAccount(db, accountId);
   const ended = await db
@@ -90,8 +103,19 @@ export async function endSession(transaction: Transaction, accountId: string, id
     .where('accountId', '=', accountId)
     .returning('device')
     .executeTakeFirst();
-  if (!ended) throw notFound();
+  if (!ended) return false;
   await tellPractices(transaction, accountId, {actor: email, action: 'signed_out', subject: ended.device ?? undefined});
+  return true;
+}
+
+/** Knowing a session's id is enough to end it, and good for nothing else. */
+export async function endReportedSession(transaction: Transaction, id: string): Promise<void> {
+  const session = await transaction.db
+    .selectFrom('sessions')
+    .select('accountId')
+    .where('id', '=', id)
+    .executeTakeFirst();
+  if (session) await endSession(transaction, session.accountId, id);
 }
 
 export async function endOtherSessions(transaction: Transaction, {accountId, sessionId}: SignedIn): Promise<void> {

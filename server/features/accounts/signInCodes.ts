@@ -1,17 +1,16 @@
 import {randomInt, randomUUID} from 'node:crypto';
-import {commonProblems} from '../../../src/common/contract/problems';
+import {CODE_LIFETIME, type MailState} from '../../../src/common/contract/accounts';
 import type {StaffLanguage} from '../../../src/common/domain/languages';
-import {DAY, HOUR, MINUTE} from '../../../src/common/domain/time';
+import {DAY, HOUR} from '../../../src/common/domain/time';
 import {isSameSecret} from '../../adapters/crypto/isSameSecret';
 import {unexpired} from '../../adapters/database/unexpired';
 import {isLoopback} from '../../config';
 import {countUse} from '../../core/counters';
-import {Refusal} from '../../core/refusal';
+import {tooManyUntil} from '../../core/refusal';
 import type {Services} from '../../core/services';
 import type {Transaction} from '../../core/store';
 import type {CodeLetter} from './tables';
 
-const CODE_LIFETIME = 10 * MINUTE;
 const TRIES_ON_A_CODE = 5;
 const WRONG_TRIES_A_DAY = 20;
 /** For any emails together. Each try may write a row. */
@@ -28,44 +27,74 @@ const refsOf = ({keys}: Services, {email, address}: Asker): {emailRef: string; c
   clientRef: keys.hash('sign-in', `${email} ${address}`),
 });
 
+const attemptRefOf = ({keys}: Services, attempt: string): string => keys.hash('sign-in', `attempt ${attempt}`);
+
+/** Tells nothing about accounts, since a code is mailed to any address. */
+export async function mailStateOf(services: Services, attempt: string): Promise<MailState | null> {
+  const code = await services.database.db
+    .selectFrom('signInCodes')
+    .select('mail')
+    .where('attemptRef', '=', attemptRefOf(services, attempt))
+    .where(unexpired(services.clock()))
+    .executeTakeFirst();
+  return code?.mail ?? null;
+}
+
+/** Whatever concerns the codes of one address runs one after another. */
+export const lockCodes = (services: Services, {db}: Transaction, asker: Asker): Promise<unknown> =>
+  services.database.lock(db, refsOf(services, asker).emailRef);
+
 export async function issueCode(
   services: Services,
   {db, now, enqueue}: Transaction,
   asker: Asker,
   language: StaffLanguage,
+  attempt?: string,
 ): Promise<void> {
   const {emailRef, clientRef} = refsOf(services, asker);
   const id = randomUUID();
   const letter: CodeLetter = {email: asker.email, code: String(randomInt(1e8)).padStart(8, '0'), language};
   await services.database.lock(db, emailRef);
+  const attemptRef = attempt === undefined ? null : attemptRefOf(services, attempt);
+  // A retry must not replace the code that is already on its way.
+  const earlier = db.selectFrom('signInCodes').select('id').where('emailRef', '=', emailRef).where(unexpired(now));
+  if (attemptRef && (await earlier.where('attemptRef', '=', attemptRef).executeTakeFirst())) return;
   // A flood from many addresses is dropped without a word. It locks nobody out: the codes already mailed work from anywhere.
   if (await countUse(db, services.keys, now, [{key: `mails ${emailRef}`, most: 20, window: CODE_LIFETIME}])) return;
   await db.deleteFrom('signInCodes').where('emailRef', '=', emailRef).where('clientRef', '=', clientRef).execute();
   await db
     .insertInto('signInCodes')
-    .values({id, emailRef, clientRef, letter: services.keys.seal(id, 'letter', letter), expiresAt: now + CODE_LIFETIME})
+    .values({
+      id,
+      emailRef,
+      clientRef,
+      attemptRef,
+      letter: services.keys.seal(id, 'letter', letter),
+      mail: 'sending',
+      expiresAt: now + CODE_LIFETIME,
+    })
     .execute();
   enqueue({type: 'code_requested', codeId: id});
 }
 
-/** Returns false instead of throwing, because the wrong try has to be committed. */
+/** Under `lockCodes`. Returns false instead of throwing, because the wrong try has to be committed. */
 export async function redeemCode(
   services: Services,
   {db, now}: Transaction,
   asker: Asker,
-  typed: string,
+  {code: typed, signInRef}: {code: string; signInRef: string | null},
 ): Promise<boolean> {
   const {emailRef, clientRef} = refsOf(services, asker);
-  await services.database.lock(db, emailRef);
   const allowances = isLoopback(asker.address) ? [] : [{key: `tries ${asker.address}`, ...TRIES_OF_AN_ADDRESS}];
-  if (await countUse(db, services.keys, now, allowances)) throw new Refusal(commonProblems.too_many_requests);
+  const usedUpUntil = await countUse(db, services.keys, now, allowances);
+  if (usedUpUntil) throw tooManyUntil(usedUpUntil, now);
   const tries = await db
     .selectFrom('wrongTries')
     .selectAll()
     .where('id', '=', clientRef)
     .where(unexpired(now))
     .executeTakeFirst();
-  if (tries && tries.total >= WRONG_TRIES_A_DAY) throw new Refusal(commonProblems.too_many_requests);
+  if (tries && tries.total >= WRONG_TRIES_A_DAY) throw tooManyUntil(tries.expiresAt, now);
 
   const codes = await db
     .selectFrom('signInCodes')
@@ -84,8 +113,10 @@ export async function redeemCode(
     await db.deleteFrom('signInCodes').where('id', '=', right.id).execute();
     return true;
   }
+  if (signInRef && tries?.lastRef === signInRef && tries.codeId === (code?.id ?? null)) return false;
 
   const counted = {
+    lastRef: signInRef,
     total: (tries?.total ?? 0) + 1,
     codeId: code?.id ?? null,
     onCode: onCode + 1,

@@ -2,7 +2,7 @@ import {memberRoutes} from '../../../src/common/contract/members';
 import {staffLanguageFor} from '../../../src/common/domain/languages';
 import {byId, implement, type Feature} from '../../core/feature';
 import {invitationMail} from './invitationMail';
-import {changeRole, findMember, invite, listMembers, removeMember} from './members';
+import {changeRole, findMember, invite, inviteAgain, listMembers, removeMember} from './members';
 
 export const members: Feature = {
   consumers: services => [invitationMail(services)],
@@ -10,7 +10,8 @@ export const members: Feature = {
     mine: ({caller}) => ({role: caller.role}),
     list: async ({scope}) => ({items: await listMembers(scope)}),
     invite: ({scope, body, language}) => invite(scope, body.email, body.role ?? 'staff', staffLanguageFor(language)),
+    inviteAgain: ({scope, params, language}) => inviteAgain(scope, params.id, staffLanguageFor(language)),
     changeRole: {current: byId(findMember), run: ({scope, params, body}) => changeRole(scope, params.id, body.role)},
-    remove: {current: byId(findMember), run: byId(removeMember)},
+    remove: {current: byId(findMember), run: ({services, scope, params}) => removeMember(services, scope, params.id)},
   }),
 };

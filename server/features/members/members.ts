@@ -1,25 +1,37 @@
 import {randomUUID} from 'node:crypto';
 import type {Role} from '../../../src/common/contract/accounts';
-import {memberProblems, type Member} from '../../../src/common/contract/members';
+import {INVITATION_DAYS, memberProblems, type Invitation, type Member} from '../../../src/common/contract/members';
 import type {StaffLanguage} from '../../../src/common/domain/languages';
 import {LIMITS} from '../../../src/common/domain/limits';
-import {iso} from '../../../src/common/domain/time';
+import {DAY, iso, RETENTION, type Instant} from '../../../src/common/domain/time';
+import type {Row} from '../../adapters/database/tables';
 import {found, Refusal} from '../../core/refusal';
 import type {Scope} from '../../core/scope';
+import type {Services} from '../../core/services';
 import {accountFor} from '../accounts/accounts';
+import {noteLoss} from '../accounts/lostPractices';
+
+function invitationOf(row: Pick<Row<'members'>, 'invitedAt' | 'createdAt' | 'mail'>, now: Instant): Invitation {
+  const invitedAt = row.invitedAt ?? row.createdAt;
+  const ends = invitedAt + INVITATION_DAYS * DAY;
+  // The outbox holds a mail for this long.
+  const givenUp = (row.mail === 'sending' || row.mail === 'delayed') && now >= invitedAt + RETENTION;
+  return {state: now >= ends ? 'expired' : givenUp ? 'failed' : (row.mail ?? 'unknown'), endsAt: iso(ends)};
+}
 
 export async function listMembers(scope: Scope): Promise<Member[]> {
   const rows = await scope
     .from('members')
     .innerJoin('accounts', 'accounts.id', 'members.accountId')
     .leftJoin('secondFactors', 'secondFactors.id', 'members.accountId')
-    .select(['members.id', 'email', 'role', 'joined', 'members.createdAt', 'confirmedAt'])
+    .select(['members.id', 'email', 'role', 'joined', 'invitedAt', 'mail', 'members.createdAt', 'confirmedAt'])
     .orderBy('members.createdAt')
     .orderBy('email')
     .execute();
   // Inviting an address must tell nothing about its account.
   return rows.map(({confirmedAt, ...row}) => ({
     ...row,
+    invitation: row.joined ? null : invitationOf(row, scope.now),
     hasSecondFactor: row.joined && confirmedAt !== null,
     createdAt: iso(row.createdAt),
   }));
@@ -34,15 +46,24 @@ export async function addMember(scope: Scope, accountId: string, role: Role, joi
   return id;
 }
 
+async function mailInvitation(scope: Scope, id: string, language: StaffLanguage): Promise<Member> {
+  await scope.update('members').set({invitedAt: scope.now, mail: 'sending'}).where('id', '=', id).execute();
+  await scope.emit({type: 'member_invited', memberId: id, language, invitedAt: scope.now});
+  return findMember(scope, id);
+}
+
 export async function invite(scope: Scope, email: string, role: Role, language: StaffLanguage): Promise<Member> {
   const members = await listMembers(scope);
   if (members.some(member => member.email === email)) throw new Refusal(memberProblems.already_member);
   if (members.length >= LIMITS.members)
     throw new Refusal(memberProblems.member_limit, {details: {limit: LIMITS.members}});
   const account = await accountFor(scope.shared, scope.now, email);
-  const id = await addMember(scope, account.id, role, false);
-  await scope.emit({type: 'member_invited', memberId: id, language});
-  return {id, email, role, joined: false, hasSecondFactor: false, createdAt: iso(scope.now)};
+  return mailInvitation(scope, await addMember(scope, account.id, role, false), language);
+}
+
+export async function inviteAgain(scope: Scope, id: string, language: StaffLanguage): Promise<Member> {
+  if ((await findMember(scope, id)).joined) throw new Refusal(memberProblems.already_joined);
+  return mailInvitation(scope, id, language);
 }
 
 /** An admin who was only invited does not count: the address may be mistyped. */
@@ -63,7 +84,8 @@ export async function changeRole(scope: Scope, id: string, role: Role): Promise<
   return {...member, role};
 }
 
-export async function removeMember(scope: Scope, id: string): Promise<void> {
+export async function removeMember(services: Services, scope: Scope, id: string): Promise<void> {
   await dispensable(scope, id);
+  await noteLoss(services, scope.shared, {practiceId: scope.practice.id, memberId: id}, 'removed');
   await scope.delete('members').where('id', '=', id).execute();
 }

@@ -1,5 +1,6 @@
 import {raiseRevision} from '../../core/revisions';
 import type {Services} from '../../core/services';
+import {noteLoss} from '../accounts/lostPractices';
 import {sayFarewell} from '../privacy/farewell';
 
 declare module '../../core/events' {
@@ -10,12 +11,14 @@ declare module '../../core/events' {
 }
 
 /** The practice's row holds the only copy of its key, and every other row goes with it. */
-export async function deletePractice({store, database}: Services, practiceId: string): Promise<void> {
+export async function deletePractice(services: Services, practiceId: string): Promise<void> {
+  const {store, database} = services;
   const change = await store.transaction(async transaction => {
     const {db, enqueue} = transaction;
     // First, so that nobody joins or books after the farewell.
     const last = {practiceId, rev: await raiseRevision(db, practiceId), tables: ['practices']};
     await sayFarewell(transaction, practiceId);
+    await noteLoss(services, db, {practiceId}, 'deleted');
     await db.deleteFrom('practices').where('id', '=', practiceId).execute();
     await database.notify(db, last);
     enqueue({type: 'practice_deleted', practiceId});

@@ -15,6 +15,8 @@ declare module '../../adapters/database/tables' {
       secret: Sealed<string>;
       /** Null while the secret has only been shown. */
       confirmedAt: Instant | null;
+      /** When a device last asked for the unconfirmed secret. */
+      shownAt: Instant | null;
       /** The 30-second step of the last code that was accepted. */
       lastStep: number;
       recoveryHashes: JSONColumnType<string[]>;
@@ -36,10 +38,10 @@ export const confirmedFactor = (db: Db, accountId: string): Promise<Factor | und
     .where('confirmedAt', 'is not', null)
     .executeTakeFirst();
 
-export function newSecret(issuer: string, email: string): {secret: string; uri: string} {
-  const secret = new Secret({size: 20});
-  return {secret: secret.base32, uri: new TOTP({issuer, label: email, secret}).toString()};
-}
+export const newSecret = (): string => new Secret({size: 20}).base32;
+
+export const uriOf = (issuer: string, email: string, secret: string): string =>
+  new TOTP({issuer, label: email, secret}).toString();
 
 /** The step that the code belongs to, unless that or a later one was used. A phone's clock may be one step off. */
 export function unusedStepOf(keys: ServerKeys, factor: Factor, code: string, now: Instant): number | undefined {

@@ -9,7 +9,7 @@ export const secondFactor: Feature = {
   endpoints: implement(secondFactorRoutes, {
     prove: {
       async unscoped({services, caller, body}) {
-        const proved = await services.store.transaction(within => prove(services, within, caller, body.code));
+        const proved = await services.store.transaction(within => prove(services, within, caller, body));
         if (!proved) throw new Refusal(secondFactorProblems.wrong_second_factor);
       },
     },

@@ -1,37 +1,41 @@
 import {secondFactorProblems} from '../../../src/common/contract/secondFactor';
-import {MINUTE} from '../../../src/common/domain/time';
+import {HOUR, MINUTE} from '../../../src/common/domain/time';
 import {found, Refusal} from '../../core/refusal';
 import type {Services} from '../../core/services';
 import type {Transaction} from '../../core/store';
 import {lockAccount, tellPractices} from '../accounts/accounts';
 import type {SignedIn} from '../accounts/sessions';
 import type {Deed} from '../audit/log';
-import {confirmedFactor, newSecret, replaceRecoveryCodes, unusedStepOf} from './factors';
+import {confirmedFactor, newSecret, replaceRecoveryCodes, unusedStepOf, uriOf} from './factors';
 
 const PROOF_STAYS_FRESH = 5 * MINUTE;
+/** A secret that was shown and then left alone is not offered for ever: somebody else may have seen it. */
+const OFFERED_FOR = 12 * HOUR;
 
+/** Every device gets the same secret until one confirms it, so the code works on whichever it is typed. */
 export async function begin(
   {keys, publicUrl}: Services,
-  {db}: Transaction,
+  {db, now}: Transaction,
   id: string,
 ): Promise<{secret: string; uri: string}> {
   const {email} = await lockAccount(db, id);
   if (await confirmedFactor(db, id)) throw new Refusal(secondFactorProblems.second_factor_exists);
-  // Authenticator apps split their label at a colon, which an IPv6 address has.
-  const made = newSecret(new URL(publicUrl).hostname.replaceAll(':', '.'), email);
-  await db.deleteFrom('secondFactors').where('id', '=', id).execute();
+  const earlier = await db.deleteFrom('secondFactors').where('id', '=', id).returningAll().executeTakeFirst();
+  const secret = earlier?.shownAt && earlier.shownAt > now - OFFERED_FOR ? keys.open(earlier, 'secret') : newSecret();
   await db
     .insertInto('secondFactors')
     .values({
       id,
-      secret: keys.seal(id, 'secret', made.secret),
+      secret: keys.seal(id, 'secret', secret),
+      shownAt: now,
       lastStep: 0,
       recoveryHashes: '[]',
       wrongTries: 0,
       pausedUntil: 0,
     })
     .execute();
-  return made;
+  // Authenticator apps split their label at a colon, which an IPv6 address has.
+  return {secret, uri: uriOf(new URL(publicUrl).hostname.replaceAll(':', '.'), email, secret)};
 }
 
 export async function confirm(
@@ -49,7 +53,11 @@ export async function confirm(
 
   await db.updateTable('secondFactors').set({confirmedAt: now, lastStep}).where('id', '=', accountId).execute();
   // What other sessions proved with an earlier secret no longer counts.
-  await db.updateTable('sessions').set({secondFactorAt: null}).where('accountId', '=', accountId).execute();
+  await db
+    .updateTable('sessions')
+    .set({secondFactorAt: null, proofRef: null})
+    .where('accountId', '=', accountId)
+    .execute();
   await db.updateTable('sessions').set({secondFactorAt: now}).where('id', '=', sessionId).execute();
   await tellPractices(transaction, accountId, {actor: email, action: 'second_factor_on'});
   return replaceRecoveryCodes(keys, db, accountId);

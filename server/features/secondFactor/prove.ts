@@ -1,5 +1,5 @@
 import {RECOVERY_CODE_LENGTH, secondFactorProblems} from '../../../src/common/contract/secondFactor';
-import {DAY, MINUTE} from '../../../src/common/domain/time';
+import {DAY, MINUTE, SECOND} from '../../../src/common/domain/time';
 import {found, Refusal} from '../../core/refusal';
 import type {Services} from '../../core/services';
 import type {Transaction} from '../../core/store';
@@ -17,11 +17,15 @@ export async function prove(
   {keys}: Services,
   transaction: Transaction,
   {accountId, sessionId}: SignedIn,
-  code: string,
+  {code, attempt}: {code: string; attempt?: string},
 ): Promise<boolean> {
   const {db, now} = transaction;
   const {email} = await lockAccount(db, accountId);
   const factor = found(await confirmedFactor(db, accountId));
+  const proofRef = attempt === undefined ? null : keys.hash('sign-in', `proof ${attempt} ${code}`);
+  const session = await db.selectFrom('sessions').select('proofRef').where('id', '=', sessionId).executeTakeFirst();
+  // The retry of a proof whose answer got lost. It proves nothing anew.
+  if (proofRef && session?.proofRef === proofRef) return true;
   const update = db.updateTable('secondFactors').where('id', '=', accountId);
   const tell = (action: string): Promise<void> => tellPractices(transaction, accountId, {actor: email, action});
 
@@ -34,7 +38,8 @@ export async function prove(
   } else {
     if (factor.pausedUntil > now) {
       const minutes = Math.ceil((factor.pausedUntil - now) / MINUTE);
-      throw new Refusal(secondFactorProblems.second_factor_paused, {details: {minutes}});
+      const retryAfter = Math.ceil((factor.pausedUntil - now) / SECOND);
+      throw new Refusal(secondFactorProblems.second_factor_paused, {details: {minutes, retryAfter}});
     }
     const step = unusedStepOf(keys, factor, code, now);
     if (step === undefined) {
@@ -47,6 +52,6 @@ export async function prove(
     await tell('second_factor_proved');
   }
   await update.set({wrongTries: 0, pausedUntil: 0}).execute();
-  await db.updateTable('sessions').set({secondFactorAt: now}).where('id', '=', sessionId).execute();
+  await db.updateTable('sessions').set({secondFactorAt: now, proofRef}).where('id', '=', sessionId).execute();
   return true;
 }

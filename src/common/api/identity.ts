@@ -40,10 +40,12 @@ export interface Tokens {
   display: string | null;
   /** Staff were signed out by the server, not by their own press. */
   sessionEnded: boolean;
+  /** The ids of sessions that were signed out here, until the server has heard of it. */
+  signedOut: string[];
 }
 
 export const useTokens = create<Tokens>()(
-  persist((): Tokens => ({staff: null, display: null, sessionEnded: false}), onDisk('tokens')),
+  persist((): Tokens => ({staff: null, display: null, sessionEnded: false, signedOut: []}), onDisk('tokens')),
 );
 
 export const readIdentity = (): Promise<unknown> =>

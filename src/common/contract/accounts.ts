@@ -1,5 +1,6 @@
 import * as z from 'zod/mini';
 import {LIMITS} from '../domain/limits';
+import {MINUTE} from '../domain/time';
 import {Email, Id, InstantText, line, list, TextOrNull, typedCode} from './fields';
 import {problems} from './problems';
 import {route} from './route';
@@ -12,12 +13,26 @@ const Token = z.object({token: z.string()});
 /** The form names a code of the wrong shape; to the server it is one more wrong code. */
 export const SignInCode = typedCode(/^\d{8}$/, 'invalid_code');
 
+export const CODE_LIFETIME = 10 * MINUTE;
+
+/** `/auth/*` ignores the Idempotency-Key. This random value, sent again with a retry, stands in for it. */
+export const Attempt = z.optional(Id);
+
+/** `sent`: the mail server took it. `delayed`: it is being tried again. `refused`: it will not be. */
+export const MailState = z.enum(['sending', 'sent', 'delayed', 'refused']);
+export type MailState = z.infer<typeof MailState>;
+
+export const LostPractice = z.object({name: z.string(), reason: z.enum(['removed', 'deleted'])});
+export type LostPractice = z.infer<typeof LostPractice>;
+
 export const Account = z.object({
   email: z.string(),
   /** The practice that this token works in. */
   practiceId: TextOrNull,
   role: z.nullable(Role),
   practices: z.array(z.object({id: z.string(), name: z.string(), role: Role})),
+  /** Why there is no practice to work in, for 30 days: about the token's practice, or else the account's last. */
+  lost: z.nullable(LostPractice),
   /** False while the operator has closed sign-up. */
   canCreatePractice: z.boolean(),
 });
@@ -36,6 +51,7 @@ export type Session = z.infer<typeof Session>;
 
 export const accountProblems = problems({
   wrong_code: [401, 'The code is wrong, used or too old'],
+  membership_ended: [401, "The token's practice is deleted, or its holder was removed from it. The session goes on"],
   last_admin_of: [409, 'This account is the last admin of a practice'],
 });
 
@@ -43,14 +59,22 @@ export const accountRoutes = {
   requestCode: route({
     method: 'POST',
     path: '/auth/code',
-    summary: 'Mails a sign-in code',
+    summary: 'Mails a sign-in code. Asking again with the same `attempt` leaves the first code in place',
     who: ['anyone'],
-    body: z.object({email: Email}),
+    body: z.object({email: Email, attempt: Attempt}),
+  }),
+  codeMail: route({
+    method: 'GET',
+    path: '/auth/code/:attempt',
+    summary: 'What became of the mail that was asked for with this `attempt`; null unless its code is still open',
+    who: ['anyone'],
+    answer: z.object({mail: z.nullable(MailState)}),
   }),
   verify: route({
     method: 'POST',
     path: '/auth/verify',
-    summary: "Signs in for 12 hours, or for 30 days on a computer that is `trusted` as the practice's",
+    summary:
+      "Signs in for 12 hours, or for 30 days on a computer that is `trusted` as the practice's. The same code with the same `attempt` gives the same session again",
     who: ['anyone'],
     body: z.object({
       email: Email,
@@ -58,6 +82,7 @@ export const accountRoutes = {
       trusted: z.optional(z.boolean()),
       /** Names the session in the account's list. */
       device: z.optional(line(LIMITS.title)),
+      attempt: Attempt,
     }),
     answer: Token,
     problems: [accountProblems.wrong_code],

@@ -1,8 +1,17 @@
 import * as z from 'zod/mini';
-import {Role} from './accounts';
+import {MailState, Role} from './accounts';
 import {Email, InstantText, list} from './fields';
 import {problems} from './problems';
 import {route} from './route';
+
+export const INVITATION_DAYS = 14;
+
+export const Invitation = z.object({
+  /** `failed`: the mail server could not be reached for a day. `unknown`: release 1.0 kept no record of the mail. */
+  state: z.enum([...MailState.options, 'failed', 'unknown', 'expired']),
+  endsAt: InstantText,
+});
+export type Invitation = z.infer<typeof Invitation>;
 
 export const Member = z.object({
   id: z.string(),
@@ -10,6 +19,8 @@ export const Member = z.object({
   role: Role,
   /** False until the invited person has worked in this practice. */
   joined: z.boolean(),
+  /** Null once joined. */
+  invitation: z.nullable(Invitation),
   hasSecondFactor: z.boolean(),
   createdAt: InstantText,
 });
@@ -17,6 +28,7 @@ export type Member = z.infer<typeof Member>;
 
 export const memberProblems = problems({
   already_member: [409, 'This address is already on the team'],
+  already_joined: [409, 'This person has accepted the invitation'],
   last_admin: [409, 'A practice keeps at least one admin'],
   member_limit: [422, 'The team is at its limit'],
 });
@@ -47,6 +59,14 @@ export const memberRoutes = {
     answer: Member,
     creates: true,
     problems: [memberProblems.already_member, memberProblems.member_limit],
+  }),
+  inviteAgain: route({
+    method: 'POST',
+    path: '/members/:id/invitation',
+    summary: `Mails the invitation again, which then lasts another ${INVITATION_DAYS} days`,
+    who: ['admin'],
+    answer: Member,
+    problems: [memberProblems.already_joined],
   }),
   changeRole: route({
     method: 'PATCH',

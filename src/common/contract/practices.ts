@@ -104,5 +104,6 @@ export const practiceRoutes = {
     who: ['admin'],
     query: z.object({code: line(200)}),
     answer: z.object({token: z.string()}),
+    endsAccess: true,
   }),
 };

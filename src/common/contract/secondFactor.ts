@@ -1,4 +1,5 @@
 import * as z from 'zod/mini';
+import {Attempt} from './accounts';
 import {typedCode} from './fields';
 import {problems} from './problems';
 import {route} from './route';
@@ -29,6 +30,7 @@ export const secondFactorRoutes = {
     who: ['account'],
     body: z.object({
       code: typedCode(new RegExp(`^(\\d{6}|[A-Z\\d]{${RECOVERY_CODE_LENGTH}})$`), 'invalid_second_factor'),
+      attempt: Attempt,
     }),
     problems: [wrong_second_factor, second_factor_paused],
   }),
@@ -42,7 +44,8 @@ export const secondFactorRoutes = {
   begin: route({
     method: 'POST',
     path: '/account/second-factor',
-    summary: 'Makes a TOTP secret, which counts once it is confirmed',
+    summary:
+      'Makes a TOTP secret, which counts once it is confirmed. Until then every device of the account gets the same',
     who: ['account'],
     answer: z.object({secret: z.string(), uri: z.string()}),
     creates: true,

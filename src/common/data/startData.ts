@@ -11,6 +11,7 @@ import {watchNetwork} from '../platform/network';
 import {onStoredElsewhere} from '../platform/storage';
 import {changeKept} from './patient/kept';
 import {tendKept} from './patient/tendKept';
+import {reportSignOuts} from './reportSignOuts';
 import {forgetExpired, queryClient, refetch} from './views/cache';
 import {isStale, watchFreshness} from './views/freshness';
 import {keepSavingViews, loadViews} from './views/savedViews';
@@ -50,6 +51,7 @@ export async function loadData(): Promise<void> {
 function catchUp(): void {
   forgetExpired();
   tendKept();
+  reportSignOuts();
   wakeTransports();
   void refetch({type: 'active'});
 }
@@ -58,6 +60,7 @@ function poll(): void {
   forgetExpired();
   tendKept();
   if (!isOnline()) return void call('patient', healthRoutes.ready, {}, {retries: 0}).catch(() => {});
+  reportSignOuts();
   for (const identity of IDENTITIES) {
     void queryClient.refetchQueries(
       {

@@ -1,15 +1,18 @@
-import type {ReactElement} from 'react';
-import type {ApiProblem} from '../../common/api/ApiProblem';
+import {useEffect, useState, type ReactElement} from 'react';
+import {ApiProblem} from '../../common/api/ApiProblem';
 import {endIdentity, identityStore, useGenerations, useTokens} from '../../common/api/identity';
-import {accountRoutes} from '../../common/contract/accounts';
+import {accountProblems, accountRoutes} from '../../common/contract/accounts';
 import {problemText} from '../../common/data/problemText';
 import {useView} from '../../common/data/useView';
 import {useStaffWords} from '../../common/i18n';
+import {LoadingScreen} from '../../components/LoadingScreen';
+import {ChoosePractice} from './ChoosePractice';
 import CreatePractice from './CreatePractice/CreatePractice';
 import {PracticeCreated} from './CreatePractice/PracticeCreated';
 import {InPractice} from './InPractice';
 import {NotYet} from './NotYet';
 import {ProofForm} from './Security/ProofForm';
+import {RecoveryCodes} from './Security/RecoveryCodes';
 import {SetUpSecondFactor} from './Security/SetUpSecondFactor';
 import {DoorScreen} from './shared/DoorScreen';
 import {useNewPractice} from './shared/useNewPractice';
@@ -27,13 +30,21 @@ function shutOut(refusal: ApiProblem): void {
 
 const tryAgain = (): void => endIdentity('staff');
 
+const MEMBERSHIP_ENDED = new ApiProblem(401, accountProblems.membership_ended);
+
 function SignedIn(): ReactElement {
   const t = useStaffWords();
   const {adding, created} = useNewPractice();
   const refusal = useRefusal();
+  const [codes, setCodes] = useState<string[]>();
   const view = useView('staff', accountRoutes.me, {});
   const account = view.data;
+  // Without a socket, the account's view may be the first to tell of a removal or of a new second factor.
+  const accountRefusal =
+    view.problem?.code === 'second_factor_needed' ? view.problem : account?.lost && MEMBERSHIP_ENDED;
+  useEffect(() => (accountRefusal && !refusal ? shutOut(accountRefusal) : undefined), [accountRefusal, refusal]);
 
+  if (accountRefusal && !refusal) return <LoadingScreen />;
   if (created) return <PracticeCreated practice={created} />;
   if (view.problem?.code === 'second_factor_needed') {
     return (
@@ -44,13 +55,20 @@ function SignedIn(): ReactElement {
     );
   }
   if (!account) return <NotYet {...view} />;
-  if (adding || !account.role) return <CreatePractice account={account} />;
+  if (adding || account.practices.length === 0) return <CreatePractice account={account} />;
+  if (!account.role) return <ChoosePractice account={account} />;
   if (!refusal) return <InPractice onRefused={shutOut} />;
   if (refusal.code === 'second_factor_required') {
     return (
       <DoorScreen title={t('security.factor.setUp')} subtitle={t('security.problems.second_factor_required')}>
-        <SetUpSecondFactor onDone={tryAgain} />
-        <WaysOut account={account} />
+        {codes ? (
+          <RecoveryCodes codes={codes} onDone={tryAgain} />
+        ) : (
+          <>
+            <SetUpSecondFactor onCodes={setCodes} onDone={tryAgain} />
+            <WaysOut account={account} />
+          </>
+        )}
       </DoorScreen>
     );
   }

@@ -115,6 +115,7 @@ test('only these routes are open to anyone, and only these are for admins alone'
     [
       "GET /.well-known/apple-app-site-association",
       "GET /.well-known/assetlinks.json",
+      "GET /auth/code/:attempt",
       "GET /crash-reporting",
       "GET /health",
       "GET /logos/:id",
@@ -125,6 +126,7 @@ test('only these routes are open to anyone, and only these are for admins alone'
       "GET /practices/:code/slots",
       "GET /push",
       "POST /auth/code",
+      "POST /auth/signed-out",
       "POST /auth/verify",
       "POST /pairings",
       "POST /pairings/token",
@@ -144,6 +146,7 @@ test('only these routes are open to anyone, and only these are for admins alone'
       "PATCH /practice",
       "PATCH /practice/holidays",
       "POST /members",
+      "POST /members/:id/invitation",
       "POST /queues",
       "PUT /practice/logo",
       "PUT /practice/second-factor",

@@ -60,6 +60,7 @@ async function withTeam(server: TestServer) {
     /** The admin on another computer, before the second factor. */
     unproved,
     otherSessionId: (await admin.get('/account/sessions')).items.find(session => !session.current).id,
+    invited: await admin.post('/members', {email: `invited.${staff.email}`}),
     recoveryCode: recoveryCodes[0],
     enrolmentCode: totpAt(secret, server.clock.now()),
     mailedCode: await server.mailbox.takeCode(staff.email),

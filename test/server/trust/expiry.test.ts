@@ -13,7 +13,7 @@ const ABOUT_NO_PATIENT = [
   ...['forms', 'earlierForms', 'savedReplies', 'workflows', 'queueDays', 'erasedCounts', 'unanswered'],
 ];
 /** Empty at most times, also on a busy day. */
-const SHORT_LIVED = ['counters', 'outbox', 'pairings', 'signInCodes', 'wrongTries'];
+const SHORT_LIVED = ['counters', 'outbox', 'pairings', 'signInCodes', 'lostPractices', 'wrongTries'];
 
 async function busyMonday() {
   const pushes = await startPushService();

@@ -64,6 +64,8 @@ function inputsOf(practice: BusyPractice, patient: BusyPatient, who: Who): Recor
   return {
     'POST /auth/code': {body: {email: 'new@praxis.example'}},
     'POST /auth/verify': {body: {email: staff.email, code: practice.mailedCode}},
+    'GET /auth/code/:attempt': {params: {attempt: 'one'}},
+    'POST /auth/signed-out': {body: {session: practice.otherSessionId}},
     'POST /auth/switch': {body: {practiceId: practice.id}},
     'POST /auth/second-factor': {body: {code: practice.recoveryCode}},
     'DELETE /account': {as: staff},
@@ -72,6 +74,7 @@ function inputsOf(practice: BusyPractice, patient: BusyPatient, who: Who): Recor
     'PUT /practice/second-factor': {body: {required: true}},
     'GET /idempotency-keys': {query: {key: 'one'}},
     'POST /members': {body: {email: 'new@praxis.example'}},
+    'POST /members/:id/invitation': {params: {id: practice.invited.id}},
     'PATCH /members/:id': {body: {role: 'admin'}},
     'POST /practices': {body: {name: 'Praxis Süd', country: 'AT', city: 'Graz'}},
     'PATCH /practice': {body: {name: 'Praxis West'}},

@@ -1,6 +1,6 @@
-import {call} from '../../api/call';
 import {endIdentity, useTokens} from '../../api/identity';
 import {accountRoutes} from '../../contract/accounts';
+import {reportSignOuts} from '../reportSignOuts';
 import {act} from '../useAction';
 
 export function enterWith(token: string | null): void {
@@ -9,10 +9,20 @@ export function enterWith(token: string | null): void {
   useTokens.setState({staff: token, sessionEnded: false});
 }
 
-/** Forgets the token at once, offline too: a shared computer must never stay signed in for want of a network. */
+function sessionIdOf(token: string): string {
+  const claims = (token.split('.')[1] ?? '').replaceAll('-', '+').replaceAll('_', '/');
+  return (JSON.parse(atob(claims)) as {sid: string}).sid;
+}
+
+/**
+ * Forgets the token at once, offline too: a shared computer must never stay signed in for want of a network.
+ * Only the session's id is kept, to end it on the server.
+ */
 export function signOut(): void {
-  call('staff', accountRoutes.signOut, {}).catch(() => {});
-  enterWith(null);
+  const {staff, signedOut} = useTokens.getState();
+  if (staff === null) return;
+  useTokens.setState({staff: null, sessionEnded: false, signedOut: [...signedOut, sessionIdOf(staff)]});
+  reportSignOuts();
 }
 
 export async function switchPractice(practiceId: string): Promise<void> {

@@ -20,6 +20,7 @@ import {Columns} from './Columns';
 import {openDialog, useDesk} from './deskState';
 import {Dialogs} from './Dialogs';
 import {rowsOf, ticketsFound} from './found';
+import {OpenPractice} from './OpenPractice';
 import {printedBoard} from './printedBoard';
 import {goToRow, handleShortcut} from './shortcuts';
 import {Toolbar} from './Toolbar';
@@ -115,6 +116,7 @@ export default function Board(): ReactElement {
     <StaffScreen
       mode="full"
       title={t('shell.tabs.Board')}
+      besideTitle={<OpenPractice />}
       actions={board && <Toolbar search={wide ? field : searchButton} {...{board, offline}} onPrint={print} />}
     >
       {!wide && typed !== null && <View style={{paddingHorizontal: space.m, paddingBottom: space.s}}>{field}</View>}

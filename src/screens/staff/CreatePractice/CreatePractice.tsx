@@ -12,6 +12,7 @@ import {ChoiceGroup} from '../../../components/fields/ChoiceGroup';
 import {TextField} from '../../../components/fields/TextField';
 import {Notice} from '../../../components/Notice';
 import {DoorScreen} from '../shared/DoorScreen';
+import {LostNotice} from '../shared/LostNotice';
 import {useNewPractice} from '../shared/useNewPractice';
 import {WaysOut} from '../shared/WaysOut';
 
@@ -29,10 +30,11 @@ export default function CreatePractice({account}: {account: Account}): ReactElem
     useNewPractice.setState({created: outcome.answer.practice});
   }
 
-  const onBack = account.role ? () => useNewPractice.setState({adding: false}) : undefined;
+  const onBack = account.practices.length > 0 ? () => useNewPractice.setState({adding: false}) : undefined;
   if (!account.canCreatePractice) {
     return (
       <DoorScreen title={t('account.create.title')} onBack={onBack}>
+        {!onBack && <LostNotice account={account} />}
         <Notice silent title={t('account.problems.sign_up_closed')} text={t('account.create.askForInvitation')} />
         <WaysOut account={account} />
       </DoorScreen>
@@ -40,6 +42,7 @@ export default function CreatePractice({account}: {account: Account}): ReactElem
   }
   return (
     <DoorScreen title={t('account.create.title')} subtitle={t('account.create.lead')} onBack={onBack}>
+      {!onBack && <LostNotice account={account} />}
       <TextField label={t('account.create.name')} onSubmitEditing={() => void submit()} {...fields.text('name')} />
       <ChoiceGroup
         label={t('account.create.country')}
@@ -54,7 +57,7 @@ export default function CreatePractice({account}: {account: Account}): ReactElem
         busy={create.busy}
         disabledReason={offline?.reason}
       />
-      {!account.role && <WaysOut account={account} />}
+      {!onBack && <WaysOut account={account} />}
     </DoorScreen>
   );
 }

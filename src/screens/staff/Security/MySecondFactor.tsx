@@ -16,7 +16,7 @@ import {Section} from '../../../components/Section';
 import {Status} from '../../../components/Status';
 import {Text} from '../../../components/Text';
 import {ProofForm} from './ProofForm';
-import {RecoveryCodes} from './RecoveryCodes';
+import {mayLeaveCodes, RecoveryCodes} from './RecoveryCodes';
 import {RequireOfTeam} from './RequireOfTeam';
 import {SetUpSecondFactor} from './SetUpSecondFactor';
 
@@ -29,6 +29,10 @@ export function MySecondFactor(): ReactElement {
   const view = useView('staff', secondFactorRoutes.status, {});
   const [step, setStep] = useState<Step | null>(null);
   const close = (): void => setStep(null);
+
+  async function askToClose(): Promise<void> {
+    if (!step || !('codes' in step) || (await mayLeaveCodes())) close();
+  }
 
   /** Asks for a code only where the server wants a fresh one. */
   function proveOrTell(outcome: Outcome<unknown> & {ok: false}, again: () => Promise<void>): void {
@@ -105,8 +109,8 @@ export function MySecondFactor(): ReactElement {
         )}
       </Loaded>
       {step && (
-        <Dialog title={t('security.factor.title')} onClose={close}>
-          {'setUp' in step && <SetUpSecondFactor onDone={close} />}
+        <Dialog title={t('security.factor.title')} onClose={() => void askToClose()}>
+          {'setUp' in step && <SetUpSecondFactor onCodes={codes => setStep({codes})} onDone={close} />}
           {'afterProof' in step && <ProofForm onProved={() => void step.afterProof()} />}
           {'codes' in step && <RecoveryCodes codes={step.codes} onDone={close} />}
         </Dialog>

@@ -1,22 +1,22 @@
 import type {ReactElement} from 'react';
 import {secondFactorRoutes} from '../../../common/contract/secondFactor';
-import {useAction} from '../../../common/data/useAction';
 import {useFields} from '../../../common/data/useFields';
 import {useOffline} from '../../../common/data/useOffline';
 import {useStaffWords, useWords} from '../../../common/i18n';
 import {Button} from '../../../components/Button';
 import {TextField} from '../../../components/fields/TextField';
+import {useProve} from './useProve';
 
 export function ProofForm({onProved}: {onProved: () => void}): ReactElement {
   const t = useStaffWords();
   const words = useWords();
   const offline = useOffline();
   const fields = useFields(secondFactorRoutes.prove.body, {code: ''});
-  const prove = useAction('staff', secondFactorRoutes.prove, {inline: true});
+  const prove = useProve();
   const code = fields.text('code');
 
   async function submit(): Promise<void> {
-    if ((await fields.submit(body => prove.run({body})))?.ok) onProved();
+    if ((await fields.submit(body => prove.run(body.code)))?.ok) onProved();
   }
 
   return (

@@ -1,5 +1,8 @@
-import {useState, type ReactElement} from 'react';
-import {useStaffWords, useWords} from '../../../common/i18n';
+import {useNavigation, usePreventRemove} from '@react-navigation/native';
+import {useEffect, useState, type ReactElement} from 'react';
+import {useSpeech, useStaffWords, useWords} from '../../../common/i18n';
+import {confirm} from '../../../common/overlays';
+import {askBeforeClosing} from '../../../common/platform/closing';
 import {copyText, printDocument} from '../../../common/platform/files';
 import {Button} from '../../../components/Button';
 import {Card} from '../../../components/Card';
@@ -8,10 +11,25 @@ import {Row} from '../../../components/Row';
 import {Text} from '../../../components/Text';
 import {handOver} from '../shared/handOver';
 
+/** The codes are shown once, so no way but "I have saved them" leaves them unasked. */
+export function mayLeaveCodes(): Promise<boolean> {
+  const t = useSpeech.getState().staff;
+  return confirm({
+    title: t('security.recovery.leaveQuestion'),
+    body: t('security.recovery.leaveHint'),
+    confirmLabel: t('security.recovery.leave'),
+    cancelLabel: t('security.recovery.stay'),
+    destructive: true,
+  });
+}
+
 export function RecoveryCodes({codes, onDone}: {codes: string[]; onDone: () => void}): ReactElement {
   const t = useStaffWords();
   const words = useWords();
   const [copied, setCopied] = useState(false);
+  const navigation = useNavigation();
+  useEffect(askBeforeClosing, []);
+  usePreventRemove(true, ({data}) => void mayLeaveCodes().then(may => may && navigation.dispatch(data.action)));
   const title = t('security.recovery.title');
   return (
     <>

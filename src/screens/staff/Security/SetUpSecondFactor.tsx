@@ -1,4 +1,4 @@
-import {useEffect, useState, type ReactElement} from 'react';
+import {useEffect, useEffectEvent, useState, type ReactElement} from 'react';
 import type {Answer} from '../../../common/contract/route';
 import {secondFactorRoutes} from '../../../common/contract/secondFactor';
 import {useAction} from '../../../common/data/useAction';
@@ -11,33 +11,59 @@ import {Failed} from '../../../components/Failed';
 import {TextField} from '../../../components/fields/TextField';
 import {LinkText} from '../../../components/LinkText';
 import {Loading} from '../../../components/Loading';
+import {Notice} from '../../../components/Notice';
 import {QrCode} from '../../../components/QrCode';
 import {Stack} from '../../../components/Stack';
 import {Text} from '../../../components/Text';
-import {RecoveryCodes} from './RecoveryCodes';
+import {useProve} from './useProve';
 
-export function SetUpSecondFactor({onDone}: {onDone: () => void}): ReactElement {
+interface Props {
+  /** It was turned on here, and these recovery codes are to be shown. */
+  onCodes: (codes: string[]) => void;
+  /** It was turned on elsewhere meanwhile. */
+  onDone: () => void;
+}
+
+const ON_ALREADY = ['second_factor_exists', 'second_factor_needed'];
+
+export function SetUpSecondFactor({onCodes, onDone}: Props): ReactElement {
   const t = useStaffWords();
   const offline = useOffline();
   const onPhone = useLayout() === 'phone';
   const [made, setMade] = useState<Answer<typeof secondFactorRoutes.begin>>();
-  const [recoveryCodes, setRecoveryCodes] = useState<string[]>();
-  const [tries, setTries] = useState(0);
+  const [keyChanged, setKeyChanged] = useState(false);
   const {run: begin, errorText} = useAction('staff', secondFactorRoutes.begin, {inline: true});
   const confirm = useAction('staff', secondFactorRoutes.confirm, {inline: true});
+  const prove = useProve();
   const fields = useFields(secondFactorRoutes.confirm.body, {code: ''});
   const code = fields.text('code');
-  useEffect(() => void begin({}).then(outcome => outcome.ok && setMade(outcome.answer)), [begin, tries]);
+
+  async function fetchKey(): Promise<void> {
+    const outcome = await begin({});
+    if (!outcome.ok) return ON_ALREADY.includes(outcome.problem.code) ? onDone() : undefined;
+    setKeyChanged(made !== undefined && made.secret !== outcome.answer.secret);
+    setMade(outcome.answer);
+  }
+  const fetchFirstKey = useEffectEvent(fetchKey);
+  useEffect(() => void fetchFirstKey(), []);
 
   async function submit(): Promise<void> {
     const outcome = await fields.submit(body => confirm.run({body}));
-    if (outcome?.ok) setRecoveryCodes(outcome.answer.recoveryCodes);
+    if (!outcome) return;
+    if (outcome.ok) return onCodes(outcome.answer.recoveryCodes);
+    const refusal = outcome.problem.code;
+    // The key on show may have been replaced since.
+    if (refusal === 'wrong_second_factor') return fetchKey();
+    // Another device has turned it on with the same key, so the code that was typed serves as the proof.
+    const isProved = refusal === 'second_factor_needed' && (await prove.run(fields.values.code)).ok;
+    if (isProved || refusal === 'second_factor_exists') onDone();
   }
 
-  if (recoveryCodes) return <RecoveryCodes codes={recoveryCodes} onDone={onDone} />;
-  if (!made) return errorText ? <Failed text={errorText} onRetry={() => setTries(tries + 1)} /> : <Loading />;
+  if (!made) return errorText ? <Failed text={errorText} onRetry={() => void fetchKey()} /> : <Loading />;
+  const isProving = confirm.problem?.code === 'second_factor_needed';
   return (
     <>
+      {keyChanged && <Notice tone="warning" text={t('security.setUp.newKey')} />}
       <Text>{t('security.setUp.scan')}</Text>
       <Stack align="center" gap="xs">
         <QrCode value={made.uri} label={t('security.setUp.qr')} />
@@ -55,12 +81,12 @@ export function SetUpSecondFactor({onDone}: {onDone: () => void}): ReactElement 
         autoComplete="one-time-code"
         onSubmitEditing={() => void submit()}
         {...code}
-        error={code.error ?? confirm.errorText}
+        error={code.error ?? (isProving ? prove : confirm).errorText}
       />
       <Button
         label={t('security.setUp.turnOn')}
         onPress={() => void submit()}
-        busy={confirm.busy}
+        busy={confirm.busy || prove.busy}
         disabledReason={offline?.reason}
       />
     </>

@@ -15,6 +15,7 @@ const ACTIONS: Record<string, StaffKey> = {
   suspended: 'security.log.suspended',
   resumed: 'security.log.resumed',
   'POST /members': 'security.log.invited',
+  'POST /members/:id/invitation': 'security.log.invitedAgain',
   'PATCH /members/:id': 'security.log.roleChanged',
   'DELETE /members/:id': 'security.log.removed',
   'POST /queues': 'security.log.queueAdded',

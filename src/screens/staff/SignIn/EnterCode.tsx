@@ -2,6 +2,7 @@ import type {ReactElement} from 'react';
 import * as z from 'zod/mini';
 import {accountRoutes, SignInCode} from '../../../common/contract/accounts';
 import {enterWith} from '../../../common/data/staff/account';
+import {useAskForCode, useCodeMail, type CodeRequest} from '../../../common/data/staff/codeRequest';
 import {useAction} from '../../../common/data/useAction';
 import {useFields} from '../../../common/data/useFields';
 import {useOffline} from '../../../common/data/useOffline';
@@ -12,31 +13,52 @@ import {Button} from '../../../components/Button';
 import {Card} from '../../../components/Card';
 import {Checkbox} from '../../../components/fields/Checkbox';
 import {TextField} from '../../../components/fields/TextField';
+import {Notice} from '../../../components/Notice';
 import {DoorScreen} from '../shared/DoorScreen';
 
 const Form = z.extend(accountRoutes.verify.body, {code: SignInCode});
 
-export function EnterCode({email, onBack}: {email: string; onBack: () => void}): ReactElement {
+export function EnterCode({request, onBack}: {request: CodeRequest; onBack: () => void}): ReactElement {
   const t = useStaffWords();
   const offline = useOffline();
+  const {email, signInAttempt: attempt} = request;
+  const mail = useCodeMail(request);
   const fields = useFields(Form, {email, code: '', trusted: false});
   const verify = useAction('staff', accountRoutes.verify, {inline: true});
-  const resend = useAction('staff', accountRoutes.requestCode);
+  const resend = useAskForCode();
   const code = fields.text('code');
 
   async function signIn(): Promise<void> {
-    const outcome = await fields.submit(body => verify.run({body: {...body, device: deviceName()}}));
+    const outcome = await fields.submit(body => verify.run({body: {...body, device: deviceName(), attempt}}));
     if (outcome?.ok) enterWith(outcome.answer.token);
   }
 
   async function sendAgain(): Promise<void> {
-    if (!(await resend.run({body: {email}})).ok) return;
+    if (!(await resend.ask(email)).ok) return;
     fields.set({code: ''});
     toast(t('account.signIn.sentAgain'));
   }
 
+  const sendAgainButton = (
+    <Button variant="quiet" label={t('account.signIn.sendAgain')} onPress={() => void sendAgain()} busy={resend.busy} />
+  );
+  if (mail === 'refused') {
+    return (
+      <DoorScreen title={t('account.signIn.notSent')} onBack={onBack}>
+        <Notice tone="error" text={t('account.signIn.refused', {email})} />
+        <Button label={t('account.signIn.changeAddress')} onPress={onBack} />
+        {sendAgainButton}
+      </DoorScreen>
+    );
+  }
   return (
-    <DoorScreen title={t('account.signIn.checkMail')} subtitle={t('account.signIn.sentTo', {email})} onBack={onBack}>
+    <DoorScreen
+      title={t('account.signIn.checkMail')}
+      subtitle={mail ? t(mail === 'sent' ? 'account.signIn.sentTo' : 'account.signIn.sendingTo', {email}) : email}
+      onBack={onBack}
+    >
+      {mail === 'delayed' && <Notice tone="warning" text={t('account.signIn.delayed')} />}
+      {mail === null && <Notice text={t('account.signIn.usedUp')} />}
       <Card gap="l">
         <TextField
           label={t('account.signIn.code')}
@@ -59,12 +81,7 @@ export function EnterCode({email, onBack}: {email: string; onBack: () => void}):
           disabledReason={offline?.reason}
         />
       </Card>
-      <Button
-        variant="quiet"
-        label={t('account.signIn.sendAgain')}
-        onPress={() => void sendAgain()}
-        busy={resend.busy}
-      />
+      {sendAgainButton}
     </DoorScreen>
   );
 }

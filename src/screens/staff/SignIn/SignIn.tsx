@@ -1,8 +1,8 @@
 import {useNavigation} from '@react-navigation/native';
-import {useState, type ReactElement} from 'react';
+import type {ReactElement} from 'react';
 import {useTokens} from '../../../common/api/identity';
 import {accountRoutes} from '../../../common/contract/accounts';
-import {useAction} from '../../../common/data/useAction';
+import {dropCodeRequest, useAskForCode, useCodeRequest} from '../../../common/data/staff/codeRequest';
 import {useFields} from '../../../common/data/useFields';
 import {useOffline} from '../../../common/data/useOffline';
 import {useStaffWords} from '../../../common/i18n';
@@ -19,18 +19,17 @@ export default function SignIn(): ReactElement {
   const navigation = useNavigation();
   const sessionEnded = useTokens(tokens => tokens.sessionEnded);
   const offline = useOffline();
-  const [sentTo, setSentTo] = useState<string | null>(null);
+  const {request} = useCodeRequest();
   const fields = useFields(accountRoutes.requestCode.body, {email: ''});
-  const request = useAction('staff', accountRoutes.requestCode);
+  const {ask, busy} = useAskForCode();
+  const send = (): void => void fields.submit(({email}) => ask(email));
 
-  const send = (): void =>
-    void fields.submit(async body => {
-      const outcome = await request.run({body});
-      if (outcome.ok) setSentTo(body.email);
-      return outcome;
-    });
+  function changeAddress(email: string): void {
+    fields.set({email});
+    dropCodeRequest();
+  }
 
-  if (sentTo) return <EnterCode email={sentTo} onBack={() => setSentTo(null)} />;
+  if (request) return <EnterCode key={request.email} request={request} onBack={() => changeAddress(request.email)} />;
   return (
     <DoorScreen
       title={t('account.signIn.title')}
@@ -46,12 +45,7 @@ export default function SignIn(): ReactElement {
           onSubmitEditing={send}
           {...fields.text('email')}
         />
-        <Button
-          label={t('account.signIn.sendCode')}
-          onPress={send}
-          busy={request.busy}
-          disabledReason={offline?.reason}
-        />
+        <Button label={t('account.signIn.sendCode')} onPress={send} busy={busy} disabledReason={offline?.reason} />
       </Card>
       <Text variant="small" color="quiet">
         {t('account.signIn.newHere')}

@@ -27,7 +27,7 @@ export function Invite(): ReactElement {
     const outcome = await fields.submit(body => invite.run({body}));
     if (!outcome?.ok) return;
     fields.set(EMPTY);
-    toast(t('settings.team.sent', {email: outcome.answer.email}));
+    toast(t('settings.team.sending', {email: outcome.answer.email}));
   }
 
   return (

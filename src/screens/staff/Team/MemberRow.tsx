@@ -7,11 +7,12 @@ import {confirm, toast} from '../../../common/overlays';
 import {ListRow} from '../../../components/ListRow';
 import {Menu} from '../../../components/overlays/Menu';
 import {Status} from '../../../components/Status';
+import {InvitationState} from './InvitationState';
 
 export function MemberRow({member, isMe}: {member: Member; isMe: boolean}): ReactElement {
   const t = useStaffWords();
   const words = useWords();
-  const {id, email, role, joined, hasSecondFactor} = member;
+  const {id, email, role, hasSecondFactor} = member;
   const otherRole: Role = role === 'admin' ? 'staff' : 'admin';
   const changeLabel = t(`settings.team.make.${otherRole}`);
 
@@ -47,7 +48,7 @@ export function MemberRow({member, isMe}: {member: Member; isMe: boolean}): Reac
         />
       }
     >
-      {!joined && <Status plain tone="info" icon="mail" label={t('settings.team.invited')} />}
+      <InvitationState member={member} />
       {hasSecondFactor && <Status plain tone="success" icon="shield" label={t('security.factor.title')} />}
     </ListRow>
   );

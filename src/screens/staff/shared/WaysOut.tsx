@@ -11,10 +11,27 @@ import {Stack} from '../../../components/Stack';
 import {Text} from '../../../components/Text';
 import {DeleteAccountButton} from './DeleteAccountButton';
 
-/** What the Account page offers, for someone who cannot reach it. */
-export function WaysOut({account}: {account?: Account}): ReactElement {
+export function OtherPractices({account}: {account: Account}): ReactElement | null {
   const t = useStaffWords();
-  const others = account?.practices.filter(({id}) => id !== account.practiceId) ?? [];
+  const others = account.practices.filter(({id}) => id !== account.practiceId);
+  if (others.length === 0) return null;
+  return (
+    <List label={t('account.practices.title')}>
+      {others.map(({id, name}) => (
+        <ListRow
+          key={id}
+          icon="home"
+          title={t('account.practices.switchTo', {name})}
+          onPress={() => void switchPractice(id)}
+        />
+      ))}
+    </List>
+  );
+}
+
+/** What the Account page offers, for someone who cannot reach it. */
+export function WaysOut({account, withoutPractices}: {account?: Account; withoutPractices?: boolean}): ReactElement {
+  const t = useStaffWords();
   return (
     <Stack gap="m">
       <Divider />
@@ -23,18 +40,7 @@ export function WaysOut({account}: {account?: Account}): ReactElement {
           {t('account.signedInAs', {email: account.email})}
         </Text>
       )}
-      {others.length > 0 && (
-        <List label={t('account.practices.title')}>
-          {others.map(({id, name}) => (
-            <ListRow
-              key={id}
-              icon="home"
-              title={t('account.practices.switchTo', {name})}
-              onPress={() => void switchPractice(id)}
-            />
-          ))}
-        </List>
-      )}
+      {account && !withoutPractices && <OtherPractices account={account} />}
       <Row wrap>
         <Button variant="quiet" icon="log-out" label={t('shell.signOut')} onPress={signOut} />
       </Row>

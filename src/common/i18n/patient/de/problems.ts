@@ -14,6 +14,8 @@ export const problems: Words<typeof english> = {
   key_reused:
     'Das wurde schon mit anderen Angaben gesendet. Prüfen Sie, was gespeichert ist, und versuchen Sie es erneut.',
   too_many_requests: 'Zu viele Versuche. Warten Sie ein paar Minuten und versuchen Sie es erneut.',
+  wait_minutes: 'Zu viele Versuche. Versuchen Sie es in {{minutes}} Minuten erneut.',
+  wait_hours: 'Zu viele Versuche. Versuchen Sie es in {{hours}} Stunden erneut.',
   server_error: 'Bei uns ist ein Fehler aufgetreten. Bitte versuchen Sie es erneut.',
   unavailable: 'Der Dienst ist gerade nicht verfügbar. Versuchen Sie es gleich noch einmal.',
   claim_used:

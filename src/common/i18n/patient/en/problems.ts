@@ -10,6 +10,8 @@ export const problems = {
   too_large: 'This is too large to send. Make it shorter or smaller.',
   key_reused: 'This was already sent with other details. Check what was saved, then try again.',
   too_many_requests: 'Too many tries. Wait a few minutes and try again.',
+  wait_minutes: 'Too many tries. Try again in {{minutes}} minutes.',
+  wait_hours: 'Too many tries. Try again in {{hours}} hours.',
   server_error: 'Something went wrong on our side. Please try again.',
   unavailable: 'The service is not available right now. Try again in a moment.',
   claim_used:

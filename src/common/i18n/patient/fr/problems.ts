@@ -13,6 +13,8 @@ export const problems: Words<typeof english> = {
   too_large: 'C’est trop volumineux. Raccourcissez ou réduisez votre envoi.',
   key_reused: 'Cela a déjà été envoyé avec d’autres données. Vérifiez ce qui est enregistré, puis réessayez.',
   too_many_requests: 'Trop de tentatives. Attendez quelques minutes et réessayez.',
+  wait_minutes: 'Trop de tentatives. Réessayez dans {{minutes}} minutes.',
+  wait_hours: 'Trop de tentatives. Réessayez dans {{hours}} heures.',
   server_error: 'Une erreur s’est produite de notre côté. Veuillez réessayer.',
   unavailable: 'Le service est indisponible pour le moment. Réessayez dans un instant.',
   claim_used:

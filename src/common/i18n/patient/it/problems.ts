@@ -13,6 +13,8 @@ export const problems: Words<typeof english> = {
   too_large: 'È troppo grande da inviare. Lo accorci o lo riduca.',
   key_reused: 'È già stato inviato con altri dati. Controlli cosa è stato salvato e riprovi.',
   too_many_requests: 'Troppi tentativi. Attenda qualche minuto e riprovi.',
+  wait_minutes: 'Troppi tentativi. Riprovi tra {{minutes}} minuti.',
+  wait_hours: 'Troppi tentativi. Riprovi tra {{hours}} ore.',
   server_error: 'Si è verificato un errore da parte nostra. Riprovi.',
   unavailable: 'Il servizio non è disponibile in questo momento. Riprovi tra poco.',
   claim_used:

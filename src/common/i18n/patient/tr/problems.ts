@@ -13,6 +13,8 @@ export const problems: Words<typeof english> = {
   too_large: 'Göndermek için çok büyük. Kısaltın veya küçültün.',
   key_reused: 'Bu, farklı bilgilerle zaten gönderildi. Kaydedileni kontrol edip tekrar deneyin.',
   too_many_requests: 'Çok fazla deneme yapıldı. Birkaç dakika bekleyip tekrar deneyin.',
+  wait_minutes: 'Çok fazla deneme yapıldı. {{minutes}} dakika sonra tekrar deneyin.',
+  wait_hours: 'Çok fazla deneme yapıldı. {{hours}} saat sonra tekrar deneyin.',
   server_error: 'Bizden kaynaklanan bir hata oluştu. Lütfen tekrar deneyin.',
   unavailable: 'Hizmet şu anda kullanılamıyor. Biraz sonra tekrar deneyin.',
   claim_used: 'Bu kod kullanılmış veya süresi dolmuş. Fişteki numaranız geçerlidir; emin değilseniz danışmaya sorun.',

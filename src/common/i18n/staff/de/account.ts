@@ -13,6 +13,13 @@ export const account: Words<typeof english> = {
       'Neu hier? Melden Sie sich genauso an und legen Sie dann kostenlos Ihre Praxis an. Patienten brauchen kein Konto.',
     checkMail: 'Sehen Sie in Ihr Postfach',
     sentTo: 'Wir haben einen Code an {{email}} gesendet. Er gilt 10 Minuten.',
+    sendingTo: 'Wir senden einen Code an {{email}}.',
+    delayed: 'Die E-Mail ist noch nicht hinausgegangen. Wir versuchen es weiter, solange der Code gilt.',
+    usedUp: 'Dieser Code gilt nicht mehr. Verwenden Sie eine neuere E-Mail oder fordern Sie einen neuen Code an.',
+    notSent: 'Kein Code gesendet',
+    refused:
+      'Der Mailserver hat unsere E-Mail an {{email}} abgelehnt. Prüfen Sie die Adresse. Stimmt sie, wenden Sie sich an den Betreiber dieses Dienstes.',
+    changeAddress: 'Adresse ändern',
     code: '8-stelliger Code',
     trusted: 'Dies ist ein Computer der Praxis',
     trustedHint: '30 Tage statt 12 Stunden angemeldet bleiben.',
@@ -39,9 +46,16 @@ export const account: Words<typeof english> = {
   problems: {
     wrong_code: 'Der Code ist falsch, verbraucht oder zu alt. Prüfen Sie ihn oder fordern Sie einen neuen an.',
     invalid_code: 'Geben Sie die 8 Ziffern aus der E-Mail ein.',
+    membership_ended: 'Sie haben keinen Zugang mehr zu dieser Praxis.',
     sign_up_closed: 'Dieser Dienst nimmt keine neuen Praxen auf.',
     last_admin_of:
       'Sie sind der letzte Admin von {{practice}}. Ernennen Sie jemand anderen zum Admin oder löschen Sie zuerst die Praxis.',
+  },
+  lost: {
+    removed: 'Sie gehören nicht mehr zum Team von {{name}}',
+    removedHint: 'Ein Admin dieser Praxis kann Sie wieder einladen. Ihr Konto bleibt bestehen.',
+    deleted: '{{name}} wurde gelöscht',
+    deletedHint: 'Warteschlangen, Termine und Nachrichten der Praxis sind entfernt. Ihr Konto bleibt bestehen.',
   },
   signedInAs: 'Angemeldet als {{email}}',
   practices: {
@@ -49,6 +63,7 @@ export const account: Words<typeof english> = {
     current: 'Ausgewählt',
     switch: 'Wechseln',
     switchTo: 'Zu {{name}} wechseln',
+    menu: 'Praxis wechseln',
     add: 'Weitere Praxis anlegen',
   },
   delete: {

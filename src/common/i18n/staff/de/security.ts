@@ -21,6 +21,7 @@ export const security: Words<typeof english> = {
     key: 'Oder tippen Sie diesen Schlüssel in die App:',
     code: '6-stelliger Code aus der App',
     turnOn: 'Einschalten',
+    newKey: 'Dieser Schlüssel ist neu. Scannen Sie ihn erneut und entfernen Sie den früheren aus Ihrer App.',
   },
   proof: {
     title: 'Noch ein Schritt',
@@ -36,6 +37,10 @@ export const security: Words<typeof english> = {
     renew: 'Neue Notfallcodes',
     renewQuestion: 'Ihre Notfallcodes ersetzen?',
     renewHint: 'Die alten gelten dann nicht mehr.',
+    leaveQuestion: 'Schließen, ohne die Codes zu sichern?',
+    leaveHint: 'Sie werden nur jetzt angezeigt. Ohne die Codes sperrt ein verlorenes Handy Sie aus.',
+    leave: 'Trotzdem schließen',
+    stay: 'Zurück zu den Codes',
   },
   require: {
     label: 'Vom ganzen Team verlangen',
@@ -73,6 +78,7 @@ export const security: Words<typeof english> = {
     suspended: 'Praxis gesperrt',
     resumed: 'Sperre aufgehoben',
     invited: 'Eingeladen',
+    invitedAgain: 'Erneut eingeladen',
     roleChanged: 'Rolle geändert',
     removed: 'Aus dem Team entfernt',
     queueAdded: 'Warteschlange angelegt',
@@ -94,6 +100,8 @@ export const security: Words<typeof english> = {
     second_factor_first: 'Richten Sie zuerst Ihren eigenen zweiten Faktor ein.',
     wrong_second_factor: 'Der Code ist falsch oder schon verbraucht. Warten Sie auf den nächsten Code der App.',
     second_factor_paused: 'Zu viele falsche Codes. Warten Sie {{minutes}} Min. oder nutzen Sie einen Notfallcode.',
+    second_factor_paused_hours:
+      'Zu viele falsche Codes. Warten Sie {{hours}} Stunden oder nutzen Sie einen Notfallcode.',
     invalid_second_factor: 'Geben Sie die 6 Ziffern der App oder einen ganzen Notfallcode ein.',
     invalid_app_code: 'Geben Sie die 6 Ziffern ein, die die App zeigt.',
   },

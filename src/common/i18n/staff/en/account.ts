@@ -8,6 +8,13 @@ export const account = {
     newHere: 'New here? Sign in the same way, then create your practice for free. Patients need no account.',
     checkMail: 'Check your email',
     sentTo: 'We sent a code to {{email}}. It works for 10 minutes.',
+    sendingTo: 'We are sending a code to {{email}}.',
+    delayed: 'The email has not gone out yet. We keep trying for as long as the code is valid.',
+    usedUp: 'This code is no longer valid. Use a newer email, or send a new code.',
+    notSent: 'No code was sent',
+    refused:
+      'The mail server refused our email to {{email}}. Check the address. If it is right, tell the operator of this service.',
+    changeAddress: 'Change address',
     code: '8-digit code',
     trusted: 'This is the practice’s computer',
     trustedHint: 'Stay signed in for 30 days instead of 12 hours.',
@@ -34,8 +41,15 @@ export const account = {
   problems: {
     wrong_code: 'This code is wrong, used or too old. Check it, or ask for a new one.',
     invalid_code: 'Enter the 8 digits from the email.',
+    membership_ended: 'You no longer have access to this practice.',
     sign_up_closed: 'This service is not taking new practices.',
     last_admin_of: 'You are the last admin of {{practice}}. Make someone else an admin, or delete the practice first.',
+  },
+  lost: {
+    removed: 'You are no longer on the team of {{name}}',
+    removedHint: 'An admin of that practice can invite you again. Your account is unchanged.',
+    deleted: '{{name}} was deleted',
+    deletedHint: 'Its queues, appointments and messages are gone. Your account is unchanged.',
   },
   signedInAs: 'Signed in as {{email}}',
   practices: {
@@ -43,6 +57,7 @@ export const account = {
     current: 'Selected',
     switch: 'Switch',
     switchTo: 'Switch to {{name}}',
+    menu: 'Switch practice',
     add: 'Add a practice',
   },
   delete: {

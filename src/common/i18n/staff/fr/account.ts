@@ -12,6 +12,13 @@ export const account: Words<typeof english> = {
       'Première visite ? Connectez-vous de la même façon, puis créez gratuitement votre cabinet. Les patients n’ont pas besoin de compte.',
     checkMail: 'Consultez vos e-mails',
     sentTo: 'Nous avons envoyé un code à {{email}}. Il est valable 10 minutes.',
+    sendingTo: 'Nous envoyons un code à {{email}}.',
+    delayed: 'L’e-mail n’est pas encore parti. Nous réessayons tant que le code est valable.',
+    usedUp: 'Ce code n’est plus valable. Utilisez un e-mail plus récent ou demandez un nouveau code.',
+    notSent: 'Aucun code envoyé',
+    refused:
+      'Le serveur de messagerie a refusé notre e-mail à {{email}}. Vérifiez l’adresse. Si elle est correcte, contactez l’exploitant de ce service.',
+    changeAddress: 'Modifier l’adresse',
     code: 'Code à 8 chiffres',
     trusted: 'C’est un ordinateur du cabinet',
     trustedHint: 'Garder la connexion 30 jours au lieu de 12 heures.',
@@ -38,8 +45,15 @@ export const account: Words<typeof english> = {
   problems: {
     wrong_code: 'Ce code est faux, déjà utilisé ou trop ancien. Vérifiez-le ou demandez-en un nouveau.',
     invalid_code: 'Saisissez les 8 chiffres de l’e-mail.',
+    membership_ended: 'Vous n’avez plus accès à ce cabinet.',
     sign_up_closed: 'Ce service n’accepte pas de nouveaux cabinets.',
     last_admin_of: 'Vous êtes le dernier admin de {{practice}}. Nommez un autre admin ou supprimez d’abord le cabinet.',
+  },
+  lost: {
+    removed: 'Vous ne faites plus partie de l’équipe de {{name}}',
+    removedHint: 'Un admin de ce cabinet peut vous inviter à nouveau. Votre compte est conservé.',
+    deleted: 'Le cabinet {{name}} a été supprimé',
+    deletedHint: 'Ses files, rendez-vous et messages sont effacés. Votre compte est conservé.',
   },
   signedInAs: 'Connexion en tant que {{email}}',
   practices: {
@@ -47,6 +61,7 @@ export const account: Words<typeof english> = {
     current: 'Sélectionné',
     switch: 'Passer',
     switchTo: 'Passer à {{name}}',
+    menu: 'Changer de cabinet',
     add: 'Ajouter un cabinet',
   },
   delete: {

@@ -12,6 +12,13 @@ export const account: Words<typeof english> = {
       'È la prima volta? Acceda allo stesso modo, poi crei gratuitamente il Suo studio. Ai pazienti non serve un account.',
     checkMail: 'Controlli la Sua e-mail',
     sentTo: 'Abbiamo inviato un codice a {{email}}. Vale 10 minuti.',
+    sendingTo: 'Stiamo inviando un codice a {{email}}.',
+    delayed: 'L’e-mail non è ancora partita. Continuiamo a provare finché il codice è valido.',
+    usedUp: 'Questo codice non è più valido. Usi un’e-mail più recente o chieda un nuovo codice.',
+    notSent: 'Nessun codice inviato',
+    refused:
+      'Il server di posta ha rifiutato la nostra e-mail a {{email}}. Controlli l’indirizzo. Se è corretto, contatti il gestore del servizio.',
+    changeAddress: 'Modifica l’indirizzo',
     code: 'Codice di 8 cifre',
     trusted: 'Questo è un computer dello studio',
     trustedHint: 'L’accesso dura 30 giorni anziché 12 ore.',
@@ -38,8 +45,15 @@ export const account: Words<typeof english> = {
   problems: {
     wrong_code: 'Il codice è errato, già usato o scaduto. Lo controlli o ne chieda uno nuovo.',
     invalid_code: 'Inserisca le 8 cifre dell’e-mail.',
+    membership_ended: 'Non ha più accesso a questo studio.',
     sign_up_closed: 'Questo servizio non accetta nuovi studi.',
     last_admin_of: 'È l’ultimo admin di {{practice}}. Nomini un altro admin oppure elimini prima lo studio.',
+  },
+  lost: {
+    removed: 'Lei non fa più parte del team di {{name}}',
+    removedHint: 'Un admin di quello studio può invitarLa di nuovo. Il Suo account resta attivo.',
+    deleted: 'Lo studio {{name}} è stato eliminato',
+    deletedHint: 'Code, appuntamenti e messaggi sono stati cancellati. Il Suo account resta attivo.',
   },
   signedInAs: 'Accesso come {{email}}',
   practices: {
@@ -47,6 +61,7 @@ export const account: Words<typeof english> = {
     current: 'Selezionato',
     switch: 'Passa',
     switchTo: 'Passa a {{name}}',
+    menu: 'Cambia studio',
     add: 'Aggiungi uno studio',
   },
   delete: {

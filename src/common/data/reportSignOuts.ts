@@ -1,0 +1,16 @@
+import {asApiProblem} from '../api/ApiProblem';
+import {call} from '../api/call';
+import {useTokens} from '../api/identity';
+import {signOutRoutes} from '../contract/signOut';
+
+async function report(session: string): Promise<void> {
+  try {
+    await call('staff', signOutRoutes.report, {body: {session}}, {retries: 0});
+  } catch (error) {
+    if (asApiProblem(error).isPassing) return;
+  }
+  useTokens.setState(({signedOut}) => ({signedOut: signedOut.filter(other => other !== session)}));
+}
+
+/** Ends on the server what was signed out here. What does not get through stays for the next call. */
+export const reportSignOuts = (): void => useTokens.getState().signedOut.forEach(session => void report(session));

@@ -1,0 +1,29 @@
+import type {ReactElement} from 'react';
+import {accountRoutes} from '../../../common/contract/accounts';
+import {useStaff} from '../../../common/data/practice';
+import {switchPractice} from '../../../common/data/staff/account';
+import {useView} from '../../../common/data/useView';
+import {useStaffWords} from '../../../common/i18n';
+import {Menu} from '../../../components/overlays/Menu';
+import {Text} from '../../../components/Text';
+
+/** Names the practice that the board shows. For someone who has several, it switches too. */
+export function OpenPractice(): ReactElement {
+  const t = useStaffWords();
+  const {practice} = useStaff();
+  const practices = useView('staff', accountRoutes.me, {}).data?.practices ?? [];
+  if (practices.length < 2) return <Text color="quiet">{practice.name}</Text>;
+  return (
+    <Menu
+      small
+      icon="chevron-down"
+      label={t('account.practices.menu')}
+      text={practice.name}
+      items={practices.map(({id, name}) => ({
+        label: name,
+        checked: id === practice.id,
+        onPress: () => void (id !== practice.id && switchPractice(id)),
+      }))}
+    />
+  );
+}

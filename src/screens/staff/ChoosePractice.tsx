@@ -1,0 +1,28 @@
+import type {ReactElement} from 'react';
+import type {Account} from '../../common/contract/accounts';
+import {useStaffWords} from '../../common/i18n';
+import {Button} from '../../components/Button';
+import {DoorScreen} from './shared/DoorScreen';
+import {LostNotice} from './shared/LostNotice';
+import {useNewPractice} from './shared/useNewPractice';
+import {OtherPractices, WaysOut} from './shared/WaysOut';
+
+/** For someone who is in no practice now, but has some. None opens unasked: the next press might be meant for the last. */
+export function ChoosePractice({account}: {account: Account}): ReactElement {
+  const t = useStaffWords();
+  return (
+    <DoorScreen title={t('account.practices.title')}>
+      <LostNotice account={account} />
+      <OtherPractices account={account} />
+      {account.canCreatePractice && (
+        <Button
+          variant="secondary"
+          icon="plus"
+          label={t('account.practices.add')}
+          onPress={() => useNewPractice.setState({adding: true})}
+        />
+      )}
+      <WaysOut account={account} withoutPractices />
+    </DoorScreen>
+  );
+}

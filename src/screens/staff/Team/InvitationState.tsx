@@ -1,0 +1,55 @@
+import type {ReactElement} from 'react';
+import {memberRoutes, type Invitation, type Member} from '../../../common/contract/members';
+import {useAction} from '../../../common/data/useAction';
+import {useOffline} from '../../../common/data/useOffline';
+import {useTimes} from '../../../common/data/useTimes';
+import {useStaffWords} from '../../../common/i18n';
+import {toast} from '../../../common/overlays';
+import type {Tone} from '../../../common/theme';
+import {Button} from '../../../components/Button';
+import {Row} from '../../../components/Row';
+import {Status} from '../../../components/Status';
+
+const TONES: Record<Invitation['state'], Tone> = {
+  sending: 'info',
+  sent: 'info',
+  unknown: 'info',
+  delayed: 'warning',
+  expired: 'warning',
+  refused: 'error',
+  failed: 'error',
+};
+
+export function InvitationState({member: {id, email, invitation}}: {member: Member}): ReactElement | null {
+  const t = useStaffWords();
+  const {moment} = useTimes();
+  const offline = useOffline();
+  const inviteAgain = useAction('staff', memberRoutes.inviteAgain);
+  if (!invitation) return null;
+  const {state, endsAt} = invitation;
+  const tone = TONES[state];
+
+  async function sendAgain(): Promise<void> {
+    if ((await inviteAgain.run({params: {id}})).ok) toast(t('settings.team.sending', {email}));
+  }
+
+  return (
+    <Row wrap>
+      <Status
+        plain
+        tone={tone}
+        icon={tone === 'info' ? 'mail' : undefined}
+        label={t(`settings.team.invitation.${state}`, {day: moment(endsAt).format('ll')})}
+      />
+      <Button
+        small
+        variant="quiet"
+        label={t('settings.team.sendAgain')}
+        aria-label={`${t('settings.team.sendAgain')}: ${email}`}
+        onPress={() => void sendAgain()}
+        busy={inviteAgain.busy}
+        disabled={Boolean(offline)}
+      />
+    </Row>
+  );
+}
