@@ -57,5 +57,6 @@ export async function countUse(
     now,
     wanted.map(({id, expiresAt}) => ({id, expiresAt, count: 1})),
   );
-  return counted.find(({id, count}) => wanted.some(one => one.id === id && count > one.most))?.expiresAt;
+  const usedUp = counted.filter(({id, count}) => wanted.some(one => one.id === id && count > one.most));
+  return usedUp.length > 0 ? Math.max(...usedUp.map(({expiresAt}) => expiresAt)) : undefined;
 }

@@ -1,7 +1,7 @@
 import type {Page} from '@playwright/test';
 import {STEP, totpAt, turnOnSecondFactor} from '../support/authenticator';
 import {expect, expectAccessible, PHONE, test} from '../support/browser';
-import {button, heading} from '../support/locators';
+import {button, heading, inDialog} from '../support/locators';
 import type {TestServer} from '../support/server';
 
 async function typeAndEnter(page: Page, label: string, text: string) {
@@ -108,4 +108,93 @@ test('signing another device out takes it to Sign in at once', async ({server, o
   await expect(heading(laptop, 'Sign in')).toBeVisible();
   await expect(laptop.getByText('was ended from another device')).toBeVisible();
   await expect(button(desk, 'Sign out: Unknown device')).toBeHidden();
+});
+
+/** The server gets the next request, and the browser no answer. */
+const loseAnswer = (page: Page, path: string) =>
+  page.route(path, route => route.fetch().then(() => route.abort()), {times: 1});
+
+test('the mailed code survives a reload and lost answers, and so does the second factor', async ({server, open}) => {
+  const {admin} = await server.createPractice();
+  const {nextCode} = await turnOnSecondFactor(server, admin);
+  const page = await open.desk('/staff/settings');
+  await loseAnswer(page, '/auth/code');
+  await typeAndEnter(page, 'Email address', admin.email);
+  const code = await server.mailbox.takeCode(admin.email);
+  await expect(page.getByText(`We sent a code to ${admin.email}`)).toBeVisible();
+
+  await page.reload();
+  await loseAnswer(page, '/auth/verify');
+  await typeAndEnter(page, '8-digit code', code);
+  await loseAnswer(page, '/auth/second-factor');
+  await typeAndEnter(page, 'Code from your authenticator app', nextCode());
+  await expect(heading(page, 'Settings')).toBeVisible();
+  expect((await admin.get('/account/sessions')).items).toHaveLength(2);
+  expect(await page.evaluate(() => JSON.stringify(localStorage))).not.toContain(admin.email);
+});
+
+test('a refused mail is not called sent, and a lock of a day says so', async ({server, open}) => {
+  const [typo, email] = ['emfpang@praxis.example', 'empfang@praxis.example'];
+  server.mailbox.refusing.set(typo, 550);
+  for (let guess = 0; guess < 20; guess++) await server.nobody.request('POST', '/auth/verify', {email, code: '1'});
+  const page = await open.phone('/staff');
+  await typeAndEnter(page, 'Email address', typo);
+  await expect(heading(page, 'No code was sent')).toBeVisible();
+  await expectAccessible(page);
+  await button(page, 'Change address').click();
+  await expect(page.getByLabel('Email address')).toHaveValue(typo);
+
+  await signIn(page, server, email);
+  await expect(page.getByText('Too many tries. Try again in 24 hours.')).toBeVisible();
+});
+
+test('a required second factor can be set up from either of two devices', async ({server, open}) => {
+  const {admin, addStaff} = await server.createPractice();
+  await turnOnSecondFactor(server, admin);
+  await admin.put('/practice/second-factor', {required: true});
+  const staff = await addStaff();
+  const desk = await open.desk('/staff/settings', {token: staff.token});
+  const key = await desk.getByTestId('second-factor-key').textContent();
+  const tablet = await open.desk('/staff/settings', {token: (await server.signIn(staff.email)).token});
+  await expect(tablet.getByTestId('second-factor-key')).toHaveText(key);
+
+  const codeAt = (steps: number) => totpAt(key.replaceAll(' ', ''), server.clock.now() + steps * STEP);
+  await typeAndEnter(desk, '6-digit code', codeAt(0));
+  await button(desk, 'I have saved them').click();
+  await typeAndEnter(tablet, '6-digit code', codeAt(1));
+  for (const page of [desk, tablet]) await expect(page.getByRole('tab', {name: 'Settings'})).toBeVisible();
+});
+
+test('recovery codes do not close on Escape without a question', async ({server, open}) => {
+  const {admin} = await server.createPractice();
+  const page = await open.desk('/staff/settings/security', {token: admin.token});
+  await button(page, 'Set up second factor').click();
+  const secret = (await page.getByTestId('second-factor-key').textContent()).replaceAll(' ', '');
+  await typeAndEnter(page, '6-digit code', totpAt(secret, server.clock.now()));
+  const codes = page.getByTestId('recovery-codes');
+  await expect(codes).toBeVisible();
+
+  await page.keyboard.press('Escape');
+  await expect(heading(page, 'Close without saving the codes?')).toBeVisible();
+  await page.keyboard.press('Escape');
+  await expect(heading(page, 'Close without saving the codes?')).toBeHidden();
+  await expect(codes).toBeVisible();
+  await page.keyboard.press('Escape');
+  await inDialog(page, 'Close anyway').click();
+  await expect(codes).toBeHidden();
+});
+
+test('an invitation that was refused says so, and is sent again', async ({server, open}) => {
+  const {admin} = await server.createPractice();
+  const email = 'mia@praxis.example';
+  server.mailbox.refusing.set(email, 550);
+  const page = await open.desk('/staff/settings/team', {token: admin.token});
+  await typeAndEnter(page, 'Email address', email);
+  await expect(page.getByText('Email refused: check the address')).toBeVisible();
+  await expectAccessible(page);
+
+  server.mailbox.refusing.clear();
+  await button(page, `Send again: ${email}`).click();
+  await expect(page.getByText('Invited, valid until 15 Feb 2027')).toBeVisible();
+  await server.mailbox.take(email);
 });

@@ -112,7 +112,7 @@ test('the last admin deletes the practice first, then the account', async ({serv
   await page.getByLabel('Type the practice code').fill(code);
   await button(page, 'Delete for good').click();
   await expect(heading(page, 'Create practice')).toBeVisible();
-  await expect(colleague.getByRole('heading', {name: /^(Create practice|Sign in)$/})).toBeVisible();
+  for (const told of [page, colleague]) await expect(told.getByText('Praxis Nord was deleted')).toBeVisible();
 
   await button(page, 'Delete account').click();
   await inDialog(page, 'Delete account').click();
