@@ -2,7 +2,7 @@ import {useEffect, useRef, type ReactElement, type ReactNode} from 'react';
 import {View, type Text as NativeText} from 'react-native';
 import {useWords} from '../common/i18n';
 import {startReadingAt} from '../common/platform/focus';
-import {makeStyles, useTheme} from '../common/theme';
+import {makeStyles, useLayout, useTheme} from '../common/theme';
 import {Icon} from './Icon';
 import {IconButton} from './IconButton';
 import {Row} from './Row';
@@ -14,7 +14,7 @@ export interface HeaderProps {
   /** The page's one first-level heading. Leave it out only where the content brings its own. */
   title?: string;
   subtitle?: string;
-  /** In a staff screen's bar: after the title, or under it where there is no room. */
+  /** In a staff screen's bar: after the title, or on a phone in a line of its own. */
   besideTitle?: ReactNode;
   onBack?: () => void;
   /** Where Back does not return to the screen before. */
@@ -41,6 +41,8 @@ export function HeaderBar({title, subtitle, besideTitle, onBack, actions}: Heade
   const t = useWords();
   const styles = useStyles();
   const forPatient = useTheme().density === 'patient';
+  const onPhone = useLayout() === 'phone';
+  const beside = !onPhone && besideTitle;
   if (!title && !onBack && !actions) return null;
   const below = subtitle ? (
     <Text color="quiet" variant={forPatient ? 'small' : 'body'} numberOfLines={forPatient ? 1 : undefined}>
@@ -59,14 +61,15 @@ export function HeaderBar({title, subtitle, besideTitle, onBack, actions}: Heade
             style={styles.backIcon}
           />
         )}
-        <View style={[styles.titleInBar, Boolean(besideTitle) && styles.titleAndMore]}>
+        <View style={[styles.titleInBar, Boolean(beside) && styles.titleAndMore]}>
           <Title title={title} small={forPatient} />
-          {besideTitle}
+          {beside}
           {forPatient && below}
         </View>
         {actions ? <Row wrap>{actions}</Row> : null}
       </Row>
       {!forPatient && below}
+      {onPhone && besideTitle ? <Row wrap>{besideTitle}</Row> : null}
     </View>
   );
 }

@@ -1,4 +1,5 @@
 import type {ReactElement} from 'react';
+import {StyleSheet} from 'react-native';
 import {accountRoutes} from '../../../common/contract/accounts';
 import {useStaff} from '../../../common/data/practice';
 import {switchPractice} from '../../../common/data/staff/account';
@@ -12,7 +13,12 @@ export function OpenPractice(): ReactElement {
   const t = useStaffWords();
   const {practice} = useStaff();
   const practices = useView('staff', accountRoutes.me, {}).data?.practices ?? [];
-  if (practices.length < 2) return <Text color="quiet">{practice.name}</Text>;
+  if (practices.length < 2)
+    return (
+      <Text color="quiet" style={styles.name}>
+        {practice.name}
+      </Text>
+    );
   return (
     <Menu
       small
@@ -27,3 +33,5 @@ export function OpenPractice(): ReactElement {
     />
   );
 }
+
+const styles = StyleSheet.create({name: {flexShrink: 1}});

@@ -43,7 +43,7 @@ export function InvitationState({member: {id, email, invitation}}: {member: Memb
       />
       <Button
         small
-        variant="quiet"
+        variant="secondary"
         label={t('settings.team.sendAgain')}
         aria-label={`${t('settings.team.sendAgain')}: ${email}`}
         onPress={() => void sendAgain()}
