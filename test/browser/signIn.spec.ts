@@ -195,6 +195,6 @@ test('an invitation that was refused says so, and is sent again', async ({server
 
   server.mailbox.refusing.clear();
   await button(page, `Send again: ${email}`).click();
-  await expect(page.getByText('Invited, valid until 15 Feb 2027')).toBeVisible();
+  await expect(page.getByText('Valid until 15 Feb 2027')).toBeVisible();
   await server.mailbox.take(email);
 });

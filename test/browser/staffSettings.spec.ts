@@ -44,7 +44,7 @@ test("an admin invites, promotes and removes; the member's open screen follows",
   await button(page, `Actions for ${email}`).click();
   await page.getByRole('menuitem', {name: 'Remove from team'}).click();
   await inDialog(page, 'Remove').click();
-  await expect(heading(mia, 'Sign in')).toBeVisible();
+  await expect(mia.getByText('You are no longer on the team of Praxis Nord')).toBeVisible();
   await page.goto('/staff/settings/security');
   await expect(page.getByText(`Role changed: ${email}, Admin`)).toBeVisible();
 });

@@ -9,6 +9,7 @@ import type {Tone} from '../../../common/theme';
 import {Button} from '../../../components/Button';
 import {Row} from '../../../components/Row';
 import {Status} from '../../../components/Status';
+import {Text} from '../../../components/Text';
 
 const TONES: Record<Invitation['state'], Tone> = {
   sending: 'info',
@@ -39,8 +40,13 @@ export function InvitationState({member: {id, email, invitation}}: {member: Memb
         plain
         tone={tone}
         icon={tone === 'info' ? 'mail' : undefined}
-        label={t(`settings.team.invitation.${state}`, {day: moment(endsAt).format('ll')})}
+        label={t(`settings.team.invitation.${state}`)}
       />
+      {(state === 'sent' || state === 'unknown') && (
+        <Text variant="small" color="quiet">
+          {t('settings.team.validUntil', {day: moment(endsAt).format('ll')})}
+        </Text>
+      )}
       <Button
         small
         variant="secondary"
