@@ -1,6 +1,7 @@
 import {DefaultTheme, NavigationContainer} from '@react-navigation/native';
 import {useMemo, type ComponentType, type ReactElement, type ReactNode} from 'react';
-import type {PatientRoutes, RootNavigation, RootRoutes} from '../common/routes';
+import {useGenerations} from '../common/api/identity';
+import type {PatientRoutes, PatientScreenProps, RootNavigation, RootRoutes} from '../common/routes';
 import {useTheme} from '../common/theme';
 import {ErrorBoundary} from '../components/ErrorBoundary';
 import {createStack} from './createStack';
@@ -15,7 +16,12 @@ import {usePushes} from './usePushes';
 
 const Stack = createStack<RootRoutes>();
 
-const FirstScreen = inFrontOnly(FindPractice);
+/** What was typed here ends with the patient's data too. */
+function FindPracticeAfresh(props: PatientScreenProps<'FindPractice'>): ReactElement {
+  return <FindPractice key={useGenerations(generations => generations.patient)} {...props} />;
+}
+
+const FirstScreen = inFrontOnly(FindPracticeAfresh);
 const Display = lateScreen(() => import('./display/Display'));
 const StaffNavigator = lateScreen(() => import('./staff/StaffNavigator'));
 

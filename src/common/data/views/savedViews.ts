@@ -1,4 +1,5 @@
 import {serverNow, useConnection} from '../../api/connection';
+import {onIdentityEnd} from '../../api/identity';
 import {RETENTION, type Instant} from '../../domain/time';
 import {storage} from '../../platform/storage';
 import {forgetExpired, queryClient} from './cache';
@@ -41,6 +42,9 @@ export async function loadViews(): Promise<void> {
   }
   forgetExpired();
 }
+
+// Another tab may have saved them again just before it heard of the erasure.
+onIdentityEnd('patient', () => void storage.removeItem(KEY).catch(() => {}));
 
 export function keepSavingViews(): () => void {
   let timer: ReturnType<typeof setTimeout> | undefined;
