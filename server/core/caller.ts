@@ -1,4 +1,5 @@
 import type {Role} from '../../src/common/contract/accounts';
+import type {Services} from './services';
 
 export interface Anyone {
   kind: 'anyone';
@@ -45,6 +46,8 @@ export interface CallerFor {
   admin: Staff;
   display: Display;
 }
+
+export const deviceRefOf = ({keys}: Services, deviceId: string): string => keys.hash('device', deviceId.toLowerCase());
 
 export function callerKey(caller: Caller): string {
   if (caller.kind === 'anyone') return '';

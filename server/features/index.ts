@@ -61,6 +61,6 @@ export const features: Feature[] = [
   prescriptions,
   unanswered,
   workflows,
-  push,
+  push([readTicketCard, readFormCard]),
   firestore,
 ];

@@ -6,7 +6,7 @@ import type {Instant} from '../../src/common/domain/time';
 import type {Claims} from '../adapters/crypto/tokens';
 import type {Db} from '../adapters/database/tables';
 import {unexpired} from '../adapters/database/unexpired';
-import type {Caller, Patient} from '../core/caller';
+import {deviceRefOf, type Caller, type Patient} from '../core/caller';
 import {Refusal} from '../core/refusal';
 import type {Services} from '../core/services';
 
@@ -21,8 +21,6 @@ const UUID = /^[\da-f]{8}(-[\da-f]{4}){3}-[\da-f]{12}$/i;
 const BEFORE_SECOND_FACTOR: readonly Route[] = [secondFactorRoutes.prove, accountRoutes.signOut];
 
 const unauthorized = (): Refusal => new Refusal(commonProblems.unauthorized);
-
-export const deviceRefOf = ({keys}: Services, deviceId: string): string => keys.hash('device', deviceId.toLowerCase());
 
 export async function readCredentials(services: Services, deviceId: unknown, token: unknown): Promise<Credentials> {
   const isDevice = typeof deviceId === 'string' && UUID.test(deviceId);

@@ -1,5 +1,5 @@
 import type {Page} from '@playwright/test';
-import {deviceRefOf} from '../../server/http/authenticate';
+import {deviceRefOf} from '../../server/core/caller';
 import {SECOND} from '../../src/common/domain/time';
 import {pairTv} from '../support/board';
 import {expect, expectAccessible, test} from '../support/browser';

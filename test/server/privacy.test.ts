@@ -1,6 +1,6 @@
 import {randomUUID} from 'node:crypto';
 import {expect, test} from 'vitest';
-import {deviceRefOf} from '../../server/http/authenticate';
+import {deviceRefOf} from '../../server/core/caller';
 import type {Client} from '../support/client';
 import {testServer} from '../support/onBothDatabases';
 import {tablesHolding} from '../support/rows';

@@ -85,7 +85,14 @@ export function axiosWithoutFetch(): Plugin {
 }
 
 /** Screens take only types from these. The server alone checks answers and serves the API's description. */
-const SERVER_ONLY: string[] = ['summary', 'answer', 'staffAnswer', 'shown', 'problems'] satisfies (keyof Route)[];
+const SERVER_ONLY: string[] = [
+  'summary',
+  'answer',
+  'staffAnswer',
+  'shown',
+  'problems',
+  'limits',
+] satisfies (keyof Route)[];
 
 export function routesForScreens(): Plugin {
   return {

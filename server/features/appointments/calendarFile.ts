@@ -4,21 +4,13 @@ import {practiceLink} from '../../../src/common/domain/practiceCode';
 import {HOUR, SECOND} from '../../../src/common/domain/time';
 import type {FileAnswer} from '../../core/feature';
 import type {Scope} from '../../core/scope';
+import {WORDS} from '../../words';
 
 interface Entry extends Timed {
   id: string;
   sequence: number;
   state: string;
 }
-
-const APPOINTMENT: Record<Language, string> = {
-  en: 'Appointment',
-  de: 'Termin',
-  fr: 'Rendez-vous',
-  it: 'Appuntamento',
-  tr: 'Randevu',
-  uk: 'Прийом',
-};
 
 /** Calendars are often shared, so the entry names the practice and nothing about the patient or the visit. */
 export async function calendarFile(
@@ -36,7 +28,7 @@ export async function calendarFile(
     stamp: new Date(now),
     start: new Date(entry.start),
     end: new Date(endOf(entry)),
-    summary: `${APPOINTMENT[language]}: ${practice.name}`,
+    summary: `${WORDS[language].appointment}: ${practice.name}`,
     location: practice.address ?? practice.city,
     description: practice.phone,
     url: `${practiceLink(publicUrl, practice.code)}/appointments`,

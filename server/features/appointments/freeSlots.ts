@@ -7,7 +7,6 @@ import type {Tables} from '../../adapters/database/tables';
 import {cached} from '../../core/cached';
 import type {Scope} from '../../core/scope';
 import {closedDaysOf} from '../holidays/closedDays';
-import {listQueues} from '../queues/queues';
 import {spanOfDays} from './queries';
 import type {SlotRow} from './tables';
 
@@ -137,7 +136,7 @@ export async function listFreeDays(
     nextDay = await edgeDay({from: addDays(nextDay, 1), queueId});
   }
   const queueIds: string[] = [];
-  for (const {id} of await listQueues(scope)) {
+  for (const {id} of await scope.from('queues').select('id').orderBy('sortIndex').execute()) {
     if (await edgeDay({queueId: id})) queueIds.push(id);
   }
   return {days, nextDay, lastDay: await edgeDay({queueId}, 'desc'), queueIds};

@@ -1,9 +1,11 @@
 import type {FreeSlot, slotRoutes} from '../../../src/common/contract/slots';
 import {lastBookableDay} from '../../../src/common/domain/booking';
-import {addDays, dayOf, type Day} from '../../../src/common/domain/time';
+import {addDays, dayOf, MINUTE, type Day} from '../../../src/common/domain/time';
 import type {OwnTransactions, Request} from '../../core/feature';
 import type {Scope} from '../../core/scope';
-import {countLongList} from '../../http/limits';
+import {isLoopback} from '../../config';
+import {countUse} from '../../core/counters';
+import {tooManyUntil} from '../../core/refusal';
 import {listFreeSlots, type SlotFilter} from './freeSlots';
 
 type Listing = Request<typeof slotRoutes.free> & OwnTransactions<typeof slotRoutes.free>;
@@ -20,6 +22,14 @@ async function readStep(scope: Scope, filter: SlotFilter): Promise<{slots: FreeS
   const nextDay = addDays(from, DAYS_AT_ONCE);
   if (nextDay > last) return {slots: await listFreeSlots(scope, {...filter, from, until: last})};
   return {slots: await listFreeSlots(scope, {...filter, from, until: addDays(nextDay, -1)}), nextDay};
+}
+
+/** For the one read that anyone can make expensive. Refuses it past its limit. */
+async function countLongList({services, address}: Listing): Promise<void> {
+  if (isLoopback(address)) return;
+  const allowance = {key: `long lists ${address}`, most: 30, window: 10 * MINUTE};
+  const until = await services.store.transaction(({db, now}) => countUse(db, services.keys, now, [allowance]));
+  if (until) throw tooManyUntil(until, services.clock());
 }
 
 /** Anyone may ask for a whole year. It is read month by month, so that other requests get their turn in between. */

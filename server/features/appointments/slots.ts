@@ -7,10 +7,9 @@ import {awaitedUntil, endOf} from '../../../src/common/domain/booking';
 import {LIMITS} from '../../../src/common/domain/limits';
 import {overlapping, planSeries, seriesSpan, type Series} from '../../../src/common/domain/series';
 import {DAY, dayOf, iso, wallTimeOf, type Day} from '../../../src/common/domain/time';
-import {Refusal} from '../../core/refusal';
+import {found, Refusal} from '../../core/refusal';
 import type {Scope} from '../../core/scope';
 import {closedDaysOf} from '../holidays/closedDays';
-import {findQueue} from '../queues/queues';
 import {cancelByPractice} from './cancel';
 import {offerEarlier, withdrawLostOffers} from './earlierSlots';
 import {slotView} from './freeSlots';
@@ -70,7 +69,7 @@ function overlapRefusal({practice: {timeZone}}: Scope, clash: SlotRow): Refusal 
 export async function addSeries(scope: Scope, series: Series & {queueId: string}): Promise<SlotRow[]> {
   const {practice, now} = scope;
   const {queueId} = series;
-  await findQueue(scope, queueId);
+  found(await scope.findRow('queues', queueId));
   const span = seriesSpan(series, dayOf(now, practice.timeZone));
   const closed = await closedDaysOf(practice, span.from, span.until);
   const plan = planSeries(series, closed, practice.timeZone, now);
@@ -119,7 +118,7 @@ export async function changeSlot(
 
 /** Leaves what is over, and those who have checked in: they are in the queue now. */
 export async function cancelDays(scope: Scope, days: QueueDays): Promise<Answer<typeof slotRoutes.cancelDays>> {
-  await findQueue(scope, days.queueId);
+  found(await scope.findRow('queues', days.queueId));
   const standing = (await standingBookings(scope, days.from, days.until)).filter(
     booking => booking.queueId === days.queueId && awaitedUntil(booking) > scope.now,
   );
@@ -143,7 +142,7 @@ export async function cancelDays(scope: Scope, days: QueueDays): Promise<Answer<
 }
 
 export async function clearDays(scope: Scope, {queueId, from, until}: QueueDays): Promise<number> {
-  await findQueue(scope, queueId);
+  found(await scope.findRow('queues', queueId));
   const span = spanOfDays(scope, from, until);
   const {numDeletedRows} = await scope
     .delete('slots')

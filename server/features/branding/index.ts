@@ -1,7 +1,7 @@
 import {brandingRoutes} from '../../../src/common/contract/branding';
 import {idIn, implement, type Feature} from '../../core/feature';
+import {currentSettings, settingsView} from '../../core/practiceSettings';
 import {found} from '../../core/refusal';
-import {currentSettings, settingsView} from '../practices/views';
 import {logoOf, replaceLogo} from './logos';
 
 export const branding: Feature = {

@@ -58,6 +58,16 @@ export type CardReader = (scope: Scope, card: OpenCard) => Promise<OpenCard | un
 
 export const openCard = (scope: Scope, row: Row<'cards'>): OpenCard => ({...row, ...scope.open(row, 'content')});
 
+export async function readCard(
+  scope: Scope,
+  stored: OpenCard,
+  readers: readonly CardReader[],
+): Promise<OpenCard | undefined> {
+  let card: OpenCard | undefined = stored;
+  for (const read of readers) card &&= await read(scope, card);
+  return card;
+}
+
 /** Oldest first. Cached, because a device's cards are read again whenever the queue moves. */
 const storedCards = cached(async (scope, deviceRef: string) => {
   const rows = await scope.rowsOfDevice('cards', deviceRef);
@@ -72,8 +82,7 @@ const subjectOf = ({id, type, kind, refId}: OpenCard): string =>
 export async function listCards(scope: Scope, deviceRef: string, readers: readonly CardReader[]): Promise<Card[]> {
   const bySubject = new Map<string, OpenCard>();
   for (const stored of await storedCards(scope, deviceRef)) {
-    let card: OpenCard | undefined = stored;
-    for (const read of readers) card &&= await read(scope, card);
+    const card = await readCard(scope, stored, readers);
     if (!card) continue;
     bySubject.delete(subjectOf(card));
     bySubject.set(subjectOf(card), card);

@@ -1,12 +1,11 @@
 import type {DisplayView} from '../../../src/common/contract/displays';
 import {isActive, isWaiting} from '../../../src/common/domain/queue/states';
 import {iso, isoOrNull} from '../../../src/common/domain/time';
+import {settingsView} from '../../core/practiceSettings';
 import type {Scope} from '../../core/scope';
 import type {Services} from '../../core/services';
-import {settingsView} from '../practices/views';
 import {pauseEnd} from '../queues/queues';
-import {loadToday} from '../tickets';
-import {roomNameOf} from '../tickets/today';
+import {loadToday, roomNameOf} from '../tickets/today';
 
 const NEXT_NUMBERS = 12;
 

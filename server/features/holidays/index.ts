@@ -1,7 +1,7 @@
 import {holidayRoutes} from '../../../src/common/contract/holidays';
 import {implement, type Feature} from '../../core/feature';
+import {currentSettings, settingsView} from '../../core/practiceSettings';
 import {invalidInput} from '../../core/refusal';
-import {currentSettings, settingsView} from '../practices/views';
 import {listClosedDays} from './closedDays';
 import {regionsOf} from './publicHolidays';
 

@@ -1,13 +1,14 @@
 import {practiceProblems, practiceRoutes} from '../../../src/common/contract/practices';
 import {readPracticeCode} from '../../../src/common/domain/practiceCode';
 import {implement, type Feature} from '../../core/feature';
+import {currentSettings, settingsView} from '../../core/practiceSettings';
 import {invalidInput, Refusal} from '../../core/refusal';
 import {enterLastPractice, enterPractice} from '../accounts/sessions';
 import {addMember} from '../members/members';
 import {insertPractice} from './createPractice';
 import {deletePractice} from './deletePractice';
 import {isSignUpOpen} from './signUp';
-import {currentSettings, practiceView, settingsView} from './views';
+import {practiceView} from './views';
 
 export const practices: Feature = {
   endpoints: implement(practiceRoutes, {

@@ -4,15 +4,14 @@ import {dayOf, wallTimeOf} from '../../../src/common/domain/time';
 import {writeDate} from '../../../src/common/domain/typed';
 import {implement, type Feature, type Request} from '../../core/feature';
 import type {Scope} from '../../core/scope';
-import {refuseSuspended} from '../../http/dispatch';
 import {logoOf} from '../branding/logos';
-import {findQueue} from '../queues';
-import {boardTicket, findTicket, loadTodayAtDesk} from '../tickets';
+import {findQueue} from '../queues/queues';
+import {findTicket, loadTodayAtDesk} from '../tickets/today';
+import {boardTicket} from '../tickets/views';
 import type {Poster} from './poster';
 import type {Slip} from './slip';
 
 async function posterOf(scope: Scope, request: Request<typeof printRoutes.poster>): Promise<Poster> {
-  refuseSuspended(scope);
   const {practice} = scope;
   return {
     practice,
@@ -26,7 +25,6 @@ async function slipOf(
   scope: Scope,
   {params, query, services, language}: Request<typeof printRoutes.slip>,
 ): Promise<Slip> {
-  refuseSuspended(scope);
   const {name, code, timeZone} = scope.practice;
   const row = await findTicket(scope, params.id);
   const {number, patientName, claimToken} = boardTicket(await loadTodayAtDesk(scope), scope, row);
@@ -46,14 +44,14 @@ export const print: Feature = {
   endpoints: implement(printRoutes, {
     poster: {
       async unscoped(request) {
-        const poster = await request.services.store.read(request.caller.practiceId, scope => posterOf(scope, request));
+        const poster = await request.read(scope => posterOf(scope, request));
         const {drawPoster} = await import('./poster');
         return {bytes: await drawPoster(poster), name: `poster-${poster.practice.code}.pdf`};
       },
     },
     slip: {
       async unscoped(request) {
-        const slip = await request.services.store.read(request.caller.practiceId, scope => slipOf(scope, request));
+        const slip = await request.read(scope => slipOf(scope, request));
         const {drawSlip} = await import('./slip');
         return {bytes: await drawSlip(slip), name: `${slip.number}.pdf`};
       },

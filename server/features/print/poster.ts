@@ -3,7 +3,7 @@ import {COUNTRY_FACTS} from '../../../src/common/domain/countries';
 import {LANGUAGES, type Language} from '../../../src/common/domain/languages';
 import type {PracticeRow} from '../../adapters/database/tables';
 import {INK, Paper, type Box} from './paper';
-import {PAPER_WORDS} from './words';
+import {WORDS} from '../../words';
 
 export interface Poster {
   practice: Pick<PracticeRow, 'name' | 'code' | 'country' | 'primaryColor'>;
@@ -19,7 +19,7 @@ const LOGO_SIDE = 64;
 const QR_SIDE = 216;
 
 export function drawPoster({practice, logo, link, language}: Poster): Promise<Buffer> {
-  const words = PAPER_WORDS[language];
+  const words = WORDS[language].paper;
   const paper = new Paper('A4', practice.name, language);
   const {pdf} = paper;
   const brand = brandShade(practice.primaryColor, 0.48, 0.17);
@@ -60,7 +60,7 @@ export function drawPoster({practice, logo, link, language}: Poster): Promise<Bu
   paper.write(`${words.noAccount} ${words.noPhone}`, across(694, 18), {size: 13, align: 'center'});
 
   paper.rule(MARGIN, 726, width);
-  const others = LANGUAGES.filter(other => other !== language).map(other => PAPER_WORDS[other].inShort);
+  const others = LANGUAGES.filter(other => other !== language).map(other => WORDS[other].paper.inShort);
   [others.slice(0, 3), others.slice(3)].forEach((line, index) =>
     paper.write(line.join('  ·  '), across(737 + index * 16, 14), {size: 10, color: INK.quiet, align: 'center'}),
   );

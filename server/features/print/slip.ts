@@ -1,6 +1,6 @@
 import type {Language} from '../../../src/common/domain/languages';
 import {INK, Paper, type Box} from './paper';
-import {PAPER_WORDS} from './words';
+import {WORDS} from '../../words';
 
 export interface Slip {
   practiceName: string;
@@ -18,7 +18,7 @@ const QR_SIDE = 112;
 
 /** Black on white and in large type: for label printers, and for eyes without their glasses. */
 export function drawSlip({practiceName, patientName, number, detail, link, language}: Slip): Promise<Buffer> {
-  const words = PAPER_WORDS[language];
+  const words = WORDS[language].paper;
   const paper = new Paper('A6', `${words.yourNumber} ${number}`, language);
   const width = paper.width - 2 * MARGIN;
   const across = (y: number, height: number): Box => ({x: MARGIN, y, width, height});

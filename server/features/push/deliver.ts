@@ -6,7 +6,7 @@ import type {Services} from '../../core/services';
 import {dropAddress} from './addresses';
 import {endOfNews, type News} from './news';
 import {sendersOf} from './senders';
-import {PUSH_WORDS} from './words';
+import {WORDS} from '../../words';
 
 const FIRST_WAIT = 10 * SECOND;
 const LONGEST_WAIT = 15 * MINUTE;
@@ -43,7 +43,7 @@ export async function sendNews(services: Services, {createdAt, attempts}: Delive
   const endsAt = endOfNews(news, createdAt);
   if (!row || endsAt <= clock()) return;
 
-  const words = PUSH_WORDS[row.language];
+  const words = WORDS[row.language].push;
   const {title = words.title, body} = news.say(words);
   const push = {title, body, lang: row.language, data, tag, urgent, endsAt};
   const receipt = await sendersOf(services).send(keys.open(row, 'address'), push);

@@ -1,15 +1,14 @@
 import {pushRoutes, type PushAddress} from '../../../src/common/contract/push';
 import {areSubscriptionKeys, isPushEndpoint} from '../../adapters/push/pushHosts';
-import type {Patient} from '../../core/caller';
+import {deviceRefOf, type Patient} from '../../core/caller';
 import {consumer, implement, type Feature} from '../../core/feature';
 import {invalidInput, notFound} from '../../core/refusal';
 import type {Services} from '../../core/services';
-import {deviceRefOf} from '../../http/authenticate';
-import {findTicket} from '../tickets/today';
+import type {CardReader} from '../cards/cards';
 import {dropAddress, dropUnneededAddresses, saveAddress} from './addresses';
 import {deliverNews} from './deliver';
-import {newsOfCall, newsOfCard, newsOfMessage} from './news';
-import {canReach, devicesWithPush} from './reach';
+import {newsOfCard, newsOfMessage} from './news';
+import {canReach} from './reach';
 import {sendersOf} from './senders';
 
 function ownDevice(services: Services, {deviceRef}: Patient, deviceId: string): string {
@@ -22,7 +21,7 @@ function checkSubscription({token, keys}: PushAddress): void {
   if (keys && !areSubscriptionKeys(keys)) throw invalidInput({keys: {code: 'invalid'}});
 }
 
-export const push: Feature = {
+export const push = (readers: readonly CardReader[]): Feature => ({
   endpoints: implement(pushRoutes, {
     offer: {unscoped: ({services}) => sendersOf(services).offer},
     register: {
@@ -44,15 +43,7 @@ export const push: Feature = {
     },
   }),
   checkSettings: sendersOf,
-  // Apart, so that a broadcast to a full waiting room cannot delay a call.
   consumers: services => [
-    consumer({
-      name: 'push-calls',
-      events: ['call_announced'],
-      wants: async (scope, {ticketId}) =>
-        (await devicesWithPush(scope)).has((await findTicket(scope, ticketId)).deviceRef ?? ''),
-      deliver: (call, delivery) => deliverNews(services, delivery, scope => newsOfCall(scope, call)),
-    }),
     consumer({
       name: 'push-news',
       events: ['card_added', 'message_to_patient'],
@@ -62,9 +53,11 @@ export const push: Feature = {
           : canReach(scope, 'messages', event.messageId),
       deliver: (event, delivery) =>
         deliverNews(services, delivery, scope =>
-          event.type === 'card_added' ? newsOfCard(scope, event.cardId) : newsOfMessage(scope, event.messageId),
+          event.type === 'card_added'
+            ? newsOfCard(scope, event.cardId, readers)
+            : newsOfMessage(scope, event.messageId),
         ),
     }),
   ],
   jobs: [dropUnneededAddresses],
-};
+});

@@ -3,11 +3,9 @@ import {MINUTE, RETENTION, wallTimeOf, type Instant} from '../../../src/common/d
 import {isAdvice, type AdviceKind} from '../../../src/common/domain/waitAdvice';
 import type {Row} from '../../adapters/database/tables';
 import type {Scope} from '../../core/scope';
-import {openCard, type OpenCard} from '../cards/cards';
-import {callStands, type Call} from '../tickets/calls';
-import {readTicketCard} from '../tickets/cards';
-import {findTicket, loadToday, roomNameOf} from '../tickets/today';
-import {GERMAN_PAPERS, type PushWords} from './words';
+import {GERMAN_PAPERS} from '../../words';
+import type {PushWords} from '../../words/types';
+import {openCard, readCard, type CardReader, type OpenCard} from '../cards/cards';
 
 /** What there is to tell a device. It is worked out anew for each try, so nothing that was taken back goes out. */
 export interface News {
@@ -26,30 +24,16 @@ const URGENT_LIFETIME = 10 * MINUTE;
 export const endOfNews = ({urgent, expiresAt}: News, happenedAt: Instant): Instant =>
   Math.min(expiresAt, happenedAt + (urgent ? URGENT_LIFETIME : RETENTION));
 
-const screen = ({practice}: Scope, ...parts: string[]): string => ['/p', practice.code, ...parts].join('/');
+export const screenPath = ({practice}: Scope, ...parts: string[]): string => ['/p', practice.code, ...parts].join('/');
 
 /** The call takes the place of "Time to leave". */
-const aboutTurn = (ticketId: string): Pick<News, 'tag' | 'urgent'> => ({tag: `turn-${ticketId}`, urgent: true});
-
-export async function newsOfCall(scope: Scope, call: Call): Promise<News | undefined> {
-  if (!(await callStands(scope, call))) return undefined;
-  const {id, deviceRef, roomId, expiresAt} = await findTicket(scope, call.ticketId);
-  if (!deviceRef) return undefined;
-  const roomName = roomNameOf(await loadToday(scope), roomId) ?? '';
-  return {
-    ...aboutTurn(id),
-    deviceRef,
-    expiresAt,
-    data: {type: 'called', roomName, path: screen(scope, 'wait', id)},
-    say: words => ({title: words.yourTurn, body: roomName ? words.room(roomName) : words.reception}),
-  };
-}
+export const aboutTurn = (ticketId: string): Pick<News, 'tag' | 'urgent'> => ({tag: `turn-${ticketId}`, urgent: true});
 
 /** Each advice takes the place of the one before, so a locked phone never goes on saying "Time to leave". */
 function newsOfAdvice(scope: Scope, card: OpenCard, kind: AdviceKind): News {
   const {deviceRef, expiresAt, at, minutes} = card;
   const ticketId = card.refId ?? '';
-  const path = card.bookingId ? screen(scope, 'appointments') : screen(scope, 'wait', ticketId);
+  const path = card.bookingId ? screenPath(scope, 'appointments') : screenPath(scope, 'wait', ticketId);
   const time = at && wallTimeOf(Date.parse(at), scope.practice.timeZone);
   return {
     ...aboutTurn(ticketId),
@@ -64,17 +48,21 @@ function newsOfAdvice(scope: Scope, card: OpenCard, kind: AdviceKind): News {
 }
 
 function screenOfCard(scope: Scope, {type, refId}: Row<'cards'>): string {
-  if (type === 'form' && refId) return screen(scope, 'forms', refId);
-  if (type === 'prescription') return screen(scope, 'prescription');
-  return type === 'booking' ? screen(scope, 'appointments') : screen(scope);
+  if (type === 'form' && refId) return screenPath(scope, 'forms', refId);
+  if (type === 'prescription') return screenPath(scope, 'prescription');
+  return type === 'booking' ? screenPath(scope, 'appointments') : screenPath(scope);
 }
 
-export async function newsOfCard(scope: Scope, cardId: string): Promise<News | undefined> {
+export async function newsOfCard(
+  scope: Scope,
+  cardId: string,
+  readers: readonly CardReader[],
+): Promise<News | undefined> {
   const card = await scope.findRow('cards', cardId);
   // The day ends at 04:00, when nobody wants to be woken.
   if (!card || card.kind === 'day_ended') return undefined;
   const {type, kind, deviceRef, expiresAt} = card;
-  const current = await readTicketCard(scope, openCard(scope, card));
+  const current = await readCard(scope, openCard(scope, card), readers);
   if (!current) return undefined;
   if (isAdvice(kind)) return newsOfAdvice(scope, current, kind);
   const path = screenOfCard(scope, card);
@@ -97,7 +85,7 @@ export async function newsOfMessage(scope: Scope, messageId: string): Promise<Ne
     expiresAt: message.expiresAt,
     urgent: false,
     tag: `chat-${message.threadId}`,
-    data: {type: 'chat', path: screen(scope, 'chat')},
+    data: {type: 'chat', path: screenPath(scope, 'chat')},
     say: words => ({body: words.chat}),
   };
 }

@@ -5,8 +5,6 @@ import {loadQueueToday, loadToday} from '../tickets/today';
 import {addQueue, changeQueue, removeQueue} from './settings';
 import {staffQueue} from './views';
 
-export {findQueue, listQueues} from './queues';
-
 const viewOf = async (scope: Scope, id: string): Promise<Queue> => staffQueue(scope, await loadQueueToday(scope, id));
 
 export const queues: Feature = {

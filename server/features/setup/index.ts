@@ -1,7 +1,7 @@
 import {randomUUID} from 'node:crypto';
 import {setupRoutes, type SetupMark} from '../../../src/common/contract/setup';
 import {implement, type Feature} from '../../core/feature';
-import {listQueues} from '../queues';
+import {listQueues} from '../queues/queues';
 import {listRooms} from '../rooms/rooms';
 
 declare module '../../adapters/database/tables' {

@@ -2,24 +2,13 @@ import {stringify} from 'csv-stringify/sync';
 import type {StaffLanguage} from '../../../src/common/domain/languages';
 import {meanWait, type HourCounts} from '../../../src/common/domain/statistics';
 import type {Day} from '../../../src/common/domain/time';
+import {WORDS} from '../../words';
 
 export interface CountedDay {
   day: Day;
   queueName: string;
   hours: HourCounts[];
 }
-
-// prettier-ignore
-const HEADINGS: Record<StaffLanguage, string[]> = {
-  de: ['Datum', 'Wochentag', 'Warteschlange', 'Stunde', 'Behandelt', 'Nicht erschienen', 'Vorher gegangen',
-    'Mittlere Wartezeit (Min.)', 'Wartezeit gesamt (Min.)', 'Davon zu Hause (Min.)', 'Prognosen', 'Davon eingehalten'],
-  en: ['Date', 'Weekday', 'Queue', 'Hour', 'Seen', 'No-shows', 'Left before the call',
-    'Average wait (min)', 'Total wait (min)', 'Of which at home (min)', 'Forecasts', 'Of which held'],
-  fr: ['Date', 'Jour', 'File', 'Heure', 'Reçus', 'Absences', 'Partis avant l’appel',
-    'Attente moyenne (min)', 'Attente totale (min)', 'Dont à domicile (min)', 'Prévisions', 'Dont tenues'],
-  it: ['Data', 'Giorno', 'Coda', 'Ora', 'Visitati', 'Non presentati', 'Usciti prima della chiamata',
-    'Attesa media (min)', 'Attesa totale (min)', 'Di cui a casa (min)', 'Previsioni', 'Di cui rispettate'],
-};
 
 /** An Excel that splits at commas would start a cell in the middle of a name, where `escape_formulas` does not look. */
 const asText = (name: string): string => name.replace(/,(?=[\s"]*[=+\-@])/g, ",'");
@@ -46,7 +35,7 @@ export function csvOf(days: readonly CountedDay[], language: StaffLanguage): str
       counts.windowsHeld,
     ]),
   );
-  return stringify([HEADINGS[language], ...rows], {
+  return stringify([WORDS[language].statisticsHeadings, ...rows], {
     bom: true,
     delimiter: ';',
     record_delimiter: 'windows',

@@ -14,10 +14,7 @@ import {letOneAhead} from './places';
 import type {TicketRow} from './rows';
 import {activeTicketOf, findTicket, loadToday, loadTodayAtDesk} from './today';
 import {patientTicket, patientView, staffTicket, staffView} from './views';
-
-export {callStands} from './calls';
-export {findTicket, loadToday, loadTodayAtDesk} from './today';
-export {boardTicket} from './views';
+import {callPush} from './callPush';
 
 async function ownTicket(scope: Scope, {deviceRef}: Patient, id: string): Promise<TicketRow> {
   const ticket = await findTicket(scope, id);
@@ -78,6 +75,7 @@ const ticketEndpoints = implement(ticketRoutes, {
 
 export const tickets: Feature = {
   endpoints: [...ticketEndpoints, ...deskEndpoints, ...checkInEndpoints],
+  consumers: services => [callPush(services)],
   listeners: {
     check_in_withdrawn: eraseTicketOfBooking,
     device_erasing: (scope, {deviceRef}) => eraseTickets(scope, ticket => ticket.deviceRef === deviceRef),

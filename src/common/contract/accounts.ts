@@ -1,6 +1,6 @@
 import * as z from 'zod/mini';
 import {LIMITS} from '../domain/limits';
-import {MINUTE} from '../domain/time';
+import {DAY, HOUR, MINUTE} from '../domain/time';
 import {Email, Id, InstantText, line, list, TextOrNull, typedCode} from './fields';
 import {problems} from './problems';
 import {route} from './route';
@@ -62,6 +62,11 @@ export const accountRoutes = {
     summary: 'Mails a sign-in code. Asking again with the same `attempt` leaves the first code in place',
     who: ['anyone'],
     body: z.object({email: Email, attempt: Attempt}),
+    limits: [
+      {counts: 'codes', per: 'address and email', most: 10, window: 10 * MINUTE},
+      {counts: 'codes', per: 'address and email', most: 40, window: DAY},
+      {counts: 'codes', per: 'address', most: 60, window: HOUR},
+    ],
   }),
   codeMail: route({
     method: 'GET',

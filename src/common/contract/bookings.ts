@@ -18,6 +18,7 @@ import {
 import {problems} from './problems';
 import {route} from './route';
 import {ticketProblems} from './tickets';
+import {DAY} from '../domain/time';
 
 /** `id` stays the same when the booking moves to another slot. */
 export const Booking = z.object({
@@ -104,6 +105,7 @@ export const bookingRoutes = {
     staffAnswer: StaffBooking,
     creates: true,
     problems: [slot_taken, slot_not_bookable, booking_limit, ticketProblems.device_blocked],
+    limits: [{counts: 'bookings', by: ['patient'], per: 'address and practice', most: 200, window: DAY}],
   }),
   cancel: route({
     method: 'DELETE',

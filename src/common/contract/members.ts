@@ -3,6 +3,7 @@ import {MailState, Role} from './accounts';
 import {Email, InstantText, list} from './fields';
 import {problems} from './problems';
 import {route} from './route';
+import {DAY} from '../domain/time';
 
 export const INVITATION_DAYS = 14;
 
@@ -33,6 +34,11 @@ export const memberProblems = problems({
   member_limit: [422, 'The team is at its limit'],
 });
 
+const INVITATION_LIMITS = [
+  {counts: 'invitations', per: 'account', most: 50, window: DAY},
+  {counts: 'invitations', per: 'address', most: 100, window: DAY},
+] as const;
+
 export const memberRoutes = {
   mine: route({
     method: 'GET',
@@ -59,6 +65,7 @@ export const memberRoutes = {
     answer: Member,
     creates: true,
     problems: [memberProblems.already_member, memberProblems.member_limit],
+    limits: INVITATION_LIMITS,
   }),
   inviteAgain: route({
     method: 'POST',
@@ -67,6 +74,7 @@ export const memberRoutes = {
     who: ['admin'],
     answer: Member,
     problems: [memberProblems.already_joined],
+    limits: INVITATION_LIMITS,
   }),
   changeRole: route({
     method: 'PATCH',

@@ -6,6 +6,7 @@ import {ColorInput, DayInput, Email, line, optionalInput, Phone, text, TextOrNul
 import {problems} from './problems';
 import {PublicQueue} from './queues';
 import {route} from './route';
+import {DAY} from '../domain/time';
 
 const Country = z.enum(COUNTRIES);
 
@@ -58,6 +59,7 @@ export const practiceRoutes = {
     answer: z.object({practice: Practice, token: z.string()}),
     creates: true,
     problems: [practiceProblems.sign_up_closed],
+    limits: [{counts: 'practices', per: 'address', most: 20, window: DAY}],
   }),
   lookUp: route({
     method: 'GET',

@@ -4,6 +4,17 @@ import type {Problem} from './problems';
 /** `account` is anyone signed in, with or without a practice; `staff` includes admins; `display` is a paired TV. */
 export type Who = 'anyone' | 'patient' | 'account' | 'staff' | 'admin' | 'display';
 
+export interface RateLimit {
+  /** Routes that count the same thing share its allowance. */
+  counts: string;
+  /** Every caller, unless given. */
+  by?: readonly Exclude<Who, 'admin'>[];
+  /** A limit per address has to leave room for a whole waiting room on one Wi-Fi. */
+  per: 'device' | 'account' | 'address' | 'address and practice' | 'address and email';
+  most: number;
+  window: number;
+}
+
 export interface Route {
   method: 'GET' | 'POST' | 'PUT' | 'PATCH' | 'DELETE';
   /** `/tickets/:id` */
@@ -29,6 +40,8 @@ export interface Route {
   creates?: true;
   /** Refusals beyond those that every route has. */
   problems?: readonly Problem[];
+  /** Counted with each write that succeeds, and answered with 429. */
+  limits?: readonly RateLimit[];
   /** This GET is also a live topic, named by its URL without the first slash. */
   live?: true;
   /** Also answers for a suspended practice, whose patients may still see their own data. */

@@ -4,6 +4,7 @@ import {DayInput, Id, line, list, optionalInput, PersonName, Phone, text, whole}
 import {problems} from './problems';
 import {route} from './route';
 import {BoardTicket, ChangedTicket, Presence, StaffTicket, State, Ticket} from './ticketViews';
+import {HOUR} from '../domain/time';
 
 export type {BoardTicket, ChangedTicket, EndReason, StaffTicket, Ticket, TicketForecast} from './ticketViews';
 
@@ -94,6 +95,7 @@ export const ticketRoutes = {
       ticketProblems.queue_full,
       ticketProblems.device_blocked,
     ],
+    limits: [{counts: 'joins', by: ['patient'], per: 'address and practice', most: 120, window: HOUR}],
   }),
   list: route({
     method: 'GET',

@@ -1,5 +1,5 @@
 import {expect, test} from 'vitest';
-import {callStands} from '../../../server/features/tickets';
+import {callStands} from '../../../server/features/tickets/calls';
 import {MINUTE} from '../../../src/common/domain/time';
 import {openWaitingRoom, outcome} from '../../support/waitingRoom';
 

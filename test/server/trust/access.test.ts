@@ -1,7 +1,7 @@
 import {readdirSync} from 'node:fs';
 import {resolve} from 'node:path';
 import {afterAll, beforeAll, describe, expect, test} from 'vitest';
-import {deviceRefOf} from '../../../server/http/authenticate';
+import {deviceRefOf} from '../../../server/core/caller';
 import {addressOf, type Route, type Who} from '../../../src/common/contract/route';
 import {clientOf, type Client} from '../../support/client';
 import {newDatabaseUrl} from '../../support/onBothDatabases';

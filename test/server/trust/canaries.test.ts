@@ -3,7 +3,7 @@ import {dirname, join} from 'node:path';
 import {expect, onTestFinished, test} from 'vitest';
 import {readMasterKey} from '../../../server/adapters/crypto/masterKey';
 import {readArchive} from '../../../server/backup/archive';
-import {deviceRefOf} from '../../../server/http/authenticate';
+import {deviceRefOf} from '../../../server/core/caller';
 import {HOUR, MINUTE, RETENTION} from '../../../src/common/domain/time';
 import {eventually} from '../../support/eventually';
 import {NO_EMULATOR, startFirestoreEmulator} from '../../support/firestoreEmulator';

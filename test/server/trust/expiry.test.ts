@@ -1,5 +1,5 @@
 import {describe, expect, onTestFinished, test} from 'vitest';
-import {deviceRefOf} from '../../../server/http/authenticate';
+import {deviceRefOf} from '../../../server/core/caller';
 import {HOUR, MINUTE, RETENTION} from '../../../src/common/domain/time';
 import {testServer} from '../../support/onBothDatabases';
 import {startPushService} from '../../support/pushService';

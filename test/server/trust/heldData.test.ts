@@ -1,7 +1,7 @@
 import {expect, test} from 'vitest';
 import {openField} from '../../../server/adapters/crypto/seal';
+import {deviceRefOf} from '../../../server/core/caller';
 import {DESCRIPTIONS} from '../../../server/features/privacy/descriptions';
-import {deviceRefOf} from '../../../server/http/authenticate';
 import {DAY} from '../../../src/common/domain/time';
 import {testServer} from '../../support/onBothDatabases';
 import {busyPractice} from './busyPractice';

@@ -1,0 +1,48 @@
+import type {PatientWords, StaffWords} from './types';
+
+export const de: PatientWords & StaffWords = {
+  // Without ß, so that it is right in Switzerland too.
+  push: {
+    title: 'Ihre Praxis',
+    yourTurn: 'Sie sind an der Reihe',
+    room: name => `Bitte kommen Sie in ${name}`,
+    reception: 'Bitte kommen Sie zum Empfang',
+    leave_now: 'Zeit loszugehen. Sie sind bald an der Reihe.',
+    leave_later: time =>
+      `Sie müssen noch nicht los. ${time ? `Gehen Sie gegen ${time} los.` : 'Wir sagen Ihnen, wann Sie losmüssen.'}`,
+    delayed: time => `Sie sind später dran als gedacht.${time ? ` Voraussichtlich gegen ${time}.` : ''}`,
+    assumedJourney: minutes => `Wir nehmen ${minutes} Min. Wegzeit an.`,
+    insurance_card: ({card}) => `Bitte bringen Sie Ihre ${card} mit.`,
+    insurance_card_and_referral: ({card, referral}) => `Bitte bringen Sie Ihre ${card} und Ihre ${referral} mit.`,
+    chat: 'Sie haben eine neue Nachricht.',
+    form: 'Bitte füllen Sie ein Formular aus.',
+    prescription: 'Es gibt Neues zu Ihrer Anfrage.',
+    booking: 'Es gibt Neues zu Ihrem Termin. Bitte sehen Sie nach.',
+    notice: 'Es gibt einen Hinweis für Sie. Bitte sehen Sie nach.',
+  },
+  paper: {
+    headline: 'Warten Sie, wo Sie möchten.',
+    lead: 'Ihr Handy sagt Ihnen, wann Sie an der Reihe sind.',
+    steps: ['Code mit der Kamera scannen', 'Namen eingeben und Platz sichern', 'Kommen, wenn es so weit ist'],
+    code: 'Praxiscode',
+    noAccount: 'Kostenlos. Ohne App, ohne Konto.',
+    inShort: 'Scannen und warten, wo Sie möchten.',
+    noPhone: 'Kein Smartphone? Melden Sie sich am Empfang.',
+    emergency: 'Nicht für Notfälle. Notruf:',
+    yourNumber: 'Ihre Nummer',
+    scanSlip: 'Scannen Sie den Code, um Ihre Wartezeit auf dem Handy zu sehen. Er gilt nur einmal.',
+  },
+  appointment: 'Termin',
+  codeMail: {
+    subject: 'Ihr Anmeldecode für das Wartezimmer',
+    lead: 'Ihr Anmeldecode lautet:',
+    rest: 'Er gilt zehn Minuten und nur einmal. Wenn Sie ihn nicht angefordert haben, müssen Sie nichts tun.',
+  },
+  invitationMail: (practice, link, days) => ({
+    subject: `Einladung: ${practice}`,
+    text: `Sie wurden in das Team von „${practice}“ aufgenommen. Melden Sie sich innerhalb von ${days} Tagen mit dieser E-Mail-Adresse an:\n\n${link}`,
+  }),
+  // prettier-ignore
+  statisticsHeadings: ['Datum', 'Wochentag', 'Warteschlange', 'Stunde', 'Behandelt', 'Nicht erschienen', 'Vorher gegangen',
+    'Mittlere Wartezeit (Min.)', 'Wartezeit gesamt (Min.)', 'Davon zu Hause (Min.)', 'Prognosen', 'Davon eingehalten'],
+};

@@ -1,0 +1,47 @@
+import type {PatientWords, StaffWords} from './types';
+
+export const en: PatientWords & StaffWords = {
+  push: {
+    title: 'Your practice',
+    yourTurn: 'It is your turn',
+    room: name => `Please come to ${name}`,
+    reception: 'Please come to reception',
+    leave_now: 'Time to leave. Your turn is coming soon.',
+    leave_later: time =>
+      `No need to leave yet. ${time ? `Leave at about ${time}.` : 'We will tell you when to leave.'}`,
+    delayed: time => `Your turn comes later than expected.${time ? ` It is now at about ${time}.` : ''}`,
+    assumedJourney: minutes => `We assume a journey of ${minutes} min.`,
+    insurance_card: () => 'Please bring your insurance card.',
+    insurance_card_and_referral: () => 'Please bring your insurance card and referral.',
+    chat: 'You have a new message.',
+    form: 'Please fill in a form.',
+    prescription: 'There is news about your request.',
+    booking: 'There is news about your appointment. Please take a look.',
+    notice: 'There is a notice for you. Please take a look.',
+  },
+  paper: {
+    headline: 'Wait wherever you like.',
+    lead: 'Your phone tells you when it is your turn.',
+    steps: ['Scan the code with your camera', 'Give your name and take a place', 'Come in when it is time'],
+    code: 'Practice code',
+    noAccount: 'Free. No app, no account.',
+    inShort: 'Scan, and wait wherever you like.',
+    noPhone: 'No smartphone? Please come to reception.',
+    emergency: 'Not for emergencies. Emergency number:',
+    yourNumber: 'Your number',
+    scanSlip: 'Scan the code to follow your wait on a phone. It works only once.',
+  },
+  appointment: 'Appointment',
+  codeMail: {
+    subject: 'Your sign-in code for Waiting Room',
+    lead: 'Your sign-in code is:',
+    rest: 'It works once, for ten minutes. If you did not ask for it, you need do nothing.',
+  },
+  invitationMail: (practice, link, days) => ({
+    subject: `Invitation: ${practice}`,
+    text: `You have been added to the team of “${practice}”. Sign in with this email address within ${days} days:\n\n${link}`,
+  }),
+  // prettier-ignore
+  statisticsHeadings: ['Date', 'Weekday', 'Queue', 'Hour', 'Seen', 'No-shows', 'Left before the call',
+    'Average wait (min)', 'Total wait (min)', 'Of which at home (min)', 'Forecasts', 'Of which held'],
+};

@@ -1,0 +1,47 @@
+import type {PatientWords, StaffWords} from './types';
+
+export const fr: PatientWords & StaffWords = {
+  push: {
+    title: 'Votre cabinet',
+    yourTurn: 'C’est votre tour',
+    room: name => `Veuillez vous rendre à\u00a0: ${name}`,
+    reception: 'Veuillez venir à l’accueil',
+    leave_now: 'Il est temps de partir. Votre tour approche.',
+    leave_later: time =>
+      `Inutile de partir maintenant. ${time ? `Partez vers ${time}.` : 'Nous vous dirons quand partir.'}`,
+    delayed: time => `Votre tour viendra plus tard que prévu.${time ? ` Il est prévu vers ${time}.` : ''}`,
+    assumedJourney: minutes => `Nous supposons un trajet de ${minutes} min.`,
+    insurance_card: () => 'Pensez à apporter votre carte d’assurance.',
+    insurance_card_and_referral: () => 'Pensez à apporter votre carte d’assurance et la lettre de votre médecin.',
+    chat: 'Vous avez un nouveau message.',
+    form: 'Veuillez remplir un formulaire.',
+    prescription: 'Il y a du nouveau concernant votre demande.',
+    booking: 'Il y a du nouveau concernant votre rendez-vous. Veuillez le consulter.',
+    notice: 'Un avis vous attend. Veuillez le consulter.',
+  },
+  paper: {
+    headline: 'Attendez où vous voulez.',
+    lead: 'Votre téléphone vous dit quand c’est votre tour.',
+    steps: ['Scannez le code avec l’appareil photo', 'Indiquez votre nom et prenez place', 'Venez le moment venu'],
+    code: 'Code du cabinet',
+    noAccount: 'Gratuit. Sans appli, sans compte.',
+    inShort: 'Scannez et attendez où vous voulez.',
+    noPhone: 'Pas de smartphone ? Adressez-vous à l’accueil.',
+    emergency: 'Pas pour les urgences. Numéro d’urgence :',
+    yourNumber: 'Votre numéro',
+    scanSlip: 'Scannez le code pour suivre votre attente sur un téléphone. Il ne sert qu’une fois.',
+  },
+  appointment: 'Rendez-vous',
+  codeMail: {
+    subject: 'Votre code de connexion à la salle d’attente',
+    lead: 'Votre code de connexion est :',
+    rest: 'Il est valable dix minutes, une seule fois. Si vous ne l’avez pas demandé, vous n’avez rien à faire.',
+  },
+  invitationMail: (practice, link, days) => ({
+    subject: `Invitation : ${practice}`,
+    text: `Vous faites désormais partie de l’équipe de « ${practice} ». Connectez-vous dans les ${days} jours avec cette adresse e-mail :\n\n${link}`,
+  }),
+  // prettier-ignore
+  statisticsHeadings: ['Date', 'Jour', 'File', 'Heure', 'Reçus', 'Absences', 'Partis avant l’appel',
+    'Attente moyenne (min)', 'Attente totale (min)', 'Dont à domicile (min)', 'Prévisions', 'Dont tenues'],
+};

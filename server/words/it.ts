@@ -1,0 +1,46 @@
+import type {PatientWords, StaffWords} from './types';
+
+export const it: PatientWords & StaffWords = {
+  push: {
+    title: 'Il Suo studio medico',
+    yourTurn: 'È il Suo turno',
+    room: name => `Si accomodi in: ${name}`,
+    reception: 'Si presenti all’accettazione',
+    leave_now: 'È ora di partire. Il Suo turno si avvicina.',
+    leave_later: time => `Non serve ancora partire. ${time ? `Parta verso le ${time}.` : 'Le diremo quando partire.'}`,
+    delayed: time => `Il Suo turno è più tardi del previsto.${time ? ` Ora è previsto verso le ${time}.` : ''}`,
+    assumedJourney: minutes => `Supponiamo un viaggio di ${minutes} min.`,
+    insurance_card: () => 'Porti con sé la tessera sanitaria.',
+    insurance_card_and_referral: () => 'Porti con sé la tessera sanitaria e l’impegnativa.',
+    chat: 'Ha un nuovo messaggio.',
+    form: 'La preghiamo di compilare un modulo.',
+    prescription: 'Ci sono novità sulla Sua richiesta.',
+    booking: 'Ci sono novità sul Suo appuntamento. La preghiamo di controllare.',
+    notice: 'C’è un avviso per Lei. La preghiamo di controllare.',
+  },
+  paper: {
+    headline: 'Attenda dove preferisce.',
+    lead: 'Il telefono Le dice quando è il Suo turno.',
+    steps: ['Inquadri il codice con la fotocamera', 'Indichi il nome e prenda posto', 'Venga quando è il momento'],
+    code: 'Codice dello studio',
+    noAccount: 'Gratis. Senza app, senza account.',
+    inShort: 'Inquadri e attenda dove preferisce.',
+    noPhone: 'Non ha uno smartphone? Si rivolga all’accettazione.',
+    emergency: 'Non per le emergenze. Numero di emergenza:',
+    yourNumber: 'Il Suo numero',
+    scanSlip: 'Inquadri il codice per seguire l’attesa sul telefono. Vale una sola volta.',
+  },
+  appointment: 'Appuntamento',
+  codeMail: {
+    subject: 'Il Suo codice di accesso alla sala d’attesa',
+    lead: 'Il Suo codice di accesso è:',
+    rest: 'Vale dieci minuti e una sola volta. Se non lo ha richiesto, non deve fare nulla.',
+  },
+  invitationMail: (practice, link, days) => ({
+    subject: `Invito: ${practice}`,
+    text: `Ora fa parte del team di «${practice}». Acceda entro ${days} giorni con questo indirizzo e-mail:\n\n${link}`,
+  }),
+  // prettier-ignore
+  statisticsHeadings: ['Data', 'Giorno', 'Coda', 'Ora', 'Visitati', 'Non presentati', 'Usciti prima della chiamata',
+    'Attesa media (min)', 'Attesa totale (min)', 'Di cui a casa (min)', 'Previsioni', 'Di cui rispettate'],
+};

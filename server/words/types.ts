@@ -1,0 +1,51 @@
+export interface Papers {
+  card: string;
+  referral: string;
+}
+
+/** A locked phone shows these to whoever looks, so none names a person, a practice or a matter. */
+export interface PushWords {
+  title: string;
+  yourTurn: string;
+  room: (name: string) => string;
+  reception: string;
+  leave_now: string;
+  /** Both take the new clock time, where one is known. */
+  leave_later: (time?: string) => string;
+  delayed: (time?: string) => string;
+  assumedJourney: (minutes: number) => string;
+  insurance_card: (papers: Papers) => string;
+  insurance_card_and_referral: (papers: Papers) => string;
+  chat: string;
+  form: string;
+  prescription: string;
+  booking: string;
+  notice: string;
+}
+
+interface PaperWords {
+  headline: string;
+  lead: string;
+  steps: [string, string, string];
+  code: string;
+  noAccount: string;
+  /** One line, for readers of this language on a poster in another. */
+  inShort: string;
+  noPhone: string;
+  emergency: string;
+  yourNumber: string;
+  scanSlip: string;
+}
+
+export interface PatientWords {
+  push: PushWords;
+  paper: PaperWords;
+  /** The title of a calendar entry. */
+  appointment: string;
+}
+
+export interface StaffWords {
+  codeMail: {subject: string; lead: string; rest: string};
+  invitationMail: (practice: string, link: string, days: number) => {subject: string; text: string};
+  statisticsHeadings: string[];
+}
