@@ -14,7 +14,7 @@ const WINDOW = {opens: 0.094, closes: 0.906};
  * The patient is to be there by the mean call of this share of the runs, the earliest ones, which leaves under 4% late.
  * With several doctors a turn jumps forward more often, so the share is smaller.
  */
-const EARLIEST_SHARE = {oneDoctor: 0.047, several: 0.025};
+const EARLIEST_SHARE = {oneDoctor: 0.041, several: 0.025};
 /** Even a free doctor takes a moment to call. */
 const SHORTEST_WINDOW_MINUTES = 2;
 /** A booking that has not checked in this long after its time is not coming. */
