@@ -4,7 +4,8 @@ import {expect, expectAccessible, test} from '../support/browser';
 import {button} from '../support/locators';
 import {practiceWithQueue, ticketFor} from '../support/patientScreens';
 
-const mark = (page: Page) => page.getByText(/^(Not up to date, as of|Last updated) 09:0\d$/);
+/** The server starts at 09:00 sharp, and a device knows its clock only to within two seconds. */
+const mark = (page: Page) => page.getByText(/^(Not up to date, as of|Last updated) (08:59|09:0\d)$/);
 const AT_ONCE = {timeout: 2000};
 
 /** Stands between a page and the server from the next load on. The page's own files always get through. */
