@@ -1,13 +1,14 @@
 import {MINUTE, RETENTION, type Instant} from '../../src/common/domain/time';
-import type {Catalog, TableName} from '../adapters/database/database';
+import type {Catalog} from '../adapters/database/database';
 import type {Db} from '../adapters/database/tables';
 import {anyTable, type StoredRow} from '../migrations/storedData';
+import {backupRuleOf} from '../core/retention';
+// The features declare their tables' rules.
+import '../features';
 
 const ROWS_AT_ONCE = 500;
 /** A record made just after the backup began, or by a server whose clock is ahead, ends a little over 24 hours on. */
 const LEEWAY = 5 * MINUTE;
-/** A restore must not bring back a session that was ended since. */
-const LEFT_OUT: TableName[] = ['sessions'];
 
 type Convert = Record<string, (value: unknown) => unknown>;
 const TO_FILE: Convert = {json: value => JSON.stringify(value), bytea: value => (value as Buffer).toString('base64')};
@@ -32,15 +33,17 @@ export async function* lastingRows(
 ): AsyncGenerator<{table: string; rows: StoredRow[]}> {
   const beyond = now + RETENTION + LEEWAY;
   const bookings = anyTable(db).selectFrom('bookings').where('expiresAt', '>', beyond);
-  for (const table of catalog.all.filter(name => !LEFT_OUT.includes(name))) {
+  for (const table of catalog.all) {
+    const rule = backupRuleOf(table);
+    if (rule === 'never') continue;
     const types = catalog.columns[table] ?? {};
     const everything = anyTable(db)
       .selectFrom(table as string)
       .selectAll();
     let lasting = catalog.expiring.has(table) ? everything.where('expiresAt', '>', beyond) : everything;
-    // These have no end of their own: they live as long as a booking.
-    if (table === 'pushAddresses') lasting = lasting.where('deviceRef', 'in', bookings.select('deviceRef'));
-    if ('bookingId' in types) lasting = lasting.where('bookingId', 'in', bookings.select('id'));
+    if (rule === 'while its device has a booking')
+      lasting = lasting.where('deviceRef', 'in', bookings.select('deviceRef'));
+    if (rule === 'with its booking') lasting = lasting.where('bookingId', 'in', bookings.select('id'));
     // Pictures are large, so they go a few at a time.
     const atOnce = Object.values(types).includes('bytea') ? 10 : ROWS_AT_ONCE;
     const after = (id: unknown): Promise<StoredRow[]> =>

@@ -88,7 +88,7 @@ for (const area of ['patient', 'staff']) {
     /** Each ends the identity from the other tab, and names what the page shows next. */
     const endings = {
       async erase(page: Page) {
-        await storeIn(otherTab, 'device', {deviceId: randomUUID(), savedPractices: [], lastName: ''}, true);
+        await storeIn(otherTab, 'device', {deviceId: randomUUID(), savedPractices: [], typedName: ''}, true);
         return page.getByRole('heading', {name: 'Find practice'});
       },
       async switch(page: Page) {

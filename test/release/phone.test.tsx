@@ -11,7 +11,7 @@ test.each(releases())('what release %s stored on a phone opens whole', async rel
 
   expect(require('../../src/common/api/identity').useDevice.getState()).toMatchObject({
     deviceId,
-    lastName: TYPED.name,
+    typedName: TYPED.name,
     savedPractices: [{name: 'Praxis Nord'}],
   });
   expect(require('../../src/common/data/patient/kept').useKept.getState()).toMatchObject({
@@ -21,5 +21,9 @@ test.each(releases())('what release %s stored on a phone opens whole', async rel
   const {queryClient} = require('../../src/common/data/views/cache');
   const {views} = JSON.parse(jsonOf(release, 'browser.json').views);
   expect(views.length).toBeGreaterThan(2);
-  for (const {address, view} of views) expect(queryClient.getQueryData(['patient', address]).view).toEqual(view);
+  for (const {address, view} of views) {
+    const opened = queryClient.getQueryData(['patient', address]).view;
+    expect(opened).toMatchObject(view);
+    for (const wait of [opened, ...(opened.queues ?? [])]) expect(wait.waitMinutes).toBe(wait.etaMinutes);
+  }
 });

@@ -66,7 +66,7 @@ async function recordAnswers({admin, code, patients, tv, form}, now: number) {
 async function recordDevice(server, {code, patients: [{device, records}]}) {
   const browser = await chromium.launch(launchOptions());
   const localStorage = [
-    {name: 'device', value: JSON.stringify({state: {deviceId: device.deviceId, lastName: TYPED.name}, version: 0})},
+    {name: 'device', value: JSON.stringify({state: {deviceId: device.deviceId, typedName: TYPED.name}, version: 0})},
   ];
   const page = await browser.newPage({
     baseURL: server.url,

@@ -7,6 +7,10 @@ import type {Services} from '../../core/services';
 import type {Transaction} from '../../core/store';
 import {record} from '../audit/log';
 import {accountFor, lockAccount, mayEnter, practicesOf, tellPractices} from './accounts';
+import {inBackups} from '../../core/retention';
+
+// A restore must not bring back a session that was ended since.
+inBackups('sessions', 'never');
 
 export interface SignedIn {
   accountId: string;

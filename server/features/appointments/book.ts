@@ -3,7 +3,7 @@ import {bookingProblems} from '../../../src/common/contract/bookings';
 import {dueAtOf, endOf, holdsMostBookings, reminderTime} from '../../../src/common/domain/booking';
 import type {Language} from '../../../src/common/domain/languages';
 import {LIMITS} from '../../../src/common/domain/limits';
-import {dayOf, RETENTION} from '../../../src/common/domain/time';
+import {dayOf} from '../../../src/common/domain/time';
 import type {Sealed} from '../../adapters/crypto/seal';
 import type {Row} from '../../adapters/database/tables';
 import {refuseFutureBirth} from '../../core/birthDate';
@@ -17,6 +17,7 @@ import {takeOffered} from './freeSlots';
 import {bookingsOfDevice, endsAfter, findSlot, reachableBooking, updateBooking, type Booker} from './queries';
 import type {BookingRow, SlotRow} from './tables';
 import {releaseTicket} from './ticketLink';
+import {bookingExpiry} from './tables';
 
 interface Details {
   name: string;
@@ -57,7 +58,7 @@ const placeIn = (slot: SlotRow): Placement => ({
   queueId: slot.queueId,
   start: slot.start,
   minutes: slot.minutes,
-  expiresAt: endOf(slot) + RETENTION,
+  expiresAt: bookingExpiry(endOf(slot)),
   alertedAt: null,
   excusedUntil: null,
 });

@@ -6,7 +6,7 @@ import {slotProblems, type CalendarSlot, type slotRoutes} from '../../../src/com
 import {awaitedUntil, endOf} from '../../../src/common/domain/booking';
 import {LIMITS} from '../../../src/common/domain/limits';
 import {overlapping, planSeries, seriesSpan, type Series} from '../../../src/common/domain/series';
-import {DAY, dayOf, iso, wallTimeOf, type Day} from '../../../src/common/domain/time';
+import {dayOf, iso, wallTimeOf, type Day} from '../../../src/common/domain/time';
 import {found, Refusal} from '../../core/refusal';
 import type {Scope} from '../../core/scope';
 import {closedDaysOf} from '../holidays/closedDays';
@@ -15,6 +15,7 @@ import {offerEarlier, withdrawLostOffers} from './earlierSlots';
 import {slotView} from './freeSlots';
 import {bookingInSlot, bookingView, endsAfter, findSlot, spanOfDays, standingBookings} from './queries';
 import type {BookingRow, SlotRow} from './tables';
+import {slotExpiry} from './tables';
 
 interface QueueDays {
   queueId: string;
@@ -22,8 +23,6 @@ interface QueueDays {
   until: Day;
 }
 
-/** How far back the calendar shows which slots were booked. */
-const SLOTS_KEPT = 31 * DAY;
 const ROWS_AT_ONCE = 500;
 const PLACE_DIGITS = LIMITS.slotsInSeries.toString(16).length;
 
@@ -93,7 +92,7 @@ export async function addSeries(scope: Scope, series: Series & {queueId: string}
     queueId,
     state: 'free',
     evenIfClosed: closed.has(slot.day),
-    expiresAt: endOf(slot) + SLOTS_KEPT,
+    expiresAt: slotExpiry(endOf(slot)),
   }));
   await inBatches(slots, batch => scope.insert('slots', batch).execute());
   await offerEarlier(scope, slots);

@@ -3,6 +3,9 @@ import type {Language} from '../../../src/common/domain/languages';
 import type {Day, Instant} from '../../../src/common/domain/time';
 import type {Sealed} from '../../adapters/crypto/seal';
 import type {Row} from '../../adapters/database/tables';
+import {keptFor} from '../../core/retention';
+import {DAY} from '../../../src/common/domain/time';
+import {RETENTION} from '../../../src/common/domain/time';
 
 declare module '../../adapters/database/tables' {
   interface Tables {
@@ -51,6 +54,12 @@ declare module '../../adapters/database/tables' {
     };
   }
 }
+
+/** From the end of its slot. */
+export const bookingExpiry = keptFor(RETENTION);
+
+/** How far back the calendar shows which slots were booked. */
+export const slotExpiry = keptFor(31 * DAY);
 
 export type SlotRow = Row<'slots'>;
 export type BookingRow = Row<'bookings'> & BookingState;

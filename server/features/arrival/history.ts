@@ -3,6 +3,9 @@ import {HISTORY_DAYS, type DayLesson} from '../../../src/common/domain/forecast'
 import type {HourCounts} from '../../../src/common/domain/statistics';
 import type {Day, Instant} from '../../../src/common/domain/time';
 import {cached} from '../../core/cached';
+import {keptFor} from '../../core/retention';
+import {DAY} from '../../../src/common/domain/time';
+import {STATISTICS_DAYS} from '../../../src/common/contract/statistics';
 
 declare module '../../adapters/database/tables' {
   interface Tables {
@@ -19,6 +22,8 @@ declare module '../../adapters/database/tables' {
     };
   }
 }
+
+export const queueDayExpiry = keptFor(STATISTICS_DAYS * DAY);
 
 /** What the queue's working days before `day` taught, the latest first. */
 export const historyOf = cached(async (scope, queueId: string, day: Day): Promise<DayLesson[]> => {

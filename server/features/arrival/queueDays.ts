@@ -1,9 +1,8 @@
 import {randomUUID} from 'node:crypto';
-import {STATISTICS_DAYS} from '../../../src/common/contract/statistics';
 import {learnFromDay} from '../../../src/common/domain/forecast';
 import {queueDaySpan} from '../../../src/common/domain/queue/opening';
 import {countByHour} from '../../../src/common/domain/statistics';
-import {DAY, MINUTE, type Day} from '../../../src/common/domain/time';
+import {MINUTE, type Day} from '../../../src/common/domain/time';
 import type {Job} from '../../core/feature';
 import type {Scope} from '../../core/scope';
 import {forEachPractice} from '../../jobs/eachPractice';
@@ -14,6 +13,7 @@ import {asOf, storedTickets, type TicketRow} from '../tickets/rows';
 import {calendarFrom} from '../tickets/today';
 import {byVisit} from '../tickets/visits';
 import {historyOf} from './history';
+import {queueDayExpiry} from './history';
 
 export interface OpenDay {
   queue: QueueRow;
@@ -67,7 +67,7 @@ async function keep(scope: Scope, {queue, day, tickets}: OpenDay): Promise<void>
       day,
       lesson: lesson && JSON.stringify(lesson),
       hours: JSON.stringify(countByHour(tickets, timeZone)),
-      expiresAt: until + STATISTICS_DAYS * DAY,
+      expiresAt: queueDayExpiry(until),
     })
     .execute();
 }

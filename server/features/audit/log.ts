@@ -3,6 +3,7 @@ import {AUDIT_DAYS, type AuditEntry} from '../../../src/common/contract/audit';
 import {DAY, iso, type Instant} from '../../../src/common/domain/time';
 import type {Sealed} from '../../adapters/crypto/seal';
 import type {Scope} from '../../core/scope';
+import {keptFor} from '../../core/retention';
 
 export type Deed = Omit<AuditEntry, 'id' | 'at'>;
 
@@ -19,6 +20,8 @@ declare module '../../adapters/database/tables' {
   }
 }
 
+const entryExpiry = keptFor(AUDIT_DAYS * DAY);
+
 const PAGE = 25;
 
 /** Once in a write, because the write's revision orders the log. */
@@ -31,7 +34,7 @@ export async function record(scope: Scope, deed: Deed): Promise<void> {
       position,
       deed: scope.seal(id, 'deed', deed),
       createdAt: now,
-      expiresAt: now + AUDIT_DAYS * DAY,
+      expiresAt: entryExpiry(now),
     })
     .execute();
 }

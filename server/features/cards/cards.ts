@@ -6,6 +6,7 @@ import type {Row} from '../../adapters/database/tables';
 import {cached} from '../../core/cached';
 import {found} from '../../core/refusal';
 import type {Scope} from '../../core/scope';
+import {keptFor} from '../../core/retention';
 
 type Content = Pick<Card, 'text' | 'at' | 'preset' | 'minutes' | 'bookingId'>;
 
@@ -29,6 +30,8 @@ declare module '../../adapters/database/tables' {
   }
 }
 
+const cardExpiry = keptFor(RETENTION);
+
 export type NewCard = {[Type in CardType]: {type: Type; kind: (typeof CARD_KINDS)[Type][number]}}[CardType] & {
   deviceRef: string;
   trigger?: Trigger;
@@ -42,7 +45,7 @@ export type NewCard = {[Type in CardType]: {type: Type; kind: (typeof CARD_KINDS
 /** The card is also pushed where the device can be reached. */
 export async function addCard(
   scope: Scope,
-  {content, expiresAt = scope.now + RETENTION, ...card}: NewCard,
+  {content, expiresAt = cardExpiry(scope.now), ...card}: NewCard,
 ): Promise<string> {
   const id = randomUUID();
   const sealed = content ? scope.seal(id, 'content', content) : null;

@@ -3,10 +3,11 @@ import {chatProblems, type Message} from '../../../src/common/contract/chat';
 import type {Language} from '../../../src/common/domain/languages';
 import {LIMITS} from '../../../src/common/domain/limits';
 import type {ReplyPreset} from '../../../src/common/domain/presets';
-import {iso, RETENTION} from '../../../src/common/domain/time';
+import {iso} from '../../../src/common/domain/time';
 import type {Row} from '../../adapters/database/tables';
 import {found, Refusal} from '../../core/refusal';
 import type {Scope} from '../../core/scope';
+import {chatExpiry} from './tables';
 
 type ThreadRow = Row<'threads'>;
 export interface Correspondent {
@@ -50,7 +51,7 @@ export async function openThread(scope: Scope, {deviceRef, language}: Correspond
     lastMessageId: null,
     namingMessageId: null,
     rev: scope.rev,
-    expiresAt: scope.now + RETENTION,
+    expiresAt: chatExpiry(scope.now),
   };
   await scope.insertRow('threads', thread);
   return thread;
@@ -86,7 +87,7 @@ async function append(scope: Scope, thread: ThreadRow, message: NewMessage): Pro
     content: scope.seal(id, 'content', {body, preset}),
     read: false,
     sentAt: scope.now,
-    expiresAt: scope.now + RETENTION,
+    expiresAt: chatExpiry(scope.now),
   };
   await scope.insertRow('messages', row);
   await scope.updateRow('threads', thread.id, {

@@ -2,6 +2,8 @@ import type {Message} from '../../../src/common/contract/chat';
 import type {Language} from '../../../src/common/domain/languages';
 import type {Instant} from '../../../src/common/domain/time';
 import type {Sealed} from '../../adapters/crypto/seal';
+import {keptFor} from '../../core/retention';
+import {RETENTION} from '../../../src/common/domain/time';
 
 declare module '../../adapters/database/tables' {
   interface Tables {
@@ -36,3 +38,5 @@ declare module '../../adapters/database/tables' {
     };
   }
 }
+
+export const chatExpiry = keptFor(RETENTION);

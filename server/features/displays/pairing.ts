@@ -8,6 +8,7 @@ import {found, invalidInput, Refusal} from '../../core/refusal';
 import type {Scope} from '../../core/scope';
 import type {Services} from '../../core/services';
 import type {Transaction} from '../../core/store';
+import {keptFor} from '../../core/retention';
 
 declare module '../../adapters/database/tables' {
   interface Tables {
@@ -16,7 +17,7 @@ declare module '../../adapters/database/tables' {
   }
 }
 
-const PAIRING_LASTS = 10 * MINUTE;
+const pairingExpiry = keptFor(10 * MINUTE);
 
 export async function startPairing({keys}: Services, {db, now}: Transaction): Promise<{code: string; secret: string}> {
   const secret = randomUUID();
@@ -24,7 +25,7 @@ export async function startPairing({keys}: Services, {db, now}: Transaction): Pr
     const code = randomCode();
     const made = await db
       .insertInto('pairings')
-      .values({id: keys.hash('pairing', secret), code, displayId: null, expiresAt: now + PAIRING_LASTS})
+      .values({id: keys.hash('pairing', secret), code, displayId: null, expiresAt: pairingExpiry(now)})
       .onConflict(conflict => conflict.doNothing())
       .returning('id')
       .executeTakeFirst();
@@ -57,7 +58,7 @@ export async function pairDisplay(scope: Scope, code: string, name: string): Pro
   const paired = await scope.shared
     .updateTable('pairings')
     // A code entered in its last second still leaves the TV time to collect its token.
-    .set({displayId: display.id, expiresAt: scope.now + PAIRING_LASTS})
+    .set({displayId: display.id, expiresAt: pairingExpiry(scope.now)})
     .where('code', '=', code)
     .where('displayId', 'is', null)
     .where(unexpired(scope.now))

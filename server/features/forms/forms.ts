@@ -2,12 +2,9 @@ import {randomUUID} from 'node:crypto';
 import {isDeepStrictEqual} from 'node:util';
 import {formProblems, type Form, type FormDetails} from '../../../src/common/contract/forms';
 import {LIMITS} from '../../../src/common/domain/limits';
-import {DAY} from '../../../src/common/domain/time';
 import {found, Refusal} from '../../core/refusal';
 import type {Scope} from '../../core/scope';
-
-/** Longer than any draft waits for the practice to open. */
-const EARLIER_VERSIONS_KEPT = 90 * DAY;
+import {earlierFormExpiry} from './tables';
 
 export const listForms = (scope: Scope): Promise<Form[]> =>
   scope.from('forms').select(['id', 'title', 'fields', 'published', 'version']).orderBy('sortIndex').execute();
@@ -54,7 +51,7 @@ export async function changeForm(scope: Scope, id: string, changes: Partial<Form
   if (isEdited) {
     const earlier = {formId: id, version: before.version, title: before.title, fields: JSON.stringify(before.fields)};
     await scope
-      .insert('earlierForms', {...earlier, id: randomUUID(), expiresAt: scope.now + EARLIER_VERSIONS_KEPT})
+      .insert('earlierForms', {...earlier, id: randomUUID(), expiresAt: earlierFormExpiry(scope.now)})
       .execute();
   }
   if (!published) await withdrawInvitations(scope, id);

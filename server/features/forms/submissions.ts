@@ -9,13 +9,14 @@ import {
 import {check} from '../../../src/common/contract/problems';
 import type {Language} from '../../../src/common/domain/languages';
 import {LIMITS} from '../../../src/common/domain/limits';
-import {iso, RETENTION} from '../../../src/common/domain/time';
+import {iso} from '../../../src/common/domain/time';
 import type {Row} from '../../adapters/database/tables';
 import {found, invalidInput, Refusal} from '../../core/refusal';
 import type {Scope} from '../../core/scope';
 import {refuseBlocked} from '../tickets/blocks';
 import {withdrawCardsAbout} from '../cards/cards';
 import {formAsSeen} from './forms';
+import {submissionExpiry} from './tables';
 
 const SUMMARY = ['id', 'formId', 'language', 'heading', 'read', 'submittedAt', 'expiresAt'] as const;
 
@@ -66,7 +67,7 @@ export async function submit(
     read: false,
     rev: scope.rev,
     submittedAt: scope.now,
-    expiresAt: scope.now + RETENTION,
+    expiresAt: submissionExpiry(scope.now),
   };
   await scope.insertRow('submissions', row);
   await withdrawCardsAbout(scope, sender.deviceRef, formId);

@@ -3,6 +3,9 @@ import type {FormField, Submission} from '../../../src/common/contract/forms';
 import type {Language} from '../../../src/common/domain/languages';
 import type {Instant} from '../../../src/common/domain/time';
 import type {Sealed} from '../../adapters/crypto/seal';
+import {keptFor} from '../../core/retention';
+import {DAY} from '../../../src/common/domain/time';
+import {RETENTION} from '../../../src/common/domain/time';
 
 interface FormVersion {
   id: string;
@@ -32,3 +35,8 @@ declare module '../../adapters/database/tables' {
     };
   }
 }
+
+export const submissionExpiry = keptFor(RETENTION);
+
+/** Longer than any draft waits for the practice to open. */
+export const earlierFormExpiry = keptFor(90 * DAY);

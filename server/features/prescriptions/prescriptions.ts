@@ -16,6 +16,7 @@ import {refuseFutureBirth} from '../../core/birthDate';
 import {found, Refusal} from '../../core/refusal';
 import type {Scope} from '../../core/scope';
 import {addCard, withdrawCardsAbout} from '../cards/cards';
+import {keptFor} from '../../core/retention';
 
 type Details = Pick<StaffPrescription, 'pickup' | 'reason' | 'reasonPreset'>;
 
@@ -37,6 +38,8 @@ declare module '../../adapters/database/tables' {
     };
   }
 }
+
+const prescriptionExpiry = keptFor(RETENTION);
 
 const NO_DETAILS: Details = {pickup: null, reason: null, reasonPreset: null};
 
@@ -80,7 +83,7 @@ export async function requestPrescription(
     details: scope.seal(id, 'details', NO_DETAILS),
     rev: scope.rev,
     createdAt: scope.now,
-    expiresAt: scope.now + RETENTION,
+    expiresAt: prescriptionExpiry(scope.now),
   });
   return viewOf(scope, await added.returningAll().executeTakeFirstOrThrow());
 }

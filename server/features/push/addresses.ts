@@ -10,6 +10,7 @@ import type {Job} from '../../core/feature';
 import type {Services} from '../../core/services';
 import type {Transaction} from '../../core/store';
 import {reachChanged} from './reach';
+import {inBackups} from '../../core/retention';
 
 declare module '../../adapters/database/tables' {
   interface Tables {
@@ -24,6 +25,8 @@ declare module '../../adapters/database/tables' {
     };
   }
 }
+
+inBackups('pushAddresses', 'while its device has a booking');
 
 /** A client may register first and join afterwards. */
 const AHEAD_OF_FIRST_RECORD = 10 * MINUTE;

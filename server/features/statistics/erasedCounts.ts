@@ -1,11 +1,11 @@
 import {randomUUID} from 'node:crypto';
 import type {JSONColumnType} from 'kysely';
-import {STATISTICS_DAYS} from '../../../src/common/contract/statistics';
 import {countByHour, totalsByHour, type HourCounts} from '../../../src/common/domain/statistics';
-import {DAY, type Day, type Instant} from '../../../src/common/domain/time';
+import type {Day, Instant} from '../../../src/common/domain/time';
 import type {Scope} from '../../core/scope';
 import {openDays, type OpenDay} from '../arrival/queueDays';
 import type {TicketRow} from '../tickets/rows';
+import {queueDayExpiry} from '../arrival/history';
 
 declare module '../../adapters/database/tables' {
   interface Tables {
@@ -37,7 +37,7 @@ async function addCounts(scope: Scope, {queue, day, tickets}: OpenDay): Promise<
     .executeTakeFirst();
   const added = countByHour(tickets.map(asEnded), scope.practice.timeZone);
   const hours = JSON.stringify(totalsByHour([...(held?.hours ?? []), ...added]));
-  const expiresAt = first.dayEndsAt + STATISTICS_DAYS * DAY;
+  const expiresAt = queueDayExpiry(first.dayEndsAt);
   if (held) await scope.update('erasedCounts').set({hours}).where('id', '=', held.id).execute();
   else {
     const row = {id: randomUUID(), queueId: queue.id, queueName: queue.name, day, hours, expiresAt};

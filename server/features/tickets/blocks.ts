@@ -4,6 +4,7 @@ import {RETENTION, type Instant} from '../../../src/common/domain/time';
 import {cached} from '../../core/cached';
 import {Refusal} from '../../core/refusal';
 import type {Scope} from '../../core/scope';
+import {keptFor} from '../../core/retention';
 
 declare module '../../adapters/database/tables' {
   interface Tables {
@@ -12,9 +13,11 @@ declare module '../../adapters/database/tables' {
   }
 }
 
+const blockExpiry = keptFor(RETENTION);
+
 export async function blockDevice(scope: Scope, deviceRef: string): Promise<string> {
   const id = randomUUID();
-  await scope.insert('deviceBlocks', {id, blockedRef: deviceRef, expiresAt: scope.now + RETENTION}).execute();
+  await scope.insert('deviceBlocks', {id, blockedRef: deviceRef, expiresAt: blockExpiry(scope.now)}).execute();
   return id;
 }
 

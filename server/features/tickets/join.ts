@@ -5,7 +5,7 @@ import {ticketProblems, type NewTicket} from '../../../src/common/contract/ticke
 import type {Presence} from '../../../src/common/domain/forecast';
 import type {Language} from '../../../src/common/domain/languages';
 import {lastPosition} from '../../../src/common/domain/queue/order';
-import {RETENTION, type Instant} from '../../../src/common/domain/time';
+import type {Instant} from '../../../src/common/domain/time';
 import {refuseFutureBirth} from '../../core/birthDate';
 import {Refusal} from '../../core/refusal';
 import type {Scope} from '../../core/scope';
@@ -17,6 +17,7 @@ import {nextNumber} from './numbers';
 import {WAITING} from './places';
 import type {Details} from './rows';
 import {loadQueueToday} from './today';
+import {ticketExpiry} from './rows';
 
 type Joining = z.output<typeof NewTicket>;
 
@@ -76,7 +77,7 @@ export async function addTicket(edit: DayEdit, newcomer: Newcomer): Promise<stri
     changedRev: rev,
     staffActedAt: edit.by === 'staff' ? now : null,
     createdAt: now,
-    expiresAt: now + RETENTION,
+    expiresAt: ticketExpiry(now),
   });
   refuseOverflow(edit, queueId);
   // Workflows speak to a device, so a walk-in's event waits until a phone claims the ticket.

@@ -6,6 +6,8 @@ import {isActive} from '../../../src/common/domain/queue/states';
 import {type Day, type Instant} from '../../../src/common/domain/time';
 import type {Sealed} from '../../adapters/crypto/seal';
 import {cached} from '../../core/cached';
+import {keptFor} from '../../core/retention';
+import {RETENTION} from '../../../src/common/domain/time';
 
 /** What only staff see. */
 export interface Details {
@@ -59,6 +61,8 @@ declare module '../../adapters/database/tables' {
     tickets: TicketRow;
   }
 }
+
+export const ticketExpiry = keptFor(RETENTION);
 
 /** As the database holds them. */
 export const storedTickets = cached(scope => scope.from('tickets').selectAll().execute());

@@ -10,6 +10,7 @@ import {publishedForm} from '../forms/forms';
 import {recipientOf, type Recipient} from './recipients';
 import {listWorkflows} from './rules';
 import {sendOnce, type Sent} from './ticketRuns';
+import {inBackups} from '../../core/retention';
 
 declare module '../../adapters/database/tables' {
   interface Tables {
@@ -17,6 +18,8 @@ declare module '../../adapters/database/tables' {
     workflowRuns: {id: string; practiceId: string; workflowId: string; bookingId: string};
   }
 }
+
+inBackups('workflowRuns', 'with its booking');
 
 type Action = (scope: Scope, workflow: Workflow, recipient: Recipient) => Promise<Sent>;
 

@@ -18,12 +18,12 @@ export interface Device {
   /** The patient's only credential. */
   deviceId: string;
   savedPractices: SavedPractice[];
-  lastName: string;
+  typedName: string;
   /** Null follows the device's own language. */
   language: Language | null;
 }
 
-export const newDevice = (): Device => ({deviceId: newId(), savedPractices: [], lastName: '', language: null});
+export const newDevice = (): Device => ({deviceId: newId(), savedPractices: [], typedName: '', language: null});
 
 export const IDENTITY_KEYS = ['device', 'tokens'] as const;
 

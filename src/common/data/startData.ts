@@ -12,6 +12,7 @@ import {onStoredElsewhere} from '../platform/storage';
 import {changeKept} from './patient/kept';
 import {tendKept} from './patient/tendKept';
 import {reportSignOuts} from './reportSignOuts';
+import {upgradeStorage} from './upgradeStorage';
 import {forgetExpired, queryClient, refetch} from './views/cache';
 import {isStale, watchFreshness} from './views/freshness';
 import {keepSavingViews, loadViews} from './views/savedViews';
@@ -41,6 +42,7 @@ onStoredElsewhere(key => IDENTITY_KEYS.some(own => own === key) && readIdentity(
 
 /** Reads what the device has stored. A store that cannot be read leaves the app as new, rather than unusable. */
 export async function loadData(): Promise<void> {
+  await upgradeStorage().catch(() => {});
   await loadIdentity()
     .then(loadViews)
     .then(() => changeKept())

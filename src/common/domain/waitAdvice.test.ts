@@ -24,7 +24,6 @@ test.each([
   ['up to an hour is minutes', {etaMinutes: 60, waitMinutes: 60}, 60, null],
   ['past an hour leads with the clock time', {etaMinutes: 10, waitMinutes: 61}, 61, at('11:00')],
   ['but not while nobody knows when calls go on', {etaMinutes: 90, waitMinutes: 90, calling: false}, 90, null],
-  ['of a view that release 1.0 saved is the formula', {etaMinutes: 36}, 36, null],
 ])('the headline %s', (_, wait, minutes, turnAt) => {
   expect(headlineFor({calling: true, ...wait}, {likely: at('11:00'), vague: false})).toEqual({minutes, turnAt});
 });

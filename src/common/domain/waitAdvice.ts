@@ -46,8 +46,7 @@ const LONGEST_IN_MINUTES = 60;
 /** Of a ticket, or of a queue for someone who would join it now. */
 export interface Wait {
   etaMinutes: number;
-  /** Missing in a view that an earlier release saved on the device. */
-  waitMinutes?: number;
+  waitMinutes: number;
   calling?: boolean;
 }
 
@@ -59,7 +58,7 @@ export interface Headline {
 }
 
 export function headlineFor(
-  {etaMinutes, waitMinutes = etaMinutes, calling}: Wait,
+  {etaMinutes, waitMinutes, calling}: Wait,
   forecast?: {likely: string | null; vague: boolean} | null,
 ): Headline {
   if (forecast?.vague) return {minutes: null, turnAt: null};

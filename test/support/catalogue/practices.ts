@@ -24,7 +24,7 @@ async function open(server: TestServer, name: string, {brandColor: primaryColor,
   /** With `as`, the patient whom scenes know by that name. */
   function patient(patientName: string, language = usual, as?: string) {
     const device = server.patient();
-    const visitor = {deviceId: device.deviceId, lastName: patientName, practiceName: name};
+    const visitor = {deviceId: device.deviceId, typedName: patientName, practiceName: name};
     if (as) sample.visitors[as] = visitor;
     const post = (path: string, body = {}) => device.post(path, {patientName, ...body}, {'accept-language': language});
     return {

@@ -20,8 +20,8 @@ function urlOf({pattern, withParam, params}: Entry, values: Record<string, strin
   );
 }
 
-function storageOf({deviceId, lastName, practiceName, staff, display}: Record<string, string>, code: string) {
-  const device = deviceId && {deviceId, lastName, savedPractices: [{code, name: practiceName, city: 'Hamburg'}]};
+function storageOf({deviceId, typedName, practiceName, staff, display}: Record<string, string>, code: string) {
+  const device = deviceId && {deviceId, typedName, savedPractices: [{code, name: practiceName, city: 'Hamburg'}]};
   const stored = Object.entries({device, tokens: {staff, display}}).filter(([, state]) => state);
   return stored.map(([name, state]) => [name, JSON.stringify({state, version: 0})]);
 }

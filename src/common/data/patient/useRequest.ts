@@ -36,7 +36,7 @@ export function useRequest<Values, Valid extends {patientName: string}, Sent ext
     const outcome = await fields.submit(checked => post(checked, {idempotencyKey}));
     if (!outcome?.ok) return undefined;
     const sent = outcome.answer;
-    useDevice.setState({lastName: valid.patientName});
+    useDevice.setState({typedName: valid.patientName});
     await Promise.all([keepReceipt(kind, code, sent.id, sentAt(sent)), dropDraft(code, draftName)]);
     return sent;
   }

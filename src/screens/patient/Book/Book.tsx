@@ -23,7 +23,7 @@ export default function Book({navigation, route}: PatientScreenProps<'Book'>): R
   const [search, setSearch] = useState<SlotSearch>({});
   const [slot, setSlot] = useState<FreeSlot>();
   const [answer, setAnswer] = useState<Booking>();
-  const fields = useFields(bookingRoutes.book.body, {name: useDevice.getState().lastName, reason: '', birthDate: ''});
+  const fields = useFields(bookingRoutes.book.body, {name: useDevice.getState().typedName, reason: '', birthDate: ''});
 
   const moving = mine.find(({id, state}) => id === moveFrom && state === 'booked');
   const {booking: booked, erased} = useConfirmed(listed, slot?.id, answer) ?? {};

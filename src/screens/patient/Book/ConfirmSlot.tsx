@@ -96,7 +96,7 @@ export function ConfirmSlot(props: Props): ReactElement {
       ? await move.run({params: {id: moving.id}, body: {slotId: slot.id, fromSlotId: moving.slotId}})
       : await fields.submit(body => book.run({params: {id: slot.id}, body}));
     if (!outcome?.ok) return;
-    if (!moving) useDevice.setState({lastName: outcome.answer.name});
+    if (!moving) useDevice.setState({typedName: outcome.answer.name});
     onBooked(outcome.answer);
   }
 

@@ -24,12 +24,12 @@ interface Writing {
 /** The message that is being written. It is kept as a draft until it goes into the outbox. */
 export function useWriting(): Writing {
   const {code} = usePractice();
-  const lastName = useDevice(device => device.lastName);
+  const typedName = useDevice(device => device.typedName);
   const {warning, maySend} = useRetention();
   const draft = useSavedDraft<Values>('chat');
-  const fields = useFields(chatRoutes.send.body, draft ?? {patientName: lastName, body: ''});
+  const fields = useFields(chatRoutes.send.body, draft ?? {patientName: typedName, body: ''});
   useKeepDraft('chat', fields.values.body ? fields.values : null, typed => fields.set(typed ?? {body: ''}));
-  const [asksName, setAsksName] = useState(!lastName || fields.values.patientName !== lastName);
+  const [asksName, setAsksName] = useState(!typedName || fields.values.patientName !== typedName);
   const [sends, setSends] = useState(0);
   // One answer to the warning holds for the rest of the conversation.
   const warned = useRef(false);
@@ -39,7 +39,7 @@ export function useWriting(): Writing {
     if (!message || (warning && !warned.current && !(await maySend()))) return;
     warned.current = warning !== undefined;
     fields.set({patientName: message.patientName, body: ''});
-    useDevice.setState({lastName: message.patientName});
+    useDevice.setState({typedName: message.patientName});
     setAsksName(false);
     setSends(sends + 1);
     await queueMessage(code, message);

@@ -34,7 +34,7 @@ export function Questions({draft, onBegin, onSent}: Props): ReactElement {
   const submit = useAction('patient', submissionRoutes.submit, {inline: true});
   const answersOf = (values: Values): Record<string, AnswerValue> =>
     Object.fromEntries(form.fields.map(({key}) => [key, values[`answers.${key}`] ?? null]));
-  const initial: Values = draft.values ?? {patientName: useDevice.getState().lastName};
+  const initial: Values = draft.values ?? {patientName: useDevice.getState().typedName};
   const fields = useFields(filledIn(form.fields), initial, values => ({
     patientName: values.patientName,
     answers: answersOf(values),

@@ -57,7 +57,7 @@ export default function JoinQueue({route}: PatientScreenProps<'JoinQueue'>): Rea
   const fields = useFields(
     NewTicket,
     {
-      patientName: useDevice.getState().lastName,
+      patientName: useDevice.getState().typedName,
       queueId: route.params.queueId ?? (open.length === 1 ? open[0]?.id : undefined),
       persons: 1,
       travelMinutes: '',
@@ -81,7 +81,7 @@ export default function JoinQueue({route}: PatientScreenProps<'JoinQueue'>): Rea
     await fields.submit(async body => {
       const outcome = await join.run({body});
       if (outcome.ok) {
-        useDevice.setState({lastName: body.patientName});
+        useDevice.setState({typedName: body.patientName});
         showTicket(code, outcome);
       }
       return outcome;

@@ -23,7 +23,7 @@ export function RequestForm({onSent}: {onSent: () => void}): ReactElement {
   const {id: practiceId, code} = usePractice();
   const request = useAction('patient', prescriptionRoutes.request, {inline: true});
   const [blank] = useState(() => ({
-    patientName: useDevice.getState().lastName,
+    patientName: useDevice.getState().typedName,
     medication: '',
     note: '',
     birthDate: '',

@@ -35,7 +35,7 @@ function Sample(): ReactElement {
   return (
     <>
       <PracticeHeader name={name} logoUri={logoUrl} detail={[address ?? city, phone].filter(Boolean).join('\n')} />
-      <WaitHero number="A07" ahead={3} etaMinutes={36} />
+      <WaitHero number="A07" ahead={3} etaMinutes={36} waitMinutes={36} />
       <Stack aria-hidden pointerEvents="none" {...webProps({inert: true})}>
         <Button label={words('home.join')} onPress={() => {}} />
       </Stack>

@@ -1,0 +1,36 @@
+import {storage} from '../platform/storage';
+
+type Stored = Record<string, unknown>;
+
+/** Passes every object in a stored JSON value through `change`. */
+async function rewrite(key: string, change: (object: Stored) => Stored): Promise<void> {
+  const text = await storage.getItem(key);
+  if (!text) return;
+  const revive = (_: string, value: unknown): unknown =>
+    value && typeof value === 'object' && !Array.isArray(value) ? change(value as Stored) : value;
+  await storage.setItem(key, JSON.stringify(JSON.parse(text, revive)));
+}
+
+/**
+ * Each step leads from one format to the next, beginning with release 1.0's. A released step never changes. The app
+ * may be closed halfway, and two tabs may start at once, so running a step twice must do no harm.
+ */
+const STEPS: (() => Promise<void>)[] = [
+  async () => {
+    await rewrite('device', ({lastName, ...rest}) => ({typedName: lastName, ...rest}));
+    await rewrite('views', view => ({
+      waitMinutes: view.etaMinutes,
+      ...('wantsEarlier' in view && {travelMinutes: null, excusedUntil: null, forecast: null}),
+      ...view,
+    }));
+  },
+];
+
+export const FORMAT_KEY = 'format';
+
+export async function upgradeStorage(): Promise<void> {
+  for (let format = Number((await storage.getItem(FORMAT_KEY)) ?? 1); format <= STEPS.length; format++) {
+    await STEPS[format - 1]?.();
+    await storage.setItem(FORMAT_KEY, String(format + 1));
+  }
+}
