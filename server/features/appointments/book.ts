@@ -11,7 +11,7 @@ import {Refusal} from '../../core/refusal';
 import type {Scope} from '../../core/scope';
 import {refuseBlocked} from '../tickets/blocks';
 import {moveCards, tellPatient} from './bookingCards';
-import {freeSlotOf, refuseUnlessIn} from './cancel';
+import {freeSlotOf, refuseIfChanged} from './cancel';
 import {withdrawLostOffers, withdrawOffer} from './earlierSlots';
 import {takeOffered} from './freeSlots';
 import {bookingsOfDevice, endsAfter, findSlot, reachableBooking, updateBooking, type Booker} from './queries';
@@ -130,17 +130,11 @@ export async function changeBooking(
   scope: Scope,
   caller: Booker,
   id: string,
-  changes: {slotId?: string; fromSlotId?: string; wantsEarlier?: boolean; travelMinutes?: number | null},
+  changes: {slotId?: string; ifSequence?: number; wantsEarlier?: boolean; travelMinutes?: number | null},
 ): Promise<BookingRow> {
   const booking = await reachableBooking(scope, caller, id);
-  const {
-    slotId = booking.slotId,
-    fromSlotId = booking.slotId,
-    wantsEarlier = booking.wantsEarlier,
-    travelMinutes,
-  } = changes;
-  if (fromSlotId !== booking.slotId) await findSlot(scope, fromSlotId);
-  refuseUnlessIn(booking, slotId === booking.slotId ? slotId : fromSlotId);
+  const {slotId = booking.slotId, ifSequence, wantsEarlier = booking.wantsEarlier, travelMinutes} = changes;
+  refuseIfChanged(booking, slotId === booking.slotId ? undefined : ifSequence);
   // Moving a missed booking into the future would get a device past its limit.
   const isMissed =
     caller.kind === 'patient' &&

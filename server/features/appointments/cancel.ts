@@ -3,7 +3,7 @@ import {queueProblems} from '../../../src/common/contract/queues';
 import {awaitedUntil, endOf} from '../../../src/common/domain/booking';
 import type {Events} from '../../core/events';
 import {forgetAnswersAbout} from '../../core/idempotency';
-import {found, Refusal} from '../../core/refusal';
+import {found, notFound, Refusal} from '../../core/refusal';
 import type {Scope} from '../../core/scope';
 import {removeCards, tellPatient} from './bookingCards';
 import {offerEarlier} from './earlierSlots';
@@ -20,10 +20,10 @@ import {
 import type {BookingRow} from './tables';
 import {releaseTicket} from './ticketLink';
 
-/** For an action that was meant for the booking as it stood in this slot. */
-export function refuseUnlessIn(booking: BookingRow, slotId: string): void {
+/** For an action that was meant for the booking as it stood at this `sequence`. */
+export function refuseIfChanged(booking: BookingRow, sequence = booking.sequence): void {
   if (booking.state === 'cancelled') throw new Refusal(bookingProblems.booking_cancelled);
-  if (booking.slotId !== slotId) throw new Refusal(bookingProblems.booking_moved);
+  if (booking.sequence !== sequence) throw new Refusal(bookingProblems.booking_moved);
 }
 
 /** A slot that is over stays booked, as the calendar's record of the day. */
@@ -65,9 +65,15 @@ export async function cancelByPractice(scope: Scope, standing: BookingRow): Prom
   });
 }
 
-export async function cancelInSlot(scope: Scope, caller: Booker, slotId: string, bookingId?: string): Promise<void> {
+export async function cancelInSlot(
+  scope: Scope,
+  caller: Booker,
+  slotId: string,
+  {bookingId, ifSequence}: {bookingId?: string; ifSequence?: number},
+): Promise<void> {
   const booking = reachable(caller, await (bookingId ? findBooking(scope, bookingId) : bookingInSlot(scope, slotId)));
-  refuseUnlessIn(booking, slotId);
+  refuseIfChanged(booking, ifSequence);
+  if (booking.slotId !== slotId) throw notFound();
   if (caller.kind === 'staff') await cancelByPractice(scope, booking);
   else await eraseBooking(scope, await leaveQueue(scope, booking));
   await freeSlotOf(scope, booking);

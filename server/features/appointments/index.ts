@@ -35,7 +35,7 @@ const bookingEndpoints = implement(calendarRoutes, {
   cancel: {
     via: idIn('slots'),
     current: byId(slotWithBooking),
-    run: ({scope, caller, params, query}) => cancelInSlot(scope, caller, params.id, query.bookingId),
+    run: ({scope, caller, params, query}) => cancelInSlot(scope, caller, params.id, query),
   },
   list: async ({scope, query}) => bookingViews(scope, await standingBookings(scope, query.day)),
   untold: async ({scope}) => bookingViews(scope, await untoldBookings(scope)),

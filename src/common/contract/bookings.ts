@@ -89,6 +89,8 @@ const {slot_taken, slot_not_bookable, booking_limit, booking_cancelled, booking_
 export const isSlotLost = (code?: string): boolean =>
   code === slot_taken.code || code === slot_not_bookable.code || code === 'not_found';
 
+const MOST_MOVES = 1_000_000;
+
 export const bookingRoutes = {
   book: route({
     method: 'POST',
@@ -113,8 +115,8 @@ export const bookingRoutes = {
     summary:
       'Cancels the booking and frees the slot; a waiting ticket goes with it. When staff cancel, the patient gets a card',
     who: ['patient', 'staff'],
-    /** With `bookingId`, only that booking is cancelled, and only while it is in this slot. */
-    query: z.object({bookingId: z.optional(Id)}),
+    /** With `bookingId`, only that booking is cancelled, and with `ifSequence` only if it has not moved since. */
+    query: z.object({bookingId: z.optional(Id), ifSequence: z.optional(queryNumber(0, MOST_MOVES))}),
     shown: z.object({booking: z.nullable(StaffBooking)}),
     problems: [booking_cancelled, booking_moved, booking_begun],
   }),
@@ -155,11 +157,11 @@ export const bookingRoutes = {
     path: '/bookings/:id',
     summary: 'Moves a booking to a free slot in one step, asks to hear of an earlier slot, or gives travel minutes',
     who: ['patient', 'staff'],
-    /** With `fromSlotId`, it moves only from that slot. */
+    /** With `ifSequence`, it moves only if nobody has moved it since. */
     body: z.partial(
       z.object({
         slotId: Id,
-        fromSlotId: Id,
+        ifSequence: whole(0, MOST_MOVES),
         wantsEarlier: z.boolean(),
         travelMinutes: z.nullable(whole(0, LIMITS.travelMinutes)),
       }),
@@ -181,7 +183,7 @@ export const bookingRoutes = {
     path: '/practices/:code/calendar-cancellation',
     summary: 'A calendar file that withdraws an entry. A cancelled booking is erased, so the caller describes it',
     who: ['patient'],
-    query: z.object({id: Id, start: InstantInput, minutes: queryNumber(1, 1440), sequence: queryNumber(0, 1_000_000)}),
+    query: z.object({id: Id, start: InstantInput, minutes: queryNumber(1, 1440), sequence: queryNumber(0, MOST_MOVES)}),
     file: 'text/calendar; charset=utf-8',
   }),
 };

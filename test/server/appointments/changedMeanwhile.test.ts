@@ -22,7 +22,7 @@ test("cancelling Anna's booking or slot leaves Ben's alone, and names him", asyn
 
 test('a booking that has moved is not moved, checked in or cancelled by someone who saw its old time', async () => {
   const {server, admin, book, slots, slot, anna} = await booked();
-  const {device, path, id, start, slotId} = anna;
+  const {device, path, id, start} = anna;
   await admin.patch(path, {slotId: slots[1].id});
   await book(slots[0], {name: 'Her son'}, device);
   server.clock.set('2027-02-02T07:45:00Z');
@@ -30,8 +30,11 @@ test('a booking that has moved is not moved, checked in or cancelled by someone 
   const [shown, move] = [{start}, {slotId: slots[2].id}];
   expect(await outcome(admin.request('PATCH', path, {...move, shown}))).toBe('409 changed_meanwhile');
   expect(await outcome(admin.request('POST', `${path}/check-in`, {shown}))).toBe('409 changed_meanwhile');
-  expect(await outcome(device.request('PATCH', path, {...move, fromSlotId: slotId}))).toBe('409 booking_moved');
-  expect(await outcome(device.request('DELETE', `${slot}/booking?bookingId=${id}`))).toBe('409 booking_moved');
+  expect(await outcome(device.request('PATCH', path, {...move, ifSequence: 0}))).toBe('409 booking_moved');
+  expect(await outcome(device.request('DELETE', `${slot}/booking?bookingId=${id}&ifSequence=0`))).toBe(
+    '409 booking_moved',
+  );
+  expect(await outcome(device.request('DELETE', `${slot}/booking?bookingId=${id}`))).toBe('404 not_found');
   expect(await anna.mine()).toMatchObject([{name: 'Her son'}, {name: 'Anna', slotId: slots[1].id, state: 'booked'}]);
 });
 

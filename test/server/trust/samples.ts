@@ -119,6 +119,7 @@ function inputsOf(practice: BusyPractice, patient: BusyPatient, who: Who): Recor
     'POST /slots/cancel': {body: days},
     'POST /slots/clear': {body: days},
     'POST /slots/:id/book': {as: asNewcomer, params: {id: practice.freeSlot.id}, body: {name: patientName}},
+    'DELETE /slots/:id/booking': {query: {bookingId: records.booking.id}},
     'PATCH /bookings/:id': {body: {slotId: practice.freeSlot.id}},
     'DELETE /bookings/:id/check-in': {params: {id: records.checkedIn.id}},
     'GET /practices/:code/calendar-cancellation': {

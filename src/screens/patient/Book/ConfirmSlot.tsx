@@ -93,7 +93,7 @@ export function ConfirmSlot(props: Props): ReactElement {
 
   async function submit(): Promise<void> {
     const outcome = moving
-      ? await move.run({params: {id: moving.id}, body: {slotId: slot.id, fromSlotId: moving.slotId}})
+      ? await move.run({params: {id: moving.id}, body: {slotId: slot.id, ifSequence: moving.sequence}})
       : await fields.submit(body => book.run({params: {id: slot.id}, body}));
     if (!outcome?.ok) return;
     if (!moving) useDevice.setState({typedName: outcome.answer.name});

@@ -99,7 +99,12 @@ export function Appointment(props: Props): ReactElement {
       cancelLabel: t('booking.keep'),
       destructive: true,
     });
-    if (sure && (await cancel.run({params: {id: booking.slotId}, query: {bookingId: booking.id}})).ok) onCancelled();
+    if (
+      sure &&
+      (await cancel.run({params: {id: booking.slotId}, query: {bookingId: booking.id, ifSequence: booking.sequence}}))
+        .ok
+    )
+      onCancelled();
   }
 
   return (
