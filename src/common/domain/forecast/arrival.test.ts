@@ -25,6 +25,12 @@ describe('the time to leave', () => {
     expect(forecastBehind([visit(0, null), ...line(count)], {}).vague).toBe(false);
   });
 
+  it('is not kept by a silent queue once the turn has slipped past lunch', () => {
+    const ticket = waiting({travelMinutes: 10});
+    const day = dayAt(105, [...line(4), ticket], {blocked: [{kind: 'break', from: at(120), until: at(270)}]});
+    expect(minutesOf(forecastQueue(day).tickets.get(ticket.id).departAt)).toBeGreaterThan(230);
+  });
+
   it('is never before lunch for a window in the afternoon', () => {
     for (let until = 30; until < 70; until++) {
       const blocked = [{kind: 'break', from: at(until), until: at(240)}];

@@ -191,6 +191,8 @@ export function forecastQueue(input: ForecastInput): QueueForecast {
     const {id, createdAt, presence} = ticket;
     const forecast = current.tickets.get(id);
     if (presence !== 'home' || !forecast?.departAt || forecast.departAt <= movesUntil) continue;
+    // Keeping the time would send someone to sit through a break.
+    if (input.blocked.some(({from}) => from > input.now && from < forecast.earliest)) continue;
     then ??= playForward({...input, now: since});
     // Someone who joined during the silence was told a time that much later.
     const told = (then.tickets.get(id)?.departAt ?? Infinity) + minutesAfter(createdAt) * MINUTE;
