@@ -27,7 +27,9 @@ function updateOf(queue: QueueToday, ticket: TicketRow, now: Instant): Update | 
   if (alert === 'withdraw') return {ticket, marks: {alertedAt: null}, card: 'leave_later'};
   const delay = delayStepOf(queue, ticket, now);
   if (delay !== 'tell') return delay && {ticket, marks: {delayedTo: null}};
-  return {ticket, marks: {delayedTo: queue.forecast.tickets.get(ticket.id)?.likely}, card: 'delayed'};
+  // The delay ends the alert too, so that someone who turns back home is sent off anew.
+  const delayedTo = queue.forecast.tickets.get(ticket.id)?.likely;
+  return {ticket, marks: {delayedTo, alertedAt: null}, card: 'delayed'};
 }
 
 async function dueUpdates(scope: Scope): Promise<Update[]> {

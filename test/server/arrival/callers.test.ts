@@ -52,3 +52,11 @@ test('the desk is asked to ring again about a long pause, and once more when it 
   await server.catchUp();
   expect(await row(caller)).toMatchObject({ringNow: true, ringAboutDelay: false});
 });
+
+test('also when the desk has marked her as on the way', async () => {
+  const {server, admin, queueId, caller, row, change} = await withCaller({travelMinutes: 20});
+  await change(caller, {rung: true, presence: 'on_way'});
+  await admin.post(`/queues/${queueId}/pause`, {until: '2027-02-01T09:30:00Z'});
+  await server.catchUp();
+  expect((await row(caller)).ringAboutDelay).toBe(true);
+});

@@ -121,6 +121,16 @@ test('someone on the way is told of a delay once, and that goes with the delay',
   expect((await anna.view()).delayed).toBe(false);
 });
 
+test('someone who turns back after a delay is sent off anew', async () => {
+  const {server, anna, advice, pause} = await annaSentOff();
+  await anna.device.patch(anna.path, {presence: 'on_way'});
+  await pause('09:30');
+  await advice();
+  server.clock.set(at('09:20'));
+  await anna.device.patch(anna.path, {presence: 'home'});
+  expect(await advice()).toMatchObject([{kind: 'leave_now'}]);
+});
+
 test('someone who sets off into a pause that they know of is told of no delay', async () => {
   const {anna, advice, pause} = await annaSentOff();
   await pause('09:30');
