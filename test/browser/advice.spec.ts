@@ -1,3 +1,4 @@
+import {wallTimeOf} from '../../src/common/domain/time';
 import {expect, expectAccessible, test} from '../support/browser';
 import {button} from '../support/locators';
 import {joinOnScreen, practiceWithQueue} from '../support/patientScreens';
@@ -38,7 +39,9 @@ test('a patient waits through a pause and a move, and is never left with old adv
   await expect(onScreen(page, 'Your turn comes later than expected')).toBeVisible();
   await expect(onScreen(page, '4 ahead, about 120 min')).toBeVisible();
   await button(page, 'Still at home').click();
-  await expect(onScreen(page, /^You can stay home\. Leave at 11:\d\d\.$/)).toBeVisible();
+  await expect(onScreen(page, 'You can stay home.')).toBeVisible();
+  const leaveAt = Date.parse((await admin.get(`/tickets/${id}`)).forecast.leaveAt);
+  await expect(onScreen(page, `You can stay home. Leave at ${wallTimeOf(leaveAt, 'Europe/Berlin')}.`)).toBeVisible();
 });
 
 test('a booked-out morning says before joining that there is no telling', async ({open, server}) => {
