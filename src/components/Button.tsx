@@ -13,6 +13,8 @@ export interface ButtonProps extends Omit<TouchableProps, 'children' | 'feedback
   variant?: Variant;
   icon?: IconName;
   small?: boolean;
+  /** For a label that is somebody's name, which may end in "…". */
+  oneLine?: boolean;
   /** Ignores presses but keeps focus. */
   busy?: boolean;
   busyLabel?: string;
@@ -47,7 +49,19 @@ function lookOf(variant: Variant, disabled: boolean, colors: Colors): Look {
 }
 
 export function Button(props: ButtonProps): ReactElement {
-  const {label, variant = 'primary', icon, small, busy, busyLabel, disabledReason, onPress, style, ...rest} = props;
+  const {
+    label,
+    variant = 'primary',
+    icon,
+    small,
+    oneLine,
+    busy,
+    busyLabel,
+    disabledReason,
+    onPress,
+    style,
+    ...rest
+  } = props;
   const theme = useTheme();
   const styles = useStyles();
   const reasonId = useId();
@@ -72,7 +86,14 @@ export function Button(props: ButtonProps): ReactElement {
         {(icon || busy) && (
           <Icon name={busy || !icon ? 'loader' : icon} color={look.text} size={theme.size.icon - (small ? 2 : 0)} />
         )}
-        <Text variant={small ? 'small' : 'label'} bold center color={look.text}>
+        <Text
+          variant={small ? 'small' : 'label'}
+          bold
+          center
+          color={look.text}
+          numberOfLines={oneLine ? 1 : undefined}
+          style={oneLine && styles.shrinking}
+        >
           {(busy && busyLabel) || label}
         </Text>
       </Touchable>
@@ -88,6 +109,7 @@ export function Button(props: ButtonProps): ReactElement {
 const THUMB = 44;
 
 const useStyles = makeStyles(({size, space, radius}) => ({
+  shrinking: {flexShrink: 1},
   frame: {gap: space.xs, maxWidth: '100%'},
   button: {
     minHeight: size.control,

@@ -34,6 +34,7 @@ interface Props {
   text?: string;
   variant?: ButtonProps['variant'];
   small?: boolean;
+  oneLine?: boolean;
   disabled?: boolean;
 }
 

@@ -15,13 +15,14 @@ export function OpenPractice(): ReactElement {
   const practices = useView('staff', accountRoutes.me, {}).data?.practices ?? [];
   if (practices.length < 2)
     return (
-      <Text color="quiet" style={styles.name}>
+      <Text color="quiet" variant="small" numberOfLines={1} style={styles.name}>
         {practice.name}
       </Text>
     );
   return (
     <Menu
       small
+      oneLine
       icon="chevron-down"
       label={t('account.practices.menu')}
       text={practice.name}
