@@ -108,6 +108,24 @@ test('values are marked at once when the server refuses or they come from disk, 
   await expect(mark(page)).toBeHidden();
 });
 
+test('without a socket, the first read that is refused marks the values, before its retries', async ({
+  open,
+  server,
+}) => {
+  const {deviceId, path} = await ticketFor(server, await practiceWithQueue(server, 2));
+  const page = await open.phone('/health', {deviceId});
+  await page.addInitScript('WebSocket = class { close() {} }');
+  await page.goto(path);
+  await expect(button(page, "I'm here")).toBeVisible();
+  await expect(mark(page)).toBeHidden();
+  // The retry is never answered, so only the first refusal can have set the mark.
+  await page.route('**/tickets/*', () => {});
+  const refused = page.waitForResponse(response => response.status() === 503);
+  await page.route('**/tickets/*', route => route.fulfill({status: 503, json: {code: 'unavailable'}}), {times: 1});
+  await refused;
+  await expect(mark(page)).toBeVisible(AT_ONCE);
+});
+
 test('a server that answers pings but has lost its database says so', async ({open, server}) => {
   const {deviceId, path} = await ticketFor(server, await practiceWithQueue(server, 2));
   const page = await open.phone(path, {deviceId});

@@ -24,6 +24,8 @@ export interface CallOptions {
   idempotencyKey?: string;
   signal?: AbortSignal;
   retries?: number;
+  /** A try has failed, and another will follow. */
+  onRetry?: () => void;
 }
 
 const RETRIES = 3;
@@ -36,9 +38,11 @@ const isUnanswered = ({response}: AxiosError): boolean =>
 
 // The only place that retries. The request goes again as it is, with the same idempotency key.
 client.interceptors.response.use(undefined, async (error: AxiosError) => {
-  const config = error.config as (AxiosRequestConfig & {retries: number; tried?: number}) | undefined;
+  const config = error.config as
+    (AxiosRequestConfig & {retries: number; tried?: number; onRetry?: () => void}) | undefined;
   const tried = config?.tried ?? 0;
   if (!config || config.signal?.aborted || !isUnanswered(error) || tried >= config.retries) throw error;
+  config.onRetry?.();
   await new Promise(resolve => setTimeout(resolve, FIRST_BACKOFF * 2 ** tried * (0.5 + Math.random())));
   return client.request({...config, tried: tried + 1} as AxiosRequestConfig);
 });
@@ -63,7 +67,7 @@ export async function call<I extends Identity, R extends Route>(
   identity: I,
   route: R,
   input: Input<R>,
-  {idempotencyKey, signal, retries = RETRIES}: CallOptions = {},
+  {idempotencyKey, signal, retries = RETRIES, onRetry}: CallOptions = {},
 ): Promise<Reply<AnswerFor<I, R>>> {
   const writes = route.method !== 'GET';
   if (writes ? !isOnline() : !useConnection.getState().hasNetwork) throw new ApiProblem(0, {code: 'offline'});
@@ -76,6 +80,7 @@ export async function call<I extends Identity, R extends Route>(
     timeout: (route.upload ? 120 : 10) * SECOND,
     signal,
     retries,
+    onRetry,
     headers: {
       'accept-language': useSpeech.getState().language,
       'content-type': route.upload ? 'application/octet-stream' : 'application/json',

@@ -7,6 +7,7 @@ import {addressOf, type Input, type Route} from '../contract/route';
 import {nextMoment} from '../live/transport';
 import {problemText} from './problemText';
 import {applyUpdate, queryClient} from './views/cache';
+import {noteFreshness} from './views/freshness';
 import type {Snapshot} from './views/snapshot';
 import {watch} from './views/subscriptions';
 
@@ -28,8 +29,9 @@ export interface ViewOptions {
 /** A refusal is an answer too, and replaces what was shown. A failure leaves the last view in place. */
 async function fetchSnapshot<R extends Route>(identity: Identity, route: R, input: Input<R>): Promise<Snapshot> {
   const askedAt = nextMoment();
+  const onRetry = (): void => noteFreshness([identity, addressOf(route, input)], false);
   try {
-    const {answer, rev} = await call(identity, route, input);
+    const {answer, rev} = await call(identity, route, input, {onRetry});
     return {view: answer, rev, askedAt, receivedAt: nextMoment()};
   } catch (error) {
     const problem = asApiProblem(error);
