@@ -1,5 +1,6 @@
 import fc from 'fast-check';
 import {expect, test} from 'vitest';
+import {forecastQueue} from '.';
 import {forecastBookings, toldAfter} from './bookings';
 import {at, dayAt, minutesOf, visit, waiting} from './testDay';
 
@@ -36,6 +37,13 @@ test('neither a silent board nor patients who have missed their time keep anybod
   expect(forecastAt(60, overdue(5), booking(75))).toEqual({delayMinutes: null, comeAt: at(75), departAt: at(70)});
   const missed = [-20, -15, -10, -5].map(start => booking(start));
   expect(forecastAt(0, [visit(0, null)], booking(25), missed)).toMatchObject({delayMinutes: 0, comeAt: at(25)});
+});
+
+test('later bookings do not overtake a checked-in one whose time has come', () => {
+  const [first, second] = overdue(2);
+  const likelyWith = bookings =>
+    forecastQueue(dayAt(0, [visit(0, null), first, second], {bookings})).tickets.get(second.id).likely;
+  expect(likelyWith([at(5), at(10), at(15)])).toBe(likelyWith([]));
 });
 
 test('nobody is told to come earlier than booked, and whoever is told to come later is excused until then', () => {

@@ -66,11 +66,6 @@ function turnsOf(input: ForecastInput, bookings: readonly AwaitedBooking[]): Map
     const place = booking.start <= input.now ? line.findIndex(each => !goesBeforeBooking(each, booking.start)) : -1;
     line.splice(place < 0 ? line.length : place, 0, asTicket(booking, input.now));
   }
-  // Those whose time has already come stay in front of bookings that fall due later.
-  for (const [place, ticket] of line.entries()) {
-    if (!goesBeforeBooking(ticket, input.now)) break;
-    line[place] = {...ticket, bookedFor: input.now + 1};
-  }
   const tickets = [...input.tickets.filter(({state}) => state !== 'waiting'), ...line];
   return forecastQueue({...input, tickets, bookings: []}).tickets;
 }

@@ -62,6 +62,16 @@ function clicksOf({tickets, blocked, now}: QueueDay): Instant[] {
 const dueAt = ({bookedFor}: Waiting, now: Instant): Instant =>
   bookedFor !== null && bookedFor > now ? bookedFor : Infinity;
 
+/** How many stand in front as bookings whose time has come, or as urgent cases before those. No later booking passes them. */
+function alreadyDue(waiting: readonly ForecastTicket[], now: Instant): number {
+  let count = 0;
+  for (const [place, {urgent, bookedFor}] of waiting.entries()) {
+    if (bookedFor !== null && bookedFor <= now) count = place + 1;
+    else if (!urgent) break;
+  }
+  return count;
+}
+
 interface Place {
   party: Waiting;
   personsAhead: number;
@@ -93,14 +103,15 @@ function playQueue(input: QueueDay & Pick<ForecastInput, 'bookings'>): Played {
   const doctors = doctorsAt(start, reading);
   // With someone present, Call next passes over those on the way instead of waiting for them.
   const someoneIsHere = tickets.some(({presence}) => presence === 'here');
+  const inFront = alreadyDue(tickets, now);
 
   const calls = play({
     start: inMinutes(start),
     pace: reading.pace,
     doctors,
-    waiting: waiting.map(party => ({
+    waiting: waiting.map((party, place) => ({
       persons: party.persons,
-      dueIn: inMinutes(dueAt(party, now)),
+      dueIn: inMinutes(place < inFront ? minute - BOOKING_GRACE : dueAt(party, now)),
       arrivesIn: someoneIsHere ? 0 : inMinutes(earliestArrival(party, start)),
     })),
     bookings: bookings.map(inMinutes),
