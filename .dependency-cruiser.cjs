@@ -4,8 +4,36 @@ const onlyIn = (names, home) => forbid(`one-home-for-${names}`, {pathNot: home},
 
 const SCREEN_FOLDER = '^src/screens/(patient|staff)/([A-Z][^/]*)/';
 
+/** Lowest first. A lower one tells a higher one by an event. */
+const AREAS = 'identity notify booking queue requests chat workflows practice integrations'.split(' ');
+const SERVER_LAYERS = 'core words adapters migrations db jobs features backup http commands'.split(' ');
+const COMMON_LAYERS = 'domain contract theme i18n platform client data'.split(' ');
+
+/** No folder imports a later one, so none can be part of a circle. */
+const inOrder = (parent, folders, to = {}) =>
+  folders
+    .slice(0, -1)
+    .map((folder, place) =>
+      forbid(
+        `${folder}-imports-nothing-higher`,
+        {path: `^${parent}/${folder}/`},
+        {path: `^${parent}/(${folders.slice(place + 1).join('|')})/`, ...to},
+      ),
+    );
+
 module.exports = {
   forbidden: [
+    ...inOrder('server/features', AREAS),
+    ...inOrder('server', SERVER_LAYERS, {dependencyTypesNot: ['type-only']}),
+    ...inOrder('src/common', COMMON_LAYERS),
+    {...forbid('no-circles-between-folders', {path: '^server/features/.+'}, {circular: true}), scope: 'folder'},
+    ...AREAS.map(area =>
+      forbid(
+        `${area}-only-through-its-index`,
+        {pathNot: `^server/features/${area}/`},
+        {path: `^server/features/${area}/`, pathNot: `^server/features/${area}/index`},
+      ),
+    ),
     forbid('no-cycles', {}, {circular: true, viaOnly: {dependencyTypesNot: ['type-only']}}),
     forbid('common-is-the-bottom', {path: '^src/common/'}, {path: '^src/(components|screens)/'}),
     forbid('components-know-no-screen', {path: '^src/components/'}, {path: '^src/screens/'}),
@@ -13,7 +41,7 @@ module.exports = {
       'components-never-fetch-or-navigate',
       {path: '^src/components/'},
       {
-        path: ['^src/common/(api|live)/', '^src/common/data/', library('@react-navigation')],
+        path: ['^src/common/client/', '^src/common/data/', library('@react-navigation')],
         pathNot: '^src/common/data/(useTimes|practice)\\.ts$',
         dependencyTypesNot: ['type-only'],
       },
@@ -46,17 +74,19 @@ module.exports = {
       {path: '^server/'},
       {dependencyTypes: ['npm-dev', 'npm-no-pkg'], dependencyTypesNot: ['type-only']},
     ),
-    onlyIn('axios', '^src/common/api/'),
-    onlyIn('@tanstack', '^src/common/data/'),
+    onlyIn('axios', '^src/common/client/'),
+    onlyIn('@tanstack', '^src/common/(client|data)/'),
     onlyIn('i18next', '^src/common/i18n/'),
     onlyIn('@bugsnag|@sentry', '^src/common/platform/crashReports/'),
-    onlyIn('@react-native-firebase', '^src/common/(platform|live)/'),
+    onlyIn('@react-native-firebase', '^src/common/(platform|client/live)/'),
     onlyIn('@react-native-async-storage|react-native-keychain|react-native-vision-camera', '^src/common/platform/'),
-    onlyIn('better-sqlite3|pg|nodemailer|firebase-admin|web-push', '^server/adapters/'),
+    onlyIn('better-sqlite3|pg', '^server/db/engines/'),
+    onlyIn('nodemailer|firebase-admin|web-push', '^server/adapters/'),
   ],
   options: {
     doNotFollow: {path: 'node_modules'},
     exclude: {path: '(\\.test\\.tsx?|\\.mts)$'},
+    tsConfig: {fileName: 'tsconfig.json'},
     tsPreCompilationDeps: true,
     preserveSymlinks: true,
     enhancedResolveOptions: {exportsFields: ['exports'], conditionNames: ['import', 'require', 'node', 'default']},

@@ -1,13 +1,13 @@
 import {useEffect, useState, type ReactElement} from 'react';
 import {SafeAreaProvider} from 'react-native-safe-area-context';
-import {keepDataCurrent, loadData} from './src/common/data/startData';
-import {noteTouch} from './src/common/platform/activity';
-import {startCrashReports} from './src/common/platform/crashReports';
-import {KeyboardProvider} from './src/common/platform/keyboard';
-import {ThemeProvider} from './src/common/theme';
-import {ErrorBoundary} from './src/components/ErrorBoundary';
-import {Overlays} from './src/components/overlays/Overlays';
-import {RootNavigator} from './src/screens/RootNavigator';
+import {keepDataCurrent, loadData} from '#common/data/startData';
+import {noteTouch} from '#common/platform/attention/activity';
+import {startCrashReports} from '#common/platform/crashReports';
+import {KeyboardProvider} from '#common/platform/input/keyboard';
+import {ThemeProvider} from '#common/theme';
+import {Overlays} from '#components/overlays/Overlays';
+import {ErrorBoundary} from '#components/screen/ErrorBoundary';
+import {RootNavigator} from '#screens/RootNavigator';
 
 startCrashReports();
 

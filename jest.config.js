@@ -1,3 +1,5 @@
+const aliases = require('./scripts/aliases.cjs');
+
 /** Component tests only: vitest runs the `.test.ts` files. */
 module.exports = {
   preset: '@react-native/jest-preset',
@@ -9,7 +11,10 @@ module.exports = {
   transformIgnorePatterns: [
     'node_modules/(?!(@?react-native|@react-navigation|@noble|@sayem314|@bugsnag|@sentry|culori|uqr))',
   ],
-  moduleNameMapper: {'\\.ttf$': '<rootDir>/test/mocks/font.js'},
+  moduleNameMapper: {
+    ...Object.fromEntries(aliases.map(({find, replacement}) => [`^${find}/(.*)`, `${replacement}/$1`])),
+    '\\.ttf$': '<rootDir>/test/mocks/font.js',
+  },
   // With a cold cache, the first test of a file also compiles React Native and the app.
   testTimeout: 600_000,
 };

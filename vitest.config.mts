@@ -1,9 +1,11 @@
 import {defineConfig} from 'vitest/config';
+import aliases from './scripts/aliases.cjs';
 
 const SERVER_TESTS = ['server/**/*.test.ts', 'test/server/**/*.test.ts'];
 const onServer = {include: SERVER_TESTS, testTimeout: 120_000, hookTimeout: 120_000};
 
 export default defineConfig({
+  resolve: {alias: aliases},
   test: {
     env: {METADATA_SERVER_DETECTION: 'none'},
     projects: [

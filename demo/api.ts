@@ -1,5 +1,5 @@
 import {randomUUID} from 'node:crypto';
-import {addressOf, HEADERS, type Input, type Route, type StaffAnswer} from '../src/common/contract/route';
+import {addressOf, HEADERS, type Input, type Route, type StaffAnswer} from '#common/contract/route';
 
 /** Rejects on a refusal. A patient's answers hold less than their type says; the demo reads only their ids. */
 export type Api = <R extends Route>(route: R, input: Input<R>) => Promise<StaffAnswer<R>>;

@@ -1,7 +1,7 @@
 import {setTimeout as sleep} from 'node:timers/promises';
-import {deskRoutes} from '../src/common/contract/desk';
-import {ticketRoutes} from '../src/common/contract/tickets';
-import {SECOND} from '../src/common/domain/time';
+import {deskRoutes} from '#common/contract/desk';
+import {ticketRoutes} from '#common/contract/tickets';
+import {SECOND} from '#common/domain/time';
 import {newPatient} from './api';
 import {nextPerson} from './people';
 import type {SamplePractice} from './samplePractice';

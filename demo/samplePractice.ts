@@ -1,9 +1,9 @@
-import {bookingRoutes} from '../src/common/contract/bookings';
-import {practiceRoutes} from '../src/common/contract/practices';
-import {queueRoutes} from '../src/common/contract/queues';
-import {roomRoutes} from '../src/common/contract/rooms';
-import {slotRoutes} from '../src/common/contract/slots';
-import {addDays, dayOf} from '../src/common/domain/time';
+import {bookingRoutes} from '#common/contract/bookings';
+import {practiceRoutes} from '#common/contract/practices';
+import {queueRoutes} from '#common/contract/queues';
+import {roomRoutes} from '#common/contract/rooms';
+import {slotRoutes} from '#common/contract/slots';
+import {addDays, dayOf} from '#common/domain/time';
 import {newPatient, withToken, type Api} from './api';
 import {nextPerson} from './people';
 

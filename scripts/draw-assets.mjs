@@ -3,7 +3,13 @@
 import {mkdir, readFile, writeFile} from 'node:fs/promises';
 import path from 'node:path';
 import sharp from 'sharp';
-import {CHIME_NOTES, NOTE_FADES_TO, NOTE_GAP_SECONDS, NOTE_SECONDS, NOTE_VOLUME} from '../src/common/platform/chimes';
+import {
+  CHIME_NOTES,
+  NOTE_FADES_TO,
+  NOTE_GAP_SECONDS,
+  NOTE_SECONDS,
+  NOTE_VOLUME,
+} from '../src/common/platform/attention/chimes';
 
 const ANDROID = 'android/app/src/main/res';
 const IOS = 'ios/WaitingRoom';

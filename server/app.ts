@@ -1,6 +1,6 @@
 import type {AddressInfo} from 'node:net';
 import type {FastifyInstance} from 'fastify';
-import {HOUR, SECOND} from '../src/common/domain/time';
+import {HOUR, SECOND} from '#common/domain/time';
 import type {Config} from './config';
 import type {Endpoint, Job} from './core/feature';
 import type {Services} from './core/services';

@@ -1,16 +1,16 @@
 import type {DestinationStream} from 'pino';
 import {openServerKeys} from './adapters/crypto/serverKeys';
 import {Tokens} from './adapters/crypto/tokens';
-import type {Use} from './adapters/database/database';
-import {openDatabase} from './adapters/database/open';
 import {createMailer, type Mailer} from './adapters/mail';
 import type {Config} from './config';
 import {systemClock, type Clock} from './core/clock';
 import type {Consumer} from './core/feature';
 import {createLog} from './core/log';
-import {Owners} from './core/owners';
 import type {Services} from './core/services';
-import {Store} from './core/store';
+import type {Use} from './db/database';
+import {openDatabase} from './db/open';
+import {Owners} from './db/owners';
+import {Store} from './db/store';
 import {features} from './features';
 
 export interface ServiceOptions {

@@ -1,7 +1,9 @@
 import {defineConfig} from 'vite';
+import aliases from '../scripts/aliases.cjs';
 
 export default defineConfig({
   root: import.meta.dirname,
+  resolve: {alias: aliases},
   // Node takes a third of the start-up to load these two from their hundreds of files.
   ssr: {noExternal: ['kysely', 'zod']},
   build: {

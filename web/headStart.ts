@@ -1,12 +1,12 @@
 // Runs while the app's script is still on its way, and asks for what the first screen would otherwise wait for.
 // It may import nothing large. Whatever fails here, the app asks for again.
-import type {Reply} from '../src/common/api/call';
-import type {Practice} from '../src/common/contract/practices';
-import {HEADERS} from '../src/common/contract/route';
-import {LANGUAGES, pickLanguage} from '../src/common/domain/languages';
-import {readPracticeCode} from '../src/common/domain/practiceCode';
-import {PATIENT_BUNDLES} from '../src/common/i18n/bundles';
-import {deviceLanguages} from '../src/common/platform/locale';
+import type {Reply} from '#common/client/call';
+import type {Practice} from '#common/contract/practices';
+import {HEADERS} from '#common/contract/route';
+import {LANGUAGES, pickLanguage} from '#common/domain/languages';
+import {readPracticeCode} from '#common/domain/practice/practiceCode';
+import {PATIENT_BUNDLES} from '#common/i18n/bundles';
+import {deviceLanguages} from '#common/platform/device/locale';
 
 // Whoever has chosen another language has been here before, and holds its words already.
 PATIENT_BUNDLES[pickLanguage(deviceLanguages(), LANGUAGES) ?? 'en']().catch(() => {});

@@ -1,17 +1,17 @@
 import './loadIconFont';
 // In this order, so that the head start's requests leave before React sets itself up.
+import {heardFromServer} from '#common/client/connection';
+import {practiceRoutes} from '#common/contract/practices';
+import {loadData} from '#common/data/startData';
+import {showReply} from '#common/data/useView';
+import {useTranslations} from '#common/i18n';
+import App from '../App';
 import {lookedUp} from './headStart';
 import {rootOfPage} from './root';
-import App from '../App';
-import {heardFromServer} from '../src/common/api/connection';
-import {practiceRoutes} from '../src/common/contract/practices';
-import {loadData} from '../src/common/data/startData';
-import {showReply} from '../src/common/data/useView';
-import {useSpeech} from '../src/common/i18n';
 import {startServiceWorker} from './startServiceWorker';
 
 // Screen readers and hyphenation follow the page's language.
-useSpeech.subscribe(({language}) => {
+useTranslations.subscribe(({language}) => {
   document.documentElement.lang = language;
 });
 

@@ -1,5 +1,5 @@
 // Shows pushes, and keeps the app's own files for offline use. It never sees inside an API answer.
-import type {PushData, WebPushBody} from '../src/common/contract/push';
+import type {PushData, WebPushBody} from '#common/contract/push';
 
 // TypeScript's own types for workers cannot be loaded beside those of the page.
 interface Lasting {

@@ -1,6 +1,7 @@
 import {createRequire} from 'node:module';
 import react from '@vitejs/plugin-react';
 import {defineConfig} from 'vite';
+import aliases from '../scripts/aliases.cjs';
 import {
   axiosWithoutFetch,
   importPartsDirectly,
@@ -34,6 +35,7 @@ export default defineConfig(({mode}) => ({
   resolve: {
     extensions: EXTENSIONS,
     alias: [
+      ...aliases,
       {find: /^react-native$/, replacement: 'react-native-web'},
       {find: /^moment-timezone$/, replacement: require.resolve('moment-timezone')},
       // The locales require this very file. Left alone, an import would get a second moment that knows none of them.

@@ -1,9 +1,9 @@
 import {unescape} from 'node:querystring';
 import type {Transporter} from 'nodemailer';
-import type {MailState} from '../../src/common/contract/accounts';
-import {SECOND} from '../../src/common/domain/time';
-import {isLoopback, type Config} from '../config';
-import type {Log} from '../core/log';
+import type {MailState} from '#common/contract/accounts';
+import {SECOND} from '#common/domain/time';
+import {isLoopback, type Config} from '#server/config';
+import type {Log} from '#server/core/log';
 
 export interface Mail {
   to: string;

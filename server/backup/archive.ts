@@ -3,11 +3,11 @@ import {createReadStream} from 'node:fs';
 import {open, rename, rm} from 'node:fs/promises';
 import {createInterface} from 'node:readline';
 import {gunzipSync, gzipSync} from 'node:zlib';
-import type {Instant} from '../../src/common/domain/time';
-import {decrypt, encrypt, KEY_BYTES} from '../adapters/crypto/seal';
-import {unwrapKey, wrapKey} from '../adapters/crypto/serverKeys';
-import {messageOf, SetupError} from '../core/setupError';
-import type {StoredRow} from '../migrations/storedData';
+import type {Instant} from '#common/domain/time';
+import {decrypt, encrypt, KEY_BYTES} from '#server/adapters/crypto/seal';
+import {unwrapKey, wrapKey} from '#server/adapters/crypto/serverKeys';
+import {messageOf, SetupError} from '#server/core/setupError';
+import type {StoredRow} from '#server/migrations/storedData';
 
 /**
  * A backup is lines of text. The first is MAGIC, a space, and the file's own key wrapped by the master key.

@@ -1,10 +1,10 @@
-import {MINUTE, RETENTION, type Instant} from '../../src/common/domain/time';
-import type {Catalog} from '../adapters/database/database';
-import type {Db} from '../adapters/database/tables';
-import {anyTable, type StoredRow} from '../migrations/storedData';
-import {backupRuleOf} from '../core/retention';
+import {MINUTE, RETENTION, type Instant} from '#common/domain/time';
+import type {Catalog} from '#server/db/database';
+import type {Db} from '#server/db/tables';
+import {anyTable, type StoredRow} from '#server/migrations/storedData';
+import {backupRuleOf} from '#server/db/retention';
 // The features declare their tables' rules.
-import '../features';
+import '#server/features';
 
 const ROWS_AT_ONCE = 500;
 /** A record made just after the backup began, or by a server whose clock is ahead, ends a little over 24 hours on. */

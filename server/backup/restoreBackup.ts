@@ -1,10 +1,10 @@
-import type {Instant} from '../../src/common/domain/time';
-import {readMasterKey} from '../adapters/crypto/masterKey';
-import type {Database} from '../adapters/database/database';
-import {migrate} from '../adapters/database/migrate';
-import {readCatalog} from '../adapters/database/open';
-import {SetupError} from '../core/setupError';
-import {STEPS} from '../migrations';
+import type {Instant} from '#common/domain/time';
+import {readMasterKey} from '#server/adapters/crypto/masterKey';
+import {SetupError} from '#server/core/setupError';
+import type {Database} from '#server/db/database';
+import {migrate} from '#server/db/migrate';
+import {readCatalog} from '#server/db/open';
+import {STEPS} from '#server/migrations';
 import {readArchive} from './archive';
 import {insertRows} from './contents';
 import {Progress} from './progress';

@@ -1,8 +1,8 @@
-import type {Instant} from '../../src/common/domain/time';
-import {readMasterKey} from '../adapters/crypto/masterKey';
-import {readServerKey} from '../adapters/crypto/serverKeys';
-import type {Database} from '../adapters/database/database';
-import {latestStep} from '../adapters/database/migrate';
+import type {Instant} from '#common/domain/time';
+import {readMasterKey} from '#server/adapters/crypto/masterKey';
+import {readServerKey} from '#server/adapters/crypto/serverKeys';
+import type {Database} from '#server/db/database';
+import {latestStep} from '#server/db/migrate';
 import {writeArchive} from './archive';
 import {lastingRows} from './contents';
 import {Progress} from './progress';

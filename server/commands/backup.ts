@@ -1,9 +1,9 @@
 import {existsSync} from 'node:fs';
-import {restoreBackup} from '../backup/restoreBackup';
-import {saveBackup} from '../backup/saveBackup';
-import {readConfig} from '../config';
-import {systemClock} from '../core/clock';
-import {SetupError} from '../core/setupError';
+import {restoreBackup} from '#server/backup/restoreBackup';
+import {saveBackup} from '#server/backup/saveBackup';
+import {readConfig} from '#server/config';
+import {systemClock} from '#server/core/clock';
+import {SetupError} from '#server/core/setupError';
 import {say} from './say';
 import {refuseMissingData, withDatabase} from './withDatabase';
 

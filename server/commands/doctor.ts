@@ -1,17 +1,15 @@
 import {X509Certificate} from 'node:crypto';
 import {accessSync, constants, existsSync, readFileSync, statSync} from 'node:fs';
 import {createSecureContext} from 'node:tls';
-import {DAY} from '../../src/common/domain/time';
-import {readMasterKey} from '../adapters/crypto/masterKey';
-import {hasServerKey, readServerKey} from '../adapters/crypto/serverKeys';
-import {createMailer} from '../adapters/mail';
-import {isLoopback, readConfig, type Config} from '../config';
-import {systemClock} from '../core/clock';
-import {messageOf, SetupError} from '../core/setupError';
-import {readPhoneApps} from '../features/appLinks/settings';
-import {collectorOrigins} from '../features/crashReports/settings';
-import {checkFirestore} from '../features/firestore/check';
-import {checkPush} from '../features/push/check';
+import {DAY} from '#common/domain/time';
+import {readMasterKey} from '#server/adapters/crypto/masterKey';
+import {hasServerKey, readServerKey} from '#server/adapters/crypto/serverKeys';
+import {createMailer} from '#server/adapters/mail';
+import {isLoopback, readConfig, type Config} from '#server/config';
+import {systemClock} from '#server/core/clock';
+import {messageOf, SetupError} from '#server/core/setupError';
+import {checkFirestore, collectorOrigins, readPhoneApps} from '#server/features/integrations';
+import {checkPush} from '#server/features/notify';
 import {say} from './say';
 import {hasNoData, withDatabase} from './withDatabase';
 

@@ -1,14 +1,12 @@
-import {readPracticeCode} from '../../src/common/domain/practiceCode';
-import {iso} from '../../src/common/domain/time';
-import type {PracticeRow} from '../adapters/database/tables';
-import {readConfig} from '../config';
-import type {Services} from '../core/services';
-import {SetupError} from '../core/setupError';
-import {record} from '../features/audit/log';
-import {deletePractice} from '../features/practices/deletePractice';
-import {isSignUpOpen, setSignUpOpen} from '../features/practices/signUp';
-import {resetFactor} from '../features/secondFactor/manage';
-import {openServices} from '../openServices';
+import {readPracticeCode} from '#common/domain/practice/practiceCode';
+import {iso} from '#common/domain/time';
+import {readConfig} from '#server/config';
+import type {Services} from '#server/core/services';
+import {SetupError} from '#server/core/setupError';
+import type {PracticeRow} from '#server/db/tables';
+import {isSignUpOpen, record, resetFactor, setSignUpOpen} from '#server/features/identity';
+import {deletePractice} from '#server/features/practice';
+import {openServices} from '#server/openServices';
 import {say} from './say';
 import {refuseMissingData} from './withDatabase';
 

@@ -1,10 +1,10 @@
 import {copyFileSync, existsSync, renameSync} from 'node:fs';
-import {iso} from '../../src/common/domain/time';
-import {createMasterKey, readMasterKey} from '../adapters/crypto/masterKey';
-import {readServerKey, SERVER_KEY, unwrapKey, wrapKey} from '../adapters/crypto/serverKeys';
-import type {Db} from '../adapters/database/tables';
-import {readConfig} from '../config';
-import {systemClock} from '../core/clock';
+import {iso} from '#common/domain/time';
+import {createMasterKey, readMasterKey} from '#server/adapters/crypto/masterKey';
+import {readServerKey, SERVER_KEY, unwrapKey, wrapKey} from '#server/adapters/crypto/serverKeys';
+import {readConfig} from '#server/config';
+import {systemClock} from '#server/core/clock';
+import type {Db} from '#server/db/tables';
 import {say} from './say';
 import {refuseMissingData, withDatabase} from './withDatabase';
 

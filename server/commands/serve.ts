@@ -1,6 +1,6 @@
 import {fileURLToPath} from 'node:url';
-import {startServer} from '../app';
-import {readConfig} from '../config';
+import {startServer} from '#server/app';
+import {readConfig} from '#server/config';
 import {say} from './say';
 
 export async function serve(): Promise<void> {

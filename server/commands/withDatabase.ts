@@ -1,10 +1,10 @@
 import {existsSync} from 'node:fs';
-import {hasServerKey} from '../adapters/crypto/serverKeys';
-import {sqliteFileIn, type Database, type Use} from '../adapters/database/database';
-import {openDatabase} from '../adapters/database/open';
-import type {Config} from '../config';
-import {createLog} from '../core/log';
-import {SetupError} from '../core/setupError';
+import {hasServerKey} from '#server/adapters/crypto/serverKeys';
+import type {Config} from '#server/config';
+import {createLog} from '#server/core/log';
+import {SetupError} from '#server/core/setupError';
+import {sqliteFileIn, type Database, type Use} from '#server/db/database';
+import {openDatabase} from '#server/db/open';
 
 export const hasNoData = ({databaseUrl, dataDir}: Config): boolean =>
   !databaseUrl && !existsSync(sqliteFileIn(dataDir));

@@ -1,6 +1,6 @@
-import {dayOf, type Day} from '../../src/common/domain/time';
+import {dayOf, type Day} from '#common/domain/time';
+import type {Scope} from '#server/db/scope';
 import {invalidInput} from './refusal';
-import type {Scope} from './scope';
 
 /** The contract knows no clock, so it cannot check this. */
 export function refuseFutureBirth({now, practice}: Scope, birthDate: Day | null | undefined): void {

@@ -1,4 +1,4 @@
-import type {Role} from '../../src/common/contract/accounts';
+import type {Role} from '#common/contract/accounts';
 import type {Services} from './services';
 
 export interface Anyone {

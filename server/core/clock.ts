@@ -1,4 +1,4 @@
-import type {Instant} from '../../src/common/domain/time';
+import type {Instant} from '#common/domain/time';
 
 /** The only source of the time. SQL never asks the database for it. */
 export type Clock = () => Instant;

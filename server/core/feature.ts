@@ -1,13 +1,13 @@
 import type * as z from 'zod/mini';
-import type {Answer, Params, Route, StaffAnswer} from '../../src/common/contract/route';
-import type {Language} from '../../src/common/domain/languages';
-import type {Instant} from '../../src/common/domain/time';
-import type {PracticeTable} from '../adapters/database/tables';
+import type {Answer, Params, Route, StaffAnswer} from '#common/contract/route';
+import type {Language} from '#common/domain/languages';
+import type {Instant} from '#common/domain/time';
+import type {Scope} from '#server/db/scope';
+import type {Transaction} from '#server/db/store';
+import type {PracticeTable} from '#server/db/tables';
 import type {Caller, CallerFor} from './caller';
 import type {Event, EventType} from './events';
-import type {Scope} from './scope';
 import type {Services} from './services';
-import type {Transaction} from './store';
 
 export interface FileAnswer {
   bytes: Buffer | string;

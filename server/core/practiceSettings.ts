@@ -1,6 +1,6 @@
-import type {PracticeSettings} from '../../src/common/contract/practices';
-import {practiceLink} from '../../src/common/domain/practiceCode';
-import type {Scope} from './scope';
+import type {PracticeSettings} from '#common/contract/practices';
+import {practiceLink} from '#common/domain/practice/practiceCode';
+import type {Scope} from '#server/db/scope';
 import type {Services} from './services';
 
 export const settingsView = ({practice}: Scope, {publicUrl}: Services): PracticeSettings => ({

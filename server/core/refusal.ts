@@ -1,5 +1,5 @@
-import {commonProblems, type FieldProblem, type Problem, type ProblemBody} from '../../src/common/contract/problems';
-import {SECOND, type Instant} from '../../src/common/domain/time';
+import {commonProblems, type FieldProblem, type Problem, type ProblemBody} from '#common/contract/problems';
+import {SECOND, type Instant} from '#common/domain/time';
 
 /** Thrown to answer with one of the contract's problems. It rolls the transaction back. */
 export class Refusal extends Error {

@@ -1,12 +1,12 @@
-import type {ServerKeys} from '../adapters/crypto/serverKeys';
-import type {Tokens} from '../adapters/crypto/tokens';
-import type {Database} from '../adapters/database/database';
-import type {Mailer} from '../adapters/mail';
-import type {Config} from '../config';
+import type {ServerKeys} from '#server/adapters/crypto/serverKeys';
+import type {Tokens} from '#server/adapters/crypto/tokens';
+import type {Mailer} from '#server/adapters/mail';
+import type {Config} from '#server/config';
+import type {Database} from '#server/db/database';
+import type {Owners} from '#server/db/owners';
+import type {Store} from '#server/db/store';
 import type {Clock} from './clock';
 import type {Log} from './log';
-import type {Owners} from './owners';
-import type {Store} from './store';
 
 export interface Services {
   config: Config;

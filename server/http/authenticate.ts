@@ -1,14 +1,14 @@
-import {accountProblems, accountRoutes} from '../../src/common/contract/accounts';
-import {commonProblems} from '../../src/common/contract/problems';
-import type {Route, Who} from '../../src/common/contract/route';
-import {secondFactorProblems, secondFactorRoutes} from '../../src/common/contract/secondFactor';
-import type {Instant} from '../../src/common/domain/time';
-import type {Claims} from '../adapters/crypto/tokens';
-import type {Db} from '../adapters/database/tables';
-import {unexpired} from '../adapters/database/unexpired';
-import {deviceRefOf, type Caller, type Patient} from '../core/caller';
-import {Refusal} from '../core/refusal';
-import type {Services} from '../core/services';
+import {accountProblems, accountRoutes} from '#common/contract/accounts';
+import {commonProblems} from '#common/contract/problems';
+import type {Route, Who} from '#common/contract/route';
+import {secondFactorProblems, secondFactorRoutes} from '#common/contract/secondFactor';
+import type {Instant} from '#common/domain/time';
+import type {Claims} from '#server/adapters/crypto/tokens';
+import {deviceRefOf, type Caller, type Patient} from '#server/core/caller';
+import {Refusal} from '#server/core/refusal';
+import type {Services} from '#server/core/services';
+import type {Db} from '#server/db/tables';
+import {unexpired} from '#server/db/unexpired';
 
 /** What a client showed, checked for form and signature but not yet against the database. */
 export interface Credentials {

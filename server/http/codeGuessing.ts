@@ -1,10 +1,10 @@
 import {LRUCache} from 'lru-cache';
-import {readPracticeCode} from '../../src/common/domain/practiceCode';
-import {DAY, MINUTE, type Instant} from '../../src/common/domain/time';
-import {isLoopback} from '../config';
-import {countUse} from '../core/counters';
-import type {AnyRequest} from '../core/feature';
-import {found, Refusal, tooManyUntil} from '../core/refusal';
+import {readPracticeCode} from '#common/domain/practice/practiceCode';
+import {DAY, MINUTE, type Instant} from '#common/domain/time';
+import {isLoopback} from '#server/config';
+import type {AnyRequest} from '#server/core/feature';
+import {found, Refusal, tooManyUntil} from '#server/core/refusal';
+import {countUse} from '#server/db/counters';
 
 const MISSES = {most: 100, window: 10 * MINUTE};
 

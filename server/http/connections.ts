@@ -1,8 +1,8 @@
 import type {Server} from 'node:http';
 import type {Duplex} from 'node:stream';
-import {commonProblems} from '../../src/common/contract/problems';
-import {SECOND} from '../../src/common/domain/time';
-import {invalidInput, Refusal} from '../core/refusal';
+import {commonProblems} from '#common/contract/problems';
+import {SECOND} from '#common/domain/time';
+import {invalidInput, Refusal} from '#server/core/refusal';
 
 const LONGEST_DRAIN = 10 * SECOND;
 

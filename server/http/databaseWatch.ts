@@ -1,5 +1,5 @@
-import {SECOND} from '../../src/common/domain/time';
-import type {Services} from '../core/services';
+import {SECOND} from '#common/domain/time';
+import type {Services} from '#server/core/services';
 
 const PROBE_EVERY = 2 * SECOND;
 /** A probe that hangs for this many rounds counts as failed. */

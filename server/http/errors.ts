@@ -1,6 +1,6 @@
-import {commonProblems} from '../../src/common/contract/problems';
-import type {Log} from '../core/log';
-import {invalidInput, Refusal} from '../core/refusal';
+import {commonProblems} from '#common/contract/problems';
+import type {Log} from '#server/core/log';
+import {invalidInput, Refusal} from '#server/core/refusal';
 
 /** A full disk, or a database that is down or restarting: nothing was saved, and trying again may work. */
 const PASSING_CODES = /^(SQLITE_(FULL|IOERR|BUSY)|ECONN|EPIPE|ETIMEDOUT|ENOENT|ENOSPC|08|53|57P|40001|40P01)/;

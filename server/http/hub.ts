@@ -1,10 +1,10 @@
 import {setTimeout as sleep} from 'node:timers/promises';
-import {SECOND} from '../../src/common/domain/time';
-import {callerKey} from '../core/caller';
-import type {AnyRequest, ScopedEndpoint} from '../core/feature';
-import type {Refusal} from '../core/refusal';
-import type {Scope} from '../core/scope';
-import type {Services} from '../core/services';
+import {SECOND} from '#common/domain/time';
+import {callerKey} from '#server/core/caller';
+import type {AnyRequest, ScopedEndpoint} from '#server/core/feature';
+import type {Refusal} from '#server/core/refusal';
+import type {Services} from '#server/core/services';
+import type {Scope} from '#server/db/scope';
 import {authenticate, type Credentials} from './authenticate';
 import {refuseSuspended, shapeAnswer} from './dispatch';
 import {asRefusal} from './errors';

@@ -1,10 +1,10 @@
-import type {RateLimit, Route} from '../../src/common/contract/route';
-import {HOUR} from '../../src/common/domain/time';
-import {isLoopback} from '../config';
-import {countUse} from '../core/counters';
-import type {AnyRequest} from '../core/feature';
-import type {KeyPlace} from '../core/idempotency';
-import {tooManyUntil} from '../core/refusal';
+import type {RateLimit, Route} from '#common/contract/route';
+import {HOUR} from '#common/domain/time';
+import {isLoopback} from '#server/config';
+import type {AnyRequest} from '#server/core/feature';
+import {tooManyUntil} from '#server/core/refusal';
+import {countUse} from '#server/db/counters';
+import type {KeyPlace} from '#server/db/idempotency';
 
 /** Beside those that a route declares. */
 const ON_EVERY_WRITE: RateLimit[] = [

@@ -2,11 +2,11 @@ import {once} from 'node:events';
 import {createServer} from 'node:http';
 import type {FastifyInstance} from 'fastify';
 import {collectDefaultMetrics, Gauge, Histogram, Registry} from 'prom-client';
-import {SECOND} from '../../src/common/domain/time';
-import type {Config} from '../config';
-import type {Services} from '../core/services';
-import {messageOf, SetupError} from '../core/setupError';
-import type {Background} from '../jobs/background';
+import {SECOND} from '#common/domain/time';
+import type {Config} from '#server/config';
+import type {Services} from '#server/core/services';
+import {messageOf, SetupError} from '#server/core/setupError';
+import type {Background} from '#server/jobs/background';
 
 function measure(app: FastifyInstance, {database, clock}: Services, background: Background): Registry {
   const register = new Registry();

@@ -1,10 +1,10 @@
 import type {FastifyInstance, FastifyReply, FastifyRequest} from 'fastify';
-import {HEADERS, type Route} from '../../src/common/contract/route';
-import {LANGUAGES, pickLanguage} from '../../src/common/domain/languages';
-import type {Caller} from '../core/caller';
-import type {Endpoint, FileAnswer} from '../core/feature';
-import {invalidInput} from '../core/refusal';
-import type {Services} from '../core/services';
+import {HEADERS, type Route} from '#common/contract/route';
+import {LANGUAGES, pickLanguage} from '#common/domain/languages';
+import type {Caller} from '#server/core/caller';
+import type {Endpoint, FileAnswer} from '#server/core/feature';
+import {invalidInput} from '#server/core/refusal';
+import type {Services} from '#server/core/services';
 import {authenticate, readCredentials} from './authenticate';
 import {clientAddress} from './clientAddress';
 import {dispatch, parseInput, parseParams, shapeAnswer} from './dispatch';

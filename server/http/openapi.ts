@@ -1,6 +1,6 @@
 import * as z from 'zod/mini';
-import {commonProblems, ProblemBody, shownProblems, type Problem} from '../../src/common/contract/problems';
-import {PARAM, type Route, type Who} from '../../src/common/contract/route';
+import {commonProblems, ProblemBody, shownProblems, type Problem} from '#common/contract/problems';
+import {PARAM, type Route, type Who} from '#common/contract/route';
 import {statusOf} from './mount';
 
 const BINARY = {schema: {type: 'string', format: 'binary'}};

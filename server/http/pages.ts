@@ -2,8 +2,8 @@ import {createHash} from 'node:crypto';
 import helmet from '@fastify/helmet';
 import fastifyStatic from '@fastify/static';
 import type {FastifyInstance} from 'fastify';
-import type {Config} from '../config';
-import {collectorOrigins} from '../features/crashReports/settings';
+import type {Config} from '#server/config';
+import {collectorOrigins} from '#server/features/integrations';
 
 /** The URLs that the browser app answers itself. */
 const SCREEN_PATHS = ['/', '/p/*', '/staff', '/staff/*', '/tv'];

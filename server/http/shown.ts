@@ -1,10 +1,10 @@
 import {isDeepStrictEqual} from 'node:util';
 import * as z from 'zod/mini';
-import {commonProblems, shownProblems} from '../../src/common/contract/problems';
-import type {Route} from '../../src/common/contract/route';
-import type {AnyRequest, Endpoint} from '../core/feature';
-import {invalidInput, Refusal} from '../core/refusal';
-import type {Scope} from '../core/scope';
+import {commonProblems, shownProblems} from '#common/contract/problems';
+import type {Route} from '#common/contract/route';
+import type {AnyRequest, Endpoint} from '#server/core/feature';
+import {invalidInput, Refusal} from '#server/core/refusal';
+import type {Scope} from '#server/db/scope';
 
 type Values = Record<string, unknown>;
 

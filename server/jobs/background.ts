@@ -1,7 +1,7 @@
 import {setImmediate as letRequestsIn} from 'node:timers/promises';
-import {SECOND, type Instant} from '../../src/common/domain/time';
-import type {Consumer, Job} from '../core/feature';
-import type {Services} from '../core/services';
+import {SECOND, type Instant} from '#common/domain/time';
+import type {Consumer, Job} from '#server/core/feature';
+import type {Services} from '#server/core/services';
 import {OutboxWorker} from './outbox';
 
 interface Scheduled {

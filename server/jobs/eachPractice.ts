@@ -1,6 +1,6 @@
 import {setImmediate as letRequestsIn} from 'node:timers/promises';
-import {isNotFound} from '../core/refusal';
-import type {Services} from '../core/services';
+import {isNotFound} from '#server/core/refusal';
+import type {Services} from '#server/core/services';
 
 /** A job's work, one practice at a time. One that fails holds up no other, and one that was just deleted is no fault. */
 export async function forEachPractice(

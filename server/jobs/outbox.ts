@@ -1,8 +1,8 @@
-import {MINUTE, SECOND} from '../../src/common/domain/time';
-import type {Db, Row} from '../adapters/database/tables';
-import {unexpired} from '../adapters/database/unexpired';
-import {RetryLater, type Consumer} from '../core/feature';
-import type {Services} from '../core/services';
+import {MINUTE, SECOND} from '#common/domain/time';
+import {RetryLater, type Consumer} from '#server/core/feature';
+import type {Services} from '#server/core/services';
+import type {Db, Row} from '#server/db/tables';
+import {unexpired} from '#server/db/unexpired';
 
 type Applier = Extract<Consumer, {apply: unknown}>;
 type Deliverer = Extract<Consumer, {deliver: unknown}>;

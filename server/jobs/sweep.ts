@@ -1,12 +1,12 @@
 import {setImmediate as letRequestsIn} from 'node:timers/promises';
 import type {SelectQueryBuilder} from 'kysely';
-import {MINUTE, type Instant} from '../../src/common/domain/time';
-import type {TableName} from '../adapters/database/database';
-import type {Db, Tables} from '../adapters/database/tables';
-import type {Job} from '../core/feature';
-import type {Services} from '../core/services';
+import {MINUTE, type Instant} from '#common/domain/time';
+import type {Job} from '#server/core/feature';
+import type {Services} from '#server/core/services';
+import type {TableName} from '#server/db/database';
+import type {Db, Tables} from '#server/db/tables';
 import {forEachPractice} from './eachPractice';
-import {gently} from './gently';
+import {throttled} from './throttled';
 
 const ROWS_READ_AT_ONCE = 2000;
 const MOST_ROWS_IN_A_STEP = 100;
@@ -46,7 +46,7 @@ async function sweepPractices(services: Services, tables: TableName[]): Promise<
       due.set(practiceId, [...(due.get(practiceId) ?? []), table]);
   }
   await forEachPractice(services, 'sweep', [...due.keys()], practiceId =>
-    gently(database, () =>
+    throttled(database, () =>
       store.write(practiceId, async scope => {
         const dueTables = due.get(practiceId) ?? [];
         for (const table of dueTables) await scope.emit({type: 'expiring', table});
@@ -75,7 +75,7 @@ async function sweepTable({database, clock}: Services, table: AnyOtherTable): Pr
       }
       return rows.length > 0;
     });
-  while (await expired(database.db).limit(1).executeTakeFirst()) if (!(await gently(database, step))) return;
+  while (await expired(database.db).limit(1).executeTakeFirst()) if (!(await throttled(database, step))) return;
 }
 
 export const sweep: Job = {

@@ -1,8 +1,8 @@
 import type {Kysely} from 'kysely';
-import {readMasterKey} from '../adapters/crypto/masterKey';
-import {openField, sealField} from '../adapters/crypto/seal';
-import {readServerKey, ServerKeys} from '../adapters/crypto/serverKeys';
-import type {Db} from '../adapters/database/tables';
+import {readMasterKey} from '#server/adapters/crypto/masterKey';
+import {openField, sealField} from '#server/adapters/crypto/seal';
+import {readServerKey, ServerKeys} from '#server/adapters/crypto/serverKeys';
+import type {Db} from '#server/db/tables';
 import type {Schema} from './columns';
 
 export type StoredRow = Record<string, unknown>;

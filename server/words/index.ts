@@ -1,5 +1,5 @@
-import type {Country} from '../../src/common/domain/countries';
-import type {Language, StaffLanguage} from '../../src/common/domain/languages';
+import type {Language, StaffLanguage} from '#common/domain/languages';
+import type {Country} from '#common/domain/practice/countries';
 import {de} from './de';
 import {en} from './en';
 import {fr} from './fr';

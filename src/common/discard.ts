@@ -1,9 +1,9 @@
-import {useSpeech} from './i18n';
+import {useTranslations} from './i18n';
 import {confirm} from './overlays';
 
 /** True at once where nothing was typed; otherwise it asks. */
 export async function mayDiscard(typed: boolean): Promise<boolean> {
-  const t = useSpeech.getState().patient;
+  const t = useTranslations.getState().patient;
   return (
     !typed ||
     confirm({

@@ -1,6 +1,6 @@
 import {create} from 'zustand';
-import {onIdentityEnd} from './api/identity';
-import {useSpeech} from './i18n';
+import {onIdentityEnd} from './client/identity';
+import {useTranslations} from './i18n';
 
 export interface Question {
   title: string;
@@ -43,7 +43,7 @@ export function toast(text: string, more: Omit<Toast, 'text'> = {}): void {
 }
 
 export function toastWithUndo(text: string, undo: () => unknown): void {
-  toast(text, {action: {label: useSpeech.getState().patient('common.undo'), onPress: () => void undo()}});
+  toast(text, {action: {label: useTranslations.getState().patient('common.undo'), onPress: () => void undo()}});
 }
 
 export function dismissToast(): void {

@@ -1,11 +1,11 @@
 import {useIsFocused, useNavigation} from '@react-navigation/native';
 import {useEffect, type ReactElement} from 'react';
-import {useStale} from '../common/data/useOffline';
-import {useWords} from '../common/i18n';
-import {reloadPage} from '../common/platform/reload';
-import {Empty} from '../components/Empty';
-import {OfflineBanner} from '../components/OfflineBanner';
-import {Screen} from '../components/Screen';
+import {useStale} from '#common/data/useOffline';
+import {useWords} from '#common/i18n';
+import {reloadPage} from '#common/platform/page/reload';
+import {Empty} from '#components/screen/Empty';
+import {OfflineBanner} from '#components/screen/OfflineBanner';
+import {Screen} from '#components/screen/Screen';
 
 /** Stands in for a screen that a browser could not fetch while offline, and brings it once the connection is back. */
 export function NotDownloaded(): ReactElement {

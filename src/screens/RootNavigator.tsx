@@ -1,9 +1,9 @@
 import {DefaultTheme, NavigationContainer} from '@react-navigation/native';
 import {useMemo, type ComponentType, type ReactElement, type ReactNode} from 'react';
-import {useGenerations} from '../common/api/identity';
-import type {PatientRoutes, PatientScreenProps, RootNavigation, RootRoutes} from '../common/routes';
-import {useTheme} from '../common/theme';
-import {ErrorBoundary} from '../components/ErrorBoundary';
+import {useGenerations} from '#common/client/identity';
+import type {PatientRoutes, PatientScreenProps, RootNavigation, RootRoutes} from '#common/routes';
+import {useTheme} from '#common/theme';
+import {ErrorBoundary} from '#components/screen/ErrorBoundary';
 import {createStack} from './createStack';
 import {lateScreen} from './lateScreen';
 import {linking} from './linking';

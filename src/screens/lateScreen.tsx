@@ -1,7 +1,7 @@
 import {useEffect, useLayoutEffect, useState, type ComponentType, type ReactElement} from 'react';
-import {isOnline} from '../common/api/connection';
-import {SECOND} from '../common/domain/time';
-import {LoadingScreen} from '../components/LoadingScreen';
+import {isOnline} from '#common/client/connection';
+import {SECOND} from '#common/domain/time';
+import {LoadingScreen} from '#components/screen/LoadingScreen';
 import {NotDownloaded} from './NotDownloaded';
 
 /**

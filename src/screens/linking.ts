@@ -1,7 +1,7 @@
 import {getStateFromPath, type LinkingOptions} from '@react-navigation/native';
-import {readPracticeCode} from '../common/domain/practiceCode';
-import {serverUrl} from '../common/platform/settings';
-import {SCREEN_PATHS, type RootRoutes} from '../common/routes';
+import {readPracticeCode} from '#common/domain/practice/practiceCode';
+import {serverUrl} from '#common/platform/device/settings';
+import {SCREEN_PATHS, type RootRoutes} from '#common/routes';
 
 export const linking: LinkingOptions<RootRoutes> = {
   prefixes: [serverUrl],

@@ -1,10 +1,10 @@
 import {StackActions, useNavigationContainerRef, type NavigationContainerRef} from '@react-navigation/native';
 import {useEffect, useState, type RefObject} from 'react';
-import type {PushData} from '../common/contract/push';
-import {keepPushCurrent} from '../common/data/patient/push';
-import {useSpeech} from '../common/i18n';
-import {toast} from '../common/overlays';
-import type {RootRoutes} from '../common/routes';
+import type {PushData} from '#common/contract/push';
+import {keepPushCurrent} from '#common/data/patient/push';
+import {useTranslations} from '#common/i18n';
+import {toast} from '#common/overlays';
+import type {RootRoutes} from '#common/routes';
 import {linking} from './linking';
 
 type Navigation = NavigationContainerRef<RootRoutes>;
@@ -39,7 +39,7 @@ export function usePushes(): {ref: RefObject<Navigation | null>; onReady: () => 
         // Inside its practice, a call takes over the screen by itself, and reminders are cards.
         if (!unshownText || there || (inPractice && ['called', 'reminder'].includes(data.type))) return;
         if (data.type === 'called') go();
-        else toast(unshownText, {action: {label: useSpeech.getState().patient('push.open'), onPress: go}});
+        else toast(unshownText, {action: {label: useTranslations.getState().patient('push.open'), onPress: go}});
       },
     });
   }, [navigation, ready]);

@@ -1,4 +1,4 @@
-import {expect, test} from '../support/browser';
+import {expect, test} from '#test/support/browser';
 
 test('1. Empty start', async ({open}) => {
   const page = await open.phone('/');

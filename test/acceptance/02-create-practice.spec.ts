@@ -1,5 +1,5 @@
-import {expect, expectAccessible, test} from '../support/browser';
-import {clientOf} from '../support/client';
+import {expect, expectAccessible, test} from '#test/support/browser';
+import {clientOf} from '#test/support/client';
 
 test('2. Create practice', async ({server, open}) => {
   const account = await server.signIn();

@@ -1,4 +1,4 @@
-import {expect, expectAccessible, test} from '../support/browser';
+import {expect, expectAccessible, test} from '#test/support/browser';
 
 test('3. Queue limit', async ({server, open}) => {
   const {admin} = await server.createPractice();

@@ -1,5 +1,5 @@
-import {expect, test} from '../support/browser';
-import {joinOnScreen, practiceWithQueue} from '../support/patientScreens';
+import {expect, test} from '#test/support/browser';
+import {joinOnScreen, practiceWithQueue} from '#test/support/patientScreens';
 
 test('5. Live position', async ({open, server}) => {
   const {code, callNext} = await practiceWithQueue(server, 3);

@@ -1,6 +1,6 @@
-import {expect} from '../support/browser';
-import {joinOnScreen, practiceWithQueue, ticketFor} from '../support/patientScreens';
-import {allowPushes, test} from '../support/pushInBrowser';
+import {expect} from '#test/support/browser';
+import {joinOnScreen, practiceWithQueue, ticketFor} from '#test/support/patientScreens';
+import {allowPushes, test} from '#test/support/pushInBrowser';
 
 test('6. Called alert', async ({open, server, pushService}) => {
   const practice = await practiceWithQueue(server, 0);

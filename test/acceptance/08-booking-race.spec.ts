@@ -1,7 +1,7 @@
-import {openCalendar} from '../support/appointments';
-import {chooseAndName} from '../support/bookingScreens';
-import {expect, test} from '../support/browser';
-import {button, heading} from '../support/locators';
+import {openCalendar} from '#test/support/appointments';
+import {chooseAndName} from '#test/support/bookingScreens';
+import {expect, test} from '#test/support/browser';
+import {button, heading} from '#test/support/locators';
 
 test('8. Booking race', async ({open, server}) => {
   const {code, addSlots, calendar} = await openCalendar(server);

@@ -1,6 +1,6 @@
-import {openCalendar} from '../support/appointments';
-import {expect, test} from '../support/browser';
-import {button} from '../support/locators';
+import {openCalendar} from '#test/support/appointments';
+import {expect, test} from '#test/support/browser';
+import {button} from '#test/support/locators';
 
 test('9. Reminder', async ({open, server}) => {
   const {code, admin, addSlots, book} = await openCalendar(server);

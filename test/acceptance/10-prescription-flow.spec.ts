@@ -1,6 +1,6 @@
-import {expect, test} from '../support/browser';
-import {askOnScreen} from '../support/chatScreens';
-import {button} from '../support/locators';
+import {expect, test} from '#test/support/browser';
+import {askOnScreen} from '#test/support/chatScreens';
+import {button} from '#test/support/locators';
 
 test('10. Prescription flow', async ({open, server}) => {
   const {code, admin} = await server.createPractice();

@@ -1,6 +1,6 @@
-import {expect, test} from '../support/browser';
-import {button} from '../support/locators';
-import {joinOnScreen, practiceWithQueue} from '../support/patientScreens';
+import {expect, test} from '#test/support/browser';
+import {button} from '#test/support/locators';
+import {joinOnScreen, practiceWithQueue} from '#test/support/patientScreens';
 
 test('11. Offline', async ({open, server}) => {
   const {code} = await practiceWithQueue(server, 3);

@@ -1,7 +1,7 @@
-import {wallTimeOf} from '../../src/common/domain/time';
-import {expect, expectAccessible, test} from '../support/browser';
-import {button} from '../support/locators';
-import {joinOnScreen, practiceWithQueue} from '../support/patientScreens';
+import {wallTimeOf} from '#common/domain/time';
+import {expect, expectAccessible, test} from '#test/support/browser';
+import {button} from '#test/support/locators';
+import {joinOnScreen, practiceWithQueue} from '#test/support/patientScreens';
 
 const onScreen = (page, text) => page.getByRole('main').getByText(text);
 

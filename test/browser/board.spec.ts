@@ -1,8 +1,8 @@
 import {readFile} from 'node:fs/promises';
-import {MINUTE} from '../../src/common/domain/time';
-import {boardOn, practiceWith} from '../support/board';
-import {expect, expectAccessible, PHONE, test} from '../support/browser';
-import {readPdf} from '../support/pdf';
+import {MINUTE} from '#common/domain/time';
+import {boardOn, practiceWith} from '#test/support/board';
+import {expect, expectAccessible, PHONE, test} from '#test/support/browser';
+import {readPdf} from '#test/support/pdf';
 
 const NAMES = ["Zoë D'Angelo-Weiß", 'Mia & Ben <Kind>', 'Олена Коваленко', 'Ayşe Yılmaz'];
 const ALL_WAIT = 'waiting-A01 waiting-A02 waiting-A03 waiting-A04';

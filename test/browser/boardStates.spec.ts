@@ -1,7 +1,7 @@
 import type {Page} from '@playwright/test';
-import {boardOn, pairTv, practiceWith} from '../support/board';
-import {expect, expectAccessible, test} from '../support/browser';
-import {button} from '../support/locators';
+import {boardOn, pairTv, practiceWith} from '#test/support/board';
+import {expect, expectAccessible, test} from '#test/support/browser';
+import {button} from '#test/support/locators';
 
 test('a row that is dropped on another column moves there, to the place that was shown', async ({server, open}) => {
   const {token, addQueue, walkIn} = await practiceWith(server, 'Anna', 'Bernd');

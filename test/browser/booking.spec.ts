@@ -1,9 +1,9 @@
 import {readFileSync} from 'node:fs';
 import type {Locator, Page} from '@playwright/test';
-import {openCalendar} from '../support/appointments';
-import {chooseAndName, tuesdayAt} from '../support/bookingScreens';
-import {expect, expectAccessible, test} from '../support/browser';
-import {button, heading} from '../support/locators';
+import {openCalendar} from '#test/support/appointments';
+import {chooseAndName, tuesdayAt} from '#test/support/bookingScreens';
+import {expect, expectAccessible, test} from '#test/support/browser';
+import {button, heading} from '#test/support/locators';
 
 async function download(page: Page, label: string) {
   const [file] = await Promise.all([page.waitForEvent('download'), button(page, label).click()]);

@@ -1,5 +1,5 @@
 import sharp from 'sharp';
-import {expect, expectAccessible, test} from '../support/browser';
+import {expect, expectAccessible, test} from '#test/support/browser';
 
 async function choose(page, name: string, mimeType: string, buffer: Buffer) {
   const chooser = page.waitForEvent('filechooser');

@@ -1,6 +1,6 @@
-import {openCalendar, TUESDAY} from '../support/appointments';
-import {DESK, expect, expectAccessible, PHONE, test} from '../support/browser';
-import {button, inDialog} from '../support/locators';
+import {openCalendar, TUESDAY} from '#test/support/appointments';
+import {DESK, expect, expectAccessible, PHONE, test} from '#test/support/browser';
+import {button, inDialog} from '#test/support/locators';
 
 const ON_TUESDAY = `/staff/appointments?day=${TUESDAY}`;
 

@@ -1,8 +1,8 @@
-import {addCard} from '../../server/features/cards/cards';
-import {CARD_KINDS} from '../../src/common/contract/cards';
-import {expect, expectAccessible, test} from '../support/browser';
-import {button} from '../support/locators';
-import {practiceWithQueue, ticketFor} from '../support/patientScreens';
+import {CARD_KINDS} from '#common/contract/cards';
+import {addCard} from '#server/features/notify/cards/cards';
+import {expect, expectAccessible, test} from '#test/support/browser';
+import {button} from '#test/support/locators';
+import {practiceWithQueue, ticketFor} from '#test/support/patientScreens';
 
 const at = '2027-02-02T08:30:00Z';
 

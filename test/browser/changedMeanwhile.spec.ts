@@ -1,13 +1,13 @@
 import {readdirSync, readFileSync} from 'node:fs';
 import type {Page} from '@playwright/test';
-import {expect, test} from '../support/browser';
-import {USUAL} from '../support/catalogue';
-import {practicesOn} from '../support/catalogue/practices';
-import {stageIn} from '../support/catalogue/stage';
-import {CHANGES_BY_SCREEN, read, type Editing, type Pressing} from '../support/changesByScreen';
-import {clientOf, type Client} from '../support/client';
-import {holdableUpdates} from '../support/heldUpdates';
-import {button} from '../support/locators';
+import {expect, test} from '#test/support/browser';
+import {USUAL} from '#test/support/catalogue';
+import {practicesOn} from '#test/support/catalogue/practices';
+import {stageIn} from '#test/support/catalogue/stage';
+import {CHANGES_BY_SCREEN, read, type Editing, type Pressing} from '#test/support/changesByScreen';
+import {clientOf, type Client} from '#test/support/client';
+import {holdableUpdates} from '#test/support/heldUpdates';
+import {button} from '#test/support/locators';
 
 const SCREENS = USUAL.filter(({area}) => area === 'staff');
 const isEditing = (change: Editing | Pressing): change is Editing => 'typed' in change;

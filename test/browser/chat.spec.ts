@@ -1,8 +1,8 @@
-import {HOUR, MINUTE} from '../../src/common/domain/time';
-import {expect, expectAccessible, PHONE, test} from '../support/browser';
-import {conversation, cutOffApi, letTimePass, storedOn, writeOnScreen} from '../support/chatScreens';
-import {button} from '../support/locators';
-import {ticketFor} from '../support/patientScreens';
+import {HOUR, MINUTE} from '#common/domain/time';
+import {expect, expectAccessible, PHONE, test} from '#test/support/browser';
+import {conversation, cutOffApi, letTimePass, storedOn, writeOnScreen} from '#test/support/chatScreens';
+import {button} from '#test/support/locators';
+import {ticketFor} from '#test/support/patientScreens';
 
 async function receivedBy(admin) {
   const [thread] = (await admin.get('/threads')).items;

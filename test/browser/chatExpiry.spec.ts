@@ -1,6 +1,6 @@
-import {HOUR, MINUTE} from '../../src/common/domain/time';
-import {expect, test} from '../support/browser';
-import {conversation, cutOffApi, letTimePass, storedOn, writeOnScreen} from '../support/chatScreens';
+import {HOUR, MINUTE} from '#common/domain/time';
+import {expect, test} from '#test/support/browser';
+import {conversation, cutOffApi, letTimePass, storedOn, writeOnScreen} from '#test/support/chatScreens';
 
 const TEXT = 'Are my blood results back?';
 

@@ -1,8 +1,8 @@
 import type {Page} from '@playwright/test';
-import {picture} from '../server/trust/busyPractice';
-import {expect, expectAccessible, test} from '../support/browser';
-import {holdableUpdates} from '../support/heldUpdates';
-import {button, inDialog} from '../support/locators';
+import {picture} from '#test/server/trust/busyPractice';
+import {expect, expectAccessible, test} from '#test/support/browser';
+import {holdableUpdates} from '#test/support/heldUpdates';
+import {button, inDialog} from '#test/support/locators';
 
 const clashOn = (page: Page) => page.getByRole('status').filter({hasText: 'This was changed while you were editing'});
 const textbox = (page: Page, name: string | RegExp) => page.getByRole('textbox', {name, exact: true});

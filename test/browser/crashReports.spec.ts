@@ -3,11 +3,11 @@ import {createServer} from 'node:http';
 import type {AddressInfo} from 'node:net';
 import {text} from 'node:stream/consumers';
 import type {Page} from '@playwright/test';
-import {WITHHELD} from '../../src/common/platform/crashReports/scrub';
-import {SCREEN_PATHS} from '../../src/common/routes';
-import {openCalendar} from '../support/appointments';
-import {tuesdayAt} from '../support/bookingScreens';
-import {test as base, expect, expectAccessible} from '../support/browser';
+import {WITHHELD} from '#common/platform/crashReports/scrub';
+import {SCREEN_PATHS} from '#common/routes';
+import {openCalendar} from '#test/support/appointments';
+import {tuesdayAt} from '#test/support/bookingScreens';
+import {expect, expectAccessible, test as base} from '#test/support/browser';
 
 const CANARY = 'Kanarienvogel';
 const DEVICE_ID = '0b9f7c1e-52aa-4d7e-9c11-7f3a5e8d2b64';

@@ -1,11 +1,11 @@
 import type {Page} from '@playwright/test';
-import {DAY, HOUR, MINUTE, RETENTION} from '../../src/common/domain/time';
-import {openCalendar} from '../support/appointments';
-import {chooseAndName} from '../support/bookingScreens';
-import {expect, test} from '../support/browser';
-import {askOnScreen, conversation, cutOffApi, letTimePass, storedOn, writeOnScreen} from '../support/chatScreens';
-import {button, heading} from '../support/locators';
-import {joinOnScreen, practiceWithQueue} from '../support/patientScreens';
+import {DAY, HOUR, MINUTE, RETENTION} from '#common/domain/time';
+import {openCalendar} from '#test/support/appointments';
+import {chooseAndName} from '#test/support/bookingScreens';
+import {expect, test} from '#test/support/browser';
+import {askOnScreen, conversation, cutOffApi, letTimePass, storedOn, writeOnScreen} from '#test/support/chatScreens';
+import {button, heading} from '#test/support/locators';
+import {joinOnScreen, practiceWithQueue} from '#test/support/patientScreens';
 
 /** Every store that a page has: web storage, cookies, IndexedDB and the service worker's caches. */
 async function everythingOn(page: Page) {

@@ -1,6 +1,6 @@
-import {pairTv, practiceWith} from '../support/board';
-import {expect, expectAccessible, test} from '../support/browser';
-import {linesOf} from '../support/linesOf';
+import {pairTv, practiceWith} from '#test/support/board';
+import {expect, expectAccessible, test} from '#test/support/browser';
+import {linesOf} from '#test/support/linesOf';
 
 const TV = {viewport: {width: 1280, height: 720}};
 

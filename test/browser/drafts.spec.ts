@@ -1,8 +1,8 @@
 import type {Page} from '@playwright/test';
-import {boardOn, practiceWith} from '../support/board';
-import {expect, test} from '../support/browser';
-import {storedOn} from '../support/chatScreens';
-import {button} from '../support/locators';
+import {boardOn, practiceWith} from '#test/support/board';
+import {expect, test} from '#test/support/browser';
+import {storedOn} from '#test/support/chatScreens';
+import {button} from '#test/support/locators';
 
 const staffDraftsOn = (page: Page) => page.evaluate(() => sessionStorage.getItem('staffDrafts'));
 

@@ -1,11 +1,11 @@
 // On every screen of the catalogue, another tab ends the identity in the middle of the work.
 import {randomUUID} from 'node:crypto';
 import type {Page, Request} from '@playwright/test';
-import {expect, test} from '../support/browser';
-import {CATALOGUE, WRITES, type Entry, type Write} from '../support/catalogue';
-import {practicesOn} from '../support/catalogue/practices';
-import {stageIn} from '../support/catalogue/stage';
-import {clientOf} from '../support/client';
+import {expect, test} from '#test/support/browser';
+import {CATALOGUE, WRITES, type Entry, type Write} from '#test/support/catalogue';
+import {practicesOn} from '#test/support/catalogue/practices';
+import {stageIn} from '#test/support/catalogue/stage';
+import {clientOf} from '#test/support/client';
 
 type Stage = Awaited<ReturnType<typeof stageIn>>;
 

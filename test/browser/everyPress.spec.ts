@@ -1,10 +1,10 @@
 // A hurried hand and a line that loses answers, on every screen of the catalogue.
 import type {Page, Request} from '@playwright/test';
-import {expect, test} from '../support/browser';
-import {CATALOGUE, USUAL, WRITES, type Write} from '../support/catalogue';
-import {practicesOn} from '../support/catalogue/practices';
-import {stageIn} from '../support/catalogue/stage';
-import {hurriedHandOn, middleOf} from '../support/pace';
+import {expect, test} from '#test/support/browser';
+import {CATALOGUE, USUAL, WRITES, type Write} from '#test/support/catalogue';
+import {practicesOn} from '#test/support/catalogue/practices';
+import {stageIn} from '#test/support/catalogue/stage';
+import {hurriedHandOn, middleOf} from '#test/support/pace';
 
 /** The only controls that may count a quick second press. */
 const REPEATING =

@@ -1,10 +1,10 @@
 import type {Page} from '@playwright/test';
-import {DESK, expect, test, violationsOn} from '../support/browser';
-import {CATALOGUE, IN_TROUBLE, USUAL, type Entry} from '../support/catalogue';
-import {practicesOn} from '../support/catalogue/practices';
-import {rawTextOn} from '../support/catalogue/rawText';
-import {stageIn} from '../support/catalogue/stage';
-import {cutOffOn, doubleTextSize} from '../support/largeText';
+import {DESK, expect, test, violationsOn} from '#test/support/browser';
+import {CATALOGUE, IN_TROUBLE, USUAL, type Entry} from '#test/support/catalogue';
+import {practicesOn} from '#test/support/catalogue/practices';
+import {rawTextOn} from '#test/support/catalogue/rawText';
+import {stageIn} from '#test/support/catalogue/stage';
+import {cutOffOn, doubleTextSize} from '#test/support/largeText';
 
 test.describe.configure({timeout: 15 * 60_000});
 

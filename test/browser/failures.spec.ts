@@ -1,7 +1,7 @@
 import type {Locator} from '@playwright/test';
-import {expect, test} from '../support/browser';
-import {button} from '../support/locators';
-import {practiceWithQueue, ticketFor} from '../support/patientScreens';
+import {expect, test} from '#test/support/browser';
+import {button} from '#test/support/locators';
+import {practiceWithQueue, ticketFor} from '#test/support/patientScreens';
 
 test('the news of a failed write stays until the write succeeds', async ({open, server}) => {
   const {deviceId, path} = await ticketFor(server, await practiceWithQueue(server, 2));

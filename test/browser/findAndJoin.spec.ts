@@ -1,7 +1,7 @@
 import {encode} from 'uqr';
-import {expect, expectAccessible, test} from '../support/browser';
-import {button} from '../support/locators';
-import {joinOnScreen, practiceWithQueue} from '../support/patientScreens';
+import {expect, expectAccessible, test} from '#test/support/browser';
+import {button} from '#test/support/locators';
+import {joinOnScreen, practiceWithQueue} from '#test/support/patientScreens';
 
 const heading = (page, name) => page.getByRole('heading', {name, level: 1});
 

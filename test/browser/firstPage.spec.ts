@@ -1,7 +1,7 @@
 import {readdirSync, readFileSync} from 'node:fs';
 import type {Page} from '@playwright/test';
+import {expect, test} from '#test/support/browser';
 import {ENCODINGS} from '../../scripts/encodings.mjs';
-import {expect, test} from '../support/browser';
 
 const MOST_BYTES = 250_000;
 

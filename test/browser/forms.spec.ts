@@ -1,5 +1,5 @@
-import {DESK, expect, expectAccessible, test} from '../support/browser';
-import {button} from '../support/locators';
+import {DESK, expect, expectAccessible, test} from '#test/support/browser';
+import {button} from '#test/support/locators';
 
 test('a starter form is copied, published, filled in, read, copied and printed', async ({open, server}) => {
   const {admin, code} = await server.createPractice();

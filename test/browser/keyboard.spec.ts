@@ -1,7 +1,7 @@
 import type {Locator, Page} from '@playwright/test';
-import {DESK, expect, test} from '../support/browser';
-import {button} from '../support/locators';
-import {practiceWithQueue, ticketFor} from '../support/patientScreens';
+import {DESK, expect, test} from '#test/support/browser';
+import {button} from '#test/support/locators';
+import {practiceWithQueue, ticketFor} from '#test/support/patientScreens';
 
 /** Reaches each control by Tab alone, and sees a focus ring on it. */
 function keysOn(page: Page) {

@@ -1,13 +1,13 @@
-import {LANGUAGES} from '../../src/common/domain/languages';
-import {words as de} from '../../src/common/i18n/patient/de';
-import {words as en} from '../../src/common/i18n/patient/en';
-import {words as fr} from '../../src/common/i18n/patient/fr';
-import {words as it} from '../../src/common/i18n/patient/it';
-import {words as tr} from '../../src/common/i18n/patient/tr';
-import {words as uk} from '../../src/common/i18n/patient/uk';
-import {words as staffWords} from '../../src/common/i18n/staff/de';
-import {expect, test} from '../support/browser';
-import {button} from '../support/locators';
+import {LANGUAGES} from '#common/domain/languages';
+import {words as de} from '#common/i18n/de';
+import {words as staffWords} from '#common/i18n/de/staff';
+import {words as en} from '#common/i18n/en';
+import {words as fr} from '#common/i18n/fr';
+import {words as it} from '#common/i18n/it';
+import {words as tr} from '#common/i18n/tr';
+import {words as uk} from '#common/i18n/uk';
+import {expect, test} from '#test/support/browser';
+import {button} from '#test/support/locators';
 
 const WORDS = {de, en, fr, it, tr, uk};
 

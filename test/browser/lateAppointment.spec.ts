@@ -1,6 +1,6 @@
-import {expect, expectAccessible, test} from '../support/browser';
-import {lateMorning} from '../support/lateMorning';
-import {button} from '../support/locators';
+import {expect, expectAccessible, test} from '#test/support/browser';
+import {lateMorning} from '#test/support/lateMorning';
+import {button} from '#test/support/locators';
 
 test('a booked patient waits out a delay at home, and is still first on arriving', async ({open, server}) => {
   const {admin, code, queueId, ayse, book, slotAt, clockAt, pauseUntil} = await lateMorning(server);

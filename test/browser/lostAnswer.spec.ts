@@ -1,8 +1,8 @@
 import type {Page} from '@playwright/test';
-import {boardOn, practiceWith} from '../support/board';
-import {expect, test} from '../support/browser';
-import {askOnScreen, conversation} from '../support/chatScreens';
-import {button, heading} from '../support/locators';
+import {boardOn, practiceWith} from '#test/support/board';
+import {expect, test} from '#test/support/browser';
+import {askOnScreen, conversation} from '#test/support/chatScreens';
+import {button, heading} from '#test/support/locators';
 
 const UNREACHABLE = 'The server cannot be reached';
 

@@ -1,6 +1,6 @@
-import {MINUTE} from '../../src/common/domain/time';
-import {boardOn, pairTv, practiceWith} from '../support/board';
-import {expect, test} from '../support/browser';
+import {MINUTE} from '#common/domain/time';
+import {boardOn, pairTv, practiceWith} from '#test/support/board';
+import {expect, test} from '#test/support/browser';
 
 const DOCTORS = 'Sprechstunde';
 const LAB = 'Labor';

@@ -1,7 +1,7 @@
-import {expect, expectAccessible, test} from '../support/browser';
-import {linesOf} from '../support/linesOf';
-import {button} from '../support/locators';
-import {joinOnScreen, practiceWithQueue, ticketFor} from '../support/patientScreens';
+import {expect, expectAccessible, test} from '#test/support/browser';
+import {linesOf} from '#test/support/linesOf';
+import {button} from '#test/support/locators';
+import {joinOnScreen, practiceWithQueue, ticketFor} from '#test/support/patientScreens';
 
 const onScreen = (page, text) => page.getByRole('main').getByText(text);
 const callTo = (page, room) => page.getByRole('heading', {name: `Please come to ${room}`});

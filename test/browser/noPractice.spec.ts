@@ -1,12 +1,12 @@
 import type {Page} from '@playwright/test';
-import {deviceRefOf} from '../../server/core/caller';
-import {SECOND} from '../../src/common/domain/time';
-import {pairTv} from '../support/board';
-import {expect, expectAccessible, test} from '../support/browser';
-import {cutOffOn, doubleTextSize} from '../support/largeText';
-import {button, heading} from '../support/locators';
-import {tablesHolding} from '../support/rows';
-import type {TestServer} from '../support/server';
+import {SECOND} from '#common/domain/time';
+import {deviceRefOf} from '#server/core/caller';
+import {pairTv} from '#test/support/board';
+import {expect, expectAccessible, test} from '#test/support/browser';
+import {cutOffOn, doubleTextSize} from '#test/support/largeText';
+import {button, heading} from '#test/support/locators';
+import {tablesHolding} from '#test/support/rows';
+import type {TestServer} from '#test/support/server';
 
 const WHEN = /09:00\s*Tuesday, 2 February 2027/;
 

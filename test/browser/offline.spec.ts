@@ -1,7 +1,7 @@
-import {expect, expectAccessible, test} from '../support/browser';
-import {conversation} from '../support/chatScreens';
-import {button, heading} from '../support/locators';
-import {practiceWithQueue, ticketFor} from '../support/patientScreens';
+import {expect, expectAccessible, test} from '#test/support/browser';
+import {conversation} from '#test/support/chatScreens';
+import {button, heading} from '#test/support/locators';
+import {practiceWithQueue, ticketFor} from '#test/support/patientScreens';
 
 test('a waiting patient who goes offline can still write, without having opened the chat before', async ({
   open,

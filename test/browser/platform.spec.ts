@@ -4,9 +4,9 @@ import {join, resolve} from 'node:path';
 import type {Page} from '@playwright/test';
 import sharp from 'sharp';
 import {renderSVG} from 'uqr';
+import {expect, test as base} from '#test/support/browser';
+import {startTestServer} from '#test/support/server';
 import {launchOptions} from '../../scripts/chromium.cjs';
-import {test as base, expect} from '../support/browser';
-import {startTestServer} from '../support/server';
 
 const LINK = 'https://praxis.example/p/K7M2PX';
 
@@ -99,7 +99,7 @@ test('a file is saved under its name, byte for byte', async ({open}) => {
 
 test('two announcements in a row are both made, in order', async ({open}) => {
   const page = await open.phone('/');
-  await page.evaluate(`announce('A12 to Raum 1', 'assertive'); announce('B04 to Raum 3', 'assertive')`);
+  await page.evaluate(`tellScreenReader('A12 to Raum 1', 'assertive'); tellScreenReader('B04 to Raum 3', 'assertive')`);
   await expect(page.locator('[aria-live=assertive] p')).toHaveText(['A12 to Raum 1', 'B04 to Raum 3']);
 });
 

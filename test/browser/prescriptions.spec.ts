@@ -1,7 +1,7 @@
-import {HOUR, MINUTE} from '../../src/common/domain/time';
-import {expect, expectAccessible, test} from '../support/browser';
-import {askOnScreen, letTimePass, storedOn, writeOnScreen, withMovableClock} from '../support/chatScreens';
-import {button} from '../support/locators';
+import {HOUR, MINUTE} from '#common/domain/time';
+import {expect, expectAccessible, test} from '#test/support/browser';
+import {askOnScreen, letTimePass, storedOn, withMovableClock, writeOnScreen} from '#test/support/chatScreens';
+import {button} from '#test/support/locators';
 
 const WEEKDAYS = [1, 2, 3, 4, 5].map(weekday => ({weekday, from: '08:00', until: '17:00'}));
 

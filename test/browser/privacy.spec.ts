@@ -1,6 +1,6 @@
-import {expect, expectAccessible, test} from '../support/browser';
-import {button} from '../support/locators';
-import {joinOnScreen} from '../support/patientScreens';
+import {expect, expectAccessible, test} from '#test/support/browser';
+import {button} from '#test/support/locators';
+import {joinOnScreen} from '#test/support/patientScreens';
 
 test.use({serverEnv: {OPERATOR_NAME: 'Betrieb GmbH', OPERATOR_ADDRESS: 'Kai 1, 20457 Hamburg'}});
 

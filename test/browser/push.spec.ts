@@ -2,11 +2,11 @@ import {cpSync, mkdtempSync, readFileSync, rmSync, writeFileSync} from 'node:fs'
 import {tmpdir} from 'node:os';
 import {join} from 'node:path';
 import type {Page} from '@playwright/test';
-import {expect, expectAccessible} from '../support/browser';
-import {button} from '../support/locators';
-import {joinOnScreen, practiceWithQueue} from '../support/patientScreens';
-import {allowPushes, test} from '../support/pushInBrowser';
-import {startTestServer} from '../support/server';
+import {expect, expectAccessible} from '#test/support/browser';
+import {button} from '#test/support/locators';
+import {joinOnScreen, practiceWithQueue} from '#test/support/patientScreens';
+import {allowPushes, test} from '#test/support/pushInBrowser';
+import {startTestServer} from '#test/support/server';
 
 const cached = (page: Page) =>
   page.evaluate(async () => (await (await caches.open('app')).keys()).map(({url}) => new URL(url).pathname));

@@ -1,5 +1,5 @@
-import {expect, expectAccessible, test} from '../support/browser';
-import {inDialog} from '../support/locators';
+import {expect, expectAccessible, test} from '#test/support/browser';
+import {inDialog} from '#test/support/locators';
 
 test('an admin adds, edits, closes and deletes a queue', async ({server, open}) => {
   const {admin, queueId} = await server.createPractice();

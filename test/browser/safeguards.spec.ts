@@ -1,6 +1,6 @@
-import {openCalendar, TUESDAY} from '../support/appointments';
-import {expect, expectAccessible, test} from '../support/browser';
-import {button, inDialog} from '../support/locators';
+import {openCalendar, TUESDAY} from '#test/support/appointments';
+import {expect, expectAccessible, test} from '#test/support/browser';
+import {button, inDialog} from '#test/support/locators';
 
 const IN_USE = 'This name is already in use';
 

@@ -1,8 +1,8 @@
-import {boardOn, practiceWith} from '../support/board';
-import {expect, test} from '../support/browser';
-import {button} from '../support/locators';
-import {hurriedHandOn, middleOf} from '../support/pace';
-import {practiceWithQueue, ticketFor} from '../support/patientScreens';
+import {boardOn, practiceWith} from '#test/support/board';
+import {expect, test} from '#test/support/browser';
+import {button} from '#test/support/locators';
+import {hurriedHandOn, middleOf} from '#test/support/pace';
+import {practiceWithQueue, ticketFor} from '#test/support/patientScreens';
 
 const NAMES = ['Anna', 'Ben', 'Cem', 'Dana'];
 

@@ -1,7 +1,7 @@
 import {readFile} from 'node:fs/promises';
-import {words} from '../../src/common/i18n/patient/en';
-import {expect, expectAccessible, test} from '../support/browser';
-import {readPdf} from '../support/pdf';
+import {words} from '#common/i18n/en';
+import {expect, expectAccessible, test} from '#test/support/browser';
+import {readPdf} from '#test/support/pdf';
 
 test("the checklist takes an owner from a new practice's board to the poster", async ({server, open}) => {
   const {admin, code} = await server.createPractice();

@@ -1,8 +1,8 @@
 import type {Page} from '@playwright/test';
-import {STEP, totpAt, turnOnSecondFactor} from '../support/authenticator';
-import {expect, expectAccessible, PHONE, test} from '../support/browser';
-import {button, heading, inDialog} from '../support/locators';
-import type {TestServer} from '../support/server';
+import {STEP, totpAt, turnOnSecondFactor} from '#test/support/authenticator';
+import {expect, expectAccessible, PHONE, test} from '#test/support/browser';
+import {button, heading, inDialog} from '#test/support/locators';
+import type {TestServer} from '#test/support/server';
 
 async function typeAndEnter(page: Page, label: string, text: string) {
   await page.getByLabel(label).fill(text);

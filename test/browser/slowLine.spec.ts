@@ -1,11 +1,11 @@
 // Answers that come late, or in another order than they were asked for.
 import type {Page} from '@playwright/test';
-import {DAY} from '../../src/common/domain/time';
-import {openCalendar} from '../support/appointments';
-import {boardOn, practiceWith} from '../support/board';
-import {expect, test} from '../support/browser';
-import {writeOnScreen} from '../support/chatScreens';
-import {button, inDialog} from '../support/locators';
+import {DAY} from '#common/domain/time';
+import {openCalendar} from '#test/support/appointments';
+import {boardOn, practiceWith} from '#test/support/board';
+import {expect, test} from '#test/support/browser';
+import {writeOnScreen} from '#test/support/chatScreens';
+import {button, inDialog} from '#test/support/locators';
 
 /** The server gets these requests at once, and the page their answers when the returned function is called. */
 async function holdAnswers(page: Page, url: string | RegExp) {

@@ -1,6 +1,6 @@
-import {expect, expectAccessible, PHONE, test} from '../support/browser';
-import {doubleTextSize} from '../support/largeText';
-import {button, heading, inDialog} from '../support/locators';
+import {expect, expectAccessible, PHONE, test} from '#test/support/browser';
+import {doubleTextSize} from '#test/support/largeText';
+import {button, heading, inDialog} from '#test/support/locators';
 
 test("practice details are checked, saved and guarded, and another admin's change stays", async ({server, open}) => {
   const {admin} = await server.createPractice();

@@ -1,8 +1,8 @@
 import type {Page} from '@playwright/test';
-import {pairTv, practiceWith} from '../support/board';
-import {expect, expectAccessible, test} from '../support/browser';
-import {button} from '../support/locators';
-import {practiceWithQueue, ticketFor} from '../support/patientScreens';
+import {pairTv, practiceWith} from '#test/support/board';
+import {expect, expectAccessible, test} from '#test/support/browser';
+import {button} from '#test/support/locators';
+import {practiceWithQueue, ticketFor} from '#test/support/patientScreens';
 
 /** The server starts at 09:00 sharp, and a device knows its clock only to within two seconds. */
 const mark = (page: Page) => page.getByText(/^(Not up to date, as of|Last updated) (08:59|09:0\d)$/);

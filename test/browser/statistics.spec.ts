@@ -1,8 +1,8 @@
 import {readFileSync} from 'node:fs';
-import {expect, expectAccessible, PHONE, test} from '../support/browser';
-import {addEarlierDays} from '../support/earlierDays';
-import {cutOffOn, doubleTextSize} from '../support/largeText';
-import {button} from '../support/locators';
+import {expect, expectAccessible, PHONE, test} from '#test/support/browser';
+import {addEarlierDays} from '#test/support/earlierDays';
+import {cutOffOn, doubleTextSize} from '#test/support/largeText';
+import {button} from '#test/support/locators';
 
 const PATH = '/staff/settings/statistics';
 

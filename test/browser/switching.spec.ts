@@ -1,7 +1,7 @@
 import type {Page} from '@playwright/test';
-import {expect, expectAccessible, test} from '../support/browser';
-import {button, heading} from '../support/locators';
-import type {TestServer} from '../support/server';
+import {expect, expectAccessible, test} from '#test/support/browser';
+import {button, heading} from '#test/support/locators';
+import type {TestServer} from '#test/support/server';
 
 /** A receptionist at Praxis Nord, where Zoë waits, who is also the admin of Praxis Süd. */
 async function twoPractices(server: TestServer) {

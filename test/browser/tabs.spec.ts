@@ -1,9 +1,9 @@
 import type {Page} from '@playwright/test';
-import {pairTv} from '../support/board';
-import {expect, test} from '../support/browser';
-import {storedOn} from '../support/chatScreens';
-import {button, heading} from '../support/locators';
-import {joinOnScreen} from '../support/patientScreens';
+import {pairTv} from '#test/support/board';
+import {expect, test} from '#test/support/browser';
+import {storedOn} from '#test/support/chatScreens';
+import {button, heading} from '#test/support/locators';
+import {joinOnScreen} from '#test/support/patientScreens';
 
 async function tabBeside(page: Page, path: string) {
   const tab = await page.context().newPage();

@@ -1,9 +1,9 @@
-import {pairTv, practiceWith} from '../support/board';
-import {expect, expectAccessible, test} from '../support/browser';
-import {conversation} from '../support/chatScreens';
-import {button, heading, inDialog} from '../support/locators';
-import {practiceWithQueue, ticketFor} from '../support/patientScreens';
-import {imitateWebKit} from '../support/webKitRules';
+import {pairTv, practiceWith} from '#test/support/board';
+import {expect, expectAccessible, test} from '#test/support/browser';
+import {conversation} from '#test/support/chatScreens';
+import {button, heading, inDialog} from '#test/support/locators';
+import {practiceWithQueue, ticketFor} from '#test/support/patientScreens';
+import {imitateWebKit} from '#test/support/webKitRules';
 
 test('what the practice writes shows on the called, in-room and finished screens', async ({open, server}) => {
   const practice = await practiceWithQueue(server, 0);

@@ -5,7 +5,7 @@ import {fill, press, startPractice} from './phone';
 
 let mockServer;
 
-jest.mock('../../src/common/platform/settings', () => ({serverUrl: mockServer.url}));
+jest.mock('#common/platform/device/settings', () => ({serverUrl: mockServer.url}));
 
 beforeAll(async () => (mockServer = await startPractice()));
 beforeAll(loadAllScreens, 600_000);
@@ -13,7 +13,7 @@ afterAll(() => mockServer.stop());
 
 test('on a phone, reception adds a walk-in, calls them and takes the call back', async () => {
   Linking.getInitialURL = async () => `${mockServer.url}/staff/board`;
-  const {useTokens} = await import('../../src/common/api/identity');
+  const {useTokens} = await import('#common/client/identity');
   useTokens.setState({staff: mockServer.token});
   const {default: App} = await import('../../App');
   render(<App />);

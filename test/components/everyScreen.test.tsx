@@ -2,15 +2,15 @@
 import {randomUUID} from 'node:crypto';
 import {screen, waitFor} from '@testing-library/react-native';
 import {StyleSheet} from 'react-native';
-import {fillPractice, screenAddresses, SMALL} from '../support/everyScreen';
+import {fillPractice, screenAddresses, SMALL} from '#test/support/everyScreen';
 import {loadAllScreens, openApp} from './openApp';
 import {setWindowWidth, startPractice} from './phone';
 
 let mockServer;
 let filled;
 
-jest.mock('../../src/common/platform/settings', () => ({serverUrl: mockServer.url}));
-jest.mock('../../src/common/platform/crashReports');
+jest.mock('#common/platform/device/settings', () => ({serverUrl: mockServer.url}));
+jest.mock('#common/platform/crashReports');
 
 beforeAll(async () => {
   mockServer = await startPractice();
@@ -40,8 +40,8 @@ const CASES = screenAddresses({}).flatMap(([name, path]) =>
 );
 
 test.each(CASES)('%s opens as React Native, %d wide', async (name, width) => {
-  const {reportCrash} = await import('../../src/common/platform/crashReports');
-  const {queryClient} = await import('../../src/common/data/views/cache');
+  const {reportCrash} = await import('#common/platform/crashReports');
+  const {queryClient} = await import('#common/client/views/cache');
   jest.mocked(reportCrash).mockClear();
   setWindowWidth(width);
   const path = new Map(screenAddresses(filled.params)).get(name);

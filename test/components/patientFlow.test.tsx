@@ -1,12 +1,12 @@
 import {render, screen, waitFor} from '@testing-library/react-native';
 import {AccessibilityInfo, Vibration} from 'react-native';
-import {clientOf} from '../support/client';
+import {clientOf} from '#test/support/client';
 import {loadAllScreens} from './openApp';
 import {fill, press, startPractice} from './phone';
 
 let mockServer;
 
-jest.mock('../../src/common/platform/settings', () => ({serverUrl: mockServer.url}));
+jest.mock('#common/platform/device/settings', () => ({serverUrl: mockServer.url}));
 
 beforeAll(async () => (mockServer = await startPractice()));
 beforeAll(loadAllScreens, 600_000);

@@ -6,7 +6,7 @@ import {fill, press, startPractice} from './phone';
 
 let mockServer;
 
-jest.mock('../../src/common/platform/settings', () => ({serverUrl: mockServer.url}));
+jest.mock('#common/platform/device/settings', () => ({serverUrl: mockServer.url}));
 
 beforeAll(async () => (mockServer = await startPractice()));
 afterAll(() => mockServer.stop());

@@ -3,18 +3,18 @@ import * as messaging from '@react-native-firebase/messaging';
 import {act, render, screen, waitFor} from '@testing-library/react-native';
 import {Linking} from 'react-native';
 import notifee, {AuthorizationStatus} from 'react-native-notify-kit';
-import {clientOf} from '../support/client';
-import {startPushService} from '../support/pushService';
+import {clientOf} from '#test/support/client';
+import {startPushService} from '#test/support/pushService';
 import {loadAllScreens} from './openApp';
 import {fill, press, startPractice} from './phone';
 
 let mockServer;
 let service;
 
-jest.mock('../../src/common/platform/settings', () => ({serverUrl: mockServer.url}));
+jest.mock('#common/platform/device/settings', () => ({serverUrl: mockServer.url}));
 
 // It seems connected and brings nothing, so only a push can change the screen.
-jest.mock('../../src/common/live/socket', () => ({
+jest.mock('#common/client/live/socket', () => ({
   SocketTransport: jest.fn(() => ({connected: true, subscribe: () => () => {}, wake() {}, close() {}})),
 }));
 
@@ -44,8 +44,8 @@ test('a phone asks after joining, and follows the very messages that the server 
     .mockImplementation(async () => (authorizationStatus = AuthorizationStatus.AUTHORIZED) as never);
   jest.mocked(Linking.getInitialURL).mockResolvedValueOnce(`${url}/p/${code}/join`);
   const {default: App} = await import('../../App');
-  const {chooseLanguage} = await import('../../src/common/data/startData');
-  const {useDevice} = await import('../../src/common/api/identity');
+  const {chooseLanguage} = await import('#common/data/startData');
+  const {useDevice} = await import('#common/client/identity');
   const firstRun = render(<App />);
 
   await fill('What is your name?', 'Anna Berg');
@@ -64,7 +64,7 @@ test('a phone asks after joining, and follows the very messages that the server 
   await screen.findByText('You have a new message.');
 
   // A new token takes the place of the old one, and gets the call.
-  const {checkRinging} = await import('../../src/common/data/patient/push');
+  const {checkRinging} = await import('#common/data/patient/push');
   jest.mocked(messaging.getToken).mockResolvedValue('fresh-token');
   await emit(messaging.onTokenRefresh, 'fresh-token');
   const room = await desk.post('/rooms', {name: 'Raum 2'});

@@ -1,7 +1,7 @@
 // Counts draws, which unlike times are the same on every machine.
 import {fireEvent, screen, waitFor} from '@testing-library/react-native';
-import {clientOf} from '../support/client';
-import {fillPractice, SMALL} from '../support/everyScreen';
+import {clientOf} from '#test/support/client';
+import {fillPractice, SMALL} from '#test/support/everyScreen';
 import {loadAllScreens, openApp} from './openApp';
 import {fill, setWindowWidth, startPractice} from './phone';
 
@@ -16,13 +16,11 @@ function mockNoting(path: string, name: string, noteOf: (props) => unknown) {
   return {...actual, [name]: props => (mockDrawn.push(noteOf(props)), actual[name](props))};
 }
 
-jest.mock('../../src/common/platform/settings', () => ({serverUrl: mockServer.url}));
+jest.mock('#common/platform/device/settings', () => ({serverUrl: mockServer.url}));
 // Each is drawn whenever its row is.
-jest.mock('../../src/components/board/Tags', () =>
-  mockNoting('../../src/components/board/Tags', 'Tags', ({ticket}) => ticket.number),
-);
-jest.mock('../../src/components/fields/TextField', () =>
-  mockNoting('../../src/components/fields/TextField', 'TextField', ({label}) => label),
+jest.mock('#components/board/Tags', () => mockNoting('#components/board/Tags', 'Tags', ({ticket}) => ticket.number));
+jest.mock('#components/fields/TextField', () =>
+  mockNoting('#components/fields/TextField', 'TextField', ({label}) => label),
 );
 
 const drawn = (pattern: RegExp) => [...new Set(mockDrawn.filter(note => pattern.test(note)))].sort();

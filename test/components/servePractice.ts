@@ -1,6 +1,6 @@
 // Run as a child process: jest's React Native environment cannot hold the server.
-import {practiceWithQueue} from '../support/patientScreens';
-import {startTestServer} from '../support/server';
+import {practiceWithQueue} from '#test/support/patientScreens';
+import {startTestServer} from '#test/support/server';
 
 async function serve() {
   const server = await startTestServer({env: JSON.parse(process.argv[2] ?? '{}')});

@@ -4,10 +4,10 @@ import {join} from 'node:path';
 import {pathToFileURL} from 'node:url';
 import {promisify} from 'node:util';
 import {expect, onTestFinished, test} from 'vitest';
-import {peopleOf} from '../support/client';
-import {startMailbox} from '../support/mailbox';
-import {spawnServer} from '../support/process';
-import {scratchFolder} from '../support/scratchFolder';
+import {peopleOf} from '#test/support/client';
+import {startMailbox} from '#test/support/mailbox';
+import {spawnServer} from '#test/support/process';
+import {scratchFolder} from '#test/support/scratchFolder';
 
 const npm = (cwd: string, ...args: string[]) =>
   promisify(execFile)('npm', [...args, '--loglevel=error'], {cwd, maxBuffer: 1e8});

@@ -1,8 +1,8 @@
 import {existsSync, readdirSync} from 'node:fs';
 import path from 'node:path';
 import {expect, test} from 'vitest';
-import {DEFAULT_BRAND_COLOR} from '../../src/common/domain/brandColor';
-import {LANGUAGES} from '../../src/common/domain/languages';
+import {LANGUAGES} from '#common/domain/languages';
+import {DEFAULT_BRAND_COLOR} from '#common/domain/practice/brandColor';
 import {autolinked, read, readJson, readXml} from './project';
 
 const MAIN = 'android/app/src/main';

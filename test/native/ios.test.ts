@@ -4,7 +4,7 @@ import plist from 'plist';
 import sharp from 'sharp';
 import {expect, test} from 'vitest';
 import xcode from 'xcode';
-import {LANGUAGES} from '../../src/common/domain/languages';
+import {LANGUAGES} from '#common/domain/languages';
 import {read, readJson, readXml} from './project';
 
 const APP = 'ios/WaitingRoom';

@@ -2,7 +2,7 @@ import {execFileSync, spawnSync} from 'node:child_process';
 import {cpSync, readFileSync, realpathSync, symlinkSync, writeFileSync} from 'node:fs';
 import path from 'node:path';
 import {XMLParser} from 'fast-xml-parser';
-import {scratchFolder} from '../support/scratchFolder';
+import {scratchFolder} from '#test/support/scratchFolder';
 
 export const read = (file: string) => readFileSync(file, 'utf8');
 export const readJson = (file: string) => JSON.parse(read(file));
@@ -19,6 +19,7 @@ export const readXml = (file: string) =>
 const DEFAULTS = {...readJson('phone.json'), serverUrl: 'https://praxis.example', bugsnagApiKey: '', sentryDsn: ''};
 const FILES = [
   'package.json',
+  'tsconfig.json',
   'react-native.config.js',
   'metro.config.js',
   'scripts',

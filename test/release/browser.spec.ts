@@ -1,6 +1,6 @@
-import {expect, PHONE, test} from '../support/browser';
-import {conversation} from '../support/chatScreens';
-import {movableClock, startTestServer} from '../support/server';
+import {expect, PHONE, test} from '#test/support/browser';
+import {conversation} from '#test/support/chatScreens';
+import {movableClock, startTestServer} from '#test/support/server';
 import {fileOf, jsonOf, releases, sqliteFolderOf, TYPED} from './fixture';
 
 for (const release of releases()) {

@@ -7,18 +7,18 @@ test.each(releases())('what release %s stored on a phone opens whole', async rel
   await require('react-native-keychain').setGenericPassword('key', key, {service: 'waiting-room.storage'});
   await require('@react-native-async-storage/async-storage').createAsyncStorage('waiting-room').setMany(disk);
 
-  await require('../../src/common/data/startData').loadData();
+  await require('#common/data/startData').loadData();
 
-  expect(require('../../src/common/api/identity').useDevice.getState()).toMatchObject({
+  expect(require('#common/client/identity').useDevice.getState()).toMatchObject({
     deviceId,
     typedName: TYPED.name,
     savedPractices: [{name: 'Praxis Nord'}],
   });
-  expect(require('../../src/common/data/patient/kept').useKept.getState()).toMatchObject({
+  expect(require('#common/data/patient/localRecords').useLocalRecords.getState()).toMatchObject({
     unsent: [{body: TYPED.unsent}],
     drafts: [{values: {medication: TYPED.draft}}],
   });
-  const {queryClient} = require('../../src/common/data/views/cache');
+  const {queryClient} = require('#common/client/views/cache');
   const {views} = JSON.parse(jsonOf(release, 'browser.json').views);
   expect(views.length).toBeGreaterThan(2);
   for (const {address, view} of views) {

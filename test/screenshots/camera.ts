@@ -1,11 +1,11 @@
 import {chromium, type Page} from '@playwright/test';
+import type {Entry} from '#test/support/catalogue';
+import {practicesOn} from '#test/support/catalogue/practices';
+import {stageIn} from '#test/support/catalogue/stage';
+import {doubleTextSize} from '#test/support/largeText';
+import {atHumanPace} from '#test/support/pace';
+import {startTestServer} from '#test/support/server';
 import {launchOptions} from '../../scripts/chromium.cjs';
-import type {Entry} from '../support/catalogue';
-import {practicesOn} from '../support/catalogue/practices';
-import {stageIn} from '../support/catalogue/stage';
-import {atHumanPace} from '../support/pace';
-import {doubleTextSize} from '../support/largeText';
-import {startTestServer} from '../support/server';
 
 export const SIZES = {
   small: {viewport: {width: 320, height: 568}, hasTouch: true},

@@ -1,6 +1,6 @@
 import {mkdirSync} from 'node:fs';
 import sharp from 'sharp';
-import {CATALOGUE} from '../support/catalogue';
+import {CATALOGUE} from '#test/support/catalogue';
 import type {Camera} from './camera';
 
 const scene = (name: string) => CATALOGUE.find(entry => entry.name === name);

@@ -1,6 +1,6 @@
 // npm run screenshots -- [NAME ...] [--size phone,desk] [--language de] [--dark] [--large-text] [--docs]
 import {parseArgs} from 'node:util';
-import {CATALOGUE, IN_TROUBLE} from '../support/catalogue';
+import {CATALOGUE, IN_TROUBLE} from '#test/support/catalogue';
 import {openCamera, SIZES} from './camera';
 import {drawDocsPictures} from './docsPictures';
 

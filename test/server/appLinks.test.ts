@@ -1,5 +1,5 @@
 import {expect, test} from 'vitest';
-import {testServer} from '../support/onBothDatabases';
+import {testServer} from '#test/support/onBothDatabases';
 
 const APPLE = '/.well-known/apple-app-site-association';
 const ANDROID = '/.well-known/assetlinks.json';

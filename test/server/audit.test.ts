@@ -1,9 +1,9 @@
 import sharp from 'sharp';
 import {expect, test} from 'vitest';
-import {endpoints} from '../../server/app';
-import {AUDIT_DAYS} from '../../src/common/contract/audit';
-import {DAY} from '../../src/common/domain/time';
-import {testServer} from '../support/onBothDatabases';
+import {AUDIT_DAYS} from '#common/contract/audit';
+import {DAY} from '#common/domain/time';
+import {endpoints} from '#server/app';
+import {testServer} from '#test/support/onBothDatabases';
 
 test('the log holds sign-ins and admin changes: once each, without their values, and nothing refused', async () => {
   const server = await testServer();

@@ -1,12 +1,12 @@
 import {copyFileSync, existsSync, readdirSync, readFileSync, writeFileSync} from 'node:fs';
 import {dirname, join} from 'node:path';
 import {expect, test} from 'vitest';
-import {addDays, dayOf, MINUTE} from '../../src/common/domain/time';
-import {clientOf} from '../support/client';
-import {newDatabaseUrl, testServer} from '../support/onBothDatabases';
-import {runCommand, spawnCommand} from '../support/process';
-import {realClock} from '../support/server';
-import {scratchFolder} from '../support/scratchFolder';
+import {addDays, dayOf, MINUTE} from '#common/domain/time';
+import {clientOf} from '#test/support/client';
+import {newDatabaseUrl, testServer} from '#test/support/onBothDatabases';
+import {runCommand, spawnCommand} from '#test/support/process';
+import {scratchFolder} from '#test/support/scratchFolder';
+import {realClock} from '#test/support/server';
 
 async function busyPractice(env = {}) {
   const server = await testServer({clock: await realClock(), env});

@@ -1,6 +1,6 @@
 import sharp from 'sharp';
 import {expect, test} from 'vitest';
-import {testServer} from '../support/onBothDatabases';
+import {testServer} from '#test/support/onBothDatabases';
 
 const plain = (width: number, height: number, background: string) =>
   sharp({create: {width, height, channels: 4, background}});

@@ -1,5 +1,5 @@
 import {expect, test} from 'vitest';
-import {testServer} from '../support/onBothDatabases';
+import {testServer} from '#test/support/onBothDatabases';
 
 const BUGSNAG_API_KEY = 'a'.repeat(32);
 const SENTRY_DSN = 'https://key@sentry.example/1';

@@ -1,8 +1,8 @@
 import {expect, test} from 'vitest';
-import {LIMITS} from '../../src/common/domain/limits';
-import {MINUTE} from '../../src/common/domain/time';
-import {clientOf} from '../support/client';
-import {openWaitingRoom, outcome} from '../support/waitingRoom';
+import {LIMITS} from '#common/domain/limits';
+import {MINUTE} from '#common/domain/time';
+import {clientOf} from '#test/support/client';
+import {openWaitingRoom, outcome} from '#test/support/waitingRoom';
 
 async function pair({server, admin}, asTyped = (code: string) => code) {
   const {code, secret} = await server.nobody.post('/pairings');

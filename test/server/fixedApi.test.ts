@@ -4,10 +4,10 @@ import {once} from 'node:events';
 import {statSync} from 'node:fs';
 import {afterAll, beforeAll, describe, expect, test} from 'vitest';
 import {WebSocket} from 'ws';
-import {clientOf} from '../support/client';
-import {eventually} from '../support/eventually';
-import {startOutsideServer, type OutsideServer} from '../support/outsideServer';
-import {outcome} from '../support/waitingRoom';
+import {clientOf} from '#test/support/client';
+import {eventually} from '#test/support/eventually';
+import {startOutsideServer, type OutsideServer} from '#test/support/outsideServer';
+import {outcome} from '#test/support/waitingRoom';
 
 const TEXT = expect.any(String);
 const INSTANT = expect.stringMatching(/^\d{4}-\d\d-\d\dT\d\d:\d\d:\d\d(\.\d+)?Z$/);

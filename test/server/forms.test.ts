@@ -1,9 +1,9 @@
 import fc from 'fast-check';
 import {expect, test} from 'vitest';
-import {FIELD_TYPES, filledIn} from '../../src/common/contract/forms';
-import {check} from '../../src/common/contract/problems';
-import {DAY, MINUTE} from '../../src/common/domain/time';
-import {testServer} from '../support/onBothDatabases';
+import {FIELD_TYPES, filledIn} from '#common/contract/forms';
+import {check} from '#common/contract/problems';
+import {DAY, MINUTE} from '#common/domain/time';
+import {testServer} from '#test/support/onBothDatabases';
 
 const FIELDS = [
   {key: 'born', label: 'Born', type: 'date', required: true},

@@ -1,7 +1,7 @@
 import {expect, test} from 'vitest';
-import {HOUR} from '../../src/common/domain/time';
-import {clientOf} from '../support/client';
-import {secondServer, testServer} from '../support/onBothDatabases';
+import {HOUR} from '#common/domain/time';
+import {clientOf} from '#test/support/client';
+import {secondServer, testServer} from '#test/support/onBothDatabases';
 
 test('a change reaches a socket on another server, with a rising revision', async () => {
   const server = await testServer();

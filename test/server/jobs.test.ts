@@ -1,10 +1,10 @@
 import {setTimeout as sleep} from 'node:timers/promises';
 import {expect, test} from 'vitest';
-import {forEachPractice} from '../../server/jobs/eachPractice';
-import {sweep} from '../../server/jobs/sweep';
-import {DAY} from '../../src/common/domain/time';
-import {eventually} from '../support/eventually';
-import {onPostgres, testServer} from '../support/onBothDatabases';
+import {DAY} from '#common/domain/time';
+import {forEachPractice} from '#server/jobs/eachPractice';
+import {sweep} from '#server/jobs/sweep';
+import {eventually} from '#test/support/eventually';
+import {onPostgres, testServer} from '#test/support/onBothDatabases';
 
 test('a job goes on past a practice that fails or is gone, and reports only the failure', async () => {
   const server = await testServer({logsErrors: true});

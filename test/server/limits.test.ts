@@ -1,9 +1,9 @@
 import {once} from 'node:events';
 import {expect, test} from 'vitest';
 import {WebSocket} from 'ws';
-import {HOUR, MINUTE} from '../../src/common/domain/time';
-import {clientOf} from '../support/client';
-import {secondServer, testServer} from '../support/onBothDatabases';
+import {HOUR, MINUTE} from '#common/domain/time';
+import {clientOf} from '#test/support/client';
+import {secondServer, testServer} from '#test/support/onBothDatabases';
 
 // The addresses are only ever written into a header; all traffic is on loopback.
 const from = (address: string) => ({'x-forwarded-for': address});

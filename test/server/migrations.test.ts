@@ -1,14 +1,14 @@
 import {join} from 'node:path';
 import {expect, onTestFinished, test} from 'vitest';
-import {restoreBackup} from '../../server/backup/restoreBackup';
-import {withDatabase} from '../../server/commands/withDatabase';
-import {readConfig} from '../../server/config';
-import {STEPS} from '../../server/migrations';
-import {practiceTable} from '../../server/migrations/columns';
-import {storedData, type Step} from '../../server/migrations/storedData';
-import {dataOf, fileOf, jsonOf, sqliteFolderOf} from '../release/fixture';
-import {newDatabaseUrl, onPostgres} from '../support/onBothDatabases';
-import {query} from '../support/postgres';
+import {restoreBackup} from '#server/backup/restoreBackup';
+import {withDatabase} from '#server/commands/withDatabase';
+import {readConfig} from '#server/config';
+import {STEPS} from '#server/migrations';
+import {practiceTable} from '#server/migrations/columns';
+import {storedData, type Step} from '#server/migrations/storedData';
+import {dataOf, fileOf, jsonOf, sqliteFolderOf} from '#test/release/fixture';
+import {newDatabaseUrl, onPostgres} from '#test/support/onBothDatabases';
+import {query} from '#test/support/postgres';
 
 const RELEASE = '1.0.0';
 

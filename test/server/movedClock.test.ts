@@ -1,7 +1,7 @@
 // The built server must follow Date.now alone, without being told that it moved.
 import {expect, onTestFinished, test} from 'vitest';
-import {eventually} from '../support/eventually';
-import {startOutsideServer} from '../support/outsideServer';
+import {eventually} from '#test/support/eventually';
+import {startOutsideServer} from '#test/support/outsideServer';
 
 const MINUTE = 60_000;
 const HOUR = 60 * MINUTE;

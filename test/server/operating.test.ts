@@ -5,15 +5,15 @@ import {get} from 'node:https';
 import {join} from 'node:path';
 import {generate} from 'selfsigned';
 import {expect, onTestFinished, test} from 'vitest';
+import {DAY} from '#common/domain/time';
+import {createMailer} from '#server/adapters/mail';
+import {readConfig} from '#server/config';
+import {startMailbox} from '#test/support/mailbox';
+import {testServer} from '#test/support/onBothDatabases';
+import {reservePort} from '#test/support/ports';
+import {runCommand} from '#test/support/process';
+import {scratchFolder} from '#test/support/scratchFolder';
 import {version} from '../../package.json';
-import {createMailer} from '../../server/adapters/mail';
-import {readConfig} from '../../server/config';
-import {DAY} from '../../src/common/domain/time';
-import {startMailbox} from '../support/mailbox';
-import {testServer} from '../support/onBothDatabases';
-import {reservePort} from '../support/ports';
-import {runCommand} from '../support/process';
-import {scratchFolder} from '../support/scratchFolder';
 
 async function certificate(days: number) {
   const folder = scratchFolder();

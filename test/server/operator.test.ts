@@ -1,9 +1,9 @@
 import {join} from 'node:path';
 import {expect, test} from 'vitest';
-import {turnOnSecondFactor} from '../support/authenticator';
-import {testServer} from '../support/onBothDatabases';
-import {runCommand} from '../support/process';
-import {realClock} from '../support/server';
+import {turnOnSecondFactor} from '#test/support/authenticator';
+import {testServer} from '#test/support/onBothDatabases';
+import {runCommand} from '#test/support/process';
+import {realClock} from '#test/support/server';
 
 /** The built command, in its own process, beside a running server on the same clock. */
 async function operated() {

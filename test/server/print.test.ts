@@ -1,8 +1,8 @@
 import {expect, test} from 'vitest';
-import {LANGUAGES} from '../../src/common/domain/languages';
-import {readScannedCode} from '../../src/common/domain/scannedCode';
-import {readPdf} from '../support/pdf';
-import {openWaitingRoom, outcome} from '../support/waitingRoom';
+import {readScannedCode} from '#common/domain/input/scannedCode';
+import {LANGUAGES} from '#common/domain/languages';
+import {readPdf} from '#test/support/pdf';
+import {openWaitingRoom, outcome} from '#test/support/waitingRoom';
 
 const NAMES = ["Zoë D'Angelo-Weiß", 'Mia & Ben <Kind>', 'Олена Коваленко', 'Ayşe Yılmaz'];
 

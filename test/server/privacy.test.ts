@@ -1,10 +1,10 @@
 import {randomUUID} from 'node:crypto';
 import {expect, test} from 'vitest';
-import {deviceRefOf} from '../../server/core/caller';
-import type {Client} from '../support/client';
-import {testServer} from '../support/onBothDatabases';
-import {tablesHolding} from '../support/rows';
-import type {TestServer} from '../support/server';
+import {deviceRefOf} from '#server/core/caller';
+import type {Client} from '#test/support/client';
+import {testServer} from '#test/support/onBothDatabases';
+import {tablesHolding} from '#test/support/rows';
+import type {TestServer} from '#test/support/server';
 
 const newKey = () => ({'idempotency-key': randomUUID()});
 

@@ -1,9 +1,9 @@
 import Sqlite from 'better-sqlite3';
 import pg from 'pg';
 import {expect, onTestFinished, test, vi} from 'vitest';
-import {DAY} from '../../src/common/domain/time';
-import {onPostgres, testServer} from '../support/onBothDatabases';
-import type {TestServer} from '../support/server';
+import {DAY} from '#common/domain/time';
+import {onPostgres, testServer} from '#test/support/onBothDatabases';
+import type {TestServer} from '#test/support/server';
 import {busyPractice, stoppedClock} from './trust/busyPractice';
 import {ROUTES, SAMPLE_ENV, samplesOf, send} from './trust/samples';
 import {bookmark} from './trust/tables';

@@ -1,10 +1,10 @@
 import {join} from 'node:path';
 import {describe, expect, onTestFinished, test} from 'vitest';
-import {dataOf, fileOf, jsonOf, releases, rowCounts, sqliteFolderOf, stored} from '../release/fixture';
-import {clientOf} from '../support/client';
-import {newDatabaseUrl, onPostgres, testServer} from '../support/onBothDatabases';
-import {query} from '../support/postgres';
-import {runCommand} from '../support/process';
+import {dataOf, fileOf, jsonOf, releases, rowCounts, sqliteFolderOf, stored} from '#test/release/fixture';
+import {clientOf} from '#test/support/client';
+import {newDatabaseUrl, onPostgres, testServer} from '#test/support/onBothDatabases';
+import {query} from '#test/support/postgres';
+import {runCommand} from '#test/support/process';
 
 const stoppedAt = (now: number) => ({now: () => now}) as never;
 

@@ -1,6 +1,6 @@
 import {expect, test} from 'vitest';
-import {HOUR} from '../../src/common/domain/time';
-import {testServer} from '../support/onBothDatabases';
+import {HOUR} from '#common/domain/time';
+import {testServer} from '#test/support/onBothDatabases';
 
 const isUsed = async (client, key: string) => (await client.get(`/idempotency-keys?key=${key}`)).used;
 

@@ -1,10 +1,10 @@
 import {expect, test} from 'vitest';
-import {endpoints} from '../../server/app';
-import {HOUR, MINUTE} from '../../src/common/domain/time';
-import {STEP, totpAt, turnOnSecondFactor} from '../support/authenticator';
-import {clientOf, type Client} from '../support/client';
-import {secondServer, testServer} from '../support/onBothDatabases';
-import {tablesHolding} from '../support/rows';
+import {HOUR, MINUTE} from '#common/domain/time';
+import {endpoints} from '#server/app';
+import {STEP, totpAt, turnOnSecondFactor} from '#test/support/authenticator';
+import {clientOf, type Client} from '#test/support/client';
+import {secondServer, testServer} from '#test/support/onBothDatabases';
+import {tablesHolding} from '#test/support/rows';
 
 async function protectedAdmin() {
   const server = await testServer();

@@ -1,5 +1,5 @@
 import {expect, test} from 'vitest';
-import {openWaitingRoom} from '../support/waitingRoom';
+import {openWaitingRoom} from '#test/support/waitingRoom';
 
 test('the checklist follows the practice, and the hint goes with the poster', async () => {
   const {admin, addRoom, queueId} = await openWaitingRoom();

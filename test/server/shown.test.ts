@@ -1,5 +1,5 @@
 import {describe, expect, test} from 'vitest';
-import {testServer} from '../support/onBothDatabases';
+import {testServer} from '#test/support/onBothDatabases';
 
 async function savedReply() {
   const server = await testServer();

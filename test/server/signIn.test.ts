@@ -1,9 +1,9 @@
 import {decodeJwt} from 'jose';
 import {expect, test} from 'vitest';
-import {DAY, HOUR, MINUTE} from '../../src/common/domain/time';
-import {clientOf} from '../support/client';
-import {secondServer, testServer} from '../support/onBothDatabases';
-import {tablesHolding} from '../support/rows';
+import {DAY, HOUR, MINUTE} from '#common/domain/time';
+import {clientOf} from '#test/support/client';
+import {secondServer, testServer} from '#test/support/onBothDatabases';
+import {tablesHolding} from '#test/support/rows';
 
 const email = 'empfang@praxis.example';
 const RECEPTION = '192.0.2.1';

@@ -1,10 +1,10 @@
 import {randomBytes} from 'node:crypto';
 import {rmSync, statSync, writeFileSync} from 'node:fs';
 import {expect, test} from 'vitest';
-import {newDatabaseUrl, onPostgres, testServer} from '../support/onBothDatabases';
-import {reservePort} from '../support/ports';
-import {query} from '../support/postgres';
-import {runCommand} from '../support/process';
+import {newDatabaseUrl, onPostgres, testServer} from '#test/support/onBothDatabases';
+import {reservePort} from '#test/support/ports';
+import {query} from '#test/support/postgres';
+import {runCommand} from '#test/support/process';
 
 async function expectOneLine(env: Record<string, string>, pattern: RegExp) {
   const {status, stderr} = await runCommand(['serve'], env);

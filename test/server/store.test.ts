@@ -1,9 +1,9 @@
 import {expect, onTestFinished, test} from 'vitest';
-import {cached} from '../../server/core/cached';
-import {addCard} from '../../server/features/cards/cards';
-import {addRoom, listRooms} from '../../server/features/rooms/rooms';
-import {openServices} from '../../server/openServices';
-import {testServer} from '../support/onBothDatabases';
+import {cached} from '#server/db/cached';
+import {addCard} from '#server/features/notify/cards/cards';
+import {addRoom, listRooms} from '#server/features/queue/today/rooms';
+import {openServices} from '#server/openServices';
+import {testServer} from '#test/support/onBothDatabases';
 import {stoppedClock} from './trust/busyPractice';
 
 async function practiceStore(options?) {

@@ -1,8 +1,8 @@
 import {expect, test} from 'vitest';
-import {DAY, HOUR} from '../../src/common/domain/time';
-import {clientOf} from '../support/client';
-import {secondServer, testServer} from '../support/onBothDatabases';
-import {tablesHolding} from '../support/rows';
+import {DAY, HOUR} from '#common/domain/time';
+import {clientOf} from '#test/support/client';
+import {secondServer, testServer} from '#test/support/onBothDatabases';
+import {tablesHolding} from '#test/support/rows';
 
 test('an invitation is mailed once per address, in any letter case', async () => {
   const server = await testServer();

@@ -1,7 +1,7 @@
+import {countByHour} from '#common/domain/queue/statistics';
+import {addDays, DAY, weekdayOf} from '#common/domain/time';
 import {playDay} from '../../bench/simulation/day';
 import {planDay, seeded} from '../../bench/simulation/plan';
-import {countByHour} from '../../src/common/domain/statistics';
-import {addDays, DAY, weekdayOf} from '../../src/common/domain/time';
 
 /** Simulated working days before today, stored as the server stores them. */
 export async function addEarlierDays({services}, {id, queueId}, count) {

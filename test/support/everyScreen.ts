@@ -1,6 +1,6 @@
 import {randomUUID} from 'node:crypto';
-import {SCREEN_PATHS} from '../../src/common/routes';
-import {addDays, dayOf} from '../../src/common/domain/time';
+import {addDays, dayOf} from '#common/domain/time';
+import {SCREEN_PATHS} from '#common/routes';
 import {clientOf} from './client';
 
 export const SMALL = {queues: 1, waiting: 3, threads: 3, messages: 4, fields: 3, requests: 3, rooms: 2};

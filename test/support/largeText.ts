@@ -1,6 +1,6 @@
 import type {Page} from '@playwright/test';
-import {words as patientWords} from '../../src/common/i18n/patient/de';
-import {words as staffWords} from '../../src/common/i18n/staff/de';
+import {words as patientWords} from '#common/i18n/de';
+import {words as staffWords} from '#common/i18n/de/staff';
 
 export const doubleTextSize = (page: Page) => page.evaluate(() => (document.documentElement.style.fontSize = '200%'));
 

@@ -2,10 +2,10 @@ import {mkdtempSync, rmSync} from 'node:fs';
 import {tmpdir} from 'node:os';
 import {join, resolve} from 'node:path';
 import {setTimeout as sleep} from 'node:timers/promises';
-import type * as App from '../../server/app';
-import {readConfig} from '../../server/config';
-import {queueDaySpan} from '../../src/common/domain/queue/opening';
-import {MINUTE, queueDayOf, SECOND} from '../../src/common/domain/time';
+import {queueDaySpan} from '#common/domain/queue/opening';
+import {MINUTE, queueDayOf, SECOND} from '#common/domain/time';
+import type * as App from '#server/app';
+import {readConfig} from '#server/config';
 import {peopleOf} from './client';
 import {eventually} from './eventually';
 import {startMailbox} from './mailbox';
@@ -48,7 +48,7 @@ export async function startTestServer({
 }: TestServerOptions = {}) {
   const {startServer}: typeof App = await (process.env.SERVER_MODULE
     ? import(process.env.SERVER_MODULE)
-    : import('../../server/app'));
+    : import('#server/app'));
   const folder = mkdtempSync(join(tmpdir(), 'waiting-room-'));
   const mailbox = await startMailbox();
   const env = {

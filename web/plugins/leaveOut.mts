@@ -5,7 +5,7 @@ import {join} from 'node:path';
 import type Moment from 'moment-timezone/moment-timezone-utils';
 import {parseSync, runnerImport, Visitor, type Plugin} from 'vite';
 import type {Route} from '../../src/common/contract/route';
-import type * as Countries from '../../src/common/domain/countries';
+import type * as Countries from '../../src/common/domain/practice/countries';
 
 const require = createRequire(import.meta.url);
 
@@ -54,7 +54,7 @@ export function practiceTimeZones(): Plugin {
       filter: {id: /moment-timezone\/data\/packed\/latest\.json$/},
       async handler(id) {
         const {module} = await runnerImport<typeof Countries>(
-          join(import.meta.dirname, '../../src/common/domain/countries.ts'),
+          join(import.meta.dirname, '../../src/common/domain/practice/countries.ts'),
         );
         const wanted = new Set<string | undefined>(Object.values(module.COUNTRY_FACTS).map(({timeZone}) => timeZone));
         const {version, zones} = JSON.parse(readFileSync(id, 'utf8')) as {version: string; zones: string[]};

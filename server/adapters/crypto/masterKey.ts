@@ -1,7 +1,7 @@
 import {randomBytes} from 'node:crypto';
 import {existsSync, linkSync, mkdirSync, readFileSync, rmSync, writeFileSync} from 'node:fs';
 import {dirname} from 'node:path';
-import {messageOf, SetupError} from '../../core/setupError';
+import {messageOf, SetupError} from '#server/core/setupError';
 import {KEY_BYTES} from './seal';
 
 /** Linked into place, so that two processes that start together end up with the same whole key. */

@@ -1,7 +1,7 @@
 import {createHmac, hkdfSync, randomBytes} from 'node:crypto';
 import {existsSync} from 'node:fs';
-import {SetupError} from '../../core/setupError';
-import type {Db} from '../database/tables';
+import {SetupError} from '#server/core/setupError';
+import type {Db} from '#server/db/tables';
 import {createMasterKey, readMasterKey} from './masterKey';
 import {decrypt, encrypt, KEY_BYTES, openField, sealField, type Opened, type Sealed} from './seal';
 

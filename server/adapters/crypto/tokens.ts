@@ -1,7 +1,7 @@
 import {SignJWT} from 'jose/jwt/sign';
 import {jwtVerify} from 'jose/jwt/verify';
 import {LRUCache} from 'lru-cache';
-import type {Role} from '../../../src/common/contract/accounts';
+import type {Role} from '#common/contract/accounts';
 
 export type Claims =
   {sid: string; practiceId: string | null; role: Role | null} | {displayId: string; practiceId: string};

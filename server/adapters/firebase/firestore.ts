@@ -4,7 +4,7 @@ import {gunzipSync, gzipSync} from 'node:zlib';
 import {cert, deleteApp, initializeApp, type App} from 'firebase-admin/app';
 import {getAuth} from 'firebase-admin/auth';
 import {getFirestore, type Firestore, type Transaction} from 'firebase-admin/firestore';
-import {SECOND} from '../../../src/common/domain/time';
+import {SECOND} from '#common/domain/time';
 import type {FirebaseSettings} from './settings';
 
 /** By path. A document is written again only when its `version` differs. */

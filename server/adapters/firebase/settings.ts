@@ -1,8 +1,8 @@
 import {createPrivateKey} from 'node:crypto';
 import {readFileSync} from 'node:fs';
 import * as z from 'zod/mini';
-import {anyText, isLoopback, readSettings, setting, type Env} from '../../config';
-import {SetupError} from '../../core/setupError';
+import {anyText, isLoopback, readSettings, setting, type Env} from '#server/config';
+import {SetupError} from '#server/core/setupError';
 
 export interface ServiceAccount {
   projectId: string;

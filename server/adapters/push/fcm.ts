@@ -4,9 +4,9 @@ import {Agent} from 'node:https';
 import {connect} from 'node:net';
 import {cert, deleteApp, initializeApp, type Credential, type FirebaseError} from 'firebase-admin/app';
 import {getMessaging, type Message} from 'firebase-admin/messaging';
-import {PUSH_CHANNELS} from '../../../src/common/contract/push';
-import {SECOND, type Instant} from '../../../src/common/domain/time';
-import type {ServiceAccount} from '../firebase/settings';
+import {PUSH_CHANNELS} from '#common/contract/push';
+import {SECOND, type Instant} from '#common/domain/time';
+import type {ServiceAccount} from '#server/adapters/firebase/settings';
 import {isBusy, secondsLeft, SEND_TIMEOUT, type Push, type Receipt} from './push';
 
 interface Pool extends Agent {

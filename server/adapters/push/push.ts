@@ -1,5 +1,5 @@
-import type {WebPushBody} from '../../../src/common/contract/push';
-import {SECOND, type Instant} from '../../../src/common/domain/time';
+import type {WebPushBody} from '#common/contract/push';
+import {SECOND, type Instant} from '#common/domain/time';
 
 export interface Push extends WebPushBody {
   /** The service drops it if the device is not reached by then. */

@@ -1,5 +1,5 @@
 import {ECDH} from 'node:crypto';
-import type {PushAddress} from '../../../src/common/contract/push';
+import type {PushAddress} from '#common/contract/push';
 
 export type SubscriptionKeys = NonNullable<PushAddress['keys']>;
 

@@ -1,6 +1,6 @@
 import {createHash} from 'node:crypto';
 import {generateRequestDetails} from 'web-push';
-import type {Instant} from '../../../src/common/domain/time';
+import type {Instant} from '#common/domain/time';
 import {isBusy, secondsLeft, SEND_TIMEOUT, type Push, type Receipt} from './push';
 import type {SubscriptionKeys} from './pushHosts';
 

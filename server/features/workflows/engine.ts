@@ -1,18 +1,18 @@
-import type {Trigger} from '../../../src/common/contract/cards';
-import type {Workflow} from '../../../src/common/contract/workflows';
-import {dayOf, iso} from '../../../src/common/domain/time';
-import {isWorkflowReminder, type WorkflowAction} from '../../../src/common/domain/workflows';
-import type {Event} from '../../core/events';
-import type {Scope} from '../../core/scope';
-import {addCard, type NewCard} from '../cards/cards';
-import {openThread, sendToPatient} from '../chat/messages';
-import {publishedForm} from '../forms/forms';
+import type {Trigger} from '#common/contract/cards';
+import type {Workflow} from '#common/contract/workflows';
+import {isWorkflowReminder, type WorkflowAction} from '#common/domain/practice/workflows';
+import {dayOf, iso} from '#common/domain/time';
+import type {Event} from '#server/core/events';
+import {inBackups} from '#server/db/retention';
+import type {Scope} from '#server/db/scope';
+import {openThread, sendToPatient} from '#server/features/chat';
+import {addCard, type NewCard} from '#server/features/notify';
+import {publishedForm} from '#server/features/requests';
 import {recipientOf, type Recipient} from './recipients';
 import {listWorkflows} from './rules';
 import {sendOnce, type Sent} from './ticketRuns';
-import {inBackups} from '../../core/retention';
 
-declare module '../../adapters/database/tables' {
+declare module '#server/db/tables' {
   interface Tables {
     /** The id names the rule, the booking and its day. */
     workflowRuns: {id: string; practiceId: string; workflowId: string; bookingId: string};

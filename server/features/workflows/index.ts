@@ -1,6 +1,6 @@
-import {TRIGGERS} from '../../../src/common/contract/cards';
-import {workflowRoutes} from '../../../src/common/contract/workflows';
-import {byId, consumer, implement, type Feature} from '../../core/feature';
+import {TRIGGERS} from '#common/contract/cards';
+import {workflowRoutes} from '#common/contract/workflows';
+import {byId, consumer, implement, type Feature} from '#server/core/feature';
 import {hasRuleFor, runWorkflows} from './engine';
 import {
   addDefaultWorkflows,

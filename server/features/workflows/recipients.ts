@@ -1,11 +1,11 @@
-import type {Trigger} from '../../../src/common/contract/cards';
-import {endOf} from '../../../src/common/domain/booking';
-import type {Instant} from '../../../src/common/domain/time';
-import type {Event} from '../../core/events';
-import type {Scope} from '../../core/scope';
-import {findBooking} from '../appointments/queries';
-import type {Correspondent} from '../chat/messages';
-import {lookUpTicket} from '../tickets/today';
+import type {Trigger} from '#common/contract/cards';
+import {endOf} from '#common/domain/booking/booking';
+import type {Instant} from '#common/domain/time';
+import type {Event} from '#server/core/events';
+import type {Scope} from '#server/db/scope';
+import {findBooking} from '#server/features/booking';
+import type {Correspondent} from '#server/features/chat';
+import {lookUpTicket} from '#server/features/queue';
 import type {Occasion} from './ticketRuns';
 
 export interface Recipient extends Correspondent {

@@ -1,16 +1,16 @@
 import {randomUUID} from 'node:crypto';
-import {check} from '../../../src/common/contract/problems';
-import {Rule, workflowProblems, type Workflow} from '../../../src/common/contract/workflows';
-import {LIMITS} from '../../../src/common/domain/limits';
-import {DEFAULT_WORKFLOWS} from '../../../src/common/domain/workflows';
-import {cached} from '../../core/cached';
-import {found, invalidInput, Refusal} from '../../core/refusal';
-import type {Scope} from '../../core/scope';
-import {remindAgain} from '../appointments/reminders';
-import {publishedForm} from '../forms/forms';
-import {findQueue} from '../queues/queues';
+import {check} from '#common/contract/problems';
+import {Rule, workflowProblems, type Workflow} from '#common/contract/workflows';
+import {LIMITS} from '#common/domain/limits';
+import {DEFAULT_WORKFLOWS} from '#common/domain/practice/workflows';
+import {found, invalidInput, Refusal} from '#server/core/refusal';
+import {cached} from '#server/db/cached';
+import type {Scope} from '#server/db/scope';
+import {remindAgain} from '#server/features/booking';
+import {findQueue} from '#server/features/queue';
+import {publishedForm} from '#server/features/requests';
 
-declare module '../../adapters/database/tables' {
+declare module '#server/db/tables' {
   interface Tables {
     workflows: Workflow & {practiceId: string; sortIndex: number};
   }

@@ -1,8 +1,8 @@
-import type {Instant} from '../../../src/common/domain/time';
-import type {Scope} from '../../core/scope';
-import {withdrawMessage} from '../chat/withdraw';
+import type {Instant} from '#common/domain/time';
+import type {Scope} from '#server/db/scope';
+import {withdrawMessage} from '#server/features/chat';
 
-declare module '../../adapters/database/tables' {
+declare module '#server/db/tables' {
   interface Tables {
     /** What a rule sent for a ticket, or for one call of it: it is sent once, and can be taken back. */
     ticketRuns: {

@@ -1,6 +1,6 @@
 import * as z from 'zod/mini';
-import {LIMITS} from '../domain/limits';
-import {DAY, HOUR, MINUTE} from '../domain/time';
+import {LIMITS} from '#common/domain/limits';
+import {DAY, HOUR, MINUTE} from '#common/domain/time';
 import {Email, Id, InstantText, line, list, TextOrNull, typedCode} from './fields';
 import {problems} from './problems';
 import {route} from './route';

@@ -1,6 +1,7 @@
 import * as z from 'zod/mini';
-import {CHECK_IN_MINUTES} from '../domain/booking';
-import {LIMITS} from '../domain/limits';
+import {CHECK_IN_MINUTES} from '#common/domain/booking/booking';
+import {LIMITS} from '#common/domain/limits';
+import {DAY} from '#common/domain/time';
 import {
   DayInput,
   Id,
@@ -18,7 +19,6 @@ import {
 import {problems} from './problems';
 import {route} from './route';
 import {ticketProblems} from './tickets';
-import {DAY} from '../domain/time';
 
 /** `id` stays the same when the booking moves to another slot. */
 export const Booking = z.object({

@@ -1,5 +1,5 @@
 import * as z from 'zod/mini';
-import {LIMITS} from '../domain/limits';
+import {LIMITS} from '#common/domain/limits';
 import {PracticeSettings} from './practices';
 import {problems} from './problems';
 import {route} from './route';

@@ -1,7 +1,7 @@
 import * as z from 'zod/mini';
-import {LANGUAGES} from '../domain/languages';
-import {LIMITS} from '../domain/limits';
-import {REPLY_PRESETS} from '../domain/presets';
+import {LANGUAGES} from '#common/domain/languages';
+import {LIMITS} from '#common/domain/limits';
+import {REPLY_PRESETS} from '#common/domain/notices/presets';
 import {Id, InstantOrNull, InstantText, list, PersonName, text, TextOrNull} from './fields';
 import {problems} from './problems';
 import {route} from './route';

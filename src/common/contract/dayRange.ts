@@ -1,5 +1,5 @@
 import * as z from 'zod/mini';
-import {DAY, type Day} from '../domain/time';
+import {DAY, type Day} from '#common/domain/time';
 import {DayInput} from './fields';
 
 /** Values are compared only once each of them could be read. */

@@ -1,6 +1,6 @@
 import * as z from 'zod/mini';
-import {LIMITS} from '../domain/limits';
-import {BROADCAST_PRESETS, takesMinutes} from '../domain/presets';
+import {LIMITS} from '#common/domain/limits';
+import {BROADCAST_PRESETS, takesMinutes} from '#common/domain/notices/presets';
 import {Id, InstantInput, list, text, whole} from './fields';
 import {problems} from './problems';
 import {Queue} from './queues';

@@ -1,6 +1,6 @@
 import * as z from 'zod/mini';
-import {LIMITS} from '../domain/limits';
-import {readPracticeCode} from '../domain/practiceCode';
+import {LIMITS} from '#common/domain/limits';
+import {readPracticeCode} from '#common/domain/practice/practiceCode';
 import {InstantOrNull, InstantText, line, list, TextOrNull} from './fields';
 import {PracticeSettings} from './practices';
 import {problems} from './problems';

@@ -1,6 +1,6 @@
 import * as z from 'zod/mini';
-import {LIMITS} from '../domain/limits';
-import {cleanLine, cleanText, readColor, readDate, readTime, type Reading} from '../domain/typed';
+import {cleanLine, cleanText, readColor, readDate, readTime, type Reading} from '#common/domain/input/typed';
+import {LIMITS} from '#common/domain/limits';
 
 type Text = z.ZodMiniString<string>;
 

@@ -1,6 +1,6 @@
 import * as z from 'zod/mini';
-import {LANGUAGES} from '../domain/languages';
-import {LIMITS} from '../domain/limits';
+import {LANGUAGES} from '#common/domain/languages';
+import {LIMITS} from '#common/domain/limits';
 import {DayInput, InstantText, line, list, optionalInput, PersonName, text, whole} from './fields';
 import {problems} from './problems';
 import {route} from './route';

@@ -1,6 +1,6 @@
 import * as z from 'zod/mini';
-import {STAFF_LANGUAGES} from '../domain/languages';
-import {SERIES_YEARS_AHEAD} from '../domain/series';
+import {SERIES_YEARS_AHEAD} from '#common/domain/booking/series';
+import {STAFF_LANGUAGES} from '#common/domain/languages';
 import {dayRange} from './dayRange';
 import {line, list, TextOrNull} from './fields';
 import {ClosedDays, PracticeSettings} from './practices';

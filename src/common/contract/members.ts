@@ -1,9 +1,9 @@
 import * as z from 'zod/mini';
+import {DAY} from '#common/domain/time';
 import {MailState, Role} from './accounts';
 import {Email, InstantText, list} from './fields';
 import {problems} from './problems';
 import {route} from './route';
-import {DAY} from '../domain/time';
 
 export const INVITATION_DAYS = 14;
 

@@ -1,12 +1,12 @@
 import * as z from 'zod/mini';
-import {COUNTRIES} from '../domain/countries';
-import {LIMITS} from '../domain/limits';
+import {LIMITS} from '#common/domain/limits';
+import {COUNTRIES} from '#common/domain/practice/countries';
+import {DAY} from '#common/domain/time';
 import {inOrder} from './dayRange';
 import {ColorInput, DayInput, Email, line, optionalInput, Phone, text, TextOrNull, whole} from './fields';
 import {problems} from './problems';
 import {PublicQueue} from './queues';
 import {route} from './route';
-import {DAY} from '../domain/time';
 
 const Country = z.enum(COUNTRIES);
 

@@ -1,8 +1,8 @@
 import * as z from 'zod/mini';
-import {LANGUAGES} from '../domain/languages';
-import {LIMITS} from '../domain/limits';
-import {PICKUPS, PRESCRIPTION_STATES} from '../domain/prescriptions';
-import {DECLINE_PRESETS} from '../domain/presets';
+import {LANGUAGES} from '#common/domain/languages';
+import {LIMITS} from '#common/domain/limits';
+import {DECLINE_PRESETS} from '#common/domain/notices/presets';
+import {PICKUPS, PRESCRIPTION_STATES} from '#common/domain/requests/prescriptions';
 import {DayInput, Id, InstantText, list, optionalInput, PersonName, text, TextOrNull} from './fields';
 import {problems} from './problems';
 import {route} from './route';

@@ -1,5 +1,5 @@
 import * as z from 'zod/mini';
-import {LANGUAGES} from '../domain/languages';
+import {LANGUAGES} from '#common/domain/languages';
 import {route} from './route';
 
 /** Without one, the caller's language. */

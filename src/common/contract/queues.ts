@@ -1,6 +1,6 @@
 import * as z from 'zod/mini';
-import {LIMITS} from '../domain/limits';
-import {CLOSED_REASONS, faultsIn} from '../domain/queue/hours';
+import {LIMITS} from '#common/domain/limits';
+import {CLOSED_REASONS, faultsIn} from '#common/domain/queue/hours';
 import {InstantOrNull, line, list, TextOrNull, TimeInput, whole} from './fields';
 import {problems} from './problems';
 import {route} from './route';

@@ -1,6 +1,6 @@
 import * as z from 'zod/mini';
-import {LIMITS} from '../domain/limits';
-import {REPLY_PRESETS} from '../domain/presets';
+import {LIMITS} from '#common/domain/limits';
+import {REPLY_PRESETS} from '#common/domain/notices/presets';
 import {MessageBody} from './chat';
 import {list, TextOrNull} from './fields';
 import {problems} from './problems';

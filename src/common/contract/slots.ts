@@ -1,6 +1,6 @@
 import * as z from 'zod/mini';
-import {LIMITS} from '../domain/limits';
-import {SERIES_YEARS_AHEAD} from '../domain/series';
+import {SERIES_YEARS_AHEAD} from '#common/domain/booking/series';
+import {LIMITS} from '#common/domain/limits';
 import {bookingProblems, StaffBooking} from './bookings';
 import {allRead, dayRange, inOrder} from './dayRange';
 import {DayInput, Id, InstantText, list, queryNumber, TextOrNull, TimeInput, whole} from './fields';

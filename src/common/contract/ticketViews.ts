@@ -1,6 +1,6 @@
 import * as z from 'zod/mini';
-import {LANGUAGES} from '../domain/languages';
-import {TICKET_STATES} from '../domain/queue/states';
+import {LANGUAGES} from '#common/domain/languages';
+import {TICKET_STATES} from '#common/domain/queue/states';
 import {InstantOrNull, InstantText, TextOrNull} from './fields';
 
 export const State = z.enum(TICKET_STATES);

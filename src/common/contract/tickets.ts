@@ -1,10 +1,10 @@
 import * as z from 'zod/mini';
-import {LIMITS} from '../domain/limits';
+import {LIMITS} from '#common/domain/limits';
+import {HOUR} from '#common/domain/time';
 import {DayInput, Id, line, list, optionalInput, PersonName, Phone, text, whole} from './fields';
 import {problems} from './problems';
 import {route} from './route';
 import {BoardTicket, ChangedTicket, Presence, StaffTicket, State, Ticket} from './ticketViews';
-import {HOUR} from '../domain/time';
 
 export type {BoardTicket, ChangedTicket, EndReason, StaffTicket, Ticket, TicketForecast} from './ticketViews';
 

@@ -1,5 +1,5 @@
 import * as z from 'zod/mini';
-import {REQUEST_KINDS} from '../domain/expiry';
+import {REQUEST_KINDS} from '#common/domain/requests/expiry';
 import {InstantText, list, whole} from './fields';
 import {route} from './route';
 

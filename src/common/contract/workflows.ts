@@ -1,6 +1,6 @@
 import * as z from 'zod/mini';
-import {LIMITS} from '../domain/limits';
-import {isWorkflowReminder, WORKFLOW_ACTIONS} from '../domain/workflows';
+import {LIMITS} from '#common/domain/limits';
+import {isWorkflowReminder, WORKFLOW_ACTIONS} from '#common/domain/practice/workflows';
 import {TRIGGERS} from './cards';
 import {Id, list, text, TextOrNull} from './fields';
 import {problems} from './problems';

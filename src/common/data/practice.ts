@@ -1,6 +1,6 @@
 import {createContext, use} from 'react';
-import type {Role} from '../contract/accounts';
-import type {Practice, PracticeSettings} from '../contract/practices';
+import type {Role} from '#common/contract/accounts';
+import type {Practice, PracticeSettings} from '#common/contract/practices';
 
 export const PracticeContext = createContext<Practice | null>(null);
 export const StaffContext = createContext<{practice: PracticeSettings; role: Role} | null>(null);

@@ -1,10 +1,10 @@
-import type {ApiProblem} from '../api/ApiProblem';
-import type {FieldProblem} from '../contract/problems';
-import {useSpeech} from '../i18n';
+import type {ApiProblem} from '#common/client/ApiProblem';
+import type {FieldProblem} from '#common/contract/problems';
+import {useTranslations} from '#common/i18n';
 
 /** Our own words for a code; never the code itself or the server's English. */
 function wordsFor(code: string, values: ApiProblem['details'], otherwise: string): string {
-  const {problem} = useSpeech.getState();
+  const {problem} = useTranslations.getState();
   return problem(code, values) ?? problem(otherwise) ?? '';
 }
 

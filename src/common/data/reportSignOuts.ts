@@ -1,7 +1,7 @@
-import {asApiProblem} from '../api/ApiProblem';
-import {call} from '../api/call';
-import {useTokens} from '../api/identity';
-import {signOutRoutes} from '../contract/signOut';
+import {asApiProblem} from '#common/client/ApiProblem';
+import {call} from '#common/client/call';
+import {useTokens} from '#common/client/identity';
+import {signOutRoutes} from '#common/contract/signOut';
 
 async function report(session: string): Promise<void> {
   try {

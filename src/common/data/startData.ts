@@ -1,22 +1,29 @@
 import {AppState} from 'react-native';
-import {call} from '../api/call';
-import {isOnline, useConnection} from '../api/connection';
-import {IDENTITY_KEYS, loadIdentity, onIdentityEnd, readIdentity, useDevice, type Identity} from '../api/identity';
-import {healthRoutes} from '../contract/health';
-import {LANGUAGES, pickLanguage, type Language} from '../domain/languages';
-import {SECOND} from '../domain/time';
-import {showLanguage} from '../i18n';
-import {deviceLanguages} from '../platform/locale';
-import {watchNetwork} from '../platform/network';
-import {onStoredElsewhere} from '../platform/storage';
-import {changeKept} from './patient/kept';
-import {tendKept} from './patient/tendKept';
+import {call} from '#common/client/call';
+import {isOnline, useConnection} from '#common/client/connection';
+import {
+  IDENTITY_KEYS,
+  loadIdentity,
+  onIdentityEnd,
+  readIdentity,
+  useDevice,
+  type Identity,
+} from '#common/client/identity';
+import {forgetExpired, queryClient, refetch} from '#common/client/views/cache';
+import {isStale, watchFreshness} from '#common/client/views/freshness';
+import {keepSavingViews, loadViews} from '#common/client/views/savedViews';
+import {closeTransport, isLive, reconnect, wakeTransports} from '#common/client/views/subscriptions';
+import {healthRoutes} from '#common/contract/health';
+import {LANGUAGES, pickLanguage, type Language} from '#common/domain/languages';
+import {SECOND} from '#common/domain/time';
+import {showLanguage} from '#common/i18n';
+import {deviceLanguages} from '#common/platform/device/locale';
+import {watchNetwork} from '#common/platform/device/network';
+import {onStoredElsewhere} from '#common/platform/storage';
+import {changeLocalRecords} from './patient/localRecords';
+import {syncLocalRecords} from './patient/syncLocalRecords';
 import {reportSignOuts} from './reportSignOuts';
 import {upgradeStorage} from './upgradeStorage';
-import {forgetExpired, queryClient, refetch} from './views/cache';
-import {isStale, watchFreshness} from './views/freshness';
-import {keepSavingViews, loadViews} from './views/savedViews';
-import {closeTransport, isLive, reconnect, wakeTransports} from './views/subscriptions';
 
 const IDENTITIES: Identity[] = ['patient', 'staff', 'display'];
 const POLL_EVERY = 2.5 * SECOND;
@@ -38,21 +45,21 @@ for (const identity of IDENTITIES) {
 }
 
 // These are written whole, so a tab with an old copy would bring back an erased device id, or unpair a TV.
-onStoredElsewhere(key => IDENTITY_KEYS.some(own => own === key) && readIdentity().then(() => changeKept()));
+onStoredElsewhere(key => IDENTITY_KEYS.some(own => own === key) && readIdentity().then(() => changeLocalRecords()));
 
 /** Reads what the device has stored. A store that cannot be read leaves the app as new, rather than unusable. */
 export async function loadData(): Promise<void> {
   await upgradeStorage().catch(() => {});
   await loadIdentity()
     .then(loadViews)
-    .then(() => changeKept())
+    .then(() => changeLocalRecords())
     .catch(() => {});
   await showLanguage(chosenLanguage());
 }
 
 function catchUp(): void {
   forgetExpired();
-  tendKept();
+  syncLocalRecords();
   reportSignOuts();
   wakeTransports();
   void refetch({type: 'active'});
@@ -60,7 +67,7 @@ function catchUp(): void {
 
 function poll(): void {
   forgetExpired();
-  tendKept();
+  syncLocalRecords();
   if (!isOnline()) return void call('patient', healthRoutes.ready, {}, {retries: 0}).catch(() => {});
   reportSignOuts();
   for (const identity of IDENTITIES) {

@@ -1,4 +1,4 @@
-import {storage} from '../platform/storage';
+import {storage} from '#common/platform/storage';
 
 type Stored = Record<string, unknown>;
 

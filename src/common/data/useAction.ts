@@ -1,13 +1,13 @@
 import {useCallback, useRef, useState} from 'react';
-import {asApiProblem, type ApiProblem} from '../api/ApiProblem';
-import type {AnswerFor, Reply} from '../api/call';
-import type {Identity} from '../api/identity';
-import {OVERTAKEN, sendIntent, type IntentOptions} from '../api/intents';
-import type {Input, Route} from '../contract/route';
-import {dismissFailure, toast} from '../overlays';
-import {refetch} from './views/cache';
+import {asApiProblem, type ApiProblem} from '#common/client/ApiProblem';
+import type {AnswerFor, Reply} from '#common/client/call';
+import type {Identity} from '#common/client/identity';
+import {OVERTAKEN, sendIntent, type IntentOptions} from '#common/client/intents';
+import {refetch} from '#common/client/views/cache';
+import {isLive} from '#common/client/views/subscriptions';
+import type {Input, Route} from '#common/contract/route';
+import {dismissFailure, toast} from '#common/overlays';
 import {problemText} from './problemText';
-import {isLive} from './views/subscriptions';
 
 export type Outcome<Body> = ({ok: true} & Reply<Body>) | {ok: false; problem: ApiProblem; errorText: string};
 

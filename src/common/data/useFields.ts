@@ -1,6 +1,6 @@
 import {useState} from 'react';
 import type * as z from 'zod/mini';
-import {check, type FieldProblem} from '../contract/problems';
+import {check, type FieldProblem} from '#common/contract/problems';
 import {fieldProblemText} from './problemText';
 import type {Outcome} from './useAction';
 

@@ -1,5 +1,5 @@
 import {useEffect, useEffectEvent, useState} from 'react';
-import {newId} from '../platform/ids';
+import {newId} from '#common/platform/storage/ids';
 
 /** What a form holds while it is unsent. */
 export interface FormDraft {

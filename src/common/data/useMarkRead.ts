@@ -1,8 +1,8 @@
 import {useEffect, useRef} from 'react';
 import {AppState} from 'react-native';
-import {isOnline, useConnection} from '../api/connection';
-import {SECOND} from '../domain/time';
-import {onActivity} from '../platform/activity';
+import {isOnline, useConnection} from '#common/client/connection';
+import {SECOND} from '#common/domain/time';
+import {onActivity} from '#common/platform/attention/activity';
 
 /** What arrives this soon after a touch, such as the touch that opened the chat, is seen too. */
 const STILL_THERE = SECOND;

@@ -1,7 +1,7 @@
-import {isOnline, useConnection} from '../api/connection';
-import {useWords} from '../i18n';
+import {isOnline, useConnection} from '#common/client/connection';
+import {useStaleSince} from '#common/client/views/freshness';
+import {useWords} from '#common/i18n';
 import {useTimes} from './useTimes';
-import {useStaleSince} from './views/freshness';
 
 /** Undefined while online. `reason` is for a button's `disabledReason`. */
 export function useOffline(): {reason: string} | undefined {

@@ -1,9 +1,9 @@
 import moment from 'moment-timezone';
 import {use, useEffect, useMemo, useState} from 'react';
-import {useConnection} from '../api/connection';
-import {dayOf, MINUTE, wallTimeOf, type Day, type Instant} from '../domain/time';
-import {writeDate} from '../domain/typed';
-import {useLanguage} from '../i18n';
+import {useConnection} from '#common/client/connection';
+import {writeDate} from '#common/domain/input/typed';
+import {dayOf, MINUTE, wallTimeOf, type Day, type Instant} from '#common/domain/time';
+import {useLanguage} from '#common/i18n';
 import {TimeZoneContext} from './practice';
 
 /** An instant as a number or as the API's text, or a `Day`. */

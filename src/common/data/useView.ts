@@ -1,15 +1,15 @@
 import {useQuery} from '@tanstack/react-query';
 import {useEffect} from 'react';
-import {asApiProblem, type ApiProblem} from '../api/ApiProblem';
-import {call, type AnswerFor, type Reply} from '../api/call';
-import type {Identity} from '../api/identity';
-import {addressOf, type Input, type Route} from '../contract/route';
-import {nextMoment} from '../live/transport';
+import {asApiProblem, type ApiProblem} from '#common/client/ApiProblem';
+import {call, type AnswerFor, type Reply} from '#common/client/call';
+import type {Identity} from '#common/client/identity';
+import {nextMoment} from '#common/client/live/transport';
+import {applyUpdate, queryClient} from '#common/client/views/cache';
+import {noteFreshness} from '#common/client/views/freshness';
+import type {Snapshot} from '#common/client/views/snapshot';
+import {watch} from '#common/client/views/subscriptions';
+import {addressOf, type Input, type Route} from '#common/contract/route';
 import {problemText} from './problemText';
-import {applyUpdate, queryClient} from './views/cache';
-import {noteFreshness} from './views/freshness';
-import type {Snapshot} from './views/snapshot';
-import {watch} from './views/subscriptions';
 
 /** Fits the `Loaded` component. With neither data nor a problem, it is loading. */
 export interface View<Data> {

@@ -1,19 +1,19 @@
-import type {Language, StaffLanguage} from '../domain/languages';
+import type {Language, StaffLanguage} from '#common/domain/languages';
 
 type Bundle = Promise<{words: Record<string, object>}>;
 
 export const PATIENT_BUNDLES: Record<Language, () => Bundle> = {
-  de: () => import('./patient/de'),
-  en: () => import('./patient/en'),
-  fr: () => import('./patient/fr'),
-  it: () => import('./patient/it'),
-  tr: () => import('./patient/tr'),
-  uk: () => import('./patient/uk'),
+  de: () => import('./de'),
+  en: () => import('./en'),
+  fr: () => import('./fr'),
+  it: () => import('./it'),
+  tr: () => import('./tr'),
+  uk: () => import('./uk'),
 };
 
 export const STAFF_BUNDLES: Record<StaffLanguage, () => Bundle> = {
-  de: () => import('./staff/de'),
-  en: () => import('./staff/en'),
-  fr: () => import('./staff/fr'),
-  it: () => import('./staff/it'),
+  de: () => import('./de/staff'),
+  en: () => import('./en/staff'),
+  fr: () => import('./fr/staff'),
+  it: () => import('./it/staff'),
 };

@@ -1,7 +1,7 @@
 import {readFileSync} from 'node:fs';
 import {expect, test} from 'vitest';
-import {words as de} from './staff/de';
-import {words as en} from './staff/en';
+import {words as de} from './de/staff';
+import {words as en} from './en/staff';
 
 const labelsIn = (words: object): string[] =>
   Object.values(words).flatMap(one => (typeof one === 'string' ? one.replace(/ ?\{\{\w+}}/g, '') : labelsIn(one)));

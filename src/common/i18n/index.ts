@@ -1,11 +1,11 @@
 import {createInstance} from 'i18next';
 import {create} from 'zustand';
-import type {Country} from '../domain/countries';
-import {staffLanguageFor, type Language} from '../domain/languages';
+import {staffLanguageFor, type Language} from '#common/domain/languages';
+import type {Country} from '#common/domain/practice/countries';
 import {PATIENT_BUNDLES, STAFF_BUNDLES} from './bundles';
+import type {words as patientWords} from './en';
+import type {words as staffWords} from './en/staff';
 import type {LATE_WORDS} from './lateWords';
-import type {words as patientWords} from './patient/en';
-import type {words as staffWords} from './staff/en';
 import type {KeyOf, Translate, Values} from './words';
 
 export type PatientKey = KeyOf<typeof patientWords & typeof LATE_WORDS.en>;
@@ -16,7 +16,7 @@ const i18next = createInstance();
 // React shows text as text, so escaping here would show the entities.
 void i18next.init({resources: {}, fallbackLng: false, initAsync: false, interpolation: {escapeValue: false}});
 
-interface Speech {
+interface Translations {
   language: Language;
   country: Country;
   patient: Translate<PatientKey>;
@@ -25,7 +25,7 @@ interface Speech {
   problem: (code: string, values?: Values) => string | undefined;
 }
 
-function speech(language: Language, country: Country): Speech {
+function translationsFor(language: Language, country: Country): Translations {
   const patientWord = i18next.getFixedT(language, 'patient');
   const countryWords = {
     card: patientWord(`common.country.${country}.card`),
@@ -43,12 +43,12 @@ function speech(language: Language, country: Country): Speech {
     const plain: Record<string, string> = {};
     return (key, values) => (values ? translate(key, values) : (plain[key] ??= translate(key)));
   }
-  const problem: Speech['problem'] = (code, values) =>
+  const problem: Translations['problem'] = (code, values) =>
     i18next.exists(code, {lng: language, ns: 'problems'}) ? translator('problems')(code, values) : undefined;
   return {language, country, patient: translator('patient'), staff: translator('staff'), problem};
 }
 
-export const useSpeech = create<Speech>(() => speech('en', 'DE'));
+export const useTranslations = create<Translations>(() => translationsFor('en', 'DE'));
 
 const loaded = new Map<string, Record<string, object>>();
 let lateWords: Partial<Record<Language, object>> = {};
@@ -62,13 +62,13 @@ const addLateWords = (language: Language, country: Country): unknown =>
   i18next.addResourceBundle(language, 'patient', spelled(lateWords[language] ?? {}, country), false, true);
 
 /** The screen that needs `LATE_WORDS` hands them over when its code loads. */
-export function bringWords(words: Record<Language, object>): void {
+export function addPageWords(words: Record<Language, object>): void {
   lateWords = words;
-  const {language, country} = useSpeech.getState();
+  const {language, country} = useTranslations.getState();
   addLateWords(language, country);
 }
 
-function speak(language: Language, country: Country): void {
+function applyLanguage(language: Language, country: Country): void {
   for (const ns of ['patient', 'staff']) {
     const words = spelled(loaded.get(`${language}/${ns}`) ?? {}, country);
     i18next.addResourceBundle(language, ns, words, false, true);
@@ -78,7 +78,7 @@ function speak(language: Language, country: Country): void {
     }
   }
   addLateWords(language, country);
-  useSpeech.setState(speech(language, country));
+  useTranslations.setState(translationsFor(language, country));
 }
 
 /** Downloads the language, then shows it. On staff screens a patients-only language becomes German. */
@@ -92,14 +92,14 @@ export async function showLanguage(wanted: Language, forStaff = withStaffWords):
   loaded.set(`${language}/patient`, patient.words);
   if (staff) loaded.set(`${language}/staff`, staff.words);
   withStaffWords = forStaff;
-  speak(language, useSpeech.getState().country);
+  applyLanguage(language, useTranslations.getState().country);
 }
 
 /** Every sentence may use `{{card}}` and `{{referral}}`, which follow the practice's country. */
 export function showCountry(country: Country): void {
-  if (country !== useSpeech.getState().country) speak(useSpeech.getState().language, country);
+  if (country !== useTranslations.getState().country) applyLanguage(useTranslations.getState().language, country);
 }
 
-export const useWords = (): Translate<PatientKey> => useSpeech(state => state.patient);
-export const useStaffWords = (): Translate<StaffKey> => useSpeech(state => state.staff);
-export const useLanguage = (): Language => useSpeech(state => state.language);
+export const useWords = (): Translate<PatientKey> => useTranslations(state => state.patient);
+export const useStaffWords = (): Translate<StaffKey> => useTranslations(state => state.staff);
+export const useLanguage = (): Language => useTranslations(state => state.language);

@@ -1,12 +1,12 @@
 import {describe, expect, test} from 'vitest';
-import {commonProblems} from '../contract/problems';
-import {LANGUAGES, STAFF_LANGUAGES} from '../domain/languages';
+import {commonProblems} from '#common/contract/problems';
+import {LANGUAGES, STAFF_LANGUAGES} from '#common/domain/languages';
 import {LATE_WORDS} from './lateWords';
 
-const bundles = import.meta.glob('./*/*/index.ts', {eager: true, import: 'words'});
+const bundles = import.meta.glob('./*/{index,staff}.ts', {eager: true, import: 'words'});
 const contract = import.meta.glob(['../contract/*.ts', '!**/*.test.ts'], {eager: true});
 const source = Object.values(
-  import.meta.glob(['/App.tsx', '/{src,server,web}/**/*.{ts,tsx}', '!**/*.test.*', '!**/i18n/{patient,staff}/**'], {
+  import.meta.glob(['/App.tsx', '/{src,server,web}/**/*.{ts,tsx}', '!**/*.test.*', '!**/i18n/*/*'], {
     eager: true,
     query: '?raw',
     import: 'default',
@@ -19,7 +19,10 @@ const flat = (words: object, above = ''): [key: string, text: string][] =>
   );
 const wordsOf = (audience: string, language = 'en') =>
   new Map(
-    flat({...bundles[`./${audience}/${language}/index.ts`], ...(audience === 'patient' && LATE_WORDS[language])}),
+    flat({
+      ...bundles[`./${language}/${audience === 'staff' ? 'staff' : 'index'}.ts`],
+      ...(audience === 'patient' && LATE_WORDS[language]),
+    }),
   );
 
 const FORM = /_(one|few|many|other)$/;

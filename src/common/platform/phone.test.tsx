@@ -4,12 +4,12 @@ import {deactivateKeepAwake} from '@sayem314/react-native-keep-awake';
 import {setGenericPassword} from 'react-native-keychain';
 import Share from 'react-native-share';
 import * as z from 'zod/mini';
-import {keepAwake} from './wakeLock';
+import {keepAwake} from './attention/wakeLock';
+import {watchNetwork} from './device/network';
+import {serverUrl} from './device/settings';
 import {saveFile} from './files';
-import {newId} from './ids';
-import {watchNetwork} from './network';
-import {serverUrl} from './settings';
 import {storage} from './storage';
+import {newId} from './storage/ids';
 
 test('values are encrypted under one key that never leaves the device', async () => {
   await Promise.all([storage.setItem('name', 'Олена Коваленко'), storage.setItem('code', 'K7M2PX')]);

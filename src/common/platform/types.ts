@@ -1,4 +1,4 @@
-import type {PushData} from '../contract/push';
+import type {PushData} from '#common/contract/push';
 
 /** What the phone's and the browser's modules have in common. */
 

@@ -1,7 +1,7 @@
 import {oklch, wcagContrast} from 'culori';
 import fc from 'fast-check';
 import {describe, expect, test} from 'vitest';
-import {DEFAULT_BRAND_COLOR} from '../domain/brandColor';
+import {DEFAULT_BRAND_COLOR} from '#common/domain/practice/brandColor';
 import {colorsFor} from './colors';
 
 const anyColor = fc.nat(0xffffff).map(value => `#${value.toString(16).padStart(6, '0')}`);

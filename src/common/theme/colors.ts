@@ -1,6 +1,6 @@
-import {DEFAULT_BRAND_COLOR} from '../domain/brandColor';
-import {brandShade} from '../domain/brandShade';
-import {readColor} from '../domain/typed';
+import {readColor} from '#common/domain/input/typed';
+import {DEFAULT_BRAND_COLOR} from '#common/domain/practice/brandColor';
+import {brandShade} from '#common/domain/practice/brandShade';
 
 export type Scheme = 'light' | 'dark';
 export type Tone = 'neutral' | 'info' | 'success' | 'warning' | 'error';

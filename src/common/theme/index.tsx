@@ -1,6 +1,6 @@
 import {createContext, use, useMemo, type ReactElement, type ReactNode} from 'react';
 import {StyleSheet, useColorScheme, useWindowDimensions} from 'react-native';
-import {DEFAULT_BRAND_COLOR} from '../domain/brandColor';
+import {DEFAULT_BRAND_COLOR} from '#common/domain/practice/brandColor';
 import {colorsFor, type Colors, type Scheme} from './colors';
 import {radius, SCALES, space, type Density, type Scale} from './tokens';
 

@@ -3,7 +3,7 @@ import {View} from 'react-native';
 import {GestureDetector, usePanGesture} from 'react-native-gesture-handler';
 import Animated, {useAnimatedStyle, useSharedValue, type SharedValue} from 'react-native-reanimated';
 import {scheduleOnRN} from 'react-native-worklets';
-import {makeStyles} from '../../common/theme';
+import {makeStyles} from '#common/theme';
 import {edgesOf, landingIn, nearestGap, targetAt, useDropTarget, useHovering, type Landing} from './dropTargets';
 import {GRIP_WIDTH} from './TicketRow';
 

@@ -1,11 +1,11 @@
 import type {ReactElement} from 'react';
 import {View} from 'react-native';
-import type {BoardTicket} from '../../common/contract/tickets';
-import {useTimes} from '../../common/data/useTimes';
-import {useLanguage, useStaffWords} from '../../common/i18n';
-import {font, makeStyles} from '../../common/theme';
-import {Icon} from '../Icon';
-import {Text} from '../Text';
+import type {BoardTicket} from '#common/contract/tickets';
+import {useTimes} from '#common/data/useTimes';
+import {useLanguage, useStaffWords} from '#common/i18n';
+import {font, makeStyles} from '#common/theme';
+import {Icon} from '#components/ui/Icon';
+import {Text} from '#components/ui/Text';
 import {tagsOf, type Wording} from './ticketTags';
 
 export function useWording(): Wording {

@@ -1,11 +1,11 @@
 import {memo, type ReactElement} from 'react';
 import {View} from 'react-native';
-import type {BoardTicket} from '../../common/contract/tickets';
-import {font, makeStyles} from '../../common/theme';
-import {Icon} from '../Icon';
-import {Text} from '../Text';
-import {Touchable} from '../Touchable';
-import {webProps} from '../webProps';
+import type {BoardTicket} from '#common/contract/tickets';
+import {font, makeStyles} from '#common/theme';
+import {Icon} from '#components/ui/Icon';
+import {Text} from '#components/ui/Text';
+import {Touchable} from '#components/ui/Touchable';
+import {webProps} from '#components/ui/webProps';
 import {Tags, useWording} from './Tags';
 import {REACH_ICONS} from './ticketTags';
 

@@ -1,9 +1,9 @@
-import type {BoardTicket} from '../../common/contract/tickets';
-import type {Language} from '../../common/domain/languages';
-import {UNANSWERED_CALL_MINUTES} from '../../common/domain/queue/states';
-import type {StaffKey, Translate} from '../../common/i18n';
-import type {Tone} from '../../common/theme';
-import type {IconName} from '../Icon';
+import type {BoardTicket} from '#common/contract/tickets';
+import type {Language} from '#common/domain/languages';
+import {UNANSWERED_CALL_MINUTES} from '#common/domain/queue/states';
+import type {StaffKey, Translate} from '#common/i18n';
+import type {Tone} from '#common/theme';
+import type {IconName} from '#components/ui/Icon';
 
 export interface Tag {
   label: string;

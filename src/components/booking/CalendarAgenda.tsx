@@ -1,7 +1,7 @@
 import type {ReactElement} from 'react';
-import {isOver} from '../../common/domain/booking';
-import {Card} from '../Card';
-import {Row} from '../Row';
+import {isOver} from '#common/domain/booking/booking';
+import {Card} from '#components/ui/Card';
+import {Row} from '#components/ui/Row';
 import type {CalendarProps} from './calendarColumns';
 import {ColumnTitle} from './ColumnTitle';
 import {SlotTile} from './SlotTile';

@@ -1,10 +1,10 @@
 import type {ReactElement} from 'react';
 import {ScrollView, View} from 'react-native';
-import {useTimes} from '../../common/data/useTimes';
-import {isOver} from '../../common/domain/booking';
-import {makeStyles} from '../../common/theme';
-import {Text} from '../Text';
-import {useTopFirst} from '../useTopFirst';
+import {useTimes} from '#common/data/useTimes';
+import {isOver} from '#common/domain/booking/booking';
+import {makeStyles} from '#common/theme';
+import {Text} from '#components/ui/Text';
+import {useTopFirst} from '#components/ui/useTopFirst';
 import type {CalendarColumn, CalendarProps} from './calendarColumns';
 import {ColumnTitle} from './ColumnTitle';
 import {SlotTile} from './SlotTile';

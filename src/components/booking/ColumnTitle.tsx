@@ -1,8 +1,8 @@
 import type {ReactElement} from 'react';
-import {useStaffWords} from '../../common/i18n';
-import {Stack} from '../Stack';
-import {Status} from '../Status';
-import {Text} from '../Text';
+import {useStaffWords} from '#common/i18n';
+import {Stack} from '#components/ui/Stack';
+import {Status} from '#components/ui/Status';
+import {Text} from '#components/ui/Text';
 import type {CalendarColumn} from './calendarColumns';
 
 export function ColumnTitle({column: {title, closed, today, slots}}: {column: CalendarColumn}): ReactElement {

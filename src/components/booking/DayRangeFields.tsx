@@ -1,14 +1,14 @@
 import type {ReactElement} from 'react';
 import type {ViewStyle} from 'react-native';
-import {useTimes, useToday} from '../../common/data/useTimes';
-import {withYears} from '../../common/domain/plannedDays';
-import {readDate} from '../../common/domain/typed';
-import {useStaffWords} from '../../common/i18n';
-import {textWidth} from '../../common/theme';
-import {TextField, type TextFieldProps} from '../fields/TextField';
-import {Row} from '../Row';
-import {Stack} from '../Stack';
-import {Text} from '../Text';
+import {useTimes, useToday} from '#common/data/useTimes';
+import {withYears} from '#common/domain/booking/plannedDays';
+import {readDate} from '#common/domain/input/typed';
+import {useStaffWords} from '#common/i18n';
+import {textWidth} from '#common/theme';
+import {TextField, type TextFieldProps} from '#components/fields/TextField';
+import {Row} from '#components/ui/Row';
+import {Stack} from '#components/ui/Stack';
+import {Text} from '#components/ui/Text';
 
 type DayField = Omit<TextFieldProps, 'label'>;
 

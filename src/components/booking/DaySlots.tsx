@@ -1,13 +1,13 @@
 import {useState, type ReactElement} from 'react';
-import type {FreeSlot} from '../../common/contract/slots';
-import {useTimes} from '../../common/data/useTimes';
-import {addDays, type Day} from '../../common/domain/time';
-import {useWords} from '../../common/i18n';
-import {space} from '../../common/theme';
-import {Button} from '../Button';
-import {Card} from '../Card';
-import {Row} from '../Row';
-import {Text} from '../Text';
+import type {FreeSlot} from '#common/contract/slots';
+import {useTimes} from '#common/data/useTimes';
+import {addDays, type Day} from '#common/domain/time';
+import {useWords} from '#common/i18n';
+import {space} from '#common/theme';
+import {Button} from '#components/ui/Button';
+import {Card} from '#components/ui/Card';
+import {Row} from '#components/ui/Row';
+import {Text} from '#components/ui/Text';
 import {TimeChips} from './TimeChips';
 
 interface Props {

@@ -1,15 +1,15 @@
 import {useState, type ReactElement} from 'react';
 import {View} from 'react-native';
-import {useTimes} from '../../common/data/useTimes';
-import {addMonths, daysBetween, mondayOf} from '../../common/domain/calendar';
-import {addDays, type Day} from '../../common/domain/time';
-import {useStaffWords} from '../../common/i18n';
-import {makeStyles} from '../../common/theme';
-import {Chip} from '../Chip';
-import {IconButton} from '../IconButton';
-import {Row} from '../Row';
-import {Stack} from '../Stack';
-import {Text} from '../Text';
+import {useTimes} from '#common/data/useTimes';
+import {addMonths, daysBetween, mondayOf} from '#common/domain/booking/calendar';
+import {addDays, type Day} from '#common/domain/time';
+import {useStaffWords} from '#common/i18n';
+import {makeStyles} from '#common/theme';
+import {Chip} from '#components/ui/Chip';
+import {IconButton} from '#components/ui/IconButton';
+import {Row} from '#components/ui/Row';
+import {Stack} from '#components/ui/Stack';
+import {Text} from '#components/ui/Text';
 
 interface Props {
   value: Day;

@@ -1,7 +1,7 @@
 import type {ReactElement} from 'react';
-import type {FreeSlot} from '../../common/contract/slots';
-import {useTimes} from '../../common/data/useTimes';
-import {nearestTo} from '../../common/domain/booking';
+import type {FreeSlot} from '#common/contract/slots';
+import {useTimes} from '#common/data/useTimes';
+import {nearestTo} from '#common/domain/booking/booking';
 import {TimeChips} from './TimeChips';
 
 interface Props {

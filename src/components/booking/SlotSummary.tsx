@@ -1,10 +1,10 @@
 import type {ReactElement, ReactNode} from 'react';
 import {View} from 'react-native';
-import {useTimes} from '../../common/data/useTimes';
-import {useWords} from '../../common/i18n';
-import {makeStyles} from '../../common/theme';
-import {Row} from '../Row';
-import {Text} from '../Text';
+import {useTimes} from '#common/data/useTimes';
+import {useWords} from '#common/i18n';
+import {makeStyles} from '#common/theme';
+import {Row} from '#components/ui/Row';
+import {Text} from '#components/ui/Text';
 
 interface Props {
   slot: {start: string; minutes: number};

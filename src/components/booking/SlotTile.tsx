@@ -1,12 +1,12 @@
 import type {ReactElement} from 'react';
-import type {CalendarSlot} from '../../common/contract/slots';
-import {useTimes} from '../../common/data/useTimes';
-import {useStaffWords} from '../../common/i18n';
-import {makeStyles, useTheme, type Tone} from '../../common/theme';
-import {Icon, type IconName} from '../Icon';
-import {Text} from '../Text';
-import {Touchable, type TouchableProps} from '../Touchable';
-import {steadyRow} from '../steadyRow';
+import type {CalendarSlot} from '#common/contract/slots';
+import {useTimes} from '#common/data/useTimes';
+import {useStaffWords} from '#common/i18n';
+import {makeStyles, useTheme, type Tone} from '#common/theme';
+import {Icon, type IconName} from '#components/ui/Icon';
+import {steadyRow} from '#components/ui/steadyRow';
+import {Text} from '#components/ui/Text';
+import {Touchable, type TouchableProps} from '#components/ui/Touchable';
 
 interface Props extends Omit<TouchableProps, 'children'> {
   slot: CalendarSlot;

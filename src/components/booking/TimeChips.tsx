@@ -1,11 +1,11 @@
 import type {ReactElement} from 'react';
-import type {FreeSlot} from '../../common/contract/slots';
-import {useTimes} from '../../common/data/useTimes';
-import {makeStyles} from '../../common/theme';
-import {Chip} from '../Chip';
-import {Row} from '../Row';
-import {Stack} from '../Stack';
-import {Text} from '../Text';
+import type {FreeSlot} from '#common/contract/slots';
+import {useTimes} from '#common/data/useTimes';
+import {makeStyles} from '#common/theme';
+import {Chip} from '#components/ui/Chip';
+import {Row} from '#components/ui/Row';
+import {Stack} from '#components/ui/Stack';
+import {Text} from '#components/ui/Text';
 
 interface Props {
   caption?: string;

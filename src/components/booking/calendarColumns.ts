@@ -1,5 +1,5 @@
-import type {CalendarSlot} from '../../common/contract/slots';
-import type {Instant} from '../../common/domain/time';
+import type {CalendarSlot} from '#common/contract/slots';
+import type {Instant} from '#common/domain/time';
 
 /** A queue's day: one for each queue in the day view, one for each day in the week view. */
 export interface CalendarColumn {

@@ -1,6 +1,6 @@
 import {useState} from 'react';
 import type {View} from 'react-native';
-import type {KeyEvent} from '../webProps';
+import type {KeyEvent} from '#components/ui/webProps';
 
 interface Item {
   id: string;

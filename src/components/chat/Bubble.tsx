@@ -1,9 +1,9 @@
 import type {ReactElement, ReactNode} from 'react';
 import {Platform, View} from 'react-native';
-import {makeStyles} from '../../common/theme';
-import {Icon, type IconName} from '../Icon';
-import {Row} from '../Row';
-import {Text} from '../Text';
+import {makeStyles} from '#common/theme';
+import {Icon, type IconName} from '#components/ui/Icon';
+import {Row} from '#components/ui/Row';
+import {Text} from '#components/ui/Text';
 
 interface Props {
   /** Who wrote it, for a screen reader: the eye sees it by the side. */

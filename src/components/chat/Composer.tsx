@@ -1,14 +1,14 @@
 import type {ReactElement, ReactNode} from 'react';
 import {Platform, type TextInputKeyPressEvent, type TextStyle} from 'react-native';
-import {useWords} from '../../common/i18n';
-import {makeStyles, useLayout, useTheme} from '../../common/theme';
-import {BottomBar} from '../BottomBar';
-import {TextField, type TextFieldProps} from '../fields/TextField';
-import {Icon} from '../Icon';
-import {Row} from '../Row';
-import {Stack} from '../Stack';
-import {Touchable} from '../Touchable';
-import {webProps} from '../webProps';
+import {useWords} from '#common/i18n';
+import {makeStyles, useLayout, useTheme} from '#common/theme';
+import {TextField, type TextFieldProps} from '#components/fields/TextField';
+import {BottomBar} from '#components/screen/BottomBar';
+import {Icon} from '#components/ui/Icon';
+import {Row} from '#components/ui/Row';
+import {Stack} from '#components/ui/Stack';
+import {Touchable} from '#components/ui/Touchable';
+import {webProps} from '#components/ui/webProps';
 
 interface Props extends Pick<TextFieldProps, 'label' | 'value' | 'onChangeText' | 'error' | 'ref' | 'autoFocus'> {
   onSend: () => void;

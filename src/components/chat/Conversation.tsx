@@ -1,11 +1,11 @@
 import {Fragment, memo, useEffect, useRef, useState, type ReactElement, type ReactNode} from 'react';
 import {ScrollView, View, type NativeScrollEvent} from 'react-native';
-import type {Message} from '../../common/contract/chat';
-import {useTimes} from '../../common/data/useTimes';
-import {useWords} from '../../common/i18n';
-import {makeStyles} from '../../common/theme';
-import {Button} from '../Button';
-import {Text} from '../Text';
+import type {Message} from '#common/contract/chat';
+import {useTimes} from '#common/data/useTimes';
+import {useWords} from '#common/i18n';
+import {makeStyles} from '#common/theme';
+import {Button} from '#components/ui/Button';
+import {Text} from '#components/ui/Text';
 import {Bubble} from './Bubble';
 import {messageText} from './messageText';
 

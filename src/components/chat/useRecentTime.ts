@@ -1,4 +1,4 @@
-import {useTimes, useToday} from '../../common/data/useTimes';
+import {useTimes, useToday} from '#common/data/useTimes';
 
 /** `09:05` for today, otherwise `Mon 17:40`: enough for what is kept for a day. */
 export function useRecentTime(instant: string | undefined): string | undefined {

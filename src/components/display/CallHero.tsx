@@ -1,12 +1,12 @@
 import type {ReactElement} from 'react';
-import type {DisplayCall} from '../../common/contract/displays';
-import {useStaffWords} from '../../common/i18n';
-import {font, makeStyles} from '../../common/theme';
-import {Card} from '../Card';
-import {fittingType} from '../fittingType';
-import {Icon} from '../Icon';
-import {Row} from '../Row';
-import {Text} from '../Text';
+import type {DisplayCall} from '#common/contract/displays';
+import {useStaffWords} from '#common/i18n';
+import {font, makeStyles} from '#common/theme';
+import {Card} from '#components/ui/Card';
+import {fittingType} from '#components/ui/fittingType';
+import {Icon} from '#components/ui/Icon';
+import {Row} from '#components/ui/Row';
+import {Text} from '#components/ui/Text';
 
 const LONG_ROOM_NAME = 22;
 /** Beside the arrow, on an upright TV too. */

@@ -1,11 +1,11 @@
 import type {ReactElement} from 'react';
-import type {DisplayCall} from '../../common/contract/displays';
-import {useStaffWords} from '../../common/i18n';
-import {makeStyles} from '../../common/theme';
-import {Card} from '../Card';
-import {fittingType} from '../fittingType';
-import {Row} from '../Row';
-import {Text} from '../Text';
+import type {DisplayCall} from '#common/contract/displays';
+import {useStaffWords} from '#common/i18n';
+import {makeStyles} from '#common/theme';
+import {Card} from '#components/ui/Card';
+import {fittingType} from '#components/ui/fittingType';
+import {Row} from '#components/ui/Row';
+import {Text} from '#components/ui/Text';
 
 /** `width` is what a tile leaves for its room's name, on an upright TV too. */
 const LARGE = {count: 3, gap: 'xl', number: 'hero', width: 290, room: {least: 24, most: 40}} as const;

@@ -1,12 +1,12 @@
 import type {ReactElement} from 'react';
 import {View} from 'react-native';
-import type {DisplayQueue} from '../../common/contract/displays';
-import {useTimes} from '../../common/data/useTimes';
-import {useStaffWords} from '../../common/i18n';
-import {makeStyles} from '../../common/theme';
-import {Card} from '../Card';
-import {Row} from '../Row';
-import {Text} from '../Text';
+import type {DisplayQueue} from '#common/contract/displays';
+import {useTimes} from '#common/data/useTimes';
+import {useStaffWords} from '#common/i18n';
+import {makeStyles} from '#common/theme';
+import {Card} from '#components/ui/Card';
+import {Row} from '#components/ui/Row';
+import {Text} from '#components/ui/Text';
 
 /** Nobody scrolls a TV, so the more queues there are, the less each one shows. */
 function roomFor(queues: number): {numbers: number; variant: 'title' | 'heading' | 'label'; oneLine: boolean} {

@@ -1,6 +1,6 @@
 import type {ReactElement, ReactNode} from 'react';
 import {useWindowDimensions, View} from 'react-native';
-import {makeStyles} from '../../common/theme';
+import {makeStyles} from '#common/theme';
 
 const LONG_SIDE = 1920;
 const SHORT_SIDE = 1080;

@@ -1,10 +1,10 @@
 import type {ReactElement} from 'react';
-import type {Receipt} from '../../common/data/patient/kept';
-import {useTimes} from '../../common/data/useTimes';
-import {useWords} from '../../common/i18n';
-import {Button} from '../Button';
-import {Notice} from '../Notice';
-import {NoticeButtons} from '../NoticeButtons';
+import type {Receipt} from '#common/data/patient/localRecords';
+import {useTimes} from '#common/data/useTimes';
+import {useWords} from '#common/i18n';
+import {Button} from '#components/ui/Button';
+import {Notice} from '#components/ui/Notice';
+import {NoticeButtons} from '#components/ui/NoticeButtons';
 
 interface Props {
   receipt: Receipt;

@@ -1,9 +1,9 @@
 import type {ReactElement} from 'react';
-import {useWords} from '../../common/i18n';
-import {Icon} from '../Icon';
-import {Notice} from '../Notice';
-import {Row} from '../Row';
-import {Text} from '../Text';
+import {useWords} from '#common/i18n';
+import {Icon} from '#components/ui/Icon';
+import {Notice} from '#components/ui/Notice';
+import {Row} from '#components/ui/Row';
+import {Text} from '#components/ui/Text';
 
 /** Stands beside every Send button. `warning` comes from `useRetention`. */
 export function RetentionNotice({warning}: {warning?: string}): ReactElement {

@@ -1,9 +1,9 @@
 import type {ReactElement} from 'react';
-import {useNow} from '../../common/data/useTimes';
-import {expiresSoon} from '../../common/domain/expiry';
-import {HOUR, MINUTE} from '../../common/domain/time';
-import {useStaffWords} from '../../common/i18n';
-import {Status} from '../Status';
+import {useNow} from '#common/data/useTimes';
+import {expiresSoon} from '#common/domain/requests/expiry';
+import {HOUR, MINUTE} from '#common/domain/time';
+import {useStaffWords} from '#common/i18n';
+import {Status} from '#components/ui/Status';
 
 interface Props {
   expiresAt: string;

@@ -1,6 +1,6 @@
 import type {ReactElement} from 'react';
-import {Stack} from '../Stack';
-import {Text} from '../Text';
+import {Stack} from '#components/ui/Stack';
+import {Text} from '#components/ui/Text';
 
 /** The words beside a radio button, tick box or switch. */
 export function Caption({label, hint, bold}: {label: string; hint?: string; bold?: boolean}): ReactElement {

@@ -1,9 +1,9 @@
 import {useImperativeHandle, useRef, type ReactElement, type Ref} from 'react';
 import type {View} from 'react-native';
-import type {Focusable} from '../../common/data/useFields';
-import {Chip} from '../Chip';
+import type {Focusable} from '#common/data/useFields';
+import {Chip} from '#components/ui/Chip';
+import {Row} from '#components/ui/Row';
 import {Field, type FieldProps, type Option} from './Field';
-import {Row} from '../Row';
 
 interface Props<Value> extends FieldProps {
   options: readonly (Option<Value> & {spokenLabel?: string})[];

@@ -1,7 +1,7 @@
 import type {ReactElement} from 'react';
-import {makeStyles, useTheme} from '../../common/theme';
-import {Stack} from '../Stack';
-import {Touchable} from '../Touchable';
+import {makeStyles, useTheme} from '#common/theme';
+import {Stack} from '#components/ui/Stack';
+import {Touchable} from '#components/ui/Touchable';
 import {Caption} from './Caption';
 import {Field, type FieldProps} from './Field';
 import {Tick} from './Tick';

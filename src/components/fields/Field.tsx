@@ -1,11 +1,11 @@
 import {useId, type ReactElement, type ReactNode} from 'react';
-import {useWords} from '../../common/i18n';
-import {useTheme} from '../../common/theme';
-import {Icon} from '../Icon';
-import {Row} from '../Row';
-import {Stack} from '../Stack';
-import {Text} from '../Text';
-import {webProps} from '../webProps';
+import {useWords} from '#common/i18n';
+import {useTheme} from '#common/theme';
+import {Icon} from '#components/ui/Icon';
+import {Row} from '#components/ui/Row';
+import {Stack} from '#components/ui/Stack';
+import {Text} from '#components/ui/Text';
+import {webProps} from '#components/ui/webProps';
 
 export interface FieldProps {
   label: string;

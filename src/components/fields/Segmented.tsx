@@ -1,6 +1,6 @@
 import type {ReactElement} from 'react';
-import {Chip} from '../Chip';
-import {Row} from '../Row';
+import {Chip} from '#components/ui/Chip';
+import {Row} from '#components/ui/Row';
 import {Field, type FieldProps} from './Field';
 import {useRadios, type RadioProps} from './useRadios';
 

@@ -1,10 +1,10 @@
 import {useState, type ReactElement, type Ref} from 'react';
 import type {View} from 'react-native';
-import {useWords} from '../../common/i18n';
-import {Icon} from '../Icon';
-import {Sheet} from '../overlays/Sheet';
-import {Text} from '../Text';
-import {Touchable} from '../Touchable';
+import {useWords} from '#common/i18n';
+import {Sheet} from '#components/overlays/Sheet';
+import {Icon} from '#components/ui/Icon';
+import {Text} from '#components/ui/Text';
+import {Touchable} from '#components/ui/Touchable';
 import {useBoxStyles} from './boxStyles';
 import {ChoiceGroup} from './ChoiceGroup';
 import {Field, type FieldProps, type Option} from './Field';

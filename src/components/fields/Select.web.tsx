@@ -1,9 +1,9 @@
 import type {ComponentType, ReactElement, ReactNode} from 'react';
 // @ts-expect-error Only react-native-web has unstable_createElement.
 import {unstable_createElement, View} from 'react-native';
-import {useWords} from '../../common/i18n';
-import {space} from '../../common/theme';
-import {Icon} from '../Icon';
+import {useWords} from '#common/i18n';
+import {space} from '#common/theme';
+import {Icon} from '#components/ui/Icon';
 import {useBoxStyles} from './boxStyles';
 import {Field} from './Field';
 import type {SelectProps} from './Select';

@@ -1,9 +1,9 @@
 import type {ReactElement} from 'react';
-import {useWords} from '../../common/i18n';
-import {makeStyles} from '../../common/theme';
-import {IconButton} from '../IconButton';
-import {Row} from '../Row';
-import {Text} from '../Text';
+import {useWords} from '#common/i18n';
+import {makeStyles} from '#common/theme';
+import {IconButton} from '#components/ui/IconButton';
+import {Row} from '#components/ui/Row';
+import {Text} from '#components/ui/Text';
 import {Field, type FieldProps} from './Field';
 
 interface Props extends FieldProps {

@@ -1,8 +1,8 @@
 import type {ReactElement, ReactNode, Ref} from 'react';
 import type {View} from 'react-native';
-import {makeStyles} from '../../common/theme';
-import {Stack} from '../Stack';
-import {Touchable} from '../Touchable';
+import {makeStyles} from '#common/theme';
+import {Stack} from '#components/ui/Stack';
+import {Touchable} from '#components/ui/Touchable';
 import {FieldError} from './Field';
 
 export interface SwitchProps {

@@ -1,7 +1,7 @@
 import {useImperativeHandle, useRef, type ReactElement, type Ref} from 'react';
 import {TextInput, type TextInputProps} from 'react-native';
-import {textWidth, useTheme} from '../../common/theme';
-import {webProps} from '../webProps';
+import {textWidth, useTheme} from '#common/theme';
+import {webProps} from '#components/ui/webProps';
 import {useBoxStyles} from './boxStyles';
 import {Field, type FieldProps} from './Field';
 

@@ -1,7 +1,7 @@
 import type {ReactElement} from 'react';
 import {View} from 'react-native';
-import {makeStyles, useTheme} from '../../common/theme';
-import {Icon} from '../Icon';
+import {makeStyles, useTheme} from '#common/theme';
+import {Icon} from '#components/ui/Icon';
 
 /** The drawn part of a radio button or a tick box. */
 export function Tick({checked, round}: {checked: boolean; round?: boolean}): ReactElement {

@@ -1,7 +1,7 @@
 import type {ReactElement} from 'react';
 import {View} from 'react-native';
-import {makeStyles, useTheme} from '../../common/theme';
-import {Icon} from '../Icon';
+import {makeStyles, useTheme} from '#common/theme';
+import {Icon} from '#components/ui/Icon';
 import {Caption} from './Caption';
 import {SwitchRow, type SwitchProps} from './SwitchRow';
 

@@ -1,4 +1,4 @@
-import {makeStyles} from '../../common/theme';
+import {makeStyles} from '#common/theme';
 
 /** The box of a text field or a select. */
 export const useBoxStyles = makeStyles(({colors, size, space, radius, type, density}) => ({

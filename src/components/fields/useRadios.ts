@@ -1,6 +1,6 @@
 import type {Ref} from 'react';
-import type {Focusable} from '../../common/data/useFields';
-import {useArrowKeys} from '../useArrowKeys';
+import type {Focusable} from '#common/data/useFields';
+import {useArrowKeys} from '#components/ui/useArrowKeys';
 import type {Option} from './Field';
 
 export interface RadioProps<Value, More = unknown> {

@@ -1,13 +1,13 @@
 import type {ReactElement} from 'react';
-import type {Clash} from '../../common/data/staff/useEditor';
-import type {Side} from '../../common/domain/merge';
-import {useStaffWords} from '../../common/i18n';
-import {makeStyles} from '../../common/theme';
-import {Button} from '../Button';
-import {Notice} from '../Notice';
-import {Row} from '../Row';
-import {Stack} from '../Stack';
-import {Text} from '../Text';
+import type {Clash} from '#common/data/staff/useEditor';
+import type {Side} from '#common/domain/input/merge';
+import {useStaffWords} from '#common/i18n';
+import {makeStyles} from '#common/theme';
+import {Button} from '#components/ui/Button';
+import {Notice} from '#components/ui/Notice';
+import {Row} from '#components/ui/Row';
+import {Stack} from '#components/ui/Stack';
+import {Text} from '#components/ui/Text';
 
 const SIDES: Side[] = ['theirs', 'mine'];
 

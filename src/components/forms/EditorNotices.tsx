@@ -1,10 +1,10 @@
 import {useEffect, useRef, type ReactElement} from 'react';
 import {View} from 'react-native';
-import type {EditorNews} from '../../common/data/staff/useEditor';
-import {useStaffWords} from '../../common/i18n';
-import {space} from '../../common/theme';
-import {Notice} from '../Notice';
-import {webProps} from '../webProps';
+import type {EditorNews} from '#common/data/staff/useEditor';
+import {useStaffWords} from '#common/i18n';
+import {space} from '#common/theme';
+import {Notice} from '#components/ui/Notice';
+import {webProps} from '#components/ui/webProps';
 import {ClashNotice} from './ClashNotice';
 
 /** Above an editor's fields: what became of its record meanwhile, or why saving was refused. */

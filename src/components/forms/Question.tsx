@@ -1,10 +1,10 @@
 import type {ReactElement} from 'react';
-import type {AnswerValue, FormField} from '../../common/contract/forms';
-import type {Focusable} from '../../common/data/useFields';
-import {useWords} from '../../common/i18n';
-import {Segmented} from '../fields/Segmented';
-import {TextField} from '../fields/TextField';
-import {steadyRow} from '../steadyRow';
+import type {AnswerValue, FormField} from '#common/contract/forms';
+import type {Focusable} from '#common/data/useFields';
+import {useWords} from '#common/i18n';
+import {Segmented} from '#components/fields/Segmented';
+import {TextField} from '#components/fields/TextField';
+import {steadyRow} from '#components/ui/steadyRow';
 
 interface Props {
   field: FormField;

@@ -1,6 +1,6 @@
 import type {ReactElement, ReactNode} from 'react';
-import type {Editor, EditorNews} from '../../common/data/staff/useEditor';
-import {EditorNotices} from '../forms/EditorNotices';
+import type {Editor, EditorNews} from '#common/data/staff/useEditor';
+import {EditorNotices} from '#components/forms/EditorNotices';
 import {FormDialog} from './FormDialog';
 
 interface Props {

@@ -1,7 +1,7 @@
 import type {ReactElement, ReactNode} from 'react';
-import {unlessTyped} from '../../common/discard';
-import {useWords} from '../../common/i18n';
-import {Button, type ButtonProps} from '../Button';
+import {unlessTyped} from '#common/discard';
+import {useWords} from '#common/i18n';
+import {Button, type ButtonProps} from '#components/ui/Button';
 import {Dialog} from './Dialog';
 
 interface Props {

@@ -1,7 +1,7 @@
 import type {ReactElement, ReactNode} from 'react';
 import {Modal, Pressable, StyleSheet} from 'react-native';
-import {guardPress} from '../../common/platform/presses';
-import {useTheme} from '../../common/theme';
+import {guardPress} from '#common/platform/input/presses';
+import {useTheme} from '#common/theme';
 
 export interface LayerProps {
   label: string;

@@ -8,7 +8,7 @@ import {
   type SyntheticEvent,
 } from 'react';
 import {createPortal} from 'react-dom';
-import {useTheme} from '../../common/theme';
+import {useTheme} from '#common/theme';
 import type {LayerProps} from './Layer';
 
 /** Opens it anew as modal. That moves the focus to whatever has `autofocus`, so the focused element gets it. */

@@ -1,14 +1,14 @@
 import {useRef, useState, type ReactElement} from 'react';
 import {ScrollView, useWindowDimensions, View, type LayoutRectangle, type ViewStyle} from 'react-native';
-import {makeStyles, space, useLayout} from '../../common/theme';
-import {Button, type ButtonProps} from '../Button';
-import {Divider} from '../Divider';
-import {Icon, type IconName} from '../Icon';
-import {IconButton} from '../IconButton';
-import {Text} from '../Text';
-import {Touchable} from '../Touchable';
-import {useArrowKeys} from '../useArrowKeys';
-import {webProps} from '../webProps';
+import {makeStyles, space, useLayout} from '#common/theme';
+import {Button, type ButtonProps} from '#components/ui/Button';
+import {Divider} from '#components/ui/Divider';
+import {Icon, type IconName} from '#components/ui/Icon';
+import {IconButton} from '#components/ui/IconButton';
+import {Text} from '#components/ui/Text';
+import {Touchable} from '#components/ui/Touchable';
+import {useArrowKeys} from '#components/ui/useArrowKeys';
+import {webProps} from '#components/ui/webProps';
 import {Layer} from './Layer';
 import {Sheet} from './Sheet';
 

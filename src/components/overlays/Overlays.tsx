@@ -1,9 +1,9 @@
 import {useEffect, useId, type ReactElement} from 'react';
 import {create} from 'zustand';
-import {useWords} from '../../common/i18n';
-import {useOverlays} from '../../common/overlays';
-import {Button} from '../Button';
-import {Text} from '../Text';
+import {useWords} from '#common/i18n';
+import {useOverlays} from '#common/overlays';
+import {Button} from '#components/ui/Button';
+import {Text} from '#components/ui/Text';
 import {Sheet} from './Sheet';
 import {Toast} from './Toast';
 

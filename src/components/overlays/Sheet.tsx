@@ -1,14 +1,14 @@
 import {use, useEffect, useRef, type ReactElement, type ReactNode} from 'react';
 import {ScrollView, View, type Text as NativeText} from 'react-native';
 import {SafeAreaInsetsContext} from 'react-native-safe-area-context';
-import {useWords} from '../../common/i18n';
-import {startReadingAt} from '../../common/platform/focus';
-import {KeyboardAvoidingView} from '../../common/platform/keyboard';
-import {makeStyles, space, useLayout} from '../../common/theme';
-import {IconButton} from '../IconButton';
+import {useWords} from '#common/i18n';
+import {startReadingAt} from '#common/platform/input/focus';
+import {KeyboardAvoidingView} from '#common/platform/input/keyboard';
+import {makeStyles, space, useLayout} from '#common/theme';
+import {IconButton} from '#components/ui/IconButton';
+import {Row} from '#components/ui/Row';
+import {Text} from '#components/ui/Text';
 import {Layer} from './Layer';
-import {Row} from '../Row';
-import {Text} from '../Text';
 
 export interface SheetProps {
   title: string;

@@ -1,14 +1,14 @@
 import {use, useEffect, useLayoutEffect, useState, type ReactElement} from 'react';
 import {AccessibilityInfo, Platform, useWindowDimensions, View} from 'react-native';
 import {SafeAreaInsetsContext} from 'react-native-safe-area-context';
-import {useWords} from '../../common/i18n';
-import {dismissToast, useOverlays} from '../../common/overlays';
-import {makeStyles, space, useTheme} from '../../common/theme';
-import {useBottomBars} from '../BottomBar';
-import {IconButton} from '../IconButton';
-import {Row} from '../Row';
-import {Text} from '../Text';
-import {Touchable} from '../Touchable';
+import {useWords} from '#common/i18n';
+import {dismissToast, useOverlays} from '#common/overlays';
+import {makeStyles, space, useTheme} from '#common/theme';
+import {useBottomBars} from '#components/screen/BottomBar';
+import {IconButton} from '#components/ui/IconButton';
+import {Row} from '#components/ui/Row';
+import {Text} from '#components/ui/Text';
+import {Touchable} from '#components/ui/Touchable';
 
 const SHOWN_FOR = 6000;
 const SHOWN_WITH_ACTION_FOR = 12_000;

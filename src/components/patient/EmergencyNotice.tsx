@@ -1,11 +1,11 @@
 import type {ReactElement} from 'react';
-import {COUNTRY_FACTS, type Country} from '../../common/domain/countries';
-import {useWords} from '../../common/i18n';
-import {makeStyles} from '../../common/theme';
-import {Icon} from '../Icon';
-import {Row} from '../Row';
-import {Stack} from '../Stack';
-import {Text} from '../Text';
+import {COUNTRY_FACTS, type Country} from '#common/domain/practice/countries';
+import {useWords} from '#common/i18n';
+import {makeStyles} from '#common/theme';
+import {Icon} from '#components/ui/Icon';
+import {Row} from '#components/ui/Row';
+import {Stack} from '#components/ui/Stack';
+import {Text} from '#components/ui/Text';
 import {PhoneLink} from './PhoneLink';
 
 const KINDS = ['emergency', 'onCall', 'advice', 'practice'] as const;

@@ -1,14 +1,14 @@
 import type {ReactElement} from 'react';
-import {useWords} from '../../common/i18n';
-import {space, type Tone} from '../../common/theme';
-import {Button} from '../Button';
-import {Card} from '../Card';
-import type {IconName} from '../Icon';
-import {IconButton} from '../IconButton';
-import {IconTile} from '../IconTile';
-import {Row} from '../Row';
-import {Stack} from '../Stack';
-import {Text} from '../Text';
+import {useWords} from '#common/i18n';
+import {space, type Tone} from '#common/theme';
+import {Button} from '#components/ui/Button';
+import {Card} from '#components/ui/Card';
+import type {IconName} from '#components/ui/Icon';
+import {IconButton} from '#components/ui/IconButton';
+import {IconTile} from '#components/ui/IconTile';
+import {Row} from '#components/ui/Row';
+import {Stack} from '#components/ui/Stack';
+import {Text} from '#components/ui/Text';
 
 export interface MessageCardProps {
   icon: IconName;

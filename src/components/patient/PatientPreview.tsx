@@ -1,8 +1,8 @@
 import type {ReactElement, ReactNode} from 'react';
-import {makeStyles, ThemeProvider, type Scheme} from '../../common/theme';
-import {Row} from '../Row';
-import {Section} from '../Section';
-import {Stack} from '../Stack';
+import {makeStyles, ThemeProvider, type Scheme} from '#common/theme';
+import {Row} from '#components/ui/Row';
+import {Section} from '#components/ui/Section';
+import {Stack} from '#components/ui/Stack';
 
 interface Props {
   title: string;

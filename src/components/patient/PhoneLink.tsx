@@ -1,5 +1,5 @@
 import type {ReactElement} from 'react';
-import {LinkText} from '../LinkText';
+import {LinkText} from '#components/ui/LinkText';
 
 /** The (0) in "+49 (0)40" is not dialled. */
 const dialled = (number: string): string => number.replace(/^(\+\d+)\s*\(0\)/, '$1').replace(/[^\d+]/g, '');

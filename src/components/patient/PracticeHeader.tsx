@@ -1,11 +1,11 @@
 import {useEffect, useRef, type ReactElement, type ReactNode} from 'react';
 import {Image, View, type Text as NativeText} from 'react-native';
-import {startReadingAt} from '../../common/platform/focus';
-import {serverUrl} from '../../common/platform/settings';
-import {font, makeStyles} from '../../common/theme';
-import {Row} from '../Row';
-import {Stack} from '../Stack';
-import {Text} from '../Text';
+import {serverUrl} from '#common/platform/device/settings';
+import {startReadingAt} from '#common/platform/input/focus';
+import {font, makeStyles} from '#common/theme';
+import {Row} from '#components/ui/Row';
+import {Stack} from '#components/ui/Stack';
+import {Text} from '#components/ui/Text';
 
 interface Props {
   name: string;

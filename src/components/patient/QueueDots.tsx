@@ -1,10 +1,10 @@
 import type {ReactElement} from 'react';
 import {View} from 'react-native';
-import {useWords} from '../../common/i18n';
-import {makeStyles} from '../../common/theme';
-import {Icon} from '../Icon';
-import {Row} from '../Row';
-import {Text} from '../Text';
+import {useWords} from '#common/i18n';
+import {makeStyles} from '#common/theme';
+import {Icon} from '#components/ui/Icon';
+import {Row} from '#components/ui/Row';
+import {Text} from '#components/ui/Text';
 
 const MOST_DOTS = 6;
 

@@ -1,14 +1,14 @@
 import type {ReactElement, ReactNode} from 'react';
 import {Platform} from 'react-native';
-import type {TicketForecast} from '../../common/contract/tickets';
-import {useTimes} from '../../common/data/useTimes';
-import {headlineFor, type Wait} from '../../common/domain/waitAdvice';
-import {useWords, type PatientKey, type Translate} from '../../common/i18n';
-import {makeStyles} from '../../common/theme';
-import {Card} from '../Card';
-import {Row} from '../Row';
-import {Stack} from '../Stack';
-import {Text} from '../Text';
+import type {TicketForecast} from '#common/contract/tickets';
+import {useTimes} from '#common/data/useTimes';
+import {headlineFor, type Wait} from '#common/domain/queue/waitAdvice';
+import {useWords, type PatientKey, type Translate} from '#common/i18n';
+import {makeStyles} from '#common/theme';
+import {Card} from '#components/ui/Card';
+import {Row} from '#components/ui/Row';
+import {Stack} from '#components/ui/Stack';
+import {Text} from '#components/ui/Text';
 import {LINE_BREAK, OWN_LINE} from './ownLine';
 import {QueueDots} from './QueueDots';
 

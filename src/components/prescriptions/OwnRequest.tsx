@@ -1,11 +1,11 @@
 import type {ReactElement} from 'react';
-import type {Prescription} from '../../common/contract/prescriptions';
-import {useTimes} from '../../common/data/useTimes';
-import {statusOf} from '../../common/domain/prescriptions';
-import {useWords, type PatientKey, type Translate} from '../../common/i18n';
-import {Card} from '../Card';
-import {Stack} from '../Stack';
-import {Text} from '../Text';
+import type {Prescription} from '#common/contract/prescriptions';
+import {useTimes} from '#common/data/useTimes';
+import {statusOf} from '#common/domain/requests/prescriptions';
+import {useWords, type PatientKey, type Translate} from '#common/i18n';
+import {Card} from '#components/ui/Card';
+import {Stack} from '#components/ui/Stack';
+import {Text} from '#components/ui/Text';
 import {declineReason, PrescriptionStatus} from './PrescriptionStatus';
 
 function nextStep(t: Translate<PatientKey>, request: Prescription): string {

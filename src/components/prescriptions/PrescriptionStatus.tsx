@@ -1,8 +1,8 @@
 import type {ReactElement} from 'react';
-import type {Prescription} from '../../common/contract/prescriptions';
-import {statusOf} from '../../common/domain/prescriptions';
-import {useWords, type PatientKey, type Translate} from '../../common/i18n';
-import {Status} from '../Status';
+import type {Prescription} from '#common/contract/prescriptions';
+import {statusOf} from '#common/domain/requests/prescriptions';
+import {useWords, type PatientKey, type Translate} from '#common/i18n';
+import {Status} from '#components/ui/Status';
 
 const LOOKS = {
   open: {tone: 'info', icon: 'clock'},

@@ -1,10 +1,10 @@
 import type {ReactElement} from 'react';
-import type {Queue} from '../../common/contract/queues';
-import {useStaffWords} from '../../common/i18n';
-import {Toggle} from '../fields/Toggle';
-import {IconButton} from '../IconButton';
-import {ListRow} from '../ListRow';
-import {Status} from '../Status';
+import type {Queue} from '#common/contract/queues';
+import {useStaffWords} from '#common/i18n';
+import {Toggle} from '#components/fields/Toggle';
+import {IconButton} from '#components/ui/IconButton';
+import {ListRow} from '#components/ui/ListRow';
+import {Status} from '#components/ui/Status';
 
 interface Props {
   queue: Queue;

@@ -1,21 +1,21 @@
 import {useId, type ReactElement} from 'react';
 import {View} from 'react-native';
-import type {Marked} from '../../common/data/useFields';
-import {useTimes} from '../../common/data/useTimes';
-import {LIMITS} from '../../common/domain/limits';
-import type {OpeningTime} from '../../common/domain/queue/hours';
-import {useStaffWords} from '../../common/i18n';
-import {makeStyles, textWidth, useLayout} from '../../common/theme';
-import {useBoxStyles} from '../fields/boxStyles';
-import {FieldError} from '../fields/Field';
-import {TextField} from '../fields/TextField';
-import {IconButton} from '../IconButton';
-import {List} from '../List';
-import {Menu} from '../overlays/Menu';
-import {Row} from '../Row';
-import {Stack} from '../Stack';
-import {Text} from '../Text';
-import {webProps} from '../webProps';
+import type {Marked} from '#common/data/useFields';
+import {useTimes} from '#common/data/useTimes';
+import {LIMITS} from '#common/domain/limits';
+import type {OpeningTime} from '#common/domain/queue/hours';
+import {useStaffWords} from '#common/i18n';
+import {makeStyles, textWidth, useLayout} from '#common/theme';
+import {useBoxStyles} from '#components/fields/boxStyles';
+import {FieldError} from '#components/fields/Field';
+import {TextField} from '#components/fields/TextField';
+import {Menu} from '#components/overlays/Menu';
+import {IconButton} from '#components/ui/IconButton';
+import {List} from '#components/ui/List';
+import {Row} from '#components/ui/Row';
+import {Stack} from '#components/ui/Stack';
+import {Text} from '#components/ui/Text';
+import {webProps} from '#components/ui/webProps';
 
 interface Props {
   /** As typed, so not yet checked. */

@@ -1,8 +1,8 @@
 import type {ComponentProps, ReactElement} from 'react';
-import {useLayout} from '../../common/theme';
-import {Button} from '../Button';
-import type {IconName} from '../Icon';
-import {IconButton} from '../IconButton';
+import {useLayout} from '#common/theme';
+import {Button} from '#components/ui/Button';
+import type {IconName} from '#components/ui/Icon';
+import {IconButton} from '#components/ui/IconButton';
 
 type Props = Pick<ComponentProps<typeof Button>, 'label' | 'variant' | 'disabledReason'> & {
   icon: IconName;

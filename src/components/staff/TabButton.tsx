@@ -1,9 +1,9 @@
 import type {ReactElement} from 'react';
 import {View} from 'react-native';
-import {font, makeStyles, useTheme} from '../../common/theme';
-import {Icon, type IconName} from '../Icon';
-import {Text} from '../Text';
-import {Touchable} from '../Touchable';
+import {font, makeStyles, useTheme} from '#common/theme';
+import {Icon, type IconName} from '#components/ui/Icon';
+import {Text} from '#components/ui/Text';
+import {Touchable} from '#components/ui/Touchable';
 
 interface Props {
   icon: IconName;

@@ -1,5 +1,5 @@
 import {useState, type ReactElement} from 'react';
-import {Text} from '../Text';
+import {Text} from '#components/ui/Text';
 
 const SMALL_LINE_HEIGHT = 18;
 

@@ -1,15 +1,15 @@
 import type {ReactElement} from 'react';
-import {useOffline} from '../../common/data/useOffline';
-import {useStaffWords} from '../../common/i18n';
-import {usePageTitle} from '../../common/platform/pageTitle';
-import {font} from '../../common/theme';
-import {Card} from '../../components/Card';
-import {Stage} from '../../components/display/Stage';
-import {Loading} from '../../components/Loading';
-import {Notice} from '../../components/Notice';
-import {Row} from '../../components/Row';
-import {Stack} from '../../components/Stack';
-import {Text} from '../../components/Text';
+import {useOffline} from '#common/data/useOffline';
+import {useStaffWords} from '#common/i18n';
+import {usePageTitle} from '#common/platform/page/pageTitle';
+import {font} from '#common/theme';
+import {Stage} from '#components/display/Stage';
+import {Loading} from '#components/screen/Loading';
+import {Card} from '#components/ui/Card';
+import {Notice} from '#components/ui/Notice';
+import {Row} from '#components/ui/Row';
+import {Stack} from '#components/ui/Stack';
+import {Text} from '#components/ui/Text';
 import {TvControls} from './TvControls';
 import {usePairingCode} from './usePairingCode';
 

@@ -1,13 +1,13 @@
 import {useEffect, type ReactElement} from 'react';
-import {chooseLanguage} from '../../common/data/startData';
-import {STAFF_LANGUAGES} from '../../common/domain/languages';
-import {useLanguage, useStaffWords, useWords} from '../../common/i18n';
-import {chime, keepSoundReady} from '../../common/platform/attention';
-import {useNeedsTap} from '../../common/platform/needsTap';
-import {unlockSpeech} from '../../common/platform/speech';
-import {Button} from '../../components/Button';
-import {LANGUAGE_NAMES} from '../../components/LanguageSwitch';
-import {Row} from '../../components/Row';
+import {chooseLanguage} from '#common/data/startData';
+import {STAFF_LANGUAGES} from '#common/domain/languages';
+import {useLanguage, useStaffWords, useWords} from '#common/i18n';
+import {chime, keepSoundReady} from '#common/platform/attention';
+import {useNeedsTap} from '#common/platform/attention/needsTap';
+import {unlockSpeech} from '#common/platform/attention/speech';
+import {LANGUAGE_NAMES} from '#components/screen/LanguageSwitch';
+import {Button} from '#components/ui/Button';
+import {Row} from '#components/ui/Row';
 import {SOUNDS, useSound} from './useSound';
 
 const after = <Value,>(values: readonly Value[], value: Value): Value =>

@@ -1,9 +1,9 @@
 import {useEffect, useEffectEvent, useState} from 'react';
-import type {DisplayCall, DisplayView} from '../../common/contract/displays';
-import {SECOND} from '../../common/domain/time';
-import {useLanguage, useStaffWords} from '../../common/i18n';
-import {announce, chime} from '../../common/platform/attention';
-import {speak} from '../../common/platform/speech';
+import type {DisplayCall, DisplayView} from '#common/contract/displays';
+import {SECOND} from '#common/domain/time';
+import {useLanguage, useStaffWords} from '#common/i18n';
+import {tellScreenReader, chime} from '#common/platform/attention';
+import {speak} from '#common/platform/attention/speech';
 import {useSound} from './useSound';
 
 const CHIME_LASTS = 1.2 * SECOND;
@@ -34,7 +34,7 @@ export function useAnnouncements({
     setMade([...made, key].slice(-CALLS_REMEMBERED));
     const {sound} = useSound.getState();
     const text = t(roomName ? 'display.spoken' : 'display.spokenReception', {number, room: roomName});
-    announce(text, 'assertive');
+    tellScreenReader(text, 'assertive');
     if (sound !== 'off') chime('call');
     const spoken = sound === 'speech' && pause(CHIME_LASTS).then(() => speak(text, language));
     await Promise.all([spoken, pause(SHOWN_AT_LEAST)]);

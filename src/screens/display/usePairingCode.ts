@@ -1,9 +1,9 @@
 import {useEffect, useState} from 'react';
-import {asApiProblem} from '../../common/api/ApiProblem';
-import {call} from '../../common/api/call';
-import {useTokens} from '../../common/api/identity';
-import {displayRoutes} from '../../common/contract/displays';
-import {SECOND} from '../../common/domain/time';
+import {asApiProblem} from '#common/client/ApiProblem';
+import {call} from '#common/client/call';
+import {useTokens} from '#common/client/identity';
+import {displayRoutes} from '#common/contract/displays';
+import {SECOND} from '#common/domain/time';
 
 const ASK_EVERY = 2 * SECOND;
 

@@ -1,6 +1,6 @@
 import {create} from 'zustand';
 import {createJSONStorage, persist} from 'zustand/middleware';
-import {storage} from '../../common/platform/storage';
+import {storage} from '#common/platform/storage';
 
 export const SOUNDS = ['chime', 'speech', 'off'] as const;
 export type Sound = (typeof SOUNDS)[number];

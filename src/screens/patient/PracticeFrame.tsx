@@ -1,16 +1,16 @@
 import {useIsFocused, useNavigation} from '@react-navigation/native';
 import {useEffect, useState, type ReactElement, type ReactNode} from 'react';
-import {useGenerations} from '../../common/api/identity';
-import {practiceRoutes} from '../../common/contract/practices';
-import {useSavePractice} from '../../common/data/patient/savedPractices';
-import {usePractice} from '../../common/data/practice';
-import {useView} from '../../common/data/useView';
-import {showCountry, useWords} from '../../common/i18n';
-import type {RootNavigation} from '../../common/routes';
-import {Loaded} from '../../components/Loaded';
-import {Overlays} from '../../components/overlays/Overlays';
-import {Screen} from '../../components/Screen';
-import {lateScreen} from '../lateScreen';
+import {useGenerations} from '#common/client/identity';
+import {practiceRoutes} from '#common/contract/practices';
+import {useSavePractice} from '#common/data/patient/savedPractices';
+import {usePractice} from '#common/data/practice';
+import {useView} from '#common/data/useView';
+import {showCountry, useWords} from '#common/i18n';
+import type {RootNavigation} from '#common/routes';
+import {Overlays} from '#components/overlays/Overlays';
+import {Loaded} from '#components/screen/Loaded';
+import {Screen} from '#components/screen/Screen';
+import {lateScreen} from '#screens/lateScreen';
 import {InPractice} from './shared/InPractice';
 
 const Missing = lateScreen(() => import('./NoPractice/Missing'));

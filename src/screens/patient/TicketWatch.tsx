@@ -1,13 +1,13 @@
 import {StackActions, type NavigationAction, type Route} from '@react-navigation/native';
 import {useEffect, type ReactNode} from 'react';
-import {useDevice} from '../../common/api/identity';
-import {ticketRoutes} from '../../common/contract/tickets';
-import {useHeldTickets} from '../../common/data/patient/myTicket';
-import {useView} from '../../common/data/useView';
-import {useWords} from '../../common/i18n';
-import {toast} from '../../common/overlays';
-import {keepSoundReady} from '../../common/platform/attention';
-import type {RootRoutes} from '../../common/routes';
+import {useDevice} from '#common/client/identity';
+import {ticketRoutes} from '#common/contract/tickets';
+import {useHeldTickets} from '#common/data/patient/myTicket';
+import {useView} from '#common/data/useView';
+import {useWords} from '#common/i18n';
+import {toast} from '#common/overlays';
+import {keepSoundReady} from '#common/platform/attention';
+import type {RootRoutes} from '#common/routes';
 import {useTicketAlerts} from './useTicketAlerts';
 
 interface Props {

@@ -1,6 +1,6 @@
 import type {ComponentType} from 'react';
-import type {PatientRoutes, PatientScreenProps} from '../../common/routes';
-import {lateScreen, leadingTo} from '../lateScreen';
+import type {PatientRoutes, PatientScreenProps} from '#common/routes';
+import {lateScreen, leadingTo} from '#screens/lateScreen';
 import JoinQueue from './JoinQueue/JoinQueue';
 import PracticeHome from './PracticeHome/PracticeHome';
 import {inFrontOnly} from './shared/inFrontOnly';

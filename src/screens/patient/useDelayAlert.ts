@@ -1,8 +1,8 @@
 import {useEffect, useEffectEvent, useRef} from 'react';
-import type {CurrentTicket} from '../../common/data/patient/myTicket';
-import {useWords} from '../../common/i18n';
-import {toast} from '../../common/overlays';
-import {chime, vibrate} from '../../common/platform/attention';
+import type {CurrentTicket} from '#common/data/patient/myTicket';
+import {useWords} from '#common/i18n';
+import {toast} from '#common/overlays';
+import {chime, vibrate} from '#common/platform/attention';
 
 type Stage = 'atHome' | 'sentOff' | 'onWay' | 'delayed';
 

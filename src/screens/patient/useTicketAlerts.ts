@@ -1,10 +1,10 @@
 import {useEffect, useEffectEvent, useRef} from 'react';
-import {serverNow} from '../../common/api/connection';
-import type {CurrentTicket} from '../../common/data/patient/myTicket';
-import {MINUTE} from '../../common/domain/time';
-import {useWords} from '../../common/i18n';
-import {announce, chime, vibrate} from '../../common/platform/attention';
-import {placeSentence} from '../../components/patient/WaitHero';
+import {serverNow} from '#common/client/connection';
+import type {CurrentTicket} from '#common/data/patient/myTicket';
+import {MINUTE} from '#common/domain/time';
+import {useWords} from '#common/i18n';
+import {tellScreenReader, chime, vibrate} from '#common/platform/attention';
+import {placeSentence} from '#components/patient/WaitHero';
 import {callSentence} from './shared/ticketWords';
 import {useDelayAlert} from './useDelayAlert';
 
@@ -23,7 +23,7 @@ function isNews(kind: string, at: string | null | undefined): boolean {
 function ring(kind: 'call' | 'message', sentence: string): void {
   chime(kind);
   vibrate();
-  announce(sentence, 'assertive');
+  tellScreenReader(sentence, 'assertive');
 }
 
 /** The same alert for a booked patient, who has no ticket yet. */
@@ -58,7 +58,7 @@ export function useTicketAlerts(ticket: CurrentTicket | null | undefined, {onCal
 
   useDelayAlert(ticket);
 
-  const tellPlace = useEffectEvent(() => waiting && announce(placeSentence(t, waiting)));
+  const tellPlace = useEffectEvent(() => waiting && tellScreenReader(placeSentence(t, waiting)));
   const told = useRef(ahead);
   useEffect(() => {
     if (told.current !== undefined && told.current !== ahead) tellPlace();

@@ -1,7 +1,7 @@
 import type {ReactElement} from 'react';
-import type {Account} from '../../common/contract/accounts';
-import {useStaffWords} from '../../common/i18n';
-import {Button} from '../../components/Button';
+import type {Account} from '#common/contract/accounts';
+import {useStaffWords} from '#common/i18n';
+import {Button} from '#components/ui/Button';
 import {DoorScreen} from './shared/DoorScreen';
 import {LostNotice} from './shared/LostNotice';
 import {useNewPractice} from './shared/useNewPractice';

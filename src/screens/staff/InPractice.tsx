@@ -1,13 +1,13 @@
 import {useIsFocused} from '@react-navigation/native';
 import {useEffect, useMemo, type ReactElement} from 'react';
-import type {ApiProblem} from '../../common/api/ApiProblem';
-import {memberRoutes} from '../../common/contract/members';
-import {practiceRoutes} from '../../common/contract/practices';
-import {StaffContext, TimeZoneContext} from '../../common/data/practice';
-import {useView} from '../../common/data/useView';
-import {showCountry} from '../../common/i18n';
-import {ThemeProvider} from '../../common/theme';
-import {Overlays} from '../../components/overlays/Overlays';
+import type {ApiProblem} from '#common/client/ApiProblem';
+import {memberRoutes} from '#common/contract/members';
+import {practiceRoutes} from '#common/contract/practices';
+import {StaffContext, TimeZoneContext} from '#common/data/practice';
+import {useView} from '#common/data/useView';
+import {showCountry} from '#common/i18n';
+import {ThemeProvider} from '#common/theme';
+import {Overlays} from '#components/overlays/Overlays';
 import {NotYet} from './NotYet';
 import {StaffTabs} from './StaffTabs';
 

@@ -1,8 +1,8 @@
 import type {ReactElement} from 'react';
-import type {Account} from '../../common/contract/accounts';
-import {useWords} from '../../common/i18n';
-import {Failed} from '../../components/Failed';
-import {LoadingScreen} from '../../components/LoadingScreen';
+import type {Account} from '#common/contract/accounts';
+import {useWords} from '#common/i18n';
+import {Failed} from '#components/screen/Failed';
+import {LoadingScreen} from '#components/screen/LoadingScreen';
 import {DoorScreen} from './shared/DoorScreen';
 import {WaysOut} from './shared/WaysOut';
 

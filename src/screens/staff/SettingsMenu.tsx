@@ -1,12 +1,12 @@
 import type {ReactElement, ReactNode} from 'react';
 import {ScrollView, useWindowDimensions, View} from 'react-native';
-import {useStaffWords} from '../../common/i18n';
-import {makeStyles} from '../../common/theme';
-import {Icon} from '../../components/Icon';
-import {Stack} from '../../components/Stack';
-import {Text} from '../../components/Text';
-import {Touchable} from '../../components/Touchable';
-import {webProps} from '../../components/webProps';
+import {useStaffWords} from '#common/i18n';
+import {makeStyles} from '#common/theme';
+import {Icon} from '#components/ui/Icon';
+import {Stack} from '#components/ui/Stack';
+import {Text} from '#components/ui/Text';
+import {Touchable} from '#components/ui/Touchable';
+import {webProps} from '#components/ui/webProps';
 import {useSettingsGroups, type SettingsTopic} from './shared/places';
 
 const MENU_WIDTH = 232;

@@ -1,8 +1,8 @@
 import {type ComponentType, type ReactElement} from 'react';
-import {useStaff} from '../../common/data/practice';
-import type {SettingsRoutes} from '../../common/routes';
-import {ErrorBoundary} from '../../components/ErrorBoundary';
-import {createStack} from '../createStack';
+import {useStaff} from '#common/data/practice';
+import type {SettingsRoutes} from '#common/routes';
+import {ErrorBoundary} from '#components/screen/ErrorBoundary';
+import {createStack} from '#screens/createStack';
 import {SettingsMenu} from './SettingsMenu';
 import {OpenPagesContext, type SettingsTopic} from './shared/places';
 import {SETTINGS_PAGES} from './staffScreens';

@@ -1,11 +1,11 @@
 import {useEffect, useState, type ReactElement} from 'react';
-import {ApiProblem} from '../../common/api/ApiProblem';
-import {endIdentity, identityStore, useGenerations, useTokens} from '../../common/api/identity';
-import {accountProblems, accountRoutes} from '../../common/contract/accounts';
-import {problemText} from '../../common/data/problemText';
-import {useView} from '../../common/data/useView';
-import {useStaffWords} from '../../common/i18n';
-import {LoadingScreen} from '../../components/LoadingScreen';
+import {ApiProblem} from '#common/client/ApiProblem';
+import {endIdentity, identityStore, useGenerations, useTokens} from '#common/client/identity';
+import {accountProblems, accountRoutes} from '#common/contract/accounts';
+import {problemText} from '#common/data/problemText';
+import {useView} from '#common/data/useView';
+import {useStaffWords} from '#common/i18n';
+import {LoadingScreen} from '#components/screen/LoadingScreen';
 import {ChoosePractice} from './ChoosePractice';
 import CreatePractice from './CreatePractice/CreatePractice';
 import {PracticeCreated} from './CreatePractice/PracticeCreated';

@@ -3,11 +3,11 @@ import {useEffect, useState, type ReactElement} from 'react';
 import {StyleSheet} from 'react-native';
 import {GestureHandlerRootView} from 'react-native-gesture-handler';
 // So that stored drafts end with the sign-in on any page.
-import '../../common/data/staff/drafts';
-import {chosenLanguage} from '../../common/data/startData';
-import {showLanguage, useWords} from '../../common/i18n';
-import {Failed} from '../../components/Failed';
-import {Loading} from '../../components/Loading';
+import '#common/data/staff/drafts';
+import {chosenLanguage} from '#common/data/startData';
+import {showLanguage, useWords} from '#common/i18n';
+import {Failed} from '#components/screen/Failed';
+import {Loading} from '#components/screen/Loading';
 import {StaffGate} from './StaffGate';
 
 /** Everything under /staff. A patient's start never loads this file. */

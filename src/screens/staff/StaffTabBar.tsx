@@ -1,13 +1,13 @@
 import type {BottomTabBarProps} from '@react-navigation/bottom-tabs';
 import type {ReactElement} from 'react';
 import {ScrollView, useWindowDimensions, View} from 'react-native';
-import {useStaff} from '../../common/data/practice';
-import {useStaffWords} from '../../common/i18n';
-import type {StaffRoutes} from '../../common/routes';
-import {makeStyles, useLayout} from '../../common/theme';
-import {PracticeMark} from '../../components/patient/PracticeHeader';
-import {TabButton, type TabLook} from '../../components/staff/TabButton';
-import {useTextScale} from '../../components/staff/useTextScale';
+import {useStaff} from '#common/data/practice';
+import {useStaffWords} from '#common/i18n';
+import type {StaffRoutes} from '#common/routes';
+import {makeStyles, useLayout} from '#common/theme';
+import {PracticeMark} from '#components/patient/PracticeHeader';
+import {TabButton, type TabLook} from '#components/staff/TabButton';
+import {useTextScale} from '#components/staff/useTextScale';
 import {TAB_ICONS} from './shared/places';
 
 export interface TabEntry {

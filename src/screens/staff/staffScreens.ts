@@ -1,8 +1,8 @@
 import type {ComponentType} from 'react';
-import {usePatientsToPhone} from '../../common/data/staff/bookingCancellations';
-import {useOpenPrescriptions, useUnreadForms, useUnreadMessages} from '../../common/data/staff/deskInbox';
-import type {SettingsRoutes, SettingsScreenProps, StaffRoutes, StaffTabProps} from '../../common/routes';
-import {lateScreen} from '../lateScreen';
+import {usePatientsToPhone} from '#common/data/staff/bookingCancellations';
+import {useOpenPrescriptions, useUnreadForms, useUnreadMessages} from '#common/data/staff/deskInbox';
+import type {SettingsRoutes, SettingsScreenProps, StaffRoutes, StaffTabProps} from '#common/routes';
+import {lateScreen} from '#screens/lateScreen';
 
 export interface StaffTab<Name extends keyof StaffRoutes> {
   screen: ComponentType<StaffTabProps<Name>>;

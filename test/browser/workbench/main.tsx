@@ -1,9 +1,9 @@
 // Hands the browser's platform modules to a test, without a screen around them.
 import {createRoot} from 'react-dom/client';
-import * as attention from '../../../src/common/platform/attention';
-import * as files from '../../../src/common/platform/files';
-import {watchNetwork} from '../../../src/common/platform/network';
-import {Scanner} from '../../../src/common/platform/scanner';
+import * as attention from '#common/platform/attention';
+import {Scanner} from '#common/platform/camera/scanner';
+import {watchNetwork} from '#common/platform/device/network';
+import * as files from '#common/platform/files';
 
 const root = createRoot(document.getElementById('root')!);
 const seen: unknown[] = [];

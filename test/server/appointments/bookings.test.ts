@@ -1,7 +1,7 @@
 import {expect, test} from 'vitest';
-import {openCalendar, TUESDAY} from '../../support/appointments';
-import {testServer} from '../../support/onBothDatabases';
-import {outcome} from '../../support/waitingRoom';
+import {openCalendar, TUESDAY} from '#test/support/appointments';
+import {testServer} from '#test/support/onBothDatabases';
+import {outcome} from '#test/support/waitingRoom';
 
 const PERSONAL = {reason: 'Rückenschmerzen', birthDate: '14.3.1948', phone: '040 123456'};
 const states = slots => slots.map(slot => slot.state);

@@ -1,7 +1,7 @@
 import ICAL from 'ical.js';
 import {expect, test} from 'vitest';
-import {openCalendar} from '../../support/appointments';
-import {testServer} from '../../support/onBothDatabases';
+import {openCalendar} from '#test/support/appointments';
+import {testServer} from '#test/support/onBothDatabases';
 
 function read(file: Buffer) {
   const event = new ICAL.Component(ICAL.parse(file.toString())).getFirstSubcomponent('vevent');

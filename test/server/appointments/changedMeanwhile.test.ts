@@ -1,7 +1,7 @@
 import {expect, test} from 'vitest';
-import {openCalendar} from '../../support/appointments';
-import {testServer} from '../../support/onBothDatabases';
-import {outcome} from '../../support/waitingRoom';
+import {openCalendar} from '#test/support/appointments';
+import {testServer} from '#test/support/onBothDatabases';
+import {outcome} from '#test/support/waitingRoom';
 
 async function booked() {
   const calendar = await openCalendar(await testServer());

@@ -1,7 +1,7 @@
 import {expect, test} from 'vitest';
-import {openCalendar} from '../../support/appointments';
-import {testServer} from '../../support/onBothDatabases';
-import {outcome} from '../../support/waitingRoom';
+import {openCalendar} from '#test/support/appointments';
+import {testServer} from '#test/support/onBothDatabases';
+import {outcome} from '#test/support/waitingRoom';
 
 const waiting = async admin =>
   (await admin.get('/tickets')).items.filter(({state}) => state === 'waiting').map(ticket => ticket.patientName);

@@ -1,11 +1,11 @@
 import {expect, onTestFinished, test} from 'vitest';
-import {addDays, dayOf} from '../../../src/common/domain/time';
-import {openCalendar} from '../../support/appointments';
-import {clientOf} from '../../support/client';
-import {onPostgres, secondServer, testServer} from '../../support/onBothDatabases';
-import {spawnServer} from '../../support/process';
-import {realClock} from '../../support/server';
-import {outcome} from '../../support/waitingRoom';
+import {addDays, dayOf} from '#common/domain/time';
+import {openCalendar} from '#test/support/appointments';
+import {clientOf} from '#test/support/client';
+import {onPostgres, secondServer, testServer} from '#test/support/onBothDatabases';
+import {spawnServer} from '#test/support/process';
+import {realClock} from '#test/support/server';
+import {outcome} from '#test/support/waitingRoom';
 
 const tally = (outcomes: string[]) =>
   Object.fromEntries([...new Set(outcomes)].map(each => [each, outcomes.filter(other => other === each).length]));

@@ -1,6 +1,6 @@
 import {expect, test} from 'vitest';
-import {openCalendar} from '../../support/appointments';
-import {testServer} from '../../support/onBothDatabases';
+import {openCalendar} from '#test/support/appointments';
+import {testServer} from '#test/support/onBothDatabases';
 
 async function bookedFor(from?: string, more = {}) {
   const calendar = await openCalendar(await testServer());

@@ -1,10 +1,10 @@
 import fc from 'fast-check';
 import {expect, test} from 'vitest';
-import {addDays, MINUTE} from '../../../src/common/domain/time';
-import {openCalendar, TUESDAY} from '../../support/appointments';
-import {testServer} from '../../support/onBothDatabases';
-import {outcome} from '../../support/waitingRoom';
-import {stoppedClock} from '../trust/busyPractice';
+import {addDays, MINUTE} from '#common/domain/time';
+import {stoppedClock} from '#test/server/trust/busyPractice';
+import {openCalendar, TUESDAY} from '#test/support/appointments';
+import {testServer} from '#test/support/onBothDatabases';
+import {outcome} from '#test/support/waitingRoom';
 
 const starts = slots => slots.map(slot => slot.start);
 

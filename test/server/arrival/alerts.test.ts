@@ -1,8 +1,8 @@
 import {expect, test} from 'vitest';
-import {MINUTE} from '../../../src/common/domain/time';
-import {eventually} from '../../support/eventually';
-import {secondServer} from '../../support/onBothDatabases';
-import {openWaitingRoom} from '../../support/waitingRoom';
+import {MINUTE} from '#common/domain/time';
+import {eventually} from '#test/support/eventually';
+import {secondServer} from '#test/support/onBothDatabases';
+import {openWaitingRoom} from '#test/support/waitingRoom';
 
 /** One visit under way and five waiting: about an hour to go. */
 async function busyMorning() {

@@ -1,6 +1,6 @@
 import {expect, test} from 'vitest';
+import {onPostgres} from '#test/support/onBothDatabases';
 import {scoreBooked} from '../../../bench/simulation/bookedMorning';
-import {onPostgres} from '../../support/onBothDatabases';
 
 // It uses no database, so once is enough.
 test.skipIf(onPostgres)(

@@ -1,7 +1,7 @@
 import {expect, test} from 'vitest';
-import {lateMorning, tuesday} from '../../support/lateMorning';
-import {testServer} from '../../support/onBothDatabases';
-import {outcome} from '../../support/waitingRoom';
+import {lateMorning, tuesday} from '#test/support/lateMorning';
+import {testServer} from '#test/support/onBothDatabases';
+import {outcome} from '#test/support/waitingRoom';
 
 /** Ayşe's 10:00 is 15 minutes away from her home. */
 async function morning(travelMinutes: number | null = 15) {

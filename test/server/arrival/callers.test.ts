@@ -1,6 +1,6 @@
 import {expect, test} from 'vitest';
-import {MINUTE} from '../../../src/common/domain/time';
-import {openWaitingRoom} from '../../support/waitingRoom';
+import {MINUTE} from '#common/domain/time';
+import {openWaitingRoom} from '#test/support/waitingRoom';
 
 /** Frau Roth has phoned, is first in line, and should be rung. */
 async function withCaller(details = {}) {

@@ -1,7 +1,7 @@
 import {expect, test} from 'vitest';
-import {MINUTE} from '../../../src/common/domain/time';
-import {EVERY_DAY} from '../../support/appointments';
-import {openWaitingRoom, outcome} from '../../support/waitingRoom';
+import {MINUTE} from '#common/domain/time';
+import {EVERY_DAY} from '#test/support/appointments';
+import {openWaitingRoom, outcome} from '#test/support/waitingRoom';
 
 const MONDAY = '2027-02-01';
 const names = (count: number) => Array.from({length: count}, (_, place) => `Walk-in ${place}`);

@@ -1,7 +1,7 @@
 import {expect, test} from 'vitest';
+import {DAY, MINUTE} from '#common/domain/time';
+import {openWaitingRoom} from '#test/support/waitingRoom';
 import {planDay, seeded} from '../../../bench/simulation/plan';
-import {DAY, MINUTE} from '../../../src/common/domain/time';
-import {openWaitingRoom} from '../../support/waitingRoom';
 
 const TUESDAY = Date.parse('2027-02-02T03:00Z');
 const mean = values => values.reduce((total, value) => total + value, 0) / values.length;

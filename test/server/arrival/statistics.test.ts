@@ -1,7 +1,7 @@
 import {expect, test} from 'vitest';
-import {DAY, MINUTE} from '../../../src/common/domain/time';
-import {secondServer} from '../../support/onBothDatabases';
-import {openWaitingRoom, outcome} from '../../support/waitingRoom';
+import {DAY, MINUTE} from '#common/domain/time';
+import {secondServer} from '#test/support/onBothDatabases';
+import {openWaitingRoom, outcome} from '#test/support/waitingRoom';
 
 /** From 09:00: a parent and child wait 30 minutes, 12 of them at home; one is a no-show; one leaves. */
 async function playMorning() {

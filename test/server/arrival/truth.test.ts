@@ -1,9 +1,9 @@
 // Random mornings: whatever desk and patients do, nothing that a patient reads contradicts their ticket.
 import fc from 'fast-check';
 import {expect, test} from 'vitest';
-import {MINUTE} from '../../../src/common/domain/time';
-import {adviceFor, headlineFor, isAdvice} from '../../../src/common/domain/waitAdvice';
-import {openWaitingRoom} from '../../support/waitingRoom';
+import {adviceFor, headlineFor, isAdvice} from '#common/domain/queue/waitAdvice';
+import {MINUTE} from '#common/domain/time';
+import {openWaitingRoom} from '#test/support/waitingRoom';
 
 const ASSUMED_JOURNEY = 15;
 const ENDINGS = ['removed', 'queue_cleared', 'day_closed', 'day_ended'];

@@ -1,9 +1,9 @@
 import {expect, test} from 'vitest';
-import {MINUTE} from '../../../src/common/domain/time';
-import {isAdvice} from '../../../src/common/domain/waitAdvice';
-import {eventually} from '../../support/eventually';
-import {openWaitingRoom} from '../../support/waitingRoom';
-import {pushing} from '../push/pushing';
+import {isAdvice} from '#common/domain/queue/waitAdvice';
+import {MINUTE} from '#common/domain/time';
+import {pushing} from '#test/server/push/pushing';
+import {eventually} from '#test/support/eventually';
+import {openWaitingRoom} from '#test/support/waitingRoom';
 
 const at = (time: string) => `2027-02-01T${time}:00.000Z`;
 

@@ -1,8 +1,8 @@
 import {expect, test} from 'vitest';
-import {LIMITS} from '../../../src/common/domain/limits';
-import {REPLY_PRESETS} from '../../../src/common/domain/presets';
-import {HOUR, MINUTE} from '../../../src/common/domain/time';
-import {openWaitingRoom, outcome} from '../../support/waitingRoom';
+import {LIMITS} from '#common/domain/limits';
+import {REPLY_PRESETS} from '#common/domain/notices/presets';
+import {HOUR, MINUTE} from '#common/domain/time';
+import {openWaitingRoom, outcome} from '#test/support/waitingRoom';
 
 async function openChat() {
   const room = await openWaitingRoom();

@@ -1,8 +1,8 @@
 import {randomUUID} from 'node:crypto';
 import {expect, test} from 'vitest';
-import {LIMITS} from '../../../src/common/domain/limits';
-import {HOUR, MINUTE} from '../../../src/common/domain/time';
-import {openWaitingRoom, outcome} from '../../support/waitingRoom';
+import {LIMITS} from '#common/domain/limits';
+import {HOUR, MINUTE} from '#common/domain/time';
+import {openWaitingRoom, outcome} from '#test/support/waitingRoom';
 
 async function openPrescriptions() {
   const room = await openWaitingRoom();

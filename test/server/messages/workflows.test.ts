@@ -1,10 +1,10 @@
 import {randomUUID} from 'node:crypto';
 import {describe, expect, test} from 'vitest';
-import {TRIGGERS} from '../../../src/common/contract/cards';
-import {LIMITS} from '../../../src/common/domain/limits';
-import {clientOf} from '../../support/client';
-import {secondServer} from '../../support/onBothDatabases';
-import {openWaitingRoom, outcome} from '../../support/waitingRoom';
+import {TRIGGERS} from '#common/contract/cards';
+import {LIMITS} from '#common/domain/limits';
+import {clientOf} from '#test/support/client';
+import {secondServer} from '#test/support/onBothDatabases';
+import {openWaitingRoom, outcome} from '#test/support/waitingRoom';
 
 const TOMORROW = {from: '2027-02-02', until: '2027-02-02', weekdays: [2], startTime: '14:00', endTime: '14:15'};
 const FORM = {title: 'Anamnese', fields: [{key: 'allergies', label: 'Allergien?', type: 'text'}]};

@@ -1,11 +1,11 @@
 import {randomUUID} from 'node:crypto';
 import {expect, test} from 'vitest';
-import {isPushEndpoint} from '../../../server/adapters/push/pushHosts';
-import {lastingRows} from '../../../server/backup/contents';
-import {checkPush} from '../../../server/features/push/check';
-import {HOUR, MINUTE} from '../../../src/common/domain/time';
-import {testServer} from '../../support/onBothDatabases';
-import {browserSubscription} from '../../support/pushService';
+import {HOUR, MINUTE} from '#common/domain/time';
+import {isPushEndpoint} from '#server/adapters/push/pushHosts';
+import {lastingRows} from '#server/backup/contents';
+import {checkPush} from '#server/features/notify/push/check';
+import {testServer} from '#test/support/onBothDatabases';
+import {browserSubscription} from '#test/support/pushService';
 import {pushing} from './pushing';
 
 test('a device registers as `me` or under its own id, and its token is stored encrypted', async () => {

@@ -1,12 +1,12 @@
 import {createPublicKey} from 'node:crypto';
 import {jwtVerify} from 'jose';
 import {describe, expect, test} from 'vitest';
-import {LANGUAGES} from '../../../src/common/domain/languages';
-import {HOUR, MINUTE, SECOND} from '../../../src/common/domain/time';
-import {eventually} from '../../support/eventually';
-import {onPostgres} from '../../support/onBothDatabases';
-import {query} from '../../support/postgres';
-import {browserSubscription} from '../../support/pushService';
+import {LANGUAGES} from '#common/domain/languages';
+import {HOUR, MINUTE, SECOND} from '#common/domain/time';
+import {eventually} from '#test/support/eventually';
+import {onPostgres} from '#test/support/onBothDatabases';
+import {query} from '#test/support/postgres';
+import {browserSubscription} from '#test/support/pushService';
 import {pushing} from './pushing';
 
 test('a call is visible, urgent, names the room and lasts ten minutes', async () => {

@@ -11,12 +11,12 @@ import {
   where,
 } from 'firebase/firestore';
 import {afterAll, beforeAll, describe, expect, onTestFinished, test} from 'vitest';
-import {checkFirestore} from '../../../server/features/firestore/check';
-import {DAY, HOUR, MINUTE} from '../../../src/common/domain/time';
-import {NO_EMULATOR, startFirestoreEmulator} from '../../support/firestoreEmulator';
-import {onPostgres, testServer} from '../../support/onBothDatabases';
-import {realClock} from '../../support/server';
-import {openWaitingRoom} from '../../support/waitingRoom';
+import {DAY, HOUR, MINUTE} from '#common/domain/time';
+import {checkFirestore} from '#server/features/integrations/firestore/check';
+import {NO_EMULATOR, startFirestoreEmulator} from '#test/support/firestoreEmulator';
+import {onPostgres, testServer} from '#test/support/onBothDatabases';
+import {realClock} from '#test/support/server';
+import {openWaitingRoom} from '#test/support/waitingRoom';
 
 test('without a Firebase project there is no session', async () => {
   const server = await testServer();

@@ -1,7 +1,7 @@
 import {randomUUID} from 'node:crypto';
 import {onTestFinished} from 'vitest';
-import {testServer} from '../../support/onBothDatabases';
-import {startPushService} from '../../support/pushService';
+import {testServer} from '#test/support/onBothDatabases';
+import {startPushService} from '#test/support/pushService';
 
 /** A practice on a server whose pushes go to a stand-in. */
 export async function pushing({env = {}, logsErrors = false, details = {}} = {}) {

@@ -1,20 +1,20 @@
 import {terminate} from 'firebase/firestore';
 import {afterAll, beforeAll, describe, expect, onTestFinished, test, vi} from 'vitest';
 import {WebSocket} from 'ws';
-import type {Transport} from '../../../src/common/live/transport';
-import {DAY, MINUTE} from '../../../src/common/domain/time';
-import {eventually} from '../../support/eventually';
-import {NO_EMULATOR, startFirestoreEmulator} from '../../support/firestoreEmulator';
-import {realClock} from '../../support/server';
-import {openWaitingRoom} from '../../support/waitingRoom';
+import type {Transport} from '#common/client/live/transport';
+import {DAY, MINUTE} from '#common/domain/time';
+import {eventually} from '#test/support/eventually';
+import {NO_EMULATOR, startFirestoreEmulator} from '#test/support/firestoreEmulator';
+import {realClock} from '#test/support/server';
+import {openWaitingRoom} from '#test/support/waitingRoom';
 
 // Like a browser's, it throws nothing when it cannot connect.
 vi.stubGlobal('WebSocket', function (url: string) {
   return new WebSocket(url).on('error', () => {});
 });
-vi.mock('../../../src/common/platform/ids', () => ({newId: () => crypto.randomUUID()}));
-vi.mock('../../../src/common/platform/storage', () => ({storage: {setItem() {}}}));
-vi.mock('../../../src/common/platform/crashReports', () => ({reportApiError() {}}));
+vi.mock('#common/platform/storage/ids', () => ({newId: () => crypto.randomUUID()}));
+vi.mock('#common/platform/storage', () => ({storage: {setItem() {}}}));
+vi.mock('#common/platform/crashReports', () => ({reportApiError() {}}));
 vi.mock('@react-native-firebase/app', () => ({getApp: () => ({}), initializeApp: async () => ({})}));
 
 /** Brings nothing, so that whatever arrives has come through Firestore. */
@@ -38,7 +38,7 @@ describe.each(['WebSocket', 'Firestore'])('%s', kind => {
 
       // The app's own code runs, with Google's JavaScript SDK in the place of the native one.
       vi.resetModules();
-      vi.doMock('../../../src/common/platform/settings', () => ({serverUrl: room.server.url}));
+      vi.doMock('#common/platform/device/settings', () => ({serverUrl: room.server.url}));
       vi.doMock('@react-native-firebase/auth', () => ({
         getAuth: () => ({}),
         signInWithCustomToken: async (_auth, token) => signIns.push(await project.signIn(token)),
@@ -48,10 +48,10 @@ describe.each(['WebSocket', 'Firestore'])('%s', kind => {
         initializeFirestore: (_app, settings) => expect(settings).toEqual({persistence: false}),
         getFirestore: () => signIns.at(-1),
       }));
-      const {useDevice, useTokens} = await import('../../../src/common/api/identity');
-      const {heardFromServer} = await import('../../../src/common/api/connection');
-      const {SocketTransport} = await import('../../../src/common/live/socket');
-      const {FirestoreTransport} = await import('../../../src/common/live/firestore');
+      const {useDevice, useTokens} = await import('#common/client/identity');
+      const {heardFromServer} = await import('#common/client/connection');
+      const {SocketTransport} = await import('#common/client/live/socket');
+      const {FirestoreTransport} = await import('#common/client/live/firestore');
 
       /** One person's app. A topic's latest answer is kept as the cache would keep it. */
       function appOf(person, {withSocket = false} = {}) {

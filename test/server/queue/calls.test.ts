@@ -1,7 +1,7 @@
 import {expect, test} from 'vitest';
-import {callStands} from '../../../server/features/tickets/calls';
-import {MINUTE} from '../../../src/common/domain/time';
-import {openWaitingRoom, outcome} from '../../support/waitingRoom';
+import {MINUTE} from '#common/domain/time';
+import {callStands} from '#server/features/queue/tickets/calls';
+import {openWaitingRoom, outcome} from '#test/support/waitingRoom';
 
 test('Call next needs no body and no room, and says when nobody waits', async () => {
   const {admin, queueId, walkIns} = await openWaitingRoom();

@@ -1,6 +1,6 @@
 import {expect, test} from 'vitest';
-import {HOUR, iso, MINUTE} from '../../../src/common/domain/time';
-import {openWaitingRoom, outcome} from '../../support/waitingRoom';
+import {HOUR, iso, MINUTE} from '#common/domain/time';
+import {openWaitingRoom, outcome} from '#test/support/waitingRoom';
 
 test('reordering moves one ticket in front of another, or last', async () => {
   const {admin, walkIns, change, waiting, addQueue, callNext} = await openWaitingRoom();

@@ -1,5 +1,5 @@
 import {expect, test} from 'vitest';
-import {openWaitingRoom} from '../../support/waitingRoom';
+import {openWaitingRoom} from '#test/support/waitingRoom';
 
 const FORM = {title: 'Anamnese', fields: [{key: 'allergies', label: 'Allergien?', type: 'text'}], published: true};
 

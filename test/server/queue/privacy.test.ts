@@ -1,9 +1,9 @@
 import {readdirSync, readFileSync} from 'node:fs';
 import {join as joinPath} from 'node:path';
 import {expect, test} from 'vitest';
-import {onPostgres} from '../../support/onBothDatabases';
-import type {TestServer} from '../../support/server';
-import {openWaitingRoom} from '../../support/waitingRoom';
+import {onPostgres} from '#test/support/onBothDatabases';
+import type {TestServer} from '#test/support/server';
+import {openWaitingRoom} from '#test/support/waitingRoom';
 
 const NAMES = ["Zoë D'Angelo-Weiß", 'Mia & Ben <Kind>', 'Олена Коваленко', 'Ayşe Yılmaz'];
 

@@ -1,6 +1,6 @@
 import {expect, test} from 'vitest';
-import {HOUR, MINUTE} from '../../../src/common/domain/time';
-import {openWaitingRoom, outcome} from '../../support/waitingRoom';
+import {HOUR, MINUTE} from '#common/domain/time';
+import {openWaitingRoom, outcome} from '#test/support/waitingRoom';
 
 const WEEKDAYS = [1, 2, 3, 4, 5].flatMap(weekday => [
   {weekday, from: '08:00', until: '12:00'},

@@ -1,7 +1,7 @@
 import {expect, test} from 'vitest';
-import {clientOf} from '../../support/client';
-import {secondServer} from '../../support/onBothDatabases';
-import {openWaitingRoom, outcome} from '../../support/waitingRoom';
+import {clientOf} from '#test/support/client';
+import {secondServer} from '#test/support/onBothDatabases';
+import {openWaitingRoom, outcome} from '#test/support/waitingRoom';
 
 /** Sends the requests at once, to two servers in turn where the database allows two. */
 async function racing() {

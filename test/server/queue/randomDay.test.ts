@@ -1,6 +1,6 @@
 import {expect, test} from 'vitest';
-import {isOver} from '../../../src/common/domain/booking';
-import {MINUTE} from '../../../src/common/domain/time';
+import {isOver} from '#common/domain/booking/booking';
+import {MINUTE} from '#common/domain/time';
 import {actionFor, KINDS, stepsOf, type Step} from './model/actions';
 import {
   expectFairOutcome,

@@ -1,5 +1,5 @@
 import {expect, test} from 'vitest';
-import {testServer} from '../../support/onBothDatabases';
+import {testServer} from '#test/support/onBothDatabases';
 
 test('a ticket is given up for a slip only if the slip is taken, and only by its own phone', async () => {
   const server = await testServer();

@@ -1,7 +1,7 @@
 import {expect, test} from 'vitest';
-import {TICKET_STATES} from '../../../src/common/domain/queue/states';
-import {HOUR, MINUTE} from '../../../src/common/domain/time';
-import {openWaitingRoom, outcome} from '../../support/waitingRoom';
+import {TICKET_STATES} from '#common/domain/queue/states';
+import {HOUR, MINUTE} from '#common/domain/time';
+import {openWaitingRoom, outcome} from '#test/support/waitingRoom';
 
 test('a patient joins, moves up live, and is called into a room', async () => {
   const {admin, queueId, join, walkIns, callNext, addRoom, change, publicQueue} = await openWaitingRoom();

@@ -1,7 +1,7 @@
 import {expect, test} from 'vitest';
-import {whoWaits} from '../../../src/common/contract/desk';
-import {HOUR, iso} from '../../../src/common/domain/time';
-import {openWaitingRoom, outcome} from '../../support/waitingRoom';
+import {whoWaits} from '#common/contract/desk';
+import {HOUR, iso} from '#common/domain/time';
+import {openWaitingRoom, outcome} from '#test/support/waitingRoom';
 
 async function twoRooms() {
   const practice = await openWaitingRoom();

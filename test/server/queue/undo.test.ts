@@ -1,6 +1,6 @@
 import {expect, test} from 'vitest';
-import {HOUR, iso, MINUTE} from '../../../src/common/domain/time';
-import {openWaitingRoom, outcome} from '../../support/waitingRoom';
+import {HOUR, iso, MINUTE} from '#common/domain/time';
+import {openWaitingRoom, outcome} from '#test/support/waitingRoom';
 
 /** Anna is in Raum 1, Ben is called to Raum 2, Cem and Dora wait, and Raum 3 was marked busy by hand. */
 async function midMorning() {

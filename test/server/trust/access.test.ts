@@ -1,11 +1,11 @@
 import {readdirSync} from 'node:fs';
 import {resolve} from 'node:path';
 import {afterAll, beforeAll, describe, expect, test} from 'vitest';
-import {deviceRefOf} from '../../../server/core/caller';
-import {addressOf, type Route, type Who} from '../../../src/common/contract/route';
-import {clientOf, type Client} from '../../support/client';
-import {newDatabaseUrl} from '../../support/onBothDatabases';
-import {startTestServer, type TestServer} from '../../support/server';
+import {addressOf, type Route, type Who} from '#common/contract/route';
+import {deviceRefOf} from '#server/core/caller';
+import {clientOf, type Client} from '#test/support/client';
+import {newDatabaseUrl} from '#test/support/onBothDatabases';
+import {startTestServer, type TestServer} from '#test/support/server';
 import {busyPractice, pairTv, stoppedClock, type BusyPractice} from './busyPractice';
 import {fieldsOf, nameOf, ROUTES, SAMPLE_ENV, samplesOf, send, type Sample} from './samples';
 import {allRows, bookmark, rowsWhere, type Rows} from './tables';

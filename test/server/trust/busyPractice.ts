@@ -1,9 +1,9 @@
 import {randomUUID} from 'node:crypto';
 import sharp from 'sharp';
-import {EVERY_DAY, TUESDAY} from '../../support/appointments';
-import {totpAt, turnOnSecondFactor} from '../../support/authenticator';
-import {clientOf, type Client} from '../../support/client';
-import {MONDAY_MORNING, type TestServer} from '../../support/server';
+import {EVERY_DAY, TUESDAY} from '#test/support/appointments';
+import {totpAt, turnOnSecondFactor} from '#test/support/authenticator';
+import {clientOf, type Client} from '#test/support/client';
+import {MONDAY_MORNING, type TestServer} from '#test/support/server';
 
 export const MONDAY = '2027-02-01';
 export const FRIDAY = '2027-02-05';

@@ -1,7 +1,7 @@
 import {afterAll, beforeAll, expect, test} from 'vitest';
-import type {Route} from '../../../src/common/contract/route';
-import {newDatabaseUrl} from '../../support/onBothDatabases';
-import {startTestServer, type TestServer} from '../../support/server';
+import type {Route} from '#common/contract/route';
+import {newDatabaseUrl} from '#test/support/onBothDatabases';
+import {startTestServer, type TestServer} from '#test/support/server';
 import {busyPractice, stoppedClock, type BusyPractice} from './busyPractice';
 import {nameOf, ROUTES, SAMPLE_ENV, samplesOf, send} from './samples';
 import {allRows, bookmark, type Rows} from './tables';

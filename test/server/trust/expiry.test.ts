@@ -1,8 +1,8 @@
 import {describe, expect, onTestFinished, test} from 'vitest';
-import {deviceRefOf} from '../../../server/core/caller';
-import {HOUR, MINUTE, RETENTION} from '../../../src/common/domain/time';
-import {testServer} from '../../support/onBothDatabases';
-import {startPushService} from '../../support/pushService';
+import {HOUR, MINUTE, RETENTION} from '#common/domain/time';
+import {deviceRefOf} from '#server/core/caller';
+import {testServer} from '#test/support/onBothDatabases';
+import {startPushService} from '#test/support/pushService';
 import {busyPractice, FRIDAY, MONDAY, stoppedClock, type BusyPatient} from './busyPractice';
 import {allRows, rowsWhere, tablesQuoting} from './tables';
 

@@ -1,5 +1,5 @@
 import {expect, test} from 'vitest';
-import {testServer} from '../../support/onBothDatabases';
+import {testServer} from '#test/support/onBothDatabases';
 import {busyPractice, stoppedClock} from './busyPractice';
 import {nameOf, ROUTES, SAMPLE_ENV, samplesOf, send} from './samples';
 

@@ -1,9 +1,9 @@
 import {expect, test} from 'vitest';
-import {openField} from '../../../server/adapters/crypto/seal';
-import {deviceRefOf} from '../../../server/core/caller';
-import {DESCRIPTIONS} from '../../../server/features/privacy/descriptions';
-import {DAY} from '../../../src/common/domain/time';
-import {testServer} from '../../support/onBothDatabases';
+import {DAY} from '#common/domain/time';
+import {openField} from '#server/adapters/crypto/seal';
+import {deviceRefOf} from '#server/core/caller';
+import {DESCRIPTIONS} from '#server/features/practice/privacy/descriptions';
+import {testServer} from '#test/support/onBothDatabases';
 import {busyPractice} from './busyPractice';
 import {allRows, rowsWhere} from './tables';
 

@@ -1,11 +1,11 @@
 import {randomUUID} from 'node:crypto';
 import fc from 'fast-check';
 import {expect, onTestFinished, test} from 'vitest';
-import {MINUTE} from '../../../src/common/domain/time';
-import type {Client} from '../../support/client';
-import {eventually} from '../../support/eventually';
-import {testServer} from '../../support/onBothDatabases';
-import {startPushService} from '../../support/pushService';
+import {MINUTE} from '#common/domain/time';
+import type {Client} from '#test/support/client';
+import {eventually} from '#test/support/eventually';
+import {testServer} from '#test/support/onBothDatabases';
+import {startPushService} from '#test/support/pushService';
 import {spawnOn} from './processes';
 
 const KILLS = 50;

@@ -1,16 +1,16 @@
 import {randomUUID} from 'node:crypto';
 import {expect, onTestFinished, test, vi} from 'vitest';
 import WebSocket from 'ws';
-import {SocketTransport} from '../../../src/common/live/socket';
-import {clientOf} from '../../support/client';
-import {eventually} from '../../support/eventually';
-import {onPostgres, secondServer, testServer} from '../../support/onBothDatabases';
-import {reservePort} from '../../support/ports';
-import {query, startCluster} from '../../support/postgres';
+import {SocketTransport} from '#common/client/live/socket';
+import {clientOf} from '#test/support/client';
+import {eventually} from '#test/support/eventually';
+import {onPostgres, secondServer, testServer} from '#test/support/onBothDatabases';
+import {reservePort} from '#test/support/ports';
+import {query, startCluster} from '#test/support/postgres';
 import {portOf, spawnOn, startProxy} from './processes';
 
 const settings = vi.hoisted(() => ({serverUrl: ''}));
-vi.mock('../../../src/common/platform/settings', () => settings);
+vi.mock('#common/platform/device/settings', () => settings);
 
 /** A browser's socket does not throw when nobody listens for its errors. */
 class BrowserSocket extends WebSocket {

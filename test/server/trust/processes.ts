@@ -1,8 +1,8 @@
 import {once} from 'node:events';
 import {connect, createServer, type AddressInfo, type Socket} from 'node:net';
 import {onTestFinished} from 'vitest';
-import {spawnServer} from '../../support/process';
-import type {TestServer} from '../../support/server';
+import {spawnServer} from '#test/support/process';
+import type {TestServer} from '#test/support/server';
 
 /** Makes a spawned command's clock run on from the test server's. */
 export const atTimeOf = ({clock}: TestServer) => [

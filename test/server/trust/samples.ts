@@ -1,8 +1,8 @@
 import * as z from 'zod/mini';
-import {endpoints} from '../../../server/app';
-import {addressOf, PARAM, type Route, type Who} from '../../../src/common/contract/route';
-import {EVERY_DAY} from '../../support/appointments';
-import type {Client} from '../../support/client';
+import {addressOf, PARAM, type Route, type Who} from '#common/contract/route';
+import {endpoints} from '#server/app';
+import {EVERY_DAY} from '#test/support/appointments';
+import type {Client} from '#test/support/client';
 import {FRIDAY, MONDAY, picture, QUESTIONS, type BusyPatient, type BusyPractice} from './busyPractice';
 
 export interface Sample {

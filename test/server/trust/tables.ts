@@ -1,5 +1,5 @@
-import {openField} from '../../../server/adapters/crypto/seal';
-import type {TestServer} from '../../support/server';
+import {openField} from '#server/adapters/crypto/seal';
+import type {TestServer} from '#test/support/server';
 
 export type Rows = Record<string, Record<string, unknown>[]>;
 

@@ -1,4 +1,4 @@
-import {SCREEN_PATHS} from '../../../src/common/routes';
+import {SCREEN_PATHS} from '#common/routes';
 import {PATIENT_SCENES} from './patientScenes';
 import type {Scene, Scenes} from './scene';
 import {STAFF_SCENES} from './staffScenes';

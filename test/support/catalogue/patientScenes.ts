@@ -1,4 +1,4 @@
-import type {RootRoutes} from '../../../src/common/routes';
+import type {RootRoutes} from '#common/routes';
 import type {Scenes} from './scene';
 
 /** A screen that is added to the route table does not compile until it is here, or in `staffScenes.ts`. */

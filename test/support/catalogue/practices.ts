@@ -1,7 +1,7 @@
-import {LIMITS} from '../../../src/common/domain/limits';
-import {MINUTE} from '../../../src/common/domain/time';
-import {addEarlierDays} from '../earlierDays';
-import type {TestServer} from '../server';
+import {LIMITS} from '#common/domain/limits';
+import {MINUTE} from '#common/domain/time';
+import {addEarlierDays} from '#test/support/earlierDays';
+import type {TestServer} from '#test/support/server';
 
 /** `language` is what most patients speak. */
 type Setting = {brandColor: string; language: string};

@@ -1,8 +1,8 @@
 import type {Page} from '@playwright/test';
-import {commonProblems} from '../../../src/common/contract/problems';
-import {LATE_WORDS} from '../../../src/common/i18n/lateWords';
-import {words as patientWords} from '../../../src/common/i18n/patient/de';
-import {words as staffWords} from '../../../src/common/i18n/staff/de';
+import {commonProblems} from '#common/contract/problems';
+import {words as patientWords} from '#common/i18n/de';
+import {words as staffWords} from '#common/i18n/de/staff';
+import {LATE_WORDS} from '#common/i18n/lateWords';
 
 const SECTIONS = Object.keys({...patientWords, ...LATE_WORDS.de, ...staffWords}).join('|');
 const RAW = new RegExp(

@@ -1,4 +1,4 @@
-import type {PatientKey, StaffKey} from '../../../src/common/i18n';
+import type {PatientKey, StaffKey} from '#common/i18n';
 
 /** `busy` is a pleasant Monday morning, `fresh` has just been created, `crowded` has the longest names and 10 queues of 60. */
 export type PracticeName = 'busy' | 'fresh' | 'crowded';

@@ -1,4 +1,4 @@
-import type {SettingsRoutes, StaffRoutes} from '../../../src/common/routes';
+import type {SettingsRoutes, StaffRoutes} from '#common/routes';
 import type {Scenes} from './scene';
 
 type StaffScreen = 'Staff' | 'Display' | Exclude<keyof StaffRoutes, 'Settings'> | keyof SettingsRoutes;

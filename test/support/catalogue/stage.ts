@@ -1,8 +1,8 @@
 import {expect, type BrowserContext, type Page, type Request} from '@playwright/test';
-import {words as patientDe} from '../../../src/common/i18n/patient/de';
-import {words as patientEn} from '../../../src/common/i18n/patient/en';
-import {words as staffDe} from '../../../src/common/i18n/staff/de';
-import {words as staffEn} from '../../../src/common/i18n/staff/en';
+import {words as patientDe} from '#common/i18n/de';
+import {words as staffDe} from '#common/i18n/de/staff';
+import {words as patientEn} from '#common/i18n/en';
+import {words as staffEn} from '#common/i18n/en/staff';
 import type {Entry} from '.';
 import type {practicesOn} from './practices';
 import type {Step} from './scene';

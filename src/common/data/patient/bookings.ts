@@ -1,11 +1,11 @@
 import {useState} from 'react';
-import {asApiProblem} from '../../api/ApiProblem';
-import {call} from '../../api/call';
-import {bookingRoutes, type Booking} from '../../contract/bookings';
-import type {Input} from '../../contract/route';
-import {slotRoutes, type FreeDays} from '../../contract/slots';
-import {toast} from '../../overlays';
-import {saveFile} from '../../platform/files';
+import {asApiProblem} from '#common/client/ApiProblem';
+import {call} from '#common/client/call';
+import {bookingRoutes, type Booking} from '#common/contract/bookings';
+import type {Input} from '#common/contract/route';
+import {slotRoutes, type FreeDays} from '#common/contract/slots';
+import {toast} from '#common/overlays';
+import {saveFile} from '#common/platform/files';
 import {usePractice} from '../practice';
 import {problemText} from '../problemText';
 import {useView, type View} from '../useView';

@@ -1,6 +1,6 @@
-import {chatRoutes, type Message} from '../../contract/chat';
+import {chatRoutes, type Message} from '#common/contract/chat';
 import {useView, type View} from '../useView';
-import {useKept, type UnsentMessage} from './kept';
+import {useLocalRecords, type UnsentMessage} from './localRecords';
 import {useReceiptStatuses} from './receipts';
 
 export interface OwnChat {
@@ -18,7 +18,9 @@ export function useOwnChat(code: string): OwnChat {
   const arrived = new Map(messages.map(message => [message.clientId, message]));
   // A reply outlives the message that it answers.
   const lastReply = messages.filter(message => message.from === 'staff' && !message.automatic).at(-1);
-  const unsent = useKept(kept => kept.unsent).filter(message => message.code === code && !arrived.has(message.id));
+  const unsent = useLocalRecords(kept => kept.unsent).filter(
+    message => message.code === code && !arrived.has(message.id),
+  );
   useReceiptStatuses(receipt => {
     if (receipt.kind !== 'message' || receipt.code !== code || receipt.status === 'unsent') return undefined;
     const answered = lastReply && Date.parse(lastReply.sentAt) > receipt.sentAt;

@@ -1,14 +1,14 @@
-import {asApiProblem} from '../../api/ApiProblem';
-import {call} from '../../api/call';
-import {isOnline, serverNow} from '../../api/connection';
-import {chatRoutes, type Message} from '../../contract/chat';
-import {addressOf} from '../../contract/route';
-import {isStale} from '../../domain/expiry';
-import {iso, RETENTION} from '../../domain/time';
-import {newId} from '../../platform/ids';
-import type {ViewKey} from '../views/cache';
-import {appendToView, heldItems} from '../views/heldList';
-import {changeKept, useKept, without, type UnsentMessage} from './kept';
+import {asApiProblem} from '#common/client/ApiProblem';
+import {call} from '#common/client/call';
+import {isOnline, serverNow} from '#common/client/connection';
+import type {ViewKey} from '#common/client/views/cache';
+import {appendToView, heldItems} from '#common/client/views/heldList';
+import {chatRoutes, type Message} from '#common/contract/chat';
+import {addressOf} from '#common/contract/route';
+import {isStale} from '#common/domain/requests/expiry';
+import {iso, RETENTION} from '#common/domain/time';
+import {newId} from '#common/platform/storage/ids';
+import {changeLocalRecords, useLocalRecords, without, type UnsentMessage} from './localRecords';
 import {receiptFor} from './receipts';
 
 const keyOf = (code: string): ViewKey => ['patient', addressOf(chatRoutes.own, {params: {code}})];
@@ -17,13 +17,15 @@ const heldCopy = ({code, id}: UnsentMessage): Message | undefined =>
   heldItems<Message>(keyOf(code)).find(message => message.clientId === id);
 
 const amend = (id: string, changes: Partial<UnsentMessage>): Promise<void> =>
-  changeKept(({unsent}) => ({unsent: unsent.map(message => (message.id === id ? {...message, ...changes} : message))}));
+  changeLocalRecords(({unsent}) => ({
+    unsent: unsent.map(message => (message.id === id ? {...message, ...changes} : message)),
+  }));
 
 /** It joins the held chat before it leaves the outbox, so that it is never out of sight. */
 function arrived(message: UnsentMessage, sent: Message): Promise<void> {
   const {id, code} = message;
-  if (useKept.getState().unsent.some(other => other.id === id)) appendToView(keyOf(code), sent);
-  return changeKept(({unsent, receipts}) => ({
+  if (useLocalRecords.getState().unsent.some(other => other.id === id)) appendToView(keyOf(code), sent);
+  return changeLocalRecords(({unsent, receipts}) => ({
     unsent: without(unsent, id),
     receipts: receipts.map(old => (old.id === id ? receiptFor('message', code, id, Date.parse(sent.sentAt)) : old)),
   }));
@@ -46,7 +48,7 @@ async function send(message: UnsentMessage): Promise<boolean> {
 
 /** Only each practice's first message can go: one that waits for the patient holds up those behind it. */
 function nextToSend(): UnsentMessage | undefined {
-  const {unsent} = useKept.getState();
+  const {unsent} = useLocalRecords.getState();
   return unsent
     .filter(message => message === unsent.find(({code}) => code === message.code))
     .find(message => heldCopy(message) ?? (!message.refusal && !isStale(message.wantedAt, serverNow())));
@@ -57,7 +59,7 @@ let sending: Promise<void> | undefined;
 async function sendInOrder(): Promise<void> {
   for (;;) {
     // Another tab may have sent or deleted some.
-    await changeKept();
+    await changeLocalRecords();
     const next = nextToSend();
     if (!next || !isOnline() || !(await send(next))) return;
   }
@@ -69,7 +71,7 @@ export const sendUnsent = (): Promise<void> => (sending ??= sendInOrder().finall
 export async function queueMessage(code: string, content: Pick<UnsentMessage, 'patientName' | 'body'>): Promise<void> {
   const now = serverNow();
   const message = {...content, id: newId(), code, writtenAt: now, wantedAt: now, expiresAt: iso(now + RETENTION)};
-  await changeKept(({unsent, receipts}) => ({
+  await changeLocalRecords(({unsent, receipts}) => ({
     unsent: [...unsent, message],
     receipts: [...receipts, {...receiptFor('message', code, message.id, now), status: 'unsent'}],
   }));
@@ -82,6 +84,6 @@ export async function sendAfterAll(id: string): Promise<void> {
 }
 
 export async function deleteUnsent(id: string): Promise<void> {
-  await changeKept(({unsent, receipts}) => ({unsent: without(unsent, id), receipts: without(receipts, id)}));
+  await changeLocalRecords(({unsent, receipts}) => ({unsent: without(unsent, id), receipts: without(receipts, id)}));
   void sendUnsent();
 }

@@ -1,5 +1,5 @@
-import {IDENTITY_KEYS, newDevice, useDevice} from '../../api/identity';
-import {storage} from '../../platform/storage';
+import {IDENTITY_KEYS, newDevice, useDevice} from '#common/client/identity';
+import {storage} from '#common/platform/storage';
 import {FORMAT_KEY} from '../upgradeStorage';
 
 /** Goes by what is on disk, so it also reaches features whose code is not loaded. Staff and a TV stay signed in. */

@@ -1,8 +1,8 @@
 import {useEffect} from 'react';
-import {bookingRoutes, type OwnBooking} from '../../contract/bookings';
+import {bookingRoutes, type OwnBooking} from '#common/contract/bookings';
 import {usePractice} from '../practice';
 import {useView, type View} from '../useView';
-import {changeKept} from './kept';
+import {changeLocalRecords} from './localRecords';
 
 /** This device's bookings in the practice. Their times are noted, so that none can vanish with the practice unsaid. */
 export function useMyBookings(): View<{items: OwnBooking[]}> {
@@ -13,7 +13,7 @@ export function useMyBookings(): View<{items: OwnBooking[]}> {
   useEffect(() => {
     if (!bookings) return;
     const own = bookings.map(({id, start, minutes, expiresAt}) => ({id, code, start, minutes, timeZone, expiresAt}));
-    void changeKept(({visits}) => ({visits: [...visits.filter(visit => visit.code !== code), ...own]}));
+    void changeLocalRecords(({visits}) => ({visits: [...visits.filter(visit => visit.code !== code), ...own]}));
   }, [bookings, code, timeZone]);
   return view;
 }

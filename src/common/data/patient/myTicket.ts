@@ -1,9 +1,9 @@
 import type * as z from 'zod/mini';
 import {create} from 'zustand';
-import type {Reply} from '../../api/call';
-import type {Answer} from '../../contract/route';
-import {ticketRoutes, type PatientChanges, type Ticket} from '../../contract/tickets';
-import {isActive} from '../../domain/queue/states';
+import type {Reply} from '#common/client/call';
+import type {Answer} from '#common/contract/route';
+import {ticketRoutes, type PatientChanges, type Ticket} from '#common/contract/tickets';
+import {isActive} from '#common/domain/queue/states';
 import {usePractice} from '../practice';
 import {useAction, type Outcome} from '../useAction';
 import {showReply, useView} from '../useView';

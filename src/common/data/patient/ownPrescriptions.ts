@@ -1,9 +1,9 @@
-import {cardRoutes} from '../../contract/cards';
-import {prescriptionRoutes, type Prescription} from '../../contract/prescriptions';
-import {addressOf} from '../../contract/route';
-import {statusOf} from '../../domain/prescriptions';
+import {appendToView} from '#common/client/views/heldList';
+import {cardRoutes} from '#common/contract/cards';
+import {prescriptionRoutes, type Prescription} from '#common/contract/prescriptions';
+import {addressOf} from '#common/contract/route';
+import {statusOf} from '#common/domain/requests/prescriptions';
 import {useView, type View} from '../useView';
-import {appendToView} from '../views/heldList';
 import {useReceiptStatuses} from './receipts';
 
 const STATUS_OF_CARD = {ready: 'ready', declined: 'declined', card_needed: 'card_needed', reopened: 'open'} as const;

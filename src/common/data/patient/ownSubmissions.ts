@@ -1,4 +1,4 @@
-import {submissionRoutes, type OwnSubmission} from '../../contract/forms';
+import {submissionRoutes, type OwnSubmission} from '#common/contract/forms';
 import {useView, type View} from '../useView';
 import {useReceiptStatuses} from './receipts';
 

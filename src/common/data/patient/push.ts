@@ -1,12 +1,13 @@
 import {AppState} from 'react-native';
 import {create} from 'zustand';
-import {call} from '../../api/call';
-import {isOnline, useConnection} from '../../api/connection';
-import {useDevice} from '../../api/identity';
-import {useSends} from '../../api/sends';
-import {pushRoutes} from '../../contract/push';
-import {SECOND} from '../../domain/time';
-import {useSpeech} from '../../i18n';
+import {call} from '#common/client/call';
+import {isOnline, useConnection} from '#common/client/connection';
+import {useDevice} from '#common/client/identity';
+import {useSends} from '#common/client/sends';
+import {refetch} from '#common/client/views/cache';
+import {pushRoutes} from '#common/contract/push';
+import {SECOND} from '#common/domain/time';
+import {useTranslations} from '#common/i18n';
 import {
   askForPush,
   forgetPushAddress,
@@ -14,10 +15,9 @@ import {
   listenToPushes,
   pushAddress,
   pushPermission,
-} from '../../platform/push';
-import {storage} from '../../platform/storage';
-import type {PushListeners} from '../../platform/types';
-import {refetch} from '../views/cache';
+} from '#common/platform/firebase/push';
+import {storage} from '#common/platform/storage';
+import type {PushListeners} from '#common/platform/types';
 
 /** Whether this device rings with the app closed. `undecided`: it could, if the patient allows it. */
 export type Ringing = 'unknown' | 'on' | 'undecided' | 'denied' | 'unavailable';
@@ -90,7 +90,7 @@ export function keepPushCurrent({onPush, onTap}: Omit<PushListeners, 'onNewAddre
   const stops = [
     () => appState.remove(),
     useSends.subscribe(afterSend),
-    useSpeech.subscribe((now, before) => now.language !== before.language && renew()),
+    useTranslations.subscribe((now, before) => now.language !== before.language && renew()),
     useDevice.subscribe((now, before) => now.deviceId !== before.deviceId && inTurn(startOver)),
     useConnection.subscribe((now, before) => isOnline(now) && !isOnline(before) && renew()),
     listenToPushes({

@@ -1,8 +1,8 @@
 import {useEffect} from 'react';
-import {receiptExpiry, type RequestKind} from '../../domain/expiry';
-import {iso, RETENTION, SECOND, type Instant} from '../../domain/time';
+import {receiptExpiry, type RequestKind} from '#common/domain/requests/expiry';
+import {iso, RETENTION, SECOND, type Instant} from '#common/domain/time';
 import {useNow} from '../useTimes';
-import {changeKept, useKept, without, type Receipt, type ReceiptStatus} from './kept';
+import {changeLocalRecords, useLocalRecords, without, type Receipt, type ReceiptStatus} from './localRecords';
 
 export const receiptFor = (kind: RequestKind, code: string, id: string, sentAt: Instant): Receipt => ({
   id,
@@ -15,14 +15,16 @@ export const receiptFor = (kind: RequestKind, code: string, id: string, sentAt: 
 
 /** `sentAt` is the server's. */
 export const keepReceipt = (kind: RequestKind, code: string, id: string, sentAt: string): Promise<void> =>
-  changeKept(({receipts}) => ({receipts: [...without(receipts, id), receiptFor(kind, code, id, Date.parse(sentAt))]}));
+  changeLocalRecords(({receipts}) => ({
+    receipts: [...without(receipts, id), receiptFor(kind, code, id, Date.parse(sentAt))],
+  }));
 
 export const dismissReceipts = (gone: readonly Receipt[]): Promise<void> =>
-  changeKept(({receipts}) => ({receipts: receipts.filter(({id}) => !gone.some(receipt => receipt.id === id))}));
+  changeLocalRecords(({receipts}) => ({receipts: receipts.filter(({id}) => !gone.some(receipt => receipt.id === id))}));
 
 /** Keeps the receipts in step with a view. `statusOf` gives undefined for a request that the view does not show. */
 export function useReceiptStatuses(statusOf: (receipt: Receipt) => ReceiptStatus | undefined): void {
-  const changes = useKept(kept => kept.receipts).flatMap(receipt => {
+  const changes = useLocalRecords(kept => kept.receipts).flatMap(receipt => {
     const status = statusOf(receipt);
     return status && status !== receipt.status ? [[receipt.id, status]] : [];
   });
@@ -30,7 +32,7 @@ export function useReceiptStatuses(statusOf: (receipt: Receipt) => ReceiptStatus
   useEffect(() => {
     const statuses = new Map<string, ReceiptStatus>(JSON.parse(changesAsText));
     if (statuses.size === 0) return;
-    void changeKept(({receipts}) => ({
+    void changeLocalRecords(({receipts}) => ({
       receipts: receipts
         .map(receipt => ({...receipt, status: statuses.get(receipt.id) ?? receipt.status}))
         // A message that was read needs no receipt.
@@ -42,7 +44,7 @@ export function useReceiptStatuses(statusOf: (receipt: Receipt) => ReceiptStatus
 /** The receipts of what the server has deleted by now, oldest first. */
 export function useExpiredReceipts(code: string, kind?: RequestKind): Receipt[] {
   const now = useNow(2 * SECOND);
-  return useKept(kept => kept.receipts).filter(
+  return useLocalRecords(kept => kept.receipts).filter(
     receipt => receipt.code === code && (kind ?? receipt.kind) === receipt.kind && receipt.sentAt + RETENTION <= now,
   );
 }

@@ -1,5 +1,5 @@
 import {useEffect} from 'react';
-import {useDevice, type SavedPractice} from '../../api/identity';
+import {useDevice, type SavedPractice} from '#common/client/identity';
 import {usePractice} from '../practice';
 
 const MOST_SAVED = 20;

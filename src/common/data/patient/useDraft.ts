@@ -1,16 +1,16 @@
 import {useState} from 'react';
-import {serverNow} from '../../api/connection';
-import {draftExpiry} from '../../domain/expiry';
-import {nextStartOf} from '../../domain/queue/hours';
-import {iso} from '../../domain/time';
+import {serverNow} from '#common/client/connection';
+import {nextStartOf} from '#common/domain/queue/hours';
+import {draftExpiry} from '#common/domain/requests/expiry';
+import {iso} from '#common/domain/time';
 import {usePractice} from '../practice';
 import {useFormDraft, type FormDraft} from '../useFormDraft';
-import {changeKept, useKept, without} from './kept';
+import {changeLocalRecords, useLocalRecords, without} from './localRecords';
 
 const idOf = (code: string, name: string): string => `${code}/${name}`;
 
 export const draftOf = (code: string, name: string): FormDraft | undefined =>
-  useKept.getState().drafts.find(draft => draft.id === idOf(code, name));
+  useLocalRecords.getState().drafts.find(draft => draft.id === idOf(code, name));
 
 /** What the patient had typed under this name when the form opened. */
 export function useSavedDraft<Values>(name: string): Values | undefined {
@@ -20,11 +20,11 @@ export function useSavedDraft<Values>(name: string): Values | undefined {
 
 export function useHasDraft(name: string): boolean {
   const id = idOf(usePractice().code, name);
-  return useKept(({drafts}) => drafts.some(draft => draft.id === id));
+  return useLocalRecords(({drafts}) => drafts.some(draft => draft.id === id));
 }
 
 export const dropDraft = (code: string, name: string): Promise<void> =>
-  changeKept(({drafts}) => ({drafts: without(drafts, idOf(code, name))}));
+  changeLocalRecords(({drafts}) => ({drafts: without(drafts, idOf(code, name))}));
 
 /** Saves the values as they are edited, and follows the browser's other tabs. See `useFormDraft`. */
 export function useKeepDraft<Values>(
@@ -39,8 +39,8 @@ export function useKeepDraft<Values>(
     const opensAt = nextStartOf(queues);
     const expiresAt = iso(draftExpiry(serverNow(), opensAt === null ? null : Date.parse(opensAt)));
     const id = idOf(code, name);
-    return changeKept(({drafts}) => ({drafts: [...without(drafts, id), {...draft, id, code, expiresAt}]}));
+    return changeLocalRecords(({drafts}) => ({drafts: [...without(drafts, id), {...draft, id, code, expiresAt}]}));
   }
 
-  useFormDraft({read: () => draftOf(code, name), write, subscribe: useKept.subscribe}, values, restore);
+  useFormDraft({read: () => draftOf(code, name), write, subscribe: useLocalRecords.subscribe}, values, restore);
 }

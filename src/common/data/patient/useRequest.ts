@@ -1,9 +1,9 @@
-import {useDevice} from '../../api/identity';
-import type {RequestKind} from '../../domain/expiry';
+import {useDevice} from '#common/client/identity';
+import type {RequestKind} from '#common/domain/requests/expiry';
 import {usePractice} from '../practice';
 import type {Outcome, RunOptions} from '../useAction';
 import type {Fields} from '../useFields';
-import {changeKept} from './kept';
+import {changeLocalRecords} from './localRecords';
 import {keepReceipt} from './receipts';
 import {draftOf, dropDraft} from './useDraft';
 import {useRetention, type Retention} from './useRetention';
@@ -31,7 +31,7 @@ export function useRequest<Values, Valid extends {patientName: string}, Sent ext
     const valid = fields.check();
     if (!valid || !(await maySend())) return undefined;
     // The last edit may still be on its way into the draft.
-    await changeKept();
+    await changeLocalRecords();
     const idempotencyKey = draftOf(code, draftName)?.idempotencyKey;
     const outcome = await fields.submit(checked => post(checked, {idempotencyKey}));
     if (!outcome?.ok) return undefined;

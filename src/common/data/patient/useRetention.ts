@@ -1,7 +1,7 @@
-import {opensWithinRetention, nextStartOf} from '../../domain/queue/hours';
-import {MINUTE} from '../../domain/time';
-import {useWords} from '../../i18n';
-import {confirm, toast} from '../../overlays';
+import {nextStartOf, opensWithinRetention} from '#common/domain/queue/hours';
+import {MINUTE} from '#common/domain/time';
+import {useWords} from '#common/i18n';
+import {confirm, toast} from '#common/overlays';
 import {usePractice} from '../practice';
 import {useNow, useTimes} from '../useTimes';
 

@@ -1,5 +1,5 @@
-import {endIdentity, useTokens} from '../../api/identity';
-import {accountRoutes} from '../../contract/accounts';
+import {endIdentity, useTokens} from '#common/client/identity';
+import {accountRoutes} from '#common/contract/accounts';
 import {reportSignOuts} from '../reportSignOuts';
 import {act} from '../useAction';
 

@@ -1,4 +1,4 @@
-import {bookingRoutes} from '../../contract/bookings';
+import {bookingRoutes} from '#common/contract/bookings';
 import {useView} from '../useView';
 
 /** How many patients learn of their cancelled booking only if staff phone them. */

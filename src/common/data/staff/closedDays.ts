@@ -1,7 +1,7 @@
-import {holidayRoutes, type ClosedDay} from '../../contract/holidays';
-import {staffLanguageFor} from '../../domain/languages';
-import type {Day} from '../../domain/time';
-import {useLanguage} from '../../i18n';
+import {holidayRoutes, type ClosedDay} from '#common/contract/holidays';
+import {staffLanguageFor} from '#common/domain/languages';
+import type {Day} from '#common/domain/time';
+import {useLanguage} from '#common/i18n';
 import {useView} from '../useView';
 
 /** For staff: public holidays, named in their language, and the practice's own closed days. Undefined while loading. */

@@ -1,16 +1,16 @@
 import {useEffect, useRef} from 'react';
 import {create} from 'zustand';
 import {createJSONStorage, persist} from 'zustand/middleware';
-import {serverNow} from '../../api/connection';
-import {onIdentityEnd} from '../../api/identity';
-import {accountRoutes, CODE_LIFETIME, type MailState} from '../../contract/accounts';
-import {addressOf} from '../../contract/route';
-import {SECOND, type Instant} from '../../domain/time';
-import {newId} from '../../platform/ids';
-import {onStoredElsewhere, storage} from '../../platform/storage';
+import {serverNow} from '#common/client/connection';
+import {onIdentityEnd} from '#common/client/identity';
+import {queryClient} from '#common/client/views/cache';
+import {accountRoutes, CODE_LIFETIME, type MailState} from '#common/contract/accounts';
+import {addressOf} from '#common/contract/route';
+import {SECOND, type Instant} from '#common/domain/time';
+import {onStoredElsewhere, storage} from '#common/platform/storage';
+import {newId} from '#common/platform/storage/ids';
 import {useAction, type Outcome} from '../useAction';
 import {useView} from '../useView';
-import {queryClient} from '../views/cache';
 
 export interface CodeRequest {
   email: string;

@@ -1,10 +1,10 @@
 import {useEffect, useRef} from 'react';
-import {chatRoutes} from '../../contract/chat';
-import {submissionRoutes} from '../../contract/forms';
-import {prescriptionRoutes} from '../../contract/prescriptions';
-import {statusOf} from '../../domain/prescriptions';
-import {useStaffWords} from '../../i18n';
-import {announce, chime, keepSoundReady} from '../../platform/attention';
+import {chatRoutes} from '#common/contract/chat';
+import {submissionRoutes} from '#common/contract/forms';
+import {prescriptionRoutes} from '#common/contract/prescriptions';
+import {statusOf} from '#common/domain/requests/prescriptions';
+import {useStaffWords} from '#common/i18n';
+import {tellScreenReader, chime, keepSoundReady} from '#common/platform/attention';
 import {useView} from '../useView';
 
 /** Sounds once for ids that were not there before. What the first view holds is not news. */
@@ -17,7 +17,7 @@ function useChimeOnNew(ids: readonly string[] | undefined, announcement: string)
     known.current = new Set(ids);
     if (!before || ids.every(id => before.has(id))) return;
     chime('message');
-    announce(announcement);
+    tellScreenReader(announcement);
   }, [ids, announcement]);
 }
 

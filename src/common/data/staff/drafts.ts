@@ -1,14 +1,14 @@
 import {hexToBytes} from '@noble/ciphers/utils.js';
 import {useEffect} from 'react';
-import {callWhileCurrent} from '../../api/callWhileCurrent';
-import {serverNow} from '../../api/connection';
-import {identityStore, onIdentityEnd} from '../../api/identity';
-import {resumingRoutes} from '../../contract/resuming';
-import {iso, RETENTION} from '../../domain/time';
-import {encryptedStore} from '../../platform/encryptedStore';
-import {tabStorage} from '../../platform/tabStorage';
+import {callWhileCurrent} from '#common/client/callWhileCurrent';
+import {serverNow} from '#common/client/connection';
+import {identityStore, onIdentityEnd} from '#common/client/identity';
+import {withoutExpired} from '#common/client/views/snapshot';
+import {resumingRoutes} from '#common/contract/resuming';
+import {iso, RETENTION} from '#common/domain/time';
+import {encryptedStore} from '#common/platform/storage/encryptedStore';
+import {tabStorage} from '#common/platform/storage/tabStorage';
 import {useFormDraft, type FormDraft} from '../useFormDraft';
-import {withoutExpired} from '../views/snapshot';
 
 interface StaffDraft extends FormDraft {
   name: string;

@@ -1,10 +1,10 @@
 import {useRef, useState} from 'react';
 import type * as z from 'zod/mini';
-import type {ApiProblem} from '../../api/ApiProblem';
-import {check} from '../../contract/problems';
-import type {Route} from '../../contract/route';
-import {differences, disputedItems, isSame, type Side} from '../../domain/merge';
-import {useStaffWords, useWords} from '../../i18n';
+import type {ApiProblem} from '#common/client/ApiProblem';
+import {check} from '#common/contract/problems';
+import type {Route} from '#common/contract/route';
+import {differences, disputedItems, isSame, type Side} from '#common/domain/input/merge';
+import {useStaffWords, useWords} from '#common/i18n';
 import type {Action, Outcome} from '../useAction';
 import {controlsOf, useFieldProblems, type Controls, type Marked} from '../useFields';
 import {useOffline} from '../useOffline';

@@ -1,5 +1,5 @@
 import {useState} from 'react';
-import {isSame, mergeList, mergeValue, type Side} from '../../domain/merge';
+import {isSame, mergeList, mergeValue, type Side} from '#common/domain/input/merge';
 
 /** For a list whose items are edited apart, such as a week's days. */
 export type KeyOf<Value> = Value extends (infer Item)[] ? (item: Item) => unknown : never;

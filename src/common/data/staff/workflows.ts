@@ -1,5 +1,5 @@
-import {workflowRoutes} from '../../contract/workflows';
-import {useStaffWords} from '../../i18n';
+import {workflowRoutes} from '#common/contract/workflows';
+import {useStaffWords} from '#common/i18n';
 import {useView} from '../useView';
 
 /** For the question before a queue or form is deleted: says how many workflows that switches off, if any. */

@@ -1,6 +1,6 @@
 // The delay of bookings that are not checked in. They join the queue's forecast as if they were, so both share one model.
-import {dueAtOf} from '../booking';
-import {alertStep} from '../leaveAlert';
+import {dueAtOf} from '../booking/booking';
+import {alertStep} from '../queue/leaveAlert';
 import {MINUTE, type Instant} from '../time';
 import {forecastQueue} from './forecast';
 import type {Forecast, ForecastInput, ForecastTicket} from './types';

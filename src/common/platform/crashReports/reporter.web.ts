@@ -1,4 +1,4 @@
-import type {CrashReporting} from '../../contract/crashReports';
+import type {CrashReporting} from '#common/contract/crashReports';
 import type {Reporter} from './types';
 
 /** The first screen loads before this, and a later outage finds the reporter already there. */

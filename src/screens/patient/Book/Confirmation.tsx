@@ -1,18 +1,18 @@
 import type {ReactElement} from 'react';
-import type {Booking} from '../../../common/contract/bookings';
-import {useQueueName} from '../../../common/data/patient/bookings';
-import {usePractice} from '../../../common/data/practice';
-import {useTimes} from '../../../common/data/useTimes';
-import {useWords} from '../../../common/i18n';
-import {SlotSummary} from '../../../components/booking/SlotSummary';
-import {Button} from '../../../components/Button';
-import {Card} from '../../../components/Card';
-import {Divider} from '../../../components/Divider';
-import {Notice} from '../../../components/Notice';
-import {Stack} from '../../../components/Stack';
-import {Text} from '../../../components/Text';
-import {Journey} from '../shared/Journey';
+import type {Booking} from '#common/contract/bookings';
+import {useQueueName} from '#common/data/patient/bookings';
+import {usePractice} from '#common/data/practice';
+import {useTimes} from '#common/data/useTimes';
+import {useWords} from '#common/i18n';
+import {SlotSummary} from '#components/booking/SlotSummary';
+import {Button} from '#components/ui/Button';
+import {Card} from '#components/ui/Card';
+import {Divider} from '#components/ui/Divider';
+import {Notice} from '#components/ui/Notice';
+import {Stack} from '#components/ui/Stack';
+import {Text} from '#components/ui/Text';
 import {CalendarButton, EarlierSwitch} from '../shared/BookingExtras';
+import {Journey} from '../shared/Journey';
 import {PatientScreen} from '../shared/PatientScreen';
 
 interface Props {

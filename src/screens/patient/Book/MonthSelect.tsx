@@ -1,9 +1,9 @@
 import type {ReactElement} from 'react';
-import {useTimes} from '../../../common/data/useTimes';
-import {addMonths} from '../../../common/domain/calendar';
-import type {Day} from '../../../common/domain/time';
-import {useWords} from '../../../common/i18n';
-import {Select} from '../../../components/fields/Select';
+import {useTimes} from '#common/data/useTimes';
+import {addMonths} from '#common/domain/booking/calendar';
+import type {Day} from '#common/domain/time';
+import {useWords} from '#common/i18n';
+import {Select} from '#components/fields/Select';
 
 interface Props {
   today: Day;

@@ -1,5 +1,5 @@
 import {useState} from 'react';
-import type {Booking} from '../../../common/contract/bookings';
+import type {Booking} from '#common/contract/bookings';
 
 export interface Confirmed {
   booking: Booking;

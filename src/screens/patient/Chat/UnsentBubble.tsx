@@ -1,19 +1,19 @@
 import type {ReactElement} from 'react';
-import {ApiProblem} from '../../../common/api/ApiProblem';
-import {deleteUnsent, sendAfterAll} from '../../../common/data/patient/chatOutbox';
-import type {UnsentMessage} from '../../../common/data/patient/kept';
-import {problemText} from '../../../common/data/problemText';
-import {useOffline} from '../../../common/data/useOffline';
-import {useNow, useTimes} from '../../../common/data/useTimes';
-import {isStale} from '../../../common/domain/expiry';
-import {SECOND} from '../../../common/domain/time';
-import {useWords} from '../../../common/i18n';
-import {confirm} from '../../../common/overlays';
-import {Button} from '../../../components/Button';
-import {Bubble} from '../../../components/chat/Bubble';
-import {Row} from '../../../components/Row';
-import {Stack} from '../../../components/Stack';
-import {Text} from '../../../components/Text';
+import {ApiProblem} from '#common/client/ApiProblem';
+import {deleteUnsent, sendAfterAll} from '#common/data/patient/chatOutbox';
+import type {UnsentMessage} from '#common/data/patient/localRecords';
+import {problemText} from '#common/data/problemText';
+import {useOffline} from '#common/data/useOffline';
+import {useNow, useTimes} from '#common/data/useTimes';
+import {isStale} from '#common/domain/requests/expiry';
+import {SECOND} from '#common/domain/time';
+import {useWords} from '#common/i18n';
+import {confirm} from '#common/overlays';
+import {Bubble} from '#components/chat/Bubble';
+import {Button} from '#components/ui/Button';
+import {Row} from '#components/ui/Row';
+import {Stack} from '#components/ui/Stack';
+import {Text} from '#components/ui/Text';
 
 /** A message in the outbox: waiting for the network, or for the patient's word. */
 export function UnsentBubble({message}: {message: UnsentMessage}): ReactElement {

@@ -1,11 +1,11 @@
 import {useRef, useState} from 'react';
-import {useDevice} from '../../../common/api/identity';
-import {chatRoutes} from '../../../common/contract/chat';
-import {queueMessage} from '../../../common/data/patient/chatOutbox';
-import {useKeepDraft, useSavedDraft} from '../../../common/data/patient/useDraft';
-import {useRetention} from '../../../common/data/patient/useRetention';
-import {usePractice} from '../../../common/data/practice';
-import {useFields, type Fields} from '../../../common/data/useFields';
+import {useDevice} from '#common/client/identity';
+import {chatRoutes} from '#common/contract/chat';
+import {queueMessage} from '#common/data/patient/chatOutbox';
+import {useKeepDraft, useSavedDraft} from '#common/data/patient/useDraft';
+import {useRetention} from '#common/data/patient/useRetention';
+import {usePractice} from '#common/data/practice';
+import {useFields, type Fields} from '#common/data/useFields';
 
 interface Values {
   patientName: string;

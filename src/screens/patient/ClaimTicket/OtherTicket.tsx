@@ -1,11 +1,11 @@
 import type {ReactElement} from 'react';
-import type {CurrentTicket} from '../../../common/data/patient/myTicket';
-import {useOffline} from '../../../common/data/useOffline';
-import {useWords} from '../../../common/i18n';
-import {confirm} from '../../../common/overlays';
-import {Button} from '../../../components/Button';
-import {Card} from '../../../components/Card';
-import {Notice} from '../../../components/Notice';
+import type {CurrentTicket} from '#common/data/patient/myTicket';
+import {useOffline} from '#common/data/useOffline';
+import {useWords} from '#common/i18n';
+import {confirm} from '#common/overlays';
+import {Button} from '#components/ui/Button';
+import {Card} from '#components/ui/Card';
+import {Notice} from '#components/ui/Notice';
 
 interface Props {
   held: CurrentTicket;

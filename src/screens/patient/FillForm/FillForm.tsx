@@ -1,15 +1,15 @@
 import {useState, type ReactElement} from 'react';
-import {formRoutes} from '../../../common/contract/forms';
-import {formDraft} from '../../../common/data/patient/ownSubmissions';
-import {usePractice} from '../../../common/data/practice';
-import {useSavedDraft} from '../../../common/data/patient/useDraft';
-import {useView} from '../../../common/data/useView';
-import {useWords} from '../../../common/i18n';
-import type {PatientScreenProps} from '../../../common/routes';
-import {Button} from '../../../components/Button';
-import {Empty} from '../../../components/Empty';
-import {Loaded} from '../../../components/Loaded';
-import {Notice} from '../../../components/Notice';
+import {formRoutes} from '#common/contract/forms';
+import {formDraft} from '#common/data/patient/ownSubmissions';
+import {useSavedDraft} from '#common/data/patient/useDraft';
+import {usePractice} from '#common/data/practice';
+import {useView} from '#common/data/useView';
+import {useWords} from '#common/i18n';
+import type {PatientScreenProps} from '#common/routes';
+import {Empty} from '#components/screen/Empty';
+import {Loaded} from '#components/screen/Loaded';
+import {Button} from '#components/ui/Button';
+import {Notice} from '#components/ui/Notice';
 import {PatientScreen} from '../shared/PatientScreen';
 import {Questions, type Draft} from './Questions';
 

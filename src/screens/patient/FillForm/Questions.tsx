@@ -1,16 +1,16 @@
 import type {ReactElement} from 'react';
-import {useDevice} from '../../../common/api/identity';
-import {filledIn, submissionRoutes, type AnswerValue, type Form} from '../../../common/contract/forms';
-import {formDraft} from '../../../common/data/patient/ownSubmissions';
-import {useKeepDraft} from '../../../common/data/patient/useDraft';
-import {useRequest} from '../../../common/data/patient/useRequest';
-import {useAction} from '../../../common/data/useAction';
-import {useFields} from '../../../common/data/useFields';
-import {useWords} from '../../../common/i18n';
-import {RetentionNotice} from '../../../components/expiry/RetentionNotice';
-import {TextField} from '../../../components/fields/TextField';
-import {Question} from '../../../components/forms/Question';
-import {Stack} from '../../../components/Stack';
+import {useDevice} from '#common/client/identity';
+import {filledIn, submissionRoutes, type AnswerValue, type Form} from '#common/contract/forms';
+import {formDraft} from '#common/data/patient/ownSubmissions';
+import {useKeepDraft} from '#common/data/patient/useDraft';
+import {useRequest} from '#common/data/patient/useRequest';
+import {useAction} from '#common/data/useAction';
+import {useFields} from '#common/data/useFields';
+import {useWords} from '#common/i18n';
+import {RetentionNotice} from '#components/expiry/RetentionNotice';
+import {TextField} from '#components/fields/TextField';
+import {Question} from '#components/forms/Question';
+import {Stack} from '#components/ui/Stack';
 import {SendRequest} from '../shared/SendRequest';
 
 /** Named as their problems are, so that each finds its field. */

@@ -1,14 +1,14 @@
 import {lazy, Suspense, useEffect, useRef, useState, type ReactElement} from 'react';
 import type {TextInput} from 'react-native';
-import {practiceRoutes} from '../../../common/contract/practices';
-import {useAction} from '../../../common/data/useAction';
-import {showReply} from '../../../common/data/useView';
-import {readPracticeCode} from '../../../common/domain/practiceCode';
-import {useWords} from '../../../common/i18n';
-import {font} from '../../../common/theme';
-import {Button} from '../../../components/Button';
-import {Card} from '../../../components/Card';
-import {TextField} from '../../../components/fields/TextField';
+import {practiceRoutes} from '#common/contract/practices';
+import {useAction} from '#common/data/useAction';
+import {showReply} from '#common/data/useView';
+import {readPracticeCode} from '#common/domain/practice/practiceCode';
+import {useWords} from '#common/i18n';
+import {font} from '#common/theme';
+import {TextField} from '#components/fields/TextField';
+import {Button} from '#components/ui/Button';
+import {Card} from '#components/ui/Card';
 
 const ScanDialog = lazy(() => import('./ScanDialog'));
 

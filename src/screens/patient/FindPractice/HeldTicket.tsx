@@ -1,10 +1,10 @@
 import type {ReactElement} from 'react';
-import {practiceRoutes} from '../../../common/contract/practices';
-import {useHeldTickets} from '../../../common/data/patient/myTicket';
-import {useView} from '../../../common/data/useView';
-import {Section} from '../../../components/Section';
-import {MyTicket} from '../shared/MyTicket';
+import {practiceRoutes} from '#common/contract/practices';
+import {useHeldTickets} from '#common/data/patient/myTicket';
+import {useView} from '#common/data/useView';
+import {Section} from '#components/ui/Section';
 import {InPractice} from '../shared/InPractice';
+import {MyTicket} from '../shared/MyTicket';
 
 interface Props {
   code: string;

@@ -1,13 +1,13 @@
 import type {ReactElement} from 'react';
-import type {SavedPractice} from '../../../common/api/identity';
-import {useHeldTickets} from '../../../common/data/patient/myTicket';
-import {forgetPractice, savePractice} from '../../../common/data/patient/savedPractices';
-import {useWords} from '../../../common/i18n';
-import {toastWithUndo} from '../../../common/overlays';
-import {IconButton} from '../../../components/IconButton';
-import {List} from '../../../components/List';
-import {ListRow} from '../../../components/ListRow';
-import {Section} from '../../../components/Section';
+import type {SavedPractice} from '#common/client/identity';
+import {useHeldTickets} from '#common/data/patient/myTicket';
+import {forgetPractice, savePractice} from '#common/data/patient/savedPractices';
+import {useWords} from '#common/i18n';
+import {toastWithUndo} from '#common/overlays';
+import {IconButton} from '#components/ui/IconButton';
+import {List} from '#components/ui/List';
+import {ListRow} from '#components/ui/ListRow';
+import {Section} from '#components/ui/Section';
 
 interface Props {
   practices: SavedPractice[];

@@ -1,13 +1,13 @@
 import {useState, type ReactElement} from 'react';
 import {View} from 'react-native';
-import {readScannedCode, type ScannedCode} from '../../../common/domain/scannedCode';
-import {useWords} from '../../../common/i18n';
-import {Scanner} from '../../../common/platform/scanner';
-import {serverUrl} from '../../../common/platform/settings';
-import {radius, useTheme} from '../../../common/theme';
-import {Notice} from '../../../components/Notice';
-import {Dialog} from '../../../components/overlays/Dialog';
-import {Text} from '../../../components/Text';
+import {readScannedCode, type ScannedCode} from '#common/domain/input/scannedCode';
+import {useWords} from '#common/i18n';
+import {Scanner} from '#common/platform/camera/scanner';
+import {serverUrl} from '#common/platform/device/settings';
+import {radius, useTheme} from '#common/theme';
+import {Dialog} from '#components/overlays/Dialog';
+import {Notice} from '#components/ui/Notice';
+import {Text} from '#components/ui/Text';
 
 interface Props {
   onFound: (scanned: ScannedCode) => void;

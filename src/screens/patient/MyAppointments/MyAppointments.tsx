@@ -1,14 +1,14 @@
 import {useState, type ReactElement} from 'react';
-import type {Booking} from '../../../common/contract/bookings';
-import {useMyBookings} from '../../../common/data/patient/myBookings';
-import {useWords} from '../../../common/i18n';
-import type {PatientScreenProps} from '../../../common/routes';
-import {Button} from '../../../components/Button';
-import {Empty} from '../../../components/Empty';
-import {Loaded} from '../../../components/Loaded';
+import type {Booking} from '#common/contract/bookings';
+import {useMyBookings} from '#common/data/patient/myBookings';
+import {useWords} from '#common/i18n';
+import type {PatientScreenProps} from '#common/routes';
+import {Empty} from '#components/screen/Empty';
+import {Loaded} from '#components/screen/Loaded';
+import {Button} from '#components/ui/Button';
+import {Cancelled} from '../shared/Cancelled';
 import {PatientScreen} from '../shared/PatientScreen';
 import {Appointment} from './Appointment';
-import {Cancelled} from '../shared/Cancelled';
 
 export default function MyAppointments({navigation, route}: PatientScreenProps<'MyAppointments'>): ReactElement {
   const {code} = route.params;

@@ -1,19 +1,19 @@
 import {useState, type ReactElement} from 'react';
 import {View} from 'react-native';
-import type {Ticket, TicketForecast} from '../../../common/contract/tickets';
-import {useNow, useTimes} from '../../../common/data/useTimes';
-import {DEFAULT_TRAVEL_MINUTES} from '../../../common/domain/forecast/arrival';
-import {SECOND, type Instant} from '../../../common/domain/time';
-import {adviceFor, arrivesEarly, headlineFor, type Advice as AdviceOf} from '../../../common/domain/waitAdvice';
-import {useWords} from '../../../common/i18n';
-import {makeStyles, type Tone} from '../../../common/theme';
-import {Icon, type IconName} from '../../../components/Icon';
-import {IconTile} from '../../../components/IconTile';
-import {LINE_BREAK, OWN_LINE} from '../../../components/patient/ownLine';
-import {Row} from '../../../components/Row';
-import {Stack} from '../../../components/Stack';
-import {Text} from '../../../components/Text';
-import {Touchable} from '../../../components/Touchable';
+import type {Ticket, TicketForecast} from '#common/contract/tickets';
+import {useNow, useTimes} from '#common/data/useTimes';
+import {DEFAULT_TRAVEL_MINUTES} from '#common/domain/forecast/arrival';
+import {adviceFor, arrivesEarly, headlineFor, type Advice as AdviceOf} from '#common/domain/queue/waitAdvice';
+import {SECOND, type Instant} from '#common/domain/time';
+import {useWords} from '#common/i18n';
+import {makeStyles, type Tone} from '#common/theme';
+import {LINE_BREAK, OWN_LINE} from '#components/patient/ownLine';
+import {Icon, type IconName} from '#components/ui/Icon';
+import {IconTile} from '#components/ui/IconTile';
+import {Row} from '#components/ui/Row';
+import {Stack} from '#components/ui/Stack';
+import {Text} from '#components/ui/Text';
+import {Touchable} from '#components/ui/Touchable';
 
 const LOOKS: Record<AdviceOf['kind'], {name: IconName; tone: Tone}> = {
   leaveAt: {name: 'home', tone: 'success'},

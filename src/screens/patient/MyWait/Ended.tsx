@@ -1,15 +1,15 @@
 import type {ReactElement} from 'react';
-import type {Ticket} from '../../../common/contract/tickets';
-import {usePractice} from '../../../common/data/practice';
-import {useWords, type PatientKey} from '../../../common/i18n';
-import {space, type Tone} from '../../../common/theme';
-import {Button} from '../../../components/Button';
-import {Card} from '../../../components/Card';
-import type {IconName} from '../../../components/Icon';
-import {IconTile} from '../../../components/IconTile';
-import {EmergencyNotice} from '../../../components/patient/EmergencyNotice';
-import {Stack} from '../../../components/Stack';
-import {Text} from '../../../components/Text';
+import type {Ticket} from '#common/contract/tickets';
+import {usePractice} from '#common/data/practice';
+import {useWords, type PatientKey} from '#common/i18n';
+import {space, type Tone} from '#common/theme';
+import {EmergencyNotice} from '#components/patient/EmergencyNotice';
+import {Button} from '#components/ui/Button';
+import {Card} from '#components/ui/Card';
+import type {IconName} from '#components/ui/Icon';
+import {IconTile} from '#components/ui/IconTile';
+import {Stack} from '#components/ui/Stack';
+import {Text} from '#components/ui/Text';
 import {useOnToMyWait} from '../shared/useOnToMyWait';
 
 interface Ending {

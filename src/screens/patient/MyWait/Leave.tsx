@@ -1,9 +1,9 @@
 import type {ReactElement} from 'react';
-import {useTicketChange} from '../../../common/data/patient/myTicket';
-import {useOffline} from '../../../common/data/useOffline';
-import {useWords} from '../../../common/i18n';
-import {confirm} from '../../../common/overlays';
-import {Button} from '../../../components/Button';
+import {useTicketChange} from '#common/data/patient/myTicket';
+import {useOffline} from '#common/data/useOffline';
+import {useWords} from '#common/i18n';
+import {confirm} from '#common/overlays';
+import {Button} from '#components/ui/Button';
 
 export function Leave({ticketId, variant}: {ticketId: string; variant: 'quietDanger' | 'quietOnCalled'}): ReactElement {
   const t = useWords();

@@ -1,16 +1,16 @@
 import type {ReactElement} from 'react';
-import type {Ticket} from '../../../common/contract/tickets';
-import {useWords} from '../../../common/i18n';
-import {Notice} from '../../../components/Notice';
-import {WaitHero} from '../../../components/patient/WaitHero';
-import {Stack} from '../../../components/Stack';
+import type {Ticket} from '#common/contract/tickets';
+import {useWords} from '#common/i18n';
+import {WaitHero} from '#components/patient/WaitHero';
+import {Notice} from '#components/ui/Notice';
+import {Stack} from '#components/ui/Stack';
 import {ChatNotice} from '../shared/ChatNotice';
 import {HoldUpNotice} from '../shared/HoldUp';
 import {PatientCards} from '../shared/PatientCards';
+import {RingNotice} from '../shared/RingNotice';
 import {Advice} from './Advice';
 import {Leave} from './Leave';
 import {Options} from './Options';
-import {RingNotice} from '../shared/RingNotice';
 import {Whereabouts} from './Whereabouts';
 
 export function Waiting({ticket, onChat}: {ticket: Ticket; onChat?: () => void}): ReactElement {

@@ -1,12 +1,12 @@
 import type {ReactElement} from 'react';
-import type {Ticket} from '../../../common/contract/tickets';
-import {useTicketChange} from '../../../common/data/patient/myTicket';
-import {useOffline} from '../../../common/data/useOffline';
-import {useWords} from '../../../common/i18n';
-import {Button} from '../../../components/Button';
-import {Row} from '../../../components/Row';
-import {Stack} from '../../../components/Stack';
-import {Text} from '../../../components/Text';
+import type {Ticket} from '#common/contract/tickets';
+import {useTicketChange} from '#common/data/patient/myTicket';
+import {useOffline} from '#common/data/useOffline';
+import {useWords} from '#common/i18n';
+import {Button} from '#components/ui/Button';
+import {Row} from '#components/ui/Row';
+import {Stack} from '#components/ui/Stack';
+import {Text} from '#components/ui/Text';
 
 const SHARE_ROW = {flexGrow: 1};
 

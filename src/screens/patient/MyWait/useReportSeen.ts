@@ -1,9 +1,9 @@
 import {useIsFocused} from '@react-navigation/native';
 import {useEffect} from 'react';
 import {AppState} from 'react-native';
-import {call} from '../../../common/api/call';
-import {ticketRoutes, type Ticket} from '../../../common/contract/tickets';
-import {useOffline} from '../../../common/data/useOffline';
+import {call} from '#common/client/call';
+import {ticketRoutes, type Ticket} from '#common/contract/tickets';
+import {useOffline} from '#common/data/useOffline';
 
 /** Tells the desk once the call is really before the patient's eyes, not in a pocket or a background tab. */
 export function useReportSeen({id, callSeen, lastCalledAt}: Ticket): void {

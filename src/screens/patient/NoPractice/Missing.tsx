@@ -1,19 +1,19 @@
 import type {ReactElement} from 'react';
-import {useDevice} from '../../../common/api/identity';
-import {useKept, type ExpectedVisit} from '../../../common/data/patient/kept';
-import {TimeZoneContext} from '../../../common/data/practice';
-import {useNow} from '../../../common/data/useTimes';
-import {isOver} from '../../../common/domain/booking';
-import {MINUTE} from '../../../common/domain/time';
-import {useWords} from '../../../common/i18n';
-import {SlotSummary} from '../../../components/booking/SlotSummary';
-import {Button} from '../../../components/Button';
-import {Card} from '../../../components/Card';
-import {Notice} from '../../../components/Notice';
-import {PhoneLink} from '../../../components/patient/PhoneLink';
-import {Status} from '../../../components/Status';
-import {Text} from '../../../components/Text';
-import {Wordmark} from '../../../components/Wordmark';
+import {useDevice} from '#common/client/identity';
+import {useLocalRecords, type ExpectedVisit} from '#common/data/patient/localRecords';
+import {TimeZoneContext} from '#common/data/practice';
+import {useNow} from '#common/data/useTimes';
+import {isOver} from '#common/domain/booking/booking';
+import {MINUTE} from '#common/domain/time';
+import {useWords} from '#common/i18n';
+import {SlotSummary} from '#components/booking/SlotSummary';
+import {PhoneLink} from '#components/patient/PhoneLink';
+import {Button} from '#components/ui/Button';
+import {Card} from '#components/ui/Card';
+import {Notice} from '#components/ui/Notice';
+import {Status} from '#components/ui/Status';
+import {Text} from '#components/ui/Text';
+import {Wordmark} from '#components/ui/Wordmark';
 import {DeleteMyData} from '../shared/DeleteMyData';
 import {PatientLanguage} from '../shared/PatientLanguage';
 import {PatientScreen} from '../shared/PatientScreen';
@@ -36,7 +36,7 @@ export default function Missing({code, onLeave}: {code: string; onLeave: () => v
   const t = useWords();
   const saved = useDevice(device => device.savedPractices.find(practice => practice.code === code));
   const now = useNow(MINUTE);
-  const visits = useKept(kept => kept.visits).filter(visit => visit.code === code && !isOver(visit, now));
+  const visits = useLocalRecords(kept => kept.visits).filter(visit => visit.code === code && !isOver(visit, now));
   const wasKnown = saved !== undefined || visits.length > 0;
   return (
     <PatientScreen

@@ -1,11 +1,11 @@
 import {useNavigation} from '@react-navigation/native';
 import type {ReactElement} from 'react';
-import {useKept} from '../../../common/data/patient/kept';
-import {useOwnPrescriptions} from '../../../common/data/patient/ownPrescriptions';
-import {useOwnSubmissions} from '../../../common/data/patient/ownSubmissions';
-import {usePractice} from '../../../common/data/practice';
-import type {RequestKind} from '../../../common/domain/expiry';
-import type {RootNavigation} from '../../../common/routes';
+import {useLocalRecords} from '#common/data/patient/localRecords';
+import {useOwnPrescriptions} from '#common/data/patient/ownPrescriptions';
+import {useOwnSubmissions} from '#common/data/patient/ownSubmissions';
+import {usePractice} from '#common/data/practice';
+import type {RequestKind} from '#common/domain/requests/expiry';
+import type {RootNavigation} from '#common/routes';
 import {ChatNotice} from '../shared/ChatNotice';
 import {Receipts} from '../shared/Receipts';
 
@@ -15,7 +15,7 @@ const SCREEN_OF = {message: 'Chat', prescription: 'Prescription', form: 'Forms'}
 export function Correspondence(): ReactElement {
   const {code} = usePractice();
   const {navigate} = useNavigation<RootNavigation>();
-  const receipts = useKept(kept => kept.receipts);
+  const receipts = useLocalRecords(kept => kept.receipts);
   const codeIfSent = (kind: RequestKind): string | null =>
     receipts.some(sent => sent.code === code && sent.kind === kind) ? code : null;
   useOwnPrescriptions(codeIfSent('prescription'));

@@ -1,11 +1,11 @@
 import type {ReactElement} from 'react';
-import {useMyBookings} from '../../../common/data/patient/myBookings';
-import {useNow} from '../../../common/data/useTimes';
-import {isOver} from '../../../common/domain/booking';
-import {MINUTE} from '../../../common/domain/time';
-import {useWords} from '../../../common/i18n';
-import {List} from '../../../components/List';
-import {ListRow} from '../../../components/ListRow';
+import {useMyBookings} from '#common/data/patient/myBookings';
+import {useNow} from '#common/data/useTimes';
+import {isOver} from '#common/domain/booking/booking';
+import {MINUTE} from '#common/domain/time';
+import {useWords} from '#common/i18n';
+import {List} from '#components/ui/List';
+import {ListRow} from '#components/ui/ListRow';
 import {BookingForecast} from '../shared/BookingForecast';
 import {useWhen} from '../shared/useWhen';
 

@@ -1,15 +1,15 @@
 import {useState, type ReactElement} from 'react';
-import {useOwnPrescriptions} from '../../../common/data/patient/ownPrescriptions';
-import {useHasDraft} from '../../../common/data/patient/useDraft';
-import {usePractice} from '../../../common/data/practice';
-import {useOffline} from '../../../common/data/useOffline';
-import {useWords} from '../../../common/i18n';
-import {announce} from '../../../common/platform/attention';
-import type {PatientScreenProps} from '../../../common/routes';
-import {Button} from '../../../components/Button';
-import {Loaded} from '../../../components/Loaded';
-import {OwnRequest} from '../../../components/prescriptions/OwnRequest';
-import {Stack} from '../../../components/Stack';
+import {useOwnPrescriptions} from '#common/data/patient/ownPrescriptions';
+import {useHasDraft} from '#common/data/patient/useDraft';
+import {usePractice} from '#common/data/practice';
+import {useOffline} from '#common/data/useOffline';
+import {useWords} from '#common/i18n';
+import {tellScreenReader} from '#common/platform/attention';
+import type {PatientScreenProps} from '#common/routes';
+import {OwnRequest} from '#components/prescriptions/OwnRequest';
+import {Loaded} from '#components/screen/Loaded';
+import {Button} from '#components/ui/Button';
+import {Stack} from '#components/ui/Stack';
 import {PatientScreen} from '../shared/PatientScreen';
 import {Receipts} from '../shared/Receipts';
 import {DRAFT, RequestForm} from './RequestForm';
@@ -27,7 +27,7 @@ export default function Prescription({navigation}: PatientScreenProps<'Prescript
 
   function showRequests(): void {
     setWantsForm(false);
-    announce(t('prescriptions.sent'));
+    tellScreenReader(t('prescriptions.sent'));
   }
 
   return (

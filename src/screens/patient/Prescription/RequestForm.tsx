@@ -1,16 +1,16 @@
 import {useState, type ReactElement} from 'react';
-import {useDevice} from '../../../common/api/identity';
-import {NewPrescription, prescriptionRoutes} from '../../../common/contract/prescriptions';
-import {showRequest} from '../../../common/data/patient/ownPrescriptions';
-import {useKeepDraft, useSavedDraft} from '../../../common/data/patient/useDraft';
-import {useRequest} from '../../../common/data/patient/useRequest';
-import {usePractice} from '../../../common/data/practice';
-import {useAction} from '../../../common/data/useAction';
-import {useFields} from '../../../common/data/useFields';
-import {useWords} from '../../../common/i18n';
-import {RetentionNotice} from '../../../components/expiry/RetentionNotice';
-import {TextField} from '../../../components/fields/TextField';
-import {Stack} from '../../../components/Stack';
+import {useDevice} from '#common/client/identity';
+import {NewPrescription, prescriptionRoutes} from '#common/contract/prescriptions';
+import {showRequest} from '#common/data/patient/ownPrescriptions';
+import {useKeepDraft, useSavedDraft} from '#common/data/patient/useDraft';
+import {useRequest} from '#common/data/patient/useRequest';
+import {usePractice} from '#common/data/practice';
+import {useAction} from '#common/data/useAction';
+import {useFields} from '#common/data/useFields';
+import {useWords} from '#common/i18n';
+import {RetentionNotice} from '#components/expiry/RetentionNotice';
+import {TextField} from '#components/fields/TextField';
+import {Stack} from '#components/ui/Stack';
 import {BirthDateField} from '../shared/BirthDateField';
 import {SendRequest} from '../shared/SendRequest';
 

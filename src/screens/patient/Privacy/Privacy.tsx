@@ -1,20 +1,20 @@
 import {use, type ReactElement} from 'react';
-import {privacyRoutes} from '../../../common/contract/privacy';
-import {PracticeContext} from '../../../common/data/practice';
-import {useView} from '../../../common/data/useView';
-import {bringWords, useWords} from '../../../common/i18n';
-import {LATE_WORDS} from '../../../common/i18n/lateWords';
-import type {PatientScreenProps} from '../../../common/routes';
-import {Card} from '../../../components/Card';
-import {Loaded} from '../../../components/Loaded';
-import {Section} from '../../../components/Section';
-import {Text} from '../../../components/Text';
+import {privacyRoutes} from '#common/contract/privacy';
+import {PracticeContext} from '#common/data/practice';
+import {useView} from '#common/data/useView';
+import {addPageWords, useWords} from '#common/i18n';
+import {LATE_WORDS} from '#common/i18n/lateWords';
+import type {PatientScreenProps} from '#common/routes';
+import {Loaded} from '#components/screen/Loaded';
+import {Card} from '#components/ui/Card';
+import {Section} from '#components/ui/Section';
+import {Text} from '#components/ui/Text';
 import {DeleteMyData} from '../shared/DeleteMyData';
 import {PatientScreen} from '../shared/PatientScreen';
 import {ProviderCard} from './ProviderCard';
 import {StoredData} from './StoredData';
 
-bringWords(LATE_WORDS);
+addPageWords(LATE_WORDS);
 
 const TOPICS = ['what', 'why', 'kept', 'readers', 'others', 'device', 'rights'] as const;
 

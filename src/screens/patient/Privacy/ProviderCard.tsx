@@ -1,9 +1,9 @@
 import type {ReactElement} from 'react';
-import type {Provider} from '../../../common/contract/privacy';
-import {Card} from '../../../components/Card';
-import {LinkText} from '../../../components/LinkText';
-import {PhoneLink} from '../../../components/patient/PhoneLink';
-import {Text} from '../../../components/Text';
+import type {Provider} from '#common/contract/privacy';
+import {PhoneLink} from '#components/patient/PhoneLink';
+import {Card} from '#components/ui/Card';
+import {LinkText} from '#components/ui/LinkText';
+import {Text} from '#components/ui/Text';
 
 export function ProviderCard({title, provider}: {title: string; provider: Provider}): ReactElement {
   const {name, address, phone, email, imprint} = provider;

@@ -1,12 +1,12 @@
 import type {ReactElement} from 'react';
-import {privacyRoutes, type HeldRecord} from '../../../common/contract/privacy';
-import {useView} from '../../../common/data/useView';
-import {useWords} from '../../../common/i18n';
-import type {IconName} from '../../../components/Icon';
-import {List} from '../../../components/List';
-import {ListRow} from '../../../components/ListRow';
-import {Loaded} from '../../../components/Loaded';
-import {Text} from '../../../components/Text';
+import {privacyRoutes, type HeldRecord} from '#common/contract/privacy';
+import {useView} from '#common/data/useView';
+import {useWords} from '#common/i18n';
+import {Loaded} from '#components/screen/Loaded';
+import type {IconName} from '#components/ui/Icon';
+import {List} from '#components/ui/List';
+import {ListRow} from '#components/ui/ListRow';
+import {Text} from '#components/ui/Text';
 import {useFactText} from './useFactText';
 
 const ICONS: Record<HeldRecord['kind'], IconName> = {

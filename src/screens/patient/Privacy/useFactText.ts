@@ -1,8 +1,8 @@
-import {FACTS, type Fact} from '../../../common/contract/privacy';
-import {useTimes} from '../../../common/data/useTimes';
-import type {Language} from '../../../common/domain/languages';
-import {useWords, type PatientKey} from '../../../common/i18n';
-import {LANGUAGE_NAMES} from '../../../components/LanguageSwitch';
+import {FACTS, type Fact} from '#common/contract/privacy';
+import {useTimes} from '#common/data/useTimes';
+import type {Language} from '#common/domain/languages';
+import {useWords, type PatientKey} from '#common/i18n';
+import {LANGUAGE_NAMES} from '#components/screen/LanguageSwitch';
 
 /** Where the words are for values that are keys. */
 const WORDS = {status: 'expiry.status', pickup: 'prescriptions.pickup', preset: 'presets', card: 'cards'} as const;

@@ -1,12 +1,12 @@
 import type {ReactElement} from 'react';
-import {bookingRoutes, type Booking} from '../../../common/contract/bookings';
-import {saveToCalendar} from '../../../common/data/patient/bookings';
-import {usePractice} from '../../../common/data/practice';
-import {useAction} from '../../../common/data/useAction';
-import {useOffline} from '../../../common/data/useOffline';
-import {useWords} from '../../../common/i18n';
-import {Button} from '../../../components/Button';
-import {Toggle} from '../../../components/fields/Toggle';
+import {bookingRoutes, type Booking} from '#common/contract/bookings';
+import {saveToCalendar} from '#common/data/patient/bookings';
+import {usePractice} from '#common/data/practice';
+import {useAction} from '#common/data/useAction';
+import {useOffline} from '#common/data/useOffline';
+import {useWords} from '#common/i18n';
+import {Toggle} from '#components/fields/Toggle';
+import {Button} from '#components/ui/Button';
 
 export function CalendarButton({booking}: {booking: Booking}): ReactElement {
   const t = useWords();

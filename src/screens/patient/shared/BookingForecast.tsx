@@ -1,9 +1,9 @@
 import type {ReactElement} from 'react';
-import type {OwnBooking} from '../../../common/contract/bookings';
-import {useNow, useTimes} from '../../../common/data/useTimes';
-import {SECOND} from '../../../common/domain/time';
-import {useWords} from '../../../common/i18n';
-import {Text} from '../../../components/Text';
+import type {OwnBooking} from '#common/contract/bookings';
+import {useNow, useTimes} from '#common/data/useTimes';
+import {SECOND} from '#common/domain/time';
+import {useWords} from '#common/i18n';
+import {Text} from '#components/ui/Text';
 import {useLeaveAlert} from '../useTicketAlerts';
 
 interface Props {

@@ -1,13 +1,13 @@
 import {StackActions, useNavigation, useRoute} from '@react-navigation/native';
 import type {ReactNode} from 'react';
-import {useDevice} from '../../../common/api/identity';
-import {useHeldTickets} from '../../../common/data/patient/myTicket';
-import {useWords} from '../../../common/i18n';
-import type {RootRoutes} from '../../../common/routes';
-import {makeStyles, useTheme} from '../../../common/theme';
-import {Icon} from '../../../components/Icon';
-import {Text} from '../../../components/Text';
-import {Touchable} from '../../../components/Touchable';
+import {useDevice} from '#common/client/identity';
+import {useHeldTickets} from '#common/data/patient/myTicket';
+import {useWords} from '#common/i18n';
+import type {RootRoutes} from '#common/routes';
+import {makeStyles, useTheme} from '#common/theme';
+import {Icon} from '#components/ui/Icon';
+import {Text} from '#components/ui/Text';
+import {Touchable} from '#components/ui/Touchable';
 import {callSentence} from './ticketWords';
 
 /** Keeps a call in sight for as long as it stands, on every screen that does not show that ticket itself. */

@@ -1,12 +1,12 @@
 import type {ReactElement} from 'react';
-import {bookingRoutes, type Booking} from '../../../common/contract/bookings';
-import {useQueueName} from '../../../common/data/patient/bookings';
-import {act} from '../../../common/data/useAction';
-import {useWords} from '../../../common/i18n';
-import {SlotSummary} from '../../../components/booking/SlotSummary';
-import {Button} from '../../../components/Button';
-import {Card} from '../../../components/Card';
-import {Notice} from '../../../components/Notice';
+import {bookingRoutes, type Booking} from '#common/contract/bookings';
+import {useQueueName} from '#common/data/patient/bookings';
+import {act} from '#common/data/useAction';
+import {useWords} from '#common/i18n';
+import {SlotSummary} from '#components/booking/SlotSummary';
+import {Button} from '#components/ui/Button';
+import {Card} from '#components/ui/Card';
+import {Notice} from '#components/ui/Notice';
 import {CalendarButton} from './BookingExtras';
 
 interface Props {

@@ -1,18 +1,18 @@
 import {useNavigation} from '@react-navigation/native';
 import {useEffect, useRef, type ReactNode} from 'react';
-import {useOwnChat} from '../../../common/data/patient/chat';
-import {usePractice} from '../../../common/data/practice';
-import {useNow} from '../../../common/data/useTimes';
-import {isStale} from '../../../common/domain/expiry';
-import {SECOND} from '../../../common/domain/time';
-import {useWords} from '../../../common/i18n';
-import {chime} from '../../../common/platform/attention';
-import type {RootNavigation} from '../../../common/routes';
-import {Button} from '../../../components/Button';
-import {messageText} from '../../../components/chat/messageText';
-import {Notice} from '../../../components/Notice';
-import {NoticeButtons} from '../../../components/NoticeButtons';
-import {Text} from '../../../components/Text';
+import {useOwnChat} from '#common/data/patient/chat';
+import {usePractice} from '#common/data/practice';
+import {useNow} from '#common/data/useTimes';
+import {isStale} from '#common/domain/requests/expiry';
+import {SECOND} from '#common/domain/time';
+import {useWords} from '#common/i18n';
+import {chime} from '#common/platform/attention';
+import type {RootNavigation} from '#common/routes';
+import {messageText} from '#components/chat/messageText';
+import {Button} from '#components/ui/Button';
+import {Notice} from '#components/ui/Notice';
+import {NoticeButtons} from '#components/ui/NoticeButtons';
+import {Text} from '#components/ui/Text';
 
 /** Outside the chat: the practice has written, or a message in the outbox waits for the patient's word. */
 export function ChatNotice({otherwise}: {otherwise?: ReactNode}): ReactNode {

@@ -1,11 +1,11 @@
 import type {ReactElement} from 'react';
-import {privacyRoutes} from '../../../common/contract/privacy';
-import {forgetDevice} from '../../../common/data/patient/forgetDevice';
-import {useAction} from '../../../common/data/useAction';
-import {useOffline} from '../../../common/data/useOffline';
-import {useWords} from '../../../common/i18n';
-import {confirm, toast} from '../../../common/overlays';
-import {Button} from '../../../components/Button';
+import {privacyRoutes} from '#common/contract/privacy';
+import {forgetDevice} from '#common/data/patient/forgetDevice';
+import {useAction} from '#common/data/useAction';
+import {useOffline} from '#common/data/useOffline';
+import {useWords} from '#common/i18n';
+import {confirm, toast} from '#common/overlays';
+import {Button} from '#components/ui/Button';
 
 export function DeleteMyData(): ReactElement {
   const t = useWords();

@@ -1,8 +1,8 @@
 import type {ReactElement} from 'react';
-import type {PublicQueue} from '../../../common/contract/queues';
-import {useTimes} from '../../../common/data/useTimes';
-import {useWords} from '../../../common/i18n';
-import {Notice} from '../../../components/Notice';
+import type {PublicQueue} from '#common/contract/queues';
+import {useTimes} from '#common/data/useTimes';
+import {useWords} from '#common/i18n';
+import {Notice} from '#components/ui/Notice';
 import {useWhen} from './useWhen';
 
 export type QueueState = Pick<PublicQueue, 'calling' | 'pausedUntil' | 'startsAt'>;

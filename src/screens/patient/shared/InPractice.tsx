@@ -1,7 +1,7 @@
 import type {ReactElement, ReactNode} from 'react';
-import type {Practice} from '../../../common/contract/practices';
-import {PracticeContext, TimeZoneContext} from '../../../common/data/practice';
-import {ThemeProvider} from '../../../common/theme';
+import type {Practice} from '#common/contract/practices';
+import {PracticeContext, TimeZoneContext} from '#common/data/practice';
+import {ThemeProvider} from '#common/theme';
 
 /** Gives what is inside a practice, with its time and colours. */
 export function InPractice({practice, children}: {practice: Practice; children: ReactNode}): ReactElement {

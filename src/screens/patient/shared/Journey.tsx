@@ -1,15 +1,15 @@
 import type {ReactElement} from 'react';
-import {bookingRoutes, type OwnBooking} from '../../../common/contract/bookings';
-import {useAction} from '../../../common/data/useAction';
-import {useWords} from '../../../common/i18n';
-import {Button} from '../../../components/Button';
-import {Card} from '../../../components/Card';
-import {useDialog} from '../../../components/overlays/useDialog';
-import {Stack} from '../../../components/Stack';
-import {Text} from '../../../components/Text';
+import {bookingRoutes, type OwnBooking} from '#common/contract/bookings';
+import {useAction} from '#common/data/useAction';
+import {useWords} from '#common/i18n';
+import {useDialog} from '#components/overlays/useDialog';
+import {Button} from '#components/ui/Button';
+import {Card} from '#components/ui/Card';
+import {Stack} from '#components/ui/Stack';
+import {Text} from '#components/ui/Text';
+import {BookingForecast} from './BookingForecast';
 import {RingNotice} from './RingNotice';
 import {TravelDialog} from './TravelDialog';
-import {BookingForecast} from './BookingForecast';
 
 /** The travel time, which can be given from the day of booking, and on the day itself when to leave. */
 export function Journey({booking}: {booking: Omit<OwnBooking, 'forecast'> & Partial<OwnBooking>}): ReactElement {

@@ -1,10 +1,10 @@
 import type {ReactElement} from 'react';
-import type {CurrentTicket} from '../../../common/data/patient/myTicket';
-import {useWords} from '../../../common/i18n';
-import {Button} from '../../../components/Button';
-import {Card} from '../../../components/Card';
-import {WaitHero} from '../../../components/patient/WaitHero';
-import {Text} from '../../../components/Text';
+import type {CurrentTicket} from '#common/data/patient/myTicket';
+import {useWords} from '#common/i18n';
+import {WaitHero} from '#components/patient/WaitHero';
+import {Button} from '#components/ui/Button';
+import {Card} from '#components/ui/Card';
+import {Text} from '#components/ui/Text';
 import {HoldUpNotice} from './HoldUp';
 import {callSentence} from './ticketWords';
 

@@ -1,7 +1,7 @@
 import type {ComponentProps, ReactElement} from 'react';
-import {LIMITS} from '../../../common/domain/limits';
-import {useWords} from '../../../common/i18n';
-import {Segmented} from '../../../components/fields/Segmented';
+import {LIMITS} from '#common/domain/limits';
+import {useWords} from '#common/i18n';
+import {Segmented} from '#components/fields/Segmented';
 
 const SIZES = Array.from({length: LIMITS.persons}, (_, index) => ({value: index + 1, label: String(index + 1)}));
 

@@ -1,8 +1,8 @@
 import {useNavigation, useRoute} from '@react-navigation/native';
 import type {ReactElement} from 'react';
-import {useWords} from '../../../common/i18n';
-import type {PatientScreenProps, RootNavigation} from '../../../common/routes';
-import {LinkText} from '../../../components/LinkText';
+import {useWords} from '#common/i18n';
+import type {PatientScreenProps, RootNavigation} from '#common/routes';
+import {LinkText} from '#components/ui/LinkText';
 
 export function PrivacyLink({withIcon}: {withIcon?: boolean}): ReactElement {
   const t = useWords();

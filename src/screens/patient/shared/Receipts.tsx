@@ -1,9 +1,9 @@
 import type {ReactElement} from 'react';
-import type {Receipt} from '../../../common/data/patient/kept';
-import {dismissReceipts, useExpiredReceipts} from '../../../common/data/patient/receipts';
-import {usePractice} from '../../../common/data/practice';
-import type {RequestKind} from '../../../common/domain/expiry';
-import {ExpiredNotice} from '../../../components/expiry/ExpiredNotice';
+import type {Receipt} from '#common/data/patient/localRecords';
+import {dismissReceipts, useExpiredReceipts} from '#common/data/patient/receipts';
+import {usePractice} from '#common/data/practice';
+import type {RequestKind} from '#common/domain/requests/expiry';
+import {ExpiredNotice} from '#components/expiry/ExpiredNotice';
 
 interface Props {
   /** Without it, every kind. */

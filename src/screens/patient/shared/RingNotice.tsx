@@ -1,13 +1,13 @@
 import {useEffect, type ReactElement} from 'react';
-import {checkRinging, turnOnRinging, useRinging} from '../../../common/data/patient/push';
-import {useWords} from '../../../common/i18n';
-import {chime} from '../../../common/platform/attention';
-import {useNeedsTap} from '../../../common/platform/needsTap';
-import {keepAwake} from '../../../common/platform/wakeLock';
-import {Button} from '../../../components/Button';
-import {Notice} from '../../../components/Notice';
-import {Stack} from '../../../components/Stack';
-import {Text} from '../../../components/Text';
+import {checkRinging, turnOnRinging, useRinging} from '#common/data/patient/push';
+import {useWords} from '#common/i18n';
+import {chime} from '#common/platform/attention';
+import {useNeedsTap} from '#common/platform/attention/needsTap';
+import {keepAwake} from '#common/platform/attention/wakeLock';
+import {Button} from '#components/ui/Button';
+import {Notice} from '#components/ui/Notice';
+import {Stack} from '#components/ui/Stack';
+import {Text} from '#components/ui/Text';
 
 /** After a reload a browser may give neither sound nor a wake lock. Any tap brings both; the button also plays the chime. */
 function AskForTap(): ReactElement | null {

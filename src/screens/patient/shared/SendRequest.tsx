@@ -1,12 +1,12 @@
 import type {ReactElement} from 'react';
-import type {Route} from '../../../common/contract/route';
-import type {Action} from '../../../common/data/useAction';
-import {useOffline} from '../../../common/data/useOffline';
-import {useWords} from '../../../common/i18n';
-import {Button} from '../../../components/Button';
-import {RetentionNotice} from '../../../components/expiry/RetentionNotice';
-import {Notice} from '../../../components/Notice';
-import {Stack} from '../../../components/Stack';
+import type {Route} from '#common/contract/route';
+import type {Action} from '#common/data/useAction';
+import {useOffline} from '#common/data/useOffline';
+import {useWords} from '#common/i18n';
+import {RetentionNotice} from '#components/expiry/RetentionNotice';
+import {Button} from '#components/ui/Button';
+import {Notice} from '#components/ui/Notice';
+import {Stack} from '#components/ui/Stack';
 import {PrivacyLink} from './PrivacyLink';
 
 interface Props {

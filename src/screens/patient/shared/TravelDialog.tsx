@@ -1,12 +1,12 @@
 import type {ReactElement} from 'react';
-import {PatientChanges} from '../../../common/contract/tickets';
-import type {Outcome} from '../../../common/data/useAction';
-import {useFields} from '../../../common/data/useFields';
-import {useOffline} from '../../../common/data/useOffline';
-import {readNumber} from '../../../common/domain/typed';
-import {useWords} from '../../../common/i18n';
-import {Button} from '../../../components/Button';
-import {Dialog} from '../../../components/overlays/Dialog';
+import {PatientChanges} from '#common/contract/tickets';
+import type {Outcome} from '#common/data/useAction';
+import {useFields} from '#common/data/useFields';
+import {useOffline} from '#common/data/useOffline';
+import {readNumber} from '#common/domain/input/typed';
+import {useWords} from '#common/i18n';
+import {Dialog} from '#components/overlays/Dialog';
+import {Button} from '#components/ui/Button';
 import {TravelField} from './TravelField';
 
 interface Props {

@@ -1,6 +1,6 @@
 import type {ReactElement} from 'react';
-import {useWords} from '../../../common/i18n';
-import {TextField, type TextFieldProps} from '../../../components/fields/TextField';
+import {useWords} from '#common/i18n';
+import {TextField, type TextFieldProps} from '#components/fields/TextField';
 
 export function TravelField(props: Omit<TextFieldProps, 'label'>): ReactElement {
   const t = useWords();

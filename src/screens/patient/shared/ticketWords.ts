@@ -1,7 +1,7 @@
-import type {PublicQueue} from '../../../common/contract/queues';
-import {useTimes} from '../../../common/data/useTimes';
-import {headlineFor} from '../../../common/domain/waitAdvice';
-import {useWords, type PatientKey, type Translate} from '../../../common/i18n';
+import type {PublicQueue} from '#common/contract/queues';
+import {useTimes} from '#common/data/useTimes';
+import {headlineFor} from '#common/domain/queue/waitAdvice';
+import {useWords, type PatientKey, type Translate} from '#common/i18n';
 
 export const callSentence = (t: Translate<PatientKey>, roomName: string | null): string =>
   roomName ? t('wait.called.room', {room: roomName}) : t('wait.called.reception');

@@ -1,6 +1,6 @@
-import {useTimes, useToday} from '../../../common/data/useTimes';
-import {addDays} from '../../../common/domain/time';
-import {useWords} from '../../../common/i18n';
+import {useTimes, useToday} from '#common/data/useTimes';
+import {addDays} from '#common/domain/time';
+import {useWords} from '#common/i18n';
 
 /** "today at 14:00", "tomorrow at 08:00", or with the whole date, in the practice's time. */
 export function useWhen(): (instant: string) => string {

@@ -1,20 +1,20 @@
 import {useState, type ReactElement} from 'react';
-import {bookingRoutes, isSlotLost} from '../../../common/contract/bookings';
-import {slotRoutes, type FreeSlot} from '../../../common/contract/slots';
-import {act, useAction} from '../../../common/data/useAction';
-import {useFields} from '../../../common/data/useFields';
-import {useOffline} from '../../../common/data/useOffline';
-import {useTimes} from '../../../common/data/useTimes';
-import {unlessTyped} from '../../../common/discard';
-import {isOver} from '../../../common/domain/booking';
-import {useStaffWords, useWords} from '../../../common/i18n';
-import {toast, toastWithUndo} from '../../../common/overlays';
-import {NearestSlots} from '../../../components/booking/NearestSlots';
-import {SlotSummary} from '../../../components/booking/SlotSummary';
-import {Button} from '../../../components/Button';
-import {TextField} from '../../../components/fields/TextField';
-import {Notice} from '../../../components/Notice';
-import {Dialog} from '../../../components/overlays/Dialog';
+import {bookingRoutes, isSlotLost} from '#common/contract/bookings';
+import {slotRoutes, type FreeSlot} from '#common/contract/slots';
+import {act, useAction} from '#common/data/useAction';
+import {useFields} from '#common/data/useFields';
+import {useOffline} from '#common/data/useOffline';
+import {useTimes} from '#common/data/useTimes';
+import {unlessTyped} from '#common/discard';
+import {isOver} from '#common/domain/booking/booking';
+import {useStaffWords, useWords} from '#common/i18n';
+import {toast, toastWithUndo} from '#common/overlays';
+import {NearestSlots} from '#components/booking/NearestSlots';
+import {SlotSummary} from '#components/booking/SlotSummary';
+import {TextField} from '#components/fields/TextField';
+import {Dialog} from '#components/overlays/Dialog';
+import {Button} from '#components/ui/Button';
+import {Notice} from '#components/ui/Notice';
 import type {Calendar} from './useCalendar';
 
 interface Props {

@@ -1,11 +1,11 @@
 import type {ReactElement} from 'react';
-import {reminderRoutes} from '../../../common/contract/slots';
-import {useStaff} from '../../../common/data/practice';
-import {act} from '../../../common/data/useAction';
-import {useStaffWords} from '../../../common/i18n';
-import {toast} from '../../../common/overlays';
-import {Menu} from '../../../components/overlays/Menu';
-import {HeaderButton} from '../../../components/staff/HeaderButton';
+import {reminderRoutes} from '#common/contract/slots';
+import {useStaff} from '#common/data/practice';
+import {act} from '#common/data/useAction';
+import {useStaffWords} from '#common/i18n';
+import {toast} from '#common/overlays';
+import {Menu} from '#components/overlays/Menu';
+import {HeaderButton} from '#components/staff/HeaderButton';
 import type {OpenDialog} from './CalendarDialogs';
 
 interface Props {

@@ -1,6 +1,6 @@
 import type {ReactElement} from 'react';
-import type {StaffBooking} from '../../../common/contract/bookings';
-import type {CalendarSlot} from '../../../common/contract/slots';
+import type {StaffBooking} from '#common/contract/bookings';
+import type {CalendarSlot} from '#common/contract/slots';
 import {BookForCaller} from './BookForCaller';
 import {DaysDialog} from './DaysDialog';
 import {FindBooking} from './FindBooking';

@@ -1,16 +1,16 @@
 import {useState, type ReactElement} from 'react';
-import {bookingRoutes, type StaffBooking} from '../../../common/contract/bookings';
-import {useTimes} from '../../../common/data/useTimes';
-import {useView} from '../../../common/data/useView';
-import {isOver} from '../../../common/domain/booking';
-import {searchForPatient} from '../../../common/domain/search';
-import {useStaffWords} from '../../../common/i18n';
-import {Empty} from '../../../components/Empty';
-import {TextField} from '../../../components/fields/TextField';
-import {List} from '../../../components/List';
-import {ListRow} from '../../../components/ListRow';
-import {Loaded} from '../../../components/Loaded';
-import {Dialog} from '../../../components/overlays/Dialog';
+import {bookingRoutes, type StaffBooking} from '#common/contract/bookings';
+import {useTimes} from '#common/data/useTimes';
+import {useView} from '#common/data/useView';
+import {isOver} from '#common/domain/booking/booking';
+import {searchForPatient} from '#common/domain/input/search';
+import {useStaffWords} from '#common/i18n';
+import {TextField} from '#components/fields/TextField';
+import {Dialog} from '#components/overlays/Dialog';
+import {Empty} from '#components/screen/Empty';
+import {Loaded} from '#components/screen/Loaded';
+import {List} from '#components/ui/List';
+import {ListRow} from '#components/ui/ListRow';
 import type {Calendar} from './useCalendar';
 
 interface Props {

@@ -1,9 +1,9 @@
 import type {ReactElement} from 'react';
-import type {Fields} from '../../../common/data/useFields';
-import {useStaffWords} from '../../../common/i18n';
-import {DayRangeFields} from '../../../components/booking/DayRangeFields';
-import {optionsOf} from '../../../components/fields/Field';
-import {Select} from '../../../components/fields/Select';
+import type {Fields} from '#common/data/useFields';
+import {useStaffWords} from '#common/i18n';
+import {DayRangeFields} from '#components/booking/DayRangeFields';
+import {optionsOf} from '#components/fields/Field';
+import {Select} from '#components/fields/Select';
 import type {Calendar} from './useCalendar';
 
 interface Props {

@@ -1,13 +1,13 @@
 import type {ReactElement} from 'react';
-import {useClosedDays} from '../../../common/data/staff/closedDays';
-import {useTimes} from '../../../common/data/useTimes';
-import {LIMITS} from '../../../common/domain/limits';
-import {planSeries, seriesSpan, type Series} from '../../../common/domain/series';
-import type {Day, Instant} from '../../../common/domain/time';
-import {useStaffWords} from '../../../common/i18n';
-import {Card} from '../../../components/Card';
-import {Notice} from '../../../components/Notice';
-import {Text} from '../../../components/Text';
+import {useClosedDays} from '#common/data/staff/closedDays';
+import {useTimes} from '#common/data/useTimes';
+import {planSeries, seriesSpan, type Series} from '#common/domain/booking/series';
+import {LIMITS} from '#common/domain/limits';
+import type {Day, Instant} from '#common/domain/time';
+import {useStaffWords} from '#common/i18n';
+import {Card} from '#components/ui/Card';
+import {Notice} from '#components/ui/Notice';
+import {Text} from '#components/ui/Text';
 
 interface Props {
   /** Missing while a field is incomplete. */

@@ -1,12 +1,12 @@
 import type {ReactElement} from 'react';
-import {slotRoutes} from '../../../common/contract/slots';
-import {useAction} from '../../../common/data/useAction';
-import {useOffline} from '../../../common/data/useOffline';
-import {useStaffWords, useWords} from '../../../common/i18n';
-import {SlotSummary} from '../../../components/booking/SlotSummary';
-import {Button} from '../../../components/Button';
-import {Dialog} from '../../../components/overlays/Dialog';
-import {Text} from '../../../components/Text';
+import {slotRoutes} from '#common/contract/slots';
+import {useAction} from '#common/data/useAction';
+import {useOffline} from '#common/data/useOffline';
+import {useStaffWords, useWords} from '#common/i18n';
+import {SlotSummary} from '#components/booking/SlotSummary';
+import {Dialog} from '#components/overlays/Dialog';
+import {Button} from '#components/ui/Button';
+import {Text} from '#components/ui/Text';
 import {BookedSlot, type SlotProps} from './BookedSlot';
 
 export function SlotDialog(props: SlotProps): ReactElement {

@@ -1,20 +1,20 @@
 import {useState, type ReactElement} from 'react';
-import {useTimes} from '../../../common/data/useTimes';
-import {addDays, type Day} from '../../../common/domain/time';
-import {useStaffWords, useWords} from '../../../common/i18n';
-import {makeStyles, useLayout} from '../../../common/theme';
-import {MonthGrid} from '../../../components/booking/MonthGrid';
-import {Button} from '../../../components/Button';
-import {optionsOf} from '../../../components/fields/Field';
-import {Segmented} from '../../../components/fields/Segmented';
-import {Select} from '../../../components/fields/Select';
-import {Icon} from '../../../components/Icon';
-import {IconButton} from '../../../components/IconButton';
-import {Dialog} from '../../../components/overlays/Dialog';
-import {Row} from '../../../components/Row';
-import {Stack} from '../../../components/Stack';
-import {Text} from '../../../components/Text';
-import {Touchable} from '../../../components/Touchable';
+import {useTimes} from '#common/data/useTimes';
+import {addDays, type Day} from '#common/domain/time';
+import {useStaffWords, useWords} from '#common/i18n';
+import {makeStyles, useLayout} from '#common/theme';
+import {MonthGrid} from '#components/booking/MonthGrid';
+import {optionsOf} from '#components/fields/Field';
+import {Segmented} from '#components/fields/Segmented';
+import {Select} from '#components/fields/Select';
+import {Dialog} from '#components/overlays/Dialog';
+import {Button} from '#components/ui/Button';
+import {Icon} from '#components/ui/Icon';
+import {IconButton} from '#components/ui/IconButton';
+import {Row} from '#components/ui/Row';
+import {Stack} from '#components/ui/Stack';
+import {Text} from '#components/ui/Text';
+import {Touchable} from '#components/ui/Touchable';
 import type {Calendar} from './useCalendar';
 
 interface Props {

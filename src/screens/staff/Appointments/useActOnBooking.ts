@@ -1,9 +1,9 @@
-import type {Input, Route} from '../../../common/contract/route';
-import type {StaffBooking} from '../../../common/contract/bookings';
-import {act} from '../../../common/data/useAction';
-import {useTimes} from '../../../common/data/useTimes';
-import {useStaffWords} from '../../../common/i18n';
-import {toast} from '../../../common/overlays';
+import type {StaffBooking} from '#common/contract/bookings';
+import type {Input, Route} from '#common/contract/route';
+import {act} from '#common/data/useAction';
+import {useTimes} from '#common/data/useTimes';
+import {useStaffWords} from '#common/i18n';
+import {toast} from '#common/overlays';
 
 /** What a refusal says has changed: a slot's `booking`, or a booking's own fields. */
 type Current = Partial<StaffBooking> & {booking?: StaffBooking | null};

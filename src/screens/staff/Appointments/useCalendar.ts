@@ -1,14 +1,14 @@
 import {useState} from 'react';
-import {queueRoutes, type Queue} from '../../../common/contract/queues';
-import {slotRoutes} from '../../../common/contract/slots';
-import {useClosedDays} from '../../../common/data/staff/closedDays';
-import {useNow, useTimes} from '../../../common/data/useTimes';
-import {useView, type View} from '../../../common/data/useView';
-import {daysBetween, mondayOf} from '../../../common/domain/calendar';
-import {addDays, MINUTE, weekdayOf, type Day, type Instant} from '../../../common/domain/time';
-import {readDate} from '../../../common/domain/typed';
-import {useStaffWords} from '../../../common/i18n';
-import type {CalendarColumn} from '../../../components/booking/calendarColumns';
+import {queueRoutes, type Queue} from '#common/contract/queues';
+import {slotRoutes} from '#common/contract/slots';
+import {useClosedDays} from '#common/data/staff/closedDays';
+import {useNow, useTimes} from '#common/data/useTimes';
+import {useView, type View} from '#common/data/useView';
+import {daysBetween, mondayOf} from '#common/domain/booking/calendar';
+import {readDate} from '#common/domain/input/typed';
+import {addDays, MINUTE, weekdayOf, type Day, type Instant} from '#common/domain/time';
+import {useStaffWords} from '#common/i18n';
+import type {CalendarColumn} from '#components/booking/calendarColumns';
 
 export interface Calendar {
   now: Instant;

@@ -1,12 +1,12 @@
 import type {ReactElement} from 'react';
-import type {BoardQueue} from '../../../common/contract/desk';
-import type {Room} from '../../../common/contract/rooms';
-import {useStaffWords} from '../../../common/i18n';
-import {makeStyles, useTheme} from '../../../common/theme';
-import {Menu} from '../../../components/overlays/Menu';
-import {Row} from '../../../components/Row';
-import {Text} from '../../../components/Text';
-import {Touchable} from '../../../components/Touchable';
+import type {BoardQueue} from '#common/contract/desk';
+import type {Room} from '#common/contract/rooms';
+import {useStaffWords} from '#common/i18n';
+import {makeStyles, useTheme} from '#common/theme';
+import {Menu} from '#components/overlays/Menu';
+import {Row} from '#components/ui/Row';
+import {Text} from '#components/ui/Text';
+import {Touchable} from '#components/ui/Touchable';
 import {useDesk, useHabits, usualRoom} from './deskState';
 import {callNext} from './queueActions';
 

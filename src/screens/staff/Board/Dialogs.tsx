@@ -1,9 +1,9 @@
 import {useEffect, type ReactElement} from 'react';
-import type {Board} from '../../../common/contract/desk';
-import {isActive} from '../../../common/domain/queue/states';
-import {useStaffWords} from '../../../common/i18n';
-import {useLayout} from '../../../common/theme';
-import {Dialog} from '../../../components/overlays/Dialog';
+import type {Board} from '#common/contract/desk';
+import {isActive} from '#common/domain/queue/states';
+import {useStaffWords} from '#common/i18n';
+import {useLayout} from '#common/theme';
+import {Dialog} from '#components/overlays/Dialog';
 import {BroadcastDialog} from './BroadcastDialog';
 import {closeDialog, useDesk} from './deskState';
 import {EditDialog} from './EditDialog';

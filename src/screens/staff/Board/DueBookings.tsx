@@ -1,14 +1,14 @@
 import {useState, type ReactElement} from 'react';
 import {View} from 'react-native';
-import type {StaffBooking} from '../../../common/contract/bookings';
-import {useTimes} from '../../../common/data/useTimes';
-import {useStaffWords} from '../../../common/i18n';
-import {makeStyles} from '../../../common/theme';
-import {Button} from '../../../components/Button';
-import {IconButton} from '../../../components/IconButton';
-import {Row} from '../../../components/Row';
-import {Status} from '../../../components/Status';
-import {Text} from '../../../components/Text';
+import type {StaffBooking} from '#common/contract/bookings';
+import {useTimes} from '#common/data/useTimes';
+import {useStaffWords} from '#common/i18n';
+import {makeStyles} from '#common/theme';
+import {Button} from '#components/ui/Button';
+import {IconButton} from '#components/ui/IconButton';
+import {Row} from '#components/ui/Row';
+import {Status} from '#components/ui/Status';
+import {Text} from '#components/ui/Text';
 import {usePending} from './deskState';
 import {checkIn} from './queueActions';
 

@@ -1,11 +1,11 @@
 import type {ReactElement} from 'react';
-import {TicketChanges, ticketRoutes, type BoardTicket} from '../../../common/contract/tickets';
-import {useEditor} from '../../../common/data/staff/useEditor';
-import {useAction} from '../../../common/data/useAction';
-import {useTimes} from '../../../common/data/useTimes';
-import {useView} from '../../../common/data/useView';
-import {useStaffWords} from '../../../common/i18n';
-import {EditorDialog} from '../../../components/overlays/EditorDialog';
+import {TicketChanges, ticketRoutes, type BoardTicket} from '#common/contract/tickets';
+import {useEditor} from '#common/data/staff/useEditor';
+import {useAction} from '#common/data/useAction';
+import {useTimes} from '#common/data/useTimes';
+import {useView} from '#common/data/useView';
+import {useStaffWords} from '#common/i18n';
+import {EditorDialog} from '#components/overlays/EditorDialog';
 import {useCloseOwnDialog} from './deskState';
 import {PatientFields, type PatientValues} from './PatientFields';
 import {asStep, noteStep} from './steps';

@@ -1,12 +1,12 @@
 import type {ReactElement} from 'react';
 import {View} from 'react-native';
-import {deskRoutes} from '../../../common/contract/desk';
-import {useView} from '../../../common/data/useView';
-import {useStaffWords} from '../../../common/i18n';
-import {space} from '../../../common/theme';
-import {TicketRow, type RowWidth} from '../../../components/board/TicketRow';
-import {Loaded} from '../../../components/Loaded';
-import {Text} from '../../../components/Text';
+import {deskRoutes} from '#common/contract/desk';
+import {useView} from '#common/data/useView';
+import {useStaffWords} from '#common/i18n';
+import {space} from '#common/theme';
+import {TicketRow, type RowWidth} from '#components/board/TicketRow';
+import {Loaded} from '#components/screen/Loaded';
+import {Text} from '#components/ui/Text';
 import {ticketsFound} from './found';
 import {ROW_EVENTS} from './rowEvents';
 

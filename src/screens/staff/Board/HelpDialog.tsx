@@ -1,14 +1,14 @@
 import type {ReactElement} from 'react';
 import {View} from 'react-native';
-import {useStaffWords, type StaffKey} from '../../../common/i18n';
-import {makeStyles} from '../../../common/theme';
-import {REACH_ICONS} from '../../../components/board/ticketTags';
-import {Toggle} from '../../../components/fields/Toggle';
-import {Icon} from '../../../components/Icon';
-import {Dialog} from '../../../components/overlays/Dialog';
-import {Row} from '../../../components/Row';
-import {Stack} from '../../../components/Stack';
-import {Text} from '../../../components/Text';
+import {useStaffWords, type StaffKey} from '#common/i18n';
+import {makeStyles} from '#common/theme';
+import {REACH_ICONS} from '#components/board/ticketTags';
+import {Toggle} from '#components/fields/Toggle';
+import {Dialog} from '#components/overlays/Dialog';
+import {Icon} from '#components/ui/Icon';
+import {Row} from '#components/ui/Row';
+import {Stack} from '#components/ui/Stack';
+import {Text} from '#components/ui/Text';
 import {closeDialog, useHabits} from './deskState';
 
 const GROUPS: [title: StaffKey, keys: [keys: string, does: StaffKey][]][] = [

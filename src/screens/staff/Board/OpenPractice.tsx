@@ -1,12 +1,12 @@
 import type {ReactElement} from 'react';
 import {StyleSheet} from 'react-native';
-import {accountRoutes} from '../../../common/contract/accounts';
-import {useStaff} from '../../../common/data/practice';
-import {switchPractice} from '../../../common/data/staff/account';
-import {useView} from '../../../common/data/useView';
-import {useStaffWords} from '../../../common/i18n';
-import {Menu} from '../../../components/overlays/Menu';
-import {Text} from '../../../components/Text';
+import {accountRoutes} from '#common/contract/accounts';
+import {useStaff} from '#common/data/practice';
+import {switchPractice} from '#common/data/staff/account';
+import {useView} from '#common/data/useView';
+import {useStaffWords} from '#common/i18n';
+import {Menu} from '#components/overlays/Menu';
+import {Text} from '#components/ui/Text';
 
 /** Names the practice that the board shows. For someone who has several, it switches too. */
 export function OpenPractice(): ReactElement {

@@ -1,11 +1,11 @@
 import type {ReactElement} from 'react';
 import {View} from 'react-native';
-import type {Fields} from '../../../common/data/useFields';
-import {LIMITS} from '../../../common/domain/limits';
-import {useStaffWords} from '../../../common/i18n';
-import {Stepper} from '../../../components/fields/Stepper';
-import {TextField} from '../../../components/fields/TextField';
-import {Row} from '../../../components/Row';
+import type {Fields} from '#common/data/useFields';
+import {LIMITS} from '#common/domain/limits';
+import {useStaffWords} from '#common/i18n';
+import {Stepper} from '#components/fields/Stepper';
+import {TextField} from '#components/fields/TextField';
+import {Row} from '#components/ui/Row';
 
 export interface PatientValues {
   patientName: string;

@@ -1,15 +1,15 @@
 import {useNavigation} from '@react-navigation/native';
 import type {ReactElement} from 'react';
-import {setupRoutes} from '../../../common/contract/setup';
-import {act} from '../../../common/data/useAction';
-import {useStaffWords, useWords} from '../../../common/i18n';
-import type {StaffTabProps} from '../../../common/routes';
-import {space} from '../../../common/theme';
-import {Button} from '../../../components/Button';
-import {Card} from '../../../components/Card';
-import {IconButton} from '../../../components/IconButton';
-import {Row} from '../../../components/Row';
-import {Text} from '../../../components/Text';
+import {setupRoutes} from '#common/contract/setup';
+import {act} from '#common/data/useAction';
+import {useStaffWords, useWords} from '#common/i18n';
+import type {StaffTabProps} from '#common/routes';
+import {space} from '#common/theme';
+import {Button} from '#components/ui/Button';
+import {Card} from '#components/ui/Card';
+import {IconButton} from '#components/ui/IconButton';
+import {Row} from '#components/ui/Row';
+import {Text} from '#components/ui/Text';
 
 export function SetupHint(): ReactElement {
   const t = useStaffWords();

@@ -1,11 +1,11 @@
 import type {ReactElement} from 'react';
-import type {BoardTicket} from '../../../common/contract/tickets';
-import {useTimes} from '../../../common/data/useTimes';
-import {useStaffWords, useWords} from '../../../common/i18n';
-import {Tags} from '../../../components/board/Tags';
-import {Row} from '../../../components/Row';
-import {Stack} from '../../../components/Stack';
-import {Text} from '../../../components/Text';
+import type {BoardTicket} from '#common/contract/tickets';
+import {useTimes} from '#common/data/useTimes';
+import {useStaffWords, useWords} from '#common/i18n';
+import {Tags} from '#components/board/Tags';
+import {Row} from '#components/ui/Row';
+import {Stack} from '#components/ui/Stack';
+import {Text} from '#components/ui/Text';
 
 export function TicketFacts({ticket, queueName}: {ticket: BoardTicket; queueName?: string}): ReactElement {
   const t = useStaffWords();

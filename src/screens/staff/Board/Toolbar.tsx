@@ -1,10 +1,10 @@
 import type {ReactElement, ReactNode} from 'react';
-import type {Board} from '../../../common/contract/desk';
-import {useStaffWords, useWords} from '../../../common/i18n';
-import {useLayout} from '../../../common/theme';
-import {Button} from '../../../components/Button';
-import {IconButton} from '../../../components/IconButton';
-import {Menu} from '../../../components/overlays/Menu';
+import type {Board} from '#common/contract/desk';
+import {useStaffWords, useWords} from '#common/i18n';
+import {useLayout} from '#common/theme';
+import {Menu} from '#components/overlays/Menu';
+import {Button} from '#components/ui/Button';
+import {IconButton} from '#components/ui/IconButton';
 import {openDialog, useDesk} from './deskState';
 import {closeDay} from './queueActions';
 import {undoLast} from './steps';

@@ -1,10 +1,10 @@
 import type {ReactElement} from 'react';
-import type {BoardTicket} from '../../../common/contract/tickets';
-import {useStaffWords} from '../../../common/i18n';
-import {useTheme} from '../../../common/theme';
-import {DragList, type Drop, type Scroller} from '../../../components/board/DragList';
-import {TicketRow, type RowWidth} from '../../../components/board/TicketRow';
-import {useTopFirst} from '../../../components/useTopFirst';
+import type {BoardTicket} from '#common/contract/tickets';
+import {useStaffWords} from '#common/i18n';
+import {useTheme} from '#common/theme';
+import {DragList, type Drop, type Scroller} from '#components/board/DragList';
+import {TicketRow, type RowWidth} from '#components/board/TicketRow';
+import {useTopFirst} from '#components/ui/useTopFirst';
 import type {QueueName} from './ColumnHeader';
 import {useDesk, usePending} from './deskState';
 import {ROW_EVENTS} from './rowEvents';

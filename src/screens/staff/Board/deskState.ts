@@ -1,12 +1,12 @@
 import {create} from 'zustand';
 import {createJSONStorage, persist} from 'zustand/middleware';
 import {useShallow} from 'zustand/react/shallow';
-import {identityStore} from '../../../common/api/identity';
-import type {BoardQueue} from '../../../common/contract/desk';
-import type {Room} from '../../../common/contract/rooms';
-import type {BoardTicket} from '../../../common/contract/tickets';
-import type {Day, Instant} from '../../../common/domain/time';
-import {onStoredElsewhere, storage} from '../../../common/platform/storage';
+import {identityStore} from '#common/client/identity';
+import type {BoardQueue} from '#common/contract/desk';
+import type {Room} from '#common/contract/rooms';
+import type {BoardTicket} from '#common/contract/tickets';
+import type {Day, Instant} from '#common/domain/time';
+import {onStoredElsewhere, storage} from '#common/platform/storage';
 
 export type OpenDialog =
   | {kind: 'ticket' | 'edit'; ticket: BoardTicket}

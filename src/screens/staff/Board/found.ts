@@ -1,7 +1,7 @@
-import type {StaffBooking} from '../../../common/contract/bookings';
-import type {BoardQueue} from '../../../common/contract/desk';
-import type {BoardTicket} from '../../../common/contract/tickets';
-import {searchForPatient} from '../../../common/domain/search';
+import type {StaffBooking} from '#common/contract/bookings';
+import type {BoardQueue} from '#common/contract/desk';
+import type {BoardTicket} from '#common/contract/tickets';
+import {searchForPatient} from '#common/domain/input/search';
 
 export interface Found {
   called: readonly BoardTicket[];

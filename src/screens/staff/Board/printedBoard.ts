@@ -1,8 +1,8 @@
-import type {StaffBooking} from '../../../common/contract/bookings';
-import type {Board} from '../../../common/contract/desk';
-import type {BoardTicket} from '../../../common/contract/tickets';
-import type {PrintableDocument} from '../../../common/platform/types';
-import {tagsOf, type Wording} from '../../../components/board/ticketTags';
+import type {StaffBooking} from '#common/contract/bookings';
+import type {Board} from '#common/contract/desk';
+import type {BoardTicket} from '#common/contract/tickets';
+import type {PrintableDocument} from '#common/platform/types';
+import {tagsOf, type Wording} from '#components/board/ticketTags';
 import {foundIn, rowsOf} from './found';
 import {nameOf} from './ticketActions';
 

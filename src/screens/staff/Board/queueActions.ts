@@ -1,9 +1,9 @@
-import {checkInRoutes, type StaffBooking} from '../../../common/contract/bookings';
-import {deskRoutes, whoWaits, type BoardQueue} from '../../../common/contract/desk';
-import {queueRoutes} from '../../../common/contract/queues';
-import {roomRoutes, type Room} from '../../../common/contract/rooms';
-import {act, type Outcome} from '../../../common/data/useAction';
-import {confirm} from '../../../common/overlays';
+import {checkInRoutes, type StaffBooking} from '#common/contract/bookings';
+import {deskRoutes, whoWaits, type BoardQueue} from '#common/contract/desk';
+import {queueRoutes} from '#common/contract/queues';
+import {roomRoutes, type Room} from '#common/contract/rooms';
+import {act, type Outcome} from '#common/data/useAction';
+import {confirm} from '#common/overlays';
 import {ask, noteStep, remember, say, whilePending} from './steps';
 import {callText} from './ticketActions';
 

@@ -1,4 +1,4 @@
-import type {RowEvents} from '../../../components/board/TicketRow';
+import type {RowEvents} from '#components/board/TicketRow';
 import {openDialog, useDesk} from './deskState';
 
 export const ROW_EVENTS: RowEvents = {

@@ -1,8 +1,8 @@
-import type {Board, BoardQueue} from '../../../common/contract/desk';
-import type {BoardTicket} from '../../../common/contract/tickets';
-import {isWaiting, mayMove} from '../../../common/domain/queue/states';
-import {focusById} from '../../../common/platform/shortcuts';
-import {rowId} from '../../../components/board/TicketRow';
+import type {Board, BoardQueue} from '#common/contract/desk';
+import type {BoardTicket} from '#common/contract/tickets';
+import {isWaiting, mayMove} from '#common/domain/queue/states';
+import {focusById} from '#common/platform/input/shortcuts';
+import {rowId} from '#components/board/TicketRow';
 import {walkInId} from './ColumnHeader';
 import {openDialog, useDesk, useHabits, usualRoom} from './deskState';
 import {rowsOf, ticketsFound} from './found';

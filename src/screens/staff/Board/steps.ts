@@ -1,16 +1,16 @@
-import type {AnswerFor} from '../../../common/api/call';
-import {serverNow} from '../../../common/api/connection';
-import {onIdentityEnd} from '../../../common/api/identity';
-import {deskRoutes} from '../../../common/contract/desk';
-import type {Input, Route} from '../../../common/contract/route';
-import {act, type ActionOptions, type Outcome} from '../../../common/data/useAction';
-import {useSpeech, type StaffKey, type Values} from '../../../common/i18n';
-import {toast} from '../../../common/overlays';
+import type {AnswerFor} from '#common/client/call';
+import {serverNow} from '#common/client/connection';
+import {onIdentityEnd} from '#common/client/identity';
+import {deskRoutes} from '#common/contract/desk';
+import type {Input, Route} from '#common/contract/route';
+import {act, type ActionOptions, type Outcome} from '#common/data/useAction';
+import {useTranslations, type StaffKey, type Values} from '#common/i18n';
+import {toast} from '#common/overlays';
 import {useDesk, type Step} from './deskState';
 
 const MOST_STEPS = 20;
 
-export const say = (key: StaffKey, values?: Values): string => useSpeech.getState().staff(key, values);
+export const say = (key: StaffKey, values?: Values): string => useTranslations.getState().staff(key, values);
 
 /** Shows a press at once, and ignores a second one on the same thing until the first is answered. */
 export async function whilePending(id: string, work: () => Promise<unknown>): Promise<void> {

@@ -1,12 +1,12 @@
 import type * as z from 'zod/mini';
-import {deskRoutes, type BoardQueue} from '../../../common/contract/desk';
-import {printRoutes} from '../../../common/contract/print';
-import type {Room} from '../../../common/contract/rooms';
-import {ticketRoutes, type BoardTicket, type ChangedTicket, type TicketChanges} from '../../../common/contract/tickets';
-import {act, type Outcome} from '../../../common/data/useAction';
-import type {StaffKey, Values} from '../../../common/i18n';
-import {confirm, toast} from '../../../common/overlays';
-import {printPdf} from '../../../common/platform/files';
+import {deskRoutes, type BoardQueue} from '#common/contract/desk';
+import {printRoutes} from '#common/contract/print';
+import type {Room} from '#common/contract/rooms';
+import {ticketRoutes, type BoardTicket, type ChangedTicket, type TicketChanges} from '#common/contract/tickets';
+import {act, type Outcome} from '#common/data/useAction';
+import type {StaffKey, Values} from '#common/i18n';
+import {confirm, toast} from '#common/overlays';
+import {printPdf} from '#common/platform/files';
 import {handOver} from '../shared/handOver';
 import {ask, noteStep, say, whilePending} from './steps';
 

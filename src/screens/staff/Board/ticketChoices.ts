@@ -1,9 +1,9 @@
-import type {Board} from '../../../common/contract/desk';
-import type {BoardTicket} from '../../../common/contract/tickets';
-import {isActive, isWaiting, mayMove} from '../../../common/domain/queue/states';
-import {hasDevice} from '../../../components/board/ticketTags';
-import type {ButtonProps} from '../../../components/Button';
-import type {IconName} from '../../../components/Icon';
+import type {Board} from '#common/contract/desk';
+import type {BoardTicket} from '#common/contract/tickets';
+import {isActive, isWaiting, mayMove} from '#common/domain/queue/states';
+import {hasDevice} from '#components/board/ticketTags';
+import type {ButtonProps} from '#components/ui/Button';
+import type {IconName} from '#components/ui/Icon';
 import {openDialog, usualRoom} from './deskState';
 import {say} from './steps';
 import * as actions from './ticketActions';

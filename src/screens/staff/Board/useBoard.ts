@@ -1,8 +1,8 @@
 import {useState} from 'react';
-import {bookingRoutes, type StaffBooking} from '../../../common/contract/bookings';
-import {deskRoutes, type Board} from '../../../common/contract/desk';
-import {setupRoutes} from '../../../common/contract/setup';
-import {useView, type View} from '../../../common/data/useView';
+import {bookingRoutes, type StaffBooking} from '#common/contract/bookings';
+import {deskRoutes, type Board} from '#common/contract/desk';
+import {setupRoutes} from '#common/contract/setup';
+import {useView, type View} from '#common/data/useView';
 import {useDesk} from './deskState';
 
 const NO_BOOKINGS: StaffBooking[] = [];

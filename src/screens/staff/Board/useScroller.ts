@@ -1,7 +1,7 @@
 import {useMemo, useRef} from 'react';
 import type {ScrollView, ScrollViewProps} from 'react-native';
 import {useSharedValue} from 'react-native-reanimated';
-import type {Scroller} from '../../../components/board/DragList';
+import type {Scroller} from '#components/board/DragList';
 
 const EDGE = 32;
 const FASTEST = 16;

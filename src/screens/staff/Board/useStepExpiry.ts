@@ -1,7 +1,7 @@
 import {useEffect} from 'react';
-import {useNow} from '../../../common/data/useTimes';
-import {UNDO_MINUTES} from '../../../common/domain/queue/states';
-import {MINUTE, SECOND, type Day} from '../../../common/domain/time';
+import {useNow} from '#common/data/useTimes';
+import {UNDO_MINUTES} from '#common/domain/queue/states';
+import {MINUTE, SECOND, type Day} from '#common/domain/time';
 import {useDesk} from './deskState';
 
 /** Undo offers nothing that the server no longer takes back: no old step, and none of another day. */

@@ -1,14 +1,14 @@
 import type {ReactElement} from 'react';
-import {bookingRoutes} from '../../../common/contract/bookings';
-import {useClosedDays} from '../../../common/data/staff/closedDays';
-import {useTimes} from '../../../common/data/useTimes';
-import {useView} from '../../../common/data/useView';
-import {LIMITS} from '../../../common/domain/limits';
-import {addDays, type Day} from '../../../common/domain/time';
-import {useStaffWords} from '../../../common/i18n';
-import {Button} from '../../../components/Button';
-import {Notice} from '../../../components/Notice';
-import {Row} from '../../../components/Row';
+import {bookingRoutes} from '#common/contract/bookings';
+import {useClosedDays} from '#common/data/staff/closedDays';
+import {useTimes} from '#common/data/useTimes';
+import {useView} from '#common/data/useView';
+import {LIMITS} from '#common/domain/limits';
+import {addDays, type Day} from '#common/domain/time';
+import {useStaffWords} from '#common/i18n';
+import {Button} from '#components/ui/Button';
+import {Notice} from '#components/ui/Notice';
+import {Row} from '#components/ui/Row';
 
 /** Closing a day cancels nobody's booking, so staff must hear of those who would stand at a locked door. */
 export function BookedWhileClosed({today, onShow}: {today: Day; onShow: (day: Day) => void}): ReactElement | null {

@@ -1,21 +1,21 @@
 import type {ReactElement} from 'react';
-import {holidayRoutes} from '../../../common/contract/holidays';
-import {useStaff} from '../../../common/data/practice';
-import {useClosedDays} from '../../../common/data/staff/closedDays';
-import {act} from '../../../common/data/useAction';
-import {useTimes} from '../../../common/data/useTimes';
-import {useView} from '../../../common/data/useView';
-import {LIMITS} from '../../../common/domain/limits';
-import {addDays, type Day} from '../../../common/domain/time';
-import {useStaffWords, useWords} from '../../../common/i18n';
-import {toast} from '../../../common/overlays';
-import {Card} from '../../../components/Card';
-import {Select} from '../../../components/fields/Select';
-import {Loaded} from '../../../components/Loaded';
-import {Row} from '../../../components/Row';
-import {Section} from '../../../components/Section';
-import {Stack} from '../../../components/Stack';
-import {Text} from '../../../components/Text';
+import {holidayRoutes} from '#common/contract/holidays';
+import {useStaff} from '#common/data/practice';
+import {useClosedDays} from '#common/data/staff/closedDays';
+import {act} from '#common/data/useAction';
+import {useTimes} from '#common/data/useTimes';
+import {useView} from '#common/data/useView';
+import {LIMITS} from '#common/domain/limits';
+import {addDays, type Day} from '#common/domain/time';
+import {useStaffWords, useWords} from '#common/i18n';
+import {toast} from '#common/overlays';
+import {Select} from '#components/fields/Select';
+import {Loaded} from '#components/screen/Loaded';
+import {Card} from '#components/ui/Card';
+import {Row} from '#components/ui/Row';
+import {Section} from '#components/ui/Section';
+import {Stack} from '#components/ui/Stack';
+import {Text} from '#components/ui/Text';
 
 export function PublicHolidays({today}: {today: Day}): ReactElement {
   const t = useStaffWords();

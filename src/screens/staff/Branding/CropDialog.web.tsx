@@ -2,14 +2,14 @@ import {useEffect, useState, type ReactElement} from 'react';
 import Cropper, {type Area} from 'react-easy-crop';
 import 'react-easy-crop/react-easy-crop.css';
 import {View} from 'react-native';
-import {useStaffWords, useWords} from '../../../common/i18n';
-import {makeStyles} from '../../../common/theme';
-import {Button} from '../../../components/Button';
-import {Segmented} from '../../../components/fields/Segmented';
-import {Stepper} from '../../../components/fields/Stepper';
-import {Dialog} from '../../../components/overlays/Dialog';
-import {Row} from '../../../components/Row';
-import {Text} from '../../../components/Text';
+import {useStaffWords, useWords} from '#common/i18n';
+import {makeStyles} from '#common/theme';
+import {Segmented} from '#components/fields/Segmented';
+import {Stepper} from '#components/fields/Stepper';
+import {Dialog} from '#components/overlays/Dialog';
+import {Button} from '#components/ui/Button';
+import {Row} from '#components/ui/Row';
+import {Text} from '#components/ui/Text';
 import type {CropProps} from './CropDialog';
 
 const asCrop = ({x, y, width, height}: Area): string =>

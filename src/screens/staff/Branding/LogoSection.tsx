@@ -1,19 +1,19 @@
 import {useState, type ReactElement} from 'react';
-import {brandingRoutes} from '../../../common/contract/branding';
-import type {PracticeSettings} from '../../../common/contract/practices';
-import {useStaff} from '../../../common/data/practice';
-import {act, useAction} from '../../../common/data/useAction';
-import {useOffline} from '../../../common/data/useOffline';
-import {LIMITS} from '../../../common/domain/limits';
-import {useStaffWords, useWords} from '../../../common/i18n';
-import {confirm} from '../../../common/overlays';
-import {pickPicture} from '../../../common/platform/picker';
-import {Button} from '../../../components/Button';
-import {Card} from '../../../components/Card';
-import {FieldError} from '../../../components/fields/Field';
-import {PracticeMark} from '../../../components/patient/PracticeHeader';
-import {Row} from '../../../components/Row';
-import {Section} from '../../../components/Section';
+import {brandingRoutes} from '#common/contract/branding';
+import type {PracticeSettings} from '#common/contract/practices';
+import {useStaff} from '#common/data/practice';
+import {act, useAction} from '#common/data/useAction';
+import {useOffline} from '#common/data/useOffline';
+import {LIMITS} from '#common/domain/limits';
+import {useStaffWords, useWords} from '#common/i18n';
+import {confirm} from '#common/overlays';
+import {pickPicture} from '#common/platform/camera/picker';
+import {FieldError} from '#components/fields/Field';
+import {PracticeMark} from '#components/patient/PracticeHeader';
+import {Button} from '#components/ui/Button';
+import {Card} from '#components/ui/Card';
+import {Row} from '#components/ui/Row';
+import {Section} from '#components/ui/Section';
 import {CropDialog} from './CropDialog';
 
 /** The logo that was there when the person began to choose another. */

@@ -1,10 +1,10 @@
 import type {ReactElement} from 'react';
-import {useStaffWords} from '../../../common/i18n';
-import {makeStyles, ThemeProvider} from '../../../common/theme';
-import {SUGGESTED_COLORS} from '../../../common/theme/suggestedColors';
-import {Icon} from '../../../components/Icon';
-import {Row} from '../../../components/Row';
-import {Touchable} from '../../../components/Touchable';
+import {useStaffWords} from '#common/i18n';
+import {makeStyles, ThemeProvider} from '#common/theme';
+import {SUGGESTED_COLORS} from '#common/theme/suggestedColors';
+import {Icon} from '#components/ui/Icon';
+import {Row} from '#components/ui/Row';
+import {Touchable} from '#components/ui/Touchable';
 
 const NAMES = Object.keys(SUGGESTED_COLORS) as (keyof typeof SUGGESTED_COLORS)[];
 

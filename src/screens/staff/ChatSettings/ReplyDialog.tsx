@@ -1,11 +1,11 @@
 import type {ReactElement} from 'react';
-import {OwnReply, savedReplyRoutes, type SavedReply} from '../../../common/contract/savedReplies';
-import {useAction} from '../../../common/data/useAction';
-import {useEditor} from '../../../common/data/staff/useEditor';
-import {useStaffWords, useWords} from '../../../common/i18n';
-import {replyText} from '../../../components/chat/messageText';
-import {TextField} from '../../../components/fields/TextField';
-import {EditorDialog} from '../../../components/overlays/EditorDialog';
+import {OwnReply, savedReplyRoutes, type SavedReply} from '#common/contract/savedReplies';
+import {useEditor} from '#common/data/staff/useEditor';
+import {useAction} from '#common/data/useAction';
+import {useStaffWords, useWords} from '#common/i18n';
+import {replyText} from '#components/chat/messageText';
+import {TextField} from '#components/fields/TextField';
+import {EditorDialog} from '#components/overlays/EditorDialog';
 
 interface Props {
   /** Missing for a new one. */

@@ -1,11 +1,11 @@
 import {useNavigation, type NavigationProp} from '@react-navigation/native';
 import type {ReactElement} from 'react';
-import type {Practice} from '../../../common/contract/practices';
-import {useStaffWords} from '../../../common/i18n';
-import type {RootRoutes} from '../../../common/routes';
-import {Button} from '../../../components/Button';
-import {Card} from '../../../components/Card';
-import {Text} from '../../../components/Text';
+import type {Practice} from '#common/contract/practices';
+import {useStaffWords} from '#common/i18n';
+import type {RootRoutes} from '#common/routes';
+import {Button} from '#components/ui/Button';
+import {Card} from '#components/ui/Card';
+import {Text} from '#components/ui/Text';
 import {DoorScreen} from '../shared/DoorScreen';
 import {useNewPractice} from '../shared/useNewPractice';
 

@@ -1,19 +1,19 @@
 import type {ReactElement} from 'react';
-import {displayRoutes} from '../../../common/contract/displays';
-import {useStaff} from '../../../common/data/practice';
-import {useAction} from '../../../common/data/useAction';
-import {useFields} from '../../../common/data/useFields';
-import {useOffline} from '../../../common/data/useOffline';
-import {useStaffWords} from '../../../common/i18n';
-import {toast} from '../../../common/overlays';
-import {Button} from '../../../components/Button';
-import {Card} from '../../../components/Card';
-import {TextField} from '../../../components/fields/TextField';
-import {Notice} from '../../../components/Notice';
-import {Row} from '../../../components/Row';
-import {Section} from '../../../components/Section';
-import {Stack} from '../../../components/Stack';
-import {Text} from '../../../components/Text';
+import {displayRoutes} from '#common/contract/displays';
+import {useStaff} from '#common/data/practice';
+import {useAction} from '#common/data/useAction';
+import {useFields} from '#common/data/useFields';
+import {useOffline} from '#common/data/useOffline';
+import {useStaffWords} from '#common/i18n';
+import {toast} from '#common/overlays';
+import {TextField} from '#components/fields/TextField';
+import {Button} from '#components/ui/Button';
+import {Card} from '#components/ui/Card';
+import {Notice} from '#components/ui/Notice';
+import {Row} from '#components/ui/Row';
+import {Section} from '#components/ui/Section';
+import {Stack} from '#components/ui/Stack';
+import {Text} from '#components/ui/Text';
 
 export function PairForm(): ReactElement {
   const t = useStaffWords();

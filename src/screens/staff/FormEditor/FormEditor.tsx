@@ -1,11 +1,11 @@
 import {useCallback, useState, type ReactElement} from 'react';
-import {formRoutes} from '../../../common/contract/forms';
-import {useView} from '../../../common/data/useView';
-import {STARTER_FORMS, STARTER_NAMES} from '../../../common/domain/starterForms';
-import {useStaffWords, useWords} from '../../../common/i18n';
-import type {SettingsScreenProps} from '../../../common/routes';
-import {Failed} from '../../../components/Failed';
-import {Loaded} from '../../../components/Loaded';
+import {formRoutes} from '#common/contract/forms';
+import {useView} from '#common/data/useView';
+import {STARTER_FORMS, STARTER_NAMES} from '#common/domain/requests/starterForms';
+import {useStaffWords, useWords} from '#common/i18n';
+import type {SettingsScreenProps} from '#common/routes';
+import {Failed} from '#components/screen/Failed';
+import {Loaded} from '#components/screen/Loaded';
 import {StaffScreen} from '../shared/StaffScreen';
 import {blankField, Editor} from './Editor';
 

@@ -1,14 +1,14 @@
 import type {ReactElement} from 'react';
-import {FIELD_TYPES, type FormField} from '../../../common/contract/forms';
-import type {Marked} from '../../../common/data/useFields';
-import {useStaffWords} from '../../../common/i18n';
-import {Card} from '../../../components/Card';
-import {Checkbox} from '../../../components/fields/Checkbox';
-import {IconButton} from '../../../components/IconButton';
-import {Row} from '../../../components/Row';
-import {Segmented} from '../../../components/fields/Segmented';
-import {TextField} from '../../../components/fields/TextField';
-import {steadyRow} from '../../../components/steadyRow';
+import {FIELD_TYPES, type FormField} from '#common/contract/forms';
+import type {Marked} from '#common/data/useFields';
+import {useStaffWords} from '#common/i18n';
+import {Checkbox} from '#components/fields/Checkbox';
+import {Segmented} from '#components/fields/Segmented';
+import {TextField} from '#components/fields/TextField';
+import {Card} from '#components/ui/Card';
+import {IconButton} from '#components/ui/IconButton';
+import {Row} from '#components/ui/Row';
+import {steadyRow} from '#components/ui/steadyRow';
 
 interface Props extends Marked {
   field: FormField;

@@ -1,9 +1,9 @@
 import {useState, type ReactElement} from 'react';
-import {queueRoutes} from '../../../common/contract/queues';
-import {useView} from '../../../common/data/useView';
-import {useStaffWords} from '../../../common/i18n';
-import {Empty} from '../../../components/Empty';
-import {Loaded} from '../../../components/Loaded';
+import {queueRoutes} from '#common/contract/queues';
+import {useView} from '#common/data/useView';
+import {useStaffWords} from '#common/i18n';
+import {Empty} from '#components/screen/Empty';
+import {Loaded} from '#components/screen/Loaded';
 import {StaffScreen} from '../shared/StaffScreen';
 import {HoursForm} from './HoursForm';
 

@@ -1,16 +1,16 @@
 import {useNavigation, type NavigationProp} from '@react-navigation/native';
 import type {ReactElement} from 'react';
-import {serverNow} from '../../../common/api/connection';
-import {bookingRoutes} from '../../../common/contract/bookings';
-import {useStaff} from '../../../common/data/practice';
-import {useView} from '../../../common/data/useView';
-import {dayOf} from '../../../common/domain/time';
-import {useStaffWords} from '../../../common/i18n';
-import type {StaffRoutes} from '../../../common/routes';
-import {Button} from '../../../components/Button';
-import {Loaded} from '../../../components/Loaded';
-import {Notice} from '../../../components/Notice';
-import {Row} from '../../../components/Row';
+import {serverNow} from '#common/client/connection';
+import {bookingRoutes} from '#common/contract/bookings';
+import {useStaff} from '#common/data/practice';
+import {useView} from '#common/data/useView';
+import {dayOf} from '#common/domain/time';
+import {useStaffWords} from '#common/i18n';
+import type {StaffRoutes} from '#common/routes';
+import {Loaded} from '#components/screen/Loaded';
+import {Button} from '#components/ui/Button';
+import {Notice} from '#components/ui/Notice';
+import {Row} from '#components/ui/Row';
 
 /** Names and phone numbers go with the practice, so this is the last chance to tell who has booked. */
 export function BookingsToTell({onLeave}: {onLeave: () => void}): ReactElement {

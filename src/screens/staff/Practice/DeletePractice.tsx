@@ -1,18 +1,18 @@
 import {useState, type ReactElement} from 'react';
-import {practiceRoutes} from '../../../common/contract/practices';
-import {useStaff} from '../../../common/data/practice';
-import {enterWith} from '../../../common/data/staff/account';
-import {useAction} from '../../../common/data/useAction';
-import {useFields} from '../../../common/data/useFields';
-import {useOffline} from '../../../common/data/useOffline';
-import {useStaffWords, useWords} from '../../../common/i18n';
-import {toast} from '../../../common/overlays';
-import {Button} from '../../../components/Button';
-import {TextField} from '../../../components/fields/TextField';
-import {Notice} from '../../../components/Notice';
-import {Dialog} from '../../../components/overlays/Dialog';
-import {Row} from '../../../components/Row';
-import {Section} from '../../../components/Section';
+import {practiceRoutes} from '#common/contract/practices';
+import {useStaff} from '#common/data/practice';
+import {enterWith} from '#common/data/staff/account';
+import {useAction} from '#common/data/useAction';
+import {useFields} from '#common/data/useFields';
+import {useOffline} from '#common/data/useOffline';
+import {useStaffWords, useWords} from '#common/i18n';
+import {toast} from '#common/overlays';
+import {TextField} from '#components/fields/TextField';
+import {Dialog} from '#components/overlays/Dialog';
+import {Button} from '#components/ui/Button';
+import {Notice} from '#components/ui/Notice';
+import {Row} from '#components/ui/Row';
+import {Section} from '#components/ui/Section';
 import {BookingsToTell} from './BookingsToTell';
 
 function Question({onClose}: {onClose: () => void}): ReactElement {

@@ -1,20 +1,20 @@
 import {useState, type ReactElement} from 'react';
-import {PrescriptionAnswer, prescriptionRoutes, type StaffPrescription} from '../../../common/contract/prescriptions';
-import type {Clash} from '../../../common/data/staff/useEditor';
-import {useAction} from '../../../common/data/useAction';
-import {useFields} from '../../../common/data/useFields';
-import {useOffline} from '../../../common/data/useOffline';
-import {unlessTyped} from '../../../common/discard';
-import {isSame, type Side} from '../../../common/domain/merge';
-import {statusOf} from '../../../common/domain/prescriptions';
-import {DECLINE_PRESETS, type DeclinePreset} from '../../../common/domain/presets';
-import {useStaffWords, useWords} from '../../../common/i18n';
-import {ChoiceGroup} from '../../../components/fields/ChoiceGroup';
-import {TextField} from '../../../components/fields/TextField';
-import {EditorNotices} from '../../../components/forms/EditorNotices';
-import {FormDialog} from '../../../components/overlays/FormDialog';
-import {declineReason} from '../../../components/prescriptions/PrescriptionStatus';
-import {Text} from '../../../components/Text';
+import {PrescriptionAnswer, prescriptionRoutes, type StaffPrescription} from '#common/contract/prescriptions';
+import type {Clash} from '#common/data/staff/useEditor';
+import {useAction} from '#common/data/useAction';
+import {useFields} from '#common/data/useFields';
+import {useOffline} from '#common/data/useOffline';
+import {unlessTyped} from '#common/discard';
+import {isSame, type Side} from '#common/domain/input/merge';
+import {DECLINE_PRESETS, type DeclinePreset} from '#common/domain/notices/presets';
+import {statusOf} from '#common/domain/requests/prescriptions';
+import {useStaffWords, useWords} from '#common/i18n';
+import {ChoiceGroup} from '#components/fields/ChoiceGroup';
+import {TextField} from '#components/fields/TextField';
+import {EditorNotices} from '#components/forms/EditorNotices';
+import {FormDialog} from '#components/overlays/FormDialog';
+import {declineReason} from '#components/prescriptions/PrescriptionStatus';
+import {Text} from '#components/ui/Text';
 import {answerOf, answerRequest} from './answerRequest';
 
 interface Values {

@@ -1,11 +1,11 @@
 import type {ReactElement} from 'react';
-import {prescriptionRoutes, type StaffPrescription} from '../../../common/contract/prescriptions';
-import {useView} from '../../../common/data/useView';
-import {statusOf} from '../../../common/domain/prescriptions';
-import {useStaffWords} from '../../../common/i18n';
-import {Empty} from '../../../components/Empty';
-import {Loaded} from '../../../components/Loaded';
-import {useDialog} from '../../../components/overlays/useDialog';
+import {prescriptionRoutes, type StaffPrescription} from '#common/contract/prescriptions';
+import {useView} from '#common/data/useView';
+import {statusOf} from '#common/domain/requests/prescriptions';
+import {useStaffWords} from '#common/i18n';
+import {useDialog} from '#components/overlays/useDialog';
+import {Empty} from '#components/screen/Empty';
+import {Loaded} from '#components/screen/Loaded';
 import {PagedGroup} from '../shared/PagedGroup';
 import {StaffScreen} from '../shared/StaffScreen';
 import {UnansweredNotice} from '../shared/UnansweredNotice';

@@ -1,12 +1,8 @@
-import {
-  prescriptionRoutes,
-  type PrescriptionAnswer,
-  type StaffPrescription,
-} from '../../../common/contract/prescriptions';
-import {act, type Action, type Outcome} from '../../../common/data/useAction';
-import {statusOf} from '../../../common/domain/prescriptions';
-import {useSpeech} from '../../../common/i18n';
-import {toastWithUndo} from '../../../common/overlays';
+import {prescriptionRoutes, type PrescriptionAnswer, type StaffPrescription} from '#common/contract/prescriptions';
+import {act, type Action, type Outcome} from '#common/data/useAction';
+import {statusOf} from '#common/domain/requests/prescriptions';
+import {useTranslations} from '#common/i18n';
+import {toastWithUndo} from '#common/overlays';
 
 type Send = Action<typeof prescriptionRoutes.answer, StaffPrescription>['run'];
 
@@ -30,7 +26,7 @@ export async function answerRequest(
   const params = {id: before.id};
   const outcome = await send({params, body, shown: answerOf(before)});
   if (!outcome.ok) return outcome;
-  const t = useSpeech.getState().staff;
+  const t = useTranslations.getState().staff;
   toastWithUndo(t(`prescriptions.told.${statusOf(outcome.answer)}`, {name: before.patientName}), () =>
     sendWithToast({params, body: answerOf(before), shown: answerOf(outcome.answer)}),
   );

@@ -1,14 +1,14 @@
 import type {ReactElement} from 'react';
-import {QueueDetails, queueRoutes, type Queue} from '../../../common/contract/queues';
-import {useStaff} from '../../../common/data/practice';
-import {useAction} from '../../../common/data/useAction';
-import {useEditor} from '../../../common/data/staff/useEditor';
-import {LIMITS} from '../../../common/domain/limits';
-import {readNumber} from '../../../common/domain/typed';
-import {useStaffWords} from '../../../common/i18n';
-import {Stepper} from '../../../components/fields/Stepper';
-import {TextField} from '../../../components/fields/TextField';
-import {EditorDialog} from '../../../components/overlays/EditorDialog';
+import {QueueDetails, queueRoutes, type Queue} from '#common/contract/queues';
+import {useStaff} from '#common/data/practice';
+import {useEditor} from '#common/data/staff/useEditor';
+import {useAction} from '#common/data/useAction';
+import {readNumber} from '#common/domain/input/typed';
+import {LIMITS} from '#common/domain/limits';
+import {useStaffWords} from '#common/i18n';
+import {Stepper} from '#components/fields/Stepper';
+import {TextField} from '#components/fields/TextField';
+import {EditorDialog} from '#components/overlays/EditorDialog';
 import {withUnusedName} from '../shared/withUnusedName';
 
 interface Props {

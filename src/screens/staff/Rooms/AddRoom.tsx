@@ -1,12 +1,12 @@
 import type {ReactElement} from 'react';
-import {roomRoutes, type Room} from '../../../common/contract/rooms';
-import {useAction} from '../../../common/data/useAction';
-import {useFields} from '../../../common/data/useFields';
-import {useOffline} from '../../../common/data/useOffline';
-import {useStaffWords} from '../../../common/i18n';
-import {Button} from '../../../components/Button';
-import {TextField} from '../../../components/fields/TextField';
-import {Row} from '../../../components/Row';
+import {roomRoutes, type Room} from '#common/contract/rooms';
+import {useAction} from '#common/data/useAction';
+import {useFields} from '#common/data/useFields';
+import {useOffline} from '#common/data/useOffline';
+import {useStaffWords} from '#common/i18n';
+import {TextField} from '#components/fields/TextField';
+import {Button} from '#components/ui/Button';
+import {Row} from '#components/ui/Row';
 import {useKeepTyped} from '../shared/useKeepTyped';
 import {withUnusedName} from '../shared/withUnusedName';
 

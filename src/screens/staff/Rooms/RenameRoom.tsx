@@ -1,10 +1,10 @@
 import type {ReactElement} from 'react';
-import {roomRoutes, type Room} from '../../../common/contract/rooms';
-import {useAction} from '../../../common/data/useAction';
-import {useEditor} from '../../../common/data/staff/useEditor';
-import {useStaffWords} from '../../../common/i18n';
-import {TextField} from '../../../components/fields/TextField';
-import {EditorDialog} from '../../../components/overlays/EditorDialog';
+import {roomRoutes, type Room} from '#common/contract/rooms';
+import {useEditor} from '#common/data/staff/useEditor';
+import {useAction} from '#common/data/useAction';
+import {useStaffWords} from '#common/i18n';
+import {TextField} from '#components/fields/TextField';
+import {EditorDialog} from '#components/overlays/EditorDialog';
 import {withUnusedName} from '../shared/withUnusedName';
 
 interface Props {

@@ -1,15 +1,15 @@
 import {useState, type ReactElement} from 'react';
-import {AUDIT_DAYS, auditRoutes} from '../../../common/contract/audit';
-import {useTimes} from '../../../common/data/useTimes';
-import {useView} from '../../../common/data/useView';
-import {useStaffWords} from '../../../common/i18n';
-import {Button} from '../../../components/Button';
-import {Empty} from '../../../components/Empty';
-import {List} from '../../../components/List';
-import {ListRow} from '../../../components/ListRow';
-import {Loaded} from '../../../components/Loaded';
-import {Row} from '../../../components/Row';
-import {Section} from '../../../components/Section';
+import {AUDIT_DAYS, auditRoutes} from '#common/contract/audit';
+import {useTimes} from '#common/data/useTimes';
+import {useView} from '#common/data/useView';
+import {useStaffWords} from '#common/i18n';
+import {Empty} from '#components/screen/Empty';
+import {Loaded} from '#components/screen/Loaded';
+import {Button} from '#components/ui/Button';
+import {List} from '#components/ui/List';
+import {ListRow} from '#components/ui/ListRow';
+import {Row} from '#components/ui/Row';
+import {Section} from '#components/ui/Section';
 import {describeEntry} from './auditWords';
 
 export function AuditLog(): ReactElement {

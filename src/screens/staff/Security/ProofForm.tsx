@@ -1,10 +1,10 @@
 import type {ReactElement} from 'react';
-import {secondFactorRoutes} from '../../../common/contract/secondFactor';
-import {useFields} from '../../../common/data/useFields';
-import {useOffline} from '../../../common/data/useOffline';
-import {useStaffWords, useWords} from '../../../common/i18n';
-import {Button} from '../../../components/Button';
-import {TextField} from '../../../components/fields/TextField';
+import {secondFactorRoutes} from '#common/contract/secondFactor';
+import {useFields} from '#common/data/useFields';
+import {useOffline} from '#common/data/useOffline';
+import {useStaffWords, useWords} from '#common/i18n';
+import {TextField} from '#components/fields/TextField';
+import {Button} from '#components/ui/Button';
 import {useProve} from './useProve';
 
 export function ProofForm({onProved}: {onProved: () => void}): ReactElement {

@@ -1,19 +1,19 @@
 import {useNavigation, usePreventRemove} from '@react-navigation/native';
 import {useEffect, useState, type ReactElement} from 'react';
-import {useSpeech, useStaffWords, useWords} from '../../../common/i18n';
-import {confirm} from '../../../common/overlays';
-import {askBeforeClosing} from '../../../common/platform/closing';
-import {copyText, printDocument} from '../../../common/platform/files';
-import {Button} from '../../../components/Button';
-import {Card} from '../../../components/Card';
-import {Notice} from '../../../components/Notice';
-import {Row} from '../../../components/Row';
-import {Text} from '../../../components/Text';
+import {useTranslations, useStaffWords, useWords} from '#common/i18n';
+import {confirm} from '#common/overlays';
+import {copyText, printDocument} from '#common/platform/files';
+import {askBeforeClosing} from '#common/platform/page/closing';
+import {Button} from '#components/ui/Button';
+import {Card} from '#components/ui/Card';
+import {Notice} from '#components/ui/Notice';
+import {Row} from '#components/ui/Row';
+import {Text} from '#components/ui/Text';
 import {handOver} from '../shared/handOver';
 
 /** The codes are shown once, so no way but "I have saved them" leaves them unasked. */
 export function mayLeaveCodes(): Promise<boolean> {
-  const t = useSpeech.getState().staff;
+  const t = useTranslations.getState().staff;
   return confirm({
     title: t('security.recovery.leaveQuestion'),
     body: t('security.recovery.leaveHint'),

@@ -1,10 +1,10 @@
 import type {ReactElement} from 'react';
-import {secondFactorRoutes} from '../../../common/contract/secondFactor';
-import {useStaff} from '../../../common/data/practice';
-import {act} from '../../../common/data/useAction';
-import {useStaffWords} from '../../../common/i18n';
-import {confirm} from '../../../common/overlays';
-import {Toggle} from '../../../components/fields/Toggle';
+import {secondFactorRoutes} from '#common/contract/secondFactor';
+import {useStaff} from '#common/data/practice';
+import {act} from '#common/data/useAction';
+import {useStaffWords} from '#common/i18n';
+import {confirm} from '#common/overlays';
+import {Toggle} from '#components/fields/Toggle';
 
 export function RequireOfTeam({ownIsOn}: {ownIsOn: boolean}): ReactElement {
   const t = useStaffWords();

@@ -1,6 +1,6 @@
 import type {ReactElement} from 'react';
-import {useStaff} from '../../../common/data/practice';
-import {useStaffWords} from '../../../common/i18n';
+import {useStaff} from '#common/data/practice';
+import {useStaffWords} from '#common/i18n';
 import {StaffScreen} from '../shared/StaffScreen';
 import {AuditLog} from './AuditLog';
 import {MySecondFactor} from './MySecondFactor';

@@ -1,17 +1,17 @@
 import type {ReactElement} from 'react';
-import {accountRoutes, type Session} from '../../../common/contract/accounts';
-import {useAction} from '../../../common/data/useAction';
-import {useTimes} from '../../../common/data/useTimes';
-import {useView} from '../../../common/data/useView';
-import {useStaffWords} from '../../../common/i18n';
-import {confirm} from '../../../common/overlays';
-import {Button} from '../../../components/Button';
-import {List} from '../../../components/List';
-import {ListRow} from '../../../components/ListRow';
-import {Loaded} from '../../../components/Loaded';
-import {Row} from '../../../components/Row';
-import {Section} from '../../../components/Section';
-import {Status} from '../../../components/Status';
+import {accountRoutes, type Session} from '#common/contract/accounts';
+import {useAction} from '#common/data/useAction';
+import {useTimes} from '#common/data/useTimes';
+import {useView} from '#common/data/useView';
+import {useStaffWords} from '#common/i18n';
+import {confirm} from '#common/overlays';
+import {Loaded} from '#components/screen/Loaded';
+import {Button} from '#components/ui/Button';
+import {List} from '#components/ui/List';
+import {ListRow} from '#components/ui/ListRow';
+import {Row} from '#components/ui/Row';
+import {Section} from '#components/ui/Section';
+import {Status} from '#components/ui/Status';
 
 function SessionRow({id, device, current, createdAt, expiresAt}: Session): ReactElement {
   const t = useStaffWords();

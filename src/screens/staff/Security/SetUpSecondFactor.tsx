@@ -1,20 +1,20 @@
 import {useEffect, useEffectEvent, useState, type ReactElement} from 'react';
-import type {Answer} from '../../../common/contract/route';
-import {secondFactorRoutes} from '../../../common/contract/secondFactor';
-import {useAction} from '../../../common/data/useAction';
-import {useFields} from '../../../common/data/useFields';
-import {useOffline} from '../../../common/data/useOffline';
-import {useStaffWords} from '../../../common/i18n';
-import {useLayout} from '../../../common/theme';
-import {Button} from '../../../components/Button';
-import {Failed} from '../../../components/Failed';
-import {TextField} from '../../../components/fields/TextField';
-import {LinkText} from '../../../components/LinkText';
-import {Loading} from '../../../components/Loading';
-import {Notice} from '../../../components/Notice';
-import {QrCode} from '../../../components/QrCode';
-import {Stack} from '../../../components/Stack';
-import {Text} from '../../../components/Text';
+import type {Answer} from '#common/contract/route';
+import {secondFactorRoutes} from '#common/contract/secondFactor';
+import {useAction} from '#common/data/useAction';
+import {useFields} from '#common/data/useFields';
+import {useOffline} from '#common/data/useOffline';
+import {useStaffWords} from '#common/i18n';
+import {useLayout} from '#common/theme';
+import {TextField} from '#components/fields/TextField';
+import {Failed} from '#components/screen/Failed';
+import {Loading} from '#components/screen/Loading';
+import {Button} from '#components/ui/Button';
+import {LinkText} from '#components/ui/LinkText';
+import {Notice} from '#components/ui/Notice';
+import {QrCode} from '#components/ui/QrCode';
+import {Stack} from '#components/ui/Stack';
+import {Text} from '#components/ui/Text';
 import {useProve} from './useProve';
 
 interface Props {

@@ -1,5 +1,5 @@
-import type {AuditEntry} from '../../../common/contract/audit';
-import type {StaffKey, Translate} from '../../../common/i18n';
+import type {AuditEntry} from '#common/contract/audit';
+import type {StaffKey, Translate} from '#common/i18n';
 
 const ACTIONS: Record<string, StaffKey> = {
   signed_in: 'security.log.signedIn',

@@ -1,7 +1,7 @@
 import {useState} from 'react';
-import {secondFactorRoutes} from '../../../common/contract/secondFactor';
-import {useAction, type Outcome} from '../../../common/data/useAction';
-import {newId} from '../../../common/platform/ids';
+import {secondFactorRoutes} from '#common/contract/secondFactor';
+import {useAction, type Outcome} from '#common/data/useAction';
+import {newId} from '#common/platform/storage/ids';
 
 interface Prove {
   run: (code: string) => Promise<Outcome<undefined>>;

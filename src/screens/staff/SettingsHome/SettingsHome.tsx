@@ -1,13 +1,13 @@
 import type {ReactElement} from 'react';
 import {View} from 'react-native';
-import {useStaff} from '../../../common/data/practice';
-import {useStaffWords} from '../../../common/i18n';
-import type {SettingsScreenProps} from '../../../common/routes';
-import {makeStyles} from '../../../common/theme';
-import {List} from '../../../components/List';
-import {ListRow} from '../../../components/ListRow';
-import {Row} from '../../../components/Row';
-import {Section} from '../../../components/Section';
+import {useStaff} from '#common/data/practice';
+import {useStaffWords} from '#common/i18n';
+import type {SettingsScreenProps} from '#common/routes';
+import {makeStyles} from '#common/theme';
+import {List} from '#components/ui/List';
+import {ListRow} from '#components/ui/ListRow';
+import {Row} from '#components/ui/Row';
+import {Section} from '#components/ui/Section';
 import {useSettingsGroups} from '../shared/places';
 import {StaffScreen} from '../shared/StaffScreen';
 

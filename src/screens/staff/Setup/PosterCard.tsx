@@ -1,16 +1,16 @@
 import type {ReactElement} from 'react';
-import {useOffline} from '../../../common/data/useOffline';
-import {LANGUAGES} from '../../../common/domain/languages';
-import {useStaffWords} from '../../../common/i18n';
-import {Button} from '../../../components/Button';
-import {Card} from '../../../components/Card';
-import {Select} from '../../../components/fields/Select';
-import {LANGUAGE_NAMES} from '../../../components/LanguageSwitch';
-import {QrCode} from '../../../components/QrCode';
-import {Row} from '../../../components/Row';
-import {Section} from '../../../components/Section';
-import {Stack} from '../../../components/Stack';
-import {Text} from '../../../components/Text';
+import {useOffline} from '#common/data/useOffline';
+import {LANGUAGES} from '#common/domain/languages';
+import {useStaffWords} from '#common/i18n';
+import {Select} from '#components/fields/Select';
+import {LANGUAGE_NAMES} from '#components/screen/LanguageSwitch';
+import {Button} from '#components/ui/Button';
+import {Card} from '#components/ui/Card';
+import {QrCode} from '#components/ui/QrCode';
+import {Row} from '#components/ui/Row';
+import {Section} from '#components/ui/Section';
+import {Stack} from '#components/ui/Stack';
+import {Text} from '#components/ui/Text';
 import type {Poster} from './usePoster';
 
 const OPTIONS = LANGUAGES.map(value => ({value, label: LANGUAGE_NAMES[value]}));

@@ -1,11 +1,11 @@
 import {useState} from 'react';
-import {printRoutes} from '../../../common/contract/print';
-import {setupRoutes} from '../../../common/contract/setup';
-import {useStaff} from '../../../common/data/practice';
-import {act, useAction} from '../../../common/data/useAction';
-import type {Language} from '../../../common/domain/languages';
-import {useLanguage} from '../../../common/i18n';
-import {printPdf, saveFile} from '../../../common/platform/files';
+import {printRoutes} from '#common/contract/print';
+import {setupRoutes} from '#common/contract/setup';
+import {useStaff} from '#common/data/practice';
+import {act, useAction} from '#common/data/useAction';
+import type {Language} from '#common/domain/languages';
+import {useLanguage} from '#common/i18n';
+import {printPdf, saveFile} from '#common/platform/files';
 import {handOver} from '../shared/handOver';
 
 export interface Poster {

@@ -1,16 +1,16 @@
 import {useNavigation} from '@react-navigation/native';
 import type {ReactElement} from 'react';
-import {useTokens} from '../../../common/api/identity';
-import {accountRoutes} from '../../../common/contract/accounts';
-import {dropCodeRequest, useAskForCode, useCodeRequest} from '../../../common/data/staff/codeRequest';
-import {useFields} from '../../../common/data/useFields';
-import {useOffline} from '../../../common/data/useOffline';
-import {useStaffWords} from '../../../common/i18n';
-import {Button} from '../../../components/Button';
-import {Card} from '../../../components/Card';
-import {Notice} from '../../../components/Notice';
-import {Text} from '../../../components/Text';
-import {TextField} from '../../../components/fields/TextField';
+import {useTokens} from '#common/client/identity';
+import {accountRoutes} from '#common/contract/accounts';
+import {dropCodeRequest, useAskForCode, useCodeRequest} from '#common/data/staff/codeRequest';
+import {useFields} from '#common/data/useFields';
+import {useOffline} from '#common/data/useOffline';
+import {useStaffWords} from '#common/i18n';
+import {TextField} from '#components/fields/TextField';
+import {Button} from '#components/ui/Button';
+import {Card} from '#components/ui/Card';
+import {Notice} from '#components/ui/Notice';
+import {Text} from '#components/ui/Text';
 import {DoorScreen} from '../shared/DoorScreen';
 import {EnterCode} from './EnterCode';
 

@@ -1,11 +1,11 @@
 import type {ReactElement} from 'react';
-import {useStaffWords} from '../../../common/i18n';
-import {makeStyles} from '../../../common/theme';
-import {Icon} from '../../../components/Icon';
-import {List} from '../../../components/List';
-import {Section} from '../../../components/Section';
-import {Text} from '../../../components/Text';
-import {Touchable} from '../../../components/Touchable';
+import {useStaffWords} from '#common/i18n';
+import {makeStyles} from '#common/theme';
+import {Icon} from '#components/ui/Icon';
+import {List} from '#components/ui/List';
+import {Section} from '#components/ui/Section';
+import {Text} from '#components/ui/Text';
+import {Touchable} from '#components/ui/Touchable';
 import type {Reply} from './useReply';
 
 /** Beside the chat on a desk. A press puts the reply into the field; it is never sent unseen. */

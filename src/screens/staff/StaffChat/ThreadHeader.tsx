@@ -1,11 +1,11 @@
 import {useEffect, useRef, type ReactElement, type ReactNode} from 'react';
 import {ScrollView, type Text as NativeText} from 'react-native';
-import {useWords} from '../../../common/i18n';
-import {startReadingAt} from '../../../common/platform/focus';
-import {makeStyles} from '../../../common/theme';
-import {IconButton} from '../../../components/IconButton';
-import {Row} from '../../../components/Row';
-import {Text} from '../../../components/Text';
+import {useWords} from '#common/i18n';
+import {startReadingAt} from '#common/platform/input/focus';
+import {makeStyles} from '#common/theme';
+import {IconButton} from '#components/ui/IconButton';
+import {Row} from '#components/ui/Row';
+import {Text} from '#components/ui/Text';
 
 interface Props {
   name: string;

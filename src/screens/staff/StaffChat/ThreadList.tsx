@@ -1,20 +1,20 @@
 import {memo, useState, type ReactElement} from 'react';
 import {View} from 'react-native';
-import type {Thread} from '../../../common/contract/chat';
-import {useStaffWords, useWords} from '../../../common/i18n';
-import {makeStyles} from '../../../common/theme';
-import {Badge} from '../../../components/Badge';
-import {Button} from '../../../components/Button';
-import {messageText} from '../../../components/chat/messageText';
-import {useRecentTime} from '../../../components/chat/useRecentTime';
-import {Empty} from '../../../components/Empty';
-import {TimeLeft} from '../../../components/expiry/TimeLeft';
-import {List} from '../../../components/List';
-import {Row} from '../../../components/Row';
-import {Text} from '../../../components/Text';
-import {Touchable} from '../../../components/Touchable';
-import {webProps} from '../../../components/webProps';
-import {useTopFirst} from '../../../components/useTopFirst';
+import type {Thread} from '#common/contract/chat';
+import {useStaffWords, useWords} from '#common/i18n';
+import {makeStyles} from '#common/theme';
+import {messageText} from '#components/chat/messageText';
+import {useRecentTime} from '#components/chat/useRecentTime';
+import {TimeLeft} from '#components/expiry/TimeLeft';
+import {Empty} from '#components/screen/Empty';
+import {Badge} from '#components/ui/Badge';
+import {Button} from '#components/ui/Button';
+import {List} from '#components/ui/List';
+import {Row} from '#components/ui/Row';
+import {Text} from '#components/ui/Text';
+import {Touchable} from '#components/ui/Touchable';
+import {useTopFirst} from '#components/ui/useTopFirst';
+import {webProps} from '#components/ui/webProps';
 
 interface RowProps {
   thread: Thread;

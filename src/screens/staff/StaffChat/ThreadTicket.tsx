@@ -1,12 +1,12 @@
 import type {ReactElement} from 'react';
-import {queueRoutes} from '../../../common/contract/queues';
-import {ticketRoutes} from '../../../common/contract/tickets';
-import {useView} from '../../../common/data/useView';
-import {useStaffWords} from '../../../common/i18n';
-import {Card} from '../../../components/Card';
-import {Row} from '../../../components/Row';
-import {Status} from '../../../components/Status';
-import {Text} from '../../../components/Text';
+import {queueRoutes} from '#common/contract/queues';
+import {ticketRoutes} from '#common/contract/tickets';
+import {useView} from '#common/data/useView';
+import {useStaffWords} from '#common/i18n';
+import {Card} from '#components/ui/Card';
+import {Row} from '#components/ui/Row';
+import {Status} from '#components/ui/Status';
+import {Text} from '#components/ui/Text';
 
 const LOOKS = {
   waiting: {tone: 'info', icon: 'clock'},

@@ -1,16 +1,16 @@
 import {useRef, useState} from 'react';
 import type {TextInput} from 'react-native';
-import {chatRoutes} from '../../../common/contract/chat';
-import {savedReplyRoutes} from '../../../common/contract/savedReplies';
-import {putStaffDraft, staffDraft, useStaffDraft} from '../../../common/data/staff/drafts';
-import {useAction} from '../../../common/data/useAction';
-import {useFields} from '../../../common/data/useFields';
-import {useView} from '../../../common/data/useView';
-import type {ReplyPreset} from '../../../common/domain/presets';
-import {useWords} from '../../../common/i18n';
-import {newId} from '../../../common/platform/ids';
-import {replyText} from '../../../components/chat/messageText';
-import type {TextFieldProps} from '../../../components/fields/TextField';
+import {chatRoutes} from '#common/contract/chat';
+import {savedReplyRoutes} from '#common/contract/savedReplies';
+import {putStaffDraft, staffDraft, useStaffDraft} from '#common/data/staff/drafts';
+import {useAction} from '#common/data/useAction';
+import {useFields} from '#common/data/useFields';
+import {useView} from '#common/data/useView';
+import type {ReplyPreset} from '#common/domain/notices/presets';
+import {useWords} from '#common/i18n';
+import {newId} from '#common/platform/storage/ids';
+import {replyText} from '#components/chat/messageText';
+import type {TextFieldProps} from '#components/fields/TextField';
 
 export interface ReplyChoice {
   id: string;

@@ -1,9 +1,9 @@
 import {useState, type ReactElement} from 'react';
 import {Pressable, View} from 'react-native';
 import Svg, {Line, Rect} from 'react-native-svg';
-import {makeStyles, useTheme} from '../../../common/theme';
-import {Text} from '../../../components/Text';
-import {useTextScale} from '../../../components/staff/useTextScale';
+import {makeStyles, useTheme} from '#common/theme';
+import {useTextScale} from '#components/staff/useTextScale';
+import {Text} from '#components/ui/Text';
 
 export interface Bar {
   /** Under the axis. */

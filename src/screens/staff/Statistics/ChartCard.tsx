@@ -1,10 +1,10 @@
 import {useState, type ReactElement, type ReactNode} from 'react';
-import {useStaffWords} from '../../../common/i18n';
-import {Button} from '../../../components/Button';
-import {Card} from '../../../components/Card';
-import {Row} from '../../../components/Row';
-import {Section} from '../../../components/Section';
-import {Text} from '../../../components/Text';
+import {useStaffWords} from '#common/i18n';
+import {Button} from '#components/ui/Button';
+import {Card} from '#components/ui/Card';
+import {Row} from '#components/ui/Row';
+import {Section} from '#components/ui/Section';
+import {Text} from '#components/ui/Text';
 import {BarChart, type Bar} from './BarChart';
 import {Table} from './Table';
 

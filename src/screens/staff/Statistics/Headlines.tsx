@@ -1,12 +1,12 @@
 import type {ReactElement} from 'react';
-import type {Statistics} from '../../../common/contract/statistics';
-import {heldShare, homeShare, meanWait, noShowShare} from '../../../common/domain/statistics';
-import {useStaffWords} from '../../../common/i18n';
-import {Card} from '../../../components/Card';
-import {Row} from '../../../components/Row';
-import {Text} from '../../../components/Text';
+import type {Statistics} from '#common/contract/statistics';
+import {heldShare, homeShare, meanWait, noShowShare} from '#common/domain/queue/statistics';
+import {useStaffWords} from '#common/i18n';
+import {useTextScale} from '#components/staff/useTextScale';
+import {Card} from '#components/ui/Card';
+import {Row} from '#components/ui/Row';
+import {Text} from '#components/ui/Text';
 import {useFigures} from './useFigures';
-import {useTextScale} from '../../../components/staff/useTextScale';
 
 const TILE_WIDTH = 160;
 

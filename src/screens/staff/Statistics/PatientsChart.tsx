@@ -1,14 +1,14 @@
 import type {ReactElement} from 'react';
 import {View} from 'react-native';
-import type {Statistics} from '../../../common/contract/statistics';
-import {useTimes} from '../../../common/data/useTimes';
-import {addMonths, mondayOf} from '../../../common/domain/calendar';
-import {meanWait, totalsBy} from '../../../common/domain/statistics';
-import type {Day} from '../../../common/domain/time';
-import {useStaffWords} from '../../../common/i18n';
-import {makeStyles} from '../../../common/theme';
-import {Row} from '../../../components/Row';
-import {Text} from '../../../components/Text';
+import type {Statistics} from '#common/contract/statistics';
+import {useTimes} from '#common/data/useTimes';
+import {addMonths, mondayOf} from '#common/domain/booking/calendar';
+import {meanWait, totalsBy} from '#common/domain/queue/statistics';
+import type {Day} from '#common/domain/time';
+import {useStaffWords} from '#common/i18n';
+import {makeStyles} from '#common/theme';
+import {Row} from '#components/ui/Row';
+import {Text} from '#components/ui/Text';
 import {ChartCard} from './ChartCard';
 import {useFigures} from './useFigures';
 

@@ -1,8 +1,8 @@
 import type {ReactElement} from 'react';
 import {ScrollView, View} from 'react-native';
-import {makeStyles} from '../../../common/theme';
-import {Text} from '../../../components/Text';
-import {useTextScale} from '../../../components/staff/useTextScale';
+import {makeStyles} from '#common/theme';
+import {useTextScale} from '#components/staff/useTextScale';
+import {Text} from '#components/ui/Text';
 
 export interface Cell {
   text: string;

@@ -1,5 +1,5 @@
-import {useStaff} from '../../../common/data/practice';
-import {useLanguage, useStaffWords} from '../../../common/i18n';
+import {useStaff} from '#common/data/practice';
+import {useLanguage, useStaffWords} from '#common/i18n';
 
 type Figure = (value: number | null) => string;
 

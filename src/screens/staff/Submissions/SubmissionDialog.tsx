@@ -1,16 +1,16 @@
 import {useEffect, useRef, type ReactElement} from 'react';
-import {submissionRoutes, type Submission, type SubmissionSummary} from '../../../common/contract/forms';
-import {act} from '../../../common/data/useAction';
-import {useTimes} from '../../../common/data/useTimes';
-import {useView} from '../../../common/data/useView';
-import {useStaffWords, useWords} from '../../../common/i18n';
-import {printDocument} from '../../../common/platform/files';
-import {Button} from '../../../components/Button';
-import {TimeLeft} from '../../../components/expiry/TimeLeft';
-import {Loaded} from '../../../components/Loaded';
-import {Dialog} from '../../../components/overlays/Dialog';
-import {Stack} from '../../../components/Stack';
-import {Text} from '../../../components/Text';
+import {submissionRoutes, type Submission, type SubmissionSummary} from '#common/contract/forms';
+import {act} from '#common/data/useAction';
+import {useTimes} from '#common/data/useTimes';
+import {useView} from '#common/data/useView';
+import {useStaffWords, useWords} from '#common/i18n';
+import {printDocument} from '#common/platform/files';
+import {TimeLeft} from '#components/expiry/TimeLeft';
+import {Dialog} from '#components/overlays/Dialog';
+import {Loaded} from '#components/screen/Loaded';
+import {Button} from '#components/ui/Button';
+import {Stack} from '#components/ui/Stack';
+import {Text} from '#components/ui/Text';
 import {copyWithToast} from '../shared/copyWithToast';
 import {handOver} from '../shared/handOver';
 

@@ -1,15 +1,15 @@
 import type {ReactElement} from 'react';
-import {memberRoutes, type Invitation, type Member} from '../../../common/contract/members';
-import {useAction} from '../../../common/data/useAction';
-import {useOffline} from '../../../common/data/useOffline';
-import {useTimes} from '../../../common/data/useTimes';
-import {useStaffWords} from '../../../common/i18n';
-import {toast} from '../../../common/overlays';
-import type {Tone} from '../../../common/theme';
-import {Button} from '../../../components/Button';
-import {Row} from '../../../components/Row';
-import {Status} from '../../../components/Status';
-import {Text} from '../../../components/Text';
+import {memberRoutes, type Invitation, type Member} from '#common/contract/members';
+import {useAction} from '#common/data/useAction';
+import {useOffline} from '#common/data/useOffline';
+import {useTimes} from '#common/data/useTimes';
+import {useStaffWords} from '#common/i18n';
+import {toast} from '#common/overlays';
+import type {Tone} from '#common/theme';
+import {Button} from '#components/ui/Button';
+import {Row} from '#components/ui/Row';
+import {Status} from '#components/ui/Status';
+import {Text} from '#components/ui/Text';
 
 const TONES: Record<Invitation['state'], Tone> = {
   sending: 'info',

@@ -1,12 +1,12 @@
 import type {ReactElement} from 'react';
-import type {Role} from '../../../common/contract/accounts';
-import {memberRoutes, type Member} from '../../../common/contract/members';
-import {act} from '../../../common/data/useAction';
-import {useStaffWords, useWords} from '../../../common/i18n';
-import {confirm, toast} from '../../../common/overlays';
-import {ListRow} from '../../../components/ListRow';
-import {Menu} from '../../../components/overlays/Menu';
-import {Status} from '../../../components/Status';
+import type {Role} from '#common/contract/accounts';
+import {memberRoutes, type Member} from '#common/contract/members';
+import {act} from '#common/data/useAction';
+import {useStaffWords, useWords} from '#common/i18n';
+import {confirm, toast} from '#common/overlays';
+import {Menu} from '#components/overlays/Menu';
+import {ListRow} from '#components/ui/ListRow';
+import {Status} from '#components/ui/Status';
 import {InvitationState} from './InvitationState';
 
 export function MemberRow({member, isMe}: {member: Member; isMe: boolean}): ReactElement {

@@ -1,10 +1,10 @@
 import type {ReactElement} from 'react';
-import {accountRoutes} from '../../../common/contract/accounts';
-import {memberRoutes} from '../../../common/contract/members';
-import {useView} from '../../../common/data/useView';
-import {useStaffWords} from '../../../common/i18n';
-import {List} from '../../../components/List';
-import {Loaded} from '../../../components/Loaded';
+import {accountRoutes} from '#common/contract/accounts';
+import {memberRoutes} from '#common/contract/members';
+import {useView} from '#common/data/useView';
+import {useStaffWords} from '#common/i18n';
+import {Loaded} from '#components/screen/Loaded';
+import {List} from '#components/ui/List';
 import {StaffScreen} from '../shared/StaffScreen';
 import {Invite} from './Invite';
 import {MemberRow} from './MemberRow';

@@ -1,17 +1,17 @@
 import {useState, type ReactElement} from 'react';
-import {TRIGGERS} from '../../../common/contract/cards';
-import {Rule, workflowRoutes, type Workflow} from '../../../common/contract/workflows';
-import {useAction} from '../../../common/data/useAction';
-import {useEditor} from '../../../common/data/staff/useEditor';
-import {WORKFLOW_ACTIONS, WORKFLOW_REMINDERS, type WorkflowAction} from '../../../common/domain/workflows';
-import {useStaffWords} from '../../../common/i18n';
-import {Card} from '../../../components/Card';
-import {ChoiceGroup} from '../../../components/fields/ChoiceGroup';
-import {Segmented} from '../../../components/fields/Segmented';
-import {Select} from '../../../components/fields/Select';
-import {TextField} from '../../../components/fields/TextField';
-import {EditorDialog} from '../../../components/overlays/EditorDialog';
-import {Text} from '../../../components/Text';
+import {TRIGGERS} from '#common/contract/cards';
+import {Rule, workflowRoutes, type Workflow} from '#common/contract/workflows';
+import {useEditor} from '#common/data/staff/useEditor';
+import {useAction} from '#common/data/useAction';
+import {WORKFLOW_ACTIONS, WORKFLOW_REMINDERS, type WorkflowAction} from '#common/domain/practice/workflows';
+import {useStaffWords} from '#common/i18n';
+import {ChoiceGroup} from '#components/fields/ChoiceGroup';
+import {Segmented} from '#components/fields/Segmented';
+import {Select} from '#components/fields/Select';
+import {TextField} from '#components/fields/TextField';
+import {EditorDialog} from '#components/overlays/EditorDialog';
+import {Card} from '#components/ui/Card';
+import {Text} from '#components/ui/Text';
 import type {Names, RuleValues} from './useNames';
 
 const FIRST_PAYLOADS: Record<WorkflowAction, string> = {

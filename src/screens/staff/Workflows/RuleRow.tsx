@@ -1,14 +1,14 @@
 import type {ReactElement} from 'react';
 import {View} from 'react-native';
-import {workflowRoutes, type Workflow} from '../../../common/contract/workflows';
-import {useStaff} from '../../../common/data/practice';
-import {act} from '../../../common/data/useAction';
-import {useStaffWords, useWords} from '../../../common/i18n';
-import {space, useLayout} from '../../../common/theme';
-import {Toggle} from '../../../components/fields/Toggle';
-import {IconButton} from '../../../components/IconButton';
-import {ListRow} from '../../../components/ListRow';
-import {Status} from '../../../components/Status';
+import {workflowRoutes, type Workflow} from '#common/contract/workflows';
+import {useStaff} from '#common/data/practice';
+import {act} from '#common/data/useAction';
+import {useStaffWords, useWords} from '#common/i18n';
+import {space, useLayout} from '#common/theme';
+import {Toggle} from '#components/fields/Toggle';
+import {IconButton} from '#components/ui/IconButton';
+import {ListRow} from '#components/ui/ListRow';
+import {Status} from '#components/ui/Status';
 import {confirmDelete} from '../shared/confirmDelete';
 import type {Names} from './useNames';
 

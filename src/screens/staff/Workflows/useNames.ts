@@ -1,10 +1,10 @@
-import {formRoutes} from '../../../common/contract/forms';
-import {queueRoutes} from '../../../common/contract/queues';
-import type {Workflow} from '../../../common/contract/workflows';
-import {useView} from '../../../common/data/useView';
-import {isWorkflowReminder} from '../../../common/domain/workflows';
-import {useStaffWords} from '../../../common/i18n';
-import {optionsOf, type Option} from '../../../components/fields/Field';
+import {formRoutes} from '#common/contract/forms';
+import {queueRoutes} from '#common/contract/queues';
+import type {Workflow} from '#common/contract/workflows';
+import {useView} from '#common/data/useView';
+import {isWorkflowReminder} from '#common/domain/practice/workflows';
+import {useStaffWords} from '#common/i18n';
+import {optionsOf, type Option} from '#components/fields/Field';
 
 export type RuleValues = Pick<Workflow, 'trigger' | 'conditionQueueId' | 'action' | 'payload'>;
 

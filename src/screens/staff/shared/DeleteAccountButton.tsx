@@ -1,13 +1,13 @@
 import type {ReactElement} from 'react';
-import {accountRoutes} from '../../../common/contract/accounts';
-import {enterWith} from '../../../common/data/staff/account';
-import {useAction} from '../../../common/data/useAction';
-import {useOffline} from '../../../common/data/useOffline';
-import {useStaffWords} from '../../../common/i18n';
-import {confirm, toast} from '../../../common/overlays';
-import {Button} from '../../../components/Button';
-import {Notice} from '../../../components/Notice';
-import {Row} from '../../../components/Row';
+import {accountRoutes} from '#common/contract/accounts';
+import {enterWith} from '#common/data/staff/account';
+import {useAction} from '#common/data/useAction';
+import {useOffline} from '#common/data/useOffline';
+import {useStaffWords} from '#common/i18n';
+import {confirm, toast} from '#common/overlays';
+import {Button} from '#components/ui/Button';
+import {Notice} from '#components/ui/Notice';
+import {Row} from '#components/ui/Row';
 
 export function DeleteAccountButton(): ReactElement {
   const t = useStaffWords();

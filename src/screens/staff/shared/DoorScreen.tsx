@@ -1,9 +1,9 @@
 import type {ComponentProps, ReactElement} from 'react';
-import {chooseLanguage} from '../../../common/data/startData';
-import {STAFF_LANGUAGES, staffLanguageFor} from '../../../common/domain/languages';
-import {useLanguage} from '../../../common/i18n';
-import {LanguageSwitch} from '../../../components/LanguageSwitch';
-import {Wordmark} from '../../../components/Wordmark';
+import {chooseLanguage} from '#common/data/startData';
+import {STAFF_LANGUAGES, staffLanguageFor} from '#common/domain/languages';
+import {useLanguage} from '#common/i18n';
+import {LanguageSwitch} from '#components/screen/LanguageSwitch';
+import {Wordmark} from '#components/ui/Wordmark';
 import {StaffScreen} from './StaffScreen';
 
 /** A step on the way in, before there is a practice to take colours and tabs from. */

@@ -1,7 +1,7 @@
 import type {ReactElement} from 'react';
-import type {Account} from '../../../common/contract/accounts';
-import {useStaffWords} from '../../../common/i18n';
-import {Notice} from '../../../components/Notice';
+import type {Account} from '#common/contract/accounts';
+import {useStaffWords} from '#common/i18n';
+import {Notice} from '#components/ui/Notice';
 
 /** Says why the account is no longer in its practice. */
 export function LostNotice({account: {lost}}: {account: Account}): ReactElement | null {

@@ -1,10 +1,10 @@
 import {useState, type ReactElement} from 'react';
-import {useWords} from '../../../common/i18n';
-import {Badge} from '../../../components/Badge';
-import {Button} from '../../../components/Button';
-import {List} from '../../../components/List';
-import {Section} from '../../../components/Section';
-import {useTopFirst} from '../../../components/useTopFirst';
+import {useWords} from '#common/i18n';
+import {Badge} from '#components/ui/Badge';
+import {Button} from '#components/ui/Button';
+import {List} from '#components/ui/List';
+import {Section} from '#components/ui/Section';
+import {useTopFirst} from '#components/ui/useTopFirst';
 
 const PAGE = 50;
 

@@ -1,8 +1,8 @@
 import {useNavigation, useRoute} from '@react-navigation/native';
 import type {ComponentProps, ReactElement} from 'react';
-import {useStale} from '../../../common/data/useOffline';
-import {OfflineBanner} from '../../../components/OfflineBanner';
-import {Screen} from '../../../components/Screen';
+import {useStale} from '#common/data/useOffline';
+import {OfflineBanner} from '#components/screen/OfflineBanner';
+import {Screen} from '#components/screen/Screen';
 
 /** A `Screen` with the offline banner and, on a settings page, the way back. */
 export function StaffScreen(props: Omit<ComponentProps<typeof Screen>, 'banner'>): ReactElement {

@@ -1,13 +1,13 @@
 import type {ReactElement} from 'react';
-import {unansweredRoutes} from '../../../common/contract/unanswered';
-import {useAction} from '../../../common/data/useAction';
-import {useTimes} from '../../../common/data/useTimes';
-import {useView} from '../../../common/data/useView';
-import type {RequestKind} from '../../../common/domain/expiry';
-import {useStaffWords} from '../../../common/i18n';
-import {Button} from '../../../components/Button';
-import {Notice} from '../../../components/Notice';
-import {NoticeButtons} from '../../../components/NoticeButtons';
+import {unansweredRoutes} from '#common/contract/unanswered';
+import {useAction} from '#common/data/useAction';
+import {useTimes} from '#common/data/useTimes';
+import {useView} from '#common/data/useView';
+import type {RequestKind} from '#common/domain/requests/expiry';
+import {useStaffWords} from '#common/i18n';
+import {Button} from '#components/ui/Button';
+import {Notice} from '#components/ui/Notice';
+import {NoticeButtons} from '#components/ui/NoticeButtons';
 
 /** How many requests of a kind expired before anyone dealt with them, until staff have taken note. */
 export function UnansweredNotice({kind}: {kind: RequestKind}): ReactElement | null {

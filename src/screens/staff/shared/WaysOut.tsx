@@ -1,14 +1,14 @@
 import type {ReactElement} from 'react';
-import type {Account} from '../../../common/contract/accounts';
-import {signOut, switchPractice} from '../../../common/data/staff/account';
-import {useStaffWords} from '../../../common/i18n';
-import {Button} from '../../../components/Button';
-import {Divider} from '../../../components/Divider';
-import {List} from '../../../components/List';
-import {ListRow} from '../../../components/ListRow';
-import {Row} from '../../../components/Row';
-import {Stack} from '../../../components/Stack';
-import {Text} from '../../../components/Text';
+import type {Account} from '#common/contract/accounts';
+import {signOut, switchPractice} from '#common/data/staff/account';
+import {useStaffWords} from '#common/i18n';
+import {Button} from '#components/ui/Button';
+import {Divider} from '#components/ui/Divider';
+import {List} from '#components/ui/List';
+import {ListRow} from '#components/ui/ListRow';
+import {Row} from '#components/ui/Row';
+import {Stack} from '#components/ui/Stack';
+import {Text} from '#components/ui/Text';
 import {DeleteAccountButton} from './DeleteAccountButton';
 
 export function OtherPractices({account}: {account: Account}): ReactElement | null {

@@ -1,10 +1,10 @@
-import {useSpeech} from '../../../common/i18n';
-import {confirm} from '../../../common/overlays';
+import {useTranslations} from '#common/i18n';
+import {confirm} from '#common/overlays';
 
 export const confirmDelete = (title: string, ...sentences: (string | false | undefined)[]): Promise<boolean> =>
   confirm({
     title,
     body: sentences.filter(Boolean).join(' '),
-    confirmLabel: useSpeech.getState().patient('common.delete'),
+    confirmLabel: useTranslations.getState().patient('common.delete'),
     destructive: true,
   });

@@ -1,5 +1,5 @@
-import {useSpeech} from '../../../common/i18n';
-import {toast} from '../../../common/overlays';
+import {useTranslations} from '#common/i18n';
+import {toast} from '#common/overlays';
 
 /** Says so when the printer, the clipboard or a phone's share sheet does not take something. True if it did. */
 export async function handOver(handing: Promise<void>): Promise<boolean> {
@@ -7,7 +7,7 @@ export async function handOver(handing: Promise<void>): Promise<boolean> {
     await handing;
     return true;
   } catch {
-    toast(useSpeech.getState().patient('problems.unknown'));
+    toast(useTranslations.getState().patient('problems.unknown'));
     return false;
   }
 }

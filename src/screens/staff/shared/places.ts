@@ -1,7 +1,7 @@
 import {createContext, use} from 'react';
-import {useStaffWords} from '../../../common/i18n';
-import type {SettingsRoutes, StaffRoutes} from '../../../common/routes';
-import type {IconName} from '../../../components/Icon';
+import {useStaffWords} from '#common/i18n';
+import type {SettingsRoutes, StaffRoutes} from '#common/routes';
+import type {IconName} from '#components/ui/Icon';
 
 /** In the order of the bar. */
 export const TAB_ICONS: Record<keyof StaffRoutes, IconName> = {

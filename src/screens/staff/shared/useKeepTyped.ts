@@ -1,7 +1,7 @@
 import {useNavigation, usePreventRemove} from '@react-navigation/native';
 import {useEffect} from 'react';
-import {mayDiscard} from '../../../common/discard';
-import {askBeforeClosing} from '../../../common/platform/closing';
+import {mayDiscard} from '#common/discard';
+import {askBeforeClosing} from '#common/platform/page/closing';
 
 /** Asks before a page with unsaved changes is left. */
 export function useKeepTyped(unsaved: boolean): void {

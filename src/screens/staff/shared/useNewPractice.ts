@@ -1,5 +1,5 @@
-import {identityStore} from '../../../common/api/identity';
-import type {Practice} from '../../../common/contract/practices';
+import {identityStore} from '#common/client/identity';
+import type {Practice} from '#common/contract/practices';
 
 /** Kept outside the screens, because the new practice's token starts them afresh. */
 export const useNewPractice = identityStore<{adding: boolean; created: Practice | null}>('staff', () => ({

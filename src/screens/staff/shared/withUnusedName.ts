@@ -1,5 +1,5 @@
 import * as z from 'zod/mini';
-import {isSameName} from '../../../common/domain/sameName';
+import {isSameName} from '#common/domain/input/sameName';
 
 /** The schema, refusing a name that one of `all` has. The API allows twins, so a name that stays as it `was` passes. */
 export const withUnusedName = <Schema extends z.ZodMiniType<{name?: string}>>(

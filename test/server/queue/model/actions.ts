@@ -1,5 +1,5 @@
 import fc from 'fast-check';
-import {iso, MINUTE} from '../../../../src/common/domain/time';
+import {iso, MINUTE} from '#common/domain/time';
 import {ACTIVE, idsOf, waitingIn, type ModelPractice, type Person, type State} from './practice';
 
 const WEIGHTS = {

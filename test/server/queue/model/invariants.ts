@@ -1,5 +1,5 @@
 import {expect, vi} from 'vitest';
-import {isOver} from '../../../../src/common/domain/booking';
+import {isOver} from '#common/domain/booking/booking';
 import type {Action, Step} from './actions';
 import {ACTIVE, idsOf, waitingIn, type ModelPractice, type Person, type State} from './practice';
 

@@ -1,5 +1,5 @@
-import {MONDAY_MORNING} from '../../../support/server';
-import {openWaitingRoom} from '../../../support/waitingRoom';
+import {MONDAY_MORNING} from '#test/support/server';
+import {openWaitingRoom} from '#test/support/waitingRoom';
 
 export const ACTIVE = ['waiting', 'called', 'in_room'];
 const DAYS = {from: '2027-02-01', until: '2027-02-03'};

@@ -1,0 +1,2 @@
+declare const aliases: {find: string; replacement: string}[];
+export = aliases;

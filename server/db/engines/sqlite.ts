@@ -1,0 +1,175 @@
+import {mkdirSync} from 'node:fs';
+import {join} from 'node:path';
+import Sqlite from 'better-sqlite3';
+import {Kysely, sql, SqliteDialect, type SqliteDatabase} from 'kysely';
+import {LRUCache} from 'lru-cache';
+import {messageOf, SetupError} from '#server/core/setupError';
+import {sqliteFileIn, type Engine, type Use} from '#server/db/database';
+import type {Db, Tables} from '#server/db/tables';
+import {SharedCommits} from './sharedCommits';
+
+type Statement = ReturnType<SqliteDatabase['prepare']>;
+
+const BUSY_TIMEOUT = 5000;
+const PRAGMAS = [
+  // A write changes a few bytes on each of some twenty pages, and most of its time goes on writing those out.
+  'page_size = 2048',
+  'wal_autocheckpoint = 4000',
+  'journal_mode = WAL',
+  'synchronous = FULL',
+  'secure_delete = ON',
+  // A savepoint keeps copies of pages, which must not reach a temporary file.
+  'temp_store = MEMORY',
+];
+
+const READERS: Record<string, (stored: unknown) => unknown> = {
+  boolean: stored => stored === 1,
+  json: stored => JSON.parse(stored as string),
+};
+
+const bindable = (values: readonly unknown[]): unknown[] =>
+  values.map(value => (typeof value === 'boolean' ? Number(value) : value));
+
+/**
+ * Gives booleans and JSON the way PostgreSQL does, by each column's declared type.
+ * The driver's own row objects are hash tables, slower to make and to read than copies of one blank row.
+ */
+function rowMaker(columns: Sqlite.ColumnDefinition[]): (values: unknown[]) => object {
+  const blank = Object.fromEntries(columns.map(({name}) => [name, null]));
+  const fields = columns.map(({name, type}, place) => ({name, place, read: READERS[type?.toLowerCase() ?? '']}));
+  return values => {
+    const row: Record<string, unknown> = {...blank};
+    for (const {name, place, read} of fields) {
+      const value = values[place];
+      row[name] = read && value !== null ? read(value) : value;
+    }
+    return row;
+  };
+}
+
+function prepare(file: Sqlite.Database, text: string): Statement {
+  const statement = file.prepare<unknown[], unknown[]>(text);
+  const {reader} = statement;
+  const toRow = rowMaker(reader ? statement.raw().columns() : []);
+  return {
+    reader,
+    run: values => statement.run(bindable(values)),
+    all: values => statement.all(bindable(values)).map(toRow),
+    *iterate(values) {
+      for (const row of statement.iterate(bindable(values))) yield toRow(row);
+    },
+  };
+}
+
+/** The system frees a file lock when its process dies, however it dies. */
+function claimFolder(dataDir: string, use: Use): Sqlite.Database {
+  const lock = new Sqlite(join(dataDir, 'server.lock'), {timeout: 0});
+  try {
+    return lock.exec('pragma journal_mode = memory; begin exclusive');
+  } catch {
+    lock.close();
+    const otherWays = use === 'server' ? ', or choose another DATA_DIR. To run several, use PostgreSQL' : '';
+    throw new SetupError(`Another server is using ${dataDir}. Stop it first${otherWays}.`);
+  }
+}
+
+export function openSqlite(dataDir: string, use: Use): Engine {
+  let lock: Sqlite.Database | undefined;
+  let file: Sqlite.Database;
+  try {
+    mkdirSync(dataDir, {recursive: true, mode: 0o700});
+    lock = use === 'beside' ? undefined : claimFolder(dataDir, use);
+    file = new Sqlite(sqliteFileIn(dataDir), {timeout: BUSY_TIMEOUT});
+    for (const pragma of PRAGMAS) file.pragma(pragma);
+  } catch (error) {
+    lock?.close();
+    if (error instanceof SetupError) throw error;
+    throw new SetupError(
+      `Cannot open the database in ${dataDir} (${messageOf(error)}). Set DATA_DIR to a folder that this user may write.`,
+    );
+  }
+
+  const statements = new LRUCache<string, Statement>({
+    maxSize: 500_000,
+    sizeCalculation: (_, text) => text.length + 200,
+    memoMethod: text => prepare(file, text),
+  });
+  function prepareOnce(text: string): Statement {
+    // A prepared statement knows the columns that its tables had.
+    if (/^(alter|drop) table/.test(text)) statements.clear();
+    return statements.memo(text);
+  }
+  const database = {prepare: prepareOnce, close: () => void file.close()};
+  const dialect = new SqliteDialect({database});
+  const driver = dialect.createDriver();
+  const db = new Kysely<Tables>({dialect: Object.assign(dialect, {createDriver: () => driver})});
+  // For whoever holds the connection. `db.connection()` would make such an instance anew for every request.
+  const holder = new Kysely<Tables>({dialect: new SqliteDialect({database})});
+
+  async function alone<T>(work: (db: Db) => Promise<T>): Promise<T> {
+    const connection = await driver.acquireConnection();
+    try {
+      return await work(holder);
+    } finally {
+      await driver.releaseConnection(connection);
+    }
+  }
+
+  const transaction = <T>(begin: string, work: (db: Db) => Promise<T>): Promise<T> =>
+    alone(async connection => {
+      statements.memo(begin).run([]);
+      try {
+        const result = await work(connection);
+        statements.memo('commit').run([]);
+        return result;
+      } finally {
+        // A full disk rolls back by itself, and a second rollback would hide that cause.
+        if (file.inTransaction) statements.memo('rollback').run([]);
+      }
+    });
+
+  const commits = new SharedCommits({
+    // A deferred transaction would fail, not wait, if an operator's command wrote in between.
+    transaction: work => transaction('begin immediate', work),
+    async savepoint(work) {
+      statements.memo('savepoint write').run([]);
+      const [outcome] = await Promise.allSettled([work()]);
+      if (outcome.status === 'rejected') {
+        if (!file.inTransaction) throw outcome.reason;
+        statements.memo('rollback to write').run([]);
+      }
+      statements.memo('release write').run([]);
+      return outcome;
+    },
+  });
+
+  // One connection in one process: whoever holds it is alone, and there is nobody to tell.
+  return {
+    db,
+    locksRows: false,
+    read: alone,
+    snapshot: work => transaction('begin', work),
+    write: work => commits.write(work),
+    tableNames: sql`select name from sqlite_master where type = 'table' order by rowid`,
+    lock: async () => {},
+    notify: async () => {},
+    listen: async () => {},
+    flush: () => alone(async () => void file.pragma('wal_checkpoint(passive)')),
+    // Waiting for a running backup would stall every request; the next sweep tries again.
+    scrub: () =>
+      alone(async () => {
+        file.pragma('busy_timeout = 0');
+        try {
+          file.pragma('wal_checkpoint(truncate)');
+        } finally {
+          file.pragma(`busy_timeout = ${BUSY_TIMEOUT}`);
+        }
+      }),
+    async close() {
+      await commits.idle();
+      await alone(async () => {});
+      await db.destroy();
+      lock?.close();
+    },
+  };
+}

@@ -1,0 +1,42 @@
+import type {Config} from '#server/config';
+import type {Log} from '#server/core/log';
+import type {Catalog, Database, Engine, TableName, Use} from './database';
+import {isBookkeeping, listTables, migrate} from './migrate';
+import type {Db} from './tables';
+
+export async function readCatalog(engine: Engine, db: Db): Promise<Catalog> {
+  const tables = (await listTables(engine, db)).filter(({name}) => !isBookkeeping(name));
+  const having = (name: string, required = false): Set<TableName> =>
+    new Set(
+      tables
+        .filter(table => table.columns.some(column => column.name === name && !(required && column.isNullable)))
+        .map(table => table.name as TableName),
+    );
+  const columns = Object.fromEntries(
+    tables.map(table => [
+      table.name,
+      Object.fromEntries(table.columns.map(({name, dataType}) => [name, dataType.toLowerCase()])),
+    ]),
+  );
+  const {rows} = await engine.tableNames.execute(db);
+  return {
+    all: rows.map(({name}) => name as TableName).filter(name => name in columns),
+    columns,
+    expiring: having('expiresAt'),
+    ofPractice: having('practiceId', true),
+    ofDevice: having('deviceRef'),
+  };
+}
+
+export async function openDatabase(config: Config, log: Log, use: Use): Promise<Database> {
+  const engine = config.databaseUrl
+    ? await (await import('./engines/postgres')).openPostgres(config.databaseUrl, log, use)
+    : (await import('./engines/sqlite')).openSqlite(config.dataDir, use);
+  try {
+    await engine.write(db => migrate(engine, db, config.masterKeyFile));
+    return {...engine, catalog: await readCatalog(engine, engine.db)};
+  } catch (error) {
+    await engine.close();
+    throw error;
+  }
+}

@@ -1,0 +1,136 @@
+import {EventEmitter} from 'node:events';
+import type {Instant} from '#common/domain/time';
+import type {ServerKeys} from '#server/adapters/crypto/serverKeys';
+import type {Clock} from '#server/core/clock';
+import type {Event} from '#server/core/events';
+import type {Consumer} from '#server/core/feature';
+import {evictTables, PracticeCache, type CacheEntries} from './cache';
+import type {Change, Database} from './database';
+import {EventRouter} from './eventRouter';
+import {loadPractice, practiceKeys} from './openPractice';
+import {addToOutbox, type Queued} from './outboxRows';
+import type {PracticeTransaction} from './practiceQueries';
+import {raiseRevision, readRevision} from './revisions';
+import {Scope} from './scope';
+import type {Db, PracticeRow} from './tables';
+
+/** A write to what belongs to no practice: accounts, sessions, the list of practices. */
+export interface Transaction {
+  db: Db;
+  now: Instant;
+  /** Puts the event into the outbox. */
+  enqueue: (event: Event, practiceId?: string) => void;
+  /** Goes on inside one practice, still in this transaction. */
+  inPractice: <T>(practiceId: string, work: (scope: Scope) => Promise<T>) => Promise<T>;
+}
+
+interface Signals {
+  /** A write was committed, in this process or another. */
+  changed: [change: Change];
+  /** Changes of other processes may have been missed. */
+  resync: [];
+  enqueued: [consumerName: string];
+}
+
+/** Opens every transaction, and tells the process what was committed. */
+export class Store extends EventEmitter<Signals> {
+  readonly events = new EventRouter();
+  private readonly cache = new PracticeCache();
+  private readonly keyOf: (practice: PracticeRow) => Buffer;
+
+  constructor(
+    private readonly database: Database,
+    keys: ServerKeys,
+    private readonly clock: Clock,
+  ) {
+    super();
+    this.keyOf = practiceKeys(keys);
+  }
+
+  /** Starts hearing of other processes' writes. */
+  follow(): Promise<void> {
+    return this.database.listen(
+      change => {
+        const cache = this.cache.forWrite(change.practiceId, change.rev);
+        evictTables(cache, change.tables);
+        this.committed(change, cache);
+      },
+      () => {
+        this.cache.clear();
+        this.emit('resync');
+      },
+    );
+  }
+
+  /** One consistent view of a practice. */
+  read<T>(practiceId: string, work: (scope: Scope) => T | Promise<T>): Promise<T> {
+    return this.database.read(async db => {
+      const rev = await readRevision(db, practiceId);
+      return work(await this.open(db, practiceId, rev, this.cache.forRead(practiceId, rev)));
+    });
+  }
+
+  /** Writes to one practice run one after another, across processes, so a count that was read stays true. */
+  write<T>(practiceId: string, work: (scope: Scope) => Promise<T>): Promise<T> {
+    return this.transaction(transaction => transaction.inPractice(practiceId, work));
+  }
+
+  async transaction<T>(work: (transaction: Transaction) => Promise<T>): Promise<T> {
+    const written: [Change, CacheEntries][] = [];
+    const queued: Queued[] = [];
+    const queue = (consumers: Consumer[], event: Event, practiceId: string | null): void =>
+      void queued.push(...consumers.map(({name}) => ({consumer: name, event, practiceId})));
+    const enqueue: Transaction['enqueue'] = (event, practiceId) =>
+      queue(this.events.consumersOf(event), event, practiceId ?? null);
+
+    const result = await this.database.write(async db => {
+      const now = this.clock();
+      const inPractice: Transaction['inPractice'] = async (practiceId, scopedWork) => {
+        const rev = await raiseRevision(db, practiceId);
+        const cache = this.cache.forWrite(practiceId, rev);
+        const tables = new Set<string>();
+        const emit = async (event: Event): Promise<void> =>
+          queue(await this.events.raise(scope, event), event, practiceId);
+        const scope = await this.open(db, practiceId, rev, cache, {tables, emit});
+        const value = await scopedWork(scope);
+        const change = {practiceId, rev, tables: [...tables]};
+        if (tables.size > 0) enqueue({type: 'changed', tables: change.tables}, practiceId);
+        await this.database.notify(db, change);
+        written.push([change, cache]);
+        return value;
+      };
+      const value = await work({db, now, enqueue, inPractice});
+      await addToOutbox(db, now, queued);
+      return value;
+    });
+
+    for (const [change, cache] of written) this.committed(change, cache);
+    for (const {consumer} of queued) this.emit('enqueued', consumer);
+    return result;
+  }
+
+  private async open(
+    db: Db,
+    id: string,
+    rev: number,
+    cache: CacheEntries,
+    writing?: PracticeTransaction['writing'],
+  ): Promise<Scope> {
+    const practice = await loadPractice(db, id, rev, cache);
+    const key = (): Buffer => this.keyOf(practice);
+    return new Scope({
+      db,
+      practice,
+      key,
+      cache,
+      writing,
+      now: this.clock(),
+      expiringTables: this.database.catalog.expiring,
+    });
+  }
+
+  private committed(change: Change, cache: CacheEntries): void {
+    this.cache.keep(change.practiceId, change.rev, cache);
+    this.emit('changed', change);
+  }
+}

@@ -1,9 +1,0 @@
-import {auditRoutes} from '../../../src/common/contract/audit';
-import {implement, type Feature} from '../../core/feature';
-import {readLog} from './log';
-
-export const audit: Feature = {
-  endpoints: implement(auditRoutes, {
-    list: ({scope, query}) => readLog(scope, Number(query.before ?? Number.MAX_SAFE_INTEGER)),
-  }),
-};

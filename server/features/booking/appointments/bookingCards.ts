@@ -1,0 +1,58 @@
+import {awaitedUntil, endOf} from '#common/domain/booking/booking';
+import {isAdvice} from '#common/domain/queue/waitAdvice';
+import {dayOf, iso, type Instant} from '#common/domain/time';
+import type {Scope} from '#server/db/scope';
+import type {Row} from '#server/db/tables';
+import {addCard} from '#server/features/notify';
+import type {BookingRow} from './tables';
+
+type CardRow = Row<'cards'>;
+
+/** A form card names its form instead of the booking, and is known by living until the slot ends. */
+async function cardsOf(scope: Scope, booking: BookingRow): Promise<CardRow[]> {
+  if (!booking.deviceRef) return [];
+  const cards = await scope.rowsOfDevice('cards', booking.deviceRef);
+  return cards.filter(
+    ({refId, type, trigger, expiresAt}) =>
+      refId === booking.id || (type === 'form' && trigger?.startsWith('slot_') && expiresAt === endOf(booking)),
+  );
+}
+
+export async function removeCards(
+  scope: Scope,
+  booking: BookingRow,
+  which: (card: CardRow) => boolean = () => true,
+): Promise<void> {
+  const ids = (await cardsOf(scope, booking)).filter(which).map(({id}) => id);
+  if (ids.length > 0) await scope.delete('cards').where('id', 'in', ids).execute();
+}
+
+/** Reminders follow the booking to its new time. News of the old time goes, as does the reminder for another day. */
+export async function moveCards(scope: Scope, before: BookingRow, after: BookingRow): Promise<void> {
+  const {timeZone} = scope.practice;
+  const otherDay = dayOf(before.start, timeZone) !== dayOf(after.start, timeZone);
+  await removeCards(
+    scope,
+    before,
+    ({type, kind, trigger}) => type === 'booking' || isAdvice(kind) || (otherDay && trigger === 'slot_tomorrow'),
+  );
+  for (const card of await cardsOf(scope, before)) {
+    const content = scope.seal(card.id, 'content', {...scope.open(card, 'content'), at: iso(after.start)});
+    await scope
+      .update('cards')
+      .set({content, expiresAt: endOf(after)})
+      .where('id', '=', card.id)
+      .execute();
+  }
+}
+
+export async function tellPatient(
+  scope: Scope,
+  booking: BookingRow,
+  kind: 'cancelled' | 'moved' | 'earlier_slot',
+  {at, expiresAt}: {at: Instant; expiresAt: Instant} = {at: booking.start, expiresAt: awaitedUntil(booking)},
+): Promise<void> {
+  const {deviceRef, id: refId} = booking;
+  if (!deviceRef || expiresAt <= scope.now) return;
+  await addCard(scope, {type: 'booking', kind, deviceRef, refId, content: {at: iso(at)}, expiresAt});
+}

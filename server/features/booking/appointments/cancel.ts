@@ -1,0 +1,108 @@
+import {bookingProblems} from '#common/contract/bookings';
+import {queueProblems} from '#common/contract/queues';
+import {awaitedUntil, endOf} from '#common/domain/booking/booking';
+import type {Events} from '#server/core/events';
+import {found, notFound, Refusal} from '#server/core/refusal';
+import {forgetAnswersAbout} from '#server/db/idempotency';
+import type {Scope} from '#server/db/scope';
+import {removeCards, tellPatient} from './bookingCards';
+import {offerEarlier} from './earlierSlots';
+import {
+  bookingInSlot,
+  bookingsOfDevice,
+  findBooking,
+  reachable,
+  reachableBooking,
+  standingBookings,
+  updateBooking,
+  type Booker,
+} from './queries';
+import type {BookingRow} from './tables';
+import {releaseTicket} from './ticketLink';
+
+/** For an action that was meant for the booking as it stood at this `sequence`. */
+export function refuseIfChanged(booking: BookingRow, sequence = booking.sequence): void {
+  if (booking.state === 'cancelled') throw new Refusal(bookingProblems.booking_cancelled);
+  if (booking.sequence !== sequence) throw new Refusal(bookingProblems.booking_moved);
+}
+
+/** A slot that is over stays booked, as the calendar's record of the day. */
+export async function freeSlotOf(scope: Scope, booking: BookingRow): Promise<void> {
+  if (endOf(booking) <= scope.now) return;
+  const freeing = scope.update('slots').set({state: 'free'}).where('id', '=', booking.slotId);
+  await offerEarlier(scope, await freeing.returningAll().execute(), booking.id);
+}
+
+async function eraseBooking(scope: Scope, booking: BookingRow): Promise<void> {
+  await removeCards(scope, booking);
+  await scope.delete('bookings').where('id', '=', booking.id).execute();
+  await forgetAnswersAbout(scope, [booking.id]);
+}
+
+/** A cancellation takes a waiting ticket with it, and comes too late for one that was called. */
+function leaveQueue(scope: Scope, booking: BookingRow): Promise<BookingRow> {
+  if (booking.state === 'checked_in' && booking.ticketState !== 'waiting') {
+    throw new Refusal(bookingProblems.booking_begun);
+  }
+  return releaseTicket(scope, booking);
+}
+
+/** Keeps only what it takes to tell the patient. What becomes of the slot is the caller's business. */
+export async function cancelByPractice(scope: Scope, standing: BookingRow): Promise<BookingRow> {
+  const booking = await leaveQueue(scope, standing);
+  await removeCards(scope, booking);
+  await forgetAnswersAbout(scope, [booking.id]);
+  await tellPatient(scope, booking, 'cancelled');
+  return updateBooking(scope, booking, {
+    state: 'cancelled',
+    sequence: booking.sequence + 1,
+    reason: null,
+    birthDate: null,
+    wantsEarlier: false,
+    offeredSlotId: null,
+    remindAt: null,
+    travelMinutes: null,
+  });
+}
+
+export async function cancelInSlot(
+  scope: Scope,
+  caller: Booker,
+  slotId: string,
+  {bookingId, ifSequence}: {bookingId?: string; ifSequence?: number},
+): Promise<void> {
+  const booking = reachable(caller, await (bookingId ? findBooking(scope, bookingId) : bookingInSlot(scope, slotId)));
+  refuseIfChanged(booking, ifSequence);
+  if (booking.slotId !== slotId) throw notFound();
+  if (caller.kind === 'staff') await cancelByPractice(scope, booking);
+  else await eraseBooking(scope, await leaveQueue(scope, booking));
+  await freeSlotOf(scope, booking);
+}
+
+export async function markTold(scope: Scope, caller: Booker, id: string): Promise<void> {
+  const booking = await reachableBooking(scope, caller, id);
+  await eraseBooking(scope, found(booking.state === 'cancelled' ? booking : undefined));
+}
+
+/** Putting the card about a cancellation away shows that the patient knows. */
+export async function eraseIfSeen(scope: Scope, {kind, refId}: Events['card_dismissed']): Promise<void> {
+  const booking = kind === 'cancelled' && refId ? await findBooking(scope, refId) : undefined;
+  if (booking) await eraseBooking(scope, booking);
+}
+
+export async function eraseCalendarOfQueue(scope: Scope, queueId: string): Promise<void> {
+  const bookings = (await standingBookings(scope)).filter(booking => booking.queueId === queueId);
+  if (bookings.some(booking => booking.state === 'booked' && awaitedUntil(booking) > scope.now)) {
+    throw new Refusal(queueProblems.queue_not_empty);
+  }
+  for (const booking of bookings) await eraseBooking(scope, booking);
+  await scope.delete('slots').where('queueId', '=', queueId).execute();
+}
+
+export async function eraseBookingsOfDevice(scope: Scope, deviceRef: string): Promise<void> {
+  for (const booking of await bookingsOfDevice(scope, deviceRef)) {
+    // A check-in beside another ticket copies the booking's details into one that has no device.
+    await eraseBooking(scope, await releaseTicket(scope, booking));
+    if (booking.state !== 'cancelled') await freeSlotOf(scope, booking);
+  }
+}

@@ -1,0 +1,51 @@
+import type {Scope} from '#server/db/scope';
+import {removeCards, tellPatient} from './bookingCards';
+import {findOffered, listFreeSlots} from './freeSlots';
+import {updateBooking} from './queries';
+import type {BookingRow, SlotRow} from './tables';
+import {withStates} from './ticketLink';
+
+const wishing = async (scope: Scope, queueId: string): Promise<BookingRow[]> =>
+  withStates(
+    scope,
+    await scope.from('bookings').selectAll().where('wantsEarlier', '=', true).where('queueId', '=', queueId).execute(),
+  );
+
+export async function withdrawOffer(scope: Scope, booking: BookingRow): Promise<BookingRow> {
+  await removeCards(scope, booking, ({kind}) => kind === 'earlier_slot');
+  return updateBooking(scope, booking, {offeredSlotId: null});
+}
+
+/** Takes back the cards about slots of this queue that are no longer free. */
+export async function withdrawLostOffers(scope: Scope, queueId: string): Promise<void> {
+  const offered = (await wishing(scope, queueId)).filter(({offeredSlotId}) => offeredSlotId);
+  if (offered.length === 0) return;
+  const slotIds = [...new Set(offered.map(({offeredSlotId}) => offeredSlotId ?? ''))];
+  const free = await scope.from('slots').select('id').where('id', 'in', slotIds).where('state', '=', 'free').execute();
+  for (const booking of offered) {
+    if (!free.some(({id}) => id === booking.offeredSlotId)) await withdrawOffer(scope, booking);
+  }
+}
+
+/**
+ * Tells those who asked about the first of these newly free slots that they could book. The slots are of one queue and
+ * in order. Nobody hears of the slot that they left themselves, or of one later than the one they already know of.
+ */
+export async function offerEarlier(scope: Scope, opened: readonly SlotRow[], leftBy?: string): Promise<void> {
+  const [first] = opened;
+  const bookings = first ? await wishing(scope, first.queueId) : [];
+  if (!first || bookings.length === 0) return;
+  const bookable = await listFreeSlots(scope, {queueId: first.queueId, from: first.day, until: opened.at(-1)?.day});
+  const bookableIds = new Set(bookable.map(({id}) => id));
+  const slot = opened.find(({id}) => bookableIds.has(id));
+  if (!slot) return;
+
+  for (const booking of bookings) {
+    if (booking.id === leftBy || booking.start <= slot.start) continue;
+    const known = booking.offeredSlotId && (await findOffered(scope, booking.offeredSlotId));
+    if (known && known.start <= slot.start) continue;
+    await withdrawOffer(scope, booking);
+    await updateBooking(scope, booking, {offeredSlotId: slot.id});
+    await tellPatient(scope, booking, 'earlier_slot', {at: slot.start, expiresAt: slot.start});
+  }
+}

@@ -1,0 +1,70 @@
+import {bookingRoutes} from '#common/contract/bookings';
+import {reminderRoutes, slotRoutes} from '#common/contract/slots';
+import {byId, idIn, implement, type Feature} from '#server/core/feature';
+import {book, changeBooking} from './book';
+import {calendarFile, cancellationFile} from './calendarFile';
+import {cancelInSlot, eraseBookingsOfDevice, eraseCalendarOfQueue, eraseIfSeen, markTold} from './cancel';
+import {listFreeDays} from './freeSlots';
+import {listInSteps} from './longLists';
+import {bookingView, bookingViews, reachableBooking, staffBooking, standingBookings, untoldBookings} from './queries';
+import {reminders, remindNow} from './reminders';
+import {addSeries, cancelDays, changeSlot, clearDays, listCalendar, slotWithBooking, staffSlot} from './slots';
+
+const slotEndpoints = implement(slotRoutes, {
+  free: {unscoped: async request => ({items: await listInSteps(request)})},
+  freeDays: ({scope, query}) => listFreeDays(scope, query),
+  calendar: async ({scope, query}) => ({items: await listCalendar(scope, query)}),
+  addSeries: async ({scope, body}) => ({items: (await addSeries(scope, body)).map(staffSlot)}),
+  change: {
+    current: byId(slotWithBooking),
+    run: async ({scope, params, body}) => staffSlot(await changeSlot(scope, params.id, body)),
+  },
+  cancelDays: ({scope, body}) => cancelDays(scope, body),
+  clearDays: async ({scope, body}) => ({slots: await clearDays(scope, body)}),
+});
+
+/** A patient's own list carries the queue's forecast, so the queue answers it. */
+const {mine: _mine, ...calendarRoutes} = bookingRoutes;
+
+const bookingEndpoints = implement(calendarRoutes, {
+  book: {
+    via: idIn('slots'),
+    run: async ({scope, caller, params, body, language}) =>
+      bookingView(scope, await book(scope, caller, params.id, body, language)),
+  },
+  cancel: {
+    via: idIn('slots'),
+    current: byId(slotWithBooking),
+    run: ({scope, caller, params, query}) => cancelInSlot(scope, caller, params.id, query),
+  },
+  list: async ({scope, query}) => bookingViews(scope, await standingBookings(scope, query.day)),
+  untold: async ({scope}) => bookingViews(scope, await untoldBookings(scope)),
+  told: {via: idIn('bookings'), run: ({scope, caller, params}) => markTold(scope, caller, params.id)},
+  change: {
+    via: idIn('bookings'),
+    current: byId(staffBooking),
+    run: async ({scope, caller, params, body}) =>
+      bookingView(scope, await changeBooking(scope, caller, params.id, body)),
+  },
+  calendarFile: {
+    via: idIn('bookings'),
+    run: async ({scope, caller, params, language, services}) =>
+      calendarFile(scope, await reachableBooking(scope, caller, params.id), language, services.publicUrl),
+  },
+  cancellationFile: ({scope, query, language, services}) =>
+    cancellationFile(scope, query, language, services.publicUrl),
+});
+
+export const appointments: Feature = {
+  endpoints: [
+    ...slotEndpoints,
+    ...bookingEndpoints,
+    ...implement(reminderRoutes, {run: ({scope}) => remindNow(scope)}),
+  ],
+  listeners: {
+    card_dismissed: eraseIfSeen,
+    queue_deleting: (scope, {queueId}) => eraseCalendarOfQueue(scope, queueId),
+    device_erasing: (scope, {deviceRef}) => eraseBookingsOfDevice(scope, deviceRef),
+  },
+  jobs: [reminders],
+};

@@ -1,0 +1,154 @@
+import {randomUUID} from 'node:crypto';
+import {setImmediate as letOthersRun} from 'node:timers/promises';
+import {bookingProblems} from '#common/contract/bookings';
+import type {Answer} from '#common/contract/route';
+import {slotProblems, type CalendarSlot, type slotRoutes} from '#common/contract/slots';
+import {awaitedUntil, endOf} from '#common/domain/booking/booking';
+import {overlapping, planSeries, seriesSpan, type Series} from '#common/domain/booking/series';
+import {LIMITS} from '#common/domain/limits';
+import {dayOf, iso, wallTimeOf, type Day} from '#common/domain/time';
+import {found, Refusal} from '#server/core/refusal';
+import type {Scope} from '#server/db/scope';
+import {closedDaysOf} from '../holidays/closedDays';
+import {cancelByPractice} from './cancel';
+import {offerEarlier, withdrawLostOffers} from './earlierSlots';
+import {slotView} from './freeSlots';
+import {bookingInSlot, bookingView, endsAfter, findSlot, spanOfDays, standingBookings} from './queries';
+import {slotExpiry, type BookingRow, type SlotRow} from './tables';
+
+interface QueueDays {
+  queueId: string;
+  from: Day;
+  until: Day;
+}
+
+const ROWS_AT_ONCE = 500;
+const PLACE_DIGITS = LIMITS.slotsInSeries.toString(16).length;
+
+async function inBatches<Item>(items: readonly Item[], work: (batch: Item[]) => Promise<unknown>): Promise<void> {
+  for (let first = 0; first < items.length; first += ROWS_AT_ONCE) {
+    if (first > 0) await letOthersRun();
+    await work(items.slice(first, first + ROWS_AT_ONCE));
+  }
+}
+
+function slotsOfDays(
+  scope: Scope,
+  {queueId, from, until}: Omit<QueueDays, 'queueId'> & {queueId?: string},
+): Promise<SlotRow[]> {
+  const span = spanOfDays(scope, from, until);
+  const slots = scope.from('slots').selectAll().where('start', '>=', span.from).where('start', '<', span.before);
+  return (queueId ? slots.where('queueId', '=', queueId) : slots).orderBy('start').orderBy('queueId').execute();
+}
+
+export const staffSlot = (slot: SlotRow): Omit<CalendarSlot, 'booking'> => ({...slotView(slot), state: slot.state});
+
+const calendarSlot = (scope: Scope, slot: SlotRow, booking?: BookingRow): CalendarSlot => ({
+  ...staffSlot(slot),
+  booking: booking ? bookingView(scope, booking) : null,
+});
+
+export const slotWithBooking = async (scope: Scope, id: string): Promise<CalendarSlot> =>
+  calendarSlot(scope, await findSlot(scope, id), await bookingInSlot(scope, id));
+
+export async function listCalendar(scope: Scope, days: Parameters<typeof slotsOfDays>[1]): Promise<CalendarSlot[]> {
+  const bookings = new Map((await standingBookings(scope, days.from, days.until)).map(row => [row.slotId, row]));
+  return (await slotsOfDays(scope, days)).map(slot => calendarSlot(scope, slot, bookings.get(slot.id)));
+}
+
+function overlapRefusal({practice: {timeZone}}: Scope, clash: SlotRow): Refusal {
+  const [from, until] = [wallTimeOf(clash.start, timeZone), wallTimeOf(endOf(clash), timeZone)];
+  return new Refusal(slotProblems.slot_overlap, {
+    message: `${slotProblems.slot_overlap.message}: ${clash.day}, ${from}-${until}`,
+    details: {slotId: clash.id, start: iso(clash.start), day: clash.day, from, until},
+  });
+}
+
+export async function addSeries(scope: Scope, series: Series & {queueId: string}): Promise<SlotRow[]> {
+  const {practice, now} = scope;
+  const {queueId} = series;
+  found(await scope.findRow('queues', queueId));
+  const span = seriesSpan(series, dayOf(now, practice.timeZone));
+  const closed = await closedDaysOf(practice, span.from, span.until);
+  const plan = planSeries(series, closed, practice.timeZone, now);
+  if (plan.fault) throw new Refusal(slotProblems[plan.fault], {details: {limit: LIMITS.slotsInSeries}});
+
+  const inTheWay = overlapping(await slotsOfDays(scope, {queueId, ...span}), plan.slots);
+  const clash = inTheWay.find(({state}) => state !== 'cancelled');
+  if (clash) throw overlapRefusal(scope, clash);
+  // Cancelled slots give way for good, so a queue's slots never overlap, also when one is offered again.
+  await inBatches(
+    inTheWay.map(({id}) => id),
+    ids => scope.delete('slots').where('id', 'in', ids).execute(),
+  );
+
+  // Ids that follow each other fill a few pages of their index; random ones would each rewrite another.
+  const idStart = randomUUID().slice(0, -PLACE_DIGITS);
+  const slots = plan.slots.map((slot, place): SlotRow => ({
+    ...slot,
+    id: idStart + place.toString(16).padStart(PLACE_DIGITS, '0'),
+    practiceId: practice.id,
+    queueId,
+    state: 'free',
+    evenIfClosed: closed.has(slot.day),
+    expiresAt: slotExpiry(endOf(slot)),
+  }));
+  await inBatches(slots, batch => scope.insert('slots', batch).execute());
+  await offerEarlier(scope, slots);
+  return slots;
+}
+
+export async function changeSlot(
+  scope: Scope,
+  id: string,
+  {state, keepBooked}: {state: 'cancelled' | 'free'; keepBooked?: boolean},
+): Promise<SlotRow> {
+  const slot = await findSlot(scope, id);
+  if (slot.state === 'booked' && (keepBooked || state === 'free')) throw new Refusal(bookingProblems.slot_taken);
+  if (slot.state === state) return slot;
+  await scope.update('slots').set({state}).where('id', '=', id).execute();
+  const booking = await bookingInSlot(scope, id);
+  if (booking) await cancelByPractice(scope, booking);
+  if (state === 'free') await offerEarlier(scope, [slot]);
+  else await withdrawLostOffers(scope, slot.queueId);
+  return {...slot, state};
+}
+
+/** Leaves what is over, and those who have checked in: they are in the queue now. */
+export async function cancelDays(scope: Scope, days: QueueDays): Promise<Answer<typeof slotRoutes.cancelDays>> {
+  found(await scope.findRow('queues', days.queueId));
+  const standing = (await standingBookings(scope, days.from, days.until)).filter(
+    booking => booking.queueId === days.queueId && awaitedUntil(booking) > scope.now,
+  );
+  const arrived = standing.filter(({state}) => state === 'checked_in').map(({slotId}) => slotId);
+  const span = spanOfDays(scope, days.from, days.until);
+  const {numUpdatedRows} = await scope
+    .update('slots')
+    .set({state: 'cancelled'})
+    .where('queueId', '=', days.queueId)
+    .where('start', '>=', span.from)
+    .where('start', '<', span.before)
+    .where('state', '!=', 'cancelled')
+    .where(endsAfter(scope.now))
+    .$if(arrived.length > 0, slots => slots.where('id', 'not in', arrived))
+    .executeTakeFirstOrThrow();
+  const bookings: BookingRow[] = [];
+  for (const booking of standing) if (booking.state === 'booked') bookings.push(await cancelByPractice(scope, booking));
+  await withdrawLostOffers(scope, days.queueId);
+  const unreachable = bookings.filter(({deviceRef}) => !deviceRef).map(({id}) => id);
+  return {slots: Number(numUpdatedRows), bookings: bookings.length, unreachable};
+}
+
+export async function clearDays(scope: Scope, {queueId, from, until}: QueueDays): Promise<number> {
+  found(await scope.findRow('queues', queueId));
+  const span = spanOfDays(scope, from, until);
+  const {numDeletedRows} = await scope
+    .delete('slots')
+    .where('queueId', '=', queueId)
+    .where('start', '>=', span.from)
+    .where('start', '<', span.before)
+    .where('state', '!=', 'booked')
+    .executeTakeFirstOrThrow();
+  await withdrawLostOffers(scope, queueId);
+  return Number(numDeletedRows);
+}

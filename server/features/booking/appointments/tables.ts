@@ -1,0 +1,63 @@
+import type {BookingState} from '#common/domain/booking/booking';
+import type {Language} from '#common/domain/languages';
+import {DAY, RETENTION, type Day, type Instant} from '#common/domain/time';
+import type {Sealed} from '#server/adapters/crypto/seal';
+import {keptFor} from '#server/db/retention';
+import type {Row} from '#server/db/tables';
+
+declare module '#server/db/tables' {
+  interface Tables {
+    /** Holds nothing personal, so a slot stays booked when its booking has expired. */
+    slots: {
+      id: string;
+      practiceId: string;
+      queueId: string;
+      day: Day;
+      start: Instant;
+      minutes: number;
+      state: 'free' | 'booked' | 'cancelled';
+      /** Put on a closed day on purpose. Other slots are not offered while their day is closed. */
+      evenIfClosed: boolean;
+      expiresAt: Instant;
+    };
+    bookings: {
+      id: string;
+      practiceId: string;
+      slotId: string;
+      queueId: string;
+      start: Instant;
+      minutes: number;
+      /** Only `cancelled` is a fact of its own; the rest follows from the ticket. */
+      state: BookingState['state'];
+      deviceRef: string | null;
+      language: Language | null;
+      name: Sealed<string>;
+      reason: Sealed<string> | null;
+      birthDate: Sealed<Day> | null;
+      phone: Sealed<string> | null;
+      sequence: number;
+      wantsEarlier: boolean;
+      /** The earlier slot that the patient has a card about. */
+      offeredSlotId: string | null;
+      remindAt: Instant | null;
+      reminded: boolean;
+      travelMinutes: number | null;
+      /** When the leave-now alert fired; null again once it is withdrawn. */
+      alertedAt: Instant | null;
+      /** The latest time at which the patient was advised to come. */
+      excusedUntil: Instant | null;
+      ticketId: string | null;
+      ticketOnDevice: boolean;
+      expiresAt: Instant;
+    };
+  }
+}
+
+/** From the end of its slot. */
+export const bookingExpiry = keptFor(RETENTION);
+
+/** How far back the calendar shows which slots were booked. */
+export const slotExpiry = keptFor(31 * DAY);
+
+export type SlotRow = Row<'slots'>;
+export type BookingRow = Row<'bookings'> & BookingState;

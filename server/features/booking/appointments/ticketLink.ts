@@ -1,0 +1,53 @@
+// A check-in only links a booking to a ticket. Whether the booking counts as checked in is read from that ticket.
+import {bookingStateAt} from '#common/domain/booking/booking';
+import {cached} from '#server/db/cached';
+import type {Scope} from '#server/db/scope';
+import type {Row} from '#server/db/tables';
+import {removeCards} from './bookingCards';
+import type {BookingRow} from './tables';
+
+declare module '#server/core/events' {
+  interface Events {
+    /** A booking has let go of the ticket that its check-in made. */
+    check_in_withdrawn: {ticketId: string};
+  }
+}
+
+const ticketStates = cached(scope =>
+  scope.from('tickets').select(['id', 'state', 'calledAt', 'endReason', 'expiresAt']).execute(),
+);
+
+export async function withStates(scope: Scope, rows: readonly Row<'bookings'>[]): Promise<BookingRow[]> {
+  const all = rows.some(({ticketId}) => ticketId) ? await ticketStates(scope) : [];
+  const tickets = new Map(all.map(ticket => [ticket.id, ticket]));
+  return rows.map(row => ({
+    ...row,
+    ...bookingStateAt(scope.now, scope.practice.timeZone, row, tickets.get(row.ticketId ?? '')),
+  }));
+}
+
+const UNLINKED = {state: 'booked', ticketId: null, ticketOnDevice: false} as const;
+
+/** Erases the booking's ticket, if it has one, so that no desk can bring it back beside a newer one. */
+export async function releaseTicket(scope: Scope, booking: BookingRow): Promise<BookingRow> {
+  if (!booking.ticketId) return booking;
+  await scope.updateRow('bookings', booking.id, UNLINKED);
+  await scope.emit({type: 'check_in_withdrawn', ticketId: booking.ticketId});
+  return {...booking, ...UNLINKED, ticketState: null};
+}
+
+/** Comes before the ticket is made, so that its forecast no longer expects the booking as well. */
+export async function linkTicket(
+  scope: Scope,
+  booking: BookingRow,
+  ticket: {id: string; deviceRef: string | null},
+): Promise<void> {
+  await releaseTicket(scope, booking);
+  await removeCards(scope, booking, ({kind}) => kind === 'earlier_slot');
+  await scope.updateRow('bookings', booking.id, {
+    ticketId: ticket.id,
+    ticketOnDevice: ticket.deviceRef !== null,
+    wantsEarlier: false,
+    offeredSlotId: null,
+  });
+}

@@ -1,0 +1,22 @@
+// Slots, bookings and closed days.
+import type {Feature} from '#server/core/feature';
+import {appointments} from './appointments';
+import {holidays} from './holidays';
+
+export const bookingFeatures: Feature[] = [holidays, appointments];
+
+export {removeCards} from './appointments/bookingCards';
+export {
+  bookingsDue,
+  bookingsOfDevice,
+  bookingView,
+  findBooking,
+  reachableBooking,
+  staffBooking,
+  updateBooking,
+  type Booker,
+} from './appointments/queries';
+export {remindAgain} from './appointments/reminders';
+export type {BookingRow} from './appointments/tables';
+export {linkTicket, releaseTicket} from './appointments/ticketLink';
+export {closedDaysOf} from './holidays/closedDays';

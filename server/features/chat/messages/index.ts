@@ -1,0 +1,52 @@
+import {chatProblems, chatRoutes} from '#common/contract/chat';
+import {implement, type Feature} from '#server/core/feature';
+import {found, Refusal} from '#server/core/refusal';
+import {refuseBlocked} from '#server/features/identity';
+import {countUnanswered} from '#server/features/requests';
+import {
+  findThread,
+  listMessages,
+  markRead,
+  openThread,
+  requireChat,
+  sendToPatient,
+  sendToPractice,
+  threadOfDevice,
+} from './messages';
+import {listThreads} from './threads';
+
+export const chat: Feature = {
+  endpoints: implement(chatRoutes, {
+    own: async ({scope, caller}) => ({items: await listMessages(scope, await threadOfDevice(scope, caller.deviceRef))}),
+    async send({scope, caller: {deviceRef}, language, body}) {
+      await refuseBlocked(scope, deviceRef);
+      return sendToPractice(scope, {deviceRef, language}, body);
+    },
+    readOwn: async ({scope, caller, body}) =>
+      markRead(scope, found(await threadOfDevice(scope, caller.deviceRef)), 'staff', body.messageId),
+    threads: async ({scope}) => ({items: await listThreads(scope)}),
+    async start({scope, body}) {
+      const ticket = scope.from('tickets').select(['deviceRef', 'language']).where('id', '=', body.ticketId);
+      const {deviceRef, language} = found(await ticket.executeTakeFirst());
+      if (!deviceRef) throw new Refusal(chatProblems.ticket_without_device);
+      return {id: (await openThread(scope, {deviceRef, language})).id};
+    },
+    messages: async ({scope, params}) => ({items: await listMessages(scope, await findThread(scope, params.id))}),
+    async reply({scope, params, body}) {
+      const thread = await findThread(scope, params.id);
+      requireChat(scope);
+      const message = await sendToPatient(scope, thread, body);
+      await markRead(scope, thread, 'patient', message.id);
+      return message;
+    },
+    read: async ({scope, params, body}) =>
+      markRead(scope, await findThread(scope, params.id), 'patient', body.messageId),
+  }),
+  listeners: {
+    async expiring(scope, {table}) {
+      if (table !== 'messages') return;
+      const unread = scope.expired(table).select('id').where('sender', '=', 'patient').where('read', '=', false);
+      await countUnanswered(scope, 'message', (await unread.execute()).length);
+    },
+  },
+};

@@ -1,9 +1,0 @@
-import {crashReportRoutes} from '../../../src/common/contract/crashReports';
-import {implement, type Feature} from '../../core/feature';
-import {readCrashReporting} from './settings';
-
-export const crashReports: Feature = {
-  endpoints: implement(crashReportRoutes, {
-    reporter: {unscoped: ({services}) => readCrashReporting(services.config.env)},
-  }),
-};

@@ -1,0 +1,46 @@
+import {INVITATION_DAYS} from '#common/contract/members';
+import type {StaffLanguage} from '#common/domain/languages';
+import type {Instant} from '#common/domain/time';
+import {deliverMail} from '#server/adapters/mail';
+import {consumer, type Consumer} from '#server/core/feature';
+import type {Services} from '#server/core/services';
+import {WORDS} from '#server/words';
+
+declare module '#server/core/events' {
+  interface Events {
+    /** Release 1.0 queued it without `invitedAt`. */
+    member_invited: {memberId: string; language: StaffLanguage; invitedAt?: Instant};
+  }
+}
+
+export const invitationMail = (services: Services): Consumer =>
+  consumer({
+    name: 'invitation-mail',
+    events: ['member_invited'],
+    async deliver({memberId, language, invitedAt = null}) {
+      const invited = await services.database.db
+        .selectFrom('members')
+        .innerJoin('accounts', 'accounts.id', 'members.accountId')
+        .innerJoin('practices', 'practices.id', 'members.practiceId')
+        .select(['accounts.email', 'practices.name', 'members.practiceId', 'members.invitedAt', 'members.mail'])
+        .where('members.id', '=', memberId)
+        .executeTakeFirst();
+      // Sending it again replaces a mail that is still being tried.
+      if (invited?.invitedAt !== invitedAt) return;
+      const letter = {
+        to: invited.email,
+        ...WORDS[language].invitationMail(invited.name, `${services.publicUrl}/staff`, INVITATION_DAYS),
+      };
+      await deliverMail(services, letter, async mail => {
+        if (mail === invited.mail) return;
+        await services.store.write(invited.practiceId, scope =>
+          scope
+            .update('members')
+            .set({mail})
+            .where('id', '=', memberId)
+            .where('invitedAt', invitedAt === null ? 'is' : '=', invitedAt)
+            .execute(),
+        );
+      });
+    },
+  });

@@ -1,0 +1,113 @@
+import {randomUUID} from 'node:crypto';
+import type {Card, CARD_KINDS, CardKind, CardType, Trigger} from '#common/contract/cards';
+import {iso, RETENTION, type Instant} from '#common/domain/time';
+import type {Sealed} from '#server/adapters/crypto/seal';
+import {found} from '#server/core/refusal';
+import {cached} from '#server/db/cached';
+import {keptFor} from '#server/db/retention';
+import type {Scope} from '#server/db/scope';
+import type {Row} from '#server/db/tables';
+
+type Content = Pick<Card, 'text' | 'at' | 'preset' | 'minutes' | 'bookingId'>;
+
+declare module '#server/db/tables' {
+  interface Tables {
+    cards: {
+      id: string;
+      practiceId: string;
+      deviceRef: string;
+      type: CardType;
+      kind: CardKind;
+      trigger: Trigger | null;
+      refId: string | null;
+      /** The ticket that it came with. */
+      ticketId: string | null;
+      content: Sealed<Content> | null;
+      rev: number;
+      createdAt: Instant;
+      expiresAt: Instant;
+    };
+  }
+}
+
+const cardExpiry = keptFor(RETENTION);
+
+export type NewCard = {[Type in CardType]: {type: Type; kind: (typeof CARD_KINDS)[Type][number]}}[CardType] & {
+  deviceRef: string;
+  trigger?: Trigger;
+  refId?: string;
+  ticketId?: string;
+  content?: Content;
+  /** 24 hours unless given; a booking's cards live until its slot ends. */
+  expiresAt?: Instant;
+};
+
+/** The card is also pushed where the device can be reached. */
+export async function addCard(
+  scope: Scope,
+  {content, expiresAt = cardExpiry(scope.now), ...card}: NewCard,
+): Promise<string> {
+  const id = randomUUID();
+  const sealed = content ? scope.seal(id, 'content', content) : null;
+  await scope.insertRow('cards', {...card, id, content: sealed, rev: scope.rev, createdAt: scope.now, expiresAt});
+  await scope.emit({type: 'card_added', cardId: id});
+  return id;
+}
+
+export type OpenCard = Omit<Row<'cards'>, 'content'> & Content;
+
+/** Words a card by the present state of what it is about. Undefined hides a card whose reason has gone. */
+export type CardReader = (scope: Scope, card: OpenCard) => Promise<OpenCard | undefined>;
+
+export const openCard = (scope: Scope, row: Row<'cards'>): OpenCard => ({...row, ...scope.open(row, 'content')});
+
+export async function readCard(
+  scope: Scope,
+  stored: OpenCard,
+  readers: readonly CardReader[],
+): Promise<OpenCard | undefined> {
+  let card: OpenCard | undefined = stored;
+  for (const read of readers) card &&= await read(scope, card);
+  return card;
+}
+
+/** Oldest first. Cached, because a device's cards are read again whenever the queue moves. */
+const storedCards = cached(async (scope, deviceRef: string) => {
+  const rows = await scope.rowsOfDevice('cards', deviceRef);
+  return rows.sort((a, b) => a.rev - b.rev || (a.id < b.id ? -1 : 1)).map(row => openCard(scope, row));
+});
+
+/** Cards that would say the same, such as two invitations to one form, have the same subject. */
+const subjectOf = ({id, type, kind, refId}: OpenCard): string =>
+  refId && (type === 'form' || (type === 'notice' && kind !== 'broadcast')) ? `${kind}/${refId}` : id;
+
+/** Those whose reason still holds, each subject once, oldest first. */
+export async function listCards(scope: Scope, deviceRef: string, readers: readonly CardReader[]): Promise<Card[]> {
+  const bySubject = new Map<string, OpenCard>();
+  for (const stored of await storedCards(scope, deviceRef)) {
+    const card = await readCard(scope, stored, readers);
+    if (!card) continue;
+    bySubject.delete(subjectOf(card));
+    bySubject.set(subjectOf(card), card);
+  }
+  return [...bySubject.values()].map(card => ({
+    ...card,
+    trigger: card.trigger ?? undefined,
+    refId: card.refId ?? undefined,
+    createdAt: iso(card.createdAt),
+    expiresAt: iso(card.expiresAt),
+  }));
+}
+
+/** With the earlier cards on its subject, which would otherwise show in its place. */
+export async function dismissCard(scope: Scope, deviceRef: string, id: string): Promise<void> {
+  const cards = await storedCards(scope, deviceRef);
+  const card = found(cards.find(each => each.id === id));
+  const ids = cards.filter(other => subjectOf(other) === subjectOf(card)).map(other => other.id);
+  await scope.delete('cards').where('id', 'in', ids).execute();
+  await scope.emit({type: 'card_dismissed', kind: card.kind, refId: card.refId});
+}
+
+export async function withdrawCardsAbout(scope: Scope, deviceRef: string, refId: string): Promise<void> {
+  await scope.delete('cards').where('deviceRef', '=', deviceRef).where('refId', '=', refId).execute();
+}

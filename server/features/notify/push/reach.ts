@@ -1,0 +1,49 @@
+import type {SelectQueryBuilder} from 'kysely';
+import {isNotFound} from '#server/core/refusal';
+import type {Scope} from '#server/db/scope';
+import type {Transaction} from '#server/db/store';
+import type {Tables} from '#server/db/tables';
+import {unexpired} from '#server/db/unexpired';
+
+const withAddress = (
+  scope: Scope,
+  devices: SelectQueryBuilder<Tables, 'cards' | 'tickets', {deviceRef: string | null}>,
+): Promise<{deviceRef: string}[]> =>
+  scope.shared.selectFrom('pushAddresses').select('deviceRef').where('deviceRef', 'in', devices).execute();
+
+/** The devices with a ticket in this practice that a push can reach. */
+export async function devicesWithPush(scope: Scope): Promise<ReadonlySet<string>> {
+  scope.noteRead('pushAddresses');
+  return new Set((await withAddress(scope, scope.from('tickets').select('deviceRef'))).map(row => row.deviceRef));
+}
+
+/** Whether a push can reach the device that this row belongs to. */
+export const canReach = async (scope: Scope, table: 'cards' | 'messages', id: string): Promise<boolean> =>
+  (
+    await withAddress(
+      scope,
+      scope
+        .from(table as 'cards')
+        .select('deviceRef')
+        .where('id', '=', id),
+    )
+  ).length > 0;
+
+/** An address belongs to no practice, so the boards that show its device have to be told. */
+export async function reachChanged({db, now, inPractice}: Transaction, deviceRef: string): Promise<void> {
+  const practices = await db
+    .selectFrom('tickets')
+    .select('practiceId')
+    .distinct()
+    .where('deviceRef', '=', deviceRef)
+    .where(unexpired(now))
+    // Always in the same order, since each takes a lock.
+    .orderBy('practiceId')
+    .execute();
+  for (const {practiceId} of practices) {
+    await inPractice(practiceId, async scope => scope.touch('pushAddresses')).catch((error: unknown) => {
+      // A practice that was deleted meanwhile has no board.
+      if (!isNotFound(error)) throw error;
+    });
+  }
+}

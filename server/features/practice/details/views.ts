@@ -1,0 +1,10 @@
+import type {Practice} from '#common/contract/practices';
+import {settingsView} from '#server/core/practiceSettings';
+import type {Services} from '#server/core/services';
+import type {Scope} from '#server/db/scope';
+import {publicQueues} from '#server/features/queue';
+
+export const practiceView = async (scope: Scope, services: Services): Promise<Practice> => ({
+  ...settingsView(scope, services),
+  queues: await publicQueues(scope),
+});

@@ -1,0 +1,12 @@
+// The practice as a whole: its details, branding, set-up, print, and what it holds of a patient.
+import type {Feature} from '#server/core/feature';
+import {branding} from './branding';
+import {practices} from './details';
+import {print} from './print';
+import {privacy} from './privacy';
+import {resuming} from './resuming';
+import {setup} from './setup';
+
+export const practiceFeatures: Feature[] = [privacy, resuming, practices, print, setup, branding];
+
+export {deletePractice} from './details/deletePractice';

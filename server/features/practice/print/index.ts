@@ -1,0 +1,58 @@
+import {printRoutes} from '#common/contract/print';
+import {writeDate} from '#common/domain/input/typed';
+import {practiceLink} from '#common/domain/practice/practiceCode';
+import {dayOf, wallTimeOf} from '#common/domain/time';
+import {implement, type Feature, type Request} from '#server/core/feature';
+import type {Scope} from '#server/db/scope';
+import {boardTicket, findQueue, findTicket, loadTodayAtDesk} from '#server/features/queue';
+import {logoOf} from '../branding/logos';
+import type {Poster} from './poster';
+import type {Slip} from './slip';
+
+async function posterOf(scope: Scope, request: Request<typeof printRoutes.poster>): Promise<Poster> {
+  const {practice} = scope;
+  return {
+    practice,
+    logo: await logoOf(scope),
+    link: practiceLink(request.services.publicUrl, practice.code),
+    language: request.query.language ?? request.language,
+  };
+}
+
+async function slipOf(
+  scope: Scope,
+  {params, query, services, language}: Request<typeof printRoutes.slip>,
+): Promise<Slip> {
+  const {name, code, timeZone} = scope.practice;
+  const row = await findTicket(scope, params.id);
+  const {number, patientName, claimToken} = boardTicket(await loadTodayAtDesk(scope), scope, row);
+  const day = writeDate(dayOf(row.createdAt, timeZone));
+  return {
+    practiceName: name,
+    patientName,
+    number,
+    detail: `${(await findQueue(scope, row.queueId)).name} · ${day}, ${wallTimeOf(row.createdAt, timeZone)}`,
+    link: claimToken && `${practiceLink(services.publicUrl, code)}/claim/${claimToken}`,
+    language: query.language ?? row.language ?? language,
+  };
+}
+
+/** pdfkit is large and slow, so it loads on first use, and draws after the transaction has ended. */
+export const print: Feature = {
+  endpoints: implement(printRoutes, {
+    poster: {
+      async unscoped(request) {
+        const poster = await request.read(scope => posterOf(scope, request));
+        const {drawPoster} = await import('./poster');
+        return {bytes: await drawPoster(poster), name: `poster-${poster.practice.code}.pdf`};
+      },
+    },
+    slip: {
+      async unscoped(request) {
+        const slip = await request.read(scope => slipOf(scope, request));
+        const {drawSlip} = await import('./slip');
+        return {bytes: await drawSlip(slip), name: `${slip.number}.pdf`};
+      },
+    },
+  }),
+};

@@ -1,0 +1,105 @@
+import type {Fact, FactName, HeldRecord} from '#common/contract/privacy';
+import {statusOf} from '#common/domain/requests/prescriptions';
+import type {Opened, Sealed} from '#server/adapters/crypto/seal';
+import type {Row, Tables} from '#server/db/tables';
+
+export type DeviceTable = {
+  [Table in keyof Tables]: 'deviceRef' extends keyof Tables[Table] ? Table : never;
+}[keyof Tables];
+
+type SealedColumn<Of> = {
+  [Column in keyof Of]: NonNullable<Of[Column]> extends Sealed<unknown> ? Column : never;
+}[keyof Of];
+
+/** A credential, or a copy of what is listed anyway. */
+export const WITHHELD = 'withheld';
+
+export interface Description<Of> {
+  kind: HeldRecord['kind'] | ((row: Of) => HeldRecord['kind']);
+  /** Beyond the columns that mean the same in every table. */
+  plain?: (row: Of) => Fact[];
+  sealed: {[Column in SealedColumn<Of>]: ((value: NonNullable<Opened<Of[Column]>>) => Fact[]) | typeof WITHHELD};
+}
+
+/** None for what is empty or switched off. */
+export const fact = (name: FactName, value: unknown): Fact[] =>
+  value || value === 0 ? [{name, value: value as Fact['value']}] : [];
+
+const whole =
+  (name: FactName) =>
+  (value: unknown): Fact[] =>
+    fact(name, value);
+
+/** Every key needs a line, so a field that is added to a sealed object cannot be forgotten. Null leaves one out. */
+const parts =
+  <Value extends object>(names: NoInfer<Record<keyof Value, FactName | null>>) =>
+  (value: Value): Fact[] =>
+    (Object.entries(names) as [keyof Value, FactName | null][]).flatMap(([key, name]) =>
+      name ? fact(name, value[key]) : [],
+    );
+
+/**
+ * How each table that "Delete my data" empties is shown to its patient. A new table with `deviceRef`, a new sealed column
+ * or a new field inside one does not compile until it has its line here. Privacy lists them in this order.
+ */
+export const DESCRIPTIONS: {[Table in DeviceTable]: Description<Row<Table>>} = {
+  tickets: {
+    kind: 'ticket',
+    plain: ({state}) => fact('noShow', state === 'no_show'),
+    sealed: {
+      patientName: whole('name'),
+      details: parts({
+        birthDate: 'birthDate',
+        phone: 'phone',
+        note: 'practiceNote',
+        infectious: 'infectious',
+        needsFetching: 'fetching',
+        claimSecret: null,
+      }),
+    },
+  },
+  bookings: {
+    kind: 'booking',
+    plain: ({state}) => fact('cancelled', state === 'cancelled'),
+    sealed: {name: whole('name'), birthDate: whole('birthDate'), phone: whole('phone'), reason: whole('reason')},
+  },
+  prescriptions: {
+    kind: 'prescription',
+    plain: row => fact('status', statusOf(row)),
+    sealed: {
+      request: parts({patientName: 'name', birthDate: 'birthDate', medication: 'medication', note: 'note'}),
+      details: parts({pickup: 'pickup', reasonPreset: 'preset', reason: 'practiceNote'}),
+    },
+  },
+  submissions: {
+    kind: 'form',
+    sealed: {
+      heading: parts({title: 'text', patientName: 'name'}),
+      answers: answers =>
+        answers.flatMap(({label, type, value}) =>
+          value === null ? [] : {name: type === 'date' ? 'dateAnswer' : 'answer', question: label, value},
+        ),
+    },
+  },
+  threads: {kind: 'chat', sealed: {}},
+  messages: {
+    kind: ({sender}) => (sender === 'patient' ? 'message' : 'reply'),
+    sealed: {
+      patientName: whole('name'),
+      content: content =>
+        parts<typeof content>(content.preset ? {preset: 'preset', body: null} : {preset: null, body: 'text'})(content),
+    },
+  },
+  cards: {
+    kind: 'card',
+    plain: ({kind}) => fact('card', kind),
+    sealed: {
+      content: content =>
+        parts<typeof content>({text: 'text', at: 'start', preset: 'preset', minutes: null, bookingId: null})(
+          content,
+        ).map(one => (one.name === 'preset' ? {...one, minutes: content.minutes} : one)),
+    },
+  },
+  pushAddresses: {kind: 'push', sealed: {address: WITHHELD}},
+  idempotencyKeys: {kind: 'copies', sealed: {answer: WITHHELD}},
+};

@@ -1,0 +1,40 @@
+import type {Services} from '#server/core/services';
+import {forgetAnswersAbout} from '#server/db/idempotency';
+import type {Scope} from '#server/db/scope';
+
+/** Stands for any table with `deviceRef`, since the real name is only known at run time. */
+type AnyTable = 'cards';
+
+async function eraseInPractice(scope: Scope, tables: AnyTable[], deviceRef: string): Promise<void> {
+  // Staff's stored answers quote these records. Listeners may delete them, so this comes first.
+  for (const table of tables) {
+    const rows: {id?: string}[] = await scope.from(table).selectAll().where('deviceRef', '=', deviceRef).execute();
+    await forgetAnswersAbout(
+      scope,
+      rows.flatMap(row => row.id ?? []),
+    );
+  }
+  await scope.emit({type: 'device_erasing', deviceRef});
+  for (const table of tables) await scope.delete(table).where('deviceRef', '=', deviceRef).execute();
+}
+
+/** One practice after another, suspended ones too. If it breaks off, asking again finishes it. */
+export async function eraseDevice({database, store}: Services, deviceRef: string): Promise<void> {
+  const {db, catalog} = database;
+  const tables = [...catalog.ofDevice] as AnyTable[];
+  const ofPractice = tables.filter(table => catalog.ofPractice.has(table));
+  const practiceIds = new Set<string>();
+  for (const table of ofPractice) {
+    const rows = await db
+      .selectFrom(table)
+      .select('practiceId')
+      .distinct()
+      .where('deviceRef', '=', deviceRef)
+      .execute();
+    for (const {practiceId} of rows) practiceIds.add(practiceId);
+  }
+  for (const id of practiceIds) await store.write(id, scope => eraseInPractice(scope, ofPractice, deviceRef));
+  for (const table of tables) {
+    if (!ofPractice.includes(table)) await db.deleteFrom(table).where('deviceRef', '=', deviceRef).execute();
+  }
+}

@@ -1,0 +1,69 @@
+// What a booked patient reads on the day, before checking in. It is worked out anew; the row only says what was sent.
+import {bookingRoutes, type OwnBooking} from '#common/contract/bookings';
+import {ownCheckIn} from '#common/domain/booking/booking';
+import {forecastBookings, toldAfter, type BookingForecast} from '#common/domain/forecast/bookings';
+import {iso, isoOrNull, queueDayOf} from '#common/domain/time';
+import {implement} from '#server/core/feature';
+import {cached} from '#server/db/cached';
+import type {Scope} from '#server/db/scope';
+import {bookingsDue, bookingsOfDevice, bookingView, findBooking, type BookingRow} from '#server/features/booking';
+import type {CardReader} from '#server/features/notify';
+import {loadToday, queueIn} from '../today/today';
+
+/** None once staff have closed the day: nobody is sent to a locked door. */
+const forecastsOfQueue = cached(async (scope, queueId: string): Promise<Map<string, BookingForecast>> => {
+  const today = await loadToday(scope);
+  const {queue, forecastInput} = queueIn(today, queueId);
+  if ((queue.closedUntil ?? 0) > scope.now) return new Map();
+  const awaited = (await bookingsDue(scope, today.day)).filter(
+    booking => booking.queueId === queueId && ownCheckIn(booking, scope.now) !== 'late',
+  );
+  return forecastBookings(forecastInput, awaited);
+});
+
+/** Undefined unless the patient is awaited today. */
+export async function forecastOfBooking(scope: Scope, booking: BookingRow): Promise<BookingForecast | undefined> {
+  const {timeZone, suspendedAt} = scope.practice;
+  const isToday = queueDayOf(booking.start, timeZone) === queueDayOf(scope.now, timeZone);
+  if (booking.state !== 'booked' || !isToday || suspendedAt) return undefined;
+  return (await forecastsOfQueue(scope, booking.queueId)).get(booking.id);
+}
+
+async function ownBooking(scope: Scope, booking: BookingRow): Promise<OwnBooking> {
+  const view = bookingView(scope, booking, 'patient');
+  const forecast = await forecastOfBooking(scope, booking);
+  if (!forecast) return {...view, forecast: null};
+  const alertedAt = toldAfter(booking, forecast, scope.now).alertedAt && booking.alertedAt;
+  const {delayMinutes, comeAt, departAt} = forecast;
+  return {
+    ...view,
+    forecast: {
+      delayMinutes,
+      comeAt: iso(comeAt),
+      leaveAt: isoOrNull(alertedAt ?? departAt),
+      alertedAt: isoOrNull(alertedAt),
+    },
+  };
+}
+
+export const ownBookingEndpoints = implement(
+  {mine: bookingRoutes.mine},
+  {
+    async mine({scope, caller}) {
+      const items: OwnBooking[] = [];
+      for (const booking of await bookingsOfDevice(scope, caller.deviceRef))
+        items.push(await ownBooking(scope, booking));
+      return {items};
+    },
+  },
+);
+
+/** A card shows only while its advice holds, and with the time that holds now. */
+export const readBookingAdviceCard: CardReader = async (scope, card) => {
+  const booking = await findBooking(scope, card.bookingId ?? '');
+  const forecast = booking && (await forecastOfBooking(scope, booking));
+  if (!forecast?.departAt || !booking) return undefined;
+  const mustLeave = toldAfter(booking, forecast, scope.now).alertedAt !== null;
+  if (card.kind === 'leave_now') return mustLeave ? card : undefined;
+  return mustLeave ? undefined : {...card, at: iso(forecast.departAt)};
+};

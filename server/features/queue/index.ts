@@ -1,0 +1,17 @@
+// Who waits, and for how long: tickets, queues, rooms, arrival, statistics and the TV.
+import type {Feature} from '#server/core/feature';
+import {arrival} from './arrival';
+import {displays} from './displays';
+import {queues} from './queues';
+import {rooms} from './rooms';
+import {statistics} from './statistics';
+import {tickets} from './tickets';
+
+export const queueFeatures: Feature[] = [queues, rooms, tickets, arrival, statistics, displays];
+
+export {readTicketCard} from './arrival/ticketCards';
+export {boardTicket, patientTicket} from './tickets/views';
+export {publicQueues, staffQueue} from './today/queueViews';
+export {findQueue, listQueues} from './today/queues';
+export {listRooms} from './today/rooms';
+export {findTicket, loadTodayAtDesk, lookUpTicket} from './today/today';

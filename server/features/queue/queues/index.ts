@@ -1,0 +1,24 @@
+import {queueRoutes, type Queue} from '#common/contract/queues';
+import {byId, implement, type Feature} from '#server/core/feature';
+import type {Scope} from '#server/db/scope';
+import {staffQueue} from '../today/queueViews';
+import {loadQueueToday, loadToday} from '../today/today';
+import {addQueue, changeQueue, removeQueue} from './settings';
+
+const viewOf = async (scope: Scope, id: string): Promise<Queue> => staffQueue(scope, await loadQueueToday(scope, id));
+
+export const queues: Feature = {
+  endpoints: implement(queueRoutes, {
+    list: async ({scope}) => ({items: (await loadToday(scope)).queues.map(today => staffQueue(scope, today))}),
+    add: async ({scope, body}) => viewOf(scope, await addQueue(scope, body)),
+    change: {
+      current: byId(viewOf),
+      async run({scope, params, body}) {
+        const undoId = await changeQueue(scope, params.id, body);
+        return {...(await viewOf(scope, params.id)), undoId};
+      },
+    },
+    remove: {current: byId(viewOf), run: byId(removeQueue)},
+  }),
+  listeners: {practice_created: scope => addQueue(scope, {name: 'Sprechstunde'})},
+};

@@ -1,0 +1,66 @@
+import {deskProblems} from '#common/contract/desk';
+import {pickNext} from '#common/domain/forecast';
+import {Refusal} from '#server/core/refusal';
+import type {Scope} from '#server/db/scope';
+import {awaitsRing} from '../today/callers';
+import {findQueue, pauseEnd} from '../today/queues';
+import {findRoom} from '../today/rooms';
+import {lookUpTicket} from '../today/today';
+import type {DayEdit} from './dayEdit';
+import {requireMove} from './guards';
+import {endVisitIn} from './occupancy';
+
+export interface Call {
+  ticketId: string;
+  callRev: number;
+}
+
+declare module '#server/core/events' {
+  interface Events {
+    /** The first call, Call again, and a change of room. `ticket_called` is raised for the first only. */
+    call_announced: Call;
+  }
+}
+
+/** False for a call that was undone, answered or repeated since: it must not be pushed late. */
+export async function callStands(scope: Scope, {ticketId, callRev}: Call): Promise<boolean> {
+  const ticket = await lookUpTicket(scope, ticketId);
+  return ticket?.state === 'called' && ticket.callRev === callRev;
+}
+
+function stampCall(edit: DayEdit, ticketId: string): void {
+  const {now, rev} = edit.scope;
+  edit.change(ticketId, {lastCalledAt: now, callRev: rev});
+  edit.emit({type: 'call_announced', ticketId, callRev: rev});
+}
+
+export function callInto(edit: DayEdit, ticketId: string, roomId: string | null): void {
+  endVisitIn(edit, roomId);
+  edit.change(ticketId, {roomId});
+  stampCall(edit, ticketId);
+}
+
+export function callTicket(edit: DayEdit, ticketId: string, roomId: string | null): void {
+  edit.change(ticketId, {state: 'called', calledAt: edit.scope.now, passedOver: false});
+  edit.emit({type: 'ticket_called', ticketId, queueId: edit.ticket(ticketId).queueId});
+  callInto(edit, ticketId, roomId);
+}
+
+export async function callNext(edit: DayEdit, queueId: string, roomId: string | null): Promise<string> {
+  const {scope} = edit;
+  const queue = await findQueue(scope, queueId);
+  if (roomId) await findRoom(scope, roomId);
+  const waiting = edit.waitingIn(queueId).map(ticket => ({...ticket, awaitsRing: awaitsRing(scope, ticket)}));
+  const next = pickNext(waiting, scope.now);
+  if (!next) throw new Refusal(deskProblems.queue_empty);
+
+  for (const {id} of next.passedOver) edit.note(id, {passedOver: true});
+  if (pauseEnd(queue, scope.now)) edit.changeQueue(queue, {pausedUntil: scope.now});
+  callTicket(edit, next.ticket.id, roomId);
+  return next.ticket.id;
+}
+
+export function callAgain(edit: DayEdit, ticketId: string): void {
+  requireMove(edit.ticket(ticketId).state === 'called');
+  stampCall(edit, ticketId);
+}

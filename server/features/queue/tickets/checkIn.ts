@@ -1,0 +1,95 @@
+import {randomUUID} from 'node:crypto';
+import {bookingProblems, checkInRoutes} from '#common/contract/bookings';
+import {ownCheckIn, staffMayCheckIn} from '#common/domain/booking/booking';
+import {goesBeforeBooking, isExpected} from '#common/domain/forecast/bookings';
+import {placeBefore} from '#common/domain/queue/order';
+import {byId, idIn, implement} from '#server/core/feature';
+import {Refusal} from '#server/core/refusal';
+import type {Scope} from '#server/db/scope';
+import {
+  bookingView,
+  linkTicket,
+  reachableBooking,
+  releaseTicket,
+  staffBooking,
+  type Booker,
+  type BookingRow,
+} from '#server/features/booking';
+import {refuseBlocked} from '#server/features/identity';
+import {activeTicketOf, loadToday} from '../today/today';
+import {editDay, type DayEdit} from './dayEdit';
+import {eraseTickets} from './endings';
+import {addTicket} from './join';
+
+async function refuseCheckIn(scope: Scope, caller: Booker, booking: BookingRow): Promise<void> {
+  if (booking.state === 'cancelled') throw new Refusal(bookingProblems.booking_cancelled);
+  const phase = ownCheckIn(booking, scope.now);
+  if (caller.kind === 'staff' ? !staffMayCheckIn(booking, scope.now, scope.practice.timeZone) : phase !== 'open') {
+    throw new Refusal(phase === 'early' ? bookingProblems.check_in_early : bookingProblems.check_in_late);
+  }
+  if (caller.kind === 'patient') await refuseBlocked(scope, caller.deviceRef);
+}
+
+/** Whoever came when we told them to goes before later bookings, although those have checked in first. */
+function placeByBookedTime(edit: DayEdit, id: string, {queueId, start}: BookingRow): void {
+  const behind = edit.waitingIn(queueId).find(other => !goesBeforeBooking(other, start));
+  edit.note(id, {dueAt: null});
+  edit.place(placeBefore(edit.inQueue(queueId), id, behind?.id ?? null));
+}
+
+/**
+ * Turns a booking into a ticket, whether or not the queue is open to newcomers.
+ * A second check-in, as when patient and reception both press, changes nothing.
+ */
+async function checkIn(scope: Scope, caller: Booker, booking: BookingRow): Promise<void> {
+  if (booking.state === 'checked_in') return;
+  await refuseCheckIn(scope, caller, booking);
+  const holdsTicket = activeTicketOf((await loadToday(scope)).tickets, booking.deviceRef) !== undefined;
+  const ticket = {id: randomUUID(), deviceRef: holdsTicket ? null : booking.deviceRef};
+  await linkTicket(scope, booking, ticket);
+  await editDay(scope, caller.kind, async edit => {
+    await addTicket(edit, {
+      ...ticket,
+      queueId: booking.queueId,
+      bookedFor: booking.start,
+      language: booking.language,
+      patientName: scope.open(booking, 'name'),
+      phone: scope.open(booking, 'phone'),
+      birthDate: scope.open(booking, 'birthDate'),
+      note: scope.open(booking, 'reason'),
+      presence: caller.kind === 'staff' ? 'here' : 'home',
+      travelMinutes: caller.kind === 'staff' ? null : booking.travelMinutes,
+    });
+    if (caller.kind === 'patient') edit.note(ticket.id, {alertedAt: booking.alertedAt});
+    if (booking.start <= scope.now && isExpected(booking, scope.now)) placeByBookedTime(edit, ticket.id, booking);
+  });
+}
+
+async function undoCheckIn(scope: Scope, booking: BookingRow): Promise<void> {
+  if (booking.state !== 'checked_in') return;
+  if (booking.ticketState !== 'waiting') throw new Refusal(bookingProblems.booking_begun);
+  // Removed, where erasing would leave it in the statistics as a patient who left.
+  await editDay(scope, 'staff', edit => edit.remove(booking.ticketId ?? ''));
+  await releaseTicket(scope, booking);
+}
+
+/** The ticket holds a copy of its booking's details, so it cannot stay behind. */
+export async function eraseTicketOfBooking(scope: Scope, {ticketId}: {ticketId: string}): Promise<void> {
+  await eraseTickets(scope, ({id}) => id === ticketId);
+  await scope.delete('cards').where('refId', '=', ticketId).execute();
+}
+
+export const checkInEndpoints = implement(checkInRoutes, {
+  checkIn: {
+    via: idIn('bookings'),
+    current: byId(staffBooking),
+    async run({scope, caller, params}) {
+      await checkIn(scope, caller, await reachableBooking(scope, caller, params.id));
+      return bookingView(scope, await reachableBooking(scope, caller, params.id), caller.kind);
+    },
+  },
+  undo: {
+    current: byId(staffBooking),
+    run: async ({scope, caller, params}) => undoCheckIn(scope, await reachableBooking(scope, caller, params.id)),
+  },
+});

@@ -1,0 +1,208 @@
+import {queueDaySpan} from '#common/domain/queue/opening';
+import {inOrder, type Positions} from '#common/domain/queue/order';
+import {isWaiting} from '#common/domain/queue/states';
+import {queueDayOf, type Day, type Instant} from '#common/domain/time';
+import type {Event} from '#server/core/events';
+import {found} from '#server/core/refusal';
+import type {Scope} from '#server/db/scope';
+import {addCard, type NewCard} from '#server/features/notify';
+import {lacksPromise, promisesOf} from '../today/promises';
+import type {QueueRow} from '../today/queues';
+import {FREE, holdRoom} from '../today/rooms';
+import {asOf, roomUsedBy, storedTickets, type TicketRow} from '../today/rows';
+import {loadQueueToday} from '../today/today';
+import {forgetTickets} from './forget';
+import {retireNumbers} from './numbers';
+
+export type Notice = Pick<Extract<NewCard, {type: 'notice'}>, 'kind' | 'content' | 'expiresAt'>;
+export type QueueChanges = Partial<
+  Pick<QueueRow, 'open' | 'closedUntil' | 'joiningClosedUntil' | 'pausedFrom' | 'pausedUntil'>
+>;
+
+/** The fields of `after` that differ from `before`. */
+export function difference<Fields extends object>(before: Fields, after: Partial<Fields>): Partial<Fields> {
+  const changes: Partial<Fields> = {};
+  for (const name in after) if (after[name] !== undefined && after[name] !== before[name]) changes[name] = after[name];
+  return changes;
+}
+
+const byId = (rows: readonly TicketRow[]): Map<string, TicketRow> => new Map(rows.map(row => [row.id, row]));
+
+/**
+ * One action's changes to a practice's tickets. Rules change it in memory; `save` writes the rows that differ,
+ * and keeps rooms, cards and events in step with them.
+ */
+export class DayEdit {
+  readonly day: Day;
+  readonly dayEndsAt: Instant;
+  /** The tickets as the action found them. */
+  readonly before: ReadonlyMap<string, TicketRow>;
+  readonly queueChanges: {queue: QueueRow; changes: QueueChanges}[] = [];
+  /** Filled by `save`. */
+  readonly cardIds: string[] = [];
+  blockId?: string;
+  private readonly current: Map<string, TicketRow>;
+  private readonly notices: [TicketRow, Notice][] = [];
+  private readonly events: Event[] = [];
+
+  private constructor(
+    readonly scope: Scope,
+    readonly by: 'staff' | 'patient' | 'clock',
+    private readonly stored: ReadonlyMap<string, TicketRow>,
+  ) {
+    this.day = queueDayOf(scope.now, scope.practice.timeZone);
+    this.dayEndsAt = queueDaySpan(this.day, scope.practice.timeZone).until;
+    this.before = byId(asOf(scope.now, [...stored.values()]));
+    this.current = new Map(this.before);
+  }
+
+  static async begin(scope: Scope, by: DayEdit['by']): Promise<DayEdit> {
+    return new DayEdit(scope, by, byId(await storedTickets(scope)));
+  }
+
+  /** Today's, in every state and no order. */
+  get tickets(): TicketRow[] {
+    return [...this.current.values()].filter(({day}) => day === this.day);
+  }
+
+  get changed(): TicketRow[] {
+    return [...this.current.values()].filter(ticket => ticket !== this.before.get(ticket.id));
+  }
+
+  ticket(id: string): TicketRow {
+    return found(this.current.get(id));
+  }
+
+  inQueue(queueId: string): TicketRow[] {
+    return this.tickets.filter(ticket => ticket.queueId === queueId);
+  }
+
+  waitingIn(queueId: string): TicketRow[] {
+    return inOrder(this.inQueue(queueId).filter(isWaiting));
+  }
+
+  add(ticket: TicketRow): void {
+    this.current.set(ticket.id, ticket);
+  }
+
+  remove(id: string): void {
+    this.current.delete(id);
+  }
+
+  /** A change after which earlier actions on the ticket can no longer be undone. */
+  change(id: string, fields: Partial<TicketRow>): void {
+    if (!this.note(id, fields)) return;
+    this.note(id, {changedRev: this.scope.rev, staffActedAt: this.by === 'staff' ? this.scope.now : undefined});
+  }
+
+  /** A change that stands in no undo's way. Undefined fields are left alone. False if nothing differed. */
+  note(id: string, fields: Partial<TicketRow>): boolean {
+    const ticket = this.ticket(id);
+    const changes = difference(ticket, fields);
+    const differs = Object.keys(changes).length > 0;
+    if (differs) this.current.set(id, {...ticket, ...changes});
+    return differs;
+  }
+
+  place(positions: Positions): void {
+    for (const [id, position] of positions) this.change(id, {position});
+  }
+
+  changeQueue(queue: QueueRow, fields: QueueChanges): void {
+    const changes = difference<QueueChanges>(queue, fields);
+    if (Object.keys(changes).length > 0) this.queueChanges.push({queue, changes});
+  }
+
+  /** Leaves a card for the ticket's patient, if they have a device. */
+  tell(ticket: TicketRow, notice: Notice): void {
+    this.notices.push([ticket, notice]);
+  }
+
+  /** Raised once everything is written. */
+  emit(event: Event): void {
+    this.events.push(event);
+  }
+
+  async save(): Promise<void> {
+    const {scope} = this;
+    await this.writeRooms();
+    for (const {queue, changes} of this.queueChanges) {
+      await scope
+        .update('queues')
+        .set({...changes, staffActedAt: scope.now})
+        .where('id', '=', queue.id)
+        .execute();
+    }
+    await this.notePromises();
+    await this.writeTickets();
+    for (const ticket of this.before.values()) {
+      // Whoever was left in a room has had their visit, and needs no telling.
+      const {state} = this.stored.get(ticket.id) ?? ticket;
+      const endedNow = ticket.endReason === 'day_ended' && (state === 'waiting' || state === 'called');
+      // Made in the night, it would otherwise name the device for almost two days.
+      if (endedNow) await this.writeCard(ticket, {kind: 'day_ended', expiresAt: ticket.expiresAt});
+    }
+    for (const [ticket, notice] of this.notices) this.cardIds.push(...(await this.writeCard(ticket, notice)));
+    for (const event of this.events) await scope.emit(event);
+  }
+
+  private async writeTickets(): Promise<void> {
+    const {scope, stored} = this;
+    for (const ticket of this.current.values()) {
+      const old = stored.get(ticket.id);
+      if (!old) await scope.insertRow('tickets', ticket);
+      const changes = old && old !== ticket ? difference(old, ticket) : {};
+      if (Object.keys(changes).length > 0) await scope.updateRow('tickets', ticket.id, changes);
+    }
+    const removed = [...stored.keys()].filter(id => !this.current.has(id));
+    for (const id of removed) await scope.delete('tickets').where('id', '=', id).execute();
+    await forgetTickets(scope, removed);
+    await retireNumbers(
+      scope,
+      removed.flatMap(id => stored.get(id) ?? []),
+    );
+  }
+
+  /** A room is busy from a call until nobody is called to it or in it. */
+  private async writeRooms(): Promise<void> {
+    const holds = new Map<string, Instant>();
+    for (const ticket of this.changed) {
+      const old = this.before.get(ticket.id);
+      const [left, entered] = [old && roomUsedBy(old), roomUsedBy(ticket)];
+      if (left === entered) continue;
+      if (entered) holds.set(entered, this.dayEndsAt);
+      if (left && !this.tickets.some(other => roomUsedBy(other) === left)) holds.set(left, FREE);
+    }
+    for (const [roomId, busyUntil] of holds) await holdRoom(this.scope, roomId, busyUntil);
+  }
+
+  private async notePromises(): Promise<void> {
+    const unpromised = this.changed.filter(lacksPromise);
+    for (const queueId of new Set(unpromised.map(ticket => ticket.queueId))) {
+      const tickets = asOf(this.scope.now, this.tickets);
+      const {forecast} = (await loadQueueToday(this.scope, queueId)).withTickets(tickets);
+      for (const {id} of unpromised.filter(ticket => ticket.queueId === queueId)) {
+        const window = forecast.tickets.get(id);
+        if (window) this.note(id, promisesOf(this.ticket(id), window));
+      }
+    }
+  }
+
+  private async writeCard({id, deviceRef}: TicketRow, notice: Notice): Promise<string[]> {
+    return deviceRef
+      ? [await addCard(this.scope, {type: 'notice', deviceRef, refId: id, ticketId: id, ...notice})]
+      : [];
+  }
+}
+
+/** For an action that cannot be undone. */
+export async function editDay<Result>(
+  scope: Scope,
+  by: DayEdit['by'],
+  action: (edit: DayEdit) => Result | Promise<Result>,
+): Promise<Result> {
+  const edit = await DayEdit.begin(scope, by);
+  const result = await action(edit);
+  await edit.save();
+  return result;
+}

@@ -1,0 +1,21 @@
+import {ticketProblems} from '#common/contract/tickets';
+import {LIMITS} from '#common/domain/limits';
+import {isWaiting} from '#common/domain/queue/states';
+import {Refusal} from '#server/core/refusal';
+import {activeTicketOf} from '../today/today';
+import type {DayEdit} from './dayEdit';
+
+export function requireMove(allowed: boolean): void {
+  if (!allowed) throw new Refusal(ticketProblems.invalid_move);
+}
+
+export function refuseSecondTicket(edit: DayEdit, deviceRef: string | null): void {
+  const held = activeTicketOf(edit.tickets, deviceRef);
+  if (held) throw new Refusal(ticketProblems.active_ticket, {details: {ticketId: held.id}});
+}
+
+/** Call it after the change. */
+export function refuseOverflow(edit: DayEdit, queueId: string): void {
+  const waiting = edit.inQueue(queueId).filter(isWaiting);
+  if (waiting.length > LIMITS.waitingInQueue) throw new Refusal(ticketProblems.queue_full);
+}

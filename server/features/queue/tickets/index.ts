@@ -1,0 +1,84 @@
+import {ticketRoutes, type Ticket} from '#common/contract/tickets';
+import type {Patient} from '#server/core/caller';
+import {byId, idIn, implement, type Feature} from '#server/core/feature';
+import {notFound} from '#server/core/refusal';
+import type {Scope} from '#server/db/scope';
+import type {TicketRow} from '../today/rows';
+import {activeTicketOf, findTicket, loadToday, loadTodayAtDesk} from '../today/today';
+import {callPush} from './callPush';
+import {changeAsPatient, changeAsStaff} from './changes';
+import {checkInEndpoints, eraseTicketOfBooking} from './checkIn';
+import {claim} from './claim';
+import {editDay, type DayEdit} from './dayEdit';
+import {deskEndpoints, onTicket, yieldingTicket} from './desk';
+import {endDays, eraseTickets} from './endings';
+import {addWalkIn, join} from './join';
+import {letOneAhead} from './places';
+import {patientTicket, patientView, staffTicket, staffView} from './views';
+
+async function ownTicket(scope: Scope, {deviceRef}: Patient, id: string): Promise<TicketRow> {
+  const ticket = await findTicket(scope, id);
+  if (ticket.deviceRef !== deviceRef) throw notFound();
+  return ticket;
+}
+
+/** The action gives the id of the ticket to answer with. */
+const asPatient = async (scope: Scope, action: (edit: DayEdit) => Promise<string>): Promise<Ticket> =>
+  patientView(scope, await editDay(scope, 'patient', action));
+
+const ticketEndpoints = implement(ticketRoutes, {
+  join: {
+    via: ({body}) => ['queues', body.queueId],
+    run: ({scope, caller, language, body}) =>
+      caller.kind === 'staff'
+        ? yieldingTicket(scope, edit => addWalkIn(edit, body))
+        : asPatient(scope, edit => join(edit, {deviceRef: caller.deviceRef, language}, body)),
+  },
+  async list({scope}) {
+    const today = await loadTodayAtDesk(scope);
+    return {items: today.tickets.map(row => staffTicket(today, scope, row))};
+  },
+  get: {
+    via: idIn('tickets'),
+    run: async ({scope, caller, params}) =>
+      caller.kind === 'staff'
+        ? staffView(scope, params.id)
+        : patientView(scope, (await ownTicket(scope, caller, params.id)).id),
+  },
+  async current({scope, caller}) {
+    const today = await loadToday(scope);
+    const ticket = activeTicketOf(today.tickets, caller.deviceRef);
+    return {ticket: ticket ? patientTicket(today, scope, ticket) : null};
+  },
+  change: {
+    via: idIn('tickets'),
+    current: byId(staffView),
+    run: ({scope, caller, params, body}) =>
+      caller.kind === 'staff'
+        ? onTicket(scope, params.id, (edit, id) => changeAsStaff(edit, id, body))
+        : asPatient(scope, async edit => {
+            changeAsPatient(edit, await ownTicket(scope, caller, params.id), body);
+            return params.id;
+          }),
+  },
+  letOneAhead: {
+    via: idIn('tickets'),
+    run: ({scope, caller, params}) =>
+      asPatient(scope, async edit => {
+        letOneAhead(edit, (await ownTicket(scope, caller, params.id)).id);
+        return params.id;
+      }),
+  },
+  claim: ({scope, caller, language, body}) =>
+    asPatient(scope, edit => claim(edit, {deviceRef: caller.deviceRef, language}, body)),
+});
+
+export const tickets: Feature = {
+  endpoints: [...ticketEndpoints, ...deskEndpoints, ...checkInEndpoints],
+  consumers: services => [callPush(services)],
+  listeners: {
+    check_in_withdrawn: eraseTicketOfBooking,
+    device_erasing: (scope, {deviceRef}) => eraseTickets(scope, ticket => ticket.deviceRef === deviceRef),
+  },
+  jobs: [endDays],
+};

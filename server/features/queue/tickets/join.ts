@@ -1,0 +1,105 @@
+import {randomBytes, randomUUID} from 'node:crypto';
+import type * as z from 'zod/mini';
+import {commonProblems} from '#common/contract/problems';
+import {ticketProblems, type NewTicket} from '#common/contract/tickets';
+import type {Presence} from '#common/domain/forecast';
+import type {Language} from '#common/domain/languages';
+import {lastPosition} from '#common/domain/queue/order';
+import type {Instant} from '#common/domain/time';
+import {refuseFutureBirth} from '#server/core/birthDate';
+import {Refusal} from '#server/core/refusal';
+import type {Scope} from '#server/db/scope';
+import {refuseBlocked} from '#server/features/identity';
+import {findQueue} from '../today/queues';
+import {ticketExpiry, type Details} from '../today/rows';
+import {loadQueueToday} from '../today/today';
+import type {DayEdit} from './dayEdit';
+import {refuseOverflow, refuseSecondTicket} from './guards';
+import {nextNumber} from './numbers';
+import {WAITING} from './places';
+
+type Joining = z.output<typeof NewTicket>;
+
+export interface Device {
+  deviceRef: string;
+  language: Language;
+}
+
+interface Newcomer extends Omit<Joining, 'evenIfClosed'> {
+  id?: string;
+  presence: Presence;
+  deviceRef?: string | null;
+  language?: Language | null;
+  bookedFor?: Instant;
+}
+
+export async function addTicket(edit: DayEdit, newcomer: Newcomer): Promise<string> {
+  const {scope} = edit;
+  const {now, rev} = scope;
+  const {queueId, presence, deviceRef = null, bookedFor = null, phone = null, birthDate = null, note = null} = newcomer;
+  const id = newcomer.id ?? randomUUID();
+  const claimSecret = deviceRef ? null : randomBytes(12).toString('base64url');
+  const details: Details = {phone, birthDate, note, infectious: false, needsFetching: false, claimSecret};
+  edit.add({
+    ...WAITING,
+    id,
+    practiceId: scope.practice.id,
+    queueId,
+    day: edit.day,
+    dayEndsAt: edit.dayEndsAt,
+    number: await nextNumber(scope, (await findQueue(scope, queueId)).letter, edit.tickets),
+    deviceRef,
+    language: newcomer.language ?? null,
+    patientName: scope.seal(id, 'patientName', newcomer.patientName),
+    details: scope.seal(id, 'details', details),
+    persons: newcomer.persons ?? 1,
+    position: lastPosition(edit.inQueue(queueId)),
+    formerPosition: null,
+    urgent: false,
+    bookedFor,
+    dueAt: bookedFor,
+    presence,
+    travelMinutes: newcomer.travelMinutes ?? null,
+    alertedAt: null,
+    setOffAt: presence === 'on_way' ? now : null,
+    arrivedAt: presence === 'here' ? now : null,
+    movedAt: null,
+    expectedAt: null,
+    delayedTo: null,
+    rung: false,
+    wantsFetching: newcomer.wantsFetching ?? false,
+    promisedFrom: null,
+    promisedUntil: null,
+    earlierVisits: null,
+    seenCallRev: null,
+    joinedRev: rev,
+    changedRev: rev,
+    staffActedAt: edit.by === 'staff' ? now : null,
+    createdAt: now,
+    expiresAt: ticketExpiry(now),
+  });
+  refuseOverflow(edit, queueId);
+  // Workflows speak to a device, so a walk-in's event waits until a phone claims the ticket.
+  if (deviceRef) edit.emit({type: 'ticket_created', ticketId: id, queueId});
+  return id;
+}
+
+async function refuseClosed(scope: Scope, queueId: string): Promise<void> {
+  const {closedReason} = (await loadQueueToday(scope, queueId)).opening;
+  if (closedReason === 'full') throw new Refusal(ticketProblems.queue_full);
+  if (closedReason) throw new Refusal(ticketProblems.queue_closed, {details: {reason: closedReason}});
+}
+
+export async function join(edit: DayEdit, device: Device, body: Joining): Promise<string> {
+  if (body.evenIfClosed || body.phone || body.birthDate || body.note) throw new Refusal(commonProblems.forbidden);
+  await refuseBlocked(edit.scope, device.deviceRef);
+  refuseSecondTicket(edit, device.deviceRef);
+  await refuseClosed(edit.scope, body.queueId);
+  return addTicket(edit, {...body, ...device, presence: body.presence ?? 'home'});
+}
+
+export async function addWalkIn(edit: DayEdit, body: Joining): Promise<string> {
+  refuseFutureBirth(edit.scope, body.birthDate);
+  if (!body.evenIfClosed) await refuseClosed(edit.scope, body.queueId);
+  return addTicket(edit, {...body, presence: body.presence ?? (body.travelMinutes ? 'home' : 'here')});
+}

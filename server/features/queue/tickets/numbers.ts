@@ -1,0 +1,24 @@
+import {randomUUID} from 'node:crypto';
+import type {Instant} from '#common/domain/time';
+import type {Scope} from '#server/db/scope';
+import type {TicketRow} from '../today/rows';
+
+declare module '#server/db/tables' {
+  interface Tables {
+    retiredNumbers: {id: string; practiceId: string; number: string; expiresAt: Instant};
+  }
+}
+
+/** For tickets that are deleted: their slips may still be in somebody's hand, so no one else gets the number today. */
+export async function retireNumbers(scope: Scope, tickets: readonly TicketRow[]): Promise<void> {
+  const rows = tickets.map(({number, dayEndsAt}) => ({id: randomUUID(), number, expiresAt: dayEndsAt}));
+  if (rows.length > 0) await scope.insert('retiredNumbers', rows).execute();
+}
+
+export async function nextNumber(scope: Scope, letter: string, today: readonly TicketRow[]): Promise<string> {
+  const retired = await scope.from('retiredNumbers').select('number').execute();
+  const taken = [...today, ...retired]
+    .filter(({number}) => number.startsWith(letter))
+    .map(({number}) => Number(number.slice(1)));
+  return letter + String(Math.max(0, ...taken) + 1).padStart(2, '0');
+}

@@ -1,0 +1,118 @@
+import {forecastQueue, type Blocked, type ForecastInput, type QueueForecast} from '#common/domain/forecast';
+import {etaMinutes, visitMinutes} from '#common/domain/queue/estimate';
+import {
+  gapsBefore,
+  isCalling,
+  openingAt,
+  queueDaySpan,
+  spansOfDay,
+  type Calendar,
+  type Opening,
+} from '#common/domain/queue/opening';
+import {inOrder} from '#common/domain/queue/order';
+import {isWaiting} from '#common/domain/queue/states';
+import type {Day, Instant} from '#common/domain/time';
+import type {QueueRow} from './queues';
+import type {TicketRow} from './rows';
+import {byVisit} from './visits';
+
+export interface Surroundings extends Pick<ForecastInput, 'now' | 'history' | 'bookings'> {
+  day: Day;
+  calendar: Calendar;
+  /** In any of the practice's queues, today. */
+  staffActedAt: Instant | null;
+  lastRoomId: string | null;
+  /** The queue's tickets, and the visits of those who have moved on to another. */
+  visits: TicketRow[];
+}
+
+/** The times of a day in which the queue calls nobody. */
+export function blockedOn(day: Day, {hours, pausedFrom, pausedUntil}: QueueRow, calendar: Calendar): Blocked[] {
+  const bounds = queueDaySpan(day, calendar.timeZone);
+  const gaps = gapsBefore(spansOfDay(day, hours, calendar), bounds.from);
+  const paused = pausedFrom !== null && pausedUntil !== null && pausedFrom >= bounds.from && pausedFrom < bounds.until;
+  return paused ? [...gaps, {kind: 'pause', from: pausedFrom, until: pausedUntil}] : gaps;
+}
+
+/** Time spent in another queue must not count as this one standing still, which would bring the alert forward. */
+const sinceItsMove = (ticket: TicketRow): TicketRow =>
+  isWaiting(ticket) && ticket.movedAt !== null ? {...ticket, createdAt: ticket.movedAt} : ticket;
+
+/** One queue in one minute, worked out once for all who look at it. */
+export class QueueToday {
+  /** Today's, in every state, in queue order. */
+  readonly tickets: TicketRow[];
+  readonly waiting: TicketRow[];
+  /** The persons who wait. */
+  readonly length: number = 0;
+  readonly calling: boolean;
+  readonly lastRoomId: string | null;
+  private readonly personsAhead = new Map<string, number>();
+  private readonly visitMinutes: number;
+  private knownForecast?: QueueForecast;
+  private knownOpening?: Opening;
+
+  constructor(
+    readonly queue: QueueRow,
+    tickets: readonly TicketRow[],
+    private readonly around: Surroundings,
+  ) {
+    this.tickets = inOrder(tickets);
+    this.waiting = this.tickets.filter(isWaiting);
+    for (const {id, persons} of this.waiting) {
+      this.personsAhead.set(id, this.length);
+      this.length += persons;
+    }
+    this.visitMinutes = visitMinutes(queue.avgMinutes, tickets);
+    this.calling = isCalling(around.now, spansOfDay(around.day, queue.hours, around.calendar), {
+      inPractice: around.staffActedAt,
+      inQueue: Math.max(...[queue, ...tickets].map(({staffActedAt}) => staffActedAt ?? 0)),
+    });
+    this.lastRoomId = around.lastRoomId;
+  }
+
+  /** As it would stand if the practice had these tickets today. */
+  withTickets(tickets: readonly TicketRow[]): QueueToday {
+    const isHere = ({queueId}: TicketRow): boolean => queueId === this.queue.id;
+    return new QueueToday(this.queue, tickets.filter(isHere), {
+      ...this.around,
+      visits: tickets.flatMap(byVisit).filter(isHere),
+    });
+  }
+
+  aheadOf(ticketId: string): number {
+    return this.personsAhead.get(ticketId) ?? 0;
+  }
+
+  etaMinutes(ahead: number): number {
+    return etaMinutes(ahead, this.visitMinutes, this.queue.doctors);
+  }
+
+  get forecastInput(): ForecastInput {
+    const {queue} = this;
+    const {now, day, calendar, history, bookings, visits} = this.around;
+    return {
+      now,
+      dayStartsAt: queueDaySpan(day, calendar.timeZone).from,
+      avgMinutes: queue.avgMinutes,
+      doctors: queue.doctors,
+      tickets: inOrder(visits).map(sinceItsMove),
+      blocked: blockedOn(day, queue, calendar),
+      history,
+      bookings,
+      headlineMinutes: this.visitMinutes / queue.doctors,
+    };
+  }
+
+  get forecast(): QueueForecast {
+    return (this.knownForecast ??= forecastQueue(this.forecastInput));
+  }
+
+  get opening(): Opening {
+    return (this.knownOpening ??= openingAt(this.around.now, this.queue, this.around.calendar, {
+      tickets: this.waiting.length,
+      persons: this.length,
+      newcomerTurn: () => this.forecast.newcomer.likely,
+    }));
+  }
+}

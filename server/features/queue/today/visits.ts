@@ -1,0 +1,41 @@
+// One ticket can be seen in several queues: in the lab, say, and after Move to by the doctor.
+import type {Instant} from '#common/domain/time';
+import type {TicketRow} from './rows';
+
+/** The fields that a move resets, or that may change after it. */
+const VISIT_FIELDS = [
+  'queueId',
+  'roomId',
+  'persons',
+  'urgent',
+  'calledAt',
+  'promisedFrom',
+  'promisedUntil',
+  'alertedAt',
+  'setOffAt',
+  'arrivedAt',
+] as const;
+
+type EarlierVisit = Pick<TicketRow, (typeof VISIT_FIELDS)[number]> & {doneAt: Instant};
+
+const earlierVisitsOf = ({earlierVisits}: TicketRow): EarlierVisit[] =>
+  JSON.parse(earlierVisits ?? '[]') as EarlierVisit[];
+
+/** The ticket's `earlierVisits` after a move. Moving someone who was called ends their visit, as Done does. */
+export function visitsAfterMove(ticket: TicketRow, now: Instant): string | null {
+  if (ticket.calledAt === null) return ticket.earlierVisits;
+  const visit = Object.fromEntries(VISIT_FIELDS.map(name => [name, ticket[name]]));
+  return JSON.stringify([...earlierVisitsOf(ticket), {...visit, doneAt: now}]);
+}
+
+/** The ticket as each of its queues saw it: done where it moved on, and joining the next as that visit ended. */
+export function byVisit(ticket: TicketRow): TicketRow[] {
+  if (ticket.earlierVisits === null) return [ticket];
+  const earlier = earlierVisitsOf(ticket);
+  const joinedAt = (index: number): Instant => earlier[index - 1]?.doneAt ?? ticket.createdAt;
+  const done = {...ticket, state: 'done', endReason: null, endedByCall: false} as const;
+  return [
+    ...earlier.map((visit, index) => ({...done, ...visit, id: `${ticket.id}/${index}`, createdAt: joinedAt(index)})),
+    {...ticket, createdAt: joinedAt(earlier.length)},
+  ];
+}

@@ -1,0 +1,130 @@
+import {LIVE_PATH, type ClientMessage, type ServerMessage} from '#common/contract/live';
+import {SECOND} from '#common/domain/time';
+import {serverUrl} from '#common/platform/device/settings';
+import {ApiProblem} from '../ApiProblem';
+import {heardFromServer} from '../connection';
+import {backoff, nextMoment, type Listener, type Transport} from './transport';
+
+/** Also how long old values can pass for current: see `freshness.ts`. */
+const PING_EVERY = 10 * SECOND;
+const PATIENCE = 5 * SECOND;
+const FIRST_BACKOFF = 250;
+const LONGEST_BACKOFF = 3 * SECOND;
+
+interface Subscription {
+  listener: Listener;
+  askedAt: number;
+  /** This connection has brought its view, and so will bring every change. */
+  answered?: boolean;
+  suspended?: boolean;
+}
+
+/** Owns one WebSocket: opens it while there are topics, pings it, and subscribes again after every reconnect. */
+export class SocketTransport implements Transport {
+  private readonly topics = new Map<string, Subscription>();
+  private socket?: WebSocket;
+  private timer?: ReturnType<typeof setTimeout>;
+  private failures = 0;
+  connected = false;
+
+  constructor(
+    private readonly credential: ClientMessage,
+    private readonly onLost: () => void,
+    /** Whether the view that a topic last brought is known to be current still. */
+    private readonly onFreshness: (topic: string, current: boolean) => void = () => {},
+  ) {}
+
+  subscribe(topic: string, listener: Listener): () => void {
+    this.topics.set(topic, {listener, askedAt: 0});
+    if (this.connected) this.ask(topic);
+    else if (!this.socket && !this.timer) this.open();
+    return () => {
+      this.topics.delete(topic);
+      if (this.connected) this.send({unsubscribe: topic});
+    };
+  }
+
+  wake(): void {
+    if (this.connected) this.ping();
+    else if (!this.socket && this.topics.size > 0) this.open();
+  }
+
+  close(): void {
+    clearTimeout(this.timer);
+    this.timer = undefined;
+    this.connected = false;
+    if (this.socket) Object.assign(this.socket, {onopen: null, onmessage: null, onclose: null}).close();
+    this.socket = undefined;
+  }
+
+  private open(): void {
+    const socket = new WebSocket(serverUrl.replace(/^http/, 'ws') + LIVE_PATH);
+    this.socket = socket;
+    this.after(2 * PATIENCE, () => this.lose());
+    socket.onopen = () => {
+      this.connected = true;
+      this.send(this.credential);
+      for (const topic of this.topics.keys()) this.ask(topic);
+      this.ping();
+    };
+    socket.onmessage = ({data}) => this.receive(JSON.parse(data as string) as ServerMessage);
+    socket.onclose = () => this.lose();
+  }
+
+  private receive(message: ServerMessage): void {
+    heardFromServer();
+    this.after(PING_EVERY, () => this.ping());
+    if ('pong' in message) return this.reportFreshness(!message.stale);
+    if (message.topic === null) return;
+    const subscription = this.topics.get(message.topic);
+    if (subscription) {
+      subscription.answered = 'view' in message;
+      subscription.suspended = 'error' in message && message.error.code === 'practice_suspended';
+    }
+    if ('view' in message) {
+      this.failures = 0;
+      this.reportFreshness(true);
+      return subscription?.listener(message, subscription);
+    }
+    const problem = new ApiProblem(message.error.status, message.error);
+    // The server has dropped the topic without a verdict, so start over.
+    if (problem.isPassing) this.lose();
+    else subscription?.listener({problem}, {askedAt: nextMoment()});
+  }
+
+  private reportFreshness(current: boolean): void {
+    for (const [topic, {answered}] of this.topics) if (answered) this.onFreshness(topic, current);
+  }
+
+  private lose(): void {
+    const wasConnected = this.connected;
+    this.reportFreshness(false);
+    for (const subscription of this.topics.values()) subscription.answered = false;
+    this.close();
+    if (wasConnected) this.onLost();
+    const wait = backoff(this.failures++, FIRST_BACKOFF, LONGEST_BACKOFF);
+    if (this.topics.size > 0) this.after(wait, () => this.open());
+  }
+
+  private ask(topic: string): void {
+    const subscription = this.topics.get(topic);
+    if (subscription) subscription.askedAt = nextMoment();
+    this.send({subscribe: topic});
+  }
+
+  private ping(): void {
+    // The server drops a refused topic, so it cannot say when a suspension ends.
+    for (const [topic, {suspended}] of this.topics) if (suspended) this.ask(topic);
+    this.send({ping: true});
+    this.after(PATIENCE, () => this.lose());
+  }
+
+  private send(message: ClientMessage): void {
+    this.socket?.send(JSON.stringify(message));
+  }
+
+  private after(delay: number, action: () => void): void {
+    clearTimeout(this.timer);
+    this.timer = setTimeout(action, delay);
+  }
+}

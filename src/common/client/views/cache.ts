@@ -1,0 +1,51 @@
+import {notifyManager, QueryClient} from '@tanstack/react-query';
+import {MINUTE} from '#common/domain/time';
+import {ApiProblem} from '../ApiProblem';
+import {serverNow} from '../connection';
+import type {Identity} from '../identity';
+import {nextMoment, type Update} from '../live/transport';
+import {newer, withoutExpired, type Snapshot} from './snapshot';
+
+export type ViewKey = [identity: Identity, address: string];
+
+// A timer, the default, is slowed to a crawl in a background tab, which is where a call arrives.
+notifyManager.setScheduler(queueMicrotask);
+
+export const queryClient = new QueryClient({
+  defaultOptions: {
+    queries: {
+      retry: false,
+      networkMode: 'always',
+      refetchOnWindowFocus: false,
+      gcTime: 10 * MINUTE,
+      // Here, and not before it, so that a slow GET meets the same rule as a live update.
+      structuralSharing: (held, incoming) => newer(held as Snapshot | undefined, incoming as Snapshot),
+    },
+  },
+});
+// Patients' views stay for the offline screens; `forgetExpired` ends them.
+queryClient.setQueryDefaults(['patient'], {gcTime: Infinity});
+
+/** An invalidation during a first fetch would be lost, hence the cancel. */
+export async function refetch(filters: Parameters<QueryClient['invalidateQueries']>[0]): Promise<void> {
+  await queryClient.cancelQueries(filters);
+  await queryClient.invalidateQueries(filters);
+}
+
+/** The one door for socket messages, Firestore snapshots, pushes and the answers to writes. */
+export function applyUpdate(key: ViewKey, update: Update, askedAt = 0): void {
+  if ('changed' in update) return void refetch({queryKey: key});
+  const content = 'problem' in update ? {problem: update.problem} : {view: update.view, rev: update.rev};
+  queryClient.setQueryData<Snapshot>(key, {...content, askedAt, receivedAt: nextMoment()});
+}
+
+/** What has expired goes from the screen and from memory, offline too. */
+export function forgetExpired(): void {
+  for (const query of queryClient.getQueryCache().getAll()) {
+    const held = query.state.data as Snapshot | undefined;
+    const view = withoutExpired(held?.view, serverNow());
+    if (!held || view === held.view) continue;
+    const content = view === undefined ? {problem: new ApiProblem(404, {code: 'not_found'})} : {view};
+    query.setState({data: {...held, view: undefined, ...content}});
+  }
+}

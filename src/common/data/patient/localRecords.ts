@@ -1,0 +1,97 @@
+import {create} from 'zustand';
+import {serverNow} from '#common/client/connection';
+import {onIdentityEnd, useDevice} from '#common/client/identity';
+import {withoutExpired} from '#common/client/views/snapshot';
+import type {RequestKind} from '#common/domain/requests/expiry';
+import type {PrescriptionStatus} from '#common/domain/requests/prescriptions';
+import type {Instant} from '#common/domain/time';
+import {onStoredElsewhere, storage} from '#common/platform/storage';
+import type {FormDraft} from '../useFormDraft';
+
+interface Entry {
+  id: string;
+  /** The practice's. */
+  code: string;
+  expiresAt: string;
+}
+
+/** Its id is the idempotency key of every try. */
+export interface UnsentMessage extends Entry {
+  patientName: string;
+  body: string;
+  writtenAt: Instant;
+  /** When the patient last said that it should go. */
+  wantedAt: Instant;
+  /** The code of the server's refusal. */
+  refusal?: string;
+}
+
+export interface Draft extends Entry, FormDraft {}
+
+export type ReceiptStatus = PrescriptionStatus | 'read' | 'unsent';
+
+/** That something was sent, and how it stood when last seen. Never what it said. */
+export interface Receipt extends Entry {
+  kind: RequestKind;
+  status: ReceiptStatus;
+  sentAt: Instant;
+}
+
+/** When the patient is expected, and no more. It is all there is to show once the practice has been deleted. */
+export interface ExpectedVisit extends Entry {
+  start: string;
+  minutes: number;
+  timeZone: string;
+}
+
+/** What a patient's device keeps of its own, beside the cached views. */
+export interface LocalRecords {
+  unsent: UnsentMessage[];
+  drafts: Draft[];
+  receipts: Receipt[];
+  visits: ExpectedVisit[];
+}
+
+const KEY = 'kept';
+const NOTHING: LocalRecords = {unsent: [], drafts: [], receipts: [], visits: []};
+
+export const useLocalRecords = create<LocalRecords>(() => NOTHING);
+
+let turn = Promise.resolve();
+/** With a full or blocked storage, all this lasts only until the app is closed. */
+let storageWorks = true;
+
+async function read(): Promise<LocalRecords> {
+  if (!storageWorks) return useLocalRecords.getState();
+  const stored = await storage.getItem(KEY);
+  return stored ? {...NOTHING, ...(JSON.parse(stored) as Partial<LocalRecords>)} : NOTHING;
+}
+
+/** Starts from what is stored, so that a browser's tabs do not undo each other's changes. */
+export function changeLocalRecords(change: (kept: LocalRecords) => Partial<LocalRecords> = () => ({})): Promise<void> {
+  return (turn = turn.then(async () => {
+    const before = await read().catch(() => useLocalRecords.getState());
+    const after = withoutExpired({...before, ...change(before)}, serverNow()) as LocalRecords;
+    const text = JSON.stringify(after);
+    if (text !== JSON.stringify(useLocalRecords.getState())) useLocalRecords.setState(after);
+    if (text === JSON.stringify(before)) return;
+    storageWorks = await storage.setItem(KEY, text).then(
+      () => true,
+      () => false,
+    );
+  }));
+}
+
+export const without = <Item extends Entry>(items: Item[], id: string): Item[] => items.filter(item => item.id !== id);
+
+export function dropExpiredLocalRecords(): void {
+  const kept = useLocalRecords.getState();
+  if (withoutExpired(kept, serverNow()) !== kept) void changeLocalRecords();
+}
+
+onStoredElsewhere(key => key === KEY && changeLocalRecords());
+
+onIdentityEnd('patient', () => {
+  // An id that is being read from another tab comes with what that tab has stored beside it.
+  if (useDevice.persist.hasHydrated()) void changeLocalRecords(() => NOTHING);
+});

@@ -1,0 +1,36 @@
+import type {Day} from '../time';
+import {writeDate} from './typed';
+
+/** Letters that Unicode does not take apart into a plain letter and a mark. */
+const PLAIN: Record<string, string> = {ı: 'i', ß: 'ss', ø: 'o', ł: 'l', đ: 'd', ð: 'd', þ: 'th', æ: 'ae', œ: 'oe'};
+
+const fold = (text: string): string =>
+  text
+    .normalize('NFKD')
+    .toLowerCase()
+    .replace(/[^\p{L}\p{N}]/gu, '')
+    .replace(/[ıßøłđðþæœ]/g, letter => PLAIN[letter] ?? letter);
+
+const umlautsSpelledOut = (text: string): string => text.normalize('NFD').replace(/([aou])\u0308/gi, '$1e');
+
+/** A test for texts that hold every typed word, whatever the accents, case and punctuation. */
+export function searchFor(typed: string): (...texts: (string | null)[]) => boolean {
+  const words = typed.split(/\s+/).map(word => [fold(word), fold(umlautsSpelledOut(word))]);
+  return (...texts) => {
+    const spellings = texts.flatMap(text => (text ? [fold(text), fold(umlautsSpelledOut(text))] : [])).join(' ');
+    return words.every(forms => forms.some(form => spellings.includes(form)));
+  };
+}
+
+interface Patient {
+  number?: string;
+  name: string;
+  phone: string | null;
+  birthDate: Day | null;
+}
+
+/** How the desk finds anyone: by ticket number, name, phone, or date of birth as it is written. */
+export function searchForPatient(typed: string): (patient: Patient) => boolean {
+  const matches = searchFor(typed);
+  return ({number, name, phone, birthDate}) => matches(number ?? null, name, phone, birthDate && writeDate(birthDate));
+}

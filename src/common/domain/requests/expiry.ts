@@ -1,0 +1,21 @@
+import {DAY, HOUR, RETENTION, type Instant} from '../time';
+
+/** What a patient sends and the practice must deal with before it is deleted. */
+export const REQUEST_KINDS = ['message', 'prescription', 'form'] as const;
+export type RequestKind = (typeof REQUEST_KINDS)[number];
+
+const EXPIRES_SOON = 4 * HOUR;
+/** Long enough to outlast a long weekend, so that the patient can send it once the practice is back. */
+const DRAFT_LASTS = 2 * DAY;
+const RECEIPT_LASTS = 14 * DAY;
+
+export const expiresSoon = (expiresAt: Instant, now: Instant): boolean => expiresAt - now <= EXPIRES_SOON;
+
+/** `opensAt` is the practice's next opening, where it is closed now. */
+export const draftExpiry = (now: Instant, opensAt: Instant | null): Instant =>
+  Math.max(now, opensAt ?? now) + DRAFT_LASTS;
+
+export const receiptExpiry = (sentAt: Instant): Instant => sentAt + RETENTION + RECEIPT_LASTS;
+
+/** What was true an hour ago may not be now, so such a message asks before it goes. */
+export const isStale = (wantedAt: Instant, now: Instant): boolean => now - wantedAt > HOUR;

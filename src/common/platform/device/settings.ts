@@ -1,0 +1,3 @@
+import phone from '../../../../phone.json';
+
+export const serverUrl: string = phone.serverUrl.replace(/\/$/, '');

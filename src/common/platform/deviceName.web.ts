@@ -1,3 +1,0 @@
-import {deviceNameOf} from '../domain/deviceName';
-
-export const deviceName = (): string | undefined => deviceNameOf(navigator.userAgent);

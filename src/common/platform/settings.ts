@@ -1,3 +1,0 @@
-import phone from '../../../phone.json';
-
-export const serverUrl: string = phone.serverUrl.replace(/\/$/, '');

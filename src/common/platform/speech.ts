@@ -1,6 +1,0 @@
-import {announce} from './attention';
-
-/** Spoken calls are for the TV's browser. On a phone only the screen reader says them. */
-export const speak: (text: string, language: string) => Promise<void> = async text => announce(text);
-
-export const unlockSpeech = (): (() => void) => () => {};

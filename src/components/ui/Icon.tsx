@@ -1,0 +1,36 @@
+import type {ReactElement} from 'react';
+import {View} from 'react-native';
+import {Glyph, type GlyphName} from '#common/platform/page/glyph';
+import {useTheme} from '#common/theme';
+import {textColor, type TextColor} from './Text';
+
+export type IconName = GlyphName;
+
+interface Props {
+  name: IconName;
+  size?: number;
+  color?: TextColor;
+  /** Only where no word beside it says the same. */
+  label?: string;
+}
+
+export function Icon({name, size, color = 'text', label}: Props): ReactElement {
+  const theme = useTheme();
+  const side = size ?? theme.size.icon;
+  const glyph = (
+    <Glyph
+      aria-hidden
+      name={name}
+      size={side}
+      color={textColor(theme, color)}
+      style={{width: side, lineHeight: side}}
+    />
+  );
+  return label ? (
+    <View accessible role="img" aria-label={label}>
+      {glyph}
+    </View>
+  ) : (
+    glyph
+  );
+}
