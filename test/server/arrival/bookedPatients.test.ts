@@ -119,3 +119,63 @@ test('travel minutes are given once: the next booking and the ticket have them t
   const {ticketId} = await device.post(`${path}/check-in`);
   expect(await device.get(`/tickets/${ticketId}`)).toMatchObject({travelMinutes: 15});
 });
+
+const hoursOf = (...spans: string[]) =>
+  spans.map(span => ({weekday: 2, from: span.slice(0, 5), until: span.slice(-5)}));
+
+test.each([
+  ['in a break', hoursOf('08:00-09:00', '15:00-18:00')],
+  ['before the opening', hoursOf('11:00-18:00')],
+  ['after closing time', hoursOf('08:00-09:00')],
+])('an appointment %s keeps its time, also once it is checked in', async (_, hours) => {
+  const {server, admin, queueId, ayse, forecast, clockAt} = await morning();
+  await admin.patch(`/queues/${queueId}`, {hours});
+  await clockAt('08:59');
+  await admin.post('/tickets', {queueId, patientName: 'Ben', evenIfClosed: true, presence: 'home'});
+  await clockAt('09:35');
+  expect(await forecast()).toMatchObject({comeAt: tuesday('10:00'), leaveAt: tuesday('09:45')});
+  expect((await forecast()).delayMinutes).toBeLessThanOrEqual(5);
+
+  const {ticketId} = await ayse.device.post(`${ayse.path}/check-in`);
+  await clockAt('09:45');
+  await server.catchUp();
+  const ticket = await ayse.device.get(`/tickets/${ticketId}`);
+  expect(ticket).toMatchObject({calling: true, startsAt: null, alertedAt: expect.any(String)});
+  expect(ticket.waitMinutes).toBeLessThanOrEqual(20);
+  expect(ticket.forecast.reason?.kind ?? 'appointment').toBe('appointment');
+});
+
+test('an appointment that runs late is seen into the break, not after it', async () => {
+  const {admin, queueId, forecast, clockAt, pauseUntil} = await morning();
+  await admin.patch(`/queues/${queueId}`, {hours: hoursOf('08:00-10:15', '15:00-18:00')});
+  await clockAt('09:30');
+  await pauseUntil('10:25');
+  expect(await forecast()).toMatchObject({delayMinutes: 25, leaveAt: tuesday('10:07')});
+});
+
+test('checking in before the desk has begun does not take the alert back', async () => {
+  const {server, ayse, clockAt} = await morning();
+  await clockAt('09:45');
+  const {ticketId} = await ayse.device.post(`${ayse.path}/check-in`);
+  await server.catchUp();
+  expect(await ayse.device.get(`/tickets/${ticketId}`)).toMatchObject({calling: true, alertedAt: expect.any(String)});
+  expect((await ayse.cards()).map(({kind}) => kind)).not.toContain('leave_later');
+});
+
+test("a patient's own lateness is not put down to the doctor", async () => {
+  const {admin, queueId, forecast, clockAt} = await morning();
+  await clockAt('10:15');
+  await admin.post('/tickets', {queueId, patientName: 'Ben'});
+  expect((await forecast()).delayMinutes).toBeNull();
+  await admin.post(`/queues/${queueId}/call-next`);
+  expect((await forecast()).delayMinutes).toBeNull();
+});
+
+test('whoever was checked in and then sent away is not sent off by their booking', async () => {
+  const {admin, queueId, ayse, forecast, advice, clockAt} = await morning();
+  await clockAt('09:35');
+  await ayse.device.post(`${ayse.path}/check-in`);
+  await admin.post(`/queues/${queueId}/clear`);
+  await clockAt('09:45');
+  expect([await forecast(), await advice()]).toEqual([null, []]);
+});

@@ -8,15 +8,21 @@ import {cached} from '#server/db/cached';
 import type {Scope} from '#server/db/scope';
 import {bookingsDue, bookingsOfDevice, bookingView, findBooking, type BookingRow} from '#server/features/booking';
 import type {CardReader} from '#server/features/notify';
-import {loadToday, queueIn} from '../today/today';
+import {loadToday, queueIn, type Today} from '../today/today';
+
+/** Such a booking can be checked in again, but only the desk knows whether its patient should come. */
+function wasSentAway({byId}: Today, {ticketId}: BookingRow): boolean {
+  const ticket = byId.get(ticketId ?? '');
+  return ticket !== undefined && ticket.endReason !== 'by_patient';
+}
 
 /** None once staff have closed the day: nobody is sent to a locked door. */
 const forecastsOfQueue = cached(async (scope, queueId: string): Promise<Map<string, BookingForecast>> => {
   const today = await loadToday(scope);
-  const {queue, forecastInput} = queueIn(today, queueId);
-  if ((queue.closedUntil ?? 0) > scope.now) return new Map();
+  const {closed, forecastInput} = queueIn(today, queueId);
+  if (closed) return new Map();
   const awaited = (await bookingsDue(scope, today.day)).filter(
-    booking => booking.queueId === queueId && ownCheckIn(booking, scope.now) !== 'late',
+    booking => booking.queueId === queueId && ownCheckIn(booking, scope.now) !== 'late' && !wasSentAway(today, booking),
   );
   return forecastBookings(forecastInput, awaited);
 });

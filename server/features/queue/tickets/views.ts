@@ -75,16 +75,17 @@ function placeOf(today: Today, scope: Scope, row: TicketRow): Place {
 
 export function patientTicket(today: Today, scope: Scope, row: TicketRow): Ticket {
   const queueToday = queueIn(today, row.queueId);
-  const {queue, opening, calling, waiting} = queueToday;
+  const {queue, opening, waiting} = queueToday;
+  // Someone who still waits after closing time is not waiting for tomorrow, nor is an appointment for the opening.
+  const waitsForOpening = opening.startsAt !== null && opening.startsAt <= (row.bookedFor ?? row.dayEndsAt - 1);
   return {
     ...sharedFields(row),
     ...placeOf(today, scope, row),
     roomName: roomNameOf(today, row.roomId),
     queueName: queue.name,
-    calling,
+    calling: queueToday.calls(row),
     pausedUntil: isoOrNull(pauseEnd(queue, scope.now)),
-    // Someone who still waits after closing time is not waiting for tomorrow.
-    startsAt: isoOrNull((opening.startsAt ?? Infinity) < row.dayEndsAt ? opening.startsAt : null),
+    startsAt: isoOrNull(waitsForOpening ? opening.startsAt : null),
     delayed: isDelayed(queueToday, row, scope.now),
     canLetOneAhead: isWaiting(row) && waiting.at(-1)?.id !== row.id,
   };

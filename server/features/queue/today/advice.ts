@@ -8,8 +8,8 @@ import type {TicketRow} from './rows';
 import {loadToday, queueIn} from './today';
 
 /** Null where nobody should be sent off. */
-const departAtOf = (queue: QueueToday, {id}: TicketRow): Instant | null =>
-  queue.calling ? (queue.forecast.tickets.get(id)?.departAt ?? null) : null;
+const departAtOf = (queue: QueueToday, ticket: TicketRow): Instant | null =>
+  queue.calls(ticket) ? (queue.forecast.tickets.get(ticket.id)?.departAt ?? null) : null;
 
 export function alertStepOf(queue: QueueToday, ticket: TicketRow, now: Instant): AlertStep | null {
   if (ticket.state !== 'waiting' || ticket.presence !== 'home') return null;

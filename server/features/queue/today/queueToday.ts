@@ -1,3 +1,4 @@
+import {CHECK_IN_MINUTES} from '#common/domain/booking/booking';
 import {forecastQueue, type Blocked, type ForecastInput, type QueueForecast} from '#common/domain/forecast';
 import {etaMinutes, visitMinutes} from '#common/domain/queue/estimate';
 import {
@@ -11,7 +12,7 @@ import {
 } from '#common/domain/queue/opening';
 import {inOrder} from '#common/domain/queue/order';
 import {isWaiting} from '#common/domain/queue/states';
-import type {Day, Instant} from '#common/domain/time';
+import {MINUTE, type Day, type Instant} from '#common/domain/time';
 import type {QueueRow} from './queues';
 import type {TicketRow} from './rows';
 import {byVisit} from './visits';
@@ -78,6 +79,17 @@ export class QueueToday {
       ...this.around,
       visits: tickets.flatMap(byVisit).filter(isHere),
     });
+  }
+
+  /** Staff have closed the day. */
+  get closed(): boolean {
+    return (this.queue.closedUntil ?? 0) > this.around.now;
+  }
+
+  /** Whether its patient may be sent off. An appointment is awaited at its time, whatever the hours and however quiet the desk. */
+  calls({bookedFor}: TicketRow): boolean {
+    const isAwaited = bookedFor !== null && this.around.now <= bookedFor + CHECK_IN_MINUTES * MINUTE;
+    return this.calling || (isAwaited && !this.closed);
   }
 
   aheadOf(ticketId: string): number {

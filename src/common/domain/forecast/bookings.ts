@@ -78,6 +78,15 @@ function isBoardInUse({now, tickets, blocked, avgMinutes}: ForecastInput): boole
   );
 }
 
+const delayOf = ({likely}: Forecast, start: Instant): number =>
+  Math.round(Math.max(0, likely - start) / MINUTE / DELAY_STEP_MINUTES) * DELAY_STEP_MINUTES;
+
+/** Once the queue has gone on without a patient who missed their time, it is not the doctor who is late. */
+const hasMissedTurn = ({now, tickets}: ForecastInput, booking: AwaitedBooking, turn: Forecast): boolean =>
+  !isExpected(booking, now) &&
+  (turn.likely <= now + MINUTE ||
+    tickets.some(ticket => (ticket.calledAt ?? 0) > dueAtOf(booking) && !goesBeforeBooking(ticket, booking.start)));
+
 /** `sure` is the time before which a call is unlikely. */
 function adviceFor(
   {start, travelMinutes, excusedUntil}: AwaitedBooking,
@@ -107,8 +116,7 @@ export function forecastBookings(
     bookings.map(booking => {
       const {id, start} = booking;
       const turn = turns?.get(id) ?? turnsOfAll?.get(id);
-      const steps = turn && Math.round(Math.max(0, turn.likely - start) / MINUTE / DELAY_STEP_MINUTES);
-      const delayMinutes = steps === undefined ? null : steps * DELAY_STEP_MINUTES;
+      const delayMinutes = turn && !hasMissedTurn(input, booking, turn) ? delayOf(turn, start) : null;
       const sure = turn?.departAt ? turn.departAt - MARGIN : start;
       return [id, {delayMinutes, ...adviceFor(booking, sure, now)}];
     }),

@@ -6,7 +6,7 @@ import {readDay, type DayReading} from './learn';
 import {meanOfEarliest, minutesAt, play, type Doctor} from './play';
 import {reasonFor, type Circumstances} from './reason';
 import {minutesWithin} from './spans';
-import type {Forecast, ForecastInput, ForecastTicket, Journey, QueueDay, QueueForecast} from './types';
+import type {Forecast, ForecastInput, ForecastTicket, Journey, QueueDay, QueueForecast, Span} from './types';
 
 /** The chances that the call has come at the window's ends. A little over 8 in 10, since a record has its luck too. */
 const WINDOW = {opens: 0.094, closes: 0.906};
@@ -96,6 +96,7 @@ function playQueue(input: QueueDay & Pick<ForecastInput, 'bookings'>): Played {
   const minute = Math.floor(now / MINUTE) * MINUTE;
   const start = Math.max(minute, ...clicksOf(input));
   const inMinutes = (instant: Instant): number => (instant - minute) / MINUTE;
+  const spanInMinutes = ({from, until}: Span): Span => ({from: inMinutes(from), until: inMinutes(until)});
   const reading = readDay({...input, now: start});
   const tickets = input.tickets.filter(({state}) => state === 'waiting');
   const waiting: Waiting[] = [...tickets, NEWCOMER];
@@ -115,7 +116,8 @@ function playQueue(input: QueueDay & Pick<ForecastInput, 'bookings'>): Played {
       arrivesIn: someoneIsHere ? 0 : inMinutes(earliestArrival(party, start)),
     })),
     bookings: bookings.map(inMinutes),
-    blocked: reading.setting.blocked.map(({from, until}) => ({from: inMinutes(from), until: inMinutes(until)})),
+    blocked: reading.setting.blocked.map(spanInMinutes),
+    pauses: input.blocked.filter(({kind}) => kind === 'pause').map(spanInMinutes),
   });
 
   let persons = 0;

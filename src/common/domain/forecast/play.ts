@@ -29,7 +29,10 @@ export interface Scene {
   waiting: readonly Party[];
   /** When the bookings that have not checked in are due. */
   bookings: readonly number[];
+  /** When no walk-in is called. */
   blocked: readonly Span[];
+  /** Those among them that hold bookings up too. Opening hours do not: an appointment is seen outside them, or into a break. */
+  pauses: readonly Span[];
 }
 
 const NO_SHOW_MINUTES = 1;
@@ -66,8 +69,11 @@ function freeIn({visit, changeoverLeft, stalledMinutes, sure}: Doctor, pace: Pac
   return SHARES.map(share => Math.max(rest(share), away(share)));
 }
 
+const afterPause = (pauses: readonly Span[], time: number): number =>
+  pauses.find(({from, until}) => from <= time && time < until)?.until ?? time;
+
 /** For each waiting party, the whole minute at which it is called in each run. */
-export function play({start, pace, doctors, waiting, bookings, blocked}: Scene): Int16Array[] {
+export function play({start, pace, doctors, waiting, bookings, blocked, pauses}: Scene): Int16Array[] {
   const [runs, turns] = [RUNS, TURNS];
   const {firstFree, visit, surprise} = luck();
   const visitLengths = lengths(pace.visitMinutes, pace.spread);
@@ -99,10 +105,12 @@ export function play({start, pace, doctors, waiting, bookings, blocked}: Scene):
       let time = free[doctor] ?? 0;
       while (nextBlock < blocked.length && (blocked[nextBlock]?.until ?? 0) <= time) nextBlock++;
       const block = nextBlock < blocked.length ? blocked[nextBlock] : undefined;
-      if (block && block.from <= time) time = block.until;
+      const booking = nextDue < due.length ? due[nextDue] : undefined;
+      if (block && block.from <= time) {
+        time = Math.min(block.until, afterPause(pauses, Math.max(time, booking?.dueIn ?? Infinity)));
+      }
 
       const chance = surprise[row + (turn & (turns - 1))] ?? 0;
-      const booking = nextDue < due.length ? due[nextDue] : undefined;
       let place = time > start && chance > interruptedAbove ? -1 : first;
       if (booking && booking.dueIn <= time) {
         nextDue++;

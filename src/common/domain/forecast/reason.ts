@@ -28,7 +28,9 @@ export function reasonFor(
   const {input, blocked, bookings, serving, visitMinutes, busyMinutes} = circumstances;
   const gap = (likely - input.now) / MINUTE - Math.round(personsAhead * input.headlineMinutes);
   if (Math.abs(gap) <= NOTICEABLE_MINUTES) return null;
-  if (gap < 0 && ownBookingAt <= likely) return {kind: 'appointment', until: ownBookingAt};
+  // Only a booking is called outside opening hours.
+  const outsideHours = blocked.find(({from, until}) => from <= likely && likely < until);
+  if ((gap < 0 || outsideHours) && ownBookingAt <= likely) return {kind: 'appointment', until: ownBookingAt};
   if (gap < 0) return serving > input.doctors ? {kind: 'doctors', count: serving} : {kind: 'faster'};
 
   // Their own appointment is among the bookings.
@@ -37,10 +39,12 @@ export function reasonFor(
   const facts: Cause[] = [
     [minutesAhead / serving - minutesAhead / input.doctors, {kind: 'doctors', count: serving}],
     [(count * visitMinutes) / serving, {kind: 'bookings', count}],
-    ...blocked.map(({kind, from, until}): Cause => [
-      minutesWithin([{from, until}], input.now, likely),
-      {kind: kind === 'opening' ? kind : 'break', until},
-    ]),
+    ...blocked
+      .filter(block => block !== outsideHours)
+      .map(({kind, from, until}): Cause => [
+        minutesWithin([{from, until}], input.now, likely),
+        {kind: kind === 'opening' ? kind : 'break', until},
+      ]),
   ];
   const guesses: Cause[] = [
     [minutesAhead / Math.max(serving, input.doctors) - personsAhead * input.headlineMinutes, {kind: 'slower'}],
