@@ -7,6 +7,7 @@ export const de: PatientWords & StaffWords = {
     yourTurn: 'Sie sind an der Reihe',
     room: name => `Bitte kommen Sie in ${name}`,
     reception: 'Bitte kommen Sie zum Empfang',
+    callWithdrawn: 'Sie sind doch noch nicht an der Reihe. Ihr Platz bleibt erhalten.',
     leave_now: 'Zeit loszugehen. Sie sind bald an der Reihe.',
     leave_later: time =>
       `Sie müssen noch nicht los. ${time ? `Gehen Sie gegen ${time} los.` : 'Wir sagen Ihnen, wann Sie losmüssen.'}`,

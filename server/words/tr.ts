@@ -6,6 +6,7 @@ export const tr: PatientWords = {
     yourTurn: 'Sıra sizde',
     room: name => `Lütfen buraya gelin: ${name}`,
     reception: 'Lütfen danışmaya gelin',
+    callWithdrawn: 'Sıra henüz size gelmedi. Sıranız korunuyor.',
     leave_now: 'Yola çıkma zamanı. Sıranız yaklaşıyor.',
     leave_later: time =>
       `Henüz yola çıkmanıza gerek yok. ${time ? `${time} civarında yola çıkın.` : 'Ne zaman çıkacağınızı söyleriz.'}`,

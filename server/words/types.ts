@@ -9,6 +9,7 @@ export interface PushWords {
   yourTurn: string;
   room: (name: string) => string;
   reception: string;
+  callWithdrawn: string;
   leave_now: string;
   /** Both take the new clock time, where one is known. */
   leave_later: (time?: string) => string;

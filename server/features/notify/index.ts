@@ -6,7 +6,7 @@ import {push} from './push';
 
 export const notifyFeatures = (readers: readonly CardReader[]): Feature[] => [cards(readers), push(readers)];
 
-export {addCard, withdrawCardsAbout, type CardReader, type NewCard, type OpenCard} from './cards/cards';
+export {addCard, cardsOfKind, withdrawCardsAbout, type CardReader, type NewCard, type OpenCard} from './cards/cards';
 export {holdAddresses, releaseAddress} from './push/addresses';
 export {checkPush} from './push/check';
 export {deliverNews, sendNews} from './push/deliver';

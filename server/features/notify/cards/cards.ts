@@ -77,6 +77,11 @@ const storedCards = cached(async (scope, deviceRef: string) => {
   return rows.sort((a, b) => a.rev - b.rev || (a.id < b.id ? -1 : 1)).map(row => openCard(scope, row));
 });
 
+/** Of all devices, as they were stored. */
+export const cardsOfKind = cached(async (scope, kind: CardKind) =>
+  (await scope.from('cards').selectAll().where('kind', '=', kind).execute()).map(row => openCard(scope, row)),
+);
+
 /** Cards that would say the same, such as two invitations to one form, have the same subject. */
 const subjectOf = ({id, type, kind, refId}: OpenCard): string =>
   refId && (type === 'form' || (type === 'notice' && kind !== 'broadcast')) ? `${kind}/${refId}` : id;

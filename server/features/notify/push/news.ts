@@ -1,3 +1,4 @@
+import type {CardKind} from '#common/contract/cards';
 import type {PushData} from '#common/contract/push';
 import {isAdvice, type AdviceKind} from '#common/domain/queue/waitAdvice';
 import {MINUTE, RETENTION, wallTimeOf, type Instant} from '#common/domain/time';
@@ -47,6 +48,9 @@ function newsOfAdvice(scope: Scope, card: OpenCard, kind: AdviceKind): News {
   };
 }
 
+/** After these, "Time to leave" no longer holds, so their push takes its place. */
+const ENDS_TURN: readonly CardKind[] = ['removed', 'queue_cleared', 'day_closed', 'cancelled', 'moved'];
+
 function screenOfCard(scope: Scope, {type, refId}: Row<'cards'>): string {
   if (type === 'form' && refId) return screenPath(scope, 'forms', refId);
   if (type === 'prescription') return screenPath(scope, 'prescription');
@@ -66,7 +70,9 @@ export async function newsOfCard(
   if (!current) return undefined;
   if (isAdvice(kind)) return newsOfAdvice(scope, current, kind);
   const path = screenOfCard(scope, card);
-  const news = {deviceRef, expiresAt, urgent: false, tag: `${type}-${card.refId ?? card.id}`};
+  const subject = card.refId ?? card.id;
+  const tag = ENDS_TURN.includes(kind) ? aboutTurn(subject).tag : `${type}-${subject}`;
+  const news = {deviceRef, expiresAt, urgent: false, tag};
   // Only a reminder tells its kind: that a request was declined is not the push service's business.
   if (type !== 'reminder') return {...news, data: {type, path}, say: words => ({body: words[type]})};
   const sentence = kind === 'insurance_card' ? kind : 'insurance_card_and_referral';

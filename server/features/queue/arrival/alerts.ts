@@ -1,5 +1,5 @@
 import {ADVICE_KINDS, type AdviceKind} from '#common/domain/queue/waitAdvice';
-import {MINUTE, SECOND, type Instant} from '#common/domain/time';
+import {isoOrNull, MINUTE, SECOND, type Instant} from '#common/domain/time';
 import type {Job} from '#server/core/feature';
 import {perServer} from '#server/core/perServer';
 import type {Services} from '#server/core/services';
@@ -7,11 +7,12 @@ import type {Scope} from '#server/db/scope';
 import {addCard} from '#server/features/notify';
 import {forEachPractice} from '#server/jobs/eachPractice';
 import {editDay} from '../tickets/dayEdit';
-import {alertStepOf, delayStepOf} from '../today/advice';
+import {alertStepOf, delayStepOf, departAtOf} from '../today/advice';
 import type {QueueToday} from '../today/queueToday';
 import type {TicketRow} from '../today/rows';
 import {loadToday} from '../today/today';
 import {dueBookingUpdates, practicesAwaitingBookings, sendBookingUpdates} from './bookingAlerts';
+import {cardsToPushAgain, pushAgain} from './pushedTimes';
 
 /** What a patient has not yet been told. */
 interface Update {
@@ -19,12 +20,17 @@ interface Update {
   marks: Partial<TicketRow>;
   /** Takes the place of the ticket's earlier advice. */
   card?: AdviceKind;
+  /** The new time to leave. */
+  at?: string;
 }
 
 function updateOf(queue: QueueToday, ticket: TicketRow, now: Instant): Update | null {
   const alert = alertStepOf(queue, ticket, now);
   if (alert === 'fire') return {ticket, marks: {alertedAt: now}, card: 'leave_now'};
-  if (alert === 'withdraw') return {ticket, marks: {alertedAt: null}, card: 'leave_later'};
+  if (alert === 'withdraw') {
+    const at = isoOrNull(departAtOf(queue, ticket)) ?? undefined;
+    return {ticket, marks: {alertedAt: null}, card: 'leave_later', at};
+  }
   const delay = delayStepOf(queue, ticket, now);
   if (delay !== 'tell') return delay && {ticket, marks: {delayedTo: null}};
   // The delay ends the alert too, so that someone who turns back home is sent off anew.
@@ -41,14 +47,14 @@ async function dueUpdates(scope: Scope): Promise<Update[]> {
 async function sendUpdates(scope: Scope): Promise<void> {
   const updates = await dueUpdates(scope);
   await editDay(scope, 'clock', edit => updates.forEach(({ticket, marks}) => edit.note(ticket.id, marks)));
-  for (const {ticket, card} of updates) {
+  for (const {ticket, card, at} of updates) {
     const {deviceRef, id: refId, expiresAt} = ticket;
     if (!deviceRef) continue;
     const earlier = scope.delete('cards').where('deviceRef', '=', deviceRef).where('refId', '=', refId);
     await earlier.where('kind', 'in', ADVICE_KINDS).execute();
     const about = {deviceRef, refId, ticketId: refId, expiresAt};
     if (card === 'leave_now') await addCard(scope, {...about, type: 'reminder', kind: card});
-    else if (card) await addCard(scope, {...about, type: 'notice', kind: card});
+    else if (card) await addCard(scope, {...about, type: 'notice', kind: card, content: {at}});
   }
 }
 
@@ -98,6 +104,7 @@ export const leaveNowAlerts: Job = {
       // The write looks again under the practice's lock, so two processes fire one alert.
       if ((await store.read(id, dueUpdates)).length > 0) await store.write(id, sendUpdates);
       if ((await store.read(id, dueBookingUpdates)).length > 0) await store.write(id, sendBookingUpdates);
+      if ((await store.read(id, cardsToPushAgain)).length > 0) await store.write(id, pushAgain);
     });
   },
 };

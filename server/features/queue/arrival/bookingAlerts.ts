@@ -3,7 +3,7 @@ import {checkInCloses} from '#common/domain/booking/booking';
 import {ADVICE_AHEAD, toldAfter, type Told} from '#common/domain/forecast/bookings';
 import {LIMITS} from '#common/domain/limits';
 import {isAdvice} from '#common/domain/queue/waitAdvice';
-import {HOUR, MINUTE, queueDayOf, type Instant} from '#common/domain/time';
+import {HOUR, isoOrNull, MINUTE, queueDayOf, type Instant} from '#common/domain/time';
 import type {Scope} from '#server/db/scope';
 import type {Db} from '#server/db/tables';
 import {bookingsDue, removeCards, updateBooking, type BookingRow} from '#server/features/booking';
@@ -23,32 +23,40 @@ export const practicesAwaitingBookings = (db: Db, now: Instant): Promise<{practi
     .where('travelMinutes', 'is not', null)
     .execute();
 
-export async function dueBookingUpdates(scope: Scope): Promise<{booking: BookingRow; told: Told}[]> {
+interface Update {
+  booking: BookingRow;
+  told: Told;
+  departAt: Instant | null;
+}
+
+export async function dueBookingUpdates(scope: Scope): Promise<Update[]> {
   const updates = [];
   for (const booking of await bookingsDue(scope, queueDayOf(scope.now, scope.practice.timeZone))) {
     const forecast = booking.travelMinutes !== null && (await forecastOfBooking(scope, booking));
     if (!forecast) continue;
     const told = toldAfter(booking, forecast, scope.now);
     if (told.alertedAt !== booking.alertedAt || told.excusedUntil !== booking.excusedUntil)
-      updates.push({booking, told});
+      updates.push({booking, told, departAt: forecast.departAt});
   }
   return updates;
 }
 
-/** A delay is pushed once. As it grows or shrinks, the screen follows, and the alert comes when it is time. */
+/** As a delay grows or shrinks, the screen follows, and the alert comes when it is time. */
 function newsOf(before: Told, after: Told): 'leave_now' | 'leave_later' | null {
   if (after.alertedAt !== before.alertedAt) return after.alertedAt === null ? 'leave_later' : 'leave_now';
   return before.excusedUntil === null ? 'leave_later' : null;
 }
 
 export async function sendBookingUpdates(scope: Scope): Promise<void> {
-  for (const {booking, told} of await dueBookingUpdates(scope)) {
+  for (const {booking, told, departAt} of await dueBookingUpdates(scope)) {
     const {id, deviceRef} = booking;
     const expiresAt = checkInCloses(await updateBooking(scope, booking, told));
     const kind = newsOf(booking, told);
     if (!kind || !deviceRef) continue;
     await removeCards(scope, booking, card => isAdvice(card.kind));
     const about = {deviceRef, refId: id, content: {bookingId: id}, expiresAt};
-    await addCard(scope, kind === 'leave_now' ? {...about, type: 'reminder', kind} : {...about, type: 'notice', kind});
+    const at = isoOrNull(departAt) ?? undefined;
+    if (kind === 'leave_now') await addCard(scope, {...about, type: 'reminder', kind});
+    else await addCard(scope, {...about, type: 'notice', kind, content: {...about.content, at}});
   }
 }

@@ -8,7 +8,7 @@ import type {TicketRow} from './rows';
 import {loadToday, queueIn} from './today';
 
 /** Null where nobody should be sent off. */
-const departAtOf = (queue: QueueToday, ticket: TicketRow): Instant | null =>
+export const departAtOf = (queue: QueueToday, ticket: TicketRow): Instant | null =>
   queue.calls(ticket) ? (queue.forecast.tickets.get(ticket.id)?.departAt ?? null) : null;
 
 export function alertStepOf(queue: QueueToday, ticket: TicketRow, now: Instant): AlertStep | null {
@@ -46,5 +46,5 @@ export const readAdviceCard: CardReader = async (scope, card) => {
   const minutes = ticket.travelMinutes === null ? DEFAULT_TRAVEL_MINUTES : undefined;
   if (card.kind === 'leave_now') return {...card, minutes};
   const at = isoOrNull(departAtOf(queue, ticket));
-  return at ? {...card, at, minutes} : card;
+  return at ? {...card, at, minutes} : {...card, at: undefined};
 };

@@ -17,6 +17,10 @@ export function alertStep(alerted: boolean, departAt: Instant | null, now: Insta
   return departAt !== null && departAt <= now ? 'fire' : null;
 }
 
+/** Whoever has only read the push is about to leave at `pushedTime`, although that has since moved later. */
+export const wouldLeaveTooSoon = (pushedTime: Instant, departAt: Instant | null, now: Instant): boolean =>
+  pushedTime <= now + TOLERANCE && (departAt ?? Infinity) > Math.max(pushedTime, now) + TOLERANCE;
+
 /** The turn that a patient on the way counts on. */
 export interface Expectation {
   /** As it was forecast when they set off. */
