@@ -38,3 +38,23 @@ test('a booked patient waits out a delay at home, and is still first on arriving
   await admin.post(`/queues/${queueId}/call-next`);
   await shown('Please come to reception');
 });
+
+test('the time to leave, and its withdrawal, reach a booked patient on any screen', async ({open, server}) => {
+  const {code, ayse, clockAt, pauseUntil} = await lateMorning(server);
+  await ayse.device.patch(ayse.path, {travelMinutes: 15});
+  await clockAt('09:30');
+  const page = await open.phone(`/p/${code}`, {deviceId: ayse.device.deviceId});
+  await expect(page.getByText('Leave at 09:45.')).toBeVisible();
+  await button(page, /^Chat/).click();
+  await page.getByLabel('Your message').fill('Half a sentence');
+
+  await clockAt('09:45');
+  await expect(button(page, 'My appointments')).toBeVisible();
+  await pauseUntil('11:00');
+  await expect(page.getByText('No need to leave yet').first()).toBeVisible();
+  await clockAt('10:42');
+  await button(page, 'My appointments').click();
+  await expect(page.getByRole('main').getByText('Leave now.')).toBeVisible();
+  await page.goBack();
+  await expect(page.getByLabel('Your message')).toHaveValue('Half a sentence');
+});

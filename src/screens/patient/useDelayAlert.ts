@@ -6,16 +6,15 @@ import {chime, vibrate} from '#common/platform/attention';
 
 type Stage = 'atHome' | 'sentOff' | 'onWay' | 'delayed';
 
-function stageOf(ticket: CurrentTicket | null | undefined): Stage | undefined {
+export function stageOf(ticket: CurrentTicket | null | undefined): Stage | undefined {
   if (ticket?.state !== 'waiting' || ticket.presence === 'here') return undefined;
   if (ticket.presence === 'home') return ticket.alertedAt ? 'sentOff' : 'atHome';
   return ticket.delayed ? 'delayed' : 'onWay';
 }
 
 /** Whoever was sent off has pocketed the phone, and must hear that their time has moved. */
-export function useDelayAlert(ticket: CurrentTicket | null | undefined): void {
+export function useDelayAlert(stage: Stage | undefined): void {
   const t = useWords();
-  const stage = stageOf(ticket);
   const before = useRef(stage);
   const raise = useEffectEvent((kind: 'leave_later' | 'delayed') => {
     chime('message');

@@ -6,7 +6,7 @@ import {useWords} from '#common/i18n';
 import {tellScreenReader, chime, vibrate} from '#common/platform/attention';
 import {placeSentence} from '#components/patient/WaitHero';
 import {callSentence} from './shared/ticketWords';
-import {useDelayAlert} from './useDelayAlert';
+import {stageOf, useDelayAlert} from './useDelayAlert';
 
 /** Older than this, it comes from the device's cache and is no news. */
 const NEWS_FOR = 30 * MINUTE;
@@ -26,12 +26,16 @@ function ring(kind: 'call' | 'message', sentence: string): void {
   tellScreenReader(sentence, 'assertive');
 }
 
-/** The same alert for a booked patient, who has no ticket yet. */
-export function useLeaveAlert(alertedAt: string | null): void {
-  const sentence = useWords()('wait.advice.leaveNow');
+/** For a ticket, or for an appointment that is not checked in. */
+export function useLeaveAlert(alertedAt: string | null | undefined, onTimeToLeave: () => void): void {
+  const t = useWords();
+  const raise = useEffectEvent(() => {
+    ring('message', t('wait.advice.leaveNow'));
+    onTimeToLeave();
+  });
   useEffect(() => {
-    if (isNews('leave', alertedAt)) ring('message', sentence);
-  }, [alertedAt, sentence]);
+    if (isNews('leave', alertedAt)) raise();
+  }, [alertedAt]);
 }
 
 interface Listeners {
@@ -44,19 +48,18 @@ export function useTicketAlerts(ticket: CurrentTicket | null | undefined, {onCal
   const t = useWords();
   const waiting = ticket?.state === 'waiting' ? ticket : undefined;
   const calledAt = ticket?.state === 'called' && !ticket.callSeen ? ticket.lastCalledAt : null;
-  const alertedAt = waiting?.presence === 'home' ? waiting.alertedAt : null;
   const ahead = waiting?.ahead;
 
-  const raise = useEffectEvent((kind: 'call' | 'message') => {
-    ring(kind, kind === 'call' ? callSentence(t, ticket?.roomName ?? null) : t('wait.advice.leaveNow'));
-    (kind === 'call' ? onCall : onTimeToLeave)();
+  const raise = useEffectEvent(() => {
+    ring('call', callSentence(t, ticket?.roomName ?? null));
+    onCall();
   });
   useEffect(() => {
-    if (isNews('call', calledAt)) raise('call');
-    if (isNews('leave', alertedAt)) raise('message');
-  }, [calledAt, alertedAt]);
+    if (isNews('call', calledAt)) raise();
+  }, [calledAt]);
 
-  useDelayAlert(ticket);
+  useLeaveAlert(waiting?.presence === 'home' ? waiting.alertedAt : null, onTimeToLeave);
+  useDelayAlert(stageOf(ticket));
 
   const tellPlace = useEffectEvent(() => waiting && tellScreenReader(placeSentence(t, waiting)));
   const told = useRef(ahead);

@@ -7,12 +7,16 @@ const ENGLISH = {'accept-language': 'en'};
 const at = (time: string) => `2027-02-01T${time}:00.000Z`;
 
 /** What the phone shows about the patient's turn and appointment, once all that is due has been sent. */
-const lockScreenOf = ({server, service}, token: string) => async () => {
-  await server.catchUp();
-  await server.drainOutbox();
-  const pushes = service.acceptedFor(token).map(({message}) => [message.android.notification.tag, message.notification.body]);
-  return [...new Map<string, string>(pushes).values()].filter(body => !body.includes('insurance card'));
-};
+const lockScreenOf =
+  ({server, service}, token: string) =>
+  async () => {
+    await server.catchUp();
+    await server.drainOutbox();
+    const pushes = service
+      .acceptedFor(token)
+      .map(({message}) => [message.android.notification.tag, message.notification.body]);
+    return [...new Map<string, string>(pushes).values()].filter(body => !body.includes('insurance card'));
+  };
 
 /** It is 09:00 in the practice, and Anna has been told to leave. */
 async function annaSentOff() {
@@ -24,7 +28,12 @@ async function annaSentOff() {
   const ticket = await anna.post('/tickets', {queueId, patientName: 'Anna', travelMinutes: 30}, ENGLISH);
   const lockScreen = lockScreenOf(room, 'phone');
   expect(await lockScreen()).toEqual([expect.stringMatching(/^Time to leave/)]);
-  return {...room, ticket, lockScreen, pause: (until: string) => admin.post(`/queues/${queueId}/pause`, {until: at(until)})};
+  return {
+    ...room,
+    ticket,
+    lockScreen,
+    pause: (until: string) => admin.post(`/queues/${queueId}/pause`, {until: at(until)}),
+  };
 }
 
 test('a call that is taken back does not stay', async () => {

@@ -39,5 +39,8 @@ export const callPush = (services: Services): Consumer =>
     events: ['call_announced', 'call_withdrawn'],
     wants: async (scope, {ticketId}) =>
       (await loadTodayAtDesk(scope)).devicesWithPush.has((await lookUpTicket(scope, ticketId))?.deviceRef ?? ''),
-    deliver: (event, delivery) => deliverNews(services, delivery, scope => event.type === 'call_announced' ? newsOfCall(scope, event) : newsOfWithdrawal(scope, event.ticketId)),
+    deliver: (event, delivery) =>
+      deliverNews(services, delivery, scope =>
+        event.type === 'call_announced' ? newsOfCall(scope, event) : newsOfWithdrawal(scope, event.ticketId),
+      ),
   });

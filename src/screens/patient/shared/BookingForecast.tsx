@@ -4,7 +4,6 @@ import {useNow, useTimes} from '#common/data/useTimes';
 import {SECOND} from '#common/domain/time';
 import {useWords} from '#common/i18n';
 import {Text} from '#components/ui/Text';
-import {useLeaveAlert} from '../useTicketAlerts';
 
 interface Props {
   start: string;
@@ -16,7 +15,6 @@ export function BookingForecast({start, forecast: {delayMinutes, leaveAt, alerte
   const t = useWords();
   const {time} = useTimes();
   const now = useNow(10 * SECOND);
-  useLeaveAlert(alertedAt);
   const state = delayMinutes === null ? 'unknown' : delayMinutes > 0 ? 'late' : 'onTime';
   // The clock decides too, so that a phone without a connection still says when to go.
   const mustLeave = leaveAt !== null && (alertedAt !== null || Date.parse(leaveAt) <= now);
