@@ -44,6 +44,15 @@ test('a call that is taken back does not stay', async () => {
   expect(await lockScreen()).toEqual(['It is not your turn yet after all. You keep your place.']);
 });
 
+test('a call that an undo brings back is there again', async () => {
+  const {admin, ticket, call, lockScreen} = await annaSentOff();
+  await call(ticket);
+  const {undoId} = await admin.post(`/tickets/${ticket.id}/back-to-waiting`);
+  expect(await lockScreen()).toEqual([expect.stringMatching(/^It is not your turn/)]);
+  await admin.post(`/undo/${undoId}`);
+  expect(await lockScreen()).toEqual(['Please come to reception']);
+});
+
 test('"Time to leave" does not outlast the place in the queue', async () => {
   const {admin, lockScreen} = await annaSentOff();
   await admin.post('/close-day');

@@ -158,6 +158,18 @@ async function busy(server: TestServer, setting: Setting) {
   return sample;
 }
 
+async function late(server: TestServer, setting: Setting) {
+  const {admin, sample, patient, addQueues, addSlots} = await open(server, 'Praxis am Stadtpark', setting);
+  const [queue] = await addQueues(['Dr. Albers'], {avgMinutes: 20, hours: HOURS});
+  const [ten, next] = await addSlots(queue, '2027-02-01');
+  const {id} = await patient('Martin Keller', undefined, 'regular').book(ten, 'Check-up');
+  await admin.patch(`/bookings/${id}`, {travelMinutes: 15});
+  await patient('Renate Vogel').book(next);
+  await admin.post(`/queues/${queue}/pause`, {until: '2027-02-01T10:25:00+01:00'});
+  await server.catchUp();
+  return sample;
+}
+
 /** Cut or repeated to the very limit. */
 const longest = (text: string, limit: number) => text.padEnd(limit, ` ${text}`).slice(0, limit).trim();
 
@@ -211,5 +223,6 @@ async function crowded(server: TestServer, setting: Setting) {
 /** The catalogue's practices, each made through the API when a scene first needs it. */
 export function practicesOn(server: TestServer, setting: Setting) {
   const made = {};
-  return (name = 'busy'): ReturnType<typeof fresh> => (made[name] ??= {busy, fresh, crowded}[name](server, setting));
+  return (name = 'busy'): ReturnType<typeof fresh> =>
+    (made[name] ??= {busy, fresh, crowded, late}[name](server, setting));
 }

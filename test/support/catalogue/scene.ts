@@ -1,7 +1,10 @@
 import type {PatientKey, StaffKey} from '#common/i18n';
 
-/** `busy` is a pleasant Monday morning, `fresh` has just been created, `crowded` has the longest names and 10 queues of 60. */
-export type PracticeName = 'busy' | 'fresh' | 'crowded';
+/**
+ * `busy` is a pleasant Monday morning, `fresh` has just been created, `crowded` has the longest names and 10 queues
+ * of 60, and in `late` the doctor has been called away.
+ */
+export type PracticeName = 'busy' | 'fresh' | 'crowded' | 'late';
 
 export type PatientName = 'stranger' | 'regular' | 'waiting' | 'leaving' | 'next' | 'called' | 'missed';
 

@@ -96,11 +96,12 @@ function restoreTickets(edit: DayEdit, {rev, tickets}: UndoStep, queueIds: strin
 
 /** An undo can take a call back, and can bring one back. */
 function followCalls(edit: DayEdit): void {
-  for (const {id: ticketId, queueId, calledAt} of edit.changed) {
+  for (const {id: ticketId, queueId, calledAt, callRev} of edit.changed) {
     const old = edit.before.get(ticketId);
     if (!old || old.calledAt === calledAt) continue;
     withdrawCall(edit, old);
     if (calledAt !== null) edit.emit({type: 'ticket_called', ticketId, queueId});
+    if (callRev !== null) edit.emit({type: 'call_announced', ticketId, callRev});
   }
 }
 
