@@ -1,6 +1,6 @@
 import {availableParallelism} from 'node:os';
 import {defineConfig} from '@playwright/test';
-import {launchOptions} from './scripts/chromium.cjs';
+import {lightLaunchOptions} from './scripts/chromium.cjs';
 
 // Browser tests meet the built server: on Node 20, Playwright cannot follow an import() of TypeScript.
 process.env.SERVER_MODULE = import.meta.resolve('./dist/server/app.mjs');
@@ -15,5 +15,5 @@ export default defineConfig({
   timeout: 180_000,
   expect: {timeout: 15_000},
   reporter: 'list',
-  use: {launchOptions: launchOptions(), actionTimeout: 20_000, navigationTimeout: 30_000},
+  use: {launchOptions: lightLaunchOptions(), actionTimeout: 20_000, navigationTimeout: 30_000},
 });

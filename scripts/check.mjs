@@ -25,7 +25,7 @@ const passed = await runSteps([
     'Component tests': `npx jest --changedSince ${since}`,
   },
   {
-    'Unit and server tests': `npx vitest run --project unit --project sqlite --changed ${since}`,
+    'Unit and server tests': `npx vitest run --project unit --project "sqlite*" --changed ${since}`,
     // They meet the screens only as a build, so no import tells which of them a change touches.
     ...onChanged('Changed browser tests', 'npx playwright test', /\.spec\.ts$/),
   },

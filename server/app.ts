@@ -26,9 +26,9 @@ export const endpoints: Endpoint[] = features.flatMap(feature => feature.endpoin
 const trimCaches: Job = {
   name: 'trimCaches',
   every: HOUR,
-  async run({owners, clock}) {
-    owners.forget();
-    forgetOldVisitors(clock());
+  async run(services) {
+    services.owners.forget();
+    forgetOldVisitors(services);
   },
 };
 

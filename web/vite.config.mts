@@ -2,13 +2,7 @@ import {createRequire} from 'node:module';
 import react from '@vitejs/plugin-react';
 import {defineConfig} from 'vite';
 import aliases from '../scripts/aliases.cjs';
-import {
-  axiosWithoutFetch,
-  importPartsDirectly,
-  practiceTimeZones,
-  routesForScreens,
-  withoutObsoleteRules,
-} from './plugins/leaveOut.mjs';
+import {axiosWithoutFetch, importPartsDirectly, practiceTimeZones, routesForScreens} from './plugins/leaveOut.mjs';
 import {compileEarly, headStart, serviceWorker} from './plugins/scripts.mjs';
 import {worklets} from './plugins/worklets.mjs';
 
@@ -24,7 +18,6 @@ export default defineConfig(({mode}) => ({
     practiceTimeZones(),
     axiosWithoutFetch(),
     routesForScreens(),
-    withoutObsoleteRules(),
     serviceWorker(),
     headStart(),
     compileEarly(),

@@ -3,16 +3,22 @@ import {readPracticeCode} from '#common/domain/practice/practiceCode';
 import {DAY, MINUTE, type Instant} from '#common/domain/time';
 import {isLoopback} from '#server/config';
 import type {AnyRequest} from '#server/core/feature';
+import {perServer} from '#server/core/perServer';
 import {found, Refusal, tooManyUntil} from '#server/core/refusal';
+import type {Services} from '#server/core/services';
 import {countUse} from '#server/db/counters';
 
 const MISSES = {most: 100, window: 10 * MINUTE};
 
-const blockedUntil = new LRUCache<string, Instant>({max: 10_000});
-/** Address and code: one prankster on the Wi-Fi must not shut the others out of their own practice. */
-const known = new LRUCache<string, Instant>({max: 50_000});
+const visitorsOf = perServer(() => ({
+  blockedUntil: new LRUCache<string, Instant>({max: 10_000}),
+  /** Address and code: one prankster on the Wi-Fi must not shut the others out of their own practice. */
+  known: new LRUCache<string, Instant>({max: 50_000}),
+}));
 
-export function forgetOldVisitors(now: Instant): void {
+export function forgetOldVisitors(services: Services): void {
+  const {known} = visitorsOf(services);
+  const now = services.clock();
   for (const [visitor, seenAt] of [...known.entries()]) if (seenAt <= now - DAY) known.delete(visitor);
 }
 
@@ -22,6 +28,7 @@ export async function practiceOfCode({services, address, params}: AnyRequest): P
   const code = found(readPracticeCode(params.code ?? ''));
   if (isLoopback(address)) return owners.ofCode(code);
 
+  const {blockedUntil, known} = visitorsOf(services);
   const until = blockedUntil.get(address) ?? 0;
   if (until > clock() && !known.has(`${address} ${code}`)) throw tooManyUntil(until, clock());
   try {

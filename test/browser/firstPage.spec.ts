@@ -3,7 +3,7 @@ import type {Page} from '@playwright/test';
 import {expect, test} from '#test/support/browser';
 import {ENCODINGS} from '../../scripts/encodings.mjs';
 
-const MOST_BYTES = 250_000;
+const MOST_BYTES = {br: 220_000, gz: 250_000};
 
 /** Words that only such code holds. */
 const LOADS_LATE = {
@@ -39,7 +39,7 @@ async function scriptsUntilJoin(page: Page, code: string): Promise<string[]> {
 
 // Ukrainian has the most bytes.
 for (const locale of ['de-DE', 'uk-UA']) {
-  test(`Join needs at most 250 kB of script, with brotli and with gzip, in ${locale}`, async ({server, open}) => {
+  test(`Join needs at most 220 kB of script with brotli and 250 kB with gzip, in ${locale}`, async ({server, open}) => {
     const {code} = await server.createPractice();
     const scripts = await scriptsUntilJoin(await open.phone('about:blank', {locale}), code);
     expect(scripts).toContainEqual(expect.stringContaining(`/assets/${locale.slice(0, 2)}-`));
@@ -48,7 +48,7 @@ for (const locale of ['de-DE', 'uk-UA']) {
       const files = await Promise.all(scripts.map(path => encode(Buffer.from(built(path)))));
       const bytes = Buffer.concat(files).length;
       console.log(`${locale}, ${ending}: ${bytes} bytes`);
-      expect(bytes).toBeLessThanOrEqual(MOST_BYTES);
+      expect(bytes).toBeLessThanOrEqual(MOST_BYTES[ending]);
     }
   });
 }

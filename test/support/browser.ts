@@ -1,5 +1,6 @@
+import {readFileSync} from 'node:fs';
 import {test as base, expect, type BrowserContext, type BrowserContextOptions, type Page} from '@playwright/test';
-import axe from 'axe-core';
+import type axe from 'axe-core';
 import {atHumanPace} from './pace';
 import {startTestServer, type TestServer} from './server';
 import {storedIn} from './stored';
@@ -54,6 +55,7 @@ export const test = base.extend<{serverEnv: Record<string, string>; server: Test
 
 const AXE_TAGS = ['wcag2a', 'wcag2aa', 'wcag21a', 'wcag21aa', 'wcag22aa', 'best-practice'];
 
+const AXE_SOURCE = readFileSync('node_modules/axe-core/axe.min.js', 'utf8');
 const AXE_TIMEOUT = 60_000;
 
 /** What axe-core finds on the page as it is now: by WCAG 2.2 AA and its best practices, or by the given rules. */
@@ -61,7 +63,7 @@ export const violationsOn = (page: Page, runOnly = AXE_TAGS) =>
   base.step('axe', () => runAxe(page, runOnly), {timeout: AXE_TIMEOUT});
 
 async function runAxe(page: Page, runOnly: string[]) {
-  if (!(await page.evaluate(() => 'axe' in window))) await page.evaluate(axe.source);
+  if (!(await page.evaluate(() => 'axe' in window))) await page.evaluate(AXE_SOURCE);
   // Ended, not awaited: `finished` never settles for an animation that is paused, or that the browser no longer draws.
   await page.evaluate(() => {
     for (const one of document.getAnimations()) if (one.effect.getComputedTiming().endTime !== Infinity) one.finish();

@@ -1,9 +1,11 @@
 import type {Page} from '@playwright/test';
+import {launchOptions} from '../../scripts/chromium.cjs';
 import {expect, test as base} from './browser';
 import {browserSubscription, startPushService} from './pushService';
 
-/** With a stand-in for the push services. */
+/** With a stand-in for the push services, in a browser that shows notifications. */
 export const test = base.extend<{pushService: Awaited<ReturnType<typeof startPushService>>}>({
+  launchOptions: [launchOptions(), {scope: 'worker'}],
   // eslint-disable-next-line no-empty-pattern
   async pushService({}, provide) {
     const service = await startPushService();
@@ -53,11 +55,16 @@ export async function allowPushes(page: Page, answers: NotificationPermission[] 
           .find(({data}) => data.type === type);
       await expect.poll(find).toBeDefined();
       const {origin} = new URL(page.url());
+      // Asked while a notification is still on its way to the screen, Chromium forgets it. The worker reports afterwards.
+      const reported = await page.evaluateHandle(() => ({
+        done: new Promise(done => navigator.serviceWorker.addEventListener('message', () => done(true), {once: true})),
+      }));
       await devTools.send('ServiceWorker.deliverPushMessage', {
         origin,
         registrationId: await registered,
         data: JSON.stringify(find()),
       });
+      await reported.evaluate(({done}) => done);
       const shown = () =>
         page.evaluate(async tag => {
           const [one] = await (await navigator.serviceWorker.ready).getNotifications({tag});

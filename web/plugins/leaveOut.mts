@@ -118,19 +118,3 @@ export function routesForScreens(): Plugin {
     },
   };
 }
-
-const OBSOLETE_RULES = [/'button::-moz-focus-inner[^']*',/, /selector \+ "::?-(moz|ms-input)-placeholder" \+ _block,/g];
-
-/**
- * react-native-web's rules for Internet Explorer and old Firefox. Inserting one throws, and to note where that
- * happened, Chromium may parse the whole script again.
- */
-export function withoutObsoleteRules(): Plugin {
-  return {
-    name: 'without-obsolete-rules',
-    transform: {
-      filter: {id: /react-native-web\/dist\/exports\/StyleSheet\/(dom|compiler)\/index\.js$/},
-      handler: code => ({code: OBSOLETE_RULES.reduce((rest, rule) => rest.replace(rule, ''), code), map: null}),
-    },
-  };
-}
