@@ -32,10 +32,25 @@ export function parseParams(params: Record<string, string | undefined>): Record<
   return params as Record<string, string>;
 }
 
+/** As parsing does, but a field may be missing: an answer that an earlier release stored lacks those added since. */
+function declaredPart(schema: z.core.$ZodType, value: unknown): unknown {
+  if (value === undefined || value === null) return value;
+  if (schema instanceof z.ZodMiniOptional || schema instanceof z.ZodMiniNullable) {
+    return declaredPart(schema.def.innerType, value);
+  }
+  if (schema instanceof z.ZodMiniArray) return (value as unknown[]).map(item => declaredPart(schema.def.element, item));
+  if (!(schema instanceof z.ZodMiniObject)) return z.parse(schema, value);
+  const fields = Object.entries<z.core.$ZodType>(schema.shape);
+  return Object.fromEntries(
+    fields.map(([name, field]) => [name, declaredPart(field, (value as Record<string, unknown>)[name])]),
+  );
+}
+
 /** Only what the caller's schema declares leaves the server. */
-export function shapeAnswer(route: Route, caller: Caller, value: unknown): unknown {
+export function shapeAnswer(route: Route, caller: Caller, value: unknown, isReplay = false): unknown {
   const schema = (caller.kind === 'staff' && route.staffAnswer) || route.answer;
-  return schema ? z.parse(compiled(schema), value) : undefined;
+  if (!schema) return undefined;
+  return isReplay ? declaredPart(schema, value) : z.parse(compiled(schema), value);
 }
 
 export async function practiceOf(endpoint: Endpoint, request: AnyRequest): Promise<string> {
@@ -53,6 +68,7 @@ export function refuseSuspended(scope: Scope, route?: Route): void {
 export interface Outcome {
   value: unknown;
   rev?: number;
+  isReplay: boolean;
 }
 
 /** Runs a checked request in the kind of transaction that its route needs. */
@@ -60,14 +76,18 @@ export async function dispatch(endpoint: Endpoint, request: AnyRequest, key: str
   const {store, keys} = request.services;
   const {route} = endpoint;
   let rev: number | undefined;
+  let isReplay = false;
 
   /** What every write passes, inside its own transaction. A replay passes none of it again. */
-  const guarded = (place: KeyPlace, work: () => unknown): Promise<unknown> =>
-    once(place, route, request, key, async () => {
+  const guarded = (place: KeyPlace, work: () => unknown): Promise<unknown> => {
+    isReplay = true;
+    return once(place, route, request, key, async () => {
+      isReplay = false;
       const value = await work();
       await enforceLimits(place, route, request);
       return value;
     });
+  };
 
   const write = (practiceId: string, work: (scope: Scope) => unknown): Promise<unknown> =>
     store.write(practiceId, scope => {
@@ -100,10 +120,10 @@ export async function dispatch(endpoint: Endpoint, request: AnyRequest, key: str
           guarded({...transaction, practiceId: null, sealer: keys}, () => work(transaction)),
         ),
     });
-    return {value, rev};
+    return {value, rev, isReplay};
   }
 
   const run = (scope: Scope): unknown => endpoint.run({...request, scope});
   const value = await (route.method === 'GET' ? read(run) : write(await practiceOf(endpoint, request), run));
-  return {value, rev};
+  return {value, rev, isReplay};
 }

@@ -57,12 +57,12 @@ function mount(app: FastifyInstance, endpoint: Endpoint, services: Services): vo
         language: pickLanguage(request.headers['accept-language']?.split(',') ?? [], LANGUAGES) ?? 'de',
         address: clientAddress(request.ip),
       };
-      const {value, rev} = await dispatch(endpoint, checked, idempotencyKeyOf(request));
+      const {value, rev, isReplay} = await dispatch(endpoint, checked, idempotencyKeyOf(request));
       if (rev !== undefined) reply.header(HEADERS.revision, rev);
       reply.code(statusOf(route));
       return route.file
         ? sendFile(reply, route.file, value as FileAnswer)
-        : reply.send(shapeAnswer(route, caller, value));
+        : reply.send(shapeAnswer(route, caller, value, isReplay));
     },
   });
 }
