@@ -15,3 +15,4 @@ export {publicQueues, staffQueue} from './today/queueViews';
 export {findQueue, listQueues} from './today/queues';
 export {listRooms} from './today/rooms';
 export {findTicket, loadTodayAtDesk, lookUpTicket} from './today/today';
+export {earlierVisitsOf} from './today/visits';

@@ -14,6 +14,7 @@ export type Provider = z.infer<typeof Provider>;
 
 const HELD_KINDS = [
   'ticket',
+  'visit',
   'booking',
   'prescription',
   'form',

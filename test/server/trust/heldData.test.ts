@@ -82,3 +82,20 @@ test("a finished ticket is listed until it expires, with its details, and not at
   server.clock.advance(2 * DAY);
   expect(await held(code)).toEqual([]);
 });
+
+test('a visit that ended with a move to another queue is listed too', async () => {
+  const server = await testServer();
+  const {admin, code, queueId, addQueue, addRoom, callNext} = await server.createPractice();
+  const [lab, room] = [await addQueue('Labor'), await addRoom('Blutabnahme')];
+  const patient = server.patient();
+  const {id} = await patient.post('/tickets', {queueId: lab, patientName: 'Zoë Weiß'});
+  await callNext(room, lab);
+  await admin.post(`/tickets/${id}/move`, {queueId});
+
+  const {facts} = (await patient.get(`/practices/${code}/my-data`)).items.find(({kind}) => kind === 'visit');
+  expect(Object.fromEntries(facts.map(({name, value}) => [name, value]))).toMatchObject({
+    queue: 'Labor',
+    room: 'Blutabnahme',
+    calledAt: expect.stringMatching(/^2027-02-01T08:0/),
+  });
+});

@@ -2,6 +2,7 @@ import type {Fact, FactName, HeldRecord} from '#common/contract/privacy';
 import {statusOf} from '#common/domain/requests/prescriptions';
 import type {Opened, Sealed} from '#server/adapters/crypto/seal';
 import type {Row, Tables} from '#server/db/tables';
+import {earlierVisitsOf} from '#server/features/queue';
 
 export type DeviceTable = {
   [Table in keyof Tables]: 'deviceRef' extends keyof Tables[Table] ? Table : never;
@@ -18,6 +19,8 @@ export interface Description<Of> {
   kind: HeldRecord['kind'] | ((row: Of) => HeldRecord['kind']);
   /** Beyond the columns that mean the same in every table. */
   plain?: (row: Of) => Fact[];
+  /** Records that the row holds within itself. Their columns are read as a row's are. */
+  nested?: (row: Of) => {kind: HeldRecord['kind']; columns: Record<string, unknown>}[];
   sealed: {[Column in SealedColumn<Of>]: ((value: NonNullable<Opened<Of[Column]>>) => Fact[]) | typeof WITHHELD};
 }
 
@@ -46,6 +49,7 @@ export const DESCRIPTIONS: {[Table in DeviceTable]: Description<Row<Table>>} = {
   tickets: {
     kind: 'ticket',
     plain: ({state}) => fact('noShow', state === 'no_show'),
+    nested: row => earlierVisitsOf(row).map(columns => ({kind: 'visit', columns})),
     sealed: {
       patientName: whole('name'),
       details: parts({

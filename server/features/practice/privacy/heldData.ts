@@ -14,6 +14,7 @@ const COMMON_COLUMNS: Record<string, FactName> = {
   queueId: 'queue',
   roomId: 'room',
   start: 'start',
+  bookedFor: 'start',
   persons: 'persons',
   travelMinutes: 'travelMinutes',
   createdAt: 'createdAt',
@@ -29,23 +30,24 @@ const COMMON_COLUMNS: Record<string, FactName> = {
   language: 'language',
 };
 
-function commonFacts(row: AnyRow, names: Map<unknown, string>): Fact[] {
+function commonFacts(row: Record<string, unknown>, names: Map<unknown, string>): Fact[] {
   return Object.entries(COMMON_COLUMNS).flatMap(([column, name]) => {
     const value = column.endsWith('Id') ? names.get(row[column]) : row[column];
     return fact(name, FACTS[name] === 'instant' && typeof value === 'number' ? iso(value) : value);
   });
 }
 
-function describe(scope: Scope, table: DeviceTable, row: AnyRow, names: Map<unknown, string>): HeldRecord {
-  const {kind, plain, sealed} = DESCRIPTIONS[table] as unknown as Description<AnyRow>;
+function describe(scope: Scope, table: DeviceTable, row: AnyRow, names: Map<unknown, string>): HeldRecord[] {
+  const {kind, plain, nested, sealed} = DESCRIPTIONS[table] as unknown as Description<AnyRow>;
   const opened = Object.entries<((value: unknown) => Fact[]) | typeof WITHHELD>(sealed).flatMap(([column, show]) =>
     show === WITHHELD || row[column] === null ? [] : show(scope.open(row, column)),
   );
-  return {
-    kind: typeof kind === 'string' ? kind : kind(row),
-    facts: [...(plain?.(row) ?? []), ...opened, ...commonFacts(row, names)],
-    expiresAt: isoOrNull(row.expiresAt ?? null),
-  };
+  const facts = [...(plain?.(row) ?? []), ...opened, ...commonFacts(row, names)];
+  const expiresAt = isoOrNull(row.expiresAt ?? null);
+  return [
+    {kind: typeof kind === 'string' ? kind : kind(row), facts, expiresAt},
+    ...(nested?.(row) ?? []).map(part => ({kind: part.kind, facts: commonFacts(part.columns, names), expiresAt})),
+  ];
 }
 
 /** In the order in which they were made, which is that of their expiry. */
@@ -78,7 +80,7 @@ export async function heldData(scope: Scope, catalog: Catalog, deviceRef: string
     const rows = await rowsOf(scope, catalog, table, deviceRef);
     // One line says all there is to say of them: the one that is kept longest.
     const shown = DESCRIPTIONS[table].kind === 'copies' ? rows.slice(-1) : rows;
-    records.push(...shown.map(row => describe(scope, table, row, names)));
+    records.push(...shown.flatMap(row => describe(scope, table, row, names)));
   }
   const blocks = await scope.from('deviceBlocks').select('expiresAt').where('blockedRef', '=', deviceRef).execute();
   return [...records, ...blocks.map(({expiresAt}) => ({kind: 'block' as const, facts: [], expiresAt: iso(expiresAt)}))];

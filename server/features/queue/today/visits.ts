@@ -18,7 +18,7 @@ const VISIT_FIELDS = [
 
 type EarlierVisit = Pick<TicketRow, (typeof VISIT_FIELDS)[number]> & {doneAt: Instant};
 
-const earlierVisitsOf = ({earlierVisits}: TicketRow): EarlierVisit[] =>
+export const earlierVisitsOf = ({earlierVisits}: TicketRow): EarlierVisit[] =>
   JSON.parse(earlierVisits ?? '[]') as EarlierVisit[];
 
 /** The ticket's `earlierVisits` after a move. Moving someone who was called ends their visit, as Done does. */

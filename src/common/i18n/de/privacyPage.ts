@@ -18,6 +18,7 @@ export const privacyPage: Words<typeof english> = {
     block: 'Sperre dieses Geräts',
     line: '{{label}}: {{value}}',
     ticket: 'Platz in der Warteschlange',
+    visit: 'Frühere Station mit dieser Nummer',
     booking: 'Termin',
     prescription: 'Rezeptanfrage',
     form: 'Formular',

@@ -15,6 +15,7 @@ export const privacyPage = {
     block: 'Block of this device',
     line: '{{label}}: {{value}}',
     ticket: 'Place in the queue',
+    visit: 'Earlier stop on this ticket',
     booking: 'Appointment',
     prescription: 'Prescription request',
     form: 'Form',

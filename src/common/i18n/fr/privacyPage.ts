@@ -18,6 +18,7 @@ export const privacyPage: Words<typeof english> = {
     block: 'Blocage de cet appareil',
     line: '{{label}}\u00a0: {{value}}',
     ticket: 'Place dans la file',
+    visit: 'Étape précédente avec ce numéro',
     booking: 'Rendez-vous',
     prescription: 'Demande d’ordonnance',
     form: 'Formulaire',

@@ -18,6 +18,7 @@ export const privacyPage: Words<typeof english> = {
     block: 'Blocco di questo dispositivo',
     line: '{{label}}: {{value}}',
     ticket: 'Posto in coda',
+    visit: 'Tappa precedente con questo numero',
     booking: 'Appuntamento',
     prescription: 'Richiesta di ricetta',
     form: 'Modulo',

@@ -18,6 +18,7 @@ export const privacyPage: Words<typeof english> = {
     block: 'Bu cihazın engellenmesi',
     line: '{{label}}: {{value}}',
     ticket: 'Sıradaki yer',
+    visit: 'Bu numarayla önceki durak',
     booking: 'Randevu',
     prescription: 'Reçete talebi',
     form: 'Form',

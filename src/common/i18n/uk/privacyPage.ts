@@ -18,6 +18,7 @@ export const privacyPage: Words<typeof english> = {
     block: 'Блокування цього пристрою',
     line: '{{label}}: {{value}}',
     ticket: 'Місце в черзі',
+    visit: 'Попередній етап із цим номером',
     booking: 'Запис на прийом',
     prescription: 'Запит на рецепт',
     form: 'Форма',

@@ -11,6 +11,7 @@ import {useFactText} from './useFactText';
 
 const ICONS: Record<HeldRecord['kind'], IconName> = {
   ticket: 'users',
+  visit: 'corner-up-right',
   booking: 'calendar',
   prescription: 'file-text',
   form: 'clipboard',
