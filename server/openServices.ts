@@ -33,7 +33,7 @@ export const ownUrl = ({host, tls}: Config, port: number): string =>
 export async function openServices(config: Config, options: ServiceOptions = {}): Promise<OpenServices> {
   const {clock = systemClock, logTo, use = 'beside'} = options;
   const log = createLog(config.logLevel, logTo);
-  const database = await openDatabase(config, log, use);
+  const database = await openDatabase(config, log, use, clock());
   const closers: (() => unknown)[] = [() => database.close()];
   const close = async (): Promise<void> => {
     for (const closer of closers.splice(0)) await closer();

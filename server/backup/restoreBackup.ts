@@ -36,10 +36,10 @@ export async function restoreBackup(
       age = Math.max(1, now - part.madeAt);
       for (const {name} of (await database.tableNames.execute(db)).rows.reverse())
         await db.schema.dropTable(name).execute();
-      await migrate(database, db, masterKeyFile, part.migration);
+      await migrate(database, db, masterKeyFile, now, part.migration);
       catalog = await readCatalog(database, db);
     }
-    await migrate(database, db, masterKeyFile);
+    await migrate(database, db, masterKeyFile, now);
     // Clients hold revisions from after the backup. No practice writes once a millisecond, so this is above them all.
     await db
       .updateTable('practices')

@@ -1,6 +1,7 @@
 import {existsSync} from 'node:fs';
 import {hasServerKey} from '#server/adapters/crypto/serverKeys';
 import type {Config} from '#server/config';
+import {systemClock} from '#server/core/clock';
 import {createLog} from '#server/core/log';
 import {SetupError} from '#server/core/setupError';
 import {sqliteFileIn, type Database, type Use} from '#server/db/database';
@@ -10,7 +11,7 @@ export const hasNoData = ({databaseUrl, dataDir}: Config): boolean =>
   !databaseUrl && !existsSync(sqliteFileIn(dataDir));
 
 export async function withDatabase<T>(config: Config, use: Use, work: (database: Database) => Promise<T>): Promise<T> {
-  const database = await openDatabase(config, createLog(config.logLevel), use);
+  const database = await openDatabase(config, createLog(config.logLevel), use, systemClock());
   try {
     return await work(database);
   } finally {

@@ -1,6 +1,5 @@
 import type {TableMetadata} from 'kysely';
-import {iso} from '#common/domain/time';
-import {systemClock} from '#server/core/clock';
+import {iso, type Instant} from '#common/domain/time';
 import {messageOf, SetupError} from '#server/core/setupError';
 import {STEPS} from '#server/migrations';
 import {anyTable, storedData} from '#server/migrations/storedData';
@@ -19,7 +18,13 @@ export async function listTables({schema}: Engine, db: Db): Promise<TableMetadat
 }
 
 /** Runs the missing steps up to `last`, inside the caller's write: so a crash leaves none of them half done. */
-export async function migrate(engine: Engine, db: Db, masterKeyFile: string, last = latestStep()): Promise<void> {
+export async function migrate(
+  engine: Engine,
+  db: Db,
+  masterKeyFile: string,
+  now: Instant,
+  last = latestStep(),
+): Promise<void> {
   await engine.lock(db, 'migrations');
   const tables = (await listTables(engine, db)).map(({name}) => name);
   if (!tables.includes(DONE_STEPS)) {
@@ -40,14 +45,14 @@ export async function migrate(engine: Engine, db: Db, masterKeyFile: string, las
   const data = storedData(db, masterKeyFile);
   for (const name of Object.keys(STEPS).sort()) {
     if (name > last || done.includes(name)) continue;
-    await STEPS[name]?.(db.schema, data).catch((error: unknown) => {
+    await STEPS[name]?.(db.schema, data, now).catch((error: unknown) => {
       throw new SetupError(
         `Cannot bring the database up to date, so it is unchanged (step ${name}: ${messageOf(error)})`,
       );
     });
     await data.db
       .insertInto(DONE_STEPS)
-      .values({name, timestamp: iso(systemClock())})
+      .values({name, timestamp: iso(now)})
       .execute();
   }
 }

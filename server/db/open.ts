@@ -1,3 +1,4 @@
+import type {Instant} from '#common/domain/time';
 import type {Config} from '#server/config';
 import type {Log} from '#server/core/log';
 import type {Catalog, Database, Engine, TableName, Use} from './database';
@@ -28,12 +29,12 @@ export async function readCatalog(engine: Engine, db: Db): Promise<Catalog> {
   };
 }
 
-export async function openDatabase(config: Config, log: Log, use: Use): Promise<Database> {
+export async function openDatabase(config: Config, log: Log, use: Use, now: Instant): Promise<Database> {
   const engine = config.databaseUrl
     ? await (await import('./engines/postgres')).openPostgres(config.databaseUrl, log, use)
     : (await import('./engines/sqlite')).openSqlite(config.dataDir, use);
   try {
-    await engine.write(db => migrate(engine, db, config.masterKeyFile));
+    await engine.write(db => migrate(engine, db, config.masterKeyFile, now));
     return {...engine, catalog: await readCatalog(engine, engine.db)};
   } catch (error) {
     await engine.close();

@@ -58,7 +58,7 @@ export interface Tables {
     accountId: string;
     role: Role;
     joined: boolean;
-    /** When the latest invitation was asked for, if not at `createdAt`, and what became of its mail. */
+    /** When the latest invitation was asked for, and what became of its mail. */
     invitedAt: Instant | null;
     mail: MailState | null;
     createdAt: Instant;

@@ -1,6 +1,18 @@
-import {index, required, table, type Schema} from './columns';
+import type {Instant} from '#common/domain/time';
+import {index, required, startingAt, table, type Schema} from './columns';
+import type {StoredData} from './storedData';
 
-export async function signIn(schema: Schema): Promise<void> {
+/** Release 1.0's invitations never ran out. Their 14 days start now, and a mail that is still queued stays theirs. */
+async function dateInvitations({db}: StoredData, invitedAt: Instant): Promise<void> {
+  await db.updateTable('members').set({invitedAt}).where('joined', '=', false).execute();
+  const queued = await db.selectFrom('outbox').selectAll().where('consumer', '=', 'invitation-mail').execute();
+  for (const {id, event} of queued) {
+    const dated = JSON.stringify({...(event as object), invitedAt});
+    await db.updateTable('outbox').set({event: dated}).where('id', '=', id).execute();
+  }
+}
+
+export async function signIn(schema: Schema, data: StoredData, now: Instant): Promise<void> {
   await schema.alterTable('signInCodes').addColumn('attemptRef', 'text').execute();
   await schema.alterTable('signInCodes').addColumn('mail', 'text').execute();
   await index(schema, 'signInCodes', ['attemptRef']);
@@ -12,11 +24,13 @@ export async function signIn(schema: Schema): Promise<void> {
 
   await schema.alterTable('members').addColumn('invitedAt', 'bigint').execute();
   await schema.alterTable('members').addColumn('mail', 'text').execute();
+  await dateInvitations(data, now);
 
   await table(schema, 'lostPractices')
     .addColumn('emailRef', 'text', required)
     .addColumn('practiceRef', 'text', required)
     .addColumn('loss', 'text', required)
+    .addColumn('told', 'boolean', startingAt(false))
     .addColumn('expiresAt', 'bigint', required)
     .execute();
   await index(schema, 'lostPractices', ['emailRef']);

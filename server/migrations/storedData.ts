@@ -1,4 +1,5 @@
 import type {Kysely} from 'kysely';
+import type {Instant} from '#common/domain/time';
 import {readMasterKey} from '#server/adapters/crypto/masterKey';
 import {openField, sealField} from '#server/adapters/crypto/seal';
 import {readServerKey, ServerKeys} from '#server/adapters/crypto/serverKeys';
@@ -19,7 +20,7 @@ export interface StoredData {
   sealerOf: (practiceId: string | null) => Promise<Sealer>;
 }
 
-export type Step = (schema: Schema, data: StoredData) => Promise<void>;
+export type Step = (schema: Schema, data: StoredData, now: Instant) => Promise<void>;
 
 /** The master key is read only when a step asks, since a new database has none yet. */
 export function storedData(db: Db, masterKeyFile: string): StoredData {

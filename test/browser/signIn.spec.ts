@@ -165,20 +165,29 @@ test('a required second factor can be set up from either of two devices', async 
   for (const page of [desk, tablet]) await expect(page.getByRole('tab', {name: 'Settings'})).toBeVisible();
 });
 
-test('recovery codes do not close on Escape without a question', async ({server, open}) => {
+test('recovery codes do not go on Escape, Back or a reload without a question', async ({server, open}) => {
   const {admin} = await server.createPractice();
-  const page = await open.desk('/staff/settings/security', {token: admin.token});
+  const page = await open.desk('/staff/settings', {token: admin.token});
+  await page.getByRole('button', {name: /^Security/}).click();
   await button(page, 'Set up second factor').click();
   const secret = (await page.getByTestId('second-factor-key').textContent()).replaceAll(' ', '');
   await typeAndEnter(page, '6-digit code', totpAt(secret, server.clock.now()));
   const codes = page.getByTestId('recovery-codes');
   await expect(codes).toBeVisible();
 
-  await page.keyboard.press('Escape');
-  await expect(heading(page, 'Close without saving the codes?')).toBeVisible();
-  await page.keyboard.press('Escape');
-  await expect(heading(page, 'Close without saving the codes?')).toBeHidden();
+  for (const leave of [() => page.keyboard.press('Escape'), () => page.evaluate(() => history.back())]) {
+    await leave();
+    await expect(heading(page, 'Close without saving the codes?')).toBeVisible();
+    await page.keyboard.press('Escape');
+    await expect(heading(page, 'Close without saving the codes?')).toBeHidden();
+    await expect(codes).toBeVisible();
+    await expect(page).toHaveURL(/security$/);
+  }
+  const asked = page.waitForEvent('dialog').then(dialog => dialog.dismiss().then(() => dialog.type()));
+  await page.evaluate(() => location.reload());
+  expect(await asked).toBe('beforeunload');
   await expect(codes).toBeVisible();
+
   await page.keyboard.press('Escape');
   await inDialog(page, 'Close anyway').click();
   await expect(codes).toBeHidden();

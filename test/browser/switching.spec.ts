@@ -62,6 +62,15 @@ test('a removed colleague is told, keeps nothing, and goes on in their other pra
   await expect(page.getByText('Praxis Süd', {exact: true})).toBeVisible();
 });
 
+test('whoever signs in afresh after a removal is told before their other practice opens', async ({server, open}) => {
+  const {north, staff} = await twoPractices(server);
+  await north.admin.delete(`/members/${staff.memberId}`);
+  const page = await open.desk('/staff/board', {token: (await server.signIn(staff.email)).token});
+  await expect(page.getByText('You are no longer on the team of Praxis Nord')).toBeVisible();
+  await page.getByRole('button', {name: 'Switch to Praxis Süd'}).click();
+  await expect(heading(page, 'Queue board')).toBeVisible();
+});
+
 test('signing out offline keeps no token, and ends the session once the network is back', async ({server, open}) => {
   const {admin} = await server.createPractice();
   const page = await open.desk('/staff/settings/account', {token: admin.token});

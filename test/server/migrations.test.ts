@@ -1,5 +1,6 @@
 import {join} from 'node:path';
 import {expect, onTestFinished, test} from 'vitest';
+import {DAY, iso} from '#common/domain/time';
 import {restoreBackup} from '#server/backup/restoreBackup';
 import {withDatabase} from '#server/commands/withDatabase';
 import {readConfig} from '#server/config';
@@ -7,8 +8,10 @@ import {STEPS} from '#server/migrations';
 import {practiceTable} from '#server/migrations/columns';
 import {storedData, type Step} from '#server/migrations/storedData';
 import {dataOf, fileOf, jsonOf, sqliteFolderOf} from '#test/release/fixture';
-import {newDatabaseUrl, onPostgres} from '#test/support/onBothDatabases';
+import {clientOf} from '#test/support/client';
+import {newDatabaseUrl, onPostgres, testServer} from '#test/support/onBothDatabases';
 import {query} from '#test/support/postgres';
+import {movableClock} from '#test/support/server';
 
 const RELEASE = '1.0.0';
 
@@ -36,9 +39,10 @@ async function released({empty = false} = {}) {
   const DATABASE_URL = await newDatabaseUrl();
   if (kind === 'postgres') await query(DATABASE_URL, String(dataOf(RELEASE, kind)));
   const MASTER_KEY_FILE = fileOf(RELEASE, `${kind}.throw-away-key`);
-  const {answers, code} = jsonOf(RELEASE, `${kind}.json`);
+  const {now, answers, code} = jsonOf(RELEASE, `${kind}.json`);
   const names = answers.find(({path}) => path === `/practices/${code}/bookings`).answer.items.map(({name}) => name);
-  return {names, config: readConfig({DATA_DIR: join(folder, empty ? 'empty' : ''), DATABASE_URL, MASTER_KEY_FILE})};
+  const env = {DATA_DIR: join(folder, empty ? 'empty' : ''), DATABASE_URL, MASTER_KEY_FILE};
+  return {names, now, env, admin: answers[0].credential, config: readConfig(env)};
 }
 
 const valuesOf = (config, table: string, field: string) =>
@@ -86,4 +90,40 @@ test('a database that a newer release has migrated is refused', async () => {
   delete STEPS['998-split'];
 
   await expect(valuesOf(config, 'bookings', 'name')).rejects.toThrow('A newer release has used this database');
+});
+
+/** A server that opens the release's data, after `prepare` has added to it as that release would have. */
+async function upgraded(prepare: Step) {
+  const {now, env, admin} = await released();
+  addStep('099-prepare', prepare);
+  const server = await testServer({clock: movableClock(now), env});
+  return {server, now, admin: clientOf(server.url, admin)};
+}
+
+test('a room that release 1.0 marked busy by hand is free the next day', async () => {
+  const {server, admin} = await upgraded(async (_, {db}) => {
+    await db.updateTable('rooms').set({busyUntil: Number.MAX_SAFE_INTEGER}).execute();
+  });
+  const status = async () => (await admin.get('/rooms')).items[0].status;
+  server.clock.set('2027-02-02T02:59:00Z');
+  expect(await status()).toBe('busy');
+  server.clock.set('2027-02-02T03:00:00Z');
+  expect(await status()).toBe('free');
+});
+
+test("release 1.0's invitations get 14 days from the upgrade, and a queued mail still goes", async () => {
+  const {server, now, admin} = await upgraded(async (_, {db}, now) => {
+    const pending = db.updateTable('members').set({joined: false, createdAt: now - 60 * DAY});
+    const {id, practiceId} = await pending.where('role', '=', 'staff').returningAll().executeTakeFirstOrThrow();
+    const event = JSON.stringify({type: 'member_invited', memberId: id, language: 'de'});
+    const times = {attempts: 0, createdAt: now, dueAt: now, expiresAt: now + DAY};
+    await db
+      .insertInto('outbox')
+      .values({id, practiceId, consumer: 'invitation-mail', event, ...times})
+      .execute();
+  });
+  await server.drainOutbox();
+  const {email, invitation} = (await admin.get('/members')).items.find(({joined}) => !joined);
+  expect(invitation).toEqual({state: 'sent', endsAt: expect.stringContaining(iso(now + 14 * DAY).slice(0, 16))});
+  expect(server.mailbox.triesTo(email)).toBe(1);
 });

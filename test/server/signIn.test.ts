@@ -167,6 +167,17 @@ test('a sign-in whose answer got lost gives its retry the same session, and the 
   expect((await verify({attempt: 'one'})).status).toBe(401);
 });
 
+test('an address that is locked out cannot go on guessing at a retry', async () => {
+  const server = await testServer();
+  await server.nobody.post('/auth/code', {email});
+  const code = await server.mailbox.takeCode(email);
+  const verify = async (typed: string) =>
+    (await server.nobody.request('POST', '/auth/verify', {email, code: typed, attempt: 'one'})).status;
+  expect(await verify(code)).toBe(200);
+  for (let guess = 0; guess < 20; guess++) expect(await verify(String(guess))).toBe(401);
+  expect(await verify(code)).toBe(429);
+});
+
 test('retries neither replace the mailed code nor use up its tries', async () => {
   const server = await testServer();
   for (let tried = 0; tried < 3; tried++) await server.nobody.post('/auth/code', {email, attempt: 'asked'});

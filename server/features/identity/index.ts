@@ -7,7 +7,7 @@ import {accounts} from './signIn';
 
 export const identityFeatures: Feature[] = [accounts, secondFactor, audit, members];
 
-export {noteLoss} from './accounts/lostPractices';
+export {markLossesTold, noteLoss} from './accounts/lostPractices';
 export {enterLastPractice, enterPractice} from './accounts/sessions';
 export {isSignUpOpen, setSignUpOpen} from './accounts/signUp';
 export {auditAdminWrite} from './audit/adminWrites';

@@ -22,7 +22,7 @@ export const Attempt = z.optional(Id);
 export const MailState = z.enum(['sending', 'sent', 'delayed', 'refused']);
 export type MailState = z.infer<typeof MailState>;
 
-export const LostPractice = z.object({name: z.string(), reason: z.enum(['removed', 'deleted'])});
+export const LostPractice = z.object({name: z.string(), reason: z.enum(['removed', 'deleted', 'invitation_expired'])});
 export type LostPractice = z.infer<typeof LostPractice>;
 
 export const Account = z.object({
@@ -31,7 +31,7 @@ export const Account = z.object({
   practiceId: TextOrNull,
   role: z.nullable(Role),
   practices: z.array(z.object({id: z.string(), name: z.string(), role: Role})),
-  /** Why there is no practice to work in, for 30 days: about the token's practice, or else the account's last. */
+  /** For 30 days: why the token's practice, or the account's last, is shut. After a sign-in also any other, until a switch. */
   lost: z.nullable(LostPractice),
   /** False while the operator has closed sign-up. */
   canCreatePractice: z.boolean(),

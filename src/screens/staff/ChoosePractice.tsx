@@ -5,15 +5,15 @@ import {Button} from '#components/ui/Button';
 import {DoorScreen} from './shared/DoorScreen';
 import {LostNotice} from './shared/LostNotice';
 import {useNewPractice} from './shared/useNewPractice';
-import {OtherPractices, WaysOut} from './shared/WaysOut';
+import {PracticeChoice, WaysOut} from './shared/WaysOut';
 
-/** For someone who is in no practice now, but has some. None opens unasked: the next press might be meant for the last. */
+/** For someone who has lost a practice, but has others. None opens unasked: the next press might be meant for the last. */
 export function ChoosePractice({account}: {account: Account}): ReactElement {
   const t = useStaffWords();
   return (
     <DoorScreen title={t('account.practices.title')}>
       <LostNotice account={account} />
-      <OtherPractices account={account} />
+      <PracticeChoice practices={account.practices} />
       {account.canCreatePractice && (
         <Button
           variant="secondary"

@@ -40,8 +40,8 @@ function SignedIn(): ReactElement {
   const view = useView('staff', accountRoutes.me, {});
   const account = view.data;
   // Without a socket, the account's view may be the first to tell of a removal or of a new second factor.
-  const accountRefusal =
-    view.problem?.code === 'second_factor_needed' ? view.problem : account?.lost && MEMBERSHIP_ENDED;
+  const isRemoved = account?.lost && !account.role;
+  const accountRefusal = view.problem?.code === 'second_factor_needed' ? view.problem : isRemoved && MEMBERSHIP_ENDED;
   useEffect(() => (accountRefusal && !refusal ? shutOut(accountRefusal) : undefined), [accountRefusal, refusal]);
 
   if (accountRefusal && !refusal) return <LoadingScreen />;
@@ -56,7 +56,7 @@ function SignedIn(): ReactElement {
   }
   if (!account) return <NotYet {...view} />;
   if (adding || account.practices.length === 0) return <CreatePractice account={account} />;
-  if (!account.role) return <ChoosePractice account={account} />;
+  if (!account.role || account.lost) return <ChoosePractice account={account} />;
   if (!refusal) return <InPractice onRefused={shutOut} />;
   if (refusal.code === 'second_factor_required') {
     return (

@@ -33,10 +33,7 @@ export function lockAccount(db: Db, accountId: string): Promise<Row<'accounts'>>
 export const mayEnter =
   (now: Instant) =>
   (eb: ExpressionBuilder<Tables, 'members'>): Expression<SqlBool> =>
-    eb.or([
-      eb('members.joined', '=', true),
-      eb(eb.fn.coalesce('members.invitedAt', 'members.createdAt'), '>', now - INVITATION_DAYS * DAY),
-    ]);
+    eb.or([eb('members.joined', '=', true), eb('members.invitedAt', '>', now - INVITATION_DAYS * DAY)]);
 
 export function practicesOf(db: Db, now: Instant, accountId: string): Promise<Account['practices']> {
   return db

@@ -1,16 +1,25 @@
 import {randomUUID} from 'node:crypto';
+import type {Expression, ExpressionBuilder, SqlBool} from 'kysely';
 import type {LostPractice} from '#common/contract/accounts';
 import {DAY, type Instant} from '#common/domain/time';
 import type {Sealed} from '#server/adapters/crypto/seal';
 import type {ServerKeys} from '#server/adapters/crypto/serverKeys';
+import type {CallerFor} from '#server/core/caller';
 import type {Services} from '#server/core/services';
-import type {Db} from '#server/db/tables';
+import type {Db, Tables} from '#server/db/tables';
 import {unexpired} from '#server/db/unexpired';
 
 declare module '#server/db/tables' {
   interface Tables {
     /** By keyed hashes, since it outlives both the practice and an account that is left without one. */
-    lostPractices: {id: string; emailRef: string; practiceRef: string; loss: Sealed<LostPractice>; expiresAt: Instant};
+    lostPractices: {
+      id: string;
+      emailRef: string;
+      practiceRef: string;
+      loss: Sealed<LostPractice>;
+      told: boolean;
+      expiresAt: Instant;
+    };
   }
 }
 
@@ -37,27 +46,66 @@ export async function noteLoss(
   const rows = members.map(({email, name}) => {
     const id = randomUUID();
     const refs = {emailRef: refOf(keys, email), practiceRef: refOf(keys, practiceId)};
-    return {id, ...refs, loss: keys.seal(id, 'loss', {name, reason}), expiresAt: clock() + TOLD_FOR};
+    return {id, ...refs, loss: keys.seal(id, 'loss', {name, reason}), told: false, expiresAt: clock() + TOLD_FOR};
   });
   if (rows.length > 0) await db.insertInto('lostPractices').values(rows).execute();
 }
 
-/** The latest loss of this practice or, without one, of any. */
-export async function latestLoss(
-  {database, keys, clock}: Services,
-  email: string,
-  practiceId?: string,
+/** The losses from before this session began. A later one does not interrupt work in another practice. */
+const beforeSession = (eb: ExpressionBuilder<Tables, 'lostPractices'>, sessionId: string): Expression<SqlBool> =>
+  eb(
+    eb('expiresAt', '-', TOLD_FOR),
+    '<=',
+    eb.selectFrom('sessions').select('createdAt').where('sessions.id', '=', sessionId),
+  );
+
+/** Why the caller is not where they expect to be, given the practices that are open to them. */
+export async function lossToTell(
+  {database: {db}, keys, clock}: Services,
+  caller: CallerFor['account'],
+  practices: readonly {id: string}[],
 ): Promise<LostPractice | null> {
-  const losses = database.db
+  const lostPracticeId = caller.kind === 'account' ? caller.lostPracticeId : undefined;
+  let losses = db
     .selectFrom('lostPractices')
     .selectAll()
-    .where('emailRef', '=', refOf(keys, email))
+    .where('emailRef', '=', refOf(keys, caller.email))
     .where(unexpired(clock()))
     .orderBy('expiresAt', 'desc');
-  const row = await (
-    practiceId ? losses.where('practiceRef', '=', refOf(keys, practiceId)) : losses
-  ).executeTakeFirst();
-  return row ? keys.open(row, 'loss') : null;
+  if (lostPracticeId) losses = losses.where('practiceRef', '=', refOf(keys, lostPracticeId));
+  else if (practices.length > 0)
+    losses = losses.where('told', '=', false).where(eb => beforeSession(eb, caller.sessionId));
+  const open = practices.map(({id}) => refOf(keys, id));
+  const loss = (await losses.execute()).find(({practiceRef}) => !open.includes(practiceRef));
+  const invitation = practices.length === 0 ? await lapsedInvitation(db, caller.accountId) : undefined;
+  if (invitation && !(loss && loss.expiresAt - TOLD_FOR > Number(invitation.invitedAt))) {
+    return {name: invitation.name, reason: 'invitation_expired'};
+  }
+  return loss ? keys.open(loss, 'loss') : null;
+}
+
+/** For an account that no practice is open to: whatever membership it has is an invitation that ran out. */
+const lapsedInvitation = (db: Db, accountId: string): Promise<{name: string; invitedAt: Instant | null} | undefined> =>
+  db
+    .selectFrom('members')
+    .innerJoin('practices', 'practices.id', 'members.practiceId')
+    .select(['practices.name', 'members.invitedAt'])
+    .where('members.accountId', '=', accountId)
+    .orderBy('members.invitedAt', 'desc')
+    .executeTakeFirst();
+
+/** Whoever chooses how to go on has read the notice, so their next sign-in does not repeat it. */
+export async function markLossesTold(
+  keys: ServerKeys,
+  db: Db,
+  {email, sessionId, lostPracticeId = ''}: {email: string; sessionId: string; lostPracticeId?: string},
+): Promise<void> {
+  await db
+    .updateTable('lostPractices')
+    .set({told: true})
+    .where('emailRef', '=', refOf(keys, email))
+    .where(eb => eb.or([beforeSession(eb, sessionId), eb('practiceRef', '=', refOf(keys, lostPracticeId))]))
+    .execute();
 }
 
 export const forgetLosses = (keys: ServerKeys, db: Db, email: string): Promise<unknown> =>

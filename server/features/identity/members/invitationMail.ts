@@ -8,8 +8,7 @@ import {WORDS} from '#server/words';
 
 declare module '#server/core/events' {
   interface Events {
-    /** Release 1.0 queued it without `invitedAt`. */
-    member_invited: {memberId: string; language: StaffLanguage; invitedAt?: Instant};
+    member_invited: {memberId: string; language: StaffLanguage; invitedAt: Instant};
   }
 }
 
@@ -17,7 +16,7 @@ export const invitationMail = (services: Services): Consumer =>
   consumer({
     name: 'invitation-mail',
     events: ['member_invited'],
-    async deliver({memberId, language, invitedAt = null}) {
+    async deliver({memberId, language, invitedAt}) {
       const invited = await services.database.db
         .selectFrom('members')
         .innerJoin('accounts', 'accounts.id', 'members.accountId')
@@ -34,12 +33,7 @@ export const invitationMail = (services: Services): Consumer =>
       await deliverMail(services, letter, async mail => {
         if (mail === invited.mail) return;
         await services.store.write(invited.practiceId, scope =>
-          scope
-            .update('members')
-            .set({mail})
-            .where('id', '=', memberId)
-            .where('invitedAt', invitedAt === null ? 'is' : '=', invitedAt)
-            .execute(),
+          scope.update('members').set({mail}).where('id', '=', memberId).where('invitedAt', '=', invitedAt).execute(),
         );
       });
     },

@@ -6,7 +6,7 @@ import {implement, type Feature} from '#server/core/feature';
 import {notFound, Refusal} from '#server/core/refusal';
 import type {Services} from '#server/core/services';
 import {practicesOf} from '../accounts/accounts';
-import {latestLoss} from '../accounts/lostPractices';
+import {lossToTell, markLossesTold} from '../accounts/lostPractices';
 import {endOtherSessions, endReportedSession, endSession, enterPractice, listSessions} from '../accounts/sessions';
 import {isSignUpOpen} from '../accounts/signUp';
 import {codeMail} from './codeMail';
@@ -17,12 +17,9 @@ import {issueCode, mailStateOf} from './signInCodes';
 async function accountView(services: Services, caller: CallerFor['account']): Promise<Account> {
   const {db} = services.database;
   const practices = await practicesOf(db, services.clock(), caller.accountId);
-  const account = {email: caller.email, practices, canCreatePractice: await isSignUpOpen(db)};
-  if (caller.kind === 'staff') return {...account, practiceId: caller.practiceId, role: caller.role, lost: null};
-  const isBack = practices.some(({id}) => id === caller.lostPracticeId);
-  const isTold = caller.lostPracticeId ? !isBack : practices.length === 0;
-  const lost = isTold ? await latestLoss(services, caller.email, caller.lostPracticeId) : null;
-  return {...account, practiceId: null, role: null, lost};
+  const {practiceId, role} = caller.kind === 'staff' ? caller : {practiceId: null, role: null};
+  const lost = await lossToTell(services, caller, practices);
+  return {email: caller.email, practiceId, role, practices, lost, canCreatePractice: await isSignUpOpen(db)};
 }
 
 export const accounts: Feature = {
@@ -45,7 +42,11 @@ export const accounts: Feature = {
       },
       switchPractice: {
         unscoped: ({services, transaction, caller, body}) =>
-          transaction(async within => ({token: await enterPractice(services, within, caller, body.practiceId)})),
+          transaction(async within => {
+            const token = await enterPractice(services, within, caller, body.practiceId);
+            await markLossesTold(services.keys, within.db, caller);
+            return {token};
+          }),
       },
       signOut: {
         unscoped: ({transaction, caller}) =>

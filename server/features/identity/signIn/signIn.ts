@@ -2,7 +2,7 @@ import {CODE_LIFETIME} from '#common/contract/accounts';
 import type {Services} from '#server/core/services';
 import type {Transaction} from '#server/db/store';
 import {enterLastPractice, startSession, type NewSession} from '../accounts/sessions';
-import {lockCodes, redeemCode, type Asker} from './signInCodes';
+import {admitTry, lockCodes, redeemCode, type Asker} from './signInCodes';
 
 type SignInRequest = Asker & Omit<NewSession, 'signInRef'> & {code: string; attempt?: string};
 
@@ -18,6 +18,7 @@ export async function signIn(
   const {email, code, attempt} = request;
   const signInRef = attempt === undefined ? null : services.keys.hash('sign-in', `session ${attempt} ${code}`);
   await lockCodes(services, transaction, request);
+  const tries = await admitTry(services, transaction, request);
   const begun =
     signInRef &&
     (await transaction.db
@@ -29,6 +30,6 @@ export async function signIn(
       .where('sessions.createdAt', '>', transaction.now - CODE_LIFETIME)
       .executeTakeFirst());
   if (begun) return enterLastPractice(services, transaction, begun, {again: true});
-  if (!(await redeemCode(services, transaction, request, {code, signInRef}))) return null;
+  if (!(await redeemCode(services, transaction, request, {code, signInRef, tries}))) return null;
   return startSession(services, transaction, {...request, signInRef});
 }

@@ -8,6 +8,7 @@ import {tooManyUntil} from '#server/core/refusal';
 import type {Services} from '#server/core/services';
 import {countUse} from '#server/db/counters';
 import type {Transaction} from '#server/db/store';
+import type {Row} from '#server/db/tables';
 import {unexpired} from '#server/db/unexpired';
 import type {CodeLetter} from '../accounts/tables';
 
@@ -77,14 +78,11 @@ export async function issueCode(
   enqueue({type: 'code_requested', codeId: id});
 }
 
-/** Under `lockCodes`. Returns false instead of throwing, because the wrong try has to be committed. */
-export async function redeemCode(
-  services: Services,
-  {db, now}: Transaction,
-  asker: Asker,
-  {code: typed, signInRef}: {code: string; signInRef: string | null},
-): Promise<boolean> {
-  const {emailRef, clientRef} = refsOf(services, asker);
+type WrongTries = Row<'wrongTries'> | undefined;
+
+/** Under `lockCodes`, before a code is compared with anything. Refuses whoever has tried too often. */
+export async function admitTry(services: Services, {db, now}: Transaction, asker: Asker): Promise<WrongTries> {
+  const {clientRef} = refsOf(services, asker);
   const allowances = isLoopback(asker.address) ? [] : [{key: `tries ${asker.address}`, ...TRIES_OF_AN_ADDRESS}];
   const usedUpUntil = await countUse(db, services.keys, now, allowances);
   if (usedUpUntil) throw tooManyUntil(usedUpUntil, now);
@@ -95,7 +93,17 @@ export async function redeemCode(
     .where(unexpired(now))
     .executeTakeFirst();
   if (tries && tries.total >= WRONG_TRIES_A_DAY) throw tooManyUntil(tries.expiresAt, now);
+  return tries;
+}
 
+/** Returns false instead of throwing, because the wrong try has to be committed. */
+export async function redeemCode(
+  services: Services,
+  {db, now}: Transaction,
+  asker: Asker,
+  {code: typed, signInRef, tries}: {code: string; signInRef: string | null; tries: WrongTries},
+): Promise<boolean> {
+  const {emailRef, clientRef} = refsOf(services, asker);
   const codes = await db
     .selectFrom('signInCodes')
     .selectAll()

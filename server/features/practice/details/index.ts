@@ -3,7 +3,7 @@ import {readPracticeCode} from '#common/domain/practice/practiceCode';
 import {implement, type Feature} from '#server/core/feature';
 import {currentSettings, settingsView} from '#server/core/practiceSettings';
 import {invalidInput, Refusal} from '#server/core/refusal';
-import {addMember, enterLastPractice, enterPractice, isSignUpOpen} from '#server/features/identity';
+import {addMember, enterLastPractice, enterPractice, isSignUpOpen, markLossesTold} from '#server/features/identity';
 import {insertPractice} from './createPractice';
 import {deletePractice} from './deletePractice';
 import {practiceView} from './views';
@@ -20,6 +20,7 @@ export const practices: Feature = {
             await scope.emit({type: 'practice_created'});
             return practiceView(scope, services);
           });
+          await markLossesTold(services.keys, within.db, caller);
           return {practice, token: await enterPractice(services, within, caller, id)};
         }),
     },
@@ -37,7 +38,11 @@ export const practices: Feature = {
         const code = await services.store.read(caller.practiceId, scope => scope.practice.code);
         if (readPracticeCode(query.code) !== code) throw invalidInput({code: {code: 'not_this_practice'}});
         await deletePractice(services, caller.practiceId);
-        return {token: await services.store.transaction(within => enterLastPractice(services, within, caller))};
+        return services.store.transaction(async within => {
+          const token = await enterLastPractice(services, within, caller);
+          await markLossesTold(services.keys, within.db, {...caller, lostPracticeId: caller.practiceId});
+          return {token};
+        });
       },
     },
   }),

@@ -91,7 +91,7 @@ export const staffDesk: Words<typeof english> = {
     menu: 'Mehr für die ganze Warteliste',
     queueMenu: 'Mehr für {{queue}}',
     openQueue: 'Für neue Patienten öffnen',
-    closeQueue: 'Für neue Patienten schließen',
+    closeQueue: 'Heute für neue Patienten schließen',
     moveAll: 'Alle zu {{queue}} verschieben',
     overtaken: 'In {{room}} wurde jemand anderes gerufen. Was ist mit dieser Person?',
     presence: {home: 'Zu Hause', on_way: 'Unterwegs', here: 'Vor Ort'},
@@ -128,7 +128,7 @@ export const staffDesk: Words<typeof english> = {
       note: 'Notiz',
     },
     closed: {
-      switched_off: 'Geschlossen',
+      switched_off: 'Ausgeschaltet',
       day_closed: 'Für heute geschlossen',
       holiday: 'Geschlossen: Schließtag',
       hours: 'Außerhalb der Öffnungszeiten',

@@ -129,6 +129,8 @@ export const staffSettings: Words<typeof english> = {
       removedHint: 'Ein Admin dieser Praxis kann Sie wieder einladen. Ihr Konto bleibt bestehen.',
       deleted: '{{name}} wurde gelöscht',
       deletedHint: 'Warteschlangen, Termine und Nachrichten der Praxis sind entfernt. Ihr Konto bleibt bestehen.',
+      invitation_expired: 'Ihre Einladung zu {{name}} ist abgelaufen',
+      invitation_expiredHint: 'Bitten Sie einen Admin dieser Praxis, sie erneut zu senden.',
     },
     signedInAs: 'Angemeldet als {{email}}',
     practices: {
@@ -296,9 +298,11 @@ export const staffSettings: Words<typeof english> = {
     deleteFinished_one: 'Auch {{count}} heute beendeter Eintrag wird gelöscht.',
     deleteFinished_other: 'Auch {{count}} heute beendete Einträge werden gelöscht.',
     switch: 'Anstellen bei {{name}} erlauben',
+    switchHint:
+      'Was Sie hier ausschalten, bleibt geschlossen, bis Sie es wieder einschalten. In der Warteliste schließen Sie nur für heute.',
     open: 'Geöffnet',
     closed: {
-      switched_off: 'Geschlossen',
+      switched_off: 'Ausgeschaltet',
       day_closed: 'Für heute geschlossen',
       holiday: 'Schließtag',
       hours: 'Außerhalb der Öffnungszeiten',
@@ -468,7 +472,8 @@ export const staffSettings: Words<typeof english> = {
   },
   statistics: {
     title: 'Statistik',
-    subtitle: 'Anonyme Zahlen. Dafür wird kein Name und keine Wartenummer aufbewahrt.',
+    subtitle:
+      'Anonyme Zahlen. Dafür wird kein Name und keine Wartenummer aufbewahrt. Wer in zwei Warteschlangen drankam, zählt in jeder.',
     period: 'Zeitraum',
     lastDays: '{{days}} Tage',
     lastYear: '12 Monate',

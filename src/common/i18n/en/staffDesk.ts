@@ -88,7 +88,7 @@ export const staffDesk = {
     menu: 'More for the whole board',
     queueMenu: 'More for {{queue}}',
     openQueue: 'Open for joining',
-    closeQueue: 'Close for joining',
+    closeQueue: 'Close for joining today',
     moveAll: 'Move all to {{queue}}',
     overtaken: 'Someone else has been called to {{room}}. What about this patient?',
     presence: {home: 'At home', on_way: 'On the way', here: 'Here'},
@@ -125,7 +125,7 @@ export const staffDesk = {
       note: 'Note',
     },
     closed: {
-      switched_off: 'Closed',
+      switched_off: 'Switched off',
       day_closed: 'Closed for today',
       holiday: 'Closed: holiday',
       hours: 'Outside opening hours',

@@ -122,6 +122,8 @@ export const staffSettings = {
       removedHint: 'An admin of that practice can invite you again. Your account is unchanged.',
       deleted: '{{name}} was deleted',
       deletedHint: 'Its queues, appointments and messages are gone. Your account is unchanged.',
+      invitation_expired: 'Your invitation to {{name}} has run out',
+      invitation_expiredHint: 'Ask an admin of that practice to send it again.',
     },
     signedInAs: 'Signed in as {{email}}',
     practices: {
@@ -286,9 +288,11 @@ export const staffSettings = {
     deleteFinished_one: '{{count}} ticket that was finished today is deleted too.',
     deleteFinished_other: '{{count}} tickets that were finished today are deleted too.',
     switch: 'Let patients join {{name}}',
+    switchHint:
+      'A queue that is switched off here stays closed until it is switched on again. The board closes one for today only.',
     open: 'Open',
     closed: {
-      switched_off: 'Closed',
+      switched_off: 'Switched off',
       day_closed: 'Closed for today',
       holiday: 'Closed day',
       hours: 'Outside opening hours',
@@ -455,7 +459,7 @@ export const staffSettings = {
   },
   statistics: {
     title: 'Statistics',
-    subtitle: 'Anonymous counts. No name or ticket is kept for them.',
+    subtitle: 'Anonymous counts. No name or ticket is kept for them. Someone seen in two queues counts in each.',
     period: 'Period',
     lastDays: '{{days}} days',
     lastYear: '12 months',

@@ -91,7 +91,7 @@ export const staffDesk: Words<typeof english> = {
     menu: 'Plus d’actions pour toutes les files',
     queueMenu: 'Plus d’actions pour {{queue}}',
     openQueue: 'Ouvrir la file',
-    closeQueue: 'Fermer la file',
+    closeQueue: 'Fermer la file pour aujourd’hui',
     moveAll: 'Tout déplacer vers {{queue}}',
     overtaken: 'Quelqu’un d’autre a été appelé en {{room}}. Et ce patient\u00a0?',
     presence: {home: 'À domicile', on_way: 'En route', here: 'Sur place'},
@@ -128,7 +128,7 @@ export const staffDesk: Words<typeof english> = {
       note: 'Note',
     },
     closed: {
-      switched_off: 'Fermée',
+      switched_off: 'Désactivée',
       day_closed: 'Fermée pour aujourd’hui',
       holiday: 'Fermée\u00a0: congé',
       hours: 'Hors des horaires',

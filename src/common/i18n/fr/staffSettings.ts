@@ -127,6 +127,8 @@ export const staffSettings: Words<typeof english> = {
       removedHint: 'Un admin de ce cabinet peut vous inviter à nouveau. Votre compte est conservé.',
       deleted: 'Le cabinet {{name}} a été supprimé',
       deletedHint: 'Ses files, rendez-vous et messages sont effacés. Votre compte est conservé.',
+      invitation_expired: 'Votre invitation chez {{name}} a expiré',
+      invitation_expiredHint: 'Demandez à un admin de ce cabinet de la renvoyer.',
     },
     signedInAs: 'Connexion en tant que {{email}}',
     practices: {
@@ -292,9 +294,11 @@ export const staffSettings: Words<typeof english> = {
     deleteFinished_one: '{{count}} ticket terminé aujourd’hui sera aussi supprimé.',
     deleteFinished_other: '{{count}} tickets terminés aujourd’hui seront aussi supprimés.',
     switch: 'Autoriser l’inscription dans {{name}}',
+    switchHint:
+      'Une file désactivée ici reste fermée jusqu’à sa réactivation. Le tableau ne la ferme que pour aujourd’hui.',
     open: 'Ouverte',
     closed: {
-      switched_off: 'Fermée',
+      switched_off: 'Désactivée',
       day_closed: 'Fermée pour aujourd’hui',
       holiday: 'Jour de fermeture',
       hours: 'Hors horaires',
@@ -464,7 +468,8 @@ export const staffSettings: Words<typeof english> = {
   },
   statistics: {
     title: 'Statistiques',
-    subtitle: 'Chiffres anonymes. Aucun nom ni ticket n’est conservé à cette fin.',
+    subtitle:
+      'Chiffres anonymes. Aucun nom ni ticket n’est conservé à cette fin. Une personne vue dans deux files compte dans chacune.',
     period: 'Période',
     lastDays: '{{days}} jours',
     lastYear: '12 mois',

@@ -91,7 +91,7 @@ export const staffDesk: Words<typeof english> = {
     menu: 'Altre azioni per tutte le code',
     queueMenu: 'Altre azioni per {{queue}}',
     openQueue: 'Apri la coda',
-    closeQueue: 'Chiudi la coda',
+    closeQueue: 'Chiudi la coda per oggi',
     moveAll: 'Sposta tutti in {{queue}}',
     overtaken: 'In {{room}} è stato chiamato qualcun altro. E questo paziente?',
     presence: {home: 'A casa', on_way: 'In arrivo', here: 'Presente'},
@@ -128,7 +128,7 @@ export const staffDesk: Words<typeof english> = {
       note: 'Nota',
     },
     closed: {
-      switched_off: 'Chiusa',
+      switched_off: 'Disattivata',
       day_closed: 'Chiusa per oggi',
       holiday: 'Chiusa: festivo',
       hours: 'Fuori orario',

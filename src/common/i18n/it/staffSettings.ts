@@ -127,6 +127,8 @@ export const staffSettings: Words<typeof english> = {
       removedHint: 'Un admin di quello studio può invitarLa di nuovo. Il Suo account resta attivo.',
       deleted: 'Lo studio {{name}} è stato eliminato',
       deletedHint: 'Code, appuntamenti e messaggi sono stati cancellati. Il Suo account resta attivo.',
+      invitation_expired: 'Il Suo invito a {{name}} è scaduto',
+      invitation_expiredHint: 'Chieda a un admin di quello studio di inviarlo di nuovo.',
     },
     signedInAs: 'Accesso come {{email}}',
     practices: {
@@ -292,9 +294,11 @@ export const staffSettings: Words<typeof english> = {
     deleteFinished_one: 'Verrà eliminato anche {{count}} numero concluso oggi.',
     deleteFinished_other: 'Verranno eliminati anche {{count}} numeri conclusi oggi.',
     switch: 'Consenti di mettersi in coda per {{name}}',
+    switchHint:
+      'Una coda disattivata qui resta chiusa finché non viene riattivata. Da «Code d’attesa» si chiude solo per oggi.',
     open: 'Aperta',
     closed: {
-      switched_off: 'Chiusa',
+      switched_off: 'Disattivata',
       day_closed: 'Chiusa per oggi',
       holiday: 'Giorno di chiusura',
       hours: 'Fuori orario',
@@ -462,7 +466,7 @@ export const staffSettings: Words<typeof english> = {
   },
   statistics: {
     title: 'Statistiche',
-    subtitle: 'Dati anonimi. Non viene conservato alcun nome né biglietto.',
+    subtitle: 'Dati anonimi. Non viene conservato alcun nome né biglietto. Chi è visto in due code conta in ciascuna.',
     period: 'Periodo',
     lastDays: '{{days}} giorni',
     lastYear: '12 mesi',

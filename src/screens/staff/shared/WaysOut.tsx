@@ -11,13 +11,12 @@ import {Stack} from '#components/ui/Stack';
 import {Text} from '#components/ui/Text';
 import {DeleteAccountButton} from './DeleteAccountButton';
 
-export function OtherPractices({account}: {account: Account}): ReactElement | null {
+export function PracticeChoice({practices}: Pick<Account, 'practices'>): ReactElement | null {
   const t = useStaffWords();
-  const others = account.practices.filter(({id}) => id !== account.practiceId);
-  if (others.length === 0) return null;
+  if (practices.length === 0) return null;
   return (
     <List label={t('account.practices.title')}>
-      {others.map(({id, name}) => (
+      {practices.map(({id, name}) => (
         <ListRow
           key={id}
           icon="home"
@@ -40,7 +39,9 @@ export function WaysOut({account, withoutPractices}: {account?: Account; without
           {t('account.signedInAs', {email: account.email})}
         </Text>
       )}
-      {account && !withoutPractices && <OtherPractices account={account} />}
+      {account && !withoutPractices && (
+        <PracticeChoice practices={account.practices.filter(({id}) => id !== account.practiceId)} />
+      )}
       <Row wrap>
         <Button variant="quiet" icon="log-out" label={t('shell.signOut')} onPress={signOut} />
       </Row>
