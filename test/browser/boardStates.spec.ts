@@ -40,6 +40,22 @@ test('a row that is dropped on another column moves there, to the place that was
   await expect(desk.page.getByRole('dialog')).toBeHidden();
 });
 
+test('a drag to the edge scrolls the board to a column that was out of sight', async ({server, open}) => {
+  const {token, addQueue} = await practiceWith(server, 'Anna');
+  for (let number = 2; number <= 10; number++) await addQueue(`Arzt ${number}`);
+  const desk = boardOn(await open.desk('/staff/board', {token}));
+  const {mouse} = desk.page;
+  await desk.standsStill();
+  await expect(desk.column('Arzt 10')).not.toBeInViewport();
+  const {y} = await desk.row('A01').boundingBox();
+  await desk.row('A01').hover();
+  await mouse.down();
+  await mouse.move(1420, y, {steps: 8});
+  await expect(desk.column('Arzt 10').getByTestId('hovering')).toBeVisible();
+  await mouse.up();
+  await desk.shows('waiting-A01', 'Arzt 10');
+});
+
 /** Keeps the page's next write back until `quicker` has run. */
 const beatenBy = (page: Page, path: string, quicker: () => Promise<unknown>) =>
   page.route(path, route => quicker().then(() => route.continue()), {times: 1});
@@ -84,7 +100,7 @@ test("Monday's board has nothing of Friday's, and a queue's finished tickets are
   await desk.standsStill();
   await button(page, 'Raum 1 Free').click();
   await expect(button(page, 'Raum 1 Busy')).toBeVisible();
-  await desk.fromMenu('More for Sprechstunde', 'Close for joining');
+  await desk.fromMenu('More for Sprechstunde', 'Close for joining today');
   await expect(desk.column()).toContainText('Closed for today');
   await expect(page.getByRole('button', {name: /^Undo: /})).toBeEnabled();
 
@@ -96,6 +112,8 @@ test("Monday's board has nothing of Friday's, and a queue's finished tickets are
 
   await admin.patch(`/tickets/${id}`, {state: 'no_show'});
   await page.goto('/staff/settings/queues');
+  await page.getByRole('switch', {name: 'Let patients join Sprechstunde'}).click();
+  await expect(page.getByText('Switched off', {exact: true})).toBeVisible();
   await button(page, 'Delete Sprechstunde').click();
   await expect(desk.dialog).toContainText('1 ticket that was finished today is deleted too.');
 });

@@ -1,10 +1,19 @@
-import {useEffect, useEffectEvent, useRef, useState, type ReactElement, type ReactNode} from 'react';
+import {useContext, useEffect, useEffectEvent, useRef, useState, type ReactElement, type ReactNode} from 'react';
 import {View} from 'react-native';
 import {GestureDetector, usePanGesture} from 'react-native-gesture-handler';
 import Animated, {useAnimatedStyle, useSharedValue, type SharedValue} from 'react-native-reanimated';
 import {scheduleOnRN} from 'react-native-worklets';
 import {makeStyles} from '#common/theme';
-import {edgesOf, landingIn, nearestGap, targetAt, useDropTarget, useHovering, type Landing} from './dropTargets';
+import {
+  edgesOf,
+  landingIn,
+  nearestGap,
+  SidewaysScroller,
+  targetAt,
+  useDropTarget,
+  useHovering,
+  type Landing,
+} from './dropTargets';
 import {GRIP_WIDTH} from './TicketRow';
 
 /** The scroll view around the list. */
@@ -12,8 +21,8 @@ export interface Scroller {
   offset: SharedValue<number>;
   /** Where it is in the window. */
   frame: () => Record<'left' | 'right' | 'top' | 'bottom', number> | undefined;
-  /** Scrolls a little if the pointer, at this height in the window, is near an edge. */
-  nudge: (pointerY: number) => void;
+  /** Scrolls a little if the pointer, at this place in the window along its axis, is near an edge. */
+  nudge: (pointer: number) => void;
 }
 
 /** `gap` 0 is above the first row of its own list. */
@@ -93,6 +102,7 @@ export function DragList({
   const pointerX = useSharedValue(0);
   const pointerY = useSharedValue(0);
   const {offset} = scroller;
+  const sideways = useContext(SidewaysScroller);
   useDropTarget(() => ({id, name, rowIds, scroller, rows: list.current}));
 
   function lift(): void {
@@ -115,13 +125,14 @@ export function DragList({
     const gap = nearestGap(edges.value, pressedAt.value.y + travelled(pressedAt.value, pointerY.value, offset.value));
     liftedIndex.current = null;
     setLifted(null);
-    const target = targetAt(pointerX.value);
+    const target = targetAt(pointerX.value, sideways);
     const place = target && (target.id === id ? {gap} : landingIn(target, pointerY.value));
     onDrop(canceled || index === null || !place ? null : {index, ...place});
   }
 
   const followPointer = useEffectEvent((index: number) => {
-    const target = targetAt(pointerX.value);
+    sideways?.nudge(pointerX.value);
+    const target = targetAt(pointerX.value, sideways);
     target?.scroller.nudge(pointerY.value);
     setIsAway(target?.id !== id);
     const landing = target && target.id !== id ? landingIn(target, pointerY.value) : null;

@@ -1,4 +1,4 @@
-import {useEffect, useEffectEvent, type ReactNode} from 'react';
+import {createContext, useEffect, useEffectEvent, type ReactNode} from 'react';
 import type {View} from 'react-native';
 import {create} from 'zustand';
 import type {Scroller} from './DragList';
@@ -26,6 +26,9 @@ const MARGIN = 6;
 
 const targets = new Set<() => DropTarget>();
 
+/** Scrolls the lists sideways, where they stand side by side. */
+export const SidewaysScroller = createContext<Scroller | null>(null);
+
 /** The row that hovers over a list other than its own. */
 export const useHovering = create<{hovering: (Landing & {row: ReactNode}) | null}>(() => ({hovering: null}));
 
@@ -38,14 +41,16 @@ export function useDropTarget(describe: () => DropTarget): void {
   }, []);
 }
 
-/** The list whose column is at this distance from the window's left edge. */
-export const targetAt = (pointerX: number): DropTarget | undefined =>
-  [...targets]
-    .map(describe => describe())
-    .find(({scroller}) => {
-      const frame = scroller.frame();
-      return frame && pointerX >= frame.left - MARGIN && pointerX <= frame.right + MARGIN;
-    });
+function spans(scroller: Scroller, pointerX: number): boolean {
+  const frame = scroller.frame();
+  return frame !== undefined && pointerX >= frame.left - MARGIN && pointerX <= frame.right + MARGIN;
+}
+
+/** The list whose column is at this distance from the window's left edge, unless it is scrolled out of sight there. */
+export function targetAt(pointerX: number, sideways: Scroller | null): DropTarget | undefined {
+  if (sideways && !spans(sideways, pointerX)) return undefined;
+  return [...targets].map(describe => describe()).find(({scroller}) => spans(scroller, pointerX));
+}
 
 /** The top of each row and the bottom of the last, from the top of the list. */
 export function edgesOf(rows: View): number[] {

@@ -4,6 +4,7 @@ import type {StaffBooking} from '#common/contract/bookings';
 import type {Board} from '#common/contract/desk';
 import {useStaffWords} from '#common/i18n';
 import {makeStyles, useLayout} from '#common/theme';
+import {SidewaysScroller} from '#components/board/dropTargets';
 import type {RowWidth} from '#components/board/TicketRow';
 import {Chip} from '#components/ui/Chip';
 import {Row} from '#components/ui/Row';
@@ -16,6 +17,7 @@ import {foundIn, rowsOf} from './found';
 import {NARROWEST_COLUMN, QueueColumn} from './QueueColumn';
 import {RoomStrip} from './RoomStrip';
 import {SetupHint} from './SetupHint';
+import {useScroller} from './useScroller';
 
 interface Props {
   board: Board;
@@ -40,6 +42,7 @@ function SideBySide({board, withHint, ...shared}: Props): ReactElement {
   const t = useStaffWords();
   const styles = useStyles();
   const queueNames = useQueueNames(board);
+  const {scroller, props: scrolling} = useScroller('x');
   const {queues, rooms} = board;
   const room = useWindowDimensions().width - RAIL_AND_MARGINS;
   const withFinished = (room - SIDE_LIST) / queues.length >= 400;
@@ -51,11 +54,14 @@ function SideBySide({board, withHint, ...shared}: Props): ReactElement {
       <RoomStrip board={board} offline={shared.offline} />
       <ScrollView
         horizontal
+        {...scrolling}
         contentContainerStyle={[styles.columns, {minWidth: queues.length * (NARROWEST_COLUMN + GAP) - GAP}]}
       >
-        {queues.map(queue => (
-          <QueueColumn key={queue.id} {...{queue, queueNames, rooms, width}} {...shared} />
-        ))}
+        <SidewaysScroller value={scroller}>
+          {queues.map(queue => (
+            <QueueColumn key={queue.id} {...{queue, queueNames, rooms, width}} {...shared} />
+          ))}
+        </SidewaysScroller>
         {withFinished && (
           <View role="region" aria-label={t('board.finished.title')} style={styles.finished}>
             <Text variant="subheading" level={2} color="quiet" style={styles.finishedTitle}>

@@ -25,7 +25,6 @@ export default function Queues(): ReactElement {
   const offline = useOffline();
   const isAdmin = useStaff().role === 'admin';
   const queues = useView('staff', queueRoutes.list, {});
-  const finished = useView('staff', deskRoutes.finished, isAdmin ? {} : null);
   const workflowWarning = useWorkflowWarning();
   const {subject: editing, open: edit, close} = useDialog<Queue | 'new'>();
   const [triedPastLimit, setTriedPastLimit] = useState(false);
@@ -37,7 +36,9 @@ export default function Queues(): ReactElement {
   }
 
   async function remove({id, name}: Queue): Promise<void> {
-    const count = finished.data?.items.filter(({queueId}) => queueId === id).length ?? 0;
+    const finished = await act('staff', deskRoutes.finished, {});
+    if (!finished.ok) return;
+    const count = finished.answer.items.filter(({queueId}) => queueId === id).length;
     const lost = count > 0 && t('queues.deleteFinished', {count});
     if (await confirmDelete(t('queues.deleteTitle', {name}), t('queues.deleteBody'), lost, workflowWarning(id)))
       await act('staff', queueRoutes.remove, {params: {id}, shown: {name}});
@@ -80,6 +81,7 @@ export default function Queues(): ReactElement {
                 ))}
               </List>
             )}
+            {items.length > 0 && <Text color="quiet">{t('queues.switchHint')}</Text>}
             <Text color="quiet">
               {isAdmin ? t('queues.used', {used: items.length, limit: LIMITS.queues}) : t('queues.adminsOnly')}
             </Text>
