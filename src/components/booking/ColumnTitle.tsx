@@ -1,5 +1,6 @@
 import type {ReactElement} from 'react';
 import {useStaffWords} from '#common/i18n';
+import {Note} from '#components/ui/Note';
 import {Stack} from '#components/ui/Stack';
 import {Status} from '#components/ui/Status';
 import {Text} from '#components/ui/Text';
@@ -15,11 +16,11 @@ export function ColumnTitle({column: {title, closed, today, slots}}: {column: Ca
       </Text>
       {closed && <Status plain tone="warning" icon="sun" label={closed} />}
       {(!closed || slots.length > 0) && (
-        <Text variant="small" color="quiet">
+        <Note>
           {slots.length > 0
             ? t('appointments.tally', {booked: count('booked'), free: count('free')})
             : t('appointments.noSlots')}
-        </Text>
+        </Note>
       )}
     </Stack>
   );

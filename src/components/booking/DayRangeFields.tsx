@@ -6,9 +6,9 @@ import {readDate} from '#common/domain/input/typed';
 import {useStaffWords} from '#common/i18n';
 import {textWidth} from '#common/theme';
 import {TextField, type TextFieldProps} from '#components/fields/TextField';
+import {Note} from '#components/ui/Note';
 import {Row} from '#components/ui/Row';
 import {Stack} from '#components/ui/Stack';
-import {Text} from '#components/ui/Text';
 
 type DayField = Omit<TextFieldProps, 'label'>;
 
@@ -31,9 +31,7 @@ export function DayRangeFields({from, until, onSubmit}: Props): ReactElement {
     return (
       <Stack gap="xs" style={sharedLine(130)}>
         <TextField label={label} keypad="date" autoComplete="off" onSubmitEditing={onSubmit} {...props} />
-        <Text variant="small" color="quiet">
-          {day ? times.briefDay(day) : t('appointments.dateForm')}
-        </Text>
+        <Note>{day ? times.briefDay(day) : t('appointments.dateForm')}</Note>
       </Stack>
     );
   };

@@ -3,6 +3,7 @@ import {View} from 'react-native';
 import {useTimes} from '#common/data/useTimes';
 import {useWords} from '#common/i18n';
 import {makeStyles} from '#common/theme';
+import {Note} from '#components/ui/Note';
 import {Row} from '#components/ui/Row';
 import {Text} from '#components/ui/Text';
 
@@ -41,9 +42,7 @@ export function SlotSummary({slot, queueName, struck, children}: Props): ReactEl
           {times.time(slot.start)}
         </Text>
         <Text style={struck && styles.struck}>{times.day(slot.start)}</Text>
-        <Text variant="small" color="quiet">
-          {[queueName, t('common.minutes', {count: slot.minutes})].filter(Boolean).join(' · ')}
-        </Text>
+        <Note>{[queueName, t('common.minutes', {count: slot.minutes})].filter(Boolean).join(' · ')}</Note>
         {children}
       </View>
     </Row>

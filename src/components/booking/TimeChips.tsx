@@ -3,9 +3,9 @@ import type {FreeSlot} from '#common/contract/slots';
 import {useTimes} from '#common/data/useTimes';
 import {makeStyles} from '#common/theme';
 import {Chip} from '#components/ui/Chip';
+import {Note} from '#components/ui/Note';
 import {Row} from '#components/ui/Row';
 import {Stack} from '#components/ui/Stack';
-import {Text} from '#components/ui/Text';
 
 interface Props {
   caption?: string;
@@ -20,11 +20,7 @@ export function TimeChips({caption, queueName, slots, onChoose}: Props): ReactEl
   const styles = useStyles();
   return (
     <Stack gap="xs">
-      {caption && (
-        <Text variant="small" color="quiet">
-          {caption}
-        </Text>
-      )}
+      {caption && <Note>{caption}</Note>}
       <Row wrap>
         {slots.map(slot => (
           <Chip

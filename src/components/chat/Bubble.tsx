@@ -2,6 +2,7 @@ import type {ReactElement, ReactNode} from 'react';
 import {Platform, View} from 'react-native';
 import {makeStyles} from '#common/theme';
 import {Icon, type IconName} from '#components/ui/Icon';
+import {Note} from '#components/ui/Note';
 import {Row} from '#components/ui/Row';
 import {Text} from '#components/ui/Text';
 
@@ -34,9 +35,7 @@ export function Bubble({author, name, own, text, note, icon, children}: Props): 
       <Text selectable>{text}</Text>
       <Row gap="xs" justify="flex-end">
         {icon && <Icon name={icon} color="quiet" size={14} />}
-        <Text variant="small" color="quiet">
-          {note}
-        </Text>
+        <Note>{note}</Note>
       </Row>
       {children}
     </View>

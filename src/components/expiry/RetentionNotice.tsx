@@ -1,9 +1,9 @@
 import type {ReactElement} from 'react';
 import {useWords} from '#common/i18n';
 import {Icon} from '#components/ui/Icon';
+import {Note} from '#components/ui/Note';
 import {Notice} from '#components/ui/Notice';
 import {Row} from '#components/ui/Row';
-import {Text} from '#components/ui/Text';
 
 /** Stands beside every Send button. `warning` comes from `useRetention`. */
 export function RetentionNotice({warning}: {warning?: string}): ReactElement {
@@ -12,9 +12,7 @@ export function RetentionNotice({warning}: {warning?: string}): ReactElement {
   return (
     <Row>
       <Icon name="lock" color="quiet" size={16} />
-      <Text variant="small" color="quiet">
-        {t('expiry.kept')}
-      </Text>
+      <Note>{t('expiry.kept')}</Note>
     </Row>
   );
 }

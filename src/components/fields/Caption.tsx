@@ -1,4 +1,5 @@
 import type {ReactElement} from 'react';
+import {Note} from '#components/ui/Note';
 import {Stack} from '#components/ui/Stack';
 import {Text} from '#components/ui/Text';
 
@@ -7,11 +8,7 @@ export function Caption({label, hint, bold}: {label: string; hint?: string; bold
   return (
     <Stack gap="none" grow>
       <Text bold={bold}>{label}</Text>
-      {hint ? (
-        <Text variant="small" color="quiet">
-          {hint}
-        </Text>
-      ) : null}
+      {hint ? <Note>{hint}</Note> : null}
     </Stack>
   );
 }

@@ -4,6 +4,7 @@ import type {Side} from '#common/domain/input/merge';
 import {useStaffWords} from '#common/i18n';
 import {makeStyles} from '#common/theme';
 import {Button} from '#components/ui/Button';
+import {Note} from '#components/ui/Note';
 import {Notice} from '#components/ui/Notice';
 import {Row} from '#components/ui/Row';
 import {Stack} from '#components/ui/Stack';
@@ -21,9 +22,7 @@ export function ClashNotice({clash}: {clash: Clash}): ReactElement {
         {SIDES.map(side => (
           <Stack key={side} gap="s" align="flex-start" style={styles.version}>
             <Stack gap="none" grow style={styles.text}>
-              <Text variant="small" color="quiet">
-                {t(`meanwhile.version.${side}`)}
-              </Text>
+              <Note>{t(`meanwhile.version.${side}`)}</Note>
               <Text selectable>{clash[side]}</Text>
             </Stack>
             <Button

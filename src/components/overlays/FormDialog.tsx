@@ -9,13 +9,14 @@ interface Props {
   /** The main button; Save unless it has a label. */
   submit: Omit<ButtonProps, 'label'> & {label?: string};
   /** Closing then asks first. */
-  changed: boolean;
+  changed?: boolean;
+  wide?: boolean;
   onClose: () => void;
   children: ReactNode;
 }
 
 /** A dialog around a form, which never loses what was typed without a question. */
-export function FormDialog({title, submit, changed, onClose, children}: Props): ReactElement {
+export function FormDialog({title, submit, changed = false, wide, onClose, children}: Props): ReactElement {
   const t = useWords();
   const close = unlessTyped(changed, onClose);
   const actions = (
@@ -25,7 +26,7 @@ export function FormDialog({title, submit, changed, onClose, children}: Props): 
     </>
   );
   return (
-    <Dialog title={title} onClose={close} actions={actions}>
+    <Dialog title={title} wide={wide} onClose={close} actions={actions}>
       {children}
     </Dialog>
   );

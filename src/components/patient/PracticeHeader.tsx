@@ -3,6 +3,7 @@ import {Image, View, type Text as NativeText} from 'react-native';
 import {serverUrl} from '#common/platform/device/settings';
 import {startReadingAt} from '#common/platform/input/focus';
 import {font, makeStyles} from '#common/theme';
+import {Note} from '#components/ui/Note';
 import {Row} from '#components/ui/Row';
 import {Stack} from '#components/ui/Stack';
 import {Text} from '#components/ui/Text';
@@ -63,11 +64,7 @@ export function PracticeHeader({name, logoUri, detail, level, children}: Props):
         <Text ref={heading} variant="label" level={level} style={styles.name}>
           {name}
         </Text>
-        {detail ? (
-          <Text variant="small" color="quiet">
-            {detail}
-          </Text>
-        ) : null}
+        {detail ? <Note>{detail}</Note> : null}
         {children}
       </Stack>
     </Row>

@@ -4,6 +4,7 @@ import {useTimes} from '#common/data/useTimes';
 import {statusOf} from '#common/domain/requests/prescriptions';
 import {useWords, type PatientKey, type Translate} from '#common/i18n';
 import {Card} from '#components/ui/Card';
+import {Note} from '#components/ui/Note';
 import {Stack} from '#components/ui/Stack';
 import {Text} from '#components/ui/Text';
 import {declineReason, PrescriptionStatus} from './PrescriptionStatus';
@@ -30,9 +31,7 @@ export function OwnRequest({request}: {request: Prescription}): ReactElement {
         <PrescriptionStatus request={request} />
         <Text>{nextStep(t, request)}</Text>
       </Stack>
-      <Text variant="small" color="quiet">
-        {t('prescriptions.sentAt', {when: dayAndTime(request.createdAt)})}
-      </Text>
+      <Note>{t('prescriptions.sentAt', {when: dayAndTime(request.createdAt)})}</Note>
     </Card>
   );
 }

@@ -2,8 +2,10 @@ import type {ReactNode} from 'react';
 import {Failed} from './Failed';
 import {Loading} from './Loading';
 
+export type Loadable<Data> = {data: Data | undefined; errorText?: string; retry: () => void};
+
 interface Props<Data> {
-  view: {data: Data | undefined; errorText?: string; retry: () => void};
+  view: Loadable<Data>;
   children: (data: Data) => ReactNode;
 }
 

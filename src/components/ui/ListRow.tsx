@@ -3,6 +3,7 @@ import {View} from 'react-native';
 import {makeStyles} from '#common/theme';
 import {Icon, type IconName} from './Icon';
 import {IconTile} from './IconTile';
+import {Note} from './Note';
 import {Row} from './Row';
 import {Text} from './Text';
 import {Touchable} from './Touchable';
@@ -30,11 +31,7 @@ export function ListRow({title, detail, icon, leading, trailing, actions, onPres
       <Row grow wrap justify="space-between" gap="xs">
         <View style={styles.words}>
           <Text variant="label">{title}</Text>
-          {detail ? (
-            <Text variant="small" color="quiet">
-              {detail}
-            </Text>
-          ) : null}
+          {detail ? <Note>{detail}</Note> : null}
           {children}
         </View>
         {trailing}

@@ -7,46 +7,39 @@ import {useStaffWords} from '#common/i18n';
 import {tellScreenReader, chime, keepSoundReady} from '#common/platform/attention';
 import {useView} from '../useView';
 
-/** Sounds once for ids that were not there before. What the first view holds is not news. */
-function useChimeOnNew(ids: readonly string[] | undefined, announcement: string): void {
+/** Sounds once for items that were not there before. Those in the first view are not new. */
+function useChimeOnNew(items: readonly {id: string}[] | undefined, announcement: string): void {
   const known = useRef<Set<string>>(undefined);
   useEffect(keepSoundReady, []);
   useEffect(() => {
-    if (!ids) return;
+    if (!items) return;
+    const ids = items.map(({id}) => id);
     const before = known.current;
     known.current = new Set(ids);
     if (!before || ids.every(id => before.has(id))) return;
     chime('message');
     tellScreenReader(announcement);
-  }, [ids, announcement]);
+  }, [items, announcement]);
 }
 
 export function useUnreadMessages(): number {
   const t = useStaffWords();
   const threads = useView('staff', chatRoutes.threads, {}).data?.items;
-  useChimeOnNew(
-    threads?.flatMap(({last}) => (last?.from === 'patient' ? last.id : [])),
-    t('chat.arrived'),
-  );
+  const fromPatients = threads?.flatMap(({last}) => (last?.from === 'patient' ? last : []));
+  useChimeOnNew(fromPatients, t('chat.arrived'));
   return threads?.reduce((sum, thread) => sum + thread.unread, 0) ?? 0;
 }
 
 export function useOpenPrescriptions(): number {
   const t = useStaffWords();
   const requests = useView('staff', prescriptionRoutes.list, {}).data?.items;
-  useChimeOnNew(
-    requests?.map(request => request.id),
-    t('prescriptions.arrived'),
-  );
+  useChimeOnNew(requests, t('prescriptions.arrived'));
   return requests?.filter(request => statusOf(request) === 'open').length ?? 0;
 }
 
 export function useUnreadForms(): number {
   const t = useStaffWords();
   const sent = useView('staff', submissionRoutes.inbox, {}).data?.items;
-  useChimeOnNew(
-    sent?.map(submission => submission.id),
-    t('forms.arrived'),
-  );
+  useChimeOnNew(sent, t('forms.arrived'));
   return sent?.filter(submission => !submission.read).length ?? 0;
 }

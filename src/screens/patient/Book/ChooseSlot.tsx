@@ -3,7 +3,6 @@ import type {Booking} from '#common/contract/bookings';
 import {FIRST_FREE_DAYS, MOST_FREE_DAYS, type FreeDays, type FreeSlot} from '#common/contract/slots';
 import {useFreeDays, useQueueName} from '#common/data/patient/bookings';
 import {usePractice} from '#common/data/practice';
-import {useOffline} from '#common/data/useOffline';
 import {useNow, useTimes} from '#common/data/useTimes';
 import {holdsMostBookings} from '#common/domain/booking/booking';
 import {LIMITS} from '#common/domain/limits';
@@ -18,9 +17,11 @@ import {Empty} from '#components/screen/Empty';
 import {Loaded} from '#components/screen/Loaded';
 import {Button} from '#components/ui/Button';
 import {Card} from '#components/ui/Card';
+import {Note} from '#components/ui/Note';
 import {Notice} from '#components/ui/Notice';
 import {Section} from '#components/ui/Section';
 import {Text} from '#components/ui/Text';
+import {OnlineButton} from '#screens/OnlineButton';
 import {PatientScreen} from '../shared/PatientScreen';
 import {MonthSelect} from './MonthSelect';
 
@@ -68,7 +69,6 @@ export function ChooseSlot({mine, moving, search, onSearch, onChoose, onShowMine
   const t = useWords();
   const times = useTimes();
   const {name, phone, queues} = usePractice();
-  const offline = useOffline();
   const now = useNow(MINUTE);
   const today = times.dayOf(now);
   const view = useFreeDays({queueId: search.queueId, from: search.from, days: search.days});
@@ -123,17 +123,14 @@ export function ChooseSlot({mine, moving, search, onSearch, onChoose, onShowMine
                   />
                 ))}
                 {free.nextDay ? (
-                  <Button
+                  <OnlineButton
                     variant="secondary"
                     label={t('booking.moreDays')}
                     busy={view.stale}
-                    disabledReason={offline?.reason}
                     onPress={() => onSearch(widened(search, free))}
                   />
                 ) : (
-                  <Text variant="small" color="quiet" center>
-                    {t('booking.noLater')}
-                  </Text>
+                  <Note center>{t('booking.noLater')}</Note>
                 )}
               </Section>
             </>

@@ -6,7 +6,6 @@ import type {FreeSlot} from '#common/contract/slots';
 import {useFreeDays, useQueueName} from '#common/data/patient/bookings';
 import {useAction} from '#common/data/useAction';
 import type {Fields} from '#common/data/useFields';
-import {useOffline} from '#common/data/useOffline';
 import {useTimes} from '#common/data/useTimes';
 import {useWords} from '#common/i18n';
 import {NearestSlots} from '#components/booking/NearestSlots';
@@ -15,9 +14,11 @@ import {TextField} from '#components/fields/TextField';
 import {Loaded} from '#components/screen/Loaded';
 import {Button} from '#components/ui/Button';
 import {Card} from '#components/ui/Card';
+import {Note} from '#components/ui/Note';
 import {Notice} from '#components/ui/Notice';
 import {Stack} from '#components/ui/Stack';
 import {Text} from '#components/ui/Text';
+import {OnlineButton} from '#screens/OnlineButton';
 import {BirthDateField} from '../shared/BirthDateField';
 import {PatientScreen} from '../shared/PatientScreen';
 import {PrivacyLink} from '../shared/PrivacyLink';
@@ -71,9 +72,7 @@ function Questions({fields, onSubmit}: Props & {onSubmit: () => void}): ReactEle
       <TextField label={t('booking.reason')} optional onSubmitEditing={onSubmit} {...fields.text('reason')} />
       <BirthDateField onSubmitEditing={onSubmit} {...fields.text('birthDate')} />
       <Stack gap="none">
-        <Text variant="small" color="quiet">
-          {t('booking.keptShort')}
-        </Text>
+        <Note>{t('booking.keptShort')}</Note>
         <PrivacyLink />
       </Stack>
     </>
@@ -84,7 +83,6 @@ export function ConfirmSlot(props: Props): ReactElement {
   const {slot, moving, fields, onChoose, onBooked} = props;
   const t = useWords();
   const times = useTimes();
-  const offline = useOffline();
   const queueName = useQueueName()(slot.queueId);
   const book = useAction('patient', bookingRoutes.book, {inline: true});
   const move = useAction('patient', bookingRoutes.change, {inline: true});
@@ -103,12 +101,11 @@ export function ConfirmSlot(props: Props): ReactElement {
   const footer = (
     <>
       {formError && problem?.status !== 0 && <Notice tone="error" text={formError} />}
-      <Button
+      <OnlineButton
         label={t(moving ? 'booking.move' : 'booking.confirm')}
         busy={busy}
         busyLabel={t('common.saving')}
-        disabledReason={offline?.reason}
-        onPress={() => void submit()}
+        onPress={submit}
       />
     </>
   );

@@ -8,6 +8,7 @@ import {SlotSummary} from '#components/booking/SlotSummary';
 import {Button} from '#components/ui/Button';
 import {Card} from '#components/ui/Card';
 import {Divider} from '#components/ui/Divider';
+import {Note} from '#components/ui/Note';
 import {Notice} from '#components/ui/Notice';
 import {Stack} from '#components/ui/Stack';
 import {Text} from '#components/ui/Text';
@@ -47,9 +48,7 @@ export function Confirmation({booking, onShowMine, onDone}: Props): ReactElement
         <Divider />
         <EarlierSwitch booking={booking} />
       </Card>
-      <Text variant="small" color="quiet">
-        {t('booking.keptUntil', {when: times.dayAndTime(booking.expiresAt)})}
-      </Text>
+      <Note>{t('booking.keptUntil', {when: times.dayAndTime(booking.expiresAt)})}</Note>
       <Button variant="quiet" label={t('booking.mine')} onPress={onShowMine} />
     </PatientScreen>
   );

@@ -1,5 +1,6 @@
 import type {ReactElement} from 'react';
 import {ApiProblem} from '#common/client/ApiProblem';
+import {confirmDelete} from '#common/confirmDelete';
 import {deleteUnsent, sendAfterAll} from '#common/data/patient/chatOutbox';
 import type {UnsentMessage} from '#common/data/patient/localRecords';
 import {problemText} from '#common/data/problemText';
@@ -8,7 +9,6 @@ import {useNow, useTimes} from '#common/data/useTimes';
 import {isStale} from '#common/domain/requests/expiry';
 import {SECOND} from '#common/domain/time';
 import {useWords} from '#common/i18n';
-import {confirm} from '#common/overlays';
 import {Bubble} from '#components/chat/Bubble';
 import {Button} from '#components/ui/Button';
 import {Row} from '#components/ui/Row';
@@ -25,13 +25,7 @@ export function UnsentBubble({message}: {message: UnsentMessage}): ReactElement 
   const question = refusal ? problemText(new ApiProblem(400, {code: refusal})) : stale && t('chat.stale');
 
   async function remove(): Promise<void> {
-    const sure = await confirm({
-      title: t('chat.deleteUnsent'),
-      body,
-      confirmLabel: t('common.delete'),
-      destructive: true,
-    });
-    if (sure) await deleteUnsent(id);
+    if (await confirmDelete(t('chat.deleteUnsent'), body)) await deleteUnsent(id);
   }
 
   const state = question ? t('chat.notSent') : offline ? t('chat.waiting') : t('common.sending');
@@ -50,7 +44,7 @@ export function UnsentBubble({message}: {message: UnsentMessage}): ReactElement 
           </Text>
           <Row wrap>
             <Button small label={t(refusal ? 'common.retry' : 'chat.sendNow')} onPress={() => void sendAfterAll(id)} />
-            <Button small variant="secondary" label={t('common.delete')} onPress={() => void remove()} />
+            <Button small variant="secondary" label={t('common.delete')} onPress={remove} />
           </Row>
         </Stack>
       ) : null}

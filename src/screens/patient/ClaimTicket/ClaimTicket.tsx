@@ -3,7 +3,6 @@ import {ticketRoutes} from '#common/contract/tickets';
 import {showTicket, useCurrentTicket} from '#common/data/patient/myTicket';
 import {usePractice} from '#common/data/practice';
 import {useAction} from '#common/data/useAction';
-import {useOffline} from '#common/data/useOffline';
 import {useWords} from '#common/i18n';
 import {unlockSound} from '#common/platform/attention';
 import type {PatientScreenProps} from '#common/routes';
@@ -12,6 +11,7 @@ import {Card} from '#components/ui/Card';
 import {IconTile} from '#components/ui/IconTile';
 import {Notice} from '#components/ui/Notice';
 import {Text} from '#components/ui/Text';
+import {OnlineButton} from '#screens/OnlineButton';
 import {PatientLanguage} from '../shared/PatientLanguage';
 import {PatientScreen} from '../shared/PatientScreen';
 import {PrivacyLink} from '../shared/PrivacyLink';
@@ -21,7 +21,6 @@ import {OtherTicket} from './OtherTicket';
 /** It takes a tap, so that a scanner's preview cannot use the slip up, and so that the browser may chime later. */
 export default function ClaimTicket({navigation, route}: PatientScreenProps<'ClaimTicket'>): ReactElement {
   const t = useWords();
-  const offline = useOffline();
   const {code} = usePractice();
   const claim = useAction('patient', ticketRoutes.claim, {inline: true});
   const {token} = route.params;
@@ -57,12 +56,7 @@ export default function ClaimTicket({navigation, route}: PatientScreenProps<'Cla
           <IconTile name="smartphone" large />
           <Text>{t('wait.claim.text')}</Text>
           {claim.errorText ? <Notice tone="error" text={claim.errorText} /> : null}
-          <Button
-            label={t('wait.claim.action')}
-            busy={claim.busy}
-            disabledReason={offline?.reason}
-            onPress={() => void take()}
-          />
+          <OnlineButton label={t('wait.claim.action')} busy={claim.busy} onPress={() => void take()} />
         </Card>
       )}
       <PrivacyLink withIcon />

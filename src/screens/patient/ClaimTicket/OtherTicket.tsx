@@ -1,11 +1,11 @@
 import type {ReactElement} from 'react';
 import type {CurrentTicket} from '#common/data/patient/myTicket';
-import {useOffline} from '#common/data/useOffline';
 import {useWords} from '#common/i18n';
 import {confirm} from '#common/overlays';
 import {Button} from '#components/ui/Button';
 import {Card} from '#components/ui/Card';
 import {Notice} from '#components/ui/Notice';
+import {OnlineButton} from '#screens/OnlineButton';
 
 interface Props {
   held: CurrentTicket;
@@ -18,7 +18,6 @@ interface Props {
 /** The slip may be a relative's, or a second place that the desk made for the same patient. Only they know which. */
 export function OtherTicket({held, slipNumber, claim, onKeep, onSwap}: Props): ReactElement {
   const t = useWords();
-  const offline = useOffline();
   const numbers = {held: held.number, slip: slipNumber};
   const swapLabel = t('home.slip.swap', numbers);
 
@@ -33,13 +32,7 @@ export function OtherTicket({held, slipNumber, claim, onKeep, onSwap}: Props): R
       {claim.errorText ? <Notice tone="error" text={claim.errorText} /> : null}
       <Button label={t('home.slip.keep', numbers)} onPress={onKeep} />
       {held.state === 'waiting' && (
-        <Button
-          variant="quietDanger"
-          label={swapLabel}
-          busy={claim.busy}
-          disabledReason={offline?.reason}
-          onPress={() => void swap()}
-        />
+        <OnlineButton variant="quietDanger" label={swapLabel} busy={claim.busy} onPress={swap} />
       )}
     </Card>
   );

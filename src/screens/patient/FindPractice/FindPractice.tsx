@@ -4,8 +4,8 @@ import {useOffline} from '#common/data/useOffline';
 import {useWords} from '#common/i18n';
 import type {PatientScreenProps} from '#common/routes';
 import {LinkText} from '#components/ui/LinkText';
+import {Note} from '#components/ui/Note';
 import {Stack} from '#components/ui/Stack';
-import {Text} from '#components/ui/Text';
 import {Wordmark} from '#components/ui/Wordmark';
 import {PatientLanguage} from '../shared/PatientLanguage';
 import {PatientScreen} from '../shared/PatientScreen';
@@ -43,11 +43,7 @@ export default function FindPractice({navigation}: PatientScreenProps<'FindPract
       {saved.length > 0 && <SavedPractices practices={saved} onOpen={open} />}
       <CodeForm onFound={open} offlineReason={offline?.reason} />
       <Stack gap="s">
-        {saved.length === 0 && (
-          <Text variant="small" color="quiet">
-            {t('home.find.noneSaved')}
-          </Text>
-        )}
+        {saved.length === 0 && <Note>{t('home.find.noneSaved')}</Note>}
         <LinkText small icon="log-in" label={t('home.find.staff')} onPress={() => navigation.navigate('Staff')} />
       </Stack>
     </PatientScreen>

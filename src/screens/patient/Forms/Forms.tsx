@@ -8,7 +8,7 @@ import {useView} from '#common/data/useView';
 import {useWords} from '#common/i18n';
 import type {PatientScreenProps} from '#common/routes';
 import {Empty} from '#components/screen/Empty';
-import {Loaded} from '#components/screen/Loaded';
+import {LoadedList} from '#components/screen/LoadedList';
 import {List} from '#components/ui/List';
 import {ListRow} from '#components/ui/ListRow';
 import {Section} from '#components/ui/Section';
@@ -40,23 +40,15 @@ export default function Forms({navigation}: PatientScreenProps<'Forms'>): ReactE
   return (
     <PatientScreen title={t('home.forms')}>
       <Receipts kind="form" />
-      <Loaded view={view}>
-        {({items}) =>
-          items.length === 0 ? (
-            <Empty framed icon="clipboard" title={t('forms.none')} hint={t('forms.noneHint')} />
-          ) : (
-            <List label={t('home.forms')}>
-              {items.map(form => (
-                <FormRow
-                  key={form.id}
-                  form={form}
-                  onPress={() => navigation.navigate('FillForm', {code, formId: form.id})}
-                />
-              ))}
-            </List>
-          )
-        }
-      </Loaded>
+      <LoadedList
+        view={view}
+        label={t('home.forms')}
+        empty={<Empty framed icon="clipboard" title={t('forms.none')} hint={t('forms.noneHint')} />}
+      >
+        {form => (
+          <FormRow key={form.id} form={form} onPress={() => navigation.navigate('FillForm', {code, formId: form.id})} />
+        )}
+      </LoadedList>
       {sent.length > 0 && (
         <Section title={t('forms.yours')}>
           <List label={t('forms.yours')}>

@@ -16,9 +16,9 @@ import {ChoiceGroup} from '#components/fields/ChoiceGroup';
 import {FieldError} from '#components/fields/Field';
 import {TextField} from '#components/fields/TextField';
 import {EmergencyNotice} from '#components/patient/EmergencyNotice';
-import {Button} from '#components/ui/Button';
 import {Notice} from '#components/ui/Notice';
 import {Stack} from '#components/ui/Stack';
+import {OnlineButton} from '#screens/OnlineButton';
 import {HoldUpNotice} from '../shared/HoldUp';
 import {PartySize} from '../shared/PartySize';
 import {PatientScreen} from '../shared/PatientScreen';
@@ -91,13 +91,7 @@ export default function JoinQueue({route}: PatientScreenProps<'JoinQueue'>): Rea
   const footer = open.length > 0 && (
     <>
       {join.formError && !offline ? <FieldError text={join.formError} /> : null}
-      <Button
-        label={t('home.join')}
-        busy={join.busy}
-        busyLabel={t('wait.join.joining')}
-        disabledReason={offline?.reason}
-        onPress={() => void submit()}
-      />
+      <OnlineButton label={t('home.join')} busy={join.busy} busyLabel={t('wait.join.joining')} onPress={submit} />
     </>
   );
 
@@ -120,7 +114,7 @@ export default function JoinQueue({route}: PatientScreenProps<'JoinQueue'>): Rea
             keypad="name"
             autoComplete="name"
             enterKeyHint="done"
-            onSubmitEditing={() => void submit()}
+            onSubmitEditing={submit}
           />
           {!only && (
             <ChoiceGroup
@@ -131,7 +125,7 @@ export default function JoinQueue({route}: PatientScreenProps<'JoinQueue'>): Rea
             />
           )}
           {!only && chosen && <Warnings queue={chosen} />}
-          <TravelField {...fields.text('travelMinutes')} onSubmitEditing={() => void submit()} />
+          <TravelField {...fields.text('travelMinutes')} onSubmitEditing={submit} />
           <PartySize {...fields.choice('persons')} />
         </>
       )}

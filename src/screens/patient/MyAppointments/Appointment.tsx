@@ -13,10 +13,12 @@ import {SlotSummary} from '#components/booking/SlotSummary';
 import {Button} from '#components/ui/Button';
 import {Card} from '#components/ui/Card';
 import {Divider} from '#components/ui/Divider';
+import {Note} from '#components/ui/Note';
 import {Row} from '#components/ui/Row';
 import {Stack} from '#components/ui/Stack';
 import {Status} from '#components/ui/Status';
 import {Text} from '#components/ui/Text';
+import {OnlineButton} from '#screens/OnlineButton';
 import {CalendarButton, EarlierSwitch} from '../shared/BookingExtras';
 import {Journey} from '../shared/Journey';
 
@@ -58,25 +60,17 @@ function CheckIn({booking, now, onTicket}: Props & {now: number}): ReactElement 
   if (phase === 'open') {
     return (
       <Stack gap="s">
-        <Button
-          icon="log-in"
-          label={t('booking.checkIn')}
-          busy={checkIn.busy}
-          disabledReason={offline?.reason}
-          onPress={() => void enterQueue()}
-        />
-        <Text variant="small" color="quiet">
-          {t('booking.checkInHint')}
-        </Text>
+        <OnlineButton icon="log-in" label={t('booking.checkIn')} busy={checkIn.busy} onPress={enterQueue} />
+        <Note>{t('booking.checkInHint')}</Note>
       </Stack>
     );
   }
   return (
-    <Text variant="small" color="quiet">
+    <Note>
       {phase === 'early'
         ? t('booking.checkInFrom', {time: times.time(start - CHECK_IN_MINUTES * MINUTE)})
         : t('booking.problems.check_in_late')}
-    </Text>
+    </Note>
   );
 }
 
@@ -132,13 +126,12 @@ export function Appointment(props: Props): ReactElement {
                 onPress={onMove}
               />
             )}
-            <Button
+            <OnlineButton
               small
               variant="quietDanger"
               label={t('booking.cancelAppointment')}
               busy={cancel.busy}
-              disabledReason={offline?.reason}
-              onPress={() => void askAndCancel()}
+              onPress={askAndCancel}
             />
           </Row>
         </>

@@ -10,6 +10,7 @@ import {makeStyles, type Tone} from '#common/theme';
 import {LINE_BREAK, OWN_LINE} from '#components/patient/ownLine';
 import {Icon, type IconName} from '#components/ui/Icon';
 import {IconTile} from '#components/ui/IconTile';
+import {Note} from '#components/ui/Note';
 import {Row} from '#components/ui/Row';
 import {Stack} from '#components/ui/Stack';
 import {Text} from '#components/ui/Text';
@@ -44,18 +45,12 @@ function Instruction({advice}: {advice: AdviceOf}): ReactElement {
   );
 }
 
-const Note = ({text}: {text: string}): ReactElement => (
-  <Text variant="small" color="quiet">
-    {text}
-  </Text>
-);
-
 function Reason({reason}: {reason: NonNullable<TicketForecast['reason']>}): ReactElement {
   const t = useWords();
   const {time} = useTimes();
-  if ('until' in reason) return <Note text={t(`wait.reason.${reason.kind}`, {time: time(reason.until)})} />;
+  if ('until' in reason) return <Note>{t(`wait.reason.${reason.kind}`, {time: time(reason.until)})}</Note>;
   const kind = reason.kind === 'doctors' && reason.count === 1 ? 'oneDoctor' : reason.kind;
-  return <Note text={t(`wait.reason.${kind}`, reason)} />;
+  return <Note>{t(`wait.reason.${kind}`, reason)}</Note>;
 }
 
 interface NotesProps {
@@ -69,7 +64,7 @@ interface NotesProps {
 function Notes({ticket, forecast, advice: {kind}, now}: NotesProps): ReactElement {
   const t = useWords();
   const {time} = useTimes();
-  if (forecast.vague) return <Note text={t('wait.vague.text', {time: time(forecast.latest)})} />;
+  if (forecast.vague) return <Note>{t('wait.vague.text', {time: time(forecast.latest)})}</Note>;
   const {travelMinutes} = ticket;
   const {reason} = forecast;
   const assumed = travelMinutes === null && (kind === 'leaveNow' || kind === 'beThereBy');
@@ -80,8 +75,8 @@ function Notes({ticket, forecast, advice: {kind}, now}: NotesProps): ReactElemen
   return (
     <>
       {kind === 'delayed' && <Text>{t('cards.delayedText', {time: time(forecast.likely)})}</Text>}
-      {assumed && <Note text={t('wait.advice.assumed', {minutes: DEFAULT_TRAVEL_MINUTES})} />}
-      {toBeSafe && <Note text={t('wait.advice.toBeSafe')} />}
+      {assumed && <Note>{t('wait.advice.assumed', {minutes: DEFAULT_TRAVEL_MINUTES})}</Note>}
+      {toBeSafe && <Note>{t('wait.advice.toBeSafe')}</Note>}
       {reason && !(isPace && namesTurn) && <Reason reason={reason} />}
     </>
   );
@@ -106,7 +101,7 @@ function LikelyWindow({forecast}: {forecast: TicketForecast}): ReactElement {
           <Text variant="label">
             {from === until ? t('wait.window.around', {time: from}) : t('wait.window.span', {from, until})}
           </Text>
-          <Note text={t('wait.window.hint')} />
+          <Note>{t('wait.window.hint')}</Note>
         </Stack>
       )}
     </View>

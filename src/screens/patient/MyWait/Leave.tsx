@@ -1,13 +1,11 @@
 import type {ReactElement} from 'react';
 import {useTicketChange} from '#common/data/patient/myTicket';
-import {useOffline} from '#common/data/useOffline';
 import {useWords} from '#common/i18n';
 import {confirm} from '#common/overlays';
-import {Button} from '#components/ui/Button';
+import {OnlineButton} from '#screens/OnlineButton';
 
 export function Leave({ticketId, variant}: {ticketId: string; variant: 'quietDanger' | 'quietOnCalled'}): ReactElement {
   const t = useWords();
-  const offline = useOffline();
   const change = useTicketChange(ticketId);
 
   async function leave(): Promise<void> {
@@ -22,13 +20,6 @@ export function Leave({ticketId, variant}: {ticketId: string; variant: 'quietDan
   }
 
   return (
-    <Button
-      variant={variant}
-      icon="log-out"
-      label={t('wait.leave.action')}
-      busy={change.busy}
-      disabledReason={offline?.reason}
-      onPress={() => void leave()}
-    />
+    <OnlineButton variant={variant} icon="log-out" label={t('wait.leave.action')} busy={change.busy} onPress={leave} />
   );
 }

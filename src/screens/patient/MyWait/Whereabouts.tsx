@@ -4,9 +4,9 @@ import {useTicketChange} from '#common/data/patient/myTicket';
 import {useOffline} from '#common/data/useOffline';
 import {useWords} from '#common/i18n';
 import {Button} from '#components/ui/Button';
+import {Note} from '#components/ui/Note';
 import {Row} from '#components/ui/Row';
 import {Stack} from '#components/ui/Stack';
-import {Text} from '#components/ui/Text';
 
 const SHARE_ROW = {flexGrow: 1};
 
@@ -46,11 +46,7 @@ export function Whereabouts({ticket: {id, presence, alertedAt}}: {ticket: Ticket
               })}
         />
       </Row>
-      {offline && (
-        <Text variant="small" color="quiet" center>
-          {offline.reason}
-        </Text>
-      )}
+      {offline && <Note center>{offline.reason}</Note>}
     </Stack>
   );
 }

@@ -6,15 +6,16 @@ import {useTimes} from '#common/data/useTimes';
 import {headlineFor} from '#common/domain/queue/waitAdvice';
 import {useWords} from '#common/i18n';
 import {makeStyles} from '#common/theme';
-import {Button} from '#components/ui/Button';
 import {Card} from '#components/ui/Card';
 import {Divider} from '#components/ui/Divider';
 import {Icon} from '#components/ui/Icon';
+import {Note} from '#components/ui/Note';
 import {Row} from '#components/ui/Row';
 import {Stack} from '#components/ui/Stack';
 import {Status} from '#components/ui/Status';
 import {Text} from '#components/ui/Text';
 import {Touchable} from '#components/ui/Touchable';
+import {OnlineButton} from '#screens/OnlineButton';
 import {useHoldUp} from '../shared/HoldUp';
 import {useLengthSentence} from '../shared/ticketWords';
 import {useWhen} from '../shared/useWhen';
@@ -45,11 +46,7 @@ function QueueLine({queue, compact}: {queue: PublicQueue; compact?: boolean}): R
         </Text>
       )}
       {queue.open && holdUp && <Status plain tone="warning" icon="pause-circle" label={holdUp} />}
-      {!compact && outlook && (
-        <Text variant="small" color="quiet">
-          {outlook}
-        </Text>
-      )}
+      {!compact && outlook && <Note>{outlook}</Note>}
       {!queue.open && queue.opensAt && <Text color="quiet">{t('home.opens', {when: when(queue.opensAt)})}</Text>}
     </Stack>
   );
@@ -93,7 +90,7 @@ export function Queues({onJoin}: {onJoin: (queueId?: string) => void}): ReactEle
       {open.length === 0 ? (
         <Text color="quiet">{t('home.allClosed')}</Text>
       ) : (
-        <Button label={t('home.join')} disabledReason={offline?.reason} onPress={() => onJoin()} />
+        <OnlineButton label={t('home.join')} onPress={() => onJoin()} />
       )}
     </Card>
   );

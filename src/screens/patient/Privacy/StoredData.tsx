@@ -2,9 +2,8 @@ import type {ReactElement} from 'react';
 import {privacyRoutes, type HeldRecord} from '#common/contract/privacy';
 import {useView} from '#common/data/useView';
 import {useWords} from '#common/i18n';
-import {Loaded} from '#components/screen/Loaded';
+import {LoadedList} from '#components/screen/LoadedList';
 import type {IconName} from '#components/ui/Icon';
-import {List} from '#components/ui/List';
 import {ListRow} from '#components/ui/ListRow';
 import {Text} from '#components/ui/Text';
 import {useFactText} from './useFactText';
@@ -30,25 +29,17 @@ export function StoredData({code}: {code: string}): ReactElement {
   // It holds the practice's notes, which have no place on the device's disk.
   const view = useView('patient', privacyRoutes.held, {params: {code}}, {memoryOnly: true});
   return (
-    <Loaded view={view}>
-      {({items}) =>
-        items.length === 0 ? (
-          <Text>{t('privacyPage.stored.none')}</Text>
-        ) : (
-          <List label={t('privacyPage.stored.title')}>
-            {items.map(({kind, facts, expiresAt}, place) => (
-              <ListRow
-                key={place}
-                icon={ICONS[kind]}
-                title={t(`privacyPage.stored.${kind}`)}
-                detail={[...facts, ...(expiresAt ? [{name: 'expiresAt', value: expiresAt} as const] : [])]
-                  .map(factText)
-                  .join('\n')}
-              />
-            ))}
-          </List>
-        )
-      }
-    </Loaded>
+    <LoadedList view={view} label={t('privacyPage.stored.title')} empty={<Text>{t('privacyPage.stored.none')}</Text>}>
+      {({kind, facts, expiresAt}, place) => (
+        <ListRow
+          key={place}
+          icon={ICONS[kind]}
+          title={t(`privacyPage.stored.${kind}`)}
+          detail={[...facts, ...(expiresAt ? [{name: 'expiresAt', value: expiresAt} as const] : [])]
+            .map(factText)
+            .join('\n')}
+        />
+      )}
+    </LoadedList>
   );
 }

@@ -6,7 +6,7 @@ import {useAction} from '#common/data/useAction';
 import {useOffline} from '#common/data/useOffline';
 import {useWords} from '#common/i18n';
 import {Toggle} from '#components/fields/Toggle';
-import {Button} from '#components/ui/Button';
+import {OnlineButton} from '#screens/OnlineButton';
 
 export function CalendarButton({booking}: {booking: Booking}): ReactElement {
   const t = useWords();
@@ -14,11 +14,10 @@ export function CalendarButton({booking}: {booking: Booking}): ReactElement {
   const offline = useOffline();
   const adds = booking.sequence === 0 ? 'booking.addToCalendar' : 'booking.updateCalendar';
   return (
-    <Button
+    <OnlineButton
       variant="secondary"
       icon="calendar"
       label={t(booking.state === 'cancelled' ? 'booking.removeFromCalendar' : adds)}
-      disabledReason={offline?.reason}
       onPress={() => void saveToCalendar(code, booking)}
     />
   );

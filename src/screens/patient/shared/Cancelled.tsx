@@ -32,11 +32,7 @@ export function Cancelled({booking, byPractice, onSeen}: Props): ReactElement {
       )}
       <SlotSummary slot={booking} queueName={queueName} struck />
       <CalendarButton booking={booking} />
-      <Button
-        variant={byPractice ? 'primary' : 'quiet'}
-        label={t('booking.understood')}
-        onPress={() => void acknowledge()}
-      />
+      <Button variant={byPractice ? 'primary' : 'quiet'} label={t('booking.understood')} onPress={acknowledge} />
     </Card>
   );
 }

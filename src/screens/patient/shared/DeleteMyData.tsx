@@ -2,14 +2,12 @@ import type {ReactElement} from 'react';
 import {privacyRoutes} from '#common/contract/privacy';
 import {forgetDevice} from '#common/data/patient/forgetDevice';
 import {useAction} from '#common/data/useAction';
-import {useOffline} from '#common/data/useOffline';
 import {useWords} from '#common/i18n';
 import {confirm, toast} from '#common/overlays';
-import {Button} from '#components/ui/Button';
+import {OnlineButton} from '#screens/OnlineButton';
 
 export function DeleteMyData(): ReactElement {
   const t = useWords();
-  const offline = useOffline();
   const erase = useAction('patient', privacyRoutes.erase);
 
   async function ask(): Promise<void> {
@@ -28,13 +26,12 @@ export function DeleteMyData(): ReactElement {
   }
 
   return (
-    <Button
+    <OnlineButton
       variant="secondary"
       icon="trash-2"
       label={t('privacy.delete.button')}
-      onPress={() => void ask()}
+      onPress={ask}
       busy={erase.busy}
-      disabledReason={offline?.reason}
     />
   );
 }

@@ -5,8 +5,8 @@ import {useWords} from '#common/i18n';
 import {useDialog} from '#components/overlays/useDialog';
 import {Button} from '#components/ui/Button';
 import {Card} from '#components/ui/Card';
+import {Note} from '#components/ui/Note';
 import {Stack} from '#components/ui/Stack';
-import {Text} from '#components/ui/Text';
 import {BookingForecast} from './BookingForecast';
 import {RingNotice} from './RingNotice';
 import {TravelDialog} from './TravelDialog';
@@ -23,11 +23,7 @@ export function Journey({booking}: {booking: Omit<OwnBooking, 'forecast'> & Part
       {forecast && (
         <Card tinted gap="xs">
           <BookingForecast {...{start, forecast}} />
-          {excusedUntil && (
-            <Text variant="small" color="quiet">
-              {t('booking.running.excused')}
-            </Text>
-          )}
+          {excusedUntil && <Note>{t('booking.running.excused')}</Note>}
         </Card>
       )}
       <Button
@@ -36,11 +32,7 @@ export function Journey({booking}: {booking: Omit<OwnBooking, 'forecast'> & Part
         label={isGiven ? t('wait.travel.change', {minutes: travelMinutes}) : t('wait.travel.add')}
         onPress={() => dialog.open(true)}
       />
-      {!isGiven && (
-        <Text variant="small" color="quiet">
-          {t('booking.running.why')}
-        </Text>
-      )}
+      {!isGiven && <Note>{t('booking.running.why')}</Note>}
       {isGiven && forecast && !forecast.alertedAt && <RingNotice />}
       {dialog.subject && (
         <TravelDialog

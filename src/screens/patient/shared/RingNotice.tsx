@@ -40,7 +40,7 @@ function KeepOpen(): ReactElement | null {
       <Stack gap="s">
         <Text>{t('push.why')}</Text>
         {ringing === 'undecided' && (
-          <Button label={t('push.turnOn')} variant="secondary" small onPress={() => void turnOnRinging()} />
+          <Button label={t('push.turnOn')} variant="secondary" small onPress={turnOnRinging} />
         )}
         {ringing === 'denied' && <Text color="quiet">{t('push.blocked')}</Text>}
       </Stack>

@@ -2,11 +2,10 @@ import type {ReactElement} from 'react';
 import {PatientChanges} from '#common/contract/tickets';
 import type {Outcome} from '#common/data/useAction';
 import {useFields} from '#common/data/useFields';
-import {useOffline} from '#common/data/useOffline';
 import {readNumber} from '#common/domain/input/typed';
 import {useWords} from '#common/i18n';
 import {Dialog} from '#components/overlays/Dialog';
-import {Button} from '#components/ui/Button';
+import {OnlineButton} from '#screens/OnlineButton';
 import {TravelField} from './TravelField';
 
 interface Props {
@@ -18,7 +17,6 @@ interface Props {
 
 export function TravelDialog({minutes, change, onClose}: Props): ReactElement {
   const t = useWords();
-  const offline = useOffline();
   const fields = useFields(PatientChanges, {travelMinutes: String(minutes ?? '')}, typed => ({
     travelMinutes: readNumber(typed.travelMinutes) ?? null,
   }));
@@ -27,7 +25,7 @@ export function TravelDialog({minutes, change, onClose}: Props): ReactElement {
     <Dialog
       title={t('wait.travel.title')}
       onClose={onClose}
-      actions={<Button label={t('common.save')} busy={change.busy} disabledReason={offline?.reason} onPress={save} />}
+      actions={<OnlineButton label={t('common.save')} busy={change.busy} onPress={save} />}
     >
       <TravelField {...fields.text('travelMinutes')} autoFocus selectTextOnFocus onSubmitEditing={save} />
     </Dialog>

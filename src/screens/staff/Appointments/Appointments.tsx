@@ -3,7 +3,6 @@ import {ScrollView} from 'react-native';
 import {bookingRoutes, type StaffBooking} from '#common/contract/bookings';
 import {slotRoutes, type CalendarSlot} from '#common/contract/slots';
 import {useStaff} from '#common/data/practice';
-import {useOffline} from '#common/data/useOffline';
 import {useTimes} from '#common/data/useTimes';
 import {useView} from '#common/data/useView';
 import type {Day} from '#common/domain/time';
@@ -20,6 +19,7 @@ import {Button} from '#components/ui/Button';
 import {Notice} from '#components/ui/Notice';
 import {Row} from '#components/ui/Row';
 import {Stack} from '#components/ui/Stack';
+import {OnlineButton} from '#screens/OnlineButton';
 import {StaffScreen} from '../shared/StaffScreen';
 import {CalendarActions} from './CalendarActions';
 import {CalendarDialogs, type OpenDialog} from './CalendarDialogs';
@@ -33,7 +33,6 @@ export default function Appointments({navigation, route}: StaffTabProps<'Appoint
   const words = useWords();
   const times = useTimes();
   const {practice} = useStaff();
-  const offline = useOffline();
   const wide = useLayout() === 'wide';
   const calendar = useCalendar(route.params?.day);
   const {subject: dialog, open, replace, close} = useDialog<OpenDialog>();
@@ -100,12 +99,7 @@ export default function Appointments({navigation, route}: StaffTabProps<'Appoint
             title={(calendar.span === 'day' && columns[0]?.closed) || t('appointments.noSlots')}
             hint={t('appointments.noSlotsHint')}
             action={
-              <Button
-                icon="plus"
-                label={t('appointments.addSlots')}
-                disabledReason={offline?.reason}
-                onPress={() => open({kind: 'series'})}
-              />
+              <OnlineButton icon="plus" label={t('appointments.addSlots')} onPress={() => open({kind: 'series'})} />
             }
           />
         )

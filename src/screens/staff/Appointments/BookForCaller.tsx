@@ -15,6 +15,7 @@ import {TextField} from '#components/fields/TextField';
 import {Dialog} from '#components/overlays/Dialog';
 import {Button} from '#components/ui/Button';
 import {Notice} from '#components/ui/Notice';
+import {OnlineButton} from '#screens/OnlineButton';
 import type {Calendar} from './useCalendar';
 
 interface Props {
@@ -62,17 +63,12 @@ export function BookForCaller({slot: pressed, calendar, onClose}: Props): ReactE
       onClose={unlessTyped(fields.changed, onClose)}
       actions={
         <>
-          <Button
-            label={t('appointments.book')}
-            busy={book.busy}
-            disabledReason={offline?.reason}
-            onPress={onSubmitEditing}
-          />
+          <OnlineButton label={t('appointments.book')} busy={book.busy} onPress={onSubmitEditing} />
           <Button
             variant="quietDanger"
             label={t('appointments.cancelSlot')}
             disabled={Boolean(offline)}
-            onPress={() => void cancelSlot()}
+            onPress={cancelSlot}
           />
         </>
       }

@@ -16,6 +16,7 @@ import {Row} from '#components/ui/Row';
 import {Stack} from '#components/ui/Stack';
 import {Status} from '#components/ui/Status';
 import {Text} from '#components/ui/Text';
+import {OnlineButton} from '#screens/OnlineButton';
 import {useActOnBooking} from './useActOnBooking';
 import type {Calendar} from './useCalendar';
 
@@ -99,13 +100,7 @@ export function BookedSlot({
   const actions = waiting && (
     <>
       {staffMayCheckIn(timesOf(booking), calendar.now, times.timeZone) && (
-        <Button
-          icon="log-in"
-          label={t('appointments.checkIn')}
-          busy={checkIn.busy}
-          disabledReason={offline?.reason}
-          onPress={() => void enterQueue()}
-        />
+        <OnlineButton icon="log-in" label={t('appointments.checkIn')} busy={checkIn.busy} onPress={enterQueue} />
       )}
       <Button
         variant="secondary"

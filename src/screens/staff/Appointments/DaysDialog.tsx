@@ -4,7 +4,6 @@ import {check} from '#common/contract/problems';
 import {slotRoutes} from '#common/contract/slots';
 import {useAction} from '#common/data/useAction';
 import {useFields} from '#common/data/useFields';
-import {useOffline} from '#common/data/useOffline';
 import {useTimes} from '#common/data/useTimes';
 import {useView} from '#common/data/useView';
 import {isOver} from '#common/domain/booking/booking';
@@ -15,6 +14,7 @@ import {Dialog} from '#components/overlays/Dialog';
 import {Button} from '#components/ui/Button';
 import {Notice} from '#components/ui/Notice';
 import {Text} from '#components/ui/Text';
+import {OnlineButton} from '#screens/OnlineButton';
 import {QueueAndDays} from './QueueAndDays';
 import type {Calendar} from './useCalendar';
 
@@ -30,7 +30,6 @@ export function DaysDialog({kind, calendar: {day, today, now, queues, queueId}, 
   const t = useStaffWords();
   const words = useWords();
   const times = useTimes();
-  const offline = useOffline();
   const schema = slotRoutes.cancelDays.body;
   const initial = {queueId: queueId ?? queues[0]?.id ?? '', from: times.date(day), until: times.date(day)};
   const fields = useFields(schema, initial, values => withYears(values, today));
@@ -66,11 +65,10 @@ export function DaysDialog({kind, calendar: {day, today, now, queues, queueId}, 
       onClose={onClose}
       actions={
         <>
-          <Button
+          <OnlineButton
             variant="danger"
             label={t(`appointments.${kind}.confirm`)}
             busy={cancel.busy || clear.busy}
-            disabledReason={offline?.reason}
             onPress={() => void (kind === 'clear' ? clearDays() : cancelDays())}
           />
           <Button variant="quiet" label={words('common.back')} onPress={onClose} />

@@ -3,7 +3,6 @@ import {check} from '#common/contract/problems';
 import {SeriesInput, slotRoutes, type FreeSlot} from '#common/contract/slots';
 import {useAction} from '#common/data/useAction';
 import {useFields} from '#common/data/useFields';
-import {useOffline} from '#common/data/useOffline';
 import {useTimes} from '#common/data/useTimes';
 import {unlessTyped} from '#common/discard';
 import {daysBetween, mondayOf} from '#common/domain/booking/calendar';
@@ -17,10 +16,10 @@ import {Checkbox} from '#components/fields/Checkbox';
 import {Chips} from '#components/fields/Chips';
 import {TextField} from '#components/fields/TextField';
 import {Dialog} from '#components/overlays/Dialog';
-import {Button} from '#components/ui/Button';
 import {Notice} from '#components/ui/Notice';
 import {Row} from '#components/ui/Row';
 import {Stack} from '#components/ui/Stack';
+import {OnlineButton} from '#screens/OnlineButton';
 import {QueueAndDays} from './QueueAndDays';
 import {SeriesPreview} from './SeriesPreview';
 import type {Calendar} from './useCalendar';
@@ -37,7 +36,6 @@ export function SeriesDialog({calendar: {day, today, now, queues, queueId}, onAd
   const t = useStaffWords();
   const words = useWords();
   const times = useTimes();
-  const offline = useOffline();
   const first = day > today ? day : today;
   const initial = {
     queueId: queueId ?? queues[0]?.id ?? '',
@@ -80,7 +78,7 @@ export function SeriesDialog({calendar: {day, today, now, queues, queueId}, onAd
         label={t(`appointments.${name}`)}
         keypad={name === 'minutes' ? 'number' : 'date'}
         autoComplete="off"
-        onSubmitEditing={() => void submit()}
+        onSubmitEditing={submit}
         {...fields.text(name)}
       />
     </Stack>
@@ -92,17 +90,16 @@ export function SeriesDialog({calendar: {day, today, now, queues, queueId}, onAd
       actions={
         <Stack gap="s" style={{width: '100%'}}>
           {refused === fields.values && refusal && <Notice tone="error" text={refusal} />}
-          <Button
+          <OnlineButton
             label={t('appointments.addSlots')}
             busy={add.busy}
             busyLabel={words('common.saving')}
-            disabledReason={offline?.reason}
-            onPress={() => void submit()}
+            onPress={submit}
           />
         </Stack>
       }
     >
-      <QueueAndDays fields={fields} queues={queues} onSubmit={() => void submit()} />
+      <QueueAndDays fields={fields} queues={queues} onSubmit={submit} />
       <Chips label={t('appointments.weekdays')} options={weekdays} {...fields.choice('weekdays')} />
       <Row wrap gap="m" align="flex-start">
         {clockField('startTime')}

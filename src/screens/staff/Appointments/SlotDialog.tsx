@@ -1,19 +1,18 @@
 import type {ReactElement} from 'react';
 import {slotRoutes} from '#common/contract/slots';
 import {useAction} from '#common/data/useAction';
-import {useOffline} from '#common/data/useOffline';
 import {useStaffWords, useWords} from '#common/i18n';
 import {SlotSummary} from '#components/booking/SlotSummary';
 import {Dialog} from '#components/overlays/Dialog';
 import {Button} from '#components/ui/Button';
 import {Text} from '#components/ui/Text';
+import {OnlineButton} from '#screens/OnlineButton';
 import {BookedSlot, type SlotProps} from './BookedSlot';
 
 export function SlotDialog(props: SlotProps): ReactElement {
   const {slot, calendar, onClose} = props;
   const t = useStaffWords();
   const words = useWords();
-  const offline = useOffline();
   const change = useAction('staff', slotRoutes.change);
   if (slot.booking) return <BookedSlot {...props} booking={slot.booking} />;
 
@@ -23,12 +22,7 @@ export function SlotDialog(props: SlotProps): ReactElement {
 
   const cancelled = slot.state === 'cancelled';
   const action = cancelled ? (
-    <Button
-      label={t('appointments.offerAgain')}
-      busy={change.busy}
-      disabledReason={offline?.reason}
-      onPress={() => void offerAgain()}
-    />
+    <OnlineButton label={t('appointments.offerAgain')} busy={change.busy} onPress={offerAgain} />
   ) : (
     <Button variant="secondary" label={words('common.done')} onPress={onClose} />
   );

@@ -7,6 +7,7 @@ import type {RowWidth} from '#components/board/TicketRow';
 import {Menu} from '#components/overlays/Menu';
 import {Button} from '#components/ui/Button';
 import {IconButton} from '#components/ui/IconButton';
+import {Note} from '#components/ui/Note';
 import {Row} from '#components/ui/Row';
 import {Stack} from '#components/ui/Stack';
 import {Status} from '#components/ui/Status';
@@ -95,10 +96,10 @@ export function ColumnHeader(props: Props): ReactElement {
     </Text>
   );
   const count = (
-    <Text variant="small" color="quiet">
+    <Note>
       {t('board.waitingCount', {count: length})}
       {!narrow && length > 0 && ` · ${t('board.newcomer', {minutes: queue.waitMinutes})}`}
-    </Text>
+    </Note>
   );
   const add = narrow ? <IconButton color="brand" {...walkIn} /> : <Button variant="secondary" {...walkIn} />;
   const call = <CallNext queue={queue} rooms={rooms} offline={offline} />;

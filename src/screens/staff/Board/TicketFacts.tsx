@@ -3,6 +3,7 @@ import type {BoardTicket} from '#common/contract/tickets';
 import {useTimes} from '#common/data/useTimes';
 import {useStaffWords, useWords} from '#common/i18n';
 import {Tags} from '#components/board/Tags';
+import {Note} from '#components/ui/Note';
 import {Row} from '#components/ui/Row';
 import {Stack} from '#components/ui/Stack';
 import {Text} from '#components/ui/Text';
@@ -29,9 +30,7 @@ export function TicketFacts({ticket, queueName}: {ticket: BoardTicket; queueName
         {facts.map(([name, value]) =>
           value ? (
             <Stack key={name} gap="none" style={{flexShrink: 1}}>
-              <Text variant="small" color="quiet">
-                {t(`board.ticket.${name}`)}
-              </Text>
+              <Note>{t(`board.ticket.${name}`)}</Note>
               <Text selectable>{value}</Text>
             </Stack>
           ) : null,

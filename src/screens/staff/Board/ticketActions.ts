@@ -3,6 +3,7 @@ import {deskRoutes, type BoardQueue} from '#common/contract/desk';
 import {printRoutes} from '#common/contract/print';
 import type {Room} from '#common/contract/rooms';
 import {ticketRoutes, type BoardTicket, type ChangedTicket, type TicketChanges} from '#common/contract/tickets';
+import {shownOf} from '#common/data/staff/shownOf';
 import {act, type Outcome} from '#common/data/useAction';
 import type {StaffKey, Values} from '#common/i18n';
 import {confirm, toast} from '#common/overlays';
@@ -76,10 +77,8 @@ export const markAs = (ticket: BoardTicket, state: 'in_room' | 'done' | 'no_show
 export const backToWaiting = (ticket: BoardTicket): Promise<void> =>
   perform(ticket, input => ask(deskRoutes.backToWaiting, input), told('board.did.backToWaiting'));
 
-export function setDetails(ticket: BoardTicket, changes: Changes): Promise<void> {
-  const former = Object.fromEntries(Object.entries(ticket).filter(([name]) => name in changes));
-  return change(ticket, changes, told(changes.urgent ? 'board.did.urgent' : 'board.did.change'), former);
-}
+export const setDetails = (ticket: BoardTicket, changes: Changes): Promise<void> =>
+  change(ticket, changes, told(changes.urgent ? 'board.did.urgent' : 'board.did.change'), shownOf(ticket, changes));
 
 /** `gap` 0 is the front of `waiting`, and its length the end. */
 export async function moveToGap(waiting: readonly BoardTicket[], index: number, gap: number): Promise<void> {

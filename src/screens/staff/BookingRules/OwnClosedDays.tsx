@@ -12,13 +12,13 @@ import type {Day} from '#common/domain/time';
 import {useStaffWords, useWords} from '#common/i18n';
 import {toast, toastWithUndo} from '#common/overlays';
 import {DayRangeFields} from '#components/booking/DayRangeFields';
-import {Button} from '#components/ui/Button';
 import {Card} from '#components/ui/Card';
 import {IconButton} from '#components/ui/IconButton';
 import {List} from '#components/ui/List';
 import {ListRow} from '#components/ui/ListRow';
 import {Row} from '#components/ui/Row';
 import {Section} from '#components/ui/Section';
+import {OnlineButton} from '#screens/OnlineButton';
 import {useKeepTyped} from '../shared/useKeepTyped';
 
 type Range = ClosedDays[number];
@@ -82,19 +82,14 @@ export function OwnClosedDays({today}: {today: Day}): ReactElement {
         </List>
       )}
       <Card>
-        <DayRangeFields
-          from={fields.text('from')}
-          until={{...fields.text('until'), optional: true}}
-          onSubmit={() => void add()}
-        />
+        <DayRangeFields from={fields.text('from')} until={{...fields.text('until'), optional: true}} onSubmit={add} />
         <Row wrap>
-          <Button
+          <OnlineButton
             variant="secondary"
             icon="plus"
             label={t('appointments.rules.addClosed')}
             busy={change.busy}
-            disabledReason={offline?.reason}
-            onPress={() => void add()}
+            onPress={add}
           />
         </Row>
       </Card>

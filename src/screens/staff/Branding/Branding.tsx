@@ -87,14 +87,14 @@ export default function Branding({navigation}: SettingsScreenProps<'Branding'>):
               label={t('branding.colorCode')}
               keypad="code"
               width={160}
-              onSubmitEditing={() => void save()}
+              onSubmitEditing={save}
             />
             <Row wrap>
               <Button
                 {...editor.saveButton}
                 label={t('branding.saveColor')}
                 busyLabel={words('common.saving')}
-                onPress={() => void save()}
+                onPress={save}
               />
             </Row>
           </Card>

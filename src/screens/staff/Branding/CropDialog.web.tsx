@@ -2,12 +2,11 @@ import {useEffect, useState, type ReactElement} from 'react';
 import Cropper, {type Area} from 'react-easy-crop';
 import 'react-easy-crop/react-easy-crop.css';
 import {View} from 'react-native';
-import {useStaffWords, useWords} from '#common/i18n';
+import {useStaffWords} from '#common/i18n';
 import {makeStyles} from '#common/theme';
 import {Segmented} from '#components/fields/Segmented';
 import {Stepper} from '#components/fields/Stepper';
-import {Dialog} from '#components/overlays/Dialog';
-import {Button} from '#components/ui/Button';
+import {FormDialog} from '#components/overlays/FormDialog';
 import {Row} from '#components/ui/Row';
 import {Text} from '#components/ui/Text';
 import type {CropProps} from './CropDialog';
@@ -17,7 +16,6 @@ const asCrop = ({x, y, width, height}: Area): string =>
 
 export function CropDialog({file, onDone, onClose}: CropProps): ReactElement {
   const t = useStaffWords();
-  const words = useWords();
   const styles = useStyles();
   const [image, setImage] = useState<string>();
   const [ownAspect, setOwnAspect] = useState(1);
@@ -31,21 +29,13 @@ export function CropDialog({file, onDone, onClose}: CropProps): ReactElement {
     return () => URL.revokeObjectURL(url);
   }, [file]);
 
-  const actions = (
-    <>
-      <Button
-        label={t('branding.use')}
-        onPress={() => onDone(area && (isSquare || zoom > 100) ? asCrop(area) : undefined)}
-      />
-      <Button variant="secondary" label={words('common.cancel')} onPress={onClose} />
-    </>
-  );
+  const finish = (): void => onDone(area && (isSquare || zoom > 100) ? asCrop(area) : undefined);
   const shapes = [
     {value: false, label: t('branding.whole')},
     {value: true, label: t('branding.square')},
   ];
   return (
-    <Dialog wide title={t('branding.crop')} onClose={onClose} actions={actions}>
+    <FormDialog wide title={t('branding.crop')} submit={{label: t('branding.use'), onPress: finish}} onClose={onClose}>
       <Text color="quiet">{t('branding.cropHint')}</Text>
       <View style={styles.stage}>
         <Cropper
@@ -77,7 +67,7 @@ export function CropDialog({file, onDone, onClose}: CropProps): ReactElement {
           format={value => `${value} %`}
         />
       </Row>
-    </Dialog>
+    </FormDialog>
   );
 }
 

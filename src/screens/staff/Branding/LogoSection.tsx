@@ -3,7 +3,6 @@ import {brandingRoutes} from '#common/contract/branding';
 import type {PracticeSettings} from '#common/contract/practices';
 import {useStaff} from '#common/data/practice';
 import {act, useAction} from '#common/data/useAction';
-import {useOffline} from '#common/data/useOffline';
 import {LIMITS} from '#common/domain/limits';
 import {useStaffWords, useWords} from '#common/i18n';
 import {confirm} from '#common/overlays';
@@ -14,6 +13,7 @@ import {Button} from '#components/ui/Button';
 import {Card} from '#components/ui/Card';
 import {Row} from '#components/ui/Row';
 import {Section} from '#components/ui/Section';
+import {OnlineButton} from '#screens/OnlineButton';
 import {CropDialog} from './CropDialog';
 
 /** The logo that was there when the person began to choose another. */
@@ -22,7 +22,6 @@ type Shown = Partial<Pick<PracticeSettings, 'logoUrl'>>;
 export function LogoSection(): ReactElement {
   const t = useStaffWords();
   const words = useWords();
-  const offline = useOffline();
   const {name, logoUrl} = useStaff().practice;
   const setLogo = useAction('staff', brandingRoutes.setLogo, {inline: true});
   const [uncropped, setUncropped] = useState<{file: Blob; shown: Shown}>();
@@ -61,16 +60,15 @@ export function LogoSection(): ReactElement {
       <Card gap="m">
         <Row wrap gap="l">
           <PracticeMark name={name} logoUri={logoUrl} />
-          <Button
+          <OnlineButton
             variant="secondary"
             icon="upload"
             label={t('branding.choose')}
             busy={setLogo.busy}
             busyLabel={t('branding.uploading')}
-            disabledReason={offline?.reason}
-            onPress={() => void choose()}
+            onPress={choose}
           />
-          {logoUrl ? <Button variant="quietDanger" label={t('branding.remove')} onPress={() => void remove()} /> : null}
+          {logoUrl ? <Button variant="quietDanger" label={t('branding.remove')} onPress={remove} /> : null}
         </Row>
         {error ? <FieldError text={error} /> : null}
       </Card>

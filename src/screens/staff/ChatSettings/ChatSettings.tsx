@@ -1,4 +1,5 @@
 import type {ReactElement} from 'react';
+import {confirmDelete} from '#common/confirmDelete';
 import {practiceRoutes} from '#common/contract/practices';
 import {savedReplyRoutes, type SavedReply} from '#common/contract/savedReplies';
 import {useStaff} from '#common/data/practice';
@@ -10,15 +11,13 @@ import {replyText} from '#components/chat/messageText';
 import {Toggle} from '#components/fields/Toggle';
 import {useDialog} from '#components/overlays/useDialog';
 import {Empty} from '#components/screen/Empty';
-import {Loaded} from '#components/screen/Loaded';
+import {LoadedList} from '#components/screen/LoadedList';
 import {Button} from '#components/ui/Button';
 import {Card} from '#components/ui/Card';
 import {IconButton} from '#components/ui/IconButton';
-import {List} from '#components/ui/List';
 import {ListRow} from '#components/ui/ListRow';
 import {Row} from '#components/ui/Row';
 import {Section} from '#components/ui/Section';
-import {confirmDelete} from '../shared/confirmDelete';
 import {StaffScreen} from '../shared/StaffScreen';
 import {ReplyDialog} from './ReplyDialog';
 
@@ -37,7 +36,7 @@ function ReplyRow({reply, onEdit}: {reply: SavedReply; onEdit: () => void}): Rea
       actions={
         <>
           <IconButton icon="edit-2" label={`${words('common.edit')}: ${text}`} onPress={onEdit} />
-          <IconButton icon="trash-2" label={`${words('common.delete')}: ${text}`} onPress={() => void remove()} />
+          <IconButton icon="trash-2" label={`${words('common.delete')}: ${text}`} onPress={remove} />
         </>
       }
     />
@@ -69,19 +68,13 @@ export default function ChatSettings(): ReactElement {
         hint={t('chat.replies.hint')}
         action={<Button icon="plus" label={t('chat.replies.add')} onPress={() => open({})} />}
       >
-        <Loaded view={view}>
-          {({items}) =>
-            items.length === 0 ? (
-              <Empty framed icon="zap" title={t('chat.replies.none')} />
-            ) : (
-              <List label={t('chat.replies.title')}>
-                {items.map(reply => (
-                  <ReplyRow key={reply.id} reply={reply} onEdit={() => open({id: reply.id})} />
-                ))}
-              </List>
-            )
-          }
-        </Loaded>
+        <LoadedList
+          view={view}
+          label={t('chat.replies.title')}
+          empty={<Empty framed icon="zap" title={t('chat.replies.none')} />}
+        >
+          {reply => <ReplyRow key={reply.id} reply={reply} onEdit={() => open({id: reply.id})} />}
+        </LoadedList>
         {builtIn < REPLY_PRESETS.length && (
           <Row>
             <Button

@@ -33,14 +33,12 @@ export function ReplyDialog({id, replies, onClose}: Props): ReactElement {
   return (
     <EditorDialog title={t(id ? 'chat.replies.edit' : 'chat.replies.add')} editor={editor} onClose={onClose}>
       {() => (
-        <>
-          <TextField
-            {...editor.text('text')}
-            label={t('chat.replies.text')}
-            hint={t(reply?.preset ? 'chat.replies.losesTranslation' : 'chat.replies.ownHint')}
-            multiline
-          />
-        </>
+        <TextField
+          {...editor.text('text')}
+          label={t('chat.replies.text')}
+          hint={t(reply?.preset ? 'chat.replies.losesTranslation' : 'chat.replies.ownHint')}
+          multiline
+        />
       )}
     </EditorDialog>
   );

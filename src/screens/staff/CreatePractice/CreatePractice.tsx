@@ -4,13 +4,12 @@ import {practiceRoutes} from '#common/contract/practices';
 import {enterWith} from '#common/data/staff/account';
 import {useAction} from '#common/data/useAction';
 import {useFields} from '#common/data/useFields';
-import {useOffline} from '#common/data/useOffline';
 import {COUNTRIES, type Country} from '#common/domain/practice/countries';
 import {showCountry, useStaffWords} from '#common/i18n';
 import {ChoiceGroup} from '#components/fields/ChoiceGroup';
 import {TextField} from '#components/fields/TextField';
-import {Button} from '#components/ui/Button';
 import {Notice} from '#components/ui/Notice';
+import {OnlineButton} from '#screens/OnlineButton';
 import {DoorScreen} from '../shared/DoorScreen';
 import {LostNotice} from '../shared/LostNotice';
 import {useNewPractice} from '../shared/useNewPractice';
@@ -18,7 +17,6 @@ import {WaysOut} from '../shared/WaysOut';
 
 export default function CreatePractice({account}: {account: Account}): ReactElement {
   const t = useStaffWords();
-  const offline = useOffline();
   const fields = useFields(practiceRoutes.create.body, {name: '', country: 'DE' as Country, city: ''});
   const create = useAction('staff', practiceRoutes.create);
 
@@ -43,20 +41,15 @@ export default function CreatePractice({account}: {account: Account}): ReactElem
   return (
     <DoorScreen title={t('account.create.title')} subtitle={t('account.create.lead')} onBack={onBack}>
       {!onBack && <LostNotice account={account} />}
-      <TextField label={t('account.create.name')} onSubmitEditing={() => void submit()} {...fields.text('name')} />
+      <TextField label={t('account.create.name')} onSubmitEditing={submit} {...fields.text('name')} />
       <ChoiceGroup
         label={t('account.create.country')}
         hint={t('account.create.countryHint')}
         options={COUNTRIES.map(value => ({value, label: t(`account.countries.${value}`)}))}
         {...fields.choice('country')}
       />
-      <TextField label={t('account.create.city')} onSubmitEditing={() => void submit()} {...fields.text('city')} />
-      <Button
-        label={t('account.create.title')}
-        onPress={() => void submit()}
-        busy={create.busy}
-        disabledReason={offline?.reason}
-      />
+      <TextField label={t('account.create.city')} onSubmitEditing={submit} {...fields.text('city')} />
+      <OnlineButton label={t('account.create.title')} onPress={submit} busy={create.busy} />
       {!onBack && <WaysOut account={account} />}
     </DoorScreen>
   );

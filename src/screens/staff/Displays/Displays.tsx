@@ -7,9 +7,8 @@ import {useView} from '#common/data/useView';
 import {useStaffWords} from '#common/i18n';
 import {confirm} from '#common/overlays';
 import {Empty} from '#components/screen/Empty';
-import {Loaded} from '#components/screen/Loaded';
+import {LoadedList} from '#components/screen/LoadedList';
 import {Button} from '#components/ui/Button';
-import {List} from '#components/ui/List';
 import {ListRow} from '#components/ui/ListRow';
 import {Section} from '#components/ui/Section';
 import {StaffScreen} from '../shared/StaffScreen';
@@ -46,19 +45,13 @@ export default function Displays(): ReactElement {
     <StaffScreen title={t('shell.pages.Displays')} subtitle={t('display.settings.intro')}>
       <PairForm />
       <Section title={t('display.settings.list')}>
-        <Loaded view={view}>
-          {({items}) =>
-            items.length === 0 ? (
-              <Empty framed icon="tv" title={t('display.settings.none')} />
-            ) : (
-              <List label={t('display.settings.list')}>
-                {items.map(display => (
-                  <DisplayRow key={display.id} display={display} />
-                ))}
-              </List>
-            )
-          }
-        </Loaded>
+        <LoadedList
+          view={view}
+          label={t('display.settings.list')}
+          empty={<Empty framed icon="tv" title={t('display.settings.none')} />}
+        >
+          {display => <DisplayRow key={display.id} display={display} />}
+        </LoadedList>
       </Section>
     </StaffScreen>
   );

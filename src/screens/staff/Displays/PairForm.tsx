@@ -3,21 +3,19 @@ import {displayRoutes} from '#common/contract/displays';
 import {useStaff} from '#common/data/practice';
 import {useAction} from '#common/data/useAction';
 import {useFields} from '#common/data/useFields';
-import {useOffline} from '#common/data/useOffline';
 import {useStaffWords} from '#common/i18n';
 import {toast} from '#common/overlays';
 import {TextField} from '#components/fields/TextField';
-import {Button} from '#components/ui/Button';
 import {Card} from '#components/ui/Card';
 import {Notice} from '#components/ui/Notice';
 import {Row} from '#components/ui/Row';
 import {Section} from '#components/ui/Section';
 import {Stack} from '#components/ui/Stack';
 import {Text} from '#components/ui/Text';
+import {OnlineButton} from '#screens/OnlineButton';
 
 export function PairForm(): ReactElement {
   const t = useStaffWords();
-  const offline = useOffline();
   const address = useStaff().practice.link.replace(/\/p\/\w+$/, '/tv');
   const pair = useAction('staff', displayRoutes.pair, {inline: true});
   const fields = useFields(displayRoutes.pair.body, {code: '', name: t('display.settings.defaultName')});
@@ -48,12 +46,7 @@ export function PairForm(): ReactElement {
         <TextField label={t('display.settings.name')} width={320} onSubmitEditing={submit} {...fields.text('name')} />
         {pair.formError ? <Notice tone="error" text={pair.formError} /> : null}
         <Row>
-          <Button
-            label={t('display.settings.pair')}
-            busy={pair.busy}
-            disabledReason={offline?.reason}
-            onPress={submit}
-          />
+          <OnlineButton label={t('display.settings.pair')} busy={pair.busy} onPress={submit} />
         </Row>
       </Card>
     </Section>

@@ -111,7 +111,7 @@ export function Editor({form, draft, onSaved}: Props): ReactElement {
   );
   const footer = (
     <Row wrap>
-      <Button {...editor.saveButton} busyLabel={words('common.saving')} onPress={() => void save()} />
+      <Button {...editor.saveButton} busyLabel={words('common.saving')} onPress={save} />
     </Row>
   );
   return (

@@ -1,4 +1,5 @@
 import type {ReactElement} from 'react';
+import {confirmDelete} from '#common/confirmDelete';
 import {formRoutes, type Form} from '#common/contract/forms';
 import {useWorkflowWarning} from '#common/data/staff/workflows';
 import {act} from '#common/data/useAction';
@@ -7,7 +8,7 @@ import {STARTER_FORMS, STARTER_NAMES} from '#common/domain/requests/starterForms
 import {useStaffWords, useWords} from '#common/i18n';
 import type {SettingsScreenProps} from '#common/routes';
 import {Empty} from '#components/screen/Empty';
-import {Loaded} from '#components/screen/Loaded';
+import {LoadedList} from '#components/screen/LoadedList';
 import {HeaderButton} from '#components/staff/HeaderButton';
 import {Button} from '#components/ui/Button';
 import {IconButton} from '#components/ui/IconButton';
@@ -15,7 +16,6 @@ import {List} from '#components/ui/List';
 import {ListRow} from '#components/ui/ListRow';
 import {Section} from '#components/ui/Section';
 import {Status} from '#components/ui/Status';
-import {confirmDelete} from '../shared/confirmDelete';
 import {StaffScreen} from '../shared/StaffScreen';
 
 function FormRow({form: {id, title, fields, published}, onEdit}: {form: Form; onEdit: () => void}): ReactElement {
@@ -43,7 +43,7 @@ function FormRow({form: {id, title, fields, published}, onEdit}: {form: Form; on
       <IconButton
         icon="trash-2"
         label={t('forms.actionFor', {action: words('common.delete'), title})}
-        onPress={() => void remove()}
+        onPress={remove}
       />
     </>
   );
@@ -70,19 +70,13 @@ export default function FormList({navigation}: SettingsScreenProps<'FormList'>):
       title={t('shell.pages.FormList')}
       actions={<HeaderButton icon="plus" label={t('forms.add')} onPress={() => edit('new')} />}
     >
-      <Loaded view={view}>
-        {({items}) =>
-          items.length === 0 ? (
-            <Empty framed icon="clipboard" title={t('forms.none')} hint={t('forms.noneHint')} />
-          ) : (
-            <List label={t('shell.pages.FormList')}>
-              {items.map(form => (
-                <FormRow key={form.id} form={form} onEdit={() => edit(form.id)} />
-              ))}
-            </List>
-          )
-        }
-      </Loaded>
+      <LoadedList
+        view={view}
+        label={t('shell.pages.FormList')}
+        empty={<Empty framed icon="clipboard" title={t('forms.none')} hint={t('forms.noneHint')} />}
+      >
+        {form => <FormRow key={form.id} form={form} onEdit={() => edit(form.id)} />}
+      </LoadedList>
       <Section title={t('forms.starters')} hint={t('forms.startersHint')}>
         <List label={t('forms.starters')}>
           {STARTER_NAMES.map(name => (

@@ -101,7 +101,7 @@ export function HoursForm({queue, queues, onChoose}: Props): ReactElement {
 
   const footer = (hasHours || unsaved || forAll) && (
     <Row wrap>
-      <Button {...editor.saveButton} busy={editor.saveButton.busy || copy.busy} onPress={() => void save()} />
+      <Button {...editor.saveButton} busy={editor.saveButton.busy || copy.busy} onPress={save} />
     </Row>
   );
 
@@ -125,7 +125,7 @@ export function HoursForm({queue, queues, onChoose}: Props): ReactElement {
             hours={editor.values.hours}
             onChange={hours => editor.set({hours})}
             at={editor.at}
-            onSubmit={() => void save()}
+            onSubmit={save}
           />
           <Card>
             <TextField
@@ -133,7 +133,7 @@ export function HoursForm({queue, queues, onChoose}: Props): ReactElement {
               hint={t('hours.earlyHint')}
               keypad="number"
               width={96}
-              onSubmitEditing={() => void save()}
+              onSubmitEditing={save}
               {...editor.text('earlyJoinMinutes')}
             />
             <Checkbox

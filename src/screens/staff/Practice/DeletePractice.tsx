@@ -4,20 +4,18 @@ import {useStaff} from '#common/data/practice';
 import {enterWith} from '#common/data/staff/account';
 import {useAction} from '#common/data/useAction';
 import {useFields} from '#common/data/useFields';
-import {useOffline} from '#common/data/useOffline';
-import {useStaffWords, useWords} from '#common/i18n';
+import {useStaffWords} from '#common/i18n';
 import {toast} from '#common/overlays';
 import {TextField} from '#components/fields/TextField';
-import {Dialog} from '#components/overlays/Dialog';
-import {Button} from '#components/ui/Button';
+import {FormDialog} from '#components/overlays/FormDialog';
 import {Notice} from '#components/ui/Notice';
 import {Row} from '#components/ui/Row';
 import {Section} from '#components/ui/Section';
+import {OnlineButton} from '#screens/OnlineButton';
 import {BookingsToTell} from './BookingsToTell';
 
 function Question({onClose}: {onClose: () => void}): ReactElement {
   const t = useStaffWords();
-  const words = useWords();
   const {name, code} = useStaff().practice;
   const fields = useFields(practiceRoutes.delete.query, {code: ''});
   const remove = useAction('staff', practiceRoutes.delete, {inline: true});
@@ -31,20 +29,10 @@ function Question({onClose}: {onClose: () => void}): ReactElement {
   }
 
   return (
-    <Dialog
+    <FormDialog
       title={t('settings.delete.question', {name})}
+      submit={{variant: 'danger', label: t('settings.delete.confirm'), busy: remove.busy, onPress: submit}}
       onClose={onClose}
-      actions={
-        <>
-          <Button
-            variant="danger"
-            label={t('settings.delete.confirm')}
-            onPress={() => void submit()}
-            busy={remove.busy}
-          />
-          <Button variant="secondary" label={words('common.cancel')} onPress={onClose} />
-        </>
-      }
     >
       <BookingsToTell onLeave={onClose} />
       <Notice silent tone="warning" text={t('settings.delete.warning')} />
@@ -55,23 +43,21 @@ function Question({onClose}: {onClose: () => void}): ReactElement {
         {...typed}
         error={typed.error ?? remove.formError}
       />
-    </Dialog>
+    </FormDialog>
   );
 }
 
 export function DeletePractice(): ReactElement {
   const t = useStaffWords();
-  const offline = useOffline();
   const [asking, setAsking] = useState(false);
   return (
     <Section title={t('settings.delete.title')} hint={t('settings.delete.hint')}>
       <Row wrap>
-        <Button
+        <OnlineButton
           variant="quietDanger"
           icon="trash-2"
           label={t('settings.delete.button')}
           onPress={() => setAsking(true)}
-          disabledReason={offline?.reason}
         />
       </Row>
       {asking && <Question onClose={() => setAsking(false)} />}

@@ -60,7 +60,7 @@ export default function Practice(): ReactElement {
       subtitle={t('settings.practice.lead')}
       footer={
         <Row wrap>
-          <Button {...editor.saveButton} onPress={() => void save()} />
+          <Button {...editor.saveButton} onPress={save} />
         </Row>
       }
     >

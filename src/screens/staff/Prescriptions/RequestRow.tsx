@@ -11,10 +11,11 @@ import {Menu} from '#components/overlays/Menu';
 import {declineReason, PrescriptionStatus} from '#components/prescriptions/PrescriptionStatus';
 import {Button} from '#components/ui/Button';
 import {IconButton} from '#components/ui/IconButton';
+import {Note} from '#components/ui/Note';
 import {Row} from '#components/ui/Row';
 import {Stack} from '#components/ui/Stack';
 import {Text} from '#components/ui/Text';
-import {copyWithToast} from '../shared/copyWithToast';
+import {copyWithToast} from '../shared/handOver';
 import {answerRequest} from './answerRequest';
 
 const PICKUP_ICONS = {e_prescription: 'credit-card', paper: 'file-text', medicine: 'package'} as const;
@@ -96,11 +97,11 @@ export const RequestRow = memo(function RequestRow({request, onDecline}: Props):
           </Text>
           <LanguageTag language={request.language} />
         </Row>
-        <Text variant="small" color="quiet" selectable>
+        <Note selectable>
           {[born && t('prescriptions.born', {date: born}), t('prescriptions.asked', {time})]
             .filter(Boolean)
             .join(' · ')}
-        </Text>
+        </Note>
         <TimeLeft expiresAt={request.expiresAt} waiting={waiting} />
       </Stack>
       <Row align="flex-start" style={styles.what}>
@@ -112,15 +113,11 @@ export const RequestRow = memo(function RequestRow({request, onDecline}: Props):
           {!waiting && (
             <Row wrap>
               <PrescriptionStatus request={request} />
-              {answer ? (
-                <Text variant="small" color="quiet">
-                  {answer}
-                </Text>
-              ) : null}
+              {answer ? <Note>{answer}</Note> : null}
             </Row>
           )}
         </Stack>
-        <IconButton icon="copy" label={t('prescriptions.copy')} onPress={() => void copy()} />
+        <IconButton icon="copy" label={t('prescriptions.copy')} onPress={copy} />
       </Row>
       <Row wrap style={styles.actions}>
         <Actions request={request} onDecline={onDecline} />

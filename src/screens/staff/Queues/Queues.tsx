@@ -1,4 +1,5 @@
 import {useState, type ReactElement} from 'react';
+import {confirmDelete} from '#common/confirmDelete';
 import {deskRoutes} from '#common/contract/desk';
 import {queueRoutes, type Queue} from '#common/contract/queues';
 import {useStaff} from '#common/data/practice';
@@ -11,12 +12,10 @@ import {useStaffWords} from '#common/i18n';
 import {useDialog} from '#components/overlays/useDialog';
 import {QueueSettingsRow} from '#components/queue/QueueSettingsRow';
 import {Empty} from '#components/screen/Empty';
-import {Loaded} from '#components/screen/Loaded';
+import {LoadedList} from '#components/screen/LoadedList';
 import {HeaderButton} from '#components/staff/HeaderButton';
-import {List} from '#components/ui/List';
 import {Notice} from '#components/ui/Notice';
 import {Text} from '#components/ui/Text';
-import {confirmDelete} from '../shared/confirmDelete';
 import {StaffScreen} from '../shared/StaffScreen';
 import {QueueDialog} from './QueueDialog';
 
@@ -28,7 +27,8 @@ export default function Queues(): ReactElement {
   const workflowWarning = useWorkflowWarning();
   const {subject: editing, open: edit, close} = useDialog<Queue | 'new'>();
   const [triedPastLimit, setTriedPastLimit] = useState(false);
-  const isAtLimit = (queues.data?.items.length ?? 0) >= LIMITS.queues;
+  const used = queues.data?.items.length ?? 0;
+  const isAtLimit = used >= LIMITS.queues;
 
   function add(): void {
     setTriedPastLimit(isAtLimit);
@@ -56,38 +56,28 @@ export default function Queues(): ReactElement {
       }
     >
       {triedPastLimit && isAtLimit && <Notice tone="error" text={t('queues.problems.queue_limit')} />}
-      <Loaded view={queues}>
-        {({items}) => (
-          <>
-            {items.length === 0 ? (
-              <Empty framed icon="list" title={t('queues.empty')} hint={t('queues.emptyHint')} />
-            ) : (
-              <List label={t('shell.pages.Queues')}>
-                {items.map(queue => (
-                  <QueueSettingsRow
-                    key={queue.id}
-                    queue={queue}
-                    disabled={Boolean(offline)}
-                    onSwitch={open =>
-                      void act('staff', queueRoutes.change, {
-                        params: {id: queue.id},
-                        body: {open},
-                        shown: {open: queue.open},
-                      })
-                    }
-                    onEdit={() => edit(queue)}
-                    onDelete={isAdmin ? () => void remove(queue) : undefined}
-                  />
-                ))}
-              </List>
-            )}
-            {items.length > 0 && <Text color="quiet">{t('queues.switchHint')}</Text>}
-            <Text color="quiet">
-              {isAdmin ? t('queues.used', {used: items.length, limit: LIMITS.queues}) : t('queues.adminsOnly')}
-            </Text>
-          </>
+      <LoadedList
+        view={queues}
+        label={t('shell.pages.Queues')}
+        empty={<Empty framed icon="list" title={t('queues.empty')} hint={t('queues.emptyHint')} />}
+      >
+        {queue => (
+          <QueueSettingsRow
+            key={queue.id}
+            queue={queue}
+            disabled={Boolean(offline)}
+            onSwitch={open =>
+              void act('staff', queueRoutes.change, {params: {id: queue.id}, body: {open}, shown: {open: queue.open}})
+            }
+            onEdit={() => edit(queue)}
+            onDelete={isAdmin ? () => void remove(queue) : undefined}
+          />
         )}
-      </Loaded>
+      </LoadedList>
+      {used > 0 && <Text color="quiet">{t('queues.switchHint')}</Text>}
+      {queues.data && (
+        <Text color="quiet">{isAdmin ? t('queues.used', {used, limit: LIMITS.queues}) : t('queues.adminsOnly')}</Text>
+      )}
       {editing && (
         <QueueDialog
           opened={editing === 'new' ? undefined : editing}

@@ -2,18 +2,16 @@ import type {ReactElement} from 'react';
 import {roomRoutes, type Room} from '#common/contract/rooms';
 import {useAction} from '#common/data/useAction';
 import {useFields} from '#common/data/useFields';
-import {useOffline} from '#common/data/useOffline';
 import {useStaffWords} from '#common/i18n';
 import {TextField} from '#components/fields/TextField';
-import {Button} from '#components/ui/Button';
 import {Row} from '#components/ui/Row';
+import {OnlineButton} from '#screens/OnlineButton';
 import {useKeepTyped} from '../shared/useKeepTyped';
 import {withUnusedName} from '../shared/withUnusedName';
 
 /** Stays open, so that a name and Enter add one room after another. */
 export function AddRoom({rooms}: {rooms: Room[]}): ReactElement {
   const t = useStaffWords();
-  const offline = useOffline();
   const {run, busy, errorText} = useAction('staff', roomRoutes.add, {inline: true});
   const fields = useFields(withUnusedName(roomRoutes.add.body, rooms), {name: ''});
   const name = fields.text('name');
@@ -29,18 +27,12 @@ export function AddRoom({rooms}: {rooms: Room[]}): ReactElement {
       <TextField
         label={t('rooms.newName')}
         hint={t('rooms.nameHint')}
-        onSubmitEditing={() => void add()}
+        onSubmitEditing={add}
         {...name}
         error={name.error ?? errorText}
       />
       <Row wrap>
-        <Button
-          icon="plus"
-          label={t('rooms.add')}
-          onPress={() => void add()}
-          busy={busy}
-          disabledReason={offline?.reason}
-        />
+        <OnlineButton icon="plus" label={t('rooms.add')} onPress={add} busy={busy} />
       </Row>
     </>
   );

@@ -32,16 +32,14 @@ export function RenameRoom({opened, rooms, onClose}: Props): ReactElement {
   return (
     <EditorDialog title={t('rooms.rename', {name: (room ?? opened).name})} editor={editor} onClose={onClose}>
       {save => (
-        <>
-          <TextField
-            label={t('rooms.name')}
-            hint={t('rooms.nameHint')}
-            autoFocus
-            selectTextOnFocus
-            onSubmitEditing={save}
-            {...editor.text('name')}
-          />
-        </>
+        <TextField
+          label={t('rooms.name')}
+          hint={t('rooms.nameHint')}
+          autoFocus
+          selectTextOnFocus
+          onSubmitEditing={save}
+          {...editor.text('name')}
+        />
       )}
     </EditorDialog>
   );

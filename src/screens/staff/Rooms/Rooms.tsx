@@ -1,4 +1,5 @@
 import type {ReactElement} from 'react';
+import {confirmDelete} from '#common/confirmDelete';
 import {roomRoutes, type Room} from '#common/contract/rooms';
 import {act} from '#common/data/useAction';
 import {useOffline} from '#common/data/useOffline';
@@ -6,14 +7,12 @@ import {useView} from '#common/data/useView';
 import {useStaffWords} from '#common/i18n';
 import {useDialog} from '#components/overlays/useDialog';
 import {Empty} from '#components/screen/Empty';
-import {Loaded} from '#components/screen/Loaded';
+import {LoadedList} from '#components/screen/LoadedList';
 import {Button} from '#components/ui/Button';
 import {Card} from '#components/ui/Card';
 import {IconButton} from '#components/ui/IconButton';
-import {List} from '#components/ui/List';
 import {ListRow} from '#components/ui/ListRow';
 import {Status} from '#components/ui/Status';
-import {confirmDelete} from '../shared/confirmDelete';
 import {StaffScreen} from '../shared/StaffScreen';
 import {AddRoom} from './AddRoom';
 import {RenameRoom} from './RenameRoom';
@@ -49,12 +48,7 @@ function RoomRow({room: {id, name, status}, onRename}: {room: Room; onRename: ()
             onPress={() => void act('staff', roomRoutes.change, {params: {id}, body: {status: other}, shown: {status}})}
           />
           <IconButton icon="edit-2" label={t('rooms.rename', {name})} onPress={onRename} />
-          <IconButton
-            icon="trash-2"
-            label={t('rooms.delete', {name})}
-            onPress={() => void remove()}
-            disabled={disabled}
-          />
+          <IconButton icon="trash-2" label={t('rooms.delete', {name})} onPress={remove} disabled={disabled} />
         </>
       }
     />
@@ -67,24 +61,18 @@ export default function Rooms(): ReactElement {
   const {subject: renaming, open, close} = useDialog<Room>();
   return (
     <StaffScreen title={t('shell.pages.Rooms')} subtitle={t('rooms.intro')}>
-      <Loaded view={rooms}>
-        {({items}) => (
-          <>
-            {items.length === 0 ? (
-              <Empty framed icon="grid" title={t('rooms.empty')} hint={t('rooms.emptyHint')} />
-            ) : (
-              <List label={t('shell.pages.Rooms')}>
-                {items.map(room => (
-                  <RoomRow key={room.id} room={room} onRename={() => open(room)} />
-                ))}
-              </List>
-            )}
-            <Card>
-              <AddRoom rooms={items} />
-            </Card>
-          </>
-        )}
-      </Loaded>
+      <LoadedList
+        view={rooms}
+        label={t('shell.pages.Rooms')}
+        empty={<Empty framed icon="grid" title={t('rooms.empty')} hint={t('rooms.emptyHint')} />}
+      >
+        {room => <RoomRow key={room.id} room={room} onRename={() => open(room)} />}
+      </LoadedList>
+      {rooms.data && (
+        <Card>
+          <AddRoom rooms={rooms.data.items} />
+        </Card>
+      )}
       {renaming && <RenameRoom opened={renaming} rooms={rooms.data?.items ?? []} onClose={close} />}
     </StaffScreen>
   );

@@ -4,9 +4,8 @@ import {useTimes} from '#common/data/useTimes';
 import {useView} from '#common/data/useView';
 import {useStaffWords} from '#common/i18n';
 import {Empty} from '#components/screen/Empty';
-import {Loaded} from '#components/screen/Loaded';
+import {LoadedList} from '#components/screen/LoadedList';
 import {Button} from '#components/ui/Button';
-import {List} from '#components/ui/List';
 import {ListRow} from '#components/ui/ListRow';
 import {Row} from '#components/ui/Row';
 import {Section} from '#components/ui/Section';
@@ -21,23 +20,15 @@ export function AuditLog(): ReactElement {
   const title = t('security.log.title');
   return (
     <Section title={title} hint={t('security.log.hint', {days: AUDIT_DAYS})}>
-      <Loaded view={view}>
-        {({items}) =>
-          items.length === 0 ? (
-            <Empty framed icon="list" title={t('security.log.empty')} />
-          ) : (
-            <List label={title}>
-              {items.map(entry => (
-                <ListRow
-                  key={entry.id}
-                  title={describeEntry(t, entry)}
-                  detail={`${moment(entry.at).format('lll')} · ${entry.actor ?? t('security.log.operator')}`}
-                />
-              ))}
-            </List>
-          )
-        }
-      </Loaded>
+      <LoadedList view={view} label={title} empty={<Empty framed icon="list" title={t('security.log.empty')} />}>
+        {entry => (
+          <ListRow
+            key={entry.id}
+            title={describeEntry(t, entry)}
+            detail={`${moment(entry.at).format('lll')} · ${entry.actor ?? t('security.log.operator')}`}
+          />
+        )}
+      </LoadedList>
       <Row wrap>
         {pages.length > 0 && (
           <Button

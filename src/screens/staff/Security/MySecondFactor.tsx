@@ -2,19 +2,18 @@ import {useState, type ReactElement} from 'react';
 import {secondFactorRoutes} from '#common/contract/secondFactor';
 import {useStaff} from '#common/data/practice';
 import {act, type Outcome} from '#common/data/useAction';
-import {useOffline} from '#common/data/useOffline';
 import {useView} from '#common/data/useView';
 import {useStaffWords} from '#common/i18n';
 import {confirm, toast} from '#common/overlays';
 import {Dialog} from '#components/overlays/Dialog';
 import {Loaded} from '#components/screen/Loaded';
-import {Button} from '#components/ui/Button';
 import {Card} from '#components/ui/Card';
 import {Divider} from '#components/ui/Divider';
 import {Row} from '#components/ui/Row';
 import {Section} from '#components/ui/Section';
 import {Status} from '#components/ui/Status';
 import {Text} from '#components/ui/Text';
+import {OnlineButton} from '#screens/OnlineButton';
 import {ProofForm} from './ProofForm';
 import {mayLeaveCodes, RecoveryCodes} from './RecoveryCodes';
 import {RequireOfTeam} from './RequireOfTeam';
@@ -24,7 +23,6 @@ type Step = {setUp: true} | {afterProof: () => Promise<void>} | {codes: string[]
 
 export function MySecondFactor(): ReactElement {
   const t = useStaffWords();
-  const offline = useOffline();
   const {role, practice} = useStaff();
   const view = useView('staff', secondFactorRoutes.status, {});
   const [step, setStep] = useState<Step | null>(null);
@@ -78,25 +76,11 @@ export function MySecondFactor(): ReactElement {
               </Row>
               {on ? (
                 <Row wrap>
-                  <Button
-                    variant="secondary"
-                    label={t('security.recovery.renew')}
-                    onPress={() => void askToRenew()}
-                    disabledReason={offline?.reason}
-                  />
-                  <Button
-                    variant="quietDanger"
-                    label={t('security.factor.turnOff')}
-                    onPress={() => void askToTurnOff()}
-                    disabledReason={offline?.reason}
-                  />
+                  <OnlineButton variant="secondary" label={t('security.recovery.renew')} onPress={askToRenew} />
+                  <OnlineButton variant="quietDanger" label={t('security.factor.turnOff')} onPress={askToTurnOff} />
                 </Row>
               ) : (
-                <Button
-                  label={t('security.factor.setUp')}
-                  onPress={() => setStep({setUp: true})}
-                  disabledReason={offline?.reason}
-                />
+                <OnlineButton label={t('security.factor.setUp')} onPress={() => setStep({setUp: true})} />
               )}
             </Row>
             {role === 'admin' && (

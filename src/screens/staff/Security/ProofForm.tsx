@@ -1,16 +1,14 @@
 import type {ReactElement} from 'react';
 import {secondFactorRoutes} from '#common/contract/secondFactor';
 import {useFields} from '#common/data/useFields';
-import {useOffline} from '#common/data/useOffline';
 import {useStaffWords, useWords} from '#common/i18n';
 import {TextField} from '#components/fields/TextField';
-import {Button} from '#components/ui/Button';
+import {OnlineButton} from '#screens/OnlineButton';
 import {useProve} from './useProve';
 
 export function ProofForm({onProved}: {onProved: () => void}): ReactElement {
   const t = useStaffWords();
   const words = useWords();
-  const offline = useOffline();
   const fields = useFields(secondFactorRoutes.prove.body, {code: ''});
   const prove = useProve();
   const code = fields.text('code');
@@ -27,16 +25,11 @@ export function ProofForm({onProved}: {onProved: () => void}): ReactElement {
         keypad="code"
         autoComplete="one-time-code"
         autoFocus
-        onSubmitEditing={() => void submit()}
+        onSubmitEditing={submit}
         {...code}
         error={code.error ?? prove.errorText}
       />
-      <Button
-        label={words('common.continue')}
-        onPress={() => void submit()}
-        busy={prove.busy}
-        disabledReason={offline?.reason}
-      />
+      <OnlineButton label={words('common.continue')} onPress={submit} busy={prove.busy} />
     </>
   );
 }

@@ -1,17 +1,16 @@
-import {useNavigation, usePreventRemove} from '@react-navigation/native';
-import {useEffect, useState, type ReactElement} from 'react';
+import {useState, type ReactElement} from 'react';
 import {useTranslations, useStaffWords, useWords} from '#common/i18n';
 import {confirm} from '#common/overlays';
 import {copyText, printDocument} from '#common/platform/files';
-import {askBeforeClosing} from '#common/platform/page/closing';
 import {Button} from '#components/ui/Button';
 import {Card} from '#components/ui/Card';
 import {Notice} from '#components/ui/Notice';
 import {Row} from '#components/ui/Row';
 import {Text} from '#components/ui/Text';
 import {handOver} from '../shared/handOver';
+import {useKeepTyped} from '../shared/useKeepTyped';
 
-/** The codes are shown once, so no way but "I have saved them" leaves them unasked. */
+/** The codes are shown only once, so leaving by any way but "I have saved them" asks first. */
 export function mayLeaveCodes(): Promise<boolean> {
   const t = useTranslations.getState().staff;
   return confirm({
@@ -27,9 +26,7 @@ export function RecoveryCodes({codes, onDone}: {codes: string[]; onDone: () => v
   const t = useStaffWords();
   const words = useWords();
   const [copied, setCopied] = useState(false);
-  const navigation = useNavigation();
-  useEffect(askBeforeClosing, []);
-  usePreventRemove(true, ({data}) => void mayLeaveCodes().then(may => may && navigation.dispatch(data.action)));
+  useKeepTyped(true, mayLeaveCodes);
   const title = t('security.recovery.title');
   return (
     <>

@@ -41,7 +41,7 @@ function SessionRow({id, device, current, createdAt, expiresAt}: Session): React
             variant="secondary"
             label={signOut}
             aria-label={`${signOut}: ${title}`}
-            onPress={() => void ask()}
+            onPress={ask}
             busy={end.busy}
           />
         )
@@ -79,7 +79,7 @@ export function Sessions(): ReactElement {
                   variant="secondary"
                   icon="log-out"
                   label={t('security.sessions.others')}
-                  onPress={() => void ask()}
+                  onPress={ask}
                   busy={endOthers.busy}
                 />
               </Row>

@@ -3,18 +3,17 @@ import type {Answer} from '#common/contract/route';
 import {secondFactorRoutes} from '#common/contract/secondFactor';
 import {useAction} from '#common/data/useAction';
 import {useFields} from '#common/data/useFields';
-import {useOffline} from '#common/data/useOffline';
 import {useStaffWords} from '#common/i18n';
 import {useLayout} from '#common/theme';
 import {TextField} from '#components/fields/TextField';
 import {Failed} from '#components/screen/Failed';
 import {Loading} from '#components/screen/Loading';
-import {Button} from '#components/ui/Button';
 import {LinkText} from '#components/ui/LinkText';
 import {Notice} from '#components/ui/Notice';
 import {QrCode} from '#components/ui/QrCode';
 import {Stack} from '#components/ui/Stack';
 import {Text} from '#components/ui/Text';
+import {OnlineButton} from '#screens/OnlineButton';
 import {useProve} from './useProve';
 
 interface Props {
@@ -28,7 +27,6 @@ const ON_ALREADY = ['second_factor_exists', 'second_factor_needed'];
 
 export function SetUpSecondFactor({onCodes, onDone}: Props): ReactElement {
   const t = useStaffWords();
-  const offline = useOffline();
   const onPhone = useLayout() === 'phone';
   const [made, setMade] = useState<Answer<typeof secondFactorRoutes.begin>>();
   const [keyChanged, setKeyChanged] = useState(false);
@@ -79,16 +77,11 @@ export function SetUpSecondFactor({onCodes, onDone}: Props): ReactElement {
         label={t('security.setUp.code')}
         keypad="number"
         autoComplete="one-time-code"
-        onSubmitEditing={() => void submit()}
+        onSubmitEditing={submit}
         {...code}
         error={code.error ?? (isProving ? prove : confirm).errorText}
       />
-      <Button
-        label={t('security.setUp.turnOn')}
-        onPress={() => void submit()}
-        busy={confirm.busy || prove.busy}
-        disabledReason={offline?.reason}
-      />
+      <OnlineButton label={t('security.setUp.turnOn')} onPress={submit} busy={confirm.busy || prove.busy} />
     </>
   );
 }

@@ -11,6 +11,7 @@ import {Row} from '#components/ui/Row';
 import {Section} from '#components/ui/Section';
 import {Stack} from '#components/ui/Stack';
 import {Text} from '#components/ui/Text';
+import {OnlineButton} from '#screens/OnlineButton';
 import type {Poster} from './usePoster';
 
 const OPTIONS = LANGUAGES.map(value => ({value, label: LANGUAGE_NAMES[value]}));
@@ -32,13 +33,7 @@ export function PosterCard({link, poster}: {link: string; poster: Poster}): Reac
               onChange={poster.setLanguage}
             />
             <Row wrap align="flex-start">
-              <Button
-                icon="printer"
-                label={t('setup.poster.print')}
-                busy={poster.busy}
-                disabledReason={offline?.reason}
-                onPress={poster.print}
-              />
+              <OnlineButton icon="printer" label={t('setup.poster.print')} busy={poster.busy} onPress={poster.print} />
               <Button
                 variant="secondary"
                 icon="download"

@@ -5,7 +5,6 @@ import {enterWith} from '#common/data/staff/account';
 import {useAskForCode, useCodeMail, type CodeRequest} from '#common/data/staff/codeRequest';
 import {useAction} from '#common/data/useAction';
 import {useFields} from '#common/data/useFields';
-import {useOffline} from '#common/data/useOffline';
 import {useStaffWords} from '#common/i18n';
 import {toast} from '#common/overlays';
 import {deviceName} from '#common/platform/device/deviceName';
@@ -14,13 +13,13 @@ import {TextField} from '#components/fields/TextField';
 import {Button} from '#components/ui/Button';
 import {Card} from '#components/ui/Card';
 import {Notice} from '#components/ui/Notice';
+import {OnlineButton} from '#screens/OnlineButton';
 import {DoorScreen} from '../shared/DoorScreen';
 
 const Form = z.extend(accountRoutes.verify.body, {code: SignInCode});
 
 export function EnterCode({request, onBack}: {request: CodeRequest; onBack: () => void}): ReactElement {
   const t = useStaffWords();
-  const offline = useOffline();
   const {email, signInAttempt: attempt} = request;
   const mail = useCodeMail(request);
   const fields = useFields(Form, {email, code: '', trusted: false});
@@ -40,7 +39,7 @@ export function EnterCode({request, onBack}: {request: CodeRequest; onBack: () =
   }
 
   const sendAgainButton = (
-    <Button variant="quiet" label={t('account.signIn.sendAgain')} onPress={() => void sendAgain()} busy={resend.busy} />
+    <Button variant="quiet" label={t('account.signIn.sendAgain')} onPress={sendAgain} busy={resend.busy} />
   );
   if (mail === 'refused') {
     return (
@@ -65,7 +64,7 @@ export function EnterCode({request, onBack}: {request: CodeRequest; onBack: () =
           keypad="number"
           autoComplete="one-time-code"
           autoFocus
-          onSubmitEditing={() => void signIn()}
+          onSubmitEditing={signIn}
           {...code}
           error={code.error ?? verify.formError}
         />
@@ -74,12 +73,7 @@ export function EnterCode({request, onBack}: {request: CodeRequest; onBack: () =
           hint={t('account.signIn.trustedHint')}
           {...fields.choice('trusted')}
         />
-        <Button
-          label={t('account.signIn.title')}
-          onPress={() => void signIn()}
-          busy={verify.busy}
-          disabledReason={offline?.reason}
-        />
+        <OnlineButton label={t('account.signIn.title')} onPress={signIn} busy={verify.busy} />
       </Card>
       {sendAgainButton}
     </DoorScreen>

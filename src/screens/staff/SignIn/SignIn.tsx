@@ -4,13 +4,12 @@ import {useTokens} from '#common/client/identity';
 import {accountRoutes} from '#common/contract/accounts';
 import {dropCodeRequest, useAskForCode, useCodeRequest} from '#common/data/staff/codeRequest';
 import {useFields} from '#common/data/useFields';
-import {useOffline} from '#common/data/useOffline';
 import {useStaffWords} from '#common/i18n';
 import {TextField} from '#components/fields/TextField';
-import {Button} from '#components/ui/Button';
 import {Card} from '#components/ui/Card';
+import {Note} from '#components/ui/Note';
 import {Notice} from '#components/ui/Notice';
-import {Text} from '#components/ui/Text';
+import {OnlineButton} from '#screens/OnlineButton';
 import {DoorScreen} from '../shared/DoorScreen';
 import {EnterCode} from './EnterCode';
 
@@ -18,7 +17,6 @@ export default function SignIn(): ReactElement {
   const t = useStaffWords();
   const navigation = useNavigation();
   const sessionEnded = useTokens(tokens => tokens.sessionEnded);
-  const offline = useOffline();
   const {request} = useCodeRequest();
   const fields = useFields(accountRoutes.requestCode.body, {email: ''});
   const {ask, busy} = useAskForCode();
@@ -45,11 +43,9 @@ export default function SignIn(): ReactElement {
           onSubmitEditing={send}
           {...fields.text('email')}
         />
-        <Button label={t('account.signIn.sendCode')} onPress={send} busy={busy} disabledReason={offline?.reason} />
+        <OnlineButton label={t('account.signIn.sendCode')} onPress={send} busy={busy} />
       </Card>
-      <Text variant="small" color="quiet">
-        {t('account.signIn.newHere')}
-      </Text>
+      <Note>{t('account.signIn.newHere')}</Note>
     </DoorScreen>
   );
 }

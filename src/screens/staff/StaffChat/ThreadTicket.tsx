@@ -4,6 +4,7 @@ import {ticketRoutes} from '#common/contract/tickets';
 import {useView} from '#common/data/useView';
 import {useStaffWords} from '#common/i18n';
 import {Card} from '#components/ui/Card';
+import {Note} from '#components/ui/Note';
 import {Row} from '#components/ui/Row';
 import {Status} from '#components/ui/Status';
 import {Text} from '#components/ui/Text';
@@ -40,9 +41,7 @@ export function ThreadTicket({ticketId, asLine}: {ticketId: string; asLine?: boo
       <Row wrap role="group" aria-label={t('chat.ticket.title')}>
         <Text bold>{number}</Text>
         {status}
-        <Text variant="small" color="quiet">
-          {[queue, ...facts].filter(Boolean).join(' · ')}
-        </Text>
+        <Note>{[queue, ...facts].filter(Boolean).join(' · ')}</Note>
       </Row>
     );
   }

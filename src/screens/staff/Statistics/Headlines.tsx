@@ -4,6 +4,7 @@ import {heldShare, homeShare, meanWait, noShowShare} from '#common/domain/queue/
 import {useStaffWords} from '#common/i18n';
 import {useTextScale} from '#components/staff/useTextScale';
 import {Card} from '#components/ui/Card';
+import {Note} from '#components/ui/Note';
 import {Row} from '#components/ui/Row';
 import {Text} from '#components/ui/Text';
 import {useFigures} from './useFigures';
@@ -44,9 +45,7 @@ export function Headlines({total, days}: Pick<Statistics, 'total' | 'days'>): Re
         >
           <Text variant="label">{t(`statistics.${name}`)}</Text>
           <Text variant="hero">{figure}</Text>
-          <Text variant="small" color="quiet">
-            {hint}
-          </Text>
+          <Note>{hint}</Note>
         </Card>
       ))}
     </Row>

@@ -7,8 +7,8 @@ import {meanWait, totalsBy} from '#common/domain/queue/statistics';
 import type {Day} from '#common/domain/time';
 import {useStaffWords} from '#common/i18n';
 import {makeStyles} from '#common/theme';
+import {Note} from '#components/ui/Note';
 import {Row} from '#components/ui/Row';
-import {Text} from '#components/ui/Text';
 import {ChartCard} from './ChartCard';
 import {useFigures} from './useFigures';
 
@@ -46,9 +46,7 @@ export function PatientsChart({days}: Pick<Statistics, 'days'>): ReactElement {
       {(['seen', 'noShows'] as const).map(series => (
         <Row key={series}>
           <View style={[styles.swatch, styles[series]]} />
-          <Text variant="small" color="quiet">
-            {t(`statistics.${series}`)}
-          </Text>
+          <Note>{t(`statistics.${series}`)}</Note>
         </Row>
       ))}
     </Row>

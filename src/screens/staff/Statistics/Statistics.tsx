@@ -2,7 +2,6 @@ import {useState, type ReactElement} from 'react';
 import {queueRoutes} from '#common/contract/queues';
 import {statisticsRoutes, type Statistics as Counted} from '#common/contract/statistics';
 import {useAction} from '#common/data/useAction';
-import {useOffline} from '#common/data/useOffline';
 import {useView} from '#common/data/useView';
 import {useStaffWords} from '#common/i18n';
 import {saveFile} from '#common/platform/files';
@@ -11,9 +10,9 @@ import {Segmented} from '#components/fields/Segmented';
 import {Select} from '#components/fields/Select';
 import {Empty} from '#components/screen/Empty';
 import {Loaded} from '#components/screen/Loaded';
-import {Button} from '#components/ui/Button';
 import {Row} from '#components/ui/Row';
 import {Stack} from '#components/ui/Stack';
+import {OnlineButton} from '#screens/OnlineButton';
 import {handOver} from '../shared/handOver';
 import {StaffScreen} from '../shared/StaffScreen';
 import {Headlines} from './Headlines';
@@ -40,7 +39,6 @@ function Figures({total, days, hours}: Counted): ReactElement {
 
 export default function Statistics(): ReactElement {
   const t = useStaffWords();
-  const offline = useOffline();
   const [days, setDays] = useState(30);
   const [queueId, setQueueId] = useState(ALL_QUEUES);
   const query = {days, queueId: queueId || undefined};
@@ -68,12 +66,11 @@ export default function Statistics(): ReactElement {
             <Select label={t('statistics.queue')} options={queueOptions} value={queueId} onChange={setQueueId} />
           )}
         </Row>
-        <Button
+        <OnlineButton
           variant="secondary"
           icon="download"
           label={t('statistics.download')}
           busy={csv.busy}
-          disabledReason={offline?.reason}
           onPress={download}
         />
       </Row>

@@ -9,10 +9,10 @@ import {TimeLeft} from '#components/expiry/TimeLeft';
 import {Dialog} from '#components/overlays/Dialog';
 import {Loaded} from '#components/screen/Loaded';
 import {Button} from '#components/ui/Button';
+import {Note} from '#components/ui/Note';
 import {Stack} from '#components/ui/Stack';
 import {Text} from '#components/ui/Text';
-import {copyWithToast} from '../shared/copyWithToast';
-import {handOver} from '../shared/handOver';
+import {copyWithToast, handOver} from '../shared/handOver';
 
 const mark = (id: string, read: boolean): void =>
   void act('staff', submissionRoutes.mark, {params: {id}, body: {read}});
@@ -67,9 +67,7 @@ export function SubmissionDialog({summary, onClose}: {summary: SubmissionSummary
         {submission =>
           submission.answers.map(answer => (
             <Stack key={answer.key} gap="none">
-              <Text variant="small" color="quiet" selectable>
-                {answer.label}
-              </Text>
+              <Note selectable>{answer.label}</Note>
               <Text bold={answer.value !== null} selectable>
                 {inWords(answer)}
               </Text>

@@ -7,9 +7,9 @@ import {useStaffWords} from '#common/i18n';
 import {toast} from '#common/overlays';
 import type {Tone} from '#common/theme';
 import {Button} from '#components/ui/Button';
+import {Note} from '#components/ui/Note';
 import {Row} from '#components/ui/Row';
 import {Status} from '#components/ui/Status';
-import {Text} from '#components/ui/Text';
 
 const TONES: Record<Invitation['state'], Tone> = {
   sending: 'info',
@@ -43,16 +43,14 @@ export function InvitationState({member: {id, email, invitation}}: {member: Memb
         label={t(`settings.team.invitation.${state}`)}
       />
       {(state === 'sent' || state === 'unknown') && (
-        <Text variant="small" color="quiet">
-          {t('settings.team.validUntil', {day: moment(endsAt).format('ll')})}
-        </Text>
+        <Note>{t('settings.team.validUntil', {day: moment(endsAt).format('ll')})}</Note>
       )}
       <Button
         small
         variant="secondary"
         label={t('settings.team.sendAgain')}
         aria-label={`${t('settings.team.sendAgain')}: ${email}`}
-        onPress={() => void sendAgain()}
+        onPress={sendAgain}
         busy={inviteAgain.busy}
         disabled={Boolean(offline)}
       />

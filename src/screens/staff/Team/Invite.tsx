@@ -3,22 +3,20 @@ import type {Role} from '#common/contract/accounts';
 import {memberRoutes} from '#common/contract/members';
 import {useAction} from '#common/data/useAction';
 import {useFields} from '#common/data/useFields';
-import {useOffline} from '#common/data/useOffline';
 import {useStaffWords} from '#common/i18n';
 import {toast} from '#common/overlays';
 import {ChoiceGroup} from '#components/fields/ChoiceGroup';
 import {TextField} from '#components/fields/TextField';
-import {Button} from '#components/ui/Button';
 import {Card} from '#components/ui/Card';
 import {Row} from '#components/ui/Row';
 import {Section} from '#components/ui/Section';
+import {OnlineButton} from '#screens/OnlineButton';
 
 const ROLES: Role[] = ['staff', 'admin'];
 const EMPTY = {email: '', role: 'staff' as Role};
 
 export function Invite(): ReactElement {
   const t = useStaffWords();
-  const offline = useOffline();
   const fields = useFields(memberRoutes.invite.body, EMPTY);
   const invite = useAction('staff', memberRoutes.invite, {inline: true});
   const email = fields.text('email');
@@ -37,7 +35,7 @@ export function Invite(): ReactElement {
           label={t('account.signIn.email')}
           keypad="email"
           autoComplete="off"
-          onSubmitEditing={() => void submit()}
+          onSubmitEditing={submit}
           {...email}
           error={email.error ?? invite.errorText}
         />
@@ -51,13 +49,7 @@ export function Invite(): ReactElement {
           {...fields.choice('role')}
         />
         <Row wrap>
-          <Button
-            icon="send"
-            label={t('settings.team.send')}
-            onPress={() => void submit()}
-            busy={invite.busy}
-            disabledReason={offline?.reason}
-          />
+          <OnlineButton icon="send" label={t('settings.team.send')} onPress={submit} busy={invite.busy} />
         </Row>
       </Card>
     </Section>

@@ -3,8 +3,7 @@ import {accountRoutes} from '#common/contract/accounts';
 import {memberRoutes} from '#common/contract/members';
 import {useView} from '#common/data/useView';
 import {useStaffWords} from '#common/i18n';
-import {Loaded} from '#components/screen/Loaded';
-import {List} from '#components/ui/List';
+import {LoadedList} from '#components/screen/LoadedList';
 import {StaffScreen} from '../shared/StaffScreen';
 import {Invite} from './Invite';
 import {MemberRow} from './MemberRow';
@@ -16,15 +15,9 @@ export default function Team(): ReactElement {
   const title = t('shell.pages.Team');
   return (
     <StaffScreen title={title}>
-      <Loaded view={view}>
-        {({items}) => (
-          <List label={title}>
-            {items.map(member => (
-              <MemberRow key={member.id} member={member} isMe={member.email === ownEmail} />
-            ))}
-          </List>
-        )}
-      </Loaded>
+      <LoadedList view={view} label={title}>
+        {member => <MemberRow key={member.id} member={member} isMe={member.email === ownEmail} />}
+      </LoadedList>
       <Invite />
     </StaffScreen>
   );

@@ -1,5 +1,6 @@
 import type {ReactElement} from 'react';
 import {View} from 'react-native';
+import {confirmDelete} from '#common/confirmDelete';
 import {workflowRoutes, type Workflow} from '#common/contract/workflows';
 import {useStaff} from '#common/data/practice';
 import {act} from '#common/data/useAction';
@@ -9,7 +10,6 @@ import {Toggle} from '#components/fields/Toggle';
 import {IconButton} from '#components/ui/IconButton';
 import {ListRow} from '#components/ui/ListRow';
 import {Status} from '#components/ui/Status';
-import {confirmDelete} from '../shared/confirmDelete';
 import type {Names} from './useNames';
 
 const ICONS = {send_reminder: 'bell', send_chat: 'message-circle', send_form: 'clipboard'} as const;
@@ -45,7 +45,7 @@ export function RuleRow({workflow, names, onEdit}: Props): ReactElement {
       actions={
         <>
           <IconButton icon="edit-2" label={`${words('common.edit')}: ${sentence}`} onPress={onEdit} />
-          <IconButton icon="trash-2" label={`${words('common.delete')}: ${sentence}`} onPress={() => void remove()} />
+          <IconButton icon="trash-2" label={`${words('common.delete')}: ${sentence}`} onPress={remove} />
           <View style={{paddingHorizontal: space.s}}>
             <Toggle hideLabel label={sentence} value={enabled} onChange={switchTo} />
           </View>

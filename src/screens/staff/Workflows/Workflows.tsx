@@ -5,9 +5,8 @@ import {LIMITS} from '#common/domain/limits';
 import {useStaffWords} from '#common/i18n';
 import {useDialog} from '#components/overlays/useDialog';
 import {Empty} from '#components/screen/Empty';
-import {Loaded} from '#components/screen/Loaded';
+import {LoadedList} from '#components/screen/LoadedList';
 import {HeaderButton} from '#components/staff/HeaderButton';
-import {List} from '#components/ui/List';
 import {StaffScreen} from '../shared/StaffScreen';
 import {RuleDialog} from './RuleDialog';
 import {RuleRow} from './RuleRow';
@@ -30,19 +29,13 @@ export default function Workflows(): ReactElement {
   );
   return (
     <StaffScreen title={t('shell.pages.Workflows')} subtitle={t('workflows.intro')} actions={add}>
-      <Loaded view={view}>
-        {({items}) =>
-          items.length === 0 ? (
-            <Empty framed icon="zap" title={t('workflows.none')} hint={t('workflows.noneHint')} />
-          ) : (
-            <List label={t('shell.pages.Workflows')}>
-              {items.map(workflow => (
-                <RuleRow key={workflow.id} workflow={workflow} names={names} onEdit={() => open({id: workflow.id})} />
-              ))}
-            </List>
-          )
-        }
-      </Loaded>
+      <LoadedList
+        view={view}
+        label={t('shell.pages.Workflows')}
+        empty={<Empty framed icon="zap" title={t('workflows.none')} hint={t('workflows.noneHint')} />}
+      >
+        {rule => <RuleRow key={rule.id} workflow={rule} names={names} onEdit={() => open({id: rule.id})} />}
+      </LoadedList>
       {editing && <RuleDialog id={editing.id} workflows={view.data?.items ?? []} names={names} onClose={close} />}
     </StaffScreen>
   );

@@ -2,16 +2,14 @@ import type {ReactElement} from 'react';
 import {accountRoutes} from '#common/contract/accounts';
 import {enterWith} from '#common/data/staff/account';
 import {useAction} from '#common/data/useAction';
-import {useOffline} from '#common/data/useOffline';
 import {useStaffWords} from '#common/i18n';
 import {confirm, toast} from '#common/overlays';
-import {Button} from '#components/ui/Button';
 import {Notice} from '#components/ui/Notice';
 import {Row} from '#components/ui/Row';
+import {OnlineButton} from '#screens/OnlineButton';
 
 export function DeleteAccountButton(): ReactElement {
   const t = useStaffWords();
-  const offline = useOffline();
   const remove = useAction('staff', accountRoutes.delete, {inline: true});
   const label = t('account.delete.button');
 
@@ -26,14 +24,7 @@ export function DeleteAccountButton(): ReactElement {
     <>
       {remove.errorText && <Notice tone="error" text={remove.errorText} />}
       <Row wrap>
-        <Button
-          variant="quietDanger"
-          icon="trash-2"
-          label={label}
-          onPress={() => void ask()}
-          busy={remove.busy}
-          disabledReason={offline?.reason}
-        />
+        <OnlineButton variant="quietDanger" icon="trash-2" label={label} onPress={ask} busy={remove.busy} />
       </Row>
     </>
   );

@@ -4,10 +4,8 @@ import {mayDiscard} from '#common/discard';
 import {askBeforeClosing} from '#common/platform/page/closing';
 
 /** Asks before a page with unsaved changes is left. */
-export function useKeepTyped(unsaved: boolean): void {
+export function useKeepTyped(unsaved: boolean, mayLeave = (): Promise<boolean> => mayDiscard(true)): void {
   const navigation = useNavigation();
   useEffect(() => (unsaved ? askBeforeClosing() : undefined), [unsaved]);
-  usePreventRemove(unsaved, ({data}) => {
-    void mayDiscard(true).then(discard => discard && navigation.dispatch(data.action));
-  });
+  usePreventRemove(unsaved, ({data}) => void mayLeave().then(may => may && navigation.dispatch(data.action)));
 }

@@ -1,5 +1,5 @@
-import {useTranslations} from '#common/i18n';
-import {confirm} from '#common/overlays';
+import {useTranslations} from './i18n';
+import {confirm} from './overlays';
 
 export const confirmDelete = (title: string, ...sentences: (string | false | undefined)[]): Promise<boolean> =>
   confirm({
