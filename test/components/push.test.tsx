@@ -64,7 +64,7 @@ test('a phone asks after joining, and follows the very messages that the server 
   await screen.findByText('You have a new message.');
 
   // A new token takes the place of the old one, and gets the call.
-  const {checkRinging} = await import('#common/data/patient/push');
+  const {checkPushStatus} = await import('#common/data/patient/push');
   jest.mocked(messaging.getToken).mockResolvedValue('fresh-token');
   await emit(messaging.onTokenRefresh, 'fresh-token');
   const room = await desk.post('/rooms', {name: 'Raum 2'});
@@ -85,7 +85,7 @@ test('a phone asks after joining, and follows the very messages that the server 
   // Channels and pushes follow the language.
   await act(() => chooseLanguage('de'));
   await waitFor(() => expect(jest.mocked(notifee.createChannels).mock.lastCall[0][0].name).toBe('Aufrufe'));
-  await act(checkRinging);
+  await act(checkPushStatus);
   await desk.post(`/threads/${thread.id}/messages`, {body: 'Guten Morgen'});
   expect((await service.message('fresh-token', 'chat')).notification.body).toBe('Sie haben eine neue Nachricht.');
 

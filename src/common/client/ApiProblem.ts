@@ -18,7 +18,7 @@ export class ApiProblem extends Error {
     this.current = current;
   }
 
-  /** No verdict was given: the same request may work later. */
+  /** The server has neither accepted nor refused the request, so it may work later. */
   get isPassing(): boolean {
     return this.status === 0 || this.status >= 500 || this.code === 'too_many_requests';
   }

@@ -3,7 +3,7 @@ import {call, type AnswerFor, type CallOptions, type Reply} from './call';
 import {onIdentityEnd, type Identity} from './identity';
 
 /**
- * A `call` that ends with its identity: it is not tried again, and never settles.
+ * A `call` that is dropped if the person signs out or erases the device: it is not retried, and never settles.
  * So whatever was to follow it, such as a toast, an Undo or a second write, does not happen under the next identity.
  */
 export function callWhileCurrent<I extends Identity, R extends Route>(

@@ -23,11 +23,11 @@ export const isOnline = ({hasNetwork, serverAnswers}: Connection = useConnection
 /** A device's own clock may be a day off. */
 export const serverNow = (): Instant => Date.now() + useConnection.getState().clockOffset;
 
-/** The offset wavers with each answer's travel time, and every change draws all that shows a time. */
-const WAVERS_BY = 2 * SECOND;
+/** The measured offset varies with each answer's travel time, and storing it redraws everything that shows a time. */
+const CLOCK_JITTER = 2 * SECOND;
 
 export function heardFromServer(itsClock: Instant = serverNow()): void {
-  const moved = Math.abs(itsClock - serverNow()) > WAVERS_BY;
+  const moved = Math.abs(itsClock - serverNow()) > CLOCK_JITTER;
   useConnection.setState({
     serverAnswers: true,
     lastContact: itsClock,

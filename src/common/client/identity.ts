@@ -51,7 +51,7 @@ export const useTokens = create<Tokens>()(
 export const readIdentity = (): Promise<unknown> =>
   Promise.all([useDevice.persist.rehydrate(), useTokens.persist.rehydrate()]);
 
-/** Reading the stored credentials at the start changes them too, but ends nobody. */
+/** False until the stored credentials are read. Reading them changes the stores, which must not count as a sign-out. */
 let loaded = false;
 
 export async function loadIdentity(): Promise<void> {

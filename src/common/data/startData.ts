@@ -44,7 +44,7 @@ for (const identity of IDENTITIES) {
   });
 }
 
-// These are written whole, so a tab with an old copy would bring back an erased device id, or unpair a TV.
+// The device and the tokens are each stored as one value, so a tab with an old copy would bring back an erased device id, or unpair a TV.
 onStoredElsewhere(key => IDENTITY_KEYS.some(own => own === key) && readIdentity().then(() => changeLocalRecords()));
 
 /** Reads what the device has stored. A store that cannot be read leaves the app as new, rather than unusable. */

@@ -8,7 +8,7 @@ export interface Focusable {
   focus(): void;
 }
 
-export interface Marked {
+export interface FieldBinding {
   error: string | undefined;
   ref: (control: Focusable | null) => void;
 }
@@ -21,13 +21,13 @@ export interface Fields<Values, Valid> {
   /** Props for a `TextField`. */
   text: (
     name: {[Name in keyof Values]: Values[Name] extends string ? Name : never}[keyof Values] & string,
-  ) => Marked & {value: string; onChangeText: (value: string) => void};
+  ) => FieldBinding & {value: string; onChangeText: (value: string) => void};
   /** Props for any other control. */
   choice: <Name extends keyof Values & string>(
     name: Name,
-  ) => Marked & {value: Values[Name]; onChange: (value: Values[Name]) => void};
+  ) => FieldBinding & {value: Values[Name]; onChange: (value: Values[Name]) => void};
   /** The error and focus target of a nested value, by its path: `fields.2.label`. */
-  at: (path: string) => Marked;
+  at: (path: string) => FieldBinding;
   /** Shows each problem beside its field. For where a question or the outbox comes before the sending. */
   check: () => Valid | undefined;
   /** Checks the values, sends them if they are valid, and puts each problem, ours or the server's, beside its field. */
@@ -35,7 +35,7 @@ export interface Fields<Values, Valid> {
 }
 
 interface FieldProblems {
-  at: (path: string) => Marked;
+  at: (path: string) => FieldBinding;
   /** Replaces those shown, and moves the focus to the first. */
   show: (problems?: Record<string, FieldProblem>) => void;
   /** Takes away those of these fields, and of the values nested in them. */
@@ -71,7 +71,7 @@ export type Controls<Values> = Pick<Fields<Values, never>, 'values' | 'set' | 'a
 export function controlsOf<Values>(
   values: Values,
   set: (changes: Partial<Values>) => void,
-  at: (path: string) => Marked,
+  at: (path: string) => FieldBinding,
 ): Controls<Values> {
   const setter = (name: keyof Values) => (value: unknown) => set({[name]: value} as Partial<Values>);
   return {

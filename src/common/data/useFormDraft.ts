@@ -4,7 +4,7 @@ import {newId} from '#common/platform/storage/ids';
 /** What a form holds while it is unsent. */
 export interface FormDraft {
   values: unknown;
-  /** Sends it. New with every edit, so the same draft arrives once, also after a reload. Release 1.0 stored none. */
+  /** New with every edit, so the same draft arrives once, also after a reload. Release 1.0 stored none. */
   idempotencyKey?: string;
 }
 

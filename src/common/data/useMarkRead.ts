@@ -18,7 +18,7 @@ export function useMarkRead(
 ): void {
   const online = useConnection(connection => isOnline(connection));
   const activeAt = useRef(-Infinity);
-  // Opening the chat counts for as long as its messages take to come.
+  // Opening the chat counts as a touch at the moment when its messages have loaded.
   useEffect(() => void (isLoaded && (activeAt.current = Date.now())), [isLoaded]);
 
   useEffect(() => {

@@ -4,7 +4,7 @@ import {useTimes} from '#common/data/useTimes';
 import {isOver} from '#common/domain/booking/booking';
 import {makeStyles} from '#common/theme';
 import {Text} from '#components/ui/Text';
-import {useTopFirst} from '#components/ui/useTopFirst';
+import {useInSlices} from '#components/ui/useInSlices';
 import type {CalendarColumn, CalendarProps} from './calendarColumns';
 import {ColumnTitle} from './ColumnTitle';
 import {SlotTile} from './SlotTile';
@@ -23,7 +23,7 @@ export function CalendarGrid({columns, now, onPress}: CalendarProps): ReactEleme
     columns.flatMap(({slots}) => slots.map(slot => [slot, time(slot.start).slice(0, 2)] as const)),
   );
   const hours = [...new Set(hourOf.values())].sort();
-  const drawn = useTopFirst(hours, HOURS_A_FRAME);
+  const drawn = useInSlices(hours, HOURS_A_FRAME);
 
   /** Spare height is shared out by minutes, so that a time lies about level in all columns. */
   function cell({key, slots, place, closed}: CalendarColumn, hour: string): ReactElement {

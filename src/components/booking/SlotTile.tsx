@@ -4,7 +4,7 @@ import {useTimes} from '#common/data/useTimes';
 import {useStaffWords} from '#common/i18n';
 import {makeStyles, useTheme, type Tone} from '#common/theme';
 import {Icon, type IconName} from '#components/ui/Icon';
-import {steadyRow} from '#components/ui/steadyRow';
+import {memoRow} from '#components/ui/memoRow';
 import {Text} from '#components/ui/Text';
 import {Touchable, type TouchableProps} from '#components/ui/Touchable';
 
@@ -26,14 +26,7 @@ const LOOKS: Record<Exclude<Look, 'free'>, {tone: Tone; icon: IconName}> = {
   cancelled: {tone: 'neutral', icon: 'slash'},
 };
 
-export const SlotTile = steadyRow(function SlotTile({
-  slot,
-  place,
-  dimmed,
-  compact,
-  style,
-  ...rest
-}: Props): ReactElement {
+export const SlotTile = memoRow(function SlotTile({slot, place, dimmed, compact, style, ...rest}: Props): ReactElement {
   const t = useStaffWords();
   const {colors} = useTheme();
   const styles = useStyles();

@@ -1,6 +1,6 @@
 import {useEffect, useRef, type ReactElement} from 'react';
 import {View} from 'react-native';
-import type {EditorNews} from '#common/data/staff/useEditor';
+import type {EditorStatus} from '#common/data/staff/useEditor';
 import {useStaffWords} from '#common/i18n';
 import {space} from '#common/theme';
 import {Notice} from '#components/ui/Notice';
@@ -8,7 +8,7 @@ import {webProps} from '#components/ui/webProps';
 import {ClashNotice} from './ClashNotice';
 
 /** Above an editor's fields: what became of its record meanwhile, or why saving was refused. */
-export function EditorNotices({editor}: {editor: EditorNews}): ReactElement | null {
+export function EditorNotices({editor}: {editor: EditorStatus}): ReactElement | null {
   const t = useStaffWords();
   const {clashes, gone, canAdd, formError, stops} = editor;
   const frame = useRef<View>(null);

@@ -4,7 +4,7 @@ import type {Focusable} from '#common/data/useFields';
 import {useWords} from '#common/i18n';
 import {Segmented} from '#components/fields/Segmented';
 import {TextField} from '#components/fields/TextField';
-import {steadyRow} from '#components/ui/steadyRow';
+import {memoRow} from '#components/ui/memoRow';
 
 interface Props {
   field: FormField;
@@ -15,7 +15,7 @@ interface Props {
 }
 
 /** One field of a practice's form, as the patient meets it. */
-export const Question = steadyRow(function Question({
+export const Question = memoRow(function Question({
   field: {label, type, required},
   value,
   onChange,

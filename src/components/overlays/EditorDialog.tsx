@@ -1,11 +1,11 @@
 import type {ReactElement, ReactNode} from 'react';
-import type {Editor, EditorNews} from '#common/data/staff/useEditor';
+import type {Editor, EditorStatus} from '#common/data/staff/useEditor';
 import {EditorNotices} from '#components/forms/EditorNotices';
 import {FormDialog} from './FormDialog';
 
 interface Props {
   title: string;
-  editor: EditorNews & Pick<Editor<unknown, unknown>, 'changed' | 'saveButton' | 'save'>;
+  editor: EditorStatus & Pick<Editor<unknown, unknown>, 'changed' | 'saveButton' | 'save'>;
   onClose: () => void;
   /** Gets the action of the Save button, for a field's Enter key. */
   children: (save: () => void) => ReactNode;

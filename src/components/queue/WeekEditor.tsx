@@ -1,6 +1,6 @@
 import {useId, type ReactElement} from 'react';
 import {View} from 'react-native';
-import type {Marked} from '#common/data/useFields';
+import type {FieldBinding} from '#common/data/useFields';
 import {useTimes} from '#common/data/useTimes';
 import {LIMITS} from '#common/domain/limits';
 import type {OpeningTime} from '#common/domain/queue/hours';
@@ -21,7 +21,7 @@ interface Props {
   /** As typed, so not yet checked. */
   hours: OpeningTime[];
   onChange: (hours: OpeningTime[]) => void;
-  at: (path: string) => Marked;
+  at: (path: string) => FieldBinding;
   onSubmit: () => void;
 }
 

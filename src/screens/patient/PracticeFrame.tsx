@@ -62,7 +62,7 @@ function WithPractice({code, children}: Props): ReactElement | null {
   );
 }
 
-/** A patient's screens end with their data, in every tab. One that stayed would show it, and save its practice again. */
+/** Closes a patient's screens in every tab when their data is erased. Otherwise they would show it, and save the practice again. */
 export function PracticeFrame(props: Props): ReactElement | null {
   const navigation = useNavigation<RootNavigation>();
   const inFront = useIsFocused();

@@ -12,7 +12,7 @@ export function stageOf(ticket: CurrentTicket | null | undefined): Stage | undef
   return ticket.delayed ? 'delayed' : 'onWay';
 }
 
-/** Whoever was sent off has pocketed the phone, and must hear that their time has moved. */
+/** Chimes when the time moves for a patient who was told to leave, since their phone is probably in a pocket. */
 export function useDelayAlert(stage: Stage | undefined): void {
   const t = useWords();
   const before = useRef(stage);

@@ -8,7 +8,7 @@ import {placeSentence} from '#components/patient/WaitHero';
 import {callSentence} from './shared/ticketWords';
 import {stageOf, useDelayAlert} from './useDelayAlert';
 
-/** Older than this, it comes from the device's cache and is no news. */
+/** An older call or alert comes from the device's cache, and does not ring. */
 const NEWS_FOR = 30 * MINUTE;
 
 /** Outlives the screens, so that moving between them repeats no alert. */

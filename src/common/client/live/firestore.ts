@@ -109,7 +109,7 @@ export class FirestoreTransport implements Transport {
         this.failures = 0;
         if (!this.socket.connected || rev > followed.rev) followed.listener({changed: true});
       },
-      // The verdict is the API's to give. The next session listens again.
+      // Firestore refused the listener. Fetching the view lets the API say why, and the next sign-in listens again.
       () => followed.listener({changed: true}),
     );
   }

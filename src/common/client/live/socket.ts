@@ -7,7 +7,7 @@ import {backoff, nextMoment, type Listener, type Transport} from './transport';
 
 /** Also how long old values can pass for current: see `freshness.ts`. */
 const PING_EVERY = 10 * SECOND;
-const PATIENCE = 5 * SECOND;
+const ANSWER_TIMEOUT = 5 * SECOND;
 const FIRST_BACKOFF = 250;
 const LONGEST_BACKOFF = 3 * SECOND;
 
@@ -60,7 +60,7 @@ export class SocketTransport implements Transport {
   private open(): void {
     const socket = new WebSocket(serverUrl.replace(/^http/, 'ws') + LIVE_PATH);
     this.socket = socket;
-    this.after(2 * PATIENCE, () => this.lose());
+    this.after(2 * ANSWER_TIMEOUT, () => this.lose());
     socket.onopen = () => {
       this.connected = true;
       this.send(this.credential);
@@ -87,7 +87,7 @@ export class SocketTransport implements Transport {
       return subscription?.listener(message, subscription);
     }
     const problem = new ApiProblem(message.error.status, message.error);
-    // The server has dropped the topic without a verdict, so start over.
+    // A temporary failure, after which the server has dropped the topic. Reconnecting subscribes to it again.
     if (problem.isPassing) this.lose();
     else subscription?.listener({problem}, {askedAt: nextMoment()});
   }
@@ -116,7 +116,7 @@ export class SocketTransport implements Transport {
     // The server drops a refused topic, so it cannot say when a suspension ends.
     for (const [topic, {suspended}] of this.topics) if (suspended) this.ask(topic);
     this.send({ping: true});
-    this.after(PATIENCE, () => this.lose());
+    this.after(ANSWER_TIMEOUT, () => this.lose());
   }
 
   private send(message: ClientMessage): void {

@@ -1,6 +1,6 @@
 import type {ApiProblem} from '../ApiProblem';
 
-/** A whole view, the refusal of it, or only the word that it has changed and must be fetched. */
+/** A whole view, the server's refusal to give it, or only a signal that it has changed and must be fetched. */
 export type Update = {rev: number; view: unknown} | {problem: ApiProblem} | {changed: true};
 
 /** `fresh` marks a view that the server built after this subscription reached it. */
@@ -11,14 +11,14 @@ export interface Transport {
   subscribe(topic: string, listener: Listener): () => void;
   /** While false, screens poll. */
   readonly connected: boolean;
-  /** The network is back, or the app is in front again: what is held may be dead. */
+  /** Checks the connection, which may have died while the network was away or the app was in the background. */
   wake(): void;
   close(): void;
 }
 
 let moment = 0;
 
-/** Orders what happens on this device, whatever its clock does. */
+/** A counter that orders requests and answers on this device, since its clock may jump. */
 export const nextMoment = (): number => ++moment;
 
 /** Doubles with each failure, and is spread out, so that a restarted server is not met by everybody at once. */

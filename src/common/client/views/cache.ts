@@ -18,7 +18,7 @@ export const queryClient = new QueryClient({
       networkMode: 'always',
       refetchOnWindowFocus: false,
       gcTime: 10 * MINUTE,
-      // Here, and not before it, so that a slow GET meets the same rule as a live update.
+      // Every write to the cache passes this hook, so a slow GET can no more replace a newer view than a live update can.
       structuralSharing: (held, incoming) => newer(held as Snapshot | undefined, incoming as Snapshot),
     },
   },
@@ -32,7 +32,7 @@ export async function refetch(filters: Parameters<QueryClient['invalidateQueries
   await queryClient.invalidateQueries(filters);
 }
 
-/** The one door for socket messages, Firestore snapshots, pushes and the answers to writes. */
+/** How socket messages, Firestore snapshots, pushes and the answers to writes all reach the cache. */
 export function applyUpdate(key: ViewKey, update: Update, askedAt = 0): void {
   if ('changed' in update) return void refetch({queryKey: key});
   const content = 'problem' in update ? {problem: update.problem} : {view: update.view, rev: update.rev};

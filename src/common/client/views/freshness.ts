@@ -43,7 +43,7 @@ cache.subscribe(event => {
 
 let look = (): void => {};
 
-/** What a socket knows without sending a view: that it is unchanged, or that nobody can tell. */
+/** The socket reports that a view is still current, or that it can no longer tell. */
 export function noteFreshness(queryKey: ViewKey, current: boolean): void {
   note(cache.get(hashKey(queryKey)), current);
   look();

@@ -6,7 +6,7 @@ export interface Snapshot {
   view?: unknown;
   problem?: ApiProblem;
   rev?: number;
-  /** Moments on this device; 0 for what came from disk or a mirror. */
+  /** Values of `nextMoment`; 0 for what came from disk or a mirror. */
   askedAt: number;
   receivedAt: number;
 }

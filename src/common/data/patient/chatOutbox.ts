@@ -2,7 +2,7 @@ import {asApiProblem} from '#common/client/ApiProblem';
 import {call} from '#common/client/call';
 import {isOnline, serverNow} from '#common/client/connection';
 import type {ViewKey} from '#common/client/views/cache';
-import {appendToView, heldItems} from '#common/client/views/heldList';
+import {appendToView, cachedItems} from '#common/client/views/cachedList';
 import {chatRoutes, type Message} from '#common/contract/chat';
 import {addressOf} from '#common/contract/route';
 import {isStale} from '#common/domain/requests/expiry';
@@ -13,15 +13,15 @@ import {receiptFor} from './receipts';
 
 const keyOf = (code: string): ViewKey => ['patient', addressOf(chatRoutes.own, {params: {code}})];
 
-const heldCopy = ({code, id}: UnsentMessage): Message | undefined =>
-  heldItems<Message>(keyOf(code)).find(message => message.clientId === id);
+const cachedCopy = ({code, id}: UnsentMessage): Message | undefined =>
+  cachedItems<Message>(keyOf(code)).find(message => message.clientId === id);
 
 const amend = (id: string, changes: Partial<UnsentMessage>): Promise<void> =>
   changeLocalRecords(({unsent}) => ({
     unsent: unsent.map(message => (message.id === id ? {...message, ...changes} : message)),
   }));
 
-/** It joins the held chat before it leaves the outbox, so that it is never out of sight. */
+/** The message enters the cached chat before it leaves the outbox, so that it never vanishes from the screen. */
 function arrived(message: UnsentMessage, sent: Message): Promise<void> {
   const {id, code} = message;
   if (useLocalRecords.getState().unsent.some(other => other.id === id)) appendToView(keyOf(code), sent);
@@ -36,7 +36,7 @@ async function send(message: UnsentMessage): Promise<boolean> {
   const {id, code, patientName, body} = message;
   const input = {params: {code}, body: {patientName, body, clientId: id}};
   try {
-    const sent = heldCopy(message) ?? (await call('patient', chatRoutes.send, input, {idempotencyKey: id})).answer;
+    const sent = cachedCopy(message) ?? (await call('patient', chatRoutes.send, input, {idempotencyKey: id})).answer;
     await arrived(message, sent);
   } catch (error) {
     const problem = asApiProblem(error);
@@ -51,7 +51,7 @@ function nextToSend(): UnsentMessage | undefined {
   const {unsent} = useLocalRecords.getState();
   return unsent
     .filter(message => message === unsent.find(({code}) => code === message.code))
-    .find(message => heldCopy(message) ?? (!message.refusal && !isStale(message.wantedAt, serverNow())));
+    .find(message => cachedCopy(message) ?? (!message.refusal && !isStale(message.wantedAt, serverNow())));
 }
 
 let sending: Promise<void> | undefined;
@@ -67,7 +67,7 @@ async function sendInOrder(): Promise<void> {
 
 export const sendUnsent = (): Promise<void> => (sending ??= sendInOrder().finally(() => (sending = undefined)));
 
-/** It waits no longer than the server remembers its key, so no try can ever be a second copy. */
+/** A queued message expires when the server would forget its idempotency key, so a retry can never send it twice. */
 export async function queueMessage(code: string, content: Pick<UnsentMessage, 'patientName' | 'body'>): Promise<void> {
   const now = serverNow();
   const message = {...content, id: newId(), code, writtenAt: now, wantedAt: now, expiresAt: iso(now + RETENTION)};

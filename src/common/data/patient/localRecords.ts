@@ -92,6 +92,6 @@ export function dropExpiredLocalRecords(): void {
 onStoredElsewhere(key => key === KEY && changeLocalRecords());
 
 onIdentityEnd('patient', () => {
-  // An id that is being read from another tab comes with what that tab has stored beside it.
+  // While a new device id is being read from another tab, the stored records already belong to that id, and stay.
   if (useDevice.persist.hasHydrated()) void changeLocalRecords(() => NOTHING);
 });

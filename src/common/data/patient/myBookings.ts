@@ -4,7 +4,7 @@ import {usePractice} from '../practice';
 import {useView, type View} from '../useView';
 import {changeLocalRecords} from './localRecords';
 
-/** This device's bookings in the practice. Their times are noted, so that none can vanish with the practice unsaid. */
+/** This device's bookings in the practice. Their times are also stored, to be shown if the practice is deleted. */
 export function useMyBookings(): View<{items: OwnBooking[]}> {
   const {code, timeZone} = usePractice();
   const view = useView('patient', bookingRoutes.mine, {params: {code}});

@@ -1,4 +1,4 @@
-import {appendToView} from '#common/client/views/heldList';
+import {appendToView} from '#common/client/views/cachedList';
 import {cardRoutes} from '#common/contract/cards';
 import {prescriptionRoutes, type Prescription} from '#common/contract/prescriptions';
 import {addressOf} from '#common/contract/route';

@@ -20,16 +20,16 @@ import {storage} from '#common/platform/storage';
 import type {PushListeners} from '#common/platform/types';
 
 /** Whether this device rings with the app closed. `undecided`: it could, if the patient allows it. */
-export type Ringing = 'unknown' | 'on' | 'undecided' | 'denied' | 'unavailable';
+export type PushStatus = 'unknown' | 'on' | 'undecided' | 'denied' | 'unavailable';
 
-export const useRinging = create<Ringing>(() => 'unknown');
+export const usePushStatus = create<PushStatus>(() => 'unknown');
 
 /** Stored once the device has asked. Until then it tells the server and the push service nothing. */
 const ASKED = 'askedForPush';
-const PATIENCE = 10 * SECOND;
+const REGISTER_TIMEOUT = 10 * SECOND;
 const ME = {params: {deviceId: 'me'}};
 
-async function register(): Promise<Ringing> {
+async function register(): Promise<PushStatus> {
   const permission = await pushPermission();
   if (permission === 'unavailable') return permission;
   const {answer: offer} = await call('patient', pushRoutes.offer, {});
@@ -41,44 +41,44 @@ async function register(): Promise<Ringing> {
 
 let turn = Promise.resolve();
 
-/** Offline, the server still has what it had. */
+/** A failure while offline keeps the known status, since the server still has the address. */
 function failed(): void {
-  if (isOnline() || useRinging.getState() === 'unknown') useRinging.setState('unavailable');
+  if (isOnline() || usePushStatus.getState() === 'unknown') usePushStatus.setState('unavailable');
 }
 
 /** One at a time, so that an older token or language cannot arrive last. */
-function inTurn(step: () => Promise<Ringing>): Promise<void> {
+function inTurn(step: () => Promise<PushStatus>): Promise<void> {
   return (turn = turn.then(() => {
     // A browser that cannot reach its push service may never answer, and the patient must not rely on it meanwhile.
-    const timer = setTimeout(failed, PATIENCE);
+    const timer = setTimeout(failed, REGISTER_TIMEOUT);
     return step()
-      .then(useRinging.setState, failed)
+      .then(usePushStatus.setState, failed)
       .finally(() => clearTimeout(timer));
   }));
 }
 
-export const checkRinging = (): Promise<void> => inTurn(register);
+export const checkPushStatus = (): Promise<void> => inTurn(register);
 
 /** Some browsers show their question only straight after a tap. */
-export async function turnOnRinging(): Promise<void> {
+export async function turnOnPush(): Promise<void> {
   await Promise.allSettled([askForPush(), storage.setItem(ASKED, 'yes')]);
-  await checkRinging();
+  await checkPushStatus();
 }
 
 const hasAsked = (): Promise<unknown> => storage.getItem(ASKED).catch(() => null);
 
 /** Every send registers again, because the server keeps an address only as long as the device's last record. */
 async function afterSend(): Promise<void> {
-  await checkRinging();
-  if (useRinging.getState() !== 'unavailable' && !(await hasAsked())) await turnOnRinging();
+  await checkPushStatus();
+  if (usePushStatus.getState() !== 'unavailable' && !(await hasAsked())) await turnOnPush();
 }
 
 async function renew(): Promise<void> {
-  if (useRinging.getState() !== 'unknown' || (await hasAsked())) await checkRinging();
+  if (usePushStatus.getState() !== 'unknown' || (await hasAsked())) await checkPushStatus();
 }
 
 /** A new device id starts with a new address, so that nothing links it to the erased one. */
-async function startOver(): Promise<Ringing> {
+async function startOver(): Promise<PushStatus> {
   await Promise.all([storage.removeItem(ASKED), forgetPushAddress()]);
   return 'unknown';
 }

@@ -6,7 +6,7 @@ import type {Route} from '#common/contract/route';
 import {differences, disputedItems, isSame, type Side} from '#common/domain/input/merge';
 import {useStaffWords, useWords} from '#common/i18n';
 import type {Action, Outcome} from '../useAction';
-import {controlsOf, useFieldProblems, type Controls, type Marked} from '../useFields';
+import {controlsOf, useFieldProblems, type Controls, type FieldBinding} from '../useFields';
 import {useOffline} from '../useOffline';
 import {shownOf} from './shownOf';
 import {useEdits, type KeyOf} from './useEdits';
@@ -35,7 +35,7 @@ interface Options<Stored, Values, Valid> {
   ) => Promise<Outcome<NonNullable<Stored>>>;
   /** For a new record, and for one that was deleted meanwhile. */
   add?: (body: Valid) => Promise<Outcome<unknown>>;
-  /** The inline actions that those two run. The editor shows their state. */
+  /** The `useAction`s that `change` and `add` run. The editor shows their state. */
   actions: Omit<Action<Route, unknown>, 'run'>[];
 }
 
@@ -46,18 +46,18 @@ export interface Clash extends Record<Side, string> {
 }
 
 /** What `EditorNotices` shows. */
-export interface EditorNews {
+export interface EditorStatus {
   clashes: Clash[];
   /** The record was deleted meanwhile. */
   gone: boolean;
   canAdd: boolean;
   /** A refusal that belongs beside no field. */
   formError?: string;
-  /** Rises with each save that one of these stopped. */
+  /** How many saves a clash, a deletion or a refusal has stopped. Each one moves the focus to the notices. */
   stops: number;
 }
 
-export interface Editor<Values, Valid> extends Controls<Values>, EditorNews {
+export interface Editor<Values, Valid> extends Controls<Values>, EditorStatus {
   /** There is something to save. */
   changed: boolean;
   /** Props for the button that saves. */
@@ -139,7 +139,7 @@ export function useEditor<Stored extends object | undefined, Values extends obje
     );
   }
 
-  function at(path: string): Marked {
+  function at(path: string): FieldBinding {
     const {error, ref} = fieldProblems.at(path);
     return {ref, error: error ?? (clashing.includes(path as Name) ? t('meanwhile.field') : undefined)};
   }

@@ -84,7 +84,7 @@ export function bookingStateAt(
   return {state: 'checked_in', ticketState: ticket.state};
 }
 
-/** A ticket whose time has come goes next, so somebody who is very late has to ask at reception. */
+/** A booking that checks in after its time goes to the front of the queue, so the very late must ask at reception. */
 export const checkInCloses = (booking: Advised): Instant =>
   Math.max(awaitedUntil(booking), dueAtOf(booking) + CHECK_IN_MINUTES * MINUTE);
 

@@ -17,7 +17,7 @@ export interface HoursFault {
   code: 'hours_backwards' | 'hours_overlap';
 }
 
-/** An overlap is laid on the time that starts inside another. */
+/** Of two opening times that overlap, the fault is reported on the one that starts later. */
 export function faultsIn(hours: readonly OpeningTime[]): HoursFault[] {
   return hours.flatMap((time, index): HoursFault[] => {
     if (time.until <= time.from) return [{index, field: 'until', code: 'hours_backwards'}];

@@ -21,7 +21,7 @@ export function alertStep(alerted: boolean, departAt: Instant | null, now: Insta
 export const wouldLeaveTooSoon = (pushedTime: Instant, departAt: Instant | null, now: Instant): boolean =>
   pushedTime <= now + TOLERANCE && (departAt ?? Infinity) > Math.max(pushedTime, now) + TOLERANCE;
 
-/** The turn that a patient on the way counts on. */
+/** When a patient who is on the way expects to be called. */
 export interface Expectation {
   /** As it was forecast when they set off. */
   expectedAt: Instant;

@@ -36,7 +36,7 @@ export function adviceFor({presence, calling, alertedAt, delayed, forecast}: Wai
 /** More than an alert's head start and tolerance together. */
 const EARLY_MINUTES = 40;
 
-/** A silent queue keeps the time that it last gave, so "Leave now" can stand beside a late window, and must say why. */
+/** While nobody is being called the time to leave stays put, so "Leave now" may show beside a much later window. */
 export const arrivesEarly = (travelMinutes: number | null, earliest: string, now: Instant): boolean =>
   (Date.parse(earliest) - now) / MINUTE - (travelMinutes ?? DEFAULT_TRAVEL_MINUTES) > EARLY_MINUTES;
 

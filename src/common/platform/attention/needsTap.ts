@@ -8,7 +8,7 @@ export const useNeedsTap = create<Record<Held, boolean>>(() => ({sound: false, s
 /** Long enough that a request for a tap neither flashes up at the start, nor vanishes under the finger that grants it. */
 const SETTLES_IN_MS = 400;
 
-/** `needsTap` gives undefined where its caller no longer has a say. */
+/** Where `needsTap` returns undefined, as after its screen has closed, the state stays as it is. */
 export function reportNeedsTap(what: Held, needsTap: () => boolean | undefined): void {
   setTimeout(() => useNeedsTap.setState(before => ({[what]: needsTap() ?? before[what]})), SETTLES_IN_MS);
 }

@@ -23,7 +23,7 @@ import {PatientScreen} from '../shared/PatientScreen';
 import {PrivacyLink} from '../shared/PrivacyLink';
 import {Receipts} from '../shared/Receipts';
 import {UnsentBubble} from './UnsentBubble';
-import {useWriting} from './useWriting';
+import {useMessageDraft} from './useMessageDraft';
 
 export default function Chat(): ReactElement {
   const t = useWords();
@@ -31,7 +31,7 @@ export default function Chat(): ReactElement {
   const practice = usePractice();
   const {code, chatEnabled} = practice;
   const {view, unsent, unread} = useOwnChat(code);
-  const {fields, warning, asksName, changeName, sends, send} = useWriting();
+  const {fields, warning, asksName, changeName, sends, send} = useMessageDraft();
   useMarkRead(
     useIsFocused() ? unread.at(-1)?.id : undefined,
     useCallback(messageId => call('patient', chatRoutes.readOwn, {params: {code}, body: {messageId}}), [code]),

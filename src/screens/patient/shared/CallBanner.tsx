@@ -10,7 +10,7 @@ import {Text} from '#components/ui/Text';
 import {Touchable} from '#components/ui/Touchable';
 import {callSentence} from './ticketWords';
 
-/** Keeps a call in sight for as long as it stands, on every screen that does not show that ticket itself. */
+/** Keeps a call in sight until it is answered or undone, on every screen that does not show that ticket itself. */
 export function CallBanner(): ReactNode {
   const t = useWords();
   const styles = useStyles();

@@ -1,5 +1,5 @@
 import {useEffect, type ReactElement} from 'react';
-import {checkRinging, turnOnRinging, useRinging} from '#common/data/patient/push';
+import {checkPushStatus, turnOnPush, usePushStatus} from '#common/data/patient/push';
 import {useWords} from '#common/i18n';
 import {chime} from '#common/platform/attention';
 import {useNeedsTap} from '#common/platform/attention/needsTap';
@@ -29,9 +29,9 @@ function AskForTap(): ReactElement | null {
 /** Where no push can bring the call, only this screen can, so it says so and stays on. */
 function KeepOpen(): ReactElement | null {
   const t = useWords();
-  const ringing = useRinging();
+  const ringing = usePushStatus();
   const mustStayOpen = ringing !== 'on' && ringing !== 'unknown';
-  useEffect(() => void checkRinging(), []);
+  useEffect(() => void checkPushStatus(), []);
   useEffect(() => (ringing === 'on' ? undefined : keepAwake()), [ringing]);
 
   if (!mustStayOpen) return null;
@@ -39,9 +39,7 @@ function KeepOpen(): ReactElement | null {
     <Notice tone="neutral" icon="bell-off" title={t('push.keepOpen')} silent>
       <Stack gap="s">
         <Text>{t('push.why')}</Text>
-        {ringing === 'undecided' && (
-          <Button label={t('push.turnOn')} variant="secondary" small onPress={turnOnRinging} />
-        )}
+        {ringing === 'undecided' && <Button label={t('push.turnOn')} variant="secondary" small onPress={turnOnPush} />}
         {ringing === 'denied' && <Text color="quiet">{t('push.blocked')}</Text>}
       </Stack>
     </Notice>

@@ -22,7 +22,7 @@ const NAMED = 6;
 const abridged = (items: string[]): string =>
   (items.length > NAMED ? [...items.slice(0, NAMED - 2), '…', items.at(-1)] : items).join(', ');
 
-/** What the server will make, by the same rule, while the fields are being typed. */
+/** Shows the slots that the series would make, with the server's own rule, while the fields are being typed. */
 export function SeriesPreview({series, now, today}: Props): ReactElement {
   const t = useStaffWords();
   const times = useTimes();

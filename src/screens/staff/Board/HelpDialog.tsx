@@ -9,7 +9,7 @@ import {Icon} from '#components/ui/Icon';
 import {Row} from '#components/ui/Row';
 import {Stack} from '#components/ui/Stack';
 import {Text} from '#components/ui/Text';
-import {closeDialog, useHabits} from './deskState';
+import {closeDialog, useDeskSettings} from './deskState';
 
 const GROUPS: [title: StaffKey, keys: [keys: string, does: StaffKey][]][] = [
   [
@@ -45,7 +45,7 @@ const GROUPS: [title: StaffKey, keys: [keys: string, does: StaffKey][]][] = [
 export function HelpDialog(): ReactElement {
   const t = useStaffWords();
   const styles = useStyles();
-  const letterKeys = useHabits(habits => habits.letterKeys);
+  const letterKeys = useDeskSettings(settings => settings.letterKeys);
   return (
     <Dialog wide title={t('board.help.title')} onClose={closeDialog}>
       <Row wrap gap="xl" align="flex-start">
@@ -81,7 +81,7 @@ export function HelpDialog(): ReactElement {
       <Toggle
         label={t('board.help.letterKeys')}
         value={letterKeys}
-        onChange={on => useHabits.setState({letterKeys: on})}
+        onChange={on => useDeskSettings.setState({letterKeys: on})}
       />
     </Dialog>
   );

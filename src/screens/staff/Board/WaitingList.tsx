@@ -4,7 +4,7 @@ import {useStaffWords} from '#common/i18n';
 import {useTheme} from '#common/theme';
 import {DragList, type Drop, type Scroller} from '#components/board/DragList';
 import {TicketRow, type RowWidth} from '#components/board/TicketRow';
-import {useTopFirst} from '#components/ui/useTopFirst';
+import {useInSlices} from '#components/ui/useInSlices';
 import type {QueueName} from './ColumnHeader';
 import {useDesk, usePending} from './deskState';
 import {ROW_EVENTS} from './rowEvents';
@@ -27,7 +27,7 @@ export function WaitingList({queue, waiting, width, canDrag, scroller}: Props): 
   const t = useStaffWords();
   const byGrip = useTheme().size.row >= TOUCH_TARGET;
   const pending = usePending(waiting);
-  const rows = useTopFirst(waiting, ROWS_A_FRAME);
+  const rows = useInSlices(waiting, ROWS_A_FRAME);
   const grip = byGrip && canDrag;
 
   function move(drop: Drop): void {

@@ -11,7 +11,7 @@ import {Checkbox} from '#components/fields/Checkbox';
 import {Stepper} from '#components/fields/Stepper';
 import {FormDialog} from '#components/overlays/FormDialog';
 import {Notice} from '#components/ui/Notice';
-import {openDialog, useCloseOwnDialog, useDesk, useHabits} from './deskState';
+import {openDialog, useCloseOwnDialog, useDesk, useDeskSettings} from './deskState';
 import {PatientFields} from './PatientFields';
 import {asStep, noteStep} from './steps';
 import {nameOf, printSlip} from './ticketActions';
@@ -42,7 +42,7 @@ export function WalkInDialog({queue}: {queue: BoardQueue}): ReactElement {
   const closeDialog = useCloseOwnDialog();
   const draftName = draftNameOf(queue.id);
   const draft = staffDraft(draftName)?.values as typeof BLANK | undefined;
-  const withSlip = useHabits(habits => habits.printSlips);
+  const withSlip = useDeskSettings(settings => settings.printSlips);
   const join = useAction('staff', ticketRoutes.join, {inline: true});
   const fields = useFields(NewTicket, draft ?? BLANK, ({caller, travel, ...details}) => ({
     ...details,
@@ -92,7 +92,7 @@ export function WalkInDialog({queue}: {queue: BoardQueue}): ReactElement {
         label={t('board.do.slip')}
         hint={t('board.walkIn.slipHint')}
         value={withSlip}
-        onChange={printSlips => useHabits.setState({printSlips})}
+        onChange={printSlips => useDeskSettings.setState({printSlips})}
       />
       {join.formError ? <Notice tone="error" text={join.formError} /> : null}
     </FormDialog>

@@ -60,25 +60,29 @@ export function useCloseOwnDialog(): () => void {
   return () => void (useDesk.getState().dialog === own && closeDialog());
 }
 
-interface Habits {
+interface DeskSettings {
   /** By queue; null is reception. Kept for each computer, so that a doctor's own always calls into their room. */
   rooms: Record<string, string | null>;
   letterKeys: boolean;
   printSlips: boolean;
 }
 
-export const useHabits = create<Habits>()(
-  persist((): Habits => ({rooms: {}, letterKeys: true, printSlips: false}), {
+export const useDeskSettings = create<DeskSettings>()(
+  persist((): DeskSettings => ({rooms: {}, letterKeys: true, printSlips: false}), {
     name: 'desk',
     storage: createJSONStorage(() => storage),
   }),
 );
-// They are written whole, so a tab with an old copy would put another's change back.
-onStoredElsewhere(key => key === 'desk' && useHabits.persist.rehydrate());
+// The settings are stored as one value, so a tab with an old copy would put another's change back.
+onStoredElsewhere(key => key === 'desk' && useDeskSettings.persist.rehydrate());
 
 /** Null is reception. */
-export function usualRoom(queue: BoardQueue, rooms: readonly Room[], habits = useHabits.getState()): Room | null {
-  const own = habits.rooms[queue.id];
+export function usualRoom(
+  queue: BoardQueue,
+  rooms: readonly Room[],
+  settings = useDeskSettings.getState(),
+): Room | null {
+  const own = settings.rooms[queue.id];
   if (own === null) return null;
   return rooms.find(({id}) => id === own) ?? rooms.find(({id}) => id === queue.lastRoomId) ?? null;
 }

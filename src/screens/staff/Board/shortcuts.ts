@@ -4,7 +4,7 @@ import {isWaiting, mayMove} from '#common/domain/queue/states';
 import {focusById} from '#common/platform/input/shortcuts';
 import {rowId} from '#components/board/TicketRow';
 import {walkInId} from './ColumnHeader';
-import {openDialog, useDesk, useHabits, usualRoom} from './deskState';
+import {openDialog, useDesk, useDeskSettings, usualRoom} from './deskState';
 import {rowsOf, ticketsFound} from './found';
 import {callNext} from './queueActions';
 import {undoLast} from './steps';
@@ -12,7 +12,7 @@ import {backToWaiting, callAgain, callTo, markAs, moveToGap, setDetails} from '.
 
 type Keys = Record<string, () => unknown>;
 
-export interface Surroundings {
+export interface ShortcutContext {
   board: Board;
   search: string;
   startSearch: () => void;
@@ -27,7 +27,7 @@ export function goToRow(queue: BoardQueue | undefined, search: string, index: nu
   focusById(row ? rowId(row.id) : walkInId(queue.id));
 }
 
-function movingKeys({board: {queues}, search}: Surroundings, queue: BoardQueue, ticket?: BoardTicket): Keys {
+function movingKeys({board: {queues}, search}: ShortcutContext, queue: BoardQueue, ticket?: BoardTicket): Keys {
   const column = queues.indexOf(queue);
   const row = ticket ? ticketsFound(rowsOf(queue), search).indexOf(ticket) : -1;
   return {
@@ -41,7 +41,7 @@ function movingKeys({board: {queues}, search}: Surroundings, queue: BoardQueue, 
   };
 }
 
-function ticketKeys({board}: Surroundings, queue: BoardQueue, ticket: BoardTicket): Keys {
+function ticketKeys({board}: ShortcutContext, queue: BoardQueue, ticket: BoardTicket): Keys {
   const place = queue.waiting.indexOf(ticket);
   const mark = (state: 'in_room' | 'done' | 'no_show') => () =>
     mayMove('staff', ticket.state, state) && markAs(ticket, state);
@@ -61,24 +61,24 @@ function ticketKeys({board}: Surroundings, queue: BoardQueue, ticket: BoardTicke
   };
 }
 
-export function handleShortcut(key: string, around: Surroundings): boolean {
-  const {board} = around;
+export function handleShortcut(key: string, context: ShortcutContext): boolean {
+  const {board} = context;
   const {queueId, ticketId, dragging} = useDesk.getState();
   const queue = board.queues.find(({id}) => id === queueId) ?? board.queues[0];
   // Speech input types letters by accident, so they can be switched off.
-  if (!queue || dragging || (key.length === 1 && !useHabits.getState().letterKeys)) return false;
+  if (!queue || dragging || (key.length === 1 && !useDeskSettings.getState().letterKeys)) return false;
   const ticket = rowsOf(queue).find(({id}) => id === ticketId);
   const keys: Keys = {
-    ...movingKeys(around, queue, ticket),
-    ...(ticket && ticketKeys(around, queue, ticket)),
+    ...movingKeys(context, queue, ticket),
+    ...(ticket && ticketKeys(context, queue, ticket)),
     n: () => callNext(queue, usualRoom(queue, board.rooms)),
     w: () => openDialog({kind: 'walkIn', queueId: queue.id}),
     p: () => openDialog({kind: 'pause', queueId: queue.id}),
     m: () => openDialog({kind: 'broadcast'}),
     z: undoLast,
     'Ctrl+z': undoLast,
-    'Ctrl+p': around.print,
-    '/': around.startSearch,
+    'Ctrl+p': context.print,
+    '/': context.startSearch,
     '?': () => openDialog({kind: 'help'}),
   };
   keys[key]?.();

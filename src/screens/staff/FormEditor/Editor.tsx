@@ -16,9 +16,9 @@ import {Button} from '#components/ui/Button';
 import {Card} from '#components/ui/Card';
 import {Row} from '#components/ui/Row';
 import {Stack} from '#components/ui/Stack';
-import {steadyRow} from '#components/ui/steadyRow';
+import {memoRow} from '#components/ui/memoRow';
 import {Text} from '#components/ui/Text';
-import {useTopFirst} from '#components/ui/useTopFirst';
+import {useInSlices} from '#components/ui/useInSlices';
 import {StaffScreen} from '../shared/StaffScreen';
 import {useKeepTyped} from '../shared/useKeepTyped';
 import {QuestionCard} from './QuestionCard';
@@ -30,7 +30,7 @@ function withInserted(fields: FormField[], index: number, field: FormField): For
   return [...others.slice(0, index), field, ...others.slice(index)];
 }
 
-const TriedQuestion = steadyRow(function TriedQuestion({field}: {field: FormField}): ReactElement {
+const TriedQuestion = memoRow(function TriedQuestion({field}: {field: FormField}): ReactElement {
   const [value, setValue] = useState<AnswerValue>();
   return <Question field={field} value={value} onChange={setValue} />;
 });
@@ -71,7 +71,7 @@ export function Editor({form, draft, onSaved}: Props): ReactElement {
     actions: [change, add],
   });
   const {title, fields} = editor.values;
-  const drawn = useTopFirst(fields, 6);
+  const drawn = useInSlices(fields, 6);
   const [addedKey, setAddedKey] = useState<string>();
   const [saved, setSaved] = useState(false);
   useKeepTyped(!saved && editor.changed);

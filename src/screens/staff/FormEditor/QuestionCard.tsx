@@ -1,6 +1,6 @@
 import type {ReactElement} from 'react';
 import {FIELD_TYPES, type FormField} from '#common/contract/forms';
-import type {Marked} from '#common/data/useFields';
+import type {FieldBinding} from '#common/data/useFields';
 import {useStaffWords} from '#common/i18n';
 import {Checkbox} from '#components/fields/Checkbox';
 import {Segmented} from '#components/fields/Segmented';
@@ -8,9 +8,9 @@ import {TextField} from '#components/fields/TextField';
 import {Card} from '#components/ui/Card';
 import {IconButton} from '#components/ui/IconButton';
 import {Row} from '#components/ui/Row';
-import {steadyRow} from '#components/ui/steadyRow';
+import {memoRow} from '#components/ui/memoRow';
 
-interface Props extends Marked {
+interface Props extends FieldBinding {
   field: FormField;
   number: number;
   isLast: boolean;
@@ -20,7 +20,7 @@ interface Props extends Marked {
   onRemove: () => void;
 }
 
-export const QuestionCard = steadyRow(function QuestionCard({
+export const QuestionCard = memoRow(function QuestionCard({
   field,
   number,
   isLast,

@@ -13,7 +13,7 @@ import {List} from '#components/ui/List';
 import {Row} from '#components/ui/Row';
 import {Text} from '#components/ui/Text';
 import {Touchable} from '#components/ui/Touchable';
-import {useTopFirst} from '#components/ui/useTopFirst';
+import {useInSlices} from '#components/ui/useInSlices';
 import {webProps} from '#components/ui/webProps';
 
 interface RowProps {
@@ -69,7 +69,7 @@ export function ThreadList({threads, selectedId, onOpen}: Props): ReactElement {
   const isFolded = (thread: Thread): boolean => thread.automatic && thread.id !== selectedId;
   const shown = threads.filter(thread => !isFolded(thread));
   const folded = threads.filter(thread => isFolded(thread) && thread.last);
-  const rows = useTopFirst(showsAll ? [...shown, ...folded] : shown, 30);
+  const rows = useInSlices(showsAll ? [...shown, ...folded] : shown, 30);
   return (
     <>
       {rows.length === 0 ? (

@@ -4,7 +4,7 @@ import {Badge} from '#components/ui/Badge';
 import {Button} from '#components/ui/Button';
 import {List} from '#components/ui/List';
 import {Section} from '#components/ui/Section';
-import {useTopFirst} from '#components/ui/useTopFirst';
+import {useInSlices} from '#components/ui/useInSlices';
 
 const PAGE = 50;
 
@@ -18,7 +18,7 @@ interface Props<Item> {
 export function PagedGroup<Item>({title, items, children}: Props<Item>): ReactElement | null {
   const words = useWords();
   const [most, setMost] = useState(PAGE);
-  const drawn = useTopFirst(items.slice(0, most), 15);
+  const drawn = useInSlices(items.slice(0, most), 15);
   if (items.length === 0) return null;
   return (
     <Section title={title} action={<Badge quiet count={items.length} />}>

@@ -23,9 +23,9 @@ const looksTheSame = (before: AnyProps, after: AnyProps): boolean =>
  * `memo` for the rows of a long list whose parent makes new handlers and refs for each draw. The row is drawn again
  * only when its other props differ, and always calls the latest handlers.
  */
-export function steadyRow<Props extends object>(Row: ComponentType<Props>): ComponentType<Props> {
+export function memoRow<Props extends object>(Row: ComponentType<Props>): ComponentType<Props> {
   const Drawn = memo(Row as ComponentType<AnyProps>, looksTheSame);
-  return function SteadyRow(given: Props): ReactElement {
+  return function MemoRow(given: Props): ReactElement {
     const {ref, ...props} = given as AnyProps;
     const latest = useRef(props);
     const control = useRef<unknown>(null);

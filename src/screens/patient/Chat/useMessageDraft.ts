@@ -12,7 +12,7 @@ interface Values {
   body: string;
 }
 
-interface Writing {
+interface MessageDraft {
   fields: Fields<Values, Values>;
   warning: string | undefined;
   asksName: boolean;
@@ -22,7 +22,7 @@ interface Writing {
 }
 
 /** The message that is being written. It is kept as a draft until it goes into the outbox. */
-export function useWriting(): Writing {
+export function useMessageDraft(): MessageDraft {
   const {code} = usePractice();
   const typedName = useDevice(device => device.typedName);
   const {warning, maySend} = useRetention();
