@@ -18,7 +18,7 @@ export interface Mailer {
   verify(): Promise<void>;
 }
 
-const PATIENCE = 10 * SECOND;
+const SMTP_TIMEOUT = 10 * SECOND;
 
 const terminalMailer: Mailer = {
   send: async ({to, subject, text}) => void process.stdout.write(`\nMail to ${to}: ${subject}\n\n${text}\n\n`),
@@ -37,9 +37,9 @@ async function connect(smtpUrl: string): Promise<Transporter> {
     auth: url.username ? {user: unescape(url.username), pass: unescape(url.password)} : undefined,
     ignoreTLS: local,
     requireTLS: !local,
-    connectionTimeout: PATIENCE,
-    greetingTimeout: PATIENCE,
-    socketTimeout: PATIENCE,
+    connectionTimeout: SMTP_TIMEOUT,
+    greetingTimeout: SMTP_TIMEOUT,
+    socketTimeout: SMTP_TIMEOUT,
   });
 }
 

@@ -24,3 +24,6 @@ export interface Services {
   /** Undone, last first, when the server stops. */
   onClose: (close: () => unknown) => void;
 }
+
+export const pingDatabase = async ({database}: Services): Promise<unknown> =>
+  database.db.selectFrom('serverSettings').select('name').limit(1).execute();

@@ -12,7 +12,7 @@ const MISSES = {most: 100, window: 10 * MINUTE};
 
 const visitorsOf = perServer(() => ({
   blockedUntil: new LRUCache<string, Instant>({max: 10_000}),
-  /** Address and code: one prankster on the Wi-Fi must not shut the others out of their own practice. */
+  /** The codes that each address has used. They keep working while it is blocked, as others may share its Wi-Fi. */
   known: new LRUCache<string, Instant>({max: 50_000}),
 }));
 

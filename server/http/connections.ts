@@ -22,7 +22,7 @@ export function refuseUnreadable({code}: {code: string}, socket: Duplex): void {
     code === 'HPE_HEADER_OVERFLOW' ? new Refusal(commonProblems.too_large) : invalidInput({'': {code: 'unreadable'}});
   const json = JSON.stringify(body);
   const head = `HTTP/1.1 ${status} Refused\r\nconnection: close\r\ncontent-type: application/json\r\ncontent-length: ${json.length}`;
-  // A request that was merely too slow gets no verdict, so that the app tries it again.
+  // A request that was merely too slow gets no answer at all, so that the app tries it again.
   if (socket.writable && code.startsWith('HPE_')) socket.write(`${head}\r\n\r\n${json}`);
   socket.destroy();
 }

@@ -3,8 +3,8 @@ import type {Log} from '#server/core/log';
 import {invalidInput, Refusal} from '#server/core/refusal';
 
 /** A full disk, or a database that is down or restarting: nothing was saved, and trying again may work. */
-const PASSING_CODES = /^(SQLITE_(FULL|IOERR|BUSY)|ECONN|EPIPE|ETIMEDOUT|ENOENT|ENOSPC|08|53|57P|40001|40P01)/;
-const PASSING_MESSAGES =
+const TRANSIENT_CODES = /^(SQLITE_(FULL|IOERR|BUSY)|ECONN|EPIPE|ETIMEDOUT|ENOENT|ENOSPC|08|53|57P|40001|40P01)/;
+const TRANSIENT_MESSAGES =
   /^(Connection terminated|timeout exceeded when trying to connect|Client has encountered a connection error)/;
 
 export function asRefusal(error: unknown, log: Log, task: string): Refusal {
@@ -14,6 +14,6 @@ export function asRefusal(error: unknown, log: Log, task: string): Refusal {
   if (statusCode === 403 || statusCode === 404 || statusCode === 414) return new Refusal(commonProblems.not_found);
   if (statusCode < 500) return invalidInput({'': {code: 'unreadable'}});
   log.error({task, err: error}, 'request failed');
-  const passing = PASSING_CODES.test(code) || PASSING_MESSAGES.test(message);
-  return new Refusal(passing ? commonProblems.unavailable : commonProblems.server_error);
+  const isTransient = TRANSIENT_CODES.test(code) || TRANSIENT_MESSAGES.test(message);
+  return new Refusal(isTransient ? commonProblems.unavailable : commonProblems.server_error);
 }

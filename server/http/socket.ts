@@ -29,7 +29,7 @@ const STALE_PONG = JSON.stringify({pong: true, stale: true} satisfies ServerMess
 const POLICY_VIOLATION = 1008;
 const TRY_AGAIN_LATER = 1013;
 
-interface Surroundings {
+interface LiveContext {
   services: Services;
   hub: Hub;
   topics: Router.Instance<Router.HTTPVersion.V1>;
@@ -57,7 +57,7 @@ class Connection implements Subscriber {
   constructor(
     private readonly socket: WebSocket,
     private readonly address: string,
-    private readonly around: Surroundings,
+    private readonly context: LiveContext,
   ) {
     socket.on('message', data => this.receive(String(data)));
     socket.on('pong', () => this.credentials && (this.silentBeats = 0));
@@ -85,7 +85,7 @@ class Connection implements Subscriber {
 
   /** Tells whether its views can be trusted. A client that never pings expects no pong. */
   pong(): void {
-    if (this.hasPinged) this.send(this.around.databaseAnswers ? PONG : STALE_PONG);
+    if (this.hasPinged) this.send(this.context.databaseAnswers ? PONG : STALE_PONG);
   }
 
   private answerPing(): void {
@@ -104,14 +104,14 @@ class Connection implements Subscriber {
     this.handled = this.handled
       .then(() => (this.isOpen ? this.handle(parseMessage(text)) : undefined))
       .catch((error: unknown) => {
-        this.refuse(null, asRefusal(error, this.around.services.log, 'live'));
+        this.refuse(null, asRefusal(error, this.context.services.log, 'live'));
         this.socket.close(POLICY_VIOLATION);
       })
       .finally(() => this.waiting--);
   }
 
   private async handle({deviceId, token, subscribe, unsubscribe, ping}: ClientMessage): Promise<void> {
-    const {services} = this.around;
+    const {services} = this.context;
     if (!this.credentials) {
       const credentials = await readCredentials(services, deviceId, token);
       if (!credentials.patient && !credentials.claims) throw new Refusal(commonProblems.unauthorized);
@@ -132,7 +132,7 @@ class Connection implements Subscriber {
   }
 
   private async subscribe(topic: string, credentials: Credentials): Promise<void> {
-    const {services, hub, topics} = this.around;
+    const {services, hub, topics} = this.context;
     this.unsubscribe(topic);
     if (this.subscriptions.size >= LIVE_LIMITS.topics) throw new Refusal(commonProblems.too_many_requests);
     const match = found(topics.find('GET', `/${topic}`));
@@ -175,17 +175,17 @@ export async function serveLive(
   for (const endpoint of endpoints) {
     if (endpoint.route.live && 'run' in endpoint) topics.on('GET', endpoint.route.path, () => {}, endpoint);
   }
-  const around = {services, hub, topics, databaseAnswers: true};
+  const context = {services, hub, topics, databaseAnswers: true};
   const connections = new Set<Connection>();
   const socketsOf = new Map<string, number>();
   const heartbeat = setInterval(() => void forAll(connections, 'beat'), HEARTBEAT).unref();
   services.onClose(() => clearInterval(heartbeat));
   watchDatabase(
     services,
-    () => connections.size > 0 || !around.databaseAnswers,
+    () => connections.size > 0 || !context.databaseAnswers,
     answers => {
-      if (answers === around.databaseAnswers) return;
-      around.databaseAnswers = answers;
+      if (answers === context.databaseAnswers) return;
+      context.databaseAnswers = answers;
       void forAll(connections, 'pong');
     },
   );
@@ -207,7 +207,7 @@ export async function serveLive(
       if (connections.size >= MOST_SOCKETS || (open >= MOST_SOCKETS_OF_AN_ADDRESS && !isLoopback(address))) {
         return socket.close(TRY_AGAIN_LATER);
       }
-      const connection = new Connection(socket, address, around);
+      const connection = new Connection(socket, address, context);
       connections.add(connection);
       socketsOf.set(address, open + 1);
       socket.on('close', () => {

@@ -3,7 +3,7 @@ import type {Database} from '#server/db/database';
 
 const LONGEST_REST = 50;
 
-/** One step of a bulk job. It writes its own pages out while they are few, then leaves the disk to requests for as long. */
+/** Runs one step of a bulk job, flushes its writes while they are few, and then rests as long as the step took. */
 export async function throttled<Result>(database: Database, step: () => Promise<Result>): Promise<Result> {
   const started = performance.now();
   const result = await step();

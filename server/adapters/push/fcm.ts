@@ -68,7 +68,7 @@ function messageOf(token: string, push: Push, now: Instant): Message {
   };
 }
 
-/** Anything that is not FCM's own verdict is a fault of the network, and is thrown on. */
+/** An error that is not FCM's own answer is a fault of the network, and is thrown on. */
 function receiptFor(error: FirebaseError): Receipt {
   const {code = '', message} = error;
   if (!code.startsWith('messaging/')) throw error;
@@ -98,7 +98,7 @@ export class Fcm {
   }
 
   /** FCM checks the key and the project, and delivers nothing. */
-  rehearse(): Promise<Receipt> {
+  dryRun(): Promise<Receipt> {
     return this.attempt({topic: 'rehearsal'}, true);
   }
 

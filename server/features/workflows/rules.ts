@@ -26,7 +26,7 @@ const workflowOf = (
   {trigger, conditionQueueId = null, action, payload, enabled = true}: Rule,
 ): Workflow => ({id, trigger, conditionQueueId, action, payload, enabled, disabledBecause: null});
 
-async function requireWhatItNames(scope: Scope, {conditionQueueId, action, payload}: Workflow): Promise<void> {
+async function requireQueueAndForm(scope: Scope, {conditionQueueId, action, payload}: Workflow): Promise<void> {
   if (conditionQueueId) await findQueue(scope, conditionQueueId);
   if (action === 'send_form') found(await publishedForm(scope, payload));
 }
@@ -46,7 +46,7 @@ export async function addDefaultWorkflows(scope: Scope): Promise<void> {
 
 export async function addWorkflow(scope: Scope, rule: Rule): Promise<Workflow> {
   const workflow = workflowOf(randomUUID(), rule);
-  await requireWhatItNames(scope, workflow);
+  await requireQueueAndForm(scope, workflow);
   if ((await listWorkflows(scope)).length >= LIMITS.workflows) {
     throw new Refusal(workflowProblems.workflow_limit, {details: {limit: LIMITS.workflows}});
   }
@@ -63,7 +63,7 @@ export async function changeWorkflow(scope: Scope, id: string, changes: Partial<
   // Switching off always works, whatever has become of its queue or form.
   const onlySwitchedOff = Object.entries(changes).every(([name, given]) => name === 'enabled' && !given);
   if (onlySwitchedOff) workflow.disabledBecause = before.disabledBecause;
-  else await requireWhatItNames(scope, workflow);
+  else await requireQueueAndForm(scope, workflow);
   await scope.update('workflows').set(workflow).where('id', '=', id).execute();
   await catchUp(scope, workflow);
   return workflow;
@@ -73,7 +73,7 @@ export async function removeWorkflow(scope: Scope, id: string): Promise<void> {
   found(await scope.delete('workflows').where('id', '=', id).returning('id').executeTakeFirst());
 }
 
-/** The rule keeps the id: without it, it would speak to every queue once it is switched on again. */
+/** The rule keeps the queue's id: without it, switching the rule on again would apply it to every queue. */
 export async function disableRulesOfQueue(scope: Scope, queueId: string): Promise<void> {
   const disabled = scope.update('workflows').set({enabled: false, disabledBecause: 'queue_deleted'});
   await disabled.where('conditionQueueId', '=', queueId).execute();

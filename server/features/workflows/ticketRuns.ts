@@ -37,7 +37,7 @@ export async function sendOnce(
   send: () => Promise<Sent>,
 ): Promise<void> {
   const id = [workflowId, occasion.ticketId, occasion.calledAt].join('/');
-  if (await scope.from('ticketRuns').select('id').where('id', '=', id).executeTakeFirst()) return;
+  if (await scope.findRow('ticketRuns', id)) return;
   await scope.insert('ticketRuns', {id, ...occasion, ...(await send())}).execute();
 }
 

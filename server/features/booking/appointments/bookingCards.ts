@@ -8,7 +8,7 @@ import type {BookingRow} from './tables';
 
 type CardRow = Row<'cards'>;
 
-/** A form card names its form instead of the booking, and is known by living until the slot ends. */
+/** A form card's `refId` is the form, not the booking. It is recognised by expiring at the end of the booking's slot. */
 async function cardsOf(scope: Scope, booking: BookingRow): Promise<CardRow[]> {
   if (!booking.deviceRef) return [];
   const cards = await scope.rowsOfDevice('cards', booking.deviceRef);
@@ -38,11 +38,7 @@ export async function moveCards(scope: Scope, before: BookingRow, after: Booking
   );
   for (const card of await cardsOf(scope, before)) {
     const content = scope.seal(card.id, 'content', {...scope.open(card, 'content'), at: iso(after.start)});
-    await scope
-      .update('cards')
-      .set({content, expiresAt: endOf(after)})
-      .where('id', '=', card.id)
-      .execute();
+    await scope.updateRow('cards', card.id, {content, expiresAt: endOf(after)});
   }
 }
 

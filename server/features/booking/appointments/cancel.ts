@@ -20,7 +20,7 @@ import {
 import type {BookingRow} from './tables';
 import {releaseTicket} from './ticketLink';
 
-/** For an action that was meant for the booking as it stood at this `sequence`. */
+/** Refuses if the booking was cancelled, or has moved since the caller saw it at this `sequence`. */
 export function refuseIfChanged(booking: BookingRow, sequence = booking.sequence): void {
   if (booking.state === 'cancelled') throw new Refusal(bookingProblems.booking_cancelled);
   if (booking.sequence !== sequence) throw new Refusal(bookingProblems.booking_moved);
@@ -39,7 +39,7 @@ async function eraseBooking(scope: Scope, booking: BookingRow): Promise<void> {
   await forgetAnswersAbout(scope, [booking.id]);
 }
 
-/** A cancellation takes a waiting ticket with it, and comes too late for one that was called. */
+/** Removes the booking's waiting ticket. Once that has been called, it is too late to cancel. */
 function leaveQueue(scope: Scope, booking: BookingRow): Promise<BookingRow> {
   if (booking.state === 'checked_in' && booking.ticketState !== 'waiting') {
     throw new Refusal(bookingProblems.booking_begun);

@@ -5,11 +5,10 @@ import {updateBooking} from './queries';
 import type {BookingRow, SlotRow} from './tables';
 import {withStates} from './ticketLink';
 
-const wishing = async (scope: Scope, queueId: string): Promise<BookingRow[]> =>
-  withStates(
-    scope,
-    await scope.from('bookings').selectAll().where('wantsEarlier', '=', true).where('queueId', '=', queueId).execute(),
-  );
+async function wantingEarlier(scope: Scope, queueId: string): Promise<BookingRow[]> {
+  const rows = scope.from('bookings').selectAll().where('wantsEarlier', '=', true).where('queueId', '=', queueId);
+  return withStates(scope, await rows.execute());
+}
 
 export async function withdrawOffer(scope: Scope, booking: BookingRow): Promise<BookingRow> {
   await removeCards(scope, booking, ({kind}) => kind === 'earlier_slot');
@@ -18,7 +17,7 @@ export async function withdrawOffer(scope: Scope, booking: BookingRow): Promise<
 
 /** Takes back the cards about slots of this queue that are no longer free. */
 export async function withdrawLostOffers(scope: Scope, queueId: string): Promise<void> {
-  const offered = (await wishing(scope, queueId)).filter(({offeredSlotId}) => offeredSlotId);
+  const offered = (await wantingEarlier(scope, queueId)).filter(({offeredSlotId}) => offeredSlotId);
   if (offered.length === 0) return;
   const slotIds = [...new Set(offered.map(({offeredSlotId}) => offeredSlotId ?? ''))];
   const free = await scope.from('slots').select('id').where('id', 'in', slotIds).where('state', '=', 'free').execute();
@@ -33,7 +32,7 @@ export async function withdrawLostOffers(scope: Scope, queueId: string): Promise
  */
 export async function offerEarlier(scope: Scope, opened: readonly SlotRow[], leftBy?: string): Promise<void> {
   const [first] = opened;
-  const bookings = first ? await wishing(scope, first.queueId) : [];
+  const bookings = first ? await wantingEarlier(scope, first.queueId) : [];
   if (!first || bookings.length === 0) return;
   const bookable = await listFreeSlots(scope, {queueId: first.queueId, from: first.day, until: opened.at(-1)?.day});
   const bookableIds = new Set(bookable.map(({id}) => id));

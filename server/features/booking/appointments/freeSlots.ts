@@ -26,24 +26,21 @@ interface Bounds {
 /** Nearly every patient looks at these, so their slots are cached. */
 const NEAR_DAYS = 14;
 
-type Offer = (filter: SlotFilter) => Bounds;
-
 const closedDaysAhead = cached(async ({practice, now}) => {
   const dayAt = (instant: Instant): Day => dayOf(instant, practice.timeZone);
   return [...(await closedDaysOf(practice, dayAt(now), dayAt(bookableSpan(practice, now).before)))];
 });
 
 /** With `isOffered`, the one definition of what a patient may book: free, within notice and horizon, not on a closed day. */
-async function slotsOnOffer(scope: Scope): Promise<Offer> {
+async function bookableBounds(scope: Scope, {from, until, queueId}: SlotFilter = {}): Promise<Bounds> {
   const {timeZone} = scope.practice;
   const span = bookableSpan(scope.practice, scope.now);
-  const closed = await closedDaysAhead(scope);
-  return ({from, until, queueId}) => ({
+  return {
     from: Math.max(span.from, from ? instantOf(from, '00:00', timeZone) : 0),
     before: Math.min(span.before, until ? instantOf(until, '24:00', timeZone) : Infinity),
     queueId,
-    closed: closed.filter(day => day >= (from ?? day) && day <= (until ?? day)),
-  });
+    closed: (await closedDaysAhead(scope)).filter(day => day >= (from ?? day) && day <= (until ?? day)),
+  };
 }
 
 const isOffered =
@@ -61,21 +58,16 @@ const offered = (scope: Scope, bounds: Bounds): SelectQueryBuilder<Tables, 'slot
   scope.from('slots').where(isOffered(bounds));
 
 export const findOffered = async (scope: Scope, id: string): Promise<{start: Instant} | undefined> =>
-  offered(scope, (await slotsOnOffer(scope))({}))
+  offered(scope, await bookableBounds(scope))
     .select('start')
     .where('id', '=', id)
     .executeTakeFirst();
 
 /** A patient's compare-and-set from free to booked. */
 export async function takeOffered(scope: Scope, id: string): Promise<SlotRow | undefined> {
-  const bounds = (await slotsOnOffer(scope))({});
-  return scope
-    .update('slots')
-    .set({state: 'booked'})
-    .where('id', '=', id)
-    .where(isOffered(bounds))
-    .returningAll()
-    .executeTakeFirst();
+  const marking = scope.update('slots').set({state: 'booked'}).where('id', '=', id);
+  const bounds = await bookableBounds(scope);
+  return marking.where(isOffered(bounds)).returningAll().executeTakeFirst();
 }
 
 export const slotView = ({id, queueId, start, minutes}: Pick<SlotRow, keyof FreeSlot>): FreeSlot => ({
@@ -99,7 +91,7 @@ const freeSlotsOn = cached(async (scope, day: Day) =>
 
 export async function listFreeSlots(scope: Scope, filter: SlotFilter): Promise<FreeSlot[]> {
   const {timeZone} = scope.practice;
-  const bounds = (await slotsOnOffer(scope))(filter);
+  const bounds = await bookableBounds(scope, filter);
   if (bounds.from >= bounds.before) return [];
   if (bounds.before > scope.now + NEAR_DAYS * DAY) return listOffered(scope, bounds);
 
@@ -114,30 +106,26 @@ export async function listFreeSlots(scope: Scope, filter: SlotFilter): Promise<F
   return slots;
 }
 
+/** The first or the last day that has a bookable slot. */
+async function outermostDay(scope: Scope, filter: SlotFilter, order: 'asc' | 'desc' = 'asc'): Promise<Day | null> {
+  const slots = offered(scope, await bookableBounds(scope, filter));
+  return (await slots.select('day').orderBy('start', order).limit(1).executeTakeFirst())?.day ?? null;
+}
+
 /** Hops from day to day along the index, so the cost does not grow with the number of slots in the year. */
 export async function listFreeDays(
   scope: Scope,
   {from, queueId, days: wanted = FIRST_FREE_DAYS}: SlotFilter & {days?: number},
 ): Promise<FreeDays> {
-  const offer = await slotsOnOffer(scope);
-  const edgeDay = async (filter: SlotFilter, order: 'asc' | 'desc' = 'asc'): Promise<Day | null> =>
-    (
-      await offered(scope, offer(filter))
-        .select('day')
-        .orderBy('start', order)
-        .limit(eb => eb.lit(1))
-        .executeTakeFirst()
-    )?.day ?? null;
-
   const days: FreeDays['days'] = [];
-  let nextDay = await edgeDay({from, queueId});
+  let nextDay = await outermostDay(scope, {from, queueId});
   while (nextDay && days.length < wanted) {
     days.push({day: nextDay, slots: await listFreeSlots(scope, {from: nextDay, until: nextDay, queueId})});
-    nextDay = await edgeDay({from: addDays(nextDay, 1), queueId});
+    nextDay = await outermostDay(scope, {from: addDays(nextDay, 1), queueId});
   }
   const queueIds: string[] = [];
   for (const {id} of await scope.from('queues').select('id').orderBy('sortIndex').execute()) {
-    if (await edgeDay({queueId: id})) queueIds.push(id);
+    if (await outermostDay(scope, {queueId: id})) queueIds.push(id);
   }
-  return {days, nextDay, lastDay: await edgeDay({queueId}, 'desc'), queueIds};
+  return {days, nextDay, lastDay: await outermostDay(scope, {queueId}, 'desc'), queueIds};
 }

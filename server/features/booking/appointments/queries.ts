@@ -64,10 +64,8 @@ export const standingBookings = async (scope: Scope, from?: Day, until = from): 
 const rowsOfDay = cached((scope, day: Day) => standingRows(scope, day));
 
 /** A day's bookings that are not checked in, earliest first, late ones included. */
-export async function bookingsDue(scope: Scope, day: Day): Promise<BookingRow[]> {
-  const rows = await rowsOfDay(scope, day);
-  return (await withStates(scope, rows)).filter(({state}) => state === 'booked');
-}
+export const bookingsDue = async (scope: Scope, day: Day): Promise<BookingRow[]> =>
+  (await withStates(scope, await rowsOfDay(scope, day))).filter(({state}) => state === 'booked');
 
 export const bookingView = (scope: Scope, row: BookingRow, viewer: Booker['kind'] = 'staff'): StaffBooking => ({
   id: row.id,

@@ -27,7 +27,7 @@ declare module '#server/db/tables' {
       queueId: string;
       start: Instant;
       minutes: number;
-      /** Only `cancelled` is a fact of its own; the rest follows from the ticket. */
+      /** Only `cancelled` is read from here. Whether it is checked in is derived from its ticket: see `withStates`. */
       state: BookingState['state'];
       deviceRef: string | null;
       language: Language | null;

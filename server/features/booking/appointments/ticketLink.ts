@@ -8,7 +8,7 @@ import type {BookingRow} from './tables';
 
 declare module '#server/core/events' {
   interface Events {
-    /** A booking has let go of the ticket that its check-in made. */
+    /** A booking is no longer linked to the ticket that its check-in made, so that ticket is to be erased. */
     check_in_withdrawn: {ticketId: string};
   }
 }

@@ -8,9 +8,5 @@ export async function withdrawMessage(scope: Scope, id: string): Promise<void> {
   const remaining = scope.from('messages').select('id').where('threadId', '=', threadId);
   const last = await remaining.orderBy('position', 'desc').limit(1).executeTakeFirst();
   if (!last) await scope.delete('threads').where('id', '=', threadId).where('automatic', '=', true).execute();
-  await scope
-    .update('threads')
-    .set({lastMessageId: last?.id ?? null})
-    .where('id', '=', threadId)
-    .execute();
+  await scope.updateRow('threads', threadId, {lastMessageId: last?.id ?? null});
 }

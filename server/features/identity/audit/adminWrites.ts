@@ -17,8 +17,7 @@ async function subjectOf(scope: Scope, kind: string | undefined, id = '', body: 
     return member?.email ?? (body.email as string | undefined);
   }
   if (kind !== 'queues') return undefined;
-  const row = await scope.from('queues').select('name').where('id', '=', id).executeTakeFirst();
-  return row?.name ?? (body.name as string | undefined);
+  return (await scope.findRow('queues', id))?.name ?? (body.name as string | undefined);
 }
 
 /** Runs before the write, while what it deletes still has a name. A refusal rolls the entry back too. */

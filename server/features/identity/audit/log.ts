@@ -24,19 +24,12 @@ const entryExpiry = keptFor(AUDIT_DAYS * DAY);
 
 const PAGE = 25;
 
-/** Once in a write, because the write's revision orders the log. */
+/** Call it at most once in a write: entries are ordered by the write's revision. */
 export async function record(scope: Scope, deed: Deed): Promise<void> {
   const id = randomUUID();
   const {rev: position, now} = scope;
-  await scope
-    .insert('auditEntries', {
-      id,
-      position,
-      deed: scope.seal(id, 'deed', deed),
-      createdAt: now,
-      expiresAt: entryExpiry(now),
-    })
-    .execute();
+  const sealed = scope.seal(id, 'deed', deed);
+  await scope.insertRow('auditEntries', {id, position, deed: sealed, createdAt: now, expiresAt: entryExpiry(now)});
 }
 
 export async function readLog(scope: Scope, before: number): Promise<{items: AuditEntry[]; older: string | null}> {

@@ -70,8 +70,8 @@ export async function inviteAgain(scope: Scope, id: string, language: StaffLangu
 export const hasAdminWithout = (members: Member[], id: string): boolean =>
   members.some(other => other.id !== id && other.role === 'admin' && other.joined);
 
-/** The member, provided that the practice has an admin without them. */
-async function dispensable(scope: Scope, id: string, staysAdmin = false): Promise<Member> {
+/** Finds the member, and refuses if the practice would be left without an admin. */
+async function refuseLastAdmin(scope: Scope, id: string, staysAdmin = false): Promise<Member> {
   const members = await listMembers(scope);
   const member = found(members.find(candidate => candidate.id === id));
   if (!staysAdmin && !hasAdminWithout(members, id)) throw new Refusal(memberProblems.last_admin);
@@ -79,13 +79,13 @@ async function dispensable(scope: Scope, id: string, staysAdmin = false): Promis
 }
 
 export async function changeRole(scope: Scope, id: string, role: Role): Promise<Member> {
-  const member = await dispensable(scope, id, role === 'admin');
+  const member = await refuseLastAdmin(scope, id, role === 'admin');
   await scope.update('members').set({role}).where('id', '=', id).execute();
   return {...member, role};
 }
 
 export async function removeMember(services: Services, scope: Scope, id: string): Promise<void> {
-  await dispensable(scope, id);
+  await refuseLastAdmin(scope, id);
   await noteLoss(services, scope.shared, {practiceId: scope.practice.id, memberId: id}, 'removed');
   await scope.delete('members').where('id', '=', id).execute();
 }

@@ -24,7 +24,7 @@ export async function prove(
   const factor = found(await confirmedFactor(db, accountId));
   const proofRef = attempt === undefined ? null : keys.hash('sign-in', `proof ${attempt} ${code}`);
   const session = await db.selectFrom('sessions').select('proofRef').where('id', '=', sessionId).executeTakeFirst();
-  // The retry of a proof whose answer got lost. It proves nothing anew.
+  // A retry after a lost answer. It succeeds, but does not make the session's proof fresh again.
   if (proofRef && session?.proofRef === proofRef) return true;
   const update = db.updateTable('secondFactors').where('id', '=', accountId);
   const tell = (action: string): Promise<void> => tellPractices(transaction, accountId, {actor: email, action});

@@ -29,7 +29,6 @@ export async function documentsOf(scope: Scope, services: Services): Promise<Doc
   }
 
   for (const row of today.byId.values()) {
-    if (row.expiresAt <= scope.now) continue;
     const {rev, ...ticket} = patientTicket(today, scope, row);
     const {ahead, etaMinutes, state, roomName} = ticket;
     const fields = {ahead, etaMinutes, state, roomName, owner: row.deviceRef};

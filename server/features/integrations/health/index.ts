@@ -1,11 +1,12 @@
 import {healthRoutes} from '#common/contract/health';
 import {implement, type Feature} from '#server/core/feature';
+import {pingDatabase} from '#server/core/services';
 
 export const health: Feature = {
   endpoints: implement(healthRoutes, {
     ready: {
       async unscoped({services}) {
-        await services.database.db.selectFrom('serverSettings').select('name').limit(1).execute();
+        await pingDatabase(services);
         return {status: 'ready' as const};
       },
     },

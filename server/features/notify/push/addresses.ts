@@ -15,7 +15,7 @@ import {reachChanged} from './reach';
 declare module '#server/db/tables' {
   interface Tables {
     pushAddresses: {
-      /** New with every registration, so that the verdict on an old token cannot delete its successor. */
+      /** New with every registration, so that a late "token is dead" cannot delete the next token. */
       id: string;
       deviceRef: string;
       address: Sealed<PushAddress>;
@@ -114,13 +114,8 @@ export const dropUnneededAddresses: Job = {
         .orderBy('deviceRef')
         .limit(DEVICES_AT_ONCE)
         .execute();
-      const unneeded = new Set(
-        await withoutRecords(
-          services,
-          db,
-          rows.map(row => row.deviceRef),
-        ),
-      );
+      const deviceRefs = rows.map(row => row.deviceRef);
+      const unneeded = new Set(await withoutRecords(services, db, deviceRefs));
       const ids = rows.filter(row => unneeded.has(row.deviceRef)).map(row => row.id);
       // An address may have been put on hold since it was found.
       const stillDue = db.deleteFrom('pushAddresses').where('keptUntil', '<=', startedAt);

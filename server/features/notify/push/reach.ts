@@ -18,16 +18,10 @@ export async function devicesWithPush(scope: Scope): Promise<ReadonlySet<string>
 }
 
 /** Whether a push can reach the device that this row belongs to. */
-export const canReach = async (scope: Scope, table: 'cards' | 'messages', id: string): Promise<boolean> =>
-  (
-    await withAddress(
-      scope,
-      scope
-        .from(table as 'cards')
-        .select('deviceRef')
-        .where('id', '=', id),
-    )
-  ).length > 0;
+export async function canReach(scope: Scope, table: 'cards' | 'messages', id: string): Promise<boolean> {
+  const rows = scope.from(table as 'cards');
+  return (await withAddress(scope, rows.select('deviceRef').where('id', '=', id))).length > 0;
+}
 
 /** An address belongs to no practice, so the boards that show its device have to be told. */
 export async function reachChanged({db, now, inPractice}: Transaction, deviceRef: string): Promise<void> {

@@ -8,11 +8,8 @@ type AnyTable = 'cards';
 async function eraseInPractice(scope: Scope, tables: AnyTable[], deviceRef: string): Promise<void> {
   // Staff's stored answers quote these records. Listeners may delete them, so this comes first.
   for (const table of tables) {
-    const rows: {id?: string}[] = await scope.from(table).selectAll().where('deviceRef', '=', deviceRef).execute();
-    await forgetAnswersAbout(
-      scope,
-      rows.flatMap(row => row.id ?? []),
-    );
+    const ids = (await scope.rowsOfDevice(table, deviceRef)).flatMap(row => row.id ?? []);
+    await forgetAnswersAbout(scope, ids);
   }
   await scope.emit({type: 'device_erasing', deviceRef});
   for (const table of tables) await scope.delete(table).where('deviceRef', '=', deviceRef).execute();
@@ -25,13 +22,8 @@ export async function eraseDevice({database, store}: Services, deviceRef: string
   const ofPractice = tables.filter(table => catalog.ofPractice.has(table));
   const practiceIds = new Set<string>();
   for (const table of ofPractice) {
-    const rows = await db
-      .selectFrom(table)
-      .select('practiceId')
-      .distinct()
-      .where('deviceRef', '=', deviceRef)
-      .execute();
-    for (const {practiceId} of rows) practiceIds.add(practiceId);
+    const rows = db.selectFrom(table).select('practiceId').distinct().where('deviceRef', '=', deviceRef);
+    for (const {practiceId} of await rows.execute()) practiceIds.add(practiceId);
   }
   for (const id of practiceIds) await store.write(id, scope => eraseInPractice(scope, ofPractice, deviceRef));
   for (const table of tables) {

@@ -12,7 +12,7 @@ declare module '#server/core/events' {
   }
 }
 
-/** Before a practice's rows go: notes everybody who still counts on it and can be reached. */
+/** Before a practice is deleted: queues a push for everybody who waits there or has a booking, and can be reached. */
 export async function sayFarewell({db, enqueue, now}: Transaction, practiceId: string): Promise<void> {
   const practice = await db
     .selectFrom('practices')

@@ -58,17 +58,15 @@ async function keep(scope: Scope, {queue, day, tickets}: OpenDay): Promise<void>
     blocked: blockedOn(day, queue, await calendarFrom(scope, day)),
     history: await historyOf(scope, queue.id, day),
   });
-  await scope
-    .insert('queueDays', {
-      id: randomUUID(),
-      queueId: queue.id,
-      queueName: queue.name,
-      day,
-      lesson: lesson && JSON.stringify(lesson),
-      hours: JSON.stringify(countByHour(tickets, timeZone)),
-      expiresAt: queueDayExpiry(until),
-    })
-    .execute();
+  await scope.insertRow('queueDays', {
+    id: randomUUID(),
+    queueId: queue.id,
+    queueName: queue.name,
+    day,
+    lesson: lesson && JSON.stringify(lesson),
+    hours: JSON.stringify(countByHour(tickets, timeZone)),
+    expiresAt: queueDayExpiry(until),
+  });
 }
 
 export async function keepFinishedDays(scope: Scope): Promise<void> {
@@ -82,13 +80,13 @@ export async function keepDaysOfQueue(scope: Scope, queueId: string): Promise<vo
   for (const open of await openDays(scope)) if (open.queue.id === queueId) await keep(scope, open);
 }
 
-/** The sweep would get to yesterday only as its first ticket expires, which is after this morning's first forecast. */
+/** Stores each finished day's sums soon after it ends. The sweep would do so too late for the morning's first forecast. */
 export const keepDays: Job = {
   name: 'keepDays',
   every: MINUTE,
   async run(services) {
     const {database, store, clock} = services;
-    // A practice keeps all its finished days at once, so each queue's latest one tells.
+    // A practice stores all its finished days at once, so it is enough to look at each queue's latest.
     const latest = database.db
       .selectFrom('queues')
       .select(eb => [
@@ -105,19 +103,13 @@ export const keepDays: Job = {
       ]);
     const due = await database.db
       .selectFrom(latest.as('latest'))
+      .leftJoin('queueDays', join =>
+        join.onRef('queueDays.queueId', '=', 'latest.id').onRef('queueDays.day', '=', 'latest.day'),
+      )
       .select('latest.practiceId')
       .distinct()
       .where('latest.day', 'is not', null)
-      .where(
-        eb =>
-          eb
-            .selectFrom('queueDays')
-            .select('id')
-            .whereRef('queueId', '=', 'latest.id')
-            .whereRef('day', '=', 'latest.day'),
-        'is',
-        null,
-      )
+      .where('queueDays.id', 'is', null)
       .execute();
     const ids = due.map(({practiceId}) => practiceId);
     await forEachPractice(services, 'keepDays', ids, id =>

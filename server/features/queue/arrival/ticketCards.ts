@@ -33,7 +33,7 @@ function isTrueOf(ticket: TicketRow, {type, kind, trigger}: OpenCard): boolean {
   return trigger !== null || (ticket.state !== 'in_room' && ticket.state !== 'done');
 }
 
-/** A card about a ticket shows for as long as the ticket bears it out, and so also comes back after an undo. */
+/** A card about a ticket shows only while it is true of that ticket, so an undo brings it back too. */
 export const readTicketCard: CardReader = async (scope, card) => {
   if (isAdvice(card.kind)) return (card.bookingId ? readBookingAdviceCard : readAdviceCard)(scope, card);
   const ticketId = ticketIdOf(card);

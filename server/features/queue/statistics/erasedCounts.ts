@@ -38,11 +38,15 @@ async function addCounts(scope: Scope, {queue, day, tickets}: OpenDay): Promise<
   const added = countByHour(tickets.map(asEnded), scope.practice.timeZone);
   const hours = JSON.stringify(totalsByHour([...(held?.hours ?? []), ...added]));
   const expiresAt = queueDayExpiry(first.dayEndsAt);
-  if (held) await scope.update('erasedCounts').set({hours}).where('id', '=', held.id).execute();
-  else {
-    const row = {id: randomUUID(), queueId: queue.id, queueName: queue.name, day, hours, expiresAt};
-    await scope.insert('erasedCounts', row).execute();
-  }
+  if (held) return scope.updateRow('erasedCounts', held.id, {hours});
+  await scope.insertRow('erasedCounts', {
+    id: randomUUID(),
+    queueId: queue.id,
+    queueName: queue.name,
+    day,
+    hours,
+    expiresAt,
+  });
 }
 
 export async function countErasedTickets(scope: Scope, ticketIds: readonly string[]): Promise<void> {

@@ -6,7 +6,7 @@ import type {Event} from '#server/core/events';
 import {found} from '#server/core/refusal';
 import type {Scope} from '#server/db/scope';
 import {addCard, type NewCard} from '#server/features/notify';
-import {lacksPromise, promisesOf} from '../today/promises';
+import {firstForecastOf, lacksFirstForecast} from '../today/firstForecast';
 import type {QueueRow} from '../today/queues';
 import {FREE, holdRoom} from '../today/rooms';
 import {asOf, roomUsedBy, storedTickets, type TicketRow} from '../today/rows';
@@ -95,7 +95,7 @@ export class DayEdit {
     this.note(id, {changedRev: this.scope.rev, staffActedAt: this.by === 'staff' ? this.scope.now : undefined});
   }
 
-  /** A change that stands in no undo's way. Undefined fields are left alone. False if nothing differed. */
+  /** Like `change`, but earlier actions can still be undone. Undefined fields are left alone. False if nothing differed. */
   note(id: string, fields: Partial<TicketRow>): boolean {
     const ticket = this.ticket(id);
     const changes = difference(ticket, fields);
@@ -127,19 +127,15 @@ export class DayEdit {
     const {scope} = this;
     await this.writeRooms();
     for (const {queue, changes} of this.queueChanges) {
-      await scope
-        .update('queues')
-        .set({...changes, staffActedAt: scope.now})
-        .where('id', '=', queue.id)
-        .execute();
+      await scope.updateRow('queues', queue.id, {...changes, staffActedAt: scope.now});
     }
-    await this.notePromises();
+    await this.recordFirstForecasts();
     await this.writeTickets();
     for (const ticket of this.before.values()) {
       // Whoever was left in a room has had their visit, and needs no telling.
       const {state} = this.stored.get(ticket.id) ?? ticket;
       const endedNow = ticket.endReason === 'day_ended' && (state === 'waiting' || state === 'called');
-      // Made in the night, it would otherwise name the device for almost two days.
+      // The card expires with the ticket. With 24 hours of its own, the device would be on record for almost two days.
       if (endedNow) await this.writeCard(ticket, {kind: 'day_ended', expiresAt: ticket.expiresAt});
     }
     for (const [ticket, notice] of this.notices) this.cardIds.push(...(await this.writeCard(ticket, notice)));
@@ -154,13 +150,11 @@ export class DayEdit {
       const changes = old && old !== ticket ? difference(old, ticket) : {};
       if (Object.keys(changes).length > 0) await scope.updateRow('tickets', ticket.id, changes);
     }
-    const removed = [...stored.keys()].filter(id => !this.current.has(id));
-    for (const id of removed) await scope.delete('tickets').where('id', '=', id).execute();
-    await forgetTickets(scope, removed);
-    await retireNumbers(
-      scope,
-      removed.flatMap(id => stored.get(id) ?? []),
-    );
+    const removed = [...stored.values()].filter(({id}) => !this.current.has(id));
+    const removedIds = removed.map(({id}) => id);
+    for (const id of removedIds) await scope.delete('tickets').where('id', '=', id).execute();
+    await forgetTickets(scope, removedIds);
+    await retireNumbers(scope, removed);
   }
 
   /** A room is busy from a call until nobody is called to it or in it. */
@@ -176,14 +170,14 @@ export class DayEdit {
     for (const [roomId, busyUntil] of holds) await holdRoom(this.scope, roomId, busyUntil);
   }
 
-  private async notePromises(): Promise<void> {
-    const unpromised = this.changed.filter(lacksPromise);
-    for (const queueId of new Set(unpromised.map(ticket => ticket.queueId))) {
+  private async recordFirstForecasts(): Promise<void> {
+    const lacking = this.changed.filter(lacksFirstForecast);
+    for (const queueId of new Set(lacking.map(ticket => ticket.queueId))) {
       const tickets = asOf(this.scope.now, this.tickets);
       const {forecast} = (await loadQueueToday(this.scope, queueId)).withTickets(tickets);
-      for (const {id} of unpromised.filter(ticket => ticket.queueId === queueId)) {
+      for (const {id} of lacking.filter(ticket => ticket.queueId === queueId)) {
         const window = forecast.tickets.get(id);
-        if (window) this.note(id, promisesOf(this.ticket(id), window));
+        if (window) this.note(id, firstForecastOf(this.ticket(id), window));
       }
     }
   }

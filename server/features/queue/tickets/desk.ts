@@ -16,8 +16,11 @@ import {backToWaiting, moveTo, reorder} from './places';
 import {undo, undoable} from './undo';
 import {boardView, finishedView, staffView} from './views';
 
-/** For an action that names its ticket only once it has run. */
-export async function yieldingTicket(scope: Scope, action: (edit: DayEdit) => Promise<string>): Promise<ChangedTicket> {
+/** Runs an undoable action, which returns the id of the ticket to answer with. */
+export async function undoableOnTicket(
+  scope: Scope,
+  action: (edit: DayEdit) => Promise<string>,
+): Promise<ChangedTicket> {
   const {result, undoId} = await undoable(scope, action);
   return {...(await staffView(scope, result)), undoId};
 }
@@ -27,7 +30,7 @@ export const onTicket = (
   id: string,
   action: (edit: DayEdit, id: string) => void | Promise<void>,
 ): Promise<ChangedTicket> =>
-  yieldingTicket(scope, async edit => {
+  undoableOnTicket(scope, async edit => {
     await action(edit, id);
     return id;
   });
@@ -65,7 +68,7 @@ function pause(edit: DayEdit, queue: QueueRow, until: Instant | null): void {
 export const deskEndpoints = implement(deskRoutes, {
   board: ({scope}) => boardView(scope),
   finished: async ({scope}) => ({items: await finishedView(scope)}),
-  callNext: ({scope, params, body}) => yieldingTicket(scope, edit => callNext(edit, params.id, body.roomId ?? null)),
+  callNext: ({scope, params, body}) => undoableOnTicket(scope, edit => callNext(edit, params.id, body.roomId ?? null)),
   callAgain: {current: byId(staffView), run: ({scope, params}) => onTicket(scope, params.id, callAgain)},
   backToWaiting: {current: byId(staffView), run: ({scope, params}) => onTicket(scope, params.id, backToWaiting)},
   move: {

@@ -11,7 +11,7 @@ import {editDay} from './dayEdit';
 
 declare module '#server/core/events' {
   interface Events {
-    /** They are still as they were. */
+    /** Raised before the tickets are ended and deleted, so a listener can still read them. */
     tickets_erasing: {ticketIds: string[]};
   }
 }

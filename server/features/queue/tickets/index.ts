@@ -10,7 +10,7 @@ import {changeAsPatient, changeAsStaff} from './changes';
 import {checkInEndpoints, eraseTicketOfBooking} from './checkIn';
 import {claim} from './claim';
 import {editDay, type DayEdit} from './dayEdit';
-import {deskEndpoints, onTicket, yieldingTicket} from './desk';
+import {deskEndpoints, onTicket, undoableOnTicket} from './desk';
 import {endDays, eraseTickets} from './endings';
 import {addWalkIn, join} from './join';
 import {letOneAhead} from './places';
@@ -31,7 +31,7 @@ const ticketEndpoints = implement(ticketRoutes, {
     via: ({body}) => ['queues', body.queueId],
     run: ({scope, caller, language, body}) =>
       caller.kind === 'staff'
-        ? yieldingTicket(scope, edit => addWalkIn(edit, body))
+        ? undoableOnTicket(scope, edit => addWalkIn(edit, body))
         : asPatient(scope, edit => join(edit, {deviceRef: caller.deviceRef, language}, body)),
   },
   async list({scope}) {

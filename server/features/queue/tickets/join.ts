@@ -79,7 +79,7 @@ export async function addTicket(edit: DayEdit, newcomer: Newcomer): Promise<stri
     expiresAt: ticketExpiry(now),
   });
   refuseOverflow(edit, queueId);
-  // Workflows speak to a device, so a walk-in's event waits until a phone claims the ticket.
+  // Workflows need a device to send to, so a walk-in's event waits until a phone claims the ticket.
   if (deviceRef) edit.emit({type: 'ticket_created', ticketId: id, queueId});
   return id;
 }

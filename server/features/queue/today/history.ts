@@ -24,7 +24,7 @@ declare module '#server/db/tables' {
 
 export const queueDayExpiry = keptFor(STATISTICS_DAYS * DAY);
 
-/** What the queue's working days before `day` taught, the latest first. */
+/** What the forecast has learnt from the queue's working days before `day`, the latest first. */
 export const historyOf = cached(async (scope, queueId: string, day: Day): Promise<DayLesson[]> => {
   const rows = await scope
     .from('queueDays')

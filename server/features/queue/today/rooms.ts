@@ -43,7 +43,7 @@ export function markBusy(scope: Scope, id: string): Promise<void> {
 
 export async function changeRoom(scope: Scope, id: string, {name, status}: Partial<Omit<Room, 'id'>>): Promise<Room> {
   const room = await findRoom(scope, id);
-  if (name) await scope.update('rooms').set({name}).where('id', '=', id).execute();
+  if (name) await scope.updateRow('rooms', id, {name});
   if (status && status !== room.status) await (status === 'busy' ? markBusy(scope, id) : holdRoom(scope, id, FREE));
   return findRoom(scope, id);
 }

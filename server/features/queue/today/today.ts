@@ -40,7 +40,7 @@ export async function calendarFrom(scope: Scope, day: Day): Promise<Calendar> {
   return {timeZone, closedDays: await closedDaysOf(scope.practice, day, addDays(day, LOOK_AHEAD_DAYS + 1))};
 }
 
-async function workOutToday(scope: Scope): Promise<Today> {
+async function computeToday(scope: Scope): Promise<Today> {
   const {now, practice} = scope;
   const day = queueDayOf(now, practice.timeZone);
   const rows = asOf(now, await storedTickets(scope));
@@ -83,7 +83,7 @@ async function workOutToday(scope: Scope): Promise<Today> {
   };
 }
 
-export const loadToday = cached(workOutToday);
+export const loadToday = cached(computeToday);
 
 export const loadTodayAtDesk = cached(async (scope): Promise<TodayAtDesk> => ({
   ...(await loadToday(scope)),

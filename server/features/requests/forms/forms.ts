@@ -26,12 +26,8 @@ export async function formAsSeen(
 ): Promise<Pick<Form, 'title' | 'fields'>> {
   const form = found(await publishedForm(scope, id));
   if (version === undefined || version === form.version) return form;
-  const earlier = scope
-    .from('earlierForms')
-    .select(['title', 'fields'])
-    .where('formId', '=', id)
-    .where('version', '=', version);
-  return found(await earlier.executeTakeFirst());
+  const earlier = scope.from('earlierForms').select(['title', 'fields']).where('formId', '=', id);
+  return found(await earlier.where('version', '=', version).executeTakeFirst());
 }
 
 export async function addForm(scope: Scope, {title, fields, published = false}: FormDetails): Promise<Form> {
@@ -50,17 +46,11 @@ export async function changeForm(scope: Scope, id: string, changes: Partial<Form
   const isEdited = title !== before.title || !isDeepStrictEqual(fields, before.fields);
   if (isEdited) {
     const earlier = {formId: id, version: before.version, title: before.title, fields: JSON.stringify(before.fields)};
-    await scope
-      .insert('earlierForms', {...earlier, id: randomUUID(), expiresAt: earlierFormExpiry(scope.now)})
-      .execute();
+    await scope.insertRow('earlierForms', {...earlier, id: randomUUID(), expiresAt: earlierFormExpiry(scope.now)});
   }
   if (!published) await withdrawInvitations(scope, id);
   const version = before.version + Number(isEdited);
-  await scope
-    .update('forms')
-    .set({title, fields: JSON.stringify(fields), published, version})
-    .where('id', '=', id)
-    .execute();
+  await scope.updateRow('forms', id, {title, fields: JSON.stringify(fields), published, version});
   return {id, title, fields, published, version};
 }
 

@@ -34,7 +34,7 @@ export async function listSubmissions(scope: Scope, deviceRef?: string): Promise
 }
 
 export async function findSubmission(scope: Scope, id: string): Promise<Submission> {
-  const row = found(await scope.from('submissions').selectAll().where('id', '=', id).executeTakeFirst());
+  const row = found(await scope.findRow('submissions', id));
   return {...summaryOf(scope, row), answers: scope.open(row, 'answers')};
 }
 

@@ -55,7 +55,7 @@ export const viewOf = (scope: Scope, row: Row<'prescriptions'>): StaffPrescripti
 });
 
 export const findPrescription = async (scope: Scope, id: string): Promise<Row<'prescriptions'>> =>
-  found(await scope.from('prescriptions').selectAll().where('id', '=', id).executeTakeFirst());
+  found(await scope.findRow('prescriptions', id));
 
 export async function listPrescriptions(scope: Scope, deviceRef?: string): Promise<StaffPrescription[]> {
   const all = scope.from('prescriptions').selectAll().orderBy('rev');
@@ -106,7 +106,7 @@ export async function answerPrescription(
   }
 
   const sealed = {...changes, details: scope.seal(id, 'details', details)};
-  await scope.update('prescriptions').set(sealed).where('id', '=', id).execute();
+  await scope.updateRow('prescriptions', id, sealed);
   // A "ready" that was taken back must not go on sending the patient to the pharmacy.
   await withdrawCardsAbout(scope, before.deviceRef, id);
   const kind = status === 'open' ? 'reopened' : status;
