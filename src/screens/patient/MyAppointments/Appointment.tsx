@@ -32,7 +32,6 @@ interface Props {
 function CheckIn({booking, now, onTicket}: Props & {now: number}): ReactElement {
   const t = useWords();
   const times = useTimes();
-  const offline = useOffline();
   const checkIn = useAction('patient', checkInRoutes.checkIn);
   const {id, ticketId} = booking;
   const start = Date.parse(booking.start);

@@ -11,7 +11,6 @@ import {OnlineButton} from '#screens/OnlineButton';
 export function CalendarButton({booking}: {booking: Booking}): ReactElement {
   const t = useWords();
   const {code} = usePractice();
-  const offline = useOffline();
   const adds = booking.sequence === 0 ? 'booking.addToCalendar' : 'booking.updateCalendar';
   return (
     <OnlineButton
