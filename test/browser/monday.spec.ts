@@ -47,8 +47,10 @@ class DayBook {
   onPhone(number: string) {
     const visit = this.of(number);
     const ahead = this.waiting(visit.queue).indexOf(visit);
+    const place = ahead === 0 ? '(You are next|First in line,)' : `${ahead} ahead,`;
     return {
-      waiting: new RegExp(`${visit.queue}.*${number}${ahead === 0 ? 'You are next' : `${ahead} ahead,`}`),
+      // Past an hour, the clock time leads.
+      waiting: new RegExp(`${visit.queue}.*${number}(Your turn at about \\d\\d:\\d\\d)?${place}`),
       called: visit.room ? `Please come to ${visit.room}` : 'Please come to reception',
       in_room: 'Your visit has begun',
       done: 'Your visit is finished',

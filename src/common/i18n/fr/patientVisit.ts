@@ -218,7 +218,7 @@ export const patientVisit: Words<typeof english> = {
     erased: 'Vos données ont été effacées.',
     understood: 'J’ai compris',
     checkIn: 'Signaler mon arrivée',
-    checkInHint: 'Vous entrez dans la file et passez en premier à l’heure de votre rendez-vous.',
+    checkInHint: 'Vous entrez dans la file et êtes prioritaire dès l’heure de votre rendez-vous.',
     checkInFrom: 'Le jour même, vous pourrez signaler votre arrivée ici dès {{time}}.',
     checkedIn: 'Arrivée enregistrée',
     visited: 'Cette visite est terminée',

@@ -218,7 +218,7 @@ export const patientVisit: Words<typeof english> = {
     erased: 'I Suoi dati sono stati cancellati.',
     understood: 'Ho capito',
     checkIn: 'Fai il check-in',
-    checkInHint: 'Entra in coda e, all’ora dell’appuntamento, passa al primo posto.',
+    checkInHint: 'Entra in coda e, dall’ora dell’appuntamento, ha la precedenza.',
     checkInFrom: 'Il giorno stesso potrà fare il check-in qui dalle {{time}}.',
     checkedIn: 'Check-in fatto',
     visited: 'Questa visita è conclusa',

@@ -215,7 +215,7 @@ export const patientVisit: Words<typeof english> = {
     erased: 'Bilgileriniz silindi.',
     understood: 'Anladım',
     checkIn: 'Giriş yap',
-    checkInHint: 'Sıraya girersiniz; randevu saatiniz geldiğinde sıra sizdedir.',
+    checkInHint: 'Sıraya girersiniz; randevu saatiniz geldiğinde öncelik sizdedir.',
     checkInFrom: 'Randevu günü saat {{time}} itibarıyla buradan giriş yapabilirsiniz.',
     checkedIn: 'Giriş yapıldı',
     visited: 'Bu ziyaret sona erdi',
