@@ -53,6 +53,8 @@ test('a booked-out morning says before joining that there is no telling', async 
 
   const page = await open.phone(`/p/${code}`);
   await expect(onScreen(page, '2 waiting, no telling how long')).toBeVisible();
+  const desk = await open.desk('/staff', {token: admin.token});
+  await expect(desk.getByText('2 waiting · no telling how long')).toBeVisible();
   await joinOnScreen(page, 'Anna Berg', '30');
   await expect(onScreen(page, 'We will tell you when to leave once it is clearer.')).toBeVisible();
   await expect(onScreen(page, /Your turn could be as late as 1\d:\d\d\./)).toBeVisible();

@@ -95,10 +95,11 @@ export function ColumnHeader(props: Props): ReactElement {
       {queue.name}
     </Text>
   );
+  const wait = queue.vague ? t('board.noTelling') : t('board.newcomer', {minutes: queue.waitMinutes});
   const count = (
     <Note>
       {t('board.waitingCount', {count: length})}
-      {!narrow && length > 0 && ` · ${t('board.newcomer', {minutes: queue.waitMinutes})}`}
+      {!narrow && length > 0 && ` · ${wait}`}
     </Note>
   );
   const add = narrow ? <IconButton color="brand" {...walkIn} /> : <Button variant="secondary" {...walkIn} />;

@@ -34,7 +34,10 @@ export function ThreadTicket({ticketId, asLine}: {ticketId: string; asLine?: boo
   const status = <Status label={label} {...LOOKS[state]} />;
   const facts =
     state === 'waiting'
-      ? [t('chat.ticket.place', {ahead, minutes: waitMinutes}), t(`board.presence.${presence}`)]
+      ? [
+          t(ticket.forecast?.vague ? 'chat.ticket.vaguePlace' : 'chat.ticket.place', {ahead, minutes: waitMinutes}),
+          t(`board.presence.${presence}`),
+        ]
       : [roomName];
   if (asLine) {
     return (
