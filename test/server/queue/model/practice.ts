@@ -40,7 +40,9 @@ export async function openModelPractice() {
 
   async function read() {
     const [tickets, slots, board] = await Promise.all(['tickets', SLOTS, 'board'].map(view => admin.get(`/${view}`)));
-    return {tickets: tickets.items, slots: slots.items, board};
+    // Slots that start together come in the order of their random ids, and a seed must play the same day.
+    const inOrder = (a, b) => a.start.localeCompare(b.start) || queues.indexOf(a.queueId) - queues.indexOf(b.queueId);
+    return {tickets: tickets.items, slots: slots.items.sort(inOrder), board};
   }
   return {
     ...{server, id, code, admin, queues, rooms, desks, patients, read},
