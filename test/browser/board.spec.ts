@@ -2,6 +2,7 @@ import {readFile} from 'node:fs/promises';
 import {MINUTE} from '#common/domain/time';
 import {boardOn, practiceWith} from '#test/support/board';
 import {expect, expectAccessible, PHONE, test} from '#test/support/browser';
+import {button} from '#test/support/locators';
 import {readPdf} from '#test/support/pdf';
 
 const NAMES = ["Zoë D'Angelo-Weiß", 'Mia & Ben <Kind>', 'Олена Коваленко', 'Ayşe Yılmaz'];
@@ -348,4 +349,18 @@ test('ten queues of 60 fit 1920 px, and a call redraws only the rows that change
   await callNext();
   await expect(desk.page.getByTestId('called-A01')).toBeVisible();
   expect(await drawnAnew()).toEqual(['waiting-A02']);
+});
+
+test("a room's tile names who is in it, and else who was called last", async ({server, open}) => {
+  const {admin, token, rooms, tickets, addQueue, walkIn, callNext} = await practiceWith(server, 'Anna');
+  const lab = await addQueue('Labor');
+  await walkIn('Bernd', {queueId: lab});
+  const bernd = await callNext(rooms[0], lab);
+  await callNext(rooms[0]);
+  const page = await open.desk('/staff/board', {token});
+  await expect(button(page, 'Raum 1 A01 Anna')).toBeVisible();
+  await admin.patch(`/tickets/${bernd.id}`, {state: 'in_room'});
+  await expect(button(page, 'Raum 1 B01 Bernd')).toBeVisible();
+  await admin.patch(`/tickets/${tickets[0].id}`, {state: 'in_room'});
+  await expect(button(page, 'Raum 1 A01 Anna')).toBeVisible();
 });

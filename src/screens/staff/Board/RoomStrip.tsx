@@ -22,7 +22,9 @@ interface Props {
 function RoomTile({room, board: {queues}, offline}: Props & {room: Room}): ReactElement {
   const t = useStaffWords();
   const styles = useStyles();
-  const ticket = queues.flatMap(queue => queue.called).findLast(({roomId}) => roomId === room.id);
+  const sentHere = queues.flatMap(queue => queue.called).filter(({roomId}) => roomId === room.id);
+  const ticket =
+    sentHere.find(({state}) => state === 'in_room') ?? sentHere.find(({overtaken}) => !overtaken) ?? sentHere.at(-1);
   // Where doctors share a queue, each calls into their own room from here.
   const served =
     queues.find(({id}) => id === ticket?.queueId) ??
