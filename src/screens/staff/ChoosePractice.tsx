@@ -2,16 +2,16 @@ import type {ReactElement} from 'react';
 import type {Account} from '#common/contract/accounts';
 import {useStaffWords} from '#common/i18n';
 import {Button} from '#components/ui/Button';
-import {DoorScreen} from './shared/DoorScreen';
+import {EntryScreen} from './shared/EntryScreen';
 import {LostNotice} from './shared/LostNotice';
 import {useNewPractice} from './shared/useNewPractice';
-import {PracticeChoice, WaysOut} from './shared/WaysOut';
+import {PracticeChoice, AccountActions} from './shared/AccountActions';
 
 /** For someone who has lost a practice, but has others. None opens unasked: the next press might be meant for the last. */
 export function ChoosePractice({account}: {account: Account}): ReactElement {
   const t = useStaffWords();
   return (
-    <DoorScreen title={t('account.practices.title')}>
+    <EntryScreen title={t('account.practices.title')}>
       <LostNotice account={account} />
       <PracticeChoice practices={account.practices} />
       {account.canCreatePractice && (
@@ -22,7 +22,7 @@ export function ChoosePractice({account}: {account: Account}): ReactElement {
           onPress={() => useNewPractice.setState({adding: true})}
         />
       )}
-      <WaysOut account={account} withoutPractices />
-    </DoorScreen>
+      <AccountActions account={account} withoutPractices />
+    </EntryScreen>
   );
 }

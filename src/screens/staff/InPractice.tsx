@@ -8,7 +8,7 @@ import {useView} from '#common/data/useView';
 import {showCountry} from '#common/i18n';
 import {ThemeProvider} from '#common/theme';
 import {Overlays} from '#components/overlays/Overlays';
-import {NotYet} from './NotYet';
+import {LoadingOrFailed} from './LoadingOrFailed';
 import {StaffTabs} from './StaffTabs';
 
 /** Gives the tabs their practice, role, time and colours, all live. */
@@ -25,7 +25,7 @@ export function InPractice({onRefused}: {onRefused: (problem: ApiProblem) => voi
   const {problem} = settings;
   useEffect(() => (problem && !problem.isPassing ? onRefused(problem) : undefined), [problem, onRefused]);
 
-  if (!staff) return <NotYet {...(practice ? membership : settings)} />;
+  if (!staff) return <LoadingOrFailed {...(practice ? membership : settings)} />;
   return (
     <StaffContext value={staff}>
       <TimeZoneContext value={staff.practice.timeZone}>

@@ -10,13 +10,13 @@ import {ChoosePractice} from './ChoosePractice';
 import CreatePractice from './CreatePractice/CreatePractice';
 import {PracticeCreated} from './CreatePractice/PracticeCreated';
 import {InPractice} from './InPractice';
-import {NotYet} from './NotYet';
+import {LoadingOrFailed} from './LoadingOrFailed';
 import {ProofForm} from './Security/ProofForm';
 import {RecoveryCodes} from './Security/RecoveryCodes';
 import {SetUpSecondFactor} from './Security/SetUpSecondFactor';
-import {DoorScreen} from './shared/DoorScreen';
+import {EntryScreen} from './shared/EntryScreen';
 import {useNewPractice} from './shared/useNewPractice';
-import {WaysOut} from './shared/WaysOut';
+import {AccountActions} from './shared/AccountActions';
 import SignIn from './SignIn/SignIn';
 
 /** Why the practice has shut its member out. Held until `tryAgain`, so that recovery codes stay once the refusal has ended. */
@@ -48,32 +48,32 @@ function SignedIn(): ReactElement {
   if (created) return <PracticeCreated practice={created} />;
   if (view.problem?.code === 'second_factor_needed') {
     return (
-      <DoorScreen title={t('security.proof.title')}>
+      <EntryScreen title={t('security.proof.title')}>
         <ProofForm onProved={tryAgain} />
-        <WaysOut />
-      </DoorScreen>
+        <AccountActions />
+      </EntryScreen>
     );
   }
-  if (!account) return <NotYet {...view} />;
+  if (!account) return <LoadingOrFailed {...view} />;
   if (adding || account.practices.length === 0) return <CreatePractice account={account} />;
   if (!account.role || account.lost) return <ChoosePractice account={account} />;
   if (!refusal) return <InPractice onRefused={shutOut} />;
   if (refusal.code === 'second_factor_required') {
     return (
-      <DoorScreen title={t('security.factor.setUp')} subtitle={t('security.problems.second_factor_required')}>
+      <EntryScreen title={t('security.factor.setUp')} subtitle={t('security.problems.second_factor_required')}>
         {codes ? (
           <RecoveryCodes codes={codes} onDone={tryAgain} />
         ) : (
           <>
             <SetUpSecondFactor onCodes={setCodes} onDone={tryAgain} />
-            <WaysOut account={account} />
+            <AccountActions account={account} />
           </>
         )}
-      </DoorScreen>
+      </EntryScreen>
     );
   }
   const errorText = refusal.code === 'practice_suspended' ? t('shell.suspended') : problemText(refusal);
-  return <NotYet errorText={errorText} retry={tryAgain} account={account} />;
+  return <LoadingOrFailed errorText={errorText} retry={tryAgain} account={account} />;
 }
 
 /** Shows the first thing that is missing: a sign-in, a second factor, a practice. */

@@ -56,7 +56,7 @@ export async function addCard(
 
 export type OpenCard = Omit<Row<'cards'>, 'content'> & Content;
 
-/** Words a card by the present state of what it is about. Undefined hides a card whose reason has gone. */
+/** Brings a stored card up to date with the ticket, booking or form that it is about. Undefined hides the card. */
 export type CardReader = (scope: Scope, card: OpenCard) => Promise<OpenCard | undefined>;
 
 export const openCard = (scope: Scope, row: Row<'cards'>): OpenCard => ({...row, ...scope.open(row, 'content')});

@@ -78,7 +78,7 @@ export async function heldData(scope: Scope, catalog: Catalog, deviceRef: string
   const records: HeldRecord[] = [];
   for (const table of tables) {
     const rows = await rowsOf(scope, catalog, table, deviceRef);
-    // One line says all there is to say of them: the one that is kept longest.
+    // Stored answers are listed as one line, with the expiry of the one that is kept longest.
     const shown = DESCRIPTIONS[table].kind === 'copies' ? rows.slice(-1) : rows;
     records.push(...shown.flatMap(row => describe(scope, table, row, names)));
   }

@@ -43,7 +43,7 @@ async function dueUpdates(scope: Scope): Promise<Update[]> {
   return queues.flatMap(queue => queue.waiting.flatMap(ticket => updateOf(queue, ticket, scope.now) ?? []));
 }
 
-/** For a ticket without a device, the marks alone make the board ask the desk to ring. */
+/** For a ticket without a device, the stored `alertedAt` alone makes the board ask the desk to ring. */
 async function sendUpdates(scope: Scope): Promise<void> {
   const updates = await dueUpdates(scope);
   await editDay(scope, 'clock', edit => updates.forEach(({ticket, marks}) => edit.note(ticket.id, marks)));
@@ -61,7 +61,7 @@ async function sendUpdates(scope: Scope): Promise<void> {
 const FORECAST_TABLES = ['tickets', 'queues', 'bookings'] as const;
 
 /** A forecast moves only when its queue changes or a minute begins, so only then is there anything to look at. */
-class Watch {
+class ChangedPractices {
   private readonly changed = new Set<string>();
   private minute?: number;
 
@@ -92,7 +92,7 @@ class Watch {
   }
 }
 
-const watchOf = perServer(services => new Watch(services));
+const changedPracticesOf = perServer(services => new ChangedPractices(services));
 
 /** Apart from the writes that make an alert due, so that Call next never waits for one. */
 export const leaveNowAlerts: Job = {
@@ -100,7 +100,7 @@ export const leaveNowAlerts: Job = {
   every: SECOND,
   async run(services) {
     const {store} = services;
-    await forEachPractice(services, 'leaveNowAlerts', await watchOf(services).takePractices(), async id => {
+    await forEachPractice(services, 'leaveNowAlerts', await changedPracticesOf(services).takePractices(), async id => {
       // The write looks again under the practice's lock, so two processes fire one alert.
       if ((await store.read(id, dueUpdates)).length > 0) await store.write(id, sendUpdates);
       if ((await store.read(id, dueBookingUpdates)).length > 0) await store.write(id, sendBookingUpdates);

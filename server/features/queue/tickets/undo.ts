@@ -6,7 +6,7 @@ import {MINUTE, type Instant} from '#common/domain/time';
 import {found, Refusal} from '#server/core/refusal';
 import type {Scope} from '#server/db/scope';
 import {liftBlock} from '#server/features/identity';
-import {listQueues} from '../today/queues';
+import {listQueues, type QueueRow} from '../today/queues';
 import {holdRoom} from '../today/rooms';
 import {roomUsedBy, type TicketRow} from '../today/rows';
 import {activeTicketOf} from '../today/today';
@@ -33,7 +33,7 @@ declare module '#server/db/tables' {
   }
 }
 
-/** Runs a board action, and keeps the way back. */
+/** Runs a board action, and stores what it takes to undo it. */
 export async function undoable<Result>(
   scope: Scope,
   action: (edit: DayEdit) => Result | Promise<Result>,
@@ -73,17 +73,17 @@ export async function undoable<Result>(
 
 const cannotUndo = (): Refusal => new Refusal(deskProblems.cannot_undo);
 
-function restoreTickets(edit: DayEdit, {rev, tickets}: UndoStep, queueIds: string[]): void {
+function restoreTickets(edit: DayEdit, {rev, tickets}: UndoStep, queues: readonly QueueRow[]): void {
   for (const {id, former} of tickets) {
     const ticket = edit.before.get(id);
-    // A mere mark, such as "passed over", is taken off whatever has happened since.
+    // What `edit.note` set, such as "passed over", is restored whatever has happened since.
     if (former && former.changedRev === undefined) {
       if (ticket) edit.note(id, former);
       continue;
     }
     if (ticket?.changedRev !== rev) throw cannotUndo();
     const restored = {...ticket, ...former};
-    if (!queueIds.includes(restored.queueId)) throw cannotUndo();
+    if (!queues.some(queue => queue.id === restored.queueId)) throw cannotUndo();
 
     const hasJoinedAgain = !isActive(ticket) && isActive(restored) && activeTicketOf(edit.tickets, ticket.deviceRef);
     // One quick patient must not keep a whole cleared queue from coming back.
@@ -109,11 +109,7 @@ export async function undo(scope: Scope, id: string): Promise<void> {
   const {step} = found(await scope.from('undoSteps').select('step').where('id', '=', id).executeTakeFirst());
   const edit = await DayEdit.begin(scope, 'staff');
   const queues = await listQueues(scope);
-  restoreTickets(
-    edit,
-    step,
-    queues.map(queue => queue.id),
-  );
+  restoreTickets(edit, step, queues);
   await refuseTakenRooms(edit, step.rev);
   for (const queue of queues) refuseOverflow(edit, queue.id);
   for (const {id: queueId, former, changes} of step.queues) {

@@ -1,4 +1,4 @@
-// What a ticket's patient is advised at this moment. The stored marks only say what has been sent.
+// What a ticket's patient is advised at this moment. The ticket's columns only say what has been sent.
 import {DEFAULT_TRAVEL_MINUTES} from '#common/domain/forecast';
 import {alertStep, delayStep, type AlertStep, type DelayStep} from '#common/domain/queue/leaveAlert';
 import {isoOrNull, type Instant} from '#common/domain/time';

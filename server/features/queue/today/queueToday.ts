@@ -17,7 +17,7 @@ import type {QueueRow} from './queues';
 import type {TicketRow} from './rows';
 import {byVisit} from './visits';
 
-export interface Surroundings extends Pick<ForecastInput, 'now' | 'history' | 'bookings'> {
+export interface QueueContext extends Pick<ForecastInput, 'now' | 'history' | 'bookings'> {
   day: Day;
   calendar: Calendar;
   /** In any of the practice's queues, today. */
@@ -56,7 +56,7 @@ export class QueueToday {
   constructor(
     readonly queue: QueueRow,
     tickets: readonly TicketRow[],
-    private readonly around: Surroundings,
+    private readonly around: QueueContext,
   ) {
     this.tickets = inOrder(tickets);
     this.waiting = this.tickets.filter(isWaiting);

@@ -10,10 +10,10 @@ import {ChoiceGroup} from '#components/fields/ChoiceGroup';
 import {TextField} from '#components/fields/TextField';
 import {Notice} from '#components/ui/Notice';
 import {OnlineButton} from '#screens/OnlineButton';
-import {DoorScreen} from '../shared/DoorScreen';
+import {EntryScreen} from '../shared/EntryScreen';
 import {LostNotice} from '../shared/LostNotice';
 import {useNewPractice} from '../shared/useNewPractice';
-import {WaysOut} from '../shared/WaysOut';
+import {AccountActions} from '../shared/AccountActions';
 
 export default function CreatePractice({account}: {account: Account}): ReactElement {
   const t = useStaffWords();
@@ -31,15 +31,15 @@ export default function CreatePractice({account}: {account: Account}): ReactElem
   const onBack = account.practices.length > 0 ? () => useNewPractice.setState({adding: false}) : undefined;
   if (!account.canCreatePractice) {
     return (
-      <DoorScreen title={t('account.create.title')} onBack={onBack}>
+      <EntryScreen title={t('account.create.title')} onBack={onBack}>
         {!onBack && <LostNotice account={account} />}
         <Notice silent title={t('account.problems.sign_up_closed')} text={t('account.create.askForInvitation')} />
-        <WaysOut account={account} />
-      </DoorScreen>
+        <AccountActions account={account} />
+      </EntryScreen>
     );
   }
   return (
-    <DoorScreen title={t('account.create.title')} subtitle={t('account.create.lead')} onBack={onBack}>
+    <EntryScreen title={t('account.create.title')} subtitle={t('account.create.lead')} onBack={onBack}>
       {!onBack && <LostNotice account={account} />}
       <TextField label={t('account.create.name')} onSubmitEditing={submit} {...fields.text('name')} />
       <ChoiceGroup
@@ -50,7 +50,7 @@ export default function CreatePractice({account}: {account: Account}): ReactElem
       />
       <TextField label={t('account.create.city')} onSubmitEditing={submit} {...fields.text('city')} />
       <OnlineButton label={t('account.create.title')} onPress={submit} busy={create.busy} />
-      {!onBack && <WaysOut account={account} />}
-    </DoorScreen>
+      {!onBack && <AccountActions account={account} />}
+    </EntryScreen>
   );
 }

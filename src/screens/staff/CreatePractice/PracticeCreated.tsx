@@ -6,7 +6,7 @@ import type {RootRoutes} from '#common/routes';
 import {Button} from '#components/ui/Button';
 import {Card} from '#components/ui/Card';
 import {Text} from '#components/ui/Text';
-import {DoorScreen} from '../shared/DoorScreen';
+import {EntryScreen} from '../shared/EntryScreen';
 import {useNewPractice} from '../shared/useNewPractice';
 
 export function PracticeCreated({practice}: {practice: Practice}): ReactElement {
@@ -21,7 +21,7 @@ export function PracticeCreated({practice}: {practice: Practice}): ReactElement 
   }
 
   return (
-    <DoorScreen title={t('account.created.title', {name: practice.name})}>
+    <EntryScreen title={t('account.created.title', {name: practice.name})}>
       <Card tinted gap="s">
         <Text center variant="label">
           {t('account.created.code')}
@@ -33,6 +33,6 @@ export function PracticeCreated({practice}: {practice: Practice}): ReactElement 
       </Card>
       <Text>{t('account.created.ready')}</Text>
       <Button label={t('account.created.goOn')} onPress={goOn} />
-    </DoorScreen>
+    </EntryScreen>
   );
 }

@@ -14,7 +14,7 @@ import {Button} from '#components/ui/Button';
 import {Card} from '#components/ui/Card';
 import {Notice} from '#components/ui/Notice';
 import {OnlineButton} from '#screens/OnlineButton';
-import {DoorScreen} from '../shared/DoorScreen';
+import {EntryScreen} from '../shared/EntryScreen';
 
 const Form = z.extend(accountRoutes.verify.body, {code: SignInCode});
 
@@ -43,15 +43,15 @@ export function EnterCode({request, onBack}: {request: CodeRequest; onBack: () =
   );
   if (mail === 'refused') {
     return (
-      <DoorScreen title={t('account.signIn.notSent')} onBack={onBack}>
+      <EntryScreen title={t('account.signIn.notSent')} onBack={onBack}>
         <Notice tone="error" text={t('account.signIn.refused', {email})} />
         <Button label={t('account.signIn.changeAddress')} onPress={onBack} />
         {sendAgainButton}
-      </DoorScreen>
+      </EntryScreen>
     );
   }
   return (
-    <DoorScreen
+    <EntryScreen
       title={t('account.signIn.checkMail')}
       subtitle={mail ? t(mail === 'sent' ? 'account.signIn.sentTo' : 'account.signIn.sendingTo', {email}) : email}
       onBack={onBack}
@@ -76,6 +76,6 @@ export function EnterCode({request, onBack}: {request: CodeRequest; onBack: () =
         <OnlineButton label={t('account.signIn.title')} onPress={signIn} busy={verify.busy} />
       </Card>
       {sendAgainButton}
-    </DoorScreen>
+    </EntryScreen>
   );
 }

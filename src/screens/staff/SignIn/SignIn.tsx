@@ -10,7 +10,7 @@ import {Card} from '#components/ui/Card';
 import {Note} from '#components/ui/Note';
 import {Notice} from '#components/ui/Notice';
 import {OnlineButton} from '#screens/OnlineButton';
-import {DoorScreen} from '../shared/DoorScreen';
+import {EntryScreen} from '../shared/EntryScreen';
 import {EnterCode} from './EnterCode';
 
 export default function SignIn(): ReactElement {
@@ -29,7 +29,7 @@ export default function SignIn(): ReactElement {
 
   if (request) return <EnterCode key={request.email} request={request} onBack={() => changeAddress(request.email)} />;
   return (
-    <DoorScreen
+    <EntryScreen
       title={t('account.signIn.title')}
       subtitle={t('account.signIn.lead')}
       onBack={navigation.canGoBack() ? navigation.goBack : undefined}
@@ -46,6 +46,6 @@ export default function SignIn(): ReactElement {
         <OnlineButton label={t('account.signIn.sendCode')} onPress={send} busy={busy} />
       </Card>
       <Note>{t('account.signIn.newHere')}</Note>
-    </DoorScreen>
+    </EntryScreen>
   );
 }

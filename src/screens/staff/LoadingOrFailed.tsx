@@ -3,8 +3,8 @@ import type {Account} from '#common/contract/accounts';
 import {useWords} from '#common/i18n';
 import {Failed} from '#components/screen/Failed';
 import {LoadingScreen} from '#components/screen/LoadingScreen';
-import {DoorScreen} from './shared/DoorScreen';
-import {WaysOut} from './shared/WaysOut';
+import {EntryScreen} from './shared/EntryScreen';
+import {AccountActions} from './shared/AccountActions';
 
 interface Props {
   /** Without it, the screen is still loading. */
@@ -13,13 +13,13 @@ interface Props {
   account?: Account;
 }
 
-export function NotYet({errorText, retry, account}: Props): ReactElement {
+export function LoadingOrFailed({errorText, retry, account}: Props): ReactElement {
   const t = useWords();
   if (!errorText) return <LoadingScreen />;
   return (
-    <DoorScreen title={t('common.appName')}>
+    <EntryScreen title={t('common.appName')}>
       <Failed text={errorText} onRetry={retry} />
-      <WaysOut account={account} />
-    </DoorScreen>
+      <AccountActions account={account} />
+    </EntryScreen>
   );
 }

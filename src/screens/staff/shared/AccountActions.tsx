@@ -6,9 +6,9 @@ import {Button} from '#components/ui/Button';
 import {Divider} from '#components/ui/Divider';
 import {List} from '#components/ui/List';
 import {ListRow} from '#components/ui/ListRow';
+import {Note} from '#components/ui/Note';
 import {Row} from '#components/ui/Row';
 import {Stack} from '#components/ui/Stack';
-import {Text} from '#components/ui/Text';
 import {DeleteAccountButton} from './DeleteAccountButton';
 
 export function PracticeChoice({practices}: Pick<Account, 'practices'>): ReactElement | null {
@@ -29,16 +29,18 @@ export function PracticeChoice({practices}: Pick<Account, 'practices'>): ReactEl
 }
 
 /** What the Account page offers, for someone who cannot reach it. */
-export function WaysOut({account, withoutPractices}: {account?: Account; withoutPractices?: boolean}): ReactElement {
+export function AccountActions({
+  account,
+  withoutPractices,
+}: {
+  account?: Account;
+  withoutPractices?: boolean;
+}): ReactElement {
   const t = useStaffWords();
   return (
     <Stack gap="m">
       <Divider />
-      {account && (
-        <Text variant="small" color="quiet">
-          {t('account.signedInAs', {email: account.email})}
-        </Text>
-      )}
+      {account && <Note>{t('account.signedInAs', {email: account.email})}</Note>}
       {account && !withoutPractices && (
         <PracticeChoice practices={account.practices.filter(({id}) => id !== account.practiceId)} />
       )}

@@ -6,8 +6,8 @@ import {LanguageSwitch} from '#components/screen/LanguageSwitch';
 import {Wordmark} from '#components/ui/Wordmark';
 import {StaffScreen} from './StaffScreen';
 
-/** A step on the way in, before there is a practice to take colours and tabs from. */
-export function DoorScreen(props: ComponentProps<typeof StaffScreen>): ReactElement {
+/** The frame of sign-in and the steps after it, before there is a practice to take colours and tabs from. */
+export function EntryScreen(props: ComponentProps<typeof StaffScreen>): ReactElement {
   const language = staffLanguageFor(useLanguage());
   return (
     <StaffScreen
