@@ -1,5 +1,5 @@
 import {createContext, use, useMemo, type ReactElement, type ReactNode} from 'react';
-import {StyleSheet, useColorScheme, useWindowDimensions} from 'react-native';
+import {StyleSheet, useColorScheme, useWindowDimensions, type ViewStyle} from 'react-native';
 import {DEFAULT_BRAND_COLOR} from '#common/domain/practice/brandColor';
 import {colorsFor, type Colors, type Scheme} from './colors';
 import {radius, SCALES, space, type Density, type Scale} from './tokens';
@@ -14,10 +14,15 @@ export interface Theme extends Scale {
   colors: Colors;
   space: typeof space;
   radius: typeof radius;
+  /** The ground, hairline and corners that cards share, and those that controls share. */
+  boxes: Record<'card' | 'control', ViewStyle>;
 }
 
 function themeFor(scheme: Scheme, density: Density, brandColor: string): Theme {
-  return {scheme, density, brandColor, colors: colorsFor(scheme, brandColor), space, radius, ...SCALES[density]};
+  const colors = colorsFor(scheme, brandColor);
+  const box = {backgroundColor: colors.card, borderWidth: 1, borderColor: colors.hairline};
+  const boxes = {card: {...box, borderRadius: radius.card}, control: {...box, borderRadius: radius.control}};
+  return {scheme, density, brandColor, colors, space, radius, boxes, ...SCALES[density]};
 }
 
 const ThemeContext = createContext<Theme | null>(null);

@@ -49,16 +49,8 @@ export function SlotSummary({slot, queueName, struck, children}: Props): ReactEl
   );
 }
 
-const useStyles = makeStyles(({colors, radius, space}) => ({
-  leaf: {
-    minWidth: 60,
-    marginTop: space.xs,
-    overflow: 'hidden',
-    borderWidth: 1,
-    borderColor: colors.hairline,
-    borderRadius: radius.control,
-    backgroundColor: colors.card,
-  },
+const useStyles = makeStyles(({boxes, colors, space}) => ({
+  leaf: {...boxes.control, minWidth: 60, marginTop: space.xs, overflow: 'hidden'},
   month: {paddingHorizontal: space.xs, backgroundColor: colors.brand},
   grey: {paddingHorizontal: space.xs, backgroundColor: colors.neutral.tint},
   date: {padding: space.xs},

@@ -35,18 +35,15 @@ export function ChoiceGroup<Value>({options, value, onChange, ref, ...field}: Pr
   );
 }
 
-const useStyles = makeStyles(({colors, size, space, radius, density}) => ({
+const useStyles = makeStyles(({boxes, colors, size, space, density}) => ({
   choice: {
+    ...boxes.control,
     minHeight: size.control,
     flexDirection: 'row',
     alignItems: 'center',
     gap: space.m,
     paddingHorizontal: density === 'staff' ? space.m : space.l,
     paddingVertical: density === 'staff' ? space.s : space.m,
-    borderWidth: 1,
-    borderColor: colors.hairline,
-    borderRadius: radius.control,
-    backgroundColor: colors.card,
   },
   chosen: {borderColor: colors.brand, backgroundColor: colors.brandTint},
 }));

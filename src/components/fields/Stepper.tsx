@@ -49,13 +49,7 @@ export function Stepper({value, onChange, min, max, step = 1, format = String, .
   );
 }
 
-const useStyles = makeStyles(({colors, radius, space}) => ({
-  frame: {
-    alignSelf: 'flex-start',
-    borderWidth: 1,
-    borderColor: colors.outline,
-    borderRadius: radius.control,
-    backgroundColor: colors.card,
-  },
+const useStyles = makeStyles(({boxes, colors, space}) => ({
+  frame: {...boxes.control, alignSelf: 'flex-start', borderColor: colors.outline},
   value: {minWidth: space.xxl},
 }));

@@ -149,15 +149,8 @@ export function Menu({
   );
 }
 
-const useStyles = makeStyles(({colors, radius, size}) => ({
-  popover: {
-    position: 'absolute',
-    width: WIDTH,
-    borderWidth: 1,
-    borderColor: colors.outline,
-    borderRadius: radius.card,
-    backgroundColor: colors.card,
-  },
+const useStyles = makeStyles(({boxes, colors, radius, size}) => ({
+  popover: {...boxes.card, position: 'absolute', width: WIDTH, borderColor: colors.outline},
   inPopover: {padding: 6},
   inSheet: {marginHorizontal: -space.s},
   items: {gap: 2},

@@ -1,13 +1,13 @@
-import {use, useEffect, useRef, type ReactElement, type ReactNode} from 'react';
-import {ScrollView, View, type Text as NativeText} from 'react-native';
+import {use, type ReactElement, type ReactNode} from 'react';
+import {ScrollView, View} from 'react-native';
 import {SafeAreaInsetsContext} from 'react-native-safe-area-context';
 import {useWords} from '#common/i18n';
-import {startReadingAt} from '#common/platform/input/focus';
 import {KeyboardAvoidingView} from '#common/platform/input/keyboard';
 import {makeStyles, space, useLayout} from '#common/theme';
 import {IconButton} from '#components/ui/IconButton';
 import {Row} from '#components/ui/Row';
 import {Text} from '#components/ui/Text';
+import {useFirstHeading} from '#components/ui/useFirstHeading';
 import {Layer} from './Layer';
 
 export interface SheetProps {
@@ -28,8 +28,7 @@ interface Props extends SheetProps {
 function Title({title, onClose}: SheetProps): ReactElement {
   const t = useWords();
   const styles = useStyles();
-  const heading = useRef<NativeText>(null);
-  useEffect(() => startReadingAt(heading.current), []);
+  const heading = useFirstHeading();
   return (
     <Row>
       <Text ref={heading} variant="heading" level={2} style={styles.title}>
@@ -74,17 +73,10 @@ export function Sheet({title, onClose, actions, wide, closesOutside, above, chil
   );
 }
 
-const useStyles = makeStyles(({colors, radius}) => ({
+const useStyles = makeStyles(({boxes, colors}) => ({
   fill: {flex: 1},
   centered: {alignItems: 'center', justifyContent: 'center', padding: space.xl},
-  sheet: {
-    width: '100%',
-    flexShrink: 1,
-    backgroundColor: colors.card,
-    borderRadius: radius.card,
-    borderWidth: 1,
-    borderColor: colors.hairline,
-  },
+  sheet: {...boxes.card, width: '100%', flexShrink: 1},
   atBottom: {borderBottomLeftRadius: 0, borderBottomRightRadius: 0, borderBottomWidth: 0},
   scroller: {flexGrow: 0},
   content: {gap: space.l, padding: space.l},

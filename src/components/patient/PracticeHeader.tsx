@@ -1,12 +1,12 @@
-import {useEffect, useRef, type ReactElement, type ReactNode} from 'react';
-import {Image, View, type Text as NativeText} from 'react-native';
+import type {ReactElement, ReactNode} from 'react';
+import {Image, View} from 'react-native';
 import {serverUrl} from '#common/platform/device/settings';
-import {startReadingAt} from '#common/platform/input/focus';
 import {font, makeStyles} from '#common/theme';
 import {Note} from '#components/ui/Note';
 import {Row} from '#components/ui/Row';
 import {Stack} from '#components/ui/Stack';
 import {Text} from '#components/ui/Text';
+import {useFirstHeading} from '#components/ui/useFirstHeading';
 
 interface Props {
   name: string;
@@ -54,8 +54,7 @@ export function PracticeMark({
 }
 
 export function PracticeHeader({name, logoUri, detail, level, children}: Props): ReactElement {
-  const heading = useRef<NativeText>(null);
-  useEffect(() => startReadingAt(level === 1 ? heading.current : null), [level]);
+  const heading = useFirstHeading(level === 1);
   const styles = useStyles();
   return (
     <Row gap="l" align={children ? 'flex-start' : 'center'} wrap>

@@ -1,7 +1,6 @@
-import {useEffect, useRef, type ReactElement, type ReactNode} from 'react';
-import {View, type Text as NativeText} from 'react-native';
+import type {ReactElement, ReactNode} from 'react';
+import {View} from 'react-native';
 import {useWords} from '#common/i18n';
-import {startReadingAt} from '#common/platform/input/focus';
 import {makeStyles, useLayout, useTheme} from '#common/theme';
 import {Icon} from '#components/ui/Icon';
 import {IconButton} from '#components/ui/IconButton';
@@ -9,6 +8,7 @@ import {Row} from '#components/ui/Row';
 import {Stack} from '#components/ui/Stack';
 import {Text} from '#components/ui/Text';
 import {Touchable} from '#components/ui/Touchable';
+import {useFirstHeading} from '#components/ui/useFirstHeading';
 
 export interface HeaderProps {
   /** The page's one first-level heading. Leave it out only where the content brings its own. */
@@ -27,8 +27,7 @@ export interface HeaderProps {
 }
 
 function Title({title, small}: {title?: string; small?: boolean}): ReactElement | null {
-  const heading = useRef<NativeText>(null);
-  useEffect(() => startReadingAt(heading.current), []);
+  const heading = useFirstHeading();
   return title ? (
     <Text ref={heading} level={1} variant={small ? 'heading' : 'title'}>
       {title}

@@ -20,8 +20,8 @@ export function Card({gap = 'm', tinted, flush, style, ...rest}: Props): ReactEl
   );
 }
 
-const useStyles = makeStyles(({colors, radius, size}) => ({
-  card: {backgroundColor: colors.card, borderRadius: radius.card, borderWidth: 1, borderColor: colors.hairline},
+const useStyles = makeStyles(({boxes, colors, size}) => ({
+  card: {...boxes.card},
   padded: {padding: size.padding},
   tinted: {backgroundColor: colors.brandTint, borderColor: colors.brandLine},
 }));

@@ -23,20 +23,17 @@ export function Chip({label, chosen, style, ...rest}: Props): ReactElement {
   );
 }
 
-const useStyles = makeStyles(({colors, size, space, radius, density}) => {
+const useStyles = makeStyles(({boxes, colors, size, space, density}) => {
   const side = density === 'patient' ? 48 : size.control;
   return {
     chip: {
+      ...boxes.control,
       minHeight: side,
       minWidth: side,
       maxWidth: '100%',
       justifyContent: 'center',
       paddingHorizontal: space.m,
       paddingVertical: space.xs,
-      borderWidth: 1,
-      borderColor: colors.hairline,
-      borderRadius: radius.control,
-      backgroundColor: colors.card,
     },
     chosen: {borderColor: colors.brand, backgroundColor: colors.brand},
   };

@@ -10,6 +10,7 @@ import type {Row} from '#server/db/tables';
 import {chatExpiry} from './tables';
 
 type ThreadRow = Row<'threads'>;
+/** The patient's side of a chat. */
 export interface Correspondent {
   deviceRef: string;
   language: Language | null;

@@ -8,6 +8,9 @@ export type DeviceTable = {
   [Table in keyof Tables]: 'deviceRef' extends keyof Tables[Table] ? Table : never;
 }[keyof Tables];
 
+/** Stands for any `DeviceTable` in a query, which Kysely cannot type for a name that is only known at run time. */
+export type AnyDeviceTable = 'cards';
+
 type SealedColumn<Of> = {
   [Column in keyof Of]: NonNullable<Of[Column]> extends Sealed<unknown> ? Column : never;
 }[keyof Of];

@@ -1,11 +1,9 @@
 import type {Services} from '#server/core/services';
 import {forgetAnswersAbout} from '#server/db/idempotency';
 import type {Scope} from '#server/db/scope';
+import type {AnyDeviceTable} from './descriptions';
 
-/** Stands for any table with `deviceRef`, since the real name is only known at run time. */
-type AnyTable = 'cards';
-
-async function eraseInPractice(scope: Scope, tables: AnyTable[], deviceRef: string): Promise<void> {
+async function eraseInPractice(scope: Scope, tables: AnyDeviceTable[], deviceRef: string): Promise<void> {
   // Staff's stored answers quote these records. Listeners may delete them, so this comes first.
   for (const table of tables) {
     const ids = (await scope.rowsOfDevice(table, deviceRef)).flatMap(row => row.id ?? []);
@@ -18,7 +16,7 @@ async function eraseInPractice(scope: Scope, tables: AnyTable[], deviceRef: stri
 /** One practice after another, suspended ones too. If it breaks off, asking again finishes it. */
 export async function eraseDevice({database, store}: Services, deviceRef: string): Promise<void> {
   const {db, catalog} = database;
-  const tables = [...catalog.ofDevice] as AnyTable[];
+  const tables = [...catalog.ofDevice] as AnyDeviceTable[];
   const ofPractice = tables.filter(table => catalog.ofPractice.has(table));
   const practiceIds = new Set<string>();
   for (const table of ofPractice) {

@@ -2,10 +2,8 @@ import {FACTS, type Fact, type FactName, type HeldRecord} from '#common/contract
 import {iso, isoOrNull, type Instant} from '#common/domain/time';
 import type {Catalog} from '#server/db/database';
 import type {Scope} from '#server/db/scope';
-import {DESCRIPTIONS, fact, WITHHELD, type Description, type DeviceTable} from './descriptions';
+import {DESCRIPTIONS, fact, WITHHELD, type AnyDeviceTable, type Description, type DeviceTable} from './descriptions';
 
-/** Stands for any table with `deviceRef`, since the real name is only known at run time. */
-type AnyTable = 'cards';
 type AnyRow = {id: string; practiceId?: string | null; expiresAt?: Instant} & Record<string, unknown>;
 
 /** Plain columns that mean the same in every table that has them. */
@@ -51,14 +49,10 @@ function describe(scope: Scope, table: DeviceTable, row: AnyRow, names: Map<unkn
 }
 
 /** In the order in which they were made, which is that of their expiry. */
-async function rowsOf(scope: Scope, catalog: Catalog, table: DeviceTable, deviceRef: string): Promise<AnyRow[]> {
+async function rowsOf(scope: Scope, catalog: Catalog, table: AnyDeviceTable, deviceRef: string): Promise<AnyRow[]> {
   const rows: AnyRow[] = catalog.ofPractice.has(table)
-    ? await scope.rowsOfDevice(table as AnyTable, deviceRef)
-    : await scope.shared
-        .selectFrom(table as AnyTable)
-        .selectAll()
-        .where('deviceRef', '=', deviceRef)
-        .execute();
+    ? await scope.rowsOfDevice(table, deviceRef)
+    : await scope.shared.selectFrom(table).selectAll().where('deviceRef', '=', deviceRef).execute();
   return rows
     .filter(
       ({practiceId, expiresAt = Infinity}) =>
@@ -73,7 +67,7 @@ export async function heldData(scope: Scope, catalog: Catalog, deviceRef: string
   const rooms = await scope.from('rooms').select(['id', 'name']).execute();
   const names = new Map<unknown, string>([...queues, ...rooms].map(({id, name}) => [id, name]));
   const order = Object.keys(DESCRIPTIONS);
-  const tables = [...catalog.ofDevice].sort((a, b) => order.indexOf(a) - order.indexOf(b)) as DeviceTable[];
+  const tables = [...catalog.ofDevice].sort((a, b) => order.indexOf(a) - order.indexOf(b)) as AnyDeviceTable[];
 
   const records: HeldRecord[] = [];
   for (const table of tables) {

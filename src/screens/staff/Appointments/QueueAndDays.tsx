@@ -7,7 +7,7 @@ import {Select} from '#components/fields/Select';
 import type {Calendar} from './useCalendar';
 
 interface Props {
-  fields: Pick<Fields<{queueId: string; from: string; until: string}, unknown>, 'text' | 'at' | 'values' | 'set'>;
+  fields: Pick<Fields<{queueId: string; from: string; until: string}, unknown>, 'text' | 'choice'>;
   queues: Calendar['queues'];
   onSubmit?: () => void;
 }
@@ -17,13 +17,7 @@ export function QueueAndDays({fields, queues, onSubmit}: Props): ReactElement {
   return (
     <>
       {queues.length !== 1 && (
-        <Select
-          label={t('appointments.queue')}
-          options={optionsOf(queues)}
-          value={fields.values.queueId}
-          onChange={queueId => fields.set({queueId})}
-          {...fields.at('queueId')}
-        />
+        <Select label={t('appointments.queue')} options={optionsOf(queues)} {...fields.choice('queueId')} />
       )}
       <DayRangeFields from={fields.text('from')} until={fields.text('until')} onSubmit={onSubmit} />
     </>

@@ -94,9 +94,9 @@ export const QueueColumn = memo(function QueueColumn(props: Props): ReactElement
 /** Ten of them fit 1920 px. */
 export const NARROWEST_COLUMN = 172;
 
-const useStyles = makeStyles(({colors, radius, space}) => ({
+const useStyles = makeStyles(({boxes, colors, space}) => ({
   page: {padding: space.m, paddingTop: 0, gap: space.s},
-  card: {backgroundColor: colors.card, borderRadius: radius.card, borderWidth: 1, borderColor: colors.hairline},
+  card: {...boxes.card},
   column: {flex: 1, minWidth: NARROWEST_COLUMN},
   current: {borderColor: colors.brand},
   rows: {flex: 1, ...webProps({scrollbarWidth: 'thin'})},

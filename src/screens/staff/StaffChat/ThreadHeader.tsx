@@ -1,11 +1,11 @@
-import {useEffect, useRef, type ReactElement, type ReactNode} from 'react';
-import {ScrollView, type Text as NativeText} from 'react-native';
+import type {ReactElement, ReactNode} from 'react';
+import {ScrollView} from 'react-native';
 import {useWords} from '#common/i18n';
-import {startReadingAt} from '#common/platform/input/focus';
 import {makeStyles} from '#common/theme';
 import {IconButton} from '#components/ui/IconButton';
 import {Row} from '#components/ui/Row';
 import {Text} from '#components/ui/Text';
+import {useFirstHeading} from '#components/ui/useFirstHeading';
 
 interface Props {
   name: string;
@@ -18,9 +18,8 @@ interface Props {
 export function ThreadHeader({name, onBack, children}: Props): ReactElement {
   const words = useWords();
   const styles = useStyles();
-  const heading = useRef<NativeText>(null);
   const isPage = onBack !== undefined;
-  useEffect(() => (isPage ? startReadingAt(heading.current) : undefined), [isPage]);
+  const heading = useFirstHeading(isPage);
   return (
     <ScrollView style={styles.header} contentContainerStyle={styles.content}>
       {onBack && (
