@@ -1,6 +1,6 @@
 import {commonProblems} from '#common/contract/problems';
 import type {Route} from '#common/contract/route';
-import {HOUR, RETENTION, type Instant} from '#common/domain/time';
+import {RETENTION, type Instant} from '#common/domain/time';
 import type {Opened, Sealed} from '#server/adapters/crypto/seal';
 import {callerKey} from '#server/core/caller';
 import type {AnyRequest} from '#server/core/feature';
@@ -19,11 +19,9 @@ export interface KeyPlace {
   };
 }
 
-/** A patient's chat may be resent after hours offline. Staff retry at once, and their answers hold others' data. */
-function keptUntil({caller}: AnyRequest, now: Instant, answer: {expiresAt?: string} | undefined): Instant {
-  const usual = now + (caller.kind === 'patient' ? RETENTION : HOUR);
-  return answer?.expiresAt ? Math.min(usual, Date.parse(answer.expiresAt)) : usual;
-}
+/** As long as a draft that may be sent again, but never longer than the record that the answer quotes. */
+const keptUntil = (now: Instant, answer: {expiresAt?: string} | undefined): Instant =>
+  Math.min(now + RETENTION, answer?.expiresAt ? Date.parse(answer.expiresAt) : Infinity);
 
 type Asker = Pick<AnyRequest, 'caller' | 'services'>;
 
@@ -79,7 +77,7 @@ export async function once(
       subjectId: answer?.id ?? null,
       fingerprint,
       answer: sealer.seal<unknown>(id, 'answer', answer ?? null),
-      expiresAt: keptUntil(request, now, answer),
+      expiresAt: keptUntil(now, answer),
     })
     .execute();
   return answer;
