@@ -118,6 +118,15 @@ export const queueRoutes = {
     /** `undoId` takes back the opening or closing alone. */
     answer: z.extend(Queue, {undoId: z.nullable(z.string())}),
   }),
+  setAllHours: route({
+    method: 'PUT',
+    path: '/hours',
+    summary: 'Gives every queue the same hours',
+    who: ['staff'],
+    body: QueueHours,
+    /** By the queues' ids. */
+    shown: z.object({queues: z.record(z.string(), Queue)}),
+  }),
   remove: route({
     method: 'DELETE',
     path: '/queues/:id',

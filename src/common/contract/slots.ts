@@ -116,6 +116,8 @@ export const slotRoutes = {
     summary: "Cancels a queue's remaining slots and bookings on these days; each patient gets a card",
     who: ['staff'],
     body: QueueDays,
+    /** The bookings that it would cancel, sorted by id. */
+    shown: z.object({bookingIds: z.array(z.string())}),
     /** `unreachable` are the bookings without a device. `GET /cancellations` has their names and phone numbers. */
     answer: z.object({slots: z.number(), bookings: z.number(), unreachable: z.array(z.string())}),
   }),

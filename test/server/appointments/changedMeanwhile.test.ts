@@ -47,3 +47,15 @@ test('an old Undo does not take a newer check-in back', async () => {
   await anna.device.post(checkIn);
   expect(await outcome(admin.request('DELETE', checkIn, {shown: {ticketId}}))).toBe('409 changed_meanwhile');
 });
+
+test('a day is not cancelled over a booking that the desk had not seen', async () => {
+  const {admin, book, queueId, slots, anna} = await booked();
+  const ben = await book(slots[1], {name: 'Ben'});
+  const days = {queueId, from: '2027-02-02', until: '2027-02-02'};
+  const both = {bookingIds: [anna.id, ben.id].sort()};
+  expect(await admin.request('POST', '/slots/cancel', {...days, shown: {bookingIds: [anna.id]}})).toMatchObject({
+    status: 409,
+    body: {code: 'changed_meanwhile', current: both},
+  });
+  expect(await admin.post('/slots/cancel', {...days, shown: both})).toMatchObject({bookings: 2});
+});

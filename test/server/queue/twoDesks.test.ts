@@ -119,3 +119,23 @@ test('what the board closed or marked busy is open and free the next day; the sw
     ['free', 'free'],
   ]);
 });
+
+test('hours for all queues reach every queue or none', async () => {
+  const {admin, queueId} = await openWaitingRoom();
+  const lab = await admin.post('/queues', {name: 'Labor'});
+  const from = (time: string) => [{weekday: 1, from: time, until: '12:00'}];
+  const hoursOfAll = async () => (await admin.get('/queues')).items.map(({hours}) => hours);
+  const setAll = (labHours: object[]) =>
+    admin.request('PUT', '/hours', {
+      hours: from('08:00'),
+      earlyJoinMinutes: 0,
+      autoClose: true,
+      shown: {queues: {[queueId]: {hours: []}, [lab.id]: {hours: labHours}}},
+    });
+  await admin.patch(`/queues/${lab.id}`, {hours: from('07:00')});
+
+  expect(await outcome(setAll([]))).toBe('409 changed_meanwhile');
+  expect(await hoursOfAll()).toEqual([[], from('07:00')]);
+  await setAll(from('07:00'));
+  expect(await hoursOfAll()).toEqual([from('08:00'), from('08:00')]);
+});

@@ -8,7 +8,16 @@ import {listFreeDays} from './freeSlots';
 import {listInSteps} from './longLists';
 import {bookingView, bookingViews, reachableBooking, staffBooking, standingBookings, untoldBookings} from './queries';
 import {reminders, remindNow} from './reminders';
-import {addSeries, cancelDays, changeSlot, clearDays, listCalendar, slotWithBooking, staffSlot} from './slots';
+import {
+  addSeries,
+  bookingsToCancel,
+  cancelDays,
+  changeSlot,
+  clearDays,
+  listCalendar,
+  slotWithBooking,
+  staffSlot,
+} from './slots';
 
 const slotEndpoints = implement(slotRoutes, {
   free: {unscoped: async request => ({items: await listInSteps(request)})},
@@ -19,7 +28,10 @@ const slotEndpoints = implement(slotRoutes, {
     current: byId(slotWithBooking),
     run: async ({scope, params, body}) => staffSlot(await changeSlot(scope, params.id, body)),
   },
-  cancelDays: ({scope, body}) => cancelDays(scope, body),
+  cancelDays: {
+    current: ({scope, body}) => bookingsToCancel(scope, body),
+    run: ({scope, body}) => cancelDays(scope, body),
+  },
   clearDays: async ({scope, body}) => ({slots: await clearDays(scope, body)}),
 });
 

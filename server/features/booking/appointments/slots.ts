@@ -114,12 +114,20 @@ export async function changeSlot(
   return {...slot, state};
 }
 
+async function awaitedBookings(scope: Scope, {queueId, from, until}: QueueDays): Promise<BookingRow[]> {
+  found(await scope.findRow('queues', queueId));
+  const standing = await standingBookings(scope, from, until);
+  return standing.filter(booking => booking.queueId === queueId && awaitedUntil(booking) > scope.now);
+}
+
+export async function bookingsToCancel(scope: Scope, days: QueueDays): Promise<{bookingIds: string[]}> {
+  const booked = (await awaitedBookings(scope, days)).filter(({state}) => state === 'booked');
+  return {bookingIds: booked.map(({id}) => id).sort()};
+}
+
 /** Leaves what is over, and those who have checked in: they are in the queue now. */
 export async function cancelDays(scope: Scope, days: QueueDays): Promise<Answer<typeof slotRoutes.cancelDays>> {
-  found(await scope.findRow('queues', days.queueId));
-  const standing = (await standingBookings(scope, days.from, days.until)).filter(
-    booking => booking.queueId === days.queueId && awaitedUntil(booking) > scope.now,
-  );
+  const standing = await awaitedBookings(scope, days);
   const arrived = standing.filter(({state}) => state === 'checked_in').map(({slotId}) => slotId);
   const span = spanOfDays(scope, days.from, days.until);
   const {numUpdatedRows} = await scope

@@ -3,13 +3,16 @@ import {byId, implement, type Feature} from '#server/core/feature';
 import type {Scope} from '#server/db/scope';
 import {staffQueue} from '../today/queueViews';
 import {loadQueueToday, loadToday} from '../today/today';
-import {addQueue, changeQueue, removeQueue} from './settings';
+import {addQueue, changeQueue, removeQueue, setAllHours} from './settings';
 
 const viewOf = async (scope: Scope, id: string): Promise<Queue> => staffQueue(scope, await loadQueueToday(scope, id));
 
+const viewsOf = async (scope: Scope): Promise<Queue[]> =>
+  (await loadToday(scope)).queues.map(today => staffQueue(scope, today));
+
 export const queues: Feature = {
   endpoints: implement(queueRoutes, {
-    list: async ({scope}) => ({items: (await loadToday(scope)).queues.map(today => staffQueue(scope, today))}),
+    list: async ({scope}) => ({items: await viewsOf(scope)}),
     add: async ({scope, body}) => viewOf(scope, await addQueue(scope, body)),
     change: {
       current: byId(viewOf),
@@ -17,6 +20,12 @@ export const queues: Feature = {
         const undoId = await changeQueue(scope, params.id, body);
         return {...(await viewOf(scope, params.id)), undoId};
       },
+    },
+    setAllHours: {
+      current: async ({scope}) => ({
+        queues: Object.fromEntries((await viewsOf(scope)).map(queue => [queue.id, queue])),
+      }),
+      run: ({scope, body}) => setAllHours(scope, body),
     },
     remove: {current: byId(viewOf), run: byId(removeQueue)},
   }),

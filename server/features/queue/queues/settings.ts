@@ -1,6 +1,6 @@
 import {randomUUID} from 'node:crypto';
 import type * as z from 'zod/mini';
-import {queueProblems, type QueueDetails, type queueRoutes} from '#common/contract/queues';
+import {queueProblems, type QueueDetails, type QueueHours, type queueRoutes} from '#common/contract/queues';
 import {LIMITS} from '#common/domain/limits';
 import {isActive} from '#common/domain/queue/states';
 import {Refusal} from '#server/core/refusal';
@@ -46,6 +46,10 @@ export async function changeQueue(
     else edit.changeQueue(queue, onlyToday ? {joiningClosedUntil: edit.dayEndsAt} : {open});
   });
   return undoId;
+}
+
+export async function setAllHours(scope: Scope, hours: z.output<typeof QueueHours>): Promise<void> {
+  for (const {id} of await listQueues(scope)) await changeQueue(scope, id, hours);
 }
 
 export async function removeQueue(scope: Scope, id: string): Promise<void> {

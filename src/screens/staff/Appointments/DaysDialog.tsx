@@ -46,7 +46,8 @@ export function DaysDialog({kind, calendar: {day, today, now, queues, queueId}, 
     });
 
   async function cancelDays(): Promise<void> {
-    const outcome = await fields.submit(body => cancel.run({body}));
+    const shown = {bookingIds: (affected ?? []).map(({id}) => id).sort()};
+    const outcome = await fields.submit(body => cancel.run({body, shown}));
     if (!outcome?.ok) return;
     toast(t('appointments.cancelDay.done', {count: outcome.answer.slots}));
     (outcome.answer.bookings > 0 ? onTell : onClose)();

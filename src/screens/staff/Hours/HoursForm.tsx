@@ -54,7 +54,7 @@ export function HoursForm({queue, queues, onChoose}: Props): ReactElement {
   const navigation = useNavigation<NavigationProp<SettingsRoutes>>();
   const weekdayName = useWeekdayName();
   const change = useAction('staff', queueRoutes.change, {inline: true});
-  const copy = useAction('staff', queueRoutes.change);
+  const copy = useAction('staff', queueRoutes.setAllHours);
   const editor = useEditor({
     record: queue,
     schema: QueueHours,
@@ -92,9 +92,9 @@ export function HoursForm({queue, queues, onChoose}: Props): ReactElement {
   async function save(): Promise<void> {
     const body = await editor.save();
     if (!body) return;
-    for (const other of queues.filter(({id}) => forAll && id !== queue?.id)) {
-      if (!(await copy.run({params: {id: other.id}, body, shown: shownOf(other, body)})).ok) return;
-    }
+    const others = queues.filter(({id}) => id !== queue?.id);
+    const shown = {queues: Object.fromEntries(others.map(other => [other.id, shownOf(other, body)]))};
+    if (forAll && !(await copy.run({body, shown})).ok) return;
     setForAll(false);
     toast(words('common.saved'));
   }
