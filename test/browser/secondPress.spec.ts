@@ -114,3 +114,18 @@ test('a double tap on "On my way" or "I\'m here" does not undo itself', async ({
   await expect(button(page, "I'm not there yet")).toBeVisible();
   expect(sent).toEqual(['on_way', 'here']);
 });
+
+test('a double Enter does not press what the first one has brought into focus', async ({server, open}) => {
+  const {token} = await practiceWith(server, 'Anna');
+  const desk = boardOn(await open.desk('/staff/board', {token}));
+  await desk.column().getByRole('button', {name: 'Call next'}).focus();
+  await desk.page.keyboard.press('w');
+  await desk.page.keyboard.type('Ben');
+  const hand = await hurriedHandOn(desk.page);
+  await hand.strike('Enter', 0);
+  await expect(desk.column().getByRole('button', {name: 'Call next'})).toBeFocused();
+  await hand.strike('Enter', 150);
+  await hand.calmDown();
+  await desk.addWalkIn('Cem');
+  await desk.shows('waiting-A01 waiting-A02 waiting-A03');
+});

@@ -20,3 +20,9 @@ test.each<[string, Partial<Press>, boolean]>([
 ])('a press on %s', (_, press, isSecond) => {
   expect(isSecondPress(first, {...first, at: 1150, ...press})).toBe(isSecond);
 });
+
+test('the same key is the same spot, wherever the focus has gone', () => {
+  const enter: Press = {control: 'delete', key: 'Enter', at: 1000};
+  expect(isSecondPress(enter, {control: 'confirm', key: 'Enter', at: 1150})).toBe(true);
+  expect(isSecondPress(enter, {control: 'confirm', key: ' ', at: 1150})).toBe(false);
+});

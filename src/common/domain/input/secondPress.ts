@@ -5,7 +5,8 @@ export interface Press {
   repeats?: boolean;
   /** In milliseconds, from the event itself: a busy device handles events late. */
   at: number;
-  /** A key has no point. */
+  /** A press has a key or a point. */
+  key?: string;
   point?: {x: number; y: number; byFinger: boolean};
 }
 
@@ -13,7 +14,8 @@ const WITHIN = 400;
 /** How far the second half of a double press strays from the first, in points. */
 const STRAY = {finger: 24, mouse: 8};
 
-function isSameSpot({point: from}: Press, {point: to}: Press): boolean {
+function isSameSpot({point: from, key}: Press, {point: to, key: nextKey}: Press): boolean {
+  if (key) return key === nextKey;
   return !!from && !!to && Math.hypot(to.x - from.x, to.y - from.y) <= (to.byFinger ? STRAY.finger : STRAY.mouse);
 }
 

@@ -55,9 +55,9 @@ function onKeyDown(event: KeyboardEvent): void {
   if (event.repeat) return void (mayRepeat(event, press) || drop(event));
   heldOn = event.target;
   const pressesControl = press.control && (event.key === 'Enter' || event.key === ' ');
-  const struck = pressesControl ? press : {control: event.key, at: press.at};
+  const struck = {...(pressesControl ? press : {control: event.key, at: press.at}), key: event.key};
   if (isSecondPress(previous, struck)) {
-    if (pressesControl) drop(event);
+    if (pressesControl || (event.key === 'Enter' && event.target instanceof HTMLInputElement)) drop(event);
     else doubledKey = event;
   }
   previous = struck;
