@@ -85,3 +85,24 @@ test('a staff reply arrives once after a lost answer and a reload', async ({serv
   await expect(conversation(page).getByText('Guten Tag')).toHaveCount(1);
   expect((await admin.get(`/threads/${id}/messages`)).items).toHaveLength(2);
 });
+
+test('a lost answer leaves nothing on the next practice, and is not asked about there', async ({server, open}) => {
+  const {token, admin} = await practiceWith(server, 'Anna', 'Ben');
+  await admin.post('/practices', {name: 'Praxis Süd', country: 'DE', city: 'Ulm'});
+  const desk = boardOn(await open.desk('/staff/board', {token, movableClock: true}));
+  const {page} = desk;
+  const broken = {status: 500, json: {code: 'server_error'}};
+  let questions = 0;
+  await page.route('**/idempotency-keys?*', route => (questions++, route.fulfill(broken)));
+  await page.route('**/call-next', route => route.fetch().then(() => route.fulfill(broken)));
+  await desk.callNext();
+  await expect(page.getByText('Something went wrong on our side')).toBeVisible();
+
+  await page.getByRole('main').getByText('Praxis Nord').click();
+  await page.getByRole('menuitem', {name: 'Praxis Süd'}).click();
+  await expect(page.getByRole('main').getByText('Nobody waits').first()).toBeVisible();
+  const questionsBefore = questions;
+  await page.clock.runFor(10_000);
+  await expect(page.getByText(/Anna|Something went wrong/)).toHaveCount(0);
+  expect(questions).toBe(questionsBefore);
+});

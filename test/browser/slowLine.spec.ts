@@ -1,11 +1,13 @@
 // Answers that come late, or in another order than they were asked for.
-import type {Page} from '@playwright/test';
+import type {Page, Route} from '@playwright/test';
 import {DAY} from '#common/domain/time';
 import {openCalendar} from '#test/support/appointments';
 import {boardOn, practiceWith} from '#test/support/board';
 import {expect, test} from '#test/support/browser';
 import {writeOnScreen} from '#test/support/chatScreens';
+import {holdableUpdates} from '#test/support/heldUpdates';
 import {button, inDialog} from '#test/support/locators';
+import {practiceWithQueue, ticketFor} from '#test/support/patientScreens';
 
 /** The server gets these requests at once, and the page their answers when the returned function is called. */
 async function holdAnswers(page: Page, url: string | RegExp) {
@@ -70,6 +72,71 @@ test('Undo waits for no earlier action, and takes back what a dialog has just se
   await expect(desk.column()).not.toContainText('Pause until');
 });
 
+test('a second step for a patient counts, though neither the answer nor the board has shown the first', async ({
+  server,
+  open,
+}) => {
+  const {token, admin, callNext, tickets} = await practiceWith(server, 'Anna');
+  await callNext();
+  const desk = boardOn(await open.desk('/health', {token, ...withoutWorker}));
+  const updates = await holdableUpdates(desk.page.context());
+  const stateOfAnna = async () => (await admin.get(`/tickets/${tickets[0].id}`)).state;
+  await desk.page.goto('/staff/board');
+  await desk.standsStill();
+  updates.hold();
+  const release = await holdAnswers(desk.page, /tickets\/[^/]+$/);
+  await desk.quickly('A01', 'In room');
+  await expect.poll(stateOfAnna).toBe('in_room');
+  await desk.quickly('A01', 'Done');
+  await release();
+  await expect.poll(stateOfAnna).toBe('done');
+  await expect(desk.page.getByText('Somebody else')).toHaveCount(0);
+  await desk.page.unrouteAll({behavior: 'ignoreErrors'});
+});
+
+test('a setting that is chosen twice before the first answer ends with the second choice', async ({server, open}) => {
+  const {admin} = await server.createPractice();
+  const page = await open.desk('/health', {token: admin.token, ...withoutWorker});
+  const updates = await holdableUpdates(page.context());
+  await page.goto('/staff/settings/booking');
+  const horizon = page.getByRole('combobox').filter({hasText: '365 days'});
+  await expect(horizon).toBeVisible();
+  updates.hold();
+  const release = await holdAnswers(page, /\/practice$/);
+  for (const label of ['14 days', '28 days']) await horizon.selectOption({label});
+  await release();
+  await expect.poll(async () => (await admin.get('/practice')).bookingHorizonDays).toBe(28);
+  await page.unrouteAll({behavior: 'ignoreErrors'});
+});
+
+test('Call next into a second room does not wait for the answer from the first', async ({server, open}) => {
+  const {token} = await practiceWith(server, 'Anna', 'Ben', 'Cem');
+  const desk = boardOn(await open.desk('/staff/board', {token, ...withoutWorker}));
+  await holdAnswers(desk.page, /call-next$/);
+  for (const room of ['Raum 1', 'Raum 2']) await button(desk.page, new RegExp(`Sprechstunde.*${room}`)).click();
+  await desk.shows('called-A01 called-A02 waiting-A03');
+});
+
+test('a late "On my way" does not replace the "I\'m here" that followed it', async ({server, open}) => {
+  const practice = await practiceWithQueue(server, 2);
+  const {deviceId, path} = await ticketFor(server, practice, {travelMinutes: 10});
+  const page = await open.phone(path, {deviceId, ...withoutWorker});
+  const arrived: string[] = [];
+  let firstTry: Route;
+  await page.route('**/tickets/*', route => {
+    const presence = route.request().postDataJSON()?.presence;
+    if (presence && !firstTry) return void (firstTry = route);
+    if (presence) arrived.push(presence);
+    return route.continue();
+  });
+  await button(page, 'On my way').click();
+  await button(page, "I'm here").click();
+  await expect.poll(() => Boolean(firstTry)).toBe(true);
+  await firstTry.abort();
+  await expect.poll(() => arrived).toEqual(['on_way', 'here']);
+  await expect(button(page, "I'm not there yet")).toBeVisible();
+});
+
 test("the late answer to one of the board's dialogs leaves the next one open", async ({server, open}) => {
   const {token} = await practiceWith(server, 'Anna');
   const desk = boardOn(await open.desk('/staff/board', {token, ...withoutWorker}));
@@ -96,8 +163,9 @@ test('the late answer to a renamed room leaves the next dialog open', async ({se
   await rename('Raum 1', 'Labor');
   await field.press('Enter');
   await expect(page.getByText('Labor', {exact: true})).toBeAttached();
+  // What was typed is stored by now, so there is nothing to discard.
   await inDialog(page, 'Cancel').click();
-  await button(page, 'Discard').click();
+  await expect(page.getByRole('dialog')).toHaveCount(0);
   await rename('Raum 2', 'EKG');
 
   await release();
@@ -122,7 +190,7 @@ test("a first message is kept by the server's time, though only the head start h
   open,
 }) => {
   const {code} = await server.createPractice();
-  const phone = await open.phone('about:blank', withoutWorker);
+  const phone = await open.phone('about:blank', {...withoutWorker, movableClock: true});
   await phone.clock.setSystemTime(server.clock.now() - 2 * DAY);
   await phone.route('**', route => (route.request().resourceType() === 'xhr' ? route.abort() : route.continue()));
   await phone.goto(`/p/${code}/chat`);

@@ -73,7 +73,11 @@ export async function sendIntent<I extends Identity, R extends Route>(
   const turn = ++intent.turn;
   intents.set(address, intent);
 
+  // A retry of the change before this one must not arrive last, and put its values back.
+  const changeBefore = route.method === 'PATCH' && earlier?.sending;
+
   async function request(): Promise<Result> {
+    if (changeBefore) await changeBefore;
     const result = await callWhileCurrent(identity, route, input, {idempotencyKey: intent.key}).catch(asApiProblem);
     if (!(result instanceof ApiProblem)) return result;
     intent.inDoubt ||= mayHaveHappened(route, result);

@@ -80,7 +80,7 @@ export function BookedSlot({
     const asShown = {params: {id: slot.id}, shown: {booking: {id, state}}};
     const done = await (withSlot
       ? actOn(booking, slotRoutes.change, {...asShown, body: {state: 'cancelled'}})
-      : actOn(booking, bookingRoutes.cancel, {...asShown, query: {}}));
+      : actOn(booking, bookingRoutes.cancel, {...asShown, query: {bookingId: id}}));
     if (!done) return;
     if (!hasDevice) return onTell();
     toast(t('appointments.bookingCancelled'));

@@ -12,9 +12,8 @@ const MOST_STEPS = 20;
 
 export const say = (key: StaffKey, values?: Values): string => useTranslations.getState().staff(key, values);
 
-/** Shows a press at once, and ignores a second one on the same thing until the first is answered. */
+/** Shows a press at once, until it is answered. */
 export async function whilePending(id: string, work: () => Promise<unknown>): Promise<void> {
-  if (useDesk.getState().pending.includes(id)) return;
   useDesk.setState(({pending}) => ({pending: [...pending, id]}));
   await work().finally(() => useDesk.setState(({pending}) => ({pending: pending.filter(other => other !== id)})));
 }
@@ -36,19 +35,16 @@ export const ask = <R extends Route>(
   input: Input<R>,
   options?: ActionOptions,
 ): Promise<Outcome<AnswerFor<'staff', R>>> =>
-  // After a lost answer, the same thing may be pressed again.
+  // After a lost answer, nothing looks busy any more.
   asStep(act('staff', route, input, {...options, onDoubt: () => useDesk.setState({pending: []})}));
 
 /** The board can show an action before its answer has made it a step. It is still the one that is meant. */
 export async function undoLast(): Promise<void> {
-  if (!latestUnanswered || (await latestUnanswered)?.ok) undoStep(useDesk.getState().steps.at(-1));
+  if (!latestUnanswered || (await latestUnanswered)?.ok) await undoStep(useDesk.getState().steps.at(-1));
 }
 
-function undoStep(step: Step | undefined): void {
-  if (!step) return;
-  void whilePending('undo', async () => {
-    if (await step.undo()) useDesk.setState(({steps}) => ({steps: steps.filter(other => other !== step)}));
-  });
+async function undoStep(step: Step | undefined): Promise<void> {
+  if (await step?.undo()) useDesk.setState(({steps}) => ({steps: steps.filter(other => other !== step)}));
 }
 
 /** Tells what was done, and keeps the way back. */
@@ -63,7 +59,7 @@ export function remember(text: string, reverse: () => Promise<Outcome<unknown>>)
     },
   };
   useDesk.setState(({steps}) => ({steps: [...steps, step].slice(-MOST_STEPS)}));
-  toast(text, {action: {label: say('board.undo'), onPress: () => undoStep(step)}});
+  toast(text, {action: {label: say('board.undo'), onPress: () => void undoStep(step)}});
 }
 
 /** `remember` for the actions that the server itself can take back. */

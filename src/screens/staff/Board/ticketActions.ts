@@ -3,6 +3,7 @@ import {deskRoutes, type BoardQueue} from '#common/contract/desk';
 import {printRoutes} from '#common/contract/print';
 import type {Room} from '#common/contract/rooms';
 import {ticketRoutes, type BoardTicket, type ChangedTicket, type TicketChanges} from '#common/contract/tickets';
+import {actOnShown} from '#common/data/staff/actOnShown';
 import {shownOf} from '#common/data/staff/shownOf';
 import {act, type Outcome} from '#common/data/useAction';
 import type {StaffKey, Values} from '#common/i18n';
@@ -20,41 +21,42 @@ export const callText = (ticket: BoardTicket): string =>
 
 const told = (key: StaffKey, values?: Values) => (ticket: BoardTicket) => say(key, {who: nameOf(ticket), ...values});
 
-type Shown = Partial<BoardTicket>;
 type Describe = (changed: BoardTicket) => string;
+type Send = (input: {params: {id: string}; shown: Partial<BoardTicket>}) => Promise<Outcome<ChangedTicket> | undefined>;
+
+/** `actOnShown` tells of a refusal itself. */
+const askInline: typeof ask = (route, input) => ask(route, input, {inline: true});
 
 /** Every action names where this desk saw the patient, so that it never overrides what another desk has just done. */
-function perform(
-  {id, state, queueId, roomId}: BoardTicket,
-  send: (input: {params: {id: string}; shown: Shown}) => Promise<Outcome<ChangedTicket> | undefined>,
-  describe: Describe,
-): Promise<void> {
-  return whilePending(id, async () => noteStep(await send({params: {id}, shown: {state, queueId, roomId}}), describe));
+function perform(ticket: BoardTicket, send: Send, describe: Describe, alsoShown: object = {}): Promise<void> {
+  function sendFor(seen: BoardTicket): ReturnType<Send> {
+    const {id, state, queueId, roomId} = seen;
+    return send({params: {id}, shown: {state, queueId, roomId, ...shownOf(seen, alsoShown)}});
+  }
+  return whilePending(ticket.id, async () =>
+    noteStep(await actOnShown(ticket, ticketRoutes.change, sendFor), describe),
+  );
 }
 
-const change = (ticket: BoardTicket, body: Changes, describe: Describe, alsoShown?: Shown): Promise<void> =>
-  perform(
-    ticket,
-    ({params, shown}) => ask(ticketRoutes.change, {params, body, shown: {...shown, ...alsoShown}}),
-    describe,
-  );
+const change = (ticket: BoardTicket, body: Changes, describe: Describe, alsoShown?: object): Promise<void> =>
+  perform(ticket, input => askInline(ticketRoutes.change, {...input, body}), describe, alsoShown);
 
 /** Asks first if somebody else is still in that room. */
 function letIn(ticket: BoardTicket, changes: Changes, describe: Describe): Promise<void> {
   return perform(
     ticket,
     async input => {
-      const first = await ask(ticketRoutes.change, {...input, body: {...changes, endsVisitOf: null}}, {inline: true});
-      if (first.ok) return first;
-      if (first.problem.code !== 'room_occupied') return void toast(first.errorText, {failed: ticketRoutes.change});
+      const send = (endsVisitOf: string | null): Promise<Outcome<ChangedTicket>> =>
+        askInline(ticketRoutes.change, {...input, body: {...changes, endsVisitOf}});
+      const first = await send(null);
+      if (first.ok || first.problem.code !== 'room_occupied') return first;
       const {ticketId, number, room} = first.problem.details ?? {};
       const agreed = await confirm({
         title: say('board.occupied.title', {number, room}),
         body: say('board.occupied.body', {number, who: nameOf(ticket)}),
         confirmLabel: say('board.occupied.label', {number}),
       });
-      if (agreed) return ask(ticketRoutes.change, {...input, body: {...changes, endsVisitOf: String(ticketId)}});
-      return undefined;
+      return agreed ? send(String(ticketId)) : undefined;
     },
     describe,
   );
@@ -69,16 +71,16 @@ export function callTo(ticket: BoardTicket, room: Room | null): Promise<void> {
 }
 
 export const callAgain = (ticket: BoardTicket): Promise<void> =>
-  perform(ticket, input => ask(deskRoutes.callAgain, input), told('board.did.callAgain'));
+  perform(ticket, input => askInline(deskRoutes.callAgain, input), told('board.did.callAgain'));
 
 export const markAs = (ticket: BoardTicket, state: 'in_room' | 'done' | 'no_show'): Promise<void> =>
   (state === 'in_room' ? letIn : change)(ticket, {state}, told(`board.did.${state}`));
 
 export const backToWaiting = (ticket: BoardTicket): Promise<void> =>
-  perform(ticket, input => ask(deskRoutes.backToWaiting, input), told('board.did.backToWaiting'));
+  perform(ticket, input => askInline(deskRoutes.backToWaiting, input), told('board.did.backToWaiting'));
 
 export const setDetails = (ticket: BoardTicket, changes: Changes): Promise<void> =>
-  change(ticket, changes, told(changes.urgent ? 'board.did.urgent' : 'board.did.change'), shownOf(ticket, changes));
+  change(ticket, changes, told(changes.urgent ? 'board.did.urgent' : 'board.did.change'), changes);
 
 /** `gap` 0 is the front of `waiting`, and its length the end. */
 export async function moveToGap(waiting: readonly BoardTicket[], index: number, gap: number): Promise<void> {
@@ -96,14 +98,14 @@ export const moveToQueue = (
 ): Promise<void> =>
   perform(
     ticket,
-    input => ask(deskRoutes.move, {...input, body: {queueId, beforeId}}),
+    input => askInline(deskRoutes.move, {...input, body: {queueId, beforeId}}),
     told('board.did.move', {queue: name}),
   );
 
 export const remove = (ticket: BoardTicket, block: boolean): Promise<void> =>
   perform(
     ticket,
-    input => ask(deskRoutes.remove, {...input, body: {block}}),
+    input => askInline(deskRoutes.remove, {...input, body: {block}}),
     told(block ? 'board.did.block' : 'board.did.remove'),
   );
 

@@ -2,6 +2,7 @@ import type {ReactElement} from 'react';
 import {practiceRoutes} from '#common/contract/practices';
 import type {Input} from '#common/contract/route';
 import {useStaff} from '#common/data/practice';
+import {actOnShown} from '#common/data/staff/actOnShown';
 import {shownOf} from '#common/data/staff/shownOf';
 import {act} from '#common/data/useAction';
 import {useToday} from '#common/data/useTimes';
@@ -29,8 +30,10 @@ export default function BookingRules({navigation}: SettingsScreenProps<'BookingR
   const today = useToday();
 
   async function save(body: Input<typeof practiceRoutes.change>['body']): Promise<void> {
-    if ((await act('staff', practiceRoutes.change, {body, shown: shownOf(practice, body)})).ok)
-      toast(words('common.saved'));
+    const outcome = await actOnShown(practice, practiceRoutes.change, seen =>
+      act('staff', practiceRoutes.change, {body, shown: shownOf(seen, body)}, {inline: true}),
+    );
+    if (outcome?.ok) toast(words('common.saved'));
   }
 
   function duration(minutes: number): string {

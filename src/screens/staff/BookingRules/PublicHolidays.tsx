@@ -2,6 +2,7 @@ import type {ReactElement} from 'react';
 import {holidayRoutes} from '#common/contract/holidays';
 import {useStaff} from '#common/data/practice';
 import {useClosedDays} from '#common/data/staff/closedDays';
+import {actOnShown} from '#common/data/staff/actOnShown';
 import {act} from '#common/data/useAction';
 import {useTimes} from '#common/data/useTimes';
 import {useView} from '#common/data/useView';
@@ -26,10 +27,15 @@ export function PublicHolidays({today}: {today: Day}): ReactElement {
   const closed = useClosedDays(today, addDays(today, LIMITS.bookingHorizonDays));
 
   async function choose(region: string): Promise<void> {
-    if (
-      (await act('staff', holidayRoutes.change, {body: {region: region || null}, shown: {region: practice.region}})).ok
-    )
-      toast(words('common.saved'));
+    const outcome = await actOnShown(practice, holidayRoutes.change, seen =>
+      act(
+        'staff',
+        holidayRoutes.change,
+        {body: {region: region || null}, shown: {region: seen.region}},
+        {inline: true},
+      ),
+    );
+    if (outcome?.ok) toast(words('common.saved'));
   }
 
   return (

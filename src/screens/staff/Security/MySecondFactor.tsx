@@ -36,7 +36,7 @@ export function MySecondFactor(): ReactElement {
   function proveOrTell(outcome: Outcome<unknown> & {ok: false}, again: () => Promise<void>): void {
     if (outcome.problem.code === 'second_factor_stale') return setStep({afterProof: again});
     close();
-    toast(outcome.errorText);
+    if (outcome.problem.status !== 0) toast(outcome.errorText);
   }
 
   async function renew(): Promise<void> {
