@@ -123,9 +123,8 @@ test('the TV does not announce a call again when an undo brings it back', async 
   const path = (index: number) => `/tickets/${tickets[index].id}`;
   await callNext(rooms[1]);
   const doneBeforeTv = await admin.patch(path(0), {state: 'done'});
-  const tv = await open.desk('/tv');
+  const tv = await open.desk('/tv', {movableClock: true});
   await pairTv(tv, admin);
-  await tv.clock.install();
   const announcing = tv.getByTestId('announcing');
   async function hears(number: string) {
     await expect(announcing).toContainText(number);

@@ -54,7 +54,7 @@ test('a message whose answer is lost shows once and arrives once', async ({open,
 
 test('a message that is over an hour old asks first, and holds up those behind it', async ({open, server}) => {
   const {code, admin} = await server.createPractice();
-  const phone = await open.phone(`/p/${code}/chat`);
+  const phone = await open.phone(`/p/${code}/chat`, {movableClock: true});
   await expect(phone.getByText('No messages yet')).toBeVisible();
   await phone.context().setOffline(true);
   await writeOnScreen(phone, 'I am on my way', 'Anna Berg');
@@ -247,9 +247,8 @@ test('a chat that was left open on an empty desk reads nothing until somebody is
   const write = (body: string) => patient.post(`/practices/${code}/messages`, {patientName: 'Anna Berg', body});
   const read = async () => (await patient.get(`/practices/${code}/messages`)).items.map(message => message.read);
   await write('In the morning');
-  const desk = await open.desk('/health', {token: admin.token});
-  await desk.clock.install();
-  await desk.goto(`/staff/chat/${(await admin.get('/threads')).items[0].id}`);
+  const [thread] = (await admin.get('/threads')).items;
+  const desk = await open.desk(`/staff/chat/${thread.id}`, {token: admin.token, movableClock: true});
   await expect.poll(read).toEqual([true]);
 
   await desk.clock.runFor(5000);

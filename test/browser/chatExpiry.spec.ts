@@ -6,7 +6,7 @@ const TEXT = 'Are my blood results back?';
 
 test('a cached message expires on a device that stayed offline', async ({open, server}) => {
   const {code} = await server.createPractice();
-  const phone = await open.phone(`/p/${code}/chat`);
+  const phone = await open.phone(`/p/${code}/chat`, {movableClock: true});
   await writeOnScreen(phone, TEXT, 'Anna Berg');
   await expect(conversation(phone).getByText(/· Sent$/)).toBeVisible();
   await expect.poll(() => phone.evaluate(() => localStorage.views)).toContain(TEXT);

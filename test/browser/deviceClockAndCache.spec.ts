@@ -30,7 +30,7 @@ test('a day after a busy day an offline phone holds only the booking, and a desk
   await addSlots();
   const fields = [{key: 'allergies', label: 'Allergies', type: 'text'}];
   const form = await admin.post('/forms', {title: 'History', fields, published: true});
-  const phone = await open.phone(`/p/${code}`);
+  const phone = await open.phone(`/p/${code}`, {movableClock: true});
   const visit = async (path: string, stored: string, action: () => Promise<unknown>) => {
     await phone.goto(`/p/${code}/${path}`);
     await action();
@@ -73,7 +73,7 @@ test('a day after a busy day an offline phone holds only the booking, and a desk
 for (const [how, error] of Object.entries({ahead: DAY + 3 * HOUR, behind: -DAY - 3 * HOUR})) {
   test(`a phone whose clock is a day ${how} waits, chats and is called like any other`, async ({open, server}) => {
     const {code, admin} = await practiceWithQueue(server, 3);
-    const phone = await open.phone('/');
+    const phone = await open.phone('/health', {movableClock: true});
     await phone.clock.setSystemTime(server.clock.now() + error);
     await phone.goto(`/p/${code}/chat`);
     await writeOnScreen(phone, 'Is there parking?', 'Anna Berg');

@@ -5,9 +5,7 @@ import {practiceWithQueue, ticketFor} from '#test/support/patientScreens';
 
 test('the news of a failed write stays until the write succeeds', async ({open, server}) => {
   const {deviceId, path} = await ticketFor(server, await practiceWithQueue(server, 2));
-  const page = await open.phone('/health', {deviceId});
-  await page.clock.install();
-  await page.goto(path);
+  const page = await open.phone(path, {deviceId, movableClock: true});
   await expect(button(page, "I'm here")).toBeVisible();
   await page.route('**/tickets/*', route =>
     route.request().method() === 'PATCH'

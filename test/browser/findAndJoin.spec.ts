@@ -76,8 +76,8 @@ test('from the link to a place: a name and three taps, and a returning patient t
     expect(await page.evaluate('taps')).toBe(name ? 3 : 2);
   };
   await taps("Zoë D'Angelo-Weiß");
-  await button(page, 'Leave').click();
-  await button(page, 'Leave the queue').click();
+  await button(page, 'Leave').tap();
+  await button(page, 'Leave the queue').tap();
   await expect(page.getByText('You have left the queue')).toBeVisible();
 
   await page.goto(`/p/${code}`);

@@ -93,11 +93,8 @@ test('the patient of a suspended practice still sees their data, and can erase i
 
 test('phone and TV come back by themselves when a suspension ends, and are live again', async ({server, open}) => {
   const {admin, code, walkIn, suspend} = await practiceWithSlot(server);
-  const phone = await open.phone('/health');
-  const tv = await open.desk('/health');
-  for (const page of [phone, tv]) await page.clock.install();
-  await phone.goto(`/p/${code}`);
-  await tv.goto('/tv');
+  const phone = await open.phone(`/p/${code}`, {movableClock: true});
+  const tv = await open.desk('/tv', {movableClock: true});
   await pairTv(tv, admin);
   await expect(phone.getByText('Nobody waiting')).toBeVisible();
 

@@ -1,6 +1,6 @@
 import {HOUR, MINUTE} from '#common/domain/time';
 import {expect, expectAccessible, test} from '#test/support/browser';
-import {askOnScreen, letTimePass, storedOn, withMovableClock, writeOnScreen} from '#test/support/chatScreens';
+import {askOnScreen, letTimePass, storedOn, writeOnScreen} from '#test/support/chatScreens';
 import {button} from '#test/support/locators';
 
 const WEEKDAYS = [1, 2, 3, 4, 5].map(weekday => ({weekday, from: '08:00', until: '17:00'}));
@@ -44,7 +44,7 @@ test('on a Friday evening the patient is warned, and keeps a draft until Monday'
   server.clock.set('2027-02-05T18:00:00Z');
   const {code, queueId, admin} = await server.createPractice();
   await admin.patch(`/queues/${queueId}`, {hours: WEEKDAYS});
-  const phone = await open.phone(`/p/${code}/prescription`);
+  const phone = await open.phone(`/p/${code}/prescription`, {movableClock: true});
   await expect(phone.getByText(/closed until Monday, 8 February 2027, 08:00/)).toBeVisible();
   await askOnScreen(phone, 'Ibuprofen 400');
   await button(phone, 'Keep as draft').click();
@@ -68,7 +68,7 @@ test('on a Friday evening the patient is warned, and keeps a draft until Monday'
 
 test('a request that expires unanswered leaves the patient a receipt and staff a count', async ({open, server}) => {
   const {code, admin} = await server.createPractice();
-  const phone = await withMovableClock(await open.phone('/health'), `/p/${code}/prescription`);
+  const phone = await open.phone(`/p/${code}/prescription`, {movableClock: true});
   const desk = await open.desk('/staff/prescriptions', {token: admin.token});
   await expect(phone.getByText('What you send is kept for 24 hours.')).toBeVisible();
   await askOnScreen(phone, 'Ibuprofen 400');
@@ -92,7 +92,7 @@ test('a request that expires unanswered leaves the patient a receipt and staff a
 
 test('a device that was away until the request expired still learns its last status', async ({open, server}) => {
   const {code, admin} = await server.createPractice();
-  const phone = await withMovableClock(await open.phone('/health'), `/p/${code}/prescription`);
+  const phone = await open.phone(`/p/${code}/prescription`, {movableClock: true});
   await askOnScreen(phone, 'Ibuprofen 400');
   await expect(phone.getByRole('article')).toBeVisible();
   await phone.goto('/');

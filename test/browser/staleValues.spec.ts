@@ -45,16 +45,19 @@ test('on a line that drops everything, the patient, the desk and the TV are told
 }) => {
   const practice = await practiceWith(server, 'Paul Krause');
   const {deviceId, path} = await ticketFor(server, practice);
-  const tv = await open.desk('/tv');
+  const tv = await open.desk('/tv', {movableClock: true});
   await pairTv(tv, practice.admin);
   const screens = [
-    {page: await open.phone('/health', {deviceId}), path, shows: '1 ahead'},
-    {page: await open.desk('/health', {token: practice.token}), path: '/staff', shows: 'Paul Krause'},
+    {page: await open.phone('/health', {deviceId, movableClock: true}), path, shows: '1 ahead'},
+    {
+      page: await open.desk('/health', {token: practice.token, movableClock: true}),
+      path: '/staff',
+      shows: 'Paul Krause',
+    },
     {page: tv, path: '/tv', shows: 'A01'},
   ];
   for (const {page, path: address, shows} of screens) {
     const line = await lineOf(page);
-    await page.clock.install();
     await page.goto(address);
     await expect(page.getByText(shows).first()).toBeVisible();
     await page.clock.pauseAt((await page.evaluate(() => Date.now())) + 2000);
@@ -85,9 +88,8 @@ test('values are marked at once when the server refuses or they come from disk, 
   server,
 }) => {
   const {deviceId, path} = await ticketFor(server, await practiceWithQueue(server, 2));
-  const page = await open.phone('/health', {deviceId});
+  const page = await open.phone('/health', {deviceId, movableClock: true});
   const line = await lineOf(page);
-  await page.clock.install();
   await page.goto(path);
   await expect(button(page, "I'm here")).toBeVisible();
   await expect.poll(() => page.evaluate(() => localStorage.getItem('views'))).toContain('"tickets/');

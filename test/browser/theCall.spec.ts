@@ -128,9 +128,8 @@ test.describe('where only a tap brings sound and a wake lock', () => {
 
   test('a TV asks for one, and a call that it could not sound does not ring later', async ({open, server}) => {
     const {admin, callNext} = await practiceWith(server, 'Anna');
-    const tv = await open.desk('/health');
+    const tv = await open.desk('/health', {movableClock: true});
     const webKit = await imitateWebKit(tv);
-    await tv.clock.install();
     await tv.goto('/tv');
     await pairTv(tv, admin);
     await expect(button(tv, 'Turn sound on')).toBeVisible();

@@ -10,12 +10,27 @@ export {expect};
 export const PHONE = {viewport: {width: 390, height: 844}, hasTouch: true};
 export const DESK = {viewport: {width: 1440, height: 900}};
 
+interface Options extends BrowserContextOptions {
+  /** Lets the test use `page.clock`. */
+  movableClock?: boolean;
+}
+
+/**
+ * Playwright installs its clock at first use. Under a running app, the date would read 1970 for a moment and the
+ * events' times would start again, so it is installed before the first page or never.
+ */
+async function settleClock({clock}: BrowserContext, movable: boolean) {
+  if (movable) return clock.install();
+  for (const method of ['install', 'setSystemTime', 'setFixedTime', 'runFor', 'fastForward', 'pauseAt', 'resume'])
+    clock[method] = () => Promise.reject(new Error('Open the page with `movableClock: true`'));
+}
+
 /** Each call is another browser, with its own storage. */
 interface Browsers {
   /** A patient's phone; with `deviceId`, the device that an API client also uses. */
-  phone(path: string, options?: BrowserContextOptions & {deviceId?: string}): Promise<Page>;
+  phone(path: string, options?: Options & {deviceId?: string}): Promise<Page>;
   /** A desk; with `token`, already signed in. */
-  desk(path: string, options?: BrowserContextOptions & {token?: string}): Promise<Page>;
+  desk(path: string, options?: Options & {token?: string}): Promise<Page>;
 }
 
 export const test = base.extend<{serverEnv: Record<string, string>; server: TestServer; open: Browsers}>({
@@ -34,12 +49,13 @@ export const test = base.extend<{serverEnv: Record<string, string>; server: Test
   async open({browser, server}, provide) {
     const contexts: BrowserContext[] = [];
     const faults: string[] = [];
-    async function openPage(path: string, options: BrowserContextOptions, stored: Parameters<typeof storedIn>[1]) {
+    async function openPage(path: string, {movableClock, ...options}: Options, stored: Parameters<typeof storedIn>[1]) {
       const storageState = storedIn(server.url, stored);
       const context = await browser.newContext({baseURL: server.url, locale: 'en-GB', storageState, ...options});
       contexts.push(context);
       context.on('weberror', error => faults.push(String(error.error().stack)));
       context.on('console', message => /Content Security Policy/.test(message.text()) && faults.push(message.text()));
+      await settleClock(context, movableClock);
       const page = await context.newPage();
       await page.goto(path);
       return page;

@@ -17,13 +17,6 @@ export async function askOnScreen(page: Page, medication: string) {
   await button(page, 'Send request').click();
 }
 
-/** A clock that is installed later reads 1970 for a moment, and the app would take that for the device's time. */
-export async function withMovableClock(page: Page, path: string) {
-  await page.clock.install();
-  await page.goto(path);
-  return page;
-}
-
 /** Moves the server's clock and those of the given browsers together. */
 export async function letTimePass(server: TestServer, pages: Page[], milliseconds: number) {
   server.clock.advance(milliseconds);

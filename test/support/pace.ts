@@ -1,12 +1,17 @@
 import type {Browser, BrowserContext, Locator, Page} from '@playwright/test';
 
-/** Dates each press a second after the one before. The second half of a `dblclick` keeps its time. */
+/**
+ * Dates each press a second after the one before. The second half of a `dblclick` keeps its time. A tap never does:
+ * Chromium itself counts two scripted taps near each other as a double one.
+ */
 function datePressesApart() {
   let delay = 0;
+  let byFinger = false;
+  window.addEventListener('pointerdown', ({pointerType}) => (byFinger = pointerType === 'touch'), true);
   for (const type of ['mousedown', 'click', 'keydown']) {
     const redate = (event: UIEvent) => {
       if ('hurried' in window) return;
-      if (type !== 'click' && event.detail < 2) delay += 1000;
+      if (type !== 'click' && (event.detail < 2 || byFinger)) delay += 1000;
       Object.defineProperty(event, 'timeStamp', {value: event.timeStamp + delay});
     };
     window.addEventListener(type, redate, true);
