@@ -85,9 +85,22 @@ test('hours that overlap or run backwards are refused beside the field; good one
   await page.getByRole('menuitem', {name: 'Thursday'}).click();
   await page.getByRole('checkbox', {name: 'Use for all queues'}).click();
   await save();
+  await expect(page.getByText('Saved', {exact: true})).toBeVisible();
   await expect(page.getByLabel('Thursday (2) from')).toHaveValue('14:30');
   for (const {hours} of (await admin.get('/queues')).items) {
     expect(hours.filter(time => time.from === '14:30').map(time => time.weekday)).toEqual([1, 4]);
     expect(hours).toHaveLength(7);
   }
+
+  // Also where nothing was typed, and in one write.
+  const {id} = await admin.post('/queues', {name: 'Impfung'});
+  await expect(page.getByRole('option', {name: 'Impfung'})).toBeAttached();
+  const writes = [];
+  page.on('request', request => request.method() !== 'GET' && writes.push(request.url()));
+  await page.getByRole('checkbox', {name: 'Use for all queues'}).click();
+  await save();
+  await expect
+    .poll(async () => (await admin.get('/queues')).items.find(queue => queue.id === id).hours)
+    .toHaveLength(7);
+  expect(writes).toHaveLength(1);
 });

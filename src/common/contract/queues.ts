@@ -126,6 +126,7 @@ export const queueRoutes = {
     body: QueueHours,
     /** By the queues' ids. */
     shown: z.object({queues: z.record(z.string(), Queue)}),
+    answer: list(Queue),
   }),
   remove: route({
     method: 'DELETE',

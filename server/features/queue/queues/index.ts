@@ -25,7 +25,10 @@ export const queues: Feature = {
       current: async ({scope}) => ({
         queues: Object.fromEntries((await viewsOf(scope)).map(queue => [queue.id, queue])),
       }),
-      run: ({scope, body}) => setAllHours(scope, body),
+      async run({scope, body}) {
+        await setAllHours(scope, body);
+        return {items: await viewsOf(scope)};
+      },
     },
     remove: {current: byId(viewOf), run: byId(removeQueue)},
   }),

@@ -33,6 +33,8 @@ interface Options<Stored, Values, Valid> {
     changes: {body: Partial<Valid>; shown: Partial<NonNullable<Stored>>},
     record: NonNullable<Stored>,
   ) => Promise<Outcome<NonNullable<Stored>>>;
+  /** `change` reaches beyond the record, so it runs also where nothing differs. */
+  savesUnchanged?: boolean;
   /** For a new record, and for one that was deleted meanwhile. */
   add?: (body: Valid) => Promise<Outcome<unknown>>;
   /** The `useAction`s that `change` and `add` run. The editor shows their state. */
@@ -79,6 +81,7 @@ export function useEditor<Stored extends object | undefined, Values extends obje
   toInput = values => values,
   fields,
   change,
+  savesUnchanged,
   add,
   actions,
 }: Options<Stored, Values, Valid>): Editor<Values, Valid> {
@@ -151,7 +154,7 @@ export function useEditor<Stored extends object | undefined, Values extends obje
   async function send(valid: Valid): Promise<Outcome<unknown> | undefined> {
     if (!known || gone) return add?.(valid);
     const body = differences(valid, known);
-    if (!changed || Object.keys(body).length === 0) return undefined;
+    if (!savesUnchanged && (!changed || Object.keys(body).length === 0)) return undefined;
     const outcome = await change({body, shown: shownOf(known, body)}, known);
     learn(outcome.ok ? outcome.answer : (outcome.problem.current ?? {}));
     if (outcome.ok) edits.markSaved(valuesOf(outcome.answer));

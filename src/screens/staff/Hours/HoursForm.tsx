@@ -3,7 +3,7 @@ import {use, useState, type ReactElement} from 'react';
 import {QueueHours, queueRoutes, type Queue} from '#common/contract/queues';
 import {shownOf} from '#common/data/staff/shownOf';
 import {useEditor} from '#common/data/staff/useEditor';
-import {useAction} from '#common/data/useAction';
+import {useAction, type Outcome} from '#common/data/useAction';
 import {mayDiscard} from '#common/discard';
 import {readNumber} from '#common/domain/input/typed';
 import type {OpeningTime} from '#common/domain/queue/hours';
@@ -54,7 +54,17 @@ export function HoursForm({queue, queues, onChoose}: Props): ReactElement {
   const navigation = useNavigation<NavigationProp<SettingsRoutes>>();
   const weekdayName = useWeekdayName();
   const change = useAction('staff', queueRoutes.change, {inline: true});
-  const copy = useAction('staff', queueRoutes.setAllHours);
+  const setAll = useAction('staff', queueRoutes.setAllHours, {inline: true});
+  const [forAll, setForAll] = useState(false);
+
+  async function changeAll(own: Queue, changes: Partial<Queue>): Promise<Outcome<Queue>> {
+    const {hours, earlyJoinMinutes, autoClose} = {...own, ...changes};
+    const body = {hours, earlyJoinMinutes, autoClose};
+    const seen = [...queues, own].map(each => [each.id, shownOf(each, body)] as const);
+    const outcome = await setAll.run({body, shown: {queues: Object.fromEntries(seen)}});
+    return outcome.ok ? {...outcome, answer: outcome.answer.items.find(({id}) => id === own.id) ?? own} : outcome;
+  }
+
   const editor = useEditor({
     record: queue,
     schema: QueueHours,
@@ -71,10 +81,10 @@ export function HoursForm({queue, queues, onChoose}: Props): ReactElement {
       earlyJoinMinutes: {label: t('hours.early')},
       autoClose: {label: t('hours.autoClose')},
     },
-    change: (changes, {id}) => change.run({params: {id}, ...changes}),
-    actions: [change],
+    change: (changes, own) => (forAll ? changeAll(own, changes.body) : change.run({params: {id: own.id}, ...changes})),
+    savesUnchanged: forAll,
+    actions: [change, setAll],
   });
-  const [forAll, setForAll] = useState(false);
   const unsaved = editor.changed;
   useKeepTyped(unsaved);
   const hasHours = editor.values.hours.length > 0;
@@ -90,18 +100,14 @@ export function HoursForm({queue, queues, onChoose}: Props): ReactElement {
   }
 
   async function save(): Promise<void> {
-    const body = await editor.save();
-    if (!body) return;
-    const others = queues.filter(({id}) => id !== queue?.id);
-    const shown = {queues: Object.fromEntries(others.map(other => [other.id, shownOf(other, body)]))};
-    if (forAll && !(await copy.run({body, shown})).ok) return;
+    if (!(await editor.save())) return;
     setForAll(false);
     toast(words('common.saved'));
   }
 
   const footer = (hasHours || unsaved || forAll) && (
     <Row wrap>
-      <Button {...editor.saveButton} busy={editor.saveButton.busy || copy.busy} onPress={save} />
+      <Button {...editor.saveButton} onPress={save} />
     </Row>
   );
 
