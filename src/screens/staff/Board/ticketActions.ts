@@ -7,7 +7,7 @@ import {actOnShown} from '#common/data/staff/actOnShown';
 import {shownOf} from '#common/data/staff/shownOf';
 import {act, type Outcome} from '#common/data/useAction';
 import type {StaffKey, Values} from '#common/i18n';
-import {confirm, toast} from '#common/overlays';
+import {confirm} from '#common/overlays';
 import {printPdf} from '#common/platform/files';
 import {handOver} from '../shared/handOver';
 import {ask, noteStep, say, whilePending} from './steps';
