@@ -19,7 +19,7 @@ export class ApiProblem extends Error {
   }
 
   /** The server has neither accepted nor refused the request, so it may work later. */
-  get isPassing(): boolean {
+  get isTransient(): boolean {
     return this.status === 0 || this.status >= 500 || this.code === 'too_many_requests';
   }
 }

@@ -15,7 +15,7 @@ interface Intent {
   sending?: Promise<unknown>;
   /** A request went unanswered, so the write may have happened. */
   inDoubt?: boolean;
-  /** Counts the presses, and what has made them pointless. Only the latest gets the answer. */
+  /** Rises with each press, and when other content is sent to the same address. Only the latest press gets the answer. */
   turn: number;
 }
 
@@ -26,8 +26,8 @@ export interface IntentOptions {
   onDoubt: (problem?: ApiProblem) => void;
 }
 
-/** What a press ends with once a later one stands in for it, so that whatever follows an answer happens once. */
-export const OVERTAKEN = new ApiProblem(0, {code: 'network'});
+/** The result of a press that a later one has replaced, so that only the later one acts on the answer. */
+export const SUPERSEDED = new ApiProblem(0, {code: 'network'});
 
 const LONGEST_PAUSE = 4 * SECOND;
 
@@ -35,10 +35,10 @@ const LONGEST_PAUSE = 4 * SECOND;
 const unanswered: Record<Identity, Map<string, Intent>> = {patient: new Map(), staff: new Map(), display: new Map()};
 for (const identity of ['patient', 'staff'] as const) onIdentityEnd(identity, () => unanswered[identity].clear());
 
-const isUndecided = (result: unknown): boolean => result instanceof ApiProblem && result.isPassing;
+const isUndecided = (result: unknown): boolean => result instanceof ApiProblem && result.isTransient;
 
-const mayHaveHappened = ({method, path, who}: Route, {code, isPassing}: ApiProblem): boolean =>
-  isPassing &&
+const mayHaveHappened = ({method, path, who}: Route, {code, isTransient}: ApiProblem): boolean =>
+  isTransient &&
   !['offline', 'too_many_requests'].includes(code) &&
   // The server remembers no keys for these.
   !(method === 'GET' || path.startsWith('/auth/') || who.includes('anyone'));
@@ -65,7 +65,7 @@ export async function sendIntent<I extends Identity, R extends Route>(
   const hasEnded = (): boolean => useGenerations.getState()[identity] !== generation;
   const intents = unanswered[identity];
   const address = `${route.method} ${addressOf(route, input)}`;
-  // Without `shown`, which the live view of this very write changes.
+  // `shown` is left out: this write's own live update changes it, and a second press is still the same intent.
   const content = route.upload ? input.body : JSON.stringify(input.body);
   const earlier = intents.get(address);
   const intent: Intent = earlier && earlier.content === content ? earlier : {content, key: idempotencyKey, turn: 0};
@@ -89,7 +89,7 @@ export async function sendIntent<I extends Identity, R extends Route>(
 
   async function send(): Promise<Result> {
     const result = await (intent.sending ??= request().finally(() => (intent.sending = undefined)));
-    if (turn !== intent.turn) throw OVERTAKEN;
+    if (turn !== intent.turn) throw SUPERSEDED;
     return result as Result;
   }
 
@@ -102,7 +102,7 @@ export async function sendIntent<I extends Identity, R extends Route>(
     if (pause > 0) await new Promise(resolve => setTimeout(resolve, pause));
     // Asked before every replay: under a key that has expired, it would be a new write.
     happened = !hasEnded() && (await hasHappened(identity, intent));
-    if (hasEnded() || turn !== intent.turn) throw OVERTAKEN;
+    if (hasEnded() || turn !== intent.turn) throw SUPERSEDED;
     // The key is kept, since the write may still be on its way.
     if (happened === false) break;
     if (happened && pause > 0) onDoubt();

@@ -7,7 +7,7 @@ async function report(session: string): Promise<void> {
   try {
     await call('staff', signOutRoutes.report, {body: {session}}, {retries: 0});
   } catch (error) {
-    if (asApiProblem(error).isPassing) return;
+    if (asApiProblem(error).isTransient) return;
   }
   useTokens.setState(({signedOut}) => ({signedOut: signedOut.filter(other => other !== session)}));
 }

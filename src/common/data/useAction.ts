@@ -2,7 +2,7 @@ import {useCallback, useRef, useState} from 'react';
 import {asApiProblem, type ApiProblem} from '#common/client/ApiProblem';
 import type {AnswerFor, Reply} from '#common/client/call';
 import type {Identity} from '#common/client/identity';
-import {OVERTAKEN, sendIntent, type IntentOptions} from '#common/client/intents';
+import {SUPERSEDED, sendIntent, type IntentOptions} from '#common/client/intents';
 import {refetch} from '#common/client/views/cache';
 import {isLive} from '#common/client/views/subscriptions';
 import type {Input, Route} from '#common/contract/route';
@@ -47,9 +47,9 @@ export async function act<I extends Identity, R extends Route>(
     return {ok: true, ...reply};
   } catch (error) {
     const problem = asApiProblem(error);
-    if (problem === OVERTAKEN) return {ok: false, problem, errorText: ''};
+    if (problem === SUPERSEDED) return {ok: false, problem, errorText: ''};
     // The screen was behind the server, and must not stay so if its live updates have stalled.
-    if (input.shown && !problem.isPassing) void refetch({queryKey: [identity]});
+    if (input.shown && !problem.isTransient) void refetch({queryKey: [identity]});
     tell(inline && problem.status !== 0 ? undefined : problem);
     return {ok: false, problem, errorText: problemText(problem)};
   }
@@ -80,7 +80,7 @@ export function useAction<I extends Identity, R extends Route>(
       const [runs, thisRun] = [underWay.current, {}];
       function stopWaiting(failure?: ApiProblem): void {
         runs.delete(thisRun);
-        setState(before => ({busy: runs.size > 0, problem: failure === OVERTAKEN ? before.problem : failure}));
+        setState(before => ({busy: runs.size > 0, problem: failure === SUPERSEDED ? before.problem : failure}));
       }
       runs.add(thisRun);
       setState({busy: true});

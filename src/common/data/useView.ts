@@ -35,7 +35,7 @@ async function fetchSnapshot<R extends Route>(identity: Identity, route: R, inpu
     return {view: answer, rev, askedAt, receivedAt: nextMoment()};
   } catch (error) {
     const problem = asApiProblem(error);
-    if (problem.isPassing) throw problem;
+    if (problem.isTransient) throw problem;
     return {problem, askedAt, receivedAt: nextMoment()};
   }
 }

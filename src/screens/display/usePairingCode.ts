@@ -26,7 +26,7 @@ export function usePairingCode(): string | undefined {
           setCode(answer.code);
         }
       } catch (error) {
-        if (!asApiProblem(error).isPassing) secret = undefined;
+        if (!asApiProblem(error).isTransient) secret = undefined;
       }
       if (!stop.signal.aborted) timer = setTimeout(ask, ASK_EVERY);
     }

@@ -23,7 +23,7 @@ export function InPractice({onRefused}: {onRefused: (problem: ApiProblem) => voi
   const country = practice?.country;
   useEffect(() => (focused && country ? showCountry(country) : undefined), [focused, country]);
   const {problem} = settings;
-  useEffect(() => (problem && !problem.isPassing ? onRefused(problem) : undefined), [problem, onRefused]);
+  useEffect(() => (problem && !problem.isTransient ? onRefused(problem) : undefined), [problem, onRefused]);
 
   if (!staff) return <LoadingOrFailed {...(practice ? membership : settings)} />;
   return (

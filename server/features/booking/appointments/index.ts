@@ -6,7 +6,14 @@ import {calendarFile, cancellationFile} from './calendarFile';
 import {cancelInSlot, eraseBookingsOfDevice, eraseCalendarOfQueue, eraseIfSeen, markTold} from './cancel';
 import {listFreeDays} from './freeSlots';
 import {listInSteps} from './longLists';
-import {bookingView, bookingViews, reachableBooking, staffBooking, standingBookings, untoldBookings} from './queries';
+import {
+  bookingView,
+  bookingViews,
+  reachableBooking,
+  staffBooking,
+  uncancelledBookings,
+  untoldBookings,
+} from './queries';
 import {reminders, remindNow} from './reminders';
 import {
   addSeries,
@@ -49,7 +56,7 @@ const bookingEndpoints = implement(calendarRoutes, {
     current: byId(slotWithBooking),
     run: ({scope, caller, params, query}) => cancelInSlot(scope, caller, params.id, query),
   },
-  list: async ({scope, query}) => bookingViews(scope, await standingBookings(scope, query.day)),
+  list: async ({scope, query}) => bookingViews(scope, await uncancelledBookings(scope, query.day)),
   untold: async ({scope}) => bookingViews(scope, await untoldBookings(scope)),
   told: {via: idIn('bookings'), run: ({scope, caller, params}) => markTold(scope, caller, params.id)},
   change: {

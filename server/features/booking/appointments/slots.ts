@@ -13,7 +13,7 @@ import {closedDaysOf} from '../holidays/closedDays';
 import {cancelByPractice} from './cancel';
 import {offerEarlier, withdrawLostOffers} from './earlierSlots';
 import {slotView} from './freeSlots';
-import {bookingInSlot, bookingView, endsAfter, findSlot, spanOfDays, standingBookings} from './queries';
+import {bookingInSlot, bookingView, endsAfter, findSlot, spanOfDays, uncancelledBookings} from './queries';
 import {slotExpiry, type BookingRow, type SlotRow} from './tables';
 
 interface QueueDays {
@@ -52,7 +52,7 @@ export const slotWithBooking = async (scope: Scope, id: string): Promise<Calenda
   calendarSlot(scope, await findSlot(scope, id), await bookingInSlot(scope, id));
 
 export async function listCalendar(scope: Scope, days: Parameters<typeof slotsOfDays>[1]): Promise<CalendarSlot[]> {
-  const bookings = new Map((await standingBookings(scope, days.from, days.until)).map(row => [row.slotId, row]));
+  const bookings = new Map((await uncancelledBookings(scope, days.from, days.until)).map(row => [row.slotId, row]));
   return (await slotsOfDays(scope, days)).map(slot => calendarSlot(scope, slot, bookings.get(slot.id)));
 }
 
@@ -77,10 +77,8 @@ export async function addSeries(scope: Scope, series: Series & {queueId: string}
   const clash = inTheWay.find(({state}) => state !== 'cancelled');
   if (clash) throw overlapRefusal(scope, clash);
   // Cancelled slots give way for good, so a queue's slots never overlap, also when one is offered again.
-  await inBatches(
-    inTheWay.map(({id}) => id),
-    ids => scope.delete('slots').where('id', 'in', ids).execute(),
-  );
+  const cancelledIds = inTheWay.map(({id}) => id);
+  await inBatches(cancelledIds, ids => scope.delete('slots').where('id', 'in', ids).execute());
 
   // Ids that follow each other fill a few pages of their index; random ones would each rewrite another.
   const idStart = randomUUID().slice(0, -PLACE_DIGITS);
@@ -116,7 +114,7 @@ export async function changeSlot(
 
 async function awaitedBookings(scope: Scope, {queueId, from, until}: QueueDays): Promise<BookingRow[]> {
   found(await scope.findRow('queues', queueId));
-  const standing = await standingBookings(scope, from, until);
+  const standing = await uncancelledBookings(scope, from, until);
   return standing.filter(booking => booking.queueId === queueId && awaitedUntil(booking) > scope.now);
 }
 

@@ -21,13 +21,20 @@ export async function addQueue(scope: Scope, details: z.output<typeof QueueDetai
   const {name, avgMinutes = 10, doctors = 1, maxLength = null} = details;
   const id = randomUUID();
   const alwaysOpen = {open: true, hours: '[]', earlyJoinMinutes: 0, autoClose: true};
-  await scope
-    .insert('queues', {id, name, letter, avgMinutes, doctors, maxLength, ...alwaysOpen, sortIndex: scope.rev})
-    .execute();
+  await scope.insertRow('queues', {
+    id,
+    name,
+    letter,
+    avgMinutes,
+    doctors,
+    maxLength,
+    ...alwaysOpen,
+    sortIndex: scope.rev,
+  });
   return id;
 }
 
-/** Gives the way back for the switch, which is an action of the board. */
+/** Returns an undo id if the queue was opened or closed, since the board offers Undo for that. */
 export async function changeQueue(
   scope: Scope,
   id: string,
@@ -35,11 +42,7 @@ export async function changeQueue(
 ): Promise<string | null> {
   const queue = await findQueue(scope, id);
   const sorted = hours?.sort((a, b) => a.weekday - b.weekday || a.from.localeCompare(b.from)) ?? queue.hours;
-  await scope
-    .update('queues')
-    .set({...changes, hours: JSON.stringify(sorted)})
-    .where('id', '=', id)
-    .execute();
+  await scope.updateRow('queues', id, {...changes, hours: JSON.stringify(sorted)});
   if (open === undefined) return null;
   const {undoId} = await undoable(scope, edit => {
     if (open) edit.changeQueue(queue, {open, closedUntil: null, joiningClosedUntil: null});

@@ -88,7 +88,7 @@ export class SocketTransport implements Transport {
     }
     const problem = new ApiProblem(message.error.status, message.error);
     // A temporary failure, after which the server has dropped the topic. Reconnecting subscribes to it again.
-    if (problem.isPassing) this.lose();
+    if (problem.isTransient) this.lose();
     else subscription?.listener({problem}, {askedAt: nextMoment()});
   }
 

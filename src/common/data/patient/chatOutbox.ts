@@ -40,7 +40,7 @@ async function send(message: UnsentMessage): Promise<boolean> {
     await arrived(message, sent);
   } catch (error) {
     const problem = asApiProblem(error);
-    if (problem.isPassing) return false;
+    if (problem.isTransient) return false;
     await amend(id, {refusal: problem.code});
   }
   return true;

@@ -14,7 +14,7 @@ import {Empty} from '#components/screen/Empty';
 import {Loaded} from '#components/screen/Loaded';
 import {Loading} from '#components/screen/Loading';
 import {IconButton} from '#components/ui/IconButton';
-import {handOver} from '../shared/handOver';
+import {toastIfFailed} from '../shared/toastIfFailed';
 import {StaffScreen} from '../shared/StaffScreen';
 import {Columns} from './Columns';
 import {openDialog, useDesk} from './deskState';
@@ -46,7 +46,7 @@ export default function Board(): ReactElement {
 
   function print(): void {
     const title = `${practice.name} · ${dayAndTime(serverNow())}`;
-    if (board) void handOver(printDocument(printedBoard(title, board, bookings, wording)));
+    if (board) void toastIfFailed(printDocument(printedBoard(title, board, bookings, wording)));
   }
 
   function startSearch(): void {

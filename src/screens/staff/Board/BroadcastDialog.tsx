@@ -13,7 +13,7 @@ import {TextField} from '#components/fields/TextField';
 import {FormDialog} from '#components/overlays/FormDialog';
 import {Notice} from '#components/ui/Notice';
 import {useCloseOwnDialog} from './deskState';
-import {asStep, noteStep} from './steps';
+import {trackForUndo, offerServerUndo} from './steps';
 
 const EVERY_QUEUE = 'all';
 
@@ -38,8 +38,8 @@ export function BroadcastDialog({queues, queueId}: {queues: readonly BoardQueue[
     .filter(ticket => !hasDevice(ticket));
 
   async function submit(): Promise<void> {
-    const outcome = await asStep(fields.submit(body => send.run({body})));
-    if (noteStep(outcome, ({count}) => t('board.did.broadcast', {count}))) close();
+    const outcome = await trackForUndo(fields.submit(body => send.run({body})));
+    if (offerServerUndo(outcome, ({count}) => t('board.did.broadcast', {count}))) close();
   }
 
   return (

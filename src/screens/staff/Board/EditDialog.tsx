@@ -8,7 +8,7 @@ import {useStaffWords} from '#common/i18n';
 import {EditorDialog} from '#components/overlays/EditorDialog';
 import {useCloseOwnDialog} from './deskState';
 import {PatientFields, type PatientValues} from './PatientFields';
-import {asStep, noteStep} from './steps';
+import {trackForUndo, offerServerUndo} from './steps';
 import {nameOf} from './ticketActions';
 
 export function EditDialog({ticket: opened}: {ticket: BoardTicket}): ReactElement {
@@ -38,8 +38,8 @@ export function EditDialog({ticket: opened}: {ticket: BoardTicket}): ReactElemen
       persons: {label: t('board.walkIn.persons')},
     },
     async change(changes) {
-      const outcome = await asStep(change.run({params, ...changes}));
-      noteStep(outcome, changed => t('board.did.change', {who: nameOf(changed)}));
+      const outcome = await trackForUndo(change.run({params, ...changes}));
+      offerServerUndo(outcome, changed => t('board.did.change', {who: nameOf(changed)}));
       return outcome;
     },
     actions: [change],

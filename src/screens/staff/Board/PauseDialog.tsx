@@ -16,7 +16,7 @@ import {Notice} from '#components/ui/Notice';
 import {Row} from '#components/ui/Row';
 import {Text} from '#components/ui/Text';
 import {useCloseOwnDialog} from './deskState';
-import {asStep, noteStep} from './steps';
+import {trackForUndo, offerServerUndo} from './steps';
 
 const USUAL_MINUTES = [10, 15, 30, 45, 60];
 const PauseForm = z.object({until: TimeInput});
@@ -32,8 +32,10 @@ export function PauseDialog({queue}: {queue: BoardQueue}): ReactElement {
   const [pausedUntil, setPausedUntil] = useState(queue.pausedUntil);
 
   async function pauseUntil(until: Instant): Promise<Outcome<unknown>> {
-    const outcome = await asStep(pause.run({params: {id: queue.id}, body: {until: iso(until)}, shown: {pausedUntil}}));
-    if (noteStep(outcome, () => t('board.did.pause', {queue: queue.name, time: time(until)}))) close();
+    const outcome = await trackForUndo(
+      pause.run({params: {id: queue.id}, body: {until: iso(until)}, shown: {pausedUntil}}),
+    );
+    if (offerServerUndo(outcome, () => t('board.did.pause', {queue: queue.name, time: time(until)}))) close();
     else if (outcome.problem.current) setPausedUntil(outcome.problem.current.pausedUntil as string | null);
     return outcome;
   }

@@ -13,7 +13,7 @@ import {FormDialog} from '#components/overlays/FormDialog';
 import {Notice} from '#components/ui/Notice';
 import {openDialog, useCloseOwnDialog, useDesk, useDeskSettings} from './deskState';
 import {PatientFields} from './PatientFields';
-import {asStep, noteStep} from './steps';
+import {trackForUndo, offerServerUndo} from './steps';
 import {nameOf, printSlip} from './ticketActions';
 
 const BLANK = {
@@ -63,8 +63,8 @@ export function WalkInDialog({queue}: {queue: BoardQueue}): ReactElement {
   async function add(): Promise<void> {
     if (join.busy) return;
     const idempotencyKey = staffDraft(draftName)?.idempotencyKey;
-    const outcome = await asStep(fields.submit(body => join.run({body, idempotencyKey})));
-    if (!noteStep(outcome, ticket => t('board.did.add', {who: nameOf(ticket)}))) return;
+    const outcome = await trackForUndo(fields.submit(body => join.run({body, idempotencyKey})));
+    if (!offerServerUndo(outcome, ticket => t('board.did.add', {who: nameOf(ticket)}))) return;
     close();
     if (withSlip) await printSlip(outcome.answer);
   }

@@ -4,47 +4,53 @@ import {queueRoutes} from '#common/contract/queues';
 import {roomRoutes, type Room} from '#common/contract/rooms';
 import {act, type Outcome} from '#common/data/useAction';
 import {confirm} from '#common/overlays';
-import {ask, noteStep, remember, say, whilePending} from './steps';
+import {ask, offerServerUndo, offerUndo, staffText, whilePending} from './steps';
 import {callText} from './ticketActions';
 
 export const callNext = ({id}: BoardQueue, room: Room | null): Promise<void> =>
   whilePending(id, async () => {
-    noteStep(await ask(deskRoutes.callNext, {params: {id}, body: {roomId: room?.id ?? null}}), callText);
+    offerServerUndo(await ask(deskRoutes.callNext, {params: {id}, body: {roomId: room?.id ?? null}}), callText);
   });
 
 export async function setOpen({id, name}: BoardQueue, open: boolean): Promise<void> {
   const outcome = await ask(queueRoutes.change, {params: {id}, body: {open, onlyToday: true}, shown: {open: !open}});
-  noteStep(outcome, () => say(open ? 'board.did.open' : 'board.did.close', {queue: name}));
+  offerServerUndo(outcome, () => staffText(open ? 'board.did.open' : 'board.did.close', {queue: name}));
 }
 
 export async function endPause({id, name, pausedUntil}: BoardQueue): Promise<void> {
   const outcome = await ask(deskRoutes.pause, {params: {id}, body: {until: null}, shown: {pausedUntil}});
-  noteStep(outcome, () => say('board.did.endPause', {queue: name}));
+  offerServerUndo(outcome, () => staffText('board.did.endPause', {queue: name}));
 }
 
 export async function moveAll({id, waiting}: BoardQueue, to: {id: string; name: string}): Promise<void> {
   const outcome = await ask(deskRoutes.moveAll, {params: {id}, body: {queueId: to.id}, shown: whoWaits(waiting)});
-  noteStep(outcome, ({count}) => say('board.did.moveAll', {total: count, queue: to.name}));
+  offerServerUndo(outcome, ({count}) => staffText('board.did.moveAll', {total: count, queue: to.name}));
 }
 
 export async function clearQueue({id, name, waiting}: BoardQueue): Promise<void> {
-  const title = say('board.clear.title', {queue: name});
+  const title = staffText('board.clear.title', {queue: name});
   if (
-    !(await confirm({title, body: say('board.clear.body'), confirmLabel: say('board.clear.label'), destructive: true}))
+    !(await confirm({
+      title,
+      body: staffText('board.clear.body'),
+      confirmLabel: staffText('board.clear.label'),
+      destructive: true,
+    }))
   )
     return;
-  noteStep(await ask(deskRoutes.clear, {params: {id}, shown: whoWaits(waiting)}), () =>
-    say('board.did.clear', {queue: name}),
+  offerServerUndo(await ask(deskRoutes.clear, {params: {id}, shown: whoWaits(waiting)}), () =>
+    staffText('board.did.clear', {queue: name}),
   );
 }
 
 export async function closeDay(queues: readonly BoardQueue[]): Promise<void> {
   const waiting = queues.reduce((sum, queue) => sum + queue.length, 0);
   const shown = whoWaits(queues.flatMap(queue => queue.waiting));
-  const body = say('board.closeDay.body') + (waiting > 0 ? ` ${say('board.closeDay.waiting', {count: waiting})}` : '');
-  const question = {title: say('board.closeDay.title'), body, confirmLabel: say('board.closeDay.label')};
+  const body =
+    staffText('board.closeDay.body') + (waiting > 0 ? ` ${staffText('board.closeDay.waiting', {count: waiting})}` : '');
+  const question = {title: staffText('board.closeDay.title'), body, confirmLabel: staffText('board.closeDay.label')};
   if (!(await confirm({...question, destructive: true}))) return;
-  noteStep(await ask(deskRoutes.closeDay, {shown}), () => say('board.did.closeDay'));
+  offerServerUndo(await ask(deskRoutes.closeDay, {shown}), () => staffText('board.did.closeDay'));
 }
 
 /** Never frees a room that a colleague has called a patient to meanwhile. */
@@ -52,14 +58,14 @@ export async function toggleRoom({id, name, status}: Room): Promise<void> {
   const send = (value: Room['status']): Promise<Outcome<unknown>> =>
     ask(roomRoutes.change, {params: {id}, body: {status: value}, shown: {ticketId: null}});
   const next = status === 'free' ? 'busy' : 'free';
-  if ((await send(next)).ok) remember(say(`board.did.${next}`, {room: name}), () => send(status));
+  if ((await send(next)).ok) offerUndo(staffText(`board.did.${next}`, {room: name}), () => send(status));
 }
 
 export const checkIn = ({id, name, slotId, start}: StaffBooking): Promise<void> =>
   whilePending(id, async () => {
     const outcome = await ask(checkInRoutes.checkIn, {params: {id}, shown: {start}});
     if (outcome.ok)
-      remember(say('board.did.checkIn', {who: name}), () =>
+      offerUndo(staffText('board.did.checkIn', {who: name}), () =>
         act('staff', checkInRoutes.undo, {params: {id}, shown: {slotId, ticketId: outcome.answer.ticketId}}),
       );
   });

@@ -10,7 +10,7 @@ import {useDesk, type Step} from './deskState';
 
 const MOST_STEPS = 20;
 
-export const say = (key: StaffKey, values?: Values): string => useTranslations.getState().staff(key, values);
+export const staffText = (key: StaffKey, values?: Values): string => useTranslations.getState().staff(key, values);
 
 /** Shows a press at once, until it is answered. */
 export async function whilePending(id: string, work: () => Promise<unknown>): Promise<void> {
@@ -23,8 +23,8 @@ type Answer = Outcome<unknown> | undefined;
 let latestUnanswered: Promise<Answer> | undefined;
 onIdentityEnd('staff', () => (latestUnanswered = undefined));
 
-/** Around whatever becomes a step once it is answered. */
-export function asStep<Its extends Answer>(answer: Promise<Its>): Promise<Its> {
+/** Wraps a write that can be undone, so that an Undo pressed before its answer waits for it. */
+export function trackForUndo<Its extends Answer>(answer: Promise<Its>): Promise<Its> {
   latestUnanswered = answer;
   void answer.then(() => latestUnanswered === answer && (latestUnanswered = undefined));
   return answer;
@@ -36,9 +36,9 @@ export const ask = <R extends Route>(
   options?: ActionOptions,
 ): Promise<Outcome<AnswerFor<'staff', R>>> =>
   // After a lost answer, nothing looks busy any more.
-  asStep(act('staff', route, input, {...options, onDoubt: () => useDesk.setState({pending: []})}));
+  trackForUndo(act('staff', route, input, {...options, onDoubt: () => useDesk.setState({pending: []})}));
 
-/** The board can show an action before its answer has made it a step. It is still the one that is meant. */
+/** The live board may show an action before its answer arrives. Undo then means that action, not the one before. */
 export async function undoLast(): Promise<void> {
   if (!latestUnanswered || (await latestUnanswered)?.ok) await undoStep(useDesk.getState().steps.at(-1));
 }
@@ -47,29 +47,29 @@ async function undoStep(step: Step | undefined): Promise<void> {
   if (await step?.undo()) useDesk.setState(({steps}) => ({steps: steps.filter(other => other !== step)}));
 }
 
-/** Tells what was done, and keeps the way back. */
-export function remember(text: string, reverse: () => Promise<Outcome<unknown>>): void {
+/** Shows a toast with Undo, and adds the action to this desk's undo history. */
+export function offerUndo(text: string, reverse: () => Promise<Outcome<unknown>>): void {
   const step: Step = {
     text,
     madeAt: serverNow(),
     async undo() {
       const outcome = await reverse();
-      if (outcome.ok) toast(say('board.undone', {text}));
-      return outcome.ok || !outcome.problem.isPassing;
+      if (outcome.ok) toast(staffText('board.undone', {text}));
+      return outcome.ok || !outcome.problem.isTransient;
     },
   };
   useDesk.setState(({steps}) => ({steps: [...steps, step].slice(-MOST_STEPS)}));
-  toast(text, {action: {label: say('board.undo'), onPress: () => void undoStep(step)}});
+  toast(text, {action: {label: staffText('board.undo'), onPress: () => void undoStep(step)}});
 }
 
-/** `remember` for the actions that the server itself can take back. */
-export function noteStep<Body extends {undoId: string | null}>(
+/** `offerUndo` for the actions that the server itself can take back. */
+export function offerServerUndo<Body extends {undoId: string | null}>(
   outcome: Outcome<Body> | undefined,
   describe: (answer: Body) => string,
 ): outcome is Extract<Outcome<Body>, {ok: true}> {
   if (!outcome?.ok) return false;
   const {undoId: id} = outcome.answer;
   if (id === null) toast(describe(outcome.answer));
-  else remember(describe(outcome.answer), () => act('staff', deskRoutes.undo, {params: {id}}));
+  else offerUndo(describe(outcome.answer), () => act('staff', deskRoutes.undo, {params: {id}}));
   return true;
 }

@@ -9,17 +9,21 @@ import {act, type Outcome} from '#common/data/useAction';
 import type {StaffKey, Values} from '#common/i18n';
 import {confirm} from '#common/overlays';
 import {printPdf} from '#common/platform/files';
-import {handOver} from '../shared/handOver';
-import {ask, noteStep, say, whilePending} from './steps';
+import {toastIfFailed} from '../shared/toastIfFailed';
+import {ask, offerServerUndo, staffText, whilePending} from './steps';
 
 type Changes = z.input<typeof TicketChanges>;
 
 export const nameOf = ({number, patientName}: BoardTicket): string => `${number} ${patientName}`;
 
 export const callText = (ticket: BoardTicket): string =>
-  say(ticket.roomName ? 'board.did.call' : 'board.did.callToReception', {who: nameOf(ticket), room: ticket.roomName});
+  staffText(ticket.roomName ? 'board.did.call' : 'board.did.callToReception', {
+    who: nameOf(ticket),
+    room: ticket.roomName,
+  });
 
-const told = (key: StaffKey, values?: Values) => (ticket: BoardTicket) => say(key, {who: nameOf(ticket), ...values});
+const told = (key: StaffKey, values?: Values) => (ticket: BoardTicket) =>
+  staffText(key, {who: nameOf(ticket), ...values});
 
 type Describe = (changed: BoardTicket) => string;
 type Send = (input: {params: {id: string}; shown: Partial<BoardTicket>}) => Promise<Outcome<ChangedTicket> | undefined>;
@@ -34,7 +38,7 @@ function perform(ticket: BoardTicket, send: Send, describe: Describe, alsoShown:
     return send({params: {id}, shown: {state, queueId, roomId, ...shownOf(seen, alsoShown)}});
   }
   return whilePending(ticket.id, async () =>
-    noteStep(await actOnShown(ticket, ticketRoutes.change, sendFor), describe),
+    offerServerUndo(await actOnShown(ticket, ticketRoutes.change, sendFor), describe),
   );
 }
 
@@ -52,9 +56,9 @@ function letIn(ticket: BoardTicket, changes: Changes, describe: Describe): Promi
       if (first.ok || first.problem.code !== 'room_occupied') return first;
       const {ticketId, number, room} = first.problem.details ?? {};
       const agreed = await confirm({
-        title: say('board.occupied.title', {number, room}),
-        body: say('board.occupied.body', {number, who: nameOf(ticket)}),
-        confirmLabel: say('board.occupied.label', {number}),
+        title: staffText('board.occupied.title', {number, room}),
+        body: staffText('board.occupied.body', {number, who: nameOf(ticket)}),
+        confirmLabel: staffText('board.occupied.label', {number}),
       });
       return agreed ? send(String(ticketId)) : undefined;
     },
@@ -66,7 +70,7 @@ function letIn(ticket: BoardTicket, changes: Changes, describe: Describe): Promi
 export function callTo(ticket: BoardTicket, room: Room | null): Promise<void> {
   const roomId = room?.id ?? null;
   if (ticket.state === 'in_room') return letIn(ticket, {roomId}, told('board.did.change'));
-  // A colleague's call to reception leaves the room empty, and shows only in the time of the call.
+  // If a colleague has called them to reception meanwhile, the room is still null, and only `lastCalledAt` differs.
   return change(ticket, {state: 'called', roomId}, callText, {lastCalledAt: ticket.lastCalledAt});
 }
 
@@ -111,5 +115,5 @@ export const remove = (ticket: BoardTicket, block: boolean): Promise<void> =>
 
 export async function printSlip({id, number}: BoardTicket): Promise<void> {
   const slip = await act('staff', printRoutes.slip, {params: {id}, query: {}});
-  if (slip.ok) await handOver(printPdf({name: `${number}.pdf`, bytes: slip.answer}));
+  if (slip.ok) await toastIfFailed(printPdf({name: `${number}.pdf`, bytes: slip.answer}));
 }

@@ -5,7 +5,7 @@ import {hasDevice} from '#components/board/ticketTags';
 import type {ButtonProps} from '#components/ui/Button';
 import type {IconName} from '#components/ui/Icon';
 import {openDialog, usualRoom} from './deskState';
-import {say} from './steps';
+import {staffText} from './steps';
 import * as actions from './ticketActions';
 
 export interface Choice {
@@ -30,7 +30,7 @@ function rooms(ticket: BoardTicket, board: Board): Offered {
   return [...board.rooms, null].map(
     room =>
       (isWaiting(ticket) || ticket.roomId !== (room?.id ?? null)) && {
-        label: room?.name ?? say('board.reception'),
+        label: room?.name ?? staffText('board.reception'),
         icon: room?.status === 'busy' ? 'user' : 'arrow-right',
         variant: room === usual ? 'primary' : 'secondary',
         run: () => actions.callTo(ticket, room),
@@ -43,14 +43,18 @@ function steps(ticket: BoardTicket): Offered {
     ...(['in_room', 'done', 'no_show'] as const).map(
       state =>
         mayMove('staff', ticket.state, state) && {
-          label: say(`board.do.${state}`),
+          label: staffText(`board.do.${state}`),
           icon: STATE_ICONS[state],
           run: () => actions.markAs(ticket, state),
         },
     ),
-    ticket.state === 'called' && {label: say('board.do.callAgain'), icon: 'bell', run: () => actions.callAgain(ticket)},
+    ticket.state === 'called' && {
+      label: staffText('board.do.callAgain'),
+      icon: 'bell',
+      run: () => actions.callAgain(ticket),
+    },
     !isWaiting(ticket) && {
-      label: say('board.do.backToWaiting'),
+      label: staffText('board.do.backToWaiting'),
       icon: 'rotate-ccw',
       run: () => actions.backToWaiting(ticket),
     },
@@ -68,7 +72,7 @@ function places(ticket: BoardTicket, board: Board): Offered {
     ['last', 'chevrons-down', waiting.length],
   ] as const;
   return moves.map(([name, icon, gap]) => ({
-    label: say(`board.do.${name}`),
+    label: staffText(`board.do.${name}`),
     icon,
     stays: name === 'up' || name === 'down',
     disabled: index === (name === 'first' || name === 'up' ? 0 : waiting.length - 1),
@@ -78,7 +82,7 @@ function places(ticket: BoardTicket, board: Board): Offered {
 
 const presences = (ticket: BoardTicket): Offered =>
   (['home', 'on_way', 'here'] as const).map(presence => ({
-    label: say(`board.presence.${presence}`),
+    label: staffText(`board.presence.${presence}`),
     on: ticket.presence === presence,
     run: () => actions.setDetails(ticket, {presence}),
   }));
@@ -93,7 +97,7 @@ const flags = (ticket: BoardTicket): Offered =>
   ).map(
     ([flag, icon]) =>
       (flag !== 'urgent' || isWaiting(ticket)) && {
-        label: say(`board.tag.${flag}`),
+        label: staffText(`board.tag.${flag}`),
         icon,
         on: ticket[flag],
         stays: flag !== 'urgent',
@@ -103,16 +107,21 @@ const flags = (ticket: BoardTicket): Offered =>
 
 const contact = (ticket: BoardTicket, openChat?: () => void): Offered => [
   (ticket.ringNow || ticket.ringAboutDelay) && {
-    label: say('board.do.rung'),
+    label: staffText('board.do.rung'),
     icon: 'phone-call',
     variant: 'primary',
     run: () => actions.setDetails(ticket, {rung: true}),
   },
-  hasDevice(ticket) && openChat !== undefined && {label: say('board.do.chat'), icon: 'message-circle', run: openChat},
-  {label: say('board.do.slip'), icon: 'printer', run: () => actions.printSlip(ticket)},
-  {label: say('board.do.edit'), icon: 'edit-2', run: () => openDialog({kind: 'edit', ticket})},
-  {label: say('board.do.remove'), variant: 'quietDanger', run: () => actions.remove(ticket, false)},
-  hasDevice(ticket) && {label: say('board.do.block'), variant: 'quietDanger', run: () => actions.remove(ticket, true)},
+  hasDevice(ticket) &&
+    openChat !== undefined && {label: staffText('board.do.chat'), icon: 'message-circle', run: openChat},
+  {label: staffText('board.do.slip'), icon: 'printer', run: () => actions.printSlip(ticket)},
+  {label: staffText('board.do.edit'), icon: 'edit-2', run: () => openDialog({kind: 'edit', ticket})},
+  {label: staffText('board.do.remove'), variant: 'quietDanger', run: () => actions.remove(ticket, false)},
+  hasDevice(ticket) && {
+    label: staffText('board.do.block'),
+    variant: 'quietDanger',
+    run: () => actions.remove(ticket, true),
+  },
 ];
 
 /** What can be done with a ticket in its present state, in groups. */
@@ -140,7 +149,7 @@ export function choicesFor(
       : {step: steps(ticket)};
   return Object.entries(groups)
     .map(([name, offered]) => ({
-      title: say(`board.group.${name as keyof typeof groups}`),
+      title: staffText(`board.group.${name as keyof typeof groups}`),
       choices: offered.filter(choice => choice !== false),
     }))
     .filter(({choices}) => choices.length > 0);

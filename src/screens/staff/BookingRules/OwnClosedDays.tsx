@@ -19,7 +19,7 @@ import {ListRow} from '#components/ui/ListRow';
 import {Row} from '#components/ui/Row';
 import {Section} from '#components/ui/Section';
 import {OnlineButton} from '#screens/OnlineButton';
-import {useKeepTyped} from '../shared/useKeepTyped';
+import {useConfirmLeave} from '../shared/useConfirmLeave';
 
 type Range = ClosedDays[number];
 
@@ -38,7 +38,7 @@ export function OwnClosedDays({today}: {today: Day}): ReactElement {
     withYears({from, until: until.trim() || from}, today),
   );
 
-  useKeepTyped(fields.changed);
+  useConfirmLeave(fields.changed);
 
   /** One range never clashes with another, so where a colleague was quicker it is applied to their list. */
   async function setClosed(range: Range, closed: boolean, shown = closedDays): Promise<Outcome<unknown>> {

@@ -23,7 +23,7 @@ import {Section} from '#components/ui/Section';
 import {Stack} from '#components/ui/Stack';
 import {webProps} from '#components/ui/webProps';
 import {StaffScreen} from '../shared/StaffScreen';
-import {useKeepTyped} from '../shared/useKeepTyped';
+import {useConfirmLeave} from '../shared/useConfirmLeave';
 import {LogoSection} from './LogoSection';
 import {Swatches} from './Swatches';
 
@@ -59,7 +59,7 @@ export default function Branding({navigation}: SettingsScreenProps<'Branding'>):
   });
   const color = readColor(editor.values.primaryColor).value;
   const [scheme, setScheme] = useState<Scheme>('light');
-  useKeepTyped(color !== practice.primaryColor && editor.changed);
+  useConfirmLeave(color !== practice.primaryColor && editor.changed);
 
   async function save(): Promise<void> {
     if (await editor.save()) toast(words('common.saved'));

@@ -20,7 +20,7 @@ import {memoRow} from '#components/ui/memoRow';
 import {Text} from '#components/ui/Text';
 import {useInSlices} from '#components/ui/useInSlices';
 import {StaffScreen} from '../shared/StaffScreen';
-import {useKeepTyped} from '../shared/useKeepTyped';
+import {useConfirmLeave} from '../shared/useConfirmLeave';
 import {QuestionCard} from './QuestionCard';
 
 export const blankField = (): FormField => ({key: newId().slice(0, 8), label: '', type: 'text', required: false});
@@ -74,7 +74,7 @@ export function Editor({form, draft, onSaved}: Props): ReactElement {
   const drawn = useInSlices(fields, 6);
   const [addedKey, setAddedKey] = useState<string>();
   const [saved, setSaved] = useState(false);
-  useKeepTyped(!saved && editor.changed);
+  useConfirmLeave(!saved && editor.changed);
   // After a render, so that leaving no longer asks about unsaved changes.
   useEffect(() => void (saved && onSaved()), [saved, onSaved]);
   // For Undo, which may be pressed after further edits.

@@ -25,7 +25,7 @@ import {Stack} from '#components/ui/Stack';
 import {Text} from '#components/ui/Text';
 import {OpenPagesContext} from '../shared/places';
 import {StaffScreen} from '../shared/StaffScreen';
-import {useKeepTyped} from '../shared/useKeepTyped';
+import {useConfirmLeave} from '../shared/useConfirmLeave';
 
 interface Props {
   /** Missing once another desk has deleted it. */
@@ -86,7 +86,7 @@ export function HoursForm({queue, queues, onChoose}: Props): ReactElement {
     actions: [change, setAll],
   });
   const unsaved = editor.changed;
-  useKeepTyped(unsaved);
+  useConfirmLeave(unsaved);
   const hasHours = editor.values.hours.length > 0;
 
   async function switchTo(queueId: string): Promise<void> {

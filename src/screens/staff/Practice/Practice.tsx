@@ -13,7 +13,7 @@ import {Card} from '#components/ui/Card';
 import {Row} from '#components/ui/Row';
 import {Section} from '#components/ui/Section';
 import {StaffScreen} from '../shared/StaffScreen';
-import {useKeepTyped} from '../shared/useKeepTyped';
+import {useConfirmLeave} from '../shared/useConfirmLeave';
 import {DeletePractice} from './DeletePractice';
 
 const DETAILS = ['name', 'city', 'address', 'phone', 'onCallPhone', 'email', 'imprint'] as const;
@@ -43,7 +43,7 @@ export default function Practice(): ReactElement {
     change: change.run,
     actions: [change],
   });
-  useKeepTyped(editor.changed);
+  useConfirmLeave(editor.changed);
 
   async function save(): Promise<void> {
     if (await editor.save()) toast(words('common.saved'));

@@ -6,7 +6,7 @@ import {useStaffWords} from '#common/i18n';
 import {TextField} from '#components/fields/TextField';
 import {Row} from '#components/ui/Row';
 import {OnlineButton} from '#screens/OnlineButton';
-import {useKeepTyped} from '../shared/useKeepTyped';
+import {useConfirmLeave} from '../shared/useConfirmLeave';
 import {withUnusedName} from '../shared/withUnusedName';
 
 /** Stays open, so that a name and Enter add one room after another. */
@@ -15,7 +15,7 @@ export function AddRoom({rooms}: {rooms: Room[]}): ReactElement {
   const {run, busy, errorText} = useAction('staff', roomRoutes.add, {inline: true});
   const fields = useFields(withUnusedName(roomRoutes.add.body, rooms), {name: ''});
   const name = fields.text('name');
-  useKeepTyped(name.value.trim() !== '');
+  useConfirmLeave(name.value.trim() !== '');
 
   async function add(): Promise<void> {
     const outcome = await fields.submit(body => run({body}));

@@ -7,8 +7,8 @@ import {Card} from '#components/ui/Card';
 import {Notice} from '#components/ui/Notice';
 import {Row} from '#components/ui/Row';
 import {Text} from '#components/ui/Text';
-import {handOver} from '../shared/handOver';
-import {useKeepTyped} from '../shared/useKeepTyped';
+import {toastIfFailed} from '../shared/toastIfFailed';
+import {useConfirmLeave} from '../shared/useConfirmLeave';
 
 /** The codes are shown only once, so leaving by any way but "I have saved them" asks first. */
 export function mayLeaveCodes(): Promise<boolean> {
@@ -26,7 +26,7 @@ export function RecoveryCodes({codes, onDone}: {codes: string[]; onDone: () => v
   const t = useStaffWords();
   const words = useWords();
   const [copied, setCopied] = useState(false);
-  useKeepTyped(true, mayLeaveCodes);
+  useConfirmLeave(true, mayLeaveCodes);
   const title = t('security.recovery.title');
   return (
     <>
@@ -41,14 +41,14 @@ export function RecoveryCodes({codes, onDone}: {codes: string[]; onDone: () => v
           variant="secondary"
           icon={copied ? 'check' : 'copy'}
           label={words(copied ? 'common.copied' : 'common.copy')}
-          onPress={() => void handOver(copyText(codes.join('\n'))).then(setCopied)}
+          onPress={() => void toastIfFailed(copyText(codes.join('\n'))).then(setCopied)}
         />
         <Button
           variant="secondary"
           icon="printer"
           label={words('common.print')}
           onPress={() =>
-            void handOver(printDocument({title, sections: [{heading: words('common.appName'), lines: codes}]}))
+            void toastIfFailed(printDocument({title, sections: [{heading: words('common.appName'), lines: codes}]}))
           }
         />
       </Row>

@@ -6,7 +6,7 @@ import {act, useAction} from '#common/data/useAction';
 import type {Language} from '#common/domain/languages';
 import {useLanguage} from '#common/i18n';
 import {printPdf, saveFile} from '#common/platform/files';
-import {handOver} from '../shared/handOver';
+import {toastIfFailed} from '../shared/toastIfFailed';
 
 export interface Poster {
   language: Language;
@@ -25,7 +25,7 @@ export function usePoster(): Poster {
     const poster = await run({query: {language}});
     if (!poster.ok) return;
     const file = {name: `poster-${code}.pdf`, type: printRoutes.poster.file, bytes: poster.answer};
-    if (await handOver(deliver(file))) await act('staff', setupRoutes.mark, {body: {mark: 'posterPrinted'}});
+    if (await toastIfFailed(deliver(file))) await act('staff', setupRoutes.mark, {body: {mark: 'posterPrinted'}});
   }
 
   return {language, setLanguage, busy, print: () => void handTo(printPdf), save: () => void handTo(saveFile)};

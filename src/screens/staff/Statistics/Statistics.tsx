@@ -13,7 +13,7 @@ import {Loaded} from '#components/screen/Loaded';
 import {Row} from '#components/ui/Row';
 import {Stack} from '#components/ui/Stack';
 import {OnlineButton} from '#screens/OnlineButton';
-import {handOver} from '../shared/handOver';
+import {toastIfFailed} from '../shared/toastIfFailed';
 import {StaffScreen} from '../shared/StaffScreen';
 import {Headlines} from './Headlines';
 import {PatientsChart} from './PatientsChart';
@@ -49,7 +49,7 @@ export default function Statistics(): ReactElement {
   async function download(): Promise<void> {
     const outcome = await csv.run({query});
     if (!outcome.ok) return;
-    await handOver(saveFile({name: `${t('statistics.fileName')}.csv`, type: 'text/csv', bytes: outcome.answer}));
+    await toastIfFailed(saveFile({name: `${t('statistics.fileName')}.csv`, type: 'text/csv', bytes: outcome.answer}));
   }
 
   const periods = PERIODS.map(value => ({

@@ -12,7 +12,7 @@ import {Button} from '#components/ui/Button';
 import {Note} from '#components/ui/Note';
 import {Stack} from '#components/ui/Stack';
 import {Text} from '#components/ui/Text';
-import {copyWithToast, handOver} from '../shared/handOver';
+import {copyWithToast, toastIfFailed} from '../shared/toastIfFailed';
 
 const mark = (id: string, read: boolean): void =>
   void act('staff', submissionRoutes.mark, {params: {id}, body: {read}});
@@ -52,7 +52,9 @@ export function SubmissionDialog({summary, onClose}: {summary: SubmissionSummary
         variant="secondary"
         icon="printer"
         label={words('common.print')}
-        onPress={() => void handOver(printDocument({title: patientName, sections: [{lines: [about]}, ...answers]}))}
+        onPress={() =>
+          void toastIfFailed(printDocument({title: patientName, sections: [{lines: [about]}, ...answers]}))
+        }
       />
       <Button variant="quiet" label={t('forms.inbox.markUnread')} onPress={markUnread} />
     </>

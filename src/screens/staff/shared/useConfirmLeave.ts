@@ -4,7 +4,7 @@ import {mayDiscard} from '#common/discard';
 import {askBeforeClosing} from '#common/platform/page/closing';
 
 /** Asks before a page with unsaved changes is left. */
-export function useKeepTyped(unsaved: boolean, mayLeave = (): Promise<boolean> => mayDiscard(true)): void {
+export function useConfirmLeave(unsaved: boolean, mayLeave = (): Promise<boolean> => mayDiscard(true)): void {
   const navigation = useNavigation();
   useEffect(() => (unsaved ? askBeforeClosing() : undefined), [unsaved]);
   usePreventRemove(unsaved, ({data}) => void mayLeave().then(may => may && navigation.dispatch(data.action)));

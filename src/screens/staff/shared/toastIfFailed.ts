@@ -3,7 +3,7 @@ import {toast} from '#common/overlays';
 import {copyText} from '#common/platform/files';
 
 /** Says so when the printer, the clipboard or a phone's share sheet does not take something. True if it did. */
-export async function handOver(handing: Promise<void>, failureText?: string): Promise<boolean> {
+export async function toastIfFailed(handing: Promise<void>, failureText?: string): Promise<boolean> {
   try {
     await handing;
     return true;
@@ -14,5 +14,5 @@ export async function handOver(handing: Promise<void>, failureText?: string): Pr
 }
 
 export async function copyWithToast(text: string, failureText?: string): Promise<void> {
-  if (await handOver(copyText(text), failureText)) toast(useTranslations.getState().patient('common.copied'));
+  if (await toastIfFailed(copyText(text), failureText)) toast(useTranslations.getState().patient('common.copied'));
 }
