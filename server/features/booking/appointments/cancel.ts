@@ -13,7 +13,7 @@ import {
   findBooking,
   reachable,
   reachableBooking,
-  uncancelledBookings,
+  activeBookings,
   updateBooking,
   type Booker,
 } from './queries';
@@ -91,7 +91,7 @@ export async function eraseIfSeen(scope: Scope, {kind, refId}: Events['card_dism
 }
 
 export async function eraseCalendarOfQueue(scope: Scope, queueId: string): Promise<void> {
-  const bookings = (await uncancelledBookings(scope)).filter(booking => booking.queueId === queueId);
+  const bookings = (await activeBookings(scope)).filter(booking => booking.queueId === queueId);
   if (bookings.some(booking => booking.state === 'booked' && awaitedUntil(booking) > scope.now)) {
     throw new Refusal(queueProblems.queue_not_empty);
   }

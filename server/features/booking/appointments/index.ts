@@ -6,14 +6,7 @@ import {calendarFile, cancellationFile} from './calendarFile';
 import {cancelInSlot, eraseBookingsOfDevice, eraseCalendarOfQueue, eraseIfSeen, markTold} from './cancel';
 import {listFreeDays} from './freeSlots';
 import {listInSteps} from './longLists';
-import {
-  bookingView,
-  bookingViews,
-  reachableBooking,
-  staffBooking,
-  uncancelledBookings,
-  untoldBookings,
-} from './queries';
+import {bookingView, bookingViews, reachableBooking, staffBooking, activeBookings, untoldBookings} from './queries';
 import {reminders, remindNow} from './reminders';
 import {
   addSeries,
@@ -56,7 +49,7 @@ const bookingEndpoints = implement(calendarRoutes, {
     current: byId(slotWithBooking),
     run: ({scope, caller, params, query}) => cancelInSlot(scope, caller, params.id, query),
   },
-  list: async ({scope, query}) => bookingViews(scope, await uncancelledBookings(scope, query.day)),
+  list: async ({scope, query}) => bookingViews(scope, await activeBookings(scope, query.day)),
   untold: async ({scope}) => bookingViews(scope, await untoldBookings(scope)),
   told: {via: idIn('bookings'), run: ({scope, caller, params}) => markTold(scope, caller, params.id)},
   change: {

@@ -50,7 +50,7 @@ export async function untoldBookings(scope: Scope): Promise<BookingRow[]> {
   return (await withStates(scope, rows)).sort(byStart);
 }
 
-function uncancelledRows(scope: Scope, from?: Day, until = from): Promise<Row<'bookings'>[]> {
+function activeRows(scope: Scope, from?: Day, until = from): Promise<Row<'bookings'>[]> {
   const all = scope.from('bookings').selectAll().where('state', '!=', 'cancelled').orderBy('start').orderBy('id');
   if (!from || !until) return all.execute();
   const span = spanOfDays(scope, from, until);
@@ -58,10 +58,10 @@ function uncancelledRows(scope: Scope, from?: Day, until = from): Promise<Row<'b
 }
 
 /** Without cancelled ones, earliest first. With no days given, all that are kept. */
-export const uncancelledBookings = async (scope: Scope, from?: Day, until = from): Promise<BookingRow[]> =>
-  withStates(scope, await uncancelledRows(scope, from, until));
+export const activeBookings = async (scope: Scope, from?: Day, until = from): Promise<BookingRow[]> =>
+  withStates(scope, await activeRows(scope, from, until));
 
-const rowsOfDay = cached((scope, day: Day) => uncancelledRows(scope, day));
+const rowsOfDay = cached((scope, day: Day) => activeRows(scope, day));
 
 /** A day's bookings that are not checked in, earliest first, late ones included. */
 export const bookingsDue = async (scope: Scope, day: Day): Promise<BookingRow[]> =>

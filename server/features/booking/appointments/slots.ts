@@ -13,7 +13,7 @@ import {closedDaysOf} from '../holidays/closedDays';
 import {cancelByPractice} from './cancel';
 import {offerEarlier, withdrawLostOffers} from './earlierSlots';
 import {slotView} from './freeSlots';
-import {bookingInSlot, bookingView, endsAfter, findSlot, spanOfDays, uncancelledBookings} from './queries';
+import {bookingInSlot, bookingView, endsAfter, findSlot, spanOfDays, activeBookings} from './queries';
 import {slotExpiry, type BookingRow, type SlotRow} from './tables';
 
 interface QueueDays {
@@ -52,7 +52,7 @@ export const slotWithBooking = async (scope: Scope, id: string): Promise<Calenda
   calendarSlot(scope, await findSlot(scope, id), await bookingInSlot(scope, id));
 
 export async function listCalendar(scope: Scope, days: Parameters<typeof slotsOfDays>[1]): Promise<CalendarSlot[]> {
-  const bookings = new Map((await uncancelledBookings(scope, days.from, days.until)).map(row => [row.slotId, row]));
+  const bookings = new Map((await activeBookings(scope, days.from, days.until)).map(row => [row.slotId, row]));
   return (await slotsOfDays(scope, days)).map(slot => calendarSlot(scope, slot, bookings.get(slot.id)));
 }
 
@@ -114,7 +114,7 @@ export async function changeSlot(
 
 async function awaitedBookings(scope: Scope, {queueId, from, until}: QueueDays): Promise<BookingRow[]> {
   found(await scope.findRow('queues', queueId));
-  const standing = await uncancelledBookings(scope, from, until);
+  const standing = await activeBookings(scope, from, until);
   return standing.filter(booking => booking.queueId === queueId && awaitedUntil(booking) > scope.now);
 }
 

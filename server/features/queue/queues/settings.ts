@@ -21,16 +21,8 @@ export async function addQueue(scope: Scope, details: z.output<typeof QueueDetai
   const {name, avgMinutes = 10, doctors = 1, maxLength = null} = details;
   const id = randomUUID();
   const alwaysOpen = {open: true, hours: '[]', earlyJoinMinutes: 0, autoClose: true};
-  await scope.insertRow('queues', {
-    id,
-    name,
-    letter,
-    avgMinutes,
-    doctors,
-    maxLength,
-    ...alwaysOpen,
-    sortIndex: scope.rev,
-  });
+  const queue = {id, name, letter, avgMinutes, doctors, maxLength, ...alwaysOpen, sortIndex: scope.rev};
+  await scope.insertRow('queues', queue);
   return id;
 }
 

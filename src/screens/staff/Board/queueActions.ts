@@ -4,7 +4,7 @@ import {queueRoutes} from '#common/contract/queues';
 import {roomRoutes, type Room} from '#common/contract/rooms';
 import {act, type Outcome} from '#common/data/useAction';
 import {confirm} from '#common/overlays';
-import {ask, offerServerUndo, offerUndo, staffText, whilePending} from './steps';
+import {ask, offerServerUndo, offerUndo, t, whilePending} from './steps';
 import {callText} from './ticketActions';
 
 export const callNext = ({id}: BoardQueue, room: Room | null): Promise<void> =>
@@ -14,43 +14,33 @@ export const callNext = ({id}: BoardQueue, room: Room | null): Promise<void> =>
 
 export async function setOpen({id, name}: BoardQueue, open: boolean): Promise<void> {
   const outcome = await ask(queueRoutes.change, {params: {id}, body: {open, onlyToday: true}, shown: {open: !open}});
-  offerServerUndo(outcome, () => staffText(open ? 'board.did.open' : 'board.did.close', {queue: name}));
+  offerServerUndo(outcome, () => t(open ? 'board.did.open' : 'board.did.close', {queue: name}));
 }
 
 export async function endPause({id, name, pausedUntil}: BoardQueue): Promise<void> {
   const outcome = await ask(deskRoutes.pause, {params: {id}, body: {until: null}, shown: {pausedUntil}});
-  offerServerUndo(outcome, () => staffText('board.did.endPause', {queue: name}));
+  offerServerUndo(outcome, () => t('board.did.endPause', {queue: name}));
 }
 
 export async function moveAll({id, waiting}: BoardQueue, to: {id: string; name: string}): Promise<void> {
   const outcome = await ask(deskRoutes.moveAll, {params: {id}, body: {queueId: to.id}, shown: whoWaits(waiting)});
-  offerServerUndo(outcome, ({count}) => staffText('board.did.moveAll', {total: count, queue: to.name}));
+  offerServerUndo(outcome, ({count}) => t('board.did.moveAll', {total: count, queue: to.name}));
 }
 
 export async function clearQueue({id, name, waiting}: BoardQueue): Promise<void> {
-  const title = staffText('board.clear.title', {queue: name});
-  if (
-    !(await confirm({
-      title,
-      body: staffText('board.clear.body'),
-      confirmLabel: staffText('board.clear.label'),
-      destructive: true,
-    }))
-  )
-    return;
-  offerServerUndo(await ask(deskRoutes.clear, {params: {id}, shown: whoWaits(waiting)}), () =>
-    staffText('board.did.clear', {queue: name}),
-  );
+  const question = {title: t('board.clear.title', {queue: name}), body: t('board.clear.body')};
+  if (!(await confirm({...question, confirmLabel: t('board.clear.label'), destructive: true}))) return;
+  const outcome = await ask(deskRoutes.clear, {params: {id}, shown: whoWaits(waiting)});
+  offerServerUndo(outcome, () => t('board.did.clear', {queue: name}));
 }
 
 export async function closeDay(queues: readonly BoardQueue[]): Promise<void> {
   const waiting = queues.reduce((sum, queue) => sum + queue.length, 0);
   const shown = whoWaits(queues.flatMap(queue => queue.waiting));
-  const body =
-    staffText('board.closeDay.body') + (waiting > 0 ? ` ${staffText('board.closeDay.waiting', {count: waiting})}` : '');
-  const question = {title: staffText('board.closeDay.title'), body, confirmLabel: staffText('board.closeDay.label')};
+  const body = t('board.closeDay.body') + (waiting > 0 ? ` ${t('board.closeDay.waiting', {count: waiting})}` : '');
+  const question = {title: t('board.closeDay.title'), body, confirmLabel: t('board.closeDay.label')};
   if (!(await confirm({...question, destructive: true}))) return;
-  offerServerUndo(await ask(deskRoutes.closeDay, {shown}), () => staffText('board.did.closeDay'));
+  offerServerUndo(await ask(deskRoutes.closeDay, {shown}), () => t('board.did.closeDay'));
 }
 
 /** Never frees a room that a colleague has called a patient to meanwhile. */
@@ -58,14 +48,14 @@ export async function toggleRoom({id, name, status}: Room): Promise<void> {
   const send = (value: Room['status']): Promise<Outcome<unknown>> =>
     ask(roomRoutes.change, {params: {id}, body: {status: value}, shown: {ticketId: null}});
   const next = status === 'free' ? 'busy' : 'free';
-  if ((await send(next)).ok) offerUndo(staffText(`board.did.${next}`, {room: name}), () => send(status));
+  if ((await send(next)).ok) offerUndo(t(`board.did.${next}`, {room: name}), () => send(status));
 }
 
 export const checkIn = ({id, name, slotId, start}: StaffBooking): Promise<void> =>
   whilePending(id, async () => {
     const outcome = await ask(checkInRoutes.checkIn, {params: {id}, shown: {start}});
     if (outcome.ok)
-      offerUndo(staffText('board.did.checkIn', {who: name}), () =>
+      offerUndo(t('board.did.checkIn', {who: name}), () =>
         act('staff', checkInRoutes.undo, {params: {id}, shown: {slotId, ticketId: outcome.answer.ticketId}}),
       );
   });

@@ -10,7 +10,8 @@ import {useDesk, type Step} from './deskState';
 
 const MOST_STEPS = 20;
 
-export const staffText = (key: StaffKey, values?: Values): string => useTranslations.getState().staff(key, values);
+/** The staff's translations, for code outside a component. */
+export const t = (key: StaffKey, values?: Values): string => useTranslations.getState().staff(key, values);
 
 /** Shows a press at once, until it is answered. */
 export async function whilePending(id: string, work: () => Promise<unknown>): Promise<void> {
@@ -54,12 +55,12 @@ export function offerUndo(text: string, reverse: () => Promise<Outcome<unknown>>
     madeAt: serverNow(),
     async undo() {
       const outcome = await reverse();
-      if (outcome.ok) toast(staffText('board.undone', {text}));
+      if (outcome.ok) toast(t('board.undone', {text}));
       return outcome.ok || !outcome.problem.isTransient;
     },
   };
   useDesk.setState(({steps}) => ({steps: [...steps, step].slice(-MOST_STEPS)}));
-  toast(text, {action: {label: staffText('board.undo'), onPress: () => void undoStep(step)}});
+  toast(text, {action: {label: t('board.undo'), onPress: () => void undoStep(step)}});
 }
 
 /** `offerUndo` for the actions that the server itself can take back. */

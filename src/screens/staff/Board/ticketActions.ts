@@ -10,20 +10,16 @@ import type {StaffKey, Values} from '#common/i18n';
 import {confirm} from '#common/overlays';
 import {printPdf} from '#common/platform/files';
 import {toastIfFailed} from '../shared/toastIfFailed';
-import {ask, offerServerUndo, staffText, whilePending} from './steps';
+import {ask, offerServerUndo, t, whilePending} from './steps';
 
 type Changes = z.input<typeof TicketChanges>;
 
 export const nameOf = ({number, patientName}: BoardTicket): string => `${number} ${patientName}`;
 
 export const callText = (ticket: BoardTicket): string =>
-  staffText(ticket.roomName ? 'board.did.call' : 'board.did.callToReception', {
-    who: nameOf(ticket),
-    room: ticket.roomName,
-  });
+  t(ticket.roomName ? 'board.did.call' : 'board.did.callToReception', {who: nameOf(ticket), room: ticket.roomName});
 
-const told = (key: StaffKey, values?: Values) => (ticket: BoardTicket) =>
-  staffText(key, {who: nameOf(ticket), ...values});
+const told = (key: StaffKey, values?: Values) => (ticket: BoardTicket) => t(key, {who: nameOf(ticket), ...values});
 
 type Describe = (changed: BoardTicket) => string;
 type Send = (input: {params: {id: string}; shown: Partial<BoardTicket>}) => Promise<Outcome<ChangedTicket> | undefined>;
@@ -56,9 +52,9 @@ function letIn(ticket: BoardTicket, changes: Changes, describe: Describe): Promi
       if (first.ok || first.problem.code !== 'room_occupied') return first;
       const {ticketId, number, room} = first.problem.details ?? {};
       const agreed = await confirm({
-        title: staffText('board.occupied.title', {number, room}),
-        body: staffText('board.occupied.body', {number, who: nameOf(ticket)}),
-        confirmLabel: staffText('board.occupied.label', {number}),
+        title: t('board.occupied.title', {number, room}),
+        body: t('board.occupied.body', {number, who: nameOf(ticket)}),
+        confirmLabel: t('board.occupied.label', {number}),
       });
       return agreed ? send(String(ticketId)) : undefined;
     },

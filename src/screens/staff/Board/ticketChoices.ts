@@ -5,7 +5,7 @@ import {hasDevice} from '#components/board/ticketTags';
 import type {ButtonProps} from '#components/ui/Button';
 import type {IconName} from '#components/ui/Icon';
 import {openDialog, usualRoom} from './deskState';
-import {staffText} from './steps';
+import {t} from './steps';
 import * as actions from './ticketActions';
 
 export interface Choice {
@@ -30,7 +30,7 @@ function rooms(ticket: BoardTicket, board: Board): Offered {
   return [...board.rooms, null].map(
     room =>
       (isWaiting(ticket) || ticket.roomId !== (room?.id ?? null)) && {
-        label: room?.name ?? staffText('board.reception'),
+        label: room?.name ?? t('board.reception'),
         icon: room?.status === 'busy' ? 'user' : 'arrow-right',
         variant: room === usual ? 'primary' : 'secondary',
         run: () => actions.callTo(ticket, room),
@@ -43,18 +43,14 @@ function steps(ticket: BoardTicket): Offered {
     ...(['in_room', 'done', 'no_show'] as const).map(
       state =>
         mayMove('staff', ticket.state, state) && {
-          label: staffText(`board.do.${state}`),
+          label: t(`board.do.${state}`),
           icon: STATE_ICONS[state],
           run: () => actions.markAs(ticket, state),
         },
     ),
-    ticket.state === 'called' && {
-      label: staffText('board.do.callAgain'),
-      icon: 'bell',
-      run: () => actions.callAgain(ticket),
-    },
+    ticket.state === 'called' && {label: t('board.do.callAgain'), icon: 'bell', run: () => actions.callAgain(ticket)},
     !isWaiting(ticket) && {
-      label: staffText('board.do.backToWaiting'),
+      label: t('board.do.backToWaiting'),
       icon: 'rotate-ccw',
       run: () => actions.backToWaiting(ticket),
     },
@@ -72,7 +68,7 @@ function places(ticket: BoardTicket, board: Board): Offered {
     ['last', 'chevrons-down', waiting.length],
   ] as const;
   return moves.map(([name, icon, gap]) => ({
-    label: staffText(`board.do.${name}`),
+    label: t(`board.do.${name}`),
     icon,
     stays: name === 'up' || name === 'down',
     disabled: index === (name === 'first' || name === 'up' ? 0 : waiting.length - 1),
@@ -82,7 +78,7 @@ function places(ticket: BoardTicket, board: Board): Offered {
 
 const presences = (ticket: BoardTicket): Offered =>
   (['home', 'on_way', 'here'] as const).map(presence => ({
-    label: staffText(`board.presence.${presence}`),
+    label: t(`board.presence.${presence}`),
     on: ticket.presence === presence,
     run: () => actions.setDetails(ticket, {presence}),
   }));
@@ -97,7 +93,7 @@ const flags = (ticket: BoardTicket): Offered =>
   ).map(
     ([flag, icon]) =>
       (flag !== 'urgent' || isWaiting(ticket)) && {
-        label: staffText(`board.tag.${flag}`),
+        label: t(`board.tag.${flag}`),
         icon,
         on: ticket[flag],
         stays: flag !== 'urgent',
@@ -107,21 +103,16 @@ const flags = (ticket: BoardTicket): Offered =>
 
 const contact = (ticket: BoardTicket, openChat?: () => void): Offered => [
   (ticket.ringNow || ticket.ringAboutDelay) && {
-    label: staffText('board.do.rung'),
+    label: t('board.do.rung'),
     icon: 'phone-call',
     variant: 'primary',
     run: () => actions.setDetails(ticket, {rung: true}),
   },
-  hasDevice(ticket) &&
-    openChat !== undefined && {label: staffText('board.do.chat'), icon: 'message-circle', run: openChat},
-  {label: staffText('board.do.slip'), icon: 'printer', run: () => actions.printSlip(ticket)},
-  {label: staffText('board.do.edit'), icon: 'edit-2', run: () => openDialog({kind: 'edit', ticket})},
-  {label: staffText('board.do.remove'), variant: 'quietDanger', run: () => actions.remove(ticket, false)},
-  hasDevice(ticket) && {
-    label: staffText('board.do.block'),
-    variant: 'quietDanger',
-    run: () => actions.remove(ticket, true),
-  },
+  hasDevice(ticket) && openChat !== undefined && {label: t('board.do.chat'), icon: 'message-circle', run: openChat},
+  {label: t('board.do.slip'), icon: 'printer', run: () => actions.printSlip(ticket)},
+  {label: t('board.do.edit'), icon: 'edit-2', run: () => openDialog({kind: 'edit', ticket})},
+  {label: t('board.do.remove'), variant: 'quietDanger', run: () => actions.remove(ticket, false)},
+  hasDevice(ticket) && {label: t('board.do.block'), variant: 'quietDanger', run: () => actions.remove(ticket, true)},
 ];
 
 /** What can be done with a ticket in its present state, in groups. */
@@ -149,7 +140,7 @@ export function choicesFor(
       : {step: steps(ticket)};
   return Object.entries(groups)
     .map(([name, offered]) => ({
-      title: staffText(`board.group.${name as keyof typeof groups}`),
+      title: t(`board.group.${name as keyof typeof groups}`),
       choices: offered.filter(choice => choice !== false),
     }))
     .filter(({choices}) => choices.length > 0);

@@ -3,6 +3,7 @@ import {holidayRoutes} from '#common/contract/holidays';
 import {useStaff} from '#common/data/practice';
 import {useClosedDays} from '#common/data/staff/closedDays';
 import {actOnShown} from '#common/data/staff/actOnShown';
+import {shownOf} from '#common/data/staff/shownOf';
 import {act} from '#common/data/useAction';
 import {useTimes} from '#common/data/useTimes';
 import {useView} from '#common/data/useView';
@@ -27,13 +28,9 @@ export function PublicHolidays({today}: {today: Day}): ReactElement {
   const closed = useClosedDays(today, addDays(today, LIMITS.bookingHorizonDays));
 
   async function choose(region: string): Promise<void> {
+    const body = {region: region || null};
     const outcome = await actOnShown(practice, holidayRoutes.change, seen =>
-      act(
-        'staff',
-        holidayRoutes.change,
-        {body: {region: region || null}, shown: {region: seen.region}},
-        {inline: true},
-      ),
+      act('staff', holidayRoutes.change, {body, shown: shownOf(seen, body)}, {inline: true}),
     );
     if (outcome?.ok) toast(words('common.saved'));
   }
