@@ -22,14 +22,11 @@ export const minutesToLeave = (arriveBy: number, earliest: number, {travelMinute
 /** The time to leave, and what follows from it for this patient. */
 export const departure = (
   departAt: Instant | null,
-  {presence, travelMinutes, alertedAt}: Journey,
-): Pick<Forecast, 'departAt' | 'leaveAt' | 'alertAt'> => ({
+  {travelMinutes, alertedAt}: Journey,
+): Pick<Forecast, 'departAt' | 'leaveAt'> => ({
   departAt,
   leaveAt: travelMinutes === null ? null : (alertedAt ?? departAt),
-  alertAt: alertedAt === null && presence === 'home' ? departAt : null,
 });
-
-export const isAlertDue = ({alertAt}: Forecast, now: Instant): boolean => alertAt !== null && alertAt <= now;
 
 /** When the patient is in the practice, if they set off at `now` at the latest. Without travel minutes: already. */
 export function earliestArrival(journey: Journey, now: Instant): Instant {

@@ -1,4 +1,4 @@
-export {cannotBeHereYet, DEFAULT_TRAVEL_MINUTES, isAlertDue, pickNext} from './arrival';
+export {cannotBeHereYet, DEFAULT_TRAVEL_MINUTES, pickNext} from './arrival';
 export {forecastQueue} from './forecast';
 export {HISTORY_DAYS} from './pace';
 export {learnFromDay} from './record';

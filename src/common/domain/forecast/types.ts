@@ -108,8 +108,6 @@ export interface Forecast {
   departAt: Instant | null;
   /** `departAt`, or the alert's time once it has fired. Null without travel minutes. */
   leaveAt: Instant | null;
-  /** When the leave-now alert is due if nothing changes; null once it has fired, or the patient has left home. */
-  alertAt: Instant | null;
   reason: ForecastReason | null;
 }
 
