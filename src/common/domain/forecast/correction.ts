@@ -12,9 +12,9 @@ export const bandOf = (personsAhead: number): number => MOST_AHEAD.findIndex(mos
 
 /**
  * A record of this many windows, or days, counts as much as the model. Misses come a whole bad day at a time, so a few
- * good weeks are little reason to narrow a window.
+ * good days are little reason to narrow a window.
  */
-const EVEN_AT = {windows: 40, daysToWiden: 2, daysToNarrow: 60};
+const EVEN_AT = {windows: 40, daysToWiden: 2, daysToNarrow: 8};
 
 /** The model's chance at which `wanted` of the calls had really come, read off the line through the record. */
 function chanceFor(wanted: number, records: readonly WindowRecord[]): number {

@@ -73,6 +73,12 @@ describe('the correction', () => {
     expect(long.latest).toBeGreaterThan(none.latest);
   });
 
+  it('narrows a window that has been too wide for a month', () => {
+    const seldomLate = chance => (chance > 0.5 ? 1 - (1 - chance) / 4 : chance);
+    const [[closes]] = correctedChances([0.9], recorded(20, seldomLate));
+    expect(seldomLate(closes)).toBeLessThan(0.95);
+  });
+
   it('keeps the likely time inside the window, whatever the record', () => {
     const shares = fc.array(fc.double({min: 0, max: 1, noNaN: true}), {minLength: 12, maxLength: 12});
     const holds = fc.property(shares, fc.integer({min: 1, max: 60}), (unsorted, days) => {
