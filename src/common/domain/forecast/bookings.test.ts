@@ -26,6 +26,22 @@ test('behind five overdue appointments the patient may come later, but well befo
   expect(minutesOf(comeAt)).toBeLessThan(15 + delayMinutes - 10);
 });
 
+test('bookings ahead that have not checked in are counted on less than those who are there', () => {
+  const starts = [1, 2, 3, 4];
+  const checkedIn = starts.map(start => waiting({presence: 'here', bookedFor: at(start)}));
+  const behindPresent = forecastAt(0, [visit(0, null), ...checkedIn], booking(15));
+  const awaited = starts.map(start => booking(start));
+  const behindAwaited = forecastAt(0, [visit(0, null)], booking(15), awaited);
+  expect(behindAwaited.delayMinutes).toBe(behindPresent.delayMinutes);
+  expect(minutesOf(behindPresent.comeAt) - minutesOf(behindAwaited.comeAt)).toBe(12);
+});
+
+test('a patient who has not come by the time that they were advised delays nobody', () => {
+  const tickets = [visit(0, null), ...overdue(3)];
+  const missed = booking(-20, {excusedUntil: at(-2)});
+  expect(forecastAt(0, tickets, booking(15), [missed])).toEqual(forecastAt(0, tickets, booking(15)));
+});
+
 test('walk-ins do not delay an appointment by more than the visit in progress', () => {
   const walkIns = Array.from({length: 9}, () => waiting({presence: 'here'}));
   const {delayMinutes, comeAt} = forecastAt(0, [visit(0, null), ...walkIns], booking(30));

@@ -3,12 +3,17 @@ import {dueAtOf} from '../booking/booking';
 import {alertStep} from '../queue/leaveAlert';
 import {MINUTE, type Instant} from '../time';
 import {forecastQueue} from './forecast';
+import {clamp} from './maths';
 import type {Forecast, ForecastInput, ForecastTicket} from './types';
 
-/** Nobody is told to come later unless the turn is nearly sure to be at least this late. */
-const SURE_DELAY = 5 * MINUTE;
-/** An appointment is a promise, so its patient gets a little more room than a walk-in does. */
-const MARGIN = 3 * MINUTE;
+/** Nobody is told to come later unless this much of the delay is left after all margins. */
+const SURE_DELAY = 3 * MINUTE;
+/** Larger than a walk-in's, since the margins below cover what goes wrong most often. */
+const EARLIEST_SHARE = 0.2;
+/** A long delay keeps many at home, who are all late if it shrinks, so this much of it is not counted on. */
+const DELAY_MARGIN = {share: 0.12, mostMinutes: 3};
+/** Each booking ahead that has not checked in may never come, so this share of its visit is not counted on. */
+const NO_SHOW_MARGIN = 0.25;
 /** Further ahead of the usual time to leave, a delay may well melt away. */
 export const ADVICE_AHEAD = 60 * MINUTE;
 /** A desk that has been silent for this long, or for three visits, may just not be using the board. */
@@ -67,7 +72,7 @@ function turnsOf(input: ForecastInput, bookings: readonly AwaitedBooking[]): Map
     line.splice(place < 0 ? line.length : place, 0, asTicket(booking, input.now));
   }
   const tickets = [...input.tickets.filter(({state}) => state !== 'waiting'), ...line];
-  return forecastQueue({...input, tickets, bookings: []}).tickets;
+  return forecastQueue({...input, tickets, bookings: []}, EARLIEST_SHARE).tickets;
 }
 
 function isBoardInUse({now, tickets, blocked, avgMinutes}: ForecastInput): boolean {
@@ -87,7 +92,13 @@ const hasMissedTurn = ({now, tickets}: ForecastInput, booking: AwaitedBooking, t
   (turn.likely <= now + MINUTE ||
     tickets.some(ticket => (ticket.calledAt ?? 0) > dueAtOf(booking) && !goesBeforeBooking(ticket, booking.start)));
 
-/** `sure` is the time before which a call is unlikely. */
+/** The time before which the call of a booking at `start` is unlikely. */
+function sureTime(start: Instant, turn: Forecast | undefined, uncertainMinutes: number): Instant {
+  if (!turn?.departAt) return start;
+  const delayMargin = clamp((DELAY_MARGIN.share * (turn.departAt - start)) / MINUTE, 0, DELAY_MARGIN.mostMinutes);
+  return turn.departAt - Math.round(delayMargin + NO_SHOW_MARGIN * uncertainMinutes) * MINUTE;
+}
+
 function adviceFor(
   {start, travelMinutes, excusedUntil}: AwaitedBooking,
   sure: Instant,
@@ -108,7 +119,7 @@ export function forecastBookings(
 ): Map<string, BookingForecast> {
   const {now} = input;
   // Someone who has missed their time must not keep others at home.
-  const expected = bookings.filter(booking => isExpected(booking, now));
+  const expected = bookings.filter(booking => now <= dueAtOf(booking));
   const inUse = bookings.length > 0 && isBoardInUse(input);
   const turns = inUse ? turnsOf(input, expected) : undefined;
   const turnsOfAll = inUse && expected.length < bookings.length ? turnsOf(input, bookings) : undefined;
@@ -117,7 +128,8 @@ export function forecastBookings(
       const {id, start} = booking;
       const turn = turns?.get(id) ?? turnsOfAll?.get(id);
       const delayMinutes = turn && !hasMissedTurn(input, booking, turn) ? delayOf(turn, start) : null;
-      const sure = turn?.departAt ? turn.departAt - MARGIN : start;
+      const awaitedAhead = expected.filter(other => other.start < start).length;
+      const sure = sureTime(start, turn, awaitedAhead * input.headlineMinutes);
       return [id, {delayMinutes, ...adviceFor(booking, sure, now)}];
     }),
   );

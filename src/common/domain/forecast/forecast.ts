@@ -146,12 +146,12 @@ export function uncorrectedTimes(
     }));
 }
 
-function playForward(input: ForecastInput): QueueForecast & {silentMinutes: number} {
+function playForward(input: ForecastInput, share?: number): QueueForecast & {silentMinutes: number} {
   const {now} = input;
   const {reading, doctors, bookings, places, at} = playQueue(input);
   const {pace} = reading;
   const chances = correctedChances([WINDOW.opens, WINDOW.closes], input.history);
-  const earliestShare = doctors.length > 1 ? EARLIEST_SHARE.several : EARLIEST_SHARE.oneDoctor;
+  const earliestShare = share ?? (doctors.length > 1 ? EARLIEST_SHARE.several : EARLIEST_SHARE.oneDoctor);
   const [untilFirstCall = 0] = places[0] ? minutesAt(places[0].calls, [0.5]) : [];
   const circumstances: Circumstances = {
     input,
@@ -190,9 +190,10 @@ function playForward(input: ForecastInput): QueueForecast & {silentMinutes: numb
 /**
  * A visit that runs long moves the time to leave, but not for ever: a silent queue may only mean that nobody clicks.
  * Past one long visit, or with no visit in progress, the time that the last click gave is kept.
+ * `earliestShare` takes the place of a walk-in's `EARLIEST_SHARE`.
  */
-export function forecastQueue(input: ForecastInput): QueueForecast {
-  const {silentMinutes, ...current} = playForward(input);
+export function forecastQueue(input: ForecastInput, earliestShare?: number): QueueForecast {
+  const {silentMinutes, ...current} = playForward(input, earliestShare);
   const since = Math.max(...clicksOf(input), Math.min(input.now, ...input.tickets.map(({createdAt}) => createdAt)));
   const minutesAfter = (instant: Instant): number =>
     Math.max(0, Math.floor(instant / MINUTE) - Math.floor(since / MINUTE));
@@ -206,7 +207,7 @@ export function forecastQueue(input: ForecastInput): QueueForecast {
     if (presence !== 'home' || !forecast?.departAt || forecast.departAt <= movesUntil) continue;
     // Keeping the time would send someone to sit through a break.
     if (input.blocked.some(({from}) => from > input.now && from < forecast.earliest)) continue;
-    then ??= playForward({...input, now: since});
+    then ??= playForward({...input, now: since}, earliestShare);
     // Someone who joined during the silence was told a time that much later.
     const told = (then.tickets.get(id)?.departAt ?? Infinity) + minutesAfter(createdAt) * MINUTE;
     Object.assign(forecast, departure(Math.min(forecast.departAt, Math.max(told, movesUntil)), ticket));
