@@ -27,7 +27,7 @@ test('a patient waits through a pause and a move, and is never left with old adv
   await expect(onScreen(page, /^Your turn at about 10:4\d$/)).toBeVisible();
   await expect(page.getByText('No need to leave yet').first()).toBeVisible();
   await expectAccessible(page);
-  await expect(onScreen(await open.phone(`/p/${code}`), /^Turn at about 11:\d\d \(3 waiting\)$/)).toBeVisible();
+  await expect(onScreen(await open.phone(`/p/${code}`), /^Walk-ins: at about 11:\d\d \(3 waiting\)$/)).toBeVisible();
 
   server.clock.set('2027-02-01T09:20:00Z');
   await server.catchUp();

@@ -153,7 +153,7 @@ export const patientApp: Words<typeof english> = {
     closed: 'Geschlossen',
     full: 'Zurzeit voll',
     startsAt: 'Aufrufe beginnen {{when}}',
-    calledAt: 'Aufruf gegen {{time}}',
+    walkInAt: 'Ohne Termin: gegen {{time}}',
     likelyAt: 'Wer sich jetzt anstellt, ist gegen {{time}} dran',
     opens: 'Öffnet {{when}}',
     todayAt: 'heute um {{time}}',

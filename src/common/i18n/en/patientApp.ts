@@ -146,7 +146,7 @@ export const patientApp = {
     closed: 'Closed',
     full: 'Full for now',
     startsAt: 'Calls start {{when}}',
-    calledAt: 'Turn at about {{time}}',
+    walkInAt: 'Walk-ins: at about {{time}}',
     likelyAt: 'Join now and your turn is at about {{time}}',
     opens: 'Opens {{when}}',
     todayAt: 'today at {{time}}',

@@ -152,7 +152,7 @@ export const patientApp: Words<typeof english> = {
     closed: 'Fermé',
     full: 'Complet pour le moment',
     startsAt: 'Les appels commencent {{when}}',
-    calledAt: 'Appel vers {{time}}',
+    walkInAt: 'Sans rendez-vous : vers {{time}}',
     likelyAt: 'En rejoignant la file maintenant, vous passez vers {{time}}',
     opens: 'Ouvre {{when}}',
     todayAt: 'aujourd’hui à {{time}}',

@@ -152,7 +152,7 @@ export const patientApp: Words<typeof english> = {
     closed: 'Chiuso',
     full: 'Al completo per ora',
     startsAt: 'Le chiamate iniziano {{when}}',
-    calledAt: 'Chiamata verso le {{time}}',
+    walkInAt: 'Senza appuntamento: verso le {{time}}',
     likelyAt: 'Se si mette in coda ora, tocca a Lei verso le {{time}}',
     opens: 'Apre {{when}}',
     todayAt: 'oggi alle {{time}}',

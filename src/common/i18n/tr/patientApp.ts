@@ -151,7 +151,7 @@ export const patientApp: Words<typeof english> = {
     closed: 'Kapalı',
     full: 'Şimdilik dolu',
     startsAt: 'Çağrıların başlangıcı: {{when}}',
-    calledAt: 'Çağrı {{time}} civarında',
+    walkInAt: 'Randevusuz: {{time}} civarı',
     likelyAt: 'Şimdi girerseniz sıranız {{time}} civarında gelir',
     opens: 'Açılış: {{when}}',
     todayAt: 'bugün {{time}}',

@@ -156,7 +156,7 @@ export const patientApp: Words<typeof english> = {
     closed: 'Зачинено',
     full: 'Наразі місць немає',
     startsAt: 'Виклики почнуться {{when}}',
-    calledAt: 'Виклик близько {{time}}',
+    walkInAt: 'Без запису: близько {{time}}',
     likelyAt: 'Якщо стати зараз, вас викличуть близько {{time}}',
     opens: 'Відкриється {{when}}',
     todayAt: 'сьогодні о {{time}}',
