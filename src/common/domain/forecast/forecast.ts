@@ -146,11 +146,20 @@ export function uncorrectedTimes(
     }));
 }
 
+const chancesByHistory = new WeakMap<QueueDay['history'], number[][]>();
+
+/** Reading the record is a third of a forecast's work, and the history changes only overnight. */
+function windowChances(history: QueueDay['history']): number[][] {
+  const chances = chancesByHistory.get(history) ?? correctedChances([WINDOW.opens, WINDOW.closes], history);
+  chancesByHistory.set(history, chances);
+  return chances;
+}
+
 function playForward(input: ForecastInput, share?: number): QueueForecast & {silentMinutes: number} {
   const {now} = input;
   const {reading, doctors, bookings, places, at} = playQueue(input);
   const {pace} = reading;
-  const chances = correctedChances([WINDOW.opens, WINDOW.closes], input.history);
+  const chances = windowChances(input.history);
   const earliestShare = share ?? (doctors.length > 1 ? EARLIEST_SHARE.several : EARLIEST_SHARE.oneDoctor);
   const [untilFirstCall = 0] = places[0] ? minutesAt(places[0].calls, [0.5]) : [];
   const circumstances: Circumstances = {
