@@ -34,6 +34,12 @@ test('also without travel minutes, and for someone who never said that they are 
   expect(await nextName()).toBe('Frau Roth');
 });
 
+test('and for someone who is still on the way', async () => {
+  const {join, nextName} = await withCaller();
+  await join('Ben', {travelMinutes: 5, presence: 'on_way'});
+  expect(await nextName()).toBe('Ben');
+});
+
 test('called for want of anyone else, she is still to be rung', async () => {
   const {caller, callNext, change} = await withCaller();
   expect(await callNext()).toMatchObject({id: caller.id, ringNow: true});

@@ -58,7 +58,8 @@ export function pickNext<Ticket extends Traveller & {urgent: boolean}>(
 ): NextCall<Ticket> | null {
   const someoneIsHere = waiting.some(({presence}) => presence === 'here');
   const firstInReach = waiting.findIndex(ticket => ticket.urgent || !cannotBeHereYet(ticket, now));
-  const place = someoneIsHere || waiting[0]?.awaitsRing ? Math.max(0, firstInReach) : 0;
+  const firstTold = waiting.findIndex(ticket => ticket.urgent || !ticket.awaitsRing);
+  const place = Math.max(0, someoneIsHere ? firstInReach : firstTold);
   const ticket = waiting[place];
   return ticket ? {ticket, passedOver: waiting.slice(0, place)} : null;
 }
