@@ -21,7 +21,8 @@ export async function startPractice(env = {}) {
 
 export async function press(name: string | RegExp) {
   const button = await screen.findByRole('button', {name});
-  await act(async () => fireEvent.press(button));
+  // A finger does not wait for the handler, which may itself be waiting for the answer to a question.
+  await act(async () => void fireEvent.press(button));
 }
 
 export const fill = async (label: string | RegExp, text: string) =>
