@@ -4,9 +4,9 @@ import type {Scope} from '#server/db/scope';
 import type {Services} from './services';
 
 export const settingsView = ({practice}: Scope, {publicUrl}: Services): PracticeSettings => ({
-  ...practice,
   logoUrl: practice.logoId && `/logos/${practice.logoId}`,
   link: practiceLink(publicUrl, practice.code),
+  ...practice,
 });
 
 export const currentSettings = ({scope, services}: {scope: Scope; services: Services}): PracticeSettings =>

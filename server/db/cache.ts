@@ -12,6 +12,11 @@ export type CacheEntries = Map<string, CacheEntry>;
 
 const MOST_PRACTICES = 2000;
 
+export function validEntry(entries: CacheEntries, key: string, now: Instant): CacheEntry | undefined {
+  const entry = entries.get(key);
+  return entry && now >= entry.from && now < entry.until ? entry : undefined;
+}
+
 export function evictTables(entries: CacheEntries, tables: readonly string[]): void {
   for (const [key, entry] of entries) if (tables.some(table => entry.tables.has(table))) entries.delete(key);
 }

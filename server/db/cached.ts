@@ -1,4 +1,5 @@
 import {MINUTE} from '#common/domain/time';
+import {validEntry} from './cache';
 import {Reads} from './practiceQueries';
 import {Scope} from './scope';
 
@@ -12,12 +13,12 @@ let loaders = 0;
 export function cached<Args extends (string | number | undefined)[], Value>(
   load: (scope: Scope, ...args: Args) => Promise<Value>,
 ): (scope: Scope, ...args: Args) => Promise<Readonly<Value>> {
-  const loader = loaders++;
+  const loader = String(loaders++);
   return async (scope, ...args) => {
     const {transaction, now} = scope;
-    const key = JSON.stringify([loader, ...args]);
-    let entry = transaction.cache.get(key);
-    if (!entry || now < entry.from || now >= entry.until) {
+    const key = args.length > 0 ? loader + JSON.stringify(args) : loader;
+    let entry = validEntry(transaction.cache, key, now);
+    if (!entry) {
       const from = now - (now % MINUTE);
       const reads = new Reads(from + MINUTE);
       const value = await load(new Scope(transaction, reads), ...args);

@@ -1,5 +1,6 @@
 import type {Instant} from '#common/domain/time';
 import type {ServerKeys} from '#server/adapters/crypto/serverKeys';
+import {run} from './statements';
 import type {Db, Row} from './tables';
 
 declare module './tables' {
@@ -15,26 +16,16 @@ export interface Allowance {
   window: number;
 }
 
-const raise = (db: Db, now: Instant, firsts: Row<'counters'>[]): Promise<Row<'counters'>[]> =>
-  db
-    .insertInto('counters')
-    .values(firsts)
-    .onConflict(conflict =>
-      conflict.column('id').doUpdateSet(eb => {
-        const isOver = eb('counters.expiresAt', '<=', now);
-        return {
-          count: eb
-            .case()
-            .when(isOver)
-            .then(eb.lit(1))
-            .else(eb('counters.count', '+', 1))
-            .end(),
-          expiresAt: eb.case().when(isOver).then(eb.ref('excluded.expiresAt')).else(eb.ref('counters.expiresAt')).end(),
-        };
-      }),
-    )
-    .returningAll()
-    .execute();
+const raise = (db: Db, now: Instant, firsts: {id: string; expiresAt: Instant}[]): Promise<Row<'counters'>[]> =>
+  run(
+    db,
+    `insert into "counters" ("id", "expiresAt", "count") values ${firsts.map(() => '(?, ?, 1)').join(', ')}
+      on conflict ("id") do update set
+        "count" = case when "counters"."expiresAt" <= ? then 1 else "counters"."count" + 1 end,
+        "expiresAt" = case when "counters"."expiresAt" <= ? then excluded."expiresAt" else "counters"."expiresAt" end
+      returning *`,
+    [...firsts.flatMap(({id, expiresAt}) => [id, expiresAt]), now, now],
+  );
 
 /**
  * Counts one use of each allowance, and tells until when one of them is used up.
@@ -52,11 +43,7 @@ export async function countUse(
     most,
     expiresAt: now + window,
   }));
-  const counted = await raise(
-    db,
-    now,
-    wanted.map(({id, expiresAt}) => ({id, expiresAt, count: 1})),
-  );
+  const counted = await raise(db, now, wanted);
   const usedUp = counted.filter(({id, count}) => wanted.some(one => one.id === id && count > one.most));
   return usedUp.length > 0 ? Math.max(...usedUp.map(({expiresAt}) => expiresAt)) : undefined;
 }

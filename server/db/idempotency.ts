@@ -6,7 +6,8 @@ import {callerKey} from '#server/core/caller';
 import type {AnyRequest} from '#server/core/feature';
 import {notFound, Refusal} from '#server/core/refusal';
 import type {Scope} from './scope';
-import type {Db} from './tables';
+import {insertRow, run} from './statements';
+import type {Db, Row} from './tables';
 
 /** Where a key is kept: in a practice under its key, or outside under the server's. */
 export interface KeyPlace {
@@ -59,7 +60,7 @@ export async function once(
   const fingerprint = services.keys.hash('idempotency', content);
   // Outside a practice there is no row to lock, so two first tries at once need a lock of their own.
   if (practiceId === null) await services.database.lock(db, id);
-  const earlier = await db.selectFrom('idempotencyKeys').selectAll().where('id', '=', id).executeTakeFirst();
+  const [earlier] = await run<Row<'idempotencyKeys'>>(db, 'select * from "idempotencyKeys" where "id" = ?', [id]);
   if (earlier && earlier.expiresAt > now) {
     if (earlier.fingerprint !== fingerprint) throw new Refusal(commonProblems.key_reused);
     if (earlier.answer === null) throw notFound();
@@ -68,18 +69,15 @@ export async function once(
   if (earlier) await db.deleteFrom('idempotencyKeys').where('id', '=', id).execute();
 
   const answer = (await work()) as {id?: string; expiresAt?: string} | undefined;
-  await db
-    .insertInto('idempotencyKeys')
-    .values({
-      id,
-      practiceId,
-      deviceRef: caller.kind === 'patient' && answer ? caller.deviceRef : null,
-      subjectId: answer?.id ?? null,
-      fingerprint,
-      answer: sealer.seal<unknown>(id, 'answer', answer ?? null),
-      expiresAt: keptUntil(now, answer),
-    })
-    .execute();
+  await insertRow(db, 'idempotencyKeys', {
+    id,
+    practiceId,
+    deviceRef: caller.kind === 'patient' && answer ? caller.deviceRef : null,
+    subjectId: answer?.id ?? null,
+    fingerprint,
+    answer: sealer.seal<unknown>(id, 'answer', answer ?? null),
+    expiresAt: keptUntil(now, answer),
+  });
   return answer;
 }
 

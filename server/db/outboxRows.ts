@@ -1,6 +1,7 @@
 import {randomUUID} from 'node:crypto';
 import {RETENTION, type Instant} from '#common/domain/time';
 import type {Event} from '#server/core/events';
+import {insertRow, placeholders, run} from './statements';
 import type {Db} from './tables';
 
 export interface Queued {
@@ -9,17 +10,20 @@ export interface Queued {
   practiceId: string | null;
 }
 
-const ROWS_AT_ONCE = 500;
-
 export async function addToOutbox(db: Db, now: Instant, queued: readonly Queued[]): Promise<void> {
-  const rows = queued.map(row => ({
-    ...row,
-    id: randomUUID(),
-    event: JSON.stringify(row.event),
-    attempts: 0,
-    createdAt: now,
-    dueAt: now,
-    expiresAt: now + RETENTION,
-  }));
-  while (rows.length > 0) await db.insertInto('outbox').values(rows.splice(0, ROWS_AT_ONCE)).execute();
+  for (const {consumer, practiceId, event} of queued) {
+    const times = {createdAt: now, dueAt: now, expiresAt: now + RETENTION};
+    await insertRow(db, 'outbox', {
+      id: randomUUID(),
+      consumer,
+      practiceId,
+      event: JSON.stringify(event),
+      attempts: 0,
+      ...times,
+    });
+  }
 }
+
+/** Returns those that no other process has taken. */
+export const takeFromOutbox = (db: Db, ids: string[]): Promise<{id: string}[]> =>
+  run(db, `delete from "outbox" where "id" in ${placeholders(ids.length)} returning "id"`, ids);

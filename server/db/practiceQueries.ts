@@ -6,8 +6,13 @@ import type {
   InsertQueryBuilder,
   InsertResult,
   KyselyPlugin,
+  PluginTransformQueryArgs,
+  PluginTransformResultArgs,
+  QueryResult,
+  RootOperationNode,
   SelectQueryBuilder,
   SqlBool,
+  UnknownRow,
   UpdateQueryBuilder,
   UpdateResult,
 } from 'kysely';
@@ -43,12 +48,20 @@ export class Reads implements KyselyPlugin {
     this.validUntil = Math.min(this.validUntil, validUntil);
   }
 
-  transformQuery: KyselyPlugin['transformQuery'] = ({node}) => node;
+  addRows(rows: readonly object[]): void {
+    for (const {expiresAt} of rows as {expiresAt?: unknown}[]) {
+      if (typeof expiresAt === 'number' && expiresAt < this.validUntil) this.validUntil = expiresAt;
+    }
+  }
 
-  transformResult: KyselyPlugin['transformResult'] = async ({result}) => {
-    for (const {expiresAt} of result.rows) if (typeof expiresAt === 'number') this.add([], expiresAt);
+  transformQuery({node}: PluginTransformQueryArgs): RootOperationNode {
+    return node;
+  }
+
+  async transformResult({result}: PluginTransformResultArgs): Promise<QueryResult<UnknownRow>> {
+    this.addRows(result.rows);
     return result;
-  };
+  }
 }
 
 /** Kysely cannot type a query on a table that is itself a type parameter, so these are built untyped and cast. */

@@ -1,11 +1,12 @@
 import {found} from '#server/core/refusal';
+import {run} from './statements';
 import type {Db} from './tables';
 
 export const readRevision = async (db: Db, practiceId: string): Promise<number> =>
-  found(await db.selectFrom('practices').select('rev').where('id', '=', practiceId).executeTakeFirst()).rev;
+  found((await run<{rev: number}>(db, 'select "rev" from "practices" where "id" = ?', [practiceId]))[0]).rev;
 
 /** Also takes the practice's row lock, on both databases. */
 export async function raiseRevision(db: Db, practiceId: string): Promise<number> {
-  const raise = db.updateTable('practices').set(eb => ({rev: eb('rev', '+', 1)}));
-  return found(await raise.where('id', '=', practiceId).returning('rev').executeTakeFirst()).rev;
+  const raise = 'update "practices" set "rev" = "rev" + 1 where "id" = ? returning "rev"';
+  return found((await run<{rev: number}>(db, raise, [practiceId]))[0]).rev;
 }

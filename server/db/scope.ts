@@ -1,11 +1,10 @@
 import type {Updateable} from 'kysely';
 import {openField, sealField, type Opened, type Sealed} from '#server/adapters/crypto/seal';
 import type {Event} from '#server/core/events';
-import {PracticeQueries, type NewRow} from './practiceQueries';
+import {PracticeQueries, Reads, type NewRow} from './practiceQueries';
+import {validEntry} from './cache';
+import {columnsOf, insertion, run} from './statements';
 import type {PracticeTable, Row, Tables} from './tables';
-
-/** Stands for any table, since the real name is only known at run time. */
-type AnyTable = 'cards';
 
 /** All that a feature has of one practice, in one transaction: its rows, its key and its events. */
 export class Scope extends PracticeQueries {
@@ -15,33 +14,33 @@ export class Scope extends PracticeQueries {
   }
 
   async findRow<Table extends PracticeTable>(table: Table, id: string): Promise<Row<Table> | undefined> {
-    const row = await this.from(table as AnyTable)
-      .selectAll()
-      .where('id', '=', id)
-      .executeTakeFirst();
-    return row as Row<Table> | undefined;
+    return (await this.rowsWhere(table, 'id', id))[0];
   }
 
-  async rowsOfDevice<Table extends PracticeTable>(table: Table, deviceRef: string): Promise<Row<Table>[]> {
-    return (await this.from(table as AnyTable)
-      .selectAll()
-      .where('deviceRef', '=', deviceRef)
-      .execute()) as Row<Table>[];
+  rowsOfDevice<Table extends PracticeTable>(table: Table, deviceRef: string): Promise<Row<Table>[]> {
+    return this.rowsWhere(table, 'deviceRef', deviceRef);
   }
 
-  async insertRow<Table extends PracticeTable>(table: Table, row: NewRow<Table>): Promise<void> {
-    await this.insert(table, row).execute();
+  /** Every row, in no order. They are cached, and stay so through `insertRow` and `updateRow`. */
+  async allRows<Table extends PracticeTable>(table: Table): Promise<readonly Row<Table>[]> {
+    const rows = this.cachedRows(table) ?? this.cacheRows(table, await this.fork().from(table).selectAll().execute());
+    this.noteRead(table);
+    this.reads.addRows(rows);
+    return rows as Row<Table>[];
   }
 
-  async updateRow<Table extends PracticeTable>(
-    table: Table,
-    id: string,
-    changes: Updateable<Tables[Table]>,
-  ): Promise<void> {
-    await this.update(table as AnyTable)
-      .set(changes as object)
-      .where('id', '=', id)
-      .execute();
+  insertRow<Table extends PracticeTable>(table: Table, row: NewRow<Table>): Promise<void> {
+    return this.writeRow(table, ...insertion(table, Object.assign({}, row, {practiceId: this.practice.id})));
+  }
+
+  updateRow<Table extends PracticeTable>(table: Table, id: string, changes: Updateable<Tables[Table]>): Promise<void> {
+    const [names, values] = columnsOf(changes);
+    const [condition, bounds] = this.visible(table, 'id', id);
+    return this.writeRow(
+      table,
+      `update "${table}" set ${names.map(name => `${name} = ?`).join(', ')} where ${condition}`,
+      [...values, ...bounds],
+    );
   }
 
   async updatePractice(changes: Updateable<Tables['practices']>): Promise<void> {
@@ -74,5 +73,43 @@ export class Scope extends PracticeQueries {
   /** The same transaction, noting its reads apart. */
   fork(): Scope {
     return new Scope(this.transaction);
+  }
+
+  private cachedRows(table: PracticeTable): object[] | undefined {
+    return validEntry(this.transaction.cache, table, this.now)?.value as object[] | undefined;
+  }
+
+  private cacheRows(table: PracticeTable, rows: object[]): object[] {
+    const reads = new Reads();
+    reads.addRows(rows);
+    this.transaction.cache.set(table, {value: rows, tables: new Set([table]), from: this.now, until: reads.validUntil});
+    return rows;
+  }
+
+  private async writeRow(table: PracticeTable, text: string, values: unknown[]): Promise<void> {
+    const before = this.cachedRows(table) as {id: string}[] | undefined;
+    this.touch(table);
+    const [written] = await run<{id: string}>(this.shared, before ? `${text} returning *` : text, values);
+    if (before && written) this.cacheRows(table, [...before.filter(({id}) => id !== written.id), written]);
+  }
+
+  private async rowsWhere<Table extends PracticeTable>(
+    table: Table,
+    column: string,
+    value: string,
+  ): Promise<Row<Table>[]> {
+    this.noteRead(table);
+    const [condition, values] = this.visible(table, column, value);
+    const rows = await run<Row<Table>>(this.shared, `select * from "${table}" where ${condition}`, values);
+    this.reads.addRows(rows);
+    return rows;
+  }
+
+  /** The rows that `from` would see, with this value. The zero is explained at `unexpired`. */
+  private visible(table: PracticeTable, column: string, value: string): [condition: string, values: unknown[]] {
+    const owned = `"practiceId" = ? and "${column}" = ?`;
+    return this.transaction.expiringTables.has(table)
+      ? [`${owned} and "expiresAt" + 0 > ?`, [this.practice.id, value, this.now]]
+      : [owned, [this.practice.id, value]];
   }
 }

@@ -112,18 +112,18 @@ export async function dispatch(endpoint: Endpoint, request: AnyRequest, key: str
 
   if ('unscoped' in endpoint) {
     const value = await endpoint.unscoped({
-      ...request,
       read,
       write,
       transaction: work =>
         store.transaction(transaction =>
           guarded({...transaction, practiceId: null, sealer: keys}, () => work(transaction)),
         ),
+      ...request,
     });
     return {value, rev, isReplay};
   }
 
-  const run = (scope: Scope): unknown => endpoint.run({...request, scope});
+  const run = (scope: Scope): unknown => endpoint.run({scope, ...request});
   const value = await (route.method === 'GET' ? read(run) : write(await practiceOf(endpoint, request), run));
   return {value, rev, isReplay};
 }

@@ -169,7 +169,7 @@ export class Hub {
     try {
       refuseSuspended(scope, endpoint.route);
       const caller = await authenticate(scope.shared, scope.now, endpoint.route, credentials);
-      view = shapeAnswer(endpoint.route, caller, await endpoint.run({...request, caller, scope})) as object;
+      view = shapeAnswer(endpoint.route, caller, await endpoint.run({scope, ...request, caller})) as object;
       if ('practiceId' in caller) scope.noteRead(caller.kind === 'staff' ? 'members' : 'displays');
     } catch (error) {
       const refusal = asRefusal(error, this.services.log, endpoint.route.path);

@@ -25,7 +25,7 @@ export async function enforceLimits({db, now, practiceId}: KeyPlace, route: Rout
   const allowances = [...ON_EVERY_WRITE, ...(route.limits ?? [])].flatMap(limit => {
     const applies = limit.by?.some(kind => kind === request.caller.kind) ?? true;
     const subject = applies && subjectOf(limit, request, practiceId);
-    return subject ? [{...limit, key: `${limit.counts} ${subject}`}] : [];
+    return subject ? [{key: `${limit.counts} ${subject}`, ...limit}] : [];
   });
   const until = await countUse(db, request.services.keys, now, allowances);
   if (until) throw tooManyUntil(until, now);

@@ -1,7 +1,8 @@
 import {MINUTE, SECOND} from '#common/domain/time';
 import {RetryLater, type Consumer} from '#server/core/feature';
 import type {Services} from '#server/core/services';
-import type {Db, Row} from '#server/db/tables';
+import {takeFromOutbox} from '#server/db/outboxRows';
+import type {Row} from '#server/db/tables';
 import {unexpired} from '#server/db/unexpired';
 
 type Applier = Extract<Consumer, {apply: unknown}>;
@@ -16,9 +17,6 @@ const LEASE = 30 * SECOND;
 const GATHER = 10;
 
 const backoff = (attempts: number): number => Math.min(SECOND * 2 ** attempts, 5 * MINUTE) * (0.75 + Math.random() / 4);
-
-const take = (db: Db, ids: string[]): Promise<{id: string}[]> =>
-  db.deleteFrom('outbox').where('id', 'in', ids).returning('id').execute();
 
 /** Feeds one consumer, so that slow mail cannot delay a call. */
 export class OutboxWorker {
@@ -100,7 +98,7 @@ export class OutboxWorker {
   private apply(consumer: Applier, practiceId: string, rows: Row<'outbox'>[]): Promise<void> {
     return this.services.store.write(practiceId, async scope => {
       const ids = rows.map(row => row.id);
-      const taken = await take(scope.shared, ids);
+      const taken = await takeFromOutbox(scope.shared, ids);
       for (const row of rows) if (taken.some(({id}) => id === row.id)) await consumer.apply(scope, row.event);
     });
   }
@@ -120,7 +118,7 @@ export class OutboxWorker {
     for (const row of due.filter(({id}) => leased.some(taken => taken.id === id))) {
       const delivery: Promise<void> = consumer
         .deliver(row.event, row)
-        .then(() => database.write(db => take(db, [row.id])))
+        .then(() => database.write(db => takeFromOutbox(db, [row.id])))
         .then(undefined, error => this.postpone(row, error))
         .catch((error: unknown) => this.report(error))
         .then(() => {

@@ -17,7 +17,9 @@ function recordQueries() {
   const spy = onPostgres ? vi.spyOn(pg.Client.prototype, 'query') : vi.spyOn(Sqlite.prototype, 'prepare');
   onTestFinished(() => spy.mockRestore());
   return () =>
-    [...new Map(spy.mock.calls)].filter(([text]) => /^(select|update|delete) .* where .*(\?|\$\d)/.test(text));
+    [...new Map(spy.mock.calls.map(([query]) => [query.text ?? query, query.values]))].filter(([text]) =>
+      /^(select|update|delete) .* where .*(\?|\$\d)/.test(text),
+    );
 }
 
 function planOnSqlite({env}: TestServer, text: string): string[] {

@@ -91,6 +91,35 @@ test('a cached result ends with the minute, and with the first of its rows to ex
   expect(await at(60_000)).toEqual([0, 60_000]);
 });
 
+test("a table's cached rows follow each write, its expiry, and a write that is taken back", async () => {
+  const {server, id, store} = await practiceStore({clock: stoppedClock()});
+  const block = (name: string, minutes: number) => ({
+    id: name,
+    blockedRef: name,
+    expiresAt: server.clock.now() + minutes * 60_000,
+  });
+  const refs = () =>
+    store.read(id, async scope => (await scope.allRows('deviceBlocks')).map(row => row.blockedRef).sort());
+  expect(await refs()).toEqual([]);
+
+  await store.write(id, async scope => {
+    await scope.insertRow('deviceBlocks', block('a', 5));
+    await scope.insertRow('deviceBlocks', block('b', 10));
+    await scope.updateRow('deviceBlocks', 'b', {blockedRef: 'c'});
+  });
+  const refused = store.write(id, async scope => {
+    await scope.insertRow('deviceBlocks', block('d', 10));
+    throw new Error('refused');
+  });
+  await expect(refused).rejects.toThrow('refused');
+
+  expect(await refs()).toEqual(['a', 'c']);
+  server.clock.advance(5 * 60_000);
+  expect(await refs()).toEqual(['c']);
+  await store.write(id, scope => scope.delete('deviceBlocks').execute());
+  expect(await refs()).toEqual([]);
+});
+
 test.each([
   ['the commit', async () => {}],
   ['another query', scope => listRooms(scope)],

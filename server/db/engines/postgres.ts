@@ -6,6 +6,7 @@ import type {Log} from '#server/core/log';
 import {messageOf, SetupError} from '#server/core/setupError';
 import type {Change, Engine, Use} from '#server/db/database';
 import type {Tables} from '#server/db/tables';
+import {preparing} from './postgresStatements';
 import {listenForever} from './postgresListener';
 
 const CHANNEL = 'waiting_room_changes';
@@ -30,7 +31,7 @@ export async function openPostgres(connectionString: string, log: Log, use: Use)
   // A connection that breaks fails its query too; unheard, the event would end the process.
   pool.on('error', () => {});
   pool.on('connect', client => client.on('error', err => log.warn({task: 'database', err}, 'connection lost')));
-  const db = new Kysely<Tables>({dialect: new PostgresDialect({pool})});
+  const db = new Kysely<Tables>({dialect: new PostgresDialect({pool: preparing(pool)})});
 
   const {rows} = await sql<{schema: string}>`select current_schema() as schema`
     .execute(db)

@@ -34,12 +34,12 @@ const ACTIONS: Record<WorkflowAction, Action> = {
   async send_reminder(scope, workflow, recipient) {
     const kind = workflow.payload;
     if (!isWorkflowReminder(kind)) return {};
-    return {cardId: await addCard(scope, {...cardFor(workflow, recipient), type: 'reminder', kind})};
+    return {cardId: await addCard(scope, {type: 'reminder', kind, ...cardFor(workflow, recipient)})};
   },
   async send_chat(scope, workflow, recipient) {
     const body = workflow.payload;
     if (!scope.practice.chatEnabled) {
-      return {cardId: await addCard(scope, {...cardFor(workflow, recipient, body), type: 'notice', kind: 'broadcast'})};
+      return {cardId: await addCard(scope, {type: 'notice', kind: 'broadcast', ...cardFor(workflow, recipient, body)})};
     }
     const message = await sendToPatient(scope, await openThread(scope, recipient), {body, automatic: true});
     return {messageId: message.id};

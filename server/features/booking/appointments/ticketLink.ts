@@ -1,6 +1,5 @@
 // A check-in only links a booking to a ticket. Whether the booking counts as checked in is read from that ticket.
 import {bookingStateAt} from '#common/domain/booking/booking';
-import {cached} from '#server/db/cached';
 import type {Scope} from '#server/db/scope';
 import type {Row} from '#server/db/tables';
 import {removeCards} from './bookingCards';
@@ -13,12 +12,8 @@ declare module '#server/core/events' {
   }
 }
 
-const ticketStates = cached(scope =>
-  scope.from('tickets').select(['id', 'state', 'calledAt', 'endReason', 'expiresAt']).execute(),
-);
-
 export async function withStates(scope: Scope, rows: readonly Row<'bookings'>[]): Promise<BookingRow[]> {
-  const all = rows.some(({ticketId}) => ticketId) ? await ticketStates(scope) : [];
+  const all = rows.some(({ticketId}) => ticketId) ? await scope.allRows('tickets') : [];
   const tickets = new Map(all.map(ticket => [ticket.id, ticket]));
   return rows.map(row => ({
     ...row,

@@ -49,7 +49,7 @@ export async function addCard(
 ): Promise<string> {
   const id = randomUUID();
   const sealed = content ? scope.seal(id, 'content', content) : null;
-  await scope.insertRow('cards', {...card, id, content: sealed, rev: scope.rev, createdAt: scope.now, expiresAt});
+  await scope.insertRow('cards', {id, content: sealed, rev: scope.rev, createdAt: scope.now, expiresAt, ...card});
   await scope.emit({type: 'card_added', cardId: id});
   return id;
 }

@@ -5,6 +5,6 @@ import type {Scope} from '#server/db/scope';
 import {publicQueues} from '#server/features/queue';
 
 export const practiceView = async (scope: Scope, services: Services): Promise<Practice> => ({
-  ...settingsView(scope, services),
   queues: await publicQueues(scope),
+  ...settingsView(scope, services),
 });

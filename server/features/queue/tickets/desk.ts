@@ -22,7 +22,7 @@ export async function undoableOnTicket(
   action: (edit: DayEdit) => Promise<string>,
 ): Promise<ChangedTicket> {
   const {result, undoId} = await undoable(scope, action);
-  return {...(await staffView(scope, result)), undoId};
+  return {undoId, ...(await staffView(scope, result))};
 }
 
 export const onTicket = (

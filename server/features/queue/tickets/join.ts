@@ -41,8 +41,8 @@ export async function addTicket(edit: DayEdit, newcomer: Newcomer): Promise<stri
   const claimSecret = deviceRef ? null : randomBytes(12).toString('base64url');
   const details: Details = {phone, birthDate, note, infectious: false, needsFetching: false, claimSecret};
   edit.add({
-    ...WAITING,
     id,
+    ...WAITING,
     practiceId: scope.practice.id,
     queueId,
     day: edit.day,

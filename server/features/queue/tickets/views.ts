@@ -4,7 +4,7 @@ import type {Forecast} from '#common/domain/forecast';
 import {cannotBeHereYet, departure} from '#common/domain/forecast/arrival';
 import {waitMinutes} from '#common/domain/queue/estimate';
 import {isActive, isWaiting, UNANSWERED_CALL_MINUTES} from '#common/domain/queue/states';
-import {iso, isoOrNull, MINUTE} from '#common/domain/time';
+import {iso, isoOrNull, MINUTE, type Instant} from '#common/domain/time';
 import type {Scope} from '#server/db/scope';
 import {alertStepOf, isDelayed} from '../today/advice';
 import {awaitsRing, awaitsRingAboutDelay} from '../today/callers';
@@ -47,7 +47,10 @@ const sharedFields = (row: TicketRow): Shared => ({
   expiresAt: iso(row.expiresAt),
 });
 
-const forecastView = ({earliest, likely, latest, vague, leaveAt, reason}: Forecast): TicketForecast => ({
+const forecastView = (
+  {earliest, likely, latest, vague, reason}: Forecast,
+  leaveAt: Instant | null,
+): TicketForecast => ({
   earliest: iso(earliest),
   likely: iso(likely),
   latest: iso(latest),
@@ -68,7 +71,12 @@ function placeOf(today: Today, scope: Scope, row: TicketRow): Place {
     ahead,
     etaMinutes,
     waitMinutes: forecast ? waitMinutes(etaMinutes, forecast, scope.now) : etaMinutes,
-    forecast: forecast ? forecastView({...forecast, ...departure(forecast.departAt, {...row, alertedAt})}) : null,
+    forecast: forecast
+      ? forecastView(
+          forecast,
+          departure(forecast.departAt, alertedAt === row.alertedAt ? row : {...row, alertedAt}).leaveAt,
+        )
+      : null,
     rev: scope.rev,
   };
 }
@@ -79,8 +87,6 @@ export function patientTicket(today: Today, scope: Scope, row: TicketRow): Ticke
   // Someone who still waits after closing time is not waiting for tomorrow, nor is an appointment for the opening.
   const waitsForOpening = opening.startsAt !== null && opening.startsAt <= (row.bookedFor ?? row.dayEndsAt - 1);
   return {
-    ...sharedFields(row),
-    ...placeOf(today, scope, row),
     roomName: roomNameOf(today, row.roomId),
     queueName: queue.name,
     calling: queueToday.calls(row),
@@ -88,6 +94,8 @@ export function patientTicket(today: Today, scope: Scope, row: TicketRow): Ticke
     startsAt: isoOrNull(waitsForOpening ? opening.startsAt : null),
     delayed: isDelayed(queueToday, row, scope.now),
     canLetOneAhead: isWaiting(row) && waiting.at(-1)?.id !== row.id,
+    ...sharedFields(row),
+    ...placeOf(today, scope, row),
   };
 }
 
@@ -100,8 +108,6 @@ export function boardTicket(today: TodayAtDesk, scope: Scope, row: TicketRow): B
   const called = row.state === 'called';
   const notRung = awaitsRing(scope, row);
   return {
-    ...sharedFields(row),
-    ...details,
     patientName: scope.open(row, 'patientName'),
     claimToken: claimSecret && isActive(row) && !row.deviceRef ? `${row.number}-${claimSecret}` : null,
     language,
@@ -109,11 +115,13 @@ export function boardTicket(today: TodayAtDesk, scope: Scope, row: TicketRow): B
     urgent,
     roomName: roomNameOf(today, row.roomId),
     reach,
-    cannotBeHereYet: waiting && cannotBeHereYet({...row, awaitsRing: notRung}, scope.now),
+    cannotBeHereYet: waiting && cannotBeHereYet({awaitsRing: notRung, ...row}, scope.now),
     ringNow: notRung && (called || row.alertedAt !== null),
     ringAboutDelay: awaitsRingAboutDelay(scope, row),
     unanswered: called && scope.now - Number(row.lastCalledAt) >= UNANSWERED_CALL_MINUTES * MINUTE,
     overtaken: called && row.roomId !== null && today.lastCalls.get(row.roomId)?.id !== row.id,
+    ...sharedFields(row),
+    ...details,
   };
 }
 

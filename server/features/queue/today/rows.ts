@@ -5,8 +5,8 @@ import {withBookingsDue, type Placed} from '#common/domain/queue/order';
 import {isActive} from '#common/domain/queue/states';
 import {RETENTION, type Day, type Instant} from '#common/domain/time';
 import type {Sealed} from '#server/adapters/crypto/seal';
-import {cached} from '#server/db/cached';
 import {keptFor} from '#server/db/retention';
+import type {Scope} from '#server/db/scope';
 
 /** What only staff see. */
 export interface Details {
@@ -64,7 +64,7 @@ declare module '#server/db/tables' {
 export const ticketExpiry = keptFor(RETENTION);
 
 /** As the database holds them. */
-export const storedTickets = cached(scope => scope.from('tickets').selectAll().execute());
+export const storedTickets = (scope: Scope): Promise<readonly TicketRow[]> => scope.allRows('tickets');
 
 export const endedFor = (endReason: EndReason, doneAt: Instant): Partial<TicketRow> => ({
   state: 'left',

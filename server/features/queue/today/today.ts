@@ -86,8 +86,8 @@ async function computeToday(scope: Scope): Promise<Today> {
 export const loadToday = cached(computeToday);
 
 export const loadTodayAtDesk = cached(async (scope): Promise<TodayAtDesk> => ({
-  ...(await loadToday(scope)),
   devicesWithPush: await devicesWithPush(scope),
+  ...(await loadToday(scope)),
 }));
 
 export const queueIn = ({queues}: Today, queueId: string): QueueToday =>
