@@ -16,10 +16,14 @@ const mayScan = ({table, text}) =>
 function recordQueries() {
   const spy = onPostgres ? vi.spyOn(pg.Client.prototype, 'query') : vi.spyOn(Sqlite.prototype, 'prepare');
   onTestFinished(() => spy.mockRestore());
-  return () =>
-    [...new Map(spy.mock.calls.map(([query]) => [query.text ?? query, query.values]))].filter(([text]) =>
+  return () => {
+    const all = spy.mock.calls.map(([query]) => [query.text ?? query, query.values] as const);
+    // A migration does go through whole tables, once.
+    const migrated = all.findLastIndex(([text]) => text.includes('kysely_migration'));
+    return [...new Map(all.slice(migrated))].filter(([text]) =>
       /^(select|update|delete) .* where .*(\?|\$\d)/.test(text),
     );
+  };
 }
 
 function planOnSqlite({env}: TestServer, text: string): string[] {

@@ -1,12 +1,11 @@
 import {randomUUID} from 'node:crypto';
-import type {Expression, ExpressionBuilder, SqlBool} from 'kysely';
 import type {LostPractice} from '#common/contract/accounts';
 import {DAY, type Instant} from '#common/domain/time';
 import type {Sealed} from '#server/adapters/crypto/seal';
 import type {ServerKeys} from '#server/adapters/crypto/serverKeys';
 import type {CallerFor} from '#server/core/caller';
 import type {Services} from '#server/core/services';
-import type {Db, Tables} from '#server/db/tables';
+import type {Db} from '#server/db/tables';
 import {unexpired} from '#server/db/unexpired';
 
 declare module '#server/db/tables' {
@@ -51,13 +50,11 @@ export async function noteLoss(
   if (rows.length > 0) await db.insertInto('lostPractices').values(rows).execute();
 }
 
-/** The losses from before this session began. A later one does not interrupt work in another practice. */
-const beforeSession = (eb: ExpressionBuilder<Tables, 'lostPractices'>, sessionId: string): Expression<SqlBool> =>
-  eb(
-    eb('expiresAt', '-', TOLD_FOR),
-    '<=',
-    eb.selectFrom('sessions').select('createdAt').where('sessions.id', '=', sessionId),
-  );
+/** A loss from before this session began expires by then. A later one does not interrupt work in another practice. */
+async function endOfEarlierLosses(db: Db, sessionId: string): Promise<Instant> {
+  const session = await db.selectFrom('sessions').select('createdAt').where('id', '=', sessionId).executeTakeFirst();
+  return (session?.createdAt ?? 0) + TOLD_FOR;
+}
 
 /** Why the caller is not where they expect to be, given the practices that are open to them. */
 export async function lossToTell(
@@ -74,7 +71,7 @@ export async function lossToTell(
     .orderBy('expiresAt', 'desc');
   if (lostPracticeId) losses = losses.where('practiceRef', '=', refOf(keys, lostPracticeId));
   else if (practices.length > 0)
-    losses = losses.where('told', '=', false).where(eb => beforeSession(eb, caller.sessionId));
+    losses = losses.where('told', '=', false).where('expiresAt', '<=', await endOfEarlierLosses(db, caller.sessionId));
   const open = practices.map(({id}) => refOf(keys, id));
   const loss = (await losses.execute()).find(({practiceRef}) => !open.includes(practiceRef));
   const invitation = practices.length === 0 ? await lapsedInvitation(db, caller.accountId) : undefined;
@@ -100,11 +97,12 @@ export async function markLossesTold(
   db: Db,
   {email, sessionId, lostPracticeId = ''}: {email: string; sessionId: string; lostPracticeId?: string},
 ): Promise<void> {
+  const earlier = await endOfEarlierLosses(db, sessionId);
   await db
     .updateTable('lostPractices')
     .set({told: true})
     .where('emailRef', '=', refOf(keys, email))
-    .where(eb => eb.or([beforeSession(eb, sessionId), eb('practiceRef', '=', refOf(keys, lostPracticeId))]))
+    .where(eb => eb.or([eb('expiresAt', '<=', earlier), eb('practiceRef', '=', refOf(keys, lostPracticeId))]))
     .execute();
 }
 

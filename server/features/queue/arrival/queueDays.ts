@@ -103,13 +103,21 @@ export const keepDays: Job = {
       ]);
     const due = await database.db
       .selectFrom(latest.as('latest'))
-      .leftJoin('queueDays', join =>
-        join.onRef('queueDays.queueId', '=', 'latest.id').onRef('queueDays.day', '=', 'latest.day'),
-      )
       .select('latest.practiceId')
       .distinct()
       .where('latest.day', 'is not', null)
-      .where('queueDays.id', 'is', null)
+      // As a join, PostgreSQL may read every practice's days.
+      .where(
+        eb =>
+          eb
+            .selectFrom('queueDays')
+            .select('id')
+            .whereRef('queueId', '=', 'latest.id')
+            .whereRef('queueDays.day', '=', 'latest.day')
+            .limit(1),
+        'is',
+        null,
+      )
       .execute();
     const ids = due.map(({practiceId}) => practiceId);
     await forEachPractice(services, 'keepDays', ids, id =>
