@@ -39,6 +39,8 @@ const passed = await runSteps([
     ESLint: 'npx eslint . --max-warnings 0',
     'Import rules': 'npx depcruise App.tsx src server web',
     'Component tests': 'npx jest',
+  },
+  {
     'Unit and server tests': `npx vitest run ${projects} --reporter default --reporter json --outputFile.json ${REPORT}`,
   },
 ]);

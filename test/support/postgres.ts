@@ -53,10 +53,10 @@ export async function query(url: string, text: string) {
   }
 }
 
-/** A new, empty database in the cluster; returns its URL. */
-export async function createDatabase(clusterUrl: string) {
+/** A new database in the cluster, empty or a copy of the one at `templateUrl`; returns its URL. */
+export async function createDatabase(clusterUrl: string, templateUrl = new URL('template1', clusterUrl).href) {
   const name = `test_${randomUUID().replaceAll('-', '')}`;
-  await query(clusterUrl, `create database ${name}`);
+  await query(clusterUrl, `create database ${name} template ${new URL(templateUrl).pathname.slice(1)}`);
   return new URL(name, clusterUrl).href;
 }
 

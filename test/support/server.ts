@@ -1,4 +1,4 @@
-import {mkdtempSync, rmSync} from 'node:fs';
+import {mkdirSync, mkdtempSync, rmSync, writeFileSync} from 'node:fs';
 import {tmpdir} from 'node:os';
 import {join, resolve} from 'node:path';
 import {setTimeout as sleep} from 'node:timers/promises';
@@ -6,6 +6,7 @@ import {queueDaySpan} from '#common/domain/queue/opening';
 import {MINUTE, queueDayOf, SECOND} from '#common/domain/time';
 import type * as App from '#server/app';
 import {readConfig} from '#server/config';
+import {sqliteFileIn} from '#server/db/database';
 import {peopleOf} from './client';
 import {eventually} from './eventually';
 import {startMailbox} from './mailbox';
@@ -38,6 +39,8 @@ export interface TestServerOptions {
   env?: Record<string, string | undefined>;
   clock?: ReturnType<typeof movableClock>;
   webRoot?: string;
+  /** A SQLite file to start from, unless `env` names a place. */
+  sqliteFile?: Buffer;
 }
 
 /** The real server in this process, on loopback, with a mailbox and a clock that can be moved. */
@@ -45,6 +48,7 @@ export async function startTestServer({
   env: given = {},
   clock = movableClock(),
   webRoot = resolve('dist/web'),
+  sqliteFile,
 }: TestServerOptions = {}) {
   const {startServer}: typeof App = await (process.env.SERVER_MODULE
     ? import(process.env.SERVER_MODULE)
@@ -59,6 +63,10 @@ export async function startTestServer({
     SMTP_URL: mailbox.url,
     ...given,
   };
+  if (sqliteFile && !given.DATA_DIR) {
+    mkdirSync(env.DATA_DIR, {mode: 0o700});
+    writeFileSync(sqliteFileIn(env.DATA_DIR), sqliteFile);
+  }
   const log: string[] = [];
   const config = {...env, PORT: String(await reservePort())};
   const start = () =>
