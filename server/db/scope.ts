@@ -13,12 +13,24 @@ export class Scope extends PracticeQueries {
     return this.practice.rev;
   }
 
+  async rowsWhere<Table extends PracticeTable, Column extends keyof Row<Table> & string>(
+    table: Table,
+    column: Column,
+    value: NonNullable<Row<Table>[Column]>,
+  ): Promise<Row<Table>[]> {
+    this.noteRead(table);
+    const [condition, values] = this.visible(table, column, value);
+    const rows = await run<Row<Table>>(this.shared, `select * from "${table}" where ${condition}`, values);
+    this.reads.addRows(rows);
+    return rows;
+  }
+
   async findRow<Table extends PracticeTable>(table: Table, id: string): Promise<Row<Table> | undefined> {
-    return (await this.rowsWhere(table, 'id', id))[0];
+    return (await this.rowsWhere(table, 'id' as never, id as never))[0];
   }
 
   rowsOfDevice<Table extends PracticeTable>(table: Table, deviceRef: string): Promise<Row<Table>[]> {
-    return this.rowsWhere(table, 'deviceRef', deviceRef);
+    return this.rowsWhere(table, 'deviceRef' as never, deviceRef as never);
   }
 
   /** Every row, in no order. They are cached, and stay so through `insertRow` and `updateRow`. */
@@ -93,20 +105,8 @@ export class Scope extends PracticeQueries {
     if (before && written) this.cacheRows(table, [...before.filter(({id}) => id !== written.id), written]);
   }
 
-  private async rowsWhere<Table extends PracticeTable>(
-    table: Table,
-    column: string,
-    value: string,
-  ): Promise<Row<Table>[]> {
-    this.noteRead(table);
-    const [condition, values] = this.visible(table, column, value);
-    const rows = await run<Row<Table>>(this.shared, `select * from "${table}" where ${condition}`, values);
-    this.reads.addRows(rows);
-    return rows;
-  }
-
   /** The rows that `from` would see, with this value. The zero is explained at `unexpired`. */
-  private visible(table: PracticeTable, column: string, value: string): [condition: string, values: unknown[]] {
+  private visible(table: PracticeTable, column: string, value: unknown): [condition: string, values: unknown[]] {
     const owned = `"practiceId" = ? and "${column}" = ?`;
     return this.transaction.expiringTables.has(table)
       ? [`${owned} and "expiresAt" + 0 > ?`, [this.practice.id, value, this.now]]

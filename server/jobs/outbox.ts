@@ -9,8 +9,8 @@ type Applier = Extract<Consumer, {apply: unknown}>;
 type Deliverer = Extract<Consumer, {deliver: unknown}>;
 
 const AT_ONCE = 50;
-/** They share a commit, and leave half of PostgreSQL's connections to requests. */
-const PRACTICES_AT_ONCE = 5;
+/** On SQLite they share a commit. On PostgreSQL they leave half of the connections to requests. */
+const PRACTICES_AT_ONCE = {sqlite: 16, postgres: 5};
 /** How long a delivery is left to the process that took it. */
 const LEASE = 30 * SECOND;
 /** Lets the answer and the live update leave first, and gathers a burst into one transaction. */
@@ -80,8 +80,9 @@ export class OutboxWorker {
 
   private async applyAll(consumer: Applier, due: Row<'outbox'>[]): Promise<void> {
     const practiceIds = [...new Set(due.map(row => row.practiceId ?? ''))];
+    const atOnce = PRACTICES_AT_ONCE[this.services.database.locksRows ? 'postgres' : 'sqlite'];
     while (practiceIds.length > 0) {
-      const applying = practiceIds.splice(0, PRACTICES_AT_ONCE).map(async practiceId => {
+      const applying = practiceIds.splice(0, atOnce).map(async practiceId => {
         const rows = due.filter(row => row.practiceId === practiceId);
         try {
           await this.apply(consumer, practiceId, rows);

@@ -41,8 +41,10 @@ export function iso(instant: Instant): string {
 
 export const isoOrNull = (instant: Instant | null): string | null => (instant === null ? null : iso(instant));
 
+const zones: Record<string, moment.MomentZone | null> = {};
+
 function offsetAt(instant: Instant, timeZone: string): number {
-  const zone = moment.tz.zone(timeZone);
+  const zone = (zones[timeZone] ??= moment.tz.zone(timeZone));
   if (!zone) throw new Error(`Unknown time zone ${timeZone}`);
   return -zone.utcOffset(instant) * MINUTE;
 }

@@ -6,8 +6,11 @@ import type {BookingRow, SlotRow} from './tables';
 import {withStates} from './ticketLink';
 
 async function wantingEarlier(scope: Scope, queueId: string): Promise<BookingRow[]> {
-  const rows = scope.from('bookings').selectAll().where('wantsEarlier', '=', true).where('queueId', '=', queueId);
-  return withStates(scope, await rows.execute());
+  const rows = await scope.rowsWhere('bookings', 'wantsEarlier', true);
+  return withStates(
+    scope,
+    rows.filter(row => row.queueId === queueId),
+  );
 }
 
 export async function withdrawOffer(scope: Scope, booking: BookingRow): Promise<BookingRow> {

@@ -79,7 +79,7 @@ const storedCards = cached(async (scope, deviceRef: string) => {
 
 /** Of all devices, as they were stored. */
 export const cardsOfKind = cached(async (scope, kind: CardKind) =>
-  (await scope.from('cards').selectAll().where('kind', '=', kind).execute()).map(row => openCard(scope, row)),
+  (await scope.rowsWhere('cards', 'kind', kind)).map(row => openCard(scope, row)),
 );
 
 /** Cards that would say the same, such as two invitations to one form, have the same subject. */

@@ -1,26 +1,23 @@
-import type {SelectQueryBuilder} from 'kysely';
 import {isNotFound} from '#server/core/refusal';
 import type {Scope} from '#server/db/scope';
 import type {Transaction} from '#server/db/store';
-import type {Tables} from '#server/db/tables';
 import {unexpired} from '#server/db/unexpired';
-
-const withAddress = (
-  scope: Scope,
-  devices: SelectQueryBuilder<Tables, 'cards' | 'tickets', {deviceRef: string | null}>,
-): Promise<{deviceRef: string}[]> =>
-  scope.shared.selectFrom('pushAddresses').select('deviceRef').where('deviceRef', 'in', devices).execute();
 
 /** The devices with a ticket in this practice that a push can reach. */
 export async function devicesWithPush(scope: Scope): Promise<ReadonlySet<string>> {
   scope.noteRead('pushAddresses');
-  return new Set((await withAddress(scope, scope.from('tickets').select('deviceRef'))).map(row => row.deviceRef));
+  const addresses = scope.shared.selectFrom('pushAddresses').select('deviceRef');
+  const rows = await addresses.where('deviceRef', 'in', scope.from('tickets').select('deviceRef')).execute();
+  return new Set(rows.map(row => row.deviceRef));
 }
 
 /** Whether a push can reach the device that this row belongs to. */
 export async function canReach(scope: Scope, table: 'cards' | 'messages', id: string): Promise<boolean> {
-  const rows = scope.from(table as 'cards');
-  return (await withAddress(scope, rows.select('deviceRef').where('id', '=', id))).length > 0;
+  const {deviceRef = ''} = (await scope.findRow(table, id)) ?? {};
+  return (
+    (await scope.shared.selectFrom('pushAddresses').select('id').where('deviceRef', '=', deviceRef).execute()).length >
+    0
+  );
 }
 
 /** An address belongs to no practice, so the boards that show its device have to be told. */

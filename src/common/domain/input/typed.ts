@@ -17,8 +17,8 @@ export const cleanLine = (typed: string): string =>
 
 function realDay(year: string, month: string, day: string): Reading<Day, 'invalid_date'> {
   const value = `${year}-${twoDigits(month)}-${twoDigits(day)}`;
-  const parsed = new Date(value);
-  const exists = !Number.isNaN(parsed.getTime()) && parsed.toISOString().startsWith(value);
+  // A day that the month lacks runs over into the next.
+  const exists = year.length === 4 && new Date(value).getUTCDate() === Number(day);
   return exists && Number(year) >= 1900 && Number(year) < 2200 ? {value} : {doubt: 'invalid_date'};
 }
 
