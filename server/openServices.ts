@@ -55,10 +55,7 @@ export async function openServices(config: Config, options: ServiceOptions = {})
     };
     for (const feature of features) feature.checkSettings?.(services);
     const consumers = features.flatMap(feature => feature.consumers?.(services) ?? []);
-    services.store.events.wire(
-      features.flatMap(feature => feature.listeners ?? []),
-      consumers,
-    );
+    services.store.events.wire(features, consumers);
     return {services, consumers, close};
   } catch (error) {
     await close();

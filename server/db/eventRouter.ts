@@ -1,5 +1,5 @@
 import type {Event} from '#server/core/events';
-import type {Consumer, Listeners} from '#server/core/feature';
+import type {Consumer, Feature, Listeners} from '#server/core/feature';
 import type {Scope} from './scope';
 
 /** Knows who hears which event: listeners inside its transaction, consumers through the outbox. */
@@ -7,8 +7,8 @@ export class EventRouter {
   private listeners: Listeners[] = [];
   private consumers: Consumer[] = [];
 
-  wire(listeners: Listeners[], consumers: Consumer[]): void {
-    this.listeners = listeners;
+  wire(features: Feature[], consumers: Consumer[]): void {
+    this.listeners = features.flatMap(feature => feature.listeners ?? []);
     this.consumers = consumers;
   }
 

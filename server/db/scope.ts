@@ -1,8 +1,8 @@
 import type {Updateable} from 'kysely';
 import {openField, sealField, type Opened, type Sealed} from '#server/adapters/crypto/seal';
 import type {Event} from '#server/core/events';
-import {PracticeQueries, Reads, type NewRow} from './practiceQueries';
 import {validEntry} from './cache';
+import {PracticeQueries, Reads, type NewRow} from './practiceQueries';
 import {columnsOf, insertion, run} from './statements';
 import type {PracticeTable, Row, Tables} from './tables';
 
@@ -27,10 +27,6 @@ export class Scope extends PracticeQueries {
 
   async findRow<Table extends PracticeTable>(table: Table, id: string): Promise<Row<Table> | undefined> {
     return (await this.rowsWhere(table, 'id' as never, id as never))[0];
-  }
-
-  rowsOfDevice<Table extends PracticeTable>(table: Table, deviceRef: string): Promise<Row<Table>[]> {
-    return this.rowsWhere(table, 'deviceRef' as never, deviceRef as never);
   }
 
   /** Every row, in no order. They are cached, and stay so through `insertRow` and `updateRow`. */

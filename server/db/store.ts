@@ -66,7 +66,7 @@ export class Store extends EventEmitter<Signals> {
   read<T>(practiceId: string, work: (scope: Scope) => T | Promise<T>): Promise<T> {
     return this.database.read(async db => {
       const rev = await readRevision(db, practiceId);
-      return work(await this.open(db, practiceId, rev, this.cache.forRead(practiceId, rev)));
+      return work(await this.open(practiceId, rev, {db, cache: this.cache.forRead(practiceId, rev)}));
     });
   }
 
@@ -91,7 +91,7 @@ export class Store extends EventEmitter<Signals> {
         const tables = new Set<string>();
         const emit = async (event: Event): Promise<void> =>
           queue(await this.events.raise(scope, event), event, practiceId);
-        const scope = await this.open(db, practiceId, rev, cache, {tables, emit});
+        const scope = await this.open(practiceId, rev, {db, cache, writing: {tables, emit}});
         const value = await scopedWork(scope);
         const change = {practiceId, rev, tables: [...tables]};
         if (tables.size > 0) enqueue({type: 'changed', tables: change.tables}, practiceId);
@@ -110,23 +110,13 @@ export class Store extends EventEmitter<Signals> {
   }
 
   private async open(
-    db: Db,
     id: string,
     rev: number,
-    cache: CacheEntries,
-    writing?: PracticeTransaction['writing'],
+    given: Pick<PracticeTransaction, 'db' | 'cache' | 'writing'>,
   ): Promise<Scope> {
-    const practice = await loadPractice(db, id, rev, cache);
+    const practice = await loadPractice(given.db, id, rev, given.cache);
     const key = (): Buffer => this.keyOf(practice);
-    return new Scope({
-      db,
-      practice,
-      key,
-      cache,
-      writing,
-      now: this.clock(),
-      expiringTables: this.database.catalog.expiring,
-    });
+    return new Scope({practice, key, now: this.clock(), expiringTables: this.database.catalog.expiring, ...given});
   }
 
   private committed(change: Change, cache: CacheEntries): void {

@@ -61,7 +61,9 @@ test('a read may not write', async () => {
 test('a cached result is loaded again after a write to its table, and only then', async () => {
   const {id, store} = await practiceStore({clock: stoppedClock()});
   const loads: string[] = [];
-  const load = cached((scope, deviceRef: string) => (loads.push(deviceRef), scope.rowsOfDevice('cards', deviceRef)));
+  const load = cached(
+    (scope, deviceRef: string) => (loads.push(deviceRef), scope.rowsWhere('cards', 'deviceRef', deviceRef)),
+  );
   const cardsOf = (deviceRef: string) => store.read(id, scope => load(scope, deviceRef));
   const counts = async () => [(await cardsOf('01')).length, (await cardsOf('02')).length];
   await counts();

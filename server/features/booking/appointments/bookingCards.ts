@@ -11,7 +11,7 @@ type CardRow = Row<'cards'>;
 /** A form card's `refId` is the form, not the booking. It is recognised by expiring at the end of the booking's slot. */
 async function cardsOf(scope: Scope, booking: BookingRow): Promise<CardRow[]> {
   if (!booking.deviceRef) return [];
-  const cards = await scope.rowsOfDevice('cards', booking.deviceRef);
+  const cards = await scope.rowsWhere('cards', 'deviceRef', booking.deviceRef);
   return cards.filter(
     ({refId, type, trigger, expiresAt}) =>
       refId === booking.id || (type === 'form' && trigger?.startsWith('slot_') && expiresAt === endOf(booking)),

@@ -43,7 +43,7 @@ export const reachableBooking = async (scope: Scope, caller: Booker, id: string)
 const byStart = (a: BookingRow, b: BookingRow): number => a.start - b.start;
 
 export const bookingsOfDevice = async (scope: Scope, deviceRef: string): Promise<BookingRow[]> =>
-  (await withStates(scope, await scope.rowsOfDevice('bookings', deviceRef))).sort(byStart);
+  (await withStates(scope, await scope.rowsWhere('bookings', 'deviceRef', deviceRef))).sort(byStart);
 
 export async function untoldBookings(scope: Scope): Promise<BookingRow[]> {
   const rows = await scope.from('bookings').selectAll().where('state', '=', 'cancelled').execute();

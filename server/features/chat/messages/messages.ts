@@ -32,7 +32,7 @@ export const findThread = async (scope: Scope, id: string): Promise<ThreadRow> =
   found(await scope.findRow('threads', id));
 
 export const threadOfDevice = async (scope: Scope, deviceRef: string): Promise<ThreadRow | undefined> =>
-  (await scope.rowsOfDevice('threads', deviceRef))[0];
+  (await scope.rowsWhere('threads', 'deviceRef', deviceRef))[0];
 
 export function requireChat(scope: Scope): void {
   if (!scope.practice.chatEnabled) throw new Refusal(chatProblems.chat_off);

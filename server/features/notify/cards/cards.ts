@@ -73,7 +73,7 @@ export async function readCard(
 
 /** Oldest first. Cached, because a device's cards are read again whenever the queue moves. */
 const storedCards = cached(async (scope, deviceRef: string) => {
-  const rows = await scope.rowsOfDevice('cards', deviceRef);
+  const rows = await scope.rowsWhere('cards', 'deviceRef', deviceRef);
   return rows.sort((a, b) => a.rev - b.rev || (a.id < b.id ? -1 : 1)).map(row => openCard(scope, row));
 });
 

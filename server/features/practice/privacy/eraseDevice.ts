@@ -6,7 +6,7 @@ import type {AnyDeviceTable} from './descriptions';
 async function eraseInPractice(scope: Scope, tables: AnyDeviceTable[], deviceRef: string): Promise<void> {
   // Staff's stored answers quote these records. Listeners may delete them, so this comes first.
   for (const table of tables) {
-    const ids = (await scope.rowsOfDevice(table, deviceRef)).flatMap(row => row.id ?? []);
+    const ids = (await scope.rowsWhere(table, 'deviceRef', deviceRef)).flatMap(row => row.id ?? []);
     await forgetAnswersAbout(scope, ids);
   }
   await scope.emit({type: 'device_erasing', deviceRef});

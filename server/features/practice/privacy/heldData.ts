@@ -51,7 +51,7 @@ function describe(scope: Scope, table: DeviceTable, row: AnyRow, names: Map<unkn
 /** In the order in which they were made, which is that of their expiry. */
 async function rowsOf(scope: Scope, catalog: Catalog, table: AnyDeviceTable, deviceRef: string): Promise<AnyRow[]> {
   const rows: AnyRow[] = catalog.ofPractice.has(table)
-    ? await scope.rowsOfDevice(table, deviceRef)
+    ? await scope.rowsWhere(table, 'deviceRef', deviceRef)
     : await scope.shared.selectFrom(table).selectAll().where('deviceRef', '=', deviceRef).execute();
   return rows
     .filter(
