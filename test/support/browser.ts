@@ -79,12 +79,7 @@ export const violationsOn = (page: Page, runOnly = AXE_TAGS) =>
   base.step('axe', () => runAxe(page, runOnly), {timeout: AXE_TIMEOUT});
 
 async function runAxe(page: Page, runOnly: string[]) {
-  if (!(await page.evaluate(() => 'axe' in window))) {
-    // Past Playwright, which would take longer to hand the source over than axe takes to run.
-    const session = await page.context().newCDPSession(page);
-    await session.send('Runtime.evaluate', {expression: AXE_SOURCE});
-    await session.detach();
-  }
+  if (!(await page.evaluate(() => 'axe' in window))) await page.evaluate(AXE_SOURCE);
   // Ended, not awaited: `finished` never settles for an animation that is paused, or that the browser no longer draws.
   await page.evaluate(() => {
     for (const one of document.getAnimations()) if (one.effect.getComputedTiming().endTime !== Infinity) one.finish();
