@@ -3,6 +3,7 @@ import {CHECK_IN_MINUTES} from '#common/domain/booking/booking';
 import {LIMITS} from '#common/domain/limits';
 import {DAY} from '#common/domain/time';
 import {
+  BirthDateInput,
   DayInput,
   Id,
   InstantInput,
@@ -100,7 +101,7 @@ export const bookingRoutes = {
     body: z.object({
       name: PersonName,
       reason: optionalInput(text(LIMITS.reason)),
-      birthDate: optionalInput(DayInput),
+      birthDate: optionalInput(BirthDateInput),
       phone: optionalInput(Phone),
     }),
     answer: Booking,

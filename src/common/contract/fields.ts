@@ -1,6 +1,17 @@
 import * as z from 'zod/mini';
-import {cleanLine, cleanText, readColor, readDate, readTime, type Reading} from '#common/domain/input/typed';
+import {
+  bareEmail,
+  cleanFigures,
+  cleanLine,
+  cleanText,
+  readBirthDate,
+  readColor,
+  readDate,
+  readTime,
+  type Reading,
+} from '#common/domain/input/typed';
 import {LIMITS} from '#common/domain/limits';
+import {dayOf} from '#common/domain/time';
 
 type Text = z.ZodMiniString<string>;
 
@@ -34,7 +45,7 @@ const typed = (read: (input: string) => Reading<string, string>): Text =>
 /** A code that may be typed in groups, and in either letter case. */
 export const typedCode = (form: RegExp, problem: string): Text =>
   z.string().check(
-    z.overwrite(input => input.replace(/[\s-]/g, '').toUpperCase()),
+    z.overwrite(input => cleanFigures(input).replace(/[\s-]/g, '').toUpperCase()),
     z.refine(code => form.test(code), problem),
   );
 
@@ -64,13 +75,21 @@ export const TextOrNull = z.nullable(z.string());
 export const InstantOrNull = z.nullable(InstantText);
 export const InstantInput = z.iso.datetime({offset: true});
 export const DayInput = typed(readDate);
+/** Only the century of a short year depends on this clock. The server refuses a birth in the future. */
+export const BirthDateInput = typed(input => readBirthDate(input, dayOf(Date.now(), 'Europe/Berlin')));
 export const TimeInput = typed(readTime);
 export const ColorInput = typed(readColor);
 export const PersonName = line(LIMITS.name);
-export const Phone = line(30).check(
-  z.refine(phone => /^\+?[\d\s()/.\u2010-\u2015-]{3,}$/.test(phone), 'invalid_phone'),
+/** Kept as typed. Which line it is, only the server knows: see `readPhone`. */
+export const Phone = z.string().check(
+  z.overwrite(cleanFigures),
+  z.maxLength(30),
+  z.refine(phone => /^\(?\+?[\d\s()/.\u2010-\u2015-]+$/.test(phone) && /\d.*\d.*\d/.test(phone), 'invalid_phone'),
 );
-export const Email = line(254).check(
+export const Email = z.string().check(
+  z.overwrite(bareEmail),
+  z.minLength(1),
+  z.maxLength(254),
   z.toLowerCase(),
   z.refine(
     email => /^[^\s@,;<>"()\\:[\]]+@[^\s@,;<>"()\\:[\].]+(\.[^\s@,;<>"()\\:[\].]+)+$/.test(email),

@@ -3,7 +3,7 @@ import {LANGUAGES} from '#common/domain/languages';
 import {LIMITS} from '#common/domain/limits';
 import {DECLINE_PRESETS} from '#common/domain/notices/presets';
 import {PICKUPS, PRESCRIPTION_STATES} from '#common/domain/requests/prescriptions';
-import {DayInput, Id, InstantText, list, optionalInput, PersonName, text, TextOrNull} from './fields';
+import {BirthDateInput, Id, InstantText, list, optionalInput, PersonName, text, TextOrNull} from './fields';
 import {problems} from './problems';
 import {route} from './route';
 import {ticketProblems} from './tickets';
@@ -41,7 +41,7 @@ export const NewPrescription = z.object({
   patientName: PersonName,
   medication: text(LIMITS.medication),
   note: optionalInput(text(LIMITS.note)),
-  birthDate: optionalInput(DayInput),
+  birthDate: optionalInput(BirthDateInput),
 });
 export type NewPrescription = z.infer<typeof NewPrescription>;
 

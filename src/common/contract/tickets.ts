@@ -1,7 +1,7 @@
 import * as z from 'zod/mini';
 import {LIMITS} from '#common/domain/limits';
 import {HOUR} from '#common/domain/time';
-import {DayInput, Id, line, list, optionalInput, PersonName, Phone, text, whole} from './fields';
+import {BirthDateInput, Id, line, list, optionalInput, PersonName, Phone, text, whole} from './fields';
 import {problems} from './problems';
 import {route} from './route';
 import {BoardTicket, ChangedTicket, Presence, StaffTicket, State, Ticket} from './ticketViews';
@@ -13,7 +13,7 @@ const TravelMinutes = z.nullable(whole(0, LIMITS.travelMinutes));
 
 const walkInDetails = {
   phone: optionalInput(Phone),
-  birthDate: optionalInput(DayInput),
+  birthDate: optionalInput(BirthDateInput),
   note: optionalInput(text(LIMITS.note)),
 };
 

@@ -1,7 +1,7 @@
 import fc from 'fast-check';
 import {expect, test} from 'vitest';
 import {readPracticeCode} from '../practice/practiceCode';
-import {cleanLine, cleanText, readColor, readDate, readNumber, readTime} from './typed';
+import {cleanLine, cleanText, readBirthDate, readColor, readDate, readNumber, readTime} from './typed';
 
 const seeded = {seed: 2027};
 
@@ -15,6 +15,13 @@ test.each([
   '14-03-1948',
   '14,3,1948',
   '14031948',
+  '14. März 1948',
+  '14 mars 1948',
+  'March 14, 1948',
+  '14-Mar-1948',
+  '14 березня 1948',
+  '١٤.٠٣.١٩٤٨',
+  '\u200e１４．０３．１９４８',
 ])('the date %j is 14 March 1948', typed => expect(readDate(typed)).toEqual({value: '1948-03-14'}));
 
 test.each([
@@ -23,9 +30,45 @@ test.each([
   ['14.03.48', 'short_year'],
   ['31.02.1990', 'invalid_date'],
   ['1.1.0001', 'invalid_date'],
+  ['14. Monat 1948', 'invalid_date'],
   ['yesterday', 'invalid_date'],
   ['', 'invalid_date'],
 ])('the date %j is doubted as %s', (typed, doubt) => expect(readDate(typed)).toEqual({doubt}));
+
+test.each(['de', 'de-AT', 'en', 'fr', 'it', 'tr', 'uk'])(
+  'every month is known by its long and short name in %s',
+  locale => {
+    for (const month of ['long', 'short'] as const) {
+      const format = new Intl.DateTimeFormat(locale, {day: 'numeric', month, timeZone: 'UTC'});
+      for (let index = 0; index < 12; index++) {
+        const date = new Date(Date.UTC(1948, index, 14));
+        expect(readDate(`${format.format(date)} 1948`)).toEqual({value: date.toISOString().slice(0, 10)});
+      }
+    }
+  },
+);
+
+test.each([
+  ['14.03.48', {value: '1948-03-14'}],
+  ['140348', {value: '1948-03-14'}],
+  ['14. März 48', {value: '1948-03-14'}],
+  ['14.03.05', {value: '2005-03-14'}],
+  ['14.03.27', {value: '1927-03-14'}],
+  ['5.1.2027', {value: '2027-01-05'}],
+  ['14.03.25', {doubt: 'short_year'}],
+  ['03/04/48', {doubt: 'ambiguous_date'}],
+  ['31.02.48', {doubt: 'invalid_date'}],
+])('on 5 January 2027, the date of birth %j is %j', (typed, reading) =>
+  expect(readBirthDate(typed, '2027-01-05')).toEqual(reading),
+);
+
+test('the digits of every numbering system are read', () => {
+  const decimal = Intl.supportedValuesOf('numberingSystem')
+    .map(numberingSystem => (9_876_543_210).toLocaleString('en', {numberingSystem, useGrouping: false}))
+    .filter(digits => /^\p{Nd}+$/u.test(digits));
+  expect(decimal.length).toBeGreaterThan(20);
+  expect(new Set(decimal.map(readNumber))).toEqual(new Set([9_876_543_210]));
+});
 
 test('every real date is read back from each way of writing it', () => {
   const dates = fc.date({min: new Date('1900-01-01'), max: new Date('2100-01-01'), noInvalidDate: true});
@@ -50,6 +93,7 @@ test.each([
   ['8:00', '08:00'],
   ['08.00', '08:00'],
   ['8', '08:00'],
+  ['۸:۳۰', '08:30'],
   ['830', '08:30'],
   ['1230', '12:30'],
   ['8h30', '08:30'],

@@ -15,6 +15,47 @@ export const cleanText = (typed: string): string =>
 export const cleanLine = (typed: string): string =>
   cleanText(typed).replace(/\s+/g, gap => (/[\n\t]/.test(gap) ? ' ' : gap));
 
+const DIGIT = /\p{Nd}/u;
+
+/** Unicode keeps each script's digits in a run from 0 to 9, and some runs follow each other. */
+function digitValue(digit: string): string {
+  let code = digit.codePointAt(0) ?? 0;
+  let steps = 0;
+  while (DIGIT.test(String.fromCodePoint(--code))) steps++;
+  return String(steps % 10);
+}
+
+/** For dates, numbers and codes: the digits of any script become 0 to 9, and invisible marks go. */
+export const cleanFigures = (typed: string): string =>
+  cleanLine(typed.normalize('NFKC').replace(/\p{Cf}/gu, '')).replace(/(?!\d)\p{Nd}/gu, digitValue);
+
+/** How each month's name begins in the patients' languages. */
+const MONTHS = [
+  /^(j[aä]n|gen|oca|січ)/,
+  /^(f[eé][bv]|şub|лют)/,
+  /^(m(a|ä|ae)?r|бер)/,
+  /^(a[pv]r|nis|кві)/,
+  /^(ma[iyg]|тра)/,
+  /^(jui?n|giu|haz|чер)/,
+  /^(jui?l|lug|tem|лип)/,
+  /^(a[uogğ]|сер)/,
+  /^(se[pt]|eyl|вер)/,
+  /^(o[ckt]t|eki|жов)/,
+  /^(nov|kas|лис)/,
+  /^(d[eéi][zc]|ara|гру)/,
+];
+
+/** `14. März 1948` and `March 14, 1948` become `14.3.1948`. */
+function withMonthNumber(date: string): string {
+  const [, day, name = '', year] =
+    /^(\d\d?)(?:er|st|nd|rd|th)?[. -]*(\p{L}{3,})[., -]*(\d+)$/u.exec(
+      date.toLowerCase().replace(/^(\p{L}+)\.? (\d\d?)\b/u, '$2 $1'),
+    ) ?? [];
+  return day ? `${day}.${MONTHS.findIndex(start => start.test(name)) + 1}.${year}` : date;
+}
+
+type DateDoubt = 'invalid_date' | 'ambiguous_date' | 'short_year';
+
 function realDay(year: string, month: string, day: string): Reading<Day, 'invalid_date'> {
   const value = `${year}-${twoDigits(month)}-${twoDigits(day)}`;
   // A day that the month lacks runs over into the next.
@@ -23,11 +64,11 @@ function realDay(year: string, month: string, day: string): Reading<Day, 'invali
 }
 
 /**
- * `14.03.1948`, `14.3.1948`, `1948-03-14`, and `14031948` from a keypad without a dot.
+ * `14.03.1948`, `14.3.1948`, `1948-03-14`, `14. März 1948`, and `14031948` from a keypad without a dot.
  * Slashes are read only where day and month cannot be confused.
  */
-export function readDate(typed: string): Reading<Day, 'invalid_date' | 'ambiguous_date' | 'short_year'> {
-  const dotted = cleanLine(typed).replace(/^(\d\d)(\d\d)(\d{4})$/, '$1.$2.$3');
+export function readDate(typed: string): Reading<Day, DateDoubt> {
+  const dotted = withMonthNumber(cleanFigures(typed)).replace(/^(\d\d)(\d\d)(\d\d|\d{4})$/, '$1.$2.$3');
   const [, first = '', separator, second = '', third = ''] =
     /^(\d{1,4}) ?([./, -]) ?(\d{1,2}) ?[./, -] ?(\d{1,4})\.?$/.exec(dotted) ?? [];
   if (first.length === 4) return realDay(first, second, third);
@@ -37,28 +78,55 @@ export function readDate(typed: string): Reading<Day, 'invalid_date' | 'ambiguou
   return separator === '/' && Number(second) > 12 ? realDay(third, first, second) : realDay(third, second, first);
 }
 
+/** A date whose year has two digits, read in this century: 19 or 20. */
+export const readInCentury = (typed: string, century: number): Day | undefined =>
+  readDate(
+    cleanFigures(typed)
+      .replace(/\.$/, '')
+      .replace(/\d\d$/, year => century + year),
+  ).value;
+
+const OLDEST_AGE = 115;
+
+/** A year of two digits is read where only one century can be meant: `14.03.48`, but not `14.03.25`. */
+export function readBirthDate(typed: string, today: Day): Reading<Day, DateDoubt> {
+  const reading = readDate(typed);
+  if (reading.doubt !== 'short_year') return reading;
+  const earliest = String(parseInt(today) - OLDEST_AGE);
+  const days = [19, 20].flatMap(century => readInCentury(typed, century) ?? []);
+  const [value, other] = days.filter(day => day >= earliest && day <= today);
+  if (days.length === 0) return {doubt: 'invalid_date'};
+  return value && !other ? {value} : reading;
+}
+
 /** `14.03.1948`, the form that `readDate` reads back in every language. */
 export const writeDate = (day: Day): string => day.split('-').reverse().join('.');
 
 /** `8:00`, `08.00`, `8`, `0830`, `8h30`, `8 Uhr`. */
 export function readTime(typed: string): Reading<WallTime, 'invalid_time'> {
-  const [, hour, minute = '00'] = /^(\d{1,2})(?: ?[:.,h]? ?(\d{2}))? ?(?:uhr|h)?$/i.exec(cleanLine(typed)) ?? [];
+  const [, hour, minute = '00'] = /^(\d{1,2})(?: ?[:.,h]? ?(\d{2}))? ?(?:uhr|h)?$/i.exec(cleanFigures(typed)) ?? [];
   const value = `${twoDigits(hour ?? '')}:${minute}`;
   return hour !== undefined && Number(minute) < 60 && value <= '24:00' ? {value} : {doubt: 'invalid_time'};
 }
 
 /** `15`, `ca. 15 Min.`, `15,0`. Undefined while empty; what is no number is NaN, for the schema to refuse. */
 export function readNumber(typed: string): number | undefined {
-  const line = cleanLine(typed);
+  const line = cleanFigures(typed);
   if (line === '') return undefined;
   return Number(
     /^(?:ca\.? ?)?(-?\d+(?:[.,]\d\d?)?) ?(?:m|dk|(?:min|dak|хв)\p{L}*)?\.?$/iu.exec(line)?.[1]?.replace(',', '.'),
   );
 }
 
+/** An address as a mail program copies it: `Anna Muster <anna@example.org>`, `mailto:anna@example.org`. */
+export const bareEmail = (typed: string): string =>
+  cleanLine(typed.replace(/\p{Cf}/gu, ''))
+    .replace(/^[^<]*<([^<>]*)>[,;]?$/, '$1')
+    .replace(/^mailto:/i, '');
+
 /** `#0a7`, `00AA77`. */
 export function readColor(typed: string): Reading<string, 'invalid_color'> {
-  const digits = /^#?([\da-f]{3}|[\da-f]{6})$/i.exec(cleanLine(typed))?.[1]?.toUpperCase();
+  const digits = /^#?([\da-f]{3}|[\da-f]{6})$/i.exec(cleanFigures(typed))?.[1]?.toUpperCase();
   if (!digits) return {doubt: 'invalid_color'};
   return {value: `#${digits.length === 3 ? digits.replace(/./g, '$&$&') : digits}`};
 }
