@@ -76,7 +76,6 @@ module.exports = {
     ),
     onlyIn('axios', '^src/common/client/'),
     onlyIn('@tanstack', '^src/common/(client|data)/'),
-    onlyIn('i18next', '^src/common/i18n/'),
     onlyIn('@bugsnag|@sentry', '^src/common/platform/crashReports/'),
     onlyIn('@react-native-firebase', '^src/common/(platform|client/live)/'),
     onlyIn('@react-native-async-storage|react-native-keychain|react-native-vision-camera', '^src/common/platform/'),

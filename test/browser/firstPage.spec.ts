@@ -1,5 +1,7 @@
 import {readdirSync, readFileSync} from 'node:fs';
 import type {Page} from '@playwright/test';
+import {flatWords} from '#common/i18n/dictionary';
+import {words as lateWords} from '#common/i18n/en/late';
 import {expect, test} from '#test/support/browser';
 import {ENCODINGS} from '../../scripts/encodings.mjs';
 
@@ -16,6 +18,8 @@ const LOADS_LATE = {
 };
 
 const built = (path: string) => readFileSync(`dist/web${path}`, 'utf8');
+
+const LATE_KEYS = flatWords(lateWords).map(([key]) => key.replace(/_(one|other)$/, ''));
 
 /** Goes from the QR code's link to Join's form, and returns each script that was asked for until then. */
 async function scriptsUntilJoin(page: Page, code: string): Promise<string[]> {
@@ -53,7 +57,10 @@ for (const locale of ['de-DE', 'uk-UA']) {
   });
 }
 
-test('no staff, gesture, Firestore or crash-reporter code comes before Join', async ({server, open}) => {
+test('no staff, gesture, Firestore or crash-reporter code comes before Join, and no late word is asked for', async ({
+  server,
+  open,
+}) => {
   const {code} = await server.createPractice();
   const first = (await scriptsUntilJoin(await open.phone('about:blank'), code)).map(built).join();
   const all = readdirSync('dist/web/assets')
@@ -63,6 +70,9 @@ test('no staff, gesture, Firestore or crash-reporter code comes before Join', as
   const heldBy = (code: string) => Object.keys(LOADS_LATE).filter(what => code.includes(LOADS_LATE[what]));
   expect(heldBy(all)).toEqual(Object.keys(LOADS_LATE));
   expect(heldBy(first)).toEqual([]);
+  const askedIn = (code: string) => LATE_KEYS.filter(key => code.includes(`\`${key}\``));
+  expect(askedIn(all)).toContain('booking.nextFree');
+  expect(askedIn(first)).toEqual([]);
   expect(all.includes('firestore.googleapis.com')).toBe(false);
 });
 

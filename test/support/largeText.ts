@@ -1,12 +1,12 @@
 import type {Page} from '@playwright/test';
-import {words as patientWords} from '#common/i18n/de';
 import {words as staffWords} from '#common/i18n/de/staff';
+import {PATIENT_WORDS} from './words';
 
 export const doubleTextSize = (page: Page) => page.evaluate(() => (document.documentElement.style.fontSize = '200%'));
 
 const textsIn = (words: object): string[] =>
   Object.values(words).flatMap(one => (typeof one === 'string' ? [one] : textsIn(one)));
-const OWN_GERMAN = textsIn([patientWords, staffWords]);
+const OWN_GERMAN = textsIn([PATIENT_WORDS.de, staffWords]);
 
 /** Text that leaves the screen or its control, or that no scrolling brings into view. Only names may end in "…". */
 export const cutOffOn = (page: Page, {mayScrollSideways = false} = {}) =>

@@ -11,6 +11,15 @@ export const PATIENT_BUNDLES: Record<Language, () => Bundle> = {
   uk: () => import('./uk'),
 };
 
+export const LATE_BUNDLES: Record<Language, () => Bundle> = {
+  de: () => import('./de/late'),
+  en: () => import('./en/late'),
+  fr: () => import('./fr/late'),
+  it: () => import('./it/late'),
+  tr: () => import('./tr/late'),
+  uk: () => import('./uk/late'),
+};
+
 export const STAFF_BUNDLES: Record<StaffLanguage, () => Bundle> = {
   de: () => import('./de/staff'),
   en: () => import('./en/staff'),

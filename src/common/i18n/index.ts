@@ -1,20 +1,16 @@
-import {createInstance} from 'i18next';
 import {create} from 'zustand';
 import {staffLanguageFor, type Language} from '#common/domain/languages';
 import type {Country} from '#common/domain/practice/countries';
-import {PATIENT_BUNDLES, STAFF_BUNDLES} from './bundles';
+import {LATE_BUNDLES, PATIENT_BUNDLES, STAFF_BUNDLES} from './bundles';
+import {dictionaryOf, sentence, type Dictionary} from './dictionary';
 import type {words as patientWords} from './en';
+import type {words as lateWords} from './en/late';
 import type {words as staffWords} from './en/staff';
-import type {LATE_WORDS} from './lateWords';
 import type {KeyOf, Translate, Values} from './words';
 
-export type PatientKey = KeyOf<typeof patientWords & typeof LATE_WORDS.en>;
+export type PatientKey = KeyOf<typeof patientWords> | KeyOf<typeof lateWords>;
 export type StaffKey = KeyOf<typeof staffWords>;
 export type {Translate, Values};
-
-const i18next = createInstance();
-// React shows text as text, so escaping here would show the entities.
-void i18next.init({resources: {}, fallbackLng: false, initAsync: false, interpolation: {escapeValue: false}});
 
 interface Translations {
   language: Language;
@@ -25,74 +21,62 @@ interface Translations {
   problem: (code: string, values?: Values) => string | undefined;
 }
 
+/** The shown language's bundles. */
+let loaded: {first?: object; late?: object; staff?: object} = {};
+const wanted = {late: false, staff: false};
+
 function translationsFor(language: Language, country: Country): Translations {
-  const patientWord = i18next.getFixedT(language, 'patient');
-  const countryWords = {
-    card: patientWord(`common.country.${country}.card`),
-    referral: patientWord(`common.country.${country}.referral`),
+  const patient = dictionaryOf([loaded.first, loaded.late], country);
+  const staff = dictionaryOf([loaded.staff], country);
+  // Each feature keeps the words for its own refusals under `problems`.
+  const refusals = [...patient, ...staff].filter(([key]) => key.includes('problems.'));
+  const problems = new Map(refusals.map(([key, text]) => [key.replace(/.*problems\./, ''), text]));
+  const papers = {
+    card: patient.get(`common.country.${country}.card`),
+    referral: patient.get(`common.country.${country}.referral`),
   };
-  function translator(ns: string): Translate<string> {
-    const translate: Translate<string> = (key, values) =>
-      i18next.t(key, {
-        lng: language,
-        ns,
-        count: values?.count as number | undefined,
-        replace: {...countryWords, ...values},
-      });
-    // A board asks for the same few words in each of its 600 rows.
-    const plain: Record<string, string> = {};
-    return (key, values) => (values ? translate(key, values) : (plain[key] ??= translate(key)));
-  }
-  const problem: Translations['problem'] = (code, values) =>
-    i18next.exists(code, {lng: language, ns: 'problems'}) ? translator('problems')(code, values) : undefined;
-  return {language, country, patient: translator('patient'), staff: translator('staff'), problem};
+  const plurals = new Intl.PluralRules(language);
+  const say = (dictionary: Dictionary, key: string, values?: Values): string | undefined =>
+    sentence(dictionary, plurals, key, {...papers, ...values});
+  return {
+    language,
+    country,
+    patient: (key, values) => say(patient, key, values) ?? key,
+    staff: (key, values) => say(staff, key, values) ?? key,
+    problem: (code, values) => say(problems, code, values),
+  };
 }
 
 export const useTranslations = create<Translations>(() => translationsFor('en', 'DE'));
 
-const loaded = new Map<string, Record<string, object>>();
-let lateWords: Partial<Record<Language, object>> = {};
-let withStaffWords = false;
-
-/** Swiss German writes ss for ß. Done on our own words, before any name is filled in. */
-const spelled = <T>(words: T, country: Country): T =>
-  country === 'CH' ? (JSON.parse(JSON.stringify(words).replace(/ß/g, 'ss')) as T) : words;
-
-const addLateWords = (language: Language, country: Country): unknown =>
-  i18next.addResourceBundle(language, 'patient', spelled(lateWords[language] ?? {}, country), false, true);
-
-/** The screen that needs `LATE_WORDS` hands them over when its code loads. */
-export function addPageWords(words: Record<Language, object>): void {
-  lateWords = words;
-  const {language, country} = useTranslations.getState();
-  addLateWords(language, country);
-}
-
-function applyLanguage(language: Language, country: Country): void {
-  for (const ns of ['patient', 'staff']) {
-    const words = spelled(loaded.get(`${language}/${ns}`) ?? {}, country);
-    i18next.addResourceBundle(language, ns, words, false, true);
-    // Each feature keeps the words for its own refusals under `problems`.
-    for (const section of [words, ...Object.values(words)]) {
-      if ('problems' in section) i18next.addResourceBundle(language, 'problems', section.problems, true, true);
-    }
-  }
-  addLateWords(language, country);
+const applyLanguage = (language: Language, country: Country): void =>
   useTranslations.setState(translationsFor(language, country));
-}
 
 /** Downloads the language, then shows it. On staff screens a patients-only language becomes German. */
-export async function showLanguage(wanted: Language, forStaff = withStaffWords): Promise<void> {
-  const staffLanguage = forStaff ? staffLanguageFor(wanted) : undefined;
-  const language = staffLanguage ?? wanted;
-  const [patient, staff] = await Promise.all([
+export async function showLanguage(chosen: Language, forStaff = wanted.staff): Promise<void> {
+  const staffLanguage = forStaff ? staffLanguageFor(chosen) : undefined;
+  const language = staffLanguage ?? chosen;
+  const [first, late, staff] = await Promise.all([
     PATIENT_BUNDLES[language](),
+    wanted.late ? LATE_BUNDLES[language]() : undefined,
     staffLanguage && STAFF_BUNDLES[staffLanguage](),
   ]);
-  loaded.set(`${language}/patient`, patient.words);
-  if (staff) loaded.set(`${language}/staff`, staff.words);
-  withStaffWords = forStaff;
+  // A late screen came while this language was on its way.
+  if (wanted.late && !late) return showLanguage(chosen, forStaff);
+  loaded = {first: first.words, late: late?.words, staff: staff?.words};
+  wanted.staff = forStaff;
   applyLanguage(language, useTranslations.getState().country);
+}
+
+/** The patients' words that the first page does without. From then on they come with every language. */
+export async function loadLateWords(): Promise<void> {
+  wanted.late = true;
+  const {language} = useTranslations.getState();
+  const {words} = await LATE_BUNDLES[language]();
+  const shown = useTranslations.getState();
+  if (shown.language !== language || loaded.late) return;
+  loaded.late = words;
+  applyLanguage(language, shown.country);
 }
 
 /** Every sentence may use `{{card}}` and `{{referral}}`, which follow the practice's country. */

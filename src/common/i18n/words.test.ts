@@ -1,9 +1,9 @@
 import {describe, expect, test} from 'vitest';
 import {commonProblems} from '#common/contract/problems';
 import {LANGUAGES, STAFF_LANGUAGES} from '#common/domain/languages';
-import {LATE_WORDS} from './lateWords';
+import {flatWords} from './dictionary';
 
-const bundles = import.meta.glob('./*/{index,staff}.ts', {eager: true, import: 'words'});
+const bundles = import.meta.glob('./*/{index,late,staff}.ts', {eager: true, import: 'words'});
 const contract = import.meta.glob(['../contract/*.ts', '!**/*.test.ts'], {eager: true});
 const source = Object.values(
   import.meta.glob(['/App.tsx', '/{src,server,web}/**/*.{ts,tsx}', '!**/*.test.*', '!**/i18n/*/*'], {
@@ -13,16 +13,11 @@ const source = Object.values(
   }),
 ).join('\n');
 
-const flat = (words: object, above = ''): [key: string, text: string][] =>
-  Object.entries(words).flatMap(([key, value]) =>
-    typeof value === 'string' ? [[above + key, value]] : flat(value, `${above}${key}.`),
-  );
 const wordsOf = (audience: string, language = 'en') =>
   new Map(
-    flat({
-      ...bundles[`./${language}/${audience === 'staff' ? 'staff' : 'index'}.ts`],
-      ...(audience === 'patient' && LATE_WORDS[language]),
-    }),
+    (audience === 'staff' ? ['staff'] : ['index', 'late']).flatMap(name =>
+      flatWords(bundles[`./${language}/${name}.ts`]),
+    ),
   );
 
 const FORM = /_(one|few|many|other)$/;

@@ -1,10 +1,9 @@
 import type {Page} from '@playwright/test';
 import {commonProblems} from '#common/contract/problems';
-import {words as patientWords} from '#common/i18n/de';
 import {words as staffWords} from '#common/i18n/de/staff';
-import {LATE_WORDS} from '#common/i18n/lateWords';
+import {PATIENT_WORDS} from '../words';
 
-const SECTIONS = Object.keys({...patientWords, ...LATE_WORDS.de, ...staffWords}).join('|');
+const SECTIONS = Object.keys({...PATIENT_WORDS.de, ...staffWords}).join('|');
 const RAW = new RegExp(
   [
     '\\{\\{|}}',

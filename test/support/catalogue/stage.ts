@@ -1,13 +1,12 @@
 import {expect, type BrowserContext, type Page, type Request} from '@playwright/test';
-import {words as patientDe} from '#common/i18n/de';
 import {words as staffDe} from '#common/i18n/de/staff';
-import {words as patientEn} from '#common/i18n/en';
 import {words as staffEn} from '#common/i18n/en/staff';
+import {PATIENT_WORDS} from '../words';
 import type {Entry} from '.';
 import type {practicesOn} from './practices';
 import type {Step} from './scene';
 
-const WORDS = {en: {...patientEn, staff: staffEn}, de: {...patientDe, staff: staffDe}};
+const WORDS = {en: {...PATIENT_WORDS.en, staff: staffEn}, de: {...PATIENT_WORDS.de, staff: staffDe}};
 
 /** What a screen needs before it can show its own title. */
 const FRAME = /^\/?(health|account|membership|practice|practices\/\w+)$/;

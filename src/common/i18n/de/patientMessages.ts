@@ -20,10 +20,6 @@ export const patientMessages: Words<typeof english> = {
     sendNow: 'Jetzt senden',
     deleteUnsent: 'Diese Nachricht löschen?',
     earlier: 'Frühere Nachrichten anzeigen',
-    unread_one: 'Neue Nachricht der Praxis',
-    unread_other: '{{count}} neue Nachrichten der Praxis',
-    held: 'Ihre Nachricht wurde nicht gesendet',
-    open: 'Chat öffnen',
     problems: {
       chat_off: 'Diese Praxis hat den Chat ausgeschaltet. Bitte rufen Sie an.',
       thread_full: 'Dieser Chat ist für heute voll. Bitte rufen Sie die Praxis an.',
@@ -83,25 +79,5 @@ export const patientMessages: Words<typeof english> = {
     sendAnyway: 'Trotzdem senden',
     keepDraft: 'Als Entwurf behalten',
     draftKept: 'Auf diesem Gerät gespeichert. Senden Sie es, sobald die Praxis geöffnet hat.',
-    expired: 'Abgelaufen, bitte erneut senden',
-    lastStatus: 'Letzter Stand: {{status}}',
-    sendAgain: 'Erneut senden',
-    deleted: 'Die Angaben wurden nach 24 Stunden gelöscht.',
-    sent: {
-      message: 'Ihre Nachricht von {{when}}.',
-      prescription: 'Ihre Rezeptanfrage von {{when}}.',
-      form: 'Ihr Formular von {{when}}.',
-    },
-    lost: {
-      open: 'Nach 24 Stunden gelöscht, ohne dass eine Antwort dieses Gerät erreicht hat.',
-      unsent: 'Das Senden war 24 Stunden lang nicht möglich.',
-    },
-    status: {
-      open: 'Gesendet',
-      read: 'Von der Praxis gelesen',
-      card_needed: 'Karte nötig',
-      ready: 'Fertig',
-      declined: 'Abgelehnt',
-    },
   },
 };

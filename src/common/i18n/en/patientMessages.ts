@@ -17,10 +17,6 @@ export const patientMessages = {
     sendNow: 'Send now',
     deleteUnsent: 'Delete this message?',
     earlier: 'Show earlier messages',
-    unread_one: 'New message from the practice',
-    unread_other: '{{count}} new messages from the practice',
-    held: 'Your message has not been sent',
-    open: 'Open chat',
     problems: {
       chat_off: 'This practice has switched chat off. Please phone instead.',
       thread_full: 'This chat is full for today. Please phone the practice.',
@@ -80,25 +76,5 @@ export const patientMessages = {
     sendAnyway: 'Send anyway',
     keepDraft: 'Keep as draft',
     draftKept: 'Kept on this device. Send it once the practice is open.',
-    expired: 'Expired, please send again',
-    lastStatus: 'Last status: {{status}}',
-    sendAgain: 'Send again',
-    deleted: 'The details were deleted after 24 hours.',
-    sent: {
-      message: 'Your message of {{when}}.',
-      prescription: 'Your prescription request of {{when}}.',
-      form: 'Your form of {{when}}.',
-    },
-    lost: {
-      open: 'It was deleted after 24 hours, and no answer has reached this device.',
-      unsent: 'It could not be sent within 24 hours.',
-    },
-    status: {
-      open: 'Sent',
-      read: 'Read by the practice',
-      card_needed: 'Card needed',
-      ready: 'Ready',
-      declined: 'Declined',
-    },
   },
 };

@@ -20,10 +20,6 @@ export const patientMessages: Words<typeof english> = {
     sendNow: 'Envoyer maintenant',
     deleteUnsent: 'Supprimer ce message ?',
     earlier: 'Afficher les messages précédents',
-    unread_one: 'Nouveau message du cabinet',
-    unread_other: '{{count}} nouveaux messages du cabinet',
-    held: 'Votre message n’a pas été envoyé',
-    open: 'Ouvrir le chat',
     problems: {
       chat_off: 'Ce cabinet a désactivé le chat. Veuillez téléphoner.',
       thread_full: 'Cette conversation est pleine pour aujourd’hui. Veuillez appeler le cabinet.',
@@ -83,25 +79,5 @@ export const patientMessages: Words<typeof english> = {
     sendAnyway: 'Envoyer quand même',
     keepDraft: 'Garder en brouillon',
     draftKept: 'Gardé sur cet appareil. Envoyez-le à la réouverture du cabinet.',
-    expired: 'Expiré, veuillez renvoyer',
-    lastStatus: 'Dernier état : {{status}}',
-    sendAgain: 'Renvoyer',
-    deleted: 'Le contenu a été supprimé après 24 heures.',
-    sent: {
-      message: 'Votre message du {{when}}.',
-      prescription: 'Votre demande d’ordonnance du {{when}}.',
-      form: 'Votre formulaire du {{when}}.',
-    },
-    lost: {
-      open: 'Suppression après 24 heures, sans réponse reçue sur cet appareil.',
-      unsent: 'Il n’a pas pu être envoyé en 24 heures.',
-    },
-    status: {
-      open: 'Envoyée',
-      read: 'Lu par le cabinet',
-      card_needed: 'Carte nécessaire',
-      ready: 'Prête',
-      declined: 'Refusée',
-    },
   },
 };

@@ -20,10 +20,6 @@ export const patientMessages: Words<typeof english> = {
     sendNow: 'Invia ora',
     deleteUnsent: 'Eliminare questo messaggio?',
     earlier: 'Mostra i messaggi precedenti',
-    unread_one: 'Nuovo messaggio dello studio',
-    unread_other: '{{count}} nuovi messaggi dello studio',
-    held: 'Il Suo messaggio non è stato inviato',
-    open: 'Apri la chat',
     problems: {
       chat_off: 'Questo studio ha disattivato la chat. Telefoni, per favore.',
       thread_full: 'Per oggi questa chat è piena. Telefoni allo studio.',
@@ -83,25 +79,5 @@ export const patientMessages: Words<typeof english> = {
     sendAnyway: 'Invia comunque',
     keepDraft: 'Tieni come bozza',
     draftKept: 'Salvato su questo dispositivo. Lo invii quando lo studio riapre.',
-    expired: 'Scaduto, lo invii di nuovo',
-    lastStatus: 'Ultimo stato: {{status}}',
-    sendAgain: 'Invia di nuovo',
-    deleted: 'I dati sono stati eliminati dopo 24 ore.',
-    sent: {
-      message: 'Il Suo messaggio di {{when}}.',
-      prescription: 'La Sua richiesta di ricetta di {{when}}.',
-      form: 'Il Suo modulo di {{when}}.',
-    },
-    lost: {
-      open: 'Eliminazione dopo 24 ore, senza che una risposta sia arrivata su questo dispositivo.',
-      unsent: 'Non è stato possibile inviarlo entro 24 ore.',
-    },
-    status: {
-      open: 'Inviata',
-      read: 'Letto dallo studio',
-      card_needed: 'Serve la tessera',
-      ready: 'Pronta',
-      declined: 'Rifiutata',
-    },
   },
 };

@@ -1,4 +1,4 @@
-import {lazy, Suspense, useEffect, useRef, useState, type ReactElement} from 'react';
+import {useEffect, useRef, useState, type ReactElement} from 'react';
 import type {TextInput} from 'react-native';
 import {practiceRoutes} from '#common/contract/practices';
 import {useAction} from '#common/data/useAction';
@@ -9,8 +9,9 @@ import {font} from '#common/theme';
 import {TextField} from '#components/fields/TextField';
 import {Button} from '#components/ui/Button';
 import {Card} from '#components/ui/Card';
+import {latePart} from '#screens/lateScreen';
 
-const ScanDialog = lazy(() => import('./ScanDialog'));
+const ScanDialog = latePart(() => import('./ScanDialog'));
 
 const CODE_TYPE = {...font(24, 30, '600'), letterSpacing: 2};
 
@@ -74,20 +75,18 @@ export function CodeForm({onFound, offlineReason}: Props): ReactElement {
       />
       {!offlineReason && <Button variant="secondary" icon="camera" label={t('home.find.scan')} onPress={scan} />}
       {scanning && (
-        <Suspense>
-          <ScanDialog
-            onClose={() => setScanning(false)}
-            onFound={({code, claimToken}) => {
-              setScanning(false);
-              setTyped(code);
-              void find(code, claimToken);
-            }}
-            onUnavailable={() => {
-              setScanning(false);
-              setError(t('home.find.noCamera'));
-            }}
-          />
-        </Suspense>
+        <ScanDialog
+          onClose={() => setScanning(false)}
+          onFound={({code, claimToken}) => {
+            setScanning(false);
+            setTyped(code);
+            void find(code, claimToken);
+          }}
+          onUnavailable={() => {
+            setScanning(false);
+            setError(t('home.find.noCamera'));
+          }}
+        />
       )}
     </Card>
   );

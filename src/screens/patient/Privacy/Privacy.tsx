@@ -2,8 +2,7 @@ import {use, type ReactElement} from 'react';
 import {privacyRoutes} from '#common/contract/privacy';
 import {PracticeContext} from '#common/data/practice';
 import {useView} from '#common/data/useView';
-import {addPageWords, useWords} from '#common/i18n';
-import {LATE_WORDS} from '#common/i18n/lateWords';
+import {useWords} from '#common/i18n';
 import type {PatientScreenProps} from '#common/routes';
 import {Loaded} from '#components/screen/Loaded';
 import {Card} from '#components/ui/Card';
@@ -13,8 +12,6 @@ import {DeleteMyData} from '../shared/DeleteMyData';
 import {PatientScreen} from '../shared/PatientScreen';
 import {ProviderCard} from './ProviderCard';
 import {StoredData} from './StoredData';
-
-addPageWords(LATE_WORDS);
 
 const TOPICS = ['what', 'why', 'kept', 'readers', 'others', 'device', 'rights'] as const;
 

@@ -1,0 +1,108 @@
+import type {patientPrivacy as english} from '../en/patientPrivacy';
+import type {Words} from '../words';
+
+export const patientPrivacy: Words<typeof english> = {
+  privacy: {
+    delete: {
+      button: 'Meine Daten löschen',
+      question: 'Alle Ihre Daten löschen?',
+      warning:
+        'Sie verlieren Ihren Platz in der Warteschlange, Ihre Termine werden abgesagt und Ihre Nachrichten, Anfragen und Formulare gelöscht: bei allen Praxen und auf diesem Gerät. Das lässt sich nicht rückgängig machen.',
+      confirm: 'Alles löschen',
+      done: 'Ihre Daten sind gelöscht.',
+      onlyOnServer:
+        'Bei den Praxen gelöscht, aber der Speicher dieses Geräts ließ sich nicht leeren. Bitte leeren Sie ihn in den Geräteeinstellungen.',
+    },
+  },
+  privacyPage: {
+    title: 'Datenschutz und Impressum',
+    inShort:
+      'Sie brauchen kein Konto. Was Sie senden, geht an {{practice}} und wird nach 24 Stunden gelöscht, ein Termin 24 Stunden nach seinem Ende. Es gibt keine Werbung und kein Tracking.',
+    stored: {
+      title: 'Ihre Daten bei dieser Praxis',
+      hint: 'Alles, was mit diesem Gerät verknüpft ist. Zu Angaben am Telefon oder am Empfang gibt die Praxis Auskunft.',
+      none: 'Zu diesem Gerät ist hier nichts gespeichert.',
+      chat: 'Chat',
+      message: 'Ihre Nachricht',
+      reply: 'Nachricht der Praxis',
+      card: 'Hinweis',
+      push: 'Adresse für Benachrichtigungen',
+      copies: 'Technische Kopien Ihrer Eingaben',
+      block: 'Sperre dieses Geräts',
+      line: '{{label}}: {{value}}',
+      ticket: 'Platz in der Warteschlange',
+      visit: 'Frühere Station mit dieser Nummer',
+      booking: 'Termin',
+      prescription: 'Rezeptanfrage',
+      form: 'Formular',
+    },
+    facts: {
+      name: 'Name',
+      birthDate: 'Geburtsdatum',
+      phone: 'Telefon',
+      language: 'Sprache',
+      number: 'Nummer',
+      queue: 'Warteschlange',
+      room: 'Raum',
+      persons: 'Personen',
+      travelMinutes: 'Wegzeit',
+      createdAt: 'Erstellt',
+      start: 'Zeit',
+      setOffAt: 'Losgegangen',
+      arrivedAt: 'Angekommen',
+      calledAt: 'Aufgerufen',
+      doneAt: 'Beendet',
+      expiresAt: 'Gespeichert bis',
+      urgent: 'Dringend',
+      infectious: 'Möglicherweise ansteckend',
+      fetching: 'Wird abgeholt',
+      noShow: 'Beim Aufruf nicht erschienen',
+      cancelled: 'Abgesagt',
+      wantsEarlier: 'Früherer Termin gewünscht',
+      reason: 'Grund',
+      medication: 'Medikament',
+      note: 'Ihre Notiz',
+      practiceNote: 'Notiz der Praxis',
+    },
+    what: {
+      title: 'Was erhoben wird',
+      text: 'Was Sie eingeben: Ihr Name und, soweit Sie sie angeben, Wegzeit, Nachrichten, Medikament, Geburtsdatum, Telefonnummer, Besuchsgrund und Formularantworten. Dazu kommen die Zeiten Ihres Besuchs, Notizen der Praxis und eine Adresse für Benachrichtigungen. Eine Zufallszahl steht für Ihr Gerät, und Ihre Sprache wird vermerkt. Ihre IP-Adresse dient dem Betrieb und dem Schutz vor Missbrauch. Ihr Standort wird nie abgefragt.',
+    },
+    why: {
+      title: 'Wozu die Daten dienen',
+      text: '{{practice}} ist für diese Daten verantwortlich und nutzt sie, um Ihren Besuch und Ihre Behandlung zu organisieren ({{law}}). Sie müssen diesen Dienst nicht nutzen: Sie können auch anrufen oder zum Empfang kommen.',
+    },
+    kept: {
+      title: 'Wie lange sie bleiben',
+      text: 'Wartenummern, Nachrichten, Rezeptanfragen und Formulare werden nach 24 Stunden gelöscht, Termine 24 Stunden nach ihrem Ende. Es bleiben nur anonyme Zahlen und Zeiten. Verschlüsselte Sicherungen des Betreibers können einen Termin länger enthalten. Was die Praxis in Ihre Patientenakte übernimmt, wird nach den Regeln dafür aufbewahrt.',
+    },
+    readers: {
+      title: 'Wer sie lesen kann',
+      text: 'Das Team der Praxis. Der Bildschirm im Wartezimmer zeigt Nummern, nie Namen. Ihr Name und Ihre Texte werden verschlüsselt übertragen und gespeichert. Der Server entschlüsselt sie, um sie Ihnen und der Praxis anzuzeigen. Sein Betreiber, der im Auftrag der Praxis arbeitet, könnte sie daher technisch lesen.',
+    },
+    others: {
+      title: 'Weitere Dienste',
+      text: 'Wenn Sie Mitteilungen erlauben, laufen diese über Google, Apple oder den Hersteller Ihres Browsers. Falls der Betreiber es eingerichtet hat, erreichen Ihr Platz in der Warteschlange und Ihr Raum die Handy-App über Google Firebase, und technische Absturzberichte gehen an Sentry oder Bugsnag. Keiner dieser Dienste erhält Ihren Namen oder Ihre Texte. Sie können außerhalb Europas arbeiten.',
+    },
+    device: {
+      title: 'Auf diesem Gerät',
+      text: 'Die Zufallszahl, Ihre Praxen, Ihr Name, Ihre Einstellungen, Entwürfe und eine Kopie Ihrer letzten Ansichten werden hier gespeichert, damit der Dienst funktioniert. Löschen Sie Ihre Daten nach dem Besuch, wenn Sie das Gerät mit anderen teilen.',
+    },
+    rights: {
+      title: 'Ihre Rechte',
+      text: 'Sie können von der Praxis Auskunft, Berichtigung, Herausgabe, Einschränkung oder Löschung verlangen und der Nutzung widersprechen. Sie können sich auch beschweren, und zwar {{authority}}.',
+    },
+    law: {EU: 'Art. 6 Abs. 1 lit. b und Art. 9 Abs. 2 lit. h DSGVO', CH: 'Bundesgesetz über den Datenschutz'},
+    authority: {
+      DE: 'bei der Datenschutzbehörde Ihres Bundeslandes',
+      AT: 'bei der österreichischen Datenschutzbehörde',
+      CH: 'beim Eidgenössischen Datenschutz- und Öffentlichkeitsbeauftragten',
+    },
+    imprint: {
+      title: 'Impressum und Kontakt',
+      practice: 'Verantwortlich für Ihre Daten',
+      operator: 'Betreiber dieses Dienstes',
+      noOperator: 'Wer diesen Dienst betreibt, erfahren Sie bei der Praxis.',
+    },
+  },
+};

@@ -1,0 +1,25 @@
+import {expect, test} from 'vitest';
+import {dictionaryOf, sentence} from './dictionary';
+
+const WORDS = {
+  greeting: 'Grüße an {{name}}',
+  queue: {
+    days_one: '{{count}} день',
+    days_few: '{{count}} дні',
+    days_many: '{{count}} днів',
+    days_other: '{{count}} дня',
+  },
+};
+const say = (key, values, country = 'DE') =>
+  sentence(dictionaryOf([WORDS, undefined], country), new Intl.PluralRules('uk'), key, values);
+
+test('the count chooses the plural form', () => {
+  expect([21, 3, 0].map(count => say('queue.days', {count}))).toEqual(['21 день', '3 дні', '0 днів']);
+  expect(say('greeting', {count: 2, name: 'Ben'})).toBe('Grüße an Ben');
+});
+
+test('what is filled in stays as it was typed', () => {
+  expect(say('greeting', {name: '$& {{name}} <Weiß>'}, 'CH')).toBe('Grüsse an $& {{name}} <Weiß>');
+});
+
+test('an unknown key has no sentence', () => expect(say('queue', {})).toBeUndefined());

@@ -1,0 +1,33 @@
+// Looking a sentence up. An i18n library would do no more for us, and costs the first page 12 kB.
+import type {Country} from '#common/domain/practice/countries';
+import type {Values} from './words';
+
+export type Dictionary = ReadonlyMap<string, string>;
+
+export const flatWords = (words: object, above = ''): [key: string, text: string][] =>
+  Object.entries(words as Record<string, string | object>).flatMap(([key, value]) =>
+    typeof value === 'string' ? [[above + key, value]] : flatWords(value, `${above}${key}.`),
+  );
+
+/** Swiss German writes ss for ß. Done on our own words, before any name is filled in. */
+export const dictionaryOf = (bundles: (object | undefined)[], country: Country): Dictionary =>
+  new Map(
+    bundles
+      .flatMap(words => flatWords(words ?? {}))
+      .map(([key, text]) => [key, country === 'CH' ? text.replace(/ß/g, 'ss') : text]),
+  );
+
+/** `count` chooses among the forms of a plural. */
+export function sentence(
+  dictionary: Dictionary,
+  plurals: Intl.PluralRules,
+  key: string,
+  values: Values,
+): string | undefined {
+  const {count} = values;
+  const plural =
+    typeof count === 'number'
+      ? (dictionary.get(`${key}_${plurals.select(count)}`) ?? dictionary.get(`${key}_other`))
+      : undefined;
+  return (plural ?? dictionary.get(key))?.replace(/\{\{(\w+)}}/g, (_, name: string) => String(values[name] ?? ''));
+}

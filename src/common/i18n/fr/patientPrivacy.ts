@@ -1,0 +1,111 @@
+import type {patientPrivacy as english} from '../en/patientPrivacy';
+import type {Words} from '../words';
+
+export const patientPrivacy: Words<typeof english> = {
+  privacy: {
+    delete: {
+      button: 'Supprimer mes données',
+      question: 'Supprimer toutes vos données ?',
+      warning:
+        'Vous perdez votre place dans la file, vos rendez-vous sont annulés et vos messages, demandes et formulaires supprimés : dans tous les cabinets et sur cet appareil. Cette action est irréversible.',
+      confirm: 'Tout supprimer',
+      done: 'Vos données sont supprimées.',
+      onlyOnServer:
+        'Supprimées dans les cabinets, mais le stockage de cet appareil n’a pas pu être vidé. Videz-le dans ses réglages.',
+    },
+  },
+  privacyPage: {
+    title: 'Confidentialité et mentions légales',
+    inShort:
+      'Aucun compte n’est nécessaire. Ce que vous envoyez va à {{practice}} et est supprimé après 24 heures ; un rendez-vous, 24 heures après sa fin. Il n’y a ni publicité ni pistage.',
+    stored: {
+      title: 'Vos données dans ce cabinet',
+      hint: 'Tout ce qui est lié à cet appareil. Pour ce que vous avez indiqué par téléphone ou à l’accueil, demandez au cabinet.',
+      none: 'Rien n’est enregistré ici pour cet appareil.',
+      chat: 'Discussion',
+      message: 'Votre message',
+      reply: 'Message du cabinet',
+      card: 'Avis',
+      push: 'Adresse pour les notifications',
+      copies: 'Copies techniques de vos envois',
+      block: 'Blocage de cet appareil',
+      line: '{{label}} : {{value}}',
+      ticket: 'Place dans la file',
+      visit: 'Étape précédente avec ce numéro',
+      booking: 'Rendez-vous',
+      prescription: 'Demande d’ordonnance',
+      form: 'Formulaire',
+    },
+    facts: {
+      name: 'Nom',
+      birthDate: 'Date de naissance',
+      phone: 'Téléphone',
+      language: 'Langue',
+      number: 'Numéro',
+      queue: 'File',
+      room: 'Salle',
+      persons: 'Personnes',
+      travelMinutes: 'Temps de trajet',
+      createdAt: 'Création',
+      start: 'Heure',
+      setOffAt: 'Départ',
+      arrivedAt: 'Arrivée',
+      calledAt: 'Appel',
+      doneAt: 'Fin',
+      expiresAt: 'Conservé jusqu’au',
+      urgent: 'Urgent',
+      infectious: 'Contagion possible',
+      fetching: 'On vient vous chercher',
+      noShow: 'Absence lors de l’appel',
+      cancelled: 'Annulé',
+      wantsEarlier: 'Rendez-vous plus tôt souhaité',
+      reason: 'Motif',
+      medication: 'Médicament',
+      note: 'Votre note',
+      practiceNote: 'Note du cabinet',
+    },
+    what: {
+      title: 'Données collectées',
+      text: 'Ce que vous saisissez : votre nom et, si vous les indiquez, temps de trajet, messages, médicament, date de naissance, téléphone, motif de la visite et réponses aux formulaires. S’y ajoutent les heures de votre visite, les notes du cabinet et une adresse pour les notifications. Un nombre aléatoire représente votre appareil, et votre langue est notée. Votre adresse IP sert à fournir le service et à empêcher les abus. Votre position n’est jamais lue.',
+    },
+    why: {
+      title: 'Finalité',
+      text: '{{practice}} est responsable de ces données et les utilise pour organiser votre visite et vos soins ({{law}}). Ce service est facultatif : vous pouvez aussi téléphoner ou venir à l’accueil.',
+    },
+    kept: {
+      title: 'Durée de conservation',
+      text: 'Tickets, messages, demandes d’ordonnance et formulaires sont supprimés après 24 heures, les rendez-vous 24 heures après leur fin. Seuls restent des nombres et des durées anonymes. Les sauvegardes chiffrées de l’exploitant peuvent contenir un rendez-vous plus longtemps. Ce que le cabinet reporte dans votre dossier médical suit les règles de ce dossier.',
+    },
+    readers: {
+      title: 'Qui peut les lire',
+      text: 'L’équipe du cabinet. L’écran de la salle d’attente affiche des numéros, jamais de noms. Votre nom et vos textes sont chiffrés pendant le transport et le stockage. Le serveur les déchiffre pour vous les montrer, à vous et au cabinet ; son exploitant, qui agit pour le cabinet, pourrait donc techniquement les lire.',
+    },
+    others: {
+      title: 'Autres services',
+      text: 'Si vous autorisez les notifications, elles passent par Google, Apple ou l’éditeur de votre navigateur. Si l’exploitant l’a configuré, votre place dans la file et votre salle parviennent à l’application via Google Firebase, et des rapports de plantage techniques vont à Sentry ou Bugsnag. Aucun ne reçoit votre nom ni vos textes. Ils peuvent opérer hors d’Europe.',
+    },
+    device: {
+      title: 'Sur cet appareil',
+      text: 'Le nombre aléatoire, vos cabinets, votre nom, vos réglages, vos brouillons et une copie de vos derniers écrans sont enregistrés ici pour que le service fonctionne. Sur un appareil partagé, supprimez vos données après votre visite.',
+    },
+    rights: {
+      title: 'Vos droits',
+      text: 'Vous pouvez demander au cabinet l’accès à vos données, leur rectification, leur remise, leur limitation ou leur suppression, et vous opposer à leur usage. Vous pouvez aussi saisir {{authority}}.',
+    },
+    law: {
+      EU: 'art. 6, par. 1, point b, et art. 9, par. 2, point h, du RGPD',
+      CH: 'loi fédérale sur la protection des données',
+    },
+    authority: {
+      DE: 'l’autorité de protection des données de votre Land',
+      AT: 'l’autorité autrichienne de protection des données',
+      CH: 'le Préposé fédéral à la protection des données et à la transparence',
+    },
+    imprint: {
+      title: 'Mentions légales et contact',
+      practice: 'Responsable de vos données',
+      operator: 'Exploitant de ce service',
+      noOperator: 'Le cabinet peut vous indiquer qui exploite ce service.',
+    },
+  },
+};

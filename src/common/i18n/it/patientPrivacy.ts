@@ -1,0 +1,111 @@
+import type {patientPrivacy as english} from '../en/patientPrivacy';
+import type {Words} from '../words';
+
+export const patientPrivacy: Words<typeof english> = {
+  privacy: {
+    delete: {
+      button: 'Cancella i miei dati',
+      question: 'Cancellare tutti i Suoi dati?',
+      warning:
+        'Perde il posto in coda, gli appuntamenti vengono disdetti e messaggi, richieste e moduli cancellati: in tutti gli studi e su questo dispositivo. L’operazione è irreversibile.',
+      confirm: 'Cancella tutto',
+      done: 'I Suoi dati sono stati cancellati.',
+      onlyOnServer:
+        'Cancellati negli studi, ma la memoria del dispositivo non è stata svuotata. La svuoti nelle impostazioni.',
+    },
+  },
+  privacyPage: {
+    title: 'Privacy e note legali',
+    inShort:
+      'Non serve un account. Ciò che invia arriva a {{practice}} e viene cancellato dopo 24 ore; un appuntamento, 24 ore dopo la sua fine. Non ci sono pubblicità né tracciamento.',
+    stored: {
+      title: 'I Suoi dati in questo studio',
+      hint: 'Tutto ciò che è collegato a questo dispositivo. Per i dati forniti al telefono o all’accettazione chieda allo studio.',
+      none: 'Qui non è salvato nulla su questo dispositivo.',
+      chat: 'Chat',
+      message: 'Il Suo messaggio',
+      reply: 'Messaggio dello studio',
+      card: 'Avviso',
+      push: 'Indirizzo per le notifiche',
+      copies: 'Copie tecniche dei Suoi invii',
+      block: 'Blocco di questo dispositivo',
+      line: '{{label}}: {{value}}',
+      ticket: 'Posto in coda',
+      visit: 'Tappa precedente con questo numero',
+      booking: 'Appuntamento',
+      prescription: 'Richiesta di ricetta',
+      form: 'Modulo',
+    },
+    facts: {
+      name: 'Nome',
+      birthDate: 'Data di nascita',
+      phone: 'Telefono',
+      language: 'Lingua',
+      number: 'Numero',
+      queue: 'Coda',
+      room: 'Stanza',
+      persons: 'Persone',
+      travelMinutes: 'Tempo di viaggio',
+      createdAt: 'Creazione',
+      start: 'Orario',
+      setOffAt: 'Partenza',
+      arrivedAt: 'Arrivo',
+      calledAt: 'Chiamata',
+      doneAt: 'Fine',
+      expiresAt: 'Conservato fino a',
+      urgent: 'Urgente',
+      infectious: 'Possibile contagio',
+      fetching: 'Da chiamare di persona',
+      noShow: 'Assente alla chiamata',
+      cancelled: 'Annullato',
+      wantsEarlier: 'Desidera anticipare',
+      reason: 'Motivo',
+      medication: 'Farmaco',
+      note: 'La Sua nota',
+      practiceNote: 'Nota dello studio',
+    },
+    what: {
+      title: 'Quali dati vengono raccolti',
+      text: 'Ciò che inserisce: il nome e, se li indica, tempo di viaggio, messaggi, farmaco, data di nascita, telefono, motivo della visita e risposte ai moduli. Si aggiungono gli orari della visita, le note dello studio e un indirizzo per le notifiche. Un numero casuale rappresenta il dispositivo e viene annotata la lingua. L’indirizzo IP serve a fornire il servizio e a impedire abusi. La posizione non viene mai letta.',
+    },
+    why: {
+      title: 'A cosa servono',
+      text: '{{practice}} è titolare di questi dati e li usa per organizzare la visita e le cure ({{law}}). Il servizio è facoltativo: può anche telefonare o rivolgersi all’accettazione.',
+    },
+    kept: {
+      title: 'Per quanto vengono conservati',
+      text: 'Numeri, messaggi, richieste di ricetta e moduli vengono cancellati dopo 24 ore, gli appuntamenti 24 ore dopo la fine. Restano solo conteggi e durate anonimi. I backup cifrati del gestore possono contenere un appuntamento più a lungo. Ciò che lo studio riporta nella cartella clinica segue le regole della cartella.',
+    },
+    readers: {
+      title: 'Chi può leggerli',
+      text: 'Il team dello studio. Lo schermo in sala d’attesa mostra numeri, mai nomi. Il nome e ciò che scrive sono cifrati durante il trasporto e la conservazione. Il server li decifra per mostrarli a Lei e allo studio; il gestore, che opera per conto dello studio, potrebbe quindi tecnicamente leggerli.',
+    },
+    others: {
+      title: 'Altri servizi',
+      text: 'Se consente le notifiche, queste passano da Google, Apple o dal produttore del browser. Se il gestore lo ha configurato, il posto in coda e la stanza arrivano all’app tramite Google Firebase e i rapporti tecnici sugli errori vanno a Sentry o Bugsnag. Nessuno di loro riceve il Suo nome o i Suoi testi. Possono operare fuori dall’Europa.',
+    },
+    device: {
+      title: 'Su questo dispositivo',
+      text: 'Il numero casuale, i Suoi studi, il nome, le impostazioni, le bozze e una copia delle ultime schermate sono salvati qui perché il servizio funzioni. Su un dispositivo condiviso, cancelli i dati dopo la visita.',
+    },
+    rights: {
+      title: 'I Suoi diritti',
+      text: 'Può chiedere allo studio accesso, rettifica, consegna, limitazione o cancellazione dei dati e opporsi al loro uso. Può anche presentare reclamo {{authority}}.',
+    },
+    law: {
+      EU: 'art. 6, par. 1, lett. b, e art. 9, par. 2, lett. h, GDPR',
+      CH: 'legge federale sulla protezione dei dati',
+    },
+    authority: {
+      DE: 'all’autorità per la protezione dei dati del Suo Land',
+      AT: 'all’autorità austriaca per la protezione dei dati',
+      CH: 'all’Incaricato federale della protezione dei dati e della trasparenza',
+    },
+    imprint: {
+      title: 'Note legali e contatti',
+      practice: 'Titolare dei Suoi dati',
+      operator: 'Gestore del servizio',
+      noOperator: 'Lo studio può dirLe chi gestisce questo servizio.',
+    },
+  },
+};

@@ -1,0 +1,6 @@
+import {patientBooking} from './patientBooking';
+import {patientMessages} from './patientMessages';
+import {patientPrivacy} from './patientPrivacy';
+import {patientVisit} from './patientVisit';
+
+export const words = {...patientBooking, ...patientMessages, ...patientPrivacy, ...patientVisit};

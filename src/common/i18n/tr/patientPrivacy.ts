@@ -1,0 +1,108 @@
+import type {patientPrivacy as english} from '../en/patientPrivacy';
+import type {Words} from '../words';
+
+export const patientPrivacy: Words<typeof english> = {
+  privacy: {
+    delete: {
+      button: 'Verilerimi sil',
+      question: 'Tüm verileriniz silinsin mi?',
+      warning:
+        'Sıradaki yerinizi kaybedersiniz, randevularınız iptal edilir; mesajlarınız, talepleriniz ve formlarınız tüm muayenehanelerden ve bu cihazdan silinir. Bu işlem geri alınamaz.',
+      confirm: 'Hepsini sil',
+      done: 'Verileriniz silindi.',
+      onlyOnServer:
+        'Muayenehanelerden silindi, ancak bu cihazın belleği temizlenemedi. Lütfen cihaz ayarlarından temizleyin.',
+    },
+  },
+  privacyPage: {
+    title: 'Gizlilik ve künye',
+    inShort:
+      'Hesaba ihtiyacınız yok. Gönderdiklerinizin alıcısı: {{practice}}. Bunlar 24 saat sonra, randevular ise bitiminden 24 saat sonra silinir. Reklam ve izleme yoktur.',
+    stored: {
+      title: 'Bu muayenehanedeki verileriniz',
+      hint: 'Bu cihaza bağlı olan her şey. Telefonda veya resepsiyonda verdiğiniz bilgileri muayenehaneye sorun.',
+      none: 'Burada bu cihazla ilgili hiçbir şey saklanmıyor.',
+      chat: 'Sohbet',
+      message: 'Mesajınız',
+      reply: 'Muayenehaneden mesaj',
+      card: 'Duyuru',
+      push: 'Bildirim adresi',
+      copies: 'Gönderdiklerinizin teknik kopyaları',
+      block: 'Bu cihazın engellenmesi',
+      line: '{{label}}: {{value}}',
+      ticket: 'Sıradaki yer',
+      visit: 'Bu numarayla önceki durak',
+      booking: 'Randevu',
+      prescription: 'Reçete talebi',
+      form: 'Form',
+    },
+    facts: {
+      name: 'Ad',
+      birthDate: 'Doğum tarihi',
+      phone: 'Telefon',
+      language: 'Dil',
+      number: 'Numara',
+      queue: 'Sıra',
+      room: 'Oda',
+      persons: 'Kişi',
+      travelMinutes: 'Yol süresi',
+      createdAt: 'Oluşturma',
+      start: 'Zaman',
+      setOffAt: 'Yola çıkış',
+      arrivedAt: 'Varış',
+      calledAt: 'Çağrı',
+      doneAt: 'Bitiş',
+      expiresAt: 'Saklama sonu',
+      urgent: 'Acil',
+      infectious: 'Bulaşıcı olabilir',
+      fetching: 'Gelip alınacak',
+      noShow: 'Çağrıldığında gelmedi',
+      cancelled: 'İptal edildi',
+      wantsEarlier: 'Daha erken randevu istiyor',
+      reason: 'Neden',
+      medication: 'İlaç',
+      note: 'Notunuz',
+      practiceNote: 'Muayenehanenin notu',
+    },
+    what: {
+      title: 'Hangi veriler toplanır',
+      text: 'Girdiğiniz bilgiler: adınız ve, belirtirseniz, yol süresi, mesajlar, ilaç, doğum tarihi, telefon numarası, ziyaret nedeni ve form yanıtları. Bunlara ziyaret saatleriniz, muayenehanenin notları ve bildirimler için bir adres eklenir. Cihazınızı rastgele bir sayı temsil eder ve diliniz kaydedilir. IP adresiniz hizmeti sunmak ve kötüye kullanımı önlemek için kullanılır. Konumunuz hiçbir zaman okunmaz.',
+    },
+    why: {
+      title: 'Ne için kullanılır',
+      text: 'Bu verilerden {{practice}} sorumludur ve bunları ziyaretinizi ve tedavinizi düzenlemek için kullanır ({{law}}). Bu hizmeti kullanmak zorunda değilsiniz: telefon edebilir veya danışmaya gelebilirsiniz.',
+    },
+    kept: {
+      title: 'Ne kadar saklanır',
+      text: 'Sıra numaraları, mesajlar, reçete talepleri ve formlar 24 saat sonra, randevular bitiminden 24 saat sonra silinir. Yalnızca anonim sayılar ve süreler kalır. İşletmecinin şifreli yedekleri bir randevuyu daha uzun süre içerebilir. Muayenehanenin hasta dosyanıza aktardıkları, dosya kurallarına göre saklanır.',
+    },
+    readers: {
+      title: 'Kimler okuyabilir',
+      text: 'Muayenehane çalışanları. Bekleme odasındaki ekran yalnızca numara gösterir, ad göstermez. Adınız ve yazdıklarınız aktarılırken ve saklanırken şifrelenir. Sunucu, size ve muayenehaneye göstermek için şifreyi çözer; bu nedenle muayenehane adına çalışan işletmeci bunları teknik olarak okuyabilir.',
+    },
+    others: {
+      title: 'Diğer hizmetler',
+      text: 'Bildirimlere izin verirseniz bunlar Google, Apple veya tarayıcınızın üreticisi üzerinden iletilir. İşletmeci ayarladıysa sıradaki yeriniz ve odanız uygulamaya Google Firebase üzerinden ulaşır, teknik çökme raporları da Sentry veya Bugsnag’e gider. Hiçbiri adınızı veya yazdıklarınızı almaz. Bu hizmetler Avrupa dışında çalışabilir.',
+    },
+    device: {
+      title: 'Bu cihazda',
+      text: 'Hizmetin çalışması için rastgele sayı, muayenehaneleriniz, adınız, ayarlarınız, taslaklar ve son ekranlarınızın bir kopyası burada saklanır. Ortak kullanılan bir cihazda ziyaretinizden sonra verilerinizi silin.',
+    },
+    rights: {
+      title: 'Haklarınız',
+      text: 'Muayenehaneden verilerinizi göstermesini, düzeltmesini, teslim etmesini, kısıtlamasını veya silmesini isteyebilir ve kullanımına itiraz edebilirsiniz. Ayrıca şuraya şikâyette bulunabilirsiniz: {{authority}}.',
+    },
+    law: {EU: 'GDPR Madde 6(1)(b) ve 9(2)(h)', CH: 'İsviçre Federal Veri Koruma Yasası'},
+    authority: {
+      DE: 'eyaletinizin veri koruma kurumu',
+      AT: 'Avusturya Veri Koruma Kurumu',
+      CH: 'İsviçre Federal Veri Koruma ve Bilgi Edinme Görevlisi',
+    },
+    imprint: {
+      title: 'Künye ve iletişim',
+      practice: 'Verilerinizin sorumlusu',
+      operator: 'Bu hizmetin işletmecisi',
+      noOperator: 'Bu hizmeti kimin işlettiğini muayenehaneden öğrenebilirsiniz.',
+    },
+  },
+};
