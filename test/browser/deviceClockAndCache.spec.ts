@@ -81,7 +81,8 @@ for (const [how, error] of Object.entries({ahead: DAY + 3 * HOUR, behind: -DAY -
     await phone.goto(`/p/${code}`);
     const ticketId = await joinOnScreen(phone);
     await expect(phone.getByText('3 ahead, about 36 min').first()).toBeVisible();
-    await expect.poll(() => phone.evaluate(() => localStorage.views)).toContain(ticketId);
+    for (const saved of [ticketId, 'Is there parking?'])
+      await expect.poll(() => phone.evaluate(() => localStorage.views)).toContain(saved);
 
     const mend = await cutOffApi(phone);
     await phone.reload();

@@ -23,7 +23,7 @@ test('a patient gets the device’s language, and downloads no other until they 
     if (language === 'de') {
       await button(page, /^Sprache/).click();
       await page.getByRole('menu').getByText('Українська').click();
-      await expect(button(page, uk.home.join)).toBeVisible();
+      await expect(button(page, WORDS.uk.home.join)).toBeVisible();
       expect(await downloaded()).toEqual(['de', 'uk']);
     }
     await page.close();
