@@ -44,6 +44,7 @@ export async function* lastingRows(
     if (rule === 'while its device has a booking')
       lasting = lasting.where('deviceRef', 'in', bookings.select('deviceRef'));
     if (rule === 'with its booking') lasting = lasting.where('bookingId', 'in', bookings.select('id'));
+    if (rule === 'with its contact') lasting = lasting.where('contactId', 'in', bookings.select('id'));
     // Pictures are large, so they go a few at a time.
     const atOnce = Object.values(types).includes('bytea') ? 10 : ROWS_AT_ONCE;
     const after = (id: unknown): Promise<StoredRow[]> =>

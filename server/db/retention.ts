@@ -2,7 +2,7 @@ import type {Instant} from '#common/domain/time';
 import type {Tables} from './tables';
 
 /** Without one, a backup holds every row that lives beyond the next 24 hours. */
-type BackupRule = 'never' | 'while its device has a booking' | 'with its booking';
+type BackupRule = 'never' | 'while its device has a booking' | 'with its booking' | 'with its contact';
 
 const backupRules = new Map<keyof Tables, BackupRule>();
 

@@ -34,6 +34,8 @@ export interface Tables {
     chatEnabled: Generated<boolean>;
     bookingNoticeMinutes: Generated<number>;
     bookingHorizonDays: Generated<number>;
+    /** Online bookings need a phone number and a date of birth. */
+    bookingNeedsContact: Generated<boolean>;
     requireSecondFactor: Generated<boolean>;
     suspendedAt: Instant | null;
     createdAt: Instant;

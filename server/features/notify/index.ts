@@ -12,3 +12,11 @@ export {checkPush} from './push/check';
 export {deliverNews, sendNews} from './push/deliver';
 export {aboutTurn, screenPath, type News} from './push/news';
 export {devicesWithPush} from './push/reach';
+export {
+  addContact,
+  contactOf,
+  linkOf,
+  shareContactWithCheckIn,
+  type Contact,
+  type NewContact,
+} from './contacts/contacts';

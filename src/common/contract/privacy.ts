@@ -22,6 +22,7 @@ const HELD_KINDS = [
   'message',
   'reply',
   'card',
+  'link',
   'push',
   'copies',
   'block',

@@ -1,7 +1,8 @@
 import * as z from 'zod/mini';
+import {LANGUAGES} from '#common/domain/languages';
 import {LIMITS} from '#common/domain/limits';
 import {HOUR} from '#common/domain/time';
-import {BirthDateInput, Id, line, list, optionalInput, PersonName, Phone, text, whole} from './fields';
+import {BirthDateInput, Email, Id, line, list, optionalInput, PersonName, Phone, text, whole} from './fields';
 import {problems} from './problems';
 import {route} from './route';
 import {BoardTicket, ChangedTicket, Presence, StaffTicket, State, Ticket} from './ticketViews';
@@ -26,6 +27,9 @@ export const NewTicket = z.object({
   /** A patient starts at `home`. A walk-in starts `here`, unless it has travel minutes. */
   presence: z.optional(Presence),
   ...walkInDetails,
+  email: optionalInput(Email),
+  /** Staff only: of the mail and SMS to a caller. Without it, the desk's own. */
+  language: z.optional(z.enum(LANGUAGES)),
   /** Staff only: also when the queue is closed or at its cap. */
   evenIfClosed: z.optional(z.boolean()),
 });

@@ -13,7 +13,7 @@ const ABOUT_NO_PATIENT = [
   ...['forms', 'earlierForms', 'savedReplies', 'workflows', 'queueDays', 'erasedCounts', 'unanswered'],
 ];
 /** Empty at most times, also on a busy day. */
-const SHORT_LIVED = ['counters', 'outbox', 'pairings', 'signInCodes', 'lostPractices', 'wrongTries'];
+const SHORT_LIVED = ['counters', 'outbox', 'pairings', 'signInCodes', 'lostPractices', 'wrongTries', 'linkedDevices'];
 
 async function busyMonday() {
   const pushes = await startPushService();
@@ -63,6 +63,8 @@ test('24 hours and a minute after a busy day only bookings are left, and a day a
     bookings: row => living.includes(row.id),
     cards: row => living.includes(row.refId),
     workflowRuns: row => living.includes(row.bookingId),
+    contacts: row => living.includes(row.id),
+    linkedDevices: row => living.includes(row.contactId),
     pushAddresses: row => patients.map(refOf).includes(row.deviceRef),
   };
   const left = await ofPatients();

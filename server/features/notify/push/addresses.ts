@@ -38,9 +38,10 @@ type AnyRecords = 'cards';
 async function withoutRecords({database, clock}: Services, db: Db, deviceRefs: string[]): Promise<string[]> {
   const {ofDevice, ofPractice, expiring} = database.catalog;
   const left = new Set(deviceRefs);
-  for (const table of [...ofDevice].filter(name => ofPractice.has(name) && expiring.has(name)) as AnyRecords[]) {
+  for (const table of [...ofDevice].filter(name => ofPractice.has(name)) as AnyRecords[]) {
     if (left.size === 0) break;
-    const records = db.selectFrom(table).select('deviceRef').distinct().where(unexpired(clock()));
+    const all = db.selectFrom(table).select('deviceRef').distinct();
+    const records = expiring.has(table) ? all.where(unexpired(clock())) : all;
     for (const {deviceRef} of await records.where('deviceRef', 'in', [...left]).execute()) left.delete(deviceRef);
   }
   return [...left];

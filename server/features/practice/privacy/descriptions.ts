@@ -107,6 +107,7 @@ export const DESCRIPTIONS: {[Table in DeviceTable]: Description<Row<Table>>} = {
         ).map(one => (one.name === 'preset' ? {...one, minutes: content.minutes} : one)),
     },
   },
+  linkedDevices: {kind: 'link', sealed: {}},
   pushAddresses: {kind: 'push', sealed: {address: WITHHELD}},
   idempotencyKeys: {kind: 'copies', sealed: {answer: WITHHELD}},
 };

@@ -16,6 +16,7 @@ import {
   type BookingRow,
 } from '#server/features/booking';
 import {refuseBlocked} from '#server/features/identity';
+import {shareContactWithCheckIn} from '#server/features/notify';
 import {activeTicketOf, loadToday} from '../today/today';
 import {editDay, type DayEdit} from './dayEdit';
 import {eraseTickets} from './endings';
@@ -47,6 +48,7 @@ async function checkIn(scope: Scope, caller: Booker, booking: BookingRow): Promi
   const holdsTicket = activeTicketOf((await loadToday(scope)).tickets, booking.deviceRef) !== undefined;
   const ticket = {id: randomUUID(), deviceRef: holdsTicket ? null : booking.deviceRef};
   await linkTicket(scope, booking, ticket);
+  await shareContactWithCheckIn(scope, booking.id, ticket.id);
   await editDay(scope, caller.kind, async edit => {
     await addTicket(edit, {
       ...ticket,

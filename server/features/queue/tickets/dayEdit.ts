@@ -5,7 +5,7 @@ import {queueDayOf, type Day, type Instant} from '#common/domain/time';
 import type {Event} from '#server/core/events';
 import {found} from '#server/core/refusal';
 import type {Scope} from '#server/db/scope';
-import {addCard, type NewCard} from '#server/features/notify';
+import {addCard, addContact, type NewCard, type NewContact} from '#server/features/notify';
 import {firstForecastOf, lacksFirstForecast} from '../today/firstForecast';
 import type {QueueRow} from '../today/queues';
 import {FREE, holdRoom} from '../today/rooms';
@@ -43,6 +43,7 @@ export class DayEdit {
   blockId?: string;
   private readonly current: Map<string, TicketRow>;
   private readonly notices: [TicketRow, Notice][] = [];
+  private readonly contacts = new Map<string, NewContact>();
   private readonly events: Event[] = [];
 
   private constructor(
@@ -81,7 +82,9 @@ export class DayEdit {
     return inOrder(this.inQueue(queueId).filter(isWaiting));
   }
 
-  add(ticket: TicketRow): void {
+  /** The ticket of a check-in has no contact of its own. */
+  add(ticket: TicketRow, contact?: NewContact): void {
+    if (contact) this.contacts.set(ticket.id, contact);
     this.current.set(ticket.id, ticket);
   }
 
@@ -131,6 +134,7 @@ export class DayEdit {
     }
     await this.recordFirstForecasts();
     await this.writeTickets();
+    for (const [id, contact] of this.contacts) await addContact(scope, 'ticket', id, contact);
     for (const ticket of this.before.values()) {
       // Whoever was left in a room has had their visit, and needs no telling.
       const {state} = this.stored.get(ticket.id) ?? ticket;

@@ -31,7 +31,7 @@ const ticketEndpoints = implement(ticketRoutes, {
     via: ({body}) => ['queues', body.queueId],
     run: ({scope, caller, language, body}) =>
       caller.kind === 'staff'
-        ? undoableOnTicket(scope, edit => addWalkIn(edit, body))
+        ? undoableOnTicket(scope, edit => addWalkIn(edit, body, language))
         : asPatient(scope, edit => join(edit, {deviceRef: caller.deviceRef, language}, body)),
   },
   async list({scope}) {

@@ -10,8 +10,9 @@ import {refuseFutureBirth} from '#server/core/birthDate';
 import {Refusal} from '#server/core/refusal';
 import type {Scope} from '#server/db/scope';
 import {refuseBlocked} from '#server/features/identity';
+import type {NewContact} from '#server/features/notify';
 import {findQueue} from '../today/queues';
-import {ticketExpiry, type Details} from '../today/rows';
+import {ticketExpiry, type Details, type TicketRow} from '../today/rows';
 import {loadQueueToday} from '../today/today';
 import type {DayEdit} from './dayEdit';
 import {refuseOverflow, refuseSecondTicket} from './guards';
@@ -25,12 +26,13 @@ export interface Device {
   language: Language;
 }
 
-interface Newcomer extends Omit<Joining, 'evenIfClosed'> {
+interface Newcomer extends Omit<Joining, 'evenIfClosed' | 'language'> {
   id?: string;
   presence: Presence;
   deviceRef?: string | null;
   language?: Language | null;
   bookedFor?: Instant;
+  contact?: NewContact;
 }
 
 export async function addTicket(edit: DayEdit, newcomer: Newcomer): Promise<string> {
@@ -40,7 +42,7 @@ export async function addTicket(edit: DayEdit, newcomer: Newcomer): Promise<stri
   const id = newcomer.id ?? randomUUID();
   const claimSecret = deviceRef ? null : randomBytes(12).toString('base64url');
   const details: Details = {phone, birthDate, note, infectious: false, needsFetching: false, claimSecret};
-  edit.add({
+  const ticket: TicketRow = {
     id,
     ...WAITING,
     practiceId: scope.practice.id,
@@ -77,7 +79,8 @@ export async function addTicket(edit: DayEdit, newcomer: Newcomer): Promise<stri
     staffActedAt: edit.by === 'staff' ? now : null,
     createdAt: now,
     expiresAt: ticketExpiry(now),
-  });
+  };
+  edit.add(ticket, newcomer.contact);
   refuseOverflow(edit, queueId);
   // Workflows need a device to send to, so a walk-in's event waits until a phone claims the ticket.
   if (deviceRef) edit.emit({type: 'ticket_created', ticketId: id, queueId});
@@ -91,15 +94,16 @@ async function refuseClosed(scope: Scope, queueId: string): Promise<void> {
 }
 
 export async function join(edit: DayEdit, device: Device, body: Joining): Promise<string> {
-  if (body.evenIfClosed || body.phone || body.birthDate || body.note) throw new Refusal(commonProblems.forbidden);
+  if (body.evenIfClosed || body.birthDate || body.note) throw new Refusal(commonProblems.forbidden);
   await refuseBlocked(edit.scope, device.deviceRef);
   refuseSecondTicket(edit, device.deviceRef);
   await refuseClosed(edit.scope, body.queueId);
-  return addTicket(edit, {...body, ...device, presence: body.presence ?? 'home'});
+  return addTicket(edit, {...body, ...device, contact: {...body, ...device}, presence: body.presence ?? 'home'});
 }
 
-export async function addWalkIn(edit: DayEdit, body: Joining): Promise<string> {
+export async function addWalkIn(edit: DayEdit, body: Joining, deskLanguage: Language): Promise<string> {
   refuseFutureBirth(edit.scope, body.birthDate);
   if (!body.evenIfClosed) await refuseClosed(edit.scope, body.queueId);
-  return addTicket(edit, {...body, presence: body.presence ?? (body.travelMinutes ? 'home' : 'here')});
+  const contact = {...body, language: body.language ?? deskLanguage};
+  return addTicket(edit, {...body, contact, presence: body.presence ?? (body.travelMinutes ? 'home' : 'here')});
 }

@@ -27,6 +27,7 @@ export const patientPrivacy: Words<typeof english> = {
       reply: 'Nachricht der Praxis',
       card: 'Hinweis',
       push: 'Adresse für Benachrichtigungen',
+      link: 'Zugang über einen persönlichen Link',
       copies: 'Technische Kopien Ihrer Eingaben',
       block: 'Sperre dieses Geräts',
       line: '{{label}}: {{value}}',

@@ -24,6 +24,7 @@ export const patientPrivacy = {
       reply: 'Message from the practice',
       card: 'Notice',
       push: 'Address for notifications',
+      link: 'Access by personal link',
       copies: 'Technical copies of what you sent',
       block: 'Block of this device',
       line: '{{label}}: {{value}}',

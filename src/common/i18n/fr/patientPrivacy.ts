@@ -27,6 +27,7 @@ export const patientPrivacy: Words<typeof english> = {
       reply: 'Message du cabinet',
       card: 'Avis',
       push: 'Adresse pour les notifications',
+      link: 'Accès par un lien personnel',
       copies: 'Copies techniques de vos envois',
       block: 'Blocage de cet appareil',
       line: '{{label}} : {{value}}',

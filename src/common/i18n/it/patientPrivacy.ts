@@ -27,6 +27,7 @@ export const patientPrivacy: Words<typeof english> = {
       reply: 'Messaggio dello studio',
       card: 'Avviso',
       push: 'Indirizzo per le notifiche',
+      link: 'Accesso tramite link personale',
       copies: 'Copie tecniche dei Suoi invii',
       block: 'Blocco di questo dispositivo',
       line: '{{label}}: {{value}}',

@@ -27,6 +27,7 @@ export const patientPrivacy: Words<typeof english> = {
       reply: 'Muayenehaneden mesaj',
       card: 'Duyuru',
       push: 'Bildirim adresi',
+      link: 'Kişisel bağlantıyla erişim',
       copies: 'Gönderdiklerinizin teknik kopyaları',
       block: 'Bu cihazın engellenmesi',
       line: '{{label}}: {{value}}',

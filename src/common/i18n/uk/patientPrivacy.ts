@@ -27,6 +27,7 @@ export const patientPrivacy: Words<typeof english> = {
       reply: 'Повідомлення від практики',
       card: 'Оголошення',
       push: 'Адреса для сповіщень',
+      link: 'Доступ за особистим посиланням',
       copies: 'Технічні копії надісланого',
       block: 'Блокування цього пристрою',
       line: '{{label}}: {{value}}',

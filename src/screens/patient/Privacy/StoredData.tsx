@@ -18,6 +18,7 @@ const ICONS: Record<HeldRecord['kind'], IconName> = {
   message: 'message-circle',
   reply: 'message-circle',
   card: 'info',
+  link: 'link',
   push: 'bell',
   copies: 'copy',
   block: 'slash',

@@ -1,0 +1,92 @@
+import type {Language} from '#common/domain/languages';
+import {personalLink, type RecordKind} from '#common/domain/practice/personalLink';
+import type {Day, Instant} from '#common/domain/time';
+import {hashOfToken, newLinkToken} from '#server/adapters/crypto/linkToken';
+import {readPhone} from '#server/core/phone';
+import type {Scope} from '#server/db/scope';
+import {FACTS_OF} from './records';
+import type {ContactRow} from './tables';
+import './tables';
+
+declare module '#server/core/events' {
+  interface Events {
+    /** A record got a phone number or an email address, or a new link to send there. */
+    contact_changed: {recordId: string};
+  }
+}
+
+/** All the ways to one record's patient. */
+export interface Contact {
+  /** The same for a booking and the ticket of its check-in: the booking's id. */
+  id: string;
+  recordId: string;
+  kind: RecordKind;
+  phone: string | null;
+  /** The phone in E.164, if it can take an SMS. */
+  mobile: string | null;
+  email: string | null;
+  birthDate: Day | null;
+  language: Language;
+  stopped: boolean;
+  /** The record's own device first, then those that opened its link. */
+  deviceRefs: string[];
+  token: string;
+  expiresAt: Instant;
+}
+
+export interface NewContact {
+  /** The record holds it. */
+  phone?: string | null;
+  email?: string | null;
+  language: Language;
+}
+
+export function newToken(scope: Scope, id: string): Pick<ContactRow, 'token' | 'tokenHash' | 'wrongDates'> {
+  const token = newLinkToken();
+  return {token: scope.seal(id, 'token', token), tokenHash: hashOfToken(token), wrongDates: null};
+}
+
+/** Call it right after inserting the record. */
+export async function addContact(scope: Scope, kind: RecordKind, id: string, given: NewContact): Promise<void> {
+  const {phone, email, language} = given;
+  const sealed = email ? scope.seal(id, 'email', email) : null;
+  await scope.insertRow('contacts', {id, kind, [`${kind}Id`]: id, ...newToken(scope, id), email: sealed, language});
+  if (phone || email) await scope.emit({type: 'contact_changed', recordId: id});
+}
+
+export const shareContactWithCheckIn = (scope: Scope, bookingId: string, ticketId: string | null): Promise<void> =>
+  scope.updateRow('contacts', bookingId, {checkInId: ticketId});
+
+export const contactRowOf = async (scope: Scope, recordId: string): Promise<ContactRow | undefined> =>
+  (await scope.findRow('contacts', recordId)) ?? (await scope.rowsWhere('contacts', 'checkInId', recordId))[0];
+
+export function mobileOf({practice}: Scope, phone: string | null): string | null {
+  const number = phone ? readPhone(phone, practice.country) : null;
+  return number?.isMobile ? number.e164 : null;
+}
+
+/** Undefined once the record is gone. */
+export async function contactOf(scope: Scope, recordId: string): Promise<Contact | undefined> {
+  const row = await contactRowOf(scope, recordId);
+  const kind = row?.id === recordId ? row.kind : 'ticket';
+  const facts = row && (await FACTS_OF[kind](scope, recordId));
+  if (!row || !facts) return undefined;
+  const linked = (await scope.allRows('linkedDevices')).filter(({contactId}) => contactId === row.id);
+  return {
+    id: row.id,
+    recordId,
+    kind,
+    phone: facts.phone,
+    mobile: mobileOf(scope, facts.phone),
+    email: scope.open(row, 'email'),
+    birthDate: facts.birthDate,
+    language: facts.language ?? row.language,
+    stopped: row.stopped,
+    deviceRefs: [...new Set([facts, ...linked].flatMap(({deviceRef}) => deviceRef ?? []))],
+    token: scope.open(row, 'token'),
+    expiresAt: facts.expiresAt,
+  };
+}
+
+export const linkOf = ({practice}: Scope, publicUrl: string, {token}: Pick<Contact, 'token'>): string =>
+  personalLink(publicUrl, practice.code, token);

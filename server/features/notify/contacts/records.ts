@@ -1,0 +1,26 @@
+import type {Language} from '#common/domain/languages';
+import type {RecordKind} from '#common/domain/practice/personalLink';
+import type {Day, Instant} from '#common/domain/time';
+import type {Scope} from '#server/db/scope';
+
+/** What the record itself knows of its patient. It is read from there each time, so no copy can go out of date. */
+export interface RecordFacts {
+  deviceRef: string | null;
+  language: Language | null;
+  phone: string | null;
+  birthDate: Day | null;
+  expiresAt: Instant;
+}
+
+/** Undefined once the record has expired. */
+export const FACTS_OF: Record<RecordKind, (scope: Scope, id: string) => Promise<RecordFacts | undefined>> = {
+  async ticket(scope, id) {
+    const row = (await scope.allRows('tickets')).find(ticket => ticket.id === id);
+    return row && {...row, ...scope.open(row, 'details')};
+  },
+  async booking(scope, id) {
+    const row = await scope.findRow('bookings', id);
+    return row && {...row, phone: scope.open(row, 'phone'), birthDate: scope.open(row, 'birthDate')};
+  },
+  request: async () => undefined,
+};
