@@ -31,6 +31,15 @@ test('downloaded twice, moved and cancelled: one UID, a rising SEQUENCE, the las
   ]);
 });
 
+test("the event's properties all stand before its alarm, and the file has no METHOD", async () => {
+  const {addSlots, book} = await openCalendar(await testServer());
+  const {device, path} = await book((await addSlots())[0]);
+  const file = (await device.get(`${path}/calendar`)).toString();
+  expect(file).toMatch(/^URL[;:].*^STATUS:CONFIRMED.*^BEGIN:VALARM/ms);
+  expect(file).toContain('END:VALARM\r\nEND:VEVENT');
+  expect(file).not.toContain('METHOD');
+});
+
 test('a booking that staff cancelled downloads as cancelled', async () => {
   const {admin, addSlots, book} = await openCalendar(await testServer());
   const [slot] = await addSlots();

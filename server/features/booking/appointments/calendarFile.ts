@@ -12,6 +12,10 @@ interface Entry extends Timed {
   state: string;
 }
 
+/** RFC 5545 wants all of an event's properties before its alarm, and the library writes some after it. */
+const withAlarmLast = (file: string): string =>
+  file.replace(/(?<=\r\n)(BEGIN:VALARM\r\n.*?\r\nEND:VALARM\r\n)(.*?\r\n)(?=END:VEVENT\r\n)/s, '$2$1');
+
 /** Calendars are often shared, so the entry names the practice and nothing about the patient or the visit. */
 export async function calendarFile(
   {practice, now}: Scope,
@@ -19,9 +23,10 @@ export async function calendarFile(
   language: Language,
   publicUrl: string,
 ): Promise<FileAnswer> {
-  const {ICalCalendar, ICalCalendarMethod, ICalEventStatus, ICalAlarmType} = await import('ical-generator');
+  const {ICalCalendar, ICalEventStatus, ICalAlarmType} = await import('ical-generator');
   const cancelled = entry.state === 'cancelled';
-  const calendar = new ICalCalendar({prodId: '//waiting-room//appointments//EN', method: ICalCalendarMethod.PUBLISH});
+  // No METHOD: it would make the file a scheduling message, which needs an organiser's address (RFC 5546).
+  const calendar = new ICalCalendar({prodId: '//waiting-room//appointments//EN'});
   calendar.createEvent({
     id: `${entry.id}@waiting-room`,
     sequence: entry.sequence,
@@ -35,7 +40,7 @@ export async function calendarFile(
     status: cancelled ? ICalEventStatus.CANCELLED : ICalEventStatus.CONFIRMED,
     alarms: cancelled ? [] : [{type: ICalAlarmType.display, trigger: HOUR / SECOND}],
   });
-  return {bytes: `${calendar.toString()}\r\n`, name: 'appointment.ics'};
+  return {bytes: `${withAlarmLast(calendar.toString())}\r\n`, name: 'appointment.ics'};
 }
 
 /** A cancelled booking is erased, so the caller describes the entry to withdraw. */
