@@ -1,10 +1,12 @@
 // Slots, bookings and closed days.
 import type {Feature} from '#server/core/feature';
+import {absences} from './absences';
 import {appointments} from './appointments';
 import {holidays} from './holidays';
 
-export const bookingFeatures: Feature[] = [holidays, appointments];
+export const bookingFeatures: Feature[] = [holidays, appointments, absences];
 
+export {absencesOf, absenceViews, absentSpans} from './absences/rows';
 export {removeCards} from './appointments/bookingCards';
 export {
   bookingsDue,

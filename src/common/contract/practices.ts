@@ -3,12 +3,25 @@ import {LIMITS} from '#common/domain/limits';
 import {COUNTRIES} from '#common/domain/practice/countries';
 import {DAY} from '#common/domain/time';
 import {inOrder} from './dayRange';
-import {ColorInput, DayInput, Email, line, optionalInput, Phone, text, TextOrNull, whole} from './fields';
+import {ColorInput, DayInput, Email, InstantText, line, optionalInput, Phone, text, TextOrNull, whole} from './fields';
 import {problems} from './problems';
 import {PublicQueue} from './queues';
 import {route} from './route';
 
 const Country = z.enum(COUNTRIES);
+
+/** A time in which these queues' doctors are away. */
+export const Absence = z.object({
+  id: z.string(),
+  queueIds: z.array(z.string()),
+  startsAt: InstantText,
+  endsAt: InstantText,
+  notice: TextOrNull,
+  /** The covering practice. */
+  coverName: TextOrNull,
+  coverPhone: TextOrNull,
+});
+export type Absence = z.infer<typeof Absence>;
 
 /** What anyone who knows the code may see. */
 export const Practice = z.object({
@@ -26,6 +39,8 @@ export const Practice = z.object({
   onCallPhone: TextOrNull,
   chatEnabled: z.boolean(),
   queues: z.array(PublicQueue),
+  /** Running and planned, earliest first. */
+  absences: z.array(Absence),
 });
 export type Practice = z.infer<typeof Practice>;
 
@@ -33,7 +48,7 @@ export type Practice = z.infer<typeof Practice>;
 export const ClosedDays = z.array(z.object({from: DayInput, until: DayInput}).check(inOrder)).check(z.maxLength(100));
 export type ClosedDays = z.infer<typeof ClosedDays>;
 
-export const PracticeSettings = z.extend(z.omit(Practice, {queues: true}), {
+export const PracticeSettings = z.extend(z.omit(Practice, {queues: true, absences: true}), {
   /** Where patients land: for the practice's website. */
   link: z.string(),
   email: TextOrNull,

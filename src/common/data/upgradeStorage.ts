@@ -21,6 +21,7 @@ const STEPS: (() => Promise<void>)[] = [
     await rewrite('views', view => ({
       waitMinutes: view.etaMinutes,
       ...('wantsEarlier' in view && {travelMinutes: null, excusedUntil: null, forecast: null}),
+      ...('chatEnabled' in view && {absences: []}),
       ...view,
     }));
   },

@@ -128,6 +128,7 @@ export async function busyPractice(server: TestServer) {
   const call = await staff.patch(`/tickets/${seen.id}`, {state: 'called', roomId: room.id});
   await staff.post('/broadcasts', {text: `${words} fainted`});
   await staff.post('/workflows/run', {trigger: 'slot_tomorrow'});
+  const absence = await staff.post('/absences', {queueIds: [queueId], from: '2027-02-04', until: '2027-02-04'});
   const tv = await pairTv(server, staff);
   const pairing = await server.nobody.post('/pairings');
   await server.catchUp();
@@ -135,6 +136,7 @@ export async function busyPractice(server: TestServer) {
   return {
     ...practice,
     ...{spareQueue, room, form, workflow, savedReply, walkIn, call, tv, pairing, patients},
+    absence,
     logoId: logoUrl.split('/').at(-1),
     freeSlot: later.at(-1),
     /** Has a slip, and no ticket yet. */

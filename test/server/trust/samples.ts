@@ -27,6 +27,7 @@ const PICTURE = picture();
 
 /** By the part of the path in front of the parameter. */
 const idsOf = (practice: BusyPractice, {records}: BusyPatient) => ({
+  absences: practice.absence.id,
   bookings: records.booking.id,
   cancellations: records.cancelled.id,
   cards: records.card.id,
@@ -117,6 +118,7 @@ function inputsOf(practice: BusyPractice, patient: BusyPatient, who: Who): Recor
     'GET /slots': {query: days},
     'POST /slots/series': {body: {...days, weekdays: EVERY_DAY, startTime: '14:00', endTime: '15:00', minutes: 20}},
     'PATCH /slots/:id': {body: {state: 'cancelled'}},
+    'POST /absences': {body: {queueIds: [queueId], from: FRIDAY, until: FRIDAY, notice: 'Fortbildung'}},
     'POST /slots/cancel': {body: days},
     'POST /slots/clear': {body: days},
     'POST /slots/:id/book': {as: asNewcomer, params: {id: practice.freeSlot.id}, body: {name: patientName}},

@@ -5,6 +5,7 @@ import {countByHour} from '#common/domain/queue/statistics';
 import {MINUTE, type Day} from '#common/domain/time';
 import type {Job} from '#server/core/feature';
 import type {Scope} from '#server/db/scope';
+import {absentSpans} from '#server/features/booking';
 import {forEachPractice} from '#server/jobs/eachPractice';
 import {throttled} from '#server/jobs/throttled';
 import {historyOf, queueDayExpiry} from '../today/history';
@@ -55,7 +56,7 @@ async function keep(scope: Scope, {queue, day, tickets}: OpenDay): Promise<void>
     avgMinutes: queue.avgMinutes,
     doctors: queue.doctors,
     tickets,
-    blocked: blockedOn(day, queue, await calendarFrom(scope, day)),
+    blocked: blockedOn(day, queue, {...(await calendarFrom(scope, day)), absent: await absentSpans(scope, queue.id)}),
     history: await historyOf(scope, queue.id, day),
   });
   await scope.insertRow('queueDays', {

@@ -2,8 +2,11 @@ import {CHECK_IN_MINUTES} from '#common/domain/booking/booking';
 import {forecastQueue, type Blocked, type ForecastInput, type QueueForecast} from '#common/domain/forecast';
 import {etaMinutes, visitMinutes} from '#common/domain/queue/estimate';
 import {
+  absenceAt,
+  absenceBreaks,
   gapsBefore,
   isCalling,
+  leavingOn,
   openingAt,
   queueDaySpan,
   spansOfDay,
@@ -30,7 +33,7 @@ export interface QueueContext extends Pick<ForecastInput, 'now' | 'history' | 'b
 /** The times of a day in which the queue calls nobody. */
 export function blockedOn(day: Day, {hours, pausedFrom, pausedUntil}: QueueRow, calendar: Calendar): Blocked[] {
   const bounds = queueDaySpan(day, calendar.timeZone);
-  const gaps = gapsBefore(spansOfDay(day, hours, calendar), bounds.from);
+  const gaps = [...gapsBefore(spansOfDay(day, hours, calendar), bounds.from), ...absenceBreaks(day, calendar)];
   const paused = pausedFrom !== null && pausedUntil !== null && pausedFrom >= bounds.from && pausedFrom < bounds.until;
   return paused ? [...gaps, {kind: 'pause', from: pausedFrom, until: pausedUntil}] : gaps;
 }
@@ -65,10 +68,13 @@ export class QueueToday {
       this.length += persons;
     }
     this.visitMinutes = visitMinutes(queue.avgMinutes, tickets);
-    this.calling = isCalling(around.now, spansOfDay(around.day, queue.hours, around.calendar), {
-      inPractice: around.staffActedAt,
-      inQueue: Math.max(...[queue, ...tickets].map(({staffActedAt}) => staffActedAt ?? 0)),
-    });
+    const hasLeft = (leavingOn(around.day, around.calendar)?.from ?? Infinity) <= around.now;
+    this.calling =
+      !hasLeft &&
+      isCalling(around.now, spansOfDay(around.day, queue.hours, around.calendar), {
+        inPractice: around.staffActedAt,
+        inQueue: Math.max(...[queue, ...tickets].map(({staffActedAt}) => staffActedAt ?? 0)),
+      });
     this.lastRoomId = around.lastRoomId;
   }
 
@@ -89,7 +95,7 @@ export class QueueToday {
   /** Whether its patient may be sent off. An appointment is awaited at its time, whatever the hours and however quiet the desk. */
   calls({bookedFor}: TicketRow): boolean {
     const isAwaited = bookedFor !== null && this.around.now <= bookedFor + CHECK_IN_MINUTES * MINUTE;
-    return this.calling || (isAwaited && !this.closed);
+    return this.calling || (isAwaited && !this.closed && !absenceAt(bookedFor, this.around.calendar));
   }
 
   aheadOf(ticketId: string): number {

@@ -5,7 +5,7 @@ import {addDays, queueDayOf, type Day} from '#common/domain/time';
 import {found} from '#server/core/refusal';
 import {cached} from '#server/db/cached';
 import type {Scope} from '#server/db/scope';
-import {bookingsDue, closedDaysOf} from '#server/features/booking';
+import {absentSpans, bookingsDue, closedDaysOf} from '#server/features/booking';
 import {devicesWithPush} from '#server/features/notify';
 import {historyOf} from './history';
 import {listQueues} from './queues';
@@ -64,7 +64,7 @@ async function computeToday(scope: Scope): Promise<Today> {
       new QueueToday(queue, tickets, {
         now,
         day,
-        calendar,
+        calendar: {...calendar, absent: await absentSpans(scope, queue.id)},
         staffActedAt,
         visits: visits.filter(({queueId}) => queueId === queue.id),
         lastRoomId: lastRooms.get(queue.id) ?? null,

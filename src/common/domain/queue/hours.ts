@@ -8,7 +8,15 @@ export interface OpeningTime {
 }
 
 /** `switched_off` by staff; outside the `hours`; a newcomer's turn would fall `after_closing`; `full` to its cap. */
-export const CLOSED_REASONS = ['switched_off', 'day_closed', 'holiday', 'hours', 'after_closing', 'full'] as const;
+export const CLOSED_REASONS = [
+  'switched_off',
+  'day_closed',
+  'holiday',
+  'absence',
+  'hours',
+  'after_closing',
+  'full',
+] as const;
 export type ClosedReason = (typeof CLOSED_REASONS)[number];
 
 export interface HoursFault {

@@ -1,3 +1,4 @@
+import {without} from '../forecast/spans';
 import type {Blocked, Span} from '../forecast/types';
 import {LIMITS} from '../limits';
 import {addDays, HOUR, instantOf, MINUTE, queueDayEnd, queueDayOf, weekdayOf, type Day, type Instant} from '../time';
@@ -7,6 +8,8 @@ export interface Calendar {
   timeZone: string;
   /** Public holidays and the practice's own closed days. */
   closedDays: ReadonlySet<Day>;
+  /** When the queue's doctor is away, in order and without overlaps. */
+  absent?: readonly Span[];
 }
 
 export interface OpeningSettings {
@@ -59,7 +62,8 @@ export function spansOfDay(day: Day, hours: readonly OpeningTime[], calendar: Ca
   if (hours.length === 0) return [];
   const bounds = queueDaySpan(day, calendar.timeZone);
   const smallHours = hours.filter(({from}) => from < '04:00');
-  return [...spansOn(day, hours, calendar), ...spansOn(addDays(day, 1), smallHours, calendar)]
+  const spans = [...spansOn(day, hours, calendar), ...spansOn(addDays(day, 1), smallHours, calendar)];
+  return without(spans, calendar.absent ?? [])
     .map(({from, until}) => ({from: Math.max(from, bounds.from), until: Math.min(until, bounds.until)}))
     .filter(({from, until}) => from < until);
 }
@@ -72,6 +76,22 @@ export function gapsBefore(spans: readonly Span[], dayStartsAt: Instant): Blocke
       return {kind: earlier ? 'break' : 'opening', from: earlier?.until ?? dayStartsAt, until: from};
     })
     .filter(({from, until}) => from < until);
+}
+
+export const absenceAt = (instant: Instant, {absent = []}: Calendar): Span | undefined =>
+  absent.find(({from, until}) => from <= instant && instant < until);
+
+/** The absence from which the doctor does not come back on this day. It ends the day as closing time does. */
+export const leavingOn = (day: Day, calendar: Calendar): Span | undefined =>
+  absenceAt(instantOf(day, '23:59', calendar.timeZone), calendar);
+
+/** The absences of a day that the doctor comes back from. */
+export function absenceBreaks(day: Day, calendar: Calendar): Blocked[] {
+  const {from: dayStartsAt} = queueDaySpan(day, calendar.timeZone);
+  const midnight = instantOf(day, '24:00', calendar.timeZone);
+  return (calendar.absent ?? [])
+    .filter(({until}) => until > dayStartsAt && until < midnight)
+    .map(({from, until}) => ({kind: 'break', from: Math.max(from, dayStartsAt), until}));
 }
 
 interface NextOpening extends Span {
@@ -112,6 +132,12 @@ export function openingAt(now: Instant, settings: OpeningSettings, calendar: Cal
   });
 
   if (!settings.open) return result('switched_off');
+  const absence = absenceAt(now, calendar);
+  if (absence) {
+    const backAt = next?.from ?? (settings.hours.length > 0 ? null : absence.until);
+    const opensAt = backAt && Math.max(absence.until, next?.joinFrom ?? closedUntil);
+    return {closedReason: 'absence', opensAt, withinHours: false, startsAt: backAt};
+  }
   if (closedUntil > now) return result('day_closed', next);
   const joinFrom = settings.joiningClosedUntil ?? now;
   if (joinFrom > now) return result('day_closed', nextOpening(settings, calendar, joinFrom));
@@ -124,6 +150,8 @@ export function openingAt(now: Instant, settings: OpeningSettings, calendar: Cal
   if (next && settings.autoClose && demand.newcomerTurn() > next.closingAt) {
     return result('after_closing', nextOpening(settings, calendar, next.closingAt));
   }
+  const leaving = leavingOn(queueDayOf(now, calendar.timeZone), calendar);
+  if (leaving && leaving.from > now && demand.newcomerTurn() > leaving.from) return result('after_closing');
   return result(null);
 }
 

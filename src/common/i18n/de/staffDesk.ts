@@ -132,6 +132,7 @@ export const staffDesk: Words<typeof english> = {
       switched_off: 'Ausgeschaltet',
       day_closed: 'Für heute geschlossen',
       holiday: 'Geschlossen: Schließtag',
+      absence: 'Geschlossen: Abwesenheit',
       hours: 'Außerhalb der Öffnungszeiten',
       after_closing: 'Bis Praxisschluss ausgelastet',
       full: 'Voll',

@@ -305,6 +305,7 @@ export const staffSettings: Words<typeof english> = {
       switched_off: 'Ausgeschaltet',
       day_closed: 'Für heute geschlossen',
       holiday: 'Schließtag',
+      absence: 'Abwesenheit',
       hours: 'Außerhalb der Öffnungszeiten',
       after_closing: 'Voll bis Praxisschluss',
       full: 'Voll',

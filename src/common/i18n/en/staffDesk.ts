@@ -129,6 +129,7 @@ export const staffDesk = {
       switched_off: 'Switched off',
       day_closed: 'Closed for today',
       holiday: 'Closed: holiday',
+      absence: 'Closed: absence',
       hours: 'Outside opening hours',
       after_closing: 'Full until closing time',
       full: 'Full',

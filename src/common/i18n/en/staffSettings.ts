@@ -295,6 +295,7 @@ export const staffSettings = {
       switched_off: 'Switched off',
       day_closed: 'Closed for today',
       holiday: 'Closed day',
+      absence: 'Absence',
       hours: 'Outside opening hours',
       after_closing: 'Full until closing time',
       full: 'Full',

@@ -132,6 +132,7 @@ export const staffDesk: Words<typeof english> = {
       switched_off: 'Désactivée',
       day_closed: 'Fermée pour aujourd’hui',
       holiday: 'Fermée\u00a0: congé',
+      absence: 'Fermée\u00a0: absence',
       hours: 'Hors des horaires',
       after_closing: 'Complète jusqu’à la fermeture',
       full: 'Complète',

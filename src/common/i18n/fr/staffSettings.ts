@@ -301,6 +301,7 @@ export const staffSettings: Words<typeof english> = {
       switched_off: 'Désactivée',
       day_closed: 'Fermée pour aujourd’hui',
       holiday: 'Jour de fermeture',
+      absence: 'Absence',
       hours: 'Hors horaires',
       after_closing: 'Complète jusqu’à la fermeture',
       full: 'Complète',

@@ -132,6 +132,7 @@ export const staffDesk: Words<typeof english> = {
       switched_off: 'Disattivata',
       day_closed: 'Chiusa per oggi',
       holiday: 'Chiusa: festivo',
+      absence: 'Chiusa: assenza',
       hours: 'Fuori orario',
       after_closing: 'Piena fino alla chiusura',
       full: 'Piena',

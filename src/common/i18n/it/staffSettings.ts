@@ -301,6 +301,7 @@ export const staffSettings: Words<typeof english> = {
       switched_off: 'Disattivata',
       day_closed: 'Chiusa per oggi',
       holiday: 'Giorno di chiusura',
+      absence: 'Assenza',
       hours: 'Fuori orario',
       after_closing: 'Piena fino alla chiusura',
       full: 'Piena',

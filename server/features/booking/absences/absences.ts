@@ -1,0 +1,47 @@
+import {randomUUID} from 'node:crypto';
+import type * as z from 'zod/mini';
+import {absenceProblems, MOST_ABSENCES, type NewAbsence} from '#common/contract/absences';
+import {spanOfAbsence} from '#common/domain/booking/absence';
+import {MINUTE} from '#common/domain/time';
+import {found, Refusal} from '#server/core/refusal';
+import type {Scope} from '#server/db/scope';
+import {absenceExpiry, absencesOf, allAbsences, type AbsenceRow} from './rows';
+
+export const findAbsence = async (scope: Scope, id: string): Promise<AbsenceRow> =>
+  found((await allAbsences(scope)).find(absence => absence.id === id));
+
+export async function addAbsence(scope: Scope, details: z.output<typeof NewAbsence>): Promise<AbsenceRow> {
+  const queueIds = [...new Set(details.queueIds)];
+  for (const queueId of queueIds) found(await scope.findRow('queues', queueId));
+  const {from, until} = spanOfAbsence(details, scope.practice.timeZone);
+  if (until <= Math.max(from, scope.now)) throw new Refusal(absenceProblems.absence_over);
+  if ((await absencesOf(scope)).length >= MOST_ABSENCES) {
+    throw new Refusal(absenceProblems.absence_limit, {details: {limit: MOST_ABSENCES}});
+  }
+  const id = randomUUID();
+  const {notice, coverName, coverPhone} = details;
+  await scope.insertRow('absences', {
+    id,
+    queueIds: JSON.stringify(queueIds),
+    startsAt: from,
+    endsAt: until,
+    notice: notice ?? null,
+    coverName: coverName ?? null,
+    coverPhone: coverPhone ?? null,
+    expiresAt: absenceExpiry(until),
+  });
+  return findAbsence(scope, id);
+}
+
+export async function endAbsence(scope: Scope, {id, startsAt, endsAt}: AbsenceRow): Promise<void> {
+  // Cached results change only on the minute.
+  const thisMinute = scope.now - (scope.now % MINUTE);
+  await scope.updateRow('absences', id, {endsAt: Math.min(endsAt, Math.max(startsAt, thisMinute))});
+}
+
+export async function forgetQueue(scope: Scope, queueId: string): Promise<void> {
+  for (const {id, queueIds} of await allAbsences(scope)) {
+    if (!queueIds.includes(queueId)) continue;
+    await scope.updateRow('absences', id, {queueIds: JSON.stringify(queueIds.filter(other => other !== queueId))});
+  }
+}
