@@ -19,6 +19,7 @@ import {booked} from './115-booked';
 import {advice} from './120-advice';
 import {desk} from './125-desk';
 import {signIn} from './135-sign-in';
+import {kinds} from './140-kinds';
 import {absences} from './150-absences';
 import {contacts} from './160-contacts';
 import type {Step} from './storedData';
@@ -46,6 +47,7 @@ export const STEPS: Record<string, Step> = {
   '120-advice': advice,
   '125-desk': desk,
   '135-sign-in': signIn,
+  '140-kinds': kinds,
   '150-absences': absences,
   '160-contacts': contacts,
   // A later release adds its steps here, and never changes one that was released.

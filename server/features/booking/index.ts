@@ -3,8 +3,9 @@ import type {Feature} from '#server/core/feature';
 import {absences} from './absences';
 import {appointments} from './appointments';
 import {holidays} from './holidays';
+import {kinds} from './kinds';
 
-export const bookingFeatures: Feature[] = [holidays, appointments, absences];
+export const bookingFeatures: Feature[] = [holidays, kinds, appointments, absences];
 
 export {absencesOf, absenceViews, absentSpans} from './absences/rows';
 export {removeCards} from './appointments/bookingCards';
@@ -21,4 +22,5 @@ export {
 export {remindAgain} from './appointments/reminders';
 export type {BookingRow} from './appointments/tables';
 export {linkTicket, releaseTicket} from './appointments/ticketLink';
+export {findKind} from './kinds/kinds';
 export {closedDaysOf} from './holidays/closedDays';

@@ -21,13 +21,30 @@ import {problems} from './problems';
 import {route} from './route';
 import {ticketProblems} from './tickets';
 
+/** What a visit is for. Screens show name and hint through `kindWords`, which translates a `starter` kind. */
+export const BookedKind = z.object({
+  id: z.string(),
+  name: z.string(),
+  hint: TextOrNull,
+  starter: TextOrNull,
+  color: z.string(),
+  online: z.boolean(),
+  needsReferral: z.boolean(),
+});
+export type BookedKind = z.infer<typeof BookedKind>;
+
 /** `id` stays the same when the booking moves to another slot. */
 export const Booking = z.object({
   id: z.string(),
-  slotId: z.string(),
+  /** The slot that it begins with. Null where the desk has put it between or outside the slots. */
+  slotId: TextOrNull,
   queueId: z.string(),
   start: InstantText,
   minutes: z.number(),
+  kindId: TextOrNull,
+  kind: z.nullable(BookedKind),
+  /** A move keeps its minutes. Otherwise it becomes as long as its new slot. */
+  keepsLength: z.boolean(),
   /**
    * `checked_in` while its ticket is active or done; `booked` again once that is left, missed or removed.
    * `cancelled` by the practice, and the patient has not yet seen or been told so.
@@ -71,12 +88,16 @@ export const StaffBooking = z.extend(Booking, {
   phone: TextOrNull,
   /** Without a device, only a phone call reaches the patient. */
   hasDevice: z.boolean(),
+  /** Put on top of another booking on purpose. */
+  squeezed: z.boolean(),
 });
 export type StaffBooking = z.infer<typeof StaffBooking>;
 
 export const bookingProblems = problems({
   slot_taken: [409, 'Slot just taken'],
   slot_not_bookable: [422, 'This slot is over, too soon, too far ahead or on a closed day'],
+  slot_too_short: [422, 'The visit would run into a break'],
+  kind_not_offered: [422, 'This kind of visit is not offered there, or not to this caller'],
   booking_limit: [429, `A device can hold at most ${LIMITS.futureBookings} future bookings in a practice`],
   booking_cancelled: [409, 'The practice has cancelled this booking'],
   booking_moved: [409, 'This booking has moved to another slot'],
@@ -86,9 +107,17 @@ export const bookingProblems = problems({
 });
 const {slot_taken, slot_not_bookable, booking_limit, booking_cancelled, booking_moved, booking_begun} = bookingProblems;
 
+/** Why a time cannot be taken. */
+export const timeProblems = [
+  slot_taken,
+  slot_not_bookable,
+  bookingProblems.slot_too_short,
+  bookingProblems.kind_not_offered,
+];
+
 /** Whether a refusal to book or move means that another slot has to be chosen. */
 export const isSlotLost = (code?: string): boolean =>
-  code === slot_taken.code || code === slot_not_bookable.code || code === 'not_found';
+  code === 'not_found' || timeProblems.some(problem => problem.code === code);
 
 const MOST_MOVES = 1_000_000;
 
@@ -96,10 +125,11 @@ export const bookingRoutes = {
   book: route({
     method: 'POST',
     path: '/slots/:id/book',
-    summary: 'Books a free slot. Staff book for a caller, and are not held to the notice and the horizon',
+    summary: 'Books a free slot, or all that the kind needs from there. Staff are not held to notice and horizon',
     who: ['patient', 'staff'],
     body: z.object({
       name: PersonName,
+      kindId: z.nullish(Id),
       reason: optionalInput(text(LIMITS.reason)),
       birthDate: optionalInput(BirthDateInput),
       phone: optionalInput(Phone),
@@ -107,7 +137,7 @@ export const bookingRoutes = {
     answer: Booking,
     staffAnswer: StaffBooking,
     creates: true,
-    problems: [slot_taken, slot_not_bookable, booking_limit, ticketProblems.device_blocked],
+    problems: [...timeProblems, booking_limit, ticketProblems.device_blocked],
     limits: [{counts: 'bookings', by: ['patient'], per: 'address and practice', most: 200, window: DAY}],
   }),
   cancel: route({
@@ -119,6 +149,15 @@ export const bookingRoutes = {
     /** With `bookingId`, only that booking is cancelled, and with `ifSequence` only if it has not moved since. */
     query: z.object({bookingId: z.optional(Id), ifSequence: z.optional(queryNumber(0, MOST_MOVES))}),
     shown: z.object({booking: z.nullable(StaffBooking)}),
+    problems: [booking_cancelled, booking_moved, booking_begun],
+  }),
+  cancelById: route({
+    method: 'DELETE',
+    path: '/bookings/:id',
+    summary: 'The same, by the booking: it may have no slot',
+    who: ['patient', 'staff'],
+    query: z.object({ifSequence: z.optional(queryNumber(0, MOST_MOVES))}),
+    shown: StaffBooking,
     problems: [booking_cancelled, booking_moved, booking_begun],
   }),
   mine: route({
@@ -170,7 +209,7 @@ export const bookingRoutes = {
     shown: StaffBooking,
     answer: Booking,
     staffAnswer: StaffBooking,
-    problems: [slot_taken, slot_not_bookable, booking_cancelled, booking_moved, booking_begun],
+    problems: [...timeProblems, booking_cancelled, booking_moved, booking_begun],
   }),
   calendarFile: route({
     method: 'GET',

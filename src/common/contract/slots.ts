@@ -7,10 +7,15 @@ import {DayInput, Id, InstantText, list, queryNumber, TextOrNull, TimeInput, who
 import {problems} from './problems';
 import {route} from './route';
 
-export const FreeSlot = z.object({id: z.string(), queueId: z.string(), start: InstantText, minutes: z.number()});
+const SlotTime = z.object({id: z.string(), queueId: z.string(), start: InstantText, minutes: z.number()});
+
+export const FreeSlot = z.extend(SlotTime, {
+  /** With `kindId` or `minutes`: it leaves no useless gap beside it, so it is offered first. */
+  gapFree: z.optional(z.boolean()),
+});
 export type FreeSlot = z.infer<typeof FreeSlot>;
 
-const Slot = z.extend(FreeSlot, {state: z.enum(['free', 'booked', 'cancelled'])});
+const Slot = z.extend(SlotTime, {state: z.enum(['free', 'booked', 'cancelled'])});
 
 export const CalendarSlot = z.extend(Slot, {
   /** Null also for a booked slot whose personal data has expired. */
@@ -52,6 +57,9 @@ export const SeriesInput = z
     }),
   );
 
+/** `minutes` is for moving a booking that is longer or shorter than its kind or slot. */
+const wanted = {queueId: Id, kindId: Id, minutes: queryNumber(1, 1440)};
+
 const QueueDays = z.object({queueId: Id, from: DayInput, until: DayInput}).check(inOrder);
 
 export const slotProblems = problems({
@@ -67,9 +75,10 @@ export const slotRoutes = {
   free: route({
     method: 'GET',
     path: '/practices/:code/slots',
-    summary: 'The free slots that a patient can book, earliest first. To follow them live, use `free-days`',
+    summary:
+      'The starts that a patient can book, earliest first; with `kindId`, where the whole kind fits. To follow them live, use `free-days`',
     who: ['anyone'],
-    query: z.partial(z.object({from: DayInput, until: DayInput, queueId: Id})).check(inOrder),
+    query: z.partial(z.object({from: DayInput, until: DayInput, ...wanted})).check(inOrder),
     answer: list(FreeSlot),
   }),
   freeDays: route({
@@ -77,7 +86,7 @@ export const slotRoutes = {
     path: '/practices/:code/free-days',
     summary: 'The next few days that have a free slot, however far away they are',
     who: ['anyone'],
-    query: z.partial(z.object({from: DayInput, queueId: Id, days: queryNumber(1, MOST_FREE_DAYS)})),
+    query: z.partial(z.object({from: DayInput, ...wanted, days: queryNumber(1, MOST_FREE_DAYS)})),
     answer: FreeDays,
     live: true,
   }),

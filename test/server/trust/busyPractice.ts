@@ -139,6 +139,7 @@ export async function busyPractice(server: TestServer) {
     absence,
     logoId: logoUrl.split('/').at(-1),
     freeSlot: later.at(-1),
+    kind: await staff.post('/kinds', {name: 'Kontrolle', minutes: 5, queueIds: [queueId]}),
     /** Has a slip, and no ticket yet. */
     newcomer: likeTheApp(server.patient()),
     canaries: [deskCanaries, ...patients.map(patient => patient.canaries)].flatMap(Object.values) as string[],

@@ -8,7 +8,7 @@ import {allRows, rowsWhere, tablesQuoting} from './tables';
 
 /** A table that is not named here counts as holding patients' records. */
 const ABOUT_NO_PATIENT = [
-  ...['serverSettings', 'practices', 'logos', 'setupMarks', 'displays', 'queues', 'rooms', 'slots'],
+  ...['serverSettings', 'practices', 'logos', 'setupMarks', 'displays', 'queues', 'rooms', 'slots', 'kinds'],
   ...['accounts', 'sessions', 'members', 'secondFactors', 'auditEntries'],
   ...['forms', 'earlierForms', 'savedReplies', 'workflows', 'queueDays', 'erasedCounts', 'unanswered'],
 ];

@@ -34,6 +34,7 @@ const idsOf = (practice: BusyPractice, {records}: BusyPatient) => ({
   devices: 'me',
   displays: practice.tv.id,
   forms: practice.form.id,
+  kinds: practice.kind.id,
   logos: practice.logoId,
   members: practice.staff.memberId,
   practices: practice.code,
@@ -55,6 +56,7 @@ function inputsOf(practice: BusyPractice, patient: BusyPatient, who: Who): Recor
   const {queueId, staff, newcomer, walkIn} = practice;
   const {records} = patient;
   const [roomId, spareId, patientName] = [practice.room.id, practice.spareQueue.id, 'Anna Berg'];
+  const kindId = practice.kind.id;
   const days = {queueId, from: FRIDAY, until: FRIDAY};
   const rule = {trigger: 'ticket_created', conditionQueueId: queueId};
   const rules = [
@@ -113,15 +115,18 @@ function inputsOf(practice: BusyPractice, patient: BusyPatient, who: Who): Recor
     'PATCH /forms/:id': {body: {title: 'Neu', fields: QUESTIONS}},
     'POST /forms/:id/submissions': {body: {patientName, answers: {allergies: 'Keine', since: '2001-01-01'}}},
     'PATCH /submissions/:id': {body: {read: false}},
-    'GET /practices/:code/slots': {query: days},
-    'GET /practices/:code/free-days': {query: {queueId}},
+    'POST /kinds': {body: {name: 'Impfung', minutes: 10, queueIds: [queueId]}},
+    'POST /kinds/starters': {body: {items: [{starter: 'check_up', queueIds: [queueId]}]}},
+    'PATCH /kinds/:id': {body: {minutes: 20, queueIds: [queueId]}},
+    'GET /practices/:code/slots': {query: {...days, kindId}},
+    'GET /practices/:code/free-days': {query: {queueId, kindId}},
     'GET /slots': {query: days},
     'POST /slots/series': {body: {...days, weekdays: EVERY_DAY, startTime: '14:00', endTime: '15:00', minutes: 20}},
     'PATCH /slots/:id': {body: {state: 'cancelled'}},
     'POST /absences': {body: {queueIds: [queueId], from: FRIDAY, until: FRIDAY, notice: 'Fortbildung'}},
     'POST /slots/cancel': {body: days},
     'POST /slots/clear': {body: days},
-    'POST /slots/:id/book': {as: asNewcomer, params: {id: practice.freeSlot.id}, body: {name: patientName}},
+    'POST /slots/:id/book': {as: asNewcomer, params: {id: practice.freeSlot.id}, body: {name: patientName, kindId}},
     'DELETE /slots/:id/booking': {query: {bookingId: records.booking.id}},
     'PATCH /bookings/:id': {body: {slotId: practice.freeSlot.id}},
     'DELETE /bookings/:id/check-in': {params: {id: records.checkedIn.id}},

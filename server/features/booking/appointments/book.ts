@@ -10,12 +10,12 @@ import {Refusal} from '#server/core/refusal';
 import type {Scope} from '#server/db/scope';
 import type {Row} from '#server/db/tables';
 import {refuseBlocked} from '#server/features/identity';
-import {moveCards, tellPatient} from './bookingCards';
-import {freeSlotOf, refuseIfChanged} from './cancel';
+import {moveCards, retimeCards, tellPatient} from './bookingCards';
+import {freeTimeOf, refuseIfChanged} from './cancel';
 import {withdrawLostOffers, withdrawOffer} from './earlierSlots';
-import {takeOffered} from './freeSlots';
-import {bookingsOfDevice, endsAfter, findSlot, reachableBooking, updateBooking, type Booker} from './queries';
-import {bookingExpiry, type BookingRow, type SlotRow} from './tables';
+import {bookingsOfDevice, reachableBooking, updateBooking, type Booker} from './queries';
+import {bookingExpiry, type BookingRow} from './tables';
+import {takeTime, type Place, type TakenTime} from './takeTime';
 import {releaseTicket} from './ticketLink';
 
 interface Details {
@@ -25,58 +25,28 @@ interface Details {
   phone?: string | null;
 }
 
-/** Staff are not bound by notice, horizon or closed days. */
-const markUnlessOver = (scope: Scope, id: string): Promise<SlotRow | undefined> =>
-  scope
-    .update('slots')
-    .set({state: 'booked'})
-    .where('id', '=', id)
-    .where('state', '=', 'free')
-    .where(endsAfter(scope.now))
-    .returningAll()
-    .executeTakeFirst();
-
-/** The compare-and-set from free to booked. A later refusal rolls it back. */
-async function takeSlot(scope: Scope, caller: Booker, slotId: string): Promise<SlotRow> {
-  const slot = await (caller.kind === 'staff' ? markUnlessOver : takeOffered)(scope, slotId);
-  if (!slot) {
-    const {state} = await findSlot(scope, slotId);
-    throw new Refusal(state === 'free' ? bookingProblems.slot_not_bookable : bookingProblems.slot_taken);
-  }
-  await withdrawLostOffers(scope, slot.queueId);
-  return slot;
-}
-
-type Placement = Pick<
-  BookingRow,
-  'slotId' | 'queueId' | 'start' | 'minutes' | 'expiresAt' | 'alertedAt' | 'excusedUntil'
->;
-
-const placeIn = (slot: SlotRow): Placement => ({
-  slotId: slot.id,
-  queueId: slot.queueId,
-  start: slot.start,
-  minutes: slot.minutes,
-  expiresAt: bookingExpiry(endOf(slot)),
-  alertedAt: null,
-  excusedUntil: null,
+const placedAt = ({kind: _kind, ...time}: TakenTime): Omit<TakenTime, 'kind'> & Pick<BookingRow, 'expiresAt'> => ({
+  ...time,
+  expiresAt: bookingExpiry(endOf(time)),
 });
 
-function reminderFor({now, practice}: Scope, {start}: SlotRow): Pick<BookingRow, 'remindAt' | 'reminded'> {
+const NO_ADVICE = {alertedAt: null, excusedUntil: null};
+
+function reminderFor({now, practice}: Scope, {start}: TakenTime): Pick<BookingRow, 'remindAt' | 'reminded'> {
   return {remindAt: reminderTime(start, now, practice.timeZone), reminded: false};
 }
 
 export async function book(
   scope: Scope,
   caller: Booker,
-  slotId: string,
+  place: Place,
   details: Details,
   language: Language,
 ): Promise<BookingRow> {
   refuseFutureBirth(scope, details.birthDate);
   const deviceRef = caller.kind === 'patient' ? caller.deviceRef : null;
   if (deviceRef) await refuseBlocked(scope, deviceRef);
-  const slot = await takeSlot(scope, caller, slotId);
+  const time = await takeTime(scope, caller.kind, place);
   const held = deviceRef ? await bookingsOfDevice(scope, deviceRef) : [];
   if (holdsMostBookings(held, scope.now)) {
     throw new Refusal(bookingProblems.booking_limit, {details: {limit: LIMITS.futureBookings}});
@@ -88,8 +58,9 @@ export async function book(
   const booking: Row<'bookings'> = {
     id,
     practiceId: scope.practice.id,
-    ...placeIn(slot),
-    ...reminderFor(scope, slot),
+    ...placedAt(time),
+    ...NO_ADVICE,
+    ...reminderFor(scope, time),
     state: 'booked',
     deviceRef,
     language: deviceRef ? language : null,
@@ -106,22 +77,35 @@ export async function book(
     ticketOnDevice: false,
   };
   await scope.insertRow('bookings', booking);
-  await scope.emit({type: 'slot_booked', bookingId: id, queueId: slot.queueId});
-  return {...booking, ticketState: null};
+  await withdrawLostOffers(scope, time.queueId);
+  await scope.emit({type: 'slot_booked', bookingId: id, queueId: time.queueId});
+  return {...booking, kind: time.kind, ticketState: null};
 }
 
-/** Takes the new slot before it frees the old one, so a refusal leaves the booking where it was. */
-async function move(scope: Scope, caller: Booker, booking: BookingRow, slotId: string): Promise<BookingRow> {
-  const slot = await takeSlot(scope, caller, slotId);
-  const moved = await updateBooking(scope, await releaseTicket(scope, booking), {
-    ...placeIn(slot),
-    ...(slot.day !== dayOf(booking.start, scope.practice.timeZone) && reminderFor(scope, slot)),
+/**
+ * Moves, lengthens or shortens a booking, or changes its kind. It takes the new time before it frees the old one, so a
+ * refusal leaves the booking where it was. Only a move to another start or doctor ends a check-in and is told.
+ */
+export async function moveBooking(
+  scope: Scope,
+  caller: Booker,
+  booking: BookingRow,
+  place: Place,
+): Promise<BookingRow> {
+  const {timeZone} = scope.practice;
+  const time = await takeTime(scope, caller.kind, place, booking);
+  const isMove = time.start !== booking.start || time.queueId !== booking.queueId;
+  const placed = await updateBooking(scope, isMove ? await releaseTicket(scope, booking) : booking, {
+    ...placedAt(time),
+    ...(isMove && {...NO_ADVICE, offeredSlotId: null}),
+    ...(dayOf(time.start, timeZone) !== dayOf(booking.start, timeZone) && reminderFor(scope, time)),
     sequence: booking.sequence + 1,
-    offeredSlotId: null,
   });
-  await moveCards(scope, booking, moved);
-  if (caller.kind === 'staff') await tellPatient(scope, moved, 'moved');
-  await freeSlotOf(scope, booking);
+  const moved = {...placed, kind: time.kind};
+  await (isMove ? moveCards : retimeCards)(scope, booking, moved);
+  if (isMove && caller.kind === 'staff') await tellPatient(scope, moved, 'moved');
+  await withdrawLostOffers(scope, time.queueId);
+  await freeTimeOf(scope, booking);
   return moved;
 }
 
@@ -142,7 +126,7 @@ export async function changeBooking(
   if (booking.state === 'checked_in' || isMissed) {
     throw new Refusal(bookingProblems.booking_begun);
   }
-  let placed = slotId === booking.slotId ? booking : await move(scope, caller, booking, slotId);
+  let placed = slotId && slotId !== booking.slotId ? await moveBooking(scope, caller, booking, {slotId}) : booking;
   // Without a device, the advice would reach nobody.
   if (travelMinutes !== undefined && booking.deviceRef) {
     placed = await updateBooking(scope, placed, {

@@ -36,7 +36,13 @@ export async function moveCards(scope: Scope, before: BookingRow, after: Booking
     before,
     ({type, kind, trigger}) => type === 'booking' || isAdvice(kind) || (otherDay && trigger === 'slot_tomorrow'),
   );
+  await retimeCards(scope, before, after);
+}
+
+/** A booking's cards name its start, and live until its end. */
+export async function retimeCards(scope: Scope, before: BookingRow, after: BookingRow): Promise<void> {
   for (const card of await cardsOf(scope, before)) {
+    if (card.kind === 'earlier_slot') continue;
     const content = scope.seal(card.id, 'content', {...scope.open(card, 'content'), at: iso(after.start)});
     await scope.updateRow('cards', card.id, {content, expiresAt: endOf(after)});
   }

@@ -1,16 +1,18 @@
 import {bookingProblems} from '#common/contract/bookings';
+import {kindProblems} from '#common/contract/kinds';
 import {queueProblems} from '#common/contract/queues';
-import {awaitedUntil, endOf} from '#common/domain/booking/booking';
+import {awaitedUntil} from '#common/domain/booking/booking';
 import type {Events} from '#server/core/events';
 import {found, notFound, Refusal} from '#server/core/refusal';
 import {forgetAnswersAbout} from '#server/db/idempotency';
 import type {Scope} from '#server/db/scope';
 import {removeCards, tellPatient} from './bookingCards';
 import {offerEarlier} from './earlierSlots';
+import {bookingsDuring, freeSlotsDuring} from './occupancy';
 import {
-  bookingInSlot,
   bookingsOfDevice,
   findBooking,
+  findSlot,
   reachable,
   reachableBooking,
   activeBookings,
@@ -26,11 +28,9 @@ export function refuseIfChanged(booking: BookingRow, sequence = booking.sequence
   if (booking.sequence !== sequence) throw new Refusal(bookingProblems.booking_moved);
 }
 
-/** A slot that is over stays booked, as the calendar's record of the day. */
-export async function freeSlotOf(scope: Scope, booking: BookingRow): Promise<void> {
-  if (endOf(booking) <= scope.now) return;
-  const freeing = scope.update('slots').set({state: 'free'}).where('id', '=', booking.slotId);
-  await offerEarlier(scope, await freeing.returningAll().execute(), booking.id);
+/** Call it once the booking has left that time: moved, cancelled or erased. */
+export async function freeTimeOf(scope: Scope, booking: BookingRow): Promise<void> {
+  await offerEarlier(scope, await freeSlotsDuring(scope, booking), booking.id);
 }
 
 async function eraseBooking(scope: Scope, booking: BookingRow): Promise<void> {
@@ -65,18 +65,40 @@ export async function cancelByPractice(scope: Scope, standing: BookingRow): Prom
   });
 }
 
+export async function cancelBooking(
+  scope: Scope,
+  caller: Booker,
+  booking: BookingRow,
+  ifSequence?: number,
+): Promise<void> {
+  refuseIfChanged(booking, ifSequence);
+  if (caller.kind === 'staff') await cancelByPractice(scope, booking);
+  else await eraseBooking(scope, await leaveQueue(scope, booking));
+  await freeTimeOf(scope, booking);
+}
+
+/** Any of a booking's slots leads to it. */
 export async function cancelInSlot(
   scope: Scope,
   caller: Booker,
   slotId: string,
   {bookingId, ifSequence}: {bookingId?: string; ifSequence?: number},
 ): Promise<void> {
-  const booking = reachable(caller, await (bookingId ? findBooking(scope, bookingId) : bookingInSlot(scope, slotId)));
+  const inSlot = await bookingsDuring(scope, await findSlot(scope, slotId));
+  const own = inSlot.find(({deviceRef}) => caller.kind === 'staff' || deviceRef === caller.deviceRef);
+  const booking = reachable(caller, bookingId ? await findBooking(scope, bookingId) : own);
   refuseIfChanged(booking, ifSequence);
-  if (booking.slotId !== slotId) throw notFound();
-  if (caller.kind === 'staff') await cancelByPractice(scope, booking);
-  else await eraseBooking(scope, await leaveQueue(scope, booking));
-  await freeSlotOf(scope, booking);
+  if (!inSlot.some(({id}) => id === booking.id)) throw notFound();
+  await cancelBooking(scope, caller, booking);
+}
+
+/** A kind stays for as long as a patient is expected with it. */
+export async function takeKindOffBookings(scope: Scope, kindId: string): Promise<void> {
+  const ofKind = scope.from('bookings').select('id').where('kindId', '=', kindId).where('state', '!=', 'cancelled');
+  if (await ofKind.where('start', '>', scope.now).limit(1).executeTakeFirst()) {
+    throw new Refusal(kindProblems.kind_in_use, {details: {by: 'booking'}});
+  }
+  await scope.update('bookings').set({kindId: null}).where('kindId', '=', kindId).execute();
 }
 
 export async function markTold(scope: Scope, caller: Booker, id: string): Promise<void> {
@@ -103,6 +125,6 @@ export async function eraseBookingsOfDevice(scope: Scope, deviceRef: string): Pr
   for (const booking of await bookingsOfDevice(scope, deviceRef)) {
     // A check-in beside another ticket copies the booking's details into one that has no device.
     await eraseBooking(scope, await releaseTicket(scope, booking));
-    if (booking.state !== 'cancelled') await freeSlotOf(scope, booking);
+    if (booking.state !== 'cancelled') await freeTimeOf(scope, booking);
   }
 }

@@ -1,6 +1,6 @@
 import type {Scope} from '#server/db/scope';
 import {removeCards, tellPatient} from './bookingCards';
-import {findOffered, listFreeSlots} from './freeSlots';
+import {listFreeSlots, needsOf} from './freeSlots';
 import {updateBooking} from './queries';
 import type {BookingRow, SlotRow} from './tables';
 import {withStates} from './ticketLink';
@@ -37,15 +37,14 @@ export async function offerEarlier(scope: Scope, opened: readonly SlotRow[], lef
   const [first] = opened;
   const bookings = first ? await wantingEarlier(scope, first.queueId) : [];
   if (!first || bookings.length === 0) return;
-  const bookable = await listFreeSlots(scope, {queueId: first.queueId, from: first.day, until: opened.at(-1)?.day});
-  const bookableIds = new Set(bookable.map(({id}) => id));
-  const slot = opened.find(({id}) => bookableIds.has(id));
-  if (!slot) return;
-
   for (const booking of bookings) {
-    if (booking.id === leftBy || booking.start <= slot.start) continue;
-    const known = booking.offeredSlotId && (await findOffered(scope, booking.offeredSlotId));
-    if (known && known.start <= slot.start) continue;
+    if (booking.id === leftBy) continue;
+    const filter = {...needsOf(booking), queueId: first.queueId, until: opened.at(-1)?.day};
+    const bookable = await listFreeSlots(scope, {...filter, from: booking.offeredSlotId ? undefined : first.day});
+    const place = (id: string | null): number => bookable.findIndex(slot => slot.id === id);
+    const slot = opened.find(({id}) => place(id) >= 0);
+    if (!slot || booking.start <= slot.start) continue;
+    if (place(booking.offeredSlotId) >= 0 && place(booking.offeredSlotId) <= place(slot.id)) continue;
     await withdrawOffer(scope, booking);
     await updateBooking(scope, booking, {offeredSlotId: slot.id});
     await tellPatient(scope, booking, 'earlier_slot', {at: slot.start, expiresAt: slot.start});

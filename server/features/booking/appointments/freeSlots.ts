@@ -1,131 +1,161 @@
-import type {Expression, ExpressionBuilder, SelectQueryBuilder, SqlBool} from 'kysely';
+import type {SelectQueryBuilder} from 'kysely';
+import type {Kind} from '#common/contract/kinds';
 import {FIRST_FREE_DAYS, type FreeDays, type FreeSlot} from '#common/contract/slots';
-import {bookableSpan} from '#common/domain/booking/booking';
-import {daysBetween} from '#common/domain/booking/calendar';
-import {addDays, DAY, dayOf, instantOf, iso, type Day, type Instant} from '#common/domain/time';
+import {fitsIn} from '#common/domain/booking/fitting';
+import {addDays, DAY, instantOf, iso, type Day, type Instant} from '#common/domain/time';
 import {cached} from '#server/db/cached';
 import type {Scope} from '#server/db/scope';
 import type {Tables} from '#server/db/tables';
-import {closedDaysOf} from '../holidays/closedDays';
-import {spanOfDays} from './queries';
-import type {SlotRow} from './tables';
+import {findKind, listKinds} from '../kinds/kinds';
+import {blockRule, isKindOffered, offeredSpan, workingTimeOn, type OfferedSlot} from './offers';
+import {spanOfDays, type Booker} from './queries';
+import type {BookingRow, SlotRow} from './tables';
 
 export interface SlotFilter {
   from?: Day;
   until?: Day;
   queueId?: string;
+  kindId?: string | null;
+  /** Without it, the kind's minutes, or else each slot's own. */
+  minutes?: number;
+  /** Whose rules apply; a patient's, unless told otherwise. */
+  by?: Booker['kind'];
 }
 
-interface Bounds {
+/** What a booking needs of another time. */
+export const needsOf = ({kindId, minutes, keepsLength}: BookingRow): SlotFilter => ({
+  kindId,
+  minutes: keepsLength ? minutes : undefined,
+});
+
+interface Search {
   from: Instant;
   before: Instant;
-  queueId?: string;
-  closed: readonly Day[];
+  queueIds: string[];
+  kind: Kind | null;
+  minutes?: number;
+  by: Booker['kind'];
 }
 
 /** Nearly every patient looks at these, so their slots are cached. */
 const NEAR_DAYS = 14;
 
-const closedDaysAhead = cached(async ({practice, now}) => {
-  const dayAt = (instant: Instant): Day => dayOf(instant, practice.timeZone);
-  return [...(await closedDaysOf(practice, dayAt(now), dayAt(bookableSpan(practice, now).before)))];
-});
-
-/** With `isOffered`, the one definition of what a patient may book: free, within notice and horizon, not on a closed day. */
-async function bookableBounds(scope: Scope, {from, until, queueId}: SlotFilter = {}): Promise<Bounds> {
+async function searchFor(scope: Scope, filter: SlotFilter): Promise<Search> {
+  const {from, until, queueId, kindId, by = 'patient'} = filter;
   const {timeZone} = scope.practice;
-  const span = bookableSpan(scope.practice, scope.now);
+  const span = offeredSpan(scope, by);
+  const kind = kindId ? await findKind(scope, kindId) : null;
+  const queues = [...(await scope.allRows('queues'))].sort((a, b) => a.sortIndex - b.sortIndex);
   return {
     from: Math.max(span.from, from ? instantOf(from, '00:00', timeZone) : 0),
     before: Math.min(span.before, until ? instantOf(until, '24:00', timeZone) : Infinity),
-    queueId,
-    closed: (await closedDaysAhead(scope)).filter(day => day >= (from ?? day) && day <= (until ?? day)),
+    queueIds: queues.map(({id}) => id).filter(id => id === (queueId ?? id) && (!kind || isKindOffered(kind, id, by))),
+    kind,
+    minutes: filter.minutes ?? kind?.minutes,
+    by,
   };
 }
 
-const isOffered =
-  ({from, before, queueId, closed}: Bounds) =>
-  (eb: ExpressionBuilder<Tables, 'slots'>): Expression<SqlBool> =>
-    eb.and([
-      eb('state', '=', 'free'),
-      eb('start', '>=', from),
-      eb('start', '<', before),
-      ...(queueId ? [eb('queueId', '=', queueId)] : []),
-      ...(closed.length > 0 ? [eb.or([eb('day', 'not in', closed), eb.ref('evenIfClosed')])] : []),
-    ]);
-
-const offered = (scope: Scope, bounds: Bounds): SelectQueryBuilder<Tables, 'slots', object> =>
-  scope.from('slots').where(isOffered(bounds));
-
-export const findOffered = async (scope: Scope, id: string): Promise<{start: Instant} | undefined> =>
-  offered(scope, await bookableBounds(scope))
-    .select('start')
-    .where('id', '=', id)
-    .executeTakeFirst();
-
-/** A patient's compare-and-set from free to booked. */
-export async function takeOffered(scope: Scope, id: string): Promise<SlotRow | undefined> {
-  const marking = scope.update('slots').set({state: 'booked'}).where('id', '=', id);
-  const bounds = await bookableBounds(scope);
-  return marking.where(isOffered(bounds)).returningAll().executeTakeFirst();
-}
-
-export const slotView = ({id, queueId, start, minutes}: Pick<SlotRow, keyof FreeSlot>): FreeSlot => ({
+export const slotView = ({
   id,
   queueId,
-  start: iso(start),
+  start,
   minutes,
-});
+}: Pick<SlotRow, 'id' | 'queueId' | 'start' | 'minutes'>): FreeSlot => ({id, queueId, start: iso(start), minutes});
 
-async function listOffered(scope: Scope, bounds: Bounds): Promise<FreeSlot[]> {
-  const slots = offered(scope, bounds).select(['id', 'queueId', 'start', 'minutes']);
-  return (await slots.orderBy('start').orderBy('queueId').execute()).map(slotView);
+const freeIn = (
+  scope: Scope,
+  queueId: string,
+  span: Pick<Search, 'from' | 'before'>,
+): SelectQueryBuilder<Tables, 'slots', object> =>
+  scope
+    .from('slots')
+    .where('queueId', '=', queueId)
+    .where('state', '=', 'free')
+    .where('start', '>=', span.from)
+    .where('start', '<', span.before);
+
+const readFree = (scope: Scope, queueId: string, day: Day): Promise<OfferedSlot[]> =>
+  freeIn(scope, queueId, spanOfDays(scope, day, day))
+    .select(['id', 'queueId', 'day', 'start', 'minutes', 'evenIfClosed', 'kindIds', 'online'])
+    .orderBy('start')
+    .execute();
+
+const cachedFree = cached(readFree);
+
+async function startsOn(scope: Scope, search: Search, queueId: string, day: Day): Promise<FreeSlot[]> {
+  const {kind, minutes, by} = search;
+  const isNear = spanOfDays(scope, day, day).from < scope.now + NEAR_DAYS * DAY;
+  const [isWorking, isAllowed] = [await workingTimeOn(scope, day), blockRule(scope, by, kind)];
+  const free = (await (isNear ? cachedFree : readFree)(scope, queueId, day)).filter(
+    slot => slot.start >= search.from && isWorking(slot) && isAllowed(slot),
+  );
+  if (minutes === undefined) return free.map(slotView);
+  const lengths = (await listKinds(scope)).filter(({queueIds}) => queueIds.includes(queueId)).map(one => one.minutes);
+  return fitsIn(free, minutes, Math.min(minutes, ...lengths)).map(({slot, gapFree}) => ({
+    ...slotView(slot),
+    minutes,
+    gapFree,
+  }));
 }
 
-const freeSlotsOn = cached(async (scope, day: Day) =>
-  listOffered(scope, {
-    ...spanOfDays(scope, day, day),
-    closed: (await closedDaysAhead(scope)).filter(one => one === day),
-  }),
-);
-
-export async function listFreeSlots(scope: Scope, filter: SlotFilter): Promise<FreeSlot[]> {
-  const {timeZone} = scope.practice;
-  const bounds = await bookableBounds(scope, filter);
-  if (bounds.from >= bounds.before) return [];
-  if (bounds.before > scope.now + NEAR_DAYS * DAY) return listOffered(scope, bounds);
-
-  const [from, before] = [iso(bounds.from), iso(bounds.before)];
-  const slots: FreeSlot[] = [];
-  for (const day of daysBetween(dayOf(bounds.from, timeZone), dayOf(bounds.before - 1, timeZone))) {
-    for (const slot of await freeSlotsOn(scope, day)) {
-      if (slot.start >= from && slot.start < before && slot.queueId === (filter.queueId ?? slot.queueId))
-        slots.push(slot);
-    }
+/** A queue's days with a time that fits. It hops along the index, so days without a free slot cost nothing. */
+async function* daysOf(
+  scope: Scope,
+  search: Search,
+  queueId: string,
+  order: 'asc' | 'desc' = 'asc',
+): AsyncGenerator<{day: Day; slots: FreeSlot[]}, undefined> {
+  let {from, before} = search;
+  for (;;) {
+    const next = await freeIn(scope, queueId, {from, before}).select('day').orderBy('start', order).limit(1).execute();
+    const day = next[0]?.day;
+    if (!day) return;
+    const slots = await startsOn(scope, search, queueId, day);
+    if (slots.length > 0) yield {day, slots};
+    if (order === 'asc') from = spanOfDays(scope, addDays(day, 1), day).from;
+    else before = spanOfDays(scope, day, day).from;
   }
-  return slots;
 }
 
-/** The first or the last day that has a bookable slot. */
-async function outermostDay(scope: Scope, filter: SlotFilter, order: 'asc' | 'desc' = 'asc'): Promise<Day | null> {
-  const slots = offered(scope, await bookableBounds(scope, filter));
-  return (await slots.select('day').orderBy('start', order).limit(1).executeTakeFirst())?.day ?? null;
+const inOrder = (a: FreeSlot, b: FreeSlot): number =>
+  (a.start === b.start ? a.queueId < b.queueId : a.start < b.start) ? -1 : 1;
+
+/** The starts at which the whole visit fits, earliest first. Each of them can be booked. */
+export async function listFreeSlots(scope: Scope, filter: SlotFilter): Promise<FreeSlot[]> {
+  const search = await searchFor(scope, filter);
+  const found: FreeSlot[][] = [];
+  for (const queueId of search.queueIds) for await (const {slots} of daysOf(scope, search, queueId)) found.push(slots);
+  return found.flat().sort(inOrder);
 }
 
-/** Hops from day to day along the index, so the cost does not grow with the number of slots in the year. */
 export async function listFreeDays(
   scope: Scope,
-  {from, queueId, days: wanted = FIRST_FREE_DAYS}: SlotFilter & {days?: number},
+  {days: wanted = FIRST_FREE_DAYS, ...filter}: SlotFilter & {days?: number},
 ): Promise<FreeDays> {
-  const days: FreeDays['days'] = [];
-  let nextDay = await outermostDay(scope, {from, queueId});
-  while (nextDay && days.length < wanted) {
-    days.push({day: nextDay, slots: await listFreeSlots(scope, {from: nextDay, until: nextDay, queueId})});
-    nextDay = await outermostDay(scope, {from: addDays(nextDay, 1), queueId});
+  const search = await searchFor(scope, filter);
+  const byDay = new Map<Day, FreeSlot[]>();
+  for (const queueId of search.queueIds) {
+    let count = 0;
+    for await (const {day, slots} of daysOf(scope, search, queueId)) {
+      byDay.set(day, [...(byDay.get(day) ?? []), ...slots]);
+      if (++count > wanted) break;
+    }
   }
+  const days = [...byDay.keys()].sort();
+
+  const anyTime = await searchFor(scope, {...filter, from: undefined, queueId: undefined});
   const queueIds: string[] = [];
-  for (const {id} of await scope.from('queues').select('id').orderBy('sortIndex').execute()) {
-    if (await outermostDay(scope, {queueId: id})) queueIds.push(id);
+  const lastDays: Day[] = [];
+  for (const queueId of anyTime.queueIds) {
+    const last = (await daysOf(scope, anyTime, queueId, 'desc').next()).value;
+    if (last) queueIds.push(queueId);
+    if (last && search.queueIds.includes(queueId)) lastDays.push(last.day);
   }
-  return {days, nextDay, lastDay: await outermostDay(scope, {queueId}, 'desc'), queueIds};
+  return {
+    days: days.slice(0, wanted).map(day => ({day, slots: byDay.get(day)?.sort(inOrder) ?? []})),
+    nextDay: days[wanted] ?? null,
+    lastDay: lastDays.sort().at(-1) ?? null,
+    queueIds,
+  };
 }

@@ -3,7 +3,15 @@ import {reminderRoutes, slotRoutes} from '#common/contract/slots';
 import {byId, idIn, implement, type Feature} from '#server/core/feature';
 import {book, changeBooking} from './book';
 import {calendarFile, cancellationFile} from './calendarFile';
-import {cancelInSlot, eraseBookingsOfDevice, eraseCalendarOfQueue, eraseIfSeen, markTold} from './cancel';
+import {
+  cancelBooking,
+  cancelInSlot,
+  eraseBookingsOfDevice,
+  eraseCalendarOfQueue,
+  eraseIfSeen,
+  markTold,
+  takeKindOffBookings,
+} from './cancel';
 import {listFreeDays} from './freeSlots';
 import {listInSteps} from './longLists';
 import {bookingView, bookingViews, reachableBooking, staffBooking, activeBookings, untoldBookings} from './queries';
@@ -42,12 +50,18 @@ const bookingEndpoints = implement(calendarRoutes, {
   book: {
     via: idIn('slots'),
     run: async ({scope, caller, params, body, language}) =>
-      bookingView(scope, await book(scope, caller, params.id, body, language)),
+      bookingView(scope, await book(scope, caller, {slotId: params.id, kindId: body.kindId}, body, language)),
   },
   cancel: {
     via: idIn('slots'),
     current: byId(slotWithBooking),
     run: ({scope, caller, params, query}) => cancelInSlot(scope, caller, params.id, query),
+  },
+  cancelById: {
+    via: idIn('bookings'),
+    current: byId(staffBooking),
+    run: async ({scope, caller, params, query}) =>
+      cancelBooking(scope, caller, await reachableBooking(scope, caller, params.id), query.ifSequence),
   },
   list: async ({scope, query}) => bookingViews(scope, await activeBookings(scope, query.day)),
   untold: async ({scope}) => bookingViews(scope, await untoldBookings(scope)),
@@ -76,6 +90,7 @@ export const appointments: Feature = {
   listeners: {
     card_dismissed: eraseIfSeen,
     queue_deleting: (scope, {queueId}) => eraseCalendarOfQueue(scope, queueId),
+    kind_deleting: (scope, {kindId}) => takeKindOffBookings(scope, kindId),
     device_erasing: (scope, {deviceRef}) => eraseBookingsOfDevice(scope, deviceRef),
   },
   jobs: [reminders],

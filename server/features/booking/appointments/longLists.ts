@@ -14,15 +14,14 @@ const DAYS_AT_ONCE = 31;
 const LONG_LIST = 5000;
 
 async function readStep(scope: Scope, filter: SlotFilter): Promise<{slots: FreeSlot[]; nextDay?: Day}> {
-  const {queueId} = filter;
   const today = dayOf(scope.now, scope.practice.timeZone);
   const horizon = lastBookableDay(scope.practice, scope.now);
   const from = filter.from && filter.from > today ? filter.from : today;
   const last = filter.until && filter.until < horizon ? filter.until : horizon;
   if (from > last) return {slots: []};
   const nextDay = addDays(from, DAYS_AT_ONCE);
-  if (nextDay > last) return {slots: await listFreeSlots(scope, {queueId, from, until: last})};
-  return {slots: await listFreeSlots(scope, {queueId, from, until: addDays(nextDay, -1)}), nextDay};
+  if (nextDay > last) return {slots: await listFreeSlots(scope, {...filter, from, until: last})};
+  return {slots: await listFreeSlots(scope, {...filter, from, until: addDays(nextDay, -1)}), nextDay};
 }
 
 /** For the one read that anyone can make expensive. Refuses it past its limit. */

@@ -28,11 +28,6 @@ export const findSlot = async (scope: Scope, id: string): Promise<SlotRow> => fo
 export const findBooking = async (scope: Scope, id: string): Promise<BookingRow | undefined> =>
   (await withStates(scope, await scope.from('bookings').selectAll().where('id', '=', id).execute()))[0];
 
-export async function bookingInSlot(scope: Scope, slotId: string): Promise<BookingRow | undefined> {
-  const inSlot = scope.from('bookings').selectAll().where('slotId', '=', slotId).where('state', '!=', 'cancelled');
-  return (await withStates(scope, await inSlot.execute()))[0];
-}
-
 /** Another device's booking does not exist for a patient. */
 export const reachable = (caller: Booker, booking: BookingRow | undefined): BookingRow =>
   found(caller.kind === 'staff' || booking?.deviceRef === caller.deviceRef ? booking : undefined);
@@ -73,6 +68,10 @@ export const bookingView = (scope: Scope, row: BookingRow, viewer: Booker['kind'
   queueId: row.queueId,
   start: iso(row.start),
   minutes: row.minutes,
+  kindId: row.kindId,
+  kind: row.kind,
+  keepsLength: row.keepsLength,
+  squeezed: row.squeezed,
   state: row.state,
   name: scope.open(row, 'name'),
   reason: scope.open(row, 'reason'),

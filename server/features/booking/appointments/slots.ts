@@ -1,19 +1,21 @@
 import {randomUUID} from 'node:crypto';
 import {setImmediate as letOthersRun} from 'node:timers/promises';
-import {bookingProblems} from '#common/contract/bookings';
+import {bookingProblems, type StaffBooking} from '#common/contract/bookings';
 import type {Answer} from '#common/contract/route';
 import {slotProblems, type CalendarSlot, type slotRoutes} from '#common/contract/slots';
 import {awaitedUntil, endOf} from '#common/domain/booking/booking';
+import {overlaps} from '#common/domain/booking/fitting';
 import {overlapping, planSeries, seriesSpan, type Series} from '#common/domain/booking/series';
 import {LIMITS} from '#common/domain/limits';
 import {dayOf, iso, wallTimeOf, type Day} from '#common/domain/time';
 import {found, Refusal} from '#server/core/refusal';
 import type {Scope} from '#server/db/scope';
 import {closedDaysOf} from '../holidays/closedDays';
-import {cancelByPractice} from './cancel';
+import {cancelByPractice, freeTimeOf} from './cancel';
 import {offerEarlier, withdrawLostOffers} from './earlierSlots';
 import {slotView} from './freeSlots';
-import {bookingInSlot, bookingView, endsAfter, findSlot, spanOfDays, activeBookings} from './queries';
+import {bookingsDuring, markSlotsUnderBookings, slotsDuring, timeOfSlots} from './occupancy';
+import {bookingView, endsAfter, findSlot, spanOfDays, activeBookings} from './queries';
 import {slotExpiry, type BookingRow, type SlotRow} from './tables';
 
 interface QueueDays {
@@ -43,17 +45,24 @@ function slotsOfDays(
 
 export const staffSlot = (slot: SlotRow): Omit<CalendarSlot, 'booking'> => ({...slotView(slot), state: slot.state});
 
-const calendarSlot = (scope: Scope, slot: SlotRow, booking?: BookingRow): CalendarSlot => ({
-  ...staffSlot(slot),
-  booking: booking ? bookingView(scope, booking) : null,
-});
+export async function slotWithBooking(scope: Scope, id: string): Promise<CalendarSlot> {
+  const slot = await findSlot(scope, id);
+  const [booking] = await bookingsDuring(scope, slot);
+  return {...staffSlot(slot), booking: booking ? bookingView(scope, booking) : null};
+}
 
-export const slotWithBooking = async (scope: Scope, id: string): Promise<CalendarSlot> =>
-  calendarSlot(scope, await findSlot(scope, id), await bookingInSlot(scope, id));
-
+/** A booking is given with each slot that it overlaps; one that was squeezed in only where it is alone. */
 export async function listCalendar(scope: Scope, days: Parameters<typeof slotsOfDays>[1]): Promise<CalendarSlot[]> {
-  const bookings = new Map((await activeBookings(scope, days.from, days.until)).map(row => [row.slotId, row]));
-  return (await slotsOfDays(scope, days)).map(slot => calendarSlot(scope, slot, bookings.get(slot.id)));
+  const byQueueDay = new Map<string, {row: BookingRow; view: StaffBooking}[]>();
+  const bookings = await activeBookings(scope, days.from, days.until);
+  for (const row of bookings.sort((a, b) => Number(a.squeezed) - Number(b.squeezed))) {
+    const key = row.queueId + dayOf(row.start, scope.practice.timeZone);
+    byQueueDay.set(key, [...(byQueueDay.get(key) ?? []), {row, view: bookingView(scope, row)}]);
+  }
+  return (await slotsOfDays(scope, days)).map(slot => {
+    const ofDay = slot.state === 'free' ? undefined : byQueueDay.get(slot.queueId + slot.day);
+    return {...staffSlot(slot), booking: ofDay?.find(({row}) => overlaps(row, slot))?.view ?? null};
+  });
 }
 
 function overlapRefusal({practice: {timeZone}}: Scope, clash: SlotRow): Refusal {
@@ -89,9 +98,20 @@ export async function addSeries(scope: Scope, series: Series & {queueId: string}
     queueId,
     state: 'free',
     evenIfClosed: closed.has(slot.day),
+    kindIds: null,
+    online: 'always',
     expiresAt: slotExpiry(endOf(slot)),
   }));
-  await inBatches(slots, batch => scope.insert('slots', batch).execute());
+  await inBatches(slots, batch =>
+    scope
+      .insert(
+        'slots',
+        batch.map(slot => ({...slot, kindIds: null})),
+      )
+      .execute(),
+  );
+  const taken = await markSlotsUnderBookings(scope, timeOfSlots(slots));
+  for (const slot of slots) if (taken.has(slot.id)) slot.state = 'booked';
   await offerEarlier(scope, slots);
   return slots;
 }
@@ -105,10 +125,14 @@ export async function changeSlot(
   if (slot.state === 'booked' && (keepBooked || state === 'free')) throw new Refusal(bookingProblems.slot_taken);
   if (slot.state === state) return slot;
   await scope.update('slots').set({state}).where('id', '=', id).execute();
-  const booking = await bookingInSlot(scope, id);
-  if (booking) await cancelByPractice(scope, booking);
-  if (state === 'free') await offerEarlier(scope, [slot]);
-  else await withdrawLostOffers(scope, slot.queueId);
+  if (state === 'free') {
+    if ((await markSlotsUnderBookings(scope, slot)).has(id)) return {...slot, state: 'booked'};
+    await offerEarlier(scope, [slot]);
+  } else {
+    for (const booking of await bookingsDuring(scope, slot))
+      await freeTimeOf(scope, await cancelByPractice(scope, booking));
+    await withdrawLostOffers(scope, slot.queueId);
+  }
   return {...slot, state};
 }
 
@@ -126,7 +150,10 @@ export async function bookingsToCancel(scope: Scope, days: QueueDays): Promise<{
 /** Leaves what is over, and those who have checked in: they are in the queue now. */
 export async function cancelDays(scope: Scope, days: QueueDays): Promise<Answer<typeof slotRoutes.cancelDays>> {
   const standing = await awaitedBookings(scope, days);
-  const arrived = standing.filter(({state}) => state === 'checked_in').map(({slotId}) => slotId);
+  const arrived: string[] = [];
+  for (const booking of standing.filter(({state}) => state === 'checked_in')) {
+    arrived.push(...(await slotsDuring(scope, booking)).map(({id}) => id));
+  }
   const span = spanOfDays(scope, days.from, days.until);
   const {numUpdatedRows} = await scope
     .update('slots')

@@ -1,4 +1,7 @@
+import type {ColumnType, Generated} from 'kysely';
+import type {Kind} from '#common/contract/kinds';
 import type {BookingState} from '#common/domain/booking/booking';
+import type {SlotOnline} from '#common/domain/booking/fitting';
 import type {Language} from '#common/domain/languages';
 import {DAY, RETENTION, type Day, type Instant} from '#common/domain/time';
 import type {Sealed} from '#server/adapters/crypto/seal';
@@ -18,15 +21,24 @@ declare module '#server/db/tables' {
       state: 'free' | 'booked' | 'cancelled';
       /** Put on a closed day on purpose. Other slots are not offered while their day is closed. */
       evenIfClosed: boolean;
+      /** The only kinds that it takes; null for any. Written as JSON. */
+      kindIds: ColumnType<string[] | null, string | null | undefined, string | null>;
+      online: Generated<SlotOnline>;
       expiresAt: Instant;
     };
     bookings: {
       id: string;
       practiceId: string;
-      slotId: string;
+      /** The slot that it begins with; null off the grid. It holds every slot that it overlaps. */
+      slotId: string | null;
       queueId: string;
       start: Instant;
       minutes: number;
+      kindId: string | null;
+      /** Its minutes come from its kind or from the desk, so they move with it. Otherwise it is as long as its slot. */
+      keepsLength: boolean;
+      /** Put on top of another booking on purpose. */
+      squeezed: boolean;
       /** Only `cancelled` is read from here. Whether it is checked in is derived from its ticket: see `withStates`. */
       state: BookingState['state'];
       deviceRef: string | null;
@@ -60,4 +72,4 @@ export const bookingExpiry = keptFor(RETENTION);
 export const slotExpiry = keptFor(31 * DAY);
 
 export type SlotRow = Row<'slots'>;
-export type BookingRow = Row<'bookings'> & BookingState;
+export type BookingRow = Row<'bookings'> & BookingState & {kind: Kind | null};

@@ -15,8 +15,10 @@ declare module '#server/core/events' {
 export async function withStates(scope: Scope, rows: readonly Row<'bookings'>[]): Promise<BookingRow[]> {
   const all = rows.some(({ticketId}) => ticketId) ? await scope.allRows('tickets') : [];
   const tickets = new Map(all.map(ticket => [ticket.id, ticket]));
+  const kinds = rows.some(({kindId}) => kindId) ? await scope.allRows('kinds') : [];
   return rows.map(row => ({
     ...row,
+    kind: kinds.find(({id}) => id === row.kindId) ?? null,
     ...bookingStateAt(scope.now, scope.practice.timeZone, row, tickets.get(row.ticketId ?? '')),
   }));
 }

@@ -80,7 +80,7 @@ export function Appointment(props: Props): ReactElement {
   const offline = useOffline();
   const now = useNow(5 * SECOND);
   const queueName = useQueueName()(booking.queueId);
-  const cancel = useAction('patient', bookingRoutes.cancel);
+  const cancel = useAction('patient', bookingRoutes.cancelById);
   const when = times.dayAndTime(booking.start);
   const ahead = dueAtOf(timesOf(booking)) > now;
 
@@ -92,12 +92,7 @@ export function Appointment(props: Props): ReactElement {
       cancelLabel: t('booking.keep'),
       destructive: true,
     });
-    if (
-      sure &&
-      (await cancel.run({params: {id: booking.slotId}, query: {bookingId: booking.id, ifSequence: booking.sequence}}))
-        .ok
-    )
-      onCancelled();
+    if (sure && (await cancel.run({params: {id: booking.id}, query: {ifSequence: booking.sequence}})).ok) onCancelled();
   }
 
   return (

@@ -42,7 +42,7 @@ export function CalendarDialogs({dialog, calendar, onReplace, onClose, onMove, o
           {...shared}
           onFound={booking => {
             onShow(booking);
-            onReplace({kind: 'slot', slot: {...booking, id: booking.slotId, state: 'booked', booking}});
+            onReplace({kind: 'slot', slot: {...booking, id: booking.slotId ?? '', state: 'booked', booking}});
           }}
         />
       );

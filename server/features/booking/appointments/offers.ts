@@ -1,0 +1,34 @@
+// The one definition of which time is offered to whom. The lists of free times and the booking itself both ask here.
+import type {Kind} from '#common/contract/kinds';
+import {bookableSpan} from '#common/domain/booking/booking';
+import {dayOf, type Day, type Instant} from '#common/domain/time';
+import {cached} from '#server/db/cached';
+import type {Scope} from '#server/db/scope';
+import {closedDaysOf} from '../holidays/closedDays';
+import type {Booker} from './queries';
+import type {SlotRow} from './tables';
+
+export type OfferedSlot = Omit<SlotRow, 'practiceId' | 'state' | 'expiresAt'>;
+
+/** The starts that are offered. Notice and horizon bind patients only. */
+export const offeredSpan = ({practice, now}: Scope, by: Booker['kind']): {from: Instant; before: Instant} =>
+  by === 'patient' ? bookableSpan(practice, now) : {from: now, before: Number.MAX_SAFE_INTEGER};
+
+const closedDaysIn = cached(({practice}, year: string) => closedDaysOf(practice, `${year}-01-01`, `${year}-12-31`));
+
+/** Tells whether the doctor works at the time of a slot of this day. The desk is not offered other slots, but may book them. */
+export async function workingTimeOn(scope: Scope, day: Day): Promise<(slot: OfferedSlot) => boolean> {
+  const closed = (await closedDaysIn(scope, day.slice(0, 4))).has(day);
+  return slot => !closed || slot.evenIfClosed;
+}
+
+export const isKindOffered = (kind: Kind, queueId: string, by: Booker['kind']): boolean =>
+  kind.queueIds.includes(queueId) && (kind.online || by === 'staff');
+
+/** Tells whether a slot's block takes this kind from this caller. The desk may put a visit of no kind into any block. */
+export function blockRule(scope: Scope, by: Booker['kind'], kind: Kind | null): (slot: OfferedSlot) => boolean {
+  const today = dayOf(scope.now, scope.practice.timeZone);
+  return ({kindIds, online, day}) =>
+    (!kindIds || (kind ? kindIds.includes(kind.id) : by === 'staff')) &&
+    (by === 'staff' || online === 'always' || (online === 'on_the_day' && day === today));
+}

@@ -1,0 +1,144 @@
+// A general practice's usual kinds of appointment. The server stores their words, and screens translate them.
+import type {Language} from '../languages';
+import type {KindColor} from './kinds';
+
+type Words = Record<Language, string>;
+
+export interface StarterKind {
+  minutes: number;
+  color: KindColor;
+  online: boolean;
+  /** Done by the lab, where the practice has one. */
+  lab?: true;
+  name: Words;
+  hint?: Words;
+}
+
+export const STARTER_KINDS = {
+  acute: {
+    minutes: 10,
+    color: 'red',
+    online: true,
+    name: {
+      de: 'Akute Beschwerden',
+      en: 'Feeling unwell',
+      fr: 'Problème aigu',
+      it: 'Disturbi acuti',
+      tr: 'Ani şikâyetler',
+      uk: 'Гострі скарги',
+    },
+  },
+  follow_up: {
+    minutes: 10,
+    color: 'blue',
+    online: true,
+    name: {
+      de: 'Kontrolle oder Befundbesprechung',
+      en: 'Follow-up or test results',
+      fr: 'Suivi ou résultats d’examens',
+      it: 'Controllo o discussione dei referti',
+      tr: 'Kontrol veya sonuç görüşmesi',
+      uk: 'Повторний огляд або результати аналізів',
+    },
+  },
+  new_patient: {
+    minutes: 30,
+    color: 'purple',
+    online: true,
+    name: {
+      de: 'Erster Besuch',
+      en: 'First visit',
+      fr: 'Première consultation',
+      it: 'Prima visita',
+      tr: 'İlk muayene',
+      uk: 'Перший візит',
+    },
+    hint: {
+      de: 'Bitte bringen Sie frühere Befunde und eine Liste Ihrer Medikamente mit.',
+      en: 'Please bring earlier reports and a list of your medicines.',
+      fr: 'Veuillez apporter vos anciens comptes rendus et la liste de vos médicaments.',
+      it: 'Porti i referti precedenti e l’elenco dei Suoi farmaci.',
+      tr: 'Lütfen önceki raporlarınızı ve ilaç listenizi getirin.',
+      uk: 'Візьміть із собою попередні висновки та список своїх ліків.',
+    },
+  },
+  check_up: {
+    minutes: 30,
+    color: 'green',
+    online: true,
+    name: {
+      de: 'Vorsorgeuntersuchung',
+      en: 'Check-up',
+      fr: 'Bilan de santé',
+      it: 'Visita preventiva',
+      tr: 'Genel sağlık kontrolü',
+      uk: 'Профілактичний огляд',
+    },
+  },
+  vaccination: {
+    minutes: 10,
+    color: 'teal',
+    online: true,
+    name: {de: 'Impfung', en: 'Vaccination', fr: 'Vaccination', it: 'Vaccinazione', tr: 'Aşı', uk: 'Щеплення'},
+    hint: {
+      de: 'Bitte bringen Sie Ihren Impfpass mit.',
+      en: 'Please bring your vaccination record.',
+      fr: 'Veuillez apporter votre carnet de vaccination.',
+      it: 'Porti il libretto delle vaccinazioni.',
+      tr: 'Lütfen aşı kartınızı getirin.',
+      uk: 'Візьміть із собою карту щеплень.',
+    },
+  },
+  blood_test: {
+    minutes: 5,
+    color: 'yellow',
+    online: true,
+    lab: true,
+    name: {
+      de: 'Blutabnahme',
+      en: 'Blood test',
+      fr: 'Prise de sang',
+      it: 'Prelievo del sangue',
+      tr: 'Kan tahlili',
+      uk: 'Аналіз крові',
+    },
+    hint: {
+      de: 'Bitte kommen Sie nüchtern. Wasser dürfen Sie trinken.',
+      en: 'Please come fasting. You may drink water.',
+      fr: 'Veuillez venir à jeun. Vous pouvez boire de l’eau.',
+      it: 'Venga a digiuno. Può bere acqua.',
+      tr: 'Lütfen aç karnına gelin. Su içebilirsiniz.',
+      uk: 'Приходьте натщесерце. Воду пити можна.',
+    },
+  },
+  long_talk: {
+    minutes: 20,
+    color: 'orange',
+    online: false,
+    name: {
+      de: 'Ausführliches Gespräch',
+      en: 'Longer consultation',
+      fr: 'Consultation longue',
+      it: 'Colloquio approfondito',
+      tr: 'Ayrıntılı görüşme',
+      uk: 'Докладна консультація',
+    },
+  },
+} satisfies Record<string, StarterKind>;
+
+export type StarterKey = keyof typeof STARTER_KINDS;
+export const STARTER_KEYS = Object.keys(STARTER_KINDS) as [StarterKey, ...StarterKey[]];
+
+interface Worded {
+  starter: string | null;
+  name: string;
+  hint: string | null;
+}
+
+/** A starter kind's name and hint are each translated, until the practice rewrites them. */
+export function kindWords({starter, name, hint}: Worded, language: Language): {name: string; hint: string | null} {
+  const original = (STARTER_KINDS as Record<string, StarterKind>)[starter ?? ''];
+  const translated = (text: string, words?: Words): string =>
+    words && Object.values(words).includes(text) ? words[language] : text;
+  return {name: translated(name, original?.name), hint: hint && translated(hint, original?.hint)};
+}
