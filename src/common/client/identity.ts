@@ -14,16 +14,29 @@ export interface SavedPractice {
   phone?: string | null;
 }
 
+export interface Person {
+  name: string;
+  birthDate?: string;
+}
+
 export interface Device {
   /** The patient's only credential. */
   deviceId: string;
   savedPractices: SavedPractice[];
   typedName: string;
+  /** Those whom this device has booked or asked for. */
+  people: Person[];
   /** Null follows the device's own language. */
   language: Language | null;
 }
 
-export const newDevice = (): Device => ({deviceId: newId(), savedPractices: [], typedName: '', language: null});
+export const newDevice = (): Device => ({
+  deviceId: newId(),
+  savedPractices: [],
+  typedName: '',
+  people: [],
+  language: null,
+});
 
 export const IDENTITY_KEYS = ['device', 'tokens'] as const;
 

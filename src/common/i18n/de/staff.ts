@@ -1,4 +1,5 @@
+import {staffAbsence} from './staffAbsence';
 import {staffDesk} from './staffDesk';
 import {staffSettings} from './staffSettings';
 
-export const words = {...staffDesk, ...staffSettings};
+export const words = {...staffAbsence, ...staffDesk, ...staffSettings};

@@ -1,6 +1,15 @@
+import {patientFamily} from './patientFamily';
+import {patientAbsence} from './patientAbsence';
 import {patientBooking} from './patientBooking';
 import {patientMessages} from './patientMessages';
 import {patientPrivacy} from './patientPrivacy';
 import {patientVisit} from './patientVisit';
 
-export const words = {...patientBooking, ...patientMessages, ...patientPrivacy, ...patientVisit};
+export const words = {
+  ...patientFamily,
+  ...patientAbsence,
+  ...patientBooking,
+  ...patientMessages,
+  ...patientPrivacy,
+  ...patientVisit,
+};

@@ -1,6 +1,5 @@
 import {usePreventRemove} from '@react-navigation/native';
 import {useState, type ReactElement} from 'react';
-import {useDevice} from '#common/client/identity';
 import {bookingRoutes, type Booking} from '#common/contract/bookings';
 import type {FreeSlot} from '#common/contract/slots';
 import {useMyBookings} from '#common/data/patient/myBookings';
@@ -8,6 +7,7 @@ import {useFields} from '#common/data/useFields';
 import {useWords} from '#common/i18n';
 import type {PatientScreenProps} from '#common/routes';
 import {Cancelled} from '../shared/Cancelled';
+import {lastPerson} from '../shared/ForWhom';
 import {PatientScreen} from '../shared/PatientScreen';
 import {ChooseSlot, type SlotSearch} from './ChooseSlot';
 import {Confirmation} from './Confirmation';
@@ -23,7 +23,7 @@ export default function Book({navigation, route}: PatientScreenProps<'Book'>): R
   const [search, setSearch] = useState<SlotSearch>({});
   const [slot, setSlot] = useState<FreeSlot>();
   const [answer, setAnswer] = useState<Booking>();
-  const fields = useFields(bookingRoutes.book.body, {name: useDevice.getState().typedName, reason: '', birthDate: ''});
+  const fields = useFields(bookingRoutes.book.body, {...lastPerson(), reason: ''});
 
   const moving = mine.find(({id, state}) => id === moveFrom && state === 'booked');
   const {booking: booked, erased} = useConfirmed(listed, slot?.id, answer) ?? {};

@@ -1,9 +1,9 @@
 import type {ReactElement} from 'react';
 import type * as z from 'zod/mini';
-import {useDevice} from '#common/client/identity';
 import {bookingRoutes, isSlotLost, type Booking} from '#common/contract/bookings';
 import type {FreeSlot} from '#common/contract/slots';
 import {useFreeDays, useQueueName} from '#common/data/patient/bookings';
+import {rememberPerson} from '#common/data/patient/people';
 import {useAction} from '#common/data/useAction';
 import type {Fields} from '#common/data/useFields';
 import {useTimes} from '#common/data/useTimes';
@@ -20,6 +20,7 @@ import {Stack} from '#components/ui/Stack';
 import {Text} from '#components/ui/Text';
 import {OnlineButton} from '#screens/OnlineButton';
 import {BirthDateField} from '../shared/BirthDateField';
+import ForWhom from '../shared/ForWhom';
 import {PatientScreen} from '../shared/PatientScreen';
 import {PrivacyLink} from '../shared/PrivacyLink';
 
@@ -62,6 +63,7 @@ function Questions({fields, onSubmit}: Props & {onSubmit: () => void}): ReactEle
   const t = useWords();
   return (
     <>
+      <ForWhom name={fields.values.name} onChoose={fields.set} />
       <TextField
         label={t('booking.name')}
         keypad="name"
@@ -94,7 +96,7 @@ export function ConfirmSlot(props: Props): ReactElement {
       ? await move.run({params: {id: moving.id}, body: {slotId: slot.id, ifSequence: moving.sequence}})
       : await fields.submit(body => book.run({params: {id: slot.id}, body}));
     if (!outcome?.ok) return;
-    if (!moving) useDevice.setState({typedName: outcome.answer.name});
+    if (!moving) rememberPerson(outcome.answer.name, fields.check()?.birthDate);
     onBooked(outcome.answer);
   }
 

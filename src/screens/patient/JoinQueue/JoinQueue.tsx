@@ -3,6 +3,7 @@ import {useDevice} from '#common/client/identity';
 import type {PublicQueue} from '#common/contract/queues';
 import {NewTicket, ticketRoutes} from '#common/contract/tickets';
 import {showTicket} from '#common/data/patient/myTicket';
+import {rememberPerson} from '#common/data/patient/people';
 import {usePractice} from '#common/data/practice';
 import {useAction} from '#common/data/useAction';
 import {useFields} from '#common/data/useFields';
@@ -18,6 +19,7 @@ import {TextField} from '#components/fields/TextField';
 import {EmergencyNotice} from '#components/patient/EmergencyNotice';
 import {Notice} from '#components/ui/Notice';
 import {Stack} from '#components/ui/Stack';
+import {latePart} from '#screens/lateScreen';
 import {OnlineButton} from '#screens/OnlineButton';
 import {HoldUpNotice} from '../shared/HoldUp';
 import {PartySize} from '../shared/PartySize';
@@ -26,6 +28,8 @@ import {PrivacyLink} from '../shared/PrivacyLink';
 import {useLengthSentence} from '../shared/ticketWords';
 import {TravelField} from '../shared/TravelField';
 import {useOnToMyWait} from '../shared/useOnToMyWait';
+
+const ForWhom = latePart(() => import('../shared/ForWhom'));
 
 /** What to know of a queue before joining it. */
 function Warnings({queue}: {queue: PublicQueue}): ReactElement {
@@ -68,6 +72,7 @@ export default function JoinQueue({route}: PatientScreenProps<'JoinQueue'>): Rea
       travelMinutes: readNumber(values.travelMinutes) ?? null,
     }),
   );
+  const isFamily = useDevice(({people}) => people.length > 1);
   useOnToMyWait();
 
   const chosen = open.find(({id}) => id === fields.values.queueId);
@@ -81,7 +86,7 @@ export default function JoinQueue({route}: PatientScreenProps<'JoinQueue'>): Rea
     await fields.submit(async body => {
       const outcome = await join.run({body});
       if (outcome.ok) {
-        useDevice.setState({typedName: body.patientName});
+        rememberPerson(body.patientName);
         showTicket(code, outcome);
       }
       return outcome;
@@ -106,6 +111,7 @@ export default function JoinQueue({route}: PatientScreenProps<'JoinQueue'>): Rea
         <Notice tone="neutral" icon="lock" title={t('home.closed')} text={t('home.allClosed')} />
       ) : (
         <>
+          {isFamily && <ForWhom name={name.value} onChoose={person => name.onChangeText(person.name)} />}
           <TextField
             {...name}
             label={t('wait.join.name')}

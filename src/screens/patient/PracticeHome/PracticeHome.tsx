@@ -10,6 +10,7 @@ import {List} from '#components/ui/List';
 import {ListRow} from '#components/ui/ListRow';
 import {Section} from '#components/ui/Section';
 import {Stack} from '#components/ui/Stack';
+import {latePart} from '#screens/lateScreen';
 import {MyTicket} from '../shared/MyTicket';
 import {PatientCards} from '../shared/PatientCards';
 import {PatientLanguage} from '../shared/PatientLanguage';
@@ -18,6 +19,8 @@ import {PrivacyLink} from '../shared/PrivacyLink';
 import {Correspondence} from './Correspondence';
 import {NextAppointment, TodaysAppointments} from './NextAppointment';
 import {Queues} from './Queues';
+
+const AbsenceNotices = latePart(() => import('../shared/AbsenceNotices'));
 
 const SERVICES = [
   {screen: 'Book', word: 'book', icon: 'calendar'},
@@ -58,6 +61,7 @@ export default function PracticeHome({navigation}: PatientScreenProps<'PracticeH
       ) : (
         <Queues onJoin={queueId => navigation.navigate('JoinQueue', {code, queueId})} />
       )}
+      {practice.absences.length > 0 && <AbsenceNotices />}
       {closed && <EmergencyNotice practice={practice} />}
       {withRest && (
         <>

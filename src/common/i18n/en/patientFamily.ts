@@ -1,0 +1,3 @@
+export const patientFamily = {
+  family: {forWhom: 'For whom?', someoneElse: 'Someone else', forget: 'Forget {{name}} on this device'},
+};

@@ -1,0 +1,11 @@
+import type {patientAbsence as english} from '../en/patientAbsence';
+import type {Words} from '../words';
+
+export const patientAbsence: Words<typeof english> = {
+  away: {
+    whole: 'Muayenehane kapalı',
+    wholeLater: 'Muayenehane kapalı olacak',
+    some: 'Hizmet vermiyor: {{names}}',
+    cover: 'Yerine bakan muayenehane',
+  },
+};
