@@ -9,6 +9,8 @@ export interface Question {
   /** Where "Cancel" would be unclear, as beside "Cancel appointment". */
   cancelLabel?: string;
   destructive?: boolean;
+  /** Something else to do instead. It answers the question with no. */
+  alternative?: {label: string; onPress: () => void};
 }
 
 export interface Toast {

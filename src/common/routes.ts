@@ -41,10 +41,11 @@ export type SettingsRoutes = {
 };
 
 export type StaffRoutes = {
-  Board: undefined;
+  /** With `ticketId` or `bookingId`, these two open that record. */
+  Board: {ticketId?: string} | undefined;
+  Appointments: {day?: string; bookingId?: string} | undefined;
   /** With `ticketId`, opens or starts the chat with that ticket's patient. */
   StaffChat: {threadId?: string; ticketId?: string} | undefined;
-  Appointments: {day?: string} | undefined;
   Prescriptions: undefined;
   Submissions: undefined;
   Settings: NavigatorScreenParams<SettingsRoutes> | undefined;

@@ -44,8 +44,8 @@ for (const [size, device] of Object.entries({desk: DESK, phone: PHONE})) {
     await expectAccessible(page);
 
     await button(page, 'Next day').click();
-    await button(page, 'Find a booking').click();
-    await page.getByLabel('Name, phone or date of birth').fill('yilmaz');
+    await button(page, 'Find a patient').click();
+    await page.getByLabel('Name, number, phone or date of birth').fill('yilmaz');
     await inDialog(page, /^Ayşe Yılmaz/).click();
     await expect(page.getByRole('link', {name: '040 123456'})).toBeVisible();
     await expectAccessible(page);

@@ -20,6 +20,7 @@ export {
   type Booker,
 } from './appointments/queries';
 export {remindAgain} from './appointments/reminders';
+export {searchBookings, type SearchCursor} from './appointments/search';
 export type {BookingRow} from './appointments/tables';
 export {linkTicket, releaseTicket} from './appointments/ticketLink';
 export {findKind} from './kinds/kinds';

@@ -68,6 +68,8 @@ export const Booking = z.object({
 export type Booking = z.infer<typeof Booking>;
 
 export const OwnBooking = z.extend(Booking, {
+  /** It is today, and staff have closed the day. */
+  dayClosed: z.optional(z.boolean()),
   /** On the day, for as long as the patient has not checked in and still can. */
   forecast: z.nullable(
     z.object({
@@ -104,6 +106,8 @@ export const bookingProblems = problems({
   booking_begun: [409, 'This booking has begun or is checked in'],
   check_in_early: [409, `Check-in opens ${CHECK_IN_MINUTES} minutes before the slot, and for staff on its day`],
   check_in_late: [409, 'It is too late to check in for this booking'],
+  check_in_closed: [409, 'The practice has closed the day'],
+  ticket_held: [409, 'Somebody with this name or device holds a ticket'],
 });
 const {slot_taken, slot_not_bookable, booking_limit, booking_cancelled, booking_moved, booking_begun} = bookingProblems;
 
@@ -234,12 +238,16 @@ export const checkInRoutes = {
     path: '/bookings/:id/check-in',
     summary: 'Turns a booking into a ticket: behind those who wait until its time, then next',
     who: ['patient', 'staff'],
+    /** Both are for staff. */
+    body: z.partial(z.object({evenIfClosed: z.boolean(), unlessTicketHeld: z.boolean()})),
     shown: StaffBooking,
     answer: Booking,
     staffAnswer: StaffBooking,
     problems: [
       bookingProblems.check_in_early,
       bookingProblems.check_in_late,
+      bookingProblems.check_in_closed,
+      bookingProblems.ticket_held,
       booking_cancelled,
       ticketProblems.device_blocked,
       ticketProblems.queue_full,

@@ -157,7 +157,7 @@ export const deskRoutes = {
   closeDay: route({
     method: 'POST',
     path: '/close-day',
-    summary: 'Closes every queue until the next day, and tells those still waiting',
+    summary: 'Stops joins, online bookings and check-ins until the next day, and tells those still waiting',
     who: ['staff'],
     shown: WhoWaits,
     answer: BulkResult,

@@ -27,7 +27,7 @@ export interface ViewOptions {
 }
 
 /** A refusal is an answer too, and replaces what was shown. A failure leaves the last view in place. */
-async function fetchSnapshot<R extends Route>(identity: Identity, route: R, input: Input<R>): Promise<Snapshot> {
+export async function fetchSnapshot<R extends Route>(identity: Identity, route: R, input: Input<R>): Promise<Snapshot> {
   const askedAt = nextMoment();
   const onRetry = (): void => noteFreshness([identity, addressOf(route, input)], false);
   try {

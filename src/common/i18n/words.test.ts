@@ -66,8 +66,8 @@ describe('refusals', () => {
   test('that a patient can meet have words without the staff’s', () => {
     const met = routes.filter(route => route.who.includes('patient'));
     expect(met.length).toBeGreaterThan(20);
-    // They answer `ifState` and `endsVisitOf`, which only a desk may send.
-    expect(unworded(met, codesIn('patient'))).toEqual(['ticket_changed', 'room_occupied']);
+    // They answer `unlessTicketHeld`, `ifState` and `endsVisitOf`, which only a desk may send.
+    expect(unworded(met, codesIn('patient'))).toEqual(['ticket_held', 'ticket_changed', 'room_occupied']);
   });
 
   test('that staff can meet have words', () => {

@@ -13,10 +13,20 @@ function Question(): ReactElement | null {
   const t = useWords();
   const question = useOverlays(state => state.question);
   if (!question) return null;
-  const {title, body, confirmLabel, cancelLabel = t('common.cancel'), destructive, answer} = question;
+  const {title, body, confirmLabel, cancelLabel = t('common.cancel'), destructive, alternative, answer} = question;
   const actions = (
     <>
       <Button variant={destructive ? 'danger' : 'primary'} label={confirmLabel} onPress={() => answer(true)} />
+      {alternative && (
+        <Button
+          variant="secondary"
+          label={alternative.label}
+          onPress={() => {
+            answer(false);
+            alternative.onPress();
+          }}
+        />
+      )}
       <Button variant="secondary" label={cancelLabel} onPress={() => answer(false)} />
     </>
   );

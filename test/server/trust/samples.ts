@@ -107,6 +107,7 @@ function inputsOf(practice: BusyPractice, patient: BusyPatient, who: Who): Recor
       {as: newcomer, body: {token: walkIn.claimToken}},
       {body: {token: walkIn.claimToken, insteadOfId: records.ticket.id}},
     ],
+    'POST /search': {body: {text: 'a'}},
     'GET /statistics': {query: {queueId}},
     'GET /statistics.csv': {query: {queueId}},
     'POST /pairings/token': {body: {secret: practice.pairing.secret}},

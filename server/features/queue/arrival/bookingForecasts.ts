@@ -35,8 +35,14 @@ export async function forecastOfBooking(scope: Scope, booking: BookingRow): Prom
   return (await forecastsOfQueue(scope, booking.queueId)).get(booking.id);
 }
 
+async function isOnClosedDay(scope: Scope, {queueId, start, state}: BookingRow): Promise<boolean> {
+  const {timeZone} = scope.practice;
+  if (state !== 'booked' || queueDayOf(start, timeZone) !== queueDayOf(scope.now, timeZone)) return false;
+  return queueIn(await loadToday(scope), queueId).closed;
+}
+
 async function ownBooking(scope: Scope, booking: BookingRow): Promise<OwnBooking> {
-  const view = bookingView(scope, booking, 'patient');
+  const view = {...bookingView(scope, booking, 'patient'), dayClosed: await isOnClosedDay(scope, booking)};
   const forecast = await forecastOfBooking(scope, booking);
   if (!forecast) return {...view, forecast: null};
   const alertedAt = toldAfter(booking, forecast, scope.now).alertedAt && booking.alertedAt;

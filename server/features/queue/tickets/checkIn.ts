@@ -18,6 +18,7 @@ import {
 import {refuseBlocked} from '#server/features/identity';
 import {shareContactWithCheckIn} from '#server/features/notify';
 import {activeTicketOf, loadToday} from '../today/today';
+import {refuseUnmeant} from './checkInGuards';
 import {editDay, type DayEdit} from './dayEdit';
 import {eraseTickets} from './endings';
 import {addTicket} from './join';
@@ -85,8 +86,10 @@ export const checkInEndpoints = implement(checkInRoutes, {
   checkIn: {
     via: idIn('bookings'),
     current: byId(staffBooking),
-    async run({scope, caller, params}) {
-      await checkIn(scope, caller, await reachableBooking(scope, caller, params.id));
+    async run({scope, caller, params, body}) {
+      const booking = await reachableBooking(scope, caller, params.id);
+      await refuseUnmeant(scope, caller, booking, body);
+      await checkIn(scope, caller, booking);
       return bookingView(scope, await reachableBooking(scope, caller, params.id), caller.kind);
     },
   },

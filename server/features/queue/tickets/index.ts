@@ -14,6 +14,7 @@ import {deskEndpoints, onTicket, undoableOnTicket} from './desk';
 import {endDays, eraseTickets} from './endings';
 import {addWalkIn, join} from './join';
 import {letOneAhead} from './places';
+import {searchEndpoints} from './search';
 import {patientTicket, patientView, staffTicket, staffView} from './views';
 
 async function ownTicket(scope: Scope, {deviceRef}: Patient, id: string): Promise<TicketRow> {
@@ -74,7 +75,7 @@ const ticketEndpoints = implement(ticketRoutes, {
 });
 
 export const tickets: Feature = {
-  endpoints: [...ticketEndpoints, ...deskEndpoints, ...checkInEndpoints],
+  endpoints: [...ticketEndpoints, ...deskEndpoints, ...checkInEndpoints, ...searchEndpoints],
   consumers: services => [callPush(services)],
   listeners: {
     check_in_withdrawn: eraseTicketOfBooking,

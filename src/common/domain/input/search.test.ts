@@ -1,6 +1,6 @@
 import fc from 'fast-check';
 import {expect, test} from 'vitest';
-import {searchFor} from './search';
+import {isSamePerson, searchFor, searchForPatient} from './search';
 
 test.each([
   ['yilmaz', 'Ayşe Yılmaz'],
@@ -22,6 +22,19 @@ test('every word must be found, and none may straddle two texts', () => {
   expect(searchFor('07ay')('A07', 'Ayşe')).toBe(false);
   expect(searchFor('a07 ay')('A07', 'Ayşe')).toBe(true);
 });
+
+test('a number with its country code is found as it is dialled', () => {
+  expect(searchForPatient('0171 392')({name: 'Eva', phone: '(+49) 171 3920001', birthDate: null})).toBe(true);
+});
+
+test.each([
+  ['Müller, Jürgen', 'juergen mueller', true],
+  ['Ayşe Yılmaz', 'YILMAZ Ayse', true],
+  ['Anna Meyer-Roth', 'Anna Meyer Roth', true],
+  ['Anna Roth', 'Hanna Roth', false],
+  ['Anna Roth', 'Roth', false],
+  ['?', '!', false],
+])('%s and %s may be one patient: %s', (one, other, same) => expect(isSamePerson(one, other)).toBe(same));
 
 test('any text finds itself', () => {
   fc.assert(

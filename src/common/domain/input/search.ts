@@ -22,6 +22,25 @@ export function searchFor(typed: string): (...texts: (string | null)[]) => boole
   };
 }
 
+const spellingsOf = (name: string): string[] =>
+  [name, umlautsSpelledOut(name)].map(text =>
+    text
+      .split(/[\s,-]+/)
+      .map(fold)
+      .filter(Boolean)
+      .sort()
+      .join(' '),
+  );
+
+/** Whether two names may be one patient's: "Müller, Jürgen" and "juergen mueller". */
+export function isSamePerson(one: string, other: string): boolean {
+  const others = spellingsOf(other);
+  return spellingsOf(one).some(spelling => spelling !== '' && others.includes(spelling));
+}
+
+/** A number that was saved with its country code is also found as people there dial it. */
+const asDialled = (phone: string | null): string | null => phone?.replace(/^\D*(?:\+|00)\s*4[139]\D*0?/, '0') ?? null;
+
 interface Patient {
   number?: string;
   name: string;
@@ -32,5 +51,6 @@ interface Patient {
 /** How the desk finds anyone: by ticket number, name, phone, or date of birth as it is written. */
 export function searchForPatient(typed: string): (patient: Patient) => boolean {
   const matches = searchFor(typed);
-  return ({number, name, phone, birthDate}) => matches(number ?? null, name, phone, birthDate && writeDate(birthDate));
+  return ({number, name, phone, birthDate}) =>
+    matches(number ?? null, name, phone, asDialled(phone), birthDate && writeDate(birthDate));
 }

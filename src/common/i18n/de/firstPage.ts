@@ -302,6 +302,7 @@ export const firstPage: Words<typeof english> = {
       booking_begun: 'Dieser Termin hat begonnen oder ist eingecheckt und lässt sich nicht mehr ändern.',
       check_in_early: 'Für diesen Termin ist es noch zu früh zum Einchecken.',
       check_in_late: 'Die Zeit dieses Termins ist vorbei. Bitte fragen Sie am Empfang.',
+      check_in_closed: 'Die Praxis hat für heute geschlossen. Bitte rufen Sie an, bevor Sie losgehen.',
     },
   },
   chat: {

@@ -256,9 +256,13 @@ export const staffDesk: Words<typeof english> = {
     closeDay: {
       label: 'Tag beenden',
       title: 'Den Tag beenden?',
-      body: 'Alle Warteschlangen schließen bis morgen.',
+      body: 'Alle Warteschlangen schließen bis morgen. Patienten können für heute keinen Termin mehr buchen und nicht mehr einchecken.',
       waiting_one: '{{count}} Person wartet noch und wird, wenn möglich, am Handy benachrichtigt.',
       waiting_other: '{{count}} Personen warten noch. Wer ein Handy nutzt, wird benachrichtigt.',
+      expected_one:
+        'Heute steht noch {{count}} Termin an. Er wird nicht abgesagt: Verschieben Sie ihn unter „Termine“ oder sagen Sie ihn dort ab.',
+      expected_other:
+        'Heute stehen noch {{count}} Termine an. Sie werden nicht abgesagt: Verschieben Sie sie unter „Termine“ oder sagen Sie sie dort ab.',
     },
     bookings: {
       title: 'Erwartete Termine',
@@ -266,6 +270,9 @@ export const staffDesk: Words<typeof english> = {
       checkInNamed: 'Einchecken: {{who}}',
       all: 'Alle {{total}} anzeigen',
       fewer: 'Weniger anzeigen',
+      question: '{{name}} einchecken?',
+      dayClosed: 'Der Tag wurde schon beendet.',
+      anyway: 'Trotzdem einchecken',
     },
     finished: {title: 'Heute erledigt', none: 'Noch niemand'},
     help: {
@@ -285,6 +292,15 @@ export const staffDesk: Words<typeof english> = {
       room_occupied: '{{room}} ist inzwischen belegt. Es wurde nichts geändert.',
       ticket_changed: 'Jemand war schneller. Die Warteliste zeigt den aktuellen Stand.',
       pause_not_today: 'Geben Sie eine spätere Uhrzeit von heute ein, etwa 13:30.',
+      ticket_held:
+        'Mit diesem Namen oder Handy wartet schon jemand: Nummer {{number}} ({{queue}}). Beim Einchecken kommt eine zweite Nummer dazu.',
+    },
+    namesake: {
+      title: 'Ist das dieselbe Person?',
+      ticket: '{{name}} hat schon die Nummer {{number}} ({{queue}}).',
+      booking: '{{name}} hat heute um {{time}} einen Termin ({{queue}}).',
+      add: 'Trotzdem einreihen',
+      checkIn: 'Für {{time}} einchecken',
     },
   },
   display: {
@@ -404,9 +420,6 @@ export const staffDesk: Words<typeof english> = {
       moved: 'Nichts geändert: Der Termin von {{name}} wurde gerade auf {{when}} verschoben.',
     },
     bookingCancelled: 'Buchung abgesagt',
-    find: 'Buchung suchen',
-    findBy: 'Name, Telefon oder Geburtsdatum',
-    notFound: 'Keine Buchung gefunden',
     remind: 'Erinnerungen für morgen jetzt senden',
     reminded: 'Erinnerungen gesendet. Niemand erhält sie doppelt.',
     cancelDay: {
@@ -645,5 +658,16 @@ export const staffDesk: Words<typeof english> = {
       changed_meanwhile:
         'Jemand anderes hat das gerade geändert, deshalb wurde nichts ausgeführt. Prüfen Sie den aktuellen Stand.',
     },
+  },
+  search: {
+    title: 'Patient suchen',
+    by: 'Name, Wartenummer, Telefon oder Geburtsdatum',
+    hint: 'Findet alle Termine und die heutigen Wartenummern.',
+    results: 'Treffer',
+    nobody: 'Niemand gefunden',
+    ticket: 'Heute, Nummer {{number}}',
+    more: 'Es gibt weitere Treffer. Ergänzen Sie den Namen oder das Geburtsdatum.',
+    elsewhere: 'An anderen Tagen oder schon erledigt',
+    onlyBoard: 'Nur die Warteliste wurde durchsucht: Der Server antwortet nicht.',
   },
 };

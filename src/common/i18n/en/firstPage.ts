@@ -294,6 +294,7 @@ export const firstPage = {
       booking_begun: 'This appointment has begun or is checked in, so it cannot be changed.',
       check_in_early: 'It is too early to check in for this appointment.',
       check_in_late: 'The time of this appointment has passed. Please ask at reception.',
+      check_in_closed: 'The practice has closed for today. Please ring before you set off.',
     },
   },
   chat: {

@@ -253,9 +253,13 @@ export const staffDesk = {
     closeDay: {
       label: 'Close the day',
       title: 'Close the day?',
-      body: 'Every queue closes until tomorrow.',
+      body: 'Every queue closes until tomorrow. Patients can no longer book for today or check in.',
       waiting_one: '{{count}} person is still waiting, and is told on their phone if they have one.',
       waiting_other: '{{count}} people are still waiting. Those with a phone are told.',
+      expected_one:
+        '{{count}} appointment is still to come today. It is not cancelled: move or cancel it under Appointments.',
+      expected_other:
+        '{{count}} appointments are still to come today. They are not cancelled: move or cancel them under Appointments.',
     },
     bookings: {
       title: 'Appointments to come',
@@ -263,6 +267,9 @@ export const staffDesk = {
       checkInNamed: 'Check in {{who}}',
       all: 'Show all {{total}}',
       fewer: 'Show fewer',
+      question: 'Check in {{name}}?',
+      dayClosed: 'The day has been closed.',
+      anyway: 'Check in anyway',
     },
     finished: {title: 'Finished today', none: 'Nobody yet'},
     help: {
@@ -282,6 +289,15 @@ export const staffDesk = {
       room_occupied: '{{room}} is taken now, so nothing was changed.',
       ticket_changed: 'Someone else was quicker. The board shows where this patient is now.',
       pause_not_today: 'Enter a time later today, like 13:30.',
+      ticket_held:
+        'Somebody with this name or phone already holds ticket {{number}} for {{queue}}. A check-in adds a second ticket.',
+    },
+    namesake: {
+      title: 'Is this the same person?',
+      ticket: '{{name}} already holds ticket {{number}} for {{queue}}.',
+      booking: '{{name}} has an appointment today at {{time}} with {{queue}}.',
+      add: 'Add anyway',
+      checkIn: 'Check in for {{time}}',
     },
   },
   display: {
@@ -399,9 +415,6 @@ export const staffDesk = {
       moved: 'Nothing was done: {{name}} has just been moved to {{when}}.',
     },
     bookingCancelled: 'Booking cancelled',
-    find: 'Find a booking',
-    findBy: 'Name, phone or date of birth',
-    notFound: 'No booking found',
     remind: 'Send tomorrow’s reminders now',
     reminded: 'Reminders sent. Nobody gets one twice.',
     cancelDay: {
@@ -631,5 +644,16 @@ export const staffDesk = {
     answer: 'The answer to this request',
     logo: {title: 'The logo has just been changed', body: 'Somebody else changed it while you were choosing yours.'},
     problems: {changed_meanwhile: 'Somebody else has just changed this, so nothing was done. Check how it is now.'},
+  },
+  search: {
+    title: 'Find a patient',
+    by: 'Name, number, phone or date of birth',
+    hint: 'Finds all appointments, and today’s tickets.',
+    results: 'Results',
+    nobody: 'Nobody found',
+    ticket: 'Today, ticket {{number}}',
+    more: 'There are more. Type more of the name, or add the date of birth.',
+    elsewhere: 'On other days, or finished',
+    onlyBoard: 'Only the board was searched: the server did not answer.',
   },
 };

@@ -300,6 +300,7 @@ export const firstPage: Words<typeof english> = {
       booking_begun: 'Ce rendez-vous a commencé ou est enregistré : il ne peut plus être modifié.',
       check_in_early: 'Il est trop tôt pour signaler votre arrivée à ce rendez-vous.',
       check_in_late: 'L’heure de ce rendez-vous est passée. Adressez-vous à l’accueil.',
+      check_in_closed: 'Le cabinet a fermé pour aujourd’hui. Appelez avant de partir.',
     },
   },
   chat: {

@@ -256,9 +256,13 @@ export const staffDesk: Words<typeof english> = {
     closeDay: {
       label: 'Clôturer la journée',
       title: 'Clôturer la journée\u00a0?',
-      body: 'Toutes les files ferment jusqu’à demain.',
+      body: 'Toutes les files ferment jusqu’à demain. Les patients ne peuvent plus réserver pour aujourd’hui ni signaler leur arrivée.',
       waiting_one: '{{count}} personne attend encore et sera avertie sur son téléphone, si possible.',
       waiting_other: '{{count}} personnes attendent encore. Celles qui ont un téléphone seront averties.',
+      expected_one:
+        'Il reste {{count}} rendez-vous aujourd’hui. Il n’est pas annulé\u00a0: déplacez-le ou annulez-le dans Rendez-vous.',
+      expected_other:
+        'Il reste {{count}} rendez-vous aujourd’hui. Ils ne sont pas annulés\u00a0: déplacez-les ou annulez-les dans Rendez-vous.',
     },
     bookings: {
       title: 'Rendez-vous attendus',
@@ -266,6 +270,9 @@ export const staffDesk: Words<typeof english> = {
       checkInNamed: 'Arrivée de {{who}}',
       all: 'Afficher les {{total}}',
       fewer: 'Afficher moins',
+      question: 'Enregistrer l’arrivée de {{name}}\u00a0?',
+      dayClosed: 'La journée est déjà clôturée.',
+      anyway: 'Enregistrer quand même',
     },
     finished: {title: 'Terminés aujourd’hui', none: 'Personne pour l’instant'},
     help: {
@@ -285,6 +292,15 @@ export const staffDesk: Words<typeof english> = {
       room_occupied: 'Il y a maintenant quelqu’un dans {{room}}. Rien n’a été modifié.',
       ticket_changed: 'Quelqu’un a été plus rapide. Le tableau montre l’état actuel.',
       pause_not_today: 'Saisissez une heure plus tard dans la journée, par exemple 13:30.',
+      ticket_held:
+        'Une personne avec ce nom ou ce téléphone a déjà le ticket {{number}} ({{queue}}). L’enregistrement ajoute un second ticket.',
+    },
+    namesake: {
+      title: 'Est-ce la même personne\u00a0?',
+      ticket: '{{name}} a déjà le ticket {{number}} ({{queue}}).',
+      booking: '{{name}} a rendez-vous aujourd’hui à {{time}} ({{queue}}).',
+      add: 'Ajouter quand même',
+      checkIn: 'Enregistrer pour {{time}}',
     },
   },
   display: {
@@ -404,9 +420,6 @@ export const staffDesk: Words<typeof english> = {
       moved: 'Rien n’a été fait\u00a0: le rendez-vous de {{name}} vient d’être déplacé au {{when}}.',
     },
     bookingCancelled: 'Réservation annulée',
-    find: 'Chercher une réservation',
-    findBy: 'Nom, téléphone ou date de naissance',
-    notFound: 'Aucune réservation trouvée',
     remind: 'Envoyer les rappels de demain',
     reminded: 'Rappels envoyés. Personne ne les reçoit deux fois.',
     cancelDay: {
@@ -643,5 +656,16 @@ export const staffDesk: Words<typeof english> = {
     problems: {
       changed_meanwhile: 'Quelqu’un d’autre vient de modifier ceci, rien n’a donc été fait. Vérifiez l’état actuel.',
     },
+  },
+  search: {
+    title: 'Chercher un patient',
+    by: 'Nom, numéro, téléphone ou date de naissance',
+    hint: 'Trouve tous les rendez-vous et les tickets du jour.',
+    results: 'Résultats',
+    nobody: 'Personne n’a été trouvé',
+    ticket: 'Aujourd’hui, ticket {{number}}',
+    more: 'Il y a d’autres résultats. Complétez le nom ou ajoutez la date de naissance.',
+    elsewhere: 'D’autres jours, ou déjà terminés',
+    onlyBoard: 'Seul le tableau a été parcouru\u00a0: le serveur ne répond pas.',
   },
 };

@@ -301,6 +301,7 @@ export const firstPage: Words<typeof english> = {
       booking_begun: 'Questo appuntamento è iniziato o ha già il check-in, quindi non si può modificare.',
       check_in_early: 'È troppo presto per il check-in di questo appuntamento.',
       check_in_late: 'L’orario di questo appuntamento è passato. Si rivolga all’accettazione.',
+      check_in_closed: 'Lo studio ha chiuso per oggi. Telefoni prima di partire.',
     },
   },
   chat: {

@@ -256,9 +256,12 @@ export const staffDesk: Words<typeof english> = {
     closeDay: {
       label: 'Chiudi la giornata',
       title: 'Chiudere la giornata?',
-      body: 'Tutte le code chiudono fino a domani.',
+      body: 'Tutte le code chiudono fino a domani. I pazienti non possono più prenotare per oggi né fare il check-in.',
       waiting_one: '{{count}} persona è ancora in attesa e, se possibile, viene avvisata sul telefono.',
       waiting_other: '{{count}} persone sono ancora in attesa. Chi ha un telefono viene avvisato.',
+      expected_one: 'Oggi resta {{count}} appuntamento. Non viene annullato: lo sposti o lo annulli in Appuntamenti.',
+      expected_other:
+        'Oggi restano {{count}} appuntamenti. Non vengono annullati: li sposti o li annulli in Appuntamenti.',
     },
     bookings: {
       title: 'Appuntamenti attesi',
@@ -266,6 +269,9 @@ export const staffDesk: Words<typeof english> = {
       checkInNamed: 'Check-in di {{who}}',
       all: 'Mostra tutti ({{total}})',
       fewer: 'Mostra meno',
+      question: 'Fare il check-in di {{name}}?',
+      dayClosed: 'La giornata è già stata chiusa.',
+      anyway: 'Fai comunque il check-in',
     },
     finished: {title: 'Conclusi oggi', none: 'Ancora nessuno'},
     help: {
@@ -285,6 +291,15 @@ export const staffDesk: Words<typeof english> = {
       room_occupied: 'Ora c’è qualcuno in {{room}}. Non è stato cambiato nulla.',
       ticket_changed: 'Qualcuno è stato più rapido. La lista mostra lo stato attuale.',
       pause_not_today: 'Inserisca un orario successivo di oggi, ad esempio 13:30.',
+      ticket_held:
+        'Una persona con questo nome o telefono ha già il numero {{number}} ({{queue}}). Il check-in aggiunge un secondo numero.',
+    },
+    namesake: {
+      title: 'È la stessa persona?',
+      ticket: '{{name}} ha già il numero {{number}} ({{queue}}).',
+      booking: '{{name}} ha un appuntamento oggi alle {{time}} ({{queue}}).',
+      add: 'Aggiungi comunque',
+      checkIn: 'Check-in per le {{time}}',
     },
   },
   display: {
@@ -402,9 +417,6 @@ export const staffDesk: Words<typeof english> = {
       moved: 'Nessuna modifica: l’appuntamento di {{name}} è appena stato spostato a {{when}}.',
     },
     bookingCancelled: 'Prenotazione annullata',
-    find: 'Cerca una prenotazione',
-    findBy: 'Nome, telefono o data di nascita',
-    notFound: 'Nessuna prenotazione trovata',
     remind: 'Invia ora i promemoria di domani',
     reminded: 'Promemoria inviati. Nessuno li riceve due volte.',
     cancelDay: {
@@ -638,5 +650,16 @@ export const staffDesk: Words<typeof english> = {
       changed_meanwhile:
         'Qualcun altro lo ha appena modificato, quindi non è stato fatto nulla. Controlli lo stato attuale.',
     },
+  },
+  search: {
+    title: 'Cerca un paziente',
+    by: 'Nome, numero, telefono o data di nascita',
+    hint: 'Trova tutti gli appuntamenti e i numeri di oggi.',
+    results: 'Risultati',
+    nobody: 'Nessuno trovato',
+    ticket: 'Oggi, numero {{number}}',
+    more: 'Ci sono altri risultati. Completi il nome o aggiunga la data di nascita.',
+    elsewhere: 'In altri giorni o già conclusi',
+    onlyBoard: 'La ricerca copre solo la lista: il server non risponde.',
   },
 };

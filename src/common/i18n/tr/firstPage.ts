@@ -299,6 +299,7 @@ export const firstPage: Words<typeof english> = {
       booking_begun: 'Bu randevu başladı veya girişi yapıldı; artık değiştirilemez.',
       check_in_early: 'Bu randevuya giriş yapmak için henüz erken.',
       check_in_late: 'Bu randevunun saati geçti. Lütfen danışmaya başvurun.',
+      check_in_closed: 'Muayenehane bugünlük kapandı. Lütfen yola çıkmadan önce arayın.',
     },
   },
   chat: {

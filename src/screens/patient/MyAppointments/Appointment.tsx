@@ -14,6 +14,7 @@ import {Button} from '#components/ui/Button';
 import {Card} from '#components/ui/Card';
 import {Divider} from '#components/ui/Divider';
 import {Note} from '#components/ui/Note';
+import {Notice} from '#components/ui/Notice';
 import {Row} from '#components/ui/Row';
 import {Stack} from '#components/ui/Stack';
 import {Status} from '#components/ui/Status';
@@ -39,7 +40,7 @@ function CheckIn({booking, now, onTicket}: Props & {now: number}): ReactElement 
 
   async function enterQueue(): Promise<void> {
     unlockSound();
-    const outcome = await checkIn.run({params: {id}});
+    const outcome = await checkIn.run({params: {id}, body: {}});
     if (outcome.ok && outcome.answer.ticketId) onTicket(outcome.answer.ticketId);
   }
 
@@ -56,6 +57,7 @@ function CheckIn({booking, now, onTicket}: Props & {now: number}): ReactElement 
       </Stack>
     );
   }
+  if (booking.dayClosed) return <Notice tone="warning" text={t('booking.problems.check_in_closed')} />;
   if (phase === 'open') {
     return (
       <Stack gap="s">

@@ -17,6 +17,7 @@ import {Stack} from '#components/ui/Stack';
 import {Status} from '#components/ui/Status';
 import {Text} from '#components/ui/Text';
 import {OnlineButton} from '#screens/OnlineButton';
+import {checkInAtDesk} from '../shared/checkInAtDesk';
 import {useActOnBooking} from './useActOnBooking';
 import type {Calendar} from './useCalendar';
 
@@ -63,9 +64,9 @@ export function BookedSlot({
   const t = useStaffWords();
   const times = useTimes();
   const offline = useOffline();
-  const checkIn = useAction('staff', checkInRoutes.checkIn);
+  const checkIn = useAction('staff', checkInRoutes.checkIn, {inline: true});
   const actOn = useActOnBooking();
-  const {id, name, state, start, hasDevice} = booking;
+  const {id, name, state, hasDevice} = booking;
   const waiting = state === 'booked';
 
   async function cancel(withSlot: boolean): Promise<void> {
@@ -88,9 +89,9 @@ export function BookedSlot({
   }
 
   async function enterQueue(): Promise<void> {
-    const outcome = await checkIn.run({params: {id}, shown: {start}});
-    if (!outcome.ok) return;
-    const {ticketId} = outcome.answer;
+    const done = await checkInAtDesk(booking, checkIn.run);
+    if (!done) return;
+    const {ticketId} = done;
     toastWithUndo(t('appointments.checkedIn', {name}), () =>
       act('staff', checkInRoutes.undo, {params: {id}, shown: {ticketId}}),
     );

@@ -27,7 +27,7 @@ export function CalendarActions({onOpen, onRules}: Props): ReactElement {
       <HeaderButton
         variant="secondary"
         icon="search"
-        label={t('appointments.find')}
+        label={t('search.title')}
         onPress={() => onOpen({kind: 'find'})}
       />
       <HeaderButton icon="plus" label={t('appointments.addSlots')} onPress={() => onOpen({kind: 'series'})} />

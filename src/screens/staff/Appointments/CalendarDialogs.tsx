@@ -3,7 +3,7 @@ import type {StaffBooking} from '#common/contract/bookings';
 import type {CalendarSlot} from '#common/contract/slots';
 import {BookForCaller} from './BookForCaller';
 import {DaysDialog} from './DaysDialog';
-import {FindBooking} from './FindBooking';
+import {SearchDialog} from './SearchDialog';
 import {SeriesDialog} from './SeriesDialog';
 import {SlotDialog} from './SlotDialog';
 import {UntoldDialog} from './Untold';
@@ -38,9 +38,9 @@ export function CalendarDialogs({dialog, calendar, onReplace, onClose, onMove, o
       return knowsQueues ? <SeriesDialog {...shared} onAdded={onShow} /> : null;
     case 'find':
       return (
-        <FindBooking
-          {...shared}
-          onFound={booking => {
+        <SearchDialog
+          onClose={onClose}
+          onBooking={booking => {
             onShow(booking);
             onReplace({kind: 'slot', slot: {...booking, id: booking.slotId ?? '', state: 'booked', booking}});
           }}

@@ -7,6 +7,7 @@ import {useOffline} from '#common/data/useOffline';
 import {useTimes} from '#common/data/useTimes';
 import {printDocument} from '#common/platform/files';
 import {isFocusLost, useShortcuts} from '#common/platform/input/shortcuts';
+import type {StaffTabProps} from '#common/routes';
 import {space, useLayout} from '#common/theme';
 import {useWording} from '#components/board/Tags';
 import {TextField} from '#components/fields/TextField';
@@ -20,13 +21,15 @@ import {Columns} from './Columns';
 import {openDialog, useDesk} from './deskState';
 import {Dialogs} from './Dialogs';
 import {rowsOf, ticketsFound} from './found';
+import {FoundElsewhere} from './FoundElsewhere';
 import {OpenPractice} from './OpenPractice';
 import {printedBoard} from './printedBoard';
 import {goToRow, handleShortcut} from './shortcuts';
 import {Toolbar} from './Toolbar';
 import {useBoard} from './useBoard';
+import {useLinkedTicket} from './useLinkedTicket';
 
-export default function Board(): ReactElement {
+export default function Board(props: StaffTabProps<'Board'>): ReactElement {
   const wording = useWording();
   const {t} = wording;
   const {dayAndTime} = useTimes();
@@ -35,6 +38,7 @@ export default function Board(): ReactElement {
   const inFront = useIsFocused();
   const offline = Boolean(useOffline());
   const view = useBoard();
+  useLinkedTicket(props);
   const {data: board, bookings, withHint} = view;
   const queues = board?.queues;
   const searchField = useRef<TextInput>(null);
@@ -117,9 +121,12 @@ export default function Board(): ReactElement {
       mode="full"
       title={t('shell.tabs.Board')}
       besideTitle={<OpenPractice />}
-      actions={board && <Toolbar search={wide ? field : searchButton} {...{board, offline}} onPrint={print} />}
+      actions={
+        board && <Toolbar search={wide ? field : searchButton} {...{board, bookings, offline}} onPrint={print} />
+      }
     >
       {!wide && typed !== null && <View style={{paddingHorizontal: space.m, paddingBottom: space.s}}>{field}</View>}
+      {search !== '' && <FoundElsewhere {...{search, bookings}} />}
       <Loaded view={view}>
         {loaded =>
           loaded.queues.length === 0 ? (
@@ -131,7 +138,7 @@ export default function Board(): ReactElement {
           )
         }
       </Loaded>
-      {board && inFront && <Dialogs {...{board, offline}} />}
+      {board && inFront && <Dialogs {...{board, bookings, offline}} />}
     </StaffScreen>
   );
 }

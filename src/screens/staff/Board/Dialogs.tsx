@@ -1,4 +1,5 @@
 import {useEffect, type ReactElement} from 'react';
+import type {StaffBooking} from '#common/contract/bookings';
 import type {Board} from '#common/contract/desk';
 import {isActive} from '#common/domain/queue/states';
 import {useStaffWords} from '#common/i18n';
@@ -14,7 +15,13 @@ import {PauseDialog} from './PauseDialog';
 import {TicketDialog} from './TicketDialog';
 import {useUnfinishedWalkIn, WalkInDialog} from './WalkInDialog';
 
-export function Dialogs({board, offline}: {board: Board; offline: boolean}): ReactElement | null {
+interface Props {
+  board: Board;
+  bookings: readonly StaffBooking[];
+  offline: boolean;
+}
+
+export function Dialogs({board, bookings, offline}: Props): ReactElement | null {
   const t = useStaffWords();
   const wide = useLayout() === 'wide';
   const dialog = useDesk(desk => desk.dialog);
@@ -32,7 +39,7 @@ export function Dialogs({board, offline}: {board: Board; offline: boolean}): Rea
     case 'edit':
       return <EditDialog ticket={dialog.ticket} />;
     case 'walkIn':
-      return queue ? <WalkInDialog queue={queue} /> : null;
+      return queue ? <WalkInDialog queue={queue} today={{queues: board.queues, bookings}} /> : null;
     case 'pause':
       return queue ? <PauseDialog queue={queue} /> : null;
     case 'broadcast':

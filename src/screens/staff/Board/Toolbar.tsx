@@ -1,4 +1,5 @@
 import type {ReactElement, ReactNode} from 'react';
+import type {StaffBooking} from '#common/contract/bookings';
 import type {Board} from '#common/contract/desk';
 import {useStaffWords, useWords} from '#common/i18n';
 import {useLayout} from '#common/theme';
@@ -14,11 +15,12 @@ interface Props {
   /** The search field, or the button that shows it. */
   search: ReactNode;
   board: Board;
+  bookings: readonly StaffBooking[];
   offline: boolean;
   onPrint: () => void;
 }
 
-export function Toolbar({search, board, offline, onPrint}: Props): ReactElement {
+export function Toolbar({search, board, bookings, offline, onPrint}: Props): ReactElement {
   const t = useStaffWords();
   const words = useWords();
   const wide = useLayout() === 'wide';
@@ -56,7 +58,7 @@ export function Toolbar({search, board, offline, onPrint}: Props): ReactElement 
             icon: 'moon',
             divided: true,
             destructive: true,
-            onPress: () => closeDay(board.queues),
+            onPress: () => closeDay(board.queues, bookings),
           },
         ]}
       />

@@ -1,9 +1,10 @@
-import {useEffect, useEffectEvent, type ReactElement} from 'react';
+import {useEffect, useEffectEvent, useRef, type ReactElement} from 'react';
 import type {BoardQueue} from '#common/contract/desk';
 import {NewTicket, ticketRoutes} from '#common/contract/tickets';
 import {loadStaffDrafts, putStaffDraft, staffDraft, useStaffDraft} from '#common/data/staff/drafts';
 import {useAction} from '#common/data/useAction';
 import {useFields} from '#common/data/useFields';
+import {useTimes} from '#common/data/useTimes';
 import {DEFAULT_TRAVEL_MINUTES} from '#common/domain/forecast';
 import {LIMITS} from '#common/domain/limits';
 import {useStaffWords} from '#common/i18n';
@@ -12,7 +13,9 @@ import {Stepper} from '#components/fields/Stepper';
 import {FormDialog} from '#components/overlays/FormDialog';
 import {Notice} from '#components/ui/Notice';
 import {openDialog, useCloseOwnDialog, useDesk, useDeskSettings} from './deskState';
+import {askIfNamesake, type Today} from './namesakes';
 import {PatientFields} from './PatientFields';
+import {checkIn} from './queueActions';
 import {trackForUndo, offerServerUndo} from './steps';
 import {nameOf, printSlip} from './ticketActions';
 
@@ -37,8 +40,9 @@ export function useUnfinishedWalkIn(queues: readonly BoardQueue[]): void {
   useEffect(() => void loadStaffDrafts().then(() => reopen()), []);
 }
 
-export function WalkInDialog({queue}: {queue: BoardQueue}): ReactElement {
+export function WalkInDialog({queue, today}: {queue: BoardQueue; today: Today}): ReactElement {
   const t = useStaffWords();
+  const times = useTimes();
   const closeDialog = useCloseOwnDialog();
   const draftName = draftNameOf(queue.id);
   const draft = staffDraft(draftName)?.values as typeof BLANK | undefined;
@@ -60,8 +64,20 @@ export function WalkInDialog({queue}: {queue: BoardQueue}): ReactElement {
     if (useDesk.getState().dialog?.kind !== 'walkIn') putStaffDraft(draftName, undefined);
   }
 
+  // After a lost answer, the namesake on the board may be this very walk-in.
+  const clearedName = useRef<string>(null);
+  async function isMeant(): Promise<boolean> {
+    if (clearedName.current === patientName) return true;
+    const meant = await askIfNamesake(patientName, today, times, booking => {
+      close();
+      void checkIn(booking);
+    });
+    if (meant) clearedName.current = patientName;
+    return meant;
+  }
+
   async function add(): Promise<void> {
-    if (join.busy) return;
+    if (join.busy || !fields.check() || !(await isMeant())) return;
     const idempotencyKey = staffDraft(draftName)?.idempotencyKey;
     const outcome = await trackForUndo(fields.submit(body => join.run({body, idempotencyKey})));
     if (!offerServerUndo(outcome, ticket => t('board.did.add', {who: nameOf(ticket)}))) return;

@@ -1,9 +1,12 @@
+import {serverNow} from '#common/client/connection';
 import {checkInRoutes, type StaffBooking} from '#common/contract/bookings';
 import {deskRoutes, whoWaits, type BoardQueue} from '#common/contract/desk';
 import {queueRoutes} from '#common/contract/queues';
 import {roomRoutes, type Room} from '#common/contract/rooms';
 import {act, type Outcome} from '#common/data/useAction';
+import {isOver} from '#common/domain/booking/booking';
 import {confirm} from '#common/overlays';
+import {checkInAtDesk} from '../shared/checkInAtDesk';
 import {ask, offerServerUndo, offerUndo, t, whilePending} from './steps';
 import {callText} from './ticketActions';
 
@@ -34,10 +37,17 @@ export async function clearQueue({id, name, waiting}: BoardQueue): Promise<void>
   offerServerUndo(outcome, () => t('board.did.clear', {queue: name}));
 }
 
-export async function closeDay(queues: readonly BoardQueue[]): Promise<void> {
+export async function closeDay(queues: readonly BoardQueue[], bookings: readonly StaffBooking[]): Promise<void> {
   const waiting = queues.reduce((sum, queue) => sum + queue.length, 0);
   const shown = whoWaits(queues.flatMap(queue => queue.waiting));
-  const body = t('board.closeDay.body') + (waiting > 0 ? ` ${t('board.closeDay.waiting', {count: waiting})}` : '');
+  const expected = bookings.filter(booking => booking.state === 'booked' && !isOver(booking, serverNow())).length;
+  const body = [
+    t('board.closeDay.body'),
+    waiting > 0 && t('board.closeDay.waiting', {count: waiting}),
+    expected > 0 && t('board.closeDay.expected', {count: expected}),
+  ]
+    .filter(Boolean)
+    .join('\n\n');
   const question = {title: t('board.closeDay.title'), body, confirmLabel: t('board.closeDay.label')};
   if (!(await confirm({...question, destructive: true}))) return;
   offerServerUndo(await ask(deskRoutes.closeDay, {shown}), () => t('board.did.closeDay'));
@@ -51,11 +61,12 @@ export async function toggleRoom({id, name, status}: Room): Promise<void> {
   if ((await send(next)).ok) offerUndo(t(`board.did.${next}`, {room: name}), () => send(status));
 }
 
-export const checkIn = ({id, name, slotId, start}: StaffBooking): Promise<void> =>
-  whilePending(id, async () => {
-    const outcome = await ask(checkInRoutes.checkIn, {params: {id}, shown: {start}});
-    if (outcome.ok)
+export const checkIn = (booking: StaffBooking): Promise<void> =>
+  whilePending(booking.id, async () => {
+    const {id, name, slotId} = booking;
+    const done = await checkInAtDesk(booking, input => ask(checkInRoutes.checkIn, input, {inline: true}));
+    if (done)
       offerUndo(t('board.did.checkIn', {who: name}), () =>
-        act('staff', checkInRoutes.undo, {params: {id}, shown: {slotId, ticketId: outcome.answer.ticketId}}),
+        act('staff', checkInRoutes.undo, {params: {id}, shown: {slotId, ticketId: done.ticketId}}),
       );
   });
