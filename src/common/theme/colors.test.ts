@@ -3,6 +3,7 @@ import fc from 'fast-check';
 import {describe, expect, test} from 'vitest';
 import {DEFAULT_BRAND_COLOR} from '#common/domain/practice/brandColor';
 import {colorsFor} from './colors';
+import {kindColorsFor} from './kindColors';
 
 const anyColor = fc.nat(0xffffff).map(value => `#${value.toString(16).padStart(6, '0')}`);
 const extremes = ['#000000', '#FFFFFF', '#FFFF00', '#00FF00', '#00FFFF', '#0000FF', '#FF0000', '#FF00FF'];
@@ -36,6 +37,14 @@ describe.each(['light', 'dark'] as const)('in %s', scheme => {
     expect(wcagContrast(c.onCalled, c.called)).toBeGreaterThanOrEqual(4.5);
     expect(wcagContrast(c.outline, c.ground)).toBeGreaterThanOrEqual(3);
     expect(wcagContrast(c.outline, c.card)).toBeGreaterThanOrEqual(3);
+  });
+
+  test('a visit of any kind can be read in the calendar, and its colour can be seen', () => {
+    const c = colorsFor(scheme, DEFAULT_BRAND_COLOR);
+    for (const {fill, edge} of Object.values(kindColorsFor(scheme))) {
+      expect(wcagContrast(c.quiet, fill)).toBeGreaterThanOrEqual(4.5);
+      expect(wcagContrast(edge, c.card)).toBeGreaterThanOrEqual(3);
+    }
   });
 
   test("the button keeps the practice's hue", () => {
