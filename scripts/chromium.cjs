@@ -17,7 +17,13 @@ const launchOptions = names => ({
   args: ['--disable-quic', '--host-resolver-rules=MAP * ~NOTFOUND, EXCLUDE 127.0.0.1, EXCLUDE localhost'],
 });
 
-/** The headless shell opens a tab with a seventh of the work, but shows no notifications. */
-const lightLaunchOptions = () => launchOptions(['chromium-headless-shell', ...NAMES]);
+/**
+ * The headless shell opens a tab with a seventh of the work, but shows no notifications. Without site isolation, a tab
+ * keeps its process from page to page, which saves a third more.
+ */
+function lightLaunchOptions() {
+  const {executablePath, args} = launchOptions(['chromium-headless-shell', ...NAMES]);
+  return {executablePath, args: [...args, '--disable-site-isolation-trials']};
+}
 
 module.exports = {findChromium, launchOptions, lightLaunchOptions};

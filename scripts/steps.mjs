@@ -1,5 +1,9 @@
 import {spawn} from 'node:child_process';
 import {once} from 'node:events';
+import {stripVTControlCharacters} from 'node:util';
+
+/** How Vitest, Playwright and Jest name a failed test. */
+const FAILED_TEST = /^[ ⎯]*(FAIL |\d+\) test\/|● .* › |Unhandled (Error|Rejection)).*/gm;
 
 async function runStep(command) {
   const started = Date.now();
@@ -29,6 +33,9 @@ export async function runSteps(lanes) {
     }),
   );
   for (const [name, {output}] of failures()) console.log(`== ${name}\n${output}`);
+  // Whoever sees only the end of the output still learns which tests failed.
+  for (const [, {output}] of failures())
+    for (const line of new Set(stripVTControlCharacters(String(output)).match(FAILED_TEST))) console.log(line.trim());
   for (const name of lanes.flatMap(Object.keys)) {
     const {passed, seconds} = results.get(name) ?? {};
     console.log(`${name}: ${results.has(name) ? `${passed ? 'passed' : 'FAILED'} in ${seconds} s` : 'not run'}`);
