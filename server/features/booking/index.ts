@@ -11,6 +11,7 @@ export {absencesOf, absenceViews, absentSpans} from './absences/rows';
 export {removeCards} from './appointments/bookingCards';
 export {
   bookingsDue,
+  bookingsOfDay,
   bookingsOfDevice,
   bookingView,
   findBooking,

@@ -1,5 +1,6 @@
 import type {Expression, ExpressionBuilder, SqlBool} from 'kysely';
 import type {StaffBooking} from '#common/contract/bookings';
+import type {Planned} from '#common/domain/forecast/types';
 import {instantOf, iso, isoOrNull, MINUTE, type Day, type Instant} from '#common/domain/time';
 import type {Patient, Staff} from '#server/core/caller';
 import {found} from '#server/core/refusal';
@@ -56,11 +57,13 @@ function activeRows(scope: Scope, from?: Day, until = from): Promise<Row<'bookin
 export const activeBookings = async (scope: Scope, from?: Day, until = from): Promise<BookingRow[]> =>
   withStates(scope, await activeRows(scope, from, until));
 
-const rowsOfDay = cached((scope, day: Day) => activeRows(scope, day));
+export const bookingsOfDay = cached((scope, day: Day) => activeRows(scope, day));
 
 /** A day's bookings that are not checked in, earliest first, late ones included. */
-export const bookingsDue = async (scope: Scope, day: Day): Promise<BookingRow[]> =>
-  (await withStates(scope, await rowsOfDay(scope, day))).filter(({state}) => state === 'booked');
+export const bookingsDue = async (scope: Scope, day: Day): Promise<(BookingRow & Planned)[]> =>
+  (await withStates(scope, await bookingsOfDay(scope, day)))
+    .filter(({state}) => state === 'booked')
+    .map(row => (row.keepsLength ? {...row, plannedMinutes: row.minutes} : row));
 
 export const bookingView = (scope: Scope, row: BookingRow, viewer: Booker['kind'] = 'staff'): StaffBooking => ({
   id: row.id,

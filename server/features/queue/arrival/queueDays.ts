@@ -13,7 +13,7 @@ import {listQueues, type QueueRow} from '../today/queues';
 import {blockedOn} from '../today/queueToday';
 import {asOf, storedTickets, type TicketRow} from '../today/rows';
 import {calendarFrom} from '../today/today';
-import {byVisit} from '../today/visits';
+import {byVisit, plannedMinutesIn, withPlan} from '../today/visits';
 
 export interface OpenDay {
   queue: QueueRow;
@@ -55,7 +55,7 @@ async function keep(scope: Scope, {queue, day, tickets}: OpenDay): Promise<void>
     dayStartsAt: from,
     avgMinutes: queue.avgMinutes,
     doctors: queue.doctors,
-    tickets,
+    tickets: withPlan(tickets, await plannedMinutesIn(scope, queue.id, day)),
     blocked: blockedOn(day, queue, {...(await calendarFrom(scope, day)), absent: await absentSpans(scope, queue.id)}),
     history: await historyOf(scope, queue.id, day),
   });

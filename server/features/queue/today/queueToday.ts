@@ -18,7 +18,7 @@ import {isWaiting} from '#common/domain/queue/states';
 import {MINUTE, type Day, type Instant} from '#common/domain/time';
 import type {QueueRow} from './queues';
 import type {TicketRow} from './rows';
-import {byVisit} from './visits';
+import {byVisit, withPlan, type PlannedMinutes} from './visits';
 
 export interface QueueContext extends Pick<ForecastInput, 'now' | 'history' | 'bookings'> {
   day: Day;
@@ -28,6 +28,7 @@ export interface QueueContext extends Pick<ForecastInput, 'now' | 'history' | 'b
   lastRoomId: string | null;
   /** The queue's tickets, and the visits of those who have moved on to another. */
   visits: TicketRow[];
+  plannedMinutes: PlannedMinutes;
 }
 
 /** The times of a day in which the queue calls nobody. */
@@ -108,13 +109,13 @@ export class QueueToday {
 
   get forecastInput(): ForecastInput {
     const {queue} = this;
-    const {now, day, calendar, history, bookings, visits} = this.around;
+    const {now, day, calendar, history, bookings, visits, plannedMinutes} = this.around;
     return {
       now,
       dayStartsAt: queueDaySpan(day, calendar.timeZone).from,
       avgMinutes: queue.avgMinutes,
       doctors: queue.doctors,
-      tickets: inOrder(visits).map(sinceItsMove),
+      tickets: withPlan(inOrder(visits).map(sinceItsMove), plannedMinutes),
       blocked: blockedOn(day, queue, calendar),
       history,
       bookings,

@@ -12,7 +12,7 @@ import {listQueues} from './queues';
 import {QueueToday} from './queueToday';
 import {roomRows} from './rooms';
 import {asOf, storedTickets, type TicketRow} from './rows';
-import {byVisit} from './visits';
+import {byVisit, plannedMinutesIn} from './visits';
 
 /** A practice's queues as they stand. */
 export interface Today {
@@ -69,7 +69,10 @@ async function computeToday(scope: Scope): Promise<Today> {
         visits: visits.filter(({queueId}) => queueId === queue.id),
         lastRoomId: lastRooms.get(queue.id) ?? null,
         history: await historyOf(scope, queue.id, day),
-        bookings: bookings.filter(({queueId}) => queueId === queue.id).map(booking => dueForOthers(booking, now)),
+        bookings: bookings
+          .filter(({queueId}) => queueId === queue.id)
+          .map(booking => ({dueAt: dueForOthers(booking, now), plannedMinutes: booking.plannedMinutes})),
+        plannedMinutes: await plannedMinutesIn(scope, queue.id, day),
       }),
     );
   }

@@ -1,5 +1,7 @@
 // One ticket can be seen in several queues: in the lab, say, and after Move to by the doctor.
-import type {Instant} from '#common/domain/time';
+import type {Day, Instant} from '#common/domain/time';
+import type {Scope} from '#server/db/scope';
+import {bookingsOfDay} from '#server/features/booking';
 import type {TicketRow} from './rows';
 
 /** The fields that a move resets, or that may change after it. */
@@ -39,3 +41,17 @@ export function byVisit(ticket: TicketRow): TicketRow[] {
     {...ticket, createdAt: joinedAt(earlier.length)},
   ];
 }
+
+/** By ticket. It is read from the booking, so it follows when the desk lengthens that after the check-in. */
+export type PlannedMinutes = ReadonlyMap<string, number>;
+
+export async function plannedMinutesIn(scope: Scope, queueId: string, day: Day): Promise<PlannedMinutes> {
+  const planned = (await bookingsOfDay(scope, day)).filter(row => row.queueId === queueId && row.keepsLength);
+  return new Map(planned.flatMap(({ticketId, minutes}) => (ticketId ? [[ticketId, minutes]] : [])));
+}
+
+/** For one queue's visits from `byVisit`. */
+export const withPlan = (visits: TicketRow[], planned: PlannedMinutes): TicketRow[] =>
+  planned.size === 0
+    ? visits
+    : visits.map(visit => ({...visit, plannedMinutes: planned.get(visit.id.replace(/\/0$/, ''))}));

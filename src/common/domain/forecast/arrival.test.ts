@@ -16,7 +16,7 @@ describe('the time to leave', () => {
   });
 
   it('is none where a booked-out morning leaves no telling when the turn comes', () => {
-    const bookings = Array.from({length: 20}, (_, slot) => at(slot * 12));
+    const bookings = Array.from({length: 20}, (_, slot) => ({dueAt: at(slot * 12)}));
     const nobodyIsSent = {vague: true, departAt: null, leaveAt: null};
     expect(forecastBehind(line(1), {travelMinutes: 20}, {bookings})).toMatchObject(nobodyIsSent);
   });

@@ -3,8 +3,8 @@ import {dueAtOf} from '../booking/booking';
 import {alertStep} from '../queue/leaveAlert';
 import {MINUTE, type Instant} from '../time';
 import {forecastQueue} from './forecast';
-import {clamp} from './maths';
-import type {Forecast, ForecastInput, ForecastTicket} from './types';
+import {clamp, sum} from './maths';
+import type {Forecast, ForecastInput, ForecastTicket, Planned} from './types';
 
 /** Nobody is told to come later unless this much of the delay is left after all margins. */
 const SURE_DELAY = 3 * MINUTE;
@@ -30,7 +30,7 @@ export interface Told {
   excusedUntil: Instant | null;
 }
 
-export interface AwaitedBooking extends Told {
+export interface AwaitedBooking extends Told, Planned {
   id: string;
   start: Instant;
   travelMinutes: number | null;
@@ -45,8 +45,8 @@ export interface BookingForecast {
   departAt: Instant | null;
 }
 
-const asTicket = ({id, start}: AwaitedBooking, now: Instant): ForecastTicket => ({
-  ...{id, state: 'waiting', persons: 1, urgent: false, bookedFor: start, createdAt: now},
+const asTicket = ({id, start, plannedMinutes}: AwaitedBooking, now: Instant): ForecastTicket => ({
+  ...{id, state: 'waiting', persons: 1, urgent: false, bookedFor: start, createdAt: now, plannedMinutes},
   ...{roomId: null, calledAt: null, doneAt: null, endedByCall: false},
   ...{presence: 'home', travelMinutes: 0, alertedAt: null, setOffAt: null, arrivedAt: null},
 });
@@ -128,8 +128,13 @@ export function forecastBookings(
       const {id, start} = booking;
       const turn = turns?.get(id) ?? turnsOfAll?.get(id);
       const delayMinutes = turn && !hasMissedTurn(input, booking, turn) ? delayOf(turn, start) : null;
-      const awaitedAhead = expected.filter(other => other.start < start).length;
-      const sure = sureTime(start, turn, awaitedAhead * input.headlineMinutes);
+      const awaitedAhead = expected.filter(other => other.start < start);
+      const sure = sureTime(
+        start,
+        turn,
+        sum(awaitedAhead.map(other => (other.plannedMinutes ?? input.avgMinutes) / input.avgMinutes)) *
+          input.headlineMinutes,
+      );
       return [id, {delayMinutes, ...adviceFor(booking, sure, now)}];
     }),
   );

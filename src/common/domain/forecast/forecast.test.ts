@@ -51,8 +51,26 @@ describe('the forecast', () => {
     expect(likely(0.9, [], {blocked: [{kind: 'pause', from: at(-9), until: at(0.8)}]})).toBeLessThanOrEqual(1);
   });
 
+  it('counts a booking with its own minutes: still to come, checked in, or under way', () => {
+    const long = {bookedFor: at(0), plannedMinutes: 48, presence: 'here'};
+    for (const day of [
+      [0, [], {bookings: [{dueAt: at(0), plannedMinutes: 48}]}],
+      [0, [waiting(long)]],
+      [0, [visit(0, null, long)]],
+    ]) {
+      expect(Math.abs(likely(...day) - 45)).toBeLessThanOrEqual(5);
+    }
+    expect(newcomer(0, [waiting(long)]).reason).toEqual({kind: 'bookings', count: 1});
+    expect(likely(0, [waiting({...long, plannedMinutes: 4})])).toBeLessThanOrEqual(4);
+  });
+
+  it('does not take long appointments that kept their time for a slow day', () => {
+    const checkUps = [0, 36, 72].map(from => visit(from, from + 36, {bookedFor: at(from), plannedMinutes: 36}));
+    expect(Math.abs(likely(108, [...checkUps, ...line(3)]) - 108 - 36)).toBeLessThanOrEqual(3);
+  });
+
   it('lets bookings go first from their time on', () => {
-    expect(newcomer(0, line(3), {bookings: [at(5), at(20), at(400), at(-30)]}).reason).toEqual({
+    expect(newcomer(0, line(3), {bookings: [5, 20, 400, -30].map(due => ({dueAt: at(due)}))}).reason).toEqual({
       kind: 'bookings',
       count: 2,
     });
@@ -162,7 +180,7 @@ describe('on any day', () => {
       fc.record({
         avgMinutes: fc.integer({min: 1, max: 120}),
         doctors: fc.integer({min: 1, max: 10}),
-        bookings: fc.array(minutes(200, 600).map(at)),
+        bookings: fc.array(minutes(200, 600).map(due => ({dueAt: at(due)}))),
         blocked: fc.array(
           fc
             .tuple(minutes(0, 500), minutes(0, 60))

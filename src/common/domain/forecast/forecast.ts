@@ -1,12 +1,21 @@
 import {MINUTE, type Instant} from '../time';
 import {departure, earliestArrival, isVague, minutesToLeave} from './arrival';
 import {bandOf, correctedChances} from './correction';
-import {PATIENCE_MINUTES, stalledMinutes} from './lanes';
+import {PATIENCE_MINUTES, stalledMinutes, visitsIn} from './lanes';
 import {readDay, type DayReading} from './learn';
 import {meanOfEarliest, minutesAt, play, type Doctor} from './play';
 import {reasonFor, type Circumstances} from './reason';
 import {minutesWithin} from './spans';
-import type {Forecast, ForecastInput, ForecastTicket, Journey, QueueDay, QueueForecast, Span} from './types';
+import type {
+  DueBooking,
+  Forecast,
+  ForecastInput,
+  ForecastTicket,
+  Journey,
+  QueueDay,
+  QueueForecast,
+  Span,
+} from './types';
 
 /** The chances that the call has come at the window's ends. A little over 8 in 10, since a record has its luck too. */
 const WINDOW = {opens: 0.094, closes: 0.906};
@@ -24,7 +33,7 @@ const FORGOTTEN_VISITS = 2.5;
 /** For this many usual visits, a visit in progress explains why the queue is silent. */
 const LONG_VISIT = 3;
 
-type Waiting = Journey & Pick<ForecastTicket, 'id' | 'persons' | 'bookedFor'>;
+type Waiting = Journey & Pick<ForecastTicket, 'id' | 'persons' | 'bookedFor' | 'plannedMinutes'>;
 
 const NEWCOMER: Waiting = {
   id: 'newcomer',
@@ -41,10 +50,14 @@ function doctorsAt(start: Instant, {lanes, setting, pace}: DayReading): Doctor[]
   const firstCall = lanes.visits[0]?.calledAt ?? -Infinity;
   const minutesSince = (instant: Instant): number => (start - instant) / MINUTE;
   return lanes.current.map(last => {
-    const open = last?.freeAt === null && {sinceMinutes: minutesSince(last.beganAt), persons: last.ticket.persons};
+    const open = last?.freeAt === null && {
+      sinceMinutes: minutesSince(last.beganAt),
+      persons: last.ticket.persons,
+      visits: visitsIn(last.ticket, setting),
+    };
     const stalled = last ? stalledMinutes(last, start, setting) : minutesWithin(setting.demand, firstCall, start);
     return {
-      visit: open && open.sinceMinutes < (open.persons + FORGOTTEN_VISITS) * pace.visitMinutes ? open : null,
+      visit: open && open.sinceMinutes < (open.visits + FORGOTTEN_VISITS) * pace.visitMinutes ? open : null,
       changeoverLeft: Math.max(0, pace.changeoverMinutes - Math.max(0, minutesSince(last?.freeAt ?? -Infinity))),
       stalledMinutes: Math.min(stalled, PATIENCE_MINUTES),
       sure: lanes.visits.length === 0 || last === lanes.visits.at(-1),
@@ -82,8 +95,8 @@ interface Place {
 interface Played {
   reading: DayReading;
   doctors: Doctor[];
-  /** When the bookings are due that are still to come. */
-  bookings: Instant[];
+  /** Those that are still to come. */
+  bookings: DueBooking[];
   /** The waiting tickets in order, and a newcomer behind them. */
   places: Place[];
   /** The time of a minute of the runs. */
@@ -100,7 +113,7 @@ function playQueue(input: QueueDay & Pick<ForecastInput, 'bookings'>): Played {
   const reading = readDay({...input, now: start});
   const tickets = input.tickets.filter(({state}) => state === 'waiting');
   const waiting: Waiting[] = [...tickets, NEWCOMER];
-  const bookings = input.bookings.filter(due => due > minute - BOOKING_GRACE);
+  const bookings = input.bookings.filter(booking => booking.dueAt > minute - BOOKING_GRACE);
   const doctors = doctorsAt(start, reading);
   // With someone present, Call next passes over those on the way instead of waiting for them.
   const someoneIsHere = tickets.some(({presence}) => presence === 'here');
@@ -112,10 +125,11 @@ function playQueue(input: QueueDay & Pick<ForecastInput, 'bookings'>): Played {
     doctors,
     waiting: waiting.map((party, place) => ({
       persons: party.persons,
+      visits: visitsIn(party, reading.setting),
       dueIn: inMinutes(place < inFront ? minute - BOOKING_GRACE : dueAt(party, now)),
       arrivesIn: someoneIsHere ? 0 : inMinutes(earliestArrival(party, start)),
     })),
-    bookings: bookings.map(inMinutes),
+    bookings: bookings.map(booking => ({dueIn: inMinutes(booking.dueAt), visits: visitsIn(booking, reading.setting)})),
     blocked: reading.setting.blocked.map(spanInMinutes),
     pauses: input.blocked.filter(({kind}) => kind === 'pause').map(spanInMinutes),
   });
@@ -158,17 +172,27 @@ function windowChances(history: QueueDay['history']): number[][] {
 function playForward(input: ForecastInput, share?: number): QueueForecast & {silentMinutes: number} {
   const {now} = input;
   const {reading, doctors, bookings, places, at} = playQueue(input);
-  const {pace} = reading;
+  const {pace, setting} = reading;
+  const longestUnderWay = Math.max(1, ...doctors.map(({visit}) => (visit ? visit.visits / visit.persons : 0)));
   const chances = windowChances(input.history);
   const earliestShare = share ?? (doctors.length > 1 ? EARLIEST_SHARE.several : EARLIEST_SHARE.oneDoctor);
   const [untilFirstCall = 0] = places[0] ? minutesAt(places[0].calls, [0.5]) : [];
   const circumstances: Circumstances = {
     input,
     blocked: reading.blocked,
-    bookings: [...bookings, ...places.map(({party}) => dueAt(party, now)).filter(Number.isFinite)],
+    bookings: [
+      ...bookings.map(booking => ({from: booking.dueAt, visits: visitsIn(booking, setting)})),
+      ...places.flatMap(({party, personsAhead}) => {
+        if (party.bookedFor === null) return [];
+        const visits = party.plannedMinutes === undefined ? 1 : visitsIn(party, setting);
+        if (party.bookedFor > now) return {id: party.id, from: party.bookedFor, visits};
+        // The headline counts a usual visit for those who stand in front already.
+        return visits > party.persons ? {id: party.id, from: now, visits: visits - party.persons, personsAhead} : [];
+      }),
+    ],
     serving: doctors.length,
     visitMinutes: pace.visitMinutes,
-    busyMinutes: doctors.every(({visit}) => visit) ? Math.min(untilFirstCall, pace.visitMinutes) : 0,
+    busyMinutes: doctors.every(({visit}) => visit) ? Math.min(untilFirstCall, longestUnderWay * pace.visitMinutes) : 0,
   };
 
   function forecastFor({party, personsAhead, calls}: Place): Forecast {
@@ -182,7 +206,7 @@ function playForward(input: ForecastInput, share?: number): QueueForecast & {sil
       latest: at(Math.max(latest, SHORTEST_WINDOW_MINUTES)),
       vague,
       ...departure(vague ? null : at(minutesToLeave(arriveBy, earliest, party)), party),
-      reason: reasonFor(at(likely), personsAhead, dueAt(party, now), circumstances),
+      reason: reasonFor(at(likely), {id: party.id, personsAhead}, dueAt(party, now), circumstances),
     };
   }
 
@@ -192,7 +216,7 @@ function playForward(input: ForecastInput, share?: number): QueueForecast & {sil
     tickets: new Map(forecasts),
     newcomer,
     serving: doctors.length,
-    silentMinutes: doctors.some(({visit}) => visit) ? LONG_VISIT * pace.visitMinutes : 0,
+    silentMinutes: doctors.some(({visit}) => visit) ? (LONG_VISIT + longestUnderWay - 1) * pace.visitMinutes : 0,
   };
 }
 

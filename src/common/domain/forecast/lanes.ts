@@ -3,7 +3,7 @@
 import {MINUTE, type Instant} from '../time';
 import {earliestArrival} from './arrival';
 import {minutesWithin} from './spans';
-import type {ForecastTicket, Span} from './types';
+import type {ForecastTicket, Planned, Span} from './types';
 
 export interface Visit {
   ticket: ForecastTicket;
@@ -22,6 +22,8 @@ export interface Setting {
   /** When nobody could be called. */
   blocked: readonly Span[];
   visitMinutes: number;
+  /** What the practice plans for a usual visit. */
+  avgMinutes: number;
   changeoverMinutes: number;
   expectedDoctors: number;
   /** Without Done clicks, calls that name no room cannot tell two doctors from one who is twice as fast. */
@@ -35,6 +37,10 @@ export interface Lanes {
   /** How many doctors were at work at each call. */
   servingAtCalls: number[];
 }
+
+/** How many usual visits it counts for. So a doctor who overruns usual visits is expected to overrun long ones as well. */
+export const visitsIn = ({persons = 1, plannedMinutes}: Planned & {persons?: number}, {avgMinutes}: Setting): number =>
+  plannedMinutes === undefined ? persons : plannedMinutes / avgMinutes;
 
 /** Desks click Done and Call next in either order. */
 export const CLICK_SLACK = MINUTE;
@@ -67,12 +73,13 @@ function visitsOf(tickets: readonly ForecastTicket[]): Visit[] {
 }
 
 /** Visits whose Done was clicked on time: a call followed at once, or nobody was waiting and the length is ordinary. */
-function punctualVisits(visits: readonly Visit[], {demand, visitMinutes}: Setting): Set<Visit> {
+function punctualVisits(visits: readonly Visit[], setting: Setting): Set<Visit> {
+  const {demand, visitMinutes} = setting;
   const ends = visits.flatMap(visit => (visit.freeAt === null ? [] : [{visit, at: visit.freeAt}]));
   ends.sort((a, b) => a.at - b.at);
   const punctual = new Set<Visit>();
   for (const {visit, at} of ends) {
-    const plausible = at - visit.beganAt <= (visit.ticket.persons + 1) * visitMinutes * MINUTE;
+    const plausible = at - visit.beganAt <= (visitsIn(visit.ticket, setting) + 1) * visitMinutes * MINUTE;
     if (plausible && minutesWithin(demand, at, at + HANDOVER) < 1) punctual.add(visit);
   }
   let oldest = 0;
@@ -94,7 +101,7 @@ export function stalledMinutes(last: Visit, at: Instant, setting: Setting): numb
   if (last.freeAt !== null && last.freeAt <= at) {
     return Math.max(0, minutesWithin(setting.demand, last.freeAt, at) - setting.changeoverMinutes);
   }
-  const overdueAt = last.beganAt + (last.ticket.persons + 1.5) * setting.visitMinutes * MINUTE;
+  const overdueAt = last.beganAt + (visitsIn(last.ticket, setting) + 1.5) * setting.visitMinutes * MINUTE;
   return minutesWithin(setting.demand, overdueAt, at);
 }
 
@@ -113,7 +120,7 @@ export function findLanes(tickets: readonly ForecastTicket[], setting: Setting):
   /** The visit that most likely ended unclicked. */
   function forgotten({calledAt, ticket}: Visit): Visit | undefined {
     const share = (visit: Visit): number =>
-      (calledAt - visit.calledAt) / (visit.ticket.persons * setting.visitMinutes * MINUTE);
+      (calledAt - visit.calledAt) / (visitsIn(visit.ticket, setting) * setting.visitMinutes * MINUTE);
     const candidates = atWork.filter(visit => ticket.roomId === null || visit.ticket.roomId === null);
     if (!setting.clicksDone) return best(candidates, share);
     const plausible = candidates.filter(visit => !punctual.has(visit) && share(visit) >= SHORTEST_SHARE);

@@ -1,5 +1,5 @@
 import {MINUTE, type Instant} from '../time';
-import {callableFrom, CLICK_SLACK, findLanes, type Lanes, type Setting, type Visit} from './lanes';
+import {callableFrom, CLICK_SLACK, findLanes, visitsIn, type Lanes, type Setting, type Visit} from './lanes';
 import {median, sum} from './maths';
 import {expectedDoctors, habitualOpening, paceOf, type Pace} from './pace';
 import {merged, minutesWithin, without} from './spans';
@@ -31,10 +31,10 @@ function measure({ticket, calledAt, beganAt, freeAt, next}: Visit, setting: Sett
     const minutes = minutesUntil(endedAt);
     // Some desks click Done as soon as they have called: then the gap is the visit.
     const changeover = gap <= LONGEST_CHANGEOVER_MINUTES || (minutes < 1 && gap < Infinity) ? gap : null;
-    return {minutes: (minutes + (changeover ?? setting.changeoverMinutes)) / ticket.persons, changeover};
+    return {minutes: (minutes + (changeover ?? setting.changeoverMinutes)) / visitsIn(ticket, setting), changeover};
   }
   if (!next || !nextHadWaited || minutesWithin(setting.blocked, calledAt, next.calledAt) > 0) return null;
-  return {minutes: minutesUntil(next.calledAt) / ticket.persons, changeover: null};
+  return {minutes: minutesUntil(next.calledAt) / visitsIn(ticket, setting), changeover: null};
 }
 
 function lessonOf(day: QueueDay, {visits, servingAtCalls}: Lanes, setting: Setting): DayLesson {
@@ -92,6 +92,7 @@ export function readDay(day: QueueDay): DayReading {
       demand,
       blocked: closed,
       visitMinutes,
+      avgMinutes: day.avgMinutes,
       changeoverMinutes,
       expectedDoctors: expectedDoctors(day),
       clicksDone: clicksDone(day, visitMinutes),

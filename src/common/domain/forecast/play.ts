@@ -6,7 +6,7 @@ import type {Span} from './types';
 
 export interface Doctor {
   /** `sinceMinutes` is negative while the called patient is still on the way. */
-  visit: {sinceMinutes: number; persons: number} | null;
+  visit: {sinceMinutes: number; persons: number; visits: number} | null;
   changeoverLeft: number;
   stalledMinutes: number;
   /** The others may have gone home; this one will be back. */
@@ -15,6 +15,8 @@ export interface Doctor {
 
 export interface Party {
   persons: number;
+  /** How many usual visits they take together. */
+  visits: number;
   /** A booking goes next from this time on. */
   dueIn: number;
   /** If called before this, the doctor waits. */
@@ -27,8 +29,8 @@ export interface Scene {
   pace: Pace;
   doctors: readonly Doctor[];
   waiting: readonly Party[];
-  /** When the bookings that have not checked in are due. */
-  bookings: readonly number[];
+  /** Those that have not checked in. */
+  bookings: readonly Pick<Party, 'dueIn' | 'visits'>[];
   /** When no walk-in is called. */
   blocked: readonly Span[];
   /** Those among them that hold bookings up too. Opening hours do not: an appointment is seen outside them, or into a break. */
@@ -51,9 +53,12 @@ function lengths(mean: number, spread: number): Float64Array {
 }
 
 /** The minutes that a visit still takes, by the share of such visits that are over sooner. */
-function restOfVisit({sinceMinutes, persons}: NonNullable<Doctor['visit']>, pace: Pace): (share: number) => number {
+function restOfVisit(
+  {sinceMinutes, persons, visits}: NonNullable<Doctor['visit']>,
+  pace: Pace,
+): (share: number) => number {
   const sigma = sigmaOf(Math.hypot(pace.spread / Math.sqrt(persons), pace.doubt));
-  const middle = persons * pace.visitMinutes * Math.exp((pace.doubt ** 2 - sigma ** 2) / 2);
+  const middle = visits * pace.visitMinutes * Math.exp((pace.doubt ** 2 - sigma ** 2) / 2);
   // Beyond the distribution's far end, a visit keeps the time to go that it had there.
   const since = Math.min(sinceMinutes, middle * Math.exp(2.5 * sigma));
   const stillGoing = since > 0 ? normalTail(Math.log(since / middle) / sigma) : 1;
@@ -81,10 +86,14 @@ export function play({start, pace, doctors, waiting, bookings, blocked, pauses}:
   const freeIns = doctors.map(doctor => freeIn(doctor, pace));
   const noShowBelow = pace.noShowRate * runs - 0.5;
   const interruptedAbove = (1 - Math.min(0.5, pace.interruptionRate)) * runs - 0.5;
-  const due = [...bookings.map(dueIn => ({dueIn, place: -1})), ...waiting.map(({dueIn}, place) => ({dueIn, place}))]
+  const due = [
+    ...bookings.map(({dueIn, visits}) => ({dueIn, visits, place: -1})),
+    ...waiting.map(({dueIn, visits}, place) => ({dueIn, visits, place})),
+  ]
     .filter(({dueIn}) => dueIn < Infinity)
     .sort((a, b) => a.dueIn - b.dueIn);
   const persons = Uint8Array.from(waiting, party => party.persons);
+  const visitsEach = Float64Array.from(waiting, party => party.visits / party.persons);
   const arrivals = Float64Array.from(waiting, party => party.arrivesIn);
   const calls = new Int16Array(waiting.length * runs).fill(NOT_CALLED);
   const free = new Float64Array(doctors.length);
@@ -112,19 +121,22 @@ export function play({start, pace, doctors, waiting, bookings, blocked, pauses}:
 
       const chance = surprise[row + (turn & (turns - 1))] ?? 0;
       let place = time > start && chance > interruptedAbove ? -1 : first;
+      let scale = 1;
       if (booking && booking.dueIn <= time) {
         nextDue++;
+        scale = booking.visits;
         place = booking.place;
         if (place >= 0 && calls[place * runs + run] !== NOT_CALLED) continue;
       }
       if (place >= 0) {
         calls[place * runs + run] = Math.min(time + 0.5, HORIZON_MINUTES);
         time = Math.max(time, arrivals[place] ?? 0);
+        scale = visitsEach[place] ?? 1;
       }
 
       let minutes = 0;
       for (let left = place >= 0 ? (persons[place] ?? 1) : 1; left > 0; left--) {
-        minutes += dayPace * (visitLengths[visit[row + (turn++ & (turns - 1))] ?? 0] ?? 0);
+        minutes += scale * dayPace * (visitLengths[visit[row + (turn++ & (turns - 1))] ?? 0] ?? 0);
       }
       free[doctor] = time + (chance < noShowBelow ? NO_SHOW_MINUTES : minutes);
       while (first < persons.length && calls[first * runs + run] !== NOT_CALLED) first++;

@@ -1,14 +1,24 @@
 import {MINUTE, type Instant} from '../time';
+import {sum} from './maths';
 import {minutesWithin} from './spans';
 import type {Blocked, ForecastInput, ForecastReason} from './types';
 
 const NOTICEABLE_MINUTES = 10;
 
+/** The usual visits that a booking adds to the wait of those whose turn comes after `from`. */
+interface BookedVisit {
+  from: Instant;
+  visits: number;
+  /** Of its ticket, once it is checked in. */
+  id?: string;
+  /** Its place, once its time has come: it then holds up only those behind it. */
+  personsAhead?: number;
+}
+
 export interface Circumstances {
   input: ForecastInput;
   blocked: readonly Blocked[];
-  /** When the bookings are due that go before this patient's turn, if it comes later. */
-  bookings: readonly Instant[];
+  bookings: readonly BookedVisit[];
   serving: number;
   visitMinutes: number;
   /** Until the first doctor is free; 0 unless all are in a visit. */
@@ -21,7 +31,7 @@ type Cause = [number, ForecastReason];
 /** The largest cause of a gap between the formula and the likely call. Known facts go before guesses about the pace. */
 export function reasonFor(
   likely: Instant,
-  personsAhead: number,
+  {id, personsAhead}: {id: string; personsAhead: number},
   ownBookingAt: Instant,
   circumstances: Circumstances,
 ): ForecastReason | null {
@@ -33,12 +43,13 @@ export function reasonFor(
   if ((gap < 0 || outsideHours) && ownBookingAt <= likely) return {kind: 'appointment', until: ownBookingAt};
   if (gap < 0) return serving > input.doctors ? {kind: 'doctors', count: serving} : {kind: 'faster'};
 
-  // Their own appointment is among the bookings.
-  const count = bookings.filter(due => due <= likely).length - (ownBookingAt <= likely ? 1 : 0);
+  const before = bookings.filter(
+    booking => booking.id !== id && booking.from <= likely && (booking.personsAhead ?? -1) < personsAhead,
+  );
   const minutesAhead = personsAhead * visitMinutes;
   const facts: Cause[] = [
     [minutesAhead / serving - minutesAhead / input.doctors, {kind: 'doctors', count: serving}],
-    [(count * visitMinutes) / serving, {kind: 'bookings', count}],
+    [(sum(before.map(({visits}) => visits)) * visitMinutes) / serving, {kind: 'bookings', count: before.length}],
     ...blocked
       .filter(block => block !== outsideHours)
       .map(({kind, from, until}): Cause => [
@@ -50,7 +61,7 @@ export function reasonFor(
     [minutesAhead / Math.max(serving, input.doctors) - personsAhead * input.headlineMinutes, {kind: 'slower'}],
     [busyMinutes, {kind: 'visit'}],
   ];
-  const explainedByFacts = facts.reduce((sum, [minutes]) => sum + Math.max(0, minutes), 0);
+  const explainedByFacts = sum(facts.map(([minutes]) => Math.max(0, minutes)));
   const causes = explainedByFacts > NOTICEABLE_MINUTES ? facts : [...guesses, ...facts];
   const [minutes, reason] = causes.reduce((largest, cause) => (cause[0] > largest[0] ? cause : largest));
   return minutes > 0 ? reason : {kind: 'slower'};

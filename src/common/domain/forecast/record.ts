@@ -4,7 +4,7 @@ import {HOUR, MINUTE, type Instant} from '../time';
 import {bandOf, MOST_AHEAD, RECORDED_CHANCES} from './correction';
 import {uncorrectedTimes} from './forecast';
 import {readDay} from './learn';
-import type {DayLesson, ForecastTicket, QueueDay, WindowRecord} from './types';
+import type {DayLesson, DueBooking, ForecastTicket, QueueDay, WindowRecord} from './types';
 
 /** The day is looked at every few minutes, and a long one less often. */
 const LEAST_STEP_MINUTES = 4;
@@ -28,7 +28,7 @@ function ticketAt(ticket: ForecastTicket, now: Instant): ForecastTicket {
 }
 
 /** What was known at `now`. Only the order in which the day ended is known, so a move by hand counts from the start. */
-function dayAt(day: QueueDay, now: Instant): QueueDay & {bookings: Instant[]} {
+function dayAt(day: QueueDay, now: Instant): QueueDay & {bookings: DueBooking[]} {
   const precedence = ({urgent, bookedFor}: ForecastTicket): number =>
     urgent ? 0 : bookedFor === null ? 2 : bookedFor <= now ? 1 : 3;
   return {
@@ -39,7 +39,9 @@ function dayAt(day: QueueDay, now: Instant): QueueDay & {bookings: Instant[]} {
       .map(ticket => ticketAt(ticket, now))
       .sort((a, b) => precedence(a) - precedence(b)),
     blocked: day.blocked.filter(({kind, from}) => kind !== 'pause' || from <= now),
-    bookings: day.tickets.flatMap(({createdAt, bookedFor}) => (createdAt > now ? (bookedFor ?? []) : [])),
+    bookings: day.tickets.flatMap(({createdAt, bookedFor, plannedMinutes}) =>
+      createdAt > now && bookedFor !== null ? {dueAt: bookedFor, plannedMinutes} : [],
+    ),
   };
 }
 

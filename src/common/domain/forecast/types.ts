@@ -14,7 +14,16 @@ export interface Journey {
   arrivedAt: Instant | null;
 }
 
-export interface ForecastTicket extends Journey {
+export interface Planned {
+  /** A booking's length, where its kind or the desk has set one. Any other visit is expected to be of the usual length. */
+  plannedMinutes?: number;
+}
+
+export interface DueBooking extends Planned {
+  dueAt: Instant;
+}
+
+export interface ForecastTicket extends Journey, Planned {
   id: string;
   state: 'waiting' | 'called' | 'in_room' | 'done' | 'no_show' | 'left';
   persons: number;
@@ -85,8 +94,8 @@ export interface QueueDay {
 }
 
 export interface ForecastInput extends QueueDay {
-  /** When today's bookings start that are not yet checked in. */
-  bookings: readonly Instant[];
+  /** Today's bookings that are not yet checked in. */
+  bookings: readonly DueBooking[];
   /** What the headline counts for each person ahead: its mean, divided by the doctors that staff set. */
   headlineMinutes: number;
 }
