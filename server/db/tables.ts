@@ -31,6 +31,8 @@ export interface Tables {
     imprint: string | null;
     region: string | null;
     closedDays: JSONColumnType<ClosedDays, string | undefined>;
+    /** By a holiday's key: whether the practice closes, where it has said so. */
+    holidayChoices: JSONColumnType<Record<string, boolean>, string | undefined>;
     chatEnabled: Generated<boolean>;
     bookingNoticeMinutes: Generated<number>;
     bookingHorizonDays: Generated<number>;

@@ -20,6 +20,7 @@ import {advice} from './120-advice';
 import {desk} from './125-desk';
 import {signIn} from './135-sign-in';
 import {kinds} from './140-kinds';
+import {week} from './145-week';
 import {absences} from './150-absences';
 import {contacts} from './160-contacts';
 import type {Step} from './storedData';
@@ -48,6 +49,7 @@ export const STEPS: Record<string, Step> = {
   '125-desk': desk,
   '135-sign-in': signIn,
   '140-kinds': kinds,
+  '145-week': week,
   '150-absences': absences,
   '160-contacts': contacts,
   // A later release adds its steps here, and never changes one that was released.

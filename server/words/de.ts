@@ -28,6 +28,12 @@ export const de: PatientWords & StaffWords = {
     code: 'Praxiscode',
     noAccount: 'Kostenlos. Ohne App, ohne Konto.',
     inShort: 'Scannen und warten, wo Sie möchten.',
+    byAppointment: {
+      headline: 'Buchen Sie Ihren Termin.',
+      lead: 'Mit dem Handy, rund um die Uhr.',
+      steps: ['Code mit der Kamera scannen', 'Passende Zeit auswählen', 'Kommen, wenn es so weit ist'],
+      inShort: 'Scannen und Termin buchen.',
+    },
     noPhone: 'Kein Smartphone? Melden Sie sich am Empfang.',
     emergency: 'Nicht für Notfälle. Notruf:',
     yourNumber: 'Ihre Nummer',

@@ -27,6 +27,12 @@ export const en: PatientWords & StaffWords = {
     code: 'Practice code',
     noAccount: 'Free. No app, no account.',
     inShort: 'Scan, and wait wherever you like.',
+    byAppointment: {
+      headline: 'Book your appointment.',
+      lead: 'On your phone, at any hour.',
+      steps: ['Scan the code with your camera', 'Choose a time that suits you', 'Come in when it is time'],
+      inShort: 'Scan, and book an appointment.',
+    },
     noPhone: 'No smartphone? Please come to reception.',
     emergency: 'Not for emergencies. Emergency number:',
     yourNumber: 'Your number',

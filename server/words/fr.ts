@@ -27,6 +27,12 @@ export const fr: PatientWords & StaffWords = {
     code: 'Code du cabinet',
     noAccount: 'Gratuit. Sans appli, sans compte.',
     inShort: 'Scannez et attendez où vous voulez.',
+    byAppointment: {
+      headline: 'Prenez rendez-vous.',
+      lead: 'Sur votre téléphone, à toute heure.',
+      steps: ['Scannez le code avec l’appareil photo', 'Choisissez l’heure qui vous convient', 'Venez le moment venu'],
+      inShort: 'Scannez et prenez rendez-vous.',
+    },
     noPhone: 'Pas de smartphone ? Adressez-vous à l’accueil.',
     emergency: 'Pas pour les urgences. Numéro d’urgence :',
     yourNumber: 'Votre numéro',

@@ -26,6 +26,12 @@ export const it: PatientWords & StaffWords = {
     code: 'Codice dello studio',
     noAccount: 'Gratis. Senza app, senza account.',
     inShort: 'Inquadri e attenda dove preferisce.',
+    byAppointment: {
+      headline: 'Prenoti il Suo appuntamento.',
+      lead: 'Dal telefono, a qualsiasi ora.',
+      steps: ['Inquadri il codice con la fotocamera', 'Scelga l’orario che preferisce', 'Venga quando è il momento'],
+      inShort: 'Inquadri e prenoti.',
+    },
     noPhone: 'Non ha uno smartphone? Si rivolga all’accettazione.',
     emergency: 'Non per le emergenze. Numero di emergenza:',
     yourNumber: 'Il Suo numero',

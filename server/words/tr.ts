@@ -27,6 +27,12 @@ export const tr: PatientWords = {
     code: 'Muayenehane kodu',
     noAccount: 'Ücretsiz. Uygulama ve hesap gerekmez.',
     inShort: 'Okutun, dilediğiniz yerde bekleyin.',
+    byAppointment: {
+      headline: 'Randevunuzu alın.',
+      lead: 'Telefonunuzdan, günün her saatinde.',
+      steps: ['Kodu kameranızla okutun', 'Size uygun saati seçin', 'Zamanı gelince gelin'],
+      inShort: 'Okutun ve randevu alın.',
+    },
     noPhone: 'Akıllı telefonunuz yok mu? Danışmaya başvurun.',
     emergency: 'Acil durumlar için değildir. Acil numara:',
     yourNumber: 'Numaranız',

@@ -32,6 +32,8 @@ interface PaperWords {
   noAccount: string;
   /** One line, for readers of this language on a poster in another. */
   inShort: string;
+  /** For the poster of a practice that takes no walk-ins. */
+  byAppointment: Pick<PaperWords, 'headline' | 'lead' | 'steps' | 'inShort'>;
   noPhone: string;
   emergency: string;
   yourNumber: string;

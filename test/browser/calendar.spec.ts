@@ -103,7 +103,9 @@ test('the owner sets state, closed days and notice, and hears of bookings on a c
   await book((await addSlots())[0]);
   const page = await open.desk('/staff/settings/booking', {token: admin.token});
   await page.getByLabel('In which state is the practice?').selectOption({label: 'Bayern'});
-  await expect(page.getByText('Corpus Christi')).toBeVisible();
+  await expect(page.getByRole('checkbox', {name: 'Corpus Christi'})).toBeChecked();
+  await page.getByRole('checkbox', {name: 'Christmas Eve', checked: false}).click();
+  await expect(page.getByRole('checkbox', {name: 'Christmas Eve'})).toBeChecked();
   await page.getByLabel('How much notice do you need?').selectOption({label: '2 hours'});
   await page.getByLabel('First day').fill('2.2.27');
   await button(page, 'Add closed days').click();

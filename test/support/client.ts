@@ -68,8 +68,8 @@ export function clientOf(url: string, credential: Credential = {}) {
 
 export type Client = ReturnType<typeof clientOf>;
 
-/** The people who use a server, wherever it runs. */
-export function peopleOf(url: string, mailbox: Pick<Mailbox, 'takeCode'>) {
+/** The people who use a server, wherever it runs. On the real date, which may be a holiday, their practices keep none. */
+export function peopleOf(url: string, mailbox: Pick<Mailbox, 'takeCode'>, onRealDate = true) {
   const nobody = clientOf(url);
 
   async function signIn(email = `${randomUUID()}@praxis.example`, trusted = true) {
@@ -87,6 +87,10 @@ export function peopleOf(url: string, mailbox: Pick<Mailbox, 'takeCode'>) {
       ...details,
     });
     const admin = {...clientOf(url, {token}), email: account.email};
+    if (onRealDate) {
+      const {items} = await admin.get('/holidays');
+      await admin.patch('/practice/holidays', {closedOn: Object.fromEntries(items.map(({key}) => [key, false]))});
+    }
     async function addStaff(role = 'staff') {
       const member = await admin.post('/members', {email: `${randomUUID()}@praxis.example`, role});
       return {...(await signIn(member.email)), memberId: member.id};

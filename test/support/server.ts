@@ -87,7 +87,7 @@ export async function startTestServer({
     clock,
     mailbox,
     log,
-    ...peopleOf(url, mailbox),
+    ...peopleOf(url, mailbox, Math.abs(clock.now() - Date.now()) < MINUTE),
     get services() {
       return server.services;
     },

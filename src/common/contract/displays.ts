@@ -22,7 +22,8 @@ export type DisplayCall = z.infer<typeof DisplayCall>;
 
 export const DisplayQueue = z.object({
   id: z.string(),
-  name: z.string(),
+  /** Null for an internal queue. */
+  name: z.nullable(z.string()),
   length: z.number(),
   /** The numbers at the front. */
   next: z.array(z.string()),

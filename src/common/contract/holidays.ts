@@ -10,14 +10,29 @@ import {route} from './route';
 export const ClosedDay = z.object({day: z.string(), holiday: TextOrNull});
 export type ClosedDay = z.infer<typeof ClosedDay>;
 
+/** `key` names the holiday in every year. */
+export const HolidayTick = z.object({key: z.string(), day: z.string(), name: z.string(), closed: z.boolean()});
+export type HolidayTick = z.infer<typeof HolidayTick>;
+
+const language = z.optional(z.enum(STAFF_LANGUAGES));
+
 export const holidayRoutes = {
   closedDays: route({
     method: 'GET',
     path: '/closed-days',
-    summary: "The public holidays of the practice's region and its own closed days, earliest first",
+    summary: 'The holidays that the practice keeps and its own closed days, earliest first',
     who: ['staff'],
-    query: dayRange((SERIES_YEARS_AHEAD + 1) * 366, {language: z.optional(z.enum(STAFF_LANGUAGES))}),
+    query: dayRange((SERIES_YEARS_AHEAD + 1) * 366, {language}),
     answer: list(ClosedDay),
+    live: true,
+  }),
+  holidays: route({
+    method: 'GET',
+    path: '/holidays',
+    summary: "The coming year's holidays and customary days off in the region, and whether the practice closes",
+    who: ['staff'],
+    query: z.object({language}),
+    answer: list(HolidayTick),
     live: true,
   }),
   regions: route({
@@ -30,10 +45,18 @@ export const holidayRoutes = {
   change: route({
     method: 'PATCH',
     path: '/practice/holidays',
-    summary: 'Sets the state or canton, and the closed days. Free slots on such days are no longer offered',
+    summary:
+      'Sets the state or canton, the holidays kept and the closed days. Free slots on such days are no longer offered',
     who: ['admin'],
     shown: PracticeSettings,
-    body: z.partial(z.object({region: z.nullable(line(10)), closedDays: ClosedDays})),
+    body: z.partial(
+      z.object({
+        region: z.nullable(line(10)),
+        closedDays: ClosedDays,
+        /** By a holiday's `key`, for every year. Holidays that are not named stay as they are. */
+        closedOn: z.record(line(100), z.boolean()),
+      }),
+    ),
     answer: PracticeSettings,
   }),
 };

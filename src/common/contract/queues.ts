@@ -1,6 +1,6 @@
 import * as z from 'zod/mini';
 import {LIMITS} from '#common/domain/limits';
-import {CLOSED_REASONS, faultsIn} from '#common/domain/queue/hours';
+import {CLOSED_REASONS, faultsIn, QUEUE_ACCESS} from '#common/domain/queue/hours';
 import {InstantOrNull, line, list, TextOrNull, TimeInput, whole} from './fields';
 import {problems} from './problems';
 import {route} from './route';
@@ -8,7 +8,8 @@ import {route} from './route';
 export const PublicQueue = z.object({
   id: z.string(),
   name: z.string(),
-  /** A patient can join now. */
+  access: z.enum(QUEUE_ACCESS),
+  /** A patient can join now. Never where `access` is not `walk_in`, which alone gives no `closedReason`. */
   open: z.boolean(),
   /** The persons who are waiting. */
   length: z.number(),
@@ -35,7 +36,7 @@ export const PublicQueue = z.object({
 export type PublicQueue = z.infer<typeof PublicQueue>;
 
 export const Queue = z.extend(PublicQueue, {
-  /** The staff's switch. Whether patients can join is told by `closedReason`. */
+  /** The staff's switch. Whether patients can join is told by `access` and `closedReason`. */
   open: z.boolean(),
   /** Its tickets' numbers start with this. */
   letter: z.string(),
@@ -54,6 +55,7 @@ export type Queue = z.infer<typeof Queue>;
 
 export const QueueDetails = z.object({
   name: line(LIMITS.name),
+  access: z.optional(z.enum(QUEUE_ACCESS)),
   avgMinutes: z.optional(whole(1, LIMITS.visitMinutes)),
   doctors: z.optional(whole(1, LIMITS.doctors)),
   maxLength: z.optional(z.nullable(whole(1, LIMITS.waitingInQueue))),

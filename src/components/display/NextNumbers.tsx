@@ -33,7 +33,7 @@ export function NextNumbers({queues}: {queues: readonly DisplayQueue[]}): ReactE
             <Row gap="l" justify="space-between" grow={oneLine}>
               {queues.length > 1 && (
                 <Text color="brand" bold variant={oneLine ? 'small' : 'body'} numberOfLines={1}>
-                  {name}
+                  {name ?? t('queues.otherNumbers')}
                 </Text>
               )}
               {pausedUntil && (

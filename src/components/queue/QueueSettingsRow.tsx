@@ -5,6 +5,7 @@ import {Toggle} from '#components/fields/Toggle';
 import {IconButton} from '#components/ui/IconButton';
 import {ListRow} from '#components/ui/ListRow';
 import {Status} from '#components/ui/Status';
+import {AccessStatus} from './AccessStatus';
 
 interface Props {
   queue: Queue;
@@ -16,7 +17,7 @@ interface Props {
 
 export function QueueSettingsRow({queue, disabled, onSwitch, onEdit, onDelete}: Props): ReactElement {
   const t = useStaffWords();
-  const {name, letter, closedReason} = queue;
+  const {name, letter, access, closedReason} = queue;
   const facts = [
     t('queues.numbers', {letter}),
     t('queues.perVisit', {minutes: queue.avgMinutes}),
@@ -28,7 +29,9 @@ export function QueueSettingsRow({queue, disabled, onSwitch, onEdit, onDelete}: 
       title={name}
       detail={facts.filter(Boolean).join(' · ')}
       trailing={
-        closedReason ? (
+        access !== 'walk_in' ? (
+          <AccessStatus access={access} />
+        ) : closedReason ? (
           <Status icon="lock" label={t(`queues.closed.${closedReason}`)} />
         ) : (
           <Status tone="success" label={t('queues.open')} />
@@ -36,13 +39,15 @@ export function QueueSettingsRow({queue, disabled, onSwitch, onEdit, onDelete}: 
       }
       actions={
         <>
-          <Toggle
-            label={t('queues.switch', {name})}
-            hideLabel
-            value={queue.open}
-            onChange={onSwitch}
-            disabled={disabled}
-          />
+          {access === 'walk_in' && (
+            <Toggle
+              label={t('queues.switch', {name})}
+              hideLabel
+              value={queue.open}
+              onChange={onSwitch}
+              disabled={disabled}
+            />
+          )}
           <IconButton icon="edit-2" label={t('queues.edit', {name})} onPress={onEdit} />
           {onDelete && (
             <IconButton icon="trash-2" label={t('queues.delete', {name})} onPress={onDelete} disabled={disabled} />

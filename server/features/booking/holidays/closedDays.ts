@@ -1,12 +1,28 @@
-import type {ClosedDay} from '#common/contract/holidays';
+import type {ClosedDay, HolidayTick} from '#common/contract/holidays';
 import type {ClosedDays} from '#common/contract/practices';
 import {daysBetween} from '#common/domain/booking/calendar';
 import type {Day} from '#common/domain/time';
-import {publicHolidays, type Place} from './publicHolidays';
+import {holidaysOf, type Place} from './publicHolidays';
 
-type Closing = Place & {closedDays: ClosedDays};
+type Closing = Place & {closedDays: ClosedDays; holidayChoices: Record<string, boolean>};
 
 const yearOf = (day: Day): number => Number(day.slice(0, 4));
+
+/** The practice closes on those that are customary, unless it has chosen otherwise. */
+export async function listHolidays(
+  practice: Closing,
+  from: Day,
+  until: Day,
+  language?: string,
+): Promise<HolidayTick[]> {
+  const ticks: HolidayTick[] = [];
+  for (let year = yearOf(from); year <= yearOf(until); year++) {
+    for (const {key, day, name, customary} of await holidaysOf(practice, year, language)) {
+      if (day >= from && day <= until) ticks.push({key, day, name, closed: practice.holidayChoices[key] ?? customary});
+    }
+  }
+  return ticks;
+}
 
 export async function listClosedDays(
   practice: Closing,
@@ -19,14 +35,12 @@ export async function listClosedDays(
     const days = daysBetween(own.from > from ? own.from : from, own.until < until ? own.until : until);
     for (const day of days) closed.set(day, null);
   }
-  for (let year = yearOf(from); year <= yearOf(until); year++) {
-    for (const [day, name] of await publicHolidays(practice, year, language)) {
-      if (day >= from && day <= until) closed.set(day, name);
-    }
+  for (const holiday of await listHolidays(practice, from, until, language)) {
+    if (holiday.closed) closed.set(holiday.day, holiday.name);
   }
   return [...closed].map(([day, holiday]) => ({day, holiday})).sort((a, b) => (a.day < b.day ? -1 : 1));
 }
 
-/** The region's public holidays and the practice's own closed days, both ends included. */
+/** The holidays that the practice keeps and its own closed days, both ends included. */
 export const closedDaysOf = async (practice: Closing, from: Day, until: Day): Promise<Set<Day>> =>
   new Set((await listClosedDays(practice, from, until)).map(({day}) => day));

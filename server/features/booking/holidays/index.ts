@@ -1,25 +1,47 @@
 import {holidayRoutes} from '#common/contract/holidays';
+import {addDays, DAY, dayOf} from '#common/domain/time';
 import {implement, type Feature} from '#server/core/feature';
 import {currentSettings, settingsView} from '#server/core/practiceSettings';
 import {invalidInput} from '#server/core/refusal';
-import {listClosedDays} from './closedDays';
-import {regionsOf} from './publicHolidays';
+import {listClosedDays, listHolidays} from './closedDays';
+import {regionsOf, rulesOf} from './publicHolidays';
+import {regionOfCity} from './regionOfCity';
+
+const MOST_CHOICES = 100;
 
 export const holidays: Feature = {
   endpoints: implement(holidayRoutes, {
     closedDays: async ({scope, query}) => ({
       items: await listClosedDays(scope.practice, query.from, query.until, query.language),
     }),
+    async holidays({scope: {practice, now}, query}) {
+      const today = dayOf(now, practice.timeZone);
+      return {items: await listHolidays(practice, today, addDays(today, 364), query.language)};
+    },
     regions: async ({scope}) => ({items: await regionsOf(scope.practice.country)}),
     change: {
       current: currentSettings,
-      async run({scope, services, body: {region, closedDays}}) {
+      async run({scope, services, body: {region, closedDays, closedOn}}) {
         if (region && !(await regionsOf(scope.practice.country)).some(({code}) => code === region)) {
           throw invalidInput({region: {code: 'invalid'}});
         }
-        await scope.updatePractice({region, closedDays: closedDays && JSON.stringify(closedDays)});
+        const choices = {...scope.practice.holidayChoices, ...closedOn};
+        if (Object.keys(choices).length > MOST_CHOICES) throw invalidInput({closedOn: {code: 'invalid'}});
+        await scope.updatePractice({
+          region,
+          closedDays: closedDays && JSON.stringify(closedDays),
+          holidayChoices: JSON.stringify(choices),
+        });
         return settingsView(scope, services);
       },
     },
   }),
+  listeners: {
+    async practice_created(scope) {
+      const region = regionOfCity(scope.practice.country, scope.practice.city);
+      if (region) await scope.updatePractice({region});
+    },
+  },
+  // Loading the rules stalls the process for a moment, so it does not wait for some patient's request.
+  jobs: [{name: 'holiday rules', every: DAY, run: async () => void (await rulesOf('DE'))}],
 };

@@ -24,7 +24,7 @@ export async function documentsOf(scope: Scope, services: Services): Promise<Doc
   const practice = z.parse(practiceRoutes.lookUp.answer, {...settingsView(scope, services), queues: []});
   for (const queue of today.queues) {
     const view = staffQueue(scope, queue);
-    const fields = {length: view.length, open: view.closedReason === null};
+    const fields = {length: view.length, open: view.access === 'walk_in' && view.closedReason === null};
     add(`${MIRROR_PATHS.queues(practiceId)}/${view.id}`, fields, [view, practice]);
   }
 

@@ -4,7 +4,7 @@ import {practiceLink} from '#common/domain/practice/practiceCode';
 import {dayOf, wallTimeOf} from '#common/domain/time';
 import {implement, type Feature, type Request} from '#server/core/feature';
 import type {Scope} from '#server/db/scope';
-import {boardTicket, findQueue, findTicket, loadTodayAtDesk} from '#server/features/queue';
+import {boardTicket, findQueue, findTicket, listQueues, loadTodayAtDesk} from '#server/features/queue';
 import {logoOf} from '../branding/logos';
 import type {Poster} from './poster';
 import type {Slip} from './slip';
@@ -16,6 +16,7 @@ async function posterOf(scope: Scope, request: Request<typeof printRoutes.poster
     logo: await logoOf(scope),
     link: practiceLink(request.services.publicUrl, practice.code),
     language: request.query.language ?? request.language,
+    takesWalkIns: (await listQueues(scope)).some(({access}) => access === 'walk_in'),
   };
 }
 

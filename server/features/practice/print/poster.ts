@@ -11,6 +11,8 @@ export interface Poster {
   logo?: Buffer;
   link: string;
   language: Language;
+  /** Otherwise it invites people to book. */
+  takesWalkIns: boolean;
 }
 
 /** Office printers leave the edge blank, so nothing runs into it. */
@@ -18,8 +20,13 @@ const MARGIN = 40;
 const LOGO_SIDE = 64;
 const QR_SIDE = 216;
 
-export function drawPoster({practice, logo, link, language}: Poster): Promise<Buffer> {
-  const words = WORDS[language].paper;
+function wordsIn(language: Language, takesWalkIns: boolean): (typeof WORDS)[Language]['paper'] {
+  const {paper} = WORDS[language];
+  return takesWalkIns ? paper : {...paper, ...paper.byAppointment};
+}
+
+export function drawPoster({practice, logo, link, language, takesWalkIns}: Poster): Promise<Buffer> {
+  const words = wordsIn(language, takesWalkIns);
   const paper = new Paper('A4', practice.name, language);
   const {pdf} = paper;
   const brand = brandShade(practice.primaryColor, 0.48, 0.17);
@@ -60,7 +67,7 @@ export function drawPoster({practice, logo, link, language}: Poster): Promise<Bu
   paper.write(`${words.noAccount} ${words.noPhone}`, across(694, 18), {size: 13, align: 'center'});
 
   paper.rule(MARGIN, 726, width);
-  const others = LANGUAGES.filter(other => other !== language).map(other => WORDS[other].paper.inShort);
+  const others = LANGUAGES.filter(other => other !== language).map(other => wordsIn(other, takesWalkIns).inShort);
   [others.slice(0, 3), others.slice(3)].forEach((line, index) =>
     paper.write(line.join('  ·  '), across(737 + index * 16, 14), {size: 10, color: INK.quiet, align: 'center'}),
   );

@@ -27,7 +27,7 @@ export async function displayView(scope: Scope, services: Services): Promise<Dis
     lastCallAt: isoOrNull(Math.max(0, ...tickets.map(({lastCalledAt}) => lastCalledAt ?? 0)) || null),
     queues: queues.map(({queue, waiting}) => ({
       id: queue.id,
-      name: queue.name,
+      name: queue.access === 'internal' ? null : queue.name,
       length: waiting.length,
       next: waiting.slice(0, NEXT_NUMBERS).map(({number}) => number),
       pausedUntil: isoOrNull(pauseEnd(queue, scope.now)),

@@ -18,10 +18,10 @@ export async function addQueue(scope: Scope, details: z.output<typeof QueueDetai
   const queues = await listQueues(scope);
   const letter = LETTERS.find(each => !queues.some(queue => queue.letter === each));
   if (!letter || queues.length >= LIMITS.queues) throw new Refusal(queueProblems.queue_limit);
-  const {name, avgMinutes = 10, doctors = 1, maxLength = null} = details;
+  const {name, access = 'walk_in', avgMinutes = 10, doctors = 1, maxLength = null} = details;
   const id = randomUUID();
   const alwaysOpen = {open: true, hours: '[]', earlyJoinMinutes: 0, autoClose: true};
-  const queue = {id, name, letter, avgMinutes, doctors, maxLength, ...alwaysOpen, sortIndex: scope.rev};
+  const queue = {id, name, letter, access, avgMinutes, doctors, maxLength, ...alwaysOpen, sortIndex: scope.rev};
   await scope.insertRow('queues', queue);
   return id;
 }

@@ -97,6 +97,8 @@ export async function join(edit: DayEdit, device: Device, body: Joining): Promis
   if (body.evenIfClosed || body.birthDate || body.note) throw new Refusal(commonProblems.forbidden);
   await refuseBlocked(edit.scope, device.deviceRef);
   refuseSecondTicket(edit, device.deviceRef);
+  const {access} = (await loadQueueToday(edit.scope, body.queueId)).queue;
+  if (access !== 'walk_in') throw new Refusal(ticketProblems.queue_closed, {details: {reason: access}});
   await refuseClosed(edit.scope, body.queueId);
   return addTicket(edit, {...body, ...device, contact: {...body, ...device}, presence: body.presence ?? 'home'});
 }

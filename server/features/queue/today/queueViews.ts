@@ -8,12 +8,13 @@ import {loadToday} from './today';
 
 function publicQueue(scope: Scope, today: QueueToday): PublicQueue {
   const {queue, opening, length} = today;
-  const open = opening.closedReason === null;
+  const open = queue.access === 'walk_in' && opening.closedReason === null;
   const {newcomer} = today.forecast;
   const etaMinutes = today.etaMinutes(length);
   return {
     id: queue.id,
     name: queue.name,
+    access: queue.access,
     open,
     length,
     closedReason: opening.closedReason,
@@ -32,7 +33,9 @@ function publicQueue(scope: Scope, today: QueueToday): PublicQueue {
 }
 
 export const publicQueues = async (scope: Scope): Promise<PublicQueue[]> =>
-  (await loadToday(scope)).queues.map(today => publicQueue(scope, today));
+  (await loadToday(scope)).queues
+    .filter(({queue}) => queue.access !== 'internal')
+    .map(today => publicQueue(scope, today));
 
 export const staffQueue = (scope: Scope, today: QueueToday): Queue => ({
   ...today.queue,

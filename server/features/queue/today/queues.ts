@@ -1,5 +1,5 @@
 import type {JSONColumnType} from 'kysely';
-import type {OpeningTime} from '#common/domain/queue/hours';
+import type {OpeningTime, QueueAccess} from '#common/domain/queue/hours';
 import type {Instant} from '#common/domain/time';
 import {found} from '#server/core/refusal';
 import {cached} from '#server/db/cached';
@@ -13,6 +13,7 @@ declare module '#server/db/tables' {
       practiceId: string;
       name: string;
       letter: string;
+      access: QueueAccess;
       avgMinutes: number;
       doctors: number;
       maxLength: number | null;

@@ -35,8 +35,6 @@ export interface TodayAtDesk extends Today {
 /** For the hours from `day` on. */
 export async function calendarFrom(scope: Scope, day: Day): Promise<Calendar> {
   const {timeZone} = scope.practice;
-  const needed = (await listQueues(scope)).some(({hours}) => hours.length > 0);
-  if (!needed) return {timeZone, closedDays: new Set()};
   return {timeZone, closedDays: await closedDaysOf(scope.practice, day, addDays(day, LOOK_AHEAD_DAYS + 1))};
 }
 

@@ -7,6 +7,10 @@ export interface OpeningTime {
   until: WallTime;
 }
 
+/** Patients join a `walk_in` queue themselves, book a time for `appointments`, and never see an `internal` one listed. */
+export const QUEUE_ACCESS = ['walk_in', 'appointments', 'internal'] as const;
+export type QueueAccess = (typeof QUEUE_ACCESS)[number];
+
 /** `switched_off` by staff; outside the `hours`; a newcomer's turn would fall `after_closing`; `full` to its cap. */
 export const CLOSED_REASONS = [
   'switched_off',

@@ -27,7 +27,7 @@ test.each([
   ['01T12:00', {}, 'hours', '02T08:00'],
   ['02T13:00', {}, 'hours', '04T08:00'],
   ['03T09:00', {}, 'holiday', '04T08:00'],
-  ['03T09:00', {hours: []}, null, null],
+  ['03T09:00', {hours: []}, 'holiday', null],
   ['05T18:00', {earlyJoinMinutes: 60}, 'hours', '08T07:00'],
   ['01T09:00', {open: false}, 'switched_off', null],
   ['01T09:00', {closedUntil: berlin('02T04:00')}, 'day_closed', '02T08:00'],

@@ -2,7 +2,7 @@ import {without} from '../forecast/spans';
 import type {Blocked, Span} from '../forecast/types';
 import {LIMITS} from '../limits';
 import {addDays, HOUR, instantOf, MINUTE, queueDayEnd, queueDayOf, weekdayOf, type Day, type Instant} from '../time';
-import type {ClosedReason, OpeningTime} from './hours';
+import type {ClosedReason, OpeningTime, QueueAccess} from './hours';
 
 export interface Calendar {
   timeZone: string;
@@ -13,6 +13,7 @@ export interface Calendar {
 }
 
 export interface OpeningSettings {
+  access?: QueueAccess;
   open: boolean;
   /** Set by closing the day. */
   closedUntil: Instant | null;
@@ -119,7 +120,10 @@ function nextOpening(settings: OpeningSettings, calendar: Calendar, after: Insta
   return null;
 }
 
-/** Whether a patient can join now, and if not, why and when again. */
+/**
+ * Whether the queue is open now, and if not, why and when again. The switch and the caps are about joining, so they do
+ * not close a queue that takes no walk-ins.
+ */
 export function openingAt(now: Instant, settings: OpeningSettings, calendar: Calendar, demand: Demand): Opening {
   const closedUntil = Math.max(now, settings.closedUntil ?? now);
   const next = nextOpening(settings, calendar, closedUntil);
@@ -131,7 +135,8 @@ export function openingAt(now: Instant, settings: OpeningSettings, calendar: Cal
     startsAt: withinHours ? null : (next?.from ?? null),
   });
 
-  if (!settings.open) return result('switched_off');
+  const takesWalkIns = (settings.access ?? 'walk_in') === 'walk_in';
+  if (takesWalkIns && !settings.open) return result('switched_off');
   const absence = absenceAt(now, calendar);
   if (absence) {
     const backAt = next?.from ?? (settings.hours.length > 0 ? null : absence.until);
@@ -140,10 +145,12 @@ export function openingAt(now: Instant, settings: OpeningSettings, calendar: Cal
   }
   if (closedUntil > now) return result('day_closed', next);
   const joinFrom = settings.joiningClosedUntil ?? now;
-  if (joinFrom > now) return result('day_closed', nextOpening(settings, calendar, joinFrom));
-  if (settings.hours.length > 0 && (!next || next.joinFrom > now)) {
-    return result(calendar.closedDays.has(queueDayOf(now, calendar.timeZone)) ? 'holiday' : 'hours', next);
+  if (takesWalkIns && joinFrom > now) return result('day_closed', nextOpening(settings, calendar, joinFrom));
+  const isClosedDay = calendar.closedDays.has(queueDayOf(now, calendar.timeZone));
+  if (settings.hours.length > 0 ? !next || next.joinFrom > now : isClosedDay) {
+    return result(isClosedDay ? 'holiday' : 'hours', next);
   }
+  if (!takesWalkIns && demand.tickets < LIMITS.waitingInQueue) return result(null);
   if (demand.tickets >= LIMITS.waitingInQueue || demand.persons >= (settings.maxLength ?? Infinity)) {
     return result('full');
   }

@@ -161,6 +161,7 @@ export const firstPage: Words<typeof english> = {
     dayAt: '{{day}} um {{time}}',
     pausedUntil: 'Pause bis {{time}}',
     notCalling: 'Die Praxis ruft gerade niemanden auf',
+    byAppointment: 'Mit Termin',
     allClosed: 'Sie können sich gerade nicht anstellen.',
     join: 'Jetzt anstellen',
     nextAppointment: 'Ihr nächster Termin',

@@ -465,8 +465,7 @@ export const staffDesk: Words<typeof english> = {
       days_one: '{{count}} Tag',
       days_other: '{{count}} Tage',
       closedDays: 'Schließtage',
-      closedDaysHint:
-        'Urlaub, Fortbildung und Brückentage. Dann kann niemand buchen, und Warteschlangen mit Öffnungszeiten bleiben geschlossen.',
+      closedDaysHint: 'Urlaub, Fortbildung und Brückentage. Dann können Patienten weder buchen noch sich anstellen.',
       addClosed: 'Schließtage eintragen',
       openAgain: 'Diese Tage sind wieder geöffnet',
       bookedWhileClosed_one:
@@ -474,7 +473,7 @@ export const staffDesk: Words<typeof english> = {
       bookedWhileClosed_other:
         '{{count}} Buchungen fallen auf geschlossene Tage. Verschieben Sie sie oder sagen Sie sie ab, falls niemand da ist.',
       holidays: 'Feiertage',
-      holidaysHint: 'Sie gelten als Schließtage. Hier die der nächsten zwölf Monate.',
+      holidaysHint: 'Die nächsten zwölf Monate. An angekreuzten Tagen ist geschlossen, auch in späteren Jahren.',
       state: 'In welchem Bundesland liegt die Praxis?',
       canton: 'In welchem Kanton liegt die Praxis?',
       national: 'Keine Angabe: nur landesweite Feiertage',

@@ -154,6 +154,7 @@ export const firstPage = {
     dayAt: '{{day}} at {{time}}',
     pausedUntil: 'Break until {{time}}',
     notCalling: 'The practice is not calling patients right now',
+    byAppointment: 'By appointment',
     allClosed: 'You cannot join a queue right now.',
     join: 'Join queue',
     nextAppointment: 'Your next appointment',

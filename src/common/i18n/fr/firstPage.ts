@@ -160,6 +160,7 @@ export const firstPage: Words<typeof english> = {
     dayAt: '{{day}} à {{time}}',
     pausedUntil: 'Pause jusqu’à {{time}}',
     notCalling: 'Le cabinet n’appelle pas de patients en ce moment',
+    byAppointment: 'Sur rendez-vous',
     allClosed: 'Vous ne pouvez pas rejoindre de file pour le moment.',
     join: 'Rejoindre la file',
     nextAppointment: 'Votre prochain rendez-vous',

@@ -465,8 +465,7 @@ export const staffDesk: Words<typeof english> = {
       days_one: '{{count}} jour',
       days_other: '{{count}} jours',
       closedDays: 'Jours de fermeture',
-      closedDaysHint:
-        'Vacances, formations et ponts. Les patients ne peuvent pas réserver, et les files avec horaires restent fermées.',
+      closedDaysHint: 'Vacances, formations et ponts. Les patients ne peuvent ni réserver ni s’inscrire.',
       addClosed: 'Ajouter une fermeture',
       openAgain: 'Ces jours sont de nouveau ouverts',
       bookedWhileClosed_one:
@@ -474,7 +473,7 @@ export const staffDesk: Words<typeof english> = {
       bookedWhileClosed_other:
         '{{count}} réservations tombent des jours de fermeture. Déplacez-les ou annulez-les, sauf si vous êtes là.',
       holidays: 'Jours fériés',
-      holidaysHint: 'Ils comptent comme jours de fermeture. Voici ceux des douze prochains mois.',
+      holidaysHint: 'Les douze prochains mois. Le cabinet est fermé les jours cochés, les années suivantes aussi.',
       state: 'Dans quel Land se trouve le cabinet ?',
       canton: 'Dans quel canton se trouve le cabinet ?',
       national: 'Non précisé : fêtes nationales seulement',

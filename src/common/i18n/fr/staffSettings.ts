@@ -306,6 +306,15 @@ export const staffSettings: Words<typeof english> = {
       after_closing: 'Complète jusqu’à la fermeture',
       full: 'Complète',
     },
+    accessQuestion: 'Comment les patients arrivent-ils dans cette file ?',
+    access: {walk_in: 'Aussi sans rendez-vous', appointments: 'Sur rendez-vous', internal: 'Interne'},
+    accessHints: {
+      walk_in: 'Ils s’inscrivent sur leur téléphone ou prennent rendez-vous.',
+      appointments: 'Ils prennent rendez-vous. L’accueil peut toujours ajouter quelqu’un.',
+      internal:
+        'Seule votre équipe inscrit et réserve, comme pour le laboratoire. Elle n’est pas proposée aux patients.',
+    },
+    otherNumbers: 'Autres numéros',
     numbers: 'Numéros dès {{letter}}01',
     perVisit: '{{minutes}} min par visite',
     doctorCount: '{{doctors}} médecins',

@@ -160,6 +160,7 @@ export const firstPage: Words<typeof english> = {
     dayAt: '{{day}} alle {{time}}',
     pausedUntil: 'Pausa fino alle {{time}}',
     notCalling: 'Al momento lo studio non sta chiamando pazienti',
+    byAppointment: 'Su appuntamento',
     allClosed: 'Al momento non è possibile mettersi in coda.',
     join: 'Mettiti in coda',
     nextAppointment: 'Il Suo prossimo appuntamento',

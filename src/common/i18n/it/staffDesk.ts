@@ -462,7 +462,7 @@ export const staffDesk: Words<typeof english> = {
       days_one: '{{count}} giorno',
       days_other: '{{count}} giorni',
       closedDays: 'Giorni di chiusura',
-      closedDaysHint: 'Ferie, formazione e ponti. I pazienti non possono prenotare e le code con orari restano chiuse.',
+      closedDaysHint: 'Ferie, formazione e ponti. I pazienti non possono prenotare né mettersi in coda.',
       addClosed: 'Aggiungi chiusura',
       openAgain: 'Questi giorni sono di nuovo aperti',
       bookedWhileClosed_one:
@@ -470,7 +470,7 @@ export const staffDesk: Words<typeof english> = {
       bookedWhileClosed_other:
         '{{count}} prenotazioni cadono in giorni di chiusura. Le sposti o le annulli, se lo studio resta chiuso.',
       holidays: 'Giorni festivi',
-      holidaysHint: 'Valgono come giorni di chiusura. Ecco quelli dei prossimi dodici mesi.',
+      holidaysHint: 'I prossimi dodici mesi. Nei giorni spuntati lo studio è chiuso, anche negli anni seguenti.',
       state: 'In quale Land si trova lo studio?',
       canton: 'In quale cantone si trova lo studio?',
       national: 'Non indicato: solo festività nazionali',

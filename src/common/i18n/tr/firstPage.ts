@@ -159,6 +159,7 @@ export const firstPage: Words<typeof english> = {
     dayAt: '{{day}} {{time}}',
     pausedUntil: 'Mola bitişi: {{time}}',
     notCalling: 'Muayenehane şu anda hasta çağırmıyor',
+    byAppointment: 'Randevu ile',
     allClosed: 'Şu anda sıraya giremezsiniz.',
     join: 'Sıraya gir',
     nextAppointment: 'Sonraki randevunuz',

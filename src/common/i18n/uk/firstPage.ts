@@ -164,6 +164,7 @@ export const firstPage: Words<typeof english> = {
     dayAt: '{{day}} о {{time}}',
     pausedUntil: 'Перерва до {{time}}',
     notCalling: 'Практика зараз не викликає пацієнтів',
+    byAppointment: 'За записом',
     allClosed: 'Зараз не можна стати в чергу.',
     join: 'Стати в чергу',
     nextAppointment: 'Ваш наступний запис',

@@ -35,7 +35,7 @@ export default function PracticeHome({navigation}: PatientScreenProps<'PracticeH
   const practice = usePractice();
   const ticket = useCurrentTicket() ?? null;
   const {code} = practice;
-  const closed = !ticket && !practice.queues.some(queue => queue.open);
+  const closed = !ticket && practice.queues.every(queue => queue.closedReason);
   // What stands under Join comes a frame later, so that it never holds Join up.
   const withRest = useDeferredValue(true, false);
   const showAppointments = (): void => navigation.navigate('MyAppointments', {code});
@@ -59,7 +59,10 @@ export default function PracticeHome({navigation}: PatientScreenProps<'PracticeH
       {ticket ? (
         <MyTicket ticket={ticket} onOpen={() => navigation.navigate('MyWait', {code, ticketId: ticket.id})} />
       ) : (
-        <Queues onJoin={queueId => navigation.navigate('JoinQueue', {code, queueId})} />
+        <Queues
+          onJoin={queueId => navigation.navigate('JoinQueue', {code, queueId})}
+          onBook={() => navigation.navigate('Book', {code})}
+        />
       )}
       {practice.absences.length > 0 && <AbsenceNotices />}
       {closed && <EmergencyNotice practice={practice} />}

@@ -6,6 +6,7 @@ import {useTimes} from '#common/data/useTimes';
 import {headlineFor} from '#common/domain/queue/waitAdvice';
 import {useWords} from '#common/i18n';
 import {makeStyles} from '#common/theme';
+import {Button} from '#components/ui/Button';
 import {Card} from '#components/ui/Card';
 import {Divider} from '#components/ui/Divider';
 import {Icon} from '#components/ui/Icon';
@@ -28,6 +29,7 @@ function QueueLine({queue, compact}: {queue: PublicQueue; compact?: boolean}): R
   const lengthSentence = useLengthSentence();
   const holdUp = useHoldUp()(queue);
   const full = queue.closedReason === 'full' || queue.closedReason === 'after_closing';
+  const byAppointment = queue.access === 'appointments';
   const {likelyAt, latestAt, vague} = queue;
   const namesTime = headlineFor(queue, {likely: likelyAt, vague}).turnAt !== null;
   const outlook = vague
@@ -38,7 +40,10 @@ function QueueLine({queue, compact}: {queue: PublicQueue; compact?: boolean}): R
       <Row wrap justify="space-between">
         <Text variant="label">{queue.name}</Text>
         {queue.open && !compact && <Status tone="success" label={t('home.open')} />}
-        {!queue.open && <Status icon={full ? 'users' : 'lock'} label={t(full ? 'home.full' : 'home.closed')} />}
+        {byAppointment && <Status icon="calendar" label={t('home.byAppointment')} />}
+        {!queue.open && !byAppointment && (
+          <Status icon={full ? 'users' : 'lock'} label={t(full ? 'home.full' : 'home.closed')} />
+        )}
       </Row>
       {queue.open && (
         <Text variant={compact ? 'body' : 'heading'} color="brand">
@@ -47,18 +52,21 @@ function QueueLine({queue, compact}: {queue: PublicQueue; compact?: boolean}): R
       )}
       {queue.open && holdUp && <Status plain tone="warning" icon="pause-circle" label={holdUp} />}
       {!compact && outlook && <Note>{outlook}</Note>}
-      {!queue.open && queue.opensAt && <Text color="quiet">{t('home.opens', {when: when(queue.opensAt)})}</Text>}
+      {!queue.open && !byAppointment && queue.opensAt && (
+        <Text color="quiet">{t('home.opens', {when: when(queue.opensAt)})}</Text>
+      )}
     </Stack>
   );
 }
 
 /** Where several queues are open, a tap on one joins that one, which saves choosing it again. */
-export function Queues({onJoin}: {onJoin: (queueId?: string) => void}): ReactElement {
+export function Queues({onJoin, onBook}: {onJoin: (queueId?: string) => void; onBook: () => void}): ReactElement {
   const t = useWords();
   const styles = useStyles();
   const offline = useOffline();
   const {queues} = usePractice();
   const open = queues.filter(queue => queue.open);
+  const bookable = queues.filter(queue => queue.access === 'appointments').length;
   const choices = open.length > 1 ? open : [];
   const lines = [...open, ...queues.filter(queue => !queue.open)].slice(choices.length);
   return (
@@ -87,11 +95,11 @@ export function Queues({onJoin}: {onJoin: (queueId?: string) => void}): ReactEle
           <QueueLine queue={queue} />
         </Fragment>
       ))}
-      {open.length === 0 ? (
+      {open.length === 0 && (bookable === 0 || bookable < queues.length) && (
         <Text color="quiet">{t('home.allClosed')}</Text>
-      ) : (
-        <OnlineButton label={t('home.join')} onPress={() => onJoin()} />
       )}
+      {open.length > 0 && <OnlineButton label={t('home.join')} onPress={() => onJoin()} />}
+      {open.length === 0 && bookable > 0 && <Button label={t('home.bookHint')} onPress={onBook} />}
     </Card>
   );
 }

@@ -5,6 +5,7 @@ import {useStaffWords} from '#common/i18n';
 import {makeStyles} from '#common/theme';
 import type {RowWidth} from '#components/board/TicketRow';
 import {Menu} from '#components/overlays/Menu';
+import {AccessStatus} from '#components/queue/AccessStatus';
 import {Button} from '#components/ui/Button';
 import {IconButton} from '#components/ui/IconButton';
 import {Note} from '#components/ui/Note';
@@ -33,7 +34,8 @@ function QueueMenu({queue, queueNames, offline}: Props): ReactElement {
   const queueId = queue.id;
   const anyone = queue.waiting.length > 0;
   const others = anyone ? queueNames.filter(({id}) => id !== queueId) : [];
-  const shut = !queue.open || queue.closedReason === 'day_closed';
+  const takesWalkIns = queue.access === 'walk_in';
+  const shut = (takesWalkIns && !queue.open) || queue.closedReason === 'day_closed';
   return (
     <Menu
       small
@@ -52,7 +54,7 @@ function QueueMenu({queue, queueNames, offline}: Props): ReactElement {
           icon: 'message-square',
           onPress: () => openDialog({kind: 'broadcast', queueId}),
         },
-        {
+        (takesWalkIns || shut) && {
           label: t(shut ? 'board.openQueue' : 'board.closeQueue'),
           icon: shut ? 'unlock' : 'lock',
           onPress: () => setOpen(queue, shut),
@@ -81,7 +83,7 @@ export function ColumnHeader(props: Props): ReactElement {
   const t = useStaffWords();
   const styles = useStyles();
   const {time} = useTimes();
-  const {length, closedReason, pausedUntil} = queue;
+  const {length, access, closedReason, pausedUntil} = queue;
   const walkIn = {
     id: walkInId(queue.id),
     icon: 'user-plus',
@@ -131,8 +133,9 @@ export function ColumnHeader(props: Props): ReactElement {
           {call}
         </>
       )}
-      {(pausedUntil || closedReason) && (
+      {(pausedUntil || closedReason || access !== 'walk_in') && (
         <Row wrap gap="xs">
+          <AccessStatus access={access} />
           {pausedUntil && (
             <Status tone="warning" icon="pause" label={t('board.pause.until', {time: time(pausedUntil)})} />
           )}

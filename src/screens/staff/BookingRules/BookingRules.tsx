@@ -69,7 +69,7 @@ export default function BookingRules({navigation}: SettingsScreenProps<'BookingR
         </Card>
       </Section>
       <OwnClosedDays today={today} />
-      <PublicHolidays today={today} />
+      <PublicHolidays />
     </StaffScreen>
   );
 }

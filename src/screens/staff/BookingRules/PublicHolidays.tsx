@@ -1,31 +1,38 @@
 import type {ReactElement} from 'react';
 import {holidayRoutes} from '#common/contract/holidays';
 import {useStaff} from '#common/data/practice';
-import {useClosedDays} from '#common/data/staff/closedDays';
 import {actOnShown} from '#common/data/staff/actOnShown';
 import {shownOf} from '#common/data/staff/shownOf';
 import {act} from '#common/data/useAction';
+import {useOffline} from '#common/data/useOffline';
 import {useTimes} from '#common/data/useTimes';
 import {useView} from '#common/data/useView';
-import {LIMITS} from '#common/domain/limits';
-import {addDays, type Day} from '#common/domain/time';
-import {useStaffWords, useWords} from '#common/i18n';
+import {staffLanguageFor} from '#common/domain/languages';
+import {useLanguage, useStaffWords, useWords} from '#common/i18n';
 import {toast} from '#common/overlays';
+import {Checkbox} from '#components/fields/Checkbox';
 import {Select} from '#components/fields/Select';
 import {Loaded} from '#components/screen/Loaded';
 import {Card} from '#components/ui/Card';
-import {Row} from '#components/ui/Row';
 import {Section} from '#components/ui/Section';
 import {Stack} from '#components/ui/Stack';
-import {Text} from '#components/ui/Text';
 
-export function PublicHolidays({today}: {today: Day}): ReactElement {
+export function PublicHolidays(): ReactElement {
   const t = useStaffWords();
   const words = useWords();
   const times = useTimes();
   const {practice} = useStaff();
   const regions = useView('staff', holidayRoutes.regions, {});
-  const closed = useClosedDays(today, addDays(today, LIMITS.bookingHorizonDays));
+  const holidays = useView('staff', holidayRoutes.holidays, {query: {language: staffLanguageFor(useLanguage())}});
+  const offline = useOffline();
+
+  async function tick(key: string, closed: boolean): Promise<void> {
+    const outcome = await act('staff', holidayRoutes.change, {
+      body: {closedOn: {[key]: closed}},
+      shown: {region: practice.region},
+    });
+    if (outcome.ok) toast(words('common.saved'));
+  }
 
   async function choose(region: string): Promise<void> {
     const body = {region: region || null};
@@ -51,16 +58,22 @@ export function PublicHolidays({today}: {today: Day}): ReactElement {
             />
           )}
         </Loaded>
-        <Stack gap="s" role="list" aria-label={t('appointments.rules.holidays')}>
-          {closed
-            ?.filter(({holiday}) => holiday)
-            .map(({day, holiday}) => (
-              <Row key={day} role="listitem" wrap justify="space-between" gap="xs">
-                <Text>{holiday}</Text>
-                <Text color="quiet">{times.briefDay(day)}</Text>
-              </Row>
-            ))}
-        </Stack>
+        <Loaded view={holidays}>
+          {({items}) => (
+            <Stack gap="none" role="group" aria-label={t('appointments.rules.holidays')}>
+              {items.map(({key, day, name, closed}) => (
+                <Checkbox
+                  key={day}
+                  label={name}
+                  hint={times.briefDay(day)}
+                  value={closed}
+                  disabled={Boolean(offline)}
+                  onChange={value => void tick(key, value)}
+                />
+              ))}
+            </Stack>
+          )}
+        </Loaded>
       </Card>
     </Section>
   );

@@ -5,7 +5,9 @@ import {useEditor} from '#common/data/staff/useEditor';
 import {useAction} from '#common/data/useAction';
 import {readNumber} from '#common/domain/input/typed';
 import {LIMITS} from '#common/domain/limits';
+import {QUEUE_ACCESS} from '#common/domain/queue/hours';
 import {useStaffWords} from '#common/i18n';
+import {ChoiceGroup} from '#components/fields/ChoiceGroup';
 import {Stepper} from '#components/fields/Stepper';
 import {TextField} from '#components/fields/TextField';
 import {EditorDialog} from '#components/overlays/EditorDialog';
@@ -31,6 +33,7 @@ export function QueueDialog({opened, queues, onClose}: Props): ReactElement {
     schema: withUnusedName(QueueDetails, queues, queue),
     valuesOf: stored => ({
       name: stored?.name ?? '',
+      access: stored?.access ?? 'walk_in',
       avgMinutes: String(stored?.avgMinutes ?? 10),
       doctors: stored?.doctors ?? 1,
       maxLength: String(stored?.maxLength ?? ''),
@@ -42,6 +45,7 @@ export function QueueDialog({opened, queues, onClose}: Props): ReactElement {
     }),
     fields: {
       name: {label: t('queues.name')},
+      access: {label: t('queues.accessQuestion'), describe: access => t(`queues.access.${access}`)},
       avgMinutes: {label: t('queues.minutes')},
       doctors: {label: t('queues.doctors')},
       maxLength: {label: t('queues.cap')},
@@ -66,6 +70,15 @@ export function QueueDialog({opened, queues, onClose}: Props): ReactElement {
             onSubmitEditing={save}
             {...editor.text('name')}
           />
+          <ChoiceGroup
+            label={t('queues.accessQuestion')}
+            options={QUEUE_ACCESS.map(value => ({
+              value,
+              label: t(`queues.access.${value}`),
+              hint: t(`queues.accessHints.${value}`),
+            }))}
+            {...editor.choice('access')}
+          />
           <TextField
             label={t('queues.minutes')}
             hint={t('queues.minutesHint')}
@@ -80,14 +93,16 @@ export function QueueDialog({opened, queues, onClose}: Props): ReactElement {
             max={LIMITS.doctors}
             {...editor.choice('doctors')}
           />
-          <TextField
-            label={t('queues.cap')}
-            hint={t('queues.capHint')}
-            optional
-            {...NUMBER}
-            onSubmitEditing={save}
-            {...editor.text('maxLength')}
-          />
+          {editor.values.access === 'walk_in' && (
+            <TextField
+              label={t('queues.cap')}
+              hint={t('queues.capHint')}
+              optional
+              {...NUMBER}
+              onSubmitEditing={save}
+              {...editor.text('maxLength')}
+            />
+          )}
         </>
       )}
     </EditorDialog>
