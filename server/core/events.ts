@@ -10,6 +10,8 @@ export interface Events {
   /** The sweep is about to delete `scope.expired(table)`. */
   expiring: {table: string};
   practice_created: Nothing;
+  /** Raised after every write that staff make in their practice. */
+  staff_acted: Nothing;
   /** A listener may refuse. */
   queue_deleting: {queueId: string};
   form_deleting: {formId: string};

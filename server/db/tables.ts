@@ -2,6 +2,7 @@ import type {Generated, JSONColumnType, Kysely, Selectable} from 'kysely';
 import type {MailState, Role} from '#common/contract/accounts';
 import type {ClosedDays} from '#common/contract/practices';
 import type {Country} from '#common/domain/practice/countries';
+import type {RequestKind} from '#common/domain/requests/kinds';
 import type {Instant} from '#common/domain/time';
 import type {Sealed} from '#server/adapters/crypto/seal';
 import type {Event} from '#server/core/events';
@@ -34,6 +35,7 @@ export interface Tables {
     /** By a holiday's key: whether the practice closes, where it has said so. */
     holidayChoices: JSONColumnType<Record<string, boolean>, string | undefined>;
     chatEnabled: Generated<boolean>;
+    requestKinds: JSONColumnType<RequestKind[], string | undefined>;
     bookingNoticeMinutes: Generated<number>;
     bookingHorizonDays: Generated<number>;
     /** Online bookings need a phone number and a date of birth. */

@@ -97,7 +97,9 @@ export async function dispatch(endpoint: Endpoint, request: AnyRequest, key: str
         rev = scope.rev;
         await refuseIfChanged(scope, endpoint, request);
         await auditAdminWrite(scope, route, request);
-        return work(scope);
+        const value = await work(scope);
+        if (request.caller.kind === 'staff') await scope.emit({type: 'staff_acted'});
+        return value;
       });
     });
 

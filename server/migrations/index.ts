@@ -23,6 +23,7 @@ import {kinds} from './140-kinds';
 import {week} from './145-week';
 import {absences} from './150-absences';
 import {contacts} from './160-contacts';
+import {requests} from './170-requests';
 import type {Step} from './storedData';
 
 /** Run in the order of their names. */
@@ -52,5 +53,6 @@ export const STEPS: Record<string, Step> = {
   '145-week': week,
   '150-absences': absences,
   '160-contacts': contacts,
+  '170-requests': requests,
   // A later release adds its steps here, and never changes one that was released.
 };

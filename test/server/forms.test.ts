@@ -102,7 +102,7 @@ test('after 24 hours a form is gone, and staff get a count of the unread', async
   server.clock.advance(DAY + MINUTE);
   expect((await admin.request('GET', `/submissions/${id}`)).status).toBe(404);
   await server.catchUp();
-  expect(await server.services.database.db.selectFrom('submissions').selectAll().execute()).toEqual([]);
+  expect(await server.services.database.db.selectFrom('requests').selectAll().execute()).toEqual([]);
   expect((await admin.get('/unanswered')).items).toMatchObject([{kind: 'form', count: 1}]);
 });
 

@@ -36,7 +36,7 @@ test('"Delete my data" leaves nothing of the device in any practice, and frees i
   const threads = await north.admin.watch('threads');
   const deviceRef = deviceRefOf(server.services, patient.deviceId);
   expect(await tablesHolding(server, deviceRef)).toEqual(
-    expect.arrayContaining(['tickets', 'bookings', 'messages', 'prescriptions', 'cards', 'idempotencyKeys']),
+    expect.arrayContaining(['tickets', 'bookings', 'messages', 'requests', 'cards', 'idempotencyKeys']),
   );
 
   await patient.delete('/devices/me', undefined, newKey());

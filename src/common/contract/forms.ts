@@ -3,8 +3,8 @@ import {LANGUAGES} from '#common/domain/languages';
 import {LIMITS} from '#common/domain/limits';
 import {DayInput, InstantText, line, list, optionalInput, PersonName, text, whole} from './fields';
 import {problems} from './problems';
+import {Deliver, Holding, SENDING_PROBLEMS} from './requests';
 import {route} from './route';
-import {ticketProblems} from './tickets';
 
 export const FIELD_TYPES = ['text', 'bool', 'date'] as const;
 
@@ -58,13 +58,12 @@ export const filledIn = (
     answers: z.strictObject(Object.fromEntries(fields.map(field => [field.key, answerRule(field)]))),
   });
 
-export const OwnSubmission = z.object({
+export const OwnSubmission = z.extend(Holding, {
   id: z.string(),
   formId: z.string(),
   title: z.string(),
   read: z.boolean(),
   submittedAt: InstantText,
-  expiresAt: InstantText,
 });
 export type OwnSubmission = z.infer<typeof OwnSubmission>;
 
@@ -137,10 +136,11 @@ export const submissionRoutes = {
       patientName: PersonName,
       answers: z.record(z.string(), AnswerValue),
       version: z.optional(whole(1, 1e9)),
+      deliver: Deliver,
     }),
     answer: OwnSubmission,
     creates: true,
-    problems: [formProblems.submission_limit, ticketProblems.device_blocked],
+    problems: [formProblems.submission_limit, ...SENDING_PROBLEMS],
   }),
   own: route({
     method: 'GET',

@@ -1,6 +1,7 @@
 import * as z from 'zod/mini';
 import {LIMITS} from '#common/domain/limits';
 import {COUNTRIES} from '#common/domain/practice/countries';
+import {REQUEST_KINDS} from '#common/domain/requests/kinds';
 import {DAY} from '#common/domain/time';
 import {inOrder} from './dayRange';
 import {ColorInput, DayInput, Email, InstantText, line, optionalInput, Phone, text, TextOrNull, whole} from './fields';
@@ -9,6 +10,7 @@ import {PublicQueue} from './queues';
 import {route} from './route';
 
 const Country = z.enum(COUNTRIES);
+const RequestKinds = z.array(z.enum(REQUEST_KINDS));
 
 /** A time in which these queues' doctors are away. */
 export const Absence = z.object({
@@ -38,6 +40,8 @@ export const Practice = z.object({
   phone: TextOrNull,
   onCallPhone: TextOrNull,
   chatEnabled: z.boolean(),
+  /** The kinds of request that it offers. */
+  requestKinds: RequestKinds,
   queues: z.array(PublicQueue),
   /** Running and planned, earliest first. */
   absences: z.array(Absence),
@@ -108,6 +112,9 @@ export const practiceRoutes = {
       email: optionalInput(Email),
       imprint: optionalInput(text(4000)),
       chatEnabled: z.optional(z.boolean()),
+      requestKinds: z.optional(
+        RequestKinds.check(z.overwrite(kinds => REQUEST_KINDS.filter(kind => kinds.includes(kind)))),
+      ),
       bookingNoticeMinutes: z.optional(whole(0, 14 * 24 * 60)),
       bookingHorizonDays: z.optional(whole(1, LIMITS.bookingHorizonDays)),
     }),

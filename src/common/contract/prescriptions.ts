@@ -1,20 +1,18 @@
 import * as z from 'zod/mini';
 import {LANGUAGES} from '#common/domain/languages';
 import {LIMITS} from '#common/domain/limits';
-import {DECLINE_PRESETS} from '#common/domain/notices/presets';
-import {PICKUPS, PRESCRIPTION_STATES} from '#common/domain/requests/prescriptions';
+import {PICKUPS} from '#common/domain/requests/kinds';
 import {BirthDateInput, Id, InstantText, list, optionalInput, PersonName, text, TextOrNull} from './fields';
 import {problems} from './problems';
+import {Deliver, Holding, ReasonPreset, requestProblems, RequestState, SENDING_PROBLEMS} from './requests';
 import {route} from './route';
-import {ticketProblems} from './tickets';
 
-const State = z.enum(PRESCRIPTION_STATES);
 const Pickup = z.nullable(z.enum(PICKUPS));
-const ReasonPreset = z.nullable(z.enum(DECLINE_PRESETS));
 
-export const Prescription = z.object({
+/** A request of the kind `prescription`, under the names of the specification. */
+export const Prescription = z.extend(Holding, {
   id: z.string(),
-  state: State,
+  state: RequestState,
   medication: z.string(),
   note: TextOrNull,
   /** Where to go once it is ready. */
@@ -25,7 +23,6 @@ export const Prescription = z.object({
   /** Still open, until the patient has brought the insurance card. */
   cardNeeded: z.boolean(),
   createdAt: InstantText,
-  expiresAt: InstantText,
 });
 export type Prescription = z.infer<typeof Prescription>;
 
@@ -42,12 +39,13 @@ export const NewPrescription = z.object({
   medication: text(LIMITS.medication),
   note: optionalInput(text(LIMITS.note)),
   birthDate: optionalInput(BirthDateInput),
+  deliver: Deliver,
 });
 export type NewPrescription = z.infer<typeof NewPrescription>;
 
 /** The whole answer: what does not belong to the state is dropped. */
 export const PrescriptionAnswer = z.object({
-  state: State,
+  state: RequestState,
   pickup: z.optional(Pickup),
   reason: optionalInput(text(LIMITS.reason)),
   reasonPreset: z.optional(ReasonPreset),
@@ -56,7 +54,7 @@ export const PrescriptionAnswer = z.object({
 export type PrescriptionAnswer = z.infer<typeof PrescriptionAnswer>;
 
 export const prescriptionProblems = problems({
-  prescription_limit: [422, `A device can have at most ${LIMITS.openPrescriptions} open requests`],
+  prescription_limit: [422, `A device can have at most ${LIMITS.openRequests} open requests`],
 });
 
 export const prescriptionRoutes = {
@@ -68,7 +66,7 @@ export const prescriptionRoutes = {
     body: NewPrescription,
     answer: Prescription,
     creates: true,
-    problems: [prescriptionProblems.prescription_limit, ticketProblems.device_blocked],
+    problems: [prescriptionProblems.prescription_limit, requestProblems.kind_not_offered, ...SENDING_PROBLEMS],
   }),
   own: route({
     method: 'GET',

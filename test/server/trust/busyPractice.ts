@@ -78,6 +78,9 @@ export async function busyPractice(server: TestServer) {
   const practice = await withTeam(server);
   const {admin, staff, code, queueId} = practice;
   const spareQueue = await admin.post('/queues', {name: 'Labor'});
+  // The only opening hours, so that a request can be held for them.
+  const afternoon = await admin.post('/queues', {name: 'Nachmittag'});
+  await admin.patch(`/queues/${afternoon.id}`, {hours: [{weekday: 1, from: '14:00', until: '17:00'}]});
   const room = await staff.post('/rooms', {name: 'Raum 2'});
   const form = await staff.post('/forms', {title: 'Anamnese', fields: QUESTIONS, published: true});
   const rule = {trigger: 'ticket_called', action: 'send_chat', payload: 'Bitte Maske tragen'};
@@ -110,13 +113,19 @@ export async function busyPractice(server: TestServer) {
     const request = {practiceId: practice.id, patientName, medication: `${words} 400`, note: words, birthDate};
     const prescription = await device.post('/prescriptions', request);
     await staff.patch(`/prescriptions/${prescription.id}`, {state: 'declined', reason: `${words} must come in`});
+    const asked = {practiceId: practice.id, patientName, text: words, phone, birthDate};
+    const referral = await device.post('/requests', {...asked, kind: 'referral'});
+    await staff.post(`/requests/${referral.id}/questions`, {text: `${words} is asked`});
+    await device.post(`/requests/${referral.id}/reply`, {text: `${words} replies`});
+    await staff.post(`/requests/${referral.id}/questions`, {preset: 'what_for'});
+    const held = await device.post('/requests', {...asked, kind: 'callback', deliver: 'when_open'});
     const answers = {allergies: words, since: birthDate, smokes: true};
     const submission = await device.post(`/forms/${form.id}/submissions`, {patientName, answers});
     await staff.patch(`/submissions/${submission.id}`, {read: true});
     await server.drainOutbox();
     const card = (await device.get(`/practices/${code}/cards`)).items[0];
     const records = {ticket, cancelled, checkedIn, booking, nextBooking, message, thread, reply, prescription};
-    return {canaries, device, records: {...records, submission, card}};
+    return {canaries, device, records: {...records, referral, held, submission, card}};
   }
 
   const patients = [await newPatient(), await newPatient()];

@@ -11,6 +11,7 @@ const ABOUT_NO_PATIENT = [
   ...['serverSettings', 'practices', 'logos', 'setupMarks', 'displays', 'queues', 'rooms', 'slots', 'kinds'],
   ...['accounts', 'sessions', 'members', 'secondFactors', 'auditEntries'],
   ...['forms', 'earlierForms', 'savedReplies', 'workflows', 'queueDays', 'erasedCounts', 'unanswered'],
+  ...['endings', 'staffActivity'],
 ];
 /** Empty at most times, also on a busy day. */
 const SHORT_LIVED = ['counters', 'outbox', 'pairings', 'signInCodes', 'lostPractices', 'wrongTries', 'linkedDevices'];

@@ -2,7 +2,7 @@ import {chatProblems, chatRoutes} from '#common/contract/chat';
 import {implement, type Feature} from '#server/core/feature';
 import {found, Refusal} from '#server/core/refusal';
 import {refuseBlocked} from '#server/features/identity';
-import {countUnanswered} from '#server/features/requests';
+import {noteEndings} from '#server/features/requests';
 import {
   findThread,
   listMessages,
@@ -45,8 +45,11 @@ export const chat: Feature = {
   listeners: {
     async expiring(scope, {table}) {
       if (table !== 'messages') return;
-      const unread = scope.expired(table).select('id').where('sender', '=', 'patient').where('read', '=', false);
-      await countUnanswered(scope, 'message', (await unread.execute()).length);
+      const sent = scope.expired(table).select(['id', 'clientId', 'read']).where('sender', '=', 'patient');
+      await noteEndings(
+        scope,
+        (await sent.execute()).map(({id, clientId, read}) => ({id: clientId ?? id, kind: 'message', finished: read})),
+      );
     },
   },
 };

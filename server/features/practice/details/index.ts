@@ -28,8 +28,8 @@ export const practices: Feature = {
     settings: currentSettings,
     change: {
       current: currentSettings,
-      async run({scope, services, body}) {
-        await scope.updatePractice(body);
+      async run({scope, services, body: {requestKinds, ...rest}}) {
+        await scope.updatePractice({...rest, requestKinds: requestKinds && JSON.stringify(requestKinds)});
         return settingsView(scope, services);
       },
     },

@@ -1,5 +1,5 @@
 import type {Fact, FactName, HeldRecord} from '#common/contract/privacy';
-import {statusOf} from '#common/domain/requests/prescriptions';
+import {statusOf} from '#common/domain/requests/status';
 import type {Opened, Sealed} from '#server/adapters/crypto/seal';
 import type {Row, Tables} from '#server/db/tables';
 import {earlierVisitsOf} from '#server/features/queue';
@@ -70,18 +70,14 @@ export const DESCRIPTIONS: {[Table in DeviceTable]: Description<Row<Table>>} = {
     plain: ({state}) => fact('cancelled', state === 'cancelled'),
     sealed: {name: whole('name'), birthDate: whole('birthDate'), phone: whole('phone'), reason: whole('reason')},
   },
-  prescriptions: {
-    kind: 'prescription',
-    plain: row => fact('status', statusOf(row)),
+  requests: {
+    kind: ({kind}) => (kind === 'form' ? kind : 'prescription'),
+    plain: row => fact('status', statusOf({...row, withDoctor: false})),
     sealed: {
-      request: parts({patientName: 'name', birthDate: 'birthDate', medication: 'medication', note: 'note'}),
-      details: parts({pickup: 'pickup', reasonPreset: 'preset', reason: 'practiceNote'}),
-    },
-  },
-  submissions: {
-    kind: 'form',
-    sealed: {
-      heading: parts({title: 'text', patientName: 'name'}),
+      content: parts({patientName: 'name', birthDate: 'birthDate', phone: 'phone', text: 'text', note: 'note'}),
+      questions: questions =>
+        questions.flatMap(parts({preset: 'preset', text: 'practiceNote', askedAt: 'createdAt', reply: 'note'})),
+      answer: parts({outcome: 'pickup', reasonPreset: 'preset', message: 'practiceNote'}),
       answers: answers =>
         answers.flatMap(({label, type, value}) =>
           value === null ? [] : {name: type === 'date' ? 'dateAnswer' : 'answer', question: label, value},

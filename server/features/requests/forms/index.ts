@@ -1,6 +1,5 @@
 import {formRoutes, submissionRoutes} from '#common/contract/forms';
 import {byId, idIn, implement, type Feature} from '#server/core/feature';
-import {countUnanswered} from '../unanswered/counts';
 import {addForm, changeForm, findForm, listForms, publishedForms, removeForm} from './forms';
 import {findSubmission, listSubmissions, markSubmission, submit} from './submissions';
 
@@ -19,17 +18,10 @@ export const forms: Feature = {
         run: ({scope, params, caller, language, body}) =>
           submit(scope, params.id, {deviceRef: caller.deviceRef, language}, body),
       },
-      own: async ({scope, caller}) => ({items: await listSubmissions(scope, caller.deviceRef)}),
-      inbox: async ({scope}) => ({items: await listSubmissions(scope)}),
-      one: ({scope, params}) => findSubmission(scope, params.id),
-      mark: ({scope, params, body}) => markSubmission(scope, params.id, body.read),
+      own: async ({scope, caller}) => ({items: await listSubmissions(scope, caller)}),
+      inbox: async ({scope, caller}) => ({items: await listSubmissions(scope, caller)}),
+      one: ({scope, caller, params}) => findSubmission(scope, caller, params.id),
+      mark: ({scope, caller, params, body}) => markSubmission(scope, caller, params.id, body.read),
     }),
   ],
-  listeners: {
-    async expiring(scope, {table}) {
-      if (table !== 'submissions') return;
-      const unread = await scope.expired(table).select('id').where('read', '=', false).execute();
-      await countUnanswered(scope, 'form', unread.length);
-    },
-  },
 };

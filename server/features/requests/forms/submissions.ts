@@ -1,4 +1,3 @@
-import {randomUUID} from 'node:crypto';
 import {
   filledIn,
   formProblems,
@@ -7,69 +6,63 @@ import {
   type SubmissionSummary,
 } from '#common/contract/forms';
 import {check} from '#common/contract/problems';
-import type {Language} from '#common/domain/languages';
+import type {Deliver} from '#common/contract/requests';
 import {LIMITS} from '#common/domain/limits';
 import {iso} from '#common/domain/time';
-import {found, invalidInput, Refusal} from '#server/core/refusal';
+import type {Patient, Staff} from '#server/core/caller';
+import {invalidInput, Refusal} from '#server/core/refusal';
 import type {Scope} from '#server/db/scope';
-import type {Row} from '#server/db/tables';
-import {refuseBlocked} from '#server/features/identity';
 import {withdrawCardsAbout} from '#server/features/notify';
+import {changeRequest, findRequest, holdingOf, listRequests, type RequestRow} from '../records/rows';
+import {addRecord, type Sender} from '../records/send';
 import {formAsSeen} from './forms';
-import {submissionExpiry} from './tables';
 
-const SUMMARY = ['id', 'formId', 'language', 'heading', 'read', 'submittedAt', 'expiresAt'] as const;
-
-const summaryOf = (scope: Scope, row: Pick<Row<'submissions'>, (typeof SUMMARY)[number]>): SubmissionSummary => ({
-  ...row,
-  ...scope.open(row, 'heading'),
-  submittedAt: iso(row.submittedAt),
-  expiresAt: iso(row.expiresAt),
-});
-
-export async function listSubmissions(scope: Scope, deviceRef?: string): Promise<SubmissionSummary[]> {
-  const all = scope.from('submissions').select(SUMMARY).orderBy('rev');
-  const rows = await (deviceRef ? all.where('deviceRef', '=', deviceRef) : all).execute();
-  return rows.map(row => summaryOf(scope, row));
+function summaryOf(scope: Scope, row: RequestRow): SubmissionSummary {
+  const {id, formId, language, read, createdAt} = row;
+  const {patientName, text: title} = scope.open(row, 'content');
+  const submittedAt = iso(createdAt);
+  return {id, formId: formId ?? '', language, read, patientName, title, submittedAt, ...holdingOf(scope, row)};
 }
 
-export async function findSubmission(scope: Scope, id: string): Promise<Submission> {
-  const row = found(await scope.findRow('submissions', id));
-  return {...summaryOf(scope, row), answers: scope.open(row, 'answers')};
+export const listSubmissions = async (scope: Scope, caller: Patient | Staff): Promise<SubmissionSummary[]> =>
+  (await listRequests(scope, caller, ['form'])).map(row => summaryOf(scope, row));
+
+export async function findSubmission(scope: Scope, caller: Staff, id: string): Promise<Submission> {
+  const row = await findRequest(scope, caller, id, 'form');
+  return {...summaryOf(scope, row), answers: scope.open(row, 'answers') ?? []};
 }
 
-export async function markSubmission(scope: Scope, id: string, read: boolean): Promise<SubmissionSummary> {
-  const marked = scope.update('submissions').set({read}).where('id', '=', id).returning(SUMMARY);
-  return summaryOf(scope, found(await marked.executeTakeFirst()));
+export async function markSubmission(
+  scope: Scope,
+  caller: Staff,
+  id: string,
+  read: boolean,
+): Promise<SubmissionSummary> {
+  return summaryOf(scope, await changeRequest(scope, await findRequest(scope, caller, id, 'form'), {read}));
+}
+
+interface FilledIn {
+  patientName: string;
+  answers: Record<string, AnswerValue>;
+  version?: number;
+  deliver?: Deliver;
 }
 
 export async function submit(
   scope: Scope,
   formId: string,
-  sender: {deviceRef: string; language: Language},
-  {version, ...sent}: {patientName: string; answers: Record<string, AnswerValue>; version?: number},
+  sender: Sender,
+  {version, deliver, ...sent}: FilledIn,
 ): Promise<SubmissionSummary> {
-  await refuseBlocked(scope, sender.deviceRef);
   const {title, fields} = await formAsSeen(scope, formId, version);
   const {value, fields: problems} = check(filledIn(fields), sent);
   if (problems) throw invalidInput(problems);
-  if ((await listSubmissions(scope, sender.deviceRef)).length >= LIMITS.submissions)
-    throw new Refusal(formProblems.submission_limit);
+  const own = await listRequests(scope, {kind: 'patient', deviceRef: sender.deviceRef}, ['form']);
+  if (own.length >= LIMITS.submissions) throw new Refusal(formProblems.submission_limit);
 
-  const id = randomUUID();
   const answers = fields.map(({key, label, type}) => ({key, label, type, value: value.answers[key] ?? null}));
-  const row = {
-    ...sender,
-    id,
-    formId,
-    heading: scope.seal(id, 'heading', {patientName: value.patientName, title}),
-    answers: scope.seal(id, 'answers', answers),
-    read: false,
-    rev: scope.rev,
-    submittedAt: scope.now,
-    expiresAt: submissionExpiry(scope.now),
-  };
-  await scope.insertRow('submissions', row);
+  const content = {patientName: value.patientName, text: title};
+  const row = await addRecord(scope, sender, {kind: 'form', content, form: {id: formId, answers}, deliver});
   await withdrawCardsAbout(scope, sender.deviceRef, formId);
   return summaryOf(scope, row);
 }

@@ -1,40 +1,53 @@
-import {prescriptionRoutes} from '#common/contract/prescriptions';
-import {statusOf} from '#common/domain/requests/prescriptions';
+// The specification's routes for prescriptions, on the records that all requests share.
+import {prescriptionProblems, prescriptionRoutes, type StaffPrescription} from '#common/contract/prescriptions';
+import {PICKUPS} from '#common/domain/requests/kinds';
+import type {Patient, Staff} from '#server/core/caller';
 import {idIn, implement, type Feature} from '#server/core/feature';
-import {notFound} from '#server/core/refusal';
-import {refuseBlocked} from '#server/features/identity';
-import {countUnanswered} from '../unanswered/counts';
-import {answerPrescription, findPrescription, listPrescriptions, requestPrescription, viewOf} from './prescriptions';
+import type {Scope} from '#server/db/scope';
+import {answerRequest} from '../records/answer';
+import {findRequest, listRequests, viewOf, viewsOf} from '../records/rows';
+import {sendRequest} from '../records/send';
+import type {StaffRequest} from '#common/contract/requests';
+
+interface Call {
+  scope: Scope;
+  caller: Patient | Staff;
+}
+
+const asPrescription = (request: StaffRequest): StaffPrescription => ({
+  ...request,
+  medication: request.text,
+  pickup: PICKUPS.find(pickup => pickup === request.outcome) ?? null,
+  reason: request.state === 'declined' ? request.message : null,
+});
+
+const list = async ({scope, caller}: Call): Promise<{items: StaffPrescription[]}> => ({
+  items: (await viewsOf(scope, await listRequests(scope, caller, ['prescription']))).map(asPrescription),
+});
+
+const current = async ({scope, caller, params}: Call & {params: {id: string}}): Promise<StaffPrescription> =>
+  asPrescription(await viewOf(scope, await findRequest(scope, caller, params.id, 'prescription')));
 
 export const prescriptions: Feature = {
   endpoints: implement(prescriptionRoutes, {
     request: {
       via: ({body}) => ['practices', body.practiceId],
-      async run({scope, caller: {deviceRef}, language, body}) {
-        await refuseBlocked(scope, deviceRef);
-        return requestPrescription(scope, {deviceRef, language}, body);
+      async run({scope, caller: {deviceRef}, language, body: {medication, ...rest}}) {
+        const request = {...rest, kind: 'prescription', text: medication} as const;
+        const row = await sendRequest(scope, {deviceRef, language}, request, prescriptionProblems.prescription_limit);
+        return asPrescription(await viewOf(scope, row));
       },
     },
-    own: async ({scope, caller}) => ({items: await listPrescriptions(scope, caller.deviceRef)}),
-    list: async ({scope}) => ({items: await listPrescriptions(scope)}),
-    one: {
-      via: idIn('prescriptions'),
-      async run({scope, caller, params}) {
-        const row = await findPrescription(scope, params.id);
-        if (caller.kind === 'patient' && caller.deviceRef !== row.deviceRef) throw notFound();
-        return viewOf(scope, row);
-      },
-    },
+    own: list,
+    list,
+    one: {via: idIn('requests'), run: current},
     answer: {
-      current: async ({scope, params}) => viewOf(scope, await findPrescription(scope, params.id)),
-      run: ({scope, params, body}) => answerPrescription(scope, params.id, body),
+      current,
+      async run({scope, caller, params, body: {pickup, reason, ...rest}}) {
+        const row = await findRequest(scope, caller, params.id, 'prescription');
+        const answer = {...rest, outcome: pickup, message: rest.state === 'declined' ? reason : null};
+        return asPrescription(await viewOf(scope, await answerRequest(scope, row, answer)));
+      },
     },
   }),
-  listeners: {
-    async expiring(scope, {table}) {
-      if (table !== 'prescriptions') return;
-      const rows = await scope.expired(table).select(['state', 'cardNeeded']).execute();
-      await countUnanswered(scope, 'prescription', rows.filter(row => statusOf(row) === 'open').length);
-    },
-  },
 };

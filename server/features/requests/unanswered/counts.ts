@@ -1,18 +1,16 @@
 import {randomUUID} from 'node:crypto';
-import type {RequestKind} from '#common/domain/requests/expiry';
+import type {SentKind} from '#common/domain/requests/expiry';
 import type {Instant} from '#common/domain/time';
 import type {Scope} from '#server/db/scope';
 
 declare module '#server/db/tables' {
   interface Tables {
     /** Anonymous, so it may outlive what it counts. */
-    unanswered: {id: string; practiceId: string; kind: RequestKind; count: number; since: Instant};
+    unanswered: {id: string; practiceId: string; kind: SentKind; count: number; since: Instant};
   }
 }
 
-/** Call it from an `expiring` listener, with the number of rows that nobody dealt with. */
-export async function countUnanswered(scope: Scope, kind: RequestKind, count: number): Promise<void> {
-  if (count === 0) return;
+export async function countUnanswered(scope: Scope, kind: SentKind, count: number): Promise<void> {
   await scope
     .insert('unanswered', {id: randomUUID(), kind, count, since: scope.now})
     .onConflict(conflict =>
@@ -22,7 +20,7 @@ export async function countUnanswered(scope: Scope, kind: RequestKind, count: nu
 }
 
 /** Those that expired since staff looked stay counted. */
-export async function acknowledge(scope: Scope, kind: RequestKind, seen: number): Promise<void> {
+export async function acknowledge(scope: Scope, kind: SentKind, seen: number): Promise<void> {
   await scope.delete('unanswered').where('kind', '=', kind).where('count', '<=', seen).execute();
   await scope
     .update('unanswered')

@@ -1,13 +1,15 @@
 import {DAY, HOUR, RETENTION, type Instant} from '../time';
+import type {InboxKind} from './kinds';
 
 /** What a patient sends and the practice must deal with before it is deleted. */
-export const REQUEST_KINDS = ['message', 'prescription', 'form'] as const;
-export type RequestKind = (typeof REQUEST_KINDS)[number];
+export type SentKind = InboxKind | 'message';
+export type RequestKind = 'message' | 'prescription' | 'form';
 
 const EXPIRES_SOON = 4 * HOUR;
 /** Long enough to outlast a long weekend, so that the patient can send it once the practice is back. */
 const DRAFT_LASTS = 2 * DAY;
-const RECEIPT_LASTS = 14 * DAY;
+/** How long a device keeps what it sent, and the server how that ended. */
+export const RECEIPT_LASTS = 14 * DAY;
 
 export const expiresSoon = (expiresAt: Instant, now: Instant): boolean => expiresAt - now <= EXPIRES_SOON;
 
