@@ -46,7 +46,7 @@ export async function openServices(config: Config, options: ServiceOptions = {})
       log,
       database,
       keys,
-      store: new Store(database, keys, clock),
+      store: new Store(database, keys, clock, config),
       owners: new Owners(database.db),
       tokens: new Tokens(keys.derive('tokens')),
       mailer: options.mailer ?? createMailer(config),

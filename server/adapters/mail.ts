@@ -1,5 +1,7 @@
+import {isIP} from 'node:net';
 import {unescape} from 'node:querystring';
 import type {Transporter} from 'nodemailer';
+import type SMTPTransport from 'nodemailer/lib/smtp-transport';
 import type {MailState} from '#common/contract/accounts';
 import {SECOND} from '#common/domain/time';
 import {isLoopback, type Config} from '#server/config';
@@ -10,6 +12,11 @@ export interface Mail {
   subject: string;
   /** Plain text only, so a practice's name cannot become markup. */
   text: string;
+  /** The same for every try, so that a mailbox can drop a second copy. */
+  id?: string;
+  calendarFile?: string;
+  /** A page where the reader can stop further mail. */
+  stopUrl?: string;
 }
 
 export interface Mailer {
@@ -25,14 +32,24 @@ const terminalMailer: Mailer = {
   verify: async () => {},
 };
 
-async function connect(smtpUrl: string): Promise<Transporter> {
-  const {createTransport} = await import('nodemailer');
+/** The port on which TLS begins before the greeting, whatever the URL's scheme says. */
+const TLS_PORT = '465';
+
+/** The name to greet with. Without one, nodemailer says `[127.0.0.1]`, which some relays refuse. */
+function ownName({publicUrl, host}: Config): string | undefined {
+  const name = (publicUrl ? new URL(publicUrl).hostname : host).replace(/^\[|\]$/g, '');
+  if (isLoopback(name)) return undefined;
+  return isIP(name) === 0 ? name : `[${isIP(name) === 6 ? 'IPv6:' : ''}${name}]`;
+}
+
+export function smtpOptions(smtpUrl: string, config: Config): SMTPTransport.Options {
   const url = new URL(smtpUrl);
   const local = isLoopback(url.hostname);
-  return createTransport({
+  return {
+    name: ownName(config),
     host: url.hostname.replace(/^\[|\]$/g, ''),
     port: url.port ? Number(url.port) : undefined,
-    secure: url.protocol === 'smtps:',
+    secure: url.protocol === 'smtps:' || url.port === TLS_PORT,
     // Unlike decodeURIComponent, this takes a password with a bare % as it stands.
     auth: url.username ? {user: unescape(url.username), pass: unescape(url.password)} : undefined,
     ignoreTLS: local,
@@ -40,19 +57,33 @@ async function connect(smtpUrl: string): Promise<Transporter> {
     connectionTimeout: SMTP_TIMEOUT,
     greetingTimeout: SMTP_TIMEOUT,
     socketTimeout: SMTP_TIMEOUT,
-  });
+  };
 }
 
-export function createMailer({smtpUrl, mailFrom}: Config): Mailer {
+export function createMailer(config: Config): Mailer {
+  const {smtpUrl, mailFrom: from} = config;
   if (!smtpUrl) return terminalMailer;
+  const connect = async (): Promise<Transporter> =>
+    (await import('nodemailer')).createTransport(smtpOptions(smtpUrl, config));
   return {
-    send: async mail => void (await (await connect(smtpUrl)).sendMail({...mail, from: mailFrom})),
-    verify: async () => void (await (await connect(smtpUrl)).verify()),
+    async send({id, calendarFile, stopUrl, ...mail}) {
+      const contentType = 'text/calendar; charset=utf-8';
+      await (
+        await connect()
+      ).sendMail({
+        ...mail,
+        from,
+        messageId: id && `<${id}@${/@([^>\s]+)/.exec(from)?.[1]}>`,
+        attachments: calendarFile ? [{filename: 'appointment.ics', content: calendarFile, contentType}] : [],
+        headers: {'Auto-Submitted': 'auto-generated', ...(stopUrl && {'List-Unsubscribe': `<${stopUrl}>`})},
+      });
+    },
+    verify: async () => void (await (await connect()).verify()),
   };
 }
 
 /** SMTP's 5xx is final. A refused login is not about this mail, and the operator can mend it. */
-function isRefusal(error: unknown): boolean {
+export function isRefusal(error: unknown): boolean {
   const {code, responseCode} = error as {code?: string; responseCode?: number};
   return responseCode === undefined ? code === 'EENVELOPE' : responseCode >= 500 && code !== 'EAUTH';
 }

@@ -9,6 +9,8 @@ export interface PhoneNumber {
   e164: string;
   /** It can get an SMS. */
   isMobile: boolean;
+  /** `DE`. */
+  country?: string;
 }
 
 /** A number as people type it, dialled from the practice's country. Null where no line can have it. */
@@ -17,7 +19,7 @@ export function readPhone(typed: string, country: Country): PhoneNumber | null {
   const number = parsePhoneNumberFromString(figures, {defaultCountry: country, extract: false});
   if (!number?.isPossible()) return null;
   const type = number.getType();
-  return {e164: number.number, isMobile: type === 'MOBILE' || type === 'FIXED_LINE_OR_MOBILE'};
+  return {e164: number.number, country: number.country, isMobile: type === 'MOBILE' || type === 'FIXED_LINE_OR_MOBILE'};
 }
 
 /** The contract checks only the characters: the numbering plans are too large for a patient's first page. */

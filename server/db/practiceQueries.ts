@@ -17,6 +17,7 @@ import type {
   UpdateResult,
 } from 'kysely';
 import type {Instant} from '#common/domain/time';
+import type {Config} from '#server/config';
 import type {Event} from '#server/core/events';
 import {evictTables, type CacheEntries} from './cache';
 import type {Db, PracticeRow, PracticeTable, Tables} from './tables';
@@ -29,6 +30,7 @@ type Select<Table extends PracticeTable> = SelectQueryBuilder<Tables, Table, obj
 export interface PracticeTransaction {
   db: Db;
   now: Instant;
+  config: Config;
   practice: PracticeRow;
   key: () => Buffer;
   expiringTables: ReadonlySet<string>;
@@ -92,6 +94,10 @@ export class PracticeQueries {
 
   get practice(): PracticeRow {
     return this.transaction.practice;
+  }
+
+  get config(): Config {
+    return this.transaction.config;
   }
 
   /** The same transaction, for the tables that belong to no practice. */

@@ -1,6 +1,7 @@
 import {EventEmitter} from 'node:events';
 import type {Instant} from '#common/domain/time';
 import type {ServerKeys} from '#server/adapters/crypto/serverKeys';
+import type {Config} from '#server/config';
 import type {Clock} from '#server/core/clock';
 import type {Event} from '#server/core/events';
 import type {Consumer} from '#server/core/feature';
@@ -42,6 +43,7 @@ export class Store extends EventEmitter<Signals> {
     private readonly database: Database,
     keys: ServerKeys,
     private readonly clock: Clock,
+    private readonly config: Config,
   ) {
     super();
     this.keyOf = practiceKeys(keys);
@@ -116,7 +118,8 @@ export class Store extends EventEmitter<Signals> {
   ): Promise<Scope> {
     const practice = await loadPractice(given.db, id, rev, given.cache);
     const key = (): Buffer => this.keyOf(practice);
-    return new Scope({practice, key, now: this.clock(), expiringTables: this.database.catalog.expiring, ...given});
+    const {config, database} = this;
+    return new Scope({practice, key, config, now: this.clock(), expiringTables: database.catalog.expiring, ...given});
   }
 
   private committed(change: Change, cache: CacheEntries): void {

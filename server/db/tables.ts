@@ -41,6 +41,8 @@ export interface Tables {
     /** Online bookings need a phone number and a date of birth. */
     bookingNeedsContact: Generated<boolean>;
     requireSecondFactor: Generated<boolean>;
+    /** By the operator, since each SMS costs money. */
+    smsAllowed: Generated<boolean>;
     suspendedAt: Instant | null;
     createdAt: Instant;
   };

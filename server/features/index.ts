@@ -1,11 +1,11 @@
 import type {Feature} from '#server/core/feature';
-import {bookingFeatures} from './booking';
+import {bookingFeatures, readBookingMessage} from './booking';
 import {chatFeatures} from './chat';
 import {identityFeatures} from './identity';
 import {integrationsFeatures} from './integrations';
 import {notifyFeatures} from './notify';
 import {practiceFeatures} from './practice';
-import {queueFeatures, readTicketCard} from './queue';
+import {queueFeatures, readTicketCard, readTicketMessage} from './queue';
 import {readFormCard, requestsFeatures} from './requests';
 import {workflows} from './workflows';
 
@@ -18,6 +18,9 @@ export const features: Feature[] = [
   ...bookingFeatures,
   ...chatFeatures,
   workflows,
-  ...notifyFeatures([readTicketCard, readFormCard]),
+  ...notifyFeatures({
+    cards: [readTicketCard, readFormCard],
+    messages: {ticket: readTicketMessage, booking: readBookingMessage},
+  }),
   ...integrationsFeatures,
 ];

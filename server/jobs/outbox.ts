@@ -16,7 +16,8 @@ const LEASE = 30 * SECOND;
 /** Lets the answer and the live update leave first, and gathers a burst into one transaction. */
 const GATHER = 10;
 
-const backoff = (attempts: number): number => Math.min(SECOND * 2 ** attempts, 5 * MINUTE) * (0.75 + Math.random() / 4);
+export const retryWait = (attempts: number): number =>
+  Math.min(SECOND * 2 ** attempts, 5 * MINUTE) * (0.75 + Math.random() / 4);
 
 /** Feeds one consumer, so that slow mail cannot delay a call. */
 export class OutboxWorker {
@@ -131,8 +132,8 @@ export class OutboxWorker {
   }
 
   private async postpone(row: Row<'outbox'>, error: unknown): Promise<void> {
-    this.report(error);
-    const delay = Math.ceil(error instanceof RetryLater ? error.delay : backoff(row.attempts));
+    if (!(error instanceof RetryLater)) this.report(error);
+    const delay = Math.ceil(error instanceof RetryLater ? error.delay : retryWait(row.attempts));
     await this.services.database.db
       .updateTable('outbox')
       .set({attempts: row.attempts + 1, dueAt: this.services.clock() + delay})

@@ -23,6 +23,7 @@ import {kinds} from './140-kinds';
 import {week} from './145-week';
 import {absences} from './150-absences';
 import {contacts} from './160-contacts';
+import {notifications} from './165-notifications';
 import {requests} from './170-requests';
 import type {Step} from './storedData';
 
@@ -53,6 +54,7 @@ export const STEPS: Record<string, Step> = {
   '145-week': week,
   '150-absences': absences,
   '160-contacts': contacts,
+  '165-notifications': notifications,
   '170-requests': requests,
   // A later release adds its steps here, and never changes one that was released.
 };

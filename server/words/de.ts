@@ -8,6 +8,8 @@ export const de: PatientWords & StaffWords = {
     room: name => `Bitte kommen Sie in ${name}`,
     reception: 'Bitte kommen Sie zum Empfang',
     callWithdrawn: 'Sie sind doch noch nicht an der Reihe. Ihr Platz bleibt erhalten.',
+    missed: 'Sie haben Ihren Aufruf verpasst. Bitte melden Sie sich am Empfang.',
+    appointmentAt: time => `Ihr Termin um ${time}`,
     leave_now: 'Zeit loszugehen. Sie sind bald an der Reihe.',
     leave_later: time =>
       `Sie müssen noch nicht los. ${time ? `Gehen Sie gegen ${time} los.` : 'Wir sagen Ihnen, wann Sie losmüssen.'}`,

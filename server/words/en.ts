@@ -7,6 +7,8 @@ export const en: PatientWords & StaffWords = {
     room: name => `Please come to ${name}`,
     reception: 'Please come to reception',
     callWithdrawn: 'It is not your turn yet after all. You keep your place.',
+    missed: 'You missed your call. Please speak to reception.',
+    appointmentAt: time => `Your appointment at ${time}`,
     leave_now: 'Time to leave. Your turn is coming soon.',
     leave_later: time =>
       `No need to leave yet. ${time ? `Leave at about ${time}.` : 'We will tell you when to leave.'}`,

@@ -7,6 +7,8 @@ export const fr: PatientWords & StaffWords = {
     room: name => `Veuillez vous rendre à\u00a0: ${name}`,
     reception: 'Veuillez venir à l’accueil',
     callWithdrawn: 'Ce n’est finalement pas encore votre tour. Vous gardez votre place.',
+    missed: 'Vous avez manqué votre appel. Veuillez vous adresser à l’accueil.',
+    appointmentAt: time => `Votre rendez-vous de ${time}`,
     leave_now: 'Il est temps de partir. Votre tour approche.',
     leave_later: time =>
       `Inutile de partir maintenant. ${time ? `Partez vers ${time}.` : 'Nous vous dirons quand partir.'}`,

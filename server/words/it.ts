@@ -7,6 +7,8 @@ export const it: PatientWords & StaffWords = {
     room: name => `Si accomodi in: ${name}`,
     reception: 'Si presenti all’accettazione',
     callWithdrawn: 'Non è ancora il Suo turno. Lei mantiene il Suo posto.',
+    missed: 'Ha perso la Sua chiamata. Si rivolga all’accettazione.',
+    appointmentAt: time => `Il Suo appuntamento delle ${time}`,
     leave_now: 'È ora di partire. Il Suo turno si avvicina.',
     leave_later: time => `Non serve ancora partire. ${time ? `Parta verso le ${time}.` : 'Le diremo quando partire.'}`,
     delayed: time => `Il Suo turno è più tardi del previsto.${time ? ` Ora è previsto verso le ${time}.` : ''}`,

@@ -7,6 +7,8 @@ export const tr: PatientWords = {
     room: name => `Lütfen buraya gelin: ${name}`,
     reception: 'Lütfen danışmaya gelin',
     callWithdrawn: 'Sıra henüz size gelmedi. Sıranız korunuyor.',
+    missed: 'Çağrınızı kaçırdınız. Lütfen danışmaya başvurun.',
+    appointmentAt: time => `Saat ${time} randevunuz`,
     leave_now: 'Yola çıkma zamanı. Sıranız yaklaşıyor.',
     leave_later: time =>
       `Henüz yola çıkmanıza gerek yok. ${time ? `${time} civarında yola çıkın.` : 'Ne zaman çıkacağınızı söyleriz.'}`,

@@ -10,6 +10,9 @@ export interface PushWords {
   room: (name: string) => string;
   reception: string;
   callWithdrawn: string;
+  missed: string;
+  /** The title, for a device with two appointments on one day. */
+  appointmentAt: (time: string) => string;
   leave_now: string;
   /** Both take the new clock time, where one is known. */
   leave_later: (time?: string) => string;

@@ -6,9 +6,10 @@ export interface Push extends WebPushBody {
   endsAt: Instant;
 }
 
-/** `gone`: the address is dead. `busy`: try again. `refused`: trying again would not help. */
+/** `gone`: the address is dead. `busy` and `unreachable`: try again. `refused`: trying again would not help. */
 export type Receipt =
   | {outcome: 'sent' | 'gone'}
+  | {outcome: 'unreachable'}
   | {outcome: 'refused'; code: string}
   | {outcome: 'busy'; status: number; retryAfter?: string};
 

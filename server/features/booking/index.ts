@@ -8,6 +8,7 @@ import {kinds} from './kinds';
 export const bookingFeatures: Feature[] = [holidays, kinds, appointments, absences];
 
 export {absencesOf, absenceViews, absentSpans} from './absences/rows';
+export {readBookingMessage} from './appointments/bookingMessages';
 export {removeCards} from './appointments/bookingCards';
 export {
   bookingsDue,

@@ -1,15 +1,28 @@
-// Telling a patient: cards and push.
+// Telling a patient: cards, push, mail and SMS.
 import type {Feature} from '#server/core/feature';
 import {cards} from './cards';
-import type {CardReader} from './cards/cards';
+import {notifier} from './notifier';
+import type {Readers} from './notifier/message';
 import {push} from './push';
 
-export const notifyFeatures = (readers: readonly CardReader[]): Feature[] => [cards(readers), push(readers)];
+export const notifyFeatures = (readers: Readers): Feature[] => [cards(readers.cards), push, notifier(readers)];
 
-export {addCard, cardsOfKind, withdrawCardsAbout, type CardReader, type NewCard, type OpenCard} from './cards/cards';
+export {
+  addCard,
+  cardsOfKind,
+  withdrawCardsAbout,
+  withdrawCardsOfKinds,
+  type CardReader,
+  type NewCard,
+  type OpenCard,
+} from './cards/cards';
+export {offeredChannels, smsNumberOf} from './notifier/addresses';
+export type {MessageReader} from './notifier/message';
+export {notifyPatient} from './notifier/notify';
+export {reachOf} from './notifier/reach';
 export {holdAddresses, releaseAddress} from './push/addresses';
 export {checkPush} from './push/check';
-export {deliverNews, sendNews} from './push/deliver';
+export {sendPush} from './push/deliver';
 export {aboutTurn, screenPath, type News} from './push/news';
 export {devicesWithPush} from './push/reach';
 export {

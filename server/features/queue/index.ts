@@ -10,6 +10,7 @@ import {tickets} from './tickets';
 export const queueFeatures: Feature[] = [queues, rooms, tickets, arrival, statistics, displays];
 
 export {readTicketCard} from './arrival/ticketCards';
+export {readTicketMessage} from './tickets/ticketMessages';
 export {boardTicket, patientTicket} from './tickets/views';
 export {publicQueues, staffQueue} from './today/queueViews';
 export {findQueue, listQueues} from './today/queues';

@@ -37,16 +37,21 @@ const ACTIONS: Record<WorkflowAction, Action> = {
     return {cardId: await addCard(scope, {type: 'reminder', kind, ...cardFor(workflow, recipient)})};
   },
   async send_chat(scope, workflow, recipient) {
+    const {deviceRef} = recipient;
     const body = workflow.payload;
+    if (!deviceRef) return {};
     if (!scope.practice.chatEnabled) {
       return {cardId: await addCard(scope, {type: 'notice', kind: 'broadcast', ...cardFor(workflow, recipient, body)})};
     }
-    const message = await sendToPatient(scope, await openThread(scope, recipient), {body, automatic: true});
+    const message = await sendToPatient(scope, await openThread(scope, {...recipient, deviceRef}), {
+      body,
+      automatic: true,
+    });
     return {messageId: message.id};
   },
   async send_form(scope, workflow, recipient) {
     const form = await publishedForm(scope, workflow.payload);
-    if (!form) return {};
+    if (!form || !recipient.deviceRef) return {};
     const card = cardFor(workflow, recipient, form.title);
     return {cardId: await addCard(scope, {...card, type: 'form', kind: 'fill_in', refId: form.id})};
   },

@@ -8,7 +8,9 @@ import type {Correspondent} from '#server/features/chat';
 import {lookUpTicket} from '#server/features/queue';
 import type {Occasion} from './ticketRuns';
 
-export interface Recipient extends Correspondent {
+export interface Recipient extends Omit<Correspondent, 'deviceRef'> {
+  /** Null for a booking at the desk, which may still be reminded by mail or SMS. */
+  deviceRef: string | null;
   /** The ticket or the booking. */
   refId: string;
   occasion?: Occasion;
@@ -26,11 +28,11 @@ async function patientOfTicket(scope: Scope, id: string, trigger: Trigger): Prom
 
 async function patientOfBooking(scope: Scope, id: string): Promise<Recipient | undefined> {
   const booking = await findBooking(scope, id);
-  if (!booking?.deviceRef || booking.state === 'cancelled' || endOf(booking) <= scope.now) return undefined;
+  if (!booking || booking.state === 'cancelled' || endOf(booking) <= scope.now) return undefined;
   const {deviceRef, language, start} = booking;
   return {deviceRef, language, refId: id, slot: {start, end: endOf(booking)}};
 }
 
-/** Nobody, where there is no device, or where the event was taken back while it waited in the outbox. */
+/** Nobody, for a ticket without a device, or where the event was taken back while it waited in the outbox. */
 export const recipientOf = (scope: Scope, event: Event<Trigger>): Promise<Recipient | undefined> =>
   'ticketId' in event ? patientOfTicket(scope, event.ticketId, event.type) : patientOfBooking(scope, event.bookingId);

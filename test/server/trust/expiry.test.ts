@@ -14,7 +14,16 @@ const ABOUT_NO_PATIENT = [
   ...['endings', 'staffActivity'],
 ];
 /** Empty at most times, also on a busy day. */
-const SHORT_LIVED = ['counters', 'outbox', 'pairings', 'signInCodes', 'lostPractices', 'wrongTries', 'linkedDevices'];
+const SHORT_LIVED = [
+  'lastMessages',
+  'counters',
+  'outbox',
+  'pairings',
+  'signInCodes',
+  'lostPractices',
+  'wrongTries',
+  'linkedDevices',
+];
 
 async function busyMonday() {
   const pushes = await startPushService();
@@ -66,6 +75,7 @@ test('24 hours and a minute after a busy day only bookings are left, and a day a
     workflowRuns: row => living.includes(row.bookingId),
     contacts: row => living.includes(row.id),
     linkedDevices: row => living.includes(row.contactId),
+    notifications: row => living.includes(row.contactId),
     pushAddresses: row => patients.map(refOf).includes(row.deviceRef),
   };
   const left = await ofPatients();

@@ -10,6 +10,7 @@ import {Refusal} from '#server/core/refusal';
 import type {Scope} from '#server/db/scope';
 import type {Row} from '#server/db/tables';
 import {refuseBlocked} from '#server/features/identity';
+import {notifyPatient} from '#server/features/notify';
 import {moveCards, retimeCards, tellPatient} from './bookingCards';
 import {freeTimeOf, refuseIfChanged} from './cancel';
 import {withdrawLostOffers, withdrawOffer} from './earlierSlots';
@@ -103,7 +104,9 @@ export async function moveBooking(
   });
   const moved = {...placed, kind: time.kind};
   await (isMove ? moveCards : retimeCards)(scope, booking, moved);
-  if (isMove && caller.kind === 'staff') await tellPatient(scope, moved, 'moved');
+  if (isMove && caller.kind === 'staff') await tellPatient(scope, moved, 'moved', {movedFrom: booking.start});
+  // Their calendar still has the old time.
+  else if (isMove) await notifyPatient(scope, moved.id, 'confirmed');
   await withdrawLostOffers(scope, time.queueId);
   await freeTimeOf(scope, booking);
   return moved;

@@ -10,12 +10,11 @@ type CardRow = Row<'cards'>;
 
 /** A form card's `refId` is the form, not the booking. It is recognised by expiring at the end of the booking's slot. */
 async function cardsOf(scope: Scope, booking: BookingRow): Promise<CardRow[]> {
-  if (!booking.deviceRef) return [];
-  const cards = await scope.rowsWhere('cards', 'deviceRef', booking.deviceRef);
-  return cards.filter(
-    ({refId, type, trigger, expiresAt}) =>
-      refId === booking.id || (type === 'form' && trigger?.startsWith('slot_') && expiresAt === endOf(booking)),
+  const ofDevice = booking.deviceRef ? await scope.rowsWhere('cards', 'deviceRef', booking.deviceRef) : [];
+  const forms = ofDevice.filter(
+    ({type, trigger, expiresAt}) => type === 'form' && trigger?.startsWith('slot_') && expiresAt === endOf(booking),
   );
+  return [...(await scope.rowsWhere('cards', 'refId', booking.id)), ...forms];
 }
 
 export async function removeCards(
@@ -52,9 +51,10 @@ export async function tellPatient(
   scope: Scope,
   booking: BookingRow,
   kind: 'cancelled' | 'moved' | 'earlier_slot',
-  {at, expiresAt}: {at: Instant; expiresAt: Instant} = {at: booking.start, expiresAt: awaitedUntil(booking)},
+  details: {at?: Instant; expiresAt?: Instant; movedFrom?: Instant} = {},
 ): Promise<void> {
   const {deviceRef, id: refId} = booking;
-  if (!deviceRef || expiresAt <= scope.now) return;
-  await addCard(scope, {type: 'booking', kind, deviceRef, refId, content: {at: iso(at)}, expiresAt});
+  const {at = booking.start, expiresAt = awaitedUntil(booking), movedFrom} = details;
+  if (expiresAt <= scope.now) return;
+  await addCard(scope, {type: 'booking', kind, deviceRef, refId, content: {at: iso(at)}, expiresAt, movedFrom});
 }

@@ -14,11 +14,9 @@ async function emitDueReminders(scope: Scope, dueBy: Instant, again: boolean): P
     .where('state', '=', 'booked')
     .where('ticketId', 'is', null)
     .$if(!again, due => due.where('reminded', '=', false))
-    .returning(['id', 'queueId', 'deviceRef'])
+    .returning(['id', 'queueId'])
     .execute();
-  for (const {id, queueId, deviceRef} of bookings) {
-    if (deviceRef) await scope.emit({type: 'slot_tomorrow', bookingId: id, queueId});
-  }
+  for (const {id, queueId} of bookings) await scope.emit({type: 'slot_tomorrow', bookingId: id, queueId});
 }
 
 /** A run by staff ignores the hour: it takes all that would be due by the end of today. */

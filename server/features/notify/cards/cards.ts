@@ -15,7 +15,8 @@ declare module '#server/db/tables' {
     cards: {
       id: string;
       practiceId: string;
-      deviceRef: string;
+      /** Null where its record has no device. It is kept all the same, and says whether a mail or SMS still holds. */
+      deviceRef: string | null;
       type: CardType;
       kind: CardKind;
       trigger: Trigger | null;
@@ -33,24 +34,26 @@ declare module '#server/db/tables' {
 const cardExpiry = keptFor(RETENTION);
 
 export type NewCard = {[Type in CardType]: {type: Type; kind: (typeof CARD_KINDS)[Type][number]}}[CardType] & {
-  deviceRef: string;
+  deviceRef: string | null;
   trigger?: Trigger;
   refId?: string;
   ticketId?: string;
   content?: Content;
   /** 24 hours unless given; a booking's cards live until its slot ends. */
   expiresAt?: Instant;
+  /** The former start of a booking that was moved. */
+  movedFrom?: Instant;
 };
 
-/** The card is also pushed where the device can be reached. */
+/** Tells a patient, with or without a device. The notifier picks push, mail or SMS for the record in `refId`. */
 export async function addCard(
   scope: Scope,
-  {content, expiresAt = cardExpiry(scope.now), ...card}: NewCard,
+  {content, movedFrom, expiresAt = cardExpiry(scope.now), ...card}: NewCard,
 ): Promise<string> {
   const id = randomUUID();
   const sealed = content ? scope.seal(id, 'content', content) : null;
   await scope.insertRow('cards', {id, content: sealed, rev: scope.rev, createdAt: scope.now, expiresAt, ...card});
-  await scope.emit({type: 'card_added', cardId: id});
+  await scope.emit({type: 'card_added', cardId: id, movedFrom});
   return id;
 }
 
@@ -69,6 +72,16 @@ export async function readCard(
   let card: OpenCard | undefined = stored;
   for (const read of readers) card &&= await read(scope, card);
   return card;
+}
+
+/** Undefined once it is gone, or its reason is. */
+export async function currentCard(
+  scope: Scope,
+  id: string,
+  readers: readonly CardReader[],
+): Promise<OpenCard | undefined> {
+  const row = await scope.findRow('cards', id);
+  return row && readCard(scope, openCard(scope, row), readers);
 }
 
 /** Oldest first. Cached, because a device's cards are read again whenever the queue moves. */
@@ -115,4 +128,9 @@ export async function dismissCard(scope: Scope, deviceRef: string, id: string): 
 
 export async function withdrawCardsAbout(scope: Scope, deviceRef: string, refId: string): Promise<void> {
   await scope.delete('cards').where('deviceRef', '=', deviceRef).where('refId', '=', refId).execute();
+}
+
+/** With or without a device. What has not gone out about them never will. */
+export async function withdrawCardsOfKinds(scope: Scope, refId: string, kinds: readonly CardKind[]): Promise<void> {
+  await scope.delete('cards').where('refId', '=', refId).where('kind', 'in', kinds).execute();
 }

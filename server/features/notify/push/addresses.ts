@@ -1,5 +1,6 @@
 import {randomUUID} from 'node:crypto';
 import {setImmediate as letRequestsIn} from 'node:timers/promises';
+import type {Generated} from 'kysely';
 import type {PushAddress} from '#common/contract/push';
 import type {Language} from '#common/domain/languages';
 import {MINUTE, type Instant} from '#common/domain/time';
@@ -8,7 +9,7 @@ import type {Job} from '#server/core/feature';
 import type {Services} from '#server/core/services';
 import {inBackups} from '#server/db/retention';
 import type {Transaction} from '#server/db/store';
-import type {Db} from '#server/db/tables';
+import type {Db, Row} from '#server/db/tables';
 import {unexpired} from '#server/db/unexpired';
 import {reachChanged} from './reach';
 
@@ -22,6 +23,8 @@ declare module '#server/db/tables' {
       language: Language;
       /** Kept until then even without a record. */
       keptUntil: Instant;
+      /** Its last push was refused for good. It is still tried, since the operator may mend the cause, but not counted on. */
+      refused: Generated<boolean>;
     };
   }
 }
@@ -42,7 +45,7 @@ async function withoutRecords({database, clock}: Services, db: Db, deviceRefs: s
     if (left.size === 0) break;
     const all = db.selectFrom(table).select('deviceRef').distinct();
     const records = expiring.has(table) ? all.where(unexpired(clock())) : all;
-    for (const {deviceRef} of await records.where('deviceRef', 'in', [...left]).execute()) left.delete(deviceRef);
+    for (const {deviceRef} of await records.where('deviceRef', 'in', [...left]).execute()) left.delete(deviceRef ?? '');
   }
   return [...left];
 }
@@ -56,12 +59,12 @@ export async function saveAddress(
   const {db, now} = transaction;
   const id = randomUUID();
   const isEarly = (await withoutRecords(services, db, [deviceRef])).length > 0;
-  const before = await db
-    .selectFrom('pushAddresses')
-    .select('id')
-    .where('deviceRef', '=', deviceRef)
-    .executeTakeFirst();
+  const before = await db.selectFrom('pushAddresses').selectAll().where('deviceRef', '=', deviceRef).executeTakeFirst();
+  // A device registers again each time that it is opened, which mends nothing.
+  const refused = before?.refused === true && services.keys.open(before, 'address').token === address.token;
+  if (before?.refused !== refused) await reachChanged(transaction, deviceRef);
   const row = {
+    refused,
     id,
     language,
     address: services.keys.seal(id, 'address', address),
@@ -72,7 +75,15 @@ export async function saveAddress(
     .values({...row, deviceRef})
     .onConflict(conflict => conflict.column('deviceRef').doUpdateSet(row))
     .execute();
-  if (!before) await reachChanged(transaction, deviceRef);
+}
+
+export async function markRefused(
+  transaction: Transaction,
+  {id, deviceRef}: Row<'pushAddresses'>,
+  refused: boolean,
+): Promise<void> {
+  await reachChanged(transaction, deviceRef);
+  await transaction.db.updateTable('pushAddresses').set({refused}).where('id', '=', id).execute();
 }
 
 export async function dropAddress(transaction: Transaction, by: 'id' | 'deviceRef', value: string): Promise<void> {

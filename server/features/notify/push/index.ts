@@ -1,14 +1,10 @@
 import {pushRoutes, type PushAddress} from '#common/contract/push';
 import {areSubscriptionKeys, isPushEndpoint} from '#server/adapters/push/pushHosts';
 import {deviceRefOf, type Patient} from '#server/core/caller';
-import {consumer, implement, type Feature} from '#server/core/feature';
+import {implement, type Feature} from '#server/core/feature';
 import {invalidInput, notFound} from '#server/core/refusal';
 import type {Services} from '#server/core/services';
-import type {CardReader} from '../cards/cards';
 import {dropAddress, dropUnneededAddresses, saveAddress} from './addresses';
-import {deliverNews} from './deliver';
-import {newsOfCard, newsOfMessage} from './news';
-import {canReach} from './reach';
 import {sendersOf} from './senders';
 
 function ownDevice(services: Services, {deviceRef}: Patient, deviceId: string): string {
@@ -21,7 +17,7 @@ function checkSubscription({token, keys}: PushAddress): void {
   if (keys && !areSubscriptionKeys(keys)) throw invalidInput({keys: {code: 'invalid'}});
 }
 
-export const push = (readers: readonly CardReader[]): Feature => ({
+export const push: Feature = {
   endpoints: implement(pushRoutes, {
     offer: {unscoped: ({services}) => sendersOf(services).offer},
     register: {
@@ -43,21 +39,5 @@ export const push = (readers: readonly CardReader[]): Feature => ({
     },
   }),
   checkSettings: sendersOf,
-  consumers: services => [
-    consumer({
-      name: 'push-news',
-      events: ['card_added', 'message_to_patient'],
-      wants: (scope, event) =>
-        event.type === 'card_added'
-          ? canReach(scope, 'cards', event.cardId)
-          : canReach(scope, 'messages', event.messageId),
-      deliver: (event, delivery) =>
-        deliverNews(services, delivery, scope =>
-          event.type === 'card_added'
-            ? newsOfCard(scope, event.cardId, readers)
-            : newsOfMessage(scope, event.messageId),
-        ),
-    }),
-  ],
   jobs: [dropUnneededAddresses],
-});
+};

@@ -1,16 +1,16 @@
 import type {CardKind} from '#common/contract/cards';
 import type {PushData} from '#common/contract/push';
+import {URGENT_LIFETIME} from '#common/domain/notifications/channels';
 import {isAdvice, type AdviceKind} from '#common/domain/queue/waitAdvice';
-import {MINUTE, RETENTION, wallTimeOf, type Instant} from '#common/domain/time';
+import {RETENTION, wallTimeOf, type Instant} from '#common/domain/time';
 import type {Scope} from '#server/db/scope';
 import type {Row} from '#server/db/tables';
 import {GERMAN_PAPERS} from '#server/words';
 import type {PushWords} from '#server/words/types';
-import {openCard, readCard, type CardReader, type OpenCard} from '../cards/cards';
+import type {OpenCard} from '../cards/cards';
 
 /** What there is to tell a device. It is worked out anew for each try, so nothing that was taken back goes out. */
 export interface News {
-  deviceRef: string;
   data: PushData;
   tag: string;
   /** It is about the patient's turn: it rings louder, and is worthless after ten minutes. */
@@ -19,8 +19,6 @@ export interface News {
   expiresAt: Instant;
   say: (words: PushWords) => {title?: string; body: string};
 }
-
-const URGENT_LIFETIME = 10 * MINUTE;
 
 export const endOfNews = ({urgent, expiresAt}: News, happenedAt: Instant): Instant =>
   Math.min(expiresAt, happenedAt + (urgent ? URGENT_LIFETIME : RETENTION));
@@ -32,13 +30,12 @@ export const aboutTurn = (ticketId: string): Pick<News, 'tag' | 'urgent'> => ({t
 
 /** Each advice takes the place of the one before, so a locked phone never goes on saying "Time to leave". */
 function newsOfAdvice(scope: Scope, card: OpenCard, kind: AdviceKind): News {
-  const {deviceRef, expiresAt, at, minutes} = card;
+  const {expiresAt, at, minutes} = card;
   const ticketId = card.refId ?? '';
   const path = card.bookingId ? screenPath(scope, 'appointments') : screenPath(scope, 'wait', ticketId);
   const time = at && wallTimeOf(Date.parse(at), scope.practice.timeZone);
   return {
     ...aboutTurn(ticketId),
-    deviceRef,
     expiresAt,
     data: kind === 'leave_now' ? {type: 'reminder', kind, path} : {type: 'notice', path},
     say(words) {
@@ -51,28 +48,20 @@ function newsOfAdvice(scope: Scope, card: OpenCard, kind: AdviceKind): News {
 /** After these, "Time to leave" no longer holds, so their push takes its place. */
 const ENDS_TURN: readonly CardKind[] = ['removed', 'queue_cleared', 'day_closed', 'cancelled', 'moved'];
 
-function screenOfCard(scope: Scope, {type, refId}: Row<'cards'>): string {
+function screenOfCard(scope: Scope, {type, refId}: OpenCard): string {
   if (type === 'form' && refId) return screenPath(scope, 'forms', refId);
   if (type === 'prescription') return screenPath(scope, 'prescription');
   return type === 'booking' ? screenPath(scope, 'appointments') : screenPath(scope);
 }
 
-export async function newsOfCard(
-  scope: Scope,
-  cardId: string,
-  readers: readonly CardReader[],
-): Promise<News | undefined> {
-  const card = await scope.findRow('cards', cardId);
-  // The day ends at 04:00, when nobody wants to be woken.
-  if (!card || card.kind === 'day_ended') return undefined;
-  const {type, kind, deviceRef, expiresAt} = card;
-  const current = await readCard(scope, openCard(scope, card), readers);
-  if (!current) return undefined;
-  if (isAdvice(kind)) return newsOfAdvice(scope, current, kind);
+/** Of a card as its readers have left it. */
+export function newsOfCard(scope: Scope, card: OpenCard): News {
+  const {type, kind, expiresAt} = card;
+  if (isAdvice(kind)) return newsOfAdvice(scope, card, kind);
   const path = screenOfCard(scope, card);
   const subject = card.refId ?? card.id;
   const tag = ENDS_TURN.includes(kind) ? aboutTurn(subject).tag : `${type}-${subject}`;
-  const news = {deviceRef, expiresAt, urgent: false, tag};
+  const news = {expiresAt, urgent: false, tag};
   // Only a reminder tells its kind: that a request was declined is not the push service's business.
   if (type !== 'reminder') return {...news, data: {type, path}, say: words => ({body: words[type]})};
   const sentence = kind === 'insurance_card' ? kind : 'insurance_card_and_referral';
@@ -83,15 +72,10 @@ export async function newsOfCard(
   };
 }
 
-export async function newsOfMessage(scope: Scope, messageId: string): Promise<News | undefined> {
-  const message = await scope.findRow('messages', messageId);
-  if (!message || message.read) return undefined;
-  return {
-    deviceRef: message.deviceRef,
-    expiresAt: message.expiresAt,
-    urgent: false,
-    tag: `chat-${message.threadId}`,
-    data: {type: 'chat', path: screenPath(scope, 'chat')},
-    say: words => ({body: words.chat}),
-  };
-}
+export const newsOfMessage = (scope: Scope, {threadId, expiresAt}: Row<'messages'>): News => ({
+  expiresAt,
+  urgent: false,
+  tag: `chat-${threadId}`,
+  data: {type: 'chat', path: screenPath(scope, 'chat')},
+  say: words => ({body: words.chat}),
+});

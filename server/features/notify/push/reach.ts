@@ -6,18 +6,19 @@ import {unexpired} from '#server/db/unexpired';
 /** The devices with a ticket in this practice that a push can reach. */
 export async function devicesWithPush(scope: Scope): Promise<ReadonlySet<string>> {
   scope.noteRead('pushAddresses');
-  const addresses = scope.shared.selectFrom('pushAddresses').select('deviceRef');
+  const addresses = scope.shared.selectFrom('pushAddresses').select('deviceRef').where('refused', '=', false);
   const rows = await addresses.where('deviceRef', 'in', scope.from('tickets').select('deviceRef')).execute();
   return new Set(rows.map(row => row.deviceRef));
 }
 
-/** Whether a push can reach the device that this row belongs to. */
-export async function canReach(scope: Scope, table: 'cards' | 'messages', id: string): Promise<boolean> {
-  const {deviceRef = ''} = (await scope.findRow(table, id)) ?? {};
-  return (
-    (await scope.shared.selectFrom('pushAddresses').select('id').where('deviceRef', '=', deviceRef).execute()).length >
-    0
-  );
+/** `refused`: there are addresses, but the last push to each was refused for good. */
+export async function pushStateOf(scope: Scope, deviceRefs: readonly string[]): Promise<'on' | 'refused' | 'none'> {
+  if (deviceRefs.length === 0) return 'none';
+  scope.noteRead('pushAddresses');
+  const addresses = scope.shared.selectFrom('pushAddresses').select('refused');
+  const rows = await addresses.where('deviceRef', 'in', deviceRefs).execute();
+  if (rows.length === 0) return 'none';
+  return rows.every(row => row.refused) ? 'refused' : 'on';
 }
 
 /** An address belongs to no practice, so the boards that show its device have to be told. */

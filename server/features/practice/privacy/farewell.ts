@@ -1,9 +1,9 @@
 import {RETENTION} from '#common/domain/time';
-import {consumer, type Consumer} from '#server/core/feature';
+import {consumer, RetryLater, type Consumer} from '#server/core/feature';
 import type {Services} from '#server/core/services';
 import type {Transaction} from '#server/db/store';
 import {unexpired} from '#server/db/unexpired';
-import {holdAddresses, releaseAddress, sendNews} from '#server/features/notify';
+import {holdAddresses, releaseAddress, sendPush} from '#server/features/notify';
 
 declare module '#server/core/events' {
   interface Events {
@@ -47,14 +47,14 @@ export const farewellPushes = (services: Services): Consumer =>
     events: ['farewell'],
     async deliver({deviceRef, code, about}, delivery) {
       const expiresAt = delivery.createdAt + RETENTION;
-      await sendNews(services, delivery, {
-        deviceRef,
+      const outcome = await sendPush(services, delivery, [deviceRef], {
         data: {type: about, path: `/p/${code}`},
         tag: `farewell-${code}`,
         urgent: false,
         expiresAt,
         say: words => ({body: words[about]}),
       });
+      if (outcome.state === 'delayed') throw new RetryLater(outcome.wait);
       await services.store.transaction(transaction => releaseAddress(transaction, deviceRef, expiresAt));
     },
   });

@@ -4,7 +4,7 @@ import type {Job} from '#server/core/feature';
 import {perServer} from '#server/core/perServer';
 import type {Services} from '#server/core/services';
 import type {Scope} from '#server/db/scope';
-import {addCard} from '#server/features/notify';
+import {addCard, withdrawCardsOfKinds} from '#server/features/notify';
 import {forEachPractice} from '#server/jobs/eachPractice';
 import {editDay} from '../tickets/dayEdit';
 import {alertStepOf, delayStepOf, departAtOf} from '../today/advice';
@@ -43,15 +43,13 @@ async function dueUpdates(scope: Scope): Promise<Update[]> {
   return queues.flatMap(queue => queue.waiting.flatMap(ticket => updateOf(queue, ticket, scope.now) ?? []));
 }
 
-/** For a ticket without a device, the stored `alertedAt` alone makes the board ask the desk to ring. */
+/** For a caller whom no message reaches, the stored `alertedAt` makes the board ask the desk to ring. */
 async function sendUpdates(scope: Scope): Promise<void> {
   const updates = await dueUpdates(scope);
   await editDay(scope, 'clock', edit => updates.forEach(({ticket, marks}) => edit.note(ticket.id, marks)));
   for (const {ticket, card, at} of updates) {
     const {deviceRef, id: refId, expiresAt} = ticket;
-    if (!deviceRef) continue;
-    const earlier = scope.delete('cards').where('deviceRef', '=', deviceRef).where('refId', '=', refId);
-    await earlier.where('kind', 'in', ADVICE_KINDS).execute();
+    await withdrawCardsOfKinds(scope, refId, ADVICE_KINDS);
     const about = {deviceRef, refId, ticketId: refId, expiresAt};
     if (card === 'leave_now') await addCard(scope, {...about, type: 'reminder', kind: card});
     else if (card) await addCard(scope, {...about, type: 'notice', kind: card, content: {at}});

@@ -52,7 +52,7 @@ export async function sendBookingUpdates(scope: Scope): Promise<void> {
     const {id, deviceRef} = booking;
     const expiresAt = checkInCloses(await updateBooking(scope, booking, told));
     const kind = newsOf(booking, told);
-    if (!kind || !deviceRef) continue;
+    if (!kind) continue;
     await removeCards(scope, booking, card => isAdvice(card.kind));
     const about = {deviceRef, refId: id, content: {bookingId: id}, expiresAt};
     const at = isoOrNull(departAt) ?? undefined;

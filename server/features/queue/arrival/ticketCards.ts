@@ -15,7 +15,7 @@ function ticketIdOf({ticketId, refId, type, trigger}: OpenCard): string | null {
 
 /** Its patient has joined again that day, or has been through a later visit. */
 function isSuperseded(ticket: TicketRow, {byId}: Today): boolean {
-  if (isActive(ticket)) return false;
+  if (isActive(ticket) || !ticket.deviceRef) return false;
   return [...byId.values()].some(
     other =>
       other.deviceRef === ticket.deviceRef &&

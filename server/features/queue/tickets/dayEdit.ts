@@ -14,6 +14,13 @@ import {loadQueueToday} from '../today/today';
 import {forgetTickets} from './forget';
 import {retireNumbers} from './numbers';
 
+declare module '#server/core/events' {
+  interface Events {
+    /** Only to and from `no_show` and `left`. */
+    ticket_state_changed: {ticketId: string; from: TicketRow['state']};
+  }
+}
+
 export type Notice = Pick<Extract<NewCard, {type: 'notice'}>, 'kind' | 'content' | 'expiresAt'>;
 export type QueueChanges = Partial<
   Pick<QueueRow, 'open' | 'closedUntil' | 'joiningClosedUntil' | 'pausedFrom' | 'pausedUntil'>
@@ -116,7 +123,7 @@ export class DayEdit {
     if (Object.keys(changes).length > 0) this.queueChanges.push({queue, changes});
   }
 
-  /** Leaves a card for the ticket's patient, if they have a device. */
+  /** Leaves a card for the ticket's patient. */
   tell(ticket: TicketRow, notice: Notice): void {
     this.notices.push([ticket, notice]);
   }
@@ -140,9 +147,14 @@ export class DayEdit {
       const {state} = this.stored.get(ticket.id) ?? ticket;
       const endedNow = ticket.endReason === 'day_ended' && (state === 'waiting' || state === 'called');
       // The card expires with the ticket. With 24 hours of its own, the device would be on record for almost two days.
-      if (endedNow) await this.writeCard(ticket, {kind: 'day_ended', expiresAt: ticket.expiresAt});
+      if (endedNow && ticket.deviceRef) await this.writeCard(ticket, {kind: 'day_ended', expiresAt: ticket.expiresAt});
     }
-    for (const [ticket, notice] of this.notices) this.cardIds.push(...(await this.writeCard(ticket, notice)));
+    for (const [ticket, notice] of this.notices) this.cardIds.push(await this.writeCard(ticket, notice));
+    for (const {id: ticketId, state} of this.changed) {
+      const from = this.before.get(ticketId)?.state ?? state;
+      if (from !== state && [from, state].some(one => one === 'no_show' || one === 'left'))
+        await scope.emit({type: 'ticket_state_changed', ticketId, from});
+    }
     for (const event of this.events) await scope.emit(event);
   }
 
@@ -186,10 +198,8 @@ export class DayEdit {
     }
   }
 
-  private async writeCard({id, deviceRef}: TicketRow, notice: Notice): Promise<string[]> {
-    return deviceRef
-      ? [await addCard(this.scope, {type: 'notice', deviceRef, refId: id, ticketId: id, ...notice})]
-      : [];
+  private writeCard({id, deviceRef}: TicketRow, notice: Notice): Promise<string> {
+    return addCard(this.scope, {type: 'notice', deviceRef, refId: id, ticketId: id, ...notice});
   }
 }
 

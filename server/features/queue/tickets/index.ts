@@ -5,7 +5,6 @@ import {notFound} from '#server/core/refusal';
 import type {Scope} from '#server/db/scope';
 import type {TicketRow} from '../today/rows';
 import {activeTicketOf, findTicket, loadToday, loadTodayAtDesk} from '../today/today';
-import {callPush} from './callPush';
 import {changeAsPatient, changeAsStaff} from './changes';
 import {checkInEndpoints, eraseTicketOfBooking} from './checkIn';
 import {claim} from './claim';
@@ -15,6 +14,7 @@ import {endDays, eraseTickets} from './endings';
 import {addWalkIn, join} from './join';
 import {letOneAhead} from './places';
 import {searchEndpoints} from './search';
+import {ticketMessageListeners} from './ticketMessages';
 import {patientTicket, patientView, staffTicket, staffView} from './views';
 
 async function ownTicket(scope: Scope, {deviceRef}: Patient, id: string): Promise<TicketRow> {
@@ -76,8 +76,8 @@ const ticketEndpoints = implement(ticketRoutes, {
 
 export const tickets: Feature = {
   endpoints: [...ticketEndpoints, ...deskEndpoints, ...checkInEndpoints, ...searchEndpoints],
-  consumers: services => [callPush(services)],
   listeners: {
+    ...ticketMessageListeners,
     check_in_withdrawn: eraseTicketOfBooking,
     device_erasing: (scope, {deviceRef}) => eraseTickets(scope, ticket => ticket.deviceRef === deviceRef),
   },

@@ -1,0 +1,79 @@
+// By which way, and when, a patient is told something.
+import {isNight} from '../booking/booking';
+import {addDays, dayOf, HOUR, instantOf, MINUTE, RETENTION, SECOND, type Instant} from '../time';
+
+/** Cheapest first. */
+export const CHANNELS = ['push', 'mail', 'sms'] as const;
+export type Channel = (typeof CHANNELS)[number];
+export type TextChannel = Exclude<Channel, 'push'>;
+
+/** These are about the patient's turn, and are worthless after ten minutes. */
+const URGENT_TOPICS = ['leave_now', 'leave_later', 'delayed', 'called', 'call_withdrawn', 'missed'] as const;
+
+export const TOPICS = [
+  ...URGENT_TOPICS,
+  'place_lost',
+  'place_back',
+  'notice',
+  'confirmed',
+  'reminder',
+  'moved',
+  'cancelled',
+  'earlier_slot',
+  'message',
+  'request_answered',
+  'request_expired',
+  'practice_deleted',
+] as const;
+export type Topic = (typeof TOPICS)[number];
+
+export interface Occasion {
+  topic: Topic;
+  createdAt: Instant;
+  /** The start of the appointment in question. For a move, the earlier of the old and the new. */
+  at: Instant | null;
+}
+
+export const URGENT_LIFETIME = 10 * MINUTE;
+/** Nearer to an appointment than this, news cannot wait for somebody to read their mail. */
+const SHORT_NOTICE = 24 * HOUR;
+/** Nearer than this to the end of the night, it cannot wait for the morning either. */
+const TIME_TO_GET_READY = 3 * HOUR;
+
+export const isUrgent = (topic: Topic): boolean => (URGENT_TOPICS as readonly Topic[]).includes(topic);
+
+const isAboutQueue = (topic: Topic): boolean =>
+  isUrgent(topic) || topic === 'place_lost' || topic === 'place_back' || topic === 'notice';
+
+/** Whether a patient who does not know would come at the wrong time, for an appointment before `until`. */
+const changesPlansBefore = ({topic, at}: Occasion, until: Instant): boolean =>
+  (topic === 'moved' || topic === 'cancelled' || topic === 'practice_deleted') && at !== null && at < until;
+
+const isPressing = (occasion: Occasion): boolean =>
+  isAboutQueue(occasion.topic) || changesPlansBefore(occasion, occasion.createdAt + SHORT_NOTICE);
+
+/** Of the channels that a patient has, those to try, in order. Each is the fallback of the one before. */
+export function channelsFor(occasion: Occasion, available: readonly Channel[]): Channel[] {
+  const order: readonly Channel[] = isPressing(occasion) ? ['push', 'sms', 'mail'] : CHANNELS;
+  const channels = order.filter(channel => available.includes(channel));
+  if (occasion.topic !== 'confirmed') return channels;
+  // It carries the link, which a push may not. A device that rings has the record already, and needs no paid copy.
+  return channels.filter(channel => channel === 'mail' || (channel === 'sms' && !available.includes('push')));
+}
+
+/** How long a channel that keeps failing is tried before the next one takes over. */
+export const patienceFor = (occasion: Occasion): number => (isPressing(occasion) ? 5 * SECOND : 15 * MINUTE);
+
+/** After this, sending would do more harm than good. */
+export const lastChance = ({topic, createdAt}: Occasion): Instant =>
+  createdAt + (isUrgent(topic) ? URGENT_LIFETIME : RETENTION);
+
+/** The morning for which a message waits, or null if it may go now. A confirmation answers what somebody just did. */
+export function heldUntil(occasion: Occasion, now: Instant, timeZone: string): Instant | null {
+  const isAnswer = occasion.topic === 'confirmed' && now - occasion.createdAt < HOUR;
+  if (!isNight(now, timeZone) || isAboutQueue(occasion.topic) || isAnswer) return null;
+  const day = dayOf(now, timeZone);
+  const thisMorning = instantOf(day, '07:00', timeZone);
+  const morning = now < thisMorning ? thisMorning : instantOf(addDays(day, 1), '07:00', timeZone);
+  return changesPlansBefore(occasion, morning + TIME_TO_GET_READY) ? null : morning;
+}
