@@ -11,7 +11,7 @@ export type PatientRoutes = {
   ClaimTicket: InPractice<{token: string}>;
   Chat: InPractice;
   /** With `moveFrom`, the booking that is being moved. */
-  Book: InPractice<{moveFrom?: string}>;
+  Book: InPractice<{moveFrom?: string; kind?: string}>;
   MyAppointments: InPractice;
   Prescription: InPractice;
   Forms: InPractice;

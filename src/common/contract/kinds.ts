@@ -50,7 +50,7 @@ export const kindRoutes = {
   offered: route({
     method: 'GET',
     path: '/practices/:code/kinds',
-    summary: 'The kinds of appointment that patients choose from. Those that are not `online` are booked by phone',
+    summary: 'The kinds of appointment that patients can book',
     who: ['anyone'],
     answer: list(PublicKind),
     live: true,

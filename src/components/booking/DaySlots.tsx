@@ -1,6 +1,7 @@
 import {useState, type ReactElement} from 'react';
 import type {FreeSlot} from '#common/contract/slots';
 import {useTimes} from '#common/data/useTimes';
+import {gapFreeFirst} from '#common/domain/booking/fitting';
 import {addDays, type Day} from '#common/domain/time';
 import {useWords} from '#common/i18n';
 import {space} from '#common/theme';
@@ -21,7 +22,7 @@ interface Props {
 
 const IN_A_ROW = 4;
 
-/** One day's free times. A long day starts folded, so that the next day stays within reach. */
+/** One day's free times. A long day starts folded, to those that leave no gap, so that the next day stays within reach. */
 export function DaySlots({day, today, slots, queues, onChoose}: Props): ReactElement {
   const t = useWords();
   const times = useTimes();
@@ -49,7 +50,7 @@ export function DaySlots({day, today, slots, queues, onChoose}: Props): ReactEle
           key={group.id}
           caption={group.name}
           queueName={group.name}
-          slots={unfolded ? group.slots : group.slots.slice(0, folded)}
+          slots={unfolded ? group.slots : gapFreeFirst(group.slots, folded)}
           onChoose={onChoose}
         />
       ))}

@@ -1,14 +1,16 @@
 import type {ReactElement, ReactNode} from 'react';
 import {View} from 'react-native';
+import type {BookedKind} from '#common/contract/bookings';
 import {useTimes} from '#common/data/useTimes';
-import {useWords} from '#common/i18n';
+import {kindWords} from '#common/domain/booking/starterKinds';
+import {useLanguage, useWords} from '#common/i18n';
 import {makeStyles} from '#common/theme';
 import {Note} from '#components/ui/Note';
 import {Row} from '#components/ui/Row';
 import {Text} from '#components/ui/Text';
 
 interface Props {
-  slot: {start: string; minutes: number};
+  slot: {start: string; minutes: number; kind?: BookedKind | null};
   queueName?: string;
   /** For an appointment that will not take place. */
   struck?: boolean;
@@ -18,6 +20,7 @@ interface Props {
 /** An appointment as a leaf from a calendar, with its time and day in words beside it. */
 export function SlotSummary({slot, queueName, struck, children}: Props): ReactElement {
   const t = useWords();
+  const language = useLanguage();
   const times = useTimes();
   const styles = useStyles();
   const start = times.moment(slot.start);
@@ -42,6 +45,7 @@ export function SlotSummary({slot, queueName, struck, children}: Props): ReactEl
           {times.time(slot.start)}
         </Text>
         <Text style={struck && styles.struck}>{times.day(slot.start)}</Text>
+        {slot.kind && <Text>{kindWords(slot.kind, language).name}</Text>}
         <Note>{[queueName, t('common.minutes', {count: slot.minutes})].filter(Boolean).join(' · ')}</Note>
         {children}
       </View>

@@ -5,7 +5,9 @@ import {addKind, addStarters, changeKind, findKind, listKinds, removeKind, takeQ
 export const kinds: Feature = {
   endpoints: implement(kindRoutes, {
     list: async ({scope}) => ({items: await listKinds(scope)}),
-    offered: async ({scope}) => ({items: (await listKinds(scope)).filter(({queueIds}) => queueIds.length > 0)}),
+    offered: async ({scope}) => ({
+      items: (await listKinds(scope)).filter(({online, queueIds}) => online && queueIds.length > 0),
+    }),
     add: ({scope, body}) => addKind(scope, body),
     addStarters: async ({scope, body, language}) => ({items: await addStarters(scope, body, language)}),
     change: {current: byId(findKind), run: ({scope, params, body}) => changeKind(scope, params.id, body)},

@@ -1,7 +1,7 @@
 import {useState} from 'react';
 import {asApiProblem} from '#common/client/ApiProblem';
 import {call} from '#common/client/call';
-import {bookingRoutes, type Booking} from '#common/contract/bookings';
+import {bookingRoutes, type BookedKind, type Booking} from '#common/contract/bookings';
 import type {Input} from '#common/contract/route';
 import {slotRoutes, type FreeDays} from '#common/contract/slots';
 import {toast} from '#common/overlays';
@@ -19,6 +19,12 @@ export function useFreeDays(query: Input<typeof slotRoutes.freeDays>['query']): 
   if (view.data && view.data !== shown) setShown(view.data);
   return {...view, data: view.data ?? (view.problem ? undefined : shown), stale: !view.data};
 }
+
+/** What a new time has to hold: the kind, and for a move the booking's own length. */
+export const timeNeeded = (kind?: BookedKind | null, moving?: Booking): {kindId?: string; minutes?: number} => ({
+  kindId: kind?.id,
+  minutes: moving?.keepsLength ? moving.minutes : undefined,
+});
 
 /** The queue's name, where there is more than one to tell apart. */
 export function useQueueName(): (queueId: string) => string | undefined {

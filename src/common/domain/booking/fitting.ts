@@ -66,3 +66,9 @@ export function fitsIn<Slot extends Timed>(free: readonly Slot[], minutes: numbe
   }
   return fits;
 }
+
+/** The first `count` of these times, by preference those that leave no gap. They keep their order. */
+export function gapFreeFirst<Time extends {gapFree?: boolean}>(times: readonly Time[], count: number): Time[] {
+  const preferred = [...times.filter(({gapFree}) => gapFree), ...times.filter(({gapFree}) => !gapFree)].slice(0, count);
+  return times.filter(time => preferred.includes(time));
+}

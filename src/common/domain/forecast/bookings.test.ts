@@ -59,7 +59,7 @@ test('later bookings do not overtake a checked-in one whose time has come', () =
   const [first, second] = overdue(2);
   const likelyWith = bookings =>
     forecastQueue(dayAt(0, [visit(0, null), first, second], {bookings})).tickets.get(second.id).likely;
-  expect(likelyWith([at(5), at(10), at(15)])).toBe(likelyWith([]));
+  expect(likelyWith([5, 10, 15].map(due => ({dueAt: at(due)})))).toBe(likelyWith([]));
 });
 
 test('nobody is told to come earlier than booked, and whoever is told to come later is excused until then', () => {

@@ -4,6 +4,15 @@ import type {Words} from '../words';
 export const patientBooking: Words<typeof english> = {
   booking: {
     title: 'Termin buchen',
+    kind: {
+      question: 'Worum geht es?',
+      other: 'Etwas anderes? Bitte rufen Sie die Praxis an.',
+      change: 'Ändern',
+      suggested: 'Unser Terminvorschlag',
+      referral: 'Bitte bringen Sie Ihre {{referral}} mit.',
+      byPhone: 'Bitte rufen Sie die Praxis an',
+      byPhoneHint: 'Einen solchen Termin kann nur die Praxis verschieben.',
+    },
     withWhom: 'Zu wem möchten Sie?',
     anyone: 'Kein besonderer Wunsch',
     nextFree: 'Nächster freier Termin',
@@ -67,6 +76,8 @@ export const patientBooking: Words<typeof english> = {
     problems: {
       slot_taken: 'Termin soeben vergeben',
       slot_not_bookable: 'Diese Zeit ist nicht mehr buchbar. Wählen Sie eine andere.',
+      slot_too_short: 'Der Termin passt nicht mehr vor die Pause. Wählen Sie eine andere Zeit.',
+      kind_not_offered: 'Diese Terminart wird dort nicht angeboten. Wählen Sie eine andere Zeit.',
       booking_limit:
         'Sie haben hier schon {{limit}} Termine, mehr sind nicht möglich. Verschieben Sie einen davon oder sagen Sie ihn ab.',
       born_in_future: 'Das Geburtsdatum darf nicht in der Zukunft liegen.',

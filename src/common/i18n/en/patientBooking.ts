@@ -1,6 +1,15 @@
 export const patientBooking = {
   booking: {
     title: 'Book appointment',
+    kind: {
+      question: 'What is it about?',
+      other: 'Something else? Please phone the practice.',
+      change: 'Change',
+      suggested: 'Suggested appointment',
+      referral: 'Please bring your {{referral}}.',
+      byPhone: 'Please phone the practice',
+      byPhoneHint: 'Only the practice can move this kind of appointment.',
+    },
     withWhom: 'Who would you like to see?',
     anyone: 'No preference',
     nextFree: 'Next free appointment',
@@ -63,6 +72,8 @@ export const patientBooking = {
     problems: {
       slot_taken: 'Slot just taken',
       slot_not_bookable: 'This time can no longer be booked. Choose another.',
+      slot_too_short: 'The visit does not fit in before the break. Choose another time.',
+      kind_not_offered: 'This kind of appointment is not offered there. Choose another time.',
       booking_limit: 'You already have {{limit}} appointments here, which is the limit. Move or cancel one of them.',
       born_in_future: 'The date of birth cannot be in the future.',
     },

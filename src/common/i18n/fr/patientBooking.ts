@@ -4,6 +4,15 @@ import type {Words} from '../words';
 export const patientBooking: Words<typeof english> = {
   booking: {
     title: 'Prendre rendez-vous',
+    kind: {
+      question: 'De quoi s’agit-il ?',
+      other: 'Autre chose ? Veuillez appeler le cabinet.',
+      change: 'Modifier',
+      suggested: 'Rendez-vous proposé',
+      referral: 'Pensez à apporter votre {{referral}}.',
+      byPhone: 'Veuillez appeler le cabinet',
+      byPhoneHint: 'Seul le cabinet peut déplacer ce type de rendez-vous.',
+    },
     withWhom: 'Qui souhaitez-vous consulter ?',
     anyone: 'Pas de préférence',
     nextFree: 'Prochain rendez-vous libre',
@@ -67,6 +76,8 @@ export const patientBooking: Words<typeof english> = {
     problems: {
       slot_taken: 'Cet horaire vient d’être pris',
       slot_not_bookable: 'Cet horaire ne peut plus être réservé. Choisissez-en un autre.',
+      slot_too_short: 'La consultation ne tient pas avant la pause. Choisissez une autre heure.',
+      kind_not_offered: 'Ce type de rendez-vous n’est pas proposé à cette heure. Choisissez-en une autre.',
       booking_limit: 'Vous avez déjà {{limit}} rendez-vous ici, c’est le maximum. Déplacez-en ou annulez-en un.',
       born_in_future: 'La date de naissance ne peut pas être dans le futur.',
     },

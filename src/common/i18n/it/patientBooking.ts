@@ -4,6 +4,15 @@ import type {Words} from '../words';
 export const patientBooking: Words<typeof english> = {
   booking: {
     title: 'Prenota un appuntamento',
+    kind: {
+      question: 'Di che cosa si tratta?',
+      other: 'Si tratta di altro? Telefoni allo studio.',
+      change: 'Cambia',
+      suggested: 'Appuntamento proposto',
+      referral: 'Porti con sé: {{referral}}.',
+      byPhone: 'Telefoni allo studio',
+      byPhoneHint: 'Solo lo studio può spostare questo tipo di appuntamento.',
+    },
     withWhom: 'Da chi desidera andare?',
     anyone: 'Nessuna preferenza',
     nextFree: 'Primo appuntamento libero',
@@ -67,6 +76,8 @@ export const patientBooking: Words<typeof english> = {
     problems: {
       slot_taken: 'Orario appena prenotato da altri',
       slot_not_bookable: 'Questo orario non è più prenotabile. Ne scelga un altro.',
+      slot_too_short: 'La visita non finirebbe prima della pausa. Scelga un altro orario.',
+      kind_not_offered: 'Questo tipo di appuntamento non è offerto in quell’orario. Ne scelga un altro.',
       booking_limit: 'Ha già {{limit}} appuntamenti qui, il massimo consentito. Ne sposti o ne disdica uno.',
       born_in_future: 'La data di nascita non può essere nel futuro.',
     },

@@ -4,6 +4,15 @@ import type {Words} from '../words';
 export const patientBooking: Words<typeof english> = {
   booking: {
     title: 'Randevu al',
+    kind: {
+      question: 'Konu nedir?',
+      other: 'Başka bir konu mu? Lütfen muayenehaneyi arayın.',
+      change: 'Değiştir',
+      suggested: 'Önerilen randevu',
+      referral: 'Lütfen yanınızda getirin: {{referral}}.',
+      byPhone: 'Lütfen muayenehaneyi arayın',
+      byPhoneHint: 'Bu tür bir randevunun saatini yalnızca muayenehane değiştirebilir.',
+    },
     withWhom: 'Kime görünmek istersiniz?',
     anyone: 'Fark etmez',
     nextFree: 'En yakın boş randevu',
@@ -66,6 +75,8 @@ export const patientBooking: Words<typeof english> = {
     problems: {
       slot_taken: 'Bu saat az önce doldu',
       slot_not_bookable: 'Bu saat artık alınamıyor. Başka bir saat seçin.',
+      slot_too_short: 'Muayene aradan önce bitmiyor. Başka bir saat seçin.',
+      kind_not_offered: 'Bu randevu türü o saatte sunulmuyor. Başka bir saat seçin.',
       booking_limit: 'Burada zaten {{limit}} randevunuz var; daha fazlası alınamaz. Birini değiştirin veya iptal edin.',
       born_in_future: 'Doğum tarihi ileri bir tarih olamaz.',
     },

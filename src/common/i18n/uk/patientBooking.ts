@@ -4,6 +4,15 @@ import type {Words} from '../words';
 export const patientBooking: Words<typeof english> = {
   booking: {
     title: 'Записатися на прийом',
+    kind: {
+      question: 'З якого приводу візит?',
+      other: 'Щось інше? Зателефонуйте до практики.',
+      change: 'Змінити',
+      suggested: 'Пропонований час прийому',
+      referral: 'Вам знадобиться {{referral}}.',
+      byPhone: 'Зателефонуйте до практики',
+      byPhoneHint: 'Такий прийом може перенести лише практика.',
+    },
     withWhom: 'До кого ви хочете записатися?',
     anyone: 'Не має значення',
     nextFree: 'Найближчий вільний час',
@@ -66,6 +75,8 @@ export const patientBooking: Words<typeof english> = {
     problems: {
       slot_taken: 'Цей час щойно зайняли',
       slot_not_bookable: 'На цей час уже не можна записатися. Оберіть інший.',
+      slot_too_short: 'Прийом не вміщується до перерви. Оберіть інший час.',
+      kind_not_offered: 'Такий прийом у цей час не пропонується. Оберіть інший час.',
       booking_limit: 'У вас тут уже {{limit}} записи, і це максимум. Перенесіть або скасуйте один із них.',
       born_in_future: 'Дата народження не може бути в майбутньому.',
     },

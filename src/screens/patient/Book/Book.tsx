@@ -1,35 +1,56 @@
 import {usePreventRemove} from '@react-navigation/native';
 import {useState, type ReactElement} from 'react';
 import {bookingRoutes, type Booking} from '#common/contract/bookings';
+import {kindRoutes} from '#common/contract/kinds';
 import type {FreeSlot} from '#common/contract/slots';
 import {useMyBookings} from '#common/data/patient/myBookings';
 import {useFields} from '#common/data/useFields';
+import {useView} from '#common/data/useView';
 import {useWords} from '#common/i18n';
 import type {PatientScreenProps} from '#common/routes';
+import {Loaded} from '#components/screen/Loaded';
 import {Cancelled} from '../shared/Cancelled';
 import {lastPerson} from '../shared/ForWhom';
 import {PatientScreen} from '../shared/PatientScreen';
+import {ChooseKind} from './ChooseKind';
 import {ChooseSlot, type SlotSearch} from './ChooseSlot';
 import {Confirmation} from './Confirmation';
 import {ConfirmSlot} from './ConfirmSlot';
 import {useConfirmed} from './useConfirmed';
 
-/** Three steps on one route, so that what was typed outlives a change of slot. */
+/** Its steps share one route, so that what was typed outlives a change of slot. */
 export default function Book({navigation, route}: PatientScreenProps<'Book'>): ReactElement {
-  const {code, moveFrom} = route.params;
+  const {code, moveFrom, kind: kindId} = route.params;
   const t = useWords();
   const listed = useMyBookings().data?.items;
   const mine = listed ?? [];
+  const kinds = useView('patient', kindRoutes.offered, {params: {code}});
   const [search, setSearch] = useState<SlotSearch>({});
-  const [slot, setSlot] = useState<FreeSlot>();
+  const [picked, setPicked] = useState<{slot?: FreeSlot; kindId?: string}>({});
   const [answer, setAnswer] = useState<Booking>();
   const fields = useFields(bookingRoutes.book.body, {...lastPerson(), reason: ''});
 
   const moving = mine.find(({id, state}) => id === moveFrom && state === 'booked');
-  const {booking: booked, erased} = useConfirmed(listed, slot?.id, answer) ?? {};
-  usePreventRemove(Boolean(slot && !booked), () => setSlot(undefined));
+  const chosen = moving ? undefined : kinds.data?.items.find(({id}) => id === kindId);
+  const kind = moving?.kind ?? chosen;
+  // A time was picked for its kind, and goes if the practice withdraws that.
+  const slot = picked.kindId === kind?.id ? picked.slot : undefined;
+  const setSlot = (next?: FreeSlot): void => setPicked({slot: next, kindId: kind?.id});
+  const {booking: booked, erased} = useConfirmed(listed, picked.slot?.id, answer) ?? {};
+
+  function chooseKind(id?: string): void {
+    setSlot(undefined);
+    setSearch({});
+    navigation.setParams({kind: id});
+  }
 
   const showMine = (): void => navigation.popTo('MyAppointments', {code});
+  usePreventRemove(Boolean((slot ?? chosen) && !booked), ({data: {action}}) => {
+    if (action.type === 'POP_TO') navigation.dispatch(action);
+    else if (slot) setSlot(undefined);
+    else chooseKind();
+  });
+
   if (booked && (erased || booked.state === 'cancelled')) {
     return (
       <PatientScreen key="cancelled" title={t('booking.cancelled')} onBack={showMine}>
@@ -46,15 +67,26 @@ export default function Book({navigation, route}: PatientScreenProps<'Book'>): R
       <Confirmation booking={booked} onShowMine={showMine} onDone={() => navigation.popTo('PracticeHome', {code})} />
     );
   }
+  if (!moving && !kinds.data) {
+    return (
+      <PatientScreen title={t('booking.title')}>
+        <Loaded view={kinds}>{() => null}</Loaded>
+      </PatientScreen>
+    );
+  }
+  if (!moving && !chosen && kinds.data?.items.length) {
+    return <ChooseKind kinds={kinds.data.items} onChoose={({id}) => chooseKind(id)} />;
+  }
   if (slot) {
-    return <ConfirmSlot key={slot.id} {...{slot, moving, fields}} onChoose={setSlot} onBooked={setAnswer} />;
+    return <ConfirmSlot key={slot.id} {...{slot, kind, moving, fields}} onChoose={setSlot} onBooked={setAnswer} />;
   }
   return (
     <ChooseSlot
-      {...{mine, moving}}
+      {...{mine, kind, moving}}
       search={{queueId: moving?.queueId, ...search}}
       onSearch={changes => setSearch({...search, ...changes})}
       onChoose={setSlot}
+      onOtherKind={chosen && (() => chooseKind())}
       onShowMine={showMine}
     />
   );

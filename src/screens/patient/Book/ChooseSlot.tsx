@@ -1,13 +1,15 @@
 import type {ReactElement} from 'react';
-import type {Booking} from '#common/contract/bookings';
+import type {BookedKind, Booking} from '#common/contract/bookings';
 import {FIRST_FREE_DAYS, MOST_FREE_DAYS, type FreeDays, type FreeSlot} from '#common/contract/slots';
-import {useFreeDays, useQueueName} from '#common/data/patient/bookings';
+import {timeNeeded, useFreeDays, useQueueName} from '#common/data/patient/bookings';
 import {usePractice} from '#common/data/practice';
 import {useNow, useTimes} from '#common/data/useTimes';
 import {holdsMostBookings} from '#common/domain/booking/booking';
+import {gapFreeFirst} from '#common/domain/booking/fitting';
+import {kindWords} from '#common/domain/booking/starterKinds';
 import {LIMITS} from '#common/domain/limits';
 import {MINUTE, type Day} from '#common/domain/time';
-import {useWords} from '#common/i18n';
+import {useLanguage, useWords} from '#common/i18n';
 import {DaySlots} from '#components/booking/DaySlots';
 import {SlotSummary} from '#components/booking/SlotSummary';
 import {optionsOf} from '#components/fields/Field';
@@ -19,9 +21,12 @@ import {Button} from '#components/ui/Button';
 import {Card} from '#components/ui/Card';
 import {Note} from '#components/ui/Note';
 import {Notice} from '#components/ui/Notice';
+import {List} from '#components/ui/List';
+import {ListRow} from '#components/ui/ListRow';
 import {Section} from '#components/ui/Section';
 import {Text} from '#components/ui/Text';
 import {OnlineButton} from '#screens/OnlineButton';
+import AbsenceNotices from '../shared/AbsenceNotices';
 import {PatientScreen} from '../shared/PatientScreen';
 import {MonthSelect} from './MonthSelect';
 
@@ -33,10 +38,12 @@ export interface SlotSearch {
 
 interface Props {
   mine: Booking[];
+  kind?: BookedKind & {minutes?: number};
   moving?: Booking;
   search: SlotSearch;
   onSearch: (changes: SlotSearch) => void;
   onChoose: (slot: FreeSlot) => void;
+  onOtherKind?: () => void;
   onShowMine: () => void;
 }
 
@@ -46,35 +53,72 @@ const MORE_DAYS = 7;
 const widened = ({days = FIRST_FREE_DAYS}: SlotSearch, {nextDay}: FreeDays): SlotSearch =>
   days + MORE_DAYS <= MOST_FREE_DAYS ? {days: days + MORE_DAYS} : {from: nextDay ?? undefined, days: undefined};
 
-function NextFree({slot, onChoose}: {slot: FreeSlot; onChoose: () => void}): ReactElement {
+/** Of the first day's times, the first that leaves no gap. */
+function NextFree({slots, onChoose}: {slots: FreeSlot[]} & Pick<Props, 'onChoose'>): ReactElement | null {
   const t = useWords();
   const times = useTimes();
-  const queueName = useQueueName()(slot.queueId);
+  const queueName = useQueueName();
+  const [slot] = gapFreeFirst(slots, 1);
+  if (!slot) return null;
   return (
     <Card tinted>
       <Text variant="label" level={2} color="brand">
-        {t('booking.nextFree')}
+        {t(slot.start === slots[0]?.start ? 'booking.nextFree' : 'booking.kind.suggested')}
       </Text>
-      <SlotSummary slot={slot} queueName={queueName} />
+      <SlotSummary slot={slot} queueName={queueName(slot.queueId)} />
       <Button
         label={t('booking.takeNext')}
         aria-label={`${t('booking.takeNext')}: ${times.dayAndTime(slot.start)}`}
-        onPress={onChoose}
+        onPress={() => onChoose(slot)}
       />
     </Card>
   );
 }
 
-export function ChooseSlot({mine, moving, search, onSearch, onChoose, onShowMine}: Props): ReactElement {
+function ChosenKind({
+  kind,
+  minutes,
+  onOther,
+}: {
+  kind: BookedKind;
+  minutes?: number;
+  onOther?: () => void;
+}): ReactElement {
+  const t = useWords();
+  const {name} = kindWords(kind, useLanguage());
+  const change = onOther && (
+    <Button
+      small
+      variant="quiet"
+      label={t('booking.kind.change')}
+      aria-label={`${t('booking.kind.change')}: ${name}`}
+      onPress={onOther}
+    />
+  );
+  return (
+    <List>
+      <ListRow title={name} detail={minutes ? t('common.minutes', {count: minutes}) : null} actions={change} />
+    </List>
+  );
+}
+
+export function ChooseSlot(props: Props): ReactElement {
+  const {mine, kind, moving, search, onSearch, onChoose, onOtherKind, onShowMine} = props;
   const t = useWords();
   const times = useTimes();
   const {name, phone, queues} = usePractice();
   const now = useNow(MINUTE);
   const today = times.dayOf(now);
-  const view = useFreeDays({queueId: search.queueId, from: search.from, days: search.days});
+  const view = useFreeDays({
+    ...timeNeeded(kind, moving),
+    queueId: search.queueId,
+    from: search.from,
+    days: search.days,
+  });
   const doctors = queues.filter(({id}) => id === search.queueId || view.data?.queueIds.includes(id));
-  const named = doctors.length > 1 && !search.queueId;
-  const next = search.from ? undefined : view.data?.days[0]?.slots[0];
+  const named = kind ? queues.length > 1 : doctors.length > 1 && !search.queueId;
+  const firstDay = view.data?.days[0]?.slots ?? [];
+  const byPhone = kind?.online === false;
   const held = mine.map(({state, start}) => ({state, start: Date.parse(start)}));
 
   return (
@@ -87,6 +131,8 @@ export function ChooseSlot({mine, moving, search, onSearch, onChoose, onShowMine
           <Button small variant="secondary" label={t('booking.mine')} onPress={onShowMine} />
         </Notice>
       )}
+      {kind && <ChosenKind kind={kind} minutes={moving?.minutes ?? kind.minutes} onOther={onOtherKind} />}
+      {!onOtherKind && <AbsenceNotices />}
       {doctors.length > 1 && (
         <Select
           label={t('booking.withWhom')}
@@ -101,13 +147,15 @@ export function ChooseSlot({mine, moving, search, onSearch, onChoose, onShowMine
             <Empty
               framed
               icon="calendar"
-              title={t('booking.none')}
-              hint={t(doctors.length > 1 ? 'booking.noneWithThem' : 'booking.noneHint')}
+              title={t(byPhone ? 'booking.kind.byPhone' : 'booking.none')}
+              hint={t(
+                byPhone ? 'booking.kind.byPhoneHint' : doctors.length > 1 ? 'booking.noneWithThem' : 'booking.noneHint',
+              )}
               action={phone && <PhoneLink number={phone} />}
             />
           ) : (
             <>
-              {next && <NextFree slot={next} onChoose={() => onChoose(next)} />}
+              {!search.from && <NextFree slots={firstDay} onChoose={onChoose} />}
               <Section title={t('booking.allFree')}>
                 <MonthSelect
                   today={today}

@@ -1,13 +1,14 @@
 import type {ReactElement} from 'react';
 import type * as z from 'zod/mini';
-import {bookingRoutes, isSlotLost, type Booking} from '#common/contract/bookings';
+import {bookingRoutes, isSlotLost, type BookedKind, type Booking} from '#common/contract/bookings';
 import type {FreeSlot} from '#common/contract/slots';
-import {useFreeDays, useQueueName} from '#common/data/patient/bookings';
+import {timeNeeded, useFreeDays, useQueueName} from '#common/data/patient/bookings';
 import {rememberPerson} from '#common/data/patient/people';
 import {useAction} from '#common/data/useAction';
 import type {Fields} from '#common/data/useFields';
 import {useTimes} from '#common/data/useTimes';
 import {useWords} from '#common/i18n';
+import {KindAdvice} from '#components/booking/KindAdvice';
 import {NearestSlots} from '#components/booking/NearestSlots';
 import {SlotSummary} from '#components/booking/SlotSummary';
 import {TextField} from '#components/fields/TextField';
@@ -28,6 +29,7 @@ type Details = Fields<{name: string; reason: string; birthDate: string}, z.outpu
 
 interface Props {
   slot: FreeSlot;
+  kind?: BookedKind & {minutes?: number};
   moving?: Booking;
   fields: Details;
   /** Without a slot: back to the list. */
@@ -35,10 +37,15 @@ interface Props {
   onBooked: (booking: Booking) => void;
 }
 
-function Instead({slot, moving, onChoose}: Props): ReactElement {
+function Instead({slot, kind, moving, onChoose}: Props): ReactElement {
   const t = useWords();
   const times = useTimes();
-  const view = useFreeDays({queueId: slot.queueId, from: times.dayOf(slot.start), days: 2});
+  const view = useFreeDays({
+    ...timeNeeded(kind, moving),
+    queueId: slot.queueId,
+    from: times.dayOf(slot.start),
+    days: 2,
+  });
   return (
     <Card>
       <Text>{t(moving ? 'booking.lostMove' : 'booking.lostKept')}</Text>
@@ -82,7 +89,7 @@ function Questions({fields, onSubmit}: Props & {onSubmit: () => void}): ReactEle
 }
 
 export function ConfirmSlot(props: Props): ReactElement {
-  const {slot, moving, fields, onChoose, onBooked} = props;
+  const {slot, kind, moving, fields, onChoose, onBooked} = props;
   const t = useWords();
   const times = useTimes();
   const queueName = useQueueName()(slot.queueId);
@@ -94,7 +101,7 @@ export function ConfirmSlot(props: Props): ReactElement {
   async function submit(): Promise<void> {
     const outcome = moving
       ? await move.run({params: {id: moving.id}, body: {slotId: slot.id, ifSequence: moving.sequence}})
-      : await fields.submit(body => book.run({params: {id: slot.id}, body}));
+      : await fields.submit(body => book.run({params: {id: slot.id}, body: {...body, kindId: kind?.id}}));
     if (!outcome?.ok) return;
     if (!moving) rememberPerson(outcome.answer.name, fields.check()?.birthDate);
     onBooked(outcome.answer);
@@ -124,9 +131,10 @@ export function ConfirmSlot(props: Props): ReactElement {
         <Instead {...props} />
       ) : (
         <Card tinted>
-          <SlotSummary slot={slot} queueName={queueName} />
+          <SlotSummary slot={{...slot, kind, minutes: kind?.minutes ?? slot.minutes}} queueName={queueName} />
         </Card>
       )}
+      {!lost && <KindAdvice kind={kind} />}
       {moving ? (
         !lost && <Text>{t('booking.givesUp', {when: times.dayAndTime(moving.start)})}</Text>
       ) : (

@@ -4,6 +4,7 @@ import {useQueueName} from '#common/data/patient/bookings';
 import {usePractice} from '#common/data/practice';
 import {useTimes} from '#common/data/useTimes';
 import {useWords} from '#common/i18n';
+import {KindAdvice} from '#components/booking/KindAdvice';
 import {SlotSummary} from '#components/booking/SlotSummary';
 import {Button} from '#components/ui/Button';
 import {Card} from '#components/ui/Card';
@@ -39,6 +40,7 @@ export function Confirmation({booking, onShowMine, onDone}: Props): ReactElement
       />
       <Card gap="l">
         <SlotSummary slot={booking} queueName={queueName} />
+        <KindAdvice kind={booking.kind} />
         <Stack gap="none">
           <Text variant="label">{practice.name}</Text>
           <Text color="quiet">{practice.address ?? practice.city}</Text>

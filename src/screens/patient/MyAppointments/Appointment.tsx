@@ -9,6 +9,7 @@ import {MINUTE, SECOND} from '#common/domain/time';
 import {useWords} from '#common/i18n';
 import {confirm} from '#common/overlays';
 import {unlockSound} from '#common/platform/attention';
+import {KindAdvice} from '#components/booking/KindAdvice';
 import {SlotSummary} from '#components/booking/SlotSummary';
 import {Button} from '#components/ui/Button';
 import {Card} from '#components/ui/Card';
@@ -104,6 +105,7 @@ export function Appointment(props: Props): ReactElement {
         <Text variant="label">{booking.name}</Text>
         {booking.reason && <Text color="quiet">{booking.reason}</Text>}
       </Stack>
+      {booking.state === 'booked' && <KindAdvice kind={booking.kind} />}
       {booking.state === 'booked' && (ahead || booking.forecast) && <Journey booking={booking} />}
       <CheckIn {...props} now={now} />
       {booking.state === 'booked' && (
