@@ -82,12 +82,17 @@ export async function once(
 }
 
 /** For records erased before their time: drops the stored answers whose `id` they are. A replay then gets 404. */
-export async function forgetAnswersAbout(scope: Scope, ids: readonly string[]): Promise<void> {
+export async function forgetAnswersAbout(
+  scope: Scope,
+  ids: readonly string[],
+  ofDevices?: readonly string[],
+): Promise<void> {
   if (ids.length === 0) return;
   await scope.shared
     .updateTable('idempotencyKeys')
     .set({answer: null, subjectId: null, deviceRef: null})
     .where('practiceId', '=', scope.practice.id)
     .where('subjectId', 'in', ids)
+    .$if(ofDevices !== undefined, query => query.where('deviceRef', 'in', ofDevices ?? []))
     .execute();
 }

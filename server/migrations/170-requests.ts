@@ -1,4 +1,5 @@
-import {index, practiceTable, required, startingAt, type Schema} from './columns';
+import {addLink, indexWhereSet} from './160-contacts';
+import {index, partOf, practiceTable, required, startingAt, type Schema} from './columns';
 import type {StoredData, StoredRow} from './storedData';
 
 const ROWS_AT_ONCE = 500;
@@ -32,7 +33,8 @@ const fromSubmission: Convert = ({formId, answers, read, submittedAt}, open, sea
   };
 };
 
-async function moveRows(schema: Schema, {db, sealerOf}: StoredData, table: string, convert: Convert): Promise<void> {
+async function moveRows(schema: Schema, data: StoredData, table: string, convert: Convert): Promise<void> {
+  const {db, sealerOf} = data;
   const after = (id: unknown): Promise<StoredRow[]> =>
     db.selectFrom(table).selectAll().where('id', '>', id).orderBy('id').limit(ROWS_AT_ONCE).execute();
   for (let rows = await after(''); rows.length > 0; rows = await after(rows.at(-1)?.id)) {
@@ -49,6 +51,7 @@ async function moveRows(schema: Schema, {db, sealerOf}: StoredData, table: strin
         .insertInto('requests')
         .values({id, practiceId, deviceRef, language, rev, expiresAt, ...converted})
         .execute();
+      await addLink(data, row, {kind: 'request', requestId: id});
     }
   }
   await schema.dropTable(table).execute();
@@ -80,6 +83,8 @@ export async function requests(schema: Schema, data: StoredData): Promise<void> 
   await index(schema, 'requests', ['practiceId', 'deliverAt']);
   await index(schema, 'requests', ['deviceRef']);
   await index(schema, 'requests', ['expiresAt']);
+  await schema.alterTable('contacts').addColumn('requestId', 'text', partOf('requests')).execute();
+  await indexWhereSet(schema, 'contacts', 'requestId');
   await moveRows(schema, data, 'prescriptions', fromPrescription);
   await moveRows(schema, data, 'submissions', fromSubmission);
 

@@ -39,6 +39,7 @@ export const de: PatientWords & StaffWords = {
     noPhone: 'Kein Smartphone? Melden Sie sich am Empfang.',
     emergency: 'Nicht für Notfälle. Notruf:',
     yourNumber: 'Ihre Nummer',
+    scanAppointment: 'Scannen Sie den Code, um Ihren Termin zu sehen, zu verschieben oder abzusagen.',
     scanSlip: 'Scannen Sie den Code, um Ihre Wartezeit auf dem Handy zu sehen. Er gilt nur einmal.',
   },
   appointment: 'Termin',

@@ -38,6 +38,7 @@ export const en: PatientWords & StaffWords = {
     noPhone: 'No smartphone? Please come to reception.',
     emergency: 'Not for emergencies. Emergency number:',
     yourNumber: 'Your number',
+    scanAppointment: 'Scan the code to see, move or cancel your appointment.',
     scanSlip: 'Scan the code to follow your wait on a phone. It works only once.',
   },
   appointment: 'Appointment',

@@ -38,6 +38,7 @@ export const fr: PatientWords & StaffWords = {
     noPhone: 'Pas de smartphone ? Adressez-vous à l’accueil.',
     emergency: 'Pas pour les urgences. Numéro d’urgence :',
     yourNumber: 'Votre numéro',
+    scanAppointment: 'Scannez le code pour voir, déplacer ou annuler votre rendez-vous.',
     scanSlip: 'Scannez le code pour suivre votre attente sur un téléphone. Il ne sert qu’une fois.',
   },
   appointment: 'Rendez-vous',

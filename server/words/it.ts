@@ -37,6 +37,7 @@ export const it: PatientWords & StaffWords = {
     noPhone: 'Non ha uno smartphone? Si rivolga all’accettazione.',
     emergency: 'Non per le emergenze. Numero di emergenza:',
     yourNumber: 'Il Suo numero',
+    scanAppointment: 'Inquadri il codice per vedere, spostare o annullare l’appuntamento.',
     scanSlip: 'Inquadri il codice per seguire l’attesa sul telefono. Vale una sola volta.',
   },
   appointment: 'Appuntamento',

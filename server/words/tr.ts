@@ -38,6 +38,7 @@ export const tr: PatientWords = {
     noPhone: 'Akıllı telefonunuz yok mu? Danışmaya başvurun.',
     emergency: 'Acil durumlar için değildir. Acil numara:',
     yourNumber: 'Numaranız',
+    scanAppointment: 'Randevunuzu görmek, değiştirmek veya iptal etmek için kodu okutun.',
     scanSlip: 'Bekleme sürenizi telefondan izlemek için kodu okutun. Yalnızca bir kez geçerlidir.',
   },
   appointment: 'Randevu',

@@ -41,6 +41,7 @@ interface PaperWords {
   emergency: string;
   yourNumber: string;
   scanSlip: string;
+  scanAppointment: string;
 }
 
 export interface PatientWords {

@@ -28,8 +28,12 @@ export {devicesWithPush} from './push/reach';
 export {
   addContact,
   contactOf,
+  contactOfToken,
+  linkToRecord,
   linkOf,
   shareContactWithCheckIn,
   type Contact,
   type NewContact,
 } from './contacts/contacts';
+export {accessTo, linkDevice, linkedRecords, renewLink, unlinkDevices, type Access} from './contacts/access';
+export {addressChanged} from './contacts/addresses';

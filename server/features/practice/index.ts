@@ -2,11 +2,12 @@
 import type {Feature} from '#server/core/feature';
 import {branding} from './branding';
 import {practices} from './details';
+import {links} from './links';
 import {print} from './print';
 import {privacy} from './privacy';
 import {resuming} from './resuming';
 import {setup} from './setup';
 
-export const practiceFeatures: Feature[] = [privacy, resuming, practices, print, setup, branding];
+export const practiceFeatures: Feature[] = [privacy, resuming, practices, print, links, setup, branding];
 
 export {deletePractice} from './details/deletePractice';

@@ -11,7 +11,8 @@ export const queueFeatures: Feature[] = [queues, rooms, tickets, arrival, statis
 
 export {readTicketCard} from './arrival/ticketCards';
 export {readTicketMessage} from './tickets/ticketMessages';
-export {boardTicket, patientTicket} from './tickets/views';
+export {claimSlip, makeRoomForTicket} from './tickets/claim';
+export {boardTicket, patientTicket, patientView as patientTicketView} from './tickets/views';
 export {publicQueues, staffQueue} from './today/queueViews';
 export {findQueue, listQueues} from './today/queues';
 export {listRooms} from './today/rooms';

@@ -12,3 +12,4 @@ export const requestsFeatures: Feature[] = [records, delivery, inbox, forms, pre
 export {readFormCard} from './forms/cards';
 export {publishedForm} from './forms/forms';
 export {noteEndings} from './unanswered/endings';
+export {findRequest, viewOf as requestView} from './records/rows';

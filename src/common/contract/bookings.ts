@@ -5,6 +5,7 @@ import {DAY} from '#common/domain/time';
 import {
   BirthDateInput,
   DayInput,
+  Email,
   Id,
   InstantInput,
   InstantText,
@@ -16,6 +17,7 @@ import {
   text,
   TextOrNull,
   whole,
+  withLink,
 } from './fields';
 import {problems} from './problems';
 import {route} from './route';
@@ -50,6 +52,7 @@ export const Booking = z.object({
    * `cancelled` by the practice, and the patient has not yet seen or been told so.
    */
   state: z.enum(['booked', 'checked_in', 'cancelled']),
+  /** Empty, and with no reason or kind, on a device that opened the link without a date of birth. */
   name: z.string(),
   reason: TextOrNull,
   wantsEarlier: z.boolean(),
@@ -137,9 +140,10 @@ export const bookingRoutes = {
       reason: optionalInput(text(LIMITS.reason)),
       birthDate: optionalInput(BirthDateInput),
       phone: optionalInput(Phone),
+      email: optionalInput(Email),
     }),
-    answer: Booking,
-    staffAnswer: StaffBooking,
+    answer: z.extend(Booking, withLink),
+    staffAnswer: z.extend(StaffBooking, withLink),
     creates: true,
     problems: [...timeProblems, booking_limit, ticketProblems.device_blocked],
     limits: [{counts: 'bookings', by: ['patient'], per: 'address and practice', most: 200, window: DAY}],

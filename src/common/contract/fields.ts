@@ -96,3 +96,6 @@ export const Email = z.string().check(
     'invalid_email',
   ),
 );
+
+/** Of the answer that creates a ticket, booking or request: its personal link, which ends in `#` and the token. */
+export const withLink = {link: z.string()};

@@ -42,6 +42,10 @@ export const Practice = z.object({
   chatEnabled: z.boolean(),
   /** The kinds of request that it offers. */
   requestKinds: RequestKinds,
+  /** An online booking needs a phone number and a date of birth. */
+  bookingNeedsContact: z.boolean(),
+  /** How its patients can be written to, besides push. */
+  channels: z.object({mail: z.boolean(), sms: z.boolean()}),
   queues: z.array(PublicQueue),
   /** Running and planned, earliest first. */
   absences: z.array(Absence),
@@ -52,7 +56,7 @@ export type Practice = z.infer<typeof Practice>;
 export const ClosedDays = z.array(z.object({from: DayInput, until: DayInput}).check(inOrder)).check(z.maxLength(100));
 export type ClosedDays = z.infer<typeof ClosedDays>;
 
-export const PracticeSettings = z.extend(z.omit(Practice, {queues: true, absences: true}), {
+export const PracticeSettings = z.extend(z.omit(Practice, {queues: true, channels: true, absences: true}), {
   /** Where patients land: for the practice's website. */
   link: z.string(),
   email: TextOrNull,
@@ -115,6 +119,7 @@ export const practiceRoutes = {
       requestKinds: z.optional(
         RequestKinds.check(z.overwrite(kinds => REQUEST_KINDS.filter(kind => kinds.includes(kind)))),
       ),
+      bookingNeedsContact: z.optional(z.boolean()),
       bookingNoticeMinutes: z.optional(whole(0, 14 * 24 * 60)),
       bookingHorizonDays: z.optional(whole(1, LIMITS.bookingHorizonDays)),
     }),

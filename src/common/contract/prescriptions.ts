@@ -2,7 +2,19 @@ import * as z from 'zod/mini';
 import {LANGUAGES} from '#common/domain/languages';
 import {LIMITS} from '#common/domain/limits';
 import {PICKUPS} from '#common/domain/requests/kinds';
-import {BirthDateInput, Id, InstantText, list, optionalInput, PersonName, text, TextOrNull} from './fields';
+import {
+  BirthDateInput,
+  Email,
+  Id,
+  InstantText,
+  list,
+  optionalInput,
+  PersonName,
+  Phone,
+  text,
+  TextOrNull,
+  withLink,
+} from './fields';
 import {problems} from './problems';
 import {Deliver, Holding, ReasonPreset, requestProblems, RequestState, SENDING_PROBLEMS} from './requests';
 import {route} from './route';
@@ -39,6 +51,8 @@ export const NewPrescription = z.object({
   medication: text(LIMITS.medication),
   note: optionalInput(text(LIMITS.note)),
   birthDate: optionalInput(BirthDateInput),
+  phone: optionalInput(Phone),
+  email: optionalInput(Email),
   deliver: Deliver,
 });
 export type NewPrescription = z.infer<typeof NewPrescription>;
@@ -64,7 +78,7 @@ export const prescriptionRoutes = {
     summary: 'Asks for a prescription',
     who: ['patient'],
     body: NewPrescription,
-    answer: Prescription,
+    answer: z.extend(Prescription, withLink),
     creates: true,
     problems: [prescriptionProblems.prescription_limit, requestProblems.kind_not_offered, ...SENDING_PROBLEMS],
   }),

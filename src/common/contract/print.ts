@@ -1,5 +1,6 @@
 import * as z from 'zod/mini';
 import {LANGUAGES} from '#common/domain/languages';
+import {bookingProblems} from './bookings';
 import {route} from './route';
 
 /** Without one, the caller's language. */
@@ -13,6 +14,15 @@ export const printRoutes = {
     who: ['staff'],
     query: InLanguage,
     file: 'application/pdf',
+  }),
+  appointmentSlip: route({
+    method: 'GET',
+    path: '/bookings/:id/slip',
+    summary: "An A6 slip with a booking's time and place, and its personal link as a QR code",
+    who: ['staff'],
+    query: InLanguage,
+    file: 'application/pdf',
+    problems: [bookingProblems.booking_cancelled],
   }),
   slip: route({
     method: 'GET',

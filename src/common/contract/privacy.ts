@@ -33,6 +33,7 @@ export const FACTS = {
   name: 'text',
   birthDate: 'day',
   phone: 'text',
+  email: 'text',
   language: 'language',
   number: 'text',
   queue: 'text',

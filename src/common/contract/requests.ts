@@ -7,6 +7,7 @@ import {INBOX_KINDS, KINDS, OUTCOMES, QUESTION_PRESETS, REQUEST_KINDS} from '#co
 import {REQUEST_STATES} from '#common/domain/requests/status';
 import {
   BirthDateInput,
+  Email,
   Id,
   InstantInput,
   InstantOrNull,
@@ -17,6 +18,7 @@ import {
   Phone,
   text,
   TextOrNull,
+  withLink,
 } from './fields';
 import {problems} from './problems';
 import {route} from './route';
@@ -87,6 +89,7 @@ export const NewRequest = z
     note: optionalInput(text(LIMITS.note)),
     birthDate: optionalInput(BirthDateInput),
     phone: optionalInput(Phone),
+    email: optionalInput(Email),
     deliver: Deliver,
   })
   .check(
@@ -151,7 +154,7 @@ export const requestRoutes = {
     summary: 'Asks for a prescription, a referral, a sick note or a callback',
     who: ['patient'],
     body: NewRequest,
-    answer: OwnRequest,
+    answer: z.extend(OwnRequest, withLink),
     creates: true,
     problems: [requestProblems.request_limit, requestProblems.kind_not_offered, ...SENDING_PROBLEMS],
   }),

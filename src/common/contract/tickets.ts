@@ -2,7 +2,7 @@ import * as z from 'zod/mini';
 import {LANGUAGES} from '#common/domain/languages';
 import {LIMITS} from '#common/domain/limits';
 import {HOUR} from '#common/domain/time';
-import {BirthDateInput, Email, Id, line, list, optionalInput, PersonName, Phone, text, whole} from './fields';
+import {BirthDateInput, Email, Id, list, optionalInput, PersonName, Phone, text, whole, withLink} from './fields';
 import {problems} from './problems';
 import {route} from './route';
 import {BoardTicket, ChangedTicket, Presence, StaffTicket, State, Ticket} from './ticketViews';
@@ -80,7 +80,6 @@ export const ticketProblems = problems({
   ticket_changed: [409, 'The ticket has changed in the meantime'],
   room_occupied: [409, 'Somebody else is in that room'],
   nobody_behind: [409, 'Nobody is waiting behind this ticket'],
-  claim_used: [409, 'This slip has already been used, or its ticket has ended'],
 });
 
 export const ticketRoutes = {
@@ -90,8 +89,8 @@ export const ticketRoutes = {
     summary: 'Joins a queue; staff add a walk-in or a caller',
     who: ['patient', 'staff'],
     body: NewTicket,
-    answer: Ticket,
-    staffAnswer: ChangedTicket,
+    answer: z.extend(Ticket, withLink),
+    staffAnswer: z.extend(ChangedTicket, withLink),
     creates: true,
     problems: [
       ticketProblems.active_ticket,
@@ -145,15 +144,5 @@ export const ticketRoutes = {
     who: ['patient'],
     answer: Ticket,
     problems: [ticketProblems.invalid_move, ticketProblems.nobody_behind],
-  }),
-  claim: route({
-    method: 'POST',
-    path: '/practices/:code/claims',
-    summary: "Attaches this device to a walk-in's ticket, by the token on its slip",
-    who: ['patient'],
-    /** `insteadOfId` is the device's own ticket, which leaves the queue if, and only if, the slip is taken. */
-    body: z.object({token: line(100), insteadOfId: z.optional(Id)}),
-    answer: Ticket,
-    problems: [ticketProblems.claim_used, ticketProblems.active_ticket, ticketProblems.device_blocked],
   }),
 };

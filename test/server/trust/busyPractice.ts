@@ -3,6 +3,7 @@ import sharp from 'sharp';
 import {EVERY_DAY, TUESDAY} from '#test/support/appointments';
 import {totpAt, turnOnSecondFactor} from '#test/support/authenticator';
 import {clientOf, type Client} from '#test/support/client';
+import {tokenOf} from '#test/support/links';
 import {MONDAY_MORNING, type TestServer} from '#test/support/server';
 
 export const MONDAY = '2027-02-01';
@@ -31,7 +32,12 @@ let people = 0;
 function newCanaries() {
   const number = ++people;
   const words = `Kanarie${number}vogel`;
-  return {words, phone: `0471108154${number}99`, birthDate: `${1900 + number}-07-23`};
+  return {
+    words,
+    phone: `0171392${1000 + number}`,
+    email: `kanarie${number}@example.org`,
+    birthDate: `${1900 + number}-07-23`,
+  };
 }
 
 export const picture = () =>
@@ -93,13 +99,19 @@ export async function busyPractice(server: TestServer) {
 
   async function newPatient() {
     const canaries = newCanaries();
-    const {words, phone, birthDate} = canaries;
+    const {words, phone, birthDate, email} = canaries;
     const device = likeTheApp(server.patient());
     const patientName = `${words} Name`;
     const book = (slots: {id: string}[]) =>
-      device.post(`/slots/${slots.shift().id}/book`, {name: patientName, reason: `${words} reason`, phone, birthDate});
+      device.post(`/slots/${slots.shift().id}/book`, {
+        name: patientName,
+        reason: `${words} reason`,
+        phone,
+        birthDate,
+        email,
+      });
 
-    const ticket = await device.post('/tickets', {queueId, patientName, presence: 'here'});
+    const ticket = await device.post('/tickets', {queueId, patientName, presence: 'here', email});
     await device.put(`/devices/${device.deviceId}/push`, {token: `token-of-${ticket.id}`});
     await staff.patch(`/tickets/${ticket.id}`, {patientName: `${words} corrected`, note: words, phone, birthDate});
     const cancelled = await book(later);
@@ -107,6 +119,8 @@ export async function busyPractice(server: TestServer) {
     // The device has a ticket already, so this one is made without it.
     const checkedIn = await staff.post(`/bookings/${(await book(today)).id}/check-in`);
     const [booking, nextBooking] = [await book(today), await book(tomorrow)];
+    const relative = likeTheApp(server.patient());
+    await relative.post(`/practices/${code}/claims`, {token: tokenOf(nextBooking), birthDate});
     const message = await device.post(`/practices/${code}/messages`, {patientName, body: `${words} asks`});
     const thread = await staff.post('/threads', {ticketId: ticket.id});
     const reply = await staff.post(`/threads/${thread.id}/messages`, {body: `${words} is answered`});
@@ -125,7 +139,7 @@ export async function busyPractice(server: TestServer) {
     await server.drainOutbox();
     const card = (await device.get(`/practices/${code}/cards`)).items[0];
     const records = {ticket, cancelled, checkedIn, booking, nextBooking, message, thread, reply, prescription};
-    return {canaries, device, records: {...records, referral, held, submission, card}};
+    return {canaries, device, relative, records: {...records, referral, held, submission, card}};
   }
 
   const patients = [await newPatient(), await newPatient()];

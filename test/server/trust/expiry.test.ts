@@ -1,6 +1,7 @@
 import {describe, expect, onTestFinished, test} from 'vitest';
 import {HOUR, MINUTE, RETENTION} from '#common/domain/time';
 import {deviceRefOf} from '#server/core/caller';
+import {tokenOf} from '#test/support/links';
 import {testServer} from '#test/support/onBothDatabases';
 import {startPushService} from '#test/support/pushService';
 import {busyPractice, FRIDAY, MONDAY, stoppedClock, type BusyPatient} from './busyPractice';
@@ -14,16 +15,7 @@ const ABOUT_NO_PATIENT = [
   ...['endings', 'staffActivity'],
 ];
 /** Empty at most times, also on a busy day. */
-const SHORT_LIVED = [
-  'lastMessages',
-  'counters',
-  'outbox',
-  'pairings',
-  'signInCodes',
-  'lostPractices',
-  'wrongTries',
-  'linkedDevices',
-];
+const SHORT_LIVED = ['lastMessages', 'counters', 'outbox', 'pairings', 'signInCodes', 'lostPractices', 'wrongTries'];
 
 async function busyMonday() {
   const pushes = await startPushService();
@@ -37,6 +29,8 @@ async function busyMonday() {
     refOf,
     tracesOf: (patient: BusyPatient) => [
       refOf(patient),
+      deviceRefOf(server.services, patient.relative.deviceId),
+      ...[patient.records.ticket, patient.records.nextBooking].map(tokenOf),
       ...Object.values(patient.canaries),
       ...Object.values(patient.records).map(({id}) => id),
     ],
@@ -81,7 +75,7 @@ test('24 hours and a minute after a busy day only bookings are left, and a day a
   const left = await ofPatients();
   expect(left.bookings).toHaveLength(living.length);
   expect(rowsWhere(left, (row, table) => !livesWithBooking[table]?.(row))).toEqual({});
-  expect(await tablesQuoting(server, canaries)).toEqual(['bookings']);
+  expect(await tablesQuoting(server, canaries)).toEqual(['bookings', 'contacts']);
 
   server.clock.set(`${FRIDAY}T08:20:00Z`);
   await liveUntil(server.clock.now() + RETENTION + MINUTE);

@@ -46,6 +46,7 @@ test('Privacy shows every table that erasing empties, and all that is sealed in 
       }
     }
   }
+  expect(shown).toContain(patients[0].canaries.email);
   expect(texts).toBeGreaterThan(30);
   const {idempotencyKeys, ...records} = own;
   expect(idempotencyKeys.length).toBeGreaterThan(1);

@@ -3,6 +3,7 @@ import {addressOf, PARAM, type Route, type Who} from '#common/contract/route';
 import {endpoints} from '#server/app';
 import {EVERY_DAY} from '#test/support/appointments';
 import type {Client} from '#test/support/client';
+import {tokenOf} from '#test/support/links';
 import {FRIDAY, MONDAY, picture, QUESTIONS, type BusyPatient, type BusyPractice} from './busyPractice';
 
 export interface Sample {
@@ -31,6 +32,7 @@ const idsOf = (practice: BusyPractice, {records}: BusyPatient) => ({
   bookings: records.booking.id,
   cancellations: records.cancelled.id,
   cards: records.card.id,
+  contacts: records.booking.id,
   devices: 'me',
   displays: practice.tv.id,
   forms: practice.form.id,
@@ -107,7 +109,11 @@ function inputsOf(practice: BusyPractice, patient: BusyPatient, who: Who): Recor
     'POST /practices/:code/claims': [
       {as: newcomer, body: {token: walkIn.claimToken}},
       {body: {token: walkIn.claimToken, insteadOfId: records.ticket.id}},
+      {as: newcomer, body: {token: tokenOf(records.booking), birthDate: patient.canaries.birthDate}},
     ],
+    'POST /practices/:code/claims/preview': {body: {token: tokenOf(records.booking)}},
+    'POST /bookings/:id/messages': {body: {text: 'Bitte nüchtern kommen'}},
+    'PATCH /practices/:code/contacts/:id': {body: {phone: '0171 3920001', email: 'anna@example.org'}},
     'POST /search': {body: {text: 'a'}},
     'GET /statistics': {query: {queueId}},
     'GET /statistics.csv': {query: {queueId}},

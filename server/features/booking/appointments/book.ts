@@ -6,11 +6,12 @@ import {LIMITS} from '#common/domain/limits';
 import {dayOf} from '#common/domain/time';
 import type {Sealed} from '#server/adapters/crypto/seal';
 import {refuseFutureBirth} from '#server/core/birthDate';
-import {Refusal} from '#server/core/refusal';
+import {refuseImpossiblePhone} from '#server/core/phone';
+import {invalidInput, Refusal} from '#server/core/refusal';
 import type {Scope} from '#server/db/scope';
 import type {Row} from '#server/db/tables';
 import {refuseBlocked} from '#server/features/identity';
-import {notifyPatient} from '#server/features/notify';
+import {addContact, notifyPatient} from '#server/features/notify';
 import {moveCards, retimeCards, tellPatient} from './bookingCards';
 import {freeTimeOf, refuseIfChanged} from './cancel';
 import {withdrawLostOffers, withdrawOffer} from './earlierSlots';
@@ -24,6 +25,13 @@ interface Details {
   reason?: string | null;
   birthDate?: string | null;
   phone?: string | null;
+  email?: string | null;
+}
+
+function refuseMissingContact({phone, birthDate}: Details): void {
+  const required = {code: 'required'};
+  if (!phone || !birthDate)
+    throw invalidInput({...(!birthDate && {birthDate: required}), ...(!phone && {phone: required})});
 }
 
 const placedAt = ({kind: _kind, ...time}: TakenTime): Omit<TakenTime, 'kind'> & Pick<BookingRow, 'expiresAt'> => ({
@@ -45,6 +53,8 @@ export async function book(
   language: Language,
 ): Promise<BookingRow> {
   refuseFutureBirth(scope, details.birthDate);
+  refuseImpossiblePhone(scope, details.phone);
+  if (caller.kind === 'patient' && scope.practice.bookingNeedsContact) refuseMissingContact(details);
   const deviceRef = caller.kind === 'patient' ? caller.deviceRef : null;
   if (deviceRef) await refuseBlocked(scope, deviceRef);
   const time = await takeTime(scope, caller.kind, place);
@@ -78,6 +88,7 @@ export async function book(
     ticketOnDevice: false,
   };
   await scope.insertRow('bookings', booking);
+  await addContact(scope, 'booking', id, {...details, language});
   await withdrawLostOffers(scope, time.queueId);
   await scope.emit({type: 'slot_booked', bookingId: id, queueId: time.queueId});
   return {...booking, kind: time.kind, ticketState: null};
@@ -131,7 +142,7 @@ export async function changeBooking(
   }
   let placed = slotId && slotId !== booking.slotId ? await moveBooking(scope, caller, booking, {slotId}) : booking;
   // Without a device, the advice would reach nobody.
-  if (travelMinutes !== undefined && booking.deviceRef) {
+  if (travelMinutes !== undefined && (booking.deviceRef || caller.kind === 'patient')) {
     placed = await updateBooking(scope, placed, {
       travelMinutes,
       alertedAt: travelMinutes === null ? null : placed.alertedAt,

@@ -33,7 +33,8 @@ export async function moveCards(scope: Scope, before: BookingRow, after: Booking
   await removeCards(
     scope,
     before,
-    ({type, kind, trigger}) => type === 'booking' || isAdvice(kind) || (otherDay && trigger === 'slot_tomorrow'),
+    ({type, kind, trigger}) =>
+      (type === 'booking' && kind !== 'message') || isAdvice(kind) || (otherDay && trigger === 'slot_tomorrow'),
   );
   await retimeCards(scope, before, after);
 }

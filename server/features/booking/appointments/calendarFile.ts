@@ -4,6 +4,7 @@ import {practiceLink} from '#common/domain/practice/practiceCode';
 import {HOUR, SECOND} from '#common/domain/time';
 import type {FileAnswer} from '#server/core/feature';
 import type {Scope} from '#server/db/scope';
+import {linkToRecord} from '#server/features/notify';
 import {WORDS} from '#server/words';
 
 interface Entry extends Timed {
@@ -18,13 +19,16 @@ const withAlarmLast = (file: string): string =>
 
 /** Calendars are often shared, so the entry names the practice and nothing about the patient or the visit. */
 export async function calendarFile(
-  {practice, now}: Scope,
+  scope: Scope,
   entry: Entry,
   language: Language,
   publicUrl: string,
 ): Promise<FileAnswer> {
   const {ICalCalendar, ICalEventStatus, ICalAlarmType} = await import('ical-generator');
+  const {practice, now} = scope;
   const cancelled = entry.state === 'cancelled';
+  // The caller describes a cancelled entry, so its id proves nothing.
+  const link = cancelled ? undefined : await linkToRecord(scope, publicUrl, entry.id);
   // No METHOD: it would make the file a scheduling message, which needs an organiser's address (RFC 5546).
   const calendar = new ICalCalendar({prodId: '//waiting-room//appointments//EN'});
   calendar.createEvent({
@@ -35,8 +39,9 @@ export async function calendarFile(
     end: new Date(endOf(entry)),
     summary: `${WORDS[language].appointment}: ${practice.name}`,
     location: practice.address ?? practice.city,
-    description: practice.phone,
-    url: `${practiceLink(publicUrl, practice.code)}/appointments`,
+    // Google's and Microsoft's calendars do not show the URL.
+    description: [practice.phone, link].filter(Boolean).join('\n') || null,
+    url: link ?? `${practiceLink(publicUrl, practice.code)}/appointments`,
     status: cancelled ? ICalEventStatus.CANCELLED : ICalEventStatus.CONFIRMED,
     alarms: cancelled ? [] : [{type: ICalAlarmType.display, trigger: HOUR / SECOND}],
   });

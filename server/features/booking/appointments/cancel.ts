@@ -11,6 +11,7 @@ import {offerEarlier} from './earlierSlots';
 import {bookingsDuring, freeSlotsDuring} from './occupancy';
 import {
   bookingsOfDevice,
+  bookingsOnDevice,
   findBooking,
   findSlot,
   reachable,
@@ -85,8 +86,9 @@ export async function cancelInSlot(
   {bookingId, ifSequence}: {bookingId?: string; ifSequence?: number},
 ): Promise<void> {
   const inSlot = await bookingsDuring(scope, await findSlot(scope, slotId));
-  const own = inSlot.find(({deviceRef}) => caller.kind === 'staff' || deviceRef === caller.deviceRef);
-  const booking = reachable(caller, bookingId ? await findBooking(scope, bookingId) : own);
+  const onDevice = caller.kind === 'patient' ? await bookingsOnDevice(scope, caller.deviceRef) : inSlot;
+  const own = inSlot.find(({id}) => onDevice.some(booking => booking.id === id));
+  const booking = await reachable(scope, caller, bookingId ? await findBooking(scope, bookingId) : own);
   refuseIfChanged(booking, ifSequence);
   if (!inSlot.some(({id}) => id === booking.id)) throw notFound();
   await cancelBooking(scope, caller, booking);

@@ -1,6 +1,7 @@
 import {bookingRoutes} from '#common/contract/bookings';
 import {reminderRoutes, slotRoutes} from '#common/contract/slots';
 import {byId, idIn, implement, type Feature} from '#server/core/feature';
+import {linkToRecord} from '#server/features/notify';
 import {book, changeBooking} from './book';
 import {calendarFile, cancellationFile} from './calendarFile';
 import {
@@ -14,7 +15,15 @@ import {
 } from './cancel';
 import {listFreeDays} from './freeSlots';
 import {listInSteps} from './longLists';
-import {bookingView, bookingViews, reachableBooking, staffBooking, activeBookings, untoldBookings} from './queries';
+import {
+  bookingView,
+  bookingViewFor,
+  bookingViews,
+  reachableBooking,
+  staffBooking,
+  activeBookings,
+  untoldBookings,
+} from './queries';
 import {reminders, remindNow} from './reminders';
 import {
   addSeries,
@@ -49,8 +58,10 @@ const {mine: _mine, ...calendarRoutes} = bookingRoutes;
 const bookingEndpoints = implement(calendarRoutes, {
   book: {
     via: idIn('slots'),
-    run: async ({scope, caller, params, body, language}) =>
-      bookingView(scope, await book(scope, caller, {slotId: params.id, kindId: body.kindId}, body, language)),
+    async run({scope, caller, params, body, language, services}) {
+      const booking = await book(scope, caller, {slotId: params.id, kindId: body.kindId}, body, language);
+      return {...bookingView(scope, booking), link: await linkToRecord(scope, services.publicUrl, booking.id)};
+    },
   },
   cancel: {
     via: idIn('slots'),
@@ -70,7 +81,7 @@ const bookingEndpoints = implement(calendarRoutes, {
     via: idIn('bookings'),
     current: byId(staffBooking),
     run: async ({scope, caller, params, body}) =>
-      bookingView(scope, await changeBooking(scope, caller, params.id, body)),
+      bookingViewFor(scope, caller, await changeBooking(scope, caller, params.id, body)),
   },
   calendarFile: {
     via: idIn('bookings'),

@@ -7,6 +7,7 @@ import {found} from '#server/core/refusal';
 import {cached} from '#server/db/cached';
 import type {Scope} from '#server/db/scope';
 import type {Row, Tables} from '#server/db/tables';
+import {accessTo, linkedRecords} from '#server/features/notify';
 import type {BookingRow, SlotRow} from './tables';
 import {withStates} from './ticketLink';
 
@@ -30,16 +31,28 @@ export const findBooking = async (scope: Scope, id: string): Promise<BookingRow 
   (await withStates(scope, await scope.from('bookings').selectAll().where('id', '=', id).execute()))[0];
 
 /** Another device's booking does not exist for a patient. */
-export const reachable = (caller: Booker, booking: BookingRow | undefined): BookingRow =>
-  found(caller.kind === 'staff' || booking?.deviceRef === caller.deviceRef ? booking : undefined);
+export async function reachable(scope: Scope, caller: Booker, booking: BookingRow | undefined): Promise<BookingRow> {
+  if (caller.kind === 'patient') found(await accessTo(scope, caller.deviceRef, found(booking)));
+  return found(booking);
+}
 
 export const reachableBooking = async (scope: Scope, caller: Booker, id: string): Promise<BookingRow> =>
-  reachable(caller, await findBooking(scope, id));
+  reachable(scope, caller, await findBooking(scope, id));
 
 const byStart = (a: BookingRow, b: BookingRow): number => a.start - b.start;
 
 export const bookingsOfDevice = async (scope: Scope, deviceRef: string): Promise<BookingRow[]> =>
   (await withStates(scope, await scope.rowsWhere('bookings', 'deviceRef', deviceRef))).sort(byStart);
+
+/** Its own, and those that it has by their links. */
+export async function bookingsOnDevice(scope: Scope, deviceRef: string): Promise<BookingRow[]> {
+  const bookings = await bookingsOfDevice(scope, deviceRef);
+  for (const id of (await linkedRecords(scope, deviceRef)).keys()) {
+    const linked = await findBooking(scope, id);
+    if (linked) bookings.push(linked);
+  }
+  return bookings.sort(byStart);
+}
 
 export async function untoldBookings(scope: Scope): Promise<BookingRow[]> {
   const rows = await scope.from('bookings').selectAll().where('state', '=', 'cancelled').execute();
@@ -65,7 +78,7 @@ export const bookingsDue = async (scope: Scope, day: Day): Promise<(BookingRow &
     .filter(({state}) => state === 'booked')
     .map(row => (row.keepsLength ? {...row, plannedMinutes: row.minutes} : row));
 
-export const bookingView = (scope: Scope, row: BookingRow, viewer: Booker['kind'] = 'staff'): StaffBooking => ({
+export const bookingView = (scope: Scope, row: BookingRow): StaffBooking => ({
   id: row.id,
   slotId: row.slotId,
   queueId: row.queueId,
@@ -82,13 +95,25 @@ export const bookingView = (scope: Scope, row: BookingRow, viewer: Booker['kind'
   phone: scope.open(row, 'phone'),
   hasDevice: row.deviceRef !== null,
   wantsEarlier: row.wantsEarlier,
-  ticketId: row.state === 'checked_in' && (viewer === 'staff' || row.ticketOnDevice) ? row.ticketId : null,
+  ticketId: row.state === 'checked_in' ? row.ticketId : null,
   travelMinutes: row.travelMinutes,
   excusedUntil: isoOrNull(row.excusedUntil),
   visited: row.ticketState === 'done',
   sequence: row.sequence,
   expiresAt: iso(row.expiresAt),
 });
+
+/** A kind says as much as a reason does. With `keepsLength`, free times can be found without it. */
+const TIME_AND_PLACE_ONLY = {name: '', reason: null, kind: null, kindId: null, keepsLength: true};
+
+/** As much as this caller may see. */
+export async function bookingViewFor(scope: Scope, caller: Booker, row: BookingRow): Promise<StaffBooking> {
+  const view = bookingView(scope, row);
+  if (caller.kind === 'staff') return view;
+  const access = await accessTo(scope, caller.deviceRef, row);
+  if (access === 'limited') return {...view, ...TIME_AND_PLACE_ONLY};
+  return access === 'own' && !row.ticketOnDevice ? {...view, ticketId: null} : view;
+}
 
 export const staffBooking = async (scope: Scope, id: string): Promise<StaffBooking> =>
   bookingView(scope, found(await findBooking(scope, id)));

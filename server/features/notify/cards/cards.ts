@@ -7,6 +7,7 @@ import {cached} from '#server/db/cached';
 import {keptFor} from '#server/db/retention';
 import type {Scope} from '#server/db/scope';
 import type {Row} from '#server/db/tables';
+import {linkedRecords} from '../contacts/access';
 
 type Content = Pick<Card, 'text' | 'at' | 'preset' | 'minutes' | 'bookingId'>;
 
@@ -84,9 +85,16 @@ export async function currentCard(
   return row && readCard(scope, openCard(scope, row), readers);
 }
 
-/** Oldest first. Cached, because a device's cards are read again whenever the queue moves. */
+/** A device's own, and those about the records that it has by a link, oldest first. Cached, because they are read again whenever the queue moves. */
 const storedCards = cached(async (scope, deviceRef: string) => {
   const rows = await scope.rowsWhere('cards', 'deviceRef', deviceRef);
+  for (const [recordId, access] of await linkedRecords(scope, deviceRef)) {
+    // The title of a form that came with a ticket may tell the reason for the visit.
+    for (const column of access === 'limited' ? (['refId'] as const) : (['refId', 'ticketId'] as const)) {
+      const cards = await scope.rowsWhere('cards', column, recordId);
+      rows.push(...cards.filter(card => !rows.some(({id}) => id === card.id)));
+    }
+  }
   return rows.sort((a, b) => a.rev - b.rev || (a.id < b.id ? -1 : 1)).map(row => openCard(scope, row));
 });
 

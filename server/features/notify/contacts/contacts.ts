@@ -3,6 +3,7 @@ import {personalLink, type RecordKind} from '#common/domain/practice/personalLin
 import type {Day, Instant} from '#common/domain/time';
 import {hashOfToken, newLinkToken} from '#server/adapters/crypto/linkToken';
 import {readPhone} from '#server/core/phone';
+import {found} from '#server/core/refusal';
 import type {Scope} from '#server/db/scope';
 import {FACTS_OF} from './records';
 import type {ContactRow} from './tables';
@@ -28,9 +29,12 @@ export interface Contact {
   birthDate: Day | null;
   language: Language;
   stopped: boolean;
+  /** That made the record. */
+  ownDeviceRef: string | null;
   /** The record's own device first, then those that opened its link. */
   deviceRefs: string[];
   token: string;
+  wrongDates: Day[];
   expiresAt: Instant;
 }
 
@@ -82,11 +86,22 @@ export async function contactOf(scope: Scope, recordId: string): Promise<Contact
     birthDate: facts.birthDate,
     language: facts.language ?? row.language,
     stopped: row.stopped,
+    ownDeviceRef: facts.deviceRef,
     deviceRefs: [...new Set([facts, ...linked].flatMap(({deviceRef}) => deviceRef ?? []))],
     token: scope.open(row, 'token'),
+    wrongDates: scope.open(row, 'wrongDates') ?? [],
     expiresAt: facts.expiresAt,
   };
 }
 
 export const linkOf = ({practice}: Scope, publicUrl: string, {token}: Pick<Contact, 'token'>): string =>
   personalLink(publicUrl, practice.code, token);
+
+export async function linkToRecord(scope: Scope, publicUrl: string, recordId: string): Promise<string> {
+  return linkOf(scope, publicUrl, {token: scope.open(found(await contactRowOf(scope, recordId)), 'token')});
+}
+
+export async function contactOfToken(scope: Scope, token: string): Promise<Contact | undefined> {
+  const [row] = await scope.rowsWhere('contacts', 'tokenHash', hashOfToken(token.toUpperCase()));
+  return row && contactOf(scope, row.id);
+}

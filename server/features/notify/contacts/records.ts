@@ -22,5 +22,9 @@ export const FACTS_OF: Record<RecordKind, (scope: Scope, id: string) => Promise<
     const row = await scope.findRow('bookings', id);
     return row && {...row, phone: scope.open(row, 'phone'), birthDate: scope.open(row, 'birthDate')};
   },
-  request: async () => undefined,
+  async request(scope, id) {
+    const request = scope.from('requests').select(['id', 'deviceRef', 'language', 'content', 'expiresAt']);
+    const row = await request.where('id', '=', id).executeTakeFirst();
+    return row && {...row, ...scope.open(row, 'content')};
+  },
 };

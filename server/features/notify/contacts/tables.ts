@@ -16,6 +16,7 @@ declare module '#server/db/tables' {
       kind: RecordKind;
       ticketId: string | null;
       bookingId: string | null;
+      requestId: string | null;
       /** The ticket that a booking's check-in made. It shares the booking's contact, link and devices. */
       checkInId: string | null;
       token: Sealed<string>;

@@ -93,7 +93,7 @@ const TOPIC_OF_KIND: Partial<Record<string, Topic>> = {
   cancelled: 'cancelled',
   earlier_slot: 'earlier_slot',
   message: 'message',
-} satisfies Partial<Record<CardKind | 'message', Topic>>;
+} satisfies Partial<Record<CardKind, Topic>>;
 
 /** Undefined for a card that is only pushed: of the workflows' cards, all but tomorrow's reminder. */
 function topicOf({type, kind, trigger}: OpenCard, contact: Contact): Topic | undefined {

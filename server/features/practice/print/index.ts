@@ -1,10 +1,15 @@
+import {bookingProblems} from '#common/contract/bookings';
 import {printRoutes} from '#common/contract/print';
 import {writeDate} from '#common/domain/input/typed';
 import {practiceLink} from '#common/domain/practice/practiceCode';
 import {dayOf, wallTimeOf} from '#common/domain/time';
 import {implement, type Feature, type Request} from '#server/core/feature';
+import {found, Refusal} from '#server/core/refusal';
 import type {Scope} from '#server/db/scope';
+import {reachableBooking} from '#server/features/booking';
+import {contactOf, linkOf} from '#server/features/notify';
 import {boardTicket, findQueue, findTicket, listQueues, loadTodayAtDesk} from '#server/features/queue';
+import {WORDS} from '#server/words';
 import {logoOf} from '../branding/logos';
 import type {Poster} from './poster';
 import type {Slip} from './slip';
@@ -28,13 +33,39 @@ async function slipOf(
   const row = await findTicket(scope, params.id);
   const {number, patientName, claimToken} = boardTicket(await loadTodayAtDesk(scope), scope, row);
   const day = writeDate(dayOf(row.createdAt, timeZone));
+  const inLanguage = query.language ?? row.language ?? language;
+  const {yourNumber, scanSlip} = WORDS[inLanguage].paper;
   return {
     practiceName: name,
     patientName,
-    number,
+    large: number,
+    heading: yourNumber,
+    linkText: scanSlip,
     detail: `${(await findQueue(scope, row.queueId)).name} · ${day}, ${wallTimeOf(row.createdAt, timeZone)}`,
     link: claimToken && `${practiceLink(services.publicUrl, code)}/claim/${claimToken}`,
-    language: query.language ?? row.language ?? language,
+    language: inLanguage,
+  };
+}
+
+async function appointmentSlipOf(
+  scope: Scope,
+  {caller, params, query, services}: Request<typeof printRoutes.appointmentSlip>,
+): Promise<Slip> {
+  const {name, phone, timeZone} = scope.practice;
+  const booking = await reachableBooking(scope, caller, params.id);
+  if (booking.state === 'cancelled') throw new Refusal(bookingProblems.booking_cancelled);
+  const contact = found(await contactOf(scope, booking.id));
+  const language = query.language ?? contact.language;
+  const days = new Intl.DateTimeFormat(language === 'en' ? 'en-GB' : language, {dateStyle: 'full', timeZone});
+  return {
+    practiceName: name,
+    patientName: scope.open(booking, 'name'),
+    large: wallTimeOf(booking.start, timeZone),
+    heading: days.format(booking.start),
+    detail: [(await findQueue(scope, booking.queueId)).name, phone].filter(Boolean).join(' · '),
+    link: linkOf(scope, services.publicUrl, contact),
+    linkText: WORDS[language].paper.scanAppointment,
+    language,
   };
 }
 
@@ -52,7 +83,14 @@ export const print: Feature = {
       async unscoped(request) {
         const slip = await request.read(scope => slipOf(scope, request));
         const {drawSlip} = await import('./slip');
-        return {bytes: await drawSlip(slip), name: `${slip.number}.pdf`};
+        return {bytes: await drawSlip(slip), name: `${slip.large}.pdf`};
+      },
+    },
+    appointmentSlip: {
+      async unscoped(request) {
+        const slip = await request.read(scope => appointmentSlipOf(scope, request));
+        const {drawSlip} = await import('./slip');
+        return {bytes: await drawSlip(slip), name: 'appointment.pdf'};
       },
     },
   }),

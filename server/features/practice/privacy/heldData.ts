@@ -35,17 +35,29 @@ function commonFacts(row: Record<string, unknown>, names: Map<unknown, string>):
   });
 }
 
-function describe(scope: Scope, table: DeviceTable, row: AnyRow, names: Map<unknown, string>): HeldRecord[] {
+function describe(
+  scope: Scope,
+  table: DeviceTable,
+  row: AnyRow,
+  names: Map<unknown, string>,
+  email: Fact[],
+): HeldRecord[] {
   const {kind, plain, nested, sealed} = DESCRIPTIONS[table] as unknown as Description<AnyRow>;
   const opened = Object.entries<((value: unknown) => Fact[]) | typeof WITHHELD>(sealed).flatMap(([column, show]) =>
     show === WITHHELD || row[column] === null ? [] : show(scope.open(row, column)),
   );
-  const facts = [...(plain?.(row) ?? []), ...opened, ...commonFacts(row, names)];
+  const facts = [...(plain?.(row) ?? []), ...opened, ...email, ...commonFacts(row, names)];
   const expiresAt = isoOrNull(row.expiresAt ?? null);
   return [
     {kind: typeof kind === 'string' ? kind : kind(row), facts, expiresAt},
     ...(nested?.(row) ?? []).map(part => ({kind: part.kind, facts: commonFacts(part.columns, names), expiresAt})),
   ];
+}
+
+/** A ticket's, booking's or request's address is kept in its contact. */
+async function emailOf(scope: Scope, {id}: AnyRow): Promise<Fact[]> {
+  const contact = await scope.findRow('contacts', id);
+  return fact('email', contact && scope.open(contact, 'email'));
 }
 
 /** In the order in which they were made, which is that of their expiry. */
@@ -74,7 +86,7 @@ export async function heldData(scope: Scope, catalog: Catalog, deviceRef: string
     const rows = await rowsOf(scope, catalog, table, deviceRef);
     // Stored answers are listed as one line, with the expiry of the one that is kept longest.
     const shown = DESCRIPTIONS[table].kind === 'copies' ? rows.slice(-1) : rows;
-    records.push(...shown.flatMap(row => describe(scope, table, row, names)));
+    for (const row of shown) records.push(...describe(scope, table, row, names, await emailOf(scope, row)));
   }
   const blocks = await scope.from('deviceBlocks').select('expiresAt').where('blockedRef', '=', deviceRef).execute();
   return [...records, ...blocks.map(({expiresAt}) => ({kind: 'block' as const, facts: [], expiresAt: iso(expiresAt)}))];

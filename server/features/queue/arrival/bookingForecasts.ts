@@ -6,7 +6,14 @@ import {iso, isoOrNull, queueDayOf} from '#common/domain/time';
 import {implement} from '#server/core/feature';
 import {cached} from '#server/db/cached';
 import type {Scope} from '#server/db/scope';
-import {bookingsDue, bookingsOfDevice, bookingView, findBooking, type BookingRow} from '#server/features/booking';
+import {
+  bookingsDue,
+  bookingsOnDevice,
+  bookingViewFor,
+  findBooking,
+  type Booker,
+  type BookingRow,
+} from '#server/features/booking';
 import type {CardReader} from '#server/features/notify';
 import {loadToday, queueIn, type Today} from '../today/today';
 
@@ -41,8 +48,8 @@ async function isOnClosedDay(scope: Scope, {queueId, start, state}: BookingRow):
   return queueIn(await loadToday(scope), queueId).closed;
 }
 
-async function ownBooking(scope: Scope, booking: BookingRow): Promise<OwnBooking> {
-  const view = {...bookingView(scope, booking, 'patient'), dayClosed: await isOnClosedDay(scope, booking)};
+async function ownBooking(scope: Scope, caller: Booker, booking: BookingRow): Promise<OwnBooking> {
+  const view = {...(await bookingViewFor(scope, caller, booking)), dayClosed: await isOnClosedDay(scope, booking)};
   const forecast = await forecastOfBooking(scope, booking);
   if (!forecast) return {...view, forecast: null};
   const alertedAt = toldAfter(booking, forecast, scope.now).alertedAt && booking.alertedAt;
@@ -63,8 +70,8 @@ export const ownBookingEndpoints = implement(
   {
     async mine({scope, caller}) {
       const items: OwnBooking[] = [];
-      for (const booking of await bookingsOfDevice(scope, caller.deviceRef))
-        items.push(await ownBooking(scope, booking));
+      for (const booking of await bookingsOnDevice(scope, caller.deviceRef))
+        items.push(await ownBooking(scope, caller, booking));
       return {items};
     },
   },

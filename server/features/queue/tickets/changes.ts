@@ -4,6 +4,7 @@ import {PatientChanges, ticketProblems, type TicketChanges} from '#common/contra
 import {isActive, isWaiting, mayMove, type TicketState} from '#common/domain/queue/states';
 import type {Instant} from '#common/domain/time';
 import {refuseFutureBirth} from '#server/core/birthDate';
+import {refuseImpossiblePhone} from '#server/core/phone';
 import {Refusal} from '#server/core/refusal';
 import {afterRing} from '../today/callers';
 import {findRoom} from '../today/rooms';
@@ -77,6 +78,7 @@ function changeDetails(edit: DayEdit, ticket: TicketRow, changes: Changes): void
   }
   const details = scope.open(ticket, 'details');
   const changed = difference(details, {phone, birthDate, note, infectious, needsFetching});
+  refuseImpossiblePhone(scope, changed.phone);
   if (Object.keys(changed).length > 0) {
     edit.change(ticket.id, {details: scope.seal(ticket.id, 'details', {...details, ...changed})});
   }

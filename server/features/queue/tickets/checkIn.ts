@@ -7,7 +7,7 @@ import {byId, idIn, implement} from '#server/core/feature';
 import {Refusal} from '#server/core/refusal';
 import type {Scope} from '#server/db/scope';
 import {
-  bookingView,
+  bookingViewFor,
   linkTicket,
   reachableBooking,
   releaseTicket,
@@ -90,7 +90,7 @@ export const checkInEndpoints = implement(checkInRoutes, {
       const booking = await reachableBooking(scope, caller, params.id);
       await refuseUnmeant(scope, caller, booking, body);
       await checkIn(scope, caller, booking);
-      return bookingView(scope, await reachableBooking(scope, caller, params.id), caller.kind);
+      return bookingViewFor(scope, caller, await reachableBooking(scope, caller, params.id));
     },
   },
   undo: {

@@ -5,7 +5,7 @@ import {queueDayOf, type Day, type Instant} from '#common/domain/time';
 import type {Event} from '#server/core/events';
 import {found} from '#server/core/refusal';
 import type {Scope} from '#server/db/scope';
-import {addCard, addContact, type NewCard, type NewContact} from '#server/features/notify';
+import {addCard, addContact, addressChanged, type NewCard, type NewContact} from '#server/features/notify';
 import {firstForecastOf, lacksFirstForecast} from '../today/firstForecast';
 import type {QueueRow} from '../today/queues';
 import {FREE, holdRoom} from '../today/rooms';
@@ -165,6 +165,8 @@ export class DayEdit {
       if (!old) await scope.insertRow('tickets', ticket);
       const changes = old && old !== ticket ? difference(old, ticket) : {};
       if (Object.keys(changes).length > 0) await scope.updateRow('tickets', ticket.id, changes);
+      if (old && 'details' in changes)
+        await addressChanged(scope, ticket.id, {phone: scope.open(old, 'details').phone});
     }
     const removed = [...stored.values()].filter(({id}) => !this.current.has(id));
     const removedIds = removed.map(({id}) => id);

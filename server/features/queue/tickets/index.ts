@@ -1,13 +1,11 @@
 import {ticketRoutes, type Ticket} from '#common/contract/tickets';
-import type {Patient} from '#server/core/caller';
 import {byId, idIn, implement, type Feature} from '#server/core/feature';
-import {notFound} from '#server/core/refusal';
 import type {Scope} from '#server/db/scope';
-import type {TicketRow} from '../today/rows';
-import {activeTicketOf, findTicket, loadToday, loadTodayAtDesk} from '../today/today';
+import {linkToRecord} from '#server/features/notify';
+import {loadToday, loadTodayAtDesk} from '../today/today';
 import {changeAsPatient, changeAsStaff} from './changes';
 import {checkInEndpoints, eraseTicketOfBooking} from './checkIn';
-import {claim} from './claim';
+import {activeTicketOn, reachableTicket} from './claim';
 import {editDay, type DayEdit} from './dayEdit';
 import {deskEndpoints, onTicket, undoableOnTicket} from './desk';
 import {endDays, eraseTickets} from './endings';
@@ -17,12 +15,6 @@ import {searchEndpoints} from './search';
 import {ticketMessageListeners} from './ticketMessages';
 import {patientTicket, patientView, staffTicket, staffView} from './views';
 
-async function ownTicket(scope: Scope, {deviceRef}: Patient, id: string): Promise<TicketRow> {
-  const ticket = await findTicket(scope, id);
-  if (ticket.deviceRef !== deviceRef) throw notFound();
-  return ticket;
-}
-
 /** The action gives the id of the ticket to answer with. */
 const asPatient = async (scope: Scope, action: (edit: DayEdit) => Promise<string>): Promise<Ticket> =>
   patientView(scope, await editDay(scope, 'patient', action));
@@ -30,10 +22,12 @@ const asPatient = async (scope: Scope, action: (edit: DayEdit) => Promise<string
 const ticketEndpoints = implement(ticketRoutes, {
   join: {
     via: ({body}) => ['queues', body.queueId],
-    run: ({scope, caller, language, body}) =>
-      caller.kind === 'staff'
+    async run({scope, caller, language, body, services}) {
+      const ticket = await (caller.kind === 'staff'
         ? undoableOnTicket(scope, edit => addWalkIn(edit, body, language))
-        : asPatient(scope, edit => join(edit, {deviceRef: caller.deviceRef, language}, body)),
+        : asPatient(scope, edit => join(edit, {deviceRef: caller.deviceRef, language}, body)));
+      return {...ticket, link: await linkToRecord(scope, services.publicUrl, ticket.id)};
+    },
   },
   async list({scope}) {
     const today = await loadTodayAtDesk(scope);
@@ -44,11 +38,11 @@ const ticketEndpoints = implement(ticketRoutes, {
     run: async ({scope, caller, params}) =>
       caller.kind === 'staff'
         ? staffView(scope, params.id)
-        : patientView(scope, (await ownTicket(scope, caller, params.id)).id),
+        : patientView(scope, (await reachableTicket(scope, caller.deviceRef, params.id)).id),
   },
   async current({scope, caller}) {
     const today = await loadToday(scope);
-    const ticket = activeTicketOf(today.tickets, caller.deviceRef);
+    const ticket = await activeTicketOn(scope, caller.deviceRef);
     return {ticket: ticket ? patientTicket(today, scope, ticket) : null};
   },
   change: {
@@ -58,7 +52,7 @@ const ticketEndpoints = implement(ticketRoutes, {
       caller.kind === 'staff'
         ? onTicket(scope, params.id, (edit, id) => changeAsStaff(edit, id, body))
         : asPatient(scope, async edit => {
-            changeAsPatient(edit, await ownTicket(scope, caller, params.id), body);
+            changeAsPatient(edit, await reachableTicket(scope, caller.deviceRef, params.id), body);
             return params.id;
           }),
   },
@@ -66,12 +60,10 @@ const ticketEndpoints = implement(ticketRoutes, {
     via: idIn('tickets'),
     run: ({scope, caller, params}) =>
       asPatient(scope, async edit => {
-        letOneAhead(edit, (await ownTicket(scope, caller, params.id)).id);
+        letOneAhead(edit, (await reachableTicket(scope, caller.deviceRef, params.id)).id);
         return params.id;
       }),
   },
-  claim: ({scope, caller, language, body}) =>
-    asPatient(scope, edit => claim(edit, {deviceRef: caller.deviceRef, language}, body)),
 });
 
 export const tickets: Feature = {

@@ -7,6 +7,7 @@ import type {Language} from '#common/domain/languages';
 import {lastPosition} from '#common/domain/queue/order';
 import type {Instant} from '#common/domain/time';
 import {refuseFutureBirth} from '#server/core/birthDate';
+import {refuseImpossiblePhone} from '#server/core/phone';
 import {Refusal} from '#server/core/refusal';
 import type {Scope} from '#server/db/scope';
 import {refuseBlocked} from '#server/features/identity';
@@ -38,6 +39,7 @@ interface Newcomer extends Omit<Joining, 'evenIfClosed' | 'language'> {
 export async function addTicket(edit: DayEdit, newcomer: Newcomer): Promise<string> {
   const {scope} = edit;
   const {now, rev} = scope;
+  if (newcomer.contact) refuseImpossiblePhone(scope, newcomer.phone);
   const {queueId, presence, deviceRef = null, bookedFor = null, phone = null, birthDate = null, note = null} = newcomer;
   const id = newcomer.id ?? randomUUID();
   const claimSecret = deviceRef ? null : randomBytes(12).toString('base64url');

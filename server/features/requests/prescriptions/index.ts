@@ -4,6 +4,7 @@ import {PICKUPS} from '#common/domain/requests/kinds';
 import type {Patient, Staff} from '#server/core/caller';
 import {idIn, implement, type Feature} from '#server/core/feature';
 import type {Scope} from '#server/db/scope';
+import {linkToRecord} from '#server/features/notify';
 import {answerRequest} from '../records/answer';
 import {findRequest, listRequests, viewOf, viewsOf} from '../records/rows';
 import {sendRequest} from '../records/send';
@@ -32,10 +33,13 @@ export const prescriptions: Feature = {
   endpoints: implement(prescriptionRoutes, {
     request: {
       via: ({body}) => ['practices', body.practiceId],
-      async run({scope, caller: {deviceRef}, language, body: {medication, ...rest}}) {
+      async run({scope, caller: {deviceRef}, language, services, body: {medication, ...rest}}) {
         const request = {...rest, kind: 'prescription', text: medication} as const;
         const row = await sendRequest(scope, {deviceRef, language}, request, prescriptionProblems.prescription_limit);
-        return asPrescription(await viewOf(scope, row));
+        return {
+          ...asPrescription(await viewOf(scope, row)),
+          link: await linkToRecord(scope, services.publicUrl, row.id),
+        };
       },
     },
     own: list,

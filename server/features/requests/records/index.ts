@@ -4,6 +4,7 @@ import type {Patient, Staff} from '#server/core/caller';
 import {idIn, implement, type Feature} from '#server/core/feature';
 import type {Scope} from '#server/db/scope';
 import {refuseBlocked} from '#server/features/identity';
+import {linkToRecord} from '#server/features/notify';
 import {answerRequest} from './answer';
 import {askBack, replyTo, takeBackQuestion} from './questions';
 import {changeRequest, findRequest, listRequests, viewOf, viewsOf, type RequestRow} from './rows';
@@ -24,8 +25,10 @@ export const records: Feature = {
   endpoints: implement(requestRoutes, {
     send: {
       via: ({body}) => ['practices', body.practiceId],
-      run: async ({scope, caller: {deviceRef}, language, body}) =>
-        viewOf(scope, await sendRequest(scope, {deviceRef, language}, body)),
+      async run({scope, caller: {deviceRef}, language, body, services}) {
+        const row = await sendRequest(scope, {deviceRef, language}, body);
+        return {...(await viewOf(scope, row)), link: await linkToRecord(scope, services.publicUrl, row.id)};
+      },
     },
     own: async ({scope, caller}) => ({items: await viewsOf(scope, await listRequests(scope, caller, INBOX_KINDS))}),
     list: async ({scope, caller}) => ({items: await viewsOf(scope, await listRequests(scope, caller, REQUEST_KINDS))}),

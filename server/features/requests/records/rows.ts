@@ -2,10 +2,11 @@ import type {Holding, StaffRequest} from '#common/contract/requests';
 import type {InboxKind} from '#common/domain/requests/kinds';
 import {iso} from '#common/domain/time';
 import type {Patient, Staff} from '#server/core/caller';
-import {found} from '#server/core/refusal';
+import {found, notFound} from '#server/core/refusal';
 import {cached} from '#server/db/cached';
 import type {Scope} from '#server/db/scope';
 import type {Row} from '#server/db/tables';
+import {accessTo, linkedRecords} from '#server/features/notify';
 import {isHeld} from '../delivery/holding';
 import type {Answer} from './tables';
 
@@ -30,7 +31,25 @@ const LISTED = [
 
 export const NO_ANSWER: Answer = {outcome: null, reasonPreset: null, message: null};
 
-/** A patient reaches their own, held or not. Staff reach what has been delivered. */
+/** For a device that opened the link without a date of birth: how it stands, and nothing that anybody wrote. */
+function withoutWords<Of extends RequestRow>(scope: Scope, row: Of): Of {
+  const content = {patientName: '', text: '', note: null, birthDate: null, phone: null};
+  const answer = {...NO_ANSWER, outcome: scope.open<RequestRow, 'answer'>(row, 'answer')?.outcome ?? null};
+  return {
+    ...row,
+    content: scope.seal(row.id, 'content', content),
+    answer: scope.seal(row.id, 'answer', answer),
+    ...{answers: null, questions: null, lastQuestion: null},
+  };
+}
+
+/** Undefined where it is not this device's. */
+async function asSeenBy<Of extends RequestRow>(scope: Scope, {deviceRef}: Patient, row: Of): Promise<Of | undefined> {
+  const access = await accessTo(scope, deviceRef, row);
+  return access && (access === 'limited' ? withoutWords(scope, row) : row);
+}
+
+/** A patient reaches their own and those that they have by a link, held or not. Staff reach what has been delivered. */
 export async function findRequest(
   scope: Scope,
   caller: Patient | Staff,
@@ -38,20 +57,25 @@ export async function findRequest(
   kind?: InboxKind,
 ): Promise<Row<'requests'>> {
   const row = found(await scope.findRow('requests', id));
-  const reaches = caller.kind === 'patient' ? row.deviceRef === caller.deviceRef : !isHeld(scope, row);
-  return found(reaches && (kind ?? row.kind) === row.kind ? row : undefined);
+  if ((kind ?? row.kind) !== row.kind) throw notFound();
+  return found(caller.kind === 'patient' ? await asSeenBy(scope, caller, row) : isHeld(scope, row) ? undefined : row);
 }
 
 /** All that `findRequest` would find of these kinds, oldest first. */
-export function listRequests(
+export async function listRequests(
   scope: Scope,
   caller: Patient | Staff,
   kinds: readonly InboxKind[],
 ): Promise<RequestRow[]> {
   const rows = scope.from('requests').select(LISTED).where('kind', 'in', kinds);
-  return caller.kind === 'patient'
-    ? rows.where('deviceRef', '=', caller.deviceRef).orderBy('rev').execute()
-    : rows.where('deliverAt', '<=', scope.now).orderBy('deliverAt').orderBy('rev').execute();
+  if (caller.kind === 'staff')
+    return rows.where('deliverAt', '<=', scope.now).orderBy('deliverAt').orderBy('rev').execute();
+  const seen: RequestRow[] = await rows.where('deviceRef', '=', caller.deviceRef).execute();
+  for (const id of (await linkedRecords(scope, caller.deviceRef)).keys()) {
+    const linked = await rows.where('id', '=', id).executeTakeFirst();
+    if (linked) seen.push(found(await asSeenBy(scope, caller, linked)));
+  }
+  return seen.sort((a, b) => a.rev - b.rev);
 }
 
 export function holdingOf(scope: Scope, row: RequestRow): Holding {

@@ -11,6 +11,7 @@ import {Refusal} from '#server/core/refusal';
 import {forgetAnswersAbout} from '#server/db/idempotency';
 import type {Scope} from '#server/db/scope';
 import {refuseBlocked} from '#server/features/identity';
+import {addContact} from '#server/features/notify';
 import {isHeld, scheduleFor} from '../delivery/holding';
 import type {RequestRow} from './rows';
 import type {Content} from './tables';
@@ -25,13 +26,14 @@ interface NewRecord {
   content: Pick<Content, 'patientName' | 'text'> & Partial<Content>;
   form?: {id: string; answers: Submission['answers']};
   deliver: Deliver;
+  email?: string | null;
 }
 
 /** The one way in for requests and forms. */
 export async function addRecord(
   scope: Scope,
   sender: Sender,
-  {kind, content: {patientName, text, note = null, birthDate = null, phone = null}, form, deliver}: NewRecord,
+  {kind, content: {patientName, text, note = null, birthDate = null, phone = null}, form, deliver, email}: NewRecord,
 ): Promise<RequestRow> {
   await refuseBlocked(scope, sender.deviceRef);
   const beyondLimit = scope.from('requests').select('id').limit(1);
@@ -54,13 +56,15 @@ export async function addRecord(
     rev: scope.rev,
     createdAt: scope.now,
   });
-  return added.returningAll().executeTakeFirstOrThrow();
+  const row = await added.returningAll().executeTakeFirstOrThrow();
+  await addContact(scope, 'request', id, {phone, email, language: sender.language});
+  return row;
 }
 
 export async function sendRequest(
   scope: Scope,
   sender: Sender,
-  {kind, deliver, ...content}: NewRequest,
+  {kind, deliver, email, ...content}: NewRequest,
   overLimit: Problem = requestProblems.request_limit,
 ): Promise<RequestRow> {
   refuseFutureBirth(scope, content.birthDate);
@@ -68,7 +72,7 @@ export async function sendRequest(
   if (!scope.practice.requestKinds.includes(kind)) throw new Refusal(requestProblems.kind_not_offered);
   const own = scope.from('requests').select('id').where('deviceRef', '=', sender.deviceRef).where('kind', '!=', 'form');
   if ((await own.where('state', '=', 'open').execute()).length >= LIMITS.openRequests) throw new Refusal(overLimit);
-  return addRecord(scope, sender, {kind, content, deliver});
+  return addRecord(scope, sender, {kind, content, deliver, email});
 }
 
 export async function withdraw(scope: Scope, row: RequestRow): Promise<void> {

@@ -257,6 +257,7 @@ export const firstPage: Words<typeof english> = {
     cancelledText: 'Betroffen ist der Termin {{when}}.',
     moved: 'Die Praxis hat Ihren Termin verschoben',
     movedText: 'Neuer Termin: {{when}}.',
+    message: 'Nachricht zu Ihrem Termin',
     earlier_slot: 'Ein früherer Termin ist frei',
     earlierText: 'Sie könnten {{when}} kommen.',
     openEarlier: 'Freie Zeiten ansehen',

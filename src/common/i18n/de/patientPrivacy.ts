@@ -41,6 +41,7 @@ export const patientPrivacy: Words<typeof english> = {
       name: 'Name',
       birthDate: 'Geburtsdatum',
       phone: 'Telefon',
+      email: 'E-Mail',
       language: 'Sprache',
       number: 'Nummer',
       queue: 'Warteschlange',

@@ -250,6 +250,7 @@ export const firstPage = {
     cancelledText: 'It was {{when}}.',
     moved: 'The practice has moved your appointment',
     movedText: 'It is now {{when}}.',
+    message: 'Message about your appointment',
     earlier_slot: 'An earlier appointment is free',
     earlierText: 'You could come {{when}}.',
     openEarlier: 'See free times',

@@ -38,6 +38,7 @@ export const patientPrivacy = {
       name: 'Name',
       birthDate: 'Date of birth',
       phone: 'Phone',
+      email: 'Email',
       language: 'Language',
       number: 'Number',
       queue: 'Queue',

@@ -256,6 +256,7 @@ export const firstPage: Words<typeof english> = {
     cancelledText: 'Il était prévu {{when}}.',
     moved: 'Le cabinet a déplacé votre rendez-vous',
     movedText: 'Nouveau rendez-vous : {{when}}.',
+    message: 'Message au sujet de votre rendez-vous',
     earlier_slot: 'Un rendez-vous plus tôt s’est libéré',
     earlierText: 'Vous pourriez venir {{when}}.',
     openEarlier: 'Voir les créneaux libres',

@@ -41,6 +41,7 @@ export const patientPrivacy: Words<typeof english> = {
       name: 'Nom',
       birthDate: 'Date de naissance',
       phone: 'Téléphone',
+      email: 'E-mail',
       language: 'Langue',
       number: 'Numéro',
       queue: 'File',

@@ -256,6 +256,7 @@ export const firstPage: Words<typeof english> = {
     cancelledText: 'Era previsto {{when}}.',
     moved: 'Lo studio ha spostato il Suo appuntamento',
     movedText: 'Nuovo appuntamento: {{when}}.',
+    message: 'Messaggio sul suo appuntamento',
     earlier_slot: 'Si è liberato un appuntamento prima',
     earlierText: 'Potrebbe venire {{when}}.',
     openEarlier: 'Vedi gli orari liberi',

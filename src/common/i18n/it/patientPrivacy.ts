@@ -41,6 +41,7 @@ export const patientPrivacy: Words<typeof english> = {
       name: 'Nome',
       birthDate: 'Data di nascita',
       phone: 'Telefono',
+      email: 'E-mail',
       language: 'Lingua',
       number: 'Numero',
       queue: 'Coda',

@@ -255,6 +255,7 @@ export const firstPage: Words<typeof english> = {
     cancelledText: 'İptal edilen: {{when}}.',
     moved: 'Muayenehane randevunuzu değiştirdi',
     movedText: 'Yeni randevu: {{when}}.',
+    message: 'Randevunuzla ilgili mesaj',
     earlier_slot: 'Daha erken bir randevu boşaldı',
     earlierText: 'Boş saat: {{when}}.',
     openEarlier: 'Boş saatleri gör',

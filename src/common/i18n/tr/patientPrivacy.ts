@@ -41,6 +41,7 @@ export const patientPrivacy: Words<typeof english> = {
       name: 'Ad',
       birthDate: 'Doğum tarihi',
       phone: 'Telefon',
+      email: 'E-posta',
       language: 'Dil',
       number: 'Numara',
       queue: 'Sıra',

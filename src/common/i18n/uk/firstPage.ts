@@ -260,6 +260,7 @@ export const firstPage: Words<typeof english> = {
     cancelledText: 'Його було призначено: {{when}}.',
     moved: 'Практика перенесла ваш запис',
     movedText: 'Новий час: {{when}}.',
+    message: 'Повідомлення щодо вашого запису',
     earlier_slot: 'Звільнився раніший час',
     earlierText: 'Можна прийти {{when}}.',
     openEarlier: 'Переглянути вільний час',

@@ -41,6 +41,7 @@ export const patientPrivacy: Words<typeof english> = {
       name: 'Ім’я',
       birthDate: 'Дата народження',
       phone: 'Телефон',
+      email: 'Електронна пошта',
       language: 'Мова',
       number: 'Номер',
       queue: 'Черга',

@@ -1,5 +1,5 @@
 import type {ReactElement} from 'react';
-import {ticketRoutes} from '#common/contract/tickets';
+import {linkRoutes} from '#common/contract/links';
 import {showTicket, useCurrentTicket} from '#common/data/patient/myTicket';
 import {usePractice} from '#common/data/practice';
 import {useAction} from '#common/data/useAction';
@@ -22,7 +22,7 @@ import {OtherTicket} from './OtherTicket';
 export default function ClaimTicket({navigation, route}: PatientScreenProps<'ClaimTicket'>): ReactElement {
   const t = useWords();
   const {code} = usePractice();
-  const claim = useAction('patient', ticketRoutes.claim, {inline: true});
+  const claim = useAction('patient', linkRoutes.claim, {inline: true});
   const {token} = route.params;
   const held = useCurrentTicket();
   const slipNumber = token.slice(0, token.indexOf('-'));
@@ -32,7 +32,7 @@ export default function ClaimTicket({navigation, route}: PatientScreenProps<'Cla
   async function take(insteadOfId?: string): Promise<void> {
     unlockSound();
     const outcome = await claim.run({params: {code}, body: {token, insteadOfId}});
-    if (outcome.ok) showTicket(code, outcome);
+    if (outcome.ok && outcome.answer.record === 'ticket') showTicket(code, {...outcome, answer: outcome.answer});
   }
 
   const spent = claim.problem?.code === 'claim_used' || claim.problem?.status === 404;

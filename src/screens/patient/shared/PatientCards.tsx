@@ -32,6 +32,7 @@ const LOOKS: Record<CardKind, Pick<MessageCardProps, 'icon' | 'tone'>> = {
   cancelled: {icon: 'x-circle', tone: 'error'},
   moved: {icon: 'calendar', tone: 'warning'},
   earlier_slot: {icon: 'calendar', tone: 'success'},
+  message: {icon: 'message-circle', tone: 'info'},
   broadcast: {icon: 'volume-2', tone: 'warning'},
   moved_queue: {icon: 'corner-up-right', tone: 'info'},
   queue_cleared: PLACE_LOST,

@@ -1,0 +1,1 @@
+export const tokenOf = ({link}: {link: string}) => link.split('#')[1];
