@@ -26,6 +26,7 @@ export type SettingsRoutes = {
   Queues: undefined;
   Rooms: undefined;
   Hours: undefined;
+  Kinds: undefined;
   BookingRules: undefined;
   ChatSettings: undefined;
   FormList: undefined;
@@ -95,6 +96,7 @@ export const SCREEN_PATHS: PathConfigMap<RootRoutes> = {
           Queues: 'queues',
           Rooms: 'rooms',
           Hours: 'hours',
+          Kinds: 'kinds',
           BookingRules: 'booking',
           ChatSettings: 'chat',
           FormList: 'forms',

@@ -51,6 +51,11 @@ const added = (list: string, body: object) => async (admin: Client) => ({
   path: `${list}/${(await admin.post(list, body)).id}`,
 });
 
+const addedKind = (name: string) => async (admin: Client) => {
+  const [{id}] = (await admin.get('/queues')).items;
+  return added('/kinds', {name, minutes: 15, queueIds: [id], online: false})(admin);
+};
+
 const deleting = (name: string | RegExp) => async (page: Page) => {
   await button(page, name).click();
   await inDialog(page, 'Delete').click();
@@ -185,6 +190,16 @@ export const CHANGES_BY_SCREEN: Record<keyof typeof STAFF_SCENES, (Editing | Pre
       untouched: {name: 'published', value: false},
       ifDeleted: 'savesAsNew',
     },
+  ],
+  Kinds: [
+    {
+      record: addedKind('EKG'),
+      open: page => button(page, /^Edit: EKG/).click(),
+      typed: {name: 'name', label: 'What is it called?', values: ['EKG in Ruhe', 'EKG kurz', 'EKG lang']},
+      untouched: {name: 'minutes', value: 25},
+      ifDeleted: 'savesAsNew',
+    },
+    {record: addedKind('Hörtest'), meanwhile: {minutes: 40}, press: deleting('Delete: Hörtest')},
   ],
   Workflows: [
     {

@@ -30,9 +30,13 @@ function cardFor({trigger}: Workflow, recipient: Recipient, text?: string): Omit
   return {deviceRef, refId, ticketId, trigger, expiresAt: slot?.end, content: (text ?? slot) ? content : undefined};
 }
 
+/** A rule that is limited to the kind means what it says. Any other leaves the referral to the kind. */
+const leavesOutReferral = ({conditionKindId}: Workflow, {kind}: Recipient): boolean =>
+  kind?.needsReferral === false && !conditionKindId;
+
 const ACTIONS: Record<WorkflowAction, Action> = {
   async send_reminder(scope, workflow, recipient) {
-    const kind = workflow.payload;
+    const kind = leavesOutReferral(workflow, recipient) ? 'insurance_card' : workflow.payload;
     if (!isWorkflowReminder(kind)) return {};
     return {cardId: await addCard(scope, {type: 'reminder', kind, ...cardFor(workflow, recipient)})};
   },
@@ -91,6 +95,7 @@ export async function runWorkflows(scope: Scope, event: Event<Trigger>): Promise
   const recipient = due.length > 0 && (await recipientOf(scope, event));
   if (!recipient) return;
   for (const workflow of due) {
+    if (workflow.conditionKindId && workflow.conditionKindId !== recipient.kind?.id) continue;
     if (comesTooLate(scope, workflow, recipient)) continue;
     const send = (): Promise<Sent> => ACTIONS[workflow.action](scope, workflow, recipient);
     if (recipient.occasion) await sendOnce(scope, workflow.id, recipient.occasion, send);

@@ -1,9 +1,10 @@
 import type {Trigger} from '#common/contract/cards';
+import type {Kind} from '#common/contract/kinds';
 import {endOf} from '#common/domain/booking/booking';
 import type {Instant} from '#common/domain/time';
 import type {Event} from '#server/core/events';
 import type {Scope} from '#server/db/scope';
-import {findBooking} from '#server/features/booking';
+import {bookingsOfDay, findBooking, findKind} from '#server/features/booking';
 import type {Correspondent} from '#server/features/chat';
 import {lookUpTicket} from '#server/features/queue';
 import type {Occasion} from './ticketRuns';
@@ -13,6 +14,8 @@ export interface Recipient extends Omit<Correspondent, 'deviceRef'> {
   deviceRef: string | null;
   /** The ticket or the booking. */
   refId: string;
+  /** Of the booking, also once that is checked in. */
+  kind: Kind | null;
   occasion?: Occasion;
   slot?: {start: Instant; end: Instant};
 }
@@ -23,14 +26,16 @@ async function patientOfTicket(scope: Scope, id: string, trigger: Trigger): Prom
   if (trigger === 'ticket_called' && ticket.calledAt === null) return undefined;
   const {deviceRef, language, expiresAt} = ticket;
   const calledAt = trigger === 'ticket_called' ? ticket.calledAt : null;
-  return {deviceRef, language, refId: id, occasion: {ticketId: id, calledAt, expiresAt}};
+  const booking = (await bookingsOfDay(scope, ticket.day)).find(({ticketId}) => ticketId === id);
+  const kind = booking?.kindId ? await findKind(scope, booking.kindId) : null;
+  return {deviceRef, language, refId: id, kind, occasion: {ticketId: id, calledAt, expiresAt}};
 }
 
 async function patientOfBooking(scope: Scope, id: string): Promise<Recipient | undefined> {
   const booking = await findBooking(scope, id);
   if (!booking || booking.state === 'cancelled' || endOf(booking) <= scope.now) return undefined;
-  const {deviceRef, language, start} = booking;
-  return {deviceRef, language, refId: id, slot: {start, end: endOf(booking)}};
+  const {deviceRef, language, kind, start} = booking;
+  return {deviceRef, language, refId: id, kind, slot: {start, end: endOf(booking)}};
 }
 
 /** Nobody, for a ticket without a device, or where the event was taken back while it waited in the outbox. */

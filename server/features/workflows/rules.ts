@@ -6,7 +6,7 @@ import {DEFAULT_WORKFLOWS} from '#common/domain/practice/workflows';
 import {found, invalidInput, Refusal} from '#server/core/refusal';
 import {cached} from '#server/db/cached';
 import type {Scope} from '#server/db/scope';
-import {remindAgain} from '#server/features/booking';
+import {findKind, remindAgain} from '#server/features/booking';
 import {findQueue} from '#server/features/queue';
 import {publishedForm} from '#server/features/requests';
 
@@ -23,11 +23,15 @@ export const findWorkflow = async (scope: Scope, id: string): Promise<Workflow> 
 
 const workflowOf = (
   id: string,
-  {trigger, conditionQueueId = null, action, payload, enabled = true}: Rule,
-): Workflow => ({id, trigger, conditionQueueId, action, payload, enabled, disabledBecause: null});
+  {trigger, conditionQueueId = null, conditionKindId = null, action, payload, enabled = true}: Rule,
+): Workflow => ({id, trigger, conditionQueueId, conditionKindId, action, payload, enabled, disabledBecause: null});
 
-async function requireQueueAndForm(scope: Scope, {conditionQueueId, action, payload}: Workflow): Promise<void> {
+async function requireWhatItNames(
+  scope: Scope,
+  {conditionQueueId, conditionKindId, action, payload}: Workflow,
+): Promise<void> {
   if (conditionQueueId) await findQueue(scope, conditionQueueId);
+  if (conditionKindId) await findKind(scope, conditionKindId);
   if (action === 'send_form') found(await publishedForm(scope, payload));
 }
 
@@ -46,7 +50,7 @@ export async function addDefaultWorkflows(scope: Scope): Promise<void> {
 
 export async function addWorkflow(scope: Scope, rule: Rule): Promise<Workflow> {
   const workflow = workflowOf(randomUUID(), rule);
-  await requireQueueAndForm(scope, workflow);
+  await requireWhatItNames(scope, workflow);
   if ((await listWorkflows(scope)).length >= LIMITS.workflows) {
     throw new Refusal(workflowProblems.workflow_limit, {details: {limit: LIMITS.workflows}});
   }
@@ -60,10 +64,10 @@ export async function changeWorkflow(scope: Scope, id: string, changes: Partial<
   const {value, fields} = check(Rule, {...before, ...changes});
   if (fields) throw invalidInput(fields);
   const workflow = workflowOf(id, value);
-  // Switching off always works, whatever has become of its queue or form.
+  // Switching off always works, whatever has become of what it names.
   const onlySwitchedOff = Object.entries(changes).every(([name, given]) => name === 'enabled' && !given);
   if (onlySwitchedOff) workflow.disabledBecause = before.disabledBecause;
-  else await requireQueueAndForm(scope, workflow);
+  else await requireWhatItNames(scope, workflow);
   await scope.update('workflows').set(workflow).where('id', '=', id).execute();
   await catchUp(scope, workflow);
   return workflow;
@@ -77,6 +81,11 @@ export async function removeWorkflow(scope: Scope, id: string): Promise<void> {
 export async function disableRulesOfQueue(scope: Scope, queueId: string): Promise<void> {
   const disabled = scope.update('workflows').set({enabled: false, disabledBecause: 'queue_deleted'});
   await disabled.where('conditionQueueId', '=', queueId).execute();
+}
+
+export async function disableRulesOfKind(scope: Scope, kindId: string): Promise<void> {
+  const disabled = scope.update('workflows').set({enabled: false, disabledBecause: 'kind_deleted'});
+  await disabled.where('conditionKindId', '=', kindId).execute();
 }
 
 export async function disableRulesOfForm(scope: Scope, formId: string): Promise<void> {

@@ -35,7 +35,7 @@ export type StarterInput = z.infer<typeof StarterInput>;
 
 export const kindProblems = problems({
   kind_limit: [422, `A practice can have at most ${KIND_LIMITS.kinds} kinds of appointment`],
-  kind_in_use: [409, 'Bookings to come, or a workflow, have this kind'],
+  kind_in_use: [409, 'Bookings of this kind are still to come'],
 });
 
 export const kindRoutes = {
@@ -87,7 +87,7 @@ export const kindRoutes = {
   remove: route({
     method: 'DELETE',
     path: '/kinds/:id',
-    summary: 'Deletes a kind',
+    summary: 'Deletes a kind, and switches off its workflows',
     who: ['staff'],
     shown: Kind,
     problems: [kindProblems.kind_in_use],

@@ -13,18 +13,21 @@ export const Workflow = z.object({
   id: z.string(),
   trigger: Trigger,
   conditionQueueId: TextOrNull,
+  /** Only for bookings of this kind, and the tickets that they were checked in to. */
+  conditionKindId: TextOrNull,
   action: Action,
   /** By the action: a reminder's kind, plain text, or the id of a published form. */
   payload: z.string(),
   enabled: z.boolean(),
   /** Such a rule stays off until it names something that exists. */
-  disabledBecause: z.nullable(z.enum(['queue_deleted', 'form_deleted'])),
+  disabledBecause: z.nullable(z.enum(['queue_deleted', 'kind_deleted', 'form_deleted'])),
 });
 export type Workflow = z.infer<typeof Workflow>;
 
 const RuleParts = z.object({
   trigger: Trigger,
   conditionQueueId: z.optional(z.nullable(Id)),
+  conditionKindId: z.optional(z.nullable(Id)),
   action: Action,
   payload: text(LIMITS.message),
   enabled: z.optional(z.boolean()),

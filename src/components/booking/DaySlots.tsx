@@ -54,7 +54,7 @@ export function DaySlots({day, today, slots, queues, onChoose}: Props): ReactEle
           onChoose={onChoose}
         />
       ))}
-      {groups.some(group => group.slots.length > folded) && (
+      {groups.some(group => gapFreeFirst(group.slots, folded).length < group.slots.length) && (
         <Button
           small
           variant="quiet"

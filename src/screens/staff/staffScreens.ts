@@ -41,5 +41,6 @@ export const SETTINGS_PAGES: {[Name in keyof SettingsRoutes]: SettingsPage<Name>
   Queues: {screen: lateScreen(() => import('./Queues/Queues'))},
   Rooms: {screen: lateScreen(() => import('./Rooms/Rooms'))},
   Hours: {screen: lateScreen(() => import('./Hours/Hours'))},
+  Kinds: {screen: lateScreen(() => import('./Kinds/Kinds'))},
   BookingRules: {screen: lateScreen(() => import('./BookingRules/BookingRules')), adminOnly: true},
 };

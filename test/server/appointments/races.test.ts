@@ -67,3 +67,30 @@ test('of two moves to one slot, the loser keeps the old one', async () => {
   const loser = outcomes.indexOf('409 slot_taken');
   expect((await calendar()).filter(slot => slot.booking).map(({id}) => id)).toEqual([slots[loser].id, slots[3].id]);
 });
+
+test('kinds that overlap race across processes: each gets all its slots or none', async () => {
+  const {server, admin, queueId, addSlots, calendar} = await openCalendar(await testServer());
+  const slots = await addSlots({endTime: '14:00', minutes: 10});
+  const servers = [server, await secondServer(server)];
+  const kinds = await Promise.all(
+    [20, 30].map(minutes => admin.post('/kinds', {name: 'EKG', minutes, queueIds: [queueId]})),
+  );
+  const tries = slots
+    .slice(0, -2)
+    .flatMap(({id}, place) =>
+      kinds.map((kind, index) =>
+        outcome(
+          servers[(place + index) % 2].patient().request('POST', `/slots/${id}/book`, {name: 'Ben', kindId: kind.id}),
+        ),
+      ),
+    );
+  const {'201': won, ...lost} = tally(await Promise.all(tries));
+  expect(lost).toEqual({'409 slot_taken': tries.length - won});
+
+  const bookings = (await admin.get('/bookings')).items;
+  const booked = (await calendar()).filter(({state}) => state === 'booked');
+  expect(bookings).toHaveLength(won);
+  expect(booked.map(({booking}) => booking.id)).toEqual(
+    bookings.flatMap(({id, minutes}) => Array(minutes / 10).fill(id)),
+  );
+});

@@ -34,7 +34,14 @@ export const PATIENT_SCENES: Record<Exclude<keyof RootRoutes, 'Staff' | 'Display
   },
   ClaimTicket: {usual: {}},
   Chat: {usual: {as: 'regular'}, empty: {}, full: {in: 'crowded', as: 'regular'}},
-  Book: {usual: {}, confirm: {steps: [{press: 'booking.takeNext'}]}, empty: {in: 'fresh'}, full: {in: 'crowded'}},
+  Book: {
+    kinds: {in: 'planned'},
+    timesOfKind: {in: 'planned', steps: [{pressNamed: /30/}]},
+    usual: {},
+    confirm: {steps: [{press: 'booking.takeNext'}]},
+    empty: {in: 'fresh'},
+    full: {in: 'crowded'},
+  },
   MyAppointments: {
     usual: {as: 'regular'},
     runningLate: {in: 'late', as: 'regular'},

@@ -1,3 +1,4 @@
+import {STARTER_KEYS} from '#common/domain/booking/starterKinds';
 import {LIMITS} from '#common/domain/limits';
 import {MINUTE} from '#common/domain/time';
 import {addEarlierDays} from '#test/support/earlierDays';
@@ -170,6 +171,16 @@ async function late(server: TestServer, setting: Setting) {
   return sample;
 }
 
+async function planned(server: TestServer, setting: Setting) {
+  const {admin, sample, addQueues} = await open(server, 'Praxis am Stadtpark', setting);
+  await admin.patch('/practice', {phone: '040 66969 000'});
+  const queueIds = await addQueues(['Dr. Albers', 'Dr. Nowak']);
+  const week = {from: '2027-02-02', until: '2027-02-08', weekdays: WORKDAYS, startTime: '08:00', endTime: '12:00'};
+  for (const queueId of queueIds) await admin.post('/slots/series', {queueId, ...week, minutes: 10});
+  await admin.post('/kinds/starters', {items: STARTER_KEYS.map(starter => ({starter, queueIds}))});
+  return sample;
+}
+
 /** Cut or repeated to the very limit. */
 const longest = (text: string, limit: number) => text.padEnd(limit, ` ${text}`).slice(0, limit).trim();
 
@@ -224,5 +235,5 @@ async function crowded(server: TestServer, setting: Setting) {
 export function practicesOn(server: TestServer, setting: Setting) {
   const made = {};
   return (name = 'busy'): ReturnType<typeof fresh> =>
-    (made[name] ??= {busy, fresh, crowded, late}[name](server, setting));
+    (made[name] ??= {busy, fresh, crowded, late, planned}[name](server, setting));
 }

@@ -2,9 +2,9 @@ import type {PatientKey, StaffKey} from '#common/i18n';
 
 /**
  * `busy` is a pleasant Monday morning, `fresh` has just been created, `crowded` has the longest names and 10 queues
- * of 60, and in `late` the doctor has been called away.
+ * of 60, in `late` the doctor has been called away, and `planned` books by kinds of appointment.
  */
-export type PracticeName = 'busy' | 'fresh' | 'crowded' | 'late';
+export type PracticeName = 'busy' | 'fresh' | 'crowded' | 'late' | 'planned';
 
 export type PatientName = 'stranger' | 'regular' | 'waiting' | 'leaving' | 'next' | 'called' | 'missed';
 

@@ -62,6 +62,12 @@ export const STAFF_SCENES: Record<StaffScreen, Scenes> = {
   ChatSettings: {usual: {}},
   FormList: {usual: {}, empty: {in: 'fresh'}},
   FormEditor: {usual: {}},
+  Kinds: {
+    usual: {},
+    starters: {steps: [{press: 'staff.kinds.starters.open'}]},
+    listed: {in: 'planned'},
+    add: {steps: [{press: 'staff.kinds.add'}]},
+  },
   Workflows: {usual: {}, add: {steps: [{press: 'staff.workflows.add'}]}},
   Branding: {usual: {}},
   Displays: {usual: {}},

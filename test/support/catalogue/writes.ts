@@ -76,6 +76,7 @@ export const WRITES: Record<Screen, Write[] | string> = {
   ],
   FormList: [{press: [/^Unpublish/]}],
   FormEditor: [{fill: [type('Anamnese', 'staff.forms.title')], press: ['common.save']}],
+  Kinds: [{from: 'add', fill: [type('EKG', 'staff.kinds.name')], press: ['common.save']}],
   Workflows: [{from: 'add', fill: [type('Willkommen', 'staff.workflows.text')], press: ['common.save']}],
   Branding: [{fill: [type('#0a7', 'staff.branding.colorCode')], press: ['staff.branding.saveColor']}],
   Displays: [{press: ['staff.display.settings.revoke', 'staff.display.settings.revoke']}],

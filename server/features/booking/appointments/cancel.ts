@@ -98,7 +98,7 @@ export async function cancelInSlot(
 export async function takeKindOffBookings(scope: Scope, kindId: string): Promise<void> {
   const ofKind = scope.from('bookings').select('id').where('kindId', '=', kindId).where('state', '!=', 'cancelled');
   if (await ofKind.where('start', '>', scope.now).limit(1).executeTakeFirst()) {
-    throw new Refusal(kindProblems.kind_in_use, {details: {by: 'booking'}});
+    throw new Refusal(kindProblems.kind_in_use);
   }
   await scope.update('bookings').set({kindId: null}).where('kindId', '=', kindId).execute();
 }

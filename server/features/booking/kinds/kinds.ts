@@ -1,7 +1,7 @@
 import {randomUUID} from 'node:crypto';
 import type {JSONColumnType} from 'kysely';
 import {kindProblems, type Kind, type KindInput, type StarterInput} from '#common/contract/kinds';
-import {KIND_COLORS, KIND_LIMITS} from '#common/domain/booking/kinds';
+import {KIND_LIMITS, unusedColor} from '#common/domain/booking/kinds';
 import {STARTER_KINDS, type StarterKind} from '#common/domain/booking/starterKinds';
 import type {Language} from '#common/domain/languages';
 import {found, Refusal} from '#server/core/refusal';
@@ -45,7 +45,7 @@ export async function addKind(scope: Scope, input: KindInput, starter: string | 
     name: input.name,
     hint: input.hint ?? null,
     minutes: input.minutes,
-    color: input.color ?? KIND_COLORS.find(color => others.every(kind => kind.color !== color)) ?? 'grey',
+    color: input.color ?? unusedColor(others),
     queueIds: await ownQueues(scope, input.queueIds),
     online: input.online ?? true,
     needsReferral: input.needsReferral ?? false,

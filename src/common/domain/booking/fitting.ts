@@ -67,8 +67,8 @@ export function fitsIn<Slot extends Timed>(free: readonly Slot[], minutes: numbe
   return fits;
 }
 
-/** The first `count` of these times, by preference those that leave no gap. They keep their order. */
+/** The first `count` of the times that leave no gap, or of all where there are none. */
 export function gapFreeFirst<Time extends {gapFree?: boolean}>(times: readonly Time[], count: number): Time[] {
-  const preferred = [...times.filter(({gapFree}) => gapFree), ...times.filter(({gapFree}) => !gapFree)].slice(0, count);
-  return times.filter(time => preferred.includes(time));
+  const preferred = times.filter(({gapFree}) => gapFree);
+  return (preferred.length > 0 ? preferred : times).slice(0, count);
 }

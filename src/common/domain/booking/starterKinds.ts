@@ -142,3 +142,25 @@ export function kindWords({starter, name, hint}: Worded, language: Language): {n
     words && Object.values(words).includes(text) ? words[language] : text;
   return {name: translated(name, original?.name), hint: hint && translated(hint, original?.hint)};
 }
+
+interface NamedQueue {
+  id: string;
+  name: string;
+  access: string;
+}
+
+/** By its name, or else the first internal queue. */
+export function guessLab(queues: readonly NamedQueue[]): string | null {
+  const named = queues.find(({name}) =>
+    /\blab(o|or|oratory|oratoire|oratorio)?\b|blut|blood|prélèv|preliev/i.test(name),
+  );
+  return (queues.length > 1 && (named ?? queues.find(({access}) => access === 'internal'))?.id) || null;
+}
+
+/** The lab does the lab's work, and the doctors do the rest. */
+export function starterQueues(key: StarterKey, queues: readonly NamedQueue[], labId: string | null): string[] {
+  if (labId && 'lab' in STARTER_KINDS[key]) return [labId];
+  const others = queues.filter(({id}) => id !== labId);
+  const doctors = others.filter(({access}) => access !== 'internal');
+  return (doctors.length > 0 ? doctors : others).map(({id}) => id);
+}

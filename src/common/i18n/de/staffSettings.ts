@@ -427,6 +427,7 @@ export const staffSettings: Words<typeof english> = {
     unpublished: 'Wird nicht gesendet, solange das Formular unveröffentlicht ist',
     disabledBecause: {
       queue_deleted: 'Ausgeschaltet, weil die Warteschlange gelöscht wurde',
+      kind_deleted: 'Ausgeschaltet, weil die Terminart gelöscht wurde',
       form_deleted: 'Ausgeschaltet, weil das Formular gelöscht wurde',
     },
     switchedOff_one: '{{count}} Ablauf verweist darauf und wird ausgeschaltet.',

@@ -415,6 +415,7 @@ export const staffSettings = {
     unpublished: 'Not sent while its form is unpublished',
     disabledBecause: {
       queue_deleted: 'Switched off because its queue was deleted',
+      kind_deleted: 'Switched off because its kind of appointment was deleted',
       form_deleted: 'Switched off because its form was deleted',
     },
     switchedOff_one: '{{count}} workflow names it and will be switched off.',

@@ -424,6 +424,7 @@ export const staffSettings: Words<typeof english> = {
     unpublished: 'Rien n’est envoyé tant que le formulaire n’est pas publié',
     disabledBecause: {
       queue_deleted: 'Désactivée, car sa file a été supprimée',
+      kind_deleted: 'Désactivée, car son type de rendez-vous a été supprimé',
       form_deleted: 'Désactivée, car son formulaire a été supprimé',
     },
     switchedOff_one: '{{count}} automatisation y fait référence et sera désactivée.',

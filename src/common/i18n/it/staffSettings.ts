@@ -422,6 +422,7 @@ export const staffSettings: Words<typeof english> = {
     unpublished: 'Non viene inviato finché il modulo non è pubblicato',
     disabledBecause: {
       queue_deleted: 'Disattivata perché la sua coda è stata eliminata',
+      kind_deleted: 'Disattivata perché il suo tipo di appuntamento è stato eliminato',
       form_deleted: 'Disattivata perché il suo modulo è stato eliminato',
     },
     switchedOff_one: '{{count}} automazione vi fa riferimento e sarà disattivata.',

@@ -19,7 +19,13 @@ const FIRST_PAYLOADS: Record<WorkflowAction, string> = {
   send_chat: '',
   send_form: '',
 };
-const NEW_RULE: RuleValues = {trigger: 'ticket_created', conditionQueueId: null, action: 'send_chat', payload: ''};
+const NEW_RULE: RuleValues = {
+  trigger: 'ticket_created',
+  conditionQueueId: null,
+  conditionKindId: null,
+  action: 'send_chat',
+  payload: '',
+};
 
 interface Props {
   /** Without it, the dialog adds one. */
@@ -30,12 +36,15 @@ interface Props {
 }
 
 /** A payload means something only with its action, so the two are one field: `sends`. */
-const valuesOf = ({trigger, conditionQueueId, action, payload}: RuleValues = NEW_RULE): Values => ({
+const valuesOf = ({trigger, conditionQueueId, conditionKindId, action, payload}: RuleValues = NEW_RULE): Values => ({
   trigger,
   conditionQueueId,
+  conditionKindId,
   sends: {action, payload},
 });
-type Values = Pick<RuleValues, 'trigger' | 'conditionQueueId'> & {sends: Pick<RuleValues, 'action' | 'payload'>};
+type Values = Pick<RuleValues, 'trigger' | 'conditionQueueId' | 'conditionKindId'> & {
+  sends: Pick<RuleValues, 'action' | 'payload'>;
+};
 
 const ruleOf = ({sends, ...when}: Values): RuleValues => ({...when, ...sends});
 
@@ -45,6 +54,7 @@ export function RuleDialog({id, workflows, names, onClose}: Props): ReactElement
   const change = useAction('staff', workflowRoutes.change, {inline: true});
   const workflow = workflows.find(each => each.id === id);
   const queues = [{value: null, label: t('workflows.allQueues')}, ...names.queues];
+  const kinds = [{value: null, label: t('kinds.rule.any')}, ...names.kinds];
   const editor = useEditor({
     record: workflow,
     schema: Rule,
@@ -57,6 +67,7 @@ export function RuleDialog({id, workflows, names, onClose}: Props): ReactElement
         ...(workflow?.disabledBecause && {enabled: true}),
         // What is gone counts as not chosen.
         ...(names.lacksQueue(rule) && {conditionQueueId: ''}),
+        ...(names.lacksKind(rule) && {conditionKindId: ''}),
         ...(names.lacksForm(rule) && {payload: ''}),
       };
     },
@@ -65,6 +76,10 @@ export function RuleDialog({id, workflows, names, onClose}: Props): ReactElement
       conditionQueueId: {
         label: t('workflows.queue'),
         describe: queueId => queues.find(({value}) => value === queueId)?.label ?? t('workflows.deleted'),
+      },
+      conditionKindId: {
+        label: t('kinds.rule.question'),
+        describe: kindId => kinds.find(({value}) => value === kindId)?.label ?? t('workflows.deleted'),
       },
       sends: {label: t('workflows.action'), describe: names.sends},
     },
@@ -84,6 +99,7 @@ export function RuleDialog({id, workflows, names, onClose}: Props): ReactElement
 
   const setPayload = (typed: string): void => editor.set({sends: {action, payload: typed}});
   const queue = editor.choice('conditionQueueId');
+  const kind = editor.choice('conditionKindId');
   const content = {...editor.at('payload'), value: payload};
   return (
     <EditorDialog title={t(id ? 'workflows.edit' : 'workflows.add')} editor={editor} onClose={onClose}>
@@ -100,6 +116,15 @@ export function RuleDialog({id, workflows, names, onClose}: Props): ReactElement
             label={t('workflows.queue')}
             options={queues}
           />
+          {(names.kinds.length > 0 || kind.value) && (
+            <Select
+              {...kind}
+              error={kind.error && names.lacksKind(ruleOf(editor.values)) ? t('kinds.rule.choose') : kind.error}
+              label={t('kinds.rule.question')}
+              hint={kind.value && editor.values.trigger.startsWith('ticket_') ? t('kinds.rule.checkedIn') : undefined}
+              options={kinds}
+            />
+          )}
           <Segmented
             fill
             label={t('workflows.action')}

@@ -24,8 +24,8 @@ export function RuleRow({workflow, names, onEdit}: Props): ReactElement {
   const t = useStaffWords();
   const words = useWords();
   const {chatEnabled} = useStaff().practice;
-  const {id, trigger, conditionQueueId, action, payload, enabled, disabledBecause} = workflow;
-  const shown = {trigger, conditionQueueId, action, payload};
+  const {id, trigger, conditionQueueId, conditionKindId, action, payload, enabled, disabledBecause} = workflow;
+  const shown = {trigger, conditionQueueId, conditionKindId, action, payload};
   const sentence = names.sentence(workflow);
 
   function switchTo(on: boolean): void {
@@ -56,6 +56,9 @@ export function RuleRow({workflow, names, onEdit}: Props): ReactElement {
       {!enabled && !disabledBecause && <Status plain label={t('workflows.off')} />}
       {enabled && action === 'send_chat' && !chatEnabled && <Status plain tone="info" label={t('workflows.asCard')} />}
       {enabled && names.lacksForm(workflow) && <Status plain tone="warning" label={t('workflows.unpublished')} />}
+      {enabled && payload === 'insurance_card_and_referral' && !conditionKindId && names.kinds.length > 0 && (
+        <Status plain tone="info" label={t('kinds.rule.referral')} />
+      )}
     </ListRow>
   );
 }

@@ -18,7 +18,13 @@ export type SettingsTopic = Exclude<keyof SettingsRoutes, 'SettingsHome' | 'Form
 const SETTINGS_GROUPS = {
   practice: {Setup: 'check-circle', Practice: 'home', Hours: 'clock', Branding: 'droplet'},
   waiting: {Queues: 'list', Rooms: 'grid', Displays: 'tv', Statistics: 'bar-chart-2'},
-  patients: {BookingRules: 'calendar', ChatSettings: 'message-circle', FormList: 'clipboard', Workflows: 'zap'},
+  patients: {
+    Kinds: 'tag',
+    BookingRules: 'calendar',
+    ChatSettings: 'message-circle',
+    FormList: 'clipboard',
+    Workflows: 'zap',
+  },
   people: {Team: 'users', Security: 'shield', Account: 'user'},
 } satisfies Record<string, Partial<Record<SettingsTopic, IconName>>>;
 
