@@ -5,6 +5,7 @@ import type {Documents} from '#server/adapters/firebase/firestore';
 import {settingsView} from '#server/core/practiceSettings';
 import type {Services} from '#server/core/services';
 import type {Scope} from '#server/db/scope';
+import {absenceViews} from '#server/features/booking';
 import {boardTicket, loadTodayAtDesk, patientTicket, staffQueue} from '#server/features/queue';
 
 /**
@@ -21,7 +22,11 @@ export async function documentsOf(scope: Scope, services: Services): Promise<Doc
   };
 
   const today = await loadTodayAtDesk(scope);
-  const practice = z.parse(practiceRoutes.lookUp.answer, {...settingsView(scope, services), queues: []});
+  const practice = z.parse(practiceRoutes.lookUp.answer, {
+    ...settingsView(scope, services),
+    queues: [],
+    absences: await absenceViews(scope),
+  });
   for (const queue of today.queues) {
     const view = staffQueue(scope, queue);
     const fields = {length: view.length, open: view.access === 'walk_in' && view.closedReason === null};
