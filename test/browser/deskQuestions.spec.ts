@@ -31,5 +31,10 @@ test('the board asks about namesakes, finds next week, and counts appointments a
 
   await page.getByPlaceholder('Search name or number').fill('brandt');
   await button(page, /^Otto Brandt Tuesday, 9 February 2027/).click();
-  await expect(page).toHaveURL(/appointments\?day=2027-02-09/);
+  await expect(page.getByRole('dialog', {name: 'Otto Brandt'})).toBeVisible();
+  await page.keyboard.press('Escape');
+  await button(page, 'Find a patient').click();
+  await page.keyboard.type('a01');
+  await inDialog(page, /^Karl Roth Today/).click();
+  await expect(page.getByRole('dialog', {name: 'A01 Karl Roth'})).toBeVisible();
 });

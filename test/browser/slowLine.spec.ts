@@ -180,7 +180,8 @@ test('Add slots works when it is pressed before the queues have come', async ({s
   await page.routeWebSocket('/live', () => {});
   const release = await holdAnswers(page, /\/queues$/);
   await page.goto('/staff/appointments');
-  await button(page, 'Add slots').click();
+  await button(page, 'More calendar actions').click();
+  await page.getByRole('menuitem', {name: 'Add slots'}).click();
   await release();
   await expect(page.getByText(/^\d+ slots on 20 days/)).toBeVisible();
 });

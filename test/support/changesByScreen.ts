@@ -87,16 +87,28 @@ export const CHANGES_BY_SCREEN: Record<keyof typeof STAFF_SCENES, (Editing | Pre
   Appointments: [
     {
       async record(admin) {
+        const {list, path} = await itemOf('/bookings', ({name}) => name === 'Renate Vogel')(admin);
+        return {list, path: `${path}/details`};
+      },
+      async open(page) {
+        await button(page, /Renate Vogel/).click();
+        await inDialog(page, 'Correct details').click();
+      },
+      typed: {name: 'reason', label: /^Reason/, values: ['Husten', 'Fieber', 'Impfung']},
+      untouched: {name: 'phone', label: /^Phone/, value: '040 66969 002'},
+    },
+    {
+      async record(admin) {
         const list = '/slots?from=2027-02-01&until=2027-02-01';
         return itemOf(list, ({booking}) => booking?.name === 'Renate Vogel', '/slots')(admin);
       },
       meanwhile: {state: 'cancelled'},
       async press(page) {
         await button(page, /Renate Vogel/).click();
-        await inDialog(page, 'Cancel booking').click();
+        await inDialog(page, 'Cancel appointment').click();
         await page
-          .getByRole('dialog', {name: /^Cancel the booking/})
-          .getByRole('button', {name: 'Cancel booking'})
+          .getByRole('dialog', {name: /^Cancel the appointment/})
+          .getByRole('button', {name: 'Cancel appointment'})
           .click();
       },
     },
@@ -245,5 +257,5 @@ export const CHANGES_BY_SCREEN: Record<keyof typeof STAFF_SCENES, (Editing | Pre
 };
 
 export async function read(admin: Client, {path, list}: Stored) {
-  return list ? (await admin.get(list)).items.find(({id}) => path.endsWith(id)) : admin.get(path);
+  return list ? (await admin.get(list)).items.find(({id}) => path.includes(id)) : admin.get(path);
 }

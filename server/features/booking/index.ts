@@ -2,10 +2,11 @@
 import type {Feature} from '#server/core/feature';
 import {absences} from './absences';
 import {appointments} from './appointments';
+import {desk} from './desk';
 import {holidays} from './holidays';
 import {kinds} from './kinds';
 
-export const bookingFeatures: Feature[] = [holidays, kinds, appointments, absences];
+export const bookingFeatures: Feature[] = [holidays, kinds, appointments, desk, absences];
 
 export {absencesOf, absenceViews, absentSpans} from './absences/rows';
 export {readBookingMessage} from './appointments/bookingMessages';

@@ -60,6 +60,7 @@ function inputsOf(practice: BusyPractice, patient: BusyPatient, who: Who): Recor
   const {records} = patient;
   const [roomId, spareId, patientName] = [practice.room.id, practice.spareQueue.id, 'Anna Berg'];
   const kindId = practice.kind.id;
+  const visit = {queueId, start: `${FRIDAY}T17:00:00Z`, minutes: 15};
   const days = {queueId, from: FRIDAY, until: FRIDAY};
   const rule = {trigger: 'ticket_created', conditionQueueId: queueId};
   const rules = [
@@ -114,6 +115,13 @@ function inputsOf(practice: BusyPractice, patient: BusyPatient, who: Who): Recor
     'POST /practices/:code/claims/preview': {body: {token: tokenOf(records.booking)}},
     'POST /bookings/:id/messages': {body: {text: 'Bitte nüchtern kommen'}},
     'PATCH /practices/:code/contacts/:id': {body: {phone: '0171 3920001', email: 'anna@example.org'}},
+    'GET /agenda': {query: days},
+    'GET /agenda/free-days': {query: {queueId, kindId}},
+    'GET /agenda/repeats': {query: {...visit, kindId, everyDays: 7, count: 2}},
+    'POST /bookings': {body: {...visit, kindId, name: patientName, squeeze: true}},
+    'POST /bookings/:id/move': {body: {...visit, squeeze: true}},
+    'PATCH /bookings/:id/details': {body: {name: patientName, kindId}},
+    'POST /slots/block': {body: {...visit, blocked: true}},
     'POST /search': {body: {text: 'a'}},
     'GET /statistics': {query: {queueId}},
     'GET /statistics.csv': {query: {queueId}},

@@ -6,6 +6,7 @@ import {loadToday, loadTodayAtDesk} from '../today/today';
 import {changeAsPatient, changeAsStaff} from './changes';
 import {checkInEndpoints, eraseTicketOfBooking} from './checkIn';
 import {activeTicketOn, reachableTicket} from './claim';
+import {correctTicketOfBooking} from './corrections';
 import {editDay, type DayEdit} from './dayEdit';
 import {deskEndpoints, onTicket, undoableOnTicket} from './desk';
 import {endDays, eraseTickets} from './endings';
@@ -70,6 +71,7 @@ export const tickets: Feature = {
   endpoints: [...ticketEndpoints, ...deskEndpoints, ...checkInEndpoints, ...searchEndpoints],
   listeners: {
     ...ticketMessageListeners,
+    booking_corrected: correctTicketOfBooking,
     check_in_withdrawn: eraseTicketOfBooking,
     device_erasing: (scope, {deviceRef}) => eraseTickets(scope, ticket => ticket.deviceRef === deviceRef),
   },

@@ -2,7 +2,7 @@ import type {ReactElement} from 'react';
 import {reminderRoutes} from '#common/contract/slots';
 import {useStaff} from '#common/data/practice';
 import {act} from '#common/data/useAction';
-import {useStaffWords} from '#common/i18n';
+import {useStaffWords, useWords} from '#common/i18n';
 import {toast} from '#common/overlays';
 import {Menu} from '#components/overlays/Menu';
 import {HeaderButton} from '#components/staff/HeaderButton';
@@ -10,11 +10,13 @@ import type {OpenDialog} from './CalendarDialogs';
 
 interface Props {
   onOpen: (dialog: OpenDialog) => void;
+  onPrint: () => void;
   onRules: () => void;
 }
 
-export function CalendarActions({onOpen, onRules}: Props): ReactElement {
+export function CalendarActions({onOpen, onPrint, onRules}: Props): ReactElement {
   const t = useStaffWords();
+  const words = useWords();
   const {role} = useStaff();
 
   async function remind(): Promise<void> {
@@ -30,11 +32,13 @@ export function CalendarActions({onOpen, onRules}: Props): ReactElement {
         label={t('search.title')}
         onPress={() => onOpen({kind: 'find'})}
       />
-      <HeaderButton icon="plus" label={t('appointments.addSlots')} onPress={() => onOpen({kind: 'series'})} />
+      <HeaderButton icon="plus" label={t('appointments.newBooking')} onPress={() => onOpen({kind: 'new'})} />
       <Menu
         label={t('appointments.more')}
         items={[
+          {label: words('common.print'), icon: 'printer', onPress: onPrint},
           {label: t('appointments.remind'), icon: 'bell', onPress: () => void remind()},
+          {label: t('appointments.addSlots'), icon: 'calendar', divided: true, onPress: () => onOpen({kind: 'series'})},
           role === 'admin' && {label: t('shell.pages.BookingRules'), icon: 'sliders', onPress: onRules},
           {
             label: t('appointments.clear.title'),

@@ -1,16 +1,18 @@
 import type {ReactElement} from 'react';
 import type {StaffBooking} from '#common/contract/bookings';
-import type {CalendarSlot} from '#common/contract/slots';
-import {BookForCaller} from './BookForCaller';
+import {STEP_MINUTES} from '#common/domain/booking/agenda';
+import {BookingDialog} from './BookingDialog';
 import {DaysDialog} from './DaysDialog';
+import {NewBookingDialog, type Pressed} from './NewBooking/NewBookingDialog';
 import {SearchDialog} from './SearchDialog';
 import {SeriesDialog} from './SeriesDialog';
-import {SlotDialog} from './SlotDialog';
 import {UntoldDialog} from './Untold';
 import type {Calendar} from './useCalendar';
 
 export type OpenDialog =
-  {kind: 'book' | 'slot'; slot: CalendarSlot} | {kind: 'series' | 'find' | 'untold' | 'clear' | 'cancelDay'};
+  | {kind: 'new'; pressed?: Pressed}
+  | {kind: 'booking'; booking: StaffBooking}
+  | {kind: 'series' | 'find' | 'untold' | 'clear' | 'cancelDay'};
 
 interface Props {
   dialog: OpenDialog;
@@ -28,12 +30,19 @@ export function CalendarDialogs({dialog, calendar, onReplace, onClose, onMove, o
   // The forms for days and series take their first queue once, as they open.
   const {knowsQueues} = calendar;
   switch (dialog.kind) {
-    case 'book':
-      return <BookForCaller {...shared} slot={dialog.slot} />;
-    case 'slot': {
-      const live = calendar.columns.data?.flatMap(({slots}) => slots).find(({id}) => id === dialog.slot.id);
-      return <SlotDialog {...shared} {...{onMove, onTell}} slot={live ?? dialog.slot} />;
-    }
+    case 'new':
+      return knowsQueues ? <NewBookingDialog {...shared} pressed={dialog.pressed} onBooked={onShow} /> : null;
+    case 'booking':
+      return (
+        <BookingDialog
+          {...shared}
+          {...{onMove, onTell}}
+          opened={dialog.booking}
+          onSqueezeIn={({queueId, start}) =>
+            onReplace({kind: 'new', pressed: {queueId, start: Date.parse(start), minutes: STEP_MINUTES}})
+          }
+        />
+      );
     case 'series':
       return knowsQueues ? <SeriesDialog {...shared} onAdded={onShow} /> : null;
     case 'find':
@@ -42,7 +51,7 @@ export function CalendarDialogs({dialog, calendar, onReplace, onClose, onMove, o
           onClose={onClose}
           onBooking={booking => {
             onShow(booking);
-            onReplace({kind: 'slot', slot: {...booking, id: booking.slotId ?? '', state: 'booked', booking}});
+            onReplace({kind: 'booking', booking});
           }}
         />
       );

@@ -21,10 +21,14 @@ interface Props {
   calendar: Calendar;
   /** The first day on which a patient could book. */
   nextFree?: Day;
+  zoom: number;
   onDay: (day: Day) => void;
+  onZoom: (zoom: number) => void;
 }
 
-export function Toolbar({calendar, nextFree, onDay}: Props): ReactElement {
+const ZOOMS = [1, 1.5, 2.5];
+
+export function Toolbar({calendar, nextFree, zoom, onDay, onZoom}: Props): ReactElement {
   const {day, today, span, from, until, queues, queueId} = calendar;
   const t = useStaffWords();
   const words = useWords();
@@ -76,10 +80,26 @@ export function Toolbar({calendar, nextFree, onDay}: Props): ReactElement {
       hideLabel
       options={(['day', 'week'] as const).map(value => ({value, label: t(`appointments.spans.${value}`)}))}
       value={span}
-      onChange={calendar.setSpan}
+      onChange={chosen => {
+        calendar.setSpan(chosen);
+        if (!wide) calendar.setQueueId(undefined);
+      }}
     />
   );
-  const filter = queues.length > 1 && (
+  const zoomButton = (way: 'in' | 'out'): ReactElement => {
+    const next = ZOOMS[ZOOMS.indexOf(zoom) + (way === 'in' ? 1 : -1)];
+    return (
+      <IconButton
+        icon={`zoom-${way}`}
+        repeats
+        label={t(`appointments.zoom.${way}`)}
+        disabled={next === undefined}
+        onPress={() => onZoom(next ?? zoom)}
+      />
+    );
+  };
+  // On a phone, a day's doctors are chosen above their column.
+  const filter = queues.length > 1 && (wide || span === 'week') && (
     <Select
       label={t('appointments.queue')}
       hideLabel
@@ -101,6 +121,10 @@ export function Toolbar({calendar, nextFree, onDay}: Props): ReactElement {
           {date}
           <Row wrap justify="flex-end" style={styles.rest}>
             {toFree}
+            <Row gap="none">
+              {zoomButton('out')}
+              {zoomButton('in')}
+            </Row>
             {filter && <Stack style={styles.filter}>{filter}</Stack>}
             {spans}
           </Row>

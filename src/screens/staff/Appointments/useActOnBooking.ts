@@ -5,9 +5,6 @@ import {useTimes} from '#common/data/useTimes';
 import {useStaffWords} from '#common/i18n';
 import {toast} from '#common/overlays';
 
-/** What a refusal says has changed: a slot's `booking`, or a booking's own fields. */
-type Current = Partial<StaffBooking> & {booking?: StaffBooking | null};
-
 /** Acts on a booking as it was shown, and otherwise says what has become of it. Gives whether it was done. */
 export function useActOnBooking(): <R extends Route>(
   shown: StaffBooking,
@@ -17,18 +14,17 @@ export function useActOnBooking(): <R extends Route>(
   const t = useStaffWords();
   const times = useTimes();
 
-  function whatChanged({id, name}: StaffBooking, {booking, start}: Current): string | undefined {
-    if (booking === null) return t('appointments.changed.gone', {name});
-    if (booking?.id === id) return t('appointments.changed.checkedIn', {name});
-    if (booking) return t('appointments.changed.other', {name, other: booking.name});
+  function whatChanged({name}: StaffBooking, code: string, {state, start}: Partial<StaffBooking>): string | undefined {
+    if (code === 'not_found' || state === 'cancelled') return t('appointments.changed.gone', {name});
+    if (state === 'checked_in') return t('appointments.changed.checkedIn', {name});
     return start && t('appointments.changed.moved', {name, when: times.dayAndTime(start)});
   }
 
   return async (shown, route, input) => {
     const outcome = await act('staff', route, input, {inline: true});
     if (outcome.ok) return true;
-    const {status, current = {}} = outcome.problem;
-    if (status !== 0) toast(whatChanged(shown, current) ?? outcome.errorText, {failed: route});
+    const {status, code, current = {}} = outcome.problem;
+    if (status !== 0) toast(whatChanged(shown, code, current) ?? outcome.errorText, {failed: route});
     return false;
   };
 }

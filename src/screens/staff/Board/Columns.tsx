@@ -17,7 +17,7 @@ import {foundIn, rowsOf} from './found';
 import {NARROWEST_COLUMN, QueueColumn} from './QueueColumn';
 import {RoomStrip} from './RoomStrip';
 import {SetupHint} from './SetupHint';
-import {useScroller} from './useScroller';
+import {useScroller} from '#components/board/useScroller';
 
 interface Props {
   board: Board;

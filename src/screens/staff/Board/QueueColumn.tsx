@@ -12,7 +12,7 @@ import {ColumnHeader, type QueueName} from './ColumnHeader';
 import {useDesk} from './deskState';
 import {DueBookings} from './DueBookings';
 import {foundIn} from './found';
-import {useScroller} from './useScroller';
+import {useScroller} from '#components/board/useScroller';
 import {WaitingList} from './WaitingList';
 
 interface Props {

@@ -1,0 +1,49 @@
+import type * as z from 'zod/mini';
+import type {Agenda, agendaRoutes, Repeat} from '#common/contract/agenda';
+import {stretchesOf} from '#common/domain/booking/agenda';
+import {nearestTo} from '#common/domain/booking/booking';
+import {addDays, dayOf, instantOf, iso, wallTimeOf} from '#common/domain/time';
+import type {Scope} from '#server/db/scope';
+import {listFreeSlots} from '../appointments/freeSlots';
+import {activeBookings, bookingView, spanOfDays} from '../appointments/queries';
+
+export async function readAgenda(scope: Scope, query: z.output<typeof agendaRoutes.view.query>): Promise<Agenda> {
+  const isWanted = (queueId: string): boolean => queueId === (query.queueId ?? queueId);
+  const {from, before} = spanOfDays(scope, query.from, query.until);
+  const queues = (await scope.allRows('queues')).filter(({id}) => isWanted(id));
+  const stretches: Agenda['stretches'] = [];
+  for (const {id: queueId} of queues) {
+    const slots = await scope
+      .from('slots')
+      .select(['start', 'minutes', 'state', 'kindIds', 'online', 'evenIfClosed'])
+      .where('queueId', '=', queueId)
+      .where('start', '>=', from)
+      .where('start', '<', before)
+      .orderBy('start')
+      .execute();
+    stretches.push(...stretchesOf(slots).map(stretch => ({...stretch, queueId, start: iso(stretch.start)})));
+  }
+  const bookings = await activeBookings(scope, query.from, query.until);
+  return {
+    stretches,
+    bookings: bookings.filter(({queueId}) => isWanted(queueId)).map(row => bookingView(scope, row)),
+    closedQueueIds: queues.filter(({closedUntil}) => (closedUntil ?? 0) > scope.now).map(({id}) => id),
+  };
+}
+
+/** By the wall clock, so that Mondays at 08:00 stay at 08:00 across a clock change. */
+export async function proposeRepeats(
+  scope: Scope,
+  {start, everyDays, count, ...visit}: z.output<typeof agendaRoutes.repeats.query>,
+): Promise<Repeat[]> {
+  const {timeZone} = scope.practice;
+  const first = Date.parse(start);
+  const repeats: Repeat[] = [];
+  for (let place = 1; place <= count; place++) {
+    const day = addDays(dayOf(first, timeZone), place * everyDays);
+    const free = await listFreeSlots(scope, {...visit, from: day, until: day, by: 'staff'});
+    const [nearest] = nearestTo(iso(instantOf(day, wallTimeOf(first, timeZone), timeZone)), free, 1);
+    repeats.push({day, start: nearest?.start ?? null});
+  }
+  return repeats;
+}

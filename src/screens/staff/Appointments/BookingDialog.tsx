@@ -1,0 +1,165 @@
+import {useState, type ReactElement} from 'react';
+import {agendaRoutes} from '#common/contract/agenda';
+import {bookingRoutes, checkInRoutes, type StaffBooking} from '#common/contract/bookings';
+import {act, useAction} from '#common/data/useAction';
+import {useOffline} from '#common/data/useOffline';
+import {useTimes} from '#common/data/useTimes';
+import {STEP_MINUTES} from '#common/domain/booking/agenda';
+import {isOver, staffMayCheckIn, timesOf} from '#common/domain/booking/booking';
+import {useStaffWords} from '#common/i18n';
+import {confirm, toast, toastWithUndo} from '#common/overlays';
+import {SlotSummary} from '#components/booking/SlotSummary';
+import {Dialog} from '#components/overlays/Dialog';
+import {PhoneLink} from '#components/patient/PhoneLink';
+import {Button, type ButtonProps} from '#components/ui/Button';
+import {Divider} from '#components/ui/Divider';
+import {Notice} from '#components/ui/Notice';
+import {Row} from '#components/ui/Row';
+import {Stack} from '#components/ui/Stack';
+import {Status} from '#components/ui/Status';
+import {Text} from '#components/ui/Text';
+import {OnlineButton} from '#screens/OnlineButton';
+import {checkInAtDesk} from '../shared/checkInAtDesk';
+import {CorrectDialog} from './CorrectDialog';
+import {useActOnBooking} from './useActOnBooking';
+import type {Calendar} from './useCalendar';
+import {useMove} from './useMove';
+import {useStandingBooking} from './useStandingBooking';
+
+interface Props {
+  opened: StaffBooking;
+  calendar: Calendar;
+  onClose: () => void;
+  onMove: (booking: StaffBooking) => void;
+  onSqueezeIn: (beside: StaffBooking) => void;
+  /** A patient has to be phoned. */
+  onTell: () => void;
+}
+
+function Patient({booking}: {booking: StaffBooking}): ReactElement {
+  const t = useStaffWords();
+  const {date, time} = useTimes();
+  return (
+    <Stack gap="xs">
+      {booking.reason && <Text>{booking.reason}</Text>}
+      {booking.birthDate && <Text>{t('appointments.born', {date: date(booking.birthDate)})}</Text>}
+      {booking.phone && <PhoneLink number={booking.phone} />}
+      <Row wrap>
+        {booking.state === 'checked_in' && <Status tone="success" label={t('appointments.states.checked_in')} />}
+        <Status
+          icon={booking.hasDevice ? 'smartphone' : 'phone'}
+          label={t(booking.hasDevice ? 'appointments.inApp' : 'appointments.byPhone')}
+        />
+        {booking.squeezed && <Status icon="zap" label={t('appointments.squeezed')} />}
+        {booking.state === 'booked' && booking.excusedUntil && (
+          <Status tone="info" icon="clock" label={t('appointments.toldOfDelay', {time: time(booking.excusedUntil)})} />
+        )}
+        {booking.wantsEarlier && <Status icon="fast-forward" label={t('appointments.wantsEarlier')} />}
+      </Row>
+    </Stack>
+  );
+}
+
+export function BookingDialog({opened, calendar, onClose, onMove, onSqueezeIn, onTell}: Props): ReactElement {
+  const t = useStaffWords();
+  const times = useTimes();
+  const offline = Boolean(useOffline());
+  const checkIn = useAction('staff', checkInRoutes.checkIn, {inline: true});
+  const actOn = useActOnBooking();
+  const move = useMove(calendar);
+  const [correcting, setCorrecting] = useState(false);
+  const standing = useStandingBooking(opened);
+  const booking = standing ?? opened;
+  const {id, name, state, start, minutes, queueId, hasDevice} = booking;
+  const column = calendar.columns.data?.find(one => one.queueId === queueId && one.day === times.dayOf(start));
+  const waiting = standing?.state === 'booked';
+
+  async function cancel(andBlock: boolean): Promise<void> {
+    const asShown = {params: {id}, shown: {state, start, queueId}};
+    const done = await (andBlock
+      ? actOn(booking, agendaRoutes.cancelAndBlock, asShown)
+      : actOn(booking, bookingRoutes.cancelById, {...asShown, query: {}}));
+    if (!done) return;
+    if (!hasDevice) return onTell();
+    toast(t('appointments.bookingCancelled'));
+    onClose();
+  }
+
+  async function askAndCancel(): Promise<void> {
+    const sure = await confirm({
+      title: t('appointments.cancelQuestion', {name}),
+      body: `${t(hasDevice ? 'appointments.getsCard' : 'appointments.getsNoCard')}\n\n${t('appointments.timeAfterwards')}`,
+      confirmLabel: t('appointments.cancelBooking'),
+      alternative: {label: t('appointments.cancelAndBlock'), onPress: () => void cancel(true)},
+      cancelLabel: t('appointments.keepBooking'),
+      destructive: true,
+    });
+    if (sure) await cancel(false);
+  }
+
+  async function enterQueue(): Promise<void> {
+    const done = await checkInAtDesk(booking, checkIn.run);
+    if (!done) return;
+    toastWithUndo(t('appointments.checkedIn', {name}), () =>
+      act('staff', checkInRoutes.undo, {params: {id}, shown: {ticketId: done.ticketId}}),
+    );
+    onClose();
+  }
+
+  if (correcting) return <CorrectDialog booking={standing} onClose={() => setCorrecting(false)} />;
+
+  const option = (props: ButtonProps): ReactElement => (
+    <Button small variant="secondary" disabled={offline} {...props} />
+  );
+  const lengthen = (by: number): ReactElement | false =>
+    column !== undefined &&
+    minutes + by > 0 &&
+    option({
+      icon: by > 0 ? 'plus' : 'minus',
+      label: t(by > 0 ? 'appointments.longer' : 'appointments.shorter', {minutes: STEP_MINUTES}),
+      onPress: () => void move({booking, column, start: Date.parse(start), minutes: minutes + by}),
+    });
+  const actions = waiting && (
+    <>
+      {staffMayCheckIn(timesOf(booking), calendar.now, times.timeZone) && (
+        <OnlineButton icon="log-in" label={t('appointments.checkIn')} busy={checkIn.busy} onPress={enterQueue} />
+      )}
+      <Button
+        variant="secondary"
+        icon="repeat"
+        label={t('appointments.move')}
+        disabled={offline}
+        onPress={() => {
+          onMove(booking);
+          onClose();
+        }}
+      />
+    </>
+  );
+  return (
+    <Dialog title={name} onClose={onClose} actions={actions}>
+      <SlotSummary slot={booking} queueName={calendar.queueName(queueId)} struck={!standing} />
+      {standing ? (
+        <>
+          <Patient booking={booking} />
+          <Divider />
+          <Row wrap>
+            {option({icon: 'edit-2', label: t('appointments.correct'), onPress: () => setCorrecting(true)})}
+            {lengthen(STEP_MINUTES)}
+            {lengthen(-STEP_MINUTES)}
+            {!isOver(booking, calendar.now) &&
+              option({icon: 'zap', label: t('appointments.squeezeHere'), onPress: () => onSqueezeIn(booking)})}
+            {waiting &&
+              option({
+                variant: 'quietDanger',
+                label: t('appointments.cancelBooking'),
+                onPress: () => void askAndCancel(),
+              })}
+          </Row>
+        </>
+      ) : (
+        <Notice text={t('appointments.isCancelled')} />
+      )}
+    </Dialog>
+  );
+}
