@@ -12,7 +12,7 @@ export default defineConfig({
     outDir: '../dist/server',
     emptyOutDir: true,
     rolldownOptions: {
-      input: ['cli.ts', 'app.ts'],
+      input: ['cli.ts', 'app.ts', 'adapters/files/fileWorker.ts'],
       output: {entryFileNames: '[name].mjs', chunkFileNames: '[name]-[hash].mjs'},
     },
   },

@@ -29,12 +29,18 @@ const SMALLEST_TYPE = 5;
 const LINE_HEIGHT = 1.21;
 const ASCENT = 0.97;
 
-/** One page of a PDF. */
+const textOptions = ({spacing}: Lettering): PDFKit.Mixins.TextOptions => ({
+  lineBreak: false,
+  baseline: 'alphabetic',
+  characterSpacing: spacing,
+});
+
+/** A PDF, and the page of it that is being drawn. */
 export class Paper {
   readonly pdf: PDFKit.PDFDocument;
 
   constructor(size: 'A4' | 'A6', title: string, language: Language) {
-    this.pdf = new PdfDocument({size, margin: 0, lang: language, info: {Title: title}});
+    this.pdf = new PdfDocument({size, margin: 0, bufferPages: true, lang: language, info: {Title: title}});
     for (const [name, font] of Object.entries(FONTS)) this.pdf.registerFont(name, font as unknown as Buffer);
   }
 
@@ -44,11 +50,8 @@ export class Paper {
 
   /** Shrinks the text until it fits its box. Only the smallest type breaks a word. */
   write(text: string, box: Box, lettering: Lettering): void {
-    const {size, bold, color = INK.text, align = 'left', middle, spacing} = lettering;
-    const options = {lineBreak: false, baseline: 'alphabetic', characterSpacing: spacing} as const;
-    const widthOfRun = (run: Run): number => this.pdf.font(run.face, size).widthOfString(run.text, options);
-    const widthOf = (line: Letter[]): number => runsOf(line).reduce((sum, run) => sum + widthOfRun(run), 0);
-    const fits = (line: Letter[]): boolean => widthOf(line) <= box.width;
+    const {size, bold, align = 'left', middle} = lettering;
+    const fits = (line: Letter[]): boolean => this.widthOf(line, lettering) <= box.width;
 
     const isSmallest = size <= SMALLEST_TYPE;
     const lines = linesOf(lettersOf(text, bold ? 'bold' : 'regular'), fits, isSmallest);
@@ -57,14 +60,29 @@ export class Paper {
       return this.write(text, box, {...lettering, size: size - 0.5});
     }
 
-    this.pdf.fillColor(color);
     for (const [index, line] of lines.entries()) {
-      const y = box.y + (middle ? spare / 2 : 0) + (index * LINE_HEIGHT + ASCENT) * size;
-      let x = box.x + (align === 'center' ? (box.width - widthOf(line)) / 2 : 0);
-      for (const run of runsOf(line)) {
-        this.pdf.font(run.face, size).text(run.text, x, y, options);
-        x += widthOfRun(run);
-      }
+      const x = box.x + (align === 'center' ? (box.width - this.widthOf(line, lettering)) / 2 : 0);
+      this.writeLine(line, x, box.y + (middle ? spare / 2 : 0) + index * LINE_HEIGHT * size, lettering);
+    }
+  }
+
+  /** The text's lines at its full size. Only a word that is longer than a line is broken. */
+  wrap(text: string, width: number, lettering: Lettering): Letter[][] {
+    const fits = (line: Letter[]): boolean => this.widthOf(line, lettering) <= width;
+    return text.split('\n').flatMap(paragraph => {
+      const letters = lettersOf(paragraph.replaceAll('\t', ' '), lettering.bold ? 'bold' : 'regular');
+      const lines = linesOf(letters, fits, false).flatMap(line => (fits(line) ? [line] : linesOf(line, fits, true)));
+      return lines.length > 0 ? lines : [[]];
+    });
+  }
+
+  writeLine(line: Letter[], left: number, top: number, lettering: Lettering): void {
+    const {size, color = INK.text} = lettering;
+    let x = left;
+    this.pdf.fillColor(color);
+    for (const run of runsOf(line)) {
+      this.pdf.font(run.face, size).text(run.text, x, top + ASCENT * size, textOptions(lettering));
+      x += this.widthOfRun(run, lettering);
     }
   }
 
@@ -86,5 +104,13 @@ export class Paper {
   finish(): Promise<Buffer> {
     this.pdf.end();
     return buffer(this.pdf);
+  }
+
+  private widthOfRun(run: Run, lettering: Lettering): number {
+    return this.pdf.font(run.face, lettering.size).widthOfString(run.text, textOptions(lettering));
+  }
+
+  private widthOf(line: Letter[], lettering: Lettering): number {
+    return runsOf(line).reduce((sum, run) => sum + this.widthOfRun(run, lettering), 0);
   }
 }

@@ -1,0 +1,24 @@
+import type {CleanFile} from './cleanFile';
+import type {RecordDocument} from './drawRecord';
+import type {FileFault} from './unusableFile';
+
+/** What the file worker does. Each task loads only the libraries that it needs. */
+export const TASKS = {
+  clean: async (file: Buffer): Promise<CleanFile> => (await import('./cleanFile')).cleanFile(file),
+  draw: async (record: RecordDocument): Promise<Buffer> => (await import('./drawRecord')).drawRecord(record),
+};
+export type Tasks = typeof TASKS;
+
+export interface Task {
+  name: keyof Tasks;
+  input: unknown;
+}
+
+export interface Reply {
+  value?: unknown;
+  unusable?: FileFault;
+  /** The error's name only: its message may quote the file. */
+  error?: string;
+  /** The worker holds memory that only its end gives back. */
+  isBloated?: boolean;
+}
