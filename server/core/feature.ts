@@ -48,16 +48,18 @@ export interface OwnTransactions<R extends Route> {
 
 /**
  * A function runs in the practice of the caller's token, or else of `:code`.
- * `{via, run}` finds a patient's practice through a row. `{unscoped}` opens its own transactions.
+ * `via` finds a patient's practice through a row. `{unscoped}` opens its own transactions.
  * A route with `shown` also needs `current`, which reads the record before the write.
  */
 export type Handler<R extends Route> = R extends {shown: infer Schema}
   ? HandlerParts<R> & {current: (request: Request<R> & {scope: Scope}) => z.output<Schema> | Promise<z.output<Schema>>}
   : ScopedHandler<R> | HandlerParts<R>;
 
-type HandlerParts<R extends Route> =
-  | {via?: (request: Request<R>) => [table: PracticeTable | 'practices', id: string]; run: ScopedHandler<R>}
-  | {unscoped: (request: Request<R> & OwnTransactions<R>) => Result<R> | Promise<Result<R>>};
+type HandlerParts<R extends Route> = {
+  via?: (request: Request<R>) => [table: PracticeTable | 'practices', id: string];
+} & (
+  {run: ScopedHandler<R>} | {unscoped: (request: Request<R> & OwnTransactions<R>) => Result<R> | Promise<Result<R>>}
+);
 
 /** A request once its route's own types no longer matter. */
 export interface AnyRequest {

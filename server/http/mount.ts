@@ -9,6 +9,7 @@ import {authenticate, readCredentials} from './authenticate';
 import {clientAddress} from './clientAddress';
 import {dispatch, parseInput, parseParams, shapeAnswer} from './dispatch';
 import {parseShown} from './shown';
+import {UploadReader} from './uploadReader';
 
 declare module 'fastify' {
   interface FastifyRequest {
@@ -32,7 +33,7 @@ function sendFile(reply: FastifyReply, type: string, {bytes, name, immutable}: F
 
 export const statusOf = (route: Route): number => (route.creates ? 201 : route.answer || route.file ? 200 : 204);
 
-function mount(app: FastifyInstance, endpoint: Endpoint, services: Services): void {
+function mount(app: FastifyInstance, endpoint: Endpoint, services: Services, reader?: UploadReader): void {
   const {route} = endpoint;
   app.route({
     method: route.method,
@@ -52,12 +53,15 @@ function mount(app: FastifyInstance, endpoint: Endpoint, services: Services): vo
         services,
         params: parseParams(request.params as Record<string, string>),
         query: parseInput(route.query, request.query),
-        body: route.upload ? (request.body ?? Buffer.alloc(0)) : parseInput(route.body, request.body),
+        body: parseInput(route.body, request.body),
         shown: parseShown(route, request),
         language: pickLanguage(request.headers['accept-language']?.split(',') ?? [], LANGUAGES) ?? 'de',
         address: clientAddress(request.ip),
       };
-      const {value, rev, isReplay} = await dispatch(endpoint, checked, idempotencyKeyOf(request));
+      const key = idempotencyKeyOf(request);
+      const {value, rev, isReplay} = await (reader
+        ? reader.read(request, body => dispatch(endpoint, {...checked, body}, key))
+        : dispatch(endpoint, checked, key));
       if (rev !== undefined) reply.header(HEADERS.revision, rev);
       reply.code(statusOf(route));
       return route.file
@@ -83,7 +87,9 @@ export async function mountContract(app: FastifyInstance, endpoints: Endpoint[],
   });
   await app.register(async uploads => {
     uploads.removeAllContentTypeParsers();
-    uploads.addContentTypeParser('*', {parseAs: 'buffer'}, (_request, bytes, done) => done(null, bytes));
-    for (const endpoint of endpoints) if (endpoint.route.upload) mount(uploads, endpoint, services);
+    // The handler reads the body itself.
+    uploads.addContentTypeParser('*', async () => undefined);
+    const reader = new UploadReader();
+    for (const endpoint of endpoints) if (endpoint.route.upload) mount(uploads, endpoint, services, reader);
   });
 }

@@ -3,6 +3,7 @@ import type {SelectQueryBuilder} from 'kysely';
 import {MINUTE, type Instant} from '#common/domain/time';
 import type {Job} from '#server/core/feature';
 import type {Services} from '#server/core/services';
+import {partIdsOf} from '#server/db/blobs';
 import type {TableName} from '#server/db/database';
 import type {Db, Tables} from '#server/db/tables';
 import {forEachPractice} from './eachPractice';
@@ -78,6 +79,16 @@ async function sweepTable({database, clock}: Services, table: AnyOtherTable): Pr
   while (await expired(database.db).limit(1).executeTakeFirst()) if (!(await throttled(database, step))) return;
 }
 
+async function sweepBlobs({database, clock}: Services): Promise<void> {
+  const ownerless = database.db.selectFrom('blobs').where('requestId', 'is', null).where('uploadId', 'is', null);
+  for (const blob of await ownerless.where('writingUntil', '<=', clock()).select(['id', 'size']).execute()) {
+    for (const id of partIdsOf(blob)) {
+      await throttled(database, () => database.write(db => db.deleteFrom('blobParts').where('id', '=', id).execute()));
+    }
+    await database.write(db => db.deleteFrom('blobs').where('id', '=', blob.id).execute());
+  }
+}
+
 export const sweep: Job = {
   name: 'sweep',
   every: MINUTE,
@@ -88,6 +99,7 @@ export const sweep: Job = {
       [...expiring].filter(table => ofPractice.has(table)),
     );
     for (const table of expiring) if (!ofPractice.has(table)) await sweepTable(services, table as AnyOtherTable);
+    await sweepBlobs(services);
     await services.database.scrub();
   },
 };

@@ -25,6 +25,7 @@ import {absences} from './150-absences';
 import {contacts} from './160-contacts';
 import {notifications} from './165-notifications';
 import {requests} from './170-requests';
+import {files} from './175-files';
 import type {Step} from './storedData';
 
 /** Run in the order of their names. */
@@ -56,5 +57,6 @@ export const STEPS: Record<string, Step> = {
   '160-contacts': contacts,
   '165-notifications': notifications,
   '170-requests': requests,
+  '175-files': files,
   // A later release adds its steps here, and never changes one that was released.
 };

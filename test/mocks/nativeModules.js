@@ -9,7 +9,17 @@ jest.mock('react-native-safe-area-context', () => require('react-native-safe-are
 jest.mock('react-native-get-random-values', () => ({}));
 jest.mock('react-native-localize', () => ({getLocales: jest.fn(() => [{languageTag: 'en-GB'}])}));
 jest.mock('react-native-share', () => ({open: jest.fn(async () => ({success: true}))}));
-jest.mock('react-native-image-crop-picker', () => ({openPicker: jest.fn(), clean: jest.fn(async () => {})}));
+jest.mock('react-native-image-crop-picker', () => ({
+  openPicker: jest.fn(),
+  openCamera: jest.fn(),
+  clean: jest.fn(async () => {}),
+  cleanSingle: jest.fn(async () => {}),
+}));
+jest.mock('@react-native-documents/picker', () => ({
+  pick: jest.fn(),
+  types: {pdf: 'application/pdf'},
+  errorCodes: {OPERATION_CANCELED: 'OPERATION_CANCELED'},
+}));
 jest.mock('@sayem314/react-native-keep-awake', () => ({activateKeepAwake: jest.fn(), deactivateKeepAwake: jest.fn()}));
 jest.mock('react-native-sound', () => Object.assign(jest.fn(), {setCategory: jest.fn(), MAIN_BUNDLE: ''}));
 

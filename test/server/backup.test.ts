@@ -3,6 +3,7 @@ import {dirname, join} from 'node:path';
 import {expect, test} from 'vitest';
 import {addDays, dayOf, MINUTE} from '#common/domain/time';
 import {clientOf} from '#test/support/client';
+import {phonePhoto} from '#test/support/files';
 import {newDatabaseUrl, testServer} from '#test/support/onBothDatabases';
 import {runCommand, spawnCommand} from '#test/support/process';
 import {scratchFolder} from '#test/support/scratchFolder';
@@ -124,6 +125,23 @@ test('a restore refuses a cut file, another key and a database in use, and chang
 
 test('after rotate-key everything opens with the new key, and nothing with the old', async () => {
   const {server, admin, folder} = await busyPractice();
+  const [closed, patient] = [await server.createPractice(), server.patient()];
+  await patient.put(`/practices/${closed.code}/uploads/box`, await phonePhoto());
+  const weekday = ((new Date(server.clock.now()).getUTCDay() + 2) % 7) + 1;
+  await closed.admin.put('/hours', {
+    hours: [{weekday, from: '08:00', until: '18:00'}],
+    earlyJoinMinutes: 0,
+    autoClose: true,
+  });
+  const request = {
+    practiceId: closed.id,
+    kind: 'prescription',
+    patientName: 'Ana',
+    text: 'Insulin',
+    attachments: ['box'],
+  };
+  const {id, held} = await patient.post('/requests', {...request, deliver: 'when_open'});
+  const photo = await patient.get(`/requests/${id}/attachments/box`);
   const keyFile = server.env.MASTER_KEY_FILE;
   const oldKey = readFileSync(keyFile, 'utf8');
   expect((await runCommand(['rotate-key'], server.env)).stderr).toMatch(/Another server/);
@@ -147,4 +165,6 @@ test('after rotate-key everything opens with the new key, and nothing with the o
 
   await server.restart();
   expect((await admin.get('/tickets')).items[0].patientName).toBe('Olena');
+  expect([held, (await patient.get(`/requests/${id}`)).text]).toEqual([true, 'Insulin']);
+  expect(await patient.get(`/requests/${id}/attachments/box`)).toEqual(photo);
 });

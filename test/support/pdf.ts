@@ -13,6 +13,9 @@ export async function readPdf(bytes: Buffer) {
       pages: document.getPageCount(),
       millimetres: [originalWidth, originalHeight].map(points => Math.round((points / 72) * 25.4)),
       text,
+      textOfPages: [...document.pages()].map(page => page.getText().replace(/\s+/g, ' ')),
+      /** Text is dark slate, so this is ink such as a signature's. */
+      blackPixels: data.filter((shade, index) => index % 4 === 1 && shade < 30).length,
       link: jsQR(new Uint8ClampedArray(data), width, height)?.data,
     };
   } finally {

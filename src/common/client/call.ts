@@ -26,6 +26,8 @@ export interface CallOptions {
   retries?: number;
   /** A try has failed, and another will follow. */
   onRetry?: () => void;
+  /** How much of an upload has left, from 0 to 1. */
+  onProgress?: (share: number) => void;
 }
 
 const RETRIES = 3;
@@ -67,7 +69,7 @@ export async function call<I extends Identity, R extends Route>(
   identity: I,
   route: R,
   input: Input<R>,
-  {idempotencyKey, signal, retries = RETRIES, onRetry}: CallOptions = {},
+  {idempotencyKey, signal, retries = RETRIES, onRetry, onProgress}: CallOptions = {},
 ): Promise<Reply<AnswerFor<I, R>>> {
   const writes = route.method !== 'GET';
   if (writes ? !isOnline() : !useConnection.getState().hasNetwork) throw new ApiProblem(0, {code: 'offline'});
@@ -77,10 +79,11 @@ export async function call<I extends Identity, R extends Route>(
     url: addressOf(route, input),
     ...payloadOf(route, input),
     responseType: route.file ? 'arraybuffer' : 'json',
-    timeout: (route.upload ? 120 : 10) * SECOND,
+    timeout: (route.upload ? 120 : route.file ? 60 : 10) * SECOND,
     signal,
     retries,
     onRetry,
+    onUploadProgress: onProgress && (({progress = 0}: {progress?: number}) => onProgress(progress)),
     headers: {
       'accept-language': useTranslations.getState().language,
       'content-type': route.upload ? 'application/octet-stream' : 'application/json',

@@ -1,31 +1,16 @@
 import * as z from 'zod/mini';
 import {LANGUAGES} from '#common/domain/languages';
 import {LIMITS} from '#common/domain/limits';
-import {DayInput, InstantText, line, list, optionalInput, PersonName, text, whole} from './fields';
+import {FileIds} from './attachments';
+import {InstantText, line, list, PersonName, whole} from './fields';
+import {Answer, AnswerValue, Field, FieldsInput} from './formFields';
 import {problems} from './problems';
 import {Deliver, Holding, SENDING_PROBLEMS} from './requests';
 import {route} from './route';
 
-export const FIELD_TYPES = ['text', 'bool', 'date'] as const;
-
-export const FormField = z.object({
-  key: z.string().check(
-    z.regex(/^[a-z\d][\w-]{0,39}$/i),
-    z.refine(key => !(key in Object.prototype), 'invalid'),
-  ),
-  label: line(LIMITS.formLabel),
-  type: z.enum(FIELD_TYPES),
-  required: z._default(z.boolean(), false),
-});
-export type FormField = z.infer<typeof FormField>;
-
 export const FormDetails = z.object({
   title: line(LIMITS.title),
-  fields: z.array(FormField).check(
-    z.maxLength(LIMITS.formFields),
-    z.refine(fields => fields.length > 0, 'no_questions'),
-    z.refine(fields => new Set(fields.map(field => field.key)).size === fields.length, 'same_key_twice'),
-  ),
+  fields: FieldsInput,
   published: z.optional(z.boolean()),
 });
 export type FormDetails = z.infer<typeof FormDetails>;
@@ -33,30 +18,12 @@ export type FormDetails = z.infer<typeof FormDetails>;
 export const Form = z.object({
   id: z.string(),
   title: z.string(),
-  fields: z.array(z.object({key: z.string(), label: z.string(), type: z.enum(FIELD_TYPES), required: z.boolean()})),
+  fields: z.array(Field),
   published: z.boolean(),
   /** Rises when the title or a field changes. */
   version: z.number(),
 });
 export type Form = z.infer<typeof Form>;
-
-const AnswerValue = z.nullable(z.union([z.string(), z.boolean()]));
-export type AnswerValue = z.infer<typeof AnswerValue>;
-
-function answerRule({type, required}: FormField): z.ZodMiniType<AnswerValue | undefined> {
-  if (type === 'bool') return required ? z.boolean() : z.nullish(z.boolean());
-  const typed = type === 'date' ? DayInput : text(LIMITS.note);
-  return required ? typed : optionalInput(typed);
-}
-
-/** The one rule for a filled-in form, on the patient's screen and on the server. */
-export const filledIn = (
-  fields: readonly FormField[],
-): z.ZodMiniType<{patientName: string; answers: Record<string, AnswerValue | undefined>}> =>
-  z.object({
-    patientName: PersonName,
-    answers: z.strictObject(Object.fromEntries(fields.map(field => [field.key, answerRule(field)]))),
-  });
 
 export const OwnSubmission = z.extend(Holding, {
   id: z.string(),
@@ -71,8 +38,8 @@ export const SubmissionSummary = z.extend(OwnSubmission, {patientName: z.string(
 export type SubmissionSummary = z.infer<typeof SubmissionSummary>;
 
 export const Submission = z.extend(SubmissionSummary, {
-  /** With the labels that they were given under. */
-  answers: z.array(z.object({key: z.string(), label: z.string(), type: z.enum(FIELD_TYPES), value: AnswerValue})),
+  /** To the questions that were asked, with the texts that stood between them. */
+  answers: z.array(Answer),
 });
 export type Submission = z.infer<typeof Submission>;
 
@@ -136,6 +103,8 @@ export const submissionRoutes = {
       patientName: PersonName,
       answers: z.record(z.string(), AnswerValue),
       version: z.optional(whole(1, 1e9)),
+      /** Beside those that answer a photo question. */
+      attachments: z.optional(FileIds),
       deliver: Deliver,
     }),
     answer: OwnSubmission,

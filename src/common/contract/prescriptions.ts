@@ -15,6 +15,7 @@ import {
   TextOrNull,
   withLink,
 } from './fields';
+import {FileIds} from './attachments';
 import {problems} from './problems';
 import {Deliver, Holding, ReasonPreset, requestProblems, RequestState, SENDING_PROBLEMS} from './requests';
 import {route} from './route';
@@ -53,6 +54,7 @@ export const NewPrescription = z.object({
   birthDate: optionalInput(BirthDateInput),
   phone: optionalInput(Phone),
   email: optionalInput(Email),
+  attachments: z.optional(FileIds),
   deliver: Deliver,
 });
 export type NewPrescription = z.infer<typeof NewPrescription>;

@@ -5,6 +5,7 @@ import {DECLINE_PRESETS} from '#common/domain/notices/presets';
 import {DELIVERY_MODES} from '#common/domain/requests/delivery';
 import {INBOX_KINDS, KINDS, OUTCOMES, QUESTION_PRESETS, REQUEST_KINDS} from '#common/domain/requests/kinds';
 import {REQUEST_STATES} from '#common/domain/requests/status';
+import {Attachment, attachProblems, FileIds} from './attachments';
 import {
   BirthDateInput,
   Email,
@@ -54,6 +55,7 @@ export const OwnRequest = z.extend(Holding, {
   /** What is asked for, one medicine a line; of a form, its title. */
   text: z.string(),
   note: TextOrNull,
+  attachments: z.array(Attachment),
   formId: TextOrNull,
   read: z.boolean(),
   withDoctor: z.boolean(),
@@ -90,6 +92,7 @@ export const NewRequest = z
     birthDate: optionalInput(BirthDateInput),
     phone: optionalInput(Phone),
     email: optionalInput(Email),
+    attachments: z.optional(FileIds),
     deliver: Deliver,
   })
   .check(
@@ -145,6 +148,7 @@ export const SENDING_PROBLEMS = [
   requestProblems.inbox_full,
   requestProblems.closed_too_long,
   ticketProblems.device_blocked,
+  ...Object.values(attachProblems),
 ] as const;
 
 export const requestRoutes = {

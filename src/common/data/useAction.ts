@@ -7,6 +7,7 @@ import {refetch} from '#common/client/views/cache';
 import {isLive} from '#common/client/views/subscriptions';
 import type {Input, Route} from '#common/contract/route';
 import {dismissFailure, toast} from '#common/overlays';
+import {fileIdsIn} from './patient/fileIds';
 import {problemText} from './problemText';
 
 export type Outcome<Body> = ({ok: true} & Reply<Body>) | {ok: false; problem: ApiProblem; errorText: string};
@@ -35,6 +36,8 @@ export async function act<I extends Identity, R extends Route>(
   }
 
   try {
+    const files = identity === 'patient' ? fileIdsIn(input.body) : [];
+    if (files.length > 0) await (await import('./patient/deviceFiles')).uploadMissing(files);
     const reply = await sendIntent(identity, route, input, {
       idempotencyKey,
       onDoubt(problem) {

@@ -1,3 +1,4 @@
+import type {ReactNode} from 'react';
 import type {PushData} from '#common/contract/push';
 
 /** What the phone's and the browser's modules have in common. */
@@ -7,6 +8,13 @@ export interface Store {
   setItem(key: string, value: string): Promise<void>;
   removeItem(key: string): Promise<void>;
   getAllKeys(): Promise<string[]>;
+}
+
+/** What a patient has added to a request or form, by id. */
+export interface FileStore {
+  put(id: string, bytes: ArrayBuffer): Promise<void>;
+  get(id: string): Promise<ArrayBuffer | undefined>;
+  keepOnly(isWanted: (id: string) => boolean): Promise<void>;
 }
 
 export type Chime = 'call' | 'message';
@@ -34,6 +42,19 @@ export interface PickedPicture {
   file: Blob;
   /** A phone crops while picking; a browser leaves that to us. */
   isCropped: boolean;
+}
+
+export type FileSource = 'camera' | 'gallery' | 'pdf';
+
+/** Reads the file, which takes a moment. A shrunk photo is a JPEG without a location. */
+export type PickedFile = () => Promise<{bytes: ArrayBuffer; isShrunk: boolean}>;
+
+/** Places are in pixels from the surface's top left corner. `onMove` may also come while the pen is up. */
+export interface PenSurfaceProps {
+  onDown: (x: number, y: number) => void;
+  onMove: (x: number, y: number) => void;
+  onUp: () => void;
+  children: ReactNode;
 }
 
 /** `unavailable`: this browser or build cannot get pushes at all. */

@@ -4,6 +4,7 @@ import {EVERY_DAY, TUESDAY} from '#test/support/appointments';
 import {totpAt, turnOnSecondFactor} from '#test/support/authenticator';
 import {clientOf, type Client} from '#test/support/client';
 import {tokenOf} from '#test/support/links';
+import {pdfOf} from '#test/support/files';
 import {MONDAY_MORNING, type TestServer} from '#test/support/server';
 
 export const MONDAY = '2027-02-01';
@@ -128,11 +129,18 @@ export async function busyPractice(server: TestServer) {
     const prescription = await device.post('/prescriptions', request);
     await staff.patch(`/prescriptions/${prescription.id}`, {state: 'declined', reason: `${words} must come in`});
     const asked = {practiceId: practice.id, patientName, text: words, phone, birthDate};
-    const referral = await device.post('/requests', {...asked, kind: 'referral'});
+    const letter = await pdfOf([], {}, pdf => pdf.addPage().addContent(`% ${words} in a file`));
+    for (const id of ['sent', 'held', 'unsent']) await device.put(`/practices/${code}/uploads/${id}`, letter);
+    const referral = await device.post('/requests', {...asked, kind: 'referral', attachments: ['sent']});
     await staff.post(`/requests/${referral.id}/questions`, {text: `${words} is asked`});
     await device.post(`/requests/${referral.id}/reply`, {text: `${words} replies`});
     await staff.post(`/requests/${referral.id}/questions`, {preset: 'what_for'});
-    const held = await device.post('/requests', {...asked, kind: 'callback', deliver: 'when_open'});
+    const held = await device.post('/requests', {
+      ...asked,
+      kind: 'callback',
+      deliver: 'when_open',
+      attachments: ['held'],
+    });
     const answers = {allergies: words, since: birthDate, smokes: true};
     const submission = await device.post(`/forms/${form.id}/submissions`, {patientName, answers});
     await staff.patch(`/submissions/${submission.id}`, {read: true});

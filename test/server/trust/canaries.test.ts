@@ -92,6 +92,7 @@ test('what patients type, and their device ids, are in no file, log, metric, mai
     expect(leaked(place, forbidden), name).toEqual([]);
   }
   for (const canary of practice.canaries) expect(await tablesQuoting(server, [canary]), 'was stored').not.toEqual([]);
+  expect(leaked(await device.get(`/requests/${records.held.id}/attachments/held`), secrets)).toEqual([canaries.words]);
   expect(await tablesQuoting(server, [device.deviceId])).toEqual([]);
 });
 
@@ -100,6 +101,7 @@ test('a backup of a busy practice holds no 24-hour record, and restores whole af
   const {patients, walkIn} = await busyPractice(server);
   const {ticket, message, prescription, submission, nextBooking, cancelled} = patients[0].records;
   const fresh = JSON.stringify((await backUp(server)).parts);
+  expect(fresh).not.toMatch(/"table":"(requests|uploads|blobs|blobParts)"/);
   expect([walkIn, ticket, message, prescription, submission].filter(({id}) => fresh.includes(id))).toEqual([]);
 
   server.clock.set(Date.parse(nextBooking.start) + HOUR);

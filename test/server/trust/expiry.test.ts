@@ -47,9 +47,10 @@ async function busyMonday() {
 }
 
 test('24 hours and a minute after a busy day only bookings are left, and a day after their slots nothing', async () => {
-  const {server, staff, queueId, patients, walkIn, canaries, liveUntil, refOf, tracesOf} = await busyMonday();
+  const {server, staff, queueId, patients, walkIn, canaries, code, liveUntil, refOf, tracesOf} = await busyMonday();
   const evening = Date.parse(`${MONDAY}T17:00:00Z`);
   await liveUntil(evening);
+  await patients[0].device.put(`/practices/${code}/uploads/late`, await picture());
   await staff.post(`/tickets/${patients[1].records.ticket.id}/remove`, {block: true});
   await staff.patch(`/tickets/${walkIn.id}`, {patientName: 'Last of the day'});
   await staff.post(`/undo/${(await staff.post('/tickets', {queueId, patientName: 'By mistake'})).undoId}`);

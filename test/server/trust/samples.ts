@@ -29,6 +29,7 @@ const PICTURE = picture();
 /** By the part of the path in front of the parameter. */
 const idsOf = (practice: BusyPractice, {records}: BusyPatient) => ({
   absences: practice.absence.id,
+  attachments: 'sent',
   bookings: records.booking.id,
   cancellations: records.cancelled.id,
   cards: records.card.id,
@@ -51,6 +52,7 @@ const idsOf = (practice: BusyPractice, {records}: BusyPatient) => ({
   threads: records.thread.id,
   tickets: records.ticket.id,
   undo: practice.call.undoId,
+  uploads: 'unsent',
   workflows: practice.workflow.id,
 });
 
@@ -158,7 +160,9 @@ function inputsOf(practice: BusyPractice, patient: BusyPatient, who: Who): Recor
     'PATCH /saved-replies/:id': {body: {text: 'Bis bald'}},
     'POST /prescriptions': {body: {practiceId: practice.id, patientName, medication: 'Ibuprofen 400'}},
     'PATCH /prescriptions/:id': {body: {state: 'ready'}},
-    'POST /requests': {body: {practiceId: practice.id, kind: 'referral', patientName, text: 'Orthopädie'}},
+    'POST /requests': {
+      body: {practiceId: practice.id, kind: 'referral', patientName, text: 'Orthopädie', attachments: ['unsent']},
+    },
     'DELETE /requests/:id': {params: {id: records.held.id}},
     'PATCH /requests/:id': {body: {state: 'ready', outcome: 'by_post'}},
     'PATCH /requests/:id/assignment': {body: {taken: true}},

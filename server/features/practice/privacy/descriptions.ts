@@ -1,4 +1,5 @@
 import type {Fact, FactName, HeldRecord} from '#common/contract/privacy';
+import type {Answer} from '#common/domain/requests/formFields';
 import {statusOf} from '#common/domain/requests/status';
 import type {Opened, Sealed} from '#server/adapters/crypto/seal';
 import type {Row, Tables} from '#server/db/tables';
@@ -44,6 +45,14 @@ const parts =
       name ? fact(name, value[key]) : [],
     );
 
+function answerFacts({label: question, type, value, unit}: Answer): Fact[] {
+  if (value === null || type === 'photo') return [];
+  const name = type === 'date' ? 'dateAnswer' : 'answer';
+  if (Array.isArray(value)) return value.map(chosen => ({name, question, value: chosen}));
+  if (typeof value !== 'object') return [{name, question, value: unit ? `${value} ${unit}` : value}];
+  return 'typedName' in value ? [{name, question, value: value.typedName}] : fact('signed', true);
+}
+
 /**
  * How each table that "Delete my data" empties is shown to its patient. A new table with `deviceRef`, a new sealed column
  * or a new field inside one does not compile until it has its line here. Privacy lists them in this order.
@@ -72,18 +81,17 @@ export const DESCRIPTIONS: {[Table in DeviceTable]: Description<Row<Table>>} = {
   },
   requests: {
     kind: ({kind}) => (kind === 'form' ? kind : 'prescription'),
-    plain: row => fact('status', statusOf({...row, withDoctor: false})),
+    plain: row => [...fact('status', statusOf({...row, withDoctor: false})), ...fact('hasFiles', row.files !== null)],
     sealed: {
       content: parts({patientName: 'name', birthDate: 'birthDate', phone: 'phone', text: 'text', note: 'note'}),
       questions: questions =>
         questions.flatMap(parts({preset: 'preset', text: 'practiceNote', askedAt: 'createdAt', reply: 'note'})),
       answer: parts({outcome: 'pickup', reasonPreset: 'preset', message: 'practiceNote'}),
-      answers: answers =>
-        answers.flatMap(({label, type, value}) =>
-          value === null ? [] : {name: type === 'date' ? 'dateAnswer' : 'answer', question: label, value},
-        ),
+      answers: answers => answers.flatMap(answerFacts),
+      files: WITHHELD,
     },
   },
+  uploads: {kind: 'upload', sealed: {file: WITHHELD}},
   threads: {kind: 'chat', sealed: {}},
   messages: {
     kind: ({sender}) => (sender === 'patient' ? 'message' : 'reply'),

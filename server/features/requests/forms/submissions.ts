@@ -1,14 +1,10 @@
-import {
-  filledIn,
-  formProblems,
-  type AnswerValue,
-  type Submission,
-  type SubmissionSummary,
-} from '#common/contract/forms';
+import {filledIn} from '#common/contract/filledIn';
+import {formProblems, type Submission, type SubmissionSummary} from '#common/contract/forms';
 import {check} from '#common/contract/problems';
 import type {Deliver} from '#common/contract/requests';
 import {LIMITS} from '#common/domain/limits';
-import {iso} from '#common/domain/time';
+import {answerTo, askedFields, photosOf, type AnswerValue} from '#common/domain/requests/formFields';
+import {dayOf, iso} from '#common/domain/time';
 import type {Patient, Staff} from '#server/core/caller';
 import {invalidInput, Refusal} from '#server/core/refusal';
 import type {Scope} from '#server/db/scope';
@@ -45,6 +41,7 @@ interface FilledIn {
   patientName: string;
   answers: Record<string, AnswerValue>;
   version?: number;
+  attachments?: string[];
   deliver?: Deliver;
 }
 
@@ -52,17 +49,23 @@ export async function submit(
   scope: Scope,
   formId: string,
   sender: Sender,
-  {version, deliver, ...sent}: FilledIn,
+  {version, deliver, attachments = [], ...sent}: FilledIn,
 ): Promise<SubmissionSummary> {
   const {title, fields} = await formAsSeen(scope, formId, version);
-  const {value, fields: problems} = check(filledIn(fields), sent);
+  const {value, fields: problems} = check(filledIn(fields, dayOf(scope.now, scope.practice.timeZone)), sent);
   if (problems) throw invalidInput(problems);
   const own = await listRequests(scope, {kind: 'patient', deviceRef: sender.deviceRef}, ['form']);
   if (own.length >= LIMITS.submissions) throw new Refusal(formProblems.submission_limit);
 
-  const answers = fields.map(({key, label, type}) => ({key, label, type, value: value.answers[key] ?? null}));
+  const answers = askedFields(fields, value.answers).map(field => answerTo(field, value.answers[field.key]));
   const content = {patientName: value.patientName, text: title};
-  const row = await addRecord(scope, sender, {kind: 'form', content, form: {id: formId, answers}, deliver});
+  const row = await addRecord(scope, sender, {
+    kind: 'form',
+    content,
+    form: {id: formId, answers},
+    deliver,
+    attachments: [...answers.flatMap(photosOf), ...attachments],
+  });
   await withdrawCardsAbout(scope, sender.deviceRef, formId);
   return summaryOf(scope, row);
 }

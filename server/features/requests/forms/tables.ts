@@ -1,5 +1,5 @@
 import type {JSONColumnType} from 'kysely';
-import type {FormField} from '#common/contract/forms';
+import type {FormField} from '#common/domain/requests/formFields';
 import {DAY, type Instant} from '#common/domain/time';
 import {keptFor} from '#server/db/retention';
 

@@ -8,6 +8,7 @@ import type {Scope} from '#server/db/scope';
 import type {Row} from '#server/db/tables';
 import {accessTo, linkedRecords} from '#server/features/notify';
 import {isHeld} from '../delivery/holding';
+import {attachmentOf} from '../files/uploads';
 import type {Answer} from './tables';
 
 /** Without a form's answers, which can be large and which no list shows. */
@@ -16,6 +17,7 @@ export type RequestRow = Omit<Row<'requests'>, 'answers'>;
 const LISTED = [
   ...['id', 'practiceId', 'deviceRef', 'language', 'kind', 'content', 'formId', 'read', 'takenBy', 'withDoctor'],
   ...[
+    'files',
     'questions',
     'lastQuestion',
     'state',
@@ -101,6 +103,7 @@ export const viewOf = async (scope: Scope, row: RequestRow): Promise<StaffReques
   withDoctor: row.withDoctor,
   cardNeeded: row.cardNeeded,
   questions: scope.open(row, 'questions') ?? [],
+  attachments: (scope.open(row, 'files') ?? []).map(attachmentOf),
   awaitsReply: row.state === 'open' && row.lastQuestion === 'asked',
   createdAt: iso(row.createdAt),
   ...scope.open(row, 'content'),

@@ -13,6 +13,7 @@ import type {Scope} from '#server/db/scope';
 import {refuseBlocked} from '#server/features/identity';
 import {addContact} from '#server/features/notify';
 import {isHeld, scheduleFor} from '../delivery/holding';
+import {attachUploads} from '../files/uploads';
 import type {RequestRow} from './rows';
 import type {Content} from './tables';
 
@@ -25,6 +26,8 @@ interface NewRecord {
   kind: InboxKind;
   content: Pick<Content, 'patientName' | 'text'> & Partial<Content>;
   form?: {id: string; answers: Submission['answers']};
+  /** The ids of the device's uploads. */
+  attachments?: string[];
   deliver: Deliver;
   email?: string | null;
 }
@@ -33,7 +36,14 @@ interface NewRecord {
 export async function addRecord(
   scope: Scope,
   sender: Sender,
-  {kind, content: {patientName, text, note = null, birthDate = null, phone = null}, form, deliver, email}: NewRecord,
+  {
+    kind,
+    content: {patientName, text, note = null, birthDate = null, phone = null},
+    form,
+    attachments,
+    deliver,
+    email,
+  }: NewRecord,
 ): Promise<RequestRow> {
   await refuseBlocked(scope, sender.deviceRef);
   const beyondLimit = scope.from('requests').select('id').limit(1);
@@ -58,13 +68,13 @@ export async function addRecord(
   });
   const row = await added.returningAll().executeTakeFirstOrThrow();
   await addContact(scope, 'request', id, {phone, email, language: sender.language});
-  return row;
+  return attachments?.length ? {...row, files: await attachUploads(scope, row, attachments)} : row;
 }
 
 export async function sendRequest(
   scope: Scope,
   sender: Sender,
-  {kind, deliver, email, ...content}: NewRequest,
+  {kind, attachments, deliver, email, ...content}: NewRequest,
   overLimit: Problem = requestProblems.request_limit,
 ): Promise<RequestRow> {
   refuseFutureBirth(scope, content.birthDate);
@@ -72,7 +82,7 @@ export async function sendRequest(
   if (!scope.practice.requestKinds.includes(kind)) throw new Refusal(requestProblems.kind_not_offered);
   const own = scope.from('requests').select('id').where('deviceRef', '=', sender.deviceRef).where('kind', '!=', 'form');
   if ((await own.where('state', '=', 'open').execute()).length >= LIMITS.openRequests) throw new Refusal(overLimit);
-  return addRecord(scope, sender, {kind, content, deliver, email});
+  return addRecord(scope, sender, {kind, content, attachments, deliver, email});
 }
 
 export async function withdraw(scope: Scope, row: RequestRow): Promise<void> {

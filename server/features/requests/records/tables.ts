@@ -6,6 +6,7 @@ import type {RequestState} from '#common/domain/requests/status';
 import type {Instant} from '#common/domain/time';
 import type {Sealed} from '#server/adapters/crypto/seal';
 import {inBackups} from '#server/db/retention';
+import type {StoredFile} from '../files/uploads';
 
 export type Content = Pick<StaffRequest, 'patientName' | 'birthDate' | 'phone' | 'text' | 'note'>;
 export type Answer = Pick<StaffRequest, 'outcome' | 'reasonPreset' | 'message'>;
@@ -23,6 +24,8 @@ declare module '#server/db/tables' {
       formId: string | null;
       /** Of a form. */
       answers: Sealed<Submission['answers']> | null;
+      /** With the keys to their bytes, which are therefore gone with this row. */
+      files: Sealed<StoredFile[]> | null;
       read: boolean;
       /** An account's id. */
       takenBy: string | null;

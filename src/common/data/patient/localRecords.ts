@@ -7,6 +7,7 @@ import type {PrescriptionStatus} from '#common/domain/requests/prescriptions';
 import type {Instant} from '#common/domain/time';
 import {onStoredElsewhere, storage} from '#common/platform/storage';
 import type {FormDraft} from '../useFormDraft';
+import {fileIdsIn} from './fileIds';
 
 interface Entry {
   id: string;
@@ -75,6 +76,10 @@ export function changeLocalRecords(change: (kept: LocalRecords) => Partial<Local
     const text = JSON.stringify(after);
     if (text !== JSON.stringify(useLocalRecords.getState())) useLocalRecords.setState(after);
     if (text === JSON.stringify(before)) return;
+    const [hadFiles, hasFiles] = [fileIdsIn(before), fileIdsIn(after)];
+    if (hadFiles.some(id => !hasFiles.includes(id))) {
+      await import('./deviceFiles').then(({dropFiles}) => dropFiles(hadFiles, hasFiles)).catch(() => {});
+    }
     storageWorks = await storage.setItem(KEY, text).then(
       () => true,
       () => false,

@@ -1,7 +1,10 @@
+const BIRTH_DATE = {key: 'birthDate', type: 'date', required: true, dateRange: 'birth'} as const;
+const IF_FOR_ANOTHER = {key: 'forAnother', anyOf: [true]};
+
 /** Each key names its words. A practice gets a copy, in the language of whoever makes it. */
 export const STARTER_FORMS = {
   newPatient: [
-    {key: 'birthDate', type: 'date', required: true},
+    BIRTH_DATE,
     {key: 'phone', type: 'text', required: true},
     {key: 'conditions', type: 'text', required: false},
     {key: 'medicines', type: 'text', required: false},
@@ -9,11 +12,20 @@ export const STARTER_FORMS = {
     {key: 'smokes', type: 'bool', required: false},
   ],
   sickNote: [
-    {key: 'birthDate', type: 'date', required: true},
-    {key: 'since', type: 'date', required: true},
+    BIRTH_DATE,
+    {key: 'since', type: 'date', required: true, dateRange: 'past'},
     {key: 'job', type: 'text', required: false},
     {key: 'followUp', type: 'bool', required: true},
     {key: 'accident', type: 'bool', required: true},
+  ],
+  consent: [
+    BIRTH_DATE,
+    {key: 'consentText', type: 'info', required: false},
+    {key: 'mayShare', type: 'bool', required: true},
+    {key: 'mayRemind', type: 'bool', required: true},
+    {key: 'forAnother', type: 'bool', required: true},
+    {key: 'signer', type: 'text', required: true, showIf: IF_FOR_ANOTHER},
+    {key: 'signature', type: 'signature', required: true},
   ],
 } as const;
 

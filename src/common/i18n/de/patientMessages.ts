@@ -60,7 +60,6 @@ export const patientMessages: Words<typeof english> = {
     sent: 'Gesendet',
     read: 'Von der Praxis gelesen',
     name: 'Wie heißt die Patientin oder der Patient?',
-    dateHint: 'Zum Beispiel 14.03.1948',
     chooseOne: 'Wählen Sie Ja oder Nein.',
     noAnswer: 'Keine Angabe',
     send: 'Formular senden',

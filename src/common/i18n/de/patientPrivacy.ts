@@ -28,6 +28,7 @@ export const patientPrivacy: Words<typeof english> = {
       card: 'Hinweis',
       push: 'Adresse für Benachrichtigungen',
       link: 'Zugang über einen persönlichen Link',
+      upload: 'Ein noch nicht gesendetes Foto oder PDF',
       copies: 'Technische Kopien Ihrer Eingaben',
       block: 'Sperre dieses Geräts',
       line: '{{label}}: {{value}}',
@@ -58,6 +59,8 @@ export const patientPrivacy: Words<typeof english> = {
       urgent: 'Dringend',
       infectious: 'Möglicherweise ansteckend',
       fetching: 'Wird abgeholt',
+      signed: 'Ihre Unterschrift',
+      hasFiles: 'Ihre angehängten Fotos oder Ihr PDF',
       noShow: 'Beim Aufruf nicht erschienen',
       cancelled: 'Abgesagt',
       wantsEarlier: 'Früherer Termin gewünscht',
@@ -68,7 +71,7 @@ export const patientPrivacy: Words<typeof english> = {
     },
     what: {
       title: 'Was erhoben wird',
-      text: 'Was Sie eingeben: Ihr Name und, soweit Sie sie angeben, Wegzeit, Nachrichten, Medikament, Geburtsdatum, Telefonnummer, Besuchsgrund und Formularantworten. Dazu kommen die Zeiten Ihres Besuchs, Notizen der Praxis und eine Adresse für Benachrichtigungen. Eine Zufallszahl steht für Ihr Gerät, und Ihre Sprache wird vermerkt. Ihre IP-Adresse dient dem Betrieb und dem Schutz vor Missbrauch. Ihr Standort wird nie abgefragt.',
+      text: 'Was Sie eingeben: Ihr Name und, soweit Sie sie angeben, Wegzeit, Nachrichten, Medikament, Geburtsdatum, Telefonnummer, Besuchsgrund, Formularantworten, Unterschriften, Fotos und PDFs. Dazu kommen die Zeiten Ihres Besuchs, Notizen der Praxis und eine Adresse für Benachrichtigungen. Eine Zufallszahl steht für Ihr Gerät, und Ihre Sprache wird vermerkt. Ihre IP-Adresse dient dem Betrieb und dem Schutz vor Missbrauch. Ihr Standort wird nie abgefragt und aus Fotos entfernt.',
     },
     why: {
       title: 'Wozu die Daten dienen',

@@ -651,7 +651,6 @@ export const staffDesk: Words<typeof english> = {
     title: 'Wie heißt das Formular?',
     question: 'Frage {{number}}',
     answerKind: 'Art der Antwort auf Frage {{number}}',
-    types: {text: 'Text', bool: 'Ja oder Nein', date: 'Datum'},
     required: 'Pflichtfeld',
     up: 'Frage {{number}} nach oben',
     down: 'Frage {{number}} nach unten',
@@ -675,6 +674,14 @@ export const staffDesk: Words<typeof english> = {
       job: 'Welche Tätigkeit üben Sie aus?',
       followUp: 'Geht es um eine Folgebescheinigung?',
       accident: 'War es ein Arbeitsunfall?',
+      consent: 'Einwilligung',
+      consentText:
+        'Für Ihre Behandlung kann es nötig sein, Befunde und Arztbriefe mit anderen behandelnden Ärztinnen und Ärzten, Laboren und Krankenhäusern auszutauschen. Außerdem möchten wir Sie an Termine und Vorsorge erinnern.\n\nIhre Einwilligung ist freiwillig. Sie können sie jederzeit für die Zukunft widerrufen, am Empfang oder schriftlich. Wir behandeln Sie auch ohne sie.',
+      mayShare: 'Dürfen wir Ihre Befunde mit anderen Behandelnden austauschen?',
+      mayRemind: 'Dürfen wir Sie an Termine und Vorsorge erinnern?',
+      forAnother: 'Unterschreiben Sie für eine andere Person, etwa für Ihr Kind?',
+      signer: 'Wie heißen Sie, und in welchem Verhältnis stehen Sie zu dieser Person?',
+      signature: 'Ihre Unterschrift',
     },
     problems: {
       form_limit: 'Eine Praxis kann höchstens 50 Formulare haben. Löschen Sie zuerst eines.',

@@ -57,7 +57,6 @@ export const patientMessages = {
     sent: 'Sent',
     read: 'Read by the practice',
     name: 'What is the patient’s name?',
-    dateHint: 'For example 14.03.1948',
     chooseOne: 'Choose Yes or No.',
     noAnswer: 'No answer',
     send: 'Send form',

@@ -25,6 +25,7 @@ export const patientPrivacy = {
       card: 'Notice',
       push: 'Address for notifications',
       link: 'Access by personal link',
+      upload: 'A photo or PDF that you have not sent yet',
       copies: 'Technical copies of what you sent',
       block: 'Block of this device',
       line: '{{label}}: {{value}}',
@@ -55,6 +56,8 @@ export const patientPrivacy = {
       urgent: 'Urgent',
       infectious: 'Possibly infectious',
       fetching: 'To be fetched',
+      signed: 'Your signature',
+      hasFiles: 'The photos or PDF that you added',
       noShow: 'Did not come when called',
       cancelled: 'Cancelled',
       wantsEarlier: 'Would like an earlier time',
@@ -65,7 +68,7 @@ export const patientPrivacy = {
     },
     what: {
       title: 'What is collected',
-      text: 'What you enter: your name and, where you give them, travel time, messages, medication, date of birth, phone number, reason for the visit and form answers. The times of your visit, the practice’s notes and an address for notifications are added. A random number stands for your device, and your language is noted. Your network address is used to deliver the service and to stop misuse. Your location is never read.',
+      text: 'What you enter: your name and, where you give them, travel time, messages, medication, date of birth, phone number, reason for the visit, form answers, signatures, photos and PDFs. The times of your visit, the practice’s notes and an address for notifications are added. A random number stands for your device, and your language is noted. Your network address is used to deliver the service and to stop misuse. Your location is never read, and is removed from photos.',
     },
     why: {
       title: 'What it is used for',

@@ -642,7 +642,6 @@ export const staffDesk = {
     title: 'What is the form called?',
     question: 'Question {{number}}',
     answerKind: 'Kind of answer to question {{number}}',
-    types: {text: 'Text', bool: 'Yes or no', date: 'Date'},
     required: 'Required',
     up: 'Move question {{number}} up',
     down: 'Move question {{number}} down',
@@ -666,6 +665,14 @@ export const staffDesk = {
       job: 'What is your work?',
       followUp: 'Does it extend an earlier sick note?',
       accident: 'Was it an accident at work?',
+      consent: 'Consent',
+      consentText:
+        'To treat you well, we may need to exchange findings and letters with other doctors, laboratories and hospitals that treat you. We would also like to remind you of appointments and check-ups.\n\nYour consent is voluntary. You can withdraw it at any time for the future, at reception or in writing. We treat you without it too.',
+      mayShare: 'May we exchange your findings with others who treat you?',
+      mayRemind: 'May we remind you of appointments and check-ups?',
+      forAnother: 'Are you signing for someone else, such as your child?',
+      signer: 'What is your name, and how are you related to the patient?',
+      signature: 'Your signature',
     },
     problems: {
       form_limit: 'A practice can have at most 50 forms. Delete one first.',

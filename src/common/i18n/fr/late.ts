@@ -1,6 +1,7 @@
 import {patientFamily} from './patientFamily';
 import {patientAbsence} from './patientAbsence';
 import {patientBooking} from './patientBooking';
+import {patientForms} from './patientForms';
 import {patientMessages} from './patientMessages';
 import {patientPrivacy} from './patientPrivacy';
 import {patientVisit} from './patientVisit';
@@ -9,6 +10,7 @@ export const words = {
   ...patientFamily,
   ...patientAbsence,
   ...patientBooking,
+  ...patientForms,
   ...patientMessages,
   ...patientPrivacy,
   ...patientVisit,

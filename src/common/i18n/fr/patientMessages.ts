@@ -60,7 +60,6 @@ export const patientMessages: Words<typeof english> = {
     sent: 'Envoyé',
     read: 'Lu par le cabinet',
     name: 'Quel est le nom de la patiente ou du patient ?',
-    dateHint: 'Par exemple 14.03.1948',
     chooseOne: 'Choisissez Oui ou Non.',
     noAnswer: 'Sans réponse',
     send: 'Envoyer le formulaire',

@@ -28,6 +28,7 @@ export const patientPrivacy: Words<typeof english> = {
       card: 'Avis',
       push: 'Adresse pour les notifications',
       link: 'Accès par un lien personnel',
+      upload: 'Une photo ou un PDF pas encore envoyé',
       copies: 'Copies techniques de vos envois',
       block: 'Blocage de cet appareil',
       line: '{{label}} : {{value}}',
@@ -58,6 +59,8 @@ export const patientPrivacy: Words<typeof english> = {
       urgent: 'Urgent',
       infectious: 'Contagion possible',
       fetching: 'On vient vous chercher',
+      signed: 'Votre signature',
+      hasFiles: 'Les photos ou le PDF que vous avez joints',
       noShow: 'Absence lors de l’appel',
       cancelled: 'Annulé',
       wantsEarlier: 'Rendez-vous plus tôt souhaité',
@@ -68,7 +71,7 @@ export const patientPrivacy: Words<typeof english> = {
     },
     what: {
       title: 'Données collectées',
-      text: 'Ce que vous saisissez : votre nom et, si vous les indiquez, temps de trajet, messages, médicament, date de naissance, téléphone, motif de la visite et réponses aux formulaires. S’y ajoutent les heures de votre visite, les notes du cabinet et une adresse pour les notifications. Un nombre aléatoire représente votre appareil, et votre langue est notée. Votre adresse IP sert à fournir le service et à empêcher les abus. Votre position n’est jamais lue.',
+      text: 'Ce que vous saisissez : votre nom et, si vous les indiquez, temps de trajet, messages, médicament, date de naissance, téléphone, motif de la visite, réponses aux formulaires, signatures, photos et PDF. S’y ajoutent les heures de votre visite, les notes du cabinet et une adresse pour les notifications. Un nombre aléatoire représente votre appareil, et votre langue est notée. Votre adresse IP sert à fournir le service et à empêcher les abus. Votre position n’est jamais lue, et elle est retirée des photos.',
     },
     why: {
       title: 'Finalité',

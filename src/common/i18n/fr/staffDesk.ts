@@ -650,7 +650,6 @@ export const staffDesk: Words<typeof english> = {
     title: 'Quel est le titre du formulaire ?',
     question: 'Question {{number}}',
     answerKind: 'Type de réponse à la question {{number}}',
-    types: {text: 'Texte', bool: 'Oui ou non', date: 'Date'},
     required: 'Obligatoire',
     up: 'Monter la question {{number}}',
     down: 'Descendre la question {{number}}',
@@ -674,6 +673,14 @@ export const staffDesk: Words<typeof english> = {
       job: 'Quel est votre métier ?',
       followUp: 'S’agit-il d’une prolongation ?',
       accident: 'S’agit-il d’un accident du travail ?',
+      consent: 'Consentement',
+      consentText:
+        'Pour bien vous soigner, nous pouvons avoir besoin d’échanger des résultats et des courriers avec les autres médecins, laboratoires et hôpitaux qui vous suivent. Nous aimerions aussi vous rappeler vos rendez-vous et contrôles.\n\nVotre consentement est libre. Vous pouvez le retirer à tout moment pour l’avenir, à l’accueil ou par écrit. Nous vous soignons aussi sans lui.',
+      mayShare: 'Pouvons-nous échanger vos résultats avec vos autres soignants ?',
+      mayRemind: 'Pouvons-nous vous rappeler vos rendez-vous et contrôles ?',
+      forAnother: 'Signez-vous pour une autre personne, par exemple votre enfant ?',
+      signer: 'Quel est votre nom, et quel est votre lien avec cette personne ?',
+      signature: 'Votre signature',
     },
     problems: {
       form_limit: 'Un cabinet peut avoir au plus 50 formulaires. Supprimez-en un d’abord.',

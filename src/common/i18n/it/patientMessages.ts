@@ -60,7 +60,6 @@ export const patientMessages: Words<typeof english> = {
     sent: 'Inviato',
     read: 'Letto dallo studio',
     name: 'Come si chiama il paziente?',
-    dateHint: 'Ad esempio 14.03.1948',
     chooseOne: 'Scelga Sì o No.',
     noAnswer: 'Nessuna risposta',
     send: 'Invia il modulo',

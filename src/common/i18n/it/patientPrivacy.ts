@@ -28,6 +28,7 @@ export const patientPrivacy: Words<typeof english> = {
       card: 'Avviso',
       push: 'Indirizzo per le notifiche',
       link: 'Accesso tramite link personale',
+      upload: 'Una foto o un PDF non ancora inviato',
       copies: 'Copie tecniche dei Suoi invii',
       block: 'Blocco di questo dispositivo',
       line: '{{label}}: {{value}}',
@@ -58,6 +59,8 @@ export const patientPrivacy: Words<typeof english> = {
       urgent: 'Urgente',
       infectious: 'Possibile contagio',
       fetching: 'Da chiamare di persona',
+      signed: 'La Sua firma',
+      hasFiles: 'Le foto o il PDF che ha allegato',
       noShow: 'Assente alla chiamata',
       cancelled: 'Annullato',
       wantsEarlier: 'Desidera anticipare',
@@ -68,7 +71,7 @@ export const patientPrivacy: Words<typeof english> = {
     },
     what: {
       title: 'Quali dati vengono raccolti',
-      text: 'Ciò che inserisce: il nome e, se li indica, tempo di viaggio, messaggi, farmaco, data di nascita, telefono, motivo della visita e risposte ai moduli. Si aggiungono gli orari della visita, le note dello studio e un indirizzo per le notifiche. Un numero casuale rappresenta il dispositivo e viene annotata la lingua. L’indirizzo IP serve a fornire il servizio e a impedire abusi. La posizione non viene mai letta.',
+      text: 'Ciò che inserisce: il nome e, se li indica, tempo di viaggio, messaggi, farmaco, data di nascita, telefono, motivo della visita, risposte ai moduli, firme, foto e PDF. Si aggiungono gli orari della visita, le note dello studio e un indirizzo per le notifiche. Un numero casuale rappresenta il dispositivo e viene annotata la lingua. L’indirizzo IP serve a fornire il servizio e a impedire abusi. La posizione non viene mai letta ed è rimossa dalle foto.',
     },
     why: {
       title: 'A cosa servono',

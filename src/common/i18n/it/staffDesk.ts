@@ -646,7 +646,6 @@ export const staffDesk: Words<typeof english> = {
     title: 'Come si chiama il modulo?',
     question: 'Domanda {{number}}',
     answerKind: 'Tipo di risposta alla domanda {{number}}',
-    types: {text: 'Testo', bool: 'Sì o no', date: 'Data'},
     required: 'Obbligatoria',
     up: 'Sposta in su la domanda {{number}}',
     down: 'Sposta in giù la domanda {{number}}',
@@ -670,6 +669,14 @@ export const staffDesk: Words<typeof english> = {
       job: 'Che lavoro fa?',
       followUp: 'Si tratta di una proroga?',
       accident: 'È stato un infortunio sul lavoro?',
+      consent: 'Consenso',
+      consentText:
+        'Per curarLa bene possiamo dover scambiare referti e lettere con gli altri medici, laboratori e ospedali che La seguono. Vorremmo inoltre ricordarLe appuntamenti e controlli.\n\nIl consenso è facoltativo. Può revocarlo in ogni momento per il futuro, all’accettazione o per iscritto. La curiamo anche senza.',
+      mayShare: 'Possiamo scambiare i Suoi referti con gli altri curanti?',
+      mayRemind: 'Possiamo ricordarLe appuntamenti e controlli?',
+      forAnother: 'Firma per un’altra persona, per esempio per Suo figlio?',
+      signer: 'Come si chiama, e che rapporto ha con questa persona?',
+      signature: 'La Sua firma',
     },
     problems: {
       form_limit: 'Uno studio può avere al massimo 50 moduli. Prima ne elimini uno.',

@@ -60,7 +60,6 @@ export const patientMessages: Words<typeof english> = {
     sent: 'Gönderildi',
     read: 'Muayenehane okudu',
     name: 'Hastanın adı nedir?',
-    dateHint: 'Örneğin 14.03.1948',
     chooseOne: 'Evet veya Hayır’ı seçin.',
     noAnswer: 'Yanıt yok',
     send: 'Formu gönder',

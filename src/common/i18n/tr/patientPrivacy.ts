@@ -28,6 +28,7 @@ export const patientPrivacy: Words<typeof english> = {
       card: 'Duyuru',
       push: 'Bildirim adresi',
       link: 'Kişisel bağlantıyla erişim',
+      upload: 'Henüz göndermediğiniz bir fotoğraf veya PDF',
       copies: 'Gönderdiklerinizin teknik kopyaları',
       block: 'Bu cihazın engellenmesi',
       line: '{{label}}: {{value}}',
@@ -58,6 +59,8 @@ export const patientPrivacy: Words<typeof english> = {
       urgent: 'Acil',
       infectious: 'Bulaşıcı olabilir',
       fetching: 'Gelip alınacak',
+      signed: 'İmzanız',
+      hasFiles: 'Eklediğiniz fotoğraflar veya PDF',
       noShow: 'Çağrıldığında gelmedi',
       cancelled: 'İptal edildi',
       wantsEarlier: 'Daha erken randevu istiyor',
@@ -68,7 +71,7 @@ export const patientPrivacy: Words<typeof english> = {
     },
     what: {
       title: 'Hangi veriler toplanır',
-      text: 'Girdiğiniz bilgiler: adınız ve, belirtirseniz, yol süresi, mesajlar, ilaç, doğum tarihi, telefon numarası, ziyaret nedeni ve form yanıtları. Bunlara ziyaret saatleriniz, muayenehanenin notları ve bildirimler için bir adres eklenir. Cihazınızı rastgele bir sayı temsil eder ve diliniz kaydedilir. IP adresiniz hizmeti sunmak ve kötüye kullanımı önlemek için kullanılır. Konumunuz hiçbir zaman okunmaz.',
+      text: 'Girdiğiniz bilgiler: adınız ve, belirtirseniz, yol süresi, mesajlar, ilaç, doğum tarihi, telefon numarası, ziyaret nedeni, form yanıtları, imzalar, fotoğraflar ve PDF’ler. Bunlara ziyaret saatleriniz, muayenehanenin notları ve bildirimler için bir adres eklenir. Cihazınızı rastgele bir sayı temsil eder ve diliniz kaydedilir. IP adresiniz hizmeti sunmak ve kötüye kullanımı önlemek için kullanılır. Konumunuz hiçbir zaman okunmaz ve fotoğraflardan silinir.',
     },
     why: {
       title: 'Ne için kullanılır',

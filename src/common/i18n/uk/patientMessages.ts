@@ -62,7 +62,6 @@ export const patientMessages: Words<typeof english> = {
     sent: 'Надіслано',
     read: 'Прочитано практикою',
     name: 'Як звати пацієнта?',
-    dateHint: 'Наприклад, 14.03.1948',
     chooseOne: 'Оберіть «Так» або «Ні».',
     noAnswer: 'Без відповіді',
     send: 'Надіслати форму',

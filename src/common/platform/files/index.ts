@@ -2,16 +2,14 @@ import Clipboard from '@react-native-clipboard/clipboard';
 import {Platform} from 'react-native';
 import Share from 'react-native-share';
 import type {FileToSave, PrintableDocument} from '../types';
-
-const base64 = (bytes: ArrayBuffer): string =>
-  btoa(Array.from(new Uint8Array(bytes), byte => String.fromCharCode(byte)).join(''));
+import {toBase64} from './base64';
 
 /** Opens the share sheet. Closing it is no error. */
 export async function saveFile({name, type, bytes}: FileToSave): Promise<void> {
   const mediaType = type.replace(/;.*/, '');
   const fileName = name.replace(/[/\\]/g, '-');
   await Share.open({
-    url: `data:${mediaType};base64,${base64(bytes)}`,
+    url: `data:${mediaType};base64,${toBase64(bytes)}`,
     type: mediaType,
     // Android adds the ending that belongs to the type.
     filename: Platform.OS === 'android' ? fileName.replace(/\.\w+$/, '') : fileName,

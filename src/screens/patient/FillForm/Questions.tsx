@@ -1,20 +1,24 @@
 import type {ReactElement} from 'react';
 import {useDevice} from '#common/client/identity';
-import {filledIn, submissionRoutes, type AnswerValue, type Form} from '#common/contract/forms';
+import {filledIn, isBlank} from '#common/contract/filledIn';
+import {submissionRoutes, type Form} from '#common/contract/forms';
 import {formDraft} from '#common/data/patient/ownSubmissions';
 import {useKeepDraft} from '#common/data/patient/useDraft';
 import {useRequest} from '#common/data/patient/useRequest';
 import {useAction} from '#common/data/useAction';
 import {useFields} from '#common/data/useFields';
+import {useToday} from '#common/data/useTimes';
+import {askedFields, photosOf, type AnswerValue, type FormField} from '#common/domain/requests/formFields';
 import {useWords} from '#common/i18n';
 import {RetentionNotice} from '#components/expiry/RetentionNotice';
 import {TextField} from '#components/fields/TextField';
 import {Question} from '#components/forms/Question';
 import {Stack} from '#components/ui/Stack';
+import {Attachments} from '../shared/Attachments';
 import {SendRequest} from '../shared/SendRequest';
 
 /** Named as their problems are, so that each finds its field. */
-type Values = {patientName: string} & Record<`answers.${string}`, AnswerValue | undefined>;
+type Values = {patientName: string; attachments?: string[]} & Record<`answers.${string}`, AnswerValue | undefined>;
 
 /** A draft holds its form too, so that its answers stay under their questions. */
 export interface Draft {
@@ -35,23 +39,26 @@ export function Questions({draft, onBegin, onSent}: Props): ReactElement {
   const answersOf = (values: Values): Record<string, AnswerValue> =>
     Object.fromEntries(form.fields.map(({key}) => [key, values[`answers.${key}`] ?? null]));
   const initial: Values = draft.values ?? {patientName: useDevice.getState().typedName};
-  const fields = useFields(filledIn(form.fields), initial, values => ({
+  const fields = useFields(filledIn(form.fields, useToday()), initial, values => ({
     patientName: values.patientName,
     answers: answersOf(values),
   }));
   const answers = answersOf(fields.values);
-  const hasAnswers = Object.values(answers).some(answer => answer !== null && answer !== '');
+  const {attachments} = fields.values;
+  const hasAnswers = ![...Object.values(answers), attachments].every(isBlank);
+  const asked = askedFields(form.fields, answers);
+  const filesOf = ({key, type}: FormField): string[] => photosOf({type, value: answers[key] ?? null});
   useKeepDraft(formDraft(form.id), hasAnswers ? {form, values: fields.values} : null, other => {
     const blank = Object.fromEntries(form.fields.map(({key}) => [`answers.${key}`, null]));
-    fields.set({...blank, ...other?.values});
+    fields.set({...blank, attachments: [], ...other?.values});
   });
 
   const {warning, send} = useRequest({
     kind: 'form',
     draftName: formDraft(form.id),
     fields,
-    post: ({patientName, ...options}) =>
-      submit.run({params: {id: form.id}, body: {patientName, answers, version: form.version}, ...options}),
+    post: (valid, options) =>
+      submit.run({params: {id: form.id}, body: {...valid, attachments, version: form.version}, ...options}),
     sentAt: sent => sent.submittedAt,
   });
 
@@ -59,14 +66,35 @@ export function Questions({draft, onBegin, onSent}: Props): ReactElement {
     <Stack gap="xl">
       {warning && <RetentionNotice warning={warning} />}
       <TextField {...fields.text('patientName')} label={t('forms.name')} keypad="name" autoComplete="name" />
-      {form.fields.map(field => {
+      {asked.map(field => {
         const control = fields.choice(`answers.${field.key}`);
         const answer = (value: AnswerValue): void => {
           onBegin();
           control.onChange(value);
         };
-        return <Question key={field.key} field={field} {...control} onChange={answer} />;
+        if (field.type !== 'photo') return <Question key={field.key} field={field} {...control} onChange={answer} />;
+        const others = asked.filter(other => other !== field).flatMap(filesOf);
+        return (
+          <Attachments
+            key={field.key}
+            {...control}
+            label={field.label}
+            required={field.required}
+            value={filesOf(field)}
+            others={others}
+            onChange={answer}
+          />
+        );
       })}
+      {!form.fields.some(({type}) => type === 'photo') && (
+        <Attachments
+          value={attachments}
+          onChange={ids => {
+            onBegin();
+            fields.set({attachments: ids});
+          }}
+        />
+      )}
       <SendRequest
         label={t('forms.send')}
         action={submit}

@@ -5,6 +5,7 @@ import {useHasDraft} from '#common/data/patient/useDraft';
 import {usePractice} from '#common/data/practice';
 import {useTimes} from '#common/data/useTimes';
 import {useView} from '#common/data/useView';
+import {countQuestions} from '#common/domain/requests/formFields';
 import {useWords} from '#common/i18n';
 import type {PatientScreenProps} from '#common/routes';
 import {Empty} from '#components/screen/Empty';
@@ -23,7 +24,7 @@ function FormRow({form, onPress}: {form: Form; onPress: () => void}): ReactEleme
     <ListRow
       icon="clipboard"
       title={form.title}
-      detail={t('forms.questions', {count: form.fields.length})}
+      detail={t('forms.questions', {count: countQuestions(form.fields)})}
       onPress={onPress}
     >
       {hasDraft && <Status plain icon="edit-2" label={t('forms.draft')} />}

@@ -14,6 +14,7 @@ const ICONS: Record<HeldRecord['kind'], IconName> = {
   booking: 'calendar',
   prescription: 'file-text',
   form: 'clipboard',
+  upload: 'paperclip',
   chat: 'message-circle',
   message: 'message-circle',
   reply: 'message-circle',

@@ -1,8 +1,9 @@
 import {useEffect, useRef, useState, type ReactElement} from 'react';
-import {FormDetails, formRoutes, type AnswerValue, type Form, type FormField} from '#common/contract/forms';
+import {FormDetails, formRoutes, type Form} from '#common/contract/forms';
 import {useEditor} from '#common/data/staff/useEditor';
 import {useAction} from '#common/data/useAction';
 import {LIMITS} from '#common/domain/limits';
+import {possibleAnswers, type FormField} from '#common/domain/requests/formFields';
 import {useStaffWords, useWords} from '#common/i18n';
 import {toastWithUndo} from '#common/overlays';
 import {newId} from '#common/platform/storage/ids';
@@ -10,17 +11,17 @@ import {FieldError} from '#components/fields/Field';
 import {TextField} from '#components/fields/TextField';
 import {Toggle} from '#components/fields/Toggle';
 import {EditorNotices} from '#components/forms/EditorNotices';
-import {Question} from '#components/forms/Question';
 import {PatientPreview} from '#components/patient/PatientPreview';
 import {Button} from '#components/ui/Button';
 import {Card} from '#components/ui/Card';
 import {Row} from '#components/ui/Row';
 import {Stack} from '#components/ui/Stack';
-import {memoRow} from '#components/ui/memoRow';
 import {Text} from '#components/ui/Text';
 import {useInSlices} from '#components/ui/useInSlices';
 import {StaffScreen} from '../shared/StaffScreen';
 import {useConfirmLeave} from '../shared/useConfirmLeave';
+import {partsOf} from './parts';
+import {Preview} from './Preview';
 import {QuestionCard} from './QuestionCard';
 
 export const blankField = (): FormField => ({key: newId().slice(0, 8), label: '', type: 'text', required: false});
@@ -29,11 +30,6 @@ function withInserted(fields: FormField[], index: number, field: FormField): For
   const others = fields.filter(({key}) => key !== field.key);
   return [...others.slice(0, index), field, ...others.slice(index)];
 }
-
-const TriedQuestion = memoRow(function TriedQuestion({field}: {field: FormField}): ReactElement {
-  const [value, setValue] = useState<AnswerValue>();
-  return <Question field={field} value={value} onChange={setValue} />;
-});
 
 interface Props {
   /** Missing for a new form, and once another desk has deleted it. */
@@ -48,8 +44,17 @@ export function Editor({form, draft, onSaved}: Props): ReactElement {
   const words = useWords();
   const add = useAction('staff', formRoutes.add, {inline: true});
   const change = useAction('staff', formRoutes.change, {inline: true});
-  const describeQuestion = ({label, type, required}: FormField): string =>
-    `${label} (${[t(`forms.types.${type}`), required && t('forms.required')].filter(Boolean).join(', ')})`;
+  function describeQuestion({label, type, required, options, unit, dateRange, showIf}: FormField): string {
+    const details = [
+      t(`fields.types.${type}`),
+      options?.map(option => option.label).join(' / '),
+      unit,
+      dateRange && t(`fields.dateRanges.${dateRange}`),
+      required && t('forms.required'),
+      showIf && t('fields.conditional'),
+    ];
+    return `${label} (${details.filter(Boolean).join(', ')})`;
+  }
   const editor = useEditor({
     record: form,
     schema: FormDetails,
@@ -97,16 +102,12 @@ export function Editor({form, draft, onSaved}: Props): ReactElement {
 
   const save = async (): Promise<void> => setSaved(Boolean(await editor.save()));
 
+  const sources = fields.map(field => (possibleAnswers(field).length > 0 ? field : undefined));
   const listError = editor.at('fields').error;
   const preview = (
     <>
       <Text variant="heading">{title || t('forms.add')}</Text>
-      {drawn.map((field, index) => (
-        <TriedQuestion
-          key={field.key + field.type}
-          field={{...field, label: field.label || t('forms.question', {number: index + 1})}}
-        />
-      ))}
+      <Preview fields={drawn} />
     </>
   );
   const footer = (
@@ -132,10 +133,13 @@ export function Editor({form, draft, onSaved}: Props): ReactElement {
             <QuestionCard
               key={field.key}
               field={field}
-              number={index + 1}
+              earlier={sources.slice(0, index)}
               isLast={index === fields.length - 1}
               isNew={field.key === addedKey}
-              {...editor.at(`fields.${index}.label`)}
+              errors={Object.fromEntries(
+                partsOf(field).map(part => [part, editor.at(`fields.${index}.${part}`).error]),
+              )}
+              onControl={(part, control) => editor.at(`fields.${index}.${part}`).ref(control)}
               onChange={changes => editor.set({fields: withInserted(fields, index, {...field, ...changes})})}
               onMove={by => editor.set({fields: withInserted(fields, index + by, field)})}
               onRemove={() => remove(field, index)}

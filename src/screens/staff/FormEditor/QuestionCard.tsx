@@ -1,20 +1,35 @@
 import type {ReactElement} from 'react';
-import {FIELD_TYPES, type FormField} from '#common/contract/forms';
-import type {FieldBinding} from '#common/data/useFields';
+import type {Focusable} from '#common/data/useFields';
+import {
+  DATE_RANGES,
+  dateRangeOf,
+  FIELD_TYPES,
+  hasOptions,
+  type FieldType,
+  type FormField,
+} from '#common/domain/requests/formFields';
 import {useStaffWords} from '#common/i18n';
 import {Checkbox} from '#components/fields/Checkbox';
-import {Segmented} from '#components/fields/Segmented';
+import {Select} from '#components/fields/Select';
 import {TextField} from '#components/fields/TextField';
 import {Card} from '#components/ui/Card';
 import {IconButton} from '#components/ui/IconButton';
 import {Row} from '#components/ui/Row';
 import {memoRow} from '#components/ui/memoRow';
+import {ConditionEditor} from './ConditionEditor';
+import {blankOption, OptionsEditor} from './OptionsEditor';
+import type {BindPart} from './parts';
 
-interface Props extends FieldBinding {
+interface Props {
   field: FormField;
-  number: number;
+  /** The questions before it. Those on which nothing can depend are left empty, so that typing there redraws no other card. */
+  earlier: (FormField | undefined)[];
   isLast: boolean;
   isNew: boolean;
+  /** By part. */
+  errors: Record<string, string | undefined>;
+  /** Hands over the control that takes the focus when this part has a problem. */
+  onControl: (part: string, control: Focusable | null) => void;
   onChange: (changes: Partial<FormField>) => void;
   onMove: (by: -1 | 1) => void;
   onRemove: () => void;
@@ -22,34 +37,46 @@ interface Props extends FieldBinding {
 
 export const QuestionCard = memoRow(function QuestionCard({
   field,
-  number,
+  earlier,
   isLast,
   isNew,
   onChange,
   onMove,
   onRemove,
-  ...marked
+  errors,
+  onControl,
 }: Props): ReactElement {
   const t = useStaffWords();
+  const number = earlier.length + 1;
   const name = t('forms.question', {number});
+  const at: BindPart = part => ({error: errors[part], ref: control => onControl(part, control)});
+
+  function changeType(type: FieldType): void {
+    const options = hasOptions({type}) ? (field.options ?? [blankOption(), blankOption()]) : undefined;
+    onChange({type, options, unit: undefined, dateRange: undefined});
+  }
+
   return (
     <Card gap="m" role="group" aria-label={name}>
       <TextField
-        {...marked}
+        {...at('label')}
         label={name}
+        multiline={field.type === 'info'}
         autoFocus={isNew}
         value={field.label}
         onChangeText={label => onChange({label})}
       />
       <Row wrap gap="l" justify="space-between">
-        <Segmented
+        <Select
           hideLabel
           label={t('forms.answerKind', {number})}
-          options={FIELD_TYPES.map(value => ({value, label: t(`forms.types.${value}`)}))}
+          options={FIELD_TYPES.map(value => ({value, label: t(`fields.types.${value}`)}))}
           value={field.type}
-          onChange={type => onChange({type})}
+          onChange={changeType}
         />
-        <Checkbox label={t('forms.required')} value={field.required} onChange={required => onChange({required})} />
+        {field.type !== 'info' && (
+          <Checkbox label={t('forms.required')} value={field.required} onChange={required => onChange({required})} />
+        )}
         <Row gap="none">
           <IconButton
             icon="arrow-up"
@@ -68,6 +95,26 @@ export const QuestionCard = memoRow(function QuestionCard({
           <IconButton icon="trash-2" label={t('forms.removeQuestion', {number})} onPress={onRemove} />
         </Row>
       </Row>
+      {field.options && <OptionsEditor options={field.options} at={at} onChange={options => onChange({options})} />}
+      {field.type === 'date' && (
+        <Select
+          label={t('fields.dateRange')}
+          options={DATE_RANGES.map(value => ({value, label: t(`fields.dateRanges.${value}`)}))}
+          value={dateRangeOf(field)}
+          onChange={dateRange => onChange({dateRange})}
+        />
+      )}
+      {field.type === 'number' && (
+        <TextField
+          {...at('unit')}
+          optional
+          label={t('fields.unit')}
+          width={120}
+          value={field.unit ?? ''}
+          onChangeText={unit => onChange({unit})}
+        />
+      )}
+      <ConditionEditor showIf={field.showIf} earlier={earlier} at={at} onChange={showIf => onChange({showIf})} />
     </Card>
   );
 });

@@ -4,6 +4,7 @@ import {formRoutes, type Form} from '#common/contract/forms';
 import {useWorkflowWarning} from '#common/data/staff/workflows';
 import {act} from '#common/data/useAction';
 import {useView} from '#common/data/useView';
+import {countQuestions} from '#common/domain/requests/formFields';
 import {STARTER_FORMS, STARTER_NAMES} from '#common/domain/requests/starterForms';
 import {useStaffWords, useWords} from '#common/i18n';
 import type {SettingsScreenProps} from '#common/routes';
@@ -48,7 +49,12 @@ function FormRow({form: {id, title, fields, published}, onEdit}: {form: Form; on
     </>
   );
   return (
-    <ListRow title={title} detail={words('forms.questions', {count: fields.length})} onPress={onEdit} actions={actions}>
+    <ListRow
+      title={title}
+      detail={words('forms.questions', {count: countQuestions(fields)})}
+      onPress={onEdit}
+      actions={actions}
+    >
       <Status
         plain
         tone={published ? 'success' : 'neutral'}
@@ -84,7 +90,7 @@ export default function FormList({navigation}: SettingsScreenProps<'FormList'>):
               key={name}
               icon="copy"
               title={t(`forms.starter.${name}`)}
-              detail={words('forms.questions', {count: STARTER_FORMS[name].length})}
+              detail={words('forms.questions', {count: countQuestions(STARTER_FORMS[name])})}
               onPress={() => edit('new', name)}
             />
           ))}

@@ -1,18 +1,20 @@
 import {useEffect, useRef, type ReactElement} from 'react';
-import {submissionRoutes, type Submission, type SubmissionSummary} from '#common/contract/forms';
+import {submissionRoutes, type SubmissionSummary} from '#common/contract/forms';
+import {requestRoutes} from '#common/contract/requests';
 import {act} from '#common/data/useAction';
 import {useTimes} from '#common/data/useTimes';
 import {useView} from '#common/data/useView';
 import {useStaffWords, useWords} from '#common/i18n';
-import {printDocument} from '#common/platform/files';
+import {useAnswerInWords} from '#components/forms/FormAnswers';
 import {TimeLeft} from '#components/expiry/TimeLeft';
 import {Dialog} from '#components/overlays/Dialog';
 import {Loaded} from '#components/screen/Loaded';
 import {Button} from '#components/ui/Button';
-import {Note} from '#components/ui/Note';
 import {Stack} from '#components/ui/Stack';
 import {Text} from '#components/ui/Text';
-import {copyWithToast, toastIfFailed} from '../shared/toastIfFailed';
+import {PdfButtons} from '../shared/PdfButtons';
+import {SentAnswers} from '../shared/SentAnswers';
+import {copyWithToast} from '../shared/toastIfFailed';
 
 const mark = (id: string, read: boolean): void =>
   void act('staff', submissionRoutes.mark, {params: {id}, body: {read}});
@@ -20,20 +22,16 @@ const mark = (id: string, read: boolean): void =>
 export function SubmissionDialog({summary, onClose}: {summary: SubmissionSummary; onClose: () => void}): ReactElement {
   const t = useStaffWords();
   const words = useWords();
-  const {date, dayAndTime} = useTimes();
+  const {dayAndTime} = useTimes();
+  const inWords = useAnswerInWords();
   const {id, patientName, title, submittedAt, expiresAt} = summary;
   const view = useView('staff', submissionRoutes.one, {params: {id}}, {memoryOnly: true});
+  const request = useView('staff', requestRoutes.one, {params: {id}}, {memoryOnly: true}).data;
 
   // Read means that the answers were on the screen.
   const isShown = view.data !== undefined;
   const wasRead = useRef(summary.read);
   useEffect(() => void (isShown && !wasRead.current && mark(id, true)), [isShown, id]);
-
-  function inWords({type, value}: Submission['answers'][number]): string {
-    if (value === null) return words('forms.noAnswer');
-    if (typeof value === 'boolean') return words(value ? 'common.yes' : 'common.no');
-    return type === 'date' ? date(value) : value;
-  }
 
   const about = `${title}, ${dayAndTime(submittedAt)}`;
   const answers = view.data?.answers.map(answer => ({heading: answer.label, lines: [inWords(answer)]})) ?? [];
@@ -48,14 +46,7 @@ export function SubmissionDialog({summary, onClose}: {summary: SubmissionSummary
   const actions = isShown && (
     <>
       <Button icon="copy" label={words('common.copy')} onPress={() => void copyWithToast(asText)} />
-      <Button
-        variant="secondary"
-        icon="printer"
-        label={words('common.print')}
-        onPress={() =>
-          void toastIfFailed(printDocument({title: patientName, sections: [{lines: [about]}, ...answers]}))
-        }
-      />
+      <PdfButtons request={{id, patientName, createdAt: submittedAt}} />
       <Button variant="quiet" label={t('forms.inbox.markUnread')} onPress={markUnread} />
     </>
   );
@@ -65,18 +56,7 @@ export function SubmissionDialog({summary, onClose}: {summary: SubmissionSummary
         <Text color="quiet">{about}</Text>
         <TimeLeft expiresAt={expiresAt} waiting={false} />
       </Stack>
-      <Loaded view={view}>
-        {submission =>
-          submission.answers.map(answer => (
-            <Stack key={answer.key} gap="none">
-              <Note selectable>{answer.label}</Note>
-              <Text bold={answer.value !== null} selectable>
-                {inWords(answer)}
-              </Text>
-            </Stack>
-          ))
-        }
-      </Loaded>
+      <Loaded view={view}>{({answers: all}) => request && <SentAnswers request={request} answers={all} />}</Loaded>
     </Dialog>
   );
 }

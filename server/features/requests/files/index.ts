@@ -1,0 +1,49 @@
+import {uploadProblems, uploadRoutes} from '#common/contract/files';
+import {Id} from '#common/contract/fields';
+import {inFileWorker, UnusableFile} from '#server/adapters/files';
+import {implement, type Feature, type FileAnswer} from '#server/core/feature';
+import {found, invalidInput, Refusal} from '#server/core/refusal';
+import type {Services} from '#server/core/services';
+import {readBlob, writeBlob} from '#server/db/blobs';
+import {
+  addUpload,
+  findUpload,
+  refuseUploadBeyondLimits,
+  removeUpload,
+  uploadsOf,
+  uploadView,
+  type StoredFile,
+} from './uploads';
+
+export const download = async (services: Services, {kind, blob}: StoredFile): Promise<FileAnswer> => ({
+  bytes: await readBlob(services, blob),
+  name: kind === 'pdf' ? 'attachment.pdf' : 'photo.jpg',
+});
+
+export const files: Feature = {
+  endpoints: implement(uploadRoutes, {
+    put: {
+      // The file is worked on and stored before the practice is locked, so that it holds up no call.
+      async unscoped({caller: {deviceRef}, params: {id}, body, services, read, write}) {
+        if (!Id.safeParse(id).success) throw invalidInput({id: {code: 'invalid'}});
+        const practiceId = await read(async scope => {
+          await refuseUploadBeyondLimits(scope, deviceRef, id);
+          return scope.practice.id;
+        });
+        const {bytes, ...file} = await inFileWorker(practiceId, 'clean', () => body).catch((error: unknown) => {
+          throw error instanceof UnusableFile ? new Refusal(uploadProblems[error.fault]) : error;
+        });
+        const blob = await writeBlob(services, practiceId, bytes);
+        return write(practiceId, scope => addUpload(scope, deviceRef, {...file, id, blob}));
+      },
+    },
+    list: async ({scope, caller}) => ({items: (await uploadsOf(scope, caller.deviceRef)).map(uploadView)}),
+    file: {
+      unscoped: async ({caller, params, services, read}) =>
+        download(services, found(await read(scope => findUpload(scope, caller.deviceRef, params.id))).file),
+    },
+    async remove({scope, caller, params}) {
+      await removeUpload(scope, found(await findUpload(scope, caller.deviceRef, params.id)));
+    },
+  }),
+};
