@@ -21,6 +21,7 @@ import {desk} from './125-desk';
 import {signIn} from './135-sign-in';
 import {kinds} from './140-kinds';
 import {week} from './145-week';
+import {schedules} from './146-schedules';
 import {absences} from './150-absences';
 import {contacts} from './160-contacts';
 import {notifications} from './165-notifications';
@@ -53,6 +54,7 @@ export const STEPS: Record<string, Step> = {
   '135-sign-in': signIn,
   '140-kinds': kinds,
   '145-week': week,
+  '146-schedules': schedules,
   '150-absences': absences,
   '160-contacts': contacts,
   '165-notifications': notifications,

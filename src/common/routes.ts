@@ -26,6 +26,7 @@ export type SettingsRoutes = {
   Queues: undefined;
   Rooms: undefined;
   Hours: undefined;
+  Schedule: undefined;
   Kinds: undefined;
   BookingRules: undefined;
   ChatSettings: undefined;
@@ -96,6 +97,7 @@ export const SCREEN_PATHS: PathConfigMap<RootRoutes> = {
           Queues: 'queues',
           Rooms: 'rooms',
           Hours: 'hours',
+          Schedule: 'schedule',
           Kinds: 'kinds',
           BookingRules: 'booking',
           ChatSettings: 'chat',

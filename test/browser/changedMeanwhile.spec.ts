@@ -4,7 +4,7 @@ import {expect, test} from '#test/support/browser';
 import {USUAL} from '#test/support/catalogue';
 import {practicesOn} from '#test/support/catalogue/practices';
 import {stageIn} from '#test/support/catalogue/stage';
-import {CHANGES_BY_SCREEN, read, type Editing, type Pressing} from '#test/support/changesByScreen';
+import {CHANGES_BY_SCREEN, read, write, type Editing, type Pressing} from '#test/support/changesByScreen';
 import {clientOf, type Client} from '#test/support/client';
 import {holdableUpdates} from '#test/support/heldUpdates';
 import {button} from '#test/support/locators';
@@ -50,7 +50,7 @@ async function edit(
   // A change that this desk has not heard of is found by the server, and the saved value can be kept.
   await input.fill(mine);
   hold();
-  await admin.patch(stored.path, {[typed.name]: first});
+  await write(admin, stored, {[typed.name]: first});
   await button(page, save).click();
   await expect(clash).toContainText(new RegExp(`Saved now.*${first}.*Yours.*${mine}`));
   await expect(input).toHaveValue(mine);
@@ -61,7 +61,7 @@ async function edit(
 
   // One that it hears of is shown at once, untouched fields follow, and the own value can be kept.
   await input.fill(mine);
-  await admin.patch(stored.path, {[typed.name]: second, ...(untouched && {[untouched.name]: untouched.value})});
+  await write(admin, stored, {[typed.name]: second, ...(untouched && {[untouched.name]: untouched.value})});
   await expect(clash).toContainText(String(second));
   await expect(input).toBeFocused();
   await expect(button(page, save)).toBeDisabled();
@@ -71,7 +71,7 @@ async function edit(
   const url = page.url();
   const [saved] = await Promise.all([nextWrite(page), button(page, save).click()]);
   expect(saved.status()).toBe(200);
-  expect(Object.keys(saved.request().postDataJSON())).toEqual([typed.name, 'shown']);
+  expect(Object.keys(saved.request().postDataJSON())).toEqual([...(stored.whole?.fields ?? [typed.name]), 'shown']);
   const now = await read(admin, stored);
   expect(String(now[typed.name])).toBe(mine);
   if (untouched) expect(now[untouched.name]).toEqual(untouched.value);

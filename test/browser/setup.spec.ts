@@ -11,14 +11,14 @@ test("the checklist takes an owner from a new practice's board to the poster", a
     permissions: ['clipboard-read', 'clipboard-write'],
   });
   await desk.getByRole('button', {name: 'Finish setting up'}).click();
-  await expect(desk.getByRole('heading', {name: '0 of 4 steps done'})).toBeVisible();
+  await expect(desk.getByRole('heading', {name: '0 of 5 steps done'})).toBeVisible();
   await expectAccessible(desk);
 
   await desk.getByRole('button', {name: 'Add your rooms'}).click();
   await expect(desk).toHaveURL(/settings\/rooms/);
   await admin.post('/rooms', {name: 'Raum 1'});
   await desk.getByRole('button', {name: 'Back'}).click();
-  await expect(desk.getByRole('heading', {name: '1 of 4 steps done'})).toBeVisible();
+  await expect(desk.getByRole('heading', {name: '1 of 5 steps done'})).toBeVisible();
 
   await desk.evaluate(() => {
     window.open = () => {
@@ -34,7 +34,7 @@ test("the checklist takes an owner from a new practice's board to the poster", a
   await desk.getByRole('button', {name: 'Save as PDF'}).click();
   const poster = await readPdf(await readFile(await (await saved).path()));
   expect(poster).toMatchObject({link, text: expect.stringContaining('Warten Sie, wo Sie möchten.')});
-  await expect(desk.getByRole('heading', {name: '2 of 4 steps done'})).toBeVisible();
+  await expect(desk.getByRole('heading', {name: '2 of 5 steps done'})).toBeVisible();
 
   await desk.getByRole('button', {name: 'Copy link'}).click();
   expect(await desk.evaluate(() => navigator.clipboard.readText())).toBe(link);

@@ -7,6 +7,8 @@ import {button, inDialog} from './locators';
 interface Stored {
   path: string;
   list?: string;
+  /** For a record that is replaced as a whole, with the `fields` that are always sent. */
+  whole?: {store: (changes) => Promise<unknown>; load: () => Promise<Record<string, unknown>>; fields: string[]};
 }
 
 /** `name` is the field in the API, `label` its control on the screen. */
@@ -164,6 +166,19 @@ export const CHANGES_BY_SCREEN: Record<keyof typeof STAFF_SCENES, (Editing | Pre
       ifDeleted: 'keepsText',
     },
   ],
+  Schedule: [
+    {
+      async record(admin) {
+        const path = `/queues/${(await admin.post('/queues', {name: 'Dr. Lang'})).id}/schedule`;
+        const store = ({minutes}) => admin.put(path, {week: [{weekday: 1, from: '17:00', until: '18:00', minutes}]});
+        await store({minutes: 60});
+        const load = async () => (await admin.get('/schedules')).items.at(-1).week[0];
+        return {path, whole: {store, load, fields: ['week', 'from']}};
+      },
+      open: page => page.getByRole('radio', {name: 'Dr. Lang'}).click(),
+      typed: {name: 'minutes', label: 'Monday: minutes a slot', values: ['25', 35, 45]},
+    },
+  ],
   BookingRules: [
     {
       record: practice,
@@ -256,6 +271,10 @@ export const CHANGES_BY_SCREEN: Record<keyof typeof STAFF_SCENES, (Editing | Pre
   Account: [],
 };
 
-export async function read(admin: Client, {path, list}: Stored) {
+export const write = (admin: Client, {path, whole}: Stored, changes: object) =>
+  whole ? whole.store(changes) : admin.patch(path, changes);
+
+export async function read(admin: Client, {path, list, whole}: Stored) {
+  if (whole) return whole.load();
   return list ? (await admin.get(list)).items.find(({id}) => path.includes(id)) : admin.get(path);
 }

@@ -5,8 +5,9 @@ import {appointments} from './appointments';
 import {desk} from './desk';
 import {holidays} from './holidays';
 import {kinds} from './kinds';
+import {schedules} from './schedules';
 
-export const bookingFeatures: Feature[] = [holidays, kinds, appointments, desk, absences];
+export const bookingFeatures: Feature[] = [holidays, kinds, appointments, schedules, desk, absences];
 
 export {absencesOf, absenceViews, absentSpans} from './absences/rows';
 export {readBookingMessage} from './appointments/bookingMessages';
@@ -29,4 +30,5 @@ export {searchBookings, type SearchCursor} from './appointments/search';
 export type {BookingRow} from './appointments/tables';
 export {linkTicket, releaseTicket} from './appointments/ticketLink';
 export {findKind} from './kinds/kinds';
+export {hasSchedule} from './schedules/rows';
 export {closedDaysOf} from './holidays/closedDays';

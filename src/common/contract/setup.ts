@@ -6,7 +6,13 @@ export const SetupMark = z.enum(['posterPrinted', 'hintDismissed']);
 export type SetupMark = z.infer<typeof SetupMark>;
 
 export const Setup = z.object({
-  steps: z.object({rooms: z.boolean(), hours: z.boolean(), details: z.boolean(), poster: z.boolean()}),
+  steps: z.object({
+    rooms: z.boolean(),
+    hours: z.boolean(),
+    schedule: z.boolean(),
+    details: z.boolean(),
+    poster: z.boolean(),
+  }),
   /** Whether the board still points to the checklist. */
   showHint: z.boolean(),
 });

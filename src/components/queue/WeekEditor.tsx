@@ -2,7 +2,6 @@ import {useId, type ReactElement} from 'react';
 import {View} from 'react-native';
 import type {FieldBinding} from '#common/data/useFields';
 import {useTimes} from '#common/data/useTimes';
-import {LIMITS} from '#common/domain/limits';
 import type {OpeningTime} from '#common/domain/queue/hours';
 import {useStaffWords} from '#common/i18n';
 import {makeStyles, textWidth, useLayout} from '#common/theme';
@@ -17,10 +16,24 @@ import {Stack} from '#components/ui/Stack';
 import {Text} from '#components/ui/Text';
 import {webProps} from '#components/ui/webProps';
 
-interface Props {
-  /** As typed, so not yet checked. */
-  hours: OpeningTime[];
-  onChange: (hours: OpeningTime[]) => void;
+/** As typed, so not yet checked. A schedule's blocks have minutes too. */
+type TypedTime = OpeningTime & {minutes?: string};
+
+const PARTS = ['from', 'until', 'minutes'] as const;
+type Part = (typeof PARTS)[number];
+
+interface Props<Time> {
+  /** The list's name in the form, by which its problems are found. */
+  path: string;
+  hours: Time[];
+  onChange: (hours: Time[]) => void;
+  mostADay: number;
+  /** What a day without times says. */
+  emptyText: string;
+  /** The rest of a time that is added. */
+  defaults: Omit<Time, keyof OpeningTime>;
+  /** More controls in a time's row. */
+  settings?: (time: Time, name: string, onChange: (changes: Partial<Time>) => void) => ReactElement;
   at: (path: string) => FieldBinding;
   onSubmit: () => void;
 }
@@ -33,39 +46,50 @@ const SUGGESTED = [
   {from: '15:00', until: '18:00'},
 ];
 
+export const MORNINGS: OpeningTime[] = MONDAY_TO_FRIDAY.map(weekday => ({weekday, from: '08:00', until: '12:00'}));
+
 export function useWeekdayName(): (weekday: number) => string {
   const {moment} = useTimes();
   return weekday => moment(0).isoWeekday(weekday).format('dddd');
 }
 
-function TimeRow({hours, onChange, at, onSubmit, index, name}: Props & {index: number; name: string}): ReactElement {
+function TimeRow<Time extends TypedTime>(props: Props<Time> & {time: Time; name: string}): ReactElement {
+  const {path, hours, onChange, at, onSubmit, settings, time, name} = props;
   const t = useStaffWords();
   const styles = useStyles();
   const {invalid} = useBoxStyles();
   const errorId = useId();
-  const marks = {from: at(`hours.${index}.from`), until: at(`hours.${index}.until`)};
+  const markOf = (part: Part): FieldBinding => at(`${path}.${hours.indexOf(time)}.${part}`);
+  const change = (changes: Partial<Time>): void =>
+    onChange(hours.map(each => (each === time ? {...time, ...changes} : each)));
   // A time's field is too narrow for a sentence, so the error stands under the whole row.
-  const faulty = marks.from.error ? 'from' : 'until';
-  const {error} = marks[faulty];
-  const field = (end: 'from' | 'until'): ReactElement => (
-    <View style={styles.time}>
+  const faulty = PARTS.find(part => markOf(part).error);
+  const error = faulty && markOf(faulty).error;
+  const field = (part: Part): ReactElement => (
+    <View style={part === 'minutes' ? styles.minutes : styles.time}>
       <TextField
-        ref={marks[end].ref}
-        label={t(`hours.${end}`, {name})}
+        ref={markOf(part).ref}
+        label={t(`hours.${part}`, {name})}
         hideLabel
-        keypad="date"
+        keypad={part === 'minutes' ? 'number' : 'date'}
         selectTextOnFocus
         onSubmitEditing={onSubmit}
-        value={hours[index]?.[end] ?? ''}
-        onChangeText={typed => onChange(hours.map((time, each) => (each === index ? {...time, [end]: typed} : time)))}
-        {...(error &&
-          end === faulty && {
-            style: invalid,
-            accessibilityHint: error,
-            ...webProps({'aria-invalid': true, 'aria-describedby': errorId}),
-          })}
+        value={time[part] ?? ''}
+        onChangeText={typed => change({[part]: typed} as Partial<Time>)}
+        {...(part === faulty && {
+          style: invalid,
+          accessibilityHint: error,
+          ...webProps({'aria-invalid': true, 'aria-describedby': errorId}),
+        })}
       />
     </View>
+  );
+  const remove = (
+    <IconButton
+      icon="x"
+      label={t('hours.removeTime', {name})}
+      onPress={() => onChange(hours.filter(each => each !== time))}
+    />
   );
   return (
     <Stack gap="xs">
@@ -75,23 +99,34 @@ function TimeRow({hours, onChange, at, onSubmit, index, name}: Props & {index: n
           –
         </Text>
         {field('until')}
-        <IconButton
-          icon="x"
-          label={t('hours.removeTime', {name})}
-          onPress={() => onChange(hours.filter((_, each) => each !== index))}
-        />
+        {time.minutes !== undefined && (
+          <Row gap="xs">
+            {field('minutes')}
+            <Text aria-hidden color="quiet">
+              {t('schedule.minutesUnit')}
+            </Text>
+          </Row>
+        )}
+        {settings ? (
+          <Row gap="xs" justify="space-between" style={styles.settings}>
+            {settings(time, name, change)}
+            {remove}
+          </Row>
+        ) : (
+          remove
+        )}
       </Row>
       {error ? <FieldError id={errorId} text={error} /> : null}
     </Stack>
   );
 }
 
-function DayRow({weekday, ...week}: Props & {weekday: number}): ReactElement {
+function DayRow<Time extends TypedTime>({weekday, ...week}: Props<Time> & {weekday: number}): ReactElement {
   const t = useStaffWords();
   const styles = useStyles();
   const isWide = useLayout() === 'wide';
   const nameOf = useWeekdayName();
-  const {hours, onChange} = week;
+  const {hours, onChange, mostADay, emptyText, defaults} = week;
   const day = nameOf(weekday);
   const times = hours.filter(time => time.weekday === weekday);
   const copyTo = (days: number[]): void =>
@@ -103,11 +138,11 @@ function DayRow({weekday, ...week}: Props & {weekday: number}): ReactElement {
   const timeRows = (
     <Stack gap="s" grow={isWide}>
       {times.map((time, place) => (
-        <TimeRow key={place} {...week} index={hours.indexOf(time)} name={place === 0 ? day : `${day} (${place + 1})`} />
+        <TimeRow key={place} {...week} time={time} name={place === 0 ? day : `${day} (${place + 1})`} />
       ))}
       {times.length === 0 && (
         <View style={styles.line}>
-          <Text color="quiet">{t('hours.closed')}</Text>
+          <Text color="quiet">{emptyText}</Text>
         </View>
       )}
     </Stack>
@@ -124,8 +159,10 @@ function DayRow({weekday, ...week}: Props & {weekday: number}): ReactElement {
           <IconButton
             icon="plus"
             label={t('hours.addTime', {day})}
-            disabled={times.length >= LIMITS.openingTimesADay}
-            onPress={() => onChange([...hours, {weekday, from: '', until: '', ...SUGGESTED[times.length]}])}
+            disabled={times.length >= mostADay}
+            onPress={() =>
+              onChange([...hours, {...defaults, weekday, from: '', until: '', ...SUGGESTED[times.length]} as Time])
+            }
           />
           <Menu
             icon="copy"
@@ -147,7 +184,7 @@ function DayRow({weekday, ...week}: Props & {weekday: number}): ReactElement {
   );
 }
 
-export function WeekEditor(props: Props): ReactElement {
+export function WeekEditor<Time extends TypedTime>(props: Props<Time>): ReactElement {
   return (
     <List>
       {WEEK.map(weekday => (
@@ -161,5 +198,7 @@ const useStyles = makeStyles(({size, space}) => ({
   day: {paddingHorizontal: space.m, paddingVertical: space.s},
   line: {minHeight: size.control, justifyContent: 'center'},
   name: {minWidth: 110},
+  minutes: {width: textWidth(52)},
+  settings: {flexGrow: 1, flexShrink: 1, flexBasis: textWidth(170)},
   time: {flexGrow: 1, flexBasis: textWidth(68), maxWidth: textWidth(120)},
 }));

@@ -42,5 +42,6 @@ export const SETTINGS_PAGES: {[Name in keyof SettingsRoutes]: SettingsPage<Name>
   Rooms: {screen: lateScreen(() => import('./Rooms/Rooms'))},
   Hours: {screen: lateScreen(() => import('./Hours/Hours'))},
   Kinds: {screen: lateScreen(() => import('./Kinds/Kinds'))},
+  Schedule: {screen: lateScreen(() => import('./Schedule/Schedule'))},
   BookingRules: {screen: lateScreen(() => import('./BookingRules/BookingRules')), adminOnly: true},
 };

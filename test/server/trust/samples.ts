@@ -93,6 +93,7 @@ function inputsOf(practice: BusyPractice, patient: BusyPatient, who: Who): Recor
     'POST /setup/marks': {body: {mark: 'posterPrinted'}},
     'POST /queues': {body: {name: 'Impfung'}},
     'PATCH /queues/:id': {body: {hours: [{weekday: 1, from: '08:00', until: '18:00'}]}},
+    'PUT /queues/:id/schedule': {body: {week: [{weekday: 6, from: '08:00', until: '08:30', minutes: 30}]}},
     'PUT /hours': {body: {hours: [{weekday: 1, from: '07:00', until: '19:00'}], earlyJoinMinutes: 0, autoClose: true}},
     'DELETE /queues/:id': {params: {id: spareId}},
     'POST /queues/:id/call-next': {body: {roomId}},

@@ -11,6 +11,13 @@ export interface QueueTime extends Timed {
   queueId: string;
 }
 
+declare module '#server/core/events' {
+  interface Events {
+    /** A listener may put other slots in their place. */
+    scheduled_time_freed: QueueTime;
+  }
+}
+
 /** In order. No slot or booking is longer than a day, which bounds the search. */
 export const slotsDuring = (scope: Scope, time: QueueTime): Promise<SlotRow[]> =>
   scope
@@ -59,7 +66,9 @@ export async function freeSlotsDuring(scope: Scope, time: QueueTime): Promise<Sl
   const standing = booked.length > 0 ? await bookingsDuring(scope, timeOfSlots(booked)) : [];
   const freed = booked.filter(slot => !standing.some(booking => overlaps(booking, slot)));
   for (const {id} of freed) await scope.updateRow('slots', id, {state: 'free'});
-  return freed.map(slot => ({...slot, state: 'free'}));
+  if (!freed.some(({scheduled}) => scheduled)) return freed.map(slot => ({...slot, state: 'free'}));
+  await scope.emit({type: 'scheduled_time_freed', ...timeOfSlots(freed)});
+  return (await slotsDuring(scope, timeOfSlots(freed))).filter(({state}) => state === 'free');
 }
 
 /** From the first to the last of one queue's slots, which are in order. */

@@ -8,7 +8,7 @@ import {closedDaysOf} from '../holidays/closedDays';
 import type {Booker} from './queries';
 import type {SlotRow} from './tables';
 
-export type OfferedSlot = Omit<SlotRow, 'practiceId' | 'state' | 'expiresAt'>;
+export type OfferedSlot = Omit<SlotRow, 'practiceId' | 'state' | 'scheduled' | 'expiresAt'>;
 
 /** The starts that are offered. Notice and horizon bind patients only. */
 export const offeredSpan = ({practice, now}: Scope, by: Booker['kind']): {from: Instant; before: Instant} =>

@@ -1,5 +1,3 @@
-import {randomUUID} from 'node:crypto';
-import {setImmediate as letOthersRun} from 'node:timers/promises';
 import {bookingProblems, type StaffBooking} from '#common/contract/bookings';
 import type {Answer} from '#common/contract/route';
 import {slotProblems, type CalendarSlot, type slotRoutes} from '#common/contract/slots';
@@ -14,24 +12,15 @@ import {closedDaysOf} from '../holidays/closedDays';
 import {cancelByPractice, freeTimeOf} from './cancel';
 import {offerEarlier, withdrawLostOffers} from './earlierSlots';
 import {slotView} from './freeSlots';
-import {bookingsDuring, markSlotsUnderBookings, slotsDuring, timeOfSlots} from './occupancy';
+import {deleteSlots, insertSlots} from './insertSlots';
+import {bookingsDuring, markSlotsUnderBookings, slotsDuring} from './occupancy';
 import {bookingView, endsAfter, findSlot, spanOfDays, activeBookings} from './queries';
-import {slotExpiry, type BookingRow, type SlotRow} from './tables';
+import type {BookingRow, SlotRow} from './tables';
 
 interface QueueDays {
   queueId: string;
   from: Day;
   until: Day;
-}
-
-const ROWS_AT_ONCE = 500;
-const PLACE_DIGITS = LIMITS.slotsInSeries.toString(16).length;
-
-async function inBatches<Item>(items: readonly Item[], work: (batch: Item[]) => Promise<unknown>): Promise<void> {
-  for (let first = 0; first < items.length; first += ROWS_AT_ONCE) {
-    if (first > 0) await letOthersRun();
-    await work(items.slice(first, first + ROWS_AT_ONCE));
-  }
 }
 
 function slotsOfDays(
@@ -86,32 +75,14 @@ export async function addSeries(scope: Scope, series: Series & {queueId: string}
   const clash = inTheWay.find(({state}) => state !== 'cancelled');
   if (clash) throw overlapRefusal(scope, clash);
   // Cancelled slots give way for good, so a queue's slots never overlap, also when one is offered again.
-  const cancelledIds = inTheWay.map(({id}) => id);
-  await inBatches(cancelledIds, ids => scope.delete('slots').where('id', 'in', ids).execute());
+  await deleteSlots(scope, inTheWay);
 
-  // Ids that follow each other fill a few pages of their index; random ones would each rewrite another.
-  const idStart = randomUUID().slice(0, -PLACE_DIGITS);
-  const slots = plan.slots.map((slot, place): SlotRow => ({
-    ...slot,
-    id: idStart + place.toString(16).padStart(PLACE_DIGITS, '0'),
-    practiceId: practice.id,
+  const settings = {kindIds: null, online: 'always', scheduled: false} as const;
+  const slots = await insertSlots(
+    scope,
     queueId,
-    state: 'free',
-    evenIfClosed: closed.has(slot.day),
-    kindIds: null,
-    online: 'always',
-    expiresAt: slotExpiry(endOf(slot)),
-  }));
-  await inBatches(slots, batch =>
-    scope
-      .insert(
-        'slots',
-        batch.map(slot => ({...slot, kindIds: null})),
-      )
-      .execute(),
+    plan.slots.map(slot => ({...slot, ...settings, evenIfClosed: closed.has(slot.day)})),
   );
-  const taken = await markSlotsUnderBookings(scope, timeOfSlots(slots));
-  for (const slot of slots) if (taken.has(slot.id)) slot.state = 'booked';
   await offerEarlier(scope, slots);
   return slots;
 }

@@ -24,6 +24,8 @@ declare module '#server/db/tables' {
       /** The only kinds that it takes; null for any. Written as JSON. */
       kindIds: ColumnType<string[] | null, string | null | undefined, string | null>;
       online: Generated<SlotOnline>;
+      /** Made by the weekly schedule, which may also take it away. */
+      scheduled: Generated<boolean>;
       expiresAt: Instant;
     };
     bookings: {

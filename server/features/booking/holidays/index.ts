@@ -1,13 +1,37 @@
 import {holidayRoutes} from '#common/contract/holidays';
 import {addDays, DAY, dayOf} from '#common/domain/time';
-import {implement, type Feature} from '#server/core/feature';
+import {implement, type Feature, type Request} from '#server/core/feature';
 import {currentSettings, settingsView} from '#server/core/practiceSettings';
 import {invalidInput} from '#server/core/refusal';
+import type {Scope} from '#server/db/scope';
 import {listClosedDays, listHolidays} from './closedDays';
 import {regionsOf, rulesOf} from './publicHolidays';
 import {regionOfCity} from './regionOfCity';
 
+declare module '#server/core/events' {
+  interface Events {
+    closed_days_changed: Record<never, never>;
+  }
+}
+
 const MOST_CHOICES = 100;
+
+async function changeClosing(
+  scope: Scope,
+  {region, closedDays, closedOn}: Request<typeof holidayRoutes.change>['body'],
+): Promise<void> {
+  if (region && !(await regionsOf(scope.practice.country)).some(({code}) => code === region)) {
+    throw invalidInput({region: {code: 'invalid'}});
+  }
+  const choices = {...scope.practice.holidayChoices, ...closedOn};
+  if (Object.keys(choices).length > MOST_CHOICES) throw invalidInput({closedOn: {code: 'invalid'}});
+  await scope.updatePractice({
+    region,
+    closedDays: closedDays && JSON.stringify(closedDays),
+    holidayChoices: JSON.stringify(choices),
+  });
+  await scope.emit({type: 'closed_days_changed'});
+}
 
 export const holidays: Feature = {
   endpoints: implement(holidayRoutes, {
@@ -21,17 +45,8 @@ export const holidays: Feature = {
     regions: async ({scope}) => ({items: await regionsOf(scope.practice.country)}),
     change: {
       current: currentSettings,
-      async run({scope, services, body: {region, closedDays, closedOn}}) {
-        if (region && !(await regionsOf(scope.practice.country)).some(({code}) => code === region)) {
-          throw invalidInput({region: {code: 'invalid'}});
-        }
-        const choices = {...scope.practice.holidayChoices, ...closedOn};
-        if (Object.keys(choices).length > MOST_CHOICES) throw invalidInput({closedOn: {code: 'invalid'}});
-        await scope.updatePractice({
-          region,
-          closedDays: closedDays && JSON.stringify(closedDays),
-          holidayChoices: JSON.stringify(choices),
-        });
+      async run({scope, services, body}) {
+        await changeClosing(scope, body);
         return settingsView(scope, services);
       },
     },

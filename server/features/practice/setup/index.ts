@@ -1,6 +1,7 @@
 import {randomUUID} from 'node:crypto';
 import {setupRoutes, type SetupMark} from '#common/contract/setup';
 import {implement, type Feature} from '#server/core/feature';
+import {hasSchedule} from '#server/features/booking';
 import {listQueues, listRooms} from '#server/features/queue';
 
 declare module '#server/db/tables' {
@@ -17,6 +18,7 @@ export const setup: Feature = {
         steps: {
           rooms: (await listRooms(scope)).length > 0,
           hours: (await listQueues(scope)).some(({hours}) => hours.length > 0),
+          schedule: await hasSchedule(scope),
           details: Boolean(scope.practice.address && scope.practice.phone),
           poster: marks.some(({mark}) => mark === 'posterPrinted'),
         },

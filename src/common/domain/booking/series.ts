@@ -39,7 +39,11 @@ export function seriesSpan(series: Pick<Series, 'from' | 'until'>, today: Day): 
   return {from: series.from > today ? series.from : today, until: series.until < furthest ? series.until : furthest};
 }
 
-function slotsOn(day: Day, {startTime, endTime, minutes}: Series, timeZone: string): PlannedSlot[] {
+export function slotsOn(
+  day: Day,
+  {startTime, endTime, minutes}: Pick<Series, 'startTime' | 'endTime' | 'minutes'>,
+  timeZone: string,
+): PlannedSlot[] {
   const closes = instantOf(day, endTime, timeZone);
   const slots: PlannedSlot[] = [];
   let freeFrom = -Infinity;

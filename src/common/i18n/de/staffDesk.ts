@@ -32,6 +32,7 @@ export const staffDesk: Words<typeof english> = {
     pages: {
       Setup: 'Erste Schritte',
       Practice: 'Praxisdaten',
+      Schedule: 'Wochenpläne',
       Hours: 'Öffnungszeiten',
       Branding: 'Erscheinungsbild',
       Queues: 'Warteschlangen',
@@ -50,6 +51,7 @@ export const staffDesk: Words<typeof english> = {
     pageHints: {
       Setup: 'Bereit für den ersten Patienten',
       Practice: 'Adresse, Telefon und Impressum',
+      Schedule: 'Die Terminzeiten jedes Arztes',
       Hours: 'Wann sich Patienten anstellen können',
       Branding: 'Logo und Farbe',
       Queues: 'Namen und Minuten pro Besuch',

@@ -29,6 +29,7 @@ export const staffDesk = {
     pages: {
       Setup: 'Setup checklist',
       Practice: 'Practice details',
+      Schedule: 'Weekly schedules',
       Hours: 'Opening hours',
       Branding: 'Branding',
       Queues: 'Queues',
@@ -47,6 +48,7 @@ export const staffDesk = {
     pageHints: {
       Setup: 'Get ready for the first patient',
       Practice: 'Address, phone and imprint',
+      Schedule: 'Each doctor’s appointment times',
       Hours: 'When patients can join',
       Branding: 'Logo and colour',
       Queues: 'Names and minutes per visit',

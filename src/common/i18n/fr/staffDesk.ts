@@ -32,6 +32,7 @@ export const staffDesk: Words<typeof english> = {
     pages: {
       Setup: 'Premiers pas',
       Practice: 'Coordonnées du cabinet',
+      Schedule: 'Semaines types',
       Hours: 'Heures d’ouverture',
       Branding: 'Identité visuelle',
       Queues: 'Files d’attente',
@@ -50,6 +51,7 @@ export const staffDesk: Words<typeof english> = {
     pageHints: {
       Setup: 'Se préparer au premier patient',
       Practice: 'Adresse, téléphone et mentions légales',
+      Schedule: 'Les plages de rendez-vous de chaque médecin',
       Hours: 'Quand les patients peuvent s’inscrire',
       Branding: 'Logo et couleur',
       Queues: 'Noms et minutes par consultation',

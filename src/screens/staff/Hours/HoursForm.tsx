@@ -1,29 +1,26 @@
-import {useNavigation, type NavigationProp} from '@react-navigation/native';
-import {use, useState, type ReactElement} from 'react';
+import {useState, type ReactElement} from 'react';
 import {QueueHours, queueRoutes, type Queue} from '#common/contract/queues';
 import {shownOf} from '#common/data/staff/shownOf';
 import {useEditor} from '#common/data/staff/useEditor';
 import {useAction, type Outcome} from '#common/data/useAction';
 import {mayDiscard} from '#common/discard';
 import {readNumber} from '#common/domain/input/typed';
+import {LIMITS} from '#common/domain/limits';
 import type {OpeningTime} from '#common/domain/queue/hours';
 import {useStaffWords, useWords} from '#common/i18n';
 import {toast} from '#common/overlays';
-import type {SettingsRoutes} from '#common/routes';
 import {Checkbox} from '#components/fields/Checkbox';
 import {optionsOf} from '#components/fields/Field';
 import {Select} from '#components/fields/Select';
 import {TextField} from '#components/fields/TextField';
 import {EditorNotices} from '#components/forms/EditorNotices';
-import {useWeekdayName, WeekEditor} from '#components/queue/WeekEditor';
+import {MORNINGS, useWeekdayName, WeekEditor} from '#components/queue/WeekEditor';
 import {Empty} from '#components/screen/Empty';
 import {Button} from '#components/ui/Button';
 import {Card} from '#components/ui/Card';
-import {LinkText} from '#components/ui/LinkText';
 import {Row} from '#components/ui/Row';
 import {Stack} from '#components/ui/Stack';
-import {Text} from '#components/ui/Text';
-import {OpenPagesContext} from '../shared/places';
+import {HolidayNote} from '../shared/HolidayNote';
 import {StaffScreen} from '../shared/StaffScreen';
 import {useConfirmLeave} from '../shared/useConfirmLeave';
 
@@ -40,8 +37,6 @@ interface Values {
   autoClose: boolean;
 }
 
-const MORNINGS: OpeningTime[] = [1, 2, 3, 4, 5].map(weekday => ({weekday, from: '08:00', until: '12:00'}));
-
 const valuesOf = (queue: Queue | undefined): Values => ({
   hours: queue?.hours ?? [],
   earlyJoinMinutes: String(queue?.earlyJoinMinutes ?? 0),
@@ -51,7 +46,6 @@ const valuesOf = (queue: Queue | undefined): Values => ({
 export function HoursForm({queue, queues, onChoose}: Props): ReactElement {
   const t = useStaffWords();
   const words = useWords();
-  const navigation = useNavigation<NavigationProp<SettingsRoutes>>();
   const weekdayName = useWeekdayName();
   const change = useAction('staff', queueRoutes.change, {inline: true});
   const setAll = useAction('staff', queueRoutes.setAllHours, {inline: true});
@@ -128,6 +122,10 @@ export function HoursForm({queue, queues, onChoose}: Props): ReactElement {
       {hasHours ? (
         <>
           <WeekEditor
+            path="hours"
+            mostADay={LIMITS.openingTimesADay}
+            emptyText={t('hours.closed')}
+            defaults={{}}
             hours={editor.values.hours}
             onChange={hours => editor.set({hours})}
             at={editor.at}
@@ -148,12 +146,7 @@ export function HoursForm({queue, queues, onChoose}: Props): ReactElement {
               value={editor.values.autoClose}
               onChange={autoClose => editor.set({autoClose})}
             />
-            <Stack gap="xs" align="flex-start">
-              <Text color="quiet">{t('hours.holidays')}</Text>
-              {use(OpenPagesContext).includes('BookingRules') && (
-                <LinkText label={t('hours.setHolidays')} onPress={() => navigation.navigate('BookingRules')} />
-              )}
-            </Stack>
+            <HolidayNote text={t('hours.holidays')} />
           </Card>
         </>
       ) : (

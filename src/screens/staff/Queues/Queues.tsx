@@ -16,8 +16,8 @@ import {LoadedList} from '#components/screen/LoadedList';
 import {HeaderButton} from '#components/staff/HeaderButton';
 import {Notice} from '#components/ui/Notice';
 import {Text} from '#components/ui/Text';
+import {QueueDialog} from '../shared/QueueDialog';
 import {StaffScreen} from '../shared/StaffScreen';
-import {QueueDialog} from './QueueDialog';
 
 export default function Queues(): ReactElement {
   const t = useStaffWords();

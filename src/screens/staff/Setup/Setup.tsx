@@ -21,6 +21,7 @@ import {WebsiteLink} from './WebsiteLink';
 const STEPS = [
   {name: 'rooms', icon: 'grid', page: 'Rooms'},
   {name: 'hours', icon: 'clock', page: 'Hours'},
+  {name: 'schedule', icon: 'repeat', page: 'Schedule'},
   {name: 'details', icon: 'home', page: 'Practice'},
   {name: 'poster', icon: 'printer', page: null},
 ] as const;

@@ -16,7 +16,7 @@ export const TAB_ICONS: Record<keyof StaffRoutes, IconName> = {
 export type SettingsTopic = Exclude<keyof SettingsRoutes, 'SettingsHome' | 'FormEditor'>;
 
 const SETTINGS_GROUPS = {
-  practice: {Setup: 'check-circle', Practice: 'home', Hours: 'clock', Branding: 'droplet'},
+  practice: {Setup: 'check-circle', Practice: 'home', Hours: 'clock', Schedule: 'repeat', Branding: 'droplet'},
   waiting: {Queues: 'list', Rooms: 'grid', Displays: 'tv', Statistics: 'bar-chart-2'},
   patients: {
     Kinds: 'tag',

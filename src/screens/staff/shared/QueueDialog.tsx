@@ -1,8 +1,9 @@
 import type {ReactElement} from 'react';
+import type * as z from 'zod/mini';
 import {QueueDetails, queueRoutes, type Queue} from '#common/contract/queues';
 import {useStaff} from '#common/data/practice';
 import {useEditor} from '#common/data/staff/useEditor';
-import {useAction} from '#common/data/useAction';
+import {useAction, type Outcome} from '#common/data/useAction';
 import {readNumber} from '#common/domain/input/typed';
 import {LIMITS} from '#common/domain/limits';
 import {QUEUE_ACCESS} from '#common/domain/queue/hours';
@@ -11,23 +12,31 @@ import {ChoiceGroup} from '#components/fields/ChoiceGroup';
 import {Stepper} from '#components/fields/Stepper';
 import {TextField} from '#components/fields/TextField';
 import {EditorDialog} from '#components/overlays/EditorDialog';
-import {withUnusedName} from '../shared/withUnusedName';
+import {withUnusedName} from './withUnusedName';
 
 interface Props {
   /** As it was when the dialog opened. Missing for a new one. */
   opened?: Queue;
   queues: Queue[];
+  onAdded?: (queueId: string) => void;
   onClose: () => void;
 }
 
 const NUMBER = {keypad: 'number', width: 96} as const;
 
-export function QueueDialog({opened, queues, onClose}: Props): ReactElement {
+export function QueueDialog({opened, queues, onAdded, onClose}: Props): ReactElement {
   const t = useStaffWords();
   const add = useAction('staff', queueRoutes.add, {inline: true});
   const change = useAction('staff', queueRoutes.change, {inline: true});
   const isAdmin = useStaff().role === 'admin';
   const queue = queues.find(({id}) => id === opened?.id);
+
+  async function addQueue(body: z.output<typeof QueueDetails>): Promise<Outcome<Queue>> {
+    const outcome = await add.run({body});
+    if (outcome.ok) onAdded?.(outcome.answer.id);
+    return outcome;
+  }
+
   const editor = useEditor({
     record: queue,
     schema: withUnusedName(QueueDetails, queues, queue),
@@ -51,7 +60,7 @@ export function QueueDialog({opened, queues, onClose}: Props): ReactElement {
       maxLength: {label: t('queues.cap')},
     },
     change: (changes, {id}) => change.run({params: {id}, ...changes}),
-    add: isAdmin ? body => add.run({body}) : undefined,
+    add: isAdmin ? addQueue : undefined,
     actions: [change, add],
   });
 

@@ -1,0 +1,45 @@
+import {randomUUID} from 'node:crypto';
+import {setImmediate as letOthersRun} from 'node:timers/promises';
+import {endOf} from '#common/domain/booking/booking';
+import {LIMITS} from '#common/domain/limits';
+import type {Scope} from '#server/db/scope';
+import {markSlotsUnderBookings, timeOfSlots} from './occupancy';
+import {slotExpiry, type SlotRow} from './tables';
+
+type NewSlot = Omit<SlotRow, 'id' | 'practiceId' | 'queueId' | 'state' | 'expiresAt'>;
+
+const ROWS_AT_ONCE = 500;
+const PLACE_DIGITS = LIMITS.slotsInSeries.toString(16).length;
+
+async function inBatches<Item>(items: readonly Item[], work: (batch: Item[]) => Promise<unknown>): Promise<void> {
+  for (let first = 0; first < items.length; first += ROWS_AT_ONCE) {
+    if (first > 0) await letOthersRun();
+    await work(items.slice(first, first + ROWS_AT_ONCE));
+  }
+}
+
+export const deleteSlots = (scope: Scope, slots: readonly SlotRow[]): Promise<void> =>
+  inBatches(
+    slots.map(({id}) => id),
+    ids => scope.delete('slots').where('id', 'in', ids).execute(),
+  );
+
+/** The new slots are in order. Each is free, unless a booking off the grid is there already. */
+export async function insertSlots(scope: Scope, queueId: string, added: readonly NewSlot[]): Promise<SlotRow[]> {
+  if (added.length === 0) return [];
+  // Ids that follow each other fill a few pages of their index; random ones would each rewrite another.
+  const idStart = randomUUID().slice(0, -PLACE_DIGITS);
+  const slots = added.map((slot, place): SlotRow => ({
+    ...slot,
+    id: idStart + place.toString(16).padStart(PLACE_DIGITS, '0'),
+    practiceId: scope.practice.id,
+    queueId,
+    state: 'free',
+    expiresAt: slotExpiry(endOf(slot)),
+  }));
+  const rows = slots.map(slot => ({...slot, kindIds: slot.kindIds && JSON.stringify(slot.kindIds)}));
+  await inBatches(rows, batch => scope.insert('slots', batch).execute());
+  const taken = await markSlotsUnderBookings(scope, timeOfSlots(slots));
+  for (const slot of slots) if (taken.has(slot.id)) slot.state = 'booked';
+  return slots;
+}
