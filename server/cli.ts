@@ -15,7 +15,7 @@ program
 
 program
   .command('doctor')
-  .description('check the database, key, mail, TLS and push settings, and say what to mend')
+  .description('check the database, key, mail, SMS, TLS and push settings, and say what to mend')
   .action(async () => (await import('./commands/doctor')).doctor());
 
 program
@@ -41,7 +41,9 @@ program
   .addArgument(new Argument('<state>').choices(['open', 'close']))
   .action(async (state: string) => (await operator()).signUp(state === 'open'));
 
-const practices = program.command('practices').description('list, suspend, resume or delete practices');
+const practices = program
+  .command('practices')
+  .description('list, suspend, resume or delete practices, or allow them SMS');
 practices
   .command('list')
   .description('list every practice with its admins')
@@ -54,6 +56,11 @@ practices
   .command('resume <code>')
   .description('end a suspension')
   .action(async (code: string) => (await operator()).suspend(code, false));
+practices
+  .command('sms <code>')
+  .description('let a practice send SMS at your cost, or stop it')
+  .addArgument(new Argument('<state>').choices(['on', 'off']))
+  .action(async (code: string, state: string) => (await operator()).allowSms(code, state === 'on'));
 practices
   .command('delete <code>')
   .description('delete a practice and destroy its key')

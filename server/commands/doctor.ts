@@ -3,13 +3,14 @@ import {accessSync, constants, existsSync, readFileSync, statSync} from 'node:fs
 import {createSecureContext} from 'node:tls';
 import {DAY} from '#common/domain/time';
 import {readMasterKey} from '#server/adapters/crypto/masterKey';
-import {hasServerKey, readServerKey} from '#server/adapters/crypto/serverKeys';
+import {hasServerKey, openServerKeys, readServerKey} from '#server/adapters/crypto/serverKeys';
 import {createMailer} from '#server/adapters/mail';
 import {isLoopback, readConfig, type Config} from '#server/config';
 import {systemClock} from '#server/core/clock';
 import {messageOf, SetupError} from '#server/core/setupError';
 import {checkFirestore, collectorOrigins, readPhoneApps} from '#server/features/integrations';
-import {checkPush} from '#server/features/notify';
+import {checkPush, checkSms} from '#server/features/notify';
+import {ownUrl} from '#server/openServices';
 import {say} from './say';
 import {hasNoData, withDatabase} from './withDatabase';
 
@@ -67,6 +68,17 @@ const mail: Check = async config => {
   return `${new URL(config.smtpUrl).host} answers; mail goes out from ${config.mailFrom}`;
 };
 
+const sms: Check = config =>
+  checkSms(config, async () => {
+    if (hasNoData(config)) return undefined;
+    return withDatabase(config, 'beside', async ({db}) => {
+      if (!(await hasServerKey(db))) return undefined;
+      const allowed = await db.selectFrom('practices').select('id').where('smsAllowed', '=', true).execute();
+      const publicUrl = config.publicUrl ?? ownUrl(config, config.port);
+      return {keys: await openServerKeys(db, config.masterKeyFile), practices: allowed.length, publicUrl};
+    });
+  });
+
 function readCertificate({certFile, keyFile}: NonNullable<Config['tls']>): X509Certificate {
   try {
     createSecureContext({cert: readFileSync(certFile), key: readFileSync(keyFile)});
@@ -109,6 +121,7 @@ const CHECKS: Record<string, Check> = {
   Database: database,
   'Master key': key,
   Mail: mail,
+  SMS: sms,
   TLS: tls,
   Push: checkPush,
   Firestore: checkFirestore,

@@ -5,6 +5,7 @@ import type {Services} from '#server/core/services';
 import {SetupError} from '#server/core/setupError';
 import type {PracticeRow} from '#server/db/tables';
 import {isSignUpOpen, record, resetFactor, setSignUpOpen} from '#server/features/identity';
+import {offeredChannels} from '#server/features/notify';
 import {deletePractice} from '#server/features/practice';
 import {openServices} from '#server/openServices';
 import {say} from './say';
@@ -51,12 +52,12 @@ export const list = (): Promise<void> =>
       .execute();
     const emails = new Map(practices.map(({id}): [string, string[]] => [id, []]));
     for (const {practiceId, email} of admins) emails.get(practiceId)?.push(email);
-    const lines = practices.map(({id, code, suspendedAt, createdAt, name, city, country}) =>
+    const lines = practices.map(({id, code, suspendedAt, createdAt, name, city, country, smsAllowed}) =>
       [
         code,
         suspendedAt === null ? 'active   ' : 'suspended',
         iso(createdAt).slice(0, 10),
-        `${name}, ${city} (${country})`,
+        `${name}, ${city} (${country})${smsAllowed ? ', with SMS' : ''}`,
         emails.get(id)?.join(' '),
       ].join('  '),
     );
@@ -73,6 +74,18 @@ export const suspend = (code: string, suspended: boolean): Promise<void> =>
       await record(scope, {actor: null, action: suspended ? 'suspended' : 'resumed'});
     });
     return suspended ? `${name} is suspended. Its data is kept, and expires as usual.` : `${name} is active.`;
+  });
+
+export const allowSms = (code: string, smsAllowed: boolean): Promise<void> =>
+  run(async services => {
+    const {id, name} = await practiceWithCode(services, code);
+    const {sms} = await services.store.write(id, async scope => {
+      await scope.updatePractice({smsAllowed});
+      await record(scope, {actor: null, action: smsAllowed ? 'sms_allowed' : 'sms_forbidden'});
+      return offeredChannels(scope);
+    });
+    if (!smsAllowed) return `${name} sends no SMS.`;
+    return sms ? `${name} may send SMS.` : `${name} may send SMS once the server has SMS_URL.`;
   });
 
 export const remove = (code: string, confirmed: boolean): Promise<void> =>

@@ -17,6 +17,7 @@ import type {
   UpdateResult,
 } from 'kysely';
 import type {Instant} from '#common/domain/time';
+import type {ServerKeys} from '#server/adapters/crypto/serverKeys';
 import type {Config} from '#server/config';
 import type {Event} from '#server/core/events';
 import {evictTables, type CacheEntries} from './cache';
@@ -31,6 +32,7 @@ export interface PracticeTransaction {
   db: Db;
   now: Instant;
   config: Config;
+  serverKeys: ServerKeys;
   practice: PracticeRow;
   key: () => Buffer;
   expiringTables: ReadonlySet<string>;

@@ -41,7 +41,7 @@ export class Store extends EventEmitter<Signals> {
 
   constructor(
     private readonly database: Database,
-    keys: ServerKeys,
+    private readonly keys: ServerKeys,
     private readonly clock: Clock,
     private readonly config: Config,
   ) {
@@ -118,8 +118,16 @@ export class Store extends EventEmitter<Signals> {
   ): Promise<Scope> {
     const practice = await loadPractice(given.db, id, rev, given.cache);
     const key = (): Buffer => this.keyOf(practice);
-    const {config, database} = this;
-    return new Scope({practice, key, config, now: this.clock(), expiringTables: database.catalog.expiring, ...given});
+    const {config, database, keys: serverKeys} = this;
+    return new Scope({
+      practice,
+      key,
+      config,
+      serverKeys,
+      now: this.clock(),
+      expiringTables: database.catalog.expiring,
+      ...given,
+    });
   }
 
   private committed(change: Change, cache: CacheEntries): void {

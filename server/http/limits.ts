@@ -12,6 +12,11 @@ const ON_EVERY_WRITE: RateLimit[] = [
   {counts: 'writes', by: ['patient', 'anyone'], per: 'address', most: 5000, window: HOUR},
 ];
 
+/** Each number or email address that a patient gives is sent a message, at the operator's cost and to anybody. */
+const ON_GIVING_ADDRESS: RateLimit = {counts: 'addresses', by: ['patient'], per: 'address', most: 60, window: HOUR};
+
+const givesAddress = (body: unknown): boolean => ['phone', 'email'].some(field => Boolean(Object(body)[field]));
+
 /** Nothing for a limit that does not apply. A loopback client is this machine itself, since a proxy names its clients. */
 function subjectOf({per}: RateLimit, {caller, address, body}: AnyRequest, practiceId: string | null): string | false {
   if (per === 'device') return caller.kind === 'patient' && caller.deviceRef;
@@ -22,7 +27,12 @@ function subjectOf({per}: RateLimit, {caller, address, body}: AnyRequest, practi
 
 /** Counts a write that is about to be committed, and refuses it past a limit. */
 export async function enforceLimits({db, now, practiceId}: KeyPlace, route: Route, request: AnyRequest): Promise<void> {
-  const allowances = [...ON_EVERY_WRITE, ...(route.limits ?? [])].flatMap(limit => {
+  const limits = [
+    ...ON_EVERY_WRITE,
+    ...(route.limits ?? []),
+    ...(givesAddress(request.body) ? [ON_GIVING_ADDRESS] : []),
+  ];
+  const allowances = limits.flatMap(limit => {
     const applies = limit.by?.some(kind => kind === request.caller.kind) ?? true;
     const subject = applies && subjectOf(limit, request, practiceId);
     return subject ? [{key: `${limit.counts} ${subject}`, ...limit}] : [];

@@ -1,6 +1,6 @@
 import {sql} from 'kysely';
 import {indexWhereSet} from './160-contacts';
-import {index, partOf, practiceTable, required, requiredPartOf, startingAt, table, type Schema} from './columns';
+import {index, practiceTable, required, requiredPartOf, startingAt, table, type Schema} from './columns';
 import type {StoredData} from './storedData';
 
 /** SQLite cannot drop a NOT NULL, so the column is replaced. */
@@ -46,11 +46,11 @@ export async function notifications(schema: Schema, data: StoredData): Promise<v
   for (const column of ['addressRef', 'gatewayId']) await indexWhereSet(schema, 'notifications', column);
 
   await table(schema, 'lastMessages')
-    .addColumn('sealedBy', 'text', partOf('practices'))
+    .addColumn('deviceRef', 'text')
     .addColumn('content', 'text', required)
     .addColumn('counted', 'text')
     .addColumn('expiresAt', 'bigint', required)
     .execute();
-  await indexWhereSet(schema, 'lastMessages', 'sealedBy');
+  await indexWhereSet(schema, 'lastMessages', 'deviceRef');
   await index(schema, 'lastMessages', ['expiresAt']);
 }

@@ -4,7 +4,9 @@ import {eventually} from './eventually';
 
 /** A real SMTP server on loopback. */
 export async function startMailbox() {
-  const unread: {to: string; subject: string; text: string}[] = [];
+  const unread: {to: string; subject: string; text: string; calendar?: string; stopUrl?: string}[] = [];
+  /** The names that senders greeted with. */
+  const greetings: string[] = [];
   const logins: [user: string, password: string][] = [];
   /** Addresses that are answered with this SMTP code. */
   const refusing = new Map<string, number>();
@@ -24,8 +26,11 @@ export async function startMailbox() {
       done(responseCode ? Object.assign(new Error('Not taken'), {responseCode}) : undefined);
     },
     onData(stream, session, done) {
-      simpleParser(stream).then(({subject, text}) => {
-        unread.push({to: session.envelope.rcptTo[0].address, subject, text});
+      simpleParser(stream).then(({subject, text, attachments, headers}) => {
+        const calendar = attachments.find(({contentType}) => contentType === 'text/calendar')?.content.toString();
+        const stopUrl = headers.get('list')?.unsubscribe?.url;
+        greetings.push(session.hostNameAppearsAs);
+        unread.push({to: session.envelope.rcptTo[0].address, subject, text, calendar, stopUrl});
         done();
       }, done);
     },
@@ -43,6 +48,7 @@ export async function startMailbox() {
     url: `smtp://127.0.0.1:${smtp.server.address().port}`,
     unread,
     logins,
+    greetings,
     refusing,
     triesTo: (to: string) => tries.filter(one => one === to).length,
     take,

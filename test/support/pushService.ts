@@ -10,6 +10,7 @@ export type Verdict = {status: number; retryAfter?: string; message?: string} | 
 
 /** The status and error code that FCM's HTTP v1 API documents for each answer. */
 const FCM_ERRORS = {
+  401: ['UNAUTHENTICATED', 'THIRD_PARTY_AUTH_ERROR'],
   400: ['INVALID_ARGUMENT', 'INVALID_ARGUMENT'],
   403: ['PERMISSION_DENIED', 'SENDER_ID_MISMATCH'],
   404: ['NOT_FOUND', 'UNREGISTERED'],

@@ -1,15 +1,16 @@
 import {isGsm} from '#common/domain/notifications/smsText';
+import {SetupError} from '#server/core/setupError';
 import {askGateway, receiptOfFault, receiptOfStatus, type GatewayAnswer, type SmsGateway} from './gateway';
 import type {SmsSettings} from './settings';
 
 /** What Kannel puts in place of `%d` in a report's URL. */
-export const KANNEL_REPORTS: Record<string, 'sent' | 'delivered' | 'failed' | undefined> = {
-  1: 'delivered',
-  2: 'failed',
-  8: 'sent',
-  16: 'failed',
-};
-const ALL_REPORTS = Object.keys(KANNEL_REPORTS).reduce((mask, bit) => mask + Number(bit), 0);
+export const KANNEL_REPORTS = new Map<string, 'sent' | 'delivered' | 'failed'>([
+  ['1', 'delivered'],
+  ['2', 'failed'],
+  ['8', 'sent'],
+  ['16', 'failed'],
+]);
+const ALL_REPORTS = [...KANNEL_REPORTS.keys()].reduce((mask, bit) => mask + Number(bit), 0);
 
 export function kannel({origin, user, password, from}: SmsSettings): SmsGateway {
   const sendsms = (fields: Record<string, string>): Promise<GatewayAnswer> =>
@@ -29,7 +30,7 @@ export function kannel({origin, user, password, from}: SmsSettings): SmsGateway 
     // Kannel checks the password first, and then misses the recipient.
     async verify() {
       const {status} = await sendsms({});
-      if (status !== 400) throw new Error(status === 403 ? 'wrong user or password' : `HTTP ${status}`);
+      if (status !== 400) throw new SetupError(status === 403 ? 'wrong user or password' : `HTTP ${status}`);
       return 'Kannel accepts the password';
     },
   };

@@ -1,4 +1,5 @@
 import * as z from 'zod/mini';
+import {SetupError} from '#server/core/setupError';
 import {
   askGateway,
   receiptOfFault,
@@ -10,13 +11,13 @@ import {
 import type {SmsSettings} from './settings';
 
 /** The statuses of its `dlr` webhook that settle a message. */
-export const SEVEN_REPORTS: Record<string, 'delivered' | 'failed' | undefined> = {
-  DELIVERED: 'delivered',
-  NOTDELIVERED: 'failed',
-  EXPIRED: 'failed',
-  REJECTED: 'failed',
-  FAILED: 'failed',
-};
+export const SEVEN_REPORTS = new Map<string, 'delivered' | 'failed'>([
+  ['DELIVERED', 'delivered'],
+  ['NOTDELIVERED', 'failed'],
+  ['EXPIRED', 'failed'],
+  ['REJECTED', 'failed'],
+  ['FAILED', 'failed'],
+]);
 
 const ACCEPTED = '100';
 /** The same text went to the same number a moment ago. */
@@ -38,10 +39,12 @@ function parsed(text: string): unknown {
   }
 }
 
+const bareCodeOf = (text: string): string | undefined => /^"?(\d{3})\b/.exec(text)?.[1];
+
 /** Most refusals come with status 200, and some as a bare code in place of the JSON object. */
 function receiptOf({status, text}: GatewayAnswer): SmsReceipt {
   if (status !== 200) return receiptOfStatus(status);
-  const {success: code = /^"?(\d{3})\b/.exec(text)?.[1], messages: [message] = []}: Partial<z.infer<typeof Sent>> =
+  const {success: code = bareCodeOf(text), messages: [message] = []}: Partial<z.infer<typeof Sent>> =
     z.safeParse(Sent, parsed(text)).data ?? {};
   if (code === undefined) return {outcome: 'unanswered', code: 'unreadable answer'};
   if (code === REPEATED) return {outcome: 'sent'};
@@ -59,8 +62,8 @@ export function seven({origin, user: key, from}: SmsSettings): SmsGateway {
     async verify() {
       const {status, text} = await askGateway(`${origin}/api/balance`, {headers});
       const balance = z.safeParse(Balance, parsed(text)).data;
-      if (!balance) throw new Error(/^"?9\d\d"?\s*$/.test(text) ? `code ${text.trim()}` : `HTTP ${status}`);
-      if (balance.amount <= 0) throw new Error('no credit is left');
+      if (!balance) throw new SetupError(bareCodeOf(text) ? `code ${bareCodeOf(text)}` : `HTTP ${status}`);
+      if (balance.amount <= 0) throw new SetupError('no credit is left');
       return `seven.io accepts the key, with ${balance.amount.toFixed(2)} ${balance.currency ?? 'EUR'} of credit`;
     },
   };

@@ -16,15 +16,14 @@ export {
   type NewCard,
   type OpenCard,
 } from './cards/cards';
+export {checkSms} from './notifier/checkSms';
 export {offeredChannels, smsNumberOf} from './notifier/addresses';
 export type {MessageReader} from './notifier/message';
 export {notifyPatient} from './notifier/notify';
-export {reachOf} from './notifier/reach';
-export {holdAddresses, releaseAddress} from './push/addresses';
+export {leaveLastMessage} from './notifier/lastMessages';
+export {reachOf, reachOfTickets, type ReachOfTicket} from './notifier/reach';
 export {checkPush} from './push/check';
-export {sendPush} from './push/deliver';
 export {aboutTurn, screenPath, type News} from './push/news';
-export {devicesWithPush} from './push/reach';
 export {
   addContact,
   contactOf,

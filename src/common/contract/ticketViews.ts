@@ -2,6 +2,7 @@ import * as z from 'zod/mini';
 import {LANGUAGES} from '#common/domain/languages';
 import {TICKET_STATES} from '#common/domain/queue/states';
 import {InstantOrNull, InstantText, TextOrNull} from './fields';
+import {Reach} from './reach';
 
 export const State = z.enum(TICKET_STATES);
 export const Presence = z.enum(['home', 'on_way', 'here']);
@@ -105,6 +106,9 @@ export const BoardTicket = z.object({
   needsFetching: z.boolean(),
   /** `push` rings in a pocket; `screen` only while My wait is open; the other two have no device. */
   reach: z.enum(['push', 'screen', 'phone', 'none']),
+  /** Where the call goes when no push does. */
+  textChannel: z.nullable(z.enum(['sms', 'mail'])),
+  told: Reach,
   /** For the slip's QR code, while the ticket is active and has no device. */
   claimToken: TextOrNull,
   /** Call next would pass them over for someone who is here. */

@@ -7,7 +7,7 @@ import {Text} from '#components/ui/Text';
 import {Touchable} from '#components/ui/Touchable';
 import {webProps} from '#components/ui/webProps';
 import {Tags, useWording} from './Tags';
-import {REACH_ICONS} from './ticketTags';
+import {REACH_ICONS, wayLabel, wayOf} from './ticketTags';
 
 /** Must be the same object for every draw, or every row is drawn again. */
 export interface RowEvents {
@@ -72,10 +72,10 @@ export const TicketRow = memo(function TicketRow({ticket, events, width, tabStop
           {time(ticket.doneAt ?? ticket.calledAt ?? ticket.createdAt)}
         </Text>
       )}
-      {(pending || (waits && (wide || ticket.reach !== 'none' || ticket.presence !== 'here'))) && (
+      {(pending || (waits && (wide || wayOf(ticket) !== 'none' || ticket.presence !== 'here'))) && (
         <Icon
-          name={pending ? 'loader' : REACH_ICONS[ticket.reach]}
-          label={pending ? undefined : t(`board.reach.${ticket.reach}`)}
+          name={pending ? 'loader' : REACH_ICONS[wayOf(ticket)]}
+          label={pending ? undefined : wayLabel(t, wayOf(ticket))}
           color="quiet"
           size={13}
         />

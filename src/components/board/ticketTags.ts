@@ -3,6 +3,7 @@ import type {Language} from '#common/domain/languages';
 import {UNANSWERED_CALL_MINUTES} from '#common/domain/queue/states';
 import type {StaffKey, Translate} from '#common/i18n';
 import type {Tone} from '#common/theme';
+import {CHANNEL_ICONS, reachTag} from '#components/reach/reachTag';
 import type {IconName} from '#components/ui/Icon';
 
 export interface Tag {
@@ -23,7 +24,14 @@ const PRESENCE = {
   here: {icon: 'map-pin', tone: 'success'},
 } as const;
 
-export const REACH_ICONS = {push: 'bell', screen: 'smartphone', phone: 'phone', none: 'bell-off'} as const;
+export const REACH_ICONS = {...CHANNEL_ICONS, screen: 'smartphone', phone: 'phone', none: 'bell-off'} as const;
+type Way = keyof typeof REACH_ICONS;
+
+/** How the call would reach this patient. */
+export const wayOf = ({reach, textChannel}: BoardTicket): Way => (reach === 'push' ? reach : (textChannel ?? reach));
+
+export const wayLabel = (t: Wording['t'], way: Way): string =>
+  t(way === 'mail' || way === 'sms' ? `reach.ready.${way}` : `board.reach.${way}`);
 
 export const hasDevice = ({reach}: BoardTicket): boolean => reach === 'push' || reach === 'screen';
 
@@ -41,7 +49,16 @@ function progressOf(ticket: BoardTicket, {t}: Wording): Tag[] {
   if (ticket.callSeen) return [tag(t('board.tag.seen'), 'eye', 'success'), ...away];
   if (hasDevice(ticket)) return [tag(t('board.tag.unseen'), 'eye-off'), ...away];
   // Calling out reaches nobody at home.
-  return ticket.reach === 'phone' && presence !== 'here' ? away : [tag(t('board.tag.callOut'), 'volume-2'), ...away];
+  return wayOf(ticket) !== 'none' && presence !== 'here' ? away : [tag(t('board.tag.callOut'), 'volume-2'), ...away];
+}
+
+/** A push that went out is the usual case, and a confirmation says nothing about the turn: neither earns a tag. */
+function toldTag({told}: BoardTicket, {t}: Wording): Tag | false {
+  const wentWrong = told.state === 'failed' || told.state === 'delayed';
+  const isText = told.channel !== null && told.channel !== 'push';
+  if (!told.topic || !(wentWrong || (isText && told.topic !== 'confirmed'))) return false;
+  const {label, ...look} = reachTag(t, told);
+  return {label: `${t(`reach.topics.${told.topic}`)}: ${label}`, ...look};
 }
 
 /** What reception must know of a ticket, each as an icon and a word. */
@@ -57,6 +74,7 @@ export function tagsOf(ticket: BoardTicket, wording: Wording): Tag[] {
     ticket.infectious && tag(t('board.tag.infectious'), 'thermometer', 'error'),
     ticket.ringNow && tag(t('board.tag.ringNow'), 'phone-call', 'warning'),
     ticket.ringAboutDelay && tag(t('board.tag.ringAboutDelay'), 'phone-call', 'warning'),
+    toldTag(ticket, wording),
     ticket.wantsFetching
       ? tag(t('board.tag.wantsFetching'), 'user-check', 'warning')
       : ticket.needsFetching && tag(t('board.tag.needsFetching'), 'user-check', 'warning'),

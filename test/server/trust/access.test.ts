@@ -125,11 +125,14 @@ test('only these routes are open to anyone, and only these are for admins alone'
       "GET /practices/:code/imprint",
       "GET /practices/:code/slots",
       "GET /push",
+      "GET /sms/kannel/replies",
+      "GET /sms/kannel/reports/:id",
       "POST /auth/code",
       "POST /auth/signed-out",
       "POST /auth/verify",
       "POST /pairings",
       "POST /pairings/token",
+      "POST /sms/seven",
     ]
   `);
   expect(onlyFor('admin')).toMatchInlineSnapshot(`

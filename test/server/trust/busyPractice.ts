@@ -1,5 +1,6 @@
 import {randomUUID} from 'node:crypto';
 import sharp from 'sharp';
+import {gatewayKey} from '#server/features/notify/notifier/gatewayCalls';
 import {EVERY_DAY, TUESDAY} from '#test/support/appointments';
 import {totpAt, turnOnSecondFactor} from '#test/support/authenticator';
 import {clientOf, type Client} from '#test/support/client';
@@ -168,6 +169,7 @@ export async function busyPractice(server: TestServer) {
     ...practice,
     ...{spareQueue, room, form, workflow, savedReply, walkIn, call, tv, pairing, patients},
     absence,
+    gatewayKey: gatewayKey(server.services.keys),
     logoId: logoUrl.split('/').at(-1),
     freeSlot: later.at(-1),
     kind: await staff.post('/kinds', {name: 'Kontrolle', minutes: 5, queueIds: [queueId]}),

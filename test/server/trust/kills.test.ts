@@ -1,6 +1,7 @@
 import {randomUUID} from 'node:crypto';
 import fc from 'fast-check';
 import {expect, onTestFinished, test} from 'vitest';
+import {URGENT_LIFETIME} from '#common/domain/notifications/channels';
 import {MINUTE} from '#common/domain/time';
 import type {Client} from '#test/support/client';
 import {eventually} from '#test/support/eventually';
@@ -67,6 +68,9 @@ test(
     await Promise.all([keepKilling(), ...Array.from({length: DESKS}, keepVisiting)]);
     // A delivery that a dead process had taken is left to it for half a minute.
     server.clock.advance(MINUTE);
+    await server.catchUp();
+    // Other pushes wait behind a call that has not been seen.
+    server.clock.advance(URGENT_LIFETIME);
     await server.catchUp();
 
     expect(progress.cutOff, 'writes that a kill cut off').toBeGreaterThan(KILLS / 2);

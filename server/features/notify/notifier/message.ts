@@ -38,7 +38,7 @@ async function correctsNothing(scope: Scope, {topic, recordId, channel}: Notific
   // A withdrawn call is always pushed, since the call's own push may be on its way at this moment.
   if (!CORRECTS[topic] || (topic === 'call_withdrawn' && channel === 'push')) return false;
   const others = await scope.rowsWhere('notifications', 'recordId', recordId);
-  return !others.some(other => other.topic === CORRECTS[topic] && wasReached(other));
+  return !others.some(other => other.topic === CORRECTS[topic] && (wasReached(other) || other.unanswered));
 }
 
 export async function readMessage(

@@ -10,7 +10,11 @@ import {pushStateOf} from '../push/reach';
 import {channelsOf, textAddressesOf} from './addresses';
 import type {Notification} from './tables';
 
-type Due = {notificationId: string};
+export interface Due {
+  notificationId: string;
+  /** Mail and SMS with the same one leave in turn, so that a correction cannot overtake what it corrects. */
+  inTurnWith: string;
+}
 
 declare module '#server/core/events' {
   interface Events {
@@ -39,9 +43,13 @@ export async function channelsLeft(
   return channels.slice(tried ? channels.indexOf(tried) + 1 : 0);
 }
 
-function enqueue(scope: Scope, {id, topic}: Pick<Notification, 'id' | 'topic'>, channel: Channel): Promise<void> {
+function enqueue(
+  scope: Scope,
+  {id, topic, recordId}: Pick<Notification, 'id' | 'topic' | 'recordId'>,
+  channel: Channel,
+): Promise<void> {
   const type = channel === 'push' && isUrgent(topic) ? 'urgent_push_due' : (`${channel}_due` as const);
-  return scope.emit({type, notificationId: id});
+  return scope.emit({type, notificationId: id, inTurnWith: topic === 'confirmed' ? id : recordId});
 }
 
 export const mark = (scope: Scope, {id}: Notification, changes: Partial<Notification>): Promise<void> =>

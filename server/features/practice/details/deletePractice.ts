@@ -15,9 +15,9 @@ export async function deletePractice(services: Services, practiceId: string): Pr
   const {store, database} = services;
   const change = await store.transaction(async transaction => {
     const {db, enqueue} = transaction;
-    // First, so that nobody joins or books after the farewell.
-    const last = {practiceId, rev: await raiseRevision(db, practiceId), tables: ['practices']};
+    // It takes the practice's lock, so nobody joins or books afterwards.
     await sayFarewell(transaction, practiceId);
+    const last = {practiceId, rev: await raiseRevision(db, practiceId), tables: ['practices']};
     await noteLoss(services, db, {practiceId}, 'deleted');
     await db.deleteFrom('practices').where('id', '=', practiceId).execute();
     await database.notify(db, last);

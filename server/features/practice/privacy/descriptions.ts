@@ -113,5 +113,6 @@ export const DESCRIPTIONS: {[Table in DeviceTable]: Description<Row<Table>>} = {
   },
   linkedDevices: {kind: 'link', sealed: {}},
   pushAddresses: {kind: 'push', sealed: {address: WITHHELD}},
+  lastMessages: {kind: 'copies', sealed: {content: WITHHELD}},
   idempotencyKeys: {kind: 'copies', sealed: {answer: WITHHELD}},
 };

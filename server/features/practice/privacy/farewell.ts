@@ -1,60 +1,30 @@
-import {RETENTION} from '#common/domain/time';
-import {consumer, RetryLater, type Consumer} from '#server/core/feature';
-import type {Services} from '#server/core/services';
+import type {Scope} from '#server/db/scope';
 import type {Transaction} from '#server/db/store';
-import {unexpired} from '#server/db/unexpired';
-import {holdAddresses, releaseAddress, sendPush} from '#server/features/notify';
+import {contactOf, leaveLastMessage, screenPath} from '#server/features/notify';
 
-declare module '#server/core/events' {
-  interface Events {
-    /** A deleted practice took this device's appointment, or its place in a queue, with it. */
-    farewell: {deviceRef: string; code: string; about: 'booking' | 'notice'};
-  }
+/** Appointments first, and the earliest of them, since each patient is told once. */
+async function awaited(scope: Scope): Promise<{id: string; start?: number}[]> {
+  const booked = await scope
+    .from('bookings')
+    .select(['id', 'start'])
+    .where(eb => eb.or([eb('start', '>', scope.now), eb('excusedUntil', '>', scope.now)]))
+    .orderBy('start')
+    .execute();
+  return [...booked, ...(await scope.rowsWhere('tickets', 'state', 'waiting')).map(({id}) => ({id}))];
 }
 
-/** Before a practice is deleted: queues a push for everybody who waits there or has a booking, and can be reached. */
-export async function sayFarewell({db, enqueue, now}: Transaction, practiceId: string): Promise<void> {
-  const practice = await db
-    .selectFrom('practices')
-    .select('code')
-    .where('id', '=', practiceId)
-    .executeTakeFirstOrThrow();
-  const waiting = await db
-    .selectFrom('tickets')
-    .select('deviceRef')
-    .where('practiceId', '=', practiceId)
-    .where('state', '=', 'waiting')
-    .where(unexpired(now))
-    .execute();
-  const booked = await db
-    .selectFrom('bookings')
-    .select('deviceRef')
-    .where('practiceId', '=', practiceId)
-    .where(eb => eb.or([eb('start', '>', now), eb('excusedUntil', '>', now)]))
-    .execute();
-  const withBooking = new Set(booked.map(row => row.deviceRef));
-  const devices = new Set([...waiting, ...booked].flatMap(row => row.deviceRef ?? []));
-  for (const deviceRef of await holdAddresses(db, [...devices], now + RETENTION)) {
-    const about = withBooking.has(deviceRef) ? 'booking' : 'notice';
-    enqueue({type: 'farewell', deviceRef, code: practice.code, about});
-  }
-}
-
-/** A tap opens the practice's home, where the device says what has gone. */
-export const farewellPushes = (services: Services): Consumer =>
-  consumer({
-    name: 'push-farewells',
-    events: ['farewell'],
-    async deliver({deviceRef, code, about}, delivery) {
-      const expiresAt = delivery.createdAt + RETENTION;
-      const outcome = await sendPush(services, delivery, [deviceRef], {
-        data: {type: about, path: `/p/${code}`},
-        tag: `farewell-${code}`,
-        urgent: false,
-        expiresAt,
-        say: words => ({body: words[about]}),
-      });
-      if (outcome.state === 'delayed') throw new RetryLater(outcome.wait);
-      await services.store.transaction(transaction => releaseAddress(transaction, deviceRef, expiresAt));
-    },
+/** Before a practice is deleted: leaves a message for everybody who waits there or has a booking, and can be reached. */
+export const sayFarewell = ({inPractice, enqueue}: Transaction, practiceId: string): Promise<void> =>
+  inPractice(practiceId, async scope => {
+    const told = new Set<string>();
+    for (const {id, start} of await awaited(scope)) {
+      const contact = await contactOf(scope, id);
+      const ways = contact ? [...contact.deviceRefs, contact.mobile ?? [], contact.email ?? []].flat() : [];
+      if (!contact || ways.every(way => told.has(way))) continue;
+      for (const way of ways) told.add(way);
+      // A tap opens the practice's home, where the device says what has gone.
+      const push = {type: start ? 'booking' : 'notice', path: screenPath(scope)} as const;
+      const due = await leaveLastMessage(scope, {...contact, topic: 'practice_deleted', start, push});
+      if (due) enqueue(due);
+    }
   });

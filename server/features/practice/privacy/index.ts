@@ -2,7 +2,6 @@ import {privacyRoutes, type Provider} from '#common/contract/privacy';
 import {anyText, readSettings, type Env} from '#server/config';
 import {implement, type Feature} from '#server/core/feature';
 import {eraseDevice} from './eraseDevice';
-import {farewellPushes} from './farewell';
 import {heldData} from './heldData';
 
 const SETTINGS = {
@@ -42,5 +41,4 @@ export const privacy: Feature = {
       },
     },
   }),
-  consumers: services => [farewellPushes(services)],
 };

@@ -8,7 +8,7 @@ import type {Scope} from '#server/db/scope';
 import {blockDevice} from '#server/features/identity';
 import {findQueue, listQueues, pauseEnd, type QueueRow} from '../today/queues';
 import {endedFor, type TicketRow} from '../today/rows';
-import {loadQueueToday, loadToday} from '../today/today';
+import {loadQueueToday, loadToday, loadTodayAtDesk} from '../today/today';
 import {callAgain, callNext} from './calls';
 import type {DayEdit} from './dayEdit';
 import {requireMove} from './guards';
@@ -117,7 +117,10 @@ export const deskEndpoints = implement(deskRoutes, {
   broadcast: ({scope, body: {queueId, ...content}}) =>
     onMany(scope, async edit => {
       const waiting = queueId ? await waitingIn(edit, queueId) : edit.tickets.filter(isWaiting);
-      const reached = waiting.filter(({deviceRef}) => deviceRef);
+      const {reachOf} = await loadTodayAtDesk(scope);
+      const reached = waiting.filter(
+        ticket => ticket.deviceRef ?? reachOf(ticket, scope.open(ticket, 'details').phone).textChannel,
+      );
       for (const ticket of reached) edit.tell(ticket, {kind: 'broadcast', content});
       return reached;
     }),

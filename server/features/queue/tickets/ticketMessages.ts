@@ -1,13 +1,33 @@
 // What a ticket's patient is told without a card: the call, and what takes its place on a locked phone.
 import {isActive} from '#common/domain/queue/states';
+import type {Events} from '#server/core/events';
 import type {Listeners} from '#server/core/feature';
+import type {Scope} from '#server/db/scope';
 import {aboutTurn, notifyPatient, screenPath, type MessageReader, type News} from '#server/features/notify';
 import {loadToday, lookUpTicket, roomNameOf} from '../today/today';
 import {callStands} from './calls';
+import {editDay} from './dayEdit';
+
+/** For a caller, a mail or SMS does what the desk's ring would, until the carrier reports that it was lost. */
+async function countAsRing(scope: Scope, {recordId, topic, arrived}: Events['text_settled']): Promise<void> {
+  const ticket = await lookUpTicket(scope, recordId);
+  if (!ticket || ticket.deviceRef || ticket.presence === 'here' || !isActive(ticket)) return;
+  const isSummons = topic === 'leave_now' || topic === 'called';
+  // The alert may have been withdrawn, or fired again, while the message was on its way.
+  const stillHolds = topic === 'called' || (ticket.alertedAt !== null) === (topic === 'leave_now');
+  if (!(isSummons || topic === 'leave_later') || !stillHolds) return;
+  const rung = isSummons === arrived;
+  const alertedAt = isSummons && arrived ? (ticket.alertedAt ?? scope.now) : undefined;
+  await editDay(scope, 'clock', edit => edit.note(recordId, {rung, alertedAt}));
+}
 
 export const ticketMessageListeners: Listeners = {
   call_announced: (scope, {ticketId, callRev}) => notifyPatient(scope, ticketId, 'called', {callRev}),
   call_withdrawn: (scope, {ticketId}) => notifyPatient(scope, ticketId, 'call_withdrawn'),
+  text_settled: countAsRing,
+  // Cards that no device holds have nothing left to say.
+  ticket_deleted: (scope, {ticketId}) =>
+    scope.delete('cards').where('refId', '=', ticketId).where('deviceRef', 'is', null).execute(),
   async ticket_state_changed(scope, {ticketId, from}) {
     const {state, callRev} = (await lookUpTicket(scope, ticketId)) ?? {};
     if (state === 'no_show') await notifyPatient(scope, ticketId, 'missed');

@@ -102,7 +102,10 @@ export function patientTicket(today: Today, scope: Scope, row: TicketRow): Ticke
 export function boardTicket(today: TodayAtDesk, scope: Scope, row: TicketRow): BoardTicket {
   const {language, roomId, urgent} = row;
   const {claimSecret, ...details} = scope.open(row, 'details');
-  const onDevice = today.devicesWithPush.has(row.deviceRef ?? '') ? 'push' : 'screen';
+  const {hasPush, textChannel, told} = today.reachOf(row, details.phone);
+  const onDevice = hasPush ? 'push' : 'screen';
+  // A mail or SMS that is about to leave saves the ring. Should its first try fail, the desk is asked at once.
+  const isBeingTold = told.state === 'pending';
   const reach = row.deviceRef ? onDevice : details.phone ? 'phone' : 'none';
   const waiting = isWaiting(row);
   const called = row.state === 'called';
@@ -115,9 +118,11 @@ export function boardTicket(today: TodayAtDesk, scope: Scope, row: TicketRow): B
     urgent,
     roomName: roomNameOf(today, row.roomId),
     reach,
+    textChannel,
+    told,
     cannotBeHereYet: waiting && cannotBeHereYet({awaitsRing: notRung, ...row}, scope.now),
-    ringNow: notRung && (called || row.alertedAt !== null),
-    ringAboutDelay: awaitsRingAboutDelay(scope, row),
+    ringNow: notRung && !isBeingTold && (called || row.alertedAt !== null),
+    ringAboutDelay: !isBeingTold && awaitsRingAboutDelay(scope, row),
     unanswered: called && scope.now - Number(row.lastCalledAt) >= UNANSWERED_CALL_MINUTES * MINUTE,
     overtaken: called && row.roomId !== null && today.lastCalls.get(row.roomId)?.id !== row.id,
     ...sharedFields(row),

@@ -1,4 +1,4 @@
-// A caller has no device, so the desk passes the leave-now alert on by phone.
+// A caller has no device, so the leave-now alert comes by SMS or mail, or else the desk rings.
 import {isActive} from '#common/domain/queue/states';
 import type {Scope} from '#server/db/scope';
 import type {TicketRow} from './rows';

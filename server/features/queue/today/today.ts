@@ -6,7 +6,7 @@ import {found} from '#server/core/refusal';
 import {cached} from '#server/db/cached';
 import type {Scope} from '#server/db/scope';
 import {absentSpans, bookingsDue, closedDaysOf} from '#server/features/booking';
-import {devicesWithPush} from '#server/features/notify';
+import {reachOfTickets, type ReachOfTicket} from '#server/features/notify';
 import {historyOf} from './history';
 import {listQueues} from './queues';
 import {QueueToday} from './queueToday';
@@ -29,7 +29,7 @@ export interface Today {
 
 /** With what only staff's views need. */
 export interface TodayAtDesk extends Today {
-  devicesWithPush: ReadonlySet<string>;
+  reachOf: ReachOfTicket;
 }
 
 /** For the hours from `day` on. */
@@ -87,7 +87,7 @@ async function computeToday(scope: Scope): Promise<Today> {
 export const loadToday = cached(computeToday);
 
 export const loadTodayAtDesk = cached(async (scope): Promise<TodayAtDesk> => ({
-  devicesWithPush: await devicesWithPush(scope),
+  reachOf: await reachOfTickets(scope),
   ...(await loadToday(scope)),
 }));
 

@@ -1,12 +1,28 @@
 import {isUnfinished} from '#common/domain/requests/status';
 import type {Scope} from '#server/db/scope';
+import {leaveLastMessage, screenPath} from '#server/features/notify';
 import {noteEndings} from '../unanswered/endings';
 
 /** Both sides learn of what expires unfinished. */
 export async function noteExpired(scope: Scope): Promise<void> {
-  const rows = await scope.expired('requests').select(['id', 'deviceRef', 'kind', 'state', 'read']).execute();
+  const rows = await scope
+    .expired('requests')
+    .select(['id', 'deviceRef', 'kind', 'state', 'read', 'language', 'content'])
+    .execute();
   await noteEndings(
     scope,
     rows.map(row => ({id: row.id, kind: row.kind, finished: !isUnfinished(row)})),
   );
+  for (const row of rows.filter(isUnfinished)) {
+    const due = await leaveLastMessage(scope, {
+      topic: 'request_expired',
+      recordId: row.id,
+      kind: 'request',
+      language: row.language,
+      deviceRefs: [row.deviceRef],
+      phone: scope.open(row, 'content').phone,
+      push: {type: 'prescription', path: screenPath(scope)},
+    });
+    if (due) await scope.emit(due);
+  }
 }

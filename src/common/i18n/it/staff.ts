@@ -2,6 +2,7 @@ import {staffAbsence} from './staffAbsence';
 import {staffDesk} from './staffDesk';
 import {staffForms} from './staffForms';
 import {staffKinds} from './staffKinds';
+import {staffReach} from './staffReach';
 import {staffSettings} from './staffSettings';
 
-export const words = {...staffAbsence, ...staffDesk, ...staffForms, ...staffKinds, ...staffSettings};
+export const words = {...staffAbsence, ...staffDesk, ...staffForms, ...staffKinds, ...staffReach, ...staffSettings};

@@ -1,5 +1,8 @@
 import {useEffect, type ReactElement} from 'react';
+import {reachRoutes} from '#common/contract/notifications';
 import {checkPushStatus, turnOnPush, usePushStatus} from '#common/data/patient/push';
+import {usePractice} from '#common/data/practice';
+import {useView} from '#common/data/useView';
 import {useWords} from '#common/i18n';
 import {chime} from '#common/platform/attention';
 import {useNeedsTap} from '#common/platform/attention/needsTap';
@@ -29,7 +32,10 @@ function AskForTap(): ReactElement | null {
 /** Where no push can bring the call, only this screen can, so it says so and stays on. */
 function KeepOpen(): ReactElement | null {
   const t = useWords();
-  const ringing = usePushStatus();
+  const {code} = usePractice();
+  const status = usePushStatus();
+  const own = useView('patient', reachRoutes.ownPush, status === 'on' ? {params: {code}} : null, {memoryOnly: true});
+  const ringing = own.data?.refused ? 'unavailable' : status;
   const mustStayOpen = ringing !== 'on' && ringing !== 'unknown';
   useEffect(() => void checkPushStatus(), []);
   useEffect(() => (ringing === 'on' ? undefined : keepAwake()), [ringing]);

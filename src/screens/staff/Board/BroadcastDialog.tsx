@@ -35,7 +35,7 @@ export function BroadcastDialog({queues, queueId}: {queues: readonly BoardQueue[
   const {to, kind, minutes, text} = fields.values;
   const unreached = queues
     .flatMap(queue => (to === EVERY_QUEUE || to === queue.id ? queue.waiting : []))
-    .filter(ticket => !hasDevice(ticket));
+    .filter(ticket => !hasDevice(ticket) && !ticket.textChannel);
 
   async function submit(): Promise<void> {
     const outcome = await trackForUndo(fields.submit(body => send.run({body})));

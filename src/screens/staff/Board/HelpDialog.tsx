@@ -2,7 +2,7 @@ import type {ReactElement} from 'react';
 import {View} from 'react-native';
 import {useStaffWords, type StaffKey} from '#common/i18n';
 import {makeStyles} from '#common/theme';
-import {REACH_ICONS} from '#components/board/ticketTags';
+import {REACH_ICONS, wayLabel} from '#components/board/ticketTags';
 import {Toggle} from '#components/fields/Toggle';
 import {Dialog} from '#components/overlays/Dialog';
 import {Icon} from '#components/ui/Icon';
@@ -74,7 +74,7 @@ export function HelpDialog(): ReactElement {
         {(Object.keys(REACH_ICONS) as (keyof typeof REACH_ICONS)[]).map(reach => (
           <Row key={reach}>
             <Icon name={REACH_ICONS[reach]} color="quiet" />
-            <Text>{t(`board.reach.${reach}`)}</Text>
+            <Text>{wayLabel(t, reach)}</Text>
           </Row>
         ))}
       </Stack>

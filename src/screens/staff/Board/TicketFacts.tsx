@@ -3,6 +3,8 @@ import type {BoardTicket} from '#common/contract/tickets';
 import {useTimes} from '#common/data/useTimes';
 import {useStaffWords, useWords} from '#common/i18n';
 import {Tags} from '#components/board/Tags';
+import {wayLabel, wayOf} from '#components/board/ticketTags';
+import {ReachStatus} from '#components/reach/ReachStatus';
 import {Note} from '#components/ui/Note';
 import {Row} from '#components/ui/Row';
 import {Stack} from '#components/ui/Stack';
@@ -21,7 +23,7 @@ export function TicketFacts({ticket, queueName}: {ticket: BoardTicket; queueName
     ['phone', ticket.phone],
     ['birthDate', birthDate && date(birthDate)],
     ['language', language && t(`chat.languages.${language}`)],
-    ['reach', t(`board.reach.${ticket.reach}`)],
+    ['reach', wayLabel(t, wayOf(ticket))],
   ] as const;
   return (
     <Stack gap="m">
@@ -35,6 +37,12 @@ export function TicketFacts({ticket, queueName}: {ticket: BoardTicket; queueName
             </Stack>
           ) : null,
         )}
+        {ticket.told.channel && ticket.told.topic ? (
+          <Stack gap="none" style={{flexShrink: 1}}>
+            <Note>{t('reach.last')}</Note>
+            <ReachStatus reach={ticket.told} detailed />
+          </Stack>
+        ) : null}
       </Row>
       {ticket.note ? <Text selectable>{ticket.note}</Text> : null}
     </Stack>

@@ -14,6 +14,8 @@ const ACTIONS: Record<string, StaffKey> = {
   account_deleted: 'security.log.accountDeleted',
   suspended: 'security.log.suspended',
   resumed: 'security.log.resumed',
+  sms_allowed: 'reach.smsAllowed',
+  sms_forbidden: 'reach.smsForbidden',
   'POST /members': 'security.log.invited',
   'POST /members/:id/invitation': 'security.log.invitedAgain',
   'PATCH /members/:id': 'security.log.roleChanged',

@@ -1,0 +1,42 @@
+import type {staffReach as english} from '../en/staffReach';
+import type {Words} from '../words';
+
+export const staffReach: Words<typeof english> = {
+  reach: {
+    channels: {push: 'Mitteilung', mail: 'E-Mail', sms: 'SMS'},
+    ready: {push: 'Erhält eine Mitteilung', mail: 'Erhält eine E-Mail', sms: 'Erhält eine SMS'},
+    states: {
+      pending: '{{channel}} wird gesendet',
+      held: '{{channel}} geht um 07:00 hinaus',
+      delayed: '{{channel}} noch nicht gesendet',
+      sent: '{{channel}} gesendet',
+      delivered: '{{channel}} zugestellt',
+      failed: '{{channel}} fehlgeschlagen',
+      stopped: 'Hat E-Mail und SMS abbestellt',
+      unreachable: 'Per Nachricht nicht erreichbar',
+    },
+    topics: {
+      leave_now: 'Jetzt losgehen',
+      leave_later: 'Später losgehen',
+      delayed: 'Verspätung',
+      called: 'Aufruf',
+      call_withdrawn: 'Aufruf zurückgenommen',
+      missed: 'Aufruf verpasst',
+      place_lost: 'Platz entfallen',
+      place_back: 'Platz wieder da',
+      notice: 'Hinweis',
+      confirmed: 'Bestätigung',
+      reminder: 'Erinnerung',
+      moved: 'Neue Zeit',
+      cancelled: 'Absage',
+      earlier_slot: 'Früherer Termin',
+      message: 'Nachricht',
+      request_answered: 'Antwort',
+      request_expired: 'Anfrage abgelaufen',
+      practice_deleted: 'Praxis gelöscht',
+    },
+    last: 'Letzte Nachricht',
+    smsAllowed: 'SMS freigegeben',
+    smsForbidden: 'SMS abgeschaltet',
+  },
+};

@@ -1,0 +1,261 @@
+import {describe, expect, test} from 'vitest';
+import {DAY, HOUR, MINUTE} from '#common/domain/time';
+import {smtpOptions} from '#server/adapters/mail';
+import {readConfig} from '#server/config';
+import {browserSubscription} from '#test/support/pushService';
+import {linkIn} from '#test/support/sms';
+import {tablesQuoting} from '../trust/tables';
+import {EMAIL, ENGLISH, FRIDAY, MOBILE, texting} from './texting';
+
+describe('a booking', () => {
+  test('is confirmed, moved and cancelled by mail, with one calendar entry throughout', async () => {
+    const {server, admin, gateway, addSlots, settle, at, reach} = await texting();
+    const [first, second, third] = await addSlots({from: FRIDAY});
+    const device = server.patient();
+    const details = {name: 'Anna Berg', reason: 'Husten', email: EMAIL, phone: MOBILE};
+    const booking = await device.post(`/slots/${first.id}/book`, details, ENGLISH);
+    const next = async () => (await settle(), server.mailbox.take(EMAIL));
+
+    const confirmation = await next();
+    expect(confirmation.subject).toBe('Praxis Nord: Your appointment: Fri 5 Feb, 09:00.');
+    expect(linkIn(confirmation.text)).toBe(booking.link);
+    expect(confirmation.stopUrl).toBe(booking.link);
+    await device.patch(`/bookings/${booking.id}`, {slotId: second.id});
+    const ownMove = await next();
+    await admin.patch(`/bookings/${booking.id}`, {slotId: third.id});
+    const move = await next();
+    expect(move.text).toMatch(/^Your appointment was moved to Fri 5 Feb, 09:30/);
+    await admin.delete(`/bookings/${booking.id}`);
+    const cancellation = await next();
+    expect(cancellation.text).toMatch(/^Your appointment on Fri 5 Feb, 09:30 is cancelled/);
+    expect(await reach(booking)).toMatchObject({topic: 'cancelled', channel: 'mail', state: 'sent'});
+
+    const mails = [confirmation, ownMove, move, cancellation];
+    const field = (name: string) => mails.map(({calendar}) => new RegExp(`^${name}:(.*)\r`, 'm').exec(calendar)[1]);
+    expect(field('UID')).toEqual(mails.map(() => `${booking.id}@waiting-room`));
+    expect(field('SEQUENCE')).toEqual(['0', '1', '2', '3']);
+    expect(field('STATUS')).toEqual(['CONFIRMED', 'CONFIRMED', 'CONFIRMED', 'CANCELLED']);
+    expect(JSON.stringify(mails)).not.toMatch(/Berg|Husten/);
+    await at('2027-02-04T16:01:00Z');
+    expect([server.mailbox.triesTo(EMAIL), gateway.tries.length]).toEqual([4, 0]);
+  });
+
+  test('made at the desk is reminded of once by SMS, however many workflows and runs there are', async () => {
+    const {admin, addSlots, settle, at, smsSentences} = await texting();
+    await admin.post('/workflows', {trigger: 'slot_tomorrow', action: 'send_reminder', payload: 'insurance_card'});
+    await admin.post(`/slots/${(await addSlots())[0].id}/book`, {name: 'Frau Roth', phone: MOBILE});
+    await settle();
+    await at('2027-02-01T16:01:00Z');
+    await admin.post('/workflows/run', {trigger: 'slot_tomorrow'});
+    await at('2027-02-01T17:00:00Z');
+    expect(smsSentences()).toEqual(['Ihr Termin: Di., 2. Feb., 09:00.', 'Erinnerung: Termin am Di., 2. Feb., 09:00.']);
+  });
+
+  test('at short notice is moved by SMS, since mail may be read too late', async () => {
+    const {admin, addSlots, book, settle, smsSentences, mailSentences} = await texting();
+    const [today] = await addSlots({from: '2027-02-01', startTime: '14:00', endTime: '14:15'});
+    const booking = await book(today, {email: EMAIL, phone: MOBILE});
+    await settle();
+    await admin.patch(booking.path, {slotId: (await addSlots({from: FRIDAY}))[0].id});
+    await settle();
+    expect(mailSentences()).toEqual(['Ihr Termin: Mo., 1. Feb., 14:00.']);
+    expect(smsSentences()).toEqual(['Ihr Termin wurde verlegt auf Fr., 5. Feb., 09:00.']);
+  });
+
+  test('hears of an earlier time in the morning, and only if that is still free', async () => {
+    const {addSlots, book, settle, at, reach, mailSentences} = await texting();
+    const slots = await addSlots({from: FRIDAY, endTime: '09:30'});
+    const [early, late] = [await book(slots[0]), await book(slots[1], {email: EMAIL})];
+    await late.device.patch(late.path, {wantsEarlier: true});
+    await settle();
+    await at('2027-02-01T21:00:00Z');
+    await early.device.delete(early.path);
+    await settle();
+    expect(await reach(late)).toMatchObject({topic: 'earlier_slot', state: 'held'});
+    const quick = await book(slots[0]);
+    await at('2027-02-02T06:01:00Z');
+    expect(mailSentences()).toHaveLength(1);
+
+    await at('2027-02-02T21:00:00Z');
+    await quick.device.delete(quick.path);
+    await at('2027-02-03T05:58:00Z');
+    expect(mailSentences()).toHaveLength(1);
+    await at('2027-02-03T06:01:00Z');
+    expect(mailSentences().slice(1)).toEqual(['Ein früherer Termin ist frei: Fr., 5. Feb., 09:00.']);
+  });
+
+  test('falls to SMS when the mail server refuses the address', async () => {
+    const {server, addSlots, book, settle, reach, smsSentences} = await texting();
+    server.mailbox.refusing.set(EMAIL, 550);
+    const booking = await book((await addSlots())[0], {email: EMAIL, phone: MOBILE});
+    await settle();
+    expect(smsSentences()).toEqual(['Ihr Termin: Di., 2. Feb., 09:00.']);
+    expect(await reach(booking)).toMatchObject({channel: 'sms', state: 'sent'});
+  });
+});
+
+describe('a record that has gone', () => {
+  test('a request says that it was answered, or that it expired, and then its address is gone', async () => {
+    const {server, id, admin, pushes, settle, after, smsSentences} = await texting();
+    const ask = (details = {}, device = server.patient()) =>
+      device.post('/requests', {practiceId: id, kind: 'referral', patientName: 'Anna', text: 'Knie', ...details});
+    const withPush = server.patient();
+    await withPush.put('/devices/me/push', {token: 'phone'});
+    const [answered] = [await ask({phone: MOBILE}), await ask({phone: '+491713920002'}), await ask({}, withPush)];
+    await settle();
+    await admin.patch(`/requests/${answered.id}`, {state: 'declined'});
+    await settle();
+    await after(DAY + MINUTE);
+    expect(smsSentences()).toEqual(['Ihre Anfrage ist eingegangen.', 'Es gibt Neues zu Ihrer Anfrage.']);
+    expect(smsSentences('+491713920002').at(-1)).toMatch(/^Ihre Anfrage ist unbeantwortet abgelaufen/);
+    expect(pushes.acceptedFor('phone').map(({message}) => message.data.type)).toEqual(['prescription']);
+    expect(await tablesQuoting(server, ['39200'])).toEqual([]);
+  });
+
+  test('a deleted practice tells each address once, also through a dead gateway', async () => {
+    const {server, admin, code, gateway, addSlots, book, addCaller, settle, after, ...sent} = await texting();
+    const slots = await addSlots({from: FRIDAY});
+    await book(slots[0], {email: EMAIL}, (await book(slots[1], {email: EMAIL})).device);
+    await addCaller({presence: 'here'});
+    await settle();
+    gateway.close();
+    await admin.delete(`/practice?code=${code}`);
+    await settle();
+    await gateway.reopen();
+    await after(HOUR);
+    const gone = 'Die Praxis nutzt diesen Dienst nicht mehr. Bitte rufen Sie';
+    expect(sent.mailSentences().slice(2)).toEqual([`${gone} wegen Ihres Termins am Fr., 5. Feb., 09:00 an.`]);
+    expect(sent.smsSentences().slice(1)).toEqual([`${gone} dort an.`]);
+    expect(await tablesQuoting(server, [EMAIL, MOBILE])).toEqual([]);
+  });
+});
+
+describe('push', () => {
+  async function withPhone(address: {token: string} = {token: 'phone'}) {
+    const room = await texting({logsErrors: true});
+    const anna = room.server.patient();
+    await anna.put('/devices/me/push', address, ENGLISH);
+    const body = {queueId: room.queueId, patientName: 'Anna', presence: 'here', phone: MOBILE};
+    const ticket = await anna.post('/tickets', body, ENGLISH);
+    await room.settle();
+    const shown = () => room.pushes.acceptedFor('phone').map(({message}) => message);
+    return {...room, anna, ticket, shown};
+  }
+
+  test('costs nothing, so a device that rings gets no SMS', async () => {
+    const {gateway, ticket, call, settle, row} = await withPhone();
+    await call(ticket);
+    await settle();
+    expect((await row(ticket)).told).toMatchObject({channel: 'push', state: 'sent'});
+    expect(gateway.tries).toEqual([]);
+  });
+
+  test.each([
+    ['a missing APNs key', {token: 'phone'}, 401],
+    ['a foreign sender', {token: 'phone'}, 403],
+    ["a browser's service", browserSubscription().address, 403],
+  ])('refused for good, by %s, falls to SMS and is not counted on until it works', async (_, address, status) => {
+    const {admin, code, pushes, anna, ticket, call, settle, row, smsSentences} = await withPhone(address);
+    const own = await anna.watch(`practices/${code}/push`);
+    pushes.answer(address.token, {status});
+    await call(ticket);
+    await settle();
+    expect(smsSentences()).toEqual([expect.stringMatching(/^It is your turn/)]);
+    await own.until(view => view.refused);
+    await anna.put('/devices/me/push', address);
+    expect(await row(ticket)).toMatchObject({reach: 'screen', told: {channel: 'sms', state: 'sent'}});
+
+    await admin.post(`/tickets/${ticket.id}/call-again`);
+    await own.until(view => !view.refused);
+    expect((await row(ticket)).reach).toBe('push');
+  });
+
+  test('that is busy does not keep a call from going by SMS', async () => {
+    const {pushes, ticket, call, settle, after, smsSentences, shown} = await withPhone();
+    pushes.answer('phone', {status: 503});
+    await call(ticket);
+    await settle();
+    expect(smsSentences()).toEqual([expect.stringMatching(/^It is your turn/)]);
+    await after(MINUTE);
+    expect(shown().filter(({data}) => data.type === 'called')).toEqual([]);
+  });
+
+  test('keeps the call as the last one, which is all that an offline phone gets, until it was seen', async () => {
+    const {admin, ticket, call, settle, after, shown} = await withPhone();
+    await admin.post('/workflows', {trigger: 'ticket_called', action: 'send_chat', payload: 'Bitte Maske tragen'});
+    await call(ticket);
+    await settle();
+    await after(2 * MINUTE);
+    expect(shown().at(-1).data.type).toBe('called');
+    await admin.patch(`/tickets/${ticket.id}`, {state: 'in_room'});
+    await after(MINUTE);
+    expect(shown().at(-1).data.type).toBe('chat');
+  });
+
+  test("replaces a no-show's call on the lock screen, and an undo brings the call back", async () => {
+    const {admin, ticket, call, settle, shown} = await withPhone();
+    await call(ticket);
+    await settle();
+    const {undoId} = await admin.patch(`/tickets/${ticket.id}`, {state: 'no_show'});
+    await settle();
+    await admin.post(`/undo/${undoId}`);
+    await settle();
+    expect(
+      shown()
+        .slice(-3)
+        .map(({android, notification}) => [android.notification.tag, notification.body]),
+    ).toEqual(
+      ['Please come to reception', 'You missed your call. Please speak to reception.', 'Please come to reception'].map(
+        body => [`turn-${ticket.id}`, body],
+      ),
+    );
+  });
+
+  test('says which of two appointments on one day it means, and names no time otherwise', async () => {
+    const {admin, anna, addSlots, book, settle, shown} = await withPhone();
+    const [friday, [tuesday]] = [await addSlots({from: FRIDAY}), await addSlots()];
+    await book(friday[0], {}, anna);
+    const [second, alone] = [await book(friday[2], {}, anna), await book(tuesday, {}, anna)];
+    await settle();
+    const titleAfterCancelling = async ({path}) => (
+      await admin.delete(path),
+      await settle(),
+      shown().at(-1).notification.title
+    );
+    expect(await titleAfterCancelling(second)).toBe('Your appointment at 09:30');
+    expect(await titleAfterCancelling(alone)).toBe('Your practice');
+  });
+});
+
+describe('mail', () => {
+  test("greets with the public host's name", async () => {
+    const {server} = await texting({env: {PUBLIC_URL: 'https://warten.example.org'}});
+    expect(new Set(server.mailbox.greetings)).toEqual(new Set(['warten.example.org']));
+  });
+
+  test.each([
+    ['smtp://mail.example.org:465', {secure: true}],
+    ['smtps://mail.example.org', {secure: true}],
+    ['smtp://mail.example.org:587', {secure: false, requireTLS: true}],
+  ])('%s connects with %j', (SMTP_URL, expected) => {
+    expect(smtpOptions(SMTP_URL, readConfig({SMTP_URL}))).toMatchObject(expected);
+  });
+
+  test('has caps for an address and for a practice', async () => {
+    const {addCaller, settle, mailSentences} = await texting({env: {MAIL_DAILY_LIMIT: '21'}});
+    const add = (email: string) => addCaller({phone: null, email, presence: 'here'});
+    for (let count = 0; count < 22; count++) await add(EMAIL);
+    await settle();
+    for (const email of ['ben@example.org', 'cem@example.org']) await add(email).then(settle);
+    expect([EMAIL, 'ben@example.org', 'cem@example.org'].map(to => mailSentences(to).length)).toEqual([20, 1, 0]);
+  });
+
+  test('is not sent to patients by a server without SMTP_URL', async () => {
+    const {server, addCaller, settle, row} = await texting();
+    server.services.config.smtpUrl = undefined;
+    const caller = await addCaller({phone: null, email: EMAIL});
+    await settle();
+    expect(await row(caller)).toMatchObject({textChannel: null, told: {state: 'unreachable'}});
+    expect(server.mailbox.triesTo(EMAIL)).toBe(0);
+  });
+});
