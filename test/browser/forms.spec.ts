@@ -1,7 +1,9 @@
+import {readFileSync} from 'node:fs';
 import {DESK, expect, expectAccessible, test} from '#test/support/browser';
 import {button} from '#test/support/locators';
+import {readPdf} from '#test/support/pdf';
 
-test('a starter form is copied, published, filled in, read, copied and printed', async ({open, server}) => {
+test('a starter form is copied, published, filled in, read, copied and saved', async ({open, server}) => {
   const {admin, code} = await server.createPractice();
   const phone = await open.phone(`/p/${code}/forms`);
   await expect(phone.getByText('No forms published')).toBeVisible();
@@ -53,8 +55,6 @@ test('a starter form is copied, published, filled in, read, copied and printed',
   expect(copied).toMatch(
     /birth\?\n14\.03\.1948[^]*your work\?\nNo answer[^]*<b>Anything else\?<\/b>\n<script>no<\/script>\n\nWas it an accident at work\?\nNo$/,
   );
-  await desk.evaluate(() => (window.print = () => {}));
-  await button(desk, 'Print').click();
-  await expect(desk.locator('#paper')).toContainText('<script>no</script>');
-  await expect(desk.locator('#paper script, #paper b')).toHaveCount(0);
+  const [saved] = await Promise.all([desk.waitForEvent('download'), button(desk, 'Save as PDF').click()]);
+  expect((await readPdf(readFileSync(await saved.path()))).text).toContain('<b>Anything else?</b> <script>no</script>');
 });

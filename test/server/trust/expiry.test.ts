@@ -4,7 +4,7 @@ import {deviceRefOf} from '#server/core/caller';
 import {tokenOf} from '#test/support/links';
 import {testServer} from '#test/support/onBothDatabases';
 import {startPushService} from '#test/support/pushService';
-import {busyPractice, FRIDAY, MONDAY, stoppedClock, type BusyPatient} from './busyPractice';
+import {busyPractice, FRIDAY, MONDAY, picture, stoppedClock, type BusyPatient} from './busyPractice';
 import {allRows, rowsWhere, tablesQuoting} from './tables';
 
 /** A table that is not named here counts as holding patients' records. */

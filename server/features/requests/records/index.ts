@@ -10,6 +10,8 @@ import {askBack, replyTo, takeBackQuestion} from './questions';
 import {changeRequest, findRequest, listRequests, viewOf, viewsOf, type RequestRow} from './rows';
 import {sendRequest, withdraw} from './send';
 import {noteExpired} from './expiry';
+// For its rule on backups: the other files take only types from it.
+import './tables';
 
 interface AboutOne {
   scope: Scope;
