@@ -26,8 +26,8 @@ test('the Xcode project refers only to objects and files that exist', () => {
   expect(files.filter(file => !existsSync(path.join('ios', file)))).toEqual([]);
 });
 
-test('every Swift file is compiled and every resource shipped', () => {
-  expect(namesIn('PBXSourcesBuildPhase').sort()).toEqual(readdirSync(APP).filter(file => file.endsWith('.swift')));
+test('every source file is compiled and every resource shipped', () => {
+  expect(namesIn('PBXSourcesBuildPhase').sort()).toEqual(readdirSync(APP).filter(file => /\.(swift|mm)$/.test(file)));
   expect(namesIn('PBXResourcesBuildPhase').sort()).toEqual([
     'Images.xcassets',
     'InfoPlist.strings',
@@ -36,8 +36,36 @@ test('every Swift file is compiled and every resource shipped', () => {
     'chime_call.wav',
     'chime_message.wav',
   ]);
-  expect(read(`${APP}/AppDelegate.swift`)).toContain(`withModuleName: "${readJson('app.json').name}"`);
+  expect(read(`${APP}/SceneDelegate.swift`)).toContain(`withModuleName: "${readJson('app.json').name}"`);
   expect(info.UIAppFonts).toEqual(readdirSync('node_modules/@react-native-vector-icons/feather/fonts'));
+});
+
+test('after React Native has had its turn, every target of the pods is raised to an iOS that Xcode 27 takes', () => {
+  const helpers = read('node_modules/react-native/scripts/cocoapods/helpers.rb');
+  expect(parseFloat(/min_ios_version_supported\s+return '(.+)'/.exec(helpers)[1])).toBeGreaterThanOrEqual(15);
+  const [, afterReactNative] = read('ios/Podfile').split('react_native_post_install');
+  expect(afterReactNative).toMatch(/pods_project\.targets.*min_ios_version_supported.*DEPLOYMENT_TARGET'] =/s);
+});
+
+test('one scene owns the window, the cover and the links', () => {
+  const {UIApplicationSupportsMultipleScenes: several, UISceneConfigurations: roles} = info.UIApplicationSceneManifest;
+  const [{UISceneDelegateClassName: delegate}] = roles.UIWindowSceneSessionRoleApplication;
+  expect([several, delegate]).toEqual([false, '$(PRODUCT_MODULE_NAME).SceneDelegate']);
+  const [app, scene] = ['App', 'Scene'].map(name => read(`${APP}/${name}Delegate.swift`));
+  for (const part of ['UIWindow(windowScene:', 'app.window = window', 'sceneWillResignActive', 'continue userActivity'])
+    expect(scene).toContain(part);
+  // With a scene, iOS no longer calls these.
+  expect(app).not.toMatch(/applicationWillResignActive|applicationDidBecomeActive|continue userActivity/);
+  expect(app).toContain('var window: UIWindow?');
+});
+
+test("a cold start's link is put where React Native looks for it", () => {
+  const reader = read('node_modules/react-native/Libraries/LinkingIOS/RCTLinkingManager.mm');
+  const [, key] = /userActivityDictionary\[@"(\w+)"]/.exec(reader);
+  expect(reader).toMatch(/UserActivityDictionaryKey.*UserActivityTypeKey/s);
+  expect(read(`${APP}/SceneDelegate.swift`)).toMatch(
+    new RegExp(`userActivityType\\.rawValue.*"${key}": link.*userActivityDictionary\\.rawValue`, 's'),
+  );
 });
 
 test('the id, version and team come from phone.json alone', () => {

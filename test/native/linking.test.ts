@@ -1,7 +1,7 @@
 import {readdirSync} from 'node:fs';
 import path from 'node:path';
 import {expect, test} from 'vitest';
-import {autolinked, projectWith, readJson} from './project';
+import {autolinked, projectWith, read, readJson} from './project';
 
 const NATIVE_LIBRARIES = Object.keys(readJson('package.json').devDependencies).filter(
   name => name !== 'react-native' && readdirSync(`node_modules/${name}`).some(file => file.endsWith('.podspec')),
@@ -33,7 +33,28 @@ test('a Bugsnag key links Bugsnag', () => {
   expect([...android, ...ios]).not.toContain('@bugsnag/react-native');
 });
 
-test.each(['android', 'ios'])('codegen understands every library for %s', platform => {
+const squeezed = (code: string) => code.replace(/\s+/g, ' ');
+
+/** Our one native module must declare its method just as the generated file does. */
+const CALENDAR_EDITOR = {
+  ios(generated: (name: string) => string) {
+    const [method] = /- \(void\)open:[^;]+/.exec(generated('WaitingRoomSpec.h'));
+    expect(squeezed(read('ios/WaitingRoom/CalendarEditor.mm'))).toContain(squeezed(method));
+    expect(generated('RCTModuleProviders.mm')).toContain('@"CalendarEditor": @"CalendarEditor"');
+  },
+  android(generated: (name: string) => string) {
+    const [, inJava] = /abstract void open\((.*)\)/.exec(generated('NativeCalendarEditorSpec.java'));
+    const inKotlin = inJava.replace(
+      /(\w)(\w+) (\w+)/g,
+      (_, first, rest, name) => `${name}: ${first.toUpperCase()}${rest}`,
+    );
+    const folder = 'android/app/src/main/java/app/waitingroom';
+    expect(read(`${folder}/CalendarEditor.kt`)).toContain(`override fun open(${inKotlin})`);
+    expect(read(`${folder}/MainApplication.kt`)).toContain('CalendarEditorPackage()');
+  },
+};
+
+test.each(['android', 'ios'])('codegen understands every library and our own module for %s', platform => {
   const {root, node} = projectWith({bugsnagApiKey: 'a'.repeat(32)});
   const out = path.join(root, 'generated');
   const flags = ['--path', root, '--targetPlatform', platform, '--outputPath', out, '--forceOutputPath'];
@@ -45,7 +66,15 @@ test.each(['android', 'ios'])('codegen understands every library for %s', platfo
     .filter(([, {platforms}]) => platforms[platform])
     .flatMap(([name]) => readJson(`node_modules/${name}/package.json`).codegenConfig ?? [])
     .filter(spec => !spec.includesGeneratedCode);
-  const generated = readdirSync(out, {recursive: true}).join();
+  const generated = readdirSync(out, {recursive: true, encoding: 'utf8'});
   expect(specs.length).toBeGreaterThan(10);
-  expect(specs.filter(({name}) => !generated.includes(name))).toEqual([]);
+  expect(specs.filter(({name}) => !generated.join().includes(name))).toEqual([]);
+  CALENDAR_EDITOR[platform](name =>
+    read(
+      path.join(
+        out,
+        generated.find(file => file.endsWith(name)),
+      ),
+    ),
+  );
 });

@@ -23,7 +23,9 @@ const FILES = [
   'react-native.config.js',
   'metro.config.js',
   'scripts',
+  'src/common/platform/calendar',
   'ios/Podfile',
+  'ios/WaitingRoom.xcodeproj',
   'android/app/build.gradle',
   'android/app/src/main/AndroidManifest.xml',
 ];

@@ -67,3 +67,6 @@ export interface PushListeners {
   onTap: (data: PushData) => void;
   onNewAddress: () => void;
 }
+
+/** `change`: a later file updates or withdraws the entry. */
+export type CalendarAccess = 'none' | 'add' | 'change';

@@ -5,7 +5,7 @@ import {bookingRoutes, type BookedKind, type Booking} from '#common/contract/boo
 import type {Input} from '#common/contract/route';
 import {slotRoutes, type FreeDays} from '#common/contract/slots';
 import {toast} from '#common/overlays';
-import {saveFile} from '#common/platform/files';
+import {sendToCalendar} from '#common/platform/calendar';
 import {usePractice} from '../practice';
 import {problemText} from '../problemText';
 import {useView, type View} from '../useView';
@@ -39,7 +39,7 @@ export async function saveToCalendar(code: string, booking: Booking): Promise<vo
     const {answer} = await (booking.state === 'cancelled'
       ? call('patient', bookingRoutes.cancellationFile, {params: {code}, query: {id, start, minutes, sequence}})
       : call('patient', bookingRoutes.calendarFile, {params: {id}}));
-    await saveFile({name: 'appointment.ics', type: 'text/calendar', bytes: answer});
+    await sendToCalendar(answer);
   } catch (error) {
     toast(problemText(asApiProblem(error)));
   }

@@ -45,6 +45,7 @@ export const patientBooking: Words<typeof english> = {
     keptUntil:
       'Ihr Name und Ihre Angaben bleiben bis 24 Stunden nach dem Termin gespeichert ({{when}}) und werden dann gelöscht. Wenn Sie absagen, werden sie sofort gelöscht.',
     addToCalendar: 'In den Kalender eintragen',
+    addNewTime: 'Neue Zeit in den Kalender eintragen',
     updateCalendar: 'Im Kalender aktualisieren',
     removeFromCalendar: 'Aus dem Kalender entfernen',
     tellEarlier: 'Bescheid geben, wenn ein früherer Termin frei wird',

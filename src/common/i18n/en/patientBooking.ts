@@ -42,6 +42,7 @@ export const patientBooking = {
     keptUntil:
       'Your name and details are kept until 24 hours after the appointment ({{when}}), then deleted. If you cancel, they are deleted at once.',
     addToCalendar: 'Add to calendar',
+    addNewTime: 'Add the new time to calendar',
     updateCalendar: 'Update in calendar',
     removeFromCalendar: 'Remove from calendar',
     tellEarlier: 'Tell me if an earlier slot opens',

@@ -45,6 +45,7 @@ export const patientBooking: Words<typeof english> = {
     keptUntil:
       'Votre nom et vos données sont conservés jusqu’à 24 heures après le rendez-vous ({{when}}), puis effacés. Si vous annulez, ils sont effacés aussitôt.',
     addToCalendar: 'Ajouter au calendrier',
+    addNewTime: 'Ajouter le nouvel horaire au calendrier',
     updateCalendar: 'Mettre à jour le calendrier',
     removeFromCalendar: 'Retirer du calendrier',
     tellEarlier: 'Me prévenir si un horaire se libère plus tôt',

@@ -45,6 +45,7 @@ export const patientBooking: Words<typeof english> = {
     keptUntil:
       'Il Suo nome e i Suoi dati restano fino a 24 ore dopo l’appuntamento ({{when}}), poi vengono cancellati. Se disdice, vengono cancellati subito.',
     addToCalendar: 'Aggiungi al calendario',
+    addNewTime: 'Aggiungi il nuovo orario al calendario',
     updateCalendar: 'Aggiorna nel calendario',
     removeFromCalendar: 'Rimuovi dal calendario',
     tellEarlier: 'Avvisami se si libera un orario prima',

@@ -45,6 +45,7 @@ export const patientBooking: Words<typeof english> = {
     keptUntil:
       'Adınız ve bilgileriniz randevudan 24 saat sonrasına kadar ({{when}}) saklanır, sonra silinir. İptal ederseniz hemen silinir.',
     addToCalendar: 'Takvime ekle',
+    addNewTime: 'Yeni saati takvime ekle',
     updateCalendar: 'Takvimde güncelle',
     removeFromCalendar: 'Takvimden kaldır',
     tellEarlier: 'Daha erken bir saat açılırsa haber ver',

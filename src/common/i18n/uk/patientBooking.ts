@@ -45,6 +45,7 @@ export const patientBooking: Words<typeof english> = {
     keptUntil:
       'Ваше ім’я та дані зберігаються ще 24 години після прийому ({{when}}), а потім видаляються. Якщо ви скасуєте запис, їх буде видалено одразу.',
     addToCalendar: 'Додати до календаря',
+    addNewTime: 'Додати новий час до календаря',
     updateCalendar: 'Оновити в календарі',
     removeFromCalendar: 'Видалити з календаря',
     tellEarlier: 'Повідомити, якщо звільниться раніший час',

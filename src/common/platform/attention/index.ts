@@ -1,11 +1,12 @@
-import {AccessibilityInfo, Vibration} from 'react-native';
+import {AccessibilityInfo, Platform, Vibration} from 'react-native';
 import Sound from 'react-native-sound';
 import type {Chime, Urgency} from '../types';
 import {VIBRATION_MS} from './chimes';
 
 export function chime(kind: Chime): void {
   // Ambient sound respects the mute switch and leaves music playing.
-  Sound.setCategory('Ambient', true);
+  // Android must be told to mix. On iOS the library would add an option that makes the category invalid.
+  Sound.setCategory('Ambient', Platform.OS === 'android');
   const sound: Sound = new Sound(`chime_${kind}.wav`, Sound.MAIN_BUNDLE, error => {
     if (!error) sound.play(() => sound.release());
   });

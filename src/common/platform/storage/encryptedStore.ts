@@ -1,11 +1,9 @@
 import {gcm} from '@noble/ciphers/aes.js';
 import {bytesToHex, hexToBytes, managedNonce, utf8ToBytes} from '@noble/ciphers/utils.js';
+import {textOf} from '../text';
 import type {Store} from '../types';
 
 const aesGcm = managedNonce(gcm);
-
-// React Native does not provide TextDecoder.
-const utf8 = (bytes: Uint8Array): string => decodeURIComponent(bytesToHex(bytes).replace(/../g, '%$&'));
 
 /** Encrypts each value, bound to its name. Calls for one name take effect in the order they were made. */
 export function encryptedStore(disk: Store, loadKey: () => Promise<Uint8Array>): Store {
@@ -36,7 +34,7 @@ export function encryptedStore(disk: Store, loadKey: () => Promise<Uint8Array>):
     unread.delete(name);
     if (!cipher) return null;
     try {
-      return utf8(cipher.decrypt(hexToBytes(sealed)) as Uint8Array);
+      return textOf(cipher.decrypt(hexToBytes(sealed)) as Uint8Array);
     } catch {
       // Damaged, or written under a key that is gone: nobody can read it again.
       return null;

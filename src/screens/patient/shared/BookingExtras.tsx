@@ -5,13 +5,17 @@ import {usePractice} from '#common/data/practice';
 import {useAction} from '#common/data/useAction';
 import {useOffline} from '#common/data/useOffline';
 import {useWords} from '#common/i18n';
+import {calendarAccess} from '#common/platform/calendar';
 import {Toggle} from '#components/fields/Toggle';
 import {OnlineButton} from '#screens/OnlineButton';
 
-export function CalendarButton({booking}: {booking: Booking}): ReactElement {
+export function CalendarButton({booking}: {booking: Booking}): ReactElement | null {
   const t = useWords();
   const {code} = usePractice();
-  const adds = booking.sequence === 0 ? 'booking.addToCalendar' : 'booking.updateCalendar';
+  const access = calendarAccess();
+  if (access === 'none' || (access === 'add' && booking.state === 'cancelled')) return null;
+  const changes = access === 'add' ? 'booking.addNewTime' : 'booking.updateCalendar';
+  const adds = booking.sequence === 0 ? 'booking.addToCalendar' : changes;
   return (
     <OnlineButton
       variant="secondary"
