@@ -1,12 +1,12 @@
 import {randomUUID} from 'node:crypto';
 import type {ClientRequest} from 'node:http';
 import {Agent} from 'node:https';
-import {connect} from 'node:net';
-import {cert, deleteApp, initializeApp, type Credential, type FirebaseError} from 'firebase-admin/app';
+import {deleteApp, initializeApp, type Credential, type FirebaseError} from 'firebase-admin/app';
 import {getMessaging, type Message} from 'firebase-admin/messaging';
 import {PUSH_CHANNELS} from '#common/contract/push';
 import {SECOND, type Instant} from '#common/domain/time';
 import type {ServiceAccount} from '#server/adapters/firebase/settings';
+import {wayToGoogle} from '#server/adapters/firebase/standIn';
 import {isBusy, secondsLeft, SEND_TIMEOUT, type Push, type Receipt} from './push';
 
 interface Pool extends Agent {
@@ -79,18 +79,16 @@ function receiptFor(error: FirebaseError): Receipt {
 }
 
 export class Fcm {
-  private readonly pool = new Agent({keepAlive: true}) as Pool;
+  private readonly pool: Pool;
   private readonly credential: Credential;
 
   constructor(
     private readonly account: ServiceAccount,
     standIn?: string,
   ) {
-    this.credential = cert(account);
-    if (!standIn) return;
-    const {hostname, port} = new URL(`http://${standIn}`);
-    this.pool.createConnection = () => connect(Number(port), hostname.replace(/[[\]]/g, ''));
-    this.credential = {getAccessToken: async () => ({access_token: 'stand-in', expires_in: 3600})};
+    const {credential, httpAgent} = wayToGoogle(account, standIn);
+    this.credential = credential;
+    this.pool = httpAgent as Pool;
   }
 
   send(token: string, push: Push, now: Instant): Promise<Receipt> {

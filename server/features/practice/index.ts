@@ -11,3 +11,4 @@ import {setup} from './setup';
 export const practiceFeatures: Feature[] = [privacy, resuming, practices, print, links, setup, branding];
 
 export {deletePractice} from './details/deletePractice';
+export {practiceView} from './details/views';

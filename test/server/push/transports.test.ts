@@ -15,7 +15,7 @@ vi.stubGlobal('WebSocket', function (url: string) {
 vi.mock('#common/platform/storage/ids', () => ({newId: () => crypto.randomUUID()}));
 vi.mock('#common/platform/storage', () => ({storage: {setItem() {}}}));
 vi.mock('#common/platform/crashReports', () => ({reportApiError() {}}));
-vi.mock('@react-native-firebase/app', () => ({getApp: () => ({}), initializeApp: async () => ({})}));
+vi.mock('@react-native-firebase/app', () => ({getApp: () => ({options: {}}), initializeApp: async () => ({})}));
 
 /** Brings nothing, so that whatever arrives has come through Firestore. */
 const NO_SOCKET: Transport = {connected: false, subscribe: () => () => {}, wake() {}, close() {}};
@@ -99,8 +99,12 @@ describe.each(['WebSocket', 'Firestore'])('%s', kind => {
     });
 
     test("a practice's queues, for patients and for staff", async () => {
-      const {server, admin, code, queueId, walkIns, appOf} = await setting();
-      const practice = appOf(server.patient()).watch(`practices/${code}`);
+      const {admin, code, queueId, join, walkIns, appOf} = await setting();
+      const anna = await join('Anna');
+      await anna.device.patch(anna.path, {state: 'left'});
+      const app = appOf(anna.device);
+      app.watch(`tickets/${anna.id}`);
+      const practice = app.watch(`practices/${code}`);
       await practice.shows({queues: [{length: 0, open: true}]});
       const queues = appOf(admin).watch('queues');
       await queues.shows({items: [{length: 0}]});
@@ -113,9 +117,11 @@ describe.each(['WebSocket', 'Firestore'])('%s', kind => {
     });
 
     test('a chat', async () => {
-      const {server, admin, code, appOf} = await setting();
-      const patient = server.patient();
-      const chat = appOf(patient).watch(`practices/${code}/messages`);
+      const {admin, code, join, appOf} = await setting();
+      const {device: patient, id} = await join('Anna');
+      const app = appOf(patient);
+      app.watch(`tickets/${id}`);
+      const chat = app.watch(`practices/${code}/messages`);
       await chat.shows({items: []});
       await patient.post(`/practices/${code}/messages`, {patientName: 'Anna', body: 'Hello'});
       await admin.post(`/threads/${(await admin.get('/threads')).items[0].id}/messages`, {body: 'Good morning'});
@@ -123,10 +129,12 @@ describe.each(['WebSocket', 'Firestore'])('%s', kind => {
     });
 
     test("somebody else's ticket is not found, nor is one that has expired", async () => {
-      const {server, join, appOf} = await setting();
+      const {server, project, join, appOf} = await setting();
       const [anna, ben] = [await join('Anna'), await join('Ben')];
       const app = appOf(anna.device);
       await app.watch(`tickets/${ben.id}`).shows({code: 'not_found'});
+      // A ticket that expires before it was ever mirrored would give a listener nothing to hear.
+      if (project) await eventually(async () => (await project.everything())[`tickets/${anna.id}`], 'the mirror');
       const own = app.watch(`tickets/${anna.id}`);
       await own.shows({state: 'waiting'});
       server.clock.advance(DAY + MINUTE);
@@ -148,6 +156,20 @@ describe.each(['WebSocket', 'Firestore'])('%s', kind => {
     });
 
     if (viaFirestore) {
+      test('looking at a practice makes no Firebase user, and the first message does', async () => {
+        const {server, code, walkIns, appOf, signIns} = await setting();
+        const patient = server.patient();
+        const app = appOf(patient, {withSocket: true});
+        const [practice, chat] = [app.watch(`practices/${code}`), app.watch(`practices/${code}/messages`)];
+        await chat.shows({items: []});
+        await walkIns('Ben');
+        await practice.shows({queues: [{length: 1}]});
+        expect(server.log.join()).not.toContain('/firestore/session');
+        await patient.post(`/practices/${code}/messages`, {patientName: 'Anna', body: 'Hello'});
+        await eventually(() => signIns.length === 1, 'a session');
+        expect(server.log.join()).toContain('/firestore/session');
+      });
+
       test('a mirror that the server cannot reach does not hold back the call', async () => {
         const {project, join, callNext, appOf, signIns} = await setting();
         const anna = await join('Anna');

@@ -1,11 +1,8 @@
-import * as z from 'zod/mini';
 import {MIRROR_PATHS} from '#common/contract/firestore';
-import {practiceRoutes} from '#common/contract/practices';
 import type {Documents} from '#server/adapters/firebase/firestore';
-import {settingsView} from '#server/core/practiceSettings';
 import type {Services} from '#server/core/services';
 import type {Scope} from '#server/db/scope';
-import {absenceViews} from '#server/features/booking';
+import {practiceView} from '#server/features/practice';
 import {boardTicket, loadTodayAtDesk, patientTicket, staffQueue} from '#server/features/queue';
 
 /**
@@ -22,11 +19,7 @@ export async function documentsOf(scope: Scope, services: Services): Promise<Doc
   };
 
   const today = await loadTodayAtDesk(scope);
-  const practice = z.parse(practiceRoutes.lookUp.answer, {
-    ...settingsView(scope, services),
-    queues: [],
-    absences: await absenceViews(scope),
-  });
+  const practice = {...(await practiceView(scope, services)), queues: []};
   for (const queue of today.queues) {
     const view = staffQueue(scope, queue);
     const fields = {length: view.length, open: view.access === 'walk_in' && view.closedReason === null};

@@ -6,6 +6,7 @@ import {consumer, implement, type Feature} from '#server/core/feature';
 import {perServer} from '#server/core/perServer';
 import type {Services} from '#server/core/services';
 import {Mirror} from './mirror';
+import {deleteUnneededUsers, uidOf} from './users';
 
 /** Firebase's own sessions never end. This is also how long removed staff could go on reading the mirror's numbers. */
 const SESSION_LASTS = 15 * MINUTE;
@@ -19,8 +20,8 @@ async function sessionFor(services: Services, caller: Patient | Staff): Promise<
   const firestore = await mirrorOf(services)?.firestore();
   if (!firestore) return null;
   const endsAt = services.clock() + SESSION_LASTS;
-  const [uid, practiceId] =
-    caller.kind === 'patient' ? [caller.deviceRef, null] : [`staff-${caller.accountId}`, caller.practiceId];
+  const uid = uidOf(caller);
+  const practiceId = caller.kind === 'staff' ? caller.practiceId : null;
   const token = await firestore.customToken(uid, {endsAt, ...(practiceId && {practiceId})});
   return {token, uid, practiceId, endsAt: iso(endsAt)};
 }
@@ -43,5 +44,5 @@ export const firestore: Feature = {
       }),
     ];
   },
-  jobs: [{name: 'firestore', every: MINUTE, run: async services => mirrorOf(services)?.review()}],
+  jobs: [{name: 'firestore', every: MINUTE, run: async services => mirrorOf(services)?.review()}, deleteUnneededUsers],
 };

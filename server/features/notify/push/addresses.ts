@@ -10,7 +10,7 @@ import type {Services} from '#server/core/services';
 import {inBackups} from '#server/db/retention';
 import type {Transaction} from '#server/db/store';
 import type {Db, Row} from '#server/db/tables';
-import {unexpired} from '#server/db/unexpired';
+import {withoutRecords} from '#server/db/withoutRecords';
 import {reachChanged} from './reach';
 
 declare module '#server/db/tables' {
@@ -34,21 +34,6 @@ inBackups('pushAddresses', 'while its device has a booking');
 /** A client may register first and join afterwards. */
 const AHEAD_OF_FIRST_RECORD = 10 * MINUTE;
 const DEVICES_AT_ONCE = 500;
-
-/** Stands for any table of patients' records, since the real name is only known at run time. */
-type AnyRecords = 'cards';
-
-async function withoutRecords({database, clock}: Services, db: Db, deviceRefs: string[]): Promise<string[]> {
-  const {ofDevice, ofPractice, expiring} = database.catalog;
-  const left = new Set(deviceRefs);
-  for (const table of [...ofDevice].filter(name => ofPractice.has(name)) as AnyRecords[]) {
-    if (left.size === 0) break;
-    const all = db.selectFrom(table).select('deviceRef').distinct();
-    const records = expiring.has(table) ? all.where(unexpired(clock())) : all;
-    for (const {deviceRef} of await records.where('deviceRef', 'in', [...left]).execute()) left.delete(deviceRef ?? '');
-  }
-  return [...left];
-}
 
 export async function saveAddress(
   services: Services,

@@ -4,17 +4,22 @@ import {MINUTE, SECOND} from '#common/domain/time';
 import {signInToMirror, signOutOfMirror, type MirrorSession} from '#common/platform/firebase/firestore';
 import {call} from '../call';
 import {serverNow} from '../connection';
-import {backoff, type Listener, type Transport} from './transport';
+import {backoff, type Listener, type Transport, type Update} from './transport';
 
 interface Followed {
   listener: Listener;
   /** Of the last view that the socket brought. */
   rev: number;
+  /** The topic is a ticket, or a chat that has begun. */
+  isRecord: boolean;
   stop?: () => void;
 }
 
 const MIRRORED = {patient: /^(tickets\/[\w-]+|practices\/\w+(\/messages)?)$/, staff: /^(tickets\/[\w-]+|queues)$/};
 const LONGEST_BACKOFF = 5 * MINUTE;
+
+const showsRecord = (topic: string, update: Update): boolean =>
+  'view' in update && (topic.startsWith('tickets/') || Boolean((update.view as {items?: unknown[]}).items?.length));
 
 /**
  * Listens to the mirror, whose documents hold no names or texts: a change means that the view must be fetched.
@@ -40,14 +45,16 @@ export class FirestoreTransport implements Transport {
 
   subscribe(topic: string, listener: Listener): () => void {
     if (!MIRRORED[this.identity].test(topic)) return this.socket.subscribe(topic, listener);
-    const followed: Followed = {listener, rev: -1};
+    const followed: Followed = {listener, rev: -1, isRecord: topic.startsWith('tickets/')};
     this.topics.set(topic, followed);
     const leaveSocket = this.socket.subscribe(topic, (update, fresh) => {
       if ('rev' in update) followed.rev = update.rev;
+      followed.isRecord = showsRecord(topic, update);
       listener(update, fresh);
+      this.signInUnlessDue();
     });
     if (this.signedIn) void this.follow(topic, followed);
-    else if (!this.timer) void this.signIn();
+    this.signInUnlessDue();
     return () => {
       leaveSocket();
       followed.stop?.();
@@ -72,10 +79,19 @@ export class FirestoreTransport implements Transport {
     return Date.parse(endsAt) - MINUTE - serverNow();
   }
 
+  /** Signing in makes a Firebase user, so a patient who only looks at a practice does not. */
+  private get isWanted(): boolean {
+    return [...this.topics.values()].some(({isRecord}) => isRecord || this.identity === 'staff');
+  }
+
+  private signInUnlessDue(): void {
+    if (!this.timer) void this.signIn();
+  }
+
   private async signIn(): Promise<void> {
     if (this.state !== 'idle') return;
     this.stopListening();
-    if (this.topics.size === 0) return;
+    if (!this.isWanted) return;
     this.state = 'signing in';
     try {
       const {session} = (await call(this.identity, firestoreRoutes.session, {})).answer;
