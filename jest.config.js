@@ -13,6 +13,8 @@ module.exports = {
   ],
   moduleNameMapper: {
     ...Object.fromEntries(aliases.map(({find, replacement}) => [`^${find}/(.*)`, `${replacement}/$1`])),
+    // The package's `exports` lead to its browser twin, which a phone never calls and which brings all of Firebase's SDK.
+    '^(@react-native-firebase/app/dist/module/internal/nativeModule)$': '<rootDir>/node_modules/$1.ios.js',
     '\\.ttf$': '<rootDir>/test/mocks/font.js',
   },
   // With a cold cache, the first test of a file also compiles React Native and the app.

@@ -1,10 +1,9 @@
-import {getApps} from '@react-native-firebase/app';
-import * as messaging from '@react-native-firebase/messaging';
 import {act, render, screen, waitFor} from '@testing-library/react-native';
-import {Linking} from 'react-native';
+import {Linking, NativeModules} from 'react-native';
 import notifee, {AuthorizationStatus} from 'react-native-notify-kit';
 import {clientOf} from '#test/support/client';
 import {startPushService} from '#test/support/pushService';
+import {emitFromFirebase} from './firebaseBuild';
 import {loadAllScreens} from './openApp';
 import {fill, press, startPractice} from './phone';
 
@@ -29,19 +28,20 @@ afterAll(async () => {
   service.close();
 });
 
-/** Calls the listener that the app gave to messaging, as the native side would. */
-const emit = (event, ...values) => act(async () => jest.mocked(event).mock.lastCall[1](...values));
+const {NativeRNFBTurboMessaging: messaging, NotifeeApiModule: notifications} = NativeModules;
+const emit = (event, body) => act(async () => emitFromFirebase(`messaging_${event}`, body));
 
 test('a phone asks after joining, and follows the very messages that the server sent to FCM', async () => {
   const {url, code, token} = mockServer;
   const desk = clientOf(url, {token});
   const own = async () => (await desk.get('/tickets')).items.find(ticket => ticket.patientName === 'Anna Berg');
   let authorizationStatus = AuthorizationStatus.NOT_DETERMINED;
-  jest.mocked(getApps).mockReturnValue([{}] as never);
-  jest.mocked(notifee.getNotificationSettings).mockImplementation(async () => ({authorizationStatus}) as never);
-  jest
-    .mocked(notifee.requestPermission)
-    .mockImplementation(async () => (authorizationStatus = AuthorizationStatus.AUTHORIZED) as never);
+  notifications.getNotificationSettings.mockImplementation(async () => ({authorizationStatus}));
+  notifications.requestPermission.mockImplementation(
+    async () => (authorizationStatus = AuthorizationStatus.AUTHORIZED),
+  );
+  // Only Android has channels, so on this iPhone they go no further.
+  jest.spyOn(notifee, 'createChannels');
   jest.mocked(Linking.getInitialURL).mockResolvedValueOnce(`${url}/p/${code}/join`);
   const {default: App} = await import('../../App');
   const {chooseLanguage} = await import('#common/data/startData');
@@ -49,36 +49,36 @@ test('a phone asks after joining, and follows the very messages that the server 
   const firstRun = render(<App />);
 
   await fill('What is your name?', 'Anna Berg');
-  expect(notifee.requestPermission).not.toHaveBeenCalled();
+  expect(notifications.requestPermission).not.toHaveBeenCalled();
   expect(messaging.getToken).not.toHaveBeenCalled();
   await press('Join queue');
   await screen.findByText('3 ahead, about 36 min');
   await waitFor(async () => expect((await own()).reach).toBe('push'));
   await waitFor(() => expect(screen.queryByText('Keep this page open')).toBeNull());
-  expect(notifee.requestPermission).toHaveBeenCalledTimes(1);
+  expect(notifications.requestPermission).toHaveBeenCalledTimes(1);
 
   // A message shows as a note that leads to the chat.
   const thread = await desk.post('/threads', {ticketId: (await own()).id});
   await desk.post(`/threads/${thread.id}/messages`, {body: 'Good morning'});
-  await emit(messaging.onMessage, await service.message('fcm-token', 'chat'));
+  await emit('message_received', await service.message('fcm-token', 'chat'));
   await screen.findByText('You have a new message.');
 
   // A new token takes the place of the old one, and gets the call.
   const {checkPushStatus} = await import('#common/data/patient/push');
-  jest.mocked(messaging.getToken).mockResolvedValue('fresh-token');
-  await emit(messaging.onTokenRefresh, 'fresh-token');
+  messaging.getToken.mockResolvedValue('fresh-token');
+  await emit('token_refresh', {token: 'fresh-token'});
   const room = await desk.post('/rooms', {name: 'Raum 2'});
   await desk.patch(`/tickets/${(await own()).id}`, {state: 'called', roomId: room.id});
   const call = await service.message('fresh-token', 'called');
   expect(screen.queryByText('Please come to Raum 2')).toBeNull();
-  await emit(messaging.onMessage, call);
+  await emit('message_received', call);
   await screen.findByRole('heading', {name: 'Please come to Raum 2'});
   const channels = jest.mocked(notifee.createChannels).mock.lastCall[0];
   expect(channels.map(({id}) => id)).toContain(call.android.notification.channel_id);
 
   // A tap starts the app at the same screen.
   firstRun.unmount();
-  jest.mocked(messaging.getInitialNotification).mockResolvedValueOnce(call);
+  messaging.getInitialNotification.mockResolvedValueOnce(call);
   render(<App />);
   await screen.findByRole('heading', {name: 'Please come to Raum 2'});
 
@@ -91,5 +91,5 @@ test('a phone asks after joining, and follows the very messages that the server 
 
   await act(async () => useDevice.setState({deviceId: crypto.randomUUID()}));
   await waitFor(() => expect(messaging.deleteToken).toHaveBeenCalledTimes(1));
-  expect(notifee.requestPermission).toHaveBeenCalledTimes(1);
+  expect(notifications.requestPermission).toHaveBeenCalledTimes(1);
 });

@@ -7,34 +7,8 @@ jest.mock('react-native-safe-area-context', () => require('react-native-safe-are
 
 // Node has its own crypto.getRandomValues.
 jest.mock('react-native-get-random-values', () => ({}));
-jest.mock('react-native-localize', () => ({getLocales: jest.fn(() => [{languageTag: 'en-GB'}])}));
-jest.mock('react-native-share', () => ({open: jest.fn(async () => ({success: true}))}));
-jest.mock('react-native-image-crop-picker', () => ({
-  openPicker: jest.fn(),
-  openCamera: jest.fn(),
-  clean: jest.fn(async () => {}),
-  cleanSingle: jest.fn(async () => {}),
-}));
-jest.mock('@react-native-documents/picker', () => ({
-  pick: jest.fn(),
-  types: {pdf: 'application/pdf'},
-  errorCodes: {OPERATION_CANCELED: 'OPERATION_CANCELED'},
-}));
-jest.mock('@sayem314/react-native-keep-awake', () => ({activateKeepAwake: jest.fn(), deactivateKeepAwake: jest.fn()}));
-jest.mock('react-native-sound', () => Object.assign(jest.fn(), {setCategory: jest.fn(), MAIN_BUNDLE: ''}));
 
-jest.mock('react-native-keychain', () => {
-  const secrets = new Map();
-  return {
-    ACCESSIBLE: {AFTER_FIRST_UNLOCK_THIS_DEVICE_ONLY: 'AccessibleAfterFirstUnlockThisDeviceOnly'},
-    getGenericPassword: jest.fn(async ({service}) => secrets.get(service) ?? false),
-    setGenericPassword: jest.fn(async (username, password, {service}) => {
-      secrets.set(service, {username, password});
-      return {service};
-    }),
-  };
-});
-
+// Its JavaScript only hands out native objects.
 jest.mock('react-native-vision-camera', () => ({
   Camera: () => null,
   isScannedCode: object => 'value' in object,
@@ -46,26 +20,11 @@ jest.mock('react-native-vision-camera', () => ({
   },
 }));
 
-// A build without the Firebase files, unless a test gives `getApps` an app.
-jest.mock('@react-native-firebase/app', () => ({
-  getApps: jest.fn(() => []),
-  getApp: jest.fn(),
-  initializeApp: jest.fn(),
+// For all others, the library's own JavaScript runs.
+jest.mock('react-native/Libraries/BatchedBridge/NativeModules', () => ({
+  __esModule: true,
+  default: {
+    ...jest.requireActual('@react-native/jest-preset/jest/mocks/NativeModules').default,
+    ...require('./turboModules'),
+  },
 }));
-jest.mock('@react-native-firebase/auth', () => ({}));
-jest.mock('@react-native-firebase/firestore', () => ({}));
-jest.mock('@react-native-firebase/messaging', () => {
-  const listening = () => jest.fn(() => () => {});
-  return {
-    getMessaging: jest.fn(() => ({})),
-    getToken: jest.fn(async () => 'fcm-token'),
-    deleteToken: jest.fn(async () => {}),
-    setAutoInitEnabled: jest.fn(async () => {}),
-    setBackgroundMessageHandler: jest.fn(),
-    getInitialNotification: jest.fn(async () => null),
-    onMessage: listening(),
-    onNotificationOpenedApp: listening(),
-    onTokenRefresh: listening(),
-  };
-});
-jest.mock('react-native-notify-kit', () => require('react-native-notify-kit/jest-mock'));

@@ -7,19 +7,26 @@ export interface MirrorSession {
   listen(path: string, onChange: (rev: number) => void, onRefused: () => void): () => void;
 }
 
-const apps = new Map<string, Promise<FirebaseApp>>();
+const apps = new Map<string, FirebaseApp>();
+
+function secondApp(name: string): Promise<FirebaseApp> {
+  const {options} = getApp();
+  // The library wants these two, which a project without Realtime Database and Storage does not have.
+  const unused = {databaseURL: options.databaseURL ?? '', storageBucket: options.storageBucket ?? ''};
+  return initializeApp({...options, ...unused}, {name, automaticDataCollectionEnabled: false});
+}
 
 /** A Firebase app has one user, and one phone may be a patient's and a staff member's at once. */
 async function openApp(name: string): Promise<FirebaseApp> {
-  const app = name === 'patient' ? getApp() : await initializeApp(getApp().options, name);
+  const app = name === 'patient' ? getApp() : await secondApp(name);
   // Firestore would keep what it has seen on disk, past its expiry.
   initializeFirestore(app, {persistence: false});
+  apps.set(name, app);
   return app;
 }
 
 export async function signInToMirror(name: string, customToken: string): Promise<MirrorSession> {
-  if (!apps.has(name)) apps.set(name, openApp(name));
-  const app = await (apps.get(name) as Promise<FirebaseApp>);
+  const app = apps.get(name) ?? (await openApp(name));
   await signInWithCustomToken(getAuth(app), customToken);
   const firestore = getFirestore(app);
   return {
@@ -43,6 +50,6 @@ export async function signInToMirror(name: string, customToken: string): Promise
 }
 
 export async function signOutOfMirror(name: string): Promise<void> {
-  const app = await apps.get(name);
+  const app = apps.get(name);
   if (app && getAuth(app).currentUser) await signOut(getAuth(app));
 }
