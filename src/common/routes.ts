@@ -9,6 +9,8 @@ export type PatientRoutes = {
   JoinQueue: InPractice<{queueId?: string}>;
   MyWait: InPractice<{ticketId: string}>;
   ClaimTicket: InPractice<{token: string}>;
+  /** The token stands after the URL's `#`: see `linking.ts`. */
+  OpenLink: InPractice<{token: string}>;
   Chat: InPractice;
   /** With `moveFrom`, the booking that is being moved. */
   Book: InPractice<{moveFrom?: string; kind?: string}>;
@@ -71,6 +73,7 @@ export const SCREEN_PATHS: PathConfigMap<RootRoutes> = {
   JoinQueue: 'p/:code/join',
   MyWait: 'p/:code/wait/:ticketId',
   ClaimTicket: 'p/:code/claim/:token',
+  OpenLink: 'p/:code/link',
   Chat: 'p/:code/chat',
   Book: 'p/:code/book',
   MyAppointments: 'p/:code/appointments',

@@ -1,13 +1,15 @@
-import {getStateFromPath, type LinkingOptions} from '@react-navigation/native';
+import {getPathFromState, getStateFromPath, type LinkingOptions} from '@react-navigation/native';
 import {readPracticeCode} from '#common/domain/practice/practiceCode';
 import {serverUrl} from '#common/platform/device/settings';
+import {pageFragment} from '#common/platform/page/fragment';
 import {SCREEN_PATHS, type RootRoutes} from '#common/routes';
 
 export const linking: LinkingOptions<RootRoutes> = {
   prefixes: [serverUrl],
   config: {screens: SCREEN_PATHS},
   /** A link into a practice gets the practice's home underneath, so that Back has somewhere to go. */
-  getStateFromPath(path, config) {
+  getStateFromPath(whole, config) {
+    const [path = '', token = pageFragment()] = whole.split('#');
     const state = getStateFromPath(path, config);
     const route = state?.routes[0];
     const typed =
@@ -17,6 +19,9 @@ export const linking: LinkingOptions<RootRoutes> = {
     if (!route || !typed) return state;
     const code = readPracticeCode(typed) ?? typed;
     const home = {name: 'PracticeHome', params: {code}};
-    return {routes: route.name === home.name ? [home] : [home, {name: route.name, params: {...route.params, code}}]};
+    const params = {...route.params, code, ...(route.name === 'OpenLink' && {token})};
+    return {routes: route.name === home.name ? [home] : [home, {name: route.name, params}]};
   },
+  /** As a query, a personal link's token would reach the server and its logs with the next reload. */
+  getPathFromState: (state, config) => getPathFromState(state, config).replace('/link?token=', '/link#'),
 };

@@ -24,6 +24,9 @@ export interface Device {
   deviceId: string;
   savedPractices: SavedPractice[];
   typedName: string;
+  /** As last given, to fill in the next form. */
+  phone: string;
+  email: string;
   /** Those whom this device has booked or asked for. */
   people: Person[];
   /** Null follows the device's own language. */
@@ -34,6 +37,8 @@ export const newDevice = (): Device => ({
   deviceId: newId(),
   savedPractices: [],
   typedName: '',
+  phone: '',
+  email: '',
   people: [],
   language: null,
 });

@@ -23,6 +23,7 @@ export const Contact = z.object({
   asksBirthDate: z.boolean(),
   expiresAt: InstantText,
 });
+export type Contact = z.infer<typeof Contact>;
 
 /** `own` made the record. The others opened its link, with the date of birth or, `limited`, without. */
 export const OwnContact = z.extend(Contact, {access: z.enum(['own', 'verified', 'limited'])});
@@ -30,6 +31,8 @@ export type OwnContact = z.infer<typeof OwnContact>;
 
 export const StaffContact = z.extend(Contact, {
   language: z.enum(LANGUAGES),
+  /** No device has set the language. */
+  madeAtDesk: z.boolean(),
   /** By too many wrong dates of birth. */
   locked: z.boolean(),
 });

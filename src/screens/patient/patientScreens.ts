@@ -11,6 +11,7 @@ const LATE = {
   Forms: lateScreen(() => import('./Forms/Forms')),
   FillForm: lateScreen(() => import('./FillForm/FillForm')),
   ClaimTicket: lateScreen(() => import('./ClaimTicket/ClaimTicket')),
+  OpenLink: lateScreen(() => import('./OpenLink/OpenLink')),
   Chat: lateScreen<PatientScreenProps<'Chat'>>(() => import('./Chat/Chat')),
   Prescription: lateScreen(() => import('./Prescription/Prescription')),
   Book: lateScreen(() => import('./Book/Book')),

@@ -29,10 +29,12 @@ export const PATIENT_SCENES: Record<Exclude<keyof RootRoutes, 'Staff' | 'Display
     fullCalled: {in: 'crowded', as: 'called'},
     leave: {as: 'waiting', steps: [{press: 'wait.leave.action'}]},
     travel: {as: 'waiting', steps: [{press: 'wait.travel.change'}]},
+    link: {as: 'waiting', steps: [{press: 'link.share.title'}]},
     offline: {as: 'waiting', condition: 'offline'},
     loading: {as: 'waiting', condition: 'loading'},
   },
   ClaimTicket: {usual: {}},
+  OpenLink: {usual: {}, gone: {params: {linkToken: 'WITHDRAWN'}}},
   Chat: {usual: {as: 'regular'}, empty: {}, full: {in: 'crowded', as: 'regular'}},
   Book: {
     kinds: {in: 'planned'},

@@ -2,6 +2,7 @@ import {STARTER_KEYS} from '#common/domain/booking/starterKinds';
 import {LIMITS} from '#common/domain/limits';
 import {MINUTE} from '#common/domain/time';
 import {addEarlierDays} from '#test/support/earlierDays';
+import {tokenOf} from '../links';
 import type {TestServer} from '#test/support/server';
 
 /** `language` is what most patients speak. */
@@ -36,7 +37,7 @@ async function open(server: TestServer, name: string, {brandColor: primaryColor,
       },
       write: (body: string) => post(`/practices/${code}/messages`, {body}),
       ask: (medication: string, more = {}) => post('/prescriptions', {practiceId: id, medication, ...more}),
-      book: (slot, reason?: string) => post(`/slots/${slot.id}/book`, {name: patientName, reason}),
+      book: (slot, reason?: string, more = {}) => post(`/slots/${slot.id}/book`, {name: patientName, reason, ...more}),
       fillIn: (form, answers) => post(`/forms/${form.id}/submissions`, {answers}),
     };
   }
@@ -129,7 +130,8 @@ async function busy(server: TestServer, setting: Setting) {
   await queueUp(server, practice, queues);
 
   const slots = [await practice.addSlots(queues[0], '2027-02-19'), await practice.addSlots(queues[1], '2027-02-19')];
-  await patient('Renate Vogel').book(slots[0][3], 'Kontrolle');
+  const contact = {birthDate: '1948-03-14', phone: '040 66969 123'};
+  practice.sample.params.linkToken = tokenOf(await patient('Renate Vogel').book(slots[0][3], 'Kontrolle', contact));
   await patient('Mehmet Aydın', 'tr').book(slots[0][5]);
   await patient('Clara Neumann').book(slots[1][4], 'Impfung');
   const regular = patient('Martin Keller', undefined, 'regular');

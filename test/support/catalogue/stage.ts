@@ -14,9 +14,9 @@ const SERVER_ERROR = {code: 'server_error', message: 'Something went wrong on th
 
 function urlOf({pattern, withParam, params}: Entry, values: Record<string, string>) {
   const filled = {...values, ...params};
-  return pattern.replace(/\/:(\w+)(\?)?/g, (_, name, optional) =>
-    optional && withParam !== name ? '' : `/${filled[name]}`,
-  );
+  return pattern
+    .replace(/\/link$/, `/link#${filled.linkToken}`)
+    .replace(/\/:(\w+)(\?)?/g, (_, name, optional) => (optional && withParam !== name ? '' : `/${filled[name]}`));
 }
 
 function storageOf({deviceId, typedName, practiceName, staff, display}: Record<string, string>, code: string) {

@@ -25,6 +25,7 @@ export const WRITES: Record<Screen, Write[] | string> = {
   JoinQueue: [{fill: [type('Eva Roth', 'wait.join.name'), {pressNamed: /^Dr. Albers/}], press: ['home.join']}],
   MyWait: [{press: ['wait.here']}],
   ClaimTicket: [{press: ['wait.claim.action']}],
+  OpenLink: [{fill: [type('14.03.1948', 'link.birthDate')], press: ['link.open.booking']}],
   Chat: 'sends through the outbox, where a message has its key from the start',
   Book: [{from: 'confirm', fill: [type('Eva Roth', 'booking.name')], press: ['booking.confirm']}],
   MyAppointments: [{press: ['booking.cancelAppointment', 'booking.cancelAppointment']}],

@@ -58,6 +58,7 @@ async function contactView(asking: Asking): Promise<OwnContact & StaffContact> {
     byMail: contact.email !== null && offeredChannels(asking.scope).mail,
     linkedDevices: contact.deviceRefs.filter(deviceRef => deviceRef !== contact.ownDeviceRef).length,
     asksBirthDate: asksBirthDate(contact),
+    madeAtDesk: contact.ownDeviceRef === null,
     locked: triesLeft(contact) <= 0,
     expiresAt: iso(contact.expiresAt),
   };

@@ -5,8 +5,10 @@ import {patientForms} from './patientForms';
 import {patientMessages} from './patientMessages';
 import {patientPrivacy} from './patientPrivacy';
 import {patientVisit} from './patientVisit';
+import {patientLink} from './patientLink';
 
 export const words = {
+  ...patientLink,
   ...patientFamily,
   ...patientAbsence,
   ...patientBooking,

@@ -7,7 +7,7 @@ export const patientPrivacy: Words<typeof english> = {
       button: 'Meine Daten löschen',
       question: 'Alle Ihre Daten löschen?',
       warning:
-        'Sie verlieren Ihren Platz in der Warteschlange, Ihre Termine werden abgesagt und Ihre Nachrichten, Anfragen und Formulare gelöscht: bei allen Praxen und auf diesem Gerät. Das lässt sich nicht rückgängig machen.',
+        'Sie verlieren Ihren Platz in der Warteschlange, Ihre Termine werden abgesagt und Ihre Nachrichten, Anfragen und Formulare gelöscht: bei allen Praxen und auf diesem Gerät. Was Sie nur über einen persönlichen Link geöffnet haben, bleibt in der Praxis, und dieses Gerät verliert den Zugang: Sagen Sie es vorher ab, wenn es auch wegfallen soll. Das lässt sich nicht rückgängig machen.',
       confirm: 'Alles löschen',
       done: 'Ihre Daten sind gelöscht.',
       onlyOnServer:
@@ -71,7 +71,7 @@ export const patientPrivacy: Words<typeof english> = {
     },
     what: {
       title: 'Was erhoben wird',
-      text: 'Was Sie eingeben: Ihr Name und, soweit Sie sie angeben, Wegzeit, Nachrichten, Medikament, Geburtsdatum, Telefonnummer, Besuchsgrund, Formularantworten, Unterschriften, Fotos und PDFs. Dazu kommen die Zeiten Ihres Besuchs, Notizen der Praxis und eine Adresse für Benachrichtigungen. Eine Zufallszahl steht für Ihr Gerät, und Ihre Sprache wird vermerkt. Ihre IP-Adresse dient dem Betrieb und dem Schutz vor Missbrauch. Ihr Standort wird nie abgefragt und aus Fotos entfernt.',
+      text: 'Was Sie eingeben: Ihr Name und, soweit Sie sie angeben, Wegzeit, Nachrichten, Medikament, Geburtsdatum, Telefonnummer, Besuchsgrund, Formularantworten, Unterschriften, Fotos und PDFs. Dazu kommen die Zeiten Ihres Besuchs, Notizen der Praxis und eine Adresse für Benachrichtigungen. Eine Zufallszahl steht für Ihr Gerät, und Ihre Sprache wird vermerkt. Ihre IP-Adresse dient dem Betrieb und dem Schutz vor Missbrauch. Ihr Standort wird nie abgefragt und aus Fotos entfernt. Geben Sie oder der Empfang eine Handynummer oder E-Mail-Adresse an, wird sie für diesen einen Warteplatz, Termin oder diese Anfrage gespeichert, dazu der persönliche Link, die Geräte, die ihn geöffnet haben, und ob unsere Nachrichten hinausgingen.',
     },
     why: {
       title: 'Wozu die Daten dienen',
@@ -79,19 +79,19 @@ export const patientPrivacy: Words<typeof english> = {
     },
     kept: {
       title: 'Wie lange sie bleiben',
-      text: 'Wartenummern, Nachrichten, Rezeptanfragen und Formulare werden nach 24 Stunden gelöscht, Termine 24 Stunden nach ihrem Ende. Es bleiben nur anonyme Zahlen und Zeiten. Verschlüsselte Sicherungen des Betreibers können einen Termin länger enthalten. Was die Praxis in Ihre Patientenakte übernimmt, wird nach den Regeln dafür aufbewahrt.',
+      text: 'Wartenummern, Nachrichten, Rezeptanfragen und Formulare werden nach 24 Stunden gelöscht, Termine 24 Stunden nach ihrem Ende. Es bleiben nur anonyme Zahlen und Zeiten. Verschlüsselte Sicherungen des Betreibers können einen Termin länger enthalten. Was die Praxis in Ihre Patientenakte übernimmt, wird nach den Regeln dafür aufbewahrt. Nummer, Adresse und Link werden mit dem Eintrag gelöscht, zu dem sie gehören; eine letzte Nachricht dazu wird zuvor bis zu 24 Stunden lang versucht.',
     },
     readers: {
       title: 'Wer sie lesen kann',
-      text: 'Das Team der Praxis. Der Bildschirm im Wartezimmer zeigt Nummern, nie Namen. Ihr Name und Ihre Texte werden verschlüsselt übertragen und gespeichert. Der Server entschlüsselt sie, um sie Ihnen und der Praxis anzuzeigen. Sein Betreiber, der im Auftrag der Praxis arbeitet, könnte sie daher technisch lesen.',
+      text: 'Das Team der Praxis. Der Bildschirm im Wartezimmer zeigt Nummern, nie Namen. Ihr Name und Ihre Texte werden verschlüsselt übertragen und gespeichert. Der Server entschlüsselt sie, um sie Ihnen und der Praxis anzuzeigen. Sein Betreiber, der im Auftrag der Praxis arbeitet, könnte sie daher technisch lesen. Wer Ihren persönlichen Link hat, sieht Zeit, Ort und die Hinweise der Praxis zu diesem einen Eintrag und kann ihn verschieben oder absagen. Ihr Name und Ihre Angaben erscheinen erst nach Eingabe Ihres Geburtsdatums.',
     },
     others: {
       title: 'Weitere Dienste',
-      text: 'Wenn Sie Mitteilungen erlauben, laufen diese über Google, Apple oder den Hersteller Ihres Browsers. Falls der Betreiber es eingerichtet hat, erreichen Ihr Platz in der Warteschlange und Ihr Raum die Handy-App über Google Firebase, und technische Absturzberichte gehen an Sentry oder Bugsnag. Keiner dieser Dienste erhält Ihren Namen oder Ihre Texte. Sie können außerhalb Europas arbeiten.',
+      text: 'Wenn Sie Mitteilungen erlauben, laufen diese über Google, Apple oder den Hersteller Ihres Browsers. Falls der Betreiber es eingerichtet hat, erreichen Ihr Platz in der Warteschlange und Ihr Raum die Handy-App über Google Firebase, und technische Absturzberichte gehen an Sentry oder Bugsnag. Keiner dieser Dienste erhält Ihren Namen oder Ihre Texte. Sie können außerhalb Europas arbeiten. E-Mails laufen über den Mail-Anbieter des Betreibers und über Ihren. SMS laufen über das SMS-Gateway des Betreibers (den Anbieter seven.io oder ein eigenes) und die Mobilfunknetze. Sie alle sehen Ihre Adresse oder Nummer, den Namen der Praxis, einen festen Satz, eine Zeit und Ihren Link, nie aber Ihren Namen oder was Sie schreiben.',
     },
     device: {
       title: 'Auf diesem Gerät',
-      text: 'Die Zufallszahl, Ihre Praxen, Ihr Name, Ihre Einstellungen, Entwürfe und eine Kopie Ihrer letzten Ansichten werden hier gespeichert, damit der Dienst funktioniert. Löschen Sie Ihre Daten nach dem Besuch, wenn Sie das Gerät mit anderen teilen.',
+      text: 'Die Zufallszahl, Ihre Praxen, Ihr Name, Ihre Einstellungen, Entwürfe und eine Kopie Ihrer letzten Ansichten werden hier gespeichert, damit der Dienst funktioniert. Ebenso die zuletzt angegebene Telefonnummer und E-Mail-Adresse. Löschen Sie Ihre Daten nach dem Besuch, wenn Sie das Gerät mit anderen teilen.',
     },
     rights: {
       title: 'Ihre Rechte',

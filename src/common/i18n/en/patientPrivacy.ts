@@ -4,7 +4,7 @@ export const patientPrivacy = {
       button: 'Delete my data',
       question: 'Delete all your data?',
       warning:
-        'You lose your place in the queue, your appointments are cancelled, and your messages, requests and forms are deleted: at every practice, and on this device. This cannot be undone.',
+        'You lose your place in the queue, your appointments are cancelled, and your messages, requests and forms are deleted: at every practice, and on this device. What you only opened with a personal link stays at the practice, and this device loses its access: cancel it first if it should go too. This cannot be undone.',
       confirm: 'Delete everything',
       done: 'Your data is deleted.',
       onlyOnServer:
@@ -68,7 +68,7 @@ export const patientPrivacy = {
     },
     what: {
       title: 'What is collected',
-      text: 'What you enter: your name and, where you give them, travel time, messages, medication, date of birth, phone number, reason for the visit, form answers, signatures, photos and PDFs. The times of your visit, the practice’s notes and an address for notifications are added. A random number stands for your device, and your language is noted. Your network address is used to deliver the service and to stop misuse. Your location is never read, and is removed from photos.',
+      text: 'What you enter: your name and, where you give them, travel time, messages, medication, date of birth, phone number, reason for the visit, form answers, signatures, photos and PDFs. The times of your visit, the practice’s notes and an address for notifications are added. A random number stands for your device, and your language is noted. Your network address is used to deliver the service and to stop misuse. Your location is never read, and is removed from photos. If you or reception give a mobile number or an email address, it is kept for that one ticket, appointment or request, with its personal link, the devices that opened the link, and whether our messages went out.',
     },
     why: {
       title: 'What it is used for',
@@ -76,19 +76,19 @@ export const patientPrivacy = {
     },
     kept: {
       title: 'How long it is kept',
-      text: 'Tickets, messages, prescription requests and forms are deleted after 24 hours, and appointments 24 hours after they end. Only anonymous counts and durations remain. The operator’s encrypted backups can hold an appointment for longer. What the practice copies into your medical record is kept under the rules for that record.',
+      text: 'Tickets, messages, prescription requests and forms are deleted after 24 hours, and appointments 24 hours after they end. Only anonymous counts and durations remain. The operator’s encrypted backups can hold an appointment for longer. What the practice copies into your medical record is kept under the rules for that record. Your number, address and link go with the record that they belong to; a last message about it is first tried for up to 24 hours.',
     },
     readers: {
       title: 'Who can read it',
-      text: 'The practice’s staff. The waiting room’s screen shows numbers, never names. Your name and what you write are encrypted on the way and when stored. The server decrypts them to show them to you and the practice, so its operator, who works on the practice’s behalf, could technically read them.',
+      text: 'The practice’s staff. The waiting room’s screen shows numbers, never names. Your name and what you write are encrypted on the way and when stored. The server decrypts them to show them to you and the practice, so its operator, who works on the practice’s behalf, could technically read them. Whoever has your personal link can see the time, the place and the practice’s notices for that one record, and can move or cancel it. They see your name and what you wrote only after giving your date of birth.',
     },
     others: {
       title: 'Other services',
-      text: 'If you allow notifications, they pass through Google, Apple or your browser’s maker. Where the operator has set it up, your place in the queue and your room reach the phone app through Google Firebase, and technical crash reports go to Sentry or Bugsnag. None of these gets your name or anything you write. They may work outside Europe.',
+      text: 'If you allow notifications, they pass through Google, Apple or your browser’s maker. Where the operator has set it up, your place in the queue and your room reach the phone app through Google Firebase, and technical crash reports go to Sentry or Bugsnag. None of these gets your name or anything you write. They may work outside Europe. Mail passes through the operator’s mail provider and yours. An SMS passes through the operator’s SMS gateway (the provider seven.io, or its own) and the mobile networks. They see your address or number, the practice’s name, a fixed sentence, a time and your link, and never your name or anything you write.',
     },
     device: {
       title: 'On this device',
-      text: 'The random number, your practices, your name, your settings, drafts and a copy of your recent screens are stored here so that the service works. On a shared device, delete your data when your visit is over.',
+      text: 'The random number, your practices, your name, your settings, drafts and a copy of your recent screens are stored here so that the service works. So are the phone number and email address that you last gave. On a shared device, delete your data when your visit is over.',
     },
     rights: {
       title: 'Your rights',

@@ -7,7 +7,7 @@ export const patientPrivacy: Words<typeof english> = {
       button: 'Supprimer mes données',
       question: 'Supprimer toutes vos données ?',
       warning:
-        'Vous perdez votre place dans la file, vos rendez-vous sont annulés et vos messages, demandes et formulaires supprimés : dans tous les cabinets et sur cet appareil. Cette action est irréversible.',
+        'Vous perdez votre place dans la file, vos rendez-vous sont annulés et vos messages, demandes et formulaires supprimés : dans tous les cabinets et sur cet appareil. Ce que vous avez seulement ouvert par un lien personnel reste au cabinet, et cet appareil en perd l’accès : annulez-le d’abord s’il doit aussi disparaître. Cette action est irréversible.',
       confirm: 'Tout supprimer',
       done: 'Vos données sont supprimées.',
       onlyOnServer:
@@ -71,7 +71,7 @@ export const patientPrivacy: Words<typeof english> = {
     },
     what: {
       title: 'Données collectées',
-      text: 'Ce que vous saisissez : votre nom et, si vous les indiquez, temps de trajet, messages, médicament, date de naissance, téléphone, motif de la visite, réponses aux formulaires, signatures, photos et PDF. S’y ajoutent les heures de votre visite, les notes du cabinet et une adresse pour les notifications. Un nombre aléatoire représente votre appareil, et votre langue est notée. Votre adresse IP sert à fournir le service et à empêcher les abus. Votre position n’est jamais lue, et elle est retirée des photos.',
+      text: 'Ce que vous saisissez : votre nom et, si vous les indiquez, temps de trajet, messages, médicament, date de naissance, téléphone, motif de la visite, réponses aux formulaires, signatures, photos et PDF. S’y ajoutent les heures de votre visite, les notes du cabinet et une adresse pour les notifications. Un nombre aléatoire représente votre appareil, et votre langue est notée. Votre adresse IP sert à fournir le service et à empêcher les abus. Votre position n’est jamais lue, et elle est retirée des photos. Si vous ou l’accueil indiquez un numéro de portable ou une adresse e-mail, ils sont conservés pour ce seul ticket, rendez-vous ou cette demande, avec son lien personnel, les appareils qui l’ont ouvert et l’état d’envoi de nos messages.',
     },
     why: {
       title: 'Finalité',
@@ -79,19 +79,19 @@ export const patientPrivacy: Words<typeof english> = {
     },
     kept: {
       title: 'Durée de conservation',
-      text: 'Tickets, messages, demandes d’ordonnance et formulaires sont supprimés après 24 heures, les rendez-vous 24 heures après leur fin. Seuls restent des nombres et des durées anonymes. Les sauvegardes chiffrées de l’exploitant peuvent contenir un rendez-vous plus longtemps. Ce que le cabinet reporte dans votre dossier médical suit les règles de ce dossier.',
+      text: 'Tickets, messages, demandes d’ordonnance et formulaires sont supprimés après 24 heures, les rendez-vous 24 heures après leur fin. Seuls restent des nombres et des durées anonymes. Les sauvegardes chiffrées de l’exploitant peuvent contenir un rendez-vous plus longtemps. Ce que le cabinet reporte dans votre dossier médical suit les règles de ce dossier. Votre numéro, votre adresse et votre lien disparaissent avec l’élément auquel ils se rapportent ; l’envoi d’un dernier message est d’abord tenté pendant 24 heures au plus.',
     },
     readers: {
       title: 'Qui peut les lire',
-      text: 'L’équipe du cabinet. L’écran de la salle d’attente affiche des numéros, jamais de noms. Votre nom et vos textes sont chiffrés pendant le transport et le stockage. Le serveur les déchiffre pour vous les montrer, à vous et au cabinet ; son exploitant, qui agit pour le cabinet, pourrait donc techniquement les lire.',
+      text: 'L’équipe du cabinet. L’écran de la salle d’attente affiche des numéros, jamais de noms. Votre nom et vos textes sont chiffrés pendant le transport et le stockage. Le serveur les déchiffre pour vous les montrer, à vous et au cabinet ; son exploitant, qui agit pour le cabinet, pourrait donc techniquement les lire. Quiconque a votre lien personnel voit l’heure, le lieu et les avis du cabinet pour ce seul élément, et peut le déplacer ou l’annuler. Votre nom et ce que vous avez écrit n’apparaissent qu’après saisie de votre date de naissance.',
     },
     others: {
       title: 'Autres services',
-      text: 'Si vous autorisez les notifications, elles passent par Google, Apple ou l’éditeur de votre navigateur. Si l’exploitant l’a configuré, votre place dans la file et votre salle parviennent à l’application via Google Firebase, et des rapports de plantage techniques vont à Sentry ou Bugsnag. Aucun ne reçoit votre nom ni vos textes. Ils peuvent opérer hors d’Europe.',
+      text: 'Si vous autorisez les notifications, elles passent par Google, Apple ou l’éditeur de votre navigateur. Si l’exploitant l’a configuré, votre place dans la file et votre salle parviennent à l’application via Google Firebase, et des rapports de plantage techniques vont à Sentry ou Bugsnag. Aucun ne reçoit votre nom ni vos textes. Ils peuvent opérer hors d’Europe. Les e-mails passent par le fournisseur de messagerie de l’exploitant et par le vôtre. Les SMS passent par la passerelle SMS de l’exploitant (le prestataire seven.io, ou la sienne) et les réseaux mobiles. Ils voient votre adresse ou numéro, le nom du cabinet, une phrase fixe, une heure et votre lien, jamais votre nom ni ce que vous écrivez.',
     },
     device: {
       title: 'Sur cet appareil',
-      text: 'Le nombre aléatoire, vos cabinets, votre nom, vos réglages, vos brouillons et une copie de vos derniers écrans sont enregistrés ici pour que le service fonctionne. Sur un appareil partagé, supprimez vos données après votre visite.',
+      text: 'Le nombre aléatoire, vos cabinets, votre nom, vos réglages, vos brouillons et une copie de vos derniers écrans sont enregistrés ici pour que le service fonctionne. Il en va de même du dernier numéro de téléphone et de la dernière adresse e-mail indiqués. Sur un appareil partagé, supprimez vos données après votre visite.',
     },
     rights: {
       title: 'Vos droits',

@@ -4,5 +4,14 @@ import {staffForms} from './staffForms';
 import {staffKinds} from './staffKinds';
 import {staffReach} from './staffReach';
 import {staffSettings} from './staffSettings';
+import {staffContact} from './staffContact';
 
-export const words = {...staffAbsence, ...staffDesk, ...staffForms, ...staffKinds, ...staffReach, ...staffSettings};
+export const words = {
+  ...staffContact,
+  ...staffAbsence,
+  ...staffDesk,
+  ...staffForms,
+  ...staffKinds,
+  ...staffReach,
+  ...staffSettings,
+};

@@ -7,7 +7,7 @@ export const patientPrivacy: Words<typeof english> = {
       button: 'Cancella i miei dati',
       question: 'Cancellare tutti i Suoi dati?',
       warning:
-        'Perde il posto in coda, gli appuntamenti vengono disdetti e messaggi, richieste e moduli cancellati: in tutti gli studi e su questo dispositivo. L’operazione è irreversibile.',
+        'Perde il posto in coda, gli appuntamenti vengono disdetti e messaggi, richieste e moduli cancellati: in tutti gli studi e su questo dispositivo. Ciò che ha solo aperto con un link personale resta presso lo studio e questo dispositivo ne perde l’accesso: lo annulli prima, se deve sparire anch’esso. L’operazione è irreversibile.',
       confirm: 'Cancella tutto',
       done: 'I Suoi dati sono stati cancellati.',
       onlyOnServer:
@@ -71,7 +71,7 @@ export const patientPrivacy: Words<typeof english> = {
     },
     what: {
       title: 'Quali dati vengono raccolti',
-      text: 'Ciò che inserisce: il nome e, se li indica, tempo di viaggio, messaggi, farmaco, data di nascita, telefono, motivo della visita, risposte ai moduli, firme, foto e PDF. Si aggiungono gli orari della visita, le note dello studio e un indirizzo per le notifiche. Un numero casuale rappresenta il dispositivo e viene annotata la lingua. L’indirizzo IP serve a fornire il servizio e a impedire abusi. La posizione non viene mai letta ed è rimossa dalle foto.',
+      text: 'Ciò che inserisce: il nome e, se li indica, tempo di viaggio, messaggi, farmaco, data di nascita, telefono, motivo della visita, risposte ai moduli, firme, foto e PDF. Si aggiungono gli orari della visita, le note dello studio e un indirizzo per le notifiche. Un numero casuale rappresenta il dispositivo e viene annotata la lingua. L’indirizzo IP serve a fornire il servizio e a impedire abusi. La posizione non viene mai letta ed è rimossa dalle foto. Se lei o l’accettazione indicate un cellulare o un indirizzo e-mail, viene conservato solo per quel posto in coda, appuntamento o richiesta, insieme al link personale, ai dispositivi che l’hanno aperto e all’esito dei nostri messaggi.',
     },
     why: {
       title: 'A cosa servono',
@@ -79,19 +79,19 @@ export const patientPrivacy: Words<typeof english> = {
     },
     kept: {
       title: 'Per quanto vengono conservati',
-      text: 'Numeri, messaggi, richieste di ricetta e moduli vengono cancellati dopo 24 ore, gli appuntamenti 24 ore dopo la fine. Restano solo conteggi e durate anonimi. I backup cifrati del gestore possono contenere un appuntamento più a lungo. Ciò che lo studio riporta nella cartella clinica segue le regole della cartella.',
+      text: 'Numeri, messaggi, richieste di ricetta e moduli vengono cancellati dopo 24 ore, gli appuntamenti 24 ore dopo la fine. Restano solo conteggi e durate anonimi. I backup cifrati del gestore possono contenere un appuntamento più a lungo. Ciò che lo studio riporta nella cartella clinica segue le regole della cartella. Numero, indirizzo e link vengono cancellati con la voce a cui appartengono; prima si tenta per 24 ore al massimo l’invio di un ultimo messaggio.',
     },
     readers: {
       title: 'Chi può leggerli',
-      text: 'Il team dello studio. Lo schermo in sala d’attesa mostra numeri, mai nomi. Il nome e ciò che scrive sono cifrati durante il trasporto e la conservazione. Il server li decifra per mostrarli a Lei e allo studio; il gestore, che opera per conto dello studio, potrebbe quindi tecnicamente leggerli.',
+      text: 'Il team dello studio. Lo schermo in sala d’attesa mostra numeri, mai nomi. Il nome e ciò che scrive sono cifrati durante il trasporto e la conservazione. Il server li decifra per mostrarli a Lei e allo studio; il gestore, che opera per conto dello studio, potrebbe quindi tecnicamente leggerli. Chi ha il suo link personale vede ora, luogo e avvisi dello studio per quella sola voce e può spostarla o annullarla. Il suo nome e ciò che ha scritto compaiono solo dopo aver inserito la sua data di nascita.',
     },
     others: {
       title: 'Altri servizi',
-      text: 'Se consente le notifiche, queste passano da Google, Apple o dal produttore del browser. Se il gestore lo ha configurato, il posto in coda e la stanza arrivano all’app tramite Google Firebase e i rapporti tecnici sugli errori vanno a Sentry o Bugsnag. Nessuno di loro riceve il Suo nome o i Suoi testi. Possono operare fuori dall’Europa.',
+      text: 'Se consente le notifiche, queste passano da Google, Apple o dal produttore del browser. Se il gestore lo ha configurato, il posto in coda e la stanza arrivano all’app tramite Google Firebase e i rapporti tecnici sugli errori vanno a Sentry o Bugsnag. Nessuno di loro riceve il Suo nome o i Suoi testi. Possono operare fuori dall’Europa. Le e-mail passano dal fornitore di posta del gestore e dal suo. Gli SMS passano dal gateway SMS del gestore (il fornitore seven.io o uno proprio) e dalle reti mobili. Vedono il suo indirizzo o numero, il nome dello studio, una frase fissa, un orario e il suo link, mai il suo nome o ciò che scrive.',
     },
     device: {
       title: 'Su questo dispositivo',
-      text: 'Il numero casuale, i Suoi studi, il nome, le impostazioni, le bozze e una copia delle ultime schermate sono salvati qui perché il servizio funzioni. Su un dispositivo condiviso, cancelli i dati dopo la visita.',
+      text: 'Il numero casuale, i Suoi studi, il nome, le impostazioni, le bozze e una copia delle ultime schermate sono salvati qui perché il servizio funzioni. Lo stesso vale per l’ultimo numero di telefono e indirizzo e-mail indicati. Su un dispositivo condiviso, cancelli i dati dopo la visita.',
     },
     rights: {
       title: 'I Suoi diritti',

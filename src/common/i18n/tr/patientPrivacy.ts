@@ -7,7 +7,7 @@ export const patientPrivacy: Words<typeof english> = {
       button: 'Verilerimi sil',
       question: 'Tüm verileriniz silinsin mi?',
       warning:
-        'Sıradaki yerinizi kaybedersiniz, randevularınız iptal edilir; mesajlarınız, talepleriniz ve formlarınız tüm muayenehanelerden ve bu cihazdan silinir. Bu işlem geri alınamaz.',
+        'Sıradaki yerinizi kaybedersiniz, randevularınız iptal edilir; mesajlarınız, talepleriniz ve formlarınız tüm muayenehanelerden ve bu cihazdan silinir. Yalnızca kişisel bağlantıyla açtığınız kayıtlar muayenehanede kalır ve bu cihaz erişimini kaybeder: onlar da silinsin istiyorsanız önce iptal edin. Bu işlem geri alınamaz.',
       confirm: 'Hepsini sil',
       done: 'Verileriniz silindi.',
       onlyOnServer:
@@ -71,7 +71,7 @@ export const patientPrivacy: Words<typeof english> = {
     },
     what: {
       title: 'Hangi veriler toplanır',
-      text: 'Girdiğiniz bilgiler: adınız ve, belirtirseniz, yol süresi, mesajlar, ilaç, doğum tarihi, telefon numarası, ziyaret nedeni, form yanıtları, imzalar, fotoğraflar ve PDF’ler. Bunlara ziyaret saatleriniz, muayenehanenin notları ve bildirimler için bir adres eklenir. Cihazınızı rastgele bir sayı temsil eder ve diliniz kaydedilir. IP adresiniz hizmeti sunmak ve kötüye kullanımı önlemek için kullanılır. Konumunuz hiçbir zaman okunmaz ve fotoğraflardan silinir.',
+      text: 'Girdiğiniz bilgiler: adınız ve, belirtirseniz, yol süresi, mesajlar, ilaç, doğum tarihi, telefon numarası, ziyaret nedeni, form yanıtları, imzalar, fotoğraflar ve PDF’ler. Bunlara ziyaret saatleriniz, muayenehanenin notları ve bildirimler için bir adres eklenir. Cihazınızı rastgele bir sayı temsil eder ve diliniz kaydedilir. IP adresiniz hizmeti sunmak ve kötüye kullanımı önlemek için kullanılır. Konumunuz hiçbir zaman okunmaz ve fotoğraflardan silinir. Siz veya resepsiyon bir cep numarası ya da e-posta adresi verirseniz, yalnızca o sıra, randevu veya talep için; kişisel bağlantısı, bağlantıyı açan cihazlar ve mesajlarımızın gidip gitmediği bilgisiyle birlikte saklanır.',
     },
     why: {
       title: 'Ne için kullanılır',
@@ -79,19 +79,19 @@ export const patientPrivacy: Words<typeof english> = {
     },
     kept: {
       title: 'Ne kadar saklanır',
-      text: 'Sıra numaraları, mesajlar, reçete talepleri ve formlar 24 saat sonra, randevular bitiminden 24 saat sonra silinir. Yalnızca anonim sayılar ve süreler kalır. İşletmecinin şifreli yedekleri bir randevuyu daha uzun süre içerebilir. Muayenehanenin hasta dosyanıza aktardıkları, dosya kurallarına göre saklanır.',
+      text: 'Sıra numaraları, mesajlar, reçete talepleri ve formlar 24 saat sonra, randevular bitiminden 24 saat sonra silinir. Yalnızca anonim sayılar ve süreler kalır. İşletmecinin şifreli yedekleri bir randevuyu daha uzun süre içerebilir. Muayenehanenin hasta dosyanıza aktardıkları, dosya kurallarına göre saklanır. Numaranız, adresiniz ve bağlantınız ait oldukları kayıtla birlikte silinir; öncesinde son bir mesaj en fazla 24 saat boyunca denenir.',
     },
     readers: {
       title: 'Kimler okuyabilir',
-      text: 'Muayenehane çalışanları. Bekleme odasındaki ekran yalnızca numara gösterir, ad göstermez. Adınız ve yazdıklarınız aktarılırken ve saklanırken şifrelenir. Sunucu, size ve muayenehaneye göstermek için şifreyi çözer; bu nedenle muayenehane adına çalışan işletmeci bunları teknik olarak okuyabilir.',
+      text: 'Muayenehane çalışanları. Bekleme odasındaki ekran yalnızca numara gösterir, ad göstermez. Adınız ve yazdıklarınız aktarılırken ve saklanırken şifrelenir. Sunucu, size ve muayenehaneye göstermek için şifreyi çözer; bu nedenle muayenehane adına çalışan işletmeci bunları teknik olarak okuyabilir. Kişisel bağlantınıza sahip olan kişi yalnızca o kaydın saatini, yerini ve muayenehanenin duyurularını görür; kaydı değiştirebilir veya iptal edebilir. Adınız ve yazdıklarınız ancak doğum tarihiniz girildikten sonra görünür.',
     },
     others: {
       title: 'Diğer hizmetler',
-      text: 'Bildirimlere izin verirseniz bunlar Google, Apple veya tarayıcınızın üreticisi üzerinden iletilir. İşletmeci ayarladıysa sıradaki yeriniz ve odanız uygulamaya Google Firebase üzerinden ulaşır, teknik çökme raporları da Sentry veya Bugsnag’e gider. Hiçbiri adınızı veya yazdıklarınızı almaz. Bu hizmetler Avrupa dışında çalışabilir.',
+      text: 'Bildirimlere izin verirseniz bunlar Google, Apple veya tarayıcınızın üreticisi üzerinden iletilir. İşletmeci ayarladıysa sıradaki yeriniz ve odanız uygulamaya Google Firebase üzerinden ulaşır, teknik çökme raporları da Sentry veya Bugsnag’e gider. Hiçbiri adınızı veya yazdıklarınızı almaz. Bu hizmetler Avrupa dışında çalışabilir. E-postalar işletmecinin ve sizin e-posta sağlayıcınızdan geçer. SMS’ler işletmecinin SMS ağ geçidinden (seven.io sağlayıcısı veya kendi ağ geçidi) ve mobil şebekelerden geçer. Bunlar adresinizi veya numaranızı, muayenehanenin adını, sabit bir cümleyi, bir saati ve bağlantınızı görür; adınızı veya yazdıklarınızı asla görmez.',
     },
     device: {
       title: 'Bu cihazda',
-      text: 'Hizmetin çalışması için rastgele sayı, muayenehaneleriniz, adınız, ayarlarınız, taslaklar ve son ekranlarınızın bir kopyası burada saklanır. Ortak kullanılan bir cihazda ziyaretinizden sonra verilerinizi silin.',
+      text: 'Hizmetin çalışması için rastgele sayı, muayenehaneleriniz, adınız, ayarlarınız, taslaklar ve son ekranlarınızın bir kopyası burada saklanır. Son verdiğiniz telefon numarası ve e-posta adresi de burada saklanır. Ortak kullanılan bir cihazda ziyaretinizden sonra verilerinizi silin.',
     },
     rights: {
       title: 'Haklarınız',

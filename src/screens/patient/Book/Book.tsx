@@ -4,6 +4,7 @@ import {bookingRoutes, type Booking} from '#common/contract/bookings';
 import {kindRoutes} from '#common/contract/kinds';
 import type {FreeSlot} from '#common/contract/slots';
 import {useMyBookings} from '#common/data/patient/myBookings';
+import {useKnownAddresses} from '#common/data/patient/contact';
 import {useFields} from '#common/data/useFields';
 import {useView} from '#common/data/useView';
 import {useWords} from '#common/i18n';
@@ -28,7 +29,7 @@ export default function Book({navigation, route}: PatientScreenProps<'Book'>): R
   const [search, setSearch] = useState<SlotSearch>({});
   const [picked, setPicked] = useState<{slot?: FreeSlot; kindId?: string}>({});
   const [answer, setAnswer] = useState<Booking>();
-  const fields = useFields(bookingRoutes.book.body, {...lastPerson(), reason: ''});
+  const fields = useFields(bookingRoutes.book.body, {...lastPerson(), ...useKnownAddresses(), reason: ''});
 
   const moving = mine.find(({id, state}) => id === moveFrom && state === 'booked');
   const chosen = moving ? undefined : kinds.data?.items.find(({id}) => id === kindId);

@@ -3,7 +3,9 @@ import type * as z from 'zod/mini';
 import {bookingRoutes, isSlotLost, type BookedKind, type Booking} from '#common/contract/bookings';
 import type {FreeSlot} from '#common/contract/slots';
 import {timeNeeded, useFreeDays, useQueueName} from '#common/data/patient/bookings';
+import {rememberAddresses, type Addresses} from '#common/data/patient/contact';
 import {rememberPerson} from '#common/data/patient/people';
+import {usePractice} from '#common/data/practice';
 import {useAction} from '#common/data/useAction';
 import type {Fields} from '#common/data/useFields';
 import {useTimes} from '#common/data/useTimes';
@@ -21,11 +23,15 @@ import {Stack} from '#components/ui/Stack';
 import {Text} from '#components/ui/Text';
 import {OnlineButton} from '#screens/OnlineButton';
 import {BirthDateField} from '../shared/BirthDateField';
+import {ContactFields} from '../shared/contact/ContactFields';
 import ForWhom from '../shared/ForWhom';
 import {PatientScreen} from '../shared/PatientScreen';
 import {PrivacyLink} from '../shared/PrivacyLink';
 
-type Details = Fields<{name: string; reason: string; birthDate: string}, z.output<typeof bookingRoutes.book.body>>;
+type Details = Fields<
+  {name: string; reason: string; birthDate: string} & Addresses,
+  z.output<typeof bookingRoutes.book.body>
+>;
 
 interface Props {
   slot: FreeSlot;
@@ -68,6 +74,7 @@ function Instead({slot, kind, moving, onChoose}: Props): ReactElement {
 
 function Questions({fields, onSubmit}: Props & {onSubmit: () => void}): ReactElement {
   const t = useWords();
+  const {bookingNeedsContact} = usePractice();
   return (
     <>
       <ForWhom name={fields.values.name} onChoose={fields.set} />
@@ -79,7 +86,8 @@ function Questions({fields, onSubmit}: Props & {onSubmit: () => void}): ReactEle
         {...fields.text('name')}
       />
       <TextField label={t('booking.reason')} optional onSubmitEditing={onSubmit} {...fields.text('reason')} />
-      <BirthDateField onSubmitEditing={onSubmit} {...fields.text('birthDate')} />
+      <BirthDateField optional={!bookingNeedsContact} onSubmitEditing={onSubmit} {...fields.text('birthDate')} />
+      <ContactFields fields={fields} needsPhone={bookingNeedsContact} onSubmit={onSubmit} />
       <Stack gap="none">
         <Note>{t('booking.keptShort')}</Note>
         <PrivacyLink />
@@ -103,7 +111,11 @@ export function ConfirmSlot(props: Props): ReactElement {
       ? await move.run({params: {id: moving.id}, body: {slotId: slot.id, ifSequence: moving.sequence}})
       : await fields.submit(body => book.run({params: {id: slot.id}, body: {...body, kindId: kind?.id}}));
     if (!outcome?.ok) return;
-    if (!moving) rememberPerson(outcome.answer.name, fields.check()?.birthDate);
+    const given = moving ? undefined : fields.check();
+    if (given) {
+      rememberPerson(given.name, given.birthDate);
+      rememberAddresses(given);
+    }
     onBooked(outcome.answer);
   }
 

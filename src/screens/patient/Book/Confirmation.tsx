@@ -14,6 +14,7 @@ import {Notice} from '#components/ui/Notice';
 import {Stack} from '#components/ui/Stack';
 import {Text} from '#components/ui/Text';
 import {CalendarButton, EarlierSwitch} from '../shared/BookingExtras';
+import {RecordOptions} from '../shared/contact/RecordOptions';
 import {Journey} from '../shared/Journey';
 import {PatientScreen} from '../shared/PatientScreen';
 
@@ -36,7 +37,10 @@ export function Confirmation({booking, onShowMine, onDone}: Props): ReactElement
     >
       <Notice
         tone="success"
-        text={t('booking.expected', {name: booking.name, when: times.dayAndTime(booking.start)})}
+        text={t(booking.name ? 'booking.expected' : 'link.expected', {
+          name: booking.name,
+          when: times.dayAndTime(booking.start),
+        })}
       />
       <Card gap="l">
         <SlotSummary slot={booking} queueName={queueName} />
@@ -50,6 +54,7 @@ export function Confirmation({booking, onShowMine, onDone}: Props): ReactElement
         <Divider />
         <EarlierSwitch booking={booking} />
       </Card>
+      <RecordOptions recordId={booking.id} />
       <Note>{t('booking.keptUntil', {when: times.dayAndTime(booking.expiresAt)})}</Note>
       <Button variant="quiet" label={t('booking.mine')} onPress={onShowMine} />
     </PatientScreen>

@@ -12,11 +12,11 @@ import {IconTile} from '#components/ui/IconTile';
 import {Notice} from '#components/ui/Notice';
 import {Text} from '#components/ui/Text';
 import {OnlineButton} from '#screens/OnlineButton';
+import {OtherTicket} from '../shared/OtherTicket';
 import {PatientLanguage} from '../shared/PatientLanguage';
 import {PatientScreen} from '../shared/PatientScreen';
 import {PrivacyLink} from '../shared/PrivacyLink';
 import {useOnToMyWait} from '../shared/useOnToMyWait';
-import {OtherTicket} from './OtherTicket';
 
 /** It takes a tap, so that a scanner's preview cannot use the slip up, and so that the browser may chime later. */
 export default function ClaimTicket({navigation, route}: PatientScreenProps<'ClaimTicket'>): ReactElement {

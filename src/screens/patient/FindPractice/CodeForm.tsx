@@ -3,8 +3,10 @@ import type {TextInput} from 'react-native';
 import {practiceRoutes} from '#common/contract/practices';
 import {useAction} from '#common/data/useAction';
 import {showReply} from '#common/data/useView';
+import {readScannedCode, type ScannedCode} from '#common/domain/input/scannedCode';
 import {readPracticeCode} from '#common/domain/practice/practiceCode';
 import {useWords} from '#common/i18n';
+import {serverUrl} from '#common/platform/device/settings';
 import {font} from '#common/theme';
 import {TextField} from '#components/fields/TextField';
 import {Button} from '#components/ui/Button';
@@ -16,7 +18,7 @@ const ScanDialog = latePart(() => import('./ScanDialog'));
 const CODE_TYPE = {...font(24, 30, '600'), letterSpacing: 2};
 
 interface Props {
-  onFound: (code: string, claimToken?: string) => void;
+  onFound: (found: ScannedCode) => void;
   offlineReason?: string;
 }
 
@@ -33,14 +35,16 @@ export function CodeForm({onFound, offlineReason}: Props): ReactElement {
     if (error) field.current?.focus();
   }, [error]);
 
-  async function find(text: string, claimToken?: string): Promise<void> {
+  async function find(text: string, scanned = readScannedCode(text, serverUrl)): Promise<void> {
     const code = readPracticeCode(text);
     if (!code) return setError(t('home.find.badCode'));
     setError(undefined);
     const outcome = await lookUp.run({params: {code}});
     if (!outcome.ok) return setError(outcome.problem.status === 404 ? t('home.find.notFound') : outcome.errorText);
     showReply('patient', practiceRoutes.lookUp, {params: {code}}, outcome);
-    onFound(code, claimToken);
+    // A pasted link is not left for the next person to read.
+    setTyped(typed => (typed.includes('/') ? code : typed));
+    onFound({...scanned, code});
   }
 
   function scan(): void {
@@ -77,10 +81,10 @@ export function CodeForm({onFound, offlineReason}: Props): ReactElement {
       {scanning && (
         <ScanDialog
           onClose={() => setScanning(false)}
-          onFound={({code, claimToken}) => {
+          onFound={scanned => {
             setScanning(false);
-            setTyped(code);
-            void find(code, claimToken);
+            setTyped(scanned.code);
+            void find(scanned.code, scanned);
           }}
           onUnavailable={() => {
             setScanning(false);

@@ -1,6 +1,7 @@
 import type {ReactElement} from 'react';
 import {useDevice} from '#common/client/identity';
 import {useOffline} from '#common/data/useOffline';
+import type {ScannedCode} from '#common/domain/input/scannedCode';
 import {useWords} from '#common/i18n';
 import type {PatientScreenProps} from '#common/routes';
 import {LinkText} from '#components/ui/LinkText';
@@ -18,14 +19,15 @@ export default function FindPractice({navigation}: PatientScreenProps<'FindPract
   const offline = useOffline();
   const saved = useDevice(device => device.savedPractices);
 
-  function open(code: string, token?: string): void {
+  function open({code, claimToken, linkToken}: ScannedCode): void {
     navigation.navigate('PracticeHome', {code});
     // The code on a walk-in's slip leads on to their ticket.
-    if (token) navigation.navigate('ClaimTicket', {code, token});
+    if (claimToken) navigation.navigate('ClaimTicket', {code, token: claimToken});
+    if (linkToken) navigation.navigate('OpenLink', {code, token: linkToken});
   }
 
   function openMyWait(code: string, ticketId: string): void {
-    open(code);
+    open({code});
     navigation.navigate('MyWait', {code, ticketId});
   }
 
@@ -40,7 +42,7 @@ export default function FindPractice({navigation}: PatientScreenProps<'FindPract
       {saved.map(({code}) => (
         <HeldTicket key={code} code={code} onOpen={ticketId => openMyWait(code, ticketId)} />
       ))}
-      {saved.length > 0 && <SavedPractices practices={saved} onOpen={open} />}
+      {saved.length > 0 && <SavedPractices practices={saved} onOpen={code => open({code})} />}
       <CodeForm onFound={open} offlineReason={offline?.reason} />
       <Stack gap="s">
         {saved.length === 0 && <Note>{t('home.find.noneSaved')}</Note>}

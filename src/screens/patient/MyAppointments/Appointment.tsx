@@ -13,7 +13,6 @@ import {KindAdvice} from '#components/booking/KindAdvice';
 import {SlotSummary} from '#components/booking/SlotSummary';
 import {Button} from '#components/ui/Button';
 import {Card} from '#components/ui/Card';
-import {Divider} from '#components/ui/Divider';
 import {Note} from '#components/ui/Note';
 import {Notice} from '#components/ui/Notice';
 import {Row} from '#components/ui/Row';
@@ -22,6 +21,7 @@ import {Status} from '#components/ui/Status';
 import {Text} from '#components/ui/Text';
 import {OnlineButton} from '#screens/OnlineButton';
 import {CalendarButton, EarlierSwitch} from '../shared/BookingExtras';
+import {RecordOptions} from '../shared/contact/RecordOptions';
 import {Journey} from '../shared/Journey';
 
 interface Props {
@@ -102,7 +102,7 @@ export function Appointment(props: Props): ReactElement {
     <Card gap="l" role="group" aria-label={when}>
       <SlotSummary slot={booking} queueName={queueName} />
       <Stack gap="none">
-        <Text variant="label">{booking.name}</Text>
+        {booking.name ? <Text variant="label">{booking.name}</Text> : <Text color="quiet">{t('link.limited')}</Text>}
         {booking.reason && <Text color="quiet">{booking.reason}</Text>}
       </Stack>
       {booking.state === 'booked' && <KindAdvice kind={booking.kind} />}
@@ -112,7 +112,7 @@ export function Appointment(props: Props): ReactElement {
         <>
           {ahead && <CalendarButton booking={booking} />}
           {ahead && <EarlierSwitch booking={booking} />}
-          <Divider />
+          <RecordOptions recordId={booking.id} />
           <Row wrap justify="space-between" gap="xs">
             {ahead && (
               <Button

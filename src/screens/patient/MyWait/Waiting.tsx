@@ -5,6 +5,7 @@ import {WaitHero} from '#components/patient/WaitHero';
 import {Notice} from '#components/ui/Notice';
 import {Stack} from '#components/ui/Stack';
 import {ChatNotice} from '../shared/ChatNotice';
+import {RecordOptions} from '../shared/contact/RecordOptions';
 import {HoldUpNotice} from '../shared/HoldUp';
 import {PatientCards} from '../shared/PatientCards';
 import {RingNotice} from '../shared/RingNotice';
@@ -24,11 +25,12 @@ export function Waiting({ticket, onChat}: {ticket: Ticket; onChat?: () => void})
         <HoldUpNotice queue={ticket} />
         {ticket.passedOver && ticket.presence !== 'here' && <Notice text={t('wait.passedOver')} />}
         <Whereabouts ticket={ticket} />
-        <RingNotice />
+        <RingNotice recordId={ticket.id} />
       </Stack>
       <ChatNotice />
       <PatientCards ticket={ticket} withoutAdvice />
       <Options ticket={ticket} onChat={onChat} />
+      <RecordOptions recordId={ticket.id} />
       <Leave ticketId={ticket.id} variant="quietDanger" />
     </>
   );

@@ -2,7 +2,7 @@ import type {ReactElement} from 'react';
 import {useWords} from '#common/i18n';
 import {TextField, type TextFieldProps} from '#components/fields/TextField';
 
-export function BirthDateField(props: Omit<TextFieldProps, 'label'>): ReactElement {
+export function BirthDateField(props: Omit<TextFieldProps, 'label'> & {label?: string}): ReactElement {
   const t = useWords();
   return (
     <TextField

@@ -33,7 +33,7 @@ export function Journey({booking}: {booking: Omit<OwnBooking, 'forecast'> & Part
         onPress={() => dialog.open(true)}
       />
       {!isGiven && <Note>{t('booking.running.why')}</Note>}
-      {isGiven && forecast && !forecast.alertedAt && <RingNotice />}
+      {isGiven && forecast && !forecast.alertedAt && <RingNotice recordId={booking.id} />}
       {dialog.subject && (
         <TravelDialog
           minutes={travelMinutes}

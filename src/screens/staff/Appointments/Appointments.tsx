@@ -29,7 +29,7 @@ import {Stack} from '#components/ui/Stack';
 import {Text} from '#components/ui/Text';
 import {OnlineButton} from '#screens/OnlineButton';
 import {StaffScreen} from '../shared/StaffScreen';
-import {toastIfFailed} from '../shared/toastIfFailed';
+import {toastIfFailed} from '#common/toastIfFailed';
 import {blockTime} from './blockTime';
 import {CalendarActions} from './CalendarActions';
 import {CalendarDialogs, type OpenDialog} from './CalendarDialogs';

@@ -15,7 +15,7 @@ import {Empty} from '#components/screen/Empty';
 import {Loaded} from '#components/screen/Loaded';
 import {Loading} from '#components/screen/Loading';
 import {IconButton} from '#components/ui/IconButton';
-import {toastIfFailed} from '../shared/toastIfFailed';
+import {toastIfFailed} from '#common/toastIfFailed';
 import {StaffScreen} from '../shared/StaffScreen';
 import {Columns} from './Columns';
 import {openDialog, useDesk} from './deskState';

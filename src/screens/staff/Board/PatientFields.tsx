@@ -1,4 +1,4 @@
-import type {ReactElement} from 'react';
+import type {ReactElement, ReactNode} from 'react';
 import {View} from 'react-native';
 import type {Fields} from '#common/data/useFields';
 import {LIMITS} from '#common/domain/limits';
@@ -18,11 +18,13 @@ export interface PatientValues {
 interface Props {
   fields: Pick<Fields<PatientValues, unknown>, 'text' | 'choice'>;
   onSubmit: () => void;
+  /** More fields, after the phone. */
+  children?: ReactNode;
 }
 
 const HALF = {flexGrow: 1, flexShrink: 1, flexBasis: 180};
 
-export function PatientFields({fields, onSubmit}: Props): ReactElement {
+export function PatientFields({fields, onSubmit, children}: Props): ReactElement {
   const t = useStaffWords();
   // The browser must not offer, or keep, one patient's details for the next.
   const typing = {onSubmitEditing: onSubmit, autoComplete: 'off'} as const;
@@ -43,6 +45,7 @@ export function PatientFields({fields, onSubmit}: Props): ReactElement {
           />
         </View>
       </Row>
+      {children}
       <TextField label={t('board.tag.note')} hint={t('board.noteHint')} optional {...typing} {...fields.text('note')} />
       <Stepper label={t('board.walkIn.persons')} min={1} max={LIMITS.persons} {...fields.choice('persons')} />
     </>

@@ -13,6 +13,7 @@ import {Divider} from '#components/ui/Divider';
 import {Row} from '#components/ui/Row';
 import {Text} from '#components/ui/Text';
 import {webProps} from '#components/ui/webProps';
+import {DeskContact} from '../shared/contact/DeskContact';
 import {closeDialog} from './deskState';
 import {nameOf} from './ticketActions';
 import {choicesFor, type Choice} from './ticketChoices';
@@ -56,6 +57,7 @@ export function TicketDialog({ticket, board, offline}: Props): ReactElement {
   return (
     <Dialog wide title={nameOf(ticket)} onClose={closeDialog}>
       <TicketFacts ticket={ticket} queueName={queue?.name} />
+      <DeskContact recordId={ticket.id} />
       <Divider />
       {offline && <Text color="warning">{t('board.offlineHint')}</Text>}
       {choicesFor(ticket, board, openChat).map(({title, choices}) => (

@@ -20,7 +20,6 @@ export function TicketFacts({ticket, queueName}: {ticket: BoardTicket; queueName
     ['joined', time(ticket.createdAt)],
     ['called', lastCalledAt && `${time(lastCalledAt)} → ${ticket.roomName ?? t('board.reception')}`],
     ['travel', travelMinutes !== null && words('common.min', {count: travelMinutes})],
-    ['phone', ticket.phone],
     ['birthDate', birthDate && date(birthDate)],
     ['language', language && t(`chat.languages.${language}`)],
     ['reach', wayLabel(t, wayOf(ticket))],

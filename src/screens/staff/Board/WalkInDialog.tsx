@@ -6,12 +6,14 @@ import {useAction} from '#common/data/useAction';
 import {useFields} from '#common/data/useFields';
 import {useTimes} from '#common/data/useTimes';
 import {DEFAULT_TRAVEL_MINUTES} from '#common/domain/forecast';
+import type {Language} from '#common/domain/languages';
 import {LIMITS} from '#common/domain/limits';
-import {useStaffWords} from '#common/i18n';
+import {useLanguage, useStaffWords} from '#common/i18n';
 import {Checkbox} from '#components/fields/Checkbox';
 import {Stepper} from '#components/fields/Stepper';
 import {FormDialog} from '#components/overlays/FormDialog';
 import {Notice} from '#components/ui/Notice';
+import {MessageFields} from '../shared/contact/MessageFields';
 import {openDialog, useCloseOwnDialog, useDesk, useDeskSettings} from './deskState';
 import {askIfNamesake, type Today} from './namesakes';
 import {PatientFields} from './PatientFields';
@@ -22,6 +24,9 @@ import {nameOf, printSlip} from './ticketActions';
 const BLANK = {
   patientName: '',
   phone: '',
+  email: '',
+  /** The desk's own, unless another is chosen. */
+  language: undefined as Language | undefined,
   birthDate: '',
   note: '',
   persons: 1,
@@ -43,6 +48,7 @@ export function useUnfinishedWalkIn(queues: readonly BoardQueue[]): void {
 export function WalkInDialog({queue, today}: {queue: BoardQueue; today: Today}): ReactElement {
   const t = useStaffWords();
   const times = useTimes();
+  const deskLanguage = useLanguage();
   const closeDialog = useCloseOwnDialog();
   const draftName = draftNameOf(queue.id);
   const draft = staffDraft(draftName)?.values as typeof BLANK | undefined;
@@ -54,8 +60,8 @@ export function WalkInDialog({queue, today}: {queue: BoardQueue; today: Today}):
     queueId: queue.id,
     evenIfClosed: true,
   }));
-  const {patientName, phone, birthDate, note, caller} = fields.values;
-  const isBegun = Boolean(patientName || phone || birthDate || note);
+  const {patientName, phone, email, language, birthDate, note, caller} = fields.values;
+  const isBegun = Boolean(patientName || phone || email || birthDate || note);
   useStaffDraft(draftName, isBegun ? fields.values : null, typed => fields.set(typed ?? BLANK));
 
   function close(): void {
@@ -93,7 +99,13 @@ export function WalkInDialog({queue, today}: {queue: BoardQueue; today: Today}):
       submit={{label: t('board.walkIn.add'), busy: join.busy, onPress: add}}
     >
       {queue.closedReason && <Notice silent icon="lock" text={t('board.walkIn.closed')} />}
-      <PatientFields fields={fields} onSubmit={add} />
+      <PatientFields fields={fields} onSubmit={add}>
+        <MessageFields
+          email={fields.text('email')}
+          language={{...fields.choice('language'), value: language ?? deskLanguage}}
+          onSubmit={add}
+        />
+      </PatientFields>
       <Checkbox label={t('board.walkIn.caller')} hint={t('board.walkIn.callerHint')} {...fields.choice('caller')} />
       {caller && (
         <Stepper

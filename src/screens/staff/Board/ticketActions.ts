@@ -9,7 +9,7 @@ import {act, type Outcome} from '#common/data/useAction';
 import type {StaffKey, Values} from '#common/i18n';
 import {confirm} from '#common/overlays';
 import {printPdf} from '#common/platform/files';
-import {toastIfFailed} from '../shared/toastIfFailed';
+import {toastIfFailed} from '#common/toastIfFailed';
 import {ask, offerServerUndo, t, whilePending} from './steps';
 
 type Changes = z.input<typeof TicketChanges>;

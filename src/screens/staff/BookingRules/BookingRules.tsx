@@ -10,6 +10,7 @@ import {useStaffWords, useWords} from '#common/i18n';
 import {toast} from '#common/overlays';
 import type {SettingsScreenProps} from '#common/routes';
 import {Select} from '#components/fields/Select';
+import {Toggle} from '#components/fields/Toggle';
 import {Card} from '#components/ui/Card';
 import {Section} from '#components/ui/Section';
 import {StaffScreen} from '../shared/StaffScreen';
@@ -65,6 +66,12 @@ export default function BookingRules({navigation}: SettingsScreenProps<'BookingR
             }))}
             value={practice.bookingHorizonDays}
             onChange={bookingHorizonDays => void save({bookingHorizonDays})}
+          />
+          <Toggle
+            label={t('contact.required')}
+            hint={t('contact.requiredHint')}
+            value={practice.bookingNeedsContact}
+            onChange={bookingNeedsContact => void save({bookingNeedsContact})}
           />
         </Card>
       </Section>

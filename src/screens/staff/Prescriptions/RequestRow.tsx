@@ -15,7 +15,7 @@ import {Note} from '#components/ui/Note';
 import {Row} from '#components/ui/Row';
 import {Stack} from '#components/ui/Stack';
 import {Text} from '#components/ui/Text';
-import {copyWithToast} from '../shared/toastIfFailed';
+import {copyWithToast} from '#common/toastIfFailed';
 import {answerRequest} from './answerRequest';
 
 const PICKUP_ICONS = {e_prescription: 'credit-card', paper: 'file-text', medicine: 'package'} as const;

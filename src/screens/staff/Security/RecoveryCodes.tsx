@@ -7,7 +7,7 @@ import {Card} from '#components/ui/Card';
 import {Notice} from '#components/ui/Notice';
 import {Row} from '#components/ui/Row';
 import {Text} from '#components/ui/Text';
-import {toastIfFailed} from '../shared/toastIfFailed';
+import {toastIfFailed} from '#common/toastIfFailed';
 import {useConfirmLeave} from '../shared/useConfirmLeave';
 
 /** The codes are shown only once, so leaving by any way but "I have saved them" asks first. */

@@ -5,7 +5,7 @@ import {Card} from '#components/ui/Card';
 import {Row} from '#components/ui/Row';
 import {Section} from '#components/ui/Section';
 import {Text} from '#components/ui/Text';
-import {copyWithToast} from '../shared/toastIfFailed';
+import {copyWithToast} from '#common/toastIfFailed';
 
 export function WebsiteLink({link}: {link: string}): ReactElement {
   const t = useStaffWords();

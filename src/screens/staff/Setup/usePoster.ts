@@ -6,7 +6,7 @@ import {act, useAction} from '#common/data/useAction';
 import type {Language} from '#common/domain/languages';
 import {useLanguage} from '#common/i18n';
 import {printPdf, saveFile} from '#common/platform/files';
-import {toastIfFailed} from '../shared/toastIfFailed';
+import {toastIfFailed} from '#common/toastIfFailed';
 
 export interface Poster {
   language: Language;

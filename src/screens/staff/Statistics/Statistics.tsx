@@ -13,7 +13,7 @@ import {Loaded} from '#components/screen/Loaded';
 import {Row} from '#components/ui/Row';
 import {Stack} from '#components/ui/Stack';
 import {OnlineButton} from '#screens/OnlineButton';
-import {toastIfFailed} from '../shared/toastIfFailed';
+import {toastIfFailed} from '#common/toastIfFailed';
 import {StaffScreen} from '../shared/StaffScreen';
 import {Headlines} from './Headlines';
 import {PatientsChart} from './PatientsChart';

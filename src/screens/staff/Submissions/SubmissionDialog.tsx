@@ -14,7 +14,7 @@ import {Stack} from '#components/ui/Stack';
 import {Text} from '#components/ui/Text';
 import {PdfButtons} from '../shared/PdfButtons';
 import {SentAnswers} from '../shared/SentAnswers';
-import {copyWithToast} from '../shared/toastIfFailed';
+import {copyWithToast} from '#common/toastIfFailed';
 
 const mark = (id: string, read: boolean): void =>
   void act('staff', submissionRoutes.mark, {params: {id}, body: {read}});

@@ -5,7 +5,7 @@ import {useTimes} from '#common/data/useTimes';
 import {useStaffWords, useWords} from '#common/i18n';
 import {printPdf, saveFile} from '#common/platform/files';
 import {Button} from '#components/ui/Button';
-import {toastIfFailed} from './toastIfFailed';
+import {toastIfFailed} from '#common/toastIfFailed';
 
 interface Props {
   request: {id: string; patientName: string; createdAt: string};

@@ -12,7 +12,7 @@ import {Button} from '#components/ui/Button';
 import {Icon} from '#components/ui/Icon';
 import {Row} from '#components/ui/Row';
 import {Touchable} from '#components/ui/Touchable';
-import {toastIfFailed} from './toastIfFailed';
+import {toastIfFailed} from '#common/toastIfFailed';
 
 interface FileProps {
   requestId: string;

@@ -1,0 +1,33 @@
+import type {staffContact as english} from '../en/staffContact';
+import type {Words} from '../words';
+
+export const staffContact: Words<typeof english> = {
+  contact: {
+    title: 'Contact',
+    ring: 'Appeler le {{phone}}',
+    edit: 'Téléphone et e-mail',
+    phone: 'Téléphone',
+    smsHint: 'Un portable reçoit le lien et les nouvelles par SMS.',
+    email: 'E-mail',
+    language: 'Langue des messages',
+    replacing:
+      'Remplacer un portable ou une adresse e-mail retire l’ancien lien, y compris sur les fiches imprimées, et en envoie un nouveau.',
+    link: 'Lien personnel',
+    linkText: 'Le patient peut scanner ce code sur votre écran. Il n’ouvre que cet élément.',
+    locked:
+      'Le lien est bloqué après trop de dates de naissance erronées. Vérifiez la date, puis retirez le lien pour en créer un nouveau.',
+    withdrawBody:
+      'Il ne fonctionnera plus nulle part, et les appareils qui l’ont ouvert perdent l’accès. Le nouveau lien part au numéro ou à l’adresse enregistrés : corrigez d’abord une erreur.',
+    slip: 'Imprimer la fiche de rendez-vous',
+    write: {
+      action: 'Écrire au patient',
+      label: 'Que doit lire le patient ?',
+      hint: 'Push, e-mail et SMS disent seulement qu’il y a un message. Le texte se trouve derrière le lien personnel.',
+      open: 'Aucune date de naissance n’est enregistrée : toute personne ayant le lien peut lire ceci. Évitez les noms et les détails médicaux.',
+      send: 'Envoyer',
+      earlier: 'Écrit le {{when}}, pas encore fermé par le patient',
+    },
+    required: 'Exiger le téléphone et la date de naissance',
+    requiredHint: 'Pour les réservations en ligne. Vous pouvez alors appeler toute personne ayant réservé.',
+  },
+};

@@ -1,0 +1,1 @@
+export const pageFragment = (): string => location.hash.slice(1);

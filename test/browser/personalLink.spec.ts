@@ -1,0 +1,102 @@
+import type {Page} from '@playwright/test';
+import {openCalendar, TUESDAY} from '#test/support/appointments';
+import {chooseAndName, tuesdayAt} from '#test/support/bookingScreens';
+import {expect, expectAccessible, test} from '#test/support/browser';
+import {tokenOf} from '#test/support/links';
+import {button, heading} from '#test/support/locators';
+import type {TestServer} from '#test/support/server';
+
+const EMAIL = 'anna@example.org';
+const IPHONE = 'Mozilla/5.0 (iPhone; CPU iPhone OS 18_0 like Mac OS X) AppleWebKit/605.1.15 Version/18.0 Safari/604.1';
+
+const mailedLink = async ({mailbox}: TestServer, to = EMAIL) => /http\S+#\w+/.exec((await mailbox.take(to)).text)[0];
+const shownLink = (page: Page) => page.getByRole('dialog').getByText(/\/link#/);
+
+test('booked in one profile that is then lost, the booking is moved from the mail in another', async ({
+  open,
+  server,
+}) => {
+  const {code, admin, addSlots} = await openCalendar(server);
+  await addSlots();
+  await admin.patch('/practice', {bookingNeedsContact: true});
+  const lost = await open.phone(`/p/${code}/book`);
+  await chooseAndName(lost, '09:00', 'Anna Berg');
+  await lost.getByLabel(/email address/).fill(EMAIL);
+  await button(lost, 'Confirm booking').click();
+  await expect(lost.getByText('Fill this in to continue.')).toHaveCount(2);
+  await lost.getByLabel(/date of birth/i).fill('14.3.48');
+  await lost.getByLabel(/phone number/).fill('030 23125000');
+  await button(lost, 'Confirm booking').click();
+  await expect(heading(lost, 'Appointment booked')).toBeVisible();
+  await lost.goto(`/p/${code}/book`);
+  await tuesdayAt(lost, '09:45').click();
+  await expect(lost.getByLabel(/email address/)).toHaveValue(EMAIL);
+  await lost.context().close();
+
+  const link = await mailedLink(server);
+  const [{id}] = (await admin.get('/bookings')).items;
+  const page = await open.phone(link);
+  const urls: string[] = [];
+  page.on('request', request => urls.push(request.url().split('#')[0]));
+  await expect(button(page, 'Open my appointment')).toBeVisible();
+  await page.reload();
+  await expect(page.getByText('Tuesday, 2 February 2027')).toBeVisible();
+  await expect(page.getByText('Anna Berg')).toBeHidden();
+  expect((await admin.get(`/practices/${code}/contacts/${id}`)).linkedDevices).toBe(0);
+
+  await page.getByLabel(/date of birth/).fill('15.3.1948');
+  await button(page, 'Open my appointment').click();
+  await expect(page.getByText('Tries left: 4')).toBeVisible();
+  await expectAccessible(page);
+  await page.getByLabel(/date of birth/).fill('14.3.1948');
+  await button(page, 'Open my appointment').click();
+  await expect(page.getByText('Anna Berg')).toBeVisible();
+  expect(page.url()).not.toContain('#');
+  await button(page, /^Move/).click();
+  await tuesdayAt(page, '09:30').click();
+  await button(page, /^Move/).click();
+  await expect(heading(page, 'Appointment moved')).toBeVisible();
+
+  expect((await admin.get('/bookings')).items).toMatchObject([{id, start: `${TUESDAY}T08:30:00.000Z`}]);
+  expect([...urls, ...server.log].join()).not.toContain(tokenOf({link}));
+});
+
+test('an iPhone carries its ticket to the Home Screen by the pasted link, until that is withdrawn', async ({
+  open,
+  server,
+}) => {
+  const {code, queueId, callNext} = await server.createPractice();
+  const patient = server.patient();
+  const ticket = await patient.post('/tickets', {queueId, patientName: 'Anna'});
+  const permissions = ['clipboard-read', 'clipboard-write'];
+  const safari = await open.phone('/health', {deviceId: patient.deviceId, userAgent: IPHONE, permissions});
+  await safari.addInitScript('delete window.PushManager');
+  await safari.goto(`/p/${code}/wait/${ticket.id}`);
+  await button(safari, 'Notifications on an iPhone').first().click();
+  await expect(safari.getByText('Add to Home Screen')).toBeVisible();
+  await button(safari, 'Copy link').click();
+  await expect(safari.getByText('Copied')).toBeVisible();
+  const copied = await safari.evaluate(() => navigator.clipboard.readText());
+  await safari.keyboard.press('Escape');
+
+  const homeScreen = await open.phone('/');
+  await homeScreen.getByLabel(/code/i).fill(copied);
+  await button(homeScreen, 'Continue').click();
+  await button(homeScreen, 'Show my wait').click();
+  await expect(heading(homeScreen, 'My wait')).toBeVisible();
+
+  await button(safari, 'Open on another device').click();
+  await expect(safari.getByText('Devices that have opened the link: 1')).toBeVisible();
+  await button(safari, 'Withdraw link').click();
+  await button(safari, 'Withdraw link').last().click();
+  await expect(shownLink(safari)).not.toHaveText(copied);
+  await homeScreen.goto(copied);
+  await expect(homeScreen.getByText('This link no longer works')).toBeVisible();
+
+  await homeScreen.goto(await shownLink(safari).textContent());
+  await button(homeScreen, 'Show my wait').click();
+  await expect(heading(homeScreen, 'My wait')).toBeVisible();
+  await callNext();
+  for (const page of [safari, homeScreen])
+    await expect(page.getByText('Please come to reception').first()).toBeVisible();
+});
