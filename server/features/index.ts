@@ -1,5 +1,5 @@
 import type {Feature} from '#server/core/feature';
-import {bookingFeatures, readBookingMessage} from './booking';
+import {bookingFeatures, readBookingCard, readBookingMessage} from './booking';
 import {chatFeatures} from './chat';
 import {identityFeatures} from './identity';
 import {integrationsFeatures} from './integrations';
@@ -19,7 +19,7 @@ export const features: Feature[] = [
   ...chatFeatures,
   workflows,
   ...notifyFeatures({
-    cards: [readTicketCard, readFormCard],
+    cards: [readTicketCard, readBookingCard, readFormCard],
     messages: {ticket: readTicketMessage, booking: readBookingMessage},
   }),
   ...integrationsFeatures,

@@ -19,6 +19,7 @@ export async function absences(schema: Schema): Promise<void> {
     .addColumn('fromQueueId', 'text', required)
     .addColumn('fromStart', 'bigint', required)
     .addColumn('sequence', 'integer', required)
+    .addColumn('wasHere', 'boolean', required)
     .addColumn('told', 'boolean', required)
     .execute();
   await index(schema, 'absenceMoves', ['practiceId']);

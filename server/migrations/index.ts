@@ -23,6 +23,7 @@ import {kinds} from './140-kinds';
 import {week} from './145-week';
 import {schedules} from './146-schedules';
 import {absences} from './150-absences';
+import {earlierOffers} from './151-earlier-offers';
 import {contacts} from './160-contacts';
 import {notifications} from './165-notifications';
 import {requests} from './170-requests';
@@ -56,6 +57,7 @@ export const STEPS: Record<string, Step> = {
   '145-week': week,
   '146-schedules': schedules,
   '150-absences': absences,
+  '151-earlier-offers': earlierOffers,
   '160-contacts': contacts,
   '165-notifications': notifications,
   '170-requests': requests,

@@ -9,9 +9,10 @@ import {schedules} from './schedules';
 
 export const bookingFeatures: Feature[] = [holidays, kinds, appointments, schedules, desk, absences];
 
-export {absencesOf, absenceViews, absentSpans} from './absences/rows';
+export {absencesOf, absenceViews, absentSpans, isDoctorAbsent} from './appointments/absentTime';
 export {readBookingMessage} from './appointments/bookingMessages';
 export {removeCards} from './appointments/bookingCards';
+export {earlierOffers} from './appointments/earlierSlots';
 export {
   bookingsDue,
   bookingsOfDay,
@@ -25,6 +26,7 @@ export {
   updateBooking,
   type Booker,
 } from './appointments/queries';
+export {readBookingCard} from './appointments/readBookingCard';
 export {remindAgain} from './appointments/reminders';
 export {searchBookings, type SearchCursor} from './appointments/search';
 export type {BookingRow} from './appointments/tables';

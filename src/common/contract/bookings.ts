@@ -73,6 +73,12 @@ export type Booking = z.infer<typeof Booking>;
 export const OwnBooking = z.extend(Booking, {
   /** It is today, and staff have closed the day. */
   dayClosed: z.optional(z.boolean()),
+  /** The doctor is away at its time, so it has to move. */
+  doctorAbsent: z.optional(z.boolean()),
+  /** The device has it by its link, so it does not count towards the device's limit. */
+  linked: z.optional(z.boolean()),
+  /** With `wantsEarlier`: a few earlier times that are free now. */
+  earlier: z.optional(z.array(z.object({id: z.string(), start: InstantText}))),
   /** On the day, for as long as the patient has not checked in and still can. */
   forecast: z.nullable(
     z.object({
@@ -103,6 +109,7 @@ export const bookingProblems = problems({
   slot_not_bookable: [422, 'This slot is over, too soon, too far ahead or on a closed day'],
   slot_too_short: [422, 'The visit would run into a break'],
   kind_not_offered: [422, 'This kind of visit is not offered there, or not to this caller'],
+  doctor_absent: [422, 'The doctor is away at this time'],
   booking_limit: [429, `A device can hold at most ${LIMITS.futureBookings} future bookings in a practice`],
   booking_cancelled: [409, 'The practice has cancelled this booking'],
   booking_moved: [409, 'This booking has moved to another slot'],
@@ -120,6 +127,7 @@ export const timeProblems = [
   slot_not_bookable,
   bookingProblems.slot_too_short,
   bookingProblems.kind_not_offered,
+  bookingProblems.doctor_absent,
 ];
 
 /** Whether a refusal to book or move means that another slot has to be chosen. */
@@ -242,16 +250,24 @@ export const checkInRoutes = {
     path: '/bookings/:id/check-in',
     summary: 'Turns a booking into a ticket: behind those who wait until its time, then next',
     who: ['patient', 'staff'],
-    /** Both are for staff. */
-    body: z.partial(z.object({evenIfClosed: z.boolean(), unlessTicketHeld: z.boolean()})),
+    /** `together` names the bookings of those who come along, and checks in all or none. The others are for staff. */
+    body: z.partial(
+      z.object({
+        together: z.array(Id).check(z.maxLength(10)),
+        evenIfClosed: z.boolean(),
+        unlessTicketHeld: z.boolean(),
+      }),
+    ),
     shown: StaffBooking,
     answer: Booking,
-    staffAnswer: StaffBooking,
+    /** `companions` have the same device or phone number, are due soon, and are not checked in. */
+    staffAnswer: z.extend(StaffBooking, {companions: z.optional(z.array(StaffBooking))}),
     problems: [
       bookingProblems.check_in_early,
       bookingProblems.check_in_late,
       bookingProblems.check_in_closed,
       bookingProblems.ticket_held,
+      bookingProblems.doctor_absent,
       booking_cancelled,
       ticketProblems.device_blocked,
       ticketProblems.queue_full,

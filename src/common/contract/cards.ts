@@ -35,6 +35,8 @@ export const Card = z.object({
   refId: z.optional(z.string()),
   text: z.optional(z.string()),
   at: z.optional(InstantText),
+  /** Whose appointment it is about. */
+  person: z.optional(z.string()),
   preset: z.optional(z.string()),
   minutes: z.optional(z.number()),
   /** On `leave_now` and `leave_later` for a patient who has not checked in. */

@@ -82,6 +82,8 @@ export const ticketProblems = problems({
   nobody_behind: [409, 'Nobody is waiting behind this ticket'],
 });
 
+const HeldTicket = z.omit(Ticket, {rev: true});
+
 export const ticketRoutes = {
   join: route({
     method: 'POST',
@@ -122,7 +124,8 @@ export const ticketRoutes = {
     path: '/practices/:code/ticket',
     summary: "This device's active ticket in the practice, if it has one",
     who: ['patient'],
-    answer: z.object({ticket: z.nullable(z.omit(Ticket, {rev: true}))}),
+    /** `others` are further tickets from check-ins, where there are any. A called one is `ticket`. */
+    answer: z.object({ticket: z.nullable(HeldTicket), others: z.optional(z.array(HeldTicket))}),
     live: true,
     whileSuspended: true,
   }),

@@ -15,12 +15,14 @@ export interface MessageCardProps {
   tone: Tone;
   title: string;
   text?: string;
+  /** Whom it is about. */
+  person?: string;
   action?: {label: string; onPress: () => void};
   onDismiss?: () => void;
 }
 
 /** A reminder or a notice from the practice. */
-export function MessageCard({icon, tone, title, text, action, onDismiss}: MessageCardProps): ReactElement {
+export function MessageCard({icon, tone, title, text, person, action, onDismiss}: MessageCardProps): ReactElement {
   const t = useWords();
   return (
     <Card role="listitem">
@@ -28,6 +30,7 @@ export function MessageCard({icon, tone, title, text, action, onDismiss}: Messag
         <IconTile name={icon} tone={tone} />
         <Stack gap="xs" grow style={{alignSelf: 'center'}}>
           <Text variant="label">{title}</Text>
+          {person ? <Text>{t('cards.forPerson', {name: person})}</Text> : null}
           {text ? <Text color="quiet">{text}</Text> : null}
         </Stack>
         {onDismiss && (

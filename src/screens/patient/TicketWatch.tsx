@@ -4,9 +4,9 @@ import {useDevice} from '#common/client/identity';
 import {bookingRoutes, type OwnBooking} from '#common/contract/bookings';
 import {ticketRoutes} from '#common/contract/tickets';
 import {useLocalRecords} from '#common/data/patient/localRecords';
-import {useHeldTickets} from '#common/data/patient/myTicket';
+import {useHeldTickets, type CurrentTicket} from '#common/data/patient/myTicket';
 import {useView} from '#common/data/useView';
-import {useWords} from '#common/i18n';
+import {useTranslations, useWords} from '#common/i18n';
 import {toast} from '#common/overlays';
 import {keepSoundReady} from '#common/platform/attention';
 import type {RootRoutes} from '#common/routes';
@@ -25,35 +25,47 @@ function BookingWatch({forecast, onTimeToLeave}: Pick<OwnBooking, 'forecast'> & 
   return null;
 }
 
-function Watch({code, front, dispatch}: Required<Props> & {code: string}): ReactNode {
+type InPractice = Required<Props> & {code: string};
+
+const shownBy = (front: Route<string>): Partial<RootRoutes['MyWait']> => front.params ?? {};
+
+const sayLeave = (label: string, onPress: () => void): void =>
+  toast(useTranslations.getState().patient('cards.leave_now'), {action: {label, onPress}});
+
+function TicketAlerts({ticket, code, front, dispatch}: InPractice & {ticket: CurrentTicket}): null {
   const t = useWords();
-  const ticket = useView('patient', ticketRoutes.current, {params: {code}}).data?.ticket;
-  const ticketId = ticket?.id;
+  useEffect(keepSoundReady, []);
+  const shown = shownBy(front);
+  // Join goes on to My wait by itself as soon as there is a ticket.
+  const goesThere = shown.ticketId === ticket.id || (front.name === 'JoinQueue' && shown.code === code);
+  // On top of what is open, so that nothing typed is lost.
+  const openMyWait = (): void => dispatch(StackActions.push('MyWait', {code, ticketId: ticket.id}));
+  useTicketAlerts(ticket, {
+    onCall: () => goesThere || openMyWait(),
+    onTimeToLeave: () => goesThere || sayLeave(t('wait.title'), openMyWait),
+  });
+  return null;
+}
+
+function Watch(props: InPractice): ReactNode {
+  const {code, front, dispatch} = props;
+  const t = useWords();
+  const {ticket, others = []} = useView('patient', ticketRoutes.current, {params: {code}}).data ?? {};
   const isBooked = useLocalRecords(({visits}) => visits.some(visit => visit.code === code));
   const bookings = useView('patient', bookingRoutes.mine, isBooked ? {params: {code}} : null).data?.items;
   useEffect(() => {
     useHeldTickets.setState({[code]: ticket});
     return () => useHeldTickets.setState({[code]: undefined});
   }, [code, ticket]);
-  useEffect(() => (ticketId ? keepSoundReady() : undefined), [ticketId]);
 
-  const shown: Partial<RootRoutes['MyWait']> = front.params ?? {};
-  // Join goes on to My wait by itself as soon as there is a ticket.
-  const goesThere = shown.ticketId === ticketId || (front.name === 'JoinQueue' && shown.code === code);
-  // On top of what is open, so that nothing typed is lost.
-  const openMyWait = (): void => dispatch(StackActions.push('MyWait', {code, ticketId}));
-  const sayLeave = (label: string, onPress: () => void): void =>
-    toast(t('cards.leave_now'), {action: {label, onPress}});
-  useTicketAlerts(ticket, {
-    onCall: () => goesThere || openMyWait(),
-    onTimeToLeave: () => goesThere || sayLeave(t('wait.title'), openMyWait),
-  });
-
-  const showsBookings = shown.code === code && ['PracticeHome', 'MyAppointments'].includes(front.name);
+  const showsBookings = shownBy(front).code === code && ['PracticeHome', 'MyAppointments'].includes(front.name);
   const openBookings = (): void => dispatch(StackActions.push('MyAppointments', {code}));
   const onTimeToLeave = (): unknown => showsBookings || sayLeave(t('booking.mine'), openBookings);
-  return bookings?.map(
-    ({id, forecast}) => forecast?.leaveAt && <BookingWatch key={id} {...{forecast, onTimeToLeave}} />,
+  return (
+    <>
+      {[ticket, ...others].map(one => one && <TicketAlerts key={one.id} {...props} ticket={one} />)}
+      {bookings?.map(({id, forecast}) => forecast?.leaveAt && <BookingWatch key={id} {...{forecast, onTimeToLeave}} />)}
+    </>
   );
 }
 

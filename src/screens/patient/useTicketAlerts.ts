@@ -48,15 +48,15 @@ export function useTicketAlerts(ticket: CurrentTicket | null | undefined, {onCal
   const t = useWords();
   const waiting = ticket?.state === 'waiting' ? ticket : undefined;
   const calledAt = ticket?.state === 'called' && !ticket.callSeen ? ticket.lastCalledAt : null;
-  const ahead = waiting?.ahead;
+  const [id, ahead] = [ticket?.id, waiting?.ahead];
 
   const raise = useEffectEvent(() => {
     ring('call', callSentence(t, ticket?.roomName ?? null));
     onCall();
   });
   useEffect(() => {
-    if (isNews('call', calledAt)) raise();
-  }, [calledAt]);
+    if (isNews(`call ${id}`, calledAt)) raise();
+  }, [id, calledAt]);
 
   useLeaveAlert(waiting?.presence === 'home' ? waiting.alertedAt : null, onTimeToLeave);
   useDelayAlert(stageOf(ticket));

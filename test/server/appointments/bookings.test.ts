@@ -203,6 +203,49 @@ test('who asked hears of an earlier slot in their queue, for as long as it is fr
   expect(news(await wishing.cards())).toEqual([]);
 });
 
+async function wishingForEarlier() {
+  const calendar = await openCalendar(await testServer());
+  const slots = await calendar.addSlots();
+  const bookings = [];
+  for (const slot of slots) bookings.push(await calendar.book(slot));
+  const wishing = bookings[3];
+  await wishing.device.patch(wishing.path, {wantsEarlier: true});
+  const cancel = (index: number) => bookings[index].device.delete(bookings[index].path);
+  const offers = async () => (await wishing.mine())[0].earlier.map(({id}) => id);
+  return {...calendar, slots, wishing, cancel, offers};
+}
+
+test('with two slots freed and one taken, the other is offered, on the card and on the appointment', async () => {
+  const {slots, book, wishing, cancel, offers} = await wishingForEarlier();
+  await cancel(0);
+  await cancel(1);
+  expect(await offers()).toEqual([slots[0].id, slots[1].id]);
+  await book(slots[0]);
+  expect(news(await wishing.cards())).toEqual(['earlier_slot 02-02T08:15']);
+  expect(await offers()).toEqual([slots[1].id]);
+});
+
+test('a dismissed offer does not end the later ones', async () => {
+  const {code, wishing, cancel} = await wishingForEarlier();
+  await cancel(0);
+  const card = (await wishing.cards()).find(({kind}) => kind === 'earlier_slot');
+  await wishing.device.delete(`/practices/${code}/cards/${card.id}`);
+  await cancel(1);
+  expect(news(await wishing.cards())).toEqual(['earlier_slot 02-02T08:15']);
+});
+
+test('an offer goes when its time passes or the doctor is away, and comes back with the doctor', async () => {
+  const {server, admin, queueId, slots, wishing, cancel, offers} = await wishingForEarlier();
+  await cancel(0);
+  await cancel(1);
+  server.clock.set('2027-02-02T08:01:00Z');
+  expect(news(await wishing.cards())).toEqual(['earlier_slot 02-02T08:15']);
+  const away = await admin.post('/absences', {queueIds: [queueId], from: TUESDAY, until: TUESDAY, untilTime: '09:30'});
+  expect([await offers(), news(await wishing.cards())]).toEqual([[], []]);
+  await admin.delete(`/absences/${away.id}`);
+  expect(await offers()).toEqual([slots[1].id]);
+});
+
 test('erasing a device frees its slots', async () => {
   const {server, id, addSlots, book, free} = await openCalendar(await testServer());
   await book((await addSlots())[0]);

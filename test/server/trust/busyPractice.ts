@@ -9,6 +9,7 @@ import {pdfOf} from '#test/support/files';
 import {MONDAY_MORNING, type TestServer} from '#test/support/server';
 
 export const MONDAY = '2027-02-01';
+const THURSDAY = '2027-02-04';
 export const FRIDAY = '2027-02-05';
 
 /** Moves only when told to, so no job runs between two looks at the database. */
@@ -160,7 +161,11 @@ export async function busyPractice(server: TestServer) {
   const call = await staff.patch(`/tickets/${seen.id}`, {state: 'called', roomId: room.id});
   await staff.post('/broadcasts', {text: `${words} fainted`});
   await staff.post('/workflows/run', {trigger: 'slot_tomorrow'});
-  const absence = await staff.post('/absences', {queueIds: [queueId], from: '2027-02-04', until: '2027-02-04'});
+  const [lost] = await slotsOn(THURSDAY);
+  const moved = await staff.post(`/slots/${lost.id}/book`, {name: words, reason: words, ...details});
+  const absence = await staff.post('/absences', {queueIds: [queueId], from: THURSDAY, until: THURSDAY});
+  const move = {bookingId: moved.id, ifSequence: 0, slotId: later.shift().id};
+  await staff.post(`/absences/${absence.id}/moves`, {moves: [move]});
   const tv = await pairTv(server, staff);
   const pairing = await server.nobody.post('/pairings');
   await server.catchUp();
@@ -169,6 +174,7 @@ export async function busyPractice(server: TestServer) {
     ...practice,
     ...{spareQueue, room, form, workflow, savedReply, walkIn, call, tv, pairing, patients},
     absence,
+    movedId: moved.id,
     gatewayKey: gatewayKey(server.services.keys),
     logoId: logoUrl.split('/').at(-1),
     freeSlot: later.at(-1),

@@ -47,7 +47,8 @@ async function busyMonday() {
 }
 
 test('24 hours and a minute after a busy day only bookings are left, and a day after their slots nothing', async () => {
-  const {server, staff, queueId, patients, walkIn, canaries, code, liveUntil, refOf, tracesOf} = await busyMonday();
+  const {server, staff, queueId, patients, walkIn, movedId, canaries, code, liveUntil, refOf, tracesOf} =
+    await busyMonday();
   const evening = Date.parse(`${MONDAY}T17:00:00Z`);
   await liveUntil(evening);
   await patients[0].device.put(`/practices/${code}/uploads/late`, await picture());
@@ -64,9 +65,11 @@ test('24 hours and a minute after a busy day only bookings are left, and a day a
 
   await liveUntil(evening + RETENTION + MINUTE);
   const living = patients.flatMap(({records}) => [records.nextBooking.id, records.cancelled.id]);
+  living.push(movedId);
   const livesWithBooking = {
     bookings: row => living.includes(row.id),
     cards: row => living.includes(row.refId),
+    absenceMoves: row => living.includes(row.bookingId),
     workflowRuns: row => living.includes(row.bookingId),
     contacts: row => living.includes(row.id),
     linkedDevices: row => living.includes(row.contactId),

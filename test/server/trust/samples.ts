@@ -152,6 +152,13 @@ function inputsOf(practice: BusyPractice, patient: BusyPatient, who: Who): Recor
     'POST /slots/series': {body: {...days, weekdays: EVERY_DAY, startTime: '14:00', endTime: '15:00', minutes: 20}},
     'PATCH /slots/:id': {body: {state: 'cancelled'}},
     'POST /absences': {body: {queueIds: [queueId], from: FRIDAY, until: FRIDAY, notice: 'Fortbildung'}},
+    'DELETE /absences/:id': {query: {moveBack: 'true'}},
+    'GET /absences/:id/bookings': {query: {}},
+    'GET /bookings/:id/free-days': {query: {}},
+    'POST /absences/:id/moves': {
+      body: {moves: [{bookingId: practice.movedId, ifSequence: 1, slotId: practice.freeSlot.id}]},
+    },
+    'POST /bookings/:id/told': {params: {id: practice.movedId}, body: {told: true}},
     'POST /slots/cancel': {body: days},
     'POST /slots/clear': {body: days},
     'POST /slots/:id/book': {as: asNewcomer, params: {id: practice.freeSlot.id}, body: {name: patientName, kindId}},

@@ -5,7 +5,8 @@ import {spanOfAbsence} from '#common/domain/booking/absence';
 import {MINUTE} from '#common/domain/time';
 import {found, Refusal} from '#server/core/refusal';
 import type {Scope} from '#server/db/scope';
-import {absenceExpiry, absencesOf, allAbsences, type AbsenceRow} from './rows';
+import {offerEarlier} from '../appointments/earlierSlots';
+import {absenceExpiry, absencesOf, allAbsences, type AbsenceRow} from '../appointments/absentTime';
 
 export const findAbsence = async (scope: Scope, id: string): Promise<AbsenceRow> =>
   found((await allAbsences(scope)).find(absence => absence.id === id));
@@ -43,5 +44,22 @@ export async function forgetQueue(scope: Scope, queueId: string): Promise<void> 
   for (const {id, queueIds} of await allAbsences(scope)) {
     if (!queueIds.includes(queueId)) continue;
     await scope.updateRow('absences', id, {queueIds: JSON.stringify(queueIds.filter(other => other !== queueId))});
+  }
+}
+
+/** Enough of a long absence's slots to hold the first free time of any kind. */
+const SLOTS_ANNOUNCED = 500;
+
+/** Tells those who wait for an earlier time of what the ended absence has given back. */
+export async function offerFreedTime(scope: Scope, {queueIds, startsAt, endsAt}: AbsenceRow): Promise<void> {
+  for (const queueId of queueIds) {
+    const freed = scope
+      .from('slots')
+      .selectAll()
+      .where('queueId', '=', queueId)
+      .where('start', '>=', Math.max(startsAt, scope.now))
+      .where('start', '<', endsAt)
+      .where('state', '=', 'free');
+    await offerEarlier(scope, await freed.orderBy('start').limit(SLOTS_ANNOUNCED).execute());
   }
 }

@@ -1,6 +1,6 @@
 import {randomUUID} from 'node:crypto';
 import {bookingProblems} from '#common/contract/bookings';
-import {dueAtOf, endOf, holdsMostBookings, reminderTime} from '#common/domain/booking/booking';
+import {bookingsLeft, dueAtOf, endOf, reminderTime} from '#common/domain/booking/booking';
 import type {Language} from '#common/domain/languages';
 import {LIMITS} from '#common/domain/limits';
 import {dayOf} from '#common/domain/time';
@@ -14,7 +14,7 @@ import {refuseBlocked} from '#server/features/identity';
 import {addContact, notifyPatient} from '#server/features/notify';
 import {moveCards, retimeCards, tellPatient} from './bookingCards';
 import {freeTimeOf, refuseIfChanged} from './cancel';
-import {withdrawLostOffers, withdrawOffer} from './earlierSlots';
+import {withdrawOffer} from './earlierSlots';
 import {bookingsOfDevice, reachableBooking, updateBooking, type Booker} from './queries';
 import {bookingExpiry, type BookingRow} from './tables';
 import {takeTime, type Place, type TakenTime} from './takeTime';
@@ -59,7 +59,7 @@ export async function book(
   if (deviceRef) await refuseBlocked(scope, deviceRef);
   const time = await takeTime(scope, caller.kind, place);
   const held = deviceRef ? await bookingsOfDevice(scope, deviceRef) : [];
-  if (holdsMostBookings(held, scope.now)) {
+  if (bookingsLeft(held, scope.now) <= 0) {
     throw new Refusal(bookingProblems.booking_limit, {details: {limit: LIMITS.futureBookings}});
   }
 
@@ -81,7 +81,6 @@ export async function book(
     phone: sealIfGiven('phone'),
     sequence: 0,
     wantsEarlier: false,
-    offeredSlotId: null,
     // The way is the same as for the device's other bookings here.
     travelMinutes: held.find(({travelMinutes}) => travelMinutes !== null)?.travelMinutes ?? null,
     ticketId: null,
@@ -89,9 +88,8 @@ export async function book(
   };
   await scope.insertRow('bookings', booking);
   await addContact(scope, 'booking', id, {...details, language});
-  await withdrawLostOffers(scope, time.queueId);
   await scope.emit({type: 'slot_booked', bookingId: id, queueId: time.queueId});
-  return {...booking, kind: time.kind, ticketState: null};
+  return {...booking, state: 'booked', kind: time.kind, ticketState: null};
 }
 
 /**
@@ -109,7 +107,7 @@ export async function moveBooking(
   const isMove = time.start !== booking.start || time.queueId !== booking.queueId;
   const placed = await updateBooking(scope, isMove ? await releaseTicket(scope, booking) : booking, {
     ...placedAt(time),
-    ...(isMove && {...NO_ADVICE, offeredSlotId: null}),
+    ...(isMove && NO_ADVICE),
     ...(dayOf(time.start, timeZone) !== dayOf(booking.start, timeZone) && reminderFor(scope, time)),
     sequence: booking.sequence + 1,
   });
@@ -118,7 +116,6 @@ export async function moveBooking(
   if (isMove && caller.kind === 'staff') await tellPatient(scope, moved, 'moved', {movedFrom: booking.start});
   // Their calendar still has the old time.
   else if (isMove) await notifyPatient(scope, moved.id, 'confirmed');
-  await withdrawLostOffers(scope, time.queueId);
   await freeTimeOf(scope, booking);
   return moved;
 }
@@ -149,5 +146,6 @@ export async function changeBooking(
     });
   }
   if (wantsEarlier === booking.wantsEarlier) return placed;
-  return updateBooking(scope, await withdrawOffer(scope, placed), {wantsEarlier});
+  await withdrawOffer(scope, placed);
+  return updateBooking(scope, placed, {wantsEarlier});
 }

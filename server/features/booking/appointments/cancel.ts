@@ -60,7 +60,6 @@ export async function cancelByPractice(scope: Scope, standing: BookingRow): Prom
     reason: null,
     birthDate: null,
     wantsEarlier: false,
-    offeredSlotId: null,
     remindAt: null,
     travelMinutes: null,
   });
@@ -125,7 +124,6 @@ export async function eraseCalendarOfQueue(scope: Scope, queueId: string): Promi
 
 export async function eraseBookingsOfDevice(scope: Scope, deviceRef: string): Promise<void> {
   for (const booking of await bookingsOfDevice(scope, deviceRef)) {
-    // A check-in beside another ticket copies the booking's details into one that has no device.
     await eraseBooking(scope, await releaseTicket(scope, booking));
     if (booking.state !== 'cancelled') await freeTimeOf(scope, booking);
   }

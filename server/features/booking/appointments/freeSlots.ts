@@ -129,6 +129,15 @@ export async function listFreeSlots(scope: Scope, filter: SlotFilter): Promise<F
   return found.flat().sort(inOrder);
 }
 
+/** The same for one doctor, read only as far as it is asked for. */
+export async function* freeSlotsInOrder(
+  scope: Scope,
+  filter: SlotFilter & {queueId: string},
+): AsyncGenerator<FreeSlot> {
+  const search = await searchFor(scope, filter);
+  for (const queueId of search.queueIds) for await (const {slots} of daysOf(scope, search, queueId)) yield* slots;
+}
+
 export async function listFreeDays(
   scope: Scope,
   {days: wanted = FIRST_FREE_DAYS, ...filter}: SlotFilter & {days?: number},

@@ -35,6 +35,7 @@ import {
   slotWithBooking,
   staffSlot,
 } from './slots';
+import {keepVisits} from './ticketLink';
 
 const slotEndpoints = implement(slotRoutes, {
   free: {unscoped: async request => ({items: await listInSteps(request)})},
@@ -100,7 +101,11 @@ export const appointments: Feature = {
   ],
   listeners: {
     card_dismissed: eraseIfSeen,
-    queue_deleting: (scope, {queueId}) => eraseCalendarOfQueue(scope, queueId),
+    async queue_deleting(scope, {queueId}) {
+      await eraseCalendarOfQueue(scope, queueId);
+      await keepVisits(scope, ticket => ticket.queueId === queueId);
+    },
+    tickets_erasing: (scope, {ticketIds}) => keepVisits(scope, ({id}) => ticketIds.includes(id)),
     kind_deleting: (scope, {kindId}) => takeKindOffBookings(scope, kindId),
     device_erasing: (scope, {deviceRef}) => eraseBookingsOfDevice(scope, deviceRef),
   },

@@ -1,9 +1,11 @@
 // The one definition of which time is offered to whom. The lists of free times and the booking itself both ask here.
 import type {Kind} from '#common/contract/kinds';
+import {runsInto} from '#common/domain/booking/absence';
 import {bookableSpan} from '#common/domain/booking/booking';
 import {dayOf, type Day, type Instant} from '#common/domain/time';
 import {cached} from '#server/db/cached';
 import type {Scope} from '#server/db/scope';
+import {absentSpansByQueue} from './absentTime';
 import {closedDaysOf} from '../holidays/closedDays';
 import type {Booker} from './queries';
 import type {SlotRow} from './tables';
@@ -19,7 +21,8 @@ const closedDaysIn = cached(({practice}, year: string) => closedDaysOf(practice,
 /** Tells whether the doctor works at the time of a slot of this day. The desk is not offered other slots, but may book them. */
 export async function workingTimeOn(scope: Scope, day: Day): Promise<(slot: OfferedSlot) => boolean> {
   const closed = (await closedDaysIn(scope, day.slice(0, 4))).has(day);
-  return slot => !closed || slot.evenIfClosed;
+  const absent = await absentSpansByQueue(scope);
+  return slot => (!closed || slot.evenIfClosed) && !runsInto(slot, absent.get(slot.queueId) ?? []);
 }
 
 export const isKindOffered = (kind: Kind, queueId: string, by: Booker['kind']): boolean =>

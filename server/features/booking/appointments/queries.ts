@@ -1,6 +1,7 @@
 import type {Expression, ExpressionBuilder, SqlBool} from 'kysely';
 import type {StaffBooking} from '#common/contract/bookings';
 import type {Planned} from '#common/domain/forecast/types';
+import {runsInto} from '#common/domain/booking/absence';
 import {instantOf, iso, isoOrNull, MINUTE, type Day, type Instant} from '#common/domain/time';
 import type {Patient, Staff} from '#server/core/caller';
 import {found} from '#server/core/refusal';
@@ -8,6 +9,7 @@ import {cached} from '#server/db/cached';
 import type {Scope} from '#server/db/scope';
 import type {Row, Tables} from '#server/db/tables';
 import {accessTo, linkedRecords} from '#server/features/notify';
+import {absentSpansByQueue} from './absentTime';
 import type {BookingRow, SlotRow} from './tables';
 import {withStates} from './ticketLink';
 
@@ -72,11 +74,13 @@ export const activeBookings = async (scope: Scope, from?: Day, until = from): Pr
 
 export const bookingsOfDay = cached((scope, day: Day) => activeRows(scope, day));
 
-/** A day's bookings that are not checked in, earliest first, late ones included. */
-export const bookingsDue = async (scope: Scope, day: Day): Promise<(BookingRow & Planned)[]> =>
-  (await withStates(scope, await bookingsOfDay(scope, day)))
-    .filter(({state}) => state === 'booked')
+/** A day's bookings that are not checked in, earliest first, late ones included. Nobody is due to an absent doctor. */
+export async function bookingsDue(scope: Scope, day: Day): Promise<(BookingRow & Planned)[]> {
+  const absent = await absentSpansByQueue(scope);
+  return (await withStates(scope, await bookingsOfDay(scope, day)))
+    .filter(booking => booking.state === 'booked' && !runsInto(booking, absent.get(booking.queueId) ?? []))
     .map(row => (row.keepsLength ? {...row, plannedMinutes: row.minutes} : row));
+}
 
 export const bookingView = (scope: Scope, row: BookingRow): StaffBooking => ({
   id: row.id,
@@ -125,7 +129,7 @@ export const bookingViews = (scope: Scope, rows: BookingRow[]): {items: StaffBoo
 export async function updateBooking(
   scope: Scope,
   row: BookingRow,
-  changes: Partial<Row<'bookings'>>,
+  changes: Partial<Row<'bookings'> & Pick<BookingRow, 'state'>>,
 ): Promise<BookingRow> {
   await scope.updateRow('bookings', row.id, changes);
   return {...row, ...changes};

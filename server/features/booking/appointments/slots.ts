@@ -10,7 +10,7 @@ import {found, Refusal} from '#server/core/refusal';
 import type {Scope} from '#server/db/scope';
 import {closedDaysOf} from '../holidays/closedDays';
 import {cancelByPractice, freeTimeOf} from './cancel';
-import {offerEarlier, withdrawLostOffers} from './earlierSlots';
+import {offerEarlier} from './earlierSlots';
 import {slotView} from './freeSlots';
 import {deleteSlots, insertSlots} from './insertSlots';
 import {bookingsDuring, markSlotsUnderBookings, slotsDuring} from './occupancy';
@@ -102,7 +102,6 @@ export async function changeSlot(
   } else {
     for (const booking of await bookingsDuring(scope, slot))
       await freeTimeOf(scope, await cancelByPractice(scope, booking));
-    await withdrawLostOffers(scope, slot.queueId);
   }
   return {...slot, state};
 }
@@ -138,7 +137,6 @@ export async function cancelDays(scope: Scope, days: QueueDays): Promise<Answer<
     .executeTakeFirstOrThrow();
   const bookings: BookingRow[] = [];
   for (const booking of standing) if (booking.state === 'booked') bookings.push(await cancelByPractice(scope, booking));
-  await withdrawLostOffers(scope, days.queueId);
   const unreachable = bookings.filter(({deviceRef}) => !deviceRef).map(({id}) => id);
   return {slots: Number(numUpdatedRows), bookings: bookings.length, unreachable};
 }
@@ -153,6 +151,5 @@ export async function clearDays(scope: Scope, {queueId, from, until}: QueueDays)
     .where('start', '<', span.before)
     .where('state', '!=', 'booked')
     .executeTakeFirstOrThrow();
-  await withdrawLostOffers(scope, queueId);
   return Number(numDeletedRows);
 }

@@ -41,8 +41,8 @@ declare module '#server/db/tables' {
       keepsLength: boolean;
       /** Put on top of another booking on purpose. */
       squeezed: boolean;
-      /** Only `cancelled` is read from here. Whether it is checked in is derived from its ticket: see `withStates`. */
-      state: BookingState['state'];
+      /** `visited` once the finished visit's ticket is deleted. Being checked in is derived: see `withStates`. */
+      state: BookingState['state'] | 'visited';
       deviceRef: string | null;
       language: Language | null;
       name: Sealed<string>;
@@ -51,8 +51,6 @@ declare module '#server/db/tables' {
       phone: Sealed<string> | null;
       sequence: number;
       wantsEarlier: boolean;
-      /** The earlier slot that the patient has a card about. */
-      offeredSlotId: string | null;
       remindAt: Instant | null;
       reminded: boolean;
       travelMinutes: number | null;

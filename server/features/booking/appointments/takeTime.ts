@@ -5,6 +5,7 @@ import {beyond, covers, overlaps} from '#common/domain/booking/fitting';
 import type {Instant} from '#common/domain/time';
 import {found, Refusal} from '#server/core/refusal';
 import type {Scope} from '#server/db/scope';
+import {isDoctorAbsent} from './absentTime';
 import {findKind} from '../kinds/kinds';
 import {bookingsDuring, markBooked, slotsDuring, type QueueTime} from './occupancy';
 import {blockRule, isKindOffered, offeredSpan, workingTimeOn} from './offers';
@@ -76,6 +77,14 @@ function refuseUnfit(scope: Scope, by: Booker['kind'], visit: Visit, slots: Slot
   if (!needed.every(part => covers(slots, part))) throw new Refusal(bookingProblems.slot_too_short);
 }
 
+/** Time that the booking holds already is not asked about again. */
+async function refuseAbsence(scope: Scope, visit: Visit, own?: BookingRow): Promise<void> {
+  const {queueId} = visit;
+  for (const part of beyond(visit, own?.queueId === queueId ? own : undefined)) {
+    if (await isDoctorAbsent(scope, {...part, queueId})) throw new Refusal(bookingProblems.doctor_absent);
+  }
+}
+
 /** Staff count in minutes. Returns whether the visit is a squeeze-in beside another. */
 async function checkStaff(scope: Scope, visit: Visit, squeeze = false, own?: BookingRow): Promise<boolean> {
   const others = (await bookingsDuring(scope, visit)).filter(({id}) => id !== own?.id);
@@ -94,6 +103,7 @@ export async function takeTime(scope: Scope, by: Booker['kind'], place: Place, o
   const first = place.slotId ? await findSlot(scope, place.slotId) : undefined;
   const visit = await visitAt(scope, place, first, own);
   const slots = first && visit.minutes <= first.minutes ? [first] : await slotsDuring(scope, visit);
+  if (by === 'patient' || !place.squeeze) await refuseAbsence(scope, visit, own);
   if (by === 'patient') await refusePatient(scope, visit, slots, own);
   const squeezed = by === 'staff' && (await checkStaff(scope, visit, place.squeeze, own));
   if (by === 'patient' || !place.squeeze) refuseUnfit(scope, by, visit, slots, own);

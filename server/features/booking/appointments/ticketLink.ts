@@ -1,5 +1,6 @@
 // A check-in only links a booking to a ticket. Whether the booking counts as checked in is read from that ticket.
 import {bookingStateAt} from '#common/domain/booking/booking';
+import {DAY} from '#common/domain/time';
 import type {Scope} from '#server/db/scope';
 import type {Row} from '#server/db/tables';
 import {removeCards} from './bookingCards';
@@ -45,6 +46,19 @@ export async function linkTicket(
     ticketId: ticket.id,
     ticketOnDevice: ticket.deviceRef !== null,
     wantsEarlier: false,
-    offeredSlotId: null,
   });
+}
+
+/** Before tickets are deleted ahead of their time: a visit that is over stays over without its ticket. */
+export async function keepVisits(scope: Scope, isDeleted: (ticket: Row<'tickets'>) => boolean): Promise<void> {
+  const ids = (await scope.allRows('tickets')).filter(isDeleted).map(({id}) => id);
+  if (ids.length === 0) return;
+  // A ticket lives for a day, and is made on the day of its booking.
+  const near = scope
+    .from('bookings')
+    .selectAll()
+    .where('start', '<', scope.now + DAY);
+  for (const {id, ticketState} of await withStates(scope, await near.where('ticketId', 'in', ids).execute())) {
+    if (ticketState === 'done') await scope.updateRow('bookings', id, {state: 'visited'});
+  }
 }

@@ -9,7 +9,6 @@ import type {Staff} from '#server/core/caller';
 import {refuseImpossiblePhone} from '#server/core/phone';
 import {Refusal} from '#server/core/refusal';
 import type {Scope} from '#server/db/scope';
-import type {Row} from '#server/db/tables';
 import {book, moveBooking} from '../appointments/book';
 import {refuseIfChanged} from '../appointments/cancel';
 import {updateBooking} from '../appointments/queries';
@@ -78,7 +77,7 @@ export async function correctBooking(
   const sameTime = {kindId, minutes: booking.minutes, squeeze: true};
   const ofKind = kindId === booking.kindId ? booking : await moveBooking(scope, caller, booking, sameTime);
   if (fields.length === 0) return ofKind;
-  const corrected = await updateBooking(scope, ofKind, Object.fromEntries(sealed) as Partial<Row<'bookings'>>);
+  const corrected = await updateBooking(scope, ofKind, Object.fromEntries(sealed) as Partial<BookingRow>);
   await scope.emit({type: 'booking_corrected', bookingId: booking.id, fields: fields.filter(one => one !== 'reason')});
   if (fields.includes('phone')) await scope.emit({type: 'contact_changed', recordId: booking.id});
   return corrected;

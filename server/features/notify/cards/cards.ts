@@ -58,7 +58,7 @@ export async function addCard(
   return id;
 }
 
-export type OpenCard = Omit<Row<'cards'>, 'content'> & Content;
+export type OpenCard = Omit<Row<'cards'>, 'content'> & Content & Pick<Card, 'person'>;
 
 /** Brings a stored card up to date with the ticket, booking or form that it is about. Undefined hides the card. */
 export type CardReader = (scope: Scope, card: OpenCard) => Promise<OpenCard | undefined>;
@@ -116,8 +116,12 @@ export async function listCards(scope: Scope, deviceRef: string, readers: readon
     bySubject.delete(subjectOf(card));
     bySubject.set(subjectOf(card), card);
   }
+  const linked = await linkedRecords(scope, deviceRef);
+  const mayReadName = (card: OpenCard): boolean =>
+    card.deviceRef === deviceRef || linked.get(card.ticketId ?? card.refId ?? '') === 'verified';
   return [...bySubject.values()].map(card => ({
     ...card,
+    person: mayReadName(card) ? card.person : undefined,
     trigger: card.trigger ?? undefined,
     refId: card.refId ?? undefined,
     createdAt: iso(card.createdAt),

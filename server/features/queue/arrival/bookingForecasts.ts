@@ -10,7 +10,9 @@ import {
   bookingsDue,
   bookingsOnDevice,
   bookingViewFor,
+  earlierOffers,
   findBooking,
+  isDoctorAbsent,
   type Booker,
   type BookingRow,
 } from '#server/features/booking';
@@ -49,7 +51,13 @@ async function isOnClosedDay(scope: Scope, {queueId, start, state}: BookingRow):
 }
 
 async function ownBooking(scope: Scope, caller: Booker, booking: BookingRow): Promise<OwnBooking> {
-  const view = {...(await bookingViewFor(scope, caller, booking)), dayClosed: await isOnClosedDay(scope, booking)};
+  const view = {
+    ...(await bookingViewFor(scope, caller, booking)),
+    dayClosed: await isOnClosedDay(scope, booking),
+    doctorAbsent: booking.state === 'booked' && (await isDoctorAbsent(scope, booking)),
+    linked: caller.kind === 'patient' && booking.deviceRef !== caller.deviceRef,
+    earlier: await earlierOffers(scope, booking),
+  };
   const forecast = await forecastOfBooking(scope, booking);
   if (!forecast) return {...view, forecast: null};
   const alertedAt = toldAfter(booking, forecast, scope.now).alertedAt && booking.alertedAt;

@@ -41,6 +41,7 @@ export const readTicketCard: CardReader = async (scope, card) => {
   const today = await loadToday(scope);
   const ticket = today.byId.get(ticketId);
   if (!ticket || !isTrueOf(ticket, card) || isSuperseded(ticket, today)) return undefined;
+  if (ticket.bookedFor !== null) card = {...card, person: scope.open(ticket, 'patientName')};
   if (card.kind === 'moved_queue') return {...card, text: queueIn(today, ticket.queueId).queue.name};
   return card.kind === 'day_ended' ? {...card, at: isoOrNull(ticket.calledAt) ?? undefined} : card;
 };

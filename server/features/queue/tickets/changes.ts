@@ -51,6 +51,14 @@ export function changeAsPatient(edit: DayEdit, ticket: TicketRow, changes: Chang
   edit.change(ticket.id, endedFor('by_patient', now));
 }
 
+/** Those on one phone travel together, so "I am here" on one ticket is true of all that wait. */
+export function takeCompanionsAlong(edit: DayEdit, {id, deviceRef}: TicketRow, changes: Changes): void {
+  const {arrived, presence, travelMinutes} = changes;
+  for (const other of edit.tickets.filter(ticket => ticket.deviceRef === deviceRef && ticket.id !== id)) {
+    if (isWaiting(other)) edit.note(other.id, journeyFields(other, {arrived, presence, travelMinutes}, edit.scope.now));
+  }
+}
+
 async function goIn(edit: DayEdit, ticket: TicketRow, {roomId = ticket.roomId, endsVisitOf}: Changes): Promise<void> {
   await vacateRoom(edit, roomId, endsVisitOf);
   edit.change(ticket.id, {state: 'in_room', roomId, presence: 'here', arrivedAt: ticket.arrivedAt ?? edit.scope.now});

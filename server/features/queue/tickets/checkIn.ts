@@ -1,31 +1,45 @@
 import {randomUUID} from 'node:crypto';
 import {bookingProblems, checkInRoutes} from '#common/contract/bookings';
 import {ownCheckIn, staffMayCheckIn} from '#common/domain/booking/booking';
+import {mayComeAlong} from '#common/domain/booking/together';
 import {goesBeforeBooking, isExpected} from '#common/domain/forecast/bookings';
 import {placeBefore} from '#common/domain/queue/order';
+import {queueDayOf} from '#common/domain/time';
+import type {Patient, Staff} from '#server/core/caller';
 import {byId, idIn, implement} from '#server/core/feature';
-import {Refusal} from '#server/core/refusal';
+import {found, Refusal} from '#server/core/refusal';
 import type {Scope} from '#server/db/scope';
 import {
+  bookingsDue,
+  bookingView,
   bookingViewFor,
+  findBooking,
+  isDoctorAbsent,
   linkTicket,
   reachableBooking,
   releaseTicket,
   staffBooking,
-  type Booker,
   type BookingRow,
 } from '#server/features/booking';
 import {refuseBlocked} from '#server/features/identity';
 import {shareContactWithCheckIn} from '#server/features/notify';
-import {activeTicketOf, loadToday} from '../today/today';
 import {refuseUnmeant} from './checkInGuards';
 import {editDay, type DayEdit} from './dayEdit';
 import {eraseTickets} from './endings';
 import {addTicket} from './join';
 
-async function refuseCheckIn(scope: Scope, caller: Booker, booking: BookingRow): Promise<void> {
+type Checker = Patient | Pick<Staff, 'kind'>;
+
+/** With `alongWith`, its own check-in need not have opened. */
+async function refuseCheckIn(
+  scope: Scope,
+  caller: Checker,
+  booking: BookingRow,
+  alongWith?: BookingRow,
+): Promise<void> {
   if (booking.state === 'cancelled') throw new Refusal(bookingProblems.booking_cancelled);
-  const phase = ownCheckIn(booking, scope.now);
+  if (await isDoctorAbsent(scope, booking)) throw new Refusal(bookingProblems.doctor_absent);
+  const phase = alongWith && mayComeAlong(alongWith, booking, scope.now) ? 'open' : ownCheckIn(booking, scope.now);
   if (caller.kind === 'staff' ? !staffMayCheckIn(booking, scope.now, scope.practice.timeZone) : phase !== 'open') {
     throw new Refusal(phase === 'early' ? bookingProblems.check_in_early : bookingProblems.check_in_late);
   }
@@ -43,11 +57,10 @@ function placeByBookedTime(edit: DayEdit, id: string, {queueId, start}: BookingR
  * Turns a booking into a ticket, whether or not the queue is open to newcomers.
  * A second check-in, as when patient and reception both press, changes nothing.
  */
-async function checkIn(scope: Scope, caller: Booker, booking: BookingRow): Promise<void> {
+async function checkIn(scope: Scope, caller: Checker, booking: BookingRow, alongWith?: BookingRow): Promise<void> {
   if (booking.state === 'checked_in') return;
-  await refuseCheckIn(scope, caller, booking);
-  const holdsTicket = activeTicketOf((await loadToday(scope)).tickets, booking.deviceRef) !== undefined;
-  const ticket = {id: randomUUID(), deviceRef: holdsTicket ? null : booking.deviceRef};
+  await refuseCheckIn(scope, caller, booking, alongWith);
+  const ticket = {id: randomUUID(), deviceRef: booking.deviceRef};
   await linkTicket(scope, booking, ticket);
   await shareContactWithCheckIn(scope, booking.id, ticket.id);
   await editDay(scope, caller.kind, async edit => {
@@ -66,6 +79,20 @@ async function checkIn(scope: Scope, caller: Booker, booking: BookingRow): Promi
     if (caller.kind === 'patient') edit.note(ticket.id, {alertedAt: booking.alertedAt});
     if (booking.start <= scope.now && isExpected(booking, scope.now)) placeByBookedTime(edit, ticket.id, booking);
   });
+}
+
+export const keepWaiting = async (scope: Scope, {bookingId}: {bookingId: string}): Promise<void> =>
+  checkIn(scope, {kind: 'staff'}, found(await findBooking(scope, bookingId)));
+
+/** Those who have probably come with this patient. */
+async function companionsOf(scope: Scope, booking: BookingRow): Promise<BookingRow[]> {
+  const digitsOf = (row: BookingRow): string | undefined => scope.open(row, 'phone')?.replace(/\D/g, '');
+  const phone = digitsOf(booking);
+  return (await bookingsDue(scope, queueDayOf(scope.now, scope.practice.timeZone))).filter(
+    other =>
+      mayComeAlong(booking, other, scope.now) &&
+      ((booking.deviceRef && other.deviceRef === booking.deviceRef) || (phone && digitsOf(other) === phone)),
+  );
 }
 
 async function undoCheckIn(scope: Scope, booking: BookingRow): Promise<void> {
@@ -90,7 +117,14 @@ export const checkInEndpoints = implement(checkInRoutes, {
       const booking = await reachableBooking(scope, caller, params.id);
       await refuseUnmeant(scope, caller, booking, body);
       await checkIn(scope, caller, booking);
-      return bookingViewFor(scope, caller, await reachableBooking(scope, caller, params.id));
+      for (const id of body.together ?? []) {
+        const companion = await reachableBooking(scope, caller, id);
+        await refuseUnmeant(scope, caller, companion, body);
+        await checkIn(scope, caller, companion, booking);
+      }
+      const view = await bookingViewFor(scope, caller, await reachableBooking(scope, caller, params.id));
+      if (caller.kind === 'patient') return view;
+      return {...view, companions: (await companionsOf(scope, booking)).map(row => bookingView(scope, row))};
     },
   },
   undo: {

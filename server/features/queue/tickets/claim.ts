@@ -7,7 +7,7 @@ import type {Scope} from '#server/db/scope';
 import {refuseBlocked} from '#server/features/identity';
 import {accessTo, contactOf, linkedRecords, unlinkDevices} from '#server/features/notify';
 import type {TicketRow} from '../today/rows';
-import {activeTicketOf, findTicket, loadToday} from '../today/today';
+import {findTicket, loadToday} from '../today/today';
 import {changeAsPatient} from './changes';
 import {editDay} from './dayEdit';
 import type {Device} from './join';
@@ -18,14 +18,24 @@ export async function reachableTicket(scope: Scope, deviceRef: string, id: strin
   return ticket;
 }
 
-/** Its own, or else one that it has by a link. */
-export async function activeTicketOn(scope: Scope, deviceRef: string): Promise<TicketRow | undefined> {
+const MOST_PRESSING_FIRST = ['called', 'waiting', 'in_room'];
+
+/** Its own and those that it has by a link. A family's check-ins give it several; the latest call comes first. */
+export async function activeTicketsOn(scope: Scope, deviceRef: string): Promise<TicketRow[]> {
   const {tickets} = await loadToday(scope);
-  const own = activeTicketOf(tickets, deviceRef);
-  if (own) return own;
   const linked = await linkedRecords(scope, deviceRef);
-  return linked.size > 0 ? tickets.find(ticket => linked.has(ticket.id) && isActive(ticket)) : undefined;
+  return tickets
+    .filter(ticket => (ticket.deviceRef === deviceRef || linked.has(ticket.id)) && isActive(ticket))
+    .sort(
+      (a, b) =>
+        MOST_PRESSING_FIRST.indexOf(a.state) - MOST_PRESSING_FIRST.indexOf(b.state) ||
+        Number(b.callRev) - Number(a.callRev) ||
+        a.joinedRev - b.joinedRev,
+    );
 }
+
+export const activeTicketOn = async (scope: Scope, deviceRef: string): Promise<TicketRow | undefined> =>
+  (await activeTicketsOn(scope, deviceRef))[0];
 
 /** Its own ticket leaves the queue. One that it has by a link may be somebody else's, and only goes from the device. */
 async function giveUp(scope: Scope, deviceRef: string, id: string): Promise<void> {
@@ -37,17 +47,18 @@ async function giveUp(scope: Scope, deviceRef: string, id: string): Promise<void
   }
 }
 
-/** A device follows one active ticket in a practice. */
+/** Beside its check-ins, a device follows one active ticket in a practice. */
 export async function makeRoomForTicket(
   scope: Scope,
   deviceRef: string,
   id: string,
   insteadOfId?: string,
 ): Promise<void> {
-  if (!isActive(await findTicket(scope, id))) return;
+  const ticket = await findTicket(scope, id);
+  if (!isActive(ticket) || ticket.bookedFor !== null) return;
   if (insteadOfId) await giveUp(scope, deviceRef, insteadOfId);
-  const held = await activeTicketOn(scope, deviceRef);
-  if (held && held.id !== id) throw new Refusal(ticketProblems.active_ticket, {details: {ticketId: held.id}});
+  const held = (await activeTicketsOn(scope, deviceRef)).find(other => other.id !== id && other.bookedFor === null);
+  if (held) throw new Refusal(ticketProblems.active_ticket, {details: {ticketId: held.id}});
 }
 
 /** A slip is handed over in person and works once, so the ticket becomes the device's own. Its token is number and secret. */

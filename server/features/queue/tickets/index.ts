@@ -3,9 +3,9 @@ import {byId, idIn, implement, type Feature} from '#server/core/feature';
 import type {Scope} from '#server/db/scope';
 import {linkToRecord} from '#server/features/notify';
 import {loadToday, loadTodayAtDesk} from '../today/today';
-import {changeAsPatient, changeAsStaff} from './changes';
-import {checkInEndpoints, eraseTicketOfBooking} from './checkIn';
-import {activeTicketOn, reachableTicket} from './claim';
+import {changeAsPatient, changeAsStaff, takeCompanionsAlong} from './changes';
+import {checkInEndpoints, eraseTicketOfBooking, keepWaiting} from './checkIn';
+import {activeTicketsOn, reachableTicket} from './claim';
 import {correctTicketOfBooking} from './corrections';
 import {editDay, type DayEdit} from './dayEdit';
 import {deskEndpoints, onTicket, undoableOnTicket} from './desk';
@@ -43,8 +43,9 @@ const ticketEndpoints = implement(ticketRoutes, {
   },
   async current({scope, caller}) {
     const today = await loadToday(scope);
-    const ticket = await activeTicketOn(scope, caller.deviceRef);
-    return {ticket: ticket ? patientTicket(today, scope, ticket) : null};
+    const held = await activeTicketsOn(scope, caller.deviceRef);
+    const [ticket = null, ...others] = held.map(row => patientTicket(today, scope, row));
+    return {ticket, others: others.length > 0 ? others : undefined};
   },
   change: {
     via: idIn('tickets'),
@@ -53,7 +54,9 @@ const ticketEndpoints = implement(ticketRoutes, {
       caller.kind === 'staff'
         ? onTicket(scope, params.id, (edit, id) => changeAsStaff(edit, id, body))
         : asPatient(scope, async edit => {
-            changeAsPatient(edit, await reachableTicket(scope, caller.deviceRef, params.id), body);
+            const ticket = await reachableTicket(scope, caller.deviceRef, params.id);
+            changeAsPatient(edit, ticket, body);
+            if (ticket.deviceRef === caller.deviceRef) takeCompanionsAlong(edit, ticket, body);
             return params.id;
           }),
   },
@@ -72,6 +75,7 @@ export const tickets: Feature = {
   listeners: {
     ...ticketMessageListeners,
     booking_corrected: correctTicketOfBooking,
+    booking_handed_over: keepWaiting,
     check_in_withdrawn: eraseTicketOfBooking,
     device_erasing: (scope, {deviceRef}) => eraseTickets(scope, ticket => ticket.deviceRef === deviceRef),
   },

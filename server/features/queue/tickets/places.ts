@@ -7,7 +7,7 @@ import type {QueueRow} from '../today/queues';
 import type {TicketRow} from '../today/rows';
 import {visitsAfterMove} from '../today/visits';
 import type {DayEdit} from './dayEdit';
-import {refuseOverflow, refuseSecondTicket, requireMove} from './guards';
+import {refuseOverflow, refuseSecondTicket, requireMove, rivalOf} from './guards';
 
 declare module '#server/core/events' {
   interface Events {
@@ -67,7 +67,7 @@ export function backToWaiting(edit: DayEdit, id: string): void {
   const ticket = edit.ticket(id);
   requireMove(ticket.day === edit.day);
   if (isWaiting(ticket)) return;
-  if (!isActive(ticket)) refuseSecondTicket(edit, ticket.deviceRef);
+  if (!isActive(ticket) && rivalOf(edit, ticket)) refuseSecondTicket(edit, ticket.deviceRef);
   edit.change(id, WAITING);
   withdrawCall(edit, ticket);
   refuseOverflow(edit, ticket.queueId);

@@ -9,8 +9,8 @@ import {liftBlock} from '#server/features/identity';
 import {listQueues, type QueueRow} from '../today/queues';
 import {holdRoom} from '../today/rooms';
 import {roomUsedBy, type TicketRow} from '../today/rows';
-import {activeTicketOf} from '../today/today';
 import {DayEdit, difference, type QueueChanges} from './dayEdit';
+import {rivalOf} from './guards';
 import {refuseOverflow} from './guards';
 import {refuseTakenRooms, roomsHeldByHand} from './occupancy';
 import {withdrawCall} from './places';
@@ -85,7 +85,7 @@ function restoreTickets(edit: DayEdit, {rev, tickets}: UndoStep, queues: readonl
     const restored = {...ticket, ...former};
     if (!queues.some(queue => queue.id === restored.queueId)) throw cannotUndo();
 
-    const hasJoinedAgain = !isActive(ticket) && isActive(restored) && activeTicketOf(edit.tickets, ticket.deviceRef);
+    const hasJoinedAgain = !isActive(ticket) && isActive(restored) && rivalOf(edit, ticket);
     // One quick patient must not keep a whole cleared queue from coming back.
     if (hasJoinedAgain && tickets.length > 1) continue;
     if (hasJoinedAgain) throw cannotUndo();

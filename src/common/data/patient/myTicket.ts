@@ -19,16 +19,18 @@ export function useCurrentTicket(): CurrentTicket | null | undefined {
   return useView('patient', ticketRoutes.current, {params: {code}}).data?.ticket;
 }
 
-/** Shows a write's answer at once, on My wait and on Practice home. */
-export function showTicket(code: string, reply: Reply<Ticket>): void {
+/** Its further ones, as when a parent has checked in with two children. */
+export function useOtherTickets(): CurrentTicket[] {
+  const {code} = usePractice();
+  return useView('patient', ticketRoutes.current, {params: {code}}).data?.others ?? [];
+}
+
+/** Shows a write's answer at once, on My wait and, if it is the device's only ticket, on Practice home. */
+export function showTicket(code: string, reply: Reply<Ticket>, isOnly = true): void {
   const {answer: ticket, rev} = reply;
   showReply('patient', ticketRoutes.get, {params: {id: ticket.id}}, reply);
-  showReply(
-    'patient',
-    ticketRoutes.current,
-    {params: {code}},
-    {answer: {ticket: isActive(ticket) ? ticket : null}, rev},
-  );
+  const answer = {ticket: isActive(ticket) ? ticket : null};
+  if (isOnly) showReply('patient', ticketRoutes.current, {params: {code}}, {answer, rev});
 }
 
 export interface TicketChange {
@@ -38,12 +40,13 @@ export interface TicketChange {
 
 export function useTicketChange(id: string): TicketChange {
   const {code} = usePractice();
+  const isOnly = useOtherTickets().length === 0;
   const {run, busy} = useAction('patient', ticketRoutes.change);
   return {
     busy,
     async run(body) {
       const outcome = await run({params: {id}, body});
-      if (outcome.ok) showTicket(code, outcome);
+      if (outcome.ok) showTicket(code, outcome, isOnly);
       return outcome;
     },
   };

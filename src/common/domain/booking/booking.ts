@@ -47,10 +47,9 @@ export function bookableSpan(rules: BookingRules, now: Instant): {from: Instant;
 export const lastBookableDay = (rules: BookingRules, now: Instant): Day =>
   addDays(dayOf(now, rules.timeZone), rules.bookingHorizonDays);
 
-export const holdsMostBookings = (
-  held: readonly (Omit<Advised, 'minutes'> & {state: string})[],
-  now: Instant,
-): boolean => held.filter(each => each.state !== 'cancelled' && dueAtOf(each) > now).length >= LIMITS.futureBookings;
+/** How many more a device may book. */
+export const bookingsLeft = (held: readonly (Omit<Advised, 'minutes'> & {state: string})[], now: Instant): number =>
+  LIMITS.futureBookings - held.filter(each => each.state !== 'cancelled' && dueAtOf(each) > now).length;
 
 export interface BookingState {
   state: 'booked' | 'checked_in' | 'cancelled';
@@ -76,6 +75,7 @@ export function bookingStateAt(
 ): BookingState {
   if (booking.state === 'cancelled') return {state: 'cancelled', ticketState: null};
   if (!booking.ticketId) return STILL_BOOKED;
+  if (booking.state === 'visited') return VISITED;
   // A ticket expires a little before its booking does, on the next day.
   if (!ticket) return queueDayOf(booking.start, timeZone) < queueDayOf(now, timeZone) ? VISITED : STILL_BOOKED;
   // Nobody clicked Done, but the patient had been seen.

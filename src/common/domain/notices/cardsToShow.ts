@@ -5,6 +5,7 @@ interface Card {
   refId?: string;
   at?: string;
   bookingId?: string;
+  person?: string;
 }
 
 interface Ticket {
@@ -33,7 +34,9 @@ export function cardsToShow<C extends Card>(
 ): {card: C; ids: string[]}[] {
   const shown = new Map<string, {card: C; ids: string[]}>();
   for (const card of oldestFirst.filter(one => isCurrent(one, ticket)).reverse()) {
-    const key = card.kind.startsWith('insurance_card') ? `bring ${card.at ?? ticket?.bookedFor ?? 'now'}` : card.id;
+    const key = card.kind.startsWith('insurance_card')
+      ? `${card.person} ${card.at ?? ticket?.bookedFor ?? 'now'}`
+      : card.id;
     const same = shown.get(key) ?? {card, ids: []};
     if (same.card.kind === 'insurance_card' && card.kind !== 'insurance_card') same.card = card;
     same.ids.push(card.id);

@@ -245,6 +245,7 @@ export const firstPage: Words<typeof english> = {
     leaveLaterText: 'Wir sagen Ihnen, wann Sie losmüssen.',
     delayed: 'Sie sind später dran als gedacht',
     delayedText: 'Voraussichtlich gegen {{time}}.',
+    forPerson: 'Für {{name}}',
     forAppointment: 'Für Ihren Termin {{when}}',
     fill_in: 'Bitte füllen Sie ein Formular aus',
     openForm: 'Formular ausfüllen',

@@ -7,5 +7,9 @@ export const patientAbsence: Words<typeof english> = {
     wholeLater: 'Die Praxis wird geschlossen sein',
     some: 'Nicht im Dienst: {{names}}',
     cover: 'Vertretung',
+    booking: 'Dieser Termin kann nicht stattfinden',
+    bookingText:
+      'Zu dieser Zeit findet keine Sprechstunde statt. Bitte kommen Sie nicht. Wählen Sie eine neue Zeit, oder warten Sie auf einen Vorschlag der Praxis.',
+    problems: {doctor_absent: 'Zu dieser Zeit ist eine Abwesenheit eingetragen.'},
   },
 };

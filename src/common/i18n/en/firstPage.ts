@@ -238,6 +238,7 @@ export const firstPage = {
     leaveLaterText: 'We will tell you when to leave.',
     delayed: 'Your turn comes later than expected',
     delayedText: 'It is now at about {{time}}.',
+    forPerson: 'For {{name}}',
     forAppointment: 'For your appointment {{when}}',
     fill_in: 'Please fill in a form',
     openForm: 'Fill in form',

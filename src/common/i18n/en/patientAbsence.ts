@@ -4,5 +4,9 @@ export const patientAbsence = {
     wholeLater: 'The practice will be closed',
     some: 'Not available: {{names}}',
     cover: 'Covering practice',
+    booking: 'This appointment cannot take place',
+    bookingText:
+      'The doctor is away at this time. Please do not come. Choose a new time, or wait for the practice to give you one.',
+    problems: {doctor_absent: 'The doctor is away at this time.'},
   },
 };

@@ -244,6 +244,7 @@ export const firstPage: Words<typeof english> = {
     leaveLaterText: 'Nous vous dirons quand partir.',
     delayed: 'Votre tour viendra plus tard que prévu',
     delayedText: 'Il est prévu vers {{time}}.',
+    forPerson: 'Pour {{name}}',
     forAppointment: 'Pour votre rendez-vous {{when}}',
     fill_in: 'Veuillez remplir un formulaire',
     openForm: 'Remplir le formulaire',

@@ -7,5 +7,9 @@ export const patientAbsence: Words<typeof english> = {
     wholeLater: 'Le cabinet sera fermé',
     some: 'Indisponible\u00a0: {{names}}',
     cover: 'Cabinet remplaçant',
+    booking: 'Ce rendez-vous ne peut pas avoir lieu',
+    bookingText:
+      'Le médecin est absent à cette heure. Ne venez pas. Choisissez un nouvel horaire, ou attendez que le cabinet vous en donne un.',
+    problems: {doctor_absent: 'Le médecin est absent à cette heure.'},
   },
 };

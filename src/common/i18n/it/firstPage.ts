@@ -244,6 +244,7 @@ export const firstPage: Words<typeof english> = {
     leaveLaterText: 'Le diremo quando partire.',
     delayed: 'Il Suo turno è più tardi del previsto',
     delayedText: 'Ora è previsto verso le {{time}}.',
+    forPerson: 'Per {{name}}',
     forAppointment: 'Per il Suo appuntamento {{when}}',
     fill_in: 'Compili un modulo',
     openForm: 'Compila il modulo',

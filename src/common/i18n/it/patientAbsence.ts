@@ -7,5 +7,9 @@ export const patientAbsence: Words<typeof english> = {
     wholeLater: 'Lo studio sarà chiuso',
     some: 'Non disponibile: {{names}}',
     cover: 'Studio sostituto',
+    booking: 'Questo appuntamento non può avere luogo',
+    bookingText:
+      'Il medico è assente a quest’ora. Non venga. Scelga un nuovo orario o attenda che lo studio gliene assegni uno.',
+    problems: {doctor_absent: 'Il medico è assente a quest’ora.'},
   },
 };

@@ -243,6 +243,7 @@ export const firstPage: Words<typeof english> = {
     leaveLaterText: 'Ne zaman çıkacağınızı söyleriz.',
     delayed: 'Sıranız beklenenden geç gelecek',
     delayedText: 'Yeni tahmin: {{time}} civarı.',
+    forPerson: '{{name}} için',
     forAppointment: 'Randevunuz için: {{when}}',
     fill_in: 'Lütfen bir form doldurun',
     openForm: 'Formu doldur',

@@ -7,5 +7,9 @@ export const patientAbsence: Words<typeof english> = {
     wholeLater: 'Muayenehane kapalı olacak',
     some: 'Hizmet vermiyor: {{names}}',
     cover: 'Yerine bakan muayenehane',
+    booking: 'Bu randevu gerçekleşemeyecek',
+    bookingText:
+      'Doktor bu saatte yok. Lütfen gelmeyin. Yeni bir saat seçin veya muayenehanenin size saat vermesini bekleyin.',
+    problems: {doctor_absent: 'Doktor bu saatte yok.'},
   },
 };

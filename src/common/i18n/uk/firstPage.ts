@@ -248,6 +248,7 @@ export const firstPage: Words<typeof english> = {
     leaveLaterText: 'Ми скажемо, коли виходити.',
     delayed: 'Ваша черга буде пізніше, ніж очікувалося',
     delayedText: 'Тепер це близько {{time}}.',
+    forPerson: 'Для: {{name}}',
     forAppointment: 'Для вашого запису {{when}}',
     fill_in: 'Будь ласка, заповніть анкету',
     openForm: 'Заповнити анкету',

@@ -6,7 +6,10 @@ import type {FreeSlot} from '#common/contract/slots';
 import {useMyBookings} from '#common/data/patient/myBookings';
 import {useKnownAddresses} from '#common/data/patient/contact';
 import {useFields} from '#common/data/useFields';
+import {useNow} from '#common/data/useTimes';
 import {useView} from '#common/data/useView';
+import {bookingsLeft, timesOf} from '#common/domain/booking/booking';
+import {MINUTE} from '#common/domain/time';
 import {useWords} from '#common/i18n';
 import type {PatientScreenProps} from '#common/routes';
 import {Loaded} from '#components/screen/Loaded';
@@ -17,6 +20,7 @@ import {ChooseKind} from './ChooseKind';
 import {ChooseSlot, type SlotSearch} from './ChooseSlot';
 import {Confirmation} from './Confirmation';
 import {ConfirmSlot} from './ConfirmSlot';
+import {LimitReached} from './LimitReached';
 import {useConfirmed} from './useConfirmed';
 
 /** Its steps share one route, so that what was typed outlives a change of slot. */
@@ -25,6 +29,8 @@ export default function Book({navigation, route}: PatientScreenProps<'Book'>): R
   const t = useWords();
   const listed = useMyBookings().data?.items;
   const mine = listed ?? [];
+  const held = mine.filter(({linked}) => !linked).map(booking => ({...timesOf(booking), state: booking.state}));
+  const left = bookingsLeft(held, useNow(MINUTE));
   const kinds = useView('patient', kindRoutes.offered, {params: {code}});
   const [search, setSearch] = useState<SlotSearch>({});
   const [picked, setPicked] = useState<{slot?: FreeSlot; kindId?: string}>({});
@@ -68,6 +74,7 @@ export default function Book({navigation, route}: PatientScreenProps<'Book'>): R
       <Confirmation booking={booked} onShowMine={showMine} onDone={() => navigation.popTo('PracticeHome', {code})} />
     );
   }
+  if (!moving && !slot && left <= 0) return <LimitReached onShowMine={showMine} />;
   if (!moving && !kinds.data) {
     return (
       <PatientScreen title={t('booking.title')}>
@@ -83,12 +90,12 @@ export default function Book({navigation, route}: PatientScreenProps<'Book'>): R
   }
   return (
     <ChooseSlot
-      {...{mine, kind, moving}}
+      {...{kind, moving}}
+      isLast={!moving && left === 1}
       search={{queueId: moving?.queueId, ...search}}
       onSearch={changes => setSearch({...search, ...changes})}
       onChoose={setSlot}
       onOtherKind={chosen && (() => chooseKind())}
-      onShowMine={showMine}
     />
   );
 }

@@ -4,7 +4,6 @@ import {FIRST_FREE_DAYS, MOST_FREE_DAYS, type FreeDays, type FreeSlot} from '#co
 import {timeNeeded, useFreeDays, useQueueName} from '#common/data/patient/bookings';
 import {usePractice} from '#common/data/practice';
 import {useNow, useTimes} from '#common/data/useTimes';
-import {holdsMostBookings} from '#common/domain/booking/booking';
 import {gapFreeFirst} from '#common/domain/booking/fitting';
 import {kindWords} from '#common/domain/booking/starterKinds';
 import {LIMITS} from '#common/domain/limits';
@@ -20,7 +19,6 @@ import {Loaded} from '#components/screen/Loaded';
 import {Button} from '#components/ui/Button';
 import {Card} from '#components/ui/Card';
 import {Note} from '#components/ui/Note';
-import {Notice} from '#components/ui/Notice';
 import {List} from '#components/ui/List';
 import {ListRow} from '#components/ui/ListRow';
 import {Section} from '#components/ui/Section';
@@ -37,14 +35,14 @@ export interface SlotSearch {
 }
 
 interface Props {
-  mine: Booking[];
+  /** The device may book no more after this one. */
+  isLast: boolean;
   kind?: BookedKind & {minutes?: number};
   moving?: Booking;
   search: SlotSearch;
   onSearch: (changes: SlotSearch) => void;
   onChoose: (slot: FreeSlot) => void;
   onOtherKind?: () => void;
-  onShowMine: () => void;
 }
 
 const MORE_DAYS = 7;
@@ -103,7 +101,7 @@ function ChosenKind({
 }
 
 export function ChooseSlot(props: Props): ReactElement {
-  const {mine, kind, moving, search, onSearch, onChoose, onOtherKind, onShowMine} = props;
+  const {isLast, kind, moving, search, onSearch, onChoose, onOtherKind} = props;
   const t = useWords();
   const times = useTimes();
   const {name, phone, queues} = usePractice();
@@ -119,18 +117,13 @@ export function ChooseSlot(props: Props): ReactElement {
   const named = kind ? queues.length > 1 : doctors.length > 1 && !search.queueId;
   const firstDay = view.data?.days[0]?.slots ?? [];
   const byPhone = kind?.online === false;
-  const held = mine.map(({state, start}) => ({state, start: Date.parse(start)}));
 
   return (
     <PatientScreen
       title={t(moving ? 'booking.moveTitle' : 'booking.title')}
       subtitle={moving ? t('booking.keptUntilMoved', {when: times.dayAndTime(moving.start)}) : name}
     >
-      {!moving && holdsMostBookings(held, now) && (
-        <Notice tone="warning" text={t('booking.problems.booking_limit', {limit: LIMITS.futureBookings})}>
-          <Button small variant="secondary" label={t('booking.mine')} onPress={onShowMine} />
-        </Notice>
-      )}
+      {isLast && <Note>{t('family.lastFree', {limit: LIMITS.futureBookings})}</Note>}
       {kind && <ChosenKind kind={kind} minutes={moving?.minutes ?? kind.minutes} onOther={onOtherKind} />}
       {!onOtherKind && <AbsenceNotices />}
       {doctors.length > 1 && (

@@ -8,13 +8,21 @@ import {fittingType} from '#components/ui/fittingType';
 import {Icon} from '#components/ui/Icon';
 import {Stack} from '#components/ui/Stack';
 import {Text} from '#components/ui/Text';
+import FamilyTickets from '../shared/FamilyTickets';
 import {PatientCards} from '../shared/PatientCards';
 import {PatientScreen} from '../shared/PatientScreen';
 import {callSentence} from '../shared/ticketWords';
 import {Leave} from './Leave';
 import {useReportSeen} from './useReportSeen';
 
-export function Called({ticket, chat}: {ticket: Ticket; chat: ReactNode}): ReactElement {
+interface Props {
+  ticket: Ticket;
+  /** Where the device follows several. */
+  person?: string;
+  chat: ReactNode;
+}
+
+export function Called({ticket, person, chat}: Props): ReactElement {
   const t = useWords();
   const styles = useStyles();
   const sentence = callSentence(t, ticket.roomName);
@@ -30,7 +38,7 @@ export function Called({ticket, chat}: {ticket: Ticket; chat: ReactNode}): React
         </View>
         <Stack gap="s" style={styles.words}>
           <Text variant="heading" color="onCalled" center>
-            {t('wait.called.title')}
+            {person ? t('family.called', {name: person}) : t('wait.called.title')}
           </Text>
           <Text
             level={1}
@@ -54,6 +62,7 @@ export function Called({ticket, chat}: {ticket: Ticket; chat: ReactNode}): React
           </Text>
         )}
       </Stack>
+      <FamilyTickets except={ticket.id} replaces />
       {chat}
       <PatientCards ticket={ticket} />
       <Leave ticketId={ticket.id} variant="quietOnCalled" />

@@ -8,6 +8,7 @@ import {Loaded} from '#components/screen/Loaded';
 import {List} from '#components/ui/List';
 import {ListRow} from '#components/ui/ListRow';
 import {ChatNotice} from '../shared/ChatNotice';
+import FamilyTickets, {usePersonOf} from '../shared/FamilyTickets';
 import {inFrontOnly} from '../shared/inFrontOnly';
 import {PatientLanguage} from '../shared/PatientLanguage';
 import {PatientScreen} from '../shared/PatientScreen';
@@ -20,6 +21,7 @@ function MyWait({navigation, route}: PatientScreenProps<'MyWait'>): ReactElement
   const {code, chatEnabled} = usePractice();
   const view = useView('patient', ticketRoutes.get, {params: {id: route.params.ticketId}});
   const ticket = view.data;
+  const person = usePersonOf()(route.params.ticketId);
 
   const openChat = chatEnabled ? () => navigation.navigate('Chat', {code}) : undefined;
   const chatRow = openChat && (
@@ -28,17 +30,22 @@ function MyWait({navigation, route}: PatientScreenProps<'MyWait'>): ReactElement
     </List>
   );
 
-  if (ticket?.state === 'called') return <Called ticket={ticket} chat={<ChatNotice otherwise={chatRow} />} />;
+  if (ticket?.state === 'called') return <Called {...{ticket, person}} chat={<ChatNotice otherwise={chatRow} />} />;
 
   const goHome = (): void => navigation.popTo('PracticeHome', {code});
   const ended = (last: Ticket | null): ReactElement => (
     <>
       <Ended ticket={last} onHome={goHome} onJoin={() => navigation.replace('JoinQueue', {code})} />
+      <FamilyTickets except={route.params.ticketId} replaces />
       <ChatNotice otherwise={chatRow} />
     </>
   );
   return (
-    <PatientScreen title={t('wait.title')} actions={<PatientLanguage />}>
+    <PatientScreen
+      title={t('wait.title')}
+      {...(person && {subtitle: t('cards.forPerson', {name: person})})}
+      actions={<PatientLanguage />}
+    >
       {view.problem?.status === 404 ? (
         ended(null)
       ) : (

@@ -5,6 +5,7 @@ import {WaitHero} from '#components/patient/WaitHero';
 import {Notice} from '#components/ui/Notice';
 import {Stack} from '#components/ui/Stack';
 import {ChatNotice} from '../shared/ChatNotice';
+import FamilyTickets from '../shared/FamilyTickets';
 import {RecordOptions} from '../shared/contact/RecordOptions';
 import {HoldUpNotice} from '../shared/HoldUp';
 import {PatientCards} from '../shared/PatientCards';
@@ -22,6 +23,7 @@ export function Waiting({ticket, onChat}: {ticket: Ticket; onChat?: () => void})
         <WaitHero {...ticket}>
           <Advice ticket={ticket} />
         </WaitHero>
+        <FamilyTickets except={ticket.id} replaces />
         <HoldUpNotice queue={ticket} />
         {ticket.passedOver && ticket.presence !== 'here' && <Notice text={t('wait.passedOver')} />}
         <Whereabouts ticket={ticket} />

@@ -6,8 +6,11 @@ import {MINUTE} from '#common/domain/time';
 import {useWords} from '#common/i18n';
 import {List} from '#components/ui/List';
 import {ListRow} from '#components/ui/ListRow';
+import {latePart} from '#screens/lateScreen';
 import {BookingForecast} from '../shared/BookingForecast';
 import {useWhen} from '../shared/useWhen';
+
+const CannotTakePlace = latePart(() => import('./CannotTakePlace'));
 
 /** Stands above the queues, whose waits would otherwise read as the patient's own. */
 export function TodaysAppointments({onOpen}: {onOpen: () => void}): ReactElement | null {
@@ -34,7 +37,9 @@ export function NextAppointment({onOpen}: {onOpen: () => void}): ReactElement | 
   if (!next || next.forecast) return null;
   return (
     <List>
-      <ListRow icon="calendar" title={t('home.nextAppointment')} detail={when(next.start)} onPress={onOpen} />
+      <ListRow icon="calendar" title={t('home.nextAppointment')} detail={when(next.start)} onPress={onOpen}>
+        {next.doctorAbsent && <CannotTakePlace />}
+      </ListRow>
     </List>
   );
 }

@@ -1,5 +1,5 @@
 import {useDeferredValue, type ReactElement} from 'react';
-import {useCurrentTicket} from '#common/data/patient/myTicket';
+import {useCurrentTicket, useOtherTickets} from '#common/data/patient/myTicket';
 import {usePractice} from '#common/data/practice';
 import {useWords} from '#common/i18n';
 import type {PatientScreenProps} from '#common/routes';
@@ -21,6 +21,7 @@ import {NextAppointment, TodaysAppointments} from './NextAppointment';
 import {Queues} from './Queues';
 
 const AbsenceNotices = latePart(() => import('../shared/AbsenceNotices'));
+const FamilyTickets = latePart(() => import('../shared/FamilyTickets'));
 
 const SERVICES = [
   {screen: 'Book', word: 'book', icon: 'calendar'},
@@ -34,6 +35,7 @@ export default function PracticeHome({navigation}: PatientScreenProps<'PracticeH
   const t = useWords();
   const practice = usePractice();
   const ticket = useCurrentTicket() ?? null;
+  const holdsSeveral = useOtherTickets().length > 0;
   const {code} = practice;
   const closed = !ticket && practice.queues.every(queue => queue.closedReason);
   // What stands under Join comes a frame later, so that it never holds Join up.
@@ -56,7 +58,9 @@ export default function PracticeHome({navigation}: PatientScreenProps<'PracticeH
         {practice.phone && <PhoneLink small number={practice.phone} />}
       </PracticeHeader>
       {withRest && <TodaysAppointments onOpen={showAppointments} />}
-      {ticket ? (
+      {holdsSeveral ? (
+        <FamilyTickets />
+      ) : ticket ? (
         <MyTicket ticket={ticket} onOpen={() => navigation.navigate('MyWait', {code, ticketId: ticket.id})} />
       ) : (
         <Queues

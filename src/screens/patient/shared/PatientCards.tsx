@@ -89,10 +89,10 @@ export function PatientCards({ticket, withoutAdvice}: Props): ReactElement | nul
       onPress: () => (refId ? navigate('FillForm', {code, formId: refId}) : navigate('Forms', {code})),
     },
     prescription: {label: t('cards.openRequest'), onPress: () => navigate('Prescription', {code})},
-    booking:
-      kind === 'earlier_slot'
-        ? {label: t('cards.openEarlier'), onPress: () => navigate('Book', {code, moveFrom: refId})}
-        : {label: t('cards.openAppointments'), onPress: () => navigate('MyAppointments', {code})},
+    booking: {
+      label: t(kind === 'earlier_slot' ? 'cards.openEarlier' : 'cards.openAppointments'),
+      onPress: () => navigate('MyAppointments', {code}),
+    },
   });
   const endedAfterCall = {
     title: t('cards.endedAfterCall'),
@@ -109,6 +109,7 @@ export function PatientCards({ticket, withoutAdvice}: Props): ReactElement | nul
         <MessageCard
           key={card.id}
           {...LOOKS[card.kind]}
+          person={card.person}
           title={t(`cards.${card.kind}`)}
           text={adviceOf(card, t, time) ?? textOf(card, t, when)}
           {...(card.kind === 'day_ended' && card.at && endedAfterCall)}

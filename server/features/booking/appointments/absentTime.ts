@@ -1,5 +1,6 @@
 import type {JSONColumnType} from 'kysely';
 import type {StaffAbsence} from '#common/contract/absences';
+import {runsInto, type DoctorTime} from '#common/domain/booking/absence';
 import {merged} from '#common/domain/forecast/spans';
 import type {Span} from '#common/domain/forecast/types';
 import {DAY, dayOf, iso, type Instant} from '#common/domain/time';
@@ -44,10 +45,20 @@ export const absencesOf = async (scope: Scope): Promise<AbsenceRow[]> =>
 
 export const spanOf = ({startsAt, endsAt}: AbsenceRow): Span => ({from: startsAt, until: endsAt});
 
+export const absentSpansByQueue = cached(async scope => {
+  const spans = new Map<string, Span[]>();
+  for (const absence of await allAbsences(scope)) {
+    for (const id of absence.queueIds) spans.set(id, merged([...(spans.get(id) ?? []), spanOf(absence)]));
+  }
+  return spans;
+});
+
 /** When this queue's doctor is or was away, in order and without overlaps. */
-export const absentSpans = cached(async (scope, queueId: string) =>
-  merged((await allAbsences(scope)).filter(({queueIds}) => queueIds.includes(queueId)).map(spanOf)),
-);
+export const absentSpans = async (scope: Scope, queueId: string): Promise<readonly Span[]> =>
+  (await absentSpansByQueue(scope)).get(queueId) ?? [];
+
+export const isDoctorAbsent = async (scope: Scope, visit: DoctorTime): Promise<boolean> =>
+  runsInto(visit, await absentSpans(scope, visit.queueId));
 
 export const absenceView = ({practice: {timeZone}}: Scope, row: AbsenceRow): StaffAbsence => ({
   id: row.id,

@@ -1,0 +1,19 @@
+import type {CardReader} from '#server/features/notify';
+import {isDoctorAbsent} from './absentTime';
+import {announcedSlot, earlierOffers} from './earlierSlots';
+import {findBooking} from './queries';
+
+/** A card about a booking names its person, since one device may hold a whole family's. */
+export const readBookingCard: CardReader = async (scope, card) => {
+  const isAboutBooking = card.type === 'booking' || card.trigger?.startsWith('slot_');
+  const booking = isAboutBooking && card.refId ? await findBooking(scope, card.refId) : undefined;
+  if (!booking) return card;
+  const named = {...card, person: scope.open(booking, 'name')};
+  // Nobody is reminded to come to a doctor who is away.
+  if (card.type === 'reminder' && (await isDoctorAbsent(scope, booking))) return undefined;
+  if (card.kind !== 'earlier_slot') return named;
+  const offers = await earlierOffers(scope, booking);
+  const announced = await announcedSlot(scope, booking);
+  const offer = offers.find(({id}) => id === announced?.id) ?? offers[0];
+  return offer && {...named, at: offer.start};
+};

@@ -1,0 +1,50 @@
+import type {ReactNode} from 'react';
+import type {StaffAbsence} from '#common/contract/absences';
+import {deskRoutes, whoWaits, type BoardQueue} from '#common/contract/desk';
+import {act} from '#common/data/useAction';
+import {useView} from '#common/data/useView';
+import {useStaffWords} from '#common/i18n';
+import {toast} from '#common/overlays';
+import {Notice} from '#components/ui/Notice';
+import {NoticeButtons} from '#components/ui/NoticeButtons';
+import {OnlineButton} from '#screens/OnlineButton';
+
+/** Those without an appointment who still wait for a doctor who is away today. */
+export function WalkIns({absence}: {absence: StaffAbsence}): ReactNode {
+  const t = useStaffWords();
+  const board = useView('staff', deskRoutes.board, {}).data;
+  if (!board || absence.from > board.day) return null;
+  const isAway = ({id}: BoardQueue): boolean => absence.queueIds.includes(id);
+  const colleagues = board.queues.filter(
+    queue => !isAway(queue) && queue.access !== 'internal' && queue.closedReason !== 'absence',
+  );
+
+  async function handOver({id, waiting}: BoardQueue, to: BoardQueue): Promise<void> {
+    const input = {params: {id}, body: {queueId: to.id}, shown: whoWaits(waiting)};
+    const outcome = await act('staff', deskRoutes.moveAll, input);
+    if (outcome.ok) toast(t('board.did.moveAll', {total: outcome.answer.count, queue: to.name}));
+  }
+
+  return board.queues
+    .filter(queue => isAway(queue) && queue.waiting.some(({bookedFor}) => !bookedFor))
+    .map(queue => (
+      <Notice
+        key={queue.id}
+        tone="warning"
+        icon="users"
+        text={t('absence.waiting', {count: queue.waiting.length, queue: queue.name})}
+      >
+        <NoticeButtons>
+          {colleagues.map(to => (
+            <OnlineButton
+              key={to.id}
+              small
+              variant="secondary"
+              label={t('absence.handOver', {queue: to.name})}
+              onPress={() => void handOver(queue, to)}
+            />
+          ))}
+        </NoticeButtons>
+      </Notice>
+    ));
+}

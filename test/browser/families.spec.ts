@@ -1,0 +1,62 @@
+import {openCalendar} from '#test/support/appointments';
+import {chooseAndName, tuesdayAt} from '#test/support/bookingScreens';
+import {expect, expectAccessible, test} from '#test/support/browser';
+import {button, heading, inDialog} from '#test/support/locators';
+
+test('a parent books for two children, checks both in at once, and is called for each', async ({open, server}) => {
+  const {admin, code, addSlots} = await openCalendar(server);
+  await addSlots();
+  const page = await open.phone(`/p/${code}/book`);
+  async function confirmAndStartAgain() {
+    await button(page, 'Confirm booking').click();
+    await expect(heading(page, 'Appointment booked')).toBeVisible();
+    await page.goto(`/p/${code}/book`);
+  }
+  await chooseAndName(page, '09:00', 'Mia Roth');
+  await page.getByLabel('Date of birth').fill('3.4.2019');
+  await confirmAndStartAgain();
+  await tuesdayAt(page, '09:45').click();
+  await button(page, 'Someone else').click();
+  await expect(page.getByLabel('Date of birth')).toHaveValue('');
+  await page.getByLabel('Name', {exact: true}).fill('Ben Roth');
+  await confirmAndStartAgain();
+
+  await addSlots({from: '2027-02-03'});
+  await expect(page.getByText('This will be the last.')).toBeVisible();
+  await button(page, 'Wednesday, 3 February 2027, 09:00').click();
+  await button(page, 'Mia Roth').click();
+  await expect(page.getByLabel('Date of birth')).toHaveValue('03.04.2019');
+  await expectAccessible(page);
+  await confirmAndStartAgain();
+  await expect(page.getByText('You already have 3 appointments here')).toBeVisible();
+  await expect(tuesdayAt(page, '09:15')).toBeHidden();
+
+  await page.goto(`/p/${code}`);
+  await expect(page.getByText('For Ben Roth')).toBeVisible();
+  server.clock.set('2027-02-02T07:40:00Z');
+  await page.goto(`/p/${code}/appointments`);
+  await button(page, 'Check in together').click();
+  await expect(heading(page, 'My wait')).toBeVisible();
+  await expect(button(page, /^Ben Roth/)).toBeVisible();
+
+  const staff = await server.signIn(admin.email);
+  const [mia, ben] = (await staff.get('/tickets')).items;
+  await staff.patch(`/tickets/${ben.id}`, {state: 'called'});
+  await expect(page.getByText('It is Ben Roth’s turn')).toBeVisible();
+  await expectAccessible(page);
+  await staff.patch(`/tickets/${mia.id}`, {state: 'called'});
+  await expect(page.getByText('It is Mia Roth’s turn')).toBeVisible();
+});
+
+test('the screen that the push opens shows the earlier time, and takes it', async ({open, server}) => {
+  const {code, addSlots, book} = await openCalendar(server);
+  const slots = await addSlots({endTime: '09:30'});
+  const [first, wishing] = [await book(slots[0]), await book(slots[1])];
+  await wishing.device.patch(wishing.path, {wantsEarlier: true});
+  await first.device.delete(first.path);
+  const page = await open.phone(`/p/${code}/appointments`, {deviceId: wishing.device.deviceId});
+  await button(page, 'Tue 2 Feb, 09:00').click();
+  await inDialog(page, 'Move appointment').click();
+  await expect(page.getByRole('group', {name: 'Tuesday, 2 February 2027, 09:00'})).toBeVisible();
+  await expect(page.getByText('An earlier appointment is free')).toBeHidden();
+});

@@ -1,0 +1,168 @@
+import fc from 'fast-check';
+import {expect, test} from 'vitest';
+import {openCalendar, TUESDAY} from '#test/support/appointments';
+import {testServer} from '#test/support/onBothDatabases';
+import type {TestServer} from '#test/support/server';
+import {outcome} from '#test/support/waitingRoom';
+
+const WEDNESDAY = '2027-02-03';
+const when = ({start}: {start: string}) => start.slice(5, 16);
+
+/** Two doctors with four slots from 09:00 on Tuesday and Wednesday. The first one is about to be away on Tuesday. */
+async function twoDoctors(server?: TestServer) {
+  const calendar = await openCalendar(server ?? (await testServer()));
+  const {admin, queueId, addSlots} = calendar;
+  const colleagueId = (await admin.post('/queues', {name: 'Dr. Weber'})).id;
+  const own = await addSlots({until: WEDNESDAY});
+  const colleague = await addSlots({queueId: colleagueId, until: WEDNESDAY});
+
+  async function away(more = {}) {
+    const {id} = await admin.post('/absences', {queueIds: [queueId], from: TUESDAY, until: TUESDAY, ...more});
+    const plan = (query = '') => admin.get(`/absences/${id}/bookings?${query}`);
+    const movesOf = ({unmoved}) =>
+      unmoved
+        .filter(({proposal}) => proposal)
+        .map(({booking, proposal}) => ({bookingId: booking.id, ifSequence: booking.sequence, slotId: proposal.id}));
+    const moveAll = async (shown?) => admin.post(`/absences/${id}/moves`, {moves: movesOf(shown ?? (await plan()))});
+    const proposed = async (query?: string) => (await plan(query)).unmoved.map(({proposal}) => proposal?.id);
+    return {path: `/absences/${id}`, plan, moveAll, proposed};
+  }
+  const summary = async () => (await admin.get('/absences')).items;
+  const atDesk = (slot, more = {}) => admin.post(`/slots/${slot.id}/book`, {name: 'Otto Alt', ...more});
+  return {...calendar, colleagueId, own, colleague, away, summary, atDesk};
+}
+
+test('absent time is neither offered nor booked, while its bookings stay', async () => {
+  const {server, admin, queueId, own, book, away, free} = await twoDoctors();
+  const kept = await book(own[1]);
+  await away({fromTime: '09:15', untilTime: '09:40'});
+  expect((await free(`until=${TUESDAY}&queueId=${queueId}`)).map(when)).toEqual(['02-02T08:00', '02-02T08:45']);
+  for (const caller of [server.patient(), admin]) {
+    expect(await outcome(caller.request('POST', `/slots/${own[2].id}/book`, {name: 'Ben'}))).toBe('422 doctor_absent');
+  }
+  expect(await kept.mine()).toMatchObject([{state: 'booked', start: own[1].start}]);
+});
+
+test('nobody is reminded, sent off or checked in for a doctor who is away', async () => {
+  const {server, admin, own, book, away} = await twoDoctors();
+  const {device, path, cards, mine} = await book(own[0]);
+  await device.patch(path, {travelMinutes: 20});
+  await away();
+  await admin.post('/workflows/run', {trigger: 'slot_tomorrow'});
+  server.clock.set('2027-02-02T07:45:00Z');
+  await server.catchUp();
+  expect(await cards()).toEqual([]);
+  expect(await mine()).toMatchObject([{forecast: null}]);
+  expect(await outcome(device.request('POST', `${path}/check-in`))).toBe('422 doctor_absent');
+});
+
+test('proposes the same time with a colleague, then a later one, then the next day; never the lab', async () => {
+  const {admin, colleagueId, own, colleague, book, addSlots, away} = await twoDoctors();
+  const lab = await admin.post('/queues', {name: 'Labor'});
+  await admin.patch(`/queues/${lab.id}`, {access: 'internal'});
+  await addSlots({queueId: lab.id});
+  for (const slot of [own[1], own[2], own[3], colleague[2]]) await book(slot);
+  const {proposed} = await away();
+  expect(await proposed()).toEqual([colleague[1].id, colleague[3].id, own[7].id]);
+  expect(await proposed(`without=${colleagueId}`)).toEqual([own[5].id, own[6].id, own[7].id]);
+});
+
+test('a kind stays with the doctors who offer it, and keeps its length', async () => {
+  const {admin, queueId, own, book, away} = await twoDoctors();
+  const kind = await admin.post('/kinds', {name: 'Check-up', minutes: 30, queueIds: [queueId]});
+  for (const slot of [own[0], own[2], own[5]]) await book(slot, slot === own[5] ? {} : {kindId: kind.id});
+  const {unmoved} = await (await away()).plan();
+  expect(unmoved.map(({proposal}) => proposal)).toMatchObject([{id: own[6].id, minutes: 30}, null]);
+});
+
+test('moving all tells those who can be reached, and lists the others until they are told', async () => {
+  const {server, admin, code, own, colleague, book, away, atDesk, summary} = await twoDoctors();
+  const byMail = await book(own[0], {email: 'ayse@example.org'});
+  const onScreen = await book(own[1]);
+  const caller = await atDesk(own[2], {phone: '030 23125000', reason: 'Husten'});
+  const {plan, moveAll} = await away();
+  expect(await summary()).toMatchObject([{toMove: 3, toTell: 0}]);
+  expect(await moveAll()).toEqual({moved: 3, skipped: []});
+  await server.catchUp();
+
+  expect(await byMail.mine()).toMatchObject([{slotId: colleague[0].id}]);
+  expect((await plan()).moved).toMatchObject([
+    {toTell: false, reach: {state: 'sent', channel: 'mail'}},
+    {toTell: true},
+    {toTell: true, reach: {state: 'unreachable'}, booking: {phone: '030 23125000', reason: 'Husten'}},
+  ]);
+  const card = (await onScreen.cards()).find(({kind}) => kind === 'moved');
+  await onScreen.device.delete(`/practices/${code}/cards/${card.id}`);
+  expect(await summary()).toMatchObject([{toMove: 0, toTell: 1}]);
+  await admin.post(`/bookings/${caller.id}/told`, {told: true});
+  expect(await summary()).toMatchObject([{toMove: 0, toTell: 0}]);
+});
+
+test('what changed since the plan was shown is skipped, and a second press moves nobody again', async () => {
+  const {own, colleague, book, away} = await twoDoctors();
+  const [moving, robbed, cancelling] = [await book(own[0]), await book(own[1]), await book(own[2])];
+  await book(own[3]);
+  const {plan, moveAll} = await away();
+  const shown = await plan();
+  await moving.device.patch(moving.path, {slotId: own[4].id});
+  await book(colleague[1]);
+  await cancelling.device.delete(cancelling.path);
+  expect(await moveAll(shown)).toEqual({moved: 1, skipped: [moving.id, robbed.id, cancelling.id]});
+  expect((await moveAll(shown)).moved).toBe(0);
+  expect(await moving.mine()).toMatchObject([{slotId: own[4].id}]);
+  expect((await plan()).unmoved).toMatchObject([{booking: {id: robbed.id}}]);
+});
+
+test('a checked-in patient counts, comes first, and keeps waiting with the colleague', async () => {
+  const {server, admin, colleagueId, own, colleague, away, atDesk, summary} = await twoDoctors();
+  const [seen, waiting, expected] = [await atDesk(own[0]), await atDesk(own[1]), await atDesk(own[2])];
+  server.clock.set('2027-02-02T08:25:00Z');
+  const {ticketId} = await admin.post(`/bookings/${seen.id}/check-in`);
+  await admin.patch(`/tickets/${ticketId}`, {state: 'called'});
+  await admin.post(`/bookings/${waiting.id}/check-in`);
+  const {plan, moveAll} = await away({fromTime: '09:25'});
+  expect(await summary()).toMatchObject([{toMove: 2}]);
+  expect((await plan()).unmoved).toMatchObject([
+    {booking: {id: waiting.id}, proposal: {id: colleague[2].id}},
+    {booking: {id: expected.id}, proposal: {id: colleague[3].id}},
+  ]);
+  await moveAll();
+  const tickets = (await admin.get('/tickets')).items.filter(({state}) => state === 'waiting');
+  expect(tickets).toMatchObject([{queueId: colleagueId, arrived: true}]);
+  expect((await plan()).moved[0]).toMatchObject({wasHere: true, toTell: true, booking: {state: 'checked_in'}});
+});
+
+test('an absence that is called off can move its bookings back; only who knew of the move is told again', async () => {
+  const {admin, own, away, atDesk, summary} = await twoDoctors();
+  const [rung] = [await atDesk(own[0]), await atDesk(own[1])];
+  const {path, plan, moveAll} = await away();
+  await moveAll();
+  await admin.post(`/bookings/${rung.id}/told`, {told: true});
+  expect(await admin.delete(`${path}?moveBack=true`)).toEqual({movedBack: 2});
+  expect((await admin.delete(`${path}?moveBack=true`)).movedBack).toBe(0);
+  expect((await admin.get('/bookings')).items.map(({slotId}) => slotId)).toEqual([own[0].id, own[1].id]);
+  expect((await plan()).moved).toMatchObject([{booking: {id: rung.id}, toTell: true}]);
+  await admin.post(`/bookings/${rung.id}/told`, {told: true});
+  expect(await summary()).toEqual([]);
+});
+
+test('all proposals of a plan can be taken together', async () => {
+  const server = await testServer();
+  const wishes = fc.array(fc.record({slot: fc.nat(15), minutes: fc.constantFrom(10, 15, 30, 45)}), {
+    minLength: 6,
+    maxLength: 10,
+  });
+  const holds = fc.asyncProperty(wishes, async wanted => {
+    const {admin, queueId, colleagueId, own, colleague, away} = await twoDoctors(server);
+    for (const [index, {slot, minutes}] of wanted.entries()) {
+      const kind = await admin.post('/kinds', {name: `Kind ${index}`, minutes, queueIds: [queueId, colleagueId]});
+      const {id} = index < 3 ? own[slot % 4] : [...own, ...colleague][slot];
+      await admin.request('POST', `/slots/${id}/book`, {name: 'Anna', kindId: kind.id});
+    }
+    const {plan, moveAll} = await away();
+    const shown = await plan();
+    expect(shown.unmoved.filter(({booking, proposal}) => proposal?.start < booking.start)).toEqual([]);
+    expect((await moveAll(shown)).skipped).toEqual([]);
+  });
+  await fc.assert(holds, {seed: 7, numRuns: 8});
+});
