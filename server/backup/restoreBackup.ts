@@ -3,7 +3,7 @@ import {readMasterKey} from '#server/adapters/crypto/masterKey';
 import {SetupError} from '#server/core/setupError';
 import type {Database} from '#server/db/database';
 import {migrate} from '#server/db/migrate';
-import {readCatalog} from '#server/db/open';
+import {readCatalog, tablesOwnersFirst} from '#server/db/open';
 import {STEPS} from '#server/migrations';
 import {readArchive} from './archive';
 import {insertRows} from './contents';
@@ -34,8 +34,7 @@ export async function restoreBackup(
       if (!(part.migration in STEPS))
         throw new SetupError(`${file} was made by a newer release. Install that release to restore it.`);
       age = Math.max(1, now - part.madeAt);
-      for (const {name} of (await database.tableNames.execute(db)).rows.reverse())
-        await db.schema.dropTable(name).execute();
+      for (const name of (await tablesOwnersFirst(database, db)).reverse()) await db.schema.dropTable(name).execute();
       await migrate(database, db, masterKeyFile, now, part.migration);
       catalog = await readCatalog(database, db);
     }

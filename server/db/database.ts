@@ -21,8 +21,8 @@ export interface Engine {
   schema?: string;
   /** SQLite has one writer, and no locks on rows. */
   locksRows: boolean;
-  /** In the order of their creation, so that a row's owner comes before it. */
-  tableNames: RawBuilder<{name: string}>;
+  /** Every table in the order of creation, once for each table that it has a foreign key to. */
+  tableOwners: RawBuilder<{name: string; owner: string | null}>;
   read<T>(work: (db: Db) => Promise<T>): Promise<T>;
   /** A long read, which also stays consistent beside a server in another process. */
   snapshot<T>(work: (db: Db) => Promise<T>): Promise<T>;

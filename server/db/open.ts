@@ -5,6 +5,20 @@ import type {Catalog, Database, Engine, TableName, Use} from './database';
 import {isBookkeeping, listTables, migrate} from './migrate';
 import type {Db} from './tables';
 
+/** In an order in which their rows can be inserted. A table may be older than one that it belongs to. */
+export async function tablesOwnersFirst(engine: Engine, db: Db): Promise<string[]> {
+  const {rows} = await engine.tableOwners.execute(db);
+  const [seen, ordered] = [new Set<string>(), [] as string[]];
+  function add(table: string): void {
+    if (seen.has(table)) return;
+    seen.add(table);
+    for (const {name, owner} of rows) if (name === table && owner) add(owner);
+    ordered.push(table);
+  }
+  for (const {name} of rows) add(name);
+  return ordered;
+}
+
 export async function readCatalog(engine: Engine, db: Db): Promise<Catalog> {
   const tables = (await listTables(engine, db)).filter(({name}) => !isBookkeeping(name));
   const having = (name: string, required = false): Set<TableName> =>
@@ -19,9 +33,8 @@ export async function readCatalog(engine: Engine, db: Db): Promise<Catalog> {
       Object.fromEntries(table.columns.map(({name, dataType}) => [name, dataType.toLowerCase()])),
     ]),
   );
-  const {rows} = await engine.tableNames.execute(db);
   return {
-    all: rows.map(({name}) => name as TableName).filter(name => name in columns),
+    all: ((await tablesOwnersFirst(engine, db)) as TableName[]).filter(name => name in columns),
     columns,
     expiring: having('expiresAt'),
     ofPractice: having('practiceId', true),

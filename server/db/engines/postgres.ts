@@ -58,7 +58,9 @@ export async function openPostgres(connectionString: string, log: Log, use: Use)
     db,
     schema: rows[0]?.schema,
     locksRows: true,
-    tableNames: sql`select c.relname as name from pg_class c join pg_namespace n on n.oid = c.relnamespace
+    tableOwners: sql`select c.relname as name, o.relname as owner from pg_class c
+      join pg_namespace n on n.oid = c.relnamespace
+      left join pg_constraint k on k.conrelid = c.oid and k.contype = 'f' left join pg_class o on o.oid = k.confrelid
       where n.nspname = current_schema() and c.relkind = 'r' order by c.oid`,
     read,
     snapshot: read,

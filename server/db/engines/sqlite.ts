@@ -153,7 +153,8 @@ export function openSqlite(dataDir: string, use: Use): Engine {
     read: work => (intake ??= letRequestsIn().then(() => (intake = undefined))).then(() => alone(work)),
     snapshot: work => transaction('begin', work),
     write: work => commits.write(work),
-    tableNames: sql`select name from sqlite_master where type = 'table' order by rowid`,
+    tableOwners: sql`select t.name, k."table" as owner from sqlite_master t
+      left join pragma_foreign_key_list(t.name) k where t.type = 'table' order by t.rowid`,
     lock: async () => {},
     notify: async () => {},
     listen: async () => {},

@@ -9,6 +9,7 @@ import type {Staff} from '#server/core/caller';
 import {refuseImpossiblePhone} from '#server/core/phone';
 import {Refusal} from '#server/core/refusal';
 import type {Scope} from '#server/db/scope';
+import {addressChanged} from '#server/features/notify';
 import {book, moveBooking} from '../appointments/book';
 import {refuseIfChanged} from '../appointments/cancel';
 import {updateBooking} from '../appointments/queries';
@@ -79,6 +80,7 @@ export async function correctBooking(
   if (fields.length === 0) return ofKind;
   const corrected = await updateBooking(scope, ofKind, Object.fromEntries(sealed) as Partial<BookingRow>);
   await scope.emit({type: 'booking_corrected', bookingId: booking.id, fields: fields.filter(one => one !== 'reason')});
-  if (fields.includes('phone')) await scope.emit({type: 'contact_changed', recordId: booking.id});
+  // A checked-in booking's ticket has just done so.
+  if (booking.state !== 'checked_in') await addressChanged(scope, booking.id, {phone: scope.open(booking, 'phone')});
   return corrected;
 }
