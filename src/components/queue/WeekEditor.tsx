@@ -66,7 +66,7 @@ function TimeRow<Time extends TypedTime>(props: Props<Time> & {time: Time; name:
   const faulty = PARTS.find(part => markOf(part).error);
   const error = faulty && markOf(faulty).error;
   const field = (part: Part): ReactElement => (
-    <View style={part === 'minutes' ? styles.minutes : styles.time}>
+    <View style={part === 'minutes' ? styles.minutes : [styles.time, settings && styles.narrow]}>
       <TextField
         ref={markOf(part).ref}
         label={t(`hours.${part}`, {name})}
@@ -109,7 +109,7 @@ function TimeRow<Time extends TypedTime>(props: Props<Time> & {time: Time; name:
         )}
         {settings ? (
           <Row gap="xs" justify="space-between" style={styles.settings}>
-            {settings(time, name, change)}
+            <View style={styles.shrinking}>{settings(time, name, change)}</View>
             {remove}
           </Row>
         ) : (
@@ -199,6 +199,8 @@ const useStyles = makeStyles(({size, space}) => ({
   line: {minHeight: size.control, justifyContent: 'center'},
   name: {minWidth: 110},
   minutes: {width: textWidth(52)},
-  settings: {flexGrow: 1, flexShrink: 1, flexBasis: textWidth(170)},
+  narrow: {maxWidth: textWidth(84)},
+  shrinking: {flexShrink: 1, minWidth: 0},
+  settings: {minWidth: 0, flexGrow: 1, flexShrink: 1, flexBasis: textWidth(170)},
   time: {flexGrow: 1, flexBasis: textWidth(68), maxWidth: textWidth(120)},
 }));

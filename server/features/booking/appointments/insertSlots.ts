@@ -1,8 +1,10 @@
 import {randomUUID} from 'node:crypto';
 import {setImmediate as letOthersRun} from 'node:timers/promises';
+import type {Expression, ExpressionBuilder, SqlBool} from 'kysely';
 import {endOf} from '#common/domain/booking/booking';
 import {LIMITS} from '#common/domain/limits';
 import type {Scope} from '#server/db/scope';
+import type {Tables} from '#server/db/tables';
 import {markSlotsUnderBookings, timeOfSlots} from './occupancy';
 import {slotExpiry, type SlotRow} from './tables';
 
@@ -18,11 +20,21 @@ async function inBatches<Item>(items: readonly Item[], work: (batch: Item[]) => 
   }
 }
 
+/** Some slots of one queue, by their starts. For a list of ids, SQLite would go through all of the practice's slots. */
+export const isAmong =
+  (slots: readonly SlotRow[]) =>
+  (eb: ExpressionBuilder<Tables, 'slots'>): Expression<SqlBool> =>
+    eb.and([
+      eb('queueId', '=', slots[0]?.queueId ?? ''),
+      eb(
+        'start',
+        'in',
+        slots.map(({start}) => start),
+      ),
+    ]);
+
 export const deleteSlots = (scope: Scope, slots: readonly SlotRow[]): Promise<void> =>
-  inBatches(
-    slots.map(({id}) => id),
-    ids => scope.delete('slots').where('id', 'in', ids).execute(),
-  );
+  inBatches(slots, batch => scope.delete('slots').where(isAmong(batch)).execute());
 
 /** The new slots are in order. Each is free, unless a booking off the grid is there already. */
 export async function insertSlots(scope: Scope, queueId: string, added: readonly NewSlot[]): Promise<SlotRow[]> {

@@ -18,7 +18,7 @@ import {todayOf, type ScheduleRow} from './rows';
 /** The longest horizon, since the desk may book beyond a shorter one, and the day that enters it at midnight. */
 const DAYS_AHEAD = LIMITS.bookingHorizonDays + 1;
 /** A step ends with the day on which it has met this many slots, old or new. */
-const SLOTS_A_STEP = 400;
+const SLOTS_A_STEP = 300;
 const DAYS_A_STEP = 62;
 
 function slotsOfDay(scope: Scope, queueId: string, day: Day): Promise<SlotRow[]> {

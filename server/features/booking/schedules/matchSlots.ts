@@ -4,7 +4,7 @@ import {scheduledSlots, slotChanges, type ScheduledSlot} from '#common/domain/bo
 import {isSame} from '#common/domain/input/merge';
 import {dayOf, MINUTE} from '#common/domain/time';
 import type {Scope} from '#server/db/scope';
-import {deleteSlots, insertSlots} from '../appointments/insertSlots';
+import {deleteSlots, insertSlots, isAmong} from '../appointments/insertSlots';
 import {slotsDuring, type QueueTime} from '../appointments/occupancy';
 import type {SlotRow} from '../appointments/tables';
 import type {ScheduleRow} from './rows';
@@ -18,21 +18,22 @@ const settingsOf = ({kindIds, online}: ScheduledSlot): Settings => ({
 });
 
 async function updateSettings(scope: Scope, kept: [SlotRow, ScheduledSlot][]): Promise<void> {
-  const groups = new Map<string, {settings: Settings; ids: string[]}>();
-  for (const [{id, kindIds, online, scheduled}, planned] of kept) {
+  const groups = new Map<string, {settings: Settings; slots: SlotRow[]}>();
+  for (const [slot, planned] of kept) {
+    const {kindIds, online, scheduled} = slot;
     const settings = settingsOf(planned);
     if (isSame(settings, {kindIds, online, scheduled})) continue;
     const key = JSON.stringify(settings);
-    const group = groups.get(key) ?? {settings, ids: []};
+    const group = groups.get(key) ?? {settings, slots: []};
     groups.set(key, group);
-    group.ids.push(id);
+    group.slots.push(slot);
   }
-  for (const {settings, ids} of groups.values()) {
+  for (const {settings, slots} of groups.values()) {
     const kindIds = settings.kindIds && JSON.stringify(settings.kindIds);
     await scope
       .update('slots')
       .set({...settings, kindIds})
-      .where('id', 'in', ids)
+      .where(isAmong(slots))
       .execute();
   }
 }
@@ -51,8 +52,8 @@ export async function matchSlots(
   await deleteSlots(scope, remove);
   await updateSettings(scope, keep);
   // A series' slot that cannot give way yet does so once it is freed.
-  const held = existing.filter(slot => !slot.scheduled && slot.state === 'booked' && isOwn(slot)).map(({id}) => id);
-  if (held.length > 0) await scope.update('slots').set({scheduled: true}).where('id', 'in', held).execute();
+  const held = existing.filter(slot => !slot.scheduled && slot.state === 'booked' && isOwn(slot));
+  if (held.length > 0) await scope.update('slots').set({scheduled: true}).where(isAmong(held)).execute();
   return insertSlots(
     scope,
     queueId,

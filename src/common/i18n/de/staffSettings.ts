@@ -321,6 +321,7 @@ export const staffSettings: Words<typeof english> = {
       appointments: 'Sie buchen einen Termin. Der Empfang kann weiterhin jeden eintragen.',
       internal: 'Nur Ihr Team trägt ein und bucht, etwa fürs Labor. Patienten sehen sie nicht in der Liste.',
     },
+    filledByDesk: 'Hier erscheint, wer eingecheckt, eingereiht oder hierher verschoben wird.',
     otherNumbers: 'Weitere Nummern',
     numbers: 'Nummern ab {{letter}}01',
     perVisit: '{{minutes}} Min. pro Besuch',
@@ -399,6 +400,10 @@ export const staffSettings: Words<typeof english> = {
     removeAll: 'Alle Zeiten entfernen',
     outside_one: '{{count}} Buchung liegt außerhalb dieser Zeiten',
     outside_other: '{{count}} Buchungen liegen außerhalb dieser Zeiten',
+    savedWithOutside_one: 'Gespeichert. {{count}} Buchung liegt außerhalb dieser Zeiten, siehe oben.',
+    savedWithOutside_other: 'Gespeichert. {{count}} Buchungen liegen außerhalb dieser Zeiten, siehe oben.',
+    noKinds:
+      '{{name}} gehört noch zu keiner online buchbaren Terminart, daher werden diese Zeiten Patienten nicht angeboten.',
     outsideHint:
       'Nichts wurde abgesagt und niemand benachrichtigt. Öffnen Sie den Tag, um zu verschieben oder abzusagen.',
     problems: {

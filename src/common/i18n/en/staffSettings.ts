@@ -312,6 +312,7 @@ export const staffSettings = {
       appointments: 'They book a time. Reception can still add anyone.',
       internal: 'Only your team adds and books them, as for the lab. Patients do not see it listed.',
     },
+    filledByDesk: 'Patients appear here when they are checked in, added or moved here.',
     otherNumbers: 'Other numbers',
     numbers: 'Numbers from {{letter}}01',
     perVisit: '{{minutes}} min a visit',
@@ -388,6 +389,10 @@ export const staffSettings = {
     removeAll: 'Remove all times',
     outside_one: '{{count}} booking lies outside these times',
     outside_other: '{{count}} bookings lie outside these times',
+    savedWithOutside_one: 'Saved. {{count}} booking lies outside these times: see above.',
+    savedWithOutside_other: 'Saved. {{count}} bookings lie outside these times: see above.',
+    noKinds:
+      'No kind of appointment that can be booked online has {{name}} yet, so patients are not offered these times.',
     outsideHint: 'Nothing was cancelled, and nobody was told. Open the day to move or cancel.',
     problems: {
       block_too_short: 'Not even one slot fits. Choose fewer minutes or a later end.',

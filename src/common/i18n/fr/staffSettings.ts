@@ -319,6 +319,7 @@ export const staffSettings: Words<typeof english> = {
       internal:
         'Seule votre équipe inscrit et réserve, comme pour le laboratoire. Elle n’est pas proposée aux patients.',
     },
+    filledByDesk: 'Les patients apparaissent ici une fois enregistrés, ajoutés ou déplacés.',
     otherNumbers: 'Autres numéros',
     numbers: 'Numéros dès {{letter}}01',
     perVisit: '{{minutes}} min par visite',
@@ -396,6 +397,10 @@ export const staffSettings: Words<typeof english> = {
     removeAll: 'Retirer toutes les plages',
     outside_one: '{{count}} réservation est en dehors de ces plages',
     outside_other: '{{count}} réservations sont en dehors de ces plages',
+    savedWithOutside_one: 'Enregistré. {{count}} réservation est en dehors de ces plages, voir plus haut.',
+    savedWithOutside_other: 'Enregistré. {{count}} réservations sont en dehors de ces plages, voir plus haut.',
+    noKinds:
+      'Aucun type de rendez-vous réservable en ligne ne comprend encore {{name}} : ces créneaux ne sont donc pas proposés aux patients.',
     outsideHint: 'Rien n’a été annulé et personne n’a été prévenu. Ouvrez le jour pour déplacer ou annuler.',
     problems: {
       block_too_short: 'Aucun créneau n’y tient. Choisissez moins de minutes ou une fin plus tardive.',

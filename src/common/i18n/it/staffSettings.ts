@@ -318,6 +318,7 @@ export const staffSettings: Words<typeof english> = {
       appointments: 'Prenotano un orario. L’accettazione può comunque aggiungere chiunque.',
       internal: 'Solo il team inserisce e prenota, come per il laboratorio. I pazienti non la vedono in elenco.',
     },
+    filledByDesk: 'Qui compare chi viene registrato, aggiunto o spostato.',
     otherNumbers: 'Altri numeri',
     numbers: 'Numeri da {{letter}}01',
     perVisit: '{{minutes}} min a visita',
@@ -395,6 +396,10 @@ export const staffSettings: Words<typeof english> = {
     removeAll: 'Rimuovi tutti gli orari',
     outside_one: '{{count}} prenotazione è fuori da questi orari',
     outside_other: '{{count}} prenotazioni sono fuori da questi orari',
+    savedWithOutside_one: 'Salvato. {{count}} prenotazione è fuori da questi orari, veda sopra.',
+    savedWithOutside_other: 'Salvato. {{count}} prenotazioni sono fuori da questi orari, veda sopra.',
+    noKinds:
+      'Nessun tipo di appuntamento prenotabile online comprende ancora {{name}}, perciò questi orari non sono proposti ai pazienti.',
     outsideHint: 'Nulla è stato annullato e nessuno è stato avvisato. Apra il giorno per spostare o annullare.',
     problems: {
       block_too_short: 'Non ci sta nemmeno un appuntamento. Scelga meno minuti o una fine più tarda.',

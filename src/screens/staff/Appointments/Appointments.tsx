@@ -171,7 +171,19 @@ export default function Appointments({navigation, route}: StaffTabProps<'Appoint
                 title={(span === 'day' && first?.closed) || t('appointments.noSlots')}
                 hint={t('appointments.noSlotsHint')}
                 action={
-                  <OnlineButton icon="plus" label={t('appointments.addSlots')} onPress={() => open({kind: 'series'})} />
+                  <Row wrap justify="center">
+                    <Button
+                      icon="repeat"
+                      label={t('shell.pages.Schedule')}
+                      onPress={() => navigation.navigate('Settings', {screen: 'Schedule', initial: false})}
+                    />
+                    <OnlineButton
+                      variant="secondary"
+                      icon="plus"
+                      label={t('appointments.addSlots')}
+                      onPress={() => open({kind: 'series'})}
+                    />
+                  </Row>
                 }
               />
             )}

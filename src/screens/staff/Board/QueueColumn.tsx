@@ -57,7 +57,9 @@ export const QueueColumn = memo(function QueueColumn(props: Props): ReactElement
         <Empty
           icon={search ? 'search' : 'coffee'}
           title={t(search ? 'board.noMatch' : 'board.empty')}
-          hint={search || narrow ? undefined : t('board.emptyHint')}
+          hint={
+            search || narrow ? undefined : t(queue.access === 'walk_in' ? 'board.emptyHint' : 'queues.filledByDesk')
+          }
         />
       )}
     </View>

@@ -35,6 +35,7 @@ export function BlockSettings({queueId, name, block, onChange}: Props): ReactEle
     <>
       <Button
         small
+        oneLine
         variant="quiet"
         icon={ICONS[block.online]}
         label={summary}

@@ -9,8 +9,7 @@ import {withYear} from '#common/domain/booking/plannedDays';
 import {SCHEDULE_LIMITS} from '#common/domain/booking/schedule';
 import {readDate, writeDate} from '#common/domain/input/typed';
 import {LIMITS} from '#common/domain/limits';
-import {useStaffWords, useWords} from '#common/i18n';
-import {toast} from '#common/overlays';
+import {useStaffWords} from '#common/i18n';
 import {Checkbox} from '#components/fields/Checkbox';
 import {optionsOf} from '#components/fields/Field';
 import {Segmented} from '#components/fields/Segmented';
@@ -32,6 +31,7 @@ import {StaffScreen} from '../shared/StaffScreen';
 import {useConfirmLeave} from '../shared/useConfirmLeave';
 import {BlockSettings} from './BlockSettings';
 import {LeftOutside} from './LeftOutside';
+import {NoKinds} from './NoKinds';
 import {asTyped, useScheduleEditor, type TypedBlock} from './useScheduleEditor';
 
 interface Props {
@@ -44,7 +44,6 @@ interface Props {
 
 export function ScheduleForm({chosenId, doctors, onChoose, onEditQueue}: Props): ReactElement {
   const t = useStaffWords();
-  const words = useWords();
   const times = useTimes();
   const today = useToday();
   const offline = useOffline();
@@ -65,9 +64,7 @@ export function ScheduleForm({chosenId, doctors, onChoose, onEditQueue}: Props):
     next();
   }
 
-  async function save(): Promise<void> {
-    if (await editor.save()) toast(words('common.saved'));
-  }
+  const save = (): void => void editor.save();
 
   const blockDefaults = {
     minutes: week.at(-1)?.minutes ?? String(Math.max(queue?.avgMinutes ?? 0, SCHEDULE_LIMITS.shortestSlot)),
@@ -138,7 +135,8 @@ export function ScheduleForm({chosenId, doctors, onChoose, onEditQueue}: Props):
           </Row>
         </Notice>
       )}
-      {queue && <LeftOutside queueId={queue.id} />}
+      {queue && week.length > 0 && <NoKinds queue={queue} />}
+      {queue && <LeftOutside key={queue.id} queueId={queue.id} />}
       {isShown ? (
         <>
           <WeekEditor

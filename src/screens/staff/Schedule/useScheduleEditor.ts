@@ -5,7 +5,8 @@ import {useToday} from '#common/data/useTimes';
 import {withYear} from '#common/domain/booking/plannedDays';
 import type {Block} from '#common/domain/booking/schedule';
 import {readNumber, writeDate} from '#common/domain/input/typed';
-import {useStaffWords} from '#common/i18n';
+import {useStaffWords, useWords} from '#common/i18n';
+import {toast} from '#common/overlays';
 import {useWeekdayName} from '#components/queue/WeekEditor';
 import {useBlockSummary} from './useBlockSummary';
 
@@ -21,6 +22,7 @@ export const asTyped = (week: Block[]): TypedBlock[] => week.map(block => ({...b
 
 export function useScheduleEditor(schedule: Schedule | undefined): Editor<ScheduleValues, ScheduleInput> {
   const t = useStaffWords();
+  const words = useWords();
   const today = useToday();
   const weekdayName = useWeekdayName();
   const summaryOf = useBlockSummary();
@@ -51,8 +53,12 @@ export function useScheduleEditor(schedule: Schedule | undefined): Editor<Schedu
       replaceSeries: {label: t('schedule.replaceSeries')},
     },
     // The route takes the whole week, also where only its day has changed.
-    change: ({body}, {queueId, week, from}) =>
-      set.run({params: {id: queueId}, body: {week, from, ...body}, shown: {week, from}}),
+    async change({body}, {queueId, week, from}) {
+      const outcome = await set.run({params: {id: queueId}, body: {week, from, ...body}, shown: {week, from}});
+      const count = outcome.ok ? outcome.answer.outside.length : 0;
+      if (outcome.ok) toast(count > 0 ? t('schedule.savedWithOutside', {count}) : words('common.saved'));
+      return outcome;
+    },
     actions: [set],
   });
 }
