@@ -15,6 +15,7 @@ test('9. Reminder', async ({open, server}) => {
   await button(desk, 'More calendar actions').click();
   await desk.getByRole('menuitem', {name: 'Send tomorrow’s reminders now'}).click();
 
+  await expect(desk.getByText('Reminders sent: 1.')).toBeVisible();
   await expect(reminder).toBeVisible();
   await expect(page.getByText('For your appointment tomorrow at 09:00')).toBeVisible();
   expect(await cards()).toMatchObject([{trigger: 'slot_tomorrow', kind: 'insurance_card_and_referral'}]);

@@ -120,7 +120,7 @@ test('a morning is drawn to scale, and changed by drag and by keys', async ({ope
   await drag({x: short.x + 50, y: short.y + 5}, short.width, tenMinutes);
   const question = page.getByRole('dialog');
   await expect(question).toContainText(/New: Tuesday, 2 February 2027, 08:40, Dr. Nowak.*Dr. Nowak is absent then/s);
-  await inDialog(page, 'Move').click();
+  await inDialog(page, 'Book anyway').click();
   await expect(button(page, /^08:40 Ben, Booked, .*Dr. Nowak/)).toBeVisible();
 
   await anna.focus();

@@ -27,7 +27,7 @@ export {
   type Booker,
 } from './appointments/queries';
 export {readBookingCard} from './appointments/readBookingCard';
-export {remindAgain} from './appointments/reminders';
+export {remindAgain, takeTomorrowsReminders} from './appointments/reminders';
 export {searchBookings, type SearchCursor} from './appointments/search';
 export type {BookingRow} from './appointments/tables';
 export {linkTicket, releaseTicket} from './appointments/ticketLink';

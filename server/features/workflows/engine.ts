@@ -90,15 +90,21 @@ const rulesFor = async (scope: Scope, event: Event<Trigger>): Promise<Workflow[]
 export const hasRuleFor = async (scope: Scope, event: Event<Trigger>): Promise<boolean> =>
   (await rulesFor(scope, event)).length > 0;
 
-export async function runWorkflows(scope: Scope, event: Event<Trigger>): Promise<void> {
+/** For a booking, says whether a rule has sent something now, or had done so before. */
+export async function runWorkflows(scope: Scope, event: Event<Trigger>): Promise<'sent' | 'already' | undefined> {
   const due = await rulesFor(scope, event);
   const recipient = due.length > 0 && (await recipientOf(scope, event));
-  if (!recipient) return;
+  if (!recipient) return undefined;
+  let outcome: 'sent' | 'already' | undefined;
   for (const workflow of due) {
     if (workflow.conditionKindId && workflow.conditionKindId !== recipient.kind?.id) continue;
     if (comesTooLate(scope, workflow, recipient)) continue;
+    // Only the built-in reminder also goes by mail or SMS.
+    if (!recipient.deviceRef && workflow.action !== 'send_reminder') continue;
     const send = (): Promise<Sent> => ACTIONS[workflow.action](scope, workflow, recipient);
     if (recipient.occasion) await sendOnce(scope, workflow.id, recipient.occasion, send);
-    else if (await isFirstRun(scope, workflow, event, recipient)) await send();
+    else if (!(await isFirstRun(scope, workflow, event, recipient))) outcome ??= 'already';
+    else if (Object.keys(await send()).length > 0) outcome = 'sent';
   }
+  return outcome;
 }

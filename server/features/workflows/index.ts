@@ -1,7 +1,9 @@
 import {TRIGGERS} from '#common/contract/cards';
+import {countedReminderRoutes} from '#common/contract/reminders';
 import {workflowRoutes} from '#common/contract/workflows';
 import {byId, consumer, implement, type Feature} from '#server/core/feature';
 import {hasRuleFor, runWorkflows} from './engine';
+import {remindAndCount} from './remindNow';
 import {
   addDefaultWorkflows,
   addWorkflow,
@@ -16,12 +18,15 @@ import {
 import {withdrawSent} from './ticketRuns';
 
 export const workflows: Feature = {
-  endpoints: implement(workflowRoutes, {
-    list: async ({scope}) => ({items: [...(await listWorkflows(scope))]}),
-    add: ({scope, body}) => addWorkflow(scope, body),
-    change: {current: byId(findWorkflow), run: ({scope, params, body}) => changeWorkflow(scope, params.id, body)},
-    remove: {current: byId(findWorkflow), run: byId(removeWorkflow)},
-  }),
+  endpoints: [
+    ...implement(workflowRoutes, {
+      list: async ({scope}) => ({items: [...(await listWorkflows(scope))]}),
+      add: ({scope, body}) => addWorkflow(scope, body),
+      change: {current: byId(findWorkflow), run: ({scope, params, body}) => changeWorkflow(scope, params.id, body)},
+      remove: {current: byId(findWorkflow), run: byId(removeWorkflow)},
+    }),
+    ...implement(countedReminderRoutes, {send: ({scope}) => remindAndCount(scope)}),
+  ],
   listeners: {
     practice_created: addDefaultWorkflows,
     call_withdrawn: withdrawSent,
@@ -30,5 +35,12 @@ export const workflows: Feature = {
     kind_deleting: (scope, {kindId}) => disableRulesOfKind(scope, kindId),
     form_deleting: (scope, {formId}) => disableRulesOfForm(scope, formId),
   },
-  consumers: () => [consumer({name: 'workflows', events: TRIGGERS, wants: hasRuleFor, apply: runWorkflows})],
+  consumers: () => [
+    consumer({
+      name: 'workflows',
+      events: TRIGGERS,
+      wants: hasRuleFor,
+      apply: async (scope, event) => void (await runWorkflows(scope, event)),
+    }),
+  ],
 };

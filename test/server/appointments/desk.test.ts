@@ -55,3 +55,29 @@ test('closing the day stops check-ins, tells booked patients, and can be undone'
   expect(await ayse.mine()).toMatchObject([{dayClosed: false}]);
   expect((await ayse.device.post(`${ayse.path}/check-in`)).state).toBe('checked_in');
 });
+
+test('closing the day stops bookings for today, and only for today', async () => {
+  const {server, admin, addSlots, free} = await openCalendar(await testServer());
+  const [today] = await addSlots({from: '2027-02-01', until: '2027-02-02', startTime: '15:00', endTime: '15:15'});
+  const {undoId} = await admin.post('/close-day');
+  expect(await free()).toMatchObject([{start: '2027-02-02T14:00:00.000Z'}]);
+  const booking = server.patient().request('POST', `/slots/${today.id}/book`, {name: 'Eva'});
+  expect(await outcome(booking)).toBe('422 slot_not_bookable');
+  await admin.post(`/undo/${undoId}`);
+  expect(await free()).toHaveLength(2);
+});
+
+test('sending reminders counts who gets one, who had one, and who gets none', async () => {
+  const {admin, addSlots, book} = await openCalendar(await testServer());
+  const slots = await addSlots();
+  const {cards} = await book(slots[0]);
+  await book(slots[1], {phone: '040 123456'}, admin);
+  const none = {sent: 0, already: 0, unreachable: 1, withoutRule: 0};
+  expect(await admin.post('/reminders')).toEqual({...none, sent: 1});
+  expect((await cards()).filter(({trigger}) => trigger === 'slot_tomorrow')).toHaveLength(1);
+  await book(slots[2], {email: 'eva@example.org'}, admin);
+  expect(await admin.post('/reminders')).toEqual({...none, sent: 1, already: 1});
+
+  for (const {id} of (await admin.get('/workflows')).items) await admin.patch(`/workflows/${id}`, {enabled: false});
+  expect(await admin.post('/reminders')).toEqual({...none, withoutRule: 2});
+});

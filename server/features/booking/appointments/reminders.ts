@@ -3,10 +3,13 @@ import {dayOf, instantOf, SECOND, type Instant} from '#common/domain/time';
 import type {Job} from '#server/core/feature';
 import type {Scope} from '#server/db/scope';
 import {forEachPractice} from '#server/jobs/eachPractice';
+import type {BookingRow} from './tables';
 
-/** The workflow engine keeps the record of what it has sent, so a booking's event may safely be raised twice. */
-async function emitDueReminders(scope: Scope, dueBy: Instant, again: boolean): Promise<void> {
-  const bookings = await scope
+type Due = Pick<BookingRow, 'id' | 'queueId' | 'deviceRef'>;
+
+/** The workflow engine keeps the record of what it has sent, so a booking may safely be taken twice. */
+function takeDueReminders(scope: Scope, dueBy: Instant, again: boolean): Promise<Due[]> {
+  return scope
     .update('bookings')
     .set({reminded: true})
     .where('remindAt', '<=', dueBy)
@@ -14,16 +17,21 @@ async function emitDueReminders(scope: Scope, dueBy: Instant, again: boolean): P
     .where('state', '=', 'booked')
     .where('ticketId', 'is', null)
     .$if(!again, due => due.where('reminded', '=', false))
-    .returning(['id', 'queueId'])
+    .returning(['id', 'queueId', 'deviceRef'])
     .execute();
-  for (const {id, queueId} of bookings) await scope.emit({type: 'slot_tomorrow', bookingId: id, queueId});
+}
+
+async function emitReminders(scope: Scope, due: Promise<Due[]>): Promise<void> {
+  for (const {id, queueId} of await due) await scope.emit({type: 'slot_tomorrow', bookingId: id, queueId});
 }
 
 /** A run by staff ignores the hour: it takes all that would be due by the end of today. */
-export function remindNow(scope: Scope): Promise<void> {
+export function takeTomorrowsReminders(scope: Scope): Promise<Due[]> {
   const {timeZone} = scope.practice;
-  return emitDueReminders(scope, instantOf(dayOf(scope.now, timeZone), '24:00', timeZone), true);
+  return takeDueReminders(scope, instantOf(dayOf(scope.now, timeZone), '24:00', timeZone), true);
 }
+
+export const remindNow = (scope: Scope): Promise<void> => emitReminders(scope, takeTomorrowsReminders(scope));
 
 /** For a `slot_tomorrow` workflow that is added or switched on after today's reminders went out. */
 export async function remindAgain(scope: Scope): Promise<void> {
@@ -50,7 +58,7 @@ export const reminders: Job = {
       .execute();
     const ids = practices.filter(({timeZone}) => !isNight(now, timeZone)).map(({id}) => id);
     await forEachPractice(services, 'reminders', ids, id =>
-      store.write(id, scope => emitDueReminders(scope, scope.now, false)),
+      store.write(id, scope => emitReminders(scope, takeDueReminders(scope, scope.now, false))),
     );
   },
 };

@@ -405,7 +405,7 @@ export const staffDesk: Words<typeof english> = {
     keepBooking: 'Termin behalten',
     cancelQuestion: 'Termin von {{name}} absagen?',
     getsCard: 'Die Person erhält eine Nachricht in der App.',
-    getsNoCard: 'Die Person nutzt die App nicht, bitte sagen Sie ihr selbst Bescheid.',
+    getsNoCard: 'Diese Person erreicht keine Nachricht. Bitte sagen Sie ihr selbst Bescheid.',
     changed: {
       gone: 'Nichts geändert: {{name}} hat diesen Termin nicht mehr.',
       checkedIn: 'Nichts geändert: {{name}} wurde gerade eingecheckt.',
@@ -414,7 +414,6 @@ export const staffDesk: Words<typeof english> = {
     },
     bookingCancelled: 'Termin abgesagt',
     remind: 'Erinnerungen für morgen jetzt senden',
-    reminded: 'Erinnerungen gesendet. Niemand erhält sie doppelt.',
     cancelDay: {
       title: 'Ganzen Tag absagen',
       hint: 'Sagt alle noch anstehenden Termine und Buchungen dieser Tage ab. Wer die App nutzt, erhält eine Nachricht; für alle anderen bekommen Sie eine Anrufliste.',
@@ -552,6 +551,15 @@ export const staffDesk: Words<typeof english> = {
     keys: 'Termin ziehen zum Verschieben, unteren Rand ziehen zum Verlängern. Tasten: Pfeile wählen, Umschalt + Pfeile verschieben, + und − ändern die Dauer.',
     proposal: '{{from}}–{{until}}, {{place}}. Enter bestätigt, Esc bricht ab.',
     tallyFree: '{{free}} frei',
+    reminders: {
+      sent: 'Erinnerungen gesendet: {{total}}.',
+      already: 'Schon früher erinnert: {{total}}.',
+      unreachable: 'Weder per App noch per E-Mail oder SMS erreichbar: {{total}}.',
+      withoutRule: 'Ohne passenden Ablauf: {{total}}.',
+    },
+    getsMail: 'Die Person wird per E-Mail benachrichtigt.',
+    getsSms: 'Die Person wird per SMS benachrichtigt.',
+    anyway: 'Trotzdem eintragen',
   },
   chat: {
     threads: 'Offene Chats',

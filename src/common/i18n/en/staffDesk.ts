@@ -400,7 +400,7 @@ export const staffDesk = {
     keepBooking: 'Keep appointment',
     cancelQuestion: 'Cancel the appointment of {{name}}?',
     getsCard: 'The patient gets a message in the app.',
-    getsNoCard: 'This patient does not use the app, so tell them yourself.',
+    getsNoCard: 'No message reaches this patient, so tell them yourself.',
     changed: {
       gone: 'Nothing was done: {{name}} no longer has this appointment.',
       checkedIn: 'Nothing was done: {{name}} has just been checked in.',
@@ -409,7 +409,6 @@ export const staffDesk = {
     },
     bookingCancelled: 'Appointment cancelled',
     remind: 'Send tomorrow’s reminders now',
-    reminded: 'Reminders sent. Nobody gets one twice.',
     cancelDay: {
       title: 'Cancel a whole day',
       hint: 'Cancels every slot and booking that is still to come on these days. Patients with the app get a message, and you get a list of those to phone.',
@@ -543,6 +542,15 @@ export const staffDesk = {
     keys: 'Drag an appointment to move it, or its lower edge to lengthen it. Keys: arrows choose, Shift + arrows move, + and − change the length.',
     proposal: '{{from}}–{{until}}, {{place}}. Enter confirms, Esc cancels.',
     tallyFree: '{{free}} free',
+    reminders: {
+      sent: 'Reminders sent: {{total}}.',
+      already: 'Reminded earlier: {{total}}.',
+      unreachable: 'Not reachable by app, email or SMS: {{total}}.',
+      withoutRule: 'No workflow reminds them: {{total}}.',
+    },
+    getsMail: 'The patient is told by email.',
+    getsSms: 'The patient is told by SMS.',
+    anyway: 'Book anyway',
   },
   chat: {
     threads: 'Open chats',

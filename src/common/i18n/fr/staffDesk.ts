@@ -405,7 +405,7 @@ export const staffDesk: Words<typeof english> = {
     keepBooking: 'Garder le rendez-vous',
     cancelQuestion: 'Annuler le rendez-vous de {{name}}\u00a0?',
     getsCard: 'La personne reçoit un message dans l’app.',
-    getsNoCard: 'La personne n’utilise pas l’app : prévenez-la vous-même.',
+    getsNoCard: 'Aucun message n’atteint cette personne\u00a0: prévenez-la vous-même.',
     changed: {
       gone: 'Rien n’a été fait\u00a0: {{name}} n’a plus ce créneau.',
       checkedIn: 'Rien n’a été fait\u00a0: l’arrivée de {{name}} vient d’être enregistrée.',
@@ -414,7 +414,6 @@ export const staffDesk: Words<typeof english> = {
     },
     bookingCancelled: 'Rendez-vous annulé',
     remind: 'Envoyer les rappels de demain',
-    reminded: 'Rappels envoyés. Personne ne les reçoit deux fois.',
     cancelDay: {
       title: 'Annuler une journée',
       hint: 'Annule tous les créneaux et réservations à venir de ces jours. Les patients qui ont l’app reçoivent un message ; vous obtenez la liste de ceux à appeler.',
@@ -551,6 +550,15 @@ export const staffDesk: Words<typeof english> = {
     keys: 'Faites glisser un rendez-vous pour le déplacer, ou son bord inférieur pour l’allonger. Touches\u00a0: flèches pour choisir, Maj + flèches pour déplacer, + et − pour la durée.',
     proposal: '{{from}}–{{until}}, {{place}}. Entrée confirme, Échap annule.',
     tallyFree: '{{free}} libres',
+    reminders: {
+      sent: 'Rappels envoyés\u00a0: {{total}}.',
+      already: 'Déjà rappelés\u00a0: {{total}}.',
+      unreachable: 'Injoignables par l’app, e-mail ou SMS\u00a0: {{total}}.',
+      withoutRule: 'Sans automatisation correspondante\u00a0: {{total}}.',
+    },
+    getsMail: 'La personne est prévenue par e-mail.',
+    getsSms: 'La personne est prévenue par SMS.',
+    anyway: 'Réserver quand même',
   },
   chat: {
     threads: 'Conversations en cours',

@@ -402,7 +402,7 @@ export const staffDesk: Words<typeof english> = {
     keepBooking: 'Mantieni l’appuntamento',
     cancelQuestion: 'Annullare l’appuntamento di {{name}}?',
     getsCard: 'La persona riceve un messaggio nell’app.',
-    getsNoCard: 'La persona non usa l’app: la avvisi direttamente.',
+    getsNoCard: 'Nessun messaggio raggiunge questa persona: la avvisi direttamente.',
     changed: {
       gone: 'Nessuna modifica: {{name}} non ha più questo appuntamento.',
       checkedIn: 'Nessuna modifica: l’arrivo di {{name}} è appena stato registrato.',
@@ -411,7 +411,6 @@ export const staffDesk: Words<typeof english> = {
     },
     bookingCancelled: 'Appuntamento annullato',
     remind: 'Invia ora i promemoria di domani',
-    reminded: 'Promemoria inviati. Nessuno li riceve due volte.',
     cancelDay: {
       title: 'Annulla un’intera giornata',
       hint: 'Annulla tutti gli orari e le prenotazioni ancora da svolgere in questi giorni. Chi usa l’app riceve un messaggio; per gli altri avrà un elenco da chiamare.',
@@ -547,6 +546,15 @@ export const staffDesk: Words<typeof english> = {
     keys: 'Trascini un appuntamento per spostarlo, o il bordo inferiore per allungarlo. Tasti: frecce per scegliere, Maiusc + frecce per spostare, + e − per la durata.',
     proposal: '{{from}}–{{until}}, {{place}}. Invio conferma, Esc annulla.',
     tallyFree: '{{free}} liberi',
+    reminders: {
+      sent: 'Promemoria inviati: {{total}}.',
+      already: 'Già inviati prima: {{total}}.',
+      unreachable: 'Non raggiungibili via app, e-mail o SMS: {{total}}.',
+      withoutRule: 'Senza un’automazione adatta: {{total}}.',
+    },
+    getsMail: 'La persona viene avvisata per e-mail.',
+    getsSms: 'La persona viene avvisata per SMS.',
+    anyway: 'Prenota comunque',
   },
   chat: {
     threads: 'Chat aperte',

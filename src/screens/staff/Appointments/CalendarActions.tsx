@@ -1,5 +1,5 @@
 import type {ReactElement} from 'react';
-import {reminderRoutes} from '#common/contract/slots';
+import {countedReminderRoutes} from '#common/contract/reminders';
 import {useStaff} from '#common/data/practice';
 import {act} from '#common/data/useAction';
 import {useStaffWords, useWords} from '#common/i18n';
@@ -20,8 +20,13 @@ export function CalendarActions({onOpen, onPrint, onRules}: Props): ReactElement
   const {role} = useStaff();
 
   async function remind(): Promise<void> {
-    const outcome = await act('staff', reminderRoutes.run, {body: {trigger: 'slot_tomorrow'}});
-    if (outcome.ok) toast(t('appointments.reminded'));
+    const outcome = await act('staff', countedReminderRoutes.send, {});
+    if (!outcome.ok) return;
+    const counts = outcome.answer;
+    const parts = (['sent', 'already', 'unreachable', 'withoutRule'] as const).filter(
+      part => part === 'sent' || counts[part] > 0,
+    );
+    toast(parts.map(part => t(`appointments.reminders.${part}`, {total: counts[part]})).join(' '));
   }
 
   return (

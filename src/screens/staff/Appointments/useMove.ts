@@ -26,7 +26,7 @@ export function useMove(calendar: Calendar): (proposal: Proposal) => Promise<boo
       toast(t('appointments.warn.over'), {failed: agendaRoutes.move});
       return false;
     }
-    const {lines, squeeze} = warningsFor(column, {start, minutes, kindId: booking.kindId}, booking);
+    const {lines, squeeze, taken} = warningsFor(column, {start, minutes, kindId: booking.kindId}, booking);
     const to = {when: times.dayAndTime(start), doctor: calendar.queueName(queueId)};
     const from = {when: times.dayAndTime(booking.start), doctor: calendar.queueName(booking.queueId)};
     const question = isMove
@@ -39,7 +39,7 @@ export function useMove(calendar: Calendar): (proposal: Proposal) => Promise<boo
           ].join('\n\n'),
         }
       : {title: t('appointments.lengthQuestion', {name, minutes}), body: lines.join('\n\n')};
-    const confirmLabel = t(squeeze ? 'appointments.squeeze' : 'appointments.move');
+    const confirmLabel = t(taken ? 'appointments.squeeze' : squeeze ? 'appointments.anyway' : 'appointments.move');
     if ((isMove || squeeze) && !(await confirm({...question, confirmLabel}))) return false;
 
     const params = {id};

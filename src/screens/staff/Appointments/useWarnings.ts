@@ -2,7 +2,7 @@ import type {StaffBooking} from '#common/contract/bookings';
 import {useTimes} from '#common/data/useTimes';
 import {obstaclesTo} from '#common/domain/booking/agenda';
 import {timesOf, type Timed} from '#common/domain/booking/booking';
-import {overlaps} from '#common/domain/booking/fitting';
+import {beyond, overlaps} from '#common/domain/booking/fitting';
 import {useStaffWords} from '#common/i18n';
 import type {AgendaColumn} from '#components/agenda/columns';
 import type {Calendar} from './useCalendar';
@@ -12,6 +12,8 @@ export interface Warnings {
   lines: string[];
   /** The server takes this time only as a squeeze-in. */
   squeeze: boolean;
+  /** Another patient has it. */
+  taken: boolean;
 }
 
 /** What the desk should know before it gives this time to a new booking, or to `own`. */
@@ -27,10 +29,12 @@ export function useWarnings({
     const held = own?.queueId === queueId ? timesOf(own) : undefined;
     const others = visits.filter(({booking}) => booking.id !== own?.id);
     const {beside, blocked, outside, otherKinds} = obstaclesTo(wanted, {stretches, others}, held);
+    const absent = beyond(wanted, held).some(part => absences.some(absence => overlaps(absence, part)));
     const kind = kinds.find(({id}) => id === wanted.kindId);
     const who = beside.map(({booking, start}) => `${booking.name} (${time(start)})`).join(', ');
     const squeezes = [
       beside.length > 0 && t('appointments.warn.taken', {who}),
+      absent && t('appointments.warn.absent', {doctor}),
       blocked && t('appointments.warn.blocked'),
       outside && t('appointments.warn.outside', {doctor}),
       otherKinds && t('appointments.warn.otherKinds'),
@@ -39,9 +43,12 @@ export function useWarnings({
     const closures = [
       closed && t('appointments.onClosedDay', {reason: closed}),
       ended && t('board.bookings.dayClosed'),
-      absences.some(absence => overlaps(absence, wanted)) && t('appointments.warn.absent', {doctor}),
     ].filter(line => typeof line === 'string');
     const isNewTime = wanted.start !== held?.start;
-    return {lines: [...(isNewTime ? closures : []), ...squeezes], squeeze: squeezes.length > 0};
+    return {
+      lines: [...(isNewTime ? closures : []), ...squeezes],
+      squeeze: squeezes.length > 0,
+      taken: beside.length > 0,
+    };
   };
 }

@@ -199,7 +199,7 @@ export function NewBookingDialog({calendar, pressed, onBooked, onClose}: Props):
             <Notice tone="warning" text={warnings.lines.join('\n')}>
               {warnings.squeeze && (
                 <Checkbox
-                  label={t('appointments.squeezeAnyway')}
+                  label={t(warnings.taken ? 'appointments.squeezeAnyway' : 'appointments.anyway')}
                   value={squeeze}
                   onChange={ticked => setAccepted(ticked ? warning : undefined)}
                 />
