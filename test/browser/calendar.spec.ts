@@ -127,7 +127,7 @@ test('a morning is drawn to scale, and changed by drag and by keys', async ({ope
   for (const key of ['Shift+ArrowRight', ...Array(4).fill('Shift+ArrowDown'), 'Enter']) await page.keyboard.press(key);
   await expect(question).toContainText('This time is taken: Ben (08:40).');
   await inDialog(page, 'Squeeze in').click();
-  await expect(button(page, /^08:10 Anna, Check-up · Sport, Booked, .*Dr. Nowak, 40 minutes/)).toBeVisible();
+  await expect(button(page, /^08:10 Anna, Check-up · Sport, Booked, .*Dr. Nowak, 40 minutes/)).toBeFocused();
   await expectAccessible(page);
 
   await page.evaluate(() => (window.print = () => {}));

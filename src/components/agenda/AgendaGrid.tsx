@@ -19,6 +19,7 @@ import {heightOf, scaleFor, yOf} from './scale';
 import {stopsOf, type Stop} from './stops';
 import {useAgendaDrag} from './useAgendaDrag';
 import {useAgendaKeys} from './useAgendaKeys';
+import {useFocusAfterMove} from './useFocusAfterMove';
 
 interface Props {
   columns: AgendaColumn[];
@@ -63,6 +64,8 @@ export function AgendaGrid({columns, now, zoom, canMove, showing, above, onPress
   const [proposal, setProposal] = useState<Proposal>();
   const [asking, setAsking] = useState(false);
 
+  const follow = useFocusAfterMove(columns, asking);
+
   function propose(next: Proposal | undefined): void {
     const isSame = next?.start === proposal?.start && next?.minutes === proposal?.minutes;
     if (!asking && !(isSame && next?.column.key === proposal?.column.key)) setProposal(next);
@@ -71,6 +74,7 @@ export function AgendaGrid({columns, now, zoom, canMove, showing, above, onPress
   async function settle(chosen: Proposal): Promise<void> {
     setProposal(chosen);
     setAsking(true);
+    follow(chosen);
     if (changesTime(chosen)) await onMove(chosen);
     setAsking(false);
     setProposal(undefined);

@@ -80,7 +80,8 @@ export function FreeStretch({id, stretch, place, scale, tabStop, aim, onPress, o
         {...webProps({onPointerMove: follow, onPointerDown: follow})}
         onHoverIn={() => setHovered(true)}
         onHoverOut={() => setHovered(false)}
-        onPressIn={() => setFocused(true)}
+        onPressIn={() => setHovered(true)}
+        onPressOut={() => setHovered(false)}
         onFocus={() => {
           setFocused(true);
           if (aim.current) setMeant(aim.current);

@@ -21,6 +21,7 @@ import {Text} from '#components/ui/Text';
 import {OnlineButton} from '#screens/OnlineButton';
 import {checkInAtDesk} from '../shared/checkInAtDesk';
 import {CorrectDialog} from './CorrectDialog';
+import {howTold, NOT_TOLD} from './howTold';
 import {useActOnBooking} from './useActOnBooking';
 import type {Calendar} from './useCalendar';
 import {useMove} from './useMove';
@@ -70,31 +71,32 @@ export function BookingDialog({opened, calendar, onClose, onMove, onSqueezeIn, o
   const [correcting, setCorrecting] = useState(false);
   const standing = useStandingBooking(opened);
   const booking = standing ?? opened;
-  const {id, name, state, start, minutes, queueId, hasDevice} = booking;
+  const {id, name, state, start, minutes, queueId} = booking;
   const column = calendar.columns.data?.find(one => one.queueId === queueId && one.day === times.dayOf(start));
   const waiting = standing?.state === 'booked';
 
-  async function cancel(andBlock: boolean): Promise<void> {
+  async function cancel(andBlock: boolean, mustPhone: boolean): Promise<void> {
     const asShown = {params: {id}, shown: {state, start, queueId}};
     const done = await (andBlock
       ? actOn(booking, agendaRoutes.cancelAndBlock, asShown)
       : actOn(booking, bookingRoutes.cancelById, {...asShown, query: {}}));
     if (!done) return;
-    if (!hasDevice) return onTell();
+    if (mustPhone) return onTell();
     toast(t('appointments.bookingCancelled'));
     onClose();
   }
 
   async function askAndCancel(): Promise<void> {
+    const told = await howTold(booking);
     const sure = await confirm({
       title: t('appointments.cancelQuestion', {name}),
-      body: `${t(hasDevice ? 'appointments.getsCard' : 'appointments.getsNoCard')}\n\n${t('appointments.timeAfterwards')}`,
+      body: `${t(told)}\n\n${t('appointments.timeAfterwards')}`,
       confirmLabel: t('appointments.cancelBooking'),
-      alternative: {label: t('appointments.cancelAndBlock'), onPress: () => void cancel(true)},
+      alternative: {label: t('appointments.cancelAndBlock'), onPress: () => void cancel(true, told === NOT_TOLD)},
       cancelLabel: t('appointments.keepBooking'),
       destructive: true,
     });
-    if (sure) await cancel(false);
+    if (sure) await cancel(false, told === NOT_TOLD);
   }
 
   async function enterQueue(): Promise<void> {

@@ -91,7 +91,6 @@ export function Toolbar({calendar, nextFree, zoom, onDay, onZoom}: Props): React
     return (
       <IconButton
         icon={`zoom-${way}`}
-        repeats
         label={t(`appointments.zoom.${way}`)}
         disabled={next === undefined}
         onPress={() => onZoom(next ?? zoom)}

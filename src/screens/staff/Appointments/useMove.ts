@@ -6,6 +6,7 @@ import {iso} from '#common/domain/time';
 import {useStaffWords} from '#common/i18n';
 import {confirm, toast, toastWithUndo} from '#common/overlays';
 import type {Proposal} from '#components/agenda/columns';
+import {howTold} from './howTold';
 import {useActOnBooking} from './useActOnBooking';
 import type {Calendar} from './useCalendar';
 import {useWarnings} from './useWarnings';
@@ -35,7 +36,7 @@ export function useMove(calendar: Calendar): (proposal: Proposal) => Promise<boo
           body: [
             `${t('appointments.movedFrom', from)}\n${t('appointments.movedTo', to)}`,
             ...lines.map(line => `⚠ ${line}`),
-            t(booking.hasDevice ? 'appointments.getsCard' : 'appointments.getsNoCard'),
+            t(await howTold(booking)),
           ].join('\n\n'),
         }
       : {title: t('appointments.lengthQuestion', {name, minutes}), body: lines.join('\n\n')};
@@ -45,7 +46,11 @@ export function useMove(calendar: Calendar): (proposal: Proposal) => Promise<boo
     const params = {id};
     const shown = {queueId: booking.queueId, start: booking.start, minutes: booking.minutes};
     if (
-      !(await actOn(booking, agendaRoutes.move, {params, body: {queueId, start: iso(start), minutes, squeeze}, shown}))
+      !(await actOn(booking, agendaRoutes.move, {
+        params,
+        body: {queueId, start: iso(start), minutes, squeeze},
+        shown: {...shown, state: booking.state},
+      }))
     )
       return false;
     if (isMove) toast(t('appointments.moved', to));

@@ -60,13 +60,7 @@ export function FreeTimes({calendar, from, needs, near, onChoose}: Props): React
             <Row wrap>
               {!all && <Button small variant="quiet" label={t('appointments.allTimes')} onPress={() => setAll(true)} />}
               {nextDay && (
-                <Button
-                  small
-                  variant="quiet"
-                  label={t('appointments.laterDay')}
-                  repeats
-                  onPress={() => setLater(nextDay)}
-                />
+                <Button small variant="quiet" label={t('appointments.laterDay')} onPress={() => setLater(nextDay)} />
               )}
             </Row>
           </Stack>
