@@ -22,7 +22,12 @@ const closedDaysIn = cached(({practice}, year: string) => closedDaysOf(practice,
 export async function workingTimeOn(scope: Scope, day: Day): Promise<(slot: OfferedSlot) => boolean> {
   const closed = (await closedDaysIn(scope, day.slice(0, 4))).has(day);
   const absent = await absentSpansByQueue(scope);
-  return slot => (!closed || slot.evenIfClosed) && !runsInto(slot, absent.get(slot.queueId) ?? []);
+  // Set where staff have closed today.
+  const reopens = new Map((await scope.allRows('queues')).map(({id, closedUntil}) => [id, closedUntil]));
+  return slot =>
+    (!closed || slot.evenIfClosed) &&
+    slot.start >= (reopens.get(slot.queueId) ?? 0) &&
+    !runsInto(slot, absent.get(slot.queueId) ?? []);
 }
 
 export const isKindOffered = (kind: Kind, queueId: string, by: Booker['kind']): boolean =>

@@ -2,27 +2,30 @@ import type * as z from 'zod/mini';
 import type {Agenda, agendaRoutes, Repeat} from '#common/contract/agenda';
 import {stretchesOf} from '#common/domain/booking/agenda';
 import {nearestTo} from '#common/domain/booking/booking';
-import {addDays, dayOf, instantOf, iso, wallTimeOf} from '#common/domain/time';
+import {addDays, dayOf, instantOf, iso, wallTimeOf, type Day} from '#common/domain/time';
+import {cached} from '#server/db/cached';
 import type {Scope} from '#server/db/scope';
 import {listFreeSlots} from '../appointments/freeSlots';
 import {activeBookings, bookingView, spanOfDays} from '../appointments/queries';
 
+const stretchesIn = cached(async (scope, queueId: string, firstDay: Day, lastDay: Day) => {
+  const {from, before} = spanOfDays(scope, firstDay, lastDay);
+  const slots = await scope
+    .from('slots')
+    .select(['start', 'minutes', 'state', 'kindIds', 'online', 'evenIfClosed'])
+    .where('queueId', '=', queueId)
+    .where('start', '>=', from)
+    .where('start', '<', before)
+    .orderBy('start')
+    .execute();
+  return stretchesOf(slots).map(stretch => ({...stretch, queueId, start: iso(stretch.start)}));
+});
+
 export async function readAgenda(scope: Scope, query: z.output<typeof agendaRoutes.view.query>): Promise<Agenda> {
   const isWanted = (queueId: string): boolean => queueId === (query.queueId ?? queueId);
-  const {from, before} = spanOfDays(scope, query.from, query.until);
   const queues = (await scope.allRows('queues')).filter(({id}) => isWanted(id));
   const stretches: Agenda['stretches'] = [];
-  for (const {id: queueId} of queues) {
-    const slots = await scope
-      .from('slots')
-      .select(['start', 'minutes', 'state', 'kindIds', 'online', 'evenIfClosed'])
-      .where('queueId', '=', queueId)
-      .where('start', '>=', from)
-      .where('start', '<', before)
-      .orderBy('start')
-      .execute();
-    stretches.push(...stretchesOf(slots).map(stretch => ({...stretch, queueId, start: iso(stretch.start)})));
-  }
+  for (const {id} of queues) stretches.push(...(await stretchesIn(scope, id, query.from, query.until)));
   const bookings = await activeBookings(scope, query.from, query.until);
   return {
     stretches,
