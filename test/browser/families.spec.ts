@@ -16,9 +16,8 @@ test('a parent books for two children, checks both in at once, and is called for
   await page.getByLabel('Date of birth').fill('3.4.2019');
   await confirmAndStartAgain();
   await tuesdayAt(page, '09:45').click();
-  await button(page, 'Someone else').click();
-  await expect(page.getByLabel('Date of birth')).toHaveValue('');
   await page.getByLabel('Name', {exact: true}).fill('Ben Roth');
+  await expect(page.getByLabel('Date of birth')).toHaveValue('');
   await confirmAndStartAgain();
 
   await addSlots({from: '2027-02-03'});

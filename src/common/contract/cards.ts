@@ -12,7 +12,7 @@ export const CARD_KINDS = {
   /** `text` is the form's title. */
   form: ['fill_in'],
   prescription: ['ready', 'declined', 'card_needed', 'reopened'],
-  /** `at` is the start of the slot in question. A `message` has the desk's words as `text`. */
+  /** `at` is the start of the slot in question. `moved` has one of several queues' name as `text`. A `message` has the desk's words as `text`. */
   booking: ['cancelled', 'moved', 'earlier_slot', 'message'],
   /**
    * A broadcast has `text`, or a `preset` that the device puts into its own language. `moved_queue` has the queue's

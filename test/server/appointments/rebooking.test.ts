@@ -92,6 +92,7 @@ test('moving all tells those who can be reached, and lists the others until they
     {toTell: true, reach: {state: 'unreachable'}, booking: {phone: '030 23125000', reason: 'Husten'}},
   ]);
   const card = (await onScreen.cards()).find(({kind}) => kind === 'moved');
+  expect(card).toMatchObject({at: own[1].start, text: 'Dr. Weber'});
   await onScreen.device.delete(`/practices/${code}/cards/${card.id}`);
   expect(await summary()).toMatchObject([{toMove: 0, toTell: 1}]);
   await admin.post(`/bookings/${caller.id}/told`, {told: true});

@@ -11,6 +11,10 @@ export const readBookingCard: CardReader = async (scope, card) => {
   const named = {...card, person: scope.open(booking, 'name')};
   // Nobody is reminded to come to a doctor who is away.
   if (card.type === 'reminder' && (await isDoctorAbsent(scope, booking))) return undefined;
+  if (card.kind === 'moved') {
+    const queues = await scope.allRows('queues');
+    return {...named, text: queues.length > 1 ? queues.find(({id}) => id === booking.queueId)?.name : undefined};
+  }
   if (card.kind !== 'earlier_slot') return named;
   const offers = await earlierOffers(scope, booking);
   const announced = await announcedSlot(scope, booking);

@@ -1,7 +1,18 @@
 import {without} from '../forecast/spans';
 import type {Blocked, Span} from '../forecast/types';
 import {LIMITS} from '../limits';
-import {addDays, HOUR, instantOf, MINUTE, queueDayEnd, queueDayOf, weekdayOf, type Day, type Instant} from '../time';
+import {
+  addDays,
+  HOUR,
+  instantOf,
+  MINUTE,
+  queueDayEnd,
+  queueDayOf,
+  wallTimeOf,
+  weekdayOf,
+  type Day,
+  type Instant,
+} from '../time';
 import type {ClosedReason, OpeningTime, QueueAccess} from './hours';
 
 export interface Calendar {
@@ -139,7 +150,9 @@ export function openingAt(now: Instant, settings: OpeningSettings, calendar: Cal
   if (takesWalkIns && !settings.open) return result('switched_off');
   const absence = absenceAt(now, calendar);
   if (absence) {
-    const backAt = next?.from ?? (settings.hours.length > 0 ? null : absence.until);
+    // Without hours, the end of a day away says nothing about when the doctor is back.
+    const endsAtMidnight = wallTimeOf(absence.until, calendar.timeZone) === '00:00';
+    const backAt = next?.from ?? (settings.hours.length > 0 || endsAtMidnight ? null : absence.until);
     const opensAt = backAt && Math.max(absence.until, next?.joinFrom ?? closedUntil);
     return {closedReason: 'absence', opensAt, withinHours: false, startsAt: backAt};
   }

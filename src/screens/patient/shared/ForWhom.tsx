@@ -1,4 +1,4 @@
-import type {ReactElement} from 'react';
+import {useEffect, useEffectEvent, useRef, type ReactElement} from 'react';
 import {useDevice, type Person} from '#common/client/identity';
 import {findPerson, forgetPerson} from '#common/data/patient/people';
 import {writeDate} from '#common/domain/input/typed';
@@ -31,8 +31,17 @@ interface Props {
 export default function ForWhom({name, onChoose}: Props): ReactElement | null {
   const t = useWords();
   const people = useDevice(device => device.people);
-  if (people.length === 0) return null;
   const chosen = findPerson(people, name);
+
+  // A remembered date of birth must not stay under a name that was typed over its person's.
+  const hadBirthDate = useRef(false);
+  const dropBirthDate = useEffectEvent(() => onChoose(asTyped({name})));
+  useEffect(() => {
+    if (hadBirthDate.current && !chosen) dropBirthDate();
+    hadBirthDate.current = chosen?.birthDate !== undefined;
+  }, [chosen]);
+
+  if (people.length === 0) return null;
   const clear = (): void => onChoose(asTyped({name: ''}));
   return (
     <Stack gap="xs">

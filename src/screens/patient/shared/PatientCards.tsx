@@ -60,7 +60,7 @@ function adviceOf({kind, at, minutes}: Card, t: Translate<PatientKey>, time: Tim
 
 function textOf(card: Card, t: Translate<PatientKey>, when: (instant: string) => string): string | undefined {
   const dated = DATED_TEXTS[card.kind];
-  if (dated && card.at) return t(dated, {when: when(card.at)});
+  if (dated && card.at) return t(dated, {when: when(card.at)}) + (card.text ? `\n${card.text}` : '');
   const preset = BROADCAST_PRESETS.find(key => key === card.preset);
   if (preset) return t(`presets.${preset}`, {minutes: card.minutes});
   return card.text ?? (LOOKS[card.kind] === PLACE_LOST ? t('cards.placeLost') : undefined);

@@ -30,6 +30,7 @@ import {Text} from '#components/ui/Text';
 import {OnlineButton} from '#screens/OnlineButton';
 import {StaffScreen} from '../shared/StaffScreen';
 import {toastIfFailed} from '#common/toastIfFailed';
+import {Absences} from './Absence/Absences';
 import {blockTime} from './blockTime';
 import {CalendarActions} from './CalendarActions';
 import {CalendarDialogs, type OpenDialog} from './CalendarDialogs';
@@ -128,6 +129,7 @@ export default function Appointments({navigation, route}: StaffTabProps<'Appoint
           </Row>
         </Notice>
       )}
+      <Absences onOpen={absence => open({kind: 'absence', absence})} />
       <UntoldNotice onOpen={() => open({kind: 'untold'})} />
       {!wide && columns && onPhone && (
         <ColumnTabs

@@ -4,6 +4,7 @@ import {useStaff} from '#common/data/practice';
 import {act} from '#common/data/useAction';
 import {useStaffWords, useWords} from '#common/i18n';
 import {toast} from '#common/overlays';
+import {useLayout} from '#common/theme';
 import {Menu} from '#components/overlays/Menu';
 import {HeaderButton} from '#components/staff/HeaderButton';
 import type {OpenDialog} from './CalendarDialogs';
@@ -18,6 +19,8 @@ export function CalendarActions({onOpen, onPrint, onRules}: Props): ReactElement
   const t = useStaffWords();
   const words = useWords();
   const {role} = useStaff();
+  const onPhone = useLayout() === 'phone';
+  const absence = {label: t('absence.title'), icon: 'user-x', onPress: () => onOpen({kind: 'absence'})} as const;
 
   async function remind(): Promise<void> {
     const outcome = await act('staff', countedReminderRoutes.send, {});
@@ -37,10 +40,12 @@ export function CalendarActions({onOpen, onPrint, onRules}: Props): ReactElement
         label={t('search.title')}
         onPress={() => onOpen({kind: 'find'})}
       />
+      {!onPhone && <HeaderButton variant="secondary" {...absence} />}
       <HeaderButton icon="plus" label={t('appointments.newBooking')} onPress={() => onOpen({kind: 'new'})} />
       <Menu
         label={t('appointments.more')}
         items={[
+          onPhone && absence,
           {label: words('common.print'), icon: 'printer', onPress: onPrint},
           {label: t('appointments.remind'), icon: 'bell', onPress: () => void remind()},
           {label: t('appointments.addSlots'), icon: 'calendar', divided: true, onPress: () => onOpen({kind: 'series'})},

@@ -1,6 +1,8 @@
 import type {ReactElement} from 'react';
+import type {StaffAbsence} from '#common/contract/absences';
 import type {StaffBooking} from '#common/contract/bookings';
 import {STEP_MINUTES} from '#common/domain/booking/agenda';
+import {AbsenceDialog} from './Absence/AbsenceDialog';
 import {BookingDialog} from './BookingDialog';
 import {DaysDialog} from './DaysDialog';
 import {NewBookingDialog, type Pressed} from './NewBooking/NewBookingDialog';
@@ -11,6 +13,7 @@ import type {Calendar} from './useCalendar';
 
 export type OpenDialog =
   | {kind: 'new'; pressed?: Pressed}
+  | {kind: 'absence'; absence?: StaffAbsence}
   | {kind: 'booking'; booking: StaffBooking}
   | {kind: 'series' | 'find' | 'untold' | 'clear' | 'cancelDay'};
 
@@ -55,6 +58,8 @@ export function CalendarDialogs({dialog, calendar, onReplace, onClose, onMove, o
           }}
         />
       );
+    case 'absence':
+      return <AbsenceDialog absence={dialog.absence} day={calendar.day} queueId={calendar.queueId} onClose={onClose} />;
     case 'untold':
       return <UntoldDialog {...shared} />;
     default:

@@ -1,0 +1,54 @@
+import {openCalendar, TUESDAY} from '#test/support/appointments';
+import {expect, expectAccessible, test} from '#test/support/browser';
+import {button, heading, inDialog} from '#test/support/locators';
+
+test('a sick day with 28 patients takes under 10 presses', async ({open, server}) => {
+  const {admin, code, queueId, addSlots, addQueue, book} = await openCalendar(server);
+  await admin.patch(`/queues/${queueId}`, {name: 'Dr. Albers'});
+  const day = {startTime: '08:00', endTime: '15:00'};
+  const slots = await addSlots({...day, until: '2027-02-03'});
+  await addSlots({queueId: await addQueue('Dr. Weber'), startTime: '08:00', endTime: '12:00'});
+  const atDesk = (slot, body) => admin.post(`/slots/${slot.id}/book`, body);
+  const here = await atDesk(slots[0], {name: 'Renate Vogel'});
+  await atDesk(slots[1], {name: 'Otto Alt', phone: '030 23125000', reason: 'Husten'});
+  const online = [];
+  for (const [index, slot] of slots.slice(2, 28).entries()) {
+    online.push(await book(slot, {name: `Patient ${index}`, email: `patient${index}@example.org`}));
+  }
+  server.clock.set('2027-02-02T06:40:00Z');
+  const staff = await server.signIn(admin.email);
+  const desk = await open.desk(`/staff/appointments?day=${TUESDAY}`, {token: staff.token});
+  await staff.post(`/bookings/${here.id}/check-in`);
+  let presses = 0;
+  await desk.exposeFunction('countPress', () => presses++);
+  await desk.evaluate("addEventListener('pointerdown', () => countPress(), true)");
+
+  await button(desk, 'Absence').click();
+  await desk.getByRole('checkbox', {name: 'Dr. Albers'}).click();
+  await desk.getByLabel('Covering practice').click();
+  await desk.keyboard.type('Praxis Meier');
+  await inDialog(desk, 'Enter absence').click();
+  await expect(desk.getByText('One patient has already checked in.')).toBeVisible();
+  await expectAccessible(desk);
+
+  const phone = await open.phone(`/p/${code}`, {deviceId: online[0].device.deviceId});
+  await expect(phone.getByText('Not available: Dr. Albers')).toBeVisible();
+  await expect(phone.getByText('Praxis Meier')).toBeVisible();
+  await expect(phone.getByText('This appointment cannot take place')).toBeVisible();
+
+  await inDialog(desk, 'Move all 28 and tell them').click();
+  await expect(heading(desk, 'Moved (26)')).toBeVisible();
+  const toTell = desk.getByRole('list', {name: 'Still to tell (2)'});
+  await expect(toTell).toContainText('In the waiting room');
+  await expect(toTell).toContainText('Husten');
+  await expect(toTell.getByRole('link', {name: '030 23125000'})).toBeVisible();
+  await expect(phone.getByText('The practice has moved your appointment')).toBeVisible();
+
+  await inDialog(desk, 'Told: Renate Vogel').click();
+  await inDialog(desk, 'Rebook: Otto Alt').click();
+  await inDialog(desk, 'Wednesday, 3 February 2027, 08:00, Dr. Albers').click();
+  await inDialog(desk, 'Told: Otto Alt').click();
+  await expect(heading(desk, 'Moved (28)')).toBeVisible();
+  expect(presses).toBe(9);
+  expect((await staff.get('/absences')).items).toMatchObject([{toMove: 0, toTell: 0}]);
+});
