@@ -72,9 +72,9 @@ for (const [size, device] of Object.entries({desk: DESK, phone: PHONE})) {
   });
 }
 
-test('arrow keys walk the week, and blocked time comes back with Undo', async ({open, server}) => {
-  const {admin, addSlots} = await openCalendar(server);
-  await addSlots({until: '2027-02-03'});
+test('arrow keys walk the week, blocking has Undo, and a move warns of a closed day', async ({open, server}) => {
+  const {admin, addSlots, book} = await openCalendar(server);
+  const [first] = await addSlots({until: '2027-02-03'});
   const page = await open.desk(ON_TUESDAY, {token: admin.token});
   await page.getByRole('radio', {name: 'Week'}).click();
   await expect(button(page, /^09:00 Free until 10:00, Wednesday/)).toBeVisible();
@@ -85,6 +85,13 @@ test('arrow keys walk the week, and blocked time comes back with Undo', async ({
   await button(page, 'Undo').click();
   await expect(button(page, /Free until 10:00, Wednesday/)).toHaveCount(1);
   await expect(button(page, /Blocked/)).toBeHidden();
+
+  await book(first);
+  await admin.patch('/practice/holidays', {closedDays: [{from: '2027-02-03', until: '2027-02-03'}]});
+  await expect(page.getByText('Closed', {exact: true})).toBeVisible();
+  await button(page, /^09:00 Ayşe/).focus();
+  for (const key of ['Shift+ArrowRight', 'Enter']) await page.keyboard.press(key);
+  await expect(page.getByRole('dialog')).toContainText('The practice is not open on this day');
 });
 
 test('a morning is drawn to scale, and changed by drag and by keys', async ({open, server}) => {

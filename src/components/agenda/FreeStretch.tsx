@@ -22,7 +22,7 @@ interface Props {
   onKeyDown: (event: KeyEvent, start: Instant) => void;
 }
 
-const LEAST_LINE = 20;
+const LEAST_LINE = 16;
 const UNCHANGED = {hover: 'transparent', pressed: 'transparent'};
 
 /** Any number of free slots as one button, with a cursor on the slot that is meant. A day can have over a thousand. */
@@ -54,14 +54,17 @@ export function FreeStretch({id, stretch, place, scale, tabStop, aim, onPress, o
     setMeant(start + next * slotLength);
   }
 
+  // One text for all times. Each line is shifted to lie level with the first of its slots.
+  const ruler = {
+    lineHeight: slotsALine * slotHeight,
+    marginTop: ((1 - slotsALine) * slotHeight) / 2,
+    fontSize: 12 * scale.textScale,
+  };
   const box = [styles.stretch, boxOf(scale, stretch)];
   return (
     <>
       <View aria-hidden style={box}>
-        <Text
-          allowFontScaling={false}
-          style={[styles.small, styles.times, {lineHeight: slotsALine * slotHeight, fontSize: 12 * scale.textScale}]}
-        >
+        <Text allowFontScaling={false} style={[styles.small, styles.times, ruler]}>
           {lines.join('\n')}
         </Text>
         {note && <Text style={[styles.small, styles.note, {left: 48 * scale.textScale}]}>{note}</Text>}

@@ -405,7 +405,7 @@ export const staffDesk: Words<typeof english> = {
     keepBooking: 'Termin behalten',
     cancelQuestion: 'Termin von {{name}} absagen?',
     getsCard: 'Die Person erhält eine Nachricht in der App.',
-    getsNoCard: 'Diese Person erreicht keine Nachricht. Bitte sagen Sie ihr selbst Bescheid.',
+    getsNoCard: 'Die Person kann nicht benachrichtigt werden. Bitte sagen Sie ihr selbst Bescheid.',
     changed: {
       gone: 'Nichts geändert: {{name}} hat diesen Termin nicht mehr.',
       checkedIn: 'Nichts geändert: {{name}} wurde gerade eingecheckt.',

@@ -32,7 +32,8 @@ export function FoundElsewhere({search, bookings}: Props): ReactElement | null {
     bookings: data.bookings.filter(({id}) => !bookings.some(today => today.id === id)),
     more: data.more,
   };
-  if (found.tickets.length + found.bookings.length === 0) return null;
+  if (found.tickets.length + found.bookings.length === 0)
+    return data.more ? <Note style={styles.content}>{t('search.more')}</Note> : null;
   return (
     <ScrollView keyboardShouldPersistTaps="handled" style={styles.frame} contentContainerStyle={styles.content}>
       <Text variant="label" color="quiet" level={2}>
