@@ -16,6 +16,8 @@ export type PatientRoutes = {
   Book: InPractice<{moveFrom?: string; kind?: string}>;
   MyAppointments: InPractice;
   Prescription: InPractice;
+  Requests: InPractice;
+  NewRequest: InPractice<{kind: string}>;
   Forms: InPractice;
   FillForm: InPractice<{formId: string}>;
   Privacy: InPractice;
@@ -32,6 +34,7 @@ export type SettingsRoutes = {
   Kinds: undefined;
   BookingRules: undefined;
   ChatSettings: undefined;
+  RequestSettings: undefined;
   FormList: undefined;
   /** `new` for a new one, which may copy a starter form. */
   FormEditor: {formId: string; starter?: string};
@@ -51,7 +54,7 @@ export type StaffRoutes = {
   /** With `ticketId`, opens or starts the chat with that ticket's patient. */
   StaffChat: {threadId?: string; ticketId?: string} | undefined;
   Prescriptions: undefined;
-  Submissions: undefined;
+  Inbox: undefined;
   Settings: NavigatorScreenParams<SettingsRoutes> | undefined;
 };
 
@@ -78,6 +81,8 @@ export const SCREEN_PATHS: PathConfigMap<RootRoutes> = {
   Book: 'p/:code/book',
   MyAppointments: 'p/:code/appointments',
   Prescription: 'p/:code/prescription',
+  Requests: 'p/:code/requests',
+  NewRequest: 'p/:code/requests/:kind',
   Forms: 'p/:code/forms',
   FillForm: 'p/:code/forms/:formId',
   Privacy: 'p/:code/privacy',
@@ -89,7 +94,7 @@ export const SCREEN_PATHS: PathConfigMap<RootRoutes> = {
       StaffChat: 'chat/:threadId?',
       Appointments: 'appointments',
       Prescriptions: 'prescriptions',
-      Submissions: 'forms',
+      Inbox: {path: 'inbox', alias: ['forms']},
       Settings: {
         path: 'settings',
         initialRouteName: 'SettingsHome',
@@ -104,6 +109,7 @@ export const SCREEN_PATHS: PathConfigMap<RootRoutes> = {
           Kinds: 'kinds',
           BookingRules: 'booking',
           ChatSettings: 'chat',
+          RequestSettings: 'requests',
           FormList: 'forms',
           FormEditor: 'forms/:formId',
           Workflows: 'workflows',

@@ -46,7 +46,7 @@ test('a starter form is copied, published, filled in, read, copied and saved', a
   await expect(phone.getByRole('heading', {name: 'Your form has been sent'})).toBeVisible();
   await phone.goto(`/p/${code}/forms`);
 
-  await desk.getByRole('tab', {name: 'Forms, 1 to do'}).click();
+  await desk.getByRole('tab', {name: 'Inbox, 1 to do'}).click();
   await desk.getByRole('button', {name: /^Mia & Ben <Kind>/}).click();
   await expect(phone.getByText('Read by the practice')).toBeVisible();
   await expectAccessible(desk);

@@ -51,7 +51,7 @@ test('a prescription request arrives once after a lost answer and a reload, and 
 }) => {
   const {code, admin} = await server.createPractice();
   const page = await open.phone(`/p/${code}/prescription`);
-  const mend = await loseAnswers(page, '**/prescriptions');
+  const mend = await loseAnswers(page, '**/requests');
   await askOnScreen(page, 'Ibuprofen');
   await expect(page.getByText(UNREACHABLE).first()).toBeVisible();
   await page.reload();

@@ -38,7 +38,7 @@ test('a second tab brings back nothing that Delete my data took, and loses no la
   await expect(second.getByLabel('Which medicine do you need?')).toHaveValue('');
   await second.getByLabel('Which medicine do you need?').fill('Ibuprofen');
   await button(second, 'Send request').click();
-  await expect.poll(() => second.evaluate(() => JSON.parse(localStorage.kept).receipts)).toHaveLength(1);
+  await expect.poll(() => second.evaluate(() => JSON.parse(localStorage.kept).sent)).toHaveLength(1);
   const stored = await storedOn(second);
   expect([deviceId, 'Weiß', 'Kanarie'].filter(trace => stored.includes(trace))).toEqual([]);
   await first.reload();

@@ -119,7 +119,8 @@ export const CHANGES_BY_SCREEN: Record<keyof typeof STAFF_SCENES, (Editing | Pre
         page.getByRole('article', {name: 'Marco Ferrari'}).getByRole('button', {name: 'Card first'}).click(),
     },
   ],
-  Submissions: [],
+  Inbox: [],
+  RequestSettings: [],
   SettingsHome: [],
   Setup: [],
   Practice: [

@@ -55,7 +55,7 @@ export async function fillPractice(url: string, {code, token}: {code: string; to
     index % 2 ? write() : admin.post(`/threads/${thread.id}/messages`, message),
   );
 
-  const params = {code, ticketId: ticket.id, formId: form.id, threadId: thread.id, token: 'used-up'};
+  const params = {code, ticketId: ticket.id, formId: form.id, threadId: thread.id, token: 'used-up', kind: 'referral'};
   return {params, deviceId: device.deviceId};
 }
 

@@ -1,5 +1,8 @@
 import * as z from 'zod/mini';
-import {InstantText, list} from './fields';
+import {DECLINE_PRESETS} from '#common/domain/notices/presets';
+import {INBOX_KINDS, OUTCOMES} from '#common/domain/requests/kinds';
+import {REQUEST_STATES} from '#common/domain/requests/status';
+import {InstantText, list, TextOrNull} from './fields';
 import {route} from './route';
 
 export const TRIGGERS = ['ticket_created', 'ticket_called', 'slot_booked', 'slot_tomorrow'] as const;
@@ -11,7 +14,10 @@ export const CARD_KINDS = {
   reminder: ['insurance_card', 'insurance_card_and_referral', 'leave_now'],
   /** `text` is the form's title. */
   form: ['fill_in'],
+  /** An answer has what was asked for as `text`, and `answer`, since it can outlive its request. */
   prescription: ['ready', 'declined', 'card_needed', 'reopened'],
+  /** The same for the other kinds of request and for forms, and two kinds of news about any of them. */
+  request: ['answered', 'card_needed', 'reopened', 'question', 'expired'],
   /** `at` is the start of the slot in question. `moved` has one of several queues' name as `text`. A `message` has the desk's words as `text`. */
   booking: ['cancelled', 'moved', 'earlier_slot', 'message'],
   /**
@@ -24,6 +30,13 @@ export const CARD_KINDS = {
 
 export type CardType = keyof typeof CARD_KINDS;
 export type CardKind = (typeof CARD_KINDS)[CardType][number];
+
+const RequestAnswer = z.object({
+  state: z.enum(REQUEST_STATES),
+  outcome: z.nullable(z.enum(OUTCOMES)),
+  reasonPreset: z.nullable(z.enum(DECLINE_PRESETS)),
+  message: TextOrNull,
+});
 
 export const Card = z.object({
   id: z.string(),
@@ -41,6 +54,10 @@ export const Card = z.object({
   minutes: z.optional(z.number()),
   /** On `leave_now` and `leave_later` for a patient who has not checked in. */
   bookingId: z.optional(z.string()),
+  /** Of the request that an answer or an expiry is about. */
+  sentAt: z.optional(InstantText),
+  requestKind: z.optional(z.enum(INBOX_KINDS)),
+  answer: z.optional(RequestAnswer),
 });
 export type Card = z.infer<typeof Card>;
 

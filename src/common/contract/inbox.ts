@@ -1,7 +1,7 @@
 import * as z from 'zod/mini';
 import {LIMITS} from '#common/domain/limits';
 import {INBOX_KINDS} from '#common/domain/requests/kinds';
-import {InstantOrNull, list, queryNumber, TextOrNull} from './fields';
+import {InstantOrNull, list, queryNumber} from './fields';
 import {StaffRequest} from './requests';
 import {route} from './route';
 
@@ -28,9 +28,8 @@ export const InboxSummary = z.object({
   deliverAt: InstantOrNull,
   /** The first opening after today. */
   nextWorkdayAt: InstantOrNull,
-  latestId: TextOrNull,
-  /** Open requests whose patient has replied to a question. */
-  replied: z.number(),
+  /** A name for each of the last arrivals and replies. One that was not there before is news. */
+  latestNews: z.array(z.string()),
 });
 export type InboxSummary = z.infer<typeof InboxSummary>;
 

@@ -82,7 +82,7 @@ export const prescriptionRoutes = {
     body: NewPrescription,
     answer: z.extend(Prescription, withLink),
     creates: true,
-    problems: [prescriptionProblems.prescription_limit, requestProblems.kind_not_offered, ...SENDING_PROBLEMS],
+    problems: [prescriptionProblems.prescription_limit, requestProblems.request_not_offered, ...SENDING_PROBLEMS],
   }),
   own: route({
     method: 'GET',

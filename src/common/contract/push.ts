@@ -3,7 +3,7 @@ import {route} from './route';
 
 /** The data of every push. FCM takes only strings. */
 export type PushData = {
-  type: 'called' | 'chat' | 'reminder' | 'form' | 'prescription' | 'booking' | 'notice';
+  type: 'called' | 'chat' | 'reminder' | 'form' | 'prescription' | 'request' | 'booking' | 'notice';
   /** The URL of the screen that a tap opens. */
   path: string;
   /** Of a call; empty for reception. */

@@ -30,8 +30,11 @@ export const ReasonPreset = z.nullable(z.enum(DECLINE_PRESETS));
 const Outcome = z.nullable(z.enum(OUTCOMES));
 const QuestionPreset = z.nullable(z.enum(QUESTION_PRESETS));
 
-/** With `when_open`, it lies sealed until the practice opens, and its 24 hours start then. */
-export const Deliver = z.optional(z.enum(['now', 'when_open']));
+/**
+ * With `when_open`, it lies sealed until the practice opens, and its 24 hours start then. `auto` holds it only where it
+ * might otherwise expire unread.
+ */
+export const Deliver = z.optional(z.enum(['now', 'when_open', 'auto']));
 export type Deliver = z.infer<typeof Deliver>;
 
 export const Holding = z.object({
@@ -135,7 +138,7 @@ export type OfferedDelivery = z.infer<typeof OfferedDelivery>;
 export const requestProblems = problems({
   request_limit: [422, `A device can have at most ${LIMITS.openRequests} open requests`],
   inbox_full: [422, `A practice can hold at most ${LIMITS.requestsInPractice} requests and forms`],
-  kind_not_offered: [422, 'The practice does not offer this kind of request'],
+  request_not_offered: [422, 'The practice does not offer this kind of request'],
   closed_too_long: [422, 'The practice does not open within 7 days'],
   already_delivered: [409, 'It has been delivered, and can no longer be withdrawn'],
   already_answered: [409, 'The request has been answered'],
@@ -160,7 +163,7 @@ export const requestRoutes = {
     body: NewRequest,
     answer: z.extend(OwnRequest, withLink),
     creates: true,
-    problems: [requestProblems.request_limit, requestProblems.kind_not_offered, ...SENDING_PROBLEMS],
+    problems: [requestProblems.request_limit, requestProblems.request_not_offered, ...SENDING_PROBLEMS],
   }),
   own: route({
     method: 'GET',

@@ -11,6 +11,26 @@ async function rewrite(key: string, change: (object: Stored) => Stored): Promise
   await storage.setItem(key, JSON.stringify(JSON.parse(text, revive)));
 }
 
+const DAY = 24 * 60 * 60 * 1000;
+
+/** A receipt of release 1.0 becomes a copy without its text. */
+function copyOfReceipt({status, ...receipt}: Stored): Stored {
+  const isAnswered = status === 'ready' || status === 'declined';
+  return {
+    ...receipt,
+    endsAt: Number(receipt.sentAt) + DAY,
+    unsent: status === 'unsent',
+    read: status === 'read',
+    ...(isAnswered && {answer: {state: status, outcome: null, reasonPreset: null, message: null}}),
+  };
+}
+
+function upgradeKept({receipts, medication, ...rest}: Stored): Stored {
+  if (Array.isArray(receipts)) return {...rest, sent: (receipts as Stored[]).map(copyOfReceipt)};
+  // Only a prescription's draft has this key: those of a form's draft begin with `answers.`.
+  return medication === undefined ? rest : {...rest, text: medication};
+}
+
 /**
  * Each step leads from one format to the next, beginning with release 1.0's. A released step never changes. The app
  * may be closed halfway, and two tabs may start at once, so running a step twice must do no harm.
@@ -21,9 +41,10 @@ const STEPS: (() => Promise<void>)[] = [
     await rewrite('views', view => ({
       waitMinutes: view.etaMinutes,
       ...('wantsEarlier' in view && {travelMinutes: null, excusedUntil: null, forecast: null}),
-      ...('chatEnabled' in view && {absences: []}),
+      ...('chatEnabled' in view && {requestKinds: ['prescription'], absences: []}),
       ...view,
     }));
+    await rewrite('kept', upgradeKept);
   },
 ];
 

@@ -11,6 +11,8 @@ interface Props {
   /** Starts with what is seen, so that voice control finds it. */
   label: string;
   count: number;
+  /** Something under it expires before the practice next opens. */
+  expiring: boolean;
   selected: boolean;
   look: TabLook;
   onPress: () => void;
@@ -19,7 +21,7 @@ interface Props {
 /** `tight` is a narrow phone's bar. Where large text leaves no room even for that, `words` drop their icons and wrap. */
 export type TabLook = 'rail' | 'bar' | 'tight' | 'words';
 
-export function TabButton({icon, text, label, count, selected, look, onPress}: Props): ReactElement {
+export function TabButton({icon, text, label, count, expiring, selected, look, onPress}: Props): ReactElement {
   const styles = useStyles();
   const {colors} = useTheme();
   const isWord = look === 'words';
@@ -46,6 +48,11 @@ export function TabButton({icon, text, label, count, selected, look, onPress}: P
           <Text center color="onDanger" allowFontScaling={false} style={styles.count}>
             {count}
           </Text>
+        </View>
+      )}
+      {expiring && (
+        <View aria-hidden style={[styles.warning, isWord ? styles.inOtherCorner : styles.beforeIcon]}>
+          <Icon name="clock" size={14} color="warning" />
         </View>
       )}
     </Touchable>
@@ -76,5 +83,8 @@ const useStyles = makeStyles(({colors, radius, space}) => ({
   },
   inCorner: {top: 0, right: 0},
   onIcon: {top: 2, left: '50%', marginLeft: 6},
+  warning: {position: 'absolute', padding: 2, borderRadius: radius.round, backgroundColor: colors.warning.tint},
+  inOtherCorner: {top: 0, left: 0},
+  beforeIcon: {top: 2, right: '50%', marginRight: 6},
   count: {fontSize: 12, lineHeight: 18, fontWeight: '700'},
 }));

@@ -14,6 +14,8 @@ const LATE = {
   OpenLink: lateScreen(() => import('./OpenLink/OpenLink')),
   Chat: lateScreen<PatientScreenProps<'Chat'>>(() => import('./Chat/Chat')),
   Prescription: lateScreen(() => import('./Prescription/Prescription')),
+  Requests: lateScreen(() => import('./Requests/Requests')),
+  NewRequest: lateScreen(() => import('./NewRequest/NewRequest')),
   Book: lateScreen(() => import('./Book/Book')),
   MyAppointments: lateScreen(() => import('./MyAppointments/MyAppointments')),
 };

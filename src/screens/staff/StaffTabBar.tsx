@@ -2,6 +2,7 @@ import type {BottomTabBarProps} from '@react-navigation/bottom-tabs';
 import type {ReactElement} from 'react';
 import {ScrollView, useWindowDimensions, View} from 'react-native';
 import {useStaff} from '#common/data/practice';
+import type {TabCounts} from '#common/data/staff/deskInbox';
 import {useStaffWords} from '#common/i18n';
 import type {StaffRoutes} from '#common/routes';
 import {makeStyles, useLayout} from '#common/theme';
@@ -12,7 +13,7 @@ import {TAB_ICONS} from './shared/places';
 
 export interface TabEntry {
   name: keyof StaffRoutes;
-  useBadge?: () => number;
+  useBadge?: () => number | TabCounts;
 }
 
 /** The width that six tabs need side by side, at the usual text size. */
@@ -26,13 +27,16 @@ function Tab({
   ...rest
 }: TabEntry & {selected: boolean; look: TabLook; onPress: () => void}): ReactElement {
   const t = useStaffWords();
-  const count = useBadge();
+  const badge = useBadge();
+  const {toDo: count, expiring = 0}: TabCounts = typeof badge === 'number' ? {toDo: badge} : badge;
   const title = t(`shell.shortTabs.${name}`);
+  const label = count > 0 ? t('shell.tabWithBadge', {title, count}) : t(`shell.tabs.${name}`);
   return (
     <TabButton
       icon={TAB_ICONS[name]}
       text={title}
-      label={count > 0 ? t('shell.tabWithBadge', {title, count}) : t(`shell.tabs.${name}`)}
+      label={expiring > 0 ? `${label}, ${t('expiry.soon', {count: expiring})}` : label}
+      expiring={expiring > 0}
       count={count}
       {...rest}
     />

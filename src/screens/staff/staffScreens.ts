@@ -1,13 +1,13 @@
 import type {ComponentType} from 'react';
 import {usePatientsToPhone} from '#common/data/staff/bookingCancellations';
-import {useOpenPrescriptions, useUnreadForms, useUnreadMessages} from '#common/data/staff/deskInbox';
+import {useChatTab, useInboxTab, usePrescriptionsTab, type TabCounts} from '#common/data/staff/deskInbox';
 import type {SettingsRoutes, SettingsScreenProps, StaffRoutes, StaffTabProps} from '#common/routes';
 import {lateScreen} from '#screens/lateScreen';
 
 export interface StaffTab<Name extends keyof StaffRoutes> {
   screen: ComponentType<StaffTabProps<Name>>;
   /** The number on the tab. Runs for as long as the staff screens are open, whichever tab shows. */
-  useBadge?: () => number;
+  useBadge?: () => number | TabCounts;
 }
 
 export interface SettingsPage<Name extends keyof SettingsRoutes> {
@@ -18,9 +18,9 @@ export interface SettingsPage<Name extends keyof SettingsRoutes> {
 /** Their order, icons and titles are in `places.ts`. */
 export const STAFF_TABS: {[Name in Exclude<keyof StaffRoutes, 'Settings'>]: StaffTab<Name>} = {
   Board: {screen: lateScreen(() => import('./Board/Board'))},
-  Submissions: {screen: lateScreen(() => import('./Submissions/Submissions')), useBadge: useUnreadForms},
-  StaffChat: {screen: lateScreen(() => import('./StaffChat/StaffChat')), useBadge: useUnreadMessages},
-  Prescriptions: {screen: lateScreen(() => import('./Prescriptions/Prescriptions')), useBadge: useOpenPrescriptions},
+  Inbox: {screen: lateScreen(() => import('./Inbox/Inbox')), useBadge: useInboxTab},
+  StaffChat: {screen: lateScreen(() => import('./StaffChat/StaffChat')), useBadge: useChatTab},
+  Prescriptions: {screen: lateScreen(() => import('./Prescriptions/Prescriptions')), useBadge: usePrescriptionsTab},
   Appointments: {screen: lateScreen(() => import('./Appointments/Appointments')), useBadge: usePatientsToPhone},
 };
 
@@ -31,6 +31,7 @@ export const SETTINGS_PAGES: {[Name in keyof SettingsRoutes]: SettingsPage<Name>
   FormEditor: {screen: lateScreen(() => import('./FormEditor/FormEditor'))},
   Branding: {screen: lateScreen(() => import('./Branding/Branding')), adminOnly: true},
   ChatSettings: {screen: lateScreen(() => import('./ChatSettings/ChatSettings'))},
+  RequestSettings: {screen: lateScreen(() => import('./RequestSettings/RequestSettings'))},
   Workflows: {screen: lateScreen(() => import('./Workflows/Workflows'))},
   Statistics: {screen: lateScreen(() => import('./Statistics/Statistics')), adminOnly: true},
   SettingsHome: {screen: lateScreen(() => import('./SettingsHome/SettingsHome'))},

@@ -68,7 +68,8 @@ test('24 hours and a minute after a busy day only bookings are left, and a day a
   living.push(movedId);
   const livesWithBooking = {
     bookings: row => living.includes(row.id),
-    cards: row => living.includes(row.refId),
+    // That a request expired unfinished is told for a day, without a word of it.
+    cards: row => living.includes(row.refId) || row.kind === 'expired',
     absenceMoves: row => living.includes(row.bookingId),
     workflowRuns: row => living.includes(row.bookingId),
     contacts: row => living.includes(row.id),

@@ -51,6 +51,8 @@ export const PATIENT_SCENES: Record<Exclude<keyof RootRoutes, 'Staff' | 'Display
     full: {in: 'crowded', as: 'regular'},
   },
   Prescription: {usual: {}, requests: {as: 'regular'}, full: {in: 'crowded', as: 'regular'}},
+  Requests: {usual: {as: 'regular'}, empty: {}},
+  NewRequest: {usual: {params: {kind: 'callback'}}},
   Forms: {usual: {as: 'regular'}, empty: {in: 'fresh'}},
   FillForm: {usual: {}, errors: {in: 'crowded', steps: [{press: 'forms.send'}]}},
   Privacy: {usual: {}, withData: {as: 'regular'}, delete: {steps: [{press: 'privacy.delete.button'}]}},

@@ -37,6 +37,7 @@ async function open(server: TestServer, name: string, {brandColor: primaryColor,
       },
       write: (body: string) => post(`/practices/${code}/messages`, {body}),
       ask: (medication: string, more = {}) => post('/prescriptions', {practiceId: id, medication, ...more}),
+      request: (kind: string, text: string, more = {}) => post('/requests', {practiceId: id, kind, text, ...more}),
       book: (slot, reason?: string, more = {}) => post(`/slots/${slot.id}/book`, {name: patientName, reason, ...more}),
       fillIn: (form, answers) => post(`/forms/${form.id}/submissions`, {answers}),
     };
@@ -153,6 +154,10 @@ async function busy(server: TestServer, setting: Setting) {
   await admin.patch(`/prescriptions/${request.id}`, {state: 'ready', pickup: 'e_prescription'});
   await patient('Ute Albrecht').ask('L-Thyroxin 75', {birthDate: '02.11.1964', note: 'Bitte die große Packung.'});
   await patient('Marco Ferrari', 'it').ask('Ibuprofen 400');
+  const referral = await regular.request('referral', 'Orthopädie, Knie links');
+  await admin.patch(`/requests/${referral.id}/assignment`, {taken: true, withDoctor: true});
+  await admin.post(`/requests/${referral.id}/questions`, {preset: 'what_for'});
+  await patient('Hans Petersen').request('callback', 'Laborwerte', {phone: '040 66969 222'});
 
   await patient('Zoë D’Angelo-Weiß', 'it').write('Posso passare oggi a ritirare l’impegnativa?');
   await regular.write('Guten Morgen, muss ich zum Check-up nüchtern kommen?');

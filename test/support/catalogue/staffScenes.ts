@@ -48,11 +48,16 @@ export const STAFF_SCENES: Record<StaffScreen, Scenes> = {
   },
   Prescriptions: {
     usual: {},
-    decline: {steps: [{press: 'staff.prescriptions.decline'}]},
+    decline: {steps: [{press: 'staff.inbox.decline'}]},
     empty: {in: 'fresh'},
     full: {in: 'crowded'},
   },
-  Submissions: {usual: {}, answers: {in: 'crowded', steps: [{pressNamed: /Maximiliane/}]}, empty: {in: 'fresh'}},
+  Inbox: {
+    usual: {},
+    answers: {steps: [{press: 'staff.inbox.readForm'}]},
+    ask: {steps: [{press: 'staff.inbox.askBack'}]},
+  },
+  RequestSettings: {usual: {}},
   SettingsHome: {usual: {}},
   Setup: {usual: {in: 'fresh'}},
   Practice: {usual: {}, delete: {in: 'crowded', steps: [{press: 'staff.settings.delete.button'}]}},

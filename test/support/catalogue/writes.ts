@@ -31,10 +31,12 @@ export const WRITES: Record<Screen, Write[] | string> = {
   MyAppointments: [{press: ['booking.cancelAppointment', 'booking.cancelAppointment']}],
   Prescription: [
     {
-      fill: [type('Ibuprofen', 'prescriptions.medication'), type('Eva Roth', 'prescriptions.name')],
-      press: ['prescriptions.send'],
+      fill: [type('Ibuprofen', 'requests.ask.prescription.label'), type('Eva Roth', 'requests.name')],
+      press: ['requests.send'],
     },
   ],
+  Requests: 'writes only for a held or expired request, or after a question',
+  NewRequest: 'has the form of Prescription',
   Forms: 'only reads',
   FillForm: [
     {
@@ -58,8 +60,9 @@ export const WRITES: Record<Screen, Write[] | string> = {
   ],
   StaffChat: [{from: 'thread', fill: [type('Bis gleich', 'staff.chat.reply')], press: [/^Send$/]}],
   Appointments: [{from: 'booking', press: ['staff.appointments.checkIn']}],
-  Prescriptions: [{press: ['staff.prescriptions.askForCard']}],
-  Submissions: [{press: [/Martin Keller/], back: [{key: 'Escape'}]}],
+  Prescriptions: [{press: ['staff.inbox.askForCard']}],
+  Inbox: [{from: 'ask', press: ['staff.inbox.sendQuestion']}],
+  RequestSettings: 'has only switches, each set to the value that was asked for',
   SettingsHome: 'only leads on',
   Setup: 'writes only once a poster has been printed',
   Practice: [{fill: [type('040 66969 111', 'staff.settings.practice.phone')], press: ['common.save']}],

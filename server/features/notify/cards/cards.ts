@@ -9,7 +9,7 @@ import type {Scope} from '#server/db/scope';
 import type {Row} from '#server/db/tables';
 import {linkedRecords} from '../contacts/access';
 
-type Content = Pick<Card, 'text' | 'at' | 'preset' | 'minutes' | 'bookingId'>;
+type Content = Pick<Card, 'text' | 'at' | 'preset' | 'minutes' | 'bookingId' | 'requestKind' | 'sentAt' | 'answer'>;
 
 declare module '#server/db/tables' {
   interface Tables {
@@ -88,14 +88,21 @@ export async function currentCard(
 /** A device's own, and those about the records that it has by a link, oldest first. Cached, because they are read again whenever the queue moves. */
 const storedCards = cached(async (scope, deviceRef: string) => {
   const rows = await scope.rowsWhere('cards', 'deviceRef', deviceRef);
-  for (const [recordId, access] of await linkedRecords(scope, deviceRef)) {
+  const linked = await linkedRecords(scope, deviceRef);
+  for (const [recordId, access] of linked) {
     // The title of a form that came with a ticket may tell the reason for the visit.
     for (const column of access === 'limited' ? (['refId'] as const) : (['refId', 'ticketId'] as const)) {
       const cards = await scope.rowsWhere('cards', column, recordId);
       rows.push(...cards.filter(card => !rows.some(({id}) => id === card.id)));
     }
   }
-  return rows.sort((a, b) => a.rev - b.rev || (a.id < b.id ? -1 : 1)).map(row => openCard(scope, row));
+  return rows
+    .sort((a, b) => a.rev - b.rev || (a.id < b.id ? -1 : 1))
+    .map(row => {
+      // An answer quotes the request, which such a device may not read.
+      const isWithheld = linked.get(row.refId ?? '') === 'limited' && ['prescription', 'request'].includes(row.type);
+      return openCard(scope, isWithheld ? {...row, content: null} : row);
+    });
 });
 
 /** Of all devices, as they were stored. */

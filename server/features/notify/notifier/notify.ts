@@ -122,7 +122,8 @@ export const devicesOfCard = async (scope: Scope, card: OpenCard): Promise<strin
 export async function notifyOfCard(scope: Scope, {cardId, movedFrom = Infinity}: Events['card_added']): Promise<void> {
   const row = await scope.findRow('cards', cardId);
   // The day ends at 04:00, when nobody wants to be woken, and by the morning it is no news.
-  if (!row || row.kind === 'day_ended') return;
+  // An expiry is told by a last message, which outlives the request's addresses.
+  if (!row || row.kind === 'day_ended' || row.kind === 'expired') return;
   const card = openCard(scope, row);
   const contact = card.refId ? await contactOf(scope, card.refId) : undefined;
   const topic = contact && topicOf(card, contact);

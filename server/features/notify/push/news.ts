@@ -51,6 +51,7 @@ const ENDS_TURN: readonly CardKind[] = ['removed', 'queue_cleared', 'day_closed'
 function screenOfCard(scope: Scope, {type, refId}: OpenCard): string {
   if (type === 'form' && refId) return screenPath(scope, 'forms', refId);
   if (type === 'prescription') return screenPath(scope, 'prescription');
+  if (type === 'request') return screenPath(scope, 'requests');
   return type === 'booking' ? screenPath(scope, 'appointments') : screenPath(scope);
 }
 
@@ -63,6 +64,9 @@ export function newsOfCard(scope: Scope, card: OpenCard): News {
   const tag = ENDS_TURN.includes(kind) ? aboutTurn(subject).tag : `${type}-${subject}`;
   const news = {expiresAt, urgent: false, tag};
   // Only a reminder tells its kind: that a request was declined is not the push service's business.
+  // Every kind of request has the sentence and the tag of a prescription, so that one push replaces the other.
+  if (type === 'request')
+    return {...news, tag: `prescription-${subject}`, data: {type, path}, say: words => ({body: words.prescription})};
   if (type !== 'reminder') return {...news, data: {type, path}, say: words => ({body: words[type]})};
   const sentence = kind === 'insurance_card' ? kind : 'insurance_card_and_referral';
   return {

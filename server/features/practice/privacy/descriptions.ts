@@ -1,6 +1,7 @@
 import type {Fact, FactName, HeldRecord} from '#common/contract/privacy';
 import type {Answer} from '#common/domain/requests/formFields';
 import {statusOf} from '#common/domain/requests/status';
+import {iso} from '#common/domain/time';
 import type {Opened, Sealed} from '#server/adapters/crypto/seal';
 import type {Row, Tables} from '#server/db/tables';
 import {earlierVisitsOf} from '#server/features/queue';
@@ -53,6 +54,12 @@ function answerFacts({label: question, type, value, unit}: Answer): Fact[] {
   return 'typedName' in value ? [{name, question, value: value.typedName}] : fact('signed', true);
 }
 
+const practiceAnswer = parts<Record<'outcome' | 'reasonPreset' | 'message', unknown>>({
+  outcome: 'outcome',
+  reasonPreset: 'preset',
+  message: 'practiceNote',
+});
+
 /**
  * How each table that "Delete my data" empties is shown to its patient. A new table with `deviceRef`, a new sealed column
  * or a new field inside one does not compile until it has its line here. Privacy lists them in this order.
@@ -80,13 +87,18 @@ export const DESCRIPTIONS: {[Table in DeviceTable]: Description<Row<Table>>} = {
     sealed: {name: whole('name'), birthDate: whole('birthDate'), phone: whole('phone'), reason: whole('reason')},
   },
   requests: {
-    kind: ({kind}) => (kind === 'form' ? kind : 'prescription'),
-    plain: row => [...fact('status', statusOf({...row, withDoctor: false})), ...fact('hasFiles', row.files !== null)],
+    kind: ({kind}) => (kind === 'form' || kind === 'prescription' ? kind : 'request'),
+    plain: row => [
+      ...fact('requestKind', row.kind !== 'form' && row.kind !== 'prescription' && row.kind),
+      ...fact('status', statusOf({...row, awaitsReply: row.lastQuestion === 'asked'})),
+      ...fact('deliverAt', row.hold === 'opening' && iso(row.deliverAt)),
+      ...fact('hasFiles', row.files !== null),
+    ],
     sealed: {
       content: parts({patientName: 'name', birthDate: 'birthDate', phone: 'phone', text: 'text', note: 'note'}),
       questions: questions =>
-        questions.flatMap(parts({preset: 'preset', text: 'practiceNote', askedAt: 'createdAt', reply: 'note'})),
-      answer: parts({outcome: 'pickup', reasonPreset: 'preset', message: 'practiceNote'}),
+        questions.flatMap(parts({preset: 'question', text: 'practiceNote', askedAt: 'createdAt', reply: 'note'})),
+      answer: practiceAnswer,
       answers: answers => answers.flatMap(answerFacts),
       files: WITHHELD,
     },
@@ -105,10 +117,13 @@ export const DESCRIPTIONS: {[Table in DeviceTable]: Description<Row<Table>>} = {
     kind: 'card',
     plain: ({kind}) => fact('card', kind),
     sealed: {
-      content: content =>
-        parts<typeof content>({text: 'text', at: 'start', preset: 'preset', minutes: null, bookingId: null})(
-          content,
-        ).map(one => (one.name === 'preset' ? {...one, minutes: content.minutes} : one)),
+      content: ({answer, ...content}) => [
+        ...parts<typeof content>({
+          ...{text: 'text', at: 'start', preset: 'preset', minutes: null, bookingId: null},
+          ...{requestKind: 'requestKind', sentAt: 'createdAt'},
+        })(content).map(one => (one.name === 'preset' ? {...one, minutes: content.minutes} : one)),
+        ...(answer ? [...fact('status', answer.state), ...practiceAnswer(answer)] : []),
+      ],
     },
   },
   linkedDevices: {kind: 'link', sealed: {}},

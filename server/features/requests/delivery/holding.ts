@@ -1,5 +1,11 @@
 import {requestProblems, type Deliver} from '#common/contract/requests';
-import {deliveryWhenOpen, heldDelivery, LONGEST_HOLD, type Delivery} from '#common/domain/requests/delivery';
+import {
+  deliveryWhenOpen,
+  heldDelivery,
+  LONGEST_HOLD,
+  offeredDelivery,
+  type Delivery,
+} from '#common/domain/requests/delivery';
 import {RETENTION, type Instant} from '#common/domain/time';
 import {Refusal} from '#server/core/refusal';
 import {cached} from '#server/db/cached';
@@ -26,9 +32,10 @@ const heldSchedule = ({deliverAt}: Delivery, sentAt: Instant): Schedule =>
 
 /** For a record that is sent now. */
 export async function scheduleFor(scope: Scope, deliver: Deliver): Promise<Schedule> {
-  const delivery = deliver === 'when_open' ? deliveryWhenOpen(await openingsOf(scope), scope.now) : undefined;
-  if (delivery?.mode === 'closed') throw new Refusal(requestProblems.closed_too_long);
-  return !delivery || delivery.mode === 'now' ? schedule(null, scope.now) : heldSchedule(delivery, scope.now);
+  if (!deliver || deliver === 'now') return schedule(null, scope.now);
+  const delivery = (deliver === 'auto' ? offeredDelivery : deliveryWhenOpen)(await openingsOf(scope), scope.now);
+  if (delivery.mode === 'closed') throw new Refusal(requestProblems.closed_too_long);
+  return delivery.mode === 'now' ? schedule(null, scope.now) : heldSchedule(delivery, scope.now);
 }
 
 const heldThisMinute = cached(scope =>
@@ -38,14 +45,9 @@ const heldThisMinute = cached(scope =>
 const heldRows = async (scope: Scope): Promise<Pick<Row<'requests'>, 'id' | 'hold' | 'createdAt' | 'deliverAt'>[]> =>
   (await heldThisMinute(scope)).filter(row => isHeld(scope, row));
 
-async function reschedule(scope: Scope, requestId: string, changes: Schedule): Promise<void> {
-  await scope.updateRow('requests', requestId, changes);
-  await scope.emit({type: 'request_rescheduled', requestId});
-}
-
 export async function deliverHeld(scope: Scope): Promise<number> {
   const held = await heldRows(scope);
-  for (const {id, hold} of held) await reschedule(scope, id, schedule(hold, scope.now));
+  for (const {id, hold} of held) await scope.updateRow('requests', id, schedule(hold, scope.now));
   return held.length;
 }
 
@@ -57,6 +59,6 @@ export async function replanHeld(scope: Scope): Promise<void> {
   for (const {id, hold, createdAt, deliverAt} of held) {
     const delivery = heldDelivery(openings, createdAt, scope.now);
     const next = delivery.mode === 'now' ? schedule(hold, scope.now) : heldSchedule(delivery, createdAt);
-    if (next.deliverAt !== deliverAt || next.hold !== hold) await reschedule(scope, id, next);
+    if (next.deliverAt !== deliverAt || next.hold !== hold) await scope.updateRow('requests', id, next);
   }
 }

@@ -2,12 +2,15 @@ import {INBOX_FILTERS, INBOX_PAGE, type InboxFilter, type InboxSummary} from '#c
 import {nextWorkday} from '#common/domain/requests/delivery';
 import {INBOX_KINDS, type InboxKind} from '#common/domain/requests/kinds';
 import {waitsForPatient} from '#common/domain/requests/status';
-import {isoOrNull, queueDayEnd, queueDayOf} from '#common/domain/time';
+import {isoOrNull, MINUTE, queueDayEnd, queueDayOf} from '#common/domain/time';
 import {cached} from '#server/db/cached';
 import type {Scope} from '#server/db/scope';
 import {isHeld} from '../delivery/holding';
 import {openingsOf} from '../delivery/openings';
 import type {RequestRow} from '../records/rows';
+
+const MOST_NEWS = 20;
+const NEWS_LASTS = 5 * MINUTE;
 
 const PLAIN = [
   ...['id', 'kind', 'state', 'takenBy', 'withDoctor', 'cardNeeded', 'lastQuestion'],
@@ -65,7 +68,15 @@ export async function summaryOf(scope: Scope, accountId: string): Promise<InboxS
     kinds,
     deliverAt: isoOrNull(held.find(({hold}) => hold === 'opening')?.deliverAt ?? null),
     nextWorkdayAt: isoOrNull(nextWorkdayAt),
-    latestId: delivered.at(-1)?.id ?? null,
-    replied: delivered.filter(({state, lastQuestion}) => state === 'open' && lastQuestion === 'replied').length,
+    latestNews: [
+      ...delivered
+        .filter(({deliverAt}) => deliverAt > scope.now - NEWS_LASTS)
+        .map(({id}) => id)
+        .slice(-MOST_NEWS),
+      ...delivered
+        .filter(({lastQuestion}) => lastQuestion === 'replied')
+        .map(({id}) => `${id}/reply`)
+        .slice(-MOST_NEWS),
+    ],
   };
 }

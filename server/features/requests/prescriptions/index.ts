@@ -1,5 +1,6 @@
 // The specification's routes for prescriptions, on the records that all requests share.
 import {prescriptionProblems, prescriptionRoutes, type StaffPrescription} from '#common/contract/prescriptions';
+import type {StaffRequest} from '#common/contract/requests';
 import {PICKUPS} from '#common/domain/requests/kinds';
 import type {Patient, Staff} from '#server/core/caller';
 import {idIn, implement, type Feature} from '#server/core/feature';
@@ -8,7 +9,6 @@ import {linkToRecord} from '#server/features/notify';
 import {answerRequest} from '../records/answer';
 import {findRequest, listRequests, viewOf, viewsOf} from '../records/rows';
 import {sendRequest} from '../records/send';
-import type {StaffRequest} from '#common/contract/requests';
 
 interface Call {
   scope: Scope;

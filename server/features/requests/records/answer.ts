@@ -14,11 +14,11 @@ function answerOf({state, outcome = null, reasonPreset = null, message = null}: 
 
 export async function answerRequest(scope: Scope, before: RequestRow, given: RequestAnswer): Promise<RequestRow> {
   const {state} = given;
-  const {outcomes, cardFirst} = KINDS[before.kind];
+  const {outcomes, issuesPapers} = KINDS[before.kind];
   const answer = answerOf(given);
   const cardNeeded = state === 'open' && given.cardNeeded === true;
   if (answer?.outcome && !outcomes.includes(answer.outcome)) throw invalidInput({outcome: {code: 'invalid'}});
-  if (cardNeeded && !cardFirst) throw invalidInput({cardNeeded: {code: 'invalid'}});
+  if (cardNeeded && !issuesPapers) throw invalidInput({cardNeeded: {code: 'invalid'}});
   const shown = [before.state, before.cardNeeded, scope.open(before, 'answer')];
   if (isDeepStrictEqual([state, cardNeeded, answer], shown)) return before;
 

@@ -1,19 +1,22 @@
 import {isUnfinished} from '#common/domain/requests/status';
+import {iso} from '#common/domain/time';
 import type {Scope} from '#server/db/scope';
-import {leaveLastMessage, screenPath} from '#server/features/notify';
+import {addCard, leaveLastMessage, screenPath} from '#server/features/notify';
 import {noteEndings} from '../unanswered/endings';
 
-/** Both sides learn of what expires unfinished. */
+/** Both sides learn of what expires unfinished. The card quotes nothing of it. */
 export async function noteExpired(scope: Scope): Promise<void> {
   const rows = await scope
     .expired('requests')
-    .select(['id', 'deviceRef', 'kind', 'state', 'read', 'language', 'content'])
+    .select(['id', 'deviceRef', 'kind', 'state', 'read', 'language', 'content', 'createdAt'])
     .execute();
   await noteEndings(
     scope,
     rows.map(row => ({id: row.id, kind: row.kind, finished: !isUnfinished(row)})),
   );
   for (const row of rows.filter(isUnfinished)) {
+    const content = {requestKind: row.kind, sentAt: iso(row.createdAt)};
+    await addCard(scope, {type: 'request', kind: 'expired', deviceRef: row.deviceRef, refId: row.id, content});
     const due = await leaveLastMessage(scope, {
       topic: 'request_expired',
       recordId: row.id,

@@ -79,7 +79,7 @@ export async function sendRequest(
 ): Promise<RequestRow> {
   refuseFutureBirth(scope, content.birthDate);
   refuseImpossiblePhone(scope, content.phone);
-  if (!scope.practice.requestKinds.includes(kind)) throw new Refusal(requestProblems.kind_not_offered);
+  if (!scope.practice.requestKinds.includes(kind)) throw new Refusal(requestProblems.request_not_offered);
   const own = scope.from('requests').select('id').where('deviceRef', '=', sender.deviceRef).where('kind', '!=', 'form');
   if ((await own.where('state', '=', 'open').execute()).length >= LIMITS.openRequests) throw new Refusal(overLimit);
   return addRecord(scope, sender, {kind, content, attachments, deliver, email});

@@ -46,12 +46,5 @@ declare module '#server/db/tables' {
   }
 }
 
-declare module '#server/core/events' {
-  interface Events {
-    /** A held request's `deliverAt` and `expiresAt` have moved. */
-    request_rescheduled: {requestId: string};
-  }
-}
-
 // A held record lives longer than 24 hours, so it would otherwise be taken for a lasting one.
 inBackups('requests', 'never');

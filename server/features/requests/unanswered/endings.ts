@@ -1,5 +1,5 @@
 import {createHash} from 'node:crypto';
-import {RECEIPT_LASTS, type SentKind} from '#common/domain/requests/expiry';
+import {COPY_LASTS, type SentKind} from '#common/domain/requests/expiry';
 import {DAY, type Instant} from '#common/domain/time';
 import type {Scope} from '#server/db/scope';
 import {countUnanswered} from './counts';
@@ -26,7 +26,7 @@ const hashOf = (scope: Scope, id: string): string =>
 
 /** Call it from an `expiring` listener, with all that patients sent. Staff get a count of the unfinished. */
 export async function noteEndings(scope: Scope, ended: readonly (Ending & {kind: SentKind})[]): Promise<void> {
-  const expiresAt = Math.ceil(scope.now / DAY) * DAY + RECEIPT_LASTS;
+  const expiresAt = Math.ceil(scope.now / DAY) * DAY + COPY_LASTS;
   const rows = ended.map(({id, finished}) => ({id: hashOf(scope, id), finished, expiresAt}));
   for (let first = 0; first < rows.length; first += ROWS_AT_ONCE) {
     const some = scope.insert('endings', rows.slice(first, first + ROWS_AT_ONCE));

@@ -1,7 +1,7 @@
 import {chatRoutes, type Message} from '#common/contract/chat';
 import {useView, type View} from '../useView';
 import {useLocalRecords, type UnsentMessage} from './localRecords';
-import {useReceiptStatuses} from './receipts';
+import {useCopyNews, useSentCopies} from './sentCopies';
 
 export interface OwnChat {
   view: View<{items: Message[]}>;
@@ -21,10 +21,12 @@ export function useOwnChat(code: string): OwnChat {
   const unsent = useLocalRecords(kept => kept.unsent).filter(
     message => message.code === code && !arrived.has(message.id),
   );
-  useReceiptStatuses(receipt => {
-    if (receipt.kind !== 'message' || receipt.code !== code || receipt.status === 'unsent') return undefined;
-    const answered = lastReply && Date.parse(lastReply.sentAt) > receipt.sentAt;
-    return (arrived.get(receipt.id)?.read ?? answered) ? 'read' : undefined;
-  });
+  const answeredAt = lastReply ? Date.parse(lastReply.sentAt) : 0;
+  useCopyNews(
+    useSentCopies(code)
+      .filter(copy => copy.kind === 'message' && !copy.unsent)
+      .filter(({id, sentAt}) => arrived.get(id)?.read ?? answeredAt > sentAt)
+      .map(({id}) => ({id, read: true})),
+  );
   return {view, unsent, unread: messages.filter(message => message.from === 'staff' && !message.read)};
 }

@@ -9,7 +9,7 @@ import {isStale} from '#common/domain/requests/expiry';
 import {iso, RETENTION} from '#common/domain/time';
 import {newId} from '#common/platform/storage/ids';
 import {changeLocalRecords, useLocalRecords, without, type UnsentMessage} from './localRecords';
-import {receiptFor} from './receipts';
+import {newCopy} from './sentCopies';
 
 const keyOf = (code: string): ViewKey => ['patient', addressOf(chatRoutes.own, {params: {code}})];
 
@@ -22,12 +22,13 @@ const amend = (id: string, changes: Partial<UnsentMessage>): Promise<void> =>
   }));
 
 /** The message enters the cached chat before it leaves the outbox, so that it never vanishes from the screen. */
-function arrived(message: UnsentMessage, sent: Message): Promise<void> {
+function arrived(message: UnsentMessage, answer: Message): Promise<void> {
   const {id, code} = message;
-  if (useLocalRecords.getState().unsent.some(other => other.id === id)) appendToView(keyOf(code), sent);
-  return changeLocalRecords(({unsent, receipts}) => ({
+  if (useLocalRecords.getState().unsent.some(other => other.id === id)) appendToView(keyOf(code), answer);
+  const copy = newCopy('message', code, id, Date.parse(answer.sentAt));
+  return changeLocalRecords(({unsent, sent}) => ({
     unsent: without(unsent, id),
-    receipts: receipts.map(old => (old.id === id ? receiptFor('message', code, id, Date.parse(sent.sentAt)) : old)),
+    sent: sent.map(old => (old.id === id ? {...copy, body: old.body} : old)),
   }));
 }
 
@@ -71,9 +72,9 @@ export const sendUnsent = (): Promise<void> => (sending ??= sendInOrder().finall
 export async function queueMessage(code: string, content: Pick<UnsentMessage, 'patientName' | 'body'>): Promise<void> {
   const now = serverNow();
   const message = {...content, id: newId(), code, writtenAt: now, wantedAt: now, expiresAt: iso(now + RETENTION)};
-  await changeLocalRecords(({unsent, receipts}) => ({
+  await changeLocalRecords(({unsent, sent}) => ({
     unsent: [...unsent, message],
-    receipts: [...receipts, {...receiptFor('message', code, message.id, now), status: 'unsent'}],
+    sent: [...sent, {...newCopy('message', code, message.id, now), body: content, unsent: true}],
   }));
   void sendUnsent();
 }
@@ -84,6 +85,6 @@ export async function sendAfterAll(id: string): Promise<void> {
 }
 
 export async function deleteUnsent(id: string): Promise<void> {
-  await changeLocalRecords(({unsent, receipts}) => ({unsent: without(unsent, id), receipts: without(receipts, id)}));
+  await changeLocalRecords(({unsent, sent}) => ({unsent: without(unsent, id), sent: without(sent, id)}));
   void sendUnsent();
 }

@@ -2,8 +2,8 @@ import {create} from 'zustand';
 import {serverNow} from '#common/client/connection';
 import {onIdentityEnd, useDevice} from '#common/client/identity';
 import {withoutExpired} from '#common/client/views/snapshot';
-import type {RequestKind} from '#common/domain/requests/expiry';
-import type {PrescriptionStatus} from '#common/domain/requests/prescriptions';
+import type {Card} from '#common/contract/cards';
+import type {SentKind} from '#common/domain/requests/expiry';
 import type {Instant} from '#common/domain/time';
 import {onStoredElsewhere, storage} from '#common/platform/storage';
 import type {FormDraft} from '../useFormDraft';
@@ -29,13 +29,33 @@ export interface UnsentMessage extends Entry {
 
 export interface Draft extends Entry, FormDraft {}
 
-export type ReceiptStatus = PrescriptionStatus | 'read' | 'unsent';
-
-/** That something was sent, and how it stood when last seen. Never what it said. */
-export interface Receipt extends Entry {
-  kind: RequestKind;
-  status: ReceiptStatus;
+/** The device's own copy of what it sent, with the last that it heard of it. */
+export interface SentCopy extends Entry {
+  kind: SentKind;
   sentAt: Instant;
+  /** When the practice's record expires. */
+  endsAt: Instant;
+  /** What was asked for, or a form's title. */
+  text?: string;
+  formId?: string | null;
+  /** As it was posted, to send it again. Missing where another device or release 1.0 sent it. */
+  body?: {patientName: string} & Record<string, unknown>;
+  answer?: Card['answer'];
+  read?: boolean;
+  /** The server's word after the record has expired. */
+  finished?: boolean;
+  /** A message that has not left the outbox. */
+  unsent?: boolean;
+  /** Its notice was put away. */
+  dismissed?: boolean;
+  /** Only the id is left, so that a card about it does not bring it back. */
+  deleted?: boolean;
+}
+
+/** Medicines that the patient has asked the device to keep for longer than a copy. */
+export interface RememberedMedicines extends Entry {
+  patientName: string;
+  text: string;
 }
 
 /** When the patient is expected, and no more. It is all there is to show once the practice has been deleted. */
@@ -49,12 +69,13 @@ export interface ExpectedVisit extends Entry {
 export interface LocalRecords {
   unsent: UnsentMessage[];
   drafts: Draft[];
-  receipts: Receipt[];
+  sent: SentCopy[];
+  medicines: RememberedMedicines[];
   visits: ExpectedVisit[];
 }
 
 const KEY = 'kept';
-const NOTHING: LocalRecords = {unsent: [], drafts: [], receipts: [], visits: []};
+const NOTHING: LocalRecords = {unsent: [], drafts: [], sent: [], medicines: [], visits: []};
 
 export const useLocalRecords = create<LocalRecords>(() => NOTHING);
 

@@ -1,5 +1,6 @@
 import {useState} from 'react';
 import {serverNow} from '#common/client/connection';
+import type {Practice} from '#common/contract/practices';
 import {nextStartOf} from '#common/domain/queue/hours';
 import {draftExpiry} from '#common/domain/requests/expiry';
 import {iso} from '#common/domain/time';
@@ -8,6 +9,8 @@ import {useFormDraft, type FormDraft} from '../useFormDraft';
 import {changeLocalRecords, useLocalRecords, without} from './localRecords';
 
 const idOf = (code: string, name: string): string => `${code}/${name}`;
+
+export const formDraft = (formId: string): string => `form/${formId}`;
 
 export const draftOf = (code: string, name: string): FormDraft | undefined =>
   useLocalRecords.getState().drafts.find(draft => draft.id === idOf(code, name));
@@ -26,21 +29,22 @@ export function useHasDraft(name: string): boolean {
 export const dropDraft = (code: string, name: string): Promise<void> =>
   changeLocalRecords(({drafts}) => ({drafts: without(drafts, idOf(code, name))}));
 
+export function saveDraft({code, queues}: Practice, name: string, draft: FormDraft): Promise<void> {
+  const opensAt = nextStartOf(queues);
+  const expiresAt = iso(draftExpiry(serverNow(), opensAt === null ? null : Date.parse(opensAt)));
+  const id = idOf(code, name);
+  return changeLocalRecords(({drafts}) => ({drafts: [...without(drafts, id), {...draft, id, code, expiresAt}]}));
+}
+
 /** Saves the values as they are edited, and follows the browser's other tabs. See `useFormDraft`. */
 export function useKeepDraft<Values>(
   name: string,
   values: Values | null,
   restore: (values: Values | undefined) => void,
 ): void {
-  const {code, queues} = usePractice();
-
-  function write(draft: FormDraft | undefined): Promise<void> {
-    if (!draft) return dropDraft(code, name);
-    const opensAt = nextStartOf(queues);
-    const expiresAt = iso(draftExpiry(serverNow(), opensAt === null ? null : Date.parse(opensAt)));
-    const id = idOf(code, name);
-    return changeLocalRecords(({drafts}) => ({drafts: [...without(drafts, id), {...draft, id, code, expiresAt}]}));
-  }
-
+  const practice = usePractice();
+  const {code} = practice;
+  const write = (draft: FormDraft | undefined): Promise<void> =>
+    draft ? saveDraft(practice, name, draft) : dropDraft(code, name);
   useFormDraft({read: () => draftOf(code, name), write, subscribe: useLocalRecords.subscribe}, values, restore);
 }

@@ -1,45 +1,48 @@
-import {useDevice} from '#common/client/identity';
-import type {RequestKind} from '#common/domain/requests/expiry';
+import type {Deliver} from '#common/contract/requests';
 import {usePractice} from '../practice';
 import type {Outcome, RunOptions} from '../useAction';
 import type {Fields} from '../useFields';
-import {changeLocalRecords} from './localRecords';
-import {keepReceipt} from './receipts';
+import {changeLocalRecords, type SentCopy} from './localRecords';
+import {rememberPerson} from './people';
+import {keepSent} from './sendAgain';
 import {draftOf, dropDraft} from './useDraft';
-import {useRetention, type Retention} from './useRetention';
 
-interface Request<Values, Valid, Sent> {
-  kind: RequestKind;
+interface Request<Values, Valid, Body, Sent> {
   draftName: string;
   fields: Fields<Values, Valid>;
-  post: (valid: Valid, options: RunOptions) => Promise<Outcome<Sent>>;
-  sentAt: (sent: Sent) => string;
+  bodyOf: (valid: Valid) => Body;
+  post: (body: Body & {deliver: Deliver}, options: RunOptions) => Promise<Outcome<Sent>>;
+  /** What the device's copy is listed as. */
+  about: Pick<SentCopy, 'kind' | 'text' | 'formId'>;
 }
 
-/** Checks the fields, asks if the practice stays closed, sends, and leaves a receipt in place of the draft. */
-export function useRequest<Values, Valid extends {patientName: string}, Sent extends {id: string}>({
-  kind,
+/** Checks the fields, sends a request or a form, and keeps a copy in place of the draft. */
+export function useRequest<
+  Values,
+  Valid,
+  Body extends {patientName: string; birthDate?: string | null},
+  Sent extends Parameters<typeof keepSent>[0],
+>({
   draftName,
   fields,
+  bodyOf,
   post,
-  sentAt,
-}: Request<Values, Valid, Sent>): {warning: Retention['warning']; send: () => Promise<Sent | undefined>} {
+  about,
+}: Request<Values, Valid, Body, Sent>): (deliver: Deliver) => Promise<Sent | undefined> {
   const {code} = usePractice();
-  const {warning, maySend} = useRetention();
-
-  async function send(): Promise<Sent | undefined> {
+  return async deliver => {
     const valid = fields.check();
-    if (!valid || !(await maySend())) return undefined;
+    if (!valid) return undefined;
+    const body = bodyOf(valid);
     // The last edit may still be on its way into the draft.
     await changeLocalRecords();
     const idempotencyKey = draftOf(code, draftName)?.idempotencyKey;
-    const outcome = await fields.submit(checked => post(checked, {idempotencyKey}));
+    const outcome = await fields.submit(() => post({...body, deliver}, {idempotencyKey}));
     if (!outcome?.ok) return undefined;
-    const sent = outcome.answer;
-    useDevice.setState({typedName: valid.patientName});
-    await Promise.all([keepReceipt(kind, code, sent.id, sentAt(sent)), dropDraft(code, draftName)]);
-    return sent;
-  }
-
-  return {warning, send};
+    rememberPerson(body.patientName, body.birthDate);
+    // In this order, since a file leaves the device as soon as neither names it.
+    await keepSent(outcome.answer, {...about, code, body});
+    await dropDraft(code, draftName);
+    return outcome.answer;
+  };
 }

@@ -1,45 +1,74 @@
 import {useEffect, useRef} from 'react';
 import {chatRoutes} from '#common/contract/chat';
-import {submissionRoutes} from '#common/contract/forms';
-import {prescriptionRoutes} from '#common/contract/prescriptions';
-import {statusOf} from '#common/domain/requests/prescriptions';
+import {inboxRoutes, type InboxSummary} from '#common/contract/inbox';
+import type {InboxKind} from '#common/domain/requests/kinds';
 import {useStaffWords} from '#common/i18n';
 import {tellScreenReader, chime, keepSoundReady} from '#common/platform/attention';
 import {useView} from '../useView';
 
-/** Sounds once for items that were not there before. Those in the first view are not new. */
-function useChimeOnNew(items: readonly {id: string}[] | undefined, announcement: string): void {
+/** What a tab shows. */
+export interface TabCounts {
+  toDo: number;
+  /** Deleted before the practice next opens, unless somebody deals with it today. */
+  expiring?: number;
+}
+
+/** Sounds once for ids that it has not seen before. Those in the first view are not new. */
+function useChimeOnNew(ids: readonly string[] | undefined, announcement: string): void {
   const known = useRef<Set<string>>(undefined);
   useEffect(keepSoundReady, []);
   useEffect(() => {
-    if (!items) return;
-    const ids = items.map(({id}) => id);
+    if (!ids) return;
     const before = known.current;
     known.current = new Set(ids);
     if (!before || ids.every(id => before.has(id))) return;
     chime('message');
     tellScreenReader(announcement);
-  }, [items, announcement]);
+  }, [ids, announcement]);
 }
 
-export function useUnreadMessages(): number {
-  const t = useStaffWords();
+export const useInboxSummary = (): InboxSummary | undefined => useView('staff', inboxRoutes.summary, {}).data;
+
+/** Of one kind, or of all. */
+export const sumOf = (
+  summary: InboxSummary | undefined,
+  kind: InboxKind | undefined,
+  count: (ofKind: InboxSummary['kinds'][number]) => number,
+): number => summary?.kinds.reduce((sum, one) => ((kind ?? one.kind) === one.kind ? sum + count(one) : sum), 0) ?? 0;
+
+/** Whether something with this expiry is gone before the practice next opens. */
+export function useExpiresWhileClosed(): (expiresAt: string) => boolean {
+  const nextWorkdayAt = useInboxSummary()?.nextWorkdayAt;
+  return expiresAt => nextWorkdayAt === null || expiresAt <= (nextWorkdayAt ?? '');
+}
+
+export function useChatCounts(): Required<TabCounts> {
+  const threads = useView('staff', chatRoutes.threads, {}).data?.items ?? [];
+  const expiresWhileClosed = useExpiresWhileClosed();
+  return {
+    toDo: threads.reduce((sum, thread) => sum + thread.unread, 0),
+    expiring: threads.filter(({unreadExpiresAt}) => unreadExpiresAt && expiresWhileClosed(unreadExpiresAt)).length,
+  };
+}
+
+export function useRequestCounts(kind?: InboxKind): Required<TabCounts> {
+  const summary = useInboxSummary();
+  return {
+    toDo: sumOf(summary, kind, ({counts}) => counts.open - counts.waiting),
+    expiring: sumOf(summary, kind, ({expiring}) => expiring),
+  };
+}
+
+export function useChatTab(): TabCounts {
   const threads = useView('staff', chatRoutes.threads, {}).data?.items;
-  const fromPatients = threads?.flatMap(({last}) => (last?.from === 'patient' ? last : []));
-  useChimeOnNew(fromPatients, t('chat.arrived'));
-  return threads?.reduce((sum, thread) => sum + thread.unread, 0) ?? 0;
+  const fromPatients = threads?.flatMap(({last}) => (last?.from === 'patient' ? last.id : []));
+  useChimeOnNew(fromPatients, useStaffWords()('chat.arrived'));
+  return useChatCounts();
 }
 
-export function useOpenPrescriptions(): number {
-  const t = useStaffWords();
-  const requests = useView('staff', prescriptionRoutes.list, {}).data?.items;
-  useChimeOnNew(requests, t('prescriptions.arrived'));
-  return requests?.filter(request => statusOf(request) === 'open').length ?? 0;
-}
+export const usePrescriptionsTab = (): TabCounts => useRequestCounts('prescription');
 
-export function useUnreadForms(): number {
-  const t = useStaffWords();
-  const sent = useView('staff', submissionRoutes.inbox, {}).data?.items;
-  useChimeOnNew(sent, t('forms.arrived'));
-  return sent?.filter(submission => !submission.read).length ?? 0;
+export function useInboxTab(): TabCounts {
+  useChimeOnNew(useInboxSummary()?.latestNews, useStaffWords()('inbox.arrived'));
+  return useRequestCounts();
 }

@@ -1,4 +1,4 @@
-import {RETENTION, type Instant, type WallTime} from '../time';
+import type {WallTime} from '../time';
 
 /** One stretch of a weekday. The gap between two is a break. */
 export interface OpeningTime {
@@ -43,20 +43,6 @@ export function faultsIn(hours: readonly OpeningTime[]): HoursFault[] {
   });
 }
 
-/** What a queue's public view tells of its hours. */
-export interface KnownHours {
-  hasHours: boolean;
-  withinHours: boolean;
-  startsAt: string | null;
-}
-
-/** Whether something sent now can be read before it expires. Null where no hours are set. */
-export function opensWithinRetention(queues: readonly KnownHours[], now: Instant): boolean | null {
-  if (!queues.some(({hasHours}) => hasHours)) return null;
-  const start = nextStartOf(queues);
-  return queues.some(({withinHours}) => withinHours) || (start !== null && Date.parse(start) < now + RETENTION);
-}
-
 /** The earliest start of any queue that is outside its hours. */
-export const nextStartOf = (queues: readonly KnownHours[]): string | null =>
+export const nextStartOf = (queues: readonly {startsAt: string | null}[]): string | null =>
   queues.flatMap(({startsAt}) => startsAt ?? []).sort()[0] ?? null;

@@ -14,10 +14,11 @@ interface Kind {
   outcomes: readonly string[];
   declines: readonly DeclinePreset[];
   questions: readonly string[];
-  /** Staff may ask for the insurance card first. */
-  cardFirst?: true;
+  /** Its yes reads "Ready", and staff may ask for the insurance card first. */
+  issuesPapers?: true;
   /** The text is a list with one item a line. */
   isList?: true;
+  /** The form asks for a number to ring. */
   needsPhone?: true;
 }
 
@@ -27,7 +28,7 @@ const ENTRIES = {
     outcomes: ['e_prescription', 'paper', 'medicine'],
     declines: ['see_doctor_first', 'ask_specialist', 'too_early', 'please_phone'],
     questions: ['which_dose', 'who_prescribed'],
-    cardFirst: true,
+    issuesPapers: true,
     isList: true,
   },
   referral: {
@@ -35,14 +36,14 @@ const ENTRIES = {
     outcomes: ['referral_at_desk', 'referral_sent_on', 'by_post'],
     declines: ['see_doctor_first', 'please_phone'],
     questions: ['which_specialist', 'what_for'],
-    cardFirst: true,
+    issuesPapers: true,
   },
   sick_note: {
     icon: 'thermometer',
     outcomes: ['sick_note_electronic', 'sick_note_at_desk', 'by_post'],
     declines: ['see_doctor_first', 'please_phone'],
     questions: ['since_when', 'what_for'],
-    cardFirst: true,
+    issuesPapers: true,
   },
   callback: {
     icon: 'phone-incoming',

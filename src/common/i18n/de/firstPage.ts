@@ -184,6 +184,7 @@ export const firstPage: Words<typeof english> = {
       advice: 'Gesundheitsberatung {{number}}',
       practice: 'Praxis {{number}}',
     },
+    requests: 'Weitere Anfragen',
   },
   push: {
     keepOpen: 'Lassen Sie diese Seite geöffnet',
@@ -251,8 +252,6 @@ export const firstPage: Words<typeof english> = {
     openForm: 'Formular ausfüllen',
     ready: 'Ihr Rezept ist fertig',
     declined: 'Ihre Rezeptanfrage wurde abgelehnt',
-    card_needed: 'Für Ihr Rezept braucht die Praxis Ihre {{card}}',
-    reopened: 'Die Praxis prüft Ihre Rezeptanfrage noch einmal',
     openRequest: 'Anfrage ansehen',
     cancelled: 'Die Praxis hat Ihren Termin abgesagt',
     cancelledText: 'Betroffen ist der Termin {{when}}.',
@@ -272,6 +271,11 @@ export const firstPage: Words<typeof english> = {
     endedAfterCallText: 'Sie wurden aufgerufen. Hier ist nichts mehr zu tun.',
     removed: 'Die Praxis hat Sie aus der Warteschlange genommen',
     placeLost: 'Sie stehen nicht mehr in der Warteschlange. Rufen Sie die Praxis an, wenn Sie heute Hilfe brauchen.',
+    answered: 'Die Praxis hat geantwortet',
+    question: 'Die Praxis hat eine Frage',
+    expired: 'Ihre Anfrage ist unbeantwortet abgelaufen',
+    card_needed: 'Die Praxis braucht zuerst Ihre {{card}}',
+    reopened: 'Die Praxis prüft Ihre Anfrage noch einmal',
   },
   presets: {
     noted: 'Danke, wir haben es notiert.',
@@ -314,26 +318,7 @@ export const firstPage: Words<typeof english> = {
     held: 'Ihre Nachricht wurde nicht gesendet',
     open: 'Chat öffnen',
   },
-  expiry: {
-    expired: 'Abgelaufen, bitte erneut senden',
-    lastStatus: 'Letzter Stand: {{status}}',
-    sendAgain: 'Erneut senden',
-    deleted: 'Die Angaben wurden nach 24 Stunden gelöscht.',
-    sent: {
-      message: 'Ihre Nachricht von {{when}}.',
-      prescription: 'Ihre Rezeptanfrage von {{when}}.',
-      form: 'Ihr Formular von {{when}}.',
-    },
-    lost: {
-      open: 'Nach 24 Stunden gelöscht, ohne dass eine Antwort dieses Gerät erreicht hat.',
-      unsent: 'Das Senden war 24 Stunden lang nicht möglich.',
-    },
-    status: {
-      open: 'Gesendet',
-      read: 'Von der Praxis gelesen',
-      card_needed: 'Karte nötig',
-      ready: 'Fertig',
-      declined: 'Abgelehnt',
-    },
+  requests: {
+    kinds: {prescription: 'Rezept', referral: 'Überweisung', sick_note: 'Krankschreibung', callback: 'Rückruf'},
   },
 };

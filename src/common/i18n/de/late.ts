@@ -4,6 +4,7 @@ import {patientBooking} from './patientBooking';
 import {patientForms} from './patientForms';
 import {patientMessages} from './patientMessages';
 import {patientPrivacy} from './patientPrivacy';
+import {patientRequests} from './patientRequests';
 import {patientVisit} from './patientVisit';
 import {patientLink} from './patientLink';
 
@@ -15,5 +16,6 @@ export const words = {
   ...patientForms,
   ...patientMessages,
   ...patientPrivacy,
+  ...patientRequests,
   ...patientVisit,
 };

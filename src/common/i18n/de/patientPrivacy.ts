@@ -17,7 +17,7 @@ export const patientPrivacy: Words<typeof english> = {
   privacyPage: {
     title: 'Datenschutz und Impressum',
     inShort:
-      'Sie brauchen kein Konto. Was Sie senden, geht an {{practice}} und wird nach 24 Stunden gelöscht, ein Termin 24 Stunden nach seinem Ende. Es gibt keine Werbung und kein Tracking.',
+      'Sie brauchen kein Konto. Was Sie senden, geht an {{practice}} und wird 24 Stunden nach der Zustellung gelöscht, ein Termin 24 Stunden nach seinem Ende. Es gibt keine Werbung und kein Tracking.',
     stored: {
       title: 'Ihre Daten bei dieser Praxis',
       hint: 'Alles, was mit diesem Gerät verknüpft ist. Zu Angaben am Telefon oder am Empfang gibt die Praxis Auskunft.',
@@ -37,6 +37,7 @@ export const patientPrivacy: Words<typeof english> = {
       booking: 'Termin',
       prescription: 'Rezeptanfrage',
       form: 'Formular',
+      request: 'Anfrage',
     },
     facts: {
       name: 'Name',
@@ -65,9 +66,9 @@ export const patientPrivacy: Words<typeof english> = {
       cancelled: 'Abgesagt',
       wantsEarlier: 'Früherer Termin gewünscht',
       reason: 'Grund',
-      medication: 'Medikament',
       note: 'Ihre Notiz',
       practiceNote: 'Notiz der Praxis',
+      deliverAt: 'Zustellung',
     },
     what: {
       title: 'Was erhoben wird',
@@ -79,7 +80,11 @@ export const patientPrivacy: Words<typeof english> = {
     },
     kept: {
       title: 'Wie lange sie bleiben',
-      text: 'Wartenummern, Nachrichten, Rezeptanfragen und Formulare werden nach 24 Stunden gelöscht, Termine 24 Stunden nach ihrem Ende. Es bleiben nur anonyme Zahlen und Zeiten. Verschlüsselte Sicherungen des Betreibers können einen Termin länger enthalten. Was die Praxis in Ihre Patientenakte übernimmt, wird nach den Regeln dafür aufbewahrt. Nummer, Adresse und Link werden mit dem Eintrag gelöscht, zu dem sie gehören; eine letzte Nachricht dazu wird zuvor bis zu 24 Stunden lang versucht.',
+      text: 'Wartenummern, Nachrichten, Anfragen und Formulare werden nach 24 Stunden gelöscht, Termine 24 Stunden nach ihrem Ende. Es bleiben nur anonyme Zahlen und Zeiten. Verschlüsselte Sicherungen des Betreibers können einen Termin länger enthalten. Was die Praxis in Ihre Patientenakte übernimmt, wird nach den Regeln dafür aufbewahrt. Nummer, Adresse und Link werden mit dem Eintrag gelöscht, zu dem sie gehören; eine letzte Nachricht dazu wird zuvor bis zu 24 Stunden lang versucht.',
+    },
+    held: {
+      title: 'Wenn die Praxis geschlossen ist',
+      text: 'Eine Anfrage oder ein Formular kann zugestellt werden, wenn die Praxis öffnet. Bis dahin liegt es höchstens 7 Tage verschlüsselt auf dem Server, und keine Sicherung enthält es. Das Team sieht nur, wie viele warten, sofern es sie nicht früher zustellen lässt. Bis zur Zustellung können Sie es zurückziehen; mit ihr beginnen die 24 Stunden. Eine Antwort bleibt samt dem Angefragten ab dem Antworten 24 Stunden für Sie gespeichert. Dieses Gerät behält Gesendetes 14 Tage, damit Sie es erneut senden können, und auf Ihren Wunsch Medikamente ein Jahr.',
     },
     readers: {
       title: 'Wer sie lesen kann',

@@ -177,6 +177,7 @@ export const firstPage = {
       advice: 'Health advice {{number}}',
       practice: 'Practice {{number}}',
     },
+    requests: 'Other requests',
   },
   push: {
     keepOpen: 'Keep this page open',
@@ -244,8 +245,6 @@ export const firstPage = {
     openForm: 'Fill in form',
     ready: 'Your prescription is ready',
     declined: 'Your prescription request was declined',
-    card_needed: 'The practice needs your {{card}} for your prescription',
-    reopened: 'The practice is looking at your prescription request again',
     openRequest: 'See request',
     cancelled: 'The practice has cancelled your appointment',
     cancelledText: 'It was {{when}}.',
@@ -265,6 +264,11 @@ export const firstPage = {
     endedAfterCallText: 'You had been called. There is nothing more to do here.',
     removed: 'The practice has removed you from the queue',
     placeLost: 'You are no longer in the queue. Please phone the practice if you need help today.',
+    answered: 'The practice has answered',
+    question: 'The practice has a question',
+    expired: 'Your request expired unanswered',
+    card_needed: 'The practice needs your {{card}} first',
+    reopened: 'The practice is looking at your request again',
   },
   presets: {
     noted: 'Thank you, we have noted that.',
@@ -306,26 +310,5 @@ export const firstPage = {
     held: 'Your message has not been sent',
     open: 'Open chat',
   },
-  expiry: {
-    expired: 'Expired, please send again',
-    lastStatus: 'Last status: {{status}}',
-    sendAgain: 'Send again',
-    deleted: 'The details were deleted after 24 hours.',
-    sent: {
-      message: 'Your message of {{when}}.',
-      prescription: 'Your prescription request of {{when}}.',
-      form: 'Your form of {{when}}.',
-    },
-    lost: {
-      open: 'It was deleted after 24 hours, and no answer has reached this device.',
-      unsent: 'It could not be sent within 24 hours.',
-    },
-    status: {
-      open: 'Sent',
-      read: 'Read by the practice',
-      card_needed: 'Card needed',
-      ready: 'Ready',
-      declined: 'Declined',
-    },
-  },
+  requests: {kinds: {prescription: 'Prescription', referral: 'Referral', sick_note: 'Sick note', callback: 'Callback'}},
 };

@@ -14,7 +14,7 @@ export const patientPrivacy = {
   privacyPage: {
     title: 'Privacy and imprint',
     inShort:
-      'You need no account. What you send goes to {{practice}} and is deleted after 24 hours; an appointment, 24 hours after it ends. There is no advertising and no tracking.',
+      'You need no account. What you send goes to {{practice}} and is deleted 24 hours after it is delivered; an appointment, 24 hours after it ends. There is no advertising and no tracking.',
     stored: {
       title: 'Your data at this practice',
       hint: 'All that is linked to this device. For what you gave by phone or at reception, ask the practice.',
@@ -34,6 +34,7 @@ export const patientPrivacy = {
       booking: 'Appointment',
       prescription: 'Prescription request',
       form: 'Form',
+      request: 'Request',
     },
     facts: {
       name: 'Name',
@@ -62,9 +63,9 @@ export const patientPrivacy = {
       cancelled: 'Cancelled',
       wantsEarlier: 'Would like an earlier time',
       reason: 'Reason',
-      medication: 'Medicine',
       note: 'Your note',
       practiceNote: 'The practice’s note',
+      deliverAt: 'Delivery',
     },
     what: {
       title: 'What is collected',
@@ -76,7 +77,11 @@ export const patientPrivacy = {
     },
     kept: {
       title: 'How long it is kept',
-      text: 'Tickets, messages, prescription requests and forms are deleted after 24 hours, and appointments 24 hours after they end. Only anonymous counts and durations remain. The operator’s encrypted backups can hold an appointment for longer. What the practice copies into your medical record is kept under the rules for that record. Your number, address and link go with the record that they belong to; a last message about it is first tried for up to 24 hours.',
+      text: 'Tickets, messages, requests and forms are deleted after 24 hours, and appointments 24 hours after they end. Only anonymous counts and durations remain. The operator’s encrypted backups can hold an appointment for longer. What the practice copies into your medical record is kept under the rules for that record. Your number, address and link go with the record that they belong to; a last message about it is first tried for up to 24 hours.',
+    },
+    held: {
+      title: 'When the practice is closed',
+      text: 'A request or form can be delivered when the practice opens. Until then it lies encrypted on the server for at most 7 days, and no backup holds it. Staff see only how many are waiting, unless they have them delivered early. You can withdraw it until delivery, and its 24 hours start then. An answer, with what you asked for, is kept for you for 24 hours from when it is given. This device keeps what you sent for 14 days, so that you can send it again, and medicines for a year if you ask it to.',
     },
     readers: {
       title: 'Who can read it',

@@ -183,6 +183,7 @@ export const firstPage: Words<typeof english> = {
       advice: 'Conseil santé {{number}}',
       practice: 'Cabinet {{number}}',
     },
+    requests: 'Autres demandes',
   },
   push: {
     keepOpen: 'Gardez cette page ouverte',
@@ -250,8 +251,6 @@ export const firstPage: Words<typeof english> = {
     openForm: 'Remplir le formulaire',
     ready: 'Votre ordonnance est prête',
     declined: 'Votre demande d’ordonnance a été refusée',
-    card_needed: 'Le cabinet a besoin de votre {{card}} pour l’ordonnance',
-    reopened: 'Le cabinet réexamine votre demande d’ordonnance',
     openRequest: 'Voir la demande',
     cancelled: 'Le cabinet a annulé votre rendez-vous',
     cancelledText: 'Il était prévu {{when}}.',
@@ -271,6 +270,11 @@ export const firstPage: Words<typeof english> = {
     endedAfterCallText: 'Votre tour était venu. Il n’y a plus rien à faire ici.',
     removed: 'Le cabinet vous a retiré de la file',
     placeLost: 'Vous n’êtes plus dans la file. Téléphonez au cabinet s’il vous faut de l’aide aujourd’hui.',
+    answered: 'Le cabinet a répondu',
+    question: 'Le cabinet a une question',
+    expired: 'Votre demande a expiré sans réponse',
+    card_needed: 'Le cabinet a d’abord besoin de votre {{card}}',
+    reopened: 'Le cabinet réexamine votre demande',
   },
   presets: {
     noted: 'Merci, c’est noté.',
@@ -312,26 +316,12 @@ export const firstPage: Words<typeof english> = {
     held: 'Votre message n’a pas été envoyé',
     open: 'Ouvrir le chat',
   },
-  expiry: {
-    expired: 'Expiré, veuillez renvoyer',
-    lastStatus: 'Dernier état : {{status}}',
-    sendAgain: 'Renvoyer',
-    deleted: 'Le contenu a été supprimé après 24 heures.',
-    sent: {
-      message: 'Votre message du {{when}}.',
-      prescription: 'Votre demande d’ordonnance du {{when}}.',
-      form: 'Votre formulaire du {{when}}.',
-    },
-    lost: {
-      open: 'Suppression après 24 heures, sans réponse reçue sur cet appareil.',
-      unsent: 'Il n’a pas pu être envoyé en 24 heures.',
-    },
-    status: {
-      open: 'Envoyée',
-      read: 'Lu par le cabinet',
-      card_needed: 'Carte nécessaire',
-      ready: 'Prête',
-      declined: 'Refusée',
+  requests: {
+    kinds: {
+      prescription: 'Ordonnance',
+      referral: 'Bon de délégation',
+      sick_note: 'Certificat médical',
+      callback: 'Rappel',
     },
   },
 };

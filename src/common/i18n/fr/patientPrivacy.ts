@@ -17,7 +17,7 @@ export const patientPrivacy: Words<typeof english> = {
   privacyPage: {
     title: 'Confidentialité et mentions légales',
     inShort:
-      'Aucun compte n’est nécessaire. Ce que vous envoyez va à {{practice}} et est supprimé après 24 heures ; un rendez-vous, 24 heures après sa fin. Il n’y a ni publicité ni pistage.',
+      'Aucun compte n’est nécessaire. Ce que vous envoyez va à {{practice}} et est supprimé 24 heures après sa remise ; un rendez-vous, 24 heures après sa fin. Il n’y a ni publicité ni pistage.',
     stored: {
       title: 'Vos données dans ce cabinet',
       hint: 'Tout ce qui est lié à cet appareil. Pour ce que vous avez indiqué par téléphone ou à l’accueil, demandez au cabinet.',
@@ -37,6 +37,7 @@ export const patientPrivacy: Words<typeof english> = {
       booking: 'Rendez-vous',
       prescription: 'Demande d’ordonnance',
       form: 'Formulaire',
+      request: 'Demande',
     },
     facts: {
       name: 'Nom',
@@ -65,9 +66,9 @@ export const patientPrivacy: Words<typeof english> = {
       cancelled: 'Annulé',
       wantsEarlier: 'Rendez-vous plus tôt souhaité',
       reason: 'Motif',
-      medication: 'Médicament',
       note: 'Votre note',
       practiceNote: 'Note du cabinet',
+      deliverAt: 'Remise',
     },
     what: {
       title: 'Données collectées',
@@ -79,7 +80,11 @@ export const patientPrivacy: Words<typeof english> = {
     },
     kept: {
       title: 'Durée de conservation',
-      text: 'Tickets, messages, demandes d’ordonnance et formulaires sont supprimés après 24 heures, les rendez-vous 24 heures après leur fin. Seuls restent des nombres et des durées anonymes. Les sauvegardes chiffrées de l’exploitant peuvent contenir un rendez-vous plus longtemps. Ce que le cabinet reporte dans votre dossier médical suit les règles de ce dossier. Votre numéro, votre adresse et votre lien disparaissent avec l’élément auquel ils se rapportent ; l’envoi d’un dernier message est d’abord tenté pendant 24 heures au plus.',
+      text: 'Tickets, messages, demandes et formulaires sont supprimés après 24 heures, les rendez-vous 24 heures après leur fin. Seuls restent des nombres et des durées anonymes. Les sauvegardes chiffrées de l’exploitant peuvent contenir un rendez-vous plus longtemps. Ce que le cabinet reporte dans votre dossier médical suit les règles de ce dossier. Votre numéro, votre adresse et votre lien disparaissent avec l’élément auquel ils se rapportent ; l’envoi d’un dernier message est d’abord tenté pendant 24 heures au plus.',
+    },
+    held: {
+      title: 'Quand le cabinet est fermé',
+      text: 'Une demande ou un formulaire peut être remis à l’ouverture du cabinet. D’ici là, il reste chiffré sur le serveur, 7 jours au plus, et aucune sauvegarde ne le contient. L’équipe ne voit que le nombre d’envois en attente, sauf si elle les fait remettre plus tôt. Vous pouvez le retirer jusqu’à la remise, où commencent ses 24 heures. Une réponse, avec l’objet de votre demande, est conservée pour vous 24 heures après avoir été donnée. Cet appareil garde vos envois 14 jours pour que vous puissiez les renvoyer et, si vous le demandez, vos médicaments un an.',
     },
     readers: {
       title: 'Qui peut les lire',

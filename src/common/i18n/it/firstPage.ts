@@ -183,6 +183,7 @@ export const firstPage: Words<typeof english> = {
       advice: 'Consulenza sanitaria {{number}}',
       practice: 'Studio {{number}}',
     },
+    requests: 'Altre richieste',
   },
   push: {
     keepOpen: 'Tenga aperta questa pagina',
@@ -250,8 +251,6 @@ export const firstPage: Words<typeof english> = {
     openForm: 'Compila il modulo',
     ready: 'La Sua ricetta è pronta',
     declined: 'La Sua richiesta di ricetta è stata rifiutata',
-    card_needed: 'Per la ricetta lo studio ha bisogno della Sua {{card}}',
-    reopened: 'Lo studio sta riesaminando la Sua richiesta di ricetta',
     openRequest: 'Vedi la richiesta',
     cancelled: 'Lo studio ha annullato il Suo appuntamento',
     cancelledText: 'Era previsto {{when}}.',
@@ -271,6 +270,11 @@ export const firstPage: Words<typeof english> = {
     endedAfterCallText: 'Il Suo turno era arrivato. Qui non c’è altro da fare.',
     removed: 'Lo studio L’ha tolta dalla coda',
     placeLost: 'Non è più in coda. Telefoni allo studio se ha bisogno di aiuto oggi.',
+    answered: 'Lo studio ha risposto',
+    question: 'Lo studio ha una domanda',
+    expired: 'La Sua richiesta è scaduta senza risposta',
+    card_needed: 'Lo studio ha prima bisogno della Sua {{card}}',
+    reopened: 'Lo studio sta riesaminando la Sua richiesta',
   },
   presets: {
     noted: 'Grazie, ne abbiamo preso nota.',
@@ -313,26 +317,12 @@ export const firstPage: Words<typeof english> = {
     held: 'Il Suo messaggio non è stato inviato',
     open: 'Apri la chat',
   },
-  expiry: {
-    expired: 'Scaduto, lo invii di nuovo',
-    lastStatus: 'Ultimo stato: {{status}}',
-    sendAgain: 'Invia di nuovo',
-    deleted: 'I dati sono stati eliminati dopo 24 ore.',
-    sent: {
-      message: 'Il Suo messaggio di {{when}}.',
-      prescription: 'La Sua richiesta di ricetta di {{when}}.',
-      form: 'Il Suo modulo di {{when}}.',
-    },
-    lost: {
-      open: 'Eliminazione dopo 24 ore, senza che una risposta sia arrivata su questo dispositivo.',
-      unsent: 'Non è stato possibile inviarlo entro 24 ore.',
-    },
-    status: {
-      open: 'Inviata',
-      read: 'Letto dallo studio',
-      card_needed: 'Serve la tessera',
-      ready: 'Pronta',
-      declined: 'Rifiutata',
+  requests: {
+    kinds: {
+      prescription: 'Ricetta',
+      referral: 'Impegnativa',
+      sick_note: 'Certificato di malattia',
+      callback: 'Richiamata',
     },
   },
 };

@@ -17,7 +17,7 @@ export const patientPrivacy: Words<typeof english> = {
   privacyPage: {
     title: 'Privacy e note legali',
     inShort:
-      'Non serve un account. Ciò che invia arriva a {{practice}} e viene cancellato dopo 24 ore; un appuntamento, 24 ore dopo la sua fine. Non ci sono pubblicità né tracciamento.',
+      'Non serve un account. Ciò che invia arriva a {{practice}} e viene cancellato 24 ore dopo la consegna; un appuntamento, 24 ore dopo la sua fine. Non ci sono pubblicità né tracciamento.',
     stored: {
       title: 'I Suoi dati in questo studio',
       hint: 'Tutto ciò che è collegato a questo dispositivo. Per i dati forniti al telefono o all’accettazione chieda allo studio.',
@@ -37,6 +37,7 @@ export const patientPrivacy: Words<typeof english> = {
       booking: 'Appuntamento',
       prescription: 'Richiesta di ricetta',
       form: 'Modulo',
+      request: 'Richiesta',
     },
     facts: {
       name: 'Nome',
@@ -65,9 +66,9 @@ export const patientPrivacy: Words<typeof english> = {
       cancelled: 'Annullato',
       wantsEarlier: 'Desidera anticipare',
       reason: 'Motivo',
-      medication: 'Farmaco',
       note: 'La Sua nota',
       practiceNote: 'Nota dello studio',
+      deliverAt: 'Consegna',
     },
     what: {
       title: 'Quali dati vengono raccolti',
@@ -79,7 +80,11 @@ export const patientPrivacy: Words<typeof english> = {
     },
     kept: {
       title: 'Per quanto vengono conservati',
-      text: 'Numeri, messaggi, richieste di ricetta e moduli vengono cancellati dopo 24 ore, gli appuntamenti 24 ore dopo la fine. Restano solo conteggi e durate anonimi. I backup cifrati del gestore possono contenere un appuntamento più a lungo. Ciò che lo studio riporta nella cartella clinica segue le regole della cartella. Numero, indirizzo e link vengono cancellati con la voce a cui appartengono; prima si tenta per 24 ore al massimo l’invio di un ultimo messaggio.',
+      text: 'Numeri, messaggi, richieste e moduli vengono cancellati dopo 24 ore, gli appuntamenti 24 ore dopo la fine. Restano solo conteggi e durate anonimi. I backup cifrati del gestore possono contenere un appuntamento più a lungo. Ciò che lo studio riporta nella cartella clinica segue le regole della cartella. Numero, indirizzo e link vengono cancellati con la voce a cui appartengono; prima si tenta per 24 ore al massimo l’invio di un ultimo messaggio.',
+    },
+    held: {
+      title: 'Quando lo studio è chiuso',
+      text: 'Una richiesta o un modulo può essere consegnato all’apertura dello studio. Fino ad allora resta cifrato sul server per 7 giorni al massimo e nessun backup lo contiene. Il personale vede solo quanti sono in attesa, a meno che non li faccia consegnare prima. Può ritirarlo fino alla consegna, da cui iniziano le sue 24 ore. Una risposta, con ciò che ha chiesto, resta a Sua disposizione per 24 ore da quando è data. Questo dispositivo conserva ciò che ha inviato per 14 giorni, perché possa inviarlo di nuovo, e su Sua richiesta i farmaci per un anno.',
     },
     readers: {
       title: 'Chi può leggerli',

@@ -1,6 +1,7 @@
 import {staffAbsence} from './staffAbsence';
 import {staffDesk} from './staffDesk';
 import {staffForms} from './staffForms';
+import {staffInbox} from './staffInbox';
 import {staffKinds} from './staffKinds';
 import {staffReach} from './staffReach';
 import {staffSettings} from './staffSettings';
@@ -11,6 +12,7 @@ export const words = {
   ...staffAbsence,
   ...staffDesk,
   ...staffForms,
+  ...staffInbox,
   ...staffKinds,
   ...staffReach,
   ...staffSettings,

@@ -17,7 +17,7 @@ export const patientPrivacy: Words<typeof english> = {
   privacyPage: {
     title: 'Gizlilik ve künye',
     inShort:
-      'Hesaba ihtiyacınız yok. Gönderdiklerinizin alıcısı: {{practice}}. Bunlar 24 saat sonra, randevular ise bitiminden 24 saat sonra silinir. Reklam ve izleme yoktur.',
+      'Hesaba ihtiyacınız yok. Gönderdiklerinizin alıcısı: {{practice}}. Bunlar teslimden 24 saat sonra, randevular ise bitiminden 24 saat sonra silinir. Reklam ve izleme yoktur.',
     stored: {
       title: 'Bu muayenehanedeki verileriniz',
       hint: 'Bu cihaza bağlı olan her şey. Telefonda veya resepsiyonda verdiğiniz bilgileri muayenehaneye sorun.',
@@ -37,6 +37,7 @@ export const patientPrivacy: Words<typeof english> = {
       booking: 'Randevu',
       prescription: 'Reçete talebi',
       form: 'Form',
+      request: 'Talep',
     },
     facts: {
       name: 'Ad',
@@ -65,9 +66,9 @@ export const patientPrivacy: Words<typeof english> = {
       cancelled: 'İptal edildi',
       wantsEarlier: 'Daha erken randevu istiyor',
       reason: 'Neden',
-      medication: 'İlaç',
       note: 'Notunuz',
       practiceNote: 'Muayenehanenin notu',
+      deliverAt: 'Teslim',
     },
     what: {
       title: 'Hangi veriler toplanır',
@@ -79,7 +80,11 @@ export const patientPrivacy: Words<typeof english> = {
     },
     kept: {
       title: 'Ne kadar saklanır',
-      text: 'Sıra numaraları, mesajlar, reçete talepleri ve formlar 24 saat sonra, randevular bitiminden 24 saat sonra silinir. Yalnızca anonim sayılar ve süreler kalır. İşletmecinin şifreli yedekleri bir randevuyu daha uzun süre içerebilir. Muayenehanenin hasta dosyanıza aktardıkları, dosya kurallarına göre saklanır. Numaranız, adresiniz ve bağlantınız ait oldukları kayıtla birlikte silinir; öncesinde son bir mesaj en fazla 24 saat boyunca denenir.',
+      text: 'Sıra numaraları, mesajlar, talepler ve formlar 24 saat sonra, randevular bitiminden 24 saat sonra silinir. Yalnızca anonim sayılar ve süreler kalır. İşletmecinin şifreli yedekleri bir randevuyu daha uzun süre içerebilir. Muayenehanenin hasta dosyanıza aktardıkları, dosya kurallarına göre saklanır. Numaranız, adresiniz ve bağlantınız ait oldukları kayıtla birlikte silinir; öncesinde son bir mesaj en fazla 24 saat boyunca denenir.',
+    },
+    held: {
+      title: 'Muayenehane kapalıyken',
+      text: 'Bir talep veya form, muayenehane açıldığında teslim edilebilir. O zamana kadar sunucuda en fazla 7 gün şifreli olarak bekler ve hiçbir yedekte yer almaz. Çalışanlar, erken teslim almadıkça yalnızca kaç tanesinin beklediğini görür. Teslime kadar geri çekebilirsiniz; 24 saati teslimle başlar. Yanıt, istediğiniz şeyle birlikte, verildiği andan itibaren sizin için 24 saat saklanır. Bu cihaz, yeniden gönderebilmeniz için gönderdiklerinizi 14 gün, isterseniz ilaçlarınızı bir yıl saklar.',
     },
     readers: {
       title: 'Kimler okuyabilir',

@@ -187,6 +187,7 @@ export const firstPage: Words<typeof english> = {
       advice: 'Медична порада {{number}}',
       practice: 'Практика {{number}}',
     },
+    requests: 'Інші запити',
   },
   push: {
     keepOpen: 'Не закривайте цю сторінку',
@@ -254,8 +255,6 @@ export const firstPage: Words<typeof english> = {
     openForm: 'Заповнити анкету',
     ready: 'Ваш рецепт готовий',
     declined: 'Ваш запит на рецепт відхилено',
-    card_needed: 'Для рецепта потрібна ваша {{card}}',
-    reopened: 'Практика знову розглядає ваш запит на рецепт',
     openRequest: 'Переглянути запит',
     cancelled: 'Практика скасувала ваш запис',
     cancelledText: 'Його було призначено: {{when}}.',
@@ -275,6 +274,11 @@ export const firstPage: Words<typeof english> = {
     endedAfterCallText: 'Вас уже викликали. Тут більше нічого не потрібно робити.',
     removed: 'Практика вилучила вас із черги',
     placeLost: 'Ви більше не в черзі. Якщо допомога потрібна сьогодні, зателефонуйте до практики.',
+    answered: 'Практика відповіла',
+    question: 'Практика має запитання',
+    expired: 'Термін вашого запиту минув без відповіді',
+    card_needed: 'Спершу потрібна ваша {{card}}',
+    reopened: 'Практика знову розглядає ваш запит',
   },
   presets: {
     noted: 'Дякуємо, ми це записали.',
@@ -318,26 +322,7 @@ export const firstPage: Words<typeof english> = {
     held: 'Ваше повідомлення не надіслано',
     open: 'Відкрити чат',
   },
-  expiry: {
-    expired: 'Термін минув, надішліть ще раз',
-    lastStatus: 'Останній стан: {{status}}',
-    sendAgain: 'Надіслати ще раз',
-    deleted: 'Дані видалено через 24 години.',
-    sent: {
-      message: 'Ваше повідомлення: {{when}}.',
-      prescription: 'Ваш запит на рецепт: {{when}}.',
-      form: 'Ваша форма: {{when}}.',
-    },
-    lost: {
-      open: 'Видалено через 24 години, а відповідь на цей пристрій не надійшла.',
-      unsent: 'Його не вдалося надіслати за 24 години.',
-    },
-    status: {
-      open: 'Надіслано',
-      read: 'Практика прочитала',
-      card_needed: 'Потрібна картка',
-      ready: 'Готово',
-      declined: 'Відхилено',
-    },
+  requests: {
+    kinds: {prescription: 'Рецепт', referral: 'Направлення', sick_note: 'Лікарняний', callback: 'Зворотний дзвінок'},
   },
 };

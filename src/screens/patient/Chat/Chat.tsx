@@ -21,7 +21,8 @@ import {Row} from '#components/ui/Row';
 import {Stack} from '#components/ui/Stack';
 import {PatientScreen} from '../shared/PatientScreen';
 import {PrivacyLink} from '../shared/PrivacyLink';
-import {Receipts} from '../shared/Receipts';
+import {LostMessages} from '../shared/requests/LostMessages';
+import {OutOfHours} from './OutOfHours';
 import {UnsentBubble} from './UnsentBubble';
 import {useMessageDraft} from './useMessageDraft';
 
@@ -31,7 +32,7 @@ export default function Chat(): ReactElement {
   const practice = usePractice();
   const {code, chatEnabled} = practice;
   const {view, unsent, unread} = useOwnChat(code);
-  const {fields, warning, asksName, changeName, sends, send} = useMessageDraft();
+  const {fields, asksName, changeName, sends, send} = useMessageDraft();
   useMarkRead(
     useIsFocused() ? unread.at(-1)?.id : undefined,
     useCallback(messageId => call('patient', chatRoutes.readOwn, {params: {code}, body: {messageId}}), [code]),
@@ -58,13 +59,14 @@ export default function Chat(): ReactElement {
   );
   const below = (
     <>
-      <Receipts kind="message" />
+      <LostMessages />
       {unsent.map(message => (
         <UnsentBubble key={message.id} message={message} />
       ))}
       {!chatEnabled && <Notice text={t('chat.problems.chat_off')} />}
       {/* Before the first message it stands by the field, where a small screen cannot scroll it away. */}
-      {chatEnabled && (warning || isNew) && <RetentionNotice warning={warning} />}
+      {chatEnabled && isNew && <RetentionNotice />}
+      {chatEnabled && <OutOfHours typed={fields.values} />}
       {chatEnabled && asksName && (
         <TextField {...fields.text('patientName')} label={t('chat.name')} keypad="name" autoComplete="name" />
       )}

@@ -1,9 +1,8 @@
-import {useRef, useState} from 'react';
+import {useState} from 'react';
 import {useDevice} from '#common/client/identity';
 import {chatRoutes} from '#common/contract/chat';
 import {queueMessage} from '#common/data/patient/chatOutbox';
 import {useKeepDraft, useSavedDraft} from '#common/data/patient/useDraft';
-import {useRetention} from '#common/data/patient/useRetention';
 import {usePractice} from '#common/data/practice';
 import {useFields, type Fields} from '#common/data/useFields';
 
@@ -14,7 +13,6 @@ interface Values {
 
 interface MessageDraft {
   fields: Fields<Values, Values>;
-  warning: string | undefined;
   asksName: boolean;
   changeName: () => void;
   sends: number;
@@ -25,19 +23,15 @@ interface MessageDraft {
 export function useMessageDraft(): MessageDraft {
   const {code} = usePractice();
   const typedName = useDevice(device => device.typedName);
-  const {warning, maySend} = useRetention();
   const draft = useSavedDraft<Values>('chat');
   const fields = useFields(chatRoutes.send.body, draft ?? {patientName: typedName, body: ''});
   useKeepDraft('chat', fields.values.body ? fields.values : null, typed => fields.set(typed ?? {body: ''}));
   const [asksName, setAsksName] = useState(!typedName || fields.values.patientName !== typedName);
   const [sends, setSends] = useState(0);
-  // One answer to the warning holds for the rest of the conversation.
-  const warned = useRef(false);
 
   async function send(): Promise<void> {
     const message = fields.check();
-    if (!message || (warning && !warned.current && !(await maySend()))) return;
-    warned.current = warning !== undefined;
+    if (!message) return;
     fields.set({patientName: message.patientName, body: ''});
     useDevice.setState({typedName: message.patientName});
     setAsksName(false);
@@ -45,5 +39,5 @@ export function useMessageDraft(): MessageDraft {
     await queueMessage(code, message);
   }
 
-  return {fields, warning, asksName, changeName: () => setAsksName(true), sends, send: () => void send()};
+  return {fields, asksName, changeName: () => setAsksName(true), sends, send: () => void send()};
 }

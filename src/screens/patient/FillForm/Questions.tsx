@@ -1,20 +1,19 @@
 import type {ReactElement} from 'react';
 import {useDevice} from '#common/client/identity';
 import {filledIn, isBlank} from '#common/contract/filledIn';
-import {submissionRoutes, type Form} from '#common/contract/forms';
-import {formDraft} from '#common/data/patient/ownSubmissions';
-import {useKeepDraft} from '#common/data/patient/useDraft';
+import {submissionRoutes, type Form, type OwnSubmission} from '#common/contract/forms';
+import {formDraft, useKeepDraft} from '#common/data/patient/useDraft';
 import {useRequest} from '#common/data/patient/useRequest';
 import {useAction} from '#common/data/useAction';
 import {useFields} from '#common/data/useFields';
 import {useToday} from '#common/data/useTimes';
 import {askedFields, photosOf, type AnswerValue, type FormField} from '#common/domain/requests/formFields';
 import {useWords} from '#common/i18n';
-import {RetentionNotice} from '#components/expiry/RetentionNotice';
 import {TextField} from '#components/fields/TextField';
 import {Question} from '#components/forms/Question';
 import {Stack} from '#components/ui/Stack';
 import {Attachments} from '../shared/Attachments';
+import {ClosedForLong} from '../shared/ClosedForLong';
 import {SendRequest} from '../shared/SendRequest';
 
 /** Named as their problems are, so that each finds its field. */
@@ -29,7 +28,7 @@ export interface Draft {
 interface Props {
   draft: Draft;
   onBegin: () => void;
-  onSent: () => void;
+  onSent: (sent: OwnSubmission) => void;
 }
 
 export function Questions({draft, onBegin, onSent}: Props): ReactElement {
@@ -53,18 +52,17 @@ export function Questions({draft, onBegin, onSent}: Props): ReactElement {
     fields.set({...blank, attachments: [], ...other?.values});
   });
 
-  const {warning, send} = useRequest({
-    kind: 'form',
+  const send = useRequest({
     draftName: formDraft(form.id),
     fields,
-    post: (valid, options) =>
-      submit.run({params: {id: form.id}, body: {...valid, attachments, version: form.version}, ...options}),
-    sentAt: sent => sent.submittedAt,
+    bodyOf: valid => ({...valid, attachments, version: form.version}),
+    post: (body, options) => submit.run({params: {id: form.id}, body, ...options}),
+    about: {kind: 'form', text: form.title, formId: form.id},
   });
 
   return (
     <Stack gap="xl">
-      {warning && <RetentionNotice warning={warning} />}
+      <ClosedForLong />
       <TextField {...fields.text('patientName')} label={t('forms.name')} keypad="name" autoComplete="name" />
       {asked.map(field => {
         const control = fields.choice(`answers.${field.key}`);
@@ -99,7 +97,7 @@ export function Questions({draft, onBegin, onSent}: Props): ReactElement {
         label={t('forms.send')}
         action={submit}
         goneText={t('forms.gone')}
-        onSend={() => void send().then(sent => sent && onSent())}
+        onSend={deliver => void send(deliver).then(sent => sent && onSent(sent))}
       />
     </Stack>
   );

@@ -1,21 +1,19 @@
 import type {ReactElement} from 'react';
 import {formRoutes, type Form} from '#common/contract/forms';
-import {formDraft, useOwnSubmissions} from '#common/data/patient/ownSubmissions';
-import {useHasDraft} from '#common/data/patient/useDraft';
+import {useOwnRequests} from '#common/data/patient/ownRequests';
+import {formDraft, useHasDraft} from '#common/data/patient/useDraft';
 import {usePractice} from '#common/data/practice';
-import {useTimes} from '#common/data/useTimes';
 import {useView} from '#common/data/useView';
 import {countQuestions} from '#common/domain/requests/formFields';
 import {useWords} from '#common/i18n';
 import type {PatientScreenProps} from '#common/routes';
 import {Empty} from '#components/screen/Empty';
 import {LoadedList} from '#components/screen/LoadedList';
-import {List} from '#components/ui/List';
 import {ListRow} from '#components/ui/ListRow';
 import {Section} from '#components/ui/Section';
 import {Status} from '#components/ui/Status';
 import {PatientScreen} from '../shared/PatientScreen';
-import {Receipts} from '../shared/Receipts';
+import {requestCards} from '../shared/requests/requestCards';
 
 function FormRow({form, onPress}: {form: Form; onPress: () => void}): ReactElement {
   const t = useWords();
@@ -35,12 +33,10 @@ function FormRow({form, onPress}: {form: Form; onPress: () => void}): ReactEleme
 export default function Forms({navigation}: PatientScreenProps<'Forms'>): ReactElement {
   const t = useWords();
   const {code} = usePractice();
-  const {dayAndTime} = useTimes();
   const view = useView('patient', formRoutes.published, {params: {code}});
-  const sent = useOwnSubmissions(code).data?.items ?? [];
+  const sent = requestCards(useOwnRequests(code), 'form');
   return (
     <PatientScreen title={t('home.forms')}>
-      <Receipts kind="form" />
       <LoadedList
         view={view}
         label={t('home.forms')}
@@ -50,22 +46,7 @@ export default function Forms({navigation}: PatientScreenProps<'Forms'>): ReactE
           <FormRow key={form.id} form={form} onPress={() => navigation.navigate('FillForm', {code, formId: form.id})} />
         )}
       </LoadedList>
-      {sent.length > 0 && (
-        <Section title={t('forms.yours')}>
-          <List label={t('forms.yours')}>
-            {[...sent].reverse().map(({id, title, submittedAt, read}) => (
-              <ListRow key={id} title={title} detail={dayAndTime(submittedAt)}>
-                <Status
-                  plain
-                  tone={read ? 'success' : 'info'}
-                  icon={read ? 'check-circle' : 'send'}
-                  label={t(read ? 'forms.read' : 'forms.sent')}
-                />
-              </ListRow>
-            ))}
-          </List>
-        </Section>
-      )}
+      {sent.length > 0 && <Section title={t('forms.yours')}>{sent}</Section>}
     </PatientScreen>
   );
 }

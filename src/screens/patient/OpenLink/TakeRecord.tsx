@@ -52,7 +52,7 @@ export function TakeRecord({token, preview}: {token: string; preview: LinkPrevie
     if (answer.record === 'ticket') {
       showTicket(code, {...outcome, answer});
       navigation.replace('MyWait', {code, ticketId: answer.id});
-    } else navigation.replace(answer.record === 'booking' ? 'MyAppointments' : 'Prescription', {code});
+    } else navigation.replace(answer.record === 'booking' ? 'MyAppointments' : 'Requests', {code});
     return outcome;
   }
   const open = (): void => void (needsBirthDate ? fields.submit(take) : take());

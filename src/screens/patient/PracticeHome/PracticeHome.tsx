@@ -27,6 +27,7 @@ const SERVICES = [
   {screen: 'Book', word: 'book', icon: 'calendar'},
   {screen: 'MyAppointments', word: 'appointments', icon: 'clock'},
   {screen: 'Prescription', word: 'prescription', icon: 'file-text'},
+  {screen: 'Requests', word: 'requests', icon: 'send'},
   {screen: 'Forms', word: 'forms', icon: 'clipboard'},
   {screen: 'Chat', word: 'chat', icon: 'message-circle'},
 ] as const;
@@ -40,6 +41,12 @@ export default function PracticeHome({navigation}: PatientScreenProps<'PracticeH
   const closed = !ticket && practice.queues.every(queue => queue.closedReason);
   // What stands under Join comes a frame later, so that it never holds Join up.
   const withRest = useDeferredValue(true, false);
+  const otherKinds = practice.requestKinds.filter(kind => kind !== 'prescription');
+  const offered: Record<string, boolean> = {
+    Prescription: practice.requestKinds.includes('prescription'),
+    Requests: otherKinds.length > 0,
+    Chat: practice.chatEnabled,
+  };
   const showAppointments = (): void => navigation.navigate('MyAppointments', {code});
 
   return (
@@ -77,12 +84,16 @@ export default function PracticeHome({navigation}: PatientScreenProps<'PracticeH
           <PatientCards ticket={ticket} />
           <Section title={t('home.services')}>
             <List>
-              {SERVICES.filter(({screen}) => screen !== 'Chat' || practice.chatEnabled).map(({screen, word, icon}) => (
+              {SERVICES.filter(({screen}) => offered[screen] ?? true).map(({screen, word, icon}) => (
                 <ListRow
                   key={screen}
                   icon={icon}
                   title={t(`home.${word}`)}
-                  detail={t(`home.${word}Hint`)}
+                  detail={
+                    word === 'requests'
+                      ? otherKinds.map(kind => t(`requests.kinds.${kind}`)).join(', ')
+                      : t(`home.${word}Hint`)
+                  }
                   onPress={() => navigation.navigate(screen, {code})}
                 />
               ))}

@@ -13,7 +13,7 @@ import {PatientScreen} from '../shared/PatientScreen';
 import {ProviderCard} from './ProviderCard';
 import {StoredData} from './StoredData';
 
-const TOPICS = ['what', 'why', 'kept', 'readers', 'others', 'device', 'rights'] as const;
+const TOPICS = ['what', 'why', 'kept', 'held', 'readers', 'others', 'device', 'rights'] as const;
 
 export default function Privacy({route}: PatientScreenProps<'Privacy'>): ReactElement | null {
   const t = useWords();

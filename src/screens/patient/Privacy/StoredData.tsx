@@ -13,6 +13,7 @@ const ICONS: Record<HeldRecord['kind'], IconName> = {
   visit: 'corner-up-right',
   booking: 'calendar',
   prescription: 'file-text',
+  request: 'send',
   form: 'clipboard',
   upload: 'paperclip',
   chat: 'message-circle',

@@ -5,7 +5,14 @@ import {useWords, type PatientKey} from '#common/i18n';
 import {LANGUAGE_NAMES} from '#components/screen/LanguageSwitch';
 
 /** Where the words are for values that are keys. */
-const WORDS = {status: 'expiry.status', pickup: 'prescriptions.pickup', preset: 'presets', card: 'cards'} as const;
+const WORDS = {
+  status: 'requests.status',
+  outcome: 'requests.outcomes',
+  question: 'requests.questions',
+  requestKind: 'requests.kinds',
+  preset: 'presets',
+  card: 'cards',
+} as const;
 
 /** One line for one thing that is held: `Date of birth: 14.03.1948`. */
 export function useFactText(): (fact: Fact) => string {

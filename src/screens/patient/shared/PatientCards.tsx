@@ -1,6 +1,7 @@
 import {useNavigation} from '@react-navigation/native';
 import type {ReactElement} from 'react';
 import {cardRoutes, type Card, type CardKind, type CardType} from '#common/contract/cards';
+import {useLocalRecords} from '#common/data/patient/localRecords';
 import type {CurrentTicket} from '#common/data/patient/myTicket';
 import {usePractice} from '#common/data/practice';
 import {act} from '#common/data/useAction';
@@ -29,6 +30,9 @@ const LOOKS: Record<CardKind, Pick<MessageCardProps, 'icon' | 'tone'>> = {
   declined: {icon: 'x-circle', tone: 'error'},
   card_needed: {icon: 'credit-card', tone: 'warning'},
   reopened: {icon: 'rotate-ccw', tone: 'neutral'},
+  answered: {icon: 'message-square', tone: 'info'},
+  question: {icon: 'help-circle', tone: 'warning'},
+  expired: {icon: 'clock', tone: 'warning'},
   cancelled: {icon: 'x-circle', tone: 'error'},
   moved: {icon: 'calendar', tone: 'warning'},
   earlier_slot: {icon: 'calendar', tone: 'success'},
@@ -80,7 +84,12 @@ export function PatientCards({ticket, withoutAdvice}: Props): ReactElement | nul
   const {code} = usePractice();
   const {navigate} = useNavigation<RootNavigation>();
   const cards = useView('patient', cardRoutes.list, {params: {code}}).data?.items ?? [];
-  const shown = cardsToShow(cards, ticket).filter(({card}) => !(withoutAdvice && isAdvice(card.kind)));
+  const copies = useLocalRecords(kept => kept.sent);
+  // A device that has its own copy says so with it, and can send it again.
+  const isToldByCopy = ({kind, refId}: Card): boolean => kind === 'expired' && copies.some(({id}) => id === refId);
+  const shown = cardsToShow(cards, ticket).filter(
+    ({card}) => !(withoutAdvice && isAdvice(card.kind)) && !isToldByCopy(card),
+  );
   if (shown.length === 0) return null;
 
   const actionsFor = ({kind, refId}: Card): Partial<Record<CardType, MessageCardProps['action']>> => ({
@@ -89,6 +98,7 @@ export function PatientCards({ticket, withoutAdvice}: Props): ReactElement | nul
       onPress: () => (refId ? navigate('FillForm', {code, formId: refId}) : navigate('Forms', {code})),
     },
     prescription: {label: t('cards.openRequest'), onPress: () => navigate('Prescription', {code})},
+    request: {label: t('cards.openRequest'), onPress: () => navigate('Requests', {code})},
     booking: {
       label: t(kind === 'earlier_slot' ? 'cards.openEarlier' : 'cards.openAppointments'),
       onPress: () => navigate('MyAppointments', {code}),

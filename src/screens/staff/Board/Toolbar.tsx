@@ -1,6 +1,7 @@
 import type {ReactElement, ReactNode} from 'react';
 import type {StaffBooking} from '#common/contract/bookings';
 import type {Board} from '#common/contract/desk';
+import {useChatCounts, useRequestCounts} from '#common/data/staff/deskInbox';
 import {useStaffWords, useWords} from '#common/i18n';
 import {useLayout} from '#common/theme';
 import {Menu} from '#components/overlays/Menu';
@@ -24,6 +25,7 @@ export function Toolbar({search, board, bookings, offline, onPrint}: Props): Rea
   const t = useStaffWords();
   const words = useWords();
   const wide = useLayout() === 'wide';
+  const expiring = {requests: useRequestCounts().expiring, chats: useChatCounts().expiring};
   useStepExpiry(board.day);
   const last = useDesk(({steps}) => steps.at(-1));
   const undoLabel = last ? t('board.undoNamed', {text: last.text}) : t('board.undo');
@@ -58,7 +60,7 @@ export function Toolbar({search, board, bookings, offline, onPrint}: Props): Rea
             icon: 'moon',
             divided: true,
             destructive: true,
-            onPress: () => closeDay(board.queues, bookings),
+            onPress: () => closeDay(board.queues, bookings, expiring),
           },
         ]}
       />

@@ -37,7 +37,11 @@ export async function clearQueue({id, name, waiting}: BoardQueue): Promise<void>
   offerServerUndo(outcome, () => t('board.did.clear', {queue: name}));
 }
 
-export async function closeDay(queues: readonly BoardQueue[], bookings: readonly StaffBooking[]): Promise<void> {
+export async function closeDay(
+  queues: readonly BoardQueue[],
+  bookings: readonly StaffBooking[],
+  expiring: {requests: number; chats: number},
+): Promise<void> {
   const waiting = queues.reduce((sum, queue) => sum + queue.length, 0);
   const shown = whoWaits(queues.flatMap(queue => queue.waiting));
   const expected = bookings.filter(booking => booking.state === 'booked' && !isOver(booking, serverNow())).length;
@@ -45,6 +49,8 @@ export async function closeDay(queues: readonly BoardQueue[], bookings: readonly
     t('board.closeDay.body'),
     waiting > 0 && t('board.closeDay.waiting', {count: waiting}),
     expected > 0 && t('board.closeDay.expected', {count: expected}),
+    expiring.requests > 0 && t('expiry.closingRequests', {count: expiring.requests}),
+    expiring.chats > 0 && t('expiry.closingChats', {count: expiring.chats}),
   ]
     .filter(Boolean)
     .join('\n\n');

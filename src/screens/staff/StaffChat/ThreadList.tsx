@@ -5,7 +5,6 @@ import {useStaffWords, useWords} from '#common/i18n';
 import {makeStyles} from '#common/theme';
 import {messageText} from '#components/chat/messageText';
 import {useRecentTime} from '#components/chat/useRecentTime';
-import {TimeLeft} from '#components/expiry/TimeLeft';
 import {Empty} from '#components/screen/Empty';
 import {Badge} from '#components/ui/Badge';
 import {Button} from '#components/ui/Button';
@@ -15,6 +14,7 @@ import {Text} from '#components/ui/Text';
 import {Touchable} from '#components/ui/Touchable';
 import {useInSlices} from '#components/ui/useInSlices';
 import {webProps} from '#components/ui/webProps';
+import {ExpiresWhileClosed} from '../shared/ExpiresWhileClosed';
 
 interface RowProps {
   thread: Thread;
@@ -52,7 +52,7 @@ const ThreadRow = memo(function ThreadRow({thread, selected, onOpen}: RowProps):
         </Text>
         <Badge count={unread} label={t('chat.unread', {count: unread})} />
       </Row>
-      {unreadExpiresAt && <TimeLeft expiresAt={unreadExpiresAt} waiting onlyWarning />}
+      {unreadExpiresAt && <ExpiresWhileClosed expiresAt={unreadExpiresAt} />}
     </Touchable>
   );
 });

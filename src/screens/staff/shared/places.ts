@@ -9,7 +9,7 @@ export const TAB_ICONS: Record<keyof StaffRoutes, IconName> = {
   StaffChat: 'message-circle',
   Appointments: 'calendar',
   Prescriptions: 'file-plus',
-  Submissions: 'inbox',
+  Inbox: 'inbox',
   Settings: 'settings',
 };
 
@@ -22,6 +22,7 @@ const SETTINGS_GROUPS = {
     Kinds: 'tag',
     BookingRules: 'calendar',
     ChatSettings: 'message-circle',
+    RequestSettings: 'inbox',
     FormList: 'clipboard',
     Workflows: 'zap',
   },

@@ -1,0 +1,45 @@
+import type {ReactElement, ReactNode} from 'react';
+import {useTimes} from '#common/data/useTimes';
+import type {SentKind} from '#common/domain/requests/expiry';
+import type {Instant} from '#common/domain/time';
+import {useWords} from '#common/i18n';
+import {kindName, RequestStatus, type ShownStatus} from '#components/requests/RequestStatus';
+import {Card} from '#components/ui/Card';
+import {Note} from '#components/ui/Note';
+import {Stack} from '#components/ui/Stack';
+import {Text} from '#components/ui/Text';
+
+interface Props {
+  kind: SentKind;
+  /** What was asked for, where this device knows it. */
+  text: string | undefined;
+  note?: string | null;
+  sentAt: Instant;
+  status: ShownStatus;
+  /** What to do next. */
+  next: string;
+  children?: ReactNode;
+}
+
+/** Something that the patient sent: what it was, how it stands, and what to do next. */
+export function RequestCard({kind, text, note, sentAt, status, next, children}: Props): ReactElement {
+  const t = useWords();
+  const {dayAndTime} = useTimes();
+  const title = text || kindName(t, kind);
+  return (
+    <Card role="article" aria-label={title}>
+      <Stack gap="xs">
+        <Text variant="subheading" level={2}>
+          {title}
+        </Text>
+        {note ? <Text color="quiet">{note}</Text> : null}
+        <Note>{t('requests.sentAt', {kind: kindName(t, kind), when: dayAndTime(sentAt)})}</Note>
+      </Stack>
+      <Stack gap="s" role="status" aria-live="polite">
+        <RequestStatus status={status} />
+        {next ? <Text>{next}</Text> : null}
+      </Stack>
+      {children}
+    </Card>
+  );
+}
