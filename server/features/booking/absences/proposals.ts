@@ -1,37 +1,50 @@
 import type {FreeSlot} from '#common/contract/slots';
-import {bestReplacement, type DoctorTime} from '#common/domain/booking/absence';
+import {inLocalTime, isBetterReplacement, type DoctorTime, type LocalTime} from '#common/domain/booking/absence';
 import {overlaps} from '#common/domain/booking/fitting';
-import {dayOf, type Day} from '#common/domain/time';
+import {dayOf, type Instant} from '#common/domain/time';
 import type {Scope} from '#server/db/scope';
 import {freeSlotsInOrder, needsOf} from '../appointments/freeSlots';
 import type {BookingRow} from '../appointments/tables';
 
-interface FreeTime extends DoctorTime {
-  day: Day;
+interface FreeTime extends LocalTime {
   slot: FreeSlot;
 }
 
-/** Gives those usable times that lie on the first day that has any. */
-type FirstDay = (isUsable: (time: FreeTime) => boolean) => Promise<FreeTime[]>;
+/** One doctor's free times for one length of visit. They are read once, and only as far as they are needed. */
+class FreeTimes {
+  private read: FreeTime[] = [];
 
-/** Reads a doctor's free times once, and only as far as they are needed. */
-function firstDayIn(slots: AsyncGenerator<FreeSlot>, timeZone: string): FirstDay {
-  const read: FreeTime[] = [];
-  async function readNext(): Promise<FreeTime | undefined> {
-    const next = await slots.next();
-    if (next.done) return undefined;
-    const start = Date.parse(next.value.start);
-    read.push({...next.value, start, day: dayOf(start, timeZone), slot: next.value});
-    return read.at(-1);
-  }
-  return async isUsable => {
-    const usable: FreeTime[] = [];
+  constructor(
+    private readonly slots: AsyncGenerator<FreeSlot>,
+    private readonly timeZone: string,
+    /** The proposals so far, with any doctor. */
+    private readonly taken: readonly DoctorTime[],
+  ) {}
+
+  /** Those from `earliest` on that lie on the first day that has any. */
+  async firstDayFrom(earliest: Instant): Promise<FreeTime[]> {
+    const times: FreeTime[] = [];
     for (let index = 0; ; index++) {
-      const time = read[index] ?? (await readNext());
-      if (!time || time.day !== (usable[0] ?? time).day) return usable;
-      if (isUsable(time)) usable.push(time);
+      const time = this.read[index] ?? (await this.readNext());
+      if (!time || time.day !== (times[0] ?? time).day) return times;
+      if (time.start >= earliest) times.push(time);
     }
-  };
+  }
+
+  drop(taken: DoctorTime): void {
+    if (this.read[0]?.queueId === taken.queueId) this.read = this.read.filter(time => !overlaps(time, taken));
+  }
+
+  private async readNext(): Promise<FreeTime | undefined> {
+    for (let next = await this.slots.next(); !next.done; next = await this.slots.next()) {
+      const slot = next.value;
+      const time = {...inLocalTime({...slot, start: Date.parse(slot.start)}, this.timeZone), slot};
+      if (this.taken.some(other => other.queueId === time.queueId && overlaps(other, time))) continue;
+      this.read.push(time);
+      return time;
+    }
+    return undefined;
+  }
 }
 
 /** The lab's bookings stay in the lab, and nobody else is sent there. */
@@ -54,25 +67,26 @@ export async function proposeTimes(
   const earliest = ({state, start}: BookingRow): number => (state === 'checked_in' ? scope.now : start);
   if (bookings.length === 0) return new Map();
   const from = dayOf(Math.min(...bookings.map(earliest)), timeZone);
-  const searches = new Map<string, FirstDay>();
+  const searches = new Map<string, FreeTimes>();
   const taken: DoctorTime[] = [];
   const proposals = new Map<string, FreeSlot>();
   for (const booking of bookings) {
-    const free: FreeTime[] = [];
+    const lost = inLocalTime(booking, timeZone);
+    let best: FreeTime | undefined;
     for (const queueId of await queuesFor(scope, booking)) {
+      if (best?.start === lost.start) break;
       if (withoutQueueIds.includes(queueId)) continue;
       const filter = {...needsOf(booking), queueId, from, by: 'staff'} as const;
       const key = JSON.stringify(filter);
-      const firstDay = searches.get(key) ?? firstDayIn(freeSlotsInOrder(scope, filter), timeZone);
-      searches.set(key, firstDay);
-      const others = taken.filter(time => time.queueId === queueId);
-      free.push(
-        ...(await firstDay(time => time.start >= earliest(booking) && !others.some(one => overlaps(one, time)))),
-      );
+      const search = searches.get(key) ?? new FreeTimes(freeSlotsInOrder(scope, filter), timeZone, taken);
+      searches.set(key, search);
+      for (const time of await search.firstDayFrom(earliest(booking))) {
+        if (!best || isBetterReplacement(lost, time, best)) best = time;
+      }
     }
-    const best = bestReplacement(booking, free, timeZone);
     if (!best) continue;
     taken.push(best);
+    for (const search of searches.values()) search.drop(best);
     proposals.set(booking.id, best.slot);
   }
   return proposals;

@@ -23,19 +23,23 @@ export interface DoctorTime extends Timed {
   queueId: string;
 }
 
+/** With its day and its minute of the day in practice time. */
+export interface LocalTime extends DoctorTime {
+  day: Day;
+  minuteOfDay: number;
+}
+
+export const inLocalTime = ({queueId, start, minutes}: DoctorTime, timeZone: string): LocalTime => ({
+  queueId,
+  start,
+  minutes,
+  day: dayOf(start, timeZone),
+  minuteOfDay: minutesOf(wallTimeOf(start, timeZone)),
+});
+
 /** The soonest day, then the nearest time of day, then the patient's own doctor. */
-export function bestReplacement<Time extends DoctorTime>(
-  lost: DoctorTime,
-  free: readonly Time[],
-  timeZone: string,
-): Time | undefined {
-  const timeOfDay = ({start}: Timed): number => minutesOf(wallTimeOf(start, timeZone));
-  const ranked = free.map(time => ({
-    time,
-    day: dayOf(time.start, timeZone),
-    distance: Math.abs(timeOfDay(time) - timeOfDay(lost)),
-    colleague: Number(time.queueId !== lost.queueId),
-  }));
-  ranked.sort((a, b) => Date.parse(a.day) - Date.parse(b.day) || a.distance - b.distance || a.colleague - b.colleague);
-  return ranked[0]?.time;
+export function isBetterReplacement(lost: LocalTime, one: LocalTime, other: LocalTime): boolean {
+  if (one.day !== other.day) return one.day < other.day;
+  const nearer = Math.abs(other.minuteOfDay - lost.minuteOfDay) - Math.abs(one.minuteOfDay - lost.minuteOfDay);
+  return nearer === 0 ? one.queueId === lost.queueId && other.queueId !== lost.queueId : nearer > 0;
 }
