@@ -23,7 +23,8 @@ export interface Engine {
   locksRows: boolean;
   /** Every table in the order of creation, once for each table that it has a foreign key to. */
   tableOwners: RawBuilder<{name: string; owner: string | null}>;
-  read<T>(work: (db: Db) => Promise<T>): Promise<T>;
+  /** `stepAside` lets other requests run. It gives the connection on which the read goes on, with the same rows. */
+  read<T>(work: (db: Db, stepAside?: () => Promise<Db>) => Promise<T>): Promise<T>;
   /** A long read, which also stays consistent beside a server in another process. */
   snapshot<T>(work: (db: Db) => Promise<T>): Promise<T>;
   write<T>(work: (db: Db) => Promise<T>): Promise<T>;

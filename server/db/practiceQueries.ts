@@ -21,6 +21,7 @@ import type {ServerKeys} from '#server/adapters/crypto/serverKeys';
 import type {Config} from '#server/config';
 import type {Event} from '#server/core/events';
 import {evictTables, type CacheEntries} from './cache';
+import type {LongRead} from './longRead';
 import type {Db, PracticeRow, PracticeTable, Tables} from './tables';
 import {unexpired} from './unexpired';
 
@@ -37,6 +38,8 @@ export interface PracticeTransaction {
   key: () => Buffer;
   expiringTables: ReadonlySet<string>;
   cache: CacheEntries;
+  /** Missing in a write. */
+  longRead?: LongRead;
   /** Missing in a read. */
   writing?: {tables: Set<string>; emit: (event: Event) => Promise<void>};
 }
@@ -137,6 +140,12 @@ export class PracticeQueries {
   delete<Table extends PracticeTable>(table: Table): DeleteQueryBuilder<Tables, Table, DeleteResult> {
     this.touch(table);
     return this.narrow(this.untyped.deleteFrom(table), table) as DeleteQueryBuilder<Tables, Table, DeleteResult>;
+  }
+
+  /** For the loop of a read that may take long. Call it between queries: one that was built before must not run after. */
+  async letOthersIn(): Promise<void> {
+    const {transaction} = this;
+    if (transaction.longRead?.isDue) transaction.db = await transaction.longRead.pause();
   }
 
   /** Marks a table as written. `insert`, `update` and `delete` do so themselves. */

@@ -1,4 +1,5 @@
 import {EventEmitter} from 'node:events';
+import {setImmediate as letOthersRun} from 'node:timers/promises';
 import type {Instant} from '#common/domain/time';
 import type {ServerKeys} from '#server/adapters/crypto/serverKeys';
 import type {Config} from '#server/config';
@@ -8,6 +9,7 @@ import type {Consumer} from '#server/core/feature';
 import {evictTables, PracticeCache, type CacheEntries} from './cache';
 import type {Change, Database} from './database';
 import {EventRouter} from './eventRouter';
+import {LongRead} from './longRead';
 import {loadPractice, practiceKeys} from './openPractice';
 import {addToOutbox, type Queued} from './outboxRows';
 import type {PracticeTransaction} from './practiceQueries';
@@ -66,9 +68,15 @@ export class Store extends EventEmitter<Signals> {
 
   /** One consistent view of a practice. */
   read<T>(practiceId: string, work: (scope: Scope) => T | Promise<T>): Promise<T> {
-    return this.database.read(async db => {
+    return this.database.read(async (db, stepAside = () => letOthersRun(db)) => {
       const rev = await readRevision(db, practiceId);
-      return work(await this.open(practiceId, rev, {db, cache: this.cache.forRead(practiceId, rev)}));
+      return work(
+        await this.open(practiceId, rev, {
+          db,
+          cache: this.cache.forRead(practiceId, rev),
+          longRead: new LongRead(stepAside),
+        }),
+      );
     });
   }
 
@@ -114,7 +122,7 @@ export class Store extends EventEmitter<Signals> {
   private async open(
     id: string,
     rev: number,
-    given: Pick<PracticeTransaction, 'db' | 'cache' | 'writing'>,
+    given: Pick<PracticeTransaction, 'db' | 'cache' | 'longRead' | 'writing'>,
   ): Promise<Scope> {
     const practice = await loadPractice(given.db, id, rev, given.cache);
     const key = (): Buffer => this.keyOf(practice);

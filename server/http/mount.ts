@@ -8,6 +8,7 @@ import type {Services} from '#server/core/services';
 import {authenticate, readCredentials} from './authenticate';
 import {clientAddress} from './clientAddress';
 import {dispatch, parseInput, parseParams, shapeAnswer} from './dispatch';
+import {isLongList, writeInParts} from './longLists';
 import {parseShown} from './shown';
 import {UploadReader} from './uploadReader';
 
@@ -64,9 +65,10 @@ function mount(app: FastifyInstance, endpoint: Endpoint, services: Services, rea
         : dispatch(endpoint, checked, key));
       if (rev !== undefined) reply.header(HEADERS.revision, rev);
       reply.code(statusOf(route));
-      return route.file
-        ? sendFile(reply, route.file, value as FileAnswer)
-        : reply.send(shapeAnswer(route, caller, value, isReplay));
+      if (route.file) return sendFile(reply, route.file, value as FileAnswer);
+      const shape = (answer: unknown): unknown => shapeAnswer(route, caller, answer, isReplay);
+      if (!isLongList(value)) return reply.send(shape(value));
+      return reply.type('application/json; charset=utf-8').send(await writeInParts(value, shape));
     },
   });
 }

@@ -20,6 +20,7 @@ import {advice} from './120-advice';
 import {desk} from './125-desk';
 import {signIn} from './135-sign-in';
 import {kinds} from './140-kinds';
+import {freeSlots} from './141-free-slots';
 import {week} from './145-week';
 import {schedules} from './146-schedules';
 import {absences} from './150-absences';
@@ -54,6 +55,7 @@ export const STEPS: Record<string, Step> = {
   '125-desk': desk,
   '135-sign-in': signIn,
   '140-kinds': kinds,
+  '141-free-slots': freeSlots,
   '145-week': week,
   '146-schedules': schedules,
   '150-absences': absences,

@@ -1,3 +1,4 @@
+import {setTimeout as sleep} from 'node:timers/promises';
 import {expect, onTestFinished, test} from 'vitest';
 import {cached} from '#server/db/cached';
 import {addCard} from '#server/features/notify/cards/cards';
@@ -172,4 +173,18 @@ test('a call that no rule and no push is waiting for leaves nothing in the outbo
   await callNext();
   await server.drainOutbox();
   expect(queued).toEqual(['workflows']);
+});
+
+test('a long read lets others write, and goes on with the rows that it began with', async () => {
+  const server = await testServer();
+  const {id, admin} = await server.createPractice();
+  const rooms = await server.services.store.read(id, async scope => {
+    let written = false;
+    const writing = admin.post('/rooms', {name: 'Raum 1'}).finally(() => (written = true));
+    while (!written) await sleep(1).then(() => scope.letOthersIn());
+    await writing;
+    return scope.from('rooms').selectAll().execute();
+  });
+  expect(rooms).toEqual([]);
+  expect((await admin.get('/rooms')).items).toHaveLength(1);
 });

@@ -62,6 +62,31 @@ function prepare(file: Sqlite.Database, text: string): Statement {
   };
 }
 
+function withStatementCache(file: Sqlite.Database): {
+  statements: LRUCache<string, Statement>;
+  database: SqliteDatabase;
+} {
+  const statements = new LRUCache<string, Statement>({
+    maxSize: 500_000,
+    sizeCalculation: (_, text) => text.length + 200,
+    memoMethod: text => prepare(file, text),
+  });
+  function prepareOnce(text: string): Statement {
+    // A prepared statement knows the columns that its tables had.
+    if (/^(alter|drop) table/.test(text)) statements.clear();
+    return statements.memo(text);
+  }
+  return {statements, database: {prepare: prepareOnce, close: () => void file.close()}};
+}
+
+/** A connection of its own, which sees the rows as they are now until it is closed. */
+function openSnapshot(dataDir: string): {db: Db; close: () => void} {
+  const file = new Sqlite(sqliteFileIn(dataDir), {readonly: true, timeout: BUSY_TIMEOUT});
+  const {database} = withStatementCache(file);
+  file.exec('pragma temp_store = memory; begin; select 1 from sqlite_master limit 1');
+  return {db: new Kysely<Tables>({dialect: new SqliteDialect({database})}), close: () => database.close()};
+}
+
 /** The system frees a file lock when its process dies, however it dies. */
 function claimFolder(dataDir: string, use: Use): Sqlite.Database {
   const lock = new Sqlite(join(dataDir, 'server.lock'), {timeout: 0});
@@ -90,17 +115,7 @@ export function openSqlite(dataDir: string, use: Use): Engine {
     );
   }
 
-  const statements = new LRUCache<string, Statement>({
-    maxSize: 500_000,
-    sizeCalculation: (_, text) => text.length + 200,
-    memoMethod: text => prepare(file, text),
-  });
-  function prepareOnce(text: string): Statement {
-    // A prepared statement knows the columns that its tables had.
-    if (/^(alter|drop) table/.test(text)) statements.clear();
-    return statements.memo(text);
-  }
-  const database = {prepare: prepareOnce, close: () => void file.close()};
+  const {statements, database} = withStatementCache(file);
   const dialect = new SqliteDialect({database});
   const driver = dialect.createDriver();
   const db = new Kysely<Tables>({dialect: Object.assign(dialect, {createDriver: () => driver})});
@@ -115,6 +130,25 @@ export function openSqlite(dataDir: string, use: Use): Engine {
       await driver.releaseConnection(connection);
     }
   }
+
+  const read: Engine['read'] = async work => {
+    const connection = await driver.acquireConnection();
+    let snapshot: ReturnType<typeof openSnapshot> | undefined;
+    async function stepAside(): Promise<Db> {
+      if (!snapshot) {
+        snapshot = openSnapshot(dataDir);
+        await driver.releaseConnection(connection);
+      }
+      await letRequestsIn();
+      return snapshot.db;
+    }
+    try {
+      return await work(holder, stepAside);
+    } finally {
+      if (snapshot) snapshot.close();
+      else await driver.releaseConnection(connection);
+    }
+  };
 
   const transaction = <T>(begin: string, work: (db: Db) => Promise<T>): Promise<T> =>
     alone(async connection => {
@@ -150,7 +184,7 @@ export function openSqlite(dataDir: string, use: Use): Engine {
     db,
     locksRows: false,
     // Taking in all requests that have arrived before answering any saves a third of each one's time.
-    read: work => (intake ??= letRequestsIn().then(() => (intake = undefined))).then(() => alone(work)),
+    read: work => (intake ??= letRequestsIn().then(() => (intake = undefined))).then(() => read(work)),
     snapshot: work => transaction('begin', work),
     write: work => commits.write(work),
     tableOwners: sql`select t.name, k."table" as owner from sqlite_master t

@@ -80,6 +80,15 @@ test('a kind is booked only with its doctors, and online only where the practice
   expect(await tryBooking(at('09:00'), atDesk.id, admin)).toMatchObject({status: 201, body: {minutes: 15}});
 });
 
+test("an internal queue's times and kinds are the desk's alone", async () => {
+  const {server, admin, code, queueId, kind, at, free, tryBooking} = await openMorning();
+  await admin.patch(`/queues/${queueId}`, {access: 'internal'});
+  expect([...(await free()), ...(await free(`kindId=${kind.id}`))]).toEqual([]);
+  expect(await server.nobody.get(`/practices/${code}/kinds`)).toEqual({items: []});
+  expect((await tryBooking(at('09:00'), undefined)).status).toBe(422);
+  expect((await tryBooking(at('09:00'), kind.id, admin)).status).toBe(201);
+});
+
 test('the times that leave no useless gap are marked', async () => {
   const {kind, at, free, book, addKind} = await openMorning();
   const gapFree = async ({id}) => (await free(`kindId=${id}`)).filter(slot => slot.gapFree).map(clockTime);

@@ -10,7 +10,7 @@ import {listFreeSlots, type SlotFilter} from './freeSlots';
 
 type Listing = Request<typeof slotRoutes.free> & OwnTransactions<typeof slotRoutes.free>;
 
-const DAYS_AT_ONCE = 31;
+const DAYS_AT_ONCE = 14;
 const LONG_LIST = 5000;
 
 async function readStep(scope: Scope, filter: SlotFilter): Promise<{slots: FreeSlot[]; nextDay?: Day}> {
@@ -32,15 +32,15 @@ async function countLongList({services, address}: Listing): Promise<void> {
   if (until) throw tooManyUntil(until, services.clock());
 }
 
-/** Anyone may ask for a whole year. It is read month by month, so that other requests get their turn in between. */
+/** Anyone may ask for a whole year. It is read a fortnight at a time, so that other requests get their turn in between. */
 export async function listInSteps(request: Listing): Promise<FreeSlot[]> {
   const {read, query} = request;
-  let slots: FreeSlot[] = [];
+  const slots: FreeSlot[] = [];
   let {from} = query;
   do {
     const step = await read(scope => readStep(scope, {...query, from}));
     const wasShort = slots.length <= LONG_LIST;
-    slots = slots.concat(step.slots);
+    for (const slot of step.slots) slots.push(slot);
     if (wasShort && slots.length > LONG_LIST) await countLongList(request);
     from = step.nextDay;
   } while (from);

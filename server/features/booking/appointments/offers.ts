@@ -16,6 +16,12 @@ export type OfferedSlot = Omit<SlotRow, 'practiceId' | 'state' | 'scheduled' | '
 export const offeredSpan = ({practice, now}: Scope, by: Booker['kind']): {from: Instant; before: Instant} =>
   by === 'patient' ? bookableSpan(practice, now) : {from: now, before: Number.MAX_SAFE_INTEGER};
 
+/** In the practice's order. An internal queue is the desk's alone. */
+export async function offeredQueueIds(scope: Scope, by: Booker['kind']): Promise<string[]> {
+  const queues = (await scope.allRows('queues')).filter(({access}) => by === 'staff' || access !== 'internal');
+  return queues.sort((a, b) => a.sortIndex - b.sortIndex).map(({id}) => id);
+}
+
 const closedDaysIn = cached(({practice}, year: string) => closedDaysOf(practice, `${year}-01-01`, `${year}-12-31`));
 
 /** Tells whether the doctor works at the time of a slot of this day. The desk is not offered other slots, but may book them. */

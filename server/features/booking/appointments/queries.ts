@@ -61,11 +61,36 @@ export async function untoldBookings(scope: Scope): Promise<BookingRow[]> {
   return (await withStates(scope, rows)).sort(byStart);
 }
 
-function activeRows(scope: Scope, from?: Day, until = from): Promise<Row<'bookings'>[]> {
-  const all = scope.from('bookings').selectAll().where('state', '!=', 'cancelled').orderBy('start').orderBy('id');
-  if (!from || !until) return all.execute();
-  const span = spanOfDays(scope, from, until);
-  return all.where('start', '>=', span.from).where('start', '<', span.before).execute();
+/** Opening the sealed names of this many takes about 10 ms. */
+export const BOOKINGS_AT_ONCE = 400;
+
+/** One page of the bookings that are not cancelled, in order. */
+export const bookingsAfter = (
+  scope: Scope,
+  after: {start: Instant; id: string},
+  before = Number.MAX_SAFE_INTEGER,
+): Promise<Row<'bookings'>[]> =>
+  scope
+    .from('bookings')
+    .selectAll()
+    .where('start', '>=', after.start)
+    .where('start', '<', before)
+    .where(eb => eb.or([eb('start', '>', after.start), eb('id', '>', after.id)]))
+    .where('state', '!=', 'cancelled')
+    .orderBy('start')
+    .orderBy('id')
+    .limit(BOOKINGS_AT_ONCE)
+    .execute();
+
+async function activeRows(scope: Scope, from?: Day, until = from): Promise<Row<'bookings'>[]> {
+  const span = from && until ? spanOfDays(scope, from, until) : undefined;
+  const rows: Row<'bookings'>[] = [];
+  for (;;) {
+    const page = await bookingsAfter(scope, rows.at(-1) ?? {start: span?.from ?? 0, id: ''}, span?.before);
+    rows.push(...page);
+    if (page.length < BOOKINGS_AT_ONCE) return rows;
+    await scope.letOthersIn();
+  }
 }
 
 /** Without cancelled ones, earliest first. With no days given, all that are kept. */
@@ -122,9 +147,11 @@ export async function bookingViewFor(scope: Scope, caller: Booker, row: BookingR
 export const staffBooking = async (scope: Scope, id: string): Promise<StaffBooking> =>
   bookingView(scope, found(await findBooking(scope, id)));
 
-export const bookingViews = (scope: Scope, rows: BookingRow[]): {items: StaffBooking[]} => ({
-  items: rows.map(row => bookingView(scope, row)),
-});
+export async function bookingViews(scope: Scope, rows: BookingRow[]): Promise<{items: StaffBooking[]}> {
+  const items: StaffBooking[] = [];
+  for (const row of rows) if (items.push(bookingView(scope, row)) % 100 === 0) await scope.letOthersIn();
+  return {items};
+}
 
 export async function updateBooking(
   scope: Scope,

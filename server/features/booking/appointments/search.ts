@@ -2,13 +2,10 @@ import type {StaffBooking} from '#common/contract/bookings';
 import {searchForPatient} from '#common/domain/input/search';
 import type {Scope} from '#server/db/scope';
 import type {Row} from '#server/db/tables';
-import {bookingViews} from './queries';
+import {BOOKINGS_AT_ONCE, bookingsAfter, bookingViews} from './queries';
 import {withStates} from './ticketLink';
 
 export type SearchCursor = Pick<Row<'bookings'>, 'start' | 'id'>;
-
-/** Names are sealed, so each must be opened to be compared. This many take about 10 ms. */
-const BOOKINGS_AT_ONCE = 400;
 
 /** One step of a search through the standing bookings, in the order of time. Without `next`, it was the last. */
 export async function searchBookings(
@@ -16,16 +13,7 @@ export async function searchBookings(
   typed: string,
   after: SearchCursor = {start: 0, id: ''},
 ): Promise<{found: StaffBooking[]; next?: SearchCursor}> {
-  const rows = await scope
-    .from('bookings')
-    .selectAll()
-    .where('start', '>=', after.start)
-    .where(eb => eb.or([eb('start', '>', after.start), eb('id', '>', after.id)]))
-    .where('state', '!=', 'cancelled')
-    .orderBy('start')
-    .orderBy('id')
-    .limit(BOOKINGS_AT_ONCE)
-    .execute();
+  const rows = await bookingsAfter(scope, after);
   const isSought = searchForPatient(typed);
   const hasDigits = /\p{N}/u.test(typed);
   const matching = rows.filter(row =>
@@ -35,6 +23,6 @@ export async function searchBookings(
       birthDate: hasDigits ? scope.open(row, 'birthDate') : null,
     }),
   );
-  const {items} = bookingViews(scope, await withStates(scope, matching));
+  const {items} = await bookingViews(scope, await withStates(scope, matching));
   return {found: items, next: rows[BOOKINGS_AT_ONCE - 1]};
 }

@@ -1,13 +1,16 @@
+import type {SelectQueryBuilder} from 'kysely';
 import {bookingProblems, type StaffBooking} from '#common/contract/bookings';
 import type {Answer} from '#common/contract/route';
 import {slotProblems, type CalendarSlot, type slotRoutes} from '#common/contract/slots';
 import {awaitedUntil, endOf} from '#common/domain/booking/booking';
+import {daysBetween} from '#common/domain/booking/calendar';
 import {overlaps} from '#common/domain/booking/fitting';
 import {overlapping, planSeries, seriesSpan, type Series} from '#common/domain/booking/series';
 import {LIMITS} from '#common/domain/limits';
 import {dayOf, iso, wallTimeOf, type Day} from '#common/domain/time';
 import {found, Refusal} from '#server/core/refusal';
 import type {Scope} from '#server/db/scope';
+import type {Tables} from '#server/db/tables';
 import {closedDaysOf} from '../holidays/closedDays';
 import {cancelByPractice, freeTimeOf} from './cancel';
 import {offerEarlier} from './earlierSlots';
@@ -26,13 +29,13 @@ interface QueueDays {
 function slotsOfDays(
   scope: Scope,
   {queueId, from, until}: Omit<QueueDays, 'queueId'> & {queueId?: string},
-): Promise<SlotRow[]> {
+): SelectQueryBuilder<Tables, 'slots', object> {
   const span = spanOfDays(scope, from, until);
-  const slots = scope.from('slots').selectAll().where('start', '>=', span.from).where('start', '<', span.before);
-  return (queueId ? slots.where('queueId', '=', queueId) : slots).orderBy('start').orderBy('queueId').execute();
+  const slots = scope.from('slots').where('start', '>=', span.from).where('start', '<', span.before);
+  return (queueId ? slots.where('queueId', '=', queueId) : slots).orderBy('start').orderBy('queueId');
 }
 
-export const staffSlot = (slot: SlotRow): Omit<CalendarSlot, 'booking'> => ({...slotView(slot), state: slot.state});
+export const staffSlot = (slot: SlotRow): Omit<CalendarSlot, 'booking'> => ({state: slot.state, ...slotView(slot)});
 
 export async function slotWithBooking(scope: Scope, id: string): Promise<CalendarSlot> {
   const slot = await findSlot(scope, id);
@@ -41,17 +44,37 @@ export async function slotWithBooking(scope: Scope, id: string): Promise<Calenda
 }
 
 /** A booking is given with each slot that it overlaps; one that was squeezed in only where it is alone. */
-export async function listCalendar(scope: Scope, days: Parameters<typeof slotsOfDays>[1]): Promise<CalendarSlot[]> {
-  const byQueueDay = new Map<string, {row: BookingRow; view: StaffBooking}[]>();
-  const bookings = await activeBookings(scope, days.from, days.until);
-  for (const row of bookings.sort((a, b) => Number(a.squeezed) - Number(b.squeezed))) {
-    const key = row.queueId + dayOf(row.start, scope.practice.timeZone);
-    byQueueDay.set(key, [...(byQueueDay.get(key) ?? []), {row, view: bookingView(scope, row)}]);
+async function calendarOn(scope: Scope, day: Day, queueId?: string): Promise<CalendarSlot[]> {
+  const byQueue = new Map<string, {row: BookingRow; view: StaffBooking}[]>();
+  for (const row of (await activeBookings(scope, day)).sort((a, b) => Number(a.squeezed) - Number(b.squeezed))) {
+    if (row.queueId !== (queueId ?? row.queueId)) continue;
+    const booking = {row, view: bookingView(scope, row)};
+    if (!byQueue.get(row.queueId)?.push(booking)) byQueue.set(row.queueId, [booking]);
   }
-  return (await slotsOfDays(scope, days)).map(slot => {
-    const ofDay = slot.state === 'free' ? undefined : byQueueDay.get(slot.queueId + slot.day);
-    return {...staffSlot(slot), booking: ofDay?.find(({row}) => overlaps(row, slot))?.view ?? null};
+  const slots = slotsOfDays(scope, {queueId, from: day, until: day}).select([
+    'id',
+    'queueId',
+    'start',
+    'minutes',
+    'state',
+  ]);
+  return (await slots.execute()).map(slot => {
+    const bookings = slot.state === 'free' ? undefined : byQueue.get(slot.queueId);
+    const booking = bookings?.find(({row}) => overlaps(row, slot))?.view ?? null;
+    return {booking, state: slot.state, ...slotView(slot)};
   });
+}
+
+export async function listCalendar(
+  scope: Scope,
+  {from, until, queueId}: Parameters<typeof slotsOfDays>[1],
+): Promise<CalendarSlot[]> {
+  const days: CalendarSlot[][] = [];
+  for (const day of daysBetween(from, until)) {
+    await scope.letOthersIn();
+    days.push(await calendarOn(scope, day, queueId));
+  }
+  return days.flat();
 }
 
 function overlapRefusal({practice: {timeZone}}: Scope, clash: SlotRow): Refusal {
@@ -71,7 +94,12 @@ export async function addSeries(scope: Scope, series: Series & {queueId: string}
   const plan = planSeries(series, closed, practice.timeZone, now);
   if (plan.fault) throw new Refusal(slotProblems[plan.fault], {details: {limit: LIMITS.slotsInSeries}});
 
-  const inTheWay = overlapping(await slotsOfDays(scope, {queueId, ...span}), plan.slots);
+  const inTheWay = overlapping(
+    await slotsOfDays(scope, {queueId, ...span})
+      .selectAll()
+      .execute(),
+    plan.slots,
+  );
   const clash = inTheWay.find(({state}) => state !== 'cancelled');
   if (clash) throw overlapRefusal(scope, clash);
   // Cancelled slots give way for good, so a queue's slots never overlap, also when one is offered again.

@@ -8,7 +8,7 @@ import type {Scope} from '#server/db/scope';
 import {isDoctorAbsent} from './absentTime';
 import {findKind} from '../kinds/kinds';
 import {bookingsDuring, markBooked, slotsDuring, type QueueTime} from './occupancy';
-import {blockRule, isKindOffered, offeredSpan, workingTimeOn} from './offers';
+import {blockRule, isKindOffered, offeredQueueIds, offeredSpan, workingTimeOn} from './offers';
 import {findSlot, type Booker} from './queries';
 import type {BookingRow, SlotRow} from './tables';
 
@@ -48,6 +48,8 @@ async function visitAt(scope: Scope, place: Place, slot?: SlotRow, own?: Booking
 
 /** A patient takes whole slots: free ones, or those that only their own booking holds. */
 async function refusePatient(scope: Scope, visit: Visit, slots: SlotRow[], own?: BookingRow): Promise<void> {
+  if (!(await offeredQueueIds(scope, 'patient')).includes(visit.queueId))
+    throw new Refusal(bookingProblems.kind_not_offered);
   for (const slot of slots) {
     if (slot.state === 'free') continue;
     const holders = own && slot.state === 'booked' ? await bookingsDuring(scope, slot) : [];

@@ -6,7 +6,7 @@ import {addDays, dayOf, instantOf, iso, wallTimeOf, type Day} from '#common/doma
 import {cached} from '#server/db/cached';
 import type {Scope} from '#server/db/scope';
 import {listFreeSlots} from '../appointments/freeSlots';
-import {activeBookings, bookingView, spanOfDays} from '../appointments/queries';
+import {activeBookings, bookingViews, spanOfDays} from '../appointments/queries';
 
 const stretchesIn = cached(async (scope, queueId: string, firstDay: Day, lastDay: Day) => {
   const {from, before} = spanOfDays(scope, firstDay, lastDay);
@@ -29,7 +29,12 @@ export async function readAgenda(scope: Scope, query: z.output<typeof agendaRout
   const bookings = await activeBookings(scope, query.from, query.until);
   return {
     stretches,
-    bookings: bookings.filter(({queueId}) => isWanted(queueId)).map(row => bookingView(scope, row)),
+    bookings: (
+      await bookingViews(
+        scope,
+        bookings.filter(({queueId}) => isWanted(queueId)),
+      )
+    ).items,
     closedQueueIds: queues.filter(({closedUntil}) => (closedUntil ?? 0) > scope.now).map(({id}) => id),
   };
 }

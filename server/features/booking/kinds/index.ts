@@ -1,13 +1,20 @@
 import {kindRoutes} from '#common/contract/kinds';
 import {byId, implement, type Feature} from '#server/core/feature';
-import {addKind, addStarters, changeKind, findKind, listKinds, removeKind, takeQueueOutOfKinds} from './kinds';
+import {
+  addKind,
+  addStarters,
+  changeKind,
+  findKind,
+  listKinds,
+  listOnlineKinds,
+  removeKind,
+  takeQueueOutOfKinds,
+} from './kinds';
 
 export const kinds: Feature = {
   endpoints: implement(kindRoutes, {
     list: async ({scope}) => ({items: await listKinds(scope)}),
-    offered: async ({scope}) => ({
-      items: (await listKinds(scope)).filter(({online, queueIds}) => online && queueIds.length > 0),
-    }),
+    offered: async ({scope}) => ({items: await listOnlineKinds(scope)}),
     add: ({scope, body}) => addKind(scope, body),
     addStarters: async ({scope, body, language}) => ({items: await addStarters(scope, body, language)}),
     change: {current: byId(findKind), run: ({scope, params, body}) => changeKind(scope, params.id, body)},

@@ -1,7 +1,7 @@
 import {randomUUID} from 'node:crypto';
 import type {JSONColumnType} from 'kysely';
 import {kindProblems, type Kind, type KindInput, type StarterInput} from '#common/contract/kinds';
-import {KIND_LIMITS, unusedColor} from '#common/domain/booking/kinds';
+import {KIND_LIMITS, onlineQueueIds, unusedColor} from '#common/domain/booking/kinds';
 import {STARTER_KINDS, type StarterKind} from '#common/domain/booking/starterKinds';
 import type {Language} from '#common/domain/languages';
 import {found, Refusal} from '#server/core/refusal';
@@ -22,6 +22,13 @@ declare module '#server/core/events' {
 
 export const listKinds = async (scope: Scope): Promise<Kind[]> =>
   [...(await scope.allRows('kinds'))].sort((a, b) => a.sortIndex - b.sortIndex);
+
+/** With only those of their queues that patients can book. */
+export async function listOnlineKinds(scope: Scope): Promise<Kind[]> {
+  const queues = await scope.allRows('queues');
+  const kinds = (await listKinds(scope)).map(kind => ({...kind, queueIds: onlineQueueIds(kind, queues)}));
+  return kinds.filter(({queueIds}) => queueIds.length > 0);
+}
 
 /** Refuses with 404. */
 export const findKind = async (scope: Scope, id: string): Promise<Kind> =>

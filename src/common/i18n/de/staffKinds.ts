@@ -35,6 +35,8 @@ export const staffKinds: Words<typeof english> = {
     hint: 'Was sollen Patienten vorher wissen?',
     hintExample: 'Zum Beispiel „Bitte nüchtern kommen“.',
     online: 'Patienten können sie online buchen',
+    internal:
+      'Nicht bei {{names}}: Eine interne Warteschlange bucht nur der Empfang. Das ändern Sie unter Warteschlangen.',
     deskOnly: 'Nur am Empfang',
     needsReferral: 'Sie braucht eine {{referral}}',
     referralHint: 'Nur dann fragen Erinnerungen danach.',

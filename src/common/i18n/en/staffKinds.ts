@@ -31,6 +31,7 @@ export const staffKinds = {
     hint: 'What should patients know beforehand?',
     hintExample: 'For example “Come fasting”.',
     online: 'Patients can book it online',
+    internal: 'Not with {{names}}: only the desk books an internal queue. You can change that under Queues.',
     deskOnly: 'Desk only',
     needsReferral: 'It needs a {{referral}}',
     referralHint: 'Only then do reminders ask for it.',

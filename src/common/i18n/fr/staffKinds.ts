@@ -35,6 +35,8 @@ export const staffKinds: Words<typeof english> = {
     hint: 'Que doivent savoir les patients avant de venir ?',
     hintExample: 'Par exemple « Venir à jeun ».',
     online: 'Les patients peuvent le réserver en ligne',
+    internal:
+      'Sauf avec {{names}} : seul l’accueil réserve dans une file interne. Cela se règle dans les files d’attente.',
     deskOnly: 'À l’accueil seulement',
     needsReferral: 'Il faut une {{referral}}',
     referralHint: 'Les rappels ne la demandent que dans ce cas.',

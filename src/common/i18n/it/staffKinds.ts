@@ -34,6 +34,8 @@ export const staffKinds: Words<typeof english> = {
     hint: 'Che cosa devono sapere prima i pazienti?',
     hintExample: 'Per esempio «Venire a digiuno».',
     online: 'I pazienti possono prenotarlo online',
+    internal:
+      'Non con {{names}}: in una coda interna prenota solo la segreteria. Può cambiarlo nelle impostazioni delle code.',
     deskOnly: 'Solo in segreteria',
     needsReferral: 'Serve: {{referral}}',
     referralHint: 'Solo in questo caso i promemoria la chiedono.',

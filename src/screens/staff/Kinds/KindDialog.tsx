@@ -65,6 +65,10 @@ export function KindDialog({id, kinds, queues, onClose}: Props): ReactElement {
     actions: [change, add],
   });
   const doctors = editor.choice('queueIds');
+  const internal = namesOf(
+    queues.filter(({access}) => access === 'internal'),
+    doctors.value,
+  );
   return (
     <EditorDialog title={t(id ? 'kinds.edit' : 'kinds.add')} editor={editor} onClose={onClose}>
       {save => (
@@ -98,7 +102,11 @@ export function KindDialog({id, kinds, queues, onClose}: Props): ReactElement {
             optional
             onSubmitEditing={save}
           />
-          <Toggle {...editor.choice('online')} label={t('kinds.online')} />
+          <Toggle
+            {...editor.choice('online')}
+            label={t('kinds.online')}
+            hint={internal ? t('kinds.internal', {names: internal}) : undefined}
+          />
           <Toggle {...editor.choice('needsReferral')} label={t('kinds.needsReferral')} hint={t('kinds.referralHint')} />
         </>
       )}

@@ -5,6 +5,7 @@ import type {Queue} from '#common/contract/queues';
 import {useWorkflowWarning} from '#common/data/staff/workflows';
 import {act} from '#common/data/useAction';
 import {useOffline} from '#common/data/useOffline';
+import {onlineQueueIds} from '#common/domain/booking/kinds';
 import {kindWords} from '#common/domain/booking/starterKinds';
 import {useLanguage, useStaffWords, useWords} from '#common/i18n';
 import {KindDot} from '#components/booking/KindDot';
@@ -45,7 +46,9 @@ export function KindRow({kind, queues, onEdit}: Props): ReactElement {
         <Row wrap gap="xs">
           {!doctors && <Status tone="warning" label={t('kinds.noDoctor')} />}
           {kind.needsReferral && <Status icon="file-text" label={t('kinds.withReferral')} />}
-          {!kind.online && <Status icon="phone" label={t('kinds.deskOnly')} />}
+          {doctors !== '' && onlineQueueIds(kind, queues).length === 0 && (
+            <Status icon="phone" label={t('kinds.deskOnly')} />
+          )}
         </Row>
       }
       actions={

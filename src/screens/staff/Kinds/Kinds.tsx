@@ -2,7 +2,7 @@ import type {ReactElement} from 'react';
 import {kindRoutes, type Kind} from '#common/contract/kinds';
 import {queueRoutes, type Queue} from '#common/contract/queues';
 import {useView} from '#common/data/useView';
-import {KIND_LIMITS} from '#common/domain/booking/kinds';
+import {KIND_LIMITS, onlineQueueIds} from '#common/domain/booking/kinds';
 import {STARTER_KEYS} from '#common/domain/booking/starterKinds';
 import {useStaffWords} from '#common/i18n';
 import {useDialog} from '#components/overlays/useDialog';
@@ -21,7 +21,7 @@ import {StarterDialog} from './StarterDialog';
 /** Once patients are asked for a kind, a doctor who has none can no longer be booked online. */
 function OnlineGaps({kinds, queues}: {kinds: Kind[]; queues: Queue[]}): ReactElement | null {
   const t = useStaffWords();
-  const online = kinds.filter(kind => kind.online).flatMap(({queueIds}) => queueIds);
+  const online = kinds.flatMap(kind => onlineQueueIds(kind, queues));
   if (kinds.length === 0) return null;
   if (online.length === 0) return <Notice silent text={t('kinds.noneOnline')} />;
   const names = queues.filter(({id, access}) => access !== 'internal' && !online.includes(id)).map(({name}) => name);

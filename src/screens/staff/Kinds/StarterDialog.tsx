@@ -10,6 +10,7 @@ import {
   type StarterKey,
   type StarterKind,
 } from '#common/domain/booking/starterKinds';
+import {onlineQueueIds} from '#common/domain/booking/kinds';
 import {useLanguage, useStaffWords, useWords} from '#common/i18n';
 import {Checkbox} from '#components/fields/Checkbox';
 import {optionsOf} from '#components/fields/Field';
@@ -65,12 +66,14 @@ export function StarterDialog({missing, queues, onClose}: Props): ReactElement {
       <Stack gap="none" role="group" aria-label={t('kinds.starters.title')}>
         {offered.map(key => {
           const {name, minutes, online}: StarterKind = STARTER_KINDS[key];
-          const doctors = namesOf(queues, starterQueues(key, queues, labId));
+          const queueIds = starterQueues(key, queues, labId);
+          const doctors = namesOf(queues, queueIds);
+          const deskOnly = onlineQueueIds({online, queueIds}, queues).length === 0;
           return (
             <Checkbox
               key={key}
               label={name[language]}
-              hint={[words('common.minutes', {count: minutes}), doctors, !online && t('kinds.deskOnly')]
+              hint={[words('common.minutes', {count: minutes}), doctors, deskOnly && t('kinds.deskOnly')]
                 .filter(Boolean)
                 .join(' · ')}
               value={chosen.includes(key)}

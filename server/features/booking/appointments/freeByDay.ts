@@ -1,0 +1,64 @@
+import {sql} from 'kysely';
+import {DAY, type Day, type Instant} from '#common/domain/time';
+import {cached} from '#server/db/cached';
+import type {Scope} from '#server/db/scope';
+import type {OfferedSlot} from './offers';
+
+export type Order = 'asc' | 'desc';
+
+/** A few days of a doctor who has time, and weeks of one who has not. */
+const SLOTS_AT_ONCE = {asc: 200, desc: 100};
+/** Nearly every patient looks at these, so their slots are cached. */
+const NEAR_DAYS = 14;
+
+const readFree = (
+  scope: Scope,
+  queueId: string,
+  from: Instant,
+  before: Instant,
+  order: Order,
+): Promise<OfferedSlot[]> =>
+  scope
+    .from('slots')
+    .select(['id', 'queueId', 'day', 'start', 'minutes', 'evenIfClosed', 'kindIds', 'online'])
+    .where('queueId', '=', queueId)
+    // Written out, or the index of free slots is not used.
+    .where('state', '=', sql.lit('free' as const))
+    .where('start', '>=', from)
+    .where('start', '<', before)
+    .orderBy('start', order)
+    .limit(SLOTS_AT_ONCE[order])
+    .execute();
+
+const cachedFree = cached(readFree);
+
+/** One doctor's free slots, a whole day at a time and each day in order. It reads only as far as it is asked. */
+export async function* freeByDay(
+  scope: Scope,
+  queueId: string,
+  {from, before}: {from: Instant; before: Instant},
+  order: Order,
+): AsyncGenerator<{day: Day; slots: OfferedSlot[]}> {
+  let slots: OfferedSlot[] = [];
+  const whole = ({day}: OfferedSlot): {day: Day; slots: OfferedSlot[]} => ({
+    day,
+    slots: order === 'asc' ? slots : slots.reverse(),
+  });
+  for (let isFirst = true; ; isFirst = false) {
+    await scope.letOthersIn();
+    const isNear = from < scope.now + NEAR_DAYS * DAY && (order === 'asc' || isFirst);
+    const rows = await (isNear ? cachedFree : readFree)(scope, queueId, from, before, order);
+    for (const row of rows) {
+      if (slots[0] && slots[0].day !== row.day) {
+        yield whole(slots[0]);
+        slots = [];
+      }
+      slots.push(row);
+    }
+    const last = rows[SLOTS_AT_ONCE[order] - 1];
+    if (!last) break;
+    if (order === 'asc') from = last.start + 1;
+    else before = last.start;
+  }
+  if (slots[0]) yield whole(slots[0]);
+}
