@@ -109,8 +109,12 @@ export function readConfig(env: Env): Config {
   if (!certFile !== !keyFile) throw new SetupError('Set both TLS_CERT_FILE and TLS_KEY_FILE, or neither.');
   const folders = envPaths('waiting-room', {suffix: ''});
   const publicUrl = given.PUBLIC_URL ? new URL(given.PUBLIC_URL) : undefined;
+  const host = given.HOST ?? '127.0.0.1';
+  // Only a proxy on this machine can be what serves that address. Untrusted, it would make all callers look like one.
+  const hasLocalProxy = isLoopback(host) && publicUrl?.protocol === 'https:' && !certFile;
+  const proxies = [...listed(given.TRUST_PROXY ?? ''), ...(hasLocalProxy ? ['loopback'] : [])];
   const config: Config = {
-    host: given.HOST ?? '127.0.0.1',
+    host,
     port: Number(given.PORT ?? 3000),
     dataDir: resolve(given.DATA_DIR ?? folders.data),
     databaseUrl: given.DATABASE_URL,
@@ -118,7 +122,7 @@ export function readConfig(env: Env): Config {
     smtpUrl: given.SMTP_URL,
     mailFrom:
       given.MAIL_FROM ?? `no-reply@${publicUrl && !isLoopback(publicUrl.hostname) ? publicUrl.hostname : 'localhost'}`,
-    trustProxy: given.TRUST_PROXY ? listed(given.TRUST_PROXY) : undefined,
+    trustProxy: proxies.length > 0 ? proxies : undefined,
     publicUrl: publicUrl?.origin,
     tls: certFile && keyFile ? {certFile, keyFile} : undefined,
     metrics: given.METRICS_PORT

@@ -88,14 +88,10 @@ function readCertificate({certFile, keyFile}: NonNullable<Config['tls']>): X509C
   }
 }
 
-const tls: Check = ({tls: files, publicUrl, trustProxy, host}) => {
+const tls: Check = ({tls: files, publicUrl, host}) => {
   const name = publicUrl ? new URL(publicUrl).hostname : host;
   if (!files) {
     if (isLoopback(name)) return 'none, which is right for this machine alone';
-    if (!trustProxy)
-      throw new SetupError(
-        "Behind a proxy, all clients look like one and escape the rate limits. Set TRUST_PROXY to the proxy's address.",
-      );
     return `by the proxy in front of ${publicUrl}`;
   }
   const certificate = readCertificate(files);

@@ -2,6 +2,7 @@ import type {Instant} from '#common/domain/time';
 import type {ServerKeys} from '#server/adapters/crypto/serverKeys';
 import {run} from './statements';
 import type {Db, Row} from './tables';
+import {unexpired} from './unexpired';
 
 declare module './tables' {
   interface Tables {
@@ -14,6 +15,15 @@ export interface Allowance {
   key: string;
   most: number;
   window: number;
+}
+
+const idOf = (keys: ServerKeys, {key, window}: Allowance): string => keys.hash('counters', `${window} ${key}`);
+
+/** Whether the next use would be one too many. */
+export async function isUsedUp(db: Db, keys: ServerKeys, now: Instant, allowance: Allowance): Promise<boolean> {
+  const counter = db.selectFrom('counters').select('count').where('id', '=', idOf(keys, allowance));
+  const {count = 0} = (await counter.where(unexpired(now)).executeTakeFirst()) ?? {};
+  return count >= allowance.most;
 }
 
 const raise = (db: Db, now: Instant, firsts: {id: string; expiresAt: Instant}[]): Promise<Row<'counters'>[]> =>
@@ -38,11 +48,7 @@ export async function countUse(
   allowances: Allowance[],
 ): Promise<Instant | undefined> {
   if (allowances.length === 0) return undefined;
-  const wanted = allowances.map(({key, most, window}) => ({
-    id: keys.hash('counters', `${window} ${key}`),
-    most,
-    expiresAt: now + window,
-  }));
+  const wanted = allowances.map(one => ({id: idOf(keys, one), most: one.most, expiresAt: now + one.window}));
   const counted = await raise(db, now, wanted);
   const usedUp = counted.filter(({id, count}) => wanted.some(one => one.id === id && count > one.most));
   return usedUp.length > 0 ? Math.max(...usedUp.map(({expiresAt}) => expiresAt)) : undefined;

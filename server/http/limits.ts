@@ -18,10 +18,9 @@ const ON_GIVING_ADDRESS: RateLimit = {counts: 'addresses', by: ['patient'], per:
 const givesAddress = (body: unknown): boolean => ['phone', 'email'].some(field => Boolean(Object(body)[field]));
 
 /** Nothing for a limit that does not apply. A loopback client is this machine itself, since a proxy names its clients. */
-function subjectOf({per}: RateLimit, {caller, address, body}: AnyRequest, practiceId: string | null): string | false {
+function subjectOf({per}: RateLimit, {caller, address}: AnyRequest, practiceId: string | null): string | false {
   if (per === 'device') return caller.kind === 'patient' && caller.deviceRef;
   if (per === 'account') return 'accountId' in caller && caller.accountId;
-  if (per === 'address and email') return `${address} ${(body as {email: string}).email}`;
   return !isLoopback(address) && (per === 'address' ? address : `${address} ${practiceId}`);
 }
 

@@ -16,7 +16,10 @@ export async function signIn(schema: Schema, data: StoredData, now: Instant): Pr
   await schema.alterTable('signInCodes').addColumn('attemptRef', 'text').execute();
   await schema.alterTable('signInCodes').addColumn('mail', 'text').execute();
   await index(schema, 'signInCodes', ['attemptRef']);
-  await schema.alterTable('wrongTries').addColumn('lastRef', 'text').execute();
+  await schema.alterTable('signInCodes').addColumn('ownTries', 'integer', startingAt(0)).execute();
+  await schema.alterTable('signInCodes').addColumn('otherTries', 'integer', startingAt(0)).execute();
+  await schema.alterTable('signInCodes').addColumn('lastRef', 'text').execute();
+  await schema.dropTable('wrongTries').execute();
 
   await schema.alterTable('sessions').addColumn('signInRef', 'text').execute();
   await schema.alterTable('sessions').addColumn('proofRef', 'text').execute();

@@ -23,6 +23,8 @@ describe.each(releases())('what release %s stored', release => {
     const server = await testServer({clock: stoppedAt(now), env});
 
     const {prescriptions = 0, submissions = 0, ...others} = rows;
+    // A day’s count of wrong sign-in codes, which are now counted with each code.
+    delete others.wrongTries;
     expect(await rowCounts(server)).toMatchObject({requests: prescriptions + submissions, ...others});
     expect(answers.length).toBeGreaterThan(20);
     for (const {credential, path, answer} of answers) {

@@ -52,7 +52,7 @@ export async function startMailbox() {
     refusing,
     triesTo: (to: string) => tries.filter(one => one === to).length,
     take,
-    takeCode: async (to: string) => /\b\d{8}\b/.exec((await take(to, /\b\d{8}\b/)).text)[0],
+    takeCode: async (to: string) => /^\d{8,}$/m.exec((await take(to, /^\d{8,}$/m)).text)[0],
     close: () => new Promise(resolve => smtp.close(resolve)),
   };
 }

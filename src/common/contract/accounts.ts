@@ -1,6 +1,6 @@
 import * as z from 'zod/mini';
 import {LIMITS} from '#common/domain/limits';
-import {DAY, HOUR, MINUTE} from '#common/domain/time';
+import {MINUTE} from '#common/domain/time';
 import {Email, Id, InstantText, line, list, TextOrNull, typedCode} from './fields';
 import {problems} from './problems';
 import {route} from './route';
@@ -10,8 +10,11 @@ export type Role = z.infer<typeof Role>;
 
 const Token = z.object({token: z.string()});
 
+/** An email that is guessed at or flooded gets a long code. */
+export const CODE_DIGITS = {short: 8, long: 20};
+
 /** The form names a code of the wrong shape; to the server it is one more wrong code. */
-export const SignInCode = typedCode(/^\d{8}$/, 'invalid_code');
+export const SignInCode = typedCode(/^(\d{8}|\d{20})$/, 'invalid_code');
 
 export const CODE_LIFETIME = 10 * MINUTE;
 
@@ -62,11 +65,6 @@ export const accountRoutes = {
     summary: 'Mails a sign-in code. Asking again with the same `attempt` leaves the first code in place',
     who: ['anyone'],
     body: z.object({email: Email, attempt: Attempt}),
-    limits: [
-      {counts: 'codes', per: 'address and email', most: 10, window: 10 * MINUTE},
-      {counts: 'codes', per: 'address and email', most: 40, window: DAY},
-      {counts: 'codes', per: 'address', most: 60, window: HOUR},
-    ],
   }),
   codeMail: route({
     method: 'GET',
@@ -88,6 +86,8 @@ export const accountRoutes = {
       /** Names the session in the account's list. */
       device: z.optional(line(LIMITS.title)),
       attempt: Attempt,
+      /** The `attempt` that asked for the code, where that was another. Strangers cannot use up its five tries. */
+      askedWith: Attempt,
     }),
     answer: Token,
     problems: [accountProblems.wrong_code],

@@ -10,7 +10,7 @@ export interface RateLimit {
   /** Every caller, unless given. */
   by?: readonly Exclude<Who, 'admin'>[];
   /** A limit per address has to leave room for a whole waiting room on one Wi-Fi. */
-  per: 'device' | 'account' | 'address' | 'address and practice' | 'address and email';
+  per: 'device' | 'account' | 'address' | 'address and practice';
   most: number;
   window: number;
 }

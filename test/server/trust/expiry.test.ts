@@ -15,7 +15,7 @@ const ABOUT_NO_PATIENT = [
   ...['endings', 'staffActivity'],
 ];
 /** Empty at most times, also on a busy day. */
-const SHORT_LIVED = ['lastMessages', 'counters', 'outbox', 'pairings', 'signInCodes', 'lostPractices', 'wrongTries'];
+const SHORT_LIVED = ['lastMessages', 'counters', 'outbox', 'pairings', 'signInCodes', 'lostPractices'];
 
 async function busyMonday() {
   const pushes = await startPushService();

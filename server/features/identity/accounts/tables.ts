@@ -1,3 +1,4 @@
+import type {Generated} from 'kysely';
 import type {MailState} from '#common/contract/accounts';
 import type {StaffLanguage} from '#common/domain/languages';
 import type {Instant} from '#common/domain/time';
@@ -19,14 +20,10 @@ declare module '#server/db/tables' {
       attemptRef: string | null;
       letter: Sealed<CodeLetter>;
       mail: MailState | null;
-      expiresAt: Instant;
-    };
-    /** By `clientRef`. `lastRef` stands for the latest try, so that its retry is not counted again. */
-    wrongTries: {
-      id: string;
-      total: number;
-      codeId: string | null;
-      onCode: number;
+      /** Wrong ones, by whoever asked and by all others. */
+      ownTries: Generated<number>;
+      otherTries: Generated<number>;
+      /** Stands for the latest try, so that its retry is not counted again. */
       lastRef: string | null;
       expiresAt: Instant;
     };

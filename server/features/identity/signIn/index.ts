@@ -29,8 +29,11 @@ export const accounts: Feature = {
     {...accountRoutes, ...signOutRoutes},
     {
       requestCode: {
-        unscoped: ({services, transaction, body: {email, attempt}, address, language}) =>
-          transaction(within => issueCode(services, within, {email, address}, staffLanguageFor(language), attempt)),
+        // Not the request's `transaction`, which counts against its address.
+        unscoped: ({services, body, address, language}) =>
+          services.store.transaction(within =>
+            issueCode(services, within, {...body, address}, staffLanguageFor(language)),
+          ),
       },
       codeMail: {unscoped: async ({services, params}) => ({mail: await mailStateOf(services, params.attempt)})},
       verify: {

@@ -1,34 +1,44 @@
+// Nothing here refuses a request, since a stranger may share reception's address and could use any limit up. Instead a
+// short code takes few tries, and an email that is guessed at or flooded gets a long one, which takes any number.
 import {randomInt, randomUUID} from 'node:crypto';
-import {CODE_LIFETIME, type MailState} from '#common/contract/accounts';
+import {CODE_DIGITS, CODE_LIFETIME, type MailState} from '#common/contract/accounts';
 import type {StaffLanguage} from '#common/domain/languages';
 import {DAY, HOUR} from '#common/domain/time';
 import {isSameSecret} from '#server/adapters/crypto/isSameSecret';
 import {isLoopback} from '#server/config';
-import {tooManyUntil} from '#server/core/refusal';
 import type {Services} from '#server/core/services';
-import {countUse} from '#server/db/counters';
+import {countUse, isUsedUp, type Allowance} from '#server/db/counters';
 import type {Transaction} from '#server/db/store';
 import type {Row} from '#server/db/tables';
 import {unexpired} from '#server/db/unexpired';
 import type {CodeLetter} from '../accounts/tables';
 
-const TRIES_ON_A_CODE = 5;
-const WRONG_TRIES_A_DAY = 20;
-/** For any emails together. Each try may write a row. */
-const TRIES_OF_AN_ADDRESS = {most: 300, window: HOUR};
+/** For whoever asked for a short code, and as many again for all others together. */
+const TRIES = 5;
+/** With `guessesAt`, short codes meet at most 19 + 10 × 10 guesses a week: 1 chance in 15,000 a year. */
+const MOST_SHORT_CODES = 10;
+const guessesAt = (email: string): Allowance => ({key: `guesses ${email}`, most: 20, window: 7 * DAY});
 
-/** Codes and wrong tries are kept per email and client address, so a stranger can neither replace nor use up reception's. */
+const mailsTo = (email: string): Allowance[] => [
+  {key: `mails ${email}`, most: 10, window: CODE_LIFETIME},
+  {key: `mails ${email}`, most: 40, window: DAY},
+];
+const mailsFor = (address: string): Allowance[] =>
+  isLoopback(address) ? [] : [{key: `codes ${address}`, most: 60, window: HOUR}];
+
+/** A code belongs to the `attempt` that asked for it, or without one to the network address. */
 export interface Asker {
   email: string;
   address: string;
+  attempt?: string;
 }
 
-const refsOf = ({keys}: Services, {email, address}: Asker): {emailRef: string; clientRef: string} => ({
-  emailRef: keys.hash('sign-in', email),
-  clientRef: keys.hash('sign-in', `${email} ${address}`),
-});
+type Code = Row<'signInCodes'> & {digits: string; isLong: boolean; isOwn: boolean};
 
-const attemptRefOf = ({keys}: Services, attempt: string): string => keys.hash('sign-in', `attempt ${attempt}`);
+const refOf = ({keys}: Services, value: string): string => keys.hash('sign-in', value);
+const clientRefOf = (services: Services, {email, address}: Asker): string => refOf(services, `${email} ${address}`);
+const attemptRefOf = (services: Services, attempt?: string): string | null =>
+  attempt === undefined ? null : refOf(services, `attempt ${attempt}`);
 
 /** Tells nothing about accounts, since a code is mailed to any address. */
 export async function mailStateOf(services: Services, attempt: string): Promise<MailState | null> {
@@ -41,36 +51,58 @@ export async function mailStateOf(services: Services, attempt: string): Promise<
   return code?.mail ?? null;
 }
 
-/** Whatever concerns the codes of one address runs one after another. */
-export const lockCodes = (services: Services, {db}: Transaction, asker: Asker): Promise<unknown> =>
-  services.database.lock(db, refsOf(services, asker).emailRef);
+/** Also locks them, so that whatever concerns one email runs one after another. */
+export async function openCodes(services: Services, {db, now}: Transaction, asker: Asker): Promise<Code[]> {
+  const emailRef = refOf(services, asker.email);
+  await services.database.lock(db, emailRef);
+  const open = db.selectFrom('signInCodes').selectAll().where('emailRef', '=', emailRef).where(unexpired(now));
+  return (await open.execute()).map(row => {
+    const {code: digits} = services.keys.open(row, 'letter');
+    const isOwn = row.attemptRef
+      ? row.attemptRef === attemptRefOf(services, asker.attempt)
+      : row.clientRef === clientRefOf(services, asker);
+    return {...row, digits, isOwn, isLong: digits.length === CODE_DIGITS.long};
+  });
+}
+
+export const isGuessedAt = ({keys}: Services, {db, now}: Transaction, email: string): Promise<boolean> =>
+  isUsedUp(db, keys, now, guessesAt(email));
+
+export const countGuess = ({keys}: Services, {db, now}: Transaction, email: string): Promise<unknown> =>
+  countUse(db, keys, now, [guessesAt(email)]);
 
 export async function issueCode(
   services: Services,
-  {db, now, enqueue}: Transaction,
+  transaction: Transaction,
   asker: Asker,
   language: StaffLanguage,
-  attempt?: string,
 ): Promise<void> {
-  const {emailRef, clientRef} = refsOf(services, asker);
-  const id = randomUUID();
-  const letter: CodeLetter = {email: asker.email, code: String(randomInt(1e8)).padStart(8, '0'), language};
-  await services.database.lock(db, emailRef);
-  const attemptRef = attempt === undefined ? null : attemptRefOf(services, attempt);
+  const {db, now, enqueue} = transaction;
+  const {keys} = services;
+  const {email, address} = asker;
+  const open = await openCodes(services, transaction, asker);
   // A retry must not replace the code that is already on its way.
-  const earlier = db.selectFrom('signInCodes').select('id').where('emailRef', '=', emailRef).where(unexpired(now));
-  if (attemptRef && (await earlier.where('attemptRef', '=', attemptRef).executeTakeFirst())) return;
-  // A flood from many addresses is dropped without a word. It locks nobody out: the codes already mailed work from anywhere.
-  if (await countUse(db, services.keys, now, [{key: `mails ${emailRef}`, most: 20, window: CODE_LIFETIME}])) return;
-  await db.deleteFrom('signInCodes').where('emailRef', '=', emailRef).where('clientRef', '=', clientRef).execute();
+  if (open.some(code => code.isOwn && code.attemptRef)) return;
+  // An address that asks for one email after another reaches only accounts, and cannot watch which those are.
+  const asksTooOften = await countUse(db, keys, now, mailsFor(address));
+  if (asksTooOften && !(await db.selectFrom('accounts').select('id').where('email', '=', email).executeTakeFirst()))
+    return;
+  const isFlooded = await countUse(db, keys, now, mailsTo(email));
+  if (isFlooded && open.some(code => code.isLong && code.expiresAt > now + CODE_LIFETIME / 2)) return;
+
+  const isLong = isFlooded || open.length >= MOST_SHORT_CODES || (await isGuessedAt(services, transaction, email));
+  const code = Array.from({length: CODE_DIGITS[isLong ? 'long' : 'short']}, () => randomInt(10)).join('');
+  const replaced = open.find(({isOwn, isLong}) => isOwn && !isLong);
+  if (replaced) await db.deleteFrom('signInCodes').where('id', '=', replaced.id).execute();
+  const id = randomUUID();
   await db
     .insertInto('signInCodes')
     .values({
       id,
-      emailRef,
-      clientRef,
-      attemptRef,
-      letter: services.keys.seal(id, 'letter', letter),
+      emailRef: refOf(services, email),
+      clientRef: clientRefOf(services, asker),
+      attemptRef: asksTooOften ? null : attemptRefOf(services, asker.attempt),
+      letter: keys.seal(id, 'letter', {email, code, language} satisfies CodeLetter),
       mail: 'sending',
       expiresAt: now + CODE_LIFETIME,
     })
@@ -78,62 +110,31 @@ export async function issueCode(
   enqueue({type: 'code_requested', codeId: id});
 }
 
-type WrongTries = Row<'wrongTries'> | undefined;
-
-/** Under `lockCodes`, before a code is compared with anything. Refuses whoever has tried too often. */
-export async function admitTry(services: Services, {db, now}: Transaction, asker: Asker): Promise<WrongTries> {
-  const {clientRef} = refsOf(services, asker);
-  const allowances = isLoopback(asker.address) ? [] : [{key: `tries ${asker.address}`, ...TRIES_OF_AN_ADDRESS}];
-  const usedUpUntil = await countUse(db, services.keys, now, allowances);
-  if (usedUpUntil) throw tooManyUntil(usedUpUntil, now);
-  const tries = await db
-    .selectFrom('wrongTries')
-    .selectAll()
-    .where('id', '=', clientRef)
-    .where(unexpired(now))
-    .executeTakeFirst();
-  if (tries && tries.total >= WRONG_TRIES_A_DAY) throw tooManyUntil(tries.expiresAt, now);
-  return tries;
-}
-
 /** Returns false instead of throwing, because the wrong try has to be committed. */
 export async function redeemCode(
   services: Services,
-  {db, now}: Transaction,
-  asker: Asker,
-  {code: typed, signInRef, tries}: {code: string; signInRef: string | null; tries: WrongTries},
+  transaction: Transaction,
+  open: Code[],
+  {email, code: typed, signInRef}: {email: string; code: string; signInRef: string | null},
 ): Promise<boolean> {
-  const {emailRef, clientRef} = refsOf(services, asker);
-  const codes = await db
-    .selectFrom('signInCodes')
-    .selectAll()
-    .where('emailRef', '=', emailRef)
-    .where(unexpired(now))
-    .orderBy('expiresAt', 'desc')
-    .execute();
-  // A phone may change networks between asking and typing; then any code in the mailbox will do.
-  const own = codes.find(row => row.clientRef === clientRef);
-  const candidates = own ? [own] : codes;
-  const [code] = candidates;
-  const onCode = code && tries?.codeId === code.id ? tries.onCode : 0;
-  const right = candidates.find(row => isSameSecret(typed, services.keys.open(row, 'letter').code));
-  if (right && onCode < TRIES_ON_A_CODE) {
+  const {db} = transaction;
+  const tried = open.filter(
+    ({isLong, isOwn, ownTries, otherTries}) => isLong || (ownTries < TRIES && (isOwn || otherTries < TRIES)),
+  );
+  const right = tried.find(({digits}) => isSameSecret(typed, digits));
+  if (right) {
     await db.deleteFrom('signInCodes').where('id', '=', right.id).execute();
     return true;
   }
-  if (signInRef && tries?.lastRef === signInRef && tries.codeId === (code?.id ?? null)) return false;
-
-  const counted = {
-    lastRef: signInRef,
-    total: (tries?.total ?? 0) + 1,
-    codeId: code?.id ?? null,
-    onCode: onCode + 1,
-    expiresAt: tries?.expiresAt ?? now + DAY,
-  };
-  await db
-    .insertInto('wrongTries')
-    .values({id: clientRef, ...counted})
-    .onConflict(conflict => conflict.column('id').doUpdateSet(counted))
-    .execute();
+  for (const {id, isLong, isOwn, ownTries, otherTries, lastRef} of tried) {
+    if (isLong || (signInRef && lastRef === signInRef)) continue;
+    const tries = isOwn ? {ownTries: ownTries + 1} : {otherTries: otherTries + 1};
+    await db
+      .updateTable('signInCodes')
+      .set({...tries, lastRef: signInRef})
+      .where('id', '=', id)
+      .execute();
+    await countGuess(services, transaction, email);
+  }
   return false;
 }

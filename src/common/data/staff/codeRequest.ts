@@ -68,7 +68,7 @@ const ASK_AGAIN_AFTER: Partial<Record<MailState, number>> = {
   sent: 30 * SECOND,
 };
 
-/** What became of the code's mail. Null once the code is used, replaced or too old. */
+/** What became of the code's mail. Null once the code is used or too old, and where a flood made none. */
 export function useCodeMail({attempt}: CodeRequest): MailState | null {
   const {data} = useView('staff', accountRoutes.codeMail, {params: {attempt}});
   const mail = data ? data.mail : 'sending';

@@ -87,12 +87,13 @@ export const staffSettings: Words<typeof english> = {
       sentTo: 'Wir haben einen Code an {{email}} gesendet. Er gilt 10 Minuten.',
       sendingTo: 'Wir senden einen Code an {{email}}.',
       delayed: 'Die E-Mail ist noch nicht hinausgegangen. Wir versuchen es weiter, solange der Code gilt.',
-      usedUp: 'Dieser Code gilt nicht mehr. Verwenden Sie eine neuere E-Mail oder fordern Sie einen neuen Code an.',
+      usedUp:
+        'Zu dieser Anfrage gilt kein Code: Er ist verbraucht oder zu alt, oder es wurden zu viele angefordert. Nehmen Sie die neueste E-Mail oder fordern Sie einen neuen Code an.',
       notSent: 'Kein Code gesendet',
       refused:
         'Der Mailserver hat unsere E-Mail an {{email}} abgelehnt. Prüfen Sie die Adresse. Stimmt sie, wenden Sie sich an den Betreiber dieses Dienstes.',
       changeAddress: 'Adresse ändern',
-      code: '8-stelliger Code',
+      code: 'Code aus der E-Mail',
       trusted: 'Dies ist ein Computer der Praxis',
       trustedHint: '30 Tage statt 12 Stunden angemeldet bleiben.',
       sendAgain: 'Neuen Code senden',
@@ -118,7 +119,7 @@ export const staffSettings: Words<typeof english> = {
     },
     problems: {
       wrong_code: 'Der Code ist falsch, verbraucht oder zu alt. Prüfen Sie ihn oder fordern Sie einen neuen an.',
-      invalid_code: 'Geben Sie die 8 Ziffern aus der E-Mail ein.',
+      invalid_code: 'Geben Sie alle Ziffern des Codes aus der E-Mail ein.',
       membership_ended: 'Sie haben keinen Zugang mehr zu dieser Praxis.',
       sign_up_closed: 'Dieser Dienst nimmt keine neuen Praxen auf.',
       last_admin_of:

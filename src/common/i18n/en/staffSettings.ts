@@ -81,12 +81,13 @@ export const staffSettings = {
       sentTo: 'We sent a code to {{email}}. It works for 10 minutes.',
       sendingTo: 'We are sending a code to {{email}}.',
       delayed: 'The email has not gone out yet. We keep trying for as long as the code is valid.',
-      usedUp: 'This code is no longer valid. Use a newer email, or send a new code.',
+      usedUp:
+        'No code is open for this request: it is used or too old, or too many were asked for. Use the newest email, or send a new code.',
       notSent: 'No code was sent',
       refused:
         'The mail server refused our email to {{email}}. Check the address. If it is right, tell the operator of this service.',
       changeAddress: 'Change address',
-      code: '8-digit code',
+      code: 'Code from the email',
       trusted: 'This is the practice’s computer',
       trustedHint: 'Stay signed in for 30 days instead of 12 hours.',
       sendAgain: 'Send a new code',
@@ -111,7 +112,7 @@ export const staffSettings = {
     },
     problems: {
       wrong_code: 'This code is wrong, used or too old. Check it, or ask for a new one.',
-      invalid_code: 'Enter the 8 digits from the email.',
+      invalid_code: 'Enter all digits of the code in the email.',
       membership_ended: 'You no longer have access to this practice.',
       sign_up_closed: 'This service is not taking new practices.',
       last_admin_of:

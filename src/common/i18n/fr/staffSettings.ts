@@ -86,12 +86,13 @@ export const staffSettings: Words<typeof english> = {
       sentTo: 'Nous avons envoyé un code à {{email}}. Il est valable 10 minutes.',
       sendingTo: 'Nous envoyons un code à {{email}}.',
       delayed: 'L’e-mail n’est pas encore parti. Nous réessayons tant que le code est valable.',
-      usedUp: 'Ce code n’est plus valable. Utilisez un e-mail plus récent ou demandez un nouveau code.',
+      usedUp:
+        'Aucun code ne vaut pour cette demande : il est utilisé ou trop ancien, ou trop de codes ont été demandés. Prenez le dernier e-mail ou demandez un nouveau code.',
       notSent: 'Aucun code envoyé',
       refused:
         'Le serveur de messagerie a refusé notre e-mail à {{email}}. Vérifiez l’adresse. Si elle est correcte, contactez l’exploitant de ce service.',
       changeAddress: 'Modifier l’adresse',
-      code: 'Code à 8 chiffres',
+      code: 'Code reçu par e-mail',
       trusted: 'C’est un ordinateur du cabinet',
       trustedHint: 'Garder la connexion 30 jours au lieu de 12 heures.',
       sendAgain: 'Envoyer un nouveau code',
@@ -116,7 +117,7 @@ export const staffSettings: Words<typeof english> = {
     },
     problems: {
       wrong_code: 'Ce code est faux, déjà utilisé ou trop ancien. Vérifiez-le ou demandez-en un nouveau.',
-      invalid_code: 'Saisissez les 8 chiffres de l’e-mail.',
+      invalid_code: 'Saisissez tous les chiffres du code reçu par e-mail.',
       membership_ended: 'Vous n’avez plus accès à ce cabinet.',
       sign_up_closed: 'Ce service n’accepte pas de nouveaux cabinets.',
       last_admin_of:

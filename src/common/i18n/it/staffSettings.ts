@@ -87,12 +87,13 @@ export const staffSettings: Words<typeof english> = {
       sentTo: 'Abbiamo inviato un codice a {{email}}. Vale 10 minuti.',
       sendingTo: 'Stiamo inviando un codice a {{email}}.',
       delayed: 'L’e-mail non è ancora partita. Continuiamo a provare finché il codice è valido.',
-      usedUp: 'Questo codice non è più valido. Usi un’e-mail più recente o chieda un nuovo codice.',
+      usedUp:
+        'Per questa richiesta non vale alcun codice: è già usato o scaduto, oppure ne sono stati chiesti troppi. Usi l’ultima e-mail o chieda un nuovo codice.',
       notSent: 'Nessun codice inviato',
       refused:
         'Il server di posta ha rifiutato la nostra e-mail a {{email}}. Controlli l’indirizzo. Se è corretto, contatti il gestore del servizio.',
       changeAddress: 'Modifica l’indirizzo',
-      code: 'Codice di 8 cifre',
+      code: 'Codice ricevuto via e-mail',
       trusted: 'Questo è un computer dello studio',
       trustedHint: 'L’accesso dura 30 giorni anziché 12 ore.',
       sendAgain: 'Invia un nuovo codice',
@@ -117,7 +118,7 @@ export const staffSettings: Words<typeof english> = {
     },
     problems: {
       wrong_code: 'Il codice è errato, già usato o scaduto. Lo controlli o ne chieda uno nuovo.',
-      invalid_code: 'Inserisca le 8 cifre dell’e-mail.',
+      invalid_code: 'Inserisca tutte le cifre del codice ricevuto via e-mail.',
       membership_ended: 'Non ha più accesso a questo studio.',
       sign_up_closed: 'Questo servizio non accetta nuovi studi.',
       last_admin_of: 'È l’ultimo admin di {{practice}}. Nomini un altro admin oppure elimini prima lo studio.',

@@ -20,7 +20,7 @@ const Form = z.extend(accountRoutes.verify.body, {code: SignInCode});
 
 export function EnterCode({request, onBack}: {request: CodeRequest; onBack: () => void}): ReactElement {
   const t = useStaffWords();
-  const {email, signInAttempt: attempt} = request;
+  const {email, attempt: askedWith, signInAttempt: attempt} = request;
   const mail = useCodeMail(request);
   const fields = useFields(Form, {email, code: '', trusted: false});
   const verify = useAction('staff', accountRoutes.verify, {inline: true});
@@ -28,7 +28,9 @@ export function EnterCode({request, onBack}: {request: CodeRequest; onBack: () =
   const code = fields.text('code');
 
   async function signIn(): Promise<void> {
-    const outcome = await fields.submit(body => verify.run({body: {...body, device: deviceName(), attempt}}));
+    const outcome = await fields.submit(body =>
+      verify.run({body: {...body, device: deviceName(), attempt, askedWith}}),
+    );
     if (outcome?.ok) enterWith(outcome.answer.token);
   }
 
