@@ -2,14 +2,14 @@ import type {Page} from '@playwright/test';
 import {openCalendar, TUESDAY} from '#test/support/appointments';
 import {chooseAndName, tuesdayAt} from '#test/support/bookingScreens';
 import {expect, expectAccessible, test} from '#test/support/browser';
-import {tokenOf} from '#test/support/links';
+import {tokenOf} from '#common/domain/practice/personalLink';
 import {button, heading} from '#test/support/locators';
-import type {TestServer} from '#test/support/server';
+import {startSevenStandIn} from '#test/support/sevenStandIn';
+import {allowSms, linkIn} from '#test/support/sms';
 
 const EMAIL = 'anna@example.org';
 const IPHONE = 'Mozilla/5.0 (iPhone; CPU iPhone OS 18_0 like Mac OS X) AppleWebKit/605.1.15 Version/18.0 Safari/604.1';
 
-const mailedLink = async ({mailbox}: TestServer, to = EMAIL) => /http\S+#\w+/.exec((await mailbox.take(to)).text)[0];
 const shownLink = (page: Page) => page.getByRole('dialog').getByText(/\/link#/);
 
 test('booked in one profile that is then lost, the booking is moved from the mail in another', async ({
@@ -33,7 +33,7 @@ test('booked in one profile that is then lost, the booking is moved from the mai
   await expect(lost.getByLabel(/email address/)).toHaveValue(EMAIL);
   await lost.context().close();
 
-  const link = await mailedLink(server);
+  const link = linkIn((await server.mailbox.take(EMAIL)).text);
   const [{id}] = (await admin.get('/bookings')).items;
   const page = await open.phone(link);
   const urls: string[] = [];
@@ -100,3 +100,35 @@ test('an iPhone carries its ticket to the Home Screen by the pasted link, until 
   for (const page of [safari, homeScreen])
     await expect(page.getByText('Please come to reception').first()).toBeVisible();
 });
+
+const withSms = test.extend<{gateway: Awaited<ReturnType<typeof startSevenStandIn>>}>({
+  // eslint-disable-next-line no-empty-pattern
+  async gateway({}, provide) {
+    const gateway = await startSevenStandIn();
+    await provide(gateway);
+    gateway.close();
+  },
+  serverEnv: ({gateway}, provide) => provide(gateway.env),
+});
+
+withSms(
+  'without push, an SMS is offered after joining, and its link stops further ones',
+  async ({open, server, gateway}) => {
+    const {id, code, queueId, admin} = await server.createPractice();
+    await allowSms(server, id);
+    const patient = server.patient();
+    const ticket = await patient.post('/tickets', {queueId, patientName: 'Anna'});
+    const page = await open.phone(`/p/${code}/wait/${ticket.id}`, {deviceId: patient.deviceId});
+    await button(page, 'Tell me by SMS instead').click();
+    await page.getByLabel(/phone number/).fill('0171 3920001');
+    await button(page, 'Save').click();
+    await expect(page.getByText('We will tell you by SMS')).toBeVisible();
+    await expect(page.getByText('Keep this page open')).toBeHidden();
+
+    const stranger = await open.phone(linkIn((await gateway.sms('+491713920001', /link#/)).text));
+    await button(stranger, 'Stop mail and SMS').click();
+    await expect(stranger.getByText('are stopped. Nothing was cancelled.')).toBeVisible();
+    await expect(page.getByText('Keep this page open')).toBeVisible();
+    expect((await admin.get(`/practices/${code}/contacts/${ticket.id}`)).linkedDevices).toBe(0);
+  },
+);

@@ -1,7 +1,7 @@
 import {describe, expect, test} from 'vitest';
 import {EVERY_DAY} from '#test/support/appointments';
 import type {Client} from '#test/support/client';
-import {tokenOf} from '#test/support/links';
+import {tokenOf} from '#common/domain/practice/personalLink';
 import {testServer} from '#test/support/onBothDatabases';
 import {readPdf} from '#test/support/pdf';
 import {tablesQuoting} from './trust/tables';

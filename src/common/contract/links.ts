@@ -22,6 +22,8 @@ export const LinkPreview = z.object({
   /** Whether this device has to give it. */
   needsBirthDate: z.boolean(),
   triesLeft: z.number(),
+  /** Mail and SMS about it; null where there is no address. */
+  messages: z.nullable(z.enum(['on', 'stopped'])),
 });
 export type LinkPreview = z.infer<typeof LinkPreview>;
 

@@ -1,7 +1,7 @@
 import {describe, expect, test} from 'vitest';
 import {MINUTE, SECOND} from '#common/domain/time';
 import {eventually} from '#test/support/eventually';
-import {tokenOf} from '#test/support/links';
+import {tokenOf} from '#common/domain/practice/personalLink';
 import {spawnCommand} from '#test/support/process';
 import {linkIn} from '#test/support/sms';
 import {atTimeOf, spawnOn} from '../trust/processes';

@@ -4,7 +4,7 @@ import {gatewayKey} from '#server/features/notify/notifier/gatewayCalls';
 import {EVERY_DAY, TUESDAY} from '#test/support/appointments';
 import {totpAt, turnOnSecondFactor} from '#test/support/authenticator';
 import {clientOf, type Client} from '#test/support/client';
-import {tokenOf} from '#test/support/links';
+import {tokenOf} from '#common/domain/practice/personalLink';
 import {pdfOf} from '#test/support/files';
 import {MONDAY_MORNING, type TestServer} from '#test/support/server';
 

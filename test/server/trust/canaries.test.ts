@@ -7,7 +7,7 @@ import {readArchive} from '#server/backup/archive';
 import {deviceRefOf} from '#server/core/caller';
 import {eventually} from '#test/support/eventually';
 import {NO_EMULATOR, startFirestoreEmulator} from '#test/support/firestoreEmulator';
-import {tokenOf} from '#test/support/links';
+import {tokenOf} from '#common/domain/practice/personalLink';
 import {newDatabaseUrl, onPostgres, testServer} from '#test/support/onBothDatabases';
 import {reservePort} from '#test/support/ports';
 import {query, startCluster} from '#test/support/postgres';

@@ -1,7 +1,7 @@
 import {describe, expect, onTestFinished, test} from 'vitest';
 import {HOUR, MINUTE, RETENTION} from '#common/domain/time';
 import {deviceRefOf} from '#server/core/caller';
-import {tokenOf} from '#test/support/links';
+import {tokenOf} from '#common/domain/practice/personalLink';
 import {testServer} from '#test/support/onBothDatabases';
 import {startPushService} from '#test/support/pushService';
 import {busyPractice, FRIDAY, MONDAY, picture, stoppedClock, type BusyPatient} from './busyPractice';

@@ -3,7 +3,7 @@ import {addressOf, PARAM, type Route, type Who} from '#common/contract/route';
 import {endpoints} from '#server/app';
 import {EVERY_DAY} from '#test/support/appointments';
 import type {Client} from '#test/support/client';
-import {tokenOf} from '#test/support/links';
+import {tokenOf} from '#common/domain/practice/personalLink';
 import {FRIDAY, MONDAY, picture, QUESTIONS, type BusyPatient, type BusyPractice} from './busyPractice';
 
 export interface Sample {

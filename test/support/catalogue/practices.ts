@@ -2,7 +2,7 @@ import {STARTER_KEYS} from '#common/domain/booking/starterKinds';
 import {LIMITS} from '#common/domain/limits';
 import {MINUTE} from '#common/domain/time';
 import {addEarlierDays} from '#test/support/earlierDays';
-import {tokenOf} from '../links';
+import {tokenOf} from '#common/domain/practice/personalLink';
 import type {TestServer} from '#test/support/server';
 
 /** `language` is what most patients speak. */

@@ -6,7 +6,7 @@ import {found, Refusal} from '#server/core/refusal';
 import type {Scope} from '#server/db/scope';
 import {findBooking, bookingViewFor} from '#server/features/booking';
 import {refuseBlocked} from '#server/features/identity';
-import {accessTo, contactOfToken, linkDevice, type Access, type Contact} from '#server/features/notify';
+import {accessTo, contactOfToken, linkDevice, smsNumberOf, type Access, type Contact} from '#server/features/notify';
 import {claimSlip, findTicket, makeRoomForTicket, patientTicketView} from '#server/features/queue';
 import {findRequest, requestView} from '#server/features/requests';
 import {asksBirthDate, triesLeft, tryBirthDate} from './birthDate';
@@ -29,6 +29,7 @@ async function preview(scope: Scope, caller: Patient, token: string): Promise<Li
     minutes: booking?.minutes ?? null,
     needsBirthDate: asksBirthDate(contact) && !isKnown(await accessOf(scope, caller, contact)),
     triesLeft: triesLeft(contact),
+    messages: (contact.email ?? smsNumberOf(scope, contact.phone)) ? (contact.stopped ? 'stopped' : 'on') : null,
   };
 }
 

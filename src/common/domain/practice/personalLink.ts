@@ -9,3 +9,5 @@ export const BIRTH_DATE_TRIES = 5;
 /** The token stands after the `#`, which browsers never send, so it reaches no log on the way. */
 export const personalLink = (serverUrl: string, code: string, token: string): string =>
   `${practiceLink(serverUrl, code)}/link#${token}`;
+
+export const tokenOf = ({link}: {link: string}): string => link.slice(link.indexOf('#') + 1);

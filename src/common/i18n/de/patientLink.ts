@@ -57,7 +57,9 @@ export const patientLink: Words<typeof english> = {
     email: 'Wie lautet Ihre E-Mail-Adresse?',
     emailHint: 'Für Neuigkeiten und einen Link, der auch auf einem anderen Gerät gilt.',
     kept: 'Gilt nur für diesen Eintrag und wird mit ihm gelöscht. Ersetzen Sie eine Adresse, gilt der dorthin gesendete Link nicht mehr.',
-    stopped: 'Sie haben E-Mails und SMS dazu abbestellt. Mit einer neuen Nummer oder Adresse kommen sie wieder.',
+    stopped: 'E-Mails und SMS dazu sind abbestellt. Es wurde nichts abgesagt.',
+    stop: 'E-Mails und SMS abbestellen',
+    resume: 'E-Mails und SMS wieder erhalten',
     offerSms: 'Stattdessen per SMS benachrichtigen',
     bySms: 'Wir benachrichtigen Sie per SMS',
     noSms:

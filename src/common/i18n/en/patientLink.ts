@@ -54,7 +54,9 @@ export const patientLink = {
     email: 'What is your email address?',
     emailHint: 'For news, and a link that also works on another device.',
     kept: 'Used for this one entry, and deleted with it. If you replace an address, the link that went there stops working.',
-    stopped: 'You have stopped mail and SMS about this. A new number or address starts them again.',
+    stopped: 'Mail and SMS about this are stopped. Nothing was cancelled.',
+    stop: 'Stop mail and SMS',
+    resume: 'Start mail and SMS again',
     offerSms: 'Tell me by SMS instead',
     bySms: 'We will tell you by SMS',
     noSms:

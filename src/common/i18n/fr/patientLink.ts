@@ -57,7 +57,9 @@ export const patientLink: Words<typeof english> = {
     email: 'Quelle est votre adresse e-mail ?',
     emailHint: 'Pour les nouvelles et un lien qui fonctionne aussi sur un autre appareil.',
     kept: 'Utilisé pour ce seul élément et supprimé avec lui. Si vous remplacez une adresse, le lien qui y a été envoyé ne fonctionne plus.',
-    stopped: 'Vous avez arrêté les e-mails et SMS à ce sujet. Un nouveau numéro ou une nouvelle adresse les réactive.',
+    stopped: 'Les e-mails et SMS à ce sujet sont arrêtés. Rien n’a été annulé.',
+    stop: 'Arrêter les e-mails et SMS',
+    resume: 'Recevoir à nouveau les e-mails et SMS',
     offerSms: 'Me prévenir plutôt par SMS',
     bySms: 'Nous vous préviendrons par SMS',
     noSms:

@@ -57,7 +57,9 @@ export const patientLink: Words<typeof english> = {
     email: 'Qual è il suo indirizzo e-mail?',
     emailHint: 'Per le novità e un link che funziona anche su un altro dispositivo.',
     kept: 'Vale solo per questa voce e viene cancellato con essa. Se sostituisce un indirizzo, il link inviato lì non funziona più.',
-    stopped: 'Ha interrotto e-mail e SMS in merito. Un nuovo numero o indirizzo li riattiva.',
+    stopped: 'E-mail e SMS in merito sono interrotti. Nulla è stato annullato.',
+    stop: 'Interrompi e-mail e SMS',
+    resume: 'Ricevi di nuovo e-mail e SMS',
     offerSms: 'Avvisami invece via SMS',
     bySms: 'La avviseremo via SMS',
     noSms:

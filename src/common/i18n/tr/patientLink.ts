@@ -57,7 +57,9 @@ export const patientLink: Words<typeof english> = {
     email: 'E-posta adresiniz nedir?',
     emailHint: 'Haberler ve başka bir cihazda da çalışan bir bağlantı için.',
     kept: 'Yalnızca bu kayıt için kullanılır ve onunla birlikte silinir. Bir adresi değiştirirseniz oraya giden bağlantı geçersiz olur.',
-    stopped: 'Bununla ilgili e-posta ve SMS’leri durdurdunuz. Yeni bir numara veya adres yeniden başlatır.',
+    stopped: 'Bununla ilgili e-posta ve SMS’ler durduruldu. Hiçbir şey iptal edilmedi.',
+    stop: 'E-posta ve SMS’leri durdur',
+    resume: 'E-posta ve SMS’leri yeniden başlat',
     offerSms: 'Bunun yerine SMS ile bildir',
     bySms: 'Size SMS ile haber vereceğiz',
     noSms:

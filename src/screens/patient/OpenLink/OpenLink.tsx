@@ -3,6 +3,7 @@ import {useLinkPreview} from '#common/data/patient/contact';
 import {useWords} from '#common/i18n';
 import type {PatientScreenProps} from '#common/routes';
 import {Loaded} from '#components/screen/Loaded';
+import {StopMessages} from '../shared/contact/StopMessages';
 import {PatientLanguage} from '../shared/PatientLanguage';
 import {PatientScreen} from '../shared/PatientScreen';
 import {PrivacyLink} from '../shared/PrivacyLink';
@@ -12,7 +13,16 @@ import {TakeRecord} from './TakeRecord';
 function Link({token}: {token: string}): ReactElement {
   const view = useLinkPreview(token);
   if (view.problem?.status === 404 || view.problem?.status === 400) return <DeadLink why="gone" />;
-  return <Loaded view={view}>{preview => <TakeRecord token={token} preview={preview} />}</Loaded>;
+  return (
+    <Loaded view={view}>
+      {preview => (
+        <>
+          <TakeRecord token={token} preview={preview} />
+          {preview.messages && <StopMessages token={token} wasStopped={preview.messages === 'stopped'} />}
+        </>
+      )}
+    </Loaded>
+  );
 }
 
 /** Mail scanners open links and run their scripts, so nothing changes before a person presses. */

@@ -6,12 +6,14 @@ import {useAction} from '#common/data/useAction';
 import {useFields} from '#common/data/useFields';
 import {useOffline} from '#common/data/useOffline';
 import {showReply} from '#common/data/useView';
+import {tokenOf} from '#common/domain/practice/personalLink';
 import {useWords} from '#common/i18n';
 import {toast} from '#common/overlays';
 import {FormDialog} from '#components/overlays/FormDialog';
 import {Note} from '#components/ui/Note';
 import {Notice} from '#components/ui/Notice';
 import {ContactFields} from './ContactFields';
+import {StopMessages} from './StopMessages';
 
 interface Props {
   contact: OwnContact;
@@ -46,10 +48,10 @@ export function ContactDialog({contact, forSms, onClose}: Props): ReactElement {
       onClose={onClose}
       submit={{busy: change.busy, disabledReason: offline?.reason, onPress: save}}
     >
-      {contact.stopped && <Notice silent text={t('contact.stopped')} />}
       <ContactFields fields={fields} onSubmit={save} />
       {change.formError ? <Notice tone="error" text={change.formError} /> : null}
       <Note>{t('contact.kept')}</Note>
+      {(contact.byMail || contact.bySms) && <StopMessages token={tokenOf(contact)} wasStopped={contact.stopped} />}
     </FormDialog>
   );
 }

@@ -1,1 +1,0 @@
-export const tokenOf = ({link}: {link: string}) => link.split('#')[1];
