@@ -101,6 +101,39 @@ test('an iPhone carries its ticket to the Home Screen by the pasted link, until 
     await expect(page.getByText('Please come to reception').first()).toBeVisible();
 });
 
+test('the desk gives a caller an address, rings and writes, and the caller reads it with no app', async ({
+  open,
+  server,
+}) => {
+  const {admin, addSlots} = await openCalendar(server);
+  const [slot] = await addSlots();
+  const {id} = await admin.post(`/slots/${slot.id}/book`, {
+    name: 'Erna Voss',
+    reason: 'Husten',
+    phone: '040 66969 123',
+  });
+  const desk = await open.desk(`/staff/appointments?day=${TUESDAY}&bookingId=${id}`, {token: admin.token});
+  await expect(desk.getByRole('link', {name: /^Ring/})).toHaveAttribute('href', 'tel:04066969123');
+  await button(desk, 'Phone and email').click();
+  await desk.getByLabel(/^Email/).fill(EMAIL);
+  await desk.getByLabel('Language of messages').selectOption({label: 'English'});
+  await button(desk, 'Save').click();
+  const caller = await open.phone(linkIn((await server.mailbox.take(EMAIL)).text));
+  await button(caller, 'Open my appointment').click();
+  await expect(caller.getByText('no date of birth is on file')).toBeVisible();
+  await expect(caller.getByText(/Erna|Husten/)).toHaveCount(0);
+
+  await button(desk, 'Write to patient').click();
+  await expect(desk.getByText('anyone with the link can read this')).toBeVisible();
+  await desk.getByLabel('What should the patient read?').fill('Please use the side door');
+  await button(desk, 'Send').click();
+  await expect(caller.getByText('Please use the side door')).toBeVisible();
+
+  await button(caller, 'Remove from this device').click();
+  await expect(caller.getByText('No appointments')).toBeVisible();
+  expect((await admin.get('/bookings')).items).toHaveLength(1);
+});
+
 const withSms = test.extend<{gateway: Awaited<ReturnType<typeof startSevenStandIn>>}>({
   // eslint-disable-next-line no-empty-pattern
   async gateway({}, provide) {

@@ -2,6 +2,7 @@
 import * as z from 'zod/mini';
 import {SLOT_ONLINE} from '#common/domain/booking/fitting';
 import {KIND_LIMITS} from '#common/domain/booking/kinds';
+import {LANGUAGES} from '#common/domain/languages';
 import {bookingProblems, bookingRoutes, StaffBooking, timeProblems} from './bookings';
 import {dayRange} from './dayRange';
 import {DayInput, Id, InstantInput, InstantOrNull, InstantText, list, queryNumber, whole} from './fields';
@@ -43,6 +44,8 @@ const place = {
 
 export const DeskBooking = z.extend(bookingRoutes.book.body, {
   ...place,
+  /** Of the mail, SMS and slip for this patient. Without it, the desk's own. */
+  language: z.optional(z.enum(LANGUAGES)),
   /** The starts of further visits of the same kind and length. These are never squeezed in. */
   repeats: z.optional(z.array(InstantInput).check(z.maxLength(MOST_REPEATS))),
 });

@@ -40,7 +40,7 @@ export async function bookAtDesk(
   const booked: BookingRow[] = [];
   for (const [index, each] of [start, ...repeats].entries()) {
     const place = {queueId, start: readStart(scope, each), minutes, kindId, squeeze: squeeze && index === 0};
-    booked.push(await book(scope, caller, place, details, language));
+    booked.push(await book(scope, caller, place, details, details.language ?? language));
   }
   return booked;
 }

@@ -12,6 +12,7 @@ import {KindAdvice} from '#components/booking/KindAdvice';
 import {SlotSummary} from '#components/booking/SlotSummary';
 import {Button} from '#components/ui/Button';
 import {Card} from '#components/ui/Card';
+import {Divider} from '#components/ui/Divider';
 import {Row} from '#components/ui/Row';
 import {Stack} from '#components/ui/Stack';
 import {Text} from '#components/ui/Text';
@@ -67,7 +68,7 @@ export function Appointment(props: Props): ReactElement {
         <>
           {isOn && ahead && <CalendarButton booking={booking} />}
           {ahead && <EarlierSwitch booking={booking} />}
-          <RecordOptions recordId={booking.id} />
+          <Divider />
           <Row wrap justify="space-between" gap="xs">
             {ahead && (
               <Button
@@ -89,6 +90,7 @@ export function Appointment(props: Props): ReactElement {
           </Row>
         </>
       )}
+      {!booking.visited && <RecordOptions recordId={booking.id} />}
     </Card>
   );
 }

@@ -7,6 +7,7 @@ import {Empty} from '#components/screen/Empty';
 import {Loaded} from '#components/screen/Loaded';
 import {Button} from '#components/ui/Button';
 import {Cancelled} from '../shared/Cancelled';
+import {PatientCards} from '../shared/PatientCards';
 import {PatientScreen} from '../shared/PatientScreen';
 import {Appointment} from './Appointment';
 
@@ -21,6 +22,7 @@ export default function MyAppointments({navigation, route}: PatientScreenProps<'
   return (
     <PatientScreen key={justCancelled?.id} title={t('booking.mine')}>
       {justCancelled && <Cancelled booking={justCancelled} onSeen={() => setJustCancelled(undefined)} />}
+      <PatientCards ticket={null} besideAppointments />
       <Loaded view={view}>
         {({items}) =>
           items.length === 0 ? (

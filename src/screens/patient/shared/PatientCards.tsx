@@ -45,6 +45,8 @@ const LOOKS: Record<CardKind, Pick<MessageCardProps, 'icon' | 'tone'>> = {
   removed: PLACE_LOST,
 };
 
+const BESIDE_APPOINTMENTS: readonly CardKind[] = ['message', 'insurance_card', 'insurance_card_and_referral'];
+
 const DATED_TEXTS: Partial<Record<CardKind, PatientKey>> = {
   insurance_card: 'cards.forAppointment',
   insurance_card_and_referral: 'cards.forAppointment',
@@ -74,9 +76,11 @@ interface Props {
   ticket: CurrentTicket | null;
   /** The screen gives the advice in its own way. */
   withoutAdvice?: boolean;
+  /** On My appointments, where a personal link leads: only what that screen does not say itself. */
+  besideAppointments?: boolean;
 }
 
-export function PatientCards({ticket, withoutAdvice}: Props): ReactElement | null {
+export function PatientCards({ticket, withoutAdvice, besideAppointments}: Props): ReactElement | null {
   const t = useWords();
   const when = useWhen();
   const {time} = useTimes();
@@ -87,8 +91,10 @@ export function PatientCards({ticket, withoutAdvice}: Props): ReactElement | nul
   const copies = useLocalRecords(kept => kept.sent);
   // A device that has its own copy says so with it, and can send it again.
   const isToldByCopy = ({kind, refId}: Card): boolean => kind === 'expired' && copies.some(({id}) => id === refId);
-  const shown = cardsToShow(cards, ticket).filter(
-    ({card}) => !(withoutAdvice && isAdvice(card.kind)) && !isToldByCopy(card),
+  const shown = cardsToShow(cards, ticket).filter(({card}) =>
+    besideAppointments
+      ? BESIDE_APPOINTMENTS.includes(card.kind)
+      : !(withoutAdvice && isAdvice(card.kind)) && !isToldByCopy(card),
   );
   if (shown.length === 0) return null;
 
@@ -123,7 +129,7 @@ export function PatientCards({ticket, withoutAdvice}: Props): ReactElement | nul
           title={t(`cards.${card.kind}`)}
           text={adviceOf(card, t, time) ?? textOf(card, t, when)}
           {...(card.kind === 'day_ended' && card.at && endedAfterCall)}
-          action={actionsFor(card)[card.type]}
+          action={besideAppointments ? undefined : actionsFor(card)[card.type]}
           onDismiss={offline ? undefined : () => void dismiss(ids)}
         />
       ))}

@@ -10,7 +10,6 @@ import {useStaffWords} from '#common/i18n';
 import {confirm, toast, toastWithUndo} from '#common/overlays';
 import {SlotSummary} from '#components/booking/SlotSummary';
 import {Dialog} from '#components/overlays/Dialog';
-import {PhoneLink} from '#components/patient/PhoneLink';
 import {Button, type ButtonProps} from '#components/ui/Button';
 import {Divider} from '#components/ui/Divider';
 import {Notice} from '#components/ui/Notice';
@@ -20,6 +19,8 @@ import {Status} from '#components/ui/Status';
 import {Text} from '#components/ui/Text';
 import {OnlineButton} from '#screens/OnlineButton';
 import {checkInAtDesk} from '../shared/checkInAtDesk';
+import {DeskContact} from '../shared/contact/DeskContact';
+import {RecordReach} from '../shared/RecordReach';
 import {CorrectDialog} from './CorrectDialog';
 import {howTold, NOT_TOLD} from './howTold';
 import {useActOnBooking} from './useActOnBooking';
@@ -44,7 +45,6 @@ function Patient({booking}: {booking: StaffBooking}): ReactElement {
     <Stack gap="xs">
       {booking.reason && <Text>{booking.reason}</Text>}
       {booking.birthDate && <Text>{t('appointments.born', {date: date(booking.birthDate)})}</Text>}
-      {booking.phone && <PhoneLink number={booking.phone} />}
       <Row wrap>
         {booking.state === 'checked_in' && <Status tone="success" label={t('appointments.states.checked_in')} />}
         <Status
@@ -144,6 +144,8 @@ export function BookingDialog({opened, calendar, onClose, onMove, onSqueezeIn, o
       {standing ? (
         <>
           <Patient booking={booking} />
+          <RecordReach recordId={id} />
+          <DeskContact recordId={id} isBooking />
           <Divider />
           <Row wrap>
             {option({icon: 'edit-2', label: t('appointments.correct'), onPress: () => setCorrecting(true)})}

@@ -13,7 +13,7 @@ import {endOf} from '#common/domain/booking/booking';
 import {withYear} from '#common/domain/booking/plannedDays';
 import {readDate, readNumber, readTime} from '#common/domain/input/typed';
 import {instantOf, iso, type Instant} from '#common/domain/time';
-import {useStaffWords} from '#common/i18n';
+import {useLanguage, useStaffWords} from '#common/i18n';
 import {toast} from '#common/overlays';
 import {sharedLine} from '#components/booking/DayRangeFields';
 import {Checkbox} from '#components/fields/Checkbox';
@@ -25,6 +25,7 @@ import {Notice} from '#components/ui/Notice';
 import {Row} from '#components/ui/Row';
 import {Stack} from '#components/ui/Stack';
 import {OnlineButton} from '#screens/OnlineButton';
+import {MessageFields} from '../../shared/contact/MessageFields';
 import {blockTime} from '../blockTime';
 import {KindSelect} from '../KindSelect';
 import {NOBODY, PatientFields} from '../PatientFields';
@@ -71,6 +72,7 @@ export function NewBookingDialog({calendar, pressed, onBooked, onClose}: Props):
     {
       ...NOBODY,
       email: '',
+      language: useLanguage(),
       kindId: pressed?.kindId ?? '',
       queueId: pressed?.queueId ?? calendar.queueId ?? (queues.length === 1 ? queues[0]?.id : undefined) ?? '',
       day: times.date(firstDay),
@@ -219,14 +221,7 @@ export function NewBookingDialog({calendar, pressed, onBooked, onClose}: Props):
         </Stack>
         <Stack gap="m" style={sharedLine(340)}>
           <PatientFields key={choices} {...{fields, onSubmit}} autoFocus={pressed !== undefined || choices > 0} />
-          <TextField
-            label={t('account.signIn.email')}
-            optional
-            keypad="email"
-            autoComplete="off"
-            onSubmitEditing={onSubmit}
-            {...fields.text('email')}
-          />
+          <MessageFields email={fields.text('email')} language={fields.choice('language')} onSubmit={onSubmit} />
           <Repeats fields={fields} proposed={run && proposed} time={time} />
         </Stack>
       </Row>
