@@ -8,18 +8,19 @@ import {TextField} from '#components/fields/TextField';
 interface Props {
   fields: {text: (name: keyof Addresses) => ReturnType<Controls<Addresses>['text']>};
   needsPhone?: boolean;
+  phoneLabel?: string;
   onSubmit?: () => void;
 }
 
 /** Mail and SMS are promised only where this practice can send them. */
-export function ContactFields({fields, needsPhone, onSubmit}: Props): ReactElement {
+export function ContactFields({fields, needsPhone, phoneLabel, onSubmit}: Props): ReactElement {
   const t = useWords();
   const {mail, sms} = usePractice().channels;
   return (
     <>
       <TextField
         {...fields.text('phone')}
-        label={t('contact.phone')}
+        label={phoneLabel ?? t('contact.phone')}
         hint={t(sms ? 'contact.smsHint' : 'contact.phoneHint')}
         optional={!needsPhone}
         keypad="phone"

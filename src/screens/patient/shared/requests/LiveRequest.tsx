@@ -7,7 +7,9 @@ import {useWords} from '#common/i18n';
 import {confirm} from '#common/overlays';
 import {QuestionsAndReplies} from '#components/requests/QuestionsAndReplies';
 import {answerText, shownStatus} from '#components/requests/RequestStatus';
+import {Note} from '#components/ui/Note';
 import {OnlineButton} from '#screens/OnlineButton';
+import {RecordOptions} from '../contact/RecordOptions';
 import {useHeldText} from '../useDelivery';
 import {ReplyForm} from './ReplyForm';
 import {RequestCard} from './RequestCard';
@@ -40,11 +42,13 @@ export function LiveRequest({request}: {request: OwnRequest}): ReactElement {
 
   return (
     <RequestCard {...{kind, text, note, status}} sentAt={Date.parse(request.createdAt)} next={nextStep()}>
+      {!text && <Note>{t('link.limited')}</Note>}
       <QuestionsAndReplies questions={questions.filter(({reply}) => reply !== null || awaitsReply)} />
       {question && <ReplyForm id={id} askedAt={question.askedAt} />}
       {request.held && (
         <OnlineButton small variant="secondary" label={t('requests.withdraw')} onPress={() => void withdraw()} />
       )}
+      {kind !== 'form' && <RecordOptions recordId={id} />}
     </RequestCard>
   );
 }

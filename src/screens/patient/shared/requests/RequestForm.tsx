@@ -2,6 +2,7 @@ import {useState, type ReactElement} from 'react';
 import * as z from 'zod/mini';
 import {useDevice} from '#common/client/identity';
 import {NewRequest, requestRoutes, type Deliver} from '#common/contract/requests';
+import {rememberAddresses, useKnownAddresses} from '#common/data/patient/contact';
 import {rememberMedicines} from '#common/data/patient/medicines';
 import {showRequest} from '#common/data/patient/ownRequests';
 import {findPerson} from '#common/data/patient/people';
@@ -21,13 +22,14 @@ import {Stack} from '#components/ui/Stack';
 import {Attachments} from '../Attachments';
 import {BirthDateField} from '../BirthDateField';
 import {ClosedForLong} from '../ClosedForLong';
+import {ContactFields} from '../contact/ContactFields';
 import ForWhom, {lastPerson} from '../ForWhom';
 import {SendRequest} from '../SendRequest';
 import {Medicines} from './Medicines';
 import {SameAgain} from './SameAgain';
 
 /** A draft is kept under the kind's name. */
-type Values = Record<'patientName' | 'text' | 'note' | 'birthDate' | 'phone', string> & {
+type Values = Record<'patientName' | 'text' | 'note' | 'birthDate' | 'phone' | 'email', string> & {
   remember: boolean;
   attachments: string[];
 };
@@ -49,17 +51,24 @@ export function RequestForm({kind, onSent}: {kind: RequestKind; onSent: () => vo
   const {id: practiceId, code, requestKinds} = usePractice();
   const {isList, needsPhone} = KINDS[kind];
   const request = useAction('patient', requestRoutes.send, {inline: true});
+  const addresses = useKnownAddresses();
   const [blank] = useState((): Values => {
     const {name, birthDate} = lastPerson();
-    return {patientName: name, birthDate, text: '', note: '', phone: '', remember: false, attachments: []};
+    return {patientName: name, birthDate, text: '', note: '', ...addresses, remember: false, attachments: []};
   });
   const fields = useFields(Asked, {...blank, ...useSavedDraft<Partial<Values>>(kind)}, typed => ({
     ...typed,
     ...{practiceId, kind},
     text: isList ? withoutBlankLines(typed.text) : typed.text,
   }));
-  const {patientName, text, note, birthDate, phone, remember, attachments} = fields.values;
-  const hasBegun = text || note || phone || attachments.length > 0 || birthDate !== blank.birthDate;
+  const {patientName, text, note, birthDate, phone, email, remember, attachments} = fields.values;
+  const hasBegun =
+    text ||
+    note ||
+    attachments.length > 0 ||
+    birthDate !== blank.birthDate ||
+    phone !== blank.phone ||
+    email !== blank.email;
   useKeepDraft(kind, hasBegun ? fields.values : null, typed => fields.set({...blank, ...typed}));
 
   const send = useRequest({
@@ -73,6 +82,7 @@ export function RequestForm({kind, onSent}: {kind: RequestKind; onSent: () => vo
   async function sendAndShow(deliver: Deliver): Promise<void> {
     const sent = await send(deliver);
     if (!sent) return;
+    rememberAddresses({phone: phone.trim(), email: email.trim()});
     if (remember) void rememberMedicines(code, {patientName: patientName.trim(), text: sent.text});
     showRequest(code, sent);
     tellScreenReader(t(sent.held ? 'requests.status.held' : 'requests.sent'));
@@ -97,9 +107,11 @@ export function RequestForm({kind, onSent}: {kind: RequestKind; onSent: () => vo
       />
       <TextField {...fields.text('patientName')} label={t('requests.name')} keypad="name" autoComplete="name" />
       <BirthDateField {...fields.text('birthDate')} />
-      {needsPhone && (
-        <TextField {...fields.text('phone')} label={t('requests.phone')} keypad="phone" autoComplete="tel" />
-      )}
+      <ContactFields
+        fields={fields}
+        needsPhone={needsPhone}
+        phoneLabel={needsPhone ? t('requests.phone') : undefined}
+      />
       <Attachments
         value={attachments}
         onChange={ids => fields.set({attachments: ids})}

@@ -19,23 +19,32 @@ import {AddressDialog} from './AddressDialog';
 import {DeskLinkDialog} from './DeskLinkDialog';
 import {WriteDialog} from './WriteDialog';
 
-export async function printAppointmentSlip(id: string): Promise<void> {
+async function printAppointmentSlip(id: string): Promise<void> {
   const slip = await act('staff', printRoutes.appointmentSlip, {params: {id}, query: {}});
   if (slip.ok) await toastIfFailed(printPdf({name: 'appointment.pdf', bytes: slip.answer}));
 }
 
-/** All the desk's ways to one record's patient. A standing booking also has a message and a slip. */
-export function DeskContact({recordId, isBooking}: {recordId: string; isBooking?: boolean}): ReactElement {
+interface Props {
+  recordId: string;
+  /** A standing booking also has a message and a slip. */
+  isBooking?: boolean;
+  /** The screen shows it already. */
+  withoutPhone?: boolean;
+}
+
+/** All the desk's ways to one record's patient. */
+export function DeskContact({recordId, isBooking, withoutPhone}: Props): ReactElement {
   const t = useStaffWords();
   const params = {code: useStaff().practice.code, id: recordId};
   const contact = useView('staff', contactRoutes.get, {params}, {memoryOnly: true}).data;
   const {subject: dialog, open, close} = useDialog<'address' | 'link' | 'write'>();
+  const phone = withoutPhone ? null : contact?.phone;
   const button = {small: true, variant: 'secondary', disabled: Boolean(useOffline()) || !contact} as const;
   return (
     <Stack gap="s" role="group" aria-label={t('contact.title')}>
-      {contact && (contact.phone ?? contact.email) ? (
+      {contact && (phone ?? contact.email) ? (
         <Row wrap gap="l">
-          {contact.phone && <PhoneLink number={contact.phone} label={t('contact.ring', {phone: contact.phone})} />}
+          {phone && <PhoneLink number={phone} label={t('contact.ring', {phone})} />}
           {contact.email && <Text selectable>{contact.email}</Text>}
         </Row>
       ) : null}

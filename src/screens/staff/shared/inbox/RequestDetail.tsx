@@ -6,7 +6,9 @@ import {Dialog} from '#components/overlays/Dialog';
 import {Loaded} from '#components/screen/Loaded';
 import {Row} from '#components/ui/Row';
 import {Stack} from '#components/ui/Stack';
+import {DeskContact} from '../contact/DeskContact';
 import {PdfButtons} from '../PdfButtons';
+import {RecordReach} from '../RecordReach';
 import {RequestFiles} from '../RequestFiles';
 import {Answers, Handling} from './RequestActions';
 import {RequestFacts, SenderFacts} from './RequestFacts';
@@ -45,6 +47,12 @@ export function RequestDetail({id, open, onClose}: Props): ReactElement {
                 <Row wrap>
                   <PdfButtons request={request} />
                 </Row>
+              </>
+            )}
+            {request.kind !== 'form' && (
+              <>
+                <RecordReach recordId={id} />
+                <DeskContact recordId={id} withoutPhone />
               </>
             )}
             <Handling request={request} open={open} />
