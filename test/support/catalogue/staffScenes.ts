@@ -64,7 +64,7 @@ export const STAFF_SCENES: Record<StaffScreen, Scenes> = {
   Queues: {usual: {}, add: {steps: [{press: 'staff.queues.add'}]}, full: {in: 'crowded'}},
   Rooms: {usual: {}, empty: {in: 'fresh'}, full: {in: 'crowded'}},
   Hours: {usual: {}, empty: {in: 'fresh'}},
-  Schedule: {usual: {steps: [{press: 'staff.schedule.start'}]}, empty: {in: 'fresh'}},
+  Schedule: {usual: {}, week: {steps: [{press: 'staff.schedule.start'}]}},
   BookingRules: {usual: {}},
   ChatSettings: {usual: {}},
   FormList: {usual: {}, empty: {in: 'fresh'}},

@@ -69,7 +69,7 @@ export const WRITES: Record<Screen, Write[] | string> = {
   Queues: [{from: 'add', fill: [type('Impfung', 'staff.queues.name')], press: [/^(Save|Add queue)$/]}],
   Rooms: [{fill: [type('Raum 4', 'staff.rooms.newName')], press: ['staff.rooms.add']}],
   Hours: [{fill: [{press: 'staff.hours.removeAll'}], press: ['common.save']}],
-  Schedule: [{press: ['common.save']}],
+  Schedule: [{from: 'week', press: ['common.save']}],
   BookingRules: [
     {
       fill: [type('24.12.2027', 'staff.appointments.firstDay'), type('27.12.2027', 'staff.appointments.lastDay')],
