@@ -1,16 +1,25 @@
 import {agendaRoutes} from '#common/contract/agenda';
 import {byId, implement, type Feature} from '#server/core/feature';
+import {found} from '#server/core/refusal';
+import type {Scope} from '#server/db/scope';
 import {listFreeDays} from '../appointments/freeSlots';
 import {bookingView, bookingViews, reachableBooking, staffBooking} from '../appointments/queries';
 import {proposeRepeats, readAgenda} from './agenda';
 import {blockTime, cancelAndBlock} from './blocking';
 import {bookAtDesk, correctBooking, moveAtDesk} from './bookings';
 
+const ofKnownQueue =
+  <Query extends {queueId?: string}, Value>(read: (scope: Scope, query: Query) => Promise<Value>) =>
+  async ({scope, query}: {scope: Scope; query: Query}): Promise<Value> => {
+    if (query.queueId) found(await scope.findRow('queues', query.queueId));
+    return read(scope, query);
+  };
+
 export const desk: Feature = {
   endpoints: implement(agendaRoutes, {
-    view: ({scope, query}) => readAgenda(scope, query),
-    freeDays: ({scope, query}) => listFreeDays(scope, {...query, by: 'staff'}),
-    repeats: async ({scope, query}) => ({items: await proposeRepeats(scope, query)}),
+    view: ofKnownQueue(readAgenda),
+    freeDays: ofKnownQueue((scope, query) => listFreeDays(scope, {...query, by: 'staff'})),
+    repeats: ofKnownQueue(async (scope, query) => ({items: await proposeRepeats(scope, query)})),
     book: async ({scope, caller, body, language}) =>
       bookingViews(scope, await bookAtDesk(scope, caller, body, language)),
     booking: byId(staffBooking),
