@@ -20,6 +20,8 @@ new Worker(
 ).unref();
 
 async function perform({name, input}: Task): Promise<Reply> {
+  // Left to itself, V8 lets the buffers of several files pile up first.
+  globalThis.gc?.();
   try {
     return {value: await TASKS[name](input as never)};
   } catch (error) {

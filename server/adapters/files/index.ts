@@ -21,9 +21,9 @@ function startWorker(): ChildProcess {
   const isBuilt = import.meta.url.endsWith('.mjs');
   const entry = fileURLToPath(new URL(isBuilt ? 'fileWorker.mjs' : 'fileWorker.ts', import.meta.url));
   const started = fork(entry, {
-    execArgv: isBuilt ? [] : ['--import', 'tsx'],
-    // None of the server's settings, which hold secrets. With more arenas, glibc keeps what libvips has freed.
-    env: {MALLOC_ARENA_MAX: '1'},
+    execArgv: ['--expose-gc', '--max-semi-space-size=2', ...(isBuilt ? [] : ['--import', 'tsx'])],
+    // None of the server's settings, which hold secrets. This one makes glibc give large buffers back when they are freed.
+    env: {MALLOC_MMAP_THRESHOLD_: '65536'},
     serialization: 'advanced',
     // A decoder's warnings may quote the file.
     stdio: ['ignore', 'ignore', 'ignore', 'ipc'],

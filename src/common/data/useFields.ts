@@ -60,7 +60,9 @@ export function useFieldProblems(): FieldProblems {
     },
     clear: names =>
       setProblems(before =>
-        Object.fromEntries(Object.entries(before).filter(([path]) => !names.includes(fieldOf(path)))),
+        Object.fromEntries(
+          Object.entries(before).filter(([path]) => !names.includes(path) && !names.includes(fieldOf(path))),
+        ),
       ),
     focus: name => [...controls].find(([path, control]) => control && fieldOf(path) === name)?.[1]?.focus(),
   };

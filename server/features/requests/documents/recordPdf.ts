@@ -38,7 +38,7 @@ export async function recordToPrint(
 
   const nameOf = (file: StoredFile): string =>
     file.kind === 'pdf' ? words.pdf(file.pages) : words.photo(photos.indexOf(file) + 1);
-  const namesOf = (some: StoredFile[]): string => some.map(nameOf).join(', ');
+  const namesOf = (some: StoredFile[]): string => some.map(nameOf).join(' · ');
   const questionOf = (file: StoredFile): Answer | undefined =>
     answers.find(answer => photosOf(answer).includes(file.id));
   const ifGiven = (label: string, value: string | null | undefined): Block[] => (value ? [{label, text: value}] : []);
