@@ -12,7 +12,8 @@ export async function withoutRecords({database, clock}: Services, db: Db, device
   for (const table of [...ofDevice].filter(name => ofPractice.has(name)) as AnyRecords[]) {
     if (left.size === 0) break;
     const all = db.selectFrom(table).select('deviceRef').distinct();
-    const records = expiring.has(table) ? all.where(unexpired(clock())) : all;
+    // An expired request counts until it is swept, because the sweep pushes that it went unanswered.
+    const records = expiring.has(table) && String(table) !== 'requests' ? all.where(unexpired(clock())) : all;
     for (const {deviceRef} of await records.where('deviceRef', 'in', [...left]).execute()) left.delete(deviceRef ?? '');
   }
   return [...left];

@@ -45,6 +45,7 @@ export async function allowPushes(page: Page, answers: NotificationPermission[] 
   await devTools.send('ServiceWorker.enable');
 
   return {
+    address: subscription.address,
     timesAsked: () => page.evaluate(() => Number(sessionStorage.asked ?? 0)),
     /** Delivers the next message of this type, and returns what the browser then shows. */
     async receive(service, type: string) {

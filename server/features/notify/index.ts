@@ -20,6 +20,7 @@ export {checkSms} from './notifier/checkSms';
 export {offeredChannels, smsNumberOf} from './notifier/addresses';
 export type {MessageReader} from './notifier/message';
 export {notifyPatient} from './notifier/notify';
+export {gatewayKey} from './notifier/gatewayCalls';
 export {leaveLastMessage} from './notifier/lastMessages';
 export {reachOf, reachOfTickets, type ReachOfTicket} from './notifier/reach';
 export {checkPush} from './push/check';
