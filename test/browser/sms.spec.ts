@@ -43,7 +43,13 @@ test('a caller with only SMS is told to leave and called, and the desk rings onl
 
   gateway.answer('+491713920002', {code: '202'}, {code: '202'});
   const {queueId} = (await admin.get('/tickets')).items[0];
-  await admin.post('/tickets', {queueId, patientName: 'Herr Wolf', phone: '0171 3920002', presence: 'home'});
+  await admin.post('/tickets', {
+    queueId,
+    patientName: 'Herr Wolf',
+    phone: '0171 3920002',
+    presence: 'home',
+    travelMinutes: 60,
+  });
   await expect(desk.row('A02')).toContainText(/Ring now.*Leave now: SMS failed/);
 });
 

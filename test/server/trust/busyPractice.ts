@@ -7,6 +7,7 @@ import {clientOf, type Client} from '#test/support/client';
 import {tokenOf} from '#common/domain/practice/personalLink';
 import {pdfOf} from '#test/support/files';
 import {MONDAY_MORNING, type TestServer} from '#test/support/server';
+import {allowSms} from '#test/support/sms';
 
 export const MONDAY = '2027-02-01';
 const THURSDAY = '2027-02-04';
@@ -56,6 +57,7 @@ export async function pairTv(server: TestServer, staff: Client) {
 
 async function withTeam(server: TestServer) {
   const practice = await server.createPractice();
+  await allowSms(server, practice.id);
   const admin = likeTheApp(practice.admin);
   const staff = likeTheApp(await practice.addStaff());
   const {recoveryCodes} = await turnOnSecondFactor(server, admin);

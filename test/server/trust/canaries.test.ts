@@ -14,9 +14,12 @@ import {query, startCluster} from '#test/support/postgres';
 import {spawnCommand} from '#test/support/process';
 import {browserSubscription, startPushService} from '#test/support/pushService';
 import type {TestServer} from '#test/support/server';
+import {startSevenStandIn} from '#test/support/sevenStandIn';
 import {busyPractice, stoppedClock, type BusyPractice} from './busyPractice';
 import {atTimeOf} from './processes';
 import {allRows, tablesQuoting} from './tables';
+
+const e164 = (phone: string) => phone.replace(/^0/, '+49');
 
 const secretsOf = ({canaries, patients}: BusyPractice) => [...canaries, ...patients.map(({device}) => device.deviceId)];
 
@@ -50,12 +53,13 @@ async function backUp(server: TestServer) {
   return {file, parts};
 }
 
-test('what patients type, and their device ids, are in no file, log, metric, mail, backup or push', async () => {
+test('what patients type, and their device ids, are in no file, log, metric, mail, SMS, backup or push', async () => {
   const cluster = onPostgres ? await startCluster() : undefined;
   const pushes = await startPushService();
-  onTestFinished(() => (pushes.close(), cluster?.remove()));
+  const gateway = await startSevenStandIn();
+  onTestFinished(() => (pushes.close(), gateway.close(), cluster?.remove()));
   const METRICS_PORT = String(await reservePort());
-  const env = {...pushes.env, METRICS_PORT, DATABASE_URL: cluster?.url};
+  const env = {...pushes.env, ...gateway.env, METRICS_PORT, DATABASE_URL: cluster?.url};
   const server = await testServer({clock: stoppedClock(), env});
   const practice = await busyPractice(server);
   const secrets = secretsOf(practice);
@@ -64,6 +68,12 @@ test('what patients type, and their device ids, are in no file, log, metric, mai
   const browser = browserSubscription();
   await device.put('/devices/me/push', browser.address);
   await practice.staff.patch(`/tickets/${records.ticket.id}`, {state: 'called'});
+  // The faults of the gateway and the mail server are logged.
+  const {phone, email} = practice.patients[1].canaries;
+  gateway.answer(e164(practice.walkIn.phone), {code: '202'});
+  server.mailbox.refusing.set(email, 550);
+  await practice.staff.patch(`/tickets/${practice.walkIn.id}`, {state: 'called'});
+  await practice.staff.post('/tickets', {queueId: practice.queueId, patientName: canaries.words, phone, email});
   await server.drainOutbox();
   // Refusals and unknown addresses are logged too.
   await device.request('POST', `/prescriptions?${canaries.words}`, {patientName: canaries.words.repeat(9)});
@@ -78,17 +88,19 @@ test('what patients type, and their device ids, are in no file, log, metric, mai
     log: [server.log.join(), '/prescriptions'],
     metrics: [await (await fetch(`http://127.0.0.1:${METRICS_PORT}/metrics`)).text(), '/prescriptions'],
     mail: [JSON.stringify(server.mailbox.unread), 'Praxis Nord'],
+    SMS: [JSON.stringify(gateway.tries), 'Sie sind dran'],
     backup: [JSON.stringify((await backUp(server)).parts), records.nextBooking.id],
     FCM: [JSON.stringify(pushes.tries.map(({message, headers}) => [message, headers])), '"type":"chat"'],
     'Web Push': [JSON.stringify(webPushes), '"type":"called"'],
   };
   const links = [practice.walkIn, records.ticket, records.nextBooking].map(tokenOf);
   const addresses = practice.canaries.filter(canary => canary.includes('@'));
+  const numbers = [...new Set(gateway.tries.map(({to}) => to))];
   for (const [name, [place, expected]] of Object.entries(places)) {
     expect(leaked(place, [expected]), `the search reaches the ${name}`).toEqual([expected]);
-    // A mail has to name its recipient, and is there to carry the link.
-    const allowed = {FCM: tokens, mail: [...addresses, ...links]}[name] ?? [];
-    const forbidden = [...secrets, ...tokens, ...links].filter(secret => !allowed.includes(secret));
+    // A mail or SMS has to name its recipient, and is there to carry the link.
+    const allowed = {FCM: tokens, mail: [...addresses, ...links], SMS: [...numbers, ...links]}[name] ?? [];
+    const forbidden = [...secrets, ...tokens, ...links, ...numbers].filter(secret => !allowed.includes(secret));
     expect(leaked(place, forbidden), name).toEqual([]);
   }
   for (const canary of practice.canaries) expect(await tablesQuoting(server, [canary]), 'was stored').not.toEqual([]);

@@ -4,6 +4,7 @@ import {deviceRefOf} from '#server/core/caller';
 import {tokenOf} from '#common/domain/practice/personalLink';
 import {testServer} from '#test/support/onBothDatabases';
 import {startPushService} from '#test/support/pushService';
+import {startSevenStandIn} from '#test/support/sevenStandIn';
 import {busyPractice, FRIDAY, MONDAY, picture, stoppedClock, type BusyPatient} from './busyPractice';
 import {allRows, rowsWhere, tablesQuoting} from './tables';
 
@@ -19,13 +20,15 @@ const SHORT_LIVED = ['lastMessages', 'counters', 'outbox', 'pairings', 'signInCo
 
 async function busyMonday() {
   const pushes = await startPushService();
-  onTestFinished(pushes.close);
-  const server = await testServer({clock: stoppedClock(), env: pushes.env});
+  const gateway = await startSevenStandIn();
+  onTestFinished(() => (pushes.close(), gateway.close()));
+  const server = await testServer({clock: stoppedClock(), env: {...pushes.env, ...gateway.env}});
   const practice = await busyPractice(server);
   const refOf = ({device}: BusyPatient) => deviceRefOf(server.services, device.deviceId);
   return {
     ...practice,
     server,
+    gateway,
     refOf,
     tracesOf: (patient: BusyPatient) => [
       refOf(patient),
@@ -86,6 +89,24 @@ test('24 hours and a minute after a busy day only bookings are left, and a day a
   await liveUntil(server.clock.now() + RETENTION + MINUTE);
   expect(await ofPatients()).toEqual({});
   expect(await tablesQuoting(server, [...canaries, walkIn.id, ...patients.flatMap(tracesOf)])).toEqual([]);
+});
+
+test('a message that cannot be sent keeps no address for over an hour after its record, and erasing takes it', async () => {
+  const {server, id, gateway, liveUntil} = await busyMonday();
+  const [stays, erases] = [server.patient(), server.patient()];
+  const request = {practiceId: id, kind: 'callback', patientName: 'Anna', text: 'Bitte'};
+  await stays.post('/requests', {...request, phone: '0171 3920098'});
+  await erases.post('/requests', {...request, phone: '0171 3920099'});
+  await server.drainOutbox();
+  gateway.close();
+
+  server.clock.advance(RETENTION);
+  await liveUntil(server.clock.now() + MINUTE);
+  await erases.delete('/devices/me');
+  expect(await tablesQuoting(server, ['3920098'])).toEqual(['lastMessages']);
+  expect(await tablesQuoting(server, ['3920099'])).toEqual([]);
+  await liveUntil(server.clock.now() + HOUR);
+  expect(await tablesQuoting(server, ['3920098'])).toEqual([]);
 });
 
 test('"Delete my data" leaves no trace under any key, also in what staff did about the patient', async () => {

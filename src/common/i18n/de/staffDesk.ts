@@ -223,7 +223,8 @@ export const staffDesk: Words<typeof english> = {
       name: 'Name',
       persons: 'Personen',
       caller: 'Ruft an und wartet zu Hause',
-      callerHint: 'Mit einer Telefonnummer sagt Ihnen die Warteliste, wann Sie anrufen sollen.',
+      callerHint:
+        'Mit einer Telefonnummer sagt Ihnen die Warteliste, wann Sie anrufen sollen, falls keine SMS oder E-Mail hinausgeht.',
       travel: 'Minuten bis zur Praxis',
       add: 'Einreihen',
       slipHint: 'Der QR-Code auf dem Zettel holt die Wartenummer auf ein beliebiges Handy.',

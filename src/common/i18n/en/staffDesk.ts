@@ -220,7 +220,7 @@ export const staffDesk = {
       name: 'Name',
       persons: 'Persons',
       caller: 'A caller, waiting at home',
-      callerHint: 'With a phone number, the board tells you when to ring.',
+      callerHint: 'With a phone number, the board tells you when to ring, unless an SMS or email reaches them.',
       travel: 'Minutes to get here',
       add: 'Add',
       slipHint: 'Its QR code takes the ticket onto any phone.',

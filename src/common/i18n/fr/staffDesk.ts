@@ -223,7 +223,7 @@ export const staffDesk: Words<typeof english> = {
       name: 'Nom',
       persons: 'Personnes',
       caller: 'Au téléphone, attend à domicile',
-      callerHint: 'Avec un numéro, le tableau vous dit quand téléphoner.',
+      callerHint: 'Avec un numéro, le tableau vous dit quand téléphoner, si aucun SMS ni e-mail ne part.',
       travel: 'Minutes de trajet',
       add: 'Ajouter',
       slipHint: 'Son code QR transfère le ticket sur n’importe quel téléphone.',

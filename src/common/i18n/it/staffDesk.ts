@@ -223,7 +223,7 @@ export const staffDesk: Words<typeof english> = {
       name: 'Nome',
       persons: 'Persone',
       caller: 'Al telefono, attende a casa',
-      callerHint: 'Con un numero, la lista Le dice quando telefonare.',
+      callerHint: 'Con un numero, la lista Le dice quando telefonare, se non parte un SMS o un’e-mail.',
       travel: 'Minuti di tragitto',
       add: 'Aggiungi',
       slipHint: 'Il suo codice QR porta il numero su qualsiasi telefono.',
