@@ -25,10 +25,11 @@ export const de: MessageWords = {
   confirmed: {
     ticket: 'Sie sind in der Warteschlange.',
     booking: ({when}) => `Ihr Termin: ${when}.`,
-    request: 'Ihre Anfrage ist eingegangen.',
+    request: 'Ihre Anfrage ist gespeichert.',
   },
   infoAndStop: 'Info/Stopp:',
-  open: 'Ansehen, ändern oder absagen:',
+  details: 'Mehr dazu:',
+  seeOrChange: 'Ansehen, ändern oder absagen:',
   keepPrivate: 'Dieser Link ist persönlich. Bitte geben Sie ihn nicht weiter.',
   stop: 'Nicht für Sie bestimmt, oder möchten Sie keine Nachrichten mehr? Unter demselben Link können Sie sie abbestellen.',
 };

@@ -24,10 +24,11 @@ export const en: MessageWords = {
   confirmed: {
     ticket: 'You are in the queue.',
     booking: ({when}) => `Your appointment: ${when}.`,
-    request: 'Your request has been received.',
+    request: 'Your request is saved.',
   },
   infoAndStop: 'Info/stop:',
-  open: 'See the details, change or cancel:',
+  details: 'See the details:',
+  seeOrChange: 'See the details, change or cancel:',
   keepPrivate: 'This link is personal. Please do not pass it on.',
   stop: 'Not meant for you, or no more messages wanted? You can stop them under the same link.',
 };

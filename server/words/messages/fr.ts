@@ -27,7 +27,8 @@ export const fr: MessageWords = {
     request: 'Votre demande est enregistrée.',
   },
   infoAndStop: 'Info/stop :',
-  open: 'Consulter, modifier ou annuler :',
+  details: 'En savoir plus :',
+  seeOrChange: 'Consulter, modifier ou annuler :',
   keepPrivate: 'Ce lien est personnel. Ne le transmettez pas.',
   stop: 'Ce message ne vous est pas destiné, ou vous n’en voulez plus ? Vous pouvez les arrêter avec le même lien.',
 };

@@ -27,7 +27,8 @@ export const it: MessageWords = {
     request: 'La Sua richiesta è stata registrata.',
   },
   infoAndStop: 'Info/stop:',
-  open: 'Per vedere, modificare o annullare:',
+  details: 'Per i dettagli:',
+  seeOrChange: 'Per vedere, modificare o annullare:',
   keepPrivate: 'Questo link è personale. Non lo inoltri ad altri.',
   stop: 'Il messaggio non è per Lei, o non ne vuole altri? Può disattivarli dallo stesso link.',
 };

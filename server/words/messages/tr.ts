@@ -23,9 +23,14 @@ export const tr: MessageWords = {
     practice_deleted: ({when}) =>
       `Muayenehane artık bu hizmeti kullanmıyor. Lütfen ${when ? `randevunuz (${when}) için ` : ''}arayın.`,
   },
-  confirmed: {ticket: 'Sıraya alındınız.', booking: ({when}) => `Randevunuz: ${when}.`, request: 'Talebiniz alındı.'},
+  confirmed: {
+    ticket: 'Sıraya alındınız.',
+    booking: ({when}) => `Randevunuz: ${when}.`,
+    request: 'Talebiniz kaydedildi.',
+  },
   infoAndStop: 'Bilgi/durdur:',
-  open: 'Görüntülemek, değiştirmek veya iptal etmek için:',
+  details: 'Ayrıntılar:',
+  seeOrChange: 'Görüntülemek, değiştirmek veya iptal etmek için:',
   keepPrivate: 'Bu bağlantı kişiseldir. Lütfen başkasıyla paylaşmayın.',
   stop: 'Bu mesaj size ait değilse veya başka mesaj istemiyorsanız aynı bağlantıdan durdurabilirsiniz.',
 };

@@ -15,8 +15,9 @@ export interface MessageWords {
   confirmed: {ticket: string; booking: (facts: MessageFacts) => string; request: string};
   /** Before the link in an SMS. */
   infoAndStop: string;
-  /** Before the link in a mail. */
-  open: string;
+  /** Before the link in a mail; the second for an appointment that stands. */
+  details: string;
+  seeOrChange: string;
   keepPrivate: string;
   /** After it. */
   stop: string;

@@ -1,5 +1,6 @@
 import type {BoardTicket} from '#common/contract/tickets';
 import type {Language} from '#common/domain/languages';
+import {isUrgent} from '#common/domain/notifications/channels';
 import {UNANSWERED_CALL_MINUTES} from '#common/domain/queue/states';
 import type {StaffKey, Translate} from '#common/i18n';
 import type {Tone} from '#common/theme';
@@ -27,8 +28,11 @@ const PRESENCE = {
 export const REACH_ICONS = {...CHANNEL_ICONS, screen: 'smartphone', phone: 'phone', none: 'bell-off'} as const;
 type Way = keyof typeof REACH_ICONS;
 
-/** How the call would reach this patient. */
-export const wayOf = ({reach, textChannel}: BoardTicket): Way => (reach === 'push' ? reach : (textChannel ?? reach));
+/** How the call would reach this patient. A number or address that has just failed is not counted on. */
+export function wayOf({reach, textChannel, told}: BoardTicket): Way {
+  const hasFailed = told.state === 'failed' && told.channel === textChannel;
+  return reach === 'push' || !textChannel || hasFailed ? reach : textChannel;
+}
 
 export const wayLabel = (t: Wording['t'], way: Way): string =>
   t(way === 'mail' || way === 'sms' ? `reach.ready.${way}` : `board.reach.${way}`);
@@ -53,7 +57,8 @@ function progressOf(ticket: BoardTicket, {t}: Wording): Tag[] {
 }
 
 /** A push that went out is the usual case, and a confirmation says nothing about the turn: neither earns a tag. */
-function toldTag({told}: BoardTicket, {t}: Wording): Tag | false {
+function toldTag({told, presence, state}: BoardTicket, {t}: Wording): Tag | false {
+  if (presence === 'here' && state === 'waiting' && told.topic && isUrgent(told.topic)) return false;
   const wentWrong = told.state === 'failed' || told.state === 'delayed';
   const isText = told.channel !== null && told.channel !== 'push';
   if (!told.topic || !(wentWrong || (isText && told.topic !== 'confirmed'))) return false;

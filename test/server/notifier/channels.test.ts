@@ -106,7 +106,7 @@ describe('a record that has gone', () => {
     await admin.patch(`/requests/${answered.id}`, {state: 'declined'});
     await settle();
     await after(DAY + MINUTE);
-    expect(smsSentences()).toEqual(['Ihre Anfrage ist eingegangen.', 'Es gibt Neues zu Ihrer Anfrage.']);
+    expect(smsSentences()).toEqual(['Ihre Anfrage ist gespeichert.', 'Es gibt Neues zu Ihrer Anfrage.']);
     expect(smsSentences('+491713920002').at(-1)).toMatch(/^Ihre Anfrage ist unbeantwortet abgelaufen/);
     expect(pushes.acceptedFor('phone').map(({message}) => message.data.type)).toEqual(['prescription']);
     expect(await tablesQuoting(server, ['39200'])).toEqual([]);

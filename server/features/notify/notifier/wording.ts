@@ -38,8 +38,9 @@ export function wordText(
   const facts = {room, when: moment ? dates.format(moment) : '', time: moment ? wallTimeOf(moment, timeZone) : ''};
   const say = topic === 'confirmed' ? words.confirmed[kind] : words.sentences[topic];
   const sentence = typeof say === 'string' ? say : say(facts);
+  const invitation = kind === 'booking' && topic !== 'cancelled' ? words.seeOrChange : words.details;
   const signature = [name, address, phone].filter(Boolean).join('\n');
-  const paragraphs = link ? [`${words.open}\n${link}`, signature, `${words.keepPrivate} ${words.stop}`] : [signature];
+  const paragraphs = link ? [`${invitation}\n${link}`, signature, `${words.keepPrivate} ${words.stop}`] : [signature];
   return {
     link,
     subject: `${name}: ${sentence}`,
