@@ -20,7 +20,15 @@ test('a called patient without a device is called out in the practice, and rung 
 
 test('a number whose SMS failed is left to the phone, and advice to leave is no news once the patient is here', () => {
   const told = {state: 'failed', channel: 'sms', topic: 'leave_now'};
-  const caller = {state: 'waiting', reach: 'phone', textChannel: 'sms', ringNow: false, told};
+  const caller = {
+    state: 'waiting',
+    reach: 'phone',
+    textChannel: 'sms',
+    ringNow: false,
+    passedOver: false,
+    cannotBeHereYet: false,
+    told,
+  };
   const ways = ['failed', 'sent'].map(state => wayOf({...caller, told: {...told, state}} as never));
   expect(ways).toEqual(['phone', 'sms']);
   expect(labels({...caller, presence: 'home'})).toContain('reach.topics.leave_now: reach.states.failed');

@@ -17,8 +17,8 @@ const oldestFirst = (a: Notification, b: Notification): number =>
 function reachFrom(latest: Notification | undefined, channel: Channel | null, stopped: boolean): Reach {
   const nobody = stopped ? 'stopped' : 'unreachable';
   if (!latest) return {state: channel ? 'ready' : nobody, channel, topic: null, at: null};
-  const state = latest.state === 'unreachable' ? nobody : latest.state;
-  return {state, channel: latest.channel, topic: latest.topic, at: iso(latest.changedAt)};
+  if (latest.state === 'unreachable') return {state: nobody, channel: null, topic: null, at: null};
+  return {state: latest.state, channel: latest.channel, topic: latest.topic, at: iso(latest.changedAt)};
 }
 
 /** What became of the latest message about a record, or of the latest on one of these topics. */
