@@ -20,6 +20,7 @@ import {
   withLink,
 } from './fields';
 import {problems} from './problems';
+import {Reach} from './reach';
 import {route} from './route';
 import {ticketProblems} from './tickets';
 
@@ -103,6 +104,10 @@ export const StaffBooking = z.extend(Booking, {
   squeezed: z.boolean(),
 });
 export type StaffBooking = z.infer<typeof StaffBooking>;
+
+/** `reach` is what became of the news. */
+export const CancelledBooking = z.extend(StaffBooking, {reach: Reach});
+export type CancelledBooking = z.infer<typeof CancelledBooking>;
 
 export const bookingProblems = problems({
   slot_taken: [409, 'Slot just taken'],
@@ -199,7 +204,7 @@ export const bookingRoutes = {
     path: '/cancellations',
     summary: 'Bookings that staff cancelled, whose patients have not yet seen or been told so',
     who: ['staff'],
-    answer: list(StaffBooking),
+    answer: list(CancelledBooking),
     live: true,
   }),
   told: route({

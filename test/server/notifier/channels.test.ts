@@ -51,6 +51,19 @@ describe('a booking', () => {
     expect(smsSentences()).toEqual(['Ihr Termin: Di., 2. Feb., 09:00.', 'Erinnerung: Termin am Di., 2. Feb., 09:00.']);
   });
 
+  test('that is cancelled is listed with what became of the news', async () => {
+    const {admin, gateway, addSlots, settle, untold} = await texting();
+    const phones = [MOBILE, '+491713920002', '040 123456'];
+    const slots = await addSlots({from: FRIDAY});
+    const book = (phone: string, index: number) => admin.post(`/slots/${slots[index].id}/book`, {name: 'Roth', phone});
+    const bookings = await Promise.all(phones.map(book));
+    await settle();
+    gateway.answer(phones[1], {code: '202'});
+    for (const {id} of bookings) await admin.delete(`/bookings/${id}`);
+    await settle();
+    expect((await untold()).map(({reach}) => reach.state)).toEqual(['sent', 'failed', 'unreachable']);
+  });
+
   test('at short notice is moved by SMS, since mail may be read too late', async () => {
     const {admin, addSlots, book, settle, smsSentences, mailSentences} = await texting();
     const [today] = await addSlots({from: '2027-02-01', startTime: '14:00', endTime: '14:15'});

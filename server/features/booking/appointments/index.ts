@@ -1,7 +1,7 @@
-import {bookingRoutes} from '#common/contract/bookings';
+import {bookingRoutes, type CancelledBooking} from '#common/contract/bookings';
 import {reminderRoutes, slotRoutes} from '#common/contract/slots';
 import {byId, idIn, implement, type Feature} from '#server/core/feature';
-import {linkToRecord} from '#server/features/notify';
+import {linkToRecord, reachOf} from '#server/features/notify';
 import {book, changeBooking} from './book';
 import {calendarFile, cancellationFile} from './calendarFile';
 import {
@@ -76,7 +76,12 @@ const bookingEndpoints = implement(calendarRoutes, {
       cancelBooking(scope, caller, await reachableBooking(scope, caller, params.id), query.ifSequence),
   },
   list: async ({scope, query}) => bookingViews(scope, await activeBookings(scope, query.day)),
-  untold: async ({scope}) => bookingViews(scope, await untoldBookings(scope)),
+  async untold({scope}) {
+    const items: CancelledBooking[] = [];
+    for (const booking of (await bookingViews(scope, await untoldBookings(scope))).items)
+      items.push({...booking, reach: await reachOf(scope, booking.id, ['cancelled'])});
+    return {items};
+  },
   told: {via: idIn('bookings'), run: ({scope, caller, params}) => markTold(scope, caller, params.id)},
   change: {
     via: idIn('bookings'),

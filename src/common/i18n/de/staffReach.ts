@@ -36,6 +36,8 @@ export const staffReach: Words<typeof english> = {
       practice_deleted: 'Praxis gelöscht',
     },
     last: 'Letzte Nachricht',
+    cancelledByText_one: '{{count}} Absage geht per E-Mail oder SMS und ist noch nicht bestätigt.',
+    cancelledByText_other: '{{count}} Absagen gehen per E-Mail oder SMS und sind noch nicht bestätigt.',
     smsAllowed: 'SMS freigegeben',
     smsForbidden: 'SMS abgeschaltet',
   },

@@ -33,6 +33,8 @@ export const staffReach = {
       practice_deleted: 'Practice deleted',
     },
     last: 'Last message',
+    cancelledByText_one: '{{count}} cancellation goes by email or SMS, and is not confirmed yet.',
+    cancelledByText_other: '{{count}} cancellations go by email or SMS, and are not confirmed yet.',
     smsAllowed: 'SMS allowed',
     smsForbidden: 'SMS switched off',
   },

@@ -36,6 +36,8 @@ export const staffReach: Words<typeof english> = {
       practice_deleted: 'Cabinet supprimé',
     },
     last: 'Dernier message',
+    cancelledByText_one: '{{count}} annulation part par e-mail ou SMS et n’est pas encore confirmée.',
+    cancelledByText_other: '{{count}} annulations partent par e-mail ou SMS et ne sont pas encore confirmées.',
     smsAllowed: 'SMS autorisés',
     smsForbidden: 'SMS désactivés',
   },

@@ -36,6 +36,8 @@ export const staffReach: Words<typeof english> = {
       practice_deleted: 'Studio eliminato',
     },
     last: 'Ultimo messaggio',
+    cancelledByText_one: '{{count}} annullamento va via e-mail o SMS e non è ancora confermato.',
+    cancelledByText_other: '{{count}} annullamenti vanno via e-mail o SMS e non sono ancora confermati.',
     smsAllowed: 'SMS consentiti',
     smsForbidden: 'SMS disattivati',
   },

@@ -1,5 +1,6 @@
 import type {ReactElement} from 'react';
-import {bookingRoutes, type StaffBooking} from '#common/contract/bookings';
+import {bookingRoutes, type CancelledBooking} from '#common/contract/bookings';
+import {getsText, mustBePhoned} from '#common/data/staff/bookingCancellations';
 import {act} from '#common/data/useAction';
 import {useOffline} from '#common/data/useOffline';
 import {useTimes} from '#common/data/useTimes';
@@ -8,6 +9,7 @@ import {useStaffWords} from '#common/i18n';
 import {confirm} from '#common/overlays';
 import {Dialog} from '#components/overlays/Dialog';
 import {PhoneLink} from '#components/patient/PhoneLink';
+import {ReachStatus} from '#components/reach/ReachStatus';
 import {Empty} from '#components/screen/Empty';
 import {Loaded} from '#components/screen/Loaded';
 import {Button} from '#components/ui/Button';
@@ -23,10 +25,13 @@ export function UntoldNotice({onOpen}: {onOpen: () => void}): ReactElement | nul
   const t = useStaffWords();
   const untold = useView('staff', bookingRoutes.untold, {}).data?.items ?? [];
   if (untold.length === 0) return null;
+  const count = untold.filter(booking => !getsText(booking)).length;
   return (
-    <Notice tone={untold.every(({hasDevice}) => hasDevice) ? 'info' : 'warning'} icon="phone">
+    <Notice tone={untold.some(mustBePhoned) ? 'warning' : 'info'} icon="phone">
       <Row wrap justify="space-between">
-        <Text>{t('appointments.untold.count', {count: untold.length})}</Text>
+        <Text>
+          {count > 0 ? t('appointments.untold.count', {count}) : t('reach.cancelledByText', {count: untold.length})}
+        </Text>
         <Button small variant="secondary" label={t('appointments.untold.show')} onPress={onOpen} />
       </Row>
     </Notice>
@@ -39,7 +44,7 @@ export function UntoldDialog({calendar, onClose}: {calendar: Calendar; onClose: 
   const offline = useOffline();
   const view = useView('staff', bookingRoutes.untold, {});
 
-  async function tick({id, name}: StaffBooking): Promise<void> {
+  async function tick({id, name}: CancelledBooking): Promise<void> {
     const sure = await confirm({
       title: t('appointments.untold.question', {name}),
       body: t('appointments.untold.erases'),
@@ -48,7 +53,7 @@ export function UntoldDialog({calendar, onClose}: {calendar: Calendar; onClose: 
     if (sure) await act('staff', bookingRoutes.told, {params: {id}});
   }
 
-  const group = (key: 'toPhone' | 'unseen', bookings: StaffBooking[]): ReactElement | false =>
+  const group = (key: 'toPhone' | 'unseen', bookings: CancelledBooking[]): ReactElement | false =>
     bookings.length > 0 && (
       <Section level={3} title={t(`appointments.untold.${key}`)} hint={t(`appointments.untold.${key}Hint`)}>
         <List label={t(`appointments.untold.${key}`)}>
@@ -71,8 +76,9 @@ export function UntoldDialog({calendar, onClose}: {calendar: Calendar; onClose: 
                 />
               }
             >
+              <ReachStatus reach={booking.reach} />
               {booking.phone && <PhoneLink number={booking.phone} />}
-              {!booking.phone && !booking.hasDevice && (
+              {!booking.phone && mustBePhoned(booking) && (
                 <Text variant="small" color="warning">
                   {t('appointments.untold.noPhone')}
                 </Text>
@@ -91,13 +97,10 @@ export function UntoldDialog({calendar, onClose}: {calendar: Calendar; onClose: 
             <Empty icon="check" title={t('appointments.untold.none')} />
           ) : (
             <>
-              {group(
-                'toPhone',
-                items.filter(({hasDevice}) => !hasDevice),
-              )}
+              {group('toPhone', items.filter(mustBePhoned))}
               {group(
                 'unseen',
-                items.filter(({hasDevice}) => hasDevice),
+                items.filter(booking => !mustBePhoned(booking)),
               )}
             </>
           )
