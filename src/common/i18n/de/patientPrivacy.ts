@@ -96,7 +96,7 @@ export const patientPrivacy: Words<typeof english> = {
     },
     device: {
       title: 'Auf diesem Gerät',
-      text: 'Die Zufallszahl, Ihre Praxen, Ihr Name, Ihre Einstellungen, Entwürfe und eine Kopie Ihrer letzten Ansichten werden hier gespeichert, damit der Dienst funktioniert. Ebenso die zuletzt angegebene Telefonnummer und E-Mail-Adresse. Löschen Sie Ihre Daten nach dem Besuch, wenn Sie das Gerät mit anderen teilen.',
+      text: 'Die Zufallszahl, Ihre Praxen, die eingegebenen Namen und Geburtsdaten, Ihre Einstellungen, Entwürfe und eine Kopie Ihrer letzten Ansichten werden hier gespeichert, damit der Dienst funktioniert. Ebenso die zuletzt angegebene Telefonnummer und E-Mail-Adresse. Löschen Sie Ihre Daten nach dem Besuch, wenn Sie das Gerät mit anderen teilen.',
     },
     rights: {
       title: 'Ihre Rechte',

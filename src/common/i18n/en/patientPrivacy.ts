@@ -93,7 +93,7 @@ export const patientPrivacy = {
     },
     device: {
       title: 'On this device',
-      text: 'The random number, your practices, your name, your settings, drafts and a copy of your recent screens are stored here so that the service works. So are the phone number and email address that you last gave. On a shared device, delete your data when your visit is over.',
+      text: 'The random number, your practices, the names and dates of birth that you entered, your settings, drafts and a copy of your recent screens are stored here so that the service works. So are the phone number and email address that you last gave. On a shared device, delete your data when your visit is over.',
     },
     rights: {
       title: 'Your rights',

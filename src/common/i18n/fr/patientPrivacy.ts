@@ -96,7 +96,7 @@ export const patientPrivacy: Words<typeof english> = {
     },
     device: {
       title: 'Sur cet appareil',
-      text: 'Le nombre aléatoire, vos cabinets, votre nom, vos réglages, vos brouillons et une copie de vos derniers écrans sont enregistrés ici pour que le service fonctionne. Il en va de même du dernier numéro de téléphone et de la dernière adresse e-mail indiqués. Sur un appareil partagé, supprimez vos données après votre visite.',
+      text: 'Le nombre aléatoire, vos cabinets, les noms et dates de naissance saisis, vos réglages, vos brouillons et une copie de vos derniers écrans sont enregistrés ici pour que le service fonctionne. Il en va de même du dernier numéro de téléphone et de la dernière adresse e-mail indiqués. Sur un appareil partagé, supprimez vos données après votre visite.',
     },
     rights: {
       title: 'Vos droits',

@@ -96,7 +96,7 @@ export const patientPrivacy: Words<typeof english> = {
     },
     device: {
       title: 'Su questo dispositivo',
-      text: 'Il numero casuale, i Suoi studi, il nome, le impostazioni, le bozze e una copia delle ultime schermate sono salvati qui perché il servizio funzioni. Lo stesso vale per l’ultimo numero di telefono e indirizzo e-mail indicati. Su un dispositivo condiviso, cancelli i dati dopo la visita.',
+      text: 'Il numero casuale, i Suoi studi, i nomi e le date di nascita inseriti, le impostazioni, le bozze e una copia delle ultime schermate sono salvati qui perché il servizio funzioni. Lo stesso vale per l’ultimo numero di telefono e indirizzo e-mail indicati. Su un dispositivo condiviso, cancelli i dati dopo la visita.',
     },
     rights: {
       title: 'I Suoi diritti',

@@ -96,7 +96,7 @@ export const patientPrivacy: Words<typeof english> = {
     },
     device: {
       title: 'Bu cihazda',
-      text: 'Hizmetin çalışması için rastgele sayı, muayenehaneleriniz, adınız, ayarlarınız, taslaklar ve son ekranlarınızın bir kopyası burada saklanır. Son verdiğiniz telefon numarası ve e-posta adresi de burada saklanır. Ortak kullanılan bir cihazda ziyaretinizden sonra verilerinizi silin.',
+      text: 'Hizmetin çalışması için rastgele sayı, muayenehaneleriniz, girdiğiniz adlar ve doğum tarihleri, ayarlarınız, taslaklar ve son ekranlarınızın bir kopyası burada saklanır. Son verdiğiniz telefon numarası ve e-posta adresi de burada saklanır. Ortak kullanılan bir cihazda ziyaretinizden sonra verilerinizi silin.',
     },
     rights: {
       title: 'Haklarınız',

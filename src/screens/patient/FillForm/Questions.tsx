@@ -14,6 +14,7 @@ import {Question} from '#components/forms/Question';
 import {Stack} from '#components/ui/Stack';
 import {Attachments} from '../shared/Attachments';
 import {ClosedForLong} from '../shared/ClosedForLong';
+import ForWhom from '../shared/ForWhom';
 import {SendRequest} from '../shared/SendRequest';
 
 /** Named as their problems are, so that each finds its field. */
@@ -60,10 +61,12 @@ export function Questions({draft, onBegin, onSent}: Props): ReactElement {
     about: {kind: 'form', text: form.title, formId: form.id},
   });
 
+  const name = fields.text('patientName');
   return (
     <Stack gap="xl">
       <ClosedForLong />
-      <TextField {...fields.text('patientName')} label={t('forms.name')} keypad="name" autoComplete="name" />
+      <ForWhom name={name.value} onChoose={person => name.onChangeText(person.name)} />
+      <TextField {...name} label={t('forms.name')} keypad="name" autoComplete="name" />
       {asked.map(field => {
         const control = fields.choice(`answers.${field.key}`);
         const answer = (value: AnswerValue): void => {
