@@ -62,8 +62,8 @@ export async function fillPractice(url: string, {code, token}: {code: string; to
 /** Each screen's name and URL, from the app's own table. */
 export function screenAddresses(params: Record<string, string>, screens: object = SCREEN_PATHS, base = '') {
   return Object.entries(screens).flatMap(([name, entry]): [string, string][] =>
-    typeof entry === 'string'
-      ? [[name, `${base}/${entry}`.replace(/:(\w+)\??/g, (_, param) => params[param])]]
+    !entry.screens
+      ? [[name, `${base}/${entry.path ?? entry}`.replace(/:(\w+)\??/g, (_, param) => params[param])]]
       : screenAddresses(params, entry.screens, `${base}/${entry.path}`),
   );
 }
