@@ -24,7 +24,7 @@ interface Paths {
 const patternsOf = (paths: Paths, above = ''): [screen: string, pattern: string][] =>
   Object.entries(paths).flatMap(([screen, own]) => {
     const pattern = `${above}/${typeof own === 'string' ? own : own.path}`;
-    return [[screen, pattern], ...(typeof own === 'string' ? [] : patternsOf(own.screens, pattern))];
+    return [[screen, pattern], ...(typeof own === 'string' ? [] : patternsOf(own.screens ?? {}, pattern))];
   });
 
 const PATTERNS = new Map(patternsOf(SCREEN_PATHS as Paths));
