@@ -1,10 +1,17 @@
 import {readFileSync} from 'node:fs';
 import type {Page} from '@playwright/test';
-import {HOUR} from '#common/domain/time';
+import {HOUR, RETENTION} from '#common/domain/time';
+import {EVERY_DAY} from '#test/support/appointments';
 import {expect, expectAccessible, test} from '#test/support/browser';
 import {CAMERA, heicPhoto, lookAt, pdfOf, phonePhoto} from '#test/support/files';
 import {button} from '#test/support/locators';
 import {readPdf} from '#test/support/pdf';
+
+const OPEN_DAILY = {
+  hours: EVERY_DAY.map(weekday => ({weekday, from: '08:00', until: '18:00'})),
+  earlyJoinMinutes: 0,
+  autoClose: true,
+};
 
 async function choose(page: Page, label: string, ...files: Buffer[]) {
   const [chooser] = await Promise.all([page.waitForEvent('filechooser'), button(page, label).click()]);
@@ -17,6 +24,7 @@ const filesOnDevice = (page: Page) => page.evaluate(async () => (await (await ca
 
 test('a consent form is built, and filled in with photos, a PDF and a signature', async ({open, server}) => {
   const {admin, code} = await server.createPractice();
+  await admin.put('/hours', OPEN_DAILY);
   const desk = await open.desk('/staff/settings/forms', {token: admin.token});
   await desk.getByRole('button', {name: /^Consent/}).click();
   const question = (number: number) => desk.getByRole('group', {name: `Question ${number}`, exact: true});
@@ -96,7 +104,6 @@ test('a consent form is built, and filled in with photos, a PDF and a signature'
 
   // The uploads have expired by now, and the draft sends its own copies.
   server.clock.advance(3 * HOUR);
-  await admin.get('/inbox');
   await phone.reload();
   await phone.getByLabel('What is your date of birth?').fill('14.03.48');
   await expect(phone.getByText('Ready to send')).toHaveCount(4);
@@ -123,4 +130,37 @@ test('a consent form is built, and filled in with photos, a PDF and a signature'
     .getByRole('button', {name: /^Delete/})
     .click();
   await expect.poll(() => filesOnDevice(phone)).toBe(0);
+});
+
+test('a photo added offline goes with its request, and again with one press once that has expired', async ({
+  open,
+  server,
+}) => {
+  const {admin, code} = await server.createPractice();
+  await admin.put('/hours', OPEN_DAILY);
+  const phone = await open.phone(`/p/${code}/requests/referral`);
+  await phone.getByLabel('To which specialist').fill('Knee');
+  await phone.getByLabel('What is the patient’s name?').fill('Zoë Weiß');
+  await phone.route('**/uploads/*', route => route.abort());
+  await choose(phone, 'Choose photos', await phonePhoto());
+  await expect(phone.getByRole('progressbar', {name: 'Photo 1'})).toBeVisible();
+  await expect(phone.getByText('Ready to send')).toBeVisible({timeout: 30_000});
+  await phone.unrouteAll();
+  await button(phone, 'Send request').click();
+  await expect(phone.getByRole('article', {name: 'Knee'})).toContainText('1 file');
+
+  server.clock.advance(RETENTION + HOUR);
+  await server.catchUp();
+  await phone.goto(`/p/${code}/requests`);
+  await button(phone, 'Send again').click();
+  const requests = async () => (await admin.get('/requests')).items;
+  await expect.poll(requests).toHaveLength(1);
+  const [{id, attachments}] = await requests();
+  const photo = await admin.get(`/requests/${id}/attachments/${attachments[0].id}`);
+  expect(await lookAt(photo)).toMatchObject({width: 300, height: 400, isRedOnTop: true});
+
+  server.clock.advance(15 * RETENTION);
+  expect(await filesOnDevice(phone)).toBe(1);
+  await phone.reload();
+  await expect.poll(() => filesOnDevice(phone), {timeout: 30_000}).toBe(0);
 });

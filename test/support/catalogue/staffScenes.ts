@@ -68,7 +68,7 @@ export const STAFF_SCENES: Record<StaffScreen, Scenes> = {
   BookingRules: {usual: {}},
   ChatSettings: {usual: {}},
   FormList: {usual: {}, empty: {in: 'fresh'}},
-  FormEditor: {usual: {}},
+  FormEditor: {usual: {}, full: {in: 'crowded'}},
   Kinds: {
     usual: {},
     starters: {steps: [{press: 'staff.kinds.starters.open'}]},

@@ -10,7 +10,8 @@ import {PickRefusal, refuseIfTooLarge} from '#common/platform/camera/pickRefusal
 import {jpegUri} from '#common/platform/files/base64';
 import {fileStore} from '#common/platform/storage/fileStore';
 import type {PickedFile} from '#common/platform/types';
-import {practiceOfFile} from './fileIds';
+import {fileIdsIn, practiceOfFile} from './fileIds';
+import {useLocalRecords} from './localRecords';
 
 export interface DeviceFile {
   state: 'preparing' | 'uploading' | 'ready' | 'lost';
@@ -121,11 +122,13 @@ export const uploadMissing = (ids: string[]): Promise<void> =>
     }
   });
 
-/** Deletes from this device the files that were named `before`, and are no longer. */
-export async function dropFiles(before: string[], named: string[]): Promise<void> {
-  for (const id of before) if (!named.includes(id)) inMemory.delete(id);
-  await fileStore.keepOnly(id => named.includes(id) || inMemory.has(id)).catch(() => {});
-}
+useLocalRecords.subscribe((records, before) => {
+  const named = fileIdsIn(records);
+  const gone = fileIdsIn(before).filter(id => !named.includes(id));
+  for (const id of gone) inMemory.delete(id);
+  const stillShown = Object.entries(useDeviceFiles.getState()).filter(([id]) => !gone.includes(id));
+  if (gone.length > 0) useDeviceFiles.setState(Object.fromEntries(stillShown), true);
+});
 
 onIdentityEnd('patient', () => {
   // What was under way never settles.

@@ -6,6 +6,7 @@ import type {Card} from '#common/contract/cards';
 import type {SentKind} from '#common/domain/requests/expiry';
 import type {Instant} from '#common/domain/time';
 import {onStoredElsewhere, storage} from '#common/platform/storage';
+import {fileStore} from '#common/platform/storage/fileStore';
 import type {FormDraft} from '../useFormDraft';
 import {fileIdsIn} from './fileIds';
 
@@ -99,7 +100,7 @@ export function changeLocalRecords(change: (kept: LocalRecords) => Partial<Local
     if (text === JSON.stringify(before)) return;
     const [hadFiles, hasFiles] = [fileIdsIn(before), fileIdsIn(after)];
     if (hadFiles.some(id => !hasFiles.includes(id))) {
-      await import('./deviceFiles').then(({dropFiles}) => dropFiles(hadFiles, hasFiles)).catch(() => {});
+      await fileStore.keepOnly(id => hasFiles.includes(id)).catch(() => {});
     }
     storageWorks = await storage.setItem(KEY, text).then(
       () => true,

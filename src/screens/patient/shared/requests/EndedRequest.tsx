@@ -1,5 +1,6 @@
 import {useNavigation} from '@react-navigation/native';
 import {useState, type ReactElement} from 'react';
+import {fileIdsIn} from '#common/data/patient/fileIds';
 import type {SentCopy} from '#common/data/patient/localRecords';
 import {sendAgain} from '#common/data/patient/sendAgain';
 import {changeCopy, deleteCopy} from '#common/data/patient/sentCopies';
@@ -69,7 +70,7 @@ export function EndedRequest({copies, asNotice}: Props): ReactElement {
   const putAway = (one: SentCopy): unknown =>
     asNotice && kind !== 'message' ? changeCopy(one.id, {dismissed: true}) : deleteCopy(one);
   return (
-    <RequestCard {...{kind, text, sentAt, status}} next={nextStep()}>
+    <RequestCard files={fileIdsIn(copy.body).length} {...{kind, text, sentAt, status}} next={nextStep()}>
       <NoticeButtons>
         {needsSendingAgain(copy) && (
           <OnlineButton small busy={busy} label={t('requests.sendAgain')} onPress={() => void again()} />

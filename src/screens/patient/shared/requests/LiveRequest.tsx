@@ -41,7 +41,12 @@ export function LiveRequest({request}: {request: OwnRequest}): ReactElement {
   }
 
   return (
-    <RequestCard {...{kind, text, note, status}} sentAt={Date.parse(request.createdAt)} next={nextStep()}>
+    <RequestCard
+      files={request.attachments.length}
+      {...{kind, text, note, status}}
+      sentAt={Date.parse(request.createdAt)}
+      next={nextStep()}
+    >
       {!text && <Note>{t('link.limited')}</Note>}
       <QuestionsAndReplies questions={questions.filter(({reply}) => reply !== null || awaitsReply)} />
       {question && <ReplyForm id={id} askedAt={question.askedAt} />}

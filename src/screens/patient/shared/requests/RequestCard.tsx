@@ -14,6 +14,8 @@ interface Props {
   /** What was asked for, where this device knows it. */
   text: string | undefined;
   note?: string | null;
+  /** How many photos and PDFs went with it. */
+  files?: number;
   sentAt: Instant;
   status: ShownStatus;
   /** What to do next. */
@@ -22,7 +24,7 @@ interface Props {
 }
 
 /** Something that the patient sent: what it was, how it stands, and what to do next. */
-export function RequestCard({kind, text, note, sentAt, status, next, children}: Props): ReactElement {
+export function RequestCard({kind, text, note, files, sentAt, status, next, children}: Props): ReactElement {
   const t = useWords();
   const {dayAndTime} = useTimes();
   const title = text || kindName(t, kind);
@@ -33,6 +35,7 @@ export function RequestCard({kind, text, note, sentAt, status, next, children}: 
           {title}
         </Text>
         {note ? <Text color="quiet">{note}</Text> : null}
+        {files ? <Note>{t('files.count', {count: files})}</Note> : null}
         <Note>{t('requests.sentAt', {kind: kindName(t, kind), when: dayAndTime(sentAt)})}</Note>
       </Stack>
       <Stack gap="s" role="status" aria-live="polite">
