@@ -64,6 +64,19 @@ describe('a booking', () => {
     expect((await untold()).map(({reach}) => reach.state)).toEqual(['sent', 'failed', 'unreachable']);
   });
 
+  test('that repeats is confirmed by one SMS', async () => {
+    const {admin, queueId, addSlots, settle, smsSentences} = await texting();
+    await addSlots({until: '2027-02-16'});
+    const visit = {queueId, start: '2027-02-02T08:00:00Z', minutes: 15, name: 'Frau Roth', phone: MOBILE};
+    const {items} = await admin.post('/bookings', {
+      ...visit,
+      repeats: ['2027-02-09T08:00:00Z', '2027-02-16T08:00:00Z'],
+    });
+    await settle();
+    expect(items).toHaveLength(3);
+    expect(smsSentences()).toEqual(['Ihr Termin: Di., 2. Feb., 09:00.']);
+  });
+
   test('at short notice is moved by SMS, since mail may be read too late', async () => {
     const {admin, addSlots, book, settle, smsSentences, mailSentences} = await texting();
     const [today] = await addSlots({from: '2027-02-01', startTime: '14:00', endTime: '14:15'});

@@ -4,6 +4,8 @@ import {NO_KANNEL, prepareKannel} from '#test/support/kannel';
 import {runCommand} from '#test/support/process';
 import {MOBILE, texting} from './texting';
 
+const poll = <Value>(read: () => Value) => expect.poll(read, {timeout: 30_000});
+
 describe.skipIf(NO_KANNEL)(NO_KANNEL ?? 'through a real Kannel', () => {
   test('doctor sets it up; a caller is told to leave and called, with reports; Cyrillic arrives; STOP holds', async () => {
     const kannel = await prepareKannel();
@@ -22,36 +24,32 @@ describe.skipIf(NO_KANNEL)(NO_KANNEL ?? 'through a real Kannel', () => {
     const caller = await addCaller();
     const told = async () => (await row(caller)).told;
     await settle();
-    await expect.poll(told).toMatchObject({topic: 'leave_now', state: 'delivered'});
+    await poll(told).toMatchObject({topic: 'leave_now', state: 'delivered'});
     await call(caller);
-    await expect.poll(told).toMatchObject({topic: 'called', state: 'delivered'});
-    await expect
-      .poll(() =>
-        kannel
-          .partsTo(MOBILE)
-          .map(({from, text}) => `${from} ${text.replace(/\d\d:\d\d/, '09:00')}`)
-          .sort(),
-      )
-      .toEqual([
-        `Praxis Praxis Nord: Sie sind dran (09:00). Bitte kommen Sie zum Empfang. Info/Stopp: ${caller.link}`,
-        `Praxis Praxis Nord: Sie sind in der Warteschlange. Info/Stopp: ${caller.link}`,
-        `Praxis Praxis Nord: Zeit loszugehen (09:00). Sie sind bald an der Reihe. Info/Stopp: ${caller.link}`,
-      ]);
+    await poll(told).toMatchObject({topic: 'called', state: 'delivered'});
+    await poll(() =>
+      kannel
+        .partsTo(MOBILE)
+        .map(({from, text}) => `${from} ${text.replace(/\d\d:\d\d/, '09:00')}`)
+        .sort(),
+    ).toEqual([
+      `Praxis Praxis Nord: Sie sind dran (09:00). Bitte kommen Sie zum Empfang. Info/Stopp: ${caller.link}`,
+      `Praxis Praxis Nord: Sie sind in der Warteschlange. Info/Stopp: ${caller.link}`,
+      `Praxis Praxis Nord: Zeit loszugehen (09:00). Sie sind bald an der Reihe. Info/Stopp: ${caller.link}`,
+    ]);
 
     const phone = '+491713920002';
     const body = {queueId, patientName: 'Олена', presence: 'here', phone};
     const olena = await server.patient().post('/tickets', body, {'accept-language': 'uk'});
-    await expect
-      .poll(() =>
-        kannel
-          .partsTo(phone)
-          .map(({text}) => text)
-          .join(''),
-      )
-      .toBe(`Praxis Nord: Ви в черзі. Інфо/стоп: ${olena.link}`);
+    await poll(() =>
+      kannel
+        .partsTo(phone)
+        .map(({text}) => text)
+        .join(''),
+    ).toBe(`Praxis Nord: Ви в черзі. Інфо/стоп: ${olena.link}`);
 
     kannel.reply(MOBILE, 'STOP');
-    await expect.poll(async () => (await row(caller)).textChannel).toBeNull();
+    await poll(async () => (await row(caller)).textChannel).toBeNull();
     expect((await row(olena)).textChannel).toBe('sms');
   });
 });

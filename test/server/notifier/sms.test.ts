@@ -136,13 +136,17 @@ describe('when an SMS does not arrive', () => {
 
   test('a gateway that hangs delays no request, push, mail or other SMS, and gets no third copy', async () => {
     const {server, queueId, gateway, pushes, addCaller, after, call, reach} = await texting();
+    const anna = server.patient();
+    await anna.put('/devices/me/push', {token: 'phone'});
+    const ticket = await anna.post('/tickets', {queueId, patientName: 'Anna', presence: 'here'});
+    // The first push loads its SDK, which on a busy machine could outlast the gateway's timeout.
+    await pushes.message('phone', 'reminder');
     gateway.answer(MOBILE, 'silence', 'silence');
     const stuck = await addCaller({presence: 'here'});
     await eventually(gateway.hanging);
 
-    const anna = server.patient();
-    await anna.put('/devices/me/push', {token: 'phone'});
-    await call(await anna.post('/tickets', {queueId, patientName: 'Anna', presence: 'here', email: EMAIL}));
+    await call(ticket);
+    await addCaller({phone: null, email: EMAIL});
     await addCaller({phone: '+491713920002'});
     await pushes.message('phone', 'called');
     await server.mailbox.take(EMAIL);

@@ -64,6 +64,16 @@ export async function tryNextChannel(scope: Scope, notification: Notification): 
   await enqueue(scope, notification, channel);
 }
 
+const confirmedNumbers = new WeakMap<object, Set<string | null>>();
+
+/** A series of visits is confirmed by one SMS, for the first. Each has its own reminder, with its own link. */
+function isConfirmedAlready({transaction}: Scope, {mobile}: Contact): boolean {
+  const numbers = confirmedNumbers.get(transaction) ?? new Set();
+  const isKnown = numbers.has(mobile);
+  confirmedNumbers.set(transaction, numbers.add(mobile));
+  return isKnown;
+}
+
 type Subject = Partial<Pick<Notification, 'cardId' | 'callRev' | 'at'>>;
 
 async function notify(scope: Scope, contact: Contact, topic: Topic, subject: Subject): Promise<void> {
@@ -71,6 +81,7 @@ async function notify(scope: Scope, contact: Contact, topic: Topic, subject: Sub
   const {cardId = null, callRev = null, at = null} = subject;
   const row = {id: randomUUID(), contactId: contact.id, recordId, topic, cardId, callRev, at, createdAt: scope.now};
   const [channel = null] = await channelsLeft(scope, row, contact);
+  if (topic === 'confirmed' && channel === 'sms' && isConfirmedAlready(scope, contact)) return;
   await scope.delete('notifications').where('recordId', '=', recordId).where('topic', '=', topic).execute();
   if (!channel && topic === 'confirmed') return;
   const state = channel ? 'pending' : 'unreachable';
