@@ -12,6 +12,7 @@ export const patientLink: Words<typeof english> = {
     goneText:
       'Der Eintrag ist vorbei oder abgesagt, oder der Link wurde zurückgezogen oder ist unvollständig. Suchen Sie nach einer neueren Nachricht oder fragen Sie die Praxis.',
     expected: 'Die Praxis erwartet Sie am {{when}}.',
+    options: 'Kontakt und Link',
     limited: 'Per Link geöffnet. Name und Angaben werden nicht angezeigt, weil kein Geburtsdatum hinterlegt ist.',
     other: {
       title: 'Dieser Link gehört zu {{slip}}, aber dieses Gerät folgt {{held}}',

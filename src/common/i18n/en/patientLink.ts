@@ -9,6 +9,7 @@ export const patientLink = {
     goneText:
       'What it led to is over or was cancelled, or the link was withdrawn or cut short. Look for a newer message, or ask the practice.',
     expected: 'The practice expects you on {{when}}.',
+    options: 'Contact and link',
     limited: 'Opened by link. Name and details are not shown, because no date of birth is on file.',
     other: {
       title: 'This link is for {{slip}}, but this device follows {{held}}',

@@ -12,6 +12,7 @@ export const patientLink: Words<typeof english> = {
     goneText:
       'L’élément est passé ou annulé, ou le lien a été retiré ou tronqué. Cherchez un message plus récent ou contactez le cabinet.',
     expected: 'Le cabinet vous attend le {{when}}.',
+    options: 'Contact et lien',
     limited: 'Ouvert par lien. Le nom et les détails sont masqués, car aucune date de naissance n’est enregistrée.',
     other: {
       title: 'Ce lien est pour {{slip}}, mais cet appareil suit {{held}}',

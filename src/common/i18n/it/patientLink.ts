@@ -12,6 +12,7 @@ export const patientLink: Words<typeof english> = {
     goneText:
       'La voce è passata o annullata, oppure il link è stato ritirato o è incompleto. Cerchi un messaggio più recente o chieda allo studio.',
     expected: 'Lo studio la aspetta {{when}}.',
+    options: 'Contatto e link',
     limited: 'Aperto tramite link. Nome e dettagli non sono mostrati, perché manca la data di nascita.',
     other: {
       title: 'Questo link è per {{slip}}, ma questo dispositivo segue {{held}}',

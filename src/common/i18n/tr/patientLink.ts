@@ -12,6 +12,7 @@ export const patientLink: Words<typeof english> = {
     goneText:
       'Kayıt sona erdi veya iptal edildi ya da bağlantı geri çekildi veya eksik. Daha yeni bir mesaj arayın ya da muayenehaneye sorun.',
     expected: 'Muayenehane sizi şu zamanda bekliyor: {{when}}.',
+    options: 'İletişim ve bağlantı',
     limited: 'Bağlantıyla açıldı. Doğum tarihi kayıtlı olmadığı için ad ve ayrıntılar gösterilmez.',
     other: {
       title: 'Bu bağlantı {{slip}} için, ancak bu cihaz {{held}} numarasını izliyor',

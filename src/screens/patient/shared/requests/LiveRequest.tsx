@@ -1,4 +1,4 @@
-import type {ReactElement} from 'react';
+import {useState, type ReactElement} from 'react';
 import {requestRoutes, type OwnRequest} from '#common/contract/requests';
 import {changeLocalRecords, without} from '#common/data/patient/localRecords';
 import {act} from '#common/data/useAction';
@@ -7,6 +7,7 @@ import {useWords} from '#common/i18n';
 import {confirm} from '#common/overlays';
 import {QuestionsAndReplies} from '#components/requests/QuestionsAndReplies';
 import {answerText, shownStatus} from '#components/requests/RequestStatus';
+import {Button} from '#components/ui/Button';
 import {Note} from '#components/ui/Note';
 import {OnlineButton} from '#screens/OnlineButton';
 import {RecordOptions} from '../contact/RecordOptions';
@@ -20,6 +21,8 @@ export function LiveRequest({request}: {request: OwnRequest}): ReactElement {
   const {dayAndTime} = useTimes();
   const heldText = useHeldText();
   const {id, kind, text, note, state, awaitsReply, questions} = request;
+  // On demand, since each is a live view and a device may hold dozens of requests.
+  const [showsOptions, setShowsOptions] = useState(false);
   const status = shownStatus(request);
   const question = awaitsReply ? questions.at(-1) : undefined;
 
@@ -53,7 +56,17 @@ export function LiveRequest({request}: {request: OwnRequest}): ReactElement {
       {request.held && (
         <OnlineButton small variant="secondary" label={t('requests.withdraw')} onPress={() => void withdraw()} />
       )}
-      {kind !== 'form' && <RecordOptions recordId={id} />}
+      {kind !== 'form' && (
+        <Button
+          small
+          variant="quiet"
+          icon={showsOptions ? 'chevron-up' : 'chevron-down'}
+          label={t('link.options')}
+          aria-expanded={showsOptions}
+          onPress={() => setShowsOptions(!showsOptions)}
+        />
+      )}
+      {showsOptions && <RecordOptions recordId={id} />}
     </RequestCard>
   );
 }
