@@ -1,6 +1,7 @@
 import type {AddressInfo} from 'node:net';
 import type {FastifyInstance} from 'fastify';
 import {HOUR, SECOND} from '#common/domain/time';
+import {automaticBackups} from './backup/automatic';
 import type {Config} from './config';
 import type {Endpoint, Job} from './core/feature';
 import type {Services} from './core/services';
@@ -10,6 +11,7 @@ import {forgetOldVisitors} from './http/codeGuessing';
 import {createHttp} from './http/createHttp';
 import {Hub} from './http/hub';
 import {Background} from './jobs/background';
+import {watchClock} from './jobs/clockWatch';
 import {sweep} from './jobs/sweep';
 import {openServices, ownUrl, type ServiceOptions} from './openServices';
 
@@ -50,7 +52,8 @@ export async function startServer(config: Config, options: ServiceOptions & {web
     const hub = new Hub(services);
     services.onClose(() => hub.idle());
     const liveRefresh: Job = {name: 'live', every: 20 * SECOND, run: () => hub.refreshAll()};
-    const jobs = [...features.flatMap(feature => feature.jobs ?? []), sweep, trimCaches, liveRefresh];
+    const ofFeatures = [...features, automaticBackups].flatMap(feature => feature.jobs ?? []);
+    const jobs = [watchClock, ...ofFeatures, sweep, trimCaches, liveRefresh];
     const background = new Background(services, jobs, consumers);
     services.onClose(() => background.stop());
     await services.store.follow();

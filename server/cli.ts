@@ -15,7 +15,7 @@ program
 
 program
   .command('doctor')
-  .description('check the database, key, mail, SMS, TLS and push settings, and say what to mend')
+  .description('check the database, backups, clock, key, mail, SMS, TLS and push settings, and say what to mend')
   .action(async () => (await import('./commands/doctor')).doctor());
 
 program
@@ -27,6 +27,11 @@ program
   .command('restore <file>')
   .description('load a backup into an empty database of either kind')
   .action(async (file: string) => (await import('./commands/backup')).restore(file));
+
+program
+  .command('confirm-clock')
+  .description('say that the clock is right, after it jumped or the server was off for days')
+  .action(async () => (await import('./commands/backup')).confirmTime());
 
 program
   .command('rotate-key')

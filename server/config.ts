@@ -10,6 +10,8 @@ export interface Config {
   host: string;
   port: number;
   dataDir: string;
+  /** Missing where automatic backups are off. */
+  backupDir?: string;
   databaseUrl?: string;
   masterKeyFile: string;
   smtpUrl?: string;
@@ -57,6 +59,7 @@ const SETTINGS = {
   HOST: anyText,
   PORT: setting(isPort, 'a number from 0 to 65535'),
   DATA_DIR: anyText,
+  BACKUP_DIR: anyText,
   DATABASE_URL: setting(
     value => /^postgres(ql)?:\/\//.test(value),
     'like postgres://user:password@host/database, or unset for SQLite',
@@ -109,6 +112,7 @@ export function readConfig(env: Env): Config {
   if (!certFile !== !keyFile) throw new SetupError('Set both TLS_CERT_FILE and TLS_KEY_FILE, or neither.');
   const folders = envPaths('waiting-room', {suffix: ''});
   const publicUrl = given.PUBLIC_URL ? new URL(given.PUBLIC_URL) : undefined;
+  const dataDir = resolve(given.DATA_DIR ?? folders.data);
   const host = given.HOST ?? '127.0.0.1';
   // Only a proxy on this machine can be what serves that address. Untrusted, it would make all callers look like one.
   const hasLocalProxy = isLoopback(host) && publicUrl?.protocol === 'https:' && !certFile;
@@ -116,7 +120,8 @@ export function readConfig(env: Env): Config {
   const config: Config = {
     host,
     port: Number(given.PORT ?? 3000),
-    dataDir: resolve(given.DATA_DIR ?? folders.data),
+    dataDir,
+    backupDir: given.BACKUP_DIR === 'off' ? undefined : resolve(given.BACKUP_DIR ?? join(dataDir, 'backups')),
     databaseUrl: given.DATABASE_URL,
     masterKeyFile: resolve(given.MASTER_KEY_FILE ?? join(folders.config, 'master.key')),
     smtpUrl: given.SMTP_URL,

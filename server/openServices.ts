@@ -2,12 +2,14 @@ import type {DestinationStream} from 'pino';
 import {openServerKeys} from './adapters/crypto/serverKeys';
 import {Tokens} from './adapters/crypto/tokens';
 import {createMailer, type Mailer} from './adapters/mail';
+import {automaticBackups} from './backup/automatic';
 import type {Config} from './config';
 import {systemClock, type Clock} from './core/clock';
 import type {Consumer} from './core/feature';
 import {createLog} from './core/log';
 import type {Services} from './core/services';
 import type {Use} from './db/database';
+import {refuseLostData} from './db/wayBack';
 import {openDatabase} from './db/open';
 import {Owners} from './db/owners';
 import {Store} from './db/store';
@@ -39,6 +41,7 @@ export async function openServices(config: Config, options: ServiceOptions = {})
     for (const closer of closers.splice(0)) await closer();
   };
   try {
+    await refuseLostData(config, database.db);
     const keys = await openServerKeys(database.db, config.masterKeyFile);
     const services: Services = {
       config,
@@ -54,7 +57,7 @@ export async function openServices(config: Config, options: ServiceOptions = {})
       onClose: closer => closers.unshift(closer),
     };
     for (const feature of features) feature.checkSettings?.(services);
-    const consumers = features.flatMap(feature => feature.consumers?.(services) ?? []);
+    const consumers = [...features, automaticBackups].flatMap(feature => feature.consumers?.(services) ?? []);
     services.store.events.wire(features, consumers);
     return {services, consumers, close};
   } catch (error) {

@@ -16,15 +16,16 @@ import type {StoredRow} from '#server/migrations/storedData';
  */
 const MAGIC = 'waiting-room-backup-1';
 
-export type Part = {madeAt: Instant; migration: string} | {table: string; rows: StoredRow[]} | {end: true};
+export type Part =
+  {madeAt: Instant; migration: string; withoutBookings?: boolean} | {table: string; rows: StoredRow[]} | {end: true};
 
-/** The file appears only once it is whole and on disk. */
+/** The file appears only once it is whole, on disk, and has been read back. */
 export async function writeArchive(
   file: string,
   master: Buffer,
   fill: (add: (part: Part) => Promise<void>) => Promise<void>,
 ): Promise<void> {
-  const draft = `${file}.unfinished`;
+  const draft = `${file}.${process.pid}.unfinished`;
   const key = randomBytes(KEY_BYTES);
   const refuse = (error: unknown): never => {
     throw new SetupError(
@@ -41,6 +42,8 @@ export async function writeArchive(
     await fill(add);
     await add({end: true});
     await handle.sync().catch(refuse);
+    const written = readArchive(draft, master);
+    while (!(await written.next()).done);
     await rename(draft, file).catch(refuse);
   } finally {
     await handle.close();

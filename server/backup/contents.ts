@@ -30,12 +30,13 @@ export async function* lastingRows(
   db: Db,
   catalog: Catalog,
   now: Instant,
+  withoutBookings = false,
 ): AsyncGenerator<{table: string; rows: StoredRow[]}> {
   const beyond = now + RETENTION + LEEWAY;
   const bookings = anyTable(db).selectFrom('bookings').where('expiresAt', '>', beyond);
   for (const table of catalog.all) {
     const rule = backupRuleOf(table);
-    if (rule === 'never') continue;
+    if (rule === 'never' || (withoutBookings && (rule || catalog.ofDevice.has(table)))) continue;
     const types = catalog.columns[table] ?? {};
     const everything = anyTable(db)
       .selectFrom(table as string)

@@ -1,15 +1,20 @@
 import {X509Certificate} from 'node:crypto';
 import {accessSync, constants, existsSync, readFileSync, statSync} from 'node:fs';
 import {createSecureContext} from 'node:tls';
-import {DAY} from '#common/domain/time';
+import {DAY, iso, MINUTE} from '#common/domain/time';
 import {readMasterKey} from '#server/adapters/crypto/masterKey';
 import {hasServerKey, openServerKeys, readServerKey} from '#server/adapters/crypto/serverKeys';
 import {createMailer} from '#server/adapters/mail';
+import {bestBackupIn} from '#server/db/backupFolder';
+import {refuseLostData, refuseLostDatabase} from '#server/db/wayBack';
 import {isLoopback, readConfig, type Config} from '#server/config';
 import {systemClock} from '#server/core/clock';
 import {messageOf, SetupError} from '#server/core/setupError';
+import {explained} from '#server/db/health';
+import type {Db} from '#server/db/tables';
 import {checkFirestore, collectorOrigins, readPhoneApps} from '#server/features/integrations';
 import {checkPush, checkSms} from '#server/features/notify';
+import {describeDoubt, readDoubt} from '#server/jobs/clockWatch';
 import {ownUrl} from '#server/openServices';
 import {say} from './say';
 import {hasNoData, withDatabase} from './withDatabase';
@@ -32,14 +37,47 @@ function newDataFolder(dataDir: string): string {
 }
 
 const database: Check = config => {
+  if (hasNoData(config)) refuseLostDatabase(config);
   if (hasNoData(config)) return newDataFolder(config.dataDir);
-  return withDatabase(config, 'beside', async ({db}) => {
+  return withDatabase(config, 'beside', async ({db, probe}) => {
+    await refuseLostData(config, db);
+    await probe().catch((error: unknown) => Promise.reject(explained(error, config)));
     const {count} = await db
       .selectFrom('practices')
       .select(eb => eb.fn.countAll<number>().as('count'))
       .executeTakeFirstOrThrow();
     return `${config.databaseUrl ? 'PostgreSQL' : `SQLite in ${config.dataDir}`}; practices: ${count}`;
   });
+};
+
+/** Nothing where no server has had an account yet. */
+async function whileInUse<Result>(config: Config, read: (db: Db) => Promise<Result>): Promise<Result | undefined> {
+  if (hasNoData(config)) return undefined;
+  return withDatabase(config, 'beside', async ({db}) =>
+    (await db.selectFrom('accounts').select('id').limit(1).executeTakeFirst()) ? read(db) : undefined,
+  );
+}
+
+const backups: Check = async config => {
+  const {backupDir} = config;
+  if (!backupDir) return 'automatic ones are off';
+  const backup = bestBackupIn(backupDir);
+  if (!backup) {
+    if (!(await whileInUse(config, async () => true))) return `they will be made in ${backupDir}`;
+    throw new SetupError(
+      `There is none in ${backupDir}. A running server makes one within a minute, or its log says why not.`,
+    );
+  }
+  const minutes = Math.round((systemClock() - backup.madeAt) / MINUTE);
+  const age = `the last is ${minutes} minutes old: ${backup.file}`;
+  if (minutes > 2 * 60) throw new SetupError(`They are not being made; ${age}. Start the server, or read its log.`);
+  return age;
+};
+
+const clock: Check = async config => {
+  const doubt = await whileInUse(config, db => readDoubt(db, systemClock()));
+  if (doubt) throw new SetupError(describeDoubt(doubt));
+  return `it is ${iso(systemClock())}`;
 };
 
 const key: Check = async config => {
@@ -115,6 +153,8 @@ const appLinks: Check = ({env}) => {
 
 const CHECKS: Record<string, Check> = {
   Database: database,
+  Backups: backups,
+  Clock: clock,
   'Master key': key,
   Mail: mail,
   SMS: sms,

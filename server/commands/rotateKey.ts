@@ -4,6 +4,7 @@ import {createMasterKey, readMasterKey} from '#server/adapters/crypto/masterKey'
 import {readServerKey, SERVER_KEY, unwrapKey, wrapKey} from '#server/adapters/crypto/serverKeys';
 import {readConfig} from '#server/config';
 import {systemClock} from '#server/core/clock';
+import {saveState} from '#server/db/serverState';
 import type {Db} from '#server/db/tables';
 import {say} from './say';
 import {refuseMissingData, withDatabase} from './withDatabase';
@@ -42,11 +43,13 @@ export async function rotateKey(): Promise<void> {
       const serverKey = await readServerKey(db, old, file);
       createMasterKey(nextFile);
       await rewrap(db, serverKey, old, readMasterKey(nextFile));
+      // So far no backup opens with the new key.
+      await saveState(db, 'removal', {at: systemClock()});
     });
     copyFileSync(file, oldFile);
     renameSync(nextFile, file);
     await database.scrub();
   });
-  say(`${file} holds the new master key. Give it to every server, and make a new backup.`);
+  say(`${file} holds the new master key. Give it to every server.`);
   say(`${oldFile} opens only older backups. Delete it with the last of them.`);
 }

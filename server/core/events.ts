@@ -1,3 +1,5 @@
+import type {Instant} from '#common/domain/time';
+
 type Nothing = Record<never, never>;
 
 /**
@@ -24,6 +26,12 @@ export interface Events {
   message_to_patient: {messageId: string};
   /** Every row that names this device is about to be deleted. */
   device_erasing: {deviceRef: string};
+  /** Somebody's access or data has been taken away, and an older backup would bring it back. */
+  removed: Nothing;
+  /** The data has come from a backup. */
+  restored: {madeAt: Instant; hasBookings: boolean};
+  /** The clock had jumped ahead, and is right again. What was made meanwhile has been dated back. */
+  clock_corrected: Nothing;
 }
 
 export type EventType = keyof Events;

@@ -139,6 +139,8 @@ export class RetryLater extends Error {
 export interface Job {
   name: string;
   every: number;
+  /** It would do harm under a clock that has jumped ahead, so it waits while there is doubt. */
+  needsSureClock?: true;
   run: (services: Services) => Promise<void>;
 }
 

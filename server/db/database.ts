@@ -1,5 +1,6 @@
 import {join} from 'node:path';
 import type {RawBuilder} from 'kysely';
+import type {Fault} from './faults';
 import type {Db, Tables} from './tables';
 
 export interface Change {
@@ -37,6 +38,10 @@ export interface Engine {
   flush(): Promise<void>;
   /** Removes what deleted rows left behind in the files. */
   scrub(): Promise<void>;
+  /** Throws if a write would fail. It changes nothing. */
+  probe(): Promise<void>;
+  /** Throws if the files are damaged. It reads them whole, without holding up requests. */
+  check(): Promise<void>;
   close(): Promise<void>;
 }
 
@@ -56,4 +61,6 @@ export interface Catalog {
 
 export interface Database extends Engine {
   catalog: Catalog;
+  /** What is wrong with it now. */
+  fault(): Promise<Fault | undefined>;
 }

@@ -2,6 +2,7 @@ import type {Instant} from '#common/domain/time';
 import type {Config} from '#server/config';
 import type {Log} from '#server/core/log';
 import type {Catalog, Database, Engine, TableName, Use} from './database';
+import {explained, watched} from './health';
 import {isBookkeeping, listTables, migrate} from './migrate';
 import type {Db} from './tables';
 
@@ -42,15 +43,19 @@ export async function readCatalog(engine: Engine, db: Db): Promise<Catalog> {
   };
 }
 
+const openEngine = async ({databaseUrl, dataDir}: Config, log: Log, use: Use): Promise<Engine> =>
+  databaseUrl
+    ? (await import('./engines/postgres')).openPostgres(databaseUrl, log, use)
+    : (await import('./engines/sqlite')).openSqlite(dataDir, use);
+
 export async function openDatabase(config: Config, log: Log, use: Use, now: Instant): Promise<Database> {
-  const engine = config.databaseUrl
-    ? await (await import('./engines/postgres')).openPostgres(config.databaseUrl, log, use)
-    : (await import('./engines/sqlite')).openSqlite(config.dataDir, use);
+  let engine: Engine | undefined;
   try {
-    await engine.write(db => migrate(engine, db, config.masterKeyFile, now));
-    return {...engine, catalog: await readCatalog(engine, engine.db)};
+    const opened = (engine = await openEngine(config, log, use));
+    await opened.write(db => migrate(opened, db, config.masterKeyFile, now));
+    return {...watched(opened, config, log), catalog: await readCatalog(opened, opened.db)};
   } catch (error) {
-    await engine.close();
-    throw error;
+    await engine?.close();
+    throw explained(error, config);
   }
 }

@@ -1,6 +1,7 @@
 import {commonProblems} from '#common/contract/problems';
 import type {Log} from '#server/core/log';
 import {invalidInput, Refusal} from '#server/core/refusal';
+import {faultOf} from '#server/db/faults';
 
 /** A full disk, or a database that is down or restarting: nothing was saved, and trying again may work. */
 const TRANSIENT_CODES = /^(SQLITE_(FULL|IOERR|BUSY)|ECONN|EPIPE|ETIMEDOUT|ENOENT|ENOSPC|08|53|57P|40001|40P01)/;
@@ -14,6 +15,6 @@ export function asRefusal(error: unknown, log: Log, task: string): Refusal {
   if (statusCode === 403 || statusCode === 404 || statusCode === 414) return new Refusal(commonProblems.not_found);
   if (statusCode < 500) return invalidInput({'': {code: 'unreadable'}});
   log.error({task, err: error}, 'request failed');
-  const isTransient = TRANSIENT_CODES.test(code) || TRANSIENT_MESSAGES.test(message);
+  const isTransient = TRANSIENT_CODES.test(code) || TRANSIENT_MESSAGES.test(message) || faultOf(error) !== undefined;
   return new Refusal(isTransient ? commonProblems.unavailable : commonProblems.server_error);
 }

@@ -2,6 +2,7 @@ import {setImmediate as letRequestsIn} from 'node:timers/promises';
 import {SECOND, type Instant} from '#common/domain/time';
 import type {Consumer, Job} from '#server/core/feature';
 import type {Services} from '#server/core/services';
+import {checkClock} from './clockWatch';
 import {OutboxWorker} from './outbox';
 
 interface Scheduled {
@@ -73,7 +74,7 @@ export class Background {
     // Jobs fall due together, and their first queries would add up to one long wait for requests.
     this.lastStart = this.lastStart.then(() => letRequestsIn());
     entry.running = this.lastStart
-      .then(() => entry.job.run(this.services))
+      .then(async () => (entry.job.needsSureClock && (await checkClock(this.services))) || entry.job.run(this.services))
       .then(() => void (entry.finishedAt = clock()))
       .catch((err: unknown) => log.error({task: entry.job.name, err}, 'job failed'))
       .finally(() => (entry.running = undefined));

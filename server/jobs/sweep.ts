@@ -6,6 +6,7 @@ import type {Services} from '#server/core/services';
 import {partIdsOf} from '#server/db/blobs';
 import type {TableName} from '#server/db/database';
 import type {Db, Tables} from '#server/db/tables';
+import {checkClock, surelyPast} from './clockWatch';
 import {forEachPractice} from './eachPractice';
 import {throttled} from './throttled';
 
@@ -17,6 +18,8 @@ const LONGEST_STEP = 3;
 /** Stand for any table with `id` and `expiresAt`, since the real name is only known at run time. */
 type AnyPracticeTable = 'cards';
 type AnyOtherTable = 'sessions';
+
+type UpTo = (table: TableName) => Instant;
 
 /** Walks along the index in steps. Asked for all of them at once, SQLite reads the whole table. */
 async function ownersOfExpired(db: Db, table: AnyPracticeTable, now: Instant): Promise<Set<string>> {
@@ -38,12 +41,11 @@ async function ownersOfExpired(db: Db, table: AnyPracticeTable, now: Instant): P
 }
 
 /** Goes through the practice's own transaction, so that features can count what expires and screens follow. */
-async function sweepPractices(services: Services, tables: TableName[]): Promise<void> {
-  const {database, store, clock} = services;
+async function sweepPractices(services: Services, tables: TableName[], upTo: UpTo): Promise<void> {
+  const {database, store} = services;
   const due = new Map<string, AnyPracticeTable[]>();
-  const now = clock();
   for (const table of tables as AnyPracticeTable[]) {
-    for (const practiceId of await ownersOfExpired(database.db, table, now))
+    for (const practiceId of await ownersOfExpired(database.db, table, upTo(table)))
       due.set(practiceId, [...(due.get(practiceId) ?? []), table]);
   }
   await forEachPractice(services, 'sweep', [...due.keys()], practiceId =>
@@ -51,14 +53,13 @@ async function sweepPractices(services: Services, tables: TableName[]): Promise<
       store.write(practiceId, async scope => {
         const dueTables = due.get(practiceId) ?? [];
         for (const table of dueTables) await scope.emit({type: 'expiring', table});
-        for (const table of dueTables) await scope.delete(table).where('expiresAt', '<=', scope.now).execute();
+        for (const table of dueTables) await scope.delete(table).where('expiresAt', '<=', upTo(table)).execute();
       }),
     ),
   );
 }
 
-async function sweepTable({database, clock}: Services, table: AnyOtherTable): Promise<void> {
-  const now = clock();
+async function sweepTable({database}: Services, table: AnyOtherTable, now: Instant): Promise<void> {
   const expired = (db: Db): SelectQueryBuilder<Tables, AnyOtherTable, {id: string}> =>
     db.selectFrom(table).select('id').where('expiresAt', '<=', now).orderBy('expiresAt');
   /** False once all that is left is locked. */
@@ -94,11 +95,17 @@ export const sweep: Job = {
   every: MINUTE,
   async run(services) {
     const {expiring, ofPractice} = services.database.catalog;
+    // Taken before the check, so that a jump just after it deletes nothing.
+    const now = services.clock();
+    const doubt = await checkClock(services);
+    const upTo: UpTo = table => surelyPast(table, now, doubt);
     await sweepPractices(
       services,
       [...expiring].filter(table => ofPractice.has(table)),
+      upTo,
     );
-    for (const table of expiring) if (!ofPractice.has(table)) await sweepTable(services, table as AnyOtherTable);
+    for (const table of expiring)
+      if (!ofPractice.has(table)) await sweepTable(services, table as AnyOtherTable, upTo(table));
     await sweepBlobs(services);
     await services.database.scrub();
   },

@@ -29,6 +29,7 @@ import {contacts} from './160-contacts';
 import {notifications} from './165-notifications';
 import {requests} from './170-requests';
 import {files} from './175-files';
+import {serverState} from './180-server-state';
 import type {Step} from './storedData';
 
 /** Run in the order of their names. */
@@ -64,5 +65,6 @@ export const STEPS: Record<string, Step> = {
   '165-notifications': notifications,
   '170-requests': requests,
   '175-files': files,
+  '180-server-state': serverState,
   // A later release adds its steps here, and never changes one that was released.
 };

@@ -48,6 +48,19 @@ export const de: PatientWords & StaffWords = {
     lead: 'Ihr Anmeldecode lautet:',
     rest: 'Er gilt zehn Minuten und nur einmal. Wenn Sie ihn nicht angefordert haben, müssen Sie nichts tun.',
   },
+  restoreMail: {
+    subject: 'Daten aus einer Sicherung wiederhergestellt',
+    text: (when, hasBookings) =>
+      [
+        `Die Daten Ihrer Praxis wurden aus einer Sicherung vom ${when} wiederhergestellt. Bitte prüfen Sie:`,
+        'Team und Bildschirme: Wer seitdem entfernt wurde, ist wieder da, und wer dazukam, fehlt.',
+        hasBookings
+          ? 'Termine: Buchungen, Verschiebungen und Absagen seitdem fehlen.'
+          : 'Termine: Alle Buchungen fehlen. Ihre Zeiten bleiben belegt; die Namen finden Sie in Ihren eigenen Unterlagen.',
+        'Warteschlangen, Chats, Anfragen und Formulare sind leer. Bitten Sie die Wartenden, sich neu anzumelden.',
+        'Einstellungen, die Sie seitdem geändert haben.',
+      ].join('\n- '),
+  },
   invitationMail: (practice, link, days) => ({
     subject: `Einladung: ${practice}`,
     text: `Sie wurden in das Team von „${practice}“ aufgenommen. Melden Sie sich innerhalb von ${days} Tagen mit dieser E-Mail-Adresse an:\n\n${link}`,

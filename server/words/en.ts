@@ -47,6 +47,19 @@ export const en: PatientWords & StaffWords = {
     lead: 'Your sign-in code is:',
     rest: 'It works once, for ten minutes. If you did not ask for it, you need do nothing.',
   },
+  restoreMail: {
+    subject: 'Data restored from a backup',
+    text: (when, hasBookings) =>
+      [
+        `Your practice’s data was restored from a backup of ${when}. Please check:`,
+        'Team and TVs: whoever was removed since then is back, and whoever was added is missing.',
+        hasBookings
+          ? 'Appointments: bookings, moves and cancellations since then are missing.'
+          : 'Appointments: all bookings are missing. Their times stay taken; take the names from your own records.',
+        'Queues, chats, requests and forms are empty. Ask those who are waiting to join again.',
+        'Settings that you changed since then.',
+      ].join('\n- '),
+  },
   invitationMail: (practice, link, days) => ({
     subject: `Invitation: ${practice}`,
     text: `You have been added to the team of “${practice}”. Sign in with this email address within ${days} days:\n\n${link}`,

@@ -47,6 +47,19 @@ export const fr: PatientWords & StaffWords = {
     lead: 'Votre code de connexion est :',
     rest: 'Il est valable dix minutes, une seule fois. Si vous ne l’avez pas demandé, vous n’avez rien à faire.',
   },
+  restoreMail: {
+    subject: 'Données restaurées depuis une sauvegarde',
+    text: (when, hasBookings) =>
+      [
+        `Les données de votre cabinet ont été restaurées depuis une sauvegarde du ${when}. Veuillez vérifier :`,
+        'Équipe et écrans : ceux qui ont été retirés depuis sont de retour, ceux qui ont été ajoutés manquent.',
+        hasBookings
+          ? 'Rendez-vous : les réservations, déplacements et annulations depuis lors manquent.'
+          : 'Rendez-vous : toutes les réservations manquent. Leurs horaires restent pris ; retrouvez les noms dans vos propres dossiers.',
+        'Les files, chats, demandes et formulaires sont vides. Demandez aux personnes en attente de se réinscrire.',
+        'Les réglages modifiés depuis.',
+      ].join('\n- '),
+  },
   invitationMail: (practice, link, days) => ({
     subject: `Invitation : ${practice}`,
     text: `Vous faites désormais partie de l’équipe de « ${practice} ». Connectez-vous dans les ${days} jours avec cette adresse e-mail :\n\n${link}`,

@@ -46,6 +46,19 @@ export const it: PatientWords & StaffWords = {
     lead: 'Il Suo codice di accesso è:',
     rest: 'Vale dieci minuti e una sola volta. Se non lo ha richiesto, non deve fare nulla.',
   },
+  restoreMail: {
+    subject: 'Dati ripristinati da un backup',
+    text: (when, hasBookings) =>
+      [
+        `I dati del suo studio sono stati ripristinati da un backup del ${when}. Controlli per favore:`,
+        'Team e schermi: chi è stato rimosso da allora è di nuovo presente, chi è stato aggiunto manca.',
+        hasBookings
+          ? 'Appuntamenti: mancano prenotazioni, spostamenti e disdette successivi.'
+          : 'Appuntamenti: mancano tutte le prenotazioni. I loro orari restano occupati; i nomi sono nei suoi archivi.',
+        'Code, chat, richieste e moduli sono vuoti. Chieda a chi aspetta di rimettersi in coda.',
+        'Le impostazioni modificate da allora.',
+      ].join('\n- '),
+  },
   invitationMail: (practice, link, days) => ({
     subject: `Invito: ${practice}`,
     text: `Ora fa parte del team di «${practice}». Acceda entro ${days} giorni con questo indirizzo e-mail:\n\n${link}`,

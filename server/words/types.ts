@@ -54,5 +54,6 @@ export interface PatientWords {
 export interface StaffWords {
   codeMail: {subject: string; lead: string; rest: string};
   invitationMail: (practice: string, link: string, days: number) => {subject: string; text: string};
+  restoreMail: {subject: string; text: (when: string, hasBookings: boolean) => string};
   statisticsHeadings: string[];
 }

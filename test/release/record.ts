@@ -104,14 +104,7 @@ async function record(kind: 'sqlite' | 'postgres', DATABASE_URL?: string) {
   if (kind === 'sqlite') await recordDevice(server, practice);
   const answers = await recordAnswers(practice, server.clock.now());
   save(`${kind}.json`, {...answers, rows: await rowCounts(server)});
-  if (kind === 'sqlite')
-    await saveBackup(
-      server.services.database,
-      server.env.MASTER_KEY_FILE,
-      join(folder, 'backup'),
-      server.clock.now(),
-      () => {},
-    );
+  if (kind === 'sqlite') await saveBackup(server.services, join(folder, 'backup'));
   await server.stop();
 
   const data = DATABASE_URL

@@ -7,6 +7,7 @@ import {MINUTE, queueDayOf, SECOND} from '#common/domain/time';
 import type * as App from '#server/app';
 import {readConfig} from '#server/config';
 import {sqliteFileIn} from '#server/db/database';
+import {checkClock, confirmClock} from '#server/jobs/clockWatch';
 import {peopleOf} from './client';
 import {eventually} from './eventually';
 import {startMailbox} from './mailbox';
@@ -38,6 +39,7 @@ export async function realClock() {
 export interface TestServerOptions {
   env?: Record<string, string | undefined>;
   clock?: ReturnType<typeof movableClock>;
+  clockJumps?: boolean;
   webRoot?: string;
   /** A SQLite file to start from, unless `env` names a place. */
   sqliteFile?: Buffer;
@@ -49,6 +51,7 @@ export async function startTestServer({
   clock = movableClock(),
   webRoot = resolve('dist/web'),
   sqliteFile,
+  clockJumps,
 }: TestServerOptions = {}) {
   const {startServer}: typeof App = await (process.env.SERVER_MODULE
     ? import(process.env.SERVER_MODULE)
@@ -60,6 +63,7 @@ export async function startTestServer({
     DATA_DIR: join(folder, 'data'),
     MASTER_KEY_FILE: join(folder, 'master.key'),
     LOG_LEVEL: 'debug',
+    BACKUP_DIR: 'off',
     SMTP_URL: mailbox.url,
     ...given,
   };
@@ -91,8 +95,16 @@ export async function startTestServer({
     get services() {
       return server.services;
     },
+    get background() {
+      return server.background;
+    },
     /** Runs every job now and empties the outbox: call it after moving the clock. */
-    catchUp: () => server.background.catchUp(),
+    async catchUp() {
+      // Days that a test skips have passed; only the tests of the clock make it jump.
+      const {database} = server.services;
+      if (!clockJumps && (await checkClock(server.services))) await database.write(db => confirmClock(db, clock.now()));
+      await server.background.catchUp();
+    },
     /** Empties the outbox only. */
     drainOutbox: () => server.background.drainOutbox(),
     stop: () => server.close(),

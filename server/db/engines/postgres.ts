@@ -76,6 +76,9 @@ export async function openPostgres(connectionString: string, log: Log, use: Use)
       };
       stopListening = await listenForever(settings, CHANNEL, onMessage, onMissed);
     },
+    probe: async () => void (await db.deleteFrom('serverSettings').where('name', '=', '').execute()),
+    // PostgreSQL tells of damage when a row is read, as a backup does.
+    check: async () => {},
     flush: async () => {},
     scrub: async () => {},
     async close() {

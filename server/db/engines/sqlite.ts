@@ -6,8 +6,10 @@ import {Kysely, sql, SqliteDialect, type SqliteDatabase} from 'kysely';
 import {LRUCache} from 'lru-cache';
 import {messageOf, SetupError} from '#server/core/setupError';
 import {sqliteFileIn, type Engine, type Use} from '#server/db/database';
+import {faultOf} from '#server/db/faults';
 import type {Db, Tables} from '#server/db/tables';
 import {SharedCommits} from './sharedCommits';
+import {checkInThread, QUICK_CHECK, refuseDamaged, refuseEmptyFile, refuseUnwritable} from './sqliteFile';
 
 type Statement = ReturnType<SqliteDatabase['prepare']>;
 
@@ -105,11 +107,13 @@ export function openSqlite(dataDir: string, use: Use): Engine {
   try {
     mkdirSync(dataDir, {recursive: true, mode: 0o700});
     lock = use === 'beside' ? undefined : claimFolder(dataDir, use);
+    refuseEmptyFile(sqliteFileIn(dataDir));
     file = new Sqlite(sqliteFileIn(dataDir), {timeout: BUSY_TIMEOUT});
     for (const pragma of PRAGMAS) file.pragma(pragma);
+    refuseDamaged(file.pragma(QUICK_CHECK, {simple: true}));
   } catch (error) {
     lock?.close();
-    if (error instanceof SetupError) throw error;
+    if (error instanceof SetupError || faultOf(error) === 'damaged') throw error;
     throw new SetupError(
       `Cannot open the database in ${dataDir} (${messageOf(error)}). Set DATA_DIR to a folder that this user may write.`,
     );
@@ -185,7 +189,15 @@ export function openSqlite(dataDir: string, use: Use): Engine {
     locksRows: false,
     // Taking in all requests that have arrived before answering any saves a third of each one's time.
     read: work => (intake ??= letRequestsIn().then(() => (intake = undefined))).then(() => read(work)),
-    snapshot: work => transaction('begin', work),
+    async snapshot(work) {
+      const snapshot = openSnapshot(dataDir);
+      return work(snapshot.db).finally(snapshot.close);
+    },
+    async probe() {
+      refuseUnwritable(sqliteFileIn(dataDir));
+      await commits.write(db => db.deleteFrom('serverSettings').where('name', '=', '').execute());
+    },
+    check: () => checkInThread(sqliteFileIn(dataDir)),
     write: work => commits.write(work),
     tableOwners: sql`select t.name, k."table" as owner from sqlite_master t
       left join pragma_foreign_key_list(t.name) k where t.type = 'table' order by t.rowid`,

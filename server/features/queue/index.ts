@@ -18,3 +18,4 @@ export {findQueue, listQueues} from './today/queues';
 export {listRooms} from './today/rooms';
 export {findTicket, loadTodayAtDesk, lookUpTicket} from './today/today';
 export {earlierVisitsOf} from './today/visits';
+export {tracesOfTickets} from './statistics/erasedCounts';

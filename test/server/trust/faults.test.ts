@@ -59,6 +59,10 @@ test('a full disk refuses writes with a clear error, keeps reading, and loses no
   while (saved < 90 && (await say(saved)).status === 201) saved++;
   expect(await outcome(say(saved))).toBe('503 unavailable');
   expect(await said()).toEqual(upTo(saved));
+  expect(await server.nobody.request('GET', '/health')).toMatchObject({
+    status: 503,
+    body: {message: expect.stringContaining('disk is full')},
+  });
   expect(await view()).toMatchObject({state: 'waiting'});
 
   await sql.raw(DISK.freed).execute(server.services.database.db);

@@ -37,6 +37,7 @@ export async function freeTimeOf(scope: Scope, booking: BookingRow): Promise<voi
 async function eraseBooking(scope: Scope, booking: BookingRow): Promise<void> {
   await removeCards(scope, booking);
   await scope.delete('bookings').where('id', '=', booking.id).execute();
+  await scope.emit({type: 'removed'});
   await forgetAnswersAbout(scope, [booking.id]);
 }
 

@@ -75,6 +75,7 @@ export async function fillSchedules({store, database}: Services, practiceId: str
 export const keepFilled: Job = {
   name: 'schedules',
   every: 5 * SECOND,
+  needsSureClock: true,
   async run(services) {
     const due = await services.database.db
       .selectFrom('schedules')

@@ -3,9 +3,11 @@ import {staffLanguageFor} from '#common/domain/languages';
 import {byId, implement, type Feature} from '#server/core/feature';
 import {invitationMail} from './invitationMail';
 import {changeRole, findMember, invite, inviteAgain, listMembers, removeMember} from './members';
+import {restoreMail, tellAdmins} from './restoreMail';
 
 export const members: Feature = {
-  consumers: services => [invitationMail(services)],
+  consumers: services => [invitationMail(services), restoreMail(services)],
+  listeners: {restored: tellAdmins},
   endpoints: implement(memberRoutes, {
     mine: ({caller}) => ({role: caller.role}),
     list: async ({scope}) => ({items: await listMembers(scope)}),

@@ -81,6 +81,7 @@ async function refuseLastAdmin(scope: Scope, id: string, staysAdmin = false): Pr
 export async function changeRole(scope: Scope, id: string, role: Role): Promise<Member> {
   const member = await refuseLastAdmin(scope, id, role === 'admin');
   await scope.update('members').set({role}).where('id', '=', id).execute();
+  if (role !== 'admin') await scope.emit({type: 'removed'});
   return {...member, role};
 }
 
@@ -88,4 +89,5 @@ export async function removeMember(services: Services, scope: Scope, id: string)
   await refuseLastAdmin(scope, id);
   await noteLoss(services, scope.shared, {practiceId: scope.practice.id, memberId: id}, 'removed');
   await scope.delete('members').where('id', '=', id).execute();
+  await scope.emit({type: 'removed'});
 }

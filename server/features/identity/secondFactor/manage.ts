@@ -92,6 +92,7 @@ async function removeFactor(transaction: Transaction, accountId: string, deed: O
   await db.deleteFrom('secondFactors').where('id', '=', accountId).execute();
   await db.deleteFrom('sessions').where('accountId', '=', accountId).where('secondFactorAt', 'is', null).execute();
   await tellPractices(transaction, accountId, {...deed, action: 'second_factor_off'});
+  transaction.enqueue({type: 'removed'});
 }
 
 export async function turnOff(transaction: Transaction, session: SignedIn): Promise<void> {

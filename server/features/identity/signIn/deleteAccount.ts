@@ -21,6 +21,7 @@ export async function deleteAccount({keys}: Services, transaction: Transaction, 
   });
   await forgetLosses(keys, transaction.db, email);
   await transaction.db.deleteFrom('accounts').where('id', '=', accountId).execute();
+  transaction.enqueue({type: 'removed'});
 }
 
 function unusedAccounts(db: Db, only?: string): Promise<{id: string}[]> {

@@ -101,6 +101,7 @@ export async function releaseAddress({db, now}: Transaction, deviceRef: string, 
 export const dropUnneededAddresses: Job = {
   name: 'push addresses',
   every: MINUTE,
+  needsSureClock: true,
   async run(services) {
     const {db} = services.database;
     const startedAt = services.clock();

@@ -70,4 +70,5 @@ export async function pairDisplay(scope: Scope, code: string, name: string): Pro
 
 export async function revokeDisplay(scope: Scope, id: string): Promise<void> {
   found(await scope.delete('displays').where('id', '=', id).returning('id').executeTakeFirst());
+  await scope.emit({type: 'removed'});
 }

@@ -1,7 +1,7 @@
 import {roomRoutes, type Room} from '#common/contract/rooms';
 import {byId, implement, type Feature} from '#server/core/feature';
 import type {Scope} from '#server/db/scope';
-import {addRoom, changeRoom, findRoom, listRooms, removeRoom} from '../today/rooms';
+import {addRoom, changeRoom, findRoom, FREE, listRooms, removeRoom} from '../today/rooms';
 import {roomUsedBy} from '../today/rows';
 import {loadToday} from '../today/today';
 
@@ -11,6 +11,8 @@ async function roomWithPatient(scope: Scope, id: string): Promise<Room & {ticket
 }
 
 export const rooms: Feature = {
+  // No ticket comes back that could free them.
+  listeners: {restored: scope => scope.update('rooms').set({busyUntil: FREE}).execute()},
   endpoints: implement(roomRoutes, {
     list: async ({scope}) => ({items: await listRooms(scope)}),
     add: ({scope, body}) => addRoom(scope, body.name),

@@ -1,11 +1,13 @@
 import {randomUUID} from 'node:crypto';
 import type {JSONColumnType} from 'kysely';
 import {countByHour, totalsByHour, type HourCounts} from '#common/domain/queue/statistics';
-import type {Day, Instant} from '#common/domain/time';
+import {queueDayEnd, type Day, type Instant} from '#common/domain/time';
+import type {NewRow} from '#server/db/practiceQueries';
 import type {Scope} from '#server/db/scope';
 import {openDays, type OpenDay} from '../arrival/queueDays';
+import {retiredNumbersOf} from '../tickets/numbers';
 import {queueDayExpiry} from '../today/history';
-import type {TicketRow} from '../today/rows';
+import {storedTickets, type TicketRow} from '../today/rows';
 
 declare module '#server/db/tables' {
   interface Tables {
@@ -26,28 +28,31 @@ declare module '#server/db/tables' {
 const asEnded = (ticket: TicketRow): TicketRow =>
   ticket.state === 'waiting' || ticket.state === 'called' ? {...ticket, state: 'left'} : ticket;
 
-async function addCounts(scope: Scope, {queue, day, tickets}: OpenDay): Promise<void> {
-  const [first] = tickets;
-  if (!first) return;
+function countsOf(scope: Scope, {queue, day, tickets}: OpenDay, earlier: HourCounts[] = []): NewRow<'erasedCounts'> {
+  const {timeZone} = scope.practice;
+  const hours = JSON.stringify(totalsByHour([...earlier, ...countByHour(tickets.map(asEnded), timeZone)]));
+  const expiresAt = queueDayExpiry(queueDayEnd(day, timeZone));
+  return {id: randomUUID(), queueId: queue.id, queueName: queue.name, day, hours, expiresAt};
+}
+
+async function addCounts(scope: Scope, open: OpenDay): Promise<void> {
   const held = await scope
     .from('erasedCounts')
     .select(['id', 'hours'])
-    .where('day', '=', day)
-    .where('queueId', '=', queue.id)
+    .where('day', '=', open.day)
+    .where('queueId', '=', open.queue.id)
     .executeTakeFirst();
-  const added = countByHour(tickets.map(asEnded), scope.practice.timeZone);
-  const hours = JSON.stringify(totalsByHour([...(held?.hours ?? []), ...added]));
-  const expiresAt = queueDayExpiry(first.dayEndsAt);
-  if (held) return scope.updateRow('erasedCounts', held.id, {hours});
-  await scope.insertRow('erasedCounts', {
-    id: randomUUID(),
-    queueId: queue.id,
-    queueName: queue.name,
-    day,
-    hours,
-    expiresAt,
-  });
+  const counts = countsOf(scope, open, held?.hours);
+  await (held
+    ? scope.updateRow('erasedCounts', held.id, {hours: counts.hours})
+    : scope.insertRow('erasedCounts', counts));
 }
+
+/** A backup holds no ticket, so it gets what erasing them would leave behind: their sums and their numbers. */
+export const tracesOfTickets = async (scope: Scope): Promise<Record<string, object[]>> => ({
+  erasedCounts: (await openDays(scope)).map(open => countsOf(scope, open)),
+  retiredNumbers: retiredNumbersOf(await storedTickets(scope)),
+});
 
 export async function countErasedTickets(scope: Scope, ticketIds: readonly string[]): Promise<void> {
   for (const open of await openDays(scope, ({id}) => ticketIds.includes(id))) await addCounts(scope, open);

@@ -8,6 +8,7 @@ import {checkInEndpoints, eraseTicketOfBooking, keepWaiting} from './checkIn';
 import {activeTicketsOn, reachableTicket} from './claim';
 import {correctTicketOfBooking} from './corrections';
 import {editDay, type DayEdit} from './dayEdit';
+import {bringToToday, retireLongExpired} from './clockJump';
 import {deskEndpoints, onTicket, undoableOnTicket} from './desk';
 import {endDays, eraseTickets} from './endings';
 import {addWalkIn, join} from './join';
@@ -74,6 +75,8 @@ export const tickets: Feature = {
   endpoints: [...ticketEndpoints, ...deskEndpoints, ...checkInEndpoints, ...searchEndpoints],
   listeners: {
     ...ticketMessageListeners,
+    clock_corrected: bringToToday,
+    expiring: async (scope, {table}) => table === 'tickets' && retireLongExpired(scope),
     booking_corrected: correctTicketOfBooking,
     booking_handed_over: keepWaiting,
     check_in_withdrawn: eraseTicketOfBooking,

@@ -1,5 +1,6 @@
 import {randomUUID} from 'node:crypto';
 import type {Instant} from '#common/domain/time';
+import type {NewRow} from '#server/db/practiceQueries';
 import type {Scope} from '#server/db/scope';
 import type {TicketRow} from '../today/rows';
 
@@ -9,10 +10,12 @@ declare module '#server/db/tables' {
   }
 }
 
+export const retiredNumbersOf = (tickets: readonly TicketRow[]): NewRow<'retiredNumbers'>[] =>
+  tickets.map(({number, dayEndsAt}) => ({id: randomUUID(), number, expiresAt: dayEndsAt}));
+
 /** For tickets that are deleted: their slips may still be in somebody's hand, so no one else gets the number today. */
 export async function retireNumbers(scope: Scope, tickets: readonly TicketRow[]): Promise<void> {
-  const rows = tickets.map(({number, dayEndsAt}) => ({id: randomUUID(), number, expiresAt: dayEndsAt}));
-  if (rows.length > 0) await scope.insert('retiredNumbers', rows).execute();
+  for (const row of retiredNumbersOf(tickets)) await scope.insertRow('retiredNumbers', row);
 }
 
 export async function nextNumber(scope: Scope, letter: string, today: readonly TicketRow[]): Promise<string> {

@@ -1,0 +1,43 @@
+import type {JSONColumnType} from 'kysely';
+import type {Instant} from '#common/domain/time';
+import {inBackups} from './retention';
+import type {Db} from './tables';
+
+/** What all processes know about running this database. */
+interface State {
+  clock: {seenAt: Instant; jump?: {from: Instant; to: Instant; doubtedUntil: Instant}};
+  /** Of the latest removal or erasure, which a backup must not undo. */
+  removal: {at: Instant};
+  /** Stands until the practices have been told. */
+  restore: {madeAt: Instant; hasBookings: boolean};
+}
+
+declare module './tables' {
+  interface Tables {
+    serverState: {id: keyof State; value: JSONColumnType<object>};
+  }
+}
+
+inBackups('serverState', 'never');
+
+export async function readState<Name extends keyof State>(db: Db, id: Name): Promise<State[Name] | undefined> {
+  const row = await db
+    .selectFrom('serverState')
+    .select('value')
+    .where('id', '=', id as keyof State)
+    .executeTakeFirst();
+  return row?.value as State[Name] | undefined;
+}
+
+export async function saveState<Name extends keyof State>(db: Db, id: Name, state: State[Name]): Promise<void> {
+  const value = JSON.stringify(state);
+  await db
+    .insertInto('serverState')
+    .values({id, value})
+    .onConflict(conflict => conflict.column('id').doUpdateSet({value}))
+    .execute();
+}
+
+export async function dropState(db: Db, id: keyof State): Promise<void> {
+  await db.deleteFrom('serverState').where('id', '=', id).execute();
+}
