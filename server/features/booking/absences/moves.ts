@@ -13,7 +13,6 @@ import {moveBooking} from '../appointments/book';
 import {bookingView, findBooking} from '../appointments/queries';
 import type {BookingRow} from '../appointments/tables';
 import type {Place} from '../appointments/takeTime';
-import {withStates} from '../appointments/ticketLink';
 import {affectedBookings} from './affected';
 import type {AbsenceRow} from '../appointments/absentTime';
 
@@ -52,16 +51,12 @@ interface StandingMove {
 /** Those whose booking is still where the absence put it, by their old time. */
 async function standingMoves(scope: Scope, absenceId: string): Promise<StandingMove[]> {
   const moves = (await scope.allRows('absenceMoves')).filter(move => move.absenceId === absenceId);
-  if (moves.length === 0) return [];
-  const ids = scope.from('absenceMoves').select('bookingId').where('absenceId', '=', absenceId);
-  const rows = await scope.from('bookings').selectAll().where('id', 'in', ids).execute();
-  const bookings = new Map((await withStates(scope, rows)).map(booking => [booking.id, booking]));
-  return moves
-    .sort((a, b) => a.fromStart - b.fromStart || a.id.localeCompare(b.id))
-    .flatMap(move => {
-      const booking = bookings.get(move.id);
-      return booking?.sequence === move.sequence && endOf(booking) > scope.now ? [{move, booking}] : [];
-    });
+  const standing: StandingMove[] = [];
+  for (const move of moves.sort((a, b) => a.fromStart - b.fromStart || a.id.localeCompare(b.id))) {
+    const booking = await findBooking(scope, move.bookingId);
+    if (booking?.sequence === move.sequence && endOf(booking) > scope.now) standing.push({move, booking});
+  }
+  return standing;
 }
 
 const NO_MESSAGE_ARRIVES: readonly Reach['state'][] = ['ready', 'delayed', 'failed', 'stopped', 'unreachable'];
