@@ -110,6 +110,8 @@ test('a morning is drawn to scale, and changed by drag and by keys', async ({ope
   const [anna, ben] = [button(page, /^\S+ Anna/), button(page, /^\S+ Ben/)];
   await expect(anna).toContainText('Check-up · Sport');
   await expect(page.getByText('Absent until 09:00')).toBeVisible();
+  // This line above the calendar takes its room first.
+  await expect(button(page, /^Dr. Nowak: /)).toBeVisible();
   for (const tile of [anna, button(page, /Cem/)]) await expect(tile).toBeInViewport({ratio: 1});
   const [long, short] = [await anna.boundingBox(), await ben.boundingBox()];
   const tenMinutes = (short.y - long.y) / 6;

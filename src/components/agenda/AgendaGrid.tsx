@@ -35,10 +35,11 @@ interface Props {
   onMove: (proposal: Proposal) => Promise<unknown>;
 }
 
-/** The page's header, the toolbar and the line of help. */
+/** The page's header, the toolbar and the line of help: a guess, until the frame has been measured. */
 const AROUND_THE_GRID = 144;
 const LEAST_COLUMN_WIDTH = 112;
 const ROOMY_COLUMN = 220;
+const BELOW_THE_MORNING = 12;
 const THUMB = 44;
 const LEAD_MINUTES = 30;
 const COLUMNS_A_FRAME = 2;
@@ -52,7 +53,8 @@ export function AgendaGrid({columns, now, zoom, canMove, showing, above, onPress
   const byTouch = useTheme().size.small >= THUMB;
   const window = useWindowDimensions();
   const [titleHeight, setTitleHeight] = useState(THUMB);
-  const height = window.height - AROUND_THE_GRID - titleHeight;
+  const [frameHeight, setFrameHeight] = useState(window.height - AROUND_THE_GRID);
+  const height = frameHeight - titleHeight - BELOW_THE_MORNING;
   const narrow = wide && window.width / columns.length < ROOMY_COLUMN;
   const [textScale, probe] = useTextScale();
   const scale = useMemo(
@@ -147,7 +149,12 @@ export function AgendaGrid({columns, now, zoom, canMove, showing, above, onPress
   const minWidth = hoursWidth(scale) + columns.length * LEAST_COLUMN_WIDTH * textScale;
   return (
     <>
-      <ScrollView horizontal contentContainerStyle={{flex: 1, minWidth}}>
+      <ScrollView
+        horizontal
+        contentContainerStyle={{flex: 1, minWidth}}
+        // The scale must not change under a drag, nor for a screen that is out of sight.
+        onLayout={({nativeEvent: {layout}}) => !proposal && layout.height > 0 && setFrameHeight(layout.height)}
+      >
         {day}
       </ScrollView>
       {!byTouch && (
