@@ -10,7 +10,18 @@ import {allRows, rowsWhere, tablesQuoting} from './tables';
 
 /** A table that is not named here counts as holding patients' records. */
 const ABOUT_NO_PATIENT = [
-  ...['serverSettings', 'practices', 'logos', 'setupMarks', 'displays', 'queues', 'rooms', 'slots', 'kinds'],
+  ...[
+    'serverSettings',
+    'practices',
+    'logos',
+    'setupMarks',
+    'displays',
+    'queues',
+    'rooms',
+    'slots',
+    'schedules',
+    'kinds',
+  ],
   ...['accounts', 'sessions', 'members', 'secondFactors', 'auditEntries'],
   ...['forms', 'earlierForms', 'savedReplies', 'workflows', 'queueDays', 'erasedCounts', 'unanswered'],
   ...['endings', 'staffActivity'],

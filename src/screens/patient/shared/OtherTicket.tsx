@@ -22,7 +22,6 @@ interface Props {
 export function OtherTicket({held, slipNumber, byLink, claim, onKeep, onSwap}: Props): ReactElement {
   const t = useWords();
   const numbers = {held: held.number, slip: slipNumber};
-  const words = byLink ? 'link.other' : 'home.slip';
   // A ticket that this device has by a link keeps its place.
   const losesPlace = (useContact(held.id).data?.access ?? 'own') === 'own';
   const swapLabel = t(losesPlace ? 'home.slip.swap' : 'link.other.instead', numbers);
@@ -34,7 +33,11 @@ export function OtherTicket({held, slipNumber, byLink, claim, onKeep, onSwap}: P
 
   return (
     <Card gap="l">
-      <Notice tone="warning" title={t(`${words}.title`, numbers)} text={t(`${words}.text`, numbers)} />
+      <Notice
+        tone="warning"
+        title={t(byLink ? 'link.other.title' : 'home.slip.title', numbers)}
+        text={t(byLink ? 'link.other.text' : 'home.slip.text', numbers)}
+      />
       {claim.errorText ? <Notice tone="error" text={claim.errorText} /> : null}
       <Button label={t('home.slip.keep', numbers)} onPress={onKeep} />
       {(held.state === 'waiting' || !losesPlace) && (
