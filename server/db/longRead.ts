@@ -1,7 +1,7 @@
 import type {Db} from './tables';
 
 /** Usual reads are over before this, so they never pay for a connection of their own. */
-const FIRST_TURN_MILLISECONDS = 20;
+const FIRST_TURN_MILLISECONDS = 30;
 const TURN_MILLISECONDS = 4;
 
 /** Cuts a read into turns, between which other requests are answered. */

@@ -82,6 +82,8 @@ test('no route and no job reads a whole table', {timeout: 300_000}, async () => 
     expect([...new Set(ofOneQueue.map(([text]) => planOnSqlite(server, text)[0].match(/INDEX (\w+)/)[1]))]).toEqual([
       'slots_queueId_practiceId_start',
     ]);
+  const [freeSlots] = queries.find(([text]) => text.includes(`"state" = 'free'`));
+  if (!onPostgres) expect(planOnSqlite(server, freeSlots)[0]).toContain('COVERING INDEX slots_free');
   // Without statistics SQLite may rate the practice's index higher, and go through all its rows to find a few.
   const byId = queries.filter(([text]) => !onPostgres && /where [^(]*"id" (in \(|= \?)/.test(text));
   expect(byId.map(([text]) => text).filter(text => !/autoindex/.test(planOnSqlite(server, text)[0]))).toEqual([]);

@@ -1,7 +1,7 @@
-import {sql} from 'kysely';
 import {DAY, type Day, type Instant} from '#common/domain/time';
 import {cached} from '#server/db/cached';
 import type {Scope} from '#server/db/scope';
+import {run} from '#server/db/statements';
 import type {OfferedSlot} from './offers';
 
 export type Order = 'asc' | 'desc';
@@ -11,24 +11,14 @@ const SLOTS_AT_ONCE = {asc: 200, desc: 100};
 /** Nearly every patient looks at these, so their slots are cached. */
 const NEAR_DAYS = 14;
 
-const readFree = (
-  scope: Scope,
-  queueId: string,
-  from: Instant,
-  before: Instant,
-  order: Order,
-): Promise<OfferedSlot[]> =>
-  scope
-    .from('slots')
-    .select(['id', 'queueId', 'day', 'start', 'minutes', 'evenIfClosed', 'kindIds', 'online'])
-    .where('queueId', '=', queueId)
-    // Written out, or the index of free slots is not used.
-    .where('state', '=', sql.lit('free' as const))
-    .where('start', '>=', from)
-    .where('start', '<', before)
-    .orderBy('start', order)
-    .limit(SLOTS_AT_ONCE[order])
-    .execute();
+/** A search runs this dozens of times. With `state` as a parameter, the index of free slots would not be used. */
+function readFree(scope: Scope, queueId: string, from: Instant, before: Instant, order: Order): Promise<OfferedSlot[]> {
+  scope.noteRead('slots');
+  const columns = '"id", "queueId", "day", "start", "minutes", "evenIfClosed", "kindIds", "online"';
+  const free = `"queueId" = ? and "practiceId" = ? and "state" = 'free' and "start" >= ? and "start" < ?`;
+  const text = `select ${columns} from "slots" where ${free} order by "start" ${order} limit ${SLOTS_AT_ONCE[order]}`;
+  return run(scope.shared, text, [queueId, scope.practice.id, from, before]);
+}
 
 const cachedFree = cached(readFree);
 

@@ -5,8 +5,8 @@ import {dayOf, instantOf, iso, type Day, type Instant} from '#common/domain/time
 import type {Scope} from '#server/db/scope';
 import {findKind, listKinds} from '../kinds/kinds';
 import {freeByDay, type Order} from './freeByDay';
-import {blockRule, isKindOffered, offeredQueueIds, offeredSpan, workingTimeOn} from './offers';
-import type {Booker} from './queries';
+import {blockRule, isKindOffered, offeredQueueIds, offeredSpan, workingTimeOn, type OfferedSlot} from './offers';
+import {spanOfDays, type Booker} from './queries';
 import type {BookingRow, SlotRow} from './tables';
 
 export interface SlotFilter {
@@ -33,6 +33,8 @@ interface Search {
   kind: Kind | null;
   minutes?: number;
   by: Booker['kind'];
+  /** Each day's rule, asked for once for all doctors. */
+  workingTimes: Map<Day, (slot: OfferedSlot) => boolean>;
 }
 
 async function searchFor(scope: Scope, filter: SlotFilter): Promise<Search> {
@@ -48,6 +50,7 @@ async function searchFor(scope: Scope, filter: SlotFilter): Promise<Search> {
     kind,
     minutes: filter.minutes ?? kind?.minutes,
     by,
+    workingTimes: new Map(),
   };
 }
 
@@ -61,7 +64,7 @@ export const slotView = ({
 /** A doctor's days with a time that fits. */
 async function* daysOf(
   scope: Scope,
-  {from, before, kind, minutes, by}: Search,
+  {from, before, kind, minutes, by, workingTimes}: Search,
   queueId: string,
   order: Order = 'asc',
 ): AsyncGenerator<{day: Day; slots: FreeSlot[]}, undefined> {
@@ -71,7 +74,8 @@ async function* daysOf(
   // From midnight, so that what is cached serves all day.
   const span = {from: instantOf(dayOf(from, timeZone), '00:00', timeZone), before};
   for await (const {day, slots} of freeByDay(scope, queueId, span, order)) {
-    const isWorking = await workingTimeOn(scope, day);
+    const isWorking = workingTimes.get(day) ?? (await workingTimeOn(scope, day));
+    workingTimes.set(day, isWorking);
     const free = slots.filter(slot => slot.start >= from && isAllowed(slot) && isWorking(slot));
     const starts =
       minutes === undefined
@@ -90,12 +94,15 @@ async function* daysOf(
 const inOrder = (a: FreeSlot, b: FreeSlot): number =>
   (a.start === b.start ? a.queueId < b.queueId : a.start < b.start) ? -1 : 1;
 
+/** `flat` is slow on thousands of items. */
+const merged = (lists: FreeSlot[][]): FreeSlot[] => ([] as FreeSlot[]).concat(...lists).sort(inOrder);
+
 /** The starts at which the whole visit fits, earliest first. Each of them can be booked. */
 export async function listFreeSlots(scope: Scope, filter: SlotFilter): Promise<FreeSlot[]> {
   const search = await searchFor(scope, filter);
   const found: FreeSlot[][] = [];
   for (const queueId of search.queueIds) for await (const {slots} of daysOf(scope, search, queueId)) found.push(slots);
-  return found.flat().sort(inOrder);
+  return merged(found);
 }
 
 /** The same for one doctor, read only as far as it is asked for. */
@@ -107,44 +114,45 @@ export async function* freeSlotsInOrder(
   for (const queueId of search.queueIds) for await (const {slots} of daysOf(scope, search, queueId)) yield* slots;
 }
 
-/** The last day of each doctor who has a time that fits at all. */
-async function lastDays(scope: Scope, search: Search): Promise<Map<string, Day>> {
-  const days = new Map<string, Day>();
-  for (const queueId of search.queueIds) {
-    const last = (await daysOf(scope, search, queueId, 'desc').next()).value;
-    if (last) days.set(queueId, last.day);
-  }
-  return days;
-}
-
-export async function listFreeDays(
-  scope: Scope,
-  {days: wanted = FIRST_FREE_DAYS, ...filter}: SlotFilter & {days?: number},
-): Promise<FreeDays> {
-  const lastOf = await lastDays(scope, await searchFor(scope, {...filter, from: undefined, queueId: undefined}));
-  const search = await searchFor(scope, filter);
-  const queueIds = search.queueIds.filter(id => lastOf.has(id));
-  const byDay = new Map<Day, FreeSlot[]>();
+/** Each doctor's times on the first `count` days that have any, and the day after those. */
+async function firstDays(scope: Scope, search: Search, count: number): Promise<Pick<FreeDays, 'days' | 'nextDay'>> {
+  const byDay = new Map<Day, FreeSlot[][]>();
   let days: Day[] = [];
-  for (const queueId of queueIds) {
-    // One day more than is wanted gives `nextDay`. The other doctors need not look at it, or beyond it.
-    const nextDay = days[wanted];
-    const before = nextDay ? instantOf(nextDay, '00:00', scope.practice.timeZone) : search.before;
-    let count = 0;
+  for (const queueId of search.queueIds) {
+    // Once a next day is known, the other doctors need not look at it, or beyond it.
+    const nextDay = days[count];
+    const before = nextDay ? spanOfDays(scope, nextDay, nextDay).from : search.before;
+    let found = 0;
     for await (const {day, slots} of daysOf(scope, {...search, before}, queueId)) {
-      byDay.set(day, [...(byDay.get(day) ?? []), ...slots]);
-      if (++count > wanted) break;
+      byDay.set(day, [...(byDay.get(day) ?? []), slots]);
+      if (++found > count) break;
     }
     days = [...byDay.keys()].sort();
   }
   return {
-    days: days.slice(0, wanted).map(day => ({day, slots: byDay.get(day)?.sort(inOrder) ?? []})),
-    nextDay: days[wanted] ?? null,
-    lastDay:
-      queueIds
-        .flatMap(id => lastOf.get(id) ?? [])
-        .sort()
-        .at(-1) ?? null,
-    queueIds: [...lastOf.keys()],
+    days: days.slice(0, count).map(day => ({day, slots: merged(byDay.get(day) ?? [])})),
+    nextDay: days[count] ?? null,
   };
+}
+
+export async function listFreeDays(
+  scope: Scope,
+  {days: count = FIRST_FREE_DAYS, ...filter}: SlotFilter & {days?: number},
+): Promise<FreeDays> {
+  const search = await searchFor(scope, filter);
+  const {days, nextDay} = await firstDays(scope, search, count);
+  if (days.length === 0 && !filter.from && !filter.queueId) return {days, nextDay, lastDay: null, queueIds: []};
+
+  const anyTime = await searchFor(scope, {...filter, from: undefined, queueId: undefined});
+  const queueIds: string[] = [];
+  let lastDay: Day | null = null;
+  for (const queueId of anyTime.queueIds) {
+    const isListed = days.some(({slots}) => slots.some(slot => slot.queueId === queueId));
+    // For a doctor who is known to have time, only a later last day would be news.
+    const from: Instant = isListed && lastDay ? spanOfDays(scope, lastDay, lastDay).before : anyTime.from;
+    const last: Day | undefined = (await daysOf(scope, {...anyTime, from}, queueId, 'desc').next()).value?.day;
+    if (isListed || last) queueIds.push(queueId);
+    if (last && search.queueIds.includes(queueId) && last > (lastDay ?? '')) lastDay = last;
+  }
+  return {days, nextDay, lastDay, queueIds};
 }
