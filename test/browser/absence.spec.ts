@@ -52,3 +52,34 @@ test('a sick day with 28 patients takes under 10 presses', async ({open, server}
   expect(presses).toBe(9);
   expect((await staff.get('/absences')).items).toMatchObject([{toMove: 0, toTell: 0}]);
 });
+
+test('walk-ins are handed over, the unplaced are cancelled, and ending it moves the others back', async ({
+  open,
+  server,
+}) => {
+  const {admin, queueId, addSlots, addQueue, book, untold} = await openCalendar(server);
+  const today = {from: '2027-02-01', startTime: '11:00'};
+  const slots = await addSlots({...today, endTime: '11:30'});
+  const colleagueId = await addQueue('Dr. Weber');
+  await addSlots({...today, endTime: '11:15', queueId: colleagueId});
+  const [kept] = [await book(slots[0]), await book(slots[1], {name: 'Otto Alt'})];
+  await admin.post('/tickets', {queueId, patientName: 'Anna'});
+  await admin.post('/absences', {queueIds: [queueId], from: today.from, until: today.from});
+  const desk = await open.desk('/staff/appointments', {token: admin.token});
+
+  await button(desk, /2 to move$/).click();
+  await inDialog(desk, 'Hand over to Dr. Weber').click();
+  await expect.poll(async () => (await admin.get('/tickets')).items).toMatchObject([{queueId: colleagueId}]);
+  await inDialog(desk, 'Move and tell the patient').click();
+  await expect(heading(desk, 'Still to tell (1)')).toBeVisible();
+  await inDialog(desk, 'Cancel this appointment').click();
+  await expect(heading(desk, 'Cancel this appointment?')).toBeVisible();
+  await inDialog(desk, 'Cancel this appointment').click();
+  await expect.poll(untold).toMatchObject([{name: 'Otto Alt'}]);
+
+  await inDialog(desk, 'End absence').click();
+  await desk.getByRole('checkbox', {name: /^Move the appointment back/}).click();
+  await inDialog(desk, 'End absence').click();
+  await expect(desk.getByText('Moved back: 1 of 1')).toBeVisible();
+  expect(await kept.mine()).toMatchObject([{slotId: slots[0].id}]);
+});

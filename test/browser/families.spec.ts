@@ -1,7 +1,7 @@
 import {openCalendar} from '#test/support/appointments';
 import {chooseAndName, tuesdayAt} from '#test/support/bookingScreens';
 import {expect, expectAccessible, test} from '#test/support/browser';
-import {button, heading} from '#test/support/locators';
+import {button, heading, inDialog} from '#test/support/locators';
 
 test('a parent books for two children, checks both in at once, and is called for each', async ({open, server}) => {
   const {admin, code, addSlots} = await openCalendar(server);
@@ -45,4 +45,15 @@ test('a parent books for two children, checks both in at once, and is called for
   await expectAccessible(page);
   await staff.patch(`/tickets/${mia.id}`, {state: 'called'});
   await expect(page.getByText('It is Mia Roth’s turn')).toBeVisible();
+});
+
+test('the desk checks in those who came along with one more press', async ({open, server}) => {
+  const {admin, addSlots} = await openCalendar(server);
+  const slots = await addSlots({from: '2027-02-01', startTime: '09:15'});
+  for (const name of ['Mia', 'Ben']) await admin.post(`/slots/${slots.shift().id}/book`, {name, phone: '030 23125000'});
+  const desk = await open.desk('/staff/appointments', {token: admin.token});
+  await button(desk, /^09:15 Mia/).click();
+  await inDialog(desk, 'Check in').click();
+  await button(desk, 'Check in too').click();
+  await expect.poll(async () => (await admin.get('/tickets')).items).toHaveLength(2);
 });

@@ -12,6 +12,7 @@ export const PATIENT_SCENES: Record<Exclude<keyof RootRoutes, 'Staff' | 'Display
     usual: {},
     withNews: {as: 'regular'},
     withTicket: {as: 'waiting'},
+    absence: {in: 'planned'},
     runningLate: {in: 'late', as: 'regular'},
     empty: {in: 'fresh'},
     full: {in: 'crowded'},

@@ -187,6 +187,15 @@ async function planned(server: TestServer, setting: Setting) {
   const week = {from: '2027-02-02', until: '2027-02-08', weekdays: WORKDAYS, startTime: '08:00', endTime: '12:00'};
   for (const queueId of queueIds) await admin.post('/slots/series', {queueId, ...week, minutes: 10});
   await admin.post('/kinds/starters', {items: STARTER_KEYS.map(starter => ({starter, queueIds}))});
+  const away = {queueIds: [queueIds[0]], from: '2027-02-03', until: '2027-02-03'};
+  const [slot] = (await admin.get(`/slots?from=${away.from}&until=${away.until}&queueId=${queueIds[0]}`)).items;
+  await admin.post(`/slots/${slot.id}/book`, {name: 'Otto Alt', phone: '040 66969 003'});
+  await admin.post('/absences', {
+    ...away,
+    notice: 'Fortbildung',
+    coverName: 'Praxis Meier',
+    coverPhone: '040 66969 111',
+  });
   return sample;
 }
 

@@ -42,6 +42,7 @@ export const STAFF_SCENES: Record<StaffScreen, Scenes> = {
     week: {steps: [{press: 'staff.appointments.spans.week'}]},
     booking: {steps: [{pressNamed: /Renate Vogel/}]},
     new: {steps: [{press: 'staff.appointments.newBooking'}]},
+    absence: {in: 'planned', steps: [{pressNamed: /^Dr. Albers: /}]},
     series: {in: 'fresh', steps: [{press: 'staff.appointments.addSlots'}]},
     empty: {in: 'fresh'},
     full: {in: 'crowded'},
