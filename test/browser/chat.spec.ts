@@ -221,7 +221,7 @@ test('an admin switches chat off, and staff edit the saved replies', async ({ope
   await expectAccessible(desk);
 });
 
-test('"Delete my data" takes the chat, the outbox, drafts and receipts', async ({open, server}) => {
+test('"Delete my data" takes the chat, the outbox, drafts and copies', async ({open, server}) => {
   const {code, admin} = await server.createPractice();
   const phone = await open.phone(`/p/${code}/chat`);
   await writeOnScreen(phone, 'Delivered', 'Anna Berg');

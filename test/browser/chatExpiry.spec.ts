@@ -1,4 +1,4 @@
-import {HOUR, MINUTE} from '#common/domain/time';
+import {DAY, HOUR, MINUTE} from '#common/domain/time';
 import {expect, test} from '#test/support/browser';
 import {conversation, cutOffApi, letTimePass, storedOn, writeOnScreen} from '#test/support/chatScreens';
 
@@ -18,7 +18,11 @@ test('a cached message expires on a device that stayed offline', async ({open, s
   await expect(conversation(phone).getByText(TEXT)).toBeVisible();
 
   await letTimePass(server, [phone], HOUR + MINUTE);
-  await expect(phone.getByText('Expired, please send again')).toBeVisible();
+  // Staff may have read it meanwhile.
+  await expect(phone.getByText('No longer with the practice')).toBeVisible();
   await expect(phone.getByText(TEXT)).toHaveCount(0);
+  await expect.poll(() => phone.evaluate(() => localStorage.views)).not.toContain(TEXT);
+
+  await letTimePass(server, [phone], 13 * DAY);
   await expect.poll(() => storedOn(phone)).not.toContain(TEXT);
 });

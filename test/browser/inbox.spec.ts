@@ -1,0 +1,166 @@
+import {DAY, HOUR} from '#common/domain/time';
+import {expect, expectAccessible, test} from '#test/support/browser';
+import {letTimePass, writeOnScreen} from '#test/support/chatScreens';
+import {FRIDAY_EVENING, inboxPractice, MONDAY_OPENING} from '#test/support/inbox';
+import {button} from '#test/support/locators';
+
+const card = (page, name: string | RegExp) => page.getByRole('article', {name});
+
+test('each kind is sent on Friday evening, answered on Monday and read', async ({open, server}) => {
+  server.clock.set(FRIDAY_EVENING);
+  const {code, admin, atDesk} = await inboxPractice(server);
+  const phone = await open.phone(`/p/${code}/prescription`);
+  const deliver = () => button(phone, 'Deliver on Monday, 07:30').click();
+  await phone.getByLabel('Which medicine do you need?').fill('Insulin');
+  await button(phone, 'Add another medicine').click();
+  await phone.getByRole('textbox', {name: 'Medicine 2'}).fill('Metformin 500');
+  await phone.getByLabel('What is the patient’s name?').fill('Anna Berg');
+  await deliver();
+  await expect(card(phone, /Insulin/)).toContainText('It will be delivered on Monday, 8 February 2027, 07:30');
+
+  await phone.goto(`/p/${code}/requests`);
+  for (const [kind, label, text] of [
+    ['Referral', 'To which specialist', 'Eye doctor'],
+    ['Sick note', 'Since when are you ill', 'Flu since Thursday'],
+  ]) {
+    await button(phone, kind).click();
+    await phone.getByLabel(label).fill(text);
+    await deliver();
+    await expect(card(phone, text)).toContainText('Waiting to be delivered');
+  }
+  await phone.goto(`/p/${code}/chat`);
+  await phone.getByLabel('Your message').fill('Blood results');
+  await button(phone, 'Ask for a callback instead').click();
+  await expect(phone.getByLabel('What is it about?')).toHaveValue('Blood results');
+  await phone.getByLabel('Which number should we ring?').fill('0171 3920001');
+  await deliver();
+  await expect(card(phone, 'Blood results')).toBeVisible();
+  await phone.goto(`/p/${code}/forms`);
+  await button(phone, /^New patient/).click();
+  await phone.getByLabel('What is your work?').fill('Baker');
+  await deliver();
+  await expect(phone.getByRole('heading', {name: 'Waiting to be delivered'})).toBeVisible();
+  const storageState = await phone.context().storageState();
+  await phone.context().close();
+
+  const friday = await open.desk('/staff/inbox', {token: admin.token});
+  await expect(friday.getByText('5 wait for Monday')).toBeVisible();
+  await expect(friday.getByText('No open requests')).toBeVisible();
+  await friday.context().close();
+
+  server.clock.set(MONDAY_OPENING);
+  await server.catchUp();
+  const desk = await open.desk('/staff/inbox', {token: (await atDesk()).token});
+  const rows = desk.getByRole('article');
+  await expect(rows).toHaveCount(5);
+  await expectAccessible(desk);
+  await desk.keyboard.press('ArrowDown');
+  await desk.keyboard.press('t');
+  await expect(rows.first()).toContainText('You have it');
+  // Each answer moves the focus on to the next row.
+  for (const [done, key] of ['1', '2', '3', '1'].entries()) {
+    await expect(button(rows.first(), 'Anna Berg')).toBeFocused();
+    await desk.keyboard.press(key);
+    await expect(rows).toHaveCount(4 - done);
+  }
+  await button(desk, 'Read').click();
+  await expect(desk.getByRole('dialog')).toContainText('Baker');
+  await button(desk.getByRole('dialog'), 'Done').click();
+  await desk.getByRole('menuitem', {name: 'Tick off'}).click();
+  await expect(desk.getByRole('dialog')).toContainText('Answered');
+
+  const later = await open.phone(`/p/${code}/requests`, {storageState});
+  await expect(card(later, /Insulin\sMetformin 500/)).toContainText('Go straight to a pharmacy');
+  await expect(card(later, 'Eye doctor')).toContainText('has gone straight to the specialist');
+  await expect(card(later, 'Flu since Thursday')).toContainText('by post');
+  await expect(card(later, 'Blood results')).toContainText('has spoken with you');
+  await expect(card(later, 'New patient')).toContainText('The practice has all it needs');
+  await expectAccessible(later);
+});
+
+test('over Easter a request waits for Tuesday, is asked about, and is asked for again', async ({open, server}) => {
+  server.clock.set('2027-03-25T16:30:00Z');
+  const {code, atDesk} = await inboxPractice(server);
+  const phone = await open.phone(`/p/${code}/prescription`);
+  await phone.getByLabel('Which medicine do you need?').fill('Ramipril');
+  await phone.getByLabel('What is the patient’s name?').fill('Anna Berg');
+  await phone.getByRole('checkbox', {name: 'Remember these medicines'}).click();
+  await button(phone, 'Deliver on Tuesday, 07:30').click();
+  await expect(card(phone, 'Ramipril')).toBeVisible();
+  await phone.goto('about:blank');
+
+  server.clock.set('2027-03-30T05:30:00Z');
+  await server.catchUp();
+  const desk = await open.desk('/staff/prescriptions', {token: (await atDesk()).token});
+  await button(desk, 'Ask back').click();
+  await button(desk, 'Send question').click();
+  await phone.goto(`/p/${code}/prescription`);
+  await expect(card(phone, 'Ramipril')).toContainText('Which strength, and how much do you take?');
+  await phone.getByLabel('Your reply').fill('5 mg, one a day');
+  await button(phone, 'Send reply').click();
+  await expect(card(desk, 'Anna Berg')).toContainText(/Replied.*Which strength.*5 mg, one a day/);
+  await button(desk, 'Ready').click();
+  await desk.getByRole('menuitem', {name: 'Paper, at the desk'}).click();
+  await expect(card(phone, 'Ramipril')).toContainText('Collect the paper prescription');
+  await desk.context().close();
+
+  server.clock.set('2027-06-29T08:00:00Z');
+  await server.catchUp();
+  await phone.reload();
+  await button(phone, /^Ramipril/).click();
+  await button(phone, 'Send request').click();
+  await expect(card(phone, 'Ramipril')).toContainText('The practice has your request');
+});
+
+test('Close the day names what will expire, and one press sends it again', async ({open, server}) => {
+  server.clock.set('2027-02-05T09:00:00Z');
+  const {code, admin, atDesk} = await inboxPractice(server);
+  const phone = await open.phone(`/p/${code}/chat`, {movableClock: true});
+  await writeOnScreen(phone, 'Read in time', 'Anna Berg');
+  await expect(phone.getByText(/· Sent$/)).toBeVisible();
+  await phone.goto(`/p/${code}/requests/referral`);
+  await phone.getByLabel('To which specialist').fill('Eye doctor');
+  await button(phone, 'Send request').click();
+  await expect(card(phone, 'Eye doctor')).toBeVisible();
+  await phone.goto('/');
+
+  const desk = await open.desk('/staff/board', {token: admin.token});
+  await expect(desk.getByRole('tab', {name: 'Inbox, 1 to do, 1 expires before you next open'})).toBeVisible();
+  await desk.locator('[aria-haspopup=menu]').first().click();
+  await desk.getByRole('menuitem', {name: 'Close the day'}).click();
+  await expect(desk.getByRole('dialog')).toContainText(/1 open request or form will be deleted[^]*1 chat has unread/);
+  await desk.context().close();
+  const [thread] = (await admin.get('/threads')).items;
+  await admin.post(`/threads/${thread.id}/read`, {messageId: thread.last.id});
+
+  await letTimePass(server, [phone], DAY + HOUR);
+  await phone.goto(`/p/${code}`);
+  await expect(phone.getByRole('article')).toHaveText([/Eye doctor.*Expired, please send again/]);
+  await expectAccessible(phone);
+  await button(phone, 'Send again').click();
+  await expect(phone.getByRole('article')).toHaveText([/Eye doctor.*delivered on Monday/]);
+  const monday = await open.desk('/staff/inbox', {token: (await atDesk()).token});
+  await expect(monday.getByText('Referral: 1 request expired unanswered')).toBeVisible();
+  await button(monday, 'Noted').click();
+  await expect(monday.getByText('expired unanswered')).toHaveCount(0);
+  await button(monday, 'Open now').click();
+  await button(monday.getByRole('dialog'), 'Open now').click();
+  await expect(card(monday, 'Anna Berg')).toContainText('Eye doctor');
+});
+
+test('closed for over 7 days, it names the covering practice and keeps a draft', async ({open, server}) => {
+  server.clock.set('2027-02-05T18:00:00Z');
+  const {code, queueId, admin} = await inboxPractice(server);
+  const away = {queueIds: [queueId], from: '2027-02-08', until: '2027-02-19'};
+  await admin.post('/absences', {...away, coverName: 'Praxis Süd', coverPhone: '040 66969 222'});
+  const phone = await open.phone(`/p/${code}/prescription`, {movableClock: true});
+  await expect(phone.getByText('The practice is closed until Monday, 22 February 2027, 07:30.')).toBeVisible();
+  await expect(phone.getByText(/Praxis Süd/).last()).toBeVisible();
+  await phone.getByLabel('Which medicine do you need?').fill('Ibuprofen 400');
+  await button(phone, 'Keep as draft').click();
+
+  await letTimePass(server, [phone], 16 * DAY + 14 * HOUR);
+  await phone.goto(`/p/${code}/prescription`);
+  await expect(phone.getByLabel('Which medicine do you need?')).toHaveValue('Ibuprofen 400');
+  await expect(button(phone, 'Send request')).toBeVisible();
+});
