@@ -58,8 +58,8 @@ test('by keyboard, a patient asks for a prescription, sends a form and writes, a
   await staff.press('Send');
   await expect(page.getByRole('main').getByText('In a minute')).toBeVisible();
 
-  await desk.goto('/staff/forms');
-  await staff.press(/^Anna Berg/);
+  await desk.goto('/staff/inbox');
+  await staff.press('Read');
   await expect(desk.getByRole('dialog')).toContainText('Do you smoke?');
   await desk.goto('/staff/prescriptions');
   await staff.press('Decline');

@@ -30,7 +30,7 @@ export const dropDraft = (code: string, name: string): Promise<void> =>
   changeLocalRecords(({drafts}) => ({drafts: without(drafts, idOf(code, name))}));
 
 export function saveDraft({code, queues}: Practice, name: string, draft: FormDraft): Promise<void> {
-  const opensAt = nextStartOf(queues);
+  const opensAt = nextStartOf(queues.map(queue => ({startsAt: queue.startsAt ?? queue.opensAt})));
   const expiresAt = iso(draftExpiry(serverNow(), opensAt === null ? null : Date.parse(opensAt)));
   const id = idOf(code, name);
   return changeLocalRecords(({drafts}) => ({drafts: [...without(drafts, id), {...draft, id, code, expiresAt}]}));

@@ -112,6 +112,7 @@ export const patientRequests = {
     heldUntilBack: 'Es wird zugestellt, sobald die Praxis wieder da ist, auch wenn dieses Gerät aus ist.',
     closed: 'Die Praxis ist vorerst geschlossen.',
     closedUntil: 'Die Praxis ist bis {{when}} geschlossen.',
+    closingSoon: 'Die Praxis schließt bald.',
     quiet: 'In der Praxis war länger niemand am Platz.',
     tooLong:
       'Das sind mehr als 7 Tage, so lange kann hier nichts warten. Ihre Eingaben bleiben als Entwurf auf diesem Gerät.',

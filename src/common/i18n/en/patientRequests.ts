@@ -111,6 +111,7 @@ export const patientRequests = {
     heldUntilBack: 'It will be delivered when the practice is back, also with this phone switched off.',
     closed: 'The practice is closed for now.',
     closedUntil: 'The practice is closed until {{when}}.',
+    closingSoon: 'The practice closes soon.',
     quiet: 'Nobody has been at the practice’s desk for a while.',
     tooLong:
       'That is more than 7 days, so nothing can wait here for it. What you type stays on this device as a draft.',

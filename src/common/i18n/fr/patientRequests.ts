@@ -112,6 +112,7 @@ export const patientRequests = {
     heldUntilBack: 'La remise aura lieu au retour du cabinet, même si cet appareil est éteint.',
     closed: 'Le cabinet est fermé pour le moment.',
     closedUntil: 'Le cabinet est fermé jusqu’au {{when}}.',
+    closingSoon: 'Le cabinet ferme bientôt.',
     quiet: 'Personne n’est à l’accueil du cabinet depuis un moment.',
     tooLong:
       'C’est plus de 7 jours : rien ne peut attendre ici aussi longtemps. Votre saisie reste en brouillon sur cet appareil.',

@@ -112,6 +112,7 @@ export const patientRequests = {
     heldUntilBack: 'La consegna avverrà alla riapertura dello studio, anche a dispositivo spento.',
     closed: 'Per ora lo studio è chiuso.',
     closedUntil: 'Lo studio è chiuso fino a {{when}}.',
+    closingSoon: 'Lo studio chiude tra poco.',
     quiet: 'Da un po’ non c’è nessuno all’accettazione dello studio.',
     tooLong:
       'Sono più di 7 giorni: qui nulla può attendere tanto. Ciò che scrive resta come bozza su questo dispositivo.',

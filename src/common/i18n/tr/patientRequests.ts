@@ -111,6 +111,7 @@ export const patientRequests = {
     heldUntilBack: 'Muayenehane açılınca teslim edilir; bu cihaz kapalı olsa da.',
     closed: 'Muayenehane şimdilik kapalı.',
     closedUntil: 'Muayenehane kapalı. Açılış: {{when}}.',
+    closingSoon: 'Muayenehane yakında kapanıyor.',
     quiet: 'Muayenehanenin danışmasında bir süredir kimse yok.',
     tooLong: 'Bu 7 günden uzun; burada hiçbir şey o kadar bekleyemez. Yazdıklarınız bu cihazda taslak olarak kalır.',
     keepDraft: 'Taslak olarak sakla',

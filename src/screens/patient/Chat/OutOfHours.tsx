@@ -28,7 +28,12 @@ export function OutOfHours({typed}: {typed: {patientName: string; body: string}}
   const {atWork, mode, closedText} = delivery;
   return (
     <>
-      <Notice silent icon="moon" title={atWork ? undefined : closedText} text={t('delivery.chatMayExpire')}>
+      <Notice
+        silent
+        icon="moon"
+        title={atWork ? t('delivery.closingSoon') : closedText}
+        text={t('delivery.chatMayExpire')}
+      >
         {practice.requestKinds.includes('callback') && mode !== 'closed' && (
           <NoticeButtons>
             <Button

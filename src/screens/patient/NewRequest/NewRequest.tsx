@@ -3,20 +3,18 @@ import {usePractice} from '#common/data/practice';
 import {REQUEST_KINDS} from '#common/domain/requests/kinds';
 import {useWords} from '#common/i18n';
 import type {PatientScreenProps} from '#common/routes';
-import {EmergencyLine} from '#components/patient/EmergencyNotice';
 import {Notice} from '#components/ui/Notice';
 import {PatientScreen} from '../shared/PatientScreen';
 import {RequestForm} from '../shared/requests/RequestForm';
 
 export default function NewRequest({navigation, route}: PatientScreenProps<'NewRequest'>): ReactElement {
   const t = useWords();
-  const practice = usePractice();
+  const {code} = usePractice();
   const kind = REQUEST_KINDS.find(known => known === route.params.kind);
   return (
     <PatientScreen title={t(kind ? `requests.ask.${kind}.title` : 'requests.title')}>
-      <EmergencyLine practice={practice} />
       {kind ? (
-        <RequestForm key={kind} kind={kind} onSent={() => navigation.popTo('Requests', {code: practice.code})} />
+        <RequestForm key={kind} kind={kind} onSent={() => navigation.popTo('Requests', {code})} />
       ) : (
         <Notice text={t('requests.problems.request_not_offered')} />
       )}

@@ -17,6 +17,7 @@ import {useWords} from '#common/i18n';
 import {tellScreenReader} from '#common/platform/attention';
 import {Checkbox} from '#components/fields/Checkbox';
 import {TextField} from '#components/fields/TextField';
+import {EmergencyNotice} from '#components/patient/EmergencyNotice';
 import {Notice} from '#components/ui/Notice';
 import {Stack} from '#components/ui/Stack';
 import {Attachments} from '../Attachments';
@@ -48,7 +49,8 @@ const withoutBlankLines = (text: string): string =>
 
 export function RequestForm({kind, onSent}: {kind: RequestKind; onSent: () => void}): ReactElement {
   const t = useWords();
-  const {id: practiceId, code, requestKinds} = usePractice();
+  const practice = usePractice();
+  const {id: practiceId, code, requestKinds} = practice;
   const {isList, needsPhone} = KINDS[kind];
   const request = useAction('patient', requestRoutes.send, {inline: true});
   const addresses = useKnownAddresses();
@@ -129,6 +131,7 @@ export function RequestForm({kind, onSent}: {kind: RequestKind; onSent: () => vo
         </>
       )}
       <SendRequest label={t('requests.send')} action={request} onSend={deliver => void sendAndShow(deliver)} />
+      <EmergencyNotice practice={practice} />
     </Stack>
   );
 }
