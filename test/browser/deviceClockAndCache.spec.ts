@@ -54,7 +54,7 @@ test('a day after a busy day an offline phone holds only the booking, and a desk
   const traces = [ticketId, 'Kanarie asks', 'Kanarie 400', 'Kanarie feathers', 'Kanarie limps'];
 
   const desk = await open.desk('/staff/board', {token: admin.token});
-  for (const tab of [/^Chat/, /^Prescriptions/, /^Forms/]) {
+  for (const tab of [/^Chat/, /^Prescriptions/, /^Inbox/]) {
     await desk.getByRole('tab', {name: tab}).click();
     await expect(desk.getByText('Anna Berg').locator('visible=true').first()).toBeVisible();
   }
