@@ -19,6 +19,8 @@ const ABOUT_NO_PATIENT = [
     'queues',
     'rooms',
     'slots',
+    'serverState',
+    'absences',
     'schedules',
     'kinds',
   ],
