@@ -98,7 +98,7 @@ test('24 hours and a minute after a busy day only bookings are left, and a day a
   expect(rowsWhere(left, (row, table) => !livesWithBooking[table]?.(row))).toEqual({});
   expect(await tablesQuoting(server, canaries)).toEqual(['bookings', 'contacts']);
 
-  server.clock.set(`${FRIDAY}T08:20:00Z`);
+  server.clock.set(`${FRIDAY}T09:10:00Z`);
   await liveUntil(server.clock.now() + RETENTION + MINUTE);
   expect(await ofPatients()).toEqual({});
   expect(await tablesQuoting(server, [...canaries, walkIn.id, ...patients.flatMap(tracesOf)])).toEqual([]);
