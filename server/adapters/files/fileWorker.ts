@@ -5,7 +5,7 @@ import {TASKS, type Reply, type Task} from './tasks';
 import {UnusableFile} from './unusableFile';
 
 const MEGABYTE = 1024 * 1024;
-const BLOATED = 200 * MEGABYTE;
+const BLOATED = 170 * MEGABYTE;
 /** A HEIC photo of the largest size fits. */
 const MOST_MEMORY = 700 * MEGABYTE;
 
