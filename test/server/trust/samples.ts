@@ -66,7 +66,7 @@ function inputsOf(practice: BusyPractice, patient: BusyPatient, who: Who): Recor
   const kindId = practice.kind.id;
   const visit = {queueId, start: `${FRIDAY}T17:00:00Z`, minutes: 15};
   const days = {queueId, from: FRIDAY, until: FRIDAY};
-  const rule = {trigger: 'ticket_created', conditionQueueId: queueId};
+  const rule = {trigger: 'ticket_created', conditionQueueId: queueId, conditionKindId: kindId};
   const rules = [
     {body: {...rule, action: 'send_chat', payload: 'Willkommen'}},
     {body: {...rule, action: 'send_form', payload: practice.form.id}},
