@@ -50,7 +50,7 @@ test('booked in one profile that is then lost, the booking is moved from the mai
   await expectAccessible(page);
   await page.getByLabel(/date of birth/).fill('14.3.1948');
   await button(page, 'Open my appointment').click();
-  await expect(page.getByText('Anna Berg')).toBeVisible();
+  await expect(page.getByText('Anna Berg', {exact: true})).toBeVisible();
   expect(page.url()).not.toContain('#');
   await button(page, /^Move/).click();
   await tuesdayAt(page, '09:30').click();

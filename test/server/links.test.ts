@@ -76,15 +76,18 @@ describe('a personal link', () => {
     const {admin, second, book, claim, bookingsOn, at, queueId} = await setUp();
     const kind = await admin.post('/kinds', {name: 'HIV-Test', minutes: 20, queueIds: [queueId]});
     const booking = await book(admin, {kindId: kind.id, phone: '0171 3920001', email: 'anna@example.org'});
+    await admin.post(`/bookings/${booking.id}/messages`, {text: 'Seiteneingang'});
     const seen = [
       (await claim(second, booking, {birthDate: BORN})).body,
       await bookingsOn(second),
+      await second.get(`${at}/cards`),
       await second.patch(`/bookings/${booking.id}`, {travelMinutes: 10}),
       await second.get(`${at}/contacts/${booking.id}`),
       await second.post(`/bookings/${booking.id}/check-in`),
       await second.get(`${at}/my-data`),
     ];
     expect(seen[0]).toMatchObject({start: booking.start, queueId});
+    expect(JSON.stringify(seen)).toContain('Seiteneingang');
     expect(JSON.stringify(seen)).not.toMatch(new RegExp(`Anna|Rücken|HIV|${kind.id}|3920001|anna@`));
     expect(outcome(await second.request('PATCH', `${at}/contacts/${booking.id}`, {email: 'x@example.org'}))).toBe(
       '403 forbidden',
