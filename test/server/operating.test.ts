@@ -56,7 +56,7 @@ test('doctor passes a sound set-up, and names what to mend in a broken one', asy
   });
   expect(broken.status).toBe(1);
   expect(broken.stdout).toMatch(
-    /ok +Database.*\nMEND +Master key.*is missing.*\nMEND +Mail.*SMTP_URL.*\nok +SMS: off.*\nMEND +TLS.*Renew/,
+    /ok +Database.*\nok +Backups.*\nok +Clock.*\nMEND +Master key.*is missing.*\nMEND +Mail.*SMTP_URL.*\nok +SMS: off.*\nMEND +TLS.*Renew/,
   );
   expect(broken.stdout).toMatch(/MEND +Crash reports: SENTRY_DSN must be.*\nMEND +Links: Set both/);
 });
