@@ -1,17 +1,18 @@
-import {describe, expect, test} from 'vitest';
+import {describe, expect, onTestFinished, test} from 'vitest';
 import {EVERY_DAY} from '#test/support/appointments';
 import type {Client} from '#test/support/client';
 import {tokenOf} from '#common/domain/practice/personalLink';
 import {testServer} from '#test/support/onBothDatabases';
 import {readPdf} from '#test/support/pdf';
+import {startPushService} from '#test/support/pushService';
 import {tablesQuoting} from './trust/tables';
 
 const MONDAY = '2027-02-01';
 const ANNA = {name: 'Anna Berg', reason: 'Rückenschmerzen'};
 const BORN = '1948-03-14';
 
-async function setUp() {
-  const server = await testServer();
+async function setUp(env = {}) {
+  const server = await testServer({env});
   server.clock.set(`${MONDAY}T08:00:00Z`);
   const {admin, code, queueId} = await server.createPractice();
   const times = {from: MONDAY, until: MONDAY, weekdays: EVERY_DAY, startTime: '09:20', endTime: '12:00', minutes: 20};
@@ -113,6 +114,22 @@ describe('a personal link', () => {
     await claim(third, booking);
     const {ticketId} = await admin.post(`/bookings/${booking.id}/check-in`);
     expect((await third.get(`${at}/ticket`)).ticket.id).toBe(ticketId);
+  });
+
+  test('brings the call’s push to each of its devices', async () => {
+    const pushes = await startPushService();
+    onTestFinished(pushes.close);
+    const {server, admin, first, second, claim, queueId} = await setUp(pushes.env);
+    await claim(second, await first.post('/tickets', {queueId, patientName: 'Anna'}));
+    await first.put('/devices/me/push', {token: 'first'});
+    await second.put('/devices/me/push', {token: 'second'});
+    // The job that drops addresses without a record has to count the link as one.
+    await server.catchUp();
+    await admin.post(`/queues/${queueId}/call-next`);
+    await server.drainOutbox();
+    for (const token of ['first', 'second']) {
+      expect(JSON.stringify(pushes.acceptedFor(token).map(({message}) => message)), token).toContain('"type":"called"');
+    }
   });
 
   test('takes the place of a linked ticket without ending it', async () => {
