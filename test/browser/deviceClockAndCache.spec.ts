@@ -22,7 +22,7 @@ const heldBy = async (page: Page, texts: string[]) => {
   return texts.filter(text => everything.includes(text));
 };
 
-test('a day after a busy day an offline phone holds only the booking, and a desk never held anything', async ({
+test('a day after a busy day an offline phone holds only the booking and what it sent, and a desk never held anything', async ({
   open,
   server,
 }) => {
@@ -63,10 +63,12 @@ test('a day after a busy day an offline phone holds only the booking, and a desk
   await cutOffApi(phone);
   await phone.goto(`/p/${code}`);
   await expect(phone.getByText(/^Offline, updated/)).toBeVisible();
-  expect(await heldBy(phone, traces)).toEqual(traces.filter(trace => trace !== 'Kanarie feathers'));
+  expect(await heldBy(phone, traces)).toEqual(traces);
   await letTimePass(server, [phone], RETENTION + 5 * MINUTE);
-  await expect.poll(() => heldBy(phone, traces)).toEqual(['Kanarie limps']);
+  await expect.poll(() => heldBy(phone, traces)).toEqual(traces.slice(1));
   await letTimePass(server, [phone], RETENTION + HOUR);
+  await expect.poll(() => heldBy(phone, traces)).toEqual(traces.slice(1, -1));
+  await letTimePass(server, [phone], 12 * DAY);
   await expect.poll(() => heldBy(phone, traces)).toEqual([]);
 });
 

@@ -16,7 +16,7 @@ test.each(releases())('what release %s stored on a phone opens whole', async rel
   });
   expect(require('#common/data/patient/localRecords').useLocalRecords.getState()).toMatchObject({
     unsent: [{body: TYPED.unsent}],
-    drafts: [{values: {medication: TYPED.draft}}],
+    drafts: [{values: {text: TYPED.draft}}],
   });
   const {queryClient} = require('#common/client/views/cache');
   const {views} = JSON.parse(jsonOf(release, 'browser.json').views);
