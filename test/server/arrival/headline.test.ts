@@ -85,3 +85,13 @@ test('a waiting patient changes the size of their party, which those behind see'
   await callNext();
   expect([await resize(3), await resize(1)]).toEqual(['200', '409 invalid_move']);
 });
+
+test.each([0, 1, 20_000, 59_999])('a break that ends %i ms after the minute is in the headline', async extra => {
+  const {server, admin, queueId, join} = await openWaitingRoom();
+  const anna = await join('Anna');
+  const until = new Date(Date.parse('2027-02-01T08:30:00Z') + extra);
+  server.clock.set('2027-02-01T08:01:00Z');
+  await admin.post(`/queues/${queueId}/pause`, {until});
+  const {waitMinutes, forecast} = await anna.view();
+  expect([waitMinutes >= 29, forecast.reason.kind]).toEqual([true, 'break']);
+});

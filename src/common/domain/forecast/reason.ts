@@ -38,8 +38,8 @@ export function reasonFor(
   const {input, blocked, bookings, serving, visitMinutes, busyMinutes} = circumstances;
   const gap = (likely - input.now) / MINUTE - Math.round(personsAhead * input.headlineMinutes);
   if (Math.abs(gap) <= NOTICEABLE_MINUTES) return null;
-  // Only a booking is called outside opening hours.
-  const outsideHours = blocked.find(({from, until}) => from <= likely && likely < until);
+  // Only a booking is called outside opening hours. A call at a break's end is rounded to its minute, and is not one.
+  const outsideHours = blocked.find(({from, until}) => from <= likely && likely + MINUTE <= until);
   if ((gap < 0 || outsideHours) && ownBookingAt <= likely) return {kind: 'appointment', until: ownBookingAt};
   if (gap < 0) return serving > input.doctors ? {kind: 'doctors', count: serving} : {kind: 'faster'};
 
