@@ -61,7 +61,7 @@ export const WRITES: Record<Screen, Write[] | string> = {
   StaffChat: [{from: 'thread', fill: [type('Bis gleich', 'staff.chat.reply')], press: [/^Send$/]}],
   Appointments: [{from: 'booking', press: ['staff.appointments.checkIn']}],
   Prescriptions: [{press: ['staff.inbox.askForCard']}],
-  Inbox: [{from: 'ask', press: ['staff.inbox.sendQuestion']}],
+  Inbox: [{from: 'ask', fill: [type('Seit wann?', 'staff.inbox.ownWords')], press: ['staff.inbox.sendQuestion']}],
   RequestSettings: 'has only switches, each set to the value that was asked for',
   SettingsHome: 'only leads on',
   Setup: 'writes only once a poster has been printed',
