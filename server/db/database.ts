@@ -1,6 +1,7 @@
 import {join} from 'node:path';
 import type {RawBuilder} from 'kysely';
 import type {Fault} from './faults';
+import type {LongRead} from './longRead';
 import type {Db, Tables} from './tables';
 
 export interface Change {
@@ -24,11 +25,12 @@ export interface Engine {
   locksRows: boolean;
   /** Every table in the order of creation, once for each table that it has a foreign key to. */
   tableOwners: RawBuilder<{name: string; owner: string | null}>;
-  /** `stepAside` lets other requests run. It gives the connection on which the read goes on, with the same rows. */
-  read<T>(work: (db: Db, stepAside?: () => Promise<Db>) => Promise<T>): Promise<T>;
+  /** On SQLite the lanes take turns, and a read that grows long pauses between its statements by itself. */
+  read<T>(work: (db: Db, longRead?: LongRead) => Promise<T>, lane?: string): Promise<T>;
   /** A long read, which also stays consistent beside a server in another process. */
   snapshot<T>(work: (db: Db) => Promise<T>): Promise<T>;
-  write<T>(work: (db: Db) => Promise<T>): Promise<T>;
+  /** On SQLite the practices take turns. */
+  write<T>(work: (db: Db) => Promise<T>, practiceId?: string): Promise<T>;
   /** Inside a write: keeps out every other write that names the same lock, until this one ends. */
   lock(db: Db, name: string): Promise<void>;
   /** Inside a write: tells the other processes, once it commits. */

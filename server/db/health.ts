@@ -45,8 +45,8 @@ export function watched(engine: Engine, config: Config, log: Log): Omit<Database
 
   return {
     ...engine,
-    read: work => engine.read(work).catch(noteAndThrow),
-    write: work => engine.write(work).catch(noteAndThrow),
+    read: (work, lane) => engine.read(work, lane).catch(noteAndThrow),
+    write: (work, practiceId) => engine.write(work, practiceId).catch(noteAndThrow),
     snapshot: work => engine.snapshot(work).catch(noteAndThrow),
     check: () => engine.check().catch(noteAndThrow),
     async fault() {

@@ -22,6 +22,7 @@ import type {Config} from '#server/config';
 import type {Event} from '#server/core/events';
 import {evictTables, type CacheEntries} from './cache';
 import type {LongRead} from './longRead';
+import type {LongWrite} from './longWrite';
 import type {Db, PracticeRow, PracticeTable, Tables} from './tables';
 import {unexpired} from './unexpired';
 
@@ -41,7 +42,14 @@ export interface PracticeTransaction {
   /** Missing in a write. */
   longRead?: LongRead;
   /** Missing in a read. */
-  writing?: {tables: Set<string>; emit: (event: Event) => Promise<void>};
+  writing?: {
+    tables: Set<string>;
+    emit: (event: Event) => Promise<void>;
+    /** Puts an event into the outbox that outlives the practice. */
+    enqueue: (event: Event) => void;
+    /** Missing where the write cannot be cut into steps, or need not be. */
+    longWrite?: LongWrite<unknown>;
+  };
 }
 
 /** What a result was made from, which tells live views and the cache when it is out of date. */
@@ -142,10 +150,18 @@ export class PracticeQueries {
     return this.narrow(this.untyped.deleteFrom(table), table) as DeleteQueryBuilder<Tables, Table, DeleteResult>;
   }
 
-  /** For the loop of a read that may take long. Call it between queries: one that was built before must not run after. */
+  /** For the loop of a read that computes for long between its queries. */
   async letOthersIn(): Promise<void> {
-    const {transaction} = this;
-    if (transaction.longRead?.isDue) transaction.db = await transaction.longRead.pause();
+    await this.transaction.longRead?.pauseIfDue();
+  }
+
+  /**
+   * For the loop of a write that may take long, where what is done so far may stand alone: a later refusal or crash
+   * does not take it back. Only SQLite, whose one writer serves every practice, commits here, and only once the write
+   * has grown long. The practice stays locked.
+   */
+  async commitSoFar(): Promise<void> {
+    await this.transaction.writing?.longWrite?.pauseIfDue();
   }
 
   /** Marks a table as written. `insert`, `update` and `delete` do so themselves. */

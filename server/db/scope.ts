@@ -78,6 +78,11 @@ export class Scope extends PracticeQueries {
     return this.writing.emit(event);
   }
 
+  /** Puts an event into the outbox that is delivered even if the practice is gone by then. */
+  enqueue(event: Event): void {
+    this.writing.enqueue(event);
+  }
+
   /** The same transaction, noting its reads apart. */
   fork(): Scope {
     return new Scope(this.transaction);

@@ -93,21 +93,28 @@ export async function dispatch(endpoint: Endpoint, request: AnyRequest, key: str
     store.write(practiceId, scope => {
       refuseSuspended(scope, route);
       return guarded({db: scope.shared, now: scope.now, practiceId, sealer: scope}, async () => {
-        // Not for a replay, which is as old as the first answer.
-        rev = scope.rev;
         await refuseIfChanged(scope, endpoint, request);
         await auditAdminWrite(scope, route, request);
         const value = await work(scope);
         if (request.caller.kind === 'staff') await scope.emit({type: 'staff_acted'});
+        // Not for a replay, which is as old as the first answer.
+        rev = scope.rev;
         return value;
       });
     });
 
   const read = async <Value>(work: (scope: Scope) => Value | Promise<Value>): Promise<Value> => {
-    const [value, readAt] = await store.read(await practiceOf(endpoint, request), async scope => {
-      refuseSuspended(scope, route);
-      return [await work(scope), scope.rev] as const;
-    });
+    const practiceId = await practiceOf(endpoint, request);
+    // So that the desk's long reads do not wait behind a stranger's.
+    const lane = request.caller.kind === 'staff' ? practiceId : `${practiceId} patients`;
+    const [value, readAt] = await store.read(
+      practiceId,
+      async scope => {
+        refuseSuspended(scope, route);
+        return [await work(scope), scope.rev] as const;
+      },
+      lane,
+    );
     rev ??= readAt;
     return value;
   };

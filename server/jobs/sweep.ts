@@ -8,7 +8,7 @@ import type {TableName} from '#server/db/database';
 import type {Db, Tables} from '#server/db/tables';
 import {checkClock, surelyPast} from './clockWatch';
 import {forEachPractice} from './eachPractice';
-import {throttled} from './throttled';
+import {throttled} from '#server/db/throttled';
 
 const ROWS_READ_AT_ONCE = 2000;
 const MOST_ROWS_IN_A_STEP = 100;

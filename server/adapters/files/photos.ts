@@ -1,14 +1,7 @@
-import sharp, {type Sharp} from 'sharp';
+import type {Sharp} from 'sharp';
 import {FILE_LIMITS} from '#common/domain/requests/attachments';
+import {sharp} from './sharp';
 import {UnusableFile} from './unusableFile';
-
-// Only what cameras and scanners write is parsed. An SVG, for one, is a program of sorts.
-sharp.block({operation: ['VipsForeignLoad']});
-sharp.unblock({
-  operation: ['Jpeg', 'Png', 'Webp', 'Heif', 'Nsgif', 'Tiff'].map(name => `VipsForeignLoad${name}Buffer`),
-});
-sharp.cache(false);
-sharp.concurrency(1);
 
 async function open(file: Buffer): Promise<Sharp> {
   const {width, height, compression} = await sharp(file, {limitInputPixels: false}).metadata();

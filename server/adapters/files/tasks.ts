@@ -1,11 +1,18 @@
+import type {Poster} from '../paper/poster';
+import type {Slip} from '../paper/slip';
 import type {CleanFile} from './cleanFile';
 import type {RecordDocument} from './drawRecord';
+import type {Logo} from './toLogo';
 import type {FileFault} from './unusableFile';
 
 /** What the file worker does. Each task loads only the libraries that it needs. */
 export const TASKS = {
   clean: async (file: Buffer): Promise<CleanFile> => (await import('./cleanFile')).cleanFile(file),
   draw: async (record: RecordDocument): Promise<Buffer> => (await import('./drawRecord')).drawRecord(record),
+  logo: async ({file, crop}: {file: Buffer; crop?: string}): Promise<Logo> =>
+    (await import('./toLogo')).toLogo(file, crop),
+  poster: async (poster: Poster): Promise<Buffer> => (await import('../paper/poster')).drawPoster(poster),
+  slip: async (slip: Slip): Promise<Buffer> => (await import('../paper/slip')).drawSlip(slip),
 };
 export type Tasks = typeof TASKS;
 

@@ -1,12 +1,16 @@
-import {setImmediate as letRequestsIn} from 'node:timers/promises';
+import {setImmediate as letRequestsIn, setTimeout as sleep} from 'node:timers/promises';
 import type {Db} from '#server/db/tables';
+import {FairQueue} from './fairQueue';
 
 /** Keeps the event loop from being held for long. */
 const MOST_IN_ONE_COMMIT = 16;
+/** In milliseconds. After this long no further write joins a commit, nor does one that took as long last time. */
+const LONGEST_COMMIT = 10;
 
 type Work<T> = (db: Db) => Promise<T>;
 
 interface Waiting {
+  practiceId?: string;
   work: Work<unknown>;
   resolve: (value: unknown) => void;
   reject: (error: unknown) => void;
@@ -23,14 +27,14 @@ interface Transactions {
  * None is answered before the commit, not even with a refusal, which may rest on an earlier one of them.
  */
 export class SharedCommits {
-  private readonly waiting: Waiting[] = [];
+  private readonly waiting = new FairQueue<Waiting>();
   private working?: Promise<void>;
 
   constructor(private readonly database: Transactions) {}
 
-  write<T>(work: Work<T>): Promise<T> {
+  write<T>(work: Work<T>, practiceId?: string): Promise<T> {
     return new Promise<T>((resolve, reject) => {
-      this.waiting.push({work, resolve: resolve as Waiting['resolve'], reject});
+      this.waiting.add(practiceId, {practiceId, work, resolve: resolve as Waiting['resolve'], reject});
       this.working ??= this.commitWhileDue();
     });
   }
@@ -40,24 +44,38 @@ export class SharedCommits {
   }
 
   private async commitWhileDue(): Promise<void> {
-    while (this.waiting.length > 0) {
+    while (!this.waiting.isEmpty) {
       await letRequestsIn();
-      const writes = this.waiting.splice(0, MOST_IN_ONE_COMMIT);
-      const outcomes = await this.commit(writes).catch((reason: unknown) =>
-        writes.map((): PromiseRejectedResult => ({status: 'rejected', reason})),
-      );
-      outcomes.forEach((outcome, place) =>
-        outcome.status === 'fulfilled' ? writes[place]?.resolve(outcome.value) : writes[place]?.reject(outcome.reason),
-      );
+      const first = this.waiting.next();
+      await (first ? this.commit(first) : sleep(1));
     }
     this.working = undefined;
   }
 
-  private commit(writes: Waiting[]): Promise<PromiseSettledResult<unknown>[]> {
-    return this.database.transaction(async db => {
-      const outcomes: PromiseSettledResult<unknown>[] = [];
-      for (const {work} of writes) outcomes.push(await this.database.savepoint(() => work(db)));
-      return outcomes;
+  private async commit(first: Waiting): Promise<void> {
+    const writes = [first];
+    const done: {outcome: PromiseSettledResult<unknown>; took: number}[] = [];
+    let workedUntil = 0;
+    try {
+      await this.database.transaction(async db => {
+        const started = (workedUntil = performance.now());
+        for (const {work} of writes) {
+          const outcome = await this.database.savepoint(() => work(db));
+          done.push({outcome, took: performance.now() - workedUntil});
+          workedUntil = performance.now();
+          const hasRoom = writes.length < MOST_IN_ONE_COMMIT && workedUntil - started < LONGEST_COMMIT;
+          const next = hasRoom && this.waiting.next(LONGEST_COMMIT);
+          if (next) writes.push(next);
+        }
+      });
+    } catch (error) {
+      return writes.forEach(({reject}) => reject(error));
+    }
+    done.forEach(({outcome, took}, place) => {
+      const {practiceId, resolve, reject} = writes[place] as Waiting;
+      this.waiting.charge(practiceId, took);
+      if (outcome.status === 'fulfilled') resolve(outcome.value);
+      else reject(outcome.reason);
     });
   }
 }

@@ -4,12 +4,15 @@ import {setImmediate as letRequestsIn} from 'node:timers/promises';
 import Sqlite from 'better-sqlite3';
 import {Kysely, sql, SqliteDialect, type SqliteDatabase} from 'kysely';
 import {LRUCache} from 'lru-cache';
+import {Lanes} from '#server/core/lanes';
 import {messageOf, SetupError} from '#server/core/setupError';
 import {sqliteFileIn, type Engine, type Use} from '#server/db/database';
 import {faultOf} from '#server/db/faults';
+import {LongRead} from '#server/db/longRead';
 import type {Db, Tables} from '#server/db/tables';
 import {SharedCommits} from './sharedCommits';
 import {checkInThread, QUICK_CHECK, refuseDamaged, refuseEmptyFile, refuseUnwritable} from './sqliteFile';
+import {Turns} from './turns';
 
 type Statement = ReturnType<SqliteDatabase['prepare']>;
 
@@ -81,12 +84,34 @@ function withStatementCache(file: Sqlite.Database): {
   return {statements, database: {prepare: prepareOnce, close: () => void file.close()}};
 }
 
+/** `before` and `after` run around each statement. */
+function kyselyOn(database: SqliteDatabase, before?: () => Promise<void> | undefined, after?: () => void): Db {
+  const dialect = new SqliteDialect({database});
+  const driver = dialect.createDriver();
+  const [acquire, release] = [driver.acquireConnection.bind(driver), driver.releaseConnection.bind(driver)];
+  if (before) driver.acquireConnection = () => before()?.then(acquire) ?? acquire();
+  if (after) driver.releaseConnection = connection => release(connection).then(after);
+  return new Kysely<Tables>({dialect: Object.assign(dialect, {createDriver: () => driver})});
+}
+
 /** A connection of its own, which sees the rows as they are now until it is closed. */
-function openSnapshot(dataDir: string): {db: Db; close: () => void} {
+function openSnapshot(dataDir: string): SqliteDatabase {
   const file = new Sqlite(sqliteFileIn(dataDir), {readonly: true, timeout: BUSY_TIMEOUT});
-  const {database} = withStatementCache(file);
-  file.exec('pragma temp_store = memory; begin; select 1 from sqlite_master limit 1');
-  return {db: new Kysely<Tables>({dialect: new SqliteDialect({database})}), close: () => database.close()};
+  // Many may be open at once, so each caches 500 kB of pages instead of 16 MB.
+  file.exec('pragma temp_store = memory; pragma cache_size = -500; begin; select 1 from sqlite_master limit 1');
+  return withStatementCache(file).database;
+}
+
+/** What a read queries. It may pause before any statement, and go on with a snapshot. */
+class Reader {
+  longRead?: LongRead;
+  snapshot?: SqliteDatabase;
+  readonly db: Db;
+
+  constructor(main: SqliteDatabase) {
+    const database: SqliteDatabase = {prepare: text => (this.snapshot ?? main).prepare(text), close: () => {}};
+    this.db = kyselyOn(database, () => this.longRead?.pauseIfDue());
+  }
 }
 
 /** The system frees a file lock when its process dies, however it dies. */
@@ -120,37 +145,47 @@ export function openSqlite(dataDir: string, use: Use): Engine {
   }
 
   const {statements, database} = withStatementCache(file);
-  const dialect = new SqliteDialect({database});
-  const driver = dialect.createDriver();
-  const db = new Kysely<Tables>({dialect: Object.assign(dialect, {createDriver: () => driver})});
-  // For whoever holds the connection. `db.connection()` would make such an instance anew for every request.
-  const holder = new Kysely<Tables>({dialect: new SqliteDialect({database})});
+  const turns = new Turns();
+  const longReads = new Lanes();
+  const db = kyselyOn(
+    database,
+    () => turns.take(),
+    () => turns.end(),
+  );
+  // For whoever has the turn. `db.connection()` would make such an instance anew for every request.
+  const holder = kyselyOn(database);
+  let nextReader = new Reader(database);
 
   async function alone<T>(work: (db: Db) => Promise<T>): Promise<T> {
-    const connection = await driver.acquireConnection();
+    await turns.take();
     try {
       return await work(holder);
     } finally {
-      await driver.releaseConnection(connection);
+      turns.end();
     }
   }
 
-  const read: Engine['read'] = async work => {
-    const connection = await driver.acquireConnection();
-    let snapshot: ReturnType<typeof openSnapshot> | undefined;
-    async function stepAside(): Promise<Db> {
-      if (!snapshot) {
-        snapshot = openSnapshot(dataDir);
-        await driver.releaseConnection(connection);
+  const read: Engine['read'] = async (work, lane) => {
+    await turns.take(lane);
+    const reader = nextReader;
+    let leaveLane: (() => void) | undefined;
+    reader.longRead = new LongRead(async () => {
+      if (!reader.snapshot) {
+        reader.snapshot = openSnapshot(dataDir);
+        nextReader = new Reader(database);
       }
-      await letRequestsIn();
-      return snapshot.db;
-    }
+      turns.end();
+      // Long reads are large, so those of one lane do not grow side by side.
+      leaveLane ??= await longReads.enter(lane ?? '');
+      await turns.take(lane);
+    });
     try {
-      return await work(holder, stepAside);
+      return await work(reader.db, reader.longRead);
     } finally {
-      if (snapshot) snapshot.close();
-      else await driver.releaseConnection(connection);
+      await reader.longRead.end()?.catch(() => {});
+      reader.snapshot?.close();
+      leaveLane?.();
+      turns.end();
     }
   };
 
@@ -188,17 +223,17 @@ export function openSqlite(dataDir: string, use: Use): Engine {
     db,
     locksRows: false,
     // Taking in all requests that have arrived before answering any saves a third of each one's time.
-    read: work => (intake ??= letRequestsIn().then(() => (intake = undefined))).then(() => read(work)),
+    read: (work, lane) => (intake ??= letRequestsIn().then(() => (intake = undefined))).then(() => read(work, lane)),
     async snapshot(work) {
       const snapshot = openSnapshot(dataDir);
-      return work(snapshot.db).finally(snapshot.close);
+      return work(kyselyOn(snapshot)).finally(() => snapshot.close());
     },
     async probe() {
       refuseUnwritable(sqliteFileIn(dataDir));
       await commits.write(db => db.deleteFrom('serverSettings').where('name', '=', '').execute());
     },
     check: () => checkInThread(sqliteFileIn(dataDir)),
-    write: work => commits.write(work),
+    write: (work, practiceId) => commits.write(work, practiceId),
     tableOwners: sql`select t.name, k."table" as owner from sqlite_master t
       left join pragma_foreign_key_list(t.name) k where t.type = 'table' order by t.rowid`,
     lock: async () => {},
@@ -218,7 +253,7 @@ export function openSqlite(dataDir: string, use: Use): Engine {
     async close() {
       await commits.idle();
       await alone(async () => {});
-      await db.destroy();
+      database.close();
       lock?.close();
     },
   };

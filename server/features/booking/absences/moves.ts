@@ -138,6 +138,7 @@ export async function moveAll(
   const affected = new Set((await affectedBookings(scope, absence)).map(({id}) => id));
   const skipped: string[] = [];
   for (const {bookingId, ifSequence, slotId} of moves) {
+    await scope.commitSoFar();
     const booking = await findBooking(scope, bookingId);
     const earlier = await scope.findRow('absenceMoves', bookingId);
     const from = affected.has(bookingId)
@@ -153,6 +154,7 @@ export async function moveAll(
 export async function moveBack(scope: Scope, caller: Staff, absenceId: string): Promise<number> {
   let count = 0;
   for (const standing of await standingMoves(scope, absenceId)) {
+    await scope.commitSoFar();
     const {move, booking} = standing;
     if (move.fromStart <= scope.now) continue;
     const neverKnew = !move.wasHere && isToTell(standing, await reachOf(scope, booking.id, ['moved']));

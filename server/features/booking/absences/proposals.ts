@@ -71,6 +71,7 @@ export async function proposeTimes(
   const taken: DoctorTime[] = [];
   const proposals = new Map<string, FreeSlot>();
   for (const booking of bookings) {
+    await scope.letOthersIn();
     const lost = inLocalTime(booking, timeZone);
     let best: FreeTime | undefined;
     for (const queueId of await queuesFor(scope, booking)) {

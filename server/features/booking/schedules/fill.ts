@@ -7,7 +7,7 @@ import type {Job} from '#server/core/feature';
 import type {Services} from '#server/core/services';
 import type {Scope} from '#server/db/scope';
 import {forEachPractice} from '#server/jobs/eachPractice';
-import {throttled} from '#server/jobs/throttled';
+import {throttled} from '#server/db/throttled';
 import {offerEarlier} from '../appointments/earlierSlots';
 import {spanOfDays} from '../appointments/queries';
 import type {SlotRow} from '../appointments/tables';

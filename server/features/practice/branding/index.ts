@@ -1,7 +1,8 @@
-import {brandingRoutes} from '#common/contract/branding';
+import {brandingProblems, brandingRoutes} from '#common/contract/branding';
+import {inFileWorker, UnusableFile} from '#server/adapters/files';
 import {idIn, implement, type Feature} from '#server/core/feature';
 import {currentSettings, settingsView} from '#server/core/practiceSettings';
-import {found} from '#server/core/refusal';
+import {found, Refusal} from '#server/core/refusal';
 import {logoOf, replaceLogo} from './logos';
 
 export const branding: Feature = {
@@ -10,9 +11,13 @@ export const branding: Feature = {
       current: currentSettings,
       // The picture is worked on before the practice is locked, so that it holds up no call.
       async unscoped({caller, body, query, write, services}) {
-        const png = await (await import('./toLogo')).toLogo(body, query.crop);
+        const input = {file: body, crop: query.crop};
+        const logo = await inFileWorker(caller.practiceId, 'logo', () => input).catch((error: unknown) => {
+          throw error instanceof UnusableFile ? new Refusal(brandingProblems.logo_no_picture) : error;
+        });
+        if ('fault' in logo) throw new Refusal(brandingProblems[logo.fault]);
         return write(caller.practiceId, async scope => {
-          await replaceLogo(scope, png);
+          await replaceLogo(scope, logo.png);
           return settingsView(scope, services);
         });
       },

@@ -3,6 +3,9 @@ import {printRoutes} from '#common/contract/print';
 import {writeDate} from '#common/domain/input/typed';
 import {practiceLink} from '#common/domain/practice/practiceCode';
 import {dayOf, wallTimeOf} from '#common/domain/time';
+import {inFileWorker} from '#server/adapters/files';
+import type {Poster} from '#server/adapters/paper/poster';
+import type {Slip} from '#server/adapters/paper/slip';
 import {implement, type Feature, type Request} from '#server/core/feature';
 import {found, Refusal} from '#server/core/refusal';
 import type {Scope} from '#server/db/scope';
@@ -11,8 +14,6 @@ import {contactOf, linkOf} from '#server/features/notify';
 import {boardTicket, findQueue, findTicket, listQueues, loadTodayAtDesk} from '#server/features/queue';
 import {WORDS} from '#server/words';
 import {logoOf} from '../branding/logos';
-import type {Poster} from './poster';
-import type {Slip} from './slip';
 
 async function posterOf(scope: Scope, request: Request<typeof printRoutes.poster>): Promise<Poster> {
   const {practice} = scope;
@@ -69,28 +70,27 @@ async function appointmentSlipOf(
   };
 }
 
-/** pdfkit is large and slow, so it loads on first use, and draws after the transaction has ended. */
+/** Drawn in the file worker, after the transaction has ended. */
 export const print: Feature = {
   endpoints: implement(printRoutes, {
     poster: {
       async unscoped(request) {
-        const poster = await request.read(scope => posterOf(scope, request));
-        const {drawPoster} = await import('./poster');
-        return {bytes: await drawPoster(poster), name: `poster-${poster.practice.code}.pdf`};
+        const {id, code} = await request.read(async scope => scope.practice);
+        // Read when its turn has come, so that those which wait hold no logo.
+        const bytes = await inFileWorker(id, 'poster', () => request.read(scope => posterOf(scope, request)));
+        return {bytes, name: `poster-${code}.pdf`};
       },
     },
     slip: {
       async unscoped(request) {
         const slip = await request.read(scope => slipOf(scope, request));
-        const {drawSlip} = await import('./slip');
-        return {bytes: await drawSlip(slip), name: `${slip.large}.pdf`};
+        return {bytes: await inFileWorker(request.caller.practiceId, 'slip', () => slip), name: `${slip.large}.pdf`};
       },
     },
     appointmentSlip: {
       async unscoped(request) {
         const slip = await request.read(scope => appointmentSlipOf(scope, request));
-        const {drawSlip} = await import('./slip');
-        return {bytes: await drawSlip(slip), name: 'appointment.pdf'};
+        return {bytes: await inFileWorker(request.caller.practiceId, 'slip', () => slip), name: 'appointment.pdf'};
       },
     },
   }),

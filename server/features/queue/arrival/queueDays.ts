@@ -7,7 +7,7 @@ import type {Job} from '#server/core/feature';
 import type {Scope} from '#server/db/scope';
 import {absentSpans} from '#server/features/booking';
 import {forEachPractice} from '#server/jobs/eachPractice';
-import {throttled} from '#server/jobs/throttled';
+import {throttled} from '#server/db/throttled';
 import {historyOf, queueDayExpiry} from '../today/history';
 import {listQueues, type QueueRow} from '../today/queues';
 import {blockedOn} from '../today/queueToday';

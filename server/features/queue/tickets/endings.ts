@@ -4,7 +4,7 @@ import type {Job} from '#server/core/feature';
 import type {Scope} from '#server/db/scope';
 import {unexpired} from '#server/db/unexpired';
 import {forEachPractice} from '#server/jobs/eachPractice';
-import {throttled} from '#server/jobs/throttled';
+import {throttled} from '#server/db/throttled';
 import {markBusy} from '../today/rooms';
 import {endedFor, storedTickets, type TicketRow} from '../today/rows';
 import {editDay} from './dayEdit';

@@ -1,5 +1,5 @@
 import {setTimeout as sleep} from 'node:timers/promises';
-import type {Database} from '#server/db/database';
+import type {Database} from './database';
 
 const LONGEST_REST = 50;
 

@@ -1,8 +1,9 @@
-import sharp, {type Region, type Sharp} from 'sharp';
-import {brandingProblems} from '#common/contract/branding';
-import type {Problem} from '#common/contract/problems';
+import type {Region, Sharp} from 'sharp';
 import {LIMITS} from '#common/domain/limits';
-import {Refusal} from '#server/core/refusal';
+import {sharp} from './sharp';
+
+type LogoFault = 'logo_heic' | 'logo_svg' | 'logo_no_picture' | 'logo_too_many_pixels';
+export type Logo = {png: Buffer} | {fault: LogoFault};
 
 const SIDE = 384;
 const SIDE_BEFORE_TRIM = 2048;
@@ -10,10 +11,6 @@ const LEAST_TO_TRIM = 3;
 const NEARLY_WHITE = 235;
 const DARK_GROUND = '#1C2733';
 const DARK_MARGIN = 24;
-
-// An SVG is a program of sorts, so it is not even parsed.
-sharp.block({operation: ['VipsForeignLoadSvg']});
-sharp.cache(false);
 
 const atMost = (side: number, picture: Sharp): Sharp =>
   picture.resize(side, side, {fit: 'inside', withoutEnlargement: true});
@@ -51,23 +48,23 @@ async function visibleOnWhite(png: Buffer): Promise<Buffer> {
     .toBuffer();
 }
 
-function whyUnreadable(file: Buffer): Problem {
+function whyUnreadable(file: Buffer): LogoFault {
   const start = file.toString('latin1', 0, 4096);
-  if (/^.{4}ftyphe[iv]/s.test(start)) return brandingProblems.logo_heic;
-  return start.includes('<svg') ? brandingProblems.logo_svg : brandingProblems.logo_no_picture;
+  if (/^.{4}ftyphe[iv]/s.test(start)) return 'logo_heic';
+  return start.includes('<svg') ? 'logo_svg' : 'logo_no_picture';
 }
 
 /** A small, upright sRGB PNG, with nothing left of the file that it came from. */
-export async function toLogo(file: Buffer, crop: string | undefined): Promise<Buffer> {
+export async function toLogo(file: Buffer, crop: string | undefined): Promise<Logo> {
   try {
     const {autoOrient: upright} = await sharp(file, {limitInputPixels: false}).metadata();
-    if (upright.width * upright.height > LIMITS.logoPixels) throw new Refusal(brandingProblems.logo_too_many_pixels);
+    if (upright.width * upright.height > LIMITS.logoPixels) return {fault: 'logo_too_many_pixels'};
     const picture = sharp(file, {autoOrient: true, failOn: 'error'}).toColourspace('srgb').timeout({seconds: 20});
     const chosen = crop
       ? picture.extract(regionOf(crop, upright))
       : await withoutMargins(atMost(SIDE_BEFORE_TRIM, picture));
-    return await visibleOnWhite(await atMost(SIDE, chosen).png().toBuffer());
-  } catch (error) {
-    throw error instanceof Refusal ? error : new Refusal(whyUnreadable(file));
+    return {png: await visibleOnWhite(await atMost(SIDE, chosen).png().toBuffer())};
+  } catch {
+    return {fault: whyUnreadable(file)};
   }
 }

@@ -1,5 +1,5 @@
 import type {Language} from '#common/domain/languages';
-import {INK, Paper, type Box} from '#server/adapters/paper/paper';
+import {INK, Paper, type Box} from './paper';
 
 export interface Slip {
   practiceName: string;

@@ -3,7 +3,7 @@ import {brandShade} from '#common/domain/practice/brandShade';
 import {COUNTRY_FACTS} from '#common/domain/practice/countries';
 import type {PracticeRow} from '#server/db/tables';
 import {WORDS} from '#server/words';
-import {INK, Paper, type Box} from '#server/adapters/paper/paper';
+import {INK, Paper, type Box} from './paper';
 
 export interface Poster {
   practice: Pick<PracticeRow, 'name' | 'code' | 'country' | 'primaryColor'>;

@@ -1,0 +1,50 @@
+import {LRUCache} from 'lru-cache';
+
+/** In milliseconds. Work that takes longer is followed by a rest, in which other practices' requests get through. */
+export const HEAVY = 20;
+const LONGEST_REST = 50;
+/** Each millisecond that a practice took last time puts it this far back in the line. */
+const SETBACK = 50;
+
+interface Line<Item> {
+  items: Item[];
+  since: number;
+}
+
+/**
+ * Who gets the server's one thread next. Each practice's work keeps its order, and the practice whose work was quick
+ * goes first. Work that belongs to no practice has no key, and is never set back.
+ */
+export class FairQueue<Item> {
+  private readonly lines = new Map<string | undefined, Line<Item>>();
+  private readonly lastTurns = new LRUCache<string, {took: number; restsUntil: number}>({max: 5000});
+
+  constructor(private readonly now: () => number = () => performance.now()) {}
+
+  get isEmpty(): boolean {
+    return this.lines.size === 0;
+  }
+
+  add(key: string | undefined, item: Item): void {
+    if (!this.lines.get(key)?.items.push(item)) this.lines.set(key, {items: [item], since: this.now()});
+  }
+
+  /** Nothing while all who wait are resting, or took longer than `quickerThan` last time. */
+  next(quickerThan = Infinity): Item | undefined {
+    const now = this.now();
+    let best: {key: string | undefined; line: Line<Item>; place: number} | undefined;
+    for (const [key, line] of this.lines) {
+      const {took = 0, restsUntil = 0} = (key && this.lastTurns.peek(key)) || {};
+      const place = line.since + took * SETBACK;
+      if (restsUntil <= now && took < quickerThan && place < (best?.place ?? Infinity)) best = {key, line, place};
+    }
+    if (!best) return undefined;
+    best.line.since = now;
+    if (best.line.items.length === 1) this.lines.delete(best.key);
+    return best.line.items.shift();
+  }
+
+  charge(key: string | undefined, took: number): void {
+    if (key) this.lastTurns.set(key, {took, restsUntil: took > HEAVY ? this.now() + Math.min(took, LONGEST_REST) : 0});
+  }
+}
