@@ -1,8 +1,10 @@
 import {setTimeout as sleep} from 'node:timers/promises';
+import {LIVE_LIMITS} from '#common/contract/live';
+import {commonProblems} from '#common/contract/problems';
 import {SECOND} from '#common/domain/time';
 import {callerKey} from '#server/core/caller';
 import type {AnyRequest, ScopedEndpoint} from '#server/core/feature';
-import type {Refusal} from '#server/core/refusal';
+import {Refusal} from '#server/core/refusal';
 import type {Services} from '#server/core/services';
 import type {Scope} from '#server/db/scope';
 import {authenticate, type Credentials} from './authenticate';
@@ -179,6 +181,10 @@ export class Hub {
     feed.tables = scope.reads.tables;
 
     const json = JSON.stringify(view);
+    // It would fill the socket and take every other topic down with it. The same URL still answers over HTTP.
+    if (Buffer.byteLength(json) > LIVE_LIMITS.viewBytes) {
+      return void this.end(practice, feed, new Refusal(commonProblems.too_large));
+    }
     return {feed, subscribers, json, content: 'rev' in view ? json.replace(`"rev":${scope.rev}`, '') : json};
   }
 

@@ -2,7 +2,7 @@ import * as z from 'zod/mini';
 import type {ProblemBody} from './problems';
 
 export const LIVE_PATH = '/live';
-export const LIVE_LIMITS = {topics: 64, messageBytes: 4096} as const;
+export const LIVE_LIMITS = {topics: 64, messageBytes: 4096, viewBytes: 2 * 1024 * 1024} as const;
 
 /** The first message carries `deviceId` or `token`. A topic is the URL of a live route, without its first slash. */
 export const ClientMessage = z.partial(

@@ -10,13 +10,17 @@ const PING_EVERY = 10 * SECOND;
 const ANSWER_TIMEOUT = 5 * SECOND;
 const FIRST_BACKOFF = 250;
 const LONGEST_BACKOFF = 3 * SECOND;
+/** A socket that is cut sooner has not worked, whatever it brought. Each new one costs the server all its views. */
+const STEADY_AFTER = 30 * SECOND;
+const LONGEST_BACKOFF_AFTER_CUTS = 60 * SECOND;
 
 interface Subscription {
   listener: Listener;
   askedAt: number;
   /** This connection has brought its view, and so will bring every change. */
   answered?: boolean;
-  suspended?: boolean;
+  /** The server has dropped the topic for a reason that may pass, and so cannot say when it has. */
+  askAgain?: boolean;
 }
 
 /** Owns one WebSocket: opens it while there are topics, pings it, and subscribes again after every reconnect. */
@@ -25,6 +29,9 @@ export class SocketTransport implements Transport {
   private socket?: WebSocket;
   private timer?: ReturnType<typeof setTimeout>;
   private failures = 0;
+  /** In a row, each soon after opening. */
+  private cuts = 0;
+  private openedAt = 0;
   connected = false;
 
   constructor(
@@ -63,12 +70,13 @@ export class SocketTransport implements Transport {
     this.after(2 * ANSWER_TIMEOUT, () => this.lose());
     socket.onopen = () => {
       this.connected = true;
+      this.openedAt = Date.now();
       this.send(this.credential);
       for (const topic of this.topics.keys()) this.ask(topic);
       this.ping();
     };
     socket.onmessage = ({data}) => this.receive(JSON.parse(data as string) as ServerMessage);
-    socket.onclose = () => this.lose();
+    socket.onclose = () => this.lose({cut: this.connected});
   }
 
   private receive(message: ServerMessage): void {
@@ -79,7 +87,7 @@ export class SocketTransport implements Transport {
     const subscription = this.topics.get(message.topic);
     if (subscription) {
       subscription.answered = 'view' in message;
-      subscription.suspended = 'error' in message && message.error.code === 'practice_suspended';
+      subscription.askAgain = 'error' in message && ['practice_suspended', 'too_large'].includes(message.error.code);
     }
     if ('view' in message) {
       this.failures = 0;
@@ -89,6 +97,8 @@ export class SocketTransport implements Transport {
     const problem = new ApiProblem(message.error.status, message.error);
     // A temporary failure, after which the server has dropped the topic. Reconnecting subscribes to it again.
     if (problem.isTransient) this.lose();
+    // Too large for a socket, so it is fetched: now, and after each ping until it fits again.
+    else if (problem.code === 'too_large') subscription?.listener({changed: true});
     else subscription?.listener({problem}, {askedAt: nextMoment()});
   }
 
@@ -96,13 +106,17 @@ export class SocketTransport implements Transport {
     for (const [topic, {answered}] of this.topics) if (answered) this.onFreshness(topic, current);
   }
 
-  private lose(): void {
+  private lose({cut} = {cut: false}): void {
     const wasConnected = this.connected;
     this.reportFreshness(false);
     for (const subscription of this.topics.values()) subscription.answered = false;
     this.close();
     if (wasConnected) this.onLost();
-    const wait = backoff(this.failures++, FIRST_BACKOFF, LONGEST_BACKOFF);
+    if (wasConnected && Math.abs(Date.now() - this.openedAt) >= STEADY_AFTER) this.cuts = 0;
+    const wait = Math.max(
+      backoff(this.failures++, FIRST_BACKOFF, LONGEST_BACKOFF),
+      cut ? backoff(this.cuts++, FIRST_BACKOFF, LONGEST_BACKOFF_AFTER_CUTS) : 0,
+    );
     if (this.topics.size > 0) this.after(wait, () => this.open());
   }
 
@@ -113,8 +127,7 @@ export class SocketTransport implements Transport {
   }
 
   private ping(): void {
-    // The server drops a refused topic, so it cannot say when a suspension ends.
-    for (const [topic, {suspended}] of this.topics) if (suspended) this.ask(topic);
+    for (const [topic, {askAgain}] of this.topics) if (askAgain) this.ask(topic);
     this.send({ping: true});
     this.after(ANSWER_TIMEOUT, () => this.lose());
   }
