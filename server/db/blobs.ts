@@ -20,7 +20,7 @@ declare module '#server/db/tables' {
       /** The practice whose allowance it uses. */
       chargedTo: string | null;
       size: number;
-      /** Until then it may be without an owner, because it is still being written. */
+      /** Until then it may be without an owner, because it is still being written or waits for an undo. */
       writingUntil: Instant;
     };
     blobParts: {id: string; blobId: string; bytes: Buffer};
@@ -81,6 +81,11 @@ export async function giveBlobTo(
     .set({...owner, writingUntil: 0})
     .where('id', '=', id)
     .execute();
+}
+
+/** For a blob whose owner is about to be deleted, but may be put back. */
+export async function keepBlobUntil(scope: Scope, {id}: BlobKey, writingUntil: Instant): Promise<void> {
+  await scope.shared.updateTable('blobs').set({writingUntil}).where('id', '=', id).execute();
 }
 
 export async function bytesInUse(scope: Scope): Promise<number> {

@@ -9,7 +9,9 @@ import type {KeyPlace} from '#server/db/idempotency';
 /** Beside those that a route declares. */
 const ON_EVERY_WRITE: RateLimit[] = [
   {counts: 'writes', by: ['patient'], per: 'device', most: 1000, window: HOUR},
-  {counts: 'writes', by: ['patient', 'anyone'], per: 'address', most: 5000, window: HOUR},
+  {counts: 'writes', by: ['patient'], per: 'address', most: 5000, window: HOUR},
+  // Apart, so that patients on the practice's Wi-Fi cannot keep its TV from being paired.
+  {counts: 'anonymous writes', by: ['anyone'], per: 'address', most: 5000, window: HOUR},
 ];
 
 /** Each number or email address that a patient gives is sent a message, at the operator's cost and to anybody. */

@@ -5,6 +5,7 @@ import type {Caller} from '#server/core/caller';
 import type {Endpoint, FileAnswer} from '#server/core/feature';
 import {invalidInput} from '#server/core/refusal';
 import type {Services} from '#server/core/services';
+import {noteStaffSource} from '#server/features/identity';
 import {authenticate, readCredentials} from './authenticate';
 import {clientAddress} from './clientAddress';
 import {dispatch, parseInput, parseParams, shapeAnswer} from './dispatch';
@@ -60,6 +61,7 @@ function mount(app: FastifyInstance, endpoint: Endpoint, services: Services, rea
         address: clientAddress(request.ip),
       };
       const key = idempotencyKeyOf(request);
+      if (caller.kind === 'staff') await noteStaffSource(services, caller.practiceId, checked.address);
       const {value, rev, isReplay} = await (reader
         ? reader.read(request, body => dispatch(endpoint, {...checked, body}, key))
         : dispatch(endpoint, checked, key));

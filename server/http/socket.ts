@@ -6,23 +6,25 @@ import type {WebSocket} from 'ws';
 import {ClientMessage, LIVE_LIMITS, LIVE_PATH, type ServerMessage} from '#common/contract/live';
 import {commonProblems} from '#common/contract/problems';
 import {SECOND} from '#common/domain/time';
-import {isLoopback} from '#server/config';
 import type {Endpoint, ScopedEndpoint} from '#server/core/feature';
 import {found, invalidInput, Refusal} from '#server/core/refusal';
 import type {Services} from '#server/core/services';
+import {noteStaffSource} from '#server/features/identity';
 import {authenticate, readCredentials, type Credentials} from './authenticate';
 import {clientAddress} from './clientAddress';
 import {watchDatabase} from './databaseWatch';
 import {parseInput, parseParams, practiceOf} from './dispatch';
 import {asRefusal} from './errors';
 import type {Hub, Subscriber} from './hub';
+import {SocketCount} from './socketCount';
 
 const HEARTBEAT = 30 * SECOND;
 const PINGS_AT_ONCE = 50;
 const MOST_UNREAD_BYTES = 4 * 1024 * 1024;
 const MOST_WAITING_MESSAGES = 4 * LIVE_LIMITS.topics;
-const MOST_SOCKETS = 50_000;
-const MOST_SOCKETS_OF_AN_ADDRESS = 500;
+/** A socket that found no place has this long to show a token. */
+const TIME_TO_SHOW_TOKEN = 2 * SECOND;
+const MOST_WITHOUT_PLACE = 500;
 const PING = JSON.stringify({ping: true} satisfies ClientMessage);
 const PONG = JSON.stringify({pong: true} satisfies ServerMessage);
 const STALE_PONG = JSON.stringify({pong: true, stale: true} satisfies ServerMessage);
@@ -34,6 +36,10 @@ interface LiveContext {
   hub: Hub;
   topics: Router.Instance<Router.HTTPVersion.V1>;
   databaseAnswers: boolean;
+  /** Staff and TVs fall back on places of their own, so that patients on their Wi-Fi cannot keep them out. */
+  places: Record<'anyone' | 'withToken', SocketCount>;
+  /** Oldest first. */
+  withoutPlace: Set<WebSocket>;
 }
 
 function parseMessage(text: string): ClientMessage {
@@ -53,6 +59,7 @@ class Connection implements Subscriber {
   private silentBeats = 0;
   private hasPinged = false;
   private pingedThisBeat = false;
+  private freePlace?: () => void;
 
   constructor(
     private readonly socket: WebSocket,
@@ -61,7 +68,13 @@ class Connection implements Subscriber {
   ) {
     socket.on('message', data => this.receive(String(data)));
     socket.on('pong', () => this.credentials && (this.silentBeats = 0));
-    socket.on('close', () => this.subscriptions.forEach(unsubscribe => unsubscribe()));
+    socket.on('close', () => {
+      this.subscriptions.forEach(unsubscribe => unsubscribe());
+      this.freePlace?.();
+      context.withoutPlace.delete(socket);
+    });
+    this.freePlace = context.places.anyone.takePlace(address);
+    if (!this.freePlace) this.awaitToken();
   }
 
   send(message: string): void {
@@ -86,6 +99,21 @@ class Connection implements Subscriber {
   /** Tells whether its views can be trusted. A client that never pings expects no pong. */
   pong(): void {
     if (this.hasPinged) this.send(this.context.databaseAnswers ? PONG : STALE_PONG);
+  }
+
+  private awaitToken(): void {
+    const {socket} = this;
+    const {withoutPlace} = this.context;
+    const [oldest] = withoutPlace.add(socket);
+    if (oldest && withoutPlace.size > MOST_WITHOUT_PLACE && withoutPlace.delete(oldest)) oldest.terminate();
+    setTimeout(() => this.freePlace ?? socket.close(TRY_AGAIN_LATER), TIME_TO_SHOW_TOKEN).unref();
+  }
+
+  private findPlace({claims}: Credentials): boolean {
+    const {places, withoutPlace} = this.context;
+    if (claims?.practiceId && this.isOpen) this.freePlace ??= places.withToken.takePlace(this.address);
+    if (this.freePlace) withoutPlace.delete(this.socket);
+    return this.freePlace !== undefined;
   }
 
   private answerPing(): void {
@@ -115,6 +143,7 @@ class Connection implements Subscriber {
     if (!this.credentials) {
       const credentials = await readCredentials(services, deviceId, token);
       if (!credentials.patient && !credentials.claims) throw new Refusal(commonProblems.unauthorized);
+      if (!this.findPlace(credentials)) return this.socket.close(TRY_AGAIN_LATER);
       this.credentials = credentials;
     }
     if (ping) this.answerPing();
@@ -147,6 +176,7 @@ class Connection implements Subscriber {
       services,
     };
     const practiceId = await practiceOf(endpoint, request);
+    if (request.caller.kind === 'staff') await noteStaffSource(services, practiceId, this.address);
     if (this.isOpen)
       this.subscriptions.set(topic, hub.subscribe(this, {topic, practiceId, endpoint, request, credentials}));
   }
@@ -175,9 +205,9 @@ export async function serveLive(
   for (const endpoint of endpoints) {
     if (endpoint.route.live && 'run' in endpoint) topics.on('GET', endpoint.route.path, () => {}, endpoint);
   }
-  const context = {services, hub, topics, databaseAnswers: true};
+  const places = {anyone: new SocketCount(), withToken: new SocketCount()};
+  const context: LiveContext = {services, hub, topics, databaseAnswers: true, places, withoutPlace: new Set()};
   const connections = new Set<Connection>();
-  const socketsOf = new Map<string, number>();
   const heartbeat = setInterval(() => void forAll(connections, 'beat'), HEARTBEAT).unref();
   services.onClose(() => clearInterval(heartbeat));
   watchDatabase(
@@ -202,20 +232,9 @@ export async function serveLive(
     live.get(LIVE_PATH, {websocket: true, preHandler: dropReply}, (socket, request) => {
       // The plugin's own listener holds on to the request.
       socket.removeAllListeners('error').on('error', socket.terminate);
-      const address = clientAddress(request.ip);
-      const open = socketsOf.get(address) ?? 0;
-      if (connections.size >= MOST_SOCKETS || (open >= MOST_SOCKETS_OF_AN_ADDRESS && !isLoopback(address))) {
-        return socket.close(TRY_AGAIN_LATER);
-      }
-      const connection = new Connection(socket, address, context);
+      const connection = new Connection(socket, clientAddress(request.ip), context);
       connections.add(connection);
-      socketsOf.set(address, open + 1);
-      socket.on('close', () => {
-        connections.delete(connection);
-        const left = (socketsOf.get(address) ?? 1) - 1;
-        if (left > 0) socketsOf.set(address, left);
-        else socketsOf.delete(address);
-      });
+      socket.on('close', () => connections.delete(connection));
     });
   });
 }

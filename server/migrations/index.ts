@@ -30,6 +30,7 @@ import {notifications} from './165-notifications';
 import {requests} from './170-requests';
 import {files} from './175-files';
 import {serverState} from './180-server-state';
+import {sources} from './195-sources';
 import type {Step} from './storedData';
 
 /** Run in the order of their names. */
@@ -66,5 +67,6 @@ export const STEPS: Record<string, Step> = {
   '170-requests': requests,
   '175-files': files,
   '180-server-state': serverState,
+  '195-sources': sources,
   // A later release adds its steps here, and never changes one that was released.
 };

@@ -289,12 +289,12 @@ describe('queues and tickets', () => {
     expect(await names()).toHaveLength(5);
   });
 
-  test('the 201st in a queue is refused', async () => {
+  test('the 201st in a queue is refused, unless reception adds it', async () => {
     const {admin, queueId, join, names} = await practice();
     for (let count = 0; count < 200; count++) await join();
-    for (const caller of [server.patient(), admin])
-      await answers('422 queue_full', caller, 'POST', '/tickets', {queueId, patientName: 'A'});
+    await answers('422 queue_full', server.patient(), 'POST', '/tickets', {queueId, patientName: 'A'});
     expect(await names()).toHaveLength(200);
+    expect(await admin.post('/tickets', {queueId, patientName: 'A'})).toMatchObject({ahead: 200});
   });
 
   test('a replay gets the first answer, and keys are per caller', async () => {

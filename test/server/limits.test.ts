@@ -42,6 +42,7 @@ async function freeSlots(admin, queueId: string) {
 
 test('60 patients on one Wi-Fi all look up, join, book three times and watch', async () => {
   const {device, admin, queueId, code} = await behindProxy();
+  await admin.get('/queues', undefined, WIFI);
   const slots = await freeSlots(admin, queueId);
   for (let turn = 0; turn < 60; turn++) {
     const phone = device(turn);
@@ -53,8 +54,9 @@ test('60 patients on one Wi-Fi all look up, join, book three times and watch', a
   expect((await admin.get('/queues')).items[0].length).toBe(60);
 });
 
-test('one address cannot fill a queue, on however many servers', async () => {
-  const {server, device, queueId} = await behindProxy();
+test("even the practice's Wi-Fi cannot fill a queue, on however many servers", async () => {
+  const {server, admin, device, queueId} = await behindProxy();
+  await admin.get('/queues', undefined, WIFI);
   const join = (turn: number, headers = WIFI) =>
     device(turn).request('POST', '/tickets', {queueId, patientName: 'X'}, headers);
   expect(await statuses(125, join)).toEqual({201: 120, 429: 5});
@@ -64,8 +66,9 @@ test('one address cannot fill a queue, on however many servers', async () => {
   expect((await join(0)).status).toBe(201);
 });
 
-test('one address cannot hoard the calendar, even from a whole IPv6 network', async () => {
+test('nor hoard the calendar, even as a whole IPv6 network', async () => {
   const {device, admin, queueId} = await behindProxy();
+  await admin.get('/queues', undefined, from('2001:db8::ffff'));
   const slots = await freeSlots(admin, queueId);
   const book = (turn: number) =>
     device(turn).request('POST', `/slots/${slots[turn].id}/book`, {name: 'X'}, from(`2001:db8::${turn + 1}`));

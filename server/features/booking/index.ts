@@ -12,6 +12,7 @@ export const bookingFeatures: Feature[] = [holidays, kinds, appointments, schedu
 export {absencesOf, absenceViews, absentSpans, isDoctorAbsent} from './appointments/absentTime';
 export {readBookingMessage} from './appointments/bookingMessages';
 export {removeCards} from './appointments/bookingCards';
+export {freeTimeOf} from './appointments/cancel';
 export {earlierOffers} from './appointments/earlierSlots';
 export {
   bookingsDue,
@@ -28,6 +29,7 @@ export {
 } from './appointments/queries';
 export {readBookingCard} from './appointments/readBookingCard';
 export {remindAgain, takeTomorrowsReminders} from './appointments/reminders';
+export {retakeTime} from './appointments/retakeTime';
 export {searchBookings, type SearchCursor} from './appointments/search';
 export type {BookingRow} from './appointments/tables';
 export {linkTicket, releaseTicket} from './appointments/ticketLink';

@@ -1,4 +1,4 @@
-// Who is calling: accounts, members, the second factor, the audit log, and blocked devices.
+// Who is calling: accounts, members, the second factor, the audit log, blocks, and what one network address holds.
 import type {Feature} from '#server/core/feature';
 import {audit} from './audit';
 import {members} from './members';
@@ -12,6 +12,9 @@ export {enterLastPractice, enterPractice} from './accounts/sessions';
 export {isSignUpOpen, setSignUpOpen} from './accounts/signUp';
 export {auditAdminWrite} from './audit/adminWrites';
 export {record} from './audit/log';
-export {blockDevice, liftBlock, refuseBlocked} from './blocks/blocks';
+export {block, liftBlock, refusalWithPhone, refuseBlocked} from './blocks/blocks';
 export {addMember} from './members/members';
 export {resetFactor} from './secondFactor/manage';
+export {admit, hasChatFrom, noteOrigin, refuseBeyondShare, refuseSending, type Sending} from './sources/admission';
+export {holdsPlace, holdsTime, sentFrom, type SentTable} from './sources/holdings';
+export {foreignOrigins, noteStaffSource, originOf} from './sources/sources';

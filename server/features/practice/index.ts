@@ -5,10 +5,11 @@ import {practices} from './details';
 import {links} from './links';
 import {print} from './print';
 import {privacy} from './privacy';
+import {removal} from './removal';
 import {resuming} from './resuming';
 import {setup} from './setup';
 
-export const practiceFeatures: Feature[] = [privacy, resuming, practices, print, links, setup, branding];
+export const practiceFeatures: Feature[] = [privacy, resuming, practices, print, links, removal, setup, branding];
 
 export {deletePractice} from './details/deletePractice';
 export {practiceView} from './details/views';

@@ -12,6 +12,7 @@ export const queueFeatures: Feature[] = [queues, rooms, tickets, arrival, statis
 export {readTicketCard} from './arrival/ticketCards';
 export {readTicketMessage} from './tickets/ticketMessages';
 export {claimSlip, makeRoomForTicket} from './tickets/claim';
+export {removeWithBlock} from './tickets/desk';
 export {boardTicket, patientTicket, patientView as patientTicketView} from './tickets/views';
 export {publicQueues, staffQueue} from './today/queueViews';
 export {findQueue, listQueues} from './today/queues';

@@ -158,7 +158,7 @@ export const bookingRoutes = {
     answer: z.extend(Booking, withLink),
     staffAnswer: z.extend(StaffBooking, withLink),
     creates: true,
-    problems: [...timeProblems, booking_limit, ticketProblems.device_blocked],
+    problems: [...timeProblems, booking_limit, ticketProblems.device_blocked, ticketProblems.address_limit],
     limits: [{counts: 'bookings', by: ['patient'], per: 'address and practice', most: 200, window: DAY}],
   }),
   cancel: route({

@@ -24,8 +24,19 @@ export const CARD_KINDS = {
    * A broadcast has `text`, or a `preset` that the device puts into its own language. `moved_queue` has the queue's
    * name as `text`, and `day_ended` has `at` if the patient had been called. `leave_later` withdraws `leave_now`,
    * with the new time to leave as `at`; `delayed` is for someone on the way, with their likely turn as `at`.
+   * `all_removed` is for a device whose bookings, chat or requests reception has removed.
    */
-  notice: ['broadcast', 'moved_queue', 'queue_cleared', 'day_closed', 'day_ended', 'removed', 'leave_later', 'delayed'],
+  notice: [
+    'broadcast',
+    'moved_queue',
+    'queue_cleared',
+    'day_closed',
+    'day_ended',
+    'removed',
+    'all_removed',
+    'leave_later',
+    'delayed',
+  ],
 } as const;
 
 export type CardType = keyof typeof CARD_KINDS;

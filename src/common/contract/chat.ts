@@ -41,6 +41,7 @@ export const Thread = z.object({
   ticketId: TextOrNull,
   /** Only workflows have written so far. */
   automatic: z.boolean(),
+  /** With the first 200 characters of its `body`. */
   last: z.nullable(Message),
   expiresAt: InstantText,
 });
@@ -48,7 +49,7 @@ export type Thread = z.infer<typeof Thread>;
 
 export const chatProblems = problems({
   chat_off: [409, 'This practice has switched chat off'],
-  thread_full: [422, `A chat can hold at most ${LIMITS.messagesInThread} messages a day`],
+  thread_full: [422, 'This chat, or the list of chats, is full for today'],
   ticket_without_device: [409, 'No phone is attached to this ticket'],
 });
 
@@ -72,7 +73,12 @@ export const chatRoutes = {
     body: z.object({patientName: PersonName, body: MessageBody, clientId: z.optional(Id)}),
     answer: Message,
     creates: true,
-    problems: [chatProblems.chat_off, chatProblems.thread_full, ticketProblems.device_blocked],
+    problems: [
+      chatProblems.chat_off,
+      chatProblems.thread_full,
+      ticketProblems.device_blocked,
+      ticketProblems.address_limit,
+    ],
   }),
   readOwn: route({
     method: 'POST',

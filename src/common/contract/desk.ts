@@ -66,7 +66,7 @@ export const deskRoutes = {
   finished: route({
     method: 'GET',
     path: '/board/finished',
-    summary: "Today's ended tickets, the latest first",
+    summary: "Today's 1,000 latest ended tickets, the latest first",
     who: ['staff'],
     answer: list(BoardTicket),
     live: true,
@@ -111,7 +111,7 @@ export const deskRoutes = {
   remove: route({
     method: 'POST',
     path: '/tickets/:id/remove',
-    summary: 'Ends a ticket as `left`; with `block`, its device is refused for 24 hours',
+    summary: 'Ends a ticket as `left`; with `block`, its device and address are refused for 24 hours',
     who: ['staff'],
     body: z.object({block: z.optional(z.boolean())}),
     shown: BoardTicket,

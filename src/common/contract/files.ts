@@ -34,7 +34,7 @@ export const uploadRoutes = {
     who: ['patient'],
     upload: FILE_LIMITS.bytes,
     answer: Upload,
-    problems: [...Object.values(uploadProblems), ticketProblems.device_blocked],
+    problems: [...Object.values(uploadProblems), ticketProblems.device_blocked, ticketProblems.address_limit],
     limits: [
       {counts: 'uploads', per: 'device', most: 60, window: HOUR},
       {counts: 'uploads', per: 'address', most: 300, window: HOUR},

@@ -151,6 +151,7 @@ export const SENDING_PROBLEMS = [
   requestProblems.inbox_full,
   requestProblems.closed_too_long,
   ticketProblems.device_blocked,
+  ticketProblems.address_limit,
   ...Object.values(attachProblems),
 ] as const;
 

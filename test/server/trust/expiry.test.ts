@@ -29,7 +29,17 @@ const ABOUT_NO_PATIENT = [
   ...['endings', 'staffActivity'],
 ];
 /** Empty at most times, also on a busy day. */
-const SHORT_LIVED = ['lastMessages', 'counters', 'outbox', 'pairings', 'signInCodes', 'lostPractices'];
+const SHORT_LIVED = [
+  'origins',
+  'staffSources',
+  'removedRecords',
+  'lastMessages',
+  'counters',
+  'outbox',
+  'pairings',
+  'signInCodes',
+  'lostPractices',
+];
 
 async function busyMonday() {
   const pushes = await startPushService();

@@ -111,6 +111,8 @@ function inputsOf(practice: BusyPractice, patient: BusyPatient, who: Who): Recor
         : [{body: {beforeId: walkIn.id}}, {body: {state: 'called', roomId}}],
     'POST /tickets/:id/call-again': {params: {id: practice.call.id}},
     'POST /tickets/:id/move': {body: {queueId: spareId, beforeId: records.ticket.id}},
+    'GET /sources/:id': {params: {id: records.booking.id}},
+    'POST /sources/:id/remove': {params: {id: records.ticket.id}},
     'POST /tickets/:id/remove': {body: {block: true}},
     'POST /practices/:code/claims': [
       {as: newcomer, body: {token: walkIn.claimToken}},

@@ -1,6 +1,7 @@
 import {bookingRoutes, type CancelledBooking} from '#common/contract/bookings';
 import {reminderRoutes, slotRoutes} from '#common/contract/slots';
 import {byId, idIn, implement, type Feature} from '#server/core/feature';
+import {admit} from '#server/features/identity';
 import {linkToRecord, reachOf} from '#server/features/notify';
 import {book, changeBooking} from './book';
 import {calendarFile, cancellationFile} from './calendarFile';
@@ -35,6 +36,7 @@ import {
   slotWithBooking,
   staffSlot,
 } from './slots';
+import type {BookingRow} from './tables';
 import {keepVisits} from './ticketLink';
 
 const slotEndpoints = implement(slotRoutes, {
@@ -59,8 +61,12 @@ const {mine: _mine, ...calendarRoutes} = bookingRoutes;
 const bookingEndpoints = implement(calendarRoutes, {
   book: {
     via: idIn('slots'),
-    async run({scope, caller, params, body, language, services}) {
-      const booking = await book(scope, caller, {slotId: params.id, kindId: body.kindId}, body, language);
+    async run({scope, caller, params, body, language, address, services}) {
+      const make = (): Promise<BookingRow> =>
+        book(scope, caller, {slotId: params.id, kindId: body.kindId}, body, language);
+      const booking = await (caller.kind === 'staff'
+        ? make()
+        : admit({scope, address}, 'booking', {bookings: 1}, make));
       return {...bookingView(scope, booking), link: await linkToRecord(scope, services.publicUrl, booking.id)};
     },
   },

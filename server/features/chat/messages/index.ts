@@ -1,7 +1,7 @@
 import {chatProblems, chatRoutes} from '#common/contract/chat';
 import {implement, type Feature} from '#server/core/feature';
 import {found, Refusal} from '#server/core/refusal';
-import {refuseBlocked} from '#server/features/identity';
+import {admit, hasChatFrom, refuseBlocked} from '#server/features/identity';
 import {noteEndings} from '#server/features/requests';
 import {
   findThread,
@@ -18,9 +18,11 @@ import {listThreads} from './threads';
 export const chat: Feature = {
   endpoints: implement(chatRoutes, {
     own: async ({scope, caller}) => ({items: await listMessages(scope, await threadOfDevice(scope, caller.deviceRef))}),
-    async send({scope, caller: {deviceRef}, language, body}) {
+    async send({scope, caller: {deviceRef}, language, address, body}) {
       await refuseBlocked(scope, deviceRef);
-      return sendToPractice(scope, {deviceRef, language}, body);
+      const sending = {scope, address};
+      const adding = {conversations: (await hasChatFrom(sending, deviceRef)) ? 0 : 1, messages: 1};
+      return admit(sending, 'message', adding, () => sendToPractice(scope, {deviceRef, language}, body));
     },
     readOwn: async ({scope, caller, body}) =>
       markRead(scope, found(await threadOfDevice(scope, caller.deviceRef)), 'staff', body.messageId),

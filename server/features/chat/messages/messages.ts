@@ -1,4 +1,5 @@
 import {randomUUID} from 'node:crypto';
+import {sql} from 'kysely';
 import {chatProblems, type Message} from '#common/contract/chat';
 import type {Language} from '#common/domain/languages';
 import {LIMITS} from '#common/domain/limits';
@@ -7,6 +8,7 @@ import {iso} from '#common/domain/time';
 import {found, Refusal} from '#server/core/refusal';
 import type {Scope} from '#server/db/scope';
 import type {Row} from '#server/db/tables';
+import {refusalWithPhone} from '#server/features/identity';
 import {chatExpiry} from './tables';
 
 type ThreadRow = Row<'threads'>;
@@ -104,10 +106,25 @@ async function append(scope: Scope, thread: ThreadRow, message: NewMessage): Pro
 }
 
 async function isFull(scope: Scope, thread: ThreadRow): Promise<boolean> {
+  const own = scope.from('messages').where('threadId', '=', thread.id);
+  const {bytes} = (await own.select(sql<number>`sum(length("content"))`.as('bytes')).executeTakeFirst()) ?? {};
+  if (Number(bytes) >= LIMITS.bytesInThread) return true;
   const oldestAllowed = thread.lastPosition - LIMITS.messagesInThread + 1;
   if (oldestAllowed <= 0) return false;
-  const own = scope.from('messages').select('id').where('threadId', '=', thread.id);
-  return (await own.where('position', '=', oldestAllowed).executeTakeFirst()) !== undefined;
+  return (await own.select('id').where('position', '=', oldestAllowed).executeTakeFirst()) !== undefined;
+}
+
+/** For a patient's first message. The practice can still write to anybody, and be answered. */
+async function refuseAnotherThread(scope: Scope): Promise<void> {
+  const begun = scope.from('threads').select('id').where('automatic', '=', false);
+  if (
+    await begun
+      .limit(1)
+      .offset(LIMITS.threads - 1)
+      .executeTakeFirst()
+  ) {
+    throw refusalWithPhone(scope, chatProblems.thread_full);
+  }
 }
 
 export async function sendToPractice(
@@ -115,8 +132,9 @@ export async function sendToPractice(
   patient: Correspondent,
   message: Pick<NewMessage, 'body' | 'patientName' | 'clientId'>,
 ): Promise<Message> {
+  if (!(await threadOfDevice(scope, patient.deviceRef))) await refuseAnotherThread(scope);
   const thread = await openThread(scope, patient);
-  if (await isFull(scope, thread)) throw new Refusal(chatProblems.thread_full);
+  if (await isFull(scope, thread)) throw refusalWithPhone(scope, chatProblems.thread_full);
   return append(scope, {...thread, language: patient.language}, {...message, sender: 'patient'});
 }
 

@@ -1,4 +1,5 @@
 import {randomUUID} from 'node:crypto';
+import type {Problem} from '#common/contract/problems';
 import {ticketProblems} from '#common/contract/tickets';
 import {RETENTION, type Instant} from '#common/domain/time';
 import {Refusal} from '#server/core/refusal';
@@ -8,26 +9,44 @@ import type {Scope} from '#server/db/scope';
 
 declare module '#server/db/tables' {
   interface Tables {
-    /** The column is not called `deviceRef`, so that "Delete my data" does not lift the block. */
+    /** Of a device or a source. The column is not called `deviceRef`, so that "Delete my data" does not lift the block. */
     deviceBlocks: {id: string; practiceId: string; blockedRef: string; expiresAt: Instant};
+  }
+}
+
+declare module '#server/core/events' {
+  interface Events {
+    /** By an undo, so what was removed with the block is to come back. A listener may refuse. */
+    block_lifted: {blockId: string};
   }
 }
 
 const blockExpiry = keptFor(RETENTION);
 
-export async function blockDevice(scope: Scope, deviceRef: string): Promise<string> {
-  const id = randomUUID();
-  await scope.insert('deviceBlocks', {id, blockedRef: deviceRef, expiresAt: blockExpiry(scope.now)}).execute();
-  return id;
-}
-
-export async function liftBlock(scope: Scope, id: string): Promise<void> {
-  await scope.delete('deviceBlocks').where('id', '=', id).execute();
-}
-
 const listBlocks = cached(scope => scope.from('deviceBlocks').selectAll().execute());
 
-export async function refuseBlocked(scope: Scope, deviceRef: string): Promise<void> {
-  if ((await listBlocks(scope)).some(({blockedRef}) => blockedRef === deviceRef))
-    throw new Refusal(ticketProblems.device_blocked);
+/** Blocks devices and sources together. The id that it gives is the beginning of each row's. */
+export async function block(scope: Scope, refs: readonly string[]): Promise<string> {
+  const blockId = randomUUID();
+  const expiresAt = blockExpiry(scope.now);
+  for (const [place, blockedRef] of refs.entries()) {
+    await scope.insertRow('deviceBlocks', {id: `${blockId}/${place}`, blockedRef, expiresAt});
+  }
+  return blockId;
+}
+
+export async function liftBlock(scope: Scope, blockId: string): Promise<void> {
+  for (const {id} of await listBlocks(scope)) {
+    if (id.startsWith(blockId)) await scope.delete('deviceBlocks').where('id', '=', id).execute();
+  }
+  await scope.emit({type: 'block_lifted', blockId});
+}
+
+/** It may be a real patient whom this hits, so they are given another way to the practice. */
+export const refusalWithPhone = ({practice: {phone}}: Scope, problem: Problem): Refusal =>
+  new Refusal(problem, phone ? {details: {phone}, message: `${problem.message}. Phone the practice: ${phone}`} : {});
+
+export async function refuseBlocked(scope: Scope, ref: string): Promise<void> {
+  if ((await listBlocks(scope)).some(({blockedRef}) => blockedRef === ref))
+    throw refusalWithPhone(scope, ticketProblems.device_blocked);
 }

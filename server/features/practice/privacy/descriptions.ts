@@ -129,5 +129,6 @@ export const DESCRIPTIONS: {[Table in DeviceTable]: Description<Row<Table>>} = {
   linkedDevices: {kind: 'link', sealed: {}},
   pushAddresses: {kind: 'push', sealed: {address: WITHHELD}},
   lastMessages: {kind: 'copies', sealed: {content: WITHHELD}},
+  removedRecords: {kind: 'copies', sealed: {content: WITHHELD}},
   idempotencyKeys: {kind: 'copies', sealed: {answer: WITHHELD}},
 };

@@ -5,7 +5,7 @@ import {isoOrNull, MINUTE, type Instant} from '#common/domain/time';
 import {byId, implement} from '#server/core/feature';
 import {invalidInput} from '#server/core/refusal';
 import type {Scope} from '#server/db/scope';
-import {blockDevice} from '#server/features/identity';
+import {block, foreignOrigins} from '#server/features/identity';
 import {findQueue, listQueues, pauseEnd, type QueueRow} from '../today/queues';
 import {endedFor, type TicketRow} from '../today/rows';
 import {loadQueueToday, loadToday, loadTodayAtDesk} from '../today/today';
@@ -56,6 +56,15 @@ function sendAway(edit: DayEdit, tickets: TicketRow[], why: 'removed' | 'queue_c
   return tickets;
 }
 
+/** Its undo brings the tickets back and lifts the block. */
+export async function removeWithBlock(scope: Scope, tickets: TicketRow[], blockId: string): Promise<string | null> {
+  const {undoId} = await undoable(scope, edit => {
+    sendAway(edit, tickets, 'removed');
+    edit.blockId = blockId;
+  });
+  return undoId;
+}
+
 function pause(edit: DayEdit, queue: QueueRow, until: Instant | null): void {
   const {now} = edit.scope;
   const isPaused = pauseEnd(queue, now) !== null;
@@ -87,7 +96,9 @@ export const deskEndpoints = implement(deskRoutes, {
         // A prankster who has already left can still be blocked.
         requireMove(isActive(ticket) || body.block === true);
         sendAway(edit, [ticket].filter(isActive), 'removed');
-        if (body.block && ticket.deviceRef) edit.blockId = await blockDevice(scope, ticket.deviceRef);
+        if (body.block && ticket.deviceRef) {
+          edit.blockId = await block(scope, [ticket.deviceRef, ...(await foreignOrigins(scope, [id]))]);
+        }
       }),
   },
   pause: {

@@ -24,8 +24,8 @@ export const rivalOf = (edit: DayEdit, {deviceRef, bookedFor}: TicketRow): Ticke
       )
     : undefined;
 
-/** Call it after the change. */
+/** Call it after the change. Only the desk's own tickets count, so that patients cannot get staff refused. */
 export function refuseOverflow(edit: DayEdit, queueId: string): void {
-  const waiting = edit.inQueue(queueId).filter(isWaiting);
+  const waiting = edit.inQueue(queueId).filter(ticket => isWaiting(ticket) && !ticket.deviceRef);
   if (waiting.length > LIMITS.waitingInQueue) throw new Refusal(ticketProblems.queue_full);
 }

@@ -1,7 +1,9 @@
 import {ticketRoutes, type Ticket} from '#common/contract/tickets';
 import {byId, idIn, implement, type Feature} from '#server/core/feature';
 import type {Scope} from '#server/db/scope';
+import {admit, originOf, refuseBeyondShare} from '#server/features/identity';
 import {linkToRecord} from '#server/features/notify';
+import type {TicketRow} from '../today/rows';
 import {loadToday, loadTodayAtDesk} from '../today/today';
 import {changeAsPatient, changeAsStaff, takeCompanionsAlong} from './changes';
 import {checkInEndpoints, eraseTicketOfBooking, keepWaiting} from './checkIn';
@@ -21,13 +23,21 @@ import {patientTicket, patientView, staffTicket, staffView} from './views';
 const asPatient = async (scope: Scope, action: (edit: DayEdit) => Promise<string>): Promise<Ticket> =>
   patientView(scope, await editDay(scope, 'patient', action));
 
+/** More persons count against the address that the ticket came from, wherever the patient is by now. */
+async function refuseLargerParty(scope: Scope, ticket: TicketRow, persons = ticket.persons): Promise<void> {
+  const sourceRef = persons > ticket.persons && (await originOf(scope, ticket.id));
+  if (sourceRef) await refuseBeyondShare(scope, sourceRef, {persons: persons - ticket.persons});
+}
+
 const ticketEndpoints = implement(ticketRoutes, {
   join: {
     via: ({body}) => ['queues', body.queueId],
-    async run({scope, caller, language, body, services}) {
+    async run({scope, caller, language, body, address, services}) {
       const ticket = await (caller.kind === 'staff'
         ? undoableOnTicket(scope, edit => addWalkIn(edit, body, language))
-        : asPatient(scope, edit => join(edit, {deviceRef: caller.deviceRef, language}, body)));
+        : admit({scope, address}, 'ticket', {persons: body.persons ?? 1, tickets: 1}, () =>
+            asPatient(scope, edit => join(edit, {deviceRef: caller.deviceRef, language}, body)),
+          ));
       return {...ticket, link: await linkToRecord(scope, services.publicUrl, ticket.id)};
     },
   },
@@ -56,6 +66,7 @@ const ticketEndpoints = implement(ticketRoutes, {
         ? onTicket(scope, params.id, (edit, id) => changeAsStaff(edit, id, body))
         : asPatient(scope, async edit => {
             const ticket = await reachableTicket(scope, caller.deviceRef, params.id);
+            await refuseLargerParty(scope, ticket, body.persons);
             changeAsPatient(edit, ticket, body);
             if (ticket.deviceRef === caller.deviceRef) takeCompanionsAlong(edit, ticket, body);
             return params.id;

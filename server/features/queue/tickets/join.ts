@@ -9,7 +9,6 @@ import type {Instant} from '#common/domain/time';
 import {refuseFutureBirth} from '#server/core/birthDate';
 import {refuseImpossiblePhone} from '#server/core/phone';
 import {Refusal} from '#server/core/refusal';
-import type {Scope} from '#server/db/scope';
 import {refuseBlocked} from '#server/features/identity';
 import type {NewContact} from '#server/features/notify';
 import {findQueue} from '../today/queues';
@@ -83,14 +82,16 @@ export async function addTicket(edit: DayEdit, newcomer: Newcomer): Promise<stri
     expiresAt: ticketExpiry(now),
   };
   edit.add(ticket, newcomer.contact);
-  refuseOverflow(edit, queueId);
+  if (edit.by === 'staff') refuseOverflow(edit, queueId);
   // Workflows need a device to send to, so a walk-in's event waits until a phone claims the ticket.
   if (deviceRef) edit.emit({type: 'ticket_created', ticketId: id, queueId});
   return id;
 }
 
-async function refuseClosed(scope: Scope, queueId: string): Promise<void> {
+async function refuseClosed({scope, by}: DayEdit, queueId: string): Promise<void> {
   const {closedReason} = (await loadQueueToday(scope, queueId)).opening;
+  // These two come of those who are waiting, and keep out only other patients.
+  if (by === 'staff' && (closedReason === 'full' || closedReason === 'after_closing')) return;
   if (closedReason === 'full') throw new Refusal(ticketProblems.queue_full);
   if (closedReason) throw new Refusal(ticketProblems.queue_closed, {details: {reason: closedReason}});
 }
@@ -101,13 +102,13 @@ export async function join(edit: DayEdit, device: Device, body: Joining): Promis
   refuseSecondTicket(edit, device.deviceRef);
   const {access} = (await loadQueueToday(edit.scope, body.queueId)).queue;
   if (access !== 'walk_in') throw new Refusal(ticketProblems.queue_closed, {details: {reason: access}});
-  await refuseClosed(edit.scope, body.queueId);
+  await refuseClosed(edit, body.queueId);
   return addTicket(edit, {...body, ...device, contact: {...body, ...device}, presence: body.presence ?? 'home'});
 }
 
 export async function addWalkIn(edit: DayEdit, body: Joining, deskLanguage: Language): Promise<string> {
   refuseFutureBirth(edit.scope, body.birthDate);
-  if (!body.evenIfClosed) await refuseClosed(edit.scope, body.queueId);
+  if (!body.evenIfClosed) await refuseClosed(edit, body.queueId);
   const contact = {...body, language: body.language ?? deskLanguage};
   return addTicket(edit, {...body, contact, presence: body.presence ?? (body.travelMinutes ? 'home' : 'here')});
 }

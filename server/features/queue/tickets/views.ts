@@ -2,6 +2,7 @@ import type {Board} from '#common/contract/desk';
 import type {BoardTicket, StaffTicket, Ticket, TicketForecast} from '#common/contract/tickets';
 import type {Forecast} from '#common/domain/forecast';
 import {cannotBeHereYet, departure} from '#common/domain/forecast/arrival';
+import {LIMITS} from '#common/domain/limits';
 import {waitMinutes} from '#common/domain/queue/estimate';
 import {isActive, isWaiting, UNANSWERED_CALL_MINUTES} from '#common/domain/queue/states';
 import {iso, isoOrNull, MINUTE, type Instant} from '#common/domain/time';
@@ -163,5 +164,6 @@ export async function finishedView(scope: Scope): Promise<BoardTicket[]> {
   return today.tickets
     .filter(row => !isActive(row))
     .sort((a, b) => Number(b.doneAt) - Number(a.doneAt))
+    .slice(0, LIMITS.finishedListed)
     .map(row => boardTicket(today, scope, row));
 }

@@ -24,17 +24,17 @@ export const files: Feature = {
   endpoints: implement(uploadRoutes, {
     put: {
       // The file is worked on and stored before the practice is locked, so that it holds up no call.
-      async unscoped({caller: {deviceRef}, params: {id}, body, services, read, write}) {
+      async unscoped({caller: {deviceRef}, params: {id}, body, address, services, read, write}) {
         if (!Id.safeParse(id).success) throw invalidInput({id: {code: 'invalid'}});
         const practiceId = await read(async scope => {
-          await refuseUploadBeyondLimits(scope, deviceRef, id);
+          await refuseUploadBeyondLimits({scope, address}, deviceRef, id);
           return scope.practice.id;
         });
         const {bytes, ...file} = await inFileWorker(practiceId, 'clean', () => body).catch((error: unknown) => {
           throw error instanceof UnusableFile ? new Refusal(uploadProblems[error.fault]) : error;
         });
         const blob = await writeBlob(services, practiceId, bytes);
-        return write(practiceId, scope => addUpload(scope, deviceRef, {...file, id, blob}));
+        return write(practiceId, scope => addUpload({scope, address}, deviceRef, {...file, id, blob}));
       },
     },
     list: async ({scope, caller}) => ({items: (await uploadsOf(scope, caller.deviceRef)).map(uploadView)}),

@@ -7,7 +7,7 @@ import type {Sealed} from '#server/adapters/crypto/seal';
 import {Refusal} from '#server/core/refusal';
 import {inBackups, keptFor} from '#server/db/retention';
 import type {Scope} from '#server/db/scope';
-import {refuseBlocked} from '#server/features/identity';
+import {noteOrigin, refuseBlocked, refuseSending, type Sending} from '#server/features/identity';
 import {bytesInUse, giveBlobTo, type BlobKey} from '#server/db/blobs';
 
 /** Its id is the one that the device chose. */
@@ -48,9 +48,12 @@ export const uploadView = ({file, expiresAt}: Omit<OwnUpload, 'rowId'>): Upload 
   expiresAt: iso(expiresAt),
 });
 
-export async function refuseUploadBeyondLimits(scope: Scope, deviceRef: string, id: string): Promise<void> {
+export async function refuseUploadBeyondLimits(sending: Sending, deviceRef: string, id: string): Promise<void> {
+  const {scope} = sending;
   await refuseBlocked(scope, deviceRef);
-  const others = (await uploadsOf(scope, deviceRef)).filter(({file}) => file.id !== id);
+  const own = await uploadsOf(scope, deviceRef);
+  const others = own.filter(({file}) => file.id !== id);
+  await refuseSending(sending, {uploads: others.length + 1 - own.length});
   if (others.length >= FILE_LIMITS.unsent || (await bytesInUse(scope)) > FILE_LIMITS.bytesOfPractice) {
     throw new Refusal(uploadProblems.upload_limit);
   }
@@ -60,12 +63,14 @@ export const removeUpload = (scope: Scope, {rowId}: OwnUpload): Promise<unknown>
   scope.delete('uploads').where('id', '=', rowId).execute();
 
 /** It replaces an upload with the same id. */
-export async function addUpload(scope: Scope, deviceRef: string, file: StoredFile): Promise<Upload> {
-  await refuseUploadBeyondLimits(scope, deviceRef, file.id);
+export async function addUpload(sending: Sending, deviceRef: string, file: StoredFile): Promise<Upload> {
+  const {scope} = sending;
+  await refuseUploadBeyondLimits(sending, deviceRef, file.id);
   const earlier = await findUpload(scope, deviceRef, file.id);
   if (earlier) await removeUpload(scope, earlier);
   const [id, expiresAt] = [randomUUID(), uploadExpiry(scope.now)];
   await scope.insertRow('uploads', {id, deviceRef, file: scope.seal(id, 'file', file), expiresAt});
+  await noteOrigin(sending, 'upload', id);
   await giveBlobTo(scope, file.blob, {uploadId: id});
   return uploadView({file, expiresAt});
 }

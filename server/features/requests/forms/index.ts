@@ -15,8 +15,8 @@ export const forms: Feature = {
     ...implement(submissionRoutes, {
       submit: {
         via: idIn('forms'),
-        run: ({scope, params, caller, language, body}) =>
-          submit(scope, params.id, {deviceRef: caller.deviceRef, language}, body),
+        run: ({scope, params, caller, language, address, body}) =>
+          submit(scope, params.id, {deviceRef: caller.deviceRef, language, address}, body),
       },
       own: async ({scope, caller}) => ({items: await listSubmissions(scope, caller)}),
       inbox: async ({scope, caller}) => ({items: await listSubmissions(scope, caller)}),

@@ -33,9 +33,14 @@ export const prescriptions: Feature = {
   endpoints: implement(prescriptionRoutes, {
     request: {
       via: ({body}) => ['practices', body.practiceId],
-      async run({scope, caller: {deviceRef}, language, services, body: {medication, ...rest}}) {
+      async run({scope, caller: {deviceRef}, language, address, services, body: {medication, ...rest}}) {
         const request = {...rest, kind: 'prescription', text: medication} as const;
-        const row = await sendRequest(scope, {deviceRef, language}, request, prescriptionProblems.prescription_limit);
+        const row = await sendRequest(
+          scope,
+          {deviceRef, language, address},
+          request,
+          prescriptionProblems.prescription_limit,
+        );
         return {
           ...asPrescription(await viewOf(scope, row)),
           link: await linkToRecord(scope, services.publicUrl, row.id),

@@ -27,8 +27,8 @@ export const records: Feature = {
   endpoints: implement(requestRoutes, {
     send: {
       via: ({body}) => ['practices', body.practiceId],
-      async run({scope, caller: {deviceRef}, language, body, services}) {
-        const row = await sendRequest(scope, {deviceRef, language}, body);
+      async run({scope, caller: {deviceRef}, language, address, body, services}) {
+        const row = await sendRequest(scope, {deviceRef, language, address}, body);
         return {...(await viewOf(scope, row)), link: await linkToRecord(scope, services.publicUrl, row.id)};
       },
     },

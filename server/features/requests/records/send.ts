@@ -10,7 +10,7 @@ import {refuseImpossiblePhone} from '#server/core/phone';
 import {Refusal} from '#server/core/refusal';
 import {forgetAnswersAbout} from '#server/db/idempotency';
 import type {Scope} from '#server/db/scope';
-import {refuseBlocked} from '#server/features/identity';
+import {noteOrigin, refuseBlocked, refuseSending} from '#server/features/identity';
 import {addContact} from '#server/features/notify';
 import {isHeld, scheduleFor} from '../delivery/holding';
 import {attachUploads} from '../files/uploads';
@@ -20,6 +20,8 @@ import type {Content} from './tables';
 export interface Sender {
   deviceRef: string;
   language: Language;
+  /** The network address. */
+  address: string;
 }
 
 interface NewRecord {
@@ -35,7 +37,7 @@ interface NewRecord {
 /** The one way in for requests and forms. */
 export async function addRecord(
   scope: Scope,
-  sender: Sender,
+  {address, ...sender}: Sender,
   {
     kind,
     content: {patientName, text, note = null, birthDate = null, phone = null},
@@ -46,6 +48,7 @@ export async function addRecord(
   }: NewRecord,
 ): Promise<RequestRow> {
   await refuseBlocked(scope, sender.deviceRef);
+  await refuseSending({scope, address}, {conversations: 1});
   const beyondLimit = scope.from('requests').select('id').limit(1);
   if (await beyondLimit.offset(LIMITS.requestsInPractice - 1).executeTakeFirst()) {
     throw new Refusal(requestProblems.inbox_full);
@@ -67,6 +70,7 @@ export async function addRecord(
     createdAt: scope.now,
   });
   const row = await added.returningAll().executeTakeFirstOrThrow();
+  await noteOrigin({scope, address}, 'request', id);
   await addContact(scope, 'request', id, {phone, email, language: sender.language});
   return attachments?.length ? {...row, files: await attachUploads(scope, row, attachments)} : row;
 }

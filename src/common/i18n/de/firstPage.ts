@@ -88,6 +88,7 @@ export const firstPage: Words<typeof english> = {
     queue_closed: 'Diese Warteschlange ist jetzt geschlossen.',
     queue_full: 'Diese Warteschlange ist voll. Versuchen Sie es später noch einmal.',
     device_blocked: 'Das ist von diesem Gerät aus gerade nicht möglich. Bitte rufen Sie die Praxis an.',
+    address_limit: 'Aus Ihrem Netz kam zu viel auf einmal. Bitte rufen Sie die Praxis an.',
     invalid_move: 'Das geht nicht mehr, weil sich die Warteschlange inzwischen geändert hat.',
     nobody_behind: 'Hinter Ihnen wartet niemand.',
     required: 'Bitte füllen Sie dieses Feld aus.',
@@ -270,6 +271,9 @@ export const firstPage: Words<typeof english> = {
     endedAfterCall: 'Diese Nummer ist mit dem Tag abgelaufen',
     endedAfterCallText: 'Sie wurden aufgerufen. Hier ist nichts mehr zu tun.',
     removed: 'Die Praxis hat Sie aus der Warteschlange genommen',
+    all_removed: 'Die Praxis hat entfernt, was Sie gesendet haben',
+    allRemovedText:
+      'Das gilt auch für Termine, Nachrichten und Anfragen. Ist das ein Irrtum, rufen Sie bitte die Praxis an.',
     placeLost: 'Sie stehen nicht mehr in der Warteschlange. Rufen Sie die Praxis an, wenn Sie heute Hilfe brauchen.',
     answered: 'Die Praxis hat geantwortet',
     question: 'Die Praxis hat eine Frage',

@@ -81,6 +81,7 @@ export const firstPage = {
     queue_closed: 'This queue is closed now.',
     queue_full: 'This queue is full. Try again later.',
     device_blocked: 'This is not possible from this device at the moment. Please phone the practice.',
+    address_limit: 'Too much has come from your network at once. Please phone the practice.',
     invalid_move: 'That is no longer possible, because the queue has moved on.',
     nobody_behind: 'Nobody is waiting behind you.',
     required: 'Fill this in to continue.',
@@ -263,6 +264,9 @@ export const firstPage = {
     endedAfterCall: 'This ticket has ended with the day',
     endedAfterCallText: 'You had been called. There is nothing more to do here.',
     removed: 'The practice has removed you from the queue',
+    all_removed: 'The practice has removed what you sent',
+    allRemovedText:
+      'This includes appointments, messages and requests. If this is a mistake, please phone the practice.',
     placeLost: 'You are no longer in the queue. Please phone the practice if you need help today.',
     answered: 'The practice has answered',
     question: 'The practice has a question',

@@ -87,6 +87,7 @@ export const firstPage: Words<typeof english> = {
     queue_closed: 'Cette file est maintenant fermée.',
     queue_full: 'Cette file est complète. Réessayez plus tard.',
     device_blocked: 'Ce n’est pas possible depuis cet appareil pour le moment. Veuillez téléphoner au cabinet.',
+    address_limit: 'Trop de demandes viennent de votre réseau. Veuillez appeler le cabinet.',
     invalid_move: 'Ce n’est plus possible : la file a changé entre-temps.',
     nobody_behind: 'Personne n’attend derrière vous.',
     required: 'Remplissez ce champ pour continuer.',
@@ -269,6 +270,9 @@ export const firstPage: Words<typeof english> = {
     endedAfterCall: 'Ce ticket a pris fin avec la journée',
     endedAfterCallText: 'Votre tour était venu. Il n’y a plus rien à faire ici.',
     removed: 'Le cabinet vous a retiré de la file',
+    all_removed: 'Le cabinet a supprimé vos envois',
+    allRemovedText:
+      'Cela vaut aussi pour les rendez-vous, messages et demandes. Si c’est une erreur, veuillez appeler le cabinet.',
     placeLost: 'Vous n’êtes plus dans la file. Téléphonez au cabinet s’il vous faut de l’aide aujourd’hui.',
     answered: 'Le cabinet a répondu',
     question: 'Le cabinet a une question',

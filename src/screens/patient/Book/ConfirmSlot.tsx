@@ -26,6 +26,7 @@ import {BirthDateField} from '../shared/BirthDateField';
 import {ContactFields} from '../shared/contact/ContactFields';
 import ForWhom from '../shared/ForWhom';
 import {PatientScreen} from '../shared/PatientScreen';
+import {PhoneInstead} from '../shared/PhoneInstead';
 import {PrivacyLink} from '../shared/PrivacyLink';
 
 type Details = Fields<
@@ -122,6 +123,7 @@ export function ConfirmSlot(props: Props): ReactElement {
   const footer = (
     <>
       {formError && problem?.status !== 0 && <Notice tone="error" text={formError} />}
+      <PhoneInstead refusal={problem?.code} />
       <OnlineButton
         label={t(moving ? 'booking.move' : 'booking.confirm')}
         busy={busy}

@@ -14,6 +14,7 @@ import {Button} from '#components/ui/Button';
 import {Row} from '#components/ui/Row';
 import {Stack} from '#components/ui/Stack';
 import {Text} from '#components/ui/Text';
+import {PhoneInstead} from '../shared/PhoneInstead';
 
 /** A message in the outbox: waiting for the network, or for the patient's word. */
 export function UnsentBubble({message}: {message: UnsentMessage}): ReactElement {
@@ -42,6 +43,7 @@ export function UnsentBubble({message}: {message: UnsentMessage}): ReactElement 
           <Text role="alert" variant="small" bold>
             {question}
           </Text>
+          <PhoneInstead refusal={refusal} />
           <Row wrap>
             <Button small label={t(refusal ? 'common.retry' : 'chat.sendNow')} onPress={() => void sendAfterAll(id)} />
             <Button small variant="secondary" label={t('common.delete')} onPress={remove} />

@@ -24,6 +24,7 @@ import {OnlineButton} from '#screens/OnlineButton';
 import {HoldUpNotice} from '../shared/HoldUp';
 import {PartySize} from '../shared/PartySize';
 import {PatientScreen} from '../shared/PatientScreen';
+import {PhoneInstead} from '../shared/PhoneInstead';
 import {PrivacyLink} from '../shared/PrivacyLink';
 import {useLengthSentence} from '../shared/ticketWords';
 import {TravelField} from '../shared/TravelField';
@@ -96,6 +97,7 @@ export default function JoinQueue({route}: PatientScreenProps<'JoinQueue'>): Rea
   const footer = open.length > 0 && (
     <>
       {join.formError && !offline ? <FieldError text={join.formError} /> : null}
+      <PhoneInstead refusal={join.problem?.code} />
       <OnlineButton label={t('home.join')} busy={join.busy} busyLabel={t('wait.join.joining')} onPress={submit} />
     </>
   );

@@ -43,9 +43,15 @@ const LOOKS: Record<CardKind, Pick<MessageCardProps, 'icon' | 'tone'>> = {
   day_closed: PLACE_LOST,
   day_ended: PLACE_LOST,
   removed: PLACE_LOST,
+  all_removed: {icon: 'x-circle', tone: 'error'},
 };
 
-const BESIDE_APPOINTMENTS: readonly CardKind[] = ['message', 'insurance_card', 'insurance_card_and_referral'];
+const BESIDE_APPOINTMENTS: readonly CardKind[] = [
+  'all_removed',
+  'message',
+  'insurance_card',
+  'insurance_card_and_referral',
+];
 
 const DATED_TEXTS: Partial<Record<CardKind, PatientKey>> = {
   insurance_card: 'cards.forAppointment',
@@ -69,6 +75,7 @@ function textOf(card: Card, t: Translate<PatientKey>, when: (instant: string) =>
   if (dated && card.at) return t(dated, {when: when(card.at)}) + (card.text ? `\n${card.text}` : '');
   const preset = BROADCAST_PRESETS.find(key => key === card.preset);
   if (preset) return t(`presets.${preset}`, {minutes: card.minutes});
+  if (card.kind === 'all_removed') return t('cards.allRemovedText');
   return card.text ?? (LOOKS[card.kind] === PLACE_LOST ? t('cards.placeLost') : undefined);
 }
 

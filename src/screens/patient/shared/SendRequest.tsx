@@ -12,6 +12,7 @@ import {Button} from '#components/ui/Button';
 import {Notice} from '#components/ui/Notice';
 import {Stack} from '#components/ui/Stack';
 import {OnlineButton} from '#screens/OnlineButton';
+import {PhoneInstead} from './PhoneInstead';
 import {PrivacyLink} from './PrivacyLink';
 import {useDelivery} from './useDelivery';
 
@@ -48,6 +49,7 @@ export function SendRequest({label, action: {busy, problem, formError}, goneText
   return (
     <Stack gap="m">
       {refusal ? <Notice tone="error" text={refusal} /> : null}
+      <PhoneInstead refusal={problem?.code} />
       {mode === 'closed' ? (
         <Button label={t('delivery.keepDraft')} onPress={keepDraft} />
       ) : (

@@ -20,6 +20,7 @@ import {Text} from '#components/ui/Text';
 import {OnlineButton} from '#screens/OnlineButton';
 import {checkInAtDesk} from '../shared/checkInAtDesk';
 import {DeskContact} from '../shared/contact/DeskContact';
+import {RemoveAndBlockButton} from '../shared/RemoveAndBlockButton';
 import {RecordReach} from '../shared/RecordReach';
 import {CorrectDialog} from './CorrectDialog';
 import {howTold, NOT_TOLD} from './howTold';
@@ -159,6 +160,7 @@ export function BookingDialog({opened, calendar, onClose, onMove, onSqueezeIn, o
                 label: t('appointments.cancelBooking'),
                 onPress: () => void askAndCancel(),
               })}
+            {booking.hasDevice && !booking.visited && <RemoveAndBlockButton recordId={id} onRemoved={onClose} />}
           </Row>
         </>
       ) : (

@@ -102,12 +102,8 @@ export const moveToQueue = (
     told('board.did.move', {queue: name}),
   );
 
-export const remove = (ticket: BoardTicket, block: boolean): Promise<void> =>
-  perform(
-    ticket,
-    input => askInline(deskRoutes.remove, {...input, body: {block}}),
-    told(block ? 'board.did.block' : 'board.did.remove'),
-  );
+export const remove = (ticket: BoardTicket): Promise<void> =>
+  perform(ticket, input => askInline(deskRoutes.remove, {...input, body: {}}), told('board.did.remove'));
 
 export async function printSlip({id, number}: BoardTicket): Promise<void> {
   const slip = await act('staff', printRoutes.slip, {params: {id}, query: {}});

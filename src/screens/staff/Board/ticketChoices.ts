@@ -4,8 +4,9 @@ import {isActive, isWaiting, mayMove} from '#common/domain/queue/states';
 import {hasDevice} from '#components/board/ticketTags';
 import type {ButtonProps} from '#components/ui/Button';
 import type {IconName} from '#components/ui/Icon';
+import {removeAndBlock} from '../shared/removeAndBlock';
 import {openDialog, usualRoom} from './deskState';
-import {t} from './steps';
+import {offerUndo, t} from './steps';
 import * as actions from './ticketActions';
 
 export interface Choice {
@@ -101,6 +102,13 @@ const flags = (ticket: BoardTicket): Offered =>
       },
   );
 
+const blocking = (ticket: BoardTicket): Choice | false =>
+  hasDevice(ticket) && {
+    label: t('source.remove'),
+    variant: 'quietDanger',
+    run: () => removeAndBlock(ticket.id, {offerUndo}),
+  };
+
 const contact = (ticket: BoardTicket, openChat?: () => void): Offered => [
   (ticket.ringNow || ticket.ringAboutDelay) && {
     label: t('board.do.rung'),
@@ -111,8 +119,8 @@ const contact = (ticket: BoardTicket, openChat?: () => void): Offered => [
   hasDevice(ticket) && openChat !== undefined && {label: t('board.do.chat'), icon: 'message-circle', run: openChat},
   {label: t('board.do.slip'), icon: 'printer', run: () => actions.printSlip(ticket)},
   {label: t('board.do.edit'), icon: 'edit-2', run: () => openDialog({kind: 'edit', ticket})},
-  {label: t('board.do.remove'), variant: 'quietDanger', run: () => actions.remove(ticket, false)},
-  hasDevice(ticket) && {label: t('board.do.block'), variant: 'quietDanger', run: () => actions.remove(ticket, true)},
+  {label: t('board.do.remove'), variant: 'quietDanger', run: () => actions.remove(ticket)},
+  blocking(ticket),
 ];
 
 /** What can be done with a ticket in its present state, in groups. */
@@ -137,7 +145,7 @@ export function choicesFor(
           queue: queues,
           more: contact(ticket, openChat),
         }
-      : {step: steps(ticket)};
+      : {step: steps(ticket), more: [ticket.state !== 'done' && blocking(ticket)]};
   return Object.entries(groups)
     .map(([name, offered]) => ({
       title: t(`board.group.${name as keyof typeof groups}`),

@@ -9,6 +9,7 @@ import {Stack} from '#components/ui/Stack';
 import {DeskContact} from '../contact/DeskContact';
 import {PdfButtons} from '../PdfButtons';
 import {RecordReach} from '../RecordReach';
+import {RemoveAndBlockButton} from '../RemoveAndBlockButton';
 import {RequestFiles} from '../RequestFiles';
 import {Answers, Handling} from './RequestActions';
 import {RequestFacts, SenderFacts} from './RequestFacts';
@@ -56,6 +57,9 @@ export function RequestDetail({id, open, onClose}: Props): ReactElement {
               </>
             )}
             <Handling request={request} open={open} />
+            <Row>
+              <RemoveAndBlockButton recordId={id} onRemoved={onClose} />
+            </Row>
           </>
         )}
       </Loaded>

@@ -1,0 +1,74 @@
+// A source is one network address as one practice sees it. Only a keyed hash of it is stored, which differs by practice.
+import {LRUCache} from 'lru-cache';
+import {DAY, HOUR, type Instant} from '#common/domain/time';
+import type {ServerKeys} from '#server/adapters/crypto/serverKeys';
+import {isLoopback} from '#server/config';
+import {perServer} from '#server/core/perServer';
+import type {Services} from '#server/core/services';
+import {inBackups, keptFor} from '#server/db/retention';
+import type {Scope} from '#server/db/scope';
+import {unexpired} from '#server/db/unexpired';
+
+declare module '#server/db/tables' {
+  interface Tables {
+    /** Where a patient's record came from, under that record's id. The database deletes it with the record. */
+    origins: {
+      id: string;
+      practiceId: string;
+      sourceRef: string;
+      ticketId: string | null;
+      bookingId: string | null;
+      messageId: string | null;
+      requestId: string | null;
+      uploadId: string | null;
+    };
+    /** The sources from which a practice's staff have lately worked, and so its own Wi-Fi. */
+    staffSources: {id: string; expiresAt: Instant};
+  }
+}
+
+inBackups('origins', 'never');
+inBackups('staffSources', 'never');
+
+const staffSourceExpiry = keptFor(DAY);
+
+/** None for this machine itself, since a proxy names its clients. */
+export const sourceOf = (keys: ServerKeys, practiceId: string, address: string): string | undefined =>
+  isLoopback(address) ? undefined : keys.hash('source', `${practiceId} ${address}`);
+
+export const originOf = async (scope: Scope, recordId: string): Promise<string | undefined> =>
+  (await scope.findRow('origins', recordId))?.sourceRef;
+
+export async function isOwnNetwork(scope: Scope, sourceRef: string): Promise<boolean> {
+  const row = scope.shared.selectFrom('staffSources').select('id').where('id', '=', sourceRef);
+  return (await row.where(unexpired(scope.now)).executeTakeFirst()) !== undefined;
+}
+
+/** The sources of these records, but never the practice's own network. */
+export async function foreignOrigins(scope: Scope, recordIds: readonly string[]): Promise<string[]> {
+  const sourceRefs = new Set<string | undefined>();
+  for (const id of recordIds) sourceRefs.add(await originOf(scope, id));
+  const foreign: string[] = [];
+  for (const ref of sourceRefs) if (ref && !(await isOwnNetwork(scope, ref))) foreign.push(ref);
+  return foreign;
+}
+
+const lastNotedOf = perServer(() => new LRUCache<string, Instant>({max: 10_000}));
+
+/** For every request of staff. It writes once an hour, and a failure must not keep them from reading. */
+export async function noteStaffSource(services: Services, practiceId: string, address: string): Promise<void> {
+  const id = sourceOf(services.keys, practiceId, address);
+  const [lastNoted, now] = [lastNotedOf(services), services.clock()];
+  if (!id || Math.abs(now - (lastNoted.get(id) ?? 0)) < HOUR) return;
+  lastNoted.set(id, now);
+  const expiresAt = staffSourceExpiry(now);
+  await services.database
+    .write(db =>
+      db
+        .insertInto('staffSources')
+        .values({id, expiresAt})
+        .onConflict(conflict => conflict.column('id').doUpdateSet({expiresAt}))
+        .execute(),
+    )
+    .catch(() => lastNoted.delete(id));
+}
