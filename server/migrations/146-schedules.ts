@@ -8,7 +8,7 @@ export async function schedules(schema: Schema): Promise<void> {
     .addColumn('weeks', 'json', required)
     .addColumn('fillFrom', 'text', required)
     .addColumn('skippedDays', 'json', required)
-    .addColumn('replacesSeries', 'boolean', required)
+    .addColumn('replacesSeriesFrom', 'text')
     .addColumn('dueAt', 'bigint', required)
     .execute();
   await index(schema, 'schedules', ['practiceId']);

@@ -108,6 +108,18 @@ test('a change from a date onward lists who is left outside, and keeps what a co
   await expect(page.getByRole('heading', {name: '1 booking lies outside these times'})).toBeVisible();
   expect((await admin.get('/schedules')).items[0].week).toMatchObject([{from: '10:00'}, {until: '13:00'}]);
 
+  await button(page, 'Edit the present week').click();
+  const keep = page.getByRole('checkbox', {name: 'Keep the changes planned for later'});
+  await keep.click();
+  await expect(page.getByText('Saving discards what is planned from Monday, 1 March 2027')).toBeVisible();
+  await keep.click();
+  await page.getByLabel('Tuesday from').fill('9');
+  await button(page, 'Save').click();
+  await expect(page.getByLabel('Tuesday from')).toHaveValue('10:00');
+  expect((await admin.get('/schedules')).items).toMatchObject([
+    {from: '2027-03-01', earlier: [{week: [{from: '09:00'}, {}]}]},
+  ]);
+
   await page.getByRole('button', {name: /Anna Roth/}).click();
   await expect(page).toHaveURL(/appointments\?day=2027-03-02/);
 });

@@ -59,6 +59,8 @@ export const ScheduleInput = z.object({
   ),
   /** Today, unless it is later. */
   from: z.optional(DayInput),
+  /** Changes that are planned for a later day stay. Without it, this week replaces them. */
+  keepLater: z.optional(z.boolean()),
   /** Free slots that were added as a series give way too. */
   replaceSeries: z.optional(z.boolean()),
 });

@@ -33,7 +33,7 @@ export const Tile = memoRow(function Tile(props: TileProps): ReactElement {
   const styles = useStyles();
   const room = (box.height - 1) / textScale;
   const lines = Math.floor((room + 2) / LINE);
-  const size = room < 11 ? styles.tiniest : room < LINE ? styles.tiny : room < 40 ? styles.normal : styles.roomy;
+  const size = room < LINE ? styles.tiny : room < 40 ? styles.normal : styles.roomy;
   return (
     <Touchable
       id={id}
@@ -80,7 +80,6 @@ const useStyles = makeStyles(({colors, space}) => ({
   normal: font(12.5, 14),
   roomy: font(13, 18),
   tiny: font(11, 11),
-  tiniest: font(9, 9),
   handle: {
     position: 'absolute',
     left: 0,

@@ -17,6 +17,8 @@ const HALF_HOUR = 30;
 const END_OF_DAY = 24 * 60;
 const MORNING = {shortest: 4 * 60, longest: 6 * 60, endsBy: 13 * 60};
 const PER_MINUTE = {least: 1.8, most: 9};
+/** A visit of five minutes still holds a line of the smallest text. */
+const SHORT_VISIT = {minutes: 5, height: 11};
 
 export const clockOf = (minute: number): string =>
   [Math.floor(minute / 60), minute % 60].map(part => String(part).padStart(2, '0')).join(':');
@@ -46,13 +48,16 @@ export function scaleFor(columns: readonly AgendaColumn[], {timeZone, textScale,
   const latest = Math.max(first + morning, ...spans.map(({until}) => until));
   const shortestSlot = Math.min(HALF_HOUR, ...columns.flatMap(({stretches}) => stretches.map(one => one.slotMinutes)));
   const fitting = 'height' in fit ? fit.height / morning : fit.slotHeight / shortestSlot;
+  const hasShortVisit = spans.some(({from, until}) => until - from <= SHORT_VISIT.minutes);
+  const least =
+    hasShortVisit || shortestSlot <= SHORT_VISIT.minutes ? SHORT_VISIT.height / SHORT_VISIT.minutes : PER_MINUTE.least;
   return {
     timeZone,
     textScale,
     first,
     // With room below the last slot, to drag a visit there.
     last: Math.min(END_OF_DAY, Math.ceil(latest / HALF_HOUR + 1) * HALF_HOUR),
-    perMinute: clamp(fitting, PER_MINUTE.least, PER_MINUTE.most) * zoom * textScale,
+    perMinute: clamp(fitting, least, PER_MINUTE.most) * zoom * textScale,
   };
 }
 

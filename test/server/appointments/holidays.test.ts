@@ -64,3 +64,11 @@ test('a queue without hours takes no joins on a closed day', async () => {
   await admin.patch('/practice/holidays', {closedDays: [{from: '2027-03-29', until: '2027-03-29'}]});
   expect(await join()).toBe('409 queue_closed');
 });
+
+test('a practice that has chosen no region, as in release 1.0, follows its city', async () => {
+  const practice = await (await testServer()).createPractice({city: 'München'});
+  await practice.admin.patch('/practice/holidays', {region: null});
+  expect(await isClosed(practice, '2028-08-15')).toBe(true);
+  await practice.admin.patch('/practice/holidays', {region: 'HH'});
+  expect(await isClosed(practice, '2028-08-15')).toBe(false);
+});

@@ -132,3 +132,36 @@ test('two changes at once leave one of the weeks, whole', async () => {
   expect(new Set(slots.map(slot => slot.minutes))).toEqual(new Set([minutes]));
   expect(slots).toHaveLength((53 * 240) / minutes);
 });
+
+test('a change to the present week can leave a planned one standing', async () => {
+  const {set, freeOn, addSlots} = await openSchedule();
+  await addSlots({endTime: '09:15'});
+  await set([tuesday('09:00', '10:00')]);
+  await set([tuesday('14:00', '15:00')], {from: '2027-03-01'});
+  await set([tuesday('08:00', '09:00')], {keepLater: true, replaceSeries: true});
+  expect([await freeOn(TUESDAY), await freeOn('2027-03-02')]).toEqual([
+    ['08:00', '08:30'],
+    ['14:00', '14:30'],
+  ]);
+});
+
+test('deleting a kind brings back no deleted slot, and leaves its block to the desk', async () => {
+  const {admin, server, queueId, set, freeOn, calendar} = await openSchedule();
+  const addKind = (name: string) => admin.post('/kinds', {name, minutes: 30, queueIds: [queueId]});
+  const [gone, kept] = [await addKind('Check-up'), await addKind('Akut')];
+  await set([
+    tuesday('08:00', '08:30', {kindIds: [gone.id]}),
+    tuesday('09:00', '09:30', {kindIds: [gone.id, kept.id]}),
+  ]);
+  await admin.post('/slots/clear', {queueId, from: '2027-02-09', until: '2027-02-09'});
+  await admin.delete(`/kinds/${gone.id}`);
+  await server.catchUp();
+
+  expect(await calendar('2027-02-09')).toEqual([]);
+  expect([await freeOn(TUESDAY), await freeOn(TUESDAY, `kindId=${kept.id}`)]).toEqual([[], ['09:00']]);
+  expect((await admin.get(`/agenda?from=${TUESDAY}&until=${TUESDAY}`)).stretches).toMatchObject([
+    {kindIds: null, online: 'never'},
+    {kindIds: [kept.id], online: 'always'},
+  ]);
+  await admin.post(`/slots/${(await calendar())[0].id}/book`, {name: 'Ben', kindId: kept.id});
+});

@@ -69,12 +69,14 @@ export async function proposeTimes(
   const from = dayOf(Math.min(...bookings.map(earliest)), timeZone);
   const searches = new Map<string, FreeTimes>();
   const taken: DoctorTime[] = [];
+  const loadOf = (queueId: string): number => taken.filter(time => time.queueId === queueId).length;
   const proposals = new Map<string, FreeSlot>();
   for (const booking of bookings) {
     await scope.letOthersIn();
     const lost = inLocalTime(booking, timeZone);
     let best: FreeTime | undefined;
-    for (const queueId of await queuesFor(scope, booking)) {
+    // Of equal times the first wins, so the patients are shared out among the colleagues.
+    for (const queueId of (await queuesFor(scope, booking)).sort((a, b) => loadOf(a) - loadOf(b))) {
       if (best?.start === lost.start) break;
       if (withoutQueueIds.includes(queueId)) continue;
       const filter = {...needsOf(booking), queueId, from, by: 'staff'} as const;

@@ -69,7 +69,7 @@ async function* daysOf(
   order: Order = 'asc',
 ): AsyncGenerator<{day: Day; slots: FreeSlot[]}, undefined> {
   const {timeZone} = scope.practice;
-  const isAllowed = blockRule(scope, by, kind);
+  const isAllowed = await blockRule(scope, by, kind);
   const lengths = (await listKinds(scope)).filter(({queueIds}) => queueIds.includes(queueId)).map(one => one.minutes);
   // From midnight, so that what is cached serves all day.
   const span = {from: instantOf(dayOf(from, timeZone), '00:00', timeZone), before};

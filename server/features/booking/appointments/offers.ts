@@ -2,11 +2,13 @@
 import type {Kind} from '#common/contract/kinds';
 import {runsInto} from '#common/domain/booking/absence';
 import {bookableSpan} from '#common/domain/booking/booking';
-import {dayOf, type Day, type Instant} from '#common/domain/time';
+import {withoutDeletedKinds} from '#common/domain/booking/schedule';
+import {dayOf, instantOf, type Day, type Instant} from '#common/domain/time';
 import {cached} from '#server/db/cached';
 import type {Scope} from '#server/db/scope';
-import {absentSpansByQueue} from './absentTime';
 import {closedDaysOf} from '../holidays/closedDays';
+import {kindExists} from '../kinds/kinds';
+import {absentSpansByQueue} from './absentTime';
 import type {Booker} from './queries';
 import type {SlotRow} from './tables';
 
@@ -40,9 +42,19 @@ export const isKindOffered = (kind: Kind, queueId: string, by: Booker['kind']): 
   kind.queueIds.includes(queueId) && (kind.online || by === 'staff');
 
 /** Tells whether a slot's block takes this kind from this caller. The desk may put a visit of no kind into any block. */
-export function blockRule(scope: Scope, by: Booker['kind'], kind: Kind | null): (slot: OfferedSlot) => boolean {
-  const today = dayOf(scope.now, scope.practice.timeZone);
-  return ({kindIds, online, day}) =>
-    (!kindIds || (kind ? kindIds.includes(kind.id) : by === 'staff')) &&
-    (by === 'staff' || online === 'always' || (online === 'on_the_day' && day === today));
+export async function blockRule(
+  scope: Scope,
+  by: Booker['kind'],
+  kind: Kind | null,
+): Promise<(slot: OfferedSlot) => boolean> {
+  const {timeZone} = scope.practice;
+  const midnight = instantOf(dayOf(scope.now, timeZone), '24:00', timeZone);
+  const exists = await kindExists(scope);
+  return slot => {
+    const {kindIds, online, start} = withoutDeletedKinds(slot, exists);
+    return (
+      (!kindIds?.length || (kind ? kindIds.includes(kind.id) : by === 'staff')) &&
+      (by === 'staff' || online === 'always' || (online === 'on_the_day' && start < midnight))
+    );
+  };
 }

@@ -63,7 +63,13 @@ async function refusePatient(scope: Scope, visit: Visit, slots: SlotRow[], own?:
 }
 
 /** Refuses what only a squeeze-in may do. What a booking holds already is not asked about again. */
-function refuseUnfit(scope: Scope, by: Booker['kind'], visit: Visit, slots: SlotRow[], own?: BookingRow): void {
+async function refuseUnfit(
+  scope: Scope,
+  by: Booker['kind'],
+  visit: Visit,
+  slots: SlotRow[],
+  own?: BookingRow,
+): Promise<void> {
   const {kind, queueId} = visit;
   const held = by === 'staff' && own?.queueId === queueId ? own : undefined;
   const keepsKind = held?.kindId === (kind?.id ?? null);
@@ -72,7 +78,7 @@ function refuseUnfit(scope: Scope, by: Booker['kind'], visit: Visit, slots: Slot
   if (entered.some(({state}) => state === 'cancelled')) throw new Refusal(bookingProblems.slot_taken);
   if (
     (kind && !keepsKind && !isKindOffered(kind, queueId, by)) ||
-    !(keepsKind ? entered : slots).every(blockRule(scope, by, kind))
+    !(keepsKind ? entered : slots).every(await blockRule(scope, by, kind))
   ) {
     throw new Refusal(bookingProblems.kind_not_offered);
   }
@@ -108,7 +114,7 @@ export async function takeTime(scope: Scope, by: Booker['kind'], place: Place, o
   if (by === 'patient' || !place.squeeze) await refuseAbsence(scope, visit, own);
   if (by === 'patient') await refusePatient(scope, visit, slots, own);
   const squeezed = by === 'staff' && (await checkStaff(scope, visit, place.squeeze, own));
-  if (by === 'patient' || !place.squeeze) refuseUnfit(scope, by, visit, slots, own);
+  if (by === 'patient' || !place.squeeze) await refuseUnfit(scope, by, visit, slots, own);
   await markBooked(scope, slots);
   const slotId = slots.find(({start}) => start === visit.start)?.id ?? null;
   return {...visit, slotId, kindId: visit.kind?.id ?? null, squeezed};

@@ -2,11 +2,13 @@ import type * as z from 'zod/mini';
 import type {Agenda, agendaRoutes, Repeat} from '#common/contract/agenda';
 import {stretchesOf} from '#common/domain/booking/agenda';
 import {nearestTo} from '#common/domain/booking/booking';
+import {withoutDeletedKinds} from '#common/domain/booking/schedule';
 import {addDays, dayOf, instantOf, iso, wallTimeOf, type Day} from '#common/domain/time';
 import {cached} from '#server/db/cached';
 import type {Scope} from '#server/db/scope';
 import {listFreeSlots} from '../appointments/freeSlots';
 import {activeBookings, bookingViews, spanOfDays} from '../appointments/queries';
+import {kindExists} from '../kinds/kinds';
 
 const stretchesIn = cached(async (scope, queueId: string, firstDay: Day, lastDay: Day) => {
   const {from, before} = spanOfDays(scope, firstDay, lastDay);
@@ -18,7 +20,11 @@ const stretchesIn = cached(async (scope, queueId: string, firstDay: Day, lastDay
     .where('start', '<', before)
     .orderBy('start')
     .execute();
-  return stretchesOf(slots).map(stretch => ({...stretch, queueId, start: iso(stretch.start)}));
+  const exists = await kindExists(scope);
+  return stretchesOf(slots).map(stored => {
+    const {kindIds, ...stretch} = withoutDeletedKinds(stored, exists);
+    return {...stretch, queueId, start: iso(stretch.start), kindIds: kindIds?.length ? kindIds : null};
+  });
 });
 
 export async function readAgenda(scope: Scope, query: z.output<typeof agendaRoutes.view.query>): Promise<Agenda> {

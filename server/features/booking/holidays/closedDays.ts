@@ -1,8 +1,9 @@
 import type {ClosedDay, HolidayTick} from '#common/contract/holidays';
 import type {ClosedDays} from '#common/contract/practices';
 import {daysBetween} from '#common/domain/booking/calendar';
+import type {Place} from '#common/domain/practice/region';
 import type {Day} from '#common/domain/time';
-import {holidaysOf, type Place} from './publicHolidays';
+import {holidaysOf} from './publicHolidays';
 
 type Closing = Place & {closedDays: ClosedDays; holidayChoices: Record<string, boolean>};
 

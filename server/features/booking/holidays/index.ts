@@ -6,7 +6,6 @@ import {invalidInput} from '#server/core/refusal';
 import type {Scope} from '#server/db/scope';
 import {listClosedDays, listHolidays} from './closedDays';
 import {regionsOf, rulesOf} from './publicHolidays';
-import {regionOfCity} from './regionOfCity';
 
 declare module '#server/core/events' {
   interface Events {
@@ -51,12 +50,6 @@ export const holidays: Feature = {
       },
     },
   }),
-  listeners: {
-    async practice_created(scope) {
-      const region = regionOfCity(scope.practice.country, scope.practice.city);
-      if (region) await scope.updatePractice({region});
-    },
-  },
   // Loading the rules stalls the process for a moment, so it does not wait for some patient's request.
   jobs: [{name: 'holiday rules', every: DAY, run: async () => void (await rulesOf('DE'))}],
 };

@@ -2,13 +2,8 @@ import type Holidays from 'date-holidays';
 import type {HolidaysTypes} from 'date-holidays';
 import {isSameName} from '#common/domain/input/sameName';
 import type {Country} from '#common/domain/practice/countries';
+import {regionOf, type Place} from '#common/domain/practice/region';
 import type {Day} from '#common/domain/time';
-
-export interface Place {
-  country: Country;
-  region: string | null;
-  city: string;
-}
 
 export interface Holiday {
   /** The same in every year and region: `12-24`, `easter 60`. */
@@ -60,7 +55,9 @@ async function listYear(country: Country, region: string | null, year: number, l
 const years = new Map<string, Promise<Holiday[]>>();
 
 /** The days of a year on which a practice in this place may want to close, in order. */
-export async function holidaysOf({country, region, city}: Place, year: number, language = 'de'): Promise<Holiday[]> {
+export async function holidaysOf(place: Place, year: number, language = 'de'): Promise<Holiday[]> {
+  const {country, city} = place;
+  const region = regionOf(place);
   const key = `${country} ${region} ${year} ${language}`;
   const holidays = years.get(key) ?? listYear(country, region, year, language);
   years.set(key, holidays);

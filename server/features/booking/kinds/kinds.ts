@@ -34,6 +34,11 @@ export async function listOnlineKinds(scope: Scope): Promise<Kind[]> {
 export const findKind = async (scope: Scope, id: string): Promise<Kind> =>
   found((await scope.allRows('kinds')).find(kind => kind.id === id));
 
+export async function kindExists(scope: Scope): Promise<(kindId: string) => boolean> {
+  const ids = new Set((await scope.allRows('kinds')).map(({id}) => id));
+  return id => ids.has(id);
+}
+
 /** As they are stored: each once, and all the practice's own. */
 async function ownQueues(scope: Scope, ids: string[]): Promise<string> {
   for (const id of ids) found(await scope.findRow('queues', id));

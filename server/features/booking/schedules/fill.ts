@@ -51,7 +51,7 @@ async function fillStep(scope: Scope, schedule: ScheduleRow): Promise<void> {
   }
   await offerEarlier(scope, await matchSlots(scope, schedule, existing, planned));
 
-  const finished = {replacesSeries: false, dueAt: instantOf(today, '24:00', practice.timeZone)};
+  const finished = {replacesSeriesFrom: null, dueAt: instantOf(today, '24:00', practice.timeZone)};
   const progress = {
     fillFrom,
     skippedDays: JSON.stringify([...skipped]),

@@ -41,13 +41,13 @@ async function updateSettings(scope: Scope, kept: [SlotRow, ScheduledSlot][]): P
 /** Makes some of a queue's slots match its schedule, and returns those that it added. What is over stays as it is. */
 export async function matchSlots(
   scope: Scope,
-  {id: queueId, replacesSeries, weeks}: ScheduleRow,
+  {id: queueId, replacesSeriesFrom}: ScheduleRow,
   existing: readonly SlotRow[],
   planned: readonly ScheduledSlot[],
 ): Promise<SlotRow[]> {
   const isComing = (slot: SlotRow | ScheduledSlot): boolean => endOf(slot) > scope.now;
   const isOwn = ({scheduled, day}: SlotRow): boolean =>
-    scheduled || (replacesSeries && weeks.every(({from}) => from <= day));
+    scheduled || (replacesSeriesFrom !== null && replacesSeriesFrom <= day);
   const {remove, keep, add} = slotChanges(existing, planned.filter(isComing), slot => isComing(slot) && isOwn(slot));
   await deleteSlots(scope, remove);
   await updateSettings(scope, keep);

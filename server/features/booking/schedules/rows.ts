@@ -18,7 +18,7 @@ declare module '#server/db/tables' {
       /** Days before that which got no slots because they were closed. */
       skippedDays: JSONColumnType<Day[]>;
       /** While a change that asked for it is being filled in. */
-      replacesSeries: boolean;
+      replacesSeriesFrom: Day | null;
       /** When there is filling to do next. */
       dueAt: Instant;
     };

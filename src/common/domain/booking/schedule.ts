@@ -31,13 +31,22 @@ const blocksOn = (day: Day, weeks: readonly DatedWeek[]): Block[] =>
 export const currentWeeks = (weeks: readonly DatedWeek[], today: Day): DatedWeek[] =>
   weeks.filter(one => !weeks.some(({from}) => from > one.from && from <= today));
 
-/** The new week replaces all that was planned from its day on. A planned week that is sent again with a later day is postponed. */
-export function withWeek(weeks: readonly DatedWeek[], {from, week}: DatedWeek, today: Day): DatedWeek[] {
+/**
+ * The new week replaces all that was planned from its day on, or with `keepLater` holds only until the next change.
+ * A planned week that is sent again with a later day is postponed.
+ */
+export function withWeek(
+  weeks: readonly DatedWeek[],
+  {from, week}: DatedWeek,
+  today: Day,
+  keepLater = false,
+): DatedWeek[] {
   const added = {from, week: [...week].sort((a, b) => a.weekday - b.weekday || a.from.localeCompare(b.from))};
   const earlier = currentWeeks(weeks, today).filter(one => one.from < from && from > today);
+  const later = keepLater ? weeks.filter(one => one.from > from) : [];
   const last = earlier.at(-1);
   const isPostponed = last && last.from > today && isSame(last.week, added.week);
-  return [...(isPostponed ? earlier.slice(0, -1) : earlier), added];
+  return [...(isPostponed ? earlier.slice(0, -1) : earlier), added, ...later];
 }
 
 /** In order. Blocks are wall-clock times, so a clock change is treated as in a series. */
@@ -93,8 +102,12 @@ export function slotChanges<Slot extends Timed & {state: string}>(
   return {remove, keep, add: planned.filter(slot => !blocked.has(slot))};
 }
 
-/** A block that was only for this kind is kept for the desk, so that it does not open to everyone unasked. */
-export function withoutKind(block: Block, kindId: string): Block {
-  const kindIds = block.kindIds.filter(id => id !== kindId);
-  return {...block, kindIds, online: kindIds.length === 0 && block.kindIds.length > 0 ? 'never' : block.online};
+/** Time that was only for deleted kinds is kept for the desk, so that it does not open to everyone unasked. */
+export function withoutDeletedKinds<Time extends {kindIds: string[] | null; online: SlotOnline}>(
+  time: Time,
+  exists: (kindId: string) => boolean,
+): Time {
+  if (!time.kindIds || time.kindIds.every(exists)) return time;
+  const kindIds = time.kindIds.filter(exists);
+  return {...time, kindIds, online: kindIds.length > 0 ? time.online : 'never'};
 }

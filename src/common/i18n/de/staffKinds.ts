@@ -42,7 +42,8 @@ export const staffKinds: Words<typeof english> = {
     referralHint: 'Nur dann fragen Erinnerungen danach.',
     withReferral: 'Mit {{referral}}',
     deleteTitle: '„{{name}}“ löschen?',
-    deleteBody: 'Sie kann dann nicht mehr gebucht werden.',
+    deleteBody:
+      'Sie kann dann nicht mehr gebucht werden. Zeiten im Wochenplan, die nur für sie gelten, vergibt dann nur noch der Empfang.',
     starters: {
       open: 'Vorlage für Hausarztpraxen verwenden',
       title: 'Vorlage für Hausarztpraxen',

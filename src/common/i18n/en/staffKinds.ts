@@ -37,7 +37,8 @@ export const staffKinds = {
     referralHint: 'Only then do reminders ask for it.',
     withReferral: 'With {{referral}}',
     deleteTitle: 'Delete “{{name}}”?',
-    deleteBody: 'It can then no longer be booked.',
+    deleteBody:
+      'It can then no longer be booked. Times in a weekly schedule that are only for it are then kept for the desk.',
     starters: {
       open: 'Use the starter set for GPs',
       title: 'Starter set for GPs',

@@ -42,7 +42,8 @@ export const staffKinds: Words<typeof english> = {
     referralHint: 'Les rappels ne la demandent que dans ce cas.',
     withReferral: 'Avec {{referral}}',
     deleteTitle: 'Supprimer « {{name}} » ?',
-    deleteBody: 'Il ne pourra plus être réservé.',
+    deleteBody:
+      'Il ne pourra plus être réservé. Les plages qui lui sont réservées ne seront plus attribuées que par l’accueil.',
     starters: {
       open: 'Utiliser le modèle de médecine générale',
       title: 'Modèle de médecine générale',

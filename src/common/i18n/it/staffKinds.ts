@@ -41,7 +41,7 @@ export const staffKinds: Words<typeof english> = {
     referralHint: 'Solo in questo caso i promemoria la chiedono.',
     withReferral: 'Con {{referral}}',
     deleteTitle: 'Eliminare «{{name}}»?',
-    deleteBody: 'Non potrà più essere prenotato.',
+    deleteBody: 'Non potrà più essere prenotato. Le fasce riservate solo a questo tipo restano poi all’accettazione.',
     starters: {
       open: 'Usa il modello per la medicina generale',
       title: 'Modello per la medicina generale',

@@ -8,6 +8,7 @@ import {useOffline} from '#common/data/useOffline';
 import {useTimes} from '#common/data/useTimes';
 import {useView} from '#common/data/useView';
 import {staffLanguageFor} from '#common/domain/languages';
+import {regionOf} from '#common/domain/practice/region';
 import {useLanguage, useStaffWords, useWords} from '#common/i18n';
 import {toast} from '#common/overlays';
 import {Checkbox} from '#components/fields/Checkbox';
@@ -25,6 +26,7 @@ export function PublicHolidays(): ReactElement {
   const regions = useView('staff', holidayRoutes.regions, {});
   const holidays = useView('staff', holidayRoutes.holidays, {query: {language: staffLanguageFor(useLanguage())}});
   const offline = useOffline();
+  const isToldByCity = regionOf({...practice, region: null}) !== null;
 
   async function tick(key: string, closed: boolean): Promise<void> {
     const outcome = await act('staff', holidayRoutes.change, {
@@ -50,10 +52,10 @@ export function PublicHolidays(): ReactElement {
             <Select
               label={t(practice.country === 'CH' ? 'appointments.rules.canton' : 'appointments.rules.state')}
               options={[
-                {value: '', label: t('appointments.rules.national')},
+                ...(isToldByCity ? [] : [{value: '', label: t('appointments.rules.national')}]),
                 ...items.map(({code, name}) => ({value: code, label: name})),
               ]}
-              value={practice.region ?? ''}
+              value={regionOf(practice) ?? ''}
               onChange={region => void choose(region)}
             />
           )}

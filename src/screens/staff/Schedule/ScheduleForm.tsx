@@ -7,7 +7,7 @@ import {useTimes, useToday} from '#common/data/useTimes';
 import {mayDiscard} from '#common/discard';
 import {withYear} from '#common/domain/booking/plannedDays';
 import {SCHEDULE_LIMITS} from '#common/domain/booking/schedule';
-import {readDate, writeDate} from '#common/domain/input/typed';
+import {readDate} from '#common/domain/input/typed';
 import {LIMITS} from '#common/domain/limits';
 import {useStaffWords} from '#common/i18n';
 import {Checkbox} from '#components/fields/Checkbox';
@@ -23,7 +23,6 @@ import {HeaderButton} from '#components/staff/HeaderButton';
 import {Button} from '#components/ui/Button';
 import {Card} from '#components/ui/Card';
 import {Note} from '#components/ui/Note';
-import {Notice} from '#components/ui/Notice';
 import {Row} from '#components/ui/Row';
 import {Stack} from '#components/ui/Stack';
 import {HolidayNote} from '../shared/HolidayNote';
@@ -32,6 +31,7 @@ import {useConfirmLeave} from '../shared/useConfirmLeave';
 import {BlockSettings} from './BlockSettings';
 import {LeftOutside} from './LeftOutside';
 import {NoKinds} from './NoKinds';
+import {PlannedChanges} from './PlannedChanges';
 import {asTyped, useScheduleEditor, type TypedBlock} from './useScheduleEditor';
 
 interface Props {
@@ -72,10 +72,6 @@ export function ScheduleForm({chosenId, doctors, onChoose, onEditQueue}: Props):
     online: 'always',
   } satisfies Partial<TypedBlock>;
   const startWithMornings = (): void => editor.set({week: MORNINGS.map(time => ({...time, ...blockDefaults}))});
-  const goBack = (): void => {
-    const [present] = schedule?.earlier ?? [];
-    editor.set({week: asTyped(present && present.from <= today ? present.week : []), from: writeDate(today)});
-  };
 
   const add = mayAdd && (
     <HeaderButton
@@ -128,13 +124,7 @@ export function ScheduleForm({chosenId, doctors, onChoose, onEditQueue}: Props):
           {queue && <AccessStatus access={queue.access} />}
         </Row>
       </Stack>
-      {schedule && schedule.from > today && (
-        <Notice tone="info" text={t('schedule.planned', {day: times.day(schedule.from)})}>
-          <Row wrap>
-            <Button small variant="secondary" label={t('schedule.goBack')} onPress={goBack} />
-          </Row>
-        </Notice>
-      )}
+      {schedule && <PlannedChanges {...{schedule, editor, firstDay}} />}
       {queue && week.length > 0 && <NoKinds queue={queue} />}
       {queue && <LeftOutside key={queue.id} queueId={queue.id} />}
       {isShown ? (

@@ -15,6 +15,7 @@ export type TypedBlock = Omit<Block, 'minutes'> & {minutes: string};
 export interface ScheduleValues {
   week: TypedBlock[];
   from: string;
+  keepLater: boolean;
   replaceSeries: boolean;
 }
 
@@ -36,11 +37,13 @@ export function useScheduleEditor(schedule: Schedule | undefined): Editor<Schedu
     valuesOf: (stored): ScheduleValues => ({
       week: asTyped(stored?.week ?? []),
       from: writeDate(stored?.from ?? today),
+      keepLater: false,
       replaceSeries: false,
     }),
-    toInput: ({week, from, replaceSeries}) => ({
+    toInput: ({week, from, keepLater, replaceSeries}) => ({
       week: week.map(block => ({...block, minutes: readNumber(block.minutes)})),
       from: withYear(from, today),
+      keepLater: keepLater || undefined,
       replaceSeries: replaceSeries || undefined,
     }),
     fields: {
@@ -50,6 +53,7 @@ export function useScheduleEditor(schedule: Schedule | undefined): Editor<Schedu
         describe: week => week.map(describe).join('\n'),
       },
       from: {label: t('schedule.from')},
+      keepLater: {label: t('schedule.keepLater')},
       replaceSeries: {label: t('schedule.replaceSeries')},
     },
     // The route takes the whole week, also where only its day has changed.

@@ -1,6 +1,7 @@
 import {useNavigation, type NavigationProp} from '@react-navigation/native';
 import {use, type ReactElement} from 'react';
 import {useStaff} from '#common/data/practice';
+import {regionOf} from '#common/domain/practice/region';
 import {useStaffWords} from '#common/i18n';
 import type {SettingsRoutes} from '#common/routes';
 import {LinkText} from '#components/ui/LinkText';
@@ -12,11 +13,11 @@ import {OpenPagesContext} from './places';
 export function HolidayNote({text}: {text: string}): ReactElement {
   const t = useStaffWords();
   const navigation = useNavigation<NavigationProp<SettingsRoutes>>();
-  const {region, country} = useStaff().practice;
+  const {practice} = useStaff();
   return (
     <Stack gap="xs" align="flex-start">
       <Text color="quiet">{text}</Text>
-      {!region && country !== 'AT' && <Text color="warning">{t('hours.noRegion')}</Text>}
+      {!regionOf(practice) && practice.country !== 'AT' && <Text color="warning">{t('hours.noRegion')}</Text>}
       {use(OpenPagesContext).includes('BookingRules') && (
         <LinkText label={t('hours.setHolidays')} onPress={() => navigation.navigate('BookingRules')} />
       )}

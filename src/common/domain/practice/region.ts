@@ -1,5 +1,5 @@
-import {isSameName} from '#common/domain/input/sameName';
-import type {Country} from '#common/domain/practice/countries';
+import {bareName} from '../input/sameName';
+import type {Country} from './countries';
 
 /** Capitals and large cities, by the holiday library's codes. Names that two regions share are left out. */
 const CITIES: Record<Country, Record<string, string>> = {
@@ -43,6 +43,21 @@ const CITIES: Record<Country, Record<string, string>> = {
   },
 };
 
-/** A new practice's state or canton, where its city tells. */
-export const regionOfCity = (country: Country, city: string): string | undefined =>
-  Object.entries(CITIES[country]).find(([, cities]) => cities.split(',').some(one => isSameName(one, city)))?.[0];
+const REGIONS = new Map(
+  Object.entries(CITIES).flatMap(([country, regions]) =>
+    Object.entries(regions).flatMap(([region, cities]) =>
+      cities.split(',').map(city => [`${country} ${bareName(city)}`, region]),
+    ),
+  ),
+);
+
+export interface Place {
+  country: Country;
+  /** The state or canton that the practice has chosen. */
+  region: string | null;
+  city: string;
+}
+
+/** Whose holidays apply: the chosen state or canton, or else that of the city. */
+export const regionOf = ({country, region, city}: Place): string | null =>
+  region ?? REGIONS.get(`${country} ${bareName(city)}`) ?? null;
