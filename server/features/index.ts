@@ -7,7 +7,7 @@ import {notifyFeatures} from './notify';
 import {practiceFeatures} from './practice';
 import {queueFeatures, readTicketCard, readTicketMessage} from './queue';
 import {readFormCard, requestsFeatures} from './requests';
-import {workflows} from './workflows';
+import {readReminderCard, workflows} from './workflows';
 
 /** Listeners to one event run in this order. */
 export const features: Feature[] = [
@@ -19,7 +19,7 @@ export const features: Feature[] = [
   ...chatFeatures,
   workflows,
   ...notifyFeatures({
-    cards: [readTicketCard, readBookingCard, readFormCard],
+    cards: [readTicketCard, readBookingCard, readReminderCard, readFormCard],
     messages: {ticket: readTicketMessage, booking: readBookingMessage},
   }),
   ...integrationsFeatures,

@@ -30,13 +30,9 @@ function cardFor({trigger}: Workflow, recipient: Recipient, text?: string): Omit
   return {deviceRef, refId, ticketId, trigger, expiresAt: slot?.end, content: (text ?? slot) ? content : undefined};
 }
 
-/** A rule that is limited to the kind means what it says. Any other leaves the referral to the kind. */
-const leavesOutReferral = ({conditionKindId}: Workflow, {kind}: Recipient): boolean =>
-  kind?.needsReferral === false && !conditionKindId;
-
 const ACTIONS: Record<WorkflowAction, Action> = {
   async send_reminder(scope, workflow, recipient) {
-    const kind = leavesOutReferral(workflow, recipient) ? 'insurance_card' : workflow.payload;
+    const kind = workflow.payload;
     if (!isWorkflowReminder(kind)) return {};
     return {cardId: await addCard(scope, {type: 'reminder', kind, ...cardFor(workflow, recipient)})};
   },

@@ -17,6 +17,8 @@ import {
 } from './rules';
 import {withdrawSent} from './ticketRuns';
 
+export {readReminderCard} from './readReminderCard';
+
 export const workflows: Feature = {
   endpoints: [
     ...implement(workflowRoutes, {

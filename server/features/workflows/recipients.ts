@@ -20,15 +20,26 @@ export interface Recipient extends Omit<Correspondent, 'deviceRef'> {
   slot?: {start: Instant; end: Instant};
 }
 
+/** That of the booking which it was checked in from. */
+export async function kindOfTicket(scope: Scope, id: string): Promise<Kind | null> {
+  const ticket = await lookUpTicket(scope, id);
+  const booking = ticket && (await bookingsOfDay(scope, ticket.day)).find(({ticketId}) => ticketId === id);
+  return booking?.kindId ? findKind(scope, booking.kindId) : null;
+}
+
 async function patientOfTicket(scope: Scope, id: string, trigger: Trigger): Promise<Recipient | undefined> {
   const ticket = await lookUpTicket(scope, id);
   if (!ticket?.deviceRef || ticket.state === 'left') return undefined;
   if (trigger === 'ticket_called' && ticket.calledAt === null) return undefined;
   const {deviceRef, language, expiresAt} = ticket;
   const calledAt = trigger === 'ticket_called' ? ticket.calledAt : null;
-  const booking = (await bookingsOfDay(scope, ticket.day)).find(({ticketId}) => ticketId === id);
-  const kind = booking?.kindId ? await findKind(scope, booking.kindId) : null;
-  return {deviceRef, language, refId: id, kind, occasion: {ticketId: id, calledAt, expiresAt}};
+  return {
+    deviceRef,
+    language,
+    refId: id,
+    kind: await kindOfTicket(scope, id),
+    occasion: {ticketId: id, calledAt, expiresAt},
+  };
 }
 
 async function patientOfBooking(scope: Scope, id: string): Promise<Recipient | undefined> {

@@ -143,6 +143,12 @@ test('the reminder names the referral only where the kind needs one', async () =
     ['insurance_card_and_referral', 'insurance_card_and_referral'],
     ['insurance_card_and_referral', 'insurance_card_and_referral'],
   ]);
+
+  await admin.patch(`/bookings/${bookings[0].id}/details`, {kindId: referred.id});
+  await admin.patch(`/bookings/${bookings[1].id}/details`, {kindId: kind.id});
+  await server.catchUp();
+  const reworded = await Promise.all(bookings.map(async ({cards}) => (await cards()).map(card => card.kind)));
+  expect(reworded).toEqual([reminders[1], reminders[0], reminders[2]]);
 });
 
 test('a workflow that is limited to a kind runs for its bookings and their tickets, and for no others', async () => {

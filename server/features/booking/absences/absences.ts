@@ -7,6 +7,7 @@ import {found, Refusal} from '#server/core/refusal';
 import type {Scope} from '#server/db/scope';
 import {offerEarlier} from '../appointments/earlierSlots';
 import {absenceExpiry, absencesOf, allAbsences, type AbsenceRow} from '../appointments/absentTime';
+import {remindAgain} from '../appointments/reminders';
 
 export const findAbsence = async (scope: Scope, id: string): Promise<AbsenceRow> =>
   found((await allAbsences(scope)).find(absence => absence.id === id));
@@ -38,6 +39,7 @@ export async function endAbsence(scope: Scope, {id, startsAt, endsAt}: AbsenceRo
   // Cached results change only on the minute.
   const thisMinute = scope.now - (scope.now % MINUTE);
   await scope.updateRow('absences', id, {endsAt: Math.min(endsAt, Math.max(startsAt, thisMinute))});
+  await remindAgain(scope);
 }
 
 export async function forgetQueue(scope: Scope, queueId: string): Promise<void> {

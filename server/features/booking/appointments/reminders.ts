@@ -1,15 +1,21 @@
+import {runsInto} from '#common/domain/booking/absence';
 import {isNight} from '#common/domain/booking/booking';
 import {dayOf, instantOf, SECOND, type Instant} from '#common/domain/time';
 import type {Job} from '#server/core/feature';
 import type {Scope} from '#server/db/scope';
 import {forEachPractice} from '#server/jobs/eachPractice';
+import {absentSpansByQueue} from './absentTime';
 import type {BookingRow} from './tables';
 
 type Due = Pick<BookingRow, 'id' | 'queueId' | 'deviceRef'>;
 
-/** The workflow engine keeps the record of what it has sent, so a booking may safely be taken twice. */
-function takeDueReminders(scope: Scope, dueBy: Instant, again: boolean): Promise<Due[]> {
-  return scope
+/**
+ * The workflow engine keeps the record of what it has sent, so a booking may safely be taken twice. One whose doctor is
+ * away is left out, and taken again when it is moved or the absence ends.
+ */
+async function takeDueReminders(scope: Scope, dueBy: Instant, again: boolean): Promise<Due[]> {
+  const absent = await absentSpansByQueue(scope);
+  const taken = await scope
     .update('bookings')
     .set({reminded: true})
     .where('remindAt', '<=', dueBy)
@@ -17,8 +23,9 @@ function takeDueReminders(scope: Scope, dueBy: Instant, again: boolean): Promise
     .where('state', '=', 'booked')
     .where('ticketId', 'is', null)
     .$if(!again, due => due.where('reminded', '=', false))
-    .returning(['id', 'queueId', 'deviceRef'])
+    .returning(['id', 'queueId', 'deviceRef', 'start', 'minutes'])
     .execute();
+  return taken.filter(booking => !runsInto(booking, absent.get(booking.queueId) ?? []));
 }
 
 async function emitReminders(scope: Scope, due: Promise<Due[]>): Promise<void> {
@@ -33,7 +40,7 @@ export function takeTomorrowsReminders(scope: Scope): Promise<Due[]> {
 
 export const remindNow = (scope: Scope): Promise<void> => emitReminders(scope, takeTomorrowsReminders(scope));
 
-/** For a `slot_tomorrow` workflow that is added or switched on after today's reminders went out. */
+/** For what changes after today's reminders went out: a workflow is added or switched on, or an absence ends. */
 export async function remindAgain(scope: Scope): Promise<void> {
   await scope.update('bookings').set({reminded: false}).where('reminded', '=', true).execute();
 }

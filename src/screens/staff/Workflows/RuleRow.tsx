@@ -56,7 +56,7 @@ export function RuleRow({workflow, names, onEdit}: Props): ReactElement {
       {!enabled && !disabledBecause && <Status plain label={t('workflows.off')} />}
       {enabled && action === 'send_chat' && !chatEnabled && <Status plain tone="info" label={t('workflows.asCard')} />}
       {enabled && names.lacksForm(workflow) && <Status plain tone="warning" label={t('workflows.unpublished')} />}
-      {enabled && payload === 'insurance_card_and_referral' && !conditionKindId && names.kinds.length > 0 && (
+      {enabled && payload === 'insurance_card_and_referral' && names.kinds.length > 0 && (
         <Status plain tone="info" label={t('kinds.rule.referral')} />
       )}
     </ListRow>
