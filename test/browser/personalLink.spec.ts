@@ -118,13 +118,14 @@ test('the desk gives a caller an address, rings and writes, and the caller reads
   await desk.getByLabel(/^Email/).fill(EMAIL);
   await desk.getByLabel('Language of messages').selectOption({label: 'English'});
   await button(desk, 'Save').click();
-  const caller = await open.phone(linkIn((await server.mailbox.take(EMAIL)).text));
+  const link = linkIn((await server.mailbox.take(EMAIL)).text);
+  const caller = await open.phone(link);
   await button(caller, 'Open my appointment').click();
-  await expect(caller.getByText('no date of birth is on file')).toBeVisible();
+  await expect(caller.getByText('without a date of birth')).toBeVisible();
   await expect(caller.getByText(/Erna|Husten/)).toHaveCount(0);
 
   await button(desk, 'Write to patient').click();
-  await expect(desk.getByText('anyone with the link can read this')).toBeVisible();
+  await expect(desk.getByText('can be read with the link alone')).toBeVisible();
   await desk.getByLabel('What should the patient read?').fill('Please use the side door');
   await button(desk, 'Send').click();
   await expect(caller.getByText('Please use the side door')).toBeVisible();
@@ -132,6 +133,28 @@ test('the desk gives a caller an address, rings and writes, and the caller reads
   await button(caller, 'Remove from this device').click();
   await expect(caller.getByText('No appointments')).toBeVisible();
   expect((await admin.get('/bookings')).items).toHaveLength(1);
+
+  await admin.delete(`/bookings/${id}`);
+  await caller.goto(link);
+  await expect(caller.getByText(/practice.*cancelled/)).toBeVisible();
+});
+
+test('a request takes an address, and its link says where to answer a question', async ({open, server}) => {
+  const {code, admin} = await server.createPractice();
+  const sender = await open.phone(`/p/${code}/prescription`);
+  await sender.getByLabel(/Which medic/).fill('Ramipril 5 mg');
+  await sender.getByLabel(/name/).first().fill('Anna Berg');
+  await sender.getByLabel(/email address/).fill(EMAIL);
+  await button(sender, /^Send/).click();
+  await button(sender, 'Contact and link').click();
+  await expect(sender.getByText(EMAIL)).toBeVisible();
+
+  const page = await open.phone(linkIn((await server.mailbox.take(EMAIL)).text));
+  await button(page, 'Open my request').click();
+  const [{id}] = (await admin.get('/requests')).items;
+  await admin.post(`/requests/${id}/questions`, {text: 'Ramipril as before?'});
+  await expect(page.getByText('Answer it on the device that sent the request')).toBeVisible();
+  await expect(page.getByText(/Anna|Ramipril/)).toHaveCount(0);
 });
 
 const withSms = test.extend<{gateway: Awaited<ReturnType<typeof startSevenStandIn>>}>({

@@ -35,5 +35,13 @@ export {
   type Contact,
   type NewContact,
 } from './contacts/contacts';
-export {accessTo, linkDevice, linkedRecords, renewLink, unlinkDevices, type Access} from './contacts/access';
-export {addressChanged} from './contacts/addresses';
+export {
+  accessTo,
+  linkDevice,
+  linkedDevicesOf,
+  linkedRecords,
+  renewLink,
+  unlinkDevices,
+  type Access,
+} from './contacts/access';
+export {addressChanged} from './contacts/addressChanges';

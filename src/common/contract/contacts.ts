@@ -31,6 +31,8 @@ export type OwnContact = z.infer<typeof OwnContact>;
 
 export const StaffContact = z.extend(Contact, {
   language: z.enum(LANGUAGES),
+  /** None is on file, or a device opened the link before it was entered. */
+  openWithoutBirthDate: z.boolean(),
   /** No device has set the language. */
   madeAtDesk: z.boolean(),
   /** By too many wrong dates of birth. */
@@ -58,7 +60,8 @@ export const contactRoutes = {
   change: route({
     method: 'PATCH',
     path: '/practices/:code/contacts/:id',
-    summary: 'Sets phone or email address. Replacing one withdraws the link, since it may have reached a stranger',
+    summary:
+      'Sets phone or email address. Replacing or removing one withdraws the link, since it may have reached a stranger',
     ...answers,
     body: ContactChanges,
     shown: StaffContact,

@@ -19,6 +19,8 @@ export const LinkPreview = z.object({
   /** Of a booking. */
   start: InstantOrNull,
   minutes: z.nullable(z.number()),
+  cancelled: z.boolean(),
+  doctorAbsent: z.boolean(),
   /** Whether this device has to give it. */
   needsBirthDate: z.boolean(),
   triesLeft: z.number(),

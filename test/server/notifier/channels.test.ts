@@ -1,4 +1,5 @@
 import {describe, expect, test} from 'vitest';
+import {tokenOf} from '#common/domain/practice/personalLink';
 import {DAY, HOUR, MINUTE} from '#common/domain/time';
 import {smtpOptions} from '#server/adapters/mail';
 import {readConfig} from '#server/config';
@@ -49,6 +50,30 @@ describe('a booking', () => {
     await admin.post('/workflows/run', {trigger: 'slot_tomorrow'});
     await at('2027-02-01T17:00:00Z');
     expect(smsSentences()).toEqual(['Ihr Termin: Di., 2. Feb., 09:00.', 'Erinnerung: Termin am Di., 2. Feb., 09:00.']);
+  });
+
+  test('that is moved after its reminder is reminded of again, and not while its doctor is away', async () => {
+    const {admin, queueId, addSlots, settle, at, smsSentences} = await texting();
+    const WEDNESDAY = '2027-02-03';
+    const [[tuesday], [wednesday], [friday]] = [
+      await addSlots(),
+      await addSlots({from: WEDNESDAY}),
+      await addSlots({from: FRIDAY}),
+    ];
+    const {id} = await admin.post(`/slots/${tuesday.id}/book`, {name: 'Anna', phone: MOBILE});
+    await at('2027-02-01T16:00:00Z');
+    await admin.patch(`/bookings/${id}`, {slotId: friday.id});
+    await settle();
+    await admin.post(`/slots/${wednesday.id}/book`, {name: 'Ben', phone: '+491713920002'});
+    await admin.post('/absences', {queueIds: [queueId], from: WEDNESDAY, until: WEDNESDAY});
+    await at('2027-02-02T16:00:00Z');
+    await at('2027-02-04T16:00:00Z');
+    expect(smsSentences().slice(-3)).toEqual([
+      'Erinnerung: Termin am Di., 2. Feb., 09:00.',
+      'Ihr Termin wurde verlegt auf Fr., 5. Feb., 09:00.',
+      'Erinnerung: Termin am Fr., 5. Feb., 09:00.',
+    ]);
+    expect(smsSentences('+491713920002').join()).not.toContain('Erinnerung');
   });
 
   test('that is cancelled is listed with what became of the news', async () => {
@@ -143,6 +168,8 @@ describe('a record that has gone', () => {
     const slots = await addSlots({from: FRIDAY});
     await book(slots[0], {email: EMAIL}, (await book(slots[1], {email: EMAIL})).device);
     await addCaller({presence: 'here'});
+    const request = {practiceId: sent.id, kind: 'referral', patientName: 'Ben', text: 'Knie', email: 'ben@example.org'};
+    await server.patient().post('/requests', request);
     await settle();
     gateway.close();
     await admin.delete(`/practice?code=${code}`);
@@ -152,6 +179,7 @@ describe('a record that has gone', () => {
     const gone = 'Die Praxis nutzt diesen Dienst nicht mehr. Bitte rufen Sie';
     expect(sent.mailSentences().slice(2)).toEqual([`${gone} wegen Ihres Termins am Fr., 5. Feb., 09:00 an.`]);
     expect(sent.smsSentences().slice(1)).toEqual([`${gone} dort an.`]);
+    expect(sent.mailSentences(request.email).slice(1)).toEqual([`${gone} dort an.`]);
     expect(await tablesQuoting(server, [EMAIL, MOBILE])).toEqual([]);
   });
 });
@@ -194,6 +222,48 @@ describe('push', () => {
     await admin.post(`/tickets/${ticket.id}/call-again`);
     await own.until(view => !view.refused);
     expect((await row(ticket)).reach).toBe('push');
+  });
+
+  test('on a device that has only the link shows on the board, and saves the ring', async () => {
+    const {server, code, addCaller, settle, row, call, pushes} = await texting();
+    const caller = await addCaller({phone: '030 23125000'});
+    const homeScreen = server.patient();
+    await homeScreen.post(`/practices/${code}/claims`, {token: tokenOf(caller)});
+    expect((await row(caller)).told.channel).toBeNull();
+    await homeScreen.put('/devices/me/push', {token: 'linked'});
+    await call(caller);
+    await settle();
+    expect(pushes.acceptedFor('linked').at(-1).message.data.type).toBe('called');
+    expect(await row(caller)).toMatchObject({ringNow: false, told: {state: 'sent', channel: 'push'}});
+
+    const own = await server
+      .patient()
+      .post('/tickets', {queueId: caller.queueId, patientName: 'Ben', presence: 'here'});
+    const app = server.patient();
+    await app.post(`/practices/${code}/claims`, {token: tokenOf(own)});
+    expect((await row(own)).reach).toBe('screen');
+    await app.put('/devices/me/push', {token: 'app'});
+    expect((await row(own)).reach).toBe('push');
+  });
+
+  test('of a chat answer waits for the morning, unless the patient has just written', async () => {
+    const {admin, anna, code, shown, at, settle} = await withPhone();
+    const chatPushes = () => shown().filter(({data}) => data.type === 'chat');
+    await at('2027-02-01T19:30:00Z');
+    await anna.post(`/practices/${code}/messages`, {patientName: 'Anna', body: 'Hallo'});
+    const [thread] = (await admin.get('/threads')).items;
+    await at('2027-02-01T20:10:00Z');
+    const before = chatPushes().length;
+    await admin.post(`/threads/${thread.id}/messages`, {body: 'Ja'});
+    await settle();
+    expect(chatPushes()).toHaveLength(before + 1);
+
+    await at('2027-02-01T20:40:00Z');
+    await admin.post(`/threads/${thread.id}/messages`, {body: 'Noch etwas'});
+    await settle();
+    expect(chatPushes()).toHaveLength(before + 1);
+    await at('2027-02-02T06:00:01Z');
+    expect(chatPushes()).toHaveLength(before + 2);
   });
 
   test('that is busy does not keep a call from going by SMS', async () => {

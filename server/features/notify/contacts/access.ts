@@ -5,7 +5,7 @@ import {cached} from '#server/db/cached';
 import {forgetAnswersAbout} from '#server/db/idempotency';
 import type {Scope} from '#server/db/scope';
 import type {Row} from '#server/db/tables';
-import {newToken, type Contact} from './contacts';
+import {contactRowOf, newToken, type Contact} from './contacts';
 
 export type Access = OwnContact['access'];
 
@@ -31,6 +31,13 @@ export async function linkedRecords(scope: Scope, deviceRef: string): Promise<Re
   // Most devices have none, and their views then need not follow every new contact.
   const hasAny = (await scope.allRows('linkedDevices')).some(row => row.deviceRef === deviceRef);
   return (hasAny && (await linkedByDevice(scope)).get(deviceRef)) || new Map();
+}
+
+/** The devices that have opened this record's link. */
+export async function linkedDevicesOf(scope: Scope, recordId: string): Promise<Row<'linkedDevices'>[]> {
+  const all = await scope.allRows('linkedDevices');
+  const contact = all.length > 0 ? await contactRowOf(scope, recordId) : undefined;
+  return all.filter(({contactId}) => contactId === contact?.id);
 }
 
 /** Undefined where the record is not this device's business. */

@@ -1,8 +1,8 @@
 import type {Language} from '#common/domain/languages';
+import type {TextChannel} from '#common/domain/notifications/channels';
 import {personalLink, type RecordKind} from '#common/domain/practice/personalLink';
 import type {Day, Instant} from '#common/domain/time';
 import {hashOfToken, newLinkToken} from '#server/adapters/crypto/linkToken';
-import {readPhone} from '#server/core/phone';
 import {found} from '#server/core/refusal';
 import type {Scope} from '#server/db/scope';
 import {FACTS_OF} from './records';
@@ -12,7 +12,11 @@ import './tables';
 declare module '#server/core/events' {
   interface Events {
     /** A record got a phone number or an email address, or a new link to send there. */
-    contact_changed: {recordId: string};
+    contact_changed: {
+      recordId: string;
+      /** The channels whose former address may have been a stranger's. */
+      misdirected?: TextChannel[];
+    };
   }
 }
 
@@ -23,8 +27,6 @@ export interface Contact {
   recordId: string;
   kind: RecordKind;
   phone: string | null;
-  /** The phone in E.164, if it can take an SMS. */
-  mobile: string | null;
   email: string | null;
   birthDate: Day | null;
   language: Language;
@@ -64,11 +66,6 @@ export const shareContactWithCheckIn = (scope: Scope, bookingId: string, ticketI
 export const contactRowOf = async (scope: Scope, recordId: string): Promise<ContactRow | undefined> =>
   (await scope.findRow('contacts', recordId)) ?? (await scope.rowsWhere('contacts', 'checkInId', recordId))[0];
 
-export function mobileOf({practice}: Scope, phone: string | null): string | null {
-  const number = phone ? readPhone(phone, practice.country) : null;
-  return number?.isMobile ? number.e164 : null;
-}
-
 /** Undefined once the record is gone. */
 export async function contactOf(scope: Scope, recordId: string): Promise<Contact | undefined> {
   const row = await contactRowOf(scope, recordId);
@@ -81,7 +78,6 @@ export async function contactOf(scope: Scope, recordId: string): Promise<Contact
     recordId,
     kind,
     phone: facts.phone,
-    mobile: mobileOf(scope, facts.phone),
     email: scope.open(row, 'email'),
     birthDate: facts.birthDate,
     language: facts.language ?? row.language,

@@ -12,9 +12,10 @@ import type {Scope} from '#server/db/scope';
 import {contactOf, linkOf, type Contact} from '../contacts/contacts';
 import {sendPush} from '../push/deliver';
 import {textAddressesOf} from './addresses';
+import {isWithinCaps} from './caps';
 import {readMessage, type Message, type Readers} from './message';
 import {channelsLeft, mark, tryNextChannel} from './notify';
-import {addressRefOf, isWithinCaps, SEND_TEXT, type Letter, type TextOutcome} from './sendText';
+import {addressRefOf, SEND_TEXT, type Letter, type TextOutcome} from './sendText';
 import {isUnsettled, type Notification} from './tables';
 import {wordText} from './wording';
 
@@ -46,7 +47,7 @@ async function writeLetter(
 
 async function sendLetter(
   services: Services,
-  notification: Notification,
+  notification: Notification & {madeOnline: boolean},
   channel: TextChannel,
   letter: Letter,
   attempts: number,
@@ -69,9 +70,9 @@ export async function markSent(
   notification: Notification,
   changes: Partial<Notification>,
 ): Promise<void> {
-  const {recordId, topic, channel} = notification;
+  const {recordId, topic} = notification;
   await mark(scope, notification, changes);
-  if (channel !== 'push') await scope.emit({type: 'text_settled', recordId, topic, arrived: true});
+  await scope.emit({type: 'message_settled', recordId, topic, arrived: true});
 }
 
 /** Returns the time until the next try, if there is to be one. */
@@ -126,7 +127,10 @@ export async function deliverNotification(
   let outcome: TextOutcome = {state: 'failed'};
   if (channel === 'push' && message.push)
     outcome = await sendPush(services, {...notification, attempts}, contact.deviceRefs, message.push);
-  if (channel !== 'push' && letter) outcome = await sendLetter(services, notification, channel, letter, attempts);
+  if (channel !== 'push' && letter) {
+    const madeOnline = contact.ownDeviceRef !== null;
+    outcome = await sendLetter(services, {...notification, madeOnline}, channel, letter, attempts);
+  }
   const wait = await store.write(practiceId, scope => note(scope, notification, outcome));
   if (wait !== undefined) throw new RetryLater(wait);
 }

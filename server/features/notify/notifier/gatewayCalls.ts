@@ -27,7 +27,7 @@ async function applyReport(scope: Scope, notification: Notification, report: Rep
   const {state, recordId, topic} = notification;
   if (state === 'delivered' || state === report) return;
   if (report === 'failed') {
-    await scope.emit({type: 'text_settled', recordId, topic, arrived: false});
+    await scope.emit({type: 'message_settled', recordId, topic, arrived: false});
     await tryNextChannel(scope, notification);
   } else if (report === 'delivered' || state !== 'failed' || notification.unanswered) {
     await markSent(scope, notification, {state: report});

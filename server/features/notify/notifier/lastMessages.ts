@@ -23,7 +23,8 @@ import {holdAddresses, releaseAddress} from '../push/addresses';
 import {sendPush} from '../push/deliver';
 import {pushStateOf} from '../push/reach';
 import {channelsOf, textAddressesOf, type TextAddresses} from './addresses';
-import {isWithinCaps, SEND_TEXT, type TextOutcome} from './sendText';
+import {isWithinCaps} from './caps';
+import {SEND_TEXT, type TextOutcome} from './sendText';
 import {wordText, type Text} from './wording';
 
 interface Content {

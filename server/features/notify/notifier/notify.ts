@@ -1,10 +1,8 @@
 // Decides, in the transaction that has the news, which channel is tried. The outbox does the sending.
 import {randomUUID} from 'node:crypto';
-import type {CardKind} from '#common/contract/cards';
 import {channelsFor, isUrgent, type Channel, type Occasion, type Topic} from '#common/domain/notifications/channels';
 import type {Events} from '#server/core/events';
 import type {Scope} from '#server/db/scope';
-import {openCard, type OpenCard} from '../cards/cards';
 import {contactOf, type Contact} from '../contacts/contacts';
 import {pushStateOf} from '../push/reach';
 import {channelsOf, textAddressesOf} from './addresses';
@@ -22,10 +20,8 @@ declare module '#server/core/events' {
     push_due: Due;
     mail_due: Due;
     sms_due: Due;
-    /** A card that is not worth a mail or an SMS. */
-    card_push_due: {cardId: string};
-    /** A mail or SMS has gone out, or the carrier has reported that it did not arrive after all. */
-    text_settled: {recordId: string; topic: Topic; arrived: boolean};
+    /** A message has gone out, or it turns out not to have reached the patient after all. */
+    message_settled: {recordId: string; topic: Topic; arrived: boolean};
   }
 }
 
@@ -67,16 +63,16 @@ export async function tryNextChannel(scope: Scope, notification: Notification): 
 const confirmedNumbers = new WeakMap<object, Set<string | null>>();
 
 /** A series of visits is confirmed by one SMS, for the first. Each has its own reminder, with its own link. */
-function isConfirmedAlready({transaction}: Scope, {mobile}: Contact): boolean {
+function isConfirmedAlready({transaction}: Scope, {phone}: Contact): boolean {
   const numbers = confirmedNumbers.get(transaction) ?? new Set();
-  const isKnown = numbers.has(mobile);
-  confirmedNumbers.set(transaction, numbers.add(mobile));
+  const isKnown = numbers.has(phone);
+  confirmedNumbers.set(transaction, numbers.add(phone));
   return isKnown;
 }
 
 type Subject = Partial<Pick<Notification, 'cardId' | 'callRev' | 'at'>>;
 
-async function notify(scope: Scope, contact: Contact, topic: Topic, subject: Subject): Promise<void> {
+export async function notify(scope: Scope, contact: Contact, topic: Topic, subject: Subject): Promise<void> {
   const {recordId} = contact;
   const {cardId = null, callRev = null, at = null} = subject;
   const row = {id: randomUUID(), contactId: contact.id, recordId, topic, cardId, callRev, at, createdAt: scope.now};
@@ -100,57 +96,20 @@ export async function notifyPatient(
   if (contact) await notify(scope, contact, topic, subject);
 }
 
-const TOPIC_OF_KIND: Partial<Record<string, Topic>> = {
-  leave_now: 'leave_now',
-  leave_later: 'leave_later',
-  delayed: 'delayed',
-  removed: 'place_lost',
-  queue_cleared: 'place_lost',
-  day_closed: 'place_lost',
-  broadcast: 'notice',
-  moved: 'moved',
-  cancelled: 'cancelled',
-  earlier_slot: 'earlier_slot',
-  message: 'message',
-} satisfies Partial<Record<CardKind, Topic>>;
+/** A confirmation says nothing of these, so they are repeated if they went to the wrong address. */
+const NOT_IN_CONFIRMATION: readonly Topic[] = ['cancelled', 'message', 'request_answered', 'leave_now', 'called'];
 
-/** Undefined for a card that is only pushed: of the workflows' cards, all but tomorrow's reminder. */
-function topicOf({type, kind, trigger}: OpenCard, contact: Contact): Topic | undefined {
-  if (trigger) return trigger === 'slot_tomorrow' && type === 'reminder' ? 'reminder' : undefined;
-  return contact.kind === 'request' ? 'request_answered' : TOPIC_OF_KIND[kind];
-}
-
-/** Several workflows may remind of one appointment. Each is pushed, but one mail or SMS says it all. */
-const wasReminded = async (scope: Scope, recordId: string, at: number | null): Promise<boolean> =>
-  (await scope.rowsWhere('notifications', 'recordId', recordId)).some(row => row.topic === 'reminder' && row.at === at);
-
-export const devicesOfCard = async (scope: Scope, card: OpenCard): Promise<string[]> => [
-  ...new Set(
-    [card.deviceRef ?? [], (await contactOf(scope, card.ticketId ?? card.refId ?? ''))?.deviceRefs ?? []].flat(),
-  ),
-];
-
-export async function notifyOfCard(scope: Scope, {cardId, movedFrom = Infinity}: Events['card_added']): Promise<void> {
-  const row = await scope.findRow('cards', cardId);
-  // The day ends at 04:00, when nobody wants to be woken, and by the morning it is no news.
-  // An expiry is told by a last message, which outlives the request's addresses.
-  if (!row || row.kind === 'day_ended' || row.kind === 'expired') return;
-  const card = openCard(scope, row);
-  const contact = card.refId ? await contactOf(scope, card.refId) : undefined;
-  const topic = contact && topicOf(card, contact);
-  const at = card.at && topic && !isUrgent(topic) ? Math.min(Date.parse(card.at), movedFrom) : null;
-  if (contact && topic && !(topic === 'reminder' && (await wasReminded(scope, contact.recordId, at)))) {
-    await notify(scope, contact, topic, {cardId, at});
-  } else if ((await pushStateOf(scope, await devicesOfCard(scope, card))) !== 'none') {
-    await scope.emit({type: 'card_push_due', cardId});
-  }
-}
-
-/** A new number or address gets the link, and whatever could not be told so far and is still true. */
-export async function notifyNewAddress(scope: Scope, {recordId}: Events['contact_changed']): Promise<void> {
+/** A new number or address gets the link, and whatever has not reached the patient so far and is still true. */
+export async function notifyNewAddress(
+  scope: Scope,
+  {recordId, misdirected = []}: Events['contact_changed'],
+): Promise<void> {
   await notifyPatient(scope, recordId, 'confirmed');
-  for (const untold of await scope.rowsWhere('notifications', 'recordId', recordId)) {
-    if (untold.state === 'failed' || untold.state === 'unreachable')
-      await notifyPatient(scope, recordId, untold.topic, untold);
+  for (const earlier of await scope.rowsWhere('notifications', 'recordId', recordId)) {
+    const {state, topic, channel} = earlier;
+    const wentAstray = misdirected.some(each => each === channel) && NOT_IN_CONFIRMATION.includes(topic);
+    if (wentAstray) await scope.emit({type: 'message_settled', recordId, topic, arrived: false});
+    if (wentAstray || state === 'failed' || state === 'unreachable')
+      await notifyPatient(scope, recordId, topic, earlier);
   }
 }

@@ -3,9 +3,11 @@ import type {Reach} from '#common/contract/reach';
 import type {Channel, TextChannel, Topic} from '#common/domain/notifications/channels';
 import {ACTIVE_STATES} from '#common/domain/queue/states';
 import {iso} from '#common/domain/time';
+import {cached} from '#server/db/cached';
 import type {Scope} from '#server/db/scope';
-import type {Row} from '#server/db/tables';
+import {run} from '#server/db/statements';
 import {contactOf} from '../contacts/contacts';
+import type {ContactRow} from '../contacts/tables';
 import {devicesWithPush, pushStateOf} from '../push/reach';
 import {channelsOf, textAddressesOf} from './addresses';
 import type {Notification} from './tables';
@@ -41,22 +43,23 @@ interface TicketReach {
 
 export type ReachOfTicket = (ticket: {id: string; deviceRef: string | null}, phone: string | null) => TicketReach;
 
-/** As `reachOf`, for a whole board at once. */
-export async function reachOfTickets(scope: Scope): Promise<ReachOfTicket> {
-  const withPush = await devicesWithPush(scope);
+/** By ticket id, where the contact adds something to its ticket: an email address, a stop, or a linked device. */
+const contactsOfTickets = cached(async scope => {
+  // Not through `scope.from`: a contact comes with its ticket, so a call or a reordering need not read these again.
   scope.noteRead('contacts');
+  scope.noteRead('linkedDevices');
+  const joinedBy = (column: string): string => `select "contacts".* from "tickets"
+    join "contacts" on "contacts"."${column}" = "tickets"."id" where "tickets"."practiceId" = ?
+    and ("email" is not null or "stopped" or exists (select 1 from "linkedDevices" where "contactId" = "contacts"."id"))`;
+  const {id} = scope.practice;
+  const rows = await run<ContactRow>(scope.shared, `${joinedBy('id')} union all ${joinedBy('checkInId')}`, [id, id]);
+  return new Map(
+    rows.map(row => [row.checkInId ?? row.id, {id: row.id, email: scope.open(row, 'email'), stopped: row.stopped}]),
+  );
+});
+
+async function latestOfActiveTickets(scope: Scope): Promise<Map<string, Notification>> {
   scope.noteRead('notifications');
-  const contactsBy = (column: 'contacts.id' | 'contacts.checkInId'): Promise<Row<'contacts'>[]> =>
-    scope
-      .from('tickets')
-      .innerJoin('contacts', column, 'tickets.id')
-      .selectAll('contacts')
-      .where(eb => eb.or([eb('contacts.email', 'is not', null), eb('contacts.stopped', '=', true)]))
-      .execute();
-  const contacts = new Map([
-    ...(await contactsBy('contacts.id')).map(row => [row.id, row] as const),
-    ...(await contactsBy('contacts.checkInId')).map(row => [row.checkInId, row] as const),
-  ]);
   const notifications = await scope
     .from('tickets')
     .innerJoin('notifications', join =>
@@ -65,13 +68,22 @@ export async function reachOfTickets(scope: Scope): Promise<ReachOfTicket> {
     .selectAll('notifications')
     .where('tickets.state', 'in', ACTIVE_STATES)
     .execute();
-  const latest = new Map(notifications.sort(oldestFirst).map(row => [row.recordId, row]));
-  const emails = new Map([...contacts].map(([id, row]) => [id, scope.open(row, 'email')]));
+  return new Map(notifications.sort(oldestFirst).map(row => [row.recordId, row]));
+}
+
+/** As `reachOf`, for a whole board at once. */
+export async function reachOfTickets(scope: Scope): Promise<ReachOfTicket> {
+  const withPush = await devicesWithPush(scope);
+  const linked = await scope.allRows('linkedDevices');
+  const pushedByLink = new Set(linked.filter(({deviceRef}) => withPush.has(deviceRef)).map(row => row.contactId));
+  const contacts = await contactsOfTickets(scope);
+  const latest = await latestOfActiveTickets(scope);
   const {config, practice} = scope;
 
   return ({id, deviceRef}, phone) => {
-    const [hasPush, stopped] = [withPush.has(deviceRef ?? ''), contacts.get(id)?.stopped ?? false];
-    const addresses = textAddressesOf({config, practice}, {phone, email: emails.get(id) ?? null, stopped});
+    const {id: contactId = id, email = null, stopped = false} = contacts.get(id) ?? {};
+    const hasPush = withPush.has(deviceRef ?? '') || pushedByLink.has(contactId);
+    const addresses = textAddressesOf({config, practice}, {phone, email, stopped});
     const textChannel = addresses.sms ? 'sms' : addresses.mail ? 'mail' : null;
     return {hasPush, textChannel, told: reachFrom(latest.get(id), hasPush ? 'push' : textChannel, stopped)};
   };

@@ -1,40 +1,17 @@
-import {isUrgent, type TextChannel, type Topic} from '#common/domain/notifications/channels';
-import {DAY, MINUTE, type Instant} from '#common/domain/time';
+import {MINUTE, type Instant} from '#common/domain/time';
 import {isRefusal} from '#server/adapters/mail';
 import {createSmsGateway} from '#server/adapters/sms';
 import type {Services} from '#server/core/services';
-import {countUse} from '#server/db/counters';
-import type {Db} from '#server/db/tables';
 import {retryWait} from '#server/jobs/outbox';
 import type {Outcome} from '../push/deliver';
 import {notifierSettings} from './settings';
 import type {Text} from './wording';
 
-/** From all practices together. Messages about a turn are counted apart, so that no others can use up a call. */
-const MOST_A_DAY_TO_ONE: Record<TextChannel, number> = {sms: 10, mail: 20};
 /** Long enough for a delivery report to show that the gateway took the message after all. */
 const WAIT_FOR_REPORT = MINUTE;
 
 export const addressRefOf = ({keys}: Services, address: string): string =>
   keys.hash('patient addresses', address.toLowerCase());
-
-/** Counts one message. The recipient comes first, so that a flood to one number cannot use up the practice's day. */
-export async function isWithinCaps(
-  {keys, clock, config, log}: Services,
-  db: Db,
-  {channel, to, topic, practiceId}: {channel: TextChannel; to: string; topic: Topic; practiceId: string},
-): Promise<boolean> {
-  const caps = {
-    recipient: {key: `${channel} to ${to.toLowerCase()} ${isUrgent(topic)}`, most: MOST_A_DAY_TO_ONE[channel]},
-    practice: {key: `${channel} from ${practiceId}`, most: notifierSettings(config).dailyLimits[channel]},
-  };
-  for (const [cap, allowance] of Object.entries(caps)) {
-    if (!(await countUse(db, keys, clock(), [{...allowance, window: DAY}]))) continue;
-    log.warn({task: channel, cap}, 'a message was not sent, because a daily limit is used up');
-    return false;
-  }
-  return true;
-}
 
 export interface Letter {
   id: string;

@@ -46,7 +46,8 @@ async function unseenCalls({database: {db}, clock}: Services, deviceRef: string)
 }
 
 /** For a phone that is offline, FCM and APNs keep only an app's last notification. Web Push keeps one for each tag. */
-async function wouldDisplaceCall(services: Services, deviceRef: string, {tag}: News): Promise<boolean> {
+async function wouldDisplaceCall(services: Services, deviceRef: string, {tag, data}: News): Promise<boolean> {
+  if (data.type === 'called') return false;
   const calls = await unseenCalls(services, deviceRef);
   return calls.length > 0 && !calls.some(id => aboutTurn(id).tag === tag);
 }

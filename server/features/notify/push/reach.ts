@@ -3,12 +3,12 @@ import type {Scope} from '#server/db/scope';
 import type {Transaction} from '#server/db/store';
 import {unexpired} from '#server/db/unexpired';
 
-/** The devices with a ticket in this practice that a push can reach. */
+/** The devices with a ticket or a link in this practice that a push can reach. */
 export async function devicesWithPush(scope: Scope): Promise<ReadonlySet<string>> {
   scope.noteRead('pushAddresses');
+  const devices = scope.from('tickets').select('deviceRef').unionAll(scope.from('linkedDevices').select('deviceRef'));
   const addresses = scope.shared.selectFrom('pushAddresses').select('deviceRef').where('refused', '=', false);
-  const rows = await addresses.where('deviceRef', 'in', scope.from('tickets').select('deviceRef')).execute();
-  return new Set(rows.map(row => row.deviceRef));
+  return new Set((await addresses.where('deviceRef', 'in', devices).execute()).map(row => row.deviceRef));
 }
 
 /** `refused`: there are addresses, but the last push to each was refused for good. */
@@ -26,9 +26,9 @@ export async function reachChanged({db, now, inPractice}: Transaction, deviceRef
   const practices = await db
     .selectFrom('tickets')
     .select('practiceId')
-    .distinct()
     .where('deviceRef', '=', deviceRef)
     .where(unexpired(now))
+    .union(db.selectFrom('linkedDevices').select('practiceId').where('deviceRef', '=', deviceRef))
     // Always in the same order, since each takes a lock.
     .orderBy('practiceId')
     .execute();

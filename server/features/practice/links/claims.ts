@@ -4,7 +4,7 @@ import type {Patient} from '#server/core/caller';
 import {implement, type Request} from '#server/core/feature';
 import {found, Refusal} from '#server/core/refusal';
 import type {Scope} from '#server/db/scope';
-import {findBooking, bookingViewFor} from '#server/features/booking';
+import {bookingViewFor, findBooking, isDoctorAbsent} from '#server/features/booking';
 import {refuseBlocked} from '#server/features/identity';
 import {accessTo, contactOfToken, linkDevice, smsNumberOf, type Access, type Contact} from '#server/features/notify';
 import {claimSlip, findTicket, makeRoomForTicket, patientTicketView} from '#server/features/queue';
@@ -27,6 +27,8 @@ async function preview(scope: Scope, caller: Patient, token: string): Promise<Li
     number: kind === 'ticket' ? (await findTicket(scope, id)).number : null,
     start: booking ? iso(booking.start) : null,
     minutes: booking?.minutes ?? null,
+    cancelled: booking?.state === 'cancelled',
+    doctorAbsent: booking?.state === 'booked' && (await isDoctorAbsent(scope, booking)),
     needsBirthDate: asksBirthDate(contact) && !isKnown(await accessOf(scope, caller, contact)),
     triesLeft: triesLeft(contact),
     messages: (contact.email ?? smsNumberOf(scope, contact.phone)) ? (contact.stopped ? 'stopped' : 'on') : null,

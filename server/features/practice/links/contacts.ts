@@ -12,6 +12,7 @@ import type {Scope} from '#server/db/scope';
 import {
   addressChanged,
   contactOf,
+  linkedDevicesOf,
   linkOf,
   offeredChannels,
   smsNumberOf,
@@ -49,6 +50,7 @@ async function changeable(asking: Asking): Promise<Contact> {
 
 async function contactView(asking: Asking): Promise<OwnContact & StaffContact> {
   const contact = await reachable(asking);
+  const linked = await linkedDevicesOf(asking.scope, contact.id);
   return {
     ...contact,
     ...(contact.access === 'limited' && {phone: null, email: null}),
@@ -56,8 +58,9 @@ async function contactView(asking: Asking): Promise<OwnContact & StaffContact> {
     link: linkOf(asking.scope, asking.services.publicUrl, contact),
     bySms: smsNumberOf(asking.scope, contact.phone) !== undefined,
     byMail: contact.email !== null && offeredChannels(asking.scope).mail,
-    linkedDevices: contact.deviceRefs.filter(deviceRef => deviceRef !== contact.ownDeviceRef).length,
+    linkedDevices: linked.length,
     asksBirthDate: asksBirthDate(contact),
+    openWithoutBirthDate: !asksBirthDate(contact) || linked.some(({verified}) => !verified),
     madeAtDesk: contact.ownDeviceRef === null,
     locked: triesLeft(contact) <= 0,
     expiresAt: iso(contact.expiresAt),

@@ -1,6 +1,7 @@
+import {isUnfinished} from '#common/domain/requests/status';
 import type {Scope} from '#server/db/scope';
 import type {Transaction} from '#server/db/store';
-import {contactOf, leaveLastMessage, screenPath} from '#server/features/notify';
+import {contactOf, leaveLastMessage, screenPath, smsNumberOf} from '#server/features/notify';
 
 /** Appointments first, and the earliest of them, since each patient is told once. */
 async function awaited(scope: Scope): Promise<{id: string; start?: number}[]> {
@@ -10,17 +11,22 @@ async function awaited(scope: Scope): Promise<{id: string; start?: number}[]> {
     .where(eb => eb.or([eb('start', '>', scope.now), eb('excusedUntil', '>', scope.now)]))
     .orderBy('start')
     .execute();
-  return [...booked, ...(await scope.rowsWhere('tickets', 'state', 'waiting')).map(({id}) => ({id}))];
+  const waiting = await scope.rowsWhere('tickets', 'state', 'waiting');
+  const requests = await scope.from('requests').select(['id', 'kind', 'state', 'read']).execute();
+  return [...booked, ...[...waiting, ...requests.filter(isUnfinished)].map(({id}) => ({id}))];
 }
 
-/** Before a practice is deleted: leaves a message for everybody who waits there or has a booking, and can be reached. */
+/** Before a practice is deleted: leaves a message for everybody with a booking, a place or an open request who can be reached. */
 export const sayFarewell = ({inPractice, enqueue}: Transaction, practiceId: string): Promise<void> =>
   inPractice(practiceId, async scope => {
     const told = new Set<string>();
     for (const {id, start} of await awaited(scope)) {
       const contact = await contactOf(scope, id);
-      const ways = contact ? [...contact.deviceRefs, contact.mobile ?? [], contact.email ?? []].flat() : [];
-      if (!contact || ways.every(way => told.has(way))) continue;
+      if (!contact) continue;
+      // What was stopped for one record tells nobody, so it must not stand in for another record's message.
+      const addresses = contact.stopped ? [] : [smsNumberOf(scope, contact.phone) ?? [], contact.email ?? []].flat();
+      const ways = [...contact.deviceRefs, ...addresses];
+      if (ways.every(way => told.has(way))) continue;
       for (const way of ways) told.add(way);
       // A tap opens the practice's home, where the device says what has gone.
       const push = {type: start ? 'booking' : 'notice', path: screenPath(scope)} as const;

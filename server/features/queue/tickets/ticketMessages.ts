@@ -8,8 +8,8 @@ import {loadToday, lookUpTicket, roomNameOf} from '../today/today';
 import {callStands} from './calls';
 import {editDay} from './dayEdit';
 
-/** For a caller, a mail or SMS does what the desk's ring would, until the carrier reports that it was lost. */
-async function countAsRing(scope: Scope, {recordId, topic, arrived}: Events['text_settled']): Promise<void> {
+/** For a caller, a message does what the desk's ring would, until it turns out to have been lost. */
+async function countAsRing(scope: Scope, {recordId, topic, arrived}: Events['message_settled']): Promise<void> {
   const ticket = await lookUpTicket(scope, recordId);
   if (!ticket || ticket.deviceRef || ticket.presence === 'here' || !isActive(ticket)) return;
   const isSummons = topic === 'leave_now' || topic === 'called';
@@ -24,7 +24,7 @@ async function countAsRing(scope: Scope, {recordId, topic, arrived}: Events['tex
 export const ticketMessageListeners: Listeners = {
   call_announced: (scope, {ticketId, callRev}) => notifyPatient(scope, ticketId, 'called', {callRev}),
   call_withdrawn: (scope, {ticketId}) => notifyPatient(scope, ticketId, 'call_withdrawn'),
-  text_settled: countAsRing,
+  message_settled: countAsRing,
   // Cards that no device holds have nothing left to say.
   ticket_deleted: (scope, {ticketId}) =>
     scope.delete('cards').where('refId', '=', ticketId).where('deviceRef', 'is', null).execute(),

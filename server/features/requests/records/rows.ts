@@ -41,7 +41,7 @@ function withoutWords<Of extends RequestRow>(scope: Scope, row: Of): Of {
     ...row,
     content: scope.seal(row.id, 'content', content),
     answer: scope.seal(row.id, 'answer', answer),
-    ...{answers: null, files: null, questions: null, lastQuestion: null},
+    ...{answers: null, files: null, questions: null, formId: null},
   };
 }
 

@@ -5,7 +5,8 @@ import {addDays, dayOf, HOUR, instantOf, MINUTE, RETENTION, SECOND, type Instant
 /** Cheapest first. */
 export const CHANNELS = ['push', 'mail', 'sms'] as const;
 export type Channel = (typeof CHANNELS)[number];
-export type TextChannel = Exclude<Channel, 'push'>;
+export const TEXT_CHANNELS = ['mail', 'sms'] as const;
+export type TextChannel = (typeof TEXT_CHANNELS)[number];
 
 /** These are about the patient's turn, and are worthless after ten minutes. */
 const URGENT_TOPICS = ['leave_now', 'leave_later', 'delayed', 'called', 'call_withdrawn', 'missed'] as const;
@@ -68,12 +69,21 @@ export const patienceFor = (occasion: Occasion): number => (isPressing(occasion)
 export const lastChance = ({topic, createdAt}: Occasion): Instant =>
   createdAt + (isUrgent(topic) ? URGENT_LIFETIME : RETENTION);
 
-/** The morning for which a message waits, or null if it may go now. A confirmation answers what somebody just did. */
-export function heldUntil(occasion: Occasion, now: Instant, timeZone: string): Instant | null {
-  const isAnswer = occasion.topic === 'confirmed' && now - occasion.createdAt < HOUR;
-  if (!isNight(now, timeZone) || isAboutQueue(occasion.topic) || isAnswer) return null;
+/** Null by day. */
+export function endOfNight(now: Instant, timeZone: string): Instant | null {
+  if (!isNight(now, timeZone)) return null;
   const day = dayOf(now, timeZone);
   const thisMorning = instantOf(day, '07:00', timeZone);
-  const morning = now < thisMorning ? thisMorning : instantOf(addDays(day, 1), '07:00', timeZone);
+  return now < thisMorning ? thisMorning : instantOf(addDays(day, 1), '07:00', timeZone);
+}
+
+/** For so long after doing something, a patient is taken to be awake and waiting for the answer. */
+export const AWAITS_ANSWER = HOUR;
+
+/** The morning for which a message waits, or null if it may go now. */
+export function heldUntil(occasion: Occasion, now: Instant, timeZone: string): Instant | null {
+  const isAnswer = occasion.topic === 'confirmed' && now - occasion.createdAt < AWAITS_ANSWER;
+  const morning = endOfNight(now, timeZone);
+  if (!morning || isAboutQueue(occasion.topic) || isAnswer) return null;
   return changesPlansBefore(occasion, morning + TIME_TO_GET_READY) ? null : morning;
 }

@@ -13,7 +13,9 @@ export const patientLink: Words<typeof english> = {
       'Der Eintrag ist vorbei oder abgesagt, oder der Link wurde zurückgezogen oder ist unvollständig. Suchen Sie nach einer neueren Nachricht oder fragen Sie die Praxis.',
     expected: 'Die Praxis erwartet Sie am {{when}}.',
     options: 'Kontakt und Link',
-    limited: 'Per Link geöffnet. Name und Angaben werden nicht angezeigt, weil kein Geburtsdatum hinterlegt ist.',
+    limited: 'Per Link ohne Geburtsdatum geöffnet. Name und Angaben werden deshalb nicht angezeigt.',
+    question:
+      'Die Praxis hat eine Frage. Antworten Sie auf dem Gerät, mit dem Sie die Anfrage gesendet haben, oder rufen Sie die Praxis an.',
     other: {
       title: 'Dieser Link gehört zu {{slip}}, aber dieses Gerät folgt {{held}}',
       text: 'Ein Gerät folgt einer Nummer. {{slip}} behält den Platz, und der Link gilt weiter auf einem anderen Gerät.',
@@ -57,7 +59,7 @@ export const patientLink: Words<typeof english> = {
     smsHint: 'Die Praxis kann Sie anrufen. An eine Handynummer kommen Neuigkeiten auch per SMS.',
     email: 'Wie lautet Ihre E-Mail-Adresse?',
     emailHint: 'Für Neuigkeiten und einen Link, der auch auf einem anderen Gerät gilt.',
-    kept: 'Gilt nur für diesen Eintrag und wird mit ihm gelöscht. Ersetzen Sie eine Adresse, gilt der dorthin gesendete Link nicht mehr.',
+    kept: 'Gilt nur für diesen Eintrag und wird mit ihm gelöscht. Ersetzen oder entfernen Sie eine Adresse, gilt der dorthin gesendete Link nicht mehr.',
     stopped: 'E-Mails und SMS dazu sind abbestellt. Es wurde nichts abgesagt.',
     stop: 'E-Mails und SMS abbestellen',
     resume: 'E-Mails und SMS wieder erhalten',

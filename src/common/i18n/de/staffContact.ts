@@ -11,7 +11,7 @@ export const staffContact: Words<typeof english> = {
     email: 'E-Mail',
     language: 'Sprache der Nachrichten',
     replacing:
-      'Wird eine Handynummer oder E-Mail-Adresse ersetzt, gilt der alte Link nicht mehr, auch auf Zetteln. Ein neuer wird gesendet.',
+      'Wird eine Nummer oder Adresse ersetzt oder entfernt, an die SMS oder E-Mails gehen, gilt der alte Link nicht mehr, auch auf Zetteln.',
     link: 'Persönlicher Link',
     linkText: 'Der Code lässt sich vom Bildschirm scannen. Er öffnet nur diesen einen Eintrag.',
     locked:
@@ -23,7 +23,7 @@ export const staffContact: Words<typeof english> = {
       action: 'Nachricht schreiben',
       label: 'Was soll die Person lesen?',
       hint: 'Push, E-Mail und SMS sagen nur, dass es eine Nachricht gibt. Der Text steht hinter dem persönlichen Link.',
-      open: 'Es ist kein Geburtsdatum hinterlegt, daher kann jeder mit dem Link dies lesen. Lassen Sie Namen und Medizinisches weg.',
+      open: 'Dies lässt sich allein mit dem Link lesen, ohne Geburtsdatum. Lassen Sie Namen und Medizinisches weg.',
       send: 'Senden',
       earlier: 'Geschrieben: {{when}}, von der Person noch nicht weggelegt',
     },

@@ -10,7 +10,8 @@ export const patientLink = {
       'What it led to is over or was cancelled, or the link was withdrawn or cut short. Look for a newer message, or ask the practice.',
     expected: 'The practice expects you on {{when}}.',
     options: 'Contact and link',
-    limited: 'Opened by link. Name and details are not shown, because no date of birth is on file.',
+    limited: 'Opened by link without a date of birth, so name and details are not shown.',
+    question: 'The practice has a question. Answer it on the device that sent the request, or ring the practice.',
     other: {
       title: 'This link is for {{slip}}, but this device follows {{held}}',
       text: 'A device follows one number. {{slip}} keeps its place, and the link still works on another device.',
@@ -54,7 +55,7 @@ export const patientLink = {
     smsHint: 'The practice can ring you. A mobile number also gets news by SMS.',
     email: 'What is your email address?',
     emailHint: 'For news, and a link that also works on another device.',
-    kept: 'Used for this one entry, and deleted with it. If you replace an address, the link that went there stops working.',
+    kept: 'Used for this one entry, and deleted with it. If you replace or remove an address, the link that went there stops working.',
     stopped: 'Mail and SMS about this are stopped. Nothing was cancelled.',
     stop: 'Stop mail and SMS',
     resume: 'Start mail and SMS again',

@@ -8,7 +8,7 @@ export const staffContact = {
     email: 'Email',
     language: 'Language of messages',
     replacing:
-      'Replacing a mobile number or an email address withdraws the old link, also on printed slips, and sends a new one.',
+      'Replacing or removing an address that gets our mail or SMS withdraws the old link, also on printed slips.',
     link: 'Personal link',
     linkText: 'The patient can scan this code from your screen. It opens this one entry.',
     locked:
@@ -20,7 +20,7 @@ export const staffContact = {
       action: 'Write to patient',
       label: 'What should the patient read?',
       hint: 'Push, mail and SMS say only that there is a message. The text is behind the personal link.',
-      open: 'No date of birth is on file, so anyone with the link can read this. Leave out names and medical details.',
+      open: 'This can be read with the link alone, without a date of birth. Leave out names and medical details.',
       send: 'Send',
       earlier: 'Written {{when}}, not yet put away by the patient',
     },

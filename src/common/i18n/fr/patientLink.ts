@@ -13,7 +13,8 @@ export const patientLink: Words<typeof english> = {
       'L’élément est passé ou annulé, ou le lien a été retiré ou tronqué. Cherchez un message plus récent ou contactez le cabinet.',
     expected: 'Le cabinet vous attend le {{when}}.',
     options: 'Contact et lien',
-    limited: 'Ouvert par lien. Le nom et les détails sont masqués, car aucune date de naissance n’est enregistrée.',
+    limited: 'Ouvert par lien sans date de naissance : le nom et les détails sont masqués.',
+    question: 'Le cabinet a une question. Répondez sur l’appareil qui a envoyé la demande, ou appelez le cabinet.',
     other: {
       title: 'Ce lien est pour {{slip}}, mais cet appareil suit {{held}}',
       text: 'Un appareil suit un seul numéro. {{slip}} garde sa place, et le lien fonctionne sur un autre appareil.',
@@ -57,7 +58,7 @@ export const patientLink: Words<typeof english> = {
     smsHint: 'Le cabinet peut vous appeler. Un numéro de portable reçoit aussi les nouvelles par SMS.',
     email: 'Quelle est votre adresse e-mail ?',
     emailHint: 'Pour les nouvelles et un lien qui fonctionne aussi sur un autre appareil.',
-    kept: 'Utilisé pour ce seul élément et supprimé avec lui. Si vous remplacez une adresse, le lien qui y a été envoyé ne fonctionne plus.',
+    kept: 'Utilisé pour ce seul élément et supprimé avec lui. Si vous remplacez ou retirez une adresse, le lien qui y a été envoyé ne fonctionne plus.',
     stopped: 'Les e-mails et SMS à ce sujet sont arrêtés. Rien n’a été annulé.',
     stop: 'Arrêter les e-mails et SMS',
     resume: 'Recevoir à nouveau les e-mails et SMS',

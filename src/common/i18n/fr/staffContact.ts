@@ -11,7 +11,7 @@ export const staffContact: Words<typeof english> = {
     email: 'E-mail',
     language: 'Langue des messages',
     replacing:
-      'Remplacer un portable ou une adresse e-mail retire l’ancien lien, y compris sur les fiches imprimées, et en envoie un nouveau.',
+      'Remplacer ou retirer une adresse qui reçoit nos e-mails ou SMS annule l’ancien lien, y compris sur les fiches imprimées.',
     link: 'Lien personnel',
     linkText: 'Le patient peut scanner ce code sur votre écran. Il n’ouvre que cet élément.',
     locked:
@@ -23,7 +23,7 @@ export const staffContact: Words<typeof english> = {
       action: 'Écrire au patient',
       label: 'Que doit lire le patient ?',
       hint: 'Push, e-mail et SMS disent seulement qu’il y a un message. Le texte se trouve derrière le lien personnel.',
-      open: 'Aucune date de naissance n’est enregistrée : toute personne ayant le lien peut lire ceci. Évitez les noms et les détails médicaux.',
+      open: 'Ceci peut être lu avec le seul lien, sans date de naissance. Évitez les noms et les détails médicaux.',
       send: 'Envoyer',
       earlier: 'Écrit le {{when}}, pas encore fermé par le patient',
     },

@@ -13,7 +13,9 @@ export const patientLink: Words<typeof english> = {
       'La voce è passata o annullata, oppure il link è stato ritirato o è incompleto. Cerchi un messaggio più recente o chieda allo studio.',
     expected: 'Lo studio la aspetta {{when}}.',
     options: 'Contatto e link',
-    limited: 'Aperto tramite link. Nome e dettagli non sono mostrati, perché manca la data di nascita.',
+    limited: 'Aperto tramite link senza data di nascita, quindi nome e dettagli non sono mostrati.',
+    question:
+      'Lo studio ha una domanda. Risponda dal dispositivo che ha inviato la richiesta, oppure chiami lo studio.',
     other: {
       title: 'Questo link è per {{slip}}, ma questo dispositivo segue {{held}}',
       text: 'Un dispositivo segue un solo numero. {{slip}} mantiene il posto e il link funziona su un altro dispositivo.',
@@ -57,7 +59,7 @@ export const patientLink: Words<typeof english> = {
     smsHint: 'Lo studio può chiamarla. Un numero di cellulare riceve anche le novità via SMS.',
     email: 'Qual è il suo indirizzo e-mail?',
     emailHint: 'Per le novità e un link che funziona anche su un altro dispositivo.',
-    kept: 'Vale solo per questa voce e viene cancellato con essa. Se sostituisce un indirizzo, il link inviato lì non funziona più.',
+    kept: 'Vale solo per questa voce e viene cancellato con essa. Se sostituisce o rimuove un indirizzo, il link inviato lì non funziona più.',
     stopped: 'E-mail e SMS in merito sono interrotti. Nulla è stato annullato.',
     stop: 'Interrompi e-mail e SMS',
     resume: 'Ricevi di nuovo e-mail e SMS',

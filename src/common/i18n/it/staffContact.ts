@@ -11,7 +11,7 @@ export const staffContact: Words<typeof english> = {
     email: 'E-mail',
     language: 'Lingua dei messaggi',
     replacing:
-      'Sostituire un cellulare o un indirizzo e-mail ritira il vecchio link, anche sui foglietti stampati, e ne invia uno nuovo.',
+      'Sostituire o rimuovere un recapito che riceve le nostre e-mail o SMS ritira il vecchio link, anche sui foglietti stampati.',
     link: 'Link personale',
     linkText: 'Il paziente può inquadrare questo codice dal suo schermo. Apre soltanto questa voce.',
     locked:
@@ -23,7 +23,7 @@ export const staffContact: Words<typeof english> = {
       action: 'Scrivi al paziente',
       label: 'Che cosa deve leggere il paziente?',
       hint: 'Push, e-mail e SMS dicono solo che c’è un messaggio. Il testo è dietro il link personale.',
-      open: 'Manca la data di nascita, quindi chiunque abbia il link può leggerlo. Eviti nomi e dettagli medici.',
+      open: 'Si può leggere con il solo link, senza data di nascita. Eviti nomi e dettagli medici.',
       send: 'Invia',
       earlier: 'Scritto: {{when}}, non ancora chiuso dal paziente',
     },

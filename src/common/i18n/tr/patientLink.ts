@@ -13,7 +13,8 @@ export const patientLink: Words<typeof english> = {
       'Kayıt sona erdi veya iptal edildi ya da bağlantı geri çekildi veya eksik. Daha yeni bir mesaj arayın ya da muayenehaneye sorun.',
     expected: 'Muayenehane sizi şu zamanda bekliyor: {{when}}.',
     options: 'İletişim ve bağlantı',
-    limited: 'Bağlantıyla açıldı. Doğum tarihi kayıtlı olmadığı için ad ve ayrıntılar gösterilmez.',
+    limited: 'Doğum tarihi girilmeden bağlantıyla açıldığı için ad ve ayrıntılar gösterilmez.',
+    question: 'Muayenehanenin bir sorusu var. Talebi gönderdiğiniz cihazdan yanıtlayın veya muayenehaneyi arayın.',
     other: {
       title: 'Bu bağlantı {{slip}} için, ancak bu cihaz {{held}} numarasını izliyor',
       text: 'Bir cihaz tek bir numarayı izler. {{slip}} yerini korur ve bağlantı başka bir cihazda çalışır.',
@@ -57,7 +58,7 @@ export const patientLink: Words<typeof english> = {
     smsHint: 'Muayenehane sizi arayabilir. Cep numarasına haberler SMS ile de gelir.',
     email: 'E-posta adresiniz nedir?',
     emailHint: 'Haberler ve başka bir cihazda da çalışan bir bağlantı için.',
-    kept: 'Yalnızca bu kayıt için kullanılır ve onunla birlikte silinir. Bir adresi değiştirirseniz oraya giden bağlantı geçersiz olur.',
+    kept: 'Yalnızca bu kayıt için kullanılır ve onunla birlikte silinir. Bir adresi değiştirir veya silerseniz oraya giden bağlantı geçersiz olur.',
     stopped: 'Bununla ilgili e-posta ve SMS’ler durduruldu. Hiçbir şey iptal edilmedi.',
     stop: 'E-posta ve SMS’leri durdur',
     resume: 'E-posta ve SMS’leri yeniden başlat',

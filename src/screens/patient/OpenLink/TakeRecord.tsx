@@ -22,14 +22,19 @@ import {DeadLink} from './DeadLink';
 
 const Proof = z.object({birthDate: BirthDateInput});
 
-function Subject({preview: {record, start, minutes, number}}: {preview: LinkPreview}): ReactElement {
+function Subject({preview}: {preview: LinkPreview}): ReactElement {
+  const {record, start, minutes, number, cancelled, doctorAbsent} = preview;
   const t = useWords();
   const {address, city} = usePractice();
   if (record !== 'booking') return <Text variant="heading">{t(`link.about.${record}`, {number})}</Text>;
   return (
-    <SlotSummary slot={{start: start ?? '', minutes: minutes ?? 0}}>
-      <Note>{address ?? city}</Note>
-    </SlotSummary>
+    <>
+      {cancelled && <Notice tone="warning" title={t('cards.cancelled')} />}
+      {doctorAbsent && <Notice tone="warning" title={t('away.booking')} />}
+      <SlotSummary slot={{start: start ?? '', minutes: minutes ?? 0}} struck={cancelled}>
+        <Note>{address ?? city}</Note>
+      </SlotSummary>
+    </>
   );
 }
 

@@ -30,7 +30,7 @@ export function LiveRequest({request}: {request: OwnRequest}): ReactElement {
     if (request.held) return heldText(request);
     if (state !== 'open') return answerText(t, request) || (status === 'done' ? '' : t(`requests.next.${state}`));
     const steps = [
-      awaitsReply && t('requests.next.asked', {when: dayAndTime(request.expiresAt)}),
+      awaitsReply && (question ? t('requests.next.asked', {when: dayAndTime(request.expiresAt)}) : t('link.question')),
       request.cardNeeded && t('requests.next.card_needed'),
     ];
     return steps.filter(Boolean).join('\n') || (kind === 'form' ? '' : t('requests.next.open'));

@@ -39,7 +39,7 @@ export function WriteDialog({contact, onClose}: {contact: StaffContact; onClose:
           <Text selectable>{text}</Text>
         </Stack>
       ))}
-      {!contact.asksBirthDate && <Notice silent tone="warning" text={t('contact.write.open')} />}
+      {contact.openWithoutBirthDate && <Notice silent tone="warning" text={t('contact.write.open')} />}
       <TextField
         {...fields.text('text')}
         label={t('contact.write.label')}
