@@ -31,7 +31,7 @@ export async function act<I extends Identity, R extends Route>(
 
   function tell(problem: ApiProblem | undefined): void {
     if (!problem) dismissFailure(route);
-    else if (problem !== told) toast(problemText(problem), {failed: route});
+    else if (problem !== told) toast(`${problemText(problem)} ${problem.details?.phone ?? ''}`.trim(), {failed: route});
     told = problem;
   }
 

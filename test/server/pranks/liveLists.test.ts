@@ -35,6 +35,23 @@ test('so does one chat, and staff can still answer in a full one', async () => {
   expect(bytesOf(chat)).toBeLessThan(LIVE_LIMITS.viewBytes / 2);
 });
 
+test('the board lists the 1,000 latest of the tickets that have ended', async () => {
+  const {server, admin, id, phone} = await practiceBehindProxy();
+  const ticket = (await phone(HOME).join()).body;
+  await admin.post(`/tickets/${ticket.id}/remove`);
+  await server.services.store.write(id, async scope => {
+    const row = await scope.findRow('tickets', ticket.id);
+    for (let count = 1; count <= 1000; count++) {
+      const copy = {...row, id: `copy${count}`, number: `A${count + 1}`, doneAt: row.doneAt - count};
+      const patientName = scope.seal(copy.id, 'patientName', 'X');
+      const details = scope.seal(copy.id, 'details', scope.open(row, 'details'));
+      await scope.insert('tickets', {...copy, patientName, details}).execute();
+    }
+  });
+  const {items} = await (await admin.watch('board/finished')).until(() => true);
+  expect([items.length, items[0].id, items.at(-1).id]).toEqual([1000, ticket.id, 'copy999']);
+});
+
 test('any view over 2 MB ends its own topic only, and is still given over HTTP', {timeout: 120_000}, async () => {
   const {admin, phone} = await practiceBehindProxy();
   await phone(HOME).write();
