@@ -44,4 +44,4 @@ export {
   unlinkDevices,
   type Access,
 } from './contacts/access';
-export {addressChanged} from './contacts/addressChanges';
+export {addressChanged} from './notifier/addressChanges';

@@ -1,8 +1,8 @@
 import {TEXT_CHANNELS} from '#common/domain/notifications/channels';
 import type {Scope} from '#server/db/scope';
-import {textAddressesOf} from '../notifier/addresses';
-import {renewLink} from './access';
-import {contactOf} from './contacts';
+import {renewLink} from '../contacts/access';
+import {contactOf} from '../contacts/contacts';
+import {textAddressesOf} from './addresses';
 
 /**
  * Call it after writing a record's phone or email address, with what was there before. One that is replaced or removed
