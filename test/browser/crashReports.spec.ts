@@ -37,7 +37,16 @@ const test = base.extend<{reporter: keyof typeof SETTINGS; collector: {host: str
 });
 
 /** How many text fields each screen has, so that none goes untried because it was not on show. */
-const FIELDS = {FindPractice: 1, JoinQueue: 2, MyWait: 1, Chat: 2, Book: 3, Prescription: 4, FillForm: 3};
+const FIELDS = {
+  FindPractice: 1,
+  JoinQueue: 2,
+  MyWait: 1,
+  Chat: 2,
+  Book: 5,
+  Prescription: 6,
+  NewRequest: 5,
+  FillForm: 3,
+};
 
 /** The taps that bring a screen's fields on show. */
 const REVEAL = {
@@ -77,6 +86,7 @@ for (const reporter of ['Bugsnag', 'Sentry'] as const) {
       const ids = {
         code,
         token: CANARY,
+        kind: 'referral',
         formId: (await admin.post('/forms', {title: 'Form', fields, published: true})).id,
       };
       const join = async () => (await server.patient(DEVICE_ID).post('/tickets', {queueId, patientName: CANARY})).id;

@@ -1,8 +1,9 @@
+import {INBOX_PAGE} from '#common/contract/inbox';
 import {DAY, HOUR} from '#common/domain/time';
 import {expect, expectAccessible, test} from '#test/support/browser';
 import {letTimePass, writeOnScreen} from '#test/support/chatScreens';
 import {FRIDAY_EVENING, inboxPractice, MONDAY_OPENING} from '#test/support/inbox';
-import {button} from '#test/support/locators';
+import {button, inDialog} from '#test/support/locators';
 
 const card = (page, name: string | RegExp) => page.getByRole('article', {name});
 
@@ -35,6 +36,12 @@ test('each kind is sent on Friday evening, answered on Monday and read', async (
   await phone.getByLabel('Which number should we ring?').fill('0171 3920001');
   await deliver();
   await expect(card(phone, 'Blood results')).toBeVisible();
+  await button(phone, 'Referral').click();
+  await phone.getByLabel('To which specialist').fill('By mistake');
+  await deliver();
+  await button(card(phone, 'By mistake'), 'Withdraw').click();
+  await inDialog(phone, 'Withdraw').click();
+  await expect(card(phone, 'By mistake')).toHaveCount(0);
   await phone.goto(`/p/${code}/forms`);
   await button(phone, /^New patient/).click();
   await phone.getByLabel('What is your work?').fill('Baker');
@@ -146,6 +153,60 @@ test('Close the day names what will expire, and one press sends it again', async
   await button(monday, 'Open now').click();
   await button(monday.getByRole('dialog'), 'Open now').click();
   await expect(card(monday, 'Anna Berg')).toContainText('Eye doctor');
+});
+
+test('with no hours set, a person at the desk has delivered what waits, and an open screen has not', async ({
+  open,
+  server,
+}) => {
+  const {admin, send} = await inboxPractice(server, []);
+  server.clock.advance(3 * HOUR);
+  await send({deliver: 'when_open'});
+  const desk = await open.desk('/staff/inbox', {token: admin.token});
+  await expect(desk.getByText('1 waits until somebody is at work')).toBeVisible();
+  await desk.mouse.move(300, 300);
+  await expect(card(desk, 'Anna Berg')).toContainText('Insulin');
+  expect((await send({deliver: 'when_open'})).held).toBe(false);
+});
+
+test('a desk turns pages, finds a name, and switches two kinds off on a slow line', async ({open, server}) => {
+  const {admin, send} = await inboxPractice(server);
+  for (let number = 0; number < INBOX_PAGE; number++) await send();
+  await send({kind: 'callback', patientName: 'Ayşe Yılmaz'});
+  const desk = await open.desk('/staff/inbox', {token: admin.token, serviceWorkers: 'block'});
+  await button(desk, 'Next page').click();
+  await expect(desk.getByRole('article')).toHaveText([/Ayşe Yılmaz/]);
+  await button(desk, 'Previous page').click();
+  await desk.getByLabel('Find by name').fill('yilmaz');
+  await desk.getByRole('button', {name: /^Ayşe Yılmaz.*Callback/}).click();
+  await inDialog(desk, 'Done').click();
+  await desk.getByRole('menuitem', {name: 'Not reached, should phone us'}).click();
+  await expect(desk.getByText('Ayşe Yılmaz: done').first()).toBeVisible();
+
+  await desk.goto('/staff/settings/requests');
+  let release: () => void;
+  const released = new Promise<void>(resolve => (release = resolve));
+  await expect(desk.getByRole('switch')).toHaveCount(4);
+  await desk.route(/\/practice$/, route => released.then(() => route.continue()));
+  for (const name of ['Referral', 'Sick note']) await desk.getByRole('switch', {name}).click();
+  release();
+  await expect.poll(async () => (await admin.get('/practice')).requestKinds).toEqual(['prescription', 'callback']);
+  await expect(desk.getByRole('switch', {checked: true})).toHaveCount(2);
+});
+
+test('a draft outlasts a long absence also where no hours are set', async ({open, server}) => {
+  const {code, queueId, admin} = await inboxPractice(server, []);
+  await admin.post('/absences', {queueIds: [queueId], from: '2027-02-01', until: '2027-02-21'});
+  server.clock.advance(3 * HOUR);
+  const phone = await open.phone(`/p/${code}/requests/referral`, {movableClock: true});
+  await expect(button(phone, 'Keep as draft')).toBeVisible();
+  await phone.getByLabel('To which specialist').fill('Eye doctor');
+  await button(phone, 'Keep as draft').click();
+
+  await letTimePass(server, [phone], 21 * DAY);
+  await phone.goto(`/p/${code}/requests/referral`);
+  await expect(button(phone, 'Deliver when the practice is back')).toBeVisible();
+  await expect(phone.getByLabel('To which specialist')).toHaveValue('Eye doctor');
 });
 
 test('closed for over 7 days, it names the covering practice and keeps a draft', async ({open, server}) => {

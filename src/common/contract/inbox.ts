@@ -30,6 +30,8 @@ export const InboxSummary = z.object({
   nextWorkdayAt: InstantOrNull,
   /** A name for each of the last arrivals and replies. One that was not there before is news. */
   latestNews: z.array(z.string()),
+  /** No hours are set and staff have changed nothing lately, so a desk should report the next person who uses it. */
+  asksForActivity: z.boolean(),
 });
 export type InboxSummary = z.infer<typeof InboxSummary>;
 

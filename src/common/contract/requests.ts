@@ -256,6 +256,13 @@ export const deliveryRoutes = {
     answer: OfferedDelivery,
     live: true,
   }),
+  reportActivity: route({
+    method: 'POST',
+    path: '/inbox/activity',
+    summary:
+      'Says that staff are at work, as each of their changes does. Without opening hours, this delivers what waits',
+    who: ['staff'],
+  }),
   deliverNow: route({
     method: 'POST',
     path: '/inbox/deliver',

@@ -19,6 +19,8 @@ export const delivery: Feature = {
         opensAt: opensAt === scope.now ? null : isoOrNull(opensAt),
       };
     },
+    // Like any write by staff, it ends in `staff_acted`.
+    reportActivity: () => {},
     deliverNow: async ({scope}) => ({count: await deliverHeld(scope)}),
   }),
   listeners: {

@@ -1,5 +1,5 @@
 import {INBOX_FILTERS, INBOX_PAGE, type InboxFilter, type InboxSummary} from '#common/contract/inbox';
-import {nextWorkday} from '#common/domain/requests/delivery';
+import {asksForActivity, nextWorkday} from '#common/domain/requests/delivery';
 import {INBOX_KINDS, type InboxKind} from '#common/domain/requests/kinds';
 import {waitsForPatient} from '#common/domain/requests/status';
 import {isoOrNull, MINUTE, queueDayEnd, queueDayOf} from '#common/domain/time';
@@ -52,7 +52,8 @@ export async function summaryOf(scope: Scope, accountId: string): Promise<InboxS
   const entries = await entriesOf(scope);
   const held = entries.filter(entry => isHeld(scope, entry));
   const delivered = entries.filter(entry => !isHeld(scope, entry));
-  const nextWorkdayAt = nextWorkday(await openingsOf(scope), queueDayEnd(queueDayOf(scope.now, timeZone), timeZone));
+  const openings = await openingsOf(scope);
+  const nextWorkdayAt = nextWorkday(openings, queueDayEnd(queueDayOf(scope.now, timeZone), timeZone));
   const kinds = INBOX_KINDS.map(kind => {
     const ofKind = delivered.filter(entry => entry.kind === kind);
     const counts = INBOX_FILTERS.map(filter => [filter, ofKind.filter(one => MATCHES[filter](one, accountId)).length]);
@@ -68,6 +69,7 @@ export async function summaryOf(scope: Scope, accountId: string): Promise<InboxS
     kinds,
     deliverAt: isoOrNull(held.find(({hold}) => hold === 'opening')?.deliverAt ?? null),
     nextWorkdayAt: isoOrNull(nextWorkdayAt),
+    asksForActivity: asksForActivity(openings, scope.now),
     latestNews: [
       ...delivered
         .filter(({deliverAt}) => deliverAt > scope.now - NEWS_LASTS)

@@ -23,12 +23,12 @@ const amend = (id: string, changes: Partial<UnsentMessage>): Promise<void> =>
 
 /** The message enters the cached chat before it leaves the outbox, so that it never vanishes from the screen. */
 function arrived(message: UnsentMessage, answer: Message): Promise<void> {
-  const {id, code} = message;
+  const {id, code, patientName, body} = message;
   if (useLocalRecords.getState().unsent.some(other => other.id === id)) appendToView(keyOf(code), answer);
   const copy = newCopy('message', code, id, Date.parse(answer.sentAt));
   return changeLocalRecords(({unsent, sent}) => ({
     unsent: without(unsent, id),
-    sent: sent.map(old => (old.id === id ? {...copy, body: old.body} : old)),
+    sent: sent.map(old => (old.id === id ? {...copy, body: {patientName, body}} : old)),
   }));
 }
 

@@ -3,7 +3,7 @@ import {serverNow} from '#common/client/connection';
 import type {Practice} from '#common/contract/practices';
 import {nextStartOf} from '#common/domain/queue/hours';
 import {draftExpiry} from '#common/domain/requests/expiry';
-import {iso} from '#common/domain/time';
+import {iso, type Instant} from '#common/domain/time';
 import {usePractice} from '../practice';
 import {useFormDraft, type FormDraft} from '../useFormDraft';
 import {changeLocalRecords, useLocalRecords, without} from './localRecords';
@@ -29,9 +29,15 @@ export function useHasDraft(name: string): boolean {
 export const dropDraft = (code: string, name: string): Promise<void> =>
   changeLocalRecords(({drafts}) => ({drafts: without(drafts, idOf(code, name))}));
 
-export function saveDraft({code, queues}: Practice, name: string, draft: FormDraft): Promise<void> {
+/** It outlasts the next opening of a queue, or `closedUntil` where that is known better. */
+export function saveDraft(
+  {code, queues}: Practice,
+  name: string,
+  draft: FormDraft,
+  closedUntil?: Instant,
+): Promise<void> {
   const opensAt = nextStartOf(queues.map(queue => ({startsAt: queue.startsAt ?? queue.opensAt})));
-  const expiresAt = iso(draftExpiry(serverNow(), opensAt === null ? null : Date.parse(opensAt)));
+  const expiresAt = iso(draftExpiry(serverNow(), closedUntil ?? (opensAt === null ? null : Date.parse(opensAt))));
   const id = idOf(code, name);
   return changeLocalRecords(({drafts}) => ({drafts: [...without(drafts, id), {...draft, id, code, expiresAt}]}));
 }
@@ -41,10 +47,11 @@ export function useKeepDraft<Values>(
   name: string,
   values: Values | null,
   restore: (values: Values | undefined) => void,
+  closedUntil?: Instant,
 ): void {
   const practice = usePractice();
   const {code} = practice;
   const write = (draft: FormDraft | undefined): Promise<void> =>
-    draft ? saveDraft(practice, name, draft) : dropDraft(code, name);
+    draft ? saveDraft(practice, name, draft, closedUntil) : dropDraft(code, name);
   useFormDraft({read: () => draftOf(code, name), write, subscribe: useLocalRecords.subscribe}, values, restore);
 }

@@ -1,9 +1,13 @@
 import {useEffect, useRef} from 'react';
+import {callWhileCurrent} from '#common/client/callWhileCurrent';
 import {chatRoutes} from '#common/contract/chat';
 import {inboxRoutes, type InboxSummary} from '#common/contract/inbox';
+import {deliveryRoutes} from '#common/contract/requests';
 import type {InboxKind} from '#common/domain/requests/kinds';
+import {MINUTE} from '#common/domain/time';
 import {useStaffWords} from '#common/i18n';
 import {tellScreenReader, chime, keepSoundReady} from '#common/platform/attention';
+import {onActivity} from '#common/platform/attention/activity';
 import {useView} from '../useView';
 
 /** What a tab shows. */
@@ -25,6 +29,19 @@ function useChimeOnNew(ids: readonly string[] | undefined, announcement: string)
     chime('message');
     tellScreenReader(announcement);
   }, [ids, announcement]);
+}
+
+/** A screen that was left open reports nothing: it takes a person's touch, pointer or key. */
+function useReportActivity(isAsked: boolean): void {
+  useEffect(() => {
+    if (!isAsked) return undefined;
+    let triedAt = -Infinity;
+    return onActivity(() => {
+      if (Date.now() - triedAt < MINUTE) return;
+      triedAt = Date.now();
+      callWhileCurrent('staff', deliveryRoutes.reportActivity, {}, {}).catch(() => {});
+    });
+  }, [isAsked]);
 }
 
 export const useInboxSummary = (): InboxSummary | undefined => useView('staff', inboxRoutes.summary, {}).data;
@@ -69,6 +86,8 @@ export function useChatTab(): TabCounts {
 export const usePrescriptionsTab = (): TabCounts => useRequestCounts('prescription');
 
 export function useInboxTab(): TabCounts {
-  useChimeOnNew(useInboxSummary()?.latestNews, useStaffWords()('inbox.arrived'));
+  const summary = useInboxSummary();
+  useChimeOnNew(summary?.latestNews, useStaffWords()('inbox.arrived'));
+  useReportActivity(summary?.asksForActivity ?? false);
   return useRequestCounts();
 }

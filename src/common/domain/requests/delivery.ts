@@ -6,6 +6,7 @@ import {DAY, HOUR, RETENTION, type Instant} from '../time';
 export const LONGEST_HOLD = 7 * DAY;
 const ENOUGH_OPEN_MINUTES = 120;
 const STAFF_AWAY_AFTER = 2 * HOUR;
+const ACTIVITY_REPORTED_AFTER = HOUR / 2;
 
 export interface Openings {
   /** Merged, from now on. Without opening hours, they are all the time that is not closed by a holiday or an absence. */
@@ -33,6 +34,10 @@ export const isAtWork = (openings: Openings, now: Instant): boolean =>
   openings.hasHours
     ? nextOpen(openings, now) === now
     : openings.staffActiveAt !== null && now - openings.staffActiveAt < STAFF_AWAY_AFTER;
+
+/** Reading changes nothing, so staff who only read would count as away. */
+export const asksForActivity = ({hasHours, staffActiveAt}: Openings, now: Instant): boolean =>
+  !hasHours && now - (staffActiveAt ?? -Infinity) >= ACTIVITY_REPORTED_AFTER;
 
 /** For a record that waits since `sentAt`. An opening that is too short to deal with it is passed over, if a longer follows. */
 export function heldDelivery(openings: Openings, sentAt: Instant, now: Instant): Delivery {

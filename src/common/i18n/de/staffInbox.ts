@@ -68,6 +68,7 @@ export const staffInbox = {
       open: '{{name}}: wieder offen',
       card_needed: '{{name}}: soll zuerst die Karte bringen',
       ready: '{{name}}: als fertig gemeldet',
+      done: '{{name}}: erledigt',
       declined: '{{name}}: abgelehnt',
     },
     held_one: '{{count}} wartet auf {{day}}',

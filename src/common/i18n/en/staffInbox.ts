@@ -68,6 +68,7 @@ export const staffInbox = {
       open: '{{name}}: open again',
       card_needed: '{{name}}: asked to bring the card first',
       ready: '{{name}}: marked ready',
+      done: '{{name}}: done',
       declined: '{{name}}: declined',
     },
     held_one: '{{count}} waits for {{day}}',

@@ -74,6 +74,7 @@ export const staffInbox = {
       open: '{{name}} : de nouveau en attente',
       card_needed: '{{name}} : doit d’abord apporter la carte',
       ready: '{{name}} : signalée prête',
+      done: '{{name}} : traitée',
       declined: '{{name}} : refusée',
     },
     held_one: '{{count}} attend {{day}}',

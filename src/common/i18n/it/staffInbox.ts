@@ -68,6 +68,7 @@ export const staffInbox = {
       open: '{{name}}: di nuovo aperta',
       card_needed: '{{name}}: deve prima portare la tessera',
       ready: '{{name}}: segnata come pronta',
+      done: '{{name}}: fatto',
       declined: '{{name}}: rifiutata',
     },
     held_one: '{{count}} attende {{day}}',

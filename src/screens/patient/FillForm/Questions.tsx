@@ -2,7 +2,7 @@ import type {ReactElement} from 'react';
 import {useDevice} from '#common/client/identity';
 import {filledIn, isBlank} from '#common/contract/filledIn';
 import {submissionRoutes, type Form, type OwnSubmission} from '#common/contract/forms';
-import {formDraft, useKeepDraft} from '#common/data/patient/useDraft';
+import {formDraft} from '#common/data/patient/useDraft';
 import {useRequest} from '#common/data/patient/useRequest';
 import {useAction} from '#common/data/useAction';
 import {useFields} from '#common/data/useFields';
@@ -16,6 +16,7 @@ import {Attachments} from '../shared/Attachments';
 import {ClosedForLong} from '../shared/ClosedForLong';
 import ForWhom from '../shared/ForWhom';
 import {SendRequest} from '../shared/SendRequest';
+import {useKeepRequestDraft} from '../shared/useDelivery';
 
 /** Named as their problems are, so that each finds its field. */
 type Values = {patientName: string; attachments?: string[]} & Record<`answers.${string}`, AnswerValue | undefined>;
@@ -48,7 +49,7 @@ export function Questions({draft, onBegin, onSent}: Props): ReactElement {
   const hasAnswers = ![...Object.values(answers), attachments].every(isBlank);
   const asked = askedFields(form.fields, answers);
   const filesOf = ({key, type}: FormField): string[] => photosOf({type, value: answers[key] ?? null});
-  useKeepDraft(formDraft(form.id), hasAnswers ? {form, values: fields.values} : null, other => {
+  useKeepRequestDraft(formDraft(form.id), hasAnswers ? {form, values: fields.values} : null, other => {
     const blank = Object.fromEntries(form.fields.map(({key}) => [`answers.${key}`, null]));
     fields.set({...blank, attachments: [], ...other?.values});
   });

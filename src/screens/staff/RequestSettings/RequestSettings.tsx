@@ -1,4 +1,4 @@
-import type {ReactElement} from 'react';
+import {useEffect, useRef, useState, type ReactElement} from 'react';
 import {practiceRoutes} from '#common/contract/practices';
 import {useStaff} from '#common/data/practice';
 import {act} from '#common/data/useAction';
@@ -14,11 +14,19 @@ export default function RequestSettings(): ReactElement {
   const t = useStaffWords();
   const words = useWords();
   const {practice, role} = useStaff();
-  const offered = practice.requestKinds;
+  // The kinds are saved as one list, so a second switch has to build on the first before the server has shown it.
+  const [chosen, setChosen] = useState<RequestKind[]>();
+  const unanswered = useRef(0);
+  const offered = chosen ?? practice.requestKinds;
+  const stored = practice.requestKinds.join();
+  useEffect(() => void (unanswered.current === 0 && setChosen(undefined)), [stored]);
 
-  function offer(kind: RequestKind, isOn: boolean): void {
+  async function offer(kind: RequestKind, isOn: boolean): Promise<void> {
     const requestKinds = REQUEST_KINDS.filter(other => (other === kind ? isOn : offered.includes(other)));
-    void act('staff', practiceRoutes.change, {body: {requestKinds}, shown: {requestKinds: offered}});
+    setChosen(requestKinds);
+    unanswered.current++;
+    const {ok} = await act('staff', practiceRoutes.change, {body: {requestKinds}, shown: {requestKinds: offered}});
+    if (--unanswered.current === 0 && !ok) setChosen(undefined);
   }
 
   return (
@@ -31,7 +39,7 @@ export default function RequestSettings(): ReactElement {
               label={words(`requests.kinds.${kind}`)}
               value={offered.includes(kind)}
               disabled={role !== 'admin'}
-              onChange={isOn => offer(kind, isOn)}
+              onChange={isOn => void offer(kind, isOn)}
             />
           ))}
         </Card>

@@ -6,7 +6,7 @@ import {rememberAddresses, useKnownAddresses} from '#common/data/patient/contact
 import {rememberMedicines} from '#common/data/patient/medicines';
 import {showRequest} from '#common/data/patient/ownRequests';
 import {findPerson} from '#common/data/patient/people';
-import {useKeepDraft, useSavedDraft} from '#common/data/patient/useDraft';
+import {useSavedDraft} from '#common/data/patient/useDraft';
 import {useRequest} from '#common/data/patient/useRequest';
 import {usePractice} from '#common/data/practice';
 import {useAction} from '#common/data/useAction';
@@ -26,6 +26,7 @@ import {ClosedForLong} from '../ClosedForLong';
 import {ContactFields} from '../contact/ContactFields';
 import ForWhom, {lastPerson} from '../ForWhom';
 import {SendRequest} from '../SendRequest';
+import {useKeepRequestDraft} from '../useDelivery';
 import {Medicines} from './Medicines';
 import {SameAgain} from './SameAgain';
 
@@ -71,7 +72,7 @@ export function RequestForm({kind, onSent}: {kind: RequestKind; onSent: () => vo
     birthDate !== blank.birthDate ||
     phone !== blank.phone ||
     email !== blank.email;
-  useKeepDraft(kind, hasBegun ? fields.values : null, typed => fields.set({...blank, ...typed}));
+  useKeepRequestDraft(kind, hasBegun ? fields.values : null, typed => fields.set({...blank, ...typed}));
 
   const send = useRequest({
     draftName: kind,

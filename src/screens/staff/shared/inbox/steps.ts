@@ -1,5 +1,6 @@
 import {requestRoutes, type RequestAnswer, type StaffRequest} from '#common/contract/requests';
 import {act, type Action, type Outcome} from '#common/data/useAction';
+import {KINDS} from '#common/domain/requests/kinds';
 import {useTranslations} from '#common/i18n';
 import {toastWithUndo} from '#common/overlays';
 
@@ -32,10 +33,9 @@ export async function answerRequest(
   const params = {id: before.id};
   const outcome = await send({params, body, shown: answerOf(before)});
   if (!outcome.ok) return outcome;
-  const {state, cardNeeded} = outcome.answer;
-  const told = useTranslations
-    .getState()
-    .staff(`inbox.told.${cardNeeded ? 'card_needed' : state}`, {name: before.patientName});
+  const {kind, state, cardNeeded} = outcome.answer;
+  const step = cardNeeded ? 'card_needed' : state === 'ready' && !KINDS[kind].issuesPapers ? 'done' : state;
+  const told = useTranslations.getState().staff(`inbox.told.${step}`, {name: before.patientName});
   toastWithUndo(told, () => sendWithToast({params, body: answerOf(before), shown: answerOf(outcome.answer)}));
   return outcome;
 }
