@@ -1,14 +1,15 @@
 // CommonJS, because on Node 24 Playwright cannot load an ES module from a test.
 const {existsSync} = require('node:fs');
-const {delimiter, join} = require('node:path');
 const {chromium} = require('@playwright/test');
+const {findProgram} = require('./programs.cjs');
 
 const NAMES = ['chromium', 'chromium-browser', 'google-chrome'];
 
 /** From CHROMIUM_PATH, from PATH, or Playwright's own download. */
 function findChromium(names = NAMES) {
-  const onPath = (process.env.PATH ?? '').split(delimiter).flatMap(folder => names.map(name => join(folder, name)));
-  return [process.env.CHROMIUM_PATH, ...onPath, chromium.executablePath()].find(path => path && existsSync(path));
+  return [process.env.CHROMIUM_PATH, findProgram(names), chromium.executablePath()].find(
+    path => path && existsSync(path),
+  );
 }
 
 /** Keeps the browser's own traffic on this machine. */

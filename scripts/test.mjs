@@ -8,6 +8,7 @@ setUp();
 if (process.argv[2] === 'install') process.exit(run('npx vitest run --project install') ? 0 : 1);
 
 const {findChromium} = await import('./chromium.cjs');
+const {missingBrowsers} = await import('./programs.cjs');
 const {findPostgres} = await import('./postgres.mjs');
 
 if (!findChromium()) {
@@ -25,6 +26,9 @@ if (process.argv[2] === 'acceptance') process.exit(run('npx playwright test test
 
 const hasPostgres = findPostgres() !== undefined;
 if (!hasPostgres && process.env.CI === 'true') stop('CI may not skip the PostgreSQL tests. Install PostgreSQL.');
+
+if (missingBrowsers().length > 0 && process.env.CI === 'true')
+  stop(`CI may not skip ${missingBrowsers().join(' or ')}.`);
 
 const REPORT = 'build/vitest.json';
 rmSync(REPORT, {force: true});
@@ -57,5 +61,6 @@ function skippedEverywhere() {
 }
 
 if (!hasPostgres) console.log('SKIPPED: the server tests on PostgreSQL, which is not installed');
+for (const browser of missingBrowsers()) console.log(`SKIPPED: the tests in ${browser}, which is not installed`);
 for (const suite of skippedEverywhere()) console.log(`SKIPPED: ${suite}`);
 process.exitCode = passed ? 0 : 1;
