@@ -58,7 +58,7 @@ dialog::backdrop {
 }
 
 /* A heading takes focus only so that a screen reader starts there. */
-[role='heading']:focus-visible {
+[role='heading']:focus {
   outline: none !important;
   box-shadow: none !important;
 }

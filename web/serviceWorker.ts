@@ -100,8 +100,9 @@ self.addEventListener('message', event => event.waitUntil(Promise.allSettled(eve
 self.addEventListener('fetch', event => {
   const {url, method, mode} = event.request;
   if (method !== 'GET') return;
+  const {pathname, search} = new URL(url);
   if (isAsset(url)) event.respondWith(asset(url));
-  else if (mode === 'navigate' && SCREENS.test(new URL(url).pathname)) event.respondWith(shell(event));
+  else if (mode === 'navigate' && SCREENS.test(pathname) && search !== '?plain') event.respondWith(shell(event));
 });
 
 self.addEventListener('push', event => event.waitUntil(show(event.data.json())));

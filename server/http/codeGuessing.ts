@@ -23,7 +23,11 @@ export function forgetOldVisitors(services: Services): void {
 }
 
 /** Finds the practice of `:code`. An address that keeps missing may only use the codes that it already knew. */
-export async function practiceOfCode({services, address, params}: AnyRequest): Promise<string> {
+export async function practiceOfCode({
+  services,
+  address,
+  params,
+}: Pick<AnyRequest, 'services' | 'address' | 'params'>): Promise<string> {
   const {store, owners, keys, clock} = services;
   const code = found(readPracticeCode(params.code ?? ''));
   if (isLoopback(address)) return owners.ofCode(code);

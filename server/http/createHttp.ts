@@ -14,7 +14,8 @@ import {asRefusal} from './errors';
 import type {Hub} from './hub';
 import {mountContract} from './mount';
 import {describeApi} from './openapi';
-import {servePages} from './pages';
+import {screenMeantBy, servePages} from './pages';
+import {sendErrorPage, wantsPage} from './plainPage';
 import {serveLive} from './socket';
 
 function createFastify({tls, trustProxy}: Config, options: object): FastifyInstance {
@@ -44,7 +45,8 @@ export async function createHttp(
     const {status, body} = asRefusal(error, log, request.routeOptions?.url ?? 'http');
     if (body.code === 'too_large') body.message += `: at most ${request.routeOptions.bodyLimit} bytes`;
     if (body.details?.retryAfter) reply.header('retry-after', body.details.retryAfter);
-    return reply.code(status).headers(headers).send(body);
+    reply.code(status).headers(headers);
+    return wantsPage(request) ? sendErrorPage(request, reply) : reply.send(body);
   };
   // Fastify's own logger stays off: its lines quote URLs, which hold ids.
   const app = createFastify(config, {
@@ -55,7 +57,10 @@ export async function createHttp(
     clientErrorHandler: refuseUnreadable,
   });
   app.setErrorHandler(refuse);
-  app.setNotFoundHandler((request, reply) => refuse(notFound(), request, reply));
+  app.setNotFoundHandler((request, reply) => {
+    const screen = wantsPage(request) && screenMeantBy(request.url);
+    return screen ? reply.redirect(screen) : refuse(notFound(), request, reply);
+  });
 
   app.addHook('preClose', async () => drain(app.server));
   app.addHook('onRequest', (_request, reply, done) => {
@@ -81,6 +86,6 @@ export async function createHttp(
   );
   await mountContract(app, endpoints, services);
   await serveLive(app, endpoints, hub, services);
-  await servePages(app, webRoot, config);
+  await servePages(app, webRoot, services);
   return app;
 }

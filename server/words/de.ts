@@ -2,6 +2,19 @@ import type {PatientWords, StaffWords} from './types';
 
 export const de: PatientWords & StaffWords = {
   // Without ß, so that it is right in Switzerland too.
+  page: {
+    cannotShow: 'Dieser Browser kann das Wartezimmer nicht anzeigen',
+    pleaseRing: 'Bitte rufen Sie die Praxis an:',
+    pleaseComeIn: 'Bitte wenden Sie sich an den Empfang.',
+    whatItNeeds: 'Die Seite braucht JavaScript und mindestens Safari 15, Chrome 79 oder Firefox 115.',
+    tryAgain: 'Noch einmal versuchen',
+    notFound: 'Seite nicht gefunden',
+    checkAddress:
+      'Die Adresse ist vielleicht alt oder unvollständig. Mit dem Code an der Tür oder auf der Website der Praxis kommen Sie weiter.',
+    findPractice: 'Praxis finden',
+    unavailable: 'Gerade nicht erreichbar',
+    tryLater: 'Bitte versuchen Sie es in einigen Minuten noch einmal.',
+  },
   push: {
     title: 'Ihre Praxis',
     yourTurn: 'Sie sind an der Reihe',

@@ -1,6 +1,18 @@
 import type {PatientWords, StaffWords} from './types';
 
 export const en: PatientWords & StaffWords = {
+  page: {
+    cannotShow: 'This browser cannot show the waiting room',
+    pleaseRing: 'Please phone the practice:',
+    pleaseComeIn: 'Please ask at reception.',
+    whatItNeeds: 'The page needs JavaScript, and at least Safari 15, Chrome 79 or Firefox 115.',
+    tryAgain: 'Try again',
+    notFound: 'Page not found',
+    checkAddress: 'The address may be old or incomplete. The code on the practice’s door or website leads you there.',
+    findPractice: 'Find practice',
+    unavailable: 'Not available right now',
+    tryLater: 'Please try again in a few minutes.',
+  },
   push: {
     title: 'Your practice',
     yourTurn: 'It is your turn',

@@ -1,6 +1,19 @@
 import type {PatientWords, StaffWords} from './types';
 
 export const fr: PatientWords & StaffWords = {
+  page: {
+    cannotShow: 'Ce navigateur ne peut pas afficher la salle d’attente',
+    pleaseRing: 'Veuillez appeler le cabinet :',
+    pleaseComeIn: 'Veuillez vous adresser à l’accueil.',
+    whatItNeeds: 'Cette page nécessite JavaScript et au moins Safari 15, Chrome 79 ou Firefox 115.',
+    tryAgain: 'Réessayer',
+    notFound: 'Page introuvable',
+    checkAddress:
+      'L’adresse est peut-être ancienne ou incomplète. Utilisez le code affiché sur la porte ou le site du cabinet.',
+    findPractice: 'Trouver le cabinet',
+    unavailable: 'Indisponible pour le moment',
+    tryLater: 'Veuillez réessayer dans quelques minutes.',
+  },
   push: {
     title: 'Votre cabinet',
     yourTurn: 'C’est votre tour',

@@ -1,6 +1,19 @@
 import type {PatientWords, StaffWords} from './types';
 
 export const it: PatientWords & StaffWords = {
+  page: {
+    cannotShow: 'Questo browser non può mostrare la sala d’attesa',
+    pleaseRing: 'Telefoni allo studio:',
+    pleaseComeIn: 'Si rivolga all’accettazione.',
+    whatItNeeds: 'La pagina richiede JavaScript e almeno Safari 15, Chrome 79 o Firefox 115.',
+    tryAgain: 'Riprova',
+    notFound: 'Pagina non trovata',
+    checkAddress:
+      'L’indirizzo potrebbe essere vecchio o incompleto. Usi il codice sulla porta o sul sito dello studio.',
+    findPractice: 'Trova lo studio',
+    unavailable: 'Al momento non disponibile',
+    tryLater: 'Riprovi tra qualche minuto.',
+  },
   push: {
     title: 'Il Suo studio medico',
     yourTurn: 'È il Suo turno',

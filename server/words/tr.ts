@@ -1,6 +1,18 @@
 import type {PatientWords} from './types';
 
 export const tr: PatientWords = {
+  page: {
+    cannotShow: 'Bu tarayıcı bekleme odasını gösteremiyor',
+    pleaseRing: 'Lütfen muayenehaneyi arayın:',
+    pleaseComeIn: 'Lütfen danışmaya başvurun.',
+    whatItNeeds: 'Bu sayfa için JavaScript ve en az Safari 15, Chrome 79 veya Firefox 115 gerekir.',
+    tryAgain: 'Tekrar dene',
+    notFound: 'Sayfa bulunamadı',
+    checkAddress: 'Adres eski veya eksik olabilir. Muayenehanenin kapısındaki veya web sitesindeki kodu kullanın.',
+    findPractice: 'Muayenehane bul',
+    unavailable: 'Şu anda kullanılamıyor',
+    tryLater: 'Lütfen birkaç dakika sonra tekrar deneyin.',
+  },
   push: {
     title: 'Muayenehaneniz',
     yourTurn: 'Sıra sizde',

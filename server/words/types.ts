@@ -44,7 +44,22 @@ interface PaperWords {
   scanAppointment: string;
 }
 
+/** The pages that the server writes itself, where the app cannot run or an address is wrong. */
+interface PageWords {
+  cannotShow: string;
+  pleaseRing: string;
+  pleaseComeIn: string;
+  whatItNeeds: string;
+  tryAgain: string;
+  notFound: string;
+  checkAddress: string;
+  findPractice: string;
+  unavailable: string;
+  tryLater: string;
+}
+
 export interface PatientWords {
+  page: PageWords;
   push: PushWords;
   paper: PaperWords;
   /** The title of a calendar entry. */

@@ -1,6 +1,18 @@
 import type {PatientWords} from './types';
 
 export const uk: PatientWords = {
+  page: {
+    cannotShow: 'Цей браузер не може показати залу очікування',
+    pleaseRing: 'Будь ласка, зателефонуйте до практики:',
+    pleaseComeIn: 'Будь ласка, зверніться до реєстратури.',
+    whatItNeeds: 'Для цієї сторінки потрібні JavaScript і щонайменше Safari 15, Chrome 79 або Firefox 115.',
+    tryAgain: 'Спробувати ще раз',
+    notFound: 'Сторінку не знайдено',
+    checkAddress: 'Адреса може бути застарілою або неповною. Скористайтеся кодом із дверей або сайту практики.',
+    findPractice: 'Знайти практику',
+    unavailable: 'Зараз недоступно',
+    tryLater: 'Спробуйте ще раз за кілька хвилин.',
+  },
   push: {
     title: 'Ваш лікарський кабінет',
     yourTurn: 'Ваша черга',

@@ -10,7 +10,8 @@ export const linking: LinkingOptions<RootRoutes> = {
   /** A link into a practice gets the practice's home underneath, so that Back has somewhere to go. */
   getStateFromPath(whole, config) {
     const [path = '', token = pageFragment()] = whole.split('#');
-    const state = getStateFromPath(path, config);
+    // A wrong address inside a practice leads to its home.
+    const state = getStateFromPath(path, config) ?? getStateFromPath(/^\/?p\/[^/?]+|/.exec(path)![0], config);
     const route = state?.routes[0];
     const typed =
       path.startsWith('/p/') || path.startsWith('p/')

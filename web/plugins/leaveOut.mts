@@ -72,14 +72,17 @@ export function practiceTimeZones(): Plugin {
   };
 }
 
-/** In a browser axios takes XMLHttpRequest. Its other transport is a quarter of its size. */
-export function axiosWithoutFetch(): Plugin {
+/** In a browser axios takes XMLHttpRequest; its other transport is a quarter of its size. Only its users read the status names. */
+export function smallerAxios(): Plugin {
   return {
-    name: 'axios-without-fetch',
+    name: 'smaller-axios',
     enforce: 'pre',
     load: {
-      filter: {id: /axios\/lib\/adapters\/fetch\.js$/},
-      handler: () => 'export const getFetch = () => false, isFetchAdapter = getFetch;',
+      filter: {id: /axios\/lib\/(adapters\/fetch|helpers\/HttpStatusCode)\.js$/},
+      handler: id =>
+        id.endsWith('fetch.js')
+          ? 'export const getFetch = () => false, isFetchAdapter = getFetch;'
+          : 'export default undefined;',
     },
   };
 }
@@ -114,6 +117,27 @@ export function routesForScreens(): Plugin {
         const without = (text: string, {start, end}: (typeof unused)[number]): string =>
           text.slice(0, start) + text.slice(end).replace(/^\s*,/, '');
         return {code: unused.reduceRight(without, code), map: null};
+      },
+    },
+  };
+}
+
+/** For Chromium 79, each of react-query's private fields would become a WeakMap, which is larger and slower than a property. */
+export function plainPrivateFields(): Plugin {
+  return {
+    name: 'plain-private-fields',
+    apply: 'build',
+    transform: {
+      filter: {id: /@tanstack\/query-core\/.*\.js$/, code: 'this.#'},
+      handler(code, id) {
+        const fields: {start: number; end: number; name: string}[] = [];
+        new Visitor({PrivateIdentifier: field => void fields.push(field)}).visit(parseSync(id, code).program);
+        const names = [...new Set(fields.map(({name}) => name))];
+        // A class and the one that it extends must not meet in a name.
+        const prefix = code.includes(' extends ') ? '$$' : '$';
+        const renamed = (text: string, {start, end, name}: (typeof fields)[number]): string =>
+          text.slice(0, start) + prefix + names.indexOf(name).toString(36) + text.slice(end);
+        return {code: fields.sort((a, b) => a.start - b.start).reduceRight(renamed, code), map: null};
       },
     },
   };

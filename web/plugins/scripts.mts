@@ -45,6 +45,10 @@ export function headStart(): Plugin {
     transformIndexHtml: (_, {bundle = {}}) =>
       Object.values(bundle)
         .filter(file => file.name === name)
-        .map(({fileName}) => ({tag: 'script', attrs: {type: 'module', async: true, src: `/${fileName}`}})),
+        .map(({fileName}) => ({
+          tag: 'script',
+          attrs: {type: 'module', async: true, src: `/${fileName}`},
+          injectTo: 'head',
+        })),
   };
 }

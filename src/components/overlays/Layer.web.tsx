@@ -11,11 +11,17 @@ import {createPortal} from 'react-dom';
 import {useTheme} from '#common/theme';
 import type {LayerProps} from './Layer';
 
+/** Marked by hand, since older browsers throw on the selector `:modal`. */
+function showModal(dialog: HTMLDialogElement): void {
+  dialog.toggleAttribute('data-modal', true);
+  dialog.showModal();
+}
+
 /** Opens it anew as modal. That moves the focus to whatever has `autofocus`, so the focused element gets it. */
 function makeModal(dialog: HTMLDialogElement): void {
   if (dialog.contains(document.activeElement)) document.activeElement?.setAttribute('autofocus', '');
   dialog.open = false;
-  dialog.showModal();
+  showModal(dialog);
 }
 
 /**
@@ -25,8 +31,8 @@ function makeModal(dialog: HTMLDialogElement): void {
 function present(dialog: HTMLDialogElement): () => void {
   const opener = document.activeElement as HTMLElement | null;
   // Only a modal dialog can lie over another.
-  if (document.querySelector('dialog:modal')) {
-    dialog.showModal();
+  if (document.querySelector('dialog[open][data-modal]')) {
+    showModal(dialog);
   } else {
     dialog.open = true;
     requestAnimationFrame(() => setTimeout(() => dialog.open && makeModal(dialog)));

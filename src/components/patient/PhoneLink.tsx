@@ -1,8 +1,6 @@
 import type {ReactElement} from 'react';
+import {dialled} from '#common/domain/input/dialled';
 import {LinkText} from '#components/ui/LinkText';
-
-/** The (0) in "+49 (0)40" is not dialled. */
-const dialled = (number: string): string => number.replace(/^\(?(\+\d+)\)?\s*\(0\)/, '$1').replace(/[^\d+]/g, '');
 
 export function PhoneLink({number, label, small}: {number: string; label?: string; small?: boolean}): ReactElement {
   return (

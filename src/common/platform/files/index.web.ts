@@ -2,9 +2,9 @@ import type {FileToSave, PrintableDocument} from '../types';
 
 const FILE_URL_LASTS_MS = 10 * 60_000;
 
-const PAPER_STYLE = `
-  @media screen { #paper { display: none } }
-  @media print {
+const PAPER_RULES = [
+  '@media screen { #paper { display: none } }',
+  `@media print {
     html, body { display: block !important; height: auto !important; overflow: visible !important;
       background: none !important; color-scheme: light !important }
     body > :not(#paper) { display: none !important }
@@ -13,7 +13,8 @@ const PAPER_STYLE = `
     #paper h2 { font-size: 12pt; margin: 0; break-after: avoid }
     #paper section { margin-top: 12pt }
     #paper p { margin: 0 }
-  }`;
+  }`,
+];
 
 function urlOf(bytes: ArrayBuffer, type: string): string {
   const url = URL.createObjectURL(new Blob([bytes], {type}));
@@ -36,10 +37,7 @@ function element(tag: string, ...content: (Node | string)[]): HTMLElement {
 
 function removePaper(): void {
   document.getElementById('paper')?.remove();
-  document.adoptedStyleSheets = document.adoptedStyleSheets.filter(sheet => sheet !== paperSheet);
 }
-
-let paperSheet: CSSStyleSheet | undefined;
 
 export async function printDocument({title, sections}: PrintableDocument): Promise<void> {
   removePaper();
@@ -51,11 +49,10 @@ export async function printDocument({title, sections}: PrintableDocument): Promi
     ),
   );
   paper.id = 'paper';
-  // The content security policy allows a constructed sheet, but no style element.
-  paperSheet = new CSSStyleSheet();
-  paperSheet.replaceSync(PAPER_STYLE);
-  document.adoptedStyleSheets = [...document.adoptedStyleSheets, paperSheet];
   document.body.append(paper);
+  // The content security policy allows only an empty style element.
+  const {sheet} = paper.appendChild(document.createElement('style'));
+  for (const rule of PAPER_RULES) sheet?.insertRule(rule);
   window.addEventListener('afterprint', removePaper, {once: true});
   window.print();
 }

@@ -1,0 +1,20 @@
+// Only older browsers load this, before the app: see index.html. oldBrowsers.spec.ts names whatever is missing here.
+import 'core-js/modules/es.array.at';
+import 'core-js/modules/es.array.find-last';
+import 'core-js/modules/es.array.find-last-index';
+import 'core-js/modules/es.array.to-reversed';
+import 'core-js/modules/es.array.to-sorted';
+import 'core-js/modules/es.object.has-own';
+import 'core-js/modules/es.set.difference.v2';
+import 'core-js/modules/es.set.intersection.v2';
+import 'core-js/modules/es.set.union.v2';
+import 'core-js/modules/es.string.at-alternative';
+import 'core-js/modules/es.string.replace-all';
+import 'core-js/modules/es.typed-array.at';
+import 'core-js/modules/es.typed-array.find-last';
+import 'core-js/modules/es.typed-array.find-last-index';
+import 'core-js/modules/web.structured-clone';
+import './abortSignal';
+import './dialog';
+import './flexGap';
+import './randomUUID';
