@@ -84,6 +84,7 @@ export async function removeRecords(scope: Scope, blockId: string, records: read
         .execute();
     }
     await forgetAnswersAbout(scope, [recordId]);
+    if (table === 'messages') await scope.commitSoFar();
   }
 }
 
@@ -104,7 +105,12 @@ async function putBack(scope: Scope, {table, row, parts, blobs}: Removed): Promi
 /** Returns the devices whose records have come back. */
 export async function restoreRecords(scope: Scope, blockId: string): Promise<string[]> {
   const removed = (await scope.rowsWhere('removedRecords', 'blockId', blockId)).sort((a, b) => (a.id < b.id ? -1 : 1));
-  for (const record of removed) await putBack(scope, scope.open(record, 'content'));
-  await scope.delete('removedRecords').where('blockId', '=', blockId).execute();
+  for (const record of removed) {
+    const content = scope.open(record, 'content');
+    await putBack(scope, content);
+    await scope.delete('removedRecords').where('id', '=', record.id).execute();
+    // Only messages are many, and they come after all that can be refused.
+    if (content.table === 'messages') await scope.commitSoFar();
+  }
   return [...new Set(removed.map(({deviceRef}) => deviceRef))];
 }
