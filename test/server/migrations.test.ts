@@ -1,5 +1,5 @@
 import {join} from 'node:path';
-import {expect, onTestFinished, test} from 'vitest';
+import {beforeEach, expect, onTestFinished, test} from 'vitest';
 import {DAY, iso} from '#common/domain/time';
 import {restoreBackup} from '#server/backup/restoreBackup';
 import {withDatabase} from '#server/commands/withDatabase';
@@ -9,7 +9,7 @@ import {practiceTable} from '#server/migrations/columns';
 import {storedData, type Step} from '#server/migrations/storedData';
 import {dataOf, fileOf, jsonOf, sqliteFolderOf} from '#test/release/fixture';
 import {clientOf} from '#test/support/client';
-import {newDatabaseUrl, onPostgres, testServer} from '#test/support/onBothDatabases';
+import {newDatabaseUrl, onPostgres, templateDatabase, testServer} from '#test/support/onBothDatabases';
 import {query} from '#test/support/postgres';
 import {movableClock} from '#test/support/server';
 
@@ -26,6 +26,9 @@ const splitBookings: Step = async (schema, {db, sealerOf}) => {
   }
   await schema.alterTable('bookings').dropColumn('name').execute();
 };
+
+// Later files share it, so it must be made before a step is added.
+beforeEach(async () => void (await templateDatabase()));
 
 function addStep(name: string, step: Step) {
   STEPS[name] = step;

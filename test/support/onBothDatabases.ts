@@ -25,6 +25,7 @@ async function migrated() {
   return {url, sqliteFile: url ? undefined : readFileSync(sqliteFileIn(DATA_DIR))};
 }
 let template: ReturnType<typeof migrated> | undefined;
+export const templateDatabase = () => (template ??= migrated());
 
 /** Dropped after the test: kept to the end of a run, the databases take gigabytes. */
 async function databaseOfThisTest(templateUrl?: string) {
@@ -35,7 +36,7 @@ async function databaseOfThisTest(templateUrl?: string) {
 
 /** A server for this test alone. An error in its log fails the test, unless `logsErrors` expects one. */
 export async function testServer({logsErrors = false, ...options}: TestServerOptions & {logsErrors?: boolean} = {}) {
-  const {url, sqliteFile} = await (template ??= migrated());
+  const {url, sqliteFile} = await templateDatabase();
   const DATABASE_URL = options.env?.DATABASE_URL ?? (await databaseOfThisTest(url));
   const server = await startTestServer({sqliteFile, ...options, env: {DATABASE_URL, ...options.env}});
   onTestFinished(async () => {
