@@ -73,6 +73,14 @@ export const agendaRoutes = {
     answer: Agenda,
     live: true,
   }),
+  bookedWhileClosed: route({
+    method: 'GET',
+    path: '/agenda/closed-days',
+    summary: 'The closed days of the coming year that have bookings to come, and how many',
+    who: ['staff'],
+    answer: list(z.object({day: z.string(), bookings: z.number()})),
+    live: true,
+  }),
   freeDays: route({
     method: 'GET',
     path: '/agenda/free-days',

@@ -10,8 +10,14 @@ import {route} from './route';
 export const ClosedDay = z.object({day: z.string(), holiday: TextOrNull});
 export type ClosedDay = z.infer<typeof ClosedDay>;
 
-/** `key` names the holiday in every year. */
-export const HolidayTick = z.object({key: z.string(), day: z.string(), name: z.string(), closed: z.boolean()});
+/** `key` names the holiday in every year. With `isException`, `closed` holds for this day only. */
+export const HolidayTick = z.object({
+  key: z.string(),
+  day: z.string(),
+  name: z.string(),
+  closed: z.boolean(),
+  isException: z.boolean(),
+});
 export type HolidayTick = z.infer<typeof HolidayTick>;
 
 const language = z.optional(z.enum(STAFF_LANGUAGES));
@@ -53,7 +59,7 @@ export const holidayRoutes = {
       z.object({
         region: z.nullable(line(10)),
         closedDays: ClosedDays,
-        /** By a holiday's `key`, for every year. Holidays that are not named stay as they are. */
+        /** By a holiday's `key` for every year, or by its `day` for that once. Holidays that are not named stay as they are. */
         closedOn: z.record(line(100), z.boolean()),
       }),
     ),

@@ -45,6 +45,7 @@ test('closing on a holiday keeps its bookings, and opening offers its slots agai
   await admin.patch('/practice/holidays', {closedOn: {'easter -48': true}});
   expect(await free()).toEqual([]);
   expect(await booking.mine()).toMatchObject([{state: 'booked'}]);
+  expect((await admin.get('/agenda/closed-days')).items).toEqual([{day: '2027-02-08', bookings: 1}]);
   await admin.patch('/practice/holidays', {closedOn: {'easter -48': false}});
   expect(await free()).toHaveLength(3);
 });
@@ -71,4 +72,15 @@ test('a practice that has chosen no region, as in release 1.0, follows its city'
   expect(await isClosed(practice, '2028-08-15')).toBe(true);
   await practice.admin.patch('/practice/holidays', {region: 'HH'});
   expect(await isClosed(practice, '2028-08-15')).toBe(false);
+});
+
+test('a holiday can be opened once, until a choice for every year replaces that', async () => {
+  const practice = await (await testServer()).createPractice();
+  const easterMondays = () => Promise.all(['2027-03-29', '2028-04-17'].map(day => isClosed(practice, day)));
+  await practice.admin.patch('/practice/holidays', {closedOn: {'2027-03-29': false}});
+  expect(await easterMondays()).toEqual([false, true]);
+  const {items} = await practice.admin.get('/holidays');
+  expect(items.filter(({isException}) => isException)).toMatchObject([{key: 'easter 1', closed: false}]);
+  await practice.admin.patch('/practice/holidays', {closedOn: {'easter 1': true}});
+  expect(await easterMondays()).toEqual([true, true]);
 });

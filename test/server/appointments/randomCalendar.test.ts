@@ -2,12 +2,13 @@ import fc from 'fast-check';
 import {expect, test} from 'vitest';
 import {timesOf} from '#common/domain/booking/booking';
 import {overlaps} from '#common/domain/booking/fitting';
-import {iso, MINUTE} from '#common/domain/time';
+import {iso, MINUTE, wallTimeOf} from '#common/domain/time';
 import {openCalendar, TUESDAY} from '#test/support/appointments';
 import {testServer} from '#test/support/onBothDatabases';
 
 const NINE = Date.parse(`${TUESDAY}T08:00:00Z`);
 const KIND_MINUTES = [5, 15, 20, 40];
+const clockOf = (instant: number) => wallTimeOf(instant, 'Europe/Berlin');
 
 const pick = fc.nat(99);
 const time = fc.record({doctor: fc.nat(1), at: fc.nat(26), length: fc.integer({min: 1, max: 8})});
@@ -16,6 +17,7 @@ const step = fc.oneof(
   fc.record({does: fc.constant('move'), booking: pick, slot: pick}),
   fc.record({does: fc.constantFrom('place', 'drag'), booking: pick, time, squeeze: fc.nat(3).map(one => one === 0)}),
   fc.record({does: fc.constantFrom('cancel', 'lengthen', 'closeSlot', 'openSlot'), booking: pick, slot: pick, time}),
+  fc.record({does: fc.constantFrom('schedule', 'absence', 'moveAll', 'endAbsence'), kind: pick, time}),
 );
 const steps = fc.array(step, {minLength: 15, maxLength: 25});
 
@@ -52,7 +54,34 @@ async function openPractice(server) {
       squeeze,
     };
     const path = `/bookings/${own?.id}`;
+    const [from, until] = wanted
+      ? [0, 3 * minutes].map(later => clockOf(Date.parse(place.start) + later * MINUTE))
+      : [];
+    const absence = `/absences/${(await admin.get('/absences')).items[0]?.id}`;
     const {status, body} = await {
+      schedule: () =>
+        admin.request('PUT', `/queues/${place.queueId}/schedule`, {
+          week: [{weekday: 2, from, until, minutes, kindIds: kind % 3 ? [] : [kinds[0].id]}],
+          replaceSeries: kind % 2 === 0,
+        }),
+      absence: () =>
+        admin.request('POST', '/absences', {
+          queueIds: [place.queueId],
+          from: TUESDAY,
+          until: TUESDAY,
+          fromTime: from,
+          untilTime: until,
+        }),
+      async moveAll() {
+        const {unmoved = []} = (await admin.request('GET', `${absence}/bookings`)).body;
+        const moves = unmoved
+          .filter(({proposal}) => proposal)
+          .map(({booking: {id, sequence}, proposal}) => ({bookingId: id, ifSequence: sequence, slotId: proposal.id}));
+        const answer = await admin.request('POST', `${absence}/moves`, {moves});
+        expect(answer.body.skipped ?? []).toEqual([]);
+        return answer;
+      },
+      endAbsence: () => admin.request('DELETE', `${absence}?moveBack=true`),
       book: () =>
         newcomer.request('POST', `/slots/${slotId}/book`, {name: 'Ben', kindId: one([{}, ...kinds], kind).id}),
       move: () => device.request('PATCH', path, {slotId}),
@@ -102,8 +131,8 @@ test('every time that is offered can be booked, and a patient can book no other'
     const {admin, play, kinds, free, calendar} = await openPractice(server);
     for (const each of played) await play(each);
     const kindId = kinds[which]?.id;
-    const query = kindId ? `kindId=${kindId}` : '';
-    const atDesk = (await admin.get(`/agenda/free-days?${query}`)).days.flatMap(({slots}) => slots);
+    const query = `until=${TUESDAY}${kindId ? `&kindId=${kindId}` : ''}`;
+    const atDesk = (await admin.get(`/agenda/free-days?${query}`)).days.slice(0, 1).flatMap(({slots}) => slots);
 
     async function minutesBooked(client, {id}) {
       const {status, body} = await client.request('POST', `/slots/${id}/book`, {name: 'Eva', kindId});

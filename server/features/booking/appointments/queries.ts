@@ -10,6 +10,7 @@ import type {Scope} from '#server/db/scope';
 import type {Row, Tables} from '#server/db/tables';
 import {accessTo, linkedRecords} from '#server/features/notify';
 import {absentSpansByQueue} from './absentTime';
+import {openDetails} from './openDetails';
 import type {BookingRow, SlotRow} from './tables';
 import {withStates} from './ticketLink';
 
@@ -118,10 +119,7 @@ export const bookingView = (scope: Scope, row: BookingRow): StaffBooking => ({
   keepsLength: row.keepsLength,
   squeezed: row.squeezed,
   state: row.state,
-  name: scope.open(row, 'name'),
-  reason: scope.open(row, 'reason'),
-  birthDate: scope.open(row, 'birthDate'),
-  phone: scope.open(row, 'phone'),
+  ...openDetails(scope, row),
   hasDevice: row.deviceRef !== null,
   wantsEarlier: row.wantsEarlier,
   ticketId: row.state === 'checked_in' ? row.ticketId : null,

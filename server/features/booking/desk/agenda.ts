@@ -3,11 +3,13 @@ import type {Agenda, agendaRoutes, Repeat} from '#common/contract/agenda';
 import {stretchesOf} from '#common/domain/booking/agenda';
 import {nearestTo} from '#common/domain/booking/booking';
 import {withoutDeletedKinds} from '#common/domain/booking/schedule';
+import {LIMITS} from '#common/domain/limits';
 import {addDays, dayOf, instantOf, iso, wallTimeOf, type Day} from '#common/domain/time';
 import {cached} from '#server/db/cached';
 import type {Scope} from '#server/db/scope';
 import {listFreeSlots} from '../appointments/freeSlots';
 import {activeBookings, bookingViews, spanOfDays} from '../appointments/queries';
+import {closedDaysOf} from '../holidays/closedDays';
 import {kindExists} from '../kinds/kinds';
 
 const stretchesIn = cached(async (scope, queueId: string, firstDay: Day, lastDay: Day) => {
@@ -43,6 +45,23 @@ export async function readAgenda(scope: Scope, query: z.output<typeof agendaRout
     ).items,
     closedQueueIds: queues.filter(({closedUntil}) => (closedUntil ?? 0) > scope.now).map(({id}) => id),
   };
+}
+
+export async function bookedWhileClosed(scope: Scope): Promise<{day: Day; bookings: number}[]> {
+  const today = dayOf(scope.now, scope.practice.timeZone);
+  const days = [];
+  for (const day of await closedDaysOf(scope.practice, today, addDays(today, LIMITS.bookingHorizonDays))) {
+    const {from, before} = spanOfDays(scope, day, day);
+    const {length} = await scope
+      .from('bookings')
+      .select('id')
+      .where('start', '>=', Math.max(from, scope.now))
+      .where('start', '<', before)
+      .where('state', '!=', 'cancelled')
+      .execute();
+    if (length > 0) days.push({day, bookings: length});
+  }
+  return days;
 }
 
 /** By the wall clock, so that Mondays at 08:00 stay at 08:00 across a clock change. */

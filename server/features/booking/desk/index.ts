@@ -4,7 +4,7 @@ import {found} from '#server/core/refusal';
 import type {Scope} from '#server/db/scope';
 import {listFreeDays} from '../appointments/freeSlots';
 import {bookingView, bookingViews, reachableBooking, staffBooking} from '../appointments/queries';
-import {proposeRepeats, readAgenda} from './agenda';
+import {bookedWhileClosed, proposeRepeats, readAgenda} from './agenda';
 import {blockTime, cancelAndBlock} from './blocking';
 import {bookAtDesk, correctBooking, moveAtDesk} from './bookings';
 
@@ -18,6 +18,7 @@ const ofKnownQueue =
 export const desk: Feature = {
   endpoints: implement(agendaRoutes, {
     view: ofKnownQueue(readAgenda),
+    bookedWhileClosed: async ({scope}) => ({items: await bookedWhileClosed(scope)}),
     freeDays: ofKnownQueue((scope, query) => listFreeDays(scope, {...query, by: 'staff'})),
     repeats: ofKnownQueue(async (scope, query) => ({items: await proposeRepeats(scope, query)})),
     book: async ({scope, caller, body, language}) =>

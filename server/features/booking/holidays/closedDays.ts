@@ -19,7 +19,10 @@ export async function listHolidays(
   const ticks: HolidayTick[] = [];
   for (let year = yearOf(from); year <= yearOf(until); year++) {
     for (const {key, day, name, customary} of await holidaysOf(practice, year, language)) {
-      if (day >= from && day <= until) ticks.push({key, day, name, closed: practice.holidayChoices[key] ?? customary});
+      if (day < from || day > until) continue;
+      const usually = practice.holidayChoices[key] ?? customary;
+      const closed = practice.holidayChoices[day] ?? usually;
+      ticks.push({key, day, name, closed, isException: closed !== usually});
     }
   }
   return ticks;

@@ -46,7 +46,7 @@ export default function BookingRules({navigation}: SettingsScreenProps<'BookingR
 
   return (
     <StaffScreen title={t('shell.pages.BookingRules')}>
-      <BookedWhileClosed today={today} onShow={day => navigation.getParent()?.navigate('Appointments', {day})} />
+      <BookedWhileClosed onShow={day => navigation.getParent()?.navigate('Appointments', {day})} />
       <Section title={t('appointments.rules.online')} hint={t('appointments.rules.onlineHint')}>
         <Card gap="l">
           <Select
