@@ -211,6 +211,9 @@ test('the owner sets state, closed days and notice, and hears of bookings on a c
   await expect(page.getByRole('checkbox', {name: 'Corpus Christi'})).toBeChecked();
   await page.getByRole('checkbox', {name: 'Christmas Eve', checked: false}).click();
   await expect(page.getByRole('checkbox', {name: 'Christmas Eve'})).toBeChecked();
+  await page.getByRole('radio', {name: 'This time only'}).click();
+  await page.getByRole('checkbox', {name: 'Corpus Christi'}).click();
+  await expect(page.getByText('27 May 2027 · This time only')).toBeVisible();
   await page.getByLabel('How much notice do you need?').selectOption({label: '2 hours'});
   await page.getByLabel('First day').fill('2.2.27');
   await button(page, 'Add closed days').click();

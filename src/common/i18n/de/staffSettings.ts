@@ -363,6 +363,11 @@ export const staffSettings: Words<typeof english> = {
     autoClose: 'Früher schließen, wenn der Tag voll ist',
     autoCloseHint: 'Wer erst nach Praxisschluss an der Reihe wäre, kann sich nicht mehr anstellen.',
     holidays: 'An Feiertagen und Ihren Schließtagen bleibt die Warteschlange geschlossen.',
+    holidayChange: {
+      question: 'Wie lange soll ein geändertes Häkchen gelten?',
+      yearly: 'Jedes Jahr',
+      once: 'Nur dieses Mal',
+    },
     setHolidays: 'Feiertage und Schließtage festlegen',
     forAll: 'Für alle Warteschlangen übernehmen',
     removeAll: 'Öffnungszeiten entfernen',

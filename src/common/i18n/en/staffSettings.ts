@@ -352,6 +352,7 @@ export const staffSettings = {
     autoClose: 'Close early when the day is full',
     autoCloseHint: 'Nobody can join whose turn would come after closing time.',
     holidays: 'On public holidays and your closed days, the queue stays closed.',
+    holidayChange: {question: 'How long should a changed tick hold?', yearly: 'Every year', once: 'This time only'},
     setHolidays: 'Set holidays and closed days',
     forAll: 'Use for all queues',
     removeAll: 'Remove opening hours',

@@ -360,6 +360,11 @@ export const staffSettings: Words<typeof english> = {
     autoClose: 'Fermer plus tôt quand la journée est complète',
     autoCloseHint: 'Personne ne peut s’inscrire si son tour tombait après la fermeture.',
     holidays: 'Les jours fériés et vos jours de fermeture, la file reste fermée.',
+    holidayChange: {
+      question: 'Combien de temps une case modifiée doit-elle valoir ?',
+      yearly: 'Chaque année',
+      once: 'Cette fois seulement',
+    },
     setHolidays: 'Définir les jours fériés et de fermeture',
     forAll: 'Appliquer à toutes les files',
     removeAll: 'Supprimer les horaires',

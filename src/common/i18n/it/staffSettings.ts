@@ -359,6 +359,11 @@ export const staffSettings: Words<typeof english> = {
     autoClose: 'Chiudi prima quando la giornata è piena',
     autoCloseHint: 'Non può mettersi in coda chi avrebbe il turno dopo la chiusura.',
     holidays: 'Nei giorni festivi e nei Suoi giorni di chiusura la coda resta chiusa.',
+    holidayChange: {
+      question: 'Per quanto deve valere una spunta modificata?',
+      yearly: 'Ogni anno',
+      once: 'Solo questa volta',
+    },
     setHolidays: 'Imposta festivi e giorni di chiusura',
     forAll: 'Usa per tutte le code',
     removeAll: 'Rimuovi gli orari',

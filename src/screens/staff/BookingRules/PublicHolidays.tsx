@@ -1,4 +1,4 @@
-import type {ReactElement} from 'react';
+import {useState, type ReactElement} from 'react';
 import {holidayRoutes} from '#common/contract/holidays';
 import {useStaff} from '#common/data/practice';
 import {actOnShown} from '#common/data/staff/actOnShown';
@@ -12,11 +12,14 @@ import {regionOf} from '#common/domain/practice/region';
 import {useLanguage, useStaffWords, useWords} from '#common/i18n';
 import {toast} from '#common/overlays';
 import {Checkbox} from '#components/fields/Checkbox';
+import {Segmented} from '#components/fields/Segmented';
 import {Select} from '#components/fields/Select';
 import {Loaded} from '#components/screen/Loaded';
 import {Card} from '#components/ui/Card';
 import {Section} from '#components/ui/Section';
 import {Stack} from '#components/ui/Stack';
+
+const HOLDS = ['yearly', 'once'] as const;
 
 export function PublicHolidays(): ReactElement {
   const t = useStaffWords();
@@ -26,6 +29,7 @@ export function PublicHolidays(): ReactElement {
   const regions = useView('staff', holidayRoutes.regions, {});
   const holidays = useView('staff', holidayRoutes.holidays, {query: {language: staffLanguageFor(useLanguage())}});
   const offline = useOffline();
+  const [holds, setHolds] = useState<(typeof HOLDS)[number]>('yearly');
   const isToldByCity = regionOf({...practice, region: null}) !== null;
 
   async function tick(key: string, closed: boolean): Promise<void> {
@@ -60,17 +64,23 @@ export function PublicHolidays(): ReactElement {
             />
           )}
         </Loaded>
+        <Segmented
+          label={t('hours.holidayChange.question')}
+          options={HOLDS.map(value => ({value, label: t(`hours.holidayChange.${value}`)}))}
+          value={holds}
+          onChange={setHolds}
+        />
         <Loaded view={holidays}>
           {({items}) => (
             <Stack gap="none" role="group" aria-label={t('appointments.rules.holidays')}>
-              {items.map(({key, day, name, closed}) => (
+              {items.map(({key, day, name, closed, isException}) => (
                 <Checkbox
                   key={day}
                   label={name}
-                  hint={times.briefDay(day)}
+                  hint={times.briefDay(day) + (isException ? ` · ${t('hours.holidayChange.once')}` : '')}
                   value={closed}
                   disabled={Boolean(offline)}
-                  onChange={value => void tick(key, value)}
+                  onChange={value => void tick(holds === 'once' ? day : key, value)}
                 />
               ))}
             </Stack>
