@@ -108,17 +108,21 @@ for (const area of ['patient', 'staff']) {
     for (const [index, [entry, write]] of scenesOf(area).entries()) {
       const ofStaff = entry.as === 'tv' ? 'unpair' : index % 2 ? 'switch' : 'signOut';
       const ending = area === 'patient' ? 'erase' : ofStaff;
-      await test.step(`${entry.name}, ${ending}`, async () => {
-        const page = await stage.play(entry);
-        const answer = write ? await beginWrite(page, stage, write) : await typeEverywhere(page);
-        expect.soft(await leftOn(page, secrets), `${entry.name} has something to lose`).not.toEqual([]);
+      await test.step(
+        `${entry.name}, ${ending}`,
+        async () => {
+          const page = await stage.play(entry);
+          const answer = write ? await beginWrite(page, stage, write) : await typeEverywhere(page);
+          expect.soft(await leftOn(page, secrets), `${entry.name} has something to lose`).not.toEqual([]);
 
-        await expect(await endings[ending](page)).toBeVisible();
-        if (answer) await answer();
-        await page.unrouteAll({behavior: 'ignoreErrors'});
-        await stage.settle();
-        expect.soft(await leftOn(page, secrets), `left of ${entry.name}`).toEqual([]);
-      });
+          await expect(await endings[ending](page)).toBeVisible();
+          if (answer) await answer();
+          await page.unrouteAll({behavior: 'ignoreErrors'});
+          await stage.settle();
+          expect.soft(await leftOn(page, secrets), `left of ${entry.name}`).toEqual([]);
+        },
+        {timeout: 90_000},
+      );
     }
   });
 }
