@@ -30,6 +30,7 @@ import {notifications} from './165-notifications';
 import {requests} from './170-requests';
 import {files} from './175-files';
 import {serverState} from './180-server-state';
+import {gdt} from './185-gdt';
 import {sources} from './195-sources';
 import type {Step} from './storedData';
 
@@ -67,6 +68,7 @@ export const STEPS: Record<string, Step> = {
   '170-requests': requests,
   '175-files': files,
   '180-server-state': serverState,
+  '185-gdt': gdt,
   '195-sources': sources,
   // A later release adds its steps here, and never changes one that was released.
 };

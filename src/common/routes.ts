@@ -40,6 +40,7 @@ export type SettingsRoutes = {
   FormEditor: {formId: string; starter?: string};
   Workflows: undefined;
   Branding: undefined;
+  PracticeSoftware: undefined;
   Displays: undefined;
   Statistics: undefined;
   Team: undefined;
@@ -114,6 +115,7 @@ export const SCREEN_PATHS: PathConfigMap<RootRoutes> = {
           FormEditor: 'forms/:formId',
           Workflows: 'workflows',
           Branding: 'branding',
+          PracticeSoftware: 'software',
           Displays: 'tv',
           Statistics: 'statistics',
           Team: 'team',

@@ -121,6 +121,7 @@ export const CHANGES_BY_SCREEN: Record<keyof typeof STAFF_SCENES, (Editing | Pre
   ],
   Inbox: [],
   RequestSettings: [],
+  PracticeSoftware: [],
   SettingsHome: [],
   Setup: [],
   Practice: [

@@ -4,7 +4,7 @@ import type {Browser, BrowserContext, Locator, Page} from '@playwright/test';
  * Dates each press a second after the one before. The second half of a `dblclick` keeps its time. A tap never does:
  * Chromium itself counts two scripted taps near each other as a double one.
  */
-function datePressesApart() {
+export function datePressesApart() {
   let delay = 0;
   let byFinger = false;
   window.addEventListener('pointerdown', ({pointerType}) => (byFinger = pointerType === 'touch'), true);

@@ -5,5 +5,6 @@ import {savedReplies} from './savedReplies';
 
 export const chatFeatures: Feature[] = [chat, savedReplies];
 
-export {openThread, sendToPatient, type Correspondent} from './messages/messages';
+export {findThread, listMessages, openThread, sendToPatient, type Correspondent} from './messages/messages';
+export {listThreads} from './messages/threads';
 export {withdrawMessage} from './messages/withdraw';

@@ -11,12 +11,15 @@ export const queueFeatures: Feature[] = [queues, rooms, tickets, arrival, statis
 
 export {readTicketCard} from './arrival/ticketCards';
 export {readTicketMessage} from './tickets/ticketMessages';
+export {checkInUnasked} from './tickets/checkIn';
+export {addUndoableWalkIn} from './tickets/desk';
 export {claimSlip, makeRoomForTicket} from './tickets/claim';
 export {removeWithBlock} from './tickets/desk';
 export {boardTicket, patientTicket, patientView as patientTicketView} from './tickets/views';
 export {publicQueues, staffQueue} from './today/queueViews';
 export {findQueue, listQueues} from './today/queues';
+export type {TicketRow} from './today/rows';
 export {listRooms} from './today/rooms';
-export {findTicket, loadTodayAtDesk, lookUpTicket} from './today/today';
+export {findTicket, loadToday, loadTodayAtDesk, lookUpTicket} from './today/today';
 export {earlierVisitsOf} from './today/visits';
 export {tracesOfTickets} from './statistics/erasedCounts';

@@ -20,7 +20,8 @@ export const requestsFeatures: Feature[] = [
   unanswered,
 ];
 
-export {recordPdf, recordToPrint} from './documents/recordPdf';
+export {recordPdf, recordToPrint, type RecordToPrint} from './documents/recordPdf';
+export {birthDateOf} from './forms/birthDate';
 export {readFormCard} from './forms/cards';
 export {publishedForm} from './forms/forms';
 export {noteEndings} from './unanswered/endings';

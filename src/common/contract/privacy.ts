@@ -36,6 +36,7 @@ export const FACTS = {
   birthDate: 'day',
   phone: 'text',
   email: 'text',
+  patientNumber: 'text',
   language: 'language',
   number: 'text',
   queue: 'text',

@@ -4,12 +4,18 @@ import type {ApiProblem} from '#common/client/ApiProblem';
 import {memberRoutes} from '#common/contract/members';
 import {practiceRoutes} from '#common/contract/practices';
 import {StaffContext, TimeZoneContext} from '#common/data/practice';
+import {useGdtDesk} from '#common/data/staff/gdt/desk';
 import {useView} from '#common/data/useView';
 import {showCountry} from '#common/i18n';
 import {ThemeProvider} from '#common/theme';
 import {Overlays} from '#components/overlays/Overlays';
+import {latePart} from '#screens/lateScreen';
 import {LoadingOrFailed} from './LoadingOrFailed';
 import {StaffTabs} from './StaffTabs';
+
+const GdtCorner = latePart(() => import('./shared/gdt/GdtCorner'));
+
+const PracticeSoftwareLink = (): ReactElement | null => (useGdtDesk().isOn ? <GdtCorner /> : null);
 
 /** Gives the tabs their practice, role, time and colours, all live. */
 export function InPractice({onRefused}: {onRefused: (problem: ApiProblem) => void}): ReactElement {
@@ -31,6 +37,7 @@ export function InPractice({onRefused}: {onRefused: (problem: ApiProblem) => voi
       <TimeZoneContext value={staff.practice.timeZone}>
         <ThemeProvider density="staff" brandColor={staff.practice.primaryColor}>
           <StaffTabs />
+          <PracticeSoftwareLink />
           {focused && <Overlays nested />}
         </ThemeProvider>
       </TimeZoneContext>

@@ -30,6 +30,7 @@ export const SETTINGS_PAGES: {[Name in keyof SettingsRoutes]: SettingsPage<Name>
   FormList: {screen: lateScreen(() => import('./FormList/FormList'))},
   FormEditor: {screen: lateScreen(() => import('./FormEditor/FormEditor'))},
   Branding: {screen: lateScreen(() => import('./Branding/Branding')), adminOnly: true},
+  PracticeSoftware: {screen: lateScreen(() => import('./PracticeSoftware/PracticeSoftware'))},
   ChatSettings: {screen: lateScreen(() => import('./ChatSettings/ChatSettings'))},
   RequestSettings: {screen: lateScreen(() => import('./RequestSettings/RequestSettings'))},
   Workflows: {screen: lateScreen(() => import('./Workflows/Workflows'))},

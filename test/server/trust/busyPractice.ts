@@ -4,6 +4,7 @@ import {gatewayKey} from '#server/features/notify/notifier/gatewayCalls';
 import {EVERY_DAY, TUESDAY} from '#test/support/appointments';
 import {totpAt, turnOnSecondFactor} from '#test/support/authenticator';
 import {clientOf, type Client} from '#test/support/client';
+import {gdtFile, sendPatient} from '#test/support/gdt';
 import {tokenOf} from '#common/domain/practice/personalLink';
 import {pdfOf} from '#test/support/files';
 import {MONDAY_MORNING, type TestServer} from '#test/support/server';
@@ -168,6 +169,10 @@ export async function busyPractice(server: TestServer) {
   const absence = await staff.post('/absences', {queueIds: [queueId], from: THURSDAY, until: THURSDAY});
   const move = {bookingId: moved.id, ifSequence: 0, slotId: later.shift().id};
   await staff.post(`/absences/${absence.id}/moves`, {moves: [move]});
+  const patientNumber = `${words} number`;
+  const born = details.birthDate.split('-').reverse().join('');
+  const sent = await sendPatient(staff, gdtFile({3000: patientNumber, 3101: words, 3102: '', 3103: born}));
+  await staff.post('/gdt/expected', {ownName: 'ANOTHER', expected: true});
   const tv = await pairTv(server, staff);
   const pairing = await server.nobody.post('/pairings');
   await server.catchUp();
@@ -177,6 +182,7 @@ export async function busyPractice(server: TestServer) {
     ...{spareQueue, room, form, workflow, savedReply, walkIn, call, tv, pairing, patients},
     absence,
     movedId: moved.id,
+    sentPatientId: sent.id,
     gatewayKey: gatewayKey(server.services.keys),
     logoId: logoUrl.split('/').at(-1),
     freeSlot: later.at(-1),

@@ -30,6 +30,8 @@ const ABOUT_NO_PATIENT = [
 ];
 /** Empty at most times, also on a busy day. */
 const SHORT_LIVED = [
+  'gdtExpected',
+  'gdtPatients',
   'origins',
   'staffSources',
   'removedRecords',

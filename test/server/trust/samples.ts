@@ -3,6 +3,7 @@ import {addressOf, PARAM, type Route, type Who} from '#common/contract/route';
 import {endpoints} from '#server/app';
 import {EVERY_DAY} from '#test/support/appointments';
 import type {Client} from '#test/support/client';
+import {GDT_SETTINGS, gdtFile} from '#test/support/gdt';
 import {tokenOf} from '#common/domain/practice/personalLink';
 import {FRIDAY, MONDAY, picture, QUESTIONS, type BusyPatient, type BusyPractice} from './busyPractice';
 
@@ -10,6 +11,8 @@ export interface Sample {
   params?: Record<string, string>;
   query?: Record<string, unknown>;
   body?: Record<string, unknown>;
+  /** Of an upload that takes no picture. */
+  file?: Buffer;
   /** Where the usual caller of this kind would be refused for another reason. */
   as?: Client;
 }
@@ -40,6 +43,7 @@ const idsOf = (practice: BusyPractice, {records}: BusyPatient) => ({
   kinds: practice.kind.id,
   logos: practice.logoId,
   members: practice.staff.memberId,
+  patients: practice.sentPatientId,
   practices: practice.code,
   prescriptions: records.prescription.id,
   queues: practice.queueId,
@@ -72,6 +76,11 @@ function inputsOf(practice: BusyPractice, patient: BusyPatient, who: Who): Recor
     {body: {...rule, action: 'send_form', payload: practice.form.id}},
   ];
   const asNewcomer = who === 'patient' ? newcomer : undefined;
+  const subjects = [
+    {kind: 'request', id: records.submission.id},
+    {kind: 'chat', id: records.thread.id},
+  ];
+  const toFile = {...GDT_SETTINGS, sentPatientId: practice.sentPatientId, confirmed: true};
   return {
     'POST /auth/code': {body: {email: 'new@praxis.example'}},
     'POST /auth/verify': {body: {email: staff.email, code: practice.mailedCode}},
@@ -190,6 +199,16 @@ function inputsOf(practice: BusyPractice, patient: BusyPatient, who: Who): Recor
     'GET /inbox': {query: {filter: 'open'}},
     'GET /practices/:code/endings': {query: {ids: 'one,two'}},
     'POST /unanswered/seen': {body: {kind: 'message', count: 1}},
+    'POST /gdt/read': {file: gdtFile()},
+    'POST /gdt/files': {file: gdtFile(), query: {ownName: GDT_SETTINGS.ownName, version: 'one', queueId}},
+    'POST /gdt/patients/:id/put-away': {body: {recordIds: [walkIn.id]}},
+    'GET /gdt/patients': {query: {ownName: GDT_SETTINGS.ownName}},
+    'POST /gdt/expected': {body: {ownName: GDT_SETTINGS.ownName, expected: true}},
+    'GET /gdt/patient-request': {query: GDT_SETTINGS},
+    'GET /gdt/filing': subjects.map(query => ({query})),
+    'GET /gdt/pdf': subjects.map(query => ({query})),
+    'POST /gdt/results': subjects.map(subject => ({body: {...toFile, subject}})),
+    'POST /gdt/filings': subjects.map(subject => ({body: {...toFile, subject}})),
     'POST /workflows': rules,
     'PATCH /workflows/:id': rules,
     'POST /workflows/run': {body: {trigger: 'slot_tomorrow'}},
@@ -213,7 +232,11 @@ export function samplesOf(route: Route, who: Who, practice: BusyPractice, patien
 }
 
 export const send = async (client: Client, route: Route, sample: Sample) =>
-  client.request(route.method, `/${addressOf(route, sample)}`, route.upload ? await PICTURE : sample.body);
+  client.request(
+    route.method,
+    `/${addressOf(route, sample)}`,
+    route.upload ? (sample.file ?? (await PICTURE)) : sample.body,
+  );
 
 /** The JSON schema of each field that the route reads from its query or body. */
 export const fieldsOf = (route: Route, part: 'query' | 'body') =>

@@ -59,6 +59,7 @@ export const STAFF_SCENES: Record<StaffScreen, Scenes> = {
     ask: {steps: [{press: 'staff.inbox.askBack'}]},
   },
   RequestSettings: {usual: {}},
+  PracticeSoftware: {usual: {}, values: {steps: [{press: 'staff.gdt.setup.change'}]}},
   SettingsHome: {usual: {}},
   Setup: {usual: {in: 'fresh'}},
   Practice: {usual: {}, delete: {in: 'crowded', steps: [{press: 'staff.settings.delete.button'}]}},

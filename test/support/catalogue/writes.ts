@@ -63,6 +63,7 @@ export const WRITES: Record<Screen, Write[] | string> = {
   Prescriptions: [{press: ['staff.inbox.askForCard']}],
   Inbox: [{from: 'ask', fill: [type('Seit wann?', 'staff.inbox.ownWords')], press: ['staff.inbox.sendQuestion']}],
   RequestSettings: 'has only switches, each set to the value that was asked for',
+  PracticeSoftware: 'keeps its settings on the computer; gdt.spec has its exchange',
   SettingsHome: 'only leads on',
   Setup: 'writes only once a poster has been printed',
   Practice: [{fill: [type('040 66969 111', 'staff.settings.practice.phone')], press: ['common.save']}],

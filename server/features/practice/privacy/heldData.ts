@@ -40,13 +40,13 @@ function describe(
   table: DeviceTable,
   row: AnyRow,
   names: Map<unknown, string>,
-  email: Fact[],
+  beside: Fact[],
 ): HeldRecord[] {
   const {kind, plain, nested, sealed} = DESCRIPTIONS[table] as unknown as Description<AnyRow>;
   const opened = Object.entries<((value: unknown) => Fact[]) | typeof WITHHELD>(sealed).flatMap(([column, show]) =>
     show === WITHHELD || row[column] === null ? [] : show(scope.open(row, column)),
   );
-  const facts = [...(plain?.(row) ?? []), ...opened, ...email, ...commonFacts(row, names)];
+  const facts = [...(plain?.(row) ?? []), ...opened, ...beside, ...commonFacts(row, names)];
   const expiresAt = isoOrNull(row.expiresAt ?? null);
   return [
     {kind: typeof kind === 'string' ? kind : kind(row), facts, expiresAt},
@@ -54,10 +54,14 @@ function describe(
   ];
 }
 
-/** A ticket's, booking's or request's address is kept in its contact. */
-async function emailOf(scope: Scope, {id}: AnyRow): Promise<Fact[]> {
+/** A record's email address and patient number are kept in other tables, under its id. */
+async function factsBeside(scope: Scope, {id}: AnyRow): Promise<Fact[]> {
   const contact = await scope.findRow('contacts', id);
-  return fact('email', contact && scope.open(contact, 'email'));
+  const numbered = await scope.findRow('patientNumbers', id);
+  return [
+    ...fact('email', contact && scope.open(contact, 'email')),
+    ...fact('patientNumber', numbered && scope.open(numbered, 'number')),
+  ];
 }
 
 /** In the order in which they were made, which is that of their expiry. */
@@ -86,7 +90,7 @@ export async function heldData(scope: Scope, catalog: Catalog, deviceRef: string
     const rows = await rowsOf(scope, catalog, table, deviceRef);
     // Stored answers are listed as one line, with the expiry of the one that is kept longest.
     const shown = DESCRIPTIONS[table].kind === 'copies' ? rows.slice(-1) : rows;
-    for (const row of shown) records.push(...describe(scope, table, row, names, await emailOf(scope, row)));
+    for (const row of shown) records.push(...describe(scope, table, row, names, await factsBeside(scope, row)));
   }
   const blocks = await scope.from('deviceBlocks').select('expiresAt').where('blockedRef', '=', deviceRef).execute();
   return [...records, ...blocks.map(({expiresAt}) => ({kind: 'block' as const, facts: [], expiresAt: iso(expiresAt)}))];

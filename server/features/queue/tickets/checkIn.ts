@@ -84,6 +84,12 @@ async function checkIn(scope: Scope, caller: Checker, booking: BookingRow, along
 export const keepWaiting = async (scope: Scope, {bookingId}: {bookingId: string}): Promise<void> =>
   checkIn(scope, {kind: 'staff'}, found(await findBooking(scope, bookingId)));
 
+/** For where nobody can be asked: it refuses whatever the desk would have to confirm. */
+export async function checkInUnasked(scope: Scope, caller: Staff, booking: BookingRow): Promise<void> {
+  await refuseUnmeant(scope, caller, booking, {unlessTicketHeld: true});
+  await checkIn(scope, caller, booking);
+}
+
 /** Those who have probably come with this patient. */
 async function companionsOf(scope: Scope, booking: BookingRow): Promise<BookingRow[]> {
   const digitsOf = (row: BookingRow): string | undefined => scope.open(row, 'phone')?.replace(/\D/g, '');

@@ -1,5 +1,6 @@
 import {deskRoutes, whoWaits, type BulkResult, type WhoWaits} from '#common/contract/desk';
 import type {ChangedTicket} from '#common/contract/tickets';
+import type {Language} from '#common/domain/languages';
 import {isActive, isWaiting} from '#common/domain/queue/states';
 import {isoOrNull, MINUTE, type Instant} from '#common/domain/time';
 import {byId, implement} from '#server/core/feature';
@@ -12,6 +13,7 @@ import {loadQueueToday, loadToday, loadTodayAtDesk} from '../today/today';
 import {callAgain, callNext} from './calls';
 import type {DayEdit} from './dayEdit';
 import {requireMove} from './guards';
+import {addWalkIn, type Joining} from './join';
 import {backToWaiting, moveTo, reorder} from './places';
 import {undo, undoable} from './undo';
 import {boardView, finishedView, staffView} from './views';
@@ -24,6 +26,9 @@ export async function undoableOnTicket(
   const {result, undoId} = await undoable(scope, action);
   return {undoId, ...(await staffView(scope, result))};
 }
+
+export const addUndoableWalkIn = (scope: Scope, body: Joining, language: Language): Promise<ChangedTicket> =>
+  undoableOnTicket(scope, edit => addWalkIn(edit, body, language));
 
 export const onTicket = (
   scope: Scope,

@@ -11,9 +11,9 @@ import {activeTicketsOn, reachableTicket} from './claim';
 import {correctTicketOfBooking} from './corrections';
 import {editDay, type DayEdit} from './dayEdit';
 import {bringToToday, retireLongExpired} from './clockJump';
-import {deskEndpoints, onTicket, undoableOnTicket} from './desk';
+import {addUndoableWalkIn, deskEndpoints, onTicket} from './desk';
 import {endDays, eraseTickets} from './endings';
-import {addWalkIn, join} from './join';
+import {join} from './join';
 import {letOneAhead} from './places';
 import {searchEndpoints} from './search';
 import {ticketMessageListeners} from './ticketMessages';
@@ -34,7 +34,7 @@ const ticketEndpoints = implement(ticketRoutes, {
     via: ({body}) => ['queues', body.queueId],
     async run({scope, caller, language, body, address, services}) {
       const ticket = await (caller.kind === 'staff'
-        ? undoableOnTicket(scope, edit => addWalkIn(edit, body, language))
+        ? addUndoableWalkIn(scope, body, language)
         : admit({scope, address}, 'ticket', {persons: body.persons ?? 1, tickets: 1}, () =>
             asPatient(scope, edit => join(edit, {deviceRef: caller.deviceRef, language}, body)),
           ));

@@ -19,7 +19,7 @@ import {refuseOverflow, refuseSecondTicket} from './guards';
 import {nextNumber} from './numbers';
 import {WAITING} from './places';
 
-type Joining = z.output<typeof NewTicket>;
+export type Joining = z.output<typeof NewTicket>;
 
 export interface Device {
   deviceRef: string;

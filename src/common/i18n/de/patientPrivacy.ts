@@ -44,6 +44,7 @@ export const patientPrivacy: Words<typeof english> = {
       birthDate: 'Geburtsdatum',
       phone: 'Telefon',
       email: 'E-Mail',
+      patientNumber: 'Patientennummer',
       language: 'Sprache',
       number: 'Nummer',
       queue: 'Warteschlange',

@@ -32,6 +32,7 @@ export const staffDesk: Words<typeof english> = {
     pages: {
       Setup: 'Erste Schritte',
       Practice: 'Praxisdaten',
+      PracticeSoftware: 'Praxissoftware',
       Schedule: 'Wochenpläne',
       Hours: 'Öffnungszeiten',
       Branding: 'Erscheinungsbild',
@@ -52,6 +53,7 @@ export const staffDesk: Words<typeof english> = {
     pageHints: {
       Setup: 'Bereit für den ersten Patienten',
       Practice: 'Adresse, Telefon und Impressum',
+      PracticeSoftware: 'Patienten übernehmen und Ergebnisse ablegen, per GDT',
       Schedule: 'Die Terminzeiten jedes Arztes',
       Hours: 'Wann sich Patienten anstellen können',
       Branding: 'Logo und Farbe',

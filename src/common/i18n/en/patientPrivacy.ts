@@ -41,6 +41,7 @@ export const patientPrivacy = {
       birthDate: 'Date of birth',
       phone: 'Phone',
       email: 'Email',
+      patientNumber: 'Patient number',
       language: 'Language',
       number: 'Number',
       queue: 'Queue',

@@ -1,6 +1,7 @@
 import {staffAbsence} from './staffAbsence';
 import {staffDesk} from './staffDesk';
 import {staffForms} from './staffForms';
+import {staffGdt} from './staffGdt';
 import {staffInbox} from './staffInbox';
 import {staffKinds} from './staffKinds';
 import {staffReach} from './staffReach';
@@ -12,6 +13,7 @@ export const words = {
   ...staffAbsence,
   ...staffDesk,
   ...staffForms,
+  ...staffGdt,
   ...staffInbox,
   ...staffKinds,
   ...staffReach,

@@ -29,6 +29,7 @@ export const staffDesk = {
     pages: {
       Setup: 'Setup checklist',
       Practice: 'Practice details',
+      PracticeSoftware: 'Practice software',
       Schedule: 'Weekly schedules',
       Hours: 'Opening hours',
       Branding: 'Branding',
@@ -49,6 +50,7 @@ export const staffDesk = {
     pageHints: {
       Setup: 'Get ready for the first patient',
       Practice: 'Address, phone and imprint',
+      PracticeSoftware: 'Patients in and results out, by GDT',
       Schedule: 'Each doctor’s appointment times',
       Hours: 'When patients can join',
       Branding: 'Logo and colour',

@@ -44,6 +44,7 @@ export const patientPrivacy: Words<typeof english> = {
       birthDate: 'Date de naissance',
       phone: 'Téléphone',
       email: 'E-mail',
+      patientNumber: 'Numéro de patient',
       language: 'Langue',
       number: 'Numéro',
       queue: 'File',

@@ -32,6 +32,7 @@ export const staffDesk: Words<typeof english> = {
     pages: {
       Setup: 'Premiers pas',
       Practice: 'Coordonnées du cabinet',
+      PracticeSoftware: 'Logiciel du cabinet',
       Schedule: 'Semaines types',
       Hours: 'Heures d’ouverture',
       Branding: 'Identité visuelle',
@@ -52,6 +53,7 @@ export const staffDesk: Words<typeof english> = {
     pageHints: {
       Setup: 'Se préparer au premier patient',
       Practice: 'Adresse, téléphone et mentions légales',
+      PracticeSoftware: 'Patients et résultats, par GDT',
       Schedule: 'Les plages de rendez-vous de chaque médecin',
       Hours: 'Quand les patients peuvent s’inscrire',
       Branding: 'Logo et couleur',

@@ -44,6 +44,7 @@ export const patientPrivacy: Words<typeof english> = {
       birthDate: 'Data di nascita',
       phone: 'Telefono',
       email: 'E-mail',
+      patientNumber: 'Numero del paziente',
       language: 'Lingua',
       number: 'Numero',
       queue: 'Coda',

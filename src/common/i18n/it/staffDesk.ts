@@ -32,6 +32,7 @@ export const staffDesk: Words<typeof english> = {
     pages: {
       Setup: 'Primi passi',
       Practice: 'Dati dello studio',
+      PracticeSoftware: 'Gestionale dello studio',
       Schedule: 'Orari settimanali',
       Hours: 'Orari di apertura',
       Branding: 'Immagine dello studio',
@@ -52,6 +53,7 @@ export const staffDesk: Words<typeof english> = {
     pageHints: {
       Setup: 'Pronti per il primo paziente',
       Practice: 'Indirizzo, telefono e note legali',
+      PracticeSoftware: 'Pazienti e risultati, via GDT',
       Schedule: 'Gli orari degli appuntamenti di ogni medico',
       Hours: 'Quando ci si può mettere in coda',
       Branding: 'Logo e colore',

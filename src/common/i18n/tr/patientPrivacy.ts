@@ -44,6 +44,7 @@ export const patientPrivacy: Words<typeof english> = {
       birthDate: 'Doğum tarihi',
       phone: 'Telefon',
       email: 'E-posta',
+      patientNumber: 'Hasta numarası',
       language: 'Dil',
       number: 'Numara',
       queue: 'Sıra',

@@ -44,6 +44,7 @@ export const patientPrivacy: Words<typeof english> = {
       birthDate: 'Дата народження',
       phone: 'Телефон',
       email: 'Електронна пошта',
+      patientNumber: 'Номер пацієнта',
       language: 'Мова',
       number: 'Номер',
       queue: 'Черга',

@@ -4,6 +4,7 @@ import {ScrollView} from 'react-native';
 import {agendaRoutes} from '#common/contract/agenda';
 import type {StaffBooking} from '#common/contract/bookings';
 import {useStaff} from '#common/data/practice';
+import {usePrefill} from '#common/data/staff/gdt/sentPatients';
 import {useOffline} from '#common/data/useOffline';
 import {useTimes} from '#common/data/useTimes';
 import {useView} from '#common/data/useView';
@@ -54,6 +55,7 @@ export default function Appointments({navigation, route}: StaffTabProps<'Appoint
   const calendar = useCalendar(route.params?.day);
   const {day, today, now, span, queueId} = calendar;
   const {subject: dialog, open, replace, close} = useDialog<OpenDialog>();
+  usePrefill('booking', prefill => open({kind: 'new', prefill}));
   const move = useMove(calendar);
   const [picked, setMoving] = useState<StaffBooking>();
   // The banner follows the booking, and goes once that is cancelled or checked in elsewhere.

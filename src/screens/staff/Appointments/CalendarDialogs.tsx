@@ -1,6 +1,7 @@
 import type {ReactElement} from 'react';
 import type {StaffAbsence} from '#common/contract/absences';
 import type {StaffBooking} from '#common/contract/bookings';
+import type {Prefill} from '#common/data/staff/gdt/sentPatients';
 import {STEP_MINUTES} from '#common/domain/booking/agenda';
 import {AbsenceDialog} from './Absence/AbsenceDialog';
 import {BookingDialog} from './BookingDialog';
@@ -12,7 +13,7 @@ import {UntoldDialog} from './Untold';
 import type {Calendar} from './useCalendar';
 
 export type OpenDialog =
-  | {kind: 'new'; pressed?: Pressed}
+  | {kind: 'new'; pressed?: Pressed; prefill?: Prefill}
   | {kind: 'absence'; absence?: StaffAbsence}
   | {kind: 'booking'; booking: StaffBooking}
   | {kind: 'series' | 'find' | 'untold' | 'clear' | 'cancelDay'};
@@ -34,7 +35,9 @@ export function CalendarDialogs({dialog, calendar, onReplace, onClose, onMove, o
   const {knowsQueues} = calendar;
   switch (dialog.kind) {
     case 'new':
-      return knowsQueues ? <NewBookingDialog {...shared} pressed={dialog.pressed} onBooked={onShow} /> : null;
+      return knowsQueues ? (
+        <NewBookingDialog {...shared} pressed={dialog.pressed} prefill={dialog.prefill} onBooked={onShow} />
+      ) : null;
     case 'booking':
       return (
         <BookingDialog

@@ -13,7 +13,7 @@ import {rowsOf} from './found';
 import {HelpDialog} from './HelpDialog';
 import {PauseDialog} from './PauseDialog';
 import {TicketDialog} from './TicketDialog';
-import {useUnfinishedWalkIn, WalkInDialog} from './WalkInDialog';
+import {useSentWalkIn, useUnfinishedWalkIn, WalkInDialog} from './WalkInDialog';
 
 interface Props {
   board: Board;
@@ -32,6 +32,7 @@ export function Dialogs({board, bookings, offline}: Props): ReactElement | null 
   const gone = Boolean(opened && !ticket);
   useEffect(() => void (gone && closeDialog()), [gone]);
   useUnfinishedWalkIn(board.queues);
+  useSentWalkIn();
 
   switch (dialog?.kind) {
     case 'ticket':

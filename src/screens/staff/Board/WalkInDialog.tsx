@@ -2,13 +2,16 @@ import {useEffect, useEffectEvent, useRef, type ReactElement} from 'react';
 import type {BoardQueue} from '#common/contract/desk';
 import {NewTicket, ticketRoutes} from '#common/contract/tickets';
 import {loadStaffDrafts, putStaffDraft, staffDraft, useStaffDraft} from '#common/data/staff/drafts';
+import {putAwayWith, usePrefill} from '#common/data/staff/gdt/sentPatients';
 import {useAction} from '#common/data/useAction';
 import {useFields} from '#common/data/useFields';
 import {useTimes} from '#common/data/useTimes';
+import {mayDiscard} from '#common/discard';
 import {DEFAULT_TRAVEL_MINUTES} from '#common/domain/forecast';
 import type {Language} from '#common/domain/languages';
 import {LIMITS} from '#common/domain/limits';
 import {useLanguage, useStaffWords} from '#common/i18n';
+import {newId} from '#common/platform/storage/ids';
 import {Checkbox} from '#components/fields/Checkbox';
 import {Stepper} from '#components/fields/Stepper';
 import {FormDialog} from '#components/overlays/FormDialog';
@@ -32,6 +35,8 @@ const BLANK = {
   persons: 1,
   caller: false,
   travel: DEFAULT_TRAVEL_MINUTES,
+  /** Where the practice software has filled the form in. */
+  sentPatientId: undefined as string | undefined,
 };
 
 const draftNameOf = (queueId: string): string => `walkIn/${queueId}`;
@@ -43,6 +48,16 @@ export function useUnfinishedWalkIn(queues: readonly BoardQueue[]): void {
     if (queue && !useDesk.getState().dialog) openDialog({kind: 'walkIn', queueId: queue.id});
   });
   useEffect(() => void loadStaffDrafts().then(() => reopen()), []);
+}
+
+/** Opens the walk-in of a patient whom the practice software has sent. */
+export function useSentWalkIn(): void {
+  usePrefill('walkIn', async ({name, ...details}, queueId) => {
+    const draftName = draftNameOf(queueId);
+    if (!(await mayDiscard(staffDraft(draftName) !== undefined))) return;
+    putStaffDraft(draftName, {values: {...BLANK, ...details, patientName: name}, idempotencyKey: newId()});
+    openDialog({kind: 'walkIn', queueId});
+  });
 }
 
 export function WalkInDialog({queue, today}: {queue: BoardQueue; today: Today}): ReactElement {
@@ -88,6 +103,7 @@ export function WalkInDialog({queue, today}: {queue: BoardQueue; today: Today}):
     const outcome = await trackForUndo(fields.submit(body => join.run({body, idempotencyKey})));
     if (!offerServerUndo(outcome, ticket => t('board.did.add', {who: nameOf(ticket)}))) return;
     close();
+    putAwayWith(fields.values.sentPatientId, [outcome.answer]);
     if (withSlip) await printSlip(outcome.answer);
   }
 

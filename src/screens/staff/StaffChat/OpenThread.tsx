@@ -17,6 +17,7 @@ import {Loaded} from '#components/screen/Loaded';
 import {Notice} from '#components/ui/Notice';
 import {Row} from '#components/ui/Row';
 import {Text} from '#components/ui/Text';
+import {ToRecord} from '../shared/gdt/ToRecord';
 import {RemoveAndBlockButton} from '../shared/RemoveAndBlockButton';
 import {SavedReplies} from './SavedReplies';
 import {ThreadHeader} from './ThreadHeader';
@@ -57,6 +58,7 @@ export function OpenThread({thread, onBack}: Props): ReactElement {
         <ThreadHeader name={name} onBack={wide ? undefined : onBack}>
           <LanguageTag language={language} />
           {ticketId && !hasSide && <ThreadTicket ticketId={ticketId} asLine />}
+          {messages.length > 0 && <ToRecord small kind="chat" id={id} />}
           <RemoveAndBlockButton recordId={id} onRemoved={onBack} />
         </ThreadHeader>
         <Conversation

@@ -6,6 +6,7 @@ import {useStaffWords, useWords} from '#common/i18n';
 import {printPdf, saveFile} from '#common/platform/files';
 import {Button} from '#components/ui/Button';
 import {toastIfFailed} from '#common/toastIfFailed';
+import {ToRecord} from './gdt/ToRecord';
 
 interface Props {
   request: {id: string; patientName: string; createdAt: string};
@@ -29,6 +30,7 @@ export function PdfButtons({request: {id, patientName, createdAt}, small}: Props
   const look = {small, variant: 'secondary'} as const;
   return (
     <>
+      <ToRecord kind="request" {...{id, small}} />
       <Button
         {...look}
         icon="download"

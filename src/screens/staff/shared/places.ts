@@ -16,7 +16,14 @@ export const TAB_ICONS: Record<keyof StaffRoutes, IconName> = {
 export type SettingsTopic = Exclude<keyof SettingsRoutes, 'SettingsHome' | 'FormEditor'>;
 
 const SETTINGS_GROUPS = {
-  practice: {Setup: 'check-circle', Practice: 'home', Hours: 'clock', Schedule: 'repeat', Branding: 'droplet'},
+  practice: {
+    Setup: 'check-circle',
+    Practice: 'home',
+    Hours: 'clock',
+    Schedule: 'repeat',
+    Branding: 'droplet',
+    PracticeSoftware: 'folder',
+  },
   waiting: {Queues: 'list', Rooms: 'grid', Displays: 'tv', Statistics: 'bar-chart-2'},
   patients: {
     Kinds: 'tag',

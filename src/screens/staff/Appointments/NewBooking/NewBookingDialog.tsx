@@ -4,6 +4,7 @@ import {agendaRoutes, DeskBooking, LONGEST_VISIT} from '#common/contract/agenda'
 import {isSlotLost, type StaffBooking} from '#common/contract/bookings';
 import {DayInput, TimeInput} from '#common/contract/fields';
 import type {FreeSlot} from '#common/contract/slots';
+import {putAwayWith, type Prefill} from '#common/data/staff/gdt/sentPatients';
 import {useAction} from '#common/data/useAction';
 import {useFields} from '#common/data/useFields';
 import {useTimes} from '#common/data/useTimes';
@@ -47,6 +48,7 @@ export interface Pressed {
 interface Props {
   calendar: Calendar;
   pressed?: Pressed;
+  prefill?: Prefill;
   onBooked: (booking: StaffBooking) => void;
   onClose: () => void;
 }
@@ -58,7 +60,7 @@ const Form = z.extend(z.omit(DeskBooking, {start: true, queueId: true, minutes: 
   minutes: z.int().check(z.gte(1), z.lte(LONGEST_VISIT)),
 });
 
-export function NewBookingDialog({calendar, pressed, onBooked, onClose}: Props): ReactElement {
+export function NewBookingDialog({calendar, pressed, prefill, onBooked, onClose}: Props): ReactElement {
   const t = useStaffWords();
   const times = useTimes();
   const kinds = useKinds();
@@ -72,6 +74,7 @@ export function NewBookingDialog({calendar, pressed, onBooked, onClose}: Props):
     {
       ...NOBODY,
       email: '',
+      ...prefill,
       language: useLanguage(),
       kindId: pressed?.kindId ?? '',
       queueId: pressed?.queueId ?? calendar.queueId ?? (queues.length === 1 ? queues[0]?.id : undefined) ?? '',
@@ -123,6 +126,7 @@ export function NewBookingDialog({calendar, pressed, onBooked, onClose}: Props):
     if (!first) return;
     const booked = {name: first.name, when: times.dayAndTime(first.start), count: more.length + 1};
     toast(t(more.length > 0 ? 'appointments.bookedRun' : 'appointments.bookedFor', booked));
+    putAwayWith(prefill?.sentPatientId, [first, ...more]);
     onBooked(first);
     onClose();
   }

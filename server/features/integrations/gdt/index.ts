@@ -1,0 +1,6 @@
+import type {Feature} from '#server/core/feature';
+import {incomingEndpoints} from './incoming';
+import {outgoingEndpoints} from './outgoing';
+
+/** The exchange of files with the practice's own software. The folder is the browser's business. */
+export const gdt: Feature = {endpoints: [...incomingEndpoints, ...outgoingEndpoints]};

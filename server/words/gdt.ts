@@ -1,0 +1,29 @@
+import type {StaffLanguage} from '#common/domain/languages';
+
+/** For the results that go to the practice software. */
+export const GDT_WORDS: Record<StaffLanguage, Record<'chat' | 'continued' | 'testTitle' | 'testText', string>> = {
+  de: {
+    chat: 'Chat',
+    continued: 'Der Rest steht im PDF.',
+    testTitle: 'Test des Wartezimmers',
+    testText: 'Dieser Eintrag kann gelöscht werden. Umlaute: ÄÖÜ äöü ß',
+  },
+  en: {
+    chat: 'Chat',
+    continued: 'The rest is in the PDF.',
+    testTitle: 'Test from the waiting room',
+    testText: 'This entry can be deleted. Umlauts: ÄÖÜ äöü ß',
+  },
+  fr: {
+    chat: 'Chat',
+    continued: 'La suite est dans le PDF.',
+    testTitle: 'Test de la salle d’attente',
+    testText: 'Cette entrée peut être supprimée. Trémas : ÄÖÜ äöü ß',
+  },
+  it: {
+    chat: 'Chat',
+    continued: 'Il resto è nel PDF.',
+    testTitle: 'Prova della sala d’attesa',
+    testText: 'Questa voce può essere eliminata. Dieresi: ÄÖÜ äöü ß',
+  },
+};
