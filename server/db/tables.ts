@@ -40,6 +40,8 @@ export interface Tables {
     bookingHorizonDays: Generated<number>;
     /** Online bookings need a phone number and a date of birth. */
     bookingNeedsContact: Generated<boolean>;
+    /** The desk copies online bookings into another calendar. */
+    keepsSecondCalendar: Generated<boolean>;
     requireSecondFactor: Generated<boolean>;
     /** By the operator, since each SMS costs money. */
     smsAllowed: Generated<boolean>;

@@ -31,6 +31,7 @@ import {requests} from './170-requests';
 import {files} from './175-files';
 import {serverState} from './180-server-state';
 import {gdt} from './185-gdt';
+import {imports} from './190-imports';
 import {sources} from './195-sources';
 import type {Step} from './storedData';
 
@@ -69,6 +70,7 @@ export const STEPS: Record<string, Step> = {
   '175-files': files,
   '180-server-state': serverState,
   '185-gdt': gdt,
+  '190-imports': imports,
   '195-sources': sources,
   // A later release adds its steps here, and never changes one that was released.
 };

@@ -26,6 +26,8 @@ export type PatientRoutes = {
 export type SettingsRoutes = {
   SettingsHome: undefined;
   Setup: undefined;
+  Exchange: undefined;
+  Website: undefined;
   Practice: undefined;
   Queues: undefined;
   Rooms: undefined;
@@ -102,6 +104,8 @@ export const SCREEN_PATHS: PathConfigMap<RootRoutes> = {
         screens: {
           SettingsHome: '',
           Setup: 'setup',
+          Exchange: 'import',
+          Website: 'website',
           Practice: 'practice',
           Queues: 'queues',
           Rooms: 'rooms',

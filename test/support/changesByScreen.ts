@@ -124,6 +124,8 @@ export const CHANGES_BY_SCREEN: Record<keyof typeof STAFF_SCENES, (Editing | Pre
   PracticeSoftware: [],
   SettingsHome: [],
   Setup: [],
+  Exchange: [],
+  Website: [],
   Practice: [
     {
       record: practice,

@@ -1,5 +1,6 @@
 import type {Poster} from '../paper/poster';
 import type {Slip} from '../paper/slip';
+import type {FileToRead, readCalendarFile} from '../calendarFiles/readFile';
 import type {CleanFile} from './cleanFile';
 import type {RecordDocument} from './drawRecord';
 import type {Logo} from './toLogo';
@@ -13,6 +14,8 @@ export const TASKS = {
     (await import('./toLogo')).toLogo(file, crop),
   poster: async (poster: Poster): Promise<Buffer> => (await import('../paper/poster')).drawPoster(poster),
   slip: async (slip: Slip): Promise<Buffer> => (await import('../paper/slip')).drawSlip(slip),
+  readCalendar: async (given: FileToRead): ReturnType<typeof readCalendarFile> =>
+    (await import('../calendarFiles/readFile')).readCalendarFile(given),
 };
 export type Tasks = typeof TASKS;
 

@@ -4,10 +4,21 @@ import {absences} from './absences';
 import {appointments} from './appointments';
 import {desk} from './desk';
 import {holidays} from './holidays';
+import {imports} from './imports';
 import {kinds} from './kinds';
 import {schedules} from './schedules';
+import {secondCalendar} from './secondCalendar';
 
-export const bookingFeatures: Feature[] = [holidays, kinds, appointments, schedules, desk, absences];
+export const bookingFeatures: Feature[] = [
+  holidays,
+  kinds,
+  appointments,
+  schedules,
+  desk,
+  absences,
+  imports,
+  secondCalendar,
+];
 
 export {absencesOf, absenceViews, absentSpans, isDoctorAbsent} from './appointments/absentTime';
 export {readBookingMessage} from './appointments/bookingMessages';

@@ -45,3 +45,4 @@ export {
   type Access,
 } from './contacts/access';
 export {addressChanged} from './notifier/addressChanges';
+export {addSilentContacts, emailsOf, informedAmong} from './contacts/inBulk';

@@ -8,8 +8,19 @@ import {privacy} from './privacy';
 import {removal} from './removal';
 import {resuming} from './resuming';
 import {setup} from './setup';
+import {website} from './website';
 
-export const practiceFeatures: Feature[] = [privacy, resuming, practices, print, links, removal, setup, branding];
+export const practiceFeatures: Feature[] = [
+  privacy,
+  resuming,
+  practices,
+  print,
+  links,
+  removal,
+  setup,
+  branding,
+  website,
+];
 
 export {deletePractice} from './details/deletePractice';
 export {practiceView} from './details/views';

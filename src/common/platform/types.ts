@@ -70,3 +70,9 @@ export interface PushListeners {
 
 /** `change`: a later file updates or withdraws the entry. */
 export type CalendarAccess = 'none' | 'add' | 'change';
+
+export interface ChosenFile {
+  name: string;
+  /** Null for a file that is too large to be read. */
+  bytes: ArrayBuffer | null;
+}

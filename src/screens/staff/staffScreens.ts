@@ -26,6 +26,8 @@ export const STAFF_TABS: {[Name in Exclude<keyof StaffRoutes, 'Settings'>]: Staf
 
 export const SETTINGS_PAGES: {[Name in keyof SettingsRoutes]: SettingsPage<Name>} = {
   Setup: {screen: lateScreen(() => import('./Setup/Setup'))},
+  Exchange: {screen: lateScreen(() => import('./Exchange/Exchange'))},
+  Website: {screen: lateScreen(() => import('./Website/Website'))},
   Displays: {screen: lateScreen(() => import('./Displays/Displays'))},
   FormList: {screen: lateScreen(() => import('./FormList/FormList'))},
   FormEditor: {screen: lateScreen(() => import('./FormEditor/FormEditor'))},

@@ -50,6 +50,9 @@ export const picture = () =>
     .png()
     .toBuffer();
 
+export const calendarFile = (name: string, time: string) =>
+  Buffer.from(`Datum;Zeit;Patient\n${MONDAY};${time};${name}`);
+
 export async function pairTv(server: TestServer, staff: Client) {
   const {code, secret} = await server.nobody.post('/pairings');
   const {id} = await staff.post('/displays', {code, name: 'Wartezimmer'});
@@ -173,6 +176,9 @@ export async function busyPractice(server: TestServer) {
   const born = details.birthDate.split('-').reverse().join('');
   const sent = await sendPatient(staff, gdtFile({3000: patientNumber, 3101: words, 3102: '', 3103: born}));
   await staff.post('/gdt/expected', {ownName: 'ANOTHER', expected: true});
+  const imported = await staff.post(`/imports?doctors=${afternoon.id}`, calendarFile(words, '16:00'));
+  await staff.put('/second-calendar', {isOn: true});
+  await staff.put(`/second-calendar/${moved.id}`, {queueId, start: lost.start, minutes: 5, isEntered: true});
   const tv = await pairTv(server, staff);
   const pairing = await server.nobody.post('/pairings');
   await server.catchUp();
@@ -181,6 +187,7 @@ export async function busyPractice(server: TestServer) {
     ...practice,
     ...{spareQueue, room, form, workflow, savedReply, walkIn, call, tv, pairing, patients},
     absence,
+    imported,
     movedId: moved.id,
     sentPatientId: sent.id,
     gatewayKey: gatewayKey(server.services.keys),

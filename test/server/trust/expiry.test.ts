@@ -26,7 +26,7 @@ const ABOUT_NO_PATIENT = [
   ],
   ...['accounts', 'sessions', 'members', 'secondFactors', 'auditEntries'],
   ...['forms', 'earlierForms', 'savedReplies', 'workflows', 'queueDays', 'erasedCounts', 'unanswered'],
-  ...['endings', 'staffActivity'],
+  ...['calendarCopies', 'endings', 'staffActivity'],
 ];
 /** Empty at most times, also on a busy day. */
 const SHORT_LIVED = [

@@ -5,7 +5,7 @@ import {EVERY_DAY} from '#test/support/appointments';
 import type {Client} from '#test/support/client';
 import {GDT_SETTINGS, gdtFile} from '#test/support/gdt';
 import {tokenOf} from '#common/domain/practice/personalLink';
-import {FRIDAY, MONDAY, picture, QUESTIONS, type BusyPatient, type BusyPractice} from './busyPractice';
+import {calendarFile, FRIDAY, MONDAY, picture, QUESTIONS, type BusyPatient, type BusyPractice} from './busyPractice';
 
 export interface Sample {
   params?: Record<string, string>;
@@ -40,6 +40,7 @@ const idsOf = (practice: BusyPractice, {records}: BusyPatient) => ({
   devices: 'me',
   displays: practice.tv.id,
   forms: practice.form.id,
+  imports: practice.imported.id,
   kinds: practice.kind.id,
   logos: practice.logoId,
   members: practice.staff.memberId,
@@ -52,6 +53,7 @@ const idsOf = (practice: BusyPractice, {records}: BusyPatient) => ({
   requests: records.referral.id,
   rooms: practice.room.id,
   'saved-replies': practice.savedReply.id,
+  'second-calendar': records.booking.id,
   sessions: practice.otherSessionId,
   slots: records.booking.slotId,
   submissions: records.submission.id,
@@ -170,6 +172,11 @@ function inputsOf(practice: BusyPractice, patient: BusyPatient, who: Who): Recor
       body: {moves: [{bookingId: practice.movedId, ifSequence: 1, slotId: practice.freeSlot.id}]},
     },
     'POST /bookings/:id/told': {params: {id: practice.movedId}, body: {told: true}},
+    'POST /imports/preview': {query: {doctors: queueId}, file: calendarFile('Anna Berg', '18:00')},
+    'POST /imports': {query: {doctors: queueId}, file: calendarFile('Anna Berg', '18:00')},
+    'PUT /second-calendar': {body: {isOn: true}},
+    'PUT /second-calendar/:id': {body: {...visit, isEntered: true}},
+    'GET /practices/:code/wait.svg': {query: {queueId}},
     'POST /slots/cancel': {body: days},
     'POST /slots/clear': {body: days},
     'POST /slots/:id/book': {as: asNewcomer, params: {id: practice.freeSlot.id}, body: {name: patientName, kindId}},

@@ -78,6 +78,8 @@ export const STAFF_SCENES: Record<StaffScreen, Scenes> = {
     add: {steps: [{press: 'staff.kinds.add'}]},
   },
   Workflows: {usual: {}, add: {steps: [{press: 'staff.workflows.add'}]}},
+  Exchange: {usual: {}},
+  Website: {usual: {}},
   Branding: {usual: {}},
   Displays: {usual: {}},
   Statistics: {usual: {}, empty: {in: 'fresh'}},

@@ -86,6 +86,8 @@ export const WRITES: Record<Screen, Write[] | string> = {
   Workflows: [{from: 'add', fill: [type('Willkommen', 'staff.workflows.text')], press: ['common.save']}],
   Branding: [{fill: [type('#0a7', 'staff.branding.colorCode')], press: ['staff.branding.saveColor']}],
   Displays: [{press: ['staff.display.settings.revoke', 'staff.display.settings.revoke']}],
+  Exchange: 'writes only after a file was chosen, or with a switch that is set to the value asked for',
+  Website: 'only reads',
   Statistics: 'only reads',
   Team: [{fill: [type('neu@praxis.example', 'staff.account.signIn.email')], press: ['staff.settings.team.send']}],
   Security: [{press: ['staff.security.factor.setUp'], back: [{key: 'Escape'}]}],

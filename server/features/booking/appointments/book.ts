@@ -13,14 +13,14 @@ import type {Row} from '#server/db/tables';
 import {refuseBlocked} from '#server/features/identity';
 import {addContact, notifyPatient} from '#server/features/notify';
 import {moveCards, retimeCards, tellPatient} from './bookingCards';
-import {freeTimeOf, refuseIfChanged} from './cancel';
+import {freeTimeOf, notePatientLeft, refuseIfChanged} from './cancel';
 import {withdrawOffer} from './earlierSlots';
 import {bookingsOfDevice, reachableBooking, updateBooking, type Booker} from './queries';
 import {bookingExpiry, type BookingRow} from './tables';
 import {takeTime, type Place, type TakenTime} from './takeTime';
 import {releaseTicket} from './ticketLink';
 
-interface Details {
+export interface Details {
   name: string;
   reason?: string | null;
   birthDate?: string | null;
@@ -45,6 +45,31 @@ function reminderFor({now, practice}: Scope, {start}: TakenTime): Pick<BookingRo
   return {remindAt: reminderTime(start, now, practice.timeZone), reminded: false};
 }
 
+/** As the desk makes it, with no device. */
+export function newBooking(scope: Scope, id: string, time: TakenTime, details: Details): Row<'bookings'> {
+  const sealIfGiven = (field: keyof Details): Sealed<string> | null =>
+    details[field] ? scope.seal(id, field, details[field]) : null;
+  return {
+    id,
+    practiceId: scope.practice.id,
+    ...placedAt(time),
+    ...NO_ADVICE,
+    ...reminderFor(scope, time),
+    state: 'booked',
+    deviceRef: null,
+    language: null,
+    name: scope.seal(id, 'name', details.name),
+    reason: sealIfGiven('reason'),
+    birthDate: sealIfGiven('birthDate'),
+    phone: sealIfGiven('phone'),
+    sequence: 0,
+    wantsEarlier: false,
+    travelMinutes: null,
+    ticketId: null,
+    ticketOnDevice: false,
+  };
+}
+
 export async function book(
   scope: Scope,
   caller: Booker,
@@ -64,27 +89,12 @@ export async function book(
   }
 
   const id = randomUUID();
-  const sealIfGiven = (field: keyof Details): Sealed<string> | null =>
-    details[field] ? scope.seal(id, field, details[field]) : null;
   const booking: Row<'bookings'> = {
-    id,
-    practiceId: scope.practice.id,
-    ...placedAt(time),
-    ...NO_ADVICE,
-    ...reminderFor(scope, time),
-    state: 'booked',
+    ...newBooking(scope, id, time, details),
     deviceRef,
     language: deviceRef ? language : null,
-    name: scope.seal(id, 'name', details.name),
-    reason: sealIfGiven('reason'),
-    birthDate: sealIfGiven('birthDate'),
-    phone: sealIfGiven('phone'),
-    sequence: 0,
-    wantsEarlier: false,
     // The way is the same as for the device's other bookings here.
     travelMinutes: held.find(({travelMinutes}) => travelMinutes !== null)?.travelMinutes ?? null,
-    ticketId: null,
-    ticketOnDevice: false,
   };
   await scope.insertRow('bookings', booking);
   await addContact(scope, 'booking', id, {...details, language});
@@ -116,6 +126,7 @@ export async function moveBooking(
   if (isMove && caller.kind === 'staff') await tellPatient(scope, moved, 'moved', {movedFrom: booking.start});
   // Their calendar still has the old time.
   else if (isMove) await notifyPatient(scope, moved.id, 'confirmed');
+  if (isMove && caller.kind === 'patient') await notePatientLeft(scope, booking);
   await freeTimeOf(scope, booking);
   return moved;
 }

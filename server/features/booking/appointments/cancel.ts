@@ -8,7 +8,7 @@ import {forgetAnswersAbout} from '#server/db/idempotency';
 import type {Scope} from '#server/db/scope';
 import {removeCards, tellPatient} from './bookingCards';
 import {offerEarlier} from './earlierSlots';
-import {bookingsDuring, freeSlotsDuring} from './occupancy';
+import {bookingsDuring, freeSlotsDuring, type QueueTime} from './occupancy';
 import {
   bookingsOfDevice,
   bookingsOnDevice,
@@ -23,14 +23,24 @@ import {
 import type {BookingRow} from './tables';
 import {releaseTicket} from './ticketLink';
 
+declare module '#server/core/events' {
+  interface Events {
+    /** A patient has cancelled their booking, or moved it away from this time. */
+    patient_left_time: QueueTime & {bookingId: string; wasOnline: boolean};
+  }
+}
+
 /** Refuses if the booking was cancelled, or has moved since the caller saw it at this `sequence`. */
 export function refuseIfChanged(booking: BookingRow, sequence = booking.sequence): void {
   if (booking.state === 'cancelled') throw new Refusal(bookingProblems.booking_cancelled);
   if (booking.sequence !== sequence) throw new Refusal(bookingProblems.booking_moved);
 }
 
+export const notePatientLeft = (scope: Scope, {id, queueId, start, minutes, deviceRef}: BookingRow): Promise<void> =>
+  scope.emit({type: 'patient_left_time', bookingId: id, queueId, start, minutes, wasOnline: deviceRef !== null});
+
 /** Call it once the booking has left that time: moved, cancelled or erased. */
-export async function freeTimeOf(scope: Scope, booking: BookingRow): Promise<void> {
+export async function freeTimeOf(scope: Scope, booking: QueueTime & {id?: string}): Promise<void> {
   await offerEarlier(scope, await freeSlotsDuring(scope, booking), booking.id);
 }
 
@@ -75,6 +85,7 @@ export async function cancelBooking(
   refuseIfChanged(booking, ifSequence);
   if (caller.kind === 'staff') await cancelByPractice(scope, booking);
   else await eraseBooking(scope, await leaveQueue(scope, booking));
+  if (caller.kind === 'patient') await notePatientLeft(scope, booking);
   await freeTimeOf(scope, booking);
 }
 

@@ -4,6 +4,7 @@ import {personalLink, type RecordKind} from '#common/domain/practice/personalLin
 import type {Day, Instant} from '#common/domain/time';
 import {hashOfToken, newLinkToken} from '#server/adapters/crypto/linkToken';
 import {found} from '#server/core/refusal';
+import type {NewRow} from '#server/db/practiceQueries';
 import type {Scope} from '#server/db/scope';
 import {FACTS_OF} from './records';
 import type {ContactRow} from './tables';
@@ -52,12 +53,15 @@ export function newToken(scope: Scope, id: string): Pick<ContactRow, 'token' | '
   return {token: scope.seal(id, 'token', token), tokenHash: hashOfToken(token), wrongDates: null};
 }
 
+export function newContactRow(scope: Scope, kind: RecordKind, id: string, given: NewContact): NewRow<'contacts'> {
+  const email = given.email ? scope.seal(id, 'email', given.email) : null;
+  return {id, kind, [`${kind}Id`]: id, ...newToken(scope, id), email, language: given.language};
+}
+
 /** Call it right after inserting the record. */
 export async function addContact(scope: Scope, kind: RecordKind, id: string, given: NewContact): Promise<void> {
-  const {phone, email, language} = given;
-  const sealed = email ? scope.seal(id, 'email', email) : null;
-  await scope.insertRow('contacts', {id, kind, [`${kind}Id`]: id, ...newToken(scope, id), email: sealed, language});
-  if (phone || email) await scope.emit({type: 'contact_changed', recordId: id});
+  await scope.insertRow('contacts', newContactRow(scope, kind, id, given));
+  if (given.phone || given.email) await scope.emit({type: 'contact_changed', recordId: id});
 }
 
 export const shareContactWithCheckIn = (scope: Scope, bookingId: string, ticketId: string | null): Promise<void> =>

@@ -30,6 +30,8 @@ export const staffDesk: Words<typeof english> = {
       people: 'Personen und Zugang',
     },
     pages: {
+      Exchange: 'Import und Export',
+      Website: 'Ihre Website',
       Setup: 'Erste Schritte',
       Practice: 'Praxisdaten',
       PracticeSoftware: 'Praxissoftware',
@@ -51,6 +53,8 @@ export const staffDesk: Words<typeof english> = {
       Account: 'Konto',
     },
     pageHints: {
+      Exchange: 'Ihr bisheriger oder ein zweiter Kalender',
+      Website: 'Schaltflächen und aktuelle Wartezeit',
       Setup: 'Bereit für den ersten Patienten',
       Practice: 'Adresse, Telefon und Impressum',
       PracticeSoftware: 'Patienten übernehmen und Ergebnisse ablegen, per GDT',

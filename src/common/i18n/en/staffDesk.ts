@@ -27,6 +27,8 @@ export const staffDesk = {
       people: 'People and access',
     },
     pages: {
+      Exchange: 'Import and export',
+      Website: 'Your website',
       Setup: 'Setup checklist',
       Practice: 'Practice details',
       PracticeSoftware: 'Practice software',
@@ -48,6 +50,8 @@ export const staffDesk = {
       Account: 'Account',
     },
     pageHints: {
+      Exchange: 'Your old calendar, or a second one',
+      Website: 'Buttons and the present wait',
       Setup: 'Get ready for the first patient',
       Practice: 'Address, phone and imprint',
       PracticeSoftware: 'Patients in and results out, by GDT',

@@ -30,6 +30,8 @@ export const staffDesk: Words<typeof english> = {
       people: 'Personnes et accès',
     },
     pages: {
+      Exchange: 'Import et export',
+      Website: 'Votre site',
       Setup: 'Premiers pas',
       Practice: 'Coordonnées du cabinet',
       PracticeSoftware: 'Logiciel du cabinet',
@@ -51,6 +53,8 @@ export const staffDesk: Words<typeof english> = {
       Account: 'Compte',
     },
     pageHints: {
+      Exchange: 'Votre ancien agenda, ou un second',
+      Website: 'Boutons et attente actuelle',
       Setup: 'Se préparer au premier patient',
       Practice: 'Adresse, téléphone et mentions légales',
       PracticeSoftware: 'Patients et résultats, par GDT',

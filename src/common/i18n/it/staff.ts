@@ -1,5 +1,6 @@
 import {staffAbsence} from './staffAbsence';
 import {staffDesk} from './staffDesk';
+import {staffExchange} from './staffExchange';
 import {staffForms} from './staffForms';
 import {staffGdt} from './staffGdt';
 import {staffInbox} from './staffInbox';
@@ -12,6 +13,7 @@ export const words = {
   ...staffContact,
   ...staffAbsence,
   ...staffDesk,
+  ...staffExchange,
   ...staffForms,
   ...staffGdt,
   ...staffInbox,

@@ -30,6 +30,8 @@ export const staffDesk: Words<typeof english> = {
       people: 'Persone e accesso',
     },
     pages: {
+      Exchange: 'Importa ed esporta',
+      Website: 'Il Suo sito',
       Setup: 'Primi passi',
       Practice: 'Dati dello studio',
       PracticeSoftware: 'Gestionale dello studio',
@@ -51,6 +53,8 @@ export const staffDesk: Words<typeof english> = {
       Account: 'Account',
     },
     pageHints: {
+      Exchange: 'La vecchia agenda, o una seconda',
+      Website: 'Pulsanti e attesa attuale',
       Setup: 'Pronti per il primo paziente',
       Practice: 'Indirizzo, telefono e note legali',
       PracticeSoftware: 'Pazienti e risultati, via GDT',

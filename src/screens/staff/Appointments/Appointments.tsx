@@ -38,6 +38,7 @@ import {CalendarDialogs, type OpenDialog} from './CalendarDialogs';
 import {ColumnTabs} from './ColumnTabs';
 import {printedAgenda} from './printedAgenda';
 import {Toolbar} from './Toolbar';
+import {UncopiedNotice} from './Uncopied';
 import {UntoldNotice} from './Untold';
 import {isEmpty, useCalendar} from './useCalendar';
 import {useMove} from './useMove';
@@ -132,6 +133,7 @@ export default function Appointments({navigation, route}: StaffTabProps<'Appoint
         </Notice>
       )}
       <Absences onOpen={absence => open({kind: 'absence', absence})} />
+      <UncopiedNotice />
       <UntoldNotice onOpen={() => open({kind: 'untold'})} />
       {!wide && columns && onPhone && (
         <ColumnTabs
@@ -152,6 +154,7 @@ export default function Appointments({navigation, route}: StaffTabProps<'Appoint
           onOpen={open}
           onPrint={print}
           onRules={() => navigation.navigate('Settings', {screen: 'BookingRules', initial: false})}
+          onExchange={() => navigation.navigate('Settings', {screen: 'Exchange', initial: false})}
         />
       }
     >

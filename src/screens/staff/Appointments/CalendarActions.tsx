@@ -13,9 +13,10 @@ interface Props {
   onOpen: (dialog: OpenDialog) => void;
   onPrint: () => void;
   onRules: () => void;
+  onExchange: () => void;
 }
 
-export function CalendarActions({onOpen, onPrint, onRules}: Props): ReactElement {
+export function CalendarActions({onOpen, onPrint, onRules, onExchange}: Props): ReactElement {
   const t = useStaffWords();
   const words = useWords();
   const {role} = useStaff();
@@ -50,6 +51,7 @@ export function CalendarActions({onOpen, onPrint, onRules}: Props): ReactElement
           {label: t('appointments.remind'), icon: 'bell', onPress: () => void remind()},
           {label: t('appointments.addSlots'), icon: 'calendar', divided: true, onPress: () => onOpen({kind: 'series'})},
           role === 'admin' && {label: t('shell.pages.BookingRules'), icon: 'sliders', onPress: onRules},
+          {label: t('shell.pages.Exchange'), icon: 'upload', onPress: onExchange},
           {
             label: t('appointments.clear.title'),
             icon: 'trash-2',

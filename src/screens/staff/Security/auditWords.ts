@@ -16,6 +16,7 @@ const ACTIONS: Record<string, StaffKey> = {
   resumed: 'security.log.resumed',
   sms_allowed: 'reach.smsAllowed',
   sms_forbidden: 'reach.smsForbidden',
+  bookings_exported: 'exchange.export.logged',
   'POST /members': 'security.log.invited',
   'POST /members/:id/invitation': 'security.log.invitedAgain',
   'PATCH /members/:id': 'security.log.roleChanged',

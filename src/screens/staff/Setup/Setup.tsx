@@ -55,7 +55,7 @@ export default function Setup({navigation}: SettingsScreenProps<'Setup'>): React
     <StaffScreen title={t('shell.pages.Setup')} subtitle={t('setup.intro')}>
       <Loaded view={view}>{checklist}</Loaded>
       <PosterCard link={practice.link} poster={poster} />
-      <WebsiteLink link={practice.link} />
+      <WebsiteLink link={practice.link} onMore={() => navigation.navigate('Website')} />
       <Row>
         <Button
           variant="secondary"

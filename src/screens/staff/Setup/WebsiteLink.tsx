@@ -7,7 +7,7 @@ import {Section} from '#components/ui/Section';
 import {Text} from '#components/ui/Text';
 import {copyWithToast} from '#common/toastIfFailed';
 
-export function WebsiteLink({link}: {link: string}): ReactElement {
+export function WebsiteLink({link, onMore}: {link: string; onMore: () => void}): ReactElement {
   const t = useStaffWords();
   const copy = (text: string) => () => void copyWithToast(text, t('setup.link.notCopied'));
   return (
@@ -26,6 +26,9 @@ export function WebsiteLink({link}: {link: string}): ReactElement {
               onPress={copy(`<a href="${link}">${t('setup.link.text')}</a>`)}
             />
           </Row>
+        </Row>
+        <Row>
+          <Button variant="quiet" icon="globe" label={t('website.open')} onPress={onMore} />
         </Row>
       </Card>
     </Section>

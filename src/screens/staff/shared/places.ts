@@ -23,6 +23,8 @@ const SETTINGS_GROUPS = {
     Schedule: 'repeat',
     Branding: 'droplet',
     PracticeSoftware: 'folder',
+    Website: 'globe',
+    Exchange: 'upload',
   },
   waiting: {Queues: 'list', Rooms: 'grid', Displays: 'tv', Statistics: 'bar-chart-2'},
   patients: {

@@ -1,0 +1,129 @@
+// Turns a calendar into a table with a row for each appointment, so that staff can correct it like any other.
+import ICAL from 'ical.js';
+import {ENDLESS_SERIES_DAYS, IMPORT_LIMITS} from '#common/domain/imports/terms';
+import {cleanText} from '#common/domain/input/typed';
+import {DAY, dayOf, iso, SECOND, type Instant} from '#common/domain/time';
+import {EVENT_COLUMNS} from './icsColumns';
+import {isEndless, startsByRule} from './icsSeries';
+import {propertyOf, textIn, UnknownZone, zonesOf, type Component, type Property, type Zone} from './icsTimes';
+import {RefusedFile, type Table, type TableRow} from './table';
+
+export interface Period {
+  timeZone: string;
+  now: Instant;
+  /** Nothing can be booked after it. */
+  horizon: Instant;
+}
+
+interface Calendar extends Period {
+  zoneOf: (property: Property) => Zone;
+  /** By UID: the events that replace one appointment of a series. */
+  exceptions: Map<string, Component[]>;
+}
+
+interface Occurrence {
+  start?: Instant;
+  end?: Instant;
+  skip?: TableRow['skip'];
+}
+
+const all = ([, properties]: Component, name: string): Property[] => properties.filter(([each]) => each === name);
+const isDay = (value: unknown): boolean => !/T\d/.test(String(value));
+
+/** Of an RDATE that is a period, its start. */
+const instantsIn = ({zoneOf}: Calendar, [name, parameters, type, ...values]: Property): Instant[] =>
+  values.map(value => String([value].flat()[0])).map(time => zoneOf([name, parameters, type, time])(time));
+
+function lengthOf(calendar: Calendar, event: Component, start: Instant): number | undefined {
+  const end = propertyOf(event, 'dtend');
+  if (end) return (instantsIn(calendar, end)[0] ?? NaN) - start;
+  const duration = textIn(event, 'duration');
+  return duration ? ICAL.Duration.fromString(duration).toSeconds() * SECOND : undefined;
+}
+
+/** What is past, and what is too far ahead, is one row each. */
+function seriesOf(calendar: Calendar, event: Component, first: Property, length = 0): Occurrence[] {
+  const rules = all(event, 'rrule');
+  const horizon = rules.some(isEndless) ? calendar.now + ENDLESS_SERIES_DAYS * DAY : calendar.horizon;
+  const replaced = (calendar.exceptions.get(textIn(event, 'uid')) ?? []).flatMap(one => all(one, 'recurrence-id'));
+  if (replaced.some(([, {range}]) => range)) throw new Error('A change to this and all later appointments');
+  const excluded = [...all(event, 'exdate'), ...replaced];
+  const instants = new Set(excluded.flatMap(property => instantsIn(calendar, property)));
+  const days = new Set(
+    excluded.flatMap(([, , , ...values]) => values.filter(isDay).map(day => String(day).slice(0, 10))),
+  );
+  const starts = [
+    ...new Set([
+      ...[first, ...all(event, 'rdate')].flatMap(property => instantsIn(calendar, property)),
+      ...rules.flatMap(rule => startsByRule(rule, String(first[3]), calendar.zoneOf(first), horizon)),
+    ]),
+  ].sort((a, b) => a - b);
+  const standing = starts.filter(start => !instants.has(start) && !days.has(dayOf(start, calendar.timeZone)));
+  const lastPast = standing.findLast(start => start + length <= calendar.now);
+  const firstTooFar = starts.find(start => start > horizon);
+  return [
+    ...(lastPast ? [{start: lastPast, skip: {reason: 'past', isSeries: true} as const}] : []),
+    ...standing.filter(start => start + length > calendar.now && start <= horizon).map(start => ({start})),
+    ...(firstTooFar ? [{start: firstTooFar, skip: {reason: 'too_far', isSeries: true} as const}] : []),
+  ];
+}
+
+function occurrencesOf(calendar: Calendar, event: Component): Occurrence[] {
+  const first = propertyOf(event, 'dtstart');
+  const isSeries = ['rrule', 'rdate'].some(name => propertyOf(event, name)) && !propertyOf(event, 'recurrence-id');
+  try {
+    const [start = NaN] = first ? instantsIn(calendar, first) : [];
+    if (!first || Number.isNaN(start)) {
+      return [{skip: {reason: 'unreadable', fault: 'date', value: textIn(event, 'dtstart')}}];
+    }
+    if (isDay(first[3])) return [{start, skip: {reason: 'all_day', isSeries}}];
+    if (/cancelled/i.test(textIn(event, 'status'))) return [{start, skip: {reason: 'cancelled', isSeries}}];
+    const length = lengthOf(calendar, event, start);
+    if (Number.isNaN(length)) return [{start, skip: {reason: 'unreadable', fault: 'minutes', isSeries}}];
+    return (isSeries ? seriesOf(calendar, event, first, length) : [{start}]).map(one => ({
+      ...one,
+      end: length === undefined ? undefined : (one.start ?? 0) + length,
+    }));
+  } catch (error) {
+    if (error instanceof UnknownZone) return [{skip: {reason: 'unreadable', fault: 'zone', value: error.message}}];
+    return [{skip: {reason: 'unreadable', fault: isSeries ? 'repeat' : 'minutes', isSeries}}];
+  }
+}
+
+function calendarOf(root: Component, events: Component[], period: Period): Calendar {
+  const exceptions = new Map<string, Component[]>();
+  for (const event of events.filter(one => propertyOf(one, 'recurrence-id'))) {
+    const uid = textIn(event, 'uid');
+    exceptions.set(uid, [...(exceptions.get(uid) ?? []), event]);
+  }
+  return {...period, exceptions, zoneOf: zonesOf(root, period.timeZone)};
+}
+
+const timeText = (instant?: Instant): string => (instant === undefined ? '' : iso(instant));
+
+export function readIcs(text: string, period: Period): Table {
+  const parsed = ICAL.parse(text.replace(/\r(?!\n)/g, '\n').replace(/^[\s\ufeff]+|[\s\x1a]+$/g, '')) as unknown[]; // eslint-disable-line no-control-regex
+  const rows: TableRow[] = [];
+  let row = 0;
+  for (const root of (typeof parsed[0] === 'string' ? [parsed] : parsed) as Component[]) {
+    const events = root[2].filter(([name]) => name === 'vevent');
+    const calendar = calendarOf(root, events, period);
+    const name = textIn(root, 'x-wr-calname');
+    for (const event of events) {
+      row++;
+      const texts = EVENT_COLUMNS.map(([property, field]) =>
+        cleanText(textIn(event, property.toLowerCase()) || (field === 'calendar' ? name : '')),
+      );
+      for (const {start, end, skip} of occurrencesOf(calendar, event)) {
+        rows.push({row, cells: [timeText(start), timeText(end), ...texts], skip});
+      }
+      if (rows.length > IMPORT_LIMITS.rows) throw new RefusedFile('import_too_large');
+    }
+  }
+  return {
+    headingRow: 0,
+    headings: ['DTSTART', 'DTEND', ...EVENT_COLUMNS.map(([property]) => property.replace('X-WAITING-ROOM-', ''))],
+    fields: ['time', 'endTime', ...EVENT_COLUMNS.map(([, field]) => field)],
+    rows,
+  };
+}

@@ -1,0 +1,74 @@
+import {randomUUID} from 'node:crypto';
+import type {Kind} from '#common/contract/kinds';
+import {endOf} from '#common/domain/booking/booking';
+import {overlaps} from '#common/domain/booking/fitting';
+import type {Telling} from '#common/domain/imports/terms';
+import type {Language} from '#common/domain/languages';
+import {MINUTE} from '#common/domain/time';
+import type {Scope} from '#server/db/scope';
+import type {Row} from '#server/db/tables';
+import {addSilentContacts} from '#server/features/notify';
+import {newBooking, type Details} from './book';
+import {isAmong} from './insertSlots';
+import {slotsDuring, type QueueTime} from './occupancy';
+
+export interface Visit extends QueueTime, Details {
+  kind: Kind | null;
+  squeezed: boolean;
+}
+
+/** For each queue, from the first start to the last end. */
+export function spansByQueue(times: readonly QueueTime[]): QueueTime[] {
+  return [...new Set(times.map(({queueId}) => queueId))].map(queueId => {
+    const own = times.filter(time => time.queueId === queueId);
+    const start = Math.min(...own.map(time => time.start));
+    return {queueId, start, minutes: (Math.max(...own.map(endOf)) - start) / MINUTE};
+  });
+}
+
+/** Marks the slots that the visits overlap, and gives the slot that each begins with. */
+async function takeSlots(scope: Scope, visits: readonly Visit[]): Promise<Map<Visit, string | undefined>> {
+  const firstSlots = new Map<Visit, string | undefined>();
+  for (const span of spansByQueue(visits)) {
+    const own = visits.filter(({queueId}) => queueId === span.queueId);
+    const slots = await slotsDuring(scope, span);
+    const taken = slots.filter(slot => slot.state === 'free' && own.some(visit => overlaps(visit, slot)));
+    if (taken.length > 0) await scope.update('slots').set({state: 'booked'}).where(isAmong(taken)).execute();
+    for (const visit of own) firstSlots.set(visit, slots.find(({start}) => start === visit.start)?.id);
+  }
+  return firstSlots;
+}
+
+/**
+ * What `book` does for the desk with `squeeze`, for some hundred visits of a few days in a handful of queries. The caller
+ * has looked for clashes. Returns the bookings in the order of the visits.
+ */
+export async function bookMany(
+  scope: Scope,
+  visits: readonly Visit[],
+  tell: Telling,
+  language: Language,
+): Promise<Row<'bookings'>[]> {
+  const firstSlots = await takeSlots(scope, visits);
+  // Ids that follow each other fill a few pages of their index; random ones would each rewrite another.
+  const idStart = randomUUID().slice(0, -3);
+  const idAt = (place: number): string => idStart + place.toString(16).padStart(3, '0');
+  const bookings = visits.map((visit, place) => {
+    const {queueId, start, minutes, kind, squeezed} = visit;
+    const slotId = firstSlots.get(visit) ?? null;
+    const time = {queueId, start, minutes, kind, squeezed, slotId, kindId: kind?.id ?? null, keepsLength: true};
+    const booking = newBooking(scope, idAt(place), time, visit);
+    return tell === 'nothing' ? {...booking, remindAt: null} : booking;
+  });
+  await scope.insert('bookings', bookings).execute();
+  await addSilentContacts(
+    scope,
+    visits.map(({email}, place) => ({id: idAt(place), email, language})),
+  );
+  for (const [place, {queueId, phone, email}] of tell === 'confirmation' ? visits.entries() : []) {
+    if (!phone && !email) continue;
+    await scope.emit({type: 'contact_changed', recordId: idAt(place)});
+    await scope.emit({type: 'slot_booked', bookingId: idAt(place), queueId});
+  }
+  return bookings;
+}
