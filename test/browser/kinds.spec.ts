@@ -1,6 +1,10 @@
+import type {Page} from '@playwright/test';
 import {openCalendar} from '#test/support/appointments';
 import {expect, test} from '#test/support/browser';
 import {button, heading, inDialog} from '#test/support/locators';
+
+const drafts = (page: Page) =>
+  page.evaluate<string>('Object.values(localStorage).filter(text => text.includes("drafts")).join()');
 
 test('the desk takes the starter set, and a patient books a first visit in five taps', async ({open, server}) => {
   const {admin, queueId, addSlots, addQueue, calendar} = await openCalendar(server);
@@ -52,4 +56,23 @@ test('kinds are read in Turkish; the kind survives a reload, and Back returns to
   await expect(page).toHaveURL(/kind=/);
   await page.reload();
   await expect(times).toHaveCount(6);
+});
+
+test('a reload keeps the chosen time and what was typed, until it is booked', async ({open, server}) => {
+  const {admin, code, queueId, addSlots} = await openCalendar(server);
+  await addSlots();
+  await admin.post('/kinds', {name: 'Check-up', minutes: 30, queueIds: [queueId]});
+  const page = await open.phone(`/p/${code}/book`);
+  await button(page, /^Check-up/).tap();
+  await button(page, /^Take this/).tap();
+  const name = page.getByLabel('Name', {exact: true});
+  await name.fill('Eva Roth');
+  await expect.poll(() => drafts(page)).toContain('Eva Roth');
+  await page.reload();
+  await expect(name).toHaveValue('Eva Roth');
+  await button(page, 'Confirm booking').tap();
+  await expect(heading(page, 'Appointment booked')).toBeVisible();
+  await expect.poll(() => drafts(page)).not.toContain('"slot"');
+  await page.reload();
+  await expect(button(page, /^Take this.*09:30/)).toBeVisible();
 });

@@ -79,7 +79,8 @@ const useStyles = makeStyles(({colors, space}) => ({
   title: {fontWeight: '700'},
   normal: font(12.5, 14),
   roomy: font(13, 18),
-  tiny: font(11, 11),
+  // Higher than the lowest tile, so that no descender is cut off.
+  tiny: {...font(11, 13), flexShrink: 0},
   handle: {
     position: 'absolute',
     left: 0,

@@ -84,3 +84,10 @@ test("a deleted queue's absence goes with it", async () => {
   await admin.delete(`/queues/${colleagueId}`);
   expect((await lookUp()).absences).toEqual([]);
 });
+
+test('an absence on a day that was closed names no opening at 04:00', async () => {
+  const {admin, ownQueue, away} = await withTwoDoctors();
+  await away({untilTime: '11:00'});
+  await admin.post('/close-day');
+  expect(await ownQueue()).toMatchObject({open: false, opensAt: null});
+});

@@ -150,10 +150,10 @@ export function openingAt(now: Instant, settings: OpeningSettings, calendar: Cal
   if (takesWalkIns && !settings.open) return result('switched_off');
   const absence = absenceAt(now, calendar);
   if (absence) {
-    // Without hours, the end of a day away says nothing about when the doctor is back.
-    const endsAtMidnight = wallTimeOf(absence.until, calendar.timeZone) === '00:00';
-    const backAt = next?.from ?? (settings.hours.length > 0 || endsAtMidnight ? null : absence.until);
-    const opensAt = backAt && Math.max(absence.until, next?.joinFrom ?? closedUntil);
+    // Without hours, the end of a day away or closed says nothing about when the doctor is back.
+    const endsDay = wallTimeOf(absence.until, calendar.timeZone) === '00:00' || closedUntil > absence.until;
+    const backAt = next?.from ?? (settings.hours.length > 0 || endsDay ? null : absence.until);
+    const opensAt = backAt && Math.max(absence.until, next?.joinFrom ?? 0);
     return {closedReason: 'absence', opensAt, withinHours: false, startsAt: backAt};
   }
   if (closedUntil > now) return result('day_closed', next);

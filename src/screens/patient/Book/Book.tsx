@@ -5,6 +5,7 @@ import {kindRoutes} from '#common/contract/kinds';
 import type {FreeSlot} from '#common/contract/slots';
 import {useMyBookings} from '#common/data/patient/myBookings';
 import {useKnownAddresses} from '#common/data/patient/contact';
+import {useKeepDraft, useSavedDraft} from '#common/data/patient/useDraft';
 import {useFields} from '#common/data/useFields';
 import {useNow} from '#common/data/useTimes';
 import {useView} from '#common/data/useView';
@@ -19,9 +20,22 @@ import {PatientScreen} from '../shared/PatientScreen';
 import {ChooseKind} from './ChooseKind';
 import {ChooseSlot, type SlotSearch} from './ChooseSlot';
 import {Confirmation} from './Confirmation';
-import {ConfirmSlot} from './ConfirmSlot';
+import {ConfirmSlot, type Details} from './ConfirmSlot';
 import {LimitReached} from './LimitReached';
 import {useConfirmed} from './useConfirmed';
+
+const DRAFT = 'booking';
+
+interface Picked {
+  slot?: FreeSlot;
+  kindId?: string;
+}
+
+/** So that a reload returns to the form. */
+interface Draft extends Picked {
+  slot: FreeSlot;
+  typed: Details['values'];
+}
 
 /** Its steps share one route, so that what was typed outlives a change of slot. */
 export default function Book({navigation, route}: PatientScreenProps<'Book'>): ReactElement {
@@ -30,12 +44,20 @@ export default function Book({navigation, route}: PatientScreenProps<'Book'>): R
   const listed = useMyBookings().data?.items;
   const mine = listed ?? [];
   const held = mine.filter(({linked}) => !linked).map(booking => ({...timesOf(booking), state: booking.state}));
-  const left = bookingsLeft(held, useNow(MINUTE));
+  const now = useNow(MINUTE);
+  const left = bookingsLeft(held, now);
   const kinds = useView('patient', kindRoutes.offered, {params: {code}});
   const [search, setSearch] = useState<SlotSearch>({});
-  const [picked, setPicked] = useState<{slot?: FreeSlot; kindId?: string}>({});
+  const saved = useSavedDraft<Draft>(DRAFT);
+  const draft = moveFrom ? undefined : saved;
+  const [picked, setPicked] = useState<Picked>(draft && Date.parse(draft.slot.start) > now ? draft : {});
   const [answer, setAnswer] = useState<Booking>();
-  const fields = useFields(bookingRoutes.book.body, {...lastPerson(), ...useKnownAddresses(), reason: ''});
+  const fields = useFields(bookingRoutes.book.body, {
+    ...lastPerson(),
+    ...useKnownAddresses(),
+    reason: '',
+    ...draft?.typed,
+  });
 
   const moving = mine.find(({id, state}) => id === moveFrom && state === 'booked');
   const chosen = moving ? undefined : kinds.data?.items.find(({id}) => id === kindId);
@@ -44,6 +66,9 @@ export default function Book({navigation, route}: PatientScreenProps<'Book'>): R
   const slot = picked.kindId === kind?.id ? picked.slot : undefined;
   const setSlot = (next?: FreeSlot): void => setPicked({slot: next, kindId: kind?.id});
   const {booking: booked, erased} = useConfirmed(listed, picked.slot?.id, answer) ?? {};
+  const unsent =
+    picked.slot && !booked && !moveFrom ? {slot: picked.slot, kindId: picked.kindId, typed: fields.values} : null;
+  useKeepDraft<Draft>(DRAFT, unsent, other => other && fields.set(other.typed));
 
   function chooseKind(id?: string): void {
     setSlot(undefined);

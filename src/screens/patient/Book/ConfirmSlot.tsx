@@ -29,7 +29,7 @@ import {PatientScreen} from '../shared/PatientScreen';
 import {PhoneInstead} from '../shared/PhoneInstead';
 import {PrivacyLink} from '../shared/PrivacyLink';
 
-type Details = Fields<
+export type Details = Fields<
   {name: string; reason: string; birthDate: string} & Addresses,
   z.output<typeof bookingRoutes.book.body>
 >;
