@@ -2,6 +2,7 @@ import {randomBytes} from 'node:crypto';
 import {createReadStream} from 'node:fs';
 import {open, rename, rm} from 'node:fs/promises';
 import {createInterface} from 'node:readline';
+import {setImmediate as letRequestsIn} from 'node:timers/promises';
 import {gunzipSync, gzipSync} from 'node:zlib';
 import type {Instant} from '#common/domain/time';
 import {decrypt, encrypt, KEY_BYTES} from '#server/adapters/crypto/seal';
@@ -43,7 +44,7 @@ export async function writeArchive(
     await add({end: true});
     await handle.sync().catch(refuse);
     const written = readArchive(draft, master);
-    while (!(await written.next()).done);
+    while (!(await written.next()).done) await letRequestsIn();
     await rename(draft, file).catch(refuse);
   } finally {
     await handle.close();

@@ -1,3 +1,4 @@
+import {setImmediate as letRequestsIn} from 'node:timers/promises';
 import {MINUTE, RETENTION, type Instant} from '#common/domain/time';
 import type {Catalog} from '#server/db/database';
 import type {Db} from '#server/db/tables';
@@ -48,12 +49,27 @@ export async function* lastingRows(
     if (rule === 'with its contact') lasting = lasting.where('contactId', 'in', bookings.select('id'));
     // Pictures are large, so they go a few at a time.
     const atOnce = Object.values(types).includes('bytea') ? 10 : ROWS_AT_ONCE;
-    const after = (id: unknown): Promise<StoredRow[]> =>
-      lasting.where('id', '>', id).orderBy('id').limit(atOnce).execute();
-    let rows = await ('id' in types ? after('') : lasting.execute());
-    while (rows.length > 0) {
-      yield {table, rows: converted(rows, types, TO_FILE)};
-      rows = 'id' in types ? await after(rows.at(-1)?.id) : [];
+    if (!('id' in types)) {
+      const rows = await lasting.execute();
+      if (rows.length > 0) yield {table, rows: converted(rows, types, TO_FILE)};
+      continue;
+    }
+    // By ranges of ids: in search of the next rows that last, one statement might go through a whole table.
+    for (let after: unknown = ''; ; await letRequestsIn()) {
+      const ids = anyTable(db)
+        .selectFrom(table as string)
+        .select('id')
+        .where('id', '>', after);
+      const last = await ids
+        .orderBy('id')
+        .limit(1)
+        .offset(atOnce - 1)
+        .executeTakeFirst();
+      const range = lasting.where('id', '>', after).orderBy('id');
+      const rows = await (last ? range.where('id', '<=', last.id) : range).execute();
+      if (rows.length > 0) yield {table, rows: converted(rows, types, TO_FILE)};
+      if (!last) break;
+      after = last.id;
     }
   }
 }

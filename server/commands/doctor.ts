@@ -44,6 +44,7 @@ const database: Check = config => {
     await probe().catch((error: unknown) => Promise.reject(explained(error, config)));
     const {count} = await db
       .selectFrom('practices')
+      .where('deletedAt', 'is', null)
       .select(eb => eb.fn.countAll<number>().as('count'))
       .executeTakeFirstOrThrow();
     return `${config.databaseUrl ? 'PostgreSQL' : `SQLite in ${config.dataDir}`}; practices: ${count}`;

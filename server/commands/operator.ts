@@ -27,6 +27,7 @@ function practiceWithCode({database}: Services, typed: string): Promise<Practice
   return database.db
     .selectFrom('practices')
     .selectAll()
+    .where('deletedAt', 'is', null)
     .where('code', '=', readPracticeCode(typed) ?? '')
     .executeTakeFirstOrThrow(
       () => new SetupError(`No practice has the code ${typed}. "waiting-room practices list" shows them all.`),
@@ -43,7 +44,12 @@ export const signUp = (open: boolean): Promise<void> =>
 
 export const list = (): Promise<void> =>
   run(async ({database: {db}}) => {
-    const practices = await db.selectFrom('practices').selectAll().orderBy('createdAt').execute();
+    const practices = await db
+      .selectFrom('practices')
+      .selectAll()
+      .where('deletedAt', 'is', null)
+      .orderBy('createdAt')
+      .execute();
     const admins = await db
       .selectFrom('members')
       .innerJoin('accounts', 'accounts.id', 'members.accountId')

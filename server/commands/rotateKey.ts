@@ -17,7 +17,11 @@ async function rewrap(db: Db, serverKey: Buffer, old: Buffer, next: Buffer): Pro
     .set({value: wrapKey(next, SERVER_KEY, serverKey)})
     .where('name', '=', SERVER_KEY)
     .execute();
-  const practices = await db.selectFrom('practices').select(['id', 'wrappedKey']).execute();
+  const practices = await db
+    .selectFrom('practices')
+    .select(['id', 'wrappedKey'])
+    .where('deletedAt', 'is', null)
+    .execute();
   for (const [index, {id, wrappedKey}] of practices.entries()) {
     const rewrapped = wrapKey(next, id, unwrapKey(old, id, wrappedKey));
     await db.updateTable('practices').set({wrappedKey: rewrapped}).where('id', '=', id).execute();

@@ -10,7 +10,7 @@ export interface Events {
   /** Raised by the store for every write to a practice. */
   changed: {tables: string[]};
   /** The sweep is about to delete `scope.expired(table)`. */
-  expiring: {table: string};
+  expiring: {table: string; ids: string[]};
   practice_created: Nothing;
   /** Raised after every write that staff make in their practice. */
   staff_acted: Nothing;

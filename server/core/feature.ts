@@ -17,6 +17,12 @@ export interface FileAnswer {
   immutable?: true;
 }
 
+/** A list too long to hold in memory: its first items, and a way to the others. */
+export interface OpenList<Item> {
+  items: Item[];
+  rest?: AsyncIterable<Item[]>;
+}
+
 export interface Request<R extends Route> {
   caller: CallerFor[R['who'][number]];
   params: Params<R>;

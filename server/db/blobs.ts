@@ -5,6 +5,7 @@ import {randomBytes, randomUUID} from 'node:crypto';
 import {setImmediate as letRequestsIn} from 'node:timers/promises';
 import {HOUR, type Instant} from '#common/domain/time';
 import {decrypt, encrypt, KEY_BYTES} from '#server/adapters/crypto/seal';
+import {Lanes} from '#server/core/lanes';
 import {found} from '#server/core/refusal';
 import type {Services} from '#server/core/services';
 import {inBackups} from './retention';
@@ -60,16 +61,20 @@ export async function writeBlob({database, clock}: Services, chargedTo: string, 
   return {...blob, key: key.toString('base64')};
 }
 
-export async function readBlob({database}: Services, blob: BlobKey): Promise<Buffer> {
-  const key = Buffer.from(blob.key, 'base64');
-  const content = Buffer.alloc(blob.size);
-  for (const [place, id] of partIdsOf(blob).entries()) {
-    const part = await database.db.selectFrom('blobParts').select('bytes').where('id', '=', id).executeTakeFirst();
-    decrypt(key, id, found(part).bytes).copy(content, place * PART_BYTES);
-    await letRequestsIn();
-  }
-  return content;
-}
+const readers = new Lanes();
+
+/** A practice's files are read one after another, so that a hundred requests do not fill memory together. */
+export const readBlob = ({database}: Services, practiceId: string, blob: BlobKey): Promise<Buffer> =>
+  readers.run(practiceId, async () => {
+    const key = Buffer.from(blob.key, 'base64');
+    const content = Buffer.alloc(blob.size);
+    for (const [place, id] of partIdsOf(blob).entries()) {
+      const part = await database.db.selectFrom('blobParts').select('bytes').where('id', '=', id).executeTakeFirst();
+      decrypt(key, id, found(part).bytes).copy(content, place * PART_BYTES);
+      await letRequestsIn();
+    }
+    return content;
+  });
 
 export async function giveBlobTo(
   scope: Scope,

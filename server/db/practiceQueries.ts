@@ -24,7 +24,7 @@ import {evictTables, type CacheEntries} from './cache';
 import type {LongRead} from './longRead';
 import type {LongWrite} from './longWrite';
 import type {Db, PracticeRow, PracticeTable, Tables} from './tables';
-import {unexpired} from './unexpired';
+import {expiredBy, unexpired} from './unexpired';
 
 export type NewRow<Table extends PracticeTable> = Omit<Insertable<Tables[Table]>, 'practiceId'>;
 type Select<Table extends PracticeTable> = SelectQueryBuilder<Tables, Table, object>;
@@ -127,6 +127,11 @@ export class PracticeQueries {
   /** The rows that the sweep is about to delete. */
   expired<Table extends PracticeTable>(table: Table): Select<Table> {
     return this.narrow(this.untyped.selectFrom(table), table, '<=') as Select<Table>;
+  }
+
+  /** Those of an `expiring` event's rows that have not been renewed since. By id alone, which no other index can rival. */
+  expiredAmong<Table extends PracticeTable>(table: Table, ids: readonly string[]): Select<Table> {
+    return this.untyped.selectFrom(table).where('id', 'in', ids).where(expiredBy(this.now)) as Select<Table>;
   }
 
   insert<Table extends PracticeTable>(

@@ -23,6 +23,8 @@ export interface Tables {
     timeZone: string;
     wrappedKey: string;
     rev: number;
+    /** It has no key any more and counts as gone, while its rows are being cleared away. */
+    deletedAt: Instant | null;
     primaryColor: string;
     logoId: string | null;
     address: string | null;

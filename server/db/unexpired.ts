@@ -7,3 +7,5 @@ import type {Instant} from '#common/domain/time';
  */
 export const unexpired = (now: Instant, table?: string): RawBuilder<SqlBool> =>
   sql`${sql.ref(table ? `${table}.expiresAt` : 'expiresAt')} + 0 > ${now}`;
+
+export const expiredBy = (now: Instant): RawBuilder<SqlBool> => sql`"expiresAt" + 0 <= ${now}`;

@@ -1,3 +1,4 @@
+import {createHash} from 'node:crypto';
 import {setTimeout as sleep} from 'node:timers/promises';
 import {LIVE_LIMITS} from '#common/contract/live';
 import {commonProblems} from '#common/contract/problems';
@@ -10,6 +11,7 @@ import type {Scope} from '#server/db/scope';
 import {authenticate, type Credentials} from './authenticate';
 import {refuseSuspended, shapeAnswer} from './dispatch';
 import {asRefusal} from './errors';
+import {LARGE_ANSWER} from './readLimits';
 
 export interface Subscriber {
   send(message: string): void;
@@ -48,11 +50,17 @@ interface Built {
   /** Those who were there before the view was made. */
   subscribers: [Subscriber, hasView: boolean][];
   json: string;
-  /** Without its revision. */
+  /** Without its revision, and hashed where it is large. */
   content: string;
 }
 
 const isPatients = ({request}: Feed): boolean => request.caller.kind === 'patient';
+
+const VIEWS_AT_ONCE = 100;
+/** Of a longer view only a hash is kept. */
+const LONGEST_KEPT = 2000;
+/** In milliseconds. A practice that takes longer to refresh does so beside the next ones. */
+const PATIENCE = 50;
 
 /** Every view reads the practice's own row. */
 const EVERYTHING = ['practices'];
@@ -86,7 +94,7 @@ export class Hub {
   /** For what changes with the clock alone: a forecast, an opening time, a session's end. */
   async refreshAll(): Promise<void> {
     for (const practiceId of [...this.watched.keys()]) {
-      await this.refresh(practiceId, EVERYTHING);
+      await Promise.race([this.refresh(practiceId, EVERYTHING), sleep(PATIENCE, undefined, {ref: false})]);
       await new Promise(setImmediate);
     }
   }
@@ -154,12 +162,17 @@ export class Hub {
   /** Makes all views and then sends all, which is faster than taking turns. Returns the feeds that were held back. */
   private async publish(practice: Watched, feeds: Feed[], scope: Scope): Promise<Feed[]> {
     const views: Built[] = [];
+    const heldBack: Feed[] = [];
+    const sendAll = (): void => {
+      for (const built of views.splice(0)) if (!this.send(built, scope.rev)) heldBack.push(built.feed);
+    };
     for (const feed of feeds) {
+      await scope.letOthersIn();
       const built = await this.build(practice, feed, scope.fork());
       if (built) views.push(built);
+      if (views.length === VIEWS_AT_ONCE || (built && built.json.length > LARGE_ANSWER)) sendAll();
     }
-    const heldBack: Feed[] = [];
-    for (const built of views) if (!this.send(built, scope.rev)) heldBack.push(built.feed);
+    sendAll();
     return heldBack;
   }
 
@@ -185,7 +198,13 @@ export class Hub {
     if (Buffer.byteLength(json) > LIVE_LIMITS.viewBytes) {
       return void this.end(practice, feed, new Refusal(commonProblems.too_large));
     }
-    return {feed, subscribers, json, content: 'rev' in view ? json.replace(`"rev":${scope.rev}`, '') : json};
+    const content = 'rev' in view ? json.replace(`"rev":${scope.rev}`, '') : json;
+    return {
+      feed,
+      subscribers,
+      json,
+      content: content.length > LONGEST_KEPT ? createHash('sha256').update(content).digest('base64') : content,
+    };
   }
 
   /** False when the view has changed but the revision has not. */

@@ -1,21 +1,26 @@
 import type {FastifyInstance, FastifyReply, FastifyRequest} from 'fastify';
 import {HEADERS, type Route} from '#common/contract/route';
 import {LANGUAGES, pickLanguage} from '#common/domain/languages';
+import {SECOND} from '#common/domain/time';
 import type {Caller} from '#server/core/caller';
 import type {Endpoint, FileAnswer} from '#server/core/feature';
-import {invalidInput} from '#server/core/refusal';
+import {invalidInput, tooManyUntil} from '#server/core/refusal';
 import type {Services} from '#server/core/services';
 import {noteStaffSource} from '#server/features/identity';
 import {authenticate, readCredentials} from './authenticate';
 import {clientAddress} from './clientAddress';
 import {dispatch, parseInput, parseParams, shapeAnswer} from './dispatch';
 import {isLongList, writeInParts} from './longLists';
+import {isOpenList, streamOf} from './openLists';
+import {LARGE_ANSWER, readerOf, readLimitsOf, type Reader} from './readLimits';
 import {parseShown} from './shown';
 import {UploadReader} from './uploadReader';
 
 declare module 'fastify' {
   interface FastifyRequest {
     caller: Caller;
+    /** Of a GET. */
+    reader?: Reader;
   }
 }
 
@@ -27,16 +32,18 @@ function idempotencyKeyOf({headers}: FastifyRequest): string | undefined {
   return key || undefined;
 }
 
-function sendFile(reply: FastifyReply, type: string, {bytes, name, immutable}: FileAnswer): FastifyReply {
+function asFile(reply: FastifyReply, type: string, {bytes, name, immutable}: FileAnswer): FileAnswer['bytes'] {
   if (name) reply.header('content-disposition', `attachment; filename="${name.replace(/[^\w.-]/g, '_')}"`);
   if (immutable) reply.header('cache-control', 'public, max-age=31536000, immutable');
-  return reply.type(type).send(bytes);
+  reply.type(type);
+  return bytes;
 }
 
 export const statusOf = (route: Route): number => (route.creates ? 201 : route.answer || route.file ? 200 : 204);
 
-function mount(app: FastifyInstance, endpoint: Endpoint, services: Services, reader?: UploadReader): void {
+function mount(app: FastifyInstance, endpoint: Endpoint, services: Services, uploads?: UploadReader): void {
   const {route} = endpoint;
+  const limits = readLimitsOf(services);
   app.route({
     method: route.method,
     url: route.path,
@@ -47,6 +54,14 @@ function mount(app: FastifyInstance, endpoint: Endpoint, services: Services, rea
       const token = request.headers.authorization?.replace(/^bearer\s+/i, '');
       const credentials = await readCredentials(services, request.headers[HEADERS.device], token);
       request.caller = await authenticate(services.database.db, services.clock(), route, credentials);
+    },
+    onSend({reader}, reply, payload, done) {
+      const bytes = typeof payload === 'string' || Buffer.isBuffer(payload) ? payload.length : 0;
+      if (!reader || bytes < LARGE_ANSWER || reply.raw.destroyed) return done();
+      const release = limits.holdUnsent(reader, bytes);
+      if (!release) return done(tooManyUntil(SECOND, 0));
+      reply.raw.once('close', release);
+      done();
     },
     async handler(request, reply) {
       const {caller} = request;
@@ -62,21 +77,27 @@ function mount(app: FastifyInstance, endpoint: Endpoint, services: Services, rea
       };
       const key = idempotencyKeyOf(request);
       if (caller.kind === 'staff') await noteStaffSource(services, caller.practiceId, checked.address);
-      const {value, rev, isReplay} = await (reader
-        ? reader.read(request, body => dispatch(endpoint, {...checked, body}, key))
-        : dispatch(endpoint, checked, key));
-      if (rev !== undefined) reply.header(HEADERS.revision, rev);
-      reply.code(statusOf(route));
-      if (route.file) return sendFile(reply, route.file, value as FileAnswer);
-      const shape = (answer: unknown): unknown => shapeAnswer(route, caller, answer, isReplay);
-      if (!isLongList(value)) return reply.send(shape(value));
-      return reply.type('application/json; charset=utf-8').send(await writeInParts(value, shape));
+      const answer = async (body: unknown): Promise<unknown> => {
+        const {value, rev, isReplay} = await dispatch(endpoint, {...checked, body}, key);
+        if (rev !== undefined) reply.header(HEADERS.revision, rev);
+        reply.code(statusOf(route));
+        if (route.file) return asFile(reply, route.file, value as FileAnswer);
+        const shape = (part: unknown): unknown => shapeAnswer(route, caller, part, isReplay);
+        if (!isOpenList(value) && !isLongList(value)) return shape(value);
+        reply.type('application/json; charset=utf-8');
+        return isOpenList(value) ? streamOf(value, shape) : writeInParts(value, shape);
+      };
+      if (uploads) return reply.send(await uploads.read(request, answer));
+      if (route.method !== 'GET') return reply.send(await answer(checked.body));
+      request.reader = readerOf(checked);
+      return reply.send(await limits.inTurn(request.reader, () => answer(undefined)));
     },
   });
 }
 
 export async function mountContract(app: FastifyInstance, endpoints: Endpoint[], services: Services): Promise<void> {
   app.decorateRequest('caller');
+  app.decorateRequest('reader');
   await app.register(async json => {
     // Clients that always send the JSON content type may still leave the body out.
     const parse = json.getDefaultJsonParser('error', 'error');

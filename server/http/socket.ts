@@ -16,6 +16,7 @@ import {watchDatabase} from './databaseWatch';
 import {parseInput, parseParams, practiceOf} from './dispatch';
 import {asRefusal} from './errors';
 import type {Hub, Subscriber} from './hub';
+import {LARGE_ANSWER, readerOf, readLimitsOf, type Reader} from './readLimits';
 import {SocketCount} from './socketCount';
 
 const HEARTBEAT = 30 * SECOND;
@@ -52,6 +53,7 @@ function parseMessage(text: string): ClientMessage {
 
 class Connection implements Subscriber {
   private credentials?: Credentials;
+  private reader?: Reader;
   private readonly subscriptions = new Map<string, () => void>();
   /** Messages are handled in the order in which they came. */
   private handled: Promise<void> = Promise.resolve();
@@ -79,7 +81,15 @@ class Connection implements Subscriber {
 
   send(message: string): void {
     if (this.socket.bufferedAmount > MOST_UNREAD_BYTES) this.socket.terminate();
-    else this.socket.send(message);
+    else if (message.length < LARGE_ANSWER) this.socket.send(message);
+    else this.sendLarge(message);
+  }
+
+  /** One caller's sockets share a bound, since each may leave megabytes unread. */
+  private sendLarge(message: string): void {
+    const release = this.reader && readLimitsOf(this.context.services).holdUnsent(this.reader, message.length);
+    if (release) this.socket.send(message, release);
+    else this.socket.terminate();
   }
 
   refuse(topic: string | null, {body, status}: Refusal): void {
@@ -175,6 +185,8 @@ class Connection implements Subscriber {
       address: this.address,
       services,
     };
+    this.reader = readerOf(request);
+    readLimitsOf(services).count(this.reader);
     const practiceId = await practiceOf(endpoint, request);
     if (request.caller.kind === 'staff') await noteStaffSource(services, practiceId, this.address);
     if (this.isOpen)

@@ -42,7 +42,12 @@ export const confirmClock = (db: Db, now: Instant): Promise<void> => saveState(d
 /** What was made under the wrong clock would otherwise outlive its 24 hours by the whole error. */
 async function dateBack({database}: Services, transaction: Transaction, since: Instant, by: number): Promise<void> {
   const {db, inPractice} = transaction;
-  const practices = await db.selectFrom('practices').select('id').orderBy('id').execute();
+  const practices = await db
+    .selectFrom('practices')
+    .select('id')
+    .where('deletedAt', 'is', null)
+    .orderBy('id')
+    .execute();
   const tables = database.catalog.all.filter(table => !DATED.includes(table));
   // Takes their locks, and ends what was cached.
   for (const {id} of practices) await inPractice(id, async scope => tables.forEach(table => scope.touch(table)));

@@ -99,9 +99,10 @@ export class OutboxWorker {
 
   private apply(consumer: Applier, practiceId: string, rows: Row<'outbox'>[]): Promise<void> {
     return this.services.store.write(practiceId, async scope => {
-      const ids = rows.map(row => row.id);
-      const taken = await takeFromOutbox(scope.shared, ids);
-      for (const row of rows) if (taken.some(({id}) => id === row.id)) await consumer.apply(scope, row.event);
+      for (const row of rows) {
+        await scope.commitSoFar();
+        if ((await takeFromOutbox(scope.shared, [row.id])).length > 0) await consumer.apply(scope, row.event);
+      }
     });
   }
 

@@ -5,13 +5,15 @@ import type {Job} from '#server/core/feature';
 import type {Services} from '#server/core/services';
 import {partIdsOf} from '#server/db/blobs';
 import type {TableName} from '#server/db/database';
+import type {Scope} from '#server/db/scope';
 import type {Db, Tables} from '#server/db/tables';
+import {expiredBy} from '#server/db/unexpired';
 import {checkClock, surelyPast} from './clockWatch';
 import {forEachPractice} from './eachPractice';
 import {throttled} from '#server/db/throttled';
 
 const ROWS_READ_AT_ONCE = 2000;
-const MOST_ROWS_IN_A_STEP = 100;
+const MOST_ROWS_IN_A_STEP = 50;
 /** In milliseconds. Steps go by time, since one stored answer can be as large as thousands of others. */
 const LONGEST_STEP = 3;
 
@@ -21,42 +23,66 @@ type AnyOtherTable = 'sessions';
 
 type UpTo = (table: TableName) => Instant;
 
-/** Walks along the index in steps. Asked for all of them at once, SQLite reads the whole table. */
-async function ownersOfExpired(db: Db, table: AnyPracticeTable, now: Instant): Promise<Set<string>> {
-  const owners = new Set<string>();
-  for (let after = -1; after < now; await letRequestsIn()) {
-    const expired = db.selectFrom(table).where('expiresAt', '>', after).where('expiresAt', '<=', now);
-    const last = await expired
-      .select('expiresAt')
+/** A practice's expired ids, by table. */
+type Due = Map<AnyPracticeTable, string[]>;
+
+/** As far as one round goes: a table's owners wait until it is through, since they would take its rows with them. */
+async function nextExpired(
+  db: Db,
+  tables: AnyPracticeTable[],
+  upTo: UpTo,
+  skipped: string[],
+): Promise<{due: Map<string, Due>; isAll: boolean}> {
+  const due = new Map<string, Due>();
+  for (const table of tables) {
+    const rows = await db
+      .selectFrom(table)
+      .select(['id', 'practiceId'])
+      .where('expiresAt', '<=', upTo(table))
+      .$if(skipped.length > 0, query => query.where('practiceId', 'not in', skipped))
       .orderBy('expiresAt')
-      .limit(1)
-      .offset(ROWS_READ_AT_ONCE)
-      .executeTakeFirst();
-    const upTo = last?.expiresAt ?? now;
-    const step = db.selectFrom(table).where('expiresAt', '>', after).where('expiresAt', '<=', upTo);
-    for (const {practiceId} of await step.select('practiceId').execute()) owners.add(practiceId);
-    after = upTo;
+      .limit(ROWS_READ_AT_ONCE)
+      .execute();
+    for (const {id, practiceId} of rows) {
+      const own: Due = due.get(practiceId) ?? new Map();
+      if (!own.get(table)?.push(id)) own.set(table, [id]);
+      due.set(practiceId, own);
+    }
+    if (rows.length === ROWS_READ_AT_ONCE) return {due, isAll: false};
+    await letRequestsIn();
   }
-  return owners;
+  return {due, isAll: true};
+}
+
+async function deleteExpired(scope: Scope, due: Due, upTo: UpTo): Promise<void> {
+  for (const [table, all] of due) {
+    for (let first = 0; first < all.length; first += MOST_ROWS_IN_A_STEP) {
+      await scope.commitSoFar();
+      const ids = all.slice(first, first + MOST_ROWS_IN_A_STEP);
+      await scope.emit({type: 'expiring', table, ids});
+      scope.touch(table);
+      const rows = scope.shared.deleteFrom(table).where('id', 'in', ids);
+      await rows.where(expiredBy(upTo(table))).execute();
+    }
+  }
 }
 
 /** Goes through the practice's own transaction, so that features can count what expires and screens follow. */
-async function sweepPractices(services: Services, tables: TableName[], upTo: UpTo): Promise<void> {
+async function sweepPractices(services: Services, ownersLast: TableName[], upTo: UpTo): Promise<void> {
   const {database, store} = services;
-  const due = new Map<string, AnyPracticeTable[]>();
-  for (const table of tables as AnyPracticeTable[]) {
-    for (const practiceId of await ownersOfExpired(database.db, table, upTo(table)))
-      due.set(practiceId, [...(due.get(practiceId) ?? []), table]);
-  }
-  await forEachPractice(services, 'sweep', [...due.keys()], practiceId =>
-    throttled(database, () =>
-      store.write(practiceId, async scope => {
-        const dueTables = due.get(practiceId) ?? [];
-        for (const table of dueTables) await scope.emit({type: 'expiring', table});
-        for (const table of dueTables) await scope.delete(table).where('expiresAt', '<=', upTo(table)).execute();
+  const failed: string[] = [];
+  for (;;) {
+    const {due, isAll} = await nextExpired(database.db, ownersLast as AnyPracticeTable[], upTo, failed);
+    await forEachPractice(services, 'sweep', [...due.keys()], practiceId =>
+      throttled(database, () =>
+        store.write(practiceId, scope => deleteExpired(scope, due.get(practiceId) ?? new Map(), upTo)),
+      ).catch((error: unknown) => {
+        failed.push(practiceId);
+        throw error;
       }),
-    ),
-  );
+    );
+    if (isAll) return;
+  }
 }
 
 async function sweepTable({database}: Services, table: AnyOtherTable, now: Instant): Promise<void> {
@@ -94,16 +120,12 @@ export const sweep: Job = {
   name: 'sweep',
   every: MINUTE,
   async run(services) {
-    const {expiring, ofPractice} = services.database.catalog;
+    const {all, expiring, ofPractice} = services.database.catalog;
     // Taken before the check, so that a jump just after it deletes nothing.
     const now = services.clock();
     const doubt = await checkClock(services);
     const upTo: UpTo = table => surelyPast(table, now, doubt);
-    await sweepPractices(
-      services,
-      [...expiring].filter(table => ofPractice.has(table)),
-      upTo,
-    );
+    await sweepPractices(services, all.filter(table => expiring.has(table) && ofPractice.has(table)).reverse(), upTo);
     for (const table of expiring)
       if (!ofPractice.has(table)) await sweepTable(services, table as AnyOtherTable, upTo(table));
     await sweepBlobs(services);

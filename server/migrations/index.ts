@@ -33,6 +33,7 @@ import {serverState} from './180-server-state';
 import {gdt} from './185-gdt';
 import {imports} from './190-imports';
 import {sources} from './195-sources';
+import {deletedPractices} from './200-deleted-practices';
 import type {Step} from './storedData';
 
 /** Run in the order of their names. */
@@ -72,5 +73,6 @@ export const STEPS: Record<string, Step> = {
   '185-gdt': gdt,
   '190-imports': imports,
   '195-sources': sources,
+  '200-deleted-practices': deletedPractices,
   // A later release adds its steps here, and never changes one that was released.
 };

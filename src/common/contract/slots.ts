@@ -36,6 +36,8 @@ export type FreeDays = z.infer<typeof FreeDays>;
 export const FIRST_FREE_DAYS = 3;
 export const MOST_FREE_DAYS = 24;
 const MOST_CALENDAR_DAYS = 31;
+/** `inFreeDays` is passed by at most one day's slots. */
+export const MOST_SLOTS = {inPractice: 500_000, inCalendar: 30_000, inFreeDays: 8000} as const;
 
 export const SeriesInput = z
   .object({
@@ -68,7 +70,12 @@ export const slotProblems = problems({
   series_past: [422, 'The series makes no slot: its times are over'],
   series_closed: [422, 'The series makes no slot: its days are public holidays or closed days'],
   series_limit: [422, `A series can have at most ${LIMITS.slotsInSeries} slots`],
+  slot_limit: [422, `A practice can have at most ${MOST_SLOTS.inPractice} slots`],
   series_too_far: [422, `A series can reach at most ${SERIES_YEARS_AHEAD} years ahead`],
+});
+
+export const calendarProblems = problems({
+  too_many_slots: [422, `These days have over ${MOST_SLOTS.inCalendar} slots. Ask for fewer days, or for one queue`],
 });
 
 export const slotRoutes = {
@@ -84,7 +91,7 @@ export const slotRoutes = {
   freeDays: route({
     method: 'GET',
     path: '/practices/:code/free-days',
-    summary: 'The next few days that have a free slot, however far away they are',
+    summary: 'The next few days that have a free slot, however far away they are. Very full days come fewer at a time',
     who: ['anyone'],
     query: z.partial(z.object({from: DayInput, ...wanted, days: queryNumber(1, MOST_FREE_DAYS)})),
     answer: FreeDays,
@@ -97,6 +104,7 @@ export const slotRoutes = {
     who: ['staff'],
     query: dayRange(MOST_CALENDAR_DAYS, {queueId: z.optional(Id)}),
     answer: list(CalendarSlot),
+    problems: [calendarProblems.too_many_slots],
     live: true,
   }),
   addSeries: route({

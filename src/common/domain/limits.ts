@@ -11,6 +11,8 @@ export const LIMITS = {
   rooms: 50,
   displays: 20,
   waitingInQueue: 200,
+  /** Of one practice: so many on phones, and as many more at the desk. */
+  ticketsADay: 2500,
   persons: 4,
   visitMinutes: 120,
   doctors: 10,
@@ -19,6 +21,7 @@ export const LIMITS = {
   travelMinutes: 180,
   futureBookings: 3,
   bookingHorizonDays: 365,
+  bookingsInPractice: 50_000,
   slotsInSeries: 20_000,
   forms: 50,
   formFields: 50,

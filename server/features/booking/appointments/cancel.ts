@@ -2,6 +2,7 @@ import {bookingProblems} from '#common/contract/bookings';
 import {kindProblems} from '#common/contract/kinds';
 import {queueProblems} from '#common/contract/queues';
 import {awaitedUntil} from '#common/domain/booking/booking';
+import {DAY} from '#common/domain/time';
 import type {Events} from '#server/core/events';
 import {found, notFound, Refusal} from '#server/core/refusal';
 import {forgetAnswersAbout} from '#server/db/idempotency';
@@ -16,12 +17,12 @@ import {
   findSlot,
   reachable,
   reachableBooking,
-  activeBookings,
   updateBooking,
   type Booker,
 } from './queries';
+import {deleteSlotsIn} from './slotSteps';
 import type {BookingRow} from './tables';
-import {releaseTicket} from './ticketLink';
+import {releaseTicket, withStates} from './ticketLink';
 
 declare module '#server/core/events' {
   interface Events {
@@ -126,12 +127,25 @@ export async function eraseIfSeen(scope: Scope, {kind, refId}: Events['card_dism
 }
 
 export async function eraseCalendarOfQueue(scope: Scope, queueId: string): Promise<void> {
-  const bookings = (await activeBookings(scope)).filter(booking => booking.queueId === queueId);
+  const ofQueue = scope.from('bookings').selectAll().where('queueId', '=', queueId).where('state', '!=', 'cancelled');
+  // Asked first, so that a full calendar is refused without being read.
+  if (
+    await ofQueue
+      .where('start', '>', scope.now + DAY)
+      .limit(1)
+      .executeTakeFirst()
+  ) {
+    throw new Refusal(queueProblems.queue_not_empty);
+  }
+  const bookings = await withStates(scope, await ofQueue.where('start', '<=', scope.now + DAY).execute());
   if (bookings.some(booking => booking.state === 'booked' && awaitedUntil(booking) > scope.now)) {
     throw new Refusal(queueProblems.queue_not_empty);
   }
-  for (const booking of bookings) await eraseBooking(scope, booking);
-  await scope.delete('slots').where('queueId', '=', queueId).execute();
+  for (const booking of bookings) {
+    await scope.commitSoFar();
+    await eraseBooking(scope, booking);
+  }
+  await deleteSlotsIn(scope, queueId, {from: 0, before: Number.MAX_SAFE_INTEGER}, {keepBooked: false});
 }
 
 export async function eraseBookingsOfDevice(scope: Scope, deviceRef: string): Promise<void> {

@@ -1,5 +1,5 @@
 import type {Kind} from '#common/contract/kinds';
-import {FIRST_FREE_DAYS, type FreeDays, type FreeSlot} from '#common/contract/slots';
+import {FIRST_FREE_DAYS, MOST_SLOTS, type FreeDays, type FreeSlot} from '#common/contract/slots';
 import {fitsIn} from '#common/domain/booking/fitting';
 import {dayOf, instantOf, iso, type Day, type Instant} from '#common/domain/time';
 import type {Scope} from '#server/db/scope';
@@ -114,25 +114,44 @@ export async function* freeSlotsInOrder(
   for (const queueId of search.queueIds) for await (const {slots} of daysOf(scope, search, queueId)) yield* slots;
 }
 
-/** Each doctor's times on the first `count` days that have any, and the day after those. */
-async function firstDays(scope: Scope, search: Search, count: number): Promise<Pick<FreeDays, 'days' | 'nextDay'>> {
+type FirstDays = Pick<FreeDays, 'days' | 'nextDay'>;
+
+/** Each doctor's times on the first `count` days that have any, and the day after those. Fewer days once they hold `most` times. */
+async function firstDays(scope: Scope, search: Search, count: number, most: number): Promise<FirstDays> {
   const byDay = new Map<Day, FreeSlot[][]>();
   let days: Day[] = [];
+  let nextDay: Day | null = null;
   for (const queueId of search.queueIds) {
     // Once a next day is known, the other doctors need not look at it, or beyond it.
-    const nextDay = days[count];
-    const before = nextDay ? spanOfDays(scope, nextDay, nextDay).from : search.before;
-    let found = 0;
+    const before: Instant = nextDay ? spanOfDays(scope, nextDay, nextDay).from : search.before;
+    const own = {days: 0, times: 0};
     for await (const {day, slots} of daysOf(scope, {...search, before}, queueId)) {
+      const isOver = own.days++ >= count || own.times >= most;
       byDay.set(day, [...(byDay.get(day) ?? []), slots]);
-      if (++found > count) break;
+      own.times += slots.length;
+      if (isOver) break;
     }
-    days = [...byDay.keys()].sort();
+    const found = [...byDay.keys()].sort();
+    let times = 0;
+    days = [];
+    for (const day of found) {
+      if (days.length >= count || times >= most) break;
+      days.push(day);
+      for (const slots of byDay.get(day) ?? []) times += slots.length;
+    }
+    nextDay = found[days.length] ?? null;
   }
-  return {
-    days: days.slice(0, count).map(day => ({day, slots: merged(byDay.get(day) ?? [])})),
-    nextDay: days[count] ?? null,
-  };
+  return {days: days.map(day => ({day, slots: merged(byDay.get(day) ?? [])})), nextDay};
+}
+
+/** Whole days of what `listFreeSlots` gives, until they hold `most` times. */
+export async function firstFreeSlots(
+  scope: Scope,
+  filter: SlotFilter,
+  most: number,
+): Promise<{slots: FreeSlot[]; nextDay: Day | null}> {
+  const {days, nextDay} = await firstDays(scope, await searchFor(scope, filter), Infinity, most);
+  return {slots: ([] as FreeSlot[]).concat(...days.map(({slots}) => slots)), nextDay};
 }
 
 export async function listFreeDays(
@@ -140,7 +159,7 @@ export async function listFreeDays(
   {days: count = FIRST_FREE_DAYS, ...filter}: SlotFilter & {days?: number},
 ): Promise<FreeDays> {
   const search = await searchFor(scope, filter);
-  const {days, nextDay} = await firstDays(scope, search, count);
+  const {days, nextDay} = await firstDays(scope, search, count, MOST_SLOTS.inFreeDays);
   if (days.length === 0 && !filter.from && !filter.queueId) return {days, nextDay, lastDay: null, queueIds: []};
 
   const anyTime = await searchFor(scope, {...filter, from: undefined, queueId: undefined});

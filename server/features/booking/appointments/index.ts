@@ -4,6 +4,7 @@ import {byId, idIn, implement, type Feature} from '#server/core/feature';
 import {admit} from '#server/features/identity';
 import {linkToRecord, reachOf} from '#server/features/notify';
 import {book, changeBooking} from './book';
+import {refuseTooManyBookings} from './bookingLimit';
 import {calendarFile, cancellationFile} from './calendarFile';
 import {
   cancelBooking,
@@ -40,7 +41,7 @@ import type {BookingRow} from './tables';
 import {keepVisits} from './ticketLink';
 
 const slotEndpoints = implement(slotRoutes, {
-  free: {unscoped: async request => ({items: await listInSteps(request)})},
+  free: {unscoped: listInSteps},
   freeDays: ({scope, query}) => listFreeDays(scope, query),
   calendar: async ({scope, query}) => ({items: await listCalendar(scope, query)}),
   addSeries: async ({scope, body}) => ({items: (await addSeries(scope, body)).map(staffSlot)}),
@@ -111,6 +112,7 @@ export const appointments: Feature = {
     ...implement(reminderRoutes, {run: ({scope}) => remindNow(scope)}),
   ],
   listeners: {
+    slot_booked: scope => refuseTooManyBookings(scope),
     card_dismissed: eraseIfSeen,
     async queue_deleting(scope, {queueId}) {
       await eraseCalendarOfQueue(scope, queueId);

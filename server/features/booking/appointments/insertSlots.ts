@@ -1,5 +1,4 @@
 import {randomUUID} from 'node:crypto';
-import {setImmediate as letOthersRun} from 'node:timers/promises';
 import type {Expression, ExpressionBuilder, SqlBool} from 'kysely';
 import {endOf} from '#common/domain/booking/booking';
 import {LIMITS} from '#common/domain/limits';
@@ -10,12 +9,16 @@ import {slotExpiry, type SlotRow} from './tables';
 
 type NewSlot = Omit<SlotRow, 'id' | 'practiceId' | 'queueId' | 'state' | 'expiresAt'>;
 
-const ROWS_AT_ONCE = 500;
+const ROWS_AT_ONCE = 250;
 const PLACE_DIGITS = LIMITS.slotsInSeries.toString(16).length;
 
-async function inBatches<Item>(items: readonly Item[], work: (batch: Item[]) => Promise<unknown>): Promise<void> {
+async function inBatches<Item>(
+  scope: Scope,
+  items: readonly Item[],
+  work: (batch: Item[]) => Promise<unknown>,
+): Promise<void> {
   for (let first = 0; first < items.length; first += ROWS_AT_ONCE) {
-    if (first > 0) await letOthersRun();
+    if (first > 0) await scope.commitSoFar();
     await work(items.slice(first, first + ROWS_AT_ONCE));
   }
 }
@@ -34,7 +37,7 @@ export const isAmong =
     ]);
 
 export const deleteSlots = (scope: Scope, slots: readonly SlotRow[]): Promise<void> =>
-  inBatches(slots, batch => scope.delete('slots').where(isAmong(batch)).execute());
+  inBatches(scope, slots, batch => scope.delete('slots').where(isAmong(batch)).execute());
 
 /** The new slots are in order. Each is free, unless a booking off the grid is there already. */
 export async function insertSlots(scope: Scope, queueId: string, added: readonly NewSlot[]): Promise<SlotRow[]> {
@@ -49,9 +52,11 @@ export async function insertSlots(scope: Scope, queueId: string, added: readonly
     state: 'free',
     expiresAt: slotExpiry(endOf(slot)),
   }));
-  const rows = slots.map(slot => ({...slot, kindIds: slot.kindIds && JSON.stringify(slot.kindIds)}));
-  await inBatches(rows, batch => scope.insert('slots', batch).execute());
-  const taken = await markSlotsUnderBookings(scope, timeOfSlots(slots));
-  for (const slot of slots) if (taken.has(slot.id)) slot.state = 'booked';
+  await inBatches(scope, slots, async batch => {
+    const rows = batch.map(slot => ({...slot, kindIds: slot.kindIds && JSON.stringify(slot.kindIds)}));
+    await scope.insert('slots', rows).execute();
+    const taken = await markSlotsUnderBookings(scope, timeOfSlots(batch));
+    for (const slot of batch) if (taken.has(slot.id)) slot.state = 'booked';
+  });
   return slots;
 }

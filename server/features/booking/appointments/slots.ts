@@ -1,11 +1,11 @@
 import type {SelectQueryBuilder} from 'kysely';
 import {bookingProblems, type StaffBooking} from '#common/contract/bookings';
 import type {Answer} from '#common/contract/route';
-import {slotProblems, type CalendarSlot, type slotRoutes} from '#common/contract/slots';
+import {calendarProblems, MOST_SLOTS, slotProblems, type CalendarSlot, type slotRoutes} from '#common/contract/slots';
 import {awaitedUntil, endOf} from '#common/domain/booking/booking';
 import {daysBetween} from '#common/domain/booking/calendar';
 import {overlaps} from '#common/domain/booking/fitting';
-import {overlapping, planSeries, seriesSpan, type Series} from '#common/domain/booking/series';
+import {overlapping, planSeries, seriesSpan, type PlannedSlot, type Series} from '#common/domain/booking/series';
 import {LIMITS} from '#common/domain/limits';
 import {dayOf, iso, wallTimeOf, type Day} from '#common/domain/time';
 import {found, Refusal} from '#server/core/refusal';
@@ -17,7 +17,9 @@ import {offerEarlier} from './earlierSlots';
 import {slotView} from './freeSlots';
 import {deleteSlots, insertSlots} from './insertSlots';
 import {bookingsDuring, markSlotsUnderBookings, slotsDuring} from './occupancy';
-import {bookingView, endsAfter, findSlot, spanOfDays, activeBookings} from './queries';
+import {bookingsAfter, bookingView, endsAfter, findSlot, spanOfDays, activeBookings} from './queries';
+import {deleteSlotsIn, inSlotSteps} from './slotSteps';
+import {withStates} from './ticketLink';
 import type {BookingRow, SlotRow} from './tables';
 
 interface QueueDays {
@@ -69,12 +71,12 @@ export async function listCalendar(
   scope: Scope,
   {from, until, queueId}: Parameters<typeof slotsOfDays>[1],
 ): Promise<CalendarSlot[]> {
-  const days: CalendarSlot[][] = [];
+  let slots: CalendarSlot[] = [];
   for (const day of daysBetween(from, until)) {
-    await scope.letOthersIn();
-    days.push(await calendarOn(scope, day, queueId));
+    slots = slots.concat(await calendarOn(scope, day, queueId));
+    if (slots.length > MOST_SLOTS.inCalendar) throw new Refusal(calendarProblems.too_many_slots);
   }
-  return days.flat();
+  return slots;
 }
 
 function overlapRefusal({practice: {timeZone}}: Scope, clash: SlotRow): Refusal {
@@ -83,6 +85,32 @@ function overlapRefusal({practice: {timeZone}}: Scope, clash: SlotRow): Refusal 
     message: `${slotProblems.slot_overlap.message}: ${clash.day}, ${from}-${until}`,
     details: {slotId: clash.id, start: iso(clash.start), day: clash.day, from, until},
   });
+}
+
+/** A queue at a time, since counting a full practice takes long. */
+async function countSlots(scope: Scope): Promise<number> {
+  let total = 0;
+  for (const {id} of await scope.allRows('queues')) {
+    await scope.commitSoFar();
+    // Not through the scope, whose test of expiry would fetch each row.
+    const slots = scope.shared.selectFrom('slots').where('queueId', '=', id);
+    total += (await slots.select(eb => eb.fn.countAll<number>().as('count')).executeTakeFirstOrThrow()).count;
+  }
+  return total;
+}
+
+/** The cancelled slots that the planned ones overlap. Refuses if they overlap another. */
+async function slotsToReplace(scope: Scope, queueId: string, planned: readonly PlannedSlot[]): Promise<SlotRow[]> {
+  const inTheWay: SlotRow[] = [];
+  const span = spanOfDays(scope, planned[0]?.day ?? '', planned.at(-1)?.day ?? '');
+  await inSlotSteps(scope, queueId, span, async ({from, before}) => {
+    const slots = scope.from('slots').selectAll().where('start', '>=', from).where('start', '<', before);
+    const met = overlapping(await slots.where('queueId', '=', queueId).orderBy('start').execute(), planned);
+    const clash = met.find(({state}) => state !== 'cancelled');
+    if (clash) throw overlapRefusal(scope, clash);
+    inTheWay.push(...met);
+  });
+  return inTheWay;
 }
 
 export async function addSeries(scope: Scope, series: Series & {queueId: string}): Promise<SlotRow[]> {
@@ -94,14 +122,10 @@ export async function addSeries(scope: Scope, series: Series & {queueId: string}
   const plan = planSeries(series, closed, practice.timeZone, now);
   if (plan.fault) throw new Refusal(slotProblems[plan.fault], {details: {limit: LIMITS.slotsInSeries}});
 
-  const inTheWay = overlapping(
-    await slotsOfDays(scope, {queueId, ...span})
-      .selectAll()
-      .execute(),
-    plan.slots,
-  );
-  const clash = inTheWay.find(({state}) => state !== 'cancelled');
-  if (clash) throw overlapRefusal(scope, clash);
+  const inTheWay = await slotsToReplace(scope, queueId, plan.slots);
+  if ((await countSlots(scope)) - inTheWay.length + plan.slots.length > MOST_SLOTS.inPractice) {
+    throw new Refusal(slotProblems.slot_limit, {details: {limit: MOST_SLOTS.inPractice}});
+  }
   // Cancelled slots give way for good, so a queue's slots never overlap, also when one is offered again.
   await deleteSlots(scope, inTheWay);
 
@@ -136,8 +160,20 @@ export async function changeSlot(
 
 async function awaitedBookings(scope: Scope, {queueId, from, until}: QueueDays): Promise<BookingRow[]> {
   found(await scope.findRow('queues', queueId));
-  const standing = await activeBookings(scope, from, until);
-  return standing.filter(booking => booking.queueId === queueId && awaitedUntil(booking) > scope.now);
+  const span = spanOfDays(scope, from, until);
+  const standing: BookingRow[] = [];
+  for (let last: {start: number; id: string} | undefined = {start: span.from, id: ''}; last;) {
+    await scope.commitSoFar();
+    const page = await bookingsAfter(scope, last, span.before);
+    standing.push(
+      ...(await withStates(
+        scope,
+        page.filter(booking => booking.queueId === queueId),
+      )),
+    );
+    last = page.at(-1);
+  }
+  return standing.filter(booking => awaitedUntil(booking) > scope.now);
 }
 
 export async function bookingsToCancel(scope: Scope, days: QueueDays): Promise<{bookingIds: string[]}> {
@@ -153,31 +189,29 @@ export async function cancelDays(scope: Scope, days: QueueDays): Promise<Answer<
     arrived.push(...(await slotsDuring(scope, booking)).map(({id}) => id));
   }
   const span = spanOfDays(scope, days.from, days.until);
-  const {numUpdatedRows} = await scope
-    .update('slots')
-    .set({state: 'cancelled'})
-    .where('queueId', '=', days.queueId)
-    .where('start', '>=', span.from)
-    .where('start', '<', span.before)
-    .where('state', '!=', 'cancelled')
-    .where(endsAfter(scope.now))
-    .$if(arrived.length > 0, slots => slots.where('id', 'not in', arrived))
-    .executeTakeFirstOrThrow();
+  const slots = await inSlotSteps(scope, days.queueId, span, async ({from, before}) => {
+    const {numUpdatedRows} = await scope
+      .update('slots')
+      .set({state: 'cancelled'})
+      .where('queueId', '=', days.queueId)
+      .where('start', '>=', from)
+      .where('start', '<', before)
+      .where('state', '!=', 'cancelled')
+      .where(endsAfter(scope.now))
+      .$if(arrived.length > 0, query => query.where('id', 'not in', arrived))
+      .executeTakeFirstOrThrow();
+    return numUpdatedRows;
+  });
   const bookings: BookingRow[] = [];
-  for (const booking of standing) if (booking.state === 'booked') bookings.push(await cancelByPractice(scope, booking));
+  for (const booking of standing.filter(({state}) => state === 'booked')) {
+    await scope.commitSoFar();
+    bookings.push(await cancelByPractice(scope, booking));
+  }
   const unreachable = bookings.filter(({deviceRef}) => !deviceRef).map(({id}) => id);
-  return {slots: Number(numUpdatedRows), bookings: bookings.length, unreachable};
+  return {slots, bookings: bookings.length, unreachable};
 }
 
 export async function clearDays(scope: Scope, {queueId, from, until}: QueueDays): Promise<number> {
   found(await scope.findRow('queues', queueId));
-  const span = spanOfDays(scope, from, until);
-  const {numDeletedRows} = await scope
-    .delete('slots')
-    .where('queueId', '=', queueId)
-    .where('start', '>=', span.from)
-    .where('start', '<', span.before)
-    .where('state', '!=', 'booked')
-    .executeTakeFirstOrThrow();
-  return Number(numDeletedRows);
+  return deleteSlotsIn(scope, queueId, spanOfDays(scope, from, until));
 }

@@ -45,9 +45,9 @@ export const chat: Feature = {
       markRead(scope, await findThread(scope, params.id), 'patient', body.messageId),
   }),
   listeners: {
-    async expiring(scope, {table}) {
+    async expiring(scope, {table, ids}) {
       if (table !== 'messages') return;
-      const sent = scope.expired(table).select(['id', 'clientId', 'read']).where('sender', '=', 'patient');
+      const sent = scope.expiredAmong(table, ids).select(['id', 'clientId', 'read']).where('sender', '=', 'patient');
       await noteEndings(
         scope,
         (await sent.execute()).map(({id, clientId, read}) => ({id: clientId ?? id, kind: 'message', finished: read})),

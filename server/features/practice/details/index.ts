@@ -5,7 +5,7 @@ import {currentSettings, settingsView} from '#server/core/practiceSettings';
 import {invalidInput, Refusal} from '#server/core/refusal';
 import {addMember, enterLastPractice, enterPractice, isSignUpOpen, markLossesTold} from '#server/features/identity';
 import {insertPractice} from './createPractice';
-import {deletePractice} from './deletePractice';
+import {clearDeleted, deletePractice} from './deletePractice';
 import {practiceView} from './views';
 
 export const practices: Feature = {
@@ -46,4 +46,5 @@ export const practices: Feature = {
       },
     },
   }),
+  jobs: [clearDeleted],
 };

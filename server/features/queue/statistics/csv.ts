@@ -10,13 +10,18 @@ export interface CountedDay {
   hours: HourCounts[];
 }
 
-export function csvOf(days: readonly CountedDay[], language: StaffLanguage): string {
+export async function csvOf(
+  days: readonly CountedDay[],
+  language: StaffLanguage,
+  pause: () => Promise<void>,
+): Promise<string> {
   const weekday = new Intl.DateTimeFormat(language, {weekday: 'long', timeZone: 'UTC'});
-  const rows = days.flatMap(({day, queueName, hours}) =>
-    hours.map(counts => [
-      day,
-      weekday.format(new Date(day)),
-      queueName,
+  let text = csvText([WORDS[language].statisticsHeadings]);
+  for (const {day, queueName, hours} of days) {
+    await pause();
+    const start = [day, weekday.format(new Date(day)), queueName];
+    const rows = hours.map(counts => [
+      ...start,
       counts.hour,
       counts.seen,
       counts.noShows,
@@ -26,7 +31,8 @@ export function csvOf(days: readonly CountedDay[], language: StaffLanguage): str
       counts.homeMinutes,
       counts.windows,
       counts.windowsHeld,
-    ]),
-  );
-  return csvText([WORDS[language].statisticsHeadings, ...rows]);
+    ]);
+    text += csvText(rows, {bom: false});
+  }
+  return text;
 }

@@ -28,10 +28,20 @@ async function periodOf(scope: Scope, {days, queueId}: {days: number; queueId?: 
 const within = ({from, queueId}: Period, counted: QueueDayCounts[]): QueueDayCounts[] =>
   counted.filter(row => row.day >= from && (queueId === undefined || row.queueId === queueId));
 
-async function storedCounts(scope: Scope, period: Period): Promise<QueueDayCounts[]> {
-  const read = (table: 'queueDays' | 'erasedCounts'): Promise<QueueDayCounts[]> =>
-    scope.from(table).select(['queueId', 'queueName', 'day', 'hours']).where('day', '>=', period.from).execute();
-  return within(period, [...(await read('queueDays')), ...(await read('erasedCounts'))]);
+const DAYS_AT_ONCE = 14;
+
+/** A few days at a time, so that two years keep nobody waiting. */
+async function* storedCounts(scope: Scope, period: Period): AsyncGenerator<QueueDayCounts[]> {
+  for (let from = period.from; from <= period.until; from = addDays(from, DAYS_AT_ONCE)) {
+    const read = (table: 'queueDays' | 'erasedCounts'): Promise<QueueDayCounts[]> =>
+      scope
+        .from(table)
+        .select(['queueId', 'queueName', 'day', 'hours'])
+        .where('day', '>=', from)
+        .where('day', '<', addDays(from, DAYS_AT_ONCE))
+        .execute();
+    yield within(period, [...(await read('queueDays')), ...(await read('erasedCounts'))]);
+  }
 }
 
 /** Days that are not over are counted afresh from their tickets, so an undo corrects them. */
@@ -56,9 +66,12 @@ function merged(counted: QueueDayCounts[], keyOf: (row: QueueDayCounts) => strin
 }
 
 /** An open screen is rebuilt at each change of a ticket, which must not read a year's rows again. */
-const storedByDay = cached(async (scope, from: Day, until: Day, queueId?: string) =>
-  merged(await storedCounts(scope, {from, until, queueId}), ({day}) => day),
-);
+const storedByDay = cached(async (scope, from: Day, until: Day, queueId?: string) => {
+  const days: QueueDayCounts[] = [];
+  for await (const counted of storedCounts(scope, {from, until, queueId}))
+    days.push(...merged(counted, ({day}) => day));
+  return days;
+});
 
 export const statistics: Feature = {
   endpoints: implement(statisticsRoutes, {
@@ -70,11 +83,14 @@ export const statistics: Feature = {
     async csv({scope, query, language}) {
       const period = await periodOf(scope, query);
       const names = new Map((await listQueues(scope)).map(({id, name}) => [id, name]));
-      const all = [...(await storedCounts(scope, period)), ...(await openCounts(scope, period))];
+      const all: QueueDayCounts[] = [];
+      for await (const stored of storedCounts(scope, period)) all.push(...stored);
+      all.push(...(await openCounts(scope, period)));
       const counted = merged(all, ({day, queueId}) => `${day}/${queueId}`)
         .map(row => ({...row, queueName: names.get(row.queueId) ?? row.queueName}))
         .sort((a, b) => a.day.localeCompare(b.day) || a.queueName.localeCompare(b.queueName));
-      return {bytes: csvOf(counted, staffLanguageFor(language)), name: `statistics_${period.from}_${period.until}.csv`};
+      const bytes = await csvOf(counted, staffLanguageFor(language), () => scope.letOthersIn());
+      return {bytes, name: `statistics_${period.from}_${period.until}.csv`};
     },
   }),
   listeners: {

@@ -1,9 +1,11 @@
+import {ticketProblems} from '#common/contract/tickets';
+import {LIMITS} from '#common/domain/limits';
 import {queueDaySpan} from '#common/domain/queue/opening';
 import {inOrder, type Positions} from '#common/domain/queue/order';
 import {isWaiting} from '#common/domain/queue/states';
 import {queueDayOf, type Day, type Instant} from '#common/domain/time';
 import type {Event} from '#server/core/events';
-import {found} from '#server/core/refusal';
+import {found, Refusal} from '#server/core/refusal';
 import type {Scope} from '#server/db/scope';
 import {addCard, addContact, addressChanged, type NewCard, type NewContact} from '#server/features/notify';
 import {firstForecastOf, lacksFirstForecast} from '../today/firstForecast';
@@ -32,6 +34,9 @@ export function difference<Fields extends object>(before: Fields, after: Partial
   for (const name in after) if (after[name] !== undefined && after[name] !== before[name]) changes[name] = after[name];
   return changes;
 }
+
+/** An action that writes fewer tickets and cards is always stored whole. */
+const MANY = 50;
 
 const byId = (rows: readonly TicketRow[]): Map<string, TicketRow> => new Map(rows.map(row => [row.id, row]));
 
@@ -91,6 +96,9 @@ export class DayEdit {
 
   /** The ticket of a check-in has no contact of its own. */
   add(ticket: TicketRow, contact?: NewContact): void {
+    // The desk's own are counted apart, so that patients cannot get staff refused.
+    const alike = [...this.current.values()].filter(({deviceRef}) => !deviceRef === !ticket.deviceRef);
+    if (alike.length >= LIMITS.ticketsADay) throw new Refusal(ticketProblems.queue_full);
     if (contact) this.contacts.set(ticket.id, contact);
     this.current.set(ticket.id, ticket);
   }
@@ -135,22 +143,31 @@ export class DayEdit {
 
   async save(): Promise<void> {
     const {scope} = this;
+    let steps = 0;
+    const pause = async (): Promise<void> =>
+      this.by !== 'patient' && ++steps > MANY ? scope.commitSoFar() : undefined;
     await this.writeRooms();
     for (const {queue, changes} of this.queueChanges) {
       await scope.updateRow('queues', queue.id, {...changes, staffActedAt: scope.now});
     }
     await this.recordFirstForecasts();
-    await this.writeTickets();
+    await this.writeTickets(pause);
     for (const [id, contact] of this.contacts) await addContact(scope, 'ticket', id, contact);
     for (const ticket of this.before.values()) {
       // Whoever was left in a room has had their visit, and needs no telling.
       const {state} = this.stored.get(ticket.id) ?? ticket;
       const endedNow = ticket.endReason === 'day_ended' && (state === 'waiting' || state === 'called');
       // The card expires with the ticket. With 24 hours of its own, the device would be on record for almost two days.
-      if (endedNow && ticket.deviceRef) await this.writeCard(ticket, {kind: 'day_ended', expiresAt: ticket.expiresAt});
+      if (!endedNow || !ticket.deviceRef) continue;
+      await pause();
+      await this.writeCard(ticket, {kind: 'day_ended', expiresAt: ticket.expiresAt});
     }
-    for (const [ticket, notice] of this.notices) this.cardIds.push(await this.writeCard(ticket, notice));
+    for (const [ticket, notice] of this.notices) {
+      await pause();
+      this.cardIds.push(await this.writeCard(ticket, notice));
+    }
     for (const {id: ticketId, state} of this.changed) {
+      await pause();
       const from = this.before.get(ticketId)?.state ?? state;
       if (from !== state && [from, state].some(one => one === 'no_show' || one === 'left'))
         await scope.emit({type: 'ticket_state_changed', ticketId, from});
@@ -158,10 +175,11 @@ export class DayEdit {
     for (const event of this.events) await scope.emit(event);
   }
 
-  private async writeTickets(): Promise<void> {
+  private async writeTickets(pause: () => Promise<void>): Promise<void> {
     const {scope, stored} = this;
     for (const ticket of this.current.values()) {
       const old = stored.get(ticket.id);
+      if (old !== ticket) await pause();
       if (!old) await scope.insertRow('tickets', ticket);
       const changes = old && old !== ticket ? difference(old, ticket) : {};
       if (Object.keys(changes).length > 0) await scope.updateRow('tickets', ticket.id, changes);

@@ -47,7 +47,10 @@ const heldRows = async (scope: Scope): Promise<Pick<Row<'requests'>, 'id' | 'hol
 
 export async function deliverHeld(scope: Scope): Promise<number> {
   const held = await heldRows(scope);
-  for (const {id, hold} of held) await scope.updateRow('requests', id, schedule(hold, scope.now));
+  for (const {id, hold} of held) {
+    await scope.commitSoFar();
+    await scope.updateRow('requests', id, schedule(hold, scope.now));
+  }
   return held.length;
 }
 
@@ -57,6 +60,7 @@ export async function replanHeld(scope: Scope): Promise<void> {
   if (held.length === 0) return;
   const openings = await openingsOf(scope);
   for (const {id, hold, createdAt, deliverAt} of held) {
+    await scope.commitSoFar();
     const delivery = heldDelivery(openings, createdAt, scope.now);
     const next = delivery.mode === 'now' ? schedule(hold, scope.now) : heldSchedule(delivery, createdAt);
     if (next.deliverAt !== deliverAt || next.hold !== hold) await scope.updateRow('requests', id, next);

@@ -1,7 +1,6 @@
 import {requestFileRoutes} from '#common/contract/files';
 import {staffLanguageFor} from '#common/domain/languages';
 import {idIn, implement, type Feature} from '#server/core/feature';
-import {found} from '#server/core/refusal';
 import {download} from '../files';
 import {findRequest} from '../records/rows';
 import {recordPdf, recordToPrint} from './recordPdf';
@@ -11,10 +10,10 @@ export const documents: Feature = {
   endpoints: implement(requestFileRoutes, {
     attachment: {
       via: idIn('requests'),
-      async unscoped({caller, params, services, read}) {
-        const files = await read(async scope => scope.open(await findRequest(scope, caller, params.id), 'files'));
-        return download(services, found(files?.find(({id}) => id === params.fileId)));
-      },
+      unscoped: ({caller, params, services, read}) =>
+        download({services, read}, async scope =>
+          scope.open(await findRequest(scope, caller, params.id), 'files')?.find(({id}) => id === params.fileId),
+        ),
     },
     pdf: {
       async unscoped({caller, params, query, language, services, read}) {

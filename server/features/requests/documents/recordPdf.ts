@@ -79,7 +79,7 @@ export const recordPdf = (services: Services, {practiceId, text, files}: RecordT
   inFileWorker(practiceId, 'draw', async () => {
     const document: RecordDocument = {...text, photos: [], pdfs: []};
     for (const {kind, caption, blob} of files) {
-      const bytes = await readBlob(services, blob);
+      const bytes = await readBlob(services, practiceId, blob);
       if (kind === 'pdf') document.pdfs.push(bytes);
       else document.photos.push({caption, bytes});
     }

@@ -1,10 +1,12 @@
 import {uploadProblems, uploadRoutes} from '#common/contract/files';
 import {Id} from '#common/contract/fields';
+import type {Route} from '#common/contract/route';
 import {inFileWorker, UnusableFile} from '#server/adapters/files';
-import {implement, type Feature, type FileAnswer} from '#server/core/feature';
+import {implement, type Feature, type FileAnswer, type OwnTransactions} from '#server/core/feature';
 import {found, invalidInput, Refusal} from '#server/core/refusal';
 import type {Services} from '#server/core/services';
 import {readBlob, writeBlob} from '#server/db/blobs';
+import type {Scope} from '#server/db/scope';
 import {
   addUpload,
   findUpload,
@@ -15,10 +17,17 @@ import {
   type StoredFile,
 } from './uploads';
 
-export const download = async (services: Services, {kind, blob}: StoredFile): Promise<FileAnswer> => ({
-  bytes: await readBlob(services, blob),
-  name: kind === 'pdf' ? 'attachment.pdf' : 'photo.jpg',
-});
+/** `find` runs in the practice's transaction, and the bytes are read after it. */
+export async function download(
+  {services, read}: Pick<OwnTransactions<Route>, 'read'> & {services: Services},
+  find: (scope: Scope) => Promise<StoredFile | undefined>,
+): Promise<FileAnswer> {
+  const {practiceId, kind, blob} = await read(async scope => ({
+    ...found(await find(scope)),
+    practiceId: scope.practice.id,
+  }));
+  return {bytes: await readBlob(services, practiceId, blob), name: kind === 'pdf' ? 'attachment.pdf' : 'photo.jpg'};
+}
 
 export const files: Feature = {
   endpoints: implement(uploadRoutes, {
@@ -40,7 +49,7 @@ export const files: Feature = {
     list: async ({scope, caller}) => ({items: (await uploadsOf(scope, caller.deviceRef)).map(uploadView)}),
     file: {
       unscoped: async ({caller, params, services, read}) =>
-        download(services, found(await read(scope => findUpload(scope, caller.deviceRef, params.id))).file),
+        download({services, read}, async scope => (await findUpload(scope, caller.deviceRef, params.id))?.file),
     },
     async remove({scope, caller, params}) {
       await removeUpload(scope, found(await findUpload(scope, caller.deviceRef, params.id)));

@@ -5,9 +5,9 @@ import {addCard, leaveLastMessage, screenPath} from '#server/features/notify';
 import {noteEndings} from '../unanswered/endings';
 
 /** Both sides learn of what expires unfinished. The card quotes nothing of it. */
-export async function noteExpired(scope: Scope): Promise<void> {
+export async function noteExpired(scope: Scope, ids: string[]): Promise<void> {
   const rows = await scope
-    .expired('requests')
+    .expiredAmong('requests', ids)
     .select(['id', 'deviceRef', 'kind', 'state', 'read', 'language', 'content', 'createdAt'])
     .execute();
   await noteEndings(

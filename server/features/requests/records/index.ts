@@ -61,5 +61,5 @@ export const records: Feature = {
       },
     },
   }),
-  listeners: {expiring: async (scope, {table}) => table === 'requests' && noteExpired(scope)},
+  listeners: {expiring: async (scope, {table, ids}) => table === 'requests' && noteExpired(scope, ids)},
 };

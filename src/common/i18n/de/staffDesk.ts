@@ -508,6 +508,8 @@ export const staffDesk: Words<typeof english> = {
       series_closed:
         'Das sind alles Feiertage oder Schließtage. Setzen Sie das Häkchen, um trotzdem Sprechzeiten einzutragen.',
       series_limit: 'Das wären mehr als {{limit}} Termine. Wählen Sie einen kürzeren Zeitraum.',
+      slot_limit:
+        'Eine Praxis kann höchstens {{limit}} Termine haben. Löschen Sie zuerst freie Termine, die Sie nicht brauchen.',
       series_too_far: 'Termine dürfen höchstens fünf Jahre in der Zukunft liegen. Prüfen Sie den letzten Tag.',
       ends_before_start: 'Das Ende muss nach dem Beginn liegen.',
       too_many_days: 'Wählen Sie einen kürzeren Zeitraum.',

@@ -499,6 +499,7 @@ export const staffDesk = {
       series_past: 'These times are already over. Choose later days or hours.',
       series_closed: 'All these days are public holidays or closed days. Tick the box to add slots anyway.',
       series_limit: 'This makes more than {{limit}} slots. Choose a shorter period.',
+      slot_limit: 'A practice can have at most {{limit}} slots. First delete free slots that you do not need.',
       series_too_far: 'Slots can be at most five years ahead. Check the last day.',
       ends_before_start: 'The end must come after the start.',
       too_many_days: 'Choose a shorter period.',

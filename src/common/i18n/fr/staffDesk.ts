@@ -506,6 +506,7 @@ export const staffDesk: Words<typeof english> = {
       series_past: 'Ces horaires sont déjà passés. Choisissez des jours ou des heures plus tard.',
       series_closed: 'Tous ces jours sont fériés ou fermés. Cochez la case pour ajouter quand même des créneaux.',
       series_limit: 'Cela fait plus de {{limit}} créneaux. Choisissez une période plus courte.',
+      slot_limit: 'Un cabinet peut avoir au plus {{limit}} créneaux. Supprimez d’abord les créneaux libres inutiles.',
       series_too_far: 'Les créneaux sont limités à cinq ans à l’avance. Vérifiez le dernier jour.',
       ends_before_start: 'La fin doit venir après le début.',
       too_many_days: 'Choisissez une période plus courte.',

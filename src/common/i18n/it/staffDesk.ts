@@ -503,6 +503,7 @@ export const staffDesk: Words<typeof english> = {
       series_past: 'Questi orari sono già passati. Scelga giorni o ore successivi.',
       series_closed: 'Sono tutti giorni festivi o di chiusura. Spunti la casella per aggiungere comunque gli orari.',
       series_limit: 'Sarebbero più di {{limit}} orari. Scelga un periodo più breve.',
+      slot_limit: 'Uno studio può avere al massimo {{limit}} orari. Elimini prima gli orari liberi che non servono.',
       series_too_far: 'Gli orari possono arrivare al massimo a cinque anni. Controlli l’ultimo giorno.',
       ends_before_start: 'La fine deve venire dopo l’inizio.',
       too_many_days: 'Scelga un periodo più breve.',

@@ -48,8 +48,10 @@ interface Props {
 const MORE_DAYS = 7;
 
 /** The list grows up to what one answer holds, and then turns the page. */
-const widened = ({days = FIRST_FREE_DAYS}: SlotSearch, {nextDay}: FreeDays): SlotSearch =>
-  days + MORE_DAYS <= MOST_FREE_DAYS ? {days: days + MORE_DAYS} : {from: nextDay ?? undefined, days: undefined};
+const widened = ({days = FIRST_FREE_DAYS}: SlotSearch, free: FreeDays): SlotSearch =>
+  days + MORE_DAYS <= MOST_FREE_DAYS && free.days.length >= days
+    ? {days: days + MORE_DAYS}
+    : {from: free.nextDay ?? undefined, days: undefined};
 
 /** Of the first day's times, the first that leaves no gap. */
 function NextFree({slots, onChoose}: {slots: FreeSlot[]} & Pick<Props, 'onChoose'>): ReactElement | null {
