@@ -37,6 +37,7 @@ export interface Tables {
     /** By a holiday's key: whether the practice closes, where it has said so. */
     holidayChoices: JSONColumnType<Record<string, boolean>, string | undefined>;
     chatEnabled: Generated<boolean>;
+    visitReasons: JSONColumnType<string[], string | undefined>;
     requestKinds: JSONColumnType<RequestKind[], string | undefined>;
     bookingNoticeMinutes: Generated<number>;
     bookingHorizonDays: Generated<number>;

@@ -34,6 +34,7 @@ import {gdt} from './185-gdt';
 import {imports} from './190-imports';
 import {sources} from './195-sources';
 import {deletedPractices} from './200-deleted-practices';
+import {visitReasons} from './205-visit-reasons';
 import type {Step} from './storedData';
 
 /** Run in the order of their names. */
@@ -74,5 +75,6 @@ export const STEPS: Record<string, Step> = {
   '190-imports': imports,
   '195-sources': sources,
   '200-deleted-practices': deletedPractices,
+  '205-visit-reasons': visitReasons,
   // A later release adds its steps here, and never changes one that was released.
 };

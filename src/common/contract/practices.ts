@@ -42,6 +42,8 @@ export const Practice = z.object({
   chatEnabled: z.boolean(),
   /** The kinds of request that it offers. */
   requestKinds: RequestKinds,
+  /** What a patient may choose from on joining. Empty: they are not asked. */
+  visitReasons: z.array(z.string()),
   /** An online booking needs a phone number and a date of birth. */
   bookingNeedsContact: z.boolean(),
   /** How its patients can be written to, besides push. */
@@ -118,6 +120,12 @@ export const practiceRoutes = {
       chatEnabled: z.optional(z.boolean()),
       requestKinds: z.optional(
         RequestKinds.check(z.overwrite(kinds => REQUEST_KINDS.filter(kind => kinds.includes(kind)))),
+      ),
+      visitReasons: z.optional(
+        z.array(line(LIMITS.visitReason)).check(
+          z.maxLength(LIMITS.visitReasons),
+          z.overwrite(reasons => [...new Set(reasons)]),
+        ),
       ),
       bookingNeedsContact: z.optional(z.boolean()),
       bookingNoticeMinutes: z.optional(whole(0, 14 * 24 * 60)),

@@ -98,6 +98,8 @@ export const BoardTicket = z.object({
   phone: TextOrNull,
   birthDate: TextOrNull,
   note: TextOrNull,
+  /** Why they come: as chosen on joining, or the booking's kind, or else its reason. */
+  reason: TextOrNull,
   /** Of the patient's device. */
   language: z.nullable(z.enum(LANGUAGES)),
   roomId: TextOrNull,

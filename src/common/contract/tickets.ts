@@ -2,7 +2,7 @@ import * as z from 'zod/mini';
 import {LANGUAGES} from '#common/domain/languages';
 import {LIMITS} from '#common/domain/limits';
 import {HOUR} from '#common/domain/time';
-import {BirthDateInput, Email, Id, list, optionalInput, PersonName, Phone, text, whole, withLink} from './fields';
+import {BirthDateInput, Email, Id, line, list, optionalInput, PersonName, Phone, text, whole, withLink} from './fields';
 import {problems} from './problems';
 import {route} from './route';
 import {BoardTicket, ChangedTicket, Presence, StaffTicket, State, Ticket} from './ticketViews';
@@ -27,6 +27,8 @@ export const NewTicket = z.object({
   /** A patient starts at `home`. A walk-in starts `here`, unless it has travel minutes. */
   presence: z.optional(Presence),
   ...walkInDetails,
+  /** Why they come. A patient's is kept only if it is among the practice's `visitReasons`. */
+  reason: optionalInput(line(LIMITS.visitReason)),
   email: optionalInput(Email),
   /** Staff only: of the mail and SMS to a caller. Without it, the desk's own. */
   language: z.optional(z.enum(LANGUAGES)),

@@ -13,6 +13,8 @@ export const LIMITS = {
   waitingInQueue: 200,
   /** Of one practice: so many on phones, and as many more at the desk. */
   ticketsADay: 2500,
+  visitReasons: 8,
+  visitReason: 40,
   persons: 4,
   visitMinutes: 120,
   doctors: 10,

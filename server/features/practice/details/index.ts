@@ -28,8 +28,12 @@ export const practices: Feature = {
     settings: currentSettings,
     change: {
       current: currentSettings,
-      async run({scope, services, body: {requestKinds, ...rest}}) {
-        await scope.updatePractice({...rest, requestKinds: requestKinds && JSON.stringify(requestKinds)});
+      async run({scope, services, body: {requestKinds, visitReasons, ...rest}}) {
+        await scope.updatePractice({
+          ...rest,
+          requestKinds: requestKinds && JSON.stringify(requestKinds),
+          visitReasons: visitReasons && JSON.stringify(visitReasons),
+        });
         return settingsView(scope, services);
       },
     },

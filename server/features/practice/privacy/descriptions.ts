@@ -74,6 +74,7 @@ export const DESCRIPTIONS: {[Table in DeviceTable]: Description<Row<Table>>} = {
       details: parts({
         birthDate: 'birthDate',
         phone: 'phone',
+        reason: 'reason',
         note: 'practiceNote',
         infectious: 'infectious',
         needsFetching: 'fetching',

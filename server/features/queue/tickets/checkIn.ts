@@ -73,6 +73,7 @@ async function checkIn(scope: Scope, caller: Checker, booking: BookingRow, along
       phone: scope.open(booking, 'phone'),
       birthDate: scope.open(booking, 'birthDate'),
       note: scope.open(booking, 'reason'),
+      reason: booking.kind?.name ?? scope.open(booking, 'reason'),
       presence: caller.kind === 'staff' ? 'here' : 'home',
       travelMinutes: caller.kind === 'staff' ? null : booking.travelMinutes,
     });

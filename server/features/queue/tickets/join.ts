@@ -42,7 +42,15 @@ export async function addTicket(edit: DayEdit, newcomer: Newcomer): Promise<stri
   const {queueId, presence, deviceRef = null, bookedFor = null, phone = null, birthDate = null, note = null} = newcomer;
   const id = newcomer.id ?? randomUUID();
   const claimSecret = deviceRef ? null : randomBytes(12).toString('base64url');
-  const details: Details = {phone, birthDate, note, infectious: false, needsFetching: false, claimSecret};
+  const details: Details = {
+    phone,
+    birthDate,
+    note,
+    reason: newcomer.reason ?? null,
+    infectious: false,
+    needsFetching: false,
+    claimSecret,
+  };
   const ticket: TicketRow = {
     id,
     ...WAITING,
@@ -103,7 +111,15 @@ export async function join(edit: DayEdit, device: Device, body: Joining): Promis
   const {access} = (await loadQueueToday(edit.scope, body.queueId)).queue;
   if (access !== 'walk_in') throw new Refusal(ticketProblems.queue_closed, {details: {reason: access}});
   await refuseClosed(edit, body.queueId);
-  return addTicket(edit, {...body, ...device, contact: {...body, ...device}, presence: body.presence ?? 'home'});
+  // The list may have changed a moment ago, which must cost nobody their place.
+  const reason = edit.scope.practice.visitReasons.find(listed => listed === body.reason);
+  return addTicket(edit, {
+    ...body,
+    ...device,
+    reason,
+    contact: {...body, ...device},
+    presence: body.presence ?? 'home',
+  });
 }
 
 export async function addWalkIn(edit: DayEdit, body: Joining, deskLanguage: Language): Promise<string> {

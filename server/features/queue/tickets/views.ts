@@ -102,7 +102,7 @@ export function patientTicket(today: Today, scope: Scope, row: TicketRow): Ticke
 
 export function boardTicket(today: TodayAtDesk, scope: Scope, row: TicketRow): BoardTicket {
   const {language, roomId, urgent} = row;
-  const {claimSecret, ...details} = scope.open(row, 'details');
+  const {claimSecret, reason = null, ...details} = scope.open(row, 'details');
   const {hasPush, textChannel, told} = today.reachOf(row, details.phone);
   const onDevice = hasPush ? 'push' : 'screen';
   // A mail or SMS that is about to leave saves the ring. Should its first try fail, the desk is asked at once.
@@ -117,6 +117,7 @@ export function boardTicket(today: TodayAtDesk, scope: Scope, row: TicketRow): B
     language,
     roomId,
     urgent,
+    reason,
     roomName: roomNameOf(today, row.roomId),
     reach,
     textChannel,

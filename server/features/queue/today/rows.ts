@@ -13,6 +13,8 @@ export interface Details {
   phone: string | null;
   birthDate: string | null;
   note: string | null;
+  /** Missing on tickets that release 1.0 stored. */
+  reason?: string | null;
   infectious: boolean;
   needsFetching: boolean;
   /** The slip's secret, on a ticket that was made without a device. */
