@@ -42,7 +42,8 @@ test('a prankster is stopped, and reception removes all of it from any record, a
   for (const [tab, record] of Object.entries(places)) {
     await desk.getByRole('tab', {name: new RegExp(`^${tab}`)}).click();
     await button(desk, record).first().click();
-    await button(desk, 'Remove and block').click();
+    if (tab === 'Chat') await button(desk, 'More').click();
+    await desk.getByRole(tab === 'Chat' ? 'menuitem' : 'button', {name: 'Remove and block'}).click();
     const question = desk
       .getByRole('alertdialog')
       .or(desk.getByRole('dialog'))

@@ -1,5 +1,6 @@
 import {expect, test} from 'vitest';
 import {DAY, HOUR, MINUTE} from '#common/domain/time';
+import {PARTS} from '#server/features/practice/removal/removedRecords';
 import {phonePhoto} from '#test/support/files';
 import {allRows, tablesQuoting} from '../trust/tables';
 import {HOME, outcomeOf, PHONE, practiceBehindProxy, PRANKSTER, tally, WIFI} from './practice';
@@ -94,6 +95,15 @@ test('an undo puts every row back as it was, with links, replies and files', asy
   expect(await stored()).toEqual(before);
   expect((await admin.request('GET', `/requests/${id}/attachments/one`)).status).toBe(200);
   expect((await admin.request('POST', `/undo/${undoId}`)).status).toBe(404);
+});
+
+test('an undo knows every table whose rows the database deletes with a record', async () => {
+  const {database} = (await practiceBehindProxy()).server.services;
+  const known = Object.entries(PARTS).flatMap(([table, parts]) => [table, ...Object.keys(parts)]);
+  const {rows} = await database.tableOwners.execute(database.db);
+  const others = rows.filter(({name, owner}) => known.includes(owner) && !known.includes(name));
+  // Files are kept and handed back. What was on its way to the patient is dropped, and must not stay "being sent".
+  expect(others.map(({name}) => name).sort()).toEqual(['blobs', 'notifications']);
 });
 
 test('what was removed is gone for good after 30 minutes, and the block after 24 hours', async () => {

@@ -39,13 +39,19 @@ declare module '#server/db/tables' {
 
 inBackups('removedRecords', 'never');
 
-const OF_A_CONTACT = {origins: 'id', contacts: 'id', linkedDevices: 'contactId', cards: 'refId'};
+const OF_A_CONTACT = {
+  origins: 'id',
+  contacts: 'id',
+  linkedDevices: 'contactId',
+  patientNumbers: 'contactId',
+  cards: 'refId',
+};
 
 /** The tables whose rows go with a record, owners first, each with the column that names the record. */
-const PARTS: Record<RecordTable, Partial<Record<PracticeTable, string>>> = {
+export const PARTS: Record<RecordTable, Partial<Record<PracticeTable, string>>> = {
   bookings: {...OF_A_CONTACT, workflowRuns: 'bookingId', absenceMoves: 'bookingId'},
   requests: OF_A_CONTACT,
-  threads: {},
+  threads: {patientNumbers: 'threadId'},
   messages: {origins: 'id'},
 };
 

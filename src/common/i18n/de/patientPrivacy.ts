@@ -73,7 +73,7 @@ export const patientPrivacy: Words<typeof english> = {
     },
     what: {
       title: 'Was erhoben wird',
-      text: 'Was Sie eingeben: Ihr Name und, soweit Sie sie angeben, Wegzeit, Nachrichten, Medikament, Geburtsdatum, Telefonnummer, Besuchsgrund, Formularantworten, Unterschriften, Fotos und PDFs. Dazu kommen die Zeiten Ihres Besuchs, Notizen der Praxis und eine Adresse für Benachrichtigungen. Eine Zufallszahl steht für Ihr Gerät, und Ihre Sprache wird vermerkt. Ihre IP-Adresse dient dem Betrieb und dem Schutz vor Missbrauch. Ihr Standort wird nie abgefragt und aus Fotos entfernt. Geben Sie oder der Empfang eine Handynummer oder E-Mail-Adresse an, wird sie für diesen einen Warteplatz, Termin oder diese Anfrage gespeichert, dazu der persönliche Link, die Geräte, die ihn geöffnet haben, und ob unsere Nachrichten hinausgingen.',
+      text: 'Was Sie eingeben: Ihr Name und, soweit Sie sie angeben, Wegzeit, Nachrichten, Medikament, Geburtsdatum, Telefonnummer, Besuchsgrund, Formularantworten, Unterschriften, Fotos und PDFs. Dazu kommen die Zeiten Ihres Besuchs, Notizen der Praxis und eine Adresse für Benachrichtigungen. Eine Zufallszahl steht für Ihr Gerät, und Ihre Sprache wird vermerkt. Ihre IP-Adresse dient dem Betrieb und dem Schutz vor Missbrauch; ein unlesbarer Fingerabdruck davon bleibt bei dem, was Sie senden, oder bei einer Sperre, und wird damit gelöscht. Ihr Standort wird nie abgefragt und aus Fotos entfernt. Geben Sie oder der Empfang eine Handynummer oder E-Mail-Adresse an, wird sie für diesen einen Warteplatz, Termin oder diese Anfrage gespeichert, dazu der persönliche Link, die Geräte, die ihn geöffnet haben, und ob unsere Nachrichten hinausgingen.',
     },
     why: {
       title: 'Wozu die Daten dienen',

@@ -70,7 +70,7 @@ export const patientPrivacy = {
     },
     what: {
       title: 'What is collected',
-      text: 'What you enter: your name and, where you give them, travel time, messages, medication, date of birth, phone number, reason for the visit, form answers, signatures, photos and PDFs. The times of your visit, the practice’s notes and an address for notifications are added. A random number stands for your device, and your language is noted. Your network address is used to deliver the service and to stop misuse. Your location is never read, and is removed from photos. If you or reception give a mobile number or an email address, it is kept for that one ticket, appointment or request, with its personal link, the devices that opened the link, and whether our messages went out.',
+      text: 'What you enter: your name and, where you give them, travel time, messages, medication, date of birth, phone number, reason for the visit, form answers, signatures, photos and PDFs. The times of your visit, the practice’s notes and an address for notifications are added. A random number stands for your device, and your language is noted. Your network address is used to deliver the service and to stop misuse; an unreadable fingerprint of it stays with what you send, or with a block, and goes with that. Your location is never read, and is removed from photos. If you or reception give a mobile number or an email address, it is kept for that one ticket, appointment or request, with its personal link, the devices that opened the link, and whether our messages went out.',
     },
     why: {
       title: 'What it is used for',

@@ -73,7 +73,7 @@ export const patientPrivacy: Words<typeof english> = {
     },
     what: {
       title: 'Données collectées',
-      text: 'Ce que vous saisissez : votre nom et, si vous les indiquez, temps de trajet, messages, médicament, date de naissance, téléphone, motif de la visite, réponses aux formulaires, signatures, photos et PDF. S’y ajoutent les heures de votre visite, les notes du cabinet et une adresse pour les notifications. Un nombre aléatoire représente votre appareil, et votre langue est notée. Votre adresse IP sert à fournir le service et à empêcher les abus. Votre position n’est jamais lue, et elle est retirée des photos. Si vous ou l’accueil indiquez un numéro de portable ou une adresse e-mail, ils sont conservés pour ce seul ticket, rendez-vous ou cette demande, avec son lien personnel, les appareils qui l’ont ouvert et l’état d’envoi de nos messages.',
+      text: 'Ce que vous saisissez : votre nom et, si vous les indiquez, temps de trajet, messages, médicament, date de naissance, téléphone, motif de la visite, réponses aux formulaires, signatures, photos et PDF. S’y ajoutent les heures de votre visite, les notes du cabinet et une adresse pour les notifications. Un nombre aléatoire représente votre appareil, et votre langue est notée. Votre adresse IP sert à fournir le service et à empêcher les abus. Une empreinte illisible en est gardée avec vos envois, ou avec un blocage, et disparaît avec eux. Votre position n’est jamais lue, et elle est retirée des photos. Si vous ou l’accueil indiquez un numéro de portable ou une adresse e-mail, ils sont conservés pour ce seul ticket, rendez-vous ou cette demande, avec son lien personnel, les appareils qui l’ont ouvert et l’état d’envoi de nos messages.',
     },
     why: {
       title: 'Finalité',

@@ -73,7 +73,7 @@ export const patientPrivacy: Words<typeof english> = {
     },
     what: {
       title: 'Quali dati vengono raccolti',
-      text: 'Ciò che inserisce: il nome e, se li indica, tempo di viaggio, messaggi, farmaco, data di nascita, telefono, motivo della visita, risposte ai moduli, firme, foto e PDF. Si aggiungono gli orari della visita, le note dello studio e un indirizzo per le notifiche. Un numero casuale rappresenta il dispositivo e viene annotata la lingua. L’indirizzo IP serve a fornire il servizio e a impedire abusi. La posizione non viene mai letta ed è rimossa dalle foto. Se lei o l’accettazione indicate un cellulare o un indirizzo e-mail, viene conservato solo per quel posto in coda, appuntamento o richiesta, insieme al link personale, ai dispositivi che l’hanno aperto e all’esito dei nostri messaggi.',
+      text: 'Ciò che inserisce: il nome e, se li indica, tempo di viaggio, messaggi, farmaco, data di nascita, telefono, motivo della visita, risposte ai moduli, firme, foto e PDF. Si aggiungono gli orari della visita, le note dello studio e un indirizzo per le notifiche. Un numero casuale rappresenta il dispositivo e viene annotata la lingua. L’indirizzo IP serve a fornire il servizio e a impedire abusi; una sua impronta illeggibile resta con ciò che invia, o con un blocco, e viene cancellata insieme. La posizione non viene mai letta ed è rimossa dalle foto. Se lei o l’accettazione indicate un cellulare o un indirizzo e-mail, viene conservato solo per quel posto in coda, appuntamento o richiesta, insieme al link personale, ai dispositivi che l’hanno aperto e all’esito dei nostri messaggi.',
     },
     why: {
       title: 'A cosa servono',

@@ -73,7 +73,7 @@ export const patientPrivacy: Words<typeof english> = {
     },
     what: {
       title: 'Hangi veriler toplanır',
-      text: 'Girdiğiniz bilgiler: adınız ve, belirtirseniz, yol süresi, mesajlar, ilaç, doğum tarihi, telefon numarası, ziyaret nedeni, form yanıtları, imzalar, fotoğraflar ve PDF’ler. Bunlara ziyaret saatleriniz, muayenehanenin notları ve bildirimler için bir adres eklenir. Cihazınızı rastgele bir sayı temsil eder ve diliniz kaydedilir. IP adresiniz hizmeti sunmak ve kötüye kullanımı önlemek için kullanılır. Konumunuz hiçbir zaman okunmaz ve fotoğraflardan silinir. Siz veya resepsiyon bir cep numarası ya da e-posta adresi verirseniz, yalnızca o sıra, randevu veya talep için; kişisel bağlantısı, bağlantıyı açan cihazlar ve mesajlarımızın gidip gitmediği bilgisiyle birlikte saklanır.',
+      text: 'Girdiğiniz bilgiler: adınız ve, belirtirseniz, yol süresi, mesajlar, ilaç, doğum tarihi, telefon numarası, ziyaret nedeni, form yanıtları, imzalar, fotoğraflar ve PDF’ler. Bunlara ziyaret saatleriniz, muayenehanenin notları ve bildirimler için bir adres eklenir. Cihazınızı rastgele bir sayı temsil eder ve diliniz kaydedilir. IP adresiniz hizmeti sunmak ve kötüye kullanımı önlemek için kullanılır; okunamayan bir özeti gönderdiklerinizle veya bir engelle birlikte saklanır ve onlarla birlikte silinir. Konumunuz hiçbir zaman okunmaz ve fotoğraflardan silinir. Siz veya resepsiyon bir cep numarası ya da e-posta adresi verirseniz, yalnızca o sıra, randevu veya talep için; kişisel bağlantısı, bağlantıyı açan cihazlar ve mesajlarımızın gidip gitmediği bilgisiyle birlikte saklanır.',
     },
     why: {
       title: 'Ne için kullanılır',

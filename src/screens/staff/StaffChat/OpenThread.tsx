@@ -18,7 +18,7 @@ import {Notice} from '#components/ui/Notice';
 import {Row} from '#components/ui/Row';
 import {Text} from '#components/ui/Text';
 import {ToRecord} from '../shared/gdt/ToRecord';
-import {RemoveAndBlockButton} from '../shared/RemoveAndBlockButton';
+import {removeAndBlock} from '../shared/removeAndBlock';
 import {SavedReplies} from './SavedReplies';
 import {ThreadHeader} from './ThreadHeader';
 import {ThreadTicket} from './ThreadTicket';
@@ -51,15 +51,23 @@ export function OpenThread({thread, onBack}: Props): ReactElement {
   const name = thread.patientName ?? t('chat.nameless');
   const foreign = language !== useLanguage() && language;
   const offersReplies = chatEnabled && choices.length > 0;
+  const blocking = {
+    label: t('source.remove'),
+    destructive: true,
+    onPress: () => removeAndBlock(id, {onRemoved: onBack}),
+  };
   const empty = <Empty icon="message-circle" title={words('chat.empty')} hint={t('chat.emptyHint')} />;
   return (
     <View style={styles.columns}>
       <View style={styles.fill}>
-        <ThreadHeader name={name} onBack={wide ? undefined : onBack}>
+        <ThreadHeader
+          name={name}
+          onBack={wide ? undefined : onBack}
+          menu={<Menu label={words('common.more')} items={[blocking]} />}
+        >
           <LanguageTag language={language} />
           {ticketId && !hasSide && <ThreadTicket ticketId={ticketId} asLine />}
           {messages.length > 0 && <ToRecord small kind="chat" id={id} />}
-          <RemoveAndBlockButton recordId={id} onRemoved={onBack} />
         </ThreadHeader>
         <Conversation
           side="staff"

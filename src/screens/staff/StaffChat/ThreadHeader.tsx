@@ -1,5 +1,5 @@
 import type {ReactElement, ReactNode} from 'react';
-import {ScrollView} from 'react-native';
+import {ScrollView, View} from 'react-native';
 import {useWords} from '#common/i18n';
 import {makeStyles} from '#common/theme';
 import {IconButton} from '#components/ui/IconButton';
@@ -11,11 +11,12 @@ interface Props {
   name: string;
   /** On a phone, where the chat is the whole page. */
   onBack?: () => void;
+  menu: ReactNode;
   children: ReactNode;
 }
 
 /** With large text it scrolls, rather than push the messages off the screen. */
-export function ThreadHeader({name, onBack, children}: Props): ReactElement {
+export function ThreadHeader({name, onBack, menu, children}: Props): ReactElement {
   const words = useWords();
   const styles = useStyles();
   const isPage = onBack !== undefined;
@@ -31,6 +32,7 @@ export function ThreadHeader({name, onBack, children}: Props): ReactElement {
         </Text>
         {children}
       </Row>
+      <View style={styles.menu}>{menu}</View>
     </ScrollView>
   );
 }
@@ -46,5 +48,6 @@ const useStyles = makeStyles(({colors, space}) => ({
   },
   content: {flexDirection: 'row', paddingHorizontal: space.l},
   back: {marginLeft: -space.m},
+  menu: {paddingTop: space.xs},
   facts: {paddingVertical: space.m},
 }));
