@@ -2,7 +2,7 @@ import {sql, SqliteAdapter} from 'kysely';
 import type {Schema} from './columns';
 import type {StoredData} from './storedData';
 
-const READ_BY_THE_SEARCH = ['id', 'day', 'minutes', 'evenIfClosed', 'kindIds', 'online', 'state'];
+const READ_BY_THE_SEARCH = ['id', 'minutes', 'evenIfClosed', 'kindIds', 'online', 'state'];
 
 /**
  * So that the search for a free time steps over no booked slot. On SQLite it holds all that is read, which saves a

@@ -36,8 +36,8 @@ export type FreeDays = z.infer<typeof FreeDays>;
 export const FIRST_FREE_DAYS = 3;
 export const MOST_FREE_DAYS = 24;
 const MOST_CALENDAR_DAYS = 31;
-/** `inFreeDays` is passed by at most one day's slots. */
-export const MOST_SLOTS = {inPractice: 500_000, inCalendar: 30_000, inFreeDays: 8000} as const;
+/** Free days pass theirs by at most one day's slots. `inFirstFreeDays` holds where no number of days is asked for. */
+export const MOST_SLOTS = {inPractice: 500_000, inCalendar: 30_000, inFreeDays: 8000, inFirstFreeDays: 400} as const;
 
 export const SeriesInput = z
   .object({
@@ -63,6 +63,7 @@ export const SeriesInput = z
 const wanted = {queueId: Id, kindId: Id, minutes: queryNumber(1, 1440)};
 
 const QueueDays = z.object({queueId: Id, from: DayInput, until: DayInput}).check(inOrder);
+const ToCancel = z.object({bookingIds: z.array(z.string())});
 
 export const slotProblems = problems({
   slot_overlap: [409, 'The series overlaps a slot of this queue'],
@@ -134,9 +135,18 @@ export const slotRoutes = {
     who: ['staff'],
     body: QueueDays,
     /** The bookings that it would cancel, sorted by id. */
-    shown: z.object({bookingIds: z.array(z.string())}),
+    shown: ToCancel,
     /** `unreachable` are the bookings without a device. `GET /cancellations` has their names and phone numbers. */
     answer: z.object({slots: z.number(), bookings: z.number(), unreachable: z.array(z.string())}),
+  }),
+  toCancel: route({
+    method: 'GET',
+    path: '/slots/cancel',
+    summary: 'The bookings that cancelling these days would cancel, sorted by id',
+    who: ['staff'],
+    query: QueueDays,
+    answer: ToCancel,
+    live: true,
   }),
   clearDays: route({
     method: 'POST',

@@ -167,3 +167,33 @@ test('all proposals of a plan can be taken together', async () => {
   });
   await fc.assert(holds, {seed: 7, numRuns: 8});
 });
+
+test("the day before, no workflow runs for an absent doctor's patient until the visit can take place", async () => {
+  const {server, admin, code, own, book, away} = await twoDoctors();
+  await admin.post('/workflows', {trigger: 'slot_tomorrow', action: 'send_chat', payload: 'Bis morgen!'});
+  const [moved, kept] = [await book(own[0]), await book(own[1])];
+  const absence = await away();
+  async function chats() {
+    await server.catchUp();
+    await server.catchUp();
+    return Promise.all(
+      [moved, kept].map(async ({device}) => (await device.get(`/practices/${code}/messages`)).items.length),
+    );
+  }
+  server.clock.set('2027-02-01T16:00:00Z');
+  expect(await chats()).toEqual([0, 0]);
+  expect(await admin.post('/reminders')).toMatchObject({sent: 0, already: 0});
+  await absence.moveAll({unmoved: (await absence.plan()).unmoved.slice(0, 1)});
+  expect(await chats()).toEqual([1, 0]);
+  await admin.delete(absence.path);
+  expect(await chats()).toEqual([1, 1]);
+});
+
+test('equally good times are shared out among the colleagues', async () => {
+  const {admin, colleagueId, own, book, addSlots, away} = await twoDoctors();
+  const thirdId = (await admin.post('/queues', {name: 'Dr. Nowak'})).id;
+  await addSlots({queueId: thirdId});
+  for (const slot of own.slice(0, 4)) await book(slot);
+  const {unmoved} = await (await away()).plan();
+  expect(unmoved.map(({proposal}) => proposal.queueId)).toEqual([colleagueId, thirdId, colleagueId, thirdId]);
+});

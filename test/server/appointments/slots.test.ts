@@ -233,3 +233,22 @@ test('any span of days lists what the whole year holds of it, near or far, as sl
     server.clock.advance(25 * MINUTE);
   }
 });
+
+test('the first answer of a large practice holds fewer days, and more can be asked for', async () => {
+  const {server, code, addSlots, addQueue} = await openCalendar(await testServer());
+  const week = {until: '2027-02-05', startTime: '06:00', endTime: '23:00', minutes: 5};
+  await addSlots(week);
+  await addSlots({...week, queueId: await addQueue('Dr. Nowak')});
+  const ask = (query = '') => server.nobody.get(`/practices/${code}/free-days?${query}`);
+  expect(await ask()).toMatchObject({days: [{day: TUESDAY}], nextDay: '2027-02-03', lastDay: '2027-02-05'});
+  expect((await ask('days=3')).days).toHaveLength(3);
+});
+
+test('says beforehand which bookings cancelling some days would cancel', async () => {
+  const {admin, queueId, addSlots, book} = await openCalendar(await testServer());
+  const slots = await addSlots({until: '2027-02-03'});
+  const [{id}] = [await book(slots[0]), await book(slots.at(-1))];
+  expect(await admin.get(`/slots/cancel?queueId=${queueId}&from=${TUESDAY}&until=${TUESDAY}`)).toEqual({
+    bookingIds: [id],
+  });
+});

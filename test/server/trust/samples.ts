@@ -177,6 +177,7 @@ function inputsOf(practice: BusyPractice, patient: BusyPatient, who: Who): Recor
     'PUT /second-calendar': {body: {isOn: true}},
     'PUT /second-calendar/:id': {body: {...visit, isEntered: true}},
     'GET /practices/:code/wait.svg': {query: {queueId}},
+    'GET /slots/cancel': {query: days},
     'POST /slots/cancel': {body: days},
     'POST /slots/clear': {body: days},
     'POST /slots/:id/book': {as: asNewcomer, params: {id: practice.freeSlot.id}, body: {name: patientName, kindId}},

@@ -118,6 +118,8 @@ export async function moveBooking(
   const placed = await updateBooking(scope, isMove ? await releaseTicket(scope, booking) : booking, {
     ...placedAt(time),
     ...(isMove && NO_ADVICE),
+    // Another doctor or kind may have workflows of its own.
+    reminded: false,
     ...(dayOf(time.start, timeZone) !== dayOf(booking.start, timeZone) && reminderFor(scope, time)),
     sequence: booking.sequence + 1,
   });

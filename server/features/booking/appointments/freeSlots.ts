@@ -5,7 +5,7 @@ import {dayOf, instantOf, iso, type Day, type Instant} from '#common/domain/time
 import type {Scope} from '#server/db/scope';
 import {findKind, listKinds} from '../kinds/kinds';
 import {freeByDay, type Order} from './freeByDay';
-import {blockRule, isKindOffered, offeredQueueIds, offeredSpan, workingTimeOn, type OfferedSlot} from './offers';
+import {blockRule, isKindOffered, offeredQueueIds, offeredSpan, workingTimeOn, type WorkingTime} from './offers';
 import {spanOfDays, type Booker} from './queries';
 import type {BookingRow, SlotRow} from './tables';
 
@@ -34,7 +34,7 @@ interface Search {
   minutes?: number;
   by: Booker['kind'];
   /** Each day's rule, asked for once for all doctors. */
-  workingTimes: Map<Day, (slot: OfferedSlot) => boolean>;
+  workingTimes: Map<Day, WorkingTime>;
 }
 
 async function searchFor(scope: Scope, filter: SlotFilter): Promise<Search> {
@@ -76,10 +76,10 @@ async function* daysOf(
   for await (const {day, slots} of freeByDay(scope, queueId, span, order)) {
     const isWorking = workingTimes.get(day) ?? (await workingTimeOn(scope, day));
     workingTimes.set(day, isWorking);
-    const free = slots.filter(slot => slot.start >= from && isAllowed(slot) && isWorking(slot));
+    const free = slots.filter(slot => slot.start >= from && isAllowed(slot) && isWorking(slot, queueId));
     const starts =
       minutes === undefined
-        ? free.map(slotView)
+        ? free.map(({id, start, minutes: length}) => slotView({id, queueId, start, minutes: length}))
         : fitsIn(free, minutes, Math.min(minutes, ...lengths)).map(({slot: {id, start}, gapFree}) => ({
             id,
             queueId,
@@ -156,10 +156,11 @@ export async function firstFreeSlots(
 
 export async function listFreeDays(
   scope: Scope,
-  {days: count = FIRST_FREE_DAYS, ...filter}: SlotFilter & {days?: number},
+  {days: count, ...filter}: SlotFilter & {days?: number},
 ): Promise<FreeDays> {
   const search = await searchFor(scope, filter);
-  const {days, nextDay} = await firstDays(scope, search, count, MOST_SLOTS.inFreeDays);
+  const most = count ? MOST_SLOTS.inFreeDays : MOST_SLOTS.inFirstFreeDays;
+  const {days, nextDay} = await firstDays(scope, search, count ?? FIRST_FREE_DAYS, most);
   if (days.length === 0 && !filter.from && !filter.queueId) return {days, nextDay, lastDay: null, queueIds: []};
 
   const anyTime = await searchFor(scope, {...filter, from: undefined, queueId: undefined});

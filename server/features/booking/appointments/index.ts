@@ -53,6 +53,7 @@ const slotEndpoints = implement(slotRoutes, {
     current: ({scope, body}) => bookingsToCancel(scope, body),
     run: ({scope, body}) => cancelDays(scope, body),
   },
+  toCancel: ({scope, query}) => bookingsToCancel(scope, query),
   clearDays: async ({scope, body}) => ({slots: await clearDays(scope, body)}),
 });
 

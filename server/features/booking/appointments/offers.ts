@@ -12,7 +12,8 @@ import {absentSpansByQueue} from './absentTime';
 import type {Booker} from './queries';
 import type {SlotRow} from './tables';
 
-export type OfferedSlot = Omit<SlotRow, 'practiceId' | 'state' | 'scheduled' | 'expiresAt'>;
+/** No more than the rules need: a search reads thousands, and each text column adds a fifth to that. */
+export type OfferedSlot = Omit<SlotRow, 'practiceId' | 'queueId' | 'day' | 'state' | 'scheduled' | 'expiresAt'>;
 
 /** The starts that are offered. Notice and horizon bind patients only. */
 export const offeredSpan = ({practice, now}: Scope, by: Booker['kind']): {from: Instant; before: Instant} =>
@@ -26,16 +27,18 @@ export async function offeredQueueIds(scope: Scope, by: Booker['kind']): Promise
 
 const closedDaysIn = cached(({practice}, year: string) => closedDaysOf(practice, `${year}-01-01`, `${year}-12-31`));
 
+export type WorkingTime = (slot: OfferedSlot, queueId: string) => boolean;
+
 /** Tells whether the doctor works at the time of a slot of this day. The desk is not offered other slots, but may book them. */
-export async function workingTimeOn(scope: Scope, day: Day): Promise<(slot: OfferedSlot) => boolean> {
+export async function workingTimeOn(scope: Scope, day: Day): Promise<WorkingTime> {
   const closed = (await closedDaysIn(scope, day.slice(0, 4))).has(day);
   const absent = await absentSpansByQueue(scope);
   // Set where staff have closed today.
   const reopens = new Map((await scope.allRows('queues')).map(({id, closedUntil}) => [id, closedUntil]));
-  return slot =>
+  return (slot, queueId) =>
     (!closed || slot.evenIfClosed) &&
-    slot.start >= (reopens.get(slot.queueId) ?? 0) &&
-    !runsInto(slot, absent.get(slot.queueId) ?? []);
+    slot.start >= (reopens.get(queueId) ?? 0) &&
+    !runsInto(slot, absent.get(queueId) ?? []);
 }
 
 export const isKindOffered = (kind: Kind, queueId: string, by: Booker['kind']): boolean =>

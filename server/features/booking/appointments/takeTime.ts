@@ -58,7 +58,8 @@ async function refusePatient(scope: Scope, visit: Visit, slots: SlotRow[], own?:
   const {from, before} = offeredSpan(scope, 'patient');
   if (visit.start < from || visit.start >= before) throw new Refusal(bookingProblems.slot_not_bookable);
   for (const slot of slots) {
-    if (!(await workingTimeOn(scope, slot.day))(slot)) throw new Refusal(bookingProblems.slot_not_bookable);
+    if (!(await workingTimeOn(scope, slot.day))(slot, slot.queueId))
+      throw new Refusal(bookingProblems.slot_not_bookable);
   }
 }
 

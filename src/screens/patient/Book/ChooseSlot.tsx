@@ -48,10 +48,11 @@ interface Props {
 const MORE_DAYS = 7;
 
 /** The list grows up to what one answer holds, and then turns the page. */
-const widened = ({days = FIRST_FREE_DAYS}: SlotSearch, free: FreeDays): SlotSearch =>
-  days + MORE_DAYS <= MOST_FREE_DAYS && free.days.length >= days
-    ? {days: days + MORE_DAYS}
-    : {from: free.nextDay ?? undefined, days: undefined};
+function widened({days}: SlotSearch, free: FreeDays): SlotSearch {
+  const more = (days ?? FIRST_FREE_DAYS) + MORE_DAYS;
+  const isFull = more > MOST_FREE_DAYS || free.days.length < (days ?? 0);
+  return isFull ? {from: free.nextDay ?? undefined, days: undefined} : {days: more};
+}
 
 /** Of the first day's times, the first that leaves no gap. */
 function NextFree({slots, onChoose}: {slots: FreeSlot[]} & Pick<Props, 'onChoose'>): ReactElement | null {

@@ -1,12 +1,10 @@
 import type {ReactElement} from 'react';
-import {bookingRoutes} from '#common/contract/bookings';
 import {check} from '#common/contract/problems';
 import {slotRoutes} from '#common/contract/slots';
 import {useAction} from '#common/data/useAction';
 import {useFields} from '#common/data/useFields';
 import {useTimes} from '#common/data/useTimes';
 import {useView} from '#common/data/useView';
-import {isOver} from '#common/domain/booking/booking';
 import {withYears} from '#common/domain/booking/plannedDays';
 import {useStaffWords, useWords} from '#common/i18n';
 import {toast} from '#common/overlays';
@@ -26,7 +24,7 @@ interface Props {
 }
 
 /** Cancels a doctor's days, or deletes their free slots. It says whom that affects before anything happens. */
-export function DaysDialog({kind, calendar: {day, today, now, queues, queueId}, onClose, onTell}: Props): ReactElement {
+export function DaysDialog({kind, calendar: {day, today, queues, queueId}, onClose, onTell}: Props): ReactElement {
   const t = useStaffWords();
   const words = useWords();
   const times = useTimes();
@@ -36,17 +34,11 @@ export function DaysDialog({kind, calendar: {day, today, now, queues, queueId}, 
   const cancel = useAction('staff', slotRoutes.cancelDays);
   const clear = useAction('staff', slotRoutes.clearDays);
   const days = check(schema, withYears(fields.values, today)).value;
-  const bookings = useView('staff', bookingRoutes.list, kind === 'cancelDay' ? {query: {}} : null, {memoryOnly: true});
-  const affected =
-    days &&
-    bookings.data?.items.filter(booking => {
-      const onDay = times.dayOf(booking.start);
-      const inRange = booking.queueId === days.queueId && onDay >= days.from && onDay <= days.until;
-      return inRange && booking.state === 'booked' && !isOver(booking, now);
-    });
+  const query = kind === 'cancelDay' && days;
+  const affected = useView('staff', slotRoutes.toCancel, query ? {query} : null, {memoryOnly: true}).data?.bookingIds;
 
   async function cancelDays(): Promise<void> {
-    const shown = {bookingIds: (affected ?? []).map(({id}) => id).sort()};
+    const shown = {bookingIds: affected ?? []};
     const outcome = await fields.submit(body => cancel.run({body, shown}));
     if (!outcome?.ok) return;
     toast(t('appointments.cancelDay.done', {count: outcome.answer.slots}));
