@@ -85,6 +85,8 @@ export async function requests(schema: Schema, data: StoredData): Promise<void> 
   await index(schema, 'requests', ['expiresAt']);
   await schema.alterTable('contacts').addColumn('requestId', 'text', partOf('requests')).execute();
   await indexWhereSet(schema, 'contacts', 'requestId');
+  await schema.alterTable('contacts').addColumn('answerCardId', 'text', partOf('cards')).execute();
+  await indexWhereSet(schema, 'contacts', 'answerCardId');
   await moveRows(schema, data, 'prescriptions', fromPrescription);
   await moveRows(schema, data, 'submissions', fromSubmission);
 

@@ -2,6 +2,7 @@ import {INBOX_PAGE} from '#common/contract/inbox';
 import {DAY, HOUR} from '#common/domain/time';
 import {expect, expectAccessible, test} from '#test/support/browser';
 import {letTimePass, writeOnScreen} from '#test/support/chatScreens';
+import {phonePhoto} from '#test/support/files';
 import {FRIDAY_EVENING, inboxPractice, MONDAY_OPENING} from '#test/support/inbox';
 import {button, inDialog} from '#test/support/locators';
 
@@ -104,8 +105,10 @@ test('over Easter a request waits for Tuesday, is asked about, and is asked for 
   await phone.goto(`/p/${code}/prescription`);
   await expect(card(phone, 'Ramipril')).toContainText('Which strength, and how much do you take?');
   await phone.getByLabel('Your reply').fill('5 mg, one a day');
+  const [chooser] = await Promise.all([phone.waitForEvent('filechooser'), button(phone, 'Choose photos').click()]);
+  await chooser.setFiles({name: 'box.jpg', mimeType: 'image/jpeg', buffer: await phonePhoto()});
   await button(phone, 'Send reply').click();
-  await expect(card(desk, 'Anna Berg')).toContainText(/Replied.*Which strength.*5 mg, one a day/);
+  await expect(card(desk, 'Anna Berg')).toContainText(/1 file.*Replied.*Which strength.*5 mg, one a day/);
   await button(desk, 'Ready').click();
   await desk.getByRole('menuitem', {name: 'Paper, at the desk'}).click();
   await expect(card(phone, 'Ramipril')).toContainText('Collect the paper prescription');

@@ -75,6 +75,8 @@ test.each([
   // As release 1.0 stored them.
   [{key: 'birthDate', label: 'Wann sind Sie geboren?'}, '14.03.2090', ['born_in_future']],
   [{key: 'a', label: 'Geburtsdatum:'}, '14.03.2090', ['born_in_future']],
+  [{key: 'a', label: 'Wann sind Sie geboren?'}, '14.03.2090', ['born_in_future']],
+  [{key: 'a', label: 'Birthday'}, '14.03.2090', ['born_in_future']],
   [{key: 'a', label: 'Voraussichtliches Geburtsdatum'}, '14.03.2027', '2027-03-14'],
 ])('the date question %o reads %s as %s', (field, typed, expected) => {
   const rule = filledIn([{...field, type: 'date', required: true} as FormField], '2027-02-01');

@@ -25,4 +25,5 @@ export {birthDateOf} from './forms/birthDate';
 export {readFormCard} from './forms/cards';
 export {publishedForm} from './forms/forms';
 export {noteEndings} from './unanswered/endings';
-export {findRequest, viewOf as requestView} from './records/rows';
+export {linkedRequestView} from './records/linkedView';
+export {findRequest} from './records/rows';

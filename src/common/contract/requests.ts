@@ -241,9 +241,14 @@ export const requestRoutes = {
     path: '/requests/:id/reply',
     summary: "Replies to the practice's question. With `askedAt`, only to the question that was asked then",
     who: ['patient'],
-    body: z.object({text: text(LIMITS.note), askedAt: z.optional(InstantInput)}),
+    body: z.object({text: text(LIMITS.note), askedAt: z.optional(InstantInput), attachments: z.optional(FileIds)}),
     answer: OwnRequest,
-    problems: [requestProblems.already_answered, requestProblems.no_open_question, ticketProblems.device_blocked],
+    problems: [
+      requestProblems.already_answered,
+      requestProblems.no_open_question,
+      ticketProblems.device_blocked,
+      ...Object.values(attachProblems),
+    ],
   }),
 };
 

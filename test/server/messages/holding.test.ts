@@ -72,6 +72,14 @@ test('a closed day that is added, or taken away, moves the delivery', async () =
   expect((await patient.get(`/requests/${id}`)).deliverAt).toBe(MONDAY_OPENING);
 });
 
+test('what waits goes to the staff who close the practice for longer than it can wait', async () => {
+  const {admin, queueId, send} = await openAt(FRIDAY_EVENING);
+  const {id} = await send(HELD);
+  await admin.post('/absences', {queueIds: [queueId], from: '2027-02-08', until: '2027-02-26'});
+  expect(await idsIn(admin, '/inbox')).toEqual([id]);
+  expect((await admin.get('/inbox/summary')).kinds[0].expiring).toBe(1);
+});
+
 test('staff can open what waits, which starts its 24 hours; until then the patient can withdraw it', async () => {
   const {server, admin, patient, send, request} = await openAt(FRIDAY_EVENING);
   const keyed = {'idempotency-key': 'one'};

@@ -4,6 +4,7 @@ import {INBOX_PAGE} from '#common/contract/inbox';
 import {LIMITS} from '#common/domain/limits';
 import {KINDS, REQUEST_KINDS} from '#common/domain/requests/kinds';
 import {DAY, HOUR, MINUTE} from '#common/domain/time';
+import {lookAt, phonePhoto} from '#test/support/files';
 import {inboxPractice} from '#test/support/inbox';
 import {testServer} from '#test/support/onBothDatabases';
 import {outcome} from '#test/support/waitingRoom';
@@ -93,6 +94,53 @@ test('an answer from the last hour can be read whole for a day, and the request 
   server.clock.advance(MINUTE);
   await server.catchUp();
   expect(await tablesQuoting(server, ['Insulin', id])).toEqual([]);
+});
+
+test('the link opens an answer for as long as it lasts, also once its request is gone', async () => {
+  const {server, code, send, atDesk} = await open();
+  const birthDate = '1948-03-14';
+  const guarded = await send({birthDate, email: 'anna@example.org'});
+  const [unguarded, unanswered] = [await send(), await send()];
+  const claim = (device, {link}, more = {}) =>
+    device.request('POST', `/practices/${code}/claims`, {token: link.split('#')[1], ...more});
+  const cardsOf = async device => (await device.get(`/practices/${code}/cards`)).items;
+  const [early, late, stranger] = [server.patient(), server.patient(), server.patient()];
+  await claim(early, guarded, {birthDate});
+  server.clock.advance(23.5 * HOUR);
+  const desk = await atDesk();
+  const answer = {state: 'ready', outcome: 'paper', message: 'From noon'};
+  for (const {id} of [guarded, unguarded]) await desk.patch(`/requests/${id}`, answer);
+
+  server.clock.advance(DAY - MINUTE);
+  await server.catchUp();
+  expect(await tablesQuoting(server, ['Anna Berg', 'anna@example.org'])).toEqual([]);
+  expect(await outcome(claim(late, guarded))).toBe('422 birth_date_needed');
+  expect((await claim(late, guarded, {birthDate})).body).toMatchObject({text: 'Insulin', ...answer});
+  for (const device of [early, late]) expect(await cardsOf(device)).toMatchObject([{text: 'Insulin', answer}]);
+  expect(JSON.stringify(await cardsOf(late))).not.toContain(birthDate);
+
+  const seen = [(await claim(stranger, unguarded)).body, ...(await cardsOf(stranger))];
+  expect(seen).toMatchObject([{outcome: 'paper'}, {answer: {outcome: 'paper'}}]);
+  expect(JSON.stringify(seen)).not.toMatch(/Insulin|From noon/);
+  expect(await outcome(claim(stranger, unanswered))).toBe('404 not_found');
+
+  server.clock.advance(MINUTE);
+  await server.catchUp();
+  expect(await outcome(claim(late, guarded, {birthDate}))).toBe('404 not_found');
+  expect(await tablesQuoting(server, ['Insulin', birthDate, guarded.id])).toEqual([]);
+});
+
+test('a reply can add photos, up to the limit of the whole request', async () => {
+  const {admin, code, patient, send} = await open();
+  const photo = await phonePhoto();
+  const ids = ['a', 'b', 'c', 'd', 'e', 'f'];
+  for (const id of ids) await patient.put(`/practices/${code}/uploads/${id}`, photo);
+  const path = `/requests/${(await send({attachments: ids.slice(0, 4)})).id}`;
+  await admin.post(`${path}/questions`, {text: 'A photo of the box, please'});
+  const reply = (attachments: string[]) => patient.request('POST', `${path}/reply`, {text: 'Here', attachments});
+  expect(await outcome(reply(['e', 'f']))).toBe('422 too_many_files');
+  expect((await reply(['e'])).body.attachments.map(({id}) => id)).toEqual(ids.slice(0, 5));
+  expect(await lookAt(await admin.get(`${path}/attachments/e`))).toMatchObject({format: 'jpeg'});
 });
 
 test('both sides learn what expired unfinished, and what staff read is never among it', async () => {

@@ -1,6 +1,6 @@
 import {randomUUID} from 'node:crypto';
 import type {Card, CARD_KINDS, CardKind, CardType, Trigger} from '#common/contract/cards';
-import {iso, RETENTION, type Instant} from '#common/domain/time';
+import {iso, RETENTION, type Day, type Instant} from '#common/domain/time';
 import type {Sealed} from '#server/adapters/crypto/seal';
 import {found} from '#server/core/refusal';
 import {cached} from '#server/db/cached';
@@ -9,7 +9,10 @@ import type {Scope} from '#server/db/scope';
 import type {Row} from '#server/db/tables';
 import {linkedRecords} from '../contacts/access';
 
-type Content = Pick<Card, 'text' | 'at' | 'preset' | 'minutes' | 'bookingId' | 'requestKind' | 'sentAt' | 'answer'>;
+type Content = Pick<Card, 'text' | 'at' | 'preset' | 'minutes' | 'bookingId' | 'requestKind' | 'sentAt' | 'answer'> & {
+  /** Of an answered request, since its link asks for it. */
+  birthDate?: Day;
+};
 
 declare module '#server/db/tables' {
   interface Tables {
@@ -99,9 +102,10 @@ const storedCards = cached(async (scope, deviceRef: string) => {
   return rows
     .sort((a, b) => a.rev - b.rev || (a.id < b.id ? -1 : 1))
     .map(row => {
-      // An answer quotes the request, which such a device may not read.
-      const isWithheld = linked.get(row.refId ?? '') === 'limited' && ['prescription', 'request'].includes(row.type);
-      return openCard(scope, isWithheld ? {...row, content: null} : row);
+      const card = openCard(scope, row);
+      if (!card.answer || linked.get(row.refId ?? '') !== 'limited') return card;
+      // Such a device learns how the request was settled, and nothing that anybody wrote.
+      return {...card, text: undefined, answer: {...card.answer, reasonPreset: null, message: null}};
     });
 });
 

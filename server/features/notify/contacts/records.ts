@@ -2,6 +2,7 @@ import type {Language} from '#common/domain/languages';
 import type {RecordKind} from '#common/domain/practice/personalLink';
 import type {Day, Instant} from '#common/domain/time';
 import type {Scope} from '#server/db/scope';
+import {answerCardOf} from '../cards/answerCards';
 
 /** What the record itself knows of its patient. It is read from there each time, so no copy can go out of date. */
 export interface RecordFacts {
@@ -12,7 +13,7 @@ export interface RecordFacts {
   expiresAt: Instant;
 }
 
-/** Undefined once the record has expired. */
+/** Undefined once the record has expired, and with a request its answer too. */
 export const FACTS_OF: Record<RecordKind, (scope: Scope, id: string) => Promise<RecordFacts | undefined>> = {
   async ticket(scope, id) {
     const row = (await scope.allRows('tickets')).find(ticket => ticket.id === id);
@@ -25,6 +26,8 @@ export const FACTS_OF: Record<RecordKind, (scope: Scope, id: string) => Promise<
   async request(scope, id) {
     const request = scope.from('requests').select(['id', 'deviceRef', 'language', 'content', 'expiresAt']);
     const row = await request.where('id', '=', id).executeTakeFirst();
-    return row && {...row, ...scope.open(row, 'content')};
+    if (row) return {...row, ...scope.open(row, 'content')};
+    const card = await answerCardOf(scope, id);
+    return card && {...card, language: null, phone: null, birthDate: card.birthDate ?? null};
   },
 };

@@ -17,6 +17,8 @@ declare module '#server/db/tables' {
       ticketId: string | null;
       bookingId: string | null;
       requestId: string | null;
+      /** Takes the place of a request that has expired, so that its link opens the answer for as long as that lasts. */
+      answerCardId: string | null;
       /** The ticket that a booking's check-in made. It shares the booking's contact, link and devices. */
       checkInId: string | null;
       token: Sealed<string>;

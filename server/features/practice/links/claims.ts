@@ -8,7 +8,7 @@ import {bookingViewFor, findBooking, isDoctorAbsent} from '#server/features/book
 import {refuseBlocked} from '#server/features/identity';
 import {accessTo, contactOfToken, linkDevice, smsNumberOf, type Access, type Contact} from '#server/features/notify';
 import {claimSlip, findTicket, makeRoomForTicket, patientTicketView} from '#server/features/queue';
-import {findRequest, requestView} from '#server/features/requests';
+import {linkedRequestView} from '#server/features/requests';
 import {asksBirthDate, triesLeft, tryBirthDate} from './birthDate';
 
 type Claiming = Request<typeof linkRoutes.claim>;
@@ -37,7 +37,7 @@ async function preview(scope: Scope, caller: Patient, token: string): Promise<Li
 
 async function viewOf(scope: Scope, caller: Patient, {kind, id}: Pick<Contact, 'kind' | 'id'>): Promise<Claimed> {
   if (kind === 'ticket') return {record: kind, ...(await patientTicketView(scope, id))};
-  if (kind === 'request') return {record: kind, ...(await requestView(scope, await findRequest(scope, caller, id)))};
+  if (kind === 'request') return {record: kind, ...(await linkedRequestView(scope, caller, id))};
   return {record: kind, ...(await bookingViewFor(scope, caller, found(await findBooking(scope, id))))};
 }
 

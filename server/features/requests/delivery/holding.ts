@@ -62,7 +62,10 @@ export async function replanHeld(scope: Scope): Promise<void> {
   for (const {id, hold, createdAt, deliverAt} of held) {
     await scope.commitSoFar();
     const delivery = heldDelivery(openings, createdAt, scope.now);
-    const next = delivery.mode === 'now' ? schedule(hold, scope.now) : heldSchedule(delivery, createdAt);
+    // Where it could not wait for the next opening any more, those who have just closed the practice are its last readers.
+    const next = ['now', 'closed'].includes(delivery.mode)
+      ? schedule(hold, scope.now)
+      : heldSchedule(delivery, createdAt);
     if (next.deliverAt !== deliverAt || next.hold !== hold) await scope.updateRow('requests', id, next);
   }
 }

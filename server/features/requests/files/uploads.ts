@@ -7,6 +7,7 @@ import type {Sealed} from '#server/adapters/crypto/seal';
 import {Refusal} from '#server/core/refusal';
 import {inBackups, keptFor} from '#server/db/retention';
 import type {Scope} from '#server/db/scope';
+import type {Row} from '#server/db/tables';
 import {noteOrigin, refuseBlocked, refuseSending, type Sending} from '#server/features/identity';
 import {bytesInUse, giveBlobTo, type BlobKey} from '#server/db/blobs';
 
@@ -75,19 +76,21 @@ export async function addUpload(sending: Sending, deviceRef: string, file: Store
   return uploadView({file, expiresAt});
 }
 
-/** Makes the device's uploads part of its new request, with which they are then held, expire and are erased. */
+/** Makes the device's uploads part of a request, after those that it has, with which they are then held, expire and are erased. */
 export async function attachUploads(
   scope: Scope,
-  {id: requestId, deviceRef}: {id: string; deviceRef: string},
+  request: Pick<Row<'requests'>, 'id' | 'files'>,
+  deviceRef: string,
   ids: readonly string[],
 ): Promise<Sealed<StoredFile[]>> {
+  const requestId = request.id;
   const own = await uploadsOf(scope, deviceRef);
   const uploads = [...new Set(ids)].map(id => {
     const upload = own.find(({file}) => file.id === id);
     if (!upload) throw new Refusal(attachProblems.file_gone);
     return upload;
   });
-  const files = uploads.map(({file}) => file);
+  const files = [...(scope.open(request, 'files') ?? []), ...uploads.map(({file}) => file)];
   const problem = problemOfFiles(files.map(({kind}) => kind));
   if (problem) throw new Refusal(attachProblems[problem]);
   for (const upload of uploads) {

@@ -1,7 +1,7 @@
 import {isUnfinished} from '#common/domain/requests/status';
 import {iso} from '#common/domain/time';
 import type {Scope} from '#server/db/scope';
-import {addCard, leaveLastMessage, screenPath} from '#server/features/notify';
+import {addCard, leaveLastMessage, passLinkToAnswer, screenPath} from '#server/features/notify';
 import {noteEndings} from '../unanswered/endings';
 
 /** Both sides learn of what expires unfinished. The card quotes nothing of it. */
@@ -14,6 +14,7 @@ export async function noteExpired(scope: Scope, ids: string[]): Promise<void> {
     scope,
     rows.map(row => ({id: row.id, kind: row.kind, finished: !isUnfinished(row)})),
   );
+  for (const {id} of rows.filter(({state}) => state !== 'open')) await passLinkToAnswer(scope, id);
   for (const row of rows.filter(isUnfinished)) {
     const content = {requestKind: row.kind, sentAt: iso(row.createdAt)};
     await addCard(scope, {type: 'request', kind: 'expired', deviceRef: row.deviceRef, refId: row.id, content});

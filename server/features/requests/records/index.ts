@@ -57,7 +57,7 @@ export const records: Feature = {
         const {scope, caller, body} = call;
         const row = await rowOf(call);
         await refuseBlocked(scope, caller.deviceRef);
-        return viewOf(scope, await replyTo(scope, row, body));
+        return viewOf(scope, await replyTo(scope, row, caller.deviceRef, body));
       },
     },
   }),

@@ -4,6 +4,7 @@ import {KINDS} from '#common/domain/requests/kinds';
 import {iso} from '#common/domain/time';
 import {invalidInput, Refusal} from '#server/core/refusal';
 import type {Scope} from '#server/db/scope';
+import {attachUploads} from '../files/uploads';
 import {changeRequest, type RequestRow} from './rows';
 import {tellOfChange} from './tell';
 
@@ -37,14 +38,16 @@ export async function takeBackQuestion(scope: Scope, row: RequestRow): Promise<v
   await saveQuestions(scope, row, replied);
 }
 
-export function replyTo(
+export async function replyTo(
   scope: Scope,
   row: RequestRow,
-  {text, askedAt}: {text: string; askedAt?: string},
+  deviceRef: string,
+  {text, askedAt, attachments}: {text: string; askedAt?: string; attachments?: string[]},
 ): Promise<RequestRow> {
   const {replied, open} = questionsOf(scope, row);
   if (!open || Date.parse(askedAt ?? open.askedAt) !== Date.parse(open.askedAt)) {
     throw new Refusal(requestProblems.no_open_question);
   }
-  return saveQuestions(scope, row, [...replied, {...open, reply: text}]);
+  const files = attachments?.length ? await attachUploads(scope, row, deviceRef, attachments) : row.files;
+  return saveQuestions(scope, {...row, files}, [...replied, {...open, reply: text}]);
 }

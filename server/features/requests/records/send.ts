@@ -72,7 +72,7 @@ export async function addRecord(
   const row = await added.returningAll().executeTakeFirstOrThrow();
   await noteOrigin({scope, address}, 'request', id);
   await addContact(scope, 'request', id, {phone, email, language: sender.language});
-  return attachments?.length ? {...row, files: await attachUploads(scope, row, attachments)} : row;
+  return attachments?.length ? {...row, files: await attachUploads(scope, row, sender.deviceRef, attachments)} : row;
 }
 
 export async function sendRequest(

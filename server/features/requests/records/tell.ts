@@ -6,8 +6,10 @@ import {NO_ANSWER, type RequestRow} from './rows';
 /** The card quotes the answer whole, so that it can be read for a day however late it was given. */
 function answerCard(scope: Scope, row: RequestRow, state: 'ready' | 'declined'): NewCard {
   const {id: refId, deviceRef, kind} = row;
+  const {text, birthDate} = scope.open(row, 'content');
   const content = {
-    text: scope.open(row, 'content').text,
+    text,
+    birthDate: birthDate ?? undefined,
     sentAt: iso(row.createdAt),
     requestKind: kind,
     answer: {state, ...(scope.open(row, 'answer') ?? NO_ANSWER)},

@@ -18,8 +18,6 @@ export const FILE_LIMITS = {
 export const FILE_KINDS = ['photo', 'pdf'] as const;
 export type FileKind = (typeof FILE_KINDS)[number];
 
-export const MEDIA_TYPES: Record<FileKind, string> = {photo: 'image/jpeg', pdf: 'application/pdf'};
-
 /** By content, never by name. Readers allow some bytes before a PDF's header. All else has to prove to be a photo. */
 export function kindOfFile(bytes: Uint8Array): FileKind {
   const isJpeg = bytes[0] === 0xff && bytes[1] === 0xd8;

@@ -69,8 +69,11 @@ export function askedFields(fields: readonly FormField[], answers: Record<string
 export const countQuestions = (fields: readonly Pick<FormField, 'type'>[]): number =>
   fields.filter(({type}) => type !== 'info').length;
 
-const ASKS_FOR_BIRTH =
-  /^((ihr|your|votre) )?(geburtsdatum|geboren( am)?|date of birth|born|date de naissance|data di nascita)\W*$/i;
+const LEAD_IN = 'wie lautet ihr|wann sind sie|ihr|what is your|when were you|your|quelle est votre|votre|qual è la sua';
+const BIRTH =
+  'geburts(datum|tag)|geb\\.?-? ?datum|geboren( am)?|date of birth|birth ?(date|day)|born|date de naissance|data di nascita';
+/** The whole label, since "Expected date of birth" lies in the future. */
+const ASKS_FOR_BIRTH = new RegExp(`^((${LEAD_IN}) )?(${BIRTH})\\W*$`, 'i');
 
 /** A form that does not say which dates it takes may still plainly ask for a date of birth. */
 export const dateRangeOf = ({dateRange, key, label}: FormField): DateRange =>

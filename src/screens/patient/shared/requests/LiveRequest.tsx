@@ -52,7 +52,7 @@ export function LiveRequest({request}: {request: OwnRequest}): ReactElement {
     >
       {!text && <Note>{t('link.limited')}</Note>}
       <QuestionsAndReplies questions={questions.filter(({reply}) => reply !== null || awaitsReply)} />
-      {question && <ReplyForm id={id} askedAt={question.askedAt} />}
+      {question && <ReplyForm request={request} askedAt={question.askedAt} />}
       {request.held && (
         <OnlineButton small variant="secondary" label={t('requests.withdraw')} onPress={() => void withdraw()} />
       )}
