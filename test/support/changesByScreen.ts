@@ -120,7 +120,13 @@ export const CHANGES_BY_SCREEN: Record<keyof typeof STAFF_SCENES, (Editing | Pre
     },
   ],
   Inbox: [],
-  RequestSettings: [],
+  RequestSettings: [
+    {
+      record: practice,
+      meanwhile: {requestKinds: ['prescription', 'referral', 'callback']},
+      press: page => page.getByRole('switch', {name: 'Referral'}).click(),
+    },
+  ],
   PracticeSoftware: [],
   SettingsHome: [],
   Setup: [],

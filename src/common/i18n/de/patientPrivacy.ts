@@ -85,7 +85,7 @@ export const patientPrivacy: Words<typeof english> = {
     },
     held: {
       title: 'Wenn die Praxis geschlossen ist',
-      text: 'Eine Anfrage oder ein Formular kann zugestellt werden, wenn die Praxis öffnet. Bis dahin liegt es höchstens 7 Tage verschlüsselt auf dem Server, und keine Sicherung enthält es. Das Team sieht nur, wie viele warten, sofern es sie nicht früher zustellen lässt. Bis zur Zustellung können Sie es zurückziehen; mit ihr beginnen die 24 Stunden. Eine Antwort bleibt samt dem Angefragten ab dem Antworten 24 Stunden für Sie gespeichert. Dieses Gerät behält Gesendetes 14 Tage, damit Sie es erneut senden können, und auf Ihren Wunsch Medikamente ein Jahr.',
+      text: 'Eine Anfrage oder ein Formular kann zugestellt werden, wenn die Praxis öffnet. Bis dahin liegt es höchstens 7 Tage verschlüsselt auf dem Server, und keine Sicherung enthält es. Das Team sieht nur, wie viele warten, sofern es sie nicht früher zustellen lässt. Bis zur Zustellung können Sie es zurückziehen; mit ihr beginnen die 24 Stunden. Eine Antwort bleibt samt dem Angefragten ab dem Antworten 24 Stunden für Sie gespeichert, ebenso Ihr Link und das Geburtsdatum, das ihn schützt. Ob etwas erledigt wurde, bleibt bis zu 15 Tage ohne Namen und Inhalt vermerkt, damit Ihr Gerät nachfragen kann. Dieses Gerät behält Gesendetes 14 Tage, damit Sie es erneut senden können, und auf Ihren Wunsch Medikamente ein Jahr.',
     },
     readers: {
       title: 'Wer sie lesen kann',

@@ -82,7 +82,7 @@ export const patientPrivacy = {
     },
     held: {
       title: 'When the practice is closed',
-      text: 'A request or form can be delivered when the practice opens. Until then it lies encrypted on the server for at most 7 days, and no backup holds it. Staff see only how many are waiting, unless they have them delivered early. You can withdraw it until delivery, and its 24 hours start then. An answer, with what you asked for, is kept for you for 24 hours from when it is given. This device keeps what you sent for 14 days, so that you can send it again, and medicines for a year if you ask it to.',
+      text: 'A request or form can be delivered when the practice opens. Until then it lies encrypted on the server for at most 7 days, and no backup holds it. Staff see only how many are waiting, unless they have them delivered early. You can withdraw it until delivery, and its 24 hours start then. An answer, with what you asked for, is kept for you for 24 hours from when it is given, with your link and the date of birth that protects it. Whether something was dealt with is noted for up to 15 days, without name or content, so that your device can ask. This device keeps what you sent for 14 days, so that you can send it again, and medicines for a year if you ask it to.',
     },
     readers: {
       title: 'Who can read it',

@@ -85,7 +85,7 @@ export const patientPrivacy: Words<typeof english> = {
     },
     held: {
       title: 'Quand le cabinet est fermé',
-      text: 'Une demande ou un formulaire peut être remis à l’ouverture du cabinet. D’ici là, il reste chiffré sur le serveur, 7 jours au plus, et aucune sauvegarde ne le contient. L’équipe ne voit que le nombre d’envois en attente, sauf si elle les fait remettre plus tôt. Vous pouvez le retirer jusqu’à la remise, où commencent ses 24 heures. Une réponse, avec l’objet de votre demande, est conservée pour vous 24 heures après avoir été donnée. Cet appareil garde vos envois 14 jours pour que vous puissiez les renvoyer et, si vous le demandez, vos médicaments un an.',
+      text: 'Une demande ou un formulaire peut être remis à l’ouverture du cabinet. D’ici là, il reste chiffré sur le serveur, 7 jours au plus, et aucune sauvegarde ne le contient. L’équipe ne voit que le nombre d’envois en attente, sauf si elle les fait remettre plus tôt. Vous pouvez le retirer jusqu’à la remise, où commencent ses 24 heures. Une réponse, avec l’objet de votre demande, est conservée pour vous 24 heures après avoir été donnée, de même que votre lien et la date de naissance qui le protège. Le fait qu’un envoi a été traité ou non reste noté 15 jours au plus, sans nom ni contenu, pour que votre appareil puisse le demander. Cet appareil garde vos envois 14 jours pour que vous puissiez les renvoyer et, si vous le demandez, vos médicaments un an.',
     },
     readers: {
       title: 'Qui peut les lire',

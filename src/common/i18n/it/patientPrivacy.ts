@@ -85,7 +85,7 @@ export const patientPrivacy: Words<typeof english> = {
     },
     held: {
       title: 'Quando lo studio è chiuso',
-      text: 'Una richiesta o un modulo può essere consegnato all’apertura dello studio. Fino ad allora resta cifrato sul server per 7 giorni al massimo e nessun backup lo contiene. Il personale vede solo quanti sono in attesa, a meno che non li faccia consegnare prima. Può ritirarlo fino alla consegna, da cui iniziano le sue 24 ore. Una risposta, con ciò che ha chiesto, resta a Sua disposizione per 24 ore da quando è data. Questo dispositivo conserva ciò che ha inviato per 14 giorni, perché possa inviarlo di nuovo, e su Sua richiesta i farmaci per un anno.',
+      text: 'Una richiesta o un modulo può essere consegnato all’apertura dello studio. Fino ad allora resta cifrato sul server per 7 giorni al massimo e nessun backup lo contiene. Il personale vede solo quanti sono in attesa, a meno che non li faccia consegnare prima. Può ritirarlo fino alla consegna, da cui iniziano le sue 24 ore. Una risposta, con ciò che ha chiesto, resta a Sua disposizione per 24 ore da quando è data, insieme al Suo link e alla data di nascita che lo protegge. Se un invio è stato evaso resta annotato per 15 giorni al massimo, senza nome né contenuto, perché il Suo dispositivo possa chiederlo. Questo dispositivo conserva ciò che ha inviato per 14 giorni, perché possa inviarlo di nuovo, e su Sua richiesta i farmaci per un anno.',
     },
     readers: {
       title: 'Chi può leggerli',

@@ -85,7 +85,7 @@ export const patientPrivacy: Words<typeof english> = {
     },
     held: {
       title: 'Muayenehane kapalıyken',
-      text: 'Bir talep veya form, muayenehane açıldığında teslim edilebilir. O zamana kadar sunucuda en fazla 7 gün şifreli olarak bekler ve hiçbir yedekte yer almaz. Çalışanlar, erken teslim almadıkça yalnızca kaç tanesinin beklediğini görür. Teslime kadar geri çekebilirsiniz; 24 saati teslimle başlar. Yanıt, istediğiniz şeyle birlikte, verildiği andan itibaren sizin için 24 saat saklanır. Bu cihaz, yeniden gönderebilmeniz için gönderdiklerinizi 14 gün, isterseniz ilaçlarınızı bir yıl saklar.',
+      text: 'Bir talep veya form, muayenehane açıldığında teslim edilebilir. O zamana kadar sunucuda en fazla 7 gün şifreli olarak bekler ve hiçbir yedekte yer almaz. Çalışanlar, erken teslim almadıkça yalnızca kaç tanesinin beklediğini görür. Teslime kadar geri çekebilirsiniz; 24 saati teslimle başlar. Yanıt, istediğiniz şeyle birlikte, verildiği andan itibaren sizin için 24 saat saklanır; bağlantınız ve onu koruyan doğum tarihi de öyle. Bir gönderinin işleme alınıp alınmadığı, cihazınız sorabilsin diye ad ve içerik olmadan en fazla 15 gün kayıtlı kalır. Bu cihaz, yeniden gönderebilmeniz için gönderdiklerinizi 14 gün, isterseniz ilaçlarınızı bir yıl saklar.',
     },
     readers: {
       title: 'Kimler okuyabilir',
