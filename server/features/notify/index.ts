@@ -16,7 +16,7 @@ export {
   type NewCard,
   type OpenCard,
 } from './cards/cards';
-export {answerCardOf, passLinkToAnswer} from './cards/answerCards';
+export {answerCardOf, passLinkToAnswer} from './contacts/answerCards';
 export {checkSms} from './notifier/checkSms';
 export {offeredChannels, smsNumberOf} from './notifier/addresses';
 export type {MessageReader} from './notifier/message';

@@ -2,7 +2,7 @@ import type {Language} from '#common/domain/languages';
 import type {RecordKind} from '#common/domain/practice/personalLink';
 import type {Day, Instant} from '#common/domain/time';
 import type {Scope} from '#server/db/scope';
-import {answerCardOf} from '../cards/answerCards';
+import {answerCardOf} from './answerCards';
 
 /** What the record itself knows of its patient. It is read from there each time, so no copy can go out of date. */
 export interface RecordFacts {

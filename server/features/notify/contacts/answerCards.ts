@@ -1,8 +1,10 @@
 // The card with a request's answer lasts for a day, so it outlives the request.
+import type {Opened} from '#server/adapters/crypto/seal';
 import type {Scope} from '#server/db/scope';
-import type {OpenCard} from './cards';
+import type {Row} from '#server/db/tables';
 
-export type AnswerCard = OpenCard & Required<Pick<OpenCard, 'answer' | 'requestKind' | 'sentAt'>>;
+type OpenCard = Row<'cards'> & NonNullable<Opened<Row<'cards'>['content']>>;
+type AnswerCard = OpenCard & Required<Pick<OpenCard, 'answer' | 'requestKind' | 'sentAt'>>;
 
 export async function answerCardOf(scope: Scope, requestId: string): Promise<AnswerCard | undefined> {
   const rows = await scope.rowsWhere('cards', 'refId', requestId);
