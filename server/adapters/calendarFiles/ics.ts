@@ -101,8 +101,17 @@ function calendarOf(root: Component, events: Component[], period: Period): Calen
 
 const timeText = (instant?: Instant): string => (instant === undefined ? '' : iso(instant));
 
+/** Editors leave spaces at the ends of lines. Before a folded line's next part, a space belongs to the text. */
+const tidied = (text: string): string =>
+  text
+    .replaceAll('\x1a', '')
+    .trim()
+    .split(/\r\n?|\n/)
+    .map((line, at, lines) => (/^[ \t]+\S/.test(lines[at + 1] ?? '') ? line : line.trimEnd()))
+    .join('\n');
+
 export function readIcs(text: string, period: Period): Table {
-  const parsed = ICAL.parse(text.replace(/\r(?!\n)/g, '\n').replace(/^[\s\ufeff]+|[\s\x1a]+$/g, '')) as unknown[]; // eslint-disable-line no-control-regex
+  const parsed = ICAL.parse(tidied(text)) as unknown[];
   const rows: TableRow[] = [];
   let row = 0;
   for (const root of (typeof parsed[0] === 'string' ? [parsed] : parsed) as Component[]) {

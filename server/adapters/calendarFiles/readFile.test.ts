@@ -32,7 +32,7 @@ describe('a table', () => {
     ['3/25/2027;12:05 AM;20', '2027-03-24T23:05 20'],
     ['2027-03-25T08:15:00+02:00;;20', '2027-03-25T06:15 20'],
     ['25.03.2027 08:15;;20', '2027-03-25T07:15 20'],
-    ['20270325;0815;20', '2027-03-25T07:15 20'],
+    ['20270325;0815;2,0E+01', '2027-03-25T07:15 20'],
     ['46471;0,34375;20', '2027-03-25T07:15 20'],
     ['25.03.2027;08:15 - 08:40;', '2027-03-25T07:15 25'],
   ])('reads %s', async (cells, time) => {
@@ -138,6 +138,11 @@ describe('a calendar', () => {
     );
     expect(times).toEqual(['2027-03-01T08:00 10', '2027-03-10T09:00 10']);
     expect(skipped).toMatchObject([{row: 2, reason: 'cancelled'}]);
+  });
+
+  test('may have spaces at the ends of its lines', async () => {
+    const file = String(icsOf('DTSTART:20270301T090000 SUMMARY:Eva\r\n Roth')).replaceAll('\r\n', ' \r\n');
+    expect((await read(Buffer.from(file))).items).toMatchObject([{name: 'Eva Roth'}]);
   });
 
   test('names what it cannot work out, and reads the rest', async () => {

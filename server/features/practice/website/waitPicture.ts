@@ -41,7 +41,7 @@ export function waitPicture({now, practice}: Scope, queues: PublicQueue[], langu
     text(width - MARGIN, 28, 'font-size="12" fill="#4C5B69" text-anchor="end"', asOf),
     ...lines.flatMap(({name, wait}, place) => [
       text(MARGIN, heading + place * line + 14, 'font-size="13" fill="#4C5B69"', shortened(name)),
-      text(MARGIN, heading + place * line + 36, `font-size="19" font-weight="700" fill="${color}"`, wait),
+      text(MARGIN, heading + place * line + 36, `font-size="17" font-weight="700" fill="${color}"`, wait),
     ]),
     '</svg>',
   ].join('');

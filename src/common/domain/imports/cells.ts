@@ -83,6 +83,7 @@ export function readLength(cell: string): number {
   const text = cleanFigures(cell);
   const [, hours, minutes = 0] = /^(\d\d?) ?[:h] ?(\d\d)(?::00| ?min)?$/i.exec(text) ?? [];
   if (hours) return Number(hours) * 60 + Number(minutes);
+  if (/^\d[.,]?\d*e[+-]?\d+$/i.test(text)) return Number(text.replace(',', '.'));
   const inHours = /^(\d+(?:[.,]\d+)?) ?(?:h|std|stunden?|hours?)\.?$/i.exec(text)?.[1];
   return inHours ? Number(inHours.replace(',', '.')) * 60 : (readNumber(text.replace(/ ?(?:mn|')$/, '')) ?? NaN);
 }
