@@ -45,8 +45,11 @@ export async function* lastingRows(
     let lasting = catalog.expiring.has(table) ? everything.where('expiresAt', '>', beyond) : everything;
     if (rule === 'while its device has a booking')
       lasting = lasting.where('deviceRef', 'in', bookings.select('deviceRef'));
-    if (rule === 'with its booking') lasting = lasting.where('bookingId', 'in', bookings.select('id'));
-    if (rule === 'with its contact') lasting = lasting.where('contactId', 'in', bookings.select('id'));
+    if (rule === 'with its booking' || rule === 'with its contact') {
+      // Not `in`, for which SQLite lists every booking anew for each page.
+      const owner = `${table}.${rule === 'with its booking' ? 'bookingId' : 'contactId'}`;
+      lasting = lasting.where(({exists}) => exists(bookings.select('id').whereRef('bookings.id', '=', owner)));
+    }
     // Pictures are large, so they go a few at a time.
     const atOnce = Object.values(types).includes('bytea') ? 10 : ROWS_AT_ONCE;
     if (!('id' in types)) {

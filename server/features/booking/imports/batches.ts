@@ -1,4 +1,6 @@
+import {setImmediate as letOthersRun} from 'node:timers/promises';
 import {DAY, type Instant} from '#common/domain/time';
+import type {Database} from '#server/db/database';
 
 /** Few enough days that their bookings and slots are read at once. */
 const LONGEST_SPAN = 3 * DAY;
@@ -18,4 +20,14 @@ export function* batchesOf<Timed extends {start: Instant}>(rows: readonly Timed[
     yield batch;
     first += batch.length;
   }
+}
+
+const BATCHES_A_FLUSH = 4;
+
+/** Left alone, SQLite's log would grow until one commit has to move all of it, while everybody waits. */
+export async function pauseAfter(batches: number, database: Database): Promise<void> {
+  await letOthersRun();
+  if (batches % BATCHES_A_FLUSH > 0) return;
+  await database.flush();
+  await letOthersRun();
 }

@@ -1,9 +1,10 @@
+import ICAL from 'ical.js';
 import {endOf} from '#common/domain/booking/booking';
 import {kindWords} from '#common/domain/booking/starterKinds';
 import {OWN_HEADINGS} from '#common/domain/imports/headings';
 import {writeDate} from '#common/domain/input/typed';
 import type {StaffLanguage} from '#common/domain/languages';
-import {dayOf, wallTimeOf} from '#common/domain/time';
+import {dayOf, iso, wallTimeOf, type Instant} from '#common/domain/time';
 import {OWN_PROPERTIES} from '#server/adapters/calendarFiles/icsColumns';
 import {csvText} from '#server/core/spreadsheet';
 import type {Scope} from '#server/db/scope';
@@ -61,33 +62,32 @@ export async function bookingsAsCsv(scope: Scope, language: StaffLanguage): Prom
   return Buffer.concat(parts);
 }
 
-const CALENDAR_END = 'END:VCALENDAR';
+const CALENDAR_START = 'BEGIN:VCALENDAR\r\nVERSION:2.0\r\nPRODID:-//waiting-room//export//EN\r\n';
+const CALENDAR_END = 'END:VCALENDAR\r\n';
 
+function eventOf({booking, cells}: Exported, now: Instant): unknown[] {
+  const times = {dtstamp: now, dtstart: booking.start, dtend: endOf(booking)};
+  const texts = [
+    // Not the UID of the patient's own entry, which says other things.
+    ['uid', `${booking.id}@export.waiting-room`],
+    ['summary', cells.name],
+    ['description', cells.reason],
+    ['location', cells.calendar],
+    ...Object.entries(OWN_PROPERTIES).map(([column, name]) => [name.toLowerCase(), cells[column as keyof Cells]]),
+  ];
+  const properties = [
+    ...texts.flatMap(([name, text]) => (text ? [[name, {}, 'text', text]] : [])),
+    ...Object.entries(times).map(([name, time]) => [name, {}, 'date-time', `${iso(time).slice(0, 19)}Z`]),
+    ['sequence', {}, 'integer', booking.sequence],
+  ];
+  return ['vevent', properties, []];
+}
+
+/** With ical.js: the library that writes a patient's single entry takes seconds for a whole calendar. */
 export async function bookingsAsIcs(scope: Scope, language: StaffLanguage): Promise<Buffer> {
-  const {ICalCalendar} = await import('ical-generator');
-  const newCalendar = (): InstanceType<typeof ICalCalendar> => new ICalCalendar({prodId: '//waiting-room//export//EN'});
-  const opening = newCalendar().toString().slice(0, -CALENDAR_END.length);
-  const parts = [Buffer.from(opening)];
+  const parts = [Buffer.from(CALENDAR_START)];
   for await (const some of exported(scope, language)) {
-    const calendar = newCalendar();
-    for (const {booking, cells} of some) {
-      calendar.createEvent({
-        // Not the UID of the patient's own entry, which says other things.
-        id: `${booking.id}@export.waiting-room`,
-        sequence: booking.sequence,
-        stamp: new Date(scope.now),
-        start: new Date(booking.start),
-        end: new Date(endOf(booking)),
-        summary: cells.name ?? '',
-        description: cells.reason,
-        location: cells.calendar,
-        x: Object.entries(OWN_PROPERTIES).flatMap(([column, key]) => {
-          const value = cells[column as keyof Cells];
-          return value ? {key, value} : [];
-        }),
-      });
-    }
-    parts.push(Buffer.from(calendar.toString().slice(opening.length, -CALENDAR_END.length)));
+    parts.push(Buffer.from(some.map(one => ICAL.stringify(eventOf(one, scope.now))).join('')));
   }
-  return Buffer.concat([...parts, Buffer.from(`${CALENDAR_END}\r\n`)]);
+  return Buffer.concat([...parts, Buffer.from(CALENDAR_END)]);
 }

@@ -43,10 +43,7 @@ const importEndpoints = implement(importRoutes, {
       refuseOpenQuestion(plan);
       // A request that is sent again gets the same import here, and carries on with it.
       const begun = await write(caller.practiceId, scope => beginImport(scope, plan, query.tell ?? 'nothing'));
-      return runImport(services.store, caller.practiceId, begun, plan, {
-        squeezes: query.clashes === 'squeeze',
-        language,
-      });
+      return runImport(services, caller.practiceId, begun, plan, {squeezes: query.clashes === 'squeeze', language});
     },
   },
   async list({scope}) {
@@ -58,7 +55,7 @@ const importEndpoints = implement(importRoutes, {
     async unscoped({caller, params, services, write}) {
       const {beginTakingBack, takeBack} = await import('./takeBack');
       await write(caller.practiceId, scope => beginTakingBack(scope, params.id));
-      return takeBack(services.store, caller.practiceId, params.id);
+      return takeBack(services, caller.practiceId, params.id);
     },
   },
 });

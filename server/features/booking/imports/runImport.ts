@@ -1,15 +1,14 @@
 import {randomUUID} from 'node:crypto';
-import {setImmediate as letOthersRun} from 'node:timers/promises';
 import {importProblems, type Import} from '#common/contract/imports';
 import {endOf} from '#common/domain/booking/booking';
 import type {Telling} from '#common/domain/imports/terms';
 import type {Language} from '#common/domain/languages';
 import {found, Refusal} from '#server/core/refusal';
+import type {Services} from '#server/core/services';
 import type {Scope} from '#server/db/scope';
-import type {Store} from '#server/db/store';
 import {bookMany} from '../appointments/bookMany';
 import {bookingExpiry} from '../appointments/tables';
-import {batchesOf, ROWS_AT_ONCE} from './batches';
+import {batchesOf, pauseAfter, ROWS_AT_ONCE} from './batches';
 import {ClashCheck, type Candidate} from './clashCheck';
 import {kindFinder, type Plan} from './plan';
 import {importView, updateImport, type ImportRow} from './tables';
@@ -67,7 +66,7 @@ async function addBatch(
 
 /** In many short transactions, so that nobody waits for it. It stops if it is taken back meanwhile. */
 export async function runImport(
-  store: Store,
+  {store, database}: Services,
   practiceId: string,
   {id, tell}: Import,
   {rows, fileKey}: Plan,
@@ -79,10 +78,11 @@ export async function runImport(
       return row.state === 'running' ? work(scope, row) : importView(scope, row);
     });
   const check = new ClashCheck(fileKey, squeezes);
+  let batches = 0;
   for (const batch of batchesOf(rows, tell === 'confirmation' ? CONFIRMED_AT_ONCE : ROWS_AT_ONCE)) {
     const progress = await step((scope, running) => addBatch(scope, running, batch, check, language));
     if (progress.state !== 'running') return progress;
-    await letOthersRun();
+    await pauseAfter(++batches, database);
   }
   return step((scope, running) => updateImport(scope, running, {state: 'done'}));
 }

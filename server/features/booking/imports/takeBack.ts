@@ -1,9 +1,8 @@
-import {setImmediate as letOthersRun} from 'node:timers/promises';
 import type {Import} from '#common/contract/imports';
 import {found} from '#server/core/refusal';
 import {forgetAnswersAbout} from '#server/db/idempotency';
+import type {Services} from '#server/core/services';
 import type {Scope} from '#server/db/scope';
-import type {Store} from '#server/db/store';
 import type {Row} from '#server/db/tables';
 import {informedAmong} from '#server/features/notify';
 import {removeCards} from '../appointments/bookingCards';
@@ -11,7 +10,7 @@ import {spansByQueue} from '../appointments/bookMany';
 import {cancelByPractice, freeTimeOf} from '../appointments/cancel';
 import type {BookingRow} from '../appointments/tables';
 import {withStates} from '../appointments/ticketLink';
-import {batchesOf} from './batches';
+import {batchesOf, pauseAfter} from './batches';
 import {importView, updateImport, type ImportRow} from './tables';
 
 /** Each frees its slots, and may have to be told. */
@@ -74,10 +73,11 @@ async function takeNextBack(scope: Scope, id: string): Promise<Import> {
 }
 
 /** In many short transactions. After an interruption, asking again goes on where it stopped. */
-export async function takeBack(store: Store, practiceId: string, id: string): Promise<Import> {
+export async function takeBack({store, database}: Services, practiceId: string, id: string): Promise<Import> {
+  let batches = 0;
   for (;;) {
     const progress = await store.write(practiceId, scope => takeNextBack(scope, id));
     if (progress.state !== 'taking_back') return progress;
-    await letOthersRun();
+    await pauseAfter(++batches, database);
   }
 }
