@@ -68,6 +68,24 @@ test("a cold start's link is put where React Native looks for it", () => {
   );
 });
 
+test('a push that starts the app reaches Firebase messaging, and one that finds it open shows no banner', () => {
+  const messaging = read(
+    'node_modules/@react-native-firebase/messaging/ios/RNFBMessaging/RNFBMessaging+UNUserNotificationCenter.m',
+  );
+  expect(messaging).toMatch(/didReceiveNotificationResponse:\(.*_initialNotification = notificationDict/s);
+  expect(read(`${APP}/SceneDelegate.swift`)).toMatch(/connectionOptions\.notificationResponse.*didReceive: tap/s);
+
+  // Each library leaves the choice to the delegate that was there before it.
+  const notifyKit = read('node_modules/react-native-notify-kit/ios/NotifeeCore/NotifeeCore+UNUserNotificationCenter.m');
+  for (const library of [messaging, notifyKit])
+    expect(library).toMatch(
+      /willPresentNotification:\(.*[oO]riginalDelegate userNotificationCenter:center\s+willPresentNotification/s,
+    );
+  expect(read(`${APP}/AppDelegate.swift`)).toMatch(
+    /current\(\)\.delegate = self.*willPresent.*completionHandler\(\[]\)/s,
+  );
+});
+
 test('the id, version and team come from phone.json alone', () => {
   const configurations = all('XCBuildConfiguration');
   const based = configurations.filter(({baseConfigurationReference: id}) => objects[id].name === 'Settings.xcconfig');
@@ -99,10 +117,11 @@ test('both configurations are entitled to push and universal links', () => {
   expect(files.map(file => plist.parse(read(`ios/${file}`)))).toEqual([entitlements, entitlements]);
 });
 
-test('the privacy manifest names health data and no tracking', () => {
+test('the privacy manifest names health data, contact details, the staff account and no tracking', () => {
   const {NSPrivacyTracking, NSPrivacyCollectedDataTypes: types} = plist.parse(read(`${APP}/PrivacyInfo.xcprivacy`));
   expect(NSPrivacyTracking).toBe(false);
-  expect(types.map(type => type.NSPrivacyCollectedDataType)).toContain('NSPrivacyCollectedDataTypeHealth');
+  for (const kind of ['Health', 'EmailAddress', 'PhoneNumber', 'UserID'])
+    expect(types.map(type => type.NSPrivacyCollectedDataType)).toContain(`NSPrivacyCollectedDataType${kind}`);
   expect(types.filter(type => type.NSPrivacyCollectedDataTypeTracking)).toEqual([]);
 });
 
