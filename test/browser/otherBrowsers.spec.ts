@@ -1,5 +1,5 @@
 import {openCalendar} from '#test/support/appointments';
-import {expect, test as base} from '#test/support/browser';
+import {expect as quickExpect, test as base} from '#test/support/browser';
 import {createSandbox, type Sandbox} from '#test/support/otherBrowsers/driver';
 import {startFirefox} from '#test/support/otherBrowsers/firefox';
 import {startMozillaPush} from '#test/support/otherBrowsers/mozillaPush';
@@ -8,6 +8,8 @@ import {startWebKit} from '#test/support/otherBrowsers/webKit';
 import type {TestServer} from '#test/support/server';
 import {PATIENT_WORDS} from '#test/support/words';
 import {missingBrowsers} from '../../scripts/programs.cjs';
+
+const expect = quickExpect.configure({timeout: 60_000});
 
 const {booking, common, home, push, requests, wait} = PATIENT_WORDS.en;
 
