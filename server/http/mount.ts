@@ -1,6 +1,5 @@
 import type {FastifyInstance, FastifyReply, FastifyRequest} from 'fastify';
 import {HEADERS, type Route} from '#common/contract/route';
-import {LANGUAGES, pickLanguage} from '#common/domain/languages';
 import {SECOND} from '#common/domain/time';
 import type {Caller} from '#server/core/caller';
 import type {Endpoint, FileAnswer} from '#server/core/feature';
@@ -10,6 +9,7 @@ import {noteStaffSource} from '#server/features/identity';
 import {authenticate, readCredentials} from './authenticate';
 import {clientAddress} from './clientAddress';
 import {dispatch, parseInput, parseParams, shapeAnswer} from './dispatch';
+import {languageOf} from './language';
 import {isLongList, writeInParts} from './longLists';
 import {isOpenList, streamOf} from './openLists';
 import {LARGE_ANSWER, readerOf, readLimitsOf, type Reader} from './readLimits';
@@ -72,7 +72,7 @@ function mount(app: FastifyInstance, endpoint: Endpoint, services: Services, upl
         query: parseInput(route.query, request.query),
         body: parseInput(route.body, request.body),
         shown: parseShown(route, request),
-        language: pickLanguage(request.headers['accept-language']?.split(',') ?? [], LANGUAGES) ?? 'de',
+        language: languageOf(request),
         address: clientAddress(request.ip),
       };
       const key = idempotencyKeyOf(request);
