@@ -10,6 +10,8 @@ import OLDEST_BROWSERS from '../../web/oldestBrowsers.json';
 const OPTIONAL = [
   /^api\.(reportError|Navigator\.(connection|wakeLock))$/,
   /^javascript\.builtins\.(Error\.(captureStackTrace|stackTraceLimit)|Uint8Array\.fromHex)$/,
+  // Only for the GDT folder, which is offered only where a browser can open folders.
+  /^api\.Navigator\.locks$/,
   // Reanimated's sensors.
   /^api\.(\w+Sensor|Accelerometer|Gyroscope|Magnetometer)$/,
   // Another object's `show`.
