@@ -5,7 +5,7 @@ import type {BrowserContext, Page} from '@playwright/test';
 import {openCalendar} from '#test/support/appointments';
 import {DESK, expect, expectAccessible, test as withServer} from '#test/support/browser';
 import {SIGNATURE} from '#test/support/files';
-import {gdtFile, readStrictly} from '#test/support/gdt';
+import {gdtFile, readStrictly, type Fields} from '#test/support/gdt';
 import {button, inDialog} from '#test/support/locators';
 import {datePressesApart} from '#test/support/pace';
 import {readPdf} from '#test/support/pdf';
@@ -53,6 +53,12 @@ const test = withServer.extend<{computers: Computers}>({
 const light = (page: Page, text: string) => page.getByText(text, {exact: true});
 const card = (page: Page) => page.getByRole('group', {name: 'From the practice software'});
 
+/** Once the file before has gone, since it has the same name. */
+async function pressKey(software: Computers['software'], patient: Fields) {
+  await expect.poll(software.files).not.toContain('WARTEZIMPRAX_EDV.GDT');
+  software.pressKey(patient);
+}
+
 async function connect(page: Page, scratch: string) {
   await expect(light(page, 'Not connected')).toBeVisible();
   await dropOn(page, join(scratch, 'GDT'));
@@ -85,9 +91,9 @@ test('patients come from a real folder, and a signed form goes back', async ({se
   });
 
   await test.step('a booked patient is checked in, and others fill in the forms', async () => {
-    software.pressKey(OTTO);
+    await pressKey(software, OTTO);
     await expect(card(desk)).toContainText('Checked in: A01');
-    software.pressKey({});
+    await pressKey(software, {});
     await expect(card(desk)).toContainText('Käthe Weißborn 29.02.1984 · no. 20981');
     await expectAccessible(desk);
     await card(desk).getByRole('button', {name: 'Add walk-in'}).click();
@@ -100,7 +106,7 @@ test('patients come from a real folder, and a signed form goes back', async ({se
       phone: '+491713920001',
     });
 
-    software.pressKey(LENA);
+    await pressKey(software, LENA);
     await card(desk).getByRole('button', {name: 'Book'}).click();
     await desk.getByRole('dialog').getByRole('button', {name: /14:30/}).click();
     await inDialog(desk, 'Book').click();
@@ -160,7 +166,7 @@ test('two desks and two tabs share a folder, through an outage and a restart', a
   software.write(leftAlone[1], gdtFile({...LENA, 3103: '99999999'}));
   software.write(leftAlone[2], 'Kaffee kaufen');
   software.write('wartezim_prax_edv.gdt', gdtFile().subarray(0, 100));
-  software.pressKey(OTTO);
+  await pressKey(software, OTTO);
   await expect.poll(software.files).toEqual([...leftAlone, 'wartezim_prax_edv.gdt']);
   await expect(tab.getByText('Still in the folder: WARTEZIMPRAX_EDV.002')).toBeVisible();
   await expect(tab.getByText('Field 3103 cannot be read.')).toBeVisible();
@@ -181,12 +187,12 @@ test('two desks and two tabs share a folder, through an outage and a restart', a
   const unallowed = await computers.start('one', {...admin, allowed: false});
   await expect(button(unallowed, 'Allow access')).toBeVisible();
   await expect(light(unallowed, 'Not connected')).toBeVisible();
-  software.pressKey(LENA);
+  await pressKey(software, LENA);
   const anHourAgo = new Date(Date.now() - 3_600_000);
   utimesSync(join(scratch, 'GDT/WARTEZIMPRAX_EDV.GDT'), anHourAgo, anHourAgo);
   const restarted = await computers.start('one', admin);
   await expect(card(restarted).first()).toContainText('the file had lain in the folder for over 10 minutes');
-  software.pressKey(LENA);
+  await pressKey(software, LENA);
   await expect.poll(names).toEqual(['Otto Müller', 'Käthe Weiß', 'Lena Roth']);
 
   software.stop();

@@ -14,6 +14,7 @@ import {SECOND} from '#common/domain/time';
 import {useStaffWords, useWords} from '#common/i18n';
 import {toastWithUndo} from '#common/overlays';
 import type {RootNavigation} from '#common/routes';
+import {useTheme} from '#common/theme';
 import {Menu} from '#components/overlays/Menu';
 import {Button} from '#components/ui/Button';
 import {Card} from '#components/ui/Card';
@@ -102,6 +103,7 @@ export function SentPatientCard({patient}: {patient: SentPatient}): ReactElement
   const t = useStaffWords();
   const words = useWords();
   const {time} = useTimes();
+  const {colors} = useTheme();
   const {id, ticket, checkedInId, undoId} = patient;
   const isQueued = ticket !== null;
   useEffect(() => {
@@ -114,7 +116,7 @@ export function SentPatientCard({patient}: {patient: SentPatient}): ReactElement
     : undoId && (() => act('staff', deskRoutes.undo, {params: {id: undoId}}));
   const state = checkedInId ? 'checkedIn' : undoId ? 'queued' : 'hasTicket';
   return (
-    <Card role="group" aria-label={t('gdt.fromSoftware')} gap="s">
+    <Card role="group" aria-label={t('gdt.fromSoftware')} gap="s" style={{borderWidth: 2, borderColor: colors.brand}}>
       <Row align="flex-start">
         <Person {...patient} name={fullName(patient)} source={`${t('gdt.fromSoftware')} · ${time(patient.sentAt)}`} />
         <IconButton
