@@ -50,6 +50,8 @@ test.each(['/', '/p/K7M2PX/claim/A01-secret', '/staff/board', '/tv'])(
         ...["base-uri 'none'", "form-action 'none'", "frame-ancestors 'none'"],
       ]),
     );
-    expect(policy).not.toMatch(/unsafe|script-src|\*/);
+    // The page's one inline script is named by its hash.
+    expect(policy).toMatch(/;script-src 'self' 'sha256-[\w+/]{43}=';/);
+    expect(policy).not.toMatch(/unsafe|script-src-|\*/);
   },
 );
