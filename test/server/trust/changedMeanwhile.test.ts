@@ -13,6 +13,8 @@ const NOTHING_TO_OVERWRITE = {
   'DELETE /practice': 'its code is typed to confirm it',
   'PATCH /submissions/:id': 'it sets one switch to the value that was asked for',
   'PUT /practice/second-factor': 'it sets one switch to the value that was asked for',
+  'PUT /second-calendar': 'it sets one switch to the value that was asked for',
+  'PUT /second-calendar/:id': 'it names the time that was copied, and a booking that has moved since is listed again',
 };
 
 const byStaff = ({who}: Route) => who.find(kind => kind === 'staff' || kind === 'admin');
