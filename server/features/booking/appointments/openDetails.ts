@@ -23,6 +23,7 @@ export function openDetails(scope: Scope, row: Row<'bookings'>): Details {
     phone: scope.open(row, 'phone'),
   };
   if (opened.size === 0) setTimeout(() => opened.clear(), MINUTE).unref();
-  if (opened.size < MOST_KEPT) opened.set(row.id, {sealed: row, details});
+  else if (opened.size >= MOST_KEPT) opened.clear();
+  opened.set(row.id, {sealed: row, details});
   return details;
 }
