@@ -23,7 +23,7 @@ export const LIMITS = {
   travelMinutes: 180,
   futureBookings: 3,
   bookingHorizonDays: 365,
-  bookingsInPractice: 50_000,
+  bookingsInPractice: 100_000,
   slotsInSeries: 20_000,
   forms: 50,
   formFields: 50,

@@ -9,6 +9,7 @@ import type {Scope} from '#server/db/scope';
 import type {Row} from '#server/db/tables';
 import {addSilentContacts} from '#server/features/notify';
 import {newBooking, type Details} from './book';
+import {refuseTooManyBookings} from './bookingLimit';
 import {isAmong} from './insertSlots';
 import {slotsDuring, type QueueTime} from './occupancy';
 
@@ -49,6 +50,7 @@ export async function bookMany(
   tell: Telling,
   language: Language,
 ): Promise<Row<'bookings'>[]> {
+  await refuseTooManyBookings(scope, visits.length);
   const firstSlots = await takeSlots(scope, visits);
   // Ids that follow each other fill a few pages of their index; random ones would each rewrite another.
   const idStart = randomUUID().slice(0, -3);

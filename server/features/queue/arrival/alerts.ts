@@ -6,11 +6,11 @@ import type {Services} from '#server/core/services';
 import type {Scope} from '#server/db/scope';
 import {addCard, withdrawCardsOfKinds} from '#server/features/notify';
 import {forEachPractice} from '#server/jobs/eachPractice';
-import {editDay} from '../tickets/dayEdit';
+import {editDay, MANY} from '../tickets/dayEdit';
 import {alertStepOf, delayStepOf, departAtOf} from '../today/advice';
 import type {QueueToday} from '../today/queueToday';
 import type {TicketRow} from '../today/rows';
-import {loadToday} from '../today/today';
+import {forecastLongQueues, loadToday} from '../today/today';
 import {dueBookingUpdates, practicesAwaitingBookings, sendBookingUpdates} from './bookingAlerts';
 import {cardsToPushAgain, pushAgain} from './pushedTimes';
 
@@ -39,6 +39,7 @@ function updateOf(queue: QueueToday, ticket: TicketRow, now: Instant): Update | 
 }
 
 async function dueUpdates(scope: Scope): Promise<Update[]> {
+  await forecastLongQueues(scope);
   const {queues} = await loadToday(scope);
   return queues.flatMap(queue => queue.waiting.flatMap(ticket => updateOf(queue, ticket, scope.now) ?? []));
 }
@@ -48,6 +49,7 @@ async function sendUpdates(scope: Scope): Promise<void> {
   const updates = await dueUpdates(scope);
   await editDay(scope, 'clock', edit => updates.forEach(({ticket, marks}) => edit.note(ticket.id, marks)));
   for (const {ticket, card, at} of updates) {
+    if (updates.length > MANY) await scope.commitSoFar();
     const {deviceRef, id: refId, expiresAt} = ticket;
     await withdrawCardsOfKinds(scope, refId, ADVICE_KINDS);
     const about = {deviceRef, refId, ticketId: refId, expiresAt};

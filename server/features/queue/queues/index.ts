@@ -2,13 +2,15 @@ import {queueRoutes, type Queue} from '#common/contract/queues';
 import {byId, implement, type Feature} from '#server/core/feature';
 import type {Scope} from '#server/db/scope';
 import {staffQueue} from '../today/queueViews';
-import {loadQueueToday, loadToday} from '../today/today';
+import {forecastLongQueues, loadQueueToday, loadToday} from '../today/today';
 import {addQueue, changeQueue, removeQueue, setAllHours} from './settings';
 
 const viewOf = async (scope: Scope, id: string): Promise<Queue> => staffQueue(scope, await loadQueueToday(scope, id));
 
-const viewsOf = async (scope: Scope): Promise<Queue[]> =>
-  (await loadToday(scope)).queues.map(today => staffQueue(scope, today));
+async function viewsOf(scope: Scope): Promise<Queue[]> {
+  await forecastLongQueues(scope);
+  return (await loadToday(scope)).queues.map(today => staffQueue(scope, today));
+}
 
 export const queues: Feature = {
   endpoints: implement(queueRoutes, {

@@ -36,7 +36,7 @@ export function difference<Fields extends object>(before: Fields, after: Partial
 }
 
 /** An action that writes fewer tickets and cards is always stored whole. */
-const MANY = 50;
+export const MANY = 50;
 
 const byId = (rows: readonly TicketRow[]): Map<string, TicketRow> => new Map(rows.map(row => [row.id, row]));
 

@@ -4,7 +4,7 @@ import type {Scope} from '#server/db/scope';
 import {admit, originOf, refuseBeyondShare} from '#server/features/identity';
 import {linkToRecord} from '#server/features/notify';
 import type {TicketRow} from '../today/rows';
-import {loadToday, loadTodayAtDesk} from '../today/today';
+import {forecastLongQueues, loadToday, loadTodayAtDesk} from '../today/today';
 import {changeAsPatient, changeAsStaff, takeCompanionsAlong} from './changes';
 import {checkInEndpoints, eraseTicketOfBooking, keepWaiting} from './checkIn';
 import {activeTicketsOn, reachableTicket} from './claim';
@@ -42,6 +42,7 @@ const ticketEndpoints = implement(ticketRoutes, {
     },
   },
   async list({scope}) {
+    await forecastLongQueues(scope);
     const today = await loadTodayAtDesk(scope);
     return {items: today.tickets.map(row => staffTicket(today, scope, row))};
   },

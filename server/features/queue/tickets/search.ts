@@ -7,10 +7,11 @@ import {isActive} from '#common/domain/queue/states';
 import {implement} from '#server/core/feature';
 import type {Scope} from '#server/db/scope';
 import {searchBookings, type SearchCursor} from '#server/features/booking';
-import {loadTodayAtDesk} from '../today/today';
+import {forecastLongQueues, loadTodayAtDesk} from '../today/today';
 import {boardTicket} from './views';
 
 async function searchTickets(scope: Scope, typed: string): Promise<BoardTicket[]> {
+  await forecastLongQueues(scope);
   const today = await loadTodayAtDesk(scope);
   const isSought = searchForPatient(typed);
   return today.tickets

@@ -14,6 +14,7 @@ import {staffQueue} from '../today/queueViews';
 import {listRooms} from '../today/rooms';
 import type {TicketRow} from '../today/rows';
 import {
+  forecastLongQueues,
   findTicket,
   loadToday,
   loadTodayAtDesk,
@@ -144,6 +145,7 @@ export const staffView = async (scope: Scope, id: string): Promise<StaffTicket> 
   staffTicket(await loadTodayAtDesk(scope), scope, await findTicket(scope, id));
 
 export async function boardView(scope: Scope): Promise<Board> {
+  await forecastLongQueues(scope);
   const today = await loadTodayAtDesk(scope);
   const rowOf = (row: TicketRow): BoardTicket => boardTicket(today, scope, row);
   return {

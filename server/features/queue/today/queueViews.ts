@@ -4,7 +4,7 @@ import {iso, isoOrNull} from '#common/domain/time';
 import type {Scope} from '#server/db/scope';
 import {pauseEnd} from './queues';
 import type {QueueToday} from './queueToday';
-import {loadToday} from './today';
+import {forecastLongQueues, loadToday} from './today';
 
 function publicQueue(scope: Scope, today: QueueToday): PublicQueue {
   const {queue, opening, length} = today;
@@ -32,10 +32,11 @@ function publicQueue(scope: Scope, today: QueueToday): PublicQueue {
   };
 }
 
-export const publicQueues = async (scope: Scope): Promise<PublicQueue[]> =>
-  (await loadToday(scope)).queues
-    .filter(({queue}) => queue.access !== 'internal')
-    .map(today => publicQueue(scope, today));
+export async function publicQueues(scope: Scope): Promise<PublicQueue[]> {
+  await forecastLongQueues(scope);
+  const {queues} = await loadToday(scope);
+  return queues.filter(({queue}) => queue.access !== 'internal').map(today => publicQueue(scope, today));
+}
 
 export const staffQueue = (scope: Scope, today: QueueToday): Queue => ({
   ...today.queue,
