@@ -160,6 +160,13 @@ export class PracticeQueries {
     await this.transaction.longRead?.pauseIfDue();
   }
 
+  /** Like `map`, for a read's long list. */
+  async mapInTurns<Item, Value>(items: readonly Item[], make: (item: Item) => Value): Promise<Value[]> {
+    const values: Value[] = [];
+    for (const item of items) if (values.push(make(item)) % 100 === 0) await this.letOthersIn();
+    return values;
+  }
+
   /**
    * For the loop of a write that may take long, where what is done so far may stand alone: a later refusal or crash
    * does not take it back. Only SQLite, whose one writer serves every practice, commits here, and only once the write

@@ -1,6 +1,6 @@
 import {setImmediate as letOthersRun} from 'node:timers/promises';
 
-const ITEMS_AT_ONCE = 2000;
+const ITEMS_AT_ONCE = 1000;
 
 type Answer = Record<string, unknown>;
 

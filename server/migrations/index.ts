@@ -35,6 +35,7 @@ import {imports} from './190-imports';
 import {sources} from './195-sources';
 import {deletedPractices} from './200-deleted-practices';
 import {visitReasons} from './205-visit-reasons';
+import {answersLast} from './201-answers-last';
 import type {Step} from './storedData';
 
 /** Run in the order of their names. */
@@ -76,5 +77,6 @@ export const STEPS: Record<string, Step> = {
   '195-sources': sources,
   '200-deleted-practices': deletedPractices,
   '205-visit-reasons': visitReasons,
+  '201-answers-last': answersLast,
   // A later release adds its steps here, and never changes one that was released.
 };

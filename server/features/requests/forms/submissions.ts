@@ -21,7 +21,7 @@ function summaryOf(scope: Scope, row: RequestRow): SubmissionSummary {
 }
 
 export const listSubmissions = async (scope: Scope, caller: Patient | Staff): Promise<SubmissionSummary[]> =>
-  (await listRequests(scope, caller, ['form'])).map(row => summaryOf(scope, row));
+  scope.mapInTurns(await listRequests(scope, caller, ['form']), row => summaryOf(scope, row));
 
 export async function findSubmission(scope: Scope, caller: Staff, id: string): Promise<Submission> {
   const row = await findRequest(scope, caller, id, 'form');

@@ -12,7 +12,7 @@ export const inbox: Feature = {
     }),
     summary: ({scope, caller}) => summaryOf(scope, caller.accountId),
     names: async ({scope, caller}) => ({
-      items: (await listRequests(scope, caller, INBOX_KINDS)).map(row => ({
+      items: await scope.mapInTurns(await listRequests(scope, caller, INBOX_KINDS), row => ({
         id: row.id,
         kind: row.kind,
         patientName: scope.open(row, 'content').patientName,

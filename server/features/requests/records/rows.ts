@@ -113,7 +113,7 @@ export const viewOf = async (scope: Scope, row: RequestRow): Promise<StaffReques
 
 export async function viewsOf(scope: Scope, rows: readonly RequestRow[]): Promise<StaffRequest[]> {
   const views: StaffRequest[] = [];
-  for (const row of rows) views.push(await viewOf(scope, row));
+  for (const row of rows) if (views.push(await viewOf(scope, row)) % 100 === 0) await scope.letOthersIn();
   return views;
 }
 
