@@ -11,6 +11,7 @@ import type {Scope} from '#server/db/scope';
 import {authenticate, type Credentials} from './authenticate';
 import {refuseSuspended, shapeAnswer} from './dispatch';
 import {asRefusal} from './errors';
+import {isOpenList} from './openLists';
 import {LARGE_ANSWER} from './readLimits';
 
 export interface Subscriber {
@@ -184,7 +185,9 @@ export class Hub {
     try {
       refuseSuspended(scope, endpoint.route);
       const caller = await authenticate(scope.shared, scope.now, endpoint.route, credentials);
-      view = shapeAnswer(endpoint.route, caller, await endpoint.run({scope, ...request, caller})) as object;
+      const answer = await endpoint.run({scope, ...request, caller});
+      if (isOpenList(answer)) throw new Refusal(commonProblems.too_large);
+      view = shapeAnswer(endpoint.route, caller, answer) as object;
       if ('practiceId' in caller) scope.noteRead(caller.kind === 'staff' ? 'members' : 'displays');
     } catch (error) {
       const refusal = asRefusal(error, this.services.log, endpoint.route.path);

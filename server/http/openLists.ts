@@ -2,7 +2,7 @@ import {Readable} from 'node:stream';
 import {setImmediate as letOthersRun} from 'node:timers/promises';
 import type {OpenList} from '#server/core/feature';
 
-const ITEMS_AT_ONCE = 2000;
+const ITEMS_AT_ONCE = 1000;
 
 type List = Required<OpenList<unknown>>;
 type Shape = (part: {items: unknown[]}) => unknown;

@@ -36,6 +36,7 @@ import {sources} from './195-sources';
 import {deletedPractices} from './200-deleted-practices';
 import {visitReasons} from './205-visit-reasons';
 import {answersLast} from './201-answers-last';
+import {bookingsOfKind} from './202-bookings-of-kind';
 import type {Step} from './storedData';
 
 /** Run in the order of their names. */
@@ -78,5 +79,6 @@ export const STEPS: Record<string, Step> = {
   '200-deleted-practices': deletedPractices,
   '205-visit-reasons': visitReasons,
   '201-answers-last': answersLast,
+  '202-bookings-of-kind': bookingsOfKind,
   // A later release adds its steps here, and never changes one that was released.
 };

@@ -47,4 +47,4 @@ export {linkTicket, releaseTicket} from './appointments/ticketLink';
 export {findKind} from './kinds/kinds';
 export {hasSchedule} from './schedules/rows';
 export {closedDaysOf} from './holidays/closedDays';
-export {bookingsAfter} from './appointments/queries';
+export {bookingPages} from './appointments/queries';

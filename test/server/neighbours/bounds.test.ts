@@ -47,6 +47,20 @@ test('a long list of free slots comes whole and in steps, while free days and th
   expect(await admin.post('/slots/clear', all)).toEqual({slots: 9000});
 });
 
+test('a long list of bookings comes whole and in steps', async () => {
+  const {server, id, admin, addSlots, book} = await newCalendar();
+  const first = await book((await addSlots())[0]);
+  await server.services.store.write(id, async scope => {
+    const row = await scope.findRow('bookings', first.id);
+    const copies = Array.from({length: 5700}, (_, place) => `copy ${place}`);
+    const rows = copies.map(copy => ({...row, id: copy, name: scope.seal(copy, 'name', copy)}));
+    while (rows.length > 0) await scope.insert('bookings', rows.splice(0, 500)).execute();
+  });
+  const {body, headers} = await admin.request('GET', '/bookings');
+  expect(headers.get('transfer-encoding')).toBe('chunked');
+  expect([body.items.length, new Set(body.items.map(({name}) => name)).size]).toEqual([5701, 5701]);
+});
+
 test('a practice has a bound on its slots, its bookings and its tickets', async () => {
   const {server, admin, queueId, series, addSlots, walkIn} = await newCalendar();
   lower(MOST_SLOTS, 'inPractice', 4);

@@ -16,7 +16,7 @@ import {
   takeKindOffBookings,
 } from './cancel';
 import {listFreeDays} from './freeSlots';
-import {listInSteps} from './longLists';
+import {listAllBookings, listInSteps} from './longLists';
 import {
   bookingView,
   bookingViewFor,
@@ -40,11 +40,18 @@ import {
 import type {BookingRow} from './tables';
 import {keepVisits} from './ticketLink';
 
+const LONG_SERIES = 1000;
+
 const slotEndpoints = implement(slotRoutes, {
   free: {unscoped: listInSteps},
   freeDays: ({scope, query}) => listFreeDays(scope, query),
   calendar: async ({scope, query}) => ({items: await listCalendar(scope, query)}),
-  addSeries: async ({scope, body}) => ({items: (await addSeries(scope, body)).map(staffSlot)}),
+  async addSeries({scope, body}) {
+    const items = (await addSeries(scope, body)).map(staffSlot);
+    // Storing so long an answer for a retry is a step by itself.
+    if (items.length > LONG_SERIES) await scope.commitSoFar();
+    return {items};
+  },
   change: {
     current: byId(slotWithBooking),
     run: async ({scope, params, body}) => staffSlot(await changeSlot(scope, params.id, body)),
@@ -83,7 +90,8 @@ const bookingEndpoints = implement(calendarRoutes, {
     run: async ({scope, caller, params, query}) =>
       cancelBooking(scope, caller, await reachableBooking(scope, caller, params.id), query.ifSequence),
   },
-  list: async ({scope, query}) => bookingViews(scope, await activeBookings(scope, query.day)),
+  list: async ({scope, query, services}) =>
+    query.day ? bookingViews(scope, await activeBookings(scope, query.day)) : listAllBookings(scope, services),
   async untold({scope}) {
     const items: CancelledBooking[] = [];
     for (const booking of (await bookingViews(scope, await untoldBookings(scope))).items)

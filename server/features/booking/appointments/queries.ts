@@ -83,6 +83,16 @@ export const bookingsAfter = (
     .limit(BOOKINGS_AT_ONCE)
     .execute();
 
+/** All pages from `from` on, with a pause before each. So a write calls it only where it may commit. */
+export async function* bookingPages(scope: Scope, from: Instant, before?: Instant): AsyncGenerator<Row<'bookings'>[]> {
+  for (let last: {start: Instant; id: string} | undefined = {start: from, id: ''}; last;) {
+    await scope.commitSoFar();
+    const page = await bookingsAfter(scope, last, before);
+    yield page;
+    last = page[BOOKINGS_AT_ONCE - 1];
+  }
+}
+
 async function activeRows(scope: Scope, from?: Day, until = from): Promise<Row<'bookings'>[]> {
   const span = from && until ? spanOfDays(scope, from, until) : undefined;
   const rows: Row<'bookings'>[] = [];

@@ -17,7 +17,7 @@ import {offerEarlier} from './earlierSlots';
 import {slotView} from './freeSlots';
 import {deleteSlots, insertSlots} from './insertSlots';
 import {bookingsDuring, markSlotsUnderBookings, slotsDuring} from './occupancy';
-import {bookingsAfter, bookingView, endsAfter, findSlot, spanOfDays, activeBookings} from './queries';
+import {bookingPages, bookingView, endsAfter, findSlot, spanOfDays, activeBookings} from './queries';
 import {deleteSlotsIn, inSlotSteps} from './slotSteps';
 import {withStates} from './ticketLink';
 import type {BookingRow, SlotRow} from './tables';
@@ -162,16 +162,13 @@ async function awaitedBookings(scope: Scope, {queueId, from, until}: QueueDays):
   found(await scope.findRow('queues', queueId));
   const span = spanOfDays(scope, from, until);
   const standing: BookingRow[] = [];
-  for (let last: {start: number; id: string} | undefined = {start: span.from, id: ''}; last;) {
-    await scope.commitSoFar();
-    const page = await bookingsAfter(scope, last, span.before);
+  for await (const page of bookingPages(scope, span.from, span.before)) {
     standing.push(
       ...(await withStates(
         scope,
         page.filter(booking => booking.queueId === queueId),
       )),
     );
-    last = page.at(-1);
   }
   return standing.filter(booking => awaitedUntil(booking) > scope.now);
 }

@@ -3,7 +3,7 @@ import {MOST_LISTED_OUTSIDE, type scheduleRoutes} from '#common/contract/schedul
 import {isOutside} from '#common/domain/booking/schedule';
 import {found} from '#server/core/refusal';
 import type {Scope} from '#server/db/scope';
-import {bookingView} from '../appointments/queries';
+import {bookingPages, bookingView} from '../appointments/queries';
 import type {BookingRow} from '../appointments/tables';
 import {withStates} from '../appointments/ticketLink';
 
@@ -14,15 +14,13 @@ export async function timesOutside(
 ): Promise<Pick<BookingRow, 'id' | 'start' | 'minutes'>[]> {
   const schedule = await scope.findRow('schedules', queueId);
   if (!schedule) return [];
-  const coming = await scope
-    .from('bookings')
-    .select(['id', 'start', 'minutes'])
-    .where('start', '>', scope.now)
-    .where('queueId', '=', queueId)
-    .where('state', '!=', 'cancelled')
-    .orderBy('start')
-    .execute();
-  return coming.filter(booking => isOutside(booking, schedule.weeks, scope.practice.timeZone));
+  const outside = [];
+  for await (const page of bookingPages(scope, scope.now + 1)) {
+    for (const {id, start, minutes} of page.filter(booking => booking.queueId === queueId)) {
+      if (isOutside({start, minutes}, schedule.weeks, scope.practice.timeZone)) outside.push({id, start, minutes});
+    }
+  }
+  return outside;
 }
 
 export async function listOutside(scope: Scope, queueId: string): Promise<Answer<typeof scheduleRoutes.outside>> {

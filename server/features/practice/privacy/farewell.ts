@@ -1,17 +1,14 @@
 import {isUnfinished} from '#common/domain/requests/status';
 import type {Scope} from '#server/db/scope';
-import {bookingsAfter} from '#server/features/booking';
+import {bookingPages} from '#server/features/booking';
 import {contactOf, leaveLastMessage, screenPath, smsNumberOf} from '#server/features/notify';
 
 /** Appointments first, and the earliest of them, since each patient is told once. */
 async function awaited(scope: Scope): Promise<{id: string; start?: number}[]> {
   const booked: {id: string; start: number}[] = [];
-  for (let last: {id: string; start: number} | undefined = {id: '', start: 0}; last;) {
-    await scope.commitSoFar();
-    const page = await bookingsAfter(scope, last);
+  for await (const page of bookingPages(scope, 0)) {
     for (const {id, start, excusedUntil} of page)
       if (Math.max(start, excusedUntil ?? 0) > scope.now) booked.push({id, start});
-    last = page.at(-1);
   }
   const waiting = await scope.rowsWhere('tickets', 'state', 'waiting');
   const requests = await scope.from('requests').select(['id', 'kind', 'state', 'read']).execute();

@@ -86,6 +86,7 @@ export const statistics: Feature = {
       const all: QueueDayCounts[] = [];
       for await (const stored of storedCounts(scope, period)) all.push(...stored);
       all.push(...(await openCounts(scope, period)));
+      await scope.letOthersIn();
       const counted = merged(all, ({day, queueId}) => `${day}/${queueId}`)
         .map(row => ({...row, queueName: names.get(row.queueId) ?? row.queueName}))
         .sort((a, b) => a.day.localeCompare(b.day) || a.queueName.localeCompare(b.queueName));

@@ -44,7 +44,7 @@ const ticketEndpoints = implement(ticketRoutes, {
   async list({scope}) {
     await forecastLongQueues(scope);
     const today = await loadTodayAtDesk(scope);
-    return {items: today.tickets.map(row => staffTicket(today, scope, row))};
+    return {items: await scope.mapInTurns(today.tickets, row => staffTicket(today, scope, row))};
   },
   get: {
     via: idIn('tickets'),

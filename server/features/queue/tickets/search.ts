@@ -14,8 +14,7 @@ async function searchTickets(scope: Scope, typed: string): Promise<BoardTicket[]
   await forecastLongQueues(scope);
   const today = await loadTodayAtDesk(scope);
   const isSought = searchForPatient(typed);
-  return today.tickets
-    .map(row => boardTicket(today, scope, row))
+  return (await scope.mapInTurns(today.tickets, row => boardTicket(today, scope, row)))
     .filter(ticket => isSought({...ticket, name: ticket.patientName}))
     .sort((a, b) => Number(isActive(b)) - Number(isActive(a)));
 }

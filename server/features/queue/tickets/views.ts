@@ -148,6 +148,8 @@ export async function boardView(scope: Scope): Promise<Board> {
   await forecastLongQueues(scope);
   const today = await loadTodayAtDesk(scope);
   const rowOf = (row: TicketRow): BoardTicket => boardTicket(today, scope, row);
+  const waiting = new Map<string, BoardTicket[]>();
+  for (const queue of today.queues) waiting.set(queue.queue.id, await scope.mapInTurns(queue.waiting, rowOf));
   return {
     day: today.day,
     rooms: await listRooms(scope),
@@ -157,7 +159,7 @@ export async function boardView(scope: Scope): Promise<Board> {
         .filter(row => isActive(row) && !isWaiting(row))
         .sort((a, b) => Number(a.calledAt) - Number(b.calledAt))
         .map(rowOf),
-      waiting: queue.waiting.map(rowOf),
+      waiting: waiting.get(queue.queue.id) ?? [],
     })),
   };
 }

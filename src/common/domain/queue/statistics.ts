@@ -22,16 +22,22 @@ export type Counts = typeof NO_COUNTS;
 export type HourCounts = Counts & {hour: number};
 export type CountedTicket = ForecastTicket & {promisedFrom: Instant | null; promisedUntil: Instant | null};
 
-export function total(all: readonly Counts[]): Counts {
-  const sums = {...NO_COUNTS};
-  for (const counts of all) for (const key of Object.keys(sums) as (keyof Counts)[]) sums[key] += counts[key];
+const COUNTED = Object.keys(NO_COUNTS) as (keyof Counts)[];
+
+function addTo(sums: Counts, counts: Counts): Counts {
+  for (const key of COUNTED) sums[key] += counts[key];
   return sums;
 }
+
+export const total = (all: readonly Counts[]): Counts => all.reduce(addTo, {...NO_COUNTS});
 
 /** The totals of the counts that share a key, in the order in which the keys first come. */
 export function totalsBy<Item extends Counts, Key>(all: readonly Item[], keyOf: (item: Item) => Key): [Key, Counts][] {
   const totals = new Map<Key, Counts>();
-  for (const item of all) totals.set(keyOf(item), total([item, totals.get(keyOf(item)) ?? NO_COUNTS]));
+  for (const item of all) {
+    const key = keyOf(item);
+    totals.set(key, addTo(totals.get(key) ?? {...NO_COUNTS}, item));
+  }
   return [...totals];
 }
 
@@ -88,7 +94,10 @@ export interface Summary {
 }
 
 export function summarise(counted: readonly {day: Day; hours: HourCounts[]}[], from: Day, until: Day): Summary {
-  const all = counted.flatMap(({day, hours}) => hours.map(counts => ({...counts, day, weekday: weekdayOf(day)})));
+  const all = counted.flatMap(({day, hours}) => {
+    const weekday = weekdayOf(day);
+    return hours.map(counts => ({day, weekday, ...counts}));
+  });
   const byDay = new Map(totalsBy(all, ({day}) => day));
   const days = daysBetween(from, until).map(day => ({day, ...(byDay.get(day) ?? NO_COUNTS)}));
   const hours = totalsBy(all, ({weekday, hour}) => weekday * 24 + hour)
