@@ -1,5 +1,5 @@
 import {endOf} from '#common/domain/booking/booking';
-import {likenessOf, shortName, type Likeness} from '#common/domain/gdt/patient';
+import {likenessOf, likenessTo, shortName, type Likeness} from '#common/domain/gdt/patient';
 import type {Language} from '#common/domain/languages';
 import {isActive} from '#common/domain/queue/states';
 import type {Day} from '#common/domain/time';
@@ -46,9 +46,10 @@ export async function visitsOf(
   const contactIdOf = ({id}: {id: string}): string => checkIns.get(id) ?? id;
   const numbers = await numbersOf(scope, [...tickets, ...bookings].map(contactIdOf));
 
+  const likenessToPatient = likenessTo(patient);
   function matches<Visit extends {id: string}>(record: Visit, named: Named): Match<Visit>[] {
     const number = patient.patientNumber && numbers.get(contactIdOf(record));
-    const likeness = number ? (number === patient.patientNumber ? 'same' : 'other') : likenessOf(patient, named);
+    const likeness = number ? (number === patient.patientNumber ? 'same' : 'other') : likenessToPatient(named);
     return likeness === 'other' ? [] : [{record, likeness}];
   }
   return {

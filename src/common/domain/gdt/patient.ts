@@ -1,4 +1,4 @@
-import {isSamePerson} from '../input/search';
+import {isPersonNamed, isSamePerson} from '../input/search';
 import {LIMITS} from '../limits';
 import type {Day} from '../time';
 
@@ -26,14 +26,19 @@ export function shortName({firstName, namePrefix, lastName}: SentPerson): string
 /** `same_name` where a date of birth is missing, and `similar` where it agrees and only a part of the name does. */
 export type Likeness = 'same' | 'same_name' | 'similar' | 'other';
 
-export function likenessOf(sent: SentPerson, record: {name: string; birthDate: Day | null}): Likeness {
+export function likenessTo(sent: SentPerson): (record: {name: string; birthDate: Day | null}) => Likeness {
   const {firstName, lastName, birthDate} = sent;
-  const spellings = [fullName(sent), joined(firstName, lastName), shortName(sent)];
-  const hasSameName = spellings.some(spelling => isSamePerson(spelling, record.name));
-  if (!birthDate || !record.birthDate) return hasSameName ? 'same_name' : 'other';
-  if (birthDate !== record.birthDate) return 'other';
-  if (hasSameName) return 'same';
-  const wordsOf = (name: string): string[] => name.split(/[\s,-]+/);
-  const sentWords = wordsOf(joined(firstName, lastName));
-  return wordsOf(record.name).some(word => sentWords.some(other => isSamePerson(word, other))) ? 'similar' : 'other';
+  const isNamed = isPersonNamed(fullName(sent), joined(firstName, lastName), shortName(sent));
+  return record => {
+    const hasSameName = isNamed(record.name);
+    if (!birthDate || !record.birthDate) return hasSameName ? 'same_name' : 'other';
+    if (birthDate !== record.birthDate) return 'other';
+    if (hasSameName) return 'same';
+    const wordsOf = (name: string): string[] => name.split(/[\s,-]+/);
+    const sentWords = wordsOf(joined(firstName, lastName));
+    return wordsOf(record.name).some(word => sentWords.some(other => isSamePerson(word, other))) ? 'similar' : 'other';
+  };
 }
+
+export const likenessOf = (sent: SentPerson, record: {name: string; birthDate: Day | null}): Likeness =>
+  likenessTo(sent)(record);

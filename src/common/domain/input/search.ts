@@ -32,11 +32,13 @@ const spellingsOf = (name: string): string[] =>
       .join(' '),
   );
 
-/** Whether two names may be one patient's: "Müller, Jürgen" and "juergen mueller". */
-export function isSamePerson(one: string, other: string): boolean {
-  const others = spellingsOf(other);
-  return spellingsOf(one).some(spelling => spelling !== '' && others.includes(spelling));
+/** Whether a name may be that of the patient who has these: "Müller, Jürgen" and "juergen mueller". */
+export function isPersonNamed(...names: string[]): (name: string) => boolean {
+  const known = names.flatMap(spellingsOf);
+  return name => spellingsOf(name).some(spelling => spelling !== '' && known.includes(spelling));
 }
+
+export const isSamePerson = (one: string, other: string): boolean => isPersonNamed(one)(other);
 
 /** A number that was saved with its country code is also found as people there dial it. */
 const asDialled = (phone: string | null): string | null => phone?.replace(/^\D*(?:\+|00)\s*4[139]\D*0?/, '0') ?? null;
