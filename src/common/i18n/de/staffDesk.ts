@@ -512,6 +512,7 @@ export const staffDesk: Words<typeof english> = {
         'Eine Praxis kann höchstens {{limit}} Termine haben. Löschen Sie zuerst freie Termine, die Sie nicht brauchen.',
       series_too_far: 'Termine dürfen höchstens fünf Jahre in der Zukunft liegen. Prüfen Sie den letzten Tag.',
       ends_before_start: 'Das Ende muss nach dem Beginn liegen.',
+      too_many_slots: 'Diese Tage haben zu viele Termine. Wählen Sie weniger Tage.',
       too_many_days: 'Wählen Sie einen kürzeren Zeitraum.',
     },
     newBooking: 'Termin vergeben',

@@ -502,6 +502,7 @@ export const staffDesk = {
       slot_limit: 'A practice can have at most {{limit}} slots. First delete free slots that you do not need.',
       series_too_far: 'Slots can be at most five years ahead. Check the last day.',
       ends_before_start: 'The end must come after the start.',
+      too_many_slots: 'These days have too many slots. Choose fewer days.',
       too_many_days: 'Choose a shorter period.',
     },
     newBooking: 'New appointment',

@@ -509,6 +509,7 @@ export const staffDesk: Words<typeof english> = {
       slot_limit: 'Un cabinet peut avoir au plus {{limit}} créneaux. Supprimez d’abord les créneaux libres inutiles.',
       series_too_far: 'Les créneaux sont limités à cinq ans à l’avance. Vérifiez le dernier jour.',
       ends_before_start: 'La fin doit venir après le début.',
+      too_many_slots: 'Ces jours comptent trop de créneaux. Choisissez moins de jours.',
       too_many_days: 'Choisissez une période plus courte.',
     },
     newBooking: 'Nouveau rendez-vous',

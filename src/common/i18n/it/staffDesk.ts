@@ -506,6 +506,7 @@ export const staffDesk: Words<typeof english> = {
       slot_limit: 'Uno studio può avere al massimo {{limit}} orari. Elimini prima gli orari liberi che non servono.',
       series_too_far: 'Gli orari possono arrivare al massimo a cinque anni. Controlli l’ultimo giorno.',
       ends_before_start: 'La fine deve venire dopo l’inizio.',
+      too_many_slots: 'Questi giorni hanno troppi orari. Scelga meno giorni.',
       too_many_days: 'Scelga un periodo più breve.',
     },
     newBooking: 'Nuovo appuntamento',
