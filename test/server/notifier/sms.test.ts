@@ -260,7 +260,9 @@ describe('who is sent one', () => {
   });
 
   test('one network address can have sixty messages sent in an hour', async () => {
-    const {server, queueId} = await texting({env: {TRUST_PROXY: 'loopback', SMS_DAILY_LIMIT: '0'}});
+    const {server, admin, queueId} = await texting({env: {TRUST_PROXY: 'loopback', SMS_DAILY_LIMIT: '0'}});
+    // Any address but the practice's own would be stopped much sooner.
+    await admin.post('/rooms', {name: 'Raum 1'}, {'x-forwarded-for': '192.0.2.7'});
     const join = async (details: object) => {
       const body = {queueId, patientName: 'Anna', presence: 'here', ...details};
       return (await server.patient().request('POST', '/tickets', body, {'x-forwarded-for': '192.0.2.7'})).status;
