@@ -5,7 +5,16 @@ import {cleanText} from '#common/domain/input/typed';
 import {DAY, dayOf, iso, SECOND, type Instant} from '#common/domain/time';
 import {EVENT_COLUMNS} from './icsColumns';
 import {isEndless, startsByRule} from './icsSeries';
-import {propertyOf, textIn, UnknownZone, zonesOf, type Component, type Property, type Zone} from './icsTimes';
+import {
+  movedAlike,
+  propertyOf,
+  textIn,
+  UnknownZone,
+  zonesOf,
+  type Component,
+  type Property,
+  type Zone,
+} from './icsTimes';
 import {RefusedFile, type Table, type TableRow} from './table';
 
 export interface Period {
@@ -17,8 +26,8 @@ export interface Period {
 
 interface Calendar extends Period {
   zoneOf: (property: Property) => Zone;
-  /** By UID: the events that replace one appointment of a series. */
-  exceptions: Map<string, Component[]>;
+  /** By UID: a series, and the events that change it. */
+  related: Map<string, Component[]>;
 }
 
 interface Occurrence {
@@ -41,36 +50,68 @@ function lengthOf(calendar: Calendar, event: Component, start: Instant): number 
   return duration ? ICAL.Duration.fromString(duration).toSeconds() * SECOND : undefined;
 }
 
-/** What is past, and what is too far ahead, is one row each. */
-function seriesOf(calendar: Calendar, event: Component, first: Property, length = 0): Occurrence[] {
-  const rules = all(event, 'rrule');
-  const horizon = rules.some(isEndless) ? calendar.now + ENDLESS_SERIES_DAYS * DAY : calendar.horizon;
-  const replaced = (calendar.exceptions.get(textIn(event, 'uid')) ?? []).flatMap(one => all(one, 'recurrence-id'));
-  if (replaced.some(([, {range}]) => range)) throw new Error('A change to this and all later appointments');
-  const excluded = [...all(event, 'exdate'), ...replaced];
+const repeats = (event: Component): boolean =>
+  ['rrule', 'rdate'].some(name => propertyOf(event, name)) && !propertyOf(event, 'recurrence-id');
+
+/** A RECURRENCE-ID that stands for "this and all following". */
+const isOnward = ([, {range}]: Property): boolean => range?.toUpperCase() === 'THISANDFUTURE';
+
+const relatedTo = ({related}: Calendar, event: Component): Component[] => related.get(textIn(event, 'uid')) ?? [];
+
+/** The series that this event is, or that it changes from some appointment on. */
+function seriesBehind(calendar: Calendar, event: Component): Component | undefined {
+  if (repeats(event)) return event;
+  return all(event, 'recurrence-id').some(isOnward) ? relatedTo(calendar, event).find(repeats) : undefined;
+}
+
+/** The starts that the series itself gives, in order, and those of them that are neither taken out nor replaced. */
+function startsOf(calendar: Calendar, series: Component, horizon: Instant): {starts: Instant[]; standing: Instant[]} {
+  const replaced = relatedTo(calendar, series).flatMap(one => all(one, 'recurrence-id'));
+  const excluded = [...all(series, 'exdate'), ...replaced.filter(id => !isOnward(id))];
   const instants = new Set(excluded.flatMap(property => instantsIn(calendar, property)));
   const days = new Set(
     excluded.flatMap(([, , , ...values]) => values.filter(isDay).map(day => String(day).slice(0, 10))),
   );
-  const starts = [
-    ...new Set([
-      ...[first, ...all(event, 'rdate')].flatMap(property => instantsIn(calendar, property)),
-      ...rules.flatMap(rule => startsByRule(rule, String(first[3]), calendar.zoneOf(first), horizon)),
-    ]),
-  ].sort((a, b) => a - b);
-  const standing = starts.filter(start => !instants.has(start) && !days.has(dayOf(start, calendar.timeZone)));
-  const lastPast = standing.findLast(start => start + length <= calendar.now);
-  const firstTooFar = starts.find(start => start > horizon);
+  const byRules = all(series, 'dtstart').flatMap(first =>
+    all(series, 'rrule').flatMap(rule => startsByRule(rule, String(first[3]), calendar.zoneOf(first), horizon)),
+  );
+  const listed = [...all(series, 'dtstart'), ...all(series, 'rdate')].flatMap(one => instantsIn(calendar, one));
+  const starts = [...new Set([...listed, ...byRules])].sort((a, b) => a - b);
+  return {starts, standing: starts.filter(start => !instants.has(start) && !days.has(dayOf(start, calendar.timeZone)))};
+}
+
+/** Of a series' starts, those that this event decides on, at the times that it gives them. */
+function decidedBy(calendar: Calendar, event: Component, series: Component, starts: Instant[]): Instant[] {
+  const onwardFrom = (one: Component): Instant[] =>
+    all(one, 'recurrence-id').flatMap(id => (isOnward(id) ? instantsIn(calendar, id) : []));
+  const [from = -Infinity] = onwardFrom(event);
+  const changes = relatedTo(calendar, series).flatMap(onwardFrom);
+  const until = Math.min(...changes.filter(change => change > from));
+  const own = starts.filter(start => start >= from && start < until);
+  const [first, moved] = [propertyOf(series, 'dtstart'), propertyOf(event, 'dtstart')];
+  if (event === series || !first || !moved) return own;
+  const [to = from] = instantsIn(calendar, moved);
+  return own.map(start => movedAlike(start, from, to, calendar.zoneOf(first)));
+}
+
+/** What is past, and what is too far ahead, is one row each. */
+function seriesOf(calendar: Calendar, event: Component, series: Component, length = 0): Occurrence[] {
+  const horizon = all(series, 'rrule').some(isEndless) ? calendar.now + ENDLESS_SERIES_DAYS * DAY : calendar.horizon;
+  const {starts, standing} = startsOf(calendar, series, horizon);
+  const own = decidedBy(calendar, event, series, standing);
+  const lastPast = own.findLast(start => start + length <= calendar.now);
+  const firstTooFar = decidedBy(calendar, event, series, starts).find(start => start > horizon);
   return [
     ...(lastPast ? [{start: lastPast, skip: {reason: 'past', isSeries: true} as const}] : []),
-    ...standing.filter(start => start + length > calendar.now && start <= horizon).map(start => ({start})),
+    ...own.filter(start => start + length > calendar.now && start <= horizon).map(start => ({start})),
     ...(firstTooFar ? [{start: firstTooFar, skip: {reason: 'too_far', isSeries: true} as const}] : []),
   ];
 }
 
 function occurrencesOf(calendar: Calendar, event: Component): Occurrence[] {
   const first = propertyOf(event, 'dtstart');
-  const isSeries = ['rrule', 'rdate'].some(name => propertyOf(event, name)) && !propertyOf(event, 'recurrence-id');
+  const series = seriesBehind(calendar, event);
+  const isSeries = series !== undefined;
   try {
     const [start = NaN] = first ? instantsIn(calendar, first) : [];
     if (!first || Number.isNaN(start)) {
@@ -80,7 +121,7 @@ function occurrencesOf(calendar: Calendar, event: Component): Occurrence[] {
     if (/cancelled/i.test(textIn(event, 'status'))) return [{start, skip: {reason: 'cancelled', isSeries}}];
     const length = lengthOf(calendar, event, start);
     if (Number.isNaN(length)) return [{start, skip: {reason: 'unreadable', fault: 'minutes', isSeries}}];
-    return (isSeries ? seriesOf(calendar, event, first, length) : [{start}]).map(one => ({
+    return (series ? seriesOf(calendar, event, series, length) : [{start}]).map(one => ({
       ...one,
       end: length === undefined ? undefined : (one.start ?? 0) + length,
     }));
@@ -91,12 +132,12 @@ function occurrencesOf(calendar: Calendar, event: Component): Occurrence[] {
 }
 
 function calendarOf(root: Component, events: Component[], period: Period): Calendar {
-  const exceptions = new Map<string, Component[]>();
-  for (const event of events.filter(one => propertyOf(one, 'recurrence-id'))) {
+  const related = new Map<string, Component[]>();
+  for (const event of events.filter(one => propertyOf(one, 'recurrence-id') || repeats(one))) {
     const uid = textIn(event, 'uid');
-    exceptions.set(uid, [...(exceptions.get(uid) ?? []), event]);
+    if (uid) related.set(uid, [...(related.get(uid) ?? []), event]);
   }
-  return {...period, exceptions, zoneOf: zonesOf(root, period.timeZone)};
+  return {...period, related, zoneOf: zonesOf(root, period.timeZone)};
 }
 
 const timeText = (instant?: Instant): string => (instant === undefined ? '' : iso(instant));

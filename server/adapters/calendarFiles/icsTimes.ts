@@ -1,7 +1,7 @@
 import ICAL from 'ical.js';
 import moment from 'moment-timezone';
 import {findIana} from 'windows-iana';
-import {instantOf, SECOND, type Instant} from '#common/domain/time';
+import {instantOf, iso, SECOND, type Instant} from '#common/domain/time';
 
 /** As ical.js parses them (jCal, RFC 7265). Its classes are too slow for a whole calendar. */
 export type Property = [name: string, parameters: Record<string, string | undefined>, type: string, ...unknown[]];
@@ -60,4 +60,11 @@ export function zonesOf(calendar: Component, timeZone: string): (property: Prope
     if (!zone) throw new UnknownZone(id);
     return zone;
   };
+}
+
+/** Moves `start` as `from` was moved to `to`, on the wall clock, so that a clock change in between shifts nothing. */
+export function movedAlike(start: Instant, from: Instant, to: Instant, zone: Zone): Instant {
+  const asWallClock = (time: number): Instant => zone(iso(time).slice(0, 19));
+  const onWall = (instant: Instant): number => instant + (instant - asWallClock(instant));
+  return asWallClock(onWall(start) + onWall(to) - onWall(from));
 }

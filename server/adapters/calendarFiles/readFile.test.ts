@@ -140,6 +140,26 @@ describe('a calendar', () => {
     expect(skipped).toMatchObject([{row: 2, reason: 'cancelled'}]);
   });
 
+  test('follows changes to "this and all following", also over a clock change', async () => {
+    const onward = (day: string) => `UID:1 RECURRENCE-ID;RANGE=THISANDFUTURE:2027${day}T090000`;
+    const {items, times, skipped} = await read(
+      icsOf(
+        `${visit} DTSTART:20270312T090000 RRULE:FREQ=WEEKLY;COUNT=7`,
+        `${onward('0319')} SUMMARY:Mia DTSTART:20270322T103000 DURATION:PT20M`,
+        `${visit} DTSTART:20270402T150000 RECURRENCE-ID:20270402T090000`,
+        `${onward('0416')} SUMMARY:Mia DTSTART:20270416T090000 STATUS:CANCELLED`,
+      ),
+    );
+    expect(items.map(({name}, at) => `${times[at]} ${name}`)).toEqual([
+      '2027-03-12T08:00 10 Eva',
+      '2027-03-22T09:30 20 Mia',
+      '2027-03-29T08:30 20 Mia',
+      '2027-04-02T13:00 10 Eva',
+      '2027-04-12T08:30 20 Mia',
+    ]);
+    expect(skipped).toMatchObject([{row: 4, reason: 'cancelled', isSeries: true}]);
+  });
+
   test('may have spaces at the ends of its lines', async () => {
     const file = String(icsOf('DTSTART:20270301T090000 SUMMARY:Eva\r\n Roth')).replaceAll('\r\n', ' \r\n');
     expect((await read(Buffer.from(file))).items).toMatchObject([{name: 'Eva Roth'}]);
