@@ -50,6 +50,21 @@ describe('a patient from the practice software', () => {
     expect(await tickets()).toEqual([]);
   });
 
+  test('is checked in by name alone only if no phone number speaks against it', async () => {
+    const {book, slots, send} = await monday();
+    const namesake = await book(slots[0], {name: KAETHE.name, phone: '0171 3920002'});
+    const own = await book(slots[1], {name: 'Eva Weiß', phone: '0171 3920001'});
+    expect(await send()).toMatchObject({checkedInId: null, bookingIds: [namesake.id]});
+    expect(await send({3000: '2', 3102: 'Eva'})).toMatchObject({checkedInId: own.id});
+  });
+
+  test('is checked in although their twin is waiting', async () => {
+    const {admin, book, slots, send, queueId} = await monday();
+    await admin.post('/tickets', {queueId, patientName: 'Lotte Weiß', birthDate: KAETHE.birthDate});
+    const own = await book(slots[0], KAETHE);
+    expect(await send()).toMatchObject({checkedInId: own.id});
+  });
+
   test('is queued at once where the desk wants that, which can be undone', async () => {
     const {admin, send, tickets, queueId} = await monday();
     expect(await send()).toMatchObject({ticket: null, phone: '+491713920001', putAway: false});
@@ -146,6 +161,19 @@ describe('to the record', () => {
     expect(await filing()).toEqual({...KAETHE, patientNumber: null, filedAt: null});
     await admin.post('/gdt/filings', {subject, sentPatientId: sent.id});
     expect(await filing()).toMatchObject({patientNumber: '20981', filedAt: expect.stringMatching(/^2027-02-01/)});
+  });
+
+  test('of a chat that one phone has led for two people, only this patient’s part is filed', async () => {
+    const {admin, device, code, send, fieldsOf} = await withFiling();
+    await device.post(`/practices/${code}/messages`, {patientName: 'Ben Weiß', body: 'Ben hat Fieber.'});
+    const [{id}] = (await admin.get('/threads')).items;
+    await admin.post(`/threads/${id}/messages`, {body: 'Kommen Sie mit Ben.'});
+    await device.post(`/practices/${code}/messages`, {patientName: KAETHE.name, body: 'Und mein Befund?'});
+    expect((await fieldsOf({kind: 'chat', id}, await send(), {confirmed: true}))[6228]).toEqual([
+      'Chat',
+      'Nachrichten unter einem anderen Namen sind weggelassen.',
+      expect.stringContaining('Und mein Befund?'),
+    ]);
   });
 
   test('a chat has no date of birth, so the desk must confirm; its number goes with it', async () => {

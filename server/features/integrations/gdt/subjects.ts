@@ -1,4 +1,5 @@
 import type {Subject} from '#common/contract/gdt';
+import {isSamePerson} from '#common/domain/input/search';
 import {writeDate} from '#common/domain/input/typed';
 import type {StaffLanguage} from '#common/domain/languages';
 import {dayOf, wallTimeOf, type Day} from '#common/domain/time';
@@ -23,6 +24,18 @@ export async function patientOf(
   return {name: scope.open(row, 'content').patientName, birthDate: await birthDateOf(scope, row)};
 }
 
+/** One phone may write for several people, and only this one's part belongs in their record. A reply goes with what it follows. */
+function messagesAbout<Message extends {from: string; patientName?: string | null}>(
+  name: string,
+  messages: Message[],
+): Message[] {
+  let isAbout = true;
+  return messages.filter(({from, patientName}) => {
+    if (from === 'patient') isAbout = isSamePerson(patientName ?? '', name);
+    return isAbout;
+  });
+}
+
 /** Without a subject, the page of a test exchange. */
 export async function documentOf(
   scope: Scope,
@@ -42,12 +55,12 @@ export async function documentOf(
 
   const {name} = await patientOf(scope, caller, subject);
   const messages = await listMessages(scope, await findThread(scope, subject.id));
-  const blocks = messages.map(({from, patientName, sentAt, body}) => {
+  const own = messagesAbout(name ?? '', messages);
+  const blocks = own.map(({from, patientName, sentAt, body}) => {
     const [day, time] = [dayOf(Date.parse(sentAt), timeZone), wallTimeOf(Date.parse(sentAt), timeZone)];
-    // One phone may write for several people, so each message has the name that it was sent with.
     return {label: `${from === 'patient' ? patientName : practiceName}, ${writeDate(day)}, ${time}`, text: body};
   });
-  return page(words.chat, name, blocks);
+  return page(words.chat, name, own.length < messages.length ? [{text: words.othersLeftOut}, ...blocks] : blocks);
 }
 
 export const asText = ({text: {title, blocks}}: RecordToPrint): string =>

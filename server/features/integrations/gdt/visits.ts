@@ -4,6 +4,7 @@ import type {Language} from '#common/domain/languages';
 import {isActive} from '#common/domain/queue/states';
 import type {Day} from '#common/domain/time';
 import type {Staff} from '#server/core/caller';
+import {readPhone} from '#server/core/phone';
 import {found} from '#server/core/refusal';
 import type {Scope} from '#server/db/scope';
 import type {Row} from '#server/db/tables';
@@ -58,9 +59,11 @@ export async function visitsOf(
   };
 }
 
+const isSame = ({likeness}: Match<unknown>): boolean => likeness === 'same';
+
 /** Those that name and date of birth show to be the patient's, or else the only one that has their name. */
 export function surely<Visit>(matches: Match<Visit>[]): Visit[] {
-  const same = matches.filter(({likeness}) => likeness === 'same');
+  const same = matches.filter(isSame);
   const isAlone = matches.length === 1 && matches[0]?.likeness === 'same_name';
   return (isAlone ? matches : same).map(({record}) => record);
 }
@@ -77,6 +80,13 @@ export async function numberVisit(scope: Scope, recordId: string, patient: Patie
     await keepNumber(scope, {contactId: contact.id}, patient.patientNumber);
 }
 
+/** Where only the name agrees, another phone number speaks for a namesake. */
+function doubtedByPhone(scope: Scope, match: Match<BookingRow>, {phone}: PatientRecord): Match<BookingRow> {
+  const given = match.likeness === 'same_name' && scope.open(match.record, 'phone');
+  const differs = given && phone && readPhone(given, scope.practice.country)?.e164 !== phone;
+  return differs ? {...match, likeness: 'similar'} : match;
+}
+
 /** Checks the patient in, or else queues them where a queue is given. Whatever is in doubt is left to the desk. */
 export async function receive(
   scope: Scope,
@@ -86,9 +96,10 @@ export async function receive(
 ): Promise<Effect> {
   const {tickets, bookings} = await visitsOf(scope, patient);
   for (const ticket of surely(tickets)) await numberVisit(scope, ticket.id, patient);
-  if (tickets.length > 0) return {};
+  // A twin's ticket must not keep out a patient whose own booking is beyond doubt.
+  if (tickets.some(({likeness}) => likeness !== 'similar' || !bookings.some(isSame))) return {};
 
-  const own = surely(bookings);
+  const own = surely(bookings.map(match => doubtedByPhone(scope, match, patient)));
   const booking = own.find(each => endOf(each) > scope.now) ?? own.at(-1);
   if (booking) {
     await checkInUnasked(scope, caller, booking);
