@@ -1,4 +1,5 @@
 import {describe, expect, test} from 'vitest';
+import {IMPORT_LIMITS} from '#common/domain/imports/terms';
 import {openCalendar, TUESDAY} from '#test/support/appointments';
 import {csvOf, manyRows, sample} from '#test/support/imports';
 import {testServer} from '#test/support/onBothDatabases';
@@ -46,6 +47,13 @@ describe('the preview', () => {
     expect([picture.status, picture.body.code]).toEqual([400, 'import_unreadable']);
   });
 
+  test('reads a file of the stated size, and refuses one byte more', async () => {
+    const {admin} = await practice();
+    const statusOf = async (bytes: number) =>
+      (await admin.request('POST', '/imports/preview', Buffer.alloc(bytes, '%PDF'))).status;
+    expect([await statusOf(IMPORT_LIMITS.bytes), await statusOf(IMPORT_LIMITS.bytes + 1)]).toEqual([400, 413]);
+  });
+
   test('matches doctors by name, and leaves the others to staff', async () => {
     const {admin, preview, run, addQueue, queueId} = await practice();
     const [file, probe] = [sample('doctolib-french-headers.csv'), await addQueue('Frau Dr. med. Probe')];
@@ -84,6 +92,18 @@ describe('an import', () => {
     expect(await admin.post(`/imports/${done.id}/take-back`)).toMatchObject({state: 'taken_back', removed: 3, kept: 0});
     expect([await bookings(), (await free()).length, (await admin.get('/cancellations')).items]).toEqual([[], 4, []]);
     expect((await run(onTuesday('09:07;13;Eva'))).added).toBe(1);
+  });
+
+  test('that is taken back leaves the weekly schedule of all its days as it was', async () => {
+    const {admin, run, free, queueId} = await practice();
+    const week = [2, 3, 4].map(weekday => ({weekday, from: '09:00', until: '10:00', minutes: 15}));
+    await admin.put(`/queues/${queueId}/schedule`, {week});
+    const starts = async () => (await free('until=2027-02-05')).map(({start}) => start);
+    const before = await starts();
+    const {id} = await run(csvOf(HEADINGS, `${TUESDAY};09:00;15;Eva`, '2027-02-04;09:30;15;Mia'));
+    expect(await starts()).toHaveLength(before.length - 2);
+    await admin.post(`/imports/${id}/take-back`);
+    expect(await starts()).toEqual(before);
   });
 
   test('adds nothing the second time, also at once, and after bookings were moved or cancelled', async () => {

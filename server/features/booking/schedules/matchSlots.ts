@@ -2,7 +2,7 @@ import {endOf} from '#common/domain/booking/booking';
 import {overlaps} from '#common/domain/booking/fitting';
 import {scheduledSlots, slotChanges, type ScheduledSlot} from '#common/domain/booking/schedule';
 import {isSame} from '#common/domain/input/merge';
-import {dayOf, MINUTE} from '#common/domain/time';
+import {addDays, dayOf, MINUTE} from '#common/domain/time';
 import type {Scope} from '#server/db/scope';
 import {deleteSlots, insertSlots, isAmong} from '../appointments/insertSlots';
 import {slotsDuring, type QueueTime} from '../appointments/occupancy';
@@ -66,8 +66,11 @@ export async function matchFreedTime(scope: Scope, freed: QueueTime): Promise<vo
   const schedule = await scope.findRow('schedules', freed.queueId);
   if (!schedule) return;
   const {timeZone} = scope.practice;
-  const ofDay = scheduledSlots(dayOf(freed.start, timeZone), schedule.weeks, timeZone);
-  const planned = ofDay.filter(slot => overlaps(slot, freed));
+  const planned: ScheduledSlot[] = [];
+  // Taking an import back frees several days at once.
+  for (let day = dayOf(freed.start, timeZone); day <= dayOf(endOf(freed) - 1, timeZone); day = addDays(day, 1)) {
+    planned.push(...scheduledSlots(day, schedule.weeks, timeZone).filter(slot => overlaps(slot, freed)));
+  }
   const times = [freed, ...planned];
   const [start, end] = [Math.min(...times.map(time => time.start)), Math.max(...times.map(endOf))];
   const around = {...freed, start, minutes: (end - start) / MINUTE};
