@@ -3,7 +3,7 @@ import {openField, sealField, type Opened, type Sealed} from '#server/adapters/c
 import type {Event} from '#server/core/events';
 import {validEntry} from './cache';
 import {PracticeQueries, Reads, type NewRow} from './practiceQueries';
-import {columnsOf, insertion, run} from './statements';
+import {columnsOf, insertion, insertionOfMany, run} from './statements';
 import type {PracticeTable, Row, Tables} from './tables';
 
 /** All that a feature has of one practice, in one transaction: its rows, its key and its events. */
@@ -39,6 +39,13 @@ export class Scope extends PracticeQueries {
 
   insertRow<Table extends PracticeTable>(table: Table, row: NewRow<Table>): Promise<void> {
     return this.writeRow(table, ...insertion(table, Object.assign({}, row, {practiceId: this.practice.id})));
+  }
+
+  /** In one statement, for up to some hundred rows. */
+  async insertRows<Table extends PracticeTable>(table: Table, rows: readonly NewRow<Table>[]): Promise<void> {
+    this.touch(table);
+    const owned = rows.map(row => Object.assign({}, row, {practiceId: this.practice.id}));
+    if (owned.length > 0) await run(this.shared, ...insertionOfMany(table, owned));
   }
 
   updateRow<Table extends PracticeTable>(table: Table, id: string, changes: Updateable<Tables[Table]>): Promise<void> {

@@ -19,6 +19,16 @@ export function insertion(table: keyof Tables, row: object): [text: string, valu
   return [`insert into "${table}" (${names.join(', ')}) values ${placeholders(names.length)}`, values];
 }
 
+/** A field that only some of the rows have is null in the others. */
+export function insertionOfMany(table: keyof Tables, rows: readonly object[]): [text: string, values: unknown[]] {
+  const names = new Set<string>();
+  for (const row of rows) for (const name in row) names.add(name);
+  const values: unknown[] = [];
+  for (const row of rows as Record<string, unknown>[]) for (const name of names) values.push(row[name] ?? null);
+  const tuples = Array<string>(rows.length).fill(placeholders(names.size));
+  return [`insert into "${table}" ("${[...names].join('", "')}") values ${tuples.join(', ')}`, values];
+}
+
 export const insertRow = <Table extends keyof Tables>(
   db: Db,
   table: Table,

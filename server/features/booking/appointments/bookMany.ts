@@ -10,8 +10,8 @@ import type {Row} from '#server/db/tables';
 import {addSilentContacts} from '#server/features/notify';
 import {newBooking, type Details} from './book';
 import {refuseTooManyBookings} from './bookingLimit';
-import {isAmong} from './insertSlots';
-import {slotsDuring, type QueueTime} from './occupancy';
+import {markBooked, slotsDuring, type QueueTime} from './occupancy';
+import type {SlotRow} from './tables';
 
 export interface Visit extends QueueTime, Details {
   kind: Kind | null;
@@ -30,13 +30,14 @@ export function spansByQueue(times: readonly QueueTime[]): QueueTime[] {
 /** Marks the slots that the visits overlap, and gives the slot that each begins with. */
 async function takeSlots(scope: Scope, visits: readonly Visit[]): Promise<Map<Visit, string | undefined>> {
   const firstSlots = new Map<Visit, string | undefined>();
+  const taken: SlotRow[] = [];
   for (const span of spansByQueue(visits)) {
     const own = visits.filter(({queueId}) => queueId === span.queueId);
     const slots = await slotsDuring(scope, span);
-    const taken = slots.filter(slot => slot.state === 'free' && own.some(visit => overlaps(visit, slot)));
-    if (taken.length > 0) await scope.update('slots').set({state: 'booked'}).where(isAmong(taken)).execute();
+    taken.push(...slots.filter(slot => own.some(visit => overlaps(visit, slot))));
     for (const visit of own) firstSlots.set(visit, slots.find(({start}) => start === visit.start)?.id);
   }
+  await markBooked(scope, taken);
   return firstSlots;
 }
 
@@ -62,7 +63,7 @@ export async function bookMany(
     const booking = newBooking(scope, idAt(place), time, visit);
     return tell === 'nothing' ? {...booking, remindAt: null} : booking;
   });
-  await scope.insert('bookings', bookings).execute();
+  await scope.insertRows('bookings', bookings);
   await addSilentContacts(
     scope,
     visits.map(({email}, place) => ({id: idAt(place), email, language})),

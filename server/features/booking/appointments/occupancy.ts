@@ -45,9 +45,20 @@ export async function bookingsDuring(scope: Scope, time: QueueTime): Promise<Boo
   return withStates(scope, during);
 }
 
-export async function markBooked(scope: Scope, slots: readonly SlotRow[]): Promise<void> {
-  for (const {id, state} of slots) if (state === 'free') await scope.updateRow('slots', id, {state: 'booked'});
+/** By id alone, since with the practice in the query either database may walk all its slots. */
+async function setState(scope: Scope, slots: readonly SlotRow[], state: SlotRow['state']): Promise<void> {
+  if (slots.length === 0) return;
+  const ids = slots.map(({id}) => id);
+  scope.touch('slots');
+  await scope.shared.updateTable('slots').set({state}).where('id', 'in', ids).execute();
 }
+
+export const markBooked = (scope: Scope, slots: readonly SlotRow[]): Promise<void> =>
+  setState(
+    scope,
+    slots.filter(({state}) => state === 'free'),
+    'booked',
+  );
 
 /** For slots that were just added or offered again: a booking off the grid may be there already. Returns the ids of those taken. */
 export async function markSlotsUnderBookings(scope: Scope, time: QueueTime): Promise<Set<string>> {
@@ -65,7 +76,7 @@ export async function freeSlotsDuring(scope: Scope, time: QueueTime): Promise<Sl
   const booked = (await slotsDuring(scope, time)).filter(slot => slot.state === 'booked' && endOf(slot) > scope.now);
   const standing = booked.length > 0 ? await bookingsDuring(scope, timeOfSlots(booked)) : [];
   const freed = booked.filter(slot => !standing.some(booking => overlaps(booking, slot)));
-  for (const {id} of freed) await scope.updateRow('slots', id, {state: 'free'});
+  await setState(scope, freed, 'free');
   if (!freed.some(({scheduled}) => scheduled)) return freed.map(slot => ({...slot, state: 'free'}));
   await scope.emit({type: 'scheduled_time_freed', ...timeOfSlots(freed)});
   return (await slotsDuring(scope, timeOfSlots(freed))).filter(({state}) => state === 'free');

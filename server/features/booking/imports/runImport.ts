@@ -6,6 +6,7 @@ import type {Language} from '#common/domain/languages';
 import {found, Refusal} from '#server/core/refusal';
 import type {Services} from '#server/core/services';
 import type {Scope} from '#server/db/scope';
+import {refuseTooManyBookings} from '../appointments/bookingLimit';
 import {bookMany} from '../appointments/bookMany';
 import {bookingExpiry} from '../appointments/tables';
 import {batchesOf, pauseAfter, ROWS_AT_ONCE} from './batches';
@@ -18,6 +19,7 @@ const CONFIRMED_AT_ONCE = 10;
 
 export async function beginImport(scope: Scope, {rows, layout, fileKey}: Plan, tell: Telling): Promise<Import> {
   if (rows.some(({queueId}) => !queueId)) throw new Refusal(importProblems.import_doctor_unknown);
+  await refuseTooManyBookings(scope, rows.length);
   const {now, rev} = scope;
   const row: ImportRow = {
     id: randomUUID(),
@@ -60,7 +62,7 @@ async function addBatch(
     check.ownIds.add(id);
     return {id, bookingId: id, importId: running.id, row: visits[place]?.row ?? 0, start, isSettled: false, expiresAt};
   });
-  await scope.insert('importedRows', rows).execute();
+  await scope.insertRows('importedRows', rows);
   return updateImport(scope, running, {added: running.added + rows.length});
 }
 

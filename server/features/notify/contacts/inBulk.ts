@@ -5,7 +5,7 @@ import {newContactRow, type NewContact} from './contacts';
 /** Sends no confirmation. */
 export async function addSilentContacts(scope: Scope, bookings: (NewContact & {id: string})[]): Promise<void> {
   const rows = bookings.map(given => newContactRow(scope, 'booking', given.id, given));
-  await scope.insert('contacts', rows).execute();
+  await scope.insertRows('contacts', rows);
 }
 
 /** By booking. The ids must be the practice's own: with the practice in the query, SQLite would walk all its contacts. */
