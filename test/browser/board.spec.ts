@@ -1,6 +1,6 @@
 import {readFile} from 'node:fs/promises';
 import {MINUTE} from '#common/domain/time';
-import {boardOn, practiceWith} from '#test/support/board';
+import {boardOn, chooseInTicket, practiceWith} from '#test/support/board';
 import {expect, expectAccessible, PHONE, test} from '#test/support/browser';
 import {button} from '#test/support/locators';
 import {readPdf} from '#test/support/pdf';
@@ -131,6 +131,25 @@ test('a row tells where a patient is, their language and wish, and whether they 
   await desk.choose('A01', 'Chat');
   await expect(desk.page).toHaveURL(/\/staff\/chat/);
   await expect(desk.page.getByRole('heading', {name: NAMES[2]})).toBeVisible();
+});
+
+test('a row tells why someone came and how long they have waited; its dialog has one main action and two more', async ({
+  server,
+  open,
+}) => {
+  const {token, walkIn} = await practiceWith(server);
+  await walkIn('Anna', {reason: 'Krankschreibung', note: 'Rollstuhl', phone: '040 123456'});
+  await walkIn('Bernd');
+  server.clock.advance(12 * MINUTE);
+  const {page, row, dialog, shows} = boardOn(await open.desk('/staff/board', {token}));
+  await expect(row('A01')).toContainText(/Anna.*Sick note · Rollstuhl.*Here.*12.min/);
+  await expect(row('A01').getByRole('img')).toHaveCount(0);
+
+  await row('A01').click();
+  await expect(dialog.getByRole('button')).toHaveText([/./, /Call to reception/, /Urgent/, /Edit/, /More/]);
+  await chooseInTicket(page, 'Last');
+  await shows('waiting-A02 waiting-A01');
+  await expect(row('A01')).toBeFocused();
 });
 
 test('a booking shows before its patient arrives, and check-in makes it a ticket', async ({server, open}) => {

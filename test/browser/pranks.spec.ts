@@ -42,8 +42,9 @@ test('a prankster is stopped, and reception removes all of it from any record, a
   for (const [tab, record] of Object.entries(places)) {
     await desk.getByRole('tab', {name: new RegExp(`^${tab}`)}).click();
     await button(desk, record).first().click();
-    if (tab === 'Chat') await button(desk, 'More').click();
-    await desk.getByRole(tab === 'Chat' ? 'menuitem' : 'button', {name: 'Remove and block'}).click();
+    const inMenu = tab === 'Chat' || tab === 'Queue board';
+    if (inMenu) await button(desk, 'More').last().click();
+    await desk.getByRole(inMenu ? 'menuitem' : 'button', {name: 'Remove and block'}).click();
     const question = desk
       .getByRole('alertdialog')
       .or(desk.getByRole('dialog'))

@@ -22,7 +22,7 @@ test('on a phone, reception adds a walk-in, calls them and takes the call back',
   await fill('Name', 'Ayşe Yılmaz');
   await press('Add');
   fireEvent.press(await screen.findByTestId('waiting-A04'));
-  await press('Reception');
+  await press('Call to reception');
   expect(await screen.findByTestId('called-A04')).toHaveTextContent(/Ayşe Yılmaz/);
   await press(/^Undo: A04 Ayşe Yılmaz called/);
   await screen.findByTestId('waiting-A04');

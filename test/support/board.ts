@@ -14,6 +14,29 @@ export async function practiceWith(server: TestServer, ...names: string[]) {
   return {...practice, token: admin.token, rooms, tickets};
 }
 
+/** Presses an action of the open ticket: a button, an item of its menu, or one in a submenu. */
+export async function chooseInTicket(page: Page, name: string) {
+  const dialog = page.getByRole('dialog').last();
+  const more = dialog.getByRole('button', {name: 'More', exact: true});
+  await expect(more).toBeVisible();
+  const button = dialog.getByRole('button', {name, exact: true});
+  if (await button.isVisible()) return button.click();
+  await more.click();
+  await expect(page.getByRole('menu')).toBeVisible();
+  const item = page.getByRole('menuitem', {name, exact: true});
+  const back = page.getByRole('menuitem', {name: 'Back', exact: true});
+  // Two different keys, since a quick second press of one key or spot counts as a double press.
+  for (const submenu of await page.locator('[role=menuitem][aria-haspopup]').all()) {
+    if (await item.isVisible()) break;
+    await submenu.press('Enter');
+    await expect(back).toBeVisible();
+    if (await item.isVisible()) break;
+    await back.press('Space');
+    await expect(back).toBeHidden();
+  }
+  await item.click();
+}
+
 /** The queue board as reception uses it. */
 export function boardOn(page: Page) {
   const column = (name = 'Sprechstunde') => page.getByRole('region', {name, exact: true});
@@ -46,11 +69,11 @@ export function boardOn(page: Page) {
     /** A button on a called patient's card. */
     quickly: (number: string, name: string) =>
       page.getByRole('group', {name: number}).getByRole('button', {name, exact: true}).click(),
-    /** A button in a ticket's dialog. */
+    /** An action in a ticket's dialog. */
     async choose(number: string, name: string) {
       await expect(row(number)).toHaveAttribute('aria-busy', 'false');
       await row(number).click();
-      await dialog.getByRole('button', {name, exact: true}).click();
+      await chooseInTicket(page, name);
     },
     undo: (what: string) => page.getByRole('button', {name: new RegExp(`^Undo: .*${what}`)}).click(),
     async addWalkIn(name: string) {

@@ -1,6 +1,7 @@
 import type {Page} from '@playwright/test';
 import type {STAFF_SCENES} from './catalogue/staffScenes';
 import type {Client} from './client';
+import {chooseInTicket} from './board';
 import {button, inDialog} from './locators';
 
 /** A record as the API has it. `list` holds it as `items`, unless it is read at `path` itself. */
@@ -79,7 +80,7 @@ export const CHANGES_BY_SCREEN: Record<keyof typeof STAFF_SCENES, (Editing | Pre
         await button(page, /Hannelore Fuchs/)
           .first()
           .click();
-        await inDialog(page, 'Edit').click();
+        await chooseInTicket(page, 'Edit');
       },
       typed: {name: 'note', label: /^Note/, values: ['Rollstuhl', 'Hört schlecht', 'Mit Begleitung']},
       untouched: {name: 'phone', label: /^Phone/, value: '040 66969 124'},

@@ -12,11 +12,23 @@ export function useWording(): Wording {
   return {t: useStaffWords(), time: useTimes().time, language: useLanguage()};
 }
 
-/** Lighter than a row of `Status`: a board draws 600 of them. */
-export function Tags({ticket, large}: {ticket: BoardTicket; large?: boolean}): ReactElement {
+interface Props {
+  ticket: BoardTicket;
+  large?: boolean;
+  /** Why they come. It leads, and is cut to one line. */
+  purpose?: string;
+}
+
+/** Lighter than a row of `Status`, since every row of the board has them. */
+export function Tags({ticket, large, purpose}: Props): ReactElement {
   const styles = useStyles();
   return (
     <View style={[styles.tags, large && styles.apart]}>
+      {purpose ? (
+        <Text variant="small" numberOfLines={1} style={!large && styles.tiny}>
+          {purpose}
+        </Text>
+      ) : null}
       {tagsOf(ticket, useWording()).map(({label, icon, tone}) => (
         <Text
           key={label}

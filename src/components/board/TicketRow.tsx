@@ -8,6 +8,8 @@ import {Touchable} from '#components/ui/Touchable';
 import {webProps} from '#components/ui/webProps';
 import {Tags, useWording} from './Tags';
 import {REACH_ICONS, wayLabel, wayOf} from './ticketTags';
+import {purposeOf} from './visitPurpose';
+import {Waited} from './Waited';
 
 /** Must be the same object for every draw, or every row is drawn again. */
 export interface RowEvents {
@@ -36,10 +38,30 @@ export const GRIP_WIDTH = 36;
 export const rowId = (ticketId: string): string => `ticket-${ticketId}`;
 
 export const TicketRow = memo(function TicketRow({ticket, events, width, tabStop, pending, grip}: Props): ReactElement {
-  const {t, time} = useWording();
+  const {t, time, language} = useWording();
   const styles = useStyles();
   const wide = width === 'wide';
   const waits = ticket.state === 'waiting';
+  // How to reach someone matters only while they are away.
+  const isAway = waits && ticket.presence !== 'here';
+  const aside = (
+    <>
+      {pending ? (
+        <Icon name="loader" color="quiet" size={13} />
+      ) : (
+        isAway && <Icon name={REACH_ICONS[wayOf(ticket)]} label={wayLabel(t, wayOf(ticket))} color="quiet" size={13} />
+      )}
+      {waits ? (
+        <Waited ticket={ticket} />
+      ) : (
+        wide && (
+          <Text variant="small" color="quiet" style={styles.time}>
+            {time(ticket.doneAt ?? ticket.calledAt ?? ticket.createdAt)}
+          </Text>
+        )
+      )}
+    </>
+  );
   return (
     <Touchable
       id={rowId(ticket.id)}
@@ -59,27 +81,18 @@ export const TicketRow = memo(function TicketRow({ticket, events, width, tabStop
     >
       {grip && <Icon name="menu" color="quiet" size={16} />}
       <View style={[styles.words, wide && styles.inLine]}>
-        <Text numberOfLines={width === 'narrow' ? 1 : undefined} style={[styles.name, wide && styles.nameInLine]}>
-          <Text bold color="quiet" style={styles.number}>
-            {`${ticket.number}\u2002`}
+        <View style={[styles.line, wide && styles.nameInLine]}>
+          <Text numberOfLines={width === 'narrow' ? 1 : undefined} style={styles.name}>
+            <Text bold color="quiet" style={styles.number}>
+              {`${ticket.number}\u2002`}
+            </Text>
+            {ticket.patientName}
           </Text>
-          {ticket.patientName}
-        </Text>
-        <Tags ticket={ticket} large={width !== 'narrow'} />
+          {!wide && aside}
+        </View>
+        <Tags ticket={ticket} large={width !== 'narrow'} purpose={purposeOf(ticket, language)} />
       </View>
-      {wide && (
-        <Text variant="small" color="quiet" style={styles.time}>
-          {time(ticket.doneAt ?? ticket.calledAt ?? ticket.createdAt)}
-        </Text>
-      )}
-      {(pending || (waits && (wide || wayOf(ticket) !== 'none' || ticket.presence !== 'here'))) && (
-        <Icon
-          name={pending ? 'loader' : REACH_ICONS[wayOf(ticket)]}
-          label={pending ? undefined : wayLabel(t, wayOf(ticket))}
-          color="quiet"
-          size={13}
-        />
-      )}
+      {wide && aside}
     </Touchable>
   );
 });
@@ -91,7 +104,7 @@ const useStyles = makeStyles(({colors, size, space}) => ({
     alignItems: 'center',
     gap: space.xs,
     paddingHorizontal: space.s,
-    paddingVertical: 1,
+    paddingVertical: 3,
     borderRadius: 6,
   },
   padded: {gap: space.m, paddingVertical: space.xs},
@@ -99,7 +112,8 @@ const useStyles = makeStyles(({colors, size, space}) => ({
   urgent: {backgroundColor: colors.error.tint},
   words: {flex: 1},
   inLine: {flexDirection: 'row', alignItems: 'center', gap: space.m},
-  name: font(14, 18, '500'),
+  line: {flexDirection: 'row', alignItems: 'center', gap: 6},
+  name: {...font(14, 18, '500'), flex: 1},
   nameInLine: {width: '42%', flexShrink: 0},
   number: font(13, 18, '700'),
   time: {flexShrink: 0},

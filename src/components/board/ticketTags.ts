@@ -89,6 +89,5 @@ export function tagsOf(ticket: BoardTicket, wording: Wording): Tag[] {
     bookedFor !== null && tag(t('board.tag.booked', {time: time(bookedFor)}), 'calendar', 'info'),
     persons > 1 && tag(t('board.tag.persons', {persons}), 'users'),
     language !== null && language !== wording.language && tag(t(`chat.languages.${language}`), 'globe'),
-    ticket.note !== null && tag(t('board.tag.note'), 'file-text'),
   ].filter(one => one !== false);
 }

@@ -1,5 +1,7 @@
-import {useRef, useState, type ReactElement} from 'react';
+import {useEffect, useRef, useState, type ReactElement} from 'react';
 import {ScrollView, useWindowDimensions, View, type LayoutRectangle, type ViewStyle} from 'react-native';
+import type {Focusable} from '#common/data/useFields';
+import {useWords} from '#common/i18n';
 import {makeStyles, space, useLayout} from '#common/theme';
 import {Button, type ButtonProps} from '#components/ui/Button';
 import {Divider} from '#components/ui/Divider';
@@ -26,9 +28,16 @@ export interface MenuItem {
   lang?: string;
 }
 
+/** Leads to a list of its own, which takes the menu's place. */
+export interface Submenu extends Omit<MenuItem, 'onPress'> {
+  items: MenuItem[];
+}
+
+type Entry = MenuItem | Submenu;
+
 interface Props {
   label: string;
-  items: readonly (MenuItem | false | null | undefined)[];
+  items: readonly (Entry | false | null | undefined)[];
   icon?: IconName;
   /** Words on the button; without them it shows only its icon. */
   text?: string;
@@ -40,23 +49,43 @@ interface Props {
 
 const WIDTH = 264;
 
-function Items({label, items, onClose}: {label: string; items: MenuItem[]; onClose: () => void}): ReactElement {
+function Items({label, items: all, onClose}: {label: string; items: Entry[]; onClose: () => void}): ReactElement {
+  const t = useWords();
   const styles = useStyles();
-  const keysFor = useArrowKeys({count: items.length, current: items.findIndex(item => item.checked)});
+  const list = useRef<Focusable>(null);
+  // By label, since a submenu's items may change while it is open. `from` is the one that was left.
+  const [place, setPlace] = useState<{inside?: string; from?: string}>();
+  const submenu = all.find((item): item is Submenu => 'items' in item && item.label === place?.inside);
+  const back: MenuItem = {
+    label: t('common.back'),
+    icon: 'chevron-left',
+    onPress: () => setPlace({from: place?.inside}),
+  };
+  const items: Entry[] = submenu ? [back, ...submenu.items.map((item, index) => ({...item, divided: !index}))] : all;
+  const current = items.findIndex(item => (place?.from ? item.label === place.from : item.checked));
+  const keysFor = useArrowKeys({count: items.length, current: submenu ? Math.max(current, 1) : current, ref: list});
+  useEffect(() => void (place && list.current?.focus()), [place]);
+
+  function choose(item: Entry): void {
+    if ('items' in item) return setPlace({inside: item.label});
+    if (item !== back) onClose();
+    item.onPress();
+  }
+
   return (
-    <View role="menu" aria-label={label} style={styles.items}>
+    <View role="menu" aria-label={submenu?.label ?? label} style={styles.items}>
       {items.map((item, index) => (
-        <View key={index} style={styles.items}>
+        <View key={`${submenu?.label}-${index}`} style={styles.items}>
           {item.divided && index > 0 && <Divider />}
           <Touchable
             role="menuitem"
             accessibilityState={{selected: item.checked}}
-            {...webProps({'aria-current': item.checked || undefined})}
+            {...webProps({
+              'aria-current': item.checked || undefined,
+              'aria-haspopup': 'items' in item ? 'menu' : undefined,
+            })}
             style={styles.item}
-            onPress={() => {
-              onClose();
-              item.onPress();
-            }}
+            onPress={() => choose(item)}
             {...keysFor(index)}
           >
             {item.icon && <Icon name={item.icon} color={item.destructive ? 'error' : 'quiet'} />}
@@ -69,6 +98,7 @@ function Items({label, items, onClose}: {label: string; items: MenuItem[]; onClo
               </Text>
             ) : null}
             {item.checked && <Icon name="check" color="brand" />}
+            {'items' in item && <Icon name="chevron-right" color="quiet" />}
           </Touchable>
         </View>
       ))}

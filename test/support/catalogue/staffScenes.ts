@@ -24,6 +24,7 @@ export const STAFF_SCENES: Record<StaffScreen, Scenes> = {
     empty: {in: 'fresh'},
     full: {in: 'crowded'},
     ticket: {steps: [{pressNamed: /Ayşe Yılmaz/}]},
+    ticketMenu: {steps: [{pressNamed: /Ayşe Yılmaz/}, {press: 'staff.board.group.more'}]},
     walkIn: {steps: [{key: 'w'}]},
     pause: {steps: [{key: 'p'}]},
     broadcast: {steps: [{key: 'm'}]},

@@ -122,6 +122,7 @@ export const staffDesk: Words<typeof english> = {
       phone: 'Nur per Anruf',
       none: 'Nur persönlich oder am Fernseher',
     },
+    note: 'Notiz',
     noteHint: 'Auf dem Handy des Patienten unter „Datenschutz“ einsehbar.',
     tag: {
       seen: 'Aufruf gesehen',
@@ -138,7 +139,6 @@ export const staffDesk: Words<typeof english> = {
       travel: '{{minutes}} Min. Weg',
       booked: 'Termin {{time}}',
       persons: '{{persons}} Personen',
-      note: 'Notiz',
     },
     closed: {
       switched_off: 'Ausgeschaltet',
@@ -160,6 +160,7 @@ export const staffDesk: Words<typeof english> = {
     ticket: {
       queue: 'Warteschlange',
       joined: 'Eingereiht',
+      waited: 'Wartezeit bisher',
       called: 'Aufgerufen',
       travel: 'Weg',
       phone: 'Telefon',
@@ -168,16 +169,17 @@ export const staffDesk: Words<typeof english> = {
       reach: 'Erreichbarkeit',
     },
     group: {
-      callTo: 'Aufrufen in',
-      step: 'Nächster Schritt',
+      callTo: 'In einen Raum aufrufen',
       room: 'Raum wechseln',
       where: 'Aufenthalt',
-      flags: 'Nur fürs Team',
       place: 'Platz',
-      queue: 'Verschieben zu',
-      more: 'Weiteres',
+      queue: 'Andere Warteschlange',
+      more: 'Mehr',
     },
     do: {
+      callTo: 'In {{room}} aufrufen',
+      callToReception: 'Zum Empfang rufen',
+      arrived: 'Ist da',
       in_room: 'Im Raum',
       done: 'Fertig',
       seen: 'War dran',

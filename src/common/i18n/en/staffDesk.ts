@@ -119,6 +119,7 @@ export const staffDesk = {
       phone: 'Only by a phone call',
       none: 'Only in person or on the TV',
     },
+    note: 'Note',
     noteHint: 'The patient can read it on their phone, under Privacy.',
     tag: {
       seen: 'Saw the call',
@@ -135,7 +136,6 @@ export const staffDesk = {
       travel: '{{minutes}} min away',
       booked: 'Booked {{time}}',
       persons: '{{persons}} persons',
-      note: 'Note',
     },
     closed: {
       switched_off: 'Switched off',
@@ -157,6 +157,7 @@ export const staffDesk = {
     ticket: {
       queue: 'Queue',
       joined: 'Joined',
+      waited: 'Waited',
       called: 'Called',
       travel: 'Journey',
       phone: 'Phone',
@@ -165,16 +166,17 @@ export const staffDesk = {
       reach: 'Can be reached',
     },
     group: {
-      callTo: 'Call to',
-      step: 'Next step',
+      callTo: 'Call into a room',
       room: 'Change room',
-      where: 'Where',
-      flags: 'Staff only',
+      where: 'Where they are',
       place: 'Place in line',
-      queue: 'Move to',
+      queue: 'Move to a queue',
       more: 'More',
     },
     do: {
+      callTo: 'Call to {{room}}',
+      callToReception: 'Call to reception',
+      arrived: 'Has arrived',
       in_room: 'In room',
       done: 'Done',
       seen: 'Was seen',

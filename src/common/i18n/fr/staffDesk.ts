@@ -122,6 +122,7 @@ export const staffDesk: Words<typeof english> = {
       phone: 'Seulement par téléphone',
       none: 'Seulement en personne ou à l’écran',
     },
+    note: 'Note',
     noteHint: 'Le patient peut la lire sur son téléphone, sous «\u00a0Confidentialité\u00a0».',
     tag: {
       seen: 'Appel vu',
@@ -138,7 +139,6 @@ export const staffDesk: Words<typeof english> = {
       travel: 'À {{minutes}} min',
       booked: 'RDV {{time}}',
       persons: '{{persons}} personnes',
-      note: 'Note',
     },
     closed: {
       switched_off: 'Désactivée',
@@ -160,6 +160,7 @@ export const staffDesk: Words<typeof english> = {
     ticket: {
       queue: 'File',
       joined: 'Inscription',
+      waited: 'Attente écoulée',
       called: 'Appel',
       travel: 'Trajet',
       phone: 'Téléphone',
@@ -168,16 +169,17 @@ export const staffDesk: Words<typeof english> = {
       reach: 'Joignable',
     },
     group: {
-      callTo: 'Appeler en',
-      step: 'Étape suivante',
+      callTo: 'Appeler dans une salle',
       room: 'Changer de salle',
       where: 'Présence',
-      flags: 'Pour l’équipe',
       place: 'Place',
-      queue: 'Déplacer vers',
+      queue: 'Changer de file',
       more: 'Plus',
     },
     do: {
+      callTo: 'Appeler en {{room}}',
+      callToReception: 'Appeler à l’accueil',
+      arrived: 'Est sur place',
       in_room: 'En salle',
       done: 'Terminé',
       seen: 'A été vu',

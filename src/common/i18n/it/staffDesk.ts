@@ -122,6 +122,7 @@ export const staffDesk: Words<typeof english> = {
       phone: 'Solo per telefono',
       none: 'Solo di persona o sul televisore',
     },
+    note: 'Nota',
     noteHint: 'Il paziente può leggerla sul suo telefono, alla voce «Privacy».',
     tag: {
       seen: 'Chiamata vista',
@@ -138,7 +139,6 @@ export const staffDesk: Words<typeof english> = {
       travel: 'A {{minutes}} min',
       booked: 'App. {{time}}',
       persons: '{{persons}} persone',
-      note: 'Nota',
     },
     closed: {
       switched_off: 'Disattivata',
@@ -160,6 +160,7 @@ export const staffDesk: Words<typeof english> = {
     ticket: {
       queue: 'Coda',
       joined: 'Ingresso',
+      waited: 'Attesa finora',
       called: 'Chiamata',
       travel: 'Tragitto',
       phone: 'Telefono',
@@ -168,16 +169,17 @@ export const staffDesk: Words<typeof english> = {
       reach: 'Raggiungibile',
     },
     group: {
-      callTo: 'Chiama in',
-      step: 'Passo successivo',
+      callTo: 'Chiama in una stanza',
       room: 'Cambia stanza',
       where: 'Presenza',
-      flags: 'Solo per il team',
       place: 'Posizione',
-      queue: 'Sposta in',
+      queue: 'Cambia coda',
       more: 'Altro',
     },
     do: {
+      callTo: 'Chiama in {{room}}',
+      callToReception: 'Chiama all’accettazione',
+      arrived: 'È in studio',
       in_room: 'In stanza',
       done: 'Concluso',
       seen: 'È stato visitato',

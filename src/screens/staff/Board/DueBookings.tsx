@@ -2,8 +2,9 @@ import {useState, type ReactElement} from 'react';
 import {View} from 'react-native';
 import type {StaffBooking} from '#common/contract/bookings';
 import {useTimes} from '#common/data/useTimes';
-import {useStaffWords} from '#common/i18n';
+import {useLanguage, useStaffWords} from '#common/i18n';
 import {makeStyles} from '#common/theme';
+import {purposeOf} from '#components/board/visitPurpose';
 import {Button} from '#components/ui/Button';
 import {IconButton} from '#components/ui/IconButton';
 import {Row} from '#components/ui/Row';
@@ -16,15 +17,18 @@ interface Props {
   bookings: readonly StaffBooking[];
   narrow: boolean;
   offline: boolean;
+  /** Shows the next few, and the others on request. */
+  folded: boolean;
 }
 
 const SHOWN_AT_FIRST = 3;
 
 /** Today's appointments whose patients have not checked in. */
-export function DueBookings({bookings, narrow, offline}: Props): ReactElement | null {
+export function DueBookings({bookings, narrow, offline, folded}: Props): ReactElement | null {
   const t = useStaffWords();
   const styles = useStyles();
   const {time} = useTimes();
+  const language = useLanguage();
   const pending = usePending(bookings);
   const [all, setAll] = useState(false);
   if (bookings.length === 0) return null;
@@ -33,9 +37,10 @@ export function DueBookings({bookings, narrow, offline}: Props): ReactElement | 
       <Text variant="small" bold color="quiet" level={3}>
         {t('board.bookings.title')}
       </Text>
-      {(all ? bookings : bookings.slice(0, SHOWN_AT_FIRST)).map(booking => {
+      {(all || !folded ? bookings : bookings.slice(0, SHOWN_AT_FIRST)).map(booking => {
         const label = t('board.bookings.checkInNamed', {who: booking.name});
         const common = {small: true, disabled: offline, onPress: () => checkIn(booking)};
+        const purpose = purposeOf({reason: booking.kind?.name ?? null, note: booking.reason}, language);
         const busy = pending.includes(booking.id);
         return (
           <Row key={booking.id} wrap={!narrow} gap="xs" style={styles.booking}>
@@ -43,8 +48,12 @@ export function DueBookings({bookings, narrow, offline}: Props): ReactElement | 
               <Text numberOfLines={narrow ? 1 : 2}>
                 <Text variant="small" bold color="info">{`${time(booking.start)}\u2002`}</Text>
                 {booking.name}
-                {!narrow && booking.reason ? <Text color="quiet">{` ·\u00A0${booking.reason}`}</Text> : null}
               </Text>
+              {purpose ? (
+                <Text variant="small" color="quiet" numberOfLines={1}>
+                  {purpose}
+                </Text>
+              ) : null}
               {booking.excusedUntil && (
                 <Status
                   plain
@@ -68,7 +77,7 @@ export function DueBookings({bookings, narrow, offline}: Props): ReactElement | 
           </Row>
         );
       })}
-      {bookings.length > SHOWN_AT_FIRST && (
+      {folded && bookings.length > SHOWN_AT_FIRST && (
         <Button
           small
           variant="quiet"

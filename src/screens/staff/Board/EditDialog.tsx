@@ -34,7 +34,7 @@ export function EditDialog({ticket: opened}: {ticket: BoardTicket}): ReactElemen
       patientName: {label: t('board.walkIn.name')},
       phone: {label: t('board.ticket.phone')},
       birthDate: {label: t('board.ticket.birthDate')},
-      note: {label: t('board.tag.note')},
+      note: {label: t('board.note')},
       persons: {label: t('board.walkIn.persons')},
     },
     async change(changes) {

@@ -46,7 +46,7 @@ export function PatientFields({fields, onSubmit, children}: Props): ReactElement
         </View>
       </Row>
       {children}
-      <TextField label={t('board.tag.note')} hint={t('board.noteHint')} optional {...typing} {...fields.text('note')} />
+      <TextField label={t('board.note')} hint={t('board.noteHint')} optional {...typing} {...fields.text('note')} />
       <Stepper label={t('board.walkIn.persons')} min={1} max={LIMITS.persons} {...fields.choice('persons')} />
     </>
   );

@@ -6,6 +6,7 @@ import {useStaffWords} from '#common/i18n';
 import {makeStyles} from '#common/theme';
 import type {RowWidth} from '#components/board/TicketRow';
 import {Empty} from '#components/screen/Empty';
+import {Note} from '#components/ui/Note';
 import {webProps} from '#components/ui/webProps';
 import {CalledCard} from './CalledCard';
 import {ColumnHeader, type QueueName} from './ColumnHeader';
@@ -28,6 +29,9 @@ interface Props {
   above?: ReactNode;
 }
 
+/** The height that one, two, and three or more appointments keep under a long queue. Under a short one they get the rest. */
+const DUE_AT_LEAST = [96, 124, 164];
+
 /** Marks the queue that the keys act on. Apart from the column, so that a press in another queue draws no rows. */
 function Frame({queue, queueNames, ...rest}: Pick<Props, 'queue' | 'queueNames'> & ViewProps): ReactElement {
   const styles = useStyles();
@@ -46,14 +50,15 @@ export const QueueColumn = memo(function QueueColumn(props: Props): ReactElement
   const hasPlaceToGo = waiting.length > (above === undefined && queueNames.length > 1 ? 0 : 1);
 
   const header = <ColumnHeader {...{queue, queueNames, rooms, width, offline}} />;
-  const due = <DueBookings {...{bookings, narrow, offline}} />;
+  const due = <DueBookings {...{bookings, narrow, offline}} folded={above !== undefined} />;
   const tickets = (
     <View style={[styles.tickets, !narrow && styles.roomy]}>
       {called.map(ticket => (
         <CalledCard key={ticket.id} {...{ticket, width, offline}} />
       ))}
       <WaitingList {...{queue, waiting, width, scroller}} canDrag={!offline && !search && hasPlaceToGo} />
-      {waiting.length === 0 && !(search && called.length + bookings.length > 0) && (
+      {waiting.length === 0 && !search && bookings.length > 0 && <Note style={styles.nobody}>{t('board.empty')}</Note>}
+      {waiting.length + bookings.length === 0 && !(search && called.length > 0) && (
         <Empty
           icon={search ? 'search' : 'coffee'}
           title={t(search ? 'board.noMatch' : 'board.empty')}
@@ -85,10 +90,14 @@ export const QueueColumn = memo(function QueueColumn(props: Props): ReactElement
   return (
     <Frame {...region} {...{queue, queueNames}}>
       {header}
-      <ScrollView {...scrolling} style={styles.rows}>
+      <ScrollView {...scrolling} style={[styles.rows, bookings.length === 0 && styles.fill]}>
         {tickets}
       </ScrollView>
-      {bookings.length > 0 && <ScrollView style={styles.due}>{due}</ScrollView>}
+      {bookings.length > 0 && (
+        <ScrollView style={[styles.due, {flexBasis: DUE_AT_LEAST[Math.min(bookings.length, DUE_AT_LEAST.length) - 1]}]}>
+          {due}
+        </ScrollView>
+      )}
     </Frame>
   );
 });
@@ -101,8 +110,10 @@ const useStyles = makeStyles(({boxes, colors, space}) => ({
   card: {...boxes.card},
   column: {flex: 1, minWidth: NARROWEST_COLUMN},
   current: {borderColor: colors.brand},
-  rows: {flex: 1, ...webProps({scrollbarWidth: 'thin'})},
+  fill: {flexGrow: 1},
+  nobody: {padding: space.s},
+  rows: {flexGrow: 0, ...webProps({scrollbarWidth: 'thin'})},
   tickets: {padding: space.xs},
   roomy: {paddingHorizontal: space.m},
-  due: {flexGrow: 0, maxHeight: '45%'},
+  due: {flexShrink: 0, ...webProps({scrollbarWidth: 'thin'})},
 }));

@@ -1,22 +1,21 @@
 import {useNavigation} from '@react-navigation/native';
-import type {ReactElement} from 'react';
+import {useEffect, useState, type ReactElement} from 'react';
 import type {Board} from '#common/contract/desk';
 import type {BoardTicket} from '#common/contract/tickets';
 import {useStaff} from '#common/data/practice';
-import {isActive} from '#common/domain/queue/states';
 import {useStaffWords} from '#common/i18n';
 import type {StaffTabProps} from '#common/routes';
-import {useLayout} from '#common/theme';
+import {makeStyles} from '#common/theme';
 import {Dialog} from '#components/overlays/Dialog';
+import {Menu, type MenuItem} from '#components/overlays/Menu';
 import {Button} from '#components/ui/Button';
-import {Divider} from '#components/ui/Divider';
 import {Row} from '#components/ui/Row';
 import {Text} from '#components/ui/Text';
 import {webProps} from '#components/ui/webProps';
-import {DeskContact} from '../shared/contact/DeskContact';
+import {useDeskContact} from '../shared/contact/useDeskContact';
 import {closeDialog} from './deskState';
 import {nameOf} from './ticketActions';
-import {choicesFor, type Choice} from './ticketChoices';
+import {choicesFor, type Choice, type TicketChoices} from './ticketChoices';
 import {TicketFacts} from './TicketFacts';
 
 interface Props {
@@ -25,53 +24,72 @@ interface Props {
   offline: boolean;
 }
 
-function ChoiceButton({choice, small, offline}: {choice: Choice; small: boolean; offline: boolean}): ReactElement {
-  const {label, icon, variant = 'secondary', on, stays, run, disabled} = choice;
-  return (
-    <Button
-      small={small}
-      label={label}
-      icon={on ? 'check' : icon}
-      variant={on ? 'primary' : variant}
-      disabled={offline || disabled}
-      accessibilityState={{selected: on}}
-      {...webProps({'aria-pressed': on})}
-      repeats={stays && on === undefined}
-      onPress={() => {
-        if (!stays) closeDialog();
-        run();
-      }}
-    />
-  );
+function carryOut({stays, run}: Choice): void {
+  if (!stays) closeDialog();
+  run();
 }
 
-/** Everything about one ticket, and everything that can be done with it, each in one more click. */
+function MoreMenu({more, offline}: Pick<TicketChoices, 'more'> & {offline: boolean}): ReactElement {
+  const t = useStaffWords();
+  // Carried out once the menu has closed: only then can the closing dialog give the focus back to its row.
+  const [chosen, setChosen] = useState<{choice: Choice}>();
+  useEffect(() => chosen && carryOut(chosen.choice), [chosen]);
+  const itemOf = (choice: Choice): MenuItem => {
+    const {label, icon, destructive, on} = choice;
+    return {label, icon, destructive, checked: on, onPress: () => setChosen({choice})};
+  };
+  const items = more.flatMap(section =>
+    section.map((entry, index) => ({
+      ...('choices' in entry
+        ? {label: entry.label, icon: entry.icon, items: entry.choices.map(itemOf)}
+        : itemOf(entry)),
+      divided: index === 0,
+    })),
+  );
+  const label = t('board.group.more');
+  return <Menu label={label} text={label} variant="quiet" disabled={offline} items={items} />;
+}
+
+/** Everything about one ticket, its main action and the likely next two. The rest is in a menu. */
 export function TicketDialog({ticket, board, offline}: Props): ReactElement {
   const t = useStaffWords();
+  const styles = useStyles();
   const {chatEnabled} = useStaff().practice;
   const navigation = useNavigation<StaffTabProps<'Board'>['navigation']>();
-  const small = useLayout() === 'phone';
-  const queue = board.queues.find(({id}) => id === ticket.queueId);
-  const openChat =
-    chatEnabled && isActive(ticket) ? () => navigation.navigate('StaffChat', {ticketId: ticket.id}) : undefined;
-  return (
-    <Dialog wide title={nameOf(ticket)} onClose={closeDialog}>
-      <TicketFacts ticket={ticket} queueName={queue?.name} />
-      <DeskContact recordId={ticket.id} />
-      <Divider />
-      {offline && <Text color="warning">{t('board.offlineHint')}</Text>}
-      {choicesFor(ticket, board, openChat).map(({title, choices}) => (
-        <Row key={title} role="group" aria-label={title} wrap align="flex-start">
-          <Text variant="label" color="quiet" style={{minWidth: 128, paddingTop: 8}}>
-            {title}
-          </Text>
-          <Row wrap style={{flexGrow: 1, flexShrink: 1, flexBasis: 300}}>
-            {choices.map((choice, index) => (
-              <ChoiceButton key={index} {...{choice, small, offline}} />
-            ))}
-          </Row>
-        </Row>
+  const contact = useDeskContact(ticket.id);
+  const {likely, more} = choicesFor(ticket, board, {
+    openChat: chatEnabled ? () => navigation.navigate('StaffChat', {ticketId: ticket.id}) : undefined,
+    openContact: contact.open,
+  });
+  const actions = (
+    <Row wrap align="stretch" style={styles.actions}>
+      {likely.map((choice, index) => (
+        <Button
+          key={choice.label}
+          label={choice.label}
+          icon={choice.on ? 'check' : choice.icon}
+          variant={index === 0 ? 'primary' : 'secondary'}
+          disabled={offline}
+          accessibilityState={{selected: choice.on}}
+          {...webProps({'aria-pressed': choice.on})}
+          style={index === 0 ? styles.main : styles.next}
+          onPress={() => carryOut(choice)}
+        />
       ))}
+      <MoreMenu {...{more, offline}} />
+    </Row>
+  );
+  return (
+    <Dialog title={nameOf(ticket)} onClose={closeDialog} actions={actions}>
+      <TicketFacts ticket={ticket} queueName={board.queues.find(({id}) => id === ticket.queueId)?.name} />
+      {contact.details}
+      {offline && <Text color="warning">{t('board.offlineHint')}</Text>}
     </Dialog>
   );
 }
+
+const useStyles = makeStyles(() => ({
+  actions: {width: '100%', justifyContent: 'center'},
+  main: {width: '100%'},
+  next: {flexGrow: 1},
+}));

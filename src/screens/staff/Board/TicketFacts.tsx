@@ -1,9 +1,13 @@
 import type {ReactElement} from 'react';
 import type {BoardTicket} from '#common/contract/tickets';
-import {useTimes} from '#common/data/useTimes';
-import {useStaffWords, useWords} from '#common/i18n';
+import {useNow, useTimes} from '#common/data/useTimes';
+import {isWaiting} from '#common/domain/queue/states';
+import {minutesWaited} from '#common/domain/queue/waited';
+import {MINUTE} from '#common/domain/time';
+import {useLanguage, useStaffWords, useWords} from '#common/i18n';
 import {Tags} from '#components/board/Tags';
 import {wayLabel, wayOf} from '#components/board/ticketTags';
+import {purposeOf} from '#components/board/visitPurpose';
 import {ReachStatus} from '#components/reach/ReachStatus';
 import {Note} from '#components/ui/Note';
 import {Row} from '#components/ui/Row';
@@ -15,9 +19,12 @@ export function TicketFacts({ticket, queueName}: {ticket: BoardTicket; queueName
   const words = useWords();
   const {time, date} = useTimes();
   const {lastCalledAt, travelMinutes, birthDate, language} = ticket;
+  const purpose = purposeOf(ticket, useLanguage());
+  const waited = minutesWaited(ticket, useNow(MINUTE / 2));
   const facts = [
     ['queue', queueName],
     ['joined', time(ticket.createdAt)],
+    ['waited', (isWaiting(ticket) || ticket.calledAt) && words('common.min', {count: waited})],
     ['called', lastCalledAt && `${time(lastCalledAt)} → ${ticket.roomName ?? t('board.reception')}`],
     ['travel', travelMinutes !== null && words('common.min', {count: travelMinutes})],
     ['birthDate', birthDate && date(birthDate)],
@@ -26,6 +33,11 @@ export function TicketFacts({ticket, queueName}: {ticket: BoardTicket; queueName
   ] as const;
   return (
     <Stack gap="m">
+      {purpose ? (
+        <Text selectable variant="subheading">
+          {purpose}
+        </Text>
+      ) : null}
       <Tags ticket={ticket} large />
       <Row wrap align="flex-start" style={{columnGap: 24}}>
         {facts.map(([name, value]) =>
@@ -43,7 +55,6 @@ export function TicketFacts({ticket, queueName}: {ticket: BoardTicket; queueName
           </Stack>
         ) : null}
       </Row>
-      {ticket.note ? <Text selectable>{ticket.note}</Text> : null}
     </Stack>
   );
 }

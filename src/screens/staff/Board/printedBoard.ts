@@ -3,6 +3,7 @@ import type {Board} from '#common/contract/desk';
 import type {BoardTicket} from '#common/contract/tickets';
 import type {PrintableDocument} from '#common/platform/types';
 import {tagsOf, type Wording} from '#components/board/ticketTags';
+import {purposeOf} from '#components/board/visitPurpose';
 import {foundIn, rowsOf} from './found';
 import {nameOf} from './ticketActions';
 
@@ -19,9 +20,9 @@ export function printedBoard(
     line(
       `☐ ${nameOf(ticket)}`,
       ticket.state !== 'waiting' && `→ ${ticket.roomName ?? t('board.reception')}`,
-      ...tagsOf({...ticket, note: null}, wording).map(({label}) => label),
+      ...tagsOf(ticket, wording).map(({label}) => label),
       ticket.phone,
-      ticket.note,
+      purposeOf(ticket, wording.language),
     );
   const bookingLine = ({start, name, phone, reason}: StaffBooking): string =>
     line(`☐ ${name}`, t('board.tag.booked', {time: time(start)}), phone, reason);
