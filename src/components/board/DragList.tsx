@@ -4,8 +4,9 @@ import {GestureDetector, usePanGesture} from 'react-native-gesture-handler';
 import Animated, {useAnimatedStyle, useSharedValue, type SharedValue} from 'react-native-reanimated';
 import {scheduleOnRN} from 'react-native-worklets';
 import {makeStyles} from '#common/theme';
+import type {Viewport} from '#components/ui/useViewport';
+import {VirtualRows, type VirtualRowsHandle, type VirtualRowsProps} from '#components/ui/VirtualRows';
 import {
-  edgesOf,
   landingIn,
   nearestGap,
   SidewaysScroller,
@@ -17,10 +18,8 @@ import {
 import {GRIP_WIDTH} from './TicketRow';
 
 /** The scroll view around the list. */
-export interface Scroller {
+export interface Scroller extends Viewport {
   offset: SharedValue<number>;
-  /** Where it is in the window. */
-  frame: () => Record<'left' | 'right' | 'top' | 'bottom', number> | undefined;
   /** Scrolls a little if the pointer, at this place in the window along its axis, is near an edge. */
   nudge: (pointer: number) => void;
 }
@@ -28,14 +27,13 @@ export interface Scroller {
 /** `gap` 0 is above the first row of its own list. */
 export type Drop = {index: number} & ({gap: number} | Landing);
 
-interface Props {
+interface Props extends Pick<VirtualRowsProps, 'drawRow' | 'usualHeight' | 'keptIds'> {
   id: string;
   label: string;
   /** What a row that is dropped here from another list is said to have moved to. */
   name: string;
+  /** They must not change between `onLift` and `onDrop`. */
   rowIds: readonly string[];
-  /** One element a row. They must not change between `onLift` and `onDrop`. */
-  children: ReactNode;
   enabled: boolean;
   /** On a touch screen only the rows' left edge drags, so that the rest still scrolls. */
   byGrip: boolean;
@@ -84,7 +82,9 @@ export function DragList({
   label,
   name,
   rowIds,
-  children,
+  drawRow,
+  usualHeight,
+  keptIds = [],
   enabled,
   byGrip,
   scroller,
@@ -93,7 +93,7 @@ export function DragList({
   onDrop,
 }: Props): ReactElement {
   const styles = useStyles();
-  const list = useRef<View>(null);
+  const list = useRef<VirtualRowsHandle>(null);
   const liftedIndex = useRef<number>(null);
   const [lifted, setLifted] = useState<{index: number; top: number; height: number} | null>(null);
   const edges = useSharedValue<number[]>([]);
@@ -107,7 +107,7 @@ export function DragList({
 
   function lift(): void {
     if (!list.current) return;
-    const measured = edgesOf(list.current);
+    const measured = list.current.edges();
     const index = Math.max(
       0,
       measured.slice(0, -1).findLastIndex(edge => edge <= pressedAt.value.y),
@@ -122,7 +122,10 @@ export function DragList({
 
   function drop(canceled: boolean): void {
     const index = liftedIndex.current;
-    const gap = nearestGap(edges.value, pressedAt.value.y + travelled(pressedAt.value, pointerY.value, offset.value));
+    const gap = nearestGap(
+      list.current?.edges() ?? [],
+      pressedAt.value.y + travelled(pressedAt.value, pointerY.value, offset.value),
+    );
     liftedIndex.current = null;
     setLifted(null);
     const target = targetAt(pointerX.value, sideways);
@@ -131,6 +134,9 @@ export function DragList({
   }
 
   const followPointer = useEffectEvent((index: number) => {
+    // Rows that scroll into view turn out taller or shorter than was assumed.
+    const measured = list.current?.edges() ?? [];
+    if (measured.at(-1) !== edges.value.at(-1)) edges.value = measured;
     sideways?.nudge(pointerX.value);
     const target = targetAt(pointerX.value, sideways);
     target?.scroller.nudge(pointerY.value);
@@ -202,8 +208,14 @@ export function DragList({
   }));
 
   const rows = (
-    <View ref={list} role="group" aria-label={label} collapsable={false}>
-      {children}
+    <View collapsable={false}>
+      <VirtualRows
+        ref={list}
+        ids={rowIds}
+        keptIds={[...keptIds, lifted && rowIds[lifted.index]]}
+        viewport={scroller}
+        {...{label, usualHeight, drawRow}}
+      />
     </View>
   );
   return (

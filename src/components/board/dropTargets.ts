@@ -1,6 +1,6 @@
 import {createContext, useEffect, useEffectEvent, type ReactNode} from 'react';
-import type {View} from 'react-native';
 import {create} from 'zustand';
+import type {VirtualRowsHandle} from '#components/ui/VirtualRows';
 import type {Scroller} from './DragList';
 
 /** A list that a row can be dropped on. */
@@ -9,7 +9,7 @@ export interface DropTarget {
   name: string;
   rowIds: readonly string[];
   scroller: Scroller;
-  rows: View | null;
+  rows: VirtualRowsHandle | null;
 }
 
 /** Where a row from another list would land. */
@@ -52,12 +52,6 @@ export function targetAt(pointerX: number, sideways: Scroller | null): DropTarge
   return [...targets].map(describe => describe()).find(({scroller}) => spans(scroller, pointerX));
 }
 
-/** The top of each row and the bottom of the last, from the top of the list. */
-export function edgesOf(rows: View): number[] {
-  const {top, height} = rows.getBoundingClientRect();
-  return [...Array.from(rows.children, row => row.getBoundingClientRect().top - top), height];
-}
-
 export function nearestGap(edges: number[], y: number): number {
   'worklet';
   let gap = 0;
@@ -67,7 +61,7 @@ export function nearestGap(edges: number[], y: number): number {
 
 export function landingIn({id, name, rows, rowIds}: DropTarget, pointerY: number): Landing | null {
   if (!rows) return null;
-  const edges = edgesOf(rows);
-  const gap = nearestGap(edges, pointerY - rows.getBoundingClientRect().top);
+  const edges = rows.edges();
+  const gap = nearestGap(edges, pointerY - rows.top());
   return {target: {id, name}, beforeId: rowIds[gap] ?? null, y: edges[gap] ?? 0};
 }

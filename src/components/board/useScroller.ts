@@ -1,6 +1,7 @@
-import {useMemo, useRef} from 'react';
-import type {ScrollView, ScrollViewProps} from 'react-native';
+import {useMemo} from 'react';
+import type {ScrollViewProps} from 'react-native';
 import {useSharedValue} from 'react-native-reanimated';
+import {useViewport} from '#components/ui/useViewport';
 import type {Scroller} from './DragList';
 
 const EDGE = 32;
@@ -12,20 +13,22 @@ export function useScroller(axis: 'x' | 'y' = 'y'): {
   props: ScrollViewProps;
   scrollTo: (to: number) => void;
 } {
-  const view = useRef<ScrollView>(null);
+  const {viewport, props} = useViewport();
   const offset = useSharedValue(0);
   return useMemo(() => {
-    const frame: Scroller['frame'] = () => view.current?.getNativeScrollRef()?.getBoundingClientRect();
-    const scrollTo = (to: number): void => view.current?.scrollTo({[axis]: Math.max(0, to), animated: false});
+    const scrollTo = (to: number): void => props.ref.current?.scrollTo({[axis]: Math.max(0, to), animated: false});
     function nudge(pointer: number): void {
-      const box = frame();
+      const box = viewport.frame();
       if (!box) return;
       const [start, end] = axis === 'x' ? [box.left, box.right] : [box.top, box.bottom];
       const beyond = Math.min(0, pointer - start - EDGE) + Math.max(0, pointer - end + EDGE);
       const step = Math.max(-FASTEST, Math.min(beyond / 3, FASTEST));
       if (step !== 0) scrollTo(offset.value + step);
     }
-    const onScroll: ScrollViewProps['onScroll'] = ({nativeEvent}) => offset.set(nativeEvent.contentOffset[axis]);
-    return {scrollTo, scroller: {offset, frame, nudge}, props: {ref: view, onScroll, scrollEventThrottle: 1}};
-  }, [axis, offset]);
+    const onScroll: ScrollViewProps['onScroll'] = ({nativeEvent}) => {
+      offset.set(nativeEvent.contentOffset[axis]);
+      props.onScroll();
+    };
+    return {scrollTo, scroller: {...viewport, offset, nudge}, props: {...props, onScroll}};
+  }, [axis, offset, viewport, props]);
 }

@@ -23,10 +23,16 @@ export function useShortcuts(handle: ShortcutHandler): void {
   }, []);
 }
 
-export function focusById(id: string): void {
-  const element = document.getElementById(id);
+function focusOn(element: HTMLElement | null): void {
   element?.focus({preventScroll: true});
   element?.scrollIntoView({block: 'nearest', inline: 'nearest'});
+}
+
+/** A row that was out of view is drawn right after the key that asked for it, so a missing one gets a second try. */
+export function focusById(id: string): void {
+  const element = document.getElementById(id);
+  if (element) focusOn(element);
+  else queueMicrotask(() => focusOn(document.getElementById(id)));
 }
 
 export const isFocusLost = (): boolean => document.activeElement === document.body;

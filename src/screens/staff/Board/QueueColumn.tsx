@@ -29,9 +29,6 @@ interface Props {
   above?: ReactNode;
 }
 
-/** The height that one, two, and three or more appointments keep under a long queue. Under a short one they get the rest. */
-const DUE_AT_LEAST = [96, 124, 164];
-
 /** Marks the queue that the keys act on. Apart from the column, so that a press in another queue draws no rows. */
 function Frame({queue, queueNames, ...rest}: Pick<Props, 'queue' | 'queueNames'> & ViewProps): ReactElement {
   const styles = useStyles();
@@ -50,7 +47,7 @@ export const QueueColumn = memo(function QueueColumn(props: Props): ReactElement
   const hasPlaceToGo = waiting.length > (above === undefined && queueNames.length > 1 ? 0 : 1);
 
   const header = <ColumnHeader {...{queue, queueNames, rooms, width, offline}} />;
-  const due = <DueBookings {...{bookings, narrow, offline}} folded={above !== undefined} />;
+  const due = <DueBookings {...{bookings, narrow, offline}} page={above === undefined ? undefined : scroller} />;
   const tickets = (
     <View style={[styles.tickets, !narrow && styles.roomy]}>
       {called.map(ticket => (
@@ -93,11 +90,7 @@ export const QueueColumn = memo(function QueueColumn(props: Props): ReactElement
       <ScrollView {...scrolling} style={[styles.rows, bookings.length === 0 && styles.fill]}>
         {tickets}
       </ScrollView>
-      {bookings.length > 0 && (
-        <ScrollView style={[styles.due, {flexBasis: DUE_AT_LEAST[Math.min(bookings.length, DUE_AT_LEAST.length) - 1]}]}>
-          {due}
-        </ScrollView>
-      )}
+      {due}
     </Frame>
   );
 });
@@ -115,5 +108,4 @@ const useStyles = makeStyles(({boxes, colors, space}) => ({
   rows: {flexGrow: 0, ...webProps({scrollbarWidth: 'thin'})},
   tickets: {padding: space.xs},
   roomy: {paddingHorizontal: space.m},
-  due: {flexShrink: 0, ...webProps({scrollbarWidth: 'thin'})},
 }));

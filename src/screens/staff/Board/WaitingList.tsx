@@ -4,7 +4,6 @@ import {useStaffWords} from '#common/i18n';
 import {useTheme} from '#common/theme';
 import {DragList, type Drop, type Scroller} from '#components/board/DragList';
 import {TicketRow, type RowWidth} from '#components/board/TicketRow';
-import {useInSlices} from '#components/ui/useInSlices';
 import type {QueueName} from './ColumnHeader';
 import {useDesk, usePending} from './deskState';
 import {ROW_EVENTS} from './rowEvents';
@@ -21,13 +20,13 @@ interface Props {
 /** Long enough for the click that ends a drag to pass. */
 const CLICK_PASSES = 50;
 const TOUCH_TARGET = 44;
-const ROWS_A_FRAME = 10;
+const USUAL_HEIGHT: Record<RowWidth, number> = {narrow: 41, medium: 46, wide: 36};
 
 export function WaitingList({queue, waiting, width, canDrag, scroller}: Props): ReactElement {
   const t = useStaffWords();
   const byGrip = useTheme().size.row >= TOUCH_TARGET;
   const pending = usePending(waiting);
-  const rows = useInSlices(waiting, ROWS_A_FRAME);
+  const soughtId = useDesk(desk => waiting.find(({id}) => id === desk.soughtId)?.id);
   const grip = byGrip && canDrag;
 
   function move(drop: Drop): void {
@@ -41,6 +40,9 @@ export function WaitingList({queue, waiting, width, canDrag, scroller}: Props): 
       id={queue.id}
       name={queue.name}
       rowIds={waiting.map(({id}) => id)}
+      // The first row is the list's tab stop.
+      keptIds={[waiting[0]?.id, soughtId]}
+      usualHeight={USUAL_HEIGHT[width]}
       label={t('board.waiting')}
       enabled={canDrag}
       byGrip={byGrip}
@@ -53,18 +55,19 @@ export function WaitingList({queue, waiting, width, canDrag, scroller}: Props): 
       drawLifted={index =>
         waiting[index] && <TicketRow ticket={waiting[index]} events={ROW_EVENTS} width={width} grip={grip} />
       }
-    >
-      {rows.map((ticket, index) => (
-        <TicketRow
-          key={ticket.id}
-          ticket={ticket}
-          events={ROW_EVENTS}
-          width={width}
-          grip={grip}
-          tabStop={index === 0}
-          pending={pending.includes(ticket.id)}
-        />
-      ))}
-    </DragList>
+      drawRow={index => {
+        const ticket = waiting[index];
+        return (
+          ticket && (
+            <TicketRow
+              {...{ticket, width, grip}}
+              events={ROW_EVENTS}
+              tabStop={index === 0}
+              pending={pending.includes(ticket.id)}
+            />
+          )
+        );
+      }}
+    />
   );
 }

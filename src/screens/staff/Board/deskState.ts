@@ -26,6 +26,8 @@ interface DeskState {
   queueId: string | null;
   /** The row that has the focus. */
   ticketId: string | null;
+  /** The row that a key has last gone to. It is drawn even while out of view, so that it can take the focus. */
+  soughtId: string | null;
   dialog: OpenDialog | null;
   /** The ids of tickets, queues, rooms and bookings with a press under way. */
   pending: readonly string[];
@@ -40,6 +42,7 @@ interface DeskState {
 export const useDesk = identityStore<DeskState>('staff', () => ({
   queueId: null,
   ticketId: null,
+  soughtId: null,
   dialog: null,
   pending: [],
   steps: [],

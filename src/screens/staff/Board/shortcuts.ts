@@ -23,7 +23,7 @@ export function goToRow(queue: BoardQueue | undefined, search: string, index: nu
   if (!queue) return;
   const rows = ticketsFound(rowsOf(queue), search);
   const row = rows[Math.max(0, Math.min(index, rows.length - 1))];
-  useDesk.setState({queueId: queue.id});
+  useDesk.setState({queueId: queue.id, soughtId: row?.id ?? null});
   focusById(row ? rowId(row.id) : walkInId(queue.id));
 }
 

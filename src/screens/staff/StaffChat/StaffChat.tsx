@@ -11,6 +11,7 @@ import {Empty} from '#components/screen/Empty';
 import {Loaded} from '#components/screen/Loaded';
 import {IconButton} from '#components/ui/IconButton';
 import {Notice} from '#components/ui/Notice';
+import {useViewport} from '#components/ui/useViewport';
 import {StaffScreen} from '../shared/StaffScreen';
 import {UnansweredNotice} from '../shared/UnansweredNotice';
 import {OpenThread} from './OpenThread';
@@ -22,6 +23,7 @@ export default function StaffChat({navigation, route}: StaffTabProps<'StaffChat'
   const wide = useLayout() === 'wide';
   const {chatEnabled} = useStaff().practice;
   const view = useView('staff', chatRoutes.threads, {});
+  const {viewport, props: scrolling} = useViewport();
   const {threadId, ticketId} = route.params ?? {};
   const open = useCallback((id?: string) => navigation.setParams({threadId: id, ticketId: undefined}), [navigation]);
 
@@ -49,11 +51,11 @@ export default function StaffChat({navigation, route}: StaffTabProps<'StaffChat'
     <StaffScreen mode="full" title={alone ? undefined : title} pageTitle={title} actions={!alone && settings}>
       <View style={styles.columns}>
         {!alone && (
-          <ScrollView style={wide && styles.list} contentContainerStyle={styles.inList}>
+          <ScrollView {...scrolling} style={wide && styles.list} contentContainerStyle={styles.inList}>
             {!chatEnabled && <Notice silent text={t('chat.off')} />}
             <UnansweredNotice kind="message" />
             <Loaded view={view}>
-              {({items}) => <ThreadList threads={items} selectedId={thread?.id} onOpen={open} />}
+              {({items}) => <ThreadList threads={items} selectedId={thread?.id} onOpen={open} viewport={viewport} />}
             </Loaded>
           </ScrollView>
         )}

@@ -8,11 +8,12 @@ import {useRecentTime} from '#components/chat/useRecentTime';
 import {Empty} from '#components/screen/Empty';
 import {Badge} from '#components/ui/Badge';
 import {Button} from '#components/ui/Button';
-import {List} from '#components/ui/List';
+import {Card} from '#components/ui/Card';
 import {Row} from '#components/ui/Row';
 import {Text} from '#components/ui/Text';
 import {Touchable} from '#components/ui/Touchable';
-import {useInSlices} from '#components/ui/useInSlices';
+import type {Viewport} from '#components/ui/useViewport';
+import {VirtualRows} from '#components/ui/VirtualRows';
 import {webProps} from '#components/ui/webProps';
 import {ExpiresWhileClosed} from '../shared/ExpiresWhileClosed';
 
@@ -60,26 +61,43 @@ const ThreadRow = memo(function ThreadRow({thread, selected, onOpen}: RowProps):
 interface Props extends Pick<RowProps, 'onOpen'> {
   threads: readonly Thread[];
   selectedId: string | undefined;
+  viewport: Viewport;
 }
 
+const ROW_HEIGHT = 65;
+
 /** A workflow may write to every patient. Those chats stay folded away until somebody answers. */
-export function ThreadList({threads, selectedId, onOpen}: Props): ReactElement {
+export function ThreadList({threads, selectedId, onOpen, viewport}: Props): ReactElement {
   const t = useStaffWords();
+  const styles = useStyles();
   const [showsAll, setShowsAll] = useState(false);
   const isFolded = (thread: Thread): boolean => thread.automatic && thread.id !== selectedId;
   const shown = threads.filter(thread => !isFolded(thread));
   const folded = threads.filter(thread => isFolded(thread) && thread.last);
-  const rows = useInSlices(showsAll ? [...shown, ...folded] : shown, 30);
+  const rows = showsAll ? [...shown, ...folded] : shown;
   return (
     <>
       {rows.length === 0 ? (
         <Empty icon="message-circle" title={t('chat.none')} hint={t('chat.noneHint')} />
       ) : (
-        <List label={t('chat.threads')}>
-          {rows.map(thread => (
-            <ThreadRow key={thread.id} thread={thread} selected={thread.id === selectedId} onOpen={onOpen} />
-          ))}
-        </List>
+        <Card flush>
+          <VirtualRows
+            label={t('chat.threads')}
+            ids={rows.map(({id}) => id)}
+            usualHeight={ROW_HEIGHT}
+            viewport={viewport}
+            drawRow={index => {
+              const thread = rows[index];
+              return (
+                thread && (
+                  <View style={[styles.item, index > 0 && styles.divided]}>
+                    <ThreadRow thread={thread} selected={thread.id === selectedId} onOpen={onOpen} />
+                  </View>
+                )
+              );
+            }}
+          />
+        </Card>
       )}
       {folded.length > 0 && (
         <View>
@@ -98,6 +116,8 @@ export function ThreadList({threads, selectedId, onOpen}: Props): ReactElement {
 }
 
 const useStyles = makeStyles(({colors, space, radius}) => ({
+  item: {padding: space.xs},
+  divided: {borderTopWidth: 1, borderColor: colors.hairline},
   row: {gap: 2, paddingHorizontal: space.m, paddingVertical: space.s, borderRadius: radius.control},
   selected: {backgroundColor: colors.brandTint},
   grow: {flex: 1},
