@@ -358,7 +358,7 @@ test('ten queues of 60 fit 1920 px; only rows in view are drawn, yet keys, searc
   const desk = boardOn(await open.desk('/staff/board', {token, viewport: {width: 1920, height: 1080}}));
   const waiting = desk.page.getByTestId(/^waiting-/);
   await desk.standsStill();
-  await expect(desk.row('J15')).toBeInViewport();
+  await expect(desk.row('L15')).toBeInViewport();
   await expect.poll(() => waiting.count()).toBeLessThan(260);
   await expect(desk.column('Queue 10')).toBeInViewport({ratio: 1});
 
@@ -390,9 +390,9 @@ test('ten queues of 60 fit 1920 px; only rows in view are drawn, yet keys, searc
 
   await page.evaluate(() => (window.print = () => {}));
   await desk.fromMenu('More for the whole board', 'Print');
-  expect((await readPdf(await page.pdf())).text).toContain('J60 Patient 59');
-  await page.getByPlaceholder('Search name or number').fill('J44');
-  await desk.shows('waiting-J44', 'Queue 10');
+  expect((await readPdf(await page.pdf())).textOfPages.at(-1)).toContain('L60 Patient 59');
+  await page.getByPlaceholder('Search name or number').fill('L44');
+  await desk.shows('waiting-L44', 'Queue 10');
 });
 
 test("a room's tile names who is in it, and else who was called last", async ({server, open}) => {

@@ -1,5 +1,6 @@
 import type {Page} from '@playwright/test';
 import {picture} from '#test/server/trust/busyPractice';
+import {chooseInTicket} from '#test/support/board';
 import {expect, expectAccessible, test} from '#test/support/browser';
 import {holdableUpdates} from '#test/support/heldUpdates';
 import {button, inDialog} from '#test/support/locators';
@@ -57,7 +58,7 @@ test('a ticket’s dialog keeps what was typed, and nothing else, when its patie
   await button(page, /Ute Albrecht/)
     .first()
     .click();
-  await inDialog(page, 'Edit').click();
+  await chooseInTicket(page, 'Edit');
   await textbox(page, /^Note/).fill('Rollstuhl');
   await patient.delete('/devices/me');
   await expect(page.getByRole('dialog')).toContainText('This was deleted meanwhile');

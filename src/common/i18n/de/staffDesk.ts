@@ -160,7 +160,7 @@ export const staffDesk: Words<typeof english> = {
     ticket: {
       queue: 'Warteschlange',
       joined: 'Eingereiht',
-      waited: 'Wartezeit bisher',
+      waited: 'Gewartet',
       called: 'Aufgerufen',
       travel: 'Weg',
       phone: 'Telefon',

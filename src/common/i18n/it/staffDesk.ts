@@ -160,7 +160,7 @@ export const staffDesk: Words<typeof english> = {
     ticket: {
       queue: 'Coda',
       joined: 'Ingresso',
-      waited: 'Attesa finora',
+      waited: 'Attesa',
       called: 'Chiamata',
       travel: 'Tragitto',
       phone: 'Telefono',

@@ -48,7 +48,11 @@ const FLAG_ICONS = {urgent: 'zap', infectious: 'thermometer', needsFetching: 'us
 
 const offered = <Item>(items: Offered<Item>[]): Item[] => items.filter((item): item is Item => Boolean(item));
 
-function group(name: 'callTo' | 'room' | 'where' | 'place' | 'queue', icon: IconName, all: Offered[]) {
+function group(
+  name: 'callTo' | 'room' | 'where' | 'place' | 'queue',
+  icon: IconName,
+  all: Offered[],
+): Offered<ChoiceGroup> {
   const choices = offered(all);
   return choices.length > 0 && {label: t(`board.group.${name}`), icon, choices};
 }
@@ -149,7 +153,11 @@ const contactChoices = ({openContact}: Openers): Offered[] => [
   {label: t('contact.link'), icon: 'link', stays: true, run: () => openContact('link')},
 ];
 
-function everyChoice(ticket: BoardTicket, board: Board, openers: Openers) {
+function everyChoice(
+  ticket: BoardTicket,
+  board: Board,
+  openers: Openers,
+): {ranked: Offered[]; sections: Offered<Choice | ChoiceGroup>[][]} {
   if (!isActive(ticket)) {
     return {
       ranked: [backToWaiting(ticket), mark(ticket, 'done')],
