@@ -37,16 +37,52 @@ export async function chooseInTicket(page: Page, name: string) {
   await item.click();
 }
 
+/** Runs in the page. A long queue draws only the rows in view, so this scrolls through it as a reader would. */
+async function readRows([column]: HTMLElement[]) {
+  const rowsOf = (state: string) => [...(column?.querySelectorAll<HTMLElement>(`[data-testid^=${state}-]`) ?? [])];
+  const waiting: string[] = [];
+  let total = 0;
+  function note() {
+    for (const row of rowsOf('waiting')) {
+      const item = row.closest('[role=listitem]');
+      if (!item) continue;
+      total = Number(item.getAttribute('aria-setsize'));
+      waiting[Number(item.getAttribute('aria-posinset')) - 1] = row.dataset.testid;
+    }
+  }
+  note();
+  let scroller = rowsOf('waiting')[0];
+  while (scroller && getComputedStyle(scroller).overflowY !== 'auto') scroller = scroller.parentElement;
+  if (scroller && waiting.filter(Boolean).length < total) {
+    const before = scroller.scrollTop;
+    for (let top = 0; top < scroller.scrollHeight; top += scroller.clientHeight) {
+      scroller.scrollTop = top;
+      await new Promise(done => requestAnimationFrame(() => requestAnimationFrame(done)));
+      note();
+    }
+    scroller.scrollTop = before;
+  }
+  const called = [...(column?.querySelectorAll<HTMLElement>('[data-testid^=called-], [data-testid^=in_room-]') ?? [])];
+  return [...called.map(row => row.dataset.testid), ...waiting];
+}
+
+/** Runs in the page. Unless this ticket's row is drawn, every queue scrolls on by a page, or back to its top. */
+function pageTowards(number: string) {
+  if (document.querySelector(`[data-testid$="-${number}"]`)) return true;
+  for (const part of document.querySelectorAll('[role=region] > div')) {
+    const isAtEnd = part.scrollTop + part.clientHeight >= part.scrollHeight - 1;
+    part.scrollTop = isAtEnd ? 0 : part.scrollTop + part.clientHeight;
+  }
+  return false;
+}
+
 /** The queue board as reception uses it. */
 export function boardOn(page: Page) {
   const column = (name = 'Sprechstunde') => page.getByRole('region', {name, exact: true});
   const row = (number: string) => page.getByTestId(new RegExp(`^(waiting|called|in_room)-${number}$`)).first();
   const dialog = page.getByRole('dialog').last();
   /** `called-A01`, `waiting-A02`, from top to bottom. */
-  const rows = (queue?: string) =>
-    column(queue)
-      .getByTestId(/^(waiting|called|in_room)-/)
-      .evaluateAll(all => all.map(one => one.dataset.testid));
+  const rows = (queue?: string) => column(queue).evaluateAll(readRows);
   async function fromMenu(menu: string, item: string | RegExp, within = page.getByRole('main')) {
     await within.getByRole('button', {name: menu}).click();
     await page.getByRole('menuitem', {name: item}).click();
@@ -71,6 +107,7 @@ export function boardOn(page: Page) {
       page.getByRole('group', {name: number}).getByRole('button', {name, exact: true}).click(),
     /** An action in a ticket's dialog. */
     async choose(number: string, name: string) {
+      await expect.poll(() => page.evaluate(pageTowards, number), {intervals: [50]}).toBe(true);
       await expect(row(number)).toHaveAttribute('aria-busy', 'false');
       await row(number).click();
       await chooseInTicket(page, name);
