@@ -90,6 +90,12 @@ const nameIn = (cell: Cell): string =>
   cleanLine(`${cell('firstName')} ${cell('lastName')}`) ||
   cleanLine(withFirstNameFirst(cell('surnameFirst')) || cell('name'));
 
+/** A spreadsheet turns `+49171…` into the number `49171…`, which would be a landline in Leer. */
+function phoneIn(text: string, country: Country): string | undefined {
+  const withPlus = /^[1-9]\d{10,}$/.test(text) ? readPhone(`+${text}`, country) : null;
+  return (withPlus?.isMobile && withPlus.country === country ? withPlus : readPhone(text, country))?.e164;
+}
+
 function detailsOf(cell: Cell, reading: Reading): Omit<Entry, 'row' | 'start' | 'minutes' | 'calendar'> {
   const remarks: Remark[] = [];
   const cut = (text: string, most: number, remark: Remark): string => {
@@ -108,7 +114,7 @@ function detailsOf(cell: Cell, reading: Reading): Omit<Entry, 'row' | 'start' | 
     const {value} = readBirthDate(inOrder(splitDateAndTime(text).date, reading.dateOrder), today);
     return value && value <= today ? value : undefined;
   };
-  const numberIn = (text: string): string | undefined => (text && readPhone(text, reading.country)?.e164) || undefined;
+  const numberIn = (text: string): string | undefined => (text && phoneIn(text, reading.country)) || undefined;
   return {
     name: cut(nameIn(cell), LIMITS.name, 'name_cut'),
     reason: cut(cell('reason'), LIMITS.reason, 'reason_cut') || null,

@@ -78,6 +78,18 @@ describe('a table', () => {
     expect(item.remarks).toEqual(['name_cut', 'reason_cut', 'bad_birth_date', 'bad_phone', 'bad_email', 'no_length']);
   });
 
+  test('loses no row after a stray quotation mark', async () => {
+    const rows = ['8:00;Eva;"Knie" links', '9:00;Mia;Husten', '10:00;Ben;"Fuß"', '11:00;Tom;"eins\nzwei"'];
+    const {items, skipped} = await read(csvOf('Datum;Zeit;Patient;Grund', ...rows.map(row => `25.03.2027;${row}`)));
+    expect(items.map(({row, reason}) => `${row} ${reason}`)).toEqual(['3 Husten', '4 Fuß', '5 eins\nzwei']);
+    expect(skipped).toMatchObject([{row: 2, fault: 'quotes'}]);
+  });
+
+  test.each(['1713920001', '491713920001', '="01713920001"'])('reads the phone number %s', async phone => {
+    const file = csvOf('Datum;Zeit;Patient;Telefon;Status', `25.03.2027;8:00;Eva;${phone};nicht abgesagt`);
+    expect((await read(file)).items).toMatchObject([{phone: '+491713920001'}]);
+  });
+
   test('has one order of day and month, which any of its dates may show', async () => {
     const file = (born: string) => csvOf('Date,Time,Minutes,Patient,Date of birth', `03/04/2027,8:00,10,A,${born}`);
     expect((await read(file('12/24/1950'))).times).toEqual(['2027-03-04T07:00 10']);
@@ -158,6 +170,11 @@ describe('a calendar', () => {
       '2027-04-12T08:30 20 Mia',
     ]);
     expect(skipped).toMatchObject([{row: 4, reason: 'cancelled', isSeries: true}]);
+  });
+
+  test('may fold a line in the middle of a letter', async () => {
+    const file = Buffer.from(String(icsOf('DTSTART:20270301T090000 SUMMARY:J\xc3\r\n \xb6rg')), 'latin1');
+    expect((await read(file)).items).toMatchObject([{name: 'Jörg'}]);
   });
 
   test('may have spaces at the ends of its lines', async () => {

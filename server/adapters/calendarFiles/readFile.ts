@@ -8,7 +8,7 @@ import type {Country} from '#common/domain/practice/countries';
 import {isEntry, readRow, type Entry} from './entries';
 import type {Period} from './ics';
 import {RefusedFile, type Table} from './table';
-import {encodingOf, textOf} from './text';
+import {encodingOf, textOf, withWholeLetters} from './text';
 
 export interface FileToRead extends Period {
   file: Buffer;
@@ -45,8 +45,9 @@ async function open({file, choices, ...period}: FileToRead): Promise<Opened> {
   if (signature === '504b0304') {
     return {format: 'xlsx', encoding: null, ...(await (await import('./xlsx')).readXlsx(file, choices.sheet))};
   }
-  const {encoding = encodingOf(file)} = choices;
-  const text = textOf(file, encoding);
+  const whole = withWholeLetters(file);
+  const {encoding = encodingOf(whole)} = choices;
+  const text = textOf(whole, encoding);
   if (text.includes('\0') || text.startsWith('%PDF')) throw new RefusedFile('import_unreadable');
   const known = {encoding, sheets: [], sheet: 0};
   return /^\s*BEGIN:VCALENDAR/i.test(text)

@@ -13,3 +13,9 @@ export function encodingOf(file: Buffer): Encoding {
 }
 
 export const textOf = (file: Buffer, encoding: Encoding): string => iconv.decode(file, encoding);
+
+/** Some programs fold a calendar's lines by bytes, in the middle of a letter (RFC 5545, 3.1). */
+export function withWholeLetters(file: Buffer): Buffer {
+  if (!file.subarray(0, 100).includes('BEGIN:VCALENDAR')) return file;
+  return Buffer.from(file.toString('latin1').replace(/\r?\n[ \t](?=[\x80-\xbf])/g, ''), 'latin1');
+}

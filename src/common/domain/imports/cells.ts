@@ -94,7 +94,7 @@ export const isYes = (cell: string): boolean =>
 /** A status, or the beginning of a subject. A moved appointment has a second row at its new time. */
 export const saysCancelled = (text: string): boolean =>
   /abgesagt|absage|storn|gelöscht|verschoben|cancel|deleted|moved|rescheduled|annul|supprimé|déplacé|disdett|spostat/i.test(
-    text,
+    text.replace(/\b(nicht|not|non) \p{L}+/giu, ''),
   );
 
 /** `Müster, Jörg` is Jörg Müster. */

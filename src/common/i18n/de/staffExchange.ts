@@ -12,7 +12,7 @@ export const staffExchange: Words<typeof english> = {
     preview: {title: 'Import prüfen', another: 'Andere Datei wählen'},
     columns: {
       title: 'Was steht in welcher Spalte?',
-      hint: 'Jede steht mit ihrem ersten Wert da. Korrigieren Sie, was falsch erkannt wurde.',
+      hint: 'Unter jeder Überschrift steht ihr erster Wert. Korrigieren Sie, was falsch erkannt wurde.',
       belowTitle:
         'Die Überschriften stehen in Zeile {{row}}; was darüber steht, wird nicht gelesen. Korrigieren Sie, was falsch erkannt wurde.',
       numbered: 'Spalte {{number}}',
@@ -62,7 +62,7 @@ export const staffExchange: Words<typeof english> = {
     willAdd: 'Wird importiert ({{number}})',
     leftOut: 'Wird ausgelassen ({{number}})',
     showMore: 'Weitere zeigen ({{number}})',
-    showWhich: 'Zeigen, welche',
+    showWhich: 'Anzeigen',
     row: 'Zeile {{row}}',
     entry: 'Eintrag {{row}}',
     series: 'Serie',
@@ -95,7 +95,7 @@ export const staffExchange: Words<typeof english> = {
       name: 'Kein Name',
       zone: 'Unbekannte Zeitzone',
       repeat: 'Die Wiederholung lässt sich nicht berechnen',
-      quotes: 'Ein Anführungszeichen ist nicht geschlossen; auch folgende Zeilen können fehlen',
+      quotes: 'Ein Anführungszeichen fehlt oder steht falsch',
     },
     squeeze: 'Überschneidungen trotzdem importieren, als eingeschobene Termine',
     nothingToAdd: 'Diese Datei enthält nichts Neues.',

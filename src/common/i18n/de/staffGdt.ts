@@ -97,7 +97,7 @@ export const staffGdt: Words<typeof english> = {
         'Lassen Sie einen Tab geöffnet und angemeldet, gern im Hintergrund. Tragen Sie diese Website in den Leistungseinstellungen des Browsers als immer aktiv ein.',
       enter: '2. In der Praxissoftware eintragen',
       enterHint:
-        'Legen Sie in den GDT-Einstellungen ein Gerät an und geben Sie ihm eine Taste oder Schaltfläche. Ein Programm muss es nicht starten. Bei manchen Herstellern muss der Support diese Einstellungen freischalten.',
+        'Legen Sie in den GDT-Einstellungen ein Gerät an und geben Sie ihm eine Taste oder Schaltfläche. Dabei muss kein Programm gestartet werden. Bei manchen Herstellern muss der Support diese Einstellungen freischalten.',
       sameFolder: 'Der Ordner aus Schritt 1',
       recordTypes: 'Sendet 6301 oder 6302; liest 6310 und 6300',
       switches: 'Falls es solche Schalter gibt: Telefonnummern mitsenden und Ergebnisse ohne Auftrag annehmen.',

@@ -92,7 +92,7 @@ export const staffExchange = {
       name: 'No name',
       zone: 'Unknown time zone',
       repeat: 'Its repetition cannot be worked out',
-      quotes: 'A quotation mark is not closed, so the rows after it may be missing too',
+      quotes: 'A quotation mark is missing or misplaced',
     },
     squeeze: 'Import clashing appointments too, as squeeze-ins',
     nothingToAdd: 'This file has nothing to add.',

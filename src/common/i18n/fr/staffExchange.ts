@@ -94,7 +94,7 @@ export const staffExchange: Words<typeof english> = {
       name: 'Sans nom',
       zone: 'Fuseau horaire inconnu',
       repeat: 'Sa répétition ne peut pas être calculée',
-      quotes: 'Un guillemet n’est pas fermé ; les lignes suivantes peuvent aussi manquer',
+      quotes: 'Un guillemet manque ou est mal placé',
     },
     squeeze: 'Importer aussi les chevauchements, comme rendez-vous intercalés',
     nothingToAdd: 'Ce fichier n’apporte rien de nouveau.',

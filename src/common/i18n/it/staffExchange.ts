@@ -95,7 +95,7 @@ export const staffExchange: Words<typeof english> = {
       name: 'Senza nome',
       zone: 'Fuso orario sconosciuto',
       repeat: 'La ripetizione non è calcolabile',
-      quotes: 'Una virgoletta non è chiusa; possono mancare anche le righe successive',
+      quotes: 'Una virgoletta manca o è fuori posto',
     },
     squeeze: 'Importa anche le sovrapposizioni, come appuntamenti in più',
     nothingToAdd: 'Questo file non aggiunge nulla.',
