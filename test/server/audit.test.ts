@@ -34,6 +34,8 @@ test('the admin writes that open their own transaction are known, and a logo upl
   );
   expect(ownTransaction.map(({route}) => `${route.method} ${route.path}`).sort()).toEqual([
     'DELETE /practice',
+    'POST /exports/bookings.csv',
+    'POST /exports/bookings.ics',
     'PUT /practice/logo',
   ]);
 
