@@ -1,5 +1,5 @@
 // The entry of the process that `inFileWorker` starts. It ends with the server, since only their channel keeps it running.
-import {constants, setPriority} from 'node:os';
+import {getPriority, setPriority} from 'node:os';
 import {Worker} from 'node:worker_threads';
 import {TASKS, type Reply, type Task} from './tasks';
 import {UnusableFile} from './unusableFile';
@@ -9,7 +9,7 @@ const BLOATED = 170 * MEGABYTE;
 /** A HEIC photo of the largest size fits. */
 const MOST_MEMORY = 700 * MEGABYTE;
 
-setPriority(constants.priority.PRIORITY_BELOW_NORMAL);
+setPriority(Math.max(getPriority(), Number(process.argv[2])));
 // These reach the whole process group, while the server still wants to finish its requests.
 for (const signal of ['SIGINT', 'SIGTERM']) process.on(signal, () => {});
 

@@ -1,3 +1,4 @@
+import {constants} from 'node:os';
 import type {Tasks} from './tasks';
 import {WorkerProcess} from './workerProcess';
 
@@ -5,8 +6,9 @@ export type {CleanFile} from './cleanFile';
 export type {Block, RecordDocument} from './drawRecord';
 export {UnusableFile} from './unusableFile';
 
-/** A calendar takes seconds to read, which no photo or PDF should wait for. */
-const [forCalendars, forTheRest] = [new WorkerProcess(), new WorkerProcess()];
+/** A calendar takes a second or two, which no photo should wait for, and on a busy machine five times that at a low priority. */
+const forCalendars = new WorkerProcess(constants.priority.PRIORITY_NORMAL);
+const forTheRest = new WorkerProcess(constants.priority.PRIORITY_BELOW_NORMAL);
 
 /**
  * Reads and draws files in a process of its own, one at a time. So no request waits for that, memory is needed for one

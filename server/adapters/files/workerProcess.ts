@@ -7,10 +7,10 @@ import {UnusableFile} from './unusableFile';
 const LONGEST_TASK = 45 * SECOND;
 const LONGEST_IDLE = 10 * SECOND;
 
-function startProcess(): ChildProcess {
+function startProcess(priority: number): ChildProcess {
   const isBuilt = import.meta.url.endsWith('.mjs');
   const entry = fileURLToPath(new URL(isBuilt ? 'fileWorker.mjs' : 'fileWorker.ts', import.meta.url));
-  const started = fork(entry, {
+  const started = fork(entry, [String(priority)], {
     execArgv: ['--expose-gc', '--max-semi-space-size=2', ...(isBuilt ? [] : ['--import', 'tsx'])],
     // None of the server's settings, which hold secrets. This one makes glibc give large buffers back when they are freed.
     env: {MALLOC_MMAP_THRESHOLD_: '65536'},
@@ -30,6 +30,9 @@ export class WorkerProcess {
   private isWorking = false;
   /** The waiting tasks of each practice. The practices take turns, in this order. */
   private readonly waiting = new Map<string, (() => Promise<void>)[]>();
+
+  /** A nice value. The worker never runs above the server's own priority. */
+  constructor(private readonly priority: number) {}
 
   run(practiceId: string, makeTask: () => Promise<Task>): Promise<unknown> {
     return new Promise((resolve, reject) => {
@@ -78,7 +81,7 @@ export class WorkerProcess {
   }
 
   private start(): ChildProcess {
-    const started = startProcess();
+    const started = startProcess(this.priority);
     const forget = (): void => void (this.child === started && (this.child = undefined));
     return started.on('exit', forget).on('error', forget);
   }

@@ -5,8 +5,8 @@ import type {Database} from '#server/db/database';
 /** Few enough days that their bookings and slots are read at once. */
 const LONGEST_SPAN = 3 * DAY;
 
-/** On SQLite every practice waits for a write, so each has to be over in a few milliseconds. */
-export const ROWS_AT_ONCE = 150;
+/** On SQLite every practice waits for a write, so each has to be short. PostgreSQL spends its time on round trips. */
+export const rowsAtOnce = ({locksRows}: Database): number => (locksRows ? 200 : 90);
 
 /** The first rows of those from `first` on that fit one transaction. The rows are in order. */
 function batchAt<Timed extends {start: Instant}>(rows: readonly Timed[], first: number, most: number): Timed[] {

@@ -18,7 +18,7 @@ import type {Services} from '#server/core/services';
 import type {Scope} from '#server/db/scope';
 import {absentSpans} from '../appointments/absentTime';
 import {listKinds} from '../kinds/kinds';
-import {batchesOf, ROWS_AT_ONCE} from './batches';
+import {batchesOf, rowsAtOnce} from './batches';
 import {ClashCheck, type Candidate} from './clashCheck';
 
 export interface ImportRequest {
@@ -97,7 +97,7 @@ export async function planImport(request: ImportRequest): Promise<Plan> {
     const kindCalled = await kindFinder(scope);
     const check = new ClashCheck(fileKey, query.clashes === 'squeeze');
     const rows: Candidate[] = [];
-    for (const batch of batchesOf(entries, ROWS_AT_ONCE)) {
+    for (const batch of batchesOf(entries, rowsAtOnce(services.database))) {
       const wanted: Candidate[] = [];
       for (const entry of batch) {
         const queueId = queueIds.get(entry.calendar) ?? null;

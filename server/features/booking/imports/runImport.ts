@@ -9,7 +9,7 @@ import type {Scope} from '#server/db/scope';
 import {refuseTooManyBookings} from '../appointments/bookingLimit';
 import {bookMany} from '../appointments/bookMany';
 import {bookingExpiry} from '../appointments/tables';
-import {batchesOf, pauseAfter, ROWS_AT_ONCE} from './batches';
+import {batchesOf, pauseAfter, rowsAtOnce} from './batches';
 import {ClashCheck, type Candidate} from './clashCheck';
 import {kindFinder, type Plan} from './plan';
 import {importView, updateImport, type ImportRow} from './tables';
@@ -81,7 +81,7 @@ export async function runImport(
     });
   const check = new ClashCheck(fileKey, squeezes);
   let batches = 0;
-  for (const batch of batchesOf(rows, tell === 'confirmation' ? CONFIRMED_AT_ONCE : ROWS_AT_ONCE)) {
+  for (const batch of batchesOf(rows, tell === 'confirmation' ? CONFIRMED_AT_ONCE : rowsAtOnce(database))) {
     const progress = await step((scope, running) => addBatch(scope, running, batch, check, language));
     if (progress.state !== 'running') return progress;
     await pauseAfter(++batches, database);
