@@ -21,7 +21,7 @@ const SHOWN = {
   question: [{}, 'has a question'],
   expired: [{}, 'expired unanswered'],
   cancelled: [{at}, /cancelled your appointment.*It was tomorrow at 09:30/],
-  moved: [{at: '2027-02-08T07:00:00Z'}, 'It is now Monday, 8 February 2027 at 08:00'],
+  moved: [{at: '2027-02-08T07:00:00Z'}, 'It is now Mon 8 Feb at 08:00'],
   earlier_slot: [{at}, 'You could come tomorrow at 09:30'],
   message: [{text: 'Bitte nüchtern kommen'}, 'Bitte nüchtern kommen'],
   broadcast: [{text: 'Bitte Hintereingang benutzen'}, 'Bitte Hintereingang benutzen'],

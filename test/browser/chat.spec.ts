@@ -233,7 +233,8 @@ test('"Delete my data" takes the chat, the outbox, drafts and copies', async ({o
   await phone.getByLabel('Your message').fill('Half-written');
   await expect.poll(() => storedOn(phone)).toMatch(/Undelivered.*Half-written/);
 
-  await phone.getByRole('link', {name: 'Privacy and your data'}).click();
+  await button(phone, 'More').click();
+  await phone.getByRole('menuitem', {name: 'Privacy and your data'}).click();
   await button(phone, 'Delete my data').click();
   await button(phone, 'Delete everything').click();
   await expect(phone.getByText('Your data is deleted.').first()).toBeVisible();
@@ -268,7 +269,8 @@ test('each message stays under the name that it was sent with', async ({open, se
   const phone = await open.phone(`/p/${code}/chat`);
   await writeOnScreen(phone, 'I have a fever', 'Anna Berg');
   await expect(conversation(phone)).toContainText('Sent');
-  await phone.getByText('Not Anna Berg?').click();
+  await button(phone, 'More').click();
+  await phone.getByRole('menuitem', {name: 'Not Anna Berg?'}).click();
   await writeOnScreen(phone, 'She has a rash', 'Mia Berg');
   const bothNames = /Anna BergI have a fever.*Mia BergShe has a rash/;
   await expect(conversation(phone)).toContainText(bothNames);

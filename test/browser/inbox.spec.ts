@@ -18,7 +18,7 @@ test('each kind is sent on Friday evening, answered on Monday and read', async (
   await phone.getByRole('textbox', {name: 'Medicine 2'}).fill('Metformin 500');
   await phone.getByLabel('What is the patient’s name?').fill('Anna Berg');
   await deliver();
-  await expect(card(phone, /Insulin/)).toContainText('It will be delivered on Monday, 8 February 2027, 07:30');
+  await expect(card(phone, /Insulin/)).toContainText('It will be delivered on Mon 8 Feb, 7:30');
 
   await phone.goto(`/p/${code}/requests`);
   for (const [kind, label, text] of [
@@ -218,7 +218,7 @@ test('closed for over 7 days, it names the covering practice and keeps a draft',
   const away = {queueIds: [queueId], from: '2027-02-08', until: '2027-02-19'};
   await admin.post('/absences', {...away, coverName: 'Praxis Süd', coverPhone: '040 66969 222'});
   const phone = await open.phone(`/p/${code}/prescription`, {movableClock: true});
-  await expect(phone.getByText('The practice is closed until Monday, 22 February 2027, 07:30.')).toBeVisible();
+  await expect(phone.getByText('The practice is closed until Mon 22 Feb, 7:30.')).toBeVisible();
   await expect(phone.getByText(/Praxis Süd/).last()).toBeVisible();
   await phone.getByLabel('Which medicine do you need?').fill('Ibuprofen 400');
   await button(phone, 'Keep as draft').click();

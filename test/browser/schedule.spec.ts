@@ -81,7 +81,8 @@ test('from an empty practice, three doctors and a lab are set up in a few presse
 
   const phone = await open.phone(`/p/${code}`);
   const queues = phone.getByRole('region', {name: 'Waiting now'});
-  await expect(queues.getByText('By appointment')).toHaveCount(2);
+  await queues.getByRole('button', {expanded: false}).click();
+  await expect(queues.getByRole('list').getByText('By appointment')).toHaveCount(2);
   await expect(queues).not.toContainText(/Closed|Labor/);
 });
 

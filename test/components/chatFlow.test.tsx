@@ -18,7 +18,7 @@ test('on a phone, a patient chats and asks for a prescription', async () => {
   await fill('What is your practice code?', mockServer.code);
   await press('Continue');
 
-  await press(/Write instead of phoning/);
+  await press(/Chat/);
   await fill('What is your name?', 'Ayşe Yılmaz');
   await fill('Your message', 'Hello');
   await press('Send');

@@ -16,7 +16,7 @@ export {addUndoableWalkIn} from './tickets/desk';
 export {claimSlip, makeRoomForTicket} from './tickets/claim';
 export {removeWithBlock} from './tickets/desk';
 export {boardTicket, patientTicket, patientView as patientTicketView} from './tickets/views';
-export {publicQueues, staffQueue} from './today/queueViews';
+export {publicHours, publicQueues, staffQueue} from './today/queueViews';
 export {findQueue, listQueues} from './today/queues';
 export type {TicketRow} from './today/rows';
 export {listRooms} from './today/rooms';

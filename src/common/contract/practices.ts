@@ -48,7 +48,11 @@ export const Practice = z.object({
   bookingNeedsContact: z.boolean(),
   /** How its patients can be written to, besides push. */
   channels: z.object({mail: z.boolean(), sms: z.boolean()}),
+  /** Nothing sooner than this can be booked online. */
+  bookingNoticeMinutes: z.number(),
   queues: z.array(PublicQueue),
+  /** When any of these queues is open in a usual week, in order. */
+  hours: z.array(z.object({weekday: z.number(), from: z.string(), until: z.string()})),
   /** Running and planned, earliest first. */
   absences: z.array(Absence),
 });
@@ -58,18 +62,20 @@ export type Practice = z.infer<typeof Practice>;
 export const ClosedDays = z.array(z.object({from: DayInput, until: DayInput}).check(inOrder)).check(z.maxLength(100));
 export type ClosedDays = z.infer<typeof ClosedDays>;
 
-export const PracticeSettings = z.extend(z.omit(Practice, {queues: true, channels: true, absences: true}), {
-  /** Where patients land: for the practice's website. */
-  link: z.string(),
-  email: TextOrNull,
-  imprint: TextOrNull,
-  /** The state or canton whose public holidays apply. */
-  region: TextOrNull,
-  closedDays: z.array(z.object({from: z.string(), until: z.string()})),
-  bookingNoticeMinutes: z.number(),
-  bookingHorizonDays: z.number(),
-  requireSecondFactor: z.boolean(),
-});
+export const PracticeSettings = z.extend(
+  z.omit(Practice, {queues: true, hours: true, channels: true, absences: true}),
+  {
+    /** Where patients land: for the practice's website. */
+    link: z.string(),
+    email: TextOrNull,
+    imprint: TextOrNull,
+    /** The state or canton whose public holidays apply. */
+    region: TextOrNull,
+    closedDays: z.array(z.object({from: z.string(), until: z.string()})),
+    bookingHorizonDays: z.number(),
+    requireSecondFactor: z.boolean(),
+  },
+);
 export type PracticeSettings = z.infer<typeof PracticeSettings>;
 
 export const practiceProblems = problems({sign_up_closed: [403, 'This server takes no new practices']});

@@ -41,7 +41,13 @@ const STEPS: (() => Promise<void>)[] = [
     await rewrite('views', view => ({
       waitMinutes: view.etaMinutes,
       ...('wantsEarlier' in view && {travelMinutes: null, excusedUntil: null, forecast: null}),
-      ...('chatEnabled' in view && {requestKinds: ['prescription'], absences: []}),
+      ...('chatEnabled' in view && {
+        requestKinds: ['prescription'],
+        absences: [],
+        hours: [],
+        visitReasons: [],
+        bookingNoticeMinutes: 0,
+      }),
       ...view,
     }));
     await rewrite('kept', upgradeKept);

@@ -13,6 +13,8 @@ export interface Times {
   timeZone: string;
   /** `09:05` */
   time: (instant: When) => string;
+  /** `9:05` */
+  spokenTime: (instant: When) => string;
   /** `Monday, 1 February 2027` */
   day: (when: When) => string;
   /** `Monday, 1 February 2027, 09:05` */
@@ -23,11 +25,15 @@ export interface Times {
   briefDay: (when: When) => string;
   /** `Mon 1 Feb`, `Mo. 1. Feb.` */
   shortDay: (when: When) => string;
+  /** `Mon 1 Feb, 9:05` */
+  shortDayAndTime: (instant: When) => string;
   /** The practice's date at that instant. */
   dayOf: (instant: When) => Day;
   /** For any other format: a moment in the practice's zone and the reader's language. */
   moment: (when: When) => moment.Moment;
 }
+
+export const withoutLeadingZero = (time: string): string => time.replace(/^0/, '');
 
 /** Every screen shows the practice's time, whatever the device's zone. */
 export function useTimes(): Times {
@@ -37,20 +43,24 @@ export function useTimes(): Times {
     const at = (when: When): moment.Moment => moment.tz(when, timeZone).locale(language === 'en' ? 'en-gb' : language);
     const time = (instant: When): string => wallTimeOf(new Date(instant).getTime(), timeZone);
     const day = (when: When): string => at(when).format('dddd, LL');
+    const spokenTime = (instant: When): string => withoutLeadingZero(time(instant));
+    const shortDay = (when: When): string =>
+      at(when).format(
+        `ddd ${at(when)
+          .localeData()
+          .longDateFormat('ll')
+          .replace(/ YYYY.*/, '')}`,
+      );
     return {
       timeZone,
       time,
+      spokenTime,
       day,
       dayAndTime: instant => `${day(new Date(instant).getTime())}, ${time(instant)}`,
       date: writeDate,
       briefDay: when => at(when).format('ddd, ll'),
-      shortDay: when =>
-        at(when).format(
-          `ddd ${at(when)
-            .localeData()
-            .longDateFormat('ll')
-            .replace(/ YYYY.*/, '')}`,
-        ),
+      shortDay,
+      shortDayAndTime: instant => `${shortDay(instant)}, ${spokenTime(instant)}`,
       dayOf: instant => dayOf(new Date(instant).getTime(), timeZone),
       moment: at,
     };

@@ -1,7 +1,7 @@
 import {Fragment, memo, useEffect, useRef, useState, type ReactElement, type ReactNode} from 'react';
 import {ScrollView, View, type NativeScrollEvent} from 'react-native';
 import type {Message} from '#common/contract/chat';
-import {useTimes} from '#common/data/useTimes';
+import {useTimes, useToday} from '#common/data/useTimes';
 import {useWords} from '#common/i18n';
 import {makeStyles} from '#common/theme';
 import {Button} from '#components/ui/Button';
@@ -53,6 +53,7 @@ export function Conversation({messages, sends, above, below, ...sides}: Props): 
   const t = useWords();
   const styles = useStyles();
   const times = useTimes();
+  const today = useToday();
   const [most, setMost] = useState(PAGE);
   const scroller = useRef<ScrollView>(null);
   const position = useRef({atEnd: true, y: 0});
@@ -95,7 +96,7 @@ export function Conversation({messages, sends, above, below, ...sides}: Props): 
           <Fragment key={message.id}>
             {days[index] !== days[index - 1] && (
               <Text variant="small" color="quiet" center style={styles.day}>
-                {times.day(message.sentAt)}
+                {days[index] === today ? t('common.today') : times.shortDay(message.sentAt)}
               </Text>
             )}
             <Line message={message} named={named} {...sides} />

@@ -14,49 +14,47 @@ interface Props {
   practice: {country: Country; phone?: string | null; onCallPhone?: string | null};
 }
 
-function Title(): ReactElement {
-  return (
-    <Row>
-      <Icon name="alert-triangle" color="error" size={18} />
-      <Text variant="small" bold>
-        {useWords()('home.emergency.title')}
-      </Text>
-    </Row>
-  );
-}
-
-export function HelpNumbers({practice, kinds}: Props & {kinds: readonly (typeof KINDS)[number][]}): ReactElement {
+/** The numbers of these kinds that exist for the practice, each with its words. */
+export function useHelpNumbers(
+  practice: Props['practice'],
+  kinds: readonly (typeof KINDS)[number][],
+): {number: string; label: string}[] {
   const t = useWords();
-  const styles = useStyles();
   const {emergency, onCall, advice} = COUNTRY_FACTS[practice.country];
   const numbers = {emergency, onCall: practice.onCallPhone ?? onCall, advice, practice: practice.phone};
-  return (
-    <Row wrap gap="none" style={styles.apart}>
-      {kinds.map(kind => {
-        const number = numbers[kind];
-        return number && <PhoneLink key={kind} small number={number} label={t(`home.emergency.${kind}`, {number})} />;
-      })}
-    </Row>
-  );
+  return kinds.flatMap(kind => {
+    const number = numbers[kind];
+    return number ? {number, label: t(`home.emergency.${kind}`, {number})} : [];
+  });
 }
 
 export function EmergencyNotice({practice}: Props): ReactElement {
+  const styles = useStyles();
   return (
-    <Stack gap="none" style={useStyles().frame}>
-      <Title />
-      <HelpNumbers practice={practice} kinds={KINDS} />
+    <Stack gap="none" style={styles.frame}>
+      <Row>
+        <Icon name="alert-triangle" color="error" size={18} />
+        <Text variant="small" bold>
+          {useWords()('home.emergency.title')}
+        </Text>
+      </Row>
+      <Row wrap gap="none" style={styles.apart}>
+        {useHelpNumbers(practice, KINDS).map(help => (
+          <PhoneLink key={help.label} small {...help} />
+        ))}
+      </Row>
     </Stack>
   );
 }
 
-/** Small enough to stay in sight above a chat, so it has only the number that cannot wait. */
+/** Small enough to stay in sight above a chat, so it has only the numbers that cannot wait. */
 export function EmergencyLine({practice}: Props): ReactElement {
-  const t = useWords();
-  const number = COUNTRY_FACTS[practice.country].emergency;
   return (
-    <Row wrap gap="none" justify="space-between" style={useStyles().line}>
-      <Title />
-      <PhoneLink small number={number} label={t('home.emergency.emergency', {number})} />
+    <Row wrap gap="none" justify="center" style={useStyles().line}>
+      <Icon name="phone" color="error" size={16} />
+      {useHelpNumbers(practice, ['emergency', 'onCall']).map(help => (
+        <PhoneLink key={help.label} small plain {...help} />
+      ))}
     </Row>
   );
 }
@@ -70,5 +68,5 @@ const useStyles = makeStyles(({colors, radius, space}) => ({
     borderRadius: radius.card,
   },
   apart: {columnGap: space.xl},
-  line: {columnGap: space.s, paddingVertical: space.xs},
+  line: {columnGap: space.m},
 }));

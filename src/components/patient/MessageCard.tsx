@@ -1,11 +1,12 @@
 import type {ReactElement} from 'react';
 import {useWords} from '#common/i18n';
-import {space, type Tone} from '#common/theme';
+import {makeStyles, type Tone} from '#common/theme';
 import {Button} from '#components/ui/Button';
 import {Card} from '#components/ui/Card';
 import type {IconName} from '#components/ui/Icon';
 import {IconButton} from '#components/ui/IconButton';
 import {IconTile} from '#components/ui/IconTile';
+import {Note} from '#components/ui/Note';
 import {Row} from '#components/ui/Row';
 import {Stack} from '#components/ui/Stack';
 import {Text} from '#components/ui/Text';
@@ -24,25 +25,29 @@ export interface MessageCardProps {
 /** A reminder or a notice from the practice. */
 export function MessageCard({icon, tone, title, text, person, action, onDismiss}: MessageCardProps): ReactElement {
   const t = useWords();
+  const styles = useStyles();
   return (
-    <Card role="listitem">
+    <Card role="listitem" style={styles.card}>
       <Row gap="m" align="flex-start">
         <IconTile name={icon} tone={tone} />
-        <Stack gap="xs" grow style={{alignSelf: 'center'}}>
+        <Stack gap="none" grow style={styles.words}>
           <Text variant="label">{title}</Text>
-          {person ? <Text>{t('cards.forPerson', {name: person})}</Text> : null}
-          {text ? <Text color="quiet">{text}</Text> : null}
+          {person ? <Text variant="small">{t('cards.forPerson', {name: person})}</Text> : null}
+          {text ? <Note>{text}</Note> : null}
+          {action && <Button variant="quiet" small {...action} style={styles.action} />}
         </Stack>
         {onDismiss && (
-          <IconButton
-            icon="x"
-            label={t('cards.dismiss', {title})}
-            onPress={onDismiss}
-            style={{marginHorizontal: -space.s}}
-          />
+          <IconButton icon="x" label={t('cards.dismiss', {title})} onPress={onDismiss} style={styles.dismiss} />
         )}
       </Row>
-      {action && <Button variant="secondary" small label={action.label} onPress={action.onPress} />}
     </Card>
   );
 }
+
+const useStyles = makeStyles(({space}) => ({
+  card: {paddingVertical: space.m},
+  words: {alignSelf: 'center'},
+  // Its label lines up with the text, and its lower edge reaches into the card's padding.
+  action: {alignSelf: 'flex-start', marginStart: -space.m, marginTop: -space.xs, marginBottom: -space.s},
+  dismiss: {marginHorizontal: -space.s},
+}));

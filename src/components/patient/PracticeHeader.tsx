@@ -15,8 +15,8 @@ interface Props {
   detail?: string | null;
   /** Makes the name a heading. */
   level?: 1 | 2 | 3;
-  /** Under the detail. */
-  children?: ReactNode;
+  /** Across from the logo. */
+  action?: ReactNode;
 }
 
 const initialsOf = (name: string): string =>
@@ -33,7 +33,7 @@ export function PracticeMark({
   compact,
 }: Pick<Props, 'name' | 'logoUri'> & {compact?: boolean}): ReactElement {
   const styles = useStyles();
-  const side = compact ? 40 : 64;
+  const side = compact ? 40 : 48;
   const frame = {width: side, height: side, borderRadius: side / 5};
   return (
     <View aria-hidden style={[frame, logoUri ? styles.logo : styles.monogram]}>
@@ -53,20 +53,22 @@ export function PracticeMark({
   );
 }
 
-export function PracticeHeader({name, logoUri, detail, level, children}: Props): ReactElement {
+export function PracticeHeader({name, logoUri, detail, level, action}: Props): ReactElement {
   const heading = useFirstHeading(level === 1);
   const styles = useStyles();
   return (
-    <Row gap="l" align={children ? 'flex-start' : 'center'} wrap>
-      <PracticeMark name={name} logoUri={logoUri} />
-      <Stack gap="none" style={styles.words}>
+    <Stack gap="s">
+      <Row wrap justify="space-between">
+        <PracticeMark name={name} logoUri={logoUri} />
+        {action}
+      </Row>
+      <Stack gap="none">
         <Text ref={heading} variant="label" level={level} style={styles.name}>
           {name}
         </Text>
         {detail ? <Note>{detail}</Note> : null}
-        {children}
       </Stack>
-    </Row>
+    </Stack>
   );
 }
 
@@ -74,6 +76,5 @@ const useStyles = makeStyles(({colors, space}) => ({
   logo: {padding: space.xs, borderWidth: 1, borderColor: colors.hairline, backgroundColor: colors.paper},
   picture: {width: '100%', height: '100%'},
   monogram: {alignItems: 'center', justifyContent: 'center', backgroundColor: colors.brand},
-  words: {flexGrow: 1, flexShrink: 1, flexBasis: 216},
   name: font(26, 31, '700'),
 }));

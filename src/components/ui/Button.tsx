@@ -13,6 +13,8 @@ export interface ButtonProps extends Omit<TouchableProps, 'children' | 'feedback
   variant?: Variant;
   icon?: IconName;
   small?: boolean;
+  /** Shares a phone's row with another button: less padding, and the row's height. */
+  narrow?: boolean;
   /** For a label that is somebody's name, which may end in "…". */
   oneLine?: boolean;
   /** Ignores presses but keeps focus. */
@@ -54,6 +56,7 @@ export function Button(props: ButtonProps): ReactElement {
     variant = 'primary',
     icon,
     small,
+    narrow,
     oneLine,
     busy,
     busyLabel,
@@ -80,6 +83,7 @@ export function Button(props: ButtonProps): ReactElement {
         style={[
           styles.button,
           small && styles.small,
+          narrow && styles.narrow,
           {backgroundColor: look.ground, borderColor: look.edge ?? 'transparent'},
         ]}
       >
@@ -122,5 +126,6 @@ const useStyles = makeStyles(({size, space, radius}) => ({
     borderRadius: radius.control,
     borderWidth: 1,
   },
+  narrow: {flexGrow: 1, paddingHorizontal: space.s},
   small: {minHeight: size.small, paddingHorizontal: size.small < THUMB ? space.s : space.m, paddingVertical: 2, gap: 6},
 }));

@@ -13,10 +13,12 @@ interface Props {
   onPress?: () => void;
   icon?: IconName;
   small?: boolean;
+  /** Bold instead of underlined, where its place already shows that it can be pressed. */
+  plain?: boolean;
 }
 
 /** A link on a line of its own, large enough for a thumb. */
-export function LinkText({label, href, onPress, icon, small}: Props): ReactElement {
+export function LinkText({label, href, onPress, icon, small, plain}: Props): ReactElement {
   const styles = useStyles();
   const follow = (): void => {
     onPress?.();
@@ -27,7 +29,7 @@ export function LinkText({label, href, onPress, icon, small}: Props): ReactEleme
   return (
     <Touchable role="link" onPress={follow} style={styles.link} {...webProps({href, hrefAttrs})}>
       {icon && <Icon name={icon} color="brand" size={small ? 16 : undefined} />}
-      <Text variant={small ? 'small' : 'body'} color="brand" style={styles.label}>
+      <Text variant={small ? 'small' : 'body'} color="brand" bold={plain} style={!plain && styles.label}>
         {label}
       </Text>
     </Touchable>

@@ -1,5 +1,6 @@
 import type {ReactElement, Ref} from 'react';
 import {Text as NativeText, type TextProps} from 'react-native';
+import {withSoftHyphens} from '#common/domain/hyphens';
 import {makeStyles, useTheme, type TextVariant, type Theme, type Tone} from '#common/theme';
 import {webProps} from './webProps';
 
@@ -33,10 +34,13 @@ export function Text({
   center,
   lang,
   style,
+  children,
   ...rest
 }: Props): ReactElement {
   const theme = useTheme();
   const styles = useStyles();
+  // Not in what gets copied elsewhere, as much of the staff's text does.
+  const hyphenates = theme.density === 'patient' && typeof children === 'string' && !rest.selectable;
   return (
     <NativeText
       role={level && 'heading'}
@@ -52,7 +56,9 @@ export function Text({
         style,
       ]}
       {...rest}
-    />
+    >
+      {hyphenates ? withSoftHyphens(children) : children}
+    </NativeText>
   );
 }
 

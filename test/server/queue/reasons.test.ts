@@ -1,5 +1,6 @@
 import {expect, test} from 'vitest';
-import {reasonInWords, STARTER_REASONS} from '#common/domain/queue/visitReasons';
+import {STARTER_REASONS} from '#common/domain/queue/starterReasons';
+import {reasonInWords} from '#common/domain/queue/visitReasons';
 import {openCalendar} from '#test/support/appointments';
 import {testServer} from '#test/support/onBothDatabases';
 import {openWaitingRoom} from '#test/support/waitingRoom';

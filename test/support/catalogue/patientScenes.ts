@@ -12,6 +12,7 @@ export const PATIENT_SCENES: Record<Exclude<keyof RootRoutes, 'Staff' | 'Display
     usual: {},
     withNews: {as: 'regular'},
     withTicket: {as: 'waiting'},
+    eachQueue: {steps: [{press: 'home.queues'}]},
     absence: {in: 'planned'},
     runningLate: {in: 'late', as: 'regular'},
     empty: {in: 'fresh'},
@@ -36,7 +37,12 @@ export const PATIENT_SCENES: Record<Exclude<keyof RootRoutes, 'Staff' | 'Display
   },
   ClaimTicket: {usual: {}},
   OpenLink: {usual: {}, gone: {params: {linkToken: 'WITHDRAWN'}}},
-  Chat: {usual: {as: 'regular'}, empty: {}, full: {in: 'crowded', as: 'regular'}},
+  Chat: {
+    usual: {as: 'regular'},
+    menu: {steps: [{press: 'common.more'}]},
+    empty: {},
+    full: {in: 'crowded', as: 'regular'},
+  },
   Book: {
     kinds: {in: 'planned'},
     timesOfKind: {in: 'planned', steps: [{pressNamed: /30/}]},

@@ -64,7 +64,12 @@ export const STAFF_SCENES: Record<StaffScreen, Scenes> = {
   SettingsHome: {usual: {}},
   Setup: {usual: {in: 'fresh'}},
   Practice: {usual: {}, delete: {in: 'crowded', steps: [{press: 'staff.settings.delete.button'}]}},
-  Queues: {usual: {}, add: {steps: [{press: 'staff.queues.add'}]}, full: {in: 'crowded'}},
+  Queues: {
+    usual: {},
+    add: {steps: [{press: 'staff.queues.add'}]},
+    reasons: {steps: [{press: 'staff.queues.reasons.edit'}]},
+    full: {in: 'crowded'},
+  },
   Rooms: {usual: {}, empty: {in: 'fresh'}, full: {in: 'crowded'}},
   Hours: {usual: {}, empty: {in: 'fresh'}},
   Schedule: {usual: {}, week: {steps: [{press: 'staff.schedule.start'}]}},

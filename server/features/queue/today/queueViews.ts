@@ -1,5 +1,6 @@
 import type {PublicQueue, Queue} from '#common/contract/queues';
 import {waitMinutes} from '#common/domain/queue/estimate';
+import {combinedHours, type OpeningTime} from '#common/domain/queue/hours';
 import {iso, isoOrNull} from '#common/domain/time';
 import type {Scope} from '#server/db/scope';
 import {pauseEnd} from './queues';
@@ -32,11 +33,16 @@ function publicQueue(scope: Scope, today: QueueToday): PublicQueue {
   };
 }
 
+const listedQueues = async (scope: Scope): Promise<QueueToday[]> =>
+  (await loadToday(scope)).queues.filter(({queue}) => queue.access !== 'internal');
+
 export async function publicQueues(scope: Scope): Promise<PublicQueue[]> {
   await forecastLongQueues(scope);
-  const {queues} = await loadToday(scope);
-  return queues.filter(({queue}) => queue.access !== 'internal').map(today => publicQueue(scope, today));
+  return (await listedQueues(scope)).map(today => publicQueue(scope, today));
 }
+
+export const publicHours = async (scope: Scope): Promise<OpeningTime[]> =>
+  combinedHours((await listedQueues(scope)).flatMap(({queue}) => queue.hours));
 
 export const staffQueue = (scope: Scope, today: QueueToday): Queue => ({
   ...today.queue,

@@ -46,3 +46,14 @@ export function faultsIn(hours: readonly OpeningTime[]): HoursFault[] {
 /** The earliest start of any queue that is outside its hours. */
 export const nextStartOf = (queues: readonly {startsAt: string | null}[]): string | null =>
   queues.flatMap(({startsAt}) => startsAt ?? []).sort()[0] ?? null;
+
+/** The times at which at least one of several queues is open, in order. */
+export function combinedHours(hours: readonly OpeningTime[]): OpeningTime[] {
+  const combined: OpeningTime[] = [];
+  for (const time of [...hours].sort((a, b) => a.weekday - b.weekday || a.from.localeCompare(b.from))) {
+    const last = combined.at(-1);
+    if (last?.weekday !== time.weekday || last.until < time.from) combined.push({...time});
+    else if (last.until < time.until) last.until = time.until;
+  }
+  return combined;
+}

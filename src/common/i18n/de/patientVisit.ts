@@ -21,7 +21,7 @@ export const patientVisit: Words<typeof english> = {
       show: 'Wann bin ich dran?',
       span: 'Voraussichtlich {{from}} bis {{until}}',
       around: 'Voraussichtlich gegen {{time}}',
-      hint: 'Das ist eine Prognose. Sie soll in 8 von 10 Fällen zutreffen.',
+      hint: 'Das ist eine Prognose. Sie kann sich noch ändern.',
     },
     reason: {
       doctors: '{{count}} Behandelnde rufen auf',

@@ -289,6 +289,16 @@ export const staffSettings: Words<typeof english> = {
     hint: {text: 'Patienten finden Sie über das Plakat an Ihrer Tür.', open: 'Einrichtung abschließen'},
   },
   queues: {
+    reasons: {
+      title: 'Besuchsgründe',
+      hint: 'Patienten können beim Anstellen einen Grund antippen, und Sie sehen ihn in der Warteliste. Nennen Sie Anliegen, keine Symptome: Niemand rückt deshalb vor.',
+      none: 'Patienten werden nicht gefragt.',
+      edit: 'Gründe bearbeiten',
+      field: 'Gründe, einer pro Zeile',
+      fieldHint:
+        'Bis zu {{limit}}. Die Vorschläge werden für Patienten übersetzt, eigene erscheinen wie geschrieben. Bleibt das Feld leer, wird niemand gefragt.',
+      suggest: 'Vorschläge übernehmen',
+    },
     intro: 'Eine Warteschlange pro Arzt oder Angebot. Patienten wählen beim Anstellen eine aus.',
     empty: 'Noch keine Warteschlange',
     emptyHint: 'Patienten können sich anstellen, sobald ein Admin eine Warteschlange angelegt hat.',

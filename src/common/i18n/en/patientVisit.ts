@@ -18,7 +18,7 @@ export const patientVisit = {
       show: 'When will I be called?',
       span: 'Probably from {{from}} to {{until}}',
       around: 'Probably at about {{time}}',
-      hint: 'This is a forecast. It aims to be right 8 times in 10.',
+      hint: 'This is a forecast, and it can change.',
     },
     reason: {
       doctors: '{{count}} doctors are calling',

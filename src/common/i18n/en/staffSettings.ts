@@ -280,6 +280,16 @@ export const staffSettings = {
     hint: {text: 'Patients find you through the poster on your door.', open: 'Finish setting up'},
   },
   queues: {
+    reasons: {
+      title: 'Reasons for a visit',
+      hint: 'Patients may choose one when they join, and you see it on the board. List errands, not symptoms: nobody is moved up for it.',
+      none: 'Patients are not asked.',
+      edit: 'Edit reasons',
+      field: 'Reasons, one to a line',
+      fieldHint:
+        'Up to {{limit}}. The suggested ones are translated for patients; your own are shown as written. Leave it empty to ask nobody.',
+      suggest: 'Use the suggestions',
+    },
     intro: 'One queue for each doctor or service. Patients choose one when they join.',
     empty: 'No queues yet',
     emptyHint: 'Patients can join once an admin has added a queue.',

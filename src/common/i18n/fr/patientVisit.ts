@@ -21,7 +21,7 @@ export const patientVisit: Words<typeof english> = {
       show: 'Quand viendra mon tour ?',
       span: 'Probablement entre {{from}} et {{until}}',
       around: 'Probablement vers {{time}}',
-      hint: 'C’est une prévision. Elle vise à être juste 8 fois sur 10.',
+      hint: 'C’est une prévision. Elle peut encore changer.',
     },
     reason: {
       doctors: '{{count}} médecins consultent',

@@ -286,6 +286,16 @@ export const staffSettings: Words<typeof english> = {
     hint: {text: 'Les patients vous trouvent grâce à l’affiche sur votre porte.', open: 'Terminer la configuration'},
   },
   queues: {
+    reasons: {
+      title: 'Motifs de visite',
+      hint: 'Les patients peuvent en choisir un en rejoignant la file, et vous le voyez dans la liste. Indiquez des démarches, pas des symptômes : personne ne passe devant pour autant.',
+      none: 'La question n’est pas posée aux patients.',
+      edit: 'Modifier les motifs',
+      field: 'Motifs, un par ligne',
+      fieldHint:
+        'Jusqu’à {{limit}}. Les suggestions sont traduites pour les patients, les vôtres s’affichent tels quels. Laissez vide pour ne rien demander.',
+      suggest: 'Reprendre les suggestions',
+    },
     intro: 'Une file par médecin ou service. Les patients en choisissent une en s’inscrivant.',
     empty: 'Pas encore de file',
     emptyHint: 'Les patients pourront s’inscrire dès qu’un administrateur aura ajouté une file.',

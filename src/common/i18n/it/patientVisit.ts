@@ -21,7 +21,7 @@ export const patientVisit: Words<typeof english> = {
       show: 'Quando tocca a me?',
       span: 'Probabilmente tra le {{from}} e le {{until}}',
       around: 'Probabilmente verso le {{time}}',
-      hint: 'È una previsione. Punta a essere giusta 8 volte su 10.',
+      hint: 'È una previsione e può ancora cambiare.',
     },
     reason: {
       doctors: '{{count}} medici stanno visitando',

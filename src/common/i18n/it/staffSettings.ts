@@ -286,6 +286,16 @@ export const staffSettings: Words<typeof english> = {
     hint: {text: 'I pazienti La trovano grazie al cartello sulla porta.', open: 'Completa la configurazione'},
   },
   queues: {
+    reasons: {
+      title: 'Motivi della visita',
+      hint: 'I pazienti possono sceglierne uno mettendosi in coda, e Lei lo vede nell’elenco. Indichi richieste, non sintomi: nessuno passa avanti per questo.',
+      none: 'Ai pazienti non viene chiesto.',
+      edit: 'Modifica i motivi',
+      field: 'Motivi, uno per riga',
+      fieldHint:
+        'Fino a {{limit}}. Quelli suggeriti vengono tradotti per i pazienti, i Suoi appaiono come scritti. Lasci vuoto per non chiedere nulla.',
+      suggest: 'Usa i suggerimenti',
+    },
     intro: 'Una coda per ogni medico o servizio. I pazienti ne scelgono una quando si mettono in coda.',
     empty: 'Ancora nessuna coda',
     emptyHint: 'I pazienti potranno mettersi in coda appena un amministratore ne avrà aggiunta una.',

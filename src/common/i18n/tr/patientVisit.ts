@@ -21,7 +21,7 @@ export const patientVisit: Words<typeof english> = {
       show: 'Ne zaman çağrılacağım?',
       span: 'Büyük olasılıkla {{from}} ile {{until}} arasında',
       around: 'Büyük olasılıkla {{time}} civarında',
-      hint: 'Bu bir tahmindir. 10 seferin 8’inde tutması hedeflenir.',
+      hint: 'Bu bir tahmindir ve değişebilir.',
     },
     reason: {
       doctors: '{{count}} doktor hasta çağırıyor',

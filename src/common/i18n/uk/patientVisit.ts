@@ -21,7 +21,7 @@ export const patientVisit: Words<typeof english> = {
       show: 'Коли мене викличуть?',
       span: 'Імовірно з {{from}} до {{until}}',
       around: 'Імовірно близько {{time}}',
-      hint: 'Це прогноз. Він має справджуватися у 8 випадках із 10.',
+      hint: 'Це прогноз, і він може змінитися.',
     },
     reason: {
       doctors: 'Лікарів на прийомі: {{count}}',

@@ -10,18 +10,15 @@ import {useWords} from '#common/i18n';
 import {makeStyles} from '#common/theme';
 import {Composer} from '#components/chat/Composer';
 import {Conversation} from '#components/chat/Conversation';
-import {RetentionNotice} from '#components/expiry/RetentionNotice';
 import {TextField} from '#components/fields/TextField';
-import {EmergencyLine, HelpNumbers} from '#components/patient/EmergencyNotice';
+import {EmergencyLine} from '#components/patient/EmergencyNotice';
 import {Empty} from '#components/screen/Empty';
 import {Loaded} from '#components/screen/Loaded';
-import {LinkText} from '#components/ui/LinkText';
+import {Note} from '#components/ui/Note';
 import {Notice} from '#components/ui/Notice';
-import {Row} from '#components/ui/Row';
-import {Stack} from '#components/ui/Stack';
 import {PatientScreen} from '../shared/PatientScreen';
-import {PrivacyLink} from '../shared/PrivacyLink';
 import {LostMessages} from '../shared/requests/LostMessages';
+import {ChatMenu} from './ChatMenu';
 import {OutOfHours} from './OutOfHours';
 import {UnsentBubble} from './UnsentBubble';
 import {useMessageDraft} from './useMessageDraft';
@@ -42,21 +39,12 @@ export default function Chat(): ReactElement {
   const messages = view.data?.items ?? [];
   const isNew = messages.length + unsent.length === 0;
   const empty = chatEnabled && <Empty icon="message-circle" title={t('chat.empty')} hint={t('chat.emptyHint')} />;
-  const above = (
-    <>
-      <Stack gap="none" style={styles.preamble}>
-        <HelpNumbers practice={practice} kinds={['onCall', 'advice', 'practice']} />
-        {!isNew && <RetentionNotice />}
-        <Row wrap gap="none" style={styles.links}>
-          <PrivacyLink />
-          {chatEnabled && !asksName && (
-            <LinkText small label={t('chat.changeName', {name: fields.values.patientName})} onPress={changeName} />
-          )}
-        </Row>
-      </Stack>
-      {isNew && <Loaded view={view}>{() => empty}</Loaded>}
-    </>
+  const notes = (
+    <Note center>
+      {t('home.emergency.title')}. {t('delivery.kept')}
+    </Note>
   );
+  const above = isNew ? <Loaded view={view}>{() => empty}</Loaded> : notes;
   const below = (
     <>
       <LostMessages />
@@ -64,8 +52,8 @@ export default function Chat(): ReactElement {
         <UnsentBubble key={message.id} message={message} />
       ))}
       {!chatEnabled && <Notice text={t('chat.problems.chat_off')} />}
-      {/* Before the first message it stands by the field, where a small screen cannot scroll it away. */}
-      {chatEnabled && isNew && <RetentionNotice />}
+      {/* Before the first message they stand by the field, where a small screen cannot scroll them away. */}
+      {chatEnabled && isNew && notes}
       {chatEnabled && <OutOfHours typed={fields.values} />}
       {chatEnabled && asksName && (
         <TextField {...fields.text('patientName')} label={t('chat.name')} keypad="name" autoComplete="name" />
@@ -74,7 +62,13 @@ export default function Chat(): ReactElement {
   );
 
   return (
-    <PatientScreen mode="full" title={t('chat.title')}>
+    <PatientScreen
+      mode="full"
+      title={t('chat.title')}
+      actions={
+        <ChatMenu name={chatEnabled && !asksName ? fields.values.patientName : undefined} onChangeName={changeName} />
+      }
+    >
       <ScrollView style={styles.emergency} contentContainerStyle={styles.inEmergency}>
         <EmergencyLine practice={practice} />
       </ScrollView>
@@ -95,7 +89,5 @@ const useStyles = makeStyles(({colors, space, size}) => ({
     borderBottomWidth: 1,
     borderColor: colors.hairline,
   },
-  inEmergency: {width: '100%', maxWidth: size.page + 2 * space.l, alignSelf: 'center', paddingHorizontal: space.l},
-  preamble: {marginTop: -space.m},
-  links: {columnGap: space.xl},
+  inEmergency: {width: '100%', maxWidth: size.page + 2 * space.l, alignSelf: 'center', paddingHorizontal: space.s},
 }));

@@ -29,6 +29,7 @@ import {PrivacyLink} from '../shared/PrivacyLink';
 import {useLengthSentence} from '../shared/ticketWords';
 import {TravelField} from '../shared/TravelField';
 import {useOnToMyWait} from '../shared/useOnToMyWait';
+import {ReasonChoice} from './ReasonChoice';
 
 const ForWhom = latePart(() => import('../shared/ForWhom'));
 
@@ -64,6 +65,7 @@ export default function JoinQueue({route}: PatientScreenProps<'JoinQueue'>): Rea
     {
       patientName: useDevice.getState().typedName,
       queueId: route.params.queueId ?? (open.length === 1 ? open[0]?.id : undefined),
+      reason: undefined as string | undefined,
       persons: 1,
       travelMinutes: '',
     },
@@ -119,6 +121,8 @@ export default function JoinQueue({route}: PatientScreenProps<'JoinQueue'>): Rea
             label={t('wait.join.name')}
             hint={t('wait.join.nameHint')}
             error={name.error && !name.value.trim() ? t('wait.join.nameMissing') : name.error}
+            // Makes up for the tap that choosing a queue costs.
+            autoFocus={!chosen && !name.value}
             keypad="name"
             autoComplete="name"
             enterKeyHint="done"
@@ -135,6 +139,7 @@ export default function JoinQueue({route}: PatientScreenProps<'JoinQueue'>): Rea
           {!only && chosen && <Warnings queue={chosen} />}
           <TravelField {...fields.text('travelMinutes')} onSubmitEditing={submit} />
           <PartySize {...fields.choice('persons')} />
+          <ReasonChoice {...fields.choice('reason')} />
         </>
       )}
       <Stack gap="s">

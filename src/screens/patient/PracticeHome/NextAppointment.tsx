@@ -12,7 +12,7 @@ import {useWhen} from '../shared/useWhen';
 
 const CannotTakePlace = latePart(() => import('./CannotTakePlace'));
 
-/** Stands above the queues, whose waits would otherwise read as the patient's own. */
+/** With whether the doctor is on time, and when to leave. */
 export function TodaysAppointments({onOpen}: {onOpen: () => void}): ReactElement | null {
   const t = useWords();
   const rows = useMyBookings().data?.items.flatMap(({id, start, forecast}) =>

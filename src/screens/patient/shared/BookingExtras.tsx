@@ -4,6 +4,8 @@ import {saveToCalendar} from '#common/data/patient/bookings';
 import {usePractice} from '#common/data/practice';
 import {useAction} from '#common/data/useAction';
 import {useOffline} from '#common/data/useOffline';
+import {useNow} from '#common/data/useTimes';
+import {MINUTE} from '#common/domain/time';
 import {useWords} from '#common/i18n';
 import {calendarAccess} from '#common/platform/calendar';
 import {Toggle} from '#components/fields/Toggle';
@@ -26,10 +28,14 @@ export function CalendarButton({booking}: {booking: Booking}): ReactElement | nu
   );
 }
 
-export function EarlierSwitch({booking}: {booking: Booking}): ReactElement {
+export function EarlierSwitch({booking}: {booking: Booking}): ReactElement | null {
   const t = useWords();
+  const now = useNow(MINUTE);
+  const {bookingNoticeMinutes} = usePractice();
   const offline = useOffline();
   const change = useAction('patient', bookingRoutes.change);
+  // From here on, no earlier time could be booked.
+  if (Date.parse(booking.start) <= now + bookingNoticeMinutes * MINUTE) return null;
   return (
     <Toggle
       label={t('booking.tellEarlier')}

@@ -127,7 +127,7 @@ export function PatientCards({ticket, withoutAdvice, besideAppointments}: Props)
   }
 
   return (
-    <Stack gap="m" role="list" aria-label={t('cards.list')} aria-live="polite">
+    <Stack gap="s" role="list" aria-label={t('cards.list')} aria-live="polite">
       {shown.map(({card, ids}) => (
         <MessageCard
           key={card.id}

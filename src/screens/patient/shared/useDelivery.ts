@@ -9,13 +9,13 @@ import {useWords} from '#common/i18n';
 /** When something sent now reaches the practice. Undefined until the server has said. */
 export function useDelivery(): (OfferedDelivery & {closedText: string}) | undefined {
   const t = useWords();
-  const {dayAndTime} = useTimes();
+  const {shortDayAndTime} = useTimes();
   const {code} = usePractice();
   const delivery = useView('patient', deliveryRoutes.offered, {params: {code}}, {memoryOnly: true}).data;
   if (!delivery) return undefined;
   const {opensAt, mode} = delivery;
   const undated = t(mode === 'when_active' ? 'delivery.quiet' : 'delivery.closed');
-  return {...delivery, closedText: opensAt ? t('delivery.closedUntil', {when: dayAndTime(opensAt)}) : undated};
+  return {...delivery, closedText: opensAt ? t('delivery.closedUntil', {when: shortDayAndTime(opensAt)}) : undated};
 }
 
 /** A practice that names no opening may be away for months. A form's earlier version is kept longer than this. */
@@ -35,7 +35,7 @@ export function useKeepRequestDraft<Values>(
 
 export function useHeldText(): (held: Holding) => string {
   const t = useWords();
-  const {dayAndTime} = useTimes();
+  const {shortDayAndTime} = useTimes();
   return ({deliverAt}) =>
-    deliverAt ? t('delivery.heldUntil', {when: dayAndTime(deliverAt)}) : t('delivery.heldUntilBack');
+    deliverAt ? t('delivery.heldUntil', {when: shortDayAndTime(deliverAt)}) : t('delivery.heldUntilBack');
 }

@@ -18,6 +18,7 @@ import {Notice} from '#components/ui/Notice';
 import {Text} from '#components/ui/Text';
 import {QueueDialog} from '../shared/QueueDialog';
 import {StaffScreen} from '../shared/StaffScreen';
+import {VisitReasons} from './VisitReasons';
 
 export default function Queues(): ReactElement {
   const t = useStaffWords();
@@ -78,6 +79,7 @@ export default function Queues(): ReactElement {
       {queues.data && (
         <Text color="quiet">{isAdmin ? t('queues.used', {used, limit: LIMITS.queues}) : t('queues.adminsOnly')}</Text>
       )}
+      <VisitReasons />
       {editing && (
         <QueueDialog
           opened={editing === 'new' ? undefined : editing}

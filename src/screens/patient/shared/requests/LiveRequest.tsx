@@ -18,7 +18,7 @@ import {RequestCard} from './RequestCard';
 /** A request or form that the practice holds. */
 export function LiveRequest({request}: {request: OwnRequest}): ReactElement {
   const t = useWords();
-  const {dayAndTime} = useTimes();
+  const {shortDayAndTime} = useTimes();
   const heldText = useHeldText();
   const {id, kind, text, note, state, awaitsReply, questions} = request;
   // On demand, since each is a live view and a device may hold dozens of requests.
@@ -30,7 +30,8 @@ export function LiveRequest({request}: {request: OwnRequest}): ReactElement {
     if (request.held) return heldText(request);
     if (state !== 'open') return answerText(t, request) || (status === 'done' ? '' : t(`requests.next.${state}`));
     const steps = [
-      awaitsReply && (question ? t('requests.next.asked', {when: dayAndTime(request.expiresAt)}) : t('link.question')),
+      awaitsReply &&
+        (question ? t('requests.next.asked', {when: shortDayAndTime(request.expiresAt)}) : t('link.question')),
       request.cardNeeded && t('requests.next.card_needed'),
     ];
     return steps.filter(Boolean).join('\n') || (kind === 'form' ? '' : t('requests.next.open'));

@@ -26,7 +26,7 @@ interface Props {
 /** Something that the patient sent: what it was, how it stands, and what to do next. */
 export function RequestCard({kind, text, note, files, sentAt, status, next, children}: Props): ReactElement {
   const t = useWords();
-  const {dayAndTime} = useTimes();
+  const {shortDayAndTime} = useTimes();
   const title = text || kindName(t, kind);
   return (
     <Card role="article" aria-label={title}>
@@ -36,7 +36,7 @@ export function RequestCard({kind, text, note, files, sentAt, status, next, chil
         </Text>
         {note ? <Text color="quiet">{note}</Text> : null}
         {files ? <Note>{t('files.count', {count: files})}</Note> : null}
-        <Note>{t('requests.sentAt', {kind: kindName(t, kind), when: dayAndTime(sentAt)})}</Note>
+        <Note>{t('requests.sentAt', {kind: kindName(t, kind), when: shortDayAndTime(sentAt)})}</Note>
       </Stack>
       <Stack gap="s" role="status" aria-live="polite">
         <RequestStatus status={status} />
