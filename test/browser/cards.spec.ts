@@ -30,6 +30,7 @@ const SHOWN = {
   day_closed: [{}, 'closed for today'],
   day_ended: [{}, 'The day ended before your turn came'],
   removed: [{}, /removed you from the queue.*phone the practice/],
+  all_removed: [{}, /removed what you sent.*phone the practice/],
 };
 
 test('every kind of card shows in words on Practice home, and can be put away', async ({open, server}) => {
