@@ -39,11 +39,7 @@ export default function Chat(): ReactElement {
   const messages = view.data?.items ?? [];
   const isNew = messages.length + unsent.length === 0;
   const empty = chatEnabled && <Empty icon="message-circle" title={t('chat.empty')} hint={t('chat.emptyHint')} />;
-  const notes = (
-    <Note center>
-      {t('home.emergency.title')}. {t('delivery.kept')}
-    </Note>
-  );
+  const notes = <Note center>{`${t('home.emergency.title')}. ${t('delivery.kept')}`}</Note>;
   const above = isNew ? <Loaded view={view}>{() => empty}</Loaded> : notes;
   const below = (
     <>

@@ -24,12 +24,12 @@ export function OwnTicket({ticket, onOpen}: {ticket: CurrentTicket; onOpen: () =
       <Stack gap="none">
         <Row wrap gap="xs" justify="space-between">
           <Note>{ticket.queueName}</Note>
-          <Note>
+          <Text variant="small" color="quiet">
             {t('wait.number')}{' '}
             <Text variant="small" bold>
               {ticket.number}
             </Text>
-          </Note>
+          </Text>
         </Row>
         <Text variant="heading">{placeSentence(t, ticket)}</Text>
         {turnAt && <Text>{t('wait.turnAt', {time: time(turnAt)})}</Text>}
