@@ -33,5 +33,14 @@ test('a practice that was slow still gets its turn among quick ones', () => {
   queue.add('large', 'large');
   do queue.add('small', `small at ${++time.now}`);
   while (queue.next() !== 'large');
-  expect(time.now).toBe(500);
+  expect(time.now).toBe(47);
+});
+
+test('a flood of quick writes does not push back a practice whose one read took longer', () => {
+  const {time, queue} = queueAt();
+  for (; time.now < 200; time.now += 0.5) queue.charge('large', 0.5);
+  queue.charge('small', 3);
+  queue.add('large', 'large');
+  queue.add('small', 'small');
+  expect(queue.next()).toBe('small');
 });

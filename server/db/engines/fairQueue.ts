@@ -3,8 +3,21 @@ import {LRUCache} from 'lru-cache';
 /** In milliseconds. Work that takes longer is followed by a rest, in which other practices' requests get through. */
 export const HEAVY = 20;
 const LONGEST_REST = 50;
-/** Each millisecond that a practice took last time puts it this far back in the line. */
-const SETBACK = 50;
+/** Each millisecond that a practice has lately had puts it this far back in the line. */
+const SETBACK = 5;
+const HALF_LIFE = 500;
+
+interface LastTurn {
+  took: number;
+  endedAt: number;
+  /** All its turns together, the older ones fading: many quick ones weigh as much as a slow one. */
+  used: number;
+}
+
+const NO_TURN: LastTurn = {took: 0, endedAt: 0, used: 0};
+const usedBy = ({used, endedAt}: LastTurn, now: number): number => used / 2 ** ((now - endedAt) / HALF_LIFE);
+const isResting = ({took, endedAt}: LastTurn, now: number): boolean =>
+  took > HEAVY && now < endedAt + Math.min(took, LONGEST_REST);
 
 interface Line<Item> {
   items: Item[];
@@ -12,12 +25,12 @@ interface Line<Item> {
 }
 
 /**
- * Who gets the server's one thread next. Each practice's work keeps its order, and the practice whose work was quick
- * goes first. Work that belongs to no practice has no key, and is never set back.
+ * Who gets the server's one thread next. Each practice's work keeps its order, and the practice that has had least
+ * of late goes first. Work that belongs to no practice has no key, and is never set back.
  */
 export class FairQueue<Item> {
   private readonly lines = new Map<string | undefined, Line<Item>>();
-  private readonly lastTurns = new LRUCache<string, {took: number; restsUntil: number}>({max: 5000});
+  private readonly lastTurns = new LRUCache<string, LastTurn>({max: 5000});
 
   constructor(private readonly now: () => number = () => performance.now()) {}
 
@@ -34,9 +47,10 @@ export class FairQueue<Item> {
     const now = this.now();
     let best: {key: string | undefined; line: Line<Item>; place: number} | undefined;
     for (const [key, line] of this.lines) {
-      const {took = 0, restsUntil = 0} = (key && this.lastTurns.peek(key)) || {};
-      const place = line.since + took * SETBACK;
-      if (restsUntil <= now && took < quickerThan && place < (best?.place ?? Infinity)) best = {key, line, place};
+      const last = (key && this.lastTurns.peek(key)) || NO_TURN;
+      const place = line.since + usedBy(last, now) * SETBACK;
+      if (!isResting(last, now) && last.took < quickerThan && place < (best?.place ?? Infinity))
+        best = {key, line, place};
     }
     if (!best) return undefined;
     best.line.since = now;
@@ -45,6 +59,8 @@ export class FairQueue<Item> {
   }
 
   charge(key: string | undefined, took: number): void {
-    if (key) this.lastTurns.set(key, {took, restsUntil: took > HEAVY ? this.now() + Math.min(took, LONGEST_REST) : 0});
+    if (!key) return;
+    const endedAt = this.now();
+    this.lastTurns.set(key, {took, endedAt, used: usedBy(this.lastTurns.peek(key) ?? NO_TURN, endedAt) + took});
   }
 }
