@@ -37,6 +37,7 @@ import {deletedPractices} from './200-deleted-practices';
 import {visitReasons} from './205-visit-reasons';
 import {answersLast} from './201-answers-last';
 import {bookingsOfKind} from './202-bookings-of-kind';
+import {routes} from './215-routes';
 import type {Step} from './storedData';
 
 /** Run in the order of their names. */
@@ -80,5 +81,6 @@ export const STEPS: Record<string, Step> = {
   '205-visit-reasons': visitReasons,
   '201-answers-last': answersLast,
   '202-bookings-of-kind': bookingsOfKind,
+  '215-routes': routes,
   // A later release adds its steps here, and never changes one that was released.
 };

@@ -53,6 +53,7 @@ export type SettingsRoutes = {
 export type StaffRoutes = {
   /** With `ticketId` or `bookingId`, these two open that record. */
   Board: {ticketId?: string} | undefined;
+  MyRoom: undefined;
   Appointments: {day?: string; bookingId?: string} | undefined;
   /** With `ticketId`, opens or starts the chat with that ticket's patient. */
   StaffChat: {threadId?: string; ticketId?: string} | undefined;
@@ -94,6 +95,7 @@ export const SCREEN_PATHS: PathConfigMap<RootRoutes> = {
     path: 'staff',
     screens: {
       Board: 'board',
+      MyRoom: 'room',
       StaffChat: 'chat/:threadId?',
       Appointments: 'appointments',
       Prescriptions: 'prescriptions',

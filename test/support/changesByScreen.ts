@@ -86,6 +86,13 @@ export const CHANGES_BY_SCREEN: Record<keyof typeof STAFF_SCENES, (Editing | Pre
       untouched: {name: 'phone', label: /^Phone/, value: '040 66969 124'},
     },
   ],
+  MyRoom: [
+    {
+      record: itemOf('/tickets', ({patientName}) => patientName === 'Helga Brandt'),
+      meanwhile: {state: 'done'},
+      press: page => button(page, 'Done, call next').click(),
+    },
+  ],
   StaffChat: [],
   Appointments: [
     {

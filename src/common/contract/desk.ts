@@ -103,7 +103,12 @@ export const deskRoutes = {
     path: '/tickets/:id/move',
     summary: 'Lets an active ticket wait in another queue: last, or in front of `beforeId`',
     who: ['staff'],
-    body: z.object({queueId: Id, beforeId: z.optional(z.nullable(Id))}),
+    body: z.object({
+      queueId: Id,
+      beforeId: z.optional(z.nullable(Id)),
+      /** For someone who was called: the end of the visit there returns them to the front of their present queue. */
+      thenBack: z.optional(z.boolean()),
+    }),
     shown: BoardTicket,
     answer: ChangedTicket,
     problems: [ticketProblems.invalid_move, ticketProblems.queue_full],

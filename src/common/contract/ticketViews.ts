@@ -23,7 +23,7 @@ const TicketForecast = z.object({
   /** Why `likely` is over 10 minutes away from `etaMinutes`. */
   reason: z.nullable(
     z.union([
-      z.object({kind: z.enum(['doctors', 'bookings']), count: z.number()}),
+      z.object({kind: z.enum(['doctors', 'bookings', 'returning']), count: z.number()}),
       z.object({kind: z.enum(['opening', 'break', 'appointment']), until: InstantText}),
       z.object({kind: z.enum(['visit', 'faster', 'slower'])}),
     ]),
@@ -88,6 +88,8 @@ export const Ticket = z.object({
   delayed: z.boolean(),
   /** It waits, and so does someone behind it. */
   canLetOneAhead: z.boolean(),
+  /** The queue that expects them back at its front, and when their turn there is likely, if that can be told. */
+  afterwards: z.optional(z.object({queueName: z.string(), likely: InstantOrNull})),
 });
 export type Ticket = z.infer<typeof Ticket>;
 
@@ -123,6 +125,11 @@ export const BoardTicket = z.object({
   unanswered: z.boolean(),
   /** Still `called` to a room that a later call went to: ask whether seen, back to waiting, or no-show. */
   overtaken: z.boolean(),
+  /** By name: the queue that expects them back, and the one that they have come back from. */
+  returnsTo: z.optional(z.string()),
+  backFrom: z.optional(z.string()),
+  /** The end of their visit in an earlier queue. */
+  waitingSince: z.optional(InstantText),
 });
 export type BoardTicket = z.infer<typeof BoardTicket>;
 

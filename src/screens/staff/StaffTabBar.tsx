@@ -9,6 +9,7 @@ import {makeStyles, useLayout} from '#common/theme';
 import {PracticeMark} from '#components/patient/PracticeHeader';
 import {TabButton, type TabLook} from '#components/staff/TabButton';
 import {useTextScale} from '#components/staff/useTextScale';
+import {useOwnRoom} from './shared/ownRoom';
 import {TAB_ICONS} from './shared/places';
 
 export interface TabEntry {
@@ -16,8 +17,8 @@ export interface TabEntry {
   useBadge?: () => number | TabCounts;
 }
 
-/** The width that six tabs need side by side, at the usual text size. */
-const ROOM_FOR = {bar: 360, tight: 305};
+/** The width that a tab needs in the bar, at the usual text size. */
+const ROOM_FOR = {bar: 60, tight: 50.8};
 
 const useNoBadge = (): number => 0;
 
@@ -50,7 +51,10 @@ export function StaffTabBar({tabs, state, navigation, insets}: BottomTabBarProps
   const {practice} = useStaff();
   const wide = useLayout() === 'wide';
   const [textScale, probe] = useTextScale();
-  const room = useWindowDimensions().width / textScale;
+  const [ownRoom] = useOwnRoom();
+  // A phone's bar is full, so My room joins it only on a doctor's own. The board's menu leads there.
+  const shown = tabs.filter(({name}, index) => name !== 'MyRoom' || wide || ownRoom || index === state.index);
+  const room = useWindowDimensions().width / textScale / shown.length;
   const look = wide ? 'rail' : room >= ROOM_FOR.bar ? 'bar' : room >= ROOM_FOR.tight ? 'tight' : 'words';
 
   function open(index: number): void {
@@ -80,14 +84,14 @@ export function StaffTabBar({tabs, state, navigation, insets}: BottomTabBarProps
           </View>
         )}
         <View role="tablist" aria-label={t('shell.navigation')} style={wide ? styles.column : styles.row}>
-          {tabs.map(({name, useBadge}, index) => (
+          {shown.map(tab => (
             <Tab
-              key={name}
-              name={name}
-              useBadge={useBadge}
+              key={tab.name}
+              name={tab.name}
+              useBadge={tab.useBadge}
               look={look}
-              selected={index === state.index}
-              onPress={() => open(index)}
+              selected={tab === tabs[state.index]}
+              onPress={() => open(tabs.indexOf(tab))}
             />
           ))}
         </View>

@@ -18,6 +18,7 @@ export interface SettingsPage<Name extends keyof SettingsRoutes> {
 /** Their order, icons and titles are in `places.ts`. */
 export const STAFF_TABS: {[Name in Exclude<keyof StaffRoutes, 'Settings'>]: StaffTab<Name>} = {
   Board: {screen: lateScreen(() => import('./Board/Board'))},
+  MyRoom: {screen: lateScreen(() => import('./MyRoom/MyRoom'))},
   Inbox: {screen: lateScreen(() => import('./Inbox/Inbox')), useBadge: useInboxTab},
   StaffChat: {screen: lateScreen(() => import('./StaffChat/StaffChat')), useBadge: useChatTab},
   Prescriptions: {screen: lateScreen(() => import('./Prescriptions/Prescriptions')), useBadge: usePrescriptionsTab},

@@ -110,6 +110,8 @@ function inputsOf(practice: BusyPractice, patient: BusyPatient, who: Who): Recor
     'PUT /hours': {body: {hours: [{weekday: 1, from: '07:00', until: '19:00'}], earlyJoinMinutes: 0, autoClose: true}},
     'DELETE /queues/:id': {params: {id: spareId}},
     'POST /queues/:id/call-next': {body: {roomId}},
+    'GET /queues/:id/room': {query: {roomId}},
+    'POST /queues/:id/next-visit': {body: {roomId}},
     'POST /queues/:id/pause': {body: {until: `${MONDAY}T09:00:00Z`}},
     'POST /queues/:id/move': {body: {queueId: spareId}},
     'POST /broadcasts': {body: {queueId, text: 'Es dauert länger'}},

@@ -23,10 +23,11 @@ function isSuperseded(ticket: TicketRow, {byId}: Today): boolean {
   );
 }
 
-function isTrueOf(ticket: TicketRow, {type, kind, trigger}: OpenCard): boolean {
+function isTrueOf(ticket: TicketRow, {type, kind, trigger, createdAt}: OpenCard): boolean {
   // A form may still be filled in after the visit.
   if (type === 'form') return isActive(ticket) || ticket.state === 'done';
-  if (type === 'reminder' || kind === 'moved_queue') return isActive(ticket);
+  if (kind === 'moved_queue') return isActive(ticket) && createdAt >= (ticket.movedAt ?? 0);
+  if (type === 'reminder') return isActive(ticket);
   if (kind !== 'broadcast') return kind === ticket.endReason;
   if (trigger === 'ticket_called') return ticket.calledAt !== null;
   // Staff write to those who wait. It may explain why the queue was then cleared, but is no news to someone who was seen.

@@ -1,10 +1,11 @@
 import {deskProblems} from '#common/contract/desk';
-import {pickNext} from '#common/domain/forecast';
+import {pickNext, type NextCall} from '#common/domain/forecast/arrival';
 import {Refusal} from '#server/core/refusal';
 import type {Scope} from '#server/db/scope';
 import {awaitsRing} from '../today/callers';
-import {findQueue, pauseEnd} from '../today/queues';
+import {findQueue, pauseEnd, type QueueRow} from '../today/queues';
 import {findRoom} from '../today/rooms';
+import type {TicketRow} from '../today/rows';
 import {lookUpTicket} from '../today/today';
 import type {DayEdit} from './dayEdit';
 import {requireMove} from './guards';
@@ -34,29 +35,44 @@ function stampCall(edit: DayEdit, ticketId: string): void {
   edit.emit({type: 'call_announced', ticketId, callRev: rev});
 }
 
-export function callInto(edit: DayEdit, ticketId: string, roomId: string | null): void {
-  endVisitIn(edit, roomId);
+export async function callInto(edit: DayEdit, ticketId: string, roomId: string | null): Promise<void> {
+  await endVisitIn(edit, roomId);
   edit.change(ticketId, {roomId});
   stampCall(edit, ticketId);
 }
 
-export function callTicket(edit: DayEdit, ticketId: string, roomId: string | null): void {
+export async function callTicket(edit: DayEdit, ticketId: string, roomId: string | null): Promise<void> {
   edit.change(ticketId, {state: 'called', calledAt: edit.scope.now, passedOver: false});
   edit.emit({type: 'ticket_called', ticketId, queueId: edit.ticket(ticketId).queueId});
-  callInto(edit, ticketId, roomId);
+  await callInto(edit, ticketId, roomId);
+}
+
+/** Where doctors share a queue, someone who has come back is left for the room that sent them, while others wait. */
+export function nextFor(
+  scope: Scope,
+  {doctors}: QueueRow,
+  waiting: readonly TicketRow[],
+  roomId: string | null,
+): NextCall<TicketRow> | null {
+  const isForColleague = ({backForRoomId, urgent}: TicketRow): boolean =>
+    doctors > 1 && !urgent && roomId !== null && backForRoomId !== null && backForRoomId !== roomId;
+  const own = waiting.filter(ticket => !isForColleague(ticket));
+  return pickNext(
+    (own.length > 0 ? own : waiting).map(ticket => ({...ticket, awaitsRing: awaitsRing(scope, ticket)})),
+    scope.now,
+  );
 }
 
 export async function callNext(edit: DayEdit, queueId: string, roomId: string | null): Promise<string> {
   const {scope} = edit;
   const queue = await findQueue(scope, queueId);
   if (roomId) await findRoom(scope, roomId);
-  const waiting = edit.waitingIn(queueId).map(ticket => ({...ticket, awaitsRing: awaitsRing(scope, ticket)}));
-  const next = pickNext(waiting, scope.now);
+  const next = nextFor(scope, queue, edit.waitingIn(queueId), roomId);
   if (!next) throw new Refusal(deskProblems.queue_empty);
 
   for (const {id} of next.passedOver) edit.note(id, {passedOver: true});
   if (pauseEnd(queue, scope.now)) edit.changeQueue(queue, {pausedUntil: scope.now});
-  callTicket(edit, next.ticket.id, roomId);
+  await callTicket(edit, next.ticket.id, roomId);
   return next.ticket.id;
 }
 

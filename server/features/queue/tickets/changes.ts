@@ -13,7 +13,7 @@ import {callInto, callTicket} from './calls';
 import {difference, type DayEdit} from './dayEdit';
 import {requireMove} from './guards';
 import {vacateRoom} from './occupancy';
-import {reorder, setUrgent} from './places';
+import {endVisit, reorder, setUrgent} from './places';
 
 type Changes = z.output<typeof TicketChanges>;
 
@@ -66,14 +66,15 @@ async function goIn(edit: DayEdit, ticket: TicketRow, {roomId = ticket.roomId, e
 
 async function changeState(edit: DayEdit, ticket: TicketRow, state: TicketState, changes: Changes): Promise<void> {
   requireMove(mayMove('staff', ticket.state, state));
-  if (state === 'called') callTicket(edit, ticket.id, changes.roomId ?? null);
+  if (state === 'called') await callTicket(edit, ticket.id, changes.roomId ?? null);
   else if (state === 'in_room') await goIn(edit, ticket, changes);
+  else if (state === 'done') await endVisit(edit, ticket.id);
   else edit.change(ticket.id, {state, doneAt: edit.scope.now});
 }
 
 async function changeRoom(edit: DayEdit, ticket: TicketRow, changes: Changes): Promise<void> {
   requireMove(ticket.state === 'called' || ticket.state === 'in_room');
-  if (ticket.state === 'called') callInto(edit, ticket.id, changes.roomId ?? null);
+  if (ticket.state === 'called') await callInto(edit, ticket.id, changes.roomId ?? null);
   else await goIn(edit, ticket, changes);
 }
 

@@ -14,7 +14,7 @@ import {callAgain, callNext} from './calls';
 import type {DayEdit} from './dayEdit';
 import {requireMove} from './guards';
 import {addWalkIn, type Joining} from './join';
-import {backToWaiting, moveTo, reorder} from './places';
+import {backToWaiting, moveTo, reorder, sendOn} from './places';
 import {undo, undoable} from './undo';
 import {boardView, finishedView, staffView} from './views';
 
@@ -89,7 +89,9 @@ export const deskEndpoints = implement(deskRoutes, {
     current: byId(staffView),
     run: ({scope, params, body}) =>
       onTicket(scope, params.id, async (edit, id) => {
-        moveTo(edit, [edit.ticket(id)], await findQueue(scope, body.queueId));
+        const queue = await findQueue(scope, body.queueId);
+        if (body.thenBack) sendOn(edit, id, queue);
+        else moveTo(edit, [edit.ticket(id)], queue);
         if (body.beforeId !== undefined) reorder(edit, id, body.beforeId);
       }),
   },

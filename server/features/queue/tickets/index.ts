@@ -14,6 +14,7 @@ import {bringToToday, retireLongExpired} from './clockJump';
 import {addUndoableWalkIn, deskEndpoints, onTicket} from './desk';
 import {endDays, eraseTickets} from './endings';
 import {join} from './join';
+import {myRoomEndpoints} from './myRoom';
 import {letOneAhead} from './places';
 import {searchEndpoints} from './search';
 import {ticketMessageListeners} from './ticketMessages';
@@ -84,7 +85,7 @@ const ticketEndpoints = implement(ticketRoutes, {
 });
 
 export const tickets: Feature = {
-  endpoints: [...ticketEndpoints, ...deskEndpoints, ...checkInEndpoints, ...searchEndpoints],
+  endpoints: [...ticketEndpoints, ...deskEndpoints, ...myRoomEndpoints, ...checkInEndpoints, ...searchEndpoints],
   listeners: {
     ...ticketMessageListeners,
     clock_corrected: bringToToday,

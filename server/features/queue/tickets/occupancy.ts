@@ -4,15 +4,14 @@ import {Refusal} from '#server/core/refusal';
 import {listRooms} from '../today/rooms';
 import {roomUsedBy, type TicketRow} from '../today/rows';
 import type {DayEdit} from './dayEdit';
+import {endVisit} from './places';
 
 const visitsIn = (edit: DayEdit, roomId: string | null): TicketRow[] =>
   edit.tickets.filter(ticket => roomId !== null && ticket.roomId === roomId && ticket.state === 'in_room');
 
 /** The next patient for a room shows that the visit there is over, even if nobody clicked Done. */
-export function endVisitIn(edit: DayEdit, roomId: string | null): void {
-  for (const {id} of visitsIn(edit, roomId)) {
-    edit.change(id, {state: 'done', doneAt: edit.scope.now, endedByCall: true});
-  }
+export async function endVisitIn(edit: DayEdit, roomId: string | null): Promise<void> {
+  for (const {id} of visitsIn(edit, roomId)) await endVisit(edit, id, true);
 }
 
 /** Undefined for reception, which holds any number, and for a room that has been deleted. */
@@ -28,7 +27,7 @@ export async function vacateRoom(edit: DayEdit, roomId: string | null, endsVisit
     const details = {room: room.name, ticketId: other.id, number: other.number};
     throw new Refusal(ticketProblems.room_occupied, {details});
   }
-  endVisitIn(edit, room.id);
+  await endVisitIn(edit, room.id);
 }
 
 /** The rooms that were busy with nobody called to them or in them, as the action found them. */

@@ -1,9 +1,10 @@
 import {ticketProblems} from '#common/contract/tickets';
-import {lastPosition, placeBefore, placeUrgent} from '#common/domain/queue/order';
+import {lastPosition, placeBefore, placeReturned, placeUrgent} from '#common/domain/queue/order';
 import {isActive, isWaiting} from '#common/domain/queue/states';
 import type {Instant} from '#common/domain/time';
 import {Refusal} from '#server/core/refusal';
-import type {QueueRow} from '../today/queues';
+import {listQueues, type QueueRow} from '../today/queues';
+import {returnStopsOf, storedStops} from '../today/route';
 import type {TicketRow} from '../today/rows';
 import {visitsAfterMove} from '../today/visits';
 import type {DayEdit} from './dayEdit';
@@ -73,22 +74,58 @@ export function backToWaiting(edit: DayEdit, id: string): void {
   refuseOverflow(edit, ticket.queueId);
 }
 
-/** To the end of another queue, in the order given. An urgent case stays urgent. */
+/** To `position`, or to the front of a queue that expects them back. An urgent case stays urgent. */
+function enterQueue(edit: DayEdit, ticket: TicketRow, queueId: string, position: number): void {
+  const {now} = edit.scope;
+  const stops = returnStopsOf(ticket);
+  const reached = stops.findIndex(stop => stop.queueId === queueId);
+  const stop = stops[reached];
+  edit.change(ticket.id, {
+    ...WAITING,
+    queueId,
+    position,
+    urgent: false,
+    formerPosition: null,
+    promisedFrom: null,
+    promisedUntil: null,
+    movedAt: now,
+    earlierVisits: visitsAfterMove(ticket, now),
+    returnStops: storedStops(stops.slice(reached + 1)),
+    backFromQueueId: stop ? ticket.queueId : null,
+    backForRoomId: stop?.roomId ?? null,
+  });
+  if (stop) edit.place(placeReturned(edit.inQueue(queueId), ticket.id));
+  setUrgent(edit, ticket.id, ticket.urgent);
+  edit.tell(ticket, {kind: 'moved_queue'});
+}
+
+/** To the end of another queue, in the order given. */
 export function moveTo(edit: DayEdit, tickets: readonly TicketRow[], queue: QueueRow): void {
   let position = lastPosition(edit.inQueue(queue.id));
   for (const ticket of tickets) {
     requireMove(isActive(ticket) && ticket.queueId !== queue.id);
-    const fresh = {
-      urgent: false,
-      formerPosition: null,
-      promisedFrom: null,
-      promisedUntil: null,
-      movedAt: edit.scope.now,
-    };
-    const earlierVisits = visitsAfterMove(ticket, edit.scope.now);
-    edit.change(ticket.id, {...WAITING, ...fresh, earlierVisits, queueId: queue.id, position: position++});
-    setUrgent(edit, ticket.id, ticket.urgent);
-    edit.tell(ticket, {kind: 'moved_queue'});
+    enterQueue(edit, ticket, queue.id, position++);
   }
   refuseOverflow(edit, queue.id);
+}
+
+/** "Lab, then back to me", for someone who was called. */
+export function sendOn(edit: DayEdit, id: string, queue: QueueRow): void {
+  const ticket = edit.ticket(id);
+  requireMove(!isWaiting(ticket));
+  moveTo(edit, [ticket], queue);
+  edit.change(id, {
+    returnStops: storedStops([{queueId: ticket.queueId, roomId: ticket.roomId}, ...returnStopsOf(edit.ticket(id))]),
+    presence: 'here',
+    arrivedAt: ticket.arrivedAt ?? edit.scope.now,
+  });
+}
+
+/** The ticket is done, unless a queue expects it back. `endedByCall`: nobody pressed Done. */
+export async function endVisit(edit: DayEdit, id: string, endedByCall = false): Promise<void> {
+  const stops = returnStopsOf(edit.ticket(id));
+  const queues = stops.length > 0 ? await listQueues(edit.scope) : [];
+  const stop = stops.find(({queueId}) => queues.some(queue => queue.id === queueId));
+  if (!stop) return edit.change(id, {state: 'done', doneAt: edit.scope.now, endedByCall});
+  enterQueue(edit, {...edit.ticket(id), endedByCall}, stop.queueId, lastPosition(edit.inQueue(stop.queueId)));
 }

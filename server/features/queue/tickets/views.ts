@@ -12,6 +12,7 @@ import {awaitsRing, awaitsRingAboutDelay} from '../today/callers';
 import {pauseEnd} from '../today/queues';
 import {staffQueue} from '../today/queueViews';
 import {listRooms} from '../today/rooms';
+import {routeForPatient, routeForStaff} from '../today/route';
 import type {TicketRow} from '../today/rows';
 import {
   forecastLongQueues,
@@ -96,6 +97,7 @@ export function patientTicket(today: Today, scope: Scope, row: TicketRow): Ticke
     startsAt: isoOrNull(waitsForOpening ? opening.startsAt : null),
     delayed: isDelayed(queueToday, row, scope.now),
     canLetOneAhead: isWaiting(row) && waiting.at(-1)?.id !== row.id,
+    ...routeForPatient(today.queues, row),
     ...sharedFields(row),
     ...placeOf(today, scope, row),
   };
@@ -129,6 +131,7 @@ export function boardTicket(today: TodayAtDesk, scope: Scope, row: TicketRow): B
     unanswered: called && scope.now - Number(row.lastCalledAt) >= UNANSWERED_CALL_MINUTES * MINUTE,
     overtaken: called && row.roomId !== null && today.lastCalls.get(row.roomId)?.id !== row.id,
     ...sharedFields(row),
+    ...routeForStaff(today.queues, row),
     ...details,
   };
 }

@@ -16,7 +16,8 @@ import {
 import {inOrder} from '#common/domain/queue/order';
 import {isWaiting} from '#common/domain/queue/states';
 import {MINUTE, type Day, type Instant} from '#common/domain/time';
-import type {QueueRow} from './queues';
+import {pauseEnd, type QueueRow} from './queues';
+import type {Returning} from './route';
 import type {TicketRow} from './rows';
 import {byVisit, withPlan, type PlannedMinutes} from './visits';
 
@@ -29,6 +30,8 @@ export interface QueueContext extends Pick<ForecastInput, 'now' | 'history' | 'b
   /** The queue's tickets, and the visits of those who have moved on to another. */
   visits: TicketRow[];
   plannedMinutes: PlannedMinutes;
+  /** Those who were sent on from this queue. A function, since it reads the other queues. */
+  returning: () => Returning[];
 }
 
 /** The times of a day in which the queue calls nobody. */
@@ -43,6 +46,10 @@ export function blockedOn(day: Day, {hours, pausedFrom, pausedUntil}: QueueRow, 
 const sinceItsMove = (ticket: TicketRow): TicketRow =>
   isWaiting(ticket) && ticket.movedAt !== null ? {...ticket, createdAt: ticket.movedAt} : ticket;
 
+/** Someone who has come back is passed by no booking, just like a booking whose time has come. */
+const dueOnReturn = (ticket: TicketRow): TicketRow =>
+  isWaiting(ticket) && ticket.backFromQueueId !== null ? {...ticket, bookedFor: ticket.movedAt} : ticket;
+
 /** One queue in one minute, worked out once for all who look at it. */
 export class QueueToday {
   /** Today's, in every state, in queue order. */
@@ -54,6 +61,7 @@ export class QueueToday {
   readonly lastRoomId: string | null;
   private readonly personsAhead = new Map<string, number>();
   private readonly visitMinutes: number;
+  private readonly turnsOnReturn = new Map<string, Instant | null>();
   private knownForecast?: QueueForecast;
   private knownOpening?: Opening;
 
@@ -107,18 +115,48 @@ export class QueueToday {
     return etaMinutes(ahead, this.visitMinutes, this.queue.doctors);
   }
 
+  /** When a ticket's visit here should be over. By default it reads no forecast, so that two queues can ask each other. */
+  visitEnd({id, calledAt, persons}: TicketRow, likelyCall?: Instant): Instant {
+    const minute = this.around.now - (this.around.now % MINUTE);
+    const resumesAt = pauseEnd(this.queue, this.around.now) ?? minute;
+    const call = calledAt ?? likelyCall ?? resumesAt + this.etaMinutes(this.aheadOf(id)) * MINUTE;
+    return Math.max(call + Math.round(persons * this.visitMinutes) * MINUTE, minute + MINUTE);
+  }
+
+  /** The likely call of someone who comes back at `dueAt`; null where there is no telling. */
+  turnOnReturn(ticket: TicketRow, dueAt: Instant): Instant | null {
+    if (!this.turnsOnReturn.has(ticket.id)) {
+      const input = this.forecastInput;
+      const back = {...ticket, state: 'waiting', calledAt: null, createdAt: input.now, bookedFor: dueAt} as const;
+      const others = this.around.returning().filter(({ticketId}) => ticketId !== ticket.id);
+      const {tickets} = forecastQueue({
+        ...input,
+        tickets: [...input.tickets, back],
+        bookings: this.bookingsWith(others),
+      });
+      const turn = tickets.get(ticket.id);
+      this.turnsOnReturn.set(ticket.id, !turn || turn.vague ? null : Math.max(turn.likely, dueAt));
+    }
+    return this.turnsOnReturn.get(ticket.id) ?? null;
+  }
+
+  private bookingsWith(returning: readonly Returning[]): ForecastInput['bookings'] {
+    const {bookings} = this.around;
+    return returning.length === 0 ? bookings : [...bookings, ...returning].sort((a, b) => a.dueAt - b.dueAt);
+  }
+
   get forecastInput(): ForecastInput {
     const {queue} = this;
-    const {now, day, calendar, history, bookings, visits, plannedMinutes} = this.around;
+    const {now, day, calendar, history, visits, plannedMinutes, returning} = this.around;
     return {
       now,
       dayStartsAt: queueDaySpan(day, calendar.timeZone).from,
       avgMinutes: queue.avgMinutes,
       doctors: queue.doctors,
-      tickets: withPlan(inOrder(visits).map(sinceItsMove), plannedMinutes),
+      tickets: withPlan(inOrder(visits).map(sinceItsMove).map(dueOnReturn), plannedMinutes),
       blocked: blockedOn(day, queue, calendar),
       history,
-      bookings,
+      bookings: this.bookingsWith(returning()),
       headlineMinutes: this.visitMinutes / queue.doctors,
     };
   }

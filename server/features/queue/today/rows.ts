@@ -47,6 +47,11 @@ export interface TicketRow extends ForecastTicket, Placed {
   promisedUntil: Instant | null;
   /** The visits that ended with a move to another queue, as JSON. `visits.ts` reads and writes it. */
   earlierVisits: string | null;
+  /** The queues that sent them on and expect them back, as JSON. `route.ts` reads and writes it. */
+  returnStops: string | null;
+  backFromQueueId: string | null;
+  /** Of someone who has come back: the room that sent them on. */
+  backForRoomId: string | null;
   lastCalledAt: Instant | null;
   /** The revision of its latest call, which names that call and orders all calls. */
   callRev: number | null;

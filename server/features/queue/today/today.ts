@@ -11,6 +11,7 @@ import {historyOf} from './history';
 import {listQueues} from './queues';
 import {QueueToday} from './queueToday';
 import {roomRows} from './rooms';
+import {returningTo} from './route';
 import {asOf, storedTickets, type TicketRow} from './rows';
 import {byVisit, plannedMinutesIn} from './visits';
 
@@ -64,6 +65,7 @@ async function computeToday(scope: Scope): Promise<Today> {
         day,
         calendar: {...calendar, absent: await absentSpans(scope, queue.id)},
         staffActedAt,
+        returning: () => returningTo(queues, queue.id),
         visits: visits.filter(({queueId}) => queueId === queue.id),
         lastRoomId: lastRooms.get(queue.id) ?? null,
         history: await historyOf(scope, queue.id, day),

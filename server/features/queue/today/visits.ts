@@ -11,6 +11,7 @@ const VISIT_FIELDS = [
   'persons',
   'urgent',
   'calledAt',
+  'endedByCall',
   'promisedFrom',
   'promisedUntil',
   'alertedAt',

@@ -72,7 +72,8 @@ function turnsOf(input: ForecastInput, bookings: readonly AwaitedBooking[]): Map
     line.splice(place < 0 ? line.length : place, 0, asTicket(booking, input.now));
   }
   const tickets = [...input.tickets.filter(({state}) => state !== 'waiting'), ...line];
-  return forecastQueue({...input, tickets, bookings: []}, EARLIEST_SHARE).tickets;
+  return forecastQueue({...input, tickets, bookings: input.bookings.filter(({returns}) => returns)}, EARLIEST_SHARE)
+    .tickets;
 }
 
 function isBoardInUse({now, tickets, blocked, avgMinutes}: ForecastInput): boolean {

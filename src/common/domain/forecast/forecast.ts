@@ -181,7 +181,7 @@ function playForward(input: ForecastInput, share?: number): QueueForecast & {sil
     input,
     blocked: reading.blocked,
     bookings: [
-      ...bookings.map(booking => ({from: booking.dueAt, visits: visitsIn(booking, setting)})),
+      ...bookings.map(booking => ({from: booking.dueAt, visits: visitsIn(booking, setting), returns: booking.returns})),
       ...places.flatMap(({party, personsAhead}) => {
         if (party.bookedFor === null) return [];
         const visits = party.plannedMinutes === undefined ? 1 : visitsIn(party, setting);

@@ -9,6 +9,8 @@ const NOTICEABLE_MINUTES = 10;
 interface BookedVisit {
   from: Instant;
   visits: number;
+  /** A patient who comes back from another queue, rather than a booking. */
+  returns?: boolean;
   /** Of its ticket, once it is checked in. */
   id?: string;
   /** Its place, once its time has come: it then holds up only those behind it. */
@@ -47,9 +49,14 @@ export function reasonFor(
     booking => booking.id !== id && booking.from <= likely && (booking.personsAhead ?? -1) < personsAhead,
   );
   const minutesAhead = personsAhead * visitMinutes;
+  const delayBy = (kind: 'bookings' | 'returning'): Cause => {
+    const meant = before.filter(({returns = false}) => returns === (kind === 'returning'));
+    return [(sum(meant.map(({visits}) => visits)) * visitMinutes) / serving, {kind, count: meant.length}];
+  };
   const facts: Cause[] = [
     [minutesAhead / serving - minutesAhead / input.doctors, {kind: 'doctors', count: serving}],
-    [(sum(before.map(({visits}) => visits)) * visitMinutes) / serving, {kind: 'bookings', count: before.length}],
+    delayBy('bookings'),
+    delayBy('returning'),
     ...blocked
       .filter(block => block !== outsideHours)
       .map(({kind, from, until}): Cause => [

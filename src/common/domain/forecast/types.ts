@@ -21,6 +21,8 @@ export interface Planned {
 
 export interface DueBooking extends Planned {
   dueAt: Instant;
+  /** Stands for a patient who was sent on, and comes back to the front. */
+  returns?: boolean;
 }
 
 export interface ForecastTicket extends Journey, Planned {
@@ -102,7 +104,7 @@ export interface ForecastInput extends QueueDay {
 
 /** Why the forecast is over 10 minutes away from the headline. */
 export type ForecastReason =
-  | {kind: 'doctors' | 'bookings'; count: number}
+  | {kind: 'doctors' | 'bookings' | 'returning'; count: number}
   | {kind: 'opening' | 'break' | 'appointment'; until: Instant}
   | {kind: 'visit' | 'faster' | 'slower'};
 

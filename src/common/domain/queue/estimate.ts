@@ -35,7 +35,14 @@ export function visitMinutes(avgMinutes: number, today: readonly Visit[]): numbe
 export const etaMinutes = (ahead: number, minutesPerVisit: number, doctors: number): number =>
   Math.round((ahead * minutesPerVisit) / doctors);
 
-const KNOWN_FACTS: readonly ForecastReason['kind'][] = ['opening', 'break', 'appointment', 'bookings', 'doctors'];
+const KNOWN_FACTS: readonly ForecastReason['kind'][] = [
+  'opening',
+  'break',
+  'appointment',
+  'bookings',
+  'returning',
+  'doctors',
+];
 
 /** The headline: the formula's minutes, or the forecast's where a known fact puts it over 10 minutes away. */
 export const waitMinutes = (

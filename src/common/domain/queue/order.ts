@@ -12,6 +12,8 @@ export interface Placed {
   bookedFor: Instant | null;
   /** A checked-in booking's time, until it has moved to the front. */
   dueAt: Instant | null;
+  /** Set for someone who was sent on from this queue and has come back. */
+  backFromQueueId?: string | null;
 }
 
 /** New positions by ticket id. Nearly always there is only one. */
@@ -53,10 +55,17 @@ function placeInFront(queue: readonly Placed[], id: string, hasPrecedence: (tick
 export const placeUrgent = (queue: readonly Placed[], id: string): Positions =>
   placeInFront(queue, id, ({urgent}) => urgent);
 
-/** A checked-in booking waits like anyone else until its time. Then it is next, after urgent cases and earlier ones. */
+const standsInFront = ({urgent, backFromQueueId}: Placed): boolean => urgent || Boolean(backFromQueueId);
+
+/** Someone back from the lab is next, after urgent cases and those who came back earlier. */
+export const placeReturned = (queue: readonly Placed[], id: string): Positions =>
+  placeInFront(queue, id, standsInFront);
+
+/** A checked-in booking waits like anyone else until its time. Then it is next, after all who stand in front by right. */
 export function withBookingsDue<Ticket extends Placed>(queue: readonly Ticket[], now: Instant): readonly Ticket[] {
   const due = queue.filter(ticket => isWaiting(ticket) && ticket.dueAt !== null && ticket.dueAt <= now);
-  const goesFirst = ({urgent, bookedFor, dueAt}: Placed): boolean => urgent || (bookedFor !== null && dueAt === null);
+  const goesFirst = (ticket: Placed): boolean =>
+    standsInFront(ticket) || (ticket.bookedFor !== null && ticket.dueAt === null);
   return inOrder(due)
     .sort((a, b) => Number(a.dueAt) - Number(b.dueAt))
     .reduce((tickets, {id}) => {

@@ -8,6 +8,7 @@ export const staffDesk: Words<typeof english> = {
     tabWithBadge: '{{title}}, {{count}} offen',
     practiceAndCode: '{{name}} · Praxiscode {{code}}',
     tabs: {
+      MyRoom: 'Mein Zimmer',
       Board: 'Warteliste',
       StaffChat: 'Chat',
       Appointments: 'Termine',
@@ -16,6 +17,7 @@ export const staffDesk: Words<typeof english> = {
       Settings: 'Einstellungen',
     },
     shortTabs: {
+      MyRoom: 'Zimmer',
       Board: 'Warteliste',
       StaffChat: 'Chat',
       Appointments: 'Termine',

@@ -5,6 +5,7 @@ export const staffDesk = {
     tabWithBadge: '{{title}}, {{count}} to do',
     practiceAndCode: '{{name}} · Practice code {{code}}',
     tabs: {
+      MyRoom: 'My room',
       Board: 'Queue board',
       StaffChat: 'Chat',
       Appointments: 'Appointments',
@@ -13,6 +14,7 @@ export const staffDesk = {
       Settings: 'Settings',
     },
     shortTabs: {
+      MyRoom: 'Room',
       Board: 'Queue',
       StaffChat: 'Chat',
       Appointments: 'Appointments',

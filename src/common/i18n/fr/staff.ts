@@ -6,6 +6,7 @@ import {staffGdt} from './staffGdt';
 import {staffInbox} from './staffInbox';
 import {staffKinds} from './staffKinds';
 import {staffReach} from './staffReach';
+import {staffRoom} from './staffRoom';
 import {staffSettings} from './staffSettings';
 import {staffContact} from './staffContact';
 
@@ -19,5 +20,6 @@ export const words = {
   ...staffInbox,
   ...staffKinds,
   ...staffReach,
+  ...staffRoom,
   ...staffSettings,
 };

@@ -8,6 +8,7 @@ export const staffDesk: Words<typeof english> = {
     tabWithBadge: '{{title}}, {{count}} à traiter',
     practiceAndCode: '{{name}} · Code du cabinet {{code}}',
     tabs: {
+      MyRoom: 'Ma salle',
       Board: 'Files d’attente',
       StaffChat: 'Chat',
       Appointments: 'Agenda',
@@ -16,6 +17,7 @@ export const staffDesk: Words<typeof english> = {
       Settings: 'Réglages',
     },
     shortTabs: {
+      MyRoom: 'Salle',
       Board: 'Files',
       StaffChat: 'Chat',
       Appointments: 'Agenda',

@@ -8,6 +8,7 @@ export const staffDesk: Words<typeof english> = {
     tabWithBadge: '{{title}}, {{count}} da gestire',
     practiceAndCode: '{{name}} · Codice dello studio {{code}}',
     tabs: {
+      MyRoom: 'La mia stanza',
       Board: 'Code d’attesa',
       StaffChat: 'Chat',
       Appointments: 'Agenda',
@@ -16,6 +17,7 @@ export const staffDesk: Words<typeof english> = {
       Settings: 'Impostazioni',
     },
     shortTabs: {
+      MyRoom: 'Stanza',
       Board: 'Code',
       StaffChat: 'Chat',
       Appointments: 'Agenda',

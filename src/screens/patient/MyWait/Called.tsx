@@ -12,6 +12,7 @@ import FamilyTickets from '../shared/FamilyTickets';
 import {PatientCards} from '../shared/PatientCards';
 import {PatientScreen} from '../shared/PatientScreen';
 import {callSentence} from '../shared/ticketWords';
+import {Afterwards} from './Afterwards';
 import {Leave} from './Leave';
 import {useReportSeen} from './useReportSeen';
 
@@ -62,6 +63,7 @@ export function Called({ticket, person, chat}: Props): ReactElement {
           </Text>
         )}
       </Stack>
+      <Afterwards ticket={ticket} />
       <FamilyTickets except={ticket.id} replaces />
       {chat}
       <PatientCards ticket={ticket} />

@@ -11,6 +11,7 @@ import {IconTile} from '#components/ui/IconTile';
 import {Stack} from '#components/ui/Stack';
 import {Text} from '#components/ui/Text';
 import {useOnToMyWait} from '../shared/useOnToMyWait';
+import {Afterwards} from './Afterwards';
 
 interface Ending {
   title: PatientKey;
@@ -62,6 +63,7 @@ export function Ended({ticket, onHome, onJoin}: Props): ReactElement {
           {t(text)}
         </Text>
       </Card>
+      <Afterwards ticket={ticket} />
       <Stack gap="s">
         <Button label={t('wait.end.home')} onPress={onHome} />
         {canJoin && <Button variant="secondary" label={t('wait.end.again')} onPress={onJoin} />}

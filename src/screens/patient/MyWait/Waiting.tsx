@@ -11,6 +11,7 @@ import {HoldUpNotice} from '../shared/HoldUp';
 import {PatientCards} from '../shared/PatientCards';
 import {RingNotice} from '../shared/RingNotice';
 import {Advice} from './Advice';
+import {Afterwards} from './Afterwards';
 import {Leave} from './Leave';
 import {Options} from './Options';
 import {Whereabouts} from './Whereabouts';
@@ -23,6 +24,7 @@ export function Waiting({ticket, onChat}: {ticket: Ticket; onChat?: () => void})
         <WaitHero {...ticket}>
           <Advice ticket={ticket} />
         </WaitHero>
+        <Afterwards ticket={ticket} />
         <FamilyTickets except={ticket.id} replaces />
         <HoldUpNotice queue={ticket} />
         {ticket.passedOver && ticket.presence !== 'here' && <Notice text={t('wait.passedOver')} />}

@@ -1,12 +1,15 @@
+import {useNavigation} from '@react-navigation/native';
 import type {ReactElement, ReactNode} from 'react';
 import type {StaffBooking} from '#common/contract/bookings';
 import type {Board} from '#common/contract/desk';
 import {useChatCounts, useRequestCounts} from '#common/data/staff/deskInbox';
 import {useStaffWords, useWords} from '#common/i18n';
+import type {StaffTabProps} from '#common/routes';
 import {useLayout} from '#common/theme';
 import {Menu} from '#components/overlays/Menu';
 import {Button} from '#components/ui/Button';
 import {IconButton} from '#components/ui/IconButton';
+import {TAB_ICONS} from '../shared/places';
 import {openDialog, useDesk} from './deskState';
 import {closeDay} from './queueActions';
 import {undoLast} from './steps';
@@ -25,6 +28,7 @@ export function Toolbar({search, board, bookings, offline, onPrint}: Props): Rea
   const t = useStaffWords();
   const words = useWords();
   const wide = useLayout() === 'wide';
+  const navigation = useNavigation<StaffTabProps<'Board'>['navigation']>();
   const expiring = {requests: useRequestCounts().expiring, chats: useChatCounts().expiring};
   useStepExpiry(board.day);
   const last = useDesk(({steps}) => steps.at(-1));
@@ -51,6 +55,11 @@ export function Toolbar({search, board, bookings, offline, onPrint}: Props): Rea
       <Menu
         label={t('board.menu')}
         items={[
+          !wide && {
+            label: t('shell.tabs.MyRoom'),
+            icon: TAB_ICONS.MyRoom,
+            onPress: () => navigation.navigate('MyRoom'),
+          },
           !wide && !offline && broadcast,
           {label: t('board.finished.title'), icon: 'check-square', onPress: () => openDialog({kind: 'finished'})},
           {label: words('common.print'), icon: 'printer', onPress: onPrint},

@@ -4,14 +4,13 @@ import {onIdentityEnd} from '#common/client/identity';
 import {deskRoutes} from '#common/contract/desk';
 import type {Input, Route} from '#common/contract/route';
 import {act, type ActionOptions, type Outcome} from '#common/data/useAction';
-import {useTranslations, type StaffKey, type Values} from '#common/i18n';
 import {toast} from '#common/overlays';
+import {t} from '../shared/ticketTexts';
 import {useDesk, type Step} from './deskState';
 
 const MOST_STEPS = 20;
 
-/** The staff's translations, for code outside a component. */
-export const t = (key: StaffKey, values?: Values): string => useTranslations.getState().staff(key, values);
+export {t};
 
 /** Shows a press at once, until it is answered. */
 export async function whilePending(id: string, work: () => Promise<unknown>): Promise<void> {

@@ -10,14 +10,12 @@ import type {StaffKey, Values} from '#common/i18n';
 import {confirm} from '#common/overlays';
 import {printPdf} from '#common/platform/files';
 import {toastIfFailed} from '#common/toastIfFailed';
+import {callText, endText, nameOf} from '../shared/ticketTexts';
 import {ask, offerServerUndo, t, whilePending} from './steps';
 
 type Changes = z.input<typeof TicketChanges>;
 
-export const nameOf = ({number, patientName}: BoardTicket): string => `${number} ${patientName}`;
-
-export const callText = (ticket: BoardTicket): string =>
-  t(ticket.roomName ? 'board.did.call' : 'board.did.callToReception', {who: nameOf(ticket), room: ticket.roomName});
+export {callText, nameOf};
 
 const told = (key: StaffKey, values?: Values) => (ticket: BoardTicket) => t(key, {who: nameOf(ticket), ...values});
 
@@ -74,7 +72,7 @@ export const callAgain = (ticket: BoardTicket): Promise<void> =>
   perform(ticket, input => askInline(deskRoutes.callAgain, input), told('board.did.callAgain'));
 
 export const markAs = (ticket: BoardTicket, state: 'in_room' | 'done' | 'no_show'): Promise<void> =>
-  (state === 'in_room' ? letIn : change)(ticket, {state}, told(`board.did.${state}`));
+  state === 'in_room' ? letIn(ticket, {state}, told('board.did.in_room')) : change(ticket, {state}, endText);
 
 export const backToWaiting = (ticket: BoardTicket): Promise<void> =>
   perform(ticket, input => askInline(deskRoutes.backToWaiting, input), told('board.did.backToWaiting'));

@@ -6,6 +6,7 @@ import type {IconName} from '#components/ui/Icon';
 /** In the order of the bar. */
 export const TAB_ICONS: Record<keyof StaffRoutes, IconName> = {
   Board: 'columns',
+  MyRoom: 'user-check',
   StaffChat: 'message-circle',
   Appointments: 'calendar',
   Prescriptions: 'file-plus',

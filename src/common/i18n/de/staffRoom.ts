@@ -1,0 +1,28 @@
+import type {staffRoom as english} from '../en/staffRoom';
+import type {Words} from '../words';
+
+export const staffRoom: Words<typeof english> = {
+  myRoom: {
+    intro: 'Wer bei Ihnen ist, wer folgt, und ein Knopf. Dieses Gerät merkt sich Ihre Wahl.',
+    whichRoom: 'In welchem Raum sind Sie?',
+    whichQueue: 'Aus welcher Warteschlange rufen Sie auf?',
+    needsRoom: 'Wählen Sie zuerst einen Raum.',
+    needsQueue: 'Wählen Sie zuerst eine Warteschlange.',
+    start: 'Mein Zimmer öffnen',
+    change: 'Raum oder Warteschlange ändern',
+    present: 'Jetzt bei Ihnen',
+    free: 'Niemand',
+    next: 'Als Nächstes',
+    away: 'Kommen zurück',
+    waits: 'wartet seit {{minutes}} Min.',
+    waited: '{{minutes}} Min. gewartet',
+    doneAndNext: 'Fertig, Nächsten aufrufen',
+    onlyDone: 'Fertig, niemanden aufrufen',
+    thenBack: '{{queue}}, dann zurück zu mir',
+    more: 'Mehr',
+    sentOn: '{{who}}: erst {{queue}}, dann zurück',
+    returned: '{{who}} geht zurück und wartet dort vorn',
+    returnsTo: 'Danach {{queue}}',
+    backFrom: 'Zurück von {{queue}}',
+  },
+};

@@ -1,0 +1,67 @@
+import {useState} from 'react';
+import {deskRoutes} from '#common/contract/desk';
+import {myRoomRoutes} from '#common/contract/myRoom';
+import type {Queue} from '#common/contract/queues';
+import {ticketRoutes, type BoardTicket} from '#common/contract/tickets';
+import {act, useAction, type Outcome} from '#common/data/useAction';
+import {useStaffWords} from '#common/i18n';
+import {callText, endText, nameOf} from '../shared/ticketTexts';
+
+export interface LastStep {
+  text: string;
+  undoId: string | null;
+}
+
+interface VisitActions {
+  busy: boolean;
+  last?: LastStep;
+  next: (present: BoardTicket | null) => Promise<void>;
+  sendOn: (ticket: BoardTicket, to: Queue) => Promise<void>;
+  end: (ticket: BoardTicket, state: 'done' | 'no_show') => Promise<void>;
+  callAgain: (ticket: BoardTicket) => Promise<void>;
+  undo: (step: LastStep) => Promise<void>;
+}
+
+const asShown = ({id, queueId, roomId}: BoardTicket): {params: {id: string}; shown: Partial<BoardTicket>} => ({
+  params: {id},
+  shown: {queueId, roomId},
+});
+
+/** The latest step is shown in the page, since a toast would cover the one button in a narrow window. */
+export function useVisitActions(queueId: string, roomId?: string): VisitActions {
+  const t = useStaffWords();
+  const {run, busy} = useAction('staff', myRoomRoutes.nextVisit);
+  const [last, setLast] = useState<LastStep>();
+
+  function note<Answer extends {undoId: string | null}>(
+    outcome: Outcome<Answer>,
+    describe: (answer: Answer) => string,
+  ): void {
+    if (outcome.ok) setLast({text: describe(outcome.answer), undoId: outcome.answer.undoId});
+  }
+
+  return {
+    busy,
+    last,
+    next: async present =>
+      note(await run({params: {id: queueId}, body: {roomId}, shown: {presentId: present?.id ?? null}}), answer =>
+        [answer.ended && endText(answer.ended), answer.called && callText(answer.called)].filter(Boolean).join(' · '),
+      ),
+    sendOn: async (ticket, to) =>
+      note(await act('staff', deskRoutes.move, {...asShown(ticket), body: {queueId: to.id, thenBack: true}}), sent =>
+        t('myRoom.sentOn', {who: nameOf(sent), queue: to.name}),
+      ),
+    end: async (ticket, state) =>
+      note(await act('staff', ticketRoutes.change, {...asShown(ticket), body: {state}}), endText),
+    callAgain: async ticket =>
+      note(await act('staff', deskRoutes.callAgain, asShown(ticket)), called =>
+        t('board.did.callAgain', {who: nameOf(called)}),
+      ),
+    async undo({text, undoId}) {
+      if (!undoId) return;
+      const outcome = await act('staff', deskRoutes.undo, {params: {id: undoId}});
+      if (outcome.ok) setLast({text: t('board.undone', {text}), undoId: null});
+      else if (!outcome.problem.isTransient) setLast(undefined);
+    },
+  };
+}

@@ -1,0 +1,42 @@
+import {practiceWith} from '#test/support/board';
+import {expect, expectAccessible, PHONE, test} from '#test/support/browser';
+import {button} from '#test/support/locators';
+
+test('a doctor sends a patient to the lab, sees the next, and gets them back first', async ({server, open}) => {
+  const {token, admin, queueId, code, walkIn} = await practiceWith(server);
+  const lab = await admin.post('/queues', {name: 'Lab'});
+  const phone = await open.phone(`/p/${code}/join`);
+  await phone.getByRole('textbox').first().fill('Anna Berg');
+  await button(phone, 'Join queue').click();
+  await expect(phone).toHaveURL(/wait/);
+  await admin.post('/tickets', {queueId, patientName: 'Ben Roth', reason: 'Husten'});
+  await walkIn('Cem Demir');
+
+  const page = await open.desk('/staff/board', {token, ...PHONE});
+  const card = (name: string) => page.getByRole('region', {name});
+  await button(page, 'More for the whole board').click();
+  await page.getByRole('menuitem', {name: 'My room'}).click();
+  await page.getByRole('radio', {name: 'Raum 2'}).click();
+  await page.getByRole('radio', {name: 'Sprechstunde'}).click();
+  await button(page, 'Open my room').click();
+  await expect(card('Up next')).toContainText('Anna Berg');
+  await button(page, 'Call next').click();
+  await expect(card('With you now')).toContainText('Anna Berg');
+  await expect(card('Up next')).toContainText(/Ben Roth.*Husten.*waiting for \d+ min/);
+
+  await button(page, 'Lab, then back to me').click();
+  await expect(card('Coming back')).toContainText('Anna Berg');
+  await expect(phone.getByText('Afterwards: back to Sprechstunde')).toBeVisible();
+  await page.reload();
+  await button(page, 'Call next').click();
+  await expect(card('Up next')).toContainText('Cem Demir');
+
+  await admin.post(`/queues/${lab.id}/next-visit`, {});
+  await admin.post(`/queues/${lab.id}/next-visit`, {});
+  await expect(card('Up next')).toContainText(/Anna Berg.*Back from Lab/);
+  await expectAccessible(page);
+  await button(page, 'Done, call next').click();
+  await expect(phone.getByText('Please come to Raum 2')).toBeVisible();
+  await button(page, 'Undo').click();
+  await expect(card('With you now')).toContainText('Ben Roth');
+});
