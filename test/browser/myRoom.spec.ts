@@ -1,4 +1,4 @@
-import {practiceWith} from '#test/support/board';
+import {boardOn, practiceWith} from '#test/support/board';
 import {expect, expectAccessible, PHONE, test} from '#test/support/browser';
 import {button} from '#test/support/locators';
 
@@ -39,4 +39,33 @@ test('a doctor sends a patient to the lab, sees the next, and gets them back fir
   await expect(phone.getByText('Please come to Raum 2')).toBeVisible();
   await button(page, 'Undo').click();
   await expect(card('With you now')).toContainText('Ben Roth');
+});
+
+test('two desks that never chose a room do not send two patients to the same one', async ({server, open}) => {
+  const {token, admin, rooms, tickets} = await practiceWith(server, 'Anna', 'Ben', 'Cem', 'Dora', 'Emil', 'Finn');
+  await admin.patch(`/tickets/${tickets[0].id}`, {state: 'called', roomId: rooms[0].id});
+  await admin.patch(`/tickets/${tickets[0].id}`, {state: 'done'});
+  const one = boardOn(await open.desk('/staff/board', {token}));
+  const two = boardOn(await open.desk('/staff/board', {token}));
+  const calls = async () =>
+    (await admin.get('/board')).queues[0].called.map(({patientName, roomName}) => `${patientName} ${roomName}`);
+
+  await one.callNext();
+  await one.quickly('A02', 'In room');
+  await two.shows('in_room-A02 waiting-A03 waiting-A04 waiting-A05 waiting-A06');
+  await two.callNext();
+  await expect(two.dialog).toContainText('Raum 1 is taken by A02');
+  await expectAccessible(two.page);
+  expect(await calls()).toEqual(['Ben Raum 1']);
+  await two.dialog.getByRole('button', {name: /Raum 2/}).click();
+  await expect.poll(calls).toEqual(['Ben Raum 1', 'Cem Raum 2']);
+
+  // The first desk now guesses the other's room, also when it calls one patient by name.
+  await expect(one.column()).toContainText('→ Raum 2');
+  await one.row('A05').focus();
+  await one.page.keyboard.press('c');
+  await one.dialog.getByRole('button', {name: /Raum 1/}).click();
+  await expect.poll(calls).toEqual(['Cem Raum 2', 'Emil Raum 1']);
+  await two.callNext();
+  await expect.poll(calls).toContain('Dora Raum 2');
 });

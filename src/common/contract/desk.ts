@@ -6,7 +6,7 @@ import {problems} from './problems';
 import {Queue} from './queues';
 import {Room} from './rooms';
 import {route} from './route';
-import {ticketProblems} from './tickets';
+import {TicketChanges, ticketProblems} from './tickets';
 import {BoardTicket, ChangedTicket, UndoId} from './ticketViews';
 
 export const BoardQueue = z.extend(Queue, {
@@ -76,9 +76,9 @@ export const deskRoutes = {
     path: '/queues/:id/call-next',
     summary: 'Calls the next patient, into a room or to reception; this ends a pause',
     who: ['staff'],
-    body: z.object({roomId: z.optional(z.nullable(Id))}),
+    body: z.pick(TicketChanges, {roomId: true, roomFreeExcept: true}),
     answer: ChangedTicket,
-    problems: [deskProblems.queue_empty],
+    problems: [deskProblems.queue_empty, ticketProblems.room_occupied],
   }),
   callAgain: route({
     method: 'POST',

@@ -68,6 +68,8 @@ export const TicketChanges = z.partial(
      * none: another is refused with `room_occupied`.
      */
     endsVisitOf: z.nullable(Id),
+    /** For a call: refused with `room_occupied` if anybody but this ticket is in the room, or was called to it since. */
+    roomFreeExcept: z.nullable(Id),
     /** The state that this desk saw. If another desk was quicker, the answer is `ticket_changed`. */
     ifState: State,
   }),

@@ -116,3 +116,13 @@ test('the lab may send them on in turn, and a queue that was deleted is left out
   await change(anna, {state: 'called'});
   expect(await change(anna, {state: 'done'})).toMatchObject({state: 'waiting', queueId, backFrom: 'EKG'});
 });
+
+test('a guessed room may hold only the patient whom that desk called', async () => {
+  const {admin, queueId, room, anna} = await withAnnaCalled('Ben', 'Cem', 'Dora');
+  const callAfter = (roomFreeExcept: string | null) =>
+    admin.request('POST', `/queues/${queueId}/call-next`, {roomId: room.id, roomFreeExcept});
+  expect(await outcome(callAfter(null))).toBe('409 room_occupied');
+  const {body: ben} = await callAfter(anna.id);
+  expect(await outcome(callAfter(anna.id))).toBe('409 room_occupied');
+  expect(await outcome(callAfter(ben.id))).toBe('200');
+});

@@ -12,7 +12,7 @@ import {endedFor, type TicketRow} from '../today/rows';
 import {callInto, callTicket} from './calls';
 import {difference, type DayEdit} from './dayEdit';
 import {requireMove} from './guards';
-import {vacateRoom} from './occupancy';
+import {refuseOthersRoom, vacateRoom} from './occupancy';
 import {endVisit, reorder, setUrgent} from './places';
 
 type Changes = z.output<typeof TicketChanges>;
@@ -98,6 +98,7 @@ export async function changeAsStaff(edit: DayEdit, id: string, changes: Changes)
   const ticket = edit.ticket(id);
   if (roomId) await findRoom(edit.scope, roomId);
   if (ifState && ifState !== ticket.state) throw new Refusal(ticketProblems.ticket_changed);
+  await refuseOthersRoom(edit, changes);
 
   edit.change(id, {
     ...journeyFields(ticket, changes, edit.scope.now),

@@ -14,6 +14,7 @@ import {callAgain, callNext} from './calls';
 import type {DayEdit} from './dayEdit';
 import {requireMove} from './guards';
 import {addWalkIn, type Joining} from './join';
+import {refuseOthersRoom} from './occupancy';
 import {backToWaiting, moveTo, reorder, sendOn} from './places';
 import {undo, undoable} from './undo';
 import {boardView, finishedView, staffView} from './views';
@@ -82,7 +83,11 @@ function pause(edit: DayEdit, queue: QueueRow, until: Instant | null): void {
 export const deskEndpoints = implement(deskRoutes, {
   board: ({scope}) => boardView(scope),
   finished: async ({scope}) => ({items: await finishedView(scope)}),
-  callNext: ({scope, params, body}) => undoableOnTicket(scope, edit => callNext(edit, params.id, body.roomId ?? null)),
+  callNext: ({scope, params, body}) =>
+    undoableOnTicket(scope, async edit => {
+      await refuseOthersRoom(edit, body);
+      return callNext(edit, params.id, body.roomId ?? null);
+    }),
   callAgain: {current: byId(staffView), run: ({scope, params}) => onTicket(scope, params.id, callAgain)},
   backToWaiting: {current: byId(staffView), run: ({scope, params}) => onTicket(scope, params.id, backToWaiting)},
   move: {

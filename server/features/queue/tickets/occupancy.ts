@@ -18,15 +18,29 @@ export async function endVisitIn(edit: DayEdit, roomId: string | null): Promise<
 const roomWithId = async (edit: DayEdit, roomId: string | null): Promise<Room | undefined> =>
   (await listRooms(edit.scope)).find(({id}) => id === roomId);
 
+const occupied = (room: Room, {id: ticketId, number}: TicketRow): Refusal =>
+  new Refusal(ticketProblems.room_occupied, {details: {room: room.name, ticketId, number}});
+
+/** For a desk that only guesses the room: it may follow its own patient there, and nobody else's. */
+export async function refuseOthersRoom(
+  edit: DayEdit,
+  {roomId = null, roomFreeExcept: ownId}: {roomId?: string | null; roomFreeExcept?: string | null},
+): Promise<void> {
+  const room = ownId !== undefined && (await roomWithId(edit, roomId));
+  if (!room) return;
+  const ownCall = edit.tickets.find(({id}) => id === ownId)?.callRev ?? 0;
+  const other = edit.tickets
+    .filter(ticket => ticket.id !== ownId && roomUsedBy(ticket) === room.id)
+    .find(({state, callRev}) => state === 'in_room' || Number(callRev) > ownCall);
+  if (other) throw occupied(room, other);
+}
+
 /** Before a patient goes in. A desk that gives `endsVisitOf` agrees to end that visit, and no other. */
 export async function vacateRoom(edit: DayEdit, roomId: string | null, endsVisitOf?: string | null): Promise<void> {
   const room = await roomWithId(edit, roomId);
   if (!room) return;
   const other = visitsIn(edit, room.id).find(({id}) => id !== endsVisitOf);
-  if (other && endsVisitOf !== undefined) {
-    const details = {room: room.name, ticketId: other.id, number: other.number};
-    throw new Refusal(ticketProblems.room_occupied, {details});
-  }
+  if (other && endsVisitOf !== undefined) throw occupied(room, other);
   await endVisitIn(edit, room.id);
 }
 

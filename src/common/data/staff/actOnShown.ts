@@ -5,6 +5,11 @@ import type {Outcome} from '../useAction';
 /** This desk's latest write to each record. A record keeps its identity until its view shows a change to it. */
 const latestWrites = new WeakMap<object, Promise<Outcome<unknown> | undefined>>();
 
+/** After an `inline` write. A failure to reach the server is a toast already. */
+export function toastRefusal(outcome: Outcome<unknown> | undefined, route: Route): void {
+  if (outcome?.ok === false && outcome.problem.status !== 0) toast(outcome.errorText, {failed: route});
+}
+
 /**
  * For a press that changes a record at once, and may come before the screen shows the press before it. A colleague's
  * change refuses it, but this desk's own does not. `send` acts `inline`, since the refusal is told here.
@@ -21,7 +26,6 @@ export async function actOnShown<Stored extends object, Changed extends Stored>(
   });
   latestWrites.set(record, write);
   const outcome = await write;
-  // A failure to reach the server is a toast already.
-  if (outcome?.ok === false && outcome.problem.status !== 0) toast(outcome.errorText, {failed: route});
+  toastRefusal(outcome, route);
   return outcome;
 }

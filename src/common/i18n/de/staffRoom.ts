@@ -2,6 +2,10 @@ import type {staffRoom as english} from '../en/staffRoom';
 import type {Words} from '../words';
 
 export const staffRoom: Words<typeof english> = {
+  whichRoom: {
+    title: 'In welchen Raum rufen Sie?',
+    text: '{{room}} ist mit {{number}} belegt, darum wurde noch niemand aufgerufen. Dieser Computer merkt sich Ihre Wahl für diese Warteschlange.',
+  },
   myRoom: {
     intro: 'Wer bei Ihnen ist, wer folgt, und ein Knopf. Dieses Gerät merkt sich Ihre Wahl.',
     whichRoom: 'In welchem Raum sind Sie?',

@@ -1,4 +1,8 @@
 export const staffRoom = {
+  whichRoom: {
+    title: 'Which room do you call into?',
+    text: '{{room}} is taken by {{number}}, so nobody was called yet. This computer remembers your choice for this queue.',
+  },
   myRoom: {
     intro: 'Your present and next patient, and one button. This device remembers your choice.',
     whichRoom: 'Which room are you in?',

@@ -2,6 +2,10 @@ import type {staffRoom as english} from '../en/staffRoom';
 import type {Words} from '../words';
 
 export const staffRoom: Words<typeof english> = {
+  whichRoom: {
+    title: 'Dans quelle salle appelez-vous ?',
+    text: '{{number}} occupe {{room}}, donc personne n’a encore été appelé. Cet ordinateur retient votre choix pour cette file.',
+  },
   myRoom: {
     intro: 'Le patient présent, le suivant, et un seul bouton. Cet appareil retient votre choix.',
     whichRoom: 'Dans quelle salle êtes-vous ?',

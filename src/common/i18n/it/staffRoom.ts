@@ -2,6 +2,10 @@ import type {staffRoom as english} from '../en/staffRoom';
 import type {Words} from '../words';
 
 export const staffRoom: Words<typeof english> = {
+  whichRoom: {
+    title: 'In quale stanza chiama?',
+    text: 'In {{room}} c’è {{number}}, quindi non è stato ancora chiamato nessuno. Questo computer ricorda la scelta per questa coda.',
+  },
   myRoom: {
     intro: 'Il paziente presente, il prossimo e un solo pulsante. Questo dispositivo ricorda la scelta.',
     whichRoom: 'In quale stanza si trova?',

@@ -7,7 +7,7 @@ import {Menu} from '#components/overlays/Menu';
 import {Row} from '#components/ui/Row';
 import {Text} from '#components/ui/Text';
 import {Touchable} from '#components/ui/Touchable';
-import {useDesk, useDeskSettings, usualRoom} from './deskState';
+import {chooseUsualRoom, useDesk, useDeskSettings, usualRoom} from './deskState';
 import {callNext} from './queueActions';
 
 interface Props {
@@ -21,13 +21,17 @@ export function CallNext({queue, rooms, offline}: Props): ReactElement {
   const t = useStaffWords();
   const styles = useStyles();
   const {colors} = useTheme();
-  const usual = useDeskSettings(settings => usualRoom(queue, rooms, settings));
+  const usual = usualRoom(
+    queue,
+    rooms,
+    useDeskSettings(settings => settings.rooms[queue.id]),
+  );
   const calling = useDesk(({pending}) => pending.includes(queue.id));
   const reason = offline ? t('board.offline') : queue.waiting.length === 0 && t('board.nobodyWaits');
   const color = reason ? 'quiet' : 'onBrand';
 
   function callInto(room: Room | null): void {
-    useDeskSettings.setState(settings => ({rooms: {...settings.rooms, [queue.id]: room?.id ?? null}}));
+    chooseUsualRoom(queue.id, room);
     void callNext(queue, room);
   }
 

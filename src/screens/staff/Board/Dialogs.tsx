@@ -12,6 +12,7 @@ import {Finished} from './Finished';
 import {rowsOf} from './found';
 import {HelpDialog} from './HelpDialog';
 import {PauseDialog} from './PauseDialog';
+import {RoomDialog} from './RoomDialog';
 import {TicketDialog} from './TicketDialog';
 import {useSentWalkIn, useUnfinishedWalkIn, WalkInDialog} from './WalkInDialog';
 
@@ -43,6 +44,8 @@ export function Dialogs({board, bookings, offline}: Props): ReactElement | null 
       return queue ? <WalkInDialog queue={queue} today={{queues: board.queues, bookings}} /> : null;
     case 'pause':
       return queue ? <PauseDialog queue={queue} /> : null;
+    case 'room':
+      return queue ? <RoomDialog {...dialog} rooms={board.rooms} /> : null;
     case 'broadcast':
       return <BroadcastDialog queues={board.queues} queueId={dialog.queueId} />;
     case 'help':

@@ -11,6 +11,7 @@ import {onStoredElsewhere, storage} from '#common/platform/storage';
 export type OpenDialog =
   | {kind: 'ticket' | 'edit'; ticket: BoardTicket}
   | {kind: 'walkIn' | 'pause'; queueId: string}
+  | {kind: 'room'; queueId: string; taken: {room: string; number: string}; call: (room: Room | null) => Promise<void>}
   | {kind: 'broadcast'; queueId?: string}
   | {kind: 'finished' | 'help'};
 
@@ -36,6 +37,8 @@ interface DeskState {
   /** The board's day, on which the steps were made. */
   day: Day | null;
   dragging: boolean;
+  /** By room: the ticket that this desk last called there. */
+  ownCalls: Readonly<Record<string, string>>;
 }
 
 /** Holds names, so it stays in memory and goes with the sign-in. */
@@ -48,6 +51,7 @@ export const useDesk = identityStore<DeskState>('staff', () => ({
   steps: [],
   day: null,
   dragging: false,
+  ownCalls: {},
 }));
 
 /** The ids among these rows that have a press under way. Only whoever asks for a row is drawn again by its press. */
@@ -79,13 +83,19 @@ export const useDeskSettings = create<DeskSettings>()(
 // The settings are stored as one value, so a tab with an old copy would put another's change back.
 onStoredElsewhere(key => key === 'desk' && useDeskSettings.persist.rehydrate());
 
+export const chooseUsualRoom = (queueId: string, room: Room | null): void =>
+  void useDeskSettings.setState(({rooms}) => ({rooms: {...rooms, [queueId]: room?.id ?? null}}));
+
+/** `guessed`: this desk never chose a room, so it is the one that the queue's latest call went to. */
+export type UsualRoom = Room & {guessed?: true};
+
 /** Null is reception. */
 export function usualRoom(
   queue: BoardQueue,
   rooms: readonly Room[],
-  settings = useDeskSettings.getState(),
-): Room | null {
-  const own = settings.rooms[queue.id];
+  own = useDeskSettings.getState().rooms[queue.id],
+): UsualRoom | null {
   if (own === null) return null;
-  return rooms.find(({id}) => id === own) ?? rooms.find(({id}) => id === queue.lastRoomId) ?? null;
+  const latest = rooms.find(({id}) => id === queue.lastRoomId);
+  return rooms.find(({id}) => id === own) ?? (latest ? {...latest, guessed: true} : null);
 }

@@ -3,16 +3,22 @@ import {checkInRoutes, type StaffBooking} from '#common/contract/bookings';
 import {deskRoutes, whoWaits, type BoardQueue} from '#common/contract/desk';
 import {queueRoutes} from '#common/contract/queues';
 import {roomRoutes, type Room} from '#common/contract/rooms';
+import {toastRefusal} from '#common/data/staff/actOnShown';
 import {act, type Outcome} from '#common/data/useAction';
 import {isOver} from '#common/domain/booking/booking';
 import {confirm} from '#common/overlays';
 import {checkInAtDesk} from '../shared/checkInAtDesk';
+import type {UsualRoom} from './deskState';
+import {destination, settleCall} from './guessedRoom';
 import {ask, offerServerUndo, offerUndo, t, whilePending} from './steps';
 import {callText} from './ticketActions';
 
-export const callNext = ({id}: BoardQueue, room: Room | null): Promise<void> =>
-  whilePending(id, async () => {
-    offerServerUndo(await ask(deskRoutes.callNext, {params: {id}, body: {roomId: room?.id ?? null}}), callText);
+export const callNext = (queue: BoardQueue, room: UsualRoom | null): Promise<void> =>
+  whilePending(queue.id, async () => {
+    const answer = await ask(deskRoutes.callNext, {params: {id: queue.id}, body: destination(room)}, {inline: true});
+    const outcome = settleCall(answer, queue.id, chosen => callNext(queue, chosen));
+    toastRefusal(outcome, deskRoutes.callNext);
+    offerServerUndo(outcome, callText);
   });
 
 export async function setOpen({id, name}: BoardQueue, open: boolean): Promise<void> {

@@ -1,7 +1,6 @@
 import type * as z from 'zod/mini';
 import {deskRoutes, type BoardQueue} from '#common/contract/desk';
 import {printRoutes} from '#common/contract/print';
-import type {Room} from '#common/contract/rooms';
 import {ticketRoutes, type BoardTicket, type ChangedTicket, type TicketChanges} from '#common/contract/tickets';
 import {actOnShown} from '#common/data/staff/actOnShown';
 import {shownOf} from '#common/data/staff/shownOf';
@@ -11,6 +10,8 @@ import {confirm} from '#common/overlays';
 import {printPdf} from '#common/platform/files';
 import {toastIfFailed} from '#common/toastIfFailed';
 import {callText, endText, nameOf} from '../shared/ticketTexts';
+import type {UsualRoom} from './deskState';
+import {destination, settleCall} from './guessedRoom';
 import {ask, offerServerUndo, t, whilePending} from './steps';
 
 type Changes = z.input<typeof TicketChanges>;
@@ -61,11 +62,15 @@ function letIn(ticket: BoardTicket, changes: Changes, describe: Describe): Promi
 }
 
 /** Calls someone who waits, and changes the room of someone who was called or has gone in. Null is reception. */
-export function callTo(ticket: BoardTicket, room: Room | null): Promise<void> {
+export function callTo(ticket: BoardTicket, room: UsualRoom | null): Promise<void> {
   const roomId = room?.id ?? null;
   if (ticket.state === 'in_room') return letIn(ticket, {roomId}, told('board.did.change'));
+  const send: Send = async input => {
+    const answer = await askInline(ticketRoutes.change, {...input, body: {state: 'called', ...destination(room)}});
+    return settleCall(answer, ticket.queueId, chosen => callTo(ticket, chosen));
+  };
   // If a colleague has called them to reception meanwhile, the room is still null, and only `lastCalledAt` differs.
-  return change(ticket, {state: 'called', roomId}, callText, {lastCalledAt: ticket.lastCalledAt});
+  return perform(ticket, send, callText, {lastCalledAt: ticket.lastCalledAt});
 }
 
 export const callAgain = (ticket: BoardTicket): Promise<void> =>
