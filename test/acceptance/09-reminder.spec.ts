@@ -11,9 +11,8 @@ test('9. Reminder', async ({open, server}) => {
   await button(page, /^Dismiss: Please bring/).click();
   await expect(reminder).toBeHidden();
 
-  const desk = await open.desk('/staff/appointments', {token: admin.token});
-  await button(desk, 'More calendar actions').click();
-  await desk.getByRole('menuitem', {name: 'Send tomorrow’s reminders now'}).click();
+  const desk = await open.desk('/staff/settings/workflows', {token: admin.token});
+  await button(desk, 'Send tomorrow’s reminders now').click();
 
   await expect(desk.getByText('Reminders sent: 1.')).toBeVisible();
   await expect(reminder).toBeVisible();

@@ -42,3 +42,11 @@ test("the checklist takes an owner from a new practice's board to the poster", a
   await expect(desk.getByText('No patients waiting')).toBeVisible();
   await expect(desk.getByRole('button', {name: 'Finish setting up'})).toBeHidden();
 });
+
+test('a poster that points to this computer says why no phone can open it', async ({server, open}) => {
+  const {admin} = await server.createPractice();
+  const page = await open.desk('/staff/settings/setup', {token: admin.token});
+  await expect(page.getByText(/It points to 127\.0\.0\.1/)).toBeVisible();
+  await expect(page.getByText(/sets PUBLIC_URL/)).toBeVisible();
+  await expect(page.getByText('Try it now')).toBeHidden();
+});

@@ -6,6 +6,12 @@ export const staffRoom: Words<typeof english> = {
     title: 'In welchen Raum rufen Sie?',
     text: '{{room}} ist mit {{number}} belegt, darum wurde noch niemand aufgerufen. Dieser Computer merkt sich Ihre Wahl für diese Warteschlange.',
   },
+  localPoster: {
+    title: 'Diesen Code kann noch kein Handy öffnen',
+    why: 'Er führt zu {{host}}, und das meint auf jedem Gerät das Gerät selbst. Ein Handy würde Ihre Praxis also bei sich selbst suchen.',
+    remedy:
+      'Wer den Server betreut, setzt PUBLIC_URL auf dessen https-Adresse, mit Zertifikat oder Proxy, und startet ihn neu (siehe docs/server.md). Drucken Sie das Plakat erst danach.',
+  },
   myRoom: {
     intro: 'Wer bei Ihnen ist, wer folgt, und ein Knopf. Dieses Gerät merkt sich Ihre Wahl.',
     whichRoom: 'In welchem Raum sind Sie?',

@@ -3,6 +3,12 @@ export const staffRoom = {
     title: 'Which room do you call into?',
     text: '{{room}} is taken by {{number}}, so nobody was called yet. This computer remembers your choice for this queue.',
   },
+  localPoster: {
+    title: 'No phone can open this code yet',
+    why: 'It points to {{host}}, which on every device means that device itself. A patient’s phone would look for your practice on the phone.',
+    remedy:
+      'Whoever runs the server sets PUBLIC_URL to its https address, with a certificate or a proxy, and restarts it (see docs/server.md). Print the poster after that.',
+  },
   myRoom: {
     intro: 'Your present and next patient, and one button. This device remembers your choice.',
     whichRoom: 'Which room are you in?',

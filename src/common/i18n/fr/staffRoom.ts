@@ -6,6 +6,12 @@ export const staffRoom: Words<typeof english> = {
     title: 'Dans quelle salle appelez-vous ?',
     text: '{{number}} occupe {{room}}, donc personne n’a encore été appelé. Cet ordinateur retient votre choix pour cette file.',
   },
+  localPoster: {
+    title: 'Aucun téléphone ne peut encore ouvrir ce code',
+    why: 'Il mène à {{host}}, qui désigne sur chaque appareil l’appareil lui-même. Un téléphone chercherait donc votre cabinet sur lui-même.',
+    remedy:
+      'La personne qui gère le serveur règle PUBLIC_URL sur son adresse https, avec un certificat ou un proxy, puis le redémarre (voir docs/server.md). Imprimez l’affiche ensuite.',
+  },
   myRoom: {
     intro: 'Le patient présent, le suivant, et un seul bouton. Cet appareil retient votre choix.',
     whichRoom: 'Dans quelle salle êtes-vous ?',

@@ -6,6 +6,12 @@ export const staffRoom: Words<typeof english> = {
     title: 'In quale stanza chiama?',
     text: 'In {{room}} c’è {{number}}, quindi non è stato ancora chiamato nessuno. Questo computer ricorda la scelta per questa coda.',
   },
+  localPoster: {
+    title: 'Nessun telefono può ancora aprire questo codice',
+    why: 'Porta a {{host}}, che su ogni dispositivo indica il dispositivo stesso. Un telefono cercherebbe quindi il suo studio su sé stesso.',
+    remedy:
+      'Chi gestisce il server imposta PUBLIC_URL sul suo indirizzo https, con un certificato o un proxy, e lo riavvia (vedi docs/server.md). Stampi il poster solo dopo.',
+  },
   myRoom: {
     intro: 'Il paziente presente, il prossimo e un solo pulsante. Questo dispositivo ricorda la scelta.',
     whichRoom: 'In quale stanza si trova?',

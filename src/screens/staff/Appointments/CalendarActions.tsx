@@ -1,9 +1,6 @@
 import type {ReactElement} from 'react';
-import {countedReminderRoutes} from '#common/contract/reminders';
 import {useStaff} from '#common/data/practice';
-import {act} from '#common/data/useAction';
 import {useStaffWords, useWords} from '#common/i18n';
-import {toast} from '#common/overlays';
 import {useLayout} from '#common/theme';
 import {Menu} from '#components/overlays/Menu';
 import {HeaderButton} from '#components/staff/HeaderButton';
@@ -23,16 +20,6 @@ export function CalendarActions({onOpen, onPrint, onRules, onExchange}: Props): 
   const onPhone = useLayout() === 'phone';
   const absence = {label: t('absence.title'), icon: 'user-x', onPress: () => onOpen({kind: 'absence'})} as const;
 
-  async function remind(): Promise<void> {
-    const outcome = await act('staff', countedReminderRoutes.send, {});
-    if (!outcome.ok) return;
-    const counts = outcome.answer;
-    const parts = (['sent', 'already', 'unreachable', 'withoutRule'] as const).filter(
-      part => part === 'sent' || counts[part] > 0,
-    );
-    toast(parts.map(part => t(`appointments.reminders.${part}`, {total: counts[part]})).join(' '));
-  }
-
   return (
     <>
       <HeaderButton
@@ -48,7 +35,6 @@ export function CalendarActions({onOpen, onPrint, onRules, onExchange}: Props): 
         items={[
           onPhone && absence,
           {label: words('common.print'), icon: 'printer', onPress: onPrint},
-          {label: t('appointments.remind'), icon: 'bell', onPress: () => void remind()},
           {label: t('appointments.addSlots'), icon: 'calendar', divided: true, onPress: () => onOpen({kind: 'series'})},
           role === 'admin' && {label: t('shell.pages.BookingRules'), icon: 'sliders', onPress: onRules},
           {label: t('shell.pages.Exchange'), icon: 'upload', onPress: onExchange},

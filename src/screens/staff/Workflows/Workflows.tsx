@@ -8,6 +8,7 @@ import {Empty} from '#components/screen/Empty';
 import {LoadedList} from '#components/screen/LoadedList';
 import {HeaderButton} from '#components/staff/HeaderButton';
 import {StaffScreen} from '../shared/StaffScreen';
+import {RemindNow} from './RemindNow';
 import {RuleDialog} from './RuleDialog';
 import {RuleRow} from './RuleRow';
 import {useNames} from './useNames';
@@ -36,6 +37,7 @@ export default function Workflows(): ReactElement {
       >
         {rule => <RuleRow key={rule.id} workflow={rule} names={names} onEdit={() => open({id: rule.id})} />}
       </LoadedList>
+      <RemindNow />
       {editing && <RuleDialog id={editing.id} workflows={view.data?.items ?? []} names={names} onClose={close} />}
     </StaffScreen>
   );
