@@ -7,6 +7,7 @@ test('a doctor sends a patient to the lab, sees the next, and gets them back fir
   const lab = await admin.post('/queues', {name: 'Lab'});
   const phone = await open.phone(`/p/${code}/join`);
   await phone.getByRole('textbox').first().fill('Anna Berg');
+  await phone.getByRole('radio', {name: 'Sprechstunde'}).click();
   await button(phone, 'Join queue').click();
   await expect(phone).toHaveURL(/wait/);
   await admin.post('/tickets', {queueId, patientName: 'Ben Roth', reason: 'Husten'});
@@ -43,7 +44,7 @@ test('a doctor sends a patient to the lab, sees the next, and gets them back fir
 
 test('two desks that never chose a room do not send two patients to the same one', async ({server, open}) => {
   const {token, admin, rooms, tickets} = await practiceWith(server, 'Anna', 'Ben', 'Cem', 'Dora', 'Emil', 'Finn');
-  await admin.patch(`/tickets/${tickets[0].id}`, {state: 'called', roomId: rooms[0].id});
+  await admin.patch(`/tickets/${tickets[0].id}`, {state: 'called', roomId: rooms[0]});
   await admin.patch(`/tickets/${tickets[0].id}`, {state: 'done'});
   const one = boardOn(await open.desk('/staff/board', {token}));
   const two = boardOn(await open.desk('/staff/board', {token}));

@@ -77,6 +77,8 @@ export function tagsOf(ticket: BoardTicket, wording: Wording): Tag[] {
     ...progressOf(ticket, wording),
     ticket.urgent && tag(t('board.tag.urgent'), 'zap', 'error'),
     ticket.infectious && tag(t('board.tag.infectious'), 'thermometer', 'error'),
+    ticket.backFrom !== undefined && tag(t('myRoom.backFrom', {queue: ticket.backFrom}), 'corner-up-left', 'info'),
+    ticket.returnsTo !== undefined && tag(t('myRoom.returnsTo', {queue: ticket.returnsTo}), 'repeat', 'info'),
     ticket.ringNow && tag(t('board.tag.ringNow'), 'phone-call', 'warning'),
     ticket.ringAboutDelay && tag(t('board.tag.ringAboutDelay'), 'phone-call', 'warning'),
     toldTag(ticket, wording),
