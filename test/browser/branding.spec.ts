@@ -12,8 +12,13 @@ test('a logo is cropped and a colour previewed, and the patient sees both at onc
   const phone = await open.phone(`/p/${code}`);
   const desk = await open.desk('/staff/settings/branding', {token: admin.token});
 
-  await choose(desk, 'logo.svg', 'image/svg+xml', Buffer.from('<svg xmlns="http://www.w3.org/2000/svg"/>'));
-  await expect(desk.getByRole('alert')).toContainText('An SVG cannot be used');
+  await choose(
+    desk,
+    'logo.svg',
+    'image/svg+xml',
+    Buffer.from('<svg xmlns="http://www.w3.org/2000/svg" viewBox="0 0 9 9"/>'),
+  );
+  await expect(desk.getByRole('alert')).toContainText('This picture shows nothing');
   await choose(desk, 'logo.png', 'image/png', Buffer.from('only text'));
   await expect(desk.getByRole('alert')).toContainText('not a picture');
   await choose(desk, 'logo.png', 'image/png', Buffer.alloc(11e6));
@@ -35,6 +40,10 @@ test('a logo is cropped and a colour previewed, and the patient sees both at onc
   await expect
     .poll(() => logo.evaluate((image: HTMLImageElement) => [image.naturalWidth, image.naturalHeight]))
     .toEqual([384, 384]);
+
+  const wide = '<svg xmlns="http://www.w3.org/2000/svg" viewBox="0 0 30 10"><rect width="30" height="10"/></svg>';
+  await choose(desk, 'logo.svg', 'image/svg+xml', Buffer.from(wide));
+  await expect.poll(async () => logo.boundingBox().then(box => box && box.width / box.height)).toBeGreaterThan(2.9);
 
   const colorOf = page =>
     page

@@ -1,6 +1,8 @@
+import {join} from 'node:path';
 import sharp from 'sharp';
 import {expect, test} from 'vitest';
 import {testServer} from '#test/support/onBothDatabases';
+import {scratchFolder} from '#test/support/scratchFolder';
 
 const plain = (width: number, height: number, background: string) =>
   sharp({create: {width, height, channels: 4, background}});
@@ -60,8 +62,8 @@ test('a 12-megapixel photo is turned upright, made small and stripped of its met
 
 test('a transparent PNG, a CMYK JPEG and a WebP keep their look', async () => {
   const {upload, served} = await practice();
-  await upload(await plain(50, 50, '#00000000').png().toBuffer());
-  expect((await served()).first[3]).toBe(0);
+  await upload(await plain(50, 50, '#ff000080').png().toBuffer());
+  expect((await served()).first[3]).toBe(128);
   await upload(await plain(50, 50, 'red').removeAlpha().toColourspace('cmyk').jpeg().toBuffer());
   expect(hue((await served()).first)).toBe('red');
   await upload(await plain(50, 50, 'blue').webp().toBuffer(), '?crop=100,100,500,0');
@@ -103,6 +105,42 @@ test('a white logo on nothing gets a dark ground, and a black one stays as it is
   expect(await corners('black')).toEqual([[0, 0, 0, 0], 0]);
 });
 
+const svg = (inner: string) =>
+  Buffer.from(`\uFEFF<!-- Logo --><svg xmlns="http://www.w3.org/2000/svg" viewBox="0 0 40 10">${inner}</svg>`);
+
+test('an SVG is drawn large, keeps its shape, and gets the ground that its lettering needs', async () => {
+  const {upload, served} = await practice();
+  async function logoOf(mark: string, lettering: string) {
+    await upload(
+      svg(
+        `<rect width="10" height="10" fill="${mark}"/><rect x="14" y="3" width="26" height="4" fill="${lettering}"/>`,
+      ),
+    );
+    const {size, last} = await served();
+    return [size, last];
+  }
+  expect(await logoOf('red', 'black')).toEqual([
+    [384, 96],
+    [0, 0, 0, 0],
+  ]);
+  expect(await logoOf('#e33', 'white')).toEqual([
+    [408, 120],
+    [28, 39, 51, 255],
+  ]);
+  expect(await logoOf('black', 'white')).toEqual([
+    [408, 120],
+    [118, 118, 118, 255],
+  ]);
+});
+
+test('an SVG reads no file of the server', async () => {
+  const {upload} = await practice();
+  const path = join(scratchFolder(), 'red.png');
+  await plain(9, 9, 'red').png().toFile(path);
+  const {body} = await upload(svg(`<image href="file://${path}" width="40" height="10"/>`));
+  expect(body.code).toBe('logo_blank');
+});
+
 test('what cannot be a logo is refused with its cause, and the old logo stays', async () => {
   const {upload, served} = await practice();
   const good = await (await halves(400, 400)).png().toBuffer();
@@ -110,7 +148,10 @@ test('what cannot be a logo is refused with its cause, and the old logo stays', 
   const refusal = async (file: Buffer) => upload(file).then(({status, body}) => `${status} ${body.code}`);
   expect(
     await refusal(Buffer.from('<?xml version="1.0"?><svg xmlns="http://www.w3.org/2000/svg" width="9" height="9"/>')),
-  ).toBe('400 logo_svg');
+  ).toBe('400 logo_blank');
+  expect(await refusal(await plain(50, 50, '#0000').png().toBuffer())).toBe('400 logo_blank');
+  expect(await refusal(await plain(50, 50, 'white').jpeg().toBuffer())).toBe('400 logo_blank');
+  expect(await refusal(Buffer.from('<svg><rect'))).toBe('400 logo_svg');
   expect(await refusal(Buffer.from('\0\0\0\x18ftypheic\0\0\0\0mif1heic'))).toBe('400 logo_heic');
   expect(await refusal(Buffer.from('%PDF-1.7'))).toBe('400 logo_no_picture');
   expect(await refusal(Buffer.alloc(0))).toBe('400 logo_no_picture');

@@ -1,16 +1,16 @@
 import type {Region, Sharp} from 'sharp';
 import {LIMITS} from '#common/domain/limits';
-import {sharp} from './sharp';
+import {groundFor, isBlank} from './logoGround';
+import {drawSvg, sharp} from './sharp';
 
-type LogoFault = 'logo_heic' | 'logo_svg' | 'logo_no_picture' | 'logo_too_many_pixels';
+type LogoFault = 'logo_blank' | 'logo_heic' | 'logo_svg' | 'logo_no_picture' | 'logo_too_many_pixels';
 export type Logo = {png: Buffer} | {fault: LogoFault};
 
 const SIDE = 384;
 const SIDE_BEFORE_TRIM = 2048;
 const LEAST_TO_TRIM = 3;
 const NEARLY_WHITE = 235;
-const DARK_GROUND = '#1C2733';
-const DARK_MARGIN = 24;
+const MARGIN_SHARE = 0.12;
 
 const atMost = (side: number, picture: Sharp): Sharp =>
   picture.resize(side, side, {fit: 'inside', withoutEnlargement: true});
@@ -35,35 +35,43 @@ async function withoutMargins(picture: Sharp): Promise<Sharp> {
   return hasMargin && Math.min(info.width, info.height) >= LEAST_TO_TRIM ? copy.trim() : copy;
 }
 
-/** A white logo that was made for a dark website would vanish on our white frame and on paper. */
-async function visibleOnWhite(png: Buffer): Promise<Buffer> {
-  const {isOpaque, channels} = await sharp(png).stats();
-  if (isOpaque || channels.at(-1)?.max === 0) return png;
-  const onWhite = await sharp(png).flatten({background: 'white'}).raw().toBuffer();
-  if (onWhite.some(shade => shade < NEARLY_WHITE)) return png;
-  return sharp(png)
-    .resize(SIDE - 2 * DARK_MARGIN, SIDE - 2 * DARK_MARGIN, {fit: 'contain', background: DARK_GROUND})
-    .extend({top: DARK_MARGIN, right: DARK_MARGIN, bottom: DARK_MARGIN, left: DARK_MARGIN, background: DARK_GROUND})
-    .flatten({background: DARK_GROUND})
-    .toBuffer();
+/** White lettering that was made for a dark website would vanish on our white frame and on paper. */
+async function finished(picture: Sharp): Promise<Logo> {
+  const png = await picture.png().toBuffer();
+  const {data, info} = await sharp(png).ensureAlpha().raw().toBuffer({resolveWithObject: true});
+  const pixels = {data, width: info.width, height: info.height};
+  if (isBlank(pixels)) return {fault: 'logo_blank'};
+  const background = groundFor(pixels);
+  if (!background) return {png};
+  const margin = Math.ceil(Math.min(info.width, info.height) * MARGIN_SHARE);
+  const framed = sharp(png)
+    .flatten({background})
+    .extend({top: margin, right: margin, bottom: margin, left: margin, background});
+  return {png: await framed.toBuffer()};
 }
 
+/** Drawing programs put long comments before the first tag. */
+const isSvg = (file: Buffer): boolean => {
+  const start = file.toString('utf8', 0, 64 * 1024);
+  return /^\s*</.test(start) && start.includes('<svg');
+};
+
 function whyUnreadable(file: Buffer): LogoFault {
-  const start = file.toString('latin1', 0, 4096);
-  if (/^.{4}ftyphe[iv]/s.test(start)) return 'logo_heic';
-  return start.includes('<svg') ? 'logo_svg' : 'logo_no_picture';
+  if (/^.{4}ftyphe[iv]/s.test(file.toString('latin1', 0, 16))) return 'logo_heic';
+  return isSvg(file) ? 'logo_svg' : 'logo_no_picture';
 }
 
 /** A small, upright sRGB PNG, with nothing left of the file that it came from. */
 export async function toLogo(file: Buffer, crop: string | undefined): Promise<Logo> {
   try {
-    const {autoOrient: upright} = await sharp(file, {limitInputPixels: false}).metadata();
+    const raster = isSvg(file) ? await drawSvg(file, SIDE_BEFORE_TRIM) : file;
+    const {autoOrient: upright} = await sharp(raster, {limitInputPixels: false}).metadata();
     if (upright.width * upright.height > LIMITS.logoPixels) return {fault: 'logo_too_many_pixels'};
-    const picture = sharp(file, {autoOrient: true, failOn: 'error'}).toColourspace('srgb').timeout({seconds: 20});
+    const picture = sharp(raster, {autoOrient: true, failOn: 'error'}).toColourspace('srgb').timeout({seconds: 20});
     const chosen = crop
       ? picture.extract(regionOf(crop, upright))
       : await withoutMargins(atMost(SIDE_BEFORE_TRIM, picture));
-    return {png: await visibleOnWhite(await atMost(SIDE, chosen).png().toBuffer())};
+    return await finished(atMost(SIDE, chosen));
   } catch {
     return {fault: whyUnreadable(file)};
   }

@@ -7,7 +7,7 @@ import {INK, Paper, type Box} from './paper';
 
 export interface Poster {
   practice: Pick<PracticeRow, 'name' | 'code' | 'country' | 'primaryColor'>;
-  /** PNG or JPEG. */
+  /** A PNG. */
   logo?: Buffer;
   link: string;
   language: Language;
@@ -18,7 +18,12 @@ export interface Poster {
 /** Office printers leave the edge blank, so nothing runs into it. */
 const MARGIN = 40;
 const LOGO_SIDE = 64;
+const WIDEST_LOGO = 200;
 const QR_SIDE = 216;
+
+/** At the logo's full height. A PNG's header holds its width and height. */
+const logoWidth = (png: Buffer): number =>
+  Math.min(WIDEST_LOGO, (LOGO_SIDE * png.readUInt32BE(16)) / png.readUInt32BE(20));
 
 function wordsIn(language: Language, takesWalkIns: boolean): (typeof WORDS)[Language]['paper'] {
   const {paper} = WORDS[language];
@@ -38,8 +43,8 @@ export function drawPoster({practice, logo, link, language, takesWalkIns}: Poste
     height,
   });
 
-  const indent = logo ? LOGO_SIDE + 16 : 0;
-  if (logo) pdf.image(logo, MARGIN, 36, {fit: [LOGO_SIDE, LOGO_SIDE], align: 'center', valign: 'center'});
+  const indent = logo ? logoWidth(logo) + 16 : 0;
+  if (logo) pdf.image(logo, MARGIN, 36, {fit: [logoWidth(logo), LOGO_SIDE], align: 'center', valign: 'center'});
   paper.write(
     practice.name,
     {x: MARGIN + indent, y: 36, width: width - indent, height: LOGO_SIDE},

@@ -5,9 +5,10 @@ import {problems} from './problems';
 import {route} from './route';
 
 export const brandingProblems = problems({
-  logo_svg: [400, 'An SVG cannot be a logo; send a PNG, JPEG or WebP'],
+  logo_svg: [400, 'The SVG is damaged, or cannot be drawn'],
+  logo_blank: [400, 'The picture shows nothing'],
   logo_heic: [400, 'A HEIC photo cannot be a logo; send a PNG, JPEG or WebP'],
-  logo_no_picture: [400, 'The file is not a PNG, JPEG, WebP, GIF, AVIF or TIFF picture, or it is damaged'],
+  logo_no_picture: [400, 'The file is not an SVG, PNG, JPEG, WebP, GIF, AVIF or TIFF picture, or it is damaged'],
   logo_too_many_pixels: [413, `A logo can have at most ${LIMITS.logoPixels / 1e6} megapixels`],
 });
 

@@ -1,12 +1,12 @@
 import type {ReactElement, ReactNode} from 'react';
-import {Image, View} from 'react-native';
-import {serverUrl} from '#common/platform/device/settings';
+import {View} from 'react-native';
 import {font, makeStyles} from '#common/theme';
 import {Note} from '#components/ui/Note';
 import {Row} from '#components/ui/Row';
 import {Stack} from '#components/ui/Stack';
 import {Text} from '#components/ui/Text';
 import {useFirstHeading} from '#components/ui/useFirstHeading';
+import {Logo} from './Logo';
 
 interface Props {
   name: string;
@@ -35,20 +35,12 @@ export function PracticeMark({
   const styles = useStyles();
   const side = compact ? 40 : 48;
   const frame = {width: side, height: side, borderRadius: side / 5};
+  if (logoUri) return <Logo uri={logoUri} height={side} widest={compact ? 2 : 4} />;
   return (
-    <View aria-hidden style={[frame, logoUri ? styles.logo : styles.monogram]}>
-      {logoUri ? (
-        <Image
-          source={{uri: logoUri.startsWith('/') ? serverUrl + logoUri : logoUri}}
-          resizeMode="contain"
-          style={styles.picture}
-          accessibilityIgnoresInvertColors
-        />
-      ) : (
-        <Text color="onBrand" bold allowFontScaling={false} style={{fontSize: side * 0.38, lineHeight: side / 2}}>
-          {initialsOf(name)}
-        </Text>
-      )}
+    <View aria-hidden style={[frame, styles.monogram]}>
+      <Text color="onBrand" bold allowFontScaling={false} style={{fontSize: side * 0.38, lineHeight: side / 2}}>
+        {initialsOf(name)}
+      </Text>
     </View>
   );
 }
@@ -72,9 +64,7 @@ export function PracticeHeader({name, logoUri, detail, level, action}: Props): R
   );
 }
 
-const useStyles = makeStyles(({colors, space}) => ({
-  logo: {padding: space.xs, borderWidth: 1, borderColor: colors.hairline, backgroundColor: colors.paper},
-  picture: {width: '100%', height: '100%'},
+const useStyles = makeStyles(({colors}) => ({
   monogram: {alignItems: 'center', justifyContent: 'center', backgroundColor: colors.brand},
   name: font(26, 31, '700'),
 }));

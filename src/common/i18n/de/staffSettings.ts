@@ -506,7 +506,7 @@ export const staffSettings: Words<typeof english> = {
   },
   branding: {
     logo: 'Logo',
-    logoHint: 'Ein PNG-, JPEG- oder WebP-Bild mit höchstens 10 MB. Ohne Logo erscheinen Ihre Initialen.',
+    logoHint: 'Ein SVG-, PNG-, JPEG- oder WebP-Bild mit höchstens 10 MB. Ohne Logo erscheinen Ihre Initialen.',
     choose: 'Bild auswählen',
     uploading: 'Wird hochgeladen …',
     remove: 'Logo entfernen',
@@ -539,7 +539,9 @@ export const staffSettings: Words<typeof english> = {
     light: 'Hell',
     dark: 'Dunkel',
     problems: {
-      logo_svg: 'Ein SVG kann nicht verwendet werden. Speichern Sie das Logo als PNG und wählen Sie dieses.',
+      logo_svg:
+        'Dieses SVG lässt sich nicht darstellen. Speichern Sie das Logo neu oder als PNG und wählen Sie dieses.',
+      logo_blank: 'Auf diesem Bild ist nichts zu sehen. Wählen Sie eine andere Datei oder einen anderen Ausschnitt.',
       logo_heic:
         'Dieses Foto hat das Format HEIC, das wir nicht lesen können. Speichern Sie es als JPEG und wählen Sie dieses.',
       logo_no_picture: 'Diese Datei ist kein lesbares Bild. Wählen Sie ein PNG, JPEG oder WebP.',

@@ -490,7 +490,7 @@ export const staffSettings = {
   },
   branding: {
     logo: 'Logo',
-    logoHint: 'A PNG, JPEG or WebP picture of at most 10 MB. Without one, your initials show.',
+    logoHint: 'An SVG, PNG, JPEG or WebP picture of at most 10 MB. Without one, your initials show.',
     choose: 'Choose a picture',
     uploading: 'Uploading…',
     remove: 'Remove logo',
@@ -523,7 +523,8 @@ export const staffSettings = {
     light: 'Light',
     dark: 'Dark',
     problems: {
-      logo_svg: 'An SVG cannot be used. Save the logo as a PNG and choose that.',
+      logo_svg: 'This SVG cannot be drawn. Save the logo again, or as a PNG, and choose that.',
+      logo_blank: 'This picture shows nothing. Choose another file, or another part of it.',
       logo_heic: 'This photo is in the HEIC format, which we cannot read. Save it as a JPEG and choose that.',
       logo_no_picture: 'This file is not a picture that we can read. Choose a PNG, JPEG or WebP.',
       logo_too_many_pixels: 'This picture has over 50 megapixels. Choose a smaller one.',

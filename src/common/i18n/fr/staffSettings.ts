@@ -503,7 +503,7 @@ export const staffSettings: Words<typeof english> = {
   },
   branding: {
     logo: 'Logo',
-    logoHint: 'Une image PNG, JPEG ou WebP de 10 Mo au plus. Sans logo, vos initiales s’affichent.',
+    logoHint: 'Une image SVG, PNG, JPEG ou WebP de 10 Mo au plus. Sans logo, vos initiales s’affichent.',
     choose: 'Choisir une image',
     uploading: 'Envoi…',
     remove: 'Retirer le logo',
@@ -536,7 +536,8 @@ export const staffSettings: Words<typeof english> = {
     light: 'Clair',
     dark: 'Sombre',
     problems: {
-      logo_svg: 'Un SVG ne peut pas être utilisé. Enregistrez le logo en PNG et choisissez ce fichier.',
+      logo_svg: 'Ce SVG ne peut pas être affiché. Enregistrez à nouveau le logo, ou en PNG, et choisissez ce fichier.',
+      logo_blank: 'Cette image est vide. Choisissez un autre fichier ou un autre cadrage.',
       logo_heic:
         'Cette photo est au format HEIC, que nous ne pouvons pas lire. Enregistrez-la en JPEG et choisissez ce fichier.',
       logo_no_picture: 'Ce fichier n’est pas une image lisible. Choisissez un PNG, JPEG ou WebP.',

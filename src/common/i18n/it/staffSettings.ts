@@ -501,7 +501,7 @@ export const staffSettings: Words<typeof english> = {
   },
   branding: {
     logo: 'Logo',
-    logoHint: 'Un’immagine PNG, JPEG o WebP di al massimo 10 MB. Senza logo appaiono le Sue iniziali.',
+    logoHint: 'Un’immagine SVG, PNG, JPEG o WebP di al massimo 10 MB. Senza logo appaiono le Sue iniziali.',
     choose: 'Scegli un’immagine',
     uploading: 'Caricamento…',
     remove: 'Rimuovi il logo',
@@ -534,7 +534,8 @@ export const staffSettings: Words<typeof english> = {
     light: 'Chiaro',
     dark: 'Scuro',
     problems: {
-      logo_svg: 'Un SVG non può essere usato. Salvi il logo come PNG e scelga quello.',
+      logo_svg: 'Questo SVG non può essere visualizzato. Salvi di nuovo il logo, o come PNG, e scelga quello.',
+      logo_blank: 'Questa immagine è vuota. Scelga un altro file o un altro ritaglio.',
       logo_heic: 'Questa foto è nel formato HEIC, che non possiamo leggere. La salvi come JPEG e scelga quella.',
       logo_no_picture: 'Questo file non è un’immagine leggibile. Scelga un PNG, JPEG o WebP.',
       logo_too_many_pixels: 'Questa immagine supera i 50 megapixel. Ne scelga una più piccola.',
