@@ -103,7 +103,7 @@ test('the board warns of a call without an answer, and asks about one that was o
   await server.catchUp();
   await expect(desk.row('A01')).toContainText('Called over 10 min ago');
 
-  await desk.callNext();
+  await desk.callInto('Raum 1');
   await expect(desk.column()).toContainText('Someone else has been called to Raum 1');
   await desk.quickly('A01', 'Back to waiting');
   await desk.shows('called-A02 waiting-A01 waiting-A03 waiting-A04');

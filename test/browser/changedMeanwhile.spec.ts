@@ -89,6 +89,7 @@ async function edit(
 }
 
 async function press({page, admin, stored, hold, release}: Desk, change: Pressing) {
+  await change.open?.(page);
   hold();
   await admin.patch(stored.path, change.meanwhile);
   const before = await read(admin, stored);

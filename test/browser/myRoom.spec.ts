@@ -37,7 +37,7 @@ test('a doctor sends a patient to the lab, sees the next, and gets them back fir
   await expect(card('Up next')).toContainText(/Anna Berg.*Back from Lab/);
   await expectAccessible(page);
   await button(page, 'Done, call next').click();
-  await expect(phone.getByText('Please come to Raum 2')).toBeVisible();
+  await expect(phone.getByRole('heading', {name: 'Please come to Raum 2'})).toBeVisible();
   await button(page, 'Undo').click();
   await expect(card('With you now')).toContainText('Ben Roth');
 });

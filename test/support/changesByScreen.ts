@@ -22,11 +22,11 @@ interface Input<Values> {
 interface Change {
   /** Finds or makes the record in the catalogue's usual practice. */
   record: (admin: Client, params: Record<string, string>) => Promise<Stored>;
+  open?: (page: Page) => Promise<unknown>;
 }
 
 /** A form over a stored record. */
 export interface Editing extends Change {
-  open?: (page: Page) => Promise<unknown>;
   /** What this desk types, and what a colleague stores first and second. */
   typed: Input<[mine: string, first: string | number, second: string | number]>;
   /** A field that only the colleague changes. Without a label it is not on the screen. */
@@ -89,6 +89,11 @@ export const CHANGES_BY_SCREEN: Record<keyof typeof STAFF_SCENES, (Editing | Pre
   MyRoom: [
     {
       record: itemOf('/tickets', ({patientName}) => patientName === 'Helga Brandt'),
+      async open(page) {
+        await page.getByRole('radio', {name: 'Raum 1'}).click();
+        await button(page, 'Open my room').click();
+        await button(page, 'Done, call next').waitFor();
+      },
       meanwhile: {state: 'done'},
       press: page => button(page, 'Done, call next').click(),
     },

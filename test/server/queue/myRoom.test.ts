@@ -1,4 +1,5 @@
 import {expect, test} from 'vitest';
+import {minutesWaited} from '#common/domain/queue/waited';
 import {MINUTE} from '#common/domain/time';
 import {openWaitingRoom, outcome} from '#test/support/waitingRoom';
 
@@ -71,7 +72,8 @@ test.each(['Done', 'the next call'])('%s in the lab returns a patient to the fro
     ? change(anna, {state: 'done'})
     : admin.post(`/queues/${lab}/call-next`, {roomId: labRoom.id}));
   expect(await waiting()).toEqual(['Dora', 'Anna', 'Ben', 'Cem']);
-  expect((await row(anna)).backFrom).toBe('Labor');
+  const back = await row(anna);
+  expect([back.backFrom, minutesWaited(back, Date.parse(back.waitingSince) + 3 * MINUTE)]).toEqual(['Labor', 3]);
   expect((await anna.view()).afterwards).toBeUndefined();
   expect(await anna.notices()).toMatchObject([{kind: 'moved_queue', text: 'Dr. Albers'}]);
 

@@ -32,7 +32,7 @@ export const STAFF_SCENES: Record<StaffScreen, Scenes> = {
     offline: {condition: 'offline'},
     failed: {condition: 'failed'},
   },
-  MyRoom: {usual: {steps: [{pressNamed: /^Raum 1/}, {press: 'staff.myRoom.start'}]}, choose: {in: 'crowded'}},
+  MyRoom: {usual: {}, chosen: {steps: [{pressNamed: /^Raum 1/}, {press: 'staff.myRoom.start'}]}},
   StaffChat: {
     usual: {},
     thread: {withParam: 'threadId'},

@@ -58,7 +58,7 @@ export const WRITES: Record<Screen, Write[] | string> = {
     {press: ['staff.board.do.done']},
     {from: 'walkIn', fill: [type('Eva Roth', 'staff.board.walkIn.name')], press: [/^Add$/]},
   ],
-  MyRoom: [{press: ['staff.myRoom.doneAndNext']}],
+  MyRoom: [{from: 'chosen', press: ['staff.myRoom.doneAndNext']}],
   StaffChat: [{from: 'thread', fill: [type('Bis gleich', 'staff.chat.reply')], press: [/^Send$/]}],
   Appointments: [{from: 'booking', press: ['staff.appointments.checkIn']}],
   Prescriptions: [{press: ['staff.inbox.askForCard']}],
