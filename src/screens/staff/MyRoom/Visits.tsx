@@ -61,9 +61,7 @@ export function Visits({queue, queues, room, onChangeRoom}: Props): ReactElement
         ))}
         <Menu
           label={t('myRoom.more')}
-          text={t('myRoom.more')}
           icon="more-horizontal"
-          variant="secondary"
           disabled={disabled}
           items={[
             {label: t('myRoom.onlyDone'), icon: 'check', onPress: () => actions.end(ticket, 'done')},
