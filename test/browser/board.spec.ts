@@ -140,7 +140,8 @@ test('a row tells why someone came and how long they have waited; its dialog has
   const {token, walkIn} = await practiceWith(server);
   await walkIn('Anna', {reason: 'Krankschreibung', note: 'Rollstuhl', phone: '040 123456'});
   await walkIn('Bernd');
-  server.clock.advance(12 * MINUTE);
+  // Clear of the full minute, since the page only estimates the server’s time.
+  server.clock.advance(12.2 * MINUTE);
   const {page, row, dialog, shows} = boardOn(await open.desk('/staff/board', {token}));
   await expect(row('A01')).toContainText(/Anna.*Sick note · Rollstuhl.*Here.*12.min/);
   await expect(row('A01').getByRole('img')).toHaveCount(0);
