@@ -47,7 +47,9 @@ async function backUpIfDue(services: Services, folder: string, kind: Kind): Prom
   const {madeAt = 0} = backupsIn(folder).find(backup => backup.kind === kind && backup.madeAt <= now) ?? {};
   const isNewPeriod = Math.floor(now / RHYTHM[kind].every) > Math.floor(madeAt / RHYTHM[kind].every);
   const removal = await readState(database.db, 'removal');
-  if (!isNewPeriod && !(kind === 'hourly' && removal && removal.at >= madeAt)) return;
+  // One from the future was noted under a wrong clock, and no backup could ever be newer.
+  const followsRemoval = kind === 'hourly' && removal && removal.at >= madeAt && removal.at <= now;
+  if (!isNewPeriod && !followsRemoval) return;
 
   // A damaged database must not push the good backups out.
   if (isNewPeriod) await database.check();
@@ -97,7 +99,7 @@ export const automaticBackups: Pick<Feature, 'consumers' | 'jobs'> = {
       ? [
           consumer({
             name: 'backups',
-            events: ['removed', 'device_erasing', 'practice_deleted'],
+            events: ['removed', 'device_erasing', 'practice_deleted', 'clock_corrected'],
             deliver: () => database.write(db => saveState(db, 'removal', {at: clock()})),
           }),
         ]

@@ -30,7 +30,7 @@ export interface Events {
   removed: Nothing;
   /** The data has come from a backup. */
   restored: {madeAt: Instant; hasBookings: boolean};
-  /** The clock had jumped ahead, and is right again. What was made meanwhile has been dated back. */
+  /** The clock was ahead, and has been set back. After a jump that was seen, what was made meanwhile is dated back. */
   clock_corrected: Nothing;
 }
 

@@ -1,6 +1,7 @@
 // Reads are counted in memory, and so in each process by itself: a count in the database would cost more than they do.
 import {LRUCache} from 'lru-cache';
 import {MINUTE, SECOND, type Instant} from '#common/domain/time';
+import type {Claims} from '#server/adapters/crypto/tokens';
 import {isLoopback} from '#server/config';
 import {perServer} from '#server/core/perServer';
 import type {AnyRequest} from '#server/core/feature';
@@ -18,10 +19,15 @@ export interface Reader {
 }
 
 /** Staff are not counted with the patients on their Wi-Fi. A device id costs nothing, so patients count by address. */
-export function readerOf({caller, address, params}: Pick<AnyRequest, 'caller' | 'address' | 'params'>): Reader {
+export function readerOf(
+  {caller, address, params}: Pick<AnyRequest, 'caller' | 'address' | 'params'>,
+  claims?: Claims,
+): Reader {
   const isExempt = isLoopback(address);
   if ('accountId' in caller) return {key: caller.accountId, isExempt};
   if (caller.kind === 'display') return {key: caller.displayId, isExempt};
+  // Their sockets also carry public views.
+  if (claims) return {key: 'displayId' in claims ? claims.displayId : claims.sid, isExempt};
   return {key: isExempt ? `${address} ${params.code}` : address, isExempt};
 }
 

@@ -26,6 +26,8 @@ const MOST_WAITING_MESSAGES = 4 * LIVE_LIMITS.topics;
 /** A socket that found no place has this long to show a token. */
 const TIME_TO_SHOW_TOKEN = 2 * SECOND;
 const MOST_WITHOUT_PLACE = 500;
+const MOST_OF_AN_ADDRESS = 500;
+const MOST_OF_A_PRACTICE = 100;
 const PING = JSON.stringify({ping: true} satisfies ClientMessage);
 const PONG = JSON.stringify({pong: true} satisfies ServerMessage);
 const STALE_PONG = JSON.stringify({pong: true, stale: true} satisfies ServerMessage);
@@ -121,7 +123,9 @@ class Connection implements Subscriber {
 
   private findPlace({claims}: Credentials): boolean {
     const {places, withoutPlace} = this.context;
-    if (claims?.practiceId && this.isOpen) this.freePlace ??= places.withToken.takePlace(this.address);
+    // By practice, since anybody on the Wi-Fi can sign up and get a token.
+    if (claims?.practiceId && this.isOpen)
+      this.freePlace ??= places.withToken.takePlace(this.address, claims.practiceId);
     if (this.freePlace) withoutPlace.delete(this.socket);
     return this.freePlace !== undefined;
   }
@@ -185,7 +189,7 @@ class Connection implements Subscriber {
       address: this.address,
       services,
     };
-    this.reader = readerOf(request);
+    this.reader = readerOf(request, credentials.claims);
     readLimitsOf(services).count(this.reader);
     const practiceId = await practiceOf(endpoint, request);
     if (request.caller.kind === 'staff') await noteStaffSource(services, practiceId, this.address);
@@ -217,7 +221,7 @@ export async function serveLive(
   for (const endpoint of endpoints) {
     if (endpoint.route.live && 'run' in endpoint) topics.on('GET', endpoint.route.path, () => {}, endpoint);
   }
-  const places = {anyone: new SocketCount(), withToken: new SocketCount()};
+  const places = {anyone: new SocketCount(MOST_OF_AN_ADDRESS), withToken: new SocketCount(MOST_OF_A_PRACTICE)};
   const context: LiveContext = {services, hub, topics, databaseAnswers: true, places, withoutPlace: new Set()};
   const connections = new Set<Connection>();
   const heartbeat = setInterval(() => void forAll(connections, 'beat'), HEARTBEAT).unref();

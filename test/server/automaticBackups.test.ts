@@ -5,6 +5,7 @@ import {DAY, HOUR, MINUTE} from '#common/domain/time';
 import {readMasterKey} from '#server/adapters/crypto/masterKey';
 import {readArchive} from '#server/backup/archive';
 import {backupsIn} from '#server/db/backupFolder';
+import {confirmClock} from '#server/jobs/clockWatch';
 import {newDatabaseUrl, testServer} from '#test/support/onBothDatabases';
 import {runCommand} from '#test/support/process';
 import {scratchFolder} from '#test/support/scratchFolder';
@@ -150,13 +151,102 @@ test('a clock that jumps a year ahead and back destroys nothing, repeats no numb
 
 test('after ten days the 24-hour records go at once, and the calendar when nobody has objected', async () => {
   const {server, join, pass} = await practiceWithBackups({clockJumps: true});
-  for (let step = 0; step < 14; step++) await pass(2.8 * DAY);
+  server.clock.advance(39 * DAY);
+  await server.services.database.write(db => confirmClock(db, server.clock.now()));
+  await pass(MINUTE);
   const count = async table => (await server.services.database.db.selectFrom(table).selectAll().execute()).length;
   expect(await count('bookings')).toBe(1);
   await join('Anna');
   await pass(10 * DAY);
   expect([await count('tickets'), await count('retiredNumbers'), await count('bookings')]).toEqual([0, 1, 1]);
-  await pass(2 * DAY);
-  await pass(DAY + MINUTE);
+  for (let step = 0; step < 4; step++) await pass(19 * HOUR);
   expect([await count('retiredNumbers'), await count('bookings')]).toEqual([0, 0]);
+});
+
+test('a running server also notices a jump of two days, and keeps the bookings that it hides', async () => {
+  const {server, admin, code, queueId, pass} = await practiceWithBackups({clockJumps: true});
+  const today = {from: '2027-02-01', until: '2027-02-01', weekdays: [1], startTime: '15:00', endTime: '15:15'};
+  const [slot] = (await admin.post('/slots/series', {queueId, ...today, minutes: 15})).items;
+  const patient = server.patient();
+  await patient.post(`/slots/${slot.id}/book`, {name: 'Ben'});
+  await pass(MINUTE);
+  await pass(2 * DAY);
+  expect(server.log.join()).toMatch(/The clock went from 2027-02-01.* to 2027-02-03/);
+  await pass(-2 * DAY);
+  expect((await patient.get(`/practices/${code}/bookings`)).items).toMatchObject([{name: 'Ben'}]);
+});
+
+test('whoever joined under a clock that was hours ahead, in its tomorrow, comes onto the board', async () => {
+  const {admin, join, pass} = await practiceWithBackups({clockJumps: true});
+  await pass(22 * HOUR);
+  await join('Ben');
+  await pass(-22 * HOUR);
+  expect((await admin.get('/tickets')).items).toMatchObject([{patientName: 'Ben', state: 'waiting'}]);
+});
+
+test('a reminder that a wrong clock sent early goes again on the real eve', async () => {
+  const {server, code, patient, pass} = await practiceWithBackups({clockJumps: true});
+  const reminders = async () =>
+    (await patient.get(`/practices/${code}/cards`)).items.filter(({trigger}) => trigger === 'slot_tomorrow');
+  const untilEve = Date.parse('2027-03-14T17:00:00Z') - server.clock.now();
+  await pass(untilEve);
+  expect(await reminders()).toHaveLength(1);
+  await pass(-untilEve);
+  expect(await reminders()).toEqual([]);
+  await pass(untilEve);
+  expect(await reminders()).toHaveLength(1);
+});
+
+test('after a year ahead, a new schedule fills the real days, an invitation ends in time, and backups rest', async () => {
+  const {server, admin, code, queueId, backups, pass} = await practiceWithBackups({clockJumps: true});
+  const {id} = await admin.post('/members', {email: 'neu@praxis.example', role: 'staff'});
+  await pass(364 * DAY);
+  const later = await server.signIn(admin.email);
+  await later.put(`/queues/${queueId}/schedule`, {week: [{weekday: 2, from: '08:00', until: '08:30', minutes: 15}]});
+  await later.post(`/members/${id}/invitation`);
+  await later.patch(`/members/${id}`, {role: 'staff'});
+  await pass(MINUTE);
+  await pass(-364 * DAY);
+
+  const {items} = await admin.get('/members');
+  expect(items.find(member => member.id === id).invitation.endsAt).toMatch(/^2027-02-15/);
+  await pass(MINUTE);
+  const settled = backups('hourly');
+  await pass(MINUTE);
+  expect(backups('hourly')).toEqual(settled);
+  const {fillFrom} = await server.services.database.db.selectFrom('schedules').select('fillFrom').executeTakeFirst();
+  expect(fillFrom).toMatch(/^2028-02/);
+  expect((await server.nobody.get(`/practices/${code}/slots?from=2027-02-02&until=2027-02-02`)).items).toHaveLength(2);
+});
+
+test("the desk's cancellation and a withdrawn link are each followed by a backup", async () => {
+  const {admin, code, patient, backups, pass} = await practiceWithBackups();
+  const [{id}] = (await patient.get(`/practices/${code}/bookings`)).items;
+  await pass(MINUTE);
+  for (const act of [
+    () => admin.post(`/practices/${code}/contacts/${id}/new-link`),
+    () => admin.delete(`/bookings/${id}`),
+  ]) {
+    await pass(MINUTE);
+    const [before] = backups('hourly');
+    await act();
+    await pass(MINUTE);
+    expect(backups('hourly')[0].madeAt).toBeGreaterThan(before.madeAt);
+  }
+});
+
+test('what outlives a booking or a request is in the hourly backup, but not in the daily one', async () => {
+  const {server, id: practiceId, queueId, backups, countsIn, pass} = await practiceWithBackups();
+  const row = {id: 'gone', practiceId, expiresAt: server.clock.now() + 14 * DAY};
+  const copy = {...row, bookingId: 'gone', queueId, start: row.expiresAt, minutes: 15, isEntered: true};
+  await server.services.database.write(async db => {
+    await db.insertInto('calendarCopies').values(copy).execute();
+    await db
+      .insertInto('endings')
+      .values({...row, finished: true})
+      .execute();
+  });
+  await pass(DAY);
+  expect(await countsIn(backups('hourly')[0])).toMatchObject({calendarCopies: 1, endings: 1});
+  expect(Object.keys(await countsIn(backups('daily')[0])).join()).not.toMatch(/calendarCopies|endings/);
 });

@@ -112,6 +112,7 @@ test('one address cannot mail one stranger after another, nor keep reception out
   for (const attempt of ['known', 'unknown'])
     expect(await device(0).get(`/auth/code/${attempt}`)).toEqual({mail: null});
   const body = {email: admin.email, code: await server.mailbox.takeCode(admin.email), askedWith: 'known'};
+  await statuses(10, () => device(0).request('POST', '/auth/verify', {email: admin.email, code: '00000000'}, WIFI));
   expect((await server.nobody.request('POST', '/auth/verify', body, WIFI)).status).toBe(200);
 });
 

@@ -2,6 +2,7 @@ import {TRIGGERS} from '#common/contract/cards';
 import {countedReminderRoutes} from '#common/contract/reminders';
 import {workflowRoutes} from '#common/contract/workflows';
 import {byId, consumer, implement, type Feature} from '#server/core/feature';
+import {takeBackEarlyReminders} from './earlyReminders';
 import {hasRuleFor, runWorkflows} from './engine';
 import {remindAndCount} from './remindNow';
 import {
@@ -31,6 +32,7 @@ export const workflows: Feature = {
   ],
   listeners: {
     practice_created: addDefaultWorkflows,
+    clock_corrected: takeBackEarlyReminders,
     call_withdrawn: withdrawSent,
     ticket_deleted: withdrawSent,
     queue_deleting: (scope, {queueId}) => disableRulesOfQueue(scope, queueId),

@@ -61,6 +61,48 @@ describe('caps', () => {
     expect(smsSentences().at(-1)).toMatch(/^Sie sind dran/);
   });
 
+  test("nor do their alerts use up the day, so the desk's own message still goes", async () => {
+    const {server, admin, code, queueId, gateway, addCaller, addSlots, settle, smsSentences} = await texting({
+      env: {SMS_DAILY_LIMIT: '4'},
+    });
+    await addCaller({phone: null, presence: 'here'});
+    const [slot] = await addSlots({from: FRIDAY});
+    const booking = await admin.post(`/slots/${slot.id}/book`, {name: 'Anna'});
+    for (const digit of [3, 4, 5, 6]) {
+      const phone = `+49171392000${digit}`;
+      await server.patient().post('/tickets', {queueId, patientName: 'x', phone, presence: 'home', travelMinutes: 60});
+    }
+    await settle();
+    expect(gateway.tries).toHaveLength(3);
+    await admin.patch(`/practices/${code}/contacts/${booking.id}`, {phone: MOBILE});
+    await settle();
+    expect(smsSentences()).toHaveLength(1);
+  });
+
+  test('one network address orders a fifth of the day, and others are still confirmed', async () => {
+    const {server, queueId, gateway, settle} = await texting({env: {SMS_DAILY_LIMIT: '10', TRUST_PROXY: 'loopback'}});
+    const join = (digit: number, address: string) => {
+      const ticket = {queueId, patientName: 'x', phone: `+49171392000${digit}`, presence: 'here'};
+      return server.patient().request('POST', '/tickets', ticket, {'x-forwarded-for': address});
+    };
+    for (const digit of [3, 4, 5, 6, 7]) await join(digit, '203.0.113.66');
+    await settle();
+    expect(gateway.tries).toHaveLength(2);
+    await join(1, '198.51.100.9');
+    await settle();
+    expect(gateway.textsTo(MOBILE)).toHaveLength(1);
+  });
+
+  test('a record that is given one number after another gets ten messages in all', async () => {
+    const {admin, code, gateway, addCaller, settle} = await texting();
+    const {id} = await addCaller({phone: null, presence: 'here'});
+    for (let ending = 10; ending < 22; ending++) {
+      await admin.patch(`/practices/${code}/contacts/${id}`, {phone: `+4917139200${ending}`});
+      await settle();
+    }
+    expect(gateway.tries).toHaveLength(10);
+  });
+
   test('the spellings of one mailbox share its twenty mails', async () => {
     const {server, addCaller, settle} = await texting();
     for (let count = 0; count < 21; count++)

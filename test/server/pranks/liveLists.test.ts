@@ -2,6 +2,7 @@ import {once} from 'node:events';
 import {expect, test} from 'vitest';
 import {WebSocket} from 'ws';
 import {LIVE_LIMITS} from '#common/contract/live';
+import {READ_LIMITS, readLimitsOf} from '#server/http/readLimits';
 import {HOME, outcomeOf, PHONE, practiceBehindProxy, tally, WIFI} from './practice';
 
 const LONGEST = '😀'.repeat(1000);
@@ -64,7 +65,7 @@ test('any view over 2 MB ends its own topic only, and is still given over HTTP',
   expect((await admin.get(`/${path}`)).items).toHaveLength(501);
 });
 
-test('patients who use up the sockets of the Wi-Fi keep out neither the desk nor the TV', async () => {
+test('patients who use up the sockets and reads of the Wi-Fi keep out neither the desk nor the TV', async () => {
   const {server, admin, pairTv, code} = await practiceBehindProxy();
   const sockets = [];
   async function open() {
@@ -77,11 +78,18 @@ test('patients who use up the sockets of the Wi-Fi keep out neither the desk nor
     const socket = await open();
     socket.send(JSON.stringify({...credential, subscribe: `practices/${code}`}));
     const [answer] = await Promise.race([once(socket, 'message'), once(socket, 'close')]);
-    return typeof answer === 'number' ? answer : JSON.parse(String(answer)).view.code;
+    return typeof answer === 'number' ? answer : JSON.parse(String(answer)).view?.code;
   }
   const tvToken = await pairTv();
   while (sockets.length < 500) await open();
+  const wifi = {key: WIFI['x-forwarded-for'], isExempt: false};
+  for (let read = 0; read < READ_LIMITS.aMinute; read++) readLimitsOf(server.services).count(wifi);
+  expect((await server.nobody.request('GET', `/practices/${code}`, undefined, WIFI)).status).toBe(429);
   expect(await firstAnswer({deviceId: crypto.randomUUID()})).toBe(1013);
+  // One of them has signed up with a practice of their own.
+  const {token} = (await server.createPractice()).admin;
+  for (let count = 0; count < 100; count++) expect(await firstAnswer({token})).not.toBe(1013);
+  expect(await firstAnswer({token})).toBe(1013);
   expect([await firstAnswer({token: admin.token}), await firstAnswer({token: tvToken})]).toEqual([code, code]);
   sockets.forEach(socket => socket.terminate());
 });

@@ -66,6 +66,7 @@ export async function cancelByPractice(scope: Scope, standing: BookingRow): Prom
   await removeCards(scope, booking);
   await forgetAnswersAbout(scope, [booking.id]);
   await tellPatient(scope, booking, 'cancelled');
+  await scope.emit({type: 'removed'});
   return updateBooking(scope, booking, {
     state: 'cancelled',
     sequence: booking.sequence + 1,

@@ -40,7 +40,8 @@ declare module '#server/db/tables' {
   }
 }
 
-inBackups('importedRows', 'with its booking');
+inBackups('imports', 'not daily');
+inBackups('importedRows', 'not daily');
 
 export type ImportRow = Row<'imports'>;
 

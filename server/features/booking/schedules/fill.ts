@@ -72,6 +72,18 @@ export async function fillSchedules({store, database}: Services, practiceId: str
   while (await store.read(practiceId, dueSchedule)) await throttled(database, () => store.write(practiceId, step));
 }
 
+/** A calendar that was filled under a clock far ahead has lost its real days, or never had them. */
+export async function refillAfterWrongClock(scope: Scope): Promise<void> {
+  const today = todayOf(scope);
+  const beyondAnyHorizon = addDays(today, DAYS_AHEAD + 31);
+  for (const {id, fillFrom, weeks} of await scope.allRows('schedules')) {
+    if (fillFrom <= beyondAnyHorizon) continue;
+    // A week that was saved under that clock began on its today, and has replaced those before.
+    const fromToday = weeks.map((one, place) => (place === 0 && one.from > today ? {...one, from: today} : one));
+    await scope.updateRow('schedules', id, {weeks: JSON.stringify(fromToday), fillFrom: today, dueAt: 0});
+  }
+}
+
 export const keepFilled: Job = {
   name: 'schedules',
   every: 5 * SECOND,

@@ -3,7 +3,7 @@ import {iso} from '#common/domain/time';
 import {byId, implement, type Feature} from '#server/core/feature';
 import {found} from '#server/core/refusal';
 import {markSchedulesDue, setWeek, takeKindOutOfSchedules} from './changes';
-import {fillSchedules, keepFilled} from './fill';
+import {fillSchedules, keepFilled, refillAfterWrongClock} from './fill';
 import {matchFreedTime} from './matchSlots';
 import {listOutside, timesOutside} from './outside';
 import {scheduleView} from './rows';
@@ -34,6 +34,7 @@ export const schedules: Feature = {
   listeners: {
     kind_deleting: (scope, {kindId}) => takeKindOutOfSchedules(scope, kindId),
     closed_days_changed: markSchedulesDue,
+    clock_corrected: refillAfterWrongClock,
     scheduled_time_freed: matchFreedTime,
   },
   jobs: [keepFilled],

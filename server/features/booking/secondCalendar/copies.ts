@@ -24,7 +24,7 @@ declare module '#server/db/tables' {
   }
 }
 
-inBackups('calendarCopies', 'with its booking');
+inBackups('calendarCopies', 'not daily');
 
 export async function saveCopy(scope: Scope, id: string, time: QueueTime, isEntered: boolean): Promise<void> {
   const {queueId, start, minutes} = time;

@@ -90,7 +90,9 @@ export async function issueCode(
   const isFlooded = await countUse(db, keys, now, mailsTo(email));
   if (isFlooded && open.some(code => code.isLong && code.expiresAt > now + CODE_LIFETIME / 2)) return;
 
-  const isLong = isFlooded || open.length >= MOST_SHORT_CODES || (await isGuessedAt(services, transaction, email));
+  // Past its allowance an address gets codes that belong to no attempt, so anybody on it could use up a short one's tries.
+  const isUnderFlood = isFlooded || asksTooOften || open.length >= MOST_SHORT_CODES;
+  const isLong = isUnderFlood || (await isGuessedAt(services, transaction, email));
   const code = Array.from({length: CODE_DIGITS[isLong ? 'long' : 'short']}, () => randomInt(10)).join('');
   const replaced = open.find(({isOwn, isLong}) => isOwn && !isLong);
   if (replaced) await db.deleteFrom('signInCodes').where('id', '=', replaced.id).execute();

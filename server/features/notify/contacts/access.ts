@@ -78,4 +78,5 @@ export async function unlinkDevices(scope: Scope, contactId: string, which: Whic
 export async function renewLink(scope: Scope, contactId: string, which: Which): Promise<void> {
   await scope.updateRow('contacts', contactId, newToken(scope, contactId));
   await unlinkDevices(scope, contactId, which);
+  await scope.emit({type: 'removed'});
 }

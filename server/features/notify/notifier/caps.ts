@@ -2,18 +2,30 @@
 import {isUrgent, type TextChannel, type Topic} from '#common/domain/notifications/channels';
 import {DAY} from '#common/domain/time';
 import type {Services} from '#server/core/services';
-import {countUse} from '#server/db/counters';
+import {countUse, type Allowance} from '#server/db/counters';
 import type {Db} from '#server/db/tables';
 import {notifierSettings} from './settings';
 
 /** From all practices together. Messages about a turn are counted apart, so that no others can use up a call. */
 const MOST_A_DAY_TO_ONE: Record<TextChannel, number> = {sms: 10, mail: 20};
-/** Of a practice's day. Strangers can order confirmations at will, and must leave enough for calls and cancellations. */
-const SHARE_OF_ONLINE_CONFIRMATIONS = 0.5;
+/** Of a practice's day. Strangers can order some messages at will, and must leave enough for those that staff send. */
+const SHARES = {confirmations: 0.5, automatic: 0.75, source: 0.2};
+/** These follow from a patient's own record, with nobody at the desk doing anything. */
+const AUTOMATIC: readonly Topic[] = [
+  'confirmed',
+  'leave_now',
+  'leave_later',
+  'delayed',
+  'reminder',
+  'earlier_slot',
+  'request_expired',
+];
 
 /** `anna+1@` and `an.na@` usually end in one mailbox. */
 const mailboxOf = (address: string): string =>
   address.toLowerCase().replace(/^[^@]+(?=@)/, name => name.replace(/\+.*|\./g, ''));
+
+type Cap = Omit<Allowance, 'window'>;
 
 interface Sending {
   channel: TextChannel;
@@ -22,22 +34,31 @@ interface Sending {
   practiceId: string;
   /** A patient's device made the record, and not the desk. */
   madeOnline?: boolean;
+  /** The address that it came from, unless that is the practice's own. */
+  sourceRef?: string;
+  /** Its patient can give it one address after another, and each is sent the news again. */
+  recordId?: string;
 }
 
 /** Counts one message. The narrowest cap comes first, so that a flood that it stops cannot use up the practice's day. */
 export async function isWithinCaps(
   {keys, clock, config, log}: Services,
   db: Db,
-  {channel, to, topic, practiceId, madeOnline}: Sending,
+  {channel, to, topic, practiceId, madeOnline, sourceRef, recordId}: Sending,
 ): Promise<boolean> {
   const most = notifierSettings(config).dailyLimits[channel];
-  const confirmations = {
-    key: `${channel} confirmations from ${practiceId}`,
-    most: Math.ceil(most * SHARE_OF_ONLINE_CONFIRMATIONS),
-  };
+  const ofOne = (who: string): Cap => ({key: `${channel} ${who} ${isUrgent(topic)}`, most: MOST_A_DAY_TO_ONE[channel]});
+  const share = (name: keyof typeof SHARES, of = practiceId): Cap => ({
+    key: `${channel} ${name} from ${of}`,
+    most: Math.ceil(most * SHARES[name]),
+  });
+  const isOrdered = madeOnline && AUTOMATIC.includes(topic);
   const caps = {
-    recipient: {key: `${channel} to ${mailboxOf(to)} ${isUrgent(topic)}`, most: MOST_A_DAY_TO_ONE[channel]},
-    ...(madeOnline && topic === 'confirmed' && {confirmations}),
+    recipient: ofOne(`to ${mailboxOf(to)}`),
+    ...(recordId && {record: ofOne(`about ${recordId}`)}),
+    ...(isOrdered && sourceRef && {source: share('source', sourceRef)}),
+    ...(isOrdered && topic === 'confirmed' && {confirmations: share('confirmations')}),
+    ...(isOrdered && {automatic: share('automatic')}),
     practice: {key: `${channel} from ${practiceId}`, most},
   };
   for (const [cap, allowance] of Object.entries(caps)) {

@@ -9,6 +9,7 @@ import {
 import {RetryLater, type Delivery} from '#server/core/feature';
 import type {Services} from '#server/core/services';
 import type {Scope} from '#server/db/scope';
+import {foreignOrigins} from '#server/features/identity';
 import {contactOf, linkOf, type Contact} from '../contacts/contacts';
 import {sendPush} from '../push/deliver';
 import {textAddressesOf} from './addresses';
@@ -56,7 +57,8 @@ async function sendLetter(
   const mayGo =
     notification.addressRef === addressRef ||
     (await services.store.write(notification.practiceId, async scope => {
-      const isWithin = await isWithinCaps(services, scope.shared, {...notification, channel, to: letter.to});
+      const [sourceRef] = await foreignOrigins(scope, [notification.contactId]);
+      const isWithin = await isWithinCaps(services, scope.shared, {...notification, channel, to: letter.to, sourceRef});
       if (isWithin) await scope.updateRow('notifications', notification.id, {addressRef});
       return isWithin;
     }));

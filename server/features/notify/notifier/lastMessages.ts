@@ -106,7 +106,9 @@ async function send(
   const mayGo =
     counted === channel ||
     (await services.store.transaction(async ({db}) => {
-      const isWithin = await isWithinCaps(services, db, {channel, to, practiceId, topic: occasion.topic});
+      const {topic} = occasion;
+      const madeOnline = topic === 'request_expired';
+      const isWithin = await isWithinCaps(services, db, {channel, to, practiceId, topic, madeOnline});
       if (isWithin) await db.updateTable('lastMessages').set({counted: channel}).where('id', '=', id).execute();
       return isWithin;
     }));

@@ -1,6 +1,7 @@
 import {createHash} from 'node:crypto';
 import {COPY_LASTS, type SentKind} from '#common/domain/requests/expiry';
 import {DAY, type Instant} from '#common/domain/time';
+import {inBackups} from '#server/db/retention';
 import type {Scope} from '#server/db/scope';
 import {countUnanswered} from './counts';
 
@@ -13,6 +14,8 @@ declare module '#server/db/tables' {
     endings: {id: string; practiceId: string; finished: boolean; expiresAt: Instant};
   }
 }
+
+inBackups('endings', 'not daily');
 
 interface Ending {
   id: string;

@@ -81,7 +81,7 @@ export const patientPrivacy: Words<typeof english> = {
     },
     kept: {
       title: 'Wie lange sie bleiben',
-      text: 'Wartenummern, Nachrichten, Anfragen und Formulare werden nach 24 Stunden gelöscht, Termine 24 Stunden nach ihrem Ende. Es bleiben nur anonyme Zahlen und Zeiten. Verschlüsselte Sicherungen des Betreibers können einen Termin länger enthalten. Was die Praxis in Ihre Patientenakte übernimmt, wird nach den Regeln dafür aufbewahrt. Nummer, Adresse und Link werden mit dem Eintrag gelöscht, zu dem sie gehören; eine letzte Nachricht dazu wird zuvor bis zu 24 Stunden lang versucht.',
+      text: 'Wartenummern, Nachrichten, Anfragen und Formulare werden nach 24 Stunden gelöscht, Termine 24 Stunden nach ihrem Ende. Es bleiben nur anonyme Zahlen und Zeiten. Ein gelöschter Termin bleibt noch bis zu 25 Stunden in den verschlüsselten stündlichen Sicherungen, länger nur nach einer Störung oder in einer Kopie, die der Betreiber angelegt hat. Was die Praxis in Ihre Patientenakte übernimmt, wird nach den Regeln dafür aufbewahrt. Nummer, Adresse und Link werden mit dem Eintrag gelöscht, zu dem sie gehören; eine letzte Nachricht dazu wird zuvor bis zu 24 Stunden lang versucht.',
     },
     held: {
       title: 'Wenn die Praxis geschlossen ist',

@@ -78,7 +78,7 @@ export const patientPrivacy = {
     },
     kept: {
       title: 'How long it is kept',
-      text: 'Tickets, messages, requests and forms are deleted after 24 hours, and appointments 24 hours after they end. Only anonymous counts and durations remain. The operator’s encrypted backups can hold an appointment for longer. What the practice copies into your medical record is kept under the rules for that record. Your number, address and link go with the record that they belong to; a last message about it is first tried for up to 24 hours.',
+      text: 'Tickets, messages, requests and forms are deleted after 24 hours, and appointments 24 hours after they end. Only anonymous counts and durations remain. A deleted appointment stays in the encrypted hourly backups for up to 25 more hours, and longer only after a fault or in a copy that the operator has made. What the practice copies into your medical record is kept under the rules for that record. Your number, address and link go with the record that they belong to; a last message about it is first tried for up to 24 hours.',
     },
     held: {
       title: 'When the practice is closed',

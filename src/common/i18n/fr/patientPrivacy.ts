@@ -81,7 +81,7 @@ export const patientPrivacy: Words<typeof english> = {
     },
     kept: {
       title: 'Durée de conservation',
-      text: 'Tickets, messages, demandes et formulaires sont supprimés après 24 heures, les rendez-vous 24 heures après leur fin. Seuls restent des nombres et des durées anonymes. Les sauvegardes chiffrées de l’exploitant peuvent contenir un rendez-vous plus longtemps. Ce que le cabinet reporte dans votre dossier médical suit les règles de ce dossier. Votre numéro, votre adresse et votre lien disparaissent avec l’élément auquel ils se rapportent ; l’envoi d’un dernier message est d’abord tenté pendant 24 heures au plus.',
+      text: 'Tickets, messages, demandes et formulaires sont supprimés après 24 heures, les rendez-vous 24 heures après leur fin. Seuls restent des nombres et des durées anonymes. Un rendez-vous supprimé reste encore 25 heures au plus dans les sauvegardes horaires chiffrées, et plus longtemps seulement après une panne ou dans une copie faite par l’exploitant. Ce que le cabinet reporte dans votre dossier médical suit les règles de ce dossier. Votre numéro, votre adresse et votre lien disparaissent avec l’élément auquel ils se rapportent ; l’envoi d’un dernier message est d’abord tenté pendant 24 heures au plus.',
     },
     held: {
       title: 'Quand le cabinet est fermé',

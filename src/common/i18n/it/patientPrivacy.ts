@@ -81,7 +81,7 @@ export const patientPrivacy: Words<typeof english> = {
     },
     kept: {
       title: 'Per quanto vengono conservati',
-      text: 'Numeri, messaggi, richieste e moduli vengono cancellati dopo 24 ore, gli appuntamenti 24 ore dopo la fine. Restano solo conteggi e durate anonimi. I backup cifrati del gestore possono contenere un appuntamento più a lungo. Ciò che lo studio riporta nella cartella clinica segue le regole della cartella. Numero, indirizzo e link vengono cancellati con la voce a cui appartengono; prima si tenta per 24 ore al massimo l’invio di un ultimo messaggio.',
+      text: 'Numeri, messaggi, richieste e moduli vengono cancellati dopo 24 ore, gli appuntamenti 24 ore dopo la fine. Restano solo conteggi e durate anonimi. Un appuntamento cancellato resta nei backup orari cifrati per altre 25 ore al massimo, e più a lungo solo dopo un guasto o in una copia fatta dal gestore. Ciò che lo studio riporta nella cartella clinica segue le regole della cartella. Numero, indirizzo e link vengono cancellati con la voce a cui appartengono; prima si tenta per 24 ore al massimo l’invio di un ultimo messaggio.',
     },
     held: {
       title: 'Quando lo studio è chiuso',

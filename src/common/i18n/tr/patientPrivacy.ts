@@ -81,7 +81,7 @@ export const patientPrivacy: Words<typeof english> = {
     },
     kept: {
       title: 'Ne kadar saklanır',
-      text: 'Sıra numaraları, mesajlar, talepler ve formlar 24 saat sonra, randevular bitiminden 24 saat sonra silinir. Yalnızca anonim sayılar ve süreler kalır. İşletmecinin şifreli yedekleri bir randevuyu daha uzun süre içerebilir. Muayenehanenin hasta dosyanıza aktardıkları, dosya kurallarına göre saklanır. Numaranız, adresiniz ve bağlantınız ait oldukları kayıtla birlikte silinir; öncesinde son bir mesaj en fazla 24 saat boyunca denenir.',
+      text: 'Sıra numaraları, mesajlar, talepler ve formlar 24 saat sonra, randevular bitiminden 24 saat sonra silinir. Yalnızca anonim sayılar ve süreler kalır. Silinen bir randevu, şifreli saatlik yedeklerde en fazla 25 saat daha kalır; yalnızca bir arızadan sonra veya işletmecinin aldığı bir kopyada daha uzun kalabilir. Muayenehanenin hasta dosyanıza aktardıkları, dosya kurallarına göre saklanır. Numaranız, adresiniz ve bağlantınız ait oldukları kayıtla birlikte silinir; öncesinde son bir mesaj en fazla 24 saat boyunca denenir.',
     },
     held: {
       title: 'Muayenehane kapalıyken',
