@@ -1,6 +1,7 @@
 import {mkdir, readdir, rm, stat} from 'node:fs/promises';
 import {join} from 'node:path';
 import {DAY, HOUR, SECOND, type Instant} from '#common/domain/time';
+import {systemClock} from '#server/core/clock';
 import {consumer, type Feature, type Job} from '#server/core/feature';
 import type {Services} from '#server/core/services';
 import {SetupError} from '#server/core/setupError';
@@ -37,7 +38,7 @@ async function prune(folder: string, kind: Kind, now: Instant, doubt?: Doubt): P
 async function dropDrafts(folder: string): Promise<void> {
   for (const name of (await readdir(folder)).filter(one => /^(hourly|daily)-.*\.unfinished$/.test(one))) {
     const {mtimeMs = Infinity} = (await stat(join(folder, name)).catch(() => undefined)) ?? {};
-    if (Date.now() - mtimeMs > HOUR) await rm(join(folder, name), {force: true});
+    if (systemClock() - mtimeMs > HOUR) await rm(join(folder, name), {force: true});
   }
 }
 
