@@ -47,6 +47,7 @@ test('a sick day with 28 patients takes under 10 presses', async ({open, server}
   await inDialog(desk, 'Told: Renate Vogel').click();
   await inDialog(desk, 'Rebook: Otto Alt').click();
   await inDialog(desk, 'Wednesday, 3 February 2027, 08:00, Dr. Albers').click();
+  await expect(desk.getByRole('list', {name: 'Still to tell (1)'})).toContainText('Wed 3 Feb, 08:00');
   await inDialog(desk, 'Told: Otto Alt').click();
   await expect(heading(desk, 'Moved (28)')).toBeVisible();
   expect(presses).toBe(9);
