@@ -32,7 +32,8 @@ export const STAFF_SCENES: Record<StaffScreen, Scenes> = {
     offline: {condition: 'offline'},
     failed: {condition: 'failed'},
   },
-  MyRoom: {usual: {}, chosen: {steps: [{pressNamed: /^Raum 1/}, {press: 'staff.myRoom.start'}]}},
+  // Not Raum 1, whose visit the board's write ends.
+  MyRoom: {usual: {}, chosen: {steps: [{pressNamed: /^Raum 3/}, {press: 'staff.myRoom.start'}]}},
   StaffChat: {
     usual: {},
     thread: {withParam: 'threadId'},
