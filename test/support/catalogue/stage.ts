@@ -34,7 +34,8 @@ export async function stageIn(context: BrowserContext, practices: ReturnType<typ
   async function newPage() {
     await page?.close();
     page = await context.newPage();
-    page.on('request', request => unanswered.add(request));
+    // No screen waits for marking as read, and one that the last scene's page sent as it went never ends.
+    page.on('request', request => request.url().endsWith('/read') || unanswered.add(request));
     page.on('requestfinished', request => unanswered.delete(request));
     // A refusal whose body nobody reads never finishes.
     page.on('response', response => response.ok() || unanswered.delete(response.request()));
