@@ -148,7 +148,7 @@ test('Close the day names what will expire, and one press sends it again', async
   await expect(phone.getByRole('article')).toHaveText([/Eye doctor.*Expired, please send again/]);
   await expectAccessible(phone);
   await button(phone, 'Send again').click();
-  await expect(phone.getByRole('article')).toHaveText([/Eye doctor.*delivered on Monday/]);
+  await expect(phone.getByRole('article')).toHaveText([/Eye doctor.*delivered on Mon 8 Feb, 7:30/]);
   const monday = await open.desk('/staff/inbox', {token: (await atDesk()).token});
   await expect(monday.getByText('Referral: 1 request expired unanswered')).toBeVisible();
   await button(monday, 'Noted').click();
@@ -223,6 +223,8 @@ test('closed for over 7 days, it names the covering practice and keeps a draft',
   await phone.getByLabel('Which medicine do you need?').fill('Ibuprofen 400');
   await button(phone, 'Keep as draft').click();
 
+  // An open page might hear of the server's jump before its own, and take the two together.
+  await phone.goto('/health');
   await letTimePass(server, [phone], 16 * DAY + 14 * HOUR);
   await phone.goto(`/p/${code}/prescription`);
   await expect(phone.getByLabel('Which medicine do you need?')).toHaveValue('Ibuprofen 400');

@@ -1,6 +1,7 @@
 import {create} from 'zustand';
 import {staffLanguageFor, type Language} from '#common/domain/languages';
 import type {Country} from '#common/domain/practice/countries';
+import {pluralRulesFor} from '#common/platform/device/pluralRules';
 import {LATE_BUNDLES, PATIENT_BUNDLES, STAFF_BUNDLES} from './bundles';
 import {dictionaryOf, sentence, type Dictionary} from './dictionary';
 import type {words as patientWords} from './en';
@@ -35,7 +36,7 @@ function translationsFor(language: Language, country: Country): Translations {
     card: patient.get(`common.country.${country}.card`),
     referral: patient.get(`common.country.${country}.referral`),
   };
-  const plurals = new Intl.PluralRules(language);
+  const plurals = pluralRulesFor(language);
   const say = (dictionary: Dictionary, key: string, values?: Values): string | undefined =>
     sentence(dictionary, plurals, key, {...papers, ...values});
   return {

@@ -1,0 +1,1 @@
+export const pluralRulesFor = (language: string): Intl.PluralRules => new Intl.PluralRules(language);
