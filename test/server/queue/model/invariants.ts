@@ -66,7 +66,9 @@ export function expectQueuesInOrder({owners}: ModelPractice, {tickets, board}: S
     expect(queue.length).toBe(persons);
   }
   expect(tickets.map(({number}) => number)).toSatisfy(hasNoRepeats);
-  expect(tickets.filter(isActive).flatMap(({id}) => owners.get(id)?.client.deviceId ?? [])).toSatisfy(hasNoRepeats);
+  // A phone joins once. The appointments that it checks in are its family's, and stand beside that.
+  const joined = tickets.filter(ticket => isActive(ticket) && ticket.bookedFor === null);
+  expect(joined.flatMap(({id}) => owners.get(id)?.client.deviceId ?? [])).toSatisfy(hasNoRepeats);
 }
 
 /** `held` are the rooms that were marked busy today, or whose patient was erased, and that nobody has used since. */
