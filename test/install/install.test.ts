@@ -35,7 +35,7 @@ async function expectToInstallAndRun(source: string) {
   expect(await screen.until(view => view.state === 'called')).toMatchObject({roomName: 'Raum 2'});
 
   const page = String(await nobody.get(`/p/${code}`));
-  const script = /<script[^>]* src="([^"]+)"/.exec(page)[1];
+  const script = /<script type="module"[^>]* src="([^"]+)"/.exec(page)[1];
   expect((await nobody.request('GET', script)).headers.get('content-type')).toContain('javascript');
   // The poster needs the late-loaded libraries and the font.
   expect(String(await admin.get('/practice/poster'))).toMatch(/^%PDF/);
