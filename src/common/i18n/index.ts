@@ -1,12 +1,12 @@
 import {create} from 'zustand';
 import {staffLanguageFor, type Language} from '#common/domain/languages';
 import type {Country} from '#common/domain/practice/countries';
-import {pluralRulesFor} from '#common/platform/device/pluralRules';
 import {LATE_BUNDLES, PATIENT_BUNDLES, STAFF_BUNDLES} from './bundles';
 import {dictionaryOf, sentence, type Dictionary} from './dictionary';
 import type {words as patientWords} from './en';
 import type {words as lateWords} from './en/late';
 import type {words as staffWords} from './en/staff';
+import {pluralRulesFor} from './pluralRules';
 import type {KeyOf, Translate, Values} from './words';
 
 export type PatientKey = KeyOf<typeof patientWords> | KeyOf<typeof lateWords>;
