@@ -3,8 +3,8 @@ import type {Log} from '#server/core/log';
 import {invalidInput, Refusal} from '#server/core/refusal';
 import {faultOf} from '#server/db/faults';
 
-/** A full disk, or a database that is down or restarting: nothing was saved, and trying again may work. */
-const TRANSIENT_CODES = /^(SQLITE_(FULL|IOERR|BUSY)|ECONN|EPIPE|ETIMEDOUT|ENOENT|ENOSPC|08|53|57P|40001|40P01)/;
+/** A database that is busy, down or restarting: nothing was saved, and trying again may work. `faultOf` knows the disk's errors. */
+const TRANSIENT_CODES = /^(SQLITE_BUSY|ECONN|EPIPE|ETIMEDOUT|ENOENT|08|53|57P|40001|40P01)/;
 const TRANSIENT_MESSAGES =
   /^(Connection terminated|timeout exceeded when trying to connect|Client has encountered a connection error)/;
 
