@@ -1,5 +1,6 @@
 import {randomUUID} from 'node:crypto';
 import {addressOf, HEADERS, type Input, type Route, type StaffAnswer} from '#common/contract/route';
+import type {Person} from './people';
 
 /** Rejects on a refusal. A patient's answers hold less than their type says; the demo reads only their ids. */
 export type Api = <R extends Route>(route: R, input: Input<R>) => Promise<StaffAnswer<R>>;
@@ -16,7 +17,15 @@ export function apiOf(url: string, headers: Record<string, string> = {}): Api {
   };
 }
 
-export const withToken = (url: string, token: string): Api => apiOf(url, {authorization: `Bearer ${token}`});
+export const withToken = (url: string, token: string): Api =>
+  apiOf(url, {authorization: `Bearer ${token}`, 'accept-language': 'de'});
 
-export const newPatient = (url: string, language = 'de'): Api =>
-  apiOf(url, {[HEADERS.device]: randomUUID(), 'accept-language': language});
+export interface Patient extends Person {
+  deviceId: string;
+  phone: Api;
+}
+
+export function withPhone(url: string, person: Person): Patient {
+  const deviceId = randomUUID();
+  return {...person, deviceId, phone: apiOf(url, {[HEADERS.device]: deviceId, 'accept-language': person.language})};
+}

@@ -14,6 +14,7 @@ import {apiOf, withToken, type Api} from './api';
 import {playMorning} from './morning';
 import {startPhone} from './phone';
 import {createSamplePractice} from './samplePractice';
+import {fillWeek} from './week';
 
 const EMAIL = 'demo@praxis.example';
 
@@ -56,11 +57,13 @@ async function runDemo(): Promise<void> {
     if (mail.id) phone.show({kind: 'Mail', ...mail});
     else console.log(`Mail to ${mail.to}: ${codeIn(mail) ?? mail.text}`);
   });
+  await fillWeek(practice, Date.now());
   await playMorning(practice);
 
   console.log(`The demo is running. Its data goes when you stop it with Ctrl+C.
   As a patient:  ${url}/p/${practice.code}
   As reception:  ${url}/staff, signing in as ${EMAIL}. The code is printed here.
+  As a doctor:   the same, then My room
   SMS and mail:  ${phone.url}, a make-believe phone`);
 }
 
