@@ -1,6 +1,7 @@
 import {HOUR, MINUTE} from '#common/domain/time';
 import {expect, test} from '#test/support/browser';
-import {conversation, letTimePass, storedOn, writeOnScreen} from '#test/support/chatScreens';
+import {conversation, storedOn, writeOnScreen} from '#test/support/chatScreens';
+import {letTimePass} from '#test/support/clocks';
 
 const TEXT = 'Are my blood results back?';
 

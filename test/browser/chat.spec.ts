@@ -1,6 +1,7 @@
 import {HOUR, MINUTE} from '#common/domain/time';
 import {expect, expectAccessible, PHONE, test} from '#test/support/browser';
-import {conversation, cutOffApi, letTimePass, storedOn, writeOnScreen} from '#test/support/chatScreens';
+import {conversation, cutOffApi, storedOn, writeOnScreen} from '#test/support/chatScreens';
+import {letTimePass} from '#test/support/clocks';
 import {button} from '#test/support/locators';
 import {ticketFor} from '#test/support/patientScreens';
 

@@ -3,7 +3,8 @@ import {DAY, HOUR, MINUTE, RETENTION} from '#common/domain/time';
 import {openCalendar} from '#test/support/appointments';
 import {chooseAndName} from '#test/support/bookingScreens';
 import {expect, test} from '#test/support/browser';
-import {askOnScreen, conversation, cutOffApi, letTimePass, storedOn, writeOnScreen} from '#test/support/chatScreens';
+import {askOnScreen, conversation, cutOffApi, storedOn, writeOnScreen} from '#test/support/chatScreens';
+import {letTimePass} from '#test/support/clocks';
 import {button, heading} from '#test/support/locators';
 import {joinOnScreen, practiceWithQueue} from '#test/support/patientScreens';
 

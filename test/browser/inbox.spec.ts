@@ -1,7 +1,8 @@
 import {INBOX_PAGE} from '#common/contract/inbox';
 import {DAY, HOUR} from '#common/domain/time';
 import {expect, expectAccessible, test} from '#test/support/browser';
-import {letTimePass, writeOnScreen} from '#test/support/chatScreens';
+import {writeOnScreen} from '#test/support/chatScreens';
+import {letTimePass} from '#test/support/clocks';
 import {phonePhoto} from '#test/support/files';
 import {FRIDAY_EVENING, inboxPractice, MONDAY_OPENING} from '#test/support/inbox';
 import {button, inDialog} from '#test/support/locators';
@@ -223,8 +224,6 @@ test('closed for over 7 days, it names the covering practice and keeps a draft',
   await phone.getByLabel('Which medicine do you need?').fill('Ibuprofen 400');
   await button(phone, 'Keep as draft').click();
 
-  // An open page might hear of the server's jump before its own, and take the two together.
-  await phone.goto('/health');
   await letTimePass(server, [phone], 16 * DAY + 14 * HOUR);
   await phone.goto(`/p/${code}/prescription`);
   await expect(phone.getByLabel('Which medicine do you need?')).toHaveValue('Ibuprofen 400');

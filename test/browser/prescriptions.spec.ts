@@ -1,6 +1,7 @@
 import {HOUR, MINUTE} from '#common/domain/time';
 import {expect, expectAccessible, test} from '#test/support/browser';
-import {askOnScreen, letTimePass} from '#test/support/chatScreens';
+import {askOnScreen} from '#test/support/chatScreens';
+import {letTimePass} from '#test/support/clocks';
 import {button} from '#test/support/locators';
 
 test('staff ask for the card, decline with a reason, undo and copy', async ({open, server}) => {

@@ -1,6 +1,7 @@
 import {readFileSync} from 'node:fs';
 import {test as base, expect, type BrowserContext, type BrowserContextOptions, type Page} from '@playwright/test';
 import type axe from 'axe-core';
+import {settleClock} from './clocks';
 import {atHumanPace} from './pace';
 import {startTestServer, type TestServer} from './server';
 import {storedIn} from './stored';
@@ -13,16 +14,6 @@ export const DESK = {viewport: {width: 1440, height: 900}};
 interface Options extends BrowserContextOptions {
   /** Lets the test use `page.clock`. */
   movableClock?: boolean;
-}
-
-/**
- * Playwright installs its clock at first use. Under a running app, the date would read 1970 for a moment and the
- * events' times would start again, so it is installed before the first page or never.
- */
-async function settleClock({clock}: BrowserContext, movable: boolean) {
-  if (movable) return clock.install();
-  for (const method of ['install', 'setSystemTime', 'setFixedTime', 'runFor', 'fastForward', 'pauseAt', 'resume'])
-    clock[method] = () => Promise.reject(new Error('Open the page with `movableClock: true`'));
 }
 
 /** Each call is another browser, with its own storage. */

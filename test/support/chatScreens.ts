@@ -1,6 +1,5 @@
 import type {Page} from '@playwright/test';
 import {button} from './locators';
-import type {TestServer} from './server';
 
 export const conversation = (page: Page) => page.getByRole('region', {name: 'Messages'});
 
@@ -15,13 +14,6 @@ export async function askOnScreen(page: Page, medication: string) {
   await page.getByLabel('Which medicine do you need?').fill(medication);
   await page.getByLabel('What is the patient’s name?').fill('Anna Berg');
   await button(page, 'Send request').click();
-}
-
-/** Moves the server's clock and those of the given browsers together. */
-export async function letTimePass(server: TestServer, pages: Page[], milliseconds: number) {
-  server.clock.advance(milliseconds);
-  for (const page of pages) await page.clock.setSystemTime((await page.evaluate(() => Date.now())) + milliseconds);
-  await server.catchUp();
 }
 
 export const storedOn = (page: Page) => page.evaluate(() => JSON.stringify({...localStorage, ...sessionStorage}));

@@ -1,0 +1,52 @@
+import type {BrowserContext, Page} from '@playwright/test';
+import type {TestServer} from './server';
+
+/** Runs in the page. `holdRequests()` settles once none is on its way, and keeps new ones back until `letRequestsGo()`. */
+function makeRequestsHoldable() {
+  const {send} = XMLHttpRequest.prototype;
+  const onTheirWay = new Set<Promise<unknown>>();
+  let held: (() => void)[] | undefined;
+  XMLHttpRequest.prototype.send = function (body) {
+    const start = () => {
+      if (this.readyState !== this.OPENED) return;
+      const end = new Promise(resolve => this.addEventListener('loadend', resolve)).then(() => onTheirWay.delete(end));
+      onTheirWay.add(end);
+      send.call(this, body);
+    };
+    if (held) held.push(start);
+    else start();
+  };
+  Object.assign(window, {
+    async holdRequests() {
+      held = [];
+      await Promise.all(onTheirWay);
+    },
+    letRequestsGo() {
+      for (const start of held) start();
+      held = undefined;
+    },
+  });
+}
+
+/**
+ * Playwright installs its clock at first use. Under a running app, the date would read 1970 for a moment and the
+ * events' times would start again, so it is installed before the first page or never.
+ */
+export async function settleClock(context: BrowserContext, movable: boolean) {
+  const {clock} = context;
+  if (movable) return context.addInitScript(makeRequestsHoldable).then(() => clock.install());
+  for (const method of ['install', 'setSystemTime', 'setFixedTime', 'runFor', 'fastForward', 'pauseAt', 'resume'])
+    clock[method] = () => Promise.reject(new Error('Open the page with `movableClock: true`'));
+}
+
+/**
+ * Moves the server's clock and those of the given browsers together. Every answer tells the app how far apart the two
+ * are, so one that arrived between the moves would make it count the time twice, or not at all.
+ */
+export async function letTimePass(server: TestServer, pages: Page[], milliseconds: number) {
+  for (const page of pages) await page.evaluate('holdRequests()');
+  server.clock.advance(milliseconds);
+  for (const page of pages) await page.clock.setSystemTime((await page.evaluate(() => Date.now())) + milliseconds);
+  await server.catchUp();
+  for (const page of pages) await page.evaluate('letRequestsGo()');
+}
