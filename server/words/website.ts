@@ -79,4 +79,15 @@ export const WAIT_WORDS: Record<Language, WaitWords> = {
     turnAt: time => `черга близько ${time}`,
     byAppointment: 'лише за записом',
   },
+  ar: {
+    title: 'مدة الانتظار',
+    asOf: time => `آخر تحديث ${time}`,
+    about: minutes => `نحو ${minutes} د`,
+    short: 'أقل من 5 دقائق',
+    unknown: 'يصعب تقديرها',
+    closed: 'قائمة الانتظار مغلقة',
+    notCalling: 'لا نداء حاليًا',
+    turnAt: time => `دورك نحو الساعة ${time}`,
+    byAppointment: 'بموعد مسبق فقط',
+  },
 };

@@ -1,3 +1,5 @@
+import * as ar from '#common/i18n/ar';
+import * as lateAr from '#common/i18n/ar/late';
 import * as de from '#common/i18n/de';
 import * as lateDe from '#common/i18n/de/late';
 import * as en from '#common/i18n/en';
@@ -27,4 +29,5 @@ export const PATIENT_WORDS = {
   it: merged(it.words, lateIt.words),
   tr: merged(tr.words, lateTr.words),
   uk: merged(uk.words, lateUk.words),
+  ar: merged(ar.words, lateAr.words),
 };

@@ -1,4 +1,5 @@
 import type {Language} from '#common/domain/languages';
+import {ar} from './ar';
 import {de} from './de';
 import {en} from './en';
 import {fr} from './fr';
@@ -7,4 +8,4 @@ import {tr} from './tr';
 import type {MessageWords} from './types';
 import {uk} from './uk';
 
-export const MESSAGE_WORDS: Record<Language, MessageWords> = {de, en, fr, it, tr, uk};
+export const MESSAGE_WORDS: Record<Language, MessageWords> = {de, en, fr, it, tr, uk, ar};

@@ -1,5 +1,5 @@
 export const STAFF_LANGUAGES = ['de', 'en', 'fr', 'it'] as const;
-export const LANGUAGES = [...STAFF_LANGUAGES, 'tr', 'uk'] as const;
+export const LANGUAGES = [...STAFF_LANGUAGES, 'tr', 'uk', 'ar'] as const;
 
 export type Language = (typeof LANGUAGES)[number];
 export type StaffLanguage = (typeof STAFF_LANGUAGES)[number];

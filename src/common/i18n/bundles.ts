@@ -9,6 +9,7 @@ export const PATIENT_BUNDLES: Record<Language, () => Bundle> = {
   it: () => import('./it'),
   tr: () => import('./tr'),
   uk: () => import('./uk'),
+  ar: () => import('./ar'),
 };
 
 export const LATE_BUNDLES: Record<Language, () => Bundle> = {
@@ -18,6 +19,7 @@ export const LATE_BUNDLES: Record<Language, () => Bundle> = {
   it: () => import('./it/late'),
   tr: () => import('./tr/late'),
   uk: () => import('./uk/late'),
+  ar: () => import('./ar/late'),
 };
 
 export const STAFF_BUNDLES: Record<StaffLanguage, () => Bundle> = {

@@ -20,7 +20,7 @@ const wordsOf = (audience: string, language = 'en') =>
     ),
   );
 
-const FORM = /_(one|few|many|other)$/;
+const FORM = /_(zero|one|two|few|many|other)$/;
 const codeOf = (key: string) => /(?:^|\.)problems\.(\w+)$/.exec(key)?.[1];
 const placeholders = (text = '') => [...new Set(text.match(/\{\{.*?}}/g))].sort();
 
@@ -37,7 +37,8 @@ describe.each(TRANSLATIONS)('the %s words in %s', (audience, language) => {
     const differing = [...words].filter(([key, text]) => {
       const wanted = placeholders(english.get(key.replace(FORM, '_other')) ?? english.get(key));
       // "A new message" needs no number, unless the same form also serves 21.
-      const optional = key.endsWith('_one') && new Intl.PluralRules(language).select(21) !== 'one' ? '{{count}}' : '';
+      const isExact = /_(zero|one|two)$/.test(key) && !key.endsWith(`_${new Intl.PluralRules(language).select(21)}`);
+      const optional = isExact ? '{{count}}' : '';
       const without = (all: string[]) => all.filter(one => one !== optional).join();
       return !text.trim() || without(placeholders(text)) !== without(wanted);
     });

@@ -11,6 +11,7 @@ export const LANGUAGE_NAMES: Record<Language, string> = {
   it: 'Italiano',
   tr: 'Türkçe',
   uk: 'Українська',
+  ar: 'العربية',
 };
 
 interface Props<Offered extends Language> {

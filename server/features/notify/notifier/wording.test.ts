@@ -18,7 +18,7 @@ test.each(LANGUAGES)('every SMS in %s has its link, and is one segment where the
       const {sms} = wordText(practice, {topic, createdAt: at, at}, {kind: 'booking', language}, message, LINK);
       expect(sms).toMatch(/^Gemeinschaftspr/);
       expect(sms.endsWith(` ${LINK}`)).toBe(true);
-      if (language === 'tr' || language === 'uk') continue;
+      if (language === 'tr' || language === 'uk' || language === 'ar') continue;
       expect.soft(isGsm(sms), sms).toBe(true);
       expect.soft(sms.length, sms).toBeLessThanOrEqual(160);
     }

@@ -26,6 +26,7 @@ export const STARTER_KINDS = {
       it: 'Disturbi acuti',
       tr: 'Ani şikâyetler',
       uk: 'Гострі скарги',
+      ar: 'أعراض مرضية حديثة',
     },
   },
   follow_up: {
@@ -39,6 +40,7 @@ export const STARTER_KINDS = {
       it: 'Controllo o discussione dei referti',
       tr: 'Kontrol veya sonuç görüşmesi',
       uk: 'Повторний огляд або результати аналізів',
+      ar: 'متابعة أو نتائج فحوص',
     },
   },
   new_patient: {
@@ -52,6 +54,7 @@ export const STARTER_KINDS = {
       it: 'Prima visita',
       tr: 'İlk muayene',
       uk: 'Перший візит',
+      ar: 'الزيارة الأولى',
     },
     hint: {
       de: 'Bitte bringen Sie frühere Befunde und eine Liste Ihrer Medikamente mit.',
@@ -60,6 +63,7 @@ export const STARTER_KINDS = {
       it: 'Porti i referti precedenti e l’elenco dei Suoi farmaci.',
       tr: 'Lütfen önceki raporlarınızı ve ilaç listenizi getirin.',
       uk: 'Візьміть із собою попередні висновки та список своїх ліків.',
+      ar: 'يرجى إحضار التقارير السابقة وقائمة بأدويتك.',
     },
   },
   check_up: {
@@ -73,13 +77,22 @@ export const STARTER_KINDS = {
       it: 'Visita preventiva',
       tr: 'Genel sağlık kontrolü',
       uk: 'Профілактичний огляд',
+      ar: 'فحص دوري',
     },
   },
   vaccination: {
     minutes: 10,
     color: 'teal',
     online: true,
-    name: {de: 'Impfung', en: 'Vaccination', fr: 'Vaccination', it: 'Vaccinazione', tr: 'Aşı', uk: 'Щеплення'},
+    name: {
+      de: 'Impfung',
+      en: 'Vaccination',
+      fr: 'Vaccination',
+      it: 'Vaccinazione',
+      tr: 'Aşı',
+      uk: 'Щеплення',
+      ar: 'تطعيم',
+    },
     hint: {
       de: 'Bitte bringen Sie Ihren Impfpass mit.',
       en: 'Please bring your vaccination record.',
@@ -87,6 +100,7 @@ export const STARTER_KINDS = {
       it: 'Porti il libretto delle vaccinazioni.',
       tr: 'Lütfen aşı kartınızı getirin.',
       uk: 'Візьміть із собою карту щеплень.',
+      ar: 'يرجى إحضار دفتر التطعيمات.',
     },
   },
   blood_test: {
@@ -101,6 +115,7 @@ export const STARTER_KINDS = {
       it: 'Prelievo del sangue',
       tr: 'Kan tahlili',
       uk: 'Аналіз крові',
+      ar: 'تحليل دم',
     },
     hint: {
       de: 'Bitte kommen Sie nüchtern. Wasser dürfen Sie trinken.',
@@ -109,6 +124,7 @@ export const STARTER_KINDS = {
       it: 'Venga a digiuno. Può bere acqua.',
       tr: 'Lütfen aç karnına gelin. Su içebilirsiniz.',
       uk: 'Приходьте натщесерце. Воду пити можна.',
+      ar: 'يرجى الحضور صائمًا. يمكنك شرب الماء.',
     },
   },
   long_talk: {
@@ -122,6 +138,7 @@ export const STARTER_KINDS = {
       it: 'Colloquio approfondito',
       tr: 'Ayrıntılı görüşme',
       uk: 'Докладна консультація',
+      ar: 'استشارة مطوّلة',
     },
   },
 } satisfies Record<string, StarterKind>;

@@ -12,6 +12,7 @@ export const STARTER_REASONS: Words[] = [
     it: 'Disturbi acuti',
     tr: 'Ani şikâyetler',
     uk: 'Гострі скарги',
+    ar: 'أعراض مرضية حديثة',
   },
   {
     de: 'Krankschreibung',
@@ -20,6 +21,7 @@ export const STARTER_REASONS: Words[] = [
     it: 'Certificato di malattia',
     tr: 'İstirahat raporu',
     uk: 'Лікарняний',
+    ar: 'إجازة مرضية',
   },
   {
     de: 'Rezept oder Überweisung',
@@ -28,6 +30,7 @@ export const STARTER_REASONS: Words[] = [
     it: 'Ricetta o impegnativa',
     tr: 'Reçete veya sevk',
     uk: 'Рецепт або направлення',
+    ar: 'وصفة أو إحالة',
   },
   {
     de: 'Kontrolle oder Befund',
@@ -36,6 +39,7 @@ export const STARTER_REASONS: Words[] = [
     it: 'Controllo o referti',
     tr: 'Kontrol veya sonuç',
     uk: 'Огляд або результати',
+    ar: 'متابعة أو نتائج',
   },
   {
     de: 'Blutabnahme',
@@ -44,8 +48,9 @@ export const STARTER_REASONS: Words[] = [
     it: 'Prelievo del sangue',
     tr: 'Kan tahlili',
     uk: 'Аналіз крові',
+    ar: 'تحليل دم',
   },
-  {de: 'Impfung', en: 'Vaccination', fr: 'Vaccination', it: 'Vaccinazione', tr: 'Aşı', uk: 'Щеплення'},
+  {de: 'Impfung', en: 'Vaccination', fr: 'Vaccination', it: 'Vaccinazione', tr: 'Aşı', uk: 'Щеплення', ar: 'تطعيم'},
 ];
 
 /** What the practice wrote itself stays as written. */

@@ -607,11 +607,11 @@ export const staffDesk = {
     enabled: 'Patients can chat with the practice',
     enabledHint: 'When it is off, patients see no Chat button and are asked to phone.',
     adminsOnly: 'Only an admin can change this.',
-    languages: {de: 'German', en: 'English', fr: 'French', it: 'Italian', tr: 'Turkish', uk: 'Ukrainian'},
+    languages: {de: 'German', en: 'English', fr: 'French', it: 'Italian', tr: 'Turkish', uk: 'Ukrainian', ar: 'Arabic'},
     replies: {
       title: 'Saved replies',
       hint: 'Patients read a built-in reply in their own language.',
-      translated: 'Built in, in six languages',
+      translated: 'Built in, in seven languages',
       none: 'No saved replies',
       add: 'Add reply',
       edit: 'Edit reply',

@@ -615,11 +615,11 @@ export const staffDesk: Words<typeof english> = {
     enabled: 'Les patients peuvent écrire au cabinet',
     enabledHint: 'S’il est désactivé, le bouton Chat disparaît et les patients sont invités à téléphoner.',
     adminsOnly: 'Seul un administrateur peut modifier ce réglage.',
-    languages: {de: 'allemand', en: 'anglais', fr: 'français', it: 'italien', tr: 'turc', uk: 'ukrainien'},
+    languages: {de: 'allemand', en: 'anglais', fr: 'français', it: 'italien', tr: 'turc', uk: 'ukrainien', ar: 'arabe'},
     replies: {
       title: 'Réponses types',
       hint: 'Les patients lisent les réponses intégrées dans leur propre langue.',
-      translated: 'Intégrée, en six langues',
+      translated: 'Intégrée, en sept langues',
       none: 'Aucune réponse type',
       add: 'Ajouter une réponse',
       edit: 'Modifier la réponse',

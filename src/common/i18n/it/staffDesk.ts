@@ -611,11 +611,11 @@ export const staffDesk: Words<typeof english> = {
     enabled: 'I pazienti possono scrivere allo studio',
     enabledHint: 'Se è disattivata, il pulsante Chat scompare e i pazienti sono invitati a telefonare.',
     adminsOnly: 'Solo un amministratore può modificarlo.',
-    languages: {de: 'tedesco', en: 'inglese', fr: 'francese', it: 'italiano', tr: 'turco', uk: 'ucraino'},
+    languages: {de: 'tedesco', en: 'inglese', fr: 'francese', it: 'italiano', tr: 'turco', uk: 'ucraino', ar: 'arabo'},
     replies: {
       title: 'Risposte salvate',
       hint: 'I pazienti leggono le risposte predefinite nella propria lingua.',
-      translated: 'Predefinita, in sei lingue',
+      translated: 'Predefinita, in sette lingue',
       none: 'Nessuna risposta salvata',
       add: 'Aggiungi risposta',
       edit: 'Modifica risposta',

@@ -1,0 +1,11 @@
+import moment from 'moment';
+import 'moment/locale/ar';
+
+// Digits, dates and weeks as on the practice's door, clock and letters.
+moment.updateLocale('ar', {
+  postformat: (text: string) => text,
+  longDateFormat: {L: 'DD.MM.YYYY'} as moment.LongDateFormatSpec,
+  week: {dow: 1, doy: 4},
+});
+
+export {firstPage as words} from './firstPage';
