@@ -1,3 +1,4 @@
+import {intoRoom} from '#common/domain/intoRoom';
 import type {PatientWords, StaffWords} from './types';
 
 export const de: PatientWords & StaffWords = {
@@ -17,17 +18,17 @@ export const de: PatientWords & StaffWords = {
   },
   push: {
     title: 'Ihre Praxis',
-    yourTurn: 'Sie sind an der Reihe',
-    room: name => `Bitte kommen Sie in ${name}`,
+    yourTurn: 'Sie sind dran',
+    room: name => `Bitte kommen Sie ${intoRoom(name)}`,
     reception: 'Bitte kommen Sie zum Empfang',
-    callWithdrawn: 'Sie sind doch noch nicht an der Reihe. Ihr Platz bleibt erhalten.',
+    callWithdrawn: 'Sie sind doch noch nicht dran. Ihr Platz bleibt erhalten.',
     missed: 'Sie haben Ihren Aufruf verpasst. Bitte melden Sie sich am Empfang.',
     appointmentAt: time => `Ihr Termin um ${time}`,
-    leave_now: 'Zeit loszugehen. Sie sind bald an der Reihe.',
+    leave_now: 'Zeit loszugehen. Sie sind bald dran.',
     leave_later: time =>
       `Sie müssen noch nicht los. ${time ? `Gehen Sie gegen ${time} los.` : 'Wir sagen Ihnen, wann Sie losmüssen.'}`,
     delayed: time => `Sie sind später dran als gedacht.${time ? ` Voraussichtlich gegen ${time}.` : ''}`,
-    assumedJourney: minutes => `Wir nehmen ${minutes} Min. Wegzeit an.`,
+    assumedJourney: minutes => `Wir rechnen mit ${minutes} Min. Wegzeit.`,
     insurance_card: ({card}) => `Bitte bringen Sie Ihre ${card} mit.`,
     insurance_card_and_referral: ({card, referral}) => `Bitte bringen Sie Ihre ${card} und Ihre ${referral} mit.`,
     chat: 'Sie haben eine neue Nachricht.',
@@ -38,7 +39,7 @@ export const de: PatientWords & StaffWords = {
   },
   paper: {
     headline: 'Warten Sie, wo Sie möchten.',
-    lead: 'Ihr Handy sagt Ihnen, wann Sie an der Reihe sind.',
+    lead: 'Ihr Handy sagt Ihnen, wann Sie dran sind.',
     steps: ['Code mit der Kamera scannen', 'Namen eingeben und Platz sichern', 'Kommen, wenn es so weit ist'],
     code: 'Praxiscode',
     noAccount: 'Kostenlos. Ohne App, ohne Konto.',
@@ -49,7 +50,7 @@ export const de: PatientWords & StaffWords = {
       steps: ['Code mit der Kamera scannen', 'Passende Zeit auswählen', 'Kommen, wenn es so weit ist'],
       inShort: 'Scannen und Termin buchen.',
     },
-    noPhone: 'Kein Smartphone? Melden Sie sich am Empfang.',
+    noPhone: 'Kein Handy? Melden Sie sich am Empfang.',
     emergency: 'Nicht für Notfälle. Notruf:',
     yourNumber: 'Ihre Nummer',
     scanAppointment: 'Scannen Sie den Code, um Ihren Termin zu sehen, zu verschieben oder abzusagen.',
@@ -66,11 +67,11 @@ export const de: PatientWords & StaffWords = {
     text: (when, hasBookings) =>
       [
         `Die Daten Ihrer Praxis wurden aus einer Sicherung vom ${when} wiederhergestellt. Bitte prüfen Sie:`,
-        'Team und Bildschirme: Wer seitdem entfernt wurde, ist wieder da, und wer dazukam, fehlt.',
+        'Team und Fernseher: Wer seitdem entfernt wurde, ist wieder da, und wer dazukam, fehlt.',
         hasBookings
           ? 'Termine: Buchungen, Verschiebungen und Absagen seitdem fehlen.'
           : 'Termine: Alle Buchungen fehlen. Ihre Zeiten bleiben belegt; die Namen finden Sie in Ihren eigenen Unterlagen.',
-        'Warteschlangen, Chats, Anfragen und Formulare sind leer. Bitten Sie die Wartenden, sich neu anzumelden.',
+        'Warteschlangen, Chats, Anfragen und Formulare sind leer. Bitten Sie die Wartenden, sich neu anzustellen.',
         'Einstellungen, die Sie seitdem geändert haben.',
       ].join('\n- '),
   },

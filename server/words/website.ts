@@ -19,9 +19,9 @@ export const WAIT_WORDS: Record<Language, WaitWords> = {
     about: minutes => `etwa ${minutes} Min.`,
     short: 'unter 5 Min.',
     unknown: 'nicht absehbar',
-    closed: 'zurzeit keine Anmeldung',
+    closed: 'zurzeit kein Anstellen möglich',
     notCalling: 'zurzeit keine Aufrufe',
-    turnAt: time => `dran um etwa ${time} Uhr`,
+    turnAt: time => `dran gegen ${time} Uhr`,
     byAppointment: 'nur mit Termin',
   },
   en: {

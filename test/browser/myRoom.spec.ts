@@ -42,6 +42,23 @@ test('a doctor sends a patient to the lab, sees the next, and gets them back fir
   await expect(card('With you now')).toContainText('Ben Roth');
 });
 
+test('the desk sends a called patient to the lab, and they come back first', async ({server, open}) => {
+  const {token, admin} = await practiceWith(server, 'Anna', 'Ben');
+  const lab = await admin.post('/queues', {name: 'Lab'});
+  const board = boardOn(await open.desk('/staff/board', {token}));
+  await board.standsStill();
+  await board.callNext();
+  await board.shows('called-A01 waiting-A02');
+  await board.row('A01').click();
+  await board.fromMenu('More', 'Send on, then back', board.dialog);
+  await board.page.getByRole('menuitem', {name: 'Lab'}).click();
+  await board.shows('waiting-A01', 'Lab');
+
+  await admin.post(`/queues/${lab.id}/next-visit`, {});
+  await admin.post(`/queues/${lab.id}/next-visit`, {});
+  await board.shows('waiting-A01 waiting-A02');
+});
+
 test('two desks that never chose a room do not send two patients to the same one', async ({server, open}) => {
   const {token, admin, rooms, tickets} = await practiceWith(server, 'Anna', 'Ben', 'Cem', 'Dora', 'Emil', 'Finn');
   await admin.patch(`/tickets/${tickets[0].id}`, {state: 'called', roomId: rooms[0]});

@@ -5,7 +5,7 @@ import {words as de} from './de/staff';
 import {words as en} from './en/staff';
 
 const labelsIn = (words: object): string[] =>
-  Object.values(words).flatMap(one => (typeof one === 'string' ? one.replace(/ ?\{\{\w+}}/g, '') : labelsIn(one)));
+  Object.values(words).flatMap(one => (typeof one === 'string' ? one.replace(/ ?\{\{.*?}}/g, '') : labelsIn(one)));
 
 test.each([
   ['guide', [en, PATIENT_WORDS.en.common]],

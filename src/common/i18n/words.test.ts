@@ -22,7 +22,7 @@ const wordsOf = (audience: string, language = 'en') =>
 
 const FORM = /_(zero|one|two|few|many|other)$/;
 const codeOf = (key: string) => /(?:^|\.)problems\.(\w+)$/.exec(key)?.[1];
-const placeholders = (text = '') => [...new Set(text.match(/\{\{.*?}}/g))].sort();
+const placeholders = (text = '') => [...new Set(text.replaceAll('|into', '').match(/\{\{.*?}}/g))].sort();
 
 const TRANSLATIONS = [
   ...LANGUAGES.map(language => ['patient', language]),

@@ -70,7 +70,7 @@ describe('a booking', () => {
     await at('2027-02-04T16:00:00Z');
     expect(smsSentences().slice(-3)).toEqual([
       'Erinnerung: Termin am Di., 2. Feb., 09:00.',
-      'Ihr Termin wurde verlegt auf Fr., 5. Feb., 09:00.',
+      'Ihr Termin wurde auf Fr., 5. Feb., 09:00 verschoben.',
       'Erinnerung: Termin am Fr., 5. Feb., 09:00.',
     ]);
     expect(smsSentences('+491713920002').join()).not.toContain('Erinnerung');
@@ -110,7 +110,7 @@ describe('a booking', () => {
     await admin.patch(booking.path, {slotId: (await addSlots({from: FRIDAY}))[0].id});
     await settle();
     expect(mailSentences()).toEqual(['Ihr Termin: Mo., 1. Feb., 14:00.']);
-    expect(smsSentences()).toEqual(['Ihr Termin wurde verlegt auf Fr., 5. Feb., 09:00.']);
+    expect(smsSentences()).toEqual(['Ihr Termin wurde auf Fr., 5. Feb., 09:00 verschoben.']);
   });
 
   test('hears of an earlier time in the morning, and only if that is still free', async () => {
@@ -158,7 +158,7 @@ describe('a record that has gone', () => {
     await settle();
     await after(DAY + MINUTE);
     expect(smsSentences()).toEqual(['Ihre Anfrage ist gespeichert.', 'Es gibt Neues zu Ihrer Anfrage.']);
-    expect(smsSentences('+491713920002').at(-1)).toMatch(/^Ihre Anfrage ist unbeantwortet abgelaufen/);
+    expect(smsSentences('+491713920002').at(-1)).toMatch(/^Ihre Anfrage blieb unbeantwortet/);
     expect(pushes.acceptedFor('phone').map(({message}) => message.data.type)).toEqual(['prescription']);
     expect(await tablesQuoting(server, ['39200'])).toEqual([]);
   });

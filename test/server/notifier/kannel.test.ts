@@ -35,7 +35,7 @@ describe.skipIf(NO_KANNEL)(NO_KANNEL ?? 'through a real Kannel', () => {
     ).toEqual([
       `Praxis Praxis Nord: Sie sind dran (09:00). Bitte kommen Sie zum Empfang. Info/Stopp: ${caller.link}`,
       `Praxis Praxis Nord: Sie sind in der Warteschlange. Info/Stopp: ${caller.link}`,
-      `Praxis Praxis Nord: Zeit loszugehen (09:00). Sie sind bald an der Reihe. Info/Stopp: ${caller.link}`,
+      `Praxis Praxis Nord: Zeit loszugehen (09:00). Sie sind bald dran. Info/Stopp: ${caller.link}`,
     ]);
 
     const phone = '+491713920002';

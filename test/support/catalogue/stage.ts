@@ -71,7 +71,7 @@ export async function stageIn(context: BrowserContext, practices: ReturnType<typ
 
   function named(key: string) {
     const text = key.split('.').reduce((words, part) => words[part], WORDS[language]);
-    return new RegExp(`^${text.replace(/[?.()]/g, '\\$&').replace(/\{\{\w+}}/g, '.*')}`);
+    return new RegExp(`^${text.replace(/[?.()]/g, '\\$&').replace(/\{\{.*?}}/g, '.*')}`);
   }
 
   /** In the dialog on top, where one is open. */

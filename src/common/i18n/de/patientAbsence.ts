@@ -4,8 +4,8 @@ import type {Words} from '../words';
 export const patientAbsence: Words<typeof english> = {
   away: {
     whole: 'Die Praxis ist geschlossen',
-    wholeLater: 'Die Praxis wird geschlossen sein',
-    some: 'Nicht im Dienst: {{names}}',
+    wholeLater: 'Die Praxis ist demnächst geschlossen',
+    some: 'Abwesend: {{names}}',
     cover: 'Vertretung',
     booking: 'Dieser Termin kann nicht stattfinden',
     bookingText:

@@ -13,7 +13,7 @@ export const patientForms: Words<typeof english> = {
       date_in_future: 'Geben Sie das heutige oder ein früheres Datum ein.',
       date_in_past: 'Geben Sie das heutige oder ein späteres Datum ein.',
       invalid_number: 'Geben Sie eine Zahl ein, etwa 72 oder 37,5.',
-      ambiguous_number: 'Das lässt sich zweifach lesen. Schreiben Sie Tausender wie 1250 und Kommazahlen wie 1,25.',
+      ambiguous_number: 'Diese Zahl ist nicht eindeutig. Schreiben Sie Tausender wie 1250 und Kommazahlen wie 1,25.',
     },
   },
   signature: {
@@ -36,7 +36,7 @@ export const patientForms: Words<typeof english> = {
     photoName: 'Foto {{number}}',
     pdfName: 'PDF',
     remove: '{{name}} entfernen',
-    preparing: 'Wird vorbereitet…',
+    preparing: 'Wird vorbereitet …',
     uploading: 'Wird hochgeladen, {{percent}} %',
     ready: 'Bereit zum Senden',
     lost: 'Nicht mehr auf diesem Gerät. Bitte entfernen und neu anhängen.',
@@ -57,8 +57,8 @@ export const patientForms: Words<typeof english> = {
         'Zurzeit können keine weiteren Dateien angenommen werden. Versuchen Sie es in zwei Stunden wieder oder senden Sie ohne sie.',
       file_gone: 'Ein Foto oder PDF ist nicht mehr auf diesem Gerät. Bitte entfernen Sie es und hängen Sie es neu an.',
       camera_refused:
-        'Die App darf die Kamera nicht nutzen. Erlauben Sie es in den Einstellungen des Telefons oder wählen Sie ein Foto aus.',
-      photos_refused: 'Die App darf Ihre Fotos nicht öffnen. Erlauben Sie es in den Einstellungen des Telefons.',
+        'Die App darf die Kamera nicht nutzen. Erlauben Sie es in den Einstellungen des Handys oder wählen Sie ein Foto aus.',
+      photos_refused: 'Die App darf Ihre Fotos nicht öffnen. Erlauben Sie es in den Einstellungen des Handys.',
     },
   },
 };

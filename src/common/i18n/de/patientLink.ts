@@ -17,9 +17,9 @@ export const patientLink: Words<typeof english> = {
     question:
       'Die Praxis hat eine Frage. Antworten Sie auf dem Gerät, mit dem Sie die Anfrage gesendet haben, oder rufen Sie die Praxis an.',
     other: {
-      title: 'Dieser Link gehört zu {{slip}}, aber dieses Gerät folgt {{held}}',
-      text: 'Ein Gerät folgt einer Nummer. {{slip}} behält den Platz, und der Link gilt weiter auf einem anderen Gerät.',
-      instead: 'Stattdessen {{slip}} folgen',
+      title: 'Dieser Link gehört zu {{slip}}, aber dieses Gerät zeigt {{held}}',
+      text: 'Ein Gerät zeigt nur eine Nummer. {{slip}} behält den Platz, und der Link gilt weiter auf einem anderen Gerät.',
+      instead: 'Stattdessen {{slip}} anzeigen',
     },
     share: {
       title: 'Auf einem anderen Gerät öffnen',
@@ -40,25 +40,25 @@ export const patientLink: Words<typeof english> = {
     iphone: {
       title: 'Mitteilungen auf dem iPhone',
       why: 'Ein iPhone zeigt sie nur für eine Seite auf dem Home-Bildschirm.',
-      copy: '1. Kopieren Sie Ihren Link mit der Taste unten.',
+      copy: '1. Kopieren Sie Ihren Link mit der Schaltfläche unten.',
       add: '2. Tippen Sie im Browser auf „Teilen“, dann auf „Zum Home-Bildschirm“.',
       paste: '3. Öffnen Sie das neue Symbol und fügen Sie den Link ins Feld für den Praxiscode ein.',
       allow: '4. Erlauben Sie dort Mitteilungen.',
     },
     problems: {
       birth_date_needed: 'Geben Sie das Geburtsdatum ein, um fortzufahren.',
-      birth_date_wrong: 'Die Praxis hat ein anderes Geburtsdatum. Verbleibende Versuche: {{triesLeft}}.',
+      birth_date_wrong: 'Bei der Praxis ist ein anderes Geburtsdatum hinterlegt. Verbleibende Versuche: {{triesLeft}}.',
       link_locked:
-        'Dieser Link ist nach zu vielen falschen Daten gesperrt. Es wurde nichts abgesagt. Bitten Sie die Praxis um einen neuen Link.',
+        'Dieser Link ist nach zu vielen falschen Geburtsdaten gesperrt. Es wurde nichts abgesagt. Bitten Sie die Praxis um einen neuen Link.',
     },
   },
   contact: {
     title: 'So erreichen wir Sie',
     phone: 'Wie lautet Ihre Telefonnummer?',
     phoneHint: 'Damit die Praxis Sie anrufen kann.',
-    smsHint: 'Die Praxis kann Sie anrufen. An eine Handynummer kommen Neuigkeiten auch per SMS.',
+    smsHint: 'Die Praxis kann Sie anrufen. An eine Handynummer kommen Nachrichten auch per SMS.',
     email: 'Wie lautet Ihre E-Mail-Adresse?',
-    emailHint: 'Für Neuigkeiten und einen Link, der auch auf einem anderen Gerät gilt.',
+    emailHint: 'Für Nachrichten und einen Link, der auch auf einem anderen Gerät gilt.',
     kept: 'Gilt nur für diesen Eintrag und wird mit ihm gelöscht. Ersetzen oder entfernen Sie eine Adresse, gilt der dorthin gesendete Link nicht mehr.',
     stopped: 'E-Mails und SMS dazu sind abbestellt. Es wurde nichts abgesagt.',
     stop: 'E-Mails und SMS abbestellen',

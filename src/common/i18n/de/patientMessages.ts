@@ -22,11 +22,11 @@ export const patientMessages: Words<typeof english> = {
     earlier: 'Frühere Nachrichten anzeigen',
     problems: {
       chat_off: 'Diese Praxis hat den Chat ausgeschaltet. Bitte rufen Sie an.',
-      thread_full: 'Dieser Chat ist für heute voll. Bitte rufen Sie die Praxis an.',
+      thread_full: 'Heute sind keine weiteren Nachrichten möglich. Bitte rufen Sie die Praxis an.',
     },
   },
   forms: {
-    none: 'Keine Formulare veröffentlicht',
+    none: 'Keine Formulare',
     noneHint: 'Für diese Praxis müssen Sie nichts ausfüllen.',
     questions_one: '{{count}} Frage',
     questions_other: '{{count}} Fragen',

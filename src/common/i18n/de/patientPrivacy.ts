@@ -26,7 +26,7 @@ export const patientPrivacy: Words<typeof english> = {
       message: 'Ihre Nachricht',
       reply: 'Nachricht der Praxis',
       card: 'Hinweis',
-      push: 'Adresse für Benachrichtigungen',
+      push: 'Adresse für Mitteilungen',
       link: 'Zugang über einen persönlichen Link',
       upload: 'Ein noch nicht gesendetes Foto oder PDF',
       copies: 'Technische Kopien Ihrer Eingaben',
@@ -73,7 +73,7 @@ export const patientPrivacy: Words<typeof english> = {
     },
     what: {
       title: 'Was erhoben wird',
-      text: 'Was Sie eingeben: Ihr Name und, soweit Sie sie angeben, Wegzeit, Nachrichten, Medikament, Geburtsdatum, Telefonnummer, Besuchsgrund, Formularantworten, Unterschriften, Fotos und PDFs. Dazu kommen die Zeiten Ihres Besuchs, Notizen der Praxis und eine Adresse für Benachrichtigungen. Eine Zufallszahl steht für Ihr Gerät, und Ihre Sprache wird vermerkt. Ihre IP-Adresse dient dem Betrieb und dem Schutz vor Missbrauch; ein unlesbarer Fingerabdruck davon bleibt bei dem, was Sie senden, oder bei einer Sperre, und wird damit gelöscht. Ihr Standort wird nie abgefragt und aus Fotos entfernt. Geben Sie oder der Empfang eine Handynummer oder E-Mail-Adresse an, wird sie für diesen einen Warteplatz, Termin oder diese Anfrage gespeichert, dazu der persönliche Link, die Geräte, die ihn geöffnet haben, und ob unsere Nachrichten hinausgingen.',
+      text: 'Was Sie eingeben: Ihr Name und, soweit Sie sie angeben, Wegzeit, Nachrichten, Medikament, Geburtsdatum, Telefonnummer, Besuchsgrund, Formularantworten, Unterschriften, Fotos und PDFs. Dazu kommen die Zeiten Ihres Besuchs, Notizen der Praxis und eine Adresse für Mitteilungen. Eine Zufallszahl steht für Ihr Gerät, und Ihre Sprache wird vermerkt. Ihre IP-Adresse dient dem Betrieb und dem Schutz vor Missbrauch; ein unlesbarer Fingerabdruck davon bleibt bei dem, was Sie senden, oder bei einer Sperre, und wird damit gelöscht. Ihr Standort wird nie abgefragt und aus Fotos entfernt. Geben Sie oder der Empfang eine Handynummer oder E-Mail-Adresse an, wird sie für diesen einen Warteplatz, Termin oder diese Anfrage gespeichert, dazu der persönliche Link, die Geräte, die ihn geöffnet haben, und ob unsere Nachrichten gesendet wurden.',
     },
     why: {
       title: 'Wozu die Daten dienen',
@@ -81,11 +81,11 @@ export const patientPrivacy: Words<typeof english> = {
     },
     kept: {
       title: 'Wie lange sie bleiben',
-      text: 'Wartenummern, Nachrichten, Anfragen und Formulare werden nach 24 Stunden gelöscht, Termine 24 Stunden nach ihrem Ende. Es bleiben nur anonyme Zahlen und Zeiten. Ein gelöschter Termin bleibt noch bis zu 25 Stunden in den verschlüsselten stündlichen Sicherungen, länger nur nach einer Störung oder in einer Kopie, die der Betreiber angelegt hat. Was die Praxis in Ihre Patientenakte übernimmt, wird nach den Regeln dafür aufbewahrt. Nummer, Adresse und Link werden mit dem Eintrag gelöscht, zu dem sie gehören; eine letzte Nachricht dazu wird zuvor bis zu 24 Stunden lang versucht.',
+      text: 'Wartenummern, Nachrichten, Anfragen und Formulare werden nach 24 Stunden gelöscht, Termine 24 Stunden nach ihrem Ende. Es bleiben nur anonyme Zahlen und Zeiten. Ein gelöschter Termin bleibt noch bis zu 25 Stunden in den verschlüsselten stündlichen Sicherungen, länger nur nach einer Störung oder in einer Kopie, die der Betreiber angelegt hat. Was die Praxis in Ihre Patientenakte übernimmt, wird nach den Regeln dafür aufbewahrt. Nummer, Adresse und Link werden mit dem Eintrag gelöscht, zu dem sie gehören; steht noch eine letzte Nachricht dazu aus, versuchen wir zuvor bis zu 24 Stunden lang, sie zu senden.',
     },
     held: {
       title: 'Wenn die Praxis geschlossen ist',
-      text: 'Eine Anfrage oder ein Formular kann zugestellt werden, wenn die Praxis öffnet. Bis dahin liegt es höchstens 7 Tage verschlüsselt auf dem Server, und keine Sicherung enthält es. Das Team sieht nur, wie viele warten, sofern es sie nicht früher zustellen lässt. Bis zur Zustellung können Sie es zurückziehen; mit ihr beginnen die 24 Stunden. Eine Antwort bleibt samt dem Angefragten ab dem Antworten 24 Stunden für Sie gespeichert, ebenso Ihr Link und das Geburtsdatum, das ihn schützt. Ob etwas erledigt wurde, bleibt bis zu 15 Tage ohne Namen und Inhalt vermerkt, damit Ihr Gerät nachfragen kann. Dieses Gerät behält Gesendetes 14 Tage, damit Sie es erneut senden können, und auf Ihren Wunsch Medikamente ein Jahr.',
+      text: 'Eine Anfrage oder ein Formular kann zugestellt werden, wenn die Praxis öffnet. Bis dahin liegt es höchstens 7 Tage verschlüsselt auf dem Server, und keine Sicherung enthält es. Das Team sieht nur die Anzahl, sofern es sie nicht früher zustellen lässt. Bis zur Zustellung können Sie es zurückziehen; mit ihr beginnen die 24 Stunden. Nach der Antwort bleiben Anfrage und Antwort 24 Stunden für Sie gespeichert, ebenso Ihr Link und das Geburtsdatum, das ihn schützt. Ob etwas erledigt wurde, bleibt bis zu 15 Tage ohne Namen und Inhalt vermerkt, damit Ihr Gerät nachfragen kann. Dieses Gerät behält Gesendetes 14 Tage, damit Sie es erneut senden können, und auf Ihren Wunsch Medikamente ein Jahr.',
     },
     readers: {
       title: 'Wer sie lesen kann',
@@ -93,7 +93,7 @@ export const patientPrivacy: Words<typeof english> = {
     },
     others: {
       title: 'Weitere Dienste',
-      text: 'Wenn Sie Mitteilungen erlauben, laufen diese über Google, Apple oder den Hersteller Ihres Browsers. Falls der Betreiber es eingerichtet hat, erreichen Ihr Platz in der Warteschlange und Ihr Raum die Handy-App über Google Firebase, und technische Absturzberichte gehen an Sentry oder Bugsnag. Keiner dieser Dienste erhält Ihren Namen oder Ihre Texte. Sie können außerhalb Europas arbeiten. E-Mails laufen über den Mail-Anbieter des Betreibers und über Ihren. SMS laufen über das SMS-Gateway des Betreibers (den Anbieter seven.io oder ein eigenes) und die Mobilfunknetze. Sie alle sehen Ihre Adresse oder Nummer, den Namen der Praxis, einen festen Satz, eine Zeit und Ihren Link, nie aber Ihren Namen oder was Sie schreiben.',
+      text: 'Wenn Sie Mitteilungen erlauben, laufen diese über Google, Apple oder den Hersteller Ihres Browsers. Falls der Betreiber es eingerichtet hat, erreichen Ihr Platz in der Warteschlange und Ihr Raum die Handy-App über Google Firebase, und technische Absturzberichte gehen an Sentry oder Bugsnag. Keiner dieser Dienste erhält Ihren Namen oder Ihre Texte. Diese Dienste können Daten außerhalb Europas verarbeiten. E-Mails laufen über den Mail-Anbieter des Betreibers und über Ihren. SMS laufen über das SMS-Gateway des Betreibers (den Anbieter seven.io oder ein eigenes) und die Mobilfunknetze. Sie alle sehen Ihre Adresse oder Nummer, den Namen der Praxis, einen festen Satz, eine Zeit und Ihren Link, nie aber Ihren Namen oder was Sie schreiben.',
     },
     device: {
       title: 'Auf diesem Gerät',

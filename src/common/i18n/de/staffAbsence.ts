@@ -14,7 +14,7 @@ export const staffAbsence: Words<typeof english> = {
       fromTime: 'Ab wann am ersten Tag?',
       untilTime: 'Bis wann am letzten Tag?',
       coverName: 'Vertretung',
-      coverPhone: 'Deren Telefon',
+      coverPhone: 'Telefon der Vertretung',
       notice: 'Hinweis für Patienten',
       effect:
         'Das schließt Kalender und Warteschlange und zeigt Patienten einen Hinweis. Termine bleiben bestehen, bis Sie sie im nächsten Schritt verschieben.',
@@ -24,11 +24,11 @@ export const staffAbsence: Words<typeof english> = {
     countCheckedIn_one: 'Eine Person hat schon eingecheckt.',
     countCheckedIn_other: '{{count}} Personen haben schon eingecheckt.',
     checkedIn: 'Eingecheckt',
-    isHere: 'Im Wartezimmer',
+    isHere: 'Vor Ort',
     waiting_one: 'Bei {{queue}} wartet noch eine Person.',
     waiting_other: 'Bei {{queue}} warten noch {{count}} Personen.',
     handOver: 'An {{queue}} übergeben',
-    proposeWith: 'Bei wem Termine vorschlagen?',
+    proposeWith: 'Bei wem sollen Ersatztermine gesucht werden?',
     nobody: 'Keine Termine zu verschieben',
     groups: {
       toTell: 'Noch zu informieren ({{total}})',
@@ -39,7 +39,7 @@ export const staffAbsence: Words<typeof english> = {
     hints: {
       toTell:
         'Diese Termine sind verschoben, aber die Nachricht kommt nicht sicher an. Rufen Sie an oder sagen Sie es persönlich.',
-      unplaced: 'Legen Sie freie Zeiten an, lassen Sie weitere Ärzte zu oder sagen Sie diese Termine ab.',
+      unplaced: 'Tragen Sie Terminzeiten ein, wählen Sie weitere Ärzte aus oder sagen Sie diese Termine ab.',
       proposed: 'Davon ist noch niemand verschoben oder informiert.',
     },
     more: 'Weitere Termine, die danach erscheinen: {{total}}',
@@ -52,11 +52,11 @@ export const staffAbsence: Words<typeof english> = {
       '{{count}} Termine wurden nicht verschoben: Sie oder die neuen Zeiten haben sich inzwischen geändert.',
     later: 'Später',
     done: 'Fertig',
-    rebook: 'Umbuchen',
+    rebook: 'Andere Zeit',
     told: 'Informiert',
     notTold: 'Doch nicht informiert',
     noTime: 'Keine freie Zeit',
-    noTimeHint: 'Legen Sie freie Zeiten an oder sagen Sie den Termin ab.',
+    noTimeHint: 'Tragen Sie Terminzeiten ein oder sagen Sie den Termin ab.',
     choose: {
       title: 'Neue Zeit für {{name}}',
       now: 'Gebucht für {{when}}. Ein Klick auf eine Zeit verschiebt den Termin dorthin.',
@@ -68,7 +68,7 @@ export const staffAbsence: Words<typeof english> = {
       label_other: 'Diese {{count}} Termine absagen',
       question_one: 'Diesen Termin absagen?',
       question_other: 'Diese {{count}} Termine absagen?',
-      effect: 'Wer erreichbar ist, erhält eine Nachricht. Die anderen stehen über dem Kalender.',
+      effect: 'Wer erreichbar ist, erhält eine Nachricht. Wen Sie anrufen müssen, steht über dem Kalender.',
       keep: 'Behalten',
     },
     end: {

@@ -7,7 +7,7 @@ export const staffContact: Words<typeof english> = {
     ring: '{{phone}} anrufen',
     edit: 'Telefon und E-Mail',
     phone: 'Telefon',
-    smsHint: 'Eine Handynummer erhält Link und Neuigkeiten per SMS.',
+    smsHint: 'An eine Handynummer gehen Link und Nachrichten per SMS.',
     email: 'E-Mail',
     language: 'Sprache der Nachrichten',
     replacing:
@@ -22,10 +22,10 @@ export const staffContact: Words<typeof english> = {
     write: {
       action: 'Nachricht schreiben',
       label: 'Was soll die Person lesen?',
-      hint: 'Push, E-Mail und SMS sagen nur, dass es eine Nachricht gibt. Der Text steht hinter dem persönlichen Link.',
+      hint: 'Mitteilung, E-Mail und SMS sagen nur, dass es eine Nachricht gibt. Der Text steht hinter dem persönlichen Link.',
       open: 'Dies lässt sich allein mit dem Link lesen, ohne Geburtsdatum. Lassen Sie Namen und Medizinisches weg.',
       send: 'Senden',
-      earlier: 'Geschrieben: {{when}}, von der Person noch nicht weggelegt',
+      earlier: 'Geschrieben: {{when}}, von der Person noch nicht ausgeblendet',
     },
     required: 'Telefonnummer und Geburtsdatum verlangen',
     requiredHint: 'Bei Online-Buchungen. So können Sie alle anrufen, die gebucht haben.',

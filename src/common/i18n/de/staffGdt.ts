@@ -8,7 +8,7 @@ export const staffGdt: Words<typeof english> = {
     noBirthDate: 'ohne Geburtsdatum',
     noName: 'Ohne Namen',
     number: 'Nr. {{number}}',
-    book: 'Termin eintragen',
+    book: 'Termin vergeben',
     whichBooking: 'Gehört einer der heutigen Termine zu dieser Person?',
     checkIn: 'Einchecken: {{booking}}',
     states: {
@@ -20,13 +20,13 @@ export const staffGdt: Words<typeof english> = {
       'Nicht eingereiht: Die dafür gewählte Warteschlange wurde gelöscht. Wählen Sie in den Einstellungen eine andere.',
     obstacles: {
       old: 'Nicht eingereiht oder eingecheckt: Die Datei lag über 10 Minuten im Ordner.',
-      expected: 'Nicht eingereiht oder eingecheckt: Eine Ablage oder ein Test wartete auf einen Patienten.',
+      expected: 'Nicht eingereiht oder eingecheckt: Gerade war „In die Akte“ oder der Test geöffnet.',
       closed: 'Nicht eingereiht oder eingecheckt: Die Warteschlange ist geschlossen oder voll.',
       refused: 'Nicht automatisch eingereiht oder eingecheckt. Bitte entscheiden Sie hier.',
     },
     light: {
       off: 'Nicht verbunden',
-      none: 'Kein Ordner: Dateien von Hand',
+      none: 'Kein Ordner: Austausch von Hand',
       opening: 'Ordner wird geöffnet',
       connected: 'Verbunden',
       offline: 'Offline: Dateien warten im Ordner',
@@ -35,7 +35,7 @@ export const staffGdt: Words<typeof english> = {
     },
     allow: 'Zugriff erlauben',
     allowHint:
-      'Bis dahin kommt kein Patient an. Erlauben Sie den Zugriff bei jedem Besuch, wenn der Browser das anbietet.',
+      'Bis dahin kommt kein Patient an. Wählen Sie „Bei jedem Besuch zulassen“, wenn der Browser das anbietet.',
     lostHint:
       'Prüfen Sie das Netzlaufwerk oder wählen Sie den Ordner in den Einstellungen neu. Wir versuchen es weiter.',
     badFile: 'Liegt noch im Ordner: {{name}}',
@@ -71,9 +71,9 @@ export const staffGdt: Words<typeof english> = {
       written: 'Im Ordner für die Praxissoftware: {{name}}, Nr. {{number}}',
       downloaded:
         'Heruntergeladen für {{name}}, Nr. {{number}}. Verschieben Sie beide Dateien in den Ordner der Praxissoftware.',
-      handed: 'Für Nr. {{number}} ausgegeben, {{when}}',
+      handed: 'Für die Akte Nr. {{number}} übergeben, {{when}}',
       before:
-        'Das wurde schon für Nr. {{number}} ausgegeben ({{when}}). Erneutes Ablegen ergibt einen zweiten Eintrag.',
+        'Das wurde schon für die Akte Nr. {{number}} übergeben ({{when}}). Erneutes Ablegen ergibt einen zweiten Eintrag.',
     },
     setup: {
       intro:
@@ -124,9 +124,9 @@ export const staffGdt: Words<typeof english> = {
     hints: {
       ownName: 'Plätze mit derselben ID sehen dieselben Patienten. Mit eigenen IDs bleiben sie getrennt.',
       softwareName: 'Bis zu 8 Zeichen.',
-      procedure: 'Sendet die Software eine mit dem Patienten, geht diese zurück.',
+      procedure: 'Sendet die Praxissoftware selbst eine Kennung mit, gilt diese.',
       fileName: 'Für Software, die nur einen Namen liest, etwa IMPORT.GDT.',
-      folderPath: 'Etwa C:\\GDT. Nötig, wenn sie das PDF eines Ergebnisses nicht findet.',
+      folderPath: 'Etwa C:\\GDT. Nötig, wenn die Praxissoftware das PDF eines Ergebnisses nicht findet.',
     },
     test: {
       title: '4. Ausprobieren',

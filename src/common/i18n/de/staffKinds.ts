@@ -6,9 +6,9 @@ export const staffKinds: Words<typeof english> = {
     intro: 'Eine Terminart sagt, worum es geht, wie lange es dauert und wer es macht.',
     none: 'Keine Terminarten',
     noneHint:
-      'Ohne Terminarten belegt jede Buchung ein Zeitfenster. Mit ihnen sagen Patienten zuerst, worum es geht, und bekommen die passende Zeit.',
+      'Ohne Terminarten sind alle Termine so lang wie der Takt im Kalender. Mit ihnen sagen Patienten zuerst, worum es geht, und bekommen die passende Zeit.',
     noneOnline:
-      'Keine davon ist online buchbar. Patienten werden daher nicht nach der Terminart gefragt und buchen einzelne Zeitfenster.',
+      'Keine davon ist online buchbar. Patienten werden daher nicht nach der Terminart gefragt und buchen im Takt des Kalenders.',
     leftOut:
       'Bei {{names}} können Patienten nicht online buchen. Um das zu ändern, wählen Sie sie in einer online buchbaren Terminart aus.',
     add: 'Terminart hinzufügen',
@@ -16,9 +16,9 @@ export const staffKinds: Words<typeof english> = {
     name: 'Wie heißt die Terminart?',
     asWritten: 'Patienten lesen Name und Hinweis so, wie Sie sie schreiben.',
     translated: 'Die Texte der Vorlage lesen Patienten in ihrer Sprache. Was Sie umschreiben, wird nicht übersetzt.',
-    minutes: 'Wie viele Minuten dauert sie?',
+    minutes: 'Wie viele Minuten dauert der Termin?',
     minutesHint: 'Schon gebuchte Termine behalten ihre Länge.',
-    doctors: 'Wer macht sie?',
+    doctors: 'Bei wem findet der Termin statt?',
     chooseDoctor: 'Wählen Sie mindestens einen Eintrag.',
     noDoctor: 'Niemand zugeordnet',
     color: 'Welche Farbe im Kalender?',
@@ -34,12 +34,12 @@ export const staffKinds: Words<typeof english> = {
     },
     hint: 'Was sollen Patienten vorher wissen?',
     hintExample: 'Zum Beispiel „Bitte nüchtern kommen“.',
-    online: 'Patienten können sie online buchen',
+    online: 'Online buchbar',
     internal:
       'Nicht bei {{names}}: Eine interne Warteschlange bucht nur der Empfang. Das ändern Sie unter Warteschlangen.',
-    deskOnly: 'Nur am Empfang',
-    needsReferral: 'Sie braucht eine {{referral}}',
-    referralHint: 'Nur dann fragen Erinnerungen danach.',
+    deskOnly: 'Nur Empfang',
+    needsReferral: '{{referral}} nötig',
+    referralHint: 'Nur dann werden Patienten daran erinnert.',
     withReferral: 'Mit {{referral}}',
     deleteTitle: '„{{name}}“ löschen?',
     deleteBody:
@@ -57,7 +57,7 @@ export const staffKinds: Words<typeof english> = {
     rule: {
       question: 'Für welche Terminart?',
       any: 'Jede oder keine',
-      checkedIn: 'Ein Ticket hat eine Terminart, wenn es aus einem Termin eingecheckt wurde.',
+      checkedIn: 'Eine Terminart hat nur, wer mit einem Termin eingecheckt wurde.',
       choose: 'Wählen Sie eine Terminart oder jede.',
       only: '{{when}} (nur „{{kind}}“)',
       referral: 'Braucht die Terminart keine {{referral}}, wird sie nicht genannt',

@@ -173,6 +173,7 @@ export const staffDesk = {
       where: 'Where they are',
       place: 'Place in line',
       queue: 'Move to a queue',
+      thenBack: 'Send on, then back',
       more: 'More',
     },
     do: {

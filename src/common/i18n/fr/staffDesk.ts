@@ -176,6 +176,7 @@ export const staffDesk: Words<typeof english> = {
       where: 'Présence',
       place: 'Place',
       queue: 'Changer de file',
+      thenBack: 'Envoyer ailleurs, puis retour',
       more: 'Plus',
     },
     do: {

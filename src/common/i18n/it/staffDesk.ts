@@ -176,6 +176,7 @@ export const staffDesk: Words<typeof english> = {
       where: 'Presenza',
       place: 'Posizione',
       queue: 'Cambia coda',
+      thenBack: 'Manda altrove, poi torna',
       more: 'Altro',
     },
     do: {

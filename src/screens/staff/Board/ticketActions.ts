@@ -105,6 +105,14 @@ export const moveToQueue = (
     told('board.did.move', {queue: name}),
   );
 
+/** The end of the visit there returns them to the front of their present queue. */
+export const sendOn = (ticket: BoardTicket, {id: queueId, name}: Pick<BoardQueue, 'id' | 'name'>): Promise<void> =>
+  perform(
+    ticket,
+    input => askInline(deskRoutes.move, {...input, body: {queueId, thenBack: true}}),
+    told('myRoom.sentOn', {queue: name}),
+  );
+
 export const remove = (ticket: BoardTicket): Promise<void> =>
   perform(ticket, input => askInline(deskRoutes.remove, {...input, body: {}}), told('board.did.remove'));
 

@@ -49,7 +49,7 @@ const FLAG_ICONS = {urgent: 'zap', infectious: 'thermometer', needsFetching: 'us
 const offered = <Item>(items: Offered<Item>[]): Item[] => items.filter((item): item is Item => Boolean(item));
 
 function group(
-  name: 'callTo' | 'room' | 'where' | 'place' | 'queue',
+  name: 'callTo' | 'room' | 'where' | 'place' | 'queue' | 'thenBack',
   icon: IconName,
   all: Offered[],
 ): Offered<ChoiceGroup> {
@@ -171,9 +171,8 @@ function everyChoice(
   const {openChat} = openers;
   const waits = isWaiting(ticket);
   const queue = board.queues.find(({id}) => id === ticket.queueId);
-  const otherQueues = board.queues.map(
-    other => other !== queue && {label: other.name, run: () => actions.moveToQueue(ticket, other)},
-  );
+  const otherQueues = (send: typeof actions.sendOn): Offered[] =>
+    board.queues.map(other => other !== queue && {label: other.name, run: () => send(ticket, other)});
   const ranked: Offered[] = [
     ...nextSteps(ticket, queue ? usualRoom(queue, board.rooms) : null),
     {label: t('board.do.edit'), icon: 'edit-2', run: () => openDialog({kind: 'edit', ticket})},
@@ -181,7 +180,8 @@ function everyChoice(
   const sections: Offered<Choice | ChoiceGroup>[][] = [
     [
       group(waits ? 'callTo' : 'room', 'arrow-right', rooms(ticket, board)),
-      group('queue', 'corner-up-right', otherQueues),
+      group('queue', 'corner-up-right', otherQueues(actions.moveToQueue)),
+      !waits && group('thenBack', 'repeat', otherQueues(actions.sendOn)),
       group('place', 'list', places(ticket, queue?.waiting ?? [])),
       waits && group('where', 'map-pin', presences(ticket)),
     ],
