@@ -55,12 +55,12 @@ const useStyles = makeStyles(({colors, space, radius, density}) => ({
     alignSelf: 'flex-end',
     backgroundColor: colors.brandTint,
     borderColor: colors.brandLine,
-    borderBottomEndRadius: space.xs,
+    borderBottomRightRadius: space.xs,
   },
   theirs: {
     alignSelf: 'flex-start',
     backgroundColor: colors.card,
     borderColor: colors.hairline,
-    borderBottomStartRadius: space.xs,
+    borderBottomLeftRadius: space.xs,
   },
 }));

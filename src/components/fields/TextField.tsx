@@ -30,12 +30,10 @@ export interface TextFieldProps extends FieldProps, TextInputProps {
 
 export function TextField(props: TextFieldProps): ReactElement {
   const {label, hint, error, optional, hideLabel, keypad = 'text', width, style, ref, ...input} = props;
-  const {colors, size, space, scheme, direction} = useTheme();
+  const {colors, size, space, scheme} = useTheme();
   const styles = useBoxStyles();
   const field = useRef<TextInput>(null);
   useImperativeHandle(ref, () => field.current as TextInput);
-  // What is typed has its own direction; only the words of a placeholder follow the page.
-  const dir = input.value ? 'auto' : direction;
   return (
     <Field {...{label, hint, error, optional, hideLabel}} onLabelPress={() => field.current?.focus()}>
       {described => (
@@ -44,7 +42,7 @@ export function TextField(props: TextFieldProps): ReactElement {
           placeholderTextColor={colors.quiet}
           keyboardAppearance={scheme}
           submitBehavior={input.multiline ? 'newline' : 'submit'}
-          {...webProps({'aria-invalid': Boolean(error), blurOnSubmit: false, dir})}
+          {...webProps({'aria-invalid': Boolean(error), blurOnSubmit: false})}
           {...KEYPADS[keypad]}
           {...described}
           {...input}

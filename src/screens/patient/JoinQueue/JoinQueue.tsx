@@ -29,6 +29,7 @@ import {PrivacyLink} from '../shared/PrivacyLink';
 import {useLengthSentence} from '../shared/ticketWords';
 import {TravelField} from '../shared/TravelField';
 import {useOnToMyWait} from '../shared/useOnToMyWait';
+import {useStanding} from '../shared/useStanding';
 import {ReasonChoice} from './ReasonChoice';
 
 const ForWhom = latePart(() => import('../shared/ForWhom'));
@@ -55,6 +56,7 @@ function Warnings({queue}: {queue: PublicQueue}): ReactElement {
 export default function JoinQueue({route}: PatientScreenProps<'JoinQueue'>): ReactElement {
   const t = useWords();
   const lengthSentence = useLengthSentence();
+  const standing = useStanding();
   const offline = useOffline();
   const practice = usePractice();
   const {code} = practice;
@@ -112,7 +114,7 @@ export default function JoinQueue({route}: PatientScreenProps<'JoinQueue'>): Rea
     >
       {only && <Warnings queue={only} />}
       {open.length === 0 ? (
-        <Notice tone="neutral" icon="lock" title={t('home.closed')} text={t('home.allClosed')} />
+        <Notice tone="neutral" icon="lock" title={t('home.allClosed')} text={standing(practice.queues)} />
       ) : (
         <>
           {isFamily && <ForWhom name={name.value} onChoose={person => name.onChangeText(person.name)} />}
