@@ -16,6 +16,22 @@ const NOT_ON_PHONES = {
   properties: ['toSorted', 'groupBy', 'fromAsync', 'withResolvers'].map(property => ({property, message})),
 };
 
+const NOT_ON_SCREENS = [
+  {selector: 'Property > Literal[value=/^(#[0-9a-fA-F]{3,8}$|rgba?\\()/]', message: 'Colours live in the theme.'},
+  {
+    selector:
+      "JSXElement[openingElement.name.name!='Text'] > :matches(JSXText[value=/\\S/], JSXExpressionContainer[expression.type='Literal'])",
+    message: 'Outside a Text, a string crashes the phone app.',
+  },
+];
+
+/** No language of the staff runs from right to left. */
+const STAFF_ONLY = ['src/screens/{staff,display}/**', 'src/components/{agenda,board,display,staff}/**'];
+const NOT_MIRRORED = [
+  'ObjectExpression > Property[key.name=/^(left|right|(margin|padding|border(Top|Bottom)?)(Left|Right).*)$/]',
+  "Property[key.name='textAlign'][value.value=/left|right/]",
+].map(selector => ({selector, message: 'Patients may read from the right: use start and end.'}));
+
 export default defineConfig(
   {ignores: ['dist', 'build', 'android', 'ios', 'test-results', 'screenshots']},
   js.configs.recommended,
@@ -87,16 +103,11 @@ export default defineConfig(
   {
     files: ['src/{screens,components}/**'],
     ignores: TESTS,
-    rules: {
-      'no-restricted-syntax': [
-        'error',
-        {selector: 'Property > Literal[value=/^(#[0-9a-fA-F]{3,8}$|rgba?\\()/]', message: 'Colours live in the theme.'},
-        {
-          selector:
-            "JSXElement[openingElement.name.name!='Text'] > :matches(JSXText[value=/\\S/], JSXExpressionContainer[expression.type='Literal'])",
-          message: 'Outside a Text, a string crashes the phone app.',
-        },
-      ],
-    },
+    rules: {'no-restricted-syntax': ['error', ...NOT_ON_SCREENS]},
+  },
+  {
+    files: ['src/{screens,components}/**'],
+    ignores: [...TESTS, ...STAFF_ONLY],
+    rules: {'no-restricted-syntax': ['error', ...NOT_ON_SCREENS, ...NOT_MIRRORED]},
   },
 );

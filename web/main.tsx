@@ -4,6 +4,7 @@ import {heardFromServer} from '#common/client/connection';
 import {practiceRoutes} from '#common/contract/practices';
 import {loadData} from '#common/data/startData';
 import {showReply} from '#common/data/useView';
+import {directionOf} from '#common/domain/direction';
 import {useTranslations} from '#common/i18n';
 import App from '../App';
 import {lookedUp} from './headStart';
@@ -13,6 +14,7 @@ import {startServiceWorker} from './startServiceWorker';
 // Screen readers and hyphenation follow the page's language.
 useTranslations.subscribe(({language}) => {
   document.documentElement.lang = language;
+  document.documentElement.dir = directionOf(language);
 });
 
 async function start(): Promise<void> {

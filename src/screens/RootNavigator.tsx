@@ -30,14 +30,20 @@ const guarded = (navigation: Pick<RootNavigation, 'reset'>, screen: ReactNode): 
 );
 
 export function RootNavigator(): ReactElement {
-  const {colors, scheme} = useTheme();
+  const {colors, scheme, direction} = useTheme();
   const pushes = usePushes();
   const theme = useMemo(
     () => ({...DefaultTheme, dark: scheme === 'dark', colors: {...DefaultTheme.colors, background: colors.ground}}),
     [colors, scheme],
   );
   return (
-    <NavigationContainer {...pushes} linking={linking} theme={theme} documentTitle={{enabled: false}}>
+    <NavigationContainer
+      {...pushes}
+      linking={linking}
+      theme={theme}
+      direction={direction}
+      documentTitle={{enabled: false}}
+    >
       <Stack.Navigator
         screenOptions={{headerShown: false, cardStyle: {flex: 1}}}
         layout={({state, navigation, children}) => (

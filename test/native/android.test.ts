@@ -29,6 +29,8 @@ test('with what the libraries add, the app holds only the permissions that it us
   ]);
 });
 
+test('the app may run from the right', () => expect(application.supportsRtl).toBe('true'));
+
 test('nothing is backed up or moved to a new phone', () => {
   expect(application).toMatchObject({allowBackup: 'false', dataExtractionRules: '@xml/no_backups'});
   const [rules] = readXml(`${MAIN}/res/xml/no_backups.xml`)['data-extraction-rules'];

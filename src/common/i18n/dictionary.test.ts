@@ -28,3 +28,12 @@ test('what is filled in stays as it was typed', () => {
 });
 
 test('an unknown key has no sentence', () => expect(say('queue', {})).toBeUndefined());
+
+test('from the right, each value keeps its own order, and a Latin name does not turn the sentence round', () => {
+  const words = {call: 'اتصل على {{number}}', open: '{{name}} من {{from}}–{{until}}'};
+  const arabic = (key, values) => sentence(dictionaryOf([words], 'DE', 'rtl'), new Intl.PluralRules('ar'), key, values);
+  expect(arabic('call', {number: '116 117'})).toBe('اتصل على \u2068116 117\u2069');
+  expect(arabic('open', {name: 'Dr. Alt', from: '8:00', until: '12:00'})).toBe(
+    '\u200f\u2068Dr. Alt\u2069 من \u20688:00–12:00\u2069',
+  );
+});

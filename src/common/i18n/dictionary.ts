@@ -1,4 +1,5 @@
 // Looking a sentence up. An i18n library would do no more for us, and costs the first page 12 kB.
+import {isolated, readFromTheRight, type Direction} from '#common/domain/direction';
 import {intoRoom} from '#common/domain/intoRoom';
 import type {Country} from '#common/domain/practice/countries';
 import type {Values} from './words';
@@ -10,12 +11,21 @@ export const flatWords = (words: object, above = ''): [key: string, text: string
     typeof value === 'string' ? [[above + key, value]] : flatWords(value, `${above}${key}.`),
   );
 
+/** A name, code or number keeps its own order, and the words around it keep theirs. A range counts as one value. */
+const withValuesIsolated = (text: string): string =>
+  readFromTheRight(text.replace(/\{\{\w+}}(?:–\{\{\w+}})?/g, isolated));
+
 /** Swiss German writes ss for ß. Done on our own words, before any name is filled in. */
-export const dictionaryOf = (bundles: (object | undefined)[], country: Country): Dictionary =>
+export const dictionaryOf = (
+  bundles: (object | undefined)[],
+  country: Country,
+  direction: Direction = 'ltr',
+): Dictionary =>
   new Map(
     bundles
       .flatMap(words => flatWords(words ?? {}))
-      .map(([key, text]) => [key, country === 'CH' ? text.replace(/ß/g, 'ss') : text]),
+      .map(([key, text]) => [key, country === 'CH' ? text.replace(/ß/g, 'ss') : text] as const)
+      .map(([key, text]) => [key, direction === 'rtl' ? withValuesIsolated(text) : text]),
   );
 
 /** `count` chooses among the forms of a plural. German writes `{{room|into}}` for "ins Labor". */

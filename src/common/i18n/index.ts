@@ -1,4 +1,5 @@
 import {create} from 'zustand';
+import {directionOf, type Direction} from '#common/domain/direction';
 import {staffLanguageFor, type Language} from '#common/domain/languages';
 import type {Country} from '#common/domain/practice/countries';
 import {LATE_BUNDLES, PATIENT_BUNDLES, STAFF_BUNDLES} from './bundles';
@@ -27,7 +28,7 @@ let loaded: {first?: object; late?: object; staff?: object} = {};
 const wanted = {late: false, staff: false};
 
 function translationsFor(language: Language, country: Country): Translations {
-  const patient = dictionaryOf([loaded.first, loaded.late], country);
+  const patient = dictionaryOf([loaded.first, loaded.late], country, directionOf(language));
   const staff = dictionaryOf([loaded.staff], country);
   // Each feature keeps the words for its own refusals under `problems`.
   const refusals = [...patient, ...staff].filter(([key]) => key.includes('problems.'));
@@ -88,3 +89,4 @@ export function showCountry(country: Country): void {
 export const useWords = (): Translate<PatientKey> => useTranslations(state => state.patient);
 export const useStaffWords = (): Translate<StaffKey> => useTranslations(state => state.staff);
 export const useLanguage = (): Language => useTranslations(state => state.language);
+export const useDirection = (): Direction => directionOf(useLanguage());

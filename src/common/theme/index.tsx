@@ -1,5 +1,6 @@
 import {createContext, use, useMemo, type ReactElement, type ReactNode} from 'react';
 import {StyleSheet, useColorScheme, useWindowDimensions, type ViewStyle} from 'react-native';
+import type {Direction} from '#common/domain/direction';
 import {DEFAULT_BRAND_COLOR} from '#common/domain/practice/brandColor';
 import {colorsFor, type Colors, type Scheme} from './colors';
 import {radius, SCALES, space, type Density, type Scale} from './tokens';
@@ -10,6 +11,7 @@ export {font, radius, space, textWidth, type Density, type Space, type TextVaria
 export interface Theme extends Scale {
   scheme: Scheme;
   density: Density;
+  direction: Direction;
   brandColor: string;
   colors: Colors;
   space: typeof space;
@@ -18,19 +20,20 @@ export interface Theme extends Scale {
   boxes: Record<'card' | 'control', ViewStyle>;
 }
 
-function themeFor(scheme: Scheme, density: Density, brandColor: string): Theme {
+function themeFor(scheme: Scheme, density: Density, brandColor: string, direction: Direction): Theme {
   const colors = colorsFor(scheme, brandColor);
   const box = {backgroundColor: colors.card, borderWidth: 1, borderColor: colors.hairline};
   const boxes = {card: {...box, borderRadius: radius.card}, control: {...box, borderRadius: radius.control}};
-  return {scheme, density, brandColor, colors, space, radius, boxes, ...SCALES[density]};
+  return {scheme, density, direction, brandColor, colors, space, radius, boxes, ...SCALES[density]};
 }
 
 const ThemeContext = createContext<Theme | null>(null);
-const PLAIN_THEME = themeFor('light', 'patient', DEFAULT_BRAND_COLOR);
+const PLAIN_THEME = themeFor('light', 'patient', DEFAULT_BRAND_COLOR, 'ltr');
 
 interface Props {
   brandColor?: string | null;
   density?: Density;
+  direction?: Direction;
   /** For previews. Otherwise the device decides. */
   scheme?: Scheme;
   children: ReactNode;
@@ -43,7 +46,11 @@ export function ThemeProvider({children, ...own}: Props): ReactElement {
   const scheme = own.scheme ?? outer?.scheme ?? deviceScheme;
   const density = own.density ?? outer?.density ?? 'patient';
   const brandColor = own.brandColor ?? outer?.brandColor ?? DEFAULT_BRAND_COLOR;
-  const theme = useMemo(() => themeFor(scheme, density, brandColor), [scheme, density, brandColor]);
+  const direction = own.direction ?? outer?.direction ?? 'ltr';
+  const theme = useMemo(
+    () => themeFor(scheme, density, brandColor, direction),
+    [scheme, density, brandColor, direction],
+  );
   return <ThemeContext value={theme}>{children}</ThemeContext>;
 }
 

@@ -55,12 +55,12 @@ const useStyles = makeStyles(({colors, space, radius, density}) => ({
     alignSelf: 'flex-end',
     backgroundColor: colors.brandTint,
     borderColor: colors.brandLine,
-    borderBottomRightRadius: space.xs,
+    borderBottomEndRadius: space.xs,
   },
   theirs: {
     alignSelf: 'flex-start',
     backgroundColor: colors.card,
     borderColor: colors.hairline,
-    borderBottomLeftRadius: space.xs,
+    borderBottomStartRadius: space.xs,
   },
 }));

@@ -1,6 +1,7 @@
-import type {ReactElement, ReactNode} from 'react';
-import {Platform, type TextInputKeyPressEvent, type TextStyle} from 'react-native';
+import {useImperativeHandle, useRef, type ReactElement, type ReactNode} from 'react';
+import type {TextInput, TextInputKeyPressEvent} from 'react-native';
 import {useWords} from '#common/i18n';
+import {useGrowing} from '#common/platform/input/growing';
 import {makeStyles, useLayout, useTheme} from '#common/theme';
 import {TextField, type TextFieldProps} from '#components/fields/TextField';
 import {BottomBar} from '#components/screen/BottomBar';
@@ -17,15 +18,15 @@ interface Props extends Pick<TextFieldProps, 'label' | 'value' | 'onChangeText' 
   children?: ReactNode;
 }
 
-/** A phone's field grows with its text by itself. */
-const GROWING = (Platform.OS === 'web' ? {fieldSizing: 'content'} : {}) as TextStyle;
-
 /** The field at the foot of a chat. On a desk Enter sends, and Shift+Enter starts a new line. */
-export function Composer({onSend, busy, children, ...field}: Props): ReactElement {
+export function Composer({onSend, busy, children, ref, ...field}: Props): ReactElement {
   const t = useWords();
   const styles = useStyles();
   const {colors} = useTheme();
   const enterSends = useLayout() === 'wide';
+  const input = useRef<TextInput>(null);
+  useImperativeHandle(ref, () => input.current as TextInput);
+  useGrowing(input, field.value);
 
   function handleKey(event: TextInputKeyPressEvent): void {
     const {key, shiftKey, isComposing} = event.nativeEvent as KeyboardEvent;
@@ -42,10 +43,11 @@ export function Composer({onSend, busy, children, ...field}: Props): ReactElemen
           <Stack grow>
             <TextField
               {...field}
+              ref={input}
               hideLabel
               multiline
               placeholder={field.label}
-              style={[styles.field, GROWING]}
+              style={styles.field}
               {...webProps({onKeyPress: handleKey, rows: 1})}
             />
           </Stack>

@@ -46,7 +46,7 @@ export function Select<Value>({options, value, onChange, ref, ...field}: SelectP
               </option>
             ))}
           </BrowserSelect>
-          <View style={{position: 'absolute', right: space.m, zIndex: 2}} pointerEvents="none">
+          <View style={{position: 'absolute', end: space.m, zIndex: 2}} pointerEvents="none">
             <Icon name="chevron-down" color="quiet" />
           </View>
         </View>
@@ -58,7 +58,7 @@ export function Select<Value>({options, value, onChange, ref, ...field}: SelectP
 const APPEARANCE = {
   appearance: 'none',
   width: '100%',
-  paddingRight: 40,
+  paddingEnd: 40,
   fontFamily: 'System',
   borderStyle: 'solid',
   textOverflow: 'ellipsis',

@@ -30,10 +30,12 @@ export interface TextFieldProps extends FieldProps, TextInputProps {
 
 export function TextField(props: TextFieldProps): ReactElement {
   const {label, hint, error, optional, hideLabel, keypad = 'text', width, style, ref, ...input} = props;
-  const {colors, size, space, scheme} = useTheme();
+  const {colors, size, space, scheme, direction} = useTheme();
   const styles = useBoxStyles();
   const field = useRef<TextInput>(null);
   useImperativeHandle(ref, () => field.current as TextInput);
+  // What is typed has its own direction; only the words of a placeholder follow the page.
+  const dir = input.value ? 'auto' : direction;
   return (
     <Field {...{label, hint, error, optional, hideLabel}} onLabelPress={() => field.current?.focus()}>
       {described => (
@@ -42,7 +44,7 @@ export function TextField(props: TextFieldProps): ReactElement {
           placeholderTextColor={colors.quiet}
           keyboardAppearance={scheme}
           submitBehavior={input.multiline ? 'newline' : 'submit'}
-          {...webProps({'aria-invalid': Boolean(error), blurOnSubmit: false})}
+          {...webProps({'aria-invalid': Boolean(error), blurOnSubmit: false, dir})}
           {...KEYPADS[keypad]}
           {...described}
           {...input}

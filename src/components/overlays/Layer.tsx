@@ -2,6 +2,7 @@ import type {ReactElement, ReactNode} from 'react';
 import {Modal, Pressable, StyleSheet} from 'react-native';
 import {guardPress} from '#common/platform/input/presses';
 import {useTheme} from '#common/theme';
+import {Directed} from '#components/ui/Directed';
 
 export interface LayerProps {
   label: string;
@@ -23,12 +24,14 @@ export function Layer({label, onClose, onPressOutside, dimmed, children}: LayerP
       aria-label={label}
       onRequestClose={onClose}
     >
-      <Pressable
-        accessible={false}
-        onPress={guardPress(() => onPressOutside?.(), {control: label})}
-        style={[StyleSheet.absoluteFill, dimmed && {backgroundColor: colors.scrim}]}
-      />
-      {children}
+      <Directed>
+        <Pressable
+          accessible={false}
+          onPress={guardPress(() => onPressOutside?.(), {control: label})}
+          style={[StyleSheet.absoluteFill, dimmed && {backgroundColor: colors.scrim}]}
+        />
+        {children}
+      </Directed>
     </Modal>
   );
 }

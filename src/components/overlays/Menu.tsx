@@ -1,8 +1,9 @@
 import {useEffect, useRef, useState, type ReactElement} from 'react';
 import {ScrollView, useWindowDimensions, View, type LayoutRectangle, type ViewStyle} from 'react-native';
 import type {Focusable} from '#common/data/useFields';
+import type {Direction} from '#common/domain/direction';
 import {useWords} from '#common/i18n';
-import {makeStyles, space, useLayout} from '#common/theme';
+import {makeStyles, space, useLayout, useTheme} from '#common/theme';
 import {Button, type ButtonProps} from '#components/ui/Button';
 import {Divider} from '#components/ui/Divider';
 import {Icon, type IconName} from '#components/ui/Icon';
@@ -107,16 +108,18 @@ function Items({label, items: all, onClose}: {label: string; items: Entry[]; onC
 }
 
 /** Beside the button, on the side that has more room. */
-function placeBy(anchor: LayoutRectangle, window: {width: number; height: number}): ViewStyle {
-  const left = Math.max(space.s, Math.min(anchor.x + anchor.width, window.width - space.s) - WIDTH);
+function placeBy(anchor: LayoutRectangle, window: {width: number; height: number}, direction: Direction): ViewStyle {
+  const anchorEnd = direction === 'rtl' ? window.width - anchor.x : anchor.x + anchor.width;
+  const start = Math.max(space.s, Math.min(anchorEnd, window.width - space.s) - WIDTH);
   const below = window.height - anchor.y - anchor.height;
   return below >= anchor.y
-    ? {left, top: anchor.y + anchor.height + space.xs, maxHeight: below - space.l}
-    : {left, bottom: window.height - anchor.y + space.xs, maxHeight: anchor.y - space.l};
+    ? {start, top: anchor.y + anchor.height + space.xs, maxHeight: below - space.l}
+    : {start, bottom: window.height - anchor.y + space.xs, maxHeight: anchor.y - space.l};
 }
 
 function Popover({anchor, ...list}: Parameters<typeof Items>[0] & {anchor: LayoutRectangle | null}): ReactElement {
   const styles = useStyles();
+  const {direction} = useTheme();
   const window = useWindowDimensions();
   if (useLayout() === 'phone' || !anchor) {
     return (
@@ -129,7 +132,7 @@ function Popover({anchor, ...list}: Parameters<typeof Items>[0] & {anchor: Layou
   }
   return (
     <Layer label={list.label} onClose={list.onClose} onPressOutside={list.onClose}>
-      <ScrollView style={[styles.popover, placeBy(anchor, window)]} contentContainerStyle={styles.inPopover}>
+      <ScrollView style={[styles.popover, placeBy(anchor, window, direction)]} contentContainerStyle={styles.inPopover}>
         <Items {...list} />
       </ScrollView>
     </Layer>

@@ -92,9 +92,9 @@ export function Toast(): ReactElement {
 }
 
 const useStyles = makeStyles(({colors, radius, size}) => ({
-  region: {position: 'absolute', left: space.l, right: space.l, alignItems: 'center'},
+  region: {position: 'absolute', start: space.l, end: space.l, alignItems: 'center'},
   toast: {width: '100%', maxWidth: 480, padding: space.xs, borderRadius: radius.card, backgroundColor: colors.inverse},
-  text: {flexGrow: 1, flexShrink: 1, flexBasis: 160, paddingLeft: space.m, paddingVertical: space.s},
+  text: {flexGrow: 1, flexShrink: 1, flexBasis: 160, paddingStart: space.m, paddingVertical: space.s},
   action: {minHeight: size.small, justifyContent: 'center', paddingHorizontal: space.m, borderRadius: radius.control},
   actionLabel: {textDecorationLine: 'underline'},
 }));

@@ -44,8 +44,8 @@ const useStyles = makeStyles(({colors, radius, space}) => ({
     backgroundColor: colors.brandLine,
   },
   you: {
-    paddingLeft: space.s,
-    paddingRight: space.m,
+    paddingStart: space.s,
+    paddingEnd: space.m,
     paddingVertical: 6,
     borderRadius: radius.round,
     backgroundColor: colors.brand,

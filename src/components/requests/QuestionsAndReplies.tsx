@@ -21,5 +21,5 @@ export function QuestionsAndReplies({questions}: {questions: readonly Question[]
 }
 
 const useStyles = makeStyles(({colors, space}) => ({
-  quoted: {borderLeftWidth: 3, borderColor: colors.hairline, paddingLeft: space.m},
+  quoted: {borderStartWidth: 3, borderColor: colors.hairline, paddingStart: space.m},
 }));

@@ -14,6 +14,10 @@ interface Props {
   label?: string;
 }
 
+/** These point along the line, so they turn round with it. Clocks, ticks and handsets never do. */
+const POINTING = /-(left|right)$|^(send|log-in|log-out|external-link)$/;
+const MIRRORED = {transform: [{scaleX: -1}]};
+
 export function Icon({name, size, color = 'text', label}: Props): ReactElement {
   const theme = useTheme();
   const side = size ?? theme.size.icon;
@@ -23,7 +27,7 @@ export function Icon({name, size, color = 'text', label}: Props): ReactElement {
       name={name}
       size={side}
       color={textColor(theme, color)}
-      style={{width: side, lineHeight: side}}
+      style={[{width: side, lineHeight: side}, theme.direction === 'rtl' && POINTING.test(name) && MIRRORED]}
     />
   );
   return label ? (

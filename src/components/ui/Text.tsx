@@ -1,5 +1,6 @@
 import type {ReactElement, Ref} from 'react';
-import {Text as NativeText, type TextProps} from 'react-native';
+import {Platform, Text as NativeText, type TextProps} from 'react-native';
+import {readFromTheRight, withFiguresInOrder} from '#common/domain/direction';
 import {withSoftHyphens} from '#common/domain/hyphens';
 import {makeStyles, useTheme, type TextVariant, type Theme, type Tone} from '#common/theme';
 import {webProps} from './webProps';
@@ -26,6 +27,14 @@ interface Props extends TextProps {
 /** Large type grows less, so that its words still fit a phone. */
 const MOST_GROWTH: Partial<Record<TextVariant, number>> = {hero: 1.3, title: 1.6};
 
+function typeset(text: string, {density, direction}: Theme, selectable?: boolean): string {
+  // Not in what gets copied elsewhere, as much of the staff's text does.
+  const shown = density === 'patient' && !selectable ? withSoftHyphens(text) : text;
+  if (direction === 'ltr') return shown;
+  // A message keeps its writer's direction.
+  return withFiguresInOrder(selectable ? shown : readFromTheRight(shown));
+}
+
 export function Text({
   variant = 'body',
   color = 'text',
@@ -39,8 +48,6 @@ export function Text({
 }: Props): ReactElement {
   const theme = useTheme();
   const styles = useStyles();
-  // Not in what gets copied elsewhere, as much of the staff's text does.
-  const hyphenates = theme.density === 'patient' && typeof children === 'string' && !rest.selectable;
   return (
     <NativeText
       role={level && 'heading'}
@@ -51,20 +58,23 @@ export function Text({
         styles.base,
         styles[variant],
         {color: textColor(theme, color)},
+        (theme.direction === 'rtl' || lang !== undefined) && styles.atStart,
         bold && styles.bold,
         center && styles.center,
         style,
       ]}
       {...rest}
     >
-      {hyphenates ? withSoftHyphens(children) : children}
+      {typeof children === 'string' ? typeset(children, theme, rest.selectable) : children}
     </NativeText>
   );
 }
 
-const useStyles = makeStyles(({type}) => ({
+const useStyles = makeStyles(({type, direction}) => ({
   ...type,
   base: {flexShrink: 1, minWidth: 0, maxWidth: '100%', fontVariant: ['tabular-nums']},
+  // At the page's start, whatever the text's own script. A phone swaps left and right by itself.
+  atStart: {textAlign: direction === 'rtl' && Platform.OS === 'web' ? 'right' : 'left'},
   bold: {fontWeight: '600'},
   center: {textAlign: 'center'},
 }));

@@ -1,6 +1,7 @@
 import {useImperativeHandle, useRef, type Ref} from 'react';
 import type {View} from 'react-native';
 import type {Focusable} from '#common/data/useFields';
+import {useTheme} from '#common/theme';
 import type {KeyEvent} from './webProps';
 
 interface ItemProps {
@@ -20,6 +21,7 @@ interface Group {
 /** One tab stop for a group, and arrow keys within it. Gives the props for each item. */
 export function useArrowKeys({count, current, onMove, ref}: Group): (index: number) => ItemProps {
   const items = useRef<(View | null)[]>([]);
+  const mirrored = useTheme().direction === 'rtl';
   const stop = Math.max(current, 0);
   useImperativeHandle(ref, () => ({focus: () => items.current[stop]?.focus()}));
   return index => ({
@@ -31,9 +33,9 @@ export function useArrowKeys({count, current, onMove, ref}: Group): (index: numb
       const [next, previous] = [(index + 1) % count, (index + count - 1) % count];
       const target = {
         ArrowDown: next,
-        ArrowRight: next,
+        ArrowRight: mirrored ? previous : next,
         ArrowUp: previous,
-        ArrowLeft: previous,
+        ArrowLeft: mirrored ? next : previous,
         Home: 0,
         End: count - 1,
       }[event.key];

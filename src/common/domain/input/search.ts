@@ -1,11 +1,11 @@
 import type {Day} from '../time';
-import {writeDate} from './typed';
+import {withWesternDigits, writeDate} from './typed';
 
 /** Letters that Unicode does not take apart into a plain letter and a mark. */
 const PLAIN: Record<string, string> = {ı: 'i', ß: 'ss', ø: 'o', ł: 'l', đ: 'd', ð: 'd', þ: 'th', æ: 'ae', œ: 'oe'};
 
 const fold = (text: string): string =>
-  text
+  withWesternDigits(text)
     .normalize('NFKD')
     .toLowerCase()
     .replace(/[^\p{L}\p{N}]/gu, '')

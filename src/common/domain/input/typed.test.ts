@@ -21,6 +21,9 @@ test.each([
   '14-Mar-1948',
   '14 березня 1948',
   '١٤.٠٣.١٩٤٨',
+  '١٤٫٠٣٫١٩٤٨',
+  '١٤ مارس ١٩٤٨',
+  '14 آذار 1948',
   '\u200e１４．０３．１９４８',
 ])('the date %j is 14 March 1948', typed => expect(readDate(typed)).toEqual({value: '1948-03-14'}));
 
@@ -157,3 +160,15 @@ test('reading twice is the same as reading once, since forms and the server both
     seeded,
   );
 });
+
+test.each([
+  'يناير,فبراير,مارس,أبريل,مايو,يونيو,يوليو,أغسطس,سبتمبر,أكتوبر,نوفمبر,ديسمبر',
+  'كانون الثاني,شباط,آذار,نيسان,أيار,حزيران,تموز,آب,أيلول,تشرين الأول,تشرين الثاني,كانون الأول',
+])('the Arabic months %s are read', names =>
+  expect(names.split(',').map(name => Number(readDate(`٧ ${name} ١٩٩٠`).value?.slice(5, 7)))).toEqual([
+    1, 2, 3, 4, 5, 6, 7, 8, 9, 10, 11, 12,
+  ]),
+);
+
+test('minutes are read with their Arabic unit', () =>
+  expect(['١٥ دقيقة', '٥ دقائق', '۷٫۵'].map(readNumber)).toEqual([15, 5, 7.5]));

@@ -25,30 +25,33 @@ function digitValue(digit: string): string {
   return String(steps % 10);
 }
 
-/** For dates, numbers and codes: the digits of any script become 0 to 9, and invisible marks go. */
-export const cleanFigures = (typed: string): string =>
-  cleanLine(typed.normalize('NFKC').replace(/\p{Cf}/gu, '')).replace(/(?!\d)\p{Nd}/gu, digitValue);
+/** The digits of any script become 0 to 9. */
+export const withWesternDigits = (typed: string): string => typed.replace(/(?!\d)\p{Nd}/gu, digitValue);
 
-/** How each month's name begins in the patients' languages. */
+/** For dates, numbers and codes: Western digits and commas, and no invisible marks. */
+export const cleanFigures = (typed: string): string =>
+  withWesternDigits(cleanLine(typed.normalize('NFKC').replace(/\p{Cf}/gu, ''))).replace(/[\u060c\u066b]/g, ',');
+
+/** How each month's name begins in the patients' languages. Arabic has two sets of names. */
 const MONTHS = [
-  /^(j[aä]n|gen|oca|січ)/,
-  /^(f[eé][bv]|şub|лют)/,
-  /^(m(a|ä|ae)?r|бер)/,
-  /^(a[pv]r|nis|кві)/,
-  /^(ma[iyg]|тра)/,
-  /^(jui?n|giu|haz|чер)/,
-  /^(jui?l|lug|tem|лип)/,
-  /^(a[uogğ]|сер)/,
-  /^(se[pt]|eyl|вер)/,
-  /^(o[ckt]t|eki|жов)/,
-  /^(nov|kas|лис)/,
-  /^(d[eéi][zc]|ara|гру)/,
+  /^(j[aä]n|gen|oca|січ|ينا|كانون الث)/,
+  /^(f[eé][bv]|şub|лют|فبر|شبا)/,
+  /^(m(a|ä|ae)?r|бер|مار|[آا]ذا)/,
+  /^(a[pv]r|nis|кві|[أإا][بف]ر|نيس)/,
+  /^(ma[iyg]|тра|ماي|[أا]يا)/,
+  /^(jui?n|giu|haz|чер|يون|حزي)/,
+  /^(jui?l|lug|tem|лип|يول|تمو)/,
+  /^(a[uogğ]|сер|[أا]غس|[آا]ب$)/,
+  /^(se[pt]|eyl|вер|سبت|[أا]يل)/,
+  /^(o[ckt]t|eki|жов|[أا]كت|تشرين ال[أا])/,
+  /^(nov|kas|лис|نوف|تشرين الث)/,
+  /^(d[eéi][zc]|ara|гру|ديس|كانون ال[أا])/,
 ];
 
 /** `14. März 1948` and `March 14, 1948` become `14.3.1948`. */
 function withMonthNumber(date: string): string {
   const [, day, name = '', year] =
-    /^(\d\d?)(?:er|st|nd|rd|th)?[. -]*(\p{L}{3,})[., -]*(\d+)$/u.exec(
+    /^(\d\d?)(?:er|st|nd|rd|th)?[. -]*(\p{L}{3,}(?: ال\p{L}+)?|[آا]ب)[., -]*(\d+)$/u.exec(
       date.toLowerCase().replace(/^(\p{L}+)\.? (\d\d?)\b/u, '$2 $1'),
     ) ?? [];
   return day ? `${day}.${MONTHS.findIndex(start => start.test(name)) + 1}.${year}` : date;
@@ -114,13 +117,13 @@ export function readNumber(typed: string): number | undefined {
   const line = cleanFigures(typed);
   if (line === '') return undefined;
   return Number(
-    /^(?:ca\.? ?)?(-?\d+(?:[.,]\d\d?)?) ?(?:m|dk|(?:min|dak|хв)\p{L}*)?\.?$/iu.exec(line)?.[1]?.replace(',', '.'),
+    /^(?:ca\.? ?)?(-?\d+(?:[.,]\d\d?)?) ?(?:m|dk|(?:min|dak|хв|د)\p{L}*)?\.?$/iu.exec(line)?.[1]?.replace(',', '.'),
   );
 }
 
 /** An address as a mail program copies it: `Anna Muster <anna@example.org>`, `mailto:anna@example.org`. */
 export const bareEmail = (typed: string): string =>
-  cleanLine(typed.replace(/\p{Cf}/gu, ''))
+  withWesternDigits(cleanLine(typed.replace(/\p{Cf}/gu, '')))
     .replace(/^[^<]*<([^<>]*)>[,;]?$/, '$1')
     .replace(/^mailto:/i, '');
 
