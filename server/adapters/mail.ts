@@ -92,14 +92,14 @@ export function isRefusal(error: unknown): boolean {
 export async function deliverMail(
   {mailer, log}: {mailer: Mailer; log: Log},
   mail: Mail,
-  note: (state: MailState) => Promise<unknown>,
+  note?: (state: MailState) => Promise<unknown>,
 ): Promise<void> {
   try {
     await mailer.send(mail);
   } catch (err) {
-    await note(isRefusal(err) ? 'refused' : 'delayed');
+    await note?.(isRefusal(err) ? 'refused' : 'delayed');
     if (isRefusal(err)) return log.warn({task: 'mail', err}, 'the mail server refused a mail');
     throw err;
   }
-  await note('sent');
+  await note?.('sent');
 }

@@ -5,10 +5,10 @@ import {systemClock} from '#server/core/clock';
 import {consumer, type Feature, type Job} from '#server/core/feature';
 import type {Services} from '#server/core/services';
 import {SetupError} from '#server/core/setupError';
-import {dropState, readState, saveState} from '#server/db/serverState';
+import {readState, saveState} from '#server/db/serverState';
 import {checkClock, type Doubt} from '#server/jobs/clockWatch';
-import {forEachPractice} from '#server/jobs/eachPractice';
 import {backupsIn, fileFor, type Kind} from '#server/db/backupFolder';
+import {followRestore} from './followRestore';
 import {saveBackup} from './saveBackup';
 
 const RHYTHM: Record<Kind, {every: number; keptFor: number}> = {
@@ -26,8 +26,8 @@ async function prune(folder: string, kind: Kind, now: Instant, doubt?: Doubt): P
   const periods = new Set<number>();
   for (const {file, madeAt} of backups.filter(backup => backup.madeAt <= now)) {
     const period = Math.floor(madeAt / every);
-    const isSpared = doubt && madeAt < doubt.to;
-    if (periods.has(period) || (now - madeAt > keptFor && !isSpared)) await rm(file, {force: true});
+    const age = (doubt && madeAt < doubt.to ? doubt.from : now) - madeAt;
+    if (periods.has(period) || age > keptFor) await rm(file, {force: true});
     else periods.add(period);
   }
   if (periods.size < ENOUGH_TO_REPLACE) return;
@@ -74,22 +74,6 @@ const backUp: Job = {
       if (error instanceof SetupError) log.error({task: 'backups'}, error.message);
       throw error;
     }
-  },
-};
-
-/** The restore itself runs without a server, and so without mail. */
-const followRestore: Job = {
-  name: 'restore',
-  every: HOUR,
-  async run(services) {
-    const {database, store} = services;
-    const restore = await readState(database.db, 'restore');
-    if (!restore) return;
-    await database.write(db => dropState(db, 'restore'));
-    const ids = (await database.db.selectFrom('practices').select('id').execute()).map(({id}) => id);
-    await forEachPractice(services, 'restore', ids, id =>
-      store.write(id, scope => scope.emit({type: 'restored', ...restore})),
-    );
   },
 };
 

@@ -41,7 +41,8 @@ export async function restoreBackup(
       catalog = await readCatalog(database, db);
     }
     await migrate(database, db, masterKeyFile, now);
-    await saveState(db, 'restore', restored);
+    const untold = (await db.selectFrom('practices').select('id').execute()).map(({id}) => id);
+    await saveState(db, 'restore', {...restored, untold});
     const age = Math.max(1, now - restored.madeAt);
     // Clients hold revisions from after the backup. No practice writes once a millisecond, so this is above them all.
     await db

@@ -3,13 +3,21 @@ import type {Instant} from '#common/domain/time';
 import {inBackups} from './retention';
 import type {Db} from './tables';
 
+export interface Jump {
+  /** The last time that was sure, and the one that followed it. */
+  from: Instant;
+  to: Instant;
+  doubtedUntil: Instant;
+}
+
 /** What all processes know about running this database. */
 interface State {
-  clock: {seenAt: Instant; jump?: {from: Instant; to: Instant; doubtedUntil: Instant}};
+  /** The oldest jump comes first. */
+  clock: {seenAt: Instant; jumps?: Jump[]};
   /** Of the latest removal or erasure, which a backup must not undo. */
   removal: {at: Instant};
-  /** Stands until the practices have been told. */
-  restore: {madeAt: Instant; hasBookings: boolean};
+  /** Stands until every practice has been told. */
+  restore: {madeAt: Instant; hasBookings: boolean; untold: string[]};
 }
 
 declare module './tables' {

@@ -1,18 +1,15 @@
 // A clock that jumps ahead makes everything look expired. Such rows are hidden at once, but deleting them waits.
 import {DAY, HOUR, iso, MINUTE, RETENTION, SECOND, type Instant} from '#common/domain/time';
 import type {Job} from '#server/core/feature';
-import {perServer} from '#server/core/perServer';
 import type {Services} from '#server/core/services';
 import type {TableName} from '#server/db/database';
-import {readState, saveState} from '#server/db/serverState';
+import {readState, saveState, type Jump} from '#server/db/serverState';
 import type {Transaction} from '#server/db/store';
 import type {Db} from '#server/db/tables';
 import {anyTable} from '#server/migrations/storedData';
 
-/** A shorter gap cannot be told from a machine that was off over the weekend. */
-const LONGEST_GAP = 3 * DAY;
-/** While a server runs there is no downtime to allow for. A shorter jump deletes no booking that is still to come. */
-const LONGEST_SKIP = RETENTION;
+/** A shorter jump deletes no booking that is still to come. A longer one looks like a server that was off, so both count. */
+const LONGEST_GAP = RETENTION;
 /** After a shorter one, the 24-hour records go in any case: that the server was down is likelier. */
 const LONGEST_DOWNTIME = 30 * DAY;
 const TIME_TO_NOTICE = 3 * DAY;
@@ -33,24 +30,41 @@ const DATED: readonly TableName[] = [
 /** As SQLite and PostgreSQL name the same type. */
 const INSTANT_TYPES = ['bigint', 'int8'];
 
-export interface Doubt {
-  /** The last time that was sure, and the one that followed it. */
-  from: Instant;
-  to: Instant;
-  doubtedUntil: Instant;
-}
+/** The jumps that a person may still put right, taken together. */
+export type Doubt = Jump;
 
 export const describeDoubt = ({from, to, doubtedUntil}: Doubt): string =>
   `The clock went from ${iso(from)} to ${iso(to)}. Bookings, slots and backups are kept until ${iso(doubtedUntil)}, ` +
   'so put it right before then. If it is right, run: waiting-room confirm-clock';
 
+export const isFarAhead = (doubt?: Doubt): boolean => doubt !== undefined && doubt.to - doubt.from > LONGEST_DOWNTIME;
+
 /** Up to when this table's rows may be deleted. */
-export const surelyPast = (table: TableName, now: Instant, doubt?: Doubt): Instant =>
-  doubt && (DATED.includes(table) || doubt.to - doubt.from > LONGEST_DOWNTIME) ? doubt.from : now;
+export function surelyPast(table: TableName, now: Instant, doubt?: Doubt): Instant {
+  if (!doubt) return now;
+  if (isFarAhead(doubt)) return doubt.from;
+  // One that was over before the jump is a 24-hour record like any other.
+  if (table === 'bookings') return Math.min(now, doubt.from + RETENTION);
+  return DATED.includes(table) ? doubt.from : now;
+}
+
+const stillDoubted = (jumps: Jump[], now: Instant): Jump[] => jumps.filter(({doubtedUntil}) => doubtedUntil > now);
 
 export async function readDoubt(db: Db, now: Instant): Promise<Doubt | undefined> {
-  const {jump} = (await readState(db, 'clock')) ?? {};
-  return jump && jump.doubtedUntil > now ? jump : undefined;
+  const jumps = stillDoubted((await readState(db, 'clock'))?.jumps ?? [], now);
+  const [first, last] = [jumps[0], jumps.at(-1)];
+  return first && last && {...first, to: last.to};
+}
+
+/** How many of the jumps stand after the clock was set back: it undoes the latest, as far as it reaches. */
+function jumpsLeft(jumps: Jump[], setBackBy: number): number {
+  let [left, unexplained] = [jumps.length, setBackBy];
+  for (const {from, to} of jumps.toReversed()) {
+    if (unexplained <= (to - from) / 2) break;
+    unexplained -= to - from;
+    left--;
+  }
+  return left;
 }
 
 export const confirmClock = (db: Db, now: Instant): Promise<void> => saveState(db, 'clock', {seenAt: now});
@@ -76,7 +90,7 @@ async function dateBack({database}: Services, db: Db, tables: TableName[], since
 }
 
 /** Rows are dated back only where the jump was seen, since nothing else tells which are meant. */
-async function followCorrection(services: Services, transaction: Transaction, by: number, jump?: Doubt): Promise<void> {
+async function followCorrection(services: Services, transaction: Transaction, by: number, jump?: Jump): Promise<void> {
   const {db, inPractice} = transaction;
   const practices = await db
     .selectFrom('practices')
@@ -93,34 +107,33 @@ async function followCorrection(services: Services, transaction: Transaction, by
   for (const {id} of practices) await inPractice(id, scope => scope.emit({type: 'clock_corrected'}));
 }
 
-const watchOf = perServer(() => ({hasLooked: false}));
-
 /** Compares the clock with the last time that any process saw. Whoever deletes by the clock asks this first. */
 export async function checkClock(services: Services): Promise<Doubt | undefined> {
   const {database, store, clock, log} = services;
-  const watch = watchOf(services);
   const known = await readState(database.db, 'clock');
-  if (!known || Math.abs(clock() - known.seenAt) >= (known.jump ? MINUTE : HOUR)) {
+  if (!known || Math.abs(clock() - known.seenAt) >= (known.jumps?.length ? MINUTE : HOUR)) {
     await store.transaction(async transaction => {
       const {db, now} = transaction;
       await database.lock(db, 'clock');
-      const {seenAt = now, jump} = (await readState(db, 'clock')) ?? {};
-      if (now - seenAt > (watch.hasLooked ? LONGEST_SKIP : LONGEST_GAP)) {
-        const earlier = await readDoubt(db, seenAt);
-        const next = {from: earlier?.from ?? seenAt, to: earlier?.to ?? now, doubtedUntil: now + TIME_TO_NOTICE};
-        log.warn({task: 'clock'}, describeDoubt({...next, to: now}));
-        return saveState(db, 'clock', {seenAt: now, jump: next});
+      const {seenAt = now, jumps = []} = (await readState(db, 'clock')) ?? {};
+      const gap = now - seenAt;
+      if (gap > LONGEST_GAP) {
+        // Each has its own time to be noticed, in which a gap does not count. So a server that is often off still deletes.
+        const earlier = stillDoubted(jumps, seenAt).map(jump => ({...jump, doubtedUntil: jump.doubtedUntil + gap}));
+        const next = {from: seenAt, to: now, doubtedUntil: now + TIME_TO_NOTICE};
+        log.warn({task: 'clock'}, describeDoubt(next));
+        return saveState(db, 'clock', {seenAt: now, jumps: [...earlier, next]});
       }
-      const setBackBy = seenAt - now;
-      const undoesJump = jump && setBackBy > (jump.to - jump.from) / 2;
-      if (setBackBy > HOUR) {
+      const left = jumpsLeft(jumps, -gap);
+      if (-gap > HOUR) {
         log.warn({task: 'clock'}, `The clock went back from ${iso(seenAt)} to ${iso(now)}.`);
-        await followCorrection(services, transaction, setBackBy, undoesJump ? jump : undefined);
+        await followCorrection(services, transaction, -gap, jumps[left]);
       }
-      await saveState(db, 'clock', {seenAt: now, jump: undoesJump ? undefined : jump});
+      const undone = left < jumps.length ? gap : 0;
+      const standing = jumps.slice(0, left).map(jump => ({...jump, doubtedUntil: jump.doubtedUntil + undone}));
+      await saveState(db, 'clock', {seenAt: now, jumps: standing});
     });
   }
-  watch.hasLooked = true;
   return readDoubt(database.db, clock());
 }
 

@@ -1,10 +1,11 @@
 import {readdirSync, writeFileSync} from 'node:fs';
 import {join} from 'node:path';
-import {expect, test} from 'vitest';
+import {expect, test, vi} from 'vitest';
 import {DAY, HOUR, MINUTE} from '#common/domain/time';
 import {readMasterKey} from '#server/adapters/crypto/masterKey';
 import {readArchive} from '#server/backup/archive';
 import {backupsIn} from '#server/db/backupFolder';
+import {readState, saveState} from '#server/db/serverState';
 import {confirmClock} from '#server/jobs/clockWatch';
 import {newDatabaseUrl, testServer} from '#test/support/onBothDatabases';
 import {runCommand} from '#test/support/process';
@@ -163,17 +164,80 @@ test('after ten days the 24-hour records go at once, and the calendar when nobod
   expect([await count('retiredNumbers'), await count('bookings')]).toEqual([0, 0]);
 });
 
-test('a running server also notices a jump of two days, and keeps the bookings that it hides', async () => {
-  const {server, admin, code, queueId, pass} = await practiceWithBackups({clockJumps: true});
-  const today = {from: '2027-02-01', until: '2027-02-01', weekdays: [1], startTime: '15:00', endTime: '15:15'};
-  const [slot] = (await admin.post('/slots/series', {queueId, ...today, minutes: 15})).items;
-  const patient = server.patient();
+async function bookedAt(room: Awaited<ReturnType<typeof practiceWithBackups>>, day: string, startTime: string) {
+  const series = {from: day, until: day, weekdays: [1, 2, 3, 4, 5, 6, 7], startTime, endTime: '16:00', minutes: 15};
+  const [slot] = (await room.admin.post('/slots/series', {queueId: room.queueId, ...series})).items;
+  const patient = room.server.patient();
   await patient.post(`/slots/${slot.id}/book`, {name: 'Ben'});
+  return {listed: async () => (await patient.get(`/practices/${room.code}/bookings`)).items};
+}
+
+test.each(['running', 'stopped'])(
+  'a jump of two days beside a %s server destroys no booking or backup',
+  async state => {
+    const room = await practiceWithBackups({clockJumps: true});
+    const {server, backups, pass} = room;
+    const booking = await bookedAt(room, '2027-02-01', '15:00');
+    await pass(MINUTE);
+    const before = backups('hourly');
+    if (state === 'stopped') await server.stop();
+    server.clock.advance(2 * DAY);
+    if (state === 'stopped') await server.restart();
+    await pass(MINUTE);
+    expect(server.log.join()).toMatch(/The clock went from 2027-02-01.* to 2027-02-03/);
+    expect(backups('hourly')).toEqual(expect.arrayContaining(before));
+    await pass(-2 * DAY);
+    expect(await booking.listed()).toMatchObject([{name: 'Ben'}]);
+  },
+);
+
+test('a server that is off every other day still deletes past bookings and old backups, and fills schedules', async () => {
+  const room = await practiceWithBackups({clockJumps: true});
+  const {server, admin, queueId, backups, pass} = room;
+  const {db} = server.services.database;
+  const stored = async () => (await db.selectFrom('bookings').select('id').execute()).length;
+  const fillFrom = async () => (await db.selectFrom('schedules').select('fillFrom').executeTakeFirst()).fillFrom;
+  await bookedAt(room, '2027-02-01', '10:00');
+  await bookedAt(room, '2027-02-02', '10:00');
+  await admin.put(`/queues/${queueId}/schedule`, {week: [{weekday: 2, from: '08:00', until: '08:30', minutes: 15}]});
+  await pass(3 * HOUR);
+  const [[first], filled] = [backups('hourly'), await fillFrom()];
+  await pass(50 * HOUR);
+  // The one that was over before the gap goes on time.
+  expect([await stored(), (await fillFrom()) > filled]).toEqual([2, true]);
+  for (let round = 0; round < 5; round++) for (const hours of [20, 28]) await pass(hours * HOUR);
+  expect(await stored()).toBe(1);
+  expect(backups('hourly')).not.toContainEqual(first);
+});
+
+test('putting a year right dates nothing back that was made after the weekend before', async () => {
+  const {server, admin, queueId, pass} = await practiceWithBackups({clockJumps: true});
   await pass(MINUTE);
   await pass(2 * DAY);
-  expect(server.log.join()).toMatch(/The clock went from 2027-02-01.* to 2027-02-03/);
-  await pass(-2 * DAY);
-  expect((await patient.get(`/practices/${code}/bookings`)).items).toMatchObject([{name: 'Ben'}]);
+  const staff = await server.signIn(admin.email);
+  const {id, expiresAt} = await staff.post('/tickets', {queueId, patientName: 'Eva'});
+  await pass(364 * DAY);
+  await pass(-364 * DAY);
+  expect(await staff.get(`/tickets/${id}`)).toMatchObject({state: 'waiting', expiresAt});
+});
+
+test('a practice that could not be told of a restore is told later, and no other twice', async () => {
+  const {server, admin, id, pass} = await practiceWithBackups({logsErrors: true});
+  const other = await server.createPractice();
+  const {database} = server.services;
+  const restore = {madeAt: server.clock.now(), hasBookings: true, untold: [id, other.id, 'deleted']};
+  await database.write(db => saveState(db, 'restore', restore));
+  vi.spyOn(database, 'notify').mockImplementation(async (_, {practiceId}) => {
+    if (practiceId === id) throw new Error('The disk is full');
+  });
+  await pass(MINUTE);
+  await server.mailbox.take(other.admin.email, /Sicherung/);
+  expect(server.mailbox.unread).toEqual([]);
+
+  vi.restoreAllMocks();
+  await pass(MINUTE);
+  await server.mailbox.take(admin.email, /Sicherung/);
+  expect([server.mailbox.unread, await readState(database.db, 'restore')]).toEqual([[], undefined]);
 });
 
 test('whoever joined under a clock that was hours ahead, in its tomorrow, comes onto the board', async () => {

@@ -6,6 +6,7 @@ import {addDays, instantOf, SECOND, type Day} from '#common/domain/time';
 import type {Job} from '#server/core/feature';
 import type {Services} from '#server/core/services';
 import type {Scope} from '#server/db/scope';
+import {checkClock, isFarAhead} from '#server/jobs/clockWatch';
 import {forEachPractice} from '#server/jobs/eachPractice';
 import {throttled} from '#server/db/throttled';
 import {offerEarlier} from '../appointments/earlierSlots';
@@ -87,8 +88,8 @@ export async function refillAfterWrongClock(scope: Scope): Promise<void> {
 export const keepFilled: Job = {
   name: 'schedules',
   every: 5 * SECOND,
-  needsSureClock: true,
   async run(services) {
+    if (isFarAhead(await checkClock(services))) return;
     const due = await services.database.db
       .selectFrom('schedules')
       .select('practiceId')

@@ -5,6 +5,7 @@ import {deliverMail} from '#server/adapters/mail';
 import {consumer, type Consumer} from '#server/core/feature';
 import type {Services} from '#server/core/services';
 import {WORDS} from '#server/words';
+import {findAddressee} from './addressee';
 
 declare module '#server/core/events' {
   interface Events {
@@ -17,18 +18,12 @@ export const invitationMail = (services: Services): Consumer =>
     name: 'invitation-mail',
     events: ['member_invited'],
     async deliver({memberId, language, invitedAt}) {
-      const invited = await services.database.db
-        .selectFrom('members')
-        .innerJoin('accounts', 'accounts.id', 'members.accountId')
-        .innerJoin('practices', 'practices.id', 'members.practiceId')
-        .select(['accounts.email', 'practices.name', 'members.practiceId', 'members.invitedAt', 'members.mail'])
-        .where('members.id', '=', memberId)
-        .executeTakeFirst();
+      const invited = await findAddressee(services, memberId);
       // Sending it again replaces a mail that is still being tried.
       if (invited?.invitedAt !== invitedAt) return;
       const letter = {
         to: invited.email,
-        ...WORDS[language].invitationMail(invited.name, `${services.publicUrl}/staff`, INVITATION_DAYS),
+        ...WORDS[language].invitationMail(invited.practiceName, `${services.publicUrl}/staff`, INVITATION_DAYS),
       };
       await deliverMail(services, letter, async mail => {
         if (mail === invited.mail) return;

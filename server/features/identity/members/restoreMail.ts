@@ -6,6 +6,7 @@ import {consumer, type Consumer} from '#server/core/feature';
 import type {Services} from '#server/core/services';
 import type {Scope} from '#server/db/scope';
 import {WORDS} from '#server/words';
+import {findAddressee} from './addressee';
 import {listMembers} from './members';
 
 declare module '#server/core/events' {
@@ -24,19 +25,13 @@ export const restoreMail = (services: Services): Consumer =>
     name: 'restore-mail',
     events: ['restore_to_tell'],
     async deliver({memberId, madeAt, hasBookings}) {
-      const admin = await services.database.db
-        .selectFrom('members')
-        .innerJoin('accounts', 'accounts.id', 'members.accountId')
-        .innerJoin('practices', 'practices.id', 'members.practiceId')
-        .select(['accounts.email', 'practices.name', 'practices.country', 'practices.timeZone'])
-        .where('members.id', '=', memberId)
-        .executeTakeFirst();
+      const admin = await findAddressee(services, memberId);
       if (!admin) return;
       const when = `${dayOf(madeAt, admin.timeZone).split('-').reverse().join('.')}, ${wallTimeOf(madeAt, admin.timeZone)}`;
       // An admin's language is not stored.
       const languages: readonly StaffLanguage[] = admin.country === 'CH' ? STAFF_LANGUAGES : ['de', 'en'];
       const text = languages.map(language => WORDS[language].restoreMail.text(when, hasBookings)).join('\n\n---\n\n');
-      const subject = `${admin.name}: ${WORDS.de.restoreMail.subject} / ${WORDS.en.restoreMail.subject}`;
-      await deliverMail(services, {to: admin.email, subject, text}, async () => {});
+      const subject = `${admin.practiceName}: ${WORDS.de.restoreMail.subject} / ${WORDS.en.restoreMail.subject}`;
+      await deliverMail(services, {to: admin.email, subject, text});
     },
   });
