@@ -63,7 +63,9 @@ export async function createHttp(
   });
 
   app.addHook('preClose', async () => drain(app.server));
-  app.addHook('onRequest', (_request, reply, done) => {
+  app.addHook('onRequest', ({socket}, reply, done) => {
+    // Node keeps the address from its first reading on. A caller who is gone before that has none, and waits for nothing.
+    if (!socket.remoteAddress) return void socket.destroy();
     reply.headers(headers).header(HEADERS.now, clock());
     done();
   });

@@ -1,3 +1,5 @@
+import {once} from 'node:events';
+import {connect} from 'node:net';
 import {expect, test} from 'vitest';
 import {HOUR} from '#common/domain/time';
 import {clientOf} from '#test/support/client';
@@ -103,6 +105,17 @@ test('bad requests get the status and the field that they deserve', async () => 
   expect((await admin.request('GET', '/nothing')).body.code).toBe('not_found');
   expect((await server.nobody.request('GET', '/rooms')).status).toBe(401);
   expect((await server.patient().request('GET', '/rooms')).status).toBe(403);
+});
+
+test('a caller who hangs up at once leaves no error in the log', async () => {
+  const server = await testServer();
+  const {admin} = await server.createPractice();
+  const socket = connect(Number(new URL(server.url).port), '127.0.0.1');
+  await once(socket, 'connect');
+  socket.write(`GET /rooms HTTP/1.1\r\nhost: localhost\r\nauthorization: Bearer ${admin.token}\r\n\r\n`);
+  await once(socket.resetAndDestroy(), 'close');
+  await admin.post('/rooms', {name: 'Raum 1'});
+  expect(server.errors()).toEqual([]);
 });
 
 test('removal and the end of a session reach open sockets', async () => {
