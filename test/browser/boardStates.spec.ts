@@ -1,6 +1,7 @@
 import type {Page} from '@playwright/test';
 import {boardOn, pairTv, practiceWith} from '#test/support/board';
 import {expect, expectAccessible, test} from '#test/support/browser';
+import {stopClock} from '#test/support/clocks';
 import {button} from '#test/support/locators';
 
 test('a row that is dropped on another column moves there, to the place that was shown', async ({server, open}) => {
@@ -136,7 +137,7 @@ test('the TV does not announce a call again when an undo brings it back', async 
   await admin.patch(path(1), {state: 'in_room'});
   const mistake = await callNext(rooms[0]);
   await hears('A03');
-  await tv.clock.pauseAt((await tv.evaluate(() => Date.now())) + 1000);
+  await stopClock(tv);
   for (const {undoId} of [mistake, doneBeforeTv]) await admin.post(`/undo/${undoId}`);
   // With the clock stopped, a repeated call would keep this one from ever being announced.
   await admin.patch(path(3), {state: 'called', roomId: rooms[2]});

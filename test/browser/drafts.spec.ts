@@ -61,6 +61,7 @@ test('a half-typed walk-in survives Back and a reload, until it is added or disc
   await expect(dialog).toBeHidden();
   await page.getByRole('tab', {name: /^Queue/}).click();
   await expect(name).toHaveValue('Ayşe Yıl');
+  await expect.poll(() => staffDraftsOn(page)).not.toBeNull();
   await page.reload();
   await expect(name).toHaveValue('Ayşe Yıl');
   await name.press('Enter');
@@ -74,5 +75,5 @@ test('a half-typed walk-in survives Back and a reload, until it is added or disc
   await button(page, 'Discard').click();
   await button(page, /^Add walk-in/).click();
   await expect(name).toHaveValue('');
-  expect(await staffDraftsOn(page)).toBeNull();
+  await expect.poll(() => staffDraftsOn(page)).toBeNull();
 });

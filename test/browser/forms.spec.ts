@@ -1,5 +1,5 @@
 import {readFileSync} from 'node:fs';
-import {DESK, expect, expectAccessible, test} from '#test/support/browser';
+import {copiedOn, DESK, expect, expectAccessible, test} from '#test/support/browser';
 import {button} from '#test/support/locators';
 import {readPdf} from '#test/support/pdf';
 
@@ -51,10 +51,11 @@ test('a starter form is copied, published, filled in, read, copied and saved', a
   await expect(phone.getByText('Read by the practice')).toBeVisible();
   await expectAccessible(desk);
   await button(desk, 'Copy').click();
-  const copied = await desk.evaluate(() => navigator.clipboard.readText());
-  expect(copied).toMatch(
-    /birth\?\n14\.03\.1948[^]*your work\?\nNo answer[^]*<b>Anything else\?<\/b>\n<script>no<\/script>\n\nWas it an accident at work\?\nNo$/,
-  );
+  await expect
+    .poll(() => copiedOn(desk))
+    .toMatch(
+      /birth\?\n14\.03\.1948[^]*your work\?\nNo answer[^]*<b>Anything else\?<\/b>\n<script>no<\/script>\n\nWas it an accident at work\?\nNo$/,
+    );
   const [saved] = await Promise.all([desk.waitForEvent('download'), button(desk, 'Save as PDF').click()]);
   expect((await readPdf(readFileSync(await saved.path()))).text).toContain('<b>Anything else?</b> <script>no</script>');
 });

@@ -4,12 +4,11 @@ import {createServer} from 'node:http';
 import type {AddressInfo} from 'node:net';
 import type {Page} from '@playwright/test';
 import {openCalendar} from '#test/support/appointments';
-import {expect, expectAccessible, test} from '#test/support/browser';
+import {copiedOn, expect, expectAccessible, test} from '#test/support/browser';
 import {csvOf, sample} from '#test/support/imports';
 import {button, inDialog} from '#test/support/locators';
 
 const CLIPBOARD = {permissions: ['clipboard-read', 'clipboard-write']};
-const copied = (page: Page) => page.evaluate(() => navigator.clipboard.readText());
 
 async function choose(page: Page, name: string, buffer: Buffer) {
   const chooser = page.waitForEvent('filechooser');
@@ -67,7 +66,7 @@ test('the desk copies an online booking and its cancellation to its other calend
   const page = await open.desk('/staff/appointments', {token: admin.token, ...CLIPBOARD});
   await button(page, 'Copy over').click();
   await button(page, /^Copy: /).click();
-  await expect.poll(() => copied(page)).toMatch(/^Tue, 2 Feb 2027, 09:00 · 15 min · .*\nAyşe Yılmaz\nHusten$/);
+  await expect.poll(() => copiedOn(page)).toMatch(/^Tue, 2 Feb 2027, 09:00 · 15 min · .*\nAyşe Yılmaz\nHusten$/);
   await button(page, /^Done: /).click();
   await expect(page.getByText('Nothing to copy over')).toBeVisible();
 
@@ -82,8 +81,8 @@ test("the copied HTML works on a practice's website that runs no script", async 
   const snippets: string[] = [];
   for (const name of ['Join the queue', 'Book an appointment', 'Send a request', 'The present wait']) {
     await button(page, `Copy as HTML: ${name}`).click();
-    await expect.poll(() => copied(page)).toContain(name);
-    snippets.push(await copied(page));
+    await expect.poll(() => copiedOn(page)).toContain(name);
+    snippets.push(await copiedOn(page));
   }
 
   const host = createServer((_, response) => response.setHeader('content-type', 'text/html').end(snippets.join('')));

@@ -57,7 +57,7 @@ test('a prescription request arrives once after a lost answer and a reload, and 
   await page.reload();
   await mend();
   await expect(page.getByText('Your prescriptions')).toBeVisible();
-  if (await button(page, 'Continue your draft').isVisible()) await button(page, 'Continue your draft').click();
+  await button(page, 'Continue your draft').click();
   await button(page, 'Send request').click();
   await expect(page.getByText('Your request has been sent.')).toBeVisible();
   expect((await admin.get('/prescriptions')).items).toHaveLength(1);

@@ -1,7 +1,7 @@
 import type {Page} from '@playwright/test';
 import {openCalendar, TUESDAY} from '#test/support/appointments';
 import {chooseAndName, tuesdayAt} from '#test/support/bookingScreens';
-import {expect, expectAccessible, test} from '#test/support/browser';
+import {copiedOn, expect, expectAccessible, test} from '#test/support/browser';
 import {tokenOf} from '#common/domain/practice/personalLink';
 import {button, heading} from '#test/support/locators';
 import {startSevenStandIn} from '#test/support/sevenStandIn';
@@ -76,7 +76,7 @@ test('an iPhone carries its ticket to the Home Screen by the pasted link, until 
   await expect(safari.getByText('Add to Home Screen')).toBeVisible();
   await button(safari, 'Copy link').click();
   await expect(safari.getByText('Copied')).toBeVisible();
-  const copied = await safari.evaluate(() => navigator.clipboard.readText());
+  const copied = await copiedOn(safari);
   await safari.keyboard.press('Escape');
 
   const homeScreen = await open.phone('/');

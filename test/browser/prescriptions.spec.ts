@@ -1,5 +1,5 @@
 import {HOUR, MINUTE} from '#common/domain/time';
-import {expect, expectAccessible, test} from '#test/support/browser';
+import {copiedOn, expect, expectAccessible, test} from '#test/support/browser';
 import {askOnScreen} from '#test/support/chatScreens';
 import {letTimePass} from '#test/support/clocks';
 import {button} from '#test/support/locators';
@@ -21,7 +21,7 @@ test('staff ask for the card, decline with a reason, undo and copy', async ({ope
   await expect(desk.getByRole('tab', {name: 'Prescriptions, 1 to do'})).toBeVisible();
 
   await button(desk, 'Copy for your practice software').click();
-  expect(await desk.evaluate(() => navigator.clipboard.readText())).toBe('Anna Berg, 14.03.1948\nRamipril 5 <mg>');
+  await expect.poll(() => copiedOn(desk)).toBe('Anna Berg, 14.03.1948\nRamipril 5 <mg>');
   const status = phone.getByRole('article').getByRole('status');
   await button(desk, 'Card first').click();
   await expect(status).toContainText('Please bring your insurance card to the practice first.');

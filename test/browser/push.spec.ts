@@ -53,14 +53,16 @@ test('permission is asked after the first join; without it, My wait says to stay
 
 test('a browser whose push service never answers is told to keep the page open', async ({open, server}) => {
   const {code} = await practiceWithQueue(server, 2);
-  const page = await open.phone(`/p/${code}`);
+  const page = await open.phone(`/p/${code}`, {movableClock: true});
   await allowPushes(page);
   await page.evaluate(() => {
     sessionStorage.permission = 'granted';
-    PushManager.prototype.subscribe = () => new Promise(() => {});
+    PushManager.prototype.subscribe = () => new Promise(() => (sessionStorage.subscribing = 'yes'));
   });
   await joinOnScreen(page);
-  await expect(page.getByText('Keep this page open')).toBeVisible({timeout: 60_000});
+  await expect.poll(() => page.evaluate(() => sessionStorage.subscribing)).toBe('yes');
+  await page.clock.runFor(10_000);
+  await expect(page.getByText('Keep this page open')).toBeVisible();
 });
 
 test('a tap on a push takes an open page to its screen', async ({open, server, pushService}) => {

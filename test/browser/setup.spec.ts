@@ -1,6 +1,6 @@
 import {readFile} from 'node:fs/promises';
 import {words} from '#common/i18n/en';
-import {expect, expectAccessible, test} from '#test/support/browser';
+import {copiedOn, expect, expectAccessible, test} from '#test/support/browser';
 import {readPdf} from '#test/support/pdf';
 
 test("the checklist takes an owner from a new practice's board to the poster", async ({server, open}) => {
@@ -37,7 +37,7 @@ test("the checklist takes an owner from a new practice's board to the poster", a
   await expect(desk.getByRole('heading', {name: '2 of 5 steps done'})).toBeVisible();
 
   await desk.getByRole('button', {name: 'Copy link'}).click();
-  expect(await desk.evaluate(() => navigator.clipboard.readText())).toBe(link);
+  await expect.poll(() => copiedOn(desk)).toBe(link);
   await desk.getByRole('button', {name: 'Go to the queue board'}).click();
   await expect(desk.getByText('No patients waiting')).toBeVisible();
   await expect(desk.getByRole('button', {name: 'Finish setting up'})).toBeHidden();

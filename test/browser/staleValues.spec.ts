@@ -1,6 +1,7 @@
 import type {Page} from '@playwright/test';
 import {pairTv, practiceWith} from '#test/support/board';
 import {expect, expectAccessible, test} from '#test/support/browser';
+import {stopClock} from '#test/support/clocks';
 import {button} from '#test/support/locators';
 import {practiceWithQueue, ticketFor} from '#test/support/patientScreens';
 
@@ -60,7 +61,7 @@ test('on a line that drops everything, the patient, the desk and the TV are told
     const line = await lineOf(page);
     await page.goto(address);
     await expect(page.getByText(shows).first()).toBeVisible();
-    await page.clock.pauseAt((await page.evaluate(() => Date.now())) + 2000);
+    await stopClock(page);
 
     // A queue in which nothing happens is not stale.
     for (let round = 0; round < 2; round++) {

@@ -65,8 +65,11 @@ test('a phone asks after joining, and follows the very messages that the server 
 
   // A new token takes the place of the old one, and gets the call.
   const {checkPushStatus} = await import('#common/data/patient/push');
-  messaging.getToken.mockResolvedValue('fresh-token');
+  messaging.getToken.mockClear().mockResolvedValue('fresh-token');
   await emit('token_refresh', {token: 'fresh-token'});
+  await waitFor(() => expect(messaging.getToken).toHaveBeenCalled());
+  // Its turn comes once the server has the token.
+  await act(checkPushStatus);
   const room = await desk.post('/rooms', {name: 'Raum 2'});
   await desk.patch(`/tickets/${(await own()).id}`, {state: 'called', roomId: room.id});
   const call = await service.message('fresh-token', 'called');

@@ -16,6 +16,12 @@ interface Options extends BrowserContextOptions {
   movableClock?: boolean;
 }
 
+/** A route's handler that is still fetching would fail the test when its page closes. */
+async function close(context: BrowserContext) {
+  for (const page of context.pages()) await page.unrouteAll({behavior: 'ignoreErrors'});
+  await context.close();
+}
+
 /** Each call is another browser, with its own storage. */
 interface Browsers {
   /** A patient's phone; with `deviceId`, the device that an API client also uses. */
@@ -55,10 +61,12 @@ export const test = base.extend<{serverEnv: Record<string, string>; server: Test
       phone: (path, {deviceId, ...options} = {}) => openPage(path, {...PHONE, ...options}, {deviceId}),
       desk: (path, {token, ...options} = {}) => openPage(path, {...DESK, ...options}, {token}),
     });
-    await Promise.all(contexts.map(context => context.close()));
+    await Promise.all(contexts.map(close));
     expect(faults).toEqual([]);
   },
 });
+
+export const copiedOn = (page: Page) => page.evaluate(() => navigator.clipboard.readText());
 
 const AXE_TAGS = ['wcag2a', 'wcag2aa', 'wcag21a', 'wcag21aa', 'wcag22aa', 'best-practice'];
 

@@ -1,5 +1,9 @@
 import type {BrowserContext, Page} from '@playwright/test';
+import {SECOND} from '#common/domain/time';
 import type {TestServer} from './server';
+
+/** Within this time, the app looks for what has expired. */
+const ONE_ROUND = 3 * SECOND;
 
 /** Runs in the page. `holdRequests()` settles once none is on its way, and keeps new ones back until `letRequestsGo()`. */
 function makeRequestsHoldable() {
@@ -46,7 +50,18 @@ export async function settleClock(context: BrowserContext, movable: boolean) {
 export async function letTimePass(server: TestServer, pages: Page[], milliseconds: number) {
   for (const page of pages) await page.evaluate('holdRequests()');
   server.clock.advance(milliseconds);
-  for (const page of pages) await page.clock.setSystemTime((await page.evaluate(() => Date.now())) + milliseconds);
+  for (const page of pages) {
+    await page.clock.setSystemTime((await page.evaluate(() => Date.now())) + milliseconds - ONE_ROUND);
+    await page.clock.runFor(ONE_ROUND);
+  }
   await server.catchUp();
   for (const page of pages) await page.evaluate('letRequestsGo()');
+}
+
+/** Stops a page's timers until `resume`. `pauseAt` alone throws once a slow machine has let its instant go by. */
+export async function stopClock(page: Page) {
+  const now = await page.evaluate(() => Date.now());
+  await page.clock.setFixedTime(now);
+  await page.clock.pauseAt(now);
+  await page.clock.setSystemTime(now);
 }

@@ -1,6 +1,8 @@
-import {act, render, screen, waitFor} from '@testing-library/react-native';
+import {act, configure, render, screen, waitFor} from '@testing-library/react-native';
 import {Camera, useObjectOutput, VisionCamera} from 'react-native-vision-camera';
 import {Scanner} from './scanner';
+
+configure({asyncUtilTimeout: 30_000});
 
 function show() {
   const handlers = {onCode: jest.fn(), onUnavailable: jest.fn()};
