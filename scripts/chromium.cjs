@@ -20,11 +20,14 @@ const launchOptions = names => ({
 
 /**
  * The headless shell opens a tab with a seventh of the work, but shows no notifications. Without site isolation, a tab
- * keeps its process from page to page, which saves a third more.
+ * keeps its process from page to page, which saves a third more. Pages live too briefly to repay an optimising compiler.
  */
 function lightLaunchOptions() {
   const {executablePath, args} = launchOptions(['chromium-headless-shell', ...NAMES]);
-  return {executablePath, args: [...args, '--disable-site-isolation-trials']};
+  return {
+    executablePath,
+    args: [...args, '--disable-site-isolation-trials', '--js-flags=--max-opt=1 --single-threaded-gc'],
+  };
 }
 
 module.exports = {findChromium, launchOptions, lightLaunchOptions};

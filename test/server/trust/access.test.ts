@@ -1,3 +1,5 @@
+// Node compares buffers at once, and `expect` byte by byte.
+import {deepStrictEqual} from 'node:assert';
 import {readdirSync} from 'node:fs';
 import {resolve} from 'node:path';
 import {afterAll, beforeAll, describe, expect, test} from 'vitest';
@@ -195,7 +197,7 @@ describe.each(ROUTES.map(route => [nameOf(route), route] as const))('%s', (name,
     if (!['POST /auth/second-factor', 'POST /auth/sign-out'].includes(name)) {
       expect((await attempt(ours.unproved, route, sample)).text).toContain('second_factor_needed');
     }
-    expect(await allRows(server)).toEqual(rowsAtFirst);
+    deepStrictEqual(await allRows(server), rowsAtFirst);
   });
 
   test.each(route.who)('gives another %s nothing of ours, and knows none of our ids', async who => {
@@ -211,7 +213,7 @@ describe.each(ROUTES.map(route => [nameOf(route), route] as const))('%s', (name,
           expect(quoted(text, ours.canaries)).toEqual([]);
         }
       }
-      expect(await allRows(server)).toEqual(rowsAtFirst);
+      deepStrictEqual(await allRows(server), rowsAtFirst);
 
       const {status, text} = await attempt(own.as, route, own);
       const [before, after] = [rowsWhere(rowsAtFirst, owns), rowsWhere(await allRows(server), owns)];
