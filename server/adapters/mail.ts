@@ -3,15 +3,19 @@ import {unescape} from 'node:querystring';
 import type {Transporter} from 'nodemailer';
 import type SMTPTransport from 'nodemailer/lib/smtp-transport';
 import type {MailState} from '#common/contract/accounts';
+import {directionOf} from '#common/domain/direction';
+import type {Language} from '#common/domain/languages';
 import {SECOND} from '#common/domain/time';
 import {isLoopback, type Config} from '#server/config';
 import type {Log} from '#server/core/log';
+import {rightToLeftHtml} from './mailHtml';
 
 export interface Mail {
   to: string;
   subject: string;
-  /** Plain text only, so a practice's name cannot become markup. */
+  /** Always text, so a practice's name cannot become markup. */
   text: string;
+  language?: Language;
   /** The same for every try, so that a mailbox can drop a second copy. */
   id?: string;
   calendarFile?: string;
@@ -66,16 +70,22 @@ export function createMailer(config: Config): Mailer {
   const connect = async (): Promise<Transporter> =>
     (await import('nodemailer')).createTransport(smtpOptions(smtpUrl, config));
   return {
-    async send({id, calendarFile, stopUrl, ...mail}) {
+    async send({id, calendarFile, stopUrl, language, ...mail}) {
+      const readsFromRight = language && directionOf(language) === 'rtl';
       const contentType = 'text/calendar; charset=utf-8';
       await (
         await connect()
       ).sendMail({
         ...mail,
         from,
+        html: readsFromRight ? rightToLeftHtml(mail.text, language, stopUrl) : undefined,
         messageId: id && `<${id}@${/@([^>\s]+)/.exec(from)?.[1]}>`,
         attachments: calendarFile ? [{filename: 'appointment.ics', content: calendarFile, contentType}] : [],
-        headers: {'Auto-Submitted': 'auto-generated', ...(stopUrl && {'List-Unsubscribe': `<${stopUrl}>`})},
+        headers: {
+          'Auto-Submitted': 'auto-generated',
+          ...(language && {'Content-Language': language}),
+          ...(stopUrl && {'List-Unsubscribe': `<${stopUrl}>`}),
+        },
       });
     },
     verify: async () => void (await (await connect()).verify()),

@@ -1,9 +1,11 @@
 import {createHash} from 'node:crypto';
 import type {FastifyReply, FastifyRequest} from 'fastify';
+import {directionOf} from '#common/domain/direction';
 import {dialled} from '#common/domain/input/dialled';
 import type {Language} from '#common/domain/languages';
 import {COUNTRY_FACTS, type Country} from '#common/domain/practice/countries';
 import {WORDS} from '#server/words';
+import {inOwnOrder} from '#server/words/inOrder';
 import {languageOf} from './language';
 
 // For browsers of any age.
@@ -26,7 +28,7 @@ function send(reply: FastifyReply, language: Language, title: string, body: stri
     .headers({'content-security-policy': POLICY, 'cache-control': 'no-store', 'referrer-policy': 'no-referrer'})
     .type('text/html; charset=utf-8')
     .send(
-      `<!doctype html><html lang="${language}" dir="auto"><head><meta charset="utf-8">` +
+      `<!doctype html><html lang="${language}" dir="${directionOf(language)}"><head><meta charset="utf-8">` +
         `<meta name="viewport" content="width=device-width, initial-scale=1"><title>${escaped(title)}</title>` +
         `<style>${STYLE}</style></head><body><main><h1>${escaped(title)}</h1>${body.join('')}</main></body></html>`,
     );
@@ -46,7 +48,7 @@ export function sendPlainPage(request: FastifyRequest, reply: FastifyReply, prac
   const why = [paragraph(page.whatItNeeds), retry];
   if (!practice) return send(reply, language, page.cannotShow, why);
   const {name, phone, country} = practice;
-  return send(reply, language, name, [
+  return send(reply, language, inOwnOrder(language, name), [
     paragraph(`${page.cannotShow}. ${phone ? page.pleaseRing : page.pleaseComeIn}`),
     phone ? `<p class="phone">${phoneLink(phone)}</p>` : '',
     `<p>${escaped(paper.emergency)} ${phoneLink(COUNTRY_FACTS[country].emergency)}</p>`,

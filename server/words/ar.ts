@@ -1,3 +1,5 @@
+import {arabicMinutes} from './arabicMinutes';
+import {inOwnOrder} from './inOrder';
 import type {PatientWords} from './types';
 
 export const ar: PatientWords = {
@@ -16,7 +18,7 @@ export const ar: PatientWords = {
   push: {
     title: 'عيادتك',
     yourTurn: 'حان دورك',
-    room: name => `يرجى التوجه إلى ${name}`,
+    room: name => `يرجى التوجه إلى ${inOwnOrder('ar', name)}`,
     reception: 'يرجى التوجه إلى الاستقبال',
     callWithdrawn: 'عذرًا، لم يحن دورك بعد. دورك محفوظ.',
     missed: 'فاتك النداء. يرجى مراجعة الاستقبال.',
@@ -24,7 +26,7 @@ export const ar: PatientWords = {
     leave_now: 'حان وقت الانطلاق. اقترب دورك.',
     leave_later: time => `لا داعي للانطلاق الآن. ${time ? `انطلق نحو الساعة ${time}.` : 'سنخبرك متى تنطلق.'}`,
     delayed: time => `سيتأخر دورك عن المتوقع.${time ? ` أصبح نحو الساعة ${time}.` : ''}`,
-    assumedJourney: minutes => `نفترض أن الطريق يستغرق ${minutes} د.`,
+    assumedJourney: minutes => `نفترض أن الطريق يستغرق ${arabicMinutes(minutes)}.`,
     insurance_card: () => 'يرجى إحضار بطاقة التأمين الصحي.',
     insurance_card_and_referral: () => 'يرجى إحضار بطاقة التأمين الصحي وورقة الإحالة.',
     chat: 'لديك رسالة جديدة.',

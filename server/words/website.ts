@@ -1,4 +1,5 @@
 import type {Language} from '#common/domain/languages';
+import {arabicMinutes} from './arabicMinutes';
 
 export interface WaitWords {
   title: string;
@@ -82,7 +83,7 @@ export const WAIT_WORDS: Record<Language, WaitWords> = {
   ar: {
     title: 'مدة الانتظار',
     asOf: time => `آخر تحديث ${time}`,
-    about: minutes => `نحو ${minutes} د`,
+    about: minutes => `نحو ${arabicMinutes(minutes)}`,
     short: 'أقل من 5 دقائق',
     unknown: 'يصعب تقديرها',
     closed: 'قائمة الانتظار مغلقة',

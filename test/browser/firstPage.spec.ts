@@ -41,8 +41,8 @@ async function scriptsUntilJoin(page: Page, code: string): Promise<string[]> {
   });
 }
 
-// Ukrainian has the most bytes.
-for (const locale of ['de-DE', 'uk-UA']) {
+// Ukrainian and Arabic have the most bytes.
+for (const locale of ['de-DE', 'uk-UA', 'ar-SY']) {
   test(`Join needs at most 220 kB of script with brotli and 250 kB with gzip, in ${locale}`, async ({server, open}) => {
     const {code} = await server.createPractice();
     const scripts = await scriptsUntilJoin(await open.phone('about:blank', {locale}), code);

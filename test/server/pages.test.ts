@@ -45,6 +45,14 @@ test('any other wrong address gives a browser a page in its language, and a prog
   expect(await visit(`${server.url}/K7M2PX`, {})).toMatchObject({status: 404});
 });
 
+test('a page in Arabic reads from the right, even under a Latin name', async () => {
+  const server = await testServer();
+  const {code} = await server.createPractice();
+  const {text} = await visit(`${server.url}/p/${code}?plain`, {...BROWSER, 'accept-language': 'ar'});
+  expect(text).toContain('<html lang="ar" dir="rtl">');
+  expect(text).toContain('رقم الطوارئ: <a href="tel:112" dir="ltr">112</a>');
+});
+
 test("the plain page has the practice's name as text, its phone and the country's emergency number", async () => {
   const server = await testServer();
   const {code, admin} = await server.createPractice({name: 'Mia & Ben <Kind>', country: 'AT'});

@@ -25,6 +25,7 @@ test("the picture for a practice's website shows the present wait to anybody, wi
     null,
   ]);
   expect(await shown('language=de')).toContain('>etwa 20 Min.<');
+  expect(await shown('language=ar')).toMatch(/direction="rtl".*>نحو 20 دقيقة</);
   expect((await ask(`queueId=${internal}`)).status).toBe(404);
 
   await admin.patch(`/queues/${queueId}`, {open: false});

@@ -4,7 +4,15 @@ import {eventually} from './eventually';
 
 /** A real SMTP server on loopback. */
 export async function startMailbox() {
-  const unread: {to: string; subject: string; text: string; calendar?: string; stopUrl?: string}[] = [];
+  const unread: {
+    to: string;
+    subject: string;
+    text: string;
+    html?: string;
+    language?: string;
+    calendar?: string;
+    stopUrl?: string;
+  }[] = [];
   /** The names that senders greeted with. */
   const greetings: string[] = [];
   const logins: [user: string, password: string][] = [];
@@ -26,11 +34,20 @@ export async function startMailbox() {
       done(responseCode ? Object.assign(new Error('Not taken'), {responseCode}) : undefined);
     },
     onData(stream, session, done) {
-      simpleParser(stream).then(({subject, text, attachments, headers}) => {
+      simpleParser(stream).then(({subject, text, html, attachments, headers}) => {
         const calendar = attachments.find(({contentType}) => contentType === 'text/calendar')?.content.toString();
         const stopUrl = headers.get('list')?.unsubscribe?.url;
         greetings.push(session.hostNameAppearsAs);
-        unread.push({to: session.envelope.rcptTo[0].address, subject, text, calendar, stopUrl});
+        const language = headers.get('content-language');
+        unread.push({
+          to: session.envelope.rcptTo[0].address,
+          subject,
+          text,
+          html: html || undefined,
+          language,
+          calendar,
+          stopUrl,
+        });
         done();
       }, done);
     },

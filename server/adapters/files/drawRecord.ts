@@ -1,6 +1,7 @@
 import type {Language} from '#common/domain/languages';
 import {pathOf, SIGNATURE_BOX, type Stroke} from '#common/domain/requests/signature';
-import {INK, Paper, type Lettering} from '../paper/paper';
+import {sideBySide} from '../paper/lines';
+import {INK, lineHeightOf, Paper, type Lettering} from '../paper/paper';
 
 /** A question with its answer, a text without one, or a drawn signature. */
 export interface Block {
@@ -14,7 +15,7 @@ export interface RecordDocument {
   practiceName: string;
   title: string;
   /** At the foot of each page, so that a loose sheet finds its file again. */
-  footer: string;
+  footer: string[];
   blocks: Block[];
   /** JPEGs, a page each. */
   photos: {caption: string; bytes: Buffer}[];
@@ -36,9 +37,10 @@ class Pages extends Paper {
 
   paragraph(text: string, lettering: Lettering): void {
     for (const line of this.wrap(text, this.textWidth, lettering)) {
-      this.makeRoom(lettering.size * LEADING);
-      this.writeLine(line, MARGIN, this.y, lettering);
-      this.y += lettering.size * LEADING;
+      const height = lettering.size * Math.max(LEADING, lineHeightOf(line.letters));
+      this.makeRoom(height);
+      this.writeLine(line, {x: MARGIN, y: this.y, width: this.textWidth}, lettering);
+      this.y += height;
     }
   }
 
@@ -69,12 +71,12 @@ class Pages extends Paper {
     this.pdf.image(bytes, MARGIN, this.y + 8, {fit: [this.textWidth, this.bottom - this.y - 8], align: 'center'});
   }
 
-  footers(text: string): void {
+  footers(parts: string[]): void {
     const {count} = this.pdf.bufferedPageRange();
     for (let page = 0; page < count; page++) {
       this.pdf.switchToPage(page);
       const box = {x: MARGIN, y: this.bottom + 20, width: this.textWidth, height: 24};
-      this.write(`${text} · ${page + 1}/${count}`, box, {...LABEL, size: 8.5});
+      this.write(sideBySide([...parts, `${page + 1}/${count}`]), box, {...LABEL, size: 8.5});
     }
   }
 

@@ -1,9 +1,10 @@
 import {buffer} from 'node:stream/consumers';
 import PdfDocument from 'pdfkit';
 import {encode} from 'uqr';
+import {directionOf, type Direction} from '#common/domain/direction';
 import type {Language} from '#common/domain/languages';
-import {linesOf, runsOf, type Run} from './lines';
-import {FONTS, lettersOf, type Letter} from './typefaces';
+import {linesOf, paragraphOf, runsOf, type Placed, type Run} from './lines';
+import {FONTS} from './typefaces';
 
 export const INK = {text: '#1C2733', quiet: '#4C5B69', hairline: '#D5DCE2', white: '#FFFFFF', black: '#000000'};
 
@@ -18,16 +19,28 @@ export interface Lettering {
   size: number;
   bold?: boolean;
   color?: string;
-  align?: 'left' | 'center';
+  /** `start` is where the paper's language begins a line. */
+  align?: 'start' | 'center';
   /** In the middle of the box's height, not at its top. */
   middle?: boolean;
   spacing?: number;
+}
+
+export interface Line {
+  letters: Placed[];
+  /** It begins at the right or at the left of its place. */
+  direction: Direction;
 }
 
 const SMALLEST_TYPE = 5;
 /** Of the type's size, as Inter has them. */
 const LINE_HEIGHT = 1.21;
 const ASCENT = 0.97;
+/** Arabic letters and their marks reach further up and down. */
+const ARABIC_LINE_HEIGHT = 1.55;
+
+export const lineHeightOf = (letters: Placed[]): number =>
+  letters.some(({face}) => face.startsWith('arabic')) ? ARABIC_LINE_HEIGHT : LINE_HEIGHT;
 
 const textOptions = ({spacing}: Lettering): PDFKit.Mixins.TextOptions => ({
   lineBreak: false,
@@ -38,9 +51,11 @@ const textOptions = ({spacing}: Lettering): PDFKit.Mixins.TextOptions => ({
 /** A PDF, and the page of it that is being drawn. */
 export class Paper {
   readonly pdf: PDFKit.PDFDocument;
+  private readonly direction: Direction;
 
   constructor(size: 'A4' | 'A6', title: string, language: Language) {
     this.pdf = new PdfDocument({size, margin: 0, bufferPages: true, lang: language, info: {Title: title}});
+    this.direction = directionOf(language);
     for (const [name, font] of Object.entries(FONTS)) this.pdf.registerFont(name, font as unknown as Buffer);
   }
 
@@ -48,40 +63,51 @@ export class Paper {
     return this.pdf.page.width;
   }
 
+  /** A box laid out for reading from the left, at its place in the paper's language. */
+  inReadingOrder(box: Box): Box {
+    return this.direction === 'rtl' ? {...box, x: this.width - box.x - box.width} : box;
+  }
+
   /** Shrinks the text until it fits its box. Only the smallest type breaks a word. */
   write(text: string, box: Box, lettering: Lettering): void {
-    const {size, bold, align = 'left', middle} = lettering;
-    const fits = (line: Letter[]): boolean => this.widthOf(line, lettering) <= box.width;
+    const {size, bold, middle} = lettering;
+    const fits = (line: Placed[]): boolean => this.widthOf(line, lettering) <= box.width;
 
     const isSmallest = size <= SMALLEST_TYPE;
-    const lines = linesOf(lettersOf(text, bold ? 'bold' : 'regular'), fits, isSmallest);
-    const spare = box.height - lines.length * size * LINE_HEIGHT;
+    const {letters} = paragraphOf(text, bold ? 'bold' : 'regular');
+    const lines = linesOf(letters, fits, isSmallest);
+    const step = size * lineHeightOf(letters);
+    const spare = box.height - size * LINE_HEIGHT - (lines.length - 1) * step;
     if ((spare < 0 || !lines.every(fits)) && !isSmallest) {
       return this.write(text, box, {...lettering, size: size - 0.5});
     }
 
     for (const [index, line] of lines.entries()) {
-      const x = box.x + (align === 'center' ? (box.width - this.widthOf(line, lettering)) / 2 : 0);
-      this.writeLine(line, x, box.y + (middle ? spare / 2 : 0) + index * LINE_HEIGHT * size, lettering);
+      const y = box.y + (middle ? spare / 2 : 0) + index * step;
+      this.writeLine({letters: line, direction: this.direction}, {...box, y}, lettering);
     }
   }
 
   /** The text's lines at its full size. Only a word that is longer than a line is broken. */
-  wrap(text: string, width: number, lettering: Lettering): Letter[][] {
-    const fits = (line: Letter[]): boolean => this.widthOf(line, lettering) <= width;
+  wrap(text: string, width: number, lettering: Lettering): Line[] {
+    const fits = (line: Placed[]): boolean => this.widthOf(line, lettering) <= width;
     return text.split('\n').flatMap(paragraph => {
-      const letters = lettersOf(paragraph.replaceAll('\t', ' '), lettering.bold ? 'bold' : 'regular');
+      const face = lettering.bold ? 'bold' : 'regular';
+      const {letters, direction} = paragraphOf(paragraph.replaceAll('\t', ' '), face);
       const lines = linesOf(letters, fits, false).flatMap(line => (fits(line) ? [line] : linesOf(line, fits, true)));
-      return lines.length > 0 ? lines : [[]];
+      // A single line stays under its label, whatever its script.
+      if (lines.length <= 1) return {letters: lines[0] ?? [], direction: this.direction};
+      return lines.map(line => ({letters: line, direction}));
     });
   }
 
-  writeLine(line: Letter[], left: number, top: number, lettering: Lettering): void {
-    const {size, color = INK.text} = lettering;
-    let x = left;
+  writeLine({letters, direction}: Line, place: Omit<Box, 'height'>, lettering: Lettering): void {
+    const {size, align, color = INK.text} = lettering;
+    const share = align === 'center' ? 0.5 : direction === 'rtl' ? 1 : 0;
+    let x = place.x + (share && share * (place.width - this.widthOf(letters, lettering)));
     this.pdf.fillColor(color);
-    for (const run of runsOf(line)) {
-      this.pdf.font(run.face, size).text(run.text, x, top + ASCENT * size, textOptions(lettering));
+    for (const run of runsOf(letters)) {
+      this.pdf.font(run.face, size).text(run.text, x, place.y + ASCENT * size, textOptions(lettering));
       x += this.widthOfRun(run, lettering);
     }
   }
@@ -110,7 +136,7 @@ export class Paper {
     return this.pdf.font(run.face, lettering.size).widthOfString(run.text, textOptions(lettering));
   }
 
-  private widthOf(line: Letter[], lettering: Lettering): number {
+  private widthOf(line: Placed[], lettering: Lettering): number {
     return runsOf(line).reduce((sum, run) => sum + this.widthOfRun(run, lettering), 0);
   }
 }

@@ -3,6 +3,7 @@ import {brandShade} from '#common/domain/practice/brandShade';
 import {COUNTRY_FACTS} from '#common/domain/practice/countries';
 import type {PracticeRow} from '#server/db/tables';
 import {WORDS} from '#server/words';
+import {sideBySide} from './lines';
 import {INK, Paper, type Box} from './paper';
 
 export interface Poster {
@@ -44,11 +45,14 @@ export function drawPoster({practice, logo, link, language, takesWalkIns}: Poste
   });
 
   const indent = logo ? logoWidth(logo) + 16 : 0;
-  if (logo) pdf.image(logo, MARGIN, 36, {fit: [logoWidth(logo), LOGO_SIDE], align: 'center', valign: 'center'});
+  if (logo) {
+    const place = paper.inReadingOrder({x: MARGIN, y: 36, width: logoWidth(logo), height: LOGO_SIDE});
+    pdf.image(logo, place.x, place.y, {fit: [place.width, place.height], align: 'center', valign: 'center'});
+  }
   paper.write(
     practice.name,
-    {x: MARGIN + indent, y: 36, width: width - indent, height: LOGO_SIDE},
-    {size: 26, bold: true, middle: true, align: logo ? 'left' : 'center'},
+    paper.inReadingOrder({x: MARGIN + indent, y: 36, width: width - indent, height: LOGO_SIDE}),
+    {size: 26, bold: true, middle: true, align: logo ? 'start' : 'center'},
   );
 
   pdf.roundedRect(MARGIN, 116, width, 468, 20).fill(brand);
@@ -64,17 +68,22 @@ export function drawPoster({practice, logo, link, language, takesWalkIns}: Poste
   paper.write(link.replace(/^https?:\/\//, ''), across(550, 22, 24), {...onBrand, size: 15});
 
   words.steps.forEach((step, index) => {
-    const column = {x: MARGIN + (index * width) / 3 + 10, width: width / 3 - 20};
+    const column = paper.inReadingOrder({
+      x: MARGIN + (index * width) / 3 + 10,
+      y: 642,
+      width: width / 3 - 20,
+      height: 44,
+    });
     pdf.circle(column.x + column.width / 2, 620, 15).fill(brand);
     paper.write(String(index + 1), {...column, y: 605, height: 30}, {...onBrand, size: 16, bold: true});
-    paper.write(step, {...column, y: 642, height: 40}, {size: 15, bold: true, align: 'center'});
+    paper.write(step, column, {size: 15, bold: true, align: 'center'});
   });
   paper.write(`${words.noAccount} ${words.noPhone}`, across(694, 18), {size: 13, align: 'center'});
 
   paper.rule(MARGIN, 726, width);
   const others = LANGUAGES.filter(other => other !== language).map(other => wordsIn(other, takesWalkIns).inShort);
   [others.slice(0, 3), others.slice(3)].forEach((line, index) =>
-    paper.write(line.join('  ·  '), across(737 + index * 16, 14), {size: 10, color: INK.quiet, align: 'center'}),
+    paper.write(sideBySide(line, '  ·  '), across(737 + index * 16, 14), {size: 10, color: INK.quiet, align: 'center'}),
   );
   const emergency = `${words.emergency} ${COUNTRY_FACTS[practice.country].emergency}`;
   paper.write(emergency, across(784, 18), {size: 13, bold: true, align: 'center'});

@@ -14,7 +14,8 @@ function loadFont(file: string): Font {
 export const FONTS = {
   regular: loadFont(require.resolve('@expo-google-fonts/inter/400Regular/Inter_400Regular.ttf')),
   bold: loadFont(require.resolve('@expo-google-fonts/inter/700Bold/Inter_700Bold.ttf')),
-  arabic: loadFont(require.resolve('@expo-google-fonts/noto-sans-arabic/500Medium/NotoSansArabic_500Medium.ttf')),
+  arabic: loadFont(require.resolve('@expo-google-fonts/noto-sans-arabic/400Regular/NotoSansArabic_400Regular.ttf')),
+  arabicBold: loadFont(require.resolve('@expo-google-fonts/noto-sans-arabic/700Bold/NotoSansArabic_700Bold.ttf')),
   emoji: loadFont(require.resolve('@expo-google-fonts/noto-emoji/500Medium/NotoEmoji_500Medium.ttf')),
 };
 
@@ -35,8 +36,9 @@ const has = (face: Face, letter: string): boolean =>
 
 /** A letter that no typeface has is spelt in Latin ones, and one without a spelling is a question mark. */
 export function lettersOf(text: string, usual: Face): Letter[] {
+  const faces = [usual, usual === 'bold' ? 'arabicBold' : 'arabic', 'emoji'] as const;
   return [...graphemes.segment(text)].flatMap(({segment}) => {
-    const face = ([usual, 'arabic', 'emoji'] as const).find(each => has(each, segment));
+    const face = faces.find(each => has(each, segment));
     return face ? {text: segment, face} : [...(anyAscii(segment) || '?')].map(latin => ({text: latin, face: usual}));
   });
 }

@@ -42,7 +42,8 @@ export function useTimes(): Times {
   return useMemo(() => {
     const at = (when: When): moment.Moment => moment.tz(when, timeZone).locale(language === 'en' ? 'en-gb' : language);
     const time = (instant: When): string => wallTimeOf(new Date(instant).getTime(), timeZone);
-    const day = (when: When): string => at(when).format('dddd, LL');
+    const comma = language === 'ar' ? '،' : ',';
+    const day = (when: When): string => at(when).format(`dddd${comma} LL`);
     const spokenTime = (instant: When): string => withoutLeadingZero(time(instant));
     const shortDay = (when: When): string =>
       at(when).format(
@@ -56,11 +57,11 @@ export function useTimes(): Times {
       time,
       spokenTime,
       day,
-      dayAndTime: instant => `${day(new Date(instant).getTime())}, ${time(instant)}`,
+      dayAndTime: instant => `${day(new Date(instant).getTime())}${comma} ${time(instant)}`,
       date: writeDate,
-      briefDay: when => at(when).format('ddd, ll'),
+      briefDay: when => at(when).format(`ddd${comma} ll`),
       shortDay,
-      shortDayAndTime: instant => `${shortDay(instant)}, ${spokenTime(instant)}`,
+      shortDayAndTime: instant => `${shortDay(instant)}${comma} ${spokenTime(instant)}`,
       dayOf: instant => dayOf(new Date(instant).getTime(), timeZone),
       moment: at,
     };

@@ -20,7 +20,7 @@ describe('a booking', () => {
     const confirmation = await next();
     expect(confirmation.subject).toBe('Praxis Nord: Your appointment: Fri 5 Feb, 09:00.');
     expect(linkIn(confirmation.text)).toBe(booking.link);
-    expect(confirmation.stopUrl).toBe(booking.link);
+    expect(confirmation).toMatchObject({stopUrl: booking.link, language: 'en', html: undefined});
     await device.patch(`/bookings/${booking.id}`, {slotId: second.id});
     const ownMove = await next();
     await admin.patch(`/bookings/${booking.id}`, {slotId: third.id});
@@ -39,6 +39,24 @@ describe('a booking', () => {
     expect(JSON.stringify(mails)).not.toMatch(/Berg|Husten/);
     await at('2027-02-04T16:01:00Z');
     expect([server.mailbox.triesTo(EMAIL), gateway.tries.length]).toEqual([4, 0]);
+  });
+
+  test('is confirmed in Arabic by a mail that reads from the right, in which a name stays text', async () => {
+    const {server, admin, addSlots, settle} = await texting();
+    await admin.patch('/practice', {name: 'Mia & Ben <Kind>', phone: '040 123456'});
+    const [slot] = await addSlots({from: FRIDAY});
+    const details = {name: 'نور مراد', email: EMAIL};
+    const {link} = await server.patient().post(`/slots/${slot.id}/book`, details, {'accept-language': 'ar-SY'});
+    await settle();
+
+    const {subject, text, html, language, calendar} = await server.mailbox.take(EMAIL);
+    expect(subject).toBe('\u200f\u200eMia & Ben <Kind>\u200e: موعدك: الجمعة، 5 فبراير، 09:00.');
+    expect([language, linkIn(text)]).toEqual(['ar', link]);
+    expect(html).toMatch(/<div lang="ar" dir="rtl"[^>]*>موعدك: الجمعة، 5 فبراير، 09:00\.<br>/);
+    expect(html).toContain(`<a href="${link}" dir="ltr"`);
+    expect(html).toContain('Mia &#38; Ben &#60;Kind&#62;');
+    expect(html).toContain('<br>\u200e040 123456\u200e<br>');
+    expect(calendar).toContain('SUMMARY:موعد: \u200eMia & Ben <Kind>\u200e\r\n');
   });
 
   test('made at the desk is reminded of once by SMS, however many workflows and runs there are', async () => {

@@ -6,6 +6,7 @@ import type {FileAnswer} from '#server/core/feature';
 import type {Scope} from '#server/db/scope';
 import {linkToRecord} from '#server/features/notify';
 import {WORDS} from '#server/words';
+import {inOwnOrder} from '#server/words/inOrder';
 
 interface Entry extends Timed {
   id: string;
@@ -37,7 +38,7 @@ export async function calendarFile(
     stamp: new Date(now),
     start: new Date(entry.start),
     end: new Date(endOf(entry)),
-    summary: `${WORDS[language].appointment}: ${practice.name}`,
+    summary: `${WORDS[language].appointment}: ${inOwnOrder(language, practice.name)}`,
     location: practice.address ?? practice.city,
     // Google's and Microsoft's calendars do not show the URL.
     description: [practice.phone, link].filter(Boolean).join('\n') || null,

@@ -47,7 +47,7 @@ export async function documentOf(
   const words = GDT_WORDS[language];
   const page = (title: string, name: string | null, blocks: Block[]): RecordToPrint => ({
     practiceId,
-    text: {language, practiceName, title, footer: [name, title].filter(Boolean).join(' · '), blocks},
+    text: {language, practiceName, title, footer: [name, title].flatMap(part => part || []), blocks},
     files: [],
   });
   if (!subject) return page(words.testTitle, null, [{text: words.testText}]);

@@ -26,8 +26,9 @@ export type TextOutcome = Outcome & {gatewayId?: string; unanswered?: true};
 
 async function sendMail({mailer, log}: Services, letter: Letter, attempts: number): Promise<TextOutcome> {
   const {id, to, text, calendarFile} = letter;
+  const {subject, mail, link, language} = text;
   try {
-    await mailer.send({id, to, subject: text.subject, text: text.mail, stopUrl: text.link, calendarFile});
+    await mailer.send({id, to, subject, text: mail, language, stopUrl: link, calendarFile});
     return {state: 'sent'};
   } catch (err) {
     log.warn({task: 'mail', err}, 'the mail server did not take a mail');

@@ -13,6 +13,7 @@ import {reachableBooking} from '#server/features/booking';
 import {contactOf, linkOf} from '#server/features/notify';
 import {boardTicket, findQueue, findTicket, listQueues, loadTodayAtDesk} from '#server/features/queue';
 import {WORDS} from '#server/words';
+import {datesIn} from '#server/words/dates';
 import {logoOf} from '../branding/logos';
 
 async function posterOf(scope: Scope, request: Request<typeof printRoutes.poster>): Promise<Poster> {
@@ -42,7 +43,7 @@ async function slipOf(
     large: number,
     heading: yourNumber,
     linkText: scanSlip,
-    detail: `${(await findQueue(scope, row.queueId)).name} · ${day}, ${wallTimeOf(row.createdAt, timeZone)}`,
+    details: [(await findQueue(scope, row.queueId)).name, `${day}, ${wallTimeOf(row.createdAt, timeZone)}`],
     link: claimToken && `${practiceLink(services.publicUrl, code)}/claim/${claimToken}`,
     language: inLanguage,
   };
@@ -57,13 +58,13 @@ async function appointmentSlipOf(
   if (booking.state === 'cancelled') throw new Refusal(bookingProblems.booking_cancelled);
   const contact = found(await contactOf(scope, booking.id));
   const language = query.language ?? contact.language;
-  const days = new Intl.DateTimeFormat(language === 'en' ? 'en-GB' : language, {dateStyle: 'full', timeZone});
+  const days = datesIn(language, {dateStyle: 'full', timeZone});
   return {
     practiceName: name,
     patientName: scope.open(booking, 'name'),
     large: wallTimeOf(booking.start, timeZone),
     heading: days.format(booking.start),
-    detail: [(await findQueue(scope, booking.queueId)).name, phone].filter(Boolean).join(' · '),
+    details: [(await findQueue(scope, booking.queueId)).name, ...(phone ? [phone] : [])],
     link: linkOf(scope, services.publicUrl, contact),
     linkText: WORDS[language].paper.scanAppointment,
     language,

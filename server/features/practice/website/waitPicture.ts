@@ -1,9 +1,11 @@
 import type {PublicQueue} from '#common/contract/queues';
+import {directionOf} from '#common/domain/direction';
 import type {Language} from '#common/domain/languages';
 import {escapeMarkup, WAIT_PICTURE, waitPictureHeight, websiteColor} from '#common/domain/practice/website';
 import {headlineFor} from '#common/domain/queue/waitAdvice';
 import {wallTimeOf} from '#common/domain/time';
 import type {Scope} from '#server/db/scope';
+import {inOwnOrder} from '#server/words/inOrder';
 import {WAIT_WORDS, type WaitWords} from '#server/words/website';
 
 const {width, heading, line} = WAIT_PICTURE;
@@ -31,16 +33,18 @@ export function waitPicture({now, practice}: Scope, queues: PublicQueue[], langu
   const height = waitPictureHeight(lines.length);
   const asOf = words.asOf(wallTimeOf(now, practice.timeZone));
   const spoken = [`${words.title}, ${asOf}`, ...lines.map(({name, wait}) => `${name}: ${wait}`)].join('. ');
+  const direction = directionOf(language);
+  /** `x` counts from the side on which reading begins. */
   const text = (x: number, y: number, looks: string, content: string): string =>
-    `<text x="${x}" y="${y}" ${looks}>${escapeMarkup(content)}</text>`;
+    `<text x="${direction === 'rtl' ? width - x : x}" y="${y}" ${looks}>${escapeMarkup(content)}</text>`;
   return [
     `<svg xmlns="http://www.w3.org/2000/svg" width="${width}" height="${height}" viewBox="0 0 ${width} ${height}"`,
-    ` role="img" lang="${language}" font-family="system-ui, Arial, sans-serif"><title>${escapeMarkup(spoken)}</title>`,
+    ` role="img" lang="${language}" direction="${direction}" font-family="system-ui, Arial, sans-serif"><title>${escapeMarkup(spoken)}</title>`,
     `<rect x="0.5" y="0.5" width="${width - 1}" height="${height - 1}" rx="12" fill="#FFFFFF" stroke="#D5DCE2"/>`,
     text(MARGIN, 28, 'font-size="14" font-weight="700" fill="#1C2733"', words.title),
     text(width - MARGIN, 28, 'font-size="12" fill="#4C5B69" text-anchor="end"', asOf),
     ...lines.flatMap(({name, wait}, place) => [
-      text(MARGIN, heading + place * line + 14, 'font-size="13" fill="#4C5B69"', shortened(name)),
+      text(MARGIN, heading + place * line + 14, 'font-size="13" fill="#4C5B69"', inOwnOrder(language, shortened(name))),
       text(MARGIN, heading + place * line + 36, `font-size="17" font-weight="700" fill="${color}"`, wait),
     ]),
     '</svg>',

@@ -66,7 +66,7 @@ export async function recordToPrint(
       text: reply ?? words.noAnswer,
     })),
   ];
-  const footer = [patientName, birthDate, title, when(row.createdAt)].filter(Boolean).join(' · ');
+  const footer = [patientName, birthDate, title, when(row.createdAt)].flatMap(part => part || []);
   return {
     practiceId: scope.practice.id,
     text: {language, practiceName: scope.practice.name, title, footer, blocks},

@@ -29,4 +29,4 @@ export function smsText(practiceName: string, text: string): string {
 
 /** Whether a reply asks for no more messages. */
 export const asksToStop = (reply: string): boolean =>
-  /^[^\p{L}]*(stopp?|ende|abmelden|arr[eê]t|basta|dur|[iİ]ptal|стоп)(?!\p{L})/iu.test(reply);
+  /^[^\p{L}]*(stopp?|ende|abmelden|arr[eê]t|basta|dur|[iİ]ptal|стоп|[إا]يقاف|توقف|قف)(?!\p{L})/iu.test(reply);
