@@ -3,7 +3,7 @@ import {use, useEffect, useMemo, useState} from 'react';
 import {useConnection} from '#common/client/connection';
 import {writeDate} from '#common/domain/input/typed';
 import {dayOf, MINUTE, wallTimeOf, type Day, type Instant} from '#common/domain/time';
-import {useLanguage} from '#common/i18n';
+import {useComma, useLanguage} from '#common/i18n';
 import {TimeZoneContext} from './practice';
 
 /** An instant as a number or as the API's text, or a `Day`. */
@@ -39,11 +39,11 @@ export const withoutLeadingZero = (time: string): string => time.replace(/^0/, '
 export function useTimes(): Times {
   const timeZone = use(TimeZoneContext);
   const language = useLanguage();
+  const comma = useComma();
   return useMemo(() => {
     const at = (when: When): moment.Moment => moment.tz(when, timeZone).locale(language === 'en' ? 'en-gb' : language);
     const time = (instant: When): string => wallTimeOf(new Date(instant).getTime(), timeZone);
-    const comma = language === 'ar' ? '،' : ',';
-    const day = (when: When): string => at(when).format(`dddd${comma} LL`);
+    const day = (when: When): string => at(when).format(`dddd${comma}LL`);
     const spokenTime = (instant: When): string => withoutLeadingZero(time(instant));
     const shortDay = (when: When): string =>
       at(when).format(
@@ -57,15 +57,15 @@ export function useTimes(): Times {
       time,
       spokenTime,
       day,
-      dayAndTime: instant => `${day(new Date(instant).getTime())}${comma} ${time(instant)}`,
+      dayAndTime: instant => `${day(new Date(instant).getTime())}${comma}${time(instant)}`,
       date: writeDate,
-      briefDay: when => at(when).format(`ddd${comma} ll`),
+      briefDay: when => at(when).format(`ddd${comma}ll`),
       shortDay,
-      shortDayAndTime: instant => `${shortDay(instant)}${comma} ${spokenTime(instant)}`,
+      shortDayAndTime: instant => `${shortDay(instant)}${comma}${spokenTime(instant)}`,
       dayOf: instant => dayOf(new Date(instant).getTime(), timeZone),
       moment: at,
     };
-  }, [timeZone, language]);
+  }, [timeZone, language, comma]);
 }
 
 /** The server's time, read anew every `step` milliseconds. */

@@ -28,14 +28,14 @@ export const dictionaryOf = (
       .map(([key, text]) => [key, direction === 'rtl' ? withValuesIsolated(text) : text]),
   );
 
-/** `count` chooses among the forms of a plural. German writes `{{room|into}}` for "ins Labor". */
+/** `count`, or else `minutes`, chooses among the forms of a plural. German writes `{{room|into}}` for "ins Labor". */
 export function sentence(
   dictionary: Dictionary,
   plurals: Intl.PluralRules,
   key: string,
   values: Values,
 ): string | undefined {
-  const {count} = values;
+  const count = values.count ?? values.minutes;
   const plural =
     typeof count === 'number'
       ? (dictionary.get(`${key}_${plurals.select(count)}`) ?? dictionary.get(`${key}_other`))

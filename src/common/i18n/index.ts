@@ -88,5 +88,6 @@ export function showCountry(country: Country): void {
 
 export const useWords = (): Translate<PatientKey> => useTranslations(state => state.patient);
 export const useStaffWords = (): Translate<StaffKey> => useTranslations(state => state.staff);
+export const useComma = (): string => useTranslations(state => (state.language === 'ar' ? '، ' : ', '));
 export const useLanguage = (): Language => useTranslations(state => state.language);
 export const useDirection = (): Direction => directionOf(useLanguage());

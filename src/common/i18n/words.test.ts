@@ -35,7 +35,9 @@ describe.each(TRANSLATIONS)('the %s words in %s', (audience, language) => {
 
   test('have the placeholders of the English ones', () => {
     const differing = [...words].filter(([key, text]) => {
-      const wanted = placeholders(english.get(key.replace(FORM, '_other')) ?? english.get(key));
+      const wanted = placeholders(
+        english.get(key.replace(FORM, '_other')) ?? english.get(key) ?? english.get(key.replace(FORM, '')),
+      );
       // "A new message" needs no number, unless the same form also serves 21.
       const isExact = /_(zero|one|two)$/.test(key) && !key.endsWith(`_${new Intl.PluralRules(language).select(21)}`);
       const optional = isExact ? '{{count}}' : '';

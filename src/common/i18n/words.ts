@@ -3,6 +3,9 @@ type PluralBase<Key> = Key extends `${infer Base}_other` ? Base : never;
 /** Another language's words: every key of the English ones, plus the plural forms that English lacks. */
 export type Words<English> = {[Key in keyof English]: English[Key] extends string ? string : Words<English[Key]>} & {
   [Key in keyof English as `${PluralBase<Key>}_${'zero' | 'two' | 'few' | 'many'}`]?: string;
+} & {
+  // For Arabic's three to ten `{{minutes}}`.
+  [Key in keyof English & string as English[Key] extends string ? `${Key}_few` : never]?: string;
 };
 
 /** `chat.send`; the forms of a plural share one key. */

@@ -7,7 +7,8 @@ export const patientVisit: Words<typeof english> = {
       title: 'مدة الطريق',
       add: 'إضافة مدة الطريق',
       why: 'سنخبرك متى تنطلق',
-      change: 'مدة الطريق: {{minutes}} د',
+      change: 'مدة الطريق: {{minutes}} دقيقة',
+      change_few: 'مدة الطريق: {{minutes}} دقائق',
     },
     advice: {
       stayHome: 'يمكنك البقاء في البيت.',

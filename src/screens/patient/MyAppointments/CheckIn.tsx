@@ -6,7 +6,7 @@ import {useTimes} from '#common/data/useTimes';
 import {CHECK_IN_MINUTES, ownCheckIn, timesOf} from '#common/domain/booking/booking';
 import {mayComeAlong} from '#common/domain/booking/together';
 import {MINUTE, type Instant} from '#common/domain/time';
-import {useWords} from '#common/i18n';
+import {useComma, useWords} from '#common/i18n';
 import {unlockSound} from '#common/platform/attention';
 import {Button} from '#components/ui/Button';
 import {Note} from '#components/ui/Note';
@@ -24,6 +24,7 @@ interface Props {
 
 export function CheckIn({booking, now, onTicket}: Props): ReactElement {
   const t = useWords();
+  const comma = useComma();
   const times = useTimes();
   const checkIn = useAction('patient', checkInRoutes.checkIn);
   const mine = useMyBookings().data?.items ?? [];
@@ -69,7 +70,7 @@ export function CheckIn({booking, now, onTicket}: Props): ReactElement {
           busy={checkIn.busy}
           onPress={() => enterQueue(party.map(other => other.id).filter(other => other !== id))}
         />
-        <Note>{t('family.together', {names: names.join(', ')})}</Note>
+        <Note>{t('family.together', {names: names.join(comma)})}</Note>
         <OnlineButton
           variant="quiet"
           label={t('family.checkInOnly', {name: (names.length > 1 && booking.name) || times.time(start)})}

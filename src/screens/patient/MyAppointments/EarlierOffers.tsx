@@ -2,7 +2,7 @@ import type {ReactElement} from 'react';
 import {bookingRoutes, type OwnBooking} from '#common/contract/bookings';
 import {useAction} from '#common/data/useAction';
 import {useTimes} from '#common/data/useTimes';
-import {useWords} from '#common/i18n';
+import {useComma, useWords} from '#common/i18n';
 import {confirm, toast} from '#common/overlays';
 import {Notice} from '#components/ui/Notice';
 import {NoticeButtons} from '#components/ui/NoticeButtons';
@@ -10,6 +10,7 @@ import {OnlineButton} from '#screens/OnlineButton';
 
 export function EarlierOffers({booking}: {booking: OwnBooking}): ReactElement | null {
   const t = useWords();
+  const comma = useComma();
   const times = useTimes();
   const move = useAction('patient', bookingRoutes.change);
   const {id, start, sequence, earlier = []} = booking;
@@ -33,7 +34,7 @@ export function EarlierOffers({booking}: {booking: OwnBooking}): ReactElement | 
             key={slot.id}
             small
             variant="secondary"
-            label={`${times.shortDay(slot.start)}, ${times.time(slot.start)}`}
+            label={`${times.shortDay(slot.start)}${comma}${times.time(slot.start)}`}
             busy={move.busy}
             onPress={() => void take(slot)}
           />

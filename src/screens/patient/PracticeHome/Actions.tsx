@@ -2,7 +2,7 @@ import {useNavigation} from '@react-navigation/native';
 import type {ReactElement} from 'react';
 import {View} from 'react-native';
 import {usePractice} from '#common/data/practice';
-import {useWords} from '#common/i18n';
+import {useComma, useWords} from '#common/i18n';
 import type {RootNavigation} from '#common/routes';
 import {makeStyles, textWidth} from '#common/theme';
 import {Button} from '#components/ui/Button';
@@ -25,6 +25,7 @@ const SERVICES = [
 /** All that a patient can do, two to a row. Book is the main action while they can join no queue. */
 export function Actions({holdsTicket}: {holdsTicket: boolean}): ReactElement {
   const t = useWords();
+  const comma = useComma();
   const styles = useStyles();
   const {navigate} = useNavigation<RootNavigation>();
   const {code, queues, requestKinds, chatEnabled} = usePractice();
@@ -55,7 +56,7 @@ export function Actions({holdsTicket}: {holdsTicket: boolean}): ReactElement {
               <Text variant="small" bold>
                 {t(`home.${word}`)}
               </Text>
-              {screen === 'Requests' && <Note>{otherKinds.map(kind => t(`requests.kinds.${kind}`)).join(', ')}</Note>}
+              {screen === 'Requests' && <Note>{otherKinds.map(kind => t(`requests.kinds.${kind}`)).join(comma)}</Note>}
             </Stack>
           </Touchable>
         </View>

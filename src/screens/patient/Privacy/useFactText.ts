@@ -1,7 +1,7 @@
 import {FACTS, type Fact} from '#common/contract/privacy';
 import {useTimes} from '#common/data/useTimes';
 import type {Language} from '#common/domain/languages';
-import {useWords, type PatientKey} from '#common/i18n';
+import {useComma, useWords, type PatientKey} from '#common/i18n';
 import {LANGUAGE_NAMES} from '#components/screen/LanguageSwitch';
 
 /** Where the words are for values that are keys. */
@@ -17,6 +17,7 @@ const WORDS = {
 /** One line for one thing that is held: `Date of birth: 14.03.1948`. */
 export function useFactText(): (fact: Fact) => string {
   const t = useWords();
+  const comma = useComma();
   const {date, briefDay, time} = useTimes();
   return ({name, value, question, minutes}) => {
     const type = FACTS[name];
@@ -31,7 +32,7 @@ export function useFactText(): (fact: Fact) => string {
       case 'day':
         return labelled(date(text));
       case 'instant':
-        return labelled(`${briefDay(Date.parse(text))}, ${time(text)}`);
+        return labelled(`${briefDay(Date.parse(text))}${comma}${time(text)}`);
       case 'minutes':
         return labelled(t('common.min', {count: Number(value)}));
       case 'language':

@@ -37,7 +37,7 @@ export function SendRequest({label, action: {busy, problem, formError}, goneText
   function heldLabel(): string {
     if (!deliverAt) return t('delivery.whenBack');
     // Nearly a week ahead, the weekday alone could be this one.
-    const day = times.moment(deliverAt).format(Date.parse(deliverAt) - now < 6 * DAY ? 'dddd' : 'dddd, LL');
+    const day = Date.parse(deliverAt) - now < 6 * DAY ? times.moment(deliverAt).format('dddd') : times.day(deliverAt);
     return t('delivery.on', {day, time: times.time(deliverAt)});
   }
 

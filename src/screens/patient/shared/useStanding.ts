@@ -1,5 +1,5 @@
 import type {PublicQueue} from '#common/contract/queues';
-import {useWords} from '#common/i18n';
+import {useComma, useWords} from '#common/i18n';
 import {useLengthSentence} from './ticketWords';
 import {useWhen} from './useWhen';
 
@@ -8,6 +8,7 @@ const isFull = ({closedReason}: PublicQueue): boolean => closedReason === 'full'
 /** One sentence on one queue or on several: "14 waiting, about 10–60 min", or "Open again Mon from 7:00". */
 export function useStanding(): (queues: PublicQueue[]) => string {
   const t = useWords();
+  const comma = useComma();
   const from = useWhen('From');
   const lengthSentence = useLengthSentence();
   return queues => {
@@ -25,6 +26,6 @@ export function useStanding(): (queues: PublicQueue[]) => string {
     const waits = open.map(({waitMinutes}) => waitMinutes);
     const [least, most] = [Math.min(...waits), Math.max(...waits)];
     if (most === 0 || open.some(({vague}) => vague)) return length;
-    return `${length}, ${t('wait.about', {minutes: least === most ? most : `${least}–${most}`})}`;
+    return `${length}${comma}${t('wait.about', {minutes: least === most ? most : `${least}–${most}`})}`;
   };
 }
