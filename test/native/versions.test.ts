@@ -1,8 +1,8 @@
-import {readdirSync} from 'node:fs';
+import {readdirSync, readFileSync} from 'node:fs';
 import {expect, test} from 'vitest';
 import {readJson} from './project';
 
-const {dependencies, devDependencies} = readJson('package.json');
+const {version, dependencies, bundleDependencies, devDependencies} = readJson('package.json');
 const declared = Object.entries({...dependencies, ...devDependencies});
 const locked = Object.entries(readJson('package-lock.json').packages).map(([place, {version}]) => [
   place.split('node_modules/').at(-1),
@@ -26,6 +26,17 @@ test('every Bugsnag package is version 8', () => {
 
 test('phone and browser share one Sentry core', () => {
   expect(locked.filter(([name]) => name === '@sentry/core')).toHaveLength(1);
+});
+
+test('the server, the lock file, the phone app and the changelog name one version', () => {
+  expect([readJson('package-lock.json').version, readJson('phone.json').version]).toEqual([version, version]);
+  expect(readFileSync('CHANGELOG.md', 'utf8')).toContain(`\n## ${version}\n`);
+});
+
+// npm ignores a shrinkwrap file in a tarball or git URL.
+test('each library of the server is bundled, or has an exact version', () => {
+  const loose = Object.keys(dependencies).filter(name => !/^\d+\.\d+\.\d+$/.test(dependencies[name]));
+  expect(loose.filter(name => !bundleDependencies.includes(name))).toEqual([]);
 });
 
 test('src holds exactly its three folders', () => {

@@ -3,9 +3,9 @@ import {tmpdir} from 'node:os';
 import {join} from 'node:path';
 import {onTestFinished} from 'vitest';
 
-/** An empty folder that goes when the test ends. */
-export function scratchFolder() {
+/** An empty folder that goes when the test ends. A concurrent test hands over its own hook. */
+export function scratchFolder(whenFinished = onTestFinished) {
   const folder = mkdtempSync(join(tmpdir(), 'waiting-room-'));
-  onTestFinished(() => rmSync(folder, {recursive: true, force: true}));
+  whenFinished(() => rmSync(folder, {recursive: true, force: true}));
   return folder;
 }
