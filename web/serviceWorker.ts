@@ -71,7 +71,7 @@ async function asset(url: string): Promise<Response> {
   const kept = await cache.match(url, {ignoreVary: true});
   if (kept) return kept;
   const response = await fetch(url);
-  if (response.ok) await keep(cache, url, response);
+  if (response.ok && response.headers.get('cache-control') !== 'no-store') await keep(cache, url, response);
   return response;
 }
 

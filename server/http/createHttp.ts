@@ -16,6 +16,7 @@ import {mountContract} from './mount';
 import {describeApi} from './openapi';
 import {screenMeantBy, servePages} from './pages';
 import {sendErrorPage, wantsPage} from './plainPage';
+import {sendReload, wantsBuiltScript} from './replacedScript';
 import {serveLive} from './socket';
 
 function createFastify({tls, trustProxy}: Config, options: object): FastifyInstance {
@@ -58,6 +59,7 @@ export async function createHttp(
   });
   app.setErrorHandler(refuse);
   app.setNotFoundHandler((request, reply) => {
+    if (wantsBuiltScript(request)) return sendReload(reply);
     const screen = wantsPage(request) && screenMeantBy(request.url);
     return screen ? reply.redirect(screen) : refuse(notFound(), request, reply);
   });

@@ -132,6 +132,24 @@ test('a new release is shown on the next load, and the old files go', async ({pa
   }
 });
 
+test('a page that was open over an upgrade reloads for a screen that has gone, but only once', async ({page}) => {
+  const webRoot = mkdtempSync(join(tmpdir(), 'waiting-room-web-'));
+  cpSync('dist/web', webRoot, {recursive: true, filter: file => !/\.(gz|br)$|\/ScanDialog-/.test(file)});
+  const server = await startTestServer({webRoot});
+  try {
+    await page.goto(server.url);
+    await page.evaluate(() => navigator.serviceWorker.ready);
+    const scan = page.getByRole('button', {name: /scan/i});
+    await Promise.all([page.waitForEvent('load'), scan.click()]);
+    await scan.click();
+    await expect(page.getByRole('heading', {name: 'Something went wrong'})).toBeVisible();
+    expect((await cached(page)).filter(path => path.includes('ScanDialog'))).toEqual([]);
+  } finally {
+    await server.close();
+    rmSync(webRoot, {recursive: true});
+  }
+});
+
 test('Chromium finds the page installable', async ({open}) => {
   const page = await open.phone('/');
   const devTools = await page.context().newCDPSession(page);
