@@ -5,6 +5,8 @@ import {gunzipSync} from 'node:zlib';
 
 /** A folder for each format version. A released one is never changed. */
 export const FIXTURES = resolve('test/fixtures/releases');
+/** Each release's OpenAPI document. */
+export const API_FIXTURES = resolve('test/fixtures/openapi');
 export const releases = () => readdirSync(FIXTURES);
 
 export const TYPED = {name: 'Ayşe Yılmaz', draft: 'Ramipril 5 mg', unsent: 'Ich komme etwas später'};

@@ -1,12 +1,13 @@
-// Records what this release stores, for every later release to open. Run once per format version, after a build, with pg_dump on PATH:
+// Records what this release stores, for every later release to open. Run it last, after a build, with pg_dump on PATH:
 //   npx tsx test/release/record.ts
 import {execFileSync} from 'node:child_process';
-import {copyFileSync, mkdirSync, readFileSync, writeFileSync} from 'node:fs';
+import {copyFileSync, mkdirSync, readFileSync, rmSync, writeFileSync} from 'node:fs';
 import {join} from 'node:path';
 import {gzipSync} from 'node:zlib';
 import {chromium} from '@playwright/test';
 import {encryptedStore} from '#common/platform/storage/encryptedStore';
 import {saveBackup} from '#server/backup/saveBackup';
+import {latestStep} from '#server/db/migrate';
 import {busyPractice, stoppedClock} from '#test/server/trust/busyPractice';
 import {cutOffApi, writeOnScreen} from '#test/support/chatScreens';
 import {eventually} from '#test/support/eventually';
@@ -14,7 +15,8 @@ import {createDatabase, startCluster} from '#test/support/postgres';
 import {startTestServer} from '#test/support/server';
 import {version} from '../../package.json';
 import {launchOptions} from '../../scripts/chromium.cjs';
-import {FIXTURES, rowCounts, stored, TYPED} from './fixture';
+import {API_FIXTURES, FIXTURES, rowCounts, stored, TYPED} from './fixture';
+import {leaveTraces} from './traces';
 
 const folder = join(FIXTURES, version);
 const save = (name: string, value: unknown) => writeFileSync(join(folder, name), `${JSON.stringify(value)}\n`);
@@ -43,13 +45,23 @@ async function recordAnswers({admin, code, patients, tv, form}, now: number) {
         '/cancellations',
         '/displays',
         '/audit',
+        '/kinds',
+        '/schedules',
+        '/absences',
+        '/holidays',
+        '/bookings',
+        `/agenda?${days}`,
+        '/imports',
+        '/second-calendar',
+        '/requests',
+        '/inbox',
       ],
     ],
     [
       device,
       [
         `/tickets/${records.ticket.id}`,
-        ...['', '/cards', '/messages', '/prescriptions', '/submissions', '/bookings', `/slots?${days}`].map(
+        ...['', '/cards', '/messages', '/prescriptions', '/submissions', '/bookings', `/slots?${days}`, '/requests', '/uploads'].map(
           end => `/practices/${code}${end}`,
         ),
       ],
@@ -99,11 +111,17 @@ async function recordDevice(server, {code, patients: [{device, records}]}) {
 }
 
 async function record(kind: 'sqlite' | 'postgres', DATABASE_URL?: string) {
-  const server = await startTestServer({clock: stoppedClock(), env: {DATABASE_URL}});
+  const server = await startTestServer({clock: stoppedClock(), env: {DATABASE_URL, TRUST_PROXY: '127.0.0.1'}});
+  await leaveTraces(server);
   const practice = await busyPractice(server);
+  const week = [{weekday: 2, from: '08:00', until: '08:30', minutes: 30}];
+  await practice.admin.put(`/queues/${practice.spareQueue.id}/schedule`, {week});
   if (kind === 'sqlite') await recordDevice(server, practice);
   const answers = await recordAnswers(practice, server.clock.now());
-  save(`${kind}.json`, {...answers, rows: await rowCounts(server)});
+  const rows = await rowCounts(server);
+  console.log(`Empty on ${kind}: ${Object.keys(rows).filter(table => rows[table] === 0).join(', ') || 'no table'}`);
+  save(`${kind}.json`, {...answers, rows, lastStep: latestStep()});
+  writeFileSync(join(API_FIXTURES, `${version}.gz`), gzipSync(JSON.stringify(await server.nobody.get('/openapi.json'))));
   if (kind === 'sqlite') await saveBackup(server.services, join(folder, 'backup'));
   await server.stop();
 
@@ -116,7 +134,8 @@ async function record(kind: 'sqlite' | 'postgres', DATABASE_URL?: string) {
 }
 
 async function main() {
-  mkdirSync(folder, {recursive: true});
+  rmSync(folder, {recursive: true, force: true});
+  mkdirSync(folder);
   await record('sqlite');
   const cluster = await startCluster();
   await record('postgres', await createDatabase(cluster.url)).finally(cluster.remove);

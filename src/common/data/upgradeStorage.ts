@@ -1,4 +1,4 @@
-import {storage} from '#common/platform/storage';
+import {hasTabs, storage} from '#common/platform/storage';
 
 type Stored = Record<string, unknown>;
 
@@ -8,8 +8,12 @@ async function rewrite(key: string, change: (object: Stored) => Stored): Promise
   if (!text) return;
   const revive = (_: string, value: unknown): unknown =>
     value && typeof value === 'object' && !Array.isArray(value) ? change(value as Stored) : value;
-  await storage.setItem(key, JSON.stringify(JSON.parse(text, revive)));
+  const changed = JSON.stringify(JSON.parse(text, revive));
+  if (changed !== text) await storage.setItem(key, changed);
 }
+
+/** Keeps the order of the keys, so that an object that lacks nothing is not written again. */
+const withDefaults = (object: Stored, defaults: Stored): Stored => ({...object, ...defaults, ...object});
 
 const DAY = 24 * 60 * 60 * 1000;
 
@@ -26,19 +30,23 @@ function copyOfReceipt({status, ...receipt}: Stored): Stored {
 }
 
 function upgradeKept({receipts, medication, ...rest}: Stored): Stored {
-  if (Array.isArray(receipts)) return {...rest, sent: (receipts as Stored[]).map(copyOfReceipt)};
+  if (Array.isArray(receipts)) {
+    const sent = (rest.sent ?? []) as Stored[];
+    const missing = (receipts as Stored[]).filter(({id}) => !sent.some(copy => copy.id === id));
+    return {...rest, sent: [...sent, ...missing.map(copyOfReceipt)]};
+  }
   // Only a prescription's draft has this key: those of a form's draft begin with `answers.`.
   return medication === undefined ? rest : {...rest, text: medication};
 }
 
 /**
  * Each step leads from one format to the next, beginning with release 1.0's. A released step never changes. The app
- * may be closed halfway, and two tabs may start at once, so running a step twice must do no harm.
+ * may be closed halfway, and a browser runs them at every start, so a step must leave what is newer as it is.
  */
 const STEPS: (() => Promise<void>)[] = [
   async () => {
-    await rewrite('device', ({lastName, ...rest}) => ({typedName: lastName, ...rest}));
-    await rewrite('views', view => ({
+    await rewrite('device', ({lastName, ...rest}) => withDefaults(rest, {typedName: lastName}));
+    await rewrite('views', view => withDefaults(view, {
       waitMinutes: view.etaMinutes,
       ...('wantsEarlier' in view && {travelMinutes: null, excusedUntil: null, forecast: null}),
       ...('chatEnabled' in view && {
@@ -48,7 +56,6 @@ const STEPS: (() => Promise<void>)[] = [
         visitReasons: [],
         bookingNoticeMinutes: 0,
       }),
-      ...view,
     }));
     await rewrite('kept', upgradeKept);
   },
@@ -57,8 +64,10 @@ const STEPS: (() => Promise<void>)[] = [
 export const FORMAT_KEY = 'format';
 
 export async function upgradeStorage(): Promise<void> {
-  for (let format = Number((await storage.getItem(FORMAT_KEY)) ?? 1); format <= STEPS.length; format++) {
+  const reached = Number((await storage.getItem(FORMAT_KEY)) ?? 1);
+  // A tab of an older release that is still open goes on writing in its own format.
+  for (let format = hasTabs ? 1 : reached; format <= STEPS.length; format++) {
     await STEPS[format - 1]?.();
-    await storage.setItem(FORMAT_KEY, String(format + 1));
+    if (format >= reached) await storage.setItem(FORMAT_KEY, String(format + 1));
   }
 }

@@ -22,5 +22,7 @@ async function deviceKey(): Promise<Uint8Array> {
 
 export const storage: Store = encryptedStore(createAsyncStorage('waiting-room'), deviceKey);
 
+export const hasTabs: boolean = false;
+
 /** Tells what another tab of the browser has written. A phone app runs only once. */
 export const onStoredElsewhere: (listener: (key: string | null) => void) => void = () => {};

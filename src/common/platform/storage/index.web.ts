@@ -10,6 +10,8 @@ export const storeOver = (area: () => Storage): Store => ({
 
 export const storage: Store = storeOver(() => localStorage);
 
+export const hasTabs: boolean = true;
+
 export function onStoredElsewhere(listener: (key: string | null) => void): void {
   window.addEventListener('storage', ({key}) => listener(key));
   // A page that Back takes out of the browser's cache has heard nothing meanwhile.
