@@ -92,5 +92,9 @@ test.concurrent("installs from npm pack's tarball, and runs the main job", async
 });
 
 test.concurrent('installs from a git URL, and runs the main job', async context => {
-  await expectToInstallAndRun(scratchFolder(context.onTestFinished), `git+${pathToFileURL(process.cwd()).href}`, context);
+  await expectToInstallAndRun(
+    scratchFolder(context.onTestFinished),
+    `git+${pathToFileURL(process.cwd()).href}`,
+    context,
+  );
 });

@@ -61,9 +61,17 @@ async function recordAnswers({admin, code, patients, tv, form}, now: number) {
       device,
       [
         `/tickets/${records.ticket.id}`,
-        ...['', '/cards', '/messages', '/prescriptions', '/submissions', '/bookings', `/slots?${days}`, '/requests', '/uploads'].map(
-          end => `/practices/${code}${end}`,
-        ),
+        ...[
+          '',
+          '/cards',
+          '/messages',
+          '/prescriptions',
+          '/submissions',
+          '/bookings',
+          `/slots?${days}`,
+          '/requests',
+          '/uploads',
+        ].map(end => `/practices/${code}${end}`),
       ],
     ],
     [tv, ['/display']],
@@ -119,9 +127,18 @@ async function record(kind: 'sqlite' | 'postgres', DATABASE_URL?: string) {
   if (kind === 'sqlite') await recordDevice(server, practice);
   const answers = await recordAnswers(practice, server.clock.now());
   const rows = await rowCounts(server);
-  console.log(`Empty on ${kind}: ${Object.keys(rows).filter(table => rows[table] === 0).join(', ') || 'no table'}`);
+  console.log(
+    `Empty on ${kind}: ${
+      Object.keys(rows)
+        .filter(table => rows[table] === 0)
+        .join(', ') || 'no table'
+    }`,
+  );
   save(`${kind}.json`, {...answers, rows, lastStep: latestStep()});
-  writeFileSync(join(API_FIXTURES, `${version}.gz`), gzipSync(JSON.stringify(await server.nobody.get('/openapi.json'))));
+  writeFileSync(
+    join(API_FIXTURES, `${version}.gz`),
+    gzipSync(JSON.stringify(await server.nobody.get('/openapi.json'))),
+  );
   if (kind === 'sqlite') await saveBackup(server.services, join(folder, 'backup'));
   await server.stop();
 

@@ -5,10 +5,7 @@ import {upgradeStorage} from './upgradeStorage';
 const disk = vi.hoisted(() => new Map<string, string>());
 vi.mock('#common/platform/storage', () => ({
   hasTabs: true,
-  storage: {
-    getItem: async key => disk.get(key) ?? null,
-    setItem: async (key, value) => void disk.set(key, value),
-  },
+  storage: {getItem: async key => disk.get(key) ?? null, setItem: async (key, value) => void disk.set(key, value)},
 }));
 
 function storedBy(release: string) {

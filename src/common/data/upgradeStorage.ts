@@ -46,17 +46,19 @@ function upgradeKept({receipts, medication, ...rest}: Stored): Stored {
 const STEPS: (() => Promise<void>)[] = [
   async () => {
     await rewrite('device', ({lastName, ...rest}) => withDefaults(rest, {typedName: lastName}));
-    await rewrite('views', view => withDefaults(view, {
-      waitMinutes: view.etaMinutes,
-      ...('wantsEarlier' in view && {travelMinutes: null, excusedUntil: null, forecast: null}),
-      ...('chatEnabled' in view && {
-        requestKinds: ['prescription'],
-        absences: [],
-        hours: [],
-        visitReasons: [],
-        bookingNoticeMinutes: 0,
+    await rewrite('views', view =>
+      withDefaults(view, {
+        waitMinutes: view.etaMinutes,
+        ...('wantsEarlier' in view && {travelMinutes: null, excusedUntil: null, forecast: null}),
+        ...('chatEnabled' in view && {
+          requestKinds: ['prescription'],
+          absences: [],
+          hours: [],
+          visitReasons: [],
+          bookingNoticeMinutes: 0,
+        }),
       }),
-    }));
+    );
     await rewrite('kept', upgradeKept);
   },
 ];
