@@ -2,22 +2,9 @@ import * as z from 'zod/mini';
 import {LANGUAGES} from '#common/domain/languages';
 import {LIMITS} from '#common/domain/limits';
 import {PICKUPS} from '#common/domain/requests/kinds';
-import {
-  BirthDateInput,
-  Email,
-  Id,
-  InstantText,
-  list,
-  optionalInput,
-  PersonName,
-  Phone,
-  text,
-  TextOrNull,
-  withLink,
-} from './fields';
-import {FileIds} from './attachments';
+import {Id, InstantText, list, optionalInput, PersonName, text, TextOrNull, withLink} from './fields';
 import {problems} from './problems';
-import {Deliver, Holding, ReasonPreset, requestProblems, RequestState, SENDING_PROBLEMS} from './requests';
+import {Holding, ReasonPreset, REQUEST_EXTRAS, requestProblems, RequestState, SENDING_PROBLEMS} from './requests';
 import {route} from './route';
 
 const Pickup = z.nullable(z.enum(PICKUPS));
@@ -50,12 +37,7 @@ export const NewPrescription = z.object({
   practiceId: Id,
   patientName: PersonName,
   medication: text(LIMITS.medication),
-  note: optionalInput(text(LIMITS.note)),
-  birthDate: optionalInput(BirthDateInput),
-  phone: optionalInput(Phone),
-  email: optionalInput(Email),
-  attachments: z.optional(FileIds),
-  deliver: Deliver,
+  ...REQUEST_EXTRAS,
 });
 export type NewPrescription = z.infer<typeof NewPrescription>;
 

@@ -85,18 +85,23 @@ export const StaffRequest = z.extend(OwnRequest, {
 });
 export type StaffRequest = z.infer<typeof StaffRequest>;
 
+/** What may go with a request of any kind. */
+export const REQUEST_EXTRAS = {
+  note: optionalInput(text(LIMITS.note)),
+  birthDate: optionalInput(BirthDateInput),
+  phone: optionalInput(Phone),
+  email: optionalInput(Email),
+  attachments: z.optional(FileIds),
+  deliver: Deliver,
+};
+
 export const NewRequest = z
   .object({
     practiceId: Id,
     kind: z.enum(REQUEST_KINDS),
     patientName: PersonName,
     text: text(LIMITS.medicines * (LIMITS.medication + 1)),
-    note: optionalInput(text(LIMITS.note)),
-    birthDate: optionalInput(BirthDateInput),
-    phone: optionalInput(Phone),
-    email: optionalInput(Email),
-    attachments: z.optional(FileIds),
-    deliver: Deliver,
+    ...REQUEST_EXTRAS,
   })
   .check(
     z.superRefine(({kind, text: input}, context) => {

@@ -14,3 +14,6 @@ export function pickLanguage<L extends Language>(wanted: readonly string[], offe
 /** Staff screens and mail fall back to German. */
 export const staffLanguageFor = (language: Language): StaffLanguage =>
   pickLanguage([language], STAFF_LANGUAGES) ?? 'de';
+
+/** One text in every language. */
+export type Translated = Record<Language, string>;

@@ -34,9 +34,6 @@ export async function activeTicketsOn(scope: Scope, deviceRef: string): Promise<
     );
 }
 
-export const activeTicketOn = async (scope: Scope, deviceRef: string): Promise<TicketRow | undefined> =>
-  (await activeTicketsOn(scope, deviceRef))[0];
-
 /** Its own ticket leaves the queue. One that it has by a link may be somebody else's, and only goes from the device. */
 async function giveUp(scope: Scope, deviceRef: string, id: string): Promise<void> {
   const ticket = await reachableTicket(scope, deviceRef, id);

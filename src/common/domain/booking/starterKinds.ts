@@ -1,8 +1,7 @@
 // A general practice's usual kinds of appointment. The server stores their words, and screens translate them.
-import type {Language} from '../languages';
+import type {Language, Translated} from '../languages';
+import {BLOOD_TEST, FEELING_UNWELL, VACCINATION} from '../queue/starterReasons';
 import type {KindColor} from './kinds';
-
-type Words = Record<Language, string>;
 
 export interface StarterKind {
   minutes: number;
@@ -10,25 +9,12 @@ export interface StarterKind {
   online: boolean;
   /** Done by the lab, where the practice has one. */
   lab?: true;
-  name: Words;
-  hint?: Words;
+  name: Translated;
+  hint?: Translated;
 }
 
 export const STARTER_KINDS = {
-  acute: {
-    minutes: 10,
-    color: 'red',
-    online: true,
-    name: {
-      de: 'Akute Beschwerden',
-      en: 'Feeling unwell',
-      fr: 'Problème aigu',
-      it: 'Disturbi acuti',
-      tr: 'Ani şikâyetler',
-      uk: 'Гострі скарги',
-      ar: 'أعراض مرضية حديثة',
-    },
-  },
+  acute: {minutes: 10, color: 'red', online: true, name: FEELING_UNWELL},
   follow_up: {
     minutes: 10,
     color: 'blue',
@@ -84,15 +70,7 @@ export const STARTER_KINDS = {
     minutes: 10,
     color: 'teal',
     online: true,
-    name: {
-      de: 'Impfung',
-      en: 'Vaccination',
-      fr: 'Vaccination',
-      it: 'Vaccinazione',
-      tr: 'Aşı',
-      uk: 'Щеплення',
-      ar: 'تطعيم',
-    },
+    name: VACCINATION,
     hint: {
       de: 'Bitte bringen Sie Ihren Impfpass mit.',
       en: 'Please bring your vaccination record.',
@@ -108,15 +86,7 @@ export const STARTER_KINDS = {
     color: 'yellow',
     online: true,
     lab: true,
-    name: {
-      de: 'Blutabnahme',
-      en: 'Blood test',
-      fr: 'Prise de sang',
-      it: 'Prelievo del sangue',
-      tr: 'Kan tahlili',
-      uk: 'Аналіз крові',
-      ar: 'تحليل دم',
-    },
+    name: BLOOD_TEST,
     hint: {
       de: 'Bitte kommen Sie nüchtern. Wasser dürfen Sie trinken.',
       en: 'Please come fasting. You may drink water.',
@@ -155,7 +125,7 @@ interface Worded {
 /** A starter kind's name and hint are each translated, until the practice rewrites them. */
 export function kindWords({starter, name, hint}: Worded, language: Language): {name: string; hint: string | null} {
   const original = (STARTER_KINDS as Record<string, StarterKind>)[starter ?? ''];
-  const translated = (text: string, words?: Words): string =>
+  const translated = (text: string, words?: Translated): string =>
     words && Object.values(words).includes(text) ? words[language] : text;
   return {name: translated(name, original?.name), hint: hint && translated(hint, original?.hint)};
 }

@@ -1,19 +1,39 @@
 // The reasons that a practice's list starts with. The server stores their words, and screens translate them.
-import type {Language} from '../languages';
+import type {Language, Translated} from '../languages';
 
-type Words = Record<Language, string>;
+export const FEELING_UNWELL: Translated = {
+  de: 'Akute Beschwerden',
+  en: 'Feeling unwell',
+  fr: 'Problème aigu',
+  it: 'Disturbi acuti',
+  tr: 'Ani şikâyetler',
+  uk: 'Гострі скарги',
+  ar: 'أعراض مرضية حديثة',
+};
+
+export const BLOOD_TEST: Translated = {
+  de: 'Blutabnahme',
+  en: 'Blood test',
+  fr: 'Prise de sang',
+  it: 'Prelievo del sangue',
+  tr: 'Kan tahlili',
+  uk: 'Аналіз крові',
+  ar: 'تحليل دم',
+};
+
+export const VACCINATION: Translated = {
+  de: 'Impfung',
+  en: 'Vaccination',
+  fr: 'Vaccination',
+  it: 'Vaccinazione',
+  tr: 'Aşı',
+  uk: 'Щеплення',
+  ar: 'تطعيم',
+};
 
 /** Errands, never symptoms: the list is no triage. */
-export const STARTER_REASONS: Words[] = [
-  {
-    de: 'Akute Beschwerden',
-    en: 'Feeling unwell',
-    fr: 'Problème aigu',
-    it: 'Disturbi acuti',
-    tr: 'Ani şikâyetler',
-    uk: 'Гострі скарги',
-    ar: 'أعراض مرضية حديثة',
-  },
+export const STARTER_REASONS: Translated[] = [
+  FEELING_UNWELL,
   {
     de: 'Krankschreibung',
     en: 'Sick note',
@@ -41,18 +61,10 @@ export const STARTER_REASONS: Words[] = [
     uk: 'Огляд або результати',
     ar: 'متابعة أو نتائج',
   },
-  {
-    de: 'Blutabnahme',
-    en: 'Blood test',
-    fr: 'Prise de sang',
-    it: 'Prelievo del sangue',
-    tr: 'Kan tahlili',
-    uk: 'Аналіз крові',
-    ar: 'تحليل دم',
-  },
-  {de: 'Impfung', en: 'Vaccination', fr: 'Vaccination', it: 'Vaccinazione', tr: 'Aşı', uk: 'Щеплення', ar: 'تطعيم'},
+  BLOOD_TEST,
+  VACCINATION,
 ];
 
 /** What the practice wrote itself stays as written. */
-export const translatedBy = (known: readonly Words[], reason: string, language: Language): string =>
+export const translatedBy = (known: readonly Translated[], reason: string, language: Language): string =>
   known.find(words => Object.values(words).includes(reason))?.[language] ?? reason;
