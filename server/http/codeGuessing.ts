@@ -7,6 +7,7 @@ import {perServer} from '#server/core/perServer';
 import {found, Refusal, tooManyUntil} from '#server/core/refusal';
 import type {Services} from '#server/core/services';
 import {countUse} from '#server/db/counters';
+import {hasStaffAt} from '#server/features/identity';
 
 const MISSES = {most: 100, window: 10 * MINUTE};
 
@@ -22,7 +23,7 @@ export function forgetOldVisitors(services: Services): void {
   for (const [visitor, seenAt] of [...known.entries()]) if (seenAt <= now - DAY) known.delete(visitor);
 }
 
-/** Finds the practice of `:code`. An address that keeps missing may only use the codes that it already knew. */
+/** Finds the practice of `:code`. An address that keeps missing may only use the codes that it knew, and its own practice's. */
 export async function practiceOfCode({
   services,
   address,
@@ -34,7 +35,11 @@ export async function practiceOfCode({
 
   const {blockedUntil, known} = visitorsOf(services);
   const until = blockedUntil.get(address) ?? 0;
-  if (until > clock() && !known.has(`${address} ${code}`)) throw tooManyUntil(until, clock());
+  if (until > clock() && !known.has(`${address} ${code}`)) {
+    const practiceId = await owners.ofCode(code).catch(() => undefined);
+    if (practiceId && (await hasStaffAt(services.database.db, services, address, practiceId))) return practiceId;
+    throw tooManyUntil(until, clock());
+  }
   try {
     const practiceId = await owners.ofCode(code);
     known.set(`${address} ${code}`, clock());

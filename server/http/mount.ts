@@ -32,6 +32,8 @@ function idempotencyKeyOf({headers}: FastifyRequest): string | undefined {
   return key || undefined;
 }
 
+const tokenOf = ({headers}: FastifyRequest): string | undefined => headers.authorization?.replace(/^bearer\s+/i, '');
+
 function asFile(reply: FastifyReply, type: string, {bytes, name, immutable}: FileAnswer): FileAnswer['bytes'] {
   if (name) reply.header('content-disposition', `attachment; filename="${name.replace(/[^\w.-]/g, '_')}"`);
   if (immutable) reply.header('cache-control', 'public, max-age=31536000, immutable');
@@ -51,8 +53,7 @@ function mount(app: FastifyInstance, endpoint: Endpoint, services: Services, upl
     // Before the body is read, so that a stranger cannot make us read one.
     async onRequest(request) {
       if (route.who.includes('anyone')) return void (request.caller = {kind: 'anyone'});
-      const token = request.headers.authorization?.replace(/^bearer\s+/i, '');
-      const credentials = await readCredentials(services, request.headers[HEADERS.device], token);
+      const credentials = await readCredentials(services, request.headers[HEADERS.device], tokenOf(request));
       request.caller = await authenticate(services.database.db, services.clock(), route, credentials);
     },
     onSend({reader}, reply, payload, done) {
@@ -89,7 +90,9 @@ function mount(app: FastifyInstance, endpoint: Endpoint, services: Services, upl
       };
       if (uploads) return reply.send(await uploads.read(request, answer));
       if (route.method !== 'GET') return reply.send(await answer(checked.body));
-      request.reader = readerOf(checked);
+      // Staff also read what is public, and are not counted with the patients on their Wi-Fi there either.
+      const signed = caller.kind === 'anyone' && (await readCredentials(services, undefined, tokenOf(request)));
+      request.reader = readerOf(checked, signed ? signed.claims : undefined);
       return reply.send(await limits.inTurn(request.reader, () => answer(undefined)));
     },
   });

@@ -38,6 +38,7 @@ import {visitReasons} from './205-visit-reasons';
 import {answersLast} from './201-answers-last';
 import {bookingsOfKind} from './202-bookings-of-kind';
 import {routes} from './215-routes';
+import {originTimes} from './220-origin-times';
 import type {Step} from './storedData';
 
 /** Run in the order of their names. */
@@ -82,5 +83,6 @@ export const STEPS: Record<string, Step> = {
   '201-answers-last': answersLast,
   '202-bookings-of-kind': bookingsOfKind,
   '215-routes': routes,
+  '220-origin-times': originTimes,
   // A later release adds its steps here, and never changes one that was released.
 };

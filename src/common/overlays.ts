@@ -1,3 +1,4 @@
+import type {ReactNode} from 'react';
 import {create} from 'zustand';
 import {onIdentityEnd} from './client/identity';
 import {useTranslations} from './i18n';
@@ -5,6 +6,8 @@ import {useTranslations} from './i18n';
 export interface Question {
   title: string;
   body?: string;
+  /** Below the body, such as ticks. */
+  more?: ReactNode;
   confirmLabel: string;
   /** Where "Cancel" would be unclear, as beside "Cancel appointment". */
   cancelLabel?: string;

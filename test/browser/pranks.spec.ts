@@ -75,3 +75,26 @@ test('a prankster is stopped, and reception removes all of it from any record, a
   await phone.goto(`/p/${code}`);
   await expect(phone.getByText('The practice has removed what you sent')).toBeVisible();
 });
+
+test("on the practice's Wi-Fi, reception removes a rush of devices and unticks a real patient", async ({
+  open,
+  server,
+}) => {
+  const {queueId, admin} = await server.createPractice();
+  await admin.get('/queues', undefined, PRANKSTER);
+  for (const patientName of ['Donald Duck', 'Anna Berg', 'Daisy Duck'])
+    await server.patient().post('/tickets', {queueId, patientName}, PRANKSTER);
+  const desk = await open.desk('/staff/board', {token: admin.token});
+  await button(desk, /Donald Duck/)
+    .first()
+    .click();
+  await button(desk, 'More').last().click();
+  await desk.getByRole('menuitem', {name: 'Remove and block'}).click();
+  await button(desk, 'Also others on your Wi-Fi').click();
+  await desk.getByRole('checkbox', {name: 'Anna Berg'}).click();
+  await expectAccessible(desk);
+  await button(desk, 'Remove and block').click();
+  await expect(desk.getByText('2 entries removed')).toBeVisible();
+  const {items} = await admin.get('/tickets');
+  expect(items.filter(({state}) => state === 'waiting')).toMatchObject([{patientName: 'Anna Berg'}]);
+});

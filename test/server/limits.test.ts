@@ -59,7 +59,9 @@ test("even the practice's Wi-Fi cannot fill a queue, on however many servers", a
   await admin.get('/queues', undefined, WIFI);
   const join = (turn: number, headers = WIFI) =>
     device(turn).request('POST', '/tickets', {queueId, patientName: 'X'}, headers);
-  expect(await statuses(125, join)).toEqual({201: 120, 429: 5});
+  expect(await statuses(95, join)).toEqual({201: 90, 429: 5});
+  await admin.post(`/queues/${queueId}/clear`);
+  expect(await statuses(35, join)).toEqual({201: 30, 429: 5});
   expect(Number((await join(0)).headers.get('retry-after'))).toBeGreaterThan(0);
   expect((await join(0, ELSEWHERE)).status).toBe(201);
   server.clock.advance(HOUR);

@@ -17,4 +17,5 @@ export {addMember} from './members/members';
 export {resetFactor} from './secondFactor/manage';
 export {admit, hasChatFrom, noteOrigin, refuseBeyondShare, refuseSending, type Sending} from './sources/admission';
 export {holdsPlace, holdsTime, sentFrom, type SentTable} from './sources/holdings';
-export {foreignOrigins, noteStaffSource, originOf} from './sources/sources';
+export {newcomersAt, pauseNewcomers, rushAround} from './sources/newcomers';
+export {foreignOrigins, hasStaffAt, noteStaffSource, originOf} from './sources/sources';

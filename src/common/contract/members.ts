@@ -36,7 +36,7 @@ export const memberProblems = problems({
 
 const INVITATION_LIMITS = [
   {counts: 'invitations', per: 'account', most: 50, window: DAY},
-  {counts: 'invitations', per: 'address', most: 100, window: DAY},
+  {counts: 'invitations', per: 'address', most: 100, window: DAY, leavesEachPractice: 20},
 ] as const;
 
 export const memberRoutes = {

@@ -13,6 +13,8 @@ export interface RateLimit {
   per: 'device' | 'account' | 'address' | 'address and practice';
   most: number;
   window: number;
+  /** What each practice may still do once others at its address have used the allowance up. */
+  leavesEachPractice?: number;
 }
 
 export interface Route {

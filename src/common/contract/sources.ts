@@ -13,6 +13,8 @@ export const FromSource = z.object({
   devices: z.number(),
   /** False for the practice's own network, and where the address is not known: then only the device is meant. */
   byAddress: z.boolean(),
+  /** Only on the practice's own network: the other devices that appeared there in the same rush, each with its names. */
+  alongside: z.nullable(z.array(z.object({id: z.string(), names: z.array(z.string())}))),
 });
 export type FromSource = z.infer<typeof FromSource>;
 
@@ -30,7 +32,11 @@ export const sourceRoutes = {
     path: '/sources/:id/remove',
     summary: 'Removes all that, and refuses the address and its devices for 24 hours. `POST /undo/{id}` takes it back',
     who: ['staff'],
-    body: z.object({onlyDevice: z.optional(z.boolean())}),
+    body: z.object({
+      onlyDevice: z.optional(z.boolean()),
+      /** Ids from the preview. With this list, even an empty one, that network takes no new devices for an hour. */
+      alongside: z.optional(z.array(z.string()).check(z.maxLength(1500))),
+    }),
     answer: z.object({count: z.number(), undoId: TextOrNull}),
   }),
 };

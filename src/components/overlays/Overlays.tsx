@@ -33,6 +33,7 @@ function Question(): ReactElement | null {
   return (
     <Sheet title={title} onClose={() => answer(false)} closesOutside actions={actions}>
       {body ? <Text>{body}</Text> : null}
+      {question.more}
     </Sheet>
   );
 }

@@ -52,6 +52,7 @@ test.each(STEPS)('from what came by %s, one step removes and blocks the source, 
     held: 0,
     devices: 2,
     byAddress: true,
+    alongside: null,
   });
   const freeSlots = async () => (await anna.get(`/practices/${code}/slots`)).items.length;
   const free = await freeSlots();

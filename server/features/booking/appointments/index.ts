@@ -75,7 +75,7 @@ const bookingEndpoints = implement(calendarRoutes, {
         book(scope, caller, {slotId: params.id, kindId: body.kindId}, body, language);
       const booking = await (caller.kind === 'staff'
         ? make()
-        : admit({scope, address}, 'booking', {bookings: 1}, make));
+        : admit({scope, address, deviceRef: caller.deviceRef}, 'booking', {bookings: 1}, make));
       return {...bookingView(scope, booking), link: await linkToRecord(scope, services.publicUrl, booking.id)};
     },
   },

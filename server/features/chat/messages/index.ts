@@ -20,8 +20,8 @@ export const chat: Feature = {
     own: async ({scope, caller}) => ({items: await listMessages(scope, await threadOfDevice(scope, caller.deviceRef))}),
     async send({scope, caller: {deviceRef}, language, address, body}) {
       await refuseBlocked(scope, deviceRef);
-      const sending = {scope, address};
-      const adding = {conversations: (await hasChatFrom(sending, deviceRef)) ? 0 : 1, messages: 1};
+      const sending = {scope, address, deviceRef};
+      const adding = {conversations: (await hasChatFrom(sending)) ? 0 : 1, messages: 1};
       return admit(sending, 'message', adding, () => sendToPractice(scope, {deviceRef, language}, body));
     },
     readOwn: async ({scope, caller, body}) =>

@@ -21,17 +21,25 @@ declare module '#server/core/events' {
   }
 }
 
-const blockExpiry = keptFor(RETENTION);
-
 const listBlocks = cached(scope => scope.from('deviceBlocks').selectAll().execute());
 
-/** Blocks devices and sources together. The id that it gives is the beginning of each row's. */
+/** The block's id is the beginning of each row's. */
+export async function addToBlock(
+  scope: Scope,
+  blockId: string,
+  refs: readonly string[],
+  lasts = RETENTION,
+): Promise<void> {
+  const expiresAt = keptFor(lasts)(scope.now);
+  for (const blockedRef of refs) {
+    await scope.insertRow('deviceBlocks', {id: `${blockId}/${randomUUID()}`, blockedRef, expiresAt});
+  }
+}
+
+/** Blocks devices and sources together. */
 export async function block(scope: Scope, refs: readonly string[]): Promise<string> {
   const blockId = randomUUID();
-  const expiresAt = blockExpiry(scope.now);
-  for (const [place, blockedRef] of refs.entries()) {
-    await scope.insertRow('deviceBlocks', {id: `${blockId}/${place}`, blockedRef, expiresAt});
-  }
+  await addToBlock(scope, blockId, refs);
   return blockId;
 }
 
@@ -46,7 +54,9 @@ export async function liftBlock(scope: Scope, blockId: string): Promise<void> {
 export const refusalWithPhone = ({practice: {phone}}: Scope, problem: Problem): Refusal =>
   new Refusal(problem, phone ? {details: {phone}, message: `${problem.message}. Phone the practice: ${phone}`} : {});
 
+export const isBlocked = async (scope: Scope, ref: string): Promise<boolean> =>
+  (await listBlocks(scope)).some(({blockedRef}) => blockedRef === ref);
+
 export async function refuseBlocked(scope: Scope, ref: string): Promise<void> {
-  if ((await listBlocks(scope)).some(({blockedRef}) => blockedRef === ref))
-    throw refusalWithPhone(scope, ticketProblems.device_blocked);
+  if (await isBlocked(scope, ref)) throw refusalWithPhone(scope, ticketProblems.device_blocked);
 }

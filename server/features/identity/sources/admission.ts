@@ -4,12 +4,14 @@ import {SHARE, WAITING_ROOM_SHARE, type Share} from '#common/domain/practice/sha
 import type {Scope} from '#server/db/scope';
 import {refuseBlocked, refusalWithPhone} from '../blocks/blocks';
 import {HELD, sentFrom} from './holdings';
+import {refusePausedNewcomer} from './newcomers';
 import {isOwnNetwork, sourceOf} from './sources';
 
 /** A patient's request, in its practice. */
 export interface Sending {
   scope: Scope;
   address: string;
+  deviceRef: string;
 }
 
 type Kind = 'ticket' | 'booking' | 'message' | 'request' | 'upload';
@@ -31,13 +33,16 @@ export async function refuseBeyondShare(scope: Scope, sourceRef: string, adding:
 
 export async function refuseSending(sending: Sending, adding: Partial<Share>): Promise<void> {
   const sourceRef = sourceOfSending(sending);
-  if (sourceRef) await refuseBeyondShare(sending.scope, sourceRef, adding);
+  if (!sourceRef) return;
+  await refusePausedNewcomer(sending.scope, sourceRef, sending.deviceRef);
+  await refuseBeyondShare(sending.scope, sourceRef, adding);
 }
 
 /** Call it right after inserting the record. */
 export async function noteOrigin(sending: Sending, kind: Kind, id: string): Promise<void> {
   const sourceRef = sourceOfSending(sending);
-  if (sourceRef) await sending.scope.insertRow('origins', {id, sourceRef, [`${kind}Id`]: id});
+  if (sourceRef)
+    await sending.scope.insertRow('origins', {id, sourceRef, [`${kind}Id`]: id, createdAt: sending.scope.now});
 }
 
 /** Makes a patient's record if its source has room for it, and notes where it came from. */
@@ -54,8 +59,8 @@ export async function admit<Made extends {id: string}>(
 }
 
 /** Whether this device's chat already counts against the source. */
-export async function hasChatFrom(sending: Sending, deviceRef: string): Promise<boolean> {
+export async function hasChatFrom(sending: Sending): Promise<boolean> {
   const sourceRef = sourceOfSending(sending);
   const sent = sourceRef ? await sentFrom(sending.scope, sourceRef, 'messages') : [];
-  return sent.some(message => message.deviceRef === deviceRef);
+  return sent.some(message => message.deviceRef === sending.deviceRef);
 }

@@ -2,6 +2,7 @@
 import {endOf} from '#common/domain/booking/booking';
 import type {Share} from '#common/domain/practice/shares';
 import {isUnfinished} from '#common/domain/requests/status';
+import type {Instant} from '#common/domain/time';
 import type {Scope} from '#server/db/scope';
 import type {Row} from '#server/db/tables';
 
@@ -14,7 +15,9 @@ const COLUMNS = {
 } as const;
 
 export type SentTable = keyof typeof COLUMNS;
-export type Sent<Table extends SentTable> = Pick<Row<Table>, (typeof COLUMNS)[Table][number] & keyof Row<Table>>;
+export type Sent<Table extends SentTable> = Pick<Row<Table>, (typeof COLUMNS)[Table][number] & keyof Row<Table>> & {
+  originAt: Instant | null;
+};
 
 /** The unexpired records of one table that came from this source. */
 export async function sentFrom<Table extends SentTable>(
@@ -25,14 +28,18 @@ export async function sentFrom<Table extends SentTable>(
   // Kysely cannot type a table that is only known at run time, so `uploads` stands for any.
   const records = scope.from(table as 'uploads').select(COLUMNS[table as 'uploads']);
   const origins = scope.from('origins').where('sourceRef', '=', sourceRef);
-  const rows = await origins.innerJoin(records.as('record'), 'record.id', 'origins.id').selectAll('record').execute();
+  const rows = await origins
+    .innerJoin(records.as('record'), 'record.id', 'origins.id')
+    .selectAll('record')
+    .select('origins.createdAt as originAt')
+    .execute();
   return rows as Sent<Table>[];
 }
 
-export const holdsPlace = ({now}: Scope, {state, dayEndsAt}: Sent<'tickets'>): boolean =>
+export const holdsPlace = ({now}: Scope, {state, dayEndsAt}: Pick<Row<'tickets'>, 'state' | 'dayEndsAt'>): boolean =>
   (state === 'waiting' || state === 'called') && dayEndsAt > now;
 
-export const holdsTime = ({now}: Scope, booking: Sent<'bookings'>): boolean =>
+export const holdsTime = ({now}: Scope, booking: Pick<Row<'bookings'>, 'state' | 'start' | 'minutes'>): boolean =>
   booking.state === 'booked' && endOf(booking) > now;
 
 export const HELD: Record<keyof Share, (scope: Scope, sourceRef: string) => Promise<number>> = {

@@ -7,6 +7,7 @@ import {perServer} from '#server/core/perServer';
 import type {Services} from '#server/core/services';
 import {inBackups, keptFor} from '#server/db/retention';
 import type {Scope} from '#server/db/scope';
+import type {Db} from '#server/db/tables';
 import {unexpired} from '#server/db/unexpired';
 
 declare module '#server/db/tables' {
@@ -21,8 +22,9 @@ declare module '#server/db/tables' {
       messageId: string | null;
       requestId: string | null;
       uploadId: string | null;
+      createdAt: Instant | null;
     };
-    /** The sources from which a practice's staff have lately worked, and so its own Wi-Fi. */
+    /** The sources from which a practice's staff have lately worked, and so its own Wi-Fi; each also under `ANY_PRACTICE`. */
     staffSources: {id: string; expiresAt: Instant};
   }
 }
@@ -30,6 +32,7 @@ declare module '#server/db/tables' {
 inBackups('origins', 'never');
 inBackups('staffSources', 'never');
 
+const ANY_PRACTICE = '';
 const staffSourceExpiry = keptFor(DAY);
 
 /** None for this machine itself, since a proxy names its clients. */
@@ -39,10 +42,21 @@ export const sourceOf = (keys: ServerKeys, practiceId: string, address: string):
 export const originOf = async (scope: Scope, recordId: string): Promise<string | undefined> =>
   (await scope.findRow('origins', recordId))?.sourceRef;
 
-export async function isOwnNetwork(scope: Scope, sourceRef: string): Promise<boolean> {
-  const row = scope.shared.selectFrom('staffSources').select('id').where('id', '=', sourceRef);
-  return (await row.where(unexpired(scope.now)).executeTakeFirst()) !== undefined;
+async function isStaffSource(db: Db, now: Instant, sourceRef: string): Promise<boolean> {
+  const row = db.selectFrom('staffSources').select('id').where('id', '=', sourceRef);
+  return (await row.where(unexpired(now)).executeTakeFirst()) !== undefined;
 }
+
+export const isOwnNetwork = (scope: Scope, sourceRef: string): Promise<boolean> =>
+  isStaffSource(scope.shared, scope.now, sourceRef);
+
+/** Whether staff work at this address: those of one practice, or else of any. */
+export const hasStaffAt = (
+  db: Db,
+  {keys, clock}: Services,
+  address: string,
+  practiceId = ANY_PRACTICE,
+): Promise<boolean> => isStaffSource(db, clock(), sourceOf(keys, practiceId, address) ?? '');
 
 /** The sources of these records, but never the practice's own network. */
 export async function foreignOrigins(scope: Scope, recordIds: readonly string[]): Promise<string[]> {
@@ -62,11 +76,12 @@ export async function noteStaffSource(services: Services, practiceId: string, ad
   if (!id || Math.abs(now - (lastNoted.get(id) ?? 0)) < HOUR) return;
   lastNoted.set(id, now);
   const expiresAt = staffSourceExpiry(now);
+  const ids = [id, sourceOf(services.keys, ANY_PRACTICE, address) ?? ''];
   await services.database
     .write(db =>
       db
         .insertInto('staffSources')
-        .values({id, expiresAt})
+        .values(ids.map(one => ({id: one, expiresAt})))
         .onConflict(conflict => conflict.column('id').doUpdateSet({expiresAt}))
         .execute(),
     )

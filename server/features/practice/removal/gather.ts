@@ -5,15 +5,18 @@ import {found} from '#server/core/refusal';
 import type {Scope} from '#server/db/scope';
 import type {Row} from '#server/db/tables';
 import {findBooking, type BookingRow} from '#server/features/booking';
-import {foreignOrigins, holdsPlace, holdsTime, sentFrom, type SentTable} from '#server/features/identity';
+import {foreignOrigins, holdsPlace, holdsTime, originOf, sentFrom, type SentTable} from '#server/features/identity';
 import {contactOf} from '#server/features/notify';
 import {findRequest} from '#server/features/requests';
 
 /** Who made a record. The practice's own network is no source, since the whole waiting room shares it. */
 export interface Sender {
   recordId: string;
-  deviceRef: string;
+  /** The record's own comes first. */
+  deviceRefs: [string, ...string[]];
   sourceRefs: string[];
+  /** Where it came from the practice's own network. */
+  ownSourceRef?: string;
 }
 
 export interface Gathered {
@@ -40,24 +43,27 @@ export async function senderOf(scope: Scope, caller: Staff, recordId: string): P
         .where('sender', '=', 'patient')
         .execute()
     : [(await contactOf(scope, recordId)) ?? record];
-  const sourceRefs = await foreignOrigins(
-    scope,
-    sent.map(({id}) => id),
-  );
-  return {recordId, deviceRef: found(record.deviceRef), sourceRefs};
+  const ids = sent.map(({id}) => id);
+  const sourceRefs = await foreignOrigins(scope, ids);
+  const ownSourceRef = sourceRefs.length === 0 ? await originOf(scope, ids[0] ?? '') : undefined;
+  return {recordId, deviceRefs: [found(record.deviceRef)], sourceRefs, ownSourceRef};
 }
 
-export const devicesOf = ({deviceRef}: Sender, {tickets, bookings, threads, requests}: Gathered): string[] => [
-  ...new Set([deviceRef, ...[tickets, bookings, threads, requests].flat().flatMap(row => row.deviceRef ?? [])]),
+export const devicesOf = ({deviceRefs}: Sender, {tickets, bookings, threads, requests}: Gathered): string[] => [
+  ...new Set([...deviceRefs, ...[tickets, bookings, threads, requests].flat().flatMap(row => row.deviceRef ?? [])]),
 ];
 
 /** What is still open. Whoever has been let into a room or has had an answer is real, unless reception says otherwise. */
-export async function gather(scope: Scope, {recordId, deviceRef, sourceRefs}: Sender): Promise<Gathered> {
+export async function gather(scope: Scope, {recordId, deviceRefs, sourceRefs}: Sender): Promise<Gathered> {
   async function rowsOf<Table extends 'tickets' | 'bookings' | 'threads' | 'requests'>(
     table: Table,
     sentAs: SentTable,
   ): Promise<Row<Table>[]> {
-    const own = await scope.rowsWhere(table as 'threads', 'deviceRef', deviceRef);
+    const own = await scope
+      .from(table as 'threads')
+      .selectAll()
+      .where('deviceRef', 'in', deviceRefs)
+      .execute();
     const rows = new Map(own.map(row => [row.id, row]));
     for (const sourceRef of sourceRefs) {
       for (const sent of await sentFrom(scope, sourceRef, sentAs)) {

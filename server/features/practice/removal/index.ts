@@ -1,34 +1,20 @@
 // Remove and block: all that one prankster has sent goes in one step, and one undo brings it back.
-import {sourceRoutes, type FromSource} from '#common/contract/sources';
+import {sourceRoutes} from '#common/contract/sources';
 import {endOf} from '#common/domain/booking/booking';
 import {RETENTION} from '#common/domain/time';
 import {implement, type Feature} from '#server/core/feature';
 import type {Scope} from '#server/db/scope';
 import {freeTimeOf} from '#server/features/booking';
-import {block} from '#server/features/identity';
+import {block, newcomersAt, pauseNewcomers} from '#server/features/identity';
 import {addCard} from '#server/features/notify';
 import {removeWithBlock} from '#server/features/queue';
 import {devicesOf, gather, senderOf, type Gathered, type Sender} from './gather';
+import {preview} from './preview';
 import {removeRecords, restoreRecords, type ToRemove} from './removedRecords';
 
-async function preview(scope: Scope, sender: Sender): Promise<FromSource> {
-  const gathered = await gather(scope, sender);
-  const {tickets, bookings, threads, requests} = gathered;
-  const chats: string[] = [];
-  for (const {namingMessageId} of threads) {
-    const naming = await scope.findRow('messages', namingMessageId ?? '');
-    chats.push((naming && scope.open(naming, 'patientName')) ?? '');
-  }
-  const delivered = requests.filter(({deliverAt}) => deliverAt <= scope.now);
-  return {
-    tickets: tickets.map(ticket => scope.open(ticket, 'patientName')),
-    bookings: bookings.map(booking => scope.open(booking, 'name')),
-    chats,
-    requests: delivered.map(request => scope.open(request, 'content').patientName),
-    held: requests.length - delivered.length,
-    devices: devicesOf(sender, gathered).length,
-    byAddress: sender.sourceRefs.length > 0,
-  };
+interface Removal {
+  count: number;
+  undoId: string | null;
 }
 
 /** A real patient may share the prankster's address, and must not come to an appointment that is gone. */
@@ -40,10 +26,11 @@ async function tellDevices(scope: Scope, {bookings, threads, requests}: Gathered
   }
 }
 
-async function remove(scope: Scope, sender: Sender): Promise<{count: number; undoId: string | null}> {
+async function remove(scope: Scope, sender: Sender, pausedRef?: string): Promise<Removal> {
   const gathered = await gather(scope, sender);
   const {tickets, bookings, threads, requests} = gathered;
   const blockId = await block(scope, [...devicesOf(sender, gathered), ...sender.sourceRefs]);
+  if (pausedRef) await pauseNewcomers(scope, blockId, pausedRef);
   const undoId = await removeWithBlock(scope, tickets, blockId);
 
   const records: ToRemove[] = [
@@ -62,11 +49,17 @@ async function remove(scope: Scope, sender: Sender): Promise<{count: number; und
   return {count: tickets.length + bookings.length + threads.length + requests.length, undoId};
 }
 
+async function removeRush(scope: Scope, sender: Sender, sourceRef: string, ids: readonly string[]): Promise<Removal> {
+  const ticked = (await newcomersAt(scope, sourceRef)).filter(({id}) => ids.includes(id));
+  return remove(scope, {...sender, deviceRefs: [...sender.deviceRefs, ...ticked.map(one => one.deviceRef)]}, sourceRef);
+}
+
 export const removal: Feature = {
   endpoints: implement(sourceRoutes, {
     preview: async ({scope, caller, params}) => preview(scope, await senderOf(scope, caller, params.id)),
     async remove({scope, caller, params, body}) {
       const sender = await senderOf(scope, caller, params.id);
+      if (body.alongside && sender.ownSourceRef) return removeRush(scope, sender, sender.ownSourceRef, body.alongside);
       return remove(scope, body.onlyDevice ? {...sender, sourceRefs: []} : sender);
     },
   }),

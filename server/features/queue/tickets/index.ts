@@ -36,7 +36,7 @@ const ticketEndpoints = implement(ticketRoutes, {
     async run({scope, caller, language, body, address, services}) {
       const ticket = await (caller.kind === 'staff'
         ? addUndoableWalkIn(scope, body, language)
-        : admit({scope, address}, 'ticket', {persons: body.persons ?? 1, tickets: 1}, () =>
+        : admit({scope, address, deviceRef: caller.deviceRef}, 'ticket', {persons: body.persons ?? 1, tickets: 1}, () =>
             asPatient(scope, edit => join(edit, {deviceRef: caller.deviceRef, language}, body)),
           ));
       return {...ticket, link: await linkToRecord(scope, services.publicUrl, ticket.id)};

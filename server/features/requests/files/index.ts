@@ -36,14 +36,14 @@ export const files: Feature = {
       async unscoped({caller: {deviceRef}, params: {id}, body, address, services, read, write}) {
         if (!Id.safeParse(id).success) throw invalidInput({id: {code: 'invalid'}});
         const practiceId = await read(async scope => {
-          await refuseUploadBeyondLimits({scope, address}, deviceRef, id);
+          await refuseUploadBeyondLimits({scope, address, deviceRef}, id);
           return scope.practice.id;
         });
         const {bytes, ...file} = await inFileWorker(practiceId, 'clean', () => body).catch((error: unknown) => {
           throw error instanceof UnusableFile ? new Refusal(uploadProblems[error.fault]) : error;
         });
         const blob = await writeBlob(services, practiceId, bytes);
-        return write(practiceId, scope => addUpload({scope, address}, deviceRef, {...file, id, blob}));
+        return write(practiceId, scope => addUpload({scope, address, deviceRef}, {...file, id, blob}));
       },
     },
     list: async ({scope, caller}) => ({items: (await uploadsOf(scope, caller.deviceRef)).map(uploadView)}),

@@ -49,8 +49,8 @@ export const uploadView = ({file, expiresAt}: Omit<OwnUpload, 'rowId'>): Upload 
   expiresAt: iso(expiresAt),
 });
 
-export async function refuseUploadBeyondLimits(sending: Sending, deviceRef: string, id: string): Promise<void> {
-  const {scope} = sending;
+export async function refuseUploadBeyondLimits(sending: Sending, id: string): Promise<void> {
+  const {scope, deviceRef} = sending;
   await refuseBlocked(scope, deviceRef);
   const own = await uploadsOf(scope, deviceRef);
   const others = own.filter(({file}) => file.id !== id);
@@ -64,9 +64,9 @@ export const removeUpload = (scope: Scope, {rowId}: OwnUpload): Promise<unknown>
   scope.delete('uploads').where('id', '=', rowId).execute();
 
 /** It replaces an upload with the same id. */
-export async function addUpload(sending: Sending, deviceRef: string, file: StoredFile): Promise<Upload> {
-  const {scope} = sending;
-  await refuseUploadBeyondLimits(sending, deviceRef, file.id);
+export async function addUpload(sending: Sending, file: StoredFile): Promise<Upload> {
+  const {scope, deviceRef} = sending;
+  await refuseUploadBeyondLimits(sending, file.id);
   const earlier = await findUpload(scope, deviceRef, file.id);
   if (earlier) await removeUpload(scope, earlier);
   const [id, expiresAt] = [randomUUID(), uploadExpiry(scope.now)];

@@ -48,7 +48,8 @@ export async function addRecord(
   }: NewRecord,
 ): Promise<RequestRow> {
   await refuseBlocked(scope, sender.deviceRef);
-  await refuseSending({scope, address}, {conversations: 1});
+  const sending = {scope, address, deviceRef: sender.deviceRef};
+  await refuseSending(sending, {conversations: 1});
   const beyondLimit = scope.from('requests').select('id').limit(1);
   if (await beyondLimit.offset(LIMITS.requestsInPractice - 1).executeTakeFirst()) {
     throw new Refusal(requestProblems.inbox_full);
@@ -70,7 +71,7 @@ export async function addRecord(
     createdAt: scope.now,
   });
   const row = await added.returningAll().executeTakeFirstOrThrow();
-  await noteOrigin({scope, address}, 'request', id);
+  await noteOrigin(sending, 'request', id);
   await addContact(scope, 'request', id, {phone, email, language: sender.language});
   return attachments?.length ? {...row, files: await attachUploads(scope, row, sender.deviceRef, attachments)} : row;
 }

@@ -1,3 +1,5 @@
+import {HOUR, MINUTE} from '../time';
+
 /** What one network address holds of one practice. */
 export interface Share {
   /** Waiting or called. */
@@ -16,12 +18,16 @@ export interface Share {
 /** Enough for a large family, or the few patients of one practice whom a mobile network gives the same address. */
 export const SHARE: Share = {persons: 8, tickets: 40, bookings: 6, conversations: 10, messages: 200, uploads: 30};
 
-/** A whole waiting room on the practice's own Wi-Fi. */
+/** 60 patients on the practice's own Wi-Fi, half of them with a child, and what they book and ask. */
 export const WAITING_ROOM_SHARE: Share = {
-  persons: 240,
+  persons: 90,
   tickets: 600,
-  bookings: 600,
-  conversations: 300,
-  messages: 3000,
+  bookings: 240,
+  conversations: 150,
+  messages: 1500,
   uploads: 100,
 };
+
+/** Devices that appear on that Wi-Fi within this time of one another may be one prankster's. */
+export const RUSH_GAP = 2 * MINUTE;
+export const NEWCOMERS_PAUSED_FOR = HOUR;

@@ -382,6 +382,11 @@ export const staffDesk: Words<typeof english> = {
       'Der Anschluss und seine Geräte werden für 24 Stunden gesperrt. Wer betroffen ist, wird gebeten, Sie anzurufen. Mehrere Personen können sich einen Anschluss teilen: Prüfen Sie die Namen.',
     deviceBlocked:
       'Das Gerät wird für 24 Stunden gesperrt, die Person wird gebeten, Sie anzurufen. Andere am selben Anschluss sind nicht betroffen.',
+    alsoWifi: 'Auch andere in Ihrem WLAN',
+    wifiQuestion: 'Mehr aus Ihrem WLAN entfernen?',
+    wifiPaused:
+      'Eine Stunde lang kann über Ihr WLAN nur noch senden, wer schon etwas bei Ihnen offen hat. Alle anderen nutzen mobile Daten oder kommen zum Empfang.',
+    alongside: 'Diese kamen kurz davor oder danach. Wählen Sie echte Patienten ab',
     onlyDevice: 'Nur dieses Gerät',
     done_one: '{{count}} Eintrag entfernt, Absender für 24 Stunden gesperrt',
     done_other: '{{count}} Einträge entfernt, Absender für 24 Stunden gesperrt',

@@ -376,6 +376,11 @@ export const staffDesk = {
       'The address and its devices are blocked for 24 hours, and are asked to phone you. Patients can share an address, so check the names.',
     deviceBlocked:
       'The device is blocked for 24 hours, and is asked to phone you. Others on the same network are not affected.',
+    alsoWifi: 'Also others on your Wi-Fi',
+    wifiQuestion: 'Remove more from your Wi-Fi?',
+    wifiPaused:
+      'For an hour, only patients who already have something with you can use your Wi-Fi to send more. Others need mobile data, or the desk.',
+    alongside: 'These came right before or after. Untick real patients',
     onlyDevice: 'Only this device',
     done_one: '{{count}} entry removed, and the sender blocked for 24 hours',
     done_other: '{{count}} entries removed, and the sender blocked for 24 hours',

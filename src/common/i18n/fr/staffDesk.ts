@@ -381,6 +381,11 @@ export const staffDesk: Words<typeof english> = {
       'L’adresse et ses appareils sont bloqués pendant 24 heures et invités à vous appeler. Des patients peuvent partager une adresse : vérifiez les noms.',
     deviceBlocked:
       'L’appareil est bloqué pendant 24 heures et invité à vous appeler. Les autres personnes du même réseau ne sont pas touchées.',
+    alsoWifi: 'Aussi d’autres sur votre Wi-Fi',
+    wifiQuestion: 'En retirer d’autres de votre Wi-Fi ?',
+    wifiPaused:
+      'Pendant une heure, seuls les patients qui ont déjà quelque chose en cours chez vous peuvent envoyer par votre Wi-Fi. Les autres passent par les données mobiles ou par l’accueil.',
+    alongside: 'Arrivés juste avant ou après. Décochez les vrais patients',
     onlyDevice: 'Cet appareil seulement',
     done_one: '{{count}} élément retiré, expéditeur bloqué pendant 24 heures',
     done_other: '{{count}} éléments retirés, expéditeur bloqué pendant 24 heures',

@@ -378,6 +378,11 @@ export const staffDesk: Words<typeof english> = {
       'L’indirizzo e i suoi dispositivi vengono bloccati per 24 ore e invitati a telefonare. Più pazienti possono avere lo stesso indirizzo: controlli i nomi.',
     deviceBlocked:
       'Il dispositivo viene bloccato per 24 ore e invitato a telefonare. Gli altri nella stessa rete non sono toccati.',
+    alsoWifi: 'Anche altri sul vostro Wi-Fi',
+    wifiQuestion: 'Rimuovere altro dal vostro Wi-Fi?',
+    wifiPaused:
+      'Per un’ora può inviare dal vostro Wi-Fi solo chi ha già qualcosa in corso da voi. Gli altri usano i dati mobili o si rivolgono all’accettazione.',
+    alongside: 'Arrivati subito prima o dopo. Deselezioni i pazienti veri',
     onlyDevice: 'Solo questo dispositivo',
     done_one: '{{count}} voce rimossa, mittente bloccato per 24 ore',
     done_other: '{{count}} voci rimosse, mittente bloccato per 24 ore',
