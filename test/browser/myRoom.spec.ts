@@ -45,12 +45,14 @@ test('a doctor sends a patient to the lab, sees the next, and gets them back fir
 test('the desk sends a called patient to the lab, and they come back first', async ({server, open}) => {
   const {token, admin} = await practiceWith(server, 'Anna', 'Ben');
   const lab = await admin.post('/queues', {name: 'Lab'});
-  const board = boardOn(await open.desk('/staff/board', {token}));
+  const board = boardOn(await open.desk('/staff/board', {token, viewport: {width: 1366, height: 768}}));
   await board.standsStill();
   await board.callNext();
   await board.shows('called-A01 waiting-A02');
   await board.row('A01').click();
-  await board.fromMenu('More', 'Send on, then back', board.dialog);
+  await button(board.dialog, 'More').click();
+  await expect(board.page.getByRole('menuitem').last()).toBeInViewport({ratio: 1});
+  await board.page.getByRole('menuitem', {name: 'Send on, then back'}).click();
   await board.page.getByRole('menuitem', {name: 'Lab'}).click();
   await board.shows('waiting-A01', 'Lab');
 

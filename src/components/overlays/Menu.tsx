@@ -1,7 +1,6 @@
 import {useEffect, useRef, useState, type ReactElement} from 'react';
-import {ScrollView, useWindowDimensions, View, type LayoutRectangle, type ViewStyle} from 'react-native';
+import {ScrollView, useWindowDimensions, View, type LayoutRectangle} from 'react-native';
 import type {Focusable} from '#common/data/useFields';
-import type {Direction} from '#common/domain/direction';
 import {useWords} from '#common/i18n';
 import {makeStyles, space, useLayout, useTheme} from '#common/theme';
 import {Button, type ButtonProps} from '#components/ui/Button';
@@ -13,6 +12,7 @@ import {Touchable} from '#components/ui/Touchable';
 import {useArrowKeys} from '#components/ui/useArrowKeys';
 import {webProps} from '#components/ui/webProps';
 import {Layer} from './Layer';
+import {menuPlace} from './menuPlace';
 import {Sheet} from './Sheet';
 
 export interface MenuItem {
@@ -49,6 +49,8 @@ interface Props {
 }
 
 const WIDTH = 264;
+const GAP = 2;
+const PADDING = 6;
 
 function Items({label, items: all, onClose}: {label: string; items: Entry[]; onClose: () => void}): ReactElement {
   const t = useWords();
@@ -107,19 +109,9 @@ function Items({label, items: all, onClose}: {label: string; items: Entry[]; onC
   );
 }
 
-/** Beside the button, on the side that has more room. */
-function placeBy(anchor: LayoutRectangle, window: {width: number; height: number}, direction: Direction): ViewStyle {
-  const anchorEnd = direction === 'rtl' ? window.width - anchor.x : anchor.x + anchor.width;
-  const start = Math.max(space.s, Math.min(anchorEnd, window.width - space.s) - WIDTH);
-  const below = window.height - anchor.y - anchor.height;
-  return below >= anchor.y
-    ? {start, top: anchor.y + anchor.height + space.xs, maxHeight: below - space.l}
-    : {start, bottom: window.height - anchor.y + space.xs, maxHeight: anchor.y - space.l};
-}
-
 function Popover({anchor, ...list}: Parameters<typeof Items>[0] & {anchor: LayoutRectangle | null}): ReactElement {
   const styles = useStyles();
-  const {direction} = useTheme();
+  const {direction, size} = useTheme();
   const window = useWindowDimensions();
   if (useLayout() === 'phone' || !anchor) {
     return (
@@ -130,9 +122,12 @@ function Popover({anchor, ...list}: Parameters<typeof Items>[0] & {anchor: Layou
       </Sheet>
     );
   }
+  // Counted, since measuring would move the open menu under the pointer. Two gaps a row allow for the dividers.
+  const height = list.items.length * (size.control + 2 * GAP) + 2 * PADDING;
+  const place = menuPlace({width: WIDTH, height}, anchor, window, direction);
   return (
     <Layer label={list.label} onClose={list.onClose} onPressOutside={list.onClose}>
-      <ScrollView style={[styles.popover, placeBy(anchor, window, direction)]} contentContainerStyle={styles.inPopover}>
+      <ScrollView style={[styles.popover, place]} contentContainerStyle={styles.inPopover}>
         <Items {...list} />
       </ScrollView>
     </Layer>
@@ -184,9 +179,9 @@ export function Menu({
 
 const useStyles = makeStyles(({boxes, colors, radius, size}) => ({
   popover: {...boxes.card, position: 'absolute', width: WIDTH, borderColor: colors.outline},
-  inPopover: {padding: 6},
+  inPopover: {padding: PADDING},
   inSheet: {marginHorizontal: -space.s},
-  items: {gap: 2},
+  items: {gap: GAP},
   item: {
     minHeight: size.control,
     flexDirection: 'row',

@@ -38,7 +38,7 @@ export const patientVisit: Words<typeof english> = {
       slower: 'Es geht gerade langsamer voran',
     },
     afterwards: {
-      title: 'Danach: zurück zu {{queue}}',
+      title: 'Danach: zurück zu „{{queue}}“',
       text: 'Sie müssen sich nicht neu anstellen und kommen nach vorn.',
       likely: 'Dort sind Sie voraussichtlich gegen {{time}} dran.',
     },

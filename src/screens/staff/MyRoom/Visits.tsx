@@ -61,7 +61,8 @@ export function Visits({queue, queues, room, onChangeRoom}: Props): ReactElement
         ))}
         <Menu
           label={t('myRoom.more')}
-          icon="more-horizontal"
+          text={t('myRoom.more')}
+          variant="quiet"
           disabled={disabled}
           items={[
             {label: t('myRoom.onlyDone'), icon: 'check', onPress: () => actions.end(ticket, 'done')},
@@ -129,7 +130,7 @@ export function Visits({queue, queues, room, onChangeRoom}: Props): ReactElement
   return (
     <StaffScreen
       title={t('shell.tabs.MyRoom')}
-      subtitle={[room?.name, queue.name].filter(Boolean).join(' · ')}
+      subtitle={[...new Set([room?.name, queue.name])].filter(Boolean).join(' · ')}
       actions={<IconButton icon="edit-2" label={t('myRoom.change')} onPress={onChangeRoom} />}
       footer={view.data && mainButton(view.data)}
     >
