@@ -38,6 +38,15 @@ test('Done, call next is one write, which one undo takes back', async () => {
   expect(await roomStates()).toEqual(['free', 'free']);
 });
 
+test('a queue keeps its room when the one who was called there is sent on', async () => {
+  const {admin, queueId, room, labRoom, sendOn, next} = await withAnnaCalled('Ben');
+  const lastRoom = async () => (await admin.get('/queues')).items.find(({id}) => id === queueId).lastRoomId;
+  await sendOn();
+  expect(await lastRoom()).toBe(room.id);
+  await next(queueId, labRoom);
+  expect(await lastRoom()).toBe(labRoom.id);
+});
+
 test('it ends no visit but the one that was shown', async () => {
   const {admin, queueId, room, next, anna, waiting} = await withAnnaCalled('Ben', 'Cem');
   await next();

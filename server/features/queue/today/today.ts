@@ -13,7 +13,7 @@ import {QueueToday} from './queueToday';
 import {roomRows} from './rooms';
 import {returningTo} from './route';
 import {asOf, storedTickets, type TicketRow} from './rows';
-import {byVisit, plannedMinutesIn} from './visits';
+import {byVisit, plannedMinutesIn, withEarlierCalls} from './visits';
 
 /** A practice's queues as they stand. */
 export interface Today {
@@ -52,7 +52,10 @@ async function computeToday(scope: Scope): Promise<Today> {
   const staffActedAt = lastAct >= queueDaySpan(day, practice.timeZone).from ? lastAct : null;
   const calls = rows.filter(({callRev}) => callRev !== null).sort((a, b) => Number(a.callRev) - Number(b.callRev));
   const lastRooms = new Map(
-    calls.map(({queueId, roomId}) => [queueId, roomId && roomNames.has(roomId) ? roomId : null]),
+    withEarlierCalls(calls, rows).map(({queueId, roomId}) => [
+      queueId,
+      roomId && roomNames.has(roomId) ? roomId : null,
+    ]),
   );
 
   const visits = rows.filter(row => row.day === day).flatMap(byVisit);

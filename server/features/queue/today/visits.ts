@@ -43,6 +43,15 @@ export function byVisit(ticket: TicketRow): TicketRow[] {
   ];
 }
 
+type Call = Pick<TicketRow, 'queueId' | 'roomId' | 'calledAt'>;
+
+/** The latest last. A move clears a ticket's call, which the queue that it left must not forget. */
+export const withEarlierCalls = (calls: readonly TicketRow[], tickets: readonly TicketRow[]): Call[] =>
+  [
+    ...tickets.flatMap(earlierVisitsOf),
+    ...calls.map(({queueId, roomId, lastCalledAt}) => ({queueId, roomId, calledAt: lastCalledAt})),
+  ].sort((a, b) => Number(a.calledAt) - Number(b.calledAt));
+
 /** By ticket. It is read from the booking, so it follows when the desk lengthens that after the check-in. */
 export type PlannedMinutes = ReadonlyMap<string, number>;
 

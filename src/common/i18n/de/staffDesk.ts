@@ -182,7 +182,7 @@ export const staffDesk: Words<typeof english> = {
     do: {
       callTo: 'Jetzt {{room|into}} rufen',
       callToReception: 'Jetzt zum Empfang rufen',
-      arrived: 'Ist vor Ort',
+      arrived: 'Ist da',
       in_room: 'Im Raum',
       done: 'Fertig',
       seen: 'War dran',
@@ -196,7 +196,7 @@ export const staffDesk: Words<typeof english> = {
       rung: 'Wurde angerufen',
       chat: 'Chat',
       slip: 'Nummernzettel drucken',
-      edit: 'Angaben ändern',
+      edit: 'Bearbeiten',
       remove: 'Entfernen',
     },
     did: {

@@ -61,7 +61,7 @@ export function Visits({queue, queues, room, onChangeRoom}: Props): ReactElement
         ))}
         <Menu
           label={t('myRoom.more')}
-          text={t('myRoom.more')}
+          text={inView.length === 0 ? t('myRoom.more') : undefined}
           variant="quiet"
           disabled={disabled}
           items={[
