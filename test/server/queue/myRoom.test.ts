@@ -137,3 +137,12 @@ test('a guessed room may hold only the patient whom that desk called', async () 
   expect(await outcome(callAfter(anna.id))).toBe('409 room_occupied');
   expect(await outcome(callAfter(ben.id))).toBe('200');
 });
+
+test('a call to the lab gives the desk that sent the patient there no claim to the room that they left', async () => {
+  const {admin, queueId, room, lab, labRoom, anna, sendOn, next} = await withAnnaCalled('Ben', 'Cem');
+  await sendOn();
+  await next();
+  await next(lab, labRoom);
+  const guess = {roomId: room.id, roomFreeExcept: anna.id};
+  expect(await outcome(admin.request('POST', `/queues/${queueId}/call-next`, guess))).toBe('409 room_occupied');
+});

@@ -28,7 +28,7 @@ export async function refuseOthersRoom(
 ): Promise<void> {
   const room = ownId !== undefined && (await roomWithId(edit, roomId));
   if (!room) return;
-  const ownCall = edit.tickets.find(({id}) => id === ownId)?.callRev ?? 0;
+  const ownCall = edit.tickets.find(ticket => ticket.id === ownId && ticket.roomId === room.id)?.callRev ?? 0;
   const other = edit.tickets
     .filter(ticket => ticket.id !== ownId && roomUsedBy(ticket) === room.id)
     .find(({state, callRev}) => state === 'in_room' || Number(callRev) > ownCall);
