@@ -15,6 +15,22 @@ export type Use = 'server' | 'beside' | 'alone';
 
 export const sqliteFileIn = (dataDir: string): string => join(dataDir, 'waiting-room.sqlite');
 
+export interface LongWrite {
+  /** Begins the ids of its outbox rows. */
+  mark: string;
+  /** Nothing to wait for while the step lasts. Each statement asks by itself. */
+  pauseIfDue(): Promise<void> | undefined;
+}
+
+/** Writes that pause between their statements, and are still stored whole or not at all. */
+export interface LongWrites {
+  run<T>(practiceId: string, work: (db: Db, longWrite: LongWrite) => Promise<T>): Promise<T>;
+  /** While a write is partly done, nobody may read or write its practice. Fails if it cannot be taken back. */
+  untilWhole(practiceId: string): Promise<unknown> | undefined;
+  /** Of those that are partly done. */
+  marks(): string[];
+}
+
 /** All that differs between SQLite and PostgreSQL. */
 export interface Engine {
   /** For single statements outside any transaction. */
@@ -31,6 +47,8 @@ export interface Engine {
   snapshot<T>(work: (db: Db) => Promise<T>): Promise<T>;
   /** On SQLite the practices take turns. */
   write<T>(work: (db: Db) => Promise<T>, practiceId?: string): Promise<T>;
+  /** Only in a server on SQLite, whose one writer serves every practice. */
+  longWrites?: LongWrites;
   /** Inside a write: keeps out every other write that names the same lock, until this one ends. */
   lock(db: Db, name: string): Promise<void>;
   /** Inside a write: tells the other processes, once it commits. */

@@ -43,8 +43,10 @@ export function watched(engine: Engine, config: Config, log: Log): Omit<Database
     throw error;
   }
 
+  const {longWrites} = engine;
   return {
     ...engine,
+    longWrites: longWrites && {...longWrites, run: (id, work) => longWrites.run(id, work).catch(noteAndThrow)},
     read: (work, lane) => engine.read(work, lane).catch(noteAndThrow),
     write: (work, practiceId) => engine.write(work, practiceId).catch(noteAndThrow),
     snapshot: work => engine.snapshot(work).catch(noteAndThrow),

@@ -8,7 +8,9 @@ import type {Db} from './tables';
 
 /** Names the steps that have run. Release 1.0 also made a second table, for a lock. */
 const DONE_STEPS = 'kysely_migration';
-export const isBookkeeping = (table: string): boolean => table.startsWith(DONE_STEPS);
+/** On SQLite, from the first long write on. */
+export const JOURNAL = 'undo_journal';
+export const isBookkeeping = (table: string): boolean => table.startsWith(DONE_STEPS) || table.startsWith(JOURNAL);
 
 export const latestStep = (): string => Object.keys(STEPS).sort().at(-1) ?? '';
 

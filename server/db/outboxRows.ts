@@ -10,11 +10,12 @@ export interface Queued {
   practiceId: string | null;
 }
 
-export async function addToOutbox(db: Db, now: Instant, queued: readonly Queued[]): Promise<void> {
-  for (const {consumer, practiceId, event} of queued) {
+/** The rows of a long write begin with its `mark`, by which they are held back until it is whole. */
+export async function addToOutbox(db: Db, now: Instant, queued: readonly Queued[], mark?: string): Promise<void> {
+  for (const [place, {consumer, practiceId, event}] of queued.entries()) {
     const times = {createdAt: now, dueAt: now, expiresAt: now + RETENTION};
     await insertRow(db, 'outbox', {
-      id: randomUUID(),
+      id: mark ? `${mark}/${place}` : randomUUID(),
       consumer,
       practiceId,
       event: JSON.stringify(event),

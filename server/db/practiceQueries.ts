@@ -22,7 +22,6 @@ import type {Config} from '#server/config';
 import type {Event} from '#server/core/events';
 import {evictTables, type CacheEntries} from './cache';
 import type {LongRead} from './longRead';
-import type {LongWrite} from './longWrite';
 import type {Db, PracticeRow, PracticeTable, Tables} from './tables';
 import {expiredBy, unexpired} from './unexpired';
 
@@ -39,16 +38,14 @@ export interface PracticeTransaction {
   key: () => Buffer;
   expiringTables: ReadonlySet<string>;
   cache: CacheEntries;
-  /** Missing in a write. */
-  longRead?: LongRead;
+  /** Missing where nobody waits for it, or where it has to be one transaction. */
+  pauses?: Pick<LongRead, 'pauseIfDue'>;
   /** Missing in a read. */
   writing?: {
     tables: Set<string>;
     emit: (event: Event) => Promise<void>;
     /** Puts an event into the outbox that outlives the practice. */
     enqueue: (event: Event) => void;
-    /** Missing where the write cannot be cut into steps, or need not be. */
-    longWrite?: LongWrite<unknown>;
   };
 }
 
@@ -155,25 +152,19 @@ export class PracticeQueries {
     return this.narrow(this.untyped.deleteFrom(table), table) as DeleteQueryBuilder<Tables, Table, DeleteResult>;
   }
 
-  /** For the loop of a read that computes for long between its queries. */
+  /**
+   * For a loop that may take long. On SQLite, a write that has grown long is rolled back here and run again from its
+   * start, in steps, so before this it must have changed nothing but the database.
+   */
   async letOthersIn(): Promise<void> {
-    await this.transaction.longRead?.pauseIfDue();
+    await this.transaction.pauses?.pauseIfDue();
   }
 
-  /** Like `map`, for a read's long list. */
+  /** Like `map`, for a long list. */
   async mapInTurns<Item, Value>(items: readonly Item[], make: (item: Item) => Value): Promise<Value[]> {
     const values: Value[] = [];
     for (const item of items) if (values.push(make(item)) % 100 === 0) await this.letOthersIn();
     return values;
-  }
-
-  /**
-   * For the loop of a write that may take long, where what is done so far may stand alone: a later refusal or crash
-   * does not take it back. Only SQLite, whose one writer serves every practice, commits here, and only once the write
-   * has grown long. The practice stays locked.
-   */
-  async commitSoFar(): Promise<void> {
-    await this.transaction.writing?.longWrite?.pauseIfDue();
   }
 
   /** Marks a table as written. `insert`, `update` and `delete` do so themselves. */

@@ -8,10 +8,10 @@ import type {Event} from '#server/core/events';
 import type {Consumer} from '#server/core/feature';
 import {throttled} from './throttled';
 import {evictTables, PracticeCache, type CacheEntries} from './cache';
-import type {Change, Database} from './database';
+import type {Change, Database, LongWrite} from './database';
 import {EventRouter} from './eventRouter';
+import {FirstTry, TooLong} from './firstTry';
 import {LongRead} from './longRead';
-import {LongWrite} from './longWrite';
 import {loadPractice, practiceKeys} from './openPractice';
 import {addToOutbox, type Queued} from './outboxRows';
 import type {PracticeTransaction} from './practiceQueries';
@@ -29,10 +29,12 @@ export interface Transaction {
   inPractice: <T>(practiceId: string, work: (scope: Scope) => Promise<T>) => Promise<T>;
 }
 
-interface WriteOf {
-  practiceId: string;
-  holder: LongWrite<unknown>;
-}
+/** In milliseconds. */
+const LONGEST_BATCH = 15;
+
+type Work<T> = (transaction: Transaction) => Promise<T>;
+/** Gives a write its connection, and commits it. */
+type Begin = <T>(work: (db: Db, longWrite?: LongWrite) => Promise<T>) => Promise<T>;
 
 interface Signals {
   /** A write was committed, in this process or another. */
@@ -44,8 +46,21 @@ interface Signals {
 
 /** Takes back a transaction that met a practice between two steps of a long write. */
 class PracticeLocked extends Error {
-  constructor(readonly untilFree: Promise<void>) {
+  constructor(readonly untilFree: Promise<unknown>) {
     super('practice locked');
+    // It may fail before the transaction has ended and anybody waits for it.
+    untilFree.catch(() => {});
+  }
+}
+
+async function onceUnlocked<T>(attempt: () => Promise<T>): Promise<T> {
+  for (;;) {
+    try {
+      return await attempt();
+    } catch (error) {
+      if (!(error instanceof PracticeLocked)) throw error;
+      await error.untilFree;
+    }
   }
 }
 
@@ -53,7 +68,6 @@ class PracticeLocked extends Error {
 export class Store extends EventEmitter<Signals> {
   readonly events = new EventRouter();
   private readonly cache = new PracticeCache();
-  private readonly longWrites = new Map<string, {holder: LongWrite<unknown>; untilFree: Promise<void>}>();
   private readonly keyOf: (practice: PracticeRow) => Buffer;
 
   constructor(
@@ -83,47 +97,60 @@ export class Store extends EventEmitter<Signals> {
 
   /** One consistent view of a practice. The long reads of one lane run one after another. */
   read<T>(practiceId: string, work: (scope: Scope) => T | Promise<T>, lane = practiceId): Promise<T> {
-    return this.database.read(async (db, longRead = new LongRead(letOthersRun)) => {
-      const rev = await readRevision(db, practiceId);
-      return work(await this.open(practiceId, rev, {db, cache: this.cache.forRead(practiceId, rev), longRead}));
-    }, lane);
+    return onceUnlocked(() =>
+      this.database.read(async (db, pauses = new LongRead(letOthersRun)) => {
+        this.stopIfLocked(practiceId);
+        const rev = await readRevision(db, practiceId);
+        return work(await this.open(practiceId, rev, {db, cache: this.cache.forRead(practiceId, rev), pauses}));
+      }, lane),
+    );
   }
 
   /** Writes to one practice run one after another, across processes, so a count that was read stays true. */
   async write<T>(practiceId: string, work: (scope: Scope) => Promise<T>): Promise<T> {
-    if (this.database.locksRows) return this.commit(({inPractice}) => inPractice(practiceId, work));
-    const holder = new LongWrite(work);
-    let unlock: (() => void) | undefined;
-    const step = async (scope: Scope): Promise<void> => {
-      await holder.runStep(scope);
-      if (holder.outcome || unlock) return;
-      this.longWrites.set(practiceId, {holder, untilFree: new Promise(resolve => (unlock = resolve))});
+    const {database} = this;
+    const {longWrites} = database;
+    const firstTry = longWrites && new FirstTry();
+    const whole: Work<T> = ({inPractice}) => {
+      firstTry?.begin();
+      return inPractice(practiceId, work);
     };
     try {
-      for (;;) {
-        const commitStep = (): Promise<void> =>
-          this.transaction(({inPractice}) => inPractice(practiceId, step), {practiceId, holder});
-        await (unlock ? throttled(this.database, commitStep) : commitStep());
-        if (holder.outcome) return holder.outcome.value;
-      }
-    } finally {
-      if (unlock) this.longWrites.delete(practiceId);
-      unlock?.();
+      return await onceUnlocked(() => this.commit(whole, run => database.write(run, practiceId), firstTry));
+    } catch (error) {
+      if (!(longWrites && error instanceof TooLong)) throw error;
+      return this.commit(whole, run => longWrites.run(practiceId, run));
     }
   }
 
-  async transaction<T>(work: (transaction: Transaction) => Promise<T>, of?: WriteOf): Promise<T> {
-    for (;;) {
-      try {
-        return await this.commit(work, of);
-      } catch (error) {
-        if (!(error instanceof PracticeLocked)) throw error;
-        await error.untilFree;
-      }
-    }
+  /** For items that do not depend on each other. On SQLite, those that are done in a short while share a write. */
+  async writeEach<Item>(
+    practiceId: string,
+    items: readonly Item[],
+    work: (scope: Scope, item: Item) => Promise<void>,
+  ): Promise<void> {
+    const batchFrom = (first: number): Promise<number> =>
+      this.write(practiceId, async scope => {
+        const endsAt = this.database.locksRows ? Infinity : performance.now() + LONGEST_BATCH;
+        let next = first;
+        do await work(scope, items[next++] as Item);
+        while (next < items.length && performance.now() < endsAt);
+        return next;
+      });
+    for (let done = 0; done < items.length;)
+      done = await (done > 0 ? throttled(this.database, () => batchFrom(done)) : batchFrom(0));
   }
 
-  private async commit<T>(work: (transaction: Transaction) => Promise<T>, of?: WriteOf): Promise<T> {
+  transaction<T>(work: Work<T>): Promise<T> {
+    return onceUnlocked(() => this.commit(work, run => this.database.write(run)));
+  }
+
+  private stopIfLocked(practiceId: string): void {
+    const untilFree = this.database.longWrites?.untilWhole(practiceId);
+    if (untilFree) throw new PracticeLocked(untilFree);
+  }
+
+  private async commit<T>(work: Work<T>, begin: Begin, firstTry?: FirstTry): Promise<T> {
     const written: [Change, CacheEntries][] = [];
     const queued: Queued[] = [];
     const queue = (consumers: Consumer[], event: Event, practiceId: string | null): void =>
@@ -131,21 +158,17 @@ export class Store extends EventEmitter<Signals> {
     const enqueue: Transaction['enqueue'] = (event, practiceId) =>
       queue(this.events.consumersOf(event), event, practiceId ?? null);
 
-    const result = await this.database.write(async db => {
+    const result = await begin(async (db, longWrite) => {
       const now = this.clock();
+      const pauses = longWrite ?? firstTry;
       const inPractice: Transaction['inPractice'] = async (practiceId, scopedWork) => {
-        const lock = this.longWrites.get(practiceId);
-        if (lock && lock.holder !== of?.holder) throw new PracticeLocked(lock.untilFree);
+        if (!longWrite) this.stopIfLocked(practiceId);
         const rev = await raiseRevision(db, practiceId);
         const cache = this.cache.forWrite(practiceId, rev);
         const tables = new Set<string>();
         const emit = async (event: Event): Promise<void> =>
           queue(await this.events.raise(scope, event), event, practiceId);
-        const scope = await this.open(practiceId, rev, {
-          db,
-          cache,
-          writing: {tables, emit, enqueue, longWrite: of?.holder},
-        });
+        const scope = await this.open(practiceId, rev, {db, cache, pauses, writing: {tables, emit, enqueue}});
         const value = await scopedWork(scope);
         const change = {practiceId, rev, tables: [...tables]};
         if (tables.size > 0) enqueue({type: 'changed', tables: change.tables}, practiceId);
@@ -154,9 +177,9 @@ export class Store extends EventEmitter<Signals> {
         return value;
       };
       const value = await work({db, now, enqueue, inPractice});
-      await addToOutbox(db, now, queued);
+      await addToOutbox(db, now, queued, longWrite?.mark);
       return value;
-    }, of?.practiceId);
+    });
 
     for (const [change, cache] of written) this.committed(change, cache);
     for (const {consumer} of queued) this.emit('enqueued', consumer);
@@ -166,12 +189,12 @@ export class Store extends EventEmitter<Signals> {
   private async open(
     id: string,
     rev: number,
-    given: Pick<PracticeTransaction, 'db' | 'cache' | 'longRead' | 'writing'>,
+    given: Pick<PracticeTransaction, 'db' | 'cache' | 'pauses' | 'writing'>,
   ): Promise<Scope> {
     const practice = await loadPractice(given.db, id, rev, given.cache);
     const key = (): Buffer => this.keyOf(practice);
     const {config, database, keys: serverKeys} = this;
-    const transaction = {
+    return new Scope({
       practice,
       key,
       config,
@@ -179,10 +202,7 @@ export class Store extends EventEmitter<Signals> {
       now: this.clock(),
       expiringTables: database.catalog.expiring,
       ...given,
-    };
-    // The scopes that a long write already holds move on to this step.
-    const earlier = given.writing?.longWrite?.scope?.transaction;
-    return new Scope(earlier ? Object.assign(earlier, transaction) : transaction);
+    });
   }
 
   private committed(change: Change, cache: CacheEntries): void {

@@ -64,12 +64,15 @@ export class OutboxWorker {
     while (this.again && !this.stopped && this.underWay.size < AT_ONCE) {
       this.again = false;
       const now = this.services.clock();
-      const due = await this.services.database.db
+      const {db, longWrites} = this.services.database;
+      const held = longWrites?.marks() ?? [];
+      const due = await db
         .selectFrom('outbox')
         .selectAll()
         .where('consumer', '=', this.consumer.name)
         .where('dueAt', '<=', now)
         .where(unexpired(now))
+        .$if(held.length > 0, query => query.where(eb => eb.and(held.map(mark => eb('id', 'not like', `${mark}%`)))))
         .orderBy('dueAt')
         .limit(eb => eb.lit(AT_ONCE))
         .execute();
@@ -98,11 +101,8 @@ export class OutboxWorker {
   }
 
   private apply(consumer: Applier, practiceId: string, rows: Row<'outbox'>[]): Promise<void> {
-    return this.services.store.write(practiceId, async scope => {
-      for (const row of rows) {
-        await scope.commitSoFar();
-        if ((await takeFromOutbox(scope.shared, [row.id])).length > 0) await consumer.apply(scope, row.event);
-      }
+    return this.services.store.writeEach(practiceId, rows, async (scope, row) => {
+      if ((await takeFromOutbox(scope.shared, [row.id])).length > 0) await consumer.apply(scope, row.event);
     });
   }
 

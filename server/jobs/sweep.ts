@@ -54,17 +54,23 @@ async function nextExpired(
   return {due, isAll: true};
 }
 
-async function deleteExpired(scope: Scope, due: Due, upTo: UpTo): Promise<void> {
+interface Batch {
+  table: AnyPracticeTable;
+  ids: string[];
+}
+
+function* batchesOf(due: Due = new Map()): Generator<Batch> {
   for (const [table, all] of due) {
-    for (let first = 0; first < all.length; first += MOST_ROWS_IN_A_STEP) {
-      await scope.commitSoFar();
-      const ids = all.slice(first, first + MOST_ROWS_IN_A_STEP);
-      await scope.emit({type: 'expiring', table, ids});
-      scope.touch(table);
-      const rows = scope.shared.deleteFrom(table).where('id', 'in', ids);
-      await rows.where(expiredBy(upTo(table))).execute();
-    }
+    for (let first = 0; first < all.length; first += MOST_ROWS_IN_A_STEP)
+      yield {table, ids: all.slice(first, first + MOST_ROWS_IN_A_STEP)};
   }
+}
+
+async function deleteExpired(scope: Scope, {table, ids}: Batch, upTo: UpTo): Promise<void> {
+  await scope.emit({type: 'expiring', table, ids});
+  scope.touch(table);
+  const rows = scope.shared.deleteFrom(table).where('id', 'in', ids);
+  await rows.where(expiredBy(upTo(table))).execute();
 }
 
 /** Goes through the practice's own transaction, so that features can count what expires and screens follow. */
@@ -75,7 +81,7 @@ async function sweepPractices(services: Services, ownersLast: TableName[], upTo:
     const {due, isAll} = await nextExpired(database.db, ownersLast as AnyPracticeTable[], upTo, failed);
     await forEachPractice(services, 'sweep', [...due.keys()], practiceId =>
       throttled(database, () =>
-        store.write(practiceId, scope => deleteExpired(scope, due.get(practiceId) ?? new Map(), upTo)),
+        store.writeEach(practiceId, [...batchesOf(due.get(practiceId))], (scope, batch) => deleteExpired(scope, batch, upTo)),
       ).catch((error: unknown) => {
         failed.push(practiceId);
         throw error;

@@ -1,6 +1,6 @@
 import {mkdirSync} from 'node:fs';
 import {join} from 'node:path';
-import {setImmediate as letRequestsIn} from 'node:timers/promises';
+import {setImmediate as letRequestsIn, setTimeout as sleep} from 'node:timers/promises';
 import Sqlite from 'better-sqlite3';
 import {Kysely, sql, SqliteDialect, type SqliteDatabase} from 'kysely';
 import {LRUCache} from 'lru-cache';
@@ -10,6 +10,8 @@ import {sqliteFileIn, type Engine, type Use} from '#server/db/database';
 import {faultOf} from '#server/db/faults';
 import {LongRead} from '#server/db/longRead';
 import type {Db, Tables} from '#server/db/tables';
+import {undoUnfinished, unfinishedWrites} from './journal';
+import {SteppedWrites, type Connection} from './longWrites';
 import {SharedCommits} from './sharedCommits';
 import {checkInThread, QUICK_CHECK, refuseDamaged, refuseEmptyFile, refuseUnwritable} from './sqliteFile';
 import {Turns} from './turns';
@@ -17,6 +19,7 @@ import {Turns} from './turns';
 type Statement = ReturnType<SqliteDatabase['prepare']>;
 
 const BUSY_TIMEOUT = 5000;
+const LOOK_AGAIN = 50;
 const PRAGMAS = [
   // A write changes a few bytes on each of some twenty pages, and most of its time goes on writing those out.
   'page_size = 2048',
@@ -95,11 +98,18 @@ function kyselyOn(database: SqliteDatabase, before?: () => Promise<void> | undef
 }
 
 /** A connection of its own, which sees the rows as they are now until it is closed. */
-function openSnapshot(dataDir: string): SqliteDatabase {
+function openSnapshot(dataDir: string): Sqlite.Database {
   const file = new Sqlite(sqliteFileIn(dataDir), {readonly: true, timeout: BUSY_TIMEOUT});
   // Many may be open at once, so each caches 500 kB of pages instead of 16 MB.
   file.exec('pragma temp_store = memory; pragma cache_size = -500; begin; select 1 from sqlite_master limit 1');
-  return withStatementCache(file).database;
+  return file;
+}
+
+function openForLongWrites(dataDir: string): Connection {
+  const file = new Sqlite(sqliteFileIn(dataDir), {timeout: BUSY_TIMEOUT});
+  for (const pragma of [...PRAGMAS, 'cache_size = -4000']) file.pragma(pragma);
+  const {database} = withStatementCache(file);
+  return {file, dbWith: before => kyselyOn(database, before)};
 }
 
 /** What a read queries. It may pause before any statement, and go on with a snapshot. */
@@ -126,6 +136,20 @@ function claimFolder(dataDir: string, use: Use): Sqlite.Database {
   }
 }
 
+/** A command beside a running server leaves that server's writes alone. */
+function undoIfServerIsGone(dataDir: string, file: Sqlite.Database): void {
+  if (unfinishedWrites(file).length === 0) return;
+  let lock: Sqlite.Database | undefined;
+  try {
+    lock = claimFolder(dataDir, 'alone');
+    undoUnfinished(file);
+  } catch (error) {
+    if (lock) throw error;
+  } finally {
+    lock?.close();
+  }
+}
+
 export function openSqlite(dataDir: string, use: Use): Engine {
   let lock: Sqlite.Database | undefined;
   let file: Sqlite.Database;
@@ -136,6 +160,8 @@ export function openSqlite(dataDir: string, use: Use): Engine {
     file = new Sqlite(sqliteFileIn(dataDir), {timeout: BUSY_TIMEOUT});
     for (const pragma of PRAGMAS) file.pragma(pragma);
     refuseDamaged(file.pragma(QUICK_CHECK, {simple: true}));
+    if (lock) undoUnfinished(file);
+    else undoIfServerIsGone(dataDir, file);
   } catch (error) {
     lock?.close();
     if (error instanceof SetupError || faultOf(error) === 'damaged') throw error;
@@ -171,7 +197,7 @@ export function openSqlite(dataDir: string, use: Use): Engine {
     let leaveLane: (() => void) | undefined;
     reader.longRead = new LongRead(async () => {
       if (!reader.snapshot) {
-        reader.snapshot = openSnapshot(dataDir);
+        reader.snapshot = withStatementCache(openSnapshot(dataDir)).database;
         nextReader = new Reader(database);
       }
       turns.end();
@@ -217,6 +243,20 @@ export function openSqlite(dataDir: string, use: Use): Engine {
     },
   });
 
+  const longWrites = use === 'server' ? new SteppedWrites(file, turns, () => openForLongWrites(dataDir)) : undefined;
+
+  /** One that holds no part of an unfinished write. */
+  async function wholeSnapshot(): Promise<SqliteDatabase> {
+    for (;;) {
+      await longWrites?.untilAllWhole();
+      const snapshot = openSnapshot(dataDir);
+      if (unfinishedWrites(snapshot).length === 0) return withStatementCache(snapshot).database;
+      snapshot.close();
+      await sleep(LOOK_AGAIN);
+      if (!lock) await alone(async () => undoIfServerIsGone(dataDir, file));
+    }
+  }
+
   let intake: Promise<undefined> | undefined;
   // One connection in one process: whoever holds it is alone, and there is nobody to tell.
   return {
@@ -225,7 +265,7 @@ export function openSqlite(dataDir: string, use: Use): Engine {
     // Taking in all requests that have arrived before answering any saves a third of each one's time.
     read: (work, lane) => (intake ??= letRequestsIn().then(() => (intake = undefined))).then(() => read(work, lane)),
     async snapshot(work) {
-      const snapshot = openSnapshot(dataDir);
+      const snapshot = await wholeSnapshot();
       return work(kyselyOn(snapshot)).finally(() => snapshot.close());
     },
     async probe() {
@@ -234,6 +274,7 @@ export function openSqlite(dataDir: string, use: Use): Engine {
     },
     check: () => checkInThread(sqliteFileIn(dataDir)),
     write: (work, practiceId) => commits.write(work, practiceId),
+    longWrites,
     tableOwners: sql`select t.name, k."table" as owner from sqlite_master t
       left join pragma_foreign_key_list(t.name) k where t.type = 'table' order by t.rowid`,
     lock: async () => {},
@@ -241,16 +282,19 @@ export function openSqlite(dataDir: string, use: Use): Engine {
     listen: async () => {},
     flush: () => alone(async () => void file.pragma('wal_checkpoint(passive)')),
     // Waiting for a running backup would stall every request; the next sweep tries again.
-    scrub: () =>
-      alone(async () => {
+    async scrub() {
+      await longWrites?.tidy();
+      await alone(async () => {
         file.pragma('busy_timeout = 0');
         try {
           file.pragma('wal_checkpoint(truncate)');
         } finally {
           file.pragma(`busy_timeout = ${BUSY_TIMEOUT}`);
         }
-      }),
+      });
+    },
     async close() {
+      await longWrites?.close();
       await commits.idle();
       await alone(async () => {});
       database.close();

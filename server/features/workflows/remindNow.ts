@@ -8,7 +8,7 @@ import {runWorkflows} from './engine';
 export async function remindAndCount(scope: Scope): Promise<RemindersSent> {
   const counts = {sent: 0, already: 0, unreachable: 0, withoutRule: 0};
   for (const {id, queueId, deviceRef} of await takeTomorrowsReminders(scope)) {
-    await scope.commitSoFar();
+    await scope.letOthersIn();
     const canBeReached = deviceRef !== null || (await reachOf(scope, id, [])).channel !== null;
     const outcome = await runWorkflows(scope, {type: 'slot_tomorrow', bookingId: id, queueId});
     counts[canBeReached ? (outcome ?? 'withoutRule') : 'unreachable']++;

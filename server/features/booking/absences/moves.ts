@@ -138,7 +138,7 @@ export async function moveAll(
   const affected = new Set((await affectedBookings(scope, absence)).map(({id}) => id));
   const skipped: string[] = [];
   for (const {bookingId, ifSequence, slotId} of moves) {
-    await scope.commitSoFar();
+    await scope.letOthersIn();
     const booking = await findBooking(scope, bookingId);
     const earlier = await scope.findRow('absenceMoves', bookingId);
     const from = affected.has(bookingId)
@@ -154,7 +154,7 @@ export async function moveAll(
 export async function moveBack(scope: Scope, caller: Staff, absenceId: string): Promise<number> {
   let count = 0;
   for (const standing of await standingMoves(scope, absenceId)) {
-    await scope.commitSoFar();
+    await scope.letOthersIn();
     const {move, booking} = standing;
     if (move.fromStart <= scope.now) continue;
     const neverKnew = !move.wasHere && isToTell(standing, await reachOf(scope, booking.id, ['moved']));

@@ -143,7 +143,7 @@ export async function eraseCalendarOfQueue(scope: Scope, queueId: string): Promi
     throw new Refusal(queueProblems.queue_not_empty);
   }
   for (const booking of bookings) {
-    await scope.commitSoFar();
+    await scope.letOthersIn();
     await eraseBooking(scope, booking);
   }
   await deleteSlotsIn(scope, queueId, {from: 0, before: Number.MAX_SAFE_INTEGER}, {keepBooked: false});

@@ -49,7 +49,7 @@ const slotEndpoints = implement(slotRoutes, {
   async addSeries({scope, body}) {
     const items = (await addSeries(scope, body)).map(staffSlot);
     // Storing so long an answer for a retry is a step by itself.
-    if (items.length > LONG_SERIES) await scope.commitSoFar();
+    if (items.length > LONG_SERIES) await scope.letOthersIn();
     return {items};
   },
   change: {

@@ -18,7 +18,7 @@ async function inBatches<Item>(
   work: (batch: Item[]) => Promise<unknown>,
 ): Promise<void> {
   for (let first = 0; first < items.length; first += ROWS_AT_ONCE) {
-    if (first > 0) await scope.commitSoFar();
+    if (first > 0) await scope.letOthersIn();
     await work(items.slice(first, first + ROWS_AT_ONCE));
   }
 }

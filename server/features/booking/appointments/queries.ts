@@ -83,10 +83,10 @@ export const bookingsAfter = (
     .limit(BOOKINGS_AT_ONCE)
     .execute();
 
-/** All pages from `from` on, with a pause before each. So a write calls it only where it may commit. */
+/** All pages from `from` on, with a pause before each. */
 export async function* bookingPages(scope: Scope, from: Instant, before?: Instant): AsyncGenerator<Row<'bookings'>[]> {
   for (let last: {start: Instant; id: string} | undefined = {start: from, id: ''}; last;) {
-    await scope.commitSoFar();
+    await scope.letOthersIn();
     const page = await bookingsAfter(scope, last, before);
     yield page;
     last = page[BOOKINGS_AT_ONCE - 1];

@@ -17,7 +17,7 @@ export async function inSlotSteps(
 ): Promise<number> {
   let count = 0;
   while (from < before) {
-    await scope.commitSoFar();
+    await scope.letOthersIn();
     const ahead = scope.from('slots').select('start').where('queueId', '=', queueId).where('start', '>=', from);
     const next = await ahead.orderBy('start').limit(1).offset(SLOTS_A_STEP).executeTakeFirst();
     const step = {from, before: Math.min(next?.start ?? before, before)};

@@ -91,7 +91,7 @@ function overlapRefusal({practice: {timeZone}}: Scope, clash: SlotRow): Refusal 
 async function countSlots(scope: Scope): Promise<number> {
   let total = 0;
   for (const {id} of await scope.allRows('queues')) {
-    await scope.commitSoFar();
+    await scope.letOthersIn();
     // Not through the scope, whose test of expiry would fetch each row.
     const slots = scope.shared.selectFrom('slots').where('queueId', '=', id);
     total += (await slots.select(eb => eb.fn.countAll<number>().as('count')).executeTakeFirstOrThrow()).count;
@@ -201,7 +201,7 @@ export async function cancelDays(scope: Scope, days: QueueDays): Promise<Answer<
   });
   const bookings: BookingRow[] = [];
   for (const booking of standing.filter(({state}) => state === 'booked')) {
-    await scope.commitSoFar();
+    await scope.letOthersIn();
     bookings.push(await cancelByPractice(scope, booking));
   }
   const unreachable = bookings.filter(({deviceRef}) => !deviceRef).map(({id}) => id);

@@ -19,7 +19,7 @@ async function awaited(scope: Scope): Promise<{id: string; start?: number}[]> {
 export async function sayFarewell(scope: Scope): Promise<void> {
   const told = new Set<string>();
   for (const {id, start} of await awaited(scope)) {
-    await scope.commitSoFar();
+    await scope.letOthersIn();
     const contact = await contactOf(scope, id);
     if (!contact) continue;
     // What was stopped for one record tells nobody, so it must not stand in for another record's message.

@@ -90,7 +90,7 @@ export async function removeRecords(scope: Scope, blockId: string, records: read
         .execute();
     }
     await forgetAnswersAbout(scope, [recordId]);
-    if (table === 'messages') await scope.commitSoFar();
+    await scope.letOthersIn();
   }
 }
 
@@ -115,8 +115,7 @@ export async function restoreRecords(scope: Scope, blockId: string): Promise<str
     const content = scope.open(record, 'content');
     await putBack(scope, content);
     await scope.delete('removedRecords').where('id', '=', record.id).execute();
-    // Only messages are many, and they come after all that can be refused.
-    if (content.table === 'messages') await scope.commitSoFar();
+    await scope.letOthersIn();
   }
   return [...new Set(removed.map(({deviceRef}) => deviceRef))];
 }

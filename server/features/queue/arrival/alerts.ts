@@ -49,7 +49,7 @@ async function sendUpdates(scope: Scope): Promise<void> {
   const updates = await dueUpdates(scope);
   await editDay(scope, 'clock', edit => updates.forEach(({ticket, marks}) => edit.note(ticket.id, marks)));
   for (const {ticket, card, at} of updates) {
-    if (updates.length > MANY) await scope.commitSoFar();
+    if (updates.length > MANY) await scope.letOthersIn();
     const {deviceRef, id: refId, expiresAt} = ticket;
     await withdrawCardsOfKinds(scope, refId, ADVICE_KINDS);
     const about = {deviceRef, refId, ticketId: refId, expiresAt};

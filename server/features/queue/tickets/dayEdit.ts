@@ -35,7 +35,7 @@ export function difference<Fields extends object>(before: Fields, after: Partial
   return changes;
 }
 
-/** An action that writes fewer tickets and cards is always stored whole. */
+/** An action that writes fewer tickets and cards is not worth a pause. */
 export const MANY = 50;
 
 const byId = (rows: readonly TicketRow[]): Map<string, TicketRow> => new Map(rows.map(row => [row.id, row]));
@@ -145,7 +145,7 @@ export class DayEdit {
     const {scope} = this;
     let steps = 0;
     const pause = async (): Promise<void> =>
-      this.by !== 'patient' && ++steps > MANY ? scope.commitSoFar() : undefined;
+      ++steps > MANY ? scope.letOthersIn() : undefined;
     await this.writeRooms();
     for (const {queue, changes} of this.queueChanges) {
       await scope.updateRow('queues', queue.id, {...changes, staffActedAt: scope.now});

@@ -41,13 +41,11 @@ export async function undoable<Result>(
   const edit = await DayEdit.begin(scope, 'staff');
   const result = await action(edit);
   const heldRooms = await roomsHeldByHand(edit);
-  // Saving many tickets may take several revisions, and they are marked with the first.
-  const {rev} = scope;
   await edit.save();
 
   const {changed, cardIds, blockId} = edit;
   const step: UndoStep = {
-    rev,
+    rev: scope.rev,
     tickets: changed.map(ticket => {
       const old = edit.before.get(ticket.id);
       return {id: ticket.id, former: old ? difference(ticket, {...old, staffActedAt: undefined}) : null};

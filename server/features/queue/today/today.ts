@@ -99,12 +99,11 @@ export const loadTodayAtDesk = cached(async (scope): Promise<TodayAtDesk> => ({
 /** The forecast of a longer queue takes milliseconds. */
 const LONG_QUEUE = 50;
 
-/** Before a view of all queues, and so after a write's refusals: works out the long ones with a pause after each. */
+/** Before a view of all queues: works out the long ones with a pause after each. */
 export async function forecastLongQueues(scope: Scope): Promise<void> {
   for (const queue of (await loadToday(scope)).queues) {
     if (queue.waiting.length < LONG_QUEUE || !queue.forecast) continue;
     await scope.letOthersIn();
-    await scope.commitSoFar();
   }
 }
 

@@ -48,7 +48,7 @@ const heldRows = async (scope: Scope): Promise<Pick<Row<'requests'>, 'id' | 'hol
 export async function deliverHeld(scope: Scope): Promise<number> {
   const held = await heldRows(scope);
   for (const {id, hold} of held) {
-    await scope.commitSoFar();
+    await scope.letOthersIn();
     await scope.updateRow('requests', id, schedule(hold, scope.now));
   }
   return held.length;
@@ -60,7 +60,7 @@ export async function replanHeld(scope: Scope): Promise<void> {
   if (held.length === 0) return;
   const openings = await openingsOf(scope);
   for (const {id, hold, createdAt, deliverAt} of held) {
-    await scope.commitSoFar();
+    await scope.letOthersIn();
     const delivery = heldDelivery(openings, createdAt, scope.now);
     // Where it could not wait for the next opening any more, those who have just closed the practice are its last readers.
     const next = ['now', 'closed'].includes(delivery.mode)
