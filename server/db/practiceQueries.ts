@@ -161,9 +161,9 @@ export class PracticeQueries {
   }
 
   /** Like `map`, for a long list. */
-  async mapInTurns<Item, Value>(items: readonly Item[], make: (item: Item) => Value): Promise<Value[]> {
+  async mapInTurns<Item, Value>(items: readonly Item[], make: (item: Item, place: number) => Value): Promise<Value[]> {
     const values: Value[] = [];
-    for (const item of items) if (values.push(make(item)) % 100 === 0) await this.letOthersIn();
+    for (const item of items) if (values.push(make(item, values.length)) % 100 === 0) await this.letOthersIn();
     return values;
   }
 

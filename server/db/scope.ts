@@ -1,10 +1,12 @@
-import type {Updateable} from 'kysely';
+import type {SelectQueryBuilder, Updateable} from 'kysely';
 import {openField, sealField, type Opened, type Sealed} from '#server/adapters/crypto/seal';
 import type {Event} from '#server/core/events';
 import {validEntry} from './cache';
 import {PracticeQueries, Reads, type NewRow} from './practiceQueries';
 import {columnsOf, insertion, insertionOfMany, run} from './statements';
 import type {PracticeTable, Row, Tables} from './tables';
+
+const ROWS_AT_ONCE = 400;
 
 /** All that a feature has of one practice, in one transaction: its rows, its key and its events. */
 export class Scope extends PracticeQueries {
@@ -31,10 +33,30 @@ export class Scope extends PracticeQueries {
 
   /** Every row, in no order. They are cached, and stay so through `insertRow` and `updateRow`. */
   async allRows<Table extends PracticeTable>(table: Table): Promise<readonly Row<Table>[]> {
-    const rows = this.cachedRows(table) ?? this.cacheRows(table, await this.fork().from(table).selectAll().execute());
+    const rows = this.cachedRows(table) ?? this.cacheRows(table, await this.fork().loadAll(table));
     this.noteRead(table);
     this.reads.addRows(rows);
     return rows as Row<Table>[];
+  }
+
+  /** The rows of a query that may find thousands, in its order. `columns` must choose `id` too. */
+  async fetchInTurns<Table extends PracticeTable, Found extends {id: string}>(
+    table: Table,
+    query: SelectQueryBuilder<Tables, Table, object>,
+    columns: (query: SelectQueryBuilder<Tables, Table, object>) => SelectQueryBuilder<Tables, Table, Found>,
+  ): Promise<Found[]> {
+    const first = (await columns(query).limit(eb => eb.lit(ROWS_AT_ONCE)).execute()) as Found[];
+    if (first.length < ROWS_AT_ONCE) return first;
+    const ids = ((await query.select('id' as never).execute()) as {id: string}[]).map(({id}) => id);
+    const rows = new Map(first.map(row => [row.id, row]));
+    for (const missing = ids.filter(id => !rows.has(id)); missing.length > 0;) {
+      await this.letOthersIn();
+      // By id alone, since with the practice in the query SQLite may walk all its rows.
+      const some = (this.shared.selectFrom(table as 'cards').where('id', 'in', missing.splice(0, ROWS_AT_ONCE)));
+      for (const row of (await columns(some as never).execute()) as Found[]) rows.set(row.id, row);
+    }
+    this.reads.addRows([...rows.values()]);
+    return ids.flatMap(id => rows.get(id) ?? []);
   }
 
   insertRow<Table extends PracticeTable>(table: Table, row: NewRow<Table>): Promise<void> {
@@ -93,6 +115,11 @@ export class Scope extends PracticeQueries {
   /** The same transaction, noting its reads apart. */
   fork(): Scope {
     return new Scope(this.transaction);
+  }
+
+  private loadAll(table: PracticeTable): Promise<object[]> {
+    // It stands for any table with an id.
+    return this.fetchInTurns(table as 'cards', this.from(table as 'cards'), rows => rows.selectAll());
   }
 
   private cachedRows(table: PracticeTable): object[] | undefined {

@@ -4,6 +4,7 @@ import type Sqlite from 'better-sqlite3';
 import type {LongWrite, LongWrites} from '#server/db/database';
 import type {Db} from '#server/db/tables';
 import {restAfter} from '#server/db/throttled';
+import type {Checkpoints} from './checkpoints';
 import {clearSome, JournalWriter, undoSome} from './journal';
 import type {Turns} from './turns';
 
@@ -33,6 +34,7 @@ export class SteppedWrites implements LongWrites {
   constructor(
     private readonly main: Sqlite.Database,
     private readonly turns: Turns,
+    private readonly checkpoints: Checkpoints,
     private readonly connect: () => Connection,
   ) {}
 
@@ -157,7 +159,7 @@ export class SteppedWrites implements LongWrites {
   }
 
   private async flushAndRest(began: number, practiceId?: string): Promise<void> {
-    await this.inTurn(practiceId, () => this.main.pragma('wal_checkpoint(passive)'));
+    await this.inTurn(practiceId, () => this.checkpoints.flush());
     await restAfter(began);
   }
 

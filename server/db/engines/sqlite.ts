@@ -10,6 +10,7 @@ import {sqliteFileIn, type Engine, type Use} from '#server/db/database';
 import {faultOf} from '#server/db/faults';
 import {LongRead} from '#server/db/longRead';
 import type {Db, Tables} from '#server/db/tables';
+import {Checkpoints, LONGEST_LOG} from './checkpoints';
 import {undoUnfinished, unfinishedWrites} from './journal';
 import {SteppedWrites, type Connection} from './longWrites';
 import {SharedCommits} from './sharedCommits';
@@ -23,7 +24,7 @@ const LOOK_AGAIN = 50;
 const PRAGMAS = [
   // A write changes a few bytes on each of some twenty pages, and most of its time goes on writing those out.
   'page_size = 2048',
-  'wal_autocheckpoint = 4000',
+  `wal_autocheckpoint = ${LONGEST_LOG}`,
   'journal_mode = WAL',
   'synchronous = FULL',
   'secure_delete = ON',
@@ -107,7 +108,7 @@ function openSnapshot(dataDir: string): Sqlite.Database {
 
 function openForLongWrites(dataDir: string): Connection {
   const file = new Sqlite(sqliteFileIn(dataDir), {timeout: BUSY_TIMEOUT});
-  for (const pragma of [...PRAGMAS, 'cache_size = -4000']) file.pragma(pragma);
+  for (const pragma of [...PRAGMAS, 'cache_size = -4000', 'wal_autocheckpoint = 0']) file.pragma(pragma);
   const {database} = withStatementCache(file);
   return {file, dbWith: before => kyselyOn(database, before)};
 }
@@ -172,6 +173,7 @@ export function openSqlite(dataDir: string, use: Use): Engine {
 
   const {statements, database} = withStatementCache(file);
   const turns = new Turns();
+  const checkpoints = new Checkpoints(file);
   const longReads = new Lanes();
   const db = kyselyOn(
     database,
@@ -243,7 +245,7 @@ export function openSqlite(dataDir: string, use: Use): Engine {
     },
   });
 
-  const longWrites = use === 'server' ? new SteppedWrites(file, turns, () => openForLongWrites(dataDir)) : undefined;
+  const longWrites = use === 'server' ? new SteppedWrites(file, turns, checkpoints, () => openForLongWrites(dataDir)) : undefined;
 
   /** One that holds no part of an unfinished write. */
   async function wholeSnapshot(): Promise<SqliteDatabase> {
@@ -280,22 +282,15 @@ export function openSqlite(dataDir: string, use: Use): Engine {
     lock: async () => {},
     notify: async () => {},
     listen: async () => {},
-    flush: () => alone(async () => void file.pragma('wal_checkpoint(passive)')),
-    // Waiting for a running backup would stall every request; the next sweep tries again.
+    flush: () => alone(async () => checkpoints.flush()),
     async scrub() {
       await longWrites?.tidy();
-      await alone(async () => {
-        file.pragma('busy_timeout = 0');
-        try {
-          file.pragma('wal_checkpoint(truncate)');
-        } finally {
-          file.pragma(`busy_timeout = ${BUSY_TIMEOUT}`);
-        }
-      });
+      await alone(async () => checkpoints.truncate());
     },
     async close() {
       await longWrites?.close();
       await commits.idle();
+      await checkpoints.close();
       await alone(async () => {});
       database.close();
       lock?.close();

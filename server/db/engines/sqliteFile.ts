@@ -26,21 +26,25 @@ export function refuseUnwritable(file: string): void {
   if (bavail * bsize < LEAST_FREE_BYTES) throw faultError('ENOSPC');
 }
 
-const CHECK_IN_THREAD = `
-  const {parentPort, workerData: {driver, file}} = require('node:worker_threads');
-  const database = new (require(driver))(file, {readonly: true});
+const PRAGMA_IN_THREAD = `
+  const {parentPort, workerData: {driver, file, pragma, readonly}} = require('node:worker_threads');
+  const database = new (require(driver))(file, {readonly, fileMustExist: true});
+  let row;
   try {
-    parentPort.postMessage(database.pragma('${QUICK_CHECK}', {simple: true}));
+    [row] = database.pragma(pragma);
   } finally {
     database.close();
-  }`;
+  }
+  parentPort.postMessage(row);`;
 
-/** The check cannot be cut into slices, so it gets a thread. */
-export async function checkInThread(file: string): Promise<void> {
+/** For work that cannot be cut into slices. */
+export async function pragmaInThread<Row>(file: string, pragma: string, {readonly = false} = {}): Promise<Row> {
   const driver = createRequire(import.meta.url).resolve('better-sqlite3');
-  const [verdict] = await once(
-    new Worker(CHECK_IN_THREAD, {eval: true, execArgv: [], workerData: {driver, file}}),
-    'message',
-  );
-  refuseDamaged(verdict);
+  const workerData = {driver, file, pragma, readonly};
+  const [row] = await once(new Worker(PRAGMA_IN_THREAD, {eval: true, execArgv: [], workerData}), 'message');
+  return row as Row;
+}
+
+export async function checkInThread(file: string): Promise<void> {
+  refuseDamaged((await pragmaInThread<{quick_check: string}>(file, QUICK_CHECK, {readonly: true})).quick_check);
 }

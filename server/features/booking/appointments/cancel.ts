@@ -129,6 +129,7 @@ export async function eraseIfSeen(scope: Scope, {kind, refId}: Events['card_dism
 
 export async function eraseCalendarOfQueue(scope: Scope, queueId: string): Promise<void> {
   const ofQueue = scope.from('bookings').selectAll().where('queueId', '=', queueId).where('state', '!=', 'cancelled');
+  await scope.letOthersIn();
   // Asked first, so that a full calendar is refused without being read.
   if (
     await ofQueue
@@ -138,6 +139,7 @@ export async function eraseCalendarOfQueue(scope: Scope, queueId: string): Promi
   ) {
     throw new Refusal(queueProblems.queue_not_empty);
   }
+  await scope.letOthersIn();
   const bookings = await withStates(scope, await ofQueue.where('start', '<=', scope.now + DAY).execute());
   if (bookings.some(booking => booking.state === 'booked' && awaitedUntil(booking) > scope.now)) {
     throw new Refusal(queueProblems.queue_not_empty);

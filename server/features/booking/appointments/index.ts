@@ -40,18 +40,11 @@ import {
 import type {BookingRow} from './tables';
 import {keepVisits} from './ticketLink';
 
-const LONG_SERIES = 1000;
-
 const slotEndpoints = implement(slotRoutes, {
   free: {unscoped: listInSteps},
   freeDays: ({scope, query}) => listFreeDays(scope, query),
   calendar: async ({scope, query}) => ({items: await listCalendar(scope, query)}),
-  async addSeries({scope, body}) {
-    const items = (await addSeries(scope, body)).map(staffSlot);
-    // Storing so long an answer for a retry is a step by itself.
-    if (items.length > LONG_SERIES) await scope.letOthersIn();
-    return {items};
-  },
+  addSeries: async ({scope, body}) => ({items: await scope.mapInTurns(await addSeries(scope, body), staffSlot)}),
   change: {
     current: byId(slotWithBooking),
     run: async ({scope, params, body}) => staffSlot(await changeSlot(scope, params.id, body)),

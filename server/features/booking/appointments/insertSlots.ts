@@ -44,13 +44,13 @@ export async function insertSlots(scope: Scope, queueId: string, added: readonly
   if (added.length === 0) return [];
   // Ids that follow each other fill a few pages of their index; random ones would each rewrite another.
   const idStart = randomUUID().slice(0, -PLACE_DIGITS);
-  const slots = added.map((slot, place): SlotRow => ({
-    ...slot,
+  const slots = await scope.mapInTurns(added, (slot, place): SlotRow => ({
     id: idStart + place.toString(16).padStart(PLACE_DIGITS, '0'),
     practiceId: scope.practice.id,
     queueId,
     state: 'free',
     expiresAt: slotExpiry(endOf(slot)),
+    ...slot,
   }));
   await inBatches(scope, slots, async batch => {
     const rows = batch.map(slot => ({...slot, kindIds: slot.kindIds && JSON.stringify(slot.kindIds)}));

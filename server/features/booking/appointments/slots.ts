@@ -133,7 +133,7 @@ export async function addSeries(scope: Scope, series: Series & {queueId: string}
   const slots = await insertSlots(
     scope,
     queueId,
-    plan.slots.map(slot => ({...slot, ...settings, evenIfClosed: closed.has(slot.day)})),
+    await scope.mapInTurns(plan.slots, slot => ({evenIfClosed: closed.has(slot.day), ...settings, ...slot})),
   );
   await offerEarlier(scope, slots);
   return slots;

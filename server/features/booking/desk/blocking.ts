@@ -12,7 +12,10 @@ export async function blockTime(scope: Scope, time: QueueTime, blocked: boolean)
   const slots = (await slotsDuring(scope, time)).filter(
     slot => slot.state === (blocked ? 'free' : 'cancelled') && endOf(slot) > scope.now,
   );
-  for (const {id} of slots) await changeSlot(scope, id, {state: blocked ? 'cancelled' : 'free'});
+  for (const {id} of slots) {
+    await scope.letOthersIn();
+    await changeSlot(scope, id, {state: blocked ? 'cancelled' : 'free'});
+  }
   return slots.length;
 }
 

@@ -14,5 +14,5 @@ export async function keepNumber(scope: Scope, holder: Holder, number: string, f
 export async function numbersOf(scope: Scope, ids: string[]): Promise<Map<string, string>> {
   if (ids.length === 0) return new Map();
   const rows = await scope.from('patientNumbers').selectAll().where('contactId', 'in', ids).execute();
-  return new Map(rows.map(row => [row.id, scope.open(row, 'number')]));
+  return new Map(await scope.mapInTurns(rows, row => [row.id, scope.open(row, 'number')] as const));
 }

@@ -54,8 +54,8 @@ export async function visitsOf(
     return likeness === 'other' ? [] : [{record, likeness}];
   }
   return {
-    tickets: tickets.flatMap(row => matches(row, ofTicket(scope, row))),
-    bookings: bookings.flatMap(row => matches(row, ofBooking(scope, row))),
+    tickets: (await scope.mapInTurns(tickets, row => matches(row, ofTicket(scope, row)))).flat(),
+    bookings: (await scope.mapInTurns(bookings, row => matches(row, ofBooking(scope, row)))).flat(),
   };
 }
 

@@ -14,9 +14,9 @@ export async function csvOf(
   days: readonly CountedDay[],
   language: StaffLanguage,
   pause: () => Promise<void>,
-): Promise<string> {
+): Promise<Buffer> {
   const weekday = new Intl.DateTimeFormat(language, {weekday: 'long', timeZone: 'UTC'});
-  let text = csvText([WORDS[language].statisticsHeadings]);
+  const parts = [Buffer.from(csvText([WORDS[language].statisticsHeadings]))];
   for (const {day, queueName, hours} of days) {
     await pause();
     const start = [day, weekday.format(new Date(day)), queueName];
@@ -32,7 +32,7 @@ export async function csvOf(
       counts.windows,
       counts.windowsHeld,
     ]);
-    text += csvText(rows, {bom: false});
+    parts.push(Buffer.from(csvText(rows, {bom: false})));
   }
-  return text;
+  return Buffer.concat(parts);
 }

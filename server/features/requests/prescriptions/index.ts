@@ -23,7 +23,7 @@ const asPrescription = (request: StaffRequest): StaffPrescription => ({
 });
 
 const list = async ({scope, caller}: Call): Promise<{items: StaffPrescription[]}> => ({
-  items: (await viewsOf(scope, await listRequests(scope, caller, ['prescription']))).map(asPrescription),
+  items: await scope.mapInTurns(await viewsOf(scope, await listRequests(scope, caller, ['prescription'])), asPrescription),
 });
 
 const current = async ({scope, caller, params}: Call & {params: {id: string}}): Promise<StaffPrescription> =>

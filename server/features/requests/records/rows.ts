@@ -69,9 +69,12 @@ export async function listRequests(
   caller: Patient | Staff,
   kinds: readonly InboxKind[],
 ): Promise<RequestRow[]> {
-  const rows = scope.from('requests').select(LISTED).where('kind', 'in', kinds);
-  if (caller.kind === 'staff')
-    return rows.where('deliverAt', '<=', scope.now).orderBy('deliverAt').orderBy('rev').execute();
+  const ofKinds = scope.from('requests').where('kind', 'in', kinds);
+  if (caller.kind === 'staff') {
+    const delivered = ofKinds.where('deliverAt', '<=', scope.now).orderBy('deliverAt').orderBy('rev');
+    return scope.fetchInTurns('requests', delivered, some => some.select(LISTED));
+  }
+  const rows = ofKinds.select(LISTED);
   const seen: RequestRow[] = await rows.where('deviceRef', '=', caller.deviceRef).execute();
   for (const id of (await linkedRecords(scope, caller.deviceRef)).keys()) {
     const linked = await rows.where('id', '=', id).executeTakeFirst();
