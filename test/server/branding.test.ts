@@ -1,3 +1,4 @@
+import {readFileSync} from 'node:fs';
 import {join} from 'node:path';
 import sharp from 'sharp';
 import {expect, test} from 'vitest';
@@ -159,6 +160,7 @@ test('what cannot be a logo is refused with its cause, and the old logo stays', 
   expect(await refusal(await plain(7100, 7100, 'red').png({compressionLevel: 1}).toBuffer())).toBe(
     '413 logo_too_many_pixels',
   );
+  expect(await refusal(readFileSync('test/fixtures/50-megapixels.avif'))).toBe('413 logo_too_many_pixels');
   expect(await refusal(Buffer.alloc(10 * 1024 * 1024 + 1))).toBe('413 too_large');
   expect((await served()).size).toEqual([384, 384]);
 });

@@ -7,7 +7,7 @@ import {UnusableFile} from './unusableFile';
 const MEGABYTE = 1024 * 1024;
 const BLOATED = 170 * MEGABYTE;
 /** A HEIC photo of the largest size fits. */
-const MOST_MEMORY = 700 * MEGABYTE;
+const MOST_MEMORY = 470 * MEGABYTE;
 
 setPriority(Math.max(getPriority(), Number(process.argv[2])));
 // These reach the whole process group, while the server still wants to finish its requests.
@@ -15,7 +15,7 @@ for (const signal of ['SIGINT', 'SIGTERM']) process.on(signal, () => {});
 
 // A small PDF can unpack to gigabytes, outside the heap and its limit, while this thread is too busy to notice.
 new Worker(
-  `setInterval(() => process.memoryUsage.rss() > ${MOST_MEMORY} && process.kill(process.pid, 'SIGKILL'), 50)`,
+  `setInterval(() => process.memoryUsage.rss() > ${MOST_MEMORY} && process.kill(process.pid, 'SIGKILL'), 10)`,
   {eval: true, execArgv: []},
 ).unref();
 

@@ -13,7 +13,8 @@ export const branding: Feature = {
       async unscoped({caller, body, query, write, services}) {
         const input = {file: body, crop: query.crop};
         const logo = await inFileWorker(caller.practiceId, 'logo', () => input).catch((error: unknown) => {
-          throw error instanceof UnusableFile ? new Refusal(brandingProblems.logo_no_picture) : error;
+          // The worker was ended for the memory or time that it took.
+          throw error instanceof UnusableFile ? new Refusal(brandingProblems.logo_too_many_pixels) : error;
         });
         if ('fault' in logo) throw new Refusal(brandingProblems[logo.fault]);
         return write(caller.practiceId, async scope => {

@@ -545,7 +545,7 @@ export const staffSettings: Words<typeof english> = {
       logo_heic:
         'Dieses Foto hat das Format HEIC, das wir nicht lesen können. Speichern Sie es als JPEG und wählen Sie diese Datei.',
       logo_no_picture: 'Diese Datei ist kein lesbares Bild. Wählen Sie ein SVG, PNG, JPEG oder WebP.',
-      logo_too_many_pixels: 'Dieses Bild hat über 50 Megapixel. Wählen Sie ein kleineres.',
+      logo_too_many_pixels: 'Dieses Bild hat zu viele Pixel. Wählen Sie ein kleineres.',
     },
     tooLarge: 'Diese Datei ist größer als 10 MB. Wählen Sie eine kleinere.',
   },

@@ -527,7 +527,7 @@ export const staffSettings = {
       logo_blank: 'This picture shows nothing. Choose another file, or another part of it.',
       logo_heic: 'This photo is in the HEIC format, which we cannot read. Save it as a JPEG and choose that.',
       logo_no_picture: 'This file is not a picture that we can read. Choose a PNG, JPEG or WebP.',
-      logo_too_many_pixels: 'This picture has over 50 megapixels. Choose a smaller one.',
+      logo_too_many_pixels: 'This picture has too many pixels. Choose a smaller one.',
     },
     tooLarge: 'This file is over 10 MB. Choose a smaller one.',
   },

@@ -541,7 +541,7 @@ export const staffSettings: Words<typeof english> = {
       logo_heic:
         'Cette photo est au format HEIC, que nous ne pouvons pas lire. Enregistrez-la en JPEG et choisissez ce fichier.',
       logo_no_picture: 'Ce fichier n’est pas une image lisible. Choisissez un PNG, JPEG ou WebP.',
-      logo_too_many_pixels: 'Cette image dépasse 50 mégapixels. Choisissez-en une plus petite.',
+      logo_too_many_pixels: 'Cette image a trop de pixels. Choisissez-en une plus petite.',
     },
     tooLarge: 'Ce fichier dépasse 10 Mo. Choisissez-en un plus petit.',
   },

@@ -538,7 +538,7 @@ export const staffSettings: Words<typeof english> = {
       logo_blank: 'Questa immagine è vuota. Scelga un altro file o un altro ritaglio.',
       logo_heic: 'Questa foto è nel formato HEIC, che non possiamo leggere. La salvi come JPEG e scelga quella.',
       logo_no_picture: 'Questo file non è un’immagine leggibile. Scelga un PNG, JPEG o WebP.',
-      logo_too_many_pixels: 'Questa immagine supera i 50 megapixel. Ne scelga una più piccola.',
+      logo_too_many_pixels: 'Questa immagine ha troppi pixel. Ne scelga una più piccola.',
     },
     tooLarge: 'Questo file supera i 10 MB. Ne scelga uno più piccolo.',
   },
