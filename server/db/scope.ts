@@ -45,14 +45,16 @@ export class Scope extends PracticeQueries {
     query: SelectQueryBuilder<Tables, Table, object>,
     columns: (query: SelectQueryBuilder<Tables, Table, object>) => SelectQueryBuilder<Tables, Table, Found>,
   ): Promise<Found[]> {
-    const first = (await columns(query).limit(eb => eb.lit(ROWS_AT_ONCE)).execute()) as Found[];
+    const first = (await columns(query)
+      .limit(eb => eb.lit(ROWS_AT_ONCE))
+      .execute()) as Found[];
     if (first.length < ROWS_AT_ONCE) return first;
     const ids = ((await query.select('id' as never).execute()) as {id: string}[]).map(({id}) => id);
     const rows = new Map(first.map(row => [row.id, row]));
     for (const missing = ids.filter(id => !rows.has(id)); missing.length > 0;) {
       await this.letOthersIn();
       // By id alone, since with the practice in the query SQLite may walk all its rows.
-      const some = (this.shared.selectFrom(table as 'cards').where('id', 'in', missing.splice(0, ROWS_AT_ONCE)));
+      const some = this.shared.selectFrom(table as 'cards').where('id', 'in', missing.splice(0, ROWS_AT_ONCE));
       for (const row of (await columns(some as never).execute()) as Found[]) rows.set(row.id, row);
     }
     this.reads.addRows([...rows.values()]);

@@ -81,7 +81,9 @@ async function sweepPractices(services: Services, ownersLast: TableName[], upTo:
     const {due, isAll} = await nextExpired(database.db, ownersLast as AnyPracticeTable[], upTo, failed);
     await forEachPractice(services, 'sweep', [...due.keys()], practiceId =>
       throttled(database, () =>
-        store.writeEach(practiceId, [...batchesOf(due.get(practiceId))], (scope, batch) => deleteExpired(scope, batch, upTo)),
+        store.writeEach(practiceId, [...batchesOf(due.get(practiceId))], (scope, batch) =>
+          deleteExpired(scope, batch, upTo),
+        ),
       ).catch((error: unknown) => {
         failed.push(practiceId);
         throw error;

@@ -78,7 +78,11 @@ export const undoSome = (file: Sqlite.Database, write: number): boolean =>
   file
     .transaction(() => {
       const latest = `select place from ${JOURNAL} where write = ? order by place desc limit ${ENTRIES_AT_ONCE.undone}`;
-      const undos = column<string>(file, `select undo from ${JOURNAL} where place in (${latest}) order by place desc`, write);
+      const undos = column<string>(
+        file,
+        `select undo from ${JOURNAL} where place in (${latest}) order by place desc`,
+        write,
+      );
       for (const undo of undos) {
         try {
           file.exec(undo);

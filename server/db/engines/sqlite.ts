@@ -245,7 +245,8 @@ export function openSqlite(dataDir: string, use: Use): Engine {
     },
   });
 
-  const longWrites = use === 'server' ? new SteppedWrites(file, turns, checkpoints, () => openForLongWrites(dataDir)) : undefined;
+  const longWrites =
+    use === 'server' ? new SteppedWrites(file, turns, checkpoints, () => openForLongWrites(dataDir)) : undefined;
 
   /** One that holds no part of an unfinished write. */
   async function wholeSnapshot(): Promise<SqliteDatabase> {

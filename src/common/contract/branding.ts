@@ -9,7 +9,10 @@ export const brandingProblems = problems({
   logo_blank: [400, 'The picture shows nothing'],
   logo_heic: [400, 'A HEIC photo cannot be a logo; send a PNG, JPEG or WebP'],
   logo_no_picture: [400, 'The file is not an SVG, PNG, JPEG, WebP, GIF, AVIF or TIFF picture, or it is damaged'],
-  logo_too_many_pixels: [413, `A logo can have at most ${LIMITS.logoPixels / 1e6} megapixels, and fewer as an AVIF or 16-bit PNG`],
+  logo_too_many_pixels: [
+    413,
+    `A logo can have at most ${LIMITS.logoPixels / 1e6} megapixels, and fewer as an AVIF or 16-bit PNG`,
+  ],
 });
 
 export const brandingRoutes = {

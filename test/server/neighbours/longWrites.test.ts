@@ -105,26 +105,32 @@ test.skipIf(onPostgres)('what a crash left of a long write is gone for the next 
   expect(found).toEqual([{name: 'Old'}]);
 });
 
-test.skipIf(onPostgres)('a long write that fills the disk is taken back, at the latest when there is room', async () => {
-  const {server, practice, rooms, write} = await openPractice({logsErrors: true});
-  const other = await server.createPractice();
-  const {db} = server.services.database;
-  const writing = write(async scope => {
-    await addRoom(scope, 'A');
-    await endStep(scope);
-    let isLocked = false;
-    void sql`pragma query_only = on`.execute(db).then(() => (isLocked = true));
-    await workUntil(scope, () => isLocked);
-    await sql`pragma max_page_count = 1`.execute(scope.shared);
-    await scope.update('rooms').set({name: 'x'.repeat(1e6)}).execute();
-  });
-  await expect(writing).rejects.toMatchObject({code: 'SQLITE_FULL'});
-  expect((await practice.admin.request('GET', '/rooms')).status).toBe(503);
-  expect((await other.admin.request('GET', '/rooms')).status).toBe(200);
+test.skipIf(onPostgres)(
+  'a long write that fills the disk is taken back, at the latest when there is room',
+  async () => {
+    const {server, practice, rooms, write} = await openPractice({logsErrors: true});
+    const other = await server.createPractice();
+    const {db} = server.services.database;
+    const writing = write(async scope => {
+      await addRoom(scope, 'A');
+      await endStep(scope);
+      let isLocked = false;
+      void sql`pragma query_only = on`.execute(db).then(() => (isLocked = true));
+      await workUntil(scope, () => isLocked);
+      await sql`pragma max_page_count = 1`.execute(scope.shared);
+      await scope
+        .update('rooms')
+        .set({name: 'x'.repeat(1e6)})
+        .execute();
+    });
+    await expect(writing).rejects.toMatchObject({code: 'SQLITE_FULL'});
+    expect((await practice.admin.request('GET', '/rooms')).status).toBe(503);
+    expect((await other.admin.request('GET', '/rooms')).status).toBe(200);
 
-  await sql`pragma query_only = off`.execute(db);
-  expect(await rooms()).toEqual([]);
-});
+    await sql`pragma query_only = off`.execute(db);
+    expect(await rooms()).toEqual([]);
+  },
+);
 
 test.skipIf(onPostgres)('a backup holds no part of a long write', async () => {
   const {server, write} = await openPractice();

@@ -19,10 +19,19 @@ interface Difference {
 type Find = (scope: Scope, after: Instant, upTo: Instant) => Promise<Difference[]>;
 
 /** Looks through a table that may be full, a stretch of time after another. */
-async function inStretches(scope: Scope, table: 'bookings' | 'calendarCopies', from: Instant, find: Find): Promise<Difference[]> {
+async function inStretches(
+  scope: Scope,
+  table: 'bookings' | 'calendarCopies',
+  from: Instant,
+  find: Find,
+): Promise<Difference[]> {
   const all: Difference[] = [];
   for (let after = from; after < Number.MAX_SAFE_INTEGER;) {
-    const ahead = scope.from(table as 'bookings').select('start').where('start', '>', after).orderBy('start');
+    const ahead = scope
+      .from(table as 'bookings')
+      .select('start')
+      .where('start', '>', after)
+      .orderBy('start');
     const upTo = (await ahead.limit(1).offset(ROWS_AT_ONCE).executeTakeFirst())?.start ?? Number.MAX_SAFE_INTEGER;
     for (const difference of await find(scope, after, upTo)) all.push(difference);
     after = upTo;
@@ -84,7 +93,12 @@ export const secondCalendar: Feature = {
   endpoints: implement(secondCalendarRoutes, {
     async list({scope}) {
       const isOn = scope.practice.keepsSecondCalendar;
-      const all = isOn ? [...(await inStretches(scope, 'bookings', scope.now, notEntered)), ...(await inStretches(scope, 'calendarCopies', scope.now - 31 * DAY, outOfDate))] : [];
+      const all = isOn
+        ? [
+            ...(await inStretches(scope, 'bookings', scope.now, notEntered)),
+            ...(await inStretches(scope, 'calendarCopies', scope.now - 31 * DAY, outOfDate)),
+          ]
+        : [];
       const items: Uncopied[] = [];
       for (const {id} of all.sort((a, b) => a.start - b.start).slice(0, LISTED)) items.push(await uncopied(scope, id));
       return {isOn, total: all.length, items};

@@ -144,8 +144,7 @@ export class DayEdit {
   async save(): Promise<void> {
     const {scope} = this;
     let steps = 0;
-    const pause = async (): Promise<void> =>
-      ++steps > MANY ? scope.letOthersIn() : undefined;
+    const pause = async (): Promise<void> => (++steps > MANY ? scope.letOthersIn() : undefined);
     await this.writeRooms();
     for (const {queue, changes} of this.queueChanges) {
       await scope.updateRow('queues', queue.id, {...changes, staffActedAt: scope.now});

@@ -14,9 +14,11 @@ async function searchTickets(scope: Scope, typed: string): Promise<BoardTicket[]
   await forecastLongQueues(scope);
   const today = await loadTodayAtDesk(scope);
   const isSought = searchForPatient(typed);
-  return (await scope.mapInTurns(today.tickets, row => boardTicket(today, scope, row)))
-    .filter(ticket => isSought({...ticket, name: ticket.patientName}))
-    .sort((a, b) => Number(isActive(b)) - Number(isActive(a)));
+  const found = await scope.mapInTurns(today.tickets, row => {
+    const ticket = boardTicket(today, scope, row);
+    return isSought({name: ticket.patientName, ...ticket}) ? [ticket] : [];
+  });
+  return found.flat().sort((a, b) => Number(isActive(b)) - Number(isActive(a)));
 }
 
 export const searchEndpoints = implement(searchRoutes, {

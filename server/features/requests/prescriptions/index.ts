@@ -23,7 +23,10 @@ const asPrescription = (request: StaffRequest): StaffPrescription => ({
 });
 
 const list = async ({scope, caller}: Call): Promise<{items: StaffPrescription[]}> => ({
-  items: await scope.mapInTurns(await viewsOf(scope, await listRequests(scope, caller, ['prescription'])), asPrescription),
+  items: await scope.mapInTurns(
+    await viewsOf(scope, await listRequests(scope, caller, ['prescription'])),
+    asPrescription,
+  ),
 });
 
 const current = async ({scope, caller, params}: Call & {params: {id: string}}): Promise<StaffPrescription> =>
