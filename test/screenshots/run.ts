@@ -1,6 +1,7 @@
 // npm run screenshots -- [NAME ...] [--size phone,desk] [--language de] [--dark] [--large-text] [--docs]
 import {parseArgs} from 'node:util';
 import {CATALOGUE, IN_TROUBLE} from '#test/support/catalogue';
+import {WORDS} from '#test/support/catalogue/stage';
 import {openCamera, SIZES} from './camera';
 import {drawDocsPictures} from './docsPictures';
 
@@ -18,11 +19,11 @@ async function main() {
   const {language, dark, 'large-text': largeText} = values;
   const all = [...new Map([...IN_TROUBLE, ...CATALOGUE].map(entry => [entry.name, entry])).values()];
   const wanted = new RegExp(positionals.join('|'), 'i');
-  const chosen = all.filter(({name}) => wanted.test(name));
+  const chosen = all.filter(({name}) => wanted.test(name)).filter(({area}) => area === 'patient' || WORDS[language]?.staff);
   const sizes = values.size?.split(',') ?? ['phone', 'tablet', 'desk', 'tv'];
   if (chosen.length === 0) throw new Error(`No scene matches. There are: ${all.map(({name}) => name).join(' ')}`);
   if (!sizes.every(size => size in SIZES)) throw new Error(`The sizes are: ${Object.keys(SIZES).join(', ')}`);
-  if (!['en', 'de'].includes(language)) throw new Error('The languages are: en, de');
+  if (!(language in WORDS)) throw new Error(`The languages are: ${Object.keys(WORDS).join(', ')}`);
 
   const camera = await openCamera();
   try {

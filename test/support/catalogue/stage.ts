@@ -6,7 +6,7 @@ import type {Entry} from '.';
 import type {practicesOn} from './practices';
 import type {Step} from './scene';
 
-const WORDS = {en: {...PATIENT_WORDS.en, staff: staffEn}, de: {...PATIENT_WORDS.de, staff: staffDe}};
+export const WORDS = {en: {...PATIENT_WORDS.en, staff: staffEn}, de: {...PATIENT_WORDS.de, staff: staffDe}, ar: PATIENT_WORDS.ar};
 
 /** What a screen needs before it can show its own title. */
 const FRAME = /^\/?(health|account|membership|practice|practices\/\w+)$/;
@@ -71,7 +71,7 @@ export async function stageIn(context: BrowserContext, practices: ReturnType<typ
 
   function named(key: string) {
     const text = key.split('.').reduce((words, part) => words[part], WORDS[language]);
-    return new RegExp(`^${text.replace(/[?.()]/g, '\\$&').replace(/\{\{.*?}}/g, '.*')}`);
+    return new RegExp(`^\u200f?${text.replace(/[?.()]/g, '\\$&').replace(/\{\{.*?}}/g, '.*')}`);
   }
 
   /** In the dialog on top, where one is open. */

@@ -12,19 +12,20 @@ import {useWhen} from '../shared/useWhen';
 
 const CannotTakePlace = latePart(() => import('./CannotTakePlace'));
 
-/** With whether the doctor is on time, and when to leave. */
+/** With whether the doctor is on time, and when to leave. Several go by their patients' names. */
 export function TodaysAppointments({onOpen}: {onOpen: () => void}): ReactElement | null {
   const t = useWords();
-  const rows = useMyBookings().data?.items.flatMap(({id, start, forecast}) =>
+  const todays = useMyBookings().data?.items.filter(({forecast}) => forecast) ?? [];
+  const rows = todays.flatMap(({id, name, start, forecast}) =>
     forecast ? (
-      <ListRow key={id} title={t('home.nextAppointment')} onPress={onOpen}>
+      <ListRow key={id} title={todays.length > 1 ? name : t('home.nextAppointment')} onPress={onOpen}>
         <BookingForecast {...{start, forecast}} />
       </ListRow>
     ) : (
       []
     ),
   );
-  return rows?.length ? <List>{rows}</List> : null;
+  return rows.length > 0 ? <List>{rows}</List> : null;
 }
 
 export function NextAppointment({onOpen}: {onOpen: () => void}): ReactElement | null {

@@ -56,12 +56,13 @@ export default function PracticeHome({navigation}: PatientScreenProps<'PracticeH
             <TodaysAppointments onOpen={showAppointments} />
             <NextAppointment onOpen={showAppointments} />
             <Correspondence />
-            <PatientCards ticket={ticket} />
+            <PatientCards ticket={ticket} only="news" />
           </>
         )}
         <Actions holdsTicket={ticket !== null} />
         {/* Beside a ticket, a queue's wait would read as the patient's own. */}
         {!ticket && <Queues onJoin={queueId => navigation.navigate('JoinQueue', {code, queueId})} />}
+        {withRest && <PatientCards ticket={ticket} only="reminders" />}
         {closed && <EmergencyNotice practice={practice} />}
       </Stack>
       {withRest && (

@@ -46,12 +46,9 @@ const LOOKS: Record<CardKind, Pick<MessageCardProps, 'icon' | 'tone'>> = {
   all_removed: {icon: 'x-circle', tone: 'error'},
 };
 
-const BESIDE_APPOINTMENTS: readonly CardKind[] = [
-  'all_removed',
-  'message',
-  'insurance_card',
-  'insurance_card_and_referral',
-];
+/** Every visit brings one, and it says nothing new. */
+const REMINDERS: readonly CardKind[] = ['insurance_card', 'insurance_card_and_referral'];
+const BESIDE_APPOINTMENTS: readonly CardKind[] = ['all_removed', 'message', ...REMINDERS];
 
 const DATED_TEXTS: Partial<Record<CardKind, PatientKey>> = {
   insurance_card: 'cards.forAppointment',
@@ -85,9 +82,11 @@ interface Props {
   withoutAdvice?: boolean;
   /** On My appointments, where a personal link leads: only what that screen does not say itself. */
   besideAppointments?: boolean;
+  /** Home shows the news above its actions, and the reminders of what to bring below. */
+  only?: 'news' | 'reminders';
 }
 
-export function PatientCards({ticket, withoutAdvice, besideAppointments}: Props): ReactElement | null {
+export function PatientCards({ticket, withoutAdvice, besideAppointments, only}: Props): ReactElement | null {
   const t = useWords();
   const when = useWhen();
   const {time} = useTimes();
@@ -98,7 +97,7 @@ export function PatientCards({ticket, withoutAdvice, besideAppointments}: Props)
   const copies = useLocalRecords(kept => kept.sent);
   // A device that has its own copy says so with it, and can send it again.
   const isToldByCopy = ({kind, refId}: Card): boolean => kind === 'expired' && copies.some(({id}) => id === refId);
-  const shown = cardsToShow(cards, ticket).filter(({card}) =>
+  const shown = cardsToShow(cards, ticket).filter(({card}) => !only || REMINDERS.includes(card.kind) === (only === 'reminders')).filter(({card}) =>
     besideAppointments
       ? BESIDE_APPOINTMENTS.includes(card.kind)
       : !(withoutAdvice && isAdvice(card.kind)) && !isToldByCopy(card),
