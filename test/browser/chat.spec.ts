@@ -199,6 +199,21 @@ test('a long chat opens at its end, with the emergency notice in view', async ({
   await expect(phone.getByText('The first')).toBeAttached();
 });
 
+test('the field grows with its text, and shrinks with it', async ({open, server}) => {
+  const {code} = await server.createPractice();
+  const {deviceId, post} = server.patient();
+  await post(`/practices/${code}/messages`, {patientName: 'Anna Berg', body: 'Hello'});
+  const phone = await open.phone(`/p/${code}/chat`, {deviceId});
+  const field = phone.getByRole('textbox', {name: 'Your message'});
+  const height = async () => (await field.boundingBox()).height;
+  const oneLine = await height();
+  await field.fill('One\nTwo\nThree');
+  await expect.poll(height).toBeGreaterThan(oneLine + 40);
+  expect(await field.evaluate(box => box.scrollHeight - box.clientHeight)).toBe(0);
+  await field.fill('One');
+  await expect.poll(height).toBe(oneLine);
+});
+
 test('an admin switches chat off, and staff edit the saved replies', async ({open, server}) => {
   const {code, admin} = await server.createPractice();
   const phone = await open.phone(`/p/${code}`);

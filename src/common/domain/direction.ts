@@ -9,6 +9,10 @@ export const isolated = (text: string): string => `\u2068${text}\u2069`;
 export const readFromTheRight = (text: string): string =>
   /^(?![\u0621-\u06d3\u200f])[^]*[\u0621-\u06d3\u2068]/.test(text) ? `\u200f${text}` : text;
 
+/** Only from a word's start, so that a link stays as it is. */
+const FIGURES =
+  /(^|[\s\u0621-\u06d3\u200f])((?:\+|\(\+?\d+\) ?)?\d+(?:[:.]\d+)*(?:(?:[ \u00a0–/-]| \/ | ?\(\d+\) ?)\d+(?:[:.]\d+)*)+)/g;
+
 /** From the right, `116 117` would show as `117 116`, and `8:00–12:00` as `12:00–8:00`. */
 export const withFiguresInOrder = (text: string): string =>
-  text.replace(/(?:\+|\b)\d+(?:[:.]\d+)*(?:(?:[ \u00a0–/-]| ?[(/)] ?)\d+(?:[:.]\d+)*)+/g, isolated);
+  text.replace(FIGURES, (_, before: string, figures: string) => before + isolated(figures));

@@ -60,7 +60,8 @@ export function Field({label, hint, error, optional, hideLabel, onLabelPress, ch
           {!hideLabel && (
             <Text variant="label" {...webProps({onClick: onLabelPress})}>
               {label}
-              {optional && <Text color="quiet">{suffix}</Text>}
+              {optional && ' '}
+              {optional && <Text color="quiet">{suffix.trim()}</Text>}
             </Text>
           )}
           {hint ? (

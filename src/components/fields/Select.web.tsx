@@ -2,16 +2,16 @@ import type {ComponentType, ReactElement, ReactNode} from 'react';
 // @ts-expect-error Only react-native-web has unstable_createElement.
 import {unstable_createElement, View} from 'react-native';
 import {useWords} from '#common/i18n';
-import {space} from '#common/theme';
+import {space, useTheme} from '#common/theme';
 import {Icon} from '#components/ui/Icon';
 import {useBoxStyles} from './boxStyles';
 import {Field} from './Field';
 import type {SelectProps} from './Select';
 
-const createElement = unstable_createElement as (tag: string, props: object) => ReactElement;
+const createElement = unstable_createElement as (tag: string, props: object, options: object) => ReactElement;
 
 const BrowserSelect: ComponentType<Record<string, unknown> & {children: ReactNode}> = props =>
-  createElement('select', props);
+  createElement('select', props, {writingDirection: useTheme().direction});
 
 /** The browser's own list: it has type-ahead, and on a phone the system's picker. */
 export function Select<Value>({options, value, onChange, ref, ...field}: SelectProps<Value>): ReactElement {

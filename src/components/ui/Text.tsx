@@ -59,6 +59,7 @@ export function Text({
         styles[variant],
         {color: textColor(theme, color)},
         (theme.direction === 'rtl' || lang !== undefined) && styles.atStart,
+        theme.direction === 'rtl' && styles.joined,
         bold && styles.bold,
         center && styles.center,
         style,
@@ -75,6 +76,8 @@ const useStyles = makeStyles(({type, direction}) => ({
   base: {flexShrink: 1, minWidth: 0, maxWidth: '100%', fontVariant: ['tabular-nums']},
   // At the page's start, whatever the text's own script. A phone swaps left and right by itself.
   atStart: {textAlign: direction === 'rtl' && Platform.OS === 'web' ? 'right' : 'left'},
+  // Arabic letters join, and spacing breaks the joins.
+  joined: {letterSpacing: 0},
   bold: {fontWeight: '600'},
   center: {textAlign: 'center'},
 }));
