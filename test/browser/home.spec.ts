@@ -44,16 +44,26 @@ test('with five queues, the first screen holds the appointment, the actions and 
 });
 
 test("a ticket, a family's appointments and an answer leave Book on the first screen", async ({open, server}) => {
-  const {id, code, admin, queueId, addSlots, book} = await openCalendar(server, {name: 'Gemeinschaftspraxis am Stadtpark'});
+  const {id, code, admin, queueId, addSlots, book} = await openCalendar(server, {
+    name: 'Gemeinschaftspraxis am Stadtpark',
+  });
   const [first, second] = await addSlots({from: '2027-02-01', startTime: '10:00', endTime: '11:00'});
   const {device} = await book(first);
   await book(second, {name: 'Can Yılmaz'}, device);
   await device.post('/tickets', {queueId, patientName: 'Ayşe Yılmaz'});
-  const request = await device.post('/prescriptions', {practiceId: id, patientName: 'Ayşe Yılmaz', medication: 'Ramipril'});
+  const request = await device.post('/prescriptions', {
+    practiceId: id,
+    patientName: 'Ayşe Yılmaz',
+    medication: 'Ramipril',
+  });
   await admin.patch(`/prescriptions/${request.id}`, {state: 'ready', pickup: 'e_prescription'});
   await server.catchUp();
 
-  const page = await open.phone(`/p/${code}`, {deviceId: device.deviceId, locale: 'de-DE', viewport: {width: 390, height: 844}});
+  const page = await open.phone(`/p/${code}`, {
+    deviceId: device.deviceId,
+    locale: 'de-DE',
+    viewport: {width: 390, height: 844},
+  });
   await expect(page.getByText('Bitte bringen Sie').first()).toBeVisible();
   for (const part of ['Meine Wartezeit', /^Can Yılmaz/, 'Anfrage ansehen', 'Termin buchen'])
     await expect(button(page, part)).toBeInViewport({ratio: 1});

@@ -19,7 +19,9 @@ async function main() {
   const {language, dark, 'large-text': largeText} = values;
   const all = [...new Map([...IN_TROUBLE, ...CATALOGUE].map(entry => [entry.name, entry])).values()];
   const wanted = new RegExp(positionals.join('|'), 'i');
-  const chosen = all.filter(({name}) => wanted.test(name)).filter(({area}) => area === 'patient' || WORDS[language]?.staff);
+  const chosen = all
+    .filter(({name}) => wanted.test(name))
+    .filter(({area}) => area === 'patient' || WORDS[language]?.staff);
   const sizes = values.size?.split(',') ?? ['phone', 'tablet', 'desk', 'tv'];
   if (chosen.length === 0) throw new Error(`No scene matches. There are: ${all.map(({name}) => name).join(' ')}`);
   if (!sizes.every(size => size in SIZES)) throw new Error(`The sizes are: ${Object.keys(SIZES).join(', ')}`);

@@ -6,7 +6,11 @@ import type {Entry} from '.';
 import type {practicesOn} from './practices';
 import type {Step} from './scene';
 
-export const WORDS = {en: {...PATIENT_WORDS.en, staff: staffEn}, de: {...PATIENT_WORDS.de, staff: staffDe}, ar: PATIENT_WORDS.ar};
+export const WORDS = {
+  en: {...PATIENT_WORDS.en, staff: staffEn},
+  de: {...PATIENT_WORDS.de, staff: staffDe},
+  ar: PATIENT_WORDS.ar,
+};
 
 /** What a screen needs before it can show its own title. */
 const FRAME = /^\/?(health|account|membership|practice|practices\/\w+)$/;

@@ -9,14 +9,16 @@ import {Card} from '#components/ui/Card';
 import {Note} from '#components/ui/Note';
 import {Row} from '#components/ui/Row';
 import {Stack} from '#components/ui/Stack';
+import {Status} from '#components/ui/Status';
 import {Text} from '#components/ui/Text';
-import {HoldUpNotice} from '../shared/HoldUp';
+import {useHoldUp} from '../shared/HoldUp';
 import {MyTicket} from '../shared/MyTicket';
 
 /** A waiting ticket in a few lines, which leaves the actions on the first screen. */
 export function OwnTicket({ticket, onOpen}: {ticket: CurrentTicket; onOpen: () => void}): ReactElement {
   const t = useWords();
   const {time} = useTimes();
+  const holdUp = useHoldUp()(ticket);
   if (ticket.state !== 'waiting') return <MyTicket {...{ticket, onOpen}} />;
   const {turnAt} = headlineFor(ticket, ticket.forecast);
   return (
@@ -34,7 +36,7 @@ export function OwnTicket({ticket, onOpen}: {ticket: CurrentTicket; onOpen: () =
         <Text variant="heading">{placeSentence(t, ticket)}</Text>
         {turnAt && <Text>{t('wait.turnAt', {time: time(turnAt)})}</Text>}
       </Stack>
-      <HoldUpNotice queue={ticket} />
+      {holdUp ? <Status plain tone="warning" icon="pause-circle" label={holdUp} /> : null}
       <Button small label={t('wait.title')} onPress={onOpen} />
     </Card>
   );

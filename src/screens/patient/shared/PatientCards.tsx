@@ -97,11 +97,13 @@ export function PatientCards({ticket, withoutAdvice, besideAppointments, only}: 
   const copies = useLocalRecords(kept => kept.sent);
   // A device that has its own copy says so with it, and can send it again.
   const isToldByCopy = ({kind, refId}: Card): boolean => kind === 'expired' && copies.some(({id}) => id === refId);
-  const shown = cardsToShow(cards, ticket).filter(({card}) => !only || REMINDERS.includes(card.kind) === (only === 'reminders')).filter(({card}) =>
-    besideAppointments
-      ? BESIDE_APPOINTMENTS.includes(card.kind)
-      : !(withoutAdvice && isAdvice(card.kind)) && !isToldByCopy(card),
-  );
+  const shown = cardsToShow(cards, ticket)
+    .filter(({card}) => !only || REMINDERS.includes(card.kind) === (only === 'reminders'))
+    .filter(({card}) =>
+      besideAppointments
+        ? BESIDE_APPOINTMENTS.includes(card.kind)
+        : !(withoutAdvice && isAdvice(card.kind)) && !isToldByCopy(card),
+    );
   if (shown.length === 0) return null;
 
   const actionsFor = ({kind, refId}: Card): Partial<Record<CardType, MessageCardProps['action']>> => ({
