@@ -17,11 +17,12 @@ const NAMES: [language: Language, firstNames: string, surnames: string][] = [
   ['de', 'Birgit Jens Emma Günter Katrin Ole Ursula', 'Lorenz Martens Nissen Otto Reimers Seidel'],
   ['fr', 'Amélie Hugo Chloé Benoît Inès', 'Rousseau Lefèvre Girard Moreau Faure Blanc'],
   ['en', 'Daniel Grace Oliver Priya Sam', 'Okafor Bennett Walsh Nair Hughes Clarke'],
+  ['ar', 'ليلى عمر سلمى يوسف نور', 'حداد منصور خليل صالح حمدان ناصر'],
 ];
 
 const nth = <Item>(items: Item[], place: number): Item => items[place % items.length] as Item;
 
-/** No name comes twice among the first 270. */
+/** No name comes twice among the first 300. */
 export function* people(): Generator<Person, never> {
   for (let round = 0; ; round++) {
     for (const [language, firstNames, surnames] of NAMES)
