@@ -24,8 +24,10 @@ export async function refuseBeyondShare(scope: Scope, sourceRef: string, adding:
   const isOwn = await isOwnNetwork(scope, sourceRef);
   if (!isOwn) await refuseBlocked(scope, sourceRef);
   const share = isOwn ? WAITING_ROOM_SHARE : SHARE;
+  // Most sources have sent nothing yet, and one look is much cheaper than counting each measure.
+  const isNew = (await scope.rowsWhere('origins', 'sourceRef', sourceRef)).length === 0;
   for (const [measure, added] of Object.entries(adding) as [keyof Share, number][]) {
-    if (added > 0 && (await HELD[measure](scope, sourceRef)) + added > share[measure]) {
+    if (added > 0 && (isNew ? 0 : await HELD[measure](scope, sourceRef)) + added > share[measure]) {
       throw refusalWithPhone(scope, ticketProblems.address_limit);
     }
   }

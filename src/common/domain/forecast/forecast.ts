@@ -205,8 +205,8 @@ function playForward(input: ForecastInput, share?: number): QueueForecast & {sil
       likely: at(likely),
       latest: at(Math.max(latest, SHORTEST_WINDOW_MINUTES)),
       vague,
-      ...departure(vague ? null : at(minutesToLeave(arriveBy, earliest, party)), party),
       reason: reasonFor(at(likely), {id: party.id, personsAhead}, dueAt(party, now), circumstances),
+      ...departure(vague ? null : at(minutesToLeave(arriveBy, earliest, party)), party),
     };
   }
 

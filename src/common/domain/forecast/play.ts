@@ -170,10 +170,9 @@ export function minutesAt(calls: Int16Array, shares: readonly number[]): number[
 /** The mean minute of the earliest `share` of the runs, rounded up. It is steadier than any one of these few runs. */
 export function meanOfEarliest(calls: Int16Array, share: number): number {
   const runs = share * calls.length;
-  const minutes = minutesAt(
-    calls,
-    Array.from({length: Math.ceil(runs)}, (_, rank) => rank / calls.length),
-  );
+  const shares: number[] = [];
+  for (let rank = 0; rank < runs; rank++) shares.push(rank / calls.length);
+  const minutes = minutesAt(calls, shares);
   const first = minutes[0] ?? 0;
   return first + Math.ceil(sum(minutes.map((minute, rank) => (minute - first) * Math.min(1, runs - rank))) / runs);
 }
