@@ -1,3 +1,4 @@
+import {pushRoutes} from '#common/contract/push';
 import {pairTv, practiceWith} from '#test/support/board';
 import {expect, expectAccessible, test} from '#test/support/browser';
 import {conversation} from '#test/support/chatScreens';
@@ -107,13 +108,19 @@ test.describe('where only a tap brings sound and a wake lock', () => {
   test('a reloaded My wait asks for one, takes any, and then rings', async ({open, server}) => {
     const practice = await practiceWithQueue(server, 0);
     const {deviceId, path} = await ticketFor(server, practice);
-    const page = await open.phone('/health', {deviceId});
+    const page = await open.phone('/health', {deviceId, serviceWorkers: 'block'});
     const webKit = await imitateWebKit(page);
+    // The tap comes before the page knows whether it can get pushes.
+    let answerOffer: () => void;
+    const tapped = new Promise<void>(resolve => (answerOffer = resolve));
+    await page.route(`**${pushRoutes.offer.path}`, route => tapped.then(() => route.continue()));
     await page.goto(path);
     await expect(button(page, 'Turn sound on')).toBeVisible();
     await expectAccessible(page);
     await heading(page, 'My wait').tap();
     await expect(button(page, 'Turn sound on')).toBeHidden();
+    answerOffer();
+    await expect(page.getByText('Keep this page open')).toBeVisible();
     expect(await webKit.got()).toMatchObject({notes: 0, locks: 1});
 
     await webKit.interrupt();

@@ -46,7 +46,9 @@ function KeepOpen({recordId}: Props): ReactElement | null {
   const mustStayOpen = ringing !== 'on' && ringing !== 'unknown';
   const contact = useContact(recordId).data;
   useEffect(() => void checkPushStatus(), []);
-  useEffect(() => (ringing === 'on' ? undefined : keepAwake()), [ringing]);
+  // A lock that a tap has brought must outlast the other changes of status: WebKit would not grant it again.
+  const rings = ringing === 'on';
+  useEffect(() => (rings ? undefined : keepAwake()), [rings]);
 
   if (!mustStayOpen) return null;
   if (contact?.bySms && !contact.stopped) {
