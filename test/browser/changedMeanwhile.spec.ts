@@ -49,7 +49,7 @@ async function edit(
 
   // A change that this desk has not heard of is found by the server, and the saved value can be kept.
   await input.fill(mine);
-  hold();
+  await hold(page);
   await write(admin, stored, {[typed.name]: first});
   await button(page, save).click();
   await expect(clash).toContainText(new RegExp(`Saved now.*${first}.*Yours.*${mine}`));
@@ -90,7 +90,7 @@ async function edit(
 
 async function press({page, admin, stored, hold, release}: Desk, change: Pressing) {
   await change.open?.(page);
-  hold();
+  await hold(page);
   await admin.patch(stored.path, change.meanwhile);
   const before = await read(admin, stored);
   const [refusal] = await Promise.all([nextWrite(page), change.press(page)]);

@@ -21,7 +21,7 @@ test('an open Decline dialog replaces a colleague’s Ready only when asked to, 
   await page.goto('/staff/prescriptions');
   await button(page, 'Decline').click();
   await textbox(page, /^In your own words/).fill('Erst zur Kontrolle');
-  hold();
+  await hold(page);
   await admin.patch(path, {state: 'ready', pickup: 'paper'});
   await inDialog(page, 'Decline').click();
   await expect(clashOn(page)).toContainText(/Paper, at the desk.*Erst zur Kontrolle/s);
@@ -119,7 +119,7 @@ test('closed days join a colleague’s, also through Undo, and a colleague’s l
   await page.goto('/staff/settings/booking');
   const remove = button(page, /^Remove: .*10 March/);
   await expect(remove).toBeVisible();
-  hold();
+  await hold(page);
   await store(10, 11, 12);
   await remove.click();
   await expect.poll(stored).toMatchObject({closedDays: days(11, 12)});

@@ -25,6 +25,7 @@ test('staff ask for the card, decline with a reason, undo and copy', async ({ope
   const status = phone.getByRole('article').getByRole('status');
   await button(desk, 'Card first').click();
   await expect(status).toContainText('Please bring your insurance card to the practice first.');
+  await expect(button(desk, 'Card first')).toBeHidden();
 
   await button(desk, 'Decline').click();
   await desk.getByRole('radio', {name: 'It is too early for a new prescription.'}).click();

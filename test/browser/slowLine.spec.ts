@@ -83,7 +83,7 @@ test('a second step for a patient counts, though neither the answer nor the boar
   const stateOfAnna = async () => (await admin.get(`/tickets/${tickets[0].id}`)).state;
   await desk.page.goto('/staff/board');
   await desk.standsStill();
-  updates.hold();
+  await updates.hold(desk.page);
   const release = await holdAnswers(desk.page, /tickets\/[^/]+$/);
   await desk.quickly('A01', 'In room');
   await expect.poll(stateOfAnna).toBe('in_room');
@@ -101,7 +101,7 @@ test('a setting that is chosen twice before the first answer ends with the secon
   await page.goto('/staff/settings/booking');
   const horizon = page.getByRole('combobox').filter({hasText: '365 days'});
   await expect(horizon).toBeVisible();
-  updates.hold();
+  await updates.hold(page);
   const release = await holdAnswers(page, /\/practice$/);
   for (const label of ['14 days', '28 days']) await horizon.selectOption({label});
   await release();

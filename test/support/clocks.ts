@@ -1,36 +1,10 @@
 import type {BrowserContext, Page} from '@playwright/test';
 import {SECOND} from '#common/domain/time';
+import {makeRequestsHoldable, withoutRequests} from './heldRequests';
 import type {TestServer} from './server';
 
 /** Within this time, the app looks for what has expired. */
 const ONE_ROUND = 3 * SECOND;
-
-/** Runs in the page. `holdRequests()` settles once none is on its way, and keeps new ones back until `letRequestsGo()`. */
-function makeRequestsHoldable() {
-  const {send} = XMLHttpRequest.prototype;
-  const onTheirWay = new Set<Promise<unknown>>();
-  let held: (() => void)[] | undefined;
-  XMLHttpRequest.prototype.send = function (body) {
-    const start = () => {
-      if (this.readyState !== this.OPENED) return;
-      const end = new Promise(resolve => this.addEventListener('loadend', resolve)).then(() => onTheirWay.delete(end));
-      onTheirWay.add(end);
-      send.call(this, body);
-    };
-    if (held) held.push(start);
-    else start();
-  };
-  Object.assign(window, {
-    async holdRequests() {
-      held = [];
-      await Promise.all(onTheirWay);
-    },
-    letRequestsGo() {
-      for (const start of held) start();
-      held = undefined;
-    },
-  });
-}
 
 /**
  * Playwright installs its clock at first use. Under a running app, the date would read 1970 for a moment and the
@@ -47,16 +21,15 @@ export async function settleClock(context: BrowserContext, movable: boolean) {
  * Moves the server's clock and those of the given browsers together. Every answer tells the app how far apart the two
  * are, so one that arrived between the moves would make it count the time twice, or not at all.
  */
-export async function letTimePass(server: TestServer, pages: Page[], milliseconds: number) {
-  for (const page of pages) await page.evaluate('holdRequests()');
-  server.clock.advance(milliseconds);
-  for (const page of pages) {
-    await page.clock.setSystemTime((await page.evaluate(() => Date.now())) + milliseconds - ONE_ROUND);
-    await page.clock.runFor(ONE_ROUND);
-  }
-  await server.catchUp();
-  for (const page of pages) await page.evaluate('letRequestsGo()');
-}
+export const letTimePass = (server: TestServer, pages: Page[], milliseconds: number) =>
+  withoutRequests(pages, async () => {
+    server.clock.advance(milliseconds);
+    for (const page of pages) {
+      await page.clock.setSystemTime((await page.evaluate(() => Date.now())) + milliseconds - ONE_ROUND);
+      await page.clock.runFor(ONE_ROUND);
+    }
+    await server.catchUp();
+  });
 
 /** Stops a page's timers until `resume`. `pauseAt` alone throws once a slow machine has let its instant go by. */
 export async function stopClock(page: Page) {

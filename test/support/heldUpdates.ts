@@ -1,8 +1,10 @@
-import type {BrowserContext} from '@playwright/test';
+import type {BrowserContext, Page} from '@playwright/test';
+import {makeRequestsHoldable, withoutRequests} from './heldRequests';
 
 /** Lets a test hold live updates back, so that a colleague's change is one that this browser has not seen yet. */
 export async function holdableUpdates(context: BrowserContext) {
   let held: (() => void)[] | undefined;
+  await context.addInitScript(makeRequestsHoldable);
   await context.routeWebSocket('**/live', socket => {
     socket.connectToServer().onMessage(text => {
       const deliver = () => socket.send(text);
@@ -11,7 +13,8 @@ export async function holdableUpdates(context: BrowserContext) {
     });
   });
   return {
-    hold: () => void (held = []),
+    /** A read that is still on its way would bring the change too. */
+    hold: (page: Page) => withoutRequests([page], () => (held = [])),
     release() {
       for (const deliver of held ?? []) deliver();
       held = undefined;
