@@ -9,7 +9,8 @@ service cloud.firestore {
     }
 
     function worksAt(practiceId) {
-      return request.auth.token.get('practiceId', '') == practiceId;
+      return request.auth.token.get('practiceId', '') == practiceId
+        && exists(/databases/$(database)/documents/practices/$(request.auth.token.practiceId)/staff/$(request.auth.uid));
     }
 
     function isDevice() {

@@ -106,6 +106,18 @@ function refuseUnsafe({host, publicUrl, trustProxy, tls, smtpUrl}: Config): void
   }
 }
 
+/** The driver would reach another machine in the clear, unless it is told otherwise. */
+function withTlsElsewhere(databaseUrl: string, env: Env): string {
+  if (!URL.canParse(databaseUrl)) return databaseUrl;
+  const {hostname, search, searchParams} = new URL(databaseUrl);
+  const host = searchParams.get('host') ?? (hostname || env.PGHOST || 'localhost');
+  const isSocket = /^(\/|%2f)/i.test(host);
+  const hasChosen = searchParams.has('sslmode') || searchParams.has('ssl') || env.PGSSLMODE;
+  return isLoopback(host) || isSocket || hasChosen
+    ? databaseUrl
+    : `${databaseUrl}${search ? '&' : '?'}sslmode=verify-full`;
+}
+
 export function readConfig(env: Env): Config {
   const given = readSettings(env, SETTINGS);
   const {TLS_CERT_FILE: certFile, TLS_KEY_FILE: keyFile} = given;
@@ -122,7 +134,7 @@ export function readConfig(env: Env): Config {
     port: Number(given.PORT ?? 3000),
     dataDir,
     backupDir: given.BACKUP_DIR === 'off' ? undefined : resolve(given.BACKUP_DIR ?? join(dataDir, 'backups')),
-    databaseUrl: given.DATABASE_URL,
+    databaseUrl: given.DATABASE_URL && withTlsElsewhere(given.DATABASE_URL, env),
     masterKeyFile: resolve(given.MASTER_KEY_FILE ?? join(folders.config, 'master.key')),
     smtpUrl: given.SMTP_URL,
     mailFrom:

@@ -5,6 +5,7 @@ import {route} from './route';
 /** Where the mirror keeps things. `firestore.rules` names the same paths. */
 export const MIRROR_PATHS = {
   queues: (practiceId: string): string => `practices/${practiceId}/queues`,
+  staff: (practiceId: string, uid: string): string => `practices/${practiceId}/staff/${uid}`,
   ticket: (ticketId: string): string => `tickets/${ticketId}`,
   messages: (practiceId: string, deviceRef: string): string => `threads/${practiceId}_${deviceRef}/messages`,
 };

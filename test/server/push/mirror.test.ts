@@ -156,6 +156,18 @@ describe.skipIf(NO_EMULATOR)(NO_EMULATOR ?? "in Google's emulator", {timeout: 30
     await collections().toEqual([]);
   });
 
+  test('removed staff are refused while their token still lasts', async () => {
+    const {id, admin, addStaff, document, firestoreOf} = await mirrored();
+    const colleague = await addStaff();
+    const {firestore, uid} = await firestoreOf(colleague);
+    const read = () => getDocs(collection(firestore, `practices/${id}/queues`));
+    await document(`practices/${id}/staff/${uid}`).toBeDefined();
+    expect((await read()).size).toBe(1);
+    await admin.delete(`/members/${colleague.memberId}`);
+    await document(`practices/${id}/staff/${uid}`).toBeUndefined();
+    await expect(read()).rejects.toMatchObject({code: 'permission-denied'});
+  });
+
   test('the rules give a device its own documents, staff those of their practice, and nobody a write', async () => {
     const {server, project, id, queueId, admin, join, write, document, firestoreOf} = await mirrored();
     const [anna, ben] = [await join('Anna'), await join('Ben')];

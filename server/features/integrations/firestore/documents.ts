@@ -4,6 +4,7 @@ import type {Services} from '#server/core/services';
 import type {Scope} from '#server/db/scope';
 import {practiceView} from '#server/features/practice';
 import {boardTicket, loadTodayAtDesk, patientTicket, staffQueue} from '#server/features/queue';
+import {staffUidOf} from './users';
 
 /**
  * All that Firestore gets of a practice: numbers, states and ids. `version` moves with anything that the API would
@@ -17,6 +18,11 @@ export async function documentsOf(scope: Scope, services: Services): Promise<Doc
     const version = services.keys.hash('mirror', JSON.stringify([fields, shown])).slice(0, 12);
     documents.set(path, {...fields, practiceId, version, rev: scope.rev});
   };
+
+  // The rules look these up, so that a removal does not wait for the end of a token.
+  for (const {accountId, joined} of await scope.allRows('members')) {
+    if (joined) add(MIRROR_PATHS.staff(practiceId, staffUidOf(accountId)), {}, null);
+  }
 
   const today = await loadTodayAtDesk(scope);
   const practice = {...(await practiceView(scope, services)), queues: []};

@@ -8,7 +8,7 @@ import type {Services} from '#server/core/services';
 import {Mirror} from './mirror';
 import {deleteUnneededUsers, uidOf} from './users';
 
-/** Firebase's own sessions never end. This is also how long removed staff could go on reading the mirror's numbers. */
+/** Firebase's own sessions never end. */
 const SESSION_LASTS = 15 * MINUTE;
 
 const mirrorOf = perServer(services => {

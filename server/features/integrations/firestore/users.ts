@@ -9,8 +9,10 @@ import {withoutRecords} from '#server/db/withoutRecords';
 const STAFF = 'staff-';
 const DEVICE_REF = /^[0-9a-f]{32}$/;
 
+export const staffUidOf = (accountId: string): string => STAFF + accountId;
+
 export const uidOf = (caller: Patient | Staff): string =>
-  caller.kind === 'patient' ? caller.deviceRef : STAFF + caller.accountId;
+  caller.kind === 'patient' ? caller.deviceRef : staffUidOf(caller.accountId);
 
 /** Users that we did not name belong to something else in the project, and stay. */
 async function unneeded(services: Services, uids: string[]): Promise<string[]> {
@@ -20,7 +22,7 @@ async function unneeded(services: Services, uids: string[]): Promise<string[]> {
   const existing = new Set(accountIds.length > 0 ? (await accounts.execute()).map(({id}) => id) : []);
   const deviceRefs = uids.filter(uid => DEVICE_REF.test(uid));
   return [
-    ...accountIds.filter(id => !existing.has(id)).map(id => STAFF + id),
+    ...accountIds.filter(id => !existing.has(id)).map(staffUidOf),
     ...(await withoutRecords(services, db, deviceRefs)),
   ];
 }

@@ -83,7 +83,7 @@ export const staffGdt: Words<typeof english> = {
         'Die Anbindung folgt dem GDT-Standard. Sie wurde mit keinem Herstellerprodukt erprobt; machen Sie daher zuerst den Test.',
       folder: '1. Ordner wählen',
       folderHint:
-        'Legen Sie einen Ordner wie C:\\GDT oder einen auf einem Netzlaufwerk an und wählen Sie ihn aus oder ziehen Sie ihn hierher. Systemordner, etwa unter Programme und ProgramData, lehnt der Browser ab.',
+        'Legen Sie einen Ordner wie C:\\GDT oder einen auf einem Netzlaufwerk an und wählen Sie ihn aus oder ziehen Sie ihn hierher. Systemordner, etwa unter Programme und ProgramData, lehnt der Browser ab. Abgelegte PDFs bleiben dort unverschlüsselt liegen: Schützen Sie den Ordner wie Ihre Akten.',
       noFolders:
         'Dieser Browser kann keinen Ordner beobachten; Chrome und Edge am Computer können es. Hier können Sie die Dateien hereinziehen und herunterladen.',
       folderName: 'Ordner: {{name}}',

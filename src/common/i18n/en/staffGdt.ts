@@ -73,7 +73,7 @@ export const staffGdt = {
       untried: 'This follows the GDT standard. It has not been tried with any vendor’s product, so run the test first.',
       folder: '1. Choose the folder',
       folderHint:
-        'Make a folder such as C:\\GDT or one on a network drive, and choose it or drop it here. Browsers refuse system folders, such as those under Program Files and ProgramData.',
+        'Make a folder such as C:\\GDT or one on a network drive, and choose it or drop it here. Browsers refuse system folders, such as those under Program Files and ProgramData. Filed PDFs stay there unencrypted, so protect the folder like your records.',
       noFolders:
         'This browser cannot watch a folder; Chrome and Edge on a computer can. Here you can drop and download the files.',
       folderName: 'Folder: {{name}}',

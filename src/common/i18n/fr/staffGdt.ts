@@ -78,7 +78,7 @@ export const staffGdt: Words<typeof english> = {
         'La liaison suit la norme GDT. Elle n’a été essayée avec aucun produit d’éditeur : faites d’abord le test.',
       folder: '1. Choisir le dossier',
       folderHint:
-        'Créez un dossier tel que C:\\GDT ou sur un lecteur réseau, puis choisissez-le ou déposez-le ici. Le navigateur refuse les dossiers système, comme ceux de Program Files et ProgramData.',
+        'Créez un dossier tel que C:\\GDT ou sur un lecteur réseau, puis choisissez-le ou déposez-le ici. Le navigateur refuse les dossiers système, comme ceux de Program Files et ProgramData. Les PDF classés y restent sans chiffrement : protégez ce dossier comme ceux de vos patients.',
       noFolders:
         'Ce navigateur ne peut pas surveiller un dossier ; Chrome et Edge sur ordinateur le peuvent. Ici, vous pouvez déposer et télécharger les fichiers.',
       folderName: 'Dossier : {{name}}',

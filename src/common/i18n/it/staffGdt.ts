@@ -74,7 +74,7 @@ export const staffGdt: Words<typeof english> = {
         'Il collegamento segue lo standard GDT. Non è stato provato con nessun prodotto in commercio: esegua prima la prova.',
       folder: '1. Scegliere la cartella',
       folderHint:
-        'Crei una cartella come C:\\GDT o su un’unità di rete, poi la scelga o la trascini qui. Il browser rifiuta le cartelle di sistema, come quelle in Programmi e ProgramData.',
+        'Crei una cartella come C:\\GDT o su un’unità di rete, poi la scelga o la trascini qui. Il browser rifiuta le cartelle di sistema, come quelle in Programmi e ProgramData. I PDF archiviati vi restano non cifrati: protegga la cartella come le cartelle cliniche.',
       noFolders:
         'Questo browser non può sorvegliare una cartella; Chrome ed Edge su computer sì. Qui può trascinare e scaricare i file.',
       folderName: 'Cartella: {{name}}',
