@@ -3,7 +3,8 @@ import {createReadStream} from 'node:fs';
 import {open, rename, rm} from 'node:fs/promises';
 import {createInterface} from 'node:readline';
 import {setImmediate as letRequestsIn} from 'node:timers/promises';
-import {gunzipSync, gzipSync} from 'node:zlib';
+import {promisify} from 'node:util';
+import {gunzipSync, gzip} from 'node:zlib';
 import type {Instant} from '#common/domain/time';
 import {decrypt, encrypt, KEY_BYTES} from '#server/adapters/crypto/seal';
 import {unwrapKey, wrapKey} from '#server/adapters/crypto/serverKeys';
@@ -36,8 +37,8 @@ export async function writeArchive(
   const handle = await open(draft, 'w', 0o600).catch(refuse);
   const append = (text: string): Promise<void> => handle.appendFile(`${text}\n`).catch(refuse);
   let line = 0;
-  const add = (part: Part): Promise<void> =>
-    append(encrypt(key, String(line++), gzipSync(JSON.stringify(part))).toString('base64'));
+  const add = async (part: Part): Promise<void> =>
+    append(encrypt(key, String(line++), await promisify(gzip)(JSON.stringify(part))).toString('base64'));
   try {
     await append(`${MAGIC} ${wrapKey(master, MAGIC, key)}`);
     await fill(add);

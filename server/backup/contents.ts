@@ -35,6 +35,8 @@ export async function* lastingRows(
 ): AsyncGenerator<{table: string; rows: StoredRow[]}> {
   const beyond = now + RETENTION + LEEWAY;
   const bookings = anyTable(db).selectFrom('bookings').where('expiresAt', '>', beyond);
+  // Noted as the bookings go by, which is before these are needed. A query would list them anew for each page.
+  const devicesWithBookings = new Set<unknown>();
   for (const table of catalog.all) {
     const rule = backupRuleOf(table);
     if (rule === 'never' || (withoutBookings && (rule || catalog.ofDevice.has(table)))) continue;
@@ -43,8 +45,6 @@ export async function* lastingRows(
       .selectFrom(table as string)
       .selectAll();
     let lasting = catalog.expiring.has(table) ? everything.where('expiresAt', '>', beyond) : everything;
-    if (rule === 'while its device has a booking')
-      lasting = lasting.where('deviceRef', 'in', bookings.select('deviceRef'));
     if (rule === 'with its booking' || rule === 'with its contact') {
       // Not `in`, for which SQLite lists every booking anew for each page.
       const owner = `${table}.${rule === 'with its booking' ? 'bookingId' : 'contactId'}`;
@@ -69,7 +69,9 @@ export async function* lastingRows(
         .offset(atOnce - 1)
         .executeTakeFirst();
       const range = lasting.where('id', '>', after).orderBy('id');
-      const rows = await (last ? range.where('id', '<=', last.id) : range).execute();
+      let rows = await (last ? range.where('id', '<=', last.id) : range).execute();
+      if (table === 'bookings') for (const {deviceRef} of rows) devicesWithBookings.add(deviceRef);
+      if (rule === 'while its device has a booking') rows = rows.filter(row => devicesWithBookings.has(row.deviceRef));
       if (rows.length > 0) yield {table, rows: converted(rows, types, TO_FILE)};
       if (!last) break;
       after = last.id;

@@ -4,7 +4,7 @@ import {pragmaInThread} from './sqliteFile';
 
 /** In pages. Moving more than this from the log to the file at once would hold requests up. */
 export const LONGEST_LOG = 4000;
-const LOOK_AGAIN = 200;
+const LOOK_AGAIN = 500;
 const CHECKPOINT = 'wal_checkpoint(passive)';
 
 interface Progress {
