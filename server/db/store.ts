@@ -29,8 +29,8 @@ export interface Transaction {
   inPractice: <T>(practiceId: string, work: (scope: Scope) => Promise<T>) => Promise<T>;
 }
 
-/** In milliseconds. */
-const LONGEST_BATCH = 15;
+/** In milliseconds. A usual list is over within its first batch. */
+const LONGEST_BATCH = {first: 20, later: 8};
 
 type Work<T> = (transaction: Transaction) => Promise<T>;
 /** Gives a write its connection, and commits it. */
@@ -131,7 +131,8 @@ export class Store extends EventEmitter<Signals> {
   ): Promise<void> {
     const batchFrom = (first: number): Promise<number> =>
       this.write(practiceId, async scope => {
-        const endsAt = this.database.locksRows ? Infinity : performance.now() + LONGEST_BATCH;
+        const longest = this.database.locksRows ? Infinity : LONGEST_BATCH[first === 0 ? 'first' : 'later'];
+        const endsAt = performance.now() + longest;
         let next = first;
         do await work(scope, items[next++] as Item);
         while (next < items.length && performance.now() < endsAt);

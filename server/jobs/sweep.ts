@@ -13,7 +13,7 @@ import {forEachPractice} from './eachPractice';
 import {throttled} from '#server/db/throttled';
 
 const ROWS_READ_AT_ONCE = 2000;
-const MOST_ROWS_IN_A_STEP = 50;
+const MOST_ROWS_IN_A_STEP = 25;
 /** In milliseconds. Steps go by time, since one stored answer can be as large as thousands of others. */
 const LONGEST_STEP = 3;
 

@@ -32,7 +32,9 @@ function asItHappened(ticket: TicketRow): TicketRow {
 
 /** The days that still exist only as tickets, the earliest first. */
 export async function openDays(scope: Scope, isMeant: (ticket: TicketRow) => boolean = () => true): Promise<OpenDay[]> {
-  const rows = [...(await scope.expired('tickets').selectAll().execute()), ...(await storedTickets(scope))];
+  // Forked, since rows that have expired would mark the result as out of date.
+  const expired = await scope.fork().fetchInTurns('tickets', scope.expired('tickets'), some => some.selectAll());
+  const rows = [...expired, ...(await storedTickets(scope))];
   const days = [...new Set(rows.map(({day}) => day))].sort();
   if (days.length === 0) return [];
   const kept = await scope.from('queueDays').select(['queueId', 'day']).where('day', 'in', days).execute();
@@ -48,6 +50,7 @@ export async function openDays(scope: Scope, isMeant: (ticket: TicketRow) => boo
 }
 
 async function keep(scope: Scope, {queue, day, tickets}: OpenDay): Promise<void> {
+  await scope.letOthersIn();
   const {timeZone} = scope.practice;
   const {from, until} = queueDaySpan(day, timeZone);
   const lesson = learnFromDay({

@@ -9,8 +9,8 @@ import {nextNumber, retireNumbers} from './numbers';
 
 /** Tickets that are swept this late may be today's under a wrong clock, and their slips in somebody's hand. */
 export async function retireLongExpired(scope: Scope): Promise<void> {
-  const expired = scope.expired('tickets').selectAll();
-  await retireNumbers(scope, await expired.where('expiresAt', '<', scope.now - DAY).execute());
+  const expired = scope.expired('tickets').where('expiresAt', '<', scope.now - DAY);
+  await retireNumbers(scope, await scope.fetchInTurns('tickets', expired, some => some.selectAll()));
 }
 
 /** Whoever joined under a clock that was ahead comes onto today's board, behind those who had joined before. */
