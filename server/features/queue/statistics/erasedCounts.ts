@@ -49,10 +49,14 @@ async function addCounts(scope: Scope, open: OpenDay): Promise<void> {
 }
 
 /** A backup holds no ticket, so it gets what erasing them would leave behind: their sums and their numbers. */
-export const tracesOfTickets = async (scope: Scope): Promise<Record<string, object[]>> => ({
-  erasedCounts: (await openDays(scope)).map(open => countsOf(scope, open)),
-  retiredNumbers: retiredNumbersOf(await storedTickets(scope)),
-});
+export async function tracesOfTickets(scope: Scope): Promise<Record<string, object[]>> {
+  const erasedCounts: object[] = [];
+  for (const open of await openDays(scope)) {
+    await scope.letOthersIn();
+    erasedCounts.push(countsOf(scope, open));
+  }
+  return {erasedCounts, retiredNumbers: retiredNumbersOf(await storedTickets(scope))};
+}
 
 export async function countErasedTickets(scope: Scope, ticketIds: readonly string[]): Promise<void> {
   for (const open of await openDays(scope, ({id}) => ticketIds.includes(id))) await addCounts(scope, open);
