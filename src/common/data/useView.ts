@@ -6,8 +6,8 @@ import type {Identity} from '#common/client/identity';
 import {nextMoment} from '#common/client/live/transport';
 import {applyUpdate, queryClient} from '#common/client/views/cache';
 import {noteFreshness} from '#common/client/views/freshness';
-import type {Snapshot} from '#common/client/views/snapshot';
-import {watch} from '#common/client/views/subscriptions';
+import {shownOf, type Snapshot} from '#common/client/views/snapshot';
+import {isFollowed, watch} from '#common/client/views/subscriptions';
 import {addressOf, type Input, type Route} from '#common/contract/route';
 import {problemText} from './problemText';
 
@@ -53,7 +53,9 @@ export function useView<I extends Identity, R extends Route & {method: 'GET'}>(
     {
       queryKey: [identity, address],
       queryFn: () => fetchSnapshot(identity, route, input as Input<R>),
+      select: shownOf,
       enabled: input !== null,
+      refetchOnMount: () => !(address && isFollowed(identity, address)),
       meta: {live, memoryOnly},
       ...(memoryOnly && {gcTime: 0}),
     },
@@ -65,7 +67,7 @@ export function useView<I extends Identity, R extends Route & {method: 'GET'}>(
   const problem = data?.problem ?? (error ? asApiProblem(error) : undefined);
   return {
     data: data?.view as AnswerFor<I, R> | undefined,
-    fromDisk: data?.receivedAt === 0,
+    fromDisk: data?.fromDisk === true,
     problem,
     errorText: problem && problemText(problem),
     retry: () => void refetch(),

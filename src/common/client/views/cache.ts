@@ -1,15 +1,25 @@
 import {notifyManager, QueryClient} from '@tanstack/react-query';
+import {shallow} from 'zustand/shallow';
 import {MINUTE} from '#common/domain/time';
 import {ApiProblem} from '../ApiProblem';
 import {serverNow} from '../connection';
 import type {Identity} from '../identity';
 import {nextMoment, type Update} from '../live/transport';
-import {newer, withoutExpired, type Snapshot} from './snapshot';
+import {newer, withoutExpired, type Shown, type Snapshot} from './snapshot';
 
 export type ViewKey = [identity: Identity, address: string];
 
 // A timer, the default, is slowed to a crawl in a background tab, which is where a call arrives.
 notifyManager.setScheduler(queueMicrotask);
+
+/**
+ * Every write to the cache passes this hook, so a slow GET can no more replace a newer view than a live update can.
+ * So does what a screen selects: a view that comes again unchanged draws nothing.
+ */
+function kept(held: unknown, incoming: Snapshot | Shown): unknown {
+  if ('receivedAt' in incoming) return newer(held as Snapshot | undefined, incoming);
+  return shallow(held, incoming) ? held : incoming;
+}
 
 export const queryClient = new QueryClient({
   defaultOptions: {
@@ -18,8 +28,7 @@ export const queryClient = new QueryClient({
       networkMode: 'always',
       refetchOnWindowFocus: false,
       gcTime: 10 * MINUTE,
-      // Every write to the cache passes this hook, so a slow GET can no more replace a newer view than a live update can.
-      structuralSharing: (held, incoming) => newer(held as Snapshot | undefined, incoming as Snapshot),
+      structuralSharing: (held, incoming) => kept(held, incoming as Snapshot | Shown),
     },
   },
 });

@@ -11,6 +11,11 @@ export interface Snapshot {
   receivedAt: number;
 }
 
+/** The part of a snapshot that a screen draws. */
+export type Shown = Pick<Snapshot, 'view' | 'problem'> & {fromDisk: boolean};
+
+export const shownOf = ({view, problem, receivedAt}: Snapshot): Shown => ({view, problem, fromDisk: receivedAt === 0});
+
 type Parts = Record<string, unknown>;
 
 const hasParts = (value: unknown): value is Parts => typeof value === 'object' && value !== null;

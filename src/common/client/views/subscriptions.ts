@@ -17,6 +17,10 @@ const watched = new Map<string, Watched>();
 
 export const isLive = (identity: Identity): boolean => transports.get(identity)?.connected ?? false;
 
+/** Whether a screen already hears of each change to this view. */
+export const isFollowed = (identity: Identity, topic: string): boolean =>
+  isLive(identity) && watched.has(`${identity} ${topic}`);
+
 export const wakeTransports = (): void => transports.forEach(transport => transport.wake());
 
 function listen(identity: Identity, topic: string): () => void {
