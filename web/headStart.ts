@@ -3,13 +3,21 @@
 import type {Reply} from '#common/client/call';
 import type {Practice} from '#common/contract/practices';
 import {HEADERS} from '#common/contract/route';
-import {LANGUAGES, pickLanguage} from '#common/domain/languages';
+import {LANGUAGES, pickLanguage, staffLanguageFor} from '#common/domain/languages';
 import {readPracticeCode} from '#common/domain/practice/practiceCode';
-import {PATIENT_BUNDLES} from '#common/i18n/bundles';
+import {LATE_BUNDLES, PATIENT_BUNDLES, STAFF_BUNDLES} from '#common/i18n/bundles';
 import {deviceLanguages} from '#common/platform/device/locale';
 
 // Whoever has chosen another language has been here before, and holds its words already.
-PATIENT_BUNDLES[pickLanguage(deviceLanguages(), LANGUAGES) ?? 'en']().catch(() => {});
+const language = pickLanguage(deviceLanguages(), LANGUAGES) ?? 'en';
+const wanted: Promise<unknown>[] = [PATIENT_BUNDLES[language]()];
+if (location.pathname.startsWith('/staff'))
+  wanted.push(
+    import('#screens/staff/StaffNavigator'),
+    LATE_BUNDLES[language](),
+    STAFF_BUNDLES[staffLanguageFor(language)](),
+  );
+Promise.all(wanted).catch(() => {});
 
 async function lookUp(): Promise<(Reply<Practice> & {code: string; clockOffset: number}) | null> {
   const code = readPracticeCode(location.pathname);

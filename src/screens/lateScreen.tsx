@@ -6,7 +6,7 @@ import {LoadingScreen} from '#components/screen/LoadingScreen';
 import {NotDownloaded} from './NotDownloaded';
 
 type Import<Props> = () => Promise<{default: ComponentType<Props>}>;
-type Late<Props> = ComponentType<Props> & {load: () => Promise<unknown>};
+export type Late<Props> = ComponentType<Props> & {load: () => Promise<unknown>};
 
 /**
  * A screen whose code and words load when it is first shown. Not `lazy`: React holds a fallback for at least 300 ms, also where

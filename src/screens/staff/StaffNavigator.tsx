@@ -1,14 +1,15 @@
-import {useIsFocused} from '@react-navigation/native';
+import {getFocusedRouteNameFromRoute, useIsFocused, useRoute} from '@react-navigation/native';
 import {useEffect, useState, type ReactElement} from 'react';
 import {StyleSheet} from 'react-native';
-import {GestureHandlerRootView} from 'react-native-gesture-handler';
 // So that stored drafts end with the sign-in on any page.
 import '#common/data/staff/drafts';
 import {chosenLanguage} from '#common/data/startData';
 import {showLanguage, useWords} from '#common/i18n';
+import {GestureRoot} from '#common/platform/input/gestures';
 import {Failed} from '#components/screen/Failed';
 import {Loading} from '#components/screen/Loading';
 import {StaffGate} from './StaffGate';
+import {STAFF_TABS} from './staffScreens';
 
 /** Everything under /staff. A patient's start never loads this file. */
 export default function StaffNavigator(): ReactElement {
@@ -24,13 +25,16 @@ export default function StaffNavigator(): ReactElement {
     );
     return () => void showLanguage(chosenLanguage(), false).catch(() => {});
   }, [focused, tries]);
+  // The tab's code loads while the server is asked who is signed in.
+  const tab = getFocusedRouteNameFromRoute(useRoute()) ?? 'Board';
+  useEffect(() => void STAFF_TABS[tab as keyof typeof STAFF_TABS]?.screen.load(), [tab]);
 
   if (words === 'failed') return <Failed text={t('problems.network')} onRetry={() => setTries(tries + 1)} />;
   if (words === 'loading') return <Loading />;
   return (
-    <GestureHandlerRootView style={styles.fill}>
+    <GestureRoot style={styles.fill}>
       <StaffGate />
-    </GestureHandlerRootView>
+    </GestureRoot>
   );
 }
 

@@ -1,17 +1,15 @@
-import {createBottomTabNavigator} from '@react-navigation/bottom-tabs';
-import {useIsFocused} from '@react-navigation/native';
-import {memo, type ComponentType, type ReactElement, type ReactNode} from 'react';
-import {Platform, StyleSheet, View, type ViewStyle} from 'react-native';
+import {memo, type ComponentType, type ReactElement} from 'react';
 import {SafeAreaInsetsContext, useSafeAreaInsets} from 'react-native-safe-area-context';
 import type {StaffRoutes} from '#common/routes';
 import {useLayout} from '#common/theme';
 import {ErrorBoundary} from '#components/screen/ErrorBoundary';
+import {createTabs} from './createTabs';
 import {SettingsNavigator} from './SettingsNavigator';
 import {TAB_ICONS} from './shared/places';
 import {STAFF_TABS} from './staffScreens';
 import {StaffTabBar, type TabEntry} from './StaffTabBar';
 
-const Tabs = createBottomTabNavigator<StaffRoutes>();
+const Tabs = createTabs<StaffRoutes>();
 
 const TABS = (Object.keys(TAB_ICONS) as (keyof StaffRoutes)[]).map(
   name =>
@@ -19,17 +17,6 @@ const TABS = (Object.keys(TAB_ICONS) as (keyof StaffRoutes)[]).map(
       screen: ComponentType;
     },
 );
-
-// A browser only stacks the tabs that were left behind, where the keyboard would still reach them.
-const BEHIND = Platform.select({web: {visibility: 'hidden'}}) as ViewStyle | undefined;
-
-function Scene({children}: {children: ReactNode}): ReactElement {
-  return (
-    <View style={[StyleSheet.absoluteFill, !useIsFocused() && BEHIND]}>
-      <ErrorBoundary>{children}</ErrorBoundary>
-    </View>
-  );
-}
 
 export const StaffTabs = memo(function StaffTabs(): ReactElement {
   const wide = useLayout() === 'wide';
@@ -42,7 +29,7 @@ export const StaffTabs = memo(function StaffTabs(): ReactElement {
       screenLayout={({children}) => (
         // The bar has taken the inset on its side.
         <SafeAreaInsetsContext value={{...insets, ...(wide ? {left: 0} : {bottom: 0})}}>
-          <Scene>{children}</Scene>
+          <ErrorBoundary>{children}</ErrorBoundary>
         </SafeAreaInsetsContext>
       )}
     >

@@ -2,10 +2,10 @@ import type {ComponentType} from 'react';
 import {usePatientsToPhone} from '#common/data/staff/bookingCancellations';
 import {useChatTab, useInboxTab, usePrescriptionsTab, type TabCounts} from '#common/data/staff/deskInbox';
 import type {SettingsRoutes, SettingsScreenProps, StaffRoutes, StaffTabProps} from '#common/routes';
-import {lateScreen} from '#screens/lateScreen';
+import {lateScreen, type Late} from '#screens/lateScreen';
 
 export interface StaffTab<Name extends keyof StaffRoutes> {
-  screen: ComponentType<StaffTabProps<Name>>;
+  screen: Late<StaffTabProps<Name>>;
   /** The number on the tab. Runs for as long as the staff screens are open, whichever tab shows. */
   useBadge?: () => number | TabCounts;
 }
