@@ -409,3 +409,24 @@ test("a room's tile names who is in it, and else who was called last", async ({s
   await admin.patch(`/tickets/${tickets[0].id}`, {state: 'in_room'});
   await expect(button(page, 'Raum 1 A01 Anna')).toBeVisible();
 });
+
+test('Finished today draws only the rows in view, and Tab and search reach the others', async ({server, open}) => {
+  const {admin, token, queueId} = await practiceWith(server);
+  for (let number = 1; number <= 40; number++) {
+    const {id} = await admin.post('/tickets', {queueId, patientName: `Gast ${number}`});
+    await admin.post(`/queues/${queueId}/call-next`);
+    await admin.patch(`/tickets/${id}`, {state: 'done'});
+    server.clock.advance(1);
+  }
+  const page = await open.desk('/staff/board', {token});
+  await page.getByTestId('done-A40').focus();
+  await expect(page.getByTestId('done-A01')).toHaveCount(0);
+  for (let number = 39; number >= 1; number--) {
+    const next = page.getByTestId(`done-A${String(number).padStart(2, '0')}`);
+    await next.waitFor();
+    await page.keyboard.press('Tab');
+    await expect(next).toBeFocused();
+  }
+  await page.getByPlaceholder('Search name or number').fill('Gast 38');
+  await expect(page.getByTestId('done-A38')).toBeInViewport();
+});

@@ -59,3 +59,27 @@ test('a starter form is copied, published, filled in, read, copied and saved', a
   const [saved] = await Promise.all([desk.waitForEvent('download'), button(desk, 'Save as PDF').click()]);
   expect((await readPdf(readFileSync(await saved.path()))).text).toContain('<b>Anything else?</b> <script>no</script>');
 });
+
+test('the editor draws only the questions in view, and Save goes to a fault that is out of view', async ({
+  open,
+  server,
+}) => {
+  const {admin} = await server.createPractice();
+  const fields = Array.from({length: 40}, (_, index) => ({
+    key: `q${index}`,
+    label: `Frage ${index + 1}`,
+    type: 'text',
+  }));
+  const form = await admin.post('/forms', {title: 'Anamnese', fields});
+  const desk = await open.desk(`/staff/settings/forms/${form.id}`, {token: admin.token});
+  const question = (number: number) => desk.getByRole('textbox', {name: `Question ${number}`, exact: true});
+  await question(1).fill('');
+  await expect(question(40)).toHaveCount(0);
+  await button(desk, 'Add a question').click();
+  await question(41).fill('Allergien');
+  await expect(question(40)).toHaveValue('Frage 40');
+  await expect(question(1)).toHaveCount(0);
+  await button(desk, 'Save').click();
+  await expect(question(1)).toBeFocused();
+  await expect(question(1)).toBeInViewport();
+});

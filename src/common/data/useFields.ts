@@ -1,4 +1,4 @@
-import {useState} from 'react';
+import {useRef, useState} from 'react';
 import type * as z from 'zod/mini';
 import {check, type FieldProblem} from '#common/contract/problems';
 import {fieldProblemText} from './problemText';
@@ -49,14 +49,23 @@ const fieldOf = (path: string): string => path.split('.')[0] ?? '';
 export function useFieldProblems(): FieldProblems {
   const [problems, setProblems] = useState<Record<string, FieldProblem>>({});
   const [controls] = useState(() => new Map<string, Focusable | null>());
+  /** Problems whose field is not drawn yet, as in a long list. The first to come takes the focus. */
+  const awaited = useRef<Record<string, FieldProblem>>({});
   return {
     at: path => ({
       error: problems[path] && fieldProblemText(problems[path]),
-      ref: control => void controls.set(path, control),
+      ref(control) {
+        controls.set(path, control);
+        if (!control || !awaited.current[path] || !problems[path]) return;
+        awaited.current = {};
+        control.focus();
+      },
     }),
     show(fields = {}) {
       setProblems(fields);
-      [...controls].find(([path, control]) => control && path in fields)?.[1]?.focus();
+      const first = [...controls].find(([path, control]) => control && path in fields)?.[1];
+      awaited.current = first ? {} : fields;
+      first?.focus();
     },
     clear: names =>
       setProblems(before =>

@@ -1,5 +1,5 @@
 import {createContext, use, useMemo, type ReactElement, type ReactNode} from 'react';
-import {StyleSheet, useColorScheme, useWindowDimensions, type ViewStyle} from 'react-native';
+import {StyleSheet, useColorScheme, useWindowDimensions, type TextStyle, type ViewStyle} from 'react-native';
 import type {Direction} from '#common/domain/direction';
 import {DEFAULT_BRAND_COLOR} from '#common/domain/practice/brandColor';
 import {colorsFor, type Colors, type Scheme} from './colors';
@@ -68,6 +68,16 @@ export function makeStyles<Styles extends StyleSheet.NamedStyles<Styles>>(
   };
   return function useStyles(): Styles {
     return stylesFor(useTheme());
+  };
+}
+
+/** A style for each of a few values, built once. A browser takes much longer over a style that is written inline. */
+export function styleByValue<Value>(build: (value: Value) => TextStyle): (value: Value) => TextStyle {
+  const built = new Map<Value, TextStyle>();
+  return value => {
+    const style = built.get(value) ?? StyleSheet.create({style: build(value)}).style;
+    built.set(value, style);
+    return style;
   };
 }
 

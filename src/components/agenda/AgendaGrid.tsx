@@ -9,7 +9,6 @@ import {makeStyles, useLayout, useTheme} from '#common/theme';
 import {useScroller} from '#components/board/useScroller';
 import {useTextScale} from '#components/staff/useTextScale';
 import {Note} from '#components/ui/Note';
-import {useInSlices} from '#components/ui/useInSlices';
 import {Backdrop, hoursWidth} from './Backdrop';
 import {Column} from './Column';
 import {changesTime, type AgendaColumn, type Proposal} from './columns';
@@ -42,7 +41,6 @@ const ROOMY_COLUMN = 220;
 const BELOW_THE_MORNING = 12;
 const THUMB = 44;
 const LEAD_MINUTES = 30;
-const COLUMNS_A_FRAME = 2;
 
 /** The calendar to scale: a column for each doctor or day, and every minute equally high. */
 export function AgendaGrid({columns, now, zoom, canMove, showing, above, onPress, onMove}: Props): ReactElement {
@@ -53,8 +51,8 @@ export function AgendaGrid({columns, now, zoom, canMove, showing, above, onPress
   const byTouch = useTheme().size.small >= THUMB;
   const window = useWindowDimensions();
   const [titleHeight, setTitleHeight] = useState(THUMB);
-  const [frameHeight, setFrameHeight] = useState(window.height - AROUND_THE_GRID);
-  const height = frameHeight - titleHeight - BELOW_THE_MORNING;
+  const [frameHeight, setFrameHeight] = useState<number>();
+  const height = (frameHeight ?? window.height - AROUND_THE_GRID) - titleHeight - BELOW_THE_MORNING;
   const narrow = wide && window.width / columns.length < ROOMY_COLUMN;
   const [textScale, probe] = useTextScale();
   const scale = useMemo(
@@ -104,7 +102,8 @@ export function AgendaGrid({columns, now, zoom, canMove, showing, above, onPress
   const ofInterest = proposal && !isDragging() ? proposal.start : showing;
   useEffect(() => void (ofInterest && width > 0 && bringIntoView(ofInterest)), [ofInterest, width]);
 
-  const drawn = useInSlices(columns, COLUMNS_A_FRAME);
+  // Drawn to a guessed scale, every booking would be drawn twice.
+  const isMeasured = width > 0 && (!wide || frameHeight !== undefined);
   const withTabStop = columns.find(column => stopsOf(column, now).length > 0);
   const day = (
     <ScrollView {...scrolling} stickyHeaderIndices={[1]} keyboardShouldPersistTaps="handled">
@@ -125,8 +124,8 @@ export function AgendaGrid({columns, now, zoom, canMove, showing, above, onPress
         <Backdrop {...{columns, scale, now}} />
         <GestureDetector gesture={gesture} touchAction="manipulation">
           <View collapsable={false} style={styles.columns} onLayout={event => setWidth(event.nativeEvent.layout.width)}>
-            {columns.map((column, index) =>
-              index < drawn.length ? (
+            {isMeasured &&
+              columns.map(column => (
                 <Column
                   key={column.key}
                   {...{column, scale, now, narrow, aim, onKey}}
@@ -135,10 +134,7 @@ export function AgendaGrid({columns, now, zoom, canMove, showing, above, onPress
                   onPress={press}
                   onLeave={() => !isDragging() && propose(undefined)}
                 />
-              ) : (
-                <View key={column.key} style={styles.columns} />
-              ),
-            )}
+              ))}
             {proposal && <Ghost {...{proposal, columns, scale}} />}
           </View>
         </GestureDetector>

@@ -76,6 +76,53 @@ function Hovering({listId}: {listId: string}): ReactElement | null {
   );
 }
 
+interface LiftedProps {
+  top: number;
+  height: number;
+  edges: SharedValue<number[]>;
+  pressedAt: SharedValue<Press>;
+  pointerY: SharedValue<number>;
+  offset: SharedValue<number>;
+  /** The pointer is not over this list. */
+  isAway: boolean;
+  children: ReactNode;
+}
+
+/** The dragged row's copy, the place that it left, and the line where it would land. */
+function Lifted({top, height, edges, pressedAt, pointerY, offset, isAway, children}: LiftedProps): ReactElement {
+  const styles = useStyles();
+  const following = useAnimatedStyle(() => {
+    const lowest = (edges.value.at(-1) ?? 0) - height;
+    return {
+      transform: [
+        {translateY: Math.max(0, Math.min(top + travelled(pressedAt.value, pointerY.value, offset.value), lowest))},
+      ],
+    };
+  });
+  const landing = useAnimatedStyle(() => ({
+    transform: [
+      {
+        translateY:
+          edges.value[
+            nearestGap(edges.value, pressedAt.value.y + travelled(pressedAt.value, pointerY.value, offset.value))
+          ] ?? 0,
+      },
+    ],
+  }));
+
+  return (
+    <View aria-hidden pointerEvents="none" style={styles.above}>
+      <View style={[styles.hole, {top, height}]} />
+      <View style={isAway && styles.hidden}>
+        <Animated.View testID="lifted" style={[styles.lifted, following]}>
+          {children}
+        </Animated.View>
+        <Animated.View style={[styles.line, landing]} />
+      </View>
+    </View>
+  );
+}
+
 /** One gesture for the whole list. A copy of the row follows the pointer and a line shows where it lands: no row moves. */
 export function DragList({
   id,
@@ -183,30 +230,6 @@ export function DragList({
     };
   }, [lifted]);
 
-  const following = useAnimatedStyle(() => {
-    const lowest = (edges.value.at(-1) ?? 0) - (lifted?.height ?? 0);
-    return {
-      transform: [
-        {
-          translateY: Math.max(
-            0,
-            Math.min((lifted?.top ?? 0) + travelled(pressedAt.value, pointerY.value, offset.value), lowest),
-          ),
-        },
-      ],
-    };
-  });
-  const landing = useAnimatedStyle(() => ({
-    transform: [
-      {
-        translateY:
-          edges.value[
-            nearestGap(edges.value, pressedAt.value.y + travelled(pressedAt.value, pointerY.value, offset.value))
-          ] ?? 0,
-      },
-    ],
-  }));
-
   const rows = (
     <View collapsable={false}>
       <VirtualRows
@@ -225,15 +248,9 @@ export function DragList({
         {byGrip ? <View testID="grips" collapsable={false} style={styles.grips} /> : rows}
       </GestureDetector>
       {lifted && (
-        <View aria-hidden pointerEvents="none" style={styles.above}>
-          <View style={[styles.hole, {top: lifted.top, height: lifted.height}]} />
-          <View style={isAway && styles.hidden}>
-            <Animated.View testID="lifted" style={[styles.lifted, following]}>
-              {drawLifted(lifted.index)}
-            </Animated.View>
-            <Animated.View style={[styles.line, landing]} />
-          </View>
-        </View>
+        <Lifted {...lifted} {...{edges, pressedAt, pointerY, offset, isAway}}>
+          {drawLifted(lifted.index)}
+        </Lifted>
       )}
       <Hovering listId={id} />
     </View>

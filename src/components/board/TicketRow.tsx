@@ -34,6 +34,7 @@ interface Props {
 }
 
 export const GRIP_WIDTH = 36;
+export const USUAL_HEIGHT: Record<RowWidth, number> = {narrow: 41, medium: 46, wide: 36};
 
 export const rowId = (ticketId: string): string => `ticket-${ticketId}`;
 
@@ -62,6 +63,21 @@ export const TicketRow = memo(function TicketRow({ticket, events, width, tabStop
       )}
     </>
   );
+  const isStacked = !wide && !grip;
+  const words = (
+    <>
+      <View style={[styles.line, wide && styles.nameInLine]}>
+        <Text numberOfLines={width === 'narrow' ? 1 : undefined} style={styles.name}>
+          <Text bold color="quiet" style={styles.number}>
+            {`${ticket.number}\u2002`}
+          </Text>
+          {ticket.patientName}
+        </Text>
+        {!wide && aside}
+      </View>
+      <Tags ticket={ticket} large={width !== 'narrow'} purpose={purposeOf(ticket, language)} />
+    </>
+  );
   return (
     <Touchable
       id={rowId(ticket.id)}
@@ -75,23 +91,13 @@ export const TicketRow = memo(function TicketRow({ticket, events, width, tabStop
       style={[
         styles.row,
         width !== 'narrow' && styles.padded,
+        isStacked && styles.stacked,
         waits && styles.ruled,
         waits && ticket.urgent && styles.urgent,
       ]}
     >
       {grip && <Icon name="menu" color="quiet" size={16} />}
-      <View style={[styles.words, wide && styles.inLine]}>
-        <View style={[styles.line, wide && styles.nameInLine]}>
-          <Text numberOfLines={width === 'narrow' ? 1 : undefined} style={styles.name}>
-            <Text bold color="quiet" style={styles.number}>
-              {`${ticket.number}\u2002`}
-            </Text>
-            {ticket.patientName}
-          </Text>
-          {!wide && aside}
-        </View>
-        <Tags ticket={ticket} large={width !== 'narrow'} purpose={purposeOf(ticket, language)} />
-      </View>
+      {isStacked ? words : <View style={[styles.words, wide && styles.inLine]}>{words}</View>}
       {wide && aside}
     </Touchable>
   );
@@ -108,6 +114,7 @@ const useStyles = makeStyles(({colors, size, space}) => ({
     borderRadius: 6,
   },
   padded: {gap: space.m, paddingVertical: space.xs},
+  stacked: {flexDirection: 'column', alignItems: 'stretch', justifyContent: 'center', gap: 0},
   ruled: {borderRadius: 0, borderBottomWidth: 1, borderColor: colors.hover},
   urgent: {backgroundColor: colors.error.tint},
   words: {flex: 1},

@@ -1,4 +1,5 @@
 import type {ReactElement} from 'react';
+import {StyleSheet} from 'react-native';
 import type {BoardTicket} from '#common/contract/tickets';
 import {useNow} from '#common/data/useTimes';
 import {minutesWaited} from '#common/domain/queue/waited';
@@ -14,8 +15,10 @@ export function Waited({ticket}: {ticket: BoardTicket}): ReactElement {
   const count = minutesWaited(ticket, useNow(MINUTE / 2));
   const long = count >= LONG_WAIT_MINUTES && ticket.presence === 'here';
   return (
-    <Text variant="small" bold={long} color={long ? 'warning' : 'quiet'} style={{flexShrink: 0}}>
+    <Text variant="small" bold={long} color={long ? 'warning' : 'quiet'} style={styles.whole}>
       {t('common.min', {count})}
     </Text>
   );
 }
+
+const styles = StyleSheet.create({whole: {flexShrink: 0}});

@@ -8,6 +8,7 @@ import {IconButton} from '#components/ui/IconButton';
 import {Row} from '#components/ui/Row';
 import {Text} from '#components/ui/Text';
 import {useFirstHeading} from '#components/ui/useFirstHeading';
+import type {ViewportProps} from '#components/ui/useViewport';
 import {Layer} from './Layer';
 
 export interface SheetProps {
@@ -16,6 +17,8 @@ export interface SheetProps {
   /** Buttons, the main one first. They stay in sight while the content scrolls. */
   actions?: ReactNode;
   wide?: boolean;
+  /** From `useViewport`, for a long list in the content. */
+  scrolling?: ViewportProps;
   children?: ReactNode;
 }
 
@@ -40,7 +43,7 @@ function Title({title, onClose}: SheetProps): ReactElement {
 }
 
 /** The frame of a dialog: at the bottom of a phone, in the middle of a wide screen. */
-export function Sheet({title, onClose, actions, wide, closesOutside, above, children}: Props): ReactElement {
+export function Sheet({title, onClose, actions, wide, scrolling, closesOutside, above, children}: Props): ReactElement {
   const styles = useStyles();
   const onPhone = useLayout() === 'phone';
   const insets = use(SafeAreaInsetsContext);
@@ -57,6 +60,7 @@ export function Sheet({title, onClose, actions, wide, closesOutside, above, chil
         >
           <View style={[styles.sheet, placed]} onAccessibilityEscape={onClose}>
             <ScrollView
+              {...scrolling}
               style={styles.scroller}
               contentContainerStyle={[styles.content, !onPhone && styles.roomy]}
               keyboardShouldPersistTaps="handled"

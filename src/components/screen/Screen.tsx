@@ -5,6 +5,7 @@ import {useWords} from '#common/i18n';
 import {KeyboardAvoidingView, KeyboardAwareScrollView} from '#common/platform/input/keyboard';
 import {usePageTitle} from '#common/platform/page/pageTitle';
 import {makeStyles, useTheme} from '#common/theme';
+import type {ViewportProps} from '#components/ui/useViewport';
 import {BottomBar} from './BottomBar';
 import {HeaderBar, PageHeader, type HeaderProps} from './ScreenHeader';
 
@@ -17,6 +18,8 @@ interface Props extends HeaderProps {
   footer?: ReactNode;
   /** `page` scrolls in a readable column, `wide` scrolls at full width, `full` leaves scrolling and padding to the content. */
   mode?: 'page' | 'wide' | 'full';
+  /** From `useViewport`, for a long list on the page. */
+  scrolling?: ViewportProps;
   children?: ReactNode;
 }
 
@@ -50,6 +53,7 @@ export function Screen(props: Props): ReactElement {
           </>
         ) : (
           <Scroller
+            {...props.scrolling}
             style={styles.fill}
             contentContainerStyle={[column, styles.content, called && styles.tall]}
             keyboardShouldPersistTaps="handled"

@@ -1,8 +1,8 @@
 import type {ReactElement} from 'react';
 import {View} from 'react-native';
 import {Glyph, type GlyphName} from '#common/platform/page/glyph';
-import {useTheme} from '#common/theme';
-import {textColor, type TextColor} from './Text';
+import {styleByValue, useTheme} from '#common/theme';
+import {inColor, textColor, type TextColor} from './Text';
 
 export type IconName = GlyphName;
 
@@ -18,6 +18,8 @@ interface Props {
 const POINTING = /-(left|right)$|^(send|log-in|log-out|external-link)$/;
 const MIRRORED = {transform: [{scaleX: -1}]};
 
+const square = styleByValue((side: number) => ({fontSize: side, width: side, lineHeight: side}));
+
 export function Icon({name, size, color = 'text', label}: Props): ReactElement {
   const theme = useTheme();
   const side = size ?? theme.size.icon;
@@ -25,9 +27,11 @@ export function Icon({name, size, color = 'text', label}: Props): ReactElement {
     <Glyph
       aria-hidden
       name={name}
-      size={side}
-      color={textColor(theme, color)}
-      style={[{width: side, lineHeight: side}, theme.direction === 'rtl' && POINTING.test(name) && MIRRORED]}
+      style={[
+        square(side),
+        inColor(textColor(theme, color)),
+        theme.direction === 'rtl' && POINTING.test(name) && MIRRORED,
+      ]}
     />
   );
   return label ? (

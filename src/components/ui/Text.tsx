@@ -2,7 +2,7 @@ import type {ReactElement, Ref} from 'react';
 import {Platform, Text as NativeText, type TextProps} from 'react-native';
 import {readFromTheRight, withFiguresInOrder} from '#common/domain/direction';
 import {withSoftHyphens} from '#common/domain/hyphens';
-import {makeStyles, useTheme, type TextVariant, type Theme, type Tone} from '#common/theme';
+import {makeStyles, styleByValue, useTheme, type TextVariant, type Theme, type Tone} from '#common/theme';
 import {webProps} from './webProps';
 
 export type TextColor = 'text' | 'quiet' | 'brand' | 'onBrand' | 'onCalled' | 'onDanger' | 'onInverse' | Tone;
@@ -11,6 +11,8 @@ export function textColor({colors}: Theme, color: TextColor): string {
   const role = colors[color];
   return typeof role === 'string' ? role : role.text;
 }
+
+export const inColor = styleByValue((color: string) => ({color}));
 
 interface Props extends TextProps {
   variant?: TextVariant;
@@ -57,7 +59,7 @@ export function Text({
       style={[
         styles.base,
         styles[variant],
-        {color: textColor(theme, color)},
+        inColor(textColor(theme, color)),
         (theme.direction === 'rtl' || lang !== undefined) && styles.atStart,
         theme.direction === 'rtl' && styles.joined,
         bold && styles.bold,

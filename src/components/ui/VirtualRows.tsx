@@ -1,4 +1,5 @@
 import {
+  useEffect,
   useEffectEvent,
   useImperativeHandle,
   useLayoutEffect,
@@ -22,13 +23,15 @@ export interface VirtualRowsHandle extends Pick<RowWindow, 'edges'> {
 export interface VirtualRowsProps extends Omit<Rows, 'keptIds'>, Partial<Pick<Rows, 'keptIds'>> {
   label?: string;
   viewport: Viewport;
+  /** Parts of a row lie over one another. Rows without any are drawn faster. */
+  layered?: boolean;
   drawRow: (index: number) => ReactNode;
   ref?: Ref<VirtualRowsHandle>;
 }
 
 /** A list that draws only the rows in view. It may share its scroll view with anything else. */
 export function VirtualRows(props: VirtualRowsProps): ReactElement {
-  const {ids, usualHeight, keptIds = [], label, viewport, drawRow, ref} = props;
+  const {ids, usualHeight, keptIds = [], label, viewport, layered, drawRow, ref} = props;
   const list = useRef<View>(null);
   const [rowWindow] = useState(() => createRowWindow(Dimensions.get('window').height / 2));
   const [, redraw] = useReducer((draws: number) => draws + 1, 0);
@@ -36,6 +39,8 @@ export function VirtualRows(props: VirtualRowsProps): ReactElement {
 
   const measure = useEffectEvent(() => void (rowWindow.measure(list.current, viewport) && redraw()));
   useLayoutEffect(() => measure());
+  // A scroll view that is drawn together with its list has no frame until now.
+  useEffect(() => measure(), []);
   useLayoutEffect(() => viewport.subscribe(() => measure()), [viewport]);
   useImperativeHandle(ref, () => ({edges: rowWindow.edges, top: () => list.current?.getBoundingClientRect().top ?? 0}));
 
@@ -53,7 +58,7 @@ export function VirtualRows(props: VirtualRowsProps): ReactElement {
               'aria-posinset': index + 1,
               'aria-setsize': ids.length,
               onFocus: () => rowWindow.noteFocus(id),
-              dataSet: {oneLayer: true},
+              dataSet: layered ? undefined : {oneLayer: true},
             })}
           >
             {drawRow(index)}

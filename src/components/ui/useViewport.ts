@@ -9,7 +9,7 @@ export interface Viewport {
   subscribe: (listener: () => void) => () => void;
 }
 
-interface ViewportProps extends Pick<ScrollViewProps, 'scrollEventThrottle'> {
+export interface ViewportProps extends Pick<ScrollViewProps, 'scrollEventThrottle'> {
   ref: RefObject<ScrollView | null>;
   onScroll: () => void;
   onLayout: () => void;

@@ -2,12 +2,12 @@ import glyphs from '@react-native-vector-icons/feather/glyphmaps/Feather.json';
 import type {ReactElement} from 'react';
 import {StyleSheet, Text, type TextProps} from 'react-native';
 
-type Props = TextProps & {name: keyof typeof glyphs; size: number; color: string};
+type Props = TextProps & {name: keyof typeof glyphs};
 
 /** The library's own component would pull all of react-native-web into the first page. global.css loads the font. */
-export function Glyph({name, size, color, style, ...rest}: Props): ReactElement {
+export function Glyph({name, style, ...rest}: Props): ReactElement {
   return (
-    <Text {...rest} style={[styles.glyph, {fontSize: size, color}, style]}>
+    <Text {...rest} style={[styles.glyph, style]}>
       {String.fromCodePoint(glyphs[name])}
     </Text>
   );

@@ -32,10 +32,11 @@ export function useColumns(from: Day, until: Day, today: Day, queueId?: string):
   const t = useStaffWords();
   const times = useTimes();
   const queuesView = useView('staff', queueRoutes.list, {});
-  const agendaView = useView('staff', agendaRoutes.view, {query: {from, until, queueId}}, {memoryOnly: true});
   const absences = useView('staff', absenceRoutes.list, {}).data?.items;
   const closedDays = useClosedDays(from, until);
   const kinds = useKinds();
+  // Asked for last: each answer that comes after it draws the columns again.
+  const agendaView = useView('staff', agendaRoutes.view, {query: {from, until, queueId}}, {memoryOnly: true});
   const agenda = agendaView.data;
   // A queue's view changes with every ticket; only its name matters here.
   const names = queuesView.data && JSON.stringify(queuesView.data.items.map(({id, name}) => ({id, name})));

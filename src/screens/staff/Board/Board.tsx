@@ -13,7 +13,6 @@ import {useWording} from '#components/board/Tags';
 import {TextField} from '#components/fields/TextField';
 import {Empty} from '#components/screen/Empty';
 import {Loaded} from '#components/screen/Loaded';
-import {Loading} from '#components/screen/Loading';
 import {IconButton} from '#components/ui/IconButton';
 import {toastIfFailed} from '#common/toastIfFailed';
 import {StaffScreen} from '../shared/StaffScreen';
@@ -45,8 +44,6 @@ export default function Board(props: StaffTabProps<'Board'>): ReactElement {
   // Null hides the field on a phone.
   const [typed, setTyped] = useState<string | null>(null);
   const search = useDeferredValue(typed?.trim() ?? '');
-  // Deferred, so that the first draw of ten columns comes in slices which a key can interrupt.
-  const drawn = useDeferredValue(board !== undefined);
 
   function print(): void {
     const title = `${practice.name} · ${dayAndTime(serverNow())}`;
@@ -131,10 +128,8 @@ export default function Board(props: StaffTabProps<'Board'>): ReactElement {
         {loaded =>
           loaded.queues.length === 0 ? (
             <Empty icon="list" title={t('board.noQueues')} hint={t('board.noQueuesHint')} />
-          ) : drawn ? (
-            <Columns board={loaded} {...{bookings, search, offline, withHint}} />
           ) : (
-            <Loading />
+            <Columns board={loaded} {...{bookings, search, offline, withHint}} />
           )
         }
       </Loaded>

@@ -1,4 +1,4 @@
-import type {ReactElement} from 'react';
+import {memo, type ReactElement} from 'react';
 import type {Board, BoardQueue} from '#common/contract/desk';
 import {useTimes} from '#common/data/useTimes';
 import {useStaffWords} from '#common/i18n';
@@ -77,7 +77,7 @@ function QueueMenu({queue, queueNames, offline}: Props): ReactElement {
   );
 }
 
-export function ColumnHeader(props: Props): ReactElement {
+export const ColumnHeader = memo(function ColumnHeader(props: Props): ReactElement {
   const {queue, rooms, width, offline} = props;
   const narrow = width === 'narrow';
   const t = useStaffWords();
@@ -144,7 +144,7 @@ export function ColumnHeader(props: Props): ReactElement {
       )}
     </Stack>
   );
-}
+});
 
 const useStyles = makeStyles(({space}) => ({
   header: {padding: space.m, paddingBottom: space.s},

@@ -10,6 +10,7 @@ import {Chip} from '#components/ui/Chip';
 import {Row} from '#components/ui/Row';
 import {Stack} from '#components/ui/Stack';
 import {Text} from '#components/ui/Text';
+import {useViewport} from '#components/ui/useViewport';
 import type {QueueName} from './ColumnHeader';
 import {useDesk} from './deskState';
 import {Finished} from './Finished';
@@ -43,6 +44,7 @@ function SideBySide({board, withHint, ...shared}: Props): ReactElement {
   const styles = useStyles();
   const queueNames = useQueueNames(board);
   const {scroller, props: scrolling} = useScroller('x');
+  const finished = useViewport();
   const {queues, rooms} = board;
   const room = useWindowDimensions().width - RAIL_AND_MARGINS;
   const withFinished = (room - SIDE_LIST) / queues.length >= 400;
@@ -67,8 +69,8 @@ function SideBySide({board, withHint, ...shared}: Props): ReactElement {
             <Text variant="subheading" level={2} color="quiet" style={styles.finishedTitle}>
               {t('board.finished.title')}
             </Text>
-            <ScrollView contentContainerStyle={styles.inFinished}>
-              <Finished search={shared.search} width="medium" />
+            <ScrollView {...finished.props} contentContainerStyle={styles.inFinished}>
+              <Finished search={shared.search} width="medium" viewport={finished.viewport} />
             </ScrollView>
           </View>
         )}

@@ -2,13 +2,10 @@ import {useEffect, type ReactElement} from 'react';
 import type {StaffBooking} from '#common/contract/bookings';
 import type {Board} from '#common/contract/desk';
 import {isActive} from '#common/domain/queue/states';
-import {useStaffWords} from '#common/i18n';
-import {useLayout} from '#common/theme';
-import {Dialog} from '#components/overlays/Dialog';
 import {BroadcastDialog} from './BroadcastDialog';
 import {closeDialog, useDesk} from './deskState';
 import {EditDialog} from './EditDialog';
-import {Finished} from './Finished';
+import {FinishedDialog} from './Finished';
 import {rowsOf} from './found';
 import {HelpDialog} from './HelpDialog';
 import {PauseDialog} from './PauseDialog';
@@ -23,8 +20,6 @@ interface Props {
 }
 
 export function Dialogs({board, bookings, offline}: Props): ReactElement | null {
-  const t = useStaffWords();
-  const wide = useLayout() === 'wide';
   const dialog = useDesk(desk => desk.dialog);
   const queue = dialog && 'queueId' in dialog ? board.queues.find(({id}) => id === dialog.queueId) : undefined;
   const opened = dialog?.kind === 'ticket' ? dialog.ticket : undefined;
@@ -51,11 +46,7 @@ export function Dialogs({board, bookings, offline}: Props): ReactElement | null 
     case 'help':
       return <HelpDialog />;
     case 'finished':
-      return (
-        <Dialog wide title={t('board.finished.title')} onClose={closeDialog}>
-          <Finished width={wide ? 'wide' : 'medium'} />
-        </Dialog>
-      );
+      return <FinishedDialog />;
     default:
       return null;
   }

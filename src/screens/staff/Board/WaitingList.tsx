@@ -3,7 +3,7 @@ import type {BoardTicket} from '#common/contract/tickets';
 import {useStaffWords} from '#common/i18n';
 import {useTheme} from '#common/theme';
 import {DragList, type Drop, type Scroller} from '#components/board/DragList';
-import {TicketRow, type RowWidth} from '#components/board/TicketRow';
+import {TicketRow, USUAL_HEIGHT, type RowWidth} from '#components/board/TicketRow';
 import type {QueueName} from './ColumnHeader';
 import {useDesk, usePending} from './deskState';
 import {ROW_EVENTS} from './rowEvents';
@@ -20,7 +20,6 @@ interface Props {
 /** Long enough for the click that ends a drag to pass. */
 const CLICK_PASSES = 50;
 const TOUCH_TARGET = 44;
-const USUAL_HEIGHT: Record<RowWidth, number> = {narrow: 41, medium: 46, wide: 36};
 
 export function WaitingList({queue, waiting, width, canDrag, scroller}: Props): ReactElement {
   const t = useStaffWords();

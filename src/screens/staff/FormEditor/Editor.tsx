@@ -1,4 +1,5 @@
-import {useEffect, useRef, useState, type ReactElement} from 'react';
+import {useEffect, useRef, useState, type ReactElement, type ReactNode} from 'react';
+import {View} from 'react-native';
 import {FormDetails, formRoutes, type Form} from '#common/contract/forms';
 import {useEditor} from '#common/data/staff/useEditor';
 import {useAction} from '#common/data/useAction';
@@ -7,6 +8,7 @@ import {possibleAnswers, type FormField} from '#common/domain/requests/formField
 import {useStaffWords, useWords} from '#common/i18n';
 import {toastWithUndo} from '#common/overlays';
 import {newId} from '#common/platform/storage/ids';
+import {space} from '#common/theme';
 import {FieldError} from '#components/fields/Field';
 import {TextField} from '#components/fields/TextField';
 import {Toggle} from '#components/fields/Toggle';
@@ -17,12 +19,15 @@ import {Card} from '#components/ui/Card';
 import {Row} from '#components/ui/Row';
 import {Stack} from '#components/ui/Stack';
 import {Text} from '#components/ui/Text';
-import {useInSlices} from '#components/ui/useInSlices';
+import {useViewport} from '#components/ui/useViewport';
+import {VirtualRows} from '#components/ui/VirtualRows';
 import {StaffScreen} from '../shared/StaffScreen';
 import {useConfirmLeave} from '../shared/useConfirmLeave';
 import {partsOf} from './parts';
 import {Preview} from './Preview';
 import {QuestionCard} from './QuestionCard';
+
+const CARD_HEIGHT = 170;
 
 export const blankField = (): FormField => ({key: newId().slice(0, 8), label: '', type: 'text', required: false});
 
@@ -76,7 +81,7 @@ export function Editor({form, draft, onSaved}: Props): ReactElement {
     actions: [change, add],
   });
   const {title, fields} = editor.values;
-  const drawn = useInSlices(fields, 6);
+  const {viewport, props: scrolling} = useViewport();
   const [addedKey, setAddedKey] = useState<string>();
   const [saved, setSaved] = useState(false);
   useConfirmLeave(!saved && editor.changed);
@@ -103,11 +108,36 @@ export function Editor({form, draft, onSaved}: Props): ReactElement {
   const save = async (): Promise<void> => setSaved(Boolean(await editor.save()));
 
   const sources = fields.map(field => (possibleAnswers(field).length > 0 ? field : undefined));
+  const errorsOf = (field: FormField, index: number): Record<string, string | undefined> =>
+    Object.fromEntries(partsOf(field).map(part => [part, editor.at(`fields.${index}.${part}`).error]));
+  const faulty = fields.find((field, index) => Object.values(errorsOf(field, index)).some(Boolean));
+
+  function drawCard(index: number): ReactNode {
+    const field = fields[index];
+    return (
+      field && (
+        <View style={index > 0 && {paddingTop: space.m}}>
+          <QuestionCard
+            field={field}
+            earlier={sources.slice(0, index)}
+            isLast={index === fields.length - 1}
+            isNew={field.key === addedKey}
+            errors={errorsOf(field, index)}
+            onControl={(part, control) => editor.at(`fields.${index}.${part}`).ref(control)}
+            onChange={changes => editor.set({fields: withInserted(fields, index, {...field, ...changes})})}
+            onMove={by => editor.set({fields: withInserted(fields, index + by, field)})}
+            onRemove={() => remove(field, index)}
+          />
+        </View>
+      )
+    );
+  }
+
   const listError = editor.at('fields').error;
   const preview = (
     <>
       <Text variant="heading">{title || t('forms.add')}</Text>
-      <Preview fields={drawn} />
+      <Preview {...{fields, viewport}} />
     </>
   );
   const footer = (
@@ -116,7 +146,7 @@ export function Editor({form, draft, onSaved}: Props): ReactElement {
     </Row>
   );
   return (
-    <StaffScreen mode="wide" title={t(form || editor.gone ? 'forms.edit' : 'forms.add')} footer={footer}>
+    <StaffScreen mode="wide" title={t(form || editor.gone ? 'forms.edit' : 'forms.add')} {...{footer, scrolling}}>
       <EditorNotices editor={editor} />
       <PatientPreview title={t('forms.preview')} preview={preview}>
         <Card gap="m">
@@ -129,22 +159,14 @@ export function Editor({form, draft, onSaved}: Props): ReactElement {
           />
         </Card>
         <Stack gap="m">
-          {drawn.map((field, index) => (
-            <QuestionCard
-              key={field.key}
-              field={field}
-              earlier={sources.slice(0, index)}
-              isLast={index === fields.length - 1}
-              isNew={field.key === addedKey}
-              errors={Object.fromEntries(
-                partsOf(field).map(part => [part, editor.at(`fields.${index}.${part}`).error]),
-              )}
-              onControl={(part, control) => editor.at(`fields.${index}.${part}`).ref(control)}
-              onChange={changes => editor.set({fields: withInserted(fields, index, {...field, ...changes})})}
-              onMove={by => editor.set({fields: withInserted(fields, index + by, field)})}
-              onRemove={() => remove(field, index)}
-            />
-          ))}
+          <VirtualRows
+            layered
+            ids={fields.map(({key}) => key)}
+            keptIds={[addedKey, faulty?.key]}
+            usualHeight={CARD_HEIGHT}
+            viewport={viewport}
+            drawRow={drawCard}
+          />
           {listError ? <FieldError text={listError} /> : null}
           <Button
             variant="secondary"
