@@ -11,6 +11,8 @@ type When = Instant | string;
 
 export interface Times {
   timeZone: string;
+  /** With its space. Arabic has its own. */
+  comma: string;
   /** `09:05` */
   time: (instant: When) => string;
   /** `9:05` */
@@ -54,6 +56,7 @@ export function useTimes(): Times {
       );
     return {
       timeZone,
+      comma,
       time,
       spokenTime,
       day,

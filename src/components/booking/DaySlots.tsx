@@ -60,7 +60,7 @@ export function DaySlots({day, today, slots, queues, onChoose}: Props): ReactEle
           variant="quiet"
           icon={unfolded ? 'chevron-up' : 'chevron-down'}
           label={more}
-          aria-label={`${more}, ${times.day(day)}`}
+          aria-label={`${more}${times.comma}${times.day(day)}`}
           aria-expanded={unfolded}
           onPress={() => setUnfolded(!unfolded)}
           style={{marginTop: -space.xs, marginBottom: -space.s}}

@@ -26,7 +26,7 @@ export function TimeChips({caption, queueName, slots, onChoose}: Props): ReactEl
           <Chip
             key={slot.id}
             label={times.time(slot.start)}
-            aria-label={[times.dayAndTime(slot.start), queueName].filter(Boolean).join(', ')}
+            aria-label={[times.dayAndTime(slot.start), queueName].filter(Boolean).join(times.comma)}
             onPress={() => onChoose(slot)}
             style={styles.time}
           />

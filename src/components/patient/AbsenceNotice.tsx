@@ -25,7 +25,7 @@ export function AbsenceNotice({absence, queues, running}: Props): ReactElement {
       silent
       tone={running ? 'warning' : 'info'}
       icon="calendar"
-      title={names.length === queues.length ? whole : t('away.some', {names: names.join(', ')})}
+      title={names.length === queues.length ? whole : t('away.some', {names: names.join(times.comma)})}
       text={absencePeriod(absence, times)}
     >
       {notice && <Text>{notice}</Text>}

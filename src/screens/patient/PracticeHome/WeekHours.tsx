@@ -43,7 +43,7 @@ export function WeekHours(): ReactElement | null {
                 {isToday ? t('common.today') : times.moment(today).isoWeekday(weekday).format('dddd')}
               </Text>
               <Text variant="small" bold={isToday}>
-                {spans.join(', ') || t('home.closed')}
+                {spans.join(times.comma) || t('home.closed')}
               </Text>
             </Row>
           );
