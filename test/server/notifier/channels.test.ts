@@ -284,6 +284,27 @@ describe('push', () => {
     expect(chatPushes()).toHaveLength(before + 2);
   });
 
+  test('of a form for tomorrow waits for the morning, and one that answers a booking does not', async () => {
+    const {admin, anna, addSlots, shown, at, settle} = await withPhone();
+    const formPushes = () => shown().filter(({data}) => data.type === 'form');
+    const fields = [{key: 'allergies', label: 'Allergien', type: 'text'}];
+    for (const trigger of ['slot_booked', 'slot_tomorrow']) {
+      const form = await admin.post('/forms', {title: trigger, fields, published: true});
+      await admin.post('/workflows', {trigger, action: 'send_form', payload: form.id});
+    }
+    const [slot] = await addSlots();
+    await at('2027-02-01T21:30:00Z');
+    await anna.post(`/slots/${slot.id}/book`, {name: 'Anna'});
+    await settle();
+    expect(formPushes()).toHaveLength(1);
+
+    await admin.post('/reminders');
+    await settle();
+    expect(formPushes()).toHaveLength(1);
+    await at('2027-02-02T06:00:01Z');
+    expect(formPushes()).toHaveLength(2);
+  });
+
   test('that is busy does not keep a call from going by SMS', async () => {
     const {pushes, ticket, call, settle, after, smsSentences, shown} = await withPhone();
     pushes.answer('phone', {status: 503});

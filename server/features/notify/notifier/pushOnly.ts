@@ -11,14 +11,14 @@ import {devicesOfCard} from './cardNews';
 
 type Subject = {cardId: string} | {messageId: string};
 
-/** An answer at night waits for the morning, unless the patient has just written. */
-async function holdAtNight(scope: Scope, {threadId}: Row<'messages'>): Promise<void> {
-  const {now, practice} = scope;
+function holdAtNight({now, practice}: Scope): void {
   const morning = endOfNight(now, practice.timeZone);
-  if (!morning) return;
+  if (morning) throw new RetryLater(morning - now);
+}
+
+async function hasJustWritten(scope: Scope, {threadId}: Row<'messages'>): Promise<boolean> {
   const thread = await scope.rowsWhere('messages', 'threadId', threadId);
-  const isAwake = thread.some(({sender, sentAt}) => sender === 'patient' && now - sentAt < AWAITS_ANSWER);
-  if (!isAwake) throw new RetryLater(morning - now);
+  return thread.some(({sender, sentAt}) => sender === 'patient' && scope.now - sentAt < AWAITS_ANSWER);
 }
 
 async function whatToPush(
@@ -28,11 +28,13 @@ async function whatToPush(
 ): Promise<[deviceRefs: string[], news: News] | undefined> {
   if ('cardId' in subject) {
     const card = await currentCard(scope, subject.cardId, readers);
+    // The other triggers answer what the patient has just done, or come with their turn.
+    if (card?.trigger === 'slot_tomorrow') holdAtNight(scope);
     return card && [await devicesOfCard(scope, card), newsOfCard(scope, card)];
   }
   const message = await scope.findRow('messages', subject.messageId);
   if (!message || message.read) return undefined;
-  await holdAtNight(scope, message);
+  if (!(await hasJustWritten(scope, message))) holdAtNight(scope);
   return [[message.deviceRef], newsOfMessage(scope, message)];
 }
 
