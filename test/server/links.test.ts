@@ -281,6 +281,15 @@ describe('contact', () => {
     expect((await admin.get(`/bookings/${booking.id}/messages`)).items).toEqual([]);
   });
 
+  test('a message in the appointment’s last minute can still be read after it', async () => {
+    const {server, admin, first, book, at} = await setUp();
+    const {id} = await book(first);
+    server.clock.set(`${MONDAY}T08:39:00Z`);
+    await admin.post(`/bookings/${id}/messages`, {text: 'Kommen Sie noch?'});
+    server.clock.set(`${MONDAY}T09:30:00Z`);
+    expect((await first.get(`${at}/cards`)).items).toMatchObject([{kind: 'message', text: 'Kommen Sie noch?'}]);
+  });
+
   test('a practice can require phone and date of birth of online bookings, and not of its desk', async () => {
     const {admin, first, book, slots, at} = await setUp();
     await admin.patch('/practice', {bookingNeedsContact: true});

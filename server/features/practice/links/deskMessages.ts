@@ -1,6 +1,6 @@
 import {deskMessageRoutes} from '#common/contract/contacts';
 import {awaitedUntil} from '#common/domain/booking/booking';
-import {iso} from '#common/domain/time';
+import {HOUR, iso} from '#common/domain/time';
 import {implement} from '#server/core/feature';
 import {reachableBooking} from '#server/features/booking';
 import {addCard} from '#server/features/notify';
@@ -20,8 +20,8 @@ export const deskMessageEndpoints = implement(deskMessageRoutes, {
   },
   async send({scope, caller, params, body}) {
     const booking = await reachableBooking(scope, caller, params.id);
-    // The desk may also write to someone who did not come.
-    const expiresAt = awaitedUntil(booking) > scope.now ? awaitedUntil(booking) : booking.expiresAt;
+    // The desk may also write to someone who is late or did not come, and who needs time to open it.
+    const expiresAt = awaitedUntil(booking) > scope.now + HOUR ? awaitedUntil(booking) : booking.expiresAt;
     const {deviceRef, id: refId} = booking;
     await addCard(scope, {type: 'booking', kind: 'message', deviceRef, refId, content: body, expiresAt});
   },
