@@ -53,7 +53,8 @@ const ACTIONS: Record<WorkflowAction, Action> = {
     const form = await publishedForm(scope, workflow.payload);
     if (!form || !recipient.deviceRef) return {};
     const card = cardFor(workflow, recipient, form.title);
-    return {cardId: await addCard(scope, {...card, type: 'form', kind: 'fill_in', refId: form.id})};
+    const content = {...card.content, bookingId: recipient.slot && recipient.refId};
+    return {cardId: await addCard(scope, {...card, content, type: 'form', kind: 'fill_in', refId: form.id})};
   },
 };
 

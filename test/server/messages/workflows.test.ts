@@ -108,6 +108,37 @@ describe.each(TRIGGERS)('%s', trigger => {
   });
 });
 
+test.each([
+  ['by the name on it', 'mia', 'Ben Berg'],
+  ['or else the one on screen', 'Frau Berg', 'Mia Berg'],
+])("a form that is sent settles one sibling's invitation, %s", async (_, patientName, stillInvited) => {
+  const {admin, patient, queueId, addForm, addRule, cards} = await openWorkflows();
+  const form = await addForm();
+  await addRule({trigger: 'slot_booked', action: 'send_form', payload: form.id});
+  const slots = (await admin.post('/slots/series', {...TOMORROW, endTime: '14:30', queueId, minutes: 15})).items;
+  for (const name of ['Mia Berg', 'Ben Berg']) {
+    await patient.post(`/slots/${slots.shift().id}/book`, {name});
+    expect(await cards()).toMatchObject([{kind: 'fill_in', person: name}]);
+  }
+  const send = (name: string) => patient.post(`/forms/${form.id}/submissions`, {patientName: name, answers: {}});
+  await send(patientName);
+  const [left] = await cards();
+  expect([left.person, left.bookingId]).toEqual([stillInvited, undefined]);
+  await send(stillInvited);
+  expect(await cards()).toEqual([]);
+});
+
+test("a cancellation leaves the invitation of a sibling's appointment at the same time", async () => {
+  const {patient, addQueue, addForm, addRule, book, cards} = await openWorkflows();
+  await addRule({trigger: 'slot_booked', action: 'send_form', payload: (await addForm()).id});
+  const slots = [await book(), await book(await addQueue('Labor'))];
+  for (const [cancelled, {id}] of slots.entries()) {
+    expect(await cards(), `${cancelled} cancelled`).toHaveLength(1);
+    await patient.delete(`/slots/${id}/booking`);
+  }
+  expect(await cards()).toEqual([]);
+});
+
 test('with chat off, a message arrives as a notice', async () => {
   const {admin, addRule, visit, cards, messages} = await openWorkflows();
   await addRule();

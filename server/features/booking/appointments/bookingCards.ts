@@ -8,12 +8,15 @@ import type {BookingRow} from './tables';
 
 type CardRow = Row<'cards'>;
 
-/** A form card's `refId` is the form, not the booking. It is recognised by expiring at the end of the booking's slot. */
+/** A form card's `refId` is the form, not the booking. One that 1.0 stored names no booking, but expires at its end. */
 async function cardsOf(scope: Scope, booking: BookingRow): Promise<CardRow[]> {
   const ofDevice = booking.deviceRef ? await scope.rowsWhere('cards', 'deviceRef', booking.deviceRef) : [];
-  const forms = ofDevice.filter(
-    ({type, trigger, expiresAt}) => type === 'form' && trigger?.startsWith('slot_') && expiresAt === endOf(booking),
-  );
+  const forms = ofDevice
+    .filter(({type, trigger}) => type === 'form' && trigger?.startsWith('slot_'))
+    .filter(card => {
+      const bookingId = scope.open(card, 'content')?.bookingId;
+      return bookingId ? bookingId === booking.id : card.expiresAt === endOf(booking);
+    });
   return [...(await scope.rowsWhere('cards', 'refId', booking.id)), ...forms];
 }
 

@@ -6,9 +6,12 @@ import {findBooking} from './queries';
 /** A card about a booking names its person, since one device may hold a whole family's. */
 export const readBookingCard: CardReader = async (scope, card) => {
   const isAboutBooking = card.type === 'booking' || card.trigger?.startsWith('slot_');
-  const booking = isAboutBooking && card.refId ? await findBooking(scope, card.refId) : undefined;
+  const id = card.type === 'form' ? card.bookingId : card.refId;
+  const booking = isAboutBooking && id ? await findBooking(scope, id) : undefined;
   if (!booking) return card;
   const named = {...card, person: scope.open(booking, 'name')};
+  // In an answer, `bookingId` marks the advice to leave.
+  if (card.type === 'form') return {...named, bookingId: undefined};
   // Nobody is reminded to come to a doctor who is away.
   if (card.type === 'reminder' && (await isDoctorAbsent(scope, booking))) return undefined;
   if (card.kind === 'moved') {

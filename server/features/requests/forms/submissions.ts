@@ -8,9 +8,9 @@ import {dayOf, iso} from '#common/domain/time';
 import type {Patient, Staff} from '#server/core/caller';
 import {invalidInput, Refusal} from '#server/core/refusal';
 import type {Scope} from '#server/db/scope';
-import {withdrawCardsAbout} from '#server/features/notify';
 import {changeRequest, findRequest, holdingOf, listRequests, type RequestRow} from '../records/rows';
 import {addRecord, type Sender} from '../records/send';
+import {withdrawInvitations} from './cards';
 import {formAsSeen} from './forms';
 
 function summaryOf(scope: Scope, row: RequestRow): SubmissionSummary {
@@ -66,6 +66,6 @@ export async function submit(
     deliver,
     attachments: [...answers.flatMap(photosOf), ...attachments],
   });
-  await withdrawCardsAbout(scope, sender.deviceRef, formId);
+  await withdrawInvitations(scope, sender.deviceRef, formId, value.patientName);
   return summaryOf(scope, row);
 }
