@@ -35,3 +35,12 @@ test('what release 1.1 has stored is left as it is', async () => {
   await upgradeStorage();
   expect(Object.fromEntries(disk)).toEqual(jsonOf('1.1.0', 'browser.json'));
 });
+
+test("a sent form's answers are left as they are, whatever their questions are called", async () => {
+  storedBy('1.1.0');
+  const kept = JSON.parse(disk.get('kept'));
+  kept.sent[0].body = {patientName: 'Mia', answers: {medication: 'Ramipril', receipts: ['post']}};
+  disk.set('kept', JSON.stringify(kept));
+  await upgradeStorage();
+  expect(JSON.parse(disk.get('kept'))).toEqual(kept);
+});

@@ -3,11 +3,11 @@ import {hasTabs, storage} from '#common/platform/storage';
 type Stored = Record<string, unknown>;
 
 /** Passes every object in a stored JSON value through `change`. */
-async function rewrite(key: string, change: (object: Stored) => Stored): Promise<void> {
+async function rewrite(key: string, change: (object: Stored, name: string) => Stored): Promise<void> {
   const text = await storage.getItem(key);
   if (!text) return;
-  const revive = (_: string, value: unknown): unknown =>
-    value && typeof value === 'object' && !Array.isArray(value) ? change(value as Stored) : value;
+  const revive = (name: string, value: unknown): unknown =>
+    value && typeof value === 'object' && !Array.isArray(value) ? change(value as Stored, name) : value;
   const changed = JSON.stringify(JSON.parse(text, revive));
   if (changed !== text) await storage.setItem(key, changed);
 }
@@ -29,14 +29,16 @@ function copyOfReceipt({status, ...receipt}: Stored): Stored {
   };
 }
 
-function upgradeKept({receipts, medication, ...rest}: Stored): Stored {
-  if (Array.isArray(receipts)) {
+/** Only the whole and a draft's values, since a form's answers may have any name. */
+function upgradeKept(object: Stored, name: string): Stored {
+  const {receipts, medication, ...rest} = object;
+  if (name === '' && Array.isArray(receipts)) {
     const sent = (rest.sent ?? []) as Stored[];
     const missing = (receipts as Stored[]).filter(({id}) => !sent.some(copy => copy.id === id));
     return {...rest, sent: [...sent, ...missing.map(copyOfReceipt)]};
   }
   // Only a prescription's draft has this key: those of a form's draft begin with `answers.`.
-  return medication === undefined ? rest : {...rest, text: medication};
+  return name === 'values' && medication !== undefined ? {...rest, text: medication} : object;
 }
 
 /**
