@@ -16,9 +16,9 @@ export type Use = 'server' | 'beside' | 'alone';
 export const sqliteFileIn = (dataDir: string): string => join(dataDir, 'waiting-room.sqlite');
 
 export interface LongWrite {
-  /** Begins the ids of its outbox rows. */
+  /** The ids of its outbox rows begin with this. */
   mark: string;
-  /** Nothing to wait for while the step lasts. Each statement asks by itself. */
+  /** Commits and lets others in once the present step has had its time. Every statement calls it by itself. */
   pauseIfDue(): Promise<void> | undefined;
 }
 
@@ -27,7 +27,7 @@ export interface LongWrites {
   run<T>(practiceId: string, work: (db: Db, longWrite: LongWrite) => Promise<T>): Promise<T>;
   /** While a write is partly done, nobody may read or write its practice. Fails if it cannot be taken back. */
   untilWhole(practiceId: string): Promise<unknown> | undefined;
-  /** Of those that are partly done. */
+  /** The marks of the writes that are partly done. */
   marks(): string[];
 }
 

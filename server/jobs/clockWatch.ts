@@ -8,7 +8,7 @@ import type {Transaction} from '#server/db/store';
 import type {Db} from '#server/db/tables';
 import {anyTable} from '#server/migrations/storedData';
 
-/** A shorter jump deletes no booking that is still to come. A longer one looks like a server that was off, so both count. */
+/** A shorter jump deletes no booking that is still to come. Downtime cannot be told from a jump, so it counts as one. */
 const LONGEST_GAP = RETENTION;
 /** After a shorter one, the 24-hour records go in any case: that the server was down is likelier. */
 const LONGEST_DOWNTIME = 30 * DAY;

@@ -5,7 +5,7 @@ export const directionOf = (language: string): Direction => (language === 'ar' ?
 /** Takes its direction from its own first letter, and none from its neighbours. Without letters it runs left to right. */
 export const isolated = (text: string): string => `\u2068${text}\u2069`;
 
-/** Marks a text with Arabic words or isolated values. Otherwise its first letter decides, which may be a Latin name's. */
+/** A text's first letter decides its direction, and that may be a Latin name's. So an Arabic text begins with a mark. */
 export const readFromTheRight = (text: string): string =>
   /^(?![\u0621-\u06d3\u200f])[^]*[\u0621-\u06d3\u2068]/.test(text) ? `\u200f${text}` : text;
 

@@ -1,4 +1,4 @@
-/** The first that fits. A room's name is the practice's own, so the rest is called a room, which fixes its gender. */
+/** The first that fits counts. Any other name has an unknown gender, so it follows "in den Raum". */
 const PREPOSITIONS: [name: RegExp, words: string][] = [
   [/^(dr|prof)\.|^frau /i, 'zu'],
   [/^\S*(raum|zimmer|kabine|labor|behandlung|ordination)[ \d]|\D\s(\d+[a-z]?|[a-z]|[ivx]+)$/i, 'in'],

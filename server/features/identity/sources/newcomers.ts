@@ -29,7 +29,7 @@ export async function newcomersAt(scope: Scope, sourceRef: string): Promise<Newc
   return [...firsts.values()];
 }
 
-/** The others who appeared with no longer pause between them and this device. */
+/** The other devices of this one's rush: a chain of newcomers, each within `RUSH_GAP` of the one before. */
 export function rushAround(newcomers: readonly Newcomer[], deviceRef: string): Newcomer[] {
   const rushes: Newcomer[][] = [];
   for (const one of newcomers) {

@@ -24,7 +24,7 @@ declare module '#server/db/tables' {
       uploadId: string | null;
       createdAt: Instant | null;
     };
-    /** The sources from which a practice's staff have lately worked, and so its own Wi-Fi; each also under `ANY_PRACTICE`. */
+    /** Where staff have lately worked, and so a practice's own Wi-Fi. Each is noted for its practice and for `ANY_PRACTICE`. */
     staffSources: {id: string; expiresAt: Instant};
   }
 }
