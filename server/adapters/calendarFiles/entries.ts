@@ -21,7 +21,7 @@ import type {Country} from '#common/domain/practice/countries';
 import {DAY, dayOf, existingInstant, iso, MINUTE, minutesOf, type Day, type Instant} from '#common/domain/time';
 import {readPhone} from '#server/core/phone';
 import type {Period} from './ics';
-import type {TableRow} from './table';
+import {MOST_QUOTED, type TableRow} from './table';
 
 export interface Entry extends Omit<PreviewItem, 'start'> {
   start: Instant;
@@ -42,7 +42,6 @@ type Skip = NonNullable<TableRow['skip']>;
 type Timing = {start: Instant; minutes?: number; skip?: undefined} | {start?: Instant; skip: Skip};
 
 const MINUTES_A_DAY = DAY / MINUTE;
-const MOST_QUOTED = 80;
 
 const unreadable = (fault: Fault, value: string): Skip => ({
   reason: 'unreadable',

@@ -4,18 +4,10 @@ import {ENDLESS_SERIES_DAYS, IMPORT_LIMITS} from '#common/domain/imports/terms';
 import {cleanText} from '#common/domain/input/typed';
 import {DAY, dayOf, iso, SECOND, type Instant} from '#common/domain/time';
 import {EVENT_COLUMNS} from './icsColumns';
+import {BROKEN_LINE, calendarsIn, type Component, type Property} from './icsLines';
 import {isEndless, startsByRule} from './icsSeries';
-import {
-  movedAlike,
-  propertyOf,
-  textIn,
-  UnknownZone,
-  zonesOf,
-  type Component,
-  type Property,
-  type Zone,
-} from './icsTimes';
-import {RefusedFile, type Table, type TableRow} from './table';
+import {movedAlike, propertyOf, textIn, UnknownZone, zonesOf, type Zone} from './icsTimes';
+import {MOST_QUOTED, RefusedFile, type Table, type TableRow} from './table';
 
 export interface Period {
   timeZone: string;
@@ -114,6 +106,8 @@ function occurrencesOf(calendar: Calendar, event: Component): Occurrence[] {
   const isSeries = series !== undefined;
   try {
     const [start = NaN] = first ? instantsIn(calendar, first) : [];
+    const broken = textIn(event, BROKEN_LINE).slice(0, MOST_QUOTED);
+    if (broken) return [{start: start || undefined, skip: {reason: 'unreadable', fault: 'line', value: broken, isSeries}}];
     if (!first || Number.isNaN(start)) {
       return [{skip: {reason: 'unreadable', fault: 'date', value: textIn(event, 'dtstart')}}];
     }
@@ -142,20 +136,10 @@ function calendarOf(root: Component, events: Component[], period: Period): Calen
 
 const timeText = (instant?: Instant): string => (instant === undefined ? '' : iso(instant));
 
-/** Editors leave spaces at the ends of lines. Before a folded line's next part, a space belongs to the text. */
-const tidied = (text: string): string =>
-  text
-    .replaceAll('\x1a', '')
-    .trim()
-    .split(/\r\n?|\n/)
-    .map((line, at, lines) => (/^[ \t]+\S/.test(lines[at + 1] ?? '') ? line : line.trimEnd()))
-    .join('\n');
-
 export function readIcs(text: string, period: Period): Table {
-  const parsed = ICAL.parse(tidied(text)) as unknown[];
   const rows: TableRow[] = [];
   let row = 0;
-  for (const root of (typeof parsed[0] === 'string' ? [parsed] : parsed) as Component[]) {
+  for (const root of calendarsIn(text)) {
     const events = root[2].filter(([name]) => name === 'vevent');
     const calendar = calendarOf(root, events, period);
     const name = textIn(root, 'x-wr-calname');

@@ -1,7 +1,8 @@
 import {createContext, Script} from 'node:vm';
 import ICAL from 'ical.js';
 import {SECOND, type Instant} from '#common/domain/time';
-import type {Property, Zone} from './icsTimes';
+import type {Property} from './icsLines';
+import type {Zone} from './icsTimes';
 
 const LONGEST_EXPANSION = 3 * SECOND;
 const context = createContext({work: undefined});

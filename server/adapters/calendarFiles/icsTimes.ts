@@ -2,10 +2,7 @@ import ICAL from 'ical.js';
 import moment from 'moment-timezone';
 import {findIana} from 'windows-iana';
 import {instantOf, iso, SECOND, type Instant} from '#common/domain/time';
-
-/** As ical.js parses them (jCal, RFC 7265). Its classes are too slow for a whole calendar. */
-export type Property = [name: string, parameters: Record<string, string | undefined>, type: string, ...unknown[]];
-export type Component = [name: string, properties: Property[], components: Component[]];
+import {BROKEN_LINE, type Component, type Property} from './icsLines';
 
 export const propertyOf = ([, properties]: Component, name: string): Property | undefined =>
   properties.find(([each]) => each === name);
@@ -37,7 +34,7 @@ function zoneCalled(id: string, calendar: Component): Zone | undefined {
   const name = [id, id.split('/').slice(-2).join('/')].find(each => moment.tz.zone(each));
   if (name) return named(name);
   const described = calendar[2].find(part => part[0] === 'vtimezone' && textIn(part, 'tzid') === id);
-  if (described?.[2].length) {
+  if (described?.[2].length && !described[2].some(rule => propertyOf(rule, BROKEN_LINE))) {
     const zone = new ICAL.Timezone(new ICAL.Component(described));
     return wallClock => {
       const time = ICAL.Time.fromDateTimeString(wallClock.padEnd(19, 'T00:00:00'));

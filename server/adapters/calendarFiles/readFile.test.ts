@@ -195,6 +195,38 @@ describe('a calendar', () => {
     expect(skipped.map(({fault}) => fault)).toEqual(['zone', 'repeat', 'date', 'date']);
     expect(times).toEqual(['2027-03-01T08:00 10']);
   });
+
+  test.each(['bitte nüchtern', 'RRULE:FREQ=OFT', 'DTEND;TZID="Europe/Berlin:20270302T091000', 'LOCATION;Raum 2'])(
+    'leaves out only the appointment with the line %s, and quotes it',
+    async line => {
+      const events = ['Eva', `Mia\r\n${line}`, 'Ben\r\n  Roth'].map(
+        (name, at) => `DTSTART:2027030${at + 1}T090000 SUMMARY:${name}`,
+      );
+      const file = String(icsOf(...events)).replace('VERSION:2.0', 'VERSION 2.0');
+      const {items, skipped} = await read(Buffer.from(file));
+      expect(items.map(({name}) => name)).toEqual(['Eva', 'Ben Roth']);
+      expect(skipped).toMatchObject([
+        {row: 2, reason: 'unreadable', fault: 'line', value: line, name: 'Mia', start: '2027-03-02T08:00:00.000Z'},
+      ]);
+    },
+  );
+
+  test('takes no time from a zone whose description is damaged', async () => {
+    const zone = 'BEGIN:VTIMEZONE TZID:Eigene BEGIN:STANDARD TZOFFSETTO+0100 END:STANDARD END:VTIMEZONE';
+    const file = String(icsOf(`${visit} DTSTART;TZID=Eigene:20270301T090000`));
+    const {skipped} = await read(Buffer.from(file.replace('VERSION:2.0', zone.replaceAll(' ', '\r\n'))));
+    expect(skipped).toMatchObject([{fault: 'zone', value: 'Eigene'}]);
+  });
+
+  test.each([
+    ['BEGIN:VEVENT', 'BEGIN VEVENT'],
+    ['BEGIN:VEVENT\r\n', ''],
+    ['END:VEVENT\r\n', ''],
+    ['END:VCALENDAR', ''],
+  ])('is refused, and not read in part, where %j became %j', async (line, damaged) => {
+    const file = String(icsOf(`${visit} DTSTART:20270301T090000`, `${visit} DTSTART:20270302T090000`));
+    expect(await read(Buffer.from(file.replace(line, damaged)))).toEqual({refused: 'import_unreadable'});
+  });
 });
 
 describe('a refusal', () => {

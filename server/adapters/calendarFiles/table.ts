@@ -25,6 +25,9 @@ export class RefusedFile extends Error {
   }
 }
 
+/** Of a value that is named as being at fault. */
+export const MOST_QUOTED = 80;
+
 const ROWS_ABOVE_HEADINGS = 30;
 
 const filledCells = ({cells}: TableRow): number => cells.filter(Boolean).length;

@@ -63,7 +63,7 @@ export const SKIP_REASONS = [
 export type SkipReason = (typeof SKIP_REASONS)[number];
 
 /** What makes a row unreadable. */
-export const FAULTS = ['date', 'time', 'minutes', 'name', 'zone', 'repeat', 'quotes'] as const;
+export const FAULTS = ['date', 'time', 'minutes', 'name', 'zone', 'repeat', 'quotes', 'line'] as const;
 export type Fault = (typeof FAULTS)[number];
 
 /** How an appointment will differ from its row. */

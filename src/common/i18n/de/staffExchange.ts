@@ -96,6 +96,7 @@ export const staffExchange: Words<typeof english> = {
       zone: 'Unbekannte Zeitzone',
       repeat: 'Die Wiederholung lässt sich nicht berechnen',
       quotes: 'Ein Anführungszeichen fehlt oder steht falsch',
+      line: 'Eine Zeile dieses Termins ist beschädigt',
     },
     squeeze: 'Überschneidungen trotzdem importieren, als eingeschobene Termine',
     nothingToAdd: 'Diese Datei enthält nichts Neues.',

@@ -93,6 +93,7 @@ export const staffExchange = {
       zone: 'Unknown time zone',
       repeat: 'Its repetition cannot be worked out',
       quotes: 'A quotation mark is missing or misplaced',
+      line: 'A line of this appointment is damaged',
     },
     squeeze: 'Import clashing appointments too, as squeeze-ins',
     nothingToAdd: 'This file has nothing to add.',

@@ -95,6 +95,7 @@ export const staffExchange: Words<typeof english> = {
       zone: 'Fuseau horaire inconnu',
       repeat: 'Sa répétition ne peut pas être calculée',
       quotes: 'Un guillemet manque ou est mal placé',
+      line: 'Une ligne de ce rendez-vous est endommagée',
     },
     squeeze: 'Importer aussi les chevauchements, comme rendez-vous intercalés',
     nothingToAdd: 'Ce fichier n’apporte rien de nouveau.',

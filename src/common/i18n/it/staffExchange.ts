@@ -96,6 +96,7 @@ export const staffExchange: Words<typeof english> = {
       zone: 'Fuso orario sconosciuto',
       repeat: 'La ripetizione non è calcolabile',
       quotes: 'Una virgoletta manca o è fuori posto',
+      line: 'Una riga di questo appuntamento è danneggiata',
     },
     squeeze: 'Importa anche le sovrapposizioni, come appuntamenti in più',
     nothingToAdd: 'Questo file non aggiunge nulla.',
