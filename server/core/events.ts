@@ -21,7 +21,7 @@ export interface Events {
   ticket_called: {ticketId: string; queueId: string};
   slot_booked: {bookingId: string; queueId: string};
   slot_tomorrow: {bookingId: string; queueId: string};
-  card_added: {cardId: string; movedFrom?: number};
+  card_added: {cardId: string};
   card_dismissed: {kind: string; refId: string | null};
   message_to_patient: {messageId: string};
   /** Every row that names this device is about to be deleted. */

@@ -107,7 +107,8 @@ function occurrencesOf(calendar: Calendar, event: Component): Occurrence[] {
   try {
     const [start = NaN] = first ? instantsIn(calendar, first) : [];
     const broken = textIn(event, BROKEN_LINE).slice(0, MOST_QUOTED);
-    if (broken) return [{start: start || undefined, skip: {reason: 'unreadable', fault: 'line', value: broken, isSeries}}];
+    if (broken)
+      return [{start: start || undefined, skip: {reason: 'unreadable', fault: 'line', value: broken, isSeries}}];
     if (!first || Number.isNaN(start)) {
       return [{skip: {reason: 'unreadable', fault: 'date', value: textIn(event, 'dtstart')}}];
     }

@@ -13,6 +13,7 @@ export {
   withdrawCardsAbout,
   withdrawCardsOfKinds,
   type CardReader,
+  type FormerPlace,
   type NewCard,
   type OpenCard,
 } from './cards/cards';
@@ -24,6 +25,7 @@ export {notifyPatient} from './notifier/notify';
 export {gatewayKey} from './notifier/gatewayCalls';
 export {leaveLastMessage} from './notifier/lastMessages';
 export {reachOf, reachOfTickets, type ReachOfTicket} from './notifier/reach';
+export {cardWaitingForMorning, withdrawNews} from './notifier/unsent';
 export {checkPush} from './push/check';
 export {aboutTurn, screenPath, type News} from './push/news';
 export {

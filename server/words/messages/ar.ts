@@ -13,6 +13,7 @@ export const ar: MessageWords = {
     notice: () => 'لديك تنبيه.',
     reminder: ({when}) => `تذكير بموعدك: ${when}.`,
     moved: ({when}) => `نُقل موعدك إلى ${when}.`,
+    same_time: ({when}) => `عُدّل موعدك، والوقت كما هو: ${when}.`,
     cancelled: ({when}) => `أُلغي موعدك يوم ${when}.`,
     earlier_slot: ({when}) => `يتوفر موعد أقرب: ${when}.`,
     message: () => 'لديك رسالة بخصوص موعدك.',

@@ -15,6 +15,7 @@ export const de: MessageWords = {
     notice: () => 'Es gibt einen Hinweis für Sie.',
     reminder: ({when}) => `Erinnerung: Termin am ${when}.`,
     moved: ({when}) => `Ihr Termin wurde auf ${when} verschoben.`,
+    same_time: ({when}) => `Termin geändert, die Zeit bleibt: ${when}.`,
     cancelled: ({when}) => `Ihr Termin am ${when} fällt aus.`,
     earlier_slot: ({when}) => `Ein früherer Termin ist frei: ${when}.`,
     message: () => 'Es gibt eine Nachricht zu Ihrem Termin.',

@@ -13,6 +13,7 @@ export const en: MessageWords = {
     notice: () => 'There is a notice for you.',
     reminder: ({when}) => `Reminder: appointment on ${when}.`,
     moved: ({when}) => `Your appointment was moved to ${when}.`,
+    same_time: ({when}) => `Appointment changed, same time: ${when}.`,
     cancelled: ({when}) => `Your appointment on ${when} is cancelled.`,
     earlier_slot: ({when}) => `An earlier appointment is free: ${when}.`,
     message: () => 'There is a message about your appointment.',

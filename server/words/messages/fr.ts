@@ -13,6 +13,7 @@ export const fr: MessageWords = {
     notice: () => 'Il y a une information pour vous.',
     reminder: ({when}) => `Rappel : rendez-vous le ${when}.`,
     moved: ({when}) => `Rendez-vous déplacé au ${when}.`,
+    same_time: ({when}) => `Rendez-vous modifié, heure inchangée: ${when}.`,
     cancelled: ({when}) => `Rendez-vous du ${when} annulé.`,
     earlier_slot: ({when}) => `Un créneau s’est libéré : ${when}.`,
     message: () => 'Un message concerne votre rendez-vous.',

@@ -13,6 +13,7 @@ export const it: MessageWords = {
     notice: () => 'C’è un avviso per Lei.',
     reminder: ({when}) => `Promemoria: appuntamento ${when}.`,
     moved: ({when}) => `Appuntamento spostato a ${when}.`,
+    same_time: ({when}) => `Appuntamento modificato, stessa ora: ${when}.`,
     cancelled: ({when}) => `Appuntamento di ${when} annullato.`,
     earlier_slot: ({when}) => `Si è liberato un posto prima: ${when}.`,
     message: () => 'C’è un messaggio sul Suo appuntamento.',

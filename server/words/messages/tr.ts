@@ -15,6 +15,7 @@ export const tr: MessageWords = {
     notice: () => 'Sizin için bir duyuru var.',
     reminder: ({when}) => `Randevu hatırlatması: ${when}.`,
     moved: ({when}) => `Randevunuz değişti: ${when}.`,
+    same_time: ({when}) => `Randevunuz güncellendi, saati aynı: ${when}.`,
     cancelled: ({when}) => `Randevunuz iptal edildi: ${when}.`,
     earlier_slot: ({when}) => `Daha erken bir randevu boşaldı: ${when}.`,
     message: () => 'Randevunuzla ilgili bir mesaj var.',

@@ -13,6 +13,7 @@ export const uk: MessageWords = {
     notice: () => 'Для вас є повідомлення.',
     reminder: ({when}) => `Нагадування про прийом: ${when}.`,
     moved: ({when}) => `Ваш прийом перенесено: ${when}.`,
+    same_time: ({when}) => `Прийом змінено, час той самий: ${when}.`,
     cancelled: ({when}) => `Ваш прийом скасовано: ${when}.`,
     earlier_slot: ({when}) => `Звільнився раніший час: ${when}.`,
     message: () => 'Є повідомлення щодо вашого прийому.',

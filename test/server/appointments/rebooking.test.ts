@@ -99,6 +99,15 @@ test('moving all tells those who can be reached, and lists the others until they
   expect(await summary()).toMatchObject([{toMove: 0, toTell: 0}]);
 });
 
+test('a moved patient stays on the list to ring when the desk corrects the kind', async () => {
+  const {admin, queueId, colleagueId, own, away, atDesk, summary} = await twoDoctors();
+  const kind = await admin.post('/kinds', {name: 'Impfung', minutes: 15, queueIds: [queueId, colleagueId]});
+  const {id} = await atDesk(own[0]);
+  await (await away()).moveAll();
+  await admin.patch(`/bookings/${id}/details`, {kindId: kind.id});
+  expect(await summary()).toMatchObject([{toMove: 0, toTell: 1}]);
+});
+
 test('what changed since the plan was shown is skipped, and a second press moves nobody again', async () => {
   const {own, colleague, book, away} = await twoDoctors();
   const [moving, robbed, cancelling] = [await book(own[0]), await book(own[1]), await book(own[2])];

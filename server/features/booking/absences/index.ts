@@ -4,7 +4,7 @@ import {found} from '#server/core/refusal';
 import {listFreeDays, needsOf} from '../appointments/freeSlots';
 import {findBooking, staffBooking} from '../appointments/queries';
 import {addAbsence, endAbsence, findAbsence, forgetQueue, offerFreedTime} from './absences';
-import {markMoveTold, moveAll, moveBack, noteMoveSeen} from './moves';
+import {keepMove, markMoveTold, moveAll, moveBack, noteMoveSeen} from './moves';
 import {absenceView, isAhead} from '../appointments/absentTime';
 import {absenceSummaries, rebookingView} from './views';
 
@@ -37,5 +37,9 @@ export const absences: Feature = {
     },
     told: {current: byId(staffBooking), run: ({scope, params, body}) => markMoveTold(scope, params.id, body.told)},
   }),
-  listeners: {card_dismissed: noteMoveSeen, queue_deleting: (scope, {queueId}) => forgetQueue(scope, queueId)},
+  listeners: {
+    booking_altered: keepMove,
+    card_dismissed: noteMoveSeen,
+    queue_deleting: (scope, {queueId}) => forgetQueue(scope, queueId),
+  },
 };

@@ -4,12 +4,14 @@ import type {Reach} from '#common/contract/reach';
 import {endOf} from '#common/domain/booking/booking';
 import {iso, queueDayOf, type Instant} from '#common/domain/time';
 import type {Staff} from '#server/core/caller';
+import type {Events} from '#server/core/events';
 import {found, Refusal} from '#server/core/refusal';
 import {inBackups} from '#server/db/retention';
 import type {Scope} from '#server/db/scope';
 import type {Row} from '#server/db/tables';
 import {reachOf} from '#server/features/notify';
 import {moveBooking} from '../appointments/book';
+import {unsentMove} from '../appointments/moveNews';
 import {bookingView, findBooking} from '../appointments/queries';
 import type {BookingRow} from '../appointments/tables';
 import type {Place} from '../appointments/takeTime';
@@ -26,7 +28,7 @@ declare module '#server/db/tables' {
       bookingId: string;
       fromQueueId: string;
       fromStart: Instant;
-      /** The booking's, after the move. Whoever changes the booking later takes over from here. */
+      /** The booking's, after the move. Whoever moves the booking later takes over from here. */
       sequence: number;
       wasHere: boolean;
       told: boolean;
@@ -157,7 +159,8 @@ export async function moveBack(scope: Scope, caller: Staff, absenceId: string): 
     await scope.letOthersIn();
     const {move, booking} = standing;
     if (move.fromStart <= scope.now) continue;
-    const neverKnew = !move.wasHere && isToTell(standing, await reachOf(scope, booking.id, ['moved']));
+    const isUnsent = !move.told && (await unsentMove(scope, booking)) !== undefined;
+    const neverKnew = !move.wasHere && (isUnsent || isToTell(standing, await reachOf(scope, booking.id, ['moved'])));
     const from = {absenceId, fromQueueId: booking.queueId, fromStart: booking.start};
     const slot = (
       await scope
@@ -173,6 +176,12 @@ export async function moveBack(scope: Scope, caller: Staff, absenceId: string): 
     if (neverKnew) await scope.delete('absenceMoves').where('id', '=', move.id).execute();
   }
   return count;
+}
+
+/** Another length or kind tells the patient nothing, so they stay on the list. */
+export async function keepMove(scope: Scope, {bookingId, sequence}: Events['booking_altered']): Promise<void> {
+  const move = await scope.findRow('absenceMoves', bookingId);
+  if (move?.sequence === sequence - 1) await scope.updateRow('absenceMoves', bookingId, {sequence});
 }
 
 export async function markMoveTold(scope: Scope, bookingId: string, told: boolean): Promise<void> {

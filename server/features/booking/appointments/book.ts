@@ -12,13 +12,21 @@ import type {Scope} from '#server/db/scope';
 import type {Row} from '#server/db/tables';
 import {refuseBlocked} from '#server/features/identity';
 import {addContact, notifyPatient} from '#server/features/notify';
-import {moveCards, retimeCards, tellPatient} from './bookingCards';
+import {moveCards, retimeCards} from './bookingCards';
 import {freeTimeOf, notePatientLeft, refuseIfChanged} from './cancel';
 import {withdrawOffer} from './earlierSlots';
+import {tellOfMove, unsentMove} from './moveNews';
 import {bookingsOfDevice, reachableBooking, updateBooking, type Booker} from './queries';
 import {bookingExpiry, type BookingRow} from './tables';
 import {takeTime, type Place, type TakenTime} from './takeTime';
 import {releaseTicket} from './ticketLink';
+
+declare module '#server/core/events' {
+  interface Events {
+    /** It has another length or kind, and with that this new `sequence`, but stays where it was. */
+    booking_altered: {bookingId: string; sequence: number};
+  }
+}
 
 export interface Details {
   name: string;
@@ -124,10 +132,12 @@ export async function moveBooking(
     sequence: booking.sequence + 1,
   });
   const moved = {...placed, kind: time.kind};
+  const unsent = await unsentMove(scope, booking);
   await (isMove ? moveCards : retimeCards)(scope, booking, moved);
-  if (isMove && caller.kind === 'staff') await tellPatient(scope, moved, 'moved', {movedFrom: booking.start});
+  if (isMove && caller.kind === 'staff') await tellOfMove(scope, booking, moved, unsent);
   // Their calendar still has the old time.
   else if (isMove) await notifyPatient(scope, moved.id, 'confirmed');
+  else await scope.emit({type: 'booking_altered', bookingId: moved.id, sequence: moved.sequence});
   if (isMove && caller.kind === 'patient') await notePatientLeft(scope, booking);
   await freeTimeOf(scope, booking);
   return moved;

@@ -3,7 +3,7 @@ import {isAdvice} from '#common/domain/queue/waitAdvice';
 import {dayOf, iso, type Instant} from '#common/domain/time';
 import type {Scope} from '#server/db/scope';
 import type {Row} from '#server/db/tables';
-import {addCard} from '#server/features/notify';
+import {addCard, type FormerPlace} from '#server/features/notify';
 import type {BookingRow} from './tables';
 
 type CardRow = Row<'cards'>;
@@ -55,10 +55,10 @@ export async function tellPatient(
   scope: Scope,
   booking: BookingRow,
   kind: 'cancelled' | 'moved' | 'earlier_slot',
-  details: {at?: Instant; expiresAt?: Instant; movedFrom?: Instant} = {},
+  details: {at?: Instant; expiresAt?: Instant; movedFrom?: FormerPlace} = {},
 ): Promise<void> {
   const {deviceRef, id: refId} = booking;
   const {at = booking.start, expiresAt = awaitedUntil(booking), movedFrom} = details;
   if (expiresAt <= scope.now) return;
-  await addCard(scope, {type: 'booking', kind, deviceRef, refId, content: {at: iso(at)}, expiresAt, movedFrom});
+  await addCard(scope, {type: 'booking', kind, deviceRef, refId, content: {at: iso(at), movedFrom}, expiresAt});
 }

@@ -29,8 +29,9 @@ export const readBookingMessage: MessageReader = async (scope, {recordId, topic}
   const push = message.push && (await namingBooking(scope, booking, deviceRefs, message.push));
   if (!CHANGES_CALENDAR.includes(topic)) return {...message, push};
   return {
+    ...message,
     push,
-    at: booking.start,
+    at: message.at ?? booking.start,
     calendarFile: async (language, publicUrl) =>
       String((await calendarFile(scope, booking, language, publicUrl)).bytes),
   };

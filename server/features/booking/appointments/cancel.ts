@@ -9,6 +9,7 @@ import {forgetAnswersAbout} from '#server/db/idempotency';
 import type {Scope} from '#server/db/scope';
 import {removeCards, tellPatient} from './bookingCards';
 import {offerEarlier} from './earlierSlots';
+import {unsentMove} from './moveNews';
 import {bookingsDuring, freeSlotsDuring, type QueueTime} from './occupancy';
 import {
   bookingsOfDevice,
@@ -63,9 +64,10 @@ function leaveQueue(scope: Scope, booking: BookingRow): Promise<BookingRow> {
 /** Keeps only what it takes to tell the patient. What becomes of the slot is the caller's business. */
 export async function cancelByPractice(scope: Scope, standing: BookingRow): Promise<BookingRow> {
   const booking = await leaveQueue(scope, standing);
+  const unsent = await unsentMove(scope, booking);
   await removeCards(scope, booking);
   await forgetAnswersAbout(scope, [booking.id]);
-  await tellPatient(scope, booking, 'cancelled');
+  await tellPatient(scope, booking, 'cancelled', {at: unsent?.from.start});
   await scope.emit({type: 'removed'});
   return updateBooking(scope, booking, {
     state: 'cancelled',

@@ -9,9 +9,17 @@ import type {Scope} from '#server/db/scope';
 import type {Row} from '#server/db/tables';
 import {linkedRecords} from '../contacts/access';
 
+/** Where a booking was, as far as its patient has been told. */
+export interface FormerPlace {
+  start: Instant;
+  queueId: string;
+  leftAt: Instant;
+}
+
 type Content = Pick<Card, 'text' | 'at' | 'preset' | 'minutes' | 'bookingId' | 'requestKind' | 'sentAt' | 'answer'> & {
   /** Of an answered request, since its link asks for it. */
   birthDate?: Day;
+  movedFrom?: FormerPlace;
 };
 
 declare module '#server/db/tables' {
@@ -45,19 +53,17 @@ export type NewCard = {[Type in CardType]: {type: Type; kind: (typeof CARD_KINDS
   content?: Content;
   /** 24 hours unless given; a booking's cards live until its slot ends. */
   expiresAt?: Instant;
-  /** The former start of a booking that was moved. */
-  movedFrom?: Instant;
 };
 
 /** Tells a patient, with or without a device. The notifier picks push, mail or SMS for the record in `refId`. */
 export async function addCard(
   scope: Scope,
-  {content, movedFrom, expiresAt = cardExpiry(scope.now), ...card}: NewCard,
+  {content, expiresAt = cardExpiry(scope.now), ...card}: NewCard,
 ): Promise<string> {
   const id = randomUUID();
   const sealed = content ? scope.seal(id, 'content', content) : null;
   await scope.insertRow('cards', {id, content: sealed, rev: scope.rev, createdAt: scope.now, expiresAt, ...card});
-  await scope.emit({type: 'card_added', cardId: id, movedFrom});
+  await scope.emit({type: 'card_added', cardId: id});
   return id;
 }
 

@@ -47,7 +47,7 @@ export async function devicesOfCard(scope: Scope, {deviceRef, ticketId, refId}: 
   return [...new Set([{deviceRef}, ...shownOn].flatMap(device => device.deviceRef ?? []))];
 }
 
-export async function notifyOfCard(scope: Scope, {cardId, movedFrom = Infinity}: Events['card_added']): Promise<void> {
+export async function notifyOfCard(scope: Scope, {cardId}: Events['card_added']): Promise<void> {
   const row = await scope.findRow('cards', cardId);
   // The day ends at 04:00, when nobody wants to be woken, and by the morning it is no news.
   // An expiry is told by a last message, which outlives the request's addresses.
@@ -55,7 +55,8 @@ export async function notifyOfCard(scope: Scope, {cardId, movedFrom = Infinity}:
   const card = openCard(scope, row);
   const topic = topicOf(card);
   const contact = topic && card.refId ? await contactOf(scope, card.refId) : undefined;
-  const at = card.at && topic && !isUrgent(topic) ? Math.min(Date.parse(card.at), movedFrom) : null;
+  const at =
+    card.at && topic && !isUrgent(topic) ? Math.min(Date.parse(card.at), card.movedFrom?.start ?? Infinity) : null;
   if (contact && topic && !(topic === 'reminder' && (await wasReminded(scope, contact.recordId, at)))) {
     await notify(scope, contact, topic, {cardId, at});
   } else if ((await pushStateOf(scope, await devicesOfCard(scope, card))) !== 'none') {

@@ -14,6 +14,8 @@ export interface Message {
   push?: News;
   /** The appointment's start, the time to leave, or the time of the call. */
   at?: Instant;
+  /** Of a move that leaves the patient the time that they knew, as with another doctor. */
+  keepsTime?: boolean;
   room?: string;
   calendarFile?: (language: Language, publicUrl: string) => Promise<string>;
 }
@@ -49,7 +51,10 @@ export async function readMessage(
 ): Promise<Message | undefined> {
   const card = notification.cardId ? await currentCard(scope, notification.cardId, readers.cards) : null;
   if (card === undefined || (await correctsNothing(scope, notification))) return undefined;
-  const message = card ? {push: newsOfCard(scope, card), at: card.at ? Date.parse(card.at) : undefined} : {};
+  const at = card?.at ? Date.parse(card.at) : undefined;
+  const message = card
+    ? {push: newsOfCard(scope, card), at, keepsTime: card.movedFrom && card.movedFrom.start === at}
+    : {};
   const read = readers.messages[contact.kind];
   return read ? read(scope, notification, message, contact) : message;
 }

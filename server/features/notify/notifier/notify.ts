@@ -7,6 +7,7 @@ import {contactOf, type Contact} from '../contacts/contacts';
 import {pushStateOf} from '../push/reach';
 import {channelsOf, textAddressesOf} from './addresses';
 import type {Notification} from './tables';
+import {withdrawNews} from './unsent';
 
 export interface Due {
   notificationId: string;
@@ -78,7 +79,7 @@ export async function notify(scope: Scope, contact: Contact, topic: Topic, subje
   const row = {id: randomUUID(), contactId: contact.id, recordId, topic, cardId, callRev, at, createdAt: scope.now};
   const [channel = null] = await channelsLeft(scope, row, contact);
   if (topic === 'confirmed' && channel === 'sms' && isConfirmedAlready(scope, contact)) return;
-  await scope.delete('notifications').where('recordId', '=', recordId).where('topic', '=', topic).execute();
+  await withdrawNews(scope, recordId, topic);
   if (!channel && topic === 'confirmed') return;
   const state = channel ? 'pending' : 'unreachable';
   await scope.insertRow('notifications', {...row, channel, state, rev: scope.rev, changedAt: scope.now});

@@ -15,7 +15,11 @@ const WITH_LINK = TOPICS.filter(topic => topic !== 'request_expired' && topic !=
 
 test.each(LANGUAGES)('every SMS in %s has its link, and is one segment where the alphabet allows', language => {
   for (const topic of WITH_LINK) {
-    for (const message of [{at, room: 'Raum 2'}, ...(topic === 'leave_later' || topic === 'called' ? [{}] : [])]) {
+    for (const message of [
+      {at, room: 'Raum 2'},
+      {at, keepsTime: true},
+      ...(topic === 'leave_later' || topic === 'called' ? [{}] : []),
+    ]) {
       const {sms} = wordText(practice, {topic, createdAt: at, at}, {kind: 'booking', language}, message, LINK);
       expect(sms).toMatch(/^\p{Cf}*Gemeinschaftspr/u);
       expect(sms.endsWith(` ${LINK}`)).toBe(true);
