@@ -104,6 +104,19 @@ test('a booking follows its ticket back to waiting and to the end of the visit',
   expect(await mine()).toMatchObject([{state: 'checked_in', visited: true}]);
 });
 
+test('whoever was seen and waits for the lab has had their appointment, however that wait ends', async () => {
+  const {admin, device, path, ticket, slots, mine, names} = await checkedIn();
+  const lab = await admin.post('/queues', {name: 'Labor'});
+  await admin.patch(ticket, {state: 'called'});
+  await admin.post(`${ticket}/move`, {queueId: lab.id, thenBack: true});
+  expect(await outcome(admin.request('DELETE', `${path}/check-in`))).toBe('409 booking_begun');
+  expect(await outcome(device.request('DELETE', `/slots/${slots[0].id}/booking`))).toBe('409 booking_begun');
+  expect(await names()).toEqual(['Ayşe Yılmaz']);
+  expect(await mine()).toMatchObject([{state: 'checked_in', visited: false}]);
+  await admin.post('/close-day');
+  expect(await mine()).toMatchObject([{state: 'checked_in', visited: true}]);
+});
+
 test('a visit that ended in the lab stays over when the lab is deleted', async () => {
   const {admin, device, path, ticket, mine} = await checkedIn();
   const lab = await admin.post('/queues', {name: 'Labor'});

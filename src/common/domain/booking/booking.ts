@@ -53,7 +53,7 @@ export const bookingsLeft = (held: readonly (Omit<Advised, 'minutes'> & {state: 
 
 export interface BookingState {
   state: 'booked' | 'checked_in' | 'cancelled';
-  /** Of the ticket that a check-in made, while the booking is checked in. */
+  /** Of the ticket that a check-in made, while the booking is checked in. Waiting for the lab after the doctor is `in_room`. */
   ticketState: TicketState | null;
 }
 
@@ -61,6 +61,8 @@ interface LinkedTicket {
   state: TicketState;
   calledAt: Instant | null;
   endReason: string | null;
+  /** Set once the patient has been seen in one queue and sent on to another. */
+  earlierVisits: string | null;
 }
 
 const STILL_BOOKED: BookingState = {state: 'booked', ticketState: null};
@@ -80,8 +82,9 @@ export function bookingStateAt(
   if (!ticket) return queueDayOf(booking.start, timeZone) < queueDayOf(now, timeZone) ? VISITED : STILL_BOOKED;
   // Nobody clicked Done, but the patient had been seen.
   if (ticket.endReason === 'day_ended' && ticket.calledAt !== null) return VISITED;
-  if (ticket.state === 'left' || ticket.state === 'no_show') return STILL_BOOKED;
-  return {state: 'checked_in', ticketState: ticket.state};
+  const wasSeen = ticket.earlierVisits !== null;
+  if (ticket.state === 'left' || ticket.state === 'no_show') return wasSeen ? VISITED : STILL_BOOKED;
+  return {state: 'checked_in', ticketState: wasSeen && ticket.state !== 'done' ? 'in_room' : ticket.state};
 }
 
 /** A booking that checks in after its time goes to the front of the queue, so the very late must ask at reception. */

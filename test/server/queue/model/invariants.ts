@@ -80,14 +80,15 @@ export function expectOnePatientARoom({tickets, board}: State, held: ReadonlySet
   }
 }
 
-/** Every slot is free, cancelled or somebody's, and a booking counts as checked in exactly while its ticket stands. */
+/** Every slot is free, cancelled or somebody's, and a booking counts as checked in exactly while its ticket stands or led to a visit. */
 export function expectWaysOn({server}: ModelPractice, {tickets, slots, board}: State) {
   for (const {state, booking, ...slot} of slots) {
     if (state === 'booked' && !isOver(slot, server.clock.now())) expect(booking, 'a booked slot').toBeTruthy();
     if (state === 'free') expect(booking).toBeNull();
     if (booking?.state !== 'checked_in' || !slot.start.startsWith(board.day)) continue;
     const ticket = tickets.find(({id}) => id === booking.ticketId);
-    expect([...ACTIVE, 'done'], 'the ticket of a check-in').toContain(ticket?.state);
+    if (ticket?.waitingSince) expect(booking.visited, 'seen and sent on').toBe(!isActive(ticket));
+    else expect([...ACTIVE, 'done'], 'the ticket of a check-in').toContain(ticket?.state);
   }
   const checkedIn = slots.flatMap(({booking}) => (booking?.state === 'checked_in' ? booking.ticketId : []));
   for (const {id, bookedFor} of tickets.filter(isActive)) if (bookedFor) expect(checkedIn).toContain(id);

@@ -45,8 +45,12 @@ function refusalOnTicket(practice: ModelPractice, before: State, kind: Kind, {ta
   }
 }
 
-const hasBegun = ({tickets}: State, booking) =>
-  booking?.state === 'checked_in' && tickets.find(({id}) => id === booking.ticketId)?.state !== 'waiting';
+/** `waitingSince` is the end of an earlier visit. */
+function hasBegun({tickets}: State, booking) {
+  if (booking?.state !== 'checked_in') return false;
+  const ticket = tickets.find(({id}) => id === booking.ticketId);
+  return ticket?.state !== 'waiting' || Boolean(ticket.waitingSince);
+}
 
 function refusalOnSlot({server, owners}: ModelPractice, before: State, kind: Kind, action: Action): Refusal {
   const slot = before.slots.find(({id}) => id === action.target.id);
