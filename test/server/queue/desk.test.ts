@@ -108,7 +108,8 @@ test('a pause holds back the forecast, and ends by time, by hand or by a call', 
   expect(pausedUntil).toBe(until);
   expect(Date.parse(forecast.likely)).toBeGreaterThan(Date.parse(until) - MINUTE);
 
-  for (const end of [() => server.clock.advance(30 * MINUTE), () => pause(null), () => callNext()]) {
+  const callByName = async () => admin.patch((await join('Ben')).path, {state: 'called'});
+  for (const end of [() => server.clock.advance(30 * MINUTE), () => pause(null), callByName, () => callNext()]) {
     expect((await publicQueue()).pausedUntil).not.toBeNull();
     await end();
     expect(await publicQueue()).toMatchObject({pausedUntil: null, open: true});

@@ -42,8 +42,11 @@ export async function callInto(edit: DayEdit, ticketId: string, roomId: string |
 }
 
 export async function callTicket(edit: DayEdit, ticketId: string, roomId: string | null): Promise<void> {
-  edit.change(ticketId, {state: 'called', calledAt: edit.scope.now, passedOver: false});
-  edit.emit({type: 'ticket_called', ticketId, queueId: edit.ticket(ticketId).queueId});
+  const {now} = edit.scope;
+  const queue = await findQueue(edit.scope, edit.ticket(ticketId).queueId);
+  if (pauseEnd(queue, now)) edit.changeQueue(queue, {pausedUntil: now});
+  edit.change(ticketId, {state: 'called', calledAt: now, passedOver: false});
+  edit.emit({type: 'ticket_called', ticketId, queueId: queue.id});
   await callInto(edit, ticketId, roomId);
 }
 
@@ -71,7 +74,6 @@ export async function callNext(edit: DayEdit, queueId: string, roomId: string | 
   if (!next) throw new Refusal(deskProblems.queue_empty);
 
   for (const {id} of next.passedOver) edit.note(id, {passedOver: true});
-  if (pauseEnd(queue, scope.now)) edit.changeQueue(queue, {pausedUntil: scope.now});
   await callTicket(edit, next.ticket.id, roomId);
   return next.ticket.id;
 }
