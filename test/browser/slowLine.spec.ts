@@ -151,6 +151,32 @@ test("the late answer to one of the board's dialogs leaves the next one open", a
   await expect(desk.dialog.getByRole('textbox').first()).toHaveValue('Erika');
 });
 
+test('what is typed while the last entry is unanswered becomes the next entry', async ({server, open}) => {
+  const {admin, token} = await practiceWith(server, 'Anna');
+  const desk = boardOn(await open.desk('/staff/board', {token, ...withoutWorker}));
+  const {page} = desk;
+  await desk.shows('waiting-A01');
+  let release = await holdAnswers(page, /tickets$/);
+  await page.keyboard.press('w');
+  await page.keyboard.type('Ben\n');
+  await desk.shows('waiting-A01 waiting-A02');
+  await page.keyboard.type('Erika');
+  await release();
+  await expect(desk.dialog.getByRole('textbox').first()).toHaveValue('Erika');
+  await page.keyboard.press('Enter');
+  await expect(desk.row('A03')).toContainText('Erika');
+  await expect(page.getByRole('dialog')).toBeHidden();
+
+  await page.goto('/staff/settings/rooms');
+  await expect(page.getByText('Raum 3', {exact: true})).toBeVisible();
+  release = await holdAnswers(page, `${server.url}/rooms`);
+  await page.getByRole('textbox').pressSequentially('Labor\nEKG\n');
+  await release();
+  const names = async () => (await admin.get('/rooms')).items.map(({name}) => name).sort();
+  await expect.poll(names).toEqual(['EKG', 'Labor', 'Raum 1', 'Raum 2', 'Raum 3']);
+  await expect(page.getByRole('textbox')).toHaveValue('');
+});
+
 test('the late answer to a renamed room leaves the next dialog open', async ({server, open}) => {
   const {token, rooms} = await practiceWith(server);
   const page = await open.desk('/staff/settings/rooms', {token, ...withoutWorker});

@@ -1,6 +1,7 @@
 import {useRef, useState} from 'react';
 import type * as z from 'zod/mini';
 import {check, type FieldProblem} from '#common/contract/problems';
+import {withoutSent} from '#common/domain/input/typedSince';
 import {fieldProblemText} from './problemText';
 import type {Outcome} from './useAction';
 
@@ -18,6 +19,8 @@ export interface Fields<Values, Valid> {
   /** The values differ from those that the form opened with. */
   changed: boolean;
   set: (changes: Partial<Values>) => void;
+  /** After `submit`, in a form that stays open. What was typed while the write was on its way stays. */
+  clearSent: (blank: Partial<Values>) => void;
   /** Props for a `TextField`. */
   text: (
     name: {[Name in keyof Values]: Values[Name] extends string ? Name : never}[keyof Values] & string,
@@ -121,6 +124,7 @@ export function useFields<Schema extends z.ZodMiniType, Values extends object>(
   return {
     ...controlsOf(values, set, at),
     changed: JSON.stringify(values) !== JSON.stringify(first),
+    clearSent: blank => setValues(now => withoutSent(values, now, blank)),
     check: checkValues,
     async submit(send) {
       const valid = checkValues();

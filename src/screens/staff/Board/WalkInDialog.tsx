@@ -8,6 +8,7 @@ import {useFields} from '#common/data/useFields';
 import {useTimes} from '#common/data/useTimes';
 import {mayDiscard} from '#common/discard';
 import {DEFAULT_TRAVEL_MINUTES} from '#common/domain/forecast';
+import {withoutSent} from '#common/domain/input/typedSince';
 import type {Language} from '#common/domain/languages';
 import {LIMITS} from '#common/domain/limits';
 import {useLanguage, useStaffWords} from '#common/i18n';
@@ -39,6 +40,9 @@ const BLANK = {
   sentPatientId: undefined as string | undefined,
 };
 
+const hasText = ({patientName, phone, email, birthDate, note}: typeof BLANK): boolean =>
+  Boolean(patientName || phone || email || birthDate || note);
+
 const draftNameOf = (queueId: string): string => `walkIn/${queueId}`;
 
 /** Opens the walk-in that was half typed when the page was left. */
@@ -65,6 +69,8 @@ export function WalkInDialog({queue, today}: {queue: BoardQueue; today: Today}):
   const times = useTimes();
   const deskLanguage = useLanguage();
   const closeDialog = useCloseOwnDialog();
+  const own = useDesk(desk => desk.dialog);
+  const isOpen = (): boolean => useDesk.getState().dialog === own;
   const draftName = draftNameOf(queue.id);
   const draft = staffDraft(draftName)?.values as typeof BLANK | undefined;
   const withSlip = useDeskSettings(settings => settings.printSlips);
@@ -75,8 +81,8 @@ export function WalkInDialog({queue, today}: {queue: BoardQueue; today: Today}):
     queueId: queue.id,
     evenIfClosed: true,
   }));
-  const {patientName, phone, email, language, birthDate, note, caller} = fields.values;
-  const isBegun = Boolean(patientName || phone || email || birthDate || note);
+  const {patientName, language, caller} = fields.values;
+  const isBegun = hasText(fields.values);
   useStaffDraft(draftName, isBegun ? fields.values : null, typed => fields.set(typed ?? BLANK));
 
   function close(): void {
@@ -102,7 +108,11 @@ export function WalkInDialog({queue, today}: {queue: BoardQueue; today: Today}):
     const idempotencyKey = staffDraft(draftName)?.idempotencyKey;
     const outcome = await trackForUndo(fields.submit(body => join.run({body, idempotencyKey})));
     if (!offerServerUndo(outcome, ticket => t('board.did.add', {who: nameOf(ticket)}))) return;
-    close();
+    // Closing under typing fingers would lose the next name, and turn its letters into the board's keys.
+    const typed = (staffDraft(draftName)?.values as typeof BLANK | undefined) ?? BLANK;
+    const next = withoutSent(fields.values, typed, BLANK);
+    if (isOpen() && hasText(next)) putStaffDraft(draftName, {values: next, idempotencyKey: newId()});
+    else close();
     putAwayWith(fields.values.sentPatientId, [outcome.answer]);
     if (withSlip) await printSlip(outcome.answer);
   }

@@ -54,7 +54,7 @@ export function OwnClosedDays({today}: {today: Day}): ReactElement {
   async function add(): Promise<void> {
     const outcome = await fields.submit(range => setClosed(range, true));
     if (!outcome?.ok) return;
-    fields.set(NONE);
+    fields.clearSent(NONE);
     toast(words('common.saved'));
   }
 

@@ -22,7 +22,7 @@ export function PairForm(): ReactElement {
 
   async function submit(): Promise<void> {
     if (!(await fields.submit(body => pair.run({body})))?.ok) return;
-    fields.set({code: ''});
+    fields.clearSent({code: ''});
     toast(t('display.settings.paired'));
   }
 

@@ -2,6 +2,7 @@ import type {ReactElement} from 'react';
 import {roomRoutes, type Room} from '#common/contract/rooms';
 import {useAction} from '#common/data/useAction';
 import {useFields} from '#common/data/useFields';
+import {useSendInTurn} from '#common/data/useSendInTurn';
 import {useStaffWords} from '#common/i18n';
 import {TextField} from '#components/fields/TextField';
 import {Row} from '#components/ui/Row';
@@ -17,10 +18,11 @@ export function AddRoom({rooms}: {rooms: Room[]}): ReactElement {
   const name = fields.text('name');
   useConfirmLeave(name.value.trim() !== '');
 
-  async function add(): Promise<void> {
+  const add = useSendInTurn(name.value, busy, async () => {
     const outcome = await fields.submit(body => run({body}));
-    if (outcome?.ok) fields.set({name: ''});
-  }
+    if (outcome?.ok) fields.clearSent({name: ''});
+    return outcome?.ok === true;
+  });
 
   return (
     <>

@@ -5,7 +5,9 @@ import {savedReplyRoutes} from '#common/contract/savedReplies';
 import {putStaffDraft, staffDraft, useStaffDraft} from '#common/data/staff/drafts';
 import {useAction} from '#common/data/useAction';
 import {useFields} from '#common/data/useFields';
+import {useSendInTurn} from '#common/data/useSendInTurn';
 import {useView} from '#common/data/useView';
+import {typedSince} from '#common/domain/input/typedSince';
 import type {ReplyPreset} from '#common/domain/notices/presets';
 import {useWords} from '#common/i18n';
 import {newId} from '#common/platform/storage/ids';
@@ -44,18 +46,17 @@ export function useReply(threadId: string): Reply {
   const preset = choices.find(choice => choice.text === body.trim())?.preset ?? undefined;
   useStaffDraft(draftName, body || null, (text = '') => fields.set({body: text}));
 
-  async function send(): Promise<void> {
-    if (reply.busy || body.trim() === '') return input.current?.focus();
+  const send = useSendInTurn(body, reply.busy, async () => {
     const idempotencyKey = staffDraft(draftName)?.idempotencyKey;
     const outcome = await fields.submit(valid =>
       reply.run({params: {id: threadId}, body: {...valid, preset}, idempotencyKey}),
     );
-    if (!outcome?.ok) return;
-    // Whatever was typed while it was on its way stays.
-    const rest = typed().startsWith(body) ? typed().slice(body.length) : typed();
+    if (!outcome?.ok) return false;
+    const rest = typedSince(body, typed());
     putStaffDraft(draftName, rest ? {values: rest, idempotencyKey: newId()} : undefined);
     setSends(count => count + 1);
-  }
+    return true;
+  });
 
   function choose({text}: ReplyChoice): void {
     const replaces = body.trim() === '' || choices.some(choice => choice.text === body.trim());
@@ -71,6 +72,6 @@ export function useReply(threadId: string): Reply {
     translated: preset !== undefined,
     busy: reply.busy,
     sends,
-    send: () => void send(),
+    send: () => (body.trim() === '' ? input.current?.focus() : send()),
   };
 }

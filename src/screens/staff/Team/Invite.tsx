@@ -3,6 +3,7 @@ import type {Role} from '#common/contract/accounts';
 import {memberRoutes} from '#common/contract/members';
 import {useAction} from '#common/data/useAction';
 import {useFields} from '#common/data/useFields';
+import {useSendInTurn} from '#common/data/useSendInTurn';
 import {useStaffWords} from '#common/i18n';
 import {toast} from '#common/overlays';
 import {ChoiceGroup} from '#components/fields/ChoiceGroup';
@@ -21,12 +22,13 @@ export function Invite(): ReactElement {
   const invite = useAction('staff', memberRoutes.invite, {inline: true});
   const email = fields.text('email');
 
-  async function submit(): Promise<void> {
+  const submit = useSendInTurn(email.value, invite.busy, async () => {
     const outcome = await fields.submit(body => invite.run({body}));
-    if (!outcome?.ok) return;
-    fields.set(EMPTY);
+    if (!outcome?.ok) return false;
+    fields.clearSent(EMPTY);
     toast(t('settings.team.sending', {email: outcome.answer.email}));
-  }
+    return true;
+  });
 
   return (
     <Section title={t('settings.team.invite')} hint={t('settings.team.inviteHint')}>
