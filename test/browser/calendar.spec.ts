@@ -1,7 +1,7 @@
 import type {Page} from '@playwright/test';
 import {openCalendar, TUESDAY} from '#test/support/appointments';
 import {DESK, expect, expectAccessible, PHONE, test} from '#test/support/browser';
-import {button, inDialog} from '#test/support/locators';
+import {button, chooseFromMore, inDialog} from '#test/support/locators';
 
 const ON_TUESDAY = `/staff/appointments?day=${TUESDAY}`;
 
@@ -166,7 +166,7 @@ test('the desk books a run by kind, squeezes somebody in, and cannot open the pa
   await inDialog(page, 'Book 3 appointments').click();
 
   await button(page, /^09:00 Karl Roth/).click();
-  await inDialog(page, 'Squeeze someone in').click();
+  await chooseFromMore(page, 'Squeeze someone in');
   await page.getByLabel('Name', {exact: true}).fill('Eva Lang');
   await inDialog(page, 'Book').click();
   await expect(page.getByRole('alert')).toContainText('Nothing was booked');

@@ -3,7 +3,7 @@ import {openCalendar, TUESDAY} from '#test/support/appointments';
 import {chooseAndName, tuesdayAt} from '#test/support/bookingScreens';
 import {copiedOn, expect, expectAccessible, test} from '#test/support/browser';
 import {tokenOf} from '#common/domain/practice/personalLink';
-import {button, heading} from '#test/support/locators';
+import {button, chooseFromMore, heading} from '#test/support/locators';
 import {startSevenStandIn} from '#test/support/sevenStandIn';
 import {allowSms, linkIn} from '#test/support/sms';
 
@@ -114,7 +114,7 @@ test('the desk gives a caller an address, rings and writes, and the caller reads
   });
   const desk = await open.desk(`/staff/appointments?day=${TUESDAY}&bookingId=${id}`, {token: admin.token});
   await expect(desk.getByRole('link', {name: /^Ring/})).toHaveAttribute('href', 'tel:04066969123');
-  await button(desk, 'Phone and email').click();
+  await chooseFromMore(desk, 'Phone and email');
   await desk.getByLabel(/^Email/).fill(EMAIL);
   await desk.getByLabel('Language of messages').selectOption({label: 'English'});
   await button(desk, 'Save').click();
@@ -124,7 +124,7 @@ test('the desk gives a caller an address, rings and writes, and the caller reads
   await expect(caller.getByText('without a date of birth')).toBeVisible();
   await expect(caller.getByText(/Erna|Husten/)).toHaveCount(0);
 
-  await button(desk, 'Write to patient').click();
+  await chooseFromMore(desk, 'Write to patient');
   await expect(desk.getByText('can be read with the link alone')).toBeVisible();
   await desk.getByLabel('What should the patient read?').fill('Please use the side door');
   await button(desk, 'Send').click();

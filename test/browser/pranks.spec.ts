@@ -42,7 +42,7 @@ test('a prankster is stopped, and reception removes all of it from any record, a
   for (const [tab, record] of Object.entries(places)) {
     await desk.getByRole('tab', {name: new RegExp(`^${tab}`)}).click();
     await button(desk, record).first().click();
-    const inMenu = tab === 'Chat' || tab === 'Queue board';
+    const inMenu = tab !== 'Inbox';
     if (inMenu) await button(desk, 'More').last().click();
     await desk.getByRole(inMenu ? 'menuitem' : 'button', {name: 'Remove and block'}).click();
     const question = desk

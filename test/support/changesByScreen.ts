@@ -2,7 +2,7 @@ import type {Page} from '@playwright/test';
 import type {STAFF_SCENES} from './catalogue/staffScenes';
 import type {Client} from './client';
 import {chooseInTicket} from './board';
-import {button, inDialog} from './locators';
+import {button, chooseFromMore, inDialog} from './locators';
 
 /** A record as the API has it. `list` holds it as `items`, unless it is read at `path` itself. */
 interface Stored {
@@ -107,7 +107,7 @@ export const CHANGES_BY_SCREEN: Record<keyof typeof STAFF_SCENES, (Editing | Pre
       },
       async open(page) {
         await button(page, /Renate Vogel/).click();
-        await inDialog(page, 'Correct details').click();
+        await chooseFromMore(page, 'Correct details');
       },
       typed: {name: 'reason', label: /^Reason/, values: ['Husten', 'Fieber', 'Impfung']},
       untouched: {name: 'phone', label: /^Phone/, value: '040 66969 002'},

@@ -1,6 +1,7 @@
 import {useState, type ReactElement} from 'react';
 import {agendaRoutes} from '#common/contract/agenda';
 import {bookingRoutes, checkInRoutes, type StaffBooking} from '#common/contract/bookings';
+import {printRoutes} from '#common/contract/print';
 import {act, useAction} from '#common/data/useAction';
 import {useOffline} from '#common/data/useOffline';
 import {useTimes} from '#common/data/useTimes';
@@ -8,20 +9,22 @@ import {STEP_MINUTES} from '#common/domain/booking/agenda';
 import {isOver, staffMayCheckIn, timesOf} from '#common/domain/booking/booking';
 import {useStaffWords} from '#common/i18n';
 import {confirm, toast, toastWithUndo} from '#common/overlays';
+import {printPdf} from '#common/platform/files';
+import {toastIfFailed} from '#common/toastIfFailed';
 import {SlotSummary} from '#components/booking/SlotSummary';
 import {Dialog} from '#components/overlays/Dialog';
-import {Button, type ButtonProps} from '#components/ui/Button';
-import {Divider} from '#components/ui/Divider';
+import {Menu, type MenuItem} from '#components/overlays/Menu';
+import {RankedActions} from '#components/overlays/RankedActions';
+import type {ButtonProps} from '#components/ui/Button';
 import {Notice} from '#components/ui/Notice';
 import {Row} from '#components/ui/Row';
 import {Stack} from '#components/ui/Stack';
 import {Status} from '#components/ui/Status';
 import {Text} from '#components/ui/Text';
-import {OnlineButton} from '#screens/OnlineButton';
 import {checkInAtDesk} from '../shared/checkInAtDesk';
-import {DeskContact} from '../shared/contact/DeskContact';
-import {RemoveAndBlockButton} from '../shared/RemoveAndBlockButton';
+import {useDeskContact} from '../shared/contact/useDeskContact';
 import {RecordReach} from '../shared/RecordReach';
+import {removeAndBlock} from '../shared/removeAndBlock';
 import {CorrectDialog} from './CorrectDialog';
 import {howTold, NOT_TOLD} from './howTold';
 import {useActOnBooking} from './useActOnBooking';
@@ -37,6 +40,11 @@ interface Props {
   onSqueezeIn: (beside: StaffBooking) => void;
   /** A patient has to be phoned. */
   onTell: () => void;
+}
+
+async function printSlip(id: string): Promise<void> {
+  const slip = await act('staff', printRoutes.appointmentSlip, {params: {id}, query: {}});
+  if (slip.ok) await toastIfFailed(printPdf({name: 'appointment.pdf', bytes: slip.answer}));
 }
 
 function Patient({booking}: {booking: StaffBooking}): ReactElement {
@@ -71,6 +79,7 @@ export function BookingDialog({opened, calendar, onClose, onMove, onSqueezeIn, o
   const move = useMove(calendar);
   const [correcting, setCorrecting] = useState(false);
   const standing = useStandingBooking(opened);
+  const contact = useDeskContact(opened.id);
   const booking = standing ?? opened;
   const {id, name, state, start, minutes, queueId} = booking;
   const column = calendar.columns.data?.find(one => one.queueId === queueId && one.day === times.dayOf(start));
@@ -111,33 +120,53 @@ export function BookingDialog({opened, calendar, onClose, onMove, onSqueezeIn, o
 
   if (correcting) return <CorrectDialog booking={standing} onClose={() => setCorrecting(false)} />;
 
-  const option = (props: ButtonProps): ReactElement => (
-    <Button small variant="secondary" disabled={offline} {...props} />
-  );
-  const lengthen = (by: number): ReactElement | false =>
+  const lengthen = (by: number): MenuItem | false =>
     column !== undefined &&
-    minutes + by > 0 &&
-    option({
+    minutes + by > 0 && {
       icon: by > 0 ? 'plus' : 'minus',
       label: t(by > 0 ? 'appointments.longer' : 'appointments.shorter', {minutes: STEP_MINUTES}),
       onPress: () => void move({booking, column, start: Date.parse(start), minutes: minutes + by}),
-    });
-  const actions = waiting && (
-    <>
-      {staffMayCheckIn(timesOf(booking), calendar.now, times.timeZone) && (
-        <OnlineButton icon="log-in" label={t('appointments.checkIn')} busy={checkIn.busy} onPress={enterQueue} />
-      )}
-      <Button
-        variant="secondary"
-        icon="repeat"
-        label={t('appointments.move')}
-        disabled={offline}
-        onPress={() => {
-          onMove(booking);
-          onClose();
-        }}
-      />
-    </>
+    };
+  const more: (MenuItem | false)[] = [
+    {icon: 'edit-2', label: t('appointments.correct'), onPress: () => setCorrecting(true)},
+    lengthen(STEP_MINUTES),
+    lengthen(-STEP_MINUTES),
+    !isOver(booking, calendar.now) && {
+      icon: 'zap',
+      label: t('appointments.squeezeHere'),
+      onPress: () => onSqueezeIn(booking),
+    },
+    {icon: 'message-circle', label: t('contact.write.action'), divided: true, onPress: () => contact.open('write')},
+    {icon: 'at-sign', label: t('contact.edit'), onPress: () => contact.open('address')},
+    {icon: 'link', label: t('contact.link'), onPress: () => contact.open('link')},
+    {icon: 'printer', label: t('contact.slip'), onPress: () => void printSlip(id)},
+    booking.hasDevice &&
+      !booking.visited && {
+        icon: 'slash',
+        label: t('source.remove'),
+        destructive: true,
+        divided: true,
+        onPress: () => void removeAndBlock(id, {onRemoved: onClose}),
+      },
+  ];
+  const mayCheckIn = waiting && staffMayCheckIn(timesOf(booking), calendar.now, times.timeZone);
+  const likely: ButtonProps[] = [
+    {
+      icon: 'repeat',
+      label: t('appointments.move'),
+      onPress() {
+        onMove(booking);
+        onClose();
+      },
+    },
+    {icon: 'x', label: t('appointments.cancelBooking'), onPress: () => void askAndCancel()},
+  ];
+  if (mayCheckIn)
+    likely.unshift({icon: 'log-in', label: t('appointments.checkIn'), busy: checkIn.busy, onPress: enterQueue});
+  const actions = standing && (
+    <RankedActions likely={waiting ? likely : []} disabled={offline}>
+      <Menu label={t('board.group.more')} text={t('board.group.more')} variant="quiet" disabled={offline} items={more} />
+    </RankedActions>
   );
   return (
     <Dialog title={name} onClose={onClose} actions={actions}>
@@ -146,22 +175,8 @@ export function BookingDialog({opened, calendar, onClose, onMove, onSqueezeIn, o
         <>
           <Patient booking={booking} />
           <RecordReach recordId={id} />
-          <DeskContact recordId={id} isBooking />
-          <Divider />
-          <Row wrap>
-            {option({icon: 'edit-2', label: t('appointments.correct'), onPress: () => setCorrecting(true)})}
-            {lengthen(STEP_MINUTES)}
-            {lengthen(-STEP_MINUTES)}
-            {!isOver(booking, calendar.now) &&
-              option({icon: 'zap', label: t('appointments.squeezeHere'), onPress: () => onSqueezeIn(booking)})}
-            {waiting &&
-              option({
-                variant: 'quietDanger',
-                label: t('appointments.cancelBooking'),
-                onPress: () => void askAndCancel(),
-              })}
-            {booking.hasDevice && !booking.visited && <RemoveAndBlockButton recordId={id} onRemoved={onClose} />}
-          </Row>
+          {contact.details}
+          {offline && <Text color="warning">{t('board.offlineHint')}</Text>}
         </>
       ) : (
         <Notice text={t('appointments.isCancelled')} />

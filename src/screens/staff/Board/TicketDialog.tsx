@@ -5,11 +5,9 @@ import type {BoardTicket} from '#common/contract/tickets';
 import {useStaff} from '#common/data/practice';
 import {useStaffWords} from '#common/i18n';
 import type {StaffTabProps} from '#common/routes';
-import {makeStyles} from '#common/theme';
 import {Dialog} from '#components/overlays/Dialog';
 import {Menu, type MenuItem} from '#components/overlays/Menu';
-import {Button} from '#components/ui/Button';
-import {Row} from '#components/ui/Row';
+import {RankedActions} from '#components/overlays/RankedActions';
 import {Text} from '#components/ui/Text';
 import {webProps} from '#components/ui/webProps';
 import {useDeskContact} from '../shared/contact/useDeskContact';
@@ -53,7 +51,6 @@ function MoreMenu({more, offline}: Pick<TicketChoices, 'more'> & {offline: boole
 /** Everything about one ticket, its main action and the likely next two. The rest is in a menu. */
 export function TicketDialog({ticket, board, offline}: Props): ReactElement {
   const t = useStaffWords();
-  const styles = useStyles();
   const {chatEnabled} = useStaff().practice;
   const navigation = useNavigation<StaffTabProps<'Board'>['navigation']>();
   const contact = useDeskContact(ticket.id);
@@ -61,23 +58,17 @@ export function TicketDialog({ticket, board, offline}: Props): ReactElement {
     openChat: chatEnabled ? () => navigation.navigate('StaffChat', {ticketId: ticket.id}) : undefined,
     openContact: contact.open,
   });
+  const buttons = likely.map(choice => ({
+    label: choice.label,
+    icon: choice.on ? 'check' : choice.icon,
+    accessibilityState: {selected: choice.on},
+    ...webProps({'aria-pressed': choice.on}),
+    onPress: () => carryOut(choice),
+  }));
   const actions = (
-    <Row wrap align="stretch" style={styles.actions}>
-      {likely.map((choice, index) => (
-        <Button
-          key={choice.label}
-          label={choice.label}
-          icon={choice.on ? 'check' : choice.icon}
-          variant={index === 0 ? 'primary' : 'secondary'}
-          disabled={offline}
-          accessibilityState={{selected: choice.on}}
-          {...webProps({'aria-pressed': choice.on})}
-          style={index === 0 ? styles.main : styles.next}
-          onPress={() => carryOut(choice)}
-        />
-      ))}
+    <RankedActions likely={buttons} disabled={offline}>
       <MoreMenu {...{more, offline}} />
-    </Row>
+    </RankedActions>
   );
   return (
     <Dialog title={nameOf(ticket)} onClose={closeDialog} actions={actions}>
@@ -87,9 +78,3 @@ export function TicketDialog({ticket, board, offline}: Props): ReactElement {
     </Dialog>
   );
 }
-
-const useStyles = makeStyles(() => ({
-  actions: {width: '100%', justifyContent: 'center'},
-  main: {width: '100%'},
-  next: {flexGrow: 1},
-}));

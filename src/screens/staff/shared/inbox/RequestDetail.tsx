@@ -53,7 +53,7 @@ export function RequestDetail({id, open, onClose}: Props): ReactElement {
             {request.kind !== 'form' && (
               <>
                 <RecordReach recordId={id} />
-                <DeskContact recordId={id} withoutPhone />
+                <DeskContact recordId={id} />
               </>
             )}
             <Handling request={request} open={open} />
