@@ -40,6 +40,9 @@ test('a doctor sends a patient to the lab, sees the next, and gets them back fir
   await expect(phone.getByRole('heading', {name: 'Please come to Raum 2'})).toBeVisible();
   await button(page, 'Undo').click();
   await expect(card('With you now')).toContainText('Ben Roth');
+  await button(page, 'More').click();
+  await page.getByRole('menuitem', {name: 'In room'}).click();
+  await expect.poll(async () => (await admin.get('/board')).queues[0].called).toMatchObject([{state: 'in_room'}]);
 });
 
 test('the desk sends a called patient to the lab, and they come back first', async ({server, open}) => {

@@ -66,6 +66,7 @@ export function Visits({queue, queues, room, onChangeRoom}: Props): ReactElement
           disabled={disabled}
           items={[
             {label: t('myRoom.onlyDone'), icon: 'check', onPress: () => actions.end(ticket, 'done')},
+            called && {label: t('board.do.in_room'), icon: 'log-in', onPress: () => actions.admit(ticket)},
             called && {label: t('board.do.callAgain'), icon: 'bell', onPress: () => actions.callAgain(ticket)},
             called && {label: t('board.do.no_show'), icon: 'user-x', onPress: () => actions.end(ticket, 'no_show')},
             ...others

@@ -18,6 +18,7 @@ interface VisitActions {
   next: (present: BoardTicket | null) => Promise<void>;
   sendOn: (ticket: BoardTicket, to: Queue) => Promise<void>;
   end: (ticket: BoardTicket, state: 'done' | 'no_show') => Promise<void>;
+  admit: (ticket: BoardTicket) => Promise<void>;
   callAgain: (ticket: BoardTicket) => Promise<void>;
   undo: (step: LastStep) => Promise<void>;
 }
@@ -53,6 +54,11 @@ export function useVisitActions(queueId: string, roomId?: string): VisitActions 
       ),
     end: async (ticket, state) =>
       note(await act('staff', ticketRoutes.change, {...asShown(ticket), body: {state}}), endText),
+    admit: async ticket =>
+      note(
+        await act('staff', ticketRoutes.change, {...asShown(ticket), body: {state: 'in_room', endsVisitOf: null}}),
+        inside => t('board.did.in_room', {who: nameOf(inside)}),
+      ),
     callAgain: async ticket =>
       note(await act('staff', deskRoutes.callAgain, asShown(ticket)), called =>
         t('board.did.callAgain', {who: nameOf(called)}),
