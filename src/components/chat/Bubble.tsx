@@ -1,6 +1,7 @@
 import type {ReactElement, ReactNode} from 'react';
 import {Platform, View} from 'react-native';
-import {makeStyles} from '#common/theme';
+import {withSoftHyphens} from '#common/domain/hyphens';
+import {makeStyles, useTheme} from '#common/theme';
 import {Icon, type IconName} from '#components/ui/Icon';
 import {Note} from '#components/ui/Note';
 import {Row} from '#components/ui/Row';
@@ -22,6 +23,8 @@ interface Props {
 
 export function Bubble({author, name, own, text, note, icon, children}: Props): ReactElement {
   const styles = useStyles();
+  // In the patient's larger type, a long compound is wider than a small phone.
+  const shown = useTheme().density === 'patient' ? withSoftHyphens(text) : text;
   // A phone's screen reader skips a group's name, so there the bubble is read as one.
   const asOne = Platform.OS !== 'web' && !children;
   const label = asOne ? `${name ?? author}: ${text}, ${note}` : author;
@@ -32,7 +35,7 @@ export function Bubble({author, name, own, text, note, icon, children}: Props): 
           {name}
         </Text>
       ) : null}
-      <Text selectable>{text}</Text>
+      <Text selectable>{shown}</Text>
       <Row gap="xs" justify="flex-end">
         {icon && <Icon name={icon} color="quiet" size={14} />}
         <Note>{note}</Note>
@@ -42,9 +45,9 @@ export function Bubble({author, name, own, text, note, icon, children}: Props): 
   );
 }
 
-const useStyles = makeStyles(({colors, space, radius, density}) => ({
+const useStyles = makeStyles(({colors, space, radius}) => ({
   bubble: {
-    maxWidth: density === 'staff' ? '80%' : '88%',
+    maxWidth: '88%',
     gap: 2,
     paddingHorizontal: space.m,
     paddingVertical: space.s,
