@@ -3,7 +3,6 @@ import {Text, View} from 'react-native';
 import type {StaffBooking} from '#common/contract/bookings';
 import {useTimes} from '#common/data/useTimes';
 import {endOf} from '#common/domain/booking/booking';
-import {overlaps} from '#common/domain/booking/fitting';
 import {kindWords} from '#common/domain/booking/starterKinds';
 import type {Instant} from '#common/domain/time';
 import {useLanguage, useStaffWords, useWords} from '#common/i18n';
@@ -12,7 +11,7 @@ import {useKindColors} from '#components/booking/KindDot';
 import type {IconName} from '#components/ui/Icon';
 import {memoRow} from '#components/ui/memoRow';
 import type {KeyEvent} from '#components/ui/webProps';
-import type {AgendaColumn} from './columns';
+import {erasedIn, type AgendaColumn} from './columns';
 import {FreeStretch} from './FreeStretch';
 import {boxOf, type Scale} from './scale';
 import {stopsOf, type Stop} from './stops';
@@ -48,7 +47,7 @@ export const Column = memoRow(function Column(props: Props): ReactElement {
   const {colors} = useTheme();
   const styles = useStyles();
   const shadesOf = useKindColors();
-  const {place, stretches, visits} = column;
+  const {place} = column;
 
   function draw(stop: Stop, index: number): ReactElement {
     const {id, start, minutes, stretch, visit} = stop;
@@ -88,11 +87,9 @@ export const Column = memoRow(function Column(props: Props): ReactElement {
     );
   }
 
-  // A booking's details go a day after the visit, and its slots stay as the record.
-  const erased = stretches.filter(one => one.state === 'booked' && !visits.some(visit => overlaps(visit, one)));
   return (
     <View role="group" aria-label={place} style={styles.column}>
-      {erased.map(stretch => (
+      {erasedIn(column).map(stretch => (
         <View key={stretch.start} style={[styles.erased, boxOf(scale, stretch)]}>
           <Text numberOfLines={1} style={styles.small}>
             {`${time(stretch.start)} ${t('appointments.states.booked')}`}

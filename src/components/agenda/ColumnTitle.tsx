@@ -8,7 +8,7 @@ import {Note} from '#components/ui/Note';
 import {Row} from '#components/ui/Row';
 import {Status} from '#components/ui/Status';
 import {Text} from '#components/ui/Text';
-import type {AgendaColumn} from './columns';
+import {erasedIn, type AgendaColumn} from './columns';
 
 interface Props {
   column: AgendaColumn;
@@ -34,6 +34,7 @@ export function ColumnTitle({column, now, narrow}: Props): ReactElement {
   const {time} = useTimes();
   const {title, closed, ended, today, absences, stretches, visits} = column;
   const free = freeSlotsIn(column, now);
+  const knowsBooked = erasedIn(column).length === 0;
 
   function absent(absence: Timed): string {
     const [from, until] = [time(absence.start), time(endOf(absence))];
@@ -49,7 +50,7 @@ export function ColumnTitle({column, now, narrow}: Props): ReactElement {
       </Text>
       <Note>
         {stretches.length + visits.length > 0
-          ? t(narrow ? 'appointments.tallyFree' : 'appointments.tally', {booked: visits.length, free})
+          ? t(narrow || !knowsBooked ? 'appointments.tallyFree' : 'appointments.tally', {booked: visits.length, free})
           : t('appointments.noSlots')}
       </Note>
       {closed && <Status plain tone="warning" icon="sun" label={closed} />}

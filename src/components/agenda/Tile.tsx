@@ -75,7 +75,8 @@ const useStyles = makeStyles(({colors, space}) => ({
     ...webProps({scrollMarginTop: 96}),
   },
   centered: {justifyContent: 'center'},
-  text: {color: colors.text, fontVariant: ['tabular-nums']},
+  // An Arabic name would turn the line round, and put its time last.
+  text: {color: colors.text, fontVariant: ['tabular-nums'], writingDirection: 'ltr'},
   title: {fontWeight: '700'},
   normal: font(12.5, 14),
   roomy: font(13, 18),

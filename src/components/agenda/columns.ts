@@ -1,6 +1,7 @@
 import type {StaffBooking} from '#common/contract/bookings';
 import type {Lane, Stretch} from '#common/domain/booking/agenda';
 import type {Timed} from '#common/domain/booking/booking';
+import {overlaps} from '#common/domain/booking/fitting';
 import type {Day} from '#common/domain/time';
 
 export interface Visit extends Timed, Lane {
@@ -26,6 +27,10 @@ export interface AgendaColumn {
   stretches: (Stretch & {note?: string})[];
   visits: Visit[];
 }
+
+/** A booking's details go a day after the visit, and its slots stay as the record. */
+export const erasedIn = ({stretches, visits}: AgendaColumn): Stretch[] =>
+  stretches.filter(one => one.state === 'booked' && !visits.some(visit => overlaps(visit, one)));
 
 /** Where a booking is about to go. */
 export interface Proposal extends Timed {

@@ -165,7 +165,13 @@ export function BookingDialog({opened, calendar, onClose, onMove, onSqueezeIn, o
     likely.unshift({icon: 'log-in', label: t('appointments.checkIn'), busy: checkIn.busy, onPress: enterQueue});
   const actions = standing && (
     <RankedActions likely={waiting ? likely : []} disabled={offline}>
-      <Menu label={t('board.group.more')} text={t('board.group.more')} variant="quiet" disabled={offline} items={more} />
+      <Menu
+        label={t('board.group.more')}
+        text={t('board.group.more')}
+        variant="quiet"
+        disabled={offline}
+        items={more}
+      />
     </RankedActions>
   );
   return (

@@ -43,7 +43,7 @@ const BookingRow = memo(function BookingRow({booking, narrow, offline}: RowProps
   return (
     <Row wrap={!narrow} gap="xs" style={styles.booking}>
       <View style={styles.words}>
-        <Text numberOfLines={narrow ? 1 : 2}>
+        <Text numberOfLines={narrow ? 1 : 2} style={styles.timeFirst}>
           <Text variant="small" bold color="info">{`${time(booking.start)}\u2002`}</Text>
           {booking.name}
         </Text>
@@ -116,5 +116,6 @@ const useStyles = makeStyles(({colors, space}) => ({
   bookings: {padding: space.s, paddingLeft: space.m},
   roomy: {paddingLeft: space.m + space.s, paddingRight: space.m + space.s},
   booking: {paddingVertical: 2},
+  timeFirst: {writingDirection: 'ltr'},
   words: {flexGrow: 1, flexBasis: 100},
 }));

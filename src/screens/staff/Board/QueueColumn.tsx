@@ -60,7 +60,9 @@ export const QueueColumn = memo(function QueueColumn(props: Props): ReactElement
           icon={search ? 'search' : 'coffee'}
           title={t(search ? 'board.noMatch' : 'board.empty')}
           hint={
-            search || narrow ? undefined : t(queue.access === 'walk_in' ? 'board.emptyHint' : 'queues.filledByDesk')
+            search || narrow || queue.closedReason
+              ? undefined
+              : t(queue.access === 'walk_in' ? 'board.emptyHint' : 'queues.filledByDesk')
           }
         />
       )}

@@ -3,6 +3,7 @@ import type {StaffAbsence} from '#common/contract/absences';
 import {deskRoutes, whoWaits, type BoardQueue} from '#common/contract/desk';
 import {act} from '#common/data/useAction';
 import {useView} from '#common/data/useView';
+import {weekdayOf} from '#common/domain/time';
 import {useStaffWords} from '#common/i18n';
 import {toast} from '#common/overlays';
 import {Notice} from '#components/ui/Notice';
@@ -15,8 +16,10 @@ export function WalkIns({absence}: {absence: StaffAbsence}): ReactNode {
   const board = useView('staff', deskRoutes.board, {}).data;
   if (!board || absence.from > board.day) return null;
   const isAway = ({id}: BoardQueue): boolean => absence.queueIds.includes(id);
+  const worksToday = ({hours}: BoardQueue): boolean =>
+    hours.length === 0 || hours.some(({weekday}) => weekday === weekdayOf(board.day));
   const colleagues = board.queues.filter(
-    queue => !isAway(queue) && queue.access !== 'internal' && queue.closedReason !== 'absence',
+    queue => !isAway(queue) && queue.access !== 'internal' && queue.closedReason !== 'absence' && worksToday(queue),
   );
 
   async function handOver({id, waiting}: BoardQueue, to: BoardQueue): Promise<void> {
