@@ -1,7 +1,7 @@
 import {LRUCache} from 'lru-cache';
 
 /** In milliseconds. Work that takes longer is followed by a rest, in which other practices' requests get through. */
-export const HEAVY = 20;
+const HEAVY = 20;
 const LONGEST_REST = 50;
 /** Each millisecond that a practice has lately had puts it this far back in the line. */
 const SETBACK = 5;

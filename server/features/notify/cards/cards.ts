@@ -74,7 +74,7 @@ export type CardReader = (scope: Scope, card: OpenCard) => Promise<OpenCard | un
 
 export const openCard = (scope: Scope, row: Row<'cards'>): OpenCard => ({...row, ...scope.open(row, 'content')});
 
-export async function readCard(
+async function readCard(
   scope: Scope,
   stored: OpenCard,
   readers: readonly CardReader[],

@@ -20,7 +20,7 @@ import {undo, undoable} from './undo';
 import {boardView, finishedView, staffView} from './views';
 
 /** Runs an undoable action, which returns the id of the ticket to answer with. */
-export async function undoableOnTicket(
+async function undoableOnTicket(
   scope: Scope,
   action: (edit: DayEdit) => Promise<string>,
 ): Promise<ChangedTicket> {

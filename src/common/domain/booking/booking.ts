@@ -44,7 +44,7 @@ export function bookableSpan(rules: BookingRules, now: Instant): {from: Instant;
   return {from: now + rules.bookingNoticeMinutes * MINUTE, before: instantOf(lastDay, '24:00', rules.timeZone)};
 }
 
-export const lastBookableDay = (rules: BookingRules, now: Instant): Day =>
+const lastBookableDay = (rules: BookingRules, now: Instant): Day =>
   addDays(dayOf(now, rules.timeZone), rules.bookingHorizonDays);
 
 /** How many more a device may book. */

@@ -17,7 +17,7 @@ const bare = (name: string): string => name.replace(/[\s_-]/g, '').toUpperCase()
 export const isSameGdtName = (one: string, other: string): boolean => bare(one) === bare(other);
 
 /** Field 8315, once its line is whole. Zero bytes are those of UTF-16. */
-export const receiverOf = (content: string): string | undefined =>
+const receiverOf = (content: string): string | undefined =>
   /^\s*\d{3}8315(.*)[\r\n]/m.exec(content.replaceAll('\0', ''))?.[1]?.trim() || undefined;
 
 /** The receiver that the file names decides. Without one its own name does, which is receiver and then sender. */

@@ -41,7 +41,7 @@ function wrap(text: string, charset: GdtCharset): string[] {
 }
 
 /** A record of GDT 2.1. Its contents are single lines that the character set can spell. */
-export function writeRecord(type: string, {ownName, softwareName, charset}: Addressing, entries: Entry[]): Buffer {
+function writeRecord(type: string, {ownName, softwareName, charset}: Addressing, entries: Entry[]): Buffer {
   function lineOf([field, content]: Entry): Buffer[] {
     if (!content) return [];
     const bytes = encode(content, charset);
