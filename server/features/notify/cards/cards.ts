@@ -74,11 +74,7 @@ export type CardReader = (scope: Scope, card: OpenCard) => Promise<OpenCard | un
 
 export const openCard = (scope: Scope, row: Row<'cards'>): OpenCard => ({...row, ...scope.open(row, 'content')});
 
-async function readCard(
-  scope: Scope,
-  stored: OpenCard,
-  readers: readonly CardReader[],
-): Promise<OpenCard | undefined> {
+async function readCard(scope: Scope, stored: OpenCard, readers: readonly CardReader[]): Promise<OpenCard | undefined> {
   let card: OpenCard | undefined = stored;
   for (const read of readers) card &&= await read(scope, card);
   return card;

@@ -20,10 +20,7 @@ import {undo, undoable} from './undo';
 import {boardView, finishedView, staffView} from './views';
 
 /** Runs an undoable action, which returns the id of the ticket to answer with. */
-async function undoableOnTicket(
-  scope: Scope,
-  action: (edit: DayEdit) => Promise<string>,
-): Promise<ChangedTicket> {
+async function undoableOnTicket(scope: Scope, action: (edit: DayEdit) => Promise<string>): Promise<ChangedTicket> {
   const {result, undoId} = await undoable(scope, action);
   return {undoId, ...(await staffView(scope, result))};
 }
