@@ -34,6 +34,14 @@ describe('the preview', () => {
     expect([await bookings(), await admin.get('/imports')]).toEqual([[], {items: []}]);
   });
 
+  test('points out who would come to an absent doctor, or to a closed practice', async () => {
+    const {admin, queueId, preview} = await practice();
+    await admin.post('/absences', {queueIds: [queueId], from: TUESDAY, until: TUESDAY});
+    const [maundyThursday, goodFriday] = ['2027-03-25', '2027-03-26'];
+    const file = csvOf(HEADINGS, ...[TUESDAY, maundyThursday, goodFriday].map(day => `${day};8:00;10;Eva`));
+    expect((await preview(file)).items.map(({remarks}) => remarks)).toEqual([['doctor_absent'], [], ['day_closed']]);
+  });
+
   test('names the cause of a refusal, or asks', async () => {
     const {admin, preview} = await practice();
     const ambiguous = csvOf(HEADINGS, '03/04/2027;8:00;10;Eva');

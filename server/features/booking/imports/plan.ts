@@ -8,7 +8,7 @@ import {queueFor} from '#common/domain/imports/doctors';
 import {LEFT_OUT, type SkipReason} from '#common/domain/imports/terms';
 import {isSameName} from '#common/domain/input/sameName';
 import {STAFF_LANGUAGES} from '#common/domain/languages';
-import {DAY, iso} from '#common/domain/time';
+import {DAY, dayOf, iso, type Day} from '#common/domain/time';
 import type {Entry} from '#server/adapters/calendarFiles/entries';
 import type {ReadFile} from '#server/adapters/calendarFiles/readFile';
 import {inFileWorker, UnusableFile} from '#server/adapters/files';
@@ -17,6 +17,7 @@ import {found, Refusal} from '#server/core/refusal';
 import type {Services} from '#server/core/services';
 import type {Scope} from '#server/db/scope';
 import {absentSpans} from '../appointments/absentTime';
+import {closedDaysOf} from '../holidays/closedDays';
 import {listKinds} from '../kinds/kinds';
 import {batchesOf, rowsAtOnce} from './batches';
 import {ClashCheck, type Candidate} from './clashCheck';
@@ -82,6 +83,11 @@ export async function kindFinder(scope: Scope): Promise<(name: string | null) =>
   };
 }
 
+/** The entries are by start. */
+function closedDaysAmong({practice, now}: Scope, entries: Entry[]): Promise<Set<Day>> {
+  return closedDaysOf(practice, dayOf(now, practice.timeZone), dayOf(entries.at(-1)?.start ?? now, practice.timeZone));
+}
+
 export async function planImport(request: ImportRequest): Promise<Plan> {
   const {caller, query, services} = request;
   const file = await readFile(request);
@@ -95,6 +101,7 @@ export async function planImport(request: ImportRequest): Promise<Plan> {
     const doctors = await doctorsOf(scope, file, query.doctors);
     const queueIds = new Map(doctors.map(({calendar, queueId}) => [calendar, queueId]));
     const kindCalled = await kindFinder(scope);
+    const closedDays = await closedDaysAmong(scope, entries);
     const check = new ClashCheck(fileKey, query.clashes === 'squeeze');
     const rows: Candidate[] = [];
     for (const batch of batchesOf(entries, rowsAtOnce(services.database))) {
@@ -113,6 +120,7 @@ export async function planImport(request: ImportRequest): Promise<Plan> {
         }
         if (row.kind && !kindCalled(row.kind)) row.remarks.push('unknown_kind');
         if (row.queueId && runsInto(row, await absentSpans(scope, row.queueId))) row.remarks.push('doctor_absent');
+        if (closedDays.has(dayOf(row.start, scope.practice.timeZone))) row.remarks.push('day_closed');
         rows.push(row);
       }
       await scope.letOthersIn();

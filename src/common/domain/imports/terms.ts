@@ -76,6 +76,7 @@ export const REMARKS = [
   'bad_email',
   'unknown_kind',
   'doctor_absent',
+  'day_closed',
 ] as const;
 export type Remark = (typeof REMARKS)[number];
 

@@ -77,6 +77,7 @@ export const staffExchange: Words<typeof english> = {
       bad_email: 'E-Mail-Adresse unlesbar, entfällt',
       unknown_kind: 'Terminart hier nicht angelegt, entfällt',
       doctor_absent: 'Fällt in eine Abwesenheit',
+      day_closed: 'An diesem Tag ist die Praxis geschlossen',
     },
     reasons: {
       unreadable: 'Nicht lesbar',

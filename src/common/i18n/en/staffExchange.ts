@@ -74,6 +74,7 @@ export const staffExchange = {
       bad_email: 'Email address unreadable, not kept',
       unknown_kind: 'Kind not set up here, not kept',
       doctor_absent: 'The doctor is absent then',
+      day_closed: 'The practice is closed on that day',
     },
     reasons: {
       unreadable: 'Unreadable',

@@ -76,6 +76,7 @@ export const staffExchange: Words<typeof english> = {
       bad_email: 'Adresse e-mail illisible, omise',
       unknown_kind: 'Type inconnu ici, omis',
       doctor_absent: 'Le médecin est alors absent',
+      day_closed: 'Le cabinet est fermé ce jour-là',
     },
     reasons: {
       unreadable: 'Illisible',

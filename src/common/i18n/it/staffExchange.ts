@@ -77,6 +77,7 @@ export const staffExchange: Words<typeof english> = {
       bad_email: 'Indirizzo e-mail illeggibile, omesso',
       unknown_kind: 'Tipo sconosciuto qui, omesso',
       doctor_absent: 'Il medico allora è assente',
+      day_closed: 'Quel giorno lo studio è chiuso',
     },
     reasons: {
       unreadable: 'Illeggibile',
