@@ -21,7 +21,7 @@ export {answerCardOf, passLinkToAnswer} from './contacts/answerCards';
 export {checkSms} from './notifier/checkSms';
 export {offeredChannels, smsNumberOf} from './notifier/addresses';
 export type {MessageReader} from './notifier/message';
-export {notifyPatient} from './notifier/notify';
+export {notifyPatient, resumeNews} from './notifier/notify';
 export {gatewayKey} from './notifier/gatewayCalls';
 export {leaveLastMessage} from './notifier/lastMessages';
 export {reachOf, reachOfTickets, type ReachOfTicket} from './notifier/reach';

@@ -103,3 +103,14 @@ test('an absence that is called off in the night leaves nobody to tell', async (
   await at(TUESDAY_MORNING);
   expect([news(), (await admin.get('/absences')).items]).toEqual([[], []]);
 });
+
+test.each(['2027-02-02T05:50:00Z', MONDAY_NIGHT])('a removal at %s that is undone loses no news', async instant => {
+  const {admin, id, slots, move, after, at, news} = await booked({online: true});
+  await move(slots.friday);
+  await at(instant);
+  const {undoId} = await admin.post(`/sources/${id}/remove`, {});
+  await after(20 * MINUTE);
+  await admin.post(`/undo/${undoId}`);
+  await at('2027-02-02T06:15:00Z');
+  expect(news()).toEqual(['Ihr Termin wurde auf Fr., 5. Feb., 09:00 verschoben.']);
+});

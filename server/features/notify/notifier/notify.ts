@@ -6,7 +6,7 @@ import type {Scope} from '#server/db/scope';
 import {contactOf, type Contact} from '../contacts/contacts';
 import {pushStateOf} from '../push/reach';
 import {channelsOf, textAddressesOf} from './addresses';
-import type {Notification} from './tables';
+import {isUnsettled, type Notification} from './tables';
 import {withdrawNews} from './unsent';
 
 export interface Due {
@@ -95,6 +95,13 @@ export async function notifyPatient(
 ): Promise<void> {
   const contact = await contactOf(scope, recordId);
   if (contact) await notify(scope, contact, topic, subject);
+}
+
+/** For a record that an undo has brought back: the outbox may have given up on what was on its way. */
+export async function resumeNews(scope: Scope, recordId: string): Promise<void> {
+  for (const news of (await scope.rowsWhere('notifications', 'recordId', recordId)).filter(isUnsettled)) {
+    await notifyPatient(scope, recordId, news.topic, news);
+  }
 }
 
 /** A confirmation says nothing of these, so they are repeated if they went to the wrong address. */

@@ -10,6 +10,7 @@ import {inBackups} from '#server/db/retention';
 import type {Scope} from '#server/db/scope';
 import type {PracticeTable, Row} from '#server/db/tables';
 import {retakeTime} from '#server/features/booking';
+import {resumeNews} from '#server/features/notify';
 
 type RecordTable = 'bookings' | 'threads' | 'messages' | 'requests';
 /** Stands for any table, since the real name is only known at run time. */
@@ -45,6 +46,7 @@ const OF_A_CONTACT = {
   linkedDevices: 'contactId',
   patientNumbers: 'contactId',
   cards: 'refId',
+  notifications: 'recordId',
 };
 
 /** The tables whose rows go with a record, owners first, each with the column that names the record. */
@@ -106,6 +108,7 @@ async function putBack(scope: Scope, {table, row, parts, blobs}: Removed): Promi
   }
   for (const blob of blobs) await giveBlobTo(scope, blob, {requestId: row.id});
   if (table === 'bookings') await retakeTime(scope, row as Row<'bookings'>);
+  await resumeNews(scope, row.id);
 }
 
 /** Returns the devices whose records have come back. */
