@@ -100,6 +100,25 @@ describe('a personal link', () => {
     expect(outcome(await claim(second, booking))).toBe('404 not_found');
   });
 
+  test('without a date of birth is offered only the times that its hidden kind can be moved to', async () => {
+    const {admin, first, second, book, claim, queueId} = await setUp();
+    const other = await admin.post('/queues', {name: 'Dr. Nowak'});
+    const times = {from: MONDAY, until: MONDAY, weekdays: EVERY_DAY, startTime: '09:20', endTime: '10:00', minutes: 20};
+    await admin.post('/slots/series', {queueId: other.id, ...times});
+    const kind = await admin.post('/kinds', {name: 'HIV-Test', minutes: 20, queueIds: [queueId]});
+    const booking = await book(admin, {kindId: kind.id});
+    await claim(second, booking);
+    const path = `/bookings/${booking.id}/free-days`;
+    const {days, queueIds} = await second.get(path);
+    expect(queueIds).toEqual([queueId]);
+    await second.patch(`/bookings/${booking.id}`, {slotId: days[0].slots[0].id});
+    expect(outcome(await first.request('GET', path))).toBe('404 not_found');
+
+    await admin.patch(`/kinds/${kind.id}`, {online: false});
+    expect(await second.get(path)).toMatchObject({days: [], queueIds: []});
+    expect((await admin.get(path)).queueIds).toEqual([queueId]);
+  });
+
   test('lets several devices follow a ticket live, also that of a check-in', async () => {
     const {server, admin, first, second, book, claim, queueId, at} = await setUp();
     const ticket = await first.post('/tickets', {queueId, patientName: 'Anna'});

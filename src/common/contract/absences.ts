@@ -2,12 +2,12 @@ import * as z from 'zod/mini';
 import {LIMITS} from '#common/domain/limits';
 import {StaffBooking} from './bookings';
 import {allRead, dayRange} from './dayRange';
-import {DayInput, Id, InstantText, line, list, optionalInput, Phone, text, TimeInput, whole} from './fields';
+import {Id, InstantText, line, list, optionalInput, Phone, text, TimeInput, whole} from './fields';
 import {Absence} from './practices';
 import {problems} from './problems';
 import {Reach} from './reach';
 import {route} from './route';
-import {FreeDays, FreeSlot} from './slots';
+import {FreeSlot} from './slots';
 
 export const MOST_ABSENCES = 100;
 /** Bookings in one plan, and in one request that moves them. */
@@ -110,15 +110,6 @@ export const absenceRoutes = {
     /** Queue ids with commas between them, which are not proposed. */
     query: z.object({without: z.optional(line(101 * LIMITS.queues, 0))}),
     answer: Rebooking,
-    live: true,
-  }),
-  freeDays: route({
-    method: 'GET',
-    path: '/bookings/:id/free-days',
-    summary: 'The next days on which staff could move this booking to a free time',
-    who: ['staff'],
-    query: z.object({from: z.optional(DayInput)}),
-    answer: FreeDays,
     live: true,
   }),
   move: route({

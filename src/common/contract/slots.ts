@@ -98,6 +98,15 @@ export const slotRoutes = {
     answer: FreeDays,
     live: true,
   }),
+  daysToMoveTo: route({
+    method: 'GET',
+    path: '/bookings/:id/free-days',
+    summary: 'The next days on which the caller could move this booking to a free time',
+    who: ['staff', 'patient'],
+    query: z.partial(z.object({from: DayInput, queueId: Id, days: queryNumber(1, MOST_FREE_DAYS)})),
+    answer: FreeDays,
+    live: true,
+  }),
   calendar: route({
     method: 'GET',
     path: '/slots',

@@ -169,7 +169,7 @@ function inputsOf(practice: BusyPractice, patient: BusyPatient, who: Who): Recor
     'POST /absences': {body: {queueIds: [queueId], from: FRIDAY, until: FRIDAY, notice: 'Fortbildung'}},
     'DELETE /absences/:id': {query: {moveBack: 'true'}},
     'GET /absences/:id/bookings': {query: {}},
-    'GET /bookings/:id/free-days': {query: {}},
+    'GET /bookings/:id/free-days': {query: {queueId}},
     'POST /absences/:id/moves': {
       body: {moves: [{bookingId: practice.movedId, ifSequence: 1, slotId: practice.freeSlot.id}]},
     },

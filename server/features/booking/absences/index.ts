@@ -1,14 +1,10 @@
 import {absenceRoutes} from '#common/contract/absences';
 import {byId, implement, type Feature} from '#server/core/feature';
-import {found} from '#server/core/refusal';
-import {listFreeDays, needsOf} from '../appointments/freeSlots';
-import {findBooking, staffBooking} from '../appointments/queries';
+import {staffBooking} from '../appointments/queries';
 import {addAbsence, endAbsence, findAbsence, forgetQueue, offerFreedTime} from './absences';
 import {keepMove, markMoveTold, moveAll, moveBack, noteMoveSeen} from './moves';
 import {absenceView, isAhead} from '../appointments/absentTime';
 import {absenceSummaries, rebookingView} from './views';
-
-const DAYS_TO_CHOOSE_FROM = 3;
 
 export const absences: Feature = {
   endpoints: implement(absenceRoutes, {
@@ -27,10 +23,6 @@ export const absences: Feature = {
     },
     rebooking: async ({scope, params, query}) =>
       rebookingView(scope, await findAbsence(scope, params.id), query.without?.split(',') ?? []),
-    async freeDays({scope, params, query}) {
-      const booking = found(await findBooking(scope, params.id));
-      return listFreeDays(scope, {...needsOf(booking), from: query.from, days: DAYS_TO_CHOOSE_FROM, by: 'staff'});
-    },
     async move({scope, caller, params, body}) {
       const skipped = await moveAll(scope, caller, await findAbsence(scope, params.id), body.moves);
       return {moved: body.moves.length - skipped.length, skipped};

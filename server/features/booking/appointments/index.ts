@@ -1,6 +1,7 @@
 import {bookingRoutes, type CancelledBooking} from '#common/contract/bookings';
-import {reminderRoutes, slotRoutes} from '#common/contract/slots';
+import {FIRST_FREE_DAYS, reminderRoutes, slotRoutes} from '#common/contract/slots';
 import {byId, idIn, implement, type Feature} from '#server/core/feature';
+import {found} from '#server/core/refusal';
 import {admit} from '#server/features/identity';
 import {linkToRecord, reachOf} from '#server/features/notify';
 import {book, changeBooking} from './book';
@@ -15,7 +16,7 @@ import {
   markTold,
   takeKindOffBookings,
 } from './cancel';
-import {listFreeDays} from './freeSlots';
+import {listFreeDays, needsOf} from './freeSlots';
 import {listAllBookings, listInSteps} from './longLists';
 import {
   bookingView,
@@ -43,6 +44,14 @@ import {keepVisits} from './ticketLink';
 const slotEndpoints = implement(slotRoutes, {
   free: {unscoped: listInSteps},
   freeDays: ({scope, query}) => listFreeDays(scope, query),
+  daysToMoveTo: {
+    via: idIn('bookings'),
+    async run({scope, caller, params, query: {days = FIRST_FREE_DAYS, ...query}}) {
+      const booking = await reachableBooking(scope, caller, params.id);
+      if (query.queueId) found(await scope.findRow('queues', query.queueId));
+      return listFreeDays(scope, {...query, ...needsOf(booking), days, by: caller.kind});
+    },
+  },
   calendar: async ({scope, query}) => ({items: await listCalendar(scope, query)}),
   addSeries: async ({scope, body}) => ({items: await scope.mapInTurns(await addSeries(scope, body), staffSlot)}),
   change: {

@@ -140,7 +140,7 @@ export const bookingView = (scope: Scope, row: BookingRow): StaffBooking => ({
   expiresAt: iso(row.expiresAt),
 });
 
-/** A kind says as much as a reason does. With `keepsLength`, free times can be found without it. */
+/** A kind says as much as a reason does. */
 const TIME_AND_PLACE_ONLY = {name: '', reason: null, kind: null, kindId: null, keepsLength: true};
 
 /** As much as this caller may see. */

@@ -10,21 +10,29 @@ import {usePractice} from '../practice';
 import {problemText} from '../problemText';
 import {useView, type View} from '../useView';
 
+/** A link without a date of birth shows neither name nor kind. */
+export const isKindHidden = (booking?: Booking): boolean => booking?.name === '';
+
+type Search = Input<typeof slotRoutes.daysToMoveTo>['query'];
+
 /** While more days or another doctor's load, the days that were shown stay. Only the first page is kept for offline. */
-export function useFreeDays(query: Input<typeof slotRoutes.freeDays>['query']): View<FreeDays> & {stale: boolean} {
+export function useFreeDays(
+  search: Search,
+  kind?: BookedKind | null,
+  moving?: Booking,
+): View<FreeDays> & {stale: boolean} {
   const {code} = usePractice();
+  const query = {kindId: kind?.id, minutes: moving?.keepsLength ? moving.minutes : undefined, ...search};
   const memoryOnly = Object.values(query).some(value => value !== undefined);
-  const view = useView('patient', slotRoutes.freeDays, {params: {code}, query}, {memoryOnly});
+  // Only the server knows which times a hidden kind may take.
+  const byBooking = moving && isKindHidden(moving) ? {params: {id: moving.id}, query: search} : null;
+  const ofBooking = useView('patient', slotRoutes.daysToMoveTo, byBooking, {memoryOnly: true});
+  const ofKind = useView('patient', slotRoutes.freeDays, byBooking ? null : {params: {code}, query}, {memoryOnly});
+  const view = byBooking ? ofBooking : ofKind;
   const [shown, setShown] = useState(view.data);
   if (view.data && view.data !== shown) setShown(view.data);
   return {...view, data: view.data ?? (view.problem ? undefined : shown), stale: !view.data};
 }
-
-/** What a new time has to hold: the kind, and for a move the booking's own length. */
-export const timeNeeded = (kind?: BookedKind | null, moving?: Booking): {kindId?: string; minutes?: number} => ({
-  kindId: kind?.id,
-  minutes: moving?.keepsLength ? moving.minutes : undefined,
-});
 
 /** The queue's name, where there is more than one to tell apart. */
 export function useQueueName(): (queueId: string) => string | undefined {

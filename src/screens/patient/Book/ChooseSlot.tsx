@@ -1,7 +1,7 @@
 import type {ReactElement} from 'react';
 import type {BookedKind, Booking} from '#common/contract/bookings';
 import {FIRST_FREE_DAYS, MOST_FREE_DAYS, type FreeDays, type FreeSlot} from '#common/contract/slots';
-import {timeNeeded, useFreeDays, useQueueName} from '#common/data/patient/bookings';
+import {isKindHidden, useFreeDays, useQueueName} from '#common/data/patient/bookings';
 import {usePractice} from '#common/data/practice';
 import {useNow, useTimes} from '#common/data/useTimes';
 import {gapFreeFirst} from '#common/domain/booking/fitting';
@@ -110,16 +110,11 @@ export function ChooseSlot(props: Props): ReactElement {
   const {name, phone, queues} = usePractice();
   const now = useNow(MINUTE);
   const today = times.dayOf(now);
-  const view = useFreeDays({
-    ...timeNeeded(kind, moving),
-    queueId: search.queueId,
-    from: search.from,
-    days: search.days,
-  });
+  const view = useFreeDays({queueId: search.queueId, from: search.from, days: search.days}, kind, moving);
   const doctors = queues.filter(({id}) => id === search.queueId || view.data?.queueIds.includes(id));
   const named = kind ? queues.length > 1 : doctors.length > 1 && !search.queueId;
   const firstDay = view.data?.days[0]?.slots ?? [];
-  const byPhone = kind?.online === false;
+  const byPhone = kind?.online === false || (isKindHidden(moving) && view.data?.queueIds.length === 0);
 
   return (
     <PatientScreen

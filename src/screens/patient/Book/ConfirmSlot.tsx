@@ -2,7 +2,7 @@ import type {ReactElement} from 'react';
 import type * as z from 'zod/mini';
 import {bookingRoutes, isSlotLost, type BookedKind, type Booking} from '#common/contract/bookings';
 import type {FreeSlot} from '#common/contract/slots';
-import {timeNeeded, useFreeDays, useQueueName} from '#common/data/patient/bookings';
+import {useFreeDays, useQueueName} from '#common/data/patient/bookings';
 import {rememberAddresses, type Addresses} from '#common/data/patient/contact';
 import {rememberPerson} from '#common/data/patient/people';
 import {usePractice} from '#common/data/practice';
@@ -47,12 +47,7 @@ interface Props {
 function Instead({slot, kind, moving, onChoose}: Props): ReactElement {
   const t = useWords();
   const times = useTimes();
-  const view = useFreeDays({
-    ...timeNeeded(kind, moving),
-    queueId: slot.queueId,
-    from: times.dayOf(slot.start),
-    days: 2,
-  });
+  const view = useFreeDays({queueId: slot.queueId, from: times.dayOf(slot.start), days: 2}, kind, moving);
   return (
     <Card>
       <Text>{t(moving ? 'booking.lostMove' : 'booking.lostKept')}</Text>

@@ -1,7 +1,7 @@
 import {useState, type ReactElement} from 'react';
-import {absenceRoutes, type StaffAbsence} from '#common/contract/absences';
+import type {StaffAbsence} from '#common/contract/absences';
 import type {StaffBooking} from '#common/contract/bookings';
-import type {FreeSlot} from '#common/contract/slots';
+import {slotRoutes, type FreeSlot} from '#common/contract/slots';
 import {useTimes, useToday} from '#common/data/useTimes';
 import {useView} from '#common/data/useView';
 import type {Day} from '#common/domain/time';
@@ -32,7 +32,7 @@ export function ChooseTime({absence, booking, onBack}: Props): ReactElement {
   const {queues = [], ofTime} = useAbsenceNames();
   const oldDay = times.dayOf(booking.start);
   const [from, setFrom] = useState<Day | undefined>(oldDay > today ? oldDay : undefined);
-  const view = useView('staff', absenceRoutes.freeDays, {params: {id: booking.id}, query: {from}}, {memoryOnly: true});
+  const view = useView('staff', slotRoutes.daysToMoveTo, {params: {id: booking.id}, query: {from}}, {memoryOnly: true});
   const doctors = queues.filter(({id, access}) => access !== 'internal' || id === booking.queueId);
 
   async function choose(slot: FreeSlot): Promise<void> {
