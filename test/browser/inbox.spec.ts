@@ -198,13 +198,16 @@ test('a desk turns pages, finds a name, and switches two kinds off on a slow lin
   await expect(desk.getByRole('switch', {checked: true})).toHaveCount(2);
 });
 
-test('a draft outlasts a long absence also where no hours are set', async ({open, server}) => {
+test('a draft outlasts a long absence that was entered after it, also where no hours are set', async ({
+  open,
+  server,
+}) => {
   const {code, queueId, admin} = await inboxPractice(server, []);
-  await admin.post('/absences', {queueIds: [queueId], from: '2027-02-01', until: '2027-02-21'});
   server.clock.advance(3 * HOUR);
   const phone = await open.phone(`/p/${code}/requests/referral`, {movableClock: true});
-  await expect(button(phone, 'Keep as draft')).toBeVisible();
   await phone.getByLabel('To which specialist').fill('Eye doctor');
+  await admin.post('/absences', {queueIds: [queueId], from: '2027-02-01', until: '2027-02-21'});
+  await letTimePass(server, [phone], 3 * HOUR);
   await button(phone, 'Keep as draft').click();
 
   await letTimePass(server, [phone], 21 * DAY);

@@ -1,4 +1,4 @@
-import {useState} from 'react';
+import {useEffect, useState} from 'react';
 import {serverNow} from '#common/client/connection';
 import type {Practice} from '#common/contract/practices';
 import {nextStartOf} from '#common/domain/queue/hours';
@@ -6,7 +6,7 @@ import {draftExpiry} from '#common/domain/requests/expiry';
 import {iso, type Instant} from '#common/domain/time';
 import {usePractice} from '../practice';
 import {useFormDraft, type FormDraft} from '../useFormDraft';
-import {changeLocalRecords, useLocalRecords, without} from './localRecords';
+import {changeLocalRecords, useLocalRecords, without, type Draft} from './localRecords';
 
 const idOf = (code: string, name: string): string => `${code}/${name}`;
 
@@ -42,6 +42,15 @@ export function saveDraft(
   return changeLocalRecords(({drafts}) => ({drafts: [...without(drafts, id), {...draft, id, code, expiresAt}]}));
 }
 
+/** For a closure that became known after the last edit. */
+async function prolongDraft(code: string, name: string, closedUntil: Instant): Promise<void> {
+  const expiresAt = iso(draftExpiry(serverNow(), closedUntil));
+  const endsSooner = (draft: Draft): boolean => draft.id === idOf(code, name) && draft.expiresAt < expiresAt;
+  await changeLocalRecords(({drafts}) => ({
+    drafts: drafts.map(draft => (endsSooner(draft) ? {...draft, expiresAt} : draft)),
+  }));
+}
+
 /** Saves the values as they are edited, and follows the browser's other tabs. See `useFormDraft`. */
 export function useKeepDraft<Values>(
   name: string,
@@ -54,4 +63,7 @@ export function useKeepDraft<Values>(
   const write = (draft: FormDraft | undefined): Promise<void> =>
     draft ? saveDraft(practice, name, draft, closedUntil) : dropDraft(code, name);
   useFormDraft({read: () => draftOf(code, name), write, subscribe: useLocalRecords.subscribe}, values, restore);
+  useEffect(() => {
+    if (closedUntil !== undefined) void prolongDraft(code, name, closedUntil);
+  }, [code, name, closedUntil]);
 }
