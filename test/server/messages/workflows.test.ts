@@ -128,6 +128,22 @@ test.each([
   expect(await cards()).toEqual([]);
 });
 
+test("putting an invitation away takes that person's others, and leaves a sibling's", async () => {
+  const {admin, patient, code, queueId, addForm, addRule, cards} = await openWorkflows();
+  await addRule({trigger: 'slot_booked', action: 'send_form', payload: (await addForm()).id});
+  const slots = (await admin.post('/slots/series', {...TOMORROW, endTime: '14:45', queueId, minutes: 15})).items;
+  for (const name of ['Ben Berg', 'Mia Berg', 'Ben Berg']) {
+    await patient.post(`/slots/${slots.shift().id}/book`, {name});
+    expect(await cards()).toMatchObject([{kind: 'fill_in', person: name}]);
+  }
+  for (const person of ['Ben Berg', 'Mia Berg']) {
+    const shown = await cards();
+    expect(shown).toMatchObject([{person}]);
+    await patient.delete(`/practices/${code}/cards/${shown[0].id}`);
+  }
+  expect(await cards()).toEqual([]);
+});
+
 test("a cancellation leaves the invitation of a sibling's appointment at the same time", async () => {
   const {patient, addQueue, addForm, addRule, book, cards} = await openWorkflows();
   await addRule({trigger: 'slot_booked', action: 'send_form', payload: (await addForm()).id});

@@ -1,5 +1,6 @@
 import {randomUUID} from 'node:crypto';
 import type {Card, CARD_KINDS, CardKind, CardType, Trigger} from '#common/contract/cards';
+import {bareName} from '#common/domain/input/sameName';
 import {iso, RETENTION, type Day, type Instant} from '#common/domain/time';
 import type {Sealed} from '#server/adapters/crypto/seal';
 import {found} from '#server/core/refusal';
@@ -142,11 +143,22 @@ export async function listCards(scope: Scope, deviceRef: string, readers: readon
   }));
 }
 
-/** With the earlier cards on its subject, which would otherwise show in its place. */
-export async function dismissCard(scope: Scope, deviceRef: string, id: string): Promise<void> {
+/** With the earlier cards on its subject, which would otherwise show in its place. Those of a family's others stay. */
+export async function dismissCard(
+  scope: Scope,
+  deviceRef: string,
+  id: string,
+  readers: readonly CardReader[],
+): Promise<void> {
   const cards = await storedCards(scope, deviceRef);
   const card = found(cards.find(each => each.id === id));
-  const ids = cards.filter(other => subjectOf(other) === subjectOf(card)).map(other => other.id);
+  const personOf = async (one: OpenCard): Promise<string> =>
+    bareName((await readCard(scope, one, readers))?.person ?? '');
+  const person = await personOf(card);
+  const ids: string[] = [];
+  for (const other of cards.filter(each => subjectOf(each) === subjectOf(card))) {
+    if (['', person].includes(await personOf(other))) ids.push(other.id);
+  }
   await scope.delete('cards').where('id', 'in', ids).execute();
   await scope.emit({type: 'card_dismissed', kind: card.kind, refId: card.refId});
 }

@@ -6,6 +6,6 @@ import {dismissCard, listCards, type CardReader} from './cards';
 export const cards = (readers: readonly CardReader[]): Feature => ({
   endpoints: implement(cardRoutes, {
     list: async ({scope, caller}) => ({items: await listCards(scope, caller.deviceRef, readers)}),
-    dismiss: ({scope, caller, params}) => dismissCard(scope, caller.deviceRef, params.id),
+    dismiss: ({scope, caller, params}) => dismissCard(scope, caller.deviceRef, params.id, readers),
   }),
 });
