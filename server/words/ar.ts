@@ -24,6 +24,7 @@ export const ar: PatientWords = {
     missed: 'فاتك النداء. يرجى مراجعة الاستقبال.',
     appointmentAt: time => `موعدك الساعة ${time}`,
     leave_now: 'حان وقت الانطلاق. اقترب دورك.',
+    hold: 'لا تنطلق قبل أن تسألنا.',
     leave_later: time => `لا داعي للانطلاق الآن. ${time ? `انطلق نحو الساعة ${time}.` : 'سنخبرك متى تنطلق.'}`,
     delayed: time => `سيتأخر دورك عن المتوقع.${time ? ` أصبح نحو الساعة ${time}.` : ''}`,
     assumedJourney: minutes => `نفترض أن الطريق يستغرق ${arabicMinutes(minutes)}.`,

@@ -25,6 +25,7 @@ export const de: PatientWords & StaffWords = {
     missed: 'Sie haben Ihren Aufruf verpasst. Bitte melden Sie sich am Empfang.',
     appointmentAt: time => `Ihr Termin um ${time}`,
     leave_now: 'Zeit loszugehen. Sie sind bald dran.',
+    hold: 'Bitte gehen Sie nicht los, ohne bei uns nachzufragen.',
     leave_later: time =>
       `Sie müssen noch nicht los. ${time ? `Gehen Sie gegen ${time} los.` : 'Wir sagen Ihnen, wann Sie losmüssen.'}`,
     delayed: time => `Sie sind später dran als gedacht.${time ? ` Voraussichtlich gegen ${time}.` : ''}`,

@@ -22,6 +22,7 @@ export const en: PatientWords & StaffWords = {
     missed: 'You missed your call. Please speak to reception.',
     appointmentAt: time => `Your appointment at ${time}`,
     leave_now: 'Time to leave. Your turn is coming soon.',
+    hold: 'Please check with us before you set off.',
     leave_later: time =>
       `No need to leave yet. ${time ? `Leave at about ${time}.` : 'We will tell you when to leave.'}`,
     delayed: time => `Your turn comes later than expected.${time ? ` It is now at about ${time}.` : ''}`,

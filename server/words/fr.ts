@@ -23,6 +23,7 @@ export const fr: PatientWords & StaffWords = {
     missed: 'Vous avez manqué votre appel. Veuillez vous adresser à l’accueil.',
     appointmentAt: time => `Votre rendez-vous de ${time}`,
     leave_now: 'Il est temps de partir. Votre tour approche.',
+    hold: 'Ne partez pas sans nous avoir contactés.',
     leave_later: time =>
       `Inutile de partir maintenant. ${time ? `Partez vers ${time}.` : 'Nous vous dirons quand partir.'}`,
     delayed: time => `Votre tour viendra plus tard que prévu.${time ? ` Il est prévu vers ${time}.` : ''}`,

@@ -23,6 +23,7 @@ export const it: PatientWords & StaffWords = {
     missed: 'Ha perso la Sua chiamata. Si rivolga all’accettazione.',
     appointmentAt: time => `Il Suo appuntamento delle ${time}`,
     leave_now: 'È ora di partire. Il Suo turno si avvicina.',
+    hold: 'Non parta senza averci prima sentito.',
     leave_later: time => `Non serve ancora partire. ${time ? `Parta verso le ${time}.` : 'Le diremo quando partire.'}`,
     delayed: time => `Il Suo turno è più tardi del previsto.${time ? ` Ora è previsto verso le ${time}.` : ''}`,
     assumedJourney: minutes => `Supponiamo un viaggio di ${minutes} min.`,

@@ -22,6 +22,7 @@ export const tr: PatientWords = {
     missed: 'Çağrınızı kaçırdınız. Lütfen danışmaya başvurun.',
     appointmentAt: time => `Saat ${time} randevunuz`,
     leave_now: 'Yola çıkma zamanı. Sıranız yaklaşıyor.',
+    hold: 'Yola çıkmadan önce bize danışın.',
     leave_later: time =>
       `Henüz yola çıkmanıza gerek yok. ${time ? `${time} civarında yola çıkın.` : 'Ne zaman çıkacağınızı söyleriz.'}`,
     delayed: time => `Sıranız beklenenden geç gelecek.${time ? ` Yeni tahmin: ${time} civarı.` : ''}`,

@@ -15,6 +15,7 @@ export interface PushWords {
   appointmentAt: (time: string) => string;
   leave_now: string;
   /** Both take the new clock time, where one is known. */
+  hold: string;
   leave_later: (time?: string) => string;
   delayed: (time?: string) => string;
   assumedJourney: (minutes: number) => string;

@@ -3,6 +3,7 @@ import type {MessageWords} from './types';
 export const ar: MessageWords = {
   sentences: {
     leave_now: ({time}) => `انطلق الآن (${time}). اقترب دورك.`,
+    hold: () => 'لا تنطلق قبل أن تسألنا.',
     leave_later: ({time}) => `لا تنطلق الآن. ${time ? `انطلق نحو ${time}.` : 'سنخبرك متى.'}`,
     delayed: ({time}) => `سيتأخر دورك${time ? ` حتى نحو ${time}` : ' عن المتوقع'}.`,
     called: ({time, room}) => `حان دورك (${time}). تفضل إلى ${room || 'الاستقبال'}.`,

@@ -5,6 +5,7 @@ import type {MessageWords} from './types';
 export const de: MessageWords = {
   sentences: {
     leave_now: ({time}) => `Zeit loszugehen (${time}). Sie sind bald dran.`,
+    hold: () => 'Bitte gehen Sie nicht los, ohne bei uns nachzufragen.',
     leave_later: ({time}) => `Sie müssen noch nicht los${time ? `, erst gegen ${time}` : '. Wir melden uns'}.`,
     delayed: ({time}) => `Sie sind später dran als gedacht${time ? `, gegen ${time}` : ''}.`,
     called: ({time, room}) => `Sie sind dran (${time}). Bitte kommen Sie ${room ? intoRoom(room) : 'zum Empfang'}.`,

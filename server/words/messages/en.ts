@@ -3,6 +3,7 @@ import type {MessageWords} from './types';
 export const en: MessageWords = {
   sentences: {
     leave_now: ({time}) => `Time to leave (${time}). Your turn is coming soon.`,
+    hold: () => 'Please check with us before you set off.',
     leave_later: ({time}) => `No need to leave yet. ${time ? `Leave at about ${time}.` : 'We will tell you when.'}`,
     delayed: ({time}) => `Your turn comes later than expected${time ? `, at about ${time}` : ''}.`,
     called: ({time, room}) => `It is your turn (${time}). Please come to ${room || 'reception'}.`,

@@ -3,6 +3,7 @@ import type {MessageWords} from './types';
 export const fr: MessageWords = {
   sentences: {
     leave_now: ({time}) => `Il est temps de partir (${time}). Votre tour approche.`,
+    hold: () => 'Ne partez pas sans nous avoir contactés.',
     leave_later: ({time}) => `Ne partez pas encore. ${time ? `Partez vers ${time}.` : 'Nous vous préviendrons.'}`,
     delayed: ({time}) => `Votre tour viendra plus tard que prévu${time ? `, vers ${time}` : ''}.`,
     called: ({time, room}) => `C’est à vous (${time}). ${room ? `Rendez-vous : ${room}` : 'Venez à l’accueil'}.`,

@@ -3,6 +3,7 @@ import type {MessageWords} from './types';
 export const it: MessageWords = {
   sentences: {
     leave_now: ({time}) => `Parta ora (${time}). Tra poco è il Suo turno.`,
+    hold: () => 'Non parta senza averci prima sentito.',
     leave_later: ({time}) => `Non parta ancora. ${time ? `Parta verso le ${time}.` : 'La avviseremo noi.'}`,
     delayed: ({time}) => `Il Suo turno sarà più tardi del previsto${time ? `, verso le ${time}` : ''}.`,
     called: ({time, room}) => `Tocca a Lei (${time}). ${room ? `Si rechi in ${room}` : 'Si rechi all’accettazione'}.`,

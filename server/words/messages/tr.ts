@@ -3,6 +3,7 @@ import type {MessageWords} from './types';
 export const tr: MessageWords = {
   sentences: {
     leave_now: ({time}) => `Yola çıkma zamanı (${time}). Sıranız yaklaşıyor.`,
+    hold: () => 'Yola çıkmadan önce bize danışın.',
     leave_later: ({time}) =>
       `Henüz yola çıkmayın. ${time ? `Yaklaşık çıkış saati: ${time}.` : 'Size haber vereceğiz.'}`,
     delayed: ({time}) => `Sıranız beklenenden geç gelecek${time ? `: yaklaşık ${time}` : ''}.`,

@@ -11,7 +11,7 @@ export interface MessageFacts {
 
 /** Mail and SMS. Each sentence leaves room for the practice's name and the link in one SMS, where the alphabet allows. */
 export interface MessageWords {
-  sentences: Record<Exclude<Topic, 'confirmed'> | 'same_time', (facts: MessageFacts) => string>;
+  sentences: Record<Exclude<Topic, 'confirmed'> | 'same_time' | 'hold', (facts: MessageFacts) => string>;
   confirmed: {ticket: string; booking: (facts: MessageFacts) => string; request: string};
   /** Before the link in an SMS. */
   infoAndStop: string;

@@ -3,6 +3,7 @@ import type {MessageWords} from './types';
 export const uk: MessageWords = {
   sentences: {
     leave_now: ({time}) => `Час вирушати (${time}). Скоро ваша черга.`,
+    hold: () => 'Не вирушайте, не запитавши нас.',
     leave_later: ({time}) => `Ще не вирушайте. ${time ? `Вирушайте близько ${time}.` : 'Ми повідомимо, коли.'}`,
     delayed: ({time}) => `Ваша черга буде пізніше${time ? `, близько ${time}` : ''}.`,
     called: ({time, room}) => `Ваша черга (${time}). ${room ? `Пройдіть сюди: ${room}` : 'Підійдіть до реєстратури'}.`,

@@ -24,6 +24,7 @@ export const CARD_KINDS = {
    * A broadcast has `text`, or a `preset` that the device puts into its own language. `moved_queue` has the queue's
    * name as `text`, and `day_ended` has `at` if the patient had been called. `leave_later` withdraws `leave_now`,
    * with the new time to leave as `at`; `delayed` is for someone on the way, with their likely turn as `at`.
+   * While nobody is being called, `leave_later` has the `preset` `hold`: no time to leave may ever follow.
    * `all_removed` is for a device whose bookings, chat or requests reception has removed.
    */
   notice: [

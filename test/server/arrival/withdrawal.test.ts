@@ -94,7 +94,7 @@ test('after closing time it stands only while the desk works the queue off', asy
   server.clock.set(at('09:26'));
   await admin.post('/tickets', {queueId: other.id, patientName: 'Cem'});
   const [card] = await advice();
-  expect([card.kind, card.at]).toEqual(['leave_later', undefined]);
+  expect([card.kind, card.at, card.preset]).toEqual(['leave_later', undefined, 'hold']);
   expect(await anna.view()).toMatchObject({calling: false, alertedAt: null});
 });
 

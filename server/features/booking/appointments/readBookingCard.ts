@@ -16,7 +16,8 @@ export const readBookingCard: CardReader = async (scope, card) => {
   if (card.type === 'reminder' && (await isDoctorAbsent(scope, booking))) return undefined;
   if (card.kind === 'moved') {
     const queues = await scope.allRows('queues');
-    return {...named, text: queues.length > 1 ? queues.find(({id}) => id === booking.queueId)?.name : undefined};
+    const text = queues.length > 1 ? queues.find(({id}) => id === booking.queueId)?.name : undefined;
+    return {...named, text, preset: card.movedFrom?.start === booking.start ? 'same_time' : undefined};
   }
   if (card.kind !== 'earlier_slot') return named;
   const offers = await earlierOffers(scope, booking);

@@ -21,6 +21,8 @@ type Content = Pick<Card, 'text' | 'at' | 'preset' | 'minutes' | 'bookingId' | '
   /** Of an answered request, since its link asks for it. */
   birthDate?: Day;
   movedFrom?: FormerPlace;
+  /** It was sent as `hold`, while nobody was being called. */
+  sentOnHold?: boolean;
 };
 
 declare module '#server/db/tables' {

@@ -9,13 +9,15 @@ import type {Contact} from '../contacts/contacts';
 import {newsOfCard, type News} from '../push/news';
 import type {Notification} from './tables';
 
+const SENTENCE_PRESETS = ['hold', 'same_time'] as const;
+
 /** What a notification says at this moment. It is worked out anew for each try, so nothing untrue goes out. */
 export interface Message {
   push?: News;
   /** The appointment's start, the time to leave, or the time of the call. */
   at?: Instant;
-  /** Of a move that leaves the patient the time that they knew, as with another doctor. */
-  keepsTime?: boolean;
+  /** In place of the topic's sentence. */
+  preset?: (typeof SENTENCE_PRESETS)[number];
   room?: string;
   calendarFile?: (language: Language, publicUrl: string) => Promise<string>;
 }
@@ -52,9 +54,8 @@ export async function readMessage(
   const card = notification.cardId ? await currentCard(scope, notification.cardId, readers.cards) : null;
   if (card === undefined || (await correctsNothing(scope, notification))) return undefined;
   const at = card?.at ? Date.parse(card.at) : undefined;
-  const message = card
-    ? {push: newsOfCard(scope, card), at, keepsTime: card.movedFrom && card.movedFrom.start === at}
-    : {};
+  const preset = SENTENCE_PRESETS.find(key => key === card?.preset);
+  const message = card ? {push: newsOfCard(scope, card), at, preset} : {};
   const read = readers.messages[contact.kind];
   return read ? read(scope, notification, message, contact) : message;
 }

@@ -17,7 +17,8 @@ test.each(LANGUAGES)('every SMS in %s has its link, and is one segment where the
   for (const topic of WITH_LINK) {
     for (const message of [
       {at, room: 'Raum 2'},
-      {at, keepsTime: true},
+      {at, preset: 'same_time' as const},
+      {preset: 'hold' as const},
       ...(topic === 'leave_later' || topic === 'called' ? [{}] : []),
     ]) {
       const {sms} = wordText(practice, {topic, createdAt: at, at}, {kind: 'booking', language}, message, LINK);

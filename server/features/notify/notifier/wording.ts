@@ -31,7 +31,7 @@ export function wordText(
   practice: Pick<PracticeRow, 'name' | 'phone' | 'address' | 'timeZone'>,
   {topic, createdAt}: Occasion,
   {kind, language}: {kind: RecordKind; language: Language},
-  {at, room = '', keepsTime}: Message,
+  {at, room = '', preset}: Message,
   link?: string,
 ): Text {
   const words = MESSAGE_WORDS[language];
@@ -46,7 +46,7 @@ export function wordText(
     when: moment ? dates.format(moment) : '',
     time: moment ? wallTimeOf(moment, timeZone) : '',
   };
-  const say = topic === 'confirmed' ? words.confirmed[kind] : words.sentences[keepsTime ? 'same_time' : topic];
+  const say = topic === 'confirmed' ? words.confirmed[kind] : words.sentences[preset ?? topic];
   const sentence = typeof say === 'string' ? say : say(facts);
   const invitation = kind === 'booking' && topic !== 'cancelled' ? words.seeOrChange : words.details;
   const signature = [name, quoted(practice.address), phone].filter(Boolean).join('\n');

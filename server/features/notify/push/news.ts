@@ -39,6 +39,7 @@ function newsOfAdvice(scope: Scope, card: OpenCard, kind: AdviceKind): News {
     expiresAt,
     data: kind === 'leave_now' ? {type: 'reminder', kind, path} : {type: 'notice', path},
     say(words) {
+      if (card.preset === 'hold') return {body: words.hold};
       const advice = kind === 'leave_now' ? words.leave_now : words[kind](time);
       return {body: minutes ? `${advice} ${words.assumedJourney(minutes)}` : advice};
     },

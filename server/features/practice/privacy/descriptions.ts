@@ -121,7 +121,7 @@ export const DESCRIPTIONS: {[Table in DeviceTable]: Description<Row<Table>>} = {
       content: ({answer, ...content}) => [
         ...parts<typeof content>({
           ...{text: 'text', at: 'start', preset: 'preset', minutes: null, bookingId: null, movedFrom: null},
-          ...{requestKind: 'requestKind', sentAt: 'createdAt', birthDate: 'birthDate'},
+          ...{requestKind: 'requestKind', sentAt: 'createdAt', birthDate: 'birthDate', sentOnHold: null},
         })(content).map(one => (one.name === 'preset' ? {...one, minutes: content.minutes} : one)),
         ...(answer ? [...fact('status', answer.state), ...practiceAnswer(answer)] : []),
       ],

@@ -22,6 +22,7 @@ interface Update {
   card?: AdviceKind;
   /** The new time to leave. */
   at?: string;
+  sentOnHold?: boolean;
 }
 
 function updateOf(queue: QueueToday, ticket: TicketRow, now: Instant): Update | null {
@@ -29,7 +30,7 @@ function updateOf(queue: QueueToday, ticket: TicketRow, now: Instant): Update | 
   if (alert === 'fire') return {ticket, marks: {alertedAt: now}, card: 'leave_now'};
   if (alert === 'withdraw') {
     const at = isoOrNull(departAtOf(queue, ticket)) ?? undefined;
-    return {ticket, marks: {alertedAt: null}, card: 'leave_later', at};
+    return {ticket, marks: {alertedAt: null}, card: 'leave_later', at, sentOnHold: !queue.calls(ticket)};
   }
   const delay = delayStepOf(queue, ticket, now);
   if (delay !== 'tell') return delay && {ticket, marks: {delayedTo: null}};
@@ -48,13 +49,13 @@ async function dueUpdates(scope: Scope): Promise<Update[]> {
 async function sendUpdates(scope: Scope): Promise<void> {
   const updates = await dueUpdates(scope);
   await editDay(scope, 'clock', edit => updates.forEach(({ticket, marks}) => edit.note(ticket.id, marks)));
-  for (const {ticket, card, at} of updates) {
+  for (const {ticket, card, at, sentOnHold} of updates) {
     if (updates.length > MANY) await scope.letOthersIn();
     const {deviceRef, id: refId, expiresAt} = ticket;
     await withdrawCardsOfKinds(scope, refId, ADVICE_KINDS);
     const about = {deviceRef, refId, ticketId: refId, expiresAt};
     if (card === 'leave_now') await addCard(scope, {...about, type: 'reminder', kind: card});
-    else if (card) await addCard(scope, {...about, type: 'notice', kind: card, content: {at}});
+    else if (card) await addCard(scope, {...about, type: 'notice', kind: card, content: {at, sentOnHold}});
   }
 }
 

@@ -9,16 +9,21 @@ export async function cardsToPushAgain(scope: Scope): Promise<OpenCard[]> {
   const cards = [];
   for (const pushed of await cardsOfKind(scope, 'leave_later')) {
     const card = await readTicketCard(scope, pushed);
-    if (!card || !pushed.at) continue;
-    if (wouldLeaveTooSoon(Date.parse(pushed.at), card.at ? Date.parse(card.at) : null, scope.now)) cards.push(card);
+    if (!card) continue;
+    // One without a time promised to tell when to leave, which ends once nobody is being called.
+    const misleads = pushed.at
+      ? wouldLeaveTooSoon(Date.parse(pushed.at), card.at ? Date.parse(card.at) : null, scope.now)
+      : card.preset === 'hold' && !pushed.sentOnHold;
+    if (misleads) cards.push(card);
   }
   return cards;
 }
 
 export async function pushAgain(scope: Scope): Promise<void> {
-  for (const {id, deviceRef, refId, ticketId, at, bookingId, expiresAt} of await cardsToPushAgain(scope)) {
+  for (const {id, deviceRef, refId, ticketId, at, preset, bookingId, expiresAt} of await cardsToPushAgain(scope)) {
     await scope.delete('cards').where('id', '=', id).execute();
     const about = {deviceRef, refId: refId ?? undefined, ticketId: ticketId ?? undefined, expiresAt};
-    await addCard(scope, {...about, type: 'notice', kind: 'leave_later', content: {at, bookingId}});
+    const content = {at, bookingId, sentOnHold: preset === 'hold'};
+    await addCard(scope, {...about, type: 'notice', kind: 'leave_later', content});
   }
 }

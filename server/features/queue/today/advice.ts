@@ -45,6 +45,7 @@ export const readAdviceCard: CardReader = async (scope, card) => {
   }
   const minutes = ticket.travelMinutes === null ? DEFAULT_TRAVEL_MINUTES : undefined;
   if (card.kind === 'leave_now') return {...card, minutes};
+  if (!queue.calls(ticket)) return {...card, at: undefined, preset: 'hold'};
   const at = isoOrNull(departAtOf(queue, ticket));
   return at ? {...card, at, minutes} : {...card, at: undefined};
 };

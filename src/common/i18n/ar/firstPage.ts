@@ -242,6 +242,7 @@ export const firstPage: Words<typeof english> = {
     leave_now: 'حان وقت الانطلاق',
     leaveNowText: 'اقترب دورك.',
     leave_later: 'لا داعي للانطلاق الآن',
+    holdText: 'لا تنطلق قبل أن تسألنا.',
     leaveLaterText: 'سنخبرك متى تنطلق.',
     delayed: 'سيتأخر دورك عن المتوقع',
     delayedText: 'أصبح دورك نحو الساعة {{time}}.',

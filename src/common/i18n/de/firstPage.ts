@@ -244,6 +244,7 @@ export const firstPage: Words<typeof english> = {
     leave_now: 'Zeit, loszugehen',
     leaveNowText: 'Sie sind bald dran.',
     leave_later: 'Sie müssen noch nicht los',
+    holdText: 'Bitte gehen Sie nicht los, ohne bei uns nachzufragen.',
     leaveLaterText: 'Wir sagen Ihnen, wann Sie losmüssen.',
     delayed: 'Sie sind später dran als gedacht',
     delayedText: 'Voraussichtlich gegen {{time}}.',

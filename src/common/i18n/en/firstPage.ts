@@ -237,6 +237,7 @@ export const firstPage = {
     leave_now: 'Time to leave',
     leaveNowText: 'Your turn is coming soon.',
     leave_later: 'No need to leave yet',
+    holdText: 'Please check with us before you set off.',
     leaveLaterText: 'We will tell you when to leave.',
     delayed: 'Your turn comes later than expected',
     delayedText: 'It is now at about {{time}}.',

@@ -243,6 +243,7 @@ export const firstPage: Words<typeof english> = {
     leave_now: 'Il est temps de partir',
     leaveNowText: 'Votre tour approche.',
     leave_later: 'Inutile de partir maintenant',
+    holdText: 'Ne partez pas sans nous avoir contactés.',
     leaveLaterText: 'Nous vous dirons quand partir.',
     delayed: 'Votre tour viendra plus tard que prévu',
     delayedText: 'Il est prévu vers {{time}}.',

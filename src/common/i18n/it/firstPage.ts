@@ -243,6 +243,7 @@ export const firstPage: Words<typeof english> = {
     leave_now: 'È ora di partire',
     leaveNowText: 'Tra poco è il Suo turno.',
     leave_later: 'Non serve ancora partire',
+    holdText: 'Non parta senza averci prima sentito.',
     leaveLaterText: 'Le diremo quando partire.',
     delayed: 'Il Suo turno è più tardi del previsto',
     delayedText: 'Ora è previsto verso le {{time}}.',

@@ -242,6 +242,7 @@ export const firstPage: Words<typeof english> = {
     leave_now: 'Yola çıkma zamanı',
     leaveNowText: 'Sıranız yaklaşıyor.',
     leave_later: 'Henüz yola çıkmanıza gerek yok',
+    holdText: 'Yola çıkmadan önce bize danışın.',
     leaveLaterText: 'Ne zaman çıkacağınızı söyleriz.',
     delayed: 'Sıranız beklenenden geç gelecek',
     delayedText: 'Yeni tahmin: {{time}} civarı.',

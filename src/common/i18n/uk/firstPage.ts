@@ -247,6 +247,7 @@ export const firstPage: Words<typeof english> = {
     leave_now: 'Час виходити',
     leaveNowText: 'Скоро ваша черга.',
     leave_later: 'Виходити ще не потрібно',
+    holdText: 'Не вирушайте, не запитавши нас.',
     leaveLaterText: 'Ми скажемо, коли виходити.',
     delayed: 'Ваша черга буде пізніше, ніж очікувалося',
     delayedText: 'Тепер це близько {{time}}.',

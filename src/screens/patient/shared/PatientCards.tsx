@@ -59,9 +59,10 @@ const DATED_TEXTS: Partial<Record<CardKind, PatientKey>> = {
 };
 
 /** Undefined for any other card. */
-function adviceOf({kind, at, minutes}: Card, t: Translate<PatientKey>, time: Times['time']): string | undefined {
+function adviceOf({kind, at, minutes, preset}: Card, t: Translate<PatientKey>, time: Times['time']): string | undefined {
   const assumed = minutes ? ` ${t('wait.advice.assumed', {minutes})}` : '';
   if (kind === 'leave_now') return t('cards.leaveNowText') + assumed;
+  if (preset === 'hold') return t('cards.holdText');
   if (kind === 'leave_later')
     return at ? t('wait.advice.leaveAt', {time: time(at)}) + assumed : t('cards.leaveLaterText');
   return kind === 'delayed' && at ? t('cards.delayedText', {time: time(at)}) : undefined;
