@@ -27,6 +27,7 @@ async function booked({online = false, email = undefined as string} = {}) {
     ...practice,
     slots: {own, friday, laterOnFriday},
     id,
+    device,
     addColleague: async () => (await addSlots({...morning, queueId: colleagueId}))[0],
     move: async slot => (await admin.patch(`/bookings/${id}`, {slotId: slot.id}), settle()),
     news: () => [
@@ -58,6 +59,16 @@ test('a device that had the other time on show for long hears that the old one s
   await move(slots.own);
   await at(TUESDAY_MORNING);
   expect(news()).toEqual(['Termin geändert, die Zeit bleibt: Di., 2. Feb., 11:00.']);
+});
+
+test('a card says that the time stays only while it does', async () => {
+  const {code, device, slots, move, addColleague} = await booked({online: true});
+  const presets = async () =>
+    (await device.get(`/practices/${code}/cards`)).items.filter(({kind}) => kind === 'moved').map(({preset}) => preset);
+  await move(await addColleague());
+  expect(await presets()).toEqual(['same_time']);
+  await move(slots.friday);
+  expect(await presets()).toEqual([undefined]);
 });
 
 test('a move that has gone out is corrected', async () => {

@@ -256,6 +256,8 @@ export const firstPage: Words<typeof english> = {
     cancelled: 'ألغت العيادة موعدك',
     cancelledText: 'كان الموعد {{when}}.',
     moved: 'غيّرت العيادة موعدك',
+    sameTime: 'عدّلت العيادة موعدك',
+    sameTimeText: 'الوقت كما هو: {{when}}.',
     movedText: 'أصبح الموعد {{when}}.',
     message: 'رسالة بخصوص موعدك',
     earlier_slot: 'يتوفر موعد أقرب',

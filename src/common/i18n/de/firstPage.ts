@@ -258,6 +258,8 @@ export const firstPage: Words<typeof english> = {
     cancelled: 'Die Praxis hat Ihren Termin abgesagt',
     cancelledText: 'Betroffen ist der Termin {{when}}.',
     moved: 'Die Praxis hat Ihren Termin verschoben',
+    sameTime: 'Die Praxis hat Ihren Termin geändert',
+    sameTimeText: 'Die Zeit bleibt: {{when}}.',
     movedText: 'Neuer Termin: {{when}}.',
     message: 'Nachricht zu Ihrem Termin',
     earlier_slot: 'Ein früherer Termin ist frei',

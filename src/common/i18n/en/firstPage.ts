@@ -251,6 +251,8 @@ export const firstPage = {
     cancelled: 'The practice has cancelled your appointment',
     cancelledText: 'It was {{when}}.',
     moved: 'The practice has moved your appointment',
+    sameTime: 'The practice has changed your appointment',
+    sameTimeText: 'The time stays: {{when}}.',
     movedText: 'It is now {{when}}.',
     message: 'Message about your appointment',
     earlier_slot: 'An earlier appointment is free',

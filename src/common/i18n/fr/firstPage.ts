@@ -257,6 +257,8 @@ export const firstPage: Words<typeof english> = {
     cancelled: 'Le cabinet a annulé votre rendez-vous',
     cancelledText: 'Il était prévu {{when}}.',
     moved: 'Le cabinet a déplacé votre rendez-vous',
+    sameTime: 'Le cabinet a modifié votre rendez-vous',
+    sameTimeText: 'L’heure ne change pas : {{when}}.',
     movedText: 'Nouveau rendez-vous : {{when}}.',
     message: 'Message au sujet de votre rendez-vous',
     earlier_slot: 'Un rendez-vous plus tôt s’est libéré',

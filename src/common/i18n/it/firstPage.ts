@@ -257,6 +257,8 @@ export const firstPage: Words<typeof english> = {
     cancelled: 'Lo studio ha annullato il Suo appuntamento',
     cancelledText: 'Era previsto {{when}}.',
     moved: 'Lo studio ha spostato il Suo appuntamento',
+    sameTime: 'Lo studio ha modificato il Suo appuntamento',
+    sameTimeText: 'L’orario non cambia: {{when}}.',
     movedText: 'Nuovo appuntamento: {{when}}.',
     message: 'Messaggio sul suo appuntamento',
     earlier_slot: 'Si è liberato un appuntamento prima',

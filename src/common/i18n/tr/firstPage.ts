@@ -256,6 +256,8 @@ export const firstPage: Words<typeof english> = {
     cancelled: 'Muayenehane randevunuzu iptal etti',
     cancelledText: 'İptal edilen: {{when}}.',
     moved: 'Muayenehane randevunuzu değiştirdi',
+    sameTime: 'Muayenehane randevunuzu güncelledi',
+    sameTimeText: 'Saati aynı: {{when}}.',
     movedText: 'Yeni randevu: {{when}}.',
     message: 'Randevunuzla ilgili mesaj',
     earlier_slot: 'Daha erken bir randevu boşaldı',

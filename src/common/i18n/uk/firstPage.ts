@@ -261,6 +261,8 @@ export const firstPage: Words<typeof english> = {
     cancelled: 'Практика скасувала ваш запис',
     cancelledText: 'Його було призначено: {{when}}.',
     moved: 'Практика перенесла ваш запис',
+    sameTime: 'Практика змінила ваш запис',
+    sameTimeText: 'Час той самий: {{when}}.',
     movedText: 'Новий час: {{when}}.',
     message: 'Повідомлення щодо вашого запису',
     earlier_slot: 'Звільнився раніший час',

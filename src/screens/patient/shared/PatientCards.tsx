@@ -69,7 +69,7 @@ function adviceOf({kind, at, minutes, preset}: Card, t: Translate<PatientKey>, t
 }
 
 function textOf(card: Card, t: Translate<PatientKey>, when: (instant: string) => string): string | undefined {
-  const dated = DATED_TEXTS[card.kind];
+  const dated = card.preset === 'same_time' ? 'cards.sameTimeText' : DATED_TEXTS[card.kind];
   if (dated && card.at) return t(dated, {when: when(card.at)}) + (card.text ? `\n${card.text}` : '');
   const preset = BROADCAST_PRESETS.find(key => key === card.preset);
   if (preset) return t(`presets.${preset}`, {minutes: card.minutes});
@@ -135,7 +135,7 @@ export function PatientCards({ticket, withoutAdvice, besideAppointments, only}: 
           key={card.id}
           {...LOOKS[card.kind]}
           person={card.person}
-          title={t(`cards.${card.kind}`)}
+          title={t(card.preset === 'same_time' ? 'cards.sameTime' : `cards.${card.kind}`)}
           text={adviceOf(card, t, time) ?? textOf(card, t, when)}
           {...(card.kind === 'day_ended' && card.at && endedAfterCall)}
           action={besideAppointments ? undefined : actionsFor(card)[card.type]}
