@@ -84,3 +84,14 @@ test('walk-ins are handed over, the unplaced are cancelled, and ending it moves 
   await expect(desk.getByText('Moved back: 1 of 1')).toBeVisible();
   expect(await kept.mine()).toMatchObject([{slotId: slots[0].id}]);
 });
+
+test("once its time has come, an absent doctor's appointment points to a new booking", async ({open, server}) => {
+  const {admin, code, queueId, addSlots, book} = await openCalendar(server);
+  const [slot] = await addSlots({startTime: '11:00', endTime: '11:15'});
+  const {device} = await book(slot);
+  await admin.post('/absences', {queueIds: [queueId], from: TUESDAY, until: TUESDAY});
+  server.clock.set('2027-02-02T10:05:00Z');
+  const phone = await open.phone(`/p/${code}/appointments`, {deviceId: device.deviceId});
+  await expect(phone.getByText('Book another appointment, or phone the practice.')).toBeVisible();
+  await expect(button(phone, 'Book another appointment')).toBeVisible();
+});

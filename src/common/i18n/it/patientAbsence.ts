@@ -10,6 +10,7 @@ export const patientAbsence: Words<typeof english> = {
     booking: 'Questo appuntamento non può avere luogo',
     bookingText:
       'Il medico è assente a quest’ora. Non venga. Scelga un nuovo orario o attenda che lo studio gliene assegni uno.',
+    bookingPastText: 'Il medico è assente a quest’ora. Non venga. Prenoti un altro appuntamento o chiami lo studio.',
     problems: {doctor_absent: 'Il medico è assente a quest’ora.'},
   },
 };

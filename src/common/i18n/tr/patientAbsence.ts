@@ -10,6 +10,7 @@ export const patientAbsence: Words<typeof english> = {
     booking: 'Bu randevu gerçekleşemeyecek',
     bookingText:
       'Doktor bu saatte yok. Lütfen gelmeyin. Yeni bir saat seçin veya muayenehanenin size saat vermesini bekleyin.',
+    bookingPastText: 'Doktor bu saatte yok. Lütfen gelmeyin. Başka bir randevu alın veya muayenehaneyi arayın.',
     problems: {doctor_absent: 'Doktor bu saatte yok.'},
   },
 };

@@ -3,7 +3,7 @@ import {checkInRoutes, type OwnBooking} from '#common/contract/bookings';
 import {useMyBookings} from '#common/data/patient/myBookings';
 import {useAction} from '#common/data/useAction';
 import {useTimes} from '#common/data/useTimes';
-import {CHECK_IN_MINUTES, ownCheckIn, timesOf} from '#common/domain/booking/booking';
+import {CHECK_IN_MINUTES, dueAtOf, ownCheckIn, timesOf} from '#common/domain/booking/booking';
 import {mayComeAlong} from '#common/domain/booking/together';
 import {MINUTE, type Instant} from '#common/domain/time';
 import {useComma, useWords} from '#common/i18n';
@@ -59,7 +59,11 @@ export function CheckIn({booking, now, onTicket}: Props): ReactElement {
     );
   }
   if (booking.dayClosed) return <Notice tone="warning" text={t('booking.problems.check_in_closed')} />;
-  if (booking.doctorAbsent) return <Notice tone="warning" title={t('away.booking')} text={t('away.bookingText')} />;
+  if (booking.doctorAbsent) {
+    const canMove = dueAtOf(timesOf(booking)) > now;
+    const text = t(canMove ? 'away.bookingText' : 'away.bookingPastText');
+    return <Notice tone="warning" title={t('away.booking')} text={text} />;
+  }
   if (phase === 'open' && party.length > 1) {
     const names = [...new Set(party.map(({name, start: time}) => name || times.time(time)))];
     return (
