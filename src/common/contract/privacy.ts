@@ -44,6 +44,8 @@ export const FACTS = {
   persons: 'text',
   travelMinutes: 'minutes',
   createdAt: 'instant',
+  sentAt: 'instant',
+  askedAt: 'instant',
   start: 'instant',
   setOffAt: 'instant',
   arrivedAt: 'instant',

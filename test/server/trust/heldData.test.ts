@@ -30,6 +30,9 @@ test('Privacy shows every table that erasing empties, and all that is sealed in 
     });
   const {items} = await device.get(`/practices/${code}/my-data`);
   const shown = textsIn(items);
+  const timesOf = ({facts}) => facts.map(({name}) => name).filter(name => name === 'createdAt' || name === 'sentAt');
+  expect(items.map(timesOf)).toContainEqual(['sentAt', 'createdAt']);
+  expect(items.map(timesOf)).not.toContainEqual(['createdAt', 'createdAt']);
 
   // Found by trying the keys on every column, so neither a type nor a list can hide one.
   let texts = 0;

@@ -98,7 +98,7 @@ export const DESCRIPTIONS: {[Table in DeviceTable]: Description<Row<Table>>} = {
     sealed: {
       content: parts({patientName: 'name', birthDate: 'birthDate', phone: 'phone', text: 'text', note: 'note'}),
       questions: questions =>
-        questions.flatMap(parts({preset: 'question', text: 'practiceNote', askedAt: 'createdAt', reply: 'note'})),
+        questions.flatMap(parts({preset: 'question', text: 'practiceNote', askedAt: 'askedAt', reply: 'note'})),
       answer: practiceAnswer,
       answers: answers => answers.flatMap(answerFacts),
       files: WITHHELD,
@@ -121,7 +121,7 @@ export const DESCRIPTIONS: {[Table in DeviceTable]: Description<Row<Table>>} = {
       content: ({answer, ...content}) => [
         ...parts<typeof content>({
           ...{text: 'text', at: 'start', preset: 'preset', minutes: null, bookingId: null, movedFrom: null},
-          ...{requestKind: 'requestKind', sentAt: 'createdAt', birthDate: 'birthDate', sentOnHold: null},
+          ...{requestKind: 'requestKind', sentAt: 'sentAt', birthDate: 'birthDate', sentOnHold: null},
         })(content).map(one => (one.name === 'preset' ? {...one, minutes: content.minutes} : one)),
         ...(answer ? [...fact('status', answer.state), ...practiceAnswer(answer)] : []),
       ],

@@ -51,6 +51,8 @@ export const patientPrivacy: Words<typeof english> = {
       persons: 'عدد الأشخاص',
       travelMinutes: 'مدة الطريق',
       createdAt: 'وقت الإنشاء',
+      sentAt: 'وقت إرسال الطلب',
+      askedAt: 'وقت طرح السؤال',
       start: 'الوقت',
       setOffAt: 'وقت الانطلاق',
       arrivedAt: 'وقت الوصول',

@@ -52,6 +52,8 @@ export const patientPrivacy: Words<typeof english> = {
       persons: 'Personen',
       travelMinutes: 'Wegzeit',
       createdAt: 'Erstellt',
+      sentAt: 'Anfrage gesendet',
+      askedAt: 'Frage gestellt',
       start: 'Zeit',
       setOffAt: 'Losgegangen',
       arrivedAt: 'Angekommen',

@@ -49,6 +49,8 @@ export const patientPrivacy = {
       persons: 'Persons',
       travelMinutes: 'Travel time',
       createdAt: 'Created',
+      sentAt: 'Request sent',
+      askedAt: 'Question asked',
       start: 'Time',
       setOffAt: 'Set off',
       arrivedAt: 'Arrived',

@@ -52,6 +52,8 @@ export const patientPrivacy: Words<typeof english> = {
       persons: 'Personnes',
       travelMinutes: 'Temps de trajet',
       createdAt: 'Création',
+      sentAt: 'Envoi de la demande',
+      askedAt: 'Question posée',
       start: 'Heure',
       setOffAt: 'Départ',
       arrivedAt: 'Arrivée',

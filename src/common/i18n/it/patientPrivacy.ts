@@ -52,6 +52,8 @@ export const patientPrivacy: Words<typeof english> = {
       persons: 'Persone',
       travelMinutes: 'Tempo di viaggio',
       createdAt: 'Creazione',
+      sentAt: 'Invio della richiesta',
+      askedAt: 'Domanda posta',
       start: 'Orario',
       setOffAt: 'Partenza',
       arrivedAt: 'Arrivo',

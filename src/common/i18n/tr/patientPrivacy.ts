@@ -52,6 +52,8 @@ export const patientPrivacy: Words<typeof english> = {
       persons: 'Kişi',
       travelMinutes: 'Yol süresi',
       createdAt: 'Oluşturma',
+      sentAt: 'Talebin gönderilmesi',
+      askedAt: 'Sorunun sorulması',
       start: 'Zaman',
       setOffAt: 'Yola çıkış',
       arrivedAt: 'Varış',

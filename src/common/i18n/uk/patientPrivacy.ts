@@ -52,6 +52,8 @@ export const patientPrivacy: Words<typeof english> = {
       persons: 'Осіб',
       travelMinutes: 'Час у дорозі',
       createdAt: 'Створено',
+      sentAt: 'Запит надіслано',
+      askedAt: 'Запитання поставлено',
       start: 'Час',
       setOffAt: 'Виїзд',
       arrivedAt: 'Прибуття',
