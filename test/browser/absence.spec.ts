@@ -42,7 +42,8 @@ test('a sick day with 28 patients takes under 10 presses', async ({open, server}
   await expect(toTell).toContainText('In the waiting room');
   await expect(toTell).toContainText('Husten');
   await expect(toTell.getByRole('link', {name: '030 23125000'})).toBeVisible();
-  await expect(phone.getByText('The practice has moved your appointment')).toBeVisible();
+  await expect(phone.getByText('The practice has changed your appointment')).toBeVisible();
+  await expect(phone.getByText(/The time stays: today at 08:30.\s+Dr. Weber/)).toBeVisible();
 
   await inDialog(desk, 'Told: Renate Vogel').click();
   await inDialog(desk, 'Rebook: Otto Alt').click();
