@@ -10,6 +10,7 @@ import {EMAIL, FRIDAY, MOBILE, texting} from './texting';
 const IN_QUEUE = 'Sie sind in der Warteschlange.';
 const LEAVE = expect.stringMatching(/^Zeit loszugehen \(09:0\d\)/);
 const CALLED = expect.stringMatching(/^Sie sind dran \(09:\d\d\)/);
+const ASK_FIRST = 'Bitte gehen Sie nicht los, ohne bei uns nachzufragen.';
 
 test('a caller with only SMS gets the link, is told to leave and is called, and nobody has to ring', async () => {
   const {admin, gateway, addCaller, settle, row, call, report, smsSentences} = await texting();
@@ -299,4 +300,29 @@ describe('stopping', () => {
     await webhook('sms_mo', {sender, text: ' Stopp!'});
     expect((await row(caller)).textChannel).toBeNull();
   });
+});
+
+test('after hours a caller is told once to ask before leaving, and is promised nothing', async () => {
+  const {admin, queueId, addCaller, settle, at, smsSentences} = await texting();
+  await admin.patch(`/queues/${queueId}`, {hours: [{weekday: 1, from: '08:00', until: '10:00'}]});
+  await addCaller({travelMinutes: 20});
+  await settle();
+  await at('2027-02-01T09:05:00Z');
+  await at('2027-02-01T09:40:00Z');
+  expect(smsSentences().slice(2)).toEqual([ASK_FIRST]);
+});
+
+test('the promise to get in touch is taken back when the hours end', async () => {
+  const {admin, queueId, addCaller, addSlots, settle, at, smsSentences} = await texting();
+  await admin.patch(`/queues/${queueId}`, {hours: [{weekday: 1, from: '08:00', until: '12:00'}]});
+  for (const patientName of ['Ben', 'Cem']) await admin.post('/tickets', {queueId, patientName});
+  await addCaller({travelMinutes: 30});
+  await settle();
+  const today = {from: '2027-02-01', until: '2027-02-01', startTime: '09:10', endTime: '12:00', minutes: 10};
+  for (const {id} of await addSlots(today)) await admin.post(`/slots/${id}/book`, {name: 'Booked'});
+  await settle();
+  expect(smsSentences().at(-1)).toBe('Sie müssen noch nicht los. Wir melden uns.');
+  await at('2027-02-01T11:05:00Z');
+  await at('2027-02-01T11:10:00Z');
+  expect(smsSentences().slice(-2)).toEqual(['Sie müssen noch nicht los. Wir melden uns.', ASK_FIRST]);
 });

@@ -7,7 +7,8 @@ export const patientAbsence = {
     booking: 'This appointment cannot take place',
     bookingText:
       'The doctor is away at this time. Please do not come. Choose a new time, or wait for the practice to give you one.',
-    bookingPastText: 'The doctor is away at this time. Please do not come. Book another appointment, or phone the practice.',
+    bookingPastText:
+      'The doctor is away at this time. Please do not come. Book another appointment, or phone the practice.',
     problems: {doctor_absent: 'The doctor is away at this time.'},
   },
 };

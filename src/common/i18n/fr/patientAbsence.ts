@@ -10,7 +10,8 @@ export const patientAbsence: Words<typeof english> = {
     booking: 'Ce rendez-vous ne peut pas avoir lieu',
     bookingText:
       'Le médecin est absent à cette heure. Ne venez pas. Choisissez un nouvel horaire, ou attendez que le cabinet vous en donne un.',
-    bookingPastText: 'Le médecin est absent à cette heure. Ne venez pas. Prenez un autre rendez-vous, ou appelez le cabinet.',
+    bookingPastText:
+      'Le médecin est absent à cette heure. Ne venez pas. Prenez un autre rendez-vous, ou appelez le cabinet.',
     problems: {doctor_absent: 'Le médecin est absent à cette heure.'},
   },
 };

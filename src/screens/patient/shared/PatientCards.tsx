@@ -59,7 +59,11 @@ const DATED_TEXTS: Partial<Record<CardKind, PatientKey>> = {
 };
 
 /** Undefined for any other card. */
-function adviceOf({kind, at, minutes, preset}: Card, t: Translate<PatientKey>, time: Times['time']): string | undefined {
+function adviceOf(
+  {kind, at, minutes, preset}: Card,
+  t: Translate<PatientKey>,
+  time: Times['time'],
+): string | undefined {
   const assumed = minutes ? ` ${t('wait.advice.assumed', {minutes})}` : '';
   if (kind === 'leave_now') return t('cards.leaveNowText') + assumed;
   if (preset === 'hold') return t('cards.holdText');
