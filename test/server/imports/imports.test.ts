@@ -131,6 +131,20 @@ describe('an import', () => {
     expect((await bookings()).map(({name}) => name)).toEqual(['Eva']);
   });
 
+  test('sends nobody to an absent doctor, or to a closed practice', async () => {
+    const {server, admin, queueId, run} = await practice();
+    await admin.post('/absences', {queueIds: [queueId], from: TUESDAY, until: TUESDAY});
+    const days = {absent: TUESDAY, open: '2027-03-25', holiday: '2027-03-26'};
+    const rows = Object.entries(days).map(([name, day]) => `${day};8:00;10;Eva;${name}@example.org`);
+    expect(await run(csvOf(HEADINGS, ...rows), 'tell=confirmation')).toMatchObject({added: 3});
+    for (const eve of ['02-01', '03-24', '03-25']) {
+      await server.catchUp();
+      server.clock.set(`2027-${eve}T17:05:00+01:00`);
+    }
+    await server.catchUp();
+    expect(Object.keys(days).map(name => server.mailbox.triesTo(`${name}@example.org`))).toEqual([0, 2, 0]);
+  });
+
   test('tells patients only what was asked for, and of taking back only those who were told', async () => {
     const {server, admin, run} = await practice();
     const mailsTo = (name: string) => server.mailbox.triesTo(`${name}@example.org`);

@@ -1,13 +1,16 @@
 import {randomUUID} from 'node:crypto';
 import type {Kind} from '#common/contract/kinds';
+import {runsInto} from '#common/domain/booking/absence';
 import {endOf} from '#common/domain/booking/booking';
 import {overlaps} from '#common/domain/booking/fitting';
 import type {Telling} from '#common/domain/imports/terms';
 import type {Language} from '#common/domain/languages';
-import {MINUTE} from '#common/domain/time';
+import {dayOf, MINUTE, type Day} from '#common/domain/time';
 import type {Scope} from '#server/db/scope';
 import type {Row} from '#server/db/tables';
 import {addSilentContacts} from '#server/features/notify';
+import {closedDaysOf} from '../holidays/closedDays';
+import {absentSpansByQueue} from './absentTime';
 import {newBooking, type Details} from './book';
 import {refuseTooManyBookings} from './bookingLimit';
 import {markBooked, slotsDuring, type QueueTime} from './occupancy';
@@ -41,9 +44,16 @@ async function takeSlots(scope: Scope, visits: readonly Visit[]): Promise<Map<Vi
   return firstSlots;
 }
 
+function closedDaysAmong({practice}: Scope, visits: readonly Visit[]): Promise<Set<Day>> {
+  const starts = visits.map(({start}) => start);
+  const {timeZone} = practice;
+  return closedDaysOf(practice, dayOf(Math.min(...starts), timeZone), dayOf(Math.max(...starts), timeZone));
+}
+
 /**
  * What `book` does for the desk with `squeeze`, for some hundred visits of a few days in a handful of queries. The caller
- * has looked for clashes. Returns the bookings in the order of the visits.
+ * has looked for clashes. Returns the bookings in the order of the visits. Nobody is told to come on a closed day or to
+ * an absent doctor.
  */
 export async function bookMany(
   scope: Scope,
@@ -53,6 +63,8 @@ export async function bookMany(
 ): Promise<Row<'bookings'>[]> {
   await refuseTooManyBookings(scope, visits.length);
   const firstSlots = await takeSlots(scope, visits);
+  const closedDays = tell === 'nothing' ? undefined : await closedDaysAmong(scope, visits);
+  const isTold = ({start}: Visit): boolean => closedDays?.has(dayOf(start, scope.practice.timeZone)) === false;
   // Ids that follow each other fill a few pages of their index; random ones would each rewrite another.
   const idStart = randomUUID().slice(0, -3);
   const idAt = (place: number): string => idStart + place.toString(16).padStart(3, '0');
@@ -61,15 +73,18 @@ export async function bookMany(
     const slotId = firstSlots.get(visit) ?? null;
     const time = {queueId, start, minutes, kind, squeezed, slotId, kindId: kind?.id ?? null, keepsLength: true};
     const booking = newBooking(scope, idAt(place), time, visit);
-    return tell === 'nothing' ? {...booking, remindAt: null} : booking;
+    return isTold(visit) ? booking : {...booking, remindAt: null};
   });
   await scope.insertRows('bookings', bookings);
   await addSilentContacts(
     scope,
     visits.map(({email}, place) => ({id: idAt(place), email, language})),
   );
-  for (const [place, {queueId, phone, email}] of tell === 'confirmation' ? visits.entries() : []) {
-    if (!phone && !email) continue;
+  if (tell !== 'confirmation') return bookings;
+  const absent = await absentSpansByQueue(scope);
+  for (const [place, visit] of visits.entries()) {
+    const {queueId, phone, email} = visit;
+    if ((!phone && !email) || !isTold(visit) || runsInto(visit, absent.get(queueId) ?? [])) continue;
     await scope.emit({type: 'contact_changed', recordId: idAt(place)});
     await scope.emit({type: 'slot_booked', bookingId: idAt(place), queueId});
   }

@@ -102,7 +102,7 @@ export const staffExchange: Words<typeof english> = {
     nothingToAdd: 'Ce fichier n’apporte rien de nouveau.',
     tell: {
       question: 'Que doivent recevoir ces patients ?',
-      hint: 'Par e-mail ou SMS, s’il y a une adresse et que votre cabinet peut en envoyer.',
+      hint: 'Par e-mail ou SMS, s’il y a une adresse et que votre cabinet peut en envoyer. Sauf pour les rendez-vous un jour de fermeture ou pendant une absence.',
       nothing: 'Rien',
       reminder: 'Le rappel de la veille',
       confirmation: 'Une confirmation maintenant, puis le rappel',

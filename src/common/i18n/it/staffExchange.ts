@@ -103,7 +103,7 @@ export const staffExchange: Words<typeof english> = {
     nothingToAdd: 'Questo file non aggiunge nulla.',
     tell: {
       question: 'Che cosa devono ricevere questi pazienti?',
-      hint: 'Via e-mail o SMS, se c’è un recapito e lo studio può inviarli.',
+      hint: 'Via e-mail o SMS, se c’è un recapito e lo studio può inviarli. Non per appuntamenti in un giorno di chiusura o durante un’assenza.',
       nothing: 'Nulla',
       reminder: 'Il promemoria del giorno prima',
       confirmation: 'Una conferma ora, poi il promemoria',
