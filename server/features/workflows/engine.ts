@@ -72,6 +72,17 @@ async function isFirstRun(
   return (await added.executeTakeFirst()) !== undefined;
 }
 
+/** The booking may come back to its day, and then needs its cards again. A chat message is still there. */
+export async function forgetCardRuns(scope: Scope, bookingId: string): Promise<void> {
+  const ids = (await listWorkflows(scope))
+    .filter(
+      ({trigger, action}) => trigger === 'slot_tomorrow' && !(action === 'send_chat' && scope.practice.chatEnabled),
+    )
+    .map(({id}) => id);
+  if (ids.length === 0) return;
+  await scope.delete('workflowRuns').where('bookingId', '=', bookingId).where('workflowId', 'in', ids).execute();
+}
+
 /** A practice's own words may say "tomorrow". On the day itself only the built-in reminder goes, which says "today". */
 const comesTooLate = ({now, practice: {timeZone}}: Scope, {trigger, action}: Workflow, {slot}: Recipient): boolean =>
   trigger === 'slot_tomorrow' &&

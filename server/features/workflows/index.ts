@@ -3,7 +3,7 @@ import {countedReminderRoutes} from '#common/contract/reminders';
 import {workflowRoutes} from '#common/contract/workflows';
 import {byId, consumer, implement, type Feature} from '#server/core/feature';
 import {takeBackEarlyReminders} from './earlyReminders';
-import {hasRuleFor, runWorkflows} from './engine';
+import {forgetCardRuns, hasRuleFor, runWorkflows} from './engine';
 import {remindAndCount} from './remindNow';
 import {
   addDefaultWorkflows,
@@ -33,6 +33,7 @@ export const workflows: Feature = {
   listeners: {
     practice_created: addDefaultWorkflows,
     clock_corrected: takeBackEarlyReminders,
+    booking_changed_day: (scope, {bookingId}) => forgetCardRuns(scope, bookingId),
     call_withdrawn: withdrawSent,
     ticket_deleted: withdrawSent,
     queue_deleting: (scope, {queueId}) => disableRulesOfQueue(scope, queueId),

@@ -77,6 +77,21 @@ test('a move within the day keeps the reminder; a move to another day earns a ne
   expect(await remindersAt('02-04T17:00')).toBe(1);
 });
 
+test('a move to another day and back brings the cards of the evening back, and repeats no message', async () => {
+  const {admin, code, remindersAt, reminders, booking, addSlots} = await bookedFor();
+  const fields = [{key: 'allergies', type: 'text', label: 'Allergien'}];
+  const form = await admin.post('/forms', {title: 'Anamnese', fields, published: true});
+  await admin.post('/workflows', {trigger: 'slot_tomorrow', action: 'send_form', payload: form.id});
+  await admin.post('/workflows', {trigger: 'slot_tomorrow', action: 'send_chat', payload: 'Until tomorrow'});
+  expect(await remindersAt('02-01T17:00')).toBe(2);
+  await booking.device.patch(booking.path, {slotId: (await addSlots({from: '2027-02-05'}))[0].id});
+  expect(await remindersAt('02-01T17:05')).toBe(0);
+  await booking.device.patch(booking.path, {slotId: booking.slotId});
+  await remindersAt('02-01T17:10');
+  expect((await reminders()).map(card => card.type).sort()).toEqual(['form', 'reminder']);
+  expect((await booking.device.get(`/practices/${code}/messages`)).items).toHaveLength(1);
+});
+
 test('a rule that is added in the evening still fires, and the others do not fire again', async () => {
   const {admin, remindersAt} = await bookedFor();
   await remindersAt('02-01T17:00');

@@ -25,6 +25,8 @@ declare module '#server/core/events' {
   interface Events {
     /** It has another length or kind, and with that this new `sequence`, but stays where it was. */
     booking_altered: {bookingId: string; sequence: number};
+    /** The cards of the day before have gone with the old day. */
+    booking_changed_day: {bookingId: string};
   }
 }
 
@@ -123,17 +125,19 @@ export async function moveBooking(
   const {timeZone} = scope.practice;
   const time = await takeTime(scope, caller.kind, place, booking);
   const isMove = time.start !== booking.start || time.queueId !== booking.queueId;
+  const isOtherDay = dayOf(time.start, timeZone) !== dayOf(booking.start, timeZone);
   const placed = await updateBooking(scope, isMove ? await releaseTicket(scope, booking) : booking, {
     ...placedAt(time),
     ...(isMove && NO_ADVICE),
     // Another doctor or kind may have workflows of its own.
     reminded: false,
-    ...(dayOf(time.start, timeZone) !== dayOf(booking.start, timeZone) && reminderFor(scope, time)),
+    ...(isOtherDay && reminderFor(scope, time)),
     sequence: booking.sequence + 1,
   });
   const moved = {...placed, kind: time.kind};
   const unsent = await unsentMove(scope, booking);
   await (isMove ? moveCards : retimeCards)(scope, booking, moved);
+  if (isOtherDay) await scope.emit({type: 'booking_changed_day', bookingId: moved.id});
   if (isMove && caller.kind === 'staff') await tellOfMove(scope, booking, moved, unsent);
   // Their calendar still has the old time.
   else if (isMove) await notifyPatient(scope, moved.id, 'confirmed');
