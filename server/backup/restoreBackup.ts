@@ -43,6 +43,7 @@ export async function restoreBackup(
     await migrate(database, db, masterKeyFile, now);
     const untold = (await db.selectFrom('practices').select('id').execute()).map(({id}) => id);
     await saveState(db, 'restore', {...restored, untold});
+    await saveState(db, 'lastRestore', {at: now});
     const age = Math.max(1, now - restored.madeAt);
     // Clients hold revisions from after the backup. No practice writes once a millisecond, so this is above them all.
     await db

@@ -18,6 +18,8 @@ interface State {
   removal: {at: Instant};
   /** Stands until every practice has been told. */
   restore: {madeAt: Instant; hasBookings: boolean; untold: string[]};
+  /** Stays, since calendar apps hold entries from before it. */
+  lastRestore: {at: Instant};
 }
 
 declare module './tables' {

@@ -61,6 +61,26 @@ test('a backup made on SQLite, beside the running server, restores into either d
   expect(JSON.stringify(await patient.get(mine))).toContain('Ayşe Yılmaz');
 });
 
+test("after a restore, a calendar entry's SEQUENCE is above that of a move which the backup lacks", async () => {
+  const {server, admin, patient, code, folder, file} = await busyPractice();
+  expect(await runCommand(['backup', file], server.env)).toMatchObject({status: 0});
+  const [{id}] = (await patient.get(`/practices/${code}/bookings`)).items;
+  const [free] = (await patient.get(`/practices/${code}/slots`)).items;
+  await patient.patch(`/bookings/${id}`, {slotId: free.id});
+  const sequences = async (device, staff) => {
+    const files = [await device.get(`/bookings/${id}/calendar`), await staff.post('/exports/bookings.ics')];
+    return files.map(file => Number(/^SEQUENCE:(\d+)/m.exec(file.toString())[1]));
+  };
+  expect(await sequences(patient, admin)).toEqual([1, 1]);
+
+  const {MASTER_KEY_FILE} = server.env;
+  const env = {MASTER_KEY_FILE, DATA_DIR: join(folder, 'restored'), DATABASE_URL: await newDatabaseUrl()};
+  expect(await runCommand(['restore', file], env)).toMatchObject({status: 0, stderr: ''});
+  const restored = await testServer({clock: await realClock(), env});
+  const after = await sequences(restored.patient(patient.deviceId), await restored.signIn(admin.email));
+  expect(Math.min(...after)).toBeGreaterThan(1);
+});
+
 test('a backup leaves out a ticket that a server stamped after the backup began', async () => {
   const {server, queueId, file} = await busyPractice();
   server.clock.advance(MINUTE);

@@ -65,7 +65,7 @@ export const Booking = z.object({
   excusedUntil: z.nullable(InstantText),
   /** Checked in, and the visit is over. */
   visited: z.boolean(),
-  /** Rises with each move or cancellation, as in the calendar file. */
+  /** Rises with each move or cancellation, as does the calendar file's SEQUENCE. */
   sequence: z.number(),
   expiresAt: InstantText,
 });

@@ -7,6 +7,7 @@ import type {Scope} from '#server/db/scope';
 import {linkToRecord} from '#server/features/notify';
 import {WORDS} from '#server/words';
 import {inOwnOrder} from '#server/words/inOrder';
+import {firstSequence} from './firstSequence';
 
 interface Entry extends Timed {
   id: string;
@@ -34,7 +35,7 @@ export async function calendarFile(
   const calendar = new ICalCalendar({prodId: '//waiting-room//appointments//EN'});
   calendar.createEvent({
     id: `${entry.id}@waiting-room`,
-    sequence: entry.sequence,
+    sequence: (await firstSequence(scope)) + entry.sequence,
     stamp: new Date(now),
     start: new Date(entry.start),
     end: new Date(endOf(entry)),

@@ -10,6 +10,7 @@ import {csvText} from '#server/core/spreadsheet';
 import type {Scope} from '#server/db/scope';
 import type {Row} from '#server/db/tables';
 import {emailsOf} from '#server/features/notify';
+import {firstSequence} from '../appointments/firstSequence';
 import {bookingsAfter} from '../appointments/queries';
 
 type Cells = Record<keyof typeof OWN_HEADINGS, string | null>;
@@ -65,7 +66,7 @@ export async function bookingsAsCsv(scope: Scope, language: StaffLanguage): Prom
 const CALENDAR_START = 'BEGIN:VCALENDAR\r\nVERSION:2.0\r\nPRODID:-//waiting-room//export//EN\r\n';
 const CALENDAR_END = 'END:VCALENDAR\r\n';
 
-function eventOf({booking, cells}: Exported, now: Instant): unknown[] {
+function eventOf({booking, cells}: Exported, now: Instant, sequenceFrom: number): unknown[] {
   const times = {dtstamp: now, dtstart: booking.start, dtend: endOf(booking)};
   const texts = [
     // Not the UID of the patient's own entry, which says other things.
@@ -78,7 +79,7 @@ function eventOf({booking, cells}: Exported, now: Instant): unknown[] {
   const properties = [
     ...texts.flatMap(([name, text]) => (text ? [[name, {}, 'text', text]] : [])),
     ...Object.entries(times).map(([name, time]) => [name, {}, 'date-time', `${iso(time).slice(0, 19)}Z`]),
-    ['sequence', {}, 'integer', booking.sequence],
+    ['sequence', {}, 'integer', sequenceFrom + booking.sequence],
   ];
   return ['vevent', properties, []];
 }
@@ -86,8 +87,9 @@ function eventOf({booking, cells}: Exported, now: Instant): unknown[] {
 /** With ical.js: the library that writes a patient's single entry takes seconds for a whole calendar. */
 export async function bookingsAsIcs(scope: Scope, language: StaffLanguage): Promise<Buffer> {
   const parts = [Buffer.from(CALENDAR_START)];
+  const sequenceFrom = await firstSequence(scope);
   for await (const some of exported(scope, language)) {
-    parts.push(Buffer.from(some.map(one => ICAL.stringify(eventOf(one, scope.now))).join('')));
+    parts.push(Buffer.from(some.map(one => ICAL.stringify(eventOf(one, scope.now, sequenceFrom))).join('')));
   }
   return Buffer.concat([...parts, Buffer.from(CALENDAR_END)]);
 }
