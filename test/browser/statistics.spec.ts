@@ -54,6 +54,7 @@ test('months of figures fit a desk, a dark phone, and large German text', async 
 
   const small = await open.desk(PATH, {token, locale: 'de-DE', viewport: {width: 320, height: 640}});
   await expect(small.getByRole('heading', {name: 'Patienten pro Tag'})).toBeVisible();
+  await expect(small.getByRole('img', {name: /Patienten pro Tag.*\(\w\w\., \d+\. \w+\.\)/})).toBeVisible();
   await doubleTextSize(small);
   await expect.poll(() => cutOffOn(small, {mayScrollSideways: true})).toEqual([]);
 });

@@ -25,6 +25,8 @@ export interface Times {
   date: (day: Day) => string;
   /** `Mon, 1 Feb 2027` */
   briefDay: (when: When) => string;
+  /** `1 Feb`, `1. Feb.` */
+  dayAndMonth: (when: When) => string;
   /** `Mon 1 Feb`, `Mo. 1. Feb.` */
   shortDay: (when: When) => string;
   /** `Mon 1 Feb, 9:05` */
@@ -47,13 +49,11 @@ export function useTimes(): Times {
     const time = (instant: When): string => wallTimeOf(new Date(instant).getTime(), timeZone);
     const day = (when: When): string => at(when).format(`dddd${comma}LL`);
     const spokenTime = (instant: When): string => withoutLeadingZero(time(instant));
-    const shortDay = (when: When): string =>
-      at(when).format(
-        `ddd ${at(when)
-          .localeData()
-          .longDateFormat('ll')
-          .replace(/ YYYY.*/, '')}`,
-      );
+    const dayAndMonth = (when: When): string => {
+      const withYear = at(when).localeData().longDateFormat('ll');
+      return at(when).format(withYear.replace(/ YYYY.*/, ''));
+    };
+    const shortDay = (when: When): string => `${at(when).format('ddd')} ${dayAndMonth(when)}`;
     return {
       timeZone,
       comma,
@@ -63,6 +63,7 @@ export function useTimes(): Times {
       dayAndTime: instant => `${day(new Date(instant).getTime())}${comma}${time(instant)}`,
       date: writeDate,
       briefDay: when => at(when).format(`ddd${comma}ll`),
+      dayAndMonth,
       shortDay,
       shortDayAndTime: instant => `${shortDay(instant)}${comma}${spokenTime(instant)}`,
       dayOf: instant => dayOf(new Date(instant).getTime(), timeZone),

@@ -14,26 +14,20 @@ import {useFigures} from './useFigures';
 
 /** A long period gets wider bars, so that they stay readable on a phone. */
 const STEPS = [
-  {upToDays: 31, title: 'statistics.patientsByDay', tick: 'DD.MM.', name: 'ddd, D MMM', start: (day: Day) => day},
-  {upToDays: 120, title: 'statistics.patientsByWeek', tick: 'DD.MM.', name: 'D MMM', start: mondayOf},
-  {
-    upToDays: Infinity,
-    title: 'statistics.patientsByMonth',
-    tick: 'MMM',
-    name: 'MMMM YYYY',
-    start: (day: Day) => addMonths(day, 0),
-  },
+  {upToDays: 31, title: 'statistics.patientsByDay', tick: 'DD.MM.', start: (day: Day) => day},
+  {upToDays: 120, title: 'statistics.patientsByWeek', tick: 'DD.MM.', start: mondayOf},
+  {upToDays: Infinity, title: 'statistics.patientsByMonth', tick: 'MMM', start: (day: Day) => addMonths(day, 0)},
 ] as const;
 
 export function PatientsChart({days}: Pick<Statistics, 'days'>): ReactElement {
   const t = useStaffWords();
   const styles = useStyles();
-  const {moment} = useTimes();
+  const {moment, comma, dayAndMonth} = useTimes();
   const {whole, minutes} = useFigures();
   const step = STEPS.find(({upToDays}) => days.length <= upToDays) ?? STEPS[2];
   const nameOf = (start: Day): string => {
-    const day = moment(start).format(step.name);
-    return step === STEPS[1] ? t('statistics.weekOf', {day}) : day;
+    if (step === STEPS[0]) return moment(start).format('ddd') + comma + dayAndMonth(start);
+    return step === STEPS[1] ? t('statistics.weekOf', {day: dayAndMonth(start)}) : moment(start).format('MMMM YYYY');
   };
   const bars = totalsBy(days, ({day}) => step.start(day)).map(([start, counts]) => ({
     tick: moment(start).format(step.tick),
