@@ -2,9 +2,11 @@
 import {randomUUID} from 'node:crypto';
 import {screen, waitFor} from '@testing-library/react-native';
 import {StyleSheet} from 'react-native';
+import {dayOf} from '#common/domain/time';
+import {clientOf} from '#test/support/client';
 import {fillPractice, screenAddresses, SMALL} from '#test/support/everyScreen';
 import {loadAllScreens, openApp} from './openApp';
-import {setWindowWidth, startPractice} from './phone';
+import {layOut, setWindowWidth, startPractice} from './phone';
 
 let mockServer;
 let filled;
@@ -54,7 +56,21 @@ test.each(CASES)('%s opens as React Native, %d wide', async (name, width) => {
     expect(nodes.some(node => node.props.route)).toBe(true);
     expect(nodes.filter(node => node.props['aria-busy']).length + queryClient.isFetching()).toBe(0);
   });
+  layOut();
   expect(jest.mocked(reportCrash).mock.calls).toEqual([]);
   expect(screen.getAllByRole('heading').length).toBeGreaterThan(0);
+  expect(webOnlyParts()).toEqual([]);
+});
+
+test.each([PHONE, TABLET])('the calendar draws its bookings once it is measured, %d wide', async width => {
+  const {url, token} = mockServer;
+  const {items} = await clientOf(url, {token}).get('/bookings');
+  const {start} = items.find(({name}) => name === 'Gast 0');
+  setWindowWidth(width);
+  await openApp(`${url}/staff/appointments?day=${dayOf(Date.parse(start), 'Europe/Berlin')}`, {token});
+  await waitFor(() => {
+    layOut();
+    expect(screen.getByLabelText(/^\d\d:\d\d Gast 0/)).toBeOnTheScreen();
+  });
   expect(webOnlyParts()).toEqual([]);
 });

@@ -28,4 +28,13 @@ export async function press(name: string | RegExp) {
 export const fill = async (label: string | RegExp, text: string) =>
   fireEvent.changeText(await screen.findByLabelText(label), text);
 
+/** Jest lays nothing out, and some parts are drawn only once they are measured. Each gets the window's size. */
+export function layOut() {
+  const layout = {x: 0, y: 0, ...Dimensions.get('window')};
+  const measured = screen.UNSAFE_root.findAll(({type, props}) =>
+    type === 'View' || type === 'RCTScrollView' ? props.onLayout : false,
+  );
+  act(() => measured.forEach(({props}) => props.onLayout({nativeEvent: {layout}, persist() {}})));
+}
+
 export const setWindowWidth = (width: number) => Dimensions.set({window: {width, height: 844, scale: 2, fontScale: 1}});
