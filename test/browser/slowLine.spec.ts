@@ -163,8 +163,13 @@ test('what is typed while the last entry is unanswered becomes the next entry', 
   await page.keyboard.type('Erika');
   await release();
   await expect(desk.dialog.getByRole('textbox').first()).toHaveValue('Erika');
+  release = await holdAnswers(page, /tickets$/);
   await page.keyboard.press('Enter');
   await expect(desk.row('A03')).toContainText('Erika');
+  // The key for a walk-in is no part of the name, and the Enter waits.
+  await page.keyboard.type('wOtto\n');
+  await release();
+  await expect(page.getByRole('button', {name: /^A04 Otto/})).toBeVisible();
   await expect(page.getByRole('dialog')).toBeHidden();
 
   await page.goto('/staff/settings/rooms');

@@ -5,12 +5,19 @@ import {useEffect, useEffectEvent, useRef, useState} from 'react';
  * `send` gives whether its entry was stored, and then takes it out of `text`.
  */
 export function useSendInTurn(text: string, busy: boolean, send: () => Promise<boolean>): () => void {
+  const sent = useRef<string>(undefined);
   const enteredMeanwhile = useRef<string>(undefined);
   const [due, setDue] = useState<{entered: string}>();
 
   async function press(): Promise<void> {
-    enteredMeanwhile.current = busy ? text : undefined;
-    if (busy || !(await send())) return;
+    if (busy) {
+      // Only the first counts: two entries that have run together must not go as one.
+      if (text !== sent.current) enteredMeanwhile.current ??= text;
+      return;
+    }
+    sent.current = text;
+    enteredMeanwhile.current = undefined;
+    if (!(await send())) return;
     const entered = enteredMeanwhile.current;
     if (entered) setDue({entered});
   }

@@ -1,5 +1,5 @@
 import {expect, test} from 'vitest';
-import {typedSince, withoutSent} from './typedSince';
+import {typedAfterKey, typedSince, withoutSent} from './typedSince';
 
 test.each([
   ['Raum 1', ''],
@@ -13,3 +13,14 @@ test("the next entry keeps what was typed for it, and none of the last one's det
   const now = {...sent, name: 'KarlEva', caller: true};
   expect(withoutSent(sent, now, blank)).toEqual({...blank, name: 'Eva', caller: true, place: 'Wartezimmer'});
 });
+
+test.each([
+  ['Karl', 'KarlwEva', 'Eva'],
+  ['Karl', 'Karlwweber', 'weber'],
+  ['Karl', 'Karlw', ''],
+  ['Karl', 'KarlWeber', undefined],
+  ['Karl', 'weber', undefined],
+  ['Iwanow', 'Iwanow', undefined],
+])('after "%s", what follows the key w in "%s" is %j', (sent, now, rest) =>
+  expect(typedAfterKey('w', sent, now)).toBe(rest),
+);

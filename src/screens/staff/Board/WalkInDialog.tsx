@@ -5,10 +5,11 @@ import {loadStaffDrafts, putStaffDraft, staffDraft, useStaffDraft} from '#common
 import {putAwayWith, usePrefill} from '#common/data/staff/gdt/sentPatients';
 import {useAction} from '#common/data/useAction';
 import {useFields} from '#common/data/useFields';
+import {useSendInTurn} from '#common/data/useSendInTurn';
 import {useTimes} from '#common/data/useTimes';
 import {mayDiscard} from '#common/discard';
 import {DEFAULT_TRAVEL_MINUTES} from '#common/domain/forecast';
-import {withoutSent} from '#common/domain/input/typedSince';
+import {typedAfterKey, withoutSent} from '#common/domain/input/typedSince';
 import type {Language} from '#common/domain/languages';
 import {LIMITS} from '#common/domain/limits';
 import {useLanguage, useStaffWords} from '#common/i18n';
@@ -103,19 +104,26 @@ export function WalkInDialog({queue, today}: {queue: BoardQueue; today: Today}):
     return meant;
   }
 
-  async function add(): Promise<void> {
-    if (join.busy || !fields.check() || !(await isMeant())) return;
+  async function send(): Promise<boolean> {
+    if (!fields.check() || !(await isMeant())) return false;
     const idempotencyKey = staffDraft(draftName)?.idempotencyKey;
     const outcome = await trackForUndo(fields.submit(body => join.run({body, idempotencyKey})));
-    if (!offerServerUndo(outcome, ticket => t('board.did.add', {who: nameOf(ticket)}))) return;
+    if (!offerServerUndo(outcome, ticket => t('board.did.add', {who: nameOf(ticket)}))) return false;
     // Closing under typing fingers would lose the next name, and turn its letters into the board's keys.
     const typed = (staffDraft(draftName)?.values as typeof BLANK | undefined) ?? BLANK;
     const next = withoutSent(fields.values, typed, BLANK);
-    if (isOpen() && hasText(next)) putStaffDraft(draftName, {values: next, idempotencyKey: newId()});
+    // After a quicker answer, this `w` would have opened the next walk-in.
+    const {letterKeys} = useDeskSettings.getState();
+    const nextName = letterKeys ? typedAfterKey('w', patientName, typed.patientName) : undefined;
+    const values = {...next, patientName: nextName ?? next.patientName};
+    if (isOpen() && hasText(next))
+      putStaffDraft(draftName, hasText(values) ? {values, idempotencyKey: newId()} : undefined);
     else close();
     putAwayWith(fields.values.sentPatientId, [outcome.answer]);
     if (withSlip) await printSlip(outcome.answer);
+    return true;
   }
+  const add = useSendInTurn(patientName, join.busy, send);
 
   return (
     <FormDialog
