@@ -19,7 +19,8 @@ export type PatientRoutes = {
   Requests: InPractice;
   NewRequest: InPractice<{kind: string}>;
   Forms: InPractice;
-  FillForm: InPractice<{formId: string}>;
+  /** With `invitation`, the card that says whom it is for: a name has no place in a URL. */
+  FillForm: InPractice<{formId: string; invitation?: string}>;
   Privacy: InPractice;
 };
 

@@ -57,3 +57,43 @@ test('the desk checks in those who came along with one more press', async ({open
   await button(desk, 'Check in too').click();
   await expect.poll(async () => (await admin.get('/tickets')).items).toHaveLength(2);
 });
+
+test("on a family's phone, forms, their drafts and chat go in the name that is shown", async ({open, server}) => {
+  const {admin, code, addSlots, book} = await openCalendar(server);
+  const fields = [{key: 'allergies', type: 'text', label: 'Allergies'}];
+  const form = await admin.post('/forms', {title: 'History', fields, published: true});
+  await admin.post('/workflows', {trigger: 'slot_booked', action: 'send_form', payload: form.id});
+  const device = server.patient();
+  const slots = await addSlots();
+  for (const name of ['Mia Roth', 'Ben Roth']) await book(slots.shift(), {name}, device);
+  const page = await open.phone(`/p/${code}`, {deviceId: device.deviceId});
+  const allergies = page.getByLabel('Allergies');
+  async function openInvitation(name: string) {
+    await page.getByRole('listitem').filter({hasText: name}).getByRole('button', {name: 'Fill in form'}).click();
+    await expect(page.getByRole('textbox').first()).toHaveValue(name);
+  }
+
+  await openInvitation('Mia Roth');
+  await allergies.fill('Nuts');
+  await button(page, 'Back').click();
+  await openInvitation('Ben Roth');
+  await expect(allergies).toHaveValue('');
+  await allergies.fill('Pollen');
+  await button(page, 'Send form').click();
+  await button(page, 'Done').click();
+  await openInvitation('Mia Roth');
+  await page.reload();
+  await expect(allergies).toHaveValue('Nuts');
+  await button(page, 'Send form').click();
+  await button(page, 'Done').click();
+  await expect(button(page, /^Your next appointment/)).toContainText('For Mia Roth');
+  await button(page, 'Forms').click();
+  await expect(page.getByRole('article')).toHaveText([/For Mia Roth/, /For Ben Roth/]);
+
+  await page.goto(`/p/${code}/chat`);
+  await expect(button(page, 'Mia Roth')).toHaveAttribute('aria-pressed', 'true');
+  await button(page, 'Ben Roth').click();
+  await page.getByRole('textbox', {name: 'Message'}).fill('He has a fever');
+  await button(page, 'Send').click();
+  await expect.poll(async () => (await admin.get('/threads')).items).toMatchObject([{patientName: 'Ben Roth'}]);
+});

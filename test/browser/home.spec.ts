@@ -1,5 +1,7 @@
+import {HOUR} from '#common/domain/time';
 import {openCalendar} from '#test/support/appointments';
 import {expect, expectAccessible, test} from '#test/support/browser';
+import {letTimePass} from '#test/support/clocks';
 import {button, inDialog} from '#test/support/locators';
 
 const daily = (from: string, until: string) => [1, 2, 3, 4, 5].map(weekday => ({weekday, from, until}));
@@ -67,6 +69,43 @@ test("a ticket, a family's appointments and an answer leave Book on the first sc
   await expect(page.getByText('Bitte bringen Sie').first()).toBeVisible();
   for (const part of ['Meine Wartezeit', /^Can Yılmaz/, 'Anfrage ansehen', 'Termin buchen'])
     await expect(button(page, part)).toBeInViewport({ratio: 1});
+
+  for (const text of ['HNO', 'Augenarzt', 'Orthopädie']) {
+    const referral = await device.post('/requests', {practiceId: id, kind: 'referral', patientName: 'Can', text});
+    await admin.patch(`/requests/${referral.id}`, {state: 'ready'});
+  }
+  await expect(button(page, 'Anfrage ansehen')).toHaveCount(4);
+  await expect(button(page, 'Termin buchen')).toBeInViewport({ratio: 1});
+});
+
+test('with four queues, Join shows its reasons on the first screen, and a reload keeps the answers', async ({
+  open,
+  server,
+}) => {
+  const {code, addQueue, walkIn} = await server.createPractice();
+  for (const name of ['Dr. Albers', 'Dr. Nowak', 'Dr. Yildiz']) await walkIn('Otto', {queueId: await addQueue(name)});
+  const page = await open.phone(`/p/${code}/join`, {locale: 'de-DE'});
+  const [name, queue] = [page.getByLabel('Wie heißen Sie?'), page.getByRole('radio', {name: 'Dr. Nowak'})];
+  const reason = page.getByRole('checkbox').first();
+  await expect(reason).toBeInViewport({ratio: 1});
+  await name.fill('Eva Roth');
+  await queue.click();
+  await reason.click();
+  await expect.poll(() => page.evaluate<string>('localStorage.kept')).toContain('"reason"');
+  await page.reload();
+  await expect(name).toHaveValue('Eva Roth');
+  for (const chosen of [queue, reason]) await expect(chosen).toBeChecked();
+});
+
+test('a phone that wakes on the day of an appointment no longer says "tomorrow"', async ({open, server}) => {
+  const {code, addSlots, book} = await openCalendar(server);
+  const {device} = await book((await addSlots())[0]);
+  const page = await open.phone(`/p/${code}`, {deviceId: device.deviceId, movableClock: true});
+  const reminder = page.getByText(/^For your appointment/);
+  await expect(reminder).toContainText('tomorrow');
+  await letTimePass(server, [page], 22 * HOUR);
+  await page.evaluate(() => document.dispatchEvent(new Event('visibilitychange')));
+  await expect(reminder).toContainText('today');
 });
 
 test("a patient taps a reason from the practice's list, in their own language", async ({open, server}) => {

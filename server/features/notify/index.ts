@@ -10,6 +10,7 @@ export const notifyFeatures = (readers: Readers): Feature[] => [cards(readers.ca
 export {
   addCard,
   cardsOfKind,
+  storedCards,
   withdrawCardsAbout,
   withdrawCardsOfKinds,
   type CardReader,

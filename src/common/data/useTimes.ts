@@ -1,5 +1,6 @@
 import moment from 'moment-timezone';
 import {use, useEffect, useMemo, useState} from 'react';
+import {AppState} from 'react-native';
 import {useConnection} from '#common/client/connection';
 import {writeDate} from '#common/domain/input/typed';
 import {dayOf, MINUTE, wallTimeOf, type Day, type Instant} from '#common/domain/time';
@@ -72,12 +73,16 @@ export function useTimes(): Times {
   }, [timeZone, language, comma]);
 }
 
-/** The server's time, read anew every `step` milliseconds. */
+/** The server's time, read anew every `step` milliseconds, and on waking: timers stand still while a phone sleeps. */
 export function useNow(step: number): Instant {
   const [now, setNow] = useState(Date.now);
   useEffect(() => {
     const timer = setInterval(() => setNow(Date.now()), step);
-    return () => clearInterval(timer);
+    const appState = AppState.addEventListener('change', state => state === 'active' && setNow(Date.now()));
+    return () => {
+      clearInterval(timer);
+      appState.remove();
+    };
   }, [step]);
   return now + useConnection(({clockOffset}) => clockOffset);
 }

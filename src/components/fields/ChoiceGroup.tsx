@@ -1,5 +1,5 @@
 import type {ReactElement} from 'react';
-import {makeStyles, useTheme} from '#common/theme';
+import {makeStyles, textWidth, useTheme} from '#common/theme';
 import {Stack} from '#components/ui/Stack';
 import {Touchable} from '#components/ui/Touchable';
 import {Caption} from './Caption';
@@ -7,22 +7,26 @@ import {Field, type FieldProps} from './Field';
 import {Tick} from './Tick';
 import {useRadios, type RadioProps} from './useRadios';
 
-type Props<Value> = FieldProps & RadioProps<Value, {hint?: string}>;
+type Props<Value> = FieldProps &
+  RadioProps<Value, {hint?: string}> & {
+    /** Two to a row, where they fit. */
+    halves?: boolean;
+  };
 
 /** One answer out of a few, each on a card of its own. */
-export function ChoiceGroup<Value>({options, value, onChange, ref, ...field}: Props<Value>): ReactElement {
+export function ChoiceGroup<Value>({options, value, onChange, halves, ref, ...field}: Props<Value>): ReactElement {
   const styles = useStyles();
   const {colors} = useTheme();
   const radio = useRadios({options, value, onChange, ref});
   return (
     <Field {...field}>
       {described => (
-        <Stack gap="s" role="radiogroup" {...described}>
+        <Stack gap="s" style={halves && styles.halves} role="radiogroup" {...described}>
           {options.map((option, index) => (
             <Touchable
               key={String(option.value)}
               feedback={{hover: colors.brandTint, pressed: colors.brandTintPressed}}
-              style={[styles.choice, option.value === value && styles.chosen]}
+              style={[styles.choice, halves && styles.half, option.value === value && styles.chosen]}
               {...radio(index)}
             >
               <Tick round checked={option.value === value} />
@@ -45,5 +49,7 @@ const useStyles = makeStyles(({boxes, colors, size, space, density}) => ({
     paddingHorizontal: density === 'staff' ? space.m : space.l,
     paddingVertical: density === 'staff' ? space.s : space.m,
   },
+  halves: {flexDirection: 'row', flexWrap: 'wrap'},
+  half: {flexGrow: 1, flexBasis: textWidth(164), gap: space.s, paddingHorizontal: space.s, paddingVertical: space.s},
   chosen: {borderColor: colors.brand, backgroundColor: colors.brandTint},
 }));

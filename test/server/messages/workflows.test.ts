@@ -108,40 +108,57 @@ describe.each(TRIGGERS)('%s', trigger => {
   });
 });
 
-test.each([
-  ['by the name on it', 'mia', 'Ben Berg'],
-  ['or else the one on screen', 'Frau Berg', 'Mia Berg'],
-])("a form that is sent settles one sibling's invitation, %s", async (_, patientName, stillInvited) => {
-  const {admin, patient, queueId, addForm, addRule, cards} = await openWorkflows();
+/** One device books for each name, from ten minutes ahead, and a rule invites each to one form. */
+async function invitedFamily(trigger: string, names: string[]) {
+  const practice = await openWorkflows();
+  const {admin, patient, queueId, addForm, addRule, cards} = practice;
   const form = await addForm();
-  await addRule({trigger: 'slot_booked', action: 'send_form', payload: form.id});
-  const slots = (await admin.post('/slots/series', {...TOMORROW, endTime: '14:30', queueId, minutes: 15})).items;
-  for (const name of ['Mia Berg', 'Ben Berg']) {
-    await patient.post(`/slots/${slots.shift().id}/book`, {name});
-    expect(await cards()).toMatchObject([{kind: 'fill_in', person: name}]);
+  await addRule({trigger, action: 'send_form', payload: form.id});
+  const series = {from: '2027-02-01', until: '2027-02-01', weekdays: [1], startTime: '09:10', endTime: '09:40'};
+  const slots = (await admin.post('/slots/series', {...series, queueId, minutes: 10})).items;
+  for (const name of names) {
+    const {id} = await patient.post(`/slots/${slots.shift().id}/book`, {name});
+    if (trigger === 'ticket_created') await admin.post(`/bookings/${id}/check-in`, {});
+    await cards();
   }
-  const send = (name: string) => patient.post(`/forms/${form.id}/submissions`, {patientName: name, answers: {}});
-  await send(patientName);
-  const [left] = await cards();
-  expect([left.person, left.bookingId]).toEqual([stillInvited, undefined]);
-  await send(stillInvited);
-  expect(await cards()).toEqual([]);
+  return {
+    ...practice,
+    invited: async () => (await cards()).map(({person}) => person).sort(),
+    send: (patientName: string) => patient.post(`/forms/${form.id}/submissions`, {patientName, answers: {}}),
+  };
+}
+
+test.each(['slot_booked', 'ticket_created'])(
+  'after %s each sibling has an invitation, which only a form in their name settles',
+  async trigger => {
+    const {cards, invited, send} = await invitedFamily(trigger, ['Mia Berg', 'Ben Berg']);
+    expect((await cards()).flatMap(Object.keys)).not.toContain('invitee');
+    for (const nobodys of ['Frau Berg', 'Berg']) await send(nobodys);
+    expect(await invited()).toEqual(['Ben Berg', 'Mia Berg']);
+    await send('mia');
+    await send('Mia Berg');
+    expect(await cards()).toMatchObject([{person: 'Ben Berg'}]);
+    expect((await cards())[0].bookingId).toBeUndefined();
+    await send('Ben Berg');
+    expect(await invited()).toEqual([]);
+  },
+);
+
+test("a walk-in's invitation names nobody, so any name but a sibling's settles it", async () => {
+  const {patient, queueId, addRule, cards, invited, send} = await invitedFamily('slot_booked', ['Mia Berg']);
+  await addRule({trigger: 'ticket_created', action: 'send_form', payload: (await cards())[0].refId});
+  await patient.post('/tickets', {queueId, patientName: 'Fr. Berg'});
+  expect(await invited()).toEqual(['Mia Berg', undefined]);
+  await send('Anna Berg');
+  expect(await invited()).toEqual(['Mia Berg']);
 });
 
 test("putting an invitation away takes that person's others, and leaves a sibling's", async () => {
-  const {admin, patient, code, queueId, addForm, addRule, cards} = await openWorkflows();
-  await addRule({trigger: 'slot_booked', action: 'send_form', payload: (await addForm()).id});
-  const slots = (await admin.post('/slots/series', {...TOMORROW, endTime: '14:45', queueId, minutes: 15})).items;
-  for (const name of ['Ben Berg', 'Mia Berg', 'Ben Berg']) {
-    await patient.post(`/slots/${slots.shift().id}/book`, {name});
-    expect(await cards()).toMatchObject([{kind: 'fill_in', person: name}]);
-  }
-  for (const person of ['Ben Berg', 'Mia Berg']) {
-    const shown = await cards();
-    expect(shown).toMatchObject([{person}]);
-    await patient.delete(`/practices/${code}/cards/${shown[0].id}`);
-  }
-  expect(await cards()).toEqual([]);
+  const {patient, code, cards, invited} = await invitedFamily('slot_booked', ['Ben Berg', 'Mia Berg', 'Ben Berg']);
+  const shown = await cards();
+  expect(shown).toMatchObject([{person: 'Mia Berg'}, {person: 'Ben Berg'}]);
+  await patient.delete(`/practices/${code}/cards/${shown[1].id}`);
+  expect(await invited()).toEqual(['Mia Berg']);
 });
 
 test("a cancellation leaves the invitation of a sibling's appointment at the same time", async () => {

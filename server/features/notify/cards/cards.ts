@@ -1,6 +1,5 @@
 import {randomUUID} from 'node:crypto';
 import type {Card, CARD_KINDS, CardKind, CardType, Trigger} from '#common/contract/cards';
-import {bareName} from '#common/domain/input/sameName';
 import {iso, RETENTION, type Day, type Instant} from '#common/domain/time';
 import type {Sealed} from '#server/adapters/crypto/seal';
 import {found} from '#server/core/refusal';
@@ -70,7 +69,8 @@ export async function addCard(
   return id;
 }
 
-export type OpenCard = Omit<Row<'cards'>, 'content'> & Content & Pick<Card, 'person'>;
+/** `invitee` tells a family's invitations to one form apart. Unlike `person`, it never leaves the server. */
+export type OpenCard = Omit<Row<'cards'>, 'content'> & Content & Pick<Card, 'person'> & {invitee?: string};
 
 /** Brings a stored card up to date with the ticket, booking or form that it is about. Undefined hides the card. */
 export type CardReader = (scope: Scope, card: OpenCard) => Promise<OpenCard | undefined>;
@@ -94,7 +94,7 @@ export async function currentCard(
 }
 
 /** A device's own, and those about the records that it has by a link, oldest first. Cached, because they are read again whenever the queue moves. */
-const storedCards = cached(async (scope, deviceRef: string) => {
+export const storedCards = cached(async (scope, deviceRef: string) => {
   const rows = await scope.rowsWhere('cards', 'deviceRef', deviceRef);
   const linked = await linkedRecords(scope, deviceRef);
   for (const [recordId, access] of linked) {
@@ -119,9 +119,9 @@ export const cardsOfKind = cached(async (scope, kind: CardKind) =>
   (await scope.rowsWhere('cards', 'kind', kind)).map(row => openCard(scope, row)),
 );
 
-/** Cards that would say the same, such as two invitations to one form, have the same subject. */
-const subjectOf = ({id, type, kind, refId}: OpenCard): string =>
-  refId && (type === 'form' || (type === 'notice' && kind !== 'broadcast')) ? `${kind}/${refId}` : id;
+/** Cards that would say the same, such as two invitations of one person to one form, have the same subject. */
+const subjectOf = ({id, type, kind, refId, invitee = ''}: OpenCard): string =>
+  refId && (type === 'form' || (type === 'notice' && kind !== 'broadcast')) ? `${kind}/${refId}/${invitee}` : id;
 
 /** Those whose reason still holds, each subject once, oldest first. */
 export async function listCards(scope: Scope, deviceRef: string, readers: readonly CardReader[]): Promise<Card[]> {
@@ -154,12 +154,12 @@ export async function dismissCard(
 ): Promise<void> {
   const cards = await storedCards(scope, deviceRef);
   const card = found(cards.find(each => each.id === id));
-  const personOf = async (one: OpenCard): Promise<string> =>
-    bareName((await readCard(scope, one, readers))?.person ?? '');
-  const person = await personOf(card);
+  const inviteeOf = async (one: OpenCard): Promise<string | undefined> =>
+    (await readCard(scope, one, readers))?.invitee;
+  const invitee = await inviteeOf(card);
   const ids: string[] = [];
   for (const other of cards.filter(each => subjectOf(each) === subjectOf(card))) {
-    if (['', person].includes(await personOf(other))) ids.push(other.id);
+    if ([undefined, invitee].includes(await inviteeOf(other))) ids.push(other.id);
   }
   await scope.delete('cards').where('id', 'in', ids).execute();
   await scope.emit({type: 'card_dismissed', kind: card.kind, refId: card.refId});

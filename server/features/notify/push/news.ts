@@ -49,8 +49,8 @@ function newsOfAdvice(scope: Scope, card: OpenCard, kind: AdviceKind): News {
 /** After these, "Time to leave" no longer holds, so their push takes its place. */
 const ENDS_TURN: readonly CardKind[] = ['removed', 'queue_cleared', 'day_closed', 'cancelled', 'moved'];
 
-function screenOfCard(scope: Scope, {type, refId}: OpenCard): string {
-  if (type === 'form' && refId) return screenPath(scope, 'forms', refId);
+function screenOfCard(scope: Scope, {id, type, refId}: OpenCard): string {
+  if (type === 'form' && refId) return `${screenPath(scope, 'forms', refId)}?invitation=${id}`;
   if (type === 'prescription') return screenPath(scope, 'prescription');
   if (type === 'request') return screenPath(scope, 'requests');
   return type === 'booking' ? screenPath(scope, 'appointments') : screenPath(scope);

@@ -1,19 +1,30 @@
 import {bareName} from '#common/domain/input/sameName';
 import type {Scope} from '#server/db/scope';
 import {findBooking} from '#server/features/booking';
-import type {CardReader} from '#server/features/notify';
+import {storedCards, type CardReader, type OpenCard} from '#server/features/notify';
+import {lookUpTicket} from '#server/features/queue';
 import {publishedForm} from './forms';
+
+/** The name on the booking or ticket that an invitation came with. A walk-in's card does not show it. */
+async function inviteeOf(scope: Scope, {bookingId, ticketId}: OpenCard): Promise<{name?: string; isShown: boolean}> {
+  const booking = bookingId ? await findBooking(scope, bookingId) : undefined;
+  if (booking) return {name: bareName(scope.open(booking, 'name')), isShown: true};
+  const ticket = ticketId ? await lookUpTicket(scope, ticketId) : undefined;
+  if (!ticket) return {isShown: false};
+  return {name: bareName(scope.open(ticket, 'patientName')), isShown: ticket.bookedFor !== null};
+}
 
 /** An invitation carries the form's present title. */
 export const readFormCard: CardReader = async (scope, card) => {
   if (card.type !== 'form' || !card.refId) return card;
   const form = await publishedForm(scope, card.refId);
-  return form && {...card, text: form.title};
+  const invitee = card.person ? bareName(card.person) : (await inviteeOf(scope, card)).name;
+  return form && {...card, text: form.title, invitee};
 };
 
 /**
- * A form that was sent settles the invitations of one person, so a family's others stay. Where the name is nobody's,
- * that is the person of the newest, which is the one on screen.
+ * A form that was sent settles the invitations of the one person whose name, or part of it, it bears. A family's others
+ * stay. Where the name is nobody's, it settles those that name nobody on screen.
  */
 export async function withdrawInvitations(
   scope: Scope,
@@ -21,16 +32,13 @@ export async function withdrawInvitations(
   formId: string,
   patientName: string,
 ): Promise<void> {
-  const cards = (await scope.rowsWhere('cards', 'deviceRef', deviceRef)).filter(({refId}) => refId === formId);
-  const invitations: {id: string; person?: string}[] = [];
-  for (const card of cards.sort((a, b) => b.rev - a.rev || (a.id < b.id ? 1 : -1))) {
-    const bookingId = scope.open(card, 'content')?.bookingId;
-    const booking = bookingId ? await findBooking(scope, bookingId) : undefined;
-    invitations.push({id: card.id, person: booking && bareName(scope.open(booking, 'name'))});
+  const invitations: {id: string; name?: string; isShown: boolean}[] = [];
+  for (const card of await storedCards(scope, deviceRef)) {
+    if (card.refId === formId) invitations.push({id: card.id, ...(await inviteeOf(scope, card))});
   }
   const typed = bareName(patientName);
-  const persons = invitations.flatMap(({person}) => person ?? []);
-  const settled = persons.includes(typed) ? typed : (persons.find(person => person.includes(typed)) ?? persons[0]);
-  const ids = invitations.filter(({person = settled}) => person === settled).map(({id}) => id);
+  const fitting = [...new Set(invitations.flatMap(({name}) => (name?.includes(typed) ? name : [])))];
+  const meant = fitting.length === 1 ? fitting[0] : fitting.find(name => name === typed);
+  const ids = invitations.filter(({name = meant, isShown}) => (meant ? name === meant : !isShown)).map(({id}) => id);
   if (ids.length > 0) await scope.delete('cards').where('id', 'in', ids).execute();
 }

@@ -9,6 +9,9 @@ const isNamed =
 
 export const findPerson = (people: readonly Person[], name: string): Person | undefined => people.find(isNamed(name));
 
+/** Several people use this device, so whatever is one person's says whose. */
+export const useIsFamily = (): boolean => useDevice(({people}) => people.length > 1);
+
 /** After something was sent in this name. A form that has no date of birth leaves the known one. */
 export function rememberPerson(name: string, birthDate?: string | null): void {
   useDevice.setState(({people}) => {

@@ -4,6 +4,7 @@ import {COPY_LASTS, type SentKind} from '#common/domain/requests/expiry';
 import {iso, RETENTION, type Instant} from '#common/domain/time';
 import {useView} from '../useView';
 import {changeLocalRecords, useLocalRecords, without, type SentCopy} from './localRecords';
+import {useIsFamily} from './people';
 
 export const newCopy = (kind: SentKind, code: string, id: string, sentAt: Instant): SentCopy => ({
   id,
@@ -28,6 +29,13 @@ export const useSentCopies = (code: string): SentCopy[] =>
   useLocalRecords(kept => kept.sent)
     .filter(copy => copy.code === code && !copy.deleted)
     .sort((a, b) => a.sentAt - b.sentAt);
+
+/** On a family's device, in whose name it sent a request or form. */
+export function useSentFor(): (id: string | undefined) => string | undefined {
+  const isFamily = useIsFamily();
+  const copies = useLocalRecords(kept => kept.sent);
+  return id => (isFamily ? copies.find(copy => copy.id === id)?.body?.patientName : undefined);
+}
 
 /** What has been heard of a copy: changes by its id, and with `orAdd` the copy to start from where there is none. */
 export type News = Partial<SentCopy> & {id: string; orAdd?: SentCopy};

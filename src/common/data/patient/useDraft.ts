@@ -10,8 +10,6 @@ import {changeLocalRecords, useLocalRecords, without, type Draft} from './localR
 
 const idOf = (code: string, name: string): string => `${code}/${name}`;
 
-export const formDraft = (formId: string): string => `form/${formId}`;
-
 export const draftOf = (code: string, name: string): FormDraft | undefined =>
   useLocalRecords.getState().drafts.find(draft => draft.id === idOf(code, name));
 

@@ -4,6 +4,7 @@ import {ScrollView} from 'react-native';
 import {call} from '#common/client/call';
 import {chatRoutes} from '#common/contract/chat';
 import {useOwnChat} from '#common/data/patient/chat';
+import {useIsFamily} from '#common/data/patient/people';
 import {usePractice} from '#common/data/practice';
 import {useMarkRead} from '#common/data/useMarkRead';
 import {useWords} from '#common/i18n';
@@ -16,6 +17,7 @@ import {Empty} from '#components/screen/Empty';
 import {Loaded} from '#components/screen/Loaded';
 import {Note} from '#components/ui/Note';
 import {Notice} from '#components/ui/Notice';
+import ForWhom, {type TypedPerson} from '../shared/ForWhom';
 import {PatientScreen} from '../shared/PatientScreen';
 import {LostMessages} from '../shared/requests/LostMessages';
 import {ChatMenu} from './ChatMenu';
@@ -30,11 +32,18 @@ export default function Chat(): ReactElement {
   const {code, chatEnabled} = practice;
   const {view, unsent, unread} = useOwnChat(code);
   const {fields, asksName, changeName, sends, send} = useMessageDraft();
+  const name = fields.text('patientName');
+  const isFamily = useIsFamily();
   useMarkRead(
     useIsFocused() ? unread.at(-1)?.id : undefined,
     useCallback(messageId => call('patient', chatRoutes.readOwn, {params: {code}, body: {messageId}}), [code]),
     view.data !== undefined && !view.fromDisk,
   );
+
+  function writeFor(person: TypedPerson): void {
+    name.onChangeText(person.name);
+    if (!person.name) changeName();
+  }
 
   const messages = view.data?.items ?? [];
   const isNew = messages.length + unsent.length === 0;
@@ -51,9 +60,8 @@ export default function Chat(): ReactElement {
       {/* Before the first message they stand by the field, where a small screen cannot scroll them away. */}
       {chatEnabled && isNew && notes}
       {chatEnabled && <OutOfHours typed={fields.values} />}
-      {chatEnabled && asksName && (
-        <TextField {...fields.text('patientName')} label={t('chat.name')} keypad="name" autoComplete="name" />
-      )}
+      {chatEnabled && isFamily && <ForWhom brief name={name.value} onChoose={writeFor} />}
+      {chatEnabled && asksName && <TextField {...name} label={t('chat.name')} keypad="name" autoComplete="name" />}
     </>
   );
 
@@ -61,9 +69,7 @@ export default function Chat(): ReactElement {
     <PatientScreen
       mode="full"
       title={t('chat.title')}
-      actions={
-        <ChatMenu name={chatEnabled && !asksName ? fields.values.patientName : undefined} onChangeName={changeName} />
-      }
+      actions={<ChatMenu name={chatEnabled && !asksName ? name.value : undefined} onChangeName={changeName} />}
     >
       <ScrollView style={styles.emergency} contentContainerStyle={styles.inEmergency}>
         <EmergencyLine practice={practice} />

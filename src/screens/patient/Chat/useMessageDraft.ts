@@ -2,6 +2,7 @@ import {useState} from 'react';
 import {useDevice} from '#common/client/identity';
 import {chatRoutes} from '#common/contract/chat';
 import {queueMessage} from '#common/data/patient/chatOutbox';
+import {rememberPerson} from '#common/data/patient/people';
 import {useKeepDraft, useSavedDraft} from '#common/data/patient/useDraft';
 import {usePractice} from '#common/data/practice';
 import {useFields, type Fields} from '#common/data/useFields';
@@ -33,7 +34,7 @@ export function useMessageDraft(): MessageDraft {
     const message = fields.check();
     if (!message) return;
     fields.set({patientName: message.patientName, body: ''});
-    useDevice.setState({typedName: message.patientName});
+    rememberPerson(message.patientName);
     setAsksName(false);
     setSends(sends + 1);
     await queueMessage(code, message);

@@ -2,7 +2,7 @@ import type {ReactElement} from 'react';
 import {useDevice} from '#common/client/identity';
 import {filledIn, isBlank} from '#common/contract/filledIn';
 import {submissionRoutes, type Form, type OwnSubmission} from '#common/contract/forms';
-import {formDraft} from '#common/data/patient/useDraft';
+import type {WhoseDraft} from '#common/data/patient/formDrafts';
 import {useRequest} from '#common/data/patient/useRequest';
 import {useAction} from '#common/data/useAction';
 import {useFields} from '#common/data/useFields';
@@ -22,24 +22,25 @@ import {useKeepRequestDraft} from '../shared/useDelivery';
 type Values = {patientName: string; attachments?: string[]} & Record<`answers.${string}`, AnswerValue | undefined>;
 
 /** A draft holds its form too, so that its answers stay under their questions. */
-export interface Draft {
+export interface Draft extends WhoseDraft {
   form: Form;
   values?: Values;
 }
 
 interface Props {
+  draftName: string;
   draft: Draft;
   onBegin: () => void;
   onSent: (sent: OwnSubmission) => void;
 }
 
-export function Questions({draft, onBegin, onSent}: Props): ReactElement {
+export function Questions({draftName, draft, onBegin, onSent}: Props): ReactElement {
   const t = useWords();
-  const {form} = draft;
+  const {form, invited} = draft;
   const submit = useAction('patient', submissionRoutes.submit, {inline: true});
   const answersOf = (values: Values): Record<string, AnswerValue> =>
     Object.fromEntries(form.fields.map(({key}) => [key, values[`answers.${key}`] ?? null]));
-  const initial: Values = draft.values ?? {patientName: useDevice.getState().typedName};
+  const initial: Values = draft.values ?? {patientName: invited ?? useDevice.getState().typedName};
   const fields = useFields(filledIn(form.fields, useToday()), initial, values => ({
     patientName: values.patientName,
     answers: answersOf(values),
@@ -49,13 +50,13 @@ export function Questions({draft, onBegin, onSent}: Props): ReactElement {
   const hasAnswers = ![...Object.values(answers), attachments].every(isBlank);
   const asked = askedFields(form.fields, answers);
   const filesOf = ({key, type}: FormField): string[] => photosOf({type, value: answers[key] ?? null});
-  useKeepRequestDraft(formDraft(form.id), hasAnswers ? {form, values: fields.values} : null, other => {
+  useKeepRequestDraft(draftName, hasAnswers ? {form, invited, values: fields.values} : null, other => {
     const blank = Object.fromEntries(form.fields.map(({key}) => [`answers.${key}`, null]));
     fields.set({...blank, attachments: [], ...other?.values});
   });
 
   const send = useRequest({
-    draftName: formDraft(form.id),
+    draftName,
     fields,
     bodyOf: valid => ({...valid, attachments, version: form.version}),
     post: (body, options) => submit.run({params: {id: form.id}, body, ...options}),

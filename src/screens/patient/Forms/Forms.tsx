@@ -1,7 +1,7 @@
 import type {ReactElement} from 'react';
 import {formRoutes, type Form} from '#common/contract/forms';
+import {useHasFormDraft} from '#common/data/patient/formDrafts';
 import {useOwnRequests} from '#common/data/patient/ownRequests';
-import {formDraft, useHasDraft} from '#common/data/patient/useDraft';
 import {usePractice} from '#common/data/practice';
 import {useView} from '#common/data/useView';
 import {countQuestions} from '#common/domain/requests/formFields';
@@ -17,7 +17,7 @@ import {requestCards} from '../shared/requests/requestCards';
 
 function FormRow({form, onPress}: {form: Form; onPress: () => void}): ReactElement {
   const t = useWords();
-  const hasDraft = useHasDraft(formDraft(form.id));
+  const hasDraft = useHasFormDraft(form.id);
   return (
     <ListRow
       icon="clipboard"

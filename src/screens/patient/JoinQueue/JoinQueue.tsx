@@ -3,13 +3,15 @@ import {useDevice} from '#common/client/identity';
 import type {PublicQueue} from '#common/contract/queues';
 import {NewTicket, ticketRoutes} from '#common/contract/tickets';
 import {showTicket} from '#common/data/patient/myTicket';
-import {rememberPerson} from '#common/data/patient/people';
+import {rememberPerson, useIsFamily} from '#common/data/patient/people';
+import {dropDraft, useKeepDraft, useSavedDraft} from '#common/data/patient/useDraft';
 import {usePractice} from '#common/data/practice';
 import {useAction} from '#common/data/useAction';
 import {useFields} from '#common/data/useFields';
 import {useOffline} from '#common/data/useOffline';
-import {useTimes} from '#common/data/useTimes';
+import {useTimes, useToday} from '#common/data/useTimes';
 import {readNumber} from '#common/domain/input/typed';
+import type {Day} from '#common/domain/time';
 import {useWords} from '#common/i18n';
 import {unlockSound} from '#common/platform/attention';
 import type {PatientScreenProps} from '#common/routes';
@@ -33,6 +35,13 @@ import {useStanding} from '../shared/useStanding';
 import {ReasonChoice} from './ReasonChoice';
 
 const ForWhom = latePart(() => import('../shared/ForWhom'));
+
+const DRAFT = 'join';
+
+type Values = {patientName: string; queueId?: string; reason?: string; persons: number; travelMinutes: string};
+
+/** So that a reload keeps what was typed. It says nothing about another day's visit. */
+type Draft = {day: Day; typed: Values};
 
 /** What to know of a queue before joining it. */
 function Warnings({queue}: {queue: PublicQueue}): ReactElement {
@@ -62,22 +71,30 @@ export default function JoinQueue({route}: PatientScreenProps<'JoinQueue'>): Rea
   const {code} = practice;
   const open = practice.queues.filter(queue => queue.open);
   const join = useAction('patient', ticketRoutes.join, {inline: true});
+  const today = useToday();
+  const draft = useSavedDraft<Draft>(DRAFT);
+  const typed = draft?.day === today ? draft.typed : undefined;
   const fields = useFields(
     NewTicket,
     {
       patientName: useDevice.getState().typedName,
-      queueId: route.params.queueId ?? (open.length === 1 ? open[0]?.id : undefined),
-      reason: undefined as string | undefined,
       persons: 1,
       travelMinutes: '',
-    },
+      ...typed,
+      queueId: route.params.queueId ?? typed?.queueId ?? (open.length === 1 ? open[0]?.id : undefined),
+    } as Values,
     values => ({
       ...values,
       queueId: open.find(({id}) => id === values.queueId)?.id,
       travelMinutes: readNumber(values.travelMinutes) ?? null,
     }),
   );
-  const isFamily = useDevice(({people}) => people.length > 1);
+  useKeepDraft<Draft>(
+    DRAFT,
+    fields.changed ? {day: today, typed: fields.values} : null,
+    other => other && fields.set(other.typed),
+  );
+  const isFamily = useIsFamily();
   useOnToMyWait();
 
   const chosen = open.find(({id}) => id === fields.values.queueId);
@@ -92,6 +109,7 @@ export default function JoinQueue({route}: PatientScreenProps<'JoinQueue'>): Rea
       const outcome = await join.run({body});
       if (outcome.ok) {
         rememberPerson(body.patientName);
+        void dropDraft(code, DRAFT);
         showTicket(code, outcome);
       }
       return outcome;
@@ -133,15 +151,17 @@ export default function JoinQueue({route}: PatientScreenProps<'JoinQueue'>): Rea
           {!only && (
             <ChoiceGroup
               {...queue}
+              halves
               label={t('wait.join.queue')}
               error={queue.error && t('wait.join.queueMissing')}
               options={open.map(one => ({value: one.id, label: one.name, hint: lengthSentence(one)}))}
             />
           )}
           {!only && chosen && <Warnings queue={chosen} />}
+          {/* First of the optional ones: the others can still be given on My wait. */}
+          <ReasonChoice {...fields.choice('reason')} />
           <TravelField {...fields.text('travelMinutes')} onSubmitEditing={submit} />
           <PartySize {...fields.choice('persons')} />
-          <ReasonChoice {...fields.choice('reason')} />
         </>
       )}
       <Stack gap="s">

@@ -22,7 +22,7 @@ export default function MyAppointments({navigation, route}: PatientScreenProps<'
   return (
     <PatientScreen key={justCancelled?.id} title={t('booking.mine')}>
       {justCancelled && <Cancelled booking={justCancelled} onSeen={() => setJustCancelled(undefined)} />}
-      <PatientCards ticket={null} besideAppointments />
+      <PatientCards ticket={null} besideAppointments only="news" />
       <Loaded view={view}>
         {({items}) =>
           items.length === 0 ? (
@@ -53,6 +53,7 @@ export default function MyAppointments({navigation, route}: PatientScreenProps<'
           )
         }
       </Loaded>
+      <PatientCards ticket={null} besideAppointments only="reminders" />
     </PatientScreen>
   );
 }

@@ -25,10 +25,12 @@ interface Props {
   /** What the name field holds. */
   name: string;
   onChoose: (person: TypedPerson) => void;
+  /** Without the button that forgets a person. */
+  brief?: boolean;
 }
 
 /** Stands above a name field, and fills it in with one press. */
-export default function ForWhom({name, onChoose}: Props): ReactElement | null {
+export default function ForWhom({name, onChoose, brief}: Props): ReactElement | null {
   const t = useWords();
   const people = useDevice(device => device.people);
   const chosen = findPerson(people, name);
@@ -66,7 +68,7 @@ export default function ForWhom({name, onChoose}: Props): ReactElement | null {
           </Row>
         )}
       </Field>
-      {chosen && (
+      {chosen && !brief && (
         <Row>
           <Button
             small

@@ -3,6 +3,7 @@ import type {ReactElement} from 'react';
 import {cardRoutes, type Card, type CardKind, type CardType} from '#common/contract/cards';
 import {useLocalRecords} from '#common/data/patient/localRecords';
 import type {CurrentTicket} from '#common/data/patient/myTicket';
+import {useSentFor} from '#common/data/patient/sentCopies';
 import {usePractice} from '#common/data/practice';
 import {act} from '#common/data/useAction';
 import {useOffline} from '#common/data/useOffline';
@@ -87,7 +88,7 @@ interface Props {
   withoutAdvice?: boolean;
   /** On My appointments, where a personal link leads: only what that screen does not say itself. */
   besideAppointments?: boolean;
-  /** Home shows the news above its actions, and the reminders of what to bring below. */
+  /** News stands high on a screen, and the reminders of what to bring low. */
   only?: 'news' | 'reminders';
 }
 
@@ -99,6 +100,7 @@ export function PatientCards({ticket, withoutAdvice, besideAppointments, only}: 
   const {code} = usePractice();
   const {navigate} = useNavigation<RootNavigation>();
   const cards = useView('patient', cardRoutes.list, {params: {code}}).data?.items ?? [];
+  const sentFor = useSentFor();
   const copies = useLocalRecords(kept => kept.sent);
   // A device that has its own copy says so with it, and can send it again.
   const isToldByCopy = ({kind, refId}: Card): boolean => kind === 'expired' && copies.some(({id}) => id === refId);
@@ -111,10 +113,10 @@ export function PatientCards({ticket, withoutAdvice, besideAppointments, only}: 
     );
   if (shown.length === 0) return null;
 
-  const actionsFor = ({kind, refId}: Card): Partial<Record<CardType, MessageCardProps['action']>> => ({
+  const actionsFor = ({id, kind, refId}: Card): Partial<Record<CardType, MessageCardProps['action']>> => ({
     form: {
       label: t('cards.openForm'),
-      onPress: () => (refId ? navigate('FillForm', {code, formId: refId}) : navigate('Forms', {code})),
+      onPress: () => (refId ? navigate('FillForm', {code, formId: refId, invitation: id}) : navigate('Forms', {code})),
     },
     prescription: {label: t('cards.openRequest'), onPress: () => navigate('Prescription', {code})},
     request: {label: t('cards.openRequest'), onPress: () => navigate('Requests', {code})},
@@ -138,7 +140,7 @@ export function PatientCards({ticket, withoutAdvice, besideAppointments, only}: 
         <MessageCard
           key={card.id}
           {...LOOKS[card.kind]}
-          person={card.person}
+          person={card.person ?? sentFor(card.refId)}
           title={t(card.preset === 'same_time' ? 'cards.sameTime' : `cards.${card.kind}`)}
           text={adviceOf(card, t, time) ?? textOf(card, t, when)}
           {...(card.kind === 'day_ended' && card.at && endedAfterCall)}

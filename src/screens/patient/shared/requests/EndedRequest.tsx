@@ -36,7 +36,7 @@ export function EndedRequest({copies, asNotice}: Props): ReactElement {
   const {navigate} = useNavigation<RootNavigation>();
   const [busy, setBusy] = useState(false);
   const [copy] = copies;
-  const {kind, code, text, sentAt, answer} = copy;
+  const {id, kind, code, text, sentAt, answer} = copy;
   const status = endOf(copy);
 
   function nextStep(): string {
@@ -70,7 +70,7 @@ export function EndedRequest({copies, asNotice}: Props): ReactElement {
   const putAway = (one: SentCopy): unknown =>
     asNotice && kind !== 'message' ? changeCopy(one.id, {dismissed: true}) : deleteCopy(one);
   return (
-    <RequestCard files={fileIdsIn(copy.body).length} {...{kind, text, sentAt, status}} next={nextStep()}>
+    <RequestCard files={fileIdsIn(copy.body).length} {...{id, kind, text, sentAt, status}} next={nextStep()}>
       <NoticeButtons>
         {needsSendingAgain(copy) && (
           <OnlineButton small busy={busy} label={t('requests.sendAgain')} onPress={() => void again()} />

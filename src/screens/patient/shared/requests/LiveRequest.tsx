@@ -47,7 +47,7 @@ export function LiveRequest({request}: {request: OwnRequest}): ReactElement {
   return (
     <RequestCard
       files={request.attachments.length}
-      {...{kind, text, note, status}}
+      {...{id, kind, text, note, status}}
       sentAt={Date.parse(request.createdAt)}
       next={nextStep()}
     >

@@ -1,4 +1,5 @@
 import type {ReactElement, ReactNode} from 'react';
+import {useSentFor} from '#common/data/patient/sentCopies';
 import {useTimes} from '#common/data/useTimes';
 import type {SentKind} from '#common/domain/requests/expiry';
 import type {Instant} from '#common/domain/time';
@@ -10,6 +11,7 @@ import {Stack} from '#components/ui/Stack';
 import {Text} from '#components/ui/Text';
 
 interface Props {
+  id: string;
   kind: SentKind;
   /** What was asked for, where this device knows it. */
   text: string | undefined;
@@ -24,9 +26,10 @@ interface Props {
 }
 
 /** Something that the patient sent: what it was, how it stands, and what to do next. */
-export function RequestCard({kind, text, note, files, sentAt, status, next, children}: Props): ReactElement {
+export function RequestCard({id, kind, text, note, files, sentAt, status, next, children}: Props): ReactElement {
   const t = useWords();
   const {shortDayAndTime} = useTimes();
+  const person = useSentFor()(id);
   const title = text || kindName(t, kind);
   return (
     <Card role="article" aria-label={title}>
@@ -34,6 +37,7 @@ export function RequestCard({kind, text, note, files, sentAt, status, next, chil
         <Text variant="subheading" level={2}>
           {title}
         </Text>
+        {person ? <Text variant="small">{t('cards.forPerson', {name: person})}</Text> : null}
         {note ? <Text color="quiet">{note}</Text> : null}
         {files ? <Note>{t('files.count', {count: files})}</Note> : null}
         <Note>{t('requests.sentAt', {kind: kindName(t, kind), when: shortDayAndTime(sentAt)})}</Note>
