@@ -68,6 +68,7 @@ export async function playMorning(practice: SamplePractice): Promise<void> {
     void forever(() => arrive(practice, doctor), 75);
     if (doctor.access === 'walk_in') void forever(() => takeCall(practice, doctor), 360);
   }
+  void forever(() => arrive(practice, practice.lab), 150);
   for (const station of [...practice.doctors, practice.lab]) void forever(() => seeNext(practice, station), 5);
   void forever(() => checkInWhoIsDue(practice), 30);
 }

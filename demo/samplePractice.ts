@@ -4,7 +4,7 @@ import {practiceRoutes} from '#common/contract/practices';
 import {queueRoutes} from '#common/contract/queues';
 import {roomRoutes} from '#common/contract/rooms';
 import {scheduleRoutes} from '#common/contract/schedules';
-import {STARTER_KEYS, STARTER_KINDS, type StarterKind} from '#common/domain/booking/starterKinds';
+import {STARTER_KEYS, STARTER_KINDS} from '#common/domain/booking/starterKinds';
 import type {QueueAccess} from '#common/domain/queue/hours';
 import {withToken, type Api} from './api';
 import {people, type Person} from './people';
@@ -77,9 +77,9 @@ const DOCTORS: StationPlan[] = [
 const LAB: StationPlan = {
   name: 'Labor',
   room: 'Labor',
-  access: 'appointments',
+  access: 'walk_in',
   hours: on(WEEK, '08:00', '12:30'),
-  appointments: on(WEEK, '08:00', '10:00'),
+  appointments: [],
 };
 
 async function addStation(desk: Api, plan: StationPlan, firstQueueId?: string): Promise<Station> {
@@ -87,15 +87,13 @@ async function addStation(desk: Api, plan: StationPlan, firstQueueId?: string): 
   const id = firstQueueId ?? (await desk(queueRoutes.add, {body: {name}})).id;
   await desk(queueRoutes.change, {params: {id}, body: {name, access, hours, avgMinutes: 10}, shown: {}});
   const week = appointments.map(block => ({...block, minutes: 10}));
-  await desk(scheduleRoutes.set, {params: {id}, body: {week}, shown: {}});
+  if (week.length > 0) await desk(scheduleRoutes.set, {params: {id}, body: {week}, shown: {}});
   return {name, access, queueId: id, roomId: (await desk(roomRoutes.add, {body: {name: room}})).id};
 }
 
-async function addKinds(desk: Api, doctors: Station[], lab: Station): Promise<Kind[]> {
-  const items = STARTER_KEYS.map(starter => {
-    const kind: StarterKind = STARTER_KINDS[starter];
-    return {starter, queueIds: (kind.lab ? [lab] : doctors).map(({queueId}) => queueId)};
-  });
+async function addKinds(desk: Api, doctors: Station[]): Promise<Kind[]> {
+  const queueIds = doctors.map(({queueId}) => queueId);
+  const items = STARTER_KEYS.filter(key => !('lab' in STARTER_KINDS[key])).map(starter => ({starter, queueIds}));
   return (await desk(kindRoutes.addStarters, {body: {items}})).items;
 }
 
@@ -108,7 +106,7 @@ async function addForm(desk: Api): Promise<string> {
     .id;
 }
 
-/** Three doctors and a lab, with hours, weekly schedules, kinds and a form, but no patient yet. */
+/** Three doctors with weekly schedules and kinds, a walk-in lab and a form, but no patient yet. */
 export async function createSamplePractice(url: string, account: Api): Promise<SamplePractice> {
   const {practice, token} = await account(practiceRoutes.create, {
     body: {name: 'Praxis am Stadtpark', country: 'DE', city: 'Hamburg'},
@@ -122,7 +120,7 @@ export async function createSamplePractice(url: string, account: Api): Promise<S
   const doctors: Station[] = [];
   for (const [index, plan] of DOCTORS.entries()) doctors.push(await addStation(desk, plan, practice.queues[index]?.id));
   const lab = await addStation(desk, LAB);
-  const [kinds, formId] = [await addKinds(desk, doctors, lab), await addForm(desk)];
+  const [kinds, formId] = [await addKinds(desk, doctors), await addForm(desk)];
   const {id, code, timeZone} = practice;
   const town = people();
   return {url, id, code, timeZone, token, desk, doctors, lab, kinds, formId, nextPerson: () => town.next().value};

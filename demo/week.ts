@@ -10,7 +10,7 @@ import {withPhone, type Patient} from './api';
 import {mobileNumber} from './people';
 import type {SamplePractice, Station} from './samplePractice';
 
-/** Of each doctor and the lab, from today on: the calendar thins out. */
+/** Of each doctor, from today on: the calendar thins out. */
 const BOOKINGS_A_DAY = [6, 6, 5, 5, 4, 4, 3, 3, 2, 2];
 
 const REQUESTS: Pick<NewRequest, 'kind' | 'text' | 'phone'>[] = [
@@ -60,7 +60,7 @@ async function fillCalendar(practice: SamplePractice, today: Day): Promise<Sampl
     }
   }
   for (const [days, count] of BOOKINGS_A_DAY.entries())
-    for (const station of [...practice.doctors, practice.lab]) await fillDay(station, addDays(today, days), count);
+    for (const station of practice.doctors) await fillDay(station, addDays(today, days), count);
   return bookings;
 }
 

@@ -1,5 +1,7 @@
+import {useEffect} from 'react';
 import {useTranslations} from './i18n';
 import {confirm} from './overlays';
+import {askBeforeClosing} from './platform/page/closing';
 
 /** True at once where nothing was typed; otherwise it asks. */
 export async function mayDiscard(typed: boolean): Promise<boolean> {
@@ -19,3 +21,8 @@ export async function mayDiscard(typed: boolean): Promise<boolean> {
 /** For a dialog's `onClose`. */
 export const unlessTyped = (typed: boolean, close: () => void) => (): void =>
   void mayDiscard(typed).then(may => may && close());
+
+/** Has the browser ask before a reload, or closing the tab, loses what was typed. */
+export function useAskBeforeClosing(typed: boolean): void {
+  useEffect(() => (typed ? askBeforeClosing() : undefined), [typed]);
+}

@@ -166,3 +166,16 @@ test('an old tab moves on to the new ticket, and a visit left open is not told t
   await server.catchUp();
   await expect(page.getByRole('heading', {name: 'This ticket has ended with the day'})).toBeVisible();
 });
+
+test('Call next stays where it is while a queue fills', async ({server, open}) => {
+  const {token, admin, walkIn} = await practiceWith(server);
+  for (const name of ['Dr. Nowak', 'Dr. Yildiz', 'Labor']) await admin.post('/queues', {name});
+  const page = await open.desk('/staff/board', {token, locale: 'de-DE', viewport: {width: 1366, height: 768}});
+  await expect(page.getByText('0 warten')).toHaveCount(4);
+  for (const name of ['Anna', 'Ben', 'Cem']) await walkIn(name);
+  await expect(page.getByText('3 warten')).toBeVisible();
+  const tops = await page
+    .getByRole('button', {name: /^Aufrufen/})
+    .evaluateAll(buttons => buttons.map(one => Math.round(one.getBoundingClientRect().top)));
+  expect(tops).toEqual(Array(4).fill(tops[0]));
+});

@@ -72,6 +72,33 @@ for (const [size, device] of Object.entries({desk: DESK, phone: PHONE})) {
   });
 }
 
+test('a typed time asks for its doctor, a refusal goes with its time, and a reload asks first', async ({
+  open,
+  server,
+}) => {
+  const {admin, addSlots, addQueue, book} = await openCalendar(server);
+  await addQueue('Dr. Weber');
+  await book((await addSlots())[0]);
+  const page = await open.desk(ON_TUESDAY, {token: admin.token});
+  const dialog = page.getByRole('dialog');
+  await button(page, 'New appointment').click();
+  await dialog.getByLabel('Time', {exact: true}).fill('9');
+  await dialog.getByLabel('Minutes').fill('15');
+  await dialog.getByLabel('Name', {exact: true}).pressSequentially('Otto Alt\n');
+  await expect(dialog.getByText('Choose here who it is with')).toBeVisible();
+
+  await dialog.getByRole('combobox').filter({hasText: 'Whoever is free first'}).selectOption({index: 1});
+  await dialog.getByLabel('Name', {exact: true}).press('Enter');
+  await expect(dialog.getByText(/^Nothing/)).toBeVisible();
+  await inDialog(page, /09:30/).click();
+  await expect(dialog.getByText(/^Nothing/)).toBeHidden();
+
+  const question = page.waitForEvent('dialog');
+  await page.evaluate(() => void setTimeout(() => location.reload()));
+  await (await question).dismiss();
+  await expect(dialog.getByLabel('Name', {exact: true})).toHaveValue('Otto Alt');
+});
+
 test('arrow keys walk the week, blocking has Undo, and a move warns of a closed day', async ({open, server}) => {
   const {admin, addSlots, book} = await openCalendar(server);
   const [first] = await addSlots({until: '2027-02-03'});

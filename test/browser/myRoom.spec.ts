@@ -1,5 +1,7 @@
+import {MINUTE} from '#common/domain/time';
 import {boardOn, practiceWith} from '#test/support/board';
 import {expect, expectAccessible, PHONE, test} from '#test/support/browser';
+import {letTimePass} from '#test/support/clocks';
 import {button} from '#test/support/locators';
 
 test('a doctor sends a patient to the lab, sees the next, and gets them back first', async ({server, open}) => {
@@ -43,6 +45,21 @@ test('a doctor sends a patient to the lab, sees the next, and gets them back fir
   await button(page, 'More').click();
   await page.getByRole('menuitem', {name: 'In room'}).click();
   await expect.poll(async () => (await admin.get('/board')).queues[0].called).toMatchObject([{state: 'in_room'}]);
+});
+
+test("a small phone has the doctor's tabs in one row, and the last step goes with its undo", async ({server, open}) => {
+  const {token} = await practiceWith(server, 'Anna');
+  const page = await open.desk('/staff/room', {token, viewport: {width: 320, height: 568}, movableClock: true});
+  await page.getByRole('radio', {name: 'Raum 2'}).click();
+  await button(page, 'Open my room').click();
+  await button(page, 'Call next').click();
+  await expect(button(page, 'Undo')).toBeVisible();
+  const tops = await page.getByRole('tab').evaluateAll(tabs => tabs.map(tab => tab.getBoundingClientRect().top));
+  expect(new Set(tops).size).toBe(1);
+
+  await letTimePass(server, [page], 31 * MINUTE);
+  await page.clock.runFor(MINUTE / 3);
+  await expect(button(page, 'Undo')).toBeHidden();
 });
 
 test('the desk sends a called patient to the lab, and they come back first', async ({server, open}) => {

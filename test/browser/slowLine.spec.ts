@@ -164,9 +164,10 @@ test('what is typed while the last entry is unanswered becomes the next entry', 
   await release();
   await expect(desk.dialog.getByRole('textbox').first()).toHaveValue('Erika');
   release = await holdAnswers(page, /tickets$/);
-  await page.keyboard.press('Enter');
+  await page.keyboard.press('Tab');
+  await page.keyboard.type('040 123456\n');
   await expect(desk.row('A03')).toContainText('Erika');
-  // The key for a walk-in is no part of the name, and the Enter waits.
+  // The key for a walk-in is no part of the name, nor of the phone number, and the Enter waits.
   await page.keyboard.type('wOtto\n');
   await release();
   await expect(page.getByRole('button', {name: /^A04 Otto/})).toBeVisible();

@@ -25,6 +25,8 @@ test('the demo can be joined on the night of a holiday', async () => {
   const practice = await samplePractice(server);
   await openNow(practice, server.clock.now());
 
-  const ticket = await server.patient().post('/tickets', {queueId: practice.doctors[0].queueId, patientName: 'Mia'});
-  expect(ticket.state).toBe('waiting');
+  for (const {queueId} of [practice.doctors[0], practice.lab]) {
+    const ticket = await server.patient().post('/tickets', {queueId, patientName: 'Mia'});
+    expect(ticket.state).toBe('waiting');
+  }
 });

@@ -21,6 +21,7 @@ export interface Fields<Values, Valid> {
   set: (changes: Partial<Values>) => void;
   /** After `submit`, in a form that stays open. What was typed while the write was on its way stays. */
   clearSent: (blank: Partial<Values>) => void;
+  focus: (name: keyof Values & string) => void;
   /** Props for a `TextField`. */
   text: (
     name: {[Name in keyof Values]: Values[Name] extends string ? Name : never}[keyof Values] & string,
@@ -108,7 +109,7 @@ export function useFields<Schema extends z.ZodMiniType, Values extends object>(
 ): Fields<Values, z.output<Schema>> {
   const [first] = useState(initial);
   const [values, setValues] = useState(first);
-  const {at, show, clear} = useFieldProblems();
+  const {at, show, clear, focus} = useFieldProblems();
 
   function set(changes: Partial<Values>): void {
     setValues(before => ({...before, ...changes}));
@@ -125,6 +126,7 @@ export function useFields<Schema extends z.ZodMiniType, Values extends object>(
     ...controlsOf(values, set, at),
     changed: JSON.stringify(values) !== JSON.stringify(first),
     clearSent: blank => setValues(now => withoutSent(values, now, blank)),
+    focus,
     check: checkValues,
     async submit(send) {
       const valid = checkValues();

@@ -9,6 +9,11 @@ export const isolated = (text: string): string => `\u2068${text}\u2069`;
 export const readFromTheRight = (text: string): string =>
   /^(?![\u0621-\u06d3\u200f])[^]*[\u0621-\u06d3\u2068]/.test(text) ? `\u200f${text}` : text;
 
+const ARABIC = /[\u0621-\u06d3]/;
+
+/** For a value in a sentence that runs from the left. An Arabic name would draw the figures beside it to its wrong side. */
+export const isolatedIfArabic = (text: string): string => (ARABIC.test(text) ? `\u200e${isolated(text)}` : text);
+
 /** Only from a word's start, so that a link stays as it is. */
 const FIGURES =
   /(^|[\s\u0621-\u06d3\u200f])((?:\+|\(\+?\d+\) ?)?\d+(?:[:.]\d+)*(?:(?:[ \u00a0–/-]| \/ | ?\(\d+\) ?)\d+(?:[:.]\d+)*)+)/g;

@@ -1,5 +1,5 @@
 // Looking a sentence up. An i18n library would do no more for us, and costs the first page 12 kB.
-import {isolated, readFromTheRight, type Direction} from '#common/domain/direction';
+import {isolated, isolatedIfArabic, readFromTheRight, type Direction} from '#common/domain/direction';
 import {intoRoom} from '#common/domain/intoRoom';
 import type {Country} from '#common/domain/practice/countries';
 import type {Values} from './words';
@@ -34,6 +34,7 @@ export function sentence(
   plurals: Intl.PluralRules,
   key: string,
   values: Values,
+  direction: Direction = 'ltr',
 ): string | undefined {
   const count = values.count ?? values.minutes;
   const plural =
@@ -42,6 +43,7 @@ export function sentence(
       : undefined;
   return (plural ?? dictionary.get(key))?.replace(/\{\{(\w+)(\|into)?}}/g, (_, name: string, into?: string) => {
     const value = String(values[name] ?? '');
-    return into ? intoRoom(value) : value;
+    if (into) return intoRoom(value);
+    return direction === 'ltr' ? isolatedIfArabic(value) : value;
   });
 }

@@ -39,7 +39,7 @@ function translationsFor(language: Language, country: Country): Translations {
   };
   const plurals = pluralRulesFor(language);
   const say = (dictionary: Dictionary, key: string, values?: Values): string | undefined =>
-    sentence(dictionary, plurals, key, {...papers, ...values});
+    sentence(dictionary, plurals, key, {...papers, ...values}, directionOf(language));
   return {
     language,
     country,

@@ -1,5 +1,5 @@
 import type {ReactElement, ReactNode} from 'react';
-import {unlessTyped} from '#common/discard';
+import {unlessTyped, useAskBeforeClosing} from '#common/discard';
 import {useWords} from '#common/i18n';
 import {Button, type ButtonProps} from '#components/ui/Button';
 import {Dialog} from './Dialog';
@@ -10,15 +10,18 @@ interface Props {
   submit: Omit<ButtonProps, 'label'> & {label?: string};
   /** Closing then asks first. */
   changed?: boolean;
+  /** What is typed comes back after a reload. */
+  keepsDraft?: boolean;
   wide?: boolean;
   onClose: () => void;
   children: ReactNode;
 }
 
 /** A dialog around a form, which never loses what was typed without a question. */
-export function FormDialog({title, submit, changed = false, wide, onClose, children}: Props): ReactElement {
+export function FormDialog({title, submit, changed = false, keepsDraft, wide, onClose, children}: Props): ReactElement {
   const t = useWords();
   const close = unlessTyped(changed, onClose);
+  useAskBeforeClosing(changed && !keepsDraft);
   const actions = (
     <>
       <Button label={t('common.save')} {...submit} />

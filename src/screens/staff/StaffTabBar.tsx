@@ -53,8 +53,11 @@ export function StaffTabBar({tabs, state, navigation, insets}: BottomTabBarProps
   const [textScale, probe] = useTextScale();
   const [ownRoom] = useOwnRoom();
   // A phone's bar is full, so My room joins it only on a doctor's own. The board's menu leads there.
-  const shown = tabs.filter(({name}, index) => name !== 'MyRoom' || wide || ownRoom || index === state.index);
-  const room = useWindowDimensions().width / textScale / shown.length;
+  const width = useWindowDimensions().width / textScale;
+  // Where it would not fit, it takes the place of the prescriptions, which the inbox holds too.
+  const leftOut = !ownRoom ? 'MyRoom' : width / tabs.length < ROOM_FOR.tight ? 'Prescriptions' : undefined;
+  const shown = tabs.filter(({name}, index) => name !== leftOut || wide || index === state.index);
+  const room = width / shown.length;
   const look = wide ? 'rail' : room >= ROOM_FOR.bar ? 'bar' : room >= ROOM_FOR.tight ? 'tight' : 'words';
 
   function open(index: number): void {

@@ -58,9 +58,15 @@ test('nobody is reminded, sent off or checked in for a doctor who is away', asyn
 
 test('proposes the same time with a colleague, then a later one, then the next day; never the lab', async () => {
   const {admin, colleagueId, own, colleague, book, addSlots, away} = await twoDoctors();
-  const lab = await admin.post('/queues', {name: 'Labor'});
-  await admin.patch(`/queues/${lab.id}`, {access: 'internal'});
-  await addSlots({queueId: lab.id});
+  await admin.patch(`/queues/${colleagueId}`, {name: 'Dr. Blutke'});
+  for (const [name, access] of [
+    ['EKG', 'internal'],
+    ['Labor', 'appointments'],
+  ]) {
+    const {id} = await admin.post('/queues', {name});
+    await admin.patch(`/queues/${id}`, {access});
+    await addSlots({queueId: id});
+  }
   for (const slot of [own[1], own[2], own[3], colleague[2]]) await book(slot);
   const {proposed} = await away();
   expect(await proposed()).toEqual([colleague[1].id, colleague[3].id, own[7].id]);
@@ -140,6 +146,28 @@ test('a checked-in patient counts, comes first, and keeps waiting with the colle
   const tickets = (await admin.get('/tickets')).items.filter(({state}) => state === 'waiting');
   expect(tickets).toMatchObject([{queueId: colleagueId, arrived: true}]);
   expect((await plan()).moved[0]).toMatchObject({wasHere: true, toTell: true, booking: {state: 'checked_in'}});
+});
+
+test("an absent doctor's booking follows its ticket to a colleague, and back with the undo", async () => {
+  const {server, admin, queueId, colleagueId, own, colleague, away, atDesk, free} = await twoDoctors();
+  const {id} = await atDesk(own[1]);
+  server.clock.set('2027-02-02T07:50:00Z');
+  const {ticketId} = await admin.post(`/bookings/${id}/check-in`);
+  const handOver = () => admin.post(`/queues/${queueId}/move`, {queueId: colleagueId});
+  const booking = () => admin.get(`/bookings/${id}`);
+  const isOffered = async () => (await free(`until=${TUESDAY}`)).some(slot => slot.id === colleague[1].id);
+
+  const beforeAbsence = await handOver();
+  expect(await booking()).toMatchObject({queueId});
+  await admin.post(`/undo/${beforeAbsence.undoId}`);
+
+  await away();
+  const {undoId} = await handOver();
+  expect(await booking()).toMatchObject({queueId: colleagueId, start: own[1].start, state: 'checked_in', ticketId});
+  expect(await isOffered()).toBe(false);
+  await admin.post(`/undo/${undoId}`);
+  expect(await booking()).toMatchObject({queueId, start: own[1].start, state: 'checked_in', ticketId});
+  expect(await isOffered()).toBe(true);
 });
 
 test('an absence that is called off can move its bookings back; only who knew of the move is told again', async () => {

@@ -2,6 +2,7 @@ import {absenceRoutes} from '#common/contract/absences';
 import {byId, implement, type Feature} from '#server/core/feature';
 import {staffBooking} from '../appointments/queries';
 import {addAbsence, endAbsence, findAbsence, forgetQueue, offerFreedTime} from './absences';
+import {followTicket} from './handOver';
 import {keepMove, markMoveTold, moveAll, moveBack, noteMoveSeen} from './moves';
 import {absenceView, isAhead} from '../appointments/absentTime';
 import {absenceSummaries, rebookingView} from './views';
@@ -32,6 +33,7 @@ export const absences: Feature = {
   listeners: {
     booking_altered: keepMove,
     card_dismissed: noteMoveSeen,
+    check_in_moved: followTicket,
     queue_deleting: (scope, {queueId}) => forgetQueue(scope, queueId),
   },
 };

@@ -1,6 +1,7 @@
 import type {FreeSlot} from '#common/contract/slots';
 import {inLocalTime, isBetterReplacement, type DoctorTime, type LocalTime} from '#common/domain/booking/absence';
 import {overlaps} from '#common/domain/booking/fitting';
+import {isStation} from '#common/domain/booking/starterKinds';
 import {dayOf, type Instant} from '#common/domain/time';
 import type {Scope} from '#server/db/scope';
 import {freeSlotsInOrder, needsOf} from '../appointments/freeSlots';
@@ -50,7 +51,7 @@ class FreeTimes {
 /** The lab's bookings stay in the lab, and nobody else is sent there. */
 async function queuesFor(scope: Scope, {queueId}: BookingRow): Promise<string[]> {
   const queues = [...(await scope.allRows('queues'))].sort((a, b) => a.sortIndex - b.sortIndex);
-  const doctors = queues.filter(({access}) => access !== 'internal').map(({id}) => id);
+  const doctors = queues.filter(queue => !isStation(queue)).map(({id}) => id);
   return doctors.includes(queueId) ? doctors : [queueId];
 }
 

@@ -147,6 +147,14 @@ export async function moveBooking(
   return moved;
 }
 
+/** To another doctor at the same time, whether or not that is free. It stays checked in, and its ticket tells the patient. */
+export async function reassignBooking(scope: Scope, booking: BookingRow, queueId: string): Promise<void> {
+  const time = await takeTime(scope, 'staff', {queueId, squeeze: true}, booking);
+  const placed = await updateBooking(scope, booking, {...placedAt(time), sequence: booking.sequence + 1});
+  await retimeCards(scope, booking, placed);
+  await freeTimeOf(scope, booking);
+}
+
 export async function changeBooking(
   scope: Scope,
   caller: Booker,

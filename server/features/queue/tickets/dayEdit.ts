@@ -165,11 +165,14 @@ export class DayEdit {
       await pause();
       this.cardIds.push(await this.writeCard(ticket, notice));
     }
-    for (const {id: ticketId, state} of this.changed) {
+    for (const {id: ticketId, state, queueId, bookedFor} of this.changed) {
       await pause();
       const from = this.before.get(ticketId)?.state ?? state;
       if (from !== state && [from, state].some(one => one === 'no_show' || one === 'left'))
         await scope.emit({type: 'ticket_state_changed', ticketId, from});
+      const left = this.before.get(ticketId)?.queueId ?? queueId;
+      if (bookedFor && left !== queueId)
+        await scope.emit({type: 'check_in_moved', ticketId, bookedFor, from: left, to: queueId});
     }
     for (const event of this.events) await scope.emit(event);
   }

@@ -136,11 +136,15 @@ interface NamedQueue {
   access: string;
 }
 
+const isNamedAsLab = ({name}: NamedQueue): boolean =>
+  /\blab(o|or|oratory|oratoire|oratorio)?\b|blut|blood|prélèv|preliev/i.test(name) && !/\b(dre?|dott)\b/i.test(name);
+
+/** Not a doctor: patients are sent there and back, and it stands in for nobody. A lab need not be internal. */
+export const isStation = (queue: NamedQueue): boolean => queue.access === 'internal' || isNamedAsLab(queue);
+
 /** By its name, or else the first internal queue. */
 export function guessLab(queues: readonly NamedQueue[]): string | null {
-  const named = queues.find(({name}) =>
-    /\blab(o|or|oratory|oratoire|oratorio)?\b|blut|blood|prélèv|preliev/i.test(name),
-  );
+  const named = queues.find(isNamedAsLab);
   return (queues.length > 1 && (named ?? queues.find(({access}) => access === 'internal'))?.id) || null;
 }
 

@@ -27,6 +27,14 @@ test('a number with its country code is found as it is dialled', () => {
   expect(searchForPatient('0171 392')({name: 'Eva', phone: '(+49) 171 3920001', birthDate: null})).toBe(true);
 });
 
+test.each(['04.03.1948', '4.3.1948', '4.3.48', '04.03.48', '1948-03-04', '4. März 1948', 'roth 4.3.48', '04.03.'])(
+  '%s finds the patient who was born that day',
+  typed => {
+    const finds = (birthDate: string) => searchForPatient(typed)({name: 'Eva Roth', phone: null, birthDate});
+    expect(['1948-03-04', '1948-03-14'].map(finds)).toEqual([true, false]);
+  },
+);
+
 test.each([
   ['Müller, Jürgen', 'juergen mueller', true],
   ['Ayşe Yılmaz', 'YILMAZ Ayse', true],

@@ -1,5 +1,5 @@
 import type {Day} from '../time';
-import {withWesternDigits, writeDate} from './typed';
+import {readDate, readInCentury, withWesternDigits, writeDate} from './typed';
 
 /** Letters that Unicode does not take apart into a plain letter and a mark. */
 const PLAIN: Record<string, string> = {ı: 'i', ß: 'ss', ø: 'o', ł: 'l', đ: 'd', ð: 'd', þ: 'th', æ: 'ae', œ: 'oe'};
@@ -50,9 +50,18 @@ interface Patient {
   birthDate: Day | null;
 }
 
-/** How the desk finds anyone: by ticket number, name, phone, or date of birth as it is written. */
+function daysMeantBy(typed: string): Day[] {
+  const {value, doubt} = readDate(typed);
+  if (value) return [value];
+  return doubt === 'short_year' ? [19, 20].flatMap(century => readInCentury(typed, century) ?? []) : [];
+}
+
+/** How the desk finds anyone: by ticket number, name, phone, or a date of birth in any form that its field takes. */
 export function searchForPatient(typed: string): (patient: Patient) => boolean {
-  const matches = searchFor(typed);
+  const withDatesInFull = [typed, ...typed.split(/\s+/)].flatMap(part =>
+    daysMeantBy(part).map(day => typed.replace(part, writeDate(day))),
+  );
+  const readings = [...new Set([typed, ...withDatesInFull])].map(searchFor);
   return ({number, name, phone, birthDate}) =>
-    matches(number ?? null, name, phone, asDialled(phone), birthDate && writeDate(birthDate));
+    readings.some(matches => matches(number ?? null, name, phone, asDialled(phone), birthDate && writeDate(birthDate)));
 }

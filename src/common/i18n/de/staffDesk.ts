@@ -511,6 +511,7 @@ export const staffDesk: Words<typeof english> = {
       national: 'Keine Angabe: nur landesweite Feiertage',
     },
     problems: {
+      doctor_missing: 'Wählen Sie hier aus, bei wem, oder unten eine freie Zeit.',
       slot_overlap: 'In dieser Zeit sind schon Terminzeiten eingetragen. Es wurde nichts geändert.',
       series_empty:
         'So entsteht kein Termin. Prüfen Sie, ob die Wochentage im Zeitraum liegen und ein Termin in die Uhrzeiten passt.',

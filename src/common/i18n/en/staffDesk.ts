@@ -503,6 +503,7 @@ export const staffDesk = {
       national: 'Not set: national holidays only',
     },
     problems: {
+      doctor_missing: 'Choose here who it is with, or a free time below.',
       slot_overlap: 'This overlaps another slot. Nothing was added.',
       series_empty:
         'This makes no slot. Check that the weekdays fall between the dates, and that a slot fits the hours.',

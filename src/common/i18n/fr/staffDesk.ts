@@ -510,6 +510,7 @@ export const staffDesk: Words<typeof english> = {
       national: 'Non précisé : fêtes nationales seulement',
     },
     problems: {
+      doctor_missing: 'Choisissez ici avec qui, ou un horaire libre ci-dessous.',
       slot_overlap: 'Cela chevauche un autre créneau. Rien n’a été ajouté.',
       series_empty:
         'Cela ne crée aucun créneau. Vérifiez que les jours tombent dans la période et qu’un créneau tient dans les horaires.',

@@ -507,6 +507,7 @@ export const staffDesk: Words<typeof english> = {
       national: 'Non indicato: solo festività nazionali',
     },
     problems: {
+      doctor_missing: 'Scelga qui con chi, oppure un orario libero qui sotto.',
       slot_overlap: 'Si sovrappone a un altro orario. Non è stato aggiunto nulla.',
       series_empty:
         'Così non si crea alcun orario. Controlli che i giorni cadano nel periodo e che la durata rientri nella fascia.',

@@ -4,7 +4,7 @@ import {SeriesInput, slotRoutes, type FreeSlot} from '#common/contract/slots';
 import {useAction} from '#common/data/useAction';
 import {useFields} from '#common/data/useFields';
 import {useTimes} from '#common/data/useTimes';
-import {unlessTyped} from '#common/discard';
+import {unlessTyped, useAskBeforeClosing} from '#common/discard';
 import {daysBetween, mondayOf} from '#common/domain/booking/calendar';
 import {withYears} from '#common/domain/booking/plannedDays';
 import {readNumber} from '#common/domain/input/typed';
@@ -52,6 +52,7 @@ export function SeriesDialog({calendar: {day, today, now, queues, queueId}, onAd
     minutes: readNumber(values.minutes),
   });
   const fields = useFields(SeriesInput, initial, asInput);
+  useAskBeforeClosing(fields.changed);
   const add = useAction('staff', slotRoutes.addSeries, {inline: true});
   const [refused, setRefused] = useState<typeof initial>();
   const series = check(SeriesInput, asInput(fields.values)).value;

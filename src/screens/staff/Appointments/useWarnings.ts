@@ -3,6 +3,7 @@ import {useTimes} from '#common/data/useTimes';
 import {obstaclesTo} from '#common/domain/booking/agenda';
 import {timesOf, type Timed} from '#common/domain/booking/booking';
 import {beyond, overlaps} from '#common/domain/booking/fitting';
+import {isolatedIfArabic} from '#common/domain/direction';
 import {useStaffWords} from '#common/i18n';
 import type {AgendaColumn} from '#components/agenda/columns';
 import type {Calendar} from './useCalendar';
@@ -31,7 +32,7 @@ export function useWarnings({
     const {beside, blocked, outside, otherKinds} = obstaclesTo(wanted, {stretches, others}, held);
     const absent = beyond(wanted, held).some(part => absences.some(absence => overlaps(absence, part)));
     const kind = kinds.find(({id}) => id === wanted.kindId);
-    const who = beside.map(({booking, start}) => `${booking.name} (${time(start)})`).join(', ');
+    const who = beside.map(({booking, start}) => `${isolatedIfArabic(booking.name)} (${time(start)})`).join(', ');
     const squeezes = [
       beside.length > 0 && t('appointments.warn.taken', {who}),
       absent && t('appointments.warn.absent', {doctor}),

@@ -2,7 +2,7 @@ import {memo, type ReactElement} from 'react';
 import type {Board, BoardQueue} from '#common/contract/desk';
 import {useTimes} from '#common/data/useTimes';
 import {useStaffWords} from '#common/i18n';
-import {makeStyles} from '#common/theme';
+import {makeStyles, textWidth} from '#common/theme';
 import type {RowWidth} from '#components/board/TicketRow';
 import {Menu} from '#components/overlays/Menu';
 import {AccessStatus} from '#components/queue/AccessStatus';
@@ -101,7 +101,7 @@ export const ColumnHeader = memo(function ColumnHeader(props: Props): ReactEleme
   const count = (
     <Note>
       {t('board.waitingCount', {count: length})}
-      {!narrow && length > 0 && ` · ${wait}`}
+      {width === 'wide' && length > 0 && ` · ${wait}`}
     </Note>
   );
   const add = narrow ? <IconButton color="brand" {...walkIn} /> : <Button variant="secondary" {...walkIn} />;
@@ -126,7 +126,14 @@ export const ColumnHeader = memo(function ColumnHeader(props: Props): ReactEleme
               <QueueMenu {...props} />
             </Row>
             <Row wrap={!narrow} gap="xs" justify="space-between">
-              {count}
+              {narrow ? (
+                count
+              ) : (
+                <Stack gap="none" style={styles.figures}>
+                  {count}
+                  {length > 0 && <Note>{wait}</Note>}
+                </Stack>
+              )}
               {add}
             </Row>
           </Stack>
@@ -150,5 +157,7 @@ const useStyles = makeStyles(({space}) => ({
   header: {padding: space.m, paddingBottom: space.s},
   tight: {padding: space.s, paddingTop: space.xs},
   words: {flexGrow: 1, flexBasis: 120, paddingLeft: space.s},
+  // Keeps its size whatever it says, so that Call next stays under the pointer.
+  figures: {flexGrow: 1, flexBasis: textWidth(80), minHeight: textWidth(36), justifyContent: 'center'},
   call: {width: 240},
 }));

@@ -125,19 +125,26 @@ export function WalkInDialog({queue, today}: {queue: BoardQueue; today: Today}):
   }
   const add = useSendInTurn(patientName, join.busy, send);
 
+  function addByEnter(): void {
+    // What is typed before the answer is the next name, whichever field had the Enter.
+    fields.focus('patientName');
+    add();
+  }
+
   return (
     <FormDialog
       title={t('board.walkIn.title', {queue: queue.name})}
       changed={isBegun}
+      keepsDraft
       onClose={close}
       submit={{label: t('board.walkIn.add'), busy: join.busy, onPress: add}}
     >
       {queue.closedReason && <Notice silent icon="lock" text={t('board.walkIn.closed')} />}
-      <PatientFields fields={fields} onSubmit={add}>
+      <PatientFields fields={fields} onSubmit={addByEnter}>
         <MessageFields
           email={fields.text('email')}
           language={{...fields.choice('language'), value: language ?? deskLanguage}}
-          onSubmit={add}
+          onSubmit={addByEnter}
         />
       </PatientFields>
       <Checkbox label={t('board.walkIn.caller')} hint={t('board.walkIn.callerHint')} {...fields.choice('caller')} />

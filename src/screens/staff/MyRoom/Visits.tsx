@@ -5,6 +5,7 @@ import type {Room} from '#common/contract/rooms';
 import type {BoardTicket} from '#common/contract/tickets';
 import {useOffline} from '#common/data/useOffline';
 import {useView} from '#common/data/useView';
+import {isStation} from '#common/domain/booking/starterKinds';
 import {useStaffWords} from '#common/i18n';
 import {ThemeProvider} from '#common/theme';
 import {Menu} from '#components/overlays/Menu';
@@ -47,7 +48,7 @@ export function Visits({queue, queues, room, onChangeRoom}: Props): ReactElement
 
   function stepsFor(ticket: BoardTicket): ReactElement {
     const others = queues.filter(({id}) => id !== ticket.queueId);
-    const stations = others.filter(({access}) => access === 'internal' || others.length <= MOST_STATIONS);
+    const stations = others.filter(other => isStation(other) || others.length <= MOST_STATIONS);
     const inView = stations.slice(0, MOST_STATIONS);
     const sendOn = (to: Queue): {label: string; onPress: () => void} => ({
       label: t('myRoom.thenBack', {queue: to.name}),

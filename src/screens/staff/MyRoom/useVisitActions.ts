@@ -1,15 +1,20 @@
 import {useState} from 'react';
+import {serverNow} from '#common/client/connection';
 import {deskRoutes} from '#common/contract/desk';
 import {myRoomRoutes} from '#common/contract/myRoom';
 import type {Queue} from '#common/contract/queues';
 import {ticketRoutes, type BoardTicket} from '#common/contract/tickets';
 import {act, useAction, type Outcome} from '#common/data/useAction';
+import {useNow} from '#common/data/useTimes';
+import {UNDO_MINUTES} from '#common/domain/queue/states';
+import {MINUTE, SECOND, type Instant} from '#common/domain/time';
 import {useStaffWords} from '#common/i18n';
 import {callText, endText, nameOf} from '../shared/ticketTexts';
 
 export interface LastStep {
   text: string;
   undoId: string | null;
+  madeAt: Instant;
 }
 
 interface VisitActions {
@@ -33,17 +38,19 @@ export function useVisitActions(queueId: string, roomId?: string): VisitActions 
   const t = useStaffWords();
   const {run, busy} = useAction('staff', myRoomRoutes.nextVisit);
   const [last, setLast] = useState<LastStep>();
+  const now = useNow(20 * SECOND);
 
   function note<Answer extends {undoId: string | null}>(
     outcome: Outcome<Answer>,
     describe: (answer: Answer) => string,
   ): void {
-    if (outcome.ok) setLast({text: describe(outcome.answer), undoId: outcome.answer.undoId});
+    if (outcome.ok) setLast({text: describe(outcome.answer), undoId: outcome.answer.undoId, madeAt: serverNow()});
   }
 
   return {
     busy,
-    last,
+    // It names a patient, and the server takes it back only so long.
+    last: last && now - last.madeAt < UNDO_MINUTES * MINUTE ? last : undefined,
     next: async present =>
       note(await run({params: {id: queueId}, body: {roomId}, shown: {presentId: present?.id ?? null}}), answer =>
         [answer.ended && endText(answer.ended), answer.called && callText(answer.called)].filter(Boolean).join(' · '),
@@ -66,7 +73,7 @@ export function useVisitActions(queueId: string, roomId?: string): VisitActions 
     async undo({text, undoId}) {
       if (!undoId) return;
       const outcome = await act('staff', deskRoutes.undo, {params: {id: undoId}});
-      if (outcome.ok) setLast({text: t('board.undone', {text}), undoId: null});
+      if (outcome.ok) setLast({text: t('board.undone', {text}), undoId: null, madeAt: serverNow()});
       else if (!outcome.problem.isTransient) setLast(undefined);
     },
   };

@@ -4,6 +4,7 @@ import type {StaffBooking} from '#common/contract/bookings';
 import {slotRoutes, type FreeSlot} from '#common/contract/slots';
 import {useTimes, useToday} from '#common/data/useTimes';
 import {useView} from '#common/data/useView';
+import {isStation} from '#common/domain/booking/starterKinds';
 import type {Day} from '#common/domain/time';
 import {useStaffWords, useWords} from '#common/i18n';
 import {DaySlots} from '#components/booking/DaySlots';
@@ -33,7 +34,7 @@ export function ChooseTime({absence, booking, onBack}: Props): ReactElement {
   const oldDay = times.dayOf(booking.start);
   const [from, setFrom] = useState<Day | undefined>(oldDay > today ? oldDay : undefined);
   const view = useView('staff', slotRoutes.daysToMoveTo, {params: {id: booking.id}, query: {from}}, {memoryOnly: true});
-  const doctors = queues.filter(({id, access}) => access !== 'internal' || id === booking.queueId);
+  const doctors = queues.filter(queue => !isStation(queue) || queue.id === booking.queueId);
 
   async function choose(slot: FreeSlot): Promise<void> {
     await moveBookings(absence, [moveOf(booking, slot)]);

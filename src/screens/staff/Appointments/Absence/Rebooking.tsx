@@ -3,6 +3,7 @@ import {absenceRoutes, type Rebooking as Plan, type StaffAbsence} from '#common/
 import type {StaffBooking} from '#common/contract/bookings';
 import {useNow} from '#common/data/useTimes';
 import {useView} from '#common/data/useView';
+import {isStation} from '#common/domain/booking/starterKinds';
 import {MINUTE} from '#common/domain/time';
 import {useStaffWords, useWords} from '#common/i18n';
 import {Chips} from '#components/fields/Chips';
@@ -87,7 +88,7 @@ export function Rebooking({absence, onClose}: {absence: StaffAbsence; onClose: (
   const {unmoved = [], moved = []} = view.data ?? {};
   const moves = unmoved.flatMap(({booking, proposal}) => (proposal ? [moveOf(booking, proposal)] : []));
   const checkedIn = unmoved.filter(({booking}) => booking.state === 'checked_in').length;
-  const doctors = queues.filter(({access}) => access !== 'internal');
+  const doctors = queues.filter(queue => !isStation(queue));
   const isAhead = absence.startsAt < absence.endsAt && Date.parse(absence.endsAt) > now;
   const back = (): void => setStep(undefined);
 

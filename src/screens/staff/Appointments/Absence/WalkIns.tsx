@@ -3,9 +3,10 @@ import type {StaffAbsence} from '#common/contract/absences';
 import {deskRoutes, whoWaits, type BoardQueue} from '#common/contract/desk';
 import {act} from '#common/data/useAction';
 import {useView} from '#common/data/useView';
+import {isStation} from '#common/domain/booking/starterKinds';
 import {weekdayOf} from '#common/domain/time';
 import {useStaffWords} from '#common/i18n';
-import {toast} from '#common/overlays';
+import {toastWithUndo} from '#common/overlays';
 import {Notice} from '#components/ui/Notice';
 import {NoticeButtons} from '#components/ui/NoticeButtons';
 import {OnlineButton} from '#screens/OnlineButton';
@@ -19,13 +20,18 @@ export function WalkIns({absence}: {absence: StaffAbsence}): ReactNode {
   const worksToday = ({hours}: BoardQueue): boolean =>
     hours.length === 0 || hours.some(({weekday}) => weekday === weekdayOf(board.day));
   const colleagues = board.queues.filter(
-    queue => !isAway(queue) && queue.access !== 'internal' && queue.closedReason !== 'absence' && worksToday(queue),
+    queue => !isAway(queue) && !isStation(queue) && queue.closedReason !== 'absence' && worksToday(queue),
   );
 
   async function handOver({id, waiting}: BoardQueue, to: BoardQueue): Promise<void> {
     const input = {params: {id}, body: {queueId: to.id}, shown: whoWaits(waiting)};
     const outcome = await act('staff', deskRoutes.moveAll, input);
-    if (outcome.ok) toast(t('board.did.moveAll', {total: outcome.answer.count, queue: to.name}));
+    if (!outcome.ok) return;
+    const {count: total, undoId} = outcome.answer;
+    if (undoId === null) return;
+    toastWithUndo(t('board.did.moveAll', {total, queue: to.name}), () =>
+      act('staff', deskRoutes.undo, {params: {id: undoId}}),
+    );
   }
 
   return board.queues

@@ -9,7 +9,7 @@ import {useAction} from '#common/data/useAction';
 import {useFields} from '#common/data/useFields';
 import {useTimes} from '#common/data/useTimes';
 import {useView} from '#common/data/useView';
-import {unlessTyped} from '#common/discard';
+import {unlessTyped, useAskBeforeClosing} from '#common/discard';
 import {endOf} from '#common/domain/booking/booking';
 import {withYear} from '#common/domain/booking/plannedDays';
 import {readDate, readNumber, readTime} from '#common/domain/input/typed';
@@ -54,7 +54,7 @@ interface Props {
 }
 
 const Form = z.extend(z.omit(DeskBooking, {start: true, queueId: true, minutes: true}), {
-  queueId: z.string().check(z.minLength(1, 'required')),
+  queueId: z.string().check(z.minLength(1, 'doctor_missing')),
   day: DayInput,
   time: TimeInput,
   minutes: z.int().check(z.gte(1), z.lte(LONGEST_VISIT)),
@@ -99,8 +99,10 @@ export function NewBookingDialog({calendar, pressed, prefill, onBooked, onClose}
   const time = readTime(values.time).value;
   const typedMinutes = readNumber(values.minutes);
   const minutes = typedMinutes && typedMinutes <= LONGEST_VISIT ? typedMinutes : undefined;
-  const visit =
-    queueId && day && time && minutes ? {queueId, start: instantOf(day, time, times.timeZone), minutes} : undefined;
+  const wanted = day && time ? instantOf(day, time, times.timeZone) : undefined;
+  const visit = queueId && wanted && minutes ? {queueId, start: wanted, minutes} : undefined;
+  const isBegun = Boolean(values.name || values.phone || values.birthDate || values.reason || values.email);
+  useAskBeforeClosing(isBegun);
 
   const column = useColumns(day ?? firstDay, day ?? firstDay, today).data?.find(one => one.queueId === queueId);
   const isOver = visit !== undefined && endOf(visit) <= now;
@@ -117,8 +119,13 @@ export function NewBookingDialog({calendar, pressed, prefill, onBooked, onClose}
   const proposed = useView('staff', agendaRoutes.repeats, run ? {query: run} : null, {memoryOnly: true});
   const repeats = run && proposed.data?.items.flatMap(({start}) => start ?? []);
 
+  // A refusal is about the times that were sent, and goes once others are chosen.
+  const chosenTimes = JSON.stringify([visit, kindId, run, squeeze]);
+  const [sentTimes, setSentTimes] = useState<string>();
+
   async function submit(): Promise<void> {
     if (run && !repeats) return;
+    setSentTimes(chosenTimes);
     const outcome = await fields.submit(({day: onDay, time: at, ...rest}) =>
       book.run({body: {...rest, start: iso(instantOf(onDay, at, times.timeZone)), squeeze, repeats}}),
     );
@@ -160,10 +167,7 @@ export function NewBookingDialog({calendar, pressed, prefill, onBooked, onClose}
     <Dialog
       wide
       title={t('appointments.newBooking')}
-      onClose={unlessTyped(
-        Boolean(values.name || values.phone || values.birthDate || values.reason || values.email),
-        onClose,
-      )}
+      onClose={unlessTyped(isBegun, onClose)}
       actions={
         <>
           <OnlineButton
@@ -181,7 +185,7 @@ export function NewBookingDialog({calendar, pressed, prefill, onBooked, onClose}
         </>
       }
     >
-      {refusal && <Notice tone="error" text={refusal} />}
+      {refusal && sentTimes === chosenTimes && <Notice tone="error" text={refusal} />}
       <Row wrap gap="xl" align="flex-start">
         <Stack gap="m" style={sharedLine(300)}>
           <KindSelect
@@ -218,7 +222,7 @@ export function NewBookingDialog({calendar, pressed, prefill, onBooked, onClose}
               calendar={calendar}
               from={day ?? firstDay}
               needs={{queueId, kindId, minutes}}
-              near={visit && iso(visit.start)}
+              near={wanted ? iso(wanted) : undefined}
               onChoose={choose}
             />
           )}

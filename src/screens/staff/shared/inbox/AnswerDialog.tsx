@@ -5,6 +5,7 @@ import {useAction} from '#common/data/useAction';
 import {useFields} from '#common/data/useFields';
 import {useOffline} from '#common/data/useOffline';
 import {unlessTyped} from '#common/discard';
+import {isolatedIfArabic} from '#common/domain/direction';
 import {isSame, type Side} from '#common/domain/input/merge';
 import {KINDS} from '#common/domain/requests/kinds';
 import {useStaffWords, useWords} from '#common/i18n';
@@ -81,7 +82,7 @@ export function AnswerDialog({opened, state, onClose}: Props): ReactElement {
       changed={typed}
       onClose={onClose}
     >
-      {request && <Text>{`${request.patientName}: ${request.text}`}</Text>}
+      {request && <Text>{`${isolatedIfArabic(request.patientName)}: ${request.text}`}</Text>}
       <EditorNotices editor={{clashes, gone: !request, canAdd: false, formError: refusal, stops: 0}} />
       {isNo ? (
         <ChoiceGroup

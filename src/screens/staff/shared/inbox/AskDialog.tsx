@@ -3,6 +3,7 @@ import {NewQuestion, requestRoutes, type StaffRequest} from '#common/contract/re
 import {useAction} from '#common/data/useAction';
 import {useFields} from '#common/data/useFields';
 import {useOffline} from '#common/data/useOffline';
+import {isolatedIfArabic} from '#common/domain/direction';
 import {KINDS} from '#common/domain/requests/kinds';
 import {useStaffWords, useWords} from '#common/i18n';
 import {ChoiceGroup} from '#components/fields/ChoiceGroup';
@@ -40,7 +41,7 @@ export function AskDialog({opened, onClose}: {opened: StaffRequest; onClose: () 
       changed={fields.values.text !== ''}
       onClose={onClose}
     >
-      {request && <Text>{`${patientName}: ${text}`}</Text>}
+      {request && <Text>{`${isolatedIfArabic(patientName)}: ${text}`}</Text>}
       {request && <QuestionsAndReplies questions={questions} />}
       <EditorNotices
         editor={{
