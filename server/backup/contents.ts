@@ -3,13 +3,21 @@ import {MINUTE, RETENTION, type Instant} from '#common/domain/time';
 import type {Catalog} from '#server/db/database';
 import type {Db} from '#server/db/tables';
 import {anyTable, type StoredRow} from '#server/migrations/storedData';
-import {backupRuleOf} from '#server/db/retention';
+import {backupRuleOf, type BackupRule} from '#server/db/retention';
 // The features declare their tables' rules.
 import '#server/features';
 
 const ROWS_AT_ONCE = 500;
 /** A record made just after the backup began, or by a server whose clock is ahead, ends a little over 24 hours on. */
 const LEEWAY = 5 * MINUTE;
+
+/** The column that names the booking with which a row is kept. */
+const BOOKING_IN: Partial<Record<BackupRule, string>> = {
+  'with its booking': 'bookingId',
+  'with its contact': 'contactId',
+  'if its record is a booking': 'recordId',
+  'also if it refers to a booking': 'refId',
+};
 
 type Convert = Record<string, (value: unknown) => unknown>;
 const TO_FILE: Convert = {json: value => JSON.stringify(value), bytea: value => (value as Buffer).toString('base64')};
@@ -44,12 +52,13 @@ export async function* lastingRows(
     const everything = anyTable(db)
       .selectFrom(table as string)
       .selectAll();
-    let lasting = catalog.expiring.has(table) ? everything.where('expiresAt', '>', beyond) : everything;
-    if (rule === 'with its booking' || rule === 'with its contact') {
+    const column = rule && BOOKING_IN[rule];
+    const lasting = everything.where(eb => {
+      const outlives = catalog.expiring.has(table) ? [eb('expiresAt', '>', beyond)] : [];
       // Not `in`, for which SQLite lists every booking anew for each page.
-      const owner = `${table}.${rule === 'with its booking' ? 'bookingId' : 'contactId'}`;
-      lasting = lasting.where(({exists}) => exists(bookings.select('id').whereRef('bookings.id', '=', owner)));
-    }
+      const owned = column ? [eb.exists(bookings.select('id').whereRef('bookings.id', '=', `${table}.${column}`))] : [];
+      return eb[rule === 'also if it refers to a booking' ? 'or' : 'and']([...outlives, ...owned]);
+    });
     // Pictures are large, so they go a few at a time.
     const atOnce = Object.values(types).includes('bytea') ? 10 : ROWS_AT_ONCE;
     if (!('id' in types)) {

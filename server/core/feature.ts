@@ -136,7 +136,11 @@ export const consumer = <Type extends EventType>(declared: Consumer<Type>): Cons
 
 /** Thrown by a consumer that was told how long to wait. */
 export class RetryLater extends Error {
-  constructor(readonly delay: number) {
+  constructor(
+    readonly delay: number,
+    /** For what is still worth sending after the outbox's usual day. */
+    readonly worthUntil?: number,
+  ) {
     super('retry later');
   }
 }

@@ -1,8 +1,11 @@
 import {randomUUID} from 'node:crypto';
 import {RETENTION, type Instant} from '#common/domain/time';
 import type {Event} from '#server/core/events';
+import {inBackups} from './retention';
 import {insertRow, placeholders, run} from './statements';
 import type {Db} from './tables';
+
+inBackups('outbox', 'never');
 
 export interface Queued {
   consumer: string;

@@ -2,7 +2,14 @@ import type {Instant} from '#common/domain/time';
 import type {Tables} from './tables';
 
 /** Without one, a backup holds every row that lives beyond the next 24 hours. With one, a daily backup holds none. */
-type BackupRule = 'never' | 'not daily' | 'while its device has a booking' | 'with its booking' | 'with its contact';
+export type BackupRule =
+  | 'never'
+  | 'not daily'
+  | 'while its device has a booking'
+  | 'with its booking'
+  | 'with its contact'
+  | 'if its record is a booking'
+  | 'also if it refers to a booking';
 
 const backupRules = new Map<keyof Tables, BackupRule>();
 

@@ -1,4 +1,4 @@
-import {MINUTE, SECOND} from '#common/domain/time';
+import {MINUTE, RETENTION, SECOND} from '#common/domain/time';
 import {RetryLater, type Consumer} from '#server/core/feature';
 import type {Services} from '#server/core/services';
 import {takeFromOutbox} from '#server/db/outboxRows';
@@ -135,9 +135,13 @@ export class OutboxWorker {
   private async postpone(row: Row<'outbox'>, error: unknown): Promise<void> {
     if (!(error instanceof RetryLater)) this.report(error);
     const delay = Math.ceil(error instanceof RetryLater ? error.delay : retryWait(row.attempts));
+    const dueAt = this.services.clock() + delay;
+    const worthUntil = error instanceof RetryLater ? (error.worthUntil ?? 0) : 0;
+    // Its consumer gets one try after that time, in which to give up.
+    const expiresAt = worthUntil > row.expiresAt ? Math.max(worthUntil, dueAt) + RETENTION : row.expiresAt;
     await this.services.database.db
       .updateTable('outbox')
-      .set({attempts: row.attempts + 1, dueAt: this.services.clock() + delay})
+      .set({attempts: row.attempts + 1, dueAt, expiresAt})
       .where('id', '=', row.id)
       .execute();
   }

@@ -22,6 +22,7 @@ const SHOWN = {
   expired: [{}, 'expired unanswered'],
   cancelled: [{at}, /cancelled your appointment.*It was tomorrow at 09:30/],
   moved: [{at: '2027-02-08T07:00:00Z'}, 'It is now Mon 8 Feb at 08:00'],
+  changed_by_link: [{at}, /with your link.*was tomorrow at 09:30.*phone the practice/],
   earlier_slot: [{at}, 'You could come tomorrow at 09:30'],
   message: [{text: 'Bitte nüchtern kommen'}, 'Bitte nüchtern kommen'],
   broadcast: [{text: 'Bitte Hintereingang benutzen'}, 'Bitte Hintereingang benutzen'],

@@ -100,6 +100,20 @@ describe('a personal link', () => {
     expect(outcome(await claim(second, booking))).toBe('404 not_found');
   });
 
+  test('without a date of birth cannot move or cancel behind the back of the device that booked', async () => {
+    const {first, second, book, claim, at, slots} = await setUp();
+    const [booking, guarded] = [await book(first), await book(first, {birthDate: BORN})];
+    await claim(second, booking);
+    await claim(second, guarded, {birthDate: BORN});
+    await second.delete(`/bookings/${guarded.id}`);
+    const moved = await second.patch(`/bookings/${booking.id}`, {slotId: slots[0].id});
+    await second.delete(`/bookings/${booking.id}`);
+    expect((await first.get(`${at}/cards`)).items).toMatchObject(
+      [booking, moved].map(({start}) => ({kind: 'changed_by_link', at: start})),
+    );
+    expect((await second.get(`${at}/cards`)).items).toEqual([]);
+  });
+
   test('without a date of birth is offered only the times that its hidden kind can be moved to', async () => {
     const {admin, first, second, book, claim, queueId} = await setUp();
     const other = await admin.post('/queues', {name: 'Dr. Nowak'});

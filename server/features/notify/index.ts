@@ -26,7 +26,7 @@ export {notifyPatient, resumeNews} from './notifier/notify';
 export {gatewayKey} from './notifier/gatewayCalls';
 export {leaveLastMessage} from './notifier/lastMessages';
 export {reachOf, reachOfTickets, type ReachOfTicket} from './notifier/reach';
-export {cardWaitingForMorning, withdrawNews} from './notifier/unsent';
+export {cardWaitingForMorning, isStillToTell, withdrawNews} from './notifier/unsent';
 export {checkPush} from './push/check';
 export {aboutTurn, screenPath, type News} from './push/news';
 export {

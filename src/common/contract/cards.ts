@@ -18,8 +18,8 @@ export const CARD_KINDS = {
   prescription: ['ready', 'declined', 'card_needed', 'reopened'],
   /** The same for the other kinds of request and for forms, and two kinds of news about any of them. */
   request: ['answered', 'card_needed', 'reopened', 'question', 'expired'],
-  /** `at` is the start of the slot in question. `moved` has one of several queues' name as `text`, and the `preset` `same_time` where the time stays. A `message` has the desk's words as `text`. */
-  booking: ['cancelled', 'moved', 'earlier_slot', 'message'],
+  /** `at` is the start of the slot in question. `moved` has one of several queues' name as `text`, and the `preset` `same_time` where the time stays. A `message` has the desk's words as `text`. `changed_by_link` has the time that was given up. */
+  booking: ['cancelled', 'moved', 'earlier_slot', 'message', 'changed_by_link'],
   /**
    * A broadcast has `text`, or a `preset` that the device puts into its own language. `moved_queue` has the queue's
    * name as `text`, and `day_ended` has `at` if the patient had been called. `leave_later` withdraws `leave_now`,

@@ -145,6 +145,28 @@ describe('an import', () => {
     expect(Object.keys(days).map(name => server.mailbox.triesTo(`${name}@example.org`))).toEqual([0, 2, 0]);
   });
 
+  test('makes up for what it held back, once, when the doctor is there or the day opens after all', async () => {
+    const {server, admin, queueId, run} = await practice();
+    const absence = await admin.post('/absences', {queueIds: [queueId], from: TUESDAY, until: TUESDAY});
+    const rowOf = (name: string, day: string, hour: number) => `${day};${hour}:00;10;Eva;${name}@example.org`;
+    const tellings = ['nothing', 'reminder', 'confirmation'];
+    for (const [hour, tell] of tellings.entries()) {
+      await run(csvOf(HEADINGS, rowOf(tell, TUESDAY, 8 + hour), rowOf(tell, '2027-03-26', 8 + hour)), `tell=${tell}`);
+    }
+    const counts = async () => {
+      await server.catchUp();
+      return tellings.map(name => server.mailbox.triesTo(`${name}@example.org`));
+    };
+    await admin.delete(`/absences/${absence.id}`);
+    expect(await counts()).toEqual([0, 0, 1]);
+    for (const closed of [false, true, false]) {
+      await admin.patch('/practice/holidays', {closedOn: {'2027-03-26': closed}});
+      expect(await counts()).toEqual([0, 0, 2]);
+    }
+    server.clock.set('2027-03-25T17:05:00+01:00');
+    expect(await counts()).toEqual([0, 1, 3]);
+  });
+
   test('tells patients only what was asked for, and of taking back only those who were told', async () => {
     const {server, admin, run} = await practice();
     const mailsTo = (name: string) => server.mailbox.triesTo(`${name}@example.org`);

@@ -2,12 +2,20 @@ import {randomUUID} from 'node:crypto';
 import type * as z from 'zod/mini';
 import {absenceProblems, MOST_ABSENCES, type NewAbsence} from '#common/contract/absences';
 import {spanOfAbsence} from '#common/domain/booking/absence';
+import type {Span} from '#common/domain/forecast/types';
 import {MINUTE} from '#common/domain/time';
 import {found, Refusal} from '#server/core/refusal';
 import type {Scope} from '#server/db/scope';
 import {offerEarlier} from '../appointments/earlierSlots';
 import {absenceExpiry, absencesOf, allAbsences, type AbsenceRow} from '../appointments/absentTime';
 import {remindAgain} from '../appointments/reminders';
+
+declare module '#server/core/events' {
+  interface Events {
+    /** With the time that it was to last. */
+    absence_ended: Span & {queueIds: string[]};
+  }
+}
 
 export const findAbsence = async (scope: Scope, id: string): Promise<AbsenceRow> =>
   found((await allAbsences(scope)).find(absence => absence.id === id));
@@ -35,11 +43,12 @@ export async function addAbsence(scope: Scope, details: z.output<typeof NewAbsen
   return findAbsence(scope, id);
 }
 
-export async function endAbsence(scope: Scope, {id, startsAt, endsAt}: AbsenceRow): Promise<void> {
+export async function endAbsence(scope: Scope, {id, queueIds, startsAt, endsAt}: AbsenceRow): Promise<void> {
   // Cached results change only on the minute.
   const thisMinute = scope.now - (scope.now % MINUTE);
   await scope.updateRow('absences', id, {endsAt: Math.min(endsAt, Math.max(startsAt, thisMinute))});
   await remindAgain(scope);
+  await scope.emit({type: 'absence_ended', queueIds, from: startsAt, until: endsAt});
 }
 
 export async function forgetQueue(scope: Scope, queueId: string): Promise<void> {

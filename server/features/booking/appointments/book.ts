@@ -142,7 +142,7 @@ export async function moveBooking(
   // Their calendar still has the old time.
   else if (isMove) await notifyPatient(scope, moved.id, 'confirmed');
   else await scope.emit({type: 'booking_altered', bookingId: moved.id, sequence: moved.sequence});
-  if (isMove && caller.kind === 'patient') await notePatientLeft(scope, booking);
+  if (isMove && caller.kind === 'patient') await notePatientLeft(scope, caller, booking);
   await freeTimeOf(scope, booking);
   return moved;
 }

@@ -8,7 +8,7 @@ import type {Language} from '#common/domain/languages';
 import {dayOf, MINUTE, type Day} from '#common/domain/time';
 import type {Scope} from '#server/db/scope';
 import type {Row} from '#server/db/tables';
-import {addSilentContacts} from '#server/features/notify';
+import {addSilentContacts, notifyPatient} from '#server/features/notify';
 import {closedDaysOf} from '../holidays/closedDays';
 import {absentSpansByQueue} from './absentTime';
 import {newBooking, type Details} from './book';
@@ -19,6 +19,8 @@ import type {SlotRow} from './tables';
 export interface Visit extends QueueTime, Details {
   kind: Kind | null;
   squeezed: boolean;
+  /** An earlier visit's confirmation stands for this one's. */
+  isRepeat: boolean;
 }
 
 /** For each queue, from the first start to the last end. */
@@ -44,7 +46,7 @@ async function takeSlots(scope: Scope, visits: readonly Visit[]): Promise<Map<Vi
   return firstSlots;
 }
 
-function closedDaysAmong({practice}: Scope, visits: readonly Visit[]): Promise<Set<Day>> {
+export function closedDaysAmong({practice}: Scope, visits: readonly QueueTime[]): Promise<Set<Day>> {
   const starts = visits.map(({start}) => start);
   const {timeZone} = practice;
   return closedDaysOf(practice, dayOf(Math.min(...starts), timeZone), dayOf(Math.max(...starts), timeZone));
@@ -85,7 +87,7 @@ export async function bookMany(
   for (const [place, visit] of visits.entries()) {
     const {queueId, phone, email} = visit;
     if ((!phone && !email) || !isTold(visit) || runsInto(visit, absent.get(queueId) ?? [])) continue;
-    await scope.emit({type: 'contact_changed', recordId: idAt(place)});
+    if (!visit.isRepeat) await notifyPatient(scope, idAt(place), 'confirmed', {at: visit.start});
     await scope.emit({type: 'slot_booked', bookingId: idAt(place), queueId});
   }
   return bookings;

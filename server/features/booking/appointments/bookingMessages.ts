@@ -3,6 +3,7 @@ import type {Topic} from '#common/domain/notifications/channels';
 import {dayOf, wallTimeOf} from '#common/domain/time';
 import type {Scope} from '#server/db/scope';
 import type {MessageReader, News} from '#server/features/notify';
+import {isDoctorAbsent} from './absentTime';
 import {calendarFile} from './calendarFile';
 import {bookingsOfDevice, findBooking} from './queries';
 import type {BookingRow} from './tables';
@@ -26,6 +27,8 @@ export const readBookingMessage: MessageReader = async (scope, {recordId, topic}
   if (!booking) return undefined;
   const isAwaited = booking.state === 'booked' && awaitedUntil(booking) > scope.now;
   if (!isAwaited && (topic === 'confirmed' || topic === 'reminder')) return undefined;
+  // A new address needs the link, which says that the doctor is away. Nothing here may say to come.
+  if (topic === 'confirmed' && (await isDoctorAbsent(scope, booking))) return {preset: 'message'};
   const push = message.push && (await namingBooking(scope, booking, deviceRefs, message.push));
   if (!CHANGES_CALENDAR.includes(topic)) return {...message, push};
   return {

@@ -2,11 +2,13 @@ import {bookingProblems} from '#common/contract/bookings';
 import {kindProblems} from '#common/contract/kinds';
 import {queueProblems} from '#common/contract/queues';
 import {awaitedUntil} from '#common/domain/booking/booking';
-import {DAY} from '#common/domain/time';
+import {DAY, iso} from '#common/domain/time';
+import type {Patient} from '#server/core/caller';
 import type {Events} from '#server/core/events';
 import {found, notFound, Refusal} from '#server/core/refusal';
 import {forgetAnswersAbout} from '#server/db/idempotency';
 import type {Scope} from '#server/db/scope';
+import {accessTo, addCard} from '#server/features/notify';
 import {removeCards, tellPatient} from './bookingCards';
 import {offerEarlier} from './earlierSlots';
 import {unsentMove} from './moveNews';
@@ -38,8 +40,16 @@ export function refuseIfChanged(booking: BookingRow, sequence = booking.sequence
   if (booking.sequence !== sequence) throw new Refusal(bookingProblems.booking_moved);
 }
 
-export const notePatientLeft = (scope: Scope, {id, queueId, start, minutes, deviceRef}: BookingRow): Promise<void> =>
-  scope.emit({type: 'patient_left_time', bookingId: id, queueId, start, minutes, wasOnline: deviceRef !== null});
+/** Call it while the booking still exists, with the time that it had. */
+export async function notePatientLeft(scope: Scope, caller: Patient, booking: BookingRow): Promise<void> {
+  const {id, queueId, start, minutes, deviceRef} = booking;
+  await scope.emit({type: 'patient_left_time', bookingId: id, queueId, start, minutes, wasOnline: deviceRef !== null});
+  // The link may have gone to a mistyped address, and whoever booked must not come for nothing.
+  if (!deviceRef || (await accessTo(scope, caller.deviceRef, booking)) !== 'limited') return;
+  const expiresAt = awaitedUntil(booking);
+  if (expiresAt > scope.now)
+    await addCard(scope, {type: 'booking', kind: 'changed_by_link', deviceRef, content: {at: iso(start)}, expiresAt});
+}
 
 /** Call it once the booking has left that time: moved, cancelled or erased. */
 export async function freeTimeOf(scope: Scope, booking: QueueTime & {id?: string}): Promise<void> {
@@ -87,9 +97,9 @@ export async function cancelBooking(
   ifSequence?: number,
 ): Promise<void> {
   refuseIfChanged(booking, ifSequence);
+  if (caller.kind === 'patient') await notePatientLeft(scope, caller, booking);
   if (caller.kind === 'staff') await cancelByPractice(scope, booking);
   else await eraseBooking(scope, await leaveQueue(scope, booking));
-  if (caller.kind === 'patient') await notePatientLeft(scope, booking);
   await freeTimeOf(scope, booking);
 }
 

@@ -11,6 +11,7 @@ import {bookMany} from '../appointments/bookMany';
 import {bookingExpiry} from '../appointments/tables';
 import {batchesOf, pauseAfter, rowsAtOnce} from './batches';
 import {ClashCheck, type Candidate} from './clashCheck';
+import {repeatsAmong} from './confirmations';
 import {kindFinder, type Plan} from './plan';
 import {importView, updateImport, type ImportRow} from './tables';
 
@@ -47,14 +48,20 @@ async function addBatch(
   running: ImportRow,
   batch: Candidate[],
   check: ClashCheck,
-  language: Language,
+  {repeats, language}: {repeats: ReadonlySet<Candidate>; language: Language},
 ): Promise<Import> {
   const verdicts = await check.verdicts(scope, batch);
   const [kindCalled, queues] = [await kindFinder(scope), await scope.allRows('queues')];
   const visits = batch.flatMap((row, place) => {
     const [verdict, queue] = [verdicts[place], queues.find(({id}) => id === row.queueId)];
     if (!queue || verdict === 'clashing' || verdict === 'duplicate') return [];
-    return {...row, queueId: queue.id, kind: kindCalled(row.kind), squeezed: verdict === 'squeezed'};
+    return {
+      ...row,
+      queueId: queue.id,
+      kind: kindCalled(row.kind),
+      squeezed: verdict === 'squeezed',
+      isRepeat: repeats.has(row),
+    };
   });
   if (visits.length === 0) return updateImport(scope, running, {});
   const bookings = await bookMany(scope, visits, running.tell, language);
@@ -80,9 +87,12 @@ export async function runImport(
       return row.state === 'running' ? work(scope, row) : importView(scope, row);
     });
   const check = new ClashCheck(fileKey, squeezes);
+  const isHeldBack = ({remarks}: Candidate): boolean =>
+    remarks.includes('day_closed') || remarks.includes('doctor_absent');
+  const repeats = repeatsAmong(tell === 'confirmation' ? rows.filter(row => !isHeldBack(row)) : []);
   let batches = 0;
   for (const batch of batchesOf(rows, tell === 'confirmation' ? CONFIRMED_AT_ONCE : rowsAtOnce(database))) {
-    const progress = await step((scope, running) => addBatch(scope, running, batch, check, language));
+    const progress = await step((scope, running) => addBatch(scope, running, batch, check, {repeats, language}));
     if (progress.state !== 'running') return progress;
     await pauseAfter(++batches, database);
   }

@@ -10,6 +10,11 @@ export async function keepNumber(scope: Scope, holder: Holder, number: string, f
   await scope.insertRow('patientNumbers', {id, ...holder, number: scope.seal(id, 'number', number), filedAt});
 }
 
+/** A request's contact may stay on for its answer, and would keep the number. */
+export async function dropNumbers(scope: Scope, contactIds: string[]): Promise<void> {
+  await scope.delete('patientNumbers').where('contactId', 'in', contactIds).execute();
+}
+
 /** By the id of the contact. */
 export async function numbersOf(scope: Scope, ids: string[]): Promise<Map<string, string>> {
   if (ids.length === 0) return new Map();

@@ -4,7 +4,7 @@ import {iso, RETENTION, type Day, type Instant} from '#common/domain/time';
 import type {Sealed} from '#server/adapters/crypto/seal';
 import {found} from '#server/core/refusal';
 import {cached} from '#server/db/cached';
-import {keptFor} from '#server/db/retention';
+import {inBackups, keptFor} from '#server/db/retention';
 import type {Scope} from '#server/db/scope';
 import type {Row} from '#server/db/tables';
 import {linkedRecords} from '../contacts/access';
@@ -44,6 +44,9 @@ declare module '#server/db/tables' {
     };
   }
 }
+
+// They end with the appointment, a day before their booking does.
+inBackups('cards', 'also if it refers to a booking');
 
 const cardExpiry = keptFor(RETENTION);
 

@@ -1,6 +1,6 @@
 // How much mail and SMS may go out in a day. Sign-up is open, and anybody can type in anybody's number.
 import {isUrgent, type TextChannel, type Topic} from '#common/domain/notifications/channels';
-import {DAY} from '#common/domain/time';
+import {DAY, type Instant} from '#common/domain/time';
 import type {Services} from '#server/core/services';
 import {countUse, type Allowance} from '#server/db/counters';
 import type {Db} from '#server/db/tables';
@@ -9,7 +9,7 @@ import {notifierSettings} from './settings';
 /** From all practices together. Messages about a turn are counted apart, so that no others can use up a call. */
 const MOST_A_DAY_TO_ONE: Record<TextChannel, number> = {sms: 10, mail: 20};
 /** Of a practice's day. Strangers can order some messages at will, and must leave enough for those that staff send. */
-const SHARES = {confirmations: 0.5, automatic: 0.75, source: 0.2};
+const SHARES = {confirmations: 0.5, automatic: 0.75, source: 0.2, imports: 1 / 3};
 /** These follow from a patient's own record, with nobody at the desk doing anything. */
 const AUTOMATIC: readonly Topic[] = [
   'confirmed',
@@ -38,6 +38,16 @@ interface Sending {
   sourceRef?: string;
   /** Its patient can give it one address after another, and each is sent the news again. */
   recordId?: string;
+}
+
+/** Counts one of an import's confirmations, which must not use up the day's calls. Tells until when it has to wait. */
+export function importsWaitUntil(
+  {keys, clock, config}: Services,
+  db: Db,
+  {channel, practiceId}: Pick<Sending, 'channel' | 'practiceId'>,
+): Promise<Instant | undefined> {
+  const most = Math.ceil(notifierSettings(config).dailyLimits[channel] * SHARES.imports);
+  return countUse(db, keys, clock(), [{key: `${channel} imports from ${practiceId}`, most, window: DAY}]);
 }
 
 /** Counts one message. The narrowest cap comes first, so that a flood that it stops cannot use up the practice's day. */

@@ -1,11 +1,13 @@
 // One try at one notification by one channel, and what follows from it.
 import {
   heldUntil,
+  isUnasked,
   lastChance,
   patienceFor,
   type Channel,
   type TextChannel,
 } from '#common/domain/notifications/channels';
+import {DAY, SECOND, type Instant} from '#common/domain/time';
 import {RetryLater, type Delivery} from '#server/core/feature';
 import type {Services} from '#server/core/services';
 import type {Scope} from '#server/db/scope';
@@ -13,7 +15,7 @@ import {foreignOrigins} from '#server/features/identity';
 import {contactOf, linkOf, type Contact} from '../contacts/contacts';
 import {sendPush} from '../push/deliver';
 import {textAddressesOf} from './addresses';
-import {isWithinCaps} from './caps';
+import {importsWaitUntil, isWithinCaps} from './caps';
 import {readMessage, type Message, type Readers} from './message';
 import {channelsLeft, mark, tryNextChannel} from './notify';
 import {addressRefOf, SEND_TEXT, type Letter, type TextOutcome} from './sendText';
@@ -40,7 +42,7 @@ async function writeLetter(
     id,
     to,
     text: wordText(scope.practice, notification, contact, message, linkOf(scope, publicUrl, contact)),
-    endsAt: Math.min(lastChance(notification), message.push?.expiresAt ?? Infinity),
+    endsAt: Math.min(lastChance(notification), message.push?.expiresAt ?? scope.now + DAY),
     calendarFile: channel === 'mail' ? await message.calendarFile?.(contact.language, publicUrl) : undefined,
     reportUrl: `${publicUrl}/sms/kannel/reports/${id}`,
   };
@@ -65,6 +67,24 @@ async function sendLetter(
   const outcome = mayGo ? await SEND_TEXT[channel](services, letter, attempts) : ({state: 'failed'} as const);
   // A gateway that is only slow may send every copy, so it gets no third.
   return 'unanswered' in outcome && notification.unanswered ? {state: 'failed'} : outcome;
+}
+
+/** An import's confirmations wait a second more for each day ahead, so that the soonest appointments go first. */
+function retryAt({clock}: Services, notification: Notification, until: Instant): RetryLater {
+  if (!isUnasked(notification)) return new RetryLater(until - clock());
+  const daysAhead = Math.max(0, notification.at - until) / DAY;
+  return new RetryLater(until - clock() + daysAhead * SECOND, notification.at);
+}
+
+/** An import's confirmations are spread over as many days as they need. */
+async function awaitTurn(services: Services, notification: Notification, channel: TextChannel): Promise<void> {
+  if (!isUnasked(notification) || notification.addressRef) return;
+  const until = await services.store.write(notification.practiceId, async scope => {
+    const nextTurn = await importsWaitUntil(services, scope.shared, {...notification, channel});
+    if (nextTurn && notification.state !== 'delayed') await mark(scope, notification, {state: 'delayed'});
+    return nextTurn;
+  });
+  if (until) throw retryAt(services, notification, until);
 }
 
 export async function markSent(
@@ -123,13 +143,14 @@ export async function deliverNotification(
   const morning = heldUntil(notification, clock(), timeZone);
   if (morning) {
     await store.write(practiceId, scope => mark(scope, notification, {state: 'held'}));
-    throw new RetryLater(morning - clock());
+    throw retryAt(services, notification, morning);
   }
 
   let outcome: TextOutcome = {state: 'failed'};
   if (channel === 'push' && message.push)
     outcome = await sendPush(services, {...notification, attempts}, contact.deviceRefs, message.push);
   if (channel !== 'push' && letter) {
+    await awaitTurn(services, notification, channel);
     const madeOnline = contact.ownDeviceRef !== null;
     outcome = await sendLetter(services, {...notification, madeOnline}, channel, letter, attempts);
   }

@@ -10,7 +10,7 @@ import {deliverNotification} from './deliver';
 import {gatewayEndpoints} from './gatewayCalls';
 import {lastMessages} from './lastMessages';
 import type {Readers} from './message';
-import {notifyNewAddress, type Due} from './notify';
+import {notifyNewAddress, resumeAllNews, type Due} from './notify';
 import {deliverPushOnly} from './pushOnly';
 import {reachOf} from './reach';
 import {notifierSettings} from './settings';
@@ -66,6 +66,6 @@ const reachEndpoints = implement(reachRoutes, {
 export const notifier = (readers: Readers): Feature => ({
   checkSettings: ({config}) => notifierSettings(config),
   endpoints: [...reachEndpoints, ...gatewayEndpoints],
-  listeners: {card_added: notifyOfCard, contact_changed: notifyNewAddress},
+  listeners: {card_added: notifyOfCard, contact_changed: notifyNewAddress, restored: resumeAllNews},
   consumers: services => consumers(services, readers),
 });

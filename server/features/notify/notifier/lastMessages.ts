@@ -9,6 +9,7 @@ import {
   type Occasion,
   type TextChannel,
 } from '#common/domain/notifications/channels';
+import {personalLink} from '#common/domain/practice/personalLink';
 import {HOUR, RETENTION, type Instant} from '#common/domain/time';
 import type {Sealed} from '#server/adapters/crypto/seal';
 import type {Event} from '#server/core/events';
@@ -16,7 +17,7 @@ import {consumer, RetryLater, type Consumer, type Delivery} from '#server/core/f
 import type {Services} from '#server/core/services';
 import {inBackups} from '#server/db/retention';
 import type {Scope} from '#server/db/scope';
-import type {Row} from '#server/db/tables';
+import type {PracticeRow, Row} from '#server/db/tables';
 import {unexpired} from '#server/db/unexpired';
 import {contactRowOf, type Contact} from '../contacts/contacts';
 import {holdAddresses, releaseAddress} from '../push/addresses';
@@ -25,17 +26,18 @@ import {pushStateOf} from '../push/reach';
 import {channelsOf, textAddressesOf, type TextAddresses} from './addresses';
 import {isWithinCaps} from './caps';
 import {SEND_TEXT, type TextOutcome} from './sendText';
-import {wordText, type Text} from './wording';
+import {wordText} from './wording';
 
 interface Content {
   occasion: Occasion;
-  practiceId: string;
-  timeZone: string;
+  practice: Pick<PracticeRow, 'id' | 'code' | 'name' | 'phone' | 'address' | 'timeZone'>;
   channels: Channel[];
   deviceRefs: string[];
   push: PushData & {type: 'booking' | 'notice' | 'prescription'};
   addresses: TextAddresses;
-  text: Text;
+  about: Pick<Ending, 'kind' | 'language' | 'start'>;
+  /** Of a link that outlives the record. */
+  token?: string;
 }
 
 declare module '#server/db/tables' {
@@ -60,7 +62,7 @@ declare module '#server/core/events' {
 inBackups('lastMessages', 'never');
 
 /** Somebody who would otherwise come for nothing is worth a day of trying. */
-const TRIED_FOR = {practice_deleted: RETENTION, request_expired: HOUR};
+const TRIED_FOR = {practice_deleted: RETENTION, request_expired: HOUR, request_answered: HOUR};
 
 type Ending = Pick<Contact, 'recordId' | 'kind' | 'phone' | 'language' | 'deviceRefs'> & {
   topic: keyof typeof TRIED_FOR;
@@ -71,8 +73,8 @@ type Ending = Pick<Contact, 'recordId' | 'kind' | 'phone' | 'language' | 'device
 
 /** Call it just before the record is deleted. Returns the event for the outbox, unless there is no way to its patient. */
 export async function leaveLastMessage(scope: Scope, ending: Ending): Promise<Event<'last_message_due'> | undefined> {
-  const {practice, now, shared} = scope;
-  const {topic, deviceRefs, push, start} = ending;
+  const {now, shared} = scope;
+  const {topic, deviceRefs, push, kind, language, start} = ending;
   const contact = await contactRowOf(scope, ending.recordId);
   const email = contact ? scope.open(contact, 'email') : null;
   const addresses = textAddressesOf(scope, {phone: ending.phone, email, stopped: contact?.stopped ?? false});
@@ -81,10 +83,11 @@ export async function leaveLastMessage(scope: Scope, ending: Ending): Promise<Ev
   if (!channels[0]) return undefined;
 
   const id = randomUUID();
-  const {timeZone} = practice;
-  const text = wordText(practice, occasion, ending, {at: start});
+  const {code, name, phone, address, timeZone} = scope.practice;
+  const practice = {id: scope.practice.id, code, name, phone, address, timeZone};
+  const token = contact && topic === 'request_answered' ? scope.open(contact, 'token') : undefined;
   const expiresAt = Math.max((heldUntil(occasion, now, timeZone) ?? now) + HOUR, now + TRIED_FOR[topic]);
-  const plain = {occasion, practiceId: practice.id, timeZone, channels, deviceRefs, push, addresses, text};
+  const plain = {occasion, practice, channels, deviceRefs, push, addresses, about: {kind, language, start}, token};
   const content = scope.transaction.serverKeys.seal(id, 'content', plain);
   await shared.insertInto('lastMessages').values({id, deviceRef: deviceRefs[0], content, expiresAt}).execute();
   await holdAddresses(shared, deviceRefs, expiresAt);
@@ -94,7 +97,7 @@ export async function leaveLastMessage(scope: Scope, ending: Ending): Promise<Ev
 async function send(
   services: Services,
   {id, counted, expiresAt}: Row<'lastMessages'>,
-  {occasion, practiceId, deviceRefs, push: data, addresses, text}: Content,
+  {occasion, practice, deviceRefs, push: data, addresses, about, token}: Content,
   channel: Channel,
   delivery: Delivery,
 ): Promise<TextOutcome> {
@@ -103,12 +106,14 @@ async function send(
     return sendPush(services, delivery, deviceRefs, {...news, say: words => ({body: words[data.type]})});
   }
   const to = addresses[channel] ?? '';
+  const link = token && personalLink(services.publicUrl, practice.code, token);
+  const text = wordText(practice, occasion, about, {at: about.start}, link);
   const mayGo =
     counted === channel ||
     (await services.store.transaction(async ({db}) => {
       const {topic} = occasion;
       const madeOnline = topic === 'request_expired';
-      const isWithin = await isWithinCaps(services, db, {channel, to, practiceId, topic, madeOnline});
+      const isWithin = await isWithinCaps(services, db, {channel, to, practiceId: practice.id, topic, madeOnline});
       if (isWithin) await db.updateTable('lastMessages').set({counted: channel}).where('id', '=', id).execute();
       return isWithin;
     }));
@@ -128,7 +133,7 @@ export const lastMessages = (services: Services): Consumer =>
       if (!row) return;
       const content = keys.open(row, 'content');
       const {occasion, channels, deviceRefs} = content;
-      const morning = heldUntil(occasion, clock(), content.timeZone);
+      const morning = heldUntil(occasion, clock(), content.practice.timeZone);
       if (morning) throw new RetryLater(morning - clock());
 
       const outcome = await send(services, row, content, channel, delivery);

@@ -17,7 +17,7 @@ export interface Message {
   /** The appointment's start, the time to leave, or the time of the call. */
   at?: Instant;
   /** In place of the topic's sentence. */
-  preset?: (typeof SENTENCE_PRESETS)[number];
+  preset?: (typeof SENTENCE_PRESETS)[number] | 'message';
   room?: string;
   calendarFile?: (language: Language, publicUrl: string) => Promise<string>;
 }

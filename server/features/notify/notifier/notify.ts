@@ -1,12 +1,19 @@
 // Decides, in the transaction that has the news, which channel is tried. The outbox does the sending.
 import {randomUUID} from 'node:crypto';
-import {channelsFor, isUrgent, type Channel, type Occasion, type Topic} from '#common/domain/notifications/channels';
+import {
+  channelsFor,
+  isUnasked,
+  isUrgent,
+  type Channel,
+  type Occasion,
+  type Topic,
+} from '#common/domain/notifications/channels';
 import type {Events} from '#server/core/events';
 import type {Scope} from '#server/db/scope';
 import {contactOf, type Contact} from '../contacts/contacts';
 import {pushStateOf} from '../push/reach';
 import {channelsOf, textAddressesOf} from './addresses';
-import {isUnsettled, type Notification} from './tables';
+import {isUnsettled, UNSETTLED, type Notification} from './tables';
 import {withdrawNews} from './unsent';
 
 export interface Due {
@@ -78,7 +85,7 @@ export async function notify(scope: Scope, contact: Contact, topic: Topic, subje
   const {cardId = null, callRev = null, at = null} = subject;
   const row = {id: randomUUID(), contactId: contact.id, recordId, topic, cardId, callRev, at, createdAt: scope.now};
   const [channel = null] = await channelsLeft(scope, row, contact);
-  if (topic === 'confirmed' && channel === 'sms' && isConfirmedAlready(scope, contact)) return;
+  if (topic === 'confirmed' && channel === 'sms' && !isUnasked(row) && isConfirmedAlready(scope, contact)) return;
   await withdrawNews(scope, recordId, topic);
   if (!channel && topic === 'confirmed') return;
   const state = channel ? 'pending' : 'unreachable';
@@ -101,6 +108,15 @@ export async function notifyPatient(
 export async function resumeNews(scope: Scope, recordId: string): Promise<void> {
   for (const news of (await scope.rowsWhere('notifications', 'recordId', recordId)).filter(isUnsettled)) {
     await notifyPatient(scope, recordId, news.topic, news);
+  }
+}
+
+/** A backup holds what was on its way, but not the outbox that would send it. */
+export async function resumeAllNews(scope: Scope): Promise<void> {
+  const unsettled = scope.from('notifications').select('recordId').distinct().where('state', 'in', UNSETTLED);
+  for (const {recordId} of await unsettled.execute()) {
+    await scope.letOthersIn();
+    await resumeNews(scope, recordId);
   }
 }
 

@@ -29,7 +29,7 @@ async function whatToPush(
   if ('cardId' in subject) {
     const card = await currentCard(scope, subject.cardId, readers);
     // The other triggers answer what the patient has just done, or come with their turn.
-    if (card?.trigger === 'slot_tomorrow') holdAtNight(scope);
+    if (card?.trigger === 'slot_tomorrow' || card?.kind === 'changed_by_link') holdAtNight(scope);
     return card && [await devicesOfCard(scope, card), newsOfCard(scope, card)];
   }
   const message = await scope.findRow('messages', subject.messageId);

@@ -33,9 +33,10 @@ declare module '#server/db/tables' {
   }
 }
 
-inBackups('notifications', 'never');
+inBackups('notifications', 'if its record is a booking');
 
 export type Notification = Row<'notifications'>;
 
-export const isUnsettled = ({state}: Notification): boolean =>
-  state === 'pending' || state === 'held' || state === 'delayed';
+export const UNSETTLED: readonly Notification['state'][] = ['pending', 'held', 'delayed'];
+
+export const isUnsettled = ({state}: Notification): boolean => UNSETTLED.includes(state);

@@ -15,6 +15,9 @@ export async function cardWaitingForMorning(
   return card && openCard(scope, card);
 }
 
+export const isStillToTell = async (scope: Scope, recordId: string, topic: Topic): Promise<boolean> =>
+  (await scope.rowsWhere('notifications', 'recordId', recordId)).some(row => row.topic === topic && isUnsettled(row));
+
 export async function withdrawNews(scope: Scope, recordId: string, topic: Topic): Promise<void> {
   await scope.delete('notifications').where('recordId', '=', recordId).where('topic', '=', topic).execute();
 }

@@ -46,7 +46,8 @@ export function wordText(
     when: moment ? dates.format(moment) : '',
     time: moment ? wallTimeOf(moment, timeZone) : '',
   };
-  const say = topic === 'confirmed' ? words.confirmed[kind] : words.sentences[preset ?? topic];
+  const key = preset ?? topic;
+  const say = key === 'confirmed' ? words.confirmed[kind] : words.sentences[key];
   const sentence = typeof say === 'string' ? say : say(facts);
   const invitation = kind === 'booking' && topic !== 'cancelled' ? words.seeOrChange : words.details;
   const signature = [name, quoted(practice.address), phone].filter(Boolean).join('\n');

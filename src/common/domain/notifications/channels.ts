@@ -31,7 +31,7 @@ export type Topic = (typeof TOPICS)[number];
 export interface Occasion {
   topic: Topic;
   createdAt: Instant;
-  /** The start of the appointment in question. For a move, the earlier of the old and the new. */
+  /** The start of the appointment in question. For a move, the earlier of the old and the new. See `isUnasked`. */
   at: Instant | null;
 }
 
@@ -42,6 +42,10 @@ const SHORT_NOTICE = 24 * HOUR;
 const TIME_TO_GET_READY = 3 * HOUR;
 
 export const isUrgent = (topic: Topic): boolean => (URGENT_TOPICS as readonly Topic[]).includes(topic);
+
+/** An import's confirmation, which nobody is waiting for. No other is given the start, until which it can wait. */
+export const isUnasked = (occasion: Occasion): occasion is Occasion & {topic: 'confirmed'; at: Instant} =>
+  occasion.topic === 'confirmed' && occasion.at !== null;
 
 const isAboutQueue = (topic: Topic): boolean =>
   isUrgent(topic) || topic === 'place_lost' || topic === 'place_back' || topic === 'notice';
@@ -66,8 +70,8 @@ export function channelsFor(occasion: Occasion, available: readonly Channel[]): 
 export const patienceFor = (occasion: Occasion): number => (isPressing(occasion) ? 5 * SECOND : 15 * MINUTE);
 
 /** After this, sending would do more harm than good. */
-export const lastChance = ({topic, createdAt}: Occasion): Instant =>
-  createdAt + (isUrgent(topic) ? URGENT_LIFETIME : RETENTION);
+export const lastChance = (occasion: Occasion): Instant =>
+  isUnasked(occasion) ? occasion.at : occasion.createdAt + (isUrgent(occasion.topic) ? URGENT_LIFETIME : RETENTION);
 
 /** Null by day. */
 export function endOfNight(now: Instant, timeZone: string): Instant | null {
@@ -82,7 +86,7 @@ export const AWAITS_ANSWER = HOUR;
 
 /** The morning for which a message waits, or null if it may go now. */
 export function heldUntil(occasion: Occasion, now: Instant, timeZone: string): Instant | null {
-  const isAnswer = occasion.topic === 'confirmed' && now - occasion.createdAt < AWAITS_ANSWER;
+  const isAnswer = occasion.topic === 'confirmed' && !isUnasked(occasion) && now - occasion.createdAt < AWAITS_ANSWER;
   const morning = endOfNight(now, timeZone);
   if (!morning || isAboutQueue(occasion.topic) || isAnswer) return null;
   return changesPlansBefore(occasion, morning + TIME_TO_GET_READY) ? null : morning;

@@ -259,6 +259,8 @@ export const firstPage: Words<typeof english> = {
     sameTime: 'عدّلت العيادة موعدك',
     sameTimeText: 'الوقت كما هو: {{when}}.',
     movedText: 'أصبح الموعد {{when}}.',
+    changed_by_link: 'نُقل الموعد أو أُلغي برابطك من جهاز آخر',
+    byLinkText: 'كان الموعد {{when}}. إن لم تكن أنت من فعل ذلك فيرجى الاتصال بالعيادة.',
     message: 'رسالة بخصوص موعدك',
     earlier_slot: 'يتوفر موعد أقرب',
     earlierText: 'يمكنك الحضور {{when}}.',

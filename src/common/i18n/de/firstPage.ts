@@ -261,6 +261,8 @@ export const firstPage: Words<typeof english> = {
     sameTime: 'Die Praxis hat Ihren Termin geändert',
     sameTimeText: 'Die Zeit bleibt: {{when}}.',
     movedText: 'Neuer Termin: {{when}}.',
+    changed_by_link: 'Auf einem anderen Gerät mit Ihrem Link verschoben oder abgesagt',
+    byLinkText: 'Betroffen ist der Termin {{when}}. Wenn Sie das nicht waren, rufen Sie bitte die Praxis an.',
     message: 'Nachricht zu Ihrem Termin',
     earlier_slot: 'Ein früherer Termin ist frei',
     earlierText: 'Sie könnten {{when}} kommen.',

@@ -103,7 +103,7 @@ export const staffExchange: Words<typeof english> = {
     nothingToAdd: 'Diese Datei enthält nichts Neues.',
     tell: {
       question: 'Was sollen diese Patienten von uns erhalten?',
-      hint: 'Per E-Mail oder SMS, wo eine Adresse vorliegt und Ihre Praxis sie senden kann. Nicht bei Terminen an geschlossenen Tagen oder in einer Abwesenheit.',
+      hint: 'Per E-Mail oder SMS, wo eine Adresse vorliegt und Ihre Praxis sie senden kann. Nicht nachts und nicht, solange der Termin auf einen geschlossenen Tag oder in eine Abwesenheit fällt. Viele Bestätigungen werden auf mehrere Tage verteilt, die nächsten Termine zuerst.',
       nothing: 'Nichts',
       reminder: 'Die Erinnerung am Vortag',
       confirmation: 'Jetzt eine Bestätigung, später die Erinnerung',

@@ -254,6 +254,8 @@ export const firstPage = {
     sameTime: 'The practice has changed your appointment',
     sameTimeText: 'The time stays: {{when}}.',
     movedText: 'It is now {{when}}.',
+    changed_by_link: 'Moved or cancelled with your link, on another device',
+    byLinkText: 'Your appointment was {{when}}. If this was not you, please phone the practice.',
     message: 'Message about your appointment',
     earlier_slot: 'An earlier appointment is free',
     earlierText: 'You could come {{when}}.',

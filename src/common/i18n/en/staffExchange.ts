@@ -100,7 +100,7 @@ export const staffExchange = {
     nothingToAdd: 'This file has nothing to add.',
     tell: {
       question: 'What should these patients get from us?',
-      hint: 'By email or SMS, where there is an address and your practice can send them. Not for appointments on a closed day or in an absence.',
+      hint: 'By email or SMS, where there is an address and your practice can send them. Not at night, nor while the day is closed or the doctor absent. Many confirmations are spread over several days, the soonest appointments first.',
       nothing: 'Nothing',
       reminder: 'The reminder the day before',
       confirmation: 'A confirmation now, and the reminder',

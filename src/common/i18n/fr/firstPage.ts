@@ -260,6 +260,8 @@ export const firstPage: Words<typeof english> = {
     sameTime: 'Le cabinet a modifié votre rendez-vous',
     sameTimeText: 'L’heure ne change pas : {{when}}.',
     movedText: 'Nouveau rendez-vous : {{when}}.',
+    changed_by_link: 'Déplacé ou annulé avec votre lien, sur un autre appareil',
+    byLinkText: 'Votre rendez-vous était prévu {{when}}. Si ce n’était pas vous, veuillez appeler le cabinet.',
     message: 'Message au sujet de votre rendez-vous',
     earlier_slot: 'Un rendez-vous plus tôt s’est libéré',
     earlierText: 'Vous pourriez venir {{when}}.',

@@ -102,7 +102,7 @@ export const staffExchange: Words<typeof english> = {
     nothingToAdd: 'Ce fichier n’apporte rien de nouveau.',
     tell: {
       question: 'Que doivent recevoir ces patients ?',
-      hint: 'Par e-mail ou SMS, s’il y a une adresse et que votre cabinet peut en envoyer. Sauf pour les rendez-vous un jour de fermeture ou pendant une absence.',
+      hint: 'Par e-mail ou SMS, s’il y a une adresse et que votre cabinet peut en envoyer. Jamais la nuit, ni tant que le rendez-vous tombe un jour de fermeture ou pendant une absence. Si les confirmations sont nombreuses, elles partent sur plusieurs jours, les rendez-vous les plus proches d’abord.',
       nothing: 'Rien',
       reminder: 'Le rappel de la veille',
       confirmation: 'Une confirmation maintenant, puis le rappel',

@@ -260,6 +260,8 @@ export const firstPage: Words<typeof english> = {
     sameTime: 'Lo studio ha modificato il Suo appuntamento',
     sameTimeText: 'L’orario non cambia: {{when}}.',
     movedText: 'Nuovo appuntamento: {{when}}.',
+    changed_by_link: 'Spostato o annullato con il suo link, da un altro dispositivo',
+    byLinkText: 'Il suo appuntamento era previsto {{when}}. Se non l’ha fatto lei, telefoni allo studio.',
     message: 'Messaggio sul suo appuntamento',
     earlier_slot: 'Si è liberato un appuntamento prima',
     earlierText: 'Potrebbe venire {{when}}.',

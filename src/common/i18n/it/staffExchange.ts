@@ -103,7 +103,7 @@ export const staffExchange: Words<typeof english> = {
     nothingToAdd: 'Questo file non aggiunge nulla.',
     tell: {
       question: 'Che cosa devono ricevere questi pazienti?',
-      hint: 'Via e-mail o SMS, se c’è un recapito e lo studio può inviarli. Non per appuntamenti in un giorno di chiusura o durante un’assenza.',
+      hint: 'Via e-mail o SMS, se c’è un recapito e lo studio può inviarli. Non di notte, né finché l’appuntamento cade in un giorno di chiusura o durante un’assenza. Se le conferme sono molte, partono in più giorni, prima gli appuntamenti più vicini.',
       nothing: 'Nulla',
       reminder: 'Il promemoria del giorno prima',
       confirmation: 'Una conferma ora, poi il promemoria',

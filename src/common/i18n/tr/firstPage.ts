@@ -259,6 +259,8 @@ export const firstPage: Words<typeof english> = {
     sameTime: 'Muayenehane randevunuzu güncelledi',
     sameTimeText: 'Saati aynı: {{when}}.',
     movedText: 'Yeni randevu: {{when}}.',
+    changed_by_link: 'Bağlantınızla başka bir cihazdan değiştirildi veya iptal edildi',
+    byLinkText: 'İlgili randevu: {{when}}. Bunu siz yapmadıysanız lütfen muayenehaneyi arayın.',
     message: 'Randevunuzla ilgili mesaj',
     earlier_slot: 'Daha erken bir randevu boşaldı',
     earlierText: 'Boş saat: {{when}}.',

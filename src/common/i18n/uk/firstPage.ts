@@ -264,6 +264,8 @@ export const firstPage: Words<typeof english> = {
     sameTime: 'Практика змінила ваш запис',
     sameTimeText: 'Час той самий: {{when}}.',
     movedText: 'Новий час: {{when}}.',
+    changed_by_link: 'Перенесено або скасовано за вашим посиланням з іншого пристрою',
+    byLinkText: 'Прийом було призначено: {{when}}. Якщо це були не ви, зателефонуйте до практики.',
     message: 'Повідомлення щодо вашого запису',
     earlier_slot: 'Звільнився раніший час',
     earlierText: 'Можна прийти {{when}}.',

@@ -36,6 +36,7 @@ const LOOKS: Record<CardKind, Pick<MessageCardProps, 'icon' | 'tone'>> = {
   expired: {icon: 'clock', tone: 'warning'},
   cancelled: {icon: 'x-circle', tone: 'error'},
   moved: {icon: 'calendar', tone: 'warning'},
+  changed_by_link: {icon: 'calendar', tone: 'warning'},
   earlier_slot: {icon: 'calendar', tone: 'success'},
   message: {icon: 'message-circle', tone: 'info'},
   broadcast: {icon: 'volume-2', tone: 'warning'},
@@ -49,13 +50,14 @@ const LOOKS: Record<CardKind, Pick<MessageCardProps, 'icon' | 'tone'>> = {
 
 /** Every visit brings one, and it says nothing new. */
 const REMINDERS: readonly CardKind[] = ['insurance_card', 'insurance_card_and_referral'];
-const BESIDE_APPOINTMENTS: readonly CardKind[] = ['all_removed', 'message', ...REMINDERS];
+const BESIDE_APPOINTMENTS: readonly CardKind[] = ['all_removed', 'changed_by_link', 'message', ...REMINDERS];
 
 const DATED_TEXTS: Partial<Record<CardKind, PatientKey>> = {
   insurance_card: 'cards.forAppointment',
   insurance_card_and_referral: 'cards.forAppointment',
   cancelled: 'cards.cancelledText',
   moved: 'cards.movedText',
+  changed_by_link: 'cards.byLinkText',
   earlier_slot: 'cards.earlierText',
 };
 
