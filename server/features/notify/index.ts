@@ -25,7 +25,7 @@ export type {MessageReader} from './notifier/message';
 export {notifyPatient, resumeNews} from './notifier/notify';
 export {gatewayKey} from './notifier/gatewayCalls';
 export {leaveLastMessage} from './notifier/lastMessages';
-export {reachOf, reachOfTickets, type ReachOfTicket} from './notifier/reach';
+export {reachOf, reachOfTicket, reachOfTickets, type ReachOfTicket} from './notifier/reach';
 export {cardWaitingForMorning, isStillToTell, withdrawNews} from './notifier/unsent';
 export {checkPush} from './push/check';
 export {aboutTurn, screenPath, type News} from './push/news';

@@ -38,7 +38,7 @@ export async function sendOnce(
 ): Promise<void> {
   const id = [workflowId, occasion.ticketId, occasion.calledAt].join('/');
   if (await scope.findRow('ticketRuns', id)) return;
-  await scope.insert('ticketRuns', {id, ...occasion, ...(await send())}).execute();
+  await scope.insertRow('ticketRuns', {id, ...occasion, ...(await send())});
 }
 
 /** For one call, or without `calledAt` all that the ticket's rules sent. */

@@ -3,6 +3,7 @@ import {endOf, type Timed} from '#common/domain/booking/booking';
 import {overlaps} from '#common/domain/booking/fitting';
 import {DAY, MINUTE} from '#common/domain/time';
 import type {Scope} from '#server/db/scope';
+import {placeholders, run} from '#server/db/statements';
 import type {BookingRow, SlotRow} from './tables';
 import {withStates} from './ticketLink';
 
@@ -50,7 +51,7 @@ async function setState(scope: Scope, slots: readonly SlotRow[], state: SlotRow[
   if (slots.length === 0) return;
   const ids = slots.map(({id}) => id);
   scope.touch('slots');
-  await scope.shared.updateTable('slots').set({state}).where('id', 'in', ids).execute();
+  await run(scope.shared, `update "slots" set "state" = ? where "id" in ${placeholders(ids.length)}`, [state, ...ids]);
 }
 
 export const markBooked = (scope: Scope, slots: readonly SlotRow[]): Promise<void> =>

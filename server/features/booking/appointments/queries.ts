@@ -31,7 +31,7 @@ export const findSlot = async (scope: Scope, id: string): Promise<SlotRow> => fo
 
 /** Undefined once the booking is erased. One that staff cancelled is still here for a while: look at `state`. */
 export const findBooking = async (scope: Scope, id: string): Promise<BookingRow | undefined> =>
-  (await withStates(scope, await scope.from('bookings').selectAll().where('id', '=', id).execute()))[0];
+  (await withStates(scope, await scope.rowsWhere('bookings', 'id', id)))[0];
 
 /** Another device's booking does not exist for a patient. */
 export async function reachable(scope: Scope, caller: Booker, booking: BookingRow | undefined): Promise<BookingRow> {

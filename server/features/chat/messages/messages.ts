@@ -7,6 +7,7 @@ import type {ReplyPreset} from '#common/domain/notices/presets';
 import {iso} from '#common/domain/time';
 import {found, Refusal} from '#server/core/refusal';
 import type {Scope} from '#server/db/scope';
+import {run} from '#server/db/statements';
 import type {Row} from '#server/db/tables';
 import {refusalWithPhone} from '#server/features/identity';
 import {chatExpiry} from './tables';
@@ -40,10 +41,12 @@ export function requireChat(scope: Scope): void {
   if (!scope.practice.chatEnabled) throw new Refusal(chatProblems.chat_off);
 }
 
-export async function openThread(scope: Scope, {deviceRef, language}: Correspondent): Promise<ThreadRow> {
+export async function openThread(scope: Scope, patient: Correspondent): Promise<ThreadRow> {
   requireChat(scope);
-  const existing = await threadOfDevice(scope, deviceRef);
-  if (existing) return existing;
+  return (await threadOfDevice(scope, patient.deviceRef)) ?? addThread(scope, patient);
+}
+
+async function addThread(scope: Scope, {deviceRef, language}: Correspondent): Promise<ThreadRow> {
   const thread = {
     id: randomUUID(),
     practiceId: scope.practice.id,
@@ -116,15 +119,9 @@ async function isFull(scope: Scope, thread: ThreadRow): Promise<boolean> {
 
 /** For a patient's first message. The practice can still write to anybody, and be answered. */
 async function refuseAnotherThread(scope: Scope): Promise<void> {
-  const begun = scope.from('threads').select('id').where('automatic', '=', false);
-  if (
-    await begun
-      .limit(1)
-      .offset(LIMITS.threads - 1)
-      .executeTakeFirst()
-  ) {
-    throw refusalWithPhone(scope, chatProblems.thread_full);
-  }
+  const text = `select count(*) as "count" from "threads" where "practiceId" = ? and "expiresAt" + 0 > ? and not "automatic"`;
+  const [begun] = await run<{count: number}>(scope.shared, text, [scope.practice.id, scope.now]);
+  if (begun && begun.count >= LIMITS.threads) throw refusalWithPhone(scope, chatProblems.thread_full);
 }
 
 export async function sendToPractice(
@@ -132,9 +129,11 @@ export async function sendToPractice(
   patient: Correspondent,
   message: Pick<NewMessage, 'body' | 'patientName' | 'clientId'>,
 ): Promise<Message> {
-  if (!(await threadOfDevice(scope, patient.deviceRef))) await refuseAnotherThread(scope);
-  const thread = await openThread(scope, patient);
-  if (await isFull(scope, thread)) throw refusalWithPhone(scope, chatProblems.thread_full);
+  requireChat(scope);
+  const existing = await threadOfDevice(scope, patient.deviceRef);
+  if (!existing) await refuseAnotherThread(scope);
+  else if (await isFull(scope, existing)) throw refusalWithPhone(scope, chatProblems.thread_full);
+  const thread = existing ?? (await addThread(scope, patient));
   return append(scope, {...thread, language: patient.language}, {...message, sender: 'patient'});
 }
 

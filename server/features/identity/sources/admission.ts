@@ -19,13 +19,16 @@ type Kind = 'ticket' | 'booking' | 'message' | 'request' | 'upload';
 const sourceOfSending = ({scope, address}: Sending): string | undefined =>
   sourceOf(scope.transaction.serverKeys, scope.practice.id, address);
 
+/** Most sources have sent nothing yet, and one look is much cheaper than counting each measure. */
+const isNewSource = async (scope: Scope, sourceRef: string): Promise<boolean> =>
+  (await scope.rowsWhere('origins', 'sourceRef', sourceRef)).length === 0;
+
 /** Nobody can come between this count and the write, in any process: a write holds its practice's lock. */
 export async function refuseBeyondShare(scope: Scope, sourceRef: string, adding: Partial<Share>): Promise<void> {
   const isOwn = await isOwnNetwork(scope, sourceRef);
   if (!isOwn) await refuseBlocked(scope, sourceRef);
   const share = isOwn ? WAITING_ROOM_SHARE : SHARE;
-  // Most sources have sent nothing yet, and one look is much cheaper than counting each measure.
-  const isNew = (await scope.rowsWhere('origins', 'sourceRef', sourceRef)).length === 0;
+  const isNew = await isNewSource(scope, sourceRef);
   for (const [measure, added] of Object.entries(adding) as [keyof Share, number][]) {
     if (added > 0 && (isNew ? 0 : await HELD[measure](scope, sourceRef)) + added > share[measure]) {
       throw refusalWithPhone(scope, ticketProblems.address_limit);
@@ -63,6 +66,7 @@ export async function admit<Made extends {id: string}>(
 /** Whether this device's chat already counts against the source. */
 export async function hasChatFrom(sending: Sending): Promise<boolean> {
   const sourceRef = sourceOfSending(sending);
-  const sent = sourceRef ? await sentFrom(sending.scope, sourceRef, 'messages') : [];
+  if (!sourceRef || (await isNewSource(sending.scope, sourceRef))) return false;
+  const sent = await sentFrom(sending.scope, sourceRef, 'messages');
   return sent.some(message => message.deviceRef === sending.deviceRef);
 }

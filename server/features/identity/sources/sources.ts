@@ -7,8 +7,8 @@ import {perServer} from '#server/core/perServer';
 import type {Services} from '#server/core/services';
 import {inBackups, keptFor} from '#server/db/retention';
 import type {Scope} from '#server/db/scope';
+import {run} from '#server/db/statements';
 import type {Db} from '#server/db/tables';
-import {unexpired} from '#server/db/unexpired';
 
 declare module '#server/db/tables' {
   interface Tables {
@@ -43,8 +43,10 @@ export const originOf = async (scope: Scope, recordId: string): Promise<string |
   (await scope.findRow('origins', recordId))?.sourceRef;
 
 async function isStaffSource(db: Db, now: Instant, sourceRef: string): Promise<boolean> {
-  const row = db.selectFrom('staffSources').select('id').where('id', '=', sourceRef);
-  return (await row.where(unexpired(now)).executeTakeFirst()) !== undefined;
+  const [row] = await run<{expiresAt: Instant}>(db, 'select "expiresAt" from "staffSources" where "id" = ?', [
+    sourceRef,
+  ]);
+  return row !== undefined && row.expiresAt > now;
 }
 
 export const isOwnNetwork = (scope: Scope, sourceRef: string): Promise<boolean> =>

@@ -36,7 +36,7 @@ export interface Contact {
   ownDeviceRef: string | null;
   /** The record's own device first, then those that opened its link. */
   deviceRefs: string[];
-  token: string;
+  token: ContactRow['token'];
   wrongDates: Day[];
   expiresAt: Instant;
 }
@@ -88,17 +88,17 @@ export async function contactOf(scope: Scope, recordId: string): Promise<Contact
     stopped: row.stopped,
     ownDeviceRef: facts.deviceRef,
     deviceRefs: [...new Set([facts, ...linked].flatMap(({deviceRef}) => deviceRef ?? []))],
-    token: scope.open(row, 'token'),
+    token: row.token,
     wrongDates: scope.open(row, 'wrongDates') ?? [],
     expiresAt: facts.expiresAt,
   };
 }
 
-export const linkOf = ({practice}: Scope, publicUrl: string, {token}: Pick<Contact, 'token'>): string =>
-  personalLink(publicUrl, practice.code, token);
+export const linkOf = (scope: Scope, publicUrl: string, contact: Pick<Contact, 'id' | 'token'>): string =>
+  personalLink(publicUrl, scope.practice.code, scope.open(contact, 'token'));
 
 export async function linkToRecord(scope: Scope, publicUrl: string, recordId: string): Promise<string> {
-  return linkOf(scope, publicUrl, {token: scope.open(found(await contactRowOf(scope, recordId)), 'token')});
+  return linkOf(scope, publicUrl, found(await contactRowOf(scope, recordId)));
 }
 
 export async function contactOfToken(scope: Scope, token: string): Promise<Contact | undefined> {

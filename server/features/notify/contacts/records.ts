@@ -13,20 +13,25 @@ export interface RecordFacts {
   expiresAt: Instant;
 }
 
+const factsOf = (
+  {deviceRef, language, expiresAt}: Omit<RecordFacts, 'phone' | 'birthDate'>,
+  {phone, birthDate}: Pick<RecordFacts, 'phone' | 'birthDate'>,
+): RecordFacts => ({deviceRef, language, expiresAt, phone, birthDate});
+
 /** Undefined once the record has expired, and with a request its answer too. */
 export const FACTS_OF: Record<RecordKind, (scope: Scope, id: string) => Promise<RecordFacts | undefined>> = {
   async ticket(scope, id) {
     const row = (await scope.allRows('tickets')).find(ticket => ticket.id === id);
-    return row && {...row, ...scope.open(row, 'details')};
+    return row && factsOf(row, scope.open(row, 'details'));
   },
   async booking(scope, id) {
     const row = await scope.findRow('bookings', id);
-    return row && {...row, phone: scope.open(row, 'phone'), birthDate: scope.open(row, 'birthDate')};
+    return row && factsOf(row, {phone: scope.open(row, 'phone'), birthDate: scope.open(row, 'birthDate')});
   },
   async request(scope, id) {
     const request = scope.from('requests').select(['id', 'deviceRef', 'language', 'content', 'expiresAt']);
     const row = await request.where('id', '=', id).executeTakeFirst();
-    if (row) return {...row, ...scope.open(row, 'content')};
+    if (row) return factsOf(row, scope.open(row, 'content'));
     const card = await answerCardOf(scope, id);
     return card && {...card, language: null, phone: null, birthDate: card.birthDate ?? null};
   },

@@ -1,11 +1,12 @@
 // What the desk is told about whether a patient knows.
 import type {Reach} from '#common/contract/reach';
 import type {Channel, TextChannel, Topic} from '#common/domain/notifications/channels';
-import {ACTIVE_STATES} from '#common/domain/queue/states';
+import {ACTIVE_STATES, isActive} from '#common/domain/queue/states';
 import {iso} from '#common/domain/time';
 import {cached} from '#server/db/cached';
 import type {Scope} from '#server/db/scope';
 import {run} from '#server/db/statements';
+import type {Row} from '#server/db/tables';
 import {contactOf} from '../contacts/contacts';
 import type {ContactRow} from '../contacts/tables';
 import {devicesWithPush, pushStateOf} from '../push/reach';
@@ -71,6 +72,30 @@ async function latestOfActiveTickets(scope: Scope): Promise<Map<string, Notifica
   return new Map(notifications.sort(oldestFirst).map(row => [row.recordId, row]));
 }
 
+type Ways = Parameters<typeof textAddressesOf>[1] & {hasPush: boolean};
+
+function ticketReach(rules: Parameters<typeof textAddressesOf>[0], ways: Ways, latest?: Notification): TicketReach {
+  const {hasPush, stopped} = ways;
+  const addresses = textAddressesOf(rules, ways);
+  const textChannel = addresses.sms ? 'sms' : addresses.mail ? 'mail' : null;
+  return {hasPush, textChannel, told: reachFrom(latest, hasPush ? 'push' : textChannel, stopped)};
+}
+
+/** Its row of `reachOfTickets`, without reading the whole board's. */
+export async function reachOfTicket(scope: Scope, ticket: Row<'tickets'>): Promise<ReachOfTicket> {
+  const {
+    id: contactId = ticket.id,
+    email = null,
+    stopped = false,
+  } = (await contactsOfTickets(scope)).get(ticket.id) ?? {};
+  const linked = (await scope.allRows('linkedDevices')).filter(row => row.contactId === contactId);
+  const deviceRefs = [ticket, ...linked].flatMap(({deviceRef}) => deviceRef ?? []);
+  const hasPush = (await pushStateOf(scope, deviceRefs)) === 'on';
+  const all = isActive(ticket) ? await scope.rowsWhere('notifications', 'recordId', ticket.id) : [];
+  const latest = all.sort(oldestFirst).at(-1);
+  return (_, phone) => ticketReach(scope, {hasPush, phone, email, stopped}, latest);
+}
+
 /** As `reachOf`, for a whole board at once. */
 export async function reachOfTickets(scope: Scope): Promise<ReachOfTicket> {
   const withPush = await devicesWithPush(scope);
@@ -83,8 +108,6 @@ export async function reachOfTickets(scope: Scope): Promise<ReachOfTicket> {
   return ({id, deviceRef}, phone) => {
     const {id: contactId = id, email = null, stopped = false} = contacts.get(id) ?? {};
     const hasPush = withPush.has(deviceRef ?? '') || pushedByLink.has(contactId);
-    const addresses = textAddressesOf({config, practice}, {phone, email, stopped});
-    const textChannel = addresses.sms ? 'sms' : addresses.mail ? 'mail' : null;
-    return {hasPush, textChannel, told: reachFrom(latest.get(id), hasPush ? 'push' : textChannel, stopped)};
+    return ticketReach({config, practice}, {hasPush, phone, email, stopped}, latest.get(id));
   };
 }

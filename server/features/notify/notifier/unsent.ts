@@ -19,5 +19,6 @@ export const isStillToTell = async (scope: Scope, recordId: string, topic: Topic
   (await scope.rowsWhere('notifications', 'recordId', recordId)).some(row => row.topic === topic && isUnsettled(row));
 
 export async function withdrawNews(scope: Scope, recordId: string, topic: Topic): Promise<void> {
-  await scope.delete('notifications').where('recordId', '=', recordId).where('topic', '=', topic).execute();
+  for (const news of await scope.rowsWhere('notifications', 'recordId', recordId))
+    if (news.topic === topic) await scope.delete('notifications').where('id', '=', news.id).execute();
 }

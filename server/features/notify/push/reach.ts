@@ -1,5 +1,6 @@
 import {isNotFound} from '#server/core/refusal';
 import type {Scope} from '#server/db/scope';
+import {placeholders, run} from '#server/db/statements';
 import type {Transaction} from '#server/db/store';
 import {unexpired} from '#server/db/unexpired';
 
@@ -15,8 +16,8 @@ export async function devicesWithPush(scope: Scope): Promise<ReadonlySet<string>
 export async function pushStateOf(scope: Scope, deviceRefs: readonly string[]): Promise<'on' | 'refused' | 'none'> {
   if (deviceRefs.length === 0) return 'none';
   scope.noteRead('pushAddresses');
-  const addresses = scope.shared.selectFrom('pushAddresses').select('refused');
-  const rows = await addresses.where('deviceRef', 'in', deviceRefs).execute();
+  const text = `select "refused" from "pushAddresses" where "deviceRef" in ${placeholders(deviceRefs.length)}`;
+  const rows = await run<{refused: boolean}>(scope.shared, text, [...deviceRefs]);
   if (rows.length === 0) return 'none';
   return rows.every(row => row.refused) ? 'refused' : 'on';
 }

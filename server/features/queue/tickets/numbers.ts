@@ -1,5 +1,6 @@
 import {randomUUID} from 'node:crypto';
 import type {Instant} from '#common/domain/time';
+import {cached} from '#server/db/cached';
 import type {NewRow} from '#server/db/practiceQueries';
 import type {Scope} from '#server/db/scope';
 import type {TicketRow} from '../today/rows';
@@ -18,8 +19,10 @@ export async function retireNumbers(scope: Scope, tickets: readonly TicketRow[])
   for (const row of retiredNumbersOf(tickets)) await scope.insertRow('retiredNumbers', row);
 }
 
+const retiredToday = cached(scope => scope.from('retiredNumbers').select(['number', 'expiresAt']).execute());
+
 export async function nextNumber(scope: Scope, letter: string, today: readonly TicketRow[]): Promise<string> {
-  const retired = await scope.from('retiredNumbers').select('number').execute();
+  const retired = await retiredToday(scope);
   const taken = [...today, ...retired]
     .filter(({number}) => number.startsWith(letter))
     .map(({number}) => Number(number.slice(1)));

@@ -7,6 +7,7 @@ import {waitMinutes} from '#common/domain/queue/estimate';
 import {isActive, isWaiting, UNANSWERED_CALL_MINUTES} from '#common/domain/queue/states';
 import {iso, isoOrNull, MINUTE, type Instant} from '#common/domain/time';
 import type {Scope} from '#server/db/scope';
+import {reachOfTicket} from '#server/features/notify';
 import {alertStepOf, isDelayed} from '../today/advice';
 import {awaitsRing, awaitsRingAboutDelay} from '../today/callers';
 import {pauseEnd} from '../today/queues';
@@ -144,8 +145,10 @@ export const staffTicket = (today: TodayAtDesk, scope: Scope, row: TicketRow): S
 export const patientView = async (scope: Scope, id: string): Promise<Ticket> =>
   patientTicket(await loadToday(scope), scope, await findTicket(scope, id));
 
-export const staffView = async (scope: Scope, id: string): Promise<StaffTicket> =>
-  staffTicket(await loadTodayAtDesk(scope), scope, await findTicket(scope, id));
+export async function staffView(scope: Scope, id: string): Promise<StaffTicket> {
+  const row = await findTicket(scope, id);
+  return staffTicket({reachOf: await reachOfTicket(scope, row), ...(await loadToday(scope))}, scope, row);
+}
 
 export async function boardView(scope: Scope): Promise<Board> {
   await forecastLongQueues(scope);

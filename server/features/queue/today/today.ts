@@ -34,10 +34,10 @@ export interface TodayAtDesk extends Today {
 }
 
 /** For the hours from `day` on. */
-export async function calendarFrom(scope: Scope, day: Day): Promise<Calendar> {
+export const calendarFrom = cached(async (scope, day: Day): Promise<Calendar> => {
   const {timeZone} = scope.practice;
   return {timeZone, closedDays: await closedDaysOf(scope.practice, day, addDays(day, LOOK_AHEAD_DAYS + 1))};
-}
+});
 
 async function computeToday(scope: Scope): Promise<Today> {
   const {now, practice} = scope;
@@ -66,7 +66,7 @@ async function computeToday(scope: Scope): Promise<Today> {
       new QueueToday(queue, tickets, {
         now,
         day,
-        calendar: {...calendar, absent: await absentSpans(scope, queue.id)},
+        calendar: {absent: await absentSpans(scope, queue.id), ...calendar},
         staffActedAt,
         returning: () => returningTo(queues, queue.id),
         visits: visits.filter(({queueId}) => queueId === queue.id),
