@@ -8,6 +8,8 @@ import {backupRuleOf, type BackupRule} from '#server/db/retention';
 import '#server/features';
 
 const ROWS_AT_ONCE = 500;
+/** Requests wait while a page is read, converted and, later, checked. */
+const CHARACTERS_AT_ONCE = 100_000;
 /** A record made just after the backup began, or by a server whose clock is ahead, ends a little over 24 hours on. */
 const LEEWAY = 5 * MINUTE;
 
@@ -29,6 +31,13 @@ function converted(rows: StoredRow[], types: Record<string, string>, by: Convert
     value === null ? null : (by[types[column] ?? '']?.(value) ?? value),
   ];
   return rows.map(row => Object.fromEntries(Object.entries(row).map(convert)));
+}
+
+/** Rows differ a thousandfold in size, so each table begins with few, and goes by what its last page held. */
+function nextPageSize(lastSize: number, rows: StoredRow[]): number {
+  let characters = 1;
+  for (const row of rows) for (const value of Object.values(row)) characters += String(value).length;
+  return Math.min(ROWS_AT_ONCE, 2 * lastSize, Math.ceil((lastSize * CHARACTERS_AT_ONCE) / characters));
 }
 
 /**
@@ -59,15 +68,13 @@ export async function* lastingRows(
       const owned = column ? [eb.exists(bookings.select('id').whereRef('bookings.id', '=', `${table}.${column}`))] : [];
       return eb[rule === 'also if it refers to a booking' ? 'or' : 'and']([...outlives, ...owned]);
     });
-    // Pictures are large, so they go a few at a time.
-    const atOnce = Object.values(types).includes('bytea') ? 10 : ROWS_AT_ONCE;
     if (!('id' in types)) {
       const rows = await lasting.execute();
       if (rows.length > 0) yield {table, rows: converted(rows, types, TO_FILE)};
       continue;
     }
     // By ranges of ids: in search of the next rows that last, one statement might go through a whole table.
-    for (let after: unknown = ''; ; await letRequestsIn()) {
+    for (let after: unknown = '', atOnce = 4; ; await letRequestsIn()) {
       const ids = anyTable(db)
         .selectFrom(table as string)
         .select('id')
@@ -81,9 +88,11 @@ export async function* lastingRows(
       let rows = await (last ? range.where('id', '<=', last.id) : range).execute();
       if (table === 'bookings') for (const {deviceRef} of rows) devicesWithBookings.add(deviceRef);
       if (rule === 'while its device has a booking') rows = rows.filter(row => devicesWithBookings.has(row.deviceRef));
-      if (rows.length > 0) yield {table, rows: converted(rows, types, TO_FILE)};
+      const page = converted(rows, types, TO_FILE);
+      if (page.length > 0) yield {table, rows: page};
       if (!last) break;
       after = last.id;
+      atOnce = nextPageSize(atOnce, page);
     }
   }
 }

@@ -54,8 +54,11 @@ export interface Engine {
   /** Inside a write: tells the other processes, once it commits. */
   notify(db: Db, change: Change): Promise<void>;
   listen(onChange: (change: Change) => void, onMissed: () => void): Promise<void>;
-  /** Moves the log into the main file now. SQLite does so by itself only in steps large enough to hold requests up. */
-  flush(): Promise<void>;
+  /**
+   * Moves the log into the main file now. SQLite does so by itself only in steps large enough to hold requests up.
+   * False while a backup or a long read keeps much of it from being moved.
+   */
+  flush(): Promise<boolean>;
   /** Removes what deleted rows left behind in the files. */
   scrub(): Promise<void>;
   /** Throws if a write would fail. It changes nothing. */

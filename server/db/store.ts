@@ -30,7 +30,7 @@ export interface Transaction {
 }
 
 /** In milliseconds. A usual list is over within its first batch. */
-const LONGEST_BATCH = {first: 20, later: 8};
+const LONGEST_BATCH = {first: 12, later: 8};
 
 type Work<T> = (transaction: Transaction) => Promise<T>;
 /** Gives a write its connection, and commits it. */

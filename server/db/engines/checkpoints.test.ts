@@ -22,3 +22,16 @@ test('a log that grew behind a long read is moved by a thread, and not by the ne
   checkpoints.truncate();
   expect(statSync(`${name}-wal`).size).toBe(0);
 });
+
+test('a large log is emptied a piece at a time, and the rows stay', () => {
+  const name = join(scratchFolder(), 'test.sqlite');
+  const file = new Sqlite(name).exec('pragma journal_mode = wal; create table rows (bytes)');
+  onTestFinished(() => void file.close());
+  file.exec('insert into rows values (zeroblob(40000000))');
+  const checkpoints = new Checkpoints(file);
+  const megabytes: number[] = [];
+  for (let hasMore = true; hasMore; megabytes.push(Math.floor(statSync(`${name}-wal`).size / 1e6)))
+    hasMore = checkpoints.truncate();
+  expect(megabytes).toEqual([24, 8, 0]);
+  expect(file.prepare('select length(bytes) from rows').pluck().get()).toBe(40_000_000);
+});

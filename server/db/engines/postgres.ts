@@ -79,7 +79,7 @@ export async function openPostgres(connectionString: string, log: Log, use: Use)
     probe: async () => void (await db.deleteFrom('serverSettings').where('name', '=', '').execute()),
     // PostgreSQL tells of damage when a row is read, as a backup does.
     check: async () => {},
-    flush: async () => {},
+    flush: async () => true,
     scrub: async () => {},
     async close() {
       await stopListening?.();

@@ -283,10 +283,13 @@ export function openSqlite(dataDir: string, use: Use): Engine {
     lock: async () => {},
     notify: async () => {},
     listen: async () => {},
-    flush: () => alone(async () => checkpoints.flush()),
+    async flush() {
+      await alone(async () => checkpoints.flush());
+      return !checkpoints.isBehind;
+    },
     async scrub() {
       await longWrites?.tidy();
-      await alone(async () => checkpoints.truncate());
+      while (await alone(async () => checkpoints.truncate())) await sleep(LOOK_AGAIN);
     },
     async close() {
       await longWrites?.close();

@@ -34,6 +34,7 @@ export async function dueBookingUpdates(scope: Scope): Promise<Update[]> {
   for (const booking of await bookingsDue(scope, queueDayOf(scope.now, scope.practice.timeZone))) {
     const forecast = booking.travelMinutes !== null && (await forecastOfBooking(scope, booking));
     if (!forecast) continue;
+    await scope.letOthersIn();
     const told = toldAfter(booking, forecast, scope.now);
     if (told.alertedAt !== booking.alertedAt || told.excusedUntil !== booking.excusedUntil)
       updates.push({booking, told, departAt: forecast.departAt});

@@ -8,6 +8,7 @@ import {readTicketCard} from './ticketCards';
 export async function cardsToPushAgain(scope: Scope): Promise<OpenCard[]> {
   const cards = [];
   for (const pushed of await cardsOfKind(scope, 'leave_later')) {
+    await scope.letOthersIn();
     const card = await readTicketCard(scope, pushed);
     if (!card) continue;
     // One without a time promised to tell when to leave, which ends once nobody is being called.

@@ -30,11 +30,16 @@ function asItHappened(ticket: TicketRow): TicketRow {
   return {...ticket, state: ticket.presence === 'here' ? 'in_room' : 'called', doneAt: null};
 }
 
+type Which = (ticket: TicketRow) => boolean;
+
 /** The days that still exist only as tickets, the earliest first. */
-export async function openDays(scope: Scope, isMeant: (ticket: TicketRow) => boolean = () => true): Promise<OpenDay[]> {
+export async function openDays(scope: Scope, isMeant?: Which): Promise<OpenDay[]> {
   // Forked, since rows that have expired would mark the result as out of date.
   const expired = await scope.fork().fetchInTurns('tickets', scope.expired('tickets'), some => some.selectAll());
-  const rows = [...expired, ...(await storedTickets(scope))];
+  return openDaysAmong(scope, [...expired, ...(await storedTickets(scope))], isMeant);
+}
+
+async function openDaysAmong(scope: Scope, rows: TicketRow[], isMeant: Which = () => true): Promise<OpenDay[]> {
   const days = [...new Set(rows.map(({day}) => day))].sort();
   if (days.length === 0) return [];
   const kept = await scope.from('queueDays').select(['queueId', 'day']).where('day', 'in', days).execute();
@@ -73,10 +78,17 @@ async function keep(scope: Scope, {queue, day, tickets}: OpenDay): Promise<void>
   });
 }
 
-export async function keepFinishedDays(scope: Scope): Promise<void> {
-  for (const open of await openDays(scope)) {
-    if (queueDaySpan(open.day, scope.practice.timeZone).until <= scope.now) await keep(scope, open);
-  }
+const isFinished = ({practice, now}: Scope, {day}: OpenDay): boolean =>
+  queueDaySpan(day, practice.timeZone).until <= now;
+
+async function keepFinishedDays(scope: Scope): Promise<void> {
+  for (const open of await openDays(scope)) if (isFinished(scope, open)) await keep(scope, open);
+}
+
+/** The sweep takes a few tickets at a time, whose days are nearly always stored by then. */
+export async function keepDaysOfExpiring(scope: Scope, ids: readonly string[]): Promise<void> {
+  const open = await openDaysAmong(scope, await scope.expiredAmong('tickets', ids).selectAll().execute());
+  if (open.some(day => isFinished(scope, day))) await keepFinishedDays(scope);
 }
 
 /** Its tickets are about to go with it, today's too. */

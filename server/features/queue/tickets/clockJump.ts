@@ -8,9 +8,12 @@ import {editDay} from './dayEdit';
 import {nextNumber, retireNumbers} from './numbers';
 
 /** Tickets that are swept this late may be today's under a wrong clock, and their slips in somebody's hand. */
-export async function retireLongExpired(scope: Scope): Promise<void> {
-  const expired = scope.expired('tickets').where('expiresAt', '<', scope.now - DAY);
-  await retireNumbers(scope, await scope.fetchInTurns('tickets', expired, some => some.selectAll()));
+export async function retireLongExpired(scope: Scope, ids: readonly string[]): Promise<void> {
+  const expired = await scope.expiredAmong('tickets', ids).selectAll().execute();
+  await retireNumbers(
+    scope,
+    expired.filter(({expiresAt}) => expiresAt < scope.now - DAY),
+  );
 }
 
 /** Whoever joined under a clock that was ahead comes onto today's board, behind those who had joined before. */

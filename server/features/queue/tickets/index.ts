@@ -89,7 +89,7 @@ export const tickets: Feature = {
   listeners: {
     ...ticketMessageListeners,
     clock_corrected: bringToToday,
-    expiring: async (scope, {table}) => table === 'tickets' && retireLongExpired(scope),
+    expiring: async (scope, {table, ids}) => table === 'tickets' && retireLongExpired(scope, ids),
     booking_corrected: correctTicketOfBooking,
     booking_handed_over: keepWaiting,
     check_in_withdrawn: eraseTicketOfBooking,

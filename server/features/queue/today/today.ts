@@ -99,11 +99,12 @@ export const loadTodayAtDesk = cached(async (scope): Promise<TodayAtDesk> => ({
 /** The forecast of a longer queue takes milliseconds. */
 const LONG_QUEUE = 50;
 
-/** Before a view of all queues: works out the long ones with a pause after each. */
+/** Before a view of all queues: works out the long ones with a pause before and after each. */
 export async function forecastLongQueues(scope: Scope): Promise<void> {
   for (const queue of (await loadToday(scope)).queues) {
-    if (queue.waiting.length < LONG_QUEUE || !queue.forecast) continue;
+    if (queue.waiting.length < LONG_QUEUE) continue;
     await scope.letOthersIn();
+    if (queue.forecast) await scope.letOthersIn();
   }
 }
 
