@@ -82,12 +82,12 @@ function ticketReach(rules: Parameters<typeof textAddressesOf>[0], ways: Ways, l
 }
 
 /** Its row of `reachOfTickets`, without reading the whole board's. */
-export async function reachOfTicket(scope: Scope, ticket: Row<'tickets'>): Promise<ReachOfTicket> {
-  const {
-    id: contactId = ticket.id,
-    email = null,
-    stopped = false,
-  } = (await contactsOfTickets(scope)).get(ticket.id) ?? {};
+export async function reachOfTicket(
+  scope: Scope,
+  ticket: Pick<Row<'tickets'>, 'id' | 'deviceRef' | 'state'>,
+): Promise<ReachOfTicket> {
+  const contact = (await contactsOfTickets(scope)).get(ticket.id);
+  const {id: contactId = ticket.id, email = null, stopped = false} = contact ?? {};
   const linked = (await scope.allRows('linkedDevices')).filter(row => row.contactId === contactId);
   const deviceRefs = [ticket, ...linked].flatMap(({deviceRef}) => deviceRef ?? []);
   const hasPush = (await pushStateOf(scope, deviceRefs)) === 'on';
