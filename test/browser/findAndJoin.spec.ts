@@ -97,6 +97,10 @@ test('joining by keyboard: errors stand beside their fields, and nothing typed i
   await expect(name).toHaveAccessibleDescription(/Enter your name/);
 
   await page.keyboard.type('Mia & Ben <Kind>');
+  for (const reason of await page.getByRole('checkbox').all()) {
+    await page.keyboard.press('Tab');
+    await expect(reason).toBeFocused();
+  }
   await page.keyboard.press('Tab');
   await page.keyboard.type('181');
   await page.keyboard.press('Tab');

@@ -21,10 +21,12 @@ test.each([
   ['cancelled', '02-02T03:00+01:00', '02-02T14:00+01:00', '02-02T07:00+01:00'],
   ['cancelled', '03-27T23:00+01:00', '04-05T09:00+02:00', '03-28T07:00+02:00'],
   ['cancelled', '02-01T22:00+01:00', '02-02T08:00+01:00', null],
-  ['confirmed', '02-01T23:00+01:00', '02-05T09:00+01:00', null],
+  ['confirmed', '02-01T23:00+01:00', null, null],
+  // Only an import's confirmation is given the start.
+  ['confirmed', '02-01T23:00+01:00', '02-05T09:00+01:00', '02-02T07:00+01:00'],
   ['request_answered', '02-01T20:59+01:00', '02-01T20:59+01:00', null],
 ] as const)('%s at %s, about %s, waits until %s', (topic, now, start, expected) => {
-  expect(heldUntil({topic, createdAt: at(now), at: at(start)}, at(now), ZONE)).toBe(expected && at(expected));
+  expect(heldUntil({topic, createdAt: at(now), at: start && at(start)}, at(now), ZONE)).toBe(expected && at(expected));
 });
 
 test('nothing about a turn is held, and what is held goes when its morning comes', () => {

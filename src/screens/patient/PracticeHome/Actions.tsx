@@ -22,15 +22,22 @@ const SERVICES = [
   {screen: 'Requests', word: 'requests', icon: 'send'},
 ] as const;
 
-/** Book is the main action while the patient can join no queue. */
-export function JoinOrBook({holdsTicket}: {holdsTicket: boolean}): ReactElement {
+/** All that a patient can do, two to a row. Book is the main action while they can join no queue. */
+export function Actions({holdsTicket}: {holdsTicket: boolean}): ReactElement {
   const t = useWords();
+  const comma = useComma();
   const styles = useStyles();
   const {navigate} = useNavigation<RootNavigation>();
-  const {code, queues} = usePractice();
+  const {code, queues, requestKinds, chatEnabled} = usePractice();
   const canJoin = !holdsTicket && queues.some(queue => queue.open);
+  const otherKinds = requestKinds.filter(kind => kind !== 'prescription');
+  const offered: Record<string, boolean> = {
+    Prescription: requestKinds.includes('prescription'),
+    Requests: otherKinds.length > 0,
+    Chat: chatEnabled,
+  };
   return (
-    <Row wrap align="stretch">
+    <Row wrap align="stretch" role="region" aria-label={t('home.services')}>
       {canJoin && (
         <OnlineButton narrow label={t('home.join')} onPress={() => navigate('JoinQueue', {code})} style={styles.half} />
       )}
@@ -41,25 +48,6 @@ export function JoinOrBook({holdsTicket}: {holdsTicket: boolean}): ReactElement 
         onPress={() => navigate('Book', {code})}
         style={canJoin ? styles.half : styles.whole}
       />
-    </Row>
-  );
-}
-
-/** All else that a patient can do, two to a row. */
-export function Services(): ReactElement {
-  const t = useWords();
-  const comma = useComma();
-  const styles = useStyles();
-  const {navigate} = useNavigation<RootNavigation>();
-  const {code, requestKinds, chatEnabled} = usePractice();
-  const otherKinds = requestKinds.filter(kind => kind !== 'prescription');
-  const offered: Record<string, boolean> = {
-    Prescription: requestKinds.includes('prescription'),
-    Requests: otherKinds.length > 0,
-    Chat: chatEnabled,
-  };
-  return (
-    <Row wrap align="stretch" role="region" aria-label={t('home.services')}>
       {SERVICES.filter(({screen}) => offered[screen] ?? true).map(({screen, word, icon}) => (
         <View key={screen} style={screen === 'Requests' ? styles.whole : styles.half}>
           <Touchable onPress={() => navigate(screen, {code})} style={styles.tile}>

@@ -12,7 +12,7 @@ import {PatientCards} from '../shared/PatientCards';
 import {PatientLanguage} from '../shared/PatientLanguage';
 import {PatientScreen} from '../shared/PatientScreen';
 import {PrivacyLink} from '../shared/PrivacyLink';
-import {JoinOrBook, Services} from './Actions';
+import {Actions} from './Actions';
 import {Correspondence} from './Correspondence';
 import {NextAppointment, TodaysAppointments} from './NextAppointment';
 import {OwnTicket} from './OwnTicket';
@@ -55,17 +55,11 @@ export default function PracticeHome({navigation}: PatientScreenProps<'PracticeH
           <>
             <TodaysAppointments onOpen={showAppointments} />
             <NextAppointment onOpen={showAppointments} />
-          </>
-        )}
-        {/* Above the answers, of which there may be any number. */}
-        <JoinOrBook holdsTicket={ticket !== null} />
-        {withRest && (
-          <>
             <Correspondence />
             <PatientCards ticket={ticket} only="news" />
           </>
         )}
-        <Services />
+        <Actions holdsTicket={ticket !== null} />
         {/* Beside a ticket, a queue's wait would read as the patient's own. */}
         {!ticket && <Queues onJoin={queueId => navigation.navigate('JoinQueue', {code, queueId})} />}
         {withRest && <PatientCards ticket={ticket} only="reminders" />}

@@ -54,7 +54,7 @@ interface Props {
 }
 
 const Form = z.extend(z.omit(DeskBooking, {start: true, queueId: true, minutes: true}), {
-  queueId: z.string().check(z.minLength(1, 'doctor_missing')),
+  queueId: z.string().check(z.refine(id => id !== '', 'doctor_missing')),
   day: DayInput,
   time: TimeInput,
   minutes: z.int().check(z.gte(1), z.lte(LONGEST_VISIT)),
