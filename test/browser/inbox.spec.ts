@@ -173,6 +173,28 @@ test('with no hours set, a person at the desk has delivered what waits, and an o
   expect((await send({deliver: 'when_open'})).held).toBe(false);
 });
 
+test('a full page draws the rows in view, and keys reach the others', async ({open, server}) => {
+  const {admin, send} = await inboxPractice(server);
+  for (let number = 1; number <= INBOX_PAGE; number++) {
+    await send({patientName: `Patient ${number}`});
+    server.clock.advance(1000);
+  }
+  const desk = await open.desk('/staff/inbox', {token: admin.token});
+  await expect(card(desk, /^Patient 1$/)).toBeVisible();
+  await expect(card(desk, `Patient ${INBOX_PAGE}`)).toHaveCount(0);
+  for (const [key, number] of [
+    ['ArrowDown', 1],
+    ['End', INBOX_PAGE],
+    ['1', INBOX_PAGE - 1],
+    ['Home', 1],
+  ] as const) {
+    await desk.keyboard.press(key);
+    const name = desk.getByRole('button', {name: `Patient ${number}`, exact: true});
+    await expect(name).toBeFocused();
+    await expect(name).toBeInViewport();
+  }
+});
+
 test('a desk turns pages, finds a name, and switches two kinds off on a slow line', async ({open, server}) => {
   const {admin, send} = await inboxPractice(server);
   for (let number = 0; number < INBOX_PAGE; number++) await send();

@@ -231,3 +231,15 @@ test("a first message is kept by the server's time, though only the head start h
   const waiting = () => phone.evaluate(() => JSON.parse(localStorage.kept ?? '{}').unsent);
   await expect.poll(waiting).toMatchObject([{expiresAt: expect.stringMatching(/^2027-02-02T08:0/)}]);
 });
+
+test("the board's rows come together with the day's appointments, so that none moves", async ({server, open}) => {
+  const {token} = await practiceWith(server, 'Anna');
+  const page = await open.desk('about:blank', {token, serviceWorkers: 'block'});
+  await page.routeWebSocket('/live', () => {});
+  const [board, bookings] = [await holdAnswers(page, /:\d+\/board$/), await holdAnswers(page, /\/bookings\?/)];
+  await page.goto('/staff/board');
+  await board();
+  await expect(boardOn(page).row('A01')).toBeHidden();
+  await bookings();
+  await expect(boardOn(page).row('A01')).toBeVisible();
+});

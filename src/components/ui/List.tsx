@@ -1,19 +1,24 @@
 import {Children, isValidElement, type ReactElement, type ReactNode} from 'react';
-import {View} from 'react-native';
+import {View, type ViewProps} from 'react-native';
 import {makeStyles} from '#common/theme';
 import {Card} from './Card';
 
+/** One row's padding, and the hairline above all but the first. */
+export function InList({index, ...rest}: ViewProps & {index: number}): ReactElement {
+  const styles = useStyles();
+  return <View style={[styles.item, index > 0 && styles.divided]} {...rest} />;
+}
+
 /** Rows in one card, with hairlines between them. */
 export function List({label, children}: {label?: string; children: ReactNode}): ReactElement {
-  const styles = useStyles();
   return (
     <Card flush role="list" aria-label={label}>
       {Children.toArray(children)
         .filter(isValidElement)
         .map((row, index) => (
-          <View key={row.key} role="listitem" style={[styles.item, index > 0 && styles.divided]}>
+          <InList key={row.key} role="listitem" index={index}>
             {row}
-          </View>
+          </InList>
         ))}
     </Card>
   );

@@ -23,6 +23,8 @@ export interface VirtualRowsHandle extends Pick<RowWindow, 'edges'> {
 export interface VirtualRowsProps extends Omit<Rows, 'keptIds'>, Partial<Pick<Rows, 'keptIds'>> {
   label?: string;
   viewport: Viewport;
+  /** How much of it is likely to show at first; half the window unless given. */
+  firstHeight?: number;
   /** Parts of a row lie over one another. Rows without any are drawn faster. */
   layered?: boolean;
   drawRow: (index: number) => ReactNode;
@@ -31,9 +33,9 @@ export interface VirtualRowsProps extends Omit<Rows, 'keptIds'>, Partial<Pick<Ro
 
 /** A list that draws only the rows in view. It may share its scroll view with anything else. */
 export function VirtualRows(props: VirtualRowsProps): ReactElement {
-  const {ids, usualHeight, keptIds = [], label, viewport, layered, drawRow, ref} = props;
+  const {ids, usualHeight, keptIds = [], label, viewport, firstHeight, layered, drawRow, ref} = props;
   const list = useRef<View>(null);
-  const [rowWindow] = useState(() => createRowWindow(Dimensions.get('window').height / 2));
+  const [rowWindow] = useState(() => createRowWindow(firstHeight ?? Dimensions.get('window').height / 2));
   const [, redraw] = useReducer((draws: number) => draws + 1, 0);
   const {rows, spaceBelow} = rowWindow.place({ids, usualHeight, keptIds});
 

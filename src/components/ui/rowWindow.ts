@@ -26,8 +26,10 @@ export interface RowWindow {
   noteFocus: (id: string) => void;
 }
 
-/** Beyond each edge. Tab or a screen reader that moves onto one scrolls it into view, which draws the next. */
+/** Beyond each edge, refilled once none is left. Tab or a screen reader that moves onto one scrolls it into view. */
 const SPARE_ROWS = 3;
+
+const has = ({rows}: Placement, index: number): boolean => rows.some(row => row.index === index);
 
 const nothing = (): void => {};
 
@@ -80,7 +82,10 @@ export function createRowWindow(firstHeight: number): RowWindow {
       drawn.rows.forEach(({index}, at) => heights[at] && virtualizer.resizeItem(index, Math.round(heights[at])));
       virtualizer.scrollOffset = Math.max(0, frame.top - top);
       virtualizer.scrollRect = {width: 0, height: Math.max(1, frame.bottom - Math.max(frame.top, top))};
-      return JSON.stringify(placement()) !== JSON.stringify(drawn);
+      const range = virtualizer.calculateRange();
+      const needed = range ? defaultRangeExtractor({...range, overscan: 1, count: virtualizer.options.count}) : [];
+      const allowed = placement();
+      return !needed.every(index => has(drawn, index)) || !drawn.rows.every(({index}) => has(allowed, index));
     },
     edges() {
       const bottom = virtualizer.getTotalSize();

@@ -29,6 +29,7 @@ interface Props extends Omit<RowProps, 'booking'> {
 }
 
 const SHOWN_AT_FIRST = 3;
+const LEAST_ROWS = SHOWN_AT_FIRST - 1;
 const ROW_HEIGHT = 42;
 const TITLE_HEIGHT = 36;
 
@@ -86,6 +87,7 @@ export function DueBookings({bookings, narrow, offline, page}: Props): ReactElem
       <VirtualRows
         ids={shown.map(({id}) => id)}
         usualHeight={ROW_HEIGHT}
+        firstHeight={LEAST_ROWS * ROW_HEIGHT}
         viewport={page ?? viewport}
         drawRow={index => shown[index] && <BookingRow booking={shown[index]} {...{narrow, offline}} />}
       />
@@ -102,7 +104,7 @@ export function DueBookings({bookings, narrow, offline, page}: Props): ReactElem
   );
   if (page) return <View style={styles.ruled}>{group}</View>;
   // Half a row more than fits shows that the list goes on.
-  const flexBasis = TITLE_HEIGHT + (Math.min(bookings.length, SHOWN_AT_FIRST - 1) + 0.5) * ROW_HEIGHT;
+  const flexBasis = TITLE_HEIGHT + (Math.min(bookings.length, LEAST_ROWS) + 0.5) * ROW_HEIGHT;
   return (
     <ScrollView {...scrolling} style={[styles.ruled, styles.scroller, {flexBasis}]}>
       {group}

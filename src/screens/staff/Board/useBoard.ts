@@ -12,14 +12,15 @@ const NO_BOOKINGS: StaffBooking[] = [];
 
 /** The live board, held still during a drag so that no row shifts under the pointer. */
 export function useBoard(): View<Board> & {bookings: readonly StaffBooking[]; withHint: boolean} {
-  // Asked for with the board: if it came after the rows, it would push them down under the pointer.
-  const withHint = useView('staff', setupRoutes.view, {}).data?.showHint === true;
+  const setup = useView('staff', setupRoutes.view, {});
   const view = useView('staff', deskRoutes.board, {});
   const {timeZone} = useTimes();
   const day = view.data?.day ?? queueDayOf(serverNow(), timeZone);
-  const bookings = useView('staff', bookingRoutes.list, {query: {day}}).data?.items ?? NO_BOOKINGS;
+  const due = useView('staff', bookingRoutes.list, {query: {day}});
   const dragging = useDesk(desk => desk.dragging);
-  const [shown, setShown] = useState(view.data);
-  if (!dragging && shown !== view.data) setShown(view.data);
-  return {...view, data: shown, bookings, withHint};
+  const [shown, setShown] = useState<Board>();
+  // What came after the rows would push them about under the pointer, and have them all drawn a second time.
+  const isWhole = shown !== undefined || [setup, due].every(({data, problem}) => data ?? problem);
+  if (isWhole && !dragging && shown !== view.data) setShown(view.data);
+  return {...view, data: shown, bookings: due.data?.items ?? NO_BOOKINGS, withHint: setup.data?.showHint === true};
 }

@@ -12,10 +12,14 @@ import {TextField} from '#components/fields/TextField';
 import {useDialog} from '#components/overlays/useDialog';
 import {kindName} from '#components/requests/RequestStatus';
 import {Empty} from '#components/screen/Empty';
-import {LoadedList} from '#components/screen/LoadedList';
+import {Loaded} from '#components/screen/Loaded';
+import {Card} from '#components/ui/Card';
 import {IconButton} from '#components/ui/IconButton';
+import {InList} from '#components/ui/List';
 import {Note} from '#components/ui/Note';
 import {Row} from '#components/ui/Row';
+import type {Viewport} from '#components/ui/useViewport';
+import {VirtualRows} from '#components/ui/VirtualRows';
 import {AnswerDialog} from './AnswerDialog';
 import {AskDialog} from './AskDialog';
 import {InboxNotices} from './InboxNotices';
@@ -31,8 +35,10 @@ interface Choice {
   page: number;
 }
 
+const USUAL_ROW_HEIGHT = 100;
+
 /** One list for every kind. Only the page on show is live, so a desk is sent little however much is open. */
-export function InboxList({onlyKind}: {onlyKind?: InboxKind}): ReactElement {
+export function InboxList({onlyKind, viewport}: {onlyKind?: InboxKind; viewport: Viewport}): ReactElement {
   const t = useStaffWords();
   const words = useWords();
   const styles = useStyles();
@@ -47,7 +53,7 @@ export function InboxList({onlyKind}: {onlyKind?: InboxKind}): ReactElement {
   const view = useView('staff', inboxRoutes.page, {query: {filter, kind, page}}, {memoryOnly: true});
   const {subject: dialog, open, close} = useDialog<InboxDialog>();
   const rows = (!search.trim() && view.data?.items) || [];
-  const {elementIdOf, onFocus} = useInboxKeys(rows, open, dialog !== undefined);
+  const {elementIdOf, onFocus, soughtId} = useInboxKeys(rows, open, dialog !== undefined);
 
   function choose(changes: Partial<Choice>): void {
     setSearch('');
@@ -60,6 +66,25 @@ export function InboxList({onlyKind}: {onlyKind?: InboxKind}): ReactElement {
     ) : (
       <Empty framed icon="filter" title={t('inbox.noneHere')} />
     );
+  const list = (
+    <Card flush>
+      <VirtualRows
+        layered
+        label={t(`inbox.filters.${filter}`)}
+        ids={rows.map(({id}) => id)}
+        keptIds={[soughtId]}
+        usualHeight={USUAL_ROW_HEIGHT}
+        viewport={viewport}
+        drawRow={index =>
+          rows[index] && (
+            <InList index={index}>
+              <RequestRow request={rows[index]} elementId={elementIdOf(rows[index].id)} {...{open, onFocus}} />
+            </InList>
+          )
+        }
+      />
+    </Card>
+  );
   return (
     <>
       <InboxNotices onlyKind={onlyKind} />
@@ -96,9 +121,7 @@ export function InboxList({onlyKind}: {onlyKind?: InboxKind}): ReactElement {
       {search.trim() ? (
         <SearchResults typed={search} kind={kind} open={open} />
       ) : (
-        <LoadedList view={view} label={t(`inbox.filters.${filter}`)} empty={empty}>
-          {request => <RequestRow key={request.id} elementId={elementIdOf(request.id)} {...{request, open, onFocus}} />}
-        </LoadedList>
+        <Loaded view={view}>{() => (rows.length === 0 ? empty : list)}</Loaded>
       )}
       {pages > 1 && !search.trim() && (
         <Row justify="center">

@@ -1,5 +1,5 @@
 import {useIsFocused} from '@react-navigation/native';
-import {useCallback, useEffect, useId, useRef} from 'react';
+import {useCallback, useEffect, useId, useRef, useState} from 'react';
 import type {StaffRequest} from '#common/contract/requests';
 import {KINDS} from '#common/domain/requests/kinds';
 import {dismissToast, useOverlays} from '#common/overlays';
@@ -35,6 +35,8 @@ function undoLastAnswer(): void {
 interface InboxKeys {
   elementIdOf: (id: string) => string;
   onFocus: (id: string | null) => void;
+  /** The row that a key last went to. It must be drawn, even out of view. */
+  soughtId: string | undefined;
 }
 
 /** Arrows move through the list. Letters and digits act only on the row that has the focus, so speech input is safe. */
@@ -45,10 +47,12 @@ export function useInboxKeys(rows: readonly StaffRequest[], open: OpenDialog, ha
   const focusedId = useRef<string | null>(null);
   const lastId = useRef<string | null>(null);
   const rowsBefore = useRef(rows);
+  const [soughtId, setSoughtId] = useState<string>();
   const elementIdOf = (id: string): string => `${prefix}${id}`;
 
   function goTo(index: number): void {
     const row = rows[Math.max(0, Math.min(index, rows.length - 1))];
+    setSoughtId(row?.id);
     if (row) focusById(elementIdOf(row.id));
   }
 
@@ -82,5 +86,5 @@ export function useInboxKeys(rows: readonly StaffRequest[], open: OpenDialog, ha
     focusedId.current = id;
     lastId.current = id ?? lastId.current;
   }, []);
-  return {elementIdOf, onFocus};
+  return {elementIdOf, onFocus, soughtId};
 }
