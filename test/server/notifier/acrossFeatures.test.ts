@@ -10,11 +10,27 @@ import {csvOf} from '#test/support/imports';
 import {newDatabaseUrl, testServer} from '#test/support/onBothDatabases';
 import {runCommand} from '#test/support/process';
 import {scratchFolder} from '#test/support/scratchFolder';
+import type {TestServer} from '#test/support/server';
 import {linkIn} from '#test/support/sms';
 import {tablesQuoting} from '../trust/tables';
 import {EMAIL, ENGLISH, FRIDAY, texting} from './texting';
 
 const HEADINGS = 'Datum;Uhrzeit;Dauer;Patient;Telefon;E-Mail';
+
+async function restored(server: TestServer) {
+  const backup = join(scratchFolder(), 'backup');
+  await saveBackup(server.services, backup);
+
+  const env = {
+    MASTER_KEY_FILE: server.env.MASTER_KEY_FILE,
+    DATA_DIR: scratchFolder(),
+    DATABASE_URL: await newDatabaseUrl(),
+  };
+  await runCommand(['restore', backup], env);
+  const next = await testServer({clock: server.clock, env});
+  await next.catchUp();
+  return next;
+}
 
 test("an import's confirmations wait for the morning, leave room for calls, and all arrive once", async () => {
   const {admin, gateway, at, after, settle, addCaller, call, smsSentences} = await texting({
@@ -51,6 +67,26 @@ test('an import confirms each member of a family by SMS, and a series once', asy
       .map(text => /10\D.*(0[89]:00)/.exec(text)[1])
       .sort(),
   ).toEqual(['08:00', '09:00']);
+});
+
+test("an import's waiting confirmation is held back once its doctor is away or its day closed, until that ends", async () => {
+  const {admin, queueId, at, settle, mailSentences} = await texting();
+  const names = ['absent', 'closed', 'open'];
+  const rows = names.map((name, place) => `2027-03-0${place + 1};8:00;10;Eva;;${name}@example.org`);
+  const told = () => names.map(name => mailSentences(`${name}@example.org`).join());
+  await at('2027-02-01T21:30:00+01:00');
+  await admin.post('/imports?tell=confirmation', csvOf(HEADINGS, ...rows), ENGLISH);
+  await settle();
+  const absence = await admin.post('/absences', {queueIds: [queueId], from: '2027-03-01', until: '2027-03-01'});
+  await admin.patch('/practice/holidays', {closedDays: [{from: '2027-03-02', until: '2027-03-02'}]});
+  await at('2027-02-02T07:05:00+01:00');
+  const confirmations = ['Mon 1', 'Tue 2', 'Wed 3'].map(day => `Your appointment: ${day} Mar, 08:00.`);
+  expect(told()).toEqual(['', '', confirmations[2]]);
+
+  await admin.delete(`/absences/${absence.id}`);
+  await admin.patch('/practice/holidays', {closedDays: []});
+  await settle();
+  expect(told()).toEqual(confirmations);
 });
 
 test('an address that is added while the doctor is away gets the link, and no confirmation', async () => {
@@ -105,17 +141,7 @@ test('after a restore, what was told stays told and what waited for the morning 
   await admin.patch(`/bookings/${moved.id}`, {slotId: tuesday[3].id});
   await admin.delete(`/bookings/${cancelled.id}`);
   await settle();
-  const backup = join(scratchFolder(), 'backup');
-  await saveBackup(server.services, backup);
-
-  const env = {
-    MASTER_KEY_FILE: server.env.MASTER_KEY_FILE,
-    DATA_DIR: scratchFolder(),
-    DATABASE_URL: await newDatabaseUrl(),
-  };
-  await runCommand(['restore', backup], env);
-  const next = await testServer({clock: server.clock, env});
-  await next.catchUp();
+  const next = await restored(server);
   next.clock.set(`${TUESDAY}T07:01:00+01:00`);
   const staff = await next.signIn(admin.email);
   expect((await staff.get('/absences')).items).toMatchObject([{toTell: 0}]);

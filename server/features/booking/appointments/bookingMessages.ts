@@ -1,5 +1,5 @@
 import {awaitedUntil} from '#common/domain/booking/booking';
-import type {Topic} from '#common/domain/notifications/channels';
+import {isUnasked, type Topic} from '#common/domain/notifications/channels';
 import {dayOf, wallTimeOf} from '#common/domain/time';
 import type {Scope} from '#server/db/scope';
 import type {MessageReader, News} from '#server/features/notify';
@@ -22,13 +22,16 @@ async function namingBooking(scope: Scope, booking: BookingRow, deviceRefs: stri
   return push;
 }
 
-export const readBookingMessage: MessageReader = async (scope, {recordId, topic}, message, {deviceRefs}) => {
+export const readBookingMessage: MessageReader = async (scope, notification, message, {deviceRefs}) => {
+  const {recordId, topic} = notification;
   const booking = await findBooking(scope, recordId);
   if (!booking) return undefined;
   const isAwaited = booking.state === 'booked' && awaitedUntil(booking) > scope.now;
   if (!isAwaited && (topic === 'confirmed' || topic === 'reminder')) return undefined;
   // A new address needs the link, which says that the doctor is away. Nothing here may say to come.
-  if (topic === 'confirmed' && (await isDoctorAbsent(scope, booking))) return {preset: 'message'};
+  // An import's confirmation is made up for when the absence ends.
+  if (topic === 'confirmed' && (await isDoctorAbsent(scope, booking)))
+    return isUnasked(notification) ? undefined : {preset: 'message'};
   const push = message.push && (await namingBooking(scope, booking, deviceRefs, message.push));
   if (!CHANGES_CALENDAR.includes(topic)) return {...message, push};
   return {

@@ -6,7 +6,7 @@ import {DAY, dayOf} from '#common/domain/time';
 import type {Events} from '#server/core/events';
 import type {Scope} from '#server/db/scope';
 import type {Row} from '#server/db/tables';
-import {contactOf, notifyPatient, reachOf} from '#server/features/notify';
+import {contactOf, isStillToTell, notifyPatient, reachOf, withdrawNews} from '#server/features/notify';
 import {isDoctorAbsent} from '../appointments/absentTime';
 import type {Details} from '../appointments/book';
 import {closedDaysAmong} from '../appointments/bookMany';
@@ -68,9 +68,28 @@ async function tellLate(
   }
 }
 
-/** An import gives a booking on a closed day no time for its reminder. */
-export const tellOnOpenedDays = (scope: Scope): Promise<void> =>
-  tellLate(scope, {from: 0, until: Number.MAX_SAFE_INTEGER}, ({remindAt}) => remindAt === null);
+/** A confirmation may wait for days. If its day is closed meanwhile, the booking is as if imported onto that day. */
+async function holdBackOnClosedDays(scope: Scope): Promise<void> {
+  if (!(await scope.allRows('imports')).some(({tell}) => tell === 'confirmation')) return;
+  for await (const page of bookingPages(scope, scope.now)) {
+    const unmoved = page.filter(({sequence}) => sequence === 0);
+    if (unmoved.length === 0) continue;
+    const [closedDays, importIds] = [await closedDaysAmong(scope, unmoved), await importIdsOf(scope, unmoved)];
+    for (const {id, start} of unmoved) {
+      if (!importIds.has(id) || !closedDays.has(dayOf(start, scope.practice.timeZone))) continue;
+      await scope.letOthersIn();
+      if (!(await isStillToTell(scope, id, 'confirmed'))) continue;
+      await withdrawNews(scope, id, 'confirmed');
+      await scope.updateRow('bookings', id, {remindAt: null});
+    }
+  }
+}
+
+export async function followClosedDays(scope: Scope): Promise<void> {
+  await holdBackOnClosedDays(scope);
+  // An import gives a booking on a closed day no time for its reminder.
+  await tellLate(scope, {from: 0, until: Number.MAX_SAFE_INTEGER}, ({remindAt}) => remindAt === null);
+}
 
 export const tellAfterAbsence = (scope: Scope, {queueIds, ...span}: Events['absence_ended']): Promise<void> =>
   tellLate(

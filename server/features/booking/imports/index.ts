@@ -3,7 +3,7 @@ import {staffLanguageFor, type Language} from '#common/domain/languages';
 import {dayOf} from '#common/domain/time';
 import {implement, type Feature, type FileAnswer} from '#server/core/feature';
 import {record} from '#server/features/identity';
-import {tellAfterAbsence, tellOnOpenedDays} from './confirmations';
+import {followClosedDays, tellAfterAbsence} from './confirmations';
 import type {ImportRequest} from './plan';
 import {importView} from './tables';
 
@@ -66,5 +66,5 @@ export const imports: Feature = {
     ...importEndpoints,
     ...implement(exportRoutes, {csv: {unscoped: exporting('csv')}, ics: {unscoped: exporting('ics')}}),
   ],
-  listeners: {closed_days_changed: tellOnOpenedDays, absence_ended: tellAfterAbsence},
+  listeners: {closed_days_changed: followClosedDays, absence_ended: tellAfterAbsence},
 };
