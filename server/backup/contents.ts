@@ -1,4 +1,5 @@
 import {setImmediate as letRequestsIn} from 'node:timers/promises';
+import type {CardKind, Trigger} from '#common/contract/cards';
 import {MINUTE, RETENTION, type Instant} from '#common/domain/time';
 import type {Catalog} from '#server/db/database';
 import type {Db} from '#server/db/tables';
@@ -20,6 +21,10 @@ const BOOKING_IN: Partial<Record<BackupRule, string>> = {
   'if its record is a booking': 'recordId',
   'also if it refers to a booking': 'refId',
 };
+
+/** These cards end with an appointment, but do not refer to it: a form's invitation, and news of a time given up. */
+const TRIGGERS_OF_BOOKINGS: Trigger[] = ['slot_booked', 'slot_tomorrow'];
+const TIME_GIVEN_UP: CardKind = 'changed_by_link';
 
 type Convert = Record<string, (value: unknown) => unknown>;
 const TO_FILE: Convert = {json: value => JSON.stringify(value), bytea: value => (value as Buffer).toString('base64')};
@@ -66,7 +71,9 @@ export async function* lastingRows(
       const outlives = catalog.expiring.has(table) ? [eb('expiresAt', '>', beyond)] : [];
       // Not `in`, for which SQLite lists every booking anew for each page.
       const owned = column ? [eb.exists(bookings.select('id').whereRef('bookings.id', '=', `${table}.${column}`))] : [];
-      return eb[rule === 'also if it refers to a booking' ? 'or' : 'and']([...outlives, ...owned]);
+      if (rule !== 'also if it refers to a booking') return eb.and([...outlives, ...owned]);
+      const isOfAppointment = eb('trigger', 'in', TRIGGERS_OF_BOOKINGS).or('kind', '=', TIME_GIVEN_UP);
+      return eb.or([...outlives, ...owned, eb.and([isOfAppointment, eb('expiresAt', '>', now + LEEWAY)])]);
     });
     if (!('id' in types)) {
       const rows = await lasting.execute();

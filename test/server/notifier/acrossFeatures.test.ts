@@ -154,3 +154,26 @@ test('after a restore, what was told stays told and what waited for the morning 
     'moved@example.org Your appointment was moved to Tue 2 Feb, 14:45.',
   ]);
 });
+
+test("a restore keeps all the cards of tomorrow's appointment, and none of a ticket", async () => {
+  const {server, admin, code, queueId, addSlots, book, at, settle} = await texting();
+  const fields = [{key: 'job', label: 'Beruf', type: 'text'}];
+  const form = await admin.post('/forms', {title: 'Anamnese', fields, published: true});
+  for (const trigger of ['slot_tomorrow', 'ticket_created'])
+    await admin.post('/workflows', {trigger, action: 'send_form', payload: form.id});
+  const slots = await addSlots();
+  const booking = await book(slots[0]);
+  await at('2027-02-01T17:05:00+01:00');
+  const relative = server.patient();
+  await relative.post(`/practices/${code}/claims`, {token: tokenOf(booking)});
+  await relative.patch(booking.path, {slotId: slots[1].id});
+  const walkIn = server.patient();
+  await walkIn.post('/tickets', {queueId, patientName: 'Ben'});
+  await settle();
+  const cards = await booking.cards();
+  expect(cards.map(({kind}) => kind)).toEqual(expect.arrayContaining(['fill_in', 'changed_by_link']));
+
+  const next = await restored(server);
+  const cardsOf = async ({deviceId}) => (await next.patient(deviceId).get(`/practices/${code}/cards`)).items;
+  expect([await cardsOf(booking.device), await cardsOf(walkIn)]).toEqual([cards, []]);
+});
