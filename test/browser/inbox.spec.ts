@@ -176,7 +176,8 @@ test('with no hours set, a person at the desk has delivered what waits, and an o
 test('a full page draws the rows in view, and keys reach the others', async ({open, server}) => {
   const {admin, send} = await inboxPractice(server);
   for (let number = 1; number <= INBOX_PAGE; number++) {
-    await send({patientName: `Patient ${number}`});
+    // Higher than a row is taken to be until it is drawn.
+    await send({patientName: `Patient ${number}`, text: 'Insulin\nRamipril\nMetformin\nASS\nSimvastatin'});
     server.clock.advance(1000);
   }
   const desk = await open.desk('/staff/inbox', {token: admin.token});
@@ -191,6 +192,7 @@ test('a full page draws the rows in view, and keys reach the others', async ({op
     await desk.keyboard.press(key);
     const name = desk.getByRole('button', {name: `Patient ${number}`, exact: true});
     await expect(name).toBeFocused();
+    await expect(card(desk, new RegExp(`^Patient ${number === 1 ? 2 : number - 1}$`))).toBeInViewport();
     await expect(name).toBeInViewport();
   }
 });

@@ -23,9 +23,17 @@ export function useShortcuts(handle: ShortcutHandler): void {
   }, []);
 }
 
+const SETTLING_FRAMES = 6;
+
+/** A long list draws its rows once they are scrolled to, and their true heights may push this one out of view again. */
+function keepInView(element: HTMLElement, frames: number): void {
+  element.scrollIntoView({block: 'nearest', inline: 'nearest'});
+  if (frames > 0) requestAnimationFrame(() => document.activeElement === element && keepInView(element, frames - 1));
+}
+
 function focusOn(element: HTMLElement | null): void {
   element?.focus({preventScroll: true});
-  element?.scrollIntoView({block: 'nearest', inline: 'nearest'});
+  if (element) keepInView(element, SETTLING_FRAMES);
 }
 
 /** A row that was out of view is drawn right after the key that asked for it, so a missing one gets a second try. */
