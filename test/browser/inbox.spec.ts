@@ -197,6 +197,23 @@ test('a full page draws the rows in view, and keys reach the others', async ({op
   }
 });
 
+test('after a look into a request, the keys go on from its row', async ({open, server}) => {
+  const {admin, send} = await inboxPractice(server);
+  for (const patientName of ['Anna', 'Ben', 'Cem']) {
+    await send({patientName});
+    server.clock.advance(1000);
+  }
+  const desk = await open.desk('/staff/inbox', {token: admin.token});
+  await button(desk, 'Ben').press('Enter');
+  await expect(desk.getByRole('dialog')).toContainText('Insulin');
+  await desk.keyboard.press('Escape');
+  await expect(button(desk, 'Ben')).toBeFocused();
+  await desk.keyboard.press('t');
+  await expect(card(desk, 'Ben')).toContainText('You have it');
+  await desk.keyboard.press('ArrowDown');
+  await expect(button(desk, 'Cem')).toBeFocused();
+});
+
 test('a desk turns pages, finds a name, and switches two kinds off on a slow line', async ({open, server}) => {
   const {admin, send} = await inboxPractice(server);
   for (let number = 0; number < INBOX_PAGE; number++) await send();

@@ -1,4 +1,5 @@
 import type {Locator, Page} from '@playwright/test';
+import {boardOn, practiceWith} from '#test/support/board';
 import {DESK, expect, test} from '#test/support/browser';
 import {button} from '#test/support/locators';
 import {practiceWithQueue, ticketFor} from '#test/support/patientScreens';
@@ -81,4 +82,16 @@ test('by keyboard, a waiting patient asks to be fetched, arrives and leaves', as
   await press('Leave');
   await press('Leave the queue');
   await becomes({state: 'left'});
+});
+
+test('after a look into a ticket, the keys go on from its row', async ({server, open}) => {
+  const {token} = await practiceWith(server, 'Anna', 'Ben', 'Cem');
+  const page = await open.desk('/staff/board', {token});
+  const desk = boardOn(page);
+  await desk.row('A02').press('Enter');
+  await expect(desk.dialog).toContainText('Ben');
+  await page.keyboard.press('Escape');
+  await expect(desk.row('A02')).toBeFocused();
+  await page.keyboard.press('c');
+  await desk.shows('called-A02 waiting-A01 waiting-A03');
 });

@@ -8,6 +8,7 @@ import {
   type SyntheticEvent,
 } from 'react';
 import {createPortal} from 'react-dom';
+import {wasLastPressAKey} from '#common/platform/input/presses.web';
 import {useTheme} from '#common/theme';
 import type {LayerProps} from './Layer';
 
@@ -25,6 +26,18 @@ function makeModal(dialog: HTMLDialogElement): void {
 }
 
 /**
+ * React hears no events while it takes a dialog away, so a row is told afterwards that keys are for it. Not after a
+ * click: no ring shows the focus then.
+ */
+function giveFocusBack(opener: HTMLElement | null): void {
+  opener?.focus({preventScroll: true});
+  if (!wasLastPressAKey()) return;
+  queueMicrotask(() => {
+    if (document.activeElement === opener) opener?.dispatchEvent(new FocusEvent('focusin', {bubbles: true}));
+  });
+}
+
+/**
  * A modal dialog has the whole page styled and painted again, which takes long under a full board. So the dialog is
  * shown first, and turns modal one frame later. Returns the way to close it.
  */
@@ -39,7 +52,7 @@ function present(dialog: HTMLDialogElement): () => void {
   }
   return () => {
     dialog.close();
-    opener?.focus({preventScroll: true});
+    giveFocusBack(opener);
   };
 }
 

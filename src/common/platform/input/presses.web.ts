@@ -8,6 +8,7 @@ export const guardPress = (onPress: () => void) => (): void => onPress();
 
 let previous: Press | undefined;
 let byFinger = false;
+let byKey = false;
 let dropsClick = false;
 /** Where the key that is now held first went down. */
 let heldOn: EventTarget | null;
@@ -30,6 +31,7 @@ function drop(event: Event): void {
 }
 
 function onMouseDown(event: MouseEvent): void {
+  byKey = false;
   dropsClick = event.button === 0 && isSecondPress(previous, clickOf(event));
   if (dropsClick) drop(event);
 }
@@ -52,6 +54,7 @@ function mayRepeat({key, target}: KeyboardEvent, {control, repeats}: Press): boo
 
 function onKeyDown(event: KeyboardEvent): void {
   const press = pressOf(event);
+  byKey = true;
   if (event.repeat) return void (mayRepeat(event, press) || drop(event));
   heldOn = event.target;
   const pressesControl = press.control && (event.key === 'Enter' || event.key === ' ');
@@ -65,6 +68,8 @@ function onKeyDown(event: KeyboardEvent): void {
 
 /** For shortcuts: the key is held, or has been struck twice. In a field, that is only typing. */
 export const isRepeatedKey = (event: KeyboardEvent): boolean => event.repeat || event === doubledKey;
+
+export const wasLastPressAKey = (): boolean => byKey;
 
 window.addEventListener('pointerdown', ({pointerType}) => (byFinger = pointerType !== 'mouse'), true);
 window.addEventListener('mousedown', onMouseDown, true);
