@@ -170,6 +170,19 @@ test("an absent doctor's booking follows its ticket to a colleague, and back wit
   expect(await isOffered()).toBe(true);
 });
 
+test("a closed lab's booking stays in the lab, wherever its ticket goes", async () => {
+  const {server, admin, queueId, colleagueId, own, away, atDesk} = await twoDoctors();
+  await admin.patch(`/queues/${queueId}`, {name: 'Labor'});
+  const {id} = await atDesk(own[1]);
+  server.clock.set('2027-02-02T07:50:00Z');
+  await admin.post(`/bookings/${id}/check-in`);
+  await away();
+  const {undoId} = await admin.post(`/queues/${queueId}/move`, {queueId: colleagueId});
+  expect(await admin.get(`/bookings/${id}`)).toMatchObject({queueId});
+  await admin.post(`/undo/${undoId}`);
+  expect(await admin.get(`/bookings/${id}`)).toMatchObject({queueId, state: 'checked_in'});
+});
+
 test('an absence that is called off can move its bookings back; only who knew of the move is told again', async () => {
   const {admin, own, away, atDesk, summary} = await twoDoctors();
   const [rung] = [await atDesk(own[0]), await atDesk(own[1])];

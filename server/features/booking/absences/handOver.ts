@@ -21,7 +21,7 @@ export async function followTicket(
   const rows = scope.from('bookings').selectAll().where('start', '=', bookedFor).where('ticketId', '=', ticketId);
   const [booking] = await withStates(scope, await rows.execute());
   if (booking?.queueId !== from || booking.ticketState !== 'waiting') return;
-  if (isStation(found(await scope.findRow('queues', to)))) return;
+  for (const id of [from, to]) if (isStation(found(await scope.findRow('queues', id)))) return;
   if ((await isDoctorAbsent(scope, booking)) || (await isDoctorAbsent(scope, {...booking, queueId: to})))
     await reassignBooking(scope, booking, to);
 }
