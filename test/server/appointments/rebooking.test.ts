@@ -183,6 +183,13 @@ test("a closed lab's booking stays in the lab, wherever its ticket goes", async 
   expect(await admin.get(`/bookings/${id}`)).toMatchObject({queueId, state: 'checked_in'});
 });
 
+test.each(['Frau Bluth', 'Prof. Youngblood', 'Blutdruck-Sprechstunde'])('%s is not taken for a lab', async name => {
+  const {admin, colleagueId, own, colleague, book, away} = await twoDoctors();
+  await admin.patch(`/queues/${colleagueId}`, {name});
+  await book(own[1]);
+  expect(await (await away()).proposed()).toEqual([colleague[1].id]);
+});
+
 test('an absence that is called off can move its bookings back; only who knew of the move is told again', async () => {
   const {admin, own, away, atDesk, summary} = await twoDoctors();
   const [rung] = [await atDesk(own[0]), await atDesk(own[1])];

@@ -136,8 +136,11 @@ interface NamedQueue {
   access: string;
 }
 
-const isNamedAsLab = ({name}: NamedQueue): boolean =>
-  /\blab(o|or|oratory|oratoire|oratorio)?\b|blut|blood|prélèv|preliev/i.test(name) && !/\b(dre?|dott)\b/i.test(name);
+/** From a word's start, and "Blut" only as a lab uses it: Frau Bluth and the Blutdruck-Sprechstunde are doctors' queues. */
+const LAB_NAME =
+  /\b(lab(o|or|oratory|oratoire|oratorio)?\b|blut(\b|ab|ent|probe|test|unters)|bloods?\b(?! pressure)|prélèv|preliev)/i;
+
+const isNamedAsLab = ({name}: NamedQueue): boolean => LAB_NAME.test(name) && !/\b(dre?|dott)\b/i.test(name);
 
 /** Not a doctor: patients are sent there and back, and it stands in for nobody. A lab need not be internal. */
 export const isStation = (queue: NamedQueue): boolean => queue.access === 'internal' || isNamedAsLab(queue);
