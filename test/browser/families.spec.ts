@@ -97,3 +97,34 @@ test("on a family's phone, forms, their drafts and chat go in the name that is s
   await button(page, 'Send').click();
   await expect.poll(async () => (await admin.get('/threads')).items).toMatchObject([{patientName: 'Ben Roth'}]);
 });
+
+test("a walk-in's invitation, which names nobody, leaves a sibling's draft alone", async ({open, server}) => {
+  const {admin, code, queueId, addSlots, book} = await openCalendar(server);
+  const fields = [{key: 'allergies', type: 'text', label: 'Allergies'}];
+  const form = await admin.post('/forms', {title: 'History', fields, published: true});
+  for (const trigger of ['slot_booked', 'ticket_created'])
+    await admin.post('/workflows', {trigger, action: 'send_form', payload: form.id});
+  const device = server.patient();
+  await book((await addSlots())[0], {name: 'Mia Roth'}, device);
+  await device.post('/tickets', {queueId, patientName: 'Ben Roth'});
+  const page = await open.phone(`/p/${code}`, {deviceId: device.deviceId});
+  const allergies = page.getByLabel('Allergies');
+  const openInvitation = (filter: {hasText?: string; hasNotText?: string}) =>
+    page.getByRole('listitem').filter(filter).getByRole('button', {name: 'Fill in form'}).click();
+
+  await openInvitation({hasText: 'Mia Roth'});
+  await allergies.fill('Nuts');
+  await button(page, 'Back').click();
+  await openInvitation({hasNotText: 'Mia Roth'});
+  await expect(allergies).toHaveValue('');
+  await page.getByLabel('What is the patient’s name?').fill('Ben Roth');
+  await allergies.fill('Pollen');
+  await button(page, 'Back').click();
+  await openInvitation({hasText: 'Mia Roth'});
+  await expect(allergies).toHaveValue('Nuts');
+  await allergies.fill('Nuts and milk');
+  await button(page, 'Back').click();
+  await openInvitation({hasNotText: 'Mia Roth'});
+  await page.reload();
+  await expect(allergies).toHaveValue('Pollen');
+});

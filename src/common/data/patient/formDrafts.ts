@@ -15,14 +15,32 @@ const plainName = (formId: string): string => `form/${formId}`;
 const draftsOf = (drafts: readonly Draft[], code: string, formId: string): Draft[] =>
   drafts.filter(({id}) => id.startsWith(`${code}/${plainName(formId)}`));
 
-/** The draft to go on with: the invited person's, or without an invitation the latest. Failing that, a free name. */
-export function formDraftName(code: string, formId: string, invited: string | undefined): string {
+export interface Invitation {
+  id: string;
+  /** A walk-in's names nobody. */
+  person?: string;
+  /** Whom the device's other invitations to this form name. */
+  others: string[];
+}
+
+/**
+ * The draft to go on with: the invited person's, or without an invitation the latest. One that names nobody takes its
+ * own, or the latest that is none of the others'. Failing that, a free name.
+ */
+export function formDraftName(code: string, formId: string, invitation: Invitation | undefined): string {
   const drafts = draftsOf(useLocalRecords.getState().drafts, code, formId).reverse();
-  const whose = (nameOf: (draft: WhoseDraft) => string | undefined): Draft | undefined =>
-    drafts.find(({values}) => isSameName(nameOf(values as WhoseDraft) ?? '', invited ?? ''));
-  const draft = invited ? (whose(one => one.values?.patientName) ?? whose(one => one.invited)) : drafts[0];
-  if (draft) return draft.id.slice(`${code}/`.length);
-  return invited ? `${plainName(formId)}/${newId()}` : plainName(formId);
+  const nameOf = (draft: Draft | undefined): string | undefined => draft?.id.slice(`${code}/`.length);
+  if (!invitation) return nameOf(drafts[0]) ?? plainName(formId);
+  const {id, person, others} = invitation;
+  const isFor = (name: string, {values}: Draft): boolean =>
+    isSameName((values as WhoseDraft).values?.patientName ?? '', name);
+  if (person) {
+    const begun = drafts.find(({values}) => isSameName((values as WhoseDraft).invited ?? '', person));
+    return nameOf(drafts.find(draft => isFor(person, draft)) ?? begun) ?? `${plainName(formId)}/${newId()}`;
+  }
+  const own = `${plainName(formId)}/${id}`;
+  if (drafts.some(draft => nameOf(draft) === own)) return own;
+  return nameOf(drafts.find(draft => !others.some(other => isFor(other, draft)))) ?? own;
 }
 
 export function useHasFormDraft(formId: string): boolean {

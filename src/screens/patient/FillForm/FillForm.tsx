@@ -1,7 +1,7 @@
 import {useState, type ReactElement} from 'react';
-import {cardRoutes} from '#common/contract/cards';
+import {cardRoutes, type Card} from '#common/contract/cards';
 import {formRoutes, type OwnSubmission} from '#common/contract/forms';
-import {formDraftName} from '#common/data/patient/formDrafts';
+import {formDraftName, type Invitation} from '#common/data/patient/formDrafts';
 import {useSavedDraft} from '#common/data/patient/useDraft';
 import {usePractice} from '#common/data/practice';
 import {useView} from '#common/data/useView';
@@ -17,21 +17,21 @@ import {Questions, type Draft} from './Questions';
 
 interface Props {
   formId: string;
-  invited: string | undefined;
+  invitation: Invitation | undefined;
   onDone: () => void;
 }
 
-function OneForm({formId, invited, onDone}: Props): ReactElement {
+function OneForm({formId, invitation, onDone}: Props): ReactElement {
   const t = useWords();
   const {code} = usePractice();
   const heldText = useHeldText();
-  const [draftName] = useState(() => formDraftName(code, formId, invited));
+  const [draftName] = useState(() => formDraftName(code, formId, invitation));
   const view = useView('patient', formRoutes.published, {params: {code}});
   const [draft, setDraft] = useState(useSavedDraft<Draft>(draftName));
   const [sent, setSent] = useState<OwnSubmission>();
   const form = view.data?.items.find(({id}) => id === formId);
   // The form follows the practice's edits until the first answer, and then stays as it is.
-  const shown = draft ?? (form && {form, invited});
+  const shown = draft ?? (form && {form, invited: invitation?.person});
 
   if (sent) {
     return (
@@ -62,11 +62,19 @@ function OneForm({formId, invited, onDone}: Props): ReactElement {
 /** From an invitation, the form is in the name of the person whom that names. */
 export default function FillForm({navigation, route}: PatientScreenProps<'FillForm'>): ReactElement {
   const {code, formId, invitation} = route.params;
-  const cards = useView('patient', cardRoutes.list, invitation ? {params: {code}} : null).data?.items;
-  const card = cards?.find(({id}) => id === invitation);
+  const cards = useView('patient', cardRoutes.list, invitation ? {params: {code}} : null).data?.items ?? [];
+  const isInvitation = ({id}: Card): boolean => id === invitation;
   // The card goes when the form is sent. After a push, it may arrive later than this screen.
-  const [seen, setSeen] = useState(card);
-  if (card && card.id !== seen?.id) setSeen(card);
-  const invited = seen?.id === invitation ? seen?.person : undefined;
-  return <OneForm key={`${formId}/${invited}`} {...{formId, invited}} onDone={navigation.goBack} />;
+  const [seen, setSeen] = useState(cards);
+  if (cards.some(isInvitation) && !seen.some(isInvitation)) setSeen(cards);
+  const card = seen.find(isInvitation);
+  const others = seen.flatMap(one => (one !== card && one.refId === formId && one.person) || []);
+  return (
+    <OneForm
+      key={`${formId}/${card?.id}`}
+      formId={formId}
+      invitation={card && {id: card.id, person: card.person, others}}
+      onDone={navigation.goBack}
+    />
+  );
 }
