@@ -31,6 +31,19 @@ test('a second tab erases no draft, follows it, and lets it go once it is sent',
   expect(await second.evaluate(() => JSON.parse(localStorage.kept).drafts)).toEqual([]);
 });
 
+test('a reload of Join keeps the queue that was chosen over the one that led there', async ({server, open}) => {
+  const {admin, code, queueId} = await server.createPractice();
+  await admin.post('/queues', {name: 'Dr. Nowak'});
+  const page = await open.phone(`/p/${code}/join?queueId=${queueId}`);
+  const chosen = page.getByRole('radio', {name: /^Dr. Nowak/});
+  await chosen.click();
+  await page.getByLabel('What is your name?').fill('Anna Berg');
+  await expect.poll(() => storedOn(page)).toContain('Anna Berg');
+  await page.reload();
+  await expect(page.getByLabel('What is your name?')).toHaveValue('Anna Berg');
+  await expect(chosen).toBeChecked();
+});
+
 test('a typed reply survives a reload, is stored unreadably, and ends with the sign-in', async ({server, open}) => {
   const {code, admin} = await server.createPractice();
   await server.patient().post(`/practices/${code}/messages`, {patientName: 'Anna', body: 'Hallo'});

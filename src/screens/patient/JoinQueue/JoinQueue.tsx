@@ -62,7 +62,7 @@ function Warnings({queue}: {queue: PublicQueue}): ReactElement {
   );
 }
 
-export default function JoinQueue({route}: PatientScreenProps<'JoinQueue'>): ReactElement {
+export default function JoinQueue({navigation, route}: PatientScreenProps<'JoinQueue'>): ReactElement {
   const t = useWords();
   const lengthSentence = useLengthSentence();
   const standing = useStanding();
@@ -102,6 +102,12 @@ export default function JoinQueue({route}: PatientScreenProps<'JoinQueue'>): Rea
   const only = open.length === 1 ? chosen : undefined;
   const name = fields.text('patientName');
   const queue = fields.choice('queueId');
+
+  function chooseQueue(queueId: string | undefined): void {
+    queue.onChange(queueId);
+    // A reload takes the address's queue before the draft's.
+    if (route.params.queueId) navigation.setParams({queueId});
+  }
 
   async function submit(): Promise<void> {
     unlockSound();
@@ -151,6 +157,7 @@ export default function JoinQueue({route}: PatientScreenProps<'JoinQueue'>): Rea
           {!only && (
             <ChoiceGroup
               {...queue}
+              onChange={chooseQueue}
               halves
               label={t('wait.join.queue')}
               error={queue.error && t('wait.join.queueMissing')}
