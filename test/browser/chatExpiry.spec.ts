@@ -2,6 +2,7 @@ import {DAY, HOUR, MINUTE} from '#common/domain/time';
 import {expect, test} from '#test/support/browser';
 import {conversation, cutOffApi, storedOn, writeOnScreen} from '#test/support/chatScreens';
 import {letTimePass} from '#test/support/clocks';
+import {button} from '#test/support/locators';
 
 const TEXT = 'Are my blood results back?';
 
@@ -26,4 +27,20 @@ test('a cached message expires on a device that stayed offline', async ({open, s
 
   await letTimePass(server, [phone], 13 * DAY);
   await expect.poll(() => storedOn(phone)).not.toContain(TEXT);
+});
+
+test("on a family's phone, each person's unread messages are reported and put away apart", async ({open, server}) => {
+  const {code} = await server.createPractice();
+  const phone = await open.phone(`/p/${code}/chat`, {movableClock: true});
+  await writeOnScreen(phone, 'She has a cough', 'Mia Roth');
+  await button(phone, 'More').click();
+  await phone.getByRole('menuitem', {name: 'Not Mia Roth?'}).click();
+  await writeOnScreen(phone, TEXT, 'Eva Roth');
+  await expect(conversation(phone).getByText(/· Sent$/)).toHaveCount(2);
+
+  await letTimePass(server, [phone], DAY + MINUTE);
+  const notices = phone.getByRole('article');
+  await expect(notices).toHaveText([/For Mia Roth.*Expired/, /For Eva Roth.*Expired/]);
+  await button(phone, 'Dismiss').first().click();
+  await expect(notices).toHaveText([/For Eva Roth/]);
 });
