@@ -59,6 +59,8 @@ test('Delete my data needs a connection, and then empties server and device', as
   const page = await open.phone(`/p/${code}`, {deviceId});
   await joinOnScreen(page, 'Zoë Weiß');
   await page.evaluate(() => localStorage.setItem('kept by a screen that is not loaded', 'Weiß'));
+  // As left by a draft that a full storage could not keep.
+  await page.evaluate(async () => (await caches.open('files')).put('/photo', new Response('Weiß')));
   await page.goto(`/p/${code}/privacy`);
   await expect(page.getByText('Betrieb GmbH')).toBeVisible();
   const traces = async () => {
@@ -78,5 +80,6 @@ test('Delete my data needs a connection, and then empties server and device', as
   // The views are saved a moment after they change, so wait for that last write.
   await expect.poll(() => page.evaluate(() => JSON.parse(localStorage.getItem('views'))?.views)).toEqual([]);
   expect(await traces()).toEqual([]);
+  expect(await page.evaluate(async () => (await (await caches.open('files')).keys()).length)).toBe(0);
   expect(JSON.stringify(await admin.get('/tickets'))).not.toContain('Weiß');
 });

@@ -1,5 +1,6 @@
 import {IDENTITY_KEYS, newDevice, useDevice} from '#common/client/identity';
 import {storage} from '#common/platform/storage';
+import {fileStore} from '#common/platform/storage/fileStore';
 import {FORMAT_KEY} from '../upgradeStorage';
 
 /** Goes by what is on disk, so it also reaches features whose code is not loaded. Staff and a TV stay signed in. */
@@ -8,4 +9,6 @@ export async function forgetDevice(): Promise<void> {
   const kept = new Set<string>([...IDENTITY_KEYS, FORMAT_KEY]);
   const names = await storage.getAllKeys();
   await Promise.all(names.filter(name => !kept.has(name)).map(name => storage.removeItem(name)));
+  // A browser keeps files apart, and one without that store has none.
+  await fileStore.keepOnly(() => false).catch(() => {});
 }
