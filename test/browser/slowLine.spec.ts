@@ -1,6 +1,6 @@
 // Answers that come late, or in another order than they were asked for.
 import type {Page, Route} from '@playwright/test';
-import {DAY} from '#common/domain/time';
+import {DAY, SECOND} from '#common/domain/time';
 import {openCalendar} from '#test/support/appointments';
 import {boardOn, practiceWith} from '#test/support/board';
 import {expect, test} from '#test/support/browser';
@@ -232,14 +232,20 @@ test("a first message is kept by the server's time, though only the head start h
   await expect.poll(waiting).toMatchObject([{expiresAt: expect.stringMatching(/^2027-02-02T08:0/)}]);
 });
 
-test("the board's rows come together with the day's appointments, so that none moves", async ({server, open}) => {
-  const {token} = await practiceWith(server, 'Anna');
-  const page = await open.desk('about:blank', {token, serviceWorkers: 'block'});
-  await page.routeWebSocket('/live', () => {});
-  const [board, bookings] = [await holdAnswers(page, /:\d+\/board$/), await holdAnswers(page, /\/bookings\?/)];
-  await page.goto('/staff/board');
-  await board();
-  await expect(boardOn(page).row('A01')).toBeHidden();
-  await bookings();
-  await expect(boardOn(page).row('A01')).toBeVisible();
-});
+for (const what of ['arrive', 'are overdue']) {
+  test(`the board's rows wait until the day's appointments ${what}, so that none moves`, async ({server, open}) => {
+    const {token} = await practiceWith(server, 'Anna');
+    const page = await open.desk('about:blank', {token, serviceWorkers: 'block', movableClock: true});
+    await page.routeWebSocket('/live', () => {});
+    await page.clock.pauseAt(Date.now() + 60 * SECOND);
+    const bookings = await holdAnswers(page, /\/bookings\?/);
+    const board = page.waitForEvent('requestfinished', request => /:\d+\/board$/.test(request.url()));
+    await page.goto('/staff/board');
+    await board;
+    await page.clock.runFor(SECOND);
+    await expect(boardOn(page).row('A01')).toBeHidden();
+    if (what === 'arrive') void bookings().catch(() => {});
+    else await page.clock.runFor(SECOND);
+    await expect(boardOn(page).row('A01')).toBeVisible();
+  });
+}
