@@ -11,7 +11,7 @@ import {MONDAY_MORNING, type TestServer} from '#test/support/server';
 import {allowSms} from '#test/support/sms';
 
 export const MONDAY = '2027-02-01';
-const THURSDAY = '2027-02-04';
+export const THURSDAY = '2027-02-04';
 export const FRIDAY = '2027-02-05';
 
 /** Moves only when told to, so no job runs between two looks at the database. */
