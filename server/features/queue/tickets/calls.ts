@@ -61,7 +61,7 @@ export function nextFor(
     doctors > 1 && !urgent && roomId !== null && backForRoomId !== null && backForRoomId !== roomId;
   const own = waiting.filter(ticket => !isForColleague(ticket));
   return pickNext(
-    (own.length > 0 ? own : waiting).map(ticket => ({awaitsRing: awaitsRing(scope, ticket), ...ticket})),
+    (own.length > 0 ? own : waiting).map(ticket => ({...ticket, awaitsRing: awaitsRing(scope, ticket)})),
     scope.now,
   );
 }

@@ -66,7 +66,7 @@ async function computeToday(scope: Scope): Promise<Today> {
       new QueueToday(queue, tickets, {
         now,
         day,
-        calendar: {absent: await absentSpans(scope, queue.id), ...calendar},
+        calendar: {...calendar, absent: await absentSpans(scope, queue.id)},
         staffActedAt,
         returning: () => returningTo(queues, queue.id),
         visits: visits.filter(({queueId}) => queueId === queue.id),

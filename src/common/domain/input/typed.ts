@@ -71,8 +71,6 @@ function realDay(year: string, month: string, day: string): Reading<Day, 'invali
  * Slashes are read only where day and month cannot be confused.
  */
 export function readDate(typed: string): Reading<Day, DateDoubt> {
-  // Programs send this form with every request, and it needs no cleaning.
-  if (/^\d{4}-\d\d-\d\d$/.test(typed)) return realDay(typed.slice(0, 4), typed.slice(5, 7), typed.slice(8));
   const dotted = withMonthNumber(cleanFigures(typed)).replace(/^(\d\d)(\d\d)(\d\d|\d{4})$/, '$1.$2.$3');
   const [, first = '', separator, second = '', third = ''] =
     /^(\d{1,4}) ?([./, -]) ?(\d{1,2}) ?[./, -] ?(\d{1,4})\.?$/.exec(dotted) ?? [];
